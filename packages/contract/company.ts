@@ -1,0 +1,62 @@
+import { isTimeZone } from "@shiftpoints/rules";
+import * as z from "zod";
+
+import { body, count, instant, text, wholeNumber } from "./fields";
+import { LIMITS } from "./limits";
+
+export const role = z.enum(["employee", "manager"], "Role must be employee or manager");
+export type Role = z.infer<typeof role>;
+
+export const companySchema = z
+  .object({ id: z.string(), name: z.string(), timeZone: z.string(), createdAt: instant })
+  .meta({ id: "Company" });
+export type Company = z.infer<typeof companySchema>;
+
+export const membershipSchema = z
+  .object({
+    id: z.string(),
+    companyId: z.string(),
+    userId: z.string(),
+    role,
+    joinedAt: instant,
+    active: z.boolean(),
+  })
+  .meta({ id: "Membership" });
+export type Membership = z.infer<typeof membershipSchema>;
+
+export const joinedSchema = z.object({ company: companySchema, membership: membershipSchema });
+export type Joined = z.infer<typeof joinedSchema>;
+
+export const createCompanyRequest = body({
+  name: text("Company name", LIMITS.companyName),
+  timeZone: text("Time zone", LIMITS.opaqueId).refine(
+    isTimeZone,
+    "Choose an IANA time zone, such as Europe/Lisbon",
+  ),
+});
+export type CreateCompanyRequest = z.infer<typeof createCompanyRequest>;
+
+export const inviteRequest = body({
+  maxUses: wholeNumber("Uses", LIMITS.inviteUses).default(LIMITS.inviteUses.default),
+  expiresInDays: wholeNumber("Days", LIMITS.inviteDays).default(LIMITS.inviteDays.default),
+});
+
+export const inviteSchema = z
+  .object({
+    code: z.string(),
+    companyId: z.string(),
+    createdBy: z.string(),
+    expiresAt: instant,
+    uses: count,
+    maxUses: count,
+  })
+  .meta({ id: "InviteCode" });
+export type InviteCode = z.infer<typeof inviteSchema>;
+
+export const joinRequest = body({
+  code: text("Invite code", LIMITS.opaqueId)
+    .normalize("NFKC")
+    .toUpperCase()
+    .overwrite((code) => code.replace(/[\s\p{Pd}\p{Cf}]/gu, "")),
+});
+export type JoinRequest = z.infer<typeof joinRequest>;

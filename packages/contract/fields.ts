@@ -1,0 +1,55 @@
+import * as z from "zod";
+
+import { textLength } from "./limits";
+
+type Bounds = { min: number; max: number };
+
+// PostgreSQL cannot store NUL, and half a surrogate pair would be stored as something else.
+const isStorable = (text: string) => !text.includes("\0") && !/\p{Surrogate}/u.test(text);
+
+/** Text as typed, measured without its outer spaces. */
+export const untrimmedText = (label: string, { min, max }: Bounds) =>
+  z
+    .string({
+      error: (issue) => `${label} ${issue.input == null ? "is required" : "must be text"}`,
+    })
+    .refine(isStorable, `${label} holds a character that cannot be stored`)
+    .refine(
+      (value) => textLength(value) >= min,
+      min === 1 ? `${label} is required` : `${label} needs at least ${min} characters`,
+    )
+    .refine((value) => textLength(value) <= max, `${label} can have at most ${max} characters`)
+    .meta({ minLength: min, maxLength: max });
+
+export const text = (label: string, bounds: Bounds) => untrimmedText(label, bounds).trim();
+
+export function wholeNumber(label: string, { min, max }: Bounds) {
+  const error = `${label} must be a whole number from ${min} to ${max}`;
+  return z.int({ error }).min(min, error).max(max, error);
+}
+
+export const id = (error: string) => z.guid({ error }).toLowerCase();
+
+export const localDate = z.iso
+  .date({ error: "Enter a date as YYYY-MM-DD", abort: true })
+  .refine((date) => date >= "1900" && date < "3000", "Enter a date from 1900 to 2999");
+
+const TIME_ERROR = "Enter a time as HH:mm";
+export const localTime = z.string(TIME_ERROR).regex(/^([01]\d|2[0-3]):[0-5]\d$/, TIME_ERROR);
+
+export const instant = z.iso.datetime({
+  offset: true,
+  error: "Enter an ISO 8601 time with an offset, such as 2027-01-06T09:30:00Z",
+});
+
+export const flag = (label: string) => z.boolean(`${label} must be true or false`);
+
+export const body = <Shape extends z.ZodRawShape>(shape: Shape) =>
+  z.object(shape, "The body must be a JSON object");
+
+export const count = z.int().nonnegative();
+export const rate = z.number().min(0).max(1).nullable();
+
+export const revision = count.describe(
+  "Grows with every change to this member's tasks. Of two answers, the higher one is the newer.",
+);

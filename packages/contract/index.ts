@@ -1,0 +1,11 @@
+export * from "./account";
+export * from "./company";
+export * from "./error";
+export { localDate, localTime } from "./fields";
+export * from "./limits";
+export * from "./notification";
+export * from "./profile";
+export * from "./stats";
+export * from "./task";
+export * from "./team";
+export * from "./week";

@@ -1,0 +1,23 @@
+/** Lengths count Unicode code points, after trimming. */
+export const LIMITS = {
+  jsonBodyBytes: 64 * 1024,
+  photoBytes: 1024 * 1024,
+  photoSide: 512,
+  email: { min: 1, max: 254 },
+  password: { min: 8, max: 256 },
+  displayName: { min: 1, max: 60 },
+  companyName: { min: 2, max: 60 },
+  typeName: { min: 1, max: 40 },
+  title: { min: 1, max: 80 },
+  description: { min: 0, max: 1000 },
+  note: { min: 0, max: 500 },
+  opaqueId: { min: 1, max: 256 },
+  durationMin: { min: 5, max: 480 },
+  points: { min: 0, max: 100 },
+  inviteUses: { min: 1, max: 10_000, default: 50 },
+  inviteDays: { min: 1, max: 365, default: 7 },
+  tasksPerMemberAndDay: 200,
+  monthsAhead: 24,
+} as const;
+
+export const textLength = (text: string): number => [...text.trim()].length;

@@ -1,0 +1,53 @@
+import * as z from "zod";
+
+import { body, flag, instant, localTime, text } from "./fields";
+import { LIMITS } from "./limits";
+
+const prefsFields = body({
+  morning: flag("morning"),
+  midShift: flag("midShift"),
+  endShift: flag("endShift"),
+  completion: flag("completion"),
+  newTask: flag("newTask"),
+  weeklySummary: flag("weeklySummary"),
+  morningTime: localTime,
+});
+
+export const prefsSchema = prefsFields
+  .extend({ userId: z.string() })
+  .meta({ id: "NotificationPrefs" });
+export type NotificationPrefs = z.infer<typeof prefsSchema>;
+
+export const prefsChangeRequest = prefsFields.partial();
+export type PrefsChangeRequest = z.infer<typeof prefsChangeRequest>;
+
+const installationId = text("installationId", LIMITS.opaqueId);
+
+export const deviceRequest = body({
+  installationId,
+  platform: z.enum(["ios", "android", "web"], "Platform must be ios, android or web"),
+  pushHandle: text("pushHandle", { min: 1, max: 4096 }),
+});
+export type DeviceRequest = z.infer<typeof deviceRequest>;
+
+export const pushesQuery = z.object({
+  installationId,
+  after: z
+    .string()
+    .regex(/^\d{0,15}$/, "after must be the id of a push")
+    .optional(),
+});
+
+export const pushSchema = z
+  .object({
+    id: z.string().describe("A whole number as text. Later pushes have higher ones."),
+    kind: z.enum(["newTask", "completion", "weeklySummary"]),
+    title: z.string(),
+    body: z.string(),
+    taskId: z.string().nullable(),
+    createdAt: instant,
+  })
+  .meta({ id: "Push" });
+export type Push = z.infer<typeof pushSchema>;
+
+export const pushesSchema = z.object({ pushes: z.array(pushSchema) });

@@ -1,0 +1,94 @@
+import { BUCKET_UNITS, type DayTally, type History, PERIODS } from "@shiftpoints/rules";
+import * as z from "zod";
+
+import { count, instant, localDate, rate, revision } from "./fields";
+import { taskTypeSchema } from "./team";
+import { figures, memberQuery } from "./week";
+
+const period = z.enum(PERIODS, "Period must be today, week, month or all");
+
+export const statsQuery = memberQuery.extend({ period: period.default("week") });
+
+const range = { from: localDate, to: localDate };
+
+const series = z.array(
+  z.object({
+    ...range,
+    hour: count.optional(),
+    points: count,
+    completed: count,
+    counted: count,
+    completionRate: rate,
+  }),
+);
+
+const historySchema = z.object({
+  days: z
+    .array(z.tuple([localDate, count, count, count, count]))
+    .describe(
+      "date, tasks, completed, task points, bonus points. Tuples keep years of days small.",
+    ),
+  detailFrom: localDate,
+  types: z.array(
+    z.object({ typeId: z.string(), date: localDate.nullable(), tasks: count, completed: count }),
+  ),
+  reopened: z.array(z.object({ date: localDate, dueThrough: localDate, tasks: count })),
+  credits: z.array(
+    z.object({
+      date: localDate,
+      earnedAt: instant,
+      amount: count,
+      kind: z.enum(["task", "bonus"]),
+    }),
+  ),
+});
+export type PackedHistory = z.infer<typeof historySchema>;
+
+export const unpackHistory = (packed: PackedHistory): History => ({
+  ...packed,
+  days: packed.days.map(
+    ([date, tasks, completed, taskPoints, bonusPoints]): DayTally => ({
+      date,
+      tasks,
+      completed,
+      taskPoints,
+      bonusPoints,
+    }),
+  ),
+});
+
+/** What the figures were computed from, so that the phone can compute them again offline. */
+export const statsSourceSchema = z.object({
+  to: localDate,
+  revision,
+  taskTypes: z.array(taskTypeSchema),
+  history: historySchema.describe("From the start of the previous period to today."),
+});
+export type StatsSource = z.infer<typeof statsSourceSchema>;
+
+export const statsSchema = statsSourceSchema
+  .extend({
+    period,
+    ...range,
+    ...figures,
+    missed: count,
+    open: count,
+    previous: z.object({ ...range, ...figures, series }).nullable(),
+    change: z.object({ points: z.number().nullable(), completionRate: z.number().nullable() }),
+    bucketUnit: z.enum(BUCKET_UNITS),
+    series,
+    byType: z.array(
+      z.object({
+        typeId: z.string(),
+        name: z.string(),
+        color: z.string(),
+        completed: count,
+        counted: count,
+      }),
+    ),
+    bestDays: z.array(z.object({ date: localDate, points: count })),
+    weekdayPattern: z.array(rate).length(7),
+    weekdayCounts: z.array(count).length(7),
+  })
+  .meta({ id: "Stats" });
+export type Stats = z.infer<typeof statsSchema>;

@@ -1,0 +1,70 @@
+import * as z from "zod";
+
+import { role } from "./company";
+import { body, count, flag, id, localDate, localTime, rate, text, wholeNumber } from "./fields";
+import { LIMITS } from "./limits";
+
+const weeklyShift = z.object(
+  { weekday: wholeNumber("Weekday", { min: 1, max: 7 }), start: localTime, end: localTime },
+  "A shift needs a weekday, a start and an end",
+);
+
+export const shiftSchema = weeklyShift
+  .extend({ id: z.string(), companyId: z.string(), userId: z.string() })
+  .meta({ id: "Shift" });
+export type Shift = z.infer<typeof shiftSchema>;
+
+export const shiftsRequest = body({
+  userId: id("Choose a member"),
+  shifts: z
+    .array(weeklyShift, "Shifts must be a list")
+    .refine(
+      (shifts) => new Set(shifts.map((shift) => shift.weekday)).size === shifts.length,
+      "A weekday can have one shift",
+    ),
+});
+export type ShiftsRequest = z.infer<typeof shiftsRequest>;
+
+export const shiftsSchema = z.object({ shifts: z.array(shiftSchema) });
+
+export const memberSchema = z
+  .object({
+    userId: z.string(),
+    displayName: z.string(),
+    role,
+    active: z.boolean(),
+    completed: count,
+    counted: count,
+    completionRate: rate,
+    shifts: z.array(shiftSchema),
+  })
+  .meta({ id: "Member" });
+export type Member = z.infer<typeof memberSchema>;
+
+export const teamQuery = z.object({ start: localDate.optional() });
+
+export const teamSchema = z.object({ start: localDate, members: z.array(memberSchema) });
+export type Team = z.infer<typeof teamSchema>;
+
+export const memberChangeRequest = body({ active: flag("Active"), role }).partial();
+export type MemberChangeRequest = z.infer<typeof memberChangeRequest>;
+
+export const taskTypeSchema = z
+  .object({ id: z.string(), companyId: z.string(), name: z.string(), color: z.string() })
+  .meta({ id: "TaskType" });
+export type TaskType = z.infer<typeof taskTypeSchema>;
+
+export const taskTypesSchema = z.object({ taskTypes: z.array(taskTypeSchema) });
+
+const COLOR_ERROR = "Enter a colour as #rrggbb";
+
+export const taskTypeRequest = body({
+  name: text("Name", LIMITS.typeName),
+  color: z
+    .string(COLOR_ERROR)
+    .trim()
+    .regex(/^#([0-9a-fA-F]{3}){1,2}$/, COLOR_ERROR),
+});
+export type TaskTypeRequest = z.infer<typeof taskTypeRequest>;
+
+export const taskTypeChangeRequest = taskTypeRequest.partial();

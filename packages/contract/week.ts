@@ -1,0 +1,33 @@
+import * as z from "zod";
+
+import { count, localDate, localTime, rate, revision } from "./fields";
+import { taskSchema } from "./task";
+
+/** A manager adds `userId` to see a member's view. */
+export const memberQuery = z.object({ userId: z.string().optional() });
+export const weekQuery = memberQuery.extend({ start: localDate.optional() });
+
+export const figures = {
+  completed: count,
+  counted: count,
+  completionRate: rate,
+  points: count.describe("Includes the bonus."),
+  bonusPoints: count,
+};
+
+export const daySchema = z
+  .object({
+    date: localDate,
+    shift: z.object({ start: localTime, end: localTime }).nullable(),
+    tasks: z.array(taskSchema),
+    ...figures,
+    revision,
+  })
+  .meta({ id: "Day" });
+export type Day = z.infer<typeof daySchema>;
+
+export const weekSchema = z.object({ start: localDate, days: z.array(daySchema).length(7) });
+export type Week = z.infer<typeof weekSchema>;
+
+export const completedSchema = z.object({ task: taskSchema, day: daySchema });
+export type Completed = z.infer<typeof completedSchema>;

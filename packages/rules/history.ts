@@ -1,0 +1,79 @@
+import { compareText, type Instant, type LocalDate } from "./calendar";
+import { bonusEarnedAt, DAILY_BONUS, type DayTally, tallyDay } from "./day";
+import type { TaskFacts } from "./task";
+
+/** How many days back a history keeps each day's types apart: enough for any This Month. */
+export const DETAIL_DAYS = 31;
+
+/** Tasks of one type on one date. A null date pools all the days that have no rows of their own. */
+export type TypeTally = {
+  typeId: string;
+  date: LocalDate | null;
+  tasks: number;
+  completed: number;
+};
+
+/** Uncompleted tasks that a manager reopened after their date. */
+export type ReopenedTally = { date: LocalDate; dueThrough: LocalDate; tasks: number };
+
+/** A PointEntry, with the moment at which it was earned. */
+export type Credit = { date: LocalDate; earnedAt: Instant; amount: number; kind: "task" | "bonus" };
+
+/** A member's work, tallied. Every figure on Performance is computed from this. */
+export type History = {
+  /** Each day that has tasks, oldest first. */
+  days: DayTally[];
+  /** Days from this date on, and days in `reopened`, have their own rows in `types`. */
+  detailFrom: LocalDate;
+  types: TypeTally[];
+  /** Those that can still be completed. */
+  reopened: ReopenedTally[];
+  /** Today's and yesterday's, for the hourly series. */
+  credits: Credit[];
+};
+
+type TasksOfDay = { date: LocalDate; tasks: readonly (TaskFacts & { typeId: string })[] };
+
+function creditsOf({ date, tasks }: TasksOfDay): Credit[] {
+  const credits = tasks.flatMap(({ completedAt, points }): Credit[] =>
+    completedAt ? [{ date, earnedAt: completedAt, amount: points, kind: "task" }] : [],
+  );
+  const earnedAt = bonusEarnedAt(tasks);
+  return earnedAt ? [...credits, { date, earnedAt, amount: DAILY_BONUS, kind: "bonus" }] : credits;
+}
+
+/** Counts some days again from their tasks, so doing it twice changes nothing. */
+export function recountDays(history: History, days: readonly TasksOfDay[]): History {
+  const recounted = new Set<LocalDate | null>(days.map((day) => day.date));
+  const untouched = <Row extends { date: LocalDate | null }>(rows: Row[]) =>
+    rows.filter((row) => !recounted.has(row.date));
+  const tasks = days.flatMap((day) => day.tasks);
+  const detailed = new Set(history.types.map((row) => row.date));
+
+  return {
+    detailFrom: history.detailFrom,
+    days: [
+      ...untouched(history.days),
+      ...days.filter((day) => day.tasks.length > 0).map((day) => tallyDay(day.date, day.tasks)),
+    ].sort((a, b) => compareText(a.date, b.date)),
+    types: [
+      ...untouched(history.types),
+      // An old day's share of the pooled rows is unknown, so those stay as they are.
+      ...tasks
+        .filter(({ date }) => date >= history.detailFrom || detailed.has(date))
+        .map(({ typeId, date, completedAt }) => ({
+          typeId,
+          date,
+          tasks: 1,
+          completed: completedAt ? 1 : 0,
+        })),
+    ],
+    reopened: [
+      ...untouched(history.reopened),
+      ...tasks
+        .filter((task) => !task.completedAt && task.dueThrough > task.date)
+        .map(({ date, dueThrough }) => ({ date, dueThrough, tasks: 1 })),
+    ],
+    credits: [...untouched(history.credits), ...days.flatMap(creditsOf)],
+  };
+}

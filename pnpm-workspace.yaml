@@ -1,0 +1,22 @@
+packages:
+  - apps/*
+  - packages/*
+  - infra
+  - e2e
+  - bench
+
+allowBuilds:
+  esbuild: true
+  sharp: true
+
+# The lock file pins every version, so a waiting period adds nothing.
+minimumReleaseAge: 0
+
+overrides:
+  # A peer of react-native-worklets that would otherwise float past our React Native.
+  "@react-native/metro-config": 0.86.3
+
+peerDependencyRules:
+  allowedVersions:
+    # Same PostgreSQL major; the backup tests cover the pair.
+    "@electric-sql/pglite-tools>@electric-sql/pglite": 0.6.4

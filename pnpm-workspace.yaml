@@ -15,8 +15,3 @@ minimumReleaseAge: 0
 overrides:
   # A peer of react-native-worklets that would otherwise float past our React Native.
   "@react-native/metro-config": 0.86.3
-
-peerDependencyRules:
-  allowedVersions:
-    # Same PostgreSQL major; the backup tests cover the pair.
-    "@electric-sql/pglite-tools>@electric-sql/pglite": 0.6.4

@@ -1,3 +1,4 @@
+export * from "./badges";
 export * from "./calendar";
 export * from "./completion";
 export * from "./day";

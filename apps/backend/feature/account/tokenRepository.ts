@@ -1,0 +1,81 @@
+import { companies, memberships, passwordResets, tokens, users } from "@shiftpoints/infra/schema";
+import { DAY_MS, type Instant, toInstant } from "@shiftpoints/rules";
+import { and, desc, eq, gt, lte, sql } from "drizzle-orm";
+
+import { prepared, type Session, type Slot } from "../../infra/database/database";
+
+const TOKEN_LIFE_MS = 30 * DAY_MS;
+
+/** A token that was last used at this moment or earlier has expired. */
+export const oldestLiveUse = (now: number): Instant => toInstant(now - TOKEN_LIFE_MS);
+
+/** The token's user, with the active membership if there is one and else an ended one. */
+export const findTokenOwner = prepared(
+  "findTokenOwner",
+  (db, slot: Slot<{ hash: string; usedAfter: Instant }>) =>
+    db
+      .select({
+        userId: tokens.userId,
+        tokenHash: tokens.hash,
+        usedAt: tokens.usedAt,
+        membership: {
+          id: memberships.id,
+          companyId: memberships.companyId,
+          role: memberships.role,
+          active: memberships.active,
+        },
+        zone: companies.timeZone,
+      })
+      .from(tokens)
+      .leftJoin(memberships, eq(memberships.userId, tokens.userId))
+      .leftJoin(companies, eq(companies.id, memberships.companyId))
+      .where(and(eq(tokens.hash, slot("hash")), gt(tokens.usedAt, slot("usedAfter"))))
+      .orderBy(desc(memberships.active)),
+);
+
+export const touchToken = prepared("touchToken", (db, slot: Slot<{ hash: string; now: Instant }>) =>
+  db
+    .update(tokens)
+    .set({ usedAt: sql`${slot("now")}` })
+    .where(eq(tokens.hash, slot("hash"))),
+);
+
+export async function insertToken(db: Session, token: typeof tokens.$inferInsert) {
+  await db.insert(tokens).values(token);
+}
+
+export async function deleteToken(db: Session, hash: string) {
+  await db.delete(tokens).where(eq(tokens.hash, hash));
+}
+
+/** Does nothing for an unknown address, in the same one statement. */
+export async function insertPasswordReset(
+  db: Session,
+  { email, hash, expiresAt }: { email: string; hash: string; expiresAt: Instant },
+): Promise<boolean> {
+  const inserted = await db
+    .insert(passwordResets)
+    .select(sql`select ${hash}, id, ${expiresAt}::timestamptz from users where email = ${email}`)
+    .returning();
+  return inserted.length > 0;
+}
+
+export async function findPasswordReset(db: Session, hash: string, now: number) {
+  const [owner] = await db
+    .select({ userId: users.id, email: users.email })
+    .from(passwordResets)
+    .innerJoin(users, eq(users.id, passwordResets.userId))
+    .where(and(eq(passwordResets.hash, hash), gt(passwordResets.expiresAt, toInstant(now))));
+  return owner;
+}
+
+/** Ends every sign-in and reset link of a user. */
+export async function deleteTokensOf(tx: Session, userId: string) {
+  await tx.delete(passwordResets).where(eq(passwordResets.userId, userId));
+  await tx.delete(tokens).where(eq(tokens.userId, userId));
+}
+
+export async function deleteExpiredTokens(db: Session, now: number) {
+  await db.delete(tokens).where(lte(tokens.usedAt, oldestLiveUse(now)));
+  await db.delete(passwordResets).where(lte(passwordResets.expiresAt, toInstant(now)));
+}

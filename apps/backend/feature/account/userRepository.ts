@@ -1,0 +1,55 @@
+import type { Me } from "@shiftpoints/contract";
+import { companies, memberships, users } from "@shiftpoints/infra/schema";
+import { and, eq, sql } from "drizzle-orm";
+
+import { onlyRow, prepared, type Session, type Slot } from "../../infra/database/database";
+import { membershipFields } from "../company/companyRepository";
+import { PHOTOS_PATH } from "../profile/photoRepository";
+
+/** For a statement that joins `users` to another table. */
+export const userFields = {
+  id: users.id,
+  email: users.email,
+  displayName: users.displayName,
+  photoUrl: sql<
+    string | null
+  >`(select ${PHOTOS_PATH}::text || p.id from photos p where p.user_id = users.id)`,
+  createdAt: users.createdAt,
+};
+
+const selectMe = prepared("selectMe", (db, slot: Slot<{ userId: string }>) =>
+  db
+    .select({ user: userFields, membership: membershipFields, company: companies })
+    .from(users)
+    .leftJoin(memberships, and(eq(memberships.userId, users.id), sql`${memberships.active}`))
+    .leftJoin(companies, eq(companies.id, memberships.companyId))
+    .where(eq(users.id, slot("userId"))),
+);
+
+export const readMe = (db: Session, userId: string): Promise<Me> =>
+  selectMe(db, { userId }).then(onlyRow);
+
+/** The new user's id, unless the address is taken. */
+export async function insertUser(db: Session, user: typeof users.$inferInsert) {
+  const [inserted] = await db
+    .insert(users)
+    .values(user)
+    .onConflictDoNothing()
+    .returning({ id: users.id });
+  return inserted?.id;
+}
+
+const credentials = { id: users.id, passwordHash: users.passwordHash };
+
+export async function findCredentials(db: Session, email: string) {
+  const [found] = await db.select(credentials).from(users).where(eq(users.email, email));
+  return found;
+}
+
+/** Puts changes to one user's password, tokens and memberships in a row. */
+export const lockUser = (tx: Session, userId: string) =>
+  tx.select(credentials).from(users).where(eq(users.id, userId)).for("no key update").then(onlyRow);
+
+export async function savePasswordHash(tx: Session, userId: string, passwordHash: string) {
+  await tx.update(users).set({ passwordHash }).where(eq(users.id, userId));
+}

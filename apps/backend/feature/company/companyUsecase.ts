@@ -1,0 +1,107 @@
+import { randomInt } from "node:crypto";
+
+import type { CreateCompanyRequest, InviteCode, Joined } from "@shiftpoints/contract";
+import { DAY_MS, toInstant } from "@shiftpoints/rules";
+
+import type { Session } from "../../infra/database/database";
+import { ApiError } from "../../lib/apiError";
+import type { Services } from "../../lib/services";
+import type { ActiveMember } from "../../middleware/guards";
+import { rateLimit } from "../../middleware/rateLimit";
+import { lockUser } from "../account/userRepository";
+import {
+  findInvite,
+  hasActiveMembership,
+  insertCompany,
+  insertInvite,
+  saveMembership,
+  spendInvite,
+} from "./companyRepository";
+import { insertTaskTypes } from "./taskTypeRepository";
+
+const STARTER_TYPES = [
+  { name: "General", color: "#57534e" },
+  { name: "Cleaning", color: "#0369a1" },
+  { name: "Maintenance", color: "#b45309" },
+  { name: "Service", color: "#047857" },
+];
+
+// Of each set of look-alikes (0 O, 1 I L, 2 Z, 5 S, 6 G, 8 B, U V) at most one is here.
+const CODE_ALPHABET = "ABCDEFGHJKMNPQRSTVWXYZ3479";
+const CODE_LENGTH = 8;
+
+const newCode = () =>
+  Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join(
+    "",
+  );
+
+const wrongCodes = rateLimit({ what: "wrong codes", most: 10, minutes: 15 });
+
+function codeNotValid(status: 404 | 410) {
+  const message = "Code not valid";
+  return new ApiError(status, "code_not_valid", message, { fields: { code: message } });
+}
+
+async function lockUserWithoutCompany(tx: Session, userId: string) {
+  await lockUser(tx, userId);
+  if (await hasActiveMembership(tx, userId)) {
+    throw new ApiError(409, "already_member", "You already belong to a company");
+  }
+}
+
+export function createCompanyUsecase({ database: { db, transaction }, clock }: Services) {
+  async function invite(
+    caller: ActiveMember,
+    terms: { maxUses: number; expiresInDays: number },
+  ): Promise<InviteCode> {
+    const inserted = await insertInvite(db, {
+      code: newCode(),
+      companyId: caller.companyId,
+      createdBy: caller.userId,
+      expiresAt: toInstant(clock() + terms.expiresInDays * DAY_MS),
+      maxUses: terms.maxUses,
+    });
+    return inserted ?? invite(caller, terms);
+  }
+
+  return {
+    invite,
+
+    create: (userId: string, request: CreateCompanyRequest): Promise<Joined> =>
+      transaction(async (tx) => {
+        await lockUserWithoutCompany(tx, userId);
+        const joinedAt = toInstant(clock());
+        const company = await insertCompany(tx, { ...request, createdAt: joinedAt });
+        const companyId = company.id;
+        await insertTaskTypes(tx, companyId, STARTER_TYPES);
+        const membership = await saveMembership(tx, {
+          companyId,
+          userId,
+          role: "manager",
+          joinedAt,
+        });
+        return { company, membership };
+      }),
+
+    async join(userId: string, code: string): Promise<Joined> {
+      const presented = { code, userId, now: clock() };
+      const found = await findInvite(db, presented);
+      const company = await wrongCodes.guess(db, userId, presented.now, async () =>
+        found?.isUsable ? found.company : null,
+      );
+      if (!company) throw codeNotValid(found ? 410 : 404);
+
+      return transaction(async (tx) => {
+        await lockUserWithoutCompany(tx, userId);
+        if (!(await spendInvite(tx, presented))) throw codeNotValid(410);
+        const membership = await saveMembership(tx, {
+          companyId: company.id,
+          userId,
+          role: "employee",
+          joinedAt: toInstant(presented.now),
+        });
+        return { company, membership };
+      });
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import type { NotificationPrefs, PrefsChangeRequest } from "@shiftpoints/contract";
+import { type StoredPrefs, users } from "@shiftpoints/infra/schema";
+import { eq, sql } from "drizzle-orm";
+
+import { onlyRow, prepared, type Session, type Slot } from "../../infra/database/database";
+
+export const DEFAULT_PREFS: StoredPrefs = {
+  morning: true,
+  midShift: true,
+  endShift: true,
+  completion: true,
+  newTask: true,
+  weeklySummary: true,
+  morningTime: "07:00",
+};
+
+const selectPrefs = prepared("selectPrefs", (db, slot: Slot<{ userId: string }>) =>
+  db
+    .select({ prefs: users.prefs })
+    .from(users)
+    .where(eq(users.id, slot("userId"))),
+);
+
+export async function readPrefs(db: Session, userId: string): Promise<NotificationPrefs> {
+  return { userId, ...onlyRow(await selectPrefs(db, { userId })).prefs };
+}
+
+/** Merged in the database, so two toggles saved at once both hold. */
+export async function changePrefs(
+  db: Session,
+  userId: string,
+  change: PrefsChangeRequest,
+): Promise<NotificationPrefs> {
+  const changed = await db
+    .update(users)
+    .set({ prefs: sql`prefs || ${JSON.stringify(change)}::jsonb` })
+    .where(eq(users.id, userId))
+    .returning({ prefs: users.prefs });
+  return { userId, ...onlyRow(changed).prefs };
+}

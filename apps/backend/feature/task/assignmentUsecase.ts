@@ -1,0 +1,161 @@
+import { randomUUID } from "node:crypto";
+
+import { type AssignTaskRequest, LIMITS, type TaskChangeRequest } from "@shiftpoints/contract";
+import {
+  addMonths,
+  dateAt,
+  type LocalDate,
+  laterOf,
+  taskStatus,
+  toInstant,
+} from "@shiftpoints/rules";
+
+import type { Session } from "../../infra/database/database";
+import { ApiError, invalidField, notFound } from "../../lib/apiError";
+import type { Services } from "../../lib/services";
+import type { ActiveMember } from "../../middleware/guards";
+import { listTaskTypes } from "../company/taskTypeRepository";
+import { queuePush } from "../push/pushRepository";
+import { newTaskPush } from "../push/pushTexts";
+import { type LockedMember, lockMembers } from "../team/memberRepository";
+import { applyTaskChange } from "./taskChange";
+import { findTask, lockTaskId, type TaskRow } from "./taskRepository";
+import { type TaskRecord, toTask } from "./taskView";
+
+const NOT_DONE = { note: null, completedAt: null, receivedAt: null };
+
+function checkDate(date: LocalDate, today: LocalDate) {
+  if (date < today) throw invalidField("date", "Choose today or a later date");
+  if (date > addMonths(today, LIMITS.monthsAhead)) {
+    throw invalidField("date", `A task can be at most ${LIMITS.monthsAhead / 12} years ahead`);
+  }
+}
+
+function activeAssignee(members: LockedMember[], userId: string): string {
+  const member = members.find((locked) => locked.userId === userId);
+  if (!member) throw notFound("Member", "assigneeId");
+  if (!member.active) throw invalidField("assigneeId", "This member was removed from the company");
+  return member.id;
+}
+
+async function checkType(tx: Session, caller: ActiveMember, typeId: string) {
+  const types = await listTaskTypes(tx, caller);
+  if (!types.some(({ id }) => id === typeId)) throw notFound("Type", "typeId");
+}
+
+function checkNotCompleted(task: TaskRow) {
+  if (task.completedAt) {
+    throw new ApiError(409, "task_completed", "This task is completed. Reopen it first.");
+  }
+}
+
+/** A task that the caller may see: their own, or any of the company's for a manager. */
+export async function visibleTask(db: Session, caller: ActiveMember, id: string) {
+  const task = await findTask(db, id);
+  if (task?.companyId !== caller.companyId) throw notFound("Task");
+  if (caller.role !== "manager" && task.assigneeId !== caller.userId) throw notFound("Task");
+  return task;
+}
+
+/** Locks a task, its assignee and perhaps a new one, and gives the task as it then is. */
+async function lockTask(tx: Session, caller: ActiveMember, id: string, newAssigneeId?: string) {
+  await lockTaskId(tx, { id });
+  const { assigneeId } = await visibleTask(tx, caller, id);
+  const members = await lockMembers(tx, caller.companyId, [
+    assigneeId,
+    newAssigneeId ?? assigneeId,
+  ]);
+  const assignee = members.find((member) => member.userId === assigneeId);
+  if (!assignee) throw notFound("Task");
+  const before: TaskRecord & TaskRow = {
+    ...(await visibleTask(tx, caller, id)),
+    memberId: assignee.id,
+  };
+  return { before, members };
+}
+
+export function createAssignmentUsecase({ database: { transaction }, clock }: Services) {
+  /** Read once the locks are held, so that stored times follow the order of the changes. */
+  function present({ zone }: ActiveMember) {
+    const now = clock();
+    return { now: toInstant(now), today: dateAt(now, zone), zone };
+  }
+
+  return {
+    assign: (caller: ActiveMember, { id = randomUUID(), ...request }: AssignTaskRequest) =>
+      transaction(async (tx) => {
+        await lockTaskId(tx, { id });
+        const repeated = await findTask(tx, id);
+        if (repeated?.companyId === caller.companyId)
+          return toTask(repeated, present(caller).today);
+        if (repeated) throw new ApiError(409, "id_taken", "This id is taken. Send another.");
+
+        const members = await lockMembers(tx, caller.companyId, [request.assigneeId]);
+        const { now, today, zone } = present(caller);
+        checkDate(request.date, today);
+        const after: TaskRow = {
+          ...request,
+          ...NOT_DONE,
+          id,
+          companyId: caller.companyId,
+          memberId: activeAssignee(members, request.assigneeId),
+          assignerId: caller.userId,
+          description: request.description ?? "",
+          dueThrough: request.date,
+          givenAt: now,
+          reopenedAt: null,
+          updatedAt: now,
+        };
+        await checkType(tx, caller, after.typeId);
+        await applyTaskChange(tx, { before: null, after, today, zone });
+        await queuePush(tx, after.memberId, newTaskPush(after));
+        return toTask(await visibleTask(tx, caller, id), today);
+      }),
+
+    edit: (caller: ActiveMember, id: string, change: TaskChangeRequest) =>
+      transaction(async (tx) => {
+        const { before, members } = await lockTask(tx, caller, id, change.assigneeId);
+        checkNotCompleted(before);
+        const { now, today, zone } = present(caller);
+        const edited = { ...before, ...change };
+        const after = { ...edited, description: edited.description ?? "", updatedAt: now };
+
+        if (after.date !== before.date) {
+          checkDate(after.date, today);
+          after.dueThrough = after.date;
+          after.givenAt = now;
+        }
+        const isReassigned = after.assigneeId !== before.assigneeId;
+        if (isReassigned) {
+          after.memberId = activeAssignee(members, after.assigneeId);
+          after.assignerId = caller.userId;
+          after.givenAt = now;
+        }
+        if (after.typeId !== before.typeId) await checkType(tx, caller, after.typeId);
+
+        await applyTaskChange(tx, { before, after, today, zone });
+        if (isReassigned) await queuePush(tx, after.memberId, newTaskPush(after));
+        return toTask(await visibleTask(tx, caller, id), today);
+      }),
+
+    remove: (caller: ActiveMember, id: string) =>
+      transaction(async (tx) => {
+        const { before } = await lockTask(tx, caller, id);
+        checkNotCompleted(before);
+        await applyTaskChange(tx, { before, after: null, ...present(caller) });
+      }),
+
+    reopen: (caller: ActiveMember, id: string) =>
+      transaction(async (tx) => {
+        const { before } = await lockTask(tx, caller, id);
+        const { now, today, zone } = present(caller);
+        // A repeated request must not move the reopening past a tap that is still on its way.
+        if (taskStatus(before, today) !== "assigned") {
+          const dueThrough = laterOf(before.date, today);
+          const after = { ...before, ...NOT_DONE, dueThrough, reopenedAt: now, updatedAt: now };
+          await applyTaskChange(tx, { before, after, today, zone });
+        }
+        return toTask(await visibleTask(tx, caller, id), today);
+      }),
+  };
+}

@@ -1,0 +1,80 @@
+import type { Completed, CompleteRequest } from "@shiftpoints/contract";
+import { dateAt, judgeCompletion, tallyDay, toInstant } from "@shiftpoints/rules";
+
+import type { Session } from "../../infra/database/database";
+import { ApiError } from "../../lib/apiError";
+import { isId } from "../../lib/ids";
+import type { Services } from "../../lib/services";
+import type { ActiveMember } from "../../middleware/guards";
+import { completionPush } from "../push/pushTexts";
+import { lockMembers } from "../team/memberRepository";
+import { settleDay } from "./ledger";
+import { saveCompletion, selectDayOfTask } from "./ledgerRepository";
+import { toDay, toTask } from "./taskView";
+
+const taskChanged = () => new ApiError(409, "task_changed", "Task changed by your manager.");
+
+const REFUSALS = {
+  reopened: taskChanged,
+  task_not_due: () => new ApiError(422, "task_not_due", "This task is not due yet."),
+  task_missed: () =>
+    new ApiError(422, "task_missed", "This task was missed. Your manager can reopen it."),
+};
+
+export function createCompletionUsecase({ database, clock }: Services) {
+  /** Null if another change to this member's tasks came between reading the day and saving it. */
+  async function attempt(
+    db: Session,
+    { memberId, zone }: ActiveMember,
+    taskId: string,
+    request: CompleteRequest,
+  ): Promise<Completed | null> {
+    const actionId = request.actionId ?? null;
+    const [day] = await selectDayOfTask(db, { memberId, taskId, actionId });
+    const task = day?.tasks.find(({ id }) => id === taskId);
+    if (!day || !task) throw taskChanged();
+
+    const now = clock();
+    const today = dateAt(now, zone);
+    const { date, points } = task;
+    const claimedAt = request.completedAt ? Date.parse(request.completedAt) : now;
+    const verdict = judgeCompletion(task, { claimedAt, wasApplied: day.wasApplied }, now, zone);
+    if (verdict.outcome === "already_completed") {
+      return { task: toTask(task, today), day: toDay(day, date, today) };
+    }
+    if (verdict.outcome !== "completed") throw REFUSALS[verdict.outcome]();
+
+    const receivedAt = toInstant(now);
+    const completion = { note: request.note, completedAt: verdict.completedAt, receivedAt };
+    const done = { ...task, ...completion, updatedAt: receivedAt };
+    const tasks = day.tasks.map((other) => (other === task ? done : other));
+    const settled = settleDay({ ...day, date }, tasks);
+    const push = completionPush(done, settled.bonusPoints - tallyDay(date, day.tasks).bonusPoints);
+
+    const [saved] = await saveCompletion(db, {
+      ...settled,
+      ...completion,
+      ...push,
+      points,
+      actionId,
+    });
+    if (!saved) return null;
+    const schedule = { revision: saved.revision, shifts: day.shifts, tasks };
+    return { task: toTask(done, today), day: toDay(schedule, date, today) };
+  }
+
+  return async function complete(caller: ActiveMember, id: string, request: CompleteRequest) {
+    if (!isId(id)) throw taskChanged();
+    const taskId = id.toLowerCase();
+
+    // Nearly always there is no race, and two statements do. A loser waits its turn for the lock.
+    const completed =
+      (await attempt(database.db, caller, taskId, request)) ??
+      (await database.transaction(async (tx) => {
+        await lockMembers(tx, caller.companyId, [caller.userId]);
+        return attempt(tx, caller, taskId, request);
+      }));
+    if (!completed) throw new Error("A member's revision moved while their row was locked");
+    return completed;
+  };
+}

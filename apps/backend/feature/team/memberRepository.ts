@@ -1,0 +1,65 @@
+import { companies, memberships, type WeeklyShift } from "@shiftpoints/infra/schema";
+import { and, eq, type Placeholder, sql } from "drizzle-orm";
+
+import { prepared, type Session, type Slot } from "../../infra/database/database";
+import type { MemberKey } from "../../middleware/guards";
+
+export const isMember = (companyId: string | Placeholder, userId: string | Placeholder) =>
+  and(eq(memberships.companyId, companyId), eq(memberships.userId, userId));
+
+const selectLocked = prepared(
+  "lockMembers",
+  (db, slot: Slot<{ companyId: string; one: string; other: string }>) =>
+    db
+      .select({
+        id: memberships.id,
+        userId: memberships.userId,
+        role: memberships.role,
+        active: memberships.active,
+      })
+      .from(memberships)
+      .where(
+        sql`user_id in (${slot("one")}, ${slot("other")}) and company_id = ${slot("companyId")}`,
+      )
+      .orderBy(memberships.id)
+      .for("no key update"),
+);
+
+export type LockedMember = Awaited<ReturnType<typeof selectLocked>>[number];
+
+/** Always in the order of their ids, so that two reassignments cannot wait for each other. */
+export const lockMembers = (
+  tx: Session,
+  companyId: string,
+  [one, other = one]: [string, string?],
+): Promise<LockedMember[]> => selectLocked(tx, { companyId, one, other });
+
+/** Puts changes to one company's roles in a row. */
+export async function lockCompany(tx: Session, companyId: string) {
+  await tx.select().from(companies).where(eq(companies.id, companyId)).for("no key update");
+}
+
+export const countActiveManagers = (tx: Session, companyId: string): Promise<number> =>
+  tx.$count(memberships, sql`company_id = ${companyId} and active and role = 'manager'`);
+
+export async function updateMember(tx: Session, before: LockedMember, after: LockedMember) {
+  const newestInvite = sql`(select coalesce(max(serial), 0) from invite_codes)`;
+  await tx
+    .update(memberships)
+    .set({
+      role: after.role,
+      active: after.active,
+      barredThroughInvite: before.active && !after.active ? newestInvite : undefined,
+    })
+    .where(eq(memberships.id, before.id));
+}
+
+/** The member's id, if there is such a member. */
+export async function saveShifts(db: Session, key: MemberKey, shifts: WeeklyShift[]) {
+  const [member] = await db
+    .update(memberships)
+    .set({ shifts })
+    .where(isMember(key.companyId, key.userId))
+    .returning({ id: memberships.id });
+  return member?.id;
+}

@@ -1,0 +1,59 @@
+import type { Member, MemberChangeRequest, Shift, ShiftsRequest } from "@shiftpoints/contract";
+import { dateAt } from "@shiftpoints/rules";
+
+import { onlyRow } from "../../infra/database/database";
+import { ApiError, notFound } from "../../lib/apiError";
+import type { Services } from "../../lib/services";
+import type { ActiveMember } from "../../middleware/guards";
+import { readMember, toShifts } from "../../query/teamQuery";
+import { lockUser } from "../account/userRepository";
+import { hasActiveMembership } from "../company/companyRepository";
+import { keepEarnedBadges } from "../profile/badgeRepository";
+import { deletePushesOf } from "../push/pushRepository";
+import {
+  countActiveManagers,
+  lockCompany,
+  lockMembers,
+  saveShifts,
+  updateMember,
+} from "./memberRepository";
+
+export function createTeamUsecase({ database: { db, transaction }, clock }: Services) {
+  return {
+    changeMember: (
+      { companyId, zone }: ActiveMember,
+      userId: string,
+      change: MemberChangeRequest,
+    ): Promise<Member> =>
+      transaction(async (tx) => {
+        const today = dateAt(clock(), zone);
+        await lockCompany(tx, companyId);
+        await readMember(tx, { companyId, userId }, today);
+        // The user before the member, as joining does.
+        await lockUser(tx, userId);
+        const before = onlyRow(await lockMembers(tx, companyId, [userId]));
+        const after = { ...before, ...change };
+
+        if (after.active && !before.active && (await hasActiveMembership(tx, userId))) {
+          throw new ApiError(409, "already_member", "This person now belongs to another company");
+        }
+        if (before.active && !after.active) {
+          await keepEarnedBadges(tx, before.id, { today, zone });
+          await deletePushesOf(tx, before.id);
+        }
+        await updateMember(tx, before, after);
+        if ((await countActiveManagers(tx, companyId)) === 0) {
+          throw new ApiError(409, "last_manager", "A company needs at least one active manager");
+        }
+        return readMember(tx, { companyId, userId }, today);
+      }),
+
+    async replaceShifts({ companyId }: ActiveMember, request: ShiftsRequest): Promise<Shift[]> {
+      const key = { companyId, userId: request.userId };
+      const shifts = request.shifts.toSorted((a, b) => a.weekday - b.weekday);
+      const memberId = await saveShifts(db, key, shifts);
+      if (!memberId) throw notFound("Member", "userId");
+      return toShifts(memberId, key, shifts);
+    },
+  };
+}

@@ -1,0 +1,54 @@
+import { DrizzleQueryError, type Placeholder, sql } from "drizzle-orm";
+import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
+
+/** Runs statements, inside a transaction or each on its own. */
+export type Session = Omit<PgDatabase<PgQueryResultHKT>, "transaction">;
+
+export type Database = {
+  /** Not for use inside `transaction`: the embedded database has one connection. */
+  db: Session;
+  transaction: <Result>(work: (tx: Session) => Promise<Result>) => Promise<Result>;
+  close: () => Promise<void>;
+};
+
+/** Stands for one of a statement's values while the statement is built. */
+export type Slot<Values> = (name: keyof Values & string) => Placeholder;
+
+type Prepared<Result> = { execute: (values: Record<string, unknown>) => Promise<Result> };
+
+/** A statement that is built, parsed and planned once per connection. */
+export function prepared<Values extends Record<string, unknown>, Result>(
+  name: string,
+  build: (db: Session, slot: Slot<Values>) => { prepare: (name: string) => Prepared<Result> },
+) {
+  const statements = new WeakMap<Session, Prepared<Result>>();
+  return (db: Session, values: Values): Promise<Result> => {
+    let statement = statements.get(db);
+    if (!statement) {
+      statement = build(db, sql.placeholder).prepare(name);
+      statements.set(db, statement);
+    }
+    return statement.execute(values);
+  };
+}
+
+/** The row of a statement that always gives one. */
+export function onlyRow<Row>([row]: Row[]): Row {
+  if (!row) throw new Error("A statement gave no row");
+  return row;
+}
+
+export class NoConnectionError extends Error {}
+
+/** The SQLSTATE of a failed statement, if the database itself answered. */
+export const sqlStateOf = ({ cause }: DrizzleQueryError): string | null =>
+  cause && "severity" in cause && "code" in cause ? String(cause.code) : null;
+
+// Connection lost, out of resources, shutting down, I/O error, or a standby after a failover.
+const OUTAGE_STATES = /^(08|53|57|58|25006|25P03)/;
+
+export function isUnreachable(error: unknown): boolean {
+  if (!(error instanceof DrizzleQueryError)) return error instanceof NoConnectionError;
+  const state = sqlStateOf(error);
+  return state === null || OUTAGE_STATES.test(state);
+}

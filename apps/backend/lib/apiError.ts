@@ -1,0 +1,24 @@
+type Status = 400 | 401 | 403 | 404 | 409 | 410 | 413 | 422 | 429 | 500 | 503;
+
+/** A refusal that can be thrown anywhere. Its message is shown to a person. */
+export class ApiError extends Error {
+  constructor(
+    readonly status: Status,
+    readonly code: string,
+    message: string,
+    readonly details: { fields?: Record<string, string>; retryAfterSeconds?: number } = {},
+  ) {
+    super(message);
+  }
+}
+
+export const invalidField = (field: string, message: string) =>
+  new ApiError(400, "invalid_request", message, { fields: { [field]: message } });
+
+/** Also for a record that the caller may not see. `field` is where the request named it. */
+export function notFound(what: string, field?: string): ApiError {
+  const message = `${what} not found`;
+  return new ApiError(404, "not_found", message, field ? { fields: { [field]: message } } : {});
+}
+
+export const managerOnly = () => new ApiError(403, "manager_only", "Only a manager can do this");

@@ -1,0 +1,56 @@
+import { hash } from "node:crypto";
+import { gzipSync } from "node:zlib";
+
+import { type ErrorBody, SERVER_TIME_HEADER } from "@shiftpoints/contract";
+import { toInstant } from "@shiftpoints/rules";
+import type { Context } from "hono";
+import { accepts } from "hono/accepts";
+
+import type { ApiError } from "./apiError";
+
+// Hono's etag and compress middleware read the answer back through web streams, which costs more
+// than the rest of a request. Here both work on the bytes before there is a Response.
+
+const COMPRESS_FROM_BYTES = 8 * 1024;
+const GZIP_LEVEL = 4;
+
+type HeaderValues = Record<string, string>;
+
+/** The headers of every answer. Any origin may call: there are no cookies to borrow. */
+export const commonHeaders = (arrivedAt: number): HeaderValues => ({
+  "cache-control": "no-store",
+  "x-content-type-options": "nosniff",
+  "access-control-allow-origin": "*",
+  "access-control-expose-headers": `etag, retry-after, ${SERVER_TIME_HEADER}`,
+  [SERVER_TIME_HEADER]: toInstant(arrivedAt),
+});
+
+const acceptsGzip = (c: Context) =>
+  accepts(c, { header: "Accept-Encoding", supports: ["gzip"], default: "identity" }) === "gzip";
+
+export function jsonResponse(c: Context, value: unknown, status: number, headers: HeaderValues) {
+  const body = Buffer.from(JSON.stringify(value));
+
+  if (status === 200 && (c.req.method === "GET" || c.req.method === "HEAD")) {
+    const tag = `"${hash("sha1", body, "base64url")}"`;
+    headers.etag = `W/${tag}`;
+    const known = c.req.header("if-none-match");
+    if (known === "*" || known?.includes(tag)) return new Response(null, { status: 304, headers });
+  }
+
+  headers["content-type"] = "application/json";
+  if (body.length < COMPRESS_FROM_BYTES) return new Response(body, { status, headers });
+
+  headers.vary = "accept-encoding";
+  if (!acceptsGzip(c)) return new Response(body, { status, headers });
+  headers["content-encoding"] = "gzip";
+  return new Response(gzipSync(body, { level: GZIP_LEVEL }), { status, headers });
+}
+
+export function errorResponse(c: Context, error: ApiError, headers: HeaderValues) {
+  const { fields, retryAfterSeconds } = error.details;
+  if (retryAfterSeconds) headers["retry-after"] = String(retryAfterSeconds);
+  if (error.status === 401) headers["www-authenticate"] = "Bearer";
+  const body: ErrorBody = { error: { code: error.code, message: error.message, fields } };
+  return jsonResponse(c, body, error.status, headers);
+}

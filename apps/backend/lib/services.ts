@@ -1,0 +1,16 @@
+import type { Logger } from "pino";
+
+import type { Database } from "../infra/database/database";
+import type { Mailer } from "../infra/mail/mailer";
+import type { PushDelivery } from "../infra/push/pushDelivery";
+
+/** Everything that the backend takes from outside. */
+export type Services = {
+  database: Database;
+  /** Epoch milliseconds. The only source of time. */
+  clock: () => number;
+  mailer: Mailer;
+  logger: Logger;
+  publicUrl: () => string;
+  pushDelivery?: PushDelivery;
+};

@@ -1,0 +1,9 @@
+import { type SQL, sql } from "drizzle-orm";
+
+/** A timestamp column as `toISOString()` writes it, for JSON that the database builds. */
+export const isoText = (column: string): SQL =>
+  sql.raw(`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
+
+/** A subquery's rows as one JSON value, so that one statement can answer a whole screen. */
+export const jsonRows = <Row>(rows: SQL) =>
+  sql<Row[]>`(select coalesce(json_agg(item), '[]') from (${rows}) item)`;

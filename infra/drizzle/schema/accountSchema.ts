@@ -1,0 +1,63 @@
+import { bigint, index, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+
+import { bytes, instant } from "./columns";
+
+export type StoredPrefs = {
+  morning: boolean;
+  midShift: boolean;
+  endShift: boolean;
+  completion: boolean;
+  newTask: boolean;
+  weeklySummary: boolean;
+  morningTime: string;
+};
+
+export const users = pgTable("users", {
+  id: uuid("id").primaryKey().defaultRandom(),
+  email: text("email").notNull().unique(),
+  passwordHash: text("password_hash").notNull(),
+  displayName: text("display_name").notNull(),
+  prefs: jsonb("prefs").$type<StoredPrefs>().notNull(),
+  createdAt: instant("created_at").notNull(),
+});
+
+const owner = () =>
+  uuid("user_id")
+    .notNull()
+    .references(() => users.id);
+
+export const tokens = pgTable(
+  "tokens",
+  { hash: text("hash").primaryKey(), userId: owner(), usedAt: instant("used_at").notNull() },
+  (table) => [index("tokens_by_user").on(table.userId)],
+);
+
+export const passwordResets = pgTable("password_resets", {
+  hash: text("hash").primaryKey(),
+  userId: owner(),
+  expiresAt: instant("expires_at").notNull(),
+});
+
+/** The recent tries that count towards one rate limit, in epoch milliseconds. */
+export const attempts = pgTable("attempts", {
+  key: text("key").primaryKey(),
+  times: bigint("times", { mode: "number" }).array().notNull(),
+  expiresAt: instant("expires_at").notNull(),
+});
+
+export const photos = pgTable("photos", {
+  /** New with each upload. */
+  id: uuid("id").primaryKey(),
+  userId: owner().unique(),
+  jpeg: bytes("jpeg").notNull(),
+});
+
+export const userBadges = pgTable(
+  "user_badges",
+  {
+    userId: owner(),
+    badgeId: text("badge_id").notNull(),
+    earnedAt: instant("earned_at").notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.badgeId] })],
+);

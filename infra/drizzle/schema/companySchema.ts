@@ -1,0 +1,93 @@
+import { sql } from "drizzle-orm";
+import {
+  bigint,
+  boolean,
+  check,
+  date,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
+
+import { users } from "./accountSchema";
+import { instant } from "./columns";
+
+export const companies = pgTable("companies", {
+  id: uuid("id").primaryKey().defaultRandom(),
+  name: text("name").notNull(),
+  timeZone: text("time_zone").notNull(),
+  createdAt: instant("created_at").notNull(),
+});
+
+const company = () =>
+  uuid("company_id")
+    .notNull()
+    .references(() => companies.id);
+
+export const memberRole = pgEnum("member_role", ["employee", "manager"]);
+
+export type WeeklyShift = { weekday: number; start: string; end: string };
+
+/** How many tasks there are of each type, by the type's id. */
+export type TypeCounts = Record<string, { tasks: number; completed: number }>;
+
+export const memberships = pgTable(
+  "memberships",
+  {
+    id: uuid("id").primaryKey().defaultRandom(),
+    companyId: company(),
+    userId: uuid("user_id")
+      .notNull()
+      .references(() => users.id),
+    role: memberRole("role").notNull(),
+    active: boolean("active").notNull().default(true),
+    joinedAt: instant("joined_at").notNull(),
+    /** The newest invite when this member was last removed. Only a later one lets them back. */
+    barredThroughInvite: integer("barred_through_invite").notNull().default(0),
+    shifts: jsonb("shifts").$type<WeeklyShift[]>().notNull().default([]),
+    /** Raised by every change to this member's tasks, which also puts those changes in a row. */
+    revision: bigint("revision", { mode: "number" }).notNull().default(0),
+    /** The sum of `day_tallies.types` over all dates. */
+    typeTotals: jsonb("type_totals").$type<TypeCounts>().notNull().default({}),
+    /** The Monday of the last week whose summary was dealt with. */
+    summarizedWeek: date("summarized_week"),
+  },
+  (table) => [
+    unique("one_membership_per_company").on(table.userId, table.companyId),
+    unique("memberships_by_company").on(table.companyId, table.id),
+    uniqueIndex("one_active_membership").on(table.userId).where(sql`active`),
+  ],
+);
+
+export const inviteCodes = pgTable(
+  "invite_codes",
+  {
+    code: text("code").primaryKey(),
+    serial: integer("serial").notNull().generatedAlwaysAsIdentity().unique(),
+    companyId: company(),
+    createdBy: uuid("created_by")
+      .notNull()
+      .references(() => users.id),
+    expiresAt: instant("expires_at").notNull(),
+    uses: integer("uses").notNull().default(0),
+    maxUses: integer("max_uses").notNull(),
+  },
+  () => [check("uses_within_limit", sql`uses <= max_uses`)],
+);
+
+export const taskTypes = pgTable(
+  "task_types",
+  {
+    id: uuid("id").primaryKey().defaultRandom(),
+    serial: integer("serial").notNull().generatedAlwaysAsIdentity(),
+    companyId: company(),
+    name: text("name").notNull(),
+    color: text("color").notNull(),
+  },
+  (table) => [unique("task_types_by_company").on(table.companyId, table.id)],
+);

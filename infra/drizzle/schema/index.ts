@@ -1,0 +1,4 @@
+export * from "./accountSchema";
+export * from "./companySchema";
+export * from "./pushSchema";
+export * from "./taskSchema";

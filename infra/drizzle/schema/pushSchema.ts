@@ -1,0 +1,43 @@
+import { bigint, index, pgEnum, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+
+import { tokens } from "./accountSchema";
+import { instant } from "./columns";
+import { memberships } from "./companySchema";
+
+export const devicePlatform = pgEnum("device_platform", ["ios", "android", "web"]);
+
+/** A device belongs to the user of the token that registered it, and goes with that token. */
+export const devices = pgTable(
+  "devices",
+  {
+    installationId: text("installation_id").primaryKey(),
+    tokenHash: text("token_hash")
+      .notNull()
+      .references(() => tokens.hash, { onDelete: "cascade" }),
+    platform: devicePlatform("platform").notNull(),
+    pushHandle: text("push_handle").notNull(),
+    updatedAt: instant("updated_at").notNull(),
+  },
+  (table) => [index("devices_by_token").on(table.tokenHash)],
+);
+
+export const pushKind = pgEnum("push_kind", ["newTask", "completion", "weeklySummary"]);
+
+/** Queued only while the member's row is locked, so a member's ids rise in commit order. */
+export const pushes = pgTable(
+  "pushes",
+  {
+    memberId: uuid("member_id")
+      .notNull()
+      .references(() => memberships.id),
+    id: bigint("id", { mode: "number" }).notNull().generatedAlwaysAsIdentity(),
+    kind: pushKind("kind").notNull(),
+    title: text("title").notNull(),
+    body: text("body").notNull(),
+    taskId: uuid("task_id"),
+    createdAt: instant("created_at").notNull(),
+    /** When a delivery may next be tried. Null once it succeeded. */
+    deliverAt: instant("deliver_at"),
+  },
+  (table) => [primaryKey({ columns: [table.memberId, table.id] })],
+);

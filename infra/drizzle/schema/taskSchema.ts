@@ -1,0 +1,106 @@
+import { sql } from "drizzle-orm";
+import {
+  bigint,
+  check,
+  date,
+  foreignKey,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
+
+import { users } from "./accountSchema";
+import { instant } from "./columns";
+import { memberships, type TypeCounts, taskTypes } from "./companySchema";
+
+/** The status is derived when read. No index names a column that a completion writes. */
+export const tasks = pgTable(
+  "tasks",
+  {
+    id: uuid("id").primaryKey(),
+    companyId: uuid("company_id").notNull(),
+    memberId: uuid("member_id").notNull(),
+    assignerId: uuid("assigner_id")
+      .notNull()
+      .references(() => users.id),
+    typeId: uuid("type_id").notNull(),
+    date: date("date").notNull(),
+    dueThrough: date("due_through").notNull(),
+    durationMin: integer("duration_min").notNull(),
+    points: integer("points").notNull(),
+    givenAt: instant("given_at").notNull(),
+    reopenedAt: instant("reopened_at"),
+    completedAt: instant("completed_at"),
+    receivedAt: instant("received_at"),
+    updatedAt: instant("updated_at").notNull(),
+    start: text("start").notNull(),
+    title: text("title").notNull(),
+    description: text("description").notNull(),
+    note: text("note"),
+    /** Every tap that ever completed this task. A reopening leaves them. */
+    appliedActionIds: text("applied_action_ids").array().notNull().default([]),
+  },
+  (table) => [
+    foreignKey({
+      name: "assignee_of_same_company",
+      columns: [table.companyId, table.memberId],
+      foreignColumns: [memberships.companyId, memberships.id],
+    }),
+    foreignKey({
+      name: "type_of_same_company",
+      columns: [table.companyId, table.typeId],
+      foreignColumns: [taskTypes.companyId, taskTypes.id],
+    }),
+    index("tasks_by_day").on(table.memberId, table.date),
+    index("tasks_reopened").on(table.memberId, table.dueThrough).where(sql`due_through > date`),
+    check("due_no_earlier_than_date", sql`due_through >= date`),
+  ],
+);
+
+export const pointKind = pgEnum("point_kind", ["task", "bonus"]);
+
+export const pointEntries = pgTable(
+  "point_entries",
+  {
+    id: bigint("id", { mode: "number" }).primaryKey().generatedAlwaysAsIdentity(),
+    memberId: uuid("member_id")
+      .notNull()
+      .references(() => memberships.id),
+    taskId: uuid("task_id")
+      .unique("one_credit_per_task")
+      .references(() => tasks.id),
+    date: date("date").notNull(),
+    amount: integer("amount").notNull(),
+    kind: pointKind("kind").notNull(),
+    earnedAt: instant("earned_at").notNull(),
+  },
+  (table) => [
+    uniqueIndex("one_bonus_per_day").on(table.memberId, table.date).where(sql`kind = 'bonus'`),
+    index("point_entries_by_time").on(table.memberId, table.earnedAt),
+    check("credit_has_its_task", sql`(kind = 'task') = (task_id is not null)`),
+  ],
+);
+
+/** Each day that has tasks, counted again in every transaction that changes one of them. */
+export const dayTallies = pgTable(
+  "day_tallies",
+  {
+    memberId: uuid("member_id")
+      .notNull()
+      .references(() => memberships.id),
+    date: date("date").notNull(),
+    tasks: integer("tasks").notNull(),
+    completed: integer("completed").notNull(),
+    taskPoints: integer("task_points").notNull(),
+    bonusPoints: integer("bonus_points").notNull(),
+    lastCompletedAt: instant("last_completed_at"),
+    types: jsonb("types").$type<TypeCounts>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.memberId, table.date] })],
+);

@@ -1,0 +1,117 @@
+import {
+  addDays,
+  compareText,
+  type Instant,
+  instantAt,
+  type LocalDate,
+  laterOf,
+  toInstant,
+  weekStartOf,
+} from "./calendar";
+import type { DayTally } from "./day";
+import type { Credit } from "./history";
+
+export type BadgeDay = Pick<DayTally, "date" | "tasks" | "completed"> & {
+  lastCompletedAt: Instant | null;
+};
+
+export type BadgeFacts = {
+  /** Each day that has tasks, oldest first. */
+  days: readonly BadgeDay[];
+  credits: readonly Pick<Credit, "earnedAt" | "amount">[];
+  today: LocalDate;
+  zone: string;
+};
+
+export const isFullyCompleted = (day: Pick<DayTally, "tasks" | "completed">): boolean =>
+  day.tasks > 0 && day.completed === day.tasks;
+
+const lastCompletionOf = (days: readonly BadgeDay[], earliest: Instant): Instant =>
+  days.reduce((latest, day) => laterOf(latest, day.lastCompletedAt ?? latest), earliest);
+
+function pointsReachedAt({ credits }: BadgeFacts, points: number): Instant | null {
+  let total = 0;
+  for (const credit of [...credits].sort((a, b) => compareText(a.earnedAt, b.earnedAt))) {
+    total += credit.amount;
+    if (total >= points) return credit.earnedAt;
+  }
+  return null;
+}
+
+/** Days without tasks are not in the list, so they neither count nor break a streak. */
+function streakReachedAt({ days }: BadgeFacts, length: number): Instant | null {
+  let streak: BadgeDay[] = [];
+  for (const day of days) {
+    streak = isFullyCompleted(day) ? [...streak, day] : [];
+    if (streak.length === length) return lastCompletionOf(streak, "");
+  }
+  return null;
+}
+
+function fullWeekEndedAt({ days, today, zone }: BadgeFacts): Instant | null {
+  for (let first = 0, next = 0; first < days.length; first = next) {
+    const nextMonday = addDays(weekStartOf(days[first]?.date ?? today), 7);
+    if (nextMonday > today) break;
+    while ((days[next]?.date ?? nextMonday) < nextMonday) next += 1;
+    const week = days.slice(first, next);
+    if (week.every(isFullyCompleted)) {
+      return lastCompletionOf(week, toInstant(instantAt(nextMonday, "00:00", zone)));
+    }
+  }
+  return null;
+}
+
+export type Badge = {
+  id: string;
+  name: string;
+  description: string;
+  rule: string;
+  /** The list in `BadgeFacts` that decides it. */
+  reads: "days" | "credits";
+  /** When these facts first met the rule, if they do. Keeping a badge is the caller's job. */
+  earnedAt: (facts: BadgeFacts) => Instant | null;
+};
+
+export const BADGES: readonly Badge[] = [
+  {
+    id: "first_task",
+    name: "First task",
+    description: "Your first completed task.",
+    rule: "Complete a task.",
+    reads: "credits",
+    // Every completion has a credit, even one of 0 points.
+    earnedAt: (facts) => pointsReachedAt(facts, 0),
+  },
+  {
+    id: "streak_5",
+    name: "Five in a row",
+    description: "Five working days in a row with everything done.",
+    rule: "Complete every task on five working days in a row.",
+    reads: "days",
+    earnedAt: (facts) => streakReachedAt(facts, 5),
+  },
+  {
+    id: "week_100pct",
+    name: "Perfect week",
+    description: "A whole week at 100%.",
+    rule: "End a week with all of its tasks completed.",
+    reads: "days",
+    earnedAt: fullWeekEndedAt,
+  },
+  {
+    id: "points_500",
+    name: "500 points",
+    description: "500 points earned in all.",
+    rule: "Earn 500 points.",
+    reads: "credits",
+    earnedAt: (facts) => pointsReachedAt(facts, 500),
+  },
+  {
+    id: "points_2000",
+    name: "2,000 points",
+    description: "2,000 points earned in all.",
+    rule: "Earn 2,000 points.",
+    reads: "credits",
+    earnedAt: (facts) => pointsReachedAt(facts, 2000),
+  },
+];

@@ -1,0 +1,81 @@
+# Needs only Node 20.19+ and make. pnpm comes through npx, so nothing is installed globally.
+PNPM := npx --yes pnpm@12.31.0
+BIN := node_modules/.bin
+NODE_TS := node --import tsx
+
+# Expo talks to no one.
+export EXPO_OFFLINE := 1
+export EXPO_NO_TELEMETRY := 1
+
+# Folders are listed too, so that deleting a file also makes a build stale.
+sources = $(shell find $(1) \( -name node_modules -o -name dist -o -name test -o -name ios \
+	-o -name android -o -name '.?*' \) -prune -o -print)
+
+INSTALLED := node_modules/.installed
+BACKEND := dist/backend/cli.js
+WEB := dist/web/index.html
+
+.DEFAULT_GOAL := help
+.DELETE_ON_ERROR:
+.PHONY: help start dev phone demo build test check test-tools test-unit test-native test-e2e bench
+
+help:
+	@echo "make start   Serve the API and the web app on this machine"
+	@echo "make test    Run every check (parts: check, test-unit, test-native, test-e2e)"
+	@echo "make demo    Serve a demo company with six months of history"
+	@echo "make dev     Run the backend and Expo, reloading on each change"
+	@echo "make phone   Open the backend to the local network and start Expo for a phone"
+	@echo "make bench   Time every route and screen"
+
+$(INSTALLED): pnpm-lock.yaml pnpm-workspace.yaml
+	@node -e 'const [major, minor] = process.versions.node.split(".").map(Number); \
+		if (major * 100 + minor < 2019) { console.error("Shiftpoints needs Node 20.19 or later."); process.exit(1); }'
+	CI=true $(PNPM) install --frozen-lockfile
+	@touch $@
+
+$(BACKEND): $(INSTALLED) package.json scripts/bundleBackend.ts $(call sources,apps/backend packages infra)
+	$(NODE_TS) scripts/bundleBackend.ts
+
+# The web build always calls the server that it came from.
+$(WEB): $(INSTALLED) scripts/compressWeb.ts $(call sources,apps/mobile packages)
+	cd apps/mobile && env -u EXPO_PUBLIC_API_URL -u WEB_OUT_DIR npm run --silent build:web
+	$(NODE_TS) scripts/compressWeb.ts apps/mobile/dist/web dist/web
+
+build: $(BACKEND) $(WEB)
+
+start: build
+	@exec node $(BACKEND)
+
+demo: $(WEB)
+	@exec $(NODE_TS) apps/backend/demo/serveDemo.ts
+
+dev: $(INSTALLED)
+	@exec $(NODE_TS) scripts/runWithExpo.ts dev
+
+phone: build
+	@exec $(NODE_TS) scripts/runWithExpo.ts phone
+
+test: test-tools check test-unit test-native test-e2e
+
+test-tools:
+	@sh scripts/ensureTestTools.sh
+
+check: $(INSTALLED)
+	$(BIN)/biome ci --error-on-warnings
+	$(BIN)/tsc -p .
+	$(BIN)/tsc -p apps/mobile
+	$(BIN)/knip
+
+test-unit: test-tools $(INSTALLED)
+	$(BIN)/vitest run --project '!e2e'
+
+test-native: $(INSTALLED)
+	cd apps/mobile && npm run --silent test
+	cd apps/mobile && npm run --silent build:native
+
+test-e2e: test-tools build
+	WEB_OUT_DIR="$(CURDIR)/dist/web" $(BIN)/vitest run --project e2e
+
+bench: test-tools build
+	$(NODE_TS) bench/api/run.ts
+	WEB_OUT_DIR="$(CURDIR)/dist/web" $(NODE_TS) bench/screens/run.ts

@@ -1,0 +1,67 @@
+#!/usr/bin/env node
+import { join, resolve } from "node:path";
+import { parseArgs } from "node:util";
+
+import { version } from "../../package.json";
+import { backUp } from "./infra/backup/backUp";
+import { backupFolder } from "./infra/backup/dailyBackup";
+import { restore } from "./infra/backup/restore";
+import { runCommand } from "./infra/command";
+import { stampOf } from "./infra/files";
+import { OperatorError } from "./infra/operatorError";
+import { serve } from "./serve";
+import { readSettings, type Settings } from "./settings";
+
+const HELP = `Usage: shiftpoints [command]
+
+Commands:
+  serve                   Serve the API and the web app (the default)
+  backup [FILE]           Write the database to a file of SQL, also while it is served
+                          (by default under DATA_DIR/backups)
+  restore FILE [--force]  Load a backup. --force sets an existing database aside first
+  --help, --version
+
+Settings, from the environment:
+  PORT          3000
+  HOST          127.0.0.1
+  DATA_DIR      ./data    The embedded database, its backups and unsent mail
+  DATABASE_URL            A PostgreSQL server, in place of the embedded database
+  PUBLIC_URL              The address that people use, for links in mail
+  SMTP_URL                A mail server; without one, mail is written to DATA_DIR/mail
+  MAIL_FROM               The sender of mail; by default no-reply at PUBLIC_URL's host
+  LOG_LEVEL     info      debug, info, warn, error or silent`;
+
+async function backUpCommand(settings: Settings, named?: string) {
+  const file = resolve(
+    named ?? join(backupFolder(settings.dataDir), `manual-${stampOf(Date.now())}.sql`),
+  );
+  await backUp(file, settings);
+  console.log(`Backed up to ${file}`);
+}
+
+async function restoreCommand(settings: Settings, file: string, force: boolean) {
+  const setAside = await restore(resolve(file), settings, { force });
+  console.log(`Restored ${file}${setAside ? `. The earlier data is kept as ${setAside}` : ""}`);
+}
+
+await runCommand(async () => {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      help: { type: "boolean", short: "h" },
+      version: { type: "boolean", short: "v" },
+      force: { type: "boolean", default: false },
+    },
+  });
+  if (values.help) return console.log(HELP);
+  if (values.version) return console.log(version);
+
+  const [command = "serve", file, ...extra] = positionals;
+  const settings = readSettings(process.env);
+  if (extra.length === 0) {
+    if (command === "restore" && file) return restoreCommand(settings, file, values.force);
+    if (command === "backup" && !values.force) return backUpCommand(settings, file);
+    if (command === "serve" && !file && !values.force) return serve(settings);
+  }
+  throw new OperatorError("Expected serve, backup [FILE] or restore FILE [--force]. See --help.");
+});

@@ -1,0 +1,120 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import fs, { existsSync, readdirSync, renameSync, rmSync, statSync, utimesSync } from "node:fs";
+import { syncBuiltinESMExports } from "node:module";
+import { join } from "node:path";
+import { fileURLToPath } from "node:url";
+
+import { expect, onTestFinished, test, vi } from "vitest";
+
+import { dependencies as packaged } from "../../../../../package.json";
+import { dependencies } from "../../../package.json";
+import { tempFolder } from "../../test/tempFolder";
+import { checkpoint, createEmbedded, openEmbedded, vacuum } from "../embedded";
+import { lockDataFolder } from "../embeddedLock";
+
+vi.setConfig({ testTimeout: 120_000 });
+
+async function open(dataDir) {
+  const pglite = await openEmbedded(dataDir);
+  onTestFinished(() => pglite.closed || pglite.close());
+  return pglite;
+}
+
+async function hangingChild(dataDir, when = "locked") {
+  const script = fileURLToPath(new URL("embeddedChild.ts", import.meta.url));
+  const child = spawn(process.execPath, ["--import", "tsx", script, dataDir, when], {
+    stdio: ["ignore", "pipe", "inherit"],
+  });
+  const exit = once(child, "exit");
+  const kill = () => child.kill("SIGKILL") && exit;
+  onTestFinished(kill);
+  await once(child.stdout, "data");
+  return { pid: child.pid, kill };
+}
+
+const firstCell = async (pglite, sql) => Object.values((await pglite.query(sql)).rows[0])[0];
+
+test("every commit is synced to the disk before it is answered", async () => {
+  const pglite = await open(tempFolder());
+  await pglite.exec("CREATE TABLE note (n int)");
+  const fsync = vi.spyOn(fs, "fsyncSync");
+  syncBuiltinESMExports();
+  onTestFinished(() => {
+    fsync.mockRestore();
+    syncBuiltinESMExports();
+  });
+
+  for (let n = 0; n < 20; n++) {
+    fsync.mockClear();
+    await pglite.query("INSERT INTO note VALUES ($1)", [n]);
+    expect(fsync).toHaveBeenCalled();
+  }
+});
+
+test("a second process is refused by name however long the first is busy", async () => {
+  const dataDir = tempFolder();
+  const holder = await hangingChild(dataDir);
+  utimesSync(join(dataDir, "lock"), 0, 0);
+
+  await expect(lockDataFolder(dataDir)).rejects.toThrow(
+    `The data folder ${dataDir} is in use by process ${holder.pid}.`,
+  );
+});
+
+test("the lock ends with its holder, by a kill or a release", async () => {
+  const dataDir = tempFolder();
+  await (await hangingChild(dataDir)).kill();
+
+  const lock = await lockDataFolder(dataDir);
+  await expect(lockDataFolder(dataDir)).rejects.toThrow(`by process ${process.pid}.`);
+  lock.release();
+  (await lockDataFolder(dataDir)).release();
+});
+
+test("upkeep keeps a much-updated table and the log from growing", async () => {
+  const dataDir = tempFolder();
+  const pglite = await open(dataDir);
+  await pglite.exec(
+    "CREATE TABLE note AS SELECT repeat('x', 1000) AS text FROM generate_series(1, 15000)",
+  );
+  const tableSize = () => firstCell(pglite, "SELECT pg_table_size('note')::int");
+  const before = await tableSize();
+
+  for (let round = 0; round < 12; round++) {
+    await pglite.exec(`UPDATE note SET text = repeat('${round % 10}', 1000)`);
+    await vacuum(pglite);
+    await checkpoint(pglite);
+  }
+
+  const log = join(dataDir, "database", "pg_wal");
+  const logBytes = readdirSync(log).reduce((sum, name) => sum + statSync(join(log, name)).size, 0);
+  expect(await tableSize()).toBeLessThan(3 * before);
+  expect(logBytes).toBeLessThan(150 * 2 ** 20);
+  expect(await firstCell(pglite, "SHOW max_wal_size")).toBe("128MB");
+});
+
+test("a kill during the first start leaves nothing that the next start trips on", async () => {
+  const dataDir = tempFolder();
+  await (await hangingChild(dataDir, "creating")).kill();
+  expect(existsSync(join(dataDir, "database"))).toBe(false);
+  // As if the kill had come before these were unpacked.
+  rmSync(join(dataDir, "database.draft", "global"), { recursive: true });
+
+  expect(await firstCell(await open(dataDir), "SELECT 1")).toBe(1);
+  expect(readdirSync(dataDir)).toEqual(["database", "lock"]);
+  expect(statSync(join(dataDir, "database")).mode & 0o077).toBe(0);
+});
+
+test("a kill between the two renames of a restore does not start an empty database", async () => {
+  const dataDir = tempFolder();
+  await createEmbedded(dataDir, (pglite) => pglite.exec("CREATE TABLE note AS SELECT 7 AS n"));
+  renameSync(join(dataDir, "database"), join(dataDir, "database.ready"));
+
+  expect(await firstCell(await open(dataDir), "SELECT n FROM note")).toBe(7);
+});
+
+test("PGlite is pinned, since another version may not open the folder", () => {
+  expect(dependencies["@electric-sql/pglite"]).toBe("0.6.4");
+  expect(packaged["@electric-sql/pglite"]).toBe("0.6.4");
+});

@@ -1,0 +1,46 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
+import { isIPv6 } from "node:net";
+
+import { getRequestListener } from "@hono/node-server";
+
+import { OperatorError, reasonOf } from "../operatorError";
+
+/** How long requests under way get to finish when the server stops. */
+const GRACE_MS = 5000;
+/** Longer than the idle time of common proxies, which otherwise reuse a connection as it closes. */
+const KEEP_ALIVE_MS = 125_000;
+
+const LOOPBACK_OF_WILDCARD: Record<string, string> = { "0.0.0.0": "127.0.0.1", "::": "::1" };
+
+type Handler = Parameters<typeof getRequestListener>[0];
+
+function explain(error: unknown, host: string, port: number) {
+  const isBusy = error instanceof Error && "code" in error && error.code === "EADDRINUSE";
+  return new OperatorError(
+    isBusy
+      ? `Port ${port} on ${host} is in use. Stop what is using it, or set another PORT.`
+      : `Cannot listen on HOST ${host}, PORT ${port}: ${reasonOf(error)}.`,
+  );
+}
+
+export async function listen(handler: Handler, host: string, port: number) {
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, getRequestListener(handler));
+  await once(server.listen(port, host), "listening").catch((error) => {
+    throw explain(error, host, port);
+  });
+  const address = server.address();
+  if (!address || typeof address === "string") throw new Error("The server has no TCP address.");
+  const reachedAt = LOOPBACK_OF_WILDCARD[host] ?? host;
+
+  return {
+    url: `http://${isIPv6(reachedAt) ? `[${reachedAt}]` : reachedAt}:${address.port}`,
+    async close() {
+      const sweep = setInterval(() => server.closeIdleConnections(), 50);
+      const deadline = setTimeout(() => server.closeAllConnections(), GRACE_MS);
+      await once(server.close(), "close");
+      clearInterval(sweep);
+      clearTimeout(deadline);
+    },
+  };
+}

@@ -1,0 +1,20 @@
+import { untilStopSignal } from "./infra/command";
+import { startServer } from "./server";
+import type { Settings } from "./settings";
+
+/** Serves until told to stop, saying where. */
+export async function serve(settings: Settings, ...notices: string[]) {
+  const server = await startServer(settings);
+  const stopped = untilStopSignal();
+  const data = settings.databaseUrl
+    ? `PostgreSQL at ${new URL(settings.databaseUrl).host}`
+    : settings.dataDir;
+  const mail = server.mailDir ? `written to ${server.mailDir}` : "sent through SMTP_URL";
+  console.log(
+    [`Shiftpoints is at ${server.url}/app/ (data in ${data}; mail is ${mail})`, ...notices].join(
+      "\n",
+    ),
+  );
+  await stopped;
+  await server.stop();
+}

@@ -1,0 +1,60 @@
+import { type Logger, pino } from "pino";
+
+import { createBackend } from "./app";
+import { createClosers } from "./infra/closers";
+import { openStorage } from "./infra/database/storage";
+import { createFolderMailer, mailFolder } from "./infra/mail/folderMailer";
+import { createSmtpMailer } from "./infra/mail/smtpMailer";
+import { startSchedule } from "./infra/schedule/schedule";
+import { listen } from "./infra/web/listen";
+import { createWebApp, isWebAddress } from "./infra/web/webApp";
+import { WEB_DIR } from "./paths";
+import type { Settings } from "./settings";
+
+type ServerOptions = { clock?: () => number; webDir?: string; logger?: Logger };
+
+/** Opens the database, serves the API and the web build, and starts the schedule. */
+export async function startServer(settings: Settings, options: ServerOptions = {}) {
+  const {
+    clock = Date.now,
+    webDir = WEB_DIR,
+    logger = pino({ level: settings.logLevel }),
+  } = options;
+  const closers = createClosers();
+  try {
+    const { database, upkeep } = await openStorage(settings, clock, closers);
+    const mailer = settings.smtpUrl
+      ? createSmtpMailer(settings.smtpUrl, settings.mailFrom)
+      : createFolderMailer(settings.dataDir, clock);
+    // Never the request's Host header: that would let a stranger choose where a reset link leads.
+    const publicUrl = (): string => settings.publicUrl ?? listener.url;
+    const { app, jobs } = createBackend({ database, clock, mailer, logger, publicUrl });
+    const web = createWebApp(webDir);
+
+    const listener = await listen(
+      (request, bindings) => (isWebAddress(request.url) ? web : app).fetch(request, bindings),
+      settings.host,
+      settings.port,
+    );
+    closers.add(listener.close);
+
+    const everyMinute = Object.entries(jobs).map(([name, run]) => ({
+      name,
+      when: "* * * * *",
+      run,
+    }));
+    closers.add(startSchedule([...everyMinute, ...upkeep], logger).stop);
+
+    return {
+      url: listener.url,
+      /** Where mail is written, unless it is sent. */
+      mailDir: settings.smtpUrl ? null : mailFolder(settings.dataDir),
+      jobs,
+      /** Lets requests and chores under way finish, then closes the database. */
+      stop: closers.closeAll,
+    };
+  } catch (error) {
+    await closers.closeAll();
+    throw error;
+  }
+}

@@ -1,0 +1,72 @@
+import { resolve } from "node:path";
+
+import * as z from "zod";
+
+import { OperatorError } from "./infra/operatorError";
+
+const LOG_LEVELS = ["debug", "info", "warn", "error", "silent"] as const;
+
+const PORT_ERROR = "must be a whole number from 0 to 65535";
+const PUBLIC_URL_ERROR = "must be an address without a path, such as https://tasks.example.com";
+
+const urlWith = (protocol: RegExp, error: string) =>
+  z.string().refine((url) => protocol.test(url) && URL.canParse(url), { error, abort: true });
+
+const environment = z.object({
+  PORT: z
+    .string()
+    .regex(/^\d+$/, PORT_ERROR)
+    .transform(Number)
+    .pipe(z.number(PORT_ERROR).max(65_535, PORT_ERROR))
+    .default(3000),
+  HOST: z
+    .union([z.ipv6(), z.hostname()], "must be a host name or an IP address, such as 127.0.0.1")
+    .default("127.0.0.1"),
+  DATA_DIR: z.string().default("data"),
+  DATABASE_URL: urlWith(
+    /^postgres(ql)?:\/\//,
+    "must look like postgres://user:password@host:5432/database",
+  ).optional(),
+  PUBLIC_URL: urlWith(/^https?:\/\/[^/?#@]+\/?$/i, PUBLIC_URL_ERROR)
+    .transform((url) => new URL(url).origin)
+    .optional(),
+  SMTP_URL: urlWith(/^smtps?:\/\/[^/]/, "must look like smtps://user:password@host:465").optional(),
+  MAIL_FROM: z
+    .string()
+    .regex(
+      /^([^<>\s]+@[^<>\s]+|[^<>\r\n]*<[^<>\s]+@[^<>\s]+>)$/,
+      "must be an address, such as Shiftpoints <tasks@example.com>",
+    )
+    .optional(),
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(", ")}`))
+    .default("info"),
+});
+
+export type Settings = ReturnType<typeof readSettings>;
+
+/** An empty variable counts as unset. Errors never repeat a value: some hold passwords. */
+export function readSettings(variables: Record<string, string | undefined>) {
+  const given = Object.entries(variables).map(([name, value]) => [
+    name,
+    value?.trim() || undefined,
+  ]);
+  const { data, error } = environment.safeParse(Object.fromEntries(given));
+  if (error) {
+    const faults = error.issues.map((issue) => `${issue.path.join("")} ${issue.message}`);
+    throw new OperatorError(`${faults.join("; ")}.`);
+  }
+  const publicHost = data.PUBLIC_URL ? new URL(data.PUBLIC_URL).hostname : "localhost";
+  return {
+    port: data.PORT,
+    host: data.HOST,
+    dataDir: resolve(data.DATA_DIR),
+    databaseUrl: data.DATABASE_URL,
+    publicUrl: data.PUBLIC_URL,
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM ?? `Shiftpoints <no-reply@${publicHost}>`,
+    logLevel: data.LOG_LEVEL,
+  };
+}

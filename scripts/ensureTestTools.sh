@@ -1,0 +1,36 @@
+#!/bin/sh
+# The tests need Chromium and PostgreSQL. Installs Debian's packages where it may, and otherwise
+# says what is missing. It looks where the tests do.
+set -eu
+
+has() { command -v "$1" >/dev/null 2>&1; }
+
+has_chromium() {
+  [ -n "${CHROMIUM_PATH:-}" ] || has chromium || has chromium-browser || has google-chrome
+}
+
+has_postgresql() {
+  has initdb || [ -x "$(pg_config --bindir 2>/dev/null)/initdb" ] ||
+    ls /usr/lib/postgresql/*/bin/initdb >/dev/null 2>&1
+}
+
+missing() {
+  has_chromium || printf ' chromium'
+  has_postgresql || printf ' postgresql'
+}
+
+as_root() {
+  if [ "$(id -u)" = 0 ]; then "$@"; else sudo -n "$@"; fi
+}
+
+if [ -n "$(missing)" ] && has apt-get && as_root true 2>/dev/null; then
+  echo "Installing:$(missing)"
+  as_root apt-get update -qq || true
+  as_root env DEBIAN_FRONTEND=noninteractive apt-get install -y -qq --no-install-recommends $(missing) || true
+fi
+
+if [ -n "$(missing)" ]; then
+  echo "The tests need:$(missing). On Debian: sudo apt-get install$(missing)" >&2
+  echo "Elsewhere, put initdb (PostgreSQL 15+) on PATH and name the browser in CHROMIUM_PATH." >&2
+  exit 1
+fi

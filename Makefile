@@ -28,8 +28,8 @@ help:
 	@echo "make bench   Time every route and screen"
 
 $(INSTALLED): pnpm-lock.yaml pnpm-workspace.yaml
-	@node -e 'const [major, minor] = process.versions.node.split(".").map(Number); \
-		if (major * 100 + minor < 2019) { console.error("Shiftpoints needs Node 20.19 or later."); process.exit(1); }'
+	@node -e 'const [a, b] = process.versions.node.split("."); process.exit(a * 100 + +b < 2019 ? 1 : 0)' \
+		|| { echo "Shiftpoints needs Node 20.19 or later." >&2; exit 1; }
 	CI=true $(PNPM) install --frozen-lockfile
 	@touch $@
 
@@ -50,6 +50,7 @@ demo: $(WEB)
 	@exec $(NODE_TS) apps/backend/demo/serveDemo.ts
 
 dev: $(INSTALLED)
+	@mkdir -p dist/web
 	@exec $(NODE_TS) scripts/runWithExpo.ts dev
 
 phone: build

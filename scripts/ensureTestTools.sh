@@ -10,6 +10,7 @@ has_chromium() {
 }
 
 has_postgresql() {
+  has psql || return 1
   has initdb || [ -x "$(pg_config --bindir 2>/dev/null)/initdb" ] ||
     ls /usr/lib/postgresql/*/bin/initdb >/dev/null 2>&1
 }
@@ -31,6 +32,6 @@ fi
 
 if [ -n "$(missing)" ]; then
   echo "The tests need:$(missing). On Debian: sudo apt-get install$(missing)" >&2
-  echo "Elsewhere, put initdb (PostgreSQL 15+) on PATH and name the browser in CHROMIUM_PATH." >&2
+  echo "Elsewhere, put initdb and psql (PostgreSQL 15+) on PATH and name the browser in CHROMIUM_PATH." >&2
   exit 1
 fi

@@ -9,7 +9,7 @@ import { instantAt } from "@shiftpoints/rules";
 import { createDemo } from "../../apps/backend/demo/createDemo";
 import { startServer } from "../../apps/backend/server";
 import { readSettings } from "../../apps/backend/settings";
-import { createApiHelpers } from "../../apps/backend/test/apiHelpers";
+import { apiAt } from "./api";
 import { createClock } from "./clock";
 import { copyEmptyDatabase } from "./dataFolder";
 
@@ -27,7 +27,7 @@ type ServerOptions = {
   webDir?: string;
 };
 
-/** The real server in this process, with the backend tests' shortcuts (`hire`, `assign`…) over HTTP. */
+/** The real server in this process, with shortcuts for calling its API. */
 export async function launchServer(options: ServerOptions = {}) {
   const { timeZone = "UTC", demo, env = {} } = options;
   const webDir = options.webDir ?? resolve(MOBILE, process.env.WEB_OUT_DIR || "dist/web");
@@ -45,7 +45,7 @@ export async function launchServer(options: ServerOptions = {}) {
   let running = await startOn("0");
   await clock.set(now);
   const { url, mailDir } = running;
-  const api = createApiHelpers((path, init) => fetch(url + path, init), clock.now);
+  const api = apiAt(url, clock.now);
 
   return {
     ...api,

@@ -1,0 +1,84 @@
+import { join } from "node:path";
+
+import { PGlite } from "@electric-sql/pglite";
+import fc from "fast-check";
+import { expect, onTestFinished, test } from "vitest";
+
+import { seedDemo } from "../../../demo/seedDemo";
+import { MIGRATIONS_DIR } from "../../../paths";
+import { connectPglite } from "../../database/connect";
+import { tempFolder } from "../../test/tempFolder";
+import { dumpTo } from "../dump";
+import { readStatements } from "../format";
+import { transactEmbedded } from "../session";
+
+function emptyDatabase() {
+  const pglite = new PGlite();
+  onTestFinished(() => pglite.close());
+  return pglite;
+}
+
+async function everyRow(pglite) {
+  const { rows: tables } = await pglite.query(`
+    SELECT schemaname || '.' || tablename AS name FROM pg_tables
+    WHERE schemaname IN ('public', 'drizzle') ORDER BY 1`);
+  const sources = [...tables.map(({ name }) => name), "pg_sequences"];
+  const results = await pglite.exec(
+    sources.map((name) => `SELECT t::text FROM ${name} t ORDER BY 1`).join(";"),
+  );
+  return results.map((result, index) => [sources[index], result.rows]);
+}
+
+const PIECES = [
+  "'",
+  "\\",
+  "\n",
+  "\r",
+  "\t",
+  "\u2028",
+  "\u0085",
+  "\u001b",
+  ";",
+  "$$",
+  "🧹",
+  "NULL",
+  "E",
+];
+const LINES = ["\n\\restrict x", "\n--> statement-breakpoint\n", "\nCOMMIT;\n", "\\u0041"];
+const anyText = fc.oneof(
+  fc.string({ unit: fc.constantFrom(...PIECES, ...LINES) }),
+  fc.string({ unit: "binary" }).map((text) => text.replaceAll("\0", "")),
+);
+
+test("every row and counter comes back as it was, whatever text it holds", async () => {
+  const source = emptyDatabase();
+  const demo = { now: Date.parse("2027-01-06T12:00:00Z"), timeZone: "UTC", days: 20 };
+  await seedDemo(await connectPglite(source, MIGRATIONS_DIR), demo);
+  const { rows: tasks } = await source.query("SELECT id FROM tasks");
+  expect(tasks.length).toBeGreaterThan(200);
+  const texts = fc.sample(anyText, { seed: 7, numRuns: tasks.length });
+  for (const [index, { id }] of tasks.entries()) {
+    await source.query("UPDATE tasks SET note = $2, applied_action_ids = ARRAY[$2] WHERE id = $1", [
+      id,
+      texts[index],
+    ]);
+  }
+
+  const file = join(tempFolder(), "backup.sql");
+  await dumpTo(file, transactEmbedded(source));
+  const copy = emptyDatabase();
+  for await (const statement of readStatements(file)) await copy.exec(statement);
+
+  expect(await everyRow(copy)).toEqual(await everyRow(source));
+});
+
+test("a database from a newer release is refused rather than saved in part", async () => {
+  const source = emptyDatabase();
+  await connectPglite(source, MIGRATIONS_DIR);
+  await source.exec(
+    "INSERT INTO drizzle.__drizzle_migrations (hash, created_at) VALUES ('', 9e15)",
+  );
+
+  const dump = dumpTo(join(tempFolder(), "backup.sql"), transactEmbedded(source));
+  await expect(dump).rejects.toThrow("newer release");
+});

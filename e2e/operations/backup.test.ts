@@ -1,0 +1,129 @@
+import { execFileSync } from "node:child_process";
+import { readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+
+import { expect, test } from "vitest";
+
+import { tempFolder } from "../../apps/backend/infra/test/tempFolder";
+import { runSql } from "../../apps/backend/test/postgres";
+import { runCommand, serveCommand } from "./command";
+import { DATABASES, onEmbedded, onPostgres } from "./databases";
+import { fillCompany, whatTheySee } from "./sampleCompany";
+
+const succeeded = { code: 0, stderr: "" };
+const refusedWith = (text) => ({ code: 1, stderr: expect.stringContaining(text) });
+
+/** A running server with a small company, and a backup taken while it runs. */
+async function serveAndBackUp(env) {
+  const server = await serveCommand({ env });
+  const company = await fillCompany(server);
+  const file = join(tempFolder(), "company.sql");
+  expect(await runCommand(["backup", file], { env })).toMatchObject(succeeded);
+  return { server, company, file, seen: await whatTheySee(server, company) };
+}
+
+test.for(DATABASES)(
+  "a backup of $database, taken while serving, restores into both",
+  async ({ prepare }) => {
+    const { server, company, file, seen } = await serveAndBackUp((await prepare()).env);
+    expect(statSync(file).mode & 0o777).toBe(0o600);
+    await server.assign(company.manager, company.employee);
+
+    for (const env of [{ DATA_DIR: join(tempFolder(), "new") }, (await onPostgres()).env]) {
+      expect(await runCommand(["restore", file], { env })).toMatchObject(succeeded);
+      const restored = await serveCommand({ env });
+      expect(await whatTheySee(restored, company)).toEqual(seen);
+
+      // Work goes on: counters continue, and a new hire, task and credit collide with nothing.
+      const newcomer = await restored.hire(company.manager);
+      const { day } = await restored.complete(
+        newcomer,
+        await restored.assign(company.manager, newcomer),
+      );
+      expect(day.points).toBe(30);
+    }
+  },
+);
+
+test("a backup of a stopped server goes to the data folder, and psql loads it as it is", async () => {
+  const { env } = await onEmbedded();
+  const { server, company, file, seen } = await serveAndBackUp(env);
+  expect(await runCommand(["backup", file], { env })).toMatchObject(refusedWith("already exists"));
+  await server.kill("SIGKILL");
+
+  const { stdout } = await runCommand(["backup"], { env });
+  const [, saved] = stdout.match(/^Backed up to (.*)$/m);
+  expect(saved).toContain(join(env.DATA_DIR, "backups", "manual-20270106T"));
+
+  const target = await onPostgres();
+  execFileSync("psql", ["-X", "-v", "ON_ERROR_STOP=1", "-f", saved, target.env.DATABASE_URL]);
+  expect(await whatTheySee(await serveCommand(target), company)).toEqual(seen);
+});
+
+test.for(DATABASES)(
+  "on $database, restore replaces data only when forced, and whole",
+  async ({ prepare }) => {
+    const { env } = await prepare();
+    const { server, company, file, seen } = await serveAndBackUp(env);
+    const { employee, manager } = company;
+    await server.assign(manager, employee, { title: "After the backup" });
+    const seenLater = await whatTheySee(server, company);
+    const pushesAfter = async (from, id) =>
+      (await from.ok(employee, `GET /pushes?installationId=phone&after=${id}`)).pushes;
+    const lastPush = (await pushesAfter(server, 0)).at(-1);
+    const { revision } = await server.ok(employee, "GET /me/profile");
+    if (!env.DATABASE_URL) {
+      expect(await runCommand(["restore", file, "--force"], { env })).toMatchObject(
+        refusedWith("in use"),
+      );
+    }
+    await server.kill("SIGTERM");
+
+    expect(await runCommand(["restore", file], { env })).toMatchObject(refusedWith("Add --force"));
+    const sql = readFileSync(file, "utf8");
+    for (const [content, message] of [
+      [sql.slice(0, sql.indexOf('INSERT INTO public."tasks"')), "is cut short"],
+      [sql.replace('INSERT INTO public."tasks"', "INSERT INTO nowhere"), "does not load"],
+      ["DROP TABLE tasks;", "is not a Shiftpoints backup"],
+      ["", "is not a Shiftpoints backup"],
+    ]) {
+      writeFileSync(`${file}.bad`, content);
+      const result = await runCommand(["restore", `${file}.bad`, "--force"], { env });
+      expect(result).toMatchObject(refusedWith(message));
+    }
+    const untouched = await serveCommand({ env });
+    expect(await whatTheySee(untouched, company)).toEqual(seenLater);
+    await untouched.kill("SIGTERM");
+
+    const { stdout } = await runCommand(["restore", file, "--force"], { env });
+    const restored = await serveCommand({ env });
+    expect(await whatTheySee(restored, company)).toEqual(seen);
+
+    // A phone that saw the later data takes the restored answers as newer, and misses no push.
+    expect((await restored.ok(employee, "GET /me/profile")).revision).toBeGreaterThan(revision);
+    const { id } = await restored.assign(manager, employee);
+    expect(await pushesAfter(restored, lastPush.id)).toMatchObject([{ taskId: id }]);
+
+    const [kept] = stdout.match(/\S*(database\.replaced|public_replaced)\S*/);
+    const laterTask = "title = 'After the backup'";
+    if (env.DATABASE_URL) {
+      expect(
+        await runSql(env.DATABASE_URL, `SELECT 1 FROM ${kept}.tasks WHERE ${laterTask}`),
+      ).toHaveLength(1);
+    } else {
+      expect(readdirSync(kept)).toContain("PG_VERSION");
+    }
+  },
+);
+
+test("backing up a place without data is an error, not an empty backup", async () => {
+  const file = join(tempFolder(), "company.sql");
+  const { env } = await onPostgres();
+  expect(await runCommand(["backup", file], { env })).toMatchObject(
+    refusedWith("no Shiftpoints data"),
+  );
+  expect(await runCommand(["backup", file], { env: { DATA_DIR: env.DATA_DIR } })).toMatchObject(
+    refusedWith("There is no database"),
+  );
+  expect([...readdirSync(env.DATA_DIR), ...readdirSync(join(file, ".."))]).toEqual([]);
+});

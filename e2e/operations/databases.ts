@@ -1,0 +1,26 @@
+import { onTestFinished } from "vitest";
+
+import { tempFolder } from "../../apps/backend/infra/test/tempFolder";
+import { startPostgres } from "../../apps/backend/test/postgres";
+import { copyEmptyDatabase } from "../setup/dataFolder";
+
+/** A PostgreSQL cluster for one test, and the settings that point the command at it. */
+export async function onPostgres(options = {}) {
+  const postgres = await startPostgres(options);
+  onTestFinished(postgres.remove);
+  return {
+    postgres,
+    env: { DATA_DIR: tempFolder(), DATABASE_URL: await postgres.createDatabase() },
+  };
+}
+
+export async function onEmbedded() {
+  const DATA_DIR = tempFolder();
+  await copyEmptyDatabase(DATA_DIR);
+  return { env: { DATA_DIR } };
+}
+
+export const DATABASES = [
+  { database: "the embedded database", prepare: onEmbedded },
+  { database: "PostgreSQL", prepare: onPostgres },
+];

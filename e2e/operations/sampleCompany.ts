@@ -1,0 +1,54 @@
+import sharp from "sharp";
+
+/** Text that a careless dump would cut, run or mangle. */
+export const AWKWARD_NOTE = [
+  'It\'s "done" 完了 🧹 \\ \\n $$',
+  "\\restrict this line",
+  "--> statement-breakpoint",
+  "'); DROP TABLE tasks; --",
+  "COMMIT;",
+].join("\n");
+
+/** A manager and an employee with something of every kind that is stored. */
+export async function fillCompany(api) {
+  const manager = await api.createCompany({ timeZone: "Europe/Lisbon" });
+  const employee = await api.hire(manager, "Zoë O'Neill");
+  const shifts = [{ weekday: 3, start: "22:00", end: "06:00" }];
+  await api.ok(manager, "PUT /shifts", { userId: employee.userId, shifts });
+  await api.ok(employee, "PUT /prefs", { midShift: false, morningTime: "06:30" });
+  await api.ok(employee, "PUT /devices", {
+    installationId: "phone",
+    platform: "ios",
+    pushHandle: "local",
+  });
+  const picture = sharp({ create: { width: 8, height: 8, channels: 3, background: "#d97706" } });
+  await api.call(employee, "PUT /me/photo", await picture.jpeg().toBuffer(), {
+    "content-type": "image/jpeg",
+  });
+
+  const done = await api.assign(manager, employee, { description: AWKWARD_NOTE });
+  await api.complete(employee, done, { note: AWKWARD_NOTE, actionId: 'a "tap", {1}' });
+  await api.assign(manager, employee, { date: "2027-01-08", title: "Planned" });
+  return { manager, employee };
+}
+
+const EMPLOYEE_VIEWS = [
+  "/me",
+  "/week",
+  "/stats?period=all",
+  "/me/profile",
+  "/prefs",
+  "/task-types",
+];
+
+/** What their screens would show. Revisions are left out: a restore moves them on. */
+export async function whatTheySee(api, { manager, employee }) {
+  const views = await Promise.all([
+    ...EMPLOYEE_VIEWS.map((path) => api.ok(employee, `GET ${path}`)),
+    api.ok(employee, "GET /pushes?installationId=phone"),
+    api.ok(manager, "GET /team"),
+  ]);
+  const photo = await api.ok(manager, `GET ${views[0].user.photoUrl}`);
+  const json = JSON.stringify(views, (key, value) => (key === "revision" ? undefined : value));
+  return { views: JSON.parse(json), photo: photo.toString("base64") };
+}

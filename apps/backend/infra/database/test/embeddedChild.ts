@@ -1,16 +1,27 @@
-import { writeSync } from "node:fs";
+import fs, { writeSync } from "node:fs";
+import { syncBuiltinESMExports } from "node:module";
 
-import { createEmbedded } from "../embedded";
+import { createEmbedded, openEmbedded } from "../embedded";
 import { lockDataFolder } from "../embeddedLock";
 
-// Holds a data folder with its event loop blocked, as a long query would, until it is killed.
-const [dataDir, when] = process.argv.slice(2);
+// A process that holds a data folder and then meets the trouble that its second argument names.
+const [dataDir, trouble] = process.argv.slice(2);
 
+/** Blocks the event loop, as a long query would, until the process is killed. */
 function hang() {
   writeSync(1, "hanging\n");
   Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0);
 }
 
+async function fillDisk() {
+  const pglite = await openEmbedded(dataDir);
+  await pglite.exec("CREATE TABLE note AS SELECT 7 AS n");
+  fs.writeSync = () => {
+    throw Object.assign(new Error("No space left on device"), { code: "ENOSPC" });
+  };
+  syncBuiltinESMExports();
+  for (const n of [8, 9]) await pglite.exec(`UPDATE note SET n = ${n}`).catch(() => {});
+}
+
 await lockDataFolder(dataDir);
-if (when === "creating") await createEmbedded(dataDir, hang);
-hang();
+await { busy: hang, creating: () => createEmbedded(dataDir, hang), full: fillDisk }[trouble]();

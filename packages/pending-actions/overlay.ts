@@ -1,0 +1,98 @@
+import {
+  type Day,
+  type Profile,
+  RECENT_TASKS_SHOWN,
+  type StatsSource,
+  type Task,
+  unpackHistory,
+} from "@shiftpoints/contract";
+import {
+  compareText,
+  dateAt,
+  dayFigures,
+  type History,
+  judgeCompletion,
+  levelFor,
+  recountDays,
+  sumBy,
+  taskStatus,
+} from "@shiftpoints/rules";
+
+import { isWaiting, type PendingAction } from "./action";
+
+/** `unsent` is the completion that the phone holds for this task. */
+export type ShownTask = Task & { unsent?: PendingAction };
+export type ShownDay = Omit<Day, "tasks"> & { tasks: ShownTask[] };
+
+function layOverTask(task: Task, actions: readonly PendingAction[], now: number, zone: string) {
+  let shown: ShownTask = task;
+  for (const action of actions) {
+    const claim = { claimedAt: Date.parse(action.completedAt), wasApplied: false };
+    const verdict = judgeCompletion(shown, claim, now, zone);
+    if (verdict.outcome === "completed") {
+      shown = { ...task, completedAt: verdict.completedAt, note: action.note, unsent: action };
+    }
+  }
+  const status = taskStatus(shown, dateAt(now, zone));
+  return status === shown.status ? shown : { ...shown, status };
+}
+
+/**
+ * What the server will say about these days once it has the waiting completions. Each day is
+ * counted again from its tasks, so an action that an answer already holds changes nothing.
+ */
+export function layOverDays(
+  days: readonly Day[],
+  actions: readonly PendingAction[],
+  now: number,
+  zone: string,
+): ShownDay[] {
+  const byTask = new Map<string, PendingAction[]>();
+  for (const action of actions.filter(isWaiting)) {
+    byTask.set(action.taskId, [...(byTask.get(action.taskId) ?? []), action]);
+  }
+  return days.map((day) => {
+    const tasks = day.tasks.map((task) => layOverTask(task, byTask.get(task.id) ?? [], now, zone));
+    return { ...day, tasks, ...dayFigures(day.date, tasks, dateAt(now, zone)) };
+  });
+}
+
+const knowsMoreThan = (answer: { revision: number }, day: ShownDay) =>
+  day.revision > answer.revision || day.tasks.some((task) => task.unsent);
+
+/** The server's tallies, corrected by the days that the phone knows better. */
+export const layOverHistory = (source: StatsSource, days: readonly ShownDay[]): History =>
+  recountDays(
+    unpackHistory(source.history),
+    days.filter((day) => knowsMoreThan(source, day) || day.date > source.to),
+  );
+
+/** The server's profile, corrected likewise. Badges wait for the server, since they are final. */
+export function layOverProfile(
+  profile: Profile,
+  days: readonly ShownDay[],
+): Profile & { recentTasks: ShownTask[] } {
+  const shares = new Map(profile.dayPoints.map((day) => [day.date, day.points]));
+  const newer = days.filter(
+    (day) =>
+      knowsMoreThan(profile, day) && (day.date >= profile.detailFrom || shares.has(day.date)),
+  );
+  const totalPoints =
+    profile.totalPoints + sumBy(newer, (day) => day.points - (shares.get(day.date) ?? 0));
+
+  const newerTasks = newer.flatMap((day) => day.tasks);
+  const recentTasks = [
+    ...profile.recentTasks.filter(
+      (task) =>
+        !newer.some((day) => day.date === task.date) &&
+        !newerTasks.some(({ id }) => id === task.id),
+    ),
+    ...newerTasks.filter((task) => task.completedAt),
+  ]
+    .sort(
+      (a, b) => compareText(b.completedAt ?? "", a.completedAt ?? "") || compareText(a.id, b.id),
+    )
+    .slice(0, RECENT_TASKS_SHOWN);
+
+  return { ...profile, totalPoints, ...levelFor(totalPoints), recentTasks };
+}

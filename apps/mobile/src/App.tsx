@@ -1,0 +1,40 @@
+import "./theme/global.css";
+
+import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
+import { Platform } from "react-native";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { useStore } from "zustand";
+
+import { ConfirmHost } from "./components/common/ConfirmSheet";
+import { ToastHost } from "./components/common/Toast";
+import { RootNavigator } from "./navigation/RootNavigator";
+import { session } from "./session/appSession";
+import { SessionContext } from "./session/SessionContext";
+import { useSessionSync } from "./session/useSessionSync";
+import { fonts } from "./theme/theme";
+
+export function App() {
+  const state = useStore(session.state);
+  const [hasFonts, fontError] = useFonts(fonts);
+  useEffect(() => {
+    session.start();
+  }, []);
+  useSessionSync(state);
+
+  // A phone does not redraw text when its font arrives. A browser does, and may have to fetch it.
+  const canDrawText = hasFonts || fontError !== null || Platform.OS === "web";
+  if (state.status === "starting" || !canDrawText) return null;
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <SessionContext value={state}>
+        <StatusBar />
+        <RootNavigator />
+        <ToastHost />
+        <ConfirmHost />
+      </SessionContext>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,50 @@
+import { joinRequest } from "@shiftpoints/contract";
+
+import type { RouteProps } from "../../navigation/routes";
+import { joinCompany } from "../../queries/account";
+import { session } from "../../session/appSession";
+import { useSignedIn } from "../../session/SessionContext";
+import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
+import { FormField } from "../common/FormField";
+import { Screen } from "../common/Screen";
+import { Text } from "../common/Text";
+import { useApiForm } from "../common/useApiForm";
+import { SignOutButton } from "./SignOutButton";
+
+export function JoinScreen({ navigation }: RouteProps<"Join">) {
+  const state = useSignedIn();
+  const { control, submitWith, isBusy, error } = useApiForm(joinRequest, { code: "" });
+  const submit = submitWith((values) => joinCompany(session, state, values));
+
+  return (
+    <Screen title={t("account.joinTitle")}>
+      {state.status === "withoutCompany" && state.wasRemoved && (
+        <Banner tone="accent" message={t("account.removed")} />
+      )}
+      <FormField
+        control={control}
+        name="code"
+        label={t("account.inviteCode")}
+        hint={t("account.joinHint")}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      <Banner message={error} />
+      <Button label={t("account.join")} isBusy={isBusy} onPress={submit} />
+      <Button
+        kind="secondary"
+        label={t("account.createCompany")}
+        onPress={() => navigation.navigate("CreateCompany")}
+      />
+      <Text variant="small" tone="muted" className="mt-6 text-center">
+        {t("account.signedInAs", { email: state.user.email })}
+      </Text>
+      <SignOutButton />
+    </Screen>
+  );
+}

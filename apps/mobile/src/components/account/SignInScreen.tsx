@@ -1,0 +1,52 @@
+import { signInRequest } from "@shiftpoints/contract";
+
+import type { RouteProps } from "../../navigation/routes";
+import { signIn } from "../../queries/account";
+import { session } from "../../session/appSession";
+import { useSession } from "../../session/SessionContext";
+import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
+import { FormField } from "../common/FormField";
+import { Screen } from "../common/Screen";
+import { Text } from "../common/Text";
+import { useApiForm } from "../common/useApiForm";
+import { emailInput, passwordInput } from "./credentialInputs";
+
+export function SignInScreen({ navigation }: RouteProps<"SignIn">) {
+  const state = useSession();
+  const { form, control, submitWith, isBusy, error } = useApiForm(signInRequest, {
+    email: "",
+    password: "",
+  });
+  const submit = submitWith((values) => signIn(session, values));
+
+  return (
+    <Screen title={t("common.appName")}>
+      <Text tone="muted">{t("account.tagline")}</Text>
+      {state.status === "signedOut" && state.hasExpired && (
+        <Banner tone="accent" message={t("account.expired")} />
+      )}
+      <FormField
+        control={control}
+        name="email"
+        {...emailInput}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus("password")}
+      />
+      <FormField control={control} name="password" {...passwordInput} onSubmitEditing={submit} />
+      <Banner message={error} />
+      <Button label={t("account.signIn")} isBusy={isBusy} onPress={submit} />
+      <Button
+        kind="secondary"
+        label={t("account.signUp")}
+        onPress={() => navigation.navigate("SignUp")}
+      />
+      <Button
+        kind="quiet"
+        label={t("account.forgotPassword")}
+        onPress={() => navigation.navigate("ForgotPassword")}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { signUpRequest } from "@shiftpoints/contract";
+
+import { signUp } from "../../queries/account";
+import { session } from "../../session/appSession";
+import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
+import { FormField } from "../common/FormField";
+import { Screen } from "../common/Screen";
+import { useApiForm } from "../common/useApiForm";
+import { emailInput, newPasswordInput } from "./credentialInputs";
+
+export function SignUpScreen() {
+  const { form, control, submitWith, isBusy, error } = useApiForm(signUpRequest, {
+    displayName: "",
+    email: "",
+    password: "",
+  });
+  const submit = submitWith((values) => signUp(session, values));
+
+  return (
+    <Screen title={t("account.createAccount")}>
+      <FormField
+        control={control}
+        name="displayName"
+        label={t("account.name")}
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus("email")}
+      />
+      <FormField
+        control={control}
+        name="email"
+        {...emailInput}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus("password")}
+      />
+      <FormField control={control} name="password" {...newPasswordInput} onSubmitEditing={submit} />
+      <Banner message={error} />
+      <Button label={t("account.signUp")} isBusy={isBusy} onPress={submit} />
+    </Screen>
+  );
+}

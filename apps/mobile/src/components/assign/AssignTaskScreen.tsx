@@ -1,0 +1,5 @@
+import { Screen } from "../common/Screen";
+
+export function AssignTaskScreen() {
+  return <Screen title="AssignTask" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from "../common/Screen";
+
+export function EditTaskScreen() {
+  return <Screen title="EditTask" />;
+}

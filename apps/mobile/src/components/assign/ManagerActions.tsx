@@ -1,0 +1,5 @@
+import type { ShownTask } from "@shiftpoints/pending-actions";
+
+export function ManagerActions(_: { task: ShownTask }) {
+  return null;
+}

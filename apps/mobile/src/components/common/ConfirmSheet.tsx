@@ -1,0 +1,37 @@
+import { create } from "zustand";
+
+import { t } from "../../strings/i18n";
+import { Button } from "./Button";
+import { Sheet } from "./Sheet";
+import { Text } from "./Text";
+
+type Question = { title: string; message?: string };
+
+const useAsked = create<(Question & { resolve: (isConfirmed: boolean) => void }) | null>(
+  () => null,
+);
+
+function answer(isConfirmed: boolean) {
+  useAsked.getState()?.resolve(isConfirmed);
+  useAsked.setState(null, true);
+}
+
+export const cancelConfirmation = () => answer(false);
+
+/** Asks with Confirm and Cancel. A question that another replaces counts as cancelled. */
+export function confirm(question: Question): Promise<boolean> {
+  cancelConfirmation();
+  return new Promise((resolve) => useAsked.setState({ ...question, resolve }, true));
+}
+
+export function ConfirmHost() {
+  const asked = useAsked();
+  if (!asked) return null;
+  return (
+    <Sheet title={asked.title} onClose={cancelConfirmation}>
+      {asked.message ? <Text tone="muted">{asked.message}</Text> : null}
+      <Button label={t("common.confirm")} onPress={() => answer(true)} className="mt-1" />
+      <Button kind="secondary" label={t("common.cancel")} onPress={cancelConfirmation} />
+    </Sheet>
+  );
+}

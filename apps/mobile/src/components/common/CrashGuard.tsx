@@ -1,0 +1,27 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import { Component, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { t } from "../../strings/i18n";
+import { Button } from "./Button";
+import { EmptyState } from "./EmptyState";
+
+/** Keeps a screen that fails to draw from taking the app, and with it the queue, down. */
+export class CrashGuard extends Component<{ children: ReactNode }> {
+  override state = { hasCrashed: false };
+
+  static getDerivedStateFromError() {
+    return { hasCrashed: true };
+  }
+
+  override render() {
+    if (!this.state.hasCrashed) return this.props.children;
+    return (
+      <View className="flex-1 justify-center bg-ground">
+        <EmptyState glyph={CircleAlert} title={t("errors.crashed")} hint={t("errors.crashedHint")}>
+          <Button label={t("common.retry")} onPress={() => this.setState({ hasCrashed: false })} />
+        </EmptyState>
+      </View>
+    );
+  }
+}

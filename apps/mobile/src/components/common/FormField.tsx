@@ -1,0 +1,24 @@
+import { type Control, type FieldValues, type Path, useController } from "react-hook-form";
+
+import { TextField, type TextFieldProps } from "./TextField";
+
+type Props<Typed extends FieldValues, Valid> = TextFieldProps & {
+  control: Control<Typed, unknown, Valid>;
+  name: Path<Typed>;
+};
+
+/** A text field of a `useApiForm` form. */
+export function FormField<Typed extends FieldValues, Valid>(props: Props<Typed, Valid>) {
+  const { control, name, ...textField } = props;
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TextField
+      ref={field.ref}
+      value={field.value}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
+      {...textField}
+    />
+  );
+}

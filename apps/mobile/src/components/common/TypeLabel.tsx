@@ -1,0 +1,15 @@
+import { View } from "react-native";
+
+import { Text } from "./Text";
+
+/** A task type. Managers choose the colour, so it fills a dot and the name keeps its contrast. */
+export function TypeLabel({ name, color }: { name: string; color: string }) {
+  return (
+    <View className="max-w-full shrink flex-row items-center gap-1.5">
+      <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: color }} />
+      <Text variant="small" tone="muted" className="shrink">
+        {name}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import type { Week } from "@shiftpoints/contract";
+import { addDays } from "@shiftpoints/rules";
+import CalendarCheck from "lucide-react-native/icons/calendar-check";
+
+import { dateOrElse, type RouteProps } from "../../navigation/routes";
+import { useWeek } from "../../queries/useDays";
+import { useNeighbourWeeks } from "../../queries/useNeighbourWeeks";
+import { useAtWork, useToday } from "../../session/SessionContext";
+import { shortDate } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { Button } from "../common/Button";
+import { DateStepper } from "../common/DateStepper";
+import { EmptyState } from "../common/EmptyState";
+import { describeTaskChanges } from "../refresh/describeTaskChanges";
+import { RefreshScreen } from "../refresh/RefreshScreen";
+import { taskList } from "../task/taskList";
+import { MemberName } from "../team/MemberName";
+import { DaySummary } from "./DaySummary";
+
+export function DayScreen({ route, navigation }: RouteProps<"Day">) {
+  const { user, membership } = useAtWork();
+  const today = useToday();
+  const date = dateOrElse(route.params.date, today);
+  const isManager = membership.role === "manager";
+  const memberId =
+    isManager && route.params.memberId !== user.id ? route.params.memberId : undefined;
+  const { live, days } = useWeek(date, memberId);
+  useNeighbourWeeks(date, memberId);
+
+  const day = days.find((each) => each.date === date);
+  const tasksOf = (week: Week) => week.days.find((each) => each.date === date)?.tasks ?? [];
+  const assignButton = isManager && date >= today && (
+    <Button
+      kind="secondary"
+      label={t("day.assign")}
+      onPress={() => navigation.navigate("AssignTask", { assigneeId: memberId ?? user.id, date })}
+    />
+  );
+
+  return (
+    <RefreshScreen
+      title={t("day.title")}
+      footer={assignButton}
+      live={live}
+      subject={date}
+      describeChange={(before, after) => describeTaskChanges(tasksOf(before), tasksOf(after))}
+      notDownloaded={t("day.notDownloaded")}
+      list={taskList(day?.tasks ?? [])}
+      top={
+        <>
+          {memberId ? <MemberName memberId={memberId} /> : null}
+          <DateStepper
+            title={shortDate(date, today)}
+            isCurrent={date === today}
+            names={{
+              previous: t("day.previous"),
+              next: t("day.next"),
+              current: t("calendar.today"),
+            }}
+            onStep={(step) => navigation.setParams({ date: addDays(date, step) })}
+            onReturn={() => navigation.setParams({ date: today })}
+          />
+        </>
+      }
+    >
+      {day && <DaySummary day={day} today={today} />}
+      {day?.tasks.length === 0 && <EmptyState glyph={CalendarCheck} title={t("day.empty")} />}
+    </RefreshScreen>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ShownDay } from "@shiftpoints/pending-actions";
+import { DAILY_BONUS, type LocalDate, sumBy } from "@shiftpoints/rules";
+import Star from "lucide-react-native/icons/star";
+import { View } from "react-native";
+
+import { useTextScale } from "../../device/textScale";
+import { dotted, percent } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { Card } from "../common/Card";
+import { Icon } from "../common/Icon";
+import { Ring } from "../common/Ring";
+import { Text } from "../common/Text";
+import { useLargeText } from "../common/useLargeText";
+import { describeShift } from "./describeShift";
+
+function describeWorkLeft({ tasks }: ShownDay): string | null {
+  const open = tasks.filter((task) => task.status === "assigned");
+  if (open.length === 0) return null;
+  const summary = dotted(
+    t("common.tasks", { count: open.length }),
+    t("common.minutes", { count: sumBy(open, (task) => task.durationMin) }),
+    t("common.points", { count: sumBy(open, (task) => task.points) }),
+  );
+  return t("day.left", { summary });
+}
+
+function describeBonus({ tasks, bonusPoints }: ShownDay): string {
+  if (bonusPoints > 0) return t("day.bonusEarned", { count: bonusPoints });
+  const missed = tasks.filter((task) => task.status === "missed").length;
+  if (missed > 0) return t("day.bonusMissed", { count: missed });
+  const count = tasks.filter((task) => task.status === "assigned").length;
+  return t("day.bonusNear", { count, bonus: DAILY_BONUS });
+}
+
+function describeProgress({ date, tasks, completed, counted }: ShownDay, today: LocalDate) {
+  if (tasks.length === 0) return t("day.noTasks");
+  return date > today
+    ? t("day.planned", { count: tasks.length })
+    : t("week.done", { completed, counted });
+}
+
+export function DaySummary({ day, today }: { day: ShownDay; today: LocalDate }) {
+  const workLeft = describeWorkLeft(day);
+  const hasBonus = day.bonusPoints > 0;
+  const ringSize = 72 * useTextScale();
+  return (
+    <Card className="gap-3">
+      <View className={useLargeText() ? "flex-col gap-2" : "flex-row items-center gap-4"}>
+        <Ring rate={day.completionRate} size={ringSize} isPlanned={day.completionRate === null}>
+          <Text variant="heading">{percent(day.completionRate)}</Text>
+        </Ring>
+        <View className="shrink">
+          <Text variant="title">{t("common.points", { count: day.points })}</Text>
+          <Text variant="small" tone="muted">
+            {describeProgress(day, today)}
+          </Text>
+          <Text variant="small" tone="muted">
+            {describeShift(day.shift)}
+          </Text>
+        </View>
+      </View>
+      {day.tasks.length > 0 && (
+        <View className="gap-1 border-t border-line pt-3">
+          {workLeft ? <Text variant="small">{workLeft}</Text> : null}
+          <View className="flex-row items-center gap-1.5">
+            <Icon glyph={Star} size={16} color={hasBonus ? "success" : "accent-ink"} />
+            <Text variant="label" tone={hasBonus ? "success" : "accent"} className="flex-1">
+              {describeBonus(day)}
+            </Text>
+          </View>
+        </View>
+      )}
+    </Card>
+  );
+}

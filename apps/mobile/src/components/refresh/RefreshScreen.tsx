@@ -1,0 +1,109 @@
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import type { ReactElement, ReactNode } from "react";
+import { FlatList, View } from "react-native";
+
+import { causeOf } from "../../api/apiError";
+import { PullControl } from "../../device/PullControl";
+import type { Live } from "../../queries/useResource";
+import { useToday, useWorkspace } from "../../session/SessionContext";
+import { moment } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { Button } from "../common/Button";
+import { CONTENT_WIDTH, ScreenFrame, type ScreenProps } from "../common/Screen";
+import { Text } from "../common/Text";
+import { useAnnouncement } from "../common/useAnnouncement";
+import { useLargeText } from "../common/useLargeText";
+import { NotLoaded } from "./NotLoaded";
+import { type DescribeChange, usePull } from "./usePull";
+
+type Props<Data, Row> = Pick<ScreenProps, "title" | "footer"> & {
+  live: Live<Data>;
+  /** Tells apart views of one resource, such as the days of a week. */
+  subject?: string;
+  describeChange?: DescribeChange<Data>;
+  notDownloaded?: string;
+  /** Shown with or without data. */
+  top?: ReactNode;
+  /** Shown once there is data. */
+  children?: ReactNode;
+  /** A list of any length after the children. */
+  list?: { rows: readonly Row[]; keyOf: (row: Row) => string; draw: (row: Row) => ReactElement };
+};
+
+/** A screen of server data: pull to refresh, a Refresh button, how fresh it is, and why not. */
+export function RefreshScreen<Data, Row>(props: Props<Data, Row>) {
+  const { title, footer, live, subject = live.key, top, children, list } = props;
+  const { zone } = useWorkspace();
+  const today = useToday();
+  const isCramped = useLargeText();
+  const pull = usePull(live, subject, props.describeChange);
+  useAnnouncement(pull.finding);
+
+  const freshness = (
+    <View className="flex-row flex-wrap gap-x-2">
+      <Text variant="small" tone="muted">
+        {live.fetchedAt === undefined
+          ? t("refresh.neverUpdated")
+          : t("refresh.updated", { when: moment(live.fetchedAt, zone, today) })}
+      </Text>
+      <Text variant="label" tone="accent" role="status">
+        {pull.isRunning ? t("refresh.refreshing") : pull.finding}
+      </Text>
+    </View>
+  );
+  const refreshButton = (
+    <Button
+      kind="quiet"
+      glyph={RefreshCw}
+      label={t("refresh.action")}
+      isBusy={pull.isRunning}
+      onPress={pull.start}
+    />
+  );
+  const hasData = live.data !== undefined;
+
+  // With large text these scroll away, or the header would fill the screen.
+  const header = isCramped ? {} : { subtitle: freshness, action: refreshButton };
+  return (
+    <ScreenFrame title={title} footer={footer} {...header}>
+      <FlatList
+        data={hasData ? list?.rows : undefined}
+        keyExtractor={list?.keyOf}
+        renderItem={({ item }) => (
+          <View className={`px-4 pb-2 ${CONTENT_WIDTH}`}>{list?.draw(item)}</View>
+        )}
+        initialNumToRender={6}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        testID="refreshable"
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: 16 }}
+        refreshControl={<PullControl refreshing={pull.isRunning} onRefresh={pull.start} />}
+        ListHeaderComponent={
+          <View className={`gap-3 px-4 pb-3 pt-1 ${CONTENT_WIDTH}`}>
+            {isCramped && (
+              <View className="items-start">
+                {freshness}
+                {refreshButton}
+              </View>
+            )}
+            {hasData && live.error ? (
+              <Text variant="small" tone="danger" role="alert">
+                {t("refresh.failed", { cause: causeOf(live.error) })}
+              </Text>
+            ) : null}
+            {top}
+            {hasData ? (
+              children
+            ) : (
+              <NotLoaded
+                error={live.error}
+                notDownloaded={props.notDownloaded}
+                onRetry={pull.start}
+              />
+            )}
+          </View>
+        }
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ShownTask } from "@shiftpoints/pending-actions";
+import Check from "lucide-react-native/icons/check";
+import CircleDashed from "lucide-react-native/icons/circle-dashed";
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import X from "lucide-react-native/icons/x";
+
+import { t } from "../../strings/i18n";
+import { Chip } from "../common/Chip";
+import { useHeldUpCount } from "../outbox/useOutbox";
+
+const LOOKS = {
+  assigned: { tone: "muted", glyph: CircleDashed },
+  completed: { tone: "success", glyph: Check },
+  missed: { tone: "danger", glyph: X },
+} as const;
+
+export const useIsHeldUp = ({ unsent }: ShownTask): boolean =>
+  useHeldUpCount(unsent ? [unsent] : []) > 0;
+
+export function StatusChips({ task, isHeldUp }: { task: ShownTask; isHeldUp: boolean }) {
+  return (
+    <>
+      <Chip label={t(`task.status.${task.status}`)} {...LOOKS[task.status]} />
+      {isHeldUp && <Chip label={t("outbox.waitingToSend")} tone="accent" glyph={CloudUpload} />}
+    </>
+  );
+}

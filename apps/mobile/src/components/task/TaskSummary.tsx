@@ -1,0 +1,46 @@
+import type { ShownTask } from "@shiftpoints/pending-actions";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { useToday } from "../../session/SessionContext";
+import { shortDate } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { Card } from "../common/Card";
+import { Heading, Text } from "../common/Text";
+import { TypeLabel } from "../common/TypeLabel";
+import { StatusChips, useIsHeldUp } from "./StatusChips";
+
+function Fact({ label, children }: { label: string; children: ReactNode }) {
+  return (
+    <View className="flex-row flex-wrap justify-between gap-x-4 border-t border-line pt-2.5">
+      <Text tone="muted">{label}</Text>
+      <Text variant="strong" className="shrink">
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+/** Everything that the manager wrote down for a task. */
+export function TaskSummary({ task }: { task: ShownTask }) {
+  const today = useToday();
+  const isHeldUp = useIsHeldUp(task);
+  return (
+    <Card isTinted={isHeldUp} className="gap-2.5">
+      <View className="flex-row flex-wrap items-center gap-2">
+        <StatusChips task={task} isHeldUp={isHeldUp} />
+        <TypeLabel name={task.typeName} color={task.typeColor} />
+      </View>
+      <Heading variant="title">{task.title}</Heading>
+      {task.description ? (
+        <Text selectable className="mb-1">
+          {task.description}
+        </Text>
+      ) : null}
+      <Fact label={t("task.start")}>{`${shortDate(task.date, today)}, ${task.start}`}</Fact>
+      <Fact label={t("task.duration")}>{t("common.minutes", { count: task.durationMin })}</Fact>
+      <Fact label={t("task.points")}>{t("common.points", { count: task.points })}</Fact>
+      <Fact label={t("task.assigner")}>{task.assignerName}</Fact>
+    </Card>
+  );
+}

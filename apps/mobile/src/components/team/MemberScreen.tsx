@@ -1,0 +1,5 @@
+import { Screen } from "../common/Screen";
+
+export function MemberScreen() {
+  return <Screen title="Member" />;
+}

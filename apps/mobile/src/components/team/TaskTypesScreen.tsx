@@ -1,0 +1,5 @@
+import { Screen } from "../common/Screen";
+
+export function TaskTypesScreen() {
+  return <Screen title="TaskTypes" />;
+}

@@ -1,0 +1,46 @@
+import type { ShownDay } from "@shiftpoints/pending-actions";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import { View } from "react-native";
+
+import { percent } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { Icon } from "../common/Icon";
+import { Ring } from "../common/Ring";
+import { Text } from "../common/Text";
+
+/** A ring for a day that counts, a dashed one for a planned day, a bare dash for one without tasks. */
+export function DayRing({ day, size }: { day: ShownDay | undefined; size: number }) {
+  const rate = day?.completionRate ?? null;
+  return (
+    <Ring rate={rate} size={size} isPlanned={rate === null && Boolean(day?.tasks.length)}>
+      {day ? (
+        <Text variant="tag" tone={rate === null ? "muted" : "ink"} className="tracking-tighter">
+          {percent(rate)}
+        </Text>
+      ) : (
+        <Icon glyph={CloudOff} size={size / 2.4} color="outline" />
+      )}
+    </Ring>
+  );
+}
+
+/** The bonus that a day has earned, or how many tasks a day to come has. */
+export function DayYield({ day, className }: { day: ShownDay | undefined; className?: string }) {
+  if (day?.bonusPoints) {
+    return (
+      <Text variant="tag" tone="success" className={className}>
+        {`+${day.bonusPoints}`}
+      </Text>
+    );
+  }
+  if (!day?.tasks.length || day.counted > 0) return null;
+  return (
+    <Text variant="caption" tone="muted" className={`tracking-tighter ${className}`}>
+      {t("common.tasks", { count: day.tasks.length })}
+    </Text>
+  );
+}
+
+export function NewsDot() {
+  return <View className="absolute right-1 top-1.5 h-2 w-2 rounded-full bg-accent" />;
+}

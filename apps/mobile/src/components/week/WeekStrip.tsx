@@ -1,0 +1,52 @@
+import type { ShownDay } from "@shiftpoints/pending-actions";
+import { datesOfWeek, type LocalDate, weekdayOf } from "@shiftpoints/rules";
+import { useWindowDimensions, View } from "react-native";
+import { useStore } from "zustand";
+
+import { Swipe } from "../../device/Swipe";
+import { useToday, useWorkspace } from "../../session/SessionContext";
+import { CARD_SHADOW } from "../../theme/theme";
+import { useLargeText } from "../common/useLargeText";
+import { DayCell, DayRow } from "./DayCell";
+
+type Props = {
+  start: LocalDate;
+  days: readonly ShownDay[];
+  onOpen: (date: LocalDate) => void;
+  onStep: (step: -1 | 1) => void;
+};
+
+// Narrower screens have no room for gutters beside seven targets of 48.
+const ROOM_FOR_GUTTERS = 380;
+
+export function WeekStrip({ start, days, onOpen, onStep }: Props) {
+  const today = useToday();
+  const marks = useStore(useWorkspace().marks.store);
+  const asRows = useLargeText();
+  const isEdgeToEdge = useWindowDimensions().width < ROOM_FOR_GUTTERS && !asRows;
+  const Cell = asRows ? DayRow : DayCell;
+  const frame = isEdgeToEdge ? "border-y py-1" : "rounded-card border p-1";
+
+  return (
+    <View className={isEdgeToEdge ? "-mx-4" : "mx-0"}>
+      <Swipe onStep={onStep}>
+        <View
+          style={CARD_SHADOW}
+          className={`border-line bg-surface ${frame} ${asRows ? "flex-col" : "flex-row"}`}
+        >
+          {datesOfWeek(start).map((date, index) => (
+            <Cell
+              // Keyed by weekday, so that a step to another week reuses the cells.
+              key={weekdayOf(date)}
+              date={date}
+              today={today}
+              day={days[index]}
+              marked={days[index]?.tasks.filter((task) => marks[task.id]).length ?? 0}
+              onPress={() => onOpen(date)}
+            />
+          ))}
+        </View>
+      </Swipe>
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ShownDay } from "@shiftpoints/pending-actions";
+import { isOvernight, type LocalDate } from "@shiftpoints/rules";
+
+import { percent, spokenDate } from "../../strings/format";
+import { t } from "../../strings/i18n";
+
+export type DayFacts = {
+  date: LocalDate;
+  today: LocalDate;
+  /** Missing until the week has been downloaded. */
+  day: ShownDay | undefined;
+  /** How many of its tasks are new or changed. */
+  marked: number;
+};
+
+function spokenShift({ shift }: ShownDay) {
+  if (!shift) return t("day.dayOff");
+  const { start, end } = shift;
+  return t(isOvernight(shift) ? "day.spokenOvernightShift" : "day.spokenShift", { start, end });
+}
+
+function spokenProgress({ tasks, completed, counted, completionRate }: ShownDay) {
+  if (tasks.length === 0) return t("day.noTasks");
+  if (counted === 0) return t("day.planned", { count: tasks.length });
+  return t("day.spokenDone", { completed, counted, rate: percent(completionRate) });
+}
+
+/** A day of the strip in sentences, for screen readers. */
+export function describeDay({ date, today, day, marked }: DayFacts): string {
+  const sentences = [
+    date === today ? `${t("calendar.today")}, ${spokenDate(date)}` : spokenDate(date),
+    day ? spokenShift(day) : t("refresh.neverUpdated"),
+    day && spokenProgress(day),
+    day?.bonusPoints && t("day.spokenBonus", { count: day.bonusPoints }),
+    marked > 0 && t("day.spokenMarked", { count: marked }),
+  ];
+  return `${sentences.filter(Boolean).join(". ")}.`;
+}

@@ -1,0 +1,42 @@
+import { addDays, compareText, type LocalDate, weekStartOf } from "@shiftpoints/rules";
+
+import { dateOrElse } from "../../navigation/routes";
+import { useOwnDays, useWeek } from "../../queries/useDays";
+import { useNeighbourWeeks } from "../../queries/useNeighbourWeeks";
+import { useToday } from "../../session/SessionContext";
+
+export type WeekChoice = {
+  memberId?: string;
+  /** From the address. Without it the screen follows this week. */
+  start?: string;
+  onChoose: (start: LocalDate | undefined) => void;
+};
+
+export function useWeekScreen({ memberId, start: chosen, onChoose }: WeekChoice) {
+  const today = useToday();
+  const thisWeek = weekStartOf(today);
+  const start = weekStartOf(dateOrElse(chosen, today));
+  const { live, days } = useWeek(start, memberId);
+  const ownDays = useOwnDays();
+  useNeighbourWeeks(start, memberId);
+
+  const isThisWeek = start === thisWeek;
+  // A task reopened from an earlier week is to be done today too.
+  const openToday = (isThisWeek ? (memberId ? days : ownDays) : [])
+    .filter((day) => day.date <= today)
+    .sort((a, b) => compareText(a.date, b.date))
+    .flatMap((day) => day.tasks.filter((task) => task.status === "assigned"));
+
+  return {
+    today,
+    start,
+    isThisWeek,
+    live,
+    days,
+    openToday,
+    step(weeks: -1 | 1) {
+      const next = addDays(start, 7 * weeks);
+      onChoose(next === thisWeek ? undefined : next);
+    },
+  };
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+import Animated, { FadeInDown } from "react-native-reanimated";
+
+/** Reanimated leaves the motion out when the system asks for less of it. */
+export function SlideUp({ children }: { children: ReactNode }) {
+  return <Animated.View entering={FadeInDown.duration(180)}>{children}</Animated.View>;
+}

@@ -1,0 +1,10 @@
+import { AppState } from "react-native";
+
+import type { Subscribe } from "../session/keepInSync";
+
+export const onForeground: Subscribe = (listener) => {
+  const subscription = AppState.addEventListener("change", (state) => {
+    if (state === "active") listener();
+  });
+  return () => subscription.remove();
+};

@@ -1,0 +1,5 @@
+import "./withoutEval";
+
+import { keepAppCurrent } from "./keepAppCurrent";
+
+if (!__DEV__) keepAppCurrent();

@@ -1,0 +1,12 @@
+import type { Exclusive } from "@shiftpoints/pending-actions";
+
+import { createExclusiveHere } from "../session/exclusiveHere";
+
+// Plain http has no Web Locks. Two tabs may then both send an action, which the server takes once.
+export const exclusive: Exclusive = window.isSecureContext
+  ? async (name, work) => navigator.locks.request(name, work)
+  : createExclusiveHere();
+
+export function onOtherTabWrite(listener: (key: string) => void) {
+  window.addEventListener("storage", ({ key }) => key && listener(key));
+}

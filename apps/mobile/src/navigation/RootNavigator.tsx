@@ -1,0 +1,98 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useState } from "react";
+import { useColorScheme } from "react-native";
+
+import { CreateCompanyScreen } from "../components/account/CreateCompanyScreen";
+import { ForgotPasswordScreen } from "../components/account/ForgotPasswordScreen";
+import { JoinScreen } from "../components/account/JoinScreen";
+import { NewPasswordScreen } from "../components/account/NewPasswordScreen";
+import { SignInScreen } from "../components/account/SignInScreen";
+import { SignUpScreen } from "../components/account/SignUpScreen";
+import { AssignTaskScreen } from "../components/assign/AssignTaskScreen";
+import { EditTaskScreen } from "../components/assign/EditTaskScreen";
+import { CrashGuard } from "../components/common/CrashGuard";
+import { DayScreen } from "../components/day/DayScreen";
+import { NotificationSettingsScreen } from "../components/notifications/NotificationSettingsScreen";
+import { OutboxScreen } from "../components/outbox/OutboxScreen";
+import { TaskScreen } from "../components/task/TaskScreen";
+import { MemberScreen } from "../components/team/MemberScreen";
+import { TaskTypesScreen } from "../components/team/TaskTypesScreen";
+import { MemberWeekScreen } from "../components/week/WeekScreen";
+import { useSession } from "../session/SessionContext";
+import { t } from "../strings/i18n";
+import { usePalette } from "../theme/theme";
+import { navigationRef } from "./navigationRef";
+import { linkingFrom, type Routes } from "./routes";
+import { Tabs } from "./Tabs";
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const HOMES = {
+  starting: "SignIn",
+  signedOut: "SignIn",
+  withoutCompany: "Join",
+  atWork: "Tabs",
+} as const;
+
+function useNavigationTheme() {
+  const base = useColorScheme() === "dark" ? DarkTheme : DefaultTheme;
+  return { ...base, colors: { ...base.colors, background: usePalette().ground } };
+}
+
+/** The screens that the session allows. A change of user or company starts from a clean stack. */
+export function RootNavigator() {
+  const session = useSession();
+  const [linking] = useState(() => linkingFrom(HOMES[session.status]));
+  const atWork = session.status === "atWork" ? session : null;
+  const owner = atWork?.workspace.cachePrefix ?? session.status;
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={useNavigationTheme()}
+      documentTitle={{ formatter: () => t("common.appName") }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+      >
+        <Stack.Group navigationKey={owner}>
+          {session.status === "signedOut" && (
+            <>
+              <Stack.Screen name="SignIn" component={SignInScreen} />
+              <Stack.Screen name="SignUp" component={SignUpScreen} />
+              <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+            </>
+          )}
+          {session.status === "withoutCompany" && (
+            <>
+              <Stack.Screen name="Join" component={JoinScreen} />
+              <Stack.Screen name="CreateCompany" component={CreateCompanyScreen} />
+            </>
+          )}
+          {atWork && (
+            <>
+              <Stack.Screen name="Tabs" component={Tabs} />
+              <Stack.Screen name="Day" component={DayScreen} />
+              <Stack.Screen name="Task" component={TaskScreen} />
+              <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+            </>
+          )}
+          {atWork?.membership.role === "manager" && (
+            <>
+              <Stack.Screen name="MemberWeek" component={MemberWeekScreen} />
+              <Stack.Screen name="Member" component={MemberScreen} />
+              <Stack.Screen name="AssignTask" component={AssignTaskScreen} />
+              <Stack.Screen name="EditTask" component={EditTaskScreen} />
+              <Stack.Screen name="TaskTypes" component={TaskTypesScreen} />
+            </>
+          )}
+          {"account" in session && <Stack.Screen name="Outbox" component={OutboxScreen} />}
+          <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

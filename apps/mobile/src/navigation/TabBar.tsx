@@ -1,0 +1,63 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import ChartLine from "lucide-react-native/icons/chart-line";
+import CircleUser from "lucide-react-native/icons/circle-user";
+import Users from "lucide-react-native/icons/users";
+import { Pressable, View } from "react-native";
+
+import { Icon } from "../components/common/Icon";
+import { CONTENT_WIDTH } from "../components/common/Screen";
+import { Text } from "../components/common/Text";
+import { useTextScale } from "../device/textScale";
+import { t } from "../strings/i18n";
+
+const TABS = [
+  { name: "Week", glyph: CalendarDays },
+  { name: "Performance", glyph: ChartLine },
+  { name: "Team", glyph: Users },
+  { name: "Profile", glyph: CircleUser },
+] as const;
+
+const LABEL_SIZE = 12;
+// As in the systems' own tab bars, labels grow only so far: four must fit side by side.
+const MOST_LABEL_SCALE = 1.25;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const fontSize = LABEL_SIZE * Math.min(useTextScale(), MOST_LABEL_SCALE);
+  return (
+    <View
+      role="navigation"
+      className="border-t border-line bg-surface"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      <View role="tablist" className={`flex-row ${CONTENT_WIDTH}`}>
+        {TABS.filter(({ name }) => state.routeNames.includes(name)).map(({ name, glyph }) => {
+          const isSelected = state.routes[state.index]?.name === name;
+          return (
+            <Pressable
+              key={name}
+              role="tab"
+              aria-label={t(`common.tabs.${name}`)}
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(name)}
+              className="min-h-14 grow basis-16 items-center gap-0.5 pb-1.5 active:opacity-70"
+            >
+              <View
+                className={`mb-1 h-1 w-8 rounded-b-sm ${isSelected ? "bg-accent" : "bg-transparent"}`}
+              />
+              <Icon glyph={glyph} size={24} color={isSelected ? "accent-ink" : "muted"} />
+              <Text
+                variant={isSelected ? "tag" : "caption"}
+                tone={isSelected ? "accent" : "muted"}
+                allowFontScaling={false}
+                style={{ fontSize, lineHeight: fontSize + 4 }}
+              >
+                {t(`common.tabs.${name}`)}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+
+import { CrashGuard } from "../components/common/CrashGuard";
+import { PerformanceScreen } from "../components/performance/PerformanceScreen";
+import { ProfileScreen } from "../components/profile/ProfileScreen";
+import { TeamScreen } from "../components/team/TeamScreen";
+import { OwnWeekScreen } from "../components/week/WeekScreen";
+import { useAtWork } from "../session/SessionContext";
+import type { TabRoutes } from "./routes";
+import { TabBar } from "./TabBar";
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs() {
+  const { membership, opensOnTeam } = useAtWork();
+  const isManager = membership.role === "manager";
+  return (
+    <Tab.Navigator
+      initialRouteName={opensOnTeam ? "Team" : "Week"}
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tab.Screen name="Week" component={OwnWeekScreen} />
+      <Tab.Screen name="Performance" component={PerformanceScreen} />
+      {isManager && <Tab.Screen name="Team" component={TeamScreen} />}
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
+}

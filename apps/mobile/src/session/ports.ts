@@ -1,0 +1,20 @@
+import type { Exclusive, KeyValueStorage } from "@shiftpoints/pending-actions";
+import type { AxiosAdapter } from "axios";
+
+/** Holds one secret. Reading may throw, as while the phone is locked. */
+export type TokenStore = {
+  read(): Promise<string | null>;
+  write(secret: string): Promise<void>;
+  clear(): Promise<void>;
+};
+
+/** All that the app's core needs from the device, so that it also runs under test. */
+export type Ports = {
+  baseUrl: string;
+  storage: KeyValueStorage;
+  tokenStore: TokenStore;
+  exclusive: Exclusive;
+  deviceNow: () => number;
+  newId: () => string;
+  adapter?: AxiosAdapter;
+};

@@ -1,0 +1,121 @@
+import { type Company, noteField, type Task } from "@shiftpoints/contract";
+import { createDrain, type Refusal } from "@shiftpoints/pending-actions";
+import { addDays, dateAt, PERIODS, weekStartOf } from "@shiftpoints/rules";
+import * as z from "zod";
+import { createStore } from "zustand/vanilla";
+
+import { Unreachable } from "../api/apiError";
+import type { Send } from "../api/http";
+import type { ServerClock } from "../api/serverClock";
+import { createAnswerCache } from "../cache/answerCache";
+import { createKeptValue } from "../cache/keptValue";
+import { storageKeys } from "../cache/storageKeys";
+import { createAnswers } from "../queries/answers";
+import { ownDaysOf, trackWeeks } from "../queries/knownWeeks";
+import { createRefresher } from "../queries/refresher";
+import { sendCompletion } from "../queries/sendCompletion";
+import { weekAddressOf, weekResource } from "../queries/week";
+import type { Account } from "./account";
+import type { Ports } from "./ports";
+
+type WorkspaceParts = {
+  ports: Ports;
+  clock: ServerClock;
+  account: Account;
+  company: Company;
+  checkAccount: () => Promise<unknown>;
+};
+
+/** One user in one company: her cache, and the queue's way out. It starts no timers of its own. */
+export function openWorkspace({ ports, clock, account, company, checkAccount }: WorkspaceParts) {
+  const { queue } = account;
+  const zone = company.timeZone;
+  const cachePrefix = storageKeys.cache(account.userId, company.id);
+  const today = () => dateAt(clock.now(), zone);
+  let isClosed = false;
+  const isOpen = () => !isClosed && account.isOpen();
+
+  const send: Send = (request) =>
+    isOpen() ? account.send(request) : Promise.reject(new Unreachable("noConnection"));
+
+  /** Other weeks make room first; this week and those with unsent work are dropped last. */
+  function rankOf(key: string) {
+    const week = weekAddressOf(key);
+    if (!week) return 1;
+    if (week.memberId) return 0;
+    if (week.start === weekStartOf(today())) return 3;
+    return queue.list().some((action) => weekStartOf(action.date) === week.start) ? 2 : 0;
+  }
+
+  const cache = createAnswerCache({
+    ...ports,
+    prefix: cachePrefix,
+    now: clock.now,
+    rankOf,
+    isOpen,
+  });
+  const answers = createAnswers(send, cache);
+  const known = trackWeeks(answers, cache);
+  const chosenPeriod = createKeptValue(cache, "period", z.enum(PERIODS), "week");
+  const lastRefusal = createStore<Refusal | null>(() => null);
+
+  const refresher = createRefresher({
+    answers,
+    queue,
+    today,
+    checkAccount,
+    weeksRevision: () =>
+      Math.max(0, ...ownDaysOf(known.weeks.getState()).map((day) => day.revision)),
+    drain: createDrain({
+      queue,
+      isOpen,
+      now: clock.now,
+      send: (action) => sendCompletion(send, answers, action),
+      alone: (work) => ports.exclusive(storageKeys.queue(account.userId), work),
+      onRefused: (refusal) => lastRefusal.setState(refusal, true),
+    }),
+  });
+
+  const restoreWeeks = (dates: string[]) =>
+    Promise.all(dates.map((date) => answers.restore(weekResource(date))));
+
+  return {
+    account,
+    zone,
+    today,
+    now: clock.now,
+    /** The time as the screens last drew it; see `keepInSync`. */
+    shownTime: createStore(clock.now),
+    send,
+    cache,
+    cachePrefix,
+    answers,
+    ...known,
+    ...refresher,
+    chosenPeriod,
+    lastRefusal,
+    isOpen,
+
+    /** Reads what the first screen needs and no more, so a full cache starts as fast as an empty. */
+    async load() {
+      await Promise.all([known.marks.load(), chosenPeriod.load()]);
+      await restoreWeeks([today(), ...queue.list().map((action) => action.date)]);
+    },
+
+    /** Reads the other weeks that can hold a completion which Performance or Profile lacks. */
+    restoreRecentWeeks: () => restoreWeeks([-14, -7, 7].map((days) => addDays(today(), days))),
+
+    /** The one way to complete a task, online or not. Resolves once the work is in storage. */
+    async complete(task: Task, typedNote: string) {
+      const action = await queue.add(task, noteField.parse(typedNote), zone);
+      account.drafts.write(task.id, "");
+      return action;
+    },
+
+    close() {
+      isClosed = true;
+    },
+  };
+}
+
+export type Workspace = ReturnType<typeof openWorkspace>;

@@ -1,0 +1,25 @@
+export const account = {
+  tagline: "Your tasks, points and week, with or without signal.",
+  email: "E-mail",
+  password: "Password",
+  passwordHint: "At least {{count}} characters",
+  name: "Name",
+  signIn: "Sign in",
+  signUp: "Sign up",
+  createAccount: "Create an account",
+  forgotPassword: "Forgot password?",
+  expired: "Your session has ended. Work that was not sent is kept, and goes out when you sign in.",
+  joinTitle: "Join your company",
+  joinHint: "Your manager gives you an 8-character code.",
+  inviteCode: "Invite code",
+  join: "Join",
+  createCompany: "Create a company",
+  removed: "A manager removed you from the company, so its data was cleared from this phone.",
+  signedInAs: "Signed in as {{email}}",
+  signOut: "Sign out",
+  signOutQuestion: "Sign out of this phone?",
+  signOutWarning_one:
+    "{{count}} completed task has not been sent yet. It is kept on this phone and sent when you sign in here again.",
+  signOutWarning_other:
+    "{{count}} completed tasks have not been sent yet. They are kept on this phone and sent when you sign in here again.",
+} as const;

@@ -1,0 +1,44 @@
+import i18next from "i18next";
+
+import { account } from "./en/account";
+import { calendar, common, errors, outbox, refresh } from "./en/common";
+import { notifications } from "./en/notifications";
+import { performance } from "./en/performance";
+import { profile } from "./en/profile";
+import { team } from "./en/team";
+import { day, task, week } from "./en/work";
+
+const en = {
+  translation: {
+    account,
+    calendar,
+    common,
+    day,
+    errors,
+    notifications,
+    outbox,
+    performance,
+    profile,
+    refresh,
+    task,
+    team,
+    week,
+  },
+};
+
+declare module "i18next" {
+  // biome-ignore lint/style/useConsistentTypeDefinitions: only an interface can extend the library's
+  interface CustomTypeOptions {
+    resources: typeof en;
+  }
+}
+
+// React Native draws text as text, so nothing needs escaping.
+i18next.init({
+  lng: "en",
+  resources: { en },
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
+
+export const { t } = i18next;

@@ -1,0 +1,14 @@
+import Outfit_400Regular from "@expo-google-fonts/outfit/400Regular/Outfit_400Regular.ttf";
+import Outfit_600SemiBold from "@expo-google-fonts/outfit/600SemiBold/Outfit_600SemiBold.ttf";
+import { useColorScheme } from "react-native";
+
+import palettes from "./palette.json";
+
+export type ColorName = keyof typeof palettes.light;
+
+/** For what cannot take a class name, such as icons and SVG. The names are those of the classes. */
+export const usePalette = () => palettes[useColorScheme() === "dark" ? "dark" : "light"];
+
+export const fonts = { Outfit_400Regular, Outfit_600SemiBold };
+
+export const CARD_SHADOW = { boxShadow: "0 1px 3px rgba(28, 25, 23, 0.06)" };

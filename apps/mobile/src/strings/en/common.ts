@@ -3,6 +3,7 @@ export const common = {
   back: "Back",
   cancel: "Cancel",
   confirm: "Confirm",
+  done: "Done",
   retry: "Retry",
   loading: "Loading",
   noRate: "—",

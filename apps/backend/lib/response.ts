@@ -9,9 +9,9 @@ import { accepts } from "hono/accepts";
 import type { ApiError } from "./apiError";
 
 // Hono's etag and compress middleware read the answer back through web streams, which costs more
-// than the rest of a request. Here both work on the bytes before there is a Response.
+// than the rest of a request. Here both work on the text before there is a Response.
 
-const COMPRESS_FROM_BYTES = 8 * 1024;
+const COMPRESS_FROM_LENGTH = 8 * 1024;
 const GZIP_LEVEL = 4;
 
 type HeaderValues = Record<string, string>;
@@ -29,7 +29,7 @@ const acceptsGzip = (c: Context) =>
   accepts(c, { header: "Accept-Encoding", supports: ["gzip"], default: "identity" }) === "gzip";
 
 export function jsonResponse(c: Context, value: unknown, status: number, headers: HeaderValues) {
-  const body = Buffer.from(JSON.stringify(value));
+  const body = JSON.stringify(value);
 
   if (status === 200 && (c.req.method === "GET" || c.req.method === "HEAD")) {
     const tag = `"${hash("sha1", body, "base64url")}"`;
@@ -39,7 +39,7 @@ export function jsonResponse(c: Context, value: unknown, status: number, headers
   }
 
   headers["content-type"] = "application/json";
-  if (body.length < COMPRESS_FROM_BYTES) return new Response(body, { status, headers });
+  if (body.length < COMPRESS_FROM_LENGTH) return new Response(body, { status, headers });
 
   headers.vary = "accept-encoding";
   if (!acceptsGzip(c)) return new Response(body, { status, headers });

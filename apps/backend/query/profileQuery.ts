@@ -5,7 +5,7 @@ import { eq, sql } from "drizzle-orm";
 
 import { userFields } from "../feature/account/userRepository";
 import { awardBadges, badgeFields } from "../feature/profile/badgeRepository";
-import { taskRecords, toTask } from "../feature/task/taskView";
+import { taskRecords, toTasks } from "../feature/task/taskView";
 import { onlyRow, prepared, type Session, type Slot } from "../infra/database/database";
 import { jsonRows } from "../lib/sqlJson";
 import type { ActiveMember } from "../middleware/guards";
@@ -52,11 +52,9 @@ export async function readProfile(
       const earnedAt = earned.find((badge) => badge.badgeId === id)?.earnedAt ?? null;
       return { id, name, description, rule, earnedAt };
     }),
-    recentTasks: row.recentTasks
-      .map((record) => toTask(record, today))
-      .sort(
-        (a, b) => compareText(b.completedAt ?? "", a.completedAt ?? "") || compareText(a.id, b.id),
-      ),
+    recentTasks: toTasks(row.recentTasks, today).sort(
+      (a, b) => compareText(b.completedAt ?? "", a.completedAt ?? "") || compareText(a.id, b.id),
+    ),
     revision: row.revision,
     detailFrom: recent.detailFrom,
     dayPoints: row.dayPoints,

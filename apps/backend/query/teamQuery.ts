@@ -2,6 +2,7 @@ import type { Member, Shift, Team } from "@shiftpoints/contract";
 import { memberships, users, type WeeklyShift } from "@shiftpoints/infra/schema";
 import {
   addDays,
+  compareText,
   completionRate,
   type DateRange,
   earlierOf,
@@ -90,7 +91,7 @@ export async function readTeam(
     (a, b) =>
       Number(b.active) - Number(a.active) ||
       byName(a.displayName, b.displayName) ||
-      byName(a.userId, b.userId),
+      compareText(a.userId, b.userId),
   );
   return { start: days.from, members: rows.map((row) => toMember(companyId, row)) };
 }

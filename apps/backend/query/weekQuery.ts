@@ -9,7 +9,7 @@ import {
 } from "@shiftpoints/rules";
 import { sql } from "drizzle-orm";
 
-import { taskRecords, toDay } from "../feature/task/taskView";
+import { taskRecords, toDay, toTasks } from "../feature/task/taskView";
 import { isMember } from "../feature/team/memberRepository";
 import { prepared, type Session, type Slot } from "../infra/database/database";
 import { notFound } from "../lib/apiError";
@@ -20,16 +20,21 @@ const selectSchedule = prepared("selectSchedule", (db, slot: Slot<MemberKey & Da
     .select({
       revision: memberships.revision,
       shifts: memberships.shifts,
-      tasks: taskRecords(sql`t.date between ${slot("from")} and ${slot("to")}`),
+      records: taskRecords(sql`t.date between ${slot("from")} and ${slot("to")}`),
     })
     .from(memberships)
     .where(isMember(slot("companyId"), slot("userId"))),
 );
 
-async function readSchedule(db: Session, member: MemberKey, from: LocalDate, to: LocalDate) {
-  const [schedule] = await selectSchedule(db, { ...member, from, to });
-  if (!schedule) throw notFound("Member");
-  return schedule;
+async function readSchedule(
+  db: Session,
+  member: MemberKey,
+  { from, to }: DateRange,
+  today: LocalDate,
+) {
+  const [row] = await selectSchedule(db, { from, to, ...member });
+  if (!row) throw notFound("Member");
+  return { revision: row.revision, shifts: row.shifts, tasks: toTasks(row.records, today) };
 }
 
 /** The week that holds a date. */
@@ -40,7 +45,7 @@ export async function readWeek(
   today: LocalDate,
 ): Promise<Week> {
   const start = weekStartOf(date);
-  const schedule = await readSchedule(db, member, start, addDays(start, 6));
+  const schedule = await readSchedule(db, member, { from: start, to: addDays(start, 6) }, today);
   return { start, days: datesOfWeek(start).map((day) => toDay(schedule, day, today)) };
 }
 
@@ -49,4 +54,5 @@ export const readDay = async (
   member: MemberKey,
   date: LocalDate,
   today: LocalDate,
-): Promise<Day> => toDay(await readSchedule(db, member, date, date), date, today);
+): Promise<Day> =>
+  toDay(await readSchedule(db, member, { from: date, to: date }, today), date, today);

@@ -1,14 +1,22 @@
 import { randomUUID } from "node:crypto";
 import { setImmediate } from "node:timers/promises";
 
+import type { Company, TaskType } from "@shiftpoints/contract";
 import { dateAt } from "@shiftpoints/rules";
 
 export const PASSWORD = "correct horse";
 
+export type Person = Record<"email" | "password" | "displayName" | "token" | "userId", string>;
+export type Manager = Person & { company: Company; taskTypes: TaskType[] };
+
 type Requester = (path: string, init: RequestInit) => Response | Promise<Response>;
 
 /** Shortcuts for calling a backend and setting up people and tasks, in-process or over HTTP. */
-export function createApiHelpers(request: Requester, now: () => number) {
+export function createApiHelpers(
+  request: Requester,
+  now: () => number,
+  onAnswer?: (route: string, answer: object) => void,
+) {
   /** `route` is like "GET /week". Bytes and strings are sent as they are, anything else as JSON. */
   async function call(person: { token: string } | null, route: string, body?, headers = {}) {
     const [method, path] = route.split(" ");
@@ -24,11 +32,13 @@ export function createApiHelpers(request: Requester, now: () => number) {
       !response.headers.has("content-encoding");
     // Mail leaves just after the answer.
     await setImmediate();
-    return {
+    const answer = {
       status: response.status,
       headers: response.headers,
       body: isJson ? JSON.parse(bytes.toString()) : bytes,
     };
+    onAnswer?.(route, answer);
+    return answer;
   }
 
   /** The body of a call that must succeed. */
@@ -51,8 +61,6 @@ export function createApiHelpers(request: Requester, now: () => number) {
     const { taskTypes } = await ok(person, "GET /task-types");
     return { ...person, company, taskTypes };
   }
-
-  type Manager = Awaited<ReturnType<typeof createCompany>>;
 
   async function hire(manager: Manager, displayName = "Ana", email?: string) {
     const person = await signUp(displayName, email);

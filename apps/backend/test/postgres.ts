@@ -41,11 +41,14 @@ export async function freePort(): Promise<number> {
   return port;
 }
 
-export async function runSql(url: string, text: string) {
+/** Runs statements in turn on one connection, and gives the last one's rows. */
+export async function runSql(url: string, ...statements: string[]) {
   const client = new pg.Client(url);
   await client.connect();
   try {
-    return (await client.query(text)).rows;
+    let rows = [];
+    for (const statement of statements) ({ rows } = await client.query(statement));
+    return rows;
   } finally {
     await client.end();
   }

@@ -1,5 +1,4 @@
 import { once } from "node:events";
-import { fileURLToPath } from "node:url";
 
 import { PGlite } from "@electric-sql/pglite";
 import { serve } from "@hono/node-server";
@@ -8,14 +7,13 @@ import { pino } from "pino";
 import { createBackend } from "../app";
 import { connectPglite, connectPostgres } from "../infra/database/connect";
 import type { Database } from "../infra/database/database";
+import type { Mailer } from "../infra/mail/mailer";
 import type { PushDelivery } from "../infra/push/pushDelivery";
+import { MIGRATIONS_DIR } from "../paths";
 import { createApiHelpers } from "./apiHelpers";
 
-export { PASSWORD } from "./apiHelpers";
+export { type Manager, PASSWORD, type Person } from "./apiHelpers";
 
-export const MIGRATIONS = fileURLToPath(
-  new URL("../../../infra/drizzle/migrations", import.meta.url),
-);
 /** A Wednesday, and the "today" of the worked example in the docs. */
 export const START = "2027-01-06T09:00:00.000Z";
 
@@ -24,7 +22,10 @@ type Options = {
   databaseUrl?: string;
   database?: Database;
   now?: string | number;
+  mailer?: Mailer;
   pushDelivery?: PushDelivery;
+  /** Sees every answer to `call` and the shortcuts. */
+  onAnswer?: (route: string, answer: object) => void;
 };
 
 /** Stands still until it is moved. */
@@ -48,8 +49,8 @@ export async function createTestBackend(options: Options = {}) {
   const database =
     options.database ??
     (options.databaseUrl
-      ? await connectPostgres(options.databaseUrl, MIGRATIONS)
-      : await connectPglite(new PGlite(), MIGRATIONS));
+      ? await connectPostgres(options.databaseUrl, MIGRATIONS_DIR)
+      : await connectPglite(new PGlite(), MIGRATIONS_DIR));
   const clock = createClock(options.now ?? START);
   const mail = [];
   const logs: string[] = [];
@@ -59,7 +60,7 @@ export async function createTestBackend(options: Options = {}) {
   const { app, jobs } = createBackend({
     database,
     clock: clock.now,
-    mailer: { send: async (message) => void mail.push(message) },
+    mailer: options.mailer ?? { send: async (message) => void mail.push(message) },
     logger: pino({ level: "trace" }, { write: (line) => logs.push(line) }),
     publicUrl: () => publicUrl,
     pushDelivery: options.pushDelivery,
@@ -72,7 +73,7 @@ export async function createTestBackend(options: Options = {}) {
     clock,
     mail,
     logs,
-    ...createApiHelpers(app.request, clock.now),
+    ...createApiHelpers(app.request, clock.now, options.onAnswer),
 
     /** Serves the app on a free loopback port, and gives its address. */
     async listen() {

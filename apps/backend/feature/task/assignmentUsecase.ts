@@ -1,16 +1,9 @@
 import { randomUUID } from "node:crypto";
 
 import { type AssignTaskRequest, LIMITS, type TaskChangeRequest } from "@shiftpoints/contract";
-import {
-  addMonths,
-  dateAt,
-  type LocalDate,
-  laterOf,
-  taskStatus,
-  toInstant,
-} from "@shiftpoints/rules";
+import { addMonths, dateAt, type LocalDate, laterOf, toInstant } from "@shiftpoints/rules";
 
-import type { Session } from "../../infra/database/database";
+import { onlyRow, type Session } from "../../infra/database/database";
 import { ApiError, invalidField, notFound } from "../../lib/apiError";
 import type { Services } from "../../lib/services";
 import type { ActiveMember } from "../../middleware/guards";
@@ -20,7 +13,6 @@ import { newTaskPush } from "../push/pushTexts";
 import { type LockedMember, lockMembers } from "../team/memberRepository";
 import { applyTaskChange } from "./taskChange";
 import { findTask, lockTaskId, type TaskRow } from "./taskRepository";
-import { type TaskRecord, toTask } from "./taskView";
 
 const NOT_DONE = { note: null, completedAt: null, receivedAt: null };
 
@@ -50,28 +42,11 @@ function checkNotCompleted(task: TaskRow) {
 }
 
 /** A task that the caller may see: their own, or any of the company's for a manager. */
-export async function visibleTask(db: Session, caller: ActiveMember, id: string) {
-  const task = await findTask(db, id);
+export async function visibleTask(db: Session, caller: ActiveMember, id: string, today: LocalDate) {
+  const task = await findTask(db, id, today);
   if (task?.companyId !== caller.companyId) throw notFound("Task");
   if (caller.role !== "manager" && task.assigneeId !== caller.userId) throw notFound("Task");
   return task;
-}
-
-/** Locks a task, its assignee and perhaps a new one, and gives the task as it then is. */
-async function lockTask(tx: Session, caller: ActiveMember, id: string, newAssigneeId?: string) {
-  await lockTaskId(tx, { id });
-  const { assigneeId } = await visibleTask(tx, caller, id);
-  const members = await lockMembers(tx, caller.companyId, [
-    assigneeId,
-    newAssigneeId ?? assigneeId,
-  ]);
-  const assignee = members.find((member) => member.userId === assigneeId);
-  if (!assignee) throw notFound("Task");
-  const before: TaskRecord & TaskRow = {
-    ...(await visibleTask(tx, caller, id)),
-    memberId: assignee.id,
-  };
-  return { before, members };
 }
 
 export function createAssignmentUsecase({ database: { transaction }, clock }: Services) {
@@ -81,13 +56,23 @@ export function createAssignmentUsecase({ database: { transaction }, clock }: Se
     return { now: toInstant(now), today: dateAt(now, zone), zone };
   }
 
+  /** Locks a task, its assignee and perhaps a new one, and gives the task as it then is. */
+  async function lockTask(tx: Session, caller: ActiveMember, id: string, newAssigneeId?: string) {
+    await lockTaskId(tx, { id });
+    const { assigneeId } = await visibleTask(tx, caller, id, present(caller).today);
+    const members = await lockMembers(tx, caller.companyId, [assigneeId, newAssigneeId]);
+    const memberId = onlyRow(members.filter((member) => member.userId === assigneeId)).id;
+    const moment = present(caller);
+    const task = await visibleTask(tx, caller, id, moment.today);
+    return { before: { ...task, memberId }, members, ...moment };
+  }
+
   return {
     assign: (caller: ActiveMember, { id = randomUUID(), ...request }: AssignTaskRequest) =>
       transaction(async (tx) => {
         await lockTaskId(tx, { id });
-        const repeated = await findTask(tx, id);
-        if (repeated?.companyId === caller.companyId)
-          return toTask(repeated, present(caller).today);
+        const repeated = await findTask(tx, id, present(caller).today);
+        if (repeated?.companyId === caller.companyId) return repeated;
         if (repeated) throw new ApiError(409, "id_taken", "This id is taken. Send another.");
 
         const members = await lockMembers(tx, caller.companyId, [request.assigneeId]);
@@ -109,14 +94,18 @@ export function createAssignmentUsecase({ database: { transaction }, clock }: Se
         await checkType(tx, caller, after.typeId);
         await applyTaskChange(tx, { before: null, after, today, zone });
         await queuePush(tx, after.memberId, newTaskPush(after));
-        return toTask(await visibleTask(tx, caller, id), today);
+        return visibleTask(tx, caller, id, today);
       }),
 
     edit: (caller: ActiveMember, id: string, change: TaskChangeRequest) =>
       transaction(async (tx) => {
-        const { before, members } = await lockTask(tx, caller, id, change.assigneeId);
+        const { before, members, now, today, zone } = await lockTask(
+          tx,
+          caller,
+          id,
+          change.assigneeId,
+        );
         checkNotCompleted(before);
-        const { now, today, zone } = present(caller);
         const edited = { ...before, ...change };
         const after = { ...edited, description: edited.description ?? "", updatedAt: now };
 
@@ -135,27 +124,26 @@ export function createAssignmentUsecase({ database: { transaction }, clock }: Se
 
         await applyTaskChange(tx, { before, after, today, zone });
         if (isReassigned) await queuePush(tx, after.memberId, newTaskPush(after));
-        return toTask(await visibleTask(tx, caller, id), today);
+        return visibleTask(tx, caller, id, today);
       }),
 
     remove: (caller: ActiveMember, id: string) =>
       transaction(async (tx) => {
-        const { before } = await lockTask(tx, caller, id);
+        const { before, today, zone } = await lockTask(tx, caller, id);
         checkNotCompleted(before);
-        await applyTaskChange(tx, { before, after: null, ...present(caller) });
+        await applyTaskChange(tx, { before, after: null, today, zone });
       }),
 
     reopen: (caller: ActiveMember, id: string) =>
       transaction(async (tx) => {
-        const { before } = await lockTask(tx, caller, id);
-        const { now, today, zone } = present(caller);
+        const { before, now, today, zone } = await lockTask(tx, caller, id);
         // A repeated request must not move the reopening past a tap that is still on its way.
-        if (taskStatus(before, today) !== "assigned") {
+        if (before.status !== "assigned") {
           const dueThrough = laterOf(before.date, today);
           const after = { ...before, ...NOT_DONE, dueThrough, reopenedAt: now, updatedAt: now };
           await applyTaskChange(tx, { before, after, today, zone });
         }
-        return toTask(await visibleTask(tx, caller, id), today);
+        return visibleTask(tx, caller, id, today);
       }),
   };
 }

@@ -1,7 +1,7 @@
-import type { Completed, CompleteRequest } from "@shiftpoints/contract";
+import type { Completed, CompleteRequest, Task } from "@shiftpoints/contract";
 import { dateAt, judgeCompletion, tallyDay, toInstant } from "@shiftpoints/rules";
 
-import type { Session } from "../../infra/database/database";
+import { onlyRow, type Session } from "../../infra/database/database";
 import { ApiError } from "../../lib/apiError";
 import { isId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
@@ -10,7 +10,7 @@ import { completionPush } from "../push/pushTexts";
 import { lockMembers } from "../team/memberRepository";
 import { settleDay } from "./ledger";
 import { saveCompletion, selectDayOfTask } from "./ledgerRepository";
-import { toDay, toTask } from "./taskView";
+import { toDay, toTasks } from "./taskView";
 
 const taskChanged = () => new ApiError(409, "task_changed", "Task changed by your manager.");
 
@@ -30,37 +30,42 @@ export function createCompletionUsecase({ database, clock }: Services) {
     request: CompleteRequest,
   ): Promise<Completed | null> {
     const actionId = request.actionId ?? null;
-    const [day] = await selectDayOfTask(db, { memberId, taskId, actionId });
-    const task = day?.tasks.find(({ id }) => id === taskId);
-    if (!day || !task) throw taskChanged();
+    const [stored] = await selectDayOfTask(db, { memberId, taskId, actionId });
+    if (!stored) throw taskChanged();
 
     const now = clock();
     const today = dateAt(now, zone);
+    const { revision, shifts, typeTotals, wasApplied } = stored;
+    const before = toTasks(stored.records, today);
+    const task = onlyRow(before.filter(({ id }) => id === taskId));
     const { date, points } = task;
+
     const claimedAt = request.completedAt ? Date.parse(request.completedAt) : now;
-    const verdict = judgeCompletion(task, { claimedAt, wasApplied: day.wasApplied }, now, zone);
+    const verdict = judgeCompletion(task, { claimedAt, wasApplied }, now, zone);
     if (verdict.outcome === "already_completed") {
-      return { task: toTask(task, today), day: toDay(day, date, today) };
+      return { task, day: toDay({ revision, shifts, tasks: before }, date, today) };
     }
     if (verdict.outcome !== "completed") throw REFUSALS[verdict.outcome]();
 
+    const { note } = request;
+    const { completedAt } = verdict;
     const receivedAt = toInstant(now);
-    const completion = { note: request.note, completedAt: verdict.completedAt, receivedAt };
-    const done = { ...task, ...completion, updatedAt: receivedAt };
-    const tasks = day.tasks.map((other) => (other === task ? done : other));
-    const settled = settleDay({ ...day, date }, tasks);
-    const push = completionPush(done, settled.bonusPoints - tallyDay(date, day.tasks).bonusPoints);
+    const done: Task = {
+      ...task,
+      status: "completed",
+      note,
+      completedAt,
+      receivedAt,
+      updatedAt: receivedAt,
+    };
+    const tasks = before.map((other) => (other === task ? done : other));
+    const settled = settleDay({ memberId, revision, typeTotals, date, tasks: before }, tasks);
+    const push = completionPush(done, settled.bonusPoints - tallyDay(date, before).bonusPoints);
 
-    const [saved] = await saveCompletion(db, {
-      ...settled,
-      ...completion,
-      ...push,
-      points,
-      actionId,
-    });
+    const completion = { points, note, actionId, completedAt, receivedAt };
+    const [saved] = await saveCompletion(db, Object.assign(completion, settled, push));
     if (!saved) return null;
-    const schedule = { revision: saved.revision, shifts: day.shifts, tasks };
-    return { task: toTask(done, today), day: toDay(schedule, date, today) };
+    return { task: done, day: toDay({ revision: saved.revision, shifts, tasks }, date, today) };
   }
 
   return async function complete(caller: ActiveMember, id: string, request: CompleteRequest) {

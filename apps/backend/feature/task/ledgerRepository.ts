@@ -38,7 +38,7 @@ export const selectDayOfTask = prepared(
         ...ledgerFields,
         shifts: memberships.shifts,
         wasApplied: sql<boolean>`coalesce(${slot("actionId")} = any(own.applied_action_ids), false)`,
-        tasks: taskRecords(sql`t.date = own.date`),
+        records: taskRecords(sql`t.date = own.date`),
       })
       .from(memberships)
       .innerJoin(sql`tasks own`, sql`own.member_id = memberships.id`)

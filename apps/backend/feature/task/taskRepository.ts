@@ -1,8 +1,10 @@
+import type { Task } from "@shiftpoints/contract";
 import { memberships, pointEntries, tasks } from "@shiftpoints/infra/schema";
+import type { LocalDate } from "@shiftpoints/rules";
 import { eq, sql } from "drizzle-orm";
 
 import { prepared, type Session, type Slot } from "../../infra/database/database";
-import { type TaskRecord, taskRecords } from "./taskView";
+import { taskRecords, toTasks } from "./taskView";
 
 /** A task's row, without the taps that only a completion writes. */
 export type TaskRow = Omit<typeof tasks.$inferSelect, "appliedActionIds">;
@@ -15,9 +17,13 @@ const selectTask = prepared("selectTask", (db, slot: Slot<{ id: string }>) =>
 );
 
 /** From any company: the caller checks whose it is. */
-export async function findTask(db: Session, id: string): Promise<TaskRecord | undefined> {
+export async function findTask(
+  db: Session,
+  id: string,
+  today: LocalDate,
+): Promise<Task | undefined> {
   const [found] = await selectTask(db, { id });
-  return found?.records[0];
+  return found && toTasks(found.records, today)[0];
 }
 
 /**

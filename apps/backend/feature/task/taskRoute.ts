@@ -11,7 +11,6 @@ import { idParams, recordId } from "../../lib/ids";
 import type { Feature } from "../../lib/route";
 import { createAssignmentUsecase, visibleTask } from "./assignmentUsecase";
 import { createCompletionUsecase } from "./completionUsecase";
-import { toTask } from "./taskView";
 
 const NO_TASK = { 404: "No such task" };
 const COMPLETED = { 409: "The task is completed" };
@@ -45,9 +44,9 @@ export const taskRoutes: Feature = (route, guards, services) => {
       answer: taskSchema,
       refusals: NO_TASK,
     },
-    async ({ caller, params }) => {
-      const task = await visibleTask(services.database.db, caller, taskId(params));
-      return toTask(task, dateAt(services.clock(), caller.zone));
+    ({ caller, params }) => {
+      const today = dateAt(services.clock(), caller.zone);
+      return visibleTask(services.database.db, caller, taskId(params), today);
     },
   );
 

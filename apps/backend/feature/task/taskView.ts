@@ -3,45 +3,86 @@ import type { WeeklyShift } from "@shiftpoints/infra/schema";
 import {
   compareTasks,
   dayFigures,
+  type Instant,
   type LocalDate,
+  type LocalTime,
   taskStatus,
   weekdayOf,
 } from "@shiftpoints/rules";
 import { type SQL, sql } from "drizzle-orm";
 
-import { isoText, jsonRows } from "../../lib/sqlJson";
+import { isoText } from "../../lib/sqlJson";
 
-export type TaskRecord = Omit<Task, "status">;
+/** A list, because without field names a week of these is a third cheaper to build and to parse. */
+export type TaskRecord = [
+  id: string,
+  companyId: string,
+  assigneeId: string,
+  assignerId: string,
+  assignerName: string,
+  title: string,
+  description: string,
+  typeId: string,
+  typeName: string,
+  typeColor: string,
+  date: LocalDate,
+  start: LocalTime,
+  durationMin: number,
+  points: number,
+  note: string | null,
+  dueThrough: LocalDate,
+  givenAt: Instant,
+  reopenedAt: Instant | null,
+  completedAt: Instant | null,
+  receivedAt: Instant | null,
+  updatedAt: Instant,
+];
 
 /** The tasks `t` that meet a condition, all of them the outer `memberships` row's. */
-export const taskRecords = (condition: SQL) =>
-  jsonRows<TaskRecord>(sql`
-    select t.id, t.company_id as "companyId", memberships.user_id as "assigneeId",
-      t.assigner_id as "assignerId", assigner.display_name as "assignerName",
-      t.title, t.description, t.type_id as "typeId", type.name as "typeName",
-      type.color as "typeColor", t.date, t.start, t.duration_min as "durationMin", t.points, t.note,
-      t.due_through as "dueThrough", ${isoText("t.given_at")} as "givenAt",
-      ${isoText("t.reopened_at")} as "reopenedAt", ${isoText("t.completed_at")} as "completedAt",
-      ${isoText("t.received_at")} as "receivedAt", ${isoText("t.updated_at")} as "updatedAt"
-    from tasks t
-    join users assigner on assigner.id = t.assigner_id
-    join task_types type on type.id = t.type_id
-    where t.member_id = memberships.id and ${condition}`);
+export const taskRecords = (condition: SQL) => sql<TaskRecord[]>`(
+  select coalesce(json_agg(json_build_array(
+    t.id, t.company_id, memberships.user_id, t.assigner_id, assigner.display_name, t.title,
+    t.description, t.type_id, type.name, type.color, t.date, t.start, t.duration_min, t.points,
+    t.note, t.due_through, ${isoText("t.given_at")}, ${isoText("t.reopened_at")},
+    ${isoText("t.completed_at")}, ${isoText("t.received_at")}, ${isoText("t.updated_at")}
+  )), '[]')
+  from tasks t
+  join users assigner on assigner.id = t.assigner_id
+  join task_types type on type.id = t.type_id
+  where t.member_id = memberships.id and ${condition})`;
 
-export const toTask = (record: TaskRecord, today: LocalDate): Task => ({
-  ...record,
-  status: taskStatus(record, today),
-});
+export const toTasks = (records: TaskRecord[], today: LocalDate): Task[] =>
+  records.map((record) => ({
+    id: record[0],
+    companyId: record[1],
+    assigneeId: record[2],
+    assignerId: record[3],
+    assignerName: record[4],
+    title: record[5],
+    description: record[6],
+    typeId: record[7],
+    typeName: record[8],
+    typeColor: record[9],
+    date: record[10],
+    start: record[11],
+    durationMin: record[12],
+    points: record[13],
+    status: taskStatus({ dueThrough: record[15], completedAt: record[18] }, today),
+    note: record[14],
+    dueThrough: record[15],
+    givenAt: record[16],
+    reopenedAt: record[17],
+    completedAt: record[18],
+    receivedAt: record[19],
+    updatedAt: record[20],
+  }));
 
-type Schedule = { revision: number; shifts: WeeklyShift[]; tasks: TaskRecord[] };
+type Schedule = { revision: number; shifts: WeeklyShift[]; tasks: Task[] };
 
 export function toDay(schedule: Schedule, date: LocalDate, today: LocalDate): Day {
   const weekday = weekdayOf(date);
   const shift = schedule.shifts.find((weekly) => weekly.weekday === weekday);
-  const tasks = schedule.tasks
-    .filter((record) => record.date === date)
-    .map((record) => toTask(record, today))
-    .sort(compareTasks);
+  const tasks = schedule.tasks.filter((task) => task.date === date).sort(compareTasks);
   return {
     date,
     shift: shift ? { start: shift.start, end: shift.end } : null,

@@ -1,0 +1,23 @@
+import { SERVER_TIME_HEADER } from "@shiftpoints/contract";
+import { expect } from "vitest";
+
+/** The routes that the OpenAPI document is made from. */
+export const routesOf = (app) =>
+  app.openAPIRegistry.definitions.flatMap(({ type, route }) => (type === "route" ? [route] : []));
+
+/** An answer has a status that its route documents, and exactly the contract's fields. */
+export function expectConformance(app, request: string, { status, headers, body }) {
+  expect(headers.get("cache-control")).toBe("no-store");
+  expect(headers.get(SERVER_TIME_HEADER)).toMatch(/^\d{4}-.*\.\d{3}Z$/);
+
+  const route = routesOf(app).find(({ method, path }) =>
+    new RegExp(`^${method} ${path.replace(/{\w+}/g, "[^/?]+")}(\\?|$)`, "i").test(request),
+  );
+  if (!route) return;
+
+  const documented = route.responses[status];
+  expect(documented, `${request} answered ${status}: ${JSON.stringify(body)}`).toBeDefined();
+  const schema = documented.content?.["application/json"]?.schema;
+  if (schema && !headers.has("content-encoding")) expect(schema.parse(body)).toEqual(body);
+  if (status === 400) expect(Object.keys(body.error.fields)).not.toHaveLength(0);
+}

@@ -1,0 +1,104 @@
+import sharp from "sharp";
+
+import { PASSWORD } from "./testBackend";
+
+export const picture = (width = 64, height = 64, background = "teal") =>
+  sharp({ create: { width, height, channels: 3, background } });
+
+/** Every kind of caller, and records that belong to the employee. */
+export async function createWorld(api) {
+  const { maria: manager, ana: employee } = await api.team();
+  const removed = await api.hire(manager, "Removed");
+  await api.ok(manager, `PATCH /team/${removed.userId}`, { active: false });
+  const callers = {
+    nobody: null,
+    noCompany: await api.signUp("Outsider"),
+    removed,
+    employee,
+    colleague: await api.hire(manager, "Ben"),
+    manager,
+    otherManager: await api.createCompany({ name: "Other Demo" }),
+  };
+  const jpeg = await picture().jpeg().toBuffer();
+  const { photoUrl } = await api.ok(employee, "PUT /me/photo", jpeg);
+  const { code } = await api.ok(manager, "POST /invites");
+  const task = await api.assign(manager, employee);
+  await api.ok(null, "POST /auth/reset", { email: employee.email });
+  const resetToken = api.mail.at(-1).text.match(/token=(\S+)/)[1];
+  return { api, callers, employee, manager, jpeg, photoUrl, code, task, resetToken };
+}
+
+// Statuses for: nobody, noCompany, removed, employee, colleague, manager, otherManager.
+const anyone = (ok) => Array(7).fill(ok);
+const users = (ok) => [401, ...Array(6).fill(ok)];
+const members = (...statuses) => [401, 403, 403, ...statuses];
+const managers = (ok, other = ok) => members(403, 403, ok, other);
+const ownOrManagers = members(200, 403, 200, 404);
+const withoutCompany = [401, 201, 201, 409, 409, 409, 409];
+
+const type = { name: "Laundry", color: "#123456" };
+const shifts = [{ weekday: 1, start: "09:00", end: "17:00" }];
+
+/** For each route: who gets what, and a valid request as its path and body. */
+export const ROUTE_TABLE = {
+  "POST /auth/sign-up": [
+    anyone(201),
+    () => ["/auth/sign-up", { email: "new@example.com", password: PASSWORD, displayName: "New" }],
+  ],
+  "POST /auth/sign-in": [
+    anyone(200),
+    (w) => ["/auth/sign-in", { email: w.employee.email, password: PASSWORD }],
+  ],
+  "POST /auth/sign-out": [users(204), () => ["/auth/sign-out"]],
+  "POST /auth/reset": [anyone(202), (w) => ["/auth/reset", { email: w.employee.email }]],
+  "POST /auth/reset/confirm": [
+    anyone(204),
+    (w) => ["/auth/reset/confirm", { token: w.resetToken, password: "a new password" }],
+  ],
+  "GET /me": [users(200), () => ["/me"]],
+  "POST /companies": [withoutCompany, () => ["/companies", { name: "Demo", timeZone: "UTC" }]],
+  "POST /invites": [managers(201), () => ["/invites", { maxUses: 5, expiresInDays: 2 }]],
+  "POST /join": [withoutCompany, (w) => ["/join", { code: w.code }]],
+  "GET /task-types": [members(200, 200, 200, 200), () => ["/task-types"]],
+  "POST /task-types": [managers(201), () => ["/task-types", type]],
+  "PATCH /task-types/{id}": [managers(200, 404), (w) => [`/task-types/${w.task.typeId}`, type]],
+  "GET /team": [managers(200), () => ["/team?start=2027-01-04"]],
+  "PATCH /team/{userId}": [
+    managers(200, 404),
+    (w) => [`/team/${w.employee.userId}`, { role: "manager", active: true }],
+  ],
+  "PUT /shifts": [managers(200, 404), (w) => ["/shifts", { userId: w.employee.userId, shifts }]],
+  "POST /tasks": [
+    managers(201, 404),
+    (w) => ["/tasks", w.api.taskFor(w.manager, w.employee, { description: "Both beds" })],
+  ],
+  "GET /tasks/{id}": [members(200, 404, 200, 404), (w) => [`/tasks/${w.task.id}`]],
+  "PATCH /tasks/{id}": [
+    managers(200, 404),
+    (w) => [`/tasks/${w.task.id}`, w.api.taskFor(w.manager, w.employee, { points: 5 })],
+  ],
+  "DELETE /tasks/{id}": [managers(204, 404), (w) => [`/tasks/${w.task.id}`]],
+  "POST /tasks/{id}/reopen": [managers(200, 404), (w) => [`/tasks/${w.task.id}/reopen`]],
+  "POST /tasks/{id}/complete": [
+    members(200, 409, 409, 409),
+    (w) => [
+      `/tasks/${w.task.id}/complete`,
+      { note: "Done", actionId: "tap", completedAt: w.task.givenAt },
+    ],
+  ],
+  "GET /week": [ownOrManagers, (w) => [`/week?start=2027-01-04&userId=${w.employee.userId}`]],
+  "GET /days/{date}": [ownOrManagers, (w) => [`/days/2027-01-06?userId=${w.employee.userId}`]],
+  "GET /stats": [ownOrManagers, (w) => [`/stats?period=all&userId=${w.employee.userId}`]],
+  "GET /me/profile": [members(200, 200, 200, 200), () => ["/me/profile"]],
+  "PUT /me/photo": [users(200), (w) => ["/me/photo", w.jpeg]],
+  "GET /photos/{id}": [[401, 404, 404, 200, 200, 200, 404], (w) => [w.photoUrl]],
+  "GET /prefs": [users(200), () => ["/prefs"]],
+  "PUT /prefs": [users(200), () => ["/prefs", { morning: false, morningTime: "06:30" }]],
+  "PUT /devices": [
+    users(204),
+    () => ["/devices", { installationId: "phone", platform: "web", pushHandle: "h" }],
+  ],
+  "GET /pushes": [users(200), () => ["/pushes?installationId=phone&after=0"]],
+  "GET /health": [anyone(200), () => ["/health"]],
+  "GET /openapi.json": [anyone(200), () => ["/openapi.json"]],
+};

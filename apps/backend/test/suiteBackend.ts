@@ -1,0 +1,80 @@
+import { openAsBlob } from "node:fs";
+
+import { PGlite } from "@electric-sql/pglite";
+import { sql } from "drizzle-orm";
+import { afterAll, beforeEach, inject } from "vitest";
+
+import { connectPglite } from "../infra/database/connect";
+import { MIGRATIONS_DIR } from "../paths";
+import { expectConformance } from "./conformance";
+import { createDatabase } from "./postgres";
+import { createTestBackend, START } from "./testBackend";
+
+async function copyOfTemplate() {
+  const postgres = inject("postgres");
+  if (postgres) return { databaseUrl: await createDatabase(postgres.url, postgres.template) };
+  const loadDataDir = await openAsBlob(inject("pgliteTemplate"));
+  return { database: await connectPglite(new PGlite({ loadDataDir }), MIGRATIONS_DIR) };
+}
+
+/**
+ * A backend for one test file, on the database of the project that runs it. Each test starts at
+ * START with no rows, and every answer that it gets is checked against the contract.
+ */
+export async function suiteBackend(options = {}) {
+  const backend = await createTestBackend({
+    ...(await copyOfTemplate()),
+    onAnswer: (request, answer) => expectConformance(backend.app, request, answer),
+    ...options,
+  });
+  const rows = async (query: string) => (await backend.database.db.execute(sql.raw(query))).rows;
+  const tables = await rows("select tablename from pg_tables where schemaname = 'public'");
+  const names = tables.map(({ tablename }) => tablename);
+  await rows("create schema saved");
+
+  // One statement for all tables, since foreign keys are checked only at its end.
+  const onEveryTable = (statement: (name: string) => string) =>
+    rows(`with ${names.map((name) => `on_${name} as (${statement(name)})`).join(", ")} select`);
+  const clear = () => onEveryTable((name) => `delete from ${name}`);
+
+  beforeEach(async () => {
+    await clear();
+    backend.clock.set(START);
+    backend.mail.length = 0;
+    backend.logs.length = 0;
+  });
+  afterAll(backend.close);
+
+  return {
+    ...backend,
+    rows,
+    /** Every row of every table but the named ones, as text. */
+    async dump(...skipped: string[]) {
+      const parts = names
+        .filter((name) => !skipped.includes(name))
+        .map((name) => `select '${name}' || t::text as line from ${name} t`);
+      return (await rows(`${parts.join(" union all ")} order by 1`)).map(({ line }) => line);
+    },
+    /** Gives a function that puts every table back as it is now. */
+    async snapshot() {
+      for (const name of names) {
+        await rows(`drop table if exists saved.${name}`);
+        await rows(`create table saved.${name} as table ${name}`);
+      }
+      return async () => {
+        await clear();
+        await onEveryTable(
+          (name) => `insert into ${name} overriding system value table saved.${name}`,
+        );
+      };
+    },
+    /** A manager and one employee. */
+    async team(company = {}) {
+      const maria = await backend.createCompany(company);
+      return { maria, ana: await backend.hire(maria) };
+    },
+  };
+}
+
+/** Such as "409 task_changed", or "200". */
+export const outcome = ({ status, body }) => `${status} ${body.error?.code ?? ""}`.trim();

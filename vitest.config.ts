@@ -1,11 +1,14 @@
 import { defineConfig } from "vitest/config";
 
+import { backendProjects } from "./apps/backend/vitest.config.ts";
+
 export default defineConfig({
   test: {
     // Each worker may hold a database and a browser.
     maxWorkers: 2,
     projects: [
       { test: { name: "packages", include: ["packages/**/*.test.ts"], testTimeout: 60_000 } },
+      ...backendProjects,
       { test: { name: "scripts", include: ["scripts/**/*.test.ts"] } },
       {
         test: {

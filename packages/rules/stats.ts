@@ -37,7 +37,7 @@ function bestDaysOf(days: readonly DayTally[]): PeriodStats["bestDays"] {
     .slice(0, BEST_DAYS_SHOWN);
 }
 
-function weekdaysOf(days: readonly DayTally[]) {
+export function weekdaysOf(days: readonly DayTally[]) {
   const rates = Array.from({ length: 7 }, (): number[] => []);
   for (const day of days) rates[weekdayOf(day.date) - 1]?.push(day.completed / day.tasks);
   return {

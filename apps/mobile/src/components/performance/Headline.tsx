@@ -1,0 +1,74 @@
+import type { PeriodStats } from "@shiftpoints/rules";
+import { View } from "react-native";
+
+import { percent } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { Card } from "../common/Card";
+import { Heading, Text } from "../common/Text";
+import { type Change, describeChange, describeRange } from "./describeStats";
+import { HowCounted } from "./HowCounted";
+
+const CHANGE_TONES = { up: "success", down: "danger", level: "muted" } as const;
+
+function ChangeLine({ change }: { change: Change | null }) {
+  if (!change) return null;
+  // As a picture with a name, so that a screen reader says "Up" and not the triangle.
+  return (
+    <View accessible role="img" aria-label={change.spoken}>
+      <Text variant="small" tone="muted">
+        <Text variant="label" tone={CHANGE_TONES[change.direction]}>
+          {change.amount}
+        </Text>
+        {` · ${change.base}`}
+      </Text>
+    </View>
+  );
+}
+
+/** Done, missed and open, in the order of the words under it. */
+function ShareBar({ completed, missed, open }: PeriodStats) {
+  const share = (tasks: number, color: string) =>
+    tasks > 0 && <View className={`min-w-1 rounded-full ${color}`} style={{ flexGrow: tasks }} />;
+  return (
+    <View aria-hidden className="mb-1 h-2 flex-row gap-0.5">
+      {share(completed, "bg-success")}
+      {share(missed, "bg-danger")}
+      {share(open, "border border-outline")}
+    </View>
+  );
+}
+
+const FIGURE_ROW = "flex-row flex-wrap items-baseline gap-x-2";
+
+export function Headline({ stats }: { stats: PeriodStats }) {
+  const { period, completed, missed, open, counted, points, bonusPoints } = stats;
+  return (
+    <Card testID="headline" className="gap-3">
+      <View className={`justify-between ${FIGURE_ROW}`}>
+        <Heading variant="strong">{t(`performance.soFar.${period}`)}</Heading>
+        <Text variant="small" tone="muted">
+          {describeRange(stats)}
+        </Text>
+      </View>
+
+      <View className="-mt-2 gap-1">
+        <View accessible className={FIGURE_ROW}>
+          <Text variant="display">{percent(stats.completionRate)}</Text>
+          <Text tone="muted">{t("performance.rate")}</Text>
+        </View>
+        {counted > 0 && <ShareBar {...stats} />}
+        <Text variant="small">{t("performance.working", { completed, missed, open })}</Text>
+        <ChangeLine change={describeChange(stats, "completionRate")} />
+      </View>
+
+      <View className="gap-1 border-t border-line pt-3">
+        <Text variant="title">{t("common.points", { count: points })}</Text>
+        <Text variant="small">
+          {t("performance.pointsSplit", { tasks: points - bonusPoints, bonus: bonusPoints })}
+        </Text>
+        <ChangeLine change={describeChange(stats, "points")} />
+      </View>
+      <HowCounted stats={stats} />
+    </Card>
+  );
+}

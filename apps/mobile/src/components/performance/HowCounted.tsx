@@ -1,0 +1,31 @@
+import { DAILY_BONUS, type PeriodStats } from "@shiftpoints/rules";
+import Info from "lucide-react-native/icons/info";
+import { View } from "react-native";
+
+import { percent } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { Text } from "../common/Text";
+import { CardAction } from "./CardAction";
+
+/** Explains the rate with her own numbers. */
+export function HowCounted({ stats }: { stats: PeriodStats }) {
+  const { period, completed, counted, completionRate } = stats;
+  return (
+    <CardAction glyph={Info} label={t("performance.how.title")}>
+      <Text>{t("performance.how.rate")}</Text>
+      {counted > 0 && (
+        <View accessible className="items-center rounded-xl bg-ground p-3">
+          <Text variant="small" tone="muted">
+            {t(`performance.soFar.${period}`)}
+          </Text>
+          <Text variant="title" className="text-center">
+            {t("performance.how.sum", { completed, counted, rate: percent(completionRate) })}
+          </Text>
+        </View>
+      )}
+      <Text>{t("performance.how.open")}</Text>
+      <Text>{t("performance.how.points", { bonus: DAILY_BONUS })}</Text>
+      <Text>{t("performance.how.change")}</Text>
+    </CardAction>
+  );
+}

@@ -1,0 +1,44 @@
+import { PERIODS } from "@shiftpoints/rules";
+import { Pressable, View } from "react-native";
+import { useStore } from "zustand";
+
+import { useWorkspace } from "../../session/SessionContext";
+import { t } from "../../strings/i18n";
+import { Text } from "../common/Text";
+import { useLargeText } from "../common/useLargeText";
+
+export function PeriodControl() {
+  const { chosenPeriod } = useWorkspace();
+  const chosen = useStore(chosenPeriod.store);
+  const width = useLargeText() ? "basis-1/2" : "grow";
+  return (
+    <View
+      role="radiogroup"
+      aria-label={t("performance.period")}
+      className="flex-row flex-wrap rounded-card bg-line"
+    >
+      {PERIODS.map((period) => (
+        <Pressable
+          key={period}
+          role="radio"
+          aria-label={t(`performance.periods.${period}`)}
+          aria-checked={period === chosen}
+          onPress={() => chosenPeriod.set(period)}
+          className={`min-h-12 p-1 active:opacity-70 ${width}`}
+        >
+          <View
+            className={`grow justify-center rounded-xl p-1 ${period === chosen ? "bg-ink" : "bg-transparent"}`}
+          >
+            <Text
+              variant="label"
+              tone={period === chosen ? "inverse" : "muted"}
+              className="text-center"
+            >
+              {t(`performance.periods.${period}`)}
+            </Text>
+          </View>
+        </Pressable>
+      ))}
+    </View>
+  );
+}

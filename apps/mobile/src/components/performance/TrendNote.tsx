@@ -1,0 +1,32 @@
+import type { Trend } from "@shiftpoints/rules";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import TrendingDown from "lucide-react-native/icons/trending-down";
+import TrendingUp from "lucide-react-native/icons/trending-up";
+import { View } from "react-native";
+
+import { TINTS } from "../common/Chip";
+import { Icon } from "../common/Icon";
+import { Text } from "../common/Text";
+import { describeTrend } from "./describeStats";
+
+const LOOKS = {
+  up: { glyph: TrendingUp, ...TINTS.success },
+  perfect: { glyph: CircleCheck, ...TINTS.success },
+  down: { glyph: TrendingDown, ...TINTS.accent },
+  lowWeekday: { glyph: CalendarDays, ...TINTS.accent },
+};
+
+export function TrendNote({ trend }: { trend: Trend }) {
+  const { glyph, box, color } = LOOKS[trend.kind];
+  return (
+    <View
+      className={`flex-row items-center gap-3 rounded-card border border-line px-4 py-3 ${box}`}
+    >
+      <Icon glyph={glyph} color={color} />
+      <Text variant="label" className="flex-1">
+        {describeTrend(trend)}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,109 @@
+import { type PeriodStats, type Rate, weekdayExtremes } from "@shiftpoints/rules";
+import ArrowDown from "lucide-react-native/icons/arrow-down";
+import Star from "lucide-react-native/icons/star";
+import { View } from "react-native";
+
+import { dotted, percent, shortWeekday, weekdayName } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { Card } from "../common/Card";
+import { Chip } from "../common/Chip";
+import { Icon } from "../common/Icon";
+import { Heading, Text } from "../common/Text";
+import { useLargeText } from "../common/useLargeText";
+
+const EXTREMES = ["strongest", "weakest"] as const;
+const MARKS = {
+  strongest: { glyph: Star, tone: "success", fill: "bg-success" },
+  weakest: { glyph: ArrowDown, tone: "danger", fill: "bg-danger" },
+} as const;
+
+type Weekday = { weekday: number; rate: Rate; count: number; mark?: keyof typeof MARKS };
+
+const daysBehind = (count: number) => t("performance.weekdays.days", { count });
+
+function describeWeekday({ weekday, rate, count, mark }: Weekday): string {
+  const name = { weekday: weekdayName(weekday) };
+  if (rate === null) return t("performance.weekdays.spokenNone", name);
+  return dotted(
+    t("performance.weekdays.spoken", { ...name, rate: percent(rate), days: daysBehind(count) }),
+    mark && t(`performance.weekdays.${mark}`),
+  );
+}
+
+function WeekdayColumn(day: Weekday) {
+  const { weekday, rate, count, mark } = day;
+  const look = mark && MARKS[mark];
+  return (
+    <View accessible role="img" aria-label={describeWeekday(day)} className="flex-1 items-center">
+      <View className="h-4">{look && <Icon glyph={look.glyph} color={look.tone} size={14} />}</View>
+      <Text variant="tag" tone={look?.tone ?? "ink"}>
+        {percent(rate)}
+      </Text>
+      <View
+        className={`my-1.5 h-16 w-5 justify-end overflow-hidden rounded-sm ${rate === null ? "bg-transparent" : "bg-line"}`}
+      >
+        <View className={look?.fill ?? "bg-accent"} style={{ height: `${(rate ?? 0) * 100}%` }} />
+      </View>
+      <Text variant="tag">{shortWeekday(weekday)}</Text>
+      <Text variant="caption" tone="muted" className="text-center">
+        {count > 0 ? daysBehind(count).replace(" ", "\n") : null}
+      </Text>
+    </View>
+  );
+}
+
+/** The same weekday as a row, for large text. */
+function WeekdayRow(day: Weekday) {
+  const { weekday, rate, count } = day;
+  return (
+    <View accessible role="img" aria-label={describeWeekday(day)} className="py-1">
+      <View className="flex-row justify-between gap-2">
+        <Text>{shortWeekday(weekday)}</Text>
+        <Text variant="strong">{percent(rate)}</Text>
+      </View>
+      <Text variant="caption" tone="muted">
+        {count > 0 ? daysBehind(count) : t("day.noTasks")}
+      </Text>
+    </View>
+  );
+}
+
+export function WeekdayPattern({ stats }: { stats: PeriodStats }) {
+  const asRows = useLargeText();
+  const Day = asRows ? WeekdayRow : WeekdayColumn;
+  const extremes = weekdayExtremes(stats.weekdayPattern);
+  const weekdays = stats.weekdayPattern.map((rate, index) => ({
+    weekday: index + 1,
+    rate,
+    count: stats.weekdayCounts[index] ?? 0,
+    mark: EXTREMES.find((extreme) => extremes[extreme].includes(index + 1)),
+  }));
+
+  return (
+    <Card className="gap-3">
+      <View>
+        <Heading>{t("performance.weekdays.title")}</Heading>
+        <Text variant="small" tone="muted">
+          {t(stats.open > 0 ? "performance.weekdays.hintWithOpen" : "performance.weekdays.hint")}
+        </Text>
+      </View>
+      <View className={asRows ? "flex-col" : "-mx-2 flex-row"}>
+        {weekdays.map((day) => (
+          <Day key={day.weekday} {...day} />
+        ))}
+      </View>
+      {extremes.strongest.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {EXTREMES.map((extreme) => (
+            <Chip
+              key={extreme}
+              glyph={MARKS[extreme].glyph}
+              tone={MARKS[extreme].tone}
+              label={`${t(`performance.weekdays.${extreme}`)}: ${extremes[extreme].map(shortWeekday).join(", ")}`}
+            />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,47 @@
+import type { PeriodStats } from "@shiftpoints/rules";
+import { View } from "react-native";
+
+import { dotted } from "../../../strings/format";
+import { Text } from "../../common/Text";
+import { bucketFacts, bucketName } from "./describeBuckets";
+import type { NamedLine, Plot } from "./plot";
+
+type Props = { stats: PeriodStats; rate: Plot; points: Plot };
+
+/** Both charts as text, latest first, with the lines that they are compared with. */
+export function BucketList({ stats, rate, points }: Props) {
+  function comparisonsAt(index: number) {
+    const valueOn = (line: NamedLine | null) => line?.values[index] ?? null;
+    const describe = (line: NamedLine | null) =>
+      valueOn(line) !== null && `${line?.name} ${rate.format(valueOn(line))}`;
+    const previous = describe(rate.previous);
+    return dotted(
+      previous && `${previous}, ${points.format(valueOn(points.previous))}`,
+      describe(rate.average),
+    );
+  }
+
+  const rows = stats.series.map((bucket, index) => ({
+    name: bucketName(stats, bucket),
+    facts: bucketFacts(bucket),
+    comparisons: comparisonsAt(index),
+  }));
+
+  return (
+    <View role="list">
+      {rows.reverse().map(({ name, facts, comparisons }) => (
+        <View key={name} accessible role="listitem" className="border-t border-line py-2">
+          <View className="flex-row flex-wrap justify-between gap-x-3">
+            <Text variant="label">{name}</Text>
+            <Text variant="small">{facts}</Text>
+          </View>
+          {comparisons ? (
+            <Text variant="caption" tone="muted">
+              {comparisons}
+            </Text>
+          ) : null}
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import type { PeriodStats } from "@shiftpoints/rules";
+import List from "lucide-react-native/icons/list";
+import { useMemo, useState } from "react";
+
+import { t } from "../../../strings/i18n";
+import { Banner } from "../../common/Banner";
+import { Card } from "../../common/Card";
+import { CardAction } from "../CardAction";
+import { BucketList } from "./BucketList";
+import { LineChart } from "./LineChart";
+import { pointsPlot, ratePlot } from "./plot";
+import { Readout } from "./Readout";
+import { useDrawings } from "./useDrawings";
+
+/** Starts on the latest bucket with tasks, and again whenever the buckets become other ones. */
+function useSelection({ period, from, bucketUnit, series }: PeriodStats) {
+  const timeline = `${period} ${from} ${bucketUnit}`;
+  const [choice, setChoice] = useState({ timeline: "", index: 0 });
+  const latest = series.map((bucket) => bucket.counted > 0).lastIndexOf(true);
+  const selected = choice.timeline === timeline && series[choice.index] ? choice.index : latest;
+  const onSelect = (index: number) =>
+    setChoice((held) =>
+      held.timeline === timeline && held.index === index ? held : { timeline, index },
+    );
+  return { selected, onSelect };
+}
+
+/** The rate and the points over one time axis, with one selection. */
+export function ChartsCard({ stats }: { stats: PeriodStats }) {
+  const { drawings, hasFailed } = useDrawings();
+  const selection = useSelection(stats);
+  const rate = useMemo(() => ratePlot(stats), [stats]);
+  const points = useMemo(() => pointsPlot(stats), [stats]);
+
+  return (
+    <Card className="gap-4">
+      <Readout stats={stats} {...selection} />
+      {hasFailed ? (
+        <Banner tone="accent" message={t("performance.chart.notLoaded")} />
+      ) : (
+        <>
+          <LineChart stats={stats} plot={rate} height={150} drawings={drawings} {...selection} />
+          <LineChart stats={stats} plot={points} height={110} drawings={drawings} {...selection} />
+        </>
+      )}
+      <CardAction
+        glyph={List}
+        label={t("performance.chart.showList")}
+        title={t("performance.chart.listTitle")}
+      >
+        <BucketList stats={stats} rate={rate} points={points} />
+      </CardAction>
+    </Card>
+  );
+}

@@ -1,0 +1,81 @@
+import { useNavigation } from "@react-navigation/native";
+import type { PeriodStats } from "@shiftpoints/rules";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { AccessibilityInfo, Pressable, View } from "react-native";
+
+import { dotted } from "../../../strings/format";
+import { t } from "../../../strings/i18n";
+import { Button } from "../../common/Button";
+import { type Glyph, Icon } from "../../common/Icon";
+import { Text } from "../../common/Text";
+import { useLargeText } from "../../common/useLargeText";
+import { bucketFacts, bucketName } from "./describeBuckets";
+import { isLastRunning } from "./plot";
+
+type Props = { stats: PeriodStats; selected: number; onSelect: (index: number) => void };
+
+/** The selected bucket in words, with arrows that do what a finger on the chart does. */
+export function Readout({ stats, selected, onSelect }: Props) {
+  const navigation = useNavigation();
+  const isLarge = useLargeText();
+  const { series, bucketUnit } = stats;
+  const bucket = series[selected];
+  if (!bucket) return null;
+  const name = bucketName(stats, bucket);
+  const isRunning = bucket === series.at(-1) && isLastRunning(stats);
+
+  function arrow(glyph: Glyph, label: string, index: number) {
+    const target = series[index];
+    const step = () => {
+      if (!target) return;
+      onSelect(index);
+      AccessibilityInfo.announceForAccessibility(
+        dotted(bucketName(stats, target), bucketFacts(target)),
+      );
+    };
+    return (
+      <Pressable
+        role="button"
+        aria-label={label}
+        disabled={!target}
+        onPress={step}
+        className={`h-12 w-12 items-center justify-center rounded-xl active:bg-line ${target ? "opacity-100" : "opacity-30"}`}
+      >
+        <Icon glyph={glyph} color="ink" size={22} />
+      </Pressable>
+    );
+  }
+
+  // Its height stays the same from bucket to bucket, or the chart would move under the finger.
+  return (
+    <View testID="readout" className="-mx-2 -mt-2 rounded-xl bg-ground">
+      <View role="status" accessible className={`px-3 pt-3 ${isLarge ? "min-h-32" : "min-h-14"}`}>
+        <Text variant="strong">
+          {name}
+          {isRunning && (
+            <Text variant="small" tone="muted">{` · ${t("performance.chart.running")}`}</Text>
+          )}
+        </Text>
+        <Text variant="small">{bucketFacts(bucket)}</Text>
+      </View>
+      <View className="flex-row items-center">
+        <View className="flex-1 items-start pl-1">
+          {bucketUnit === "day" || bucketUnit === "hour" ? (
+            <Button
+              kind="quiet"
+              label={t("performance.chart.openDay")}
+              onPress={() => navigation.navigate("Day", { date: bucket.from })}
+            />
+          ) : (
+            <Text variant="small" tone="muted" className="pl-2">
+              {t(`performance.chart.units.${bucketUnit}`)}
+            </Text>
+          )}
+        </View>
+        {arrow(ChevronLeft, t("performance.chart.earlier"), selected - 1)}
+        {arrow(ChevronRight, t("performance.chart.later"), selected + 1)}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export { VictoryBar, VictoryLine, VictoryScatter } from "victory-native";

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@shiftpoints/rules";
 import * as z from "zod";
 
 const refusalSchema = z.object({
@@ -34,4 +35,8 @@ const LATER_RETRY_MINUTES = 30;
 
 /** 1, 5 and 30 minutes, then every 30, without end. */
 export const retryDelayMs = (failedTries: number): number =>
-  (RETRY_MINUTES[failedTries - 1] ?? LATER_RETRY_MINUTES) * 60_000;
+  (RETRY_MINUTES[failedTries - 1] ?? LATER_RETRY_MINUTES) * MINUTE_MS;
+
+/** A next try further off than any back-off was planned by a clock that has been put right since. */
+export const isDue = ({ nextTryAt, tries }: PendingAction, now: number): boolean =>
+  nextTryAt === null || nextTryAt <= now || nextTryAt - now > retryDelayMs(tries) + MINUTE_MS;

@@ -1,4 +1,4 @@
-import { isWaiting, type PendingAction, type Refusal, retryDelayMs } from "./action";
+import { isDue, isWaiting, type PendingAction, type Refusal, retryDelayMs } from "./action";
 import type { Queue } from "./queue";
 
 export type SendResult =
@@ -26,9 +26,7 @@ export function createDrain({ queue, send, now, alone, isOpen, onRefused }: Drai
   /** Set by "send now": waiting times do not hold for actions not yet tried since. */
   let triedSinceUrged: Set<string> | null = null;
 
-  const isDue = (action: PendingAction) =>
-    (action.nextTryAt ?? 0) <= now() ||
-    (triedSinceUrged !== null && !triedSinceUrged.has(action.id));
+  const isUrged = ({ id }: PendingAction) => triedSinceUrged !== null && !triedSinceUrged.has(id);
 
   async function settle(action: PendingAction, result: SendResult) {
     if (result.outcome === "done") return queue.remove(action.id);
@@ -46,7 +44,7 @@ export function createDrain({ queue, send, now, alone, isOpen, onRefused }: Drai
     isWanted = false;
     for (const action of queue.list().filter(isWaiting)) {
       if (!isOpen()) return;
-      if (!isDue(action)) continue;
+      if (!isDue(action, now()) && !isUrged(action)) continue;
       triedSinceUrged?.add(action.id);
       const result = await send(action);
       // If this write fails the action stays as it was and is sent again, which is harmless.

@@ -26,12 +26,16 @@ export type Request<Data> = {
 
 export type Reply<Data> = { data: Data; etag: string | null; serverTime: number };
 
+type Refused = { refusal: ApiRefusal; serverTime: number };
+
 type HttpParts = { baseUrl: string; clock: ServerClock; adapter?: AxiosAdapter };
 
 const headerOf = (response: AxiosResponse, name: string) => {
   const value: unknown = response.headers[name];
   return typeof value === "string" ? value : null;
 };
+
+const isGatewayError = (status: number) => [502, 503, 504].includes(status);
 
 /** The only way to the backend. Its own requests, not the system, say whether we are offline. */
 export function createHttp({ baseUrl, clock, adapter }: HttpParts) {
@@ -60,21 +64,26 @@ export function createHttp({ baseUrl, clock, adapter }: HttpParts) {
   }
 
   function understand<Data>({ schema, held }: Request<Data>, response: AxiosResponse) {
-    if (response.status === 304 && held) return { data: held.data };
-    if (response.status < 300) {
-      const answer = schema.safeParse(response.data);
-      if (answer.success) return { data: answer.data };
+    const { status, data } = response;
+    // Each of our answers carries the time. A proxy's 401 or 404 must not end a sign-in or a retry.
+    const serverTime = Date.parse(headerOf(response, SERVER_TIME_HEADER) ?? "");
+    if (!serverTime)
+      throw new Unreachable(isGatewayError(status) ? "noConnection" : "foreignAnswer");
+
+    const reply = { etag: headerOf(response, "etag"), serverTime };
+    if (status === 304 && held) return { ...reply, data: held.data };
+    if (status < 300) {
+      const answer = schema.safeParse(data);
+      if (answer.success) return { ...reply, data: answer.data };
     }
-    const refusal = errorSchema.safeParse(response.data);
-    if (refusal.success && response.status >= 400)
-      return new ApiRefusal(response.status, refusal.data);
-    throw new Unreachable("foreignAnswer");
+    const refusal = errorSchema.safeParse(data);
+    if (!refusal.success || status < 400) throw new Unreachable("foreignAnswer");
+    return { serverTime, refusal: new ApiRefusal(status, refusal.data) };
   }
 
-  async function exchange<Data>(request: Request<Data>) {
+  async function exchange<Data>(request: Request<Data>): Promise<Reply<Data> | Refused> {
     try {
-      const response = await transmit(request);
-      return { response, answer: understand(request, response) };
+      return understand(request, await transmit(request));
     } catch (error) {
       hasReadFailed ||= request.method === "GET";
       connection.setState({ isOffline: true });
@@ -84,16 +93,15 @@ export function createHttp({ baseUrl, clock, adapter }: HttpParts) {
 
   async function send<Data>(request: Request<Data>): Promise<Reply<Data>> {
     const noteServerTime = clock.startExchange();
-    const { response, answer } = await exchange(request);
-    const serverTime = Date.parse(headerOf(response, SERVER_TIME_HEADER) ?? "");
-    if (serverTime) noteServerTime(serverTime);
+    const answer = await exchange(request);
+    noteServerTime(answer.serverTime);
 
     const comebacks = connection.getState().comebacks + Number(hasReadFailed);
     hasReadFailed = false;
     connection.setState({ isOffline: false, comebacks });
 
-    if (answer instanceof ApiRefusal) throw answer;
-    return { ...answer, etag: headerOf(response, "etag"), serverTime: serverTime || clock.now() };
+    if ("refusal" in answer) throw answer.refusal;
+    return answer;
   }
 
   return { send, connection };

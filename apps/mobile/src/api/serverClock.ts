@@ -4,20 +4,29 @@ import * as z from "zod";
 
 import { storageKeys } from "../cache/storageKeys";
 
-const storedSchema = z.object({ offsetMs: z.number(), lastServerTime: z.number() });
+const storedSchema = z.object({
+  offsetMs: z.number(),
+  lastServerTime: z.number(),
+  /** Added only while the phone's clock stands before the last answer. */
+  setbackMs: z.number().default(0),
+});
 
 /** The server's time, kept as an offset from the phone's clock, which may be wrong by any amount. */
 export function createServerClock(storage: KeyValueStorage, deviceNow: () => number) {
-  let known = { offsetMs: 0, lastServerTime: 0 };
-  let saved = known;
+  let known = { offsetMs: 0, lastServerTime: 0, setbackMs: 0 };
+  let saved: typeof known | null = known;
 
   function save() {
-    const isNews =
-      known.offsetMs !== saved.offsetMs || known.lastServerTime - saved.lastServerTime > MINUTE_MS;
-    if (!isNews) return;
+    const isStored =
+      known.offsetMs === saved?.offsetMs &&
+      known.setbackMs === saved.setbackMs &&
+      Math.abs(known.lastServerTime - saved.lastServerTime) <= MINUTE_MS;
+    if (isStored) return;
     saved = known;
-    // Without this write the next start only uses the offset before it, until the first answer.
-    storage.setItem(storageKeys.clock, JSON.stringify(known)).catch(() => undefined);
+    storage.setItem(storageKeys.clock, JSON.stringify(known)).catch(() => {
+      // The next answer tries again.
+      saved = null;
+    });
   }
 
   return {
@@ -27,11 +36,15 @@ export function createServerClock(storage: KeyValueStorage, deviceNow: () => num
     },
 
     now(): number {
+      const time = deviceNow() + known.offsetMs;
+      if (time >= known.lastServerTime) return time;
       // A flat battery can reset a cheap phone's clock. Time then goes on from the last known.
-      if (deviceNow() + known.offsetMs < known.lastServerTime) {
-        known = { ...known, offsetMs: known.lastServerTime - deviceNow() };
+      // The offset stays, for when the phone puts its clock right before we are online again.
+      if (time + known.setbackMs < known.lastServerTime) {
+        known = { ...known, setbackMs: known.lastServerTime - time };
+        save();
       }
-      return deviceNow() + known.offsetMs;
+      return time + known.setbackMs;
     },
 
     /** Call as a request leaves; call the result with the time that its answer carries. */
@@ -42,7 +55,11 @@ export function createServerClock(storage: KeyValueStorage, deviceNow: () => num
         // so a slow answer does not spoil what a quick one taught.
         const lowest = serverTime - deviceNow();
         const fits = known.offsetMs >= lowest && known.offsetMs <= serverTime - sentAt;
-        known = { offsetMs: fits ? known.offsetMs : lowest, lastServerTime: serverTime };
+        known = {
+          offsetMs: fits ? known.offsetMs : lowest,
+          lastServerTime: serverTime,
+          setbackMs: 0,
+        };
         save();
       };
     },

@@ -21,6 +21,9 @@ export function createAnswers(send: Send, cache: AnswerCache) {
   });
   const restoring = new Map<string, { resource: Resource<unknown>; done: Promise<void> }>();
   const pulling = new Map<string, Promise<unknown>>();
+  // What was held when each answer was asked for. If that is still held, the answer is the newer,
+  // even with a lower revision or an earlier time, as after a restore from a backup.
+  const succeeds = new WeakMap<object, unknown>();
 
   const peek = <Data>({ key }: Pick<Resource<Data>, "key" | "schema">) =>
     client.getQueryData<Answer<Data>>([key]);
@@ -34,22 +37,29 @@ export function createAnswers(send: Send, cache: AnswerCache) {
     if (restoring.has(key)) save(key).catch(() => undefined);
   });
 
+  async function ask<Data>(resource: Resource<Data>): Promise<Answer<Data>> {
+    await restore(resource);
+    const { path, params, schema } = resource;
+    const held = peek(resource);
+    const { data, etag, serverTime } = await send({ method: "GET", path, params, schema, held });
+    const answer = { data, etag, fetchedAt: serverTime, heardAt: serverTime };
+    succeeds.set(answer, held);
+    return answer;
+  }
+
+  function answerToKeep<Data>(resource: Resource<Data>, incoming: Answer<Data>) {
+    const held = peek(resource);
+    if (!held || succeeds.get(incoming) === held) return incoming;
+    return mergeAnswers(resource, held, incoming);
+  }
+
   const options = <Data>(resource: Resource<Data>) =>
     queryOptions({
       queryKey: [resource.key],
-      queryFn: async (): Promise<Answer<Data>> => {
-        await restore(resource);
-        const { path, params, schema } = resource;
-        const reply = await send({ method: "GET", path, params, schema, held: peek(resource) });
-        const { data, etag, serverTime } = reply;
-        return { data, etag, fetchedAt: serverTime, heardAt: serverTime };
-      },
+      queryFn: () => ask(resource),
       // Runs at the very moment an answer is put in place, so nothing can slip in between.
       structuralSharing: (held, incoming) =>
-        replaceEqualDeep(
-          held,
-          isAnswer<Data>(incoming) ? mergeAnswers(resource, peek(resource), incoming) : incoming,
-        ),
+        replaceEqualDeep(held, isAnswer<Data>(incoming) && answerToKeep(resource, incoming)),
     });
 
   /** Puts an answer in memory without making the resource count as just fetched. */
@@ -78,11 +88,18 @@ export function createAnswers(send: Send, cache: AnswerCache) {
     await client.query({ ...options(resource), staleTime: 0 });
   }
 
+  /** Fetches and stores by a request of its own, which no refresh can join or cancel. */
+  async function renew<Data>(resource: Resource<Data>) {
+    put(resource, await ask(resource));
+    await save(resource.key);
+  }
+
   return {
     client,
     options,
     peek,
     restore,
+    renew,
 
     /** Asks the server unless the answer is fresh. Rejects if that fails. */
     ensure: <Data>(resource: Resource<Data>) => client.query(options(resource)),
@@ -106,9 +123,11 @@ export function createAnswers(send: Send, cache: AnswerCache) {
     /** Writes the answer to a write into the answer that it belongs to, and waits for storage. */
     async amend<Data>(resource: Resource<Data>, change: (data: Data) => Data, heardAt: number) {
       await restore(resource);
-      const fetched = peek(resource) ?? (await client.query(options(resource)));
-      const held = peek(resource) ?? fetched;
-      put(resource, { ...held, data: change(held.data), etag: null, heardAt });
+      const held = peek(resource);
+      if (!held) return renew(resource);
+      const amended = { ...held, data: change(held.data), etag: null, heardAt };
+      succeeds.set(amended, held);
+      put(resource, amended);
       await save(resource.key);
     },
 

@@ -1,3 +1,4 @@
+import type { Day } from "@shiftpoints/contract";
 import { isWaiting, type Queue } from "@shiftpoints/pending-actions";
 import { addDays, type LocalDate } from "@shiftpoints/rules";
 
@@ -13,14 +14,13 @@ type RefresherParts = {
   queue: Queue;
   drain: (options?: { urge: boolean }) => Promise<void>;
   today: () => LocalDate;
-  /** The highest revision of her tasks in any week that we hold. */
-  weeksRevision: () => number;
+  ownDays: () => Day[];
   checkAccount: () => Promise<unknown>;
 };
 
 /** Decides what is fetched when. None of its promises rejects but `pull`. */
 export function createRefresher(parts: RefresherParts) {
-  const { answers, queue, drain, today, weeksRevision, checkAccount } = parts;
+  const { answers, queue, drain, today, ownDays, checkAccount } = parts;
   const { client } = answers;
 
   /** What must be on the phone before she goes down to the basement. */
@@ -40,33 +40,53 @@ export function createRefresher(parts: RefresherParts) {
     return held && resource.revisionOf?.(held.data);
   }
 
-  /** Quietly fetches the essentials that are old, or that another answer shows to be behind. */
-  async function catchUp() {
+  /** The essentials that another answer shows to be behind. */
+  function behind() {
     const resources = essentials();
-    const latest = Math.max(weeksRevision(), ...resources.map((each) => revisionHeld(each) ?? 0));
-    for (const resource of resources.filter((each) => (revisionHeld(each) ?? latest) < latest)) {
-      client.invalidateQueries({ queryKey: [resource.key], refetchType: "none" });
+    const latest = Math.max(
+      ...ownDays().map((day) => day.revision),
+      ...resources.map((each) => revisionHeld(each) ?? 0),
+    );
+    return resources.filter((each) => (revisionHeld(each) ?? latest) < latest);
+  }
+
+  /** Weeks that claim more than the server's latest word, as after a restore from a backup. */
+  function ahead() {
+    const latest = revisionHeld(statsResource) ?? Number.POSITIVE_INFINITY;
+    return ownDays().flatMap((day) => (day.revision > latest ? weekResource(day.date) : []));
+  }
+
+  function expire(resources: Resource<unknown>[]) {
+    for (const { key } of resources) {
+      client.invalidateQueries({ queryKey: [key], refetchType: "none" });
     }
-    await Promise.allSettled([
-      ...resources.map(answers.ensure),
+    return resources;
+  }
+
+  /** Quietly fetches the essentials that are old or behind. */
+  async function catchUp() {
+    expire(behind());
+    const results = await Promise.allSettled([
+      ...essentials().map(answers.ensure),
       client.refetchQueries({ type: "active", stale: true }, { cancelRefetch: false }),
       client.query({ queryKey: ["account"], queryFn: checkAccount }),
     ]);
+    if (results.some(({ status }) => status === "rejected")) return;
+    // A request that was already under way may have left before the latest change.
+    await Promise.allSettled(ahead().map(answers.ensure));
+    await Promise.allSettled(expire(behind()).map(answers.ensure));
   }
 
   /** Sends the queue, and then fetches what the server's answers have put out of date. */
   async function sendQueue(options?: { urge: boolean }) {
-    const waitingBefore = queue.list().filter(isWaiting);
+    const waitingIds = () => queue.list().flatMap((each) => (isWaiting(each) ? each.id : []));
+    const settled = new Set(waitingIds());
     await drain(options).catch(() => undefined);
-    const stillWaiting = new Set(queue.list().flatMap((each) => (isWaiting(each) ? each.id : [])));
-    const settled = waitingBefore.filter((action) => !stillWaiting.has(action.id));
-    if (settled.length === 0) return;
+    for (const id of waitingIds()) settled.delete(id);
+    if (settled.size === 0) return;
     // A refusal carries no revision, but shows that its week is not as we hold it.
-    for (const { date } of queue
-      .list()
-      .filter(({ id }) => settled.some((each) => each.id === id))) {
-      await answers.pull(weekResource(date)).catch(() => undefined);
-    }
+    const refused = queue.list().filter(({ id }) => settled.has(id));
+    await Promise.allSettled(refused.map(({ date }) => answers.pull(weekResource(date))));
     await catchUp();
   }
 

@@ -23,18 +23,18 @@ export type Answer<Data> = {
   heardAt: number;
 };
 
-// Answers overtake each other only within a request's time limit. One made much later is right
-// even with a lower revision, as after the server was restored from a backup.
-const OVERTAKING_LIMIT_MS = 60_000;
-
-/** The answer to keep when `incoming` arrives: a slow answer never replaces a newer one. */
+/** The answer to keep of two whose requests overlapped: a slow one never replaces a newer one. */
 export function mergeAnswers<Data>(
   resource: Resource<Data>,
-  held: Answer<Data> | undefined,
+  held: Answer<Data>,
   incoming: Answer<Data>,
 ): Answer<Data> {
-  if (!held || incoming.heardAt - held.heardAt > OVERTAKING_LIMIT_MS) return incoming;
-  const data = resource.keepNewer?.(held.data, incoming.data) ?? incoming.data;
-  const etag = data === incoming.data ? incoming.etag : null;
-  return { ...incoming, data, etag, heardAt: Math.max(held.heardAt, incoming.heardAt) };
+  if (!resource.keepNewer) return incoming.heardAt < held.heardAt ? held : incoming;
+  const data = resource.keepNewer(held.data, incoming.data);
+  return {
+    data,
+    etag: data === incoming.data ? incoming.etag : null,
+    fetchedAt: Math.max(held.fetchedAt, incoming.fetchedAt),
+    heardAt: Math.max(held.heardAt, incoming.heardAt),
+  };
 }

@@ -1,8 +1,9 @@
-import { type Completed, completedSchema, type Week } from "@shiftpoints/contract";
+import { type Completed, completedSchema, type Day, type Week } from "@shiftpoints/contract";
 import type { PendingAction, SendResult } from "@shiftpoints/pending-actions";
+import type { LocalDate } from "@shiftpoints/rules";
 
 import { ApiRefusal, causeOf } from "../api/apiError";
-import type { Send } from "../api/http";
+import type { Reply, Send } from "../api/http";
 import { t } from "../strings/i18n";
 import type { Answers } from "./answers";
 import { weekResource } from "./week";
@@ -27,34 +28,55 @@ function resultOfError(error: unknown): SendResult {
   };
 }
 
-const withDay = (week: Week, { day }: Completed): Week => ({
+const withDay = (week: Week, day: Day): Week => ({
   ...week,
-  days: week.days.map((held) => (held.date === day.date ? day : held)),
+  days: week.days.map((held) =>
+    held.date === day.date && held.revision <= day.revision ? day : held,
+  ),
 });
+
+type SenderParts = { send: Send; answers: Answers; ownDays: () => Day[] };
+
+/** Leaves no day in the cache that would show the task as open once its action is gone. */
+async function cacheCompletion(
+  { answers, ownDays }: SenderParts,
+  { data: { task, day }, serverTime }: Reply<Completed>,
+  tappedDate: LocalDate,
+) {
+  await Promise.all([tappedDate, day.date].map((date) => answers.restore(weekResource(date))));
+  // The task may have been moved, and a higher revision may be from before a restored backup.
+  const doubtful = ownDays().filter((held) =>
+    held.date === day.date
+      ? held.revision > day.revision
+      : held.tasks.some(({ id }) => id === task.id),
+  );
+  for (const { date } of doubtful) await answers.renew(weekResource(date));
+  await answers.amend(weekResource(day.date), (week) => withDay(week, day), serverTime);
+}
 
 /** Sends one completion. It is done only once the day that includes it is in the cache. */
 export async function sendCompletion(
-  send: Send,
-  answers: Answers,
-  { id, taskId, note, completedAt }: PendingAction,
+  parts: SenderParts,
+  { id, taskId, note, completedAt, date }: PendingAction,
 ): Promise<SendResult> {
-  const reply = await send({
-    method: "POST",
-    path: `/tasks/${taskId}/complete`,
-    body: { actionId: id, note, completedAt },
-    schema: completedSchema,
-  }).catch(resultOfError);
+  const reply = await parts
+    .send({
+      method: "POST",
+      path: `/tasks/${taskId}/complete`,
+      body: { actionId: id, note, completedAt },
+      schema: completedSchema,
+    })
+    .catch(resultOfError);
   if ("outcome" in reply) return reply;
 
-  const { data, serverTime } = reply;
   try {
-    await answers.amend(weekResource(data.day.date), (week) => withDay(week, data), serverTime);
+    await cacheCompletion(parts, reply, date);
   } catch (error) {
     return { outcome: "failed", error: causeOf(error) };
   }
 
   // Another phone was first, and its note stands. Hers must not vanish unseen.
-  return note && note !== data.task.note
+  return note && note !== reply.data.task.note
     ? { outcome: "refused", refusal: { kind: "outdone", message: t("outbox.outdone") } }
     : { outcome: "done" };
 }

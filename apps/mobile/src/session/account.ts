@@ -1,28 +1,23 @@
-import { createQueue, type PendingAction, parseStored } from "@shiftpoints/pending-actions";
-import * as z from "zod";
+import { createQueue, type PendingAction } from "@shiftpoints/pending-actions";
 import { createStore } from "zustand/vanilla";
 
-import { ApiRefusal, Unreachable } from "../api/apiError";
+import { isRefusal, Unreachable } from "../api/apiError";
 import type { Http, Send } from "../api/http";
 import type { ServerClock } from "../api/serverClock";
 import { createDrafts } from "../cache/drafts";
 import { storageKeys } from "../cache/storageKeys";
 import type { Ports } from "./ports";
 
-// The token is stored with its owner, so one user's queue can never go out under another's.
-const credentialsSchema = z.object({ userId: z.string(), token: z.string() });
-export const packCredentials = (credentials: z.infer<typeof credentialsSchema>) =>
-  JSON.stringify(credentials);
-
 type AccountParts = {
   ports: Ports;
   http: Http;
   clock: ServerClock;
   userId: string;
-  /** Known at sign-in; otherwise read from the token store when first needed. */
+  /** Known at sign-in; otherwise read when first needed. */
   token?: string;
-  onSessionEnded: () => void;
-  onAccessRefused: (code: string) => void;
+  readToken: () => Promise<string | undefined>;
+  /** The server refused this token, or there is none. */
+  onTokenRefused: (token?: string) => void;
 };
 
 /** One signed-in user: her way to the server, her queue and her drafts. */
@@ -32,12 +27,11 @@ export function openAccount({ ports, http, clock, userId, ...parts }: AccountPar
   const actions = createStore<readonly PendingAction[]>(() => []);
 
   async function readToken() {
-    const secret = await ports.tokenStore.read().catch(() => {
+    const stored = await parts.readToken().catch(() => {
       throw new Unreachable("keychain");
     });
-    const credentials = parseStored(credentialsSchema, secret);
-    if (credentials?.userId === userId) return credentials.token;
-    if (isOpen) parts.onSessionEnded();
+    if (stored) return stored;
+    parts.onTokenRefused();
     throw new Unreachable("keychain");
   }
 
@@ -48,10 +42,7 @@ export function openAccount({ ports, http, clock, userId, ...parts }: AccountPar
     try {
       return await http.send({ ...request, headers });
     } catch (error) {
-      if (isOpen && error instanceof ApiRefusal) {
-        if (error.status === 401) parts.onSessionEnded();
-        if (error.status === 403) parts.onAccessRefused(error.code);
-      }
+      if (isRefusal(error, 401)) parts.onTokenRefused(token);
       throw error;
     }
   };

@@ -44,8 +44,10 @@ export function keepInSync(workspace: Workspace, { connection }: Http, wakers: S
   }
 
   function tick() {
-    if (showTime()) workspace.refresh();
-    else if (account.queue.list().some(isWaiting)) workspace.sendQueue();
+    if (showTime()) return workspace.refresh();
+    if (account.queue.list().some(isWaiting)) workspace.sendQueue();
+    // The system says nothing when a server that was down is back.
+    if (connection.getState().isOffline) workspace.checkAccount().catch(() => undefined);
   }
 
   function wake() {

@@ -1,10 +1,10 @@
 import { type Company, noteField, type Task } from "@shiftpoints/contract";
 import { createDrain, type Refusal } from "@shiftpoints/pending-actions";
-import { addDays, dateAt, PERIODS, weekStartOf } from "@shiftpoints/rules";
+import { addDays, dateAt, daysBetween, PERIODS, weekStartOf } from "@shiftpoints/rules";
 import * as z from "zod";
 import { createStore } from "zustand/vanilla";
 
-import { Unreachable } from "../api/apiError";
+import { isRefusal, Unreachable } from "../api/apiError";
 import type { Send } from "../api/http";
 import type { ServerClock } from "../api/serverClock";
 import { createAnswerCache } from "../cache/answerCache";
@@ -24,10 +24,12 @@ type WorkspaceParts = {
   account: Account;
   company: Company;
   checkAccount: () => Promise<unknown>;
+  onAccessRefused: (code: string) => void;
 };
 
 /** One user in one company: her cache, and the queue's way out. It starts no timers of its own. */
-export function openWorkspace({ ports, clock, account, company, checkAccount }: WorkspaceParts) {
+export function openWorkspace(parts: WorkspaceParts) {
+  const { ports, clock, account, company, checkAccount, onAccessRefused } = parts;
   const { queue } = account;
   const zone = company.timeZone;
   const cachePrefix = storageKeys.cache(account.userId, company.id);
@@ -35,16 +37,26 @@ export function openWorkspace({ ports, clock, account, company, checkAccount }: 
   let isClosed = false;
   const isOpen = () => !isClosed && account.isOpen();
 
-  const send: Send = (request) =>
-    isOpen() ? account.send(request) : Promise.reject(new Unreachable("noConnection"));
+  const send: Send = async (request) => {
+    if (!isOpen()) throw new Unreachable("noConnection");
+    try {
+      return await account.send(request);
+    } catch (error) {
+      // A late refusal from a company that she has left says nothing about her present one.
+      if (isOpen() && isRefusal(error, 403)) onAccessRefused(error.code);
+      throw error;
+    }
+  };
 
-  /** Other weeks make room first; this week and those with unsent work are dropped last. */
+  /** What she can least do without offline is dropped last. */
   function rankOf(key: string) {
     const week = weekAddressOf(key);
-    if (!week) return 1;
+    if (!week) return 2;
     if (week.memberId) return 0;
-    if (week.start === weekStartOf(today())) return 3;
-    return queue.list().some((action) => weekStartOf(action.date) === week.start) ? 2 : 0;
+    const daysAway = Math.abs(daysBetween(week.start, weekStartOf(today())));
+    if (daysAway === 0) return 4;
+    if (queue.list().some((action) => weekStartOf(action.date) === week.start)) return 3;
+    return daysAway === 7 ? 1 : 0;
   }
 
   const cache = createAnswerCache({
@@ -56,6 +68,7 @@ export function openWorkspace({ ports, clock, account, company, checkAccount }: 
   });
   const answers = createAnswers(send, cache);
   const known = trackWeeks(answers, cache);
+  const ownDays = () => ownDaysOf(known.weeks.getState());
   const chosenPeriod = createKeptValue(cache, "period", z.enum(PERIODS), "week");
   const lastRefusal = createStore<Refusal | null>(() => null);
 
@@ -64,13 +77,12 @@ export function openWorkspace({ ports, clock, account, company, checkAccount }: 
     queue,
     today,
     checkAccount,
-    weeksRevision: () =>
-      Math.max(0, ...ownDaysOf(known.weeks.getState()).map((day) => day.revision)),
+    ownDays,
     drain: createDrain({
       queue,
       isOpen,
       now: clock.now,
-      send: (action) => sendCompletion(send, answers, action),
+      send: (action) => sendCompletion({ send, answers, ownDays }, action),
       alone: (work) => ports.exclusive(storageKeys.queue(account.userId), work),
       onRefused: (refusal) => lastRefusal.setState(refusal, true),
     }),
@@ -94,6 +106,7 @@ export function openWorkspace({ ports, clock, account, company, checkAccount }: 
     ...refresher,
     chosenPeriod,
     lastRefusal,
+    checkAccount,
     isOpen,
 
     /** Reads what the first screen needs and no more, so a full cache starts as fast as an empty. */

@@ -1,0 +1,64 @@
+import type { Company, Me, Membership, User } from "@shiftpoints/contract";
+import { createStore } from "zustand/vanilla";
+
+import type { Account } from "./account";
+import type { Workspace } from "./workspace";
+
+export type AtWork = {
+  status: "atWork";
+  user: User;
+  account: Account;
+  membership: Membership;
+  company: Company;
+  workspace: Workspace;
+  /** She has just created the company, or was restored to it as a manager. */
+  opensOnTeam: boolean;
+};
+
+export type SessionState =
+  | { status: "starting" }
+  | { status: "signedOut"; hasExpired: boolean }
+  | { status: "withoutCompany"; user: User; account: Account; wasRemoved: boolean }
+  | AtWork;
+
+type OpenWorkspace = (account: Account, company: Company) => Workspace;
+
+/** What the app shows. Each move closes the account and the workspace that it leaves behind. */
+export function createSessionState(openWorkspace: OpenWorkspace) {
+  const state = createStore<SessionState>(() => ({ status: "starting" }));
+
+  function current(): Partial<Omit<AtWork, "status"> & { wasRemoved: boolean }> {
+    const shown = state.getState();
+    return "account" in shown ? shown : {};
+  }
+
+  async function enter(account: Account, { user, membership, company }: Me) {
+    const before = current();
+    const isSameAccount = account === before.account;
+    const kept = isSameAccount && before.company?.id === company?.id ? before.workspace : undefined;
+    if (!kept) before.workspace?.close();
+    if (!isSameAccount) {
+      before.account?.close();
+      // Every drain loads the queue again, so a read that fails here loses nothing.
+      await account.queue.load().catch(() => undefined);
+    }
+
+    if (!membership || !company) {
+      const wasRemoved = isSameAccount && (before.wasRemoved ?? true);
+      return state.setState({ status: "withoutCompany", user, account, wasRemoved }, true);
+    }
+    const workspace = kept ?? openWorkspace(account, company);
+    if (!kept) await workspace.load();
+    const opensOnTeam = isSameAccount && !before.company && membership.role === "manager";
+    const atWork = { user, account, membership, company, workspace, opensOnTeam };
+    state.setState({ status: "atWork", ...atWork }, true);
+  }
+
+  function leave({ hasExpired }: { hasExpired: boolean }) {
+    if (state.getState().status === "signedOut") return;
+    current().account?.close();
+    state.setState({ status: "signedOut", hasExpired }, true);
+  }
+
+  return { state, current, enter, leave };
+}

@@ -1,19 +1,8 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
-
-import { backendAddress } from "../device/backendAddress";
-import { newId } from "../device/newId";
-import { exclusive, onOtherTabWrite } from "../device/tabs";
-import { tokenStore } from "../device/tokenStore";
+import { devicePorts } from "../device/ports";
+import { onOtherTabWrite } from "../device/tabs";
 import { createSession } from "./session";
 
-/** The session of the running app, on the real device. */
-export const session = createSession({
-  baseUrl: backendAddress,
-  storage: AsyncStorage,
-  tokenStore,
-  exclusive,
-  deviceNow: () => Date.now(),
-  newId,
-});
+/** The session of the running app. */
+export const session = createSession(devicePorts);
 
 onOtherTabWrite(session.followOtherTab);

@@ -1,0 +1,25 @@
+const project = (platform) => {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ["<rootDir>/test/*.test.ts?(x)"],
+    setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/setup/device.ts"],
+    setupFilesAfterEnv: ["<rootDir>/test/setup/eachTest.ts"],
+    transform: { ...preset.transform, "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
+    // These ship untranspiled or as ES modules only.
+    transformIgnorePatterns: [
+      "/node_modules/(?!\\.pnpm|(jest-)?react-native|@react-native|@?expo|@react-navigation|standard-navigation|nativewind|lucide|victory|uuid|axios)",
+      "/node_modules/@react-native/babel-preset/",
+    ],
+    moduleNameMapper: { "\\.css$": "<rootDir>/test/setup/noStyles.ts" },
+  };
+};
+
+module.exports = {
+  projects: [project("ios"), project("android")],
+  // Each test file runs its own backend.
+  maxWorkers: 2,
+  // The first test of a fresh clone also compiles React Native.
+  testTimeout: 300_000,
+};

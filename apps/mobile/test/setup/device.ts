@@ -1,0 +1,39 @@
+// Stand-ins for the native modules that every test meets. A test file adds those of its own.
+
+jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
+jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () => require("./network").netInfo);
+jest.mock("expo-crypto", () => ({ getRandomBytes: require("node:crypto").randomBytes }));
+jest.mock("expo-notifications", () => require("./systemTray").expoNotifications);
+jest.mock("expo-linking", () => ({
+  createURL: (path) => `shiftpoints://${path}`,
+  openSettings: jest.fn(async () => undefined),
+}));
+jest.mock("expo-haptics", () => ({
+  NotificationFeedbackType: { Success: "success" },
+  notificationAsync: jest.fn(async () => undefined),
+}));
+jest.mock("expo-secure-store", () => {
+  const keychain = new Map();
+  return {
+    keychain,
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: "afterFirstUnlockThisDeviceOnly",
+    getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
+    setItemAsync: jest.fn(async (key, value) => void keychain.set(key, value)),
+    deleteItemAsync: jest.fn(async (key) => void keychain.delete(key)),
+  };
+});
+
+// A restart must give the app a new session, without loading React again.
+jest.mock("../../src/session/appSession", () => ({
+  get session() {
+    return require("./appProcess").runningSession();
+  },
+}));

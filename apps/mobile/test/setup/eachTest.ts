@@ -1,0 +1,30 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { cleanup, configure } from "@testing-library/react-native";
+import { keychain } from "expo-secure-store";
+
+import { killSession } from "./appProcess";
+import { network } from "./network";
+import { askStandIn, stopStandIn } from "./standInProcess";
+import { tray } from "./systemTray";
+
+configure({ asyncUtilTimeout: 60_000 });
+
+// Answers arrive whenever the backend sends them, so no test can wrap them all in act().
+const logError = console.error;
+console.error = (...args) => /not wrapped in act|support act/.test(args[0]) || logError(...args);
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  keychain.clear();
+  tray.reset();
+  network.setAirplaneMode(false);
+  network.log = [];
+  await askStandIn("setClock");
+});
+
+afterEach(async () => {
+  await cleanup();
+  killSession();
+});
+
+afterAll(stopStandIn);

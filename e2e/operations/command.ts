@@ -20,7 +20,7 @@ type Options = {
 };
 
 /** Starts the built command as a process of its own, killed when the test ends. */
-export function spawnCommand(args: string[], { env, now = START, program = BUILT, cwd }: Options) {
+function spawnCommand(args: string[], { env, now = START, program = BUILT, cwd }: Options) {
   const offsetMs = Date.parse(now) - Date.now();
   const shiftClock = `const real = Date.now; Date.now = () => real() + ${offsetMs};`;
   const child = spawn(program, args, {

@@ -1,17 +1,18 @@
 import { onTestFinished } from "vitest";
 
 import { tempFolder } from "../../apps/backend/infra/test/tempFolder";
-import { startPostgres } from "../../apps/backend/test/postgres";
+import { runSql, startPostgres } from "../../apps/backend/test/postgres";
 import { copyEmptyDatabase } from "../setup/dataFolder";
 
 /** A PostgreSQL cluster for one test, and the settings that point the command at it. */
 export async function onPostgres(options = {}) {
   const postgres = await startPostgres(options);
   onTestFinished(postgres.remove);
-  return {
-    postgres,
-    env: { DATA_DIR: tempFolder(), DATABASE_URL: await postgres.createDatabase() },
-  };
+  // As the docs advise: the database's owner, and no superuser.
+  await runSql(postgres.url, "CREATE ROLE shiftpoints LOGIN");
+  await runSql(postgres.url, "CREATE DATABASE shiftpoints OWNER shiftpoints");
+  const DATABASE_URL = `postgres://shiftpoints@${new URL(postgres.url).host}/shiftpoints`;
+  return { postgres, env: { DATA_DIR: tempFolder(), DATABASE_URL } };
 }
 
 export async function onEmbedded() {

@@ -7,23 +7,26 @@ import { Hono } from "hono";
 import { bearerAuth } from "hono/bearer-auth";
 import * as z from "zod";
 
-import { writePrivateFile } from "../files";
+import { makePrivateFolder, writePrivateFile } from "../files";
 import { OperatorError, reasonOf } from "../operatorError";
 import { listen } from "../web/listen";
 import { dumpTo } from "./dump";
-import type { Transact } from "./session";
+import type { SqlSession } from "./session";
 
 // Only the running server can read the embedded database, so the backup command asks it, on a
 // loopback port of its own. The key is in the data folder: whoever can read it has the data anyway.
 const deskFile = (dataDir: string) => join(dataDir, "backup-desk.json");
+const handoverFolder = (dataDir: string) => join(dataDir, "handover");
 const deskSchema = z.object({ url: z.url(), key: z.string() });
 
-export async function openBackupDesk(dataDir: string, transact: Transact) {
+export async function openBackupDesk(dataDir: string, session: SqlSession) {
+  // An interrupted command leaves its copy behind.
+  await rm(handoverFolder(dataDir), { recursive: true, force: true });
+  await makePrivateFolder(handoverFolder(dataDir));
   const key = randomUUID();
   const app = new Hono().post("/", bearerAuth({ token: key }), (context) => {
-    // Through a file, so that a slow reader cannot hold the database.
-    const name = `handover-${randomUUID()}.sql`;
-    return dumpTo(join(dataDir, name), transact).then(
+    const name = `${randomUUID()}.sql`;
+    return dumpTo(join(handoverFolder(dataDir), name), session).then(
       () => context.text(name),
       (error) => context.text(reasonOf(error), 500),
     );
@@ -43,7 +46,7 @@ async function askDesk(dataDir: string) {
     headers: { Authorization: `Bearer ${key}` },
   });
   if (!response.ok) throw new Error(await response.text());
-  return join(dataDir, await response.text());
+  return join(handoverFolder(dataDir), await response.text());
 }
 
 export async function dumpThroughDesk(file: string, dataDir: string) {

@@ -1,10 +1,12 @@
+import { randomUUID } from "node:crypto";
+
 import { readMigrationFiles } from "drizzle-orm/migrator";
 
 import { MIGRATIONS_DIR } from "../../paths";
 import { writePrivateFile } from "../files";
 import { OperatorError } from "../operatorError";
 import { literal, writeStatements } from "./format";
-import type { RunSql, Transact } from "./session";
+import type { RunSql, SqlSession } from "./session";
 
 const ROWS_PER_INSERT = 200;
 
@@ -42,37 +44,58 @@ async function tablesOf(run: RunSql, schema: string[]) {
   return [...new Set(ours.flatMap(withParents))];
 }
 
-async function* contentsOf(run: RunSql, table: string) {
+type Copy = Awaited<ReturnType<typeof copyTable>>;
+
+/**
+ * A held cursor is a copy that outlives its transaction. The embedded database has one connection,
+ * so requests wait only while the copies are taken, not while they are written out.
+ */
+async function copyTable(run: RunSql, table: string) {
   const columns = await run(`
     SELECT quote_ident(attname), pg_get_serial_sequence(${literal(table)}, attname) FROM pg_attribute
     WHERE attrelid = ${literal(table)}::regclass AND attnum > 0 AND NOT attisdropped
       AND attgenerated = '' ORDER BY attnum`);
   const names = columns.map(([name]) => name);
+  const cursor = `"${randomUUID()}"`;
+  const asText = names.map((name) => `${name}::text`);
+  await run(`DECLARE ${cursor} CURSOR WITH HOLD FOR SELECT ${asText} FROM ${table}`);
+  return { table, names, cursor, sequences: columns.flatMap(([, sequence]) => sequence ?? []) };
+}
 
-  await run(`DECLARE dump CURSOR FOR SELECT ${names.map((name) => `${name}::text`)} FROM ${table}`);
-  const fetchRows = () => run(`FETCH ${ROWS_PER_INSERT} FROM dump`);
+async function takeSnapshot(run: RunSql) {
+  await run("SET LOCAL DateStyle = ISO");
+  const schema = await schemaOf(run);
+  const copies: Copy[] = [];
+  for (const table of [JOURNAL, ...(await tablesOf(run, schema))]) {
+    copies.push(await copyTable(run, table));
+  }
+  return { schema, copies };
+}
+
+async function* contentsOf(run: RunSql, { table, names, cursor, sequences }: Copy) {
+  const fetchRows = () => run(`FETCH ${ROWS_PER_INSERT} FROM ${cursor}`);
   for (let rows = await fetchRows(); rows.length > 0; rows = await fetchRows()) {
     const values = rows.map((row) => `(${row.map(literal)})`).join(",\n");
     yield `INSERT INTO ${table} (${names}) OVERRIDING SYSTEM VALUE VALUES\n${values}`;
   }
-  await run("CLOSE dump");
-
-  for (const [, sequence] of columns) {
-    if (!sequence) continue;
+  for (const sequence of sequences) {
     const [position = []] = await run(`SELECT last_value::text, is_called::text FROM ${sequence}`);
     yield `SELECT setval(${[sequence, ...position].map(literal)})`;
   }
+  yield `ANALYZE ${table}`;
 }
 
-async function* statementsOf(run: RunSql) {
-  await run("SET LOCAL DateStyle = ISO");
-  const schema = await schemaOf(run);
-  const tables = await tablesOf(run, schema);
+async function* statementsOf(run: RunSql, schema: string[], copies: Copy[]) {
   yield* ["SET LOCAL client_encoding = UTF8", "CREATE SCHEMA drizzle", CREATE_JOURNAL, ...schema];
-  for (const table of [JOURNAL, ...tables]) yield* contentsOf(run, table);
-  yield `ANALYZE ${tables}`;
+  for (const copy of copies) yield* contentsOf(run, copy);
 }
 
 /** Writes the whole database, as of one moment, to a file of SQL, a few rows at a time. */
-export const dumpTo = (file: string, transact: Transact) =>
-  transact((run) => writePrivateFile(file, writeStatements(statementsOf(run))));
+export async function dumpTo(file: string, { run, transact }: SqlSession) {
+  const { schema, copies } = await transact(takeSnapshot);
+  try {
+    await writePrivateFile(file, writeStatements(statementsOf(run, schema, copies)));
+  } finally {
+    for (const { cursor } of copies) await run(`CLOSE ${cursor}`);
+  }
+}

@@ -9,19 +9,19 @@ import { MIGRATIONS_DIR } from "../../../paths";
 import { connectPglite } from "../../database/connect";
 import { tempFolder } from "../../test/tempFolder";
 import { backUpIfDue, backupFolder } from "../dailyBackup";
-import { transactEmbedded } from "../session";
+import { embeddedSession } from "../session";
 
 const pglite = new PGlite();
 afterAll((await connectPglite(pglite, MIGRATIONS_DIR)).close);
-const transact = transactEmbedded(pglite);
+const session = embeddedSession(pglite);
 const noon = new Date(2027, 0, 6, 12).getTime();
 const daily = (...days) => days.map((day) => `daily-2027-01-${String(day).padStart(2, "0")}.sql`);
 
 test("one backup a day, the next at 03:00 of the server's zone", async () => {
   const dataDir = tempFolder();
-  await backUpIfDue(dataDir, transact, noon);
-  await backUpIfDue(dataDir, () => expect.unreachable(), noon + 14 * HOUR_MS);
-  await backUpIfDue(dataDir, transact, noon + 15 * HOUR_MS);
+  await backUpIfDue(dataDir, session, noon);
+  await backUpIfDue(dataDir, { transact: () => expect.unreachable() }, noon + 14 * HOUR_MS);
+  await backUpIfDue(dataDir, session, noon + 15 * HOUR_MS);
 
   expect(readdirSync(backupFolder(dataDir))).toEqual(daily(6, 7));
   expect(readFileSync(join(backupFolder(dataDir), ...daily(6)), "utf8")).toContain('TABLE "tasks"');
@@ -33,7 +33,7 @@ test("a week is kept; a person's own backups stay and a killed one is cleared", 
   for (const name of ["manual-1.sql", "daily-2027-01-05.sql.1.unfinished"]) {
     writeFileSync(join(backupFolder(dataDir), name), "");
   }
-  for (let day = 0; day < 10; day++) await backUpIfDue(dataDir, transact, noon + day * DAY_MS);
+  for (let day = 0; day < 10; day++) await backUpIfDue(dataDir, session, noon + day * DAY_MS);
 
   expect(readdirSync(backupFolder(dataDir))).toEqual([
     ...daily(9, 10, 11, 12, 13, 14, 15),
@@ -43,10 +43,13 @@ test("a week is kept; a person's own backups stay and a killed one is cleared", 
 
 test("a backup that fails leaves no file and costs no earlier one", async () => {
   const dataDir = tempFolder();
-  for (let day = 0; day < 7; day++) await backUpIfDue(dataDir, transact, noon + day * DAY_MS);
-  const failingLate = (work) =>
-    transact((run) => work((sql) => run(sql.includes('FROM public."tasks"') ? "SELECT 1/0" : sql)));
+  for (let day = 0; day < 7; day++) await backUpIfDue(dataDir, session, noon + day * DAY_MS);
+  const failingLate = {
+    ...session,
+    run: (sql) => session.run(sql.includes("FROM public.pushes_id_seq") ? "SELECT 1/0" : sql),
+  };
 
   await expect(backUpIfDue(dataDir, failingLate, noon + 7 * DAY_MS)).rejects.toThrow("division");
   expect(readdirSync(backupFolder(dataDir))).toEqual(daily(6, 7, 8, 9, 10, 11, 12));
+  expect(await session.run("SELECT name FROM pg_cursors")).toEqual([]);
 });

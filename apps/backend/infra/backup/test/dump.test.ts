@@ -10,7 +10,7 @@ import { connectPglite } from "../../database/connect";
 import { tempFolder } from "../../test/tempFolder";
 import { dumpTo } from "../dump";
 import { readStatements } from "../format";
-import { transactEmbedded } from "../session";
+import { embeddedSession } from "../session";
 
 function emptyDatabase() {
   const pglite = new PGlite();
@@ -50,7 +50,7 @@ const anyText = fc.oneof(
   fc.string({ unit: "binary" }).map((text) => text.replaceAll("\0", "")),
 );
 
-test("every row and counter comes back as it was, whatever text it holds", async () => {
+test("every row and counter comes back as it was at one moment, whatever text it holds", async () => {
   const source = emptyDatabase();
   const demo = { now: Date.parse("2027-01-06T12:00:00Z"), timeZone: "UTC", days: 20 };
   await seedDemo(await connectPglite(source, MIGRATIONS_DIR), demo);
@@ -65,11 +65,16 @@ test("every row and counter comes back as it was, whatever text it holds", async
   }
 
   const file = join(tempFolder(), "backup.sql");
-  await dumpTo(file, transactEmbedded(source));
+  const before = await everyRow(source);
+  const session = embeddedSession(source);
+  // Work goes on while the file is written, and none of it gets in.
+  const busy = (sql) =>
+    source.exec("UPDATE memberships SET revision = revision + 1").then(() => session.run(sql));
+  await dumpTo(file, { ...session, run: busy });
   const copy = emptyDatabase();
   for await (const statement of readStatements(file)) await copy.exec(statement);
 
-  expect(await everyRow(copy)).toEqual(await everyRow(source));
+  expect(await everyRow(copy)).toEqual(before);
 });
 
 test("a database from a newer release is refused rather than saved in part", async () => {
@@ -79,6 +84,6 @@ test("a database from a newer release is refused rather than saved in part", asy
     "INSERT INTO drizzle.__drizzle_migrations (hash, created_at) VALUES ('', 9e15)",
   );
 
-  const dump = dumpTo(join(tempFolder(), "backup.sql"), transactEmbedded(source));
+  const dump = dumpTo(join(tempFolder(), "backup.sql"), embeddedSession(source));
   await expect(dump).rejects.toThrow("newer release");
 });

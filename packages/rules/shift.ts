@@ -1,6 +1,16 @@
-import type { LocalTime } from "./calendar";
+import { addDays, instantAt, type LocalDate, type LocalTime } from "./calendar";
 
 export type ShiftHours = { start: LocalTime; end: LocalTime };
 
 /** A shift whose end is not after its start ends the next day. */
 export const isOvernight = (shift: ShiftHours): boolean => shift.end <= shift.start;
+
+/** The real instants of the shift that begins on `date`, so a clock change alters its length. */
+export const shiftSpan = (date: LocalDate, shift: ShiftHours, zone: string) => ({
+  startsAt: instantAt(date, shift.start, zone),
+  endsAt: instantAt(isOvernight(shift) ? addDays(date, 1) : date, shift.end, zone),
+});
+
+/** The dates worked in that shift. One that ends at midnight has no part in the next. */
+export const datesOfShift = (date: LocalDate, shift: ShiftHours): LocalDate[] =>
+  isOvernight(shift) && shift.end !== "00:00" ? [date, addDays(date, 1)] : [date];

@@ -9,7 +9,9 @@ import { useStore } from "zustand";
 
 import { ConfirmHost } from "./components/common/ConfirmSheet";
 import { ToastHost } from "./components/common/Toast";
+import { PageNoticeHost } from "./components/notifications/PageNoticeHost";
 import { RootNavigator } from "./navigation/RootNavigator";
+import { useNotifications } from "./reminders/useNotifications";
 import { session } from "./session/appSession";
 import { SessionContext } from "./session/SessionContext";
 import { useSessionSync } from "./session/useSessionSync";
@@ -22,6 +24,7 @@ export function App() {
     session.start();
   }, []);
   useSessionSync(state);
+  useNotifications(state);
 
   // A phone does not redraw text when its font arrives. A browser does, and may have to fetch it.
   const canDrawText = hasFonts || fontError !== null || Platform.OS === "web";
@@ -32,6 +35,7 @@ export function App() {
       <SessionContext value={state}>
         <StatusBar />
         <RootNavigator />
+        {Platform.OS === "web" && <PageNoticeHost />}
         <ToastHost />
         <ConfirmHost />
       </SessionContext>

@@ -1,5 +1,78 @@
+import { localTime } from "@shiftpoints/contract";
+import type { LocalTime } from "@shiftpoints/rules";
+import { useState } from "react";
+
+import { TimeField } from "../../device/DateTimeFields";
+import { t } from "../../strings/i18n";
+import { Card } from "../common/Card";
+import { PermissionBanner } from "../common/PermissionBanner";
 import { Screen } from "../common/Screen";
+import { SwitchRow } from "../common/SwitchRow";
+import { Heading, Text } from "../common/Text";
+import { useLargeText } from "../common/useLargeText";
+import { NotLoaded } from "../refresh/NotLoaded";
+import { type Setting, useNotificationSettings } from "./useNotificationSettings";
+
+function MorningTime({ time, onChange }: { time: LocalTime; onChange: (time: LocalTime) => void }) {
+  // A browser reports a half-typed time too. It stays in the field and is not saved.
+  const [unfinished, setUnfinished] = useState<string>();
+  return (
+    <TimeField
+      label={t("notifications.setting.morningTime")}
+      hint={t("notifications.hint.morningTime")}
+      error={unfinished === undefined ? undefined : t("notifications.timeUnfinished", { time })}
+      value={unfinished ?? time}
+      onChange={(typed) => {
+        const isWhole = localTime.safeParse(typed).success;
+        setUnfinished(isWhole ? undefined : typed);
+        if (isWhole) onChange(typed);
+      }}
+    />
+  );
+}
 
 export function NotificationSettingsScreen() {
-  return <Screen title="NotificationSettings" />;
+  const { prefs, change, isBlocked, error, retry } = useNotificationSettings();
+  // In large text the long word would break in the middle.
+  const title = t(useLargeText() ? "notifications.shortTitle" : "notifications.title");
+
+  const toggle = (name: Exclude<Setting, "morningTime">) => (
+    <SwitchRow
+      label={t(`notifications.setting.${name}`)}
+      hint={t(`notifications.hint.${name}`)}
+      value={prefs?.[name] === true}
+      onChange={(isOn) => change(name, isOn)}
+    />
+  );
+
+  return (
+    <Screen title={title}>
+      {isBlocked && <PermissionBanner message={t("notifications.denied")} />}
+      {prefs ? (
+        <>
+          <Card className="gap-3">
+            <Heading>{t("notifications.reminders")}</Heading>
+            {toggle("morning")}
+            <MorningTime
+              time={prefs.morningTime}
+              onChange={(time) => change("morningTime", time)}
+            />
+            {toggle("midShift")}
+            {toggle("endShift")}
+          </Card>
+          <Card className="gap-3">
+            <Heading>{t("notifications.updates")}</Heading>
+            {toggle("completion")}
+            {toggle("newTask")}
+            {toggle("weeklySummary")}
+          </Card>
+          <Text variant="small" tone="muted">
+            {t("notifications.savedAtOnce")}
+          </Text>
+        </>
+      ) : (
+        <NotLoaded error={error} onRetry={retry} />
+      )}
+    </Screen>
+  );
 }

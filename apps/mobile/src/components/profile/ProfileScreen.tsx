@@ -1,5 +1,77 @@
-import { Screen } from "../common/Screen";
+import { useNavigation } from "@react-navigation/native";
+import { layOverProfile, type ShownTask } from "@shiftpoints/pending-actions";
+import Bell from "lucide-react-native/icons/bell";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { useMemo } from "react";
+import { View } from "react-native";
+
+import { profileResource } from "../../queries/profile";
+import { useOwnDays } from "../../queries/useDays";
+import { useResource } from "../../queries/useResource";
+import { dayAndMonth } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { SignOutButton } from "../account/SignOutButton";
+import { PressableCard } from "../common/Card";
+import { Icon } from "../common/Icon";
+import { Heading, Text } from "../common/Text";
+import { useLargeText } from "../common/useLargeText";
+import { RefreshScreen } from "../refresh/RefreshScreen";
+import { TaskRow } from "../task/TaskRow";
+import { BadgeGrid } from "./BadgeGrid";
+import { IdentityCard } from "./IdentityCard";
+import { LevelCard } from "./LevelCard";
+
+function SettingsLink() {
+  const navigation = useNavigation();
+  return (
+    <PressableCard
+      aria-label={t("notifications.title")}
+      onPress={() => navigation.navigate("NotificationSettings")}
+      className="flex-row items-center gap-3"
+    >
+      {!useLargeText() && <Icon glyph={Bell} />}
+      <Text variant="strong" className="flex-1">
+        {t("notifications.title")}
+      </Text>
+      <Icon glyph={ChevronRight} />
+    </PressableCard>
+  );
+}
+
+function RecentTasks({ tasks }: { tasks: readonly ShownTask[] }) {
+  return (
+    <View className="my-2 gap-2">
+      <Heading>{t("profile.recent")}</Heading>
+      {tasks.length === 0 && <Text tone="muted">{t("profile.noRecent")}</Text>}
+      {tasks.map((task) => (
+        <TaskRow key={task.id} task={task} aside={dayAndMonth(task.date)} />
+      ))}
+    </View>
+  );
+}
 
 export function ProfileScreen() {
-  return <Screen title="Profile" />;
+  const live = useResource(profileResource);
+  const days = useOwnDays();
+  const profile = useMemo(() => live.data && layOverProfile(live.data, days), [live.data, days]);
+
+  return (
+    <RefreshScreen
+      title={t("profile.title")}
+      live={live}
+      // She can sign out even if her profile was never downloaded.
+      footer={!profile && <SignOutButton />}
+    >
+      {profile && (
+        <>
+          <IdentityCard user={profile.user} />
+          <LevelCard profile={profile} />
+          <SettingsLink />
+          <BadgeGrid badges={profile.badges} />
+          <RecentTasks tasks={profile.recentTasks} />
+          <SignOutButton />
+        </>
+      )}
+    </RefreshScreen>
+  );
 }

@@ -1,0 +1,80 @@
+import type { Profile } from "@shiftpoints/contract";
+import { dateAt } from "@shiftpoints/rules";
+import Award from "lucide-react-native/icons/award";
+import CalendarCheck from "lucide-react-native/icons/calendar-check";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Flame from "lucide-react-native/icons/flame";
+import Lock from "lucide-react-native/icons/lock";
+import Trophy from "lucide-react-native/icons/trophy";
+import { View } from "react-native";
+
+import { useToday, useWorkspace } from "../../session/SessionContext";
+import { dateRange } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { type Glyph, Icon } from "../common/Icon";
+import { Heading, Text } from "../common/Text";
+import { useLargeText } from "../common/useLargeText";
+
+const GLYPHS: Record<string, Glyph> = {
+  first_task: CircleCheck,
+  streak_5: Flame,
+  week_100pct: CalendarCheck,
+  points_2000: Trophy,
+};
+
+function BadgeTile({ badge }: { badge: Profile["badges"][number] }) {
+  const { id, name, description, rule, earnedAt } = badge;
+  const { zone } = useWorkspace();
+  const today = useToday();
+  const earnedOn = earnedAt && dateAt(Date.parse(earnedAt), zone);
+  const state = earnedOn
+    ? t("profile.earned", { date: dateRange({ from: earnedOn, to: earnedOn }, today) })
+    : t("profile.locked");
+  const width = useLargeText() ? "basis-full" : "basis-2/5";
+  const look = earnedAt ? "border-line bg-surface" : "border-dashed border-outline bg-ground";
+
+  return (
+    <View
+      accessible
+      role="listitem"
+      className={`grow gap-1 rounded-card border p-3 ${width} ${look}`}
+    >
+      <View
+        className={`mb-1 h-10 w-10 items-center justify-center rounded-full ${earnedAt ? "bg-accent-tint" : "bg-line"}`}
+      >
+        <Icon glyph={GLYPHS[id] ?? Award} color={earnedAt ? "accent-ink" : "outline"} size={22} />
+      </View>
+      <Text variant="strong" tone={earnedAt ? "ink" : "muted"}>
+        {name}
+      </Text>
+      <Text variant="small" tone="muted" className="grow">
+        {earnedAt ? description : rule}
+      </Text>
+      <View className="flex-row items-center gap-1">
+        {!earnedAt && <Icon glyph={Lock} size={14} />}
+        <Text variant="tag" tone={earnedAt ? "accent" : "muted"} className="shrink">
+          {state}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function BadgeGrid({ badges }: Pick<Profile, "badges">) {
+  const earned = badges.filter((badge) => badge.earnedAt).length;
+  return (
+    <View className="mt-2 gap-2">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Heading>{t("profile.badges")}</Heading>
+        <Text variant="small" tone="muted">
+          {t("profile.badgeCount", { earned, all: badges.length })}
+        </Text>
+      </View>
+      <View role="list" className="flex-row flex-wrap gap-2">
+        {badges.map((badge) => (
+          <BadgeTile key={badge.id} badge={badge} />
+        ))}
+      </View>
+    </View>
+  );
+}

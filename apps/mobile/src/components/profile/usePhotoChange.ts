@@ -1,0 +1,45 @@
+import { useState } from "react";
+
+import { type PhotoSource, pickPhoto } from "../../device/photo";
+import { savePhoto } from "../../queries/photo";
+import { useWrite } from "../../queries/useWrite";
+import { useWorkspace } from "../../session/SessionContext";
+import { t } from "../../strings/i18n";
+import { showToast } from "../common/Toast";
+
+type Attempt = { source: PhotoSource } & (
+  | { outcome: "denied" | "cancelled" | "failed" }
+  | { outcome: "picked"; jpegBase64: string }
+);
+
+export function usePhotoChange() {
+  const workspace = useWorkspace();
+  const [attempt, setAttempt] = useState<Attempt>();
+  const { run, isBusy, error } = useWrite();
+
+  const upload = (jpegBase64: string) =>
+    run(async () => {
+      await savePhoto(workspace, jpegBase64);
+      if (workspace.isOpen()) showToast(t("profile.photoSaved"));
+    });
+
+  async function change(source: PhotoSource) {
+    setAttempt(undefined);
+    const picked = await pickPhoto(source).catch(() => ({ outcome: "failed" }) as const);
+    setAttempt({ source, ...picked });
+    if (picked.outcome === "picked") await upload(picked.jpegBase64);
+  }
+
+  return {
+    change,
+    isBusy,
+    savingFrom: isBusy ? attempt?.source : undefined,
+    denial: attempt?.outcome === "denied" ? t(`profile.denied.${attempt.source}`) : undefined,
+    pickError: attempt?.outcome === "failed" ? t(`profile.notPicked.${attempt.source}`) : undefined,
+    /** The picture is kept, so that she need not take it again. */
+    unsent:
+      attempt?.outcome === "picked" && error
+        ? { error, retry: () => upload(attempt.jpegBase64) }
+        : undefined,
+  };
+}

@@ -1,0 +1,44 @@
+import { type Notice, REMINDER_LATE_MS } from "../reminders/notice";
+import { pageNotices, tappedNotice } from "../reminders/pageNotices";
+import type { NoticeTray } from "./noticeTrayType";
+
+// A long timer stands still while the device sleeps, so the clock is looked at instead.
+const LOOK_EVERY_MS = 5000;
+
+const scheduled = new Map<string, { notice: Notice; at: number }>();
+
+async function show(notice: Notice) {
+  pageNotices.setState((waiting) => [...waiting, notice], true);
+}
+
+setInterval(() => {
+  if (document.hidden) return;
+  for (const [id, { notice, at }] of scheduled) {
+    if (at > Date.now()) continue;
+    scheduled.delete(id);
+    if (Date.now() - at < REMINDER_LATE_MS) show(notice);
+  }
+}, LOOK_EVERY_MS);
+
+/** Notices appear in the open page, which needs no permission. */
+export const noticeTray: NoticeTray = {
+  permissionState: async () => "granted",
+  requestPermission: async () => undefined,
+  show,
+  scheduledIds: async () => [...scheduled.keys()],
+
+  async schedule(notice, at) {
+    scheduled.set(notice.id, { notice, at });
+  },
+
+  async cancel(id) {
+    scheduled.delete(id);
+  },
+
+  async clear() {
+    scheduled.clear();
+    pageNotices.setState([], true);
+  },
+
+  onTap: (handler) => tappedNotice.subscribe((notice) => notice && handler(notice.target)),
+};

@@ -1,0 +1,66 @@
+import { photoSchema } from "@shiftpoints/contract";
+import { skipToken, useQuery } from "@tanstack/react-query";
+import * as z from "zod";
+
+import { useWorkspace } from "../session/SessionContext";
+import type { Workspace } from "../session/workspace";
+import { profileResource } from "./profile";
+
+const KEY = "photo";
+const keptSchema = z.object({ photoUrl: z.string(), jpegBase64: z.string() });
+
+const jpegBase64Schema = z
+  .custom<ArrayBuffer>()
+  .transform((buffer) => new Uint8Array(buffer))
+  .refine(([first, second]) => first === 0xff && second === 0xd8)
+  .transform((bytes) => btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join("")));
+
+/** A photo that cannot be stored is fetched again at the next start. */
+const keep = ({ cache, now }: Workspace, photo: z.infer<typeof keptSchema>) =>
+  cache.write(KEY, () => ({ ...photo, fetchedAt: now() })).catch(() => undefined);
+
+/** Each new photo has a new address, so one that is kept never needs asking for again. */
+async function loadPhoto(workspace: Workspace, photoUrl: string) {
+  const kept = await workspace.cache.read(KEY, keptSchema);
+  if (kept?.photoUrl === photoUrl) return kept.jpegBase64;
+  const { data: jpegBase64 } = await workspace.send({
+    method: "GET",
+    path: photoUrl,
+    responseType: "arraybuffer",
+    schema: jpegBase64Schema,
+  });
+  await keep(workspace, { photoUrl, jpegBase64 });
+  return jpegBase64;
+}
+
+/** Her own photo as a data address, since an image on the web cannot send the bearer token. */
+export function useOwnPhoto(photoUrl: string | null): string | undefined {
+  const workspace = useWorkspace();
+  const { data } = useQuery(
+    {
+      queryKey: [KEY, photoUrl],
+      queryFn: photoUrl ? () => loadPhoto(workspace, photoUrl) : skipToken,
+      staleTime: Infinity,
+    },
+    workspace.answers.client,
+  );
+  return data && `data:image/jpeg;base64,${data}`;
+}
+
+export async function savePhoto(workspace: Workspace, jpegBase64: string) {
+  const { answers } = workspace;
+  const { data, serverTime } = await workspace.send({
+    method: "PUT",
+    path: "/me/photo",
+    headers: { "content-type": "image/jpeg" },
+    body: Uint8Array.from(atob(jpegBase64), (letter) => letter.charCodeAt(0)).buffer,
+    schema: photoSchema,
+  });
+  answers.client.setQueryData([KEY, data.photoUrl], jpegBase64);
+  await keep(workspace, { ...data, jpegBase64 });
+  await answers
+    .amend(profileResource, (held) => ({ ...held, user: { ...held.user, ...data } }), serverTime)
+    // The server has it, and the next answer says so.
+    .catch(() => undefined);
+  workspace.refetchAll();
+}

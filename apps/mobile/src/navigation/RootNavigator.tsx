@@ -90,8 +90,9 @@ export function RootNavigator() {
             </>
           )}
           {"account" in session && <Stack.Screen name="Outbox" component={OutboxScreen} />}
-          <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
         </Stack.Group>
+        {/* Outside the group, so that a reset link survives finding its session expired. */}
+        <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

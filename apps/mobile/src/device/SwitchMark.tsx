@@ -14,6 +14,3 @@ export function SwitchMark({ value }: { value: boolean }) {
     />
   );
 }
-
-/** A phone's keyboard presses any control by itself. */
-export const toggleKeys = (_toggle: () => void) => ({});

@@ -1,4 +1,3 @@
-import type { KeyboardEvent } from "react";
 import { View } from "react-native";
 
 /** Drawn, since the web's Switch would be a second control inside the row. */
@@ -11,12 +10,3 @@ export function SwitchMark({ value }: { value: boolean }) {
     </View>
   );
 }
-
-/** On the web, Pressable answers the space bar only as a button. */
-export const toggleKeys = (toggle: () => void) => ({
-  onKeyDownCapture(event: KeyboardEvent) {
-    if (event.key !== " ") return;
-    event.preventDefault();
-    if (!event.repeat) toggle();
-  },
-});

@@ -1,5 +1,18 @@
+import type { RouteProps } from "../../navigation/routes";
+import { t } from "../../strings/i18n";
+import { Button } from "../common/Button";
 import { Screen } from "../common/Screen";
+import { ResetLinkForm } from "./ResetLinkForm";
 
-export function ForgotPasswordScreen() {
-  return <Screen title="ForgotPassword" />;
+export function ForgotPasswordScreen({ navigation }: RouteProps<"ForgotPassword">) {
+  return (
+    <Screen title={t("account.resetTitle")}>
+      <ResetLinkForm />
+      <Button
+        kind="secondary"
+        label={t("account.backToSignIn")}
+        onPress={() => navigation.popTo("SignIn")}
+      />
+    </Screen>
+  );
 }

@@ -1,5 +1,44 @@
+import type { RouteProps } from "../../navigation/routes";
+import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
+import { FormField } from "../common/FormField";
 import { Screen } from "../common/Screen";
+import { Text } from "../common/Text";
+import { newPasswordInput } from "./credentialInputs";
+import { ResetLinkForm } from "./ResetLinkForm";
+import { useNewPassword } from "./useNewPassword";
 
-export function NewPasswordScreen() {
-  return <Screen title="NewPassword" />;
+function NewPassword({ token }: { token: string }) {
+  const { control, submit, isBusy, error, linkFault, signedInAs, toSignIn } = useNewPassword(token);
+  return (
+    <Screen title={t(linkFault ? "account.resetTitle" : "account.newPasswordTitle")}>
+      {linkFault ? (
+        <ResetLinkForm notice={linkFault} />
+      ) : (
+        <>
+          {signedInAs ? (
+            <Text tone="muted">{t("account.signsOut", { email: signedInAs })}</Text>
+          ) : null}
+          <FormField
+            control={control}
+            name="password"
+            {...newPasswordInput}
+            label={t("account.newPassword")}
+            onSubmitEditing={submit}
+          />
+          <Banner message={error} />
+          <Button label={t("account.savePassword")} isBusy={isBusy} onPress={submit} />
+        </>
+      )}
+      {!signedInAs && (
+        <Button kind="secondary" label={t("account.backToSignIn")} onPress={toSignIn} />
+      )}
+    </Screen>
+  );
+}
+
+export function NewPasswordScreen({ route }: RouteProps<"NewPassword">) {
+  const token = route.params?.token ?? "";
+  return <NewPassword key={token} token={token} />;
 }

@@ -1,6 +1,7 @@
 import { signUpRequest } from "@shiftpoints/contract";
+import { useState } from "react";
 
-import { signUp } from "../../queries/account";
+import { createSignUp } from "../../queries/account";
 import { session } from "../../session/appSession";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
@@ -16,7 +17,8 @@ export function SignUpScreen() {
     email: "",
     password: "",
   });
-  const submit = submitWith((values) => signUp(session, values));
+  const [signUp] = useState(() => createSignUp(session));
+  const submit = submitWith(signUp);
 
   return (
     <Screen title={t("account.createAccount")}>

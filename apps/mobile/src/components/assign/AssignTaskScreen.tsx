@@ -1,5 +1,82 @@
-import { Screen } from "../common/Screen";
+import { laterOf } from "@shiftpoints/rules";
+import { useState } from "react";
 
-export function AssignTaskScreen() {
-  return <Screen title="AssignTask" />;
+import { newId } from "../../device/newId";
+import { dateOrElse, type RouteProps, type Routes } from "../../navigation/routes";
+import { assignTask, type TaskValues } from "../../queries/taskWrites";
+import { useToday, useWorkspace } from "../../session/SessionContext";
+import { t } from "../../strings/i18n";
+import { Button } from "../common/Button";
+import { showToast } from "../common/Toast";
+import { type Choices, TaskChoices } from "./TaskChoices";
+import { TaskForm } from "./TaskForm";
+import { blankTask } from "./taskFormSchema";
+import { useTaskForm } from "./useTaskForm";
+
+type Props = Choices & { preset: Routes["AssignTask"] };
+
+function useAssignment({ members, types, preset }: Props) {
+  const workspace = useWorkspace();
+  const today = useToday();
+  const state = useTaskForm(
+    blankTask({
+      assigneeId: preset?.assigneeId ?? "",
+      date: laterOf(dateOrElse(preset?.date, today), today),
+      typeId: types[0]?.id ?? "",
+    }),
+  );
+  // The id stays through every try, so that the server makes one task of them.
+  const [id, setId] = useState(newId);
+  const [isAddingAnother, setIsAddingAnother] = useState(false);
+
+  const saveThen = (addsAnother: boolean) =>
+    state.submitWith(async (values: TaskValues) => {
+      setIsAddingAnother(addsAnother);
+      const task = await assignTask(workspace, id, values);
+      const name = members.find(({ userId }) => userId === task.assigneeId)?.displayName;
+      showToast(name ? t("team.form.assigned", { title: task.title, name }) : t("team.form.saved"));
+      if (!addsAnother) return state.leaveSaved();
+      setId(newId());
+      state.form.setFocus("title");
+      state.form.reset(blankTask(task));
+    });
+
+  return { state, isAddingAnother, save: saveThen(false), saveAndAdd: saveThen(true) };
+}
+
+function Assignment(props: Props) {
+  const { state, isAddingAnother, save, saveAndAdd } = useAssignment(props);
+  return (
+    <TaskForm
+      title={t("team.assign")}
+      state={state}
+      members={props.members}
+      types={props.types}
+      buttons={
+        <>
+          <Button
+            kind="secondary"
+            label={t("team.form.saveAndAdd")}
+            isBusy={state.isBusy && isAddingAnother}
+            onPress={saveAndAdd}
+            className="shrink"
+          />
+          <Button
+            label={t("common.save")}
+            isBusy={state.isBusy && !isAddingAnother}
+            onPress={save}
+            className="grow"
+          />
+        </>
+      }
+    />
+  );
+}
+
+export function AssignTaskScreen({ route }: RouteProps<"AssignTask">) {
+  return (
+    <TaskChoices title={t("team.assign")}>
+      {(choices) => <Assignment {...choices} preset={route.params} />}
+    </TaskChoices>
+  );
 }

@@ -1,5 +1,71 @@
-import { Screen } from "../common/Screen";
+import type { Task } from "@shiftpoints/contract";
+import SearchX from "lucide-react-native/icons/search-x";
+import { useEffect, useState } from "react";
 
-export function EditTaskScreen() {
-  return <Screen title="EditTask" />;
+import { isRefusal } from "../../api/apiError";
+import type { RouteProps } from "../../navigation/routes";
+import { createTaskEdit } from "../../queries/taskWrites";
+import { useTaskHome } from "../../queries/useTaskHome";
+import { weekResource } from "../../queries/week";
+import { useWorkspace } from "../../session/SessionContext";
+import { t } from "../../strings/i18n";
+import { Button } from "../common/Button";
+import { EmptyState } from "../common/EmptyState";
+import { Screen } from "../common/Screen";
+import { showToast } from "../common/Toast";
+import { NotLoaded } from "../refresh/NotLoaded";
+import { type Choices, TaskChoices } from "./TaskChoices";
+import { TaskForm } from "./TaskForm";
+import { typedTask } from "./taskFormSchema";
+import { useTaskForm } from "./useTaskForm";
+
+const TITLE = t("team.form.editTitle");
+
+function TaskEdit({ task, ...choices }: Choices & { task: Task }) {
+  const workspace = useWorkspace();
+  const state = useTaskForm(typedTask(task));
+  const [saveEdit] = useState(() => createTaskEdit(workspace, task));
+  const save = state.submitWith(async (values) => {
+    await saveEdit(values);
+    showToast(t("team.form.saved"));
+    state.leaveSaved();
+  });
+
+  const button = (
+    <Button label={t("common.save")} isBusy={state.isBusy} onPress={save} className="grow" />
+  );
+  return <TaskForm title={TITLE} state={state} task={task} buttons={button} {...choices} />;
+}
+
+/** The task as it was first found. The form must outlast its being moved or deleted meanwhile. */
+function useTaskAsOpened(id: string) {
+  const { answers } = useWorkspace();
+  const { home, ...search } = useTaskHome(id);
+  const held = home && answers.peek(weekResource(home.start, home.memberId))?.data;
+  const found = held?.days.flatMap((day) => day.tasks).find((task) => task.id === id);
+  const [task, setTask] = useState(found);
+  useEffect(() => setTask((first) => first ?? found), [found]);
+  return { task, ...search };
+}
+
+function EditTask({ id }: { id: string }) {
+  const { task, error, searchAgain } = useTaskAsOpened(id);
+  if (task) {
+    return (
+      <TaskChoices title={TITLE}>{(choices) => <TaskEdit task={task} {...choices} />}</TaskChoices>
+    );
+  }
+  return (
+    <Screen title={TITLE}>
+      {isRefusal(error, 404) ? (
+        <EmptyState glyph={SearchX} title={t("task.gone")} />
+      ) : (
+        <NotLoaded error={error} notDownloaded={t("task.notDownloaded")} onRetry={searchAgain} />
+      )}
+    </Screen>
+  );
+}
+
+export function EditTaskScreen({ route }: RouteProps<"EditTask">) {
+  return <EditTask key={route.params.id} id={route.params.id} />;
 }

@@ -1,6 +1,7 @@
 import { Pressable, View } from "react-native";
 
-import { SwitchMark, toggleKeys } from "../../device/SwitchMark";
+import { SwitchMark } from "../../device/SwitchMark";
+import { onSpaceBar } from "../../device/spaceBar";
 import { Text } from "./Text";
 
 type Props = { label: string; hint?: string; value: boolean; onChange: (value: boolean) => void };
@@ -15,7 +16,7 @@ export function SwitchRow({ label, hint, value, onChange }: Props) {
       aria-checked={value}
       accessibilityHint={hint}
       onPress={toggle}
-      {...toggleKeys(toggle)}
+      {...onSpaceBar(toggle)}
       className="min-h-12 flex-row items-center gap-3 py-1 active:opacity-70"
     >
       <View className="flex-1">

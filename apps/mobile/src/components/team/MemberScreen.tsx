@@ -1,5 +1,106 @@
-import { Screen } from "../common/Screen";
+import { useNavigation } from "@react-navigation/native";
+import type { Member } from "@shiftpoints/contract";
+import { addDays, type LocalDate } from "@shiftpoints/rules";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import Plus from "lucide-react-native/icons/plus";
+import SearchX from "lucide-react-native/icons/search-x";
+import { View } from "react-native";
 
-export function MemberScreen() {
-  return <Screen title="Member" />;
+import type { RouteProps } from "../../navigation/routes";
+import { checkTeam } from "../../queries/team";
+import { useTeam } from "../../queries/useTeam";
+import { useAtWork, useToday, useWorkspace } from "../../session/SessionContext";
+import { dateRange, dotted } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
+import { Card } from "../common/Card";
+import { Chip } from "../common/Chip";
+import { EmptyState } from "../common/EmptyState";
+import { Screen } from "../common/Screen";
+import { Heading, Text } from "../common/Text";
+import { useLargeText } from "../common/useLargeText";
+import { NotLoaded } from "../refresh/NotLoaded";
+import { memberName, memberProgress, memberRole } from "./describeMember";
+import { MemberAccess } from "./MemberAccess";
+import { MemberRate } from "./MemberRate";
+import { ShiftEditor } from "./ShiftEditor";
+import { useShiftEditor } from "./useShiftEditor";
+
+type Props = { member: Member; weekStart: LocalDate };
+
+function MemberSummary({ member, weekStart }: Props) {
+  const navigation = useNavigation();
+  const { user } = useAtWork();
+  const week = dateRange({ from: weekStart, to: addDays(weekStart, 6) }, useToday());
+  return (
+    <Card className="gap-3">
+      <View className={useLargeText() ? "flex-col gap-1" : "flex-row items-center gap-3"}>
+        <View className="shrink grow items-start gap-1">
+          <Chip label={memberRole(member)} tone={member.active ? "muted" : "danger"} />
+          <Heading className="max-w-full">{memberName(member, user.id)}</Heading>
+          <Text variant="small" tone="muted">
+            {dotted(week, memberProgress(member))}
+          </Text>
+        </View>
+        <MemberRate rate={member.completionRate} />
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          glyph={CalendarDays}
+          label={t("team.member.openWeek")}
+          onPress={() => navigation.navigate("MemberWeek", { memberId: member.userId })}
+          className="max-w-full grow"
+        />
+        {member.active && (
+          <Button
+            kind="secondary"
+            glyph={Plus}
+            label={t("team.assign")}
+            onPress={() => navigation.navigate("AssignTask", { assigneeId: member.userId })}
+            className="max-w-full grow"
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+function MemberDetail({ member, weekStart }: Props) {
+  const editor = useShiftEditor(member);
+  const footer = editor.isEdited && (
+    <>
+      <Banner message={editor.error} />
+      <Button label={t("team.shifts.save")} isBusy={editor.isBusy} onPress={editor.save} />
+    </>
+  );
+  return (
+    <Screen title={t("team.member.title")} footer={footer}>
+      <MemberSummary member={member} weekStart={weekStart} />
+      {(member.active || editor.isEdited) && <ShiftEditor editor={editor} />}
+      <MemberAccess member={member} />
+    </Screen>
+  );
+}
+
+export function MemberScreen({ route }: RouteProps<"Member">) {
+  const workspace = useWorkspace();
+  const { live, members } = useTeam();
+  const member = members.find(({ userId }) => userId === route.params.memberId);
+  if (live.data && member) {
+    return <MemberDetail key={member.userId} member={member} weekStart={live.data.start} />;
+  }
+  return (
+    <Screen title={t("team.member.title")}>
+      {live.data && !live.error ? (
+        <EmptyState glyph={SearchX} title={t("team.member.gone")} />
+      ) : (
+        <NotLoaded
+          error={live.error}
+          notDownloaded={t("team.notDownloaded")}
+          onRetry={() => checkTeam(workspace)}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,5 +1,66 @@
+import type { TaskType } from "@shiftpoints/contract";
+import Pencil from "lucide-react-native/icons/pencil";
+import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
+import { View } from "react-native";
+
+import { taskTypesResource } from "../../queries/taskTypes";
+import { useResource } from "../../queries/useResource";
+import { useWorkspace } from "../../session/SessionContext";
+import { t } from "../../strings/i18n";
+import { Button } from "../common/Button";
+import { PressableCard } from "../common/Card";
+import { Icon } from "../common/Icon";
 import { Screen } from "../common/Screen";
+import { Text } from "../common/Text";
+import { NotLoaded } from "../refresh/NotLoaded";
+import { TaskTypeForm } from "./TaskTypeForm";
+
+/** A type, or without one the button that adds another. Each opens into its form. */
+function TypeRow({ type, types }: { type?: TaskType; types: readonly TaskType[] }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const open = () => setIsOpen(true);
+  if (isOpen) return <TaskTypeForm type={type} types={types} onClose={() => setIsOpen(false)} />;
+  if (!type) return <Button glyph={Plus} label={t("team.types.add")} onPress={open} />;
+  return (
+    <PressableCard
+      aria-label={t("team.types.edit", { name: type.name })}
+      onPress={open}
+      className="flex-row items-center gap-3"
+    >
+      <View className="h-4 w-4 rounded-full" style={{ backgroundColor: type.color }} />
+      <Text variant="strong" className="flex-1">
+        {type.name}
+      </Text>
+      <Icon glyph={Pencil} />
+    </PressableCard>
+  );
+}
 
 export function TaskTypesScreen() {
-  return <Screen title="TaskTypes" />;
+  const { refetchAll } = useWorkspace();
+  const { data, error } = useResource(taskTypesResource);
+  return (
+    <Screen title={t("team.types.title")}>
+      {data ? (
+        <>
+          <TypeRow types={data.taskTypes} />
+          <View className="gap-2">
+            {data.taskTypes.map((type) => (
+              <TypeRow key={type.id} type={type} types={data.taskTypes} />
+            ))}
+          </View>
+          <Text variant="small" tone="muted">
+            {t("team.types.hint")}
+          </Text>
+        </>
+      ) : (
+        <NotLoaded
+          error={error}
+          notDownloaded={t("team.types.notDownloaded")}
+          onRetry={refetchAll}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,52 @@
+import { resetRequest } from "@shiftpoints/contract";
+import MailCheck from "lucide-react-native/icons/mail-check";
+import { useState } from "react";
+
+import { askForResetLink } from "../../queries/account";
+import { session } from "../../session/appSession";
+import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
+import { EmptyState } from "../common/EmptyState";
+import { FormField } from "../common/FormField";
+import { useAnnouncement } from "../common/useAnnouncement";
+import { useApiForm } from "../common/useApiForm";
+import { emailInput } from "./credentialInputs";
+
+/** Asks for a reset link. `notice` says why, until one is sent. */
+export function ResetLinkForm({ notice }: { notice?: string }) {
+  const { control, submitWith, isBusy, error } = useApiForm(resetRequest, { email: "" });
+  const [sentTo, setSentTo] = useState<string>();
+  useAnnouncement(sentTo && t("account.linkSent"));
+  const submit = submitWith(async (values) => {
+    await askForResetLink(session, values);
+    setSentTo(values.email);
+  });
+
+  if (sentTo) {
+    return (
+      <EmptyState
+        glyph={MailCheck}
+        title={t("account.linkSent")}
+        hint={t("account.linkSentHint", { email: sentTo })}
+      >
+        <Button kind="quiet" label={t("account.notArrived")} onPress={() => setSentTo(undefined)} />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <Banner message={notice} />
+      <FormField
+        control={control}
+        name="email"
+        {...emailInput}
+        hint={t("account.resetHint")}
+        enterKeyHint="send"
+        onSubmitEditing={submit}
+      />
+      <Banner message={error} />
+      <Button label={t("account.sendLink")} isBusy={isBusy} onPress={submit} />
+    </>
+  );
+}

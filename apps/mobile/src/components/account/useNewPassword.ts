@@ -1,0 +1,50 @@
+import { useNavigation } from "@react-navigation/native";
+import { resetConfirmRequest } from "@shiftpoints/contract";
+import { useCallback, useEffect, useState } from "react";
+
+import { isRefusal } from "../../api/apiError";
+import { resetPassword } from "../../queries/account";
+import { session } from "../../session/appSession";
+import { useSession } from "../../session/SessionContext";
+import { t } from "../../strings/i18n";
+import { showToast } from "../common/Toast";
+import { useApiForm } from "../common/useApiForm";
+
+const passwordForm = resetConfirmRequest.pick({ password: true });
+
+export function useNewPassword(token: string) {
+  const navigation = useNavigation();
+  const state = useSession();
+  const { control, submitWith, isBusy, error } = useApiForm(passwordForm, { password: "" });
+  const [linkFault, setLinkFault] = useState<string | undefined>(
+    token ? undefined : t("account.linkIncomplete"),
+  );
+  const [isChanged, setIsChanged] = useState(false);
+  const isSignedOut = state.status === "signedOut";
+
+  // A reset leaves no way back to the used link.
+  const toSignIn = useCallback(
+    () => navigation.reset({ index: 0, routes: [{ name: "SignIn" }] }),
+    [navigation],
+  );
+
+  // Sign-in exists only once the session has ended.
+  useEffect(() => {
+    if (!isChanged || !isSignedOut) return;
+    toSignIn();
+    showToast(t("account.passwordChanged"));
+  }, [isChanged, isSignedOut, toSignIn]);
+
+  const submit = submitWith(async ({ password }) => {
+    try {
+      await resetPassword(session, { token, password });
+      setIsChanged(true);
+    } catch (failure) {
+      if (!isRefusal(failure, 400) || !failure.fields.token) throw failure;
+      setLinkFault(failure.fields.token);
+    }
+  });
+
+  const signedInAs = "user" in state ? state.user.email : undefined;
+  return { control, submit, isBusy, error, linkFault, signedInAs, toSignIn };
+}

@@ -1,0 +1,123 @@
+import { LIMITS, localTime, type Task } from "@shiftpoints/contract";
+import { addMonths, earlierOf, runsPastMidnight, taskStatus } from "@shiftpoints/rules";
+import type { ReactNode } from "react";
+import { useController, useWatch } from "react-hook-form";
+import { View } from "react-native";
+
+import { DateField, TimeField } from "../../device/DateTimeFields";
+import { useToday } from "../../session/SessionContext";
+import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
+import { ChoiceChips } from "../common/ChoiceChips";
+import { FormField } from "../common/FormField";
+import { Screen } from "../common/Screen";
+import { useLargeText } from "../common/useLargeText";
+import { AssigneeField } from "./AssigneeField";
+import type { Choices } from "./TaskChoices";
+import type { TypedTask } from "./taskFormSchema";
+import { typedNumber } from "./typedNumber";
+import type { TaskFormState } from "./useTaskForm";
+
+type FormControl = TaskFormState["control"];
+
+function useChosen(control: FormControl, name: keyof TypedTask) {
+  const { field, fieldState } = useController({ control, name });
+  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
+}
+
+function MidnightNotice({ control }: { control: FormControl }) {
+  const [start, duration] = useWatch({ control, name: ["start", "durationMin"] });
+  const isLate =
+    localTime.safeParse(start).success &&
+    runsPastMidnight({ start, durationMin: typedNumber(duration) });
+  return <Banner tone="accent" message={isLate ? t("team.form.pastMidnight") : undefined} />;
+}
+
+const NUMBERS = [
+  { name: "durationMin", label: t("team.form.duration") },
+  { name: "points", label: t("team.form.points") },
+] as const;
+
+type Props = Choices & {
+  title: string;
+  state: TaskFormState;
+  /** The task that is being edited. */
+  task?: Task;
+  buttons: ReactNode;
+};
+
+/** The form of Assign Task and Edit Task. */
+export function TaskForm({
+  title,
+  state: { control, error },
+  members,
+  types,
+  task,
+  buttons,
+}: Props) {
+  const today = useToday();
+  const isStacked = useLargeText();
+  const assignee = useChosen(control, "assigneeId");
+  const type = useChosen(control, "typeId");
+  const date = useChosen(control, "date");
+  const start = useChosen(control, "start");
+  const staysMissed = task?.date === date.value && taskStatus(task, today) === "missed";
+
+  const actions = (
+    <>
+      <Banner message={error} />
+      <View className={`gap-2 ${isStacked ? "flex-col-reverse" : "flex-row"}`}>{buttons}</View>
+    </>
+  );
+
+  // With large text the buttons scroll with the form, or they and the keyboard would hide it.
+  return (
+    <Screen title={title} footer={!isStacked && actions}>
+      <AssigneeField members={members} {...assignee} />
+      <FormField
+        control={control}
+        name="title"
+        label={t("team.form.title")}
+        limit={LIMITS.title.max}
+        enterKeyHint="done"
+      />
+      <FormField
+        control={control}
+        name="description"
+        label={t("team.form.description")}
+        hint={t("team.form.optional")}
+        limit={LIMITS.description.max}
+        multiline
+      />
+      <ChoiceChips
+        label={t("team.form.type")}
+        choices={types.map(({ id, name, color }) => ({ value: id, label: name, color }))}
+        {...type}
+      />
+      <DateField
+        label={t("team.form.date")}
+        hint={staysMissed ? t("team.form.staysMissed") : undefined}
+        min={earlierOf(task?.date ?? today, today)}
+        max={addMonths(today, LIMITS.monthsAhead)}
+        {...date}
+      />
+      <TimeField label={t("team.form.start")} {...start} />
+      <MidnightNotice control={control} />
+      <View className={`gap-4 ${isStacked ? "flex-col" : "flex-row"}`}>
+        {NUMBERS.map(({ name, label }) => (
+          <View key={name} className={isStacked ? "flex-none" : "flex-1"}>
+            <FormField
+              control={control}
+              name={name}
+              label={label}
+              hint={t("team.form.range", LIMITS[name])}
+              inputMode="numeric"
+              selectTextOnFocus
+            />
+          </View>
+        ))}
+      </View>
+      {isStacked && actions}
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { assignTaskRequest, type Task } from "@shiftpoints/contract";
+import * as z from "zod";
+
+import { t } from "../../strings/i18n";
+import { typedNumber } from "./typedNumber";
+
+const { shape } = assignTaskRequest;
+const typedAsText = z.string().transform(typedNumber);
+
+/** The server's rules, on fields that all hold text. */
+export const taskFormSchema = assignTaskRequest.omit({ id: true }).extend({
+  description: shape.description.unwrap().unwrap(),
+  date: z.string().min(1, t("team.form.chooseDate")).pipe(shape.date),
+  start: z.string().min(1, t("team.form.chooseTime")).pipe(shape.start),
+  durationMin: typedAsText.pipe(shape.durationMin),
+  points: typedAsText.pipe(shape.points),
+});
+export type TypedTask = z.input<typeof taskFormSchema>;
+
+/** A new task's form. These three are also what "Save and add another" keeps. */
+export const blankTask = (kept: Pick<TypedTask, "assigneeId" | "date" | "typeId">): TypedTask => ({
+  assigneeId: kept.assigneeId,
+  date: kept.date,
+  typeId: kept.typeId,
+  title: "",
+  description: "",
+  start: "09:00",
+  durationMin: "30",
+  points: "10",
+});
+
+export const typedTask = (task: Task): TypedTask => ({
+  ...blankTask(task),
+  title: task.title,
+  description: task.description,
+  start: task.start,
+  durationMin: String(task.durationMin),
+  points: String(task.points),
+});

@@ -1,0 +1,42 @@
+import Check from "lucide-react-native/icons/check";
+import { Pressable, View } from "react-native";
+
+import { onSpaceBar } from "../../device/spaceBar";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Field, type FieldProps } from "./TextField";
+
+type Props = FieldProps & {
+  choices: readonly { value: string; label: string; color: string }[];
+  value: string;
+  onChange: (value: string) => void;
+};
+
+/** One of a few coloured choices, all in view. */
+export function ChoiceChips({ choices, value, onChange, ...field }: Props) {
+  return (
+    <Field {...field}>
+      <View role="radiogroup" aria-label={field.label} className="flex-row flex-wrap gap-2">
+        {choices.map((choice) => {
+          const isChosen = choice.value === value;
+          const choose = () => onChange(choice.value);
+          return (
+            <Pressable
+              key={choice.value}
+              role="radio"
+              aria-label={choice.label}
+              aria-checked={isChosen}
+              onPress={choose}
+              {...onSpaceBar(choose)}
+              className={`min-h-12 max-w-full flex-row items-center gap-2 rounded-xl border px-3 py-2 active:opacity-70 ${isChosen ? "border-accent bg-accent-tint" : "border-outline bg-surface"}`}
+            >
+              <View className="h-4 w-4 rounded-full" style={{ backgroundColor: choice.color }} />
+              <Text className="shrink">{choice.label}</Text>
+              {isChosen && <Icon glyph={Check} color="accent-ink" size={18} />}
+            </Pressable>
+          );
+        })}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,116 @@
+import Check from "lucide-react-native/icons/check";
+import SearchX from "lucide-react-native/icons/search-x";
+import X from "lucide-react-native/icons/x";
+import { useMemo, useState } from "react";
+import { FlatList, KeyboardAvoidingView, Modal, Pressable, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { t } from "../../strings/i18n";
+import { IconButton } from "./Button";
+import { EmptyState } from "./EmptyState";
+import { Icon } from "./Icon";
+import { CONTENT_WIDTH } from "./Screen";
+import { type Option, searchIn } from "./searchOptions";
+import { Heading, Text } from "./Text";
+import { TextField } from "./TextField";
+
+function OptionRow(props: { option: Option; isChosen: boolean; onPress: () => void }) {
+  const { option, isChosen, onPress } = props;
+  return (
+    <Pressable
+      role="button"
+      aria-current={isChosen}
+      accessibilityState={{ selected: isChosen }}
+      onPress={onPress}
+      className={`min-h-14 flex-row items-center gap-3 border-b border-line px-4 py-2 active:bg-line ${CONTENT_WIDTH}`}
+    >
+      <View className="flex-1">
+        <Text variant="strong">{option.label}</Text>
+        {option.detail ? (
+          <Text variant="small" tone="muted">
+            {option.detail}
+          </Text>
+        ) : null}
+      </View>
+      {isChosen && <Icon glyph={Check} color="accent-ink" />}
+    </Pressable>
+  );
+}
+
+type Props = {
+  title: string;
+  /** What can be typed to search. */
+  placeholder: string;
+  options: readonly Option[];
+  value: string;
+  onChange: (value: string) => void;
+  onClose: () => void;
+};
+
+/** One of a long list, on a screen of its own. Mount it to open it. */
+export function SearchPicker({ title, placeholder, options, value, onChange, onClose }: Props) {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const [typed, setTyped] = useState("");
+  const search = useMemo(() => searchIn(options), [options]);
+
+  function choose(option: Option) {
+    onChange(option.value);
+    onClose();
+  }
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View
+        className="flex-1 bg-ground"
+        style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
+      >
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          <View className={`min-h-16 flex-row items-center gap-1 pl-1 pr-4 ${CONTENT_WIDTH}`}>
+            <IconButton glyph={X} name={t("common.cancel")} onPress={onClose} />
+            <Heading variant="title" className="flex-1">
+              {title}
+            </Heading>
+          </View>
+          <View className={`px-4 pb-2 ${CONTENT_WIDTH}`}>
+            <TextField
+              label={t("common.search")}
+              placeholder={placeholder}
+              inputMode="search"
+              autoComplete="off"
+              autoCorrect={false}
+              value={typed}
+              onChangeText={setTyped}
+            />
+          </View>
+          <FlatList
+            data={search(typed)}
+            extraData={value}
+            keyExtractor={(option) => option.value}
+            renderItem={({ item }) => (
+              <OptionRow
+                option={item}
+                isChosen={item.value === value}
+                onPress={() => choose(item)}
+              />
+            )}
+            initialNumToRender={14}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ paddingBottom: bottom }}
+            ListEmptyComponent={
+              <EmptyState
+                glyph={SearchX}
+                title={t("common.noMatch")}
+                hint={t("common.noMatchHint")}
+              />
+            }
+          />
+        </KeyboardAvoidingView>
+      </View>
+    </Modal>
+  );
+}

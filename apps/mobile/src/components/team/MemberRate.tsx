@@ -1,0 +1,16 @@
+import type { Rate } from "@shiftpoints/rules";
+
+import { percent } from "../../strings/format";
+import { Ring } from "../common/Ring";
+import { Text } from "../common/Text";
+import { useLargeText } from "../common/useLargeText";
+
+/** A member's completion rate in its ring. Large text would not fit, and stands alone. */
+export function MemberRate({ rate }: { rate: Rate }) {
+  if (useLargeText()) return <Text variant="strong">{percent(rate)}</Text>;
+  return (
+    <Ring rate={rate} size={52}>
+      <Text variant="tag">{percent(rate)}</Text>
+    </Ring>
+  );
+}

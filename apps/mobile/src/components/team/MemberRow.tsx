@@ -1,0 +1,41 @@
+import { useNavigation } from "@react-navigation/native";
+import type { Member } from "@shiftpoints/contract";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { memo } from "react";
+import { View } from "react-native";
+
+import { dotted, percent } from "../../strings/format";
+import { PressableCard } from "../common/Card";
+import { Icon } from "../common/Icon";
+import { Text } from "../common/Text";
+import { useLargeText } from "../common/useLargeText";
+import { memberName, memberProgress, memberRole } from "./describeMember";
+import { MemberRate } from "./MemberRate";
+
+export const MemberRow = memo(function MemberRow(props: { member: Member; ownId: string }) {
+  const { member, ownId } = props;
+  const navigation = useNavigation();
+  const isStacked = useLargeText();
+  const name = memberName(member, ownId);
+  const facts = [memberRole(member), memberProgress(member)];
+  const spokenRate = member.completionRate === null ? [] : [percent(member.completionRate)];
+
+  return (
+    <PressableCard
+      aria-label={[name, ...facts, ...spokenRate].join(", ")}
+      onPress={() => navigation.navigate("Member", { memberId: member.userId })}
+      className={`py-3 ${isStacked ? "flex-col" : "flex-row items-center gap-3"}`}
+    >
+      <View className="shrink grow">
+        <Text variant="strong" tone={member.active ? "ink" : "muted"}>
+          {name}
+        </Text>
+        <Text variant="small" tone="muted">
+          {dotted(...facts)}
+        </Text>
+      </View>
+      <MemberRate rate={member.completionRate} />
+      {!isStacked && <Icon glyph={ChevronRight} />}
+    </PressableCard>
+  );
+});

@@ -1,0 +1,66 @@
+import type { ShiftHours } from "@shiftpoints/rules";
+import { View } from "react-native";
+
+import { TimeField } from "../../device/DateTimeFields";
+import { weekdayName } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { Card } from "../common/Card";
+import { SwitchRow } from "../common/SwitchRow";
+import { Heading, Text } from "../common/Text";
+import { useLargeText } from "../common/useLargeText";
+import { describeShift } from "../day/describeShift";
+import { isTime, type ShiftDay, type ShiftEditing } from "./useShiftEditor";
+
+const ENDS: (keyof ShiftHours)[] = ["start", "end"];
+
+function DayRow({ day, editor }: { day: ShiftDay; editor: ShiftEditing }) {
+  const isStacked = useLargeText();
+  const weekday = weekdayName(day.weekday);
+  const hours = (day.isWorking && day.hours) || null;
+  const isIncomplete = hours && !(isTime(hours.start) && isTime(hours.end));
+
+  return (
+    <View className={`gap-1 border-line py-2 ${day.weekday === 1 ? "border-t-0" : "border-t"}`}>
+      <SwitchRow
+        label={weekday}
+        hint={isIncomplete ? t("common.noRate") : describeShift(hours)}
+        value={day.isWorking}
+        onChange={(isWorking) => editor.setWorking(day, isWorking)}
+      />
+      {hours && (
+        <View className={`gap-3 pb-2 ${isStacked ? "flex-col" : "flex-row"}`}>
+          {ENDS.map((end) => (
+            <View key={end} className={isStacked ? "flex-none" : "flex-1"}>
+              <TimeField
+                label={t(`team.shifts.${end}`, { weekday })}
+                value={hours[end]}
+                error={
+                  editor.showsGaps && !isTime(hours[end]) ? t("team.form.chooseTime") : undefined
+                }
+                onChange={(time) => editor.setHours(day.weekday, { ...hours, [end]: time })}
+              />
+            </View>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function ShiftEditor({ editor }: { editor: ShiftEditing }) {
+  return (
+    <View className="gap-2">
+      <View>
+        <Heading>{t("team.shifts.title")}</Heading>
+        <Text variant="small" tone="muted">
+          {t("team.shifts.hint")}
+        </Text>
+      </View>
+      <Card className="py-1">
+        {editor.days.map((day) => (
+          <DayRow key={day.weekday} day={day} editor={editor} />
+        ))}
+      </Card>
+    </View>
+  );
+}

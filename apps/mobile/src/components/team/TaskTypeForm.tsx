@@ -1,0 +1,82 @@
+import { LIMITS, type TaskType, taskTypeRequest } from "@shiftpoints/contract";
+import { useController } from "react-hook-form";
+import { View } from "react-native";
+
+import { saveTaskType } from "../../queries/taskTypes";
+import { useWorkspace } from "../../session/SessionContext";
+import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
+import { Card } from "../common/Card";
+import { ChoiceChips } from "../common/ChoiceChips";
+import { FormField } from "../common/FormField";
+import { showToast } from "../common/Toast";
+import { useApiForm } from "../common/useApiForm";
+import { useLeaveGuard } from "../common/useLeaveGuard";
+
+// A type's colour is company data, the same in both themes. The first four are a new company's.
+const GREY = "#57534e";
+const COLORS = (
+  [
+    ["grey", GREY],
+    ["blue", "#0369a1"],
+    ["amber", "#b45309"],
+    ["green", "#047857"],
+    ["purple", "#9333ea"],
+    ["red", "#dc2626"],
+    ["teal", "#0891b2"],
+    ["pink", "#db2777"],
+  ] as const
+).map(([name, color]) => ({ value: color, color, label: t(`team.types.colors.${name}`) }));
+
+const unusedColor = (types: readonly TaskType[]) =>
+  COLORS.find(({ color }) => !types.some((type) => type.color === color))?.color ?? GREY;
+
+type Props = {
+  /** Without it, a new type is added. */
+  type?: TaskType;
+  types: readonly TaskType[];
+  onClose: () => void;
+};
+
+export function TaskTypeForm({ type, types, onClose }: Props) {
+  const workspace = useWorkspace();
+  const { form, control, submitWith, isBusy, error } = useApiForm(taskTypeRequest, {
+    name: type?.name ?? "",
+    color: type?.color ?? unusedColor(types),
+  });
+  const { field: color } = useController({ control, name: "color" });
+  useLeaveGuard(form.formState.isDirty);
+
+  const save = submitWith(async (values) => {
+    if ((await saveTaskType(workspace, values, type?.id)) === "nameTaken") {
+      return form.setError("name", { message: t("team.types.nameTaken") });
+    }
+    showToast(t("team.types.saved", { name: values.name }));
+    onClose();
+  });
+
+  return (
+    <Card className="gap-3">
+      <FormField
+        control={control}
+        name="name"
+        label={t("team.types.name")}
+        limit={LIMITS.typeName.max}
+        autoFocus={!type}
+        enterKeyHint="done"
+      />
+      <ChoiceChips
+        label={t("team.types.color")}
+        choices={COLORS}
+        value={color.value}
+        onChange={color.onChange}
+      />
+      <Banner message={error} />
+      <View className="mt-1 flex-row flex-wrap gap-2">
+        <Button kind="secondary" label={t("common.cancel")} onPress={onClose} className="grow" />
+        <Button label={t("common.save")} isBusy={isBusy} onPress={save} className="grow" />
+      </View>
+    </Card>
+  );
+}

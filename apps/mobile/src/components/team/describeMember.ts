@@ -1,0 +1,12 @@
+import type { Member } from "@shiftpoints/contract";
+
+import { t } from "../../strings/i18n";
+
+export const memberName = (member: Member, ownId: string): string =>
+  member.userId === ownId ? t("team.you", { name: member.displayName }) : member.displayName;
+
+export const memberRole = (member: Member): string =>
+  t(member.active ? `team.role.${member.role}` : "team.removed");
+
+export const memberProgress = ({ completed, counted }: Member): string =>
+  counted > 0 ? t("week.done", { completed, counted }) : t("team.nothingCounted");

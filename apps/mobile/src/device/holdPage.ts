@@ -1,0 +1,2 @@
+/** On a phone a screen is left only through the navigator, which asks by itself. */
+export const holdPage = () => () => undefined;

@@ -1,0 +1,2 @@
+/** A phone's keyboard presses any control by itself. */
+export const onSpaceBar = (_press: () => void) => ({});

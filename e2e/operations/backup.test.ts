@@ -2,10 +2,10 @@ import { execFileSync } from "node:child_process";
 import { readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 
+import { tempFolder } from "@shiftpoints/backend/infra/test/tempFolder";
+import { runSql } from "@shiftpoints/backend/test/postgres";
 import { expect, test } from "vitest";
 
-import { tempFolder } from "../../apps/backend/infra/test/tempFolder";
-import { runSql } from "../../apps/backend/test/postgres";
 import { runCommand, serveCommand } from "./command";
 import { DATABASES, onEmbedded, onPostgres } from "./databases";
 import { fillCompany, whatTheySee } from "./sampleCompany";

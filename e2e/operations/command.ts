@@ -2,9 +2,9 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { fileURLToPath } from "node:url";
 
+import { START } from "@shiftpoints/backend/test/testBackend";
 import { onTestFinished } from "vitest";
 
-import { START } from "../../apps/backend/test/testBackend";
 import { apiAt } from "../setup/api";
 
 export const ROOT = fileURLToPath(new URL("../..", import.meta.url));

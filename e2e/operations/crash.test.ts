@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 
+import { openEmbedded } from "@shiftpoints/backend/infra/database/embedded";
+import { runSql } from "@shiftpoints/backend/test/postgres";
 import { expect, test } from "vitest";
 
-import { openEmbedded } from "../../apps/backend/infra/database/embedded";
-import { runSql } from "../../apps/backend/test/postgres";
 import { serveCommand } from "./command";
 import { DATABASES, onPostgres } from "./databases";
 

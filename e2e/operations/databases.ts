@@ -1,7 +1,7 @@
+import { tempFolder } from "@shiftpoints/backend/infra/test/tempFolder";
+import { runSql, startPostgres } from "@shiftpoints/backend/test/postgres";
 import { onTestFinished } from "vitest";
 
-import { tempFolder } from "../../apps/backend/infra/test/tempFolder";
-import { runSql, startPostgres } from "../../apps/backend/test/postgres";
 import { copyEmptyDatabase } from "../setup/dataFolder";
 
 /** A PostgreSQL cluster for one test, and the settings that point the command at it. */

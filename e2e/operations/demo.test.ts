@@ -1,6 +1,6 @@
+import { EMPLOYEES, MANAGER } from "@shiftpoints/backend/demo/cast";
 import { expect, test } from "vitest";
 
-import { EMPLOYEES, MANAGER } from "../../apps/backend/demo/cast";
 import { DEMO_PASSWORD, startTestServer } from "../setup";
 
 async function signInAll(server) {

@@ -1,8 +1,9 @@
 import { mkdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 
-import { backUp } from "../../apps/backend/infra/backup/backUp";
-import { readSettings } from "../../apps/backend/settings";
+import { backUp } from "@shiftpoints/backend/infra/backup/backUp";
+import { readSettings } from "@shiftpoints/backend/settings";
+
 import { version } from "../../package.json";
 import { launchServer } from "../setup/server";
 import { fillCompany, whatTheySee } from "./sampleCompany";

@@ -4,9 +4,9 @@ import { join } from "node:path";
 import { pathToFileURL } from "node:url";
 import { promisify } from "node:util";
 
+import { tempFolder } from "@shiftpoints/backend/infra/test/tempFolder";
 import { expect, test } from "vitest";
 
-import { tempFolder } from "../../apps/backend/infra/test/tempFolder";
 import { version } from "../../package.json";
 import { ROOT, runCommand, serveCommand } from "./command";
 

@@ -1,11 +1,11 @@
 import { readdirSync, statSync } from "node:fs";
 import { join } from "node:path";
 
+import { startSmtpServer } from "@shiftpoints/backend/infra/mail/test/smtpServer";
+import { tempFolder } from "@shiftpoints/backend/infra/test/tempFolder";
+import { freePort } from "@shiftpoints/backend/test/postgres";
 import { expect, test } from "vitest";
 
-import { startSmtpServer } from "../../apps/backend/infra/mail/test/smtpServer";
-import { tempFolder } from "../../apps/backend/infra/test/tempFolder";
-import { freePort } from "../../apps/backend/test/postgres";
 import { version } from "../../package.json";
 import { runCommand, serveCommand } from "./command";
 import { onEmbedded } from "./databases";

@@ -1,6 +1,6 @@
+import { runSql } from "@shiftpoints/backend/test/postgres";
 import { expect, test } from "vitest";
 
-import { runSql } from "../../apps/backend/test/postgres";
 import journal from "../../infra/drizzle/migrations/meta/_journal.json";
 import { serveCommand } from "./command";
 import { onPostgres } from "./databases";

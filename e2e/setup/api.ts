@@ -1,4 +1,4 @@
-import { createApiHelpers } from "../../apps/backend/test/apiHelpers";
+import { createApiHelpers } from "@shiftpoints/backend/test/apiHelpers";
 
 /** The backend tests' shortcuts (`hire`, `assign`…), pointed at a real address. */
 export const apiAt = (url: string, now: () => number) =>

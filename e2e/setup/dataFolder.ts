@@ -3,7 +3,8 @@ import { cp, mkdir, mkdtemp, rename, rm } from "node:fs/promises";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 
-import { createEmbedded } from "../../apps/backend/infra/database/embedded";
+import { createEmbedded } from "@shiftpoints/backend/infra/database/embedded";
+
 import { dependencies } from "../../package.json";
 
 const CACHE = fileURLToPath(new URL("../../node_modules/.cache/shiftpoints", import.meta.url));

@@ -1,10 +1,10 @@
 import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 
+import { tempFolder } from "@shiftpoints/backend/infra/test/tempFolder";
 import { HOUR_MS, timeAt } from "@shiftpoints/rules";
 import { expect, test } from "vitest";
 
-import { tempFolder } from "../../apps/backend/infra/test/tempFolder";
 import { expectAccessible, openPhone, pullDown, startTestServer } from ".";
 import { launchPhone } from "./phone";
 

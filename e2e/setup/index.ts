@@ -3,7 +3,8 @@ import { onTestFinished } from "vitest";
 import { launchPhone } from "./phone";
 import { launchServer } from "./server";
 
-export { DEMO_PASSWORD } from "../../apps/backend/demo/cast";
+export { DEMO_PASSWORD } from "@shiftpoints/backend/demo/cast";
+
 export { expectAccessible } from "./accessibility";
 export { pullDown, touchDrag } from "./touch";
 

@@ -4,11 +4,11 @@ import { tmpdir } from "node:os";
 import { join, resolve } from "node:path";
 import { fileURLToPath } from "node:url";
 
+import { createDemo } from "@shiftpoints/backend/demo/createDemo";
+import { startServer } from "@shiftpoints/backend/server";
+import { readSettings } from "@shiftpoints/backend/settings";
 import { instantAt } from "@shiftpoints/rules";
 
-import { createDemo } from "../../apps/backend/demo/createDemo";
-import { startServer } from "../../apps/backend/server";
-import { readSettings } from "../../apps/backend/settings";
 import { apiAt } from "./api";
 import { createClock } from "./clock";
 import { copyEmptyDatabase } from "./dataFolder";

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { fireEvent, render, screen, userEvent } from "@testing-library/react-native";
 
 import { App } from "../../src/App";
 import { killSession } from "./appProcess";
@@ -29,7 +29,7 @@ export async function restartApp() {
 }
 
 export const press = async (name: string | RegExp, role = "button") =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+  userEvent.press(await screen.findByRole(role, { name }));
 
 export const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);

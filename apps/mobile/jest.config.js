@@ -1,12 +1,15 @@
 const project = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [babel, options] = preset.transform["\\.[jt]sx?$"];
+  // Metro loads import() itself; Jest needs it turned into require().
+  const script = [babel, { ...options, plugins: ["@babel/plugin-transform-dynamic-import"] }];
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch: ["<rootDir>/test/*.test.ts?(x)"],
     setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/setup/device.ts"],
     setupFilesAfterEnv: ["<rootDir>/test/setup/eachTest.ts"],
-    transform: { ...preset.transform, "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
+    transform: { ...preset.transform, "\\.[jt]sx?$": script, "\\.mjs$": script },
     // These ship untranspiled or as ES modules only.
     transformIgnorePatterns: [
       "/node_modules/(?!\\.pnpm|(jest-)?react-native|@react-native|@?expo|@react-navigation|standard-navigation|nativewind|lucide|victory|uuid|axios)",

@@ -33,7 +33,7 @@ export function BestDays({ stats }: { stats: PeriodStats }) {
               className="min-h-12 flex-row items-center gap-3 py-1 active:opacity-60"
             >
               <View
-                className={`min-h-8 min-w-8 items-center justify-center rounded-full border ${rank === 1 ? "border-accent bg-accent-tint" : "border-line bg-ground"}`}
+                className={`aspect-square min-h-8 min-w-8 items-center justify-center rounded-full border ${rank === 1 ? "border-accent bg-accent-tint" : "border-line bg-ground"}`}
               >
                 <Text variant="label" tone={rank === 1 ? "accent" : "muted"}>
                   {rank}

@@ -5,18 +5,19 @@ import { percent } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Card } from "../common/Card";
 import { Heading, Text } from "../common/Text";
-import { type Change, describeChange, describeRange } from "./describeStats";
+import { describeChange, describeRange } from "./describeStats";
 import { HowCounted } from "./HowCounted";
 
-const CHANGE_TONES = { up: "success", down: "danger", level: "muted" } as const;
-
-function ChangeLine({ change }: { change: Change | null }) {
+function ChangeLine({ stats, of }: { stats: PeriodStats; of: keyof PeriodStats["change"] }) {
+  const change = describeChange(stats, of);
   if (!change) return null;
+  // Being behind is no alarm while there are tasks left to catch up with.
+  const tones = { up: "success", down: stats.open > 0 ? "ink" : "danger", level: "muted" } as const;
   // As a picture with a name, so that a screen reader says "Up" and not the triangle.
   return (
     <View accessible role="img" aria-label={change.spoken}>
       <Text variant="small" tone="muted">
-        <Text variant="label" tone={CHANGE_TONES[change.direction]}>
+        <Text variant="label" tone={tones[change.direction]}>
           {change.amount}
         </Text>
         {` · ${change.base}`}
@@ -58,7 +59,7 @@ export function Headline({ stats }: { stats: PeriodStats }) {
         </View>
         {counted > 0 && <ShareBar {...stats} />}
         <Text variant="small">{t("performance.working", { completed, missed, open })}</Text>
-        <ChangeLine change={describeChange(stats, "completionRate")} />
+        <ChangeLine stats={stats} of="completionRate" />
       </View>
 
       <View className="gap-1 border-t border-line pt-3">
@@ -66,7 +67,7 @@ export function Headline({ stats }: { stats: PeriodStats }) {
         <Text variant="small">
           {t("performance.pointsSplit", { tasks: points - bonusPoints, bonus: bonusPoints })}
         </Text>
-        <ChangeLine change={describeChange(stats, "points")} />
+        <ChangeLine stats={stats} of="points" />
       </View>
       <HowCounted stats={stats} />
     </Card>

@@ -10,12 +10,12 @@ import { useLargeText } from "../common/useLargeText";
 export function PeriodControl() {
   const { chosenPeriod } = useWorkspace();
   const chosen = useStore(chosenPeriod.store);
-  const width = useLargeText() ? "basis-1/2" : "grow";
+  const isLarge = useLargeText();
   return (
     <View
       role="radiogroup"
       aria-label={t("performance.period")}
-      className="flex-row flex-wrap rounded-card bg-line"
+      className={`flex-row rounded-card bg-line px-0.5 ${isLarge ? "flex-wrap" : "flex-nowrap"}`}
     >
       {PERIODS.map((period) => (
         <Pressable
@@ -24,7 +24,7 @@ export function PeriodControl() {
           aria-label={t(`performance.periods.${period}`)}
           aria-checked={period === chosen}
           onPress={() => chosenPeriod.set(period)}
-          className={`min-h-12 p-1 active:opacity-70 ${width}`}
+          className={`min-h-12 shrink grow px-0.5 py-1 active:opacity-70 ${isLarge ? "basis-1/2" : "basis-auto"}`}
         >
           <View
             className={`grow justify-center rounded-xl p-1 ${period === chosen ? "bg-ink" : "bg-transparent"}`}

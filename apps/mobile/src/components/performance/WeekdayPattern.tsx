@@ -13,8 +13,8 @@ import { useLargeText } from "../common/useLargeText";
 
 const EXTREMES = ["strongest", "weakest"] as const;
 const MARKS = {
-  strongest: { glyph: Star, tone: "success", fill: "bg-success" },
-  weakest: { glyph: ArrowDown, tone: "danger", fill: "bg-danger" },
+  strongest: { glyph: Star, tone: "success" },
+  weakest: { glyph: ArrowDown, tone: "danger" },
 } as const;
 
 type Weekday = { weekday: number; rate: Rate; count: number; mark?: keyof typeof MARKS };
@@ -40,13 +40,13 @@ function WeekdayColumn(day: Weekday) {
         {percent(rate)}
       </Text>
       <View
-        className={`my-1.5 h-16 w-5 justify-end overflow-hidden rounded-sm ${rate === null ? "bg-transparent" : "bg-line"}`}
+        className={`my-1.5 h-16 w-5 justify-end overflow-hidden rounded-sm ${rate === null ? "border border-dashed border-line" : "bg-line"}`}
       >
-        <View className={look?.fill ?? "bg-accent"} style={{ height: `${(rate ?? 0) * 100}%` }} />
+        <View className="bg-accent" style={{ height: `${(rate ?? 0) * 100}%` }} />
       </View>
       <Text variant="tag">{shortWeekday(weekday)}</Text>
-      <Text variant="caption" tone="muted" className="text-center">
-        {count > 0 ? daysBehind(count).replace(" ", "\n") : null}
+      <Text variant="caption" tone="muted" className="px-1 text-center">
+        {count > 0 ? daysBehind(count) : null}
       </Text>
     </View>
   );

@@ -16,7 +16,7 @@ function describeBase({ period, to: today }: PeriodStats, base: DateRange): stri
   return t("performance.change.lastWeek", { days: [...ends].join("–") });
 }
 
-export type Change = {
+type Change = {
   direction: "up" | "down" | "level";
   amount: string;
   base: string;

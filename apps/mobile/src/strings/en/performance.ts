@@ -40,7 +40,7 @@ export const performance = {
     points:
       "A task earns its points when you complete it. Completing every task of a day adds a {{bonus}}-point bonus.",
     change:
-      "The arrows compare with the same days of the period before. From 60% to 75% is ▲ 15%, and from 100 to 150 points is ▲ 50%.",
+      "The arrows compare with the same days of the period before. From 60% to 75% is ▲ 15%, and from 100 to 150 points is ▲ 50%. They are worked out before rounding.",
   },
   empty: {
     first: "Your figures start with your first task",
@@ -74,7 +74,7 @@ export const performance = {
     listTitle: "Rate and points",
     notLoaded: "The charts couldn't be loaded. The list has the same figures.",
   },
-  types: { title: "Task types", mostUndone: "{{name}} has the most not done: {{count}}" },
+  types: { title: "Task types", mostUndone: "Most tasks not done: {{name}} ({{count}})" },
   bestDays: {
     title: "Best days",
     none: "Complete a task, and your top three days by points appear here.",
@@ -83,7 +83,7 @@ export const performance = {
   weekdays: {
     title: "Weekday pattern",
     hint: "Average completion rate",
-    hintWithOpen: "Average completion rate, open tasks included",
+    hintWithOpen: "Average rate, open tasks included",
     days_one: "{{count}} day",
     days_other: "{{count}} days",
     strongest: "Strongest",

@@ -12,7 +12,7 @@ export const Legend = memo(function Legend({ plot }: { plot: Plot }) {
   const lines = [plot.overall, plot.previous, plot.average].filter((line) => line !== null);
   if (lines.length === 0) return null;
   return (
-    <View className="flex-row flex-wrap gap-x-3">
+    <View className="max-w-full flex-row flex-wrap gap-x-3">
       {lines.map(({ name, stroke }) => (
         <View key={name} className="max-w-full flex-row items-center gap-1.5">
           <View aria-hidden>

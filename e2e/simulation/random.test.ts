@@ -1,0 +1,84 @@
+import { expect, test } from "vitest";
+
+import { storageKeys } from "../../apps/mobile/src/cache/storageKeys";
+import { simulate } from "./random/simulate";
+import { backend } from "./rig/scene";
+
+const SEEDS = Array.from({ length: 50 }, (_, index) => index + 1);
+
+test("no promise is broken in a quick set of random runs", async () => {
+  const runs = [];
+  for (const seed of SEEDS) runs.push(await simulate(backend, seed));
+
+  expect(runs.filter((run) => run.fault)).toEqual([]);
+  expect(runs.filter(({ counts }) => counts.taps > 0).length).toBeGreaterThan(40);
+  expect(runs.filter(({ counts }) => counts.refusals > 0).length).toBeGreaterThan(5);
+});
+
+test("a seed gives the same run every time", async () => {
+  for (const seed of [1, 2, 3]) {
+    expect(await simulate(backend, seed)).toEqual(await simulate(backend, seed));
+  }
+});
+
+const breakQueue = (change) => ({
+  workspace: ({ account: { queue } }) => Object.assign(queue, change({ ...queue })),
+});
+
+const breakStorage = (change) => ({
+  phone({ disk }) {
+    const { mount } = disk;
+    disk.mount = (isAlive) => {
+      const ports = mount(isAlive);
+      return { ...ports, storage: { ...ports.storage, ...change(ports.storage) } };
+    };
+  },
+});
+
+function handQueueOver({ disk }) {
+  const set = disk.items.set.bind(disk.items);
+  disk.items.set = (key, value) => {
+    for (const queued of key === storageKeys.session ? disk.keys("queue") : []) {
+      const prefix = storageKeys.queue(JSON.parse(value).user.id);
+      set(prefix + queued.split(".").at(-1), disk.items.get(queued));
+    }
+    return set(key, value);
+  };
+}
+
+const BREAKAGES = {
+  "gives up after a failed try": [
+    /^(Lost|Flicker)/,
+    breakQueue((queue) => ({
+      replace: (action) => (action.refusal ? queue.replace(action) : queue.remove(action.id)),
+    })),
+  ],
+  "drops a refused note": [
+    /^(Lost|Flicker)/,
+    breakQueue((queue) => ({
+      replace: (action) => (action.refusal ? queue.remove(action.id) : queue.replace(action)),
+    })),
+  ],
+  "sends the work without its note": [
+    /^Lost/,
+    breakQueue((queue) => ({ add: (task, _note, zone) => queue.add(task, null, zone) })),
+  ],
+  "does not wait for storage": [
+    /^(Lost|Flicker)/,
+    breakStorage((storage) => ({
+      setItem: async (key, value) => void storage.setItem(key, value).catch(() => {}),
+    })),
+  ],
+  "lets go before the cache has the answer": [
+    /^Flicker/,
+    { workspace: ({ answers }) => Object.assign(answers, { amend: async () => {} }) },
+  ],
+  "passes to whoever signs in next": [/^Leak/, { phone: handQueueOver }],
+};
+
+test.each(Object.entries(BREAKAGES))("a queue that %s is caught", async (_, [fault, tamper]) => {
+  let run = {};
+  for (let seed = 1; seed <= 200 && !run.fault; seed++) run = await simulate(backend, seed, tamper);
+
+  expect(run.fault).toMatch(fault);
+});

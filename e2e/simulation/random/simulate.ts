@@ -1,0 +1,123 @@
+import assert from "node:assert/strict";
+
+import { addDays, DAY_MS, HOUR_MS, MINUTE_MS, PERIODS, weekStartOf } from "@shiftpoints/rules";
+
+import { storageKeys } from "../../../apps/mobile/src/cache/storageKeys";
+import { saidBy, shownOn } from "../rig/agreement";
+import { createPhone } from "../rig/phone";
+import { idle } from "../rig/time";
+import { createWorld } from "../rig/world";
+import { createDice } from "./dice";
+import { createRecord } from "./record";
+import { createSteps } from "./steps";
+
+const STEPS = 40;
+const ZONES = ["UTC", "America/New_York", "Asia/Kolkata", "Pacific/Auckland"];
+// Midweek, a Sunday, the end of a month and a week, and the eve of New York's clock change.
+const STARTS = ["2027-01-06T09:00Z", "2027-01-10T09:00Z", "2027-01-31T09:00Z", "2027-03-13T20:00Z"];
+const SKEWS_MS = [0, 3 * HOUR_MS, -3 * HOUR_MS, 400 * DAY_MS, -10_000 * DAY_MS];
+
+/** What the state of the phone makes likely, so that few steps are spent signed out or stalled. */
+function pressingSteps({ state, disk }, isClockMeddledWith: boolean) {
+  return {
+    ...(state.status === "signedOut" && { signIn: 100, switchNetwork: 20 }),
+    ...(state.status === "withoutCompany" && { setMembership: 30, deliverAll: 20 }),
+    ...(disk.isStalled() && { kill: 25, resumeDisk: 15 }),
+    ...(isClockMeddledWith && { setClock: 3 }),
+  };
+}
+
+/** Ends all trouble. Then the queue must empty by its timers alone, and the phone equal the server. */
+async function checkEnding({ world, phone, record, dice }) {
+  const { network, disk } = phone;
+  disk.failsToWrite = () => false;
+  disk.resume();
+  network.isOnline = true;
+  await network.settle();
+
+  const isSignedIn = (person) => phone.state.user?.id === person.userId;
+  for (const person of isSignedIn(world.ben) ? [world.ben, world.ana] : [world.ana, world.ben]) {
+    if (!isSignedIn(person) && !record.taps.some((tap) => tap.person === person)) continue;
+    await world.ok(world.maria, `PATCH /team/${person.userId}`, { active: true });
+    // Twice, since the first request may only find that her token has expired.
+    for (let tries = 0; tries < 2; tries++) {
+      if (!isSignedIn(person) || !phone.workspace) {
+        if (phone.state.account) await phone.signOut();
+        await phone.signIn(person);
+      } else if (tries === 0) {
+        await world.time.sleep(32 * MINUTE_MS);
+        await network.settle();
+        const isStuck = phone.workspace && phone.actions.some((action) => !action.refusal);
+        assert(!isStuck, "Stuck: the back-off did not send everything");
+        await phone.wake();
+        await network.settle();
+      }
+    }
+    await record.checkWorkOf(person);
+
+    const weeks = [-7, 0].map((days) => weekStartOf(addDays(world.today(), days)));
+    const periods = [dice.pick(PERIODS)];
+    assert.deepEqual(shownOn(phone, weeks, periods), await saidBy(world, person, weeks, periods));
+  }
+  await record.checkServer();
+}
+
+/**
+ * One seeded run. Gives its steps, and the first broken promise as `fault`.
+ * `tamper` may break the `phone` before it starts, and each `workspace` that it opens.
+ */
+export async function simulate(backend, seed: number, tamper = {}) {
+  const dice = createDice(seed);
+  const world = await createWorld(backend, { now: dice.pick(STARTS), zone: dice.pick(ZONES) });
+  const phone = createPhone(world, { skewMs: dice.pick(SKEWS_MS) });
+  const record = createRecord(world, phone);
+  const parts = { world, phone, record, dice };
+  const steps = createSteps(parts);
+  const isClockMeddledWith = dice.chance(0.1);
+  const trace: string[] = [];
+
+  tamper.phone?.(phone);
+  phone.onWorkspace = (workspace) => {
+    tamper.workspace?.(workspace);
+    workspace.weeks.subscribe(record.checkScreen);
+    workspace.account.actions.subscribe(record.checkScreen);
+  };
+
+  async function take(name: string) {
+    trace.push(name);
+    await world.time.pass(1 + dice.below(300));
+    await steps[name][1]();
+    await idle();
+    record.checkScreen();
+    trace.push(`${trace.pop()} → ${phone.state.status}, ${phone.network.sent.length} requests`);
+    assert(record.faults.length === 0, record.faults[0]);
+  }
+
+  try {
+    await phone.restart();
+    for (let count = 3 + dice.below(6); count > 0; count--) await take("assign");
+    await phone.signIn(world.ana);
+    assert(phone.disk.items.has(storageKeys.clock), "Clock: its offset was not stored");
+
+    for (let count = 0; count < STEPS; count++) {
+      const pressing = pressingSteps(phone, isClockMeddledWith);
+      const names = Object.entries(steps).flatMap(([name, [weight]]) =>
+        Array(pressing[name] ?? weight).fill(name),
+      );
+      await take(dice.pick(names));
+    }
+    await checkEnding(parts);
+    assert(record.faults.length === 0, record.faults[0]);
+    return { seed, trace, counts: countsOf(parts) };
+  } catch (error) {
+    return { seed, trace, counts: countsOf(parts), fault: error.message };
+  } finally {
+    world.close();
+  }
+}
+
+const countsOf = ({ phone, record }) => ({
+  taps: record.taps.filter((tap) => tap.actionId).length,
+  refusals: phone.toasts.length,
+  requests: phone.network.sent.length,
+});

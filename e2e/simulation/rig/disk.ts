@@ -1,0 +1,60 @@
+const never = () => new Promise(() => {});
+
+/** A phone's storage and keychain. They outlive the app, and can fail or stall between two writes. */
+export function createDisk() {
+  const disk = {
+    items: new Map<string, string>(),
+    secret: null as string | null,
+    isKeychainLocked: false,
+    failsToWrite: (_key: string) => false,
+    failsToRead: (_key: string) => false,
+    /** Once this many more writes are done, the next one hangs, and all that queue behind it. */
+    writesBeforeStall: Number.POSITIVE_INFINITY,
+    keys: (part: string) => [...disk.items.keys()].filter((key) => key.includes(part)),
+    isStalled: () => stalled.length > 0,
+    resume() {
+      disk.writesBeforeStall = Number.POSITIVE_INFINITY;
+      for (const goOn of stalled.splice(0)) goOn();
+    },
+    mount,
+  };
+  const stalled: (() => void)[] = [];
+
+  /** The ports of one run of the app. Once that is killed, none of its calls ends or takes effect. */
+  function mount(isAlive: () => boolean) {
+    async function inOrder(mustWait: boolean, work) {
+      if (!isAlive()) return never();
+      if (mustWait || disk.isStalled()) await new Promise<void>((goOn) => stalled.push(goOn));
+      return isAlive() ? work() : never();
+    }
+    const read = (key: string, work) =>
+      inOrder(false, () => {
+        if (disk.failsToRead(key)) throw new Error("The read failed");
+        return work();
+      });
+    const write = (key: string, work) =>
+      inOrder(isAlive() && disk.writesBeforeStall-- <= 0, () => {
+        if (disk.failsToWrite(key)) throw new Error("The disk is full");
+        work();
+      });
+
+    return {
+      storage: {
+        getItem: (key) => read(key, () => disk.items.get(key) ?? null),
+        getAllKeys: () => read("", () => [...disk.items.keys()]),
+        setItem: (key, value) => write(key, () => disk.items.set(key, value)),
+        removeItem: (key) => write(key, () => disk.items.delete(key)),
+      },
+      tokenStore: {
+        read: () =>
+          read("keychain", () =>
+            disk.isKeychainLocked ? Promise.reject(new Error("Locked")) : disk.secret,
+          ),
+        write: (secret) => write("keychain", () => Object.assign(disk, { secret })),
+        clear: () => write("keychain", () => Object.assign(disk, { secret: null })),
+      },
+    };
+  }
+
+  return disk;
+}

@@ -1,0 +1,148 @@
+import { computeStats } from "@shiftpoints/rules";
+
+import { signIn } from "../../../apps/mobile/src/queries/account";
+import { ownDaysOf } from "../../../apps/mobile/src/queries/knownWeeks";
+import { profileResource } from "../../../apps/mobile/src/queries/profile";
+import { statsResource } from "../../../apps/mobile/src/queries/stats";
+import { weekResource } from "../../../apps/mobile/src/queries/week";
+import { createExclusiveHere } from "../../../apps/mobile/src/session/exclusiveHere";
+import { keepInSync } from "../../../apps/mobile/src/session/keepInSync";
+import { createSession } from "../../../apps/mobile/src/session/session";
+import { layOverDays, layOverHistory, layOverProfile } from "../../../packages/pending-actions";
+import { createDisk } from "./disk";
+import { createNetwork } from "./network";
+import { idle } from "./time";
+import type { World } from "./world";
+
+/** What Week, Performance and Profile draw, put together as their hooks do. */
+function screensOf(workspace) {
+  const { answers, account, weeks, now, zone } = workspace;
+  const days = () => layOverDays(ownDaysOf(weeks.getState()), account.queue.list(), now(), zone);
+  return {
+    days,
+    day: (date = workspace.today()) => days().find((day) => day.date === date),
+    task: ({ id }) =>
+      days()
+        .flatMap((day) => day.tasks)
+        .find((task) => task.id === id),
+    stats(period) {
+      const { data } = answers.peek(statsResource);
+      const history = layOverHistory(data, days());
+      return computeStats({ period, history, taskTypes: data.taskTypes, now: now(), zone });
+    },
+    profile: () => layOverProfile(answers.peek(profileResource).data, days()),
+    updatedAt: () => answers.peek(weekResource(workspace.today()))?.fetchedAt,
+  };
+}
+
+/** The app's real core on a simulated device. Two with one `disk` and `locks` are browser tabs. */
+export function createPhone(world: World, { skewMs = 0, disk = createDisk(), locks = null } = {}) {
+  const network = createNetwork(world.serve);
+  let app = null;
+
+  const phone = {
+    disk,
+    network,
+    /** How far its clock is ahead. */
+    skewMs,
+    /** The reasons that were shown to her as toasts. */
+    toasts: [],
+    onWorkspace: (_workspace) => {},
+
+    get session() {
+      return app.session;
+    },
+    get state() {
+      return app.session.state.getState();
+    },
+    get workspace() {
+      return phone.state.workspace;
+    },
+    get actions() {
+      return phone.state.account.queue.list();
+    },
+    get shows() {
+      return screensOf(phone.workspace);
+    },
+
+    /** Kills the app if it runs, and opens it. No request has been answered when this resolves. */
+    async restart() {
+      if (app) {
+        app.isAlive = false;
+        app.stopSync?.();
+        disk.resume();
+      }
+      app = launch();
+      app.session.start();
+      await idle();
+    },
+
+    /** The app comes to the foreground, or the system reports a change of network. */
+    async wake() {
+      const { status, account } = phone.state;
+      if (status === "withoutCompany") phone.session.checkAccount(account).catch(() => {});
+      app.onWake?.();
+      await idle();
+    },
+
+    async setOnline(isOnline: boolean) {
+      network.isOnline = isOnline;
+      if (!isOnline) await network.settle((exchange) => exchange.lose());
+      await phone.wake();
+    },
+
+    /** Answers all that the app then asks. The requests in `held` stay on their way. */
+    async signIn(person, held = []) {
+      await Promise.all([
+        signIn(phone.session, { email: person.email }),
+        network.settle(undefined, held),
+      ]);
+    },
+
+    signOut: () => phone.session.signOut(phone.state.account),
+
+    /** "Mark complete" and "Confirm". Resolves when the toast would show. */
+    async complete(task, note = "") {
+      const { workspace } = phone;
+      const action = await workspace.complete(task, note);
+      workspace.sendQueue();
+      return action;
+    },
+
+    /** Gives the error that the pull ends with, if any. */
+    pull: (date = world.today()) =>
+      phone.workspace.pull(weekResource(date)).catch((error) => error),
+  };
+
+  function launch() {
+    const isAlive = () => run.isAlive;
+    const session = createSession({
+      ...disk.mount(isAlive),
+      baseUrl: "",
+      adapter: network.adapterFor(isAlive),
+      exclusive: locks ?? createExclusiveHere(),
+      deviceNow: () => world.time.now() + phone.skewMs,
+      newId: world.newId,
+    });
+    const run = { session, isAlive: true };
+
+    const onWake = (listener) => {
+      run.onWake = listener;
+      return () => Object.assign(run, { onWake: null });
+    };
+    // As useSessionSync does.
+    session.state.subscribe(({ workspace }, before) => {
+      if (!run.isAlive || workspace === before.workspace) return;
+      run.stopSync?.();
+      if (!workspace) return;
+      workspace.lastRefusal.subscribe(({ message }) => phone.toasts.push(message));
+      phone.onWorkspace(workspace);
+      run.stopSync = keepInSync(workspace, session.http, [onWake]);
+    });
+    return run;
+  }
+
+  return phone;
+}
+
+export type Phone = ReturnType<typeof createPhone>;

@@ -1,4 +1,5 @@
 import { errorSchema, SERVER_TIME_HEADER } from "@shiftpoints/contract";
+import { parseStored } from "@shiftpoints/pending-actions";
 import axios, { type AxiosAdapter, type AxiosResponse } from "axios";
 import * as z from "zod";
 import { createStore } from "zustand/vanilla";
@@ -34,6 +35,12 @@ const headerOf = (response: AxiosResponse, name: string) => {
   const value: unknown = response.headers[name];
   return typeof value === "string" ? value : null;
 };
+
+/** A request for bytes gets its refusal as bytes too. */
+const errorIn = (data: unknown) =>
+  data instanceof ArrayBuffer
+    ? parseStored(errorSchema, new TextDecoder().decode(data))
+    : errorSchema.safeParse(data).data;
 
 const isGatewayError = (status: number) => [502, 503, 504].includes(status);
 
@@ -76,9 +83,9 @@ export function createHttp({ baseUrl, clock, adapter }: HttpParts) {
       const answer = schema.safeParse(data);
       if (answer.success) return { ...reply, data: answer.data };
     }
-    const refusal = errorSchema.safeParse(data);
-    if (!refusal.success || status < 400) throw new Unreachable("foreignAnswer");
-    return { serverTime, refusal: new ApiRefusal(status, refusal.data) };
+    const refusal = status >= 400 && errorIn(data);
+    if (!refusal) throw new Unreachable("foreignAnswer");
+    return { serverTime, refusal: new ApiRefusal(status, refusal) };
   }
 
   async function exchange<Data>(request: Request<Data>): Promise<Reply<Data> | Refused> {

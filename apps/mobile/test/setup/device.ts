@@ -31,6 +31,18 @@ jest.mock("expo-secure-store", () => {
   };
 });
 
+// Android's dialogs. The library's `mockAndroidDialogDateChange` answers them.
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker", () => ({}));
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker", () => ({}));
+jest.mock(
+  "@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker",
+  () => ({}),
+);
+jest.mock(
+  "@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker",
+  () => ({}),
+);
+
 // A restart must give the app a new session, without loading React again.
 jest.mock("../../src/session/appSession", () => ({
   get session() {

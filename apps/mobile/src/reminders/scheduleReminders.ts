@@ -14,6 +14,8 @@ const CLOCK_SLACK_MS = 5000;
 type Ledger = Map<string, { body: string; deviceAt: number }>;
 
 const inTurn = new Mutex();
+// A refresh changes several things at once, and one plan covers them all.
+const notBegun = new WeakMap<Workspace, Promise<void>>();
 // Empty at each start, so all is scheduled anew: Android lists alarms that a force stop has dropped.
 const ledgers = new WeakMap<Workspace, Ledger>();
 
@@ -64,8 +66,15 @@ async function reconcile(workspace: Workspace) {
 }
 
 /** Makes what the phone has scheduled match the plan. What fails is tried again with the next one. */
-export const scheduleReminders = (workspace: Workspace) =>
-  inTurn.runExclusive(() => reconcile(workspace)).catch(() => undefined);
+export function scheduleReminders(workspace: Workspace): Promise<void> {
+  function run() {
+    notBegun.delete(workspace);
+    return reconcile(workspace);
+  }
+  const planning = notBegun.get(workspace) ?? inTurn.runExclusive(run).catch(() => undefined);
+  notBegun.set(workspace, planning);
+  return planning;
+}
 
 /** Leaves nothing of hers on the phone, scheduled or shown. */
 export const clearNotices = () => inTurn.runExclusive(pushService.clear).catch(() => undefined);

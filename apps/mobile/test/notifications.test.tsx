@@ -1,0 +1,222 @@
+import "../src/device/backgroundTask";
+
+import { screen, waitFor } from "@testing-library/react-native";
+import { openSettings } from "expo-linking";
+import * as Notifications from "expo-notifications";
+import { definedTasks } from "expo-task-manager";
+
+import { pushService } from "../src/device/pushService";
+import { scheduleReminders } from "../src/reminders/scheduleReminders";
+import { backend, completeTask, network, press, restartApp, signIn, startApp } from "./setup";
+import { killSession, runningSession } from "./setup/appProcess";
+import { tray } from "./setup/systemTray";
+
+jest.mock("expo-background-task", () => ({
+  BackgroundTaskResult: { Success: 1 },
+  registerTaskAsync: async () => undefined,
+}));
+jest.mock("expo-task-manager", () => {
+  const tasks = new Map();
+  return { definedTasks: tasks, defineTask: (name, run) => tasks.set(name, run) };
+});
+
+const THURSDAY = { date: "2027-01-07" };
+const NEXT_MONDAY = { date: "2027-01-11" };
+const DAY_SHIFTS = [3, 4].map((weekday) => ({ weekday, start: "09:00", end: "17:00" }));
+
+async function startShift(tasks = [], shifts = DAY_SHIFTS) {
+  const manager = await backend.createCompany();
+  const ana = await backend.hire(manager);
+  await backend.ok(manager, "PUT /shifts", { userId: ana.userId, shifts });
+  const assign = (fields = {}) => backend.assign(manager, ana, fields);
+  await backend.ok(ana, "PUT /prefs", { newTask: false });
+  for (const fields of tasks) await assign(fields);
+  await backend.ok(ana, "PUT /prefs", { newTask: true });
+  await startApp();
+  await signIn(ana);
+  await screen.findByText(/^Updated /);
+  await waitFor(() =>
+    expect(network.log).toEqual(expect.arrayContaining(["GET /pushes 200", "GET /prefs 200"])),
+  );
+  return { manager, ana, assign };
+}
+
+/** What the phone has scheduled, on the server's clock and to the quarter hour. */
+async function scheduled() {
+  const skew = Date.now() - (await backend.now());
+  const QUARTER = 15 * 60_000;
+  return [...tray.scheduled.values()]
+    .map(({ trigger, content }) => {
+      const at = new Date(Math.round((trigger.date - skew) / QUARTER) * QUARTER);
+      return `${at.toISOString().slice(8, 16)} ${content.title}`;
+    })
+    .sort();
+}
+
+const expectScheduled = (...slots) => waitFor(async () => expect(await scheduled()).toEqual(slots));
+const shown = () => tray.shown.map(({ content }) => `${content.title}: ${content.body}`);
+const expectShown = (...texts) => waitFor(() => expect(shown()).toEqual(texts));
+const planningDone = () => scheduleReminders(runningSession().state.getState().workspace);
+
+async function closeApp() {
+  await screen.unmount();
+  killSession();
+}
+
+async function runInBackground() {
+  killSession();
+  await definedTasks.get("shiftpoints.sync")();
+}
+
+async function openSettingsScreen() {
+  await press("Profile", "tab");
+  await press("Notification Settings");
+}
+
+const NEW_TASK = "New task: Clean room 101 · Wed 6 Jan, 09:00 · 20 points";
+const TODAYS = ["06T13:00 Mid-shift", "06T16:30 Shift ends in 30 minutes"];
+const MORNING = "07T07:00 Your day";
+const THURSDAYS = ["07T13:00 Mid-shift", "07T16:30 Shift ends in 30 minutes"];
+const NEXT_WEEKS = ["13T07:00 Your day", "14T07:00 Your day"];
+
+test("acceptance check 3: New task", async () => {
+  const { assign } = await startShift();
+  await assign({ durationMin: 30, points: 20 });
+  await restartApp();
+
+  await expectShown(NEW_TASK);
+  await press(/^Today, /);
+  await press("Refresh");
+  await press(/^Clean room 101, 09:00, .*30 min, 20 points/);
+});
+
+test("acceptance check 4: Completion", async () => {
+  await startShift([{}]);
+  await completeTask("Clean room 101", "Done early");
+  await screen.findByText("Task completed. You earned 20 points and the 10-point bonus.");
+  await expectShown("Task completed: Clean room 101 · +20 points and a 10-point bonus");
+});
+
+test("acceptance check 8: Notification preferences", async () => {
+  await startShift([THURSDAY]);
+  await expectScheduled(MORNING, ...THURSDAYS, ...NEXT_WEEKS);
+  await openSettingsScreen();
+  await press("Morning reminder", "switch");
+  await expectScheduled(...THURSDAYS);
+});
+
+test("a push emitted through the service is shown, and brings the new task", async () => {
+  const { assign } = await startShift();
+  const { id } = await assign();
+  const notice = { id: "a", kind: "newTask", title: "New task", body: "For you" };
+  await pushService.emit({ ...notice, target: { screen: "Task", id } });
+
+  expect(shown()).toContain("New task: For you");
+  await screen.findByRole("button", { name: /^Clean room 101, / });
+  tray.tap(tray.shown[0]);
+  await screen.findByRole("button", { name: "Mark complete" });
+});
+
+test("all tasks finished offline leave nothing at 13:00 or 16:30", async () => {
+  await startShift([{}]);
+  await expectScheduled(...TODAYS, MORNING, ...NEXT_WEEKS);
+  network.setAirplaneMode(true);
+  await completeTask("Clean room 101");
+  await expectScheduled(MORNING, ...NEXT_WEEKS);
+});
+
+test("opened five times, also offline, it has one reminder a slot and cancels none", async () => {
+  await startShift([{}, NEXT_MONDAY]);
+  const all = [...TODAYS, MORNING, "11T07:00 Your day", ...NEXT_WEEKS];
+  await expectScheduled(...all);
+  jest.clearAllMocks();
+
+  for (let opened = 0; opened < 5; opened++) {
+    network.setAirplaneMode(opened % 2 === 0);
+    await restartApp();
+    await screen.findByText(/^Updated /);
+    await planningDone();
+  }
+
+  expect(await scheduled()).toEqual(all);
+  expect(Notifications.cancelScheduledNotificationAsync).not.toHaveBeenCalled();
+  expect(Notifications.cancelAllScheduledNotificationsAsync).not.toHaveBeenCalled();
+  expect(tray.questions).toBe(1);
+});
+
+test("a night shift that began last Sunday still reminds on Monday", async () => {
+  await backend.setClock("2027-01-11T01:00:00Z");
+  await startShift([{}], [{ weekday: 7, start: "22:00", end: "06:00" }]);
+  await expectScheduled(
+    "11T02:00 Mid-shift",
+    "11T05:30 Shift ends in 30 minutes",
+    "11T07:00 Your day",
+    "17T07:00 Your day",
+    "24T07:00 Your day",
+  );
+});
+
+test("the background task shows a push once and plans for its task; a tap opens it", async () => {
+  const { assign } = await startShift();
+  await closeApp();
+  await assign();
+
+  await runInBackground();
+  await runInBackground();
+
+  expect(shown()).toEqual([NEW_TASK]);
+  expect(await scheduled()).toEqual([...TODAYS, MORNING, ...NEXT_WEEKS]);
+  tray.tap(tray.shown[0]);
+  await startApp();
+  await screen.findByRole("button", { name: "Mark complete" });
+});
+
+describe("nothing of hers stays scheduled or shown", () => {
+  async function startWithNotices() {
+    const shift = await startShift();
+    await shift.assign();
+    await restartApp();
+    await expectShown(NEW_TASK);
+    await expectScheduled(...TODAYS, MORNING, ...NEXT_WEEKS);
+    return shift;
+  }
+
+  test("after she signs out, even offline", async () => {
+    await startWithNotices();
+    await press("Profile", "tab");
+    network.setAirplaneMode(true);
+    await press("Sign out");
+    await press("Confirm");
+    await expectScheduled();
+    await expectShown();
+  });
+
+  test("after the background task learns that she was removed", async () => {
+    const { manager, ana } = await startWithNotices();
+    await closeApp();
+    await backend.ok(manager, `PATCH /team/${ana.userId}`, { active: false });
+    await runInBackground();
+    expect([await scheduled(), shown()]).toEqual([[], []]);
+  });
+
+  test("after the background task learns that her session has ended", async () => {
+    await startWithNotices();
+    await closeApp();
+    await backend.setClock("2027-03-01T09:00:00Z");
+    await runInBackground();
+    expect([await scheduled(), shown()]).toEqual([[], []]);
+  });
+});
+
+test("with permission denied the toggles stay under a banner, and she is asked once", async () => {
+  tray.answer = "denied";
+  await startShift();
+  await restartApp();
+  await openSettingsScreen();
+
+  await screen.findByText(/^Notifications are turned off/);
+  expect(await screen.findAllByRole("switch")).toHaveLength(6);
+  await press("Open settings");
+  expect(openSettings).toHaveBeenCalled();
+  expect(tray.questions).toBe(1);
+});

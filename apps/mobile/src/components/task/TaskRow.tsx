@@ -25,6 +25,7 @@ export const TaskRow = memo(function TaskRow({ task, aside }: Props) {
   const mark = useStore(useWorkspace().marks.store, (marks) => marks[task.id]);
   const isHeldUp = useIsHeldUp(task);
   const isStacked = useLargeText();
+  const indent = isStacked ? "ml-0" : "ml-14";
 
   const markLabel = mark && t(`task.mark.${mark}`);
   const size = [
@@ -39,28 +40,29 @@ export const TaskRow = memo(function TaskRow({ task, aside }: Props) {
       isTinted={isHeldUp}
       aria-label={spoken.filter(Boolean).join(", ")}
       onPress={() => navigation.navigate("Task", { id: task.id })}
-      className={isStacked ? "flex-col gap-1" : "flex-row gap-3"}
+      className="gap-1"
     >
-      <View className={isStacked ? "w-auto" : "w-12"}>
-        <Text variant="strong">{task.start}</Text>
+      {/* In the order in which it is spoken; the time is then moved into the margin. */}
+      <Text variant="strong" className={indent}>
+        {task.title}
+      </Text>
+      <View className={`flex-col-reverse ${isStacked ? "" : "absolute left-4 top-4 w-14"}`}>
         {aside ? (
           <Text variant="tag" tone="accent">
             {aside}
           </Text>
         ) : null}
+        <Text variant="strong">{task.start}</Text>
       </View>
-      <View className="shrink grow gap-1">
-        <Text variant="strong">{task.title}</Text>
-        <View className="flex-row flex-wrap items-center gap-x-3">
-          <TypeLabel name={task.typeName} color={task.typeColor} />
-          <Text variant="small" tone="muted" className="shrink">
-            {dotted(...size)}
-          </Text>
-        </View>
-        <View className="mt-0.5 flex-row flex-wrap gap-1.5">
-          <StatusChips task={task} isHeldUp={isHeldUp} />
-          {markLabel ? <Chip label={markLabel} tone="accent" /> : null}
-        </View>
+      <View className={`flex-row flex-wrap items-center gap-x-3 ${indent}`}>
+        <TypeLabel name={task.typeName} color={task.typeColor} />
+        <Text variant="small" tone="muted" className="shrink">
+          {dotted(...size)}
+        </Text>
+      </View>
+      <View className={`mt-0.5 flex-row flex-wrap gap-1.5 ${indent}`}>
+        <StatusChips task={task} isHeldUp={isHeldUp} />
+        {markLabel ? <Chip label={markLabel} tone="accent" /> : null}
       </View>
     </PressableCard>
   );

@@ -2,33 +2,23 @@ import { isOvernight, weekdayOf } from "@shiftpoints/rules";
 import Moon from "lucide-react-native/icons/moon";
 import { Pressable, View } from "react-native";
 
+import { spokenAs } from "../../device/spokenAs";
 import { useTextScale } from "../../device/textScale";
 import { dayOfMonth, shortWeekday } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { describeShift } from "../day/describeShift";
-import { DayRing, DayYield, NewsDot } from "./DayParts";
+import { DayRing, DayYield } from "./DayParts";
 import { type DayFacts, describeDay } from "./describeDay";
 
-type Props = DayFacts & { onPress: () => void };
-
 const RING_SIZE = 42;
-const groundOf = (isToday: boolean) =>
-  `rounded-xl border active:opacity-60 ${isToday ? "border-accent bg-accent-tint" : "border-transparent bg-transparent"}`;
 
-/** One of seven columns. */
-export function DayCell({ onPress, ...facts }: Props) {
-  const { date, today, day, marked } = facts;
+function AsColumn({ date, today, day }: DayFacts) {
   const isToday = date === today;
   const shift = day?.shift;
   return (
-    <Pressable
-      role="button"
-      aria-label={describeDay(facts)}
-      onPress={onPress}
-      className={`flex-1 items-center gap-1 py-2 ${groundOf(isToday)}`}
-    >
+    <View aria-hidden className="grow items-center gap-1 py-2">
       <Text variant={isToday ? "tag" : "caption"} tone={isToday ? "ink" : "muted"}>
         {shortWeekday(weekdayOf(date))}
       </Text>
@@ -39,48 +29,64 @@ export function DayCell({ onPress, ...facts }: Props) {
           {dayOfMonth(date)}
         </Text>
       </View>
-      <View className="min-h-8 items-center justify-center">
+      <View className="min-h-8 grow items-center justify-center">
         {day && (
           <Text variant="caption" tone="muted" className="text-center">
             {shift ? `${shift.start}\n${shift.end}` : t("day.off")}
           </Text>
         )}
         {shift && isOvernight(shift) && (
-          <View className="absolute -right-2 bottom-1">
-            <Icon glyph={Moon} size={9} color="accent-ink" />
+          <View className="flex-row items-center gap-0.5">
+            <Icon glyph={Moon} size={11} />
+            <Text variant="caption" tone="muted">
+              {t("day.nextDay")}
+            </Text>
           </View>
         )}
       </View>
       <DayRing day={day} size={RING_SIZE} />
       <View className="min-h-4">
-        <DayYield day={day} className="text-center" />
+        <DayYield day={day} />
       </View>
-      {marked > 0 && <NewsDot />}
-    </Pressable>
+    </View>
   );
 }
 
-/** The same day as a row, for large text. */
-export function DayRow({ onPress, ...facts }: Props) {
-  const { date, today, day, marked } = facts;
-  const isToday = date === today;
+function AsRow({ date, today, day }: DayFacts) {
   return (
-    <Pressable
-      role="button"
-      aria-label={describeDay(facts)}
-      onPress={onPress}
-      className={`flex-row items-center gap-2 p-2 ${groundOf(isToday)}`}
-    >
-      <View className="flex-1">
+    <View aria-hidden className="flex-row items-center gap-2 p-2">
+      <View className="flex-1 items-start">
         <Text variant="strong">{`${shortWeekday(weekdayOf(date))} ${dayOfMonth(date)}`}</Text>
-        {isToday && <Text variant="tag">{t("calendar.today")}</Text>}
+        {date === today && <Text variant="tag">{t("calendar.today")}</Text>}
         <Text variant="caption" tone="muted">
           {day ? describeShift(day.shift) : t("refresh.neverUpdated")}
         </Text>
         <DayYield day={day} />
       </View>
       <DayRing day={day} size={RING_SIZE * useTextScale()} />
-      {marked > 0 && <NewsDot />}
+    </View>
+  );
+}
+
+type Props = DayFacts & { isRow: boolean; onPress: () => void };
+
+/** One of the week's seven columns, or with large text one of its rows. */
+export function DayCell({ isRow, onPress, ...facts }: Props) {
+  const ground =
+    facts.date === facts.today
+      ? "border-accent bg-accent-tint"
+      : "border-transparent bg-transparent";
+  return (
+    <Pressable
+      role="button"
+      {...spokenAs(describeDay(facts))}
+      onPress={onPress}
+      className={`rounded-xl border active:opacity-60 ${ground} ${isRow ? "flex-none" : "flex-1"}`}
+    >
+      {isRow ? <AsRow {...facts} /> : <AsColumn {...facts} />}
+      {facts.marked > 0 && (
+        <View className="absolute right-0.5 top-0.5 h-2 w-2 rounded-full bg-accent" />
+      )}
     </Pressable>
   );
 }

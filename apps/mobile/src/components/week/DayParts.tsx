@@ -1,6 +1,5 @@
 import type { ShownDay } from "@shiftpoints/pending-actions";
 import CloudOff from "lucide-react-native/icons/cloud-off";
-import { View } from "react-native";
 
 import { percent } from "../../strings/format";
 import { t } from "../../strings/i18n";
@@ -25,22 +24,18 @@ export function DayRing({ day, size }: { day: ShownDay | undefined; size: number
 }
 
 /** The bonus that a day has earned, or how many tasks a day to come has. */
-export function DayYield({ day, className }: { day: ShownDay | undefined; className?: string }) {
+export function DayYield({ day }: { day: ShownDay | undefined }) {
   if (day?.bonusPoints) {
     return (
-      <Text variant="tag" tone="success" className={className}>
+      <Text variant="tag" tone="success">
         {`+${day.bonusPoints}`}
       </Text>
     );
   }
   if (!day?.tasks.length || day.counted > 0) return null;
   return (
-    <Text variant="caption" tone="muted" className={`tracking-tighter ${className}`}>
+    <Text variant="caption" tone="muted" className="text-center tracking-tighter">
       {t("common.tasks", { count: day.tasks.length })}
     </Text>
   );
-}
-
-export function NewsDot() {
-  return <View className="absolute right-1 top-1.5 h-2 w-2 rounded-full bg-accent" />;
 }

@@ -7,7 +7,7 @@ import { Swipe } from "../../device/Swipe";
 import { useToday, useWorkspace } from "../../session/SessionContext";
 import { CARD_SHADOW } from "../../theme/theme";
 import { useLargeText } from "../common/useLargeText";
-import { DayCell, DayRow } from "./DayCell";
+import { DayCell } from "./DayCell";
 
 type Props = {
   start: LocalDate;
@@ -24,7 +24,6 @@ export function WeekStrip({ start, days, onOpen, onStep }: Props) {
   const marks = useStore(useWorkspace().marks.store);
   const asRows = useLargeText();
   const isEdgeToEdge = useWindowDimensions().width < ROOM_FOR_GUTTERS && !asRows;
-  const Cell = asRows ? DayRow : DayCell;
   const frame = isEdgeToEdge ? "border-y py-1" : "rounded-card border p-1";
 
   return (
@@ -35,9 +34,10 @@ export function WeekStrip({ start, days, onOpen, onStep }: Props) {
           className={`border-line bg-surface ${frame} ${asRows ? "flex-col" : "flex-row"}`}
         >
           {datesOfWeek(start).map((date, index) => (
-            <Cell
+            <DayCell
               // Keyed by weekday, so that a step to another week reuses the cells.
               key={weekdayOf(date)}
+              isRow={asRows}
               date={date}
               today={today}
               day={days[index]}

@@ -1,0 +1,87 @@
+import { configure } from "@react-native-community/netinfo";
+import { act, screen, waitFor, within } from "@testing-library/react-native";
+import { AppState, Dimensions, RefreshControl } from "react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+
+import { backend, network, press, startAsEmployee } from "./setup";
+
+const pull = () => act(() => RefreshControl.latestRef.props.onRefresh());
+
+test("acceptance check 3: a pull on RefreshControl lists the new task on Day", async () => {
+  const { manager, ana } = await startAsEmployee();
+  await press(/^Today, /);
+  await screen.findByText("No tasks on this day.");
+
+  await backend.assign(manager, ana, { title: "Fold towels" });
+  await pull();
+
+  await screen.findByText("1 new");
+  expect(
+    screen.getByRole("button", { name: /^Fold towels, .*30 min, 20 points, Assigned, New$/ }),
+  ).toBeOnTheScreen();
+  expect(RefreshControl.latestRef.props.refreshing).toBe(false);
+});
+
+test("a pull that finds nothing is answered 304", async () => {
+  await startAsEmployee({});
+  await waitFor(() => expect(network.log).toContain("GET /stats 200"));
+  network.log = [];
+
+  await pull();
+
+  await screen.findByText("Up to date");
+  expect(network.log).toContain("GET /week 304");
+});
+
+test("returning to the foreground refreshes", async () => {
+  const { manager, ana } = await startAsEmployee();
+  await backend.assign(manager, ana, { title: "Fold towels" });
+
+  await act(() => {
+    for (const [event, listener] of AppState.addEventListener.mock.calls) {
+      if (event === "change") listener("active");
+    }
+  });
+
+  expect(await screen.findByText("Fold towels")).toBeOnTheScreen();
+});
+
+test("the phone reports no internet, but the company's server answers", async () => {
+  const { manager, ana } = await startAsEmployee();
+  await act(() => network.report(false));
+  await backend.assign(manager, ana, { title: "Fold towels" });
+
+  await pull();
+
+  await screen.findByText("Fold towels");
+  expect(screen.queryByText(/Offline/)).toBeNull();
+  const [{ reachabilityShouldRun }] = configure.mock.calls[0];
+  expect(reachabilityShouldRun()).toBe(false);
+});
+
+test("a swipe moves a week, and one tap comes back", async () => {
+  await startAsEmployee();
+  const swipe = (translationX) =>
+    act(() => fireGestureHandler(getByGestureTestId("swipe"), [{ translationX, translationY: 5 }]));
+
+  await swipe(-30);
+  expect(screen.getByText("4–10 Jan")).toBeOnTheScreen();
+  await swipe(-120);
+  await screen.findByText("11–17 Jan");
+  await press("This week");
+  await screen.findByText("4–10 Jan");
+  await swipe(120);
+  expect(await screen.findByText("28 Dec – 3 Jan")).toBeOnTheScreen();
+});
+
+test("with large text the days become rows", async () => {
+  const setFontScale = (fontScale) =>
+    act(() => Dimensions.set({ window: { ...Dimensions.get("window"), fontScale } }));
+  await startAsEmployee({});
+  const today = () => within(screen.getByRole("button", { name: /^Today, / }));
+
+  await setFontScale(1);
+  expect(today().getByText("Wed", { hidden: true })).toBeOnTheScreen();
+  await setFontScale(2);
+  expect(today().getByText("Wed 6", { hidden: true })).toBeOnTheScreen();
+});

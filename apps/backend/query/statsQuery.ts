@@ -93,12 +93,14 @@ export async function readStats(
   });
   if (!row) throw notFound("Member");
 
-  // All Time's pool is the member's totals less the detailed and future days: no old day is read.
   const { revision, taskTypes, days, typesOfDays, reopened, credits } = row;
-  const apart = typesOfDays.filter(
-    ({ date }) => date >= detailFrom || reopened.some((day) => day.date === date),
-  );
-  const pooled = addTypeCounts(from ? sumTypes(typesOfDays) : row.typeTotals, sumTypes(apart), -1);
+  const isApart = ({ date }: TypesOfDay) =>
+    date >= detailFrom || reopened.some((day) => day.date === date);
+  const apart = typesOfDays.filter(isApart);
+  // All Time's pool is the member's totals less the detailed and future days: no old day is read.
+  const pooled = from
+    ? sumTypes(typesOfDays.filter((day) => !isApart(day)))
+    : addTypeCounts(row.typeTotals, sumTypes(apart), -1);
   const types = [
     ...toTypeTallies(null, pooled),
     ...apart.flatMap((day) => (day.date <= today ? toTypeTallies(day.date, day.types) : [])),
@@ -106,5 +108,5 @@ export async function readStats(
 
   const history = { days, detailFrom, types, reopened, credits };
   const stats = computeStats({ period, history: unpackHistory(history), taskTypes, now, zone });
-  return { ...stats, revision, taskTypes, history };
+  return Object.assign(stats, { revision, taskTypes, history });
 }

@@ -52,5 +52,5 @@ export async function deliverPushes(services: Services): Promise<void> {
       .set({ deliverAt: null })
       .where(and(eq(pushes.memberId, memberId), eq(pushes.id, Number(push.id))));
   }
-  if (claimed.length === BATCH_SIZE) await deliverPushes(services);
+  if (claimed.length >= BATCH_SIZE) await deliverPushes(services);
 }

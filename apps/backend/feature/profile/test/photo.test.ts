@@ -31,6 +31,7 @@ test.each([
   ["tall", picture(300, 900).jpeg()],
   ["wide", picture(1600, 400).jpeg()],
   ["PNG", picture(100, 100).png()],
+  ["WebP", picture(100, 100).webp()],
 ])("a %s picture becomes a square JPEG of 512 px", async (_, image) => {
   const stored = await (await roundTrip(image)).metadata();
 
@@ -70,11 +71,11 @@ test("each upload has a new address, and the old one is gone", async () => {
 
 test("what is not a picture, has too many pixels or is too large is refused", async () => {
   const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
-  const huge = await picture(5100, 5100).jpeg({ quality: 1 }).toBuffer();
+  const huge = await picture(4001, 4000).jpeg({ quality: 1 }).toBuffer();
 
   expect((await upload("plain text")).body.error.message).toContain("must be a JPEG");
   expect((await upload(svg)).body.error.message).toContain("must be a JPEG");
-  expect((await upload(huge)).body.error.message).toContain("25 megapixels");
+  expect((await upload(huge)).body.error.message).toContain("16 megapixels");
   expect((await upload(Buffer.alloc(LIMITS.photoBytes + 1))).status).toBe(413);
   expect((await api.ok(ana, "GET /me")).user.photoUrl).toBeNull();
 });

@@ -14,6 +14,7 @@ import { createClock } from "./clock";
 import { copyEmptyDatabase } from "./dataFolder";
 
 const MOBILE = fileURLToPath(new URL("../../apps/mobile", import.meta.url));
+export const WEB_DIR = resolve(MOBILE, process.env.WEB_OUT_DIR || "dist/web");
 
 type ServerOptions = {
   /** The zone of companies made through `createCompany`, and of phones. UTC by default. */
@@ -30,7 +31,7 @@ type ServerOptions = {
 /** The real server in this process, with shortcuts for calling its API. */
 export async function launchServer(options: ServerOptions = {}) {
   const { timeZone = "UTC", demo, env = {} } = options;
-  const webDir = options.webDir ?? resolve(MOBILE, process.env.WEB_OUT_DIR || "dist/web");
+  const webDir = options.webDir ?? WEB_DIR;
   const now = new Date(options.now ?? instantAt("2027-01-06", "09:00", timeZone)).getTime();
   const dataDir = await mkdtemp(join(tmpdir(), "shiftpoints-"));
   if (demo) await createDemo(dataDir, { now, timeZone, days: demo.days });

@@ -1,6 +1,8 @@
+import { localDate } from "@shiftpoints/contract";
 import { useId } from "react";
 
 import { Field, fieldBoxClass } from "../components/common/TextField";
+import { spokenDate } from "../strings/format";
 import type { DateFieldProps, TimeFieldProps } from "./DateTimeFields";
 
 /** While a part of the value is missing, the browser reports "". */
@@ -15,12 +17,18 @@ function BrowserField(props: DateFieldProps & { type: "date" | "time" }) {
         aria-invalid={Boolean(error)}
         aria-describedby={error || hint ? noteId : undefined}
         onChange={(event) => onChange(event.target.value)}
+        // The browser's own icon brings its margin, and "PM" needs the room.
+        style={{ paddingRight: 4 }}
         className={`w-full min-w-0 appearance-none font-regular text-base text-ink ${fieldBoxClass(error)}`}
       />
     </Field>
   );
 }
 
-export const DateField = (props: DateFieldProps) => <BrowserField type="date" {...props} />;
+/** Browsers write 01/06 for either of two days, so the hint says which. */
+export function DateField({ hint, ...props }: DateFieldProps) {
+  const inWords = localDate.safeParse(props.value).success ? spokenDate(props.value) : undefined;
+  return <BrowserField type="date" hint={hint ?? inWords} {...props} />;
+}
 
 export const TimeField = (props: TimeFieldProps) => <BrowserField type="time" {...props} />;

@@ -6,7 +6,8 @@ import type { Workspace } from "../session/workspace";
 import type { Resource } from "./resource";
 import { weekResource } from "./week";
 
-function amendments({ account, answers, weeks }: Workspace, heardAt: number) {
+/** Ways to write what the server said at `heardAt` into the answers that the phone holds. */
+export function amendments({ account, answers, weeks }: Workspace, heardAt: number) {
   return {
     resource: <Data>(resource: Resource<Data>, change: (data: Data) => Data) =>
       answers.amend(resource, change, heardAt),

@@ -9,7 +9,7 @@ import { compareTasks } from "@shiftpoints/rules";
 import { isRefusal } from "../api/apiError";
 import { noContent, type Request } from "../api/http";
 import type { Workspace } from "../session/workspace";
-import { type Amend, managerWrite } from "./managerWrite";
+import { type Amend, amendments, managerWrite } from "./managerWrite";
 import { weekResource } from "./week";
 
 export type TaskValues = Omit<AssignTaskRequest, "id">;
@@ -63,14 +63,17 @@ export const reopenTask = (workspace: Workspace, id: string) =>
   writeTask(workspace, { method: "POST", path: `/tasks/${id}/reopen` });
 
 /** `onGone` is called before the task leaves the screens, so that its own can close first. */
-export function deleteTask(workspace: Workspace, id: string, onGone: () => void) {
-  const request = { method: "DELETE", path: `/tasks/${id}`, schema: noContent } as const;
-  return managerWrite(workspace, request, (_, amend) => {
+export async function deleteTask(workspace: Workspace, id: string, onGone: () => void) {
+  function show(amend: Amend) {
     onGone();
     return place(amend, id);
-  }).catch((error) => {
+  }
+  const request = { method: "DELETE", path: `/tasks/${id}`, schema: noContent } as const;
+  try {
+    await managerWrite(workspace, request, (_, amend) => show(amend));
+  } catch (error) {
     // An earlier try, or another manager, has already deleted it.
     if (!isRefusal(error, 404)) throw error;
-    onGone();
-  });
+    await show(amendments(workspace, workspace.now()));
+  }
 }

@@ -12,7 +12,7 @@ import { useNewPassword } from "./useNewPassword";
 function NewPassword({ token }: { token: string }) {
   const { control, submit, isBusy, error, linkFault, signedInAs, toSignIn } = useNewPassword(token);
   return (
-    <Screen title={t(linkFault ? "account.resetTitle" : "account.newPasswordTitle")}>
+    <Screen title={t("account.resetTitle")}>
       {linkFault ? (
         <ResetLinkForm notice={linkFault} />
       ) : (

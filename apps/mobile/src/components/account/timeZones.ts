@@ -1,4 +1,4 @@
-import { isTimeZone } from "@shiftpoints/rules";
+import { compareText, isTimeZone } from "@shiftpoints/rules";
 import { getCalendars } from "expo-localization";
 
 import { dotted } from "../../strings/format";
@@ -25,6 +25,7 @@ export async function loadZoneOptions(): Promise<Option[]> {
     ),
   }));
   listed.push({ value: "UTC", label: "UTC", detail: t("account.utc") });
+  listed.sort((a, b) => compareText(a.value, b.value));
 
   const own = phoneZone();
   if (!own) return listed;

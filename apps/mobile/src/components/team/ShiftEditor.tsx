@@ -28,7 +28,7 @@ function DayRow({ day, editor }: { day: ShiftDay; editor: ShiftEditing }) {
         onChange={(isWorking) => editor.setWorking(day, isWorking)}
       />
       {hours && (
-        <View className={`gap-3 pb-2 ${isStacked ? "flex-col" : "flex-row"}`}>
+        <View className={`gap-2 pb-2 ${isStacked ? "flex-col" : "flex-row"}`}>
           {ENDS.map((end) => (
             <View key={end} className={isStacked ? "flex-none" : "flex-1"}>
               <TimeField
@@ -56,7 +56,7 @@ export function ShiftEditor({ editor }: { editor: ShiftEditing }) {
           {t("team.shifts.hint")}
         </Text>
       </View>
-      <Card className="py-1">
+      <Card className="px-3 py-1">
         {editor.days.map((day) => (
           <DayRow key={day.weekday} day={day} editor={editor} />
         ))}

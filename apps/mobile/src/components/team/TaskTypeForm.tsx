@@ -29,6 +29,12 @@ const COLORS = (
   ] as const
 ).map(([name, color]) => ({ value: color, color, label: t(`team.types.colors.${name}`) }));
 
+/** The API takes any colour, and a type that has another can keep it. */
+const colorsFor = (type?: TaskType) =>
+  !type || COLORS.some(({ color }) => color === type.color)
+    ? COLORS
+    : [{ value: type.color, color: type.color, label: t("team.types.colors.own") }, ...COLORS];
+
 const unusedColor = (types: readonly TaskType[]) =>
   COLORS.find(({ color }) => !types.some((type) => type.color === color))?.color ?? GREY;
 
@@ -68,7 +74,7 @@ export function TaskTypeForm({ type, types, onClose }: Props) {
       />
       <ChoiceChips
         label={t("team.types.color")}
-        choices={COLORS}
+        choices={colorsFor(type)}
         value={color.value}
         onChange={color.onChange}
       />

@@ -32,7 +32,6 @@ export const account = {
   linkSentHint: "If {{email}} has an account, a link is on its way. It works once, within an hour.",
   notArrived: "No mail? Try again",
   backToSignIn: "Back to sign-in",
-  newPasswordTitle: "Choose a new password",
   newPassword: "New password",
   savePassword: "Save password",
   signsOut: "This phone is signed in as {{email}}. Saving signs it out, and keeps any unsent work.",

@@ -76,6 +76,7 @@ export const team = {
     nameTaken: "There is already a type with this name",
     saved: "“{{name}}” saved.",
     colors: {
+      own: "Current",
       grey: "Grey",
       blue: "Blue",
       amber: "Amber",

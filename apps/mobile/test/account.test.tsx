@@ -1,0 +1,46 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { Linking } from "react-native";
+
+import { backend, press, restartApp, signIn, startApp, type } from "./setup";
+
+jest.mock("expo-localization", () => ({ getCalendars: () => [{ timeZone: null }] }));
+
+test("on a phone without a named zone, Create Company asks for one and finds it by city", async () => {
+  const maria = await backend.signUp("Maria");
+  await startApp();
+  await signIn(maria);
+  await press("Create a company");
+  await type("Company name", "Hotel Demo");
+  await press("Create company");
+  await screen.findByText("Time zone is required");
+
+  await press("Time zone: Choose a time zone");
+  await type("Search", "mumbai");
+  await press(/^Asia\/Kolkata/);
+  await press("Create company");
+
+  await screen.findByRole("button", { name: "New invite code" });
+  expect((await backend.ok(maria, "GET /me")).company.timeZone).toBe("Asia/Kolkata");
+});
+
+test("a reset link that starts the app leads to a new password and on to Sign-in", async () => {
+  const ana = await backend.hire(await backend.createCompany());
+  await startApp();
+  await press("Forgot password?");
+  await type("E-mail", ana.email);
+  await press("Send reset link");
+  await screen.findByText("Check your mail");
+  const token = await waitFor(async () => {
+    const mail = (await backend.mail()).find(({ to }) => to === ana.email);
+    return mail.text.match(/token=(\S+)/)[1];
+  });
+
+  Linking.getInitialURL.mockResolvedValueOnce(`shiftpoints://reset?token=${token}`);
+  await restartApp();
+  await type("New password", "a new password");
+  await press("Save password");
+  await screen.findByText("Password changed. Sign in with the new one.");
+
+  await signIn({ ...ana, password: "a new password" });
+  expect(await screen.findByText("No tasks this week.")).toBeOnTheScreen();
+});

@@ -26,15 +26,6 @@
         display: flex;
         height: 100%;
       }
-      /* A name for screen readers alone: see src/device/spokenAs.web.ts. */
-      [data-spoken]::before {
-        content: attr(data-spoken);
-        position: absolute;
-        width: 1px;
-        height: 1px;
-        overflow: hidden;
-        clip-path: inset(50%);
-      }
     </style>
   </head>
   <body>

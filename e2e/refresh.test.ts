@@ -27,11 +27,8 @@ async function holdAnswers(page, url) {
 }
 
 // Without pushes, only what a test does can refresh the screen.
-async function openWithoutPushes(options) {
-  const opened = await openAsEmployee(options);
-  await opened.server.ok(opened.ana, "PUT /prefs", { newTask: false });
-  return opened;
-}
+const openWithoutPushes = (options) =>
+  openAsEmployee({ ...options, prefs: { newTask: false, completion: false } });
 
 test("acceptance check 3: after a pull with a finger, Day lists the new task", async () => {
   const { page, assign } = await openWithoutPushes();

@@ -26,10 +26,11 @@ export async function openPhone(...args: Parameters<typeof launchPhone>) {
 }
 
 /** A new company, and its employee Ana signed in on a phone with a task for each of `tasks`. */
-export async function openAsEmployee({ tasks = [], ...options } = {}) {
+export async function openAsEmployee({ tasks = [], prefs = {}, ...options } = {}) {
   const server = await startTestServer(options.server);
   const manager = await server.createCompany();
   const ana = await server.hire(manager);
+  await server.ok(ana, "PUT /prefs", prefs);
   const assign = (fields = {}) => server.assign(manager, ana, fields);
   const assigned = [];
   for (const fields of tasks) assigned.push(await assign(fields));

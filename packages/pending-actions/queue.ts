@@ -44,8 +44,10 @@ export function createQueue({ storage, prefix, now, newId, onChange }: QueuePart
       }),
 
     /** Resolves once the completion is in storage. A second tap gives the first one's action. */
-    add: (task: Task, note: string | null, timeZone: string) =>
-      inTurn.runExclusive(async () => {
+    add(task: Task, note: string | null, timeZone: string) {
+      // Read before waiting for storage, which may take until after midnight.
+      const tappedAt = toInstant(now());
+      return inTurn.runExclusive(async () => {
         // She saw the task as given or reopened, so her tap came after, whatever the clock says.
         const openSince = laterOf(task.givenAt, task.reopenedAt ?? task.givenAt);
         const earlier = actions.find(
@@ -61,7 +63,7 @@ export function createQueue({ storage, prefix, now, newId, onChange }: QueuePart
           id: newId(),
           taskId: task.id,
           note,
-          completedAt: laterOf(toInstant(now()), openSince),
+          completedAt: laterOf(tappedAt, openSince),
           tries: 0,
           nextTryAt: null,
           lastError: null,
@@ -73,7 +75,8 @@ export function createQueue({ storage, prefix, now, newId, onChange }: QueuePart
         await write(action);
         publish([...actions, action].sort(oldestFirst));
         return action;
-      }),
+      });
+    },
 
     replace: (changed: PendingAction) =>
       inTurn.runExclusive(async () => {

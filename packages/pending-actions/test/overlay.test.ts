@@ -1,0 +1,61 @@
+import { addDays, DAY_MS, toInstant } from "@shiftpoints/rules";
+import fc from "fast-check";
+import { expect, test } from "vitest";
+
+import { layOverDays } from "..";
+import { NOW, taskOf } from "./samples";
+
+const DATES = [-1, 0, 1].map((days) => addDays("2027-01-06", days));
+const IDS = ["a", "b", "c", "d", "e", "f"];
+const instant = fc.integer({ min: NOW - 2 * DAY_MS, max: NOW + 1000 }).map(toInstant);
+
+const taskFacts = fc.record({
+  date: fc.constantFrom(...DATES),
+  points: fc.nat(100),
+  givenAt: instant,
+  reopenedAt: fc.option(instant, { freq: 2 }),
+  completedAt: fc.option(instant, { freq: 2 }),
+});
+const days = fc.array(taskFacts, { maxLength: IDS.length, size: "max" }).map((facts) => {
+  const tasks = facts.map((each, index) => taskOf(IDS[index], { ...each, dueThrough: each.date }));
+  return DATES.map((date) => ({ date, tasks: tasks.filter((task) => task.date === date) }));
+});
+const actions = fc.array(
+  fc.record({
+    taskId: fc.constantFrom(...IDS),
+    note: fc.option(fc.string()),
+    completedAt: instant,
+    refusal: fc.constant(null),
+  }),
+);
+
+const layOver = (held, waiting) => layOverDays(held, waiting, NOW, "UTC");
+const holds = (check) => fc.assert(fc.property(days, actions, check), { seed: 5, numRuns: 500 });
+
+test("laying actions over days that already hold some or all of them changes nothing", () => {
+  holds((held, waiting) => {
+    for (let sent = 0; sent <= waiting.length; sent++) {
+      const answer = layOver(held, waiting.slice(0, sent));
+      expect(layOver(answer, waiting)).toEqual(layOver(held, waiting));
+    }
+  });
+});
+
+test("the answer itself is never edited, and its completions stand", () => {
+  holds((held, waiting) => {
+    const before = structuredClone(held);
+    const shown = layOver(held, waiting).flatMap((day) => day.tasks);
+
+    expect(held).toEqual(before);
+    for (const task of held.flatMap((day) => day.tasks).filter((each) => each.completedAt)) {
+      expect(shown).toContainEqual({ ...task, status: "completed" });
+    }
+  });
+});
+
+test("a refused action changes nothing", () => {
+  holds((held, waiting) => {
+    const refused = waiting.map((action) => ({ ...action, refusal: { kind: "changed" } }));
+    expect(layOver(held, refused)).toEqual(layOver(held, []));
+  });
+});

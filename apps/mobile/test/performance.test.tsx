@@ -53,7 +53,7 @@ test("a drag and a tap on a chart choose a day, which then opens", async () => {
 test("an unsent completion counts, under a type that the stats answer lacks", async () => {
   const { manager, ana } = await startAsEmployee();
   await press("Performance", "tab");
-  await screen.findByText("Your figures start with your first task");
+  await screen.findByText("No figures yet");
   await press("Week", "tab");
 
   const windows = await backend.ok(manager, "POST /task-types", {

@@ -8,7 +8,7 @@ import {
   type Trend,
   trendOf,
 } from "@shiftpoints/rules";
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { useStore } from "zustand";
 
 import { useWorkspace } from "../session/SessionContext";
@@ -31,7 +31,8 @@ function taskTypesOf(source: StatsSource, days: readonly ShownDay[]) {
 export function usePeriodStats(source: StatsSource): Record<Period, ShownStats> {
   const { shownTime, zone } = useWorkspace();
   const now = useStore(shownTime, (time) => time - (time % CLOCK_STEP_MS));
-  const days = useOwnDays();
+  // Once opened, Performance stays mounted, and counting years again must not hold up a completion.
+  const days = useDeferredValue(useOwnDays());
 
   return useMemo(() => {
     const history = layOverHistory(source, days);

@@ -20,7 +20,7 @@ function ChangeLine({ stats, of }: { stats: PeriodStats; of: keyof PeriodStats["
         <Text variant="label" tone={tones[change.direction]}>
           {change.amount}
         </Text>
-        {` · ${change.base}`}
+        {change.rest}
       </Text>
     </View>
   );

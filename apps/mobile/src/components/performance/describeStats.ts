@@ -19,14 +19,15 @@ function describeBase({ period, to: today }: PeriodStats, base: DateRange): stri
 type Change = {
   direction: "up" | "down" | "level";
   amount: string;
-  base: string;
+  /** What follows the amount. */
+  rest: string;
   spoken: string;
 };
 
-/** "▲ 15%" and "was 60%, Mon–Wed last week". All Time has nothing to compare with. */
+/** "▲ 15%" and "was 60%, Mon–Wed last week". None for All Time, or for two empty periods. */
 export function describeChange(stats: PeriodStats, of: keyof PeriodStats["change"]): Change | null {
   const { previous } = stats;
-  if (!previous) return null;
+  if (!previous || previous.counted + stats.counted === 0) return null;
   const named = describeBase(stats, previous);
   const value = of === "points" ? previous.points : percent(previous.completionRate);
   const base =
@@ -37,7 +38,7 @@ export function describeChange(stats: PeriodStats, of: keyof PeriodStats["change
   const change = stats.change[of];
   if (change === null) {
     const spoken = `${t("performance.change.spokenNone")}, ${base}`;
-    return { direction: "level", amount: t("common.noRate"), base, spoken };
+    return { direction: "level", amount: t("common.noRate"), rest: ` ${base}`, spoken };
   }
   const moved = change > 0 ? "up" : "down";
   const direction = change === 0 ? "level" : moved;
@@ -45,7 +46,7 @@ export function describeChange(stats: PeriodStats, of: keyof PeriodStats["change
   return {
     direction,
     amount: t(`performance.change.${direction}`, { size }),
-    base,
+    rest: ` · ${base}`,
     spoken: `${t(`performance.change.spoken.${direction}`, { size })}, ${base}`,
   };
 }

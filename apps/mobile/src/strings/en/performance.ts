@@ -43,9 +43,9 @@ export const performance = {
       "The arrows compare with the same days of the period before. From 60% to 75% is ▲ 15%, and from 100 to 150 points is ▲ 50%. They are worked out before rounding.",
   },
   empty: {
-    first: "Your figures start with your first task",
+    first: "No figures yet",
     firstHint:
-      "Your completion rate and points will be charted here, with your task types, best days and weekday pattern.",
+      "From your first task on, this shows charts of your rate and points, your task types, best days and weekday pattern.",
     today: "No tasks today",
     week: "No tasks yet this week",
     month: "No tasks yet this month",

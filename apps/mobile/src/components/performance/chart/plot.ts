@@ -46,7 +46,9 @@ function previousLine({ period, previous }: PeriodStats, of: "completionRate" | 
 }
 
 export function ratePlot(stats: PeriodStats): Plot {
-  const average = movingAverage(stats.series, stats.bucketUnit);
+  const moving = movingAverage(stats.series, stats.bucketUnit);
+  // A single value makes no line for the legend to name.
+  const average = moving && moving.rates.filter((each) => each !== null).length > 1 ? moving : null;
   const rate = stats.completionRate;
   const overallName = t("performance.chart.overall", { rate: percent(rate) });
   return {

@@ -55,6 +55,20 @@ test("a server that was down is found again within a minute", async () => {
   expect(phone.shows.day().tasks).toHaveLength(2);
 });
 
+test("a refusal that comes as bytes, as for a photo, does not read as being offline", async () => {
+  const { phone, network } = await startScene();
+  const request = { method: "GET", path: "/photos/gone", responseType: "arraybuffer" };
+  const ended = phone.workspace.send(request).catch((error) => error);
+  await network.settle(async (exchange) => {
+    await exchange.reachServer();
+    const data = new TextEncoder().encode(exchange.answer.data).buffer;
+    await exchange.deliver({ ...exchange.answer, data });
+  });
+
+  expect(await ended).toMatchObject({ status: 404 });
+  expect(phone.session.http.connection.getState().isOffline).toBe(false);
+});
+
 test("a slow read does not undo a write that overtook it", async () => {
   const { world, phone, network, ana } = await startScene();
   const { answers } = phone.workspace;

@@ -54,6 +54,13 @@ async function startShift({ prepare, ...phoneOptions } = {}) {
       await Promise.all([page.waitForResponse("**/pushes*"), server.clock.advance(POLL_MS)]);
     },
 
+    /** Coming into view collects too, without a jump of the clock that could dismiss a notice. */
+    setVisibility: (value: string) =>
+      page.evaluate((state) => {
+        Object.defineProperty(document, "visibilityState", { value: state, configurable: true });
+        document.dispatchEvent(new Event("visibilitychange"));
+      }, value),
+
     async openSettings() {
       await page.getByRole("tab", { name: "Profile" }).tap();
       await button("Notification Settings").tap();
@@ -168,9 +175,10 @@ describe("reminders", () => {
 
 describe("pushes", () => {
   test("a new task appears without a pull, and a tap on its notice opens it", async () => {
-    const { page, button, notice, assign, nextPoll } = await startShift();
+    const { page, button, notice, assign, nextPoll, setVisibility } = await startShift();
+    await setVisibility("hidden");
     const task = await assign();
-    await nextPoll();
+    await setVisibility("visible");
     await notice.getByText("New task").tap();
     await page.waitForURL(`**/tasks/${task.id}`);
     await button("Back").tap();
@@ -182,13 +190,8 @@ describe("pushes", () => {
   });
 
   test("a hidden page leaves them, and shows them accessibly when it is seen again", async () => {
-    const { page, server, assign, openSettings, expectNotices } = await startShift();
+    const { page, server, assign, openSettings, setVisibility, expectNotices } = await startShift();
     await openSettings();
-    const setVisibility = (value: string) =>
-      page.evaluate((state) => {
-        Object.defineProperty(document, "visibilityState", { value: state, configurable: true });
-        document.dispatchEvent(new Event("visibilitychange"));
-      }, value);
     await setVisibility("hidden");
     for (const title of ["Room 1", "Room 2"]) {
       await assign({ title });
@@ -229,10 +232,11 @@ describe("pushes", () => {
   });
 
   test("the weekly summary arrives on Sunday at 18:00 and opens Performance", async () => {
-    const { page, server, notice, nextPoll } = await startShift();
+    const { page, server, notice, setVisibility } = await startShift();
+    await setVisibility("hidden");
     await server.clock.set("2027-01-10T18:00:00Z");
     await server.runJobs();
-    await nextPoll();
+    await setVisibility("visible");
     await notice.getByText("Your week").tap();
     await page.waitForURL("**/performance");
   });

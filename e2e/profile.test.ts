@@ -124,6 +124,8 @@ test("a pull shows the level and the last ten tasks, latest first", async () => 
   const titles = await button(/^Room \d+, 6 Jan/).evaluateAll((rows) =>
     rows.map((row) => row.ariaLabel.split(",")[0]),
   );
+  await button("Sign out").scrollIntoViewIfNeeded();
+  await expectAccessible(page);
   expect(titles).toEqual([12, 11, 10, 9, 8, 7, 6, 5, 4, 3].map((room) => `Room ${room}`));
 });
 

@@ -1,12 +1,13 @@
 import type { Page } from "playwright-core";
 
 import { openPhone, startTestServer } from ".";
+import { text as textOn } from "./locators";
 
 type Words = string | RegExp;
 
 /** What a person does on a page. Screens further down the stack are out of her reach. */
 export function stepsOn(page: Page) {
-  const text = (words: Words) => page.getByText(words, { exact: true }).filter({ visible: true });
+  const text = (words: Words) => textOn(page, words);
   const control = (name: Words, role = "button") => page.getByRole(role, { name, exact: true });
   const field = (label: string) =>
     page.getByLabel(label, { exact: true }).filter({ visible: true });

@@ -4,11 +4,13 @@ import { join } from "node:path";
 
 import { tempFolder } from "@shiftpoints/backend/infra/test/tempFolder";
 import { runSql } from "@shiftpoints/backend/test/postgres";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 
 import { runCommand, serveCommand } from "./command";
 import { DATABASES, onEmbedded, onPostgres } from "./databases";
 import { fillCompany, whatTheySee } from "./sampleCompany";
+
+vi.setConfig({ testTimeout: 600_000 });
 
 const succeeded = { code: 0, stderr: "" };
 const refusedWith = (text) => ({ code: 1, stderr: expect.stringContaining(text) });

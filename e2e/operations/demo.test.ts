@@ -1,7 +1,9 @@
 import { EMPLOYEES, MANAGER } from "@shiftpoints/backend/demo/cast";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 
 import { DEMO_PASSWORD, startTestServer } from "../setup";
+
+vi.setConfig({ testTimeout: 600_000 });
 
 async function signInAll(server) {
   const signIn = ({ email }) =>

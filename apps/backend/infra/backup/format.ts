@@ -1,4 +1,6 @@
+import { createReadStream } from "node:fs";
 import { open } from "node:fs/promises";
+import { text as readText } from "node:stream/consumers";
 
 import { OperatorError } from "../operatorError";
 
@@ -28,16 +30,18 @@ export function literal(text: string | null): string {
   return escaped === text ? `'${text}'` : `E'${escaped}'`;
 }
 
+/** Looks only at the first line, so that a wrong file is refused before anything is set up. */
+export async function requireBackup(file: string) {
+  const start = await readText(createReadStream(file, { end: TITLE.length - 1 }));
+  if (start !== TITLE) throw new OperatorError(`${file} is not a Shiftpoints backup.`);
+}
+
 /** Gives the statements between BEGIN and COMMIT, and throws at the end of a file cut short. */
 export async function* readStatements(file: string) {
   const handle = await open(file);
   try {
-    const { buffer } = await handle.read({ buffer: Buffer.alloc(TITLE.length), position: 0 });
-    if (buffer.toString() !== TITLE)
-      throw new OperatorError(`${file} is not a Shiftpoints backup.`);
-
     let lines: string[] = [];
-    for await (const line of handle.readLines({ start: 0, autoClose: false })) {
+    for await (const line of handle.readLines({ autoClose: false })) {
       if (line !== BREAK) {
         lines.push(line);
         continue;

@@ -5,7 +5,7 @@ import { createEmbedded, hasEmbedded } from "../database/embedded";
 import { lockDataFolder } from "../database/embeddedLock";
 import { stampOf } from "../files";
 import { OperatorError, reasonOf } from "../operatorError";
-import { readStatements } from "./format";
+import { readStatements, requireBackup } from "./format";
 import { embeddedSession, type RunSql, withPostgres } from "./session";
 
 const alreadyHolds = (place: string) =>
@@ -60,6 +60,7 @@ async function restorePostgres(run: RunSql, file: string, force: boolean) {
  */
 export async function restore(file: string, settings: Settings, { force }: { force: boolean }) {
   if (!existsSync(file)) throw new OperatorError(`There is no file ${file}.`);
+  await requireBackup(file);
   return settings.databaseUrl
     ? withPostgres(settings.databaseUrl, ({ transact }) =>
         transact((run) => restorePostgres(run, file, force)),

@@ -1,5 +1,6 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Undo2 from "lucide-react-native/icons/undo-2";
 import { View } from "react-native";
 
 import { Button, IconButton } from "./Button";
@@ -31,7 +32,9 @@ export function DateStepper({ title, isCurrent, names, onStep, onReturn }: Props
             {title}
           </Heading>
         </View>
-        {!isCurrent && <Button kind="quiet" label={names.current} onPress={onReturn} />}
+        {!isCurrent && (
+          <Button kind="quiet" glyph={Undo2} label={names.current} onPress={onReturn} />
+        )}
       </View>
       <IconButton glyph={ChevronRight} name={names.next} onPress={() => onStep(1)} />
     </View>

@@ -8,6 +8,7 @@ import { t } from "../../strings/i18n";
 import { Card } from "../common/Card";
 import { Heading, Text } from "../common/Text";
 import { TypeLabel } from "../common/TypeLabel";
+import { useLargeText } from "../common/useLargeText";
 import { StatusChips, useIsHeldUp } from "./StatusChips";
 
 function Fact({ label, children }: { label: string; children: ReactNode }) {
@@ -31,7 +32,7 @@ export function TaskSummary({ task }: { task: ShownTask }) {
         <StatusChips task={task} isHeldUp={isHeldUp} />
         <TypeLabel name={task.typeName} color={task.typeColor} />
       </View>
-      <Heading variant="title">{task.title}</Heading>
+      <Heading variant={useLargeText() ? "heading" : "title"}>{task.title}</Heading>
       {task.description ? (
         <Text selectable className="mb-1">
           {task.description}

@@ -2,7 +2,7 @@ import type { ShownDay } from "@shiftpoints/pending-actions";
 import { type LocalDate, poolDays, sumBy, tallyDay } from "@shiftpoints/rules";
 import { View } from "react-native";
 
-import { dotted, percent } from "../../strings/format";
+import { percent } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Card } from "../common/Card";
 import { Text } from "../common/Text";
@@ -31,10 +31,12 @@ export function WeekTotals({ days, today }: { days: readonly ShownDay[]; today: 
       <Total
         label={t("week.rate")}
         value={percent(completionRate)}
-        working={dotted(
+        working={[
           counted > 0 && t("week.done", { completed, counted }),
           planned > 0 && t("week.planned", { count: planned }),
-        )}
+        ]
+          .filter(Boolean)
+          .join("\n")}
       />
       <Total
         label={t("week.points")}

@@ -28,7 +28,11 @@ async function holdAnswers(page, url) {
 
 // Without pushes, only what a test does can refresh the screen.
 const openWithoutPushes = (options) =>
-  openAsEmployee({ ...options, prefs: { newTask: false, completion: false } });
+  openAsEmployee({
+    ...options,
+    phone: { serviceWorker: false, ...options?.phone },
+    prefs: { newTask: false, completion: false },
+  });
 
 test("acceptance check 3: after a pull with a finger, Day lists the new task", async () => {
   const { page, assign } = await openWithoutPushes();

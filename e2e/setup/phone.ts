@@ -14,6 +14,8 @@ type PhoneOptions = {
   realClock?: boolean;
   /** 2 is 200% text. */
   textScale?: number;
+  /** Once a service worker claims an open page, Playwright may no longer see its requests. */
+  serviceWorker?: boolean;
 };
 
 const ACTION_TIMEOUT_MS = 30_000;
@@ -70,6 +72,11 @@ export async function launchPhone(server, options: PhoneOptions = {}) {
         document.documentElement.style.fontSize = `${percent}%`;
       });
     }, textScale * 100);
+  }
+  if (options.serviceWorker === false) {
+    await context.addInitScript(() => {
+      ServiceWorkerContainer.prototype.register = () => new Promise(() => undefined);
+    });
   }
   const page = await context.newPage();
 

@@ -61,11 +61,7 @@ function stepsOn(page: Page) {
 }
 
 export async function openApp(server, options = {}) {
-  const phone = await openPhone(server, options);
-  // Once a service worker claims an open page, Playwright may no longer see its requests.
-  await phone.context.addInitScript(() => {
-    ServiceWorkerContainer.prototype.register = () => new Promise(() => undefined);
-  });
+  const phone = await openPhone(server, { serviceWorker: false, ...options });
   await phone.page.goto("");
   return { ...phone, ...stepsOn(phone.page) };
 }

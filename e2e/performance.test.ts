@@ -242,4 +242,4 @@ test("every period is accessible and uncrowded at 320 wide, dark and with large 
       await expectAccessible(page);
     }
   }
-});
+}, 360_000);

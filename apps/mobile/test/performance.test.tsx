@@ -6,6 +6,9 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 import { timeTicks } from "../src/components/performance/chart/timeAxis";
 import { backend, completeTask, network, press, restartApp, startAsEmployee } from "./setup";
 
+// Compiling the chart library takes long on a fresh clone, and must not count against a wait.
+beforeAll(() => import("../src/components/performance/chart/drawings"));
+
 const headline = async () => within(await screen.findByTestId("headline"));
 const readout = () => within(screen.getByTestId("readout"));
 

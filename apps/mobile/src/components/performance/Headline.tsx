@@ -11,8 +11,9 @@ import { HowCounted } from "./HowCounted";
 function ChangeLine({ stats, of }: { stats: PeriodStats; of: keyof PeriodStats["change"] }) {
   const change = describeChange(stats, of);
   if (!change) return null;
-  // Being behind is no alarm while there are tasks left to catch up with.
-  const tones = { up: "success", down: stats.open > 0 ? "ink" : "danger", level: "muted" } as const;
+  // Being behind is no alarm on a day off, or while there are tasks left to catch up with.
+  const isFinal = stats.counted > 0 && stats.open === 0;
+  const tones = { up: "success", down: isFinal ? "danger" : "ink", level: "muted" } as const;
   // As a picture with a name, so that a screen reader says "Up" and not the triangle.
   return (
     <View accessible role="img" aria-label={change.spoken}>

@@ -1,5 +1,5 @@
 import type { StatsSource } from "@shiftpoints/contract";
-import { memo, useDeferredValue } from "react";
+import { memo } from "react";
 import { useStore } from "zustand";
 
 import { statsResource } from "../../queries/stats";
@@ -15,6 +15,7 @@ import { NoFigures } from "./NoFigures";
 import { PeriodControl } from "./PeriodControl";
 import { TaskTypeBars } from "./TaskTypeBars";
 import { TrendNote } from "./TrendNote";
+import { useAfterPaint } from "./useAfterPaint";
 import { WeekdayPattern } from "./WeekdayPattern";
 
 const Details = memo(function Details(props: { stats: ShownStats; isNewUser: boolean }) {
@@ -34,7 +35,7 @@ function Figures({ source }: { source: StatsSource }) {
   const periods = usePeriodStats(source);
   const stats = periods[useStore(useWorkspace().chosenPeriod.store)];
   // The headline is painted first, and never waits for the charts.
-  const detailed = useDeferredValue(stats);
+  const detailed = useAfterPaint(stats);
   return (
     <>
       <Headline stats={stats} />

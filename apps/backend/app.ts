@@ -28,8 +28,6 @@ const FEATURES = [
   pushRoutes,
 ];
 
-export type Backend = ReturnType<typeof createBackend>;
-
 /** The whole API, wired once. Each job is safe to run every minute, from several processes. */
 export function createBackend(services: Services) {
   const { db } = services.database;

@@ -2,7 +2,7 @@ import { SERVER_TIME_HEADER } from "@shiftpoints/contract";
 import { expect } from "vitest";
 
 /** The routes that the OpenAPI document is made from. */
-export const routesOf = (app) =>
+const routesOf = (app) =>
   app.openAPIRegistry.definitions.flatMap(({ type, route }) => (type === "route" ? [route] : []));
 
 /** An answer has a status that its route documents, and exactly the contract's fields. */

@@ -61,8 +61,6 @@ export async function createDatabase(url: string, template = "template0"): Promi
   return new URL(name, url).href;
 }
 
-export type TestPostgres = Awaited<ReturnType<typeof startPostgres>>;
-
 /** A throwaway cluster on loopback. It syncs to disk only if `durable`. */
 export async function startPostgres({ durable = false, settings = [] as string[] } = {}) {
   const binaries = await findBinaries();

@@ -3,7 +3,13 @@ import type { ExpoConfig } from "expo/config";
 import palettes from "./src/theme/palette.json";
 
 const { light, dark } = palettes;
-const identifier = process.env.APP_IDENTIFIER ?? "com.example.shiftpoints";
+const { APP_IDENTIFIER, EXPO_PUBLIC_API_URL: backendAddress } = process.env;
+const identifier = APP_IDENTIFIER ?? "com.example.shiftpoints";
+
+// Without this, a release would build and install, and then never reach its server.
+if (APP_IDENTIFIER && !backendAddress?.startsWith("https://")) {
+  throw new Error("A build with APP_IDENTIFIER needs an https:// address in EXPO_PUBLIC_API_URL.");
+}
 
 const config: ExpoConfig = {
   name: "Shiftpoints",
@@ -23,6 +29,7 @@ const config: ExpoConfig = {
     allowBackup: false,
     permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
   },
+  extra: { backendAddress },
   web: { output: "single" },
   experiments: { baseUrl: process.env.WEB_BASE_PATH },
   plugins: [

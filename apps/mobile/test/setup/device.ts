@@ -10,6 +10,9 @@ jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
 jest.mock("@react-native-community/netinfo", () => require("./network").netInfo);
+jest.mock("expo-constants", () => ({
+  expoConfig: { extra: { backendAddress: "https://tasks.example.com" } },
+}));
 jest.mock("expo-crypto", () => ({ getRandomBytes: require("node:crypto").randomBytes }));
 jest.mock("expo-notifications", () => require("./systemTray").expoNotifications);
 jest.mock("expo-linking", () => ({

@@ -30,7 +30,8 @@ export const network = {
   },
 
   async adapter(config) {
-    if (!network.isUp) throw new Error("Network Error");
+    if (!network.isUp || config.baseURL !== "https://tasks.example.com")
+      throw new Error("Network Error");
     const method = config.method.toUpperCase();
     const params = Object.entries(config.params ?? {}).filter(([, value]) => value !== undefined);
     const query = params.map((pair) => pair.map(encodeURIComponent).join("=")).join("&");

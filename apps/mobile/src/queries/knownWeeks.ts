@@ -11,7 +11,6 @@ import { changesBetween } from "./weekChanges";
 export type KnownWeek = WeekAddress & Week;
 
 const marksSchema = z.record(z.string(), z.enum(["new", "changed"]));
-export type TaskMark = z.infer<typeof marksSchema>[string];
 const MOST_MARKS = 1000;
 
 const tasksOf = (week: Week) => week.days.flatMap((day) => day.tasks);

@@ -227,4 +227,10 @@ test("a removed member is told why, and the company's data leaves the phone", as
 
   await text(page, /^A manager removed you from the company/).waitFor();
   await expect.poll(stored).not.toMatch(/Clean room 101|Hotel Demo/);
+  await page.reload();
+  await text(page, /^A manager removed you from the company/).waitFor();
+
+  await server.ok(manager, `PATCH /team/${ana.userId}`, { active: true });
+  await server.clock.advance(MINUTE_MS);
+  await text(page, "Clean room 101").waitFor();
 });

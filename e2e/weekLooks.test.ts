@@ -107,3 +107,24 @@ test("a manager's words are shown as text, and links that lead nowhere say so", 
   await page.goto("days/2027-02-30");
   await text(page, "Wed 6 Jan").waitFor();
 });
+
+test("a double tap on Mark complete still asks, and Back takes the question away", async () => {
+  const { page, server, ana } = await openAsEmployee({ tasks: [{}] });
+  await button(page, /^Clean room 101, /).tap();
+  const { x, y, width, height } = await button(page, "Mark complete").boundingBox();
+
+  // Cancel appears under the finger. Both taps are made in the page, so that a slow machine cannot part them.
+  await page.evaluate(
+    async (spot) => {
+      document.elementFromPoint(...spot).click();
+      await new Promise(queueMicrotask);
+      document.elementFromPoint(...spot).click();
+    },
+    [x + width / 2, y + height / 2],
+  );
+  await button(page, "Confirm").tap({ trial: true });
+
+  await page.goBack();
+  await button(page, "Confirm").waitFor({ state: "detached" });
+  expect(await server.ok(ana, "GET /days/2027-01-06")).toMatchObject({ completed: 0 });
+});

@@ -75,7 +75,7 @@ export async function launchPhone(server, options: PhoneOptions = {}) {
   }
   if (options.serviceWorker === false) {
     await context.addInitScript(() => {
-      ServiceWorkerContainer.prototype.register = () => new Promise(() => undefined);
+      if (isSecureContext) navigator.serviceWorker.register = () => new Promise(() => undefined);
     });
   }
   const page = await context.newPage();

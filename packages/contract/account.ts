@@ -49,6 +49,7 @@ export const meSchema = z.object({
   user: userSchema,
   membership: membershipSchema.nullable().describe("The active membership, if there is one."),
   company: companySchema.nullable(),
+  wasRemoved: z.boolean().optional().describe("She has no company because a manager removed her."),
 });
 export type Me = z.infer<typeof meSchema>;
 

@@ -15,7 +15,7 @@ export const untrimmedText = (label: string, { min, max }: Bounds) =>
     })
     .refine(isStorable, `${label} holds a character that cannot be stored`)
     .refine(
-      (value) => textLength(value) >= min,
+      (value) => textLength(value.replace(/^\p{Cf}+$/u, "")) >= min,
       min === 1 ? `${label} is required` : `${label} needs at least ${min} characters`,
     )
     .refine((value) => textLength(value) <= max, `${label} can have at most ${max} characters`)
@@ -37,10 +37,18 @@ export const localDate = z.iso
 const TIME_ERROR = "Enter a time as HH:mm";
 export const localTime = z.string(TIME_ERROR).regex(/^([01]\d|2[0-3]):[0-5]\d$/, TIME_ERROR);
 
-export const instant = z.iso.datetime({
-  offset: true,
-  error: "Enter an ISO 8601 time with an offset, such as 2027-01-06T09:30:00Z",
-});
+export const instant = z.iso.datetime({ offset: true });
+
+/** From a caller, who may leave the seconds out. */
+export const sentInstant = z.union(
+  [instant, z.iso.datetime({ offset: true, precision: -1 })],
+  "Enter an ISO 8601 time with an offset, such as 2027-01-06T09:30:00Z",
+);
+
+/** In a query, where an empty value means none. */
+export const optionalDate = z
+  .preprocess((date) => date || undefined, localDate.optional())
+  .optional();
 
 export const flag = (label: string) => z.boolean(`${label} must be true or false`);
 

@@ -1,7 +1,17 @@
 import { TASK_STATUSES } from "@shiftpoints/rules";
 import * as z from "zod";
 
-import { body, count, id, instant, localDate, localTime, text, wholeNumber } from "./fields";
+import {
+  body,
+  count,
+  id,
+  instant,
+  localDate,
+  localTime,
+  sentInstant,
+  text,
+  wholeNumber,
+} from "./fields";
 import { LIMITS } from "./limits";
 
 export const taskSchema = z
@@ -56,7 +66,7 @@ export const noteField = text("Note", LIMITS.note)
 
 export const completeRequest = body({
   note: noteField,
-  completedAt: instant.nullish(),
+  completedAt: sentInstant.nullish(),
   actionId: text("The action's id", LIMITS.opaqueId).nullish(),
 });
 export type CompleteRequest = z.infer<typeof completeRequest>;

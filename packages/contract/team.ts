@@ -1,7 +1,18 @@
 import * as z from "zod";
 
 import { role } from "./company";
-import { body, count, flag, id, localDate, localTime, rate, text, wholeNumber } from "./fields";
+import {
+  body,
+  count,
+  flag,
+  id,
+  localDate,
+  localTime,
+  optionalDate,
+  rate,
+  text,
+  wholeNumber,
+} from "./fields";
 import { LIMITS } from "./limits";
 
 const weeklyShift = z.object(
@@ -41,7 +52,7 @@ export const memberSchema = z
   .meta({ id: "Member" });
 export type Member = z.infer<typeof memberSchema>;
 
-export const teamQuery = z.object({ start: localDate.optional() });
+export const teamQuery = z.object({ start: optionalDate });
 
 export const teamSchema = z.object({ start: localDate, members: z.array(memberSchema) });
 export type Team = z.infer<typeof teamSchema>;

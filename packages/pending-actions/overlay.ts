@@ -7,11 +7,11 @@ import {
   unpackHistory,
 } from "@shiftpoints/contract";
 import {
-  compareText,
   dateAt,
   dayFigures,
   type History,
   judgeCompletion,
+  latestCompletionFirst,
   levelFor,
   recountDays,
   sumBy,
@@ -89,9 +89,7 @@ export function layOverProfile(
     ),
     ...newerTasks.filter((task) => task.completedAt),
   ]
-    .sort(
-      (a, b) => compareText(b.completedAt ?? "", a.completedAt ?? "") || compareText(a.id, b.id),
-    )
+    .sort(latestCompletionFirst)
     .slice(0, RECENT_TASKS_SHOWN);
 
   return { ...profile, totalPoints, ...levelFor(totalPoints), recentTasks };

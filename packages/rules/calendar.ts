@@ -56,6 +56,15 @@ export const minutesOf = (time: LocalTime): number =>
 export const isTimeZone = (name: string): boolean =>
   /^[A-Za-z]/.test(name) && IANAZone.isValidZone(name);
 
+// An old phone knows these zones only by an older name, under which they keep the same time.
+const OLDER_NAMES: Record<string, string> = {
+  "America/Ciudad_Juarez": "America/Denver",
+  "America/Coyhaique": "America/Punta_Arenas",
+  "America/Nuuk": "America/Godthab",
+  "Europe/Kyiv": "Europe/Kiev",
+  "Pacific/Kanton": "Pacific/Enderbury",
+};
+
 // Asking Intl for an offset is slow, and nearly every call is about the present minute.
 const lastOffsets = new Map<string, { minute: number; offsetMs: number }>();
 
@@ -63,7 +72,8 @@ function offsetAt(ms: number, zone: string): number {
   const minute = Math.floor(ms / MINUTE_MS);
   const last = lastOffsets.get(zone);
   if (last?.minute === minute) return last.offsetMs;
-  const offsetMs = IANAZone.create(zone).offset(minute * MINUTE_MS) * MINUTE_MS;
+  const offsetMs =
+    IANAZone.create(OLDER_NAMES[zone] ?? zone).offset(minute * MINUTE_MS) * MINUTE_MS;
   lastOffsets.set(zone, { minute, offsetMs });
   return offsetMs;
 }

@@ -30,6 +30,11 @@ type Scheduled = { id: string; start: LocalTime; givenAt: Instant };
 export const compareTasks = (a: Scheduled, b: Scheduled): number =>
   compareText(a.start, b.start) || compareText(a.givenAt, b.givenAt) || compareText(a.id, b.id);
 
+type Done = { id: string; completedAt: Instant | null };
+
+export const latestCompletionFirst = (a: Done, b: Done): number =>
+  compareText(b.completedAt ?? "", a.completedAt ?? "") || compareText(a.id, b.id);
+
 export const runsPastMidnight = (task: { start: LocalTime; durationMin: number }): boolean =>
   minutesOf(task.start) + task.durationMin > 24 * 60;
 

@@ -6,7 +6,7 @@ import { isUnreachable } from "../infra/database/database";
 import { ApiError, notFound } from "./apiError";
 import { describeError } from "./describeError";
 import { BEARER, describeRoute } from "./openApi";
-import { type ApiEnv, readBytes, readJson, validate } from "./request";
+import { type ApiEnv, parseJson, readBytes, validate } from "./request";
 import { commonHeaders, errorResponse, jsonResponse } from "./response";
 import type { AddRoute, RouteSpec } from "./route";
 import type { Services } from "./services";
@@ -20,7 +20,7 @@ const PREFLIGHT_HEADERS = {
 
 function readBody(c: Context<ApiEnv>, { body, bodyType }: RouteSpec) {
   if (!body) return undefined;
-  return bodyType ? readBytes(c, LIMITS.photoBytes) : readJson(c);
+  return readBytes(c, bodyType ? LIMITS.photoBytes : LIMITS.jsonBodyBytes);
 }
 
 /** An empty Hono app, and the one way to give it a route. Errors become HTTP here and only here. */
@@ -46,11 +46,13 @@ export function createApi({ clock, logger }: Services) {
     app.on(method, path.replace(/{(\w+)}/g, ":$1"), async (c) => {
       const headers = commonHeaders(clock());
       try {
+        // The caller is judged once the body is in, so a slow body cannot outlast a removal.
+        const bytes = await readBody(c, spec);
         const answer = await handle({
           caller: await spec.guard.admit(c.req.header("authorization")),
           params: validate(spec.params, spec.params && c.req.param()),
           query: validate(spec.query, spec.query && c.req.query()),
-          body: validate(spec.body, await readBody(c, spec)),
+          body: validate(spec.body, bytes && !spec.bodyType ? parseJson(bytes) : bytes),
         });
         if (!spec.answer) return new Response(null, { status, headers });
         if (spec.answerType && answer instanceof Uint8Array) {

@@ -1,5 +1,4 @@
 import type { HttpBindings } from "@hono/node-server";
-import { LIMITS } from "@shiftpoints/contract";
 import type { Context } from "hono";
 import type * as z from "zod";
 
@@ -33,8 +32,7 @@ export async function readBytes(c: Context<ApiEnv>, maxBytes: number): Promise<B
 const utf8 = new TextDecoder("utf-8", { fatal: true });
 
 /** The content type is not consulted, and no body at all is an empty object. */
-export async function readJson(c: Context<ApiEnv>): Promise<unknown> {
-  const bytes = await readBytes(c, LIMITS.jsonBodyBytes);
+export function parseJson(bytes: Buffer): unknown {
   try {
     return JSON.parse(utf8.decode(bytes).trim() || "{}");
   } catch {

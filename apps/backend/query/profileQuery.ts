@@ -1,6 +1,6 @@
 import { type Profile, RECENT_TASKS_SHOWN } from "@shiftpoints/contract";
 import { memberships, users } from "@shiftpoints/infra/schema";
-import { BADGES, compareText, type LocalDate, levelFor } from "@shiftpoints/rules";
+import { BADGES, type LocalDate, latestCompletionFirst, levelFor } from "@shiftpoints/rules";
 import { eq, sql } from "drizzle-orm";
 
 import { userFields } from "../feature/account/userRepository";
@@ -52,9 +52,7 @@ export async function readProfile(
       const earnedAt = earned.find((badge) => badge.badgeId === id)?.earnedAt ?? null;
       return { id, name, description, rule, earnedAt };
     }),
-    recentTasks: toTasks(row.recentTasks, today).sort(
-      (a, b) => compareText(b.completedAt ?? "", a.completedAt ?? "") || compareText(a.id, b.id),
-    ),
+    recentTasks: toTasks(row.recentTasks, today).sort(latestCompletionFirst),
     revision: row.revision,
     detailFrom: recent.detailFrom,
     dayPoints: row.dayPoints,

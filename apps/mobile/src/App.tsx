@@ -8,6 +8,7 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { useStore } from "zustand";
 
 import { ConfirmHost } from "./components/common/ConfirmSheet";
+import { ScreenShield } from "./components/common/TapShield";
 import { ToastHost } from "./components/common/Toast";
 import { PageNoticeHost } from "./components/notifications/PageNoticeHost";
 import { RootNavigator } from "./navigation/RootNavigator";
@@ -35,8 +36,8 @@ export function App() {
       <SessionContext value={state}>
         <StatusBar />
         <RootNavigator />
-        {Platform.OS === "web" && <PageNoticeHost />}
-        <ToastHost />
+        <ToastHost>{Platform.OS === "web" && <PageNoticeHost />}</ToastHost>
+        <ScreenShield />
         <ConfirmHost />
       </SessionContext>
     </SafeAreaProvider>

@@ -31,6 +31,8 @@ const zone = fc.constantFrom(
   "Asia/Kolkata",
   "Asia/Kathmandu",
   "Australia/Lord_Howe",
+  "Europe/Kyiv",
+  "America/Nuuk",
   "Pacific/Chatham",
   "Pacific/Kiritimati",
   "Pacific/Pago_Pago",

@@ -19,7 +19,13 @@ export const userFields = {
 
 const selectMe = prepared("selectMe", (db, slot: Slot<{ userId: string }>) =>
   db
-    .select({ user: userFields, membership: membershipFields, company: companies })
+    .select({
+      user: userFields,
+      membership: membershipFields,
+      company: companies,
+      wasRemoved: sql<boolean>`memberships.id is null
+        and exists (select from memberships ended where ended.user_id = users.id)`,
+    })
     .from(users)
     .leftJoin(memberships, and(eq(memberships.userId, users.id), sql`${memberships.active}`))
     .leftJoin(companies, eq(companies.id, memberships.companyId))

@@ -2,7 +2,7 @@ import type { Member, MemberChangeRequest, Shift, ShiftsRequest } from "@shiftpo
 import { dateAt } from "@shiftpoints/rules";
 
 import { onlyRow } from "../../infra/database/database";
-import { ApiError, notFound } from "../../lib/apiError";
+import { ApiError, managerOnly, notFound } from "../../lib/apiError";
 import type { Services } from "../../lib/services";
 import type { ActiveMember } from "../../middleware/guards";
 import { readMember, toShifts } from "../../query/teamQuery";
@@ -21,13 +21,16 @@ import {
 export function createTeamUsecase({ database: { db, transaction }, clock }: Services) {
   return {
     changeMember: (
-      { companyId, zone }: ActiveMember,
+      { companyId, zone, userId: callerId }: ActiveMember,
       userId: string,
       change: MemberChangeRequest,
     ): Promise<Member> =>
       transaction(async (tx) => {
         const today = dateAt(clock(), zone);
         await lockCompany(tx, companyId);
+        // The change that held the lock before this one may have taken the caller's own role.
+        const caller = await readMember(tx, { companyId, userId: callerId }, today);
+        if (!caller.active || caller.role !== "manager") throw managerOnly();
         await readMember(tx, { companyId, userId }, today);
         // The user before the member, as joining does.
         await lockUser(tx, userId);

@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useColorScheme } from "react-native";
 
 import { CreateCompanyScreen } from "../components/account/CreateCompanyScreen";
@@ -11,6 +11,7 @@ import { SignInScreen } from "../components/account/SignInScreen";
 import { SignUpScreen } from "../components/account/SignUpScreen";
 import { AssignTaskScreen } from "../components/assign/AssignTaskScreen";
 import { EditTaskScreen } from "../components/assign/EditTaskScreen";
+import { cancelConfirmation } from "../components/common/ConfirmSheet";
 import { CrashGuard } from "../components/common/CrashGuard";
 import { DayScreen } from "../components/day/DayScreen";
 import { NotificationSettingsScreen } from "../components/notifications/NotificationSettingsScreen";
@@ -46,11 +47,21 @@ export function RootNavigator() {
   const [linking] = useState(() => linkingFrom(HOMES[session.status]));
   const atWork = session.status === "atWork" ? session : null;
   const owner = atWork?.workspace.cachePrefix ?? session.status;
+  const shownRoute = useRef<string>(undefined);
+
+  // A question belongs to the screen that asked it, and the browser's Back can leave that.
+  function followRoute() {
+    const key = navigationRef.getCurrentRoute()?.key;
+    if (key !== shownRoute.current) cancelConfirmation();
+    shownRoute.current = key;
+  }
 
   return (
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
+      onReady={followRoute}
+      onStateChange={followRoute}
       theme={useNavigationTheme()}
       documentTitle={{ formatter: () => t("common.appName") }}
     >

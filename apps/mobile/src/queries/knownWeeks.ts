@@ -5,15 +5,13 @@ import { createStore } from "zustand/vanilla";
 import type { AnswerCache } from "../cache/answerCache";
 import { createKeptValue } from "../cache/keptValue";
 import type { Answers } from "./answers";
-import { type WeekAddress, weekAddressOf, weekResource } from "./week";
+import { tasksOf, type WeekAddress, weekAddressOf, weekResource } from "./week";
 import { changesBetween } from "./weekChanges";
 
 export type KnownWeek = WeekAddress & Week;
 
 const marksSchema = z.record(z.string(), z.enum(["new", "changed"]));
 const MOST_MARKS = 1000;
-
-const tasksOf = (week: Week) => week.days.flatMap((day) => day.tasks);
 
 /** Every week in memory, by key, and which of her tasks are new or changed since she opened them. */
 export function trackWeeks(answers: Answers, cache: AnswerCache) {

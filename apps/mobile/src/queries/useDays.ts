@@ -22,7 +22,8 @@ function useShownDays(days: readonly Day[]): ShownDay[] {
 
 /** The week that holds `date`: the user's own, or for a manager a member's. */
 export function useWeek(date: LocalDate, memberId?: string) {
-  const live = useResource(weekResource(date, memberId));
+  // A member works on another phone, so a copy of her week is never known to be fresh.
+  const live = useResource(weekResource(date, memberId), memberId ? "always" : true);
   return { live, days: useShownDays(live.data?.days ?? NO_DAYS) };
 }
 

@@ -16,9 +16,15 @@ export type Live<Data> = {
 };
 
 /** Shows the stored answer at once, and asks the server if that is not fresh. */
-export function useResource<Data>(resource: Resource<Data>): Live<Data> {
+export function useResource<Data>(
+  resource: Resource<Data>,
+  refetchOnMount: true | "always" = true,
+): Live<Data> {
   const { answers, cache, pull } = useWorkspace();
-  const { data: answer, error } = useQuery(answers.options(resource), answers.client);
+  const { data: answer, error } = useQuery(
+    { ...answers.options(resource), refetchOnMount },
+    answers.client,
+  );
   const { key } = resource;
 
   useEffect(() => cache.markSeen(key), [cache, key]);

@@ -4,7 +4,7 @@ import { ApiRefusal, causeOf, Unreachable } from "../api/apiError";
 import { t } from "../strings/i18n";
 
 /** What to tell the user when a write that needs the server has failed. */
-export const writeErrorOf = (error: unknown): string =>
+const writeErrorOf = (error: unknown): string =>
   error instanceof Unreachable
     ? t("errors.needsConnection", { cause: causeOf(error) })
     : causeOf(error);

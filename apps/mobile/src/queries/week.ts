@@ -29,6 +29,8 @@ export function weekResource(date: LocalDate, memberId?: string): Resource<Week>
   };
 }
 
+export const tasksOf = (week: Week) => week.days.flatMap((day) => day.tasks);
+
 export function weekAddressOf(key: string): WeekAddress | null {
   const [kind, member, start] = key.split(".");
   if (kind !== "week" || !start) return null;

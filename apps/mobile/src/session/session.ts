@@ -1,4 +1,4 @@
-import { type Me, meSchema, type SignedIn } from "@shiftpoints/contract";
+import type { Me, SignedIn } from "@shiftpoints/contract";
 import { Mutex } from "async-mutex";
 
 import { createHttp, noContent } from "../api/http";
@@ -17,6 +17,9 @@ export type { AtWork, SessionState } from "./sessionState";
 const ignore = () => undefined;
 
 const REMOVAL_CODES = ["membership_inactive", "no_membership"];
+
+const gistOf = ({ user, membership, company, wasRemoved }: Partial<Me>) =>
+  JSON.stringify([user, membership, company, Boolean(wasRemoved)]);
 
 /** Who is signed in on this phone, and every change of that, one at a time. */
 export function createSession(ports: Ports) {
@@ -62,9 +65,7 @@ export function createSession(ports: Ports) {
 
   /** Takes in what the server now says about the signed-in user. */
   async function update(account: Account, me: Me) {
-    const { user, membership = null, company = null } = current();
-    const shown = JSON.stringify({ user, membership, company });
-    if (JSON.stringify(meSchema.parse(me)) === shown) return;
+    if (gistOf(me) === gistOf(current())) return;
     await stored.writeMe(me).catch(ignore);
     await enter(account, me);
     await clearOtherCaches();
@@ -82,8 +83,9 @@ export function createSession(ports: Ports) {
 
   async function followRefusal(account: Account, code: string) {
     const { user } = current();
-    if (!user || !REMOVAL_CODES.includes(code)) await checkAccount(account);
-    else await changeFor(account, () => update(account, { user, membership: null, company: null }));
+    if (!user || !REMOVAL_CODES.includes(code)) return checkAccount(account);
+    const removed = { user, membership: null, company: null, wasRemoved: true };
+    return changeFor(account, () => update(account, removed));
   }
 
   /** Forgets the token and the cache. The queue stays, for when its owner signs in again. */

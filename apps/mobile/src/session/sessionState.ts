@@ -32,7 +32,7 @@ export function createSessionState(openWorkspace: OpenWorkspace) {
     return "account" in shown ? shown : {};
   }
 
-  async function enter(account: Account, { user, membership, company }: Me) {
+  async function enter(account: Account, { user, membership, company, wasRemoved = false }: Me) {
     const before = current();
     const isSameAccount = account === before.account;
     const kept = isSameAccount && before.company?.id === company?.id ? before.workspace : undefined;
@@ -44,7 +44,6 @@ export function createSessionState(openWorkspace: OpenWorkspace) {
     }
 
     if (!membership || !company) {
-      const wasRemoved = isSameAccount && (before.wasRemoved ?? true);
       return state.setState({ status: "withoutCompany", user, account, wasRemoved }, true);
     }
     const workspace = kept ?? openWorkspace(account, company);

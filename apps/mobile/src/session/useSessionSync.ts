@@ -1,9 +1,10 @@
+import { MINUTE_MS } from "@shiftpoints/rules";
 import { useEffect } from "react";
 
-import { cancelConfirmation } from "../components/common/ConfirmSheet";
 import { hideToast, showToast } from "../components/common/Toast";
 import { onForeground } from "../device/foreground";
 import { onNetworkChange } from "../device/network";
+import { t } from "../strings/i18n";
 import { session } from "./appSession";
 import { keepInSync } from "./keepInSync";
 import type { SessionState } from "./session";
@@ -28,7 +29,6 @@ export function useSessionSync(state: SessionState) {
       stop();
       // Nothing of hers stays on the screen for the next person.
       hideToast();
-      cancelConfirmation();
     };
   }, [workspace]);
 
@@ -37,6 +37,24 @@ export function useSessionSync(state: SessionState) {
     if (!accountWithoutCompany) return;
     const check = () => session.checkAccount(accountWithoutCompany).catch(() => undefined);
     check();
-    return onForeground(check);
+    const timer = setInterval(check, MINUTE_MS);
+    const stop = onForeground(check);
+    return () => {
+      clearInterval(timer);
+      stop();
+    };
   }, [accountWithoutCompany]);
+
+  // Screens come and go with the role, which must not happen without a word.
+  useEffect(
+    () =>
+      session.state.subscribe((next, before) => {
+        if (next.status !== "atWork" || before.status !== "atWork") return;
+        const { role } = next.membership;
+        if (next.workspace === before.workspace && role !== before.membership.role) {
+          showToast(t(`account.roleChanged.${role}`));
+        }
+      }),
+    [],
+  );
 }

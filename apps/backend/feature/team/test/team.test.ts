@@ -124,3 +124,26 @@ test("of two managers who step down at once, one stays", async () => {
     expect(answers.map(outcome).sort()).toEqual(["200", "409 last_manager"]);
   }
 });
+
+test("a manager removed while her request's body is on its way cannot restore herself", async () => {
+  await change(ana, { role: "manager" });
+  const { readable, writable } = new TransformStream();
+  const headers = { authorization: `Bearer ${ana.token}` };
+  const request = { method: "PATCH", headers, body: readable, duplex: "half" };
+  const restoring = api.app.request(`/team/${ana.userId}`, request);
+  const body = writable.getWriter();
+  await body.write(Buffer.from('{"active":'));
+
+  await change(ana, { active: false });
+  await body.write(Buffer.from("true}"));
+  await body.close();
+
+  expect((await restoring).status).toBe(403);
+  expect(await api.ok(ana, "GET /me")).toMatchObject({ membership: null, wasRemoved: true });
+});
+
+test("only someone whom a manager removed is told so", async () => {
+  for (const person of [ana, await api.signUp()]) {
+    expect(await api.ok(person, "GET /me")).toMatchObject({ wasRemoved: false });
+  }
+});

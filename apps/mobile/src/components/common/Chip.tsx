@@ -4,10 +4,10 @@ import { type Glyph, Icon } from "./Icon";
 import { Text } from "./Text";
 
 export const TINTS = {
-  muted: { box: "bg-ground", color: "muted" },
-  accent: { box: "bg-accent-tint", color: "accent-ink" },
-  success: { box: "bg-success-tint", color: "success" },
-  danger: { box: "bg-danger-tint", color: "danger" },
+  muted: { box: "border-transparent bg-ground", color: "muted" },
+  accent: { box: "border-accent bg-accent-tint", color: "accent-ink" },
+  success: { box: "border-transparent bg-success-tint", color: "success" },
+  danger: { box: "border-transparent bg-danger-tint", color: "danger" },
 } as const;
 
 type Props = { label: string; tone?: keyof typeof TINTS; glyph?: Glyph };
@@ -15,7 +15,7 @@ type Props = { label: string; tone?: keyof typeof TINTS; glyph?: Glyph };
 export function Chip({ label, tone = "muted", glyph }: Props) {
   const { box, color } = TINTS[tone];
   return (
-    <View className={`max-w-full flex-row items-center gap-1 rounded-lg px-2 py-1 ${box}`}>
+    <View className={`max-w-full flex-row items-center gap-1 rounded-lg border px-2 py-0.5 ${box}`}>
       {glyph && <Icon glyph={glyph} color={color} size={14} />}
       <Text variant="tag" tone={tone} className="shrink">
         {label}

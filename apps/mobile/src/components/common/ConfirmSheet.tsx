@@ -1,8 +1,10 @@
+import { Keyboard } from "react-native";
 import { create } from "zustand";
 
 import { t } from "../../strings/i18n";
 import { Button } from "./Button";
 import { Sheet } from "./Sheet";
+import { shieldScreen } from "./TapShield";
 import { Text } from "./Text";
 
 type Question = { title: string; message?: string };
@@ -12,8 +14,11 @@ const useAsked = create<(Question & { resolve: (isConfirmed: boolean) => void })
 );
 
 function answer(isConfirmed: boolean) {
-  useAsked.getState()?.resolve(isConfirmed);
+  const asked = useAsked.getState();
+  if (!asked) return;
+  asked.resolve(isConfirmed);
   useAsked.setState(null, true);
+  shieldScreen();
 }
 
 export const cancelConfirmation = () => answer(false);
@@ -21,6 +26,7 @@ export const cancelConfirmation = () => answer(false);
 /** Asks with Confirm and Cancel. A question that another replaces counts as cancelled. */
 export function confirm(question: Question): Promise<boolean> {
   cancelConfirmation();
+  Keyboard.dismiss();
   return new Promise((resolve) => useAsked.setState({ ...question, resolve }, true));
 }
 

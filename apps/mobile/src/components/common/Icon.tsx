@@ -1,4 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
+import { memo } from "react";
 import { View } from "react-native";
 
 import { type ColorName, usePalette } from "../../theme/theme";
@@ -7,11 +8,11 @@ export type Glyph = LucideIcon;
 type Props = { glyph: Glyph; color?: ColorName; size?: number };
 
 /** Decoration only: the text or label beside it carries the meaning. */
-export function Icon({ glyph: Drawing, color = "muted", size = 20 }: Props) {
+export const Icon = memo(function Icon({ glyph: Drawing, color = "muted", size = 20 }: Props) {
   const palette = usePalette();
   return (
     <View aria-hidden>
       <Drawing size={size} color={palette[color]} />
     </View>
   );
-}
+});

@@ -60,6 +60,7 @@ export function SearchPicker({ title, placeholder, options, value, onChange, onC
 
   return (
     <Modal
+      supportedOrientations={["portrait", "landscape"]}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}

@@ -3,6 +3,7 @@ import { Modal, Pressable, ScrollView, useWindowDimensions, View } from "react-n
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SlideUp } from "../../device/SlideUp";
+import { TapShield } from "./TapShield";
 import { Heading } from "./Text";
 
 type Props = { title: string; onClose: () => void; children: ReactNode };
@@ -12,7 +13,13 @@ export function Sheet({ title, onClose, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      supportedOrientations={["portrait", "landscape"]}
+      transparent
+      statusBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <View className="flex-1 justify-end bg-scrim">
         <Pressable accessible={false} tabIndex={-1} className="flex-1" onPress={onClose} />
         <SlideUp>
@@ -20,12 +27,16 @@ export function Sheet({ title, onClose, children }: Props) {
             className="w-full max-w-content self-center rounded-t-card bg-surface"
             style={{ paddingBottom: bottom, maxHeight: (height - top) * 0.9 }}
           >
-            <ScrollView contentContainerClassName="gap-3 p-4 pt-5">
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-3 p-4 pt-5"
+            >
               <Heading>{title}</Heading>
               {children}
             </ScrollView>
           </View>
         </SlideUp>
+        <TapShield />
       </View>
     </Modal>
   );

@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
@@ -18,7 +18,8 @@ export const showToast = (message: string) =>
 
 export const hideToast = () => useToast.setState({ message: undefined });
 
-export function ToastHost() {
+/** Its children float just above the toast. */
+export function ToastHost({ children }: { children?: ReactNode }) {
   const toast = useToast();
   const { bottom } = useSafeAreaInsets();
   useAnnouncement(toast.message);
@@ -31,17 +32,20 @@ export function ToastHost() {
 
   return (
     <View
-      role="status"
-      className="pointer-events-none absolute inset-x-4 items-center"
+      pointerEvents="box-none"
+      className="absolute inset-x-4"
       style={{ bottom: bottom + ABOVE_TAB_BAR }}
     >
-      {toast.message ? (
-        <SlideUp key={toast.id}>
-          <View className="max-w-content rounded-card bg-ink px-4 py-3">
-            <Text tone="inverse">{toast.message}</Text>
-          </View>
-        </SlideUp>
-      ) : null}
+      {children}
+      <View role="status" pointerEvents="none" className="items-center">
+        {toast.message ? (
+          <SlideUp key={toast.id}>
+            <View className="mt-2 max-w-content rounded-card bg-ink px-4 py-3">
+              <Text tone="inverse">{toast.message}</Text>
+            </View>
+          </SlideUp>
+        ) : null}
+      </View>
     </View>
   );
 }

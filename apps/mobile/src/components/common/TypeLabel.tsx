@@ -6,7 +6,10 @@ import { Text } from "./Text";
 export function TypeLabel({ name, color }: { name: string; color: string }) {
   return (
     <View className="max-w-full shrink flex-row items-center gap-1.5">
-      <View className="h-2.5 w-2.5 rounded-full" style={{ backgroundColor: color }} />
+      <View
+        className="h-3 w-3 rounded-full border border-outline"
+        style={{ backgroundColor: color }}
+      />
       <Text variant="small" tone="muted" className="shrink">
         {name}
       </Text>

@@ -1,11 +1,9 @@
 import Bell from "lucide-react-native/icons/bell";
 import X from "lucide-react-native/icons/x";
-import { useEffect, useSyncExternalStore } from "react";
+import { useEffect } from "react";
 import { AppState, Pressable, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
-import { navigationRef } from "../../navigation/navigationRef";
 import type { Notice } from "../../reminders/notice";
 import { dismissPageNotice, pageNotices, tappedNotice } from "../../reminders/pageNotices";
 import { t } from "../../strings/i18n";
@@ -18,19 +16,14 @@ const SHOWN_MS = 5000;
 const SHOWN_BEFORE_NEXT_MS = 2500;
 const FLOATING = { boxShadow: "0 4px 16px rgba(12, 10, 9, 0.25)", maxWidth: 420 };
 
-const onNavigation = (listener: () => void) => navigationRef.addListener("state", listener);
-const hasBack = () => navigationRef.isReady() && Boolean(navigationRef.getRootState()?.index);
-
 function open(notice: Notice) {
   dismissPageNotice(notice);
   tappedNotice.setState(notice, true);
 }
 
-/** Pushes and reminders on the web, one at a time. It stays clear of Back and of the toast. */
+/** Pushes and reminders on the web, one at a time. */
 export function PageNoticeHost() {
   const [notice, next] = useStore(pageNotices);
-  const { top } = useSafeAreaInsets();
-  const isBesideBack = useSyncExternalStore(onNavigation, hasBack);
   const isCramped = useLargeText();
   const shownMs = next ? SHOWN_BEFORE_NEXT_MS : SHOWN_MS;
 
@@ -45,12 +38,12 @@ export function PageNoticeHost() {
     <View
       role="log"
       aria-label={t("notifications.region")}
-      className={`pointer-events-none absolute right-2 items-end ${isBesideBack ? "left-14" : "left-2"}`}
-      style={{ top: top + 2 }}
+      pointerEvents="box-none"
+      className="items-center"
     >
       {notice && (
         <View
-          className="pointer-events-auto w-full flex-row items-start rounded-card border border-accent bg-surface"
+          className="w-full flex-row items-start rounded-card border border-accent bg-surface"
           style={FLOATING}
         >
           <Pressable

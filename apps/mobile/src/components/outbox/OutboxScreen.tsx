@@ -2,6 +2,7 @@ import type { PendingAction } from "@shiftpoints/pending-actions";
 import { dateAt, timeAt } from "@shiftpoints/rules";
 import CloudCheck from "lucide-react-native/icons/cloud-check";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 
 import { useWrite } from "../../queries/useWrite";
 import { session } from "../../session/appSession";
@@ -74,7 +75,14 @@ export function OutboxScreen() {
         </ActionCard>
       ))}
 
-      {waiting.length > 0 && <Heading>{t("outbox.waitingToSend")}</Heading>}
+      {waiting.length > 0 && (
+        <View>
+          <Heading>{t("outbox.waitingToSend")}</Heading>
+          <Text variant="small" tone="muted">
+            {t(state.status === "atWork" ? "outbox.waitingHint" : "outbox.waitingForCompany")}
+          </Text>
+        </View>
+      )}
       {waiting.map((action) => (
         <ActionCard key={action.id} action={action}>
           {action.lastError ? (

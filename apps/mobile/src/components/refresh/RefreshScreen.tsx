@@ -1,8 +1,9 @@
+import { useNavigation } from "@react-navigation/native";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useDeferredValue, useMemo } from "react";
 import { FlatList, View } from "react-native";
 
-import { causeOf } from "../../api/apiError";
+import { causeOf, Unreachable } from "../../api/apiError";
 import { PullControl } from "../../device/PullControl";
 import type { Live } from "../../queries/useResource";
 import { useToday, useWorkspace } from "../../session/SessionContext";
@@ -30,8 +31,7 @@ type Props<Data, Row> = Pick<ScreenProps, "title" | "footer"> & {
   list?: { rows: readonly Row[]; keyOf: (row: Row) => string; draw: (row: Row) => ReactElement };
 };
 
-/** A screen of server data: pull to refresh, a Refresh button, how fresh it is, and why not. */
-export function RefreshScreen<Data, Row>(props: Props<Data, Row>) {
+function Content<Data, Row>(props: Props<Data, Row>) {
   const { title, footer, live, subject = live.key, top, children, list } = props;
   const { zone } = useWorkspace();
   const today = useToday();
@@ -72,12 +72,14 @@ export function RefreshScreen<Data, Row>(props: Props<Data, Row>) {
         renderItem={({ item }) => (
           <View className={`px-4 pb-2 ${CONTENT_WIDTH}`}>{list?.draw(item)}</View>
         )}
-        initialNumToRender={6}
+        initialNumToRender={4}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
         testID="refreshable"
         contentContainerStyle={{ flexGrow: 1, paddingBottom: 16 }}
-        refreshControl={<PullControl refreshing={pull.isRunning} onRefresh={pull.start} />}
+        refreshControl={
+          <PullControl refreshing={pull.isHeldOpen} onRefresh={pull.startByGesture} />
+        }
         ListHeaderComponent={
           <View className={`gap-3 px-4 pb-3 pt-1 ${CONTENT_WIDTH}`}>
             {isCramped && (
@@ -87,7 +89,11 @@ export function RefreshScreen<Data, Row>(props: Props<Data, Row>) {
               </View>
             )}
             {hasData && live.error ? (
-              <Text variant="small" tone="danger" role="alert">
+              <Text
+                variant="small"
+                tone={live.error instanceof Unreachable ? "muted" : "danger"}
+                role="alert"
+              >
                 {t("refresh.failed", { cause: causeOf(live.error) })}
               </Text>
             ) : null}
@@ -106,4 +112,12 @@ export function RefreshScreen<Data, Row>(props: Props<Data, Row>) {
       />
     </ScreenFrame>
   );
+}
+
+/** A screen of server data: pull to refresh, a Refresh button, how fresh it is, and why not. */
+export function RefreshScreen<Data, Row>(props: Props<Data, Row>) {
+  // Screens behind the one in front stay mounted. They catch up after it has been painted.
+  const deferred = useDeferredValue(props);
+  const shown = useNavigation().isFocused() ? props : deferred;
+  return useMemo(() => <Content {...shown} />, [shown]);
 }

@@ -8,7 +8,7 @@ const FINDING_SHOWN_MS = 8000;
 /** Says what a pull changed on this screen, or nothing to have it said in general words. */
 export type DescribeChange<Data> = (before: Data, after: Data) => string | undefined;
 
-type Pull = { subject: string; isRunning: boolean; finding?: string };
+type Pull = { subject: string; isRunning: boolean; isGesture?: boolean; finding?: string };
 
 /** A screen's pull and what it found. `subject` is what is shown; another's pull is not reported. */
 export function usePull<Data>(live: Live<Data>, subject: string, describe?: DescribeChange<Data>) {
@@ -25,8 +25,8 @@ export function usePull<Data>(live: Live<Data>, subject: string, describe?: Desc
     return describe?.(before, after) ?? t("refresh.changesLoaded");
   }
 
-  async function start() {
-    const started = { subject, isRunning: true };
+  async function run(isGesture: boolean) {
+    const started = { subject, isRunning: true, isGesture };
     setPull(started);
     // A failure is shown from the resource's own error.
     const finding = await live.pull().then(findingOf, () => undefined);
@@ -34,5 +34,12 @@ export function usePull<Data>(live: Live<Data>, subject: string, describe?: Desc
   }
 
   const shown = pull?.subject === subject ? pull : null;
-  return { start, isRunning: shown?.isRunning ?? false, finding: shown?.finding };
+  return {
+    start: () => run(false),
+    startByGesture: () => run(true),
+    isRunning: shown?.isRunning ?? false,
+    /** Only after a gesture: iOS would otherwise shift the list to make room for its spinner. */
+    isHeldOpen: shown?.isGesture ?? false,
+    finding: shown?.finding,
+  };
 }

@@ -1,6 +1,6 @@
 import type { ShownTask } from "@shiftpoints/pending-actions";
 import Check from "lucide-react-native/icons/check";
-import CircleDashed from "lucide-react-native/icons/circle-dashed";
+import Circle from "lucide-react-native/icons/circle";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import X from "lucide-react-native/icons/x";
 
@@ -9,7 +9,7 @@ import { Chip } from "../common/Chip";
 import { useHeldUpCount } from "../outbox/useOutbox";
 
 const LOOKS = {
-  assigned: { tone: "muted", glyph: CircleDashed },
+  assigned: { tone: "muted", glyph: Circle },
   completed: { tone: "success", glyph: Check },
   missed: { tone: "danger", glyph: X },
 } as const;

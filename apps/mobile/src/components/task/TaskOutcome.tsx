@@ -20,7 +20,9 @@ export function TaskOutcome({ task }: { task: ShownTask }) {
   if (task.status === "missed") return <Banner message={t("task.missed", { date })} />;
   if (!task.completedAt) {
     if (task.date > today) return <Text tone="muted">{t("task.notDue")}</Text>;
-    return task.reopenedAt && <Banner tone="accent" message={t("task.reopened", { date })} />;
+    // A move or a reassignment since then makes the reopening old news.
+    const isReopened = task.reopenedAt !== null && task.reopenedAt >= task.givenAt;
+    return isReopened && <Banner tone="accent" message={t("task.reopened", { date })} />;
   }
 
   return (

@@ -1,12 +1,13 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
-import type { Task, Week } from "@shiftpoints/contract";
+import type { Task } from "@shiftpoints/contract";
 import { addDays } from "@shiftpoints/rules";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Coffee from "lucide-react-native/icons/coffee";
 
 import type { RouteProps, TabRoutes } from "../../navigation/routes";
+import { tasksOf } from "../../queries/week";
 import { useAtWork } from "../../session/SessionContext";
 import { dateRange, dayAndMonth } from "../../strings/format";
 import { t } from "../../strings/i18n";
@@ -20,8 +21,6 @@ import { MemberName } from "../team/MemberName";
 import { useWeekScreen, type WeekChoice } from "./useWeekScreen";
 import { WeekStrip } from "./WeekStrip";
 import { WeekTotals } from "./WeekTotals";
-
-const tasksOf = (week: Week) => week.days.flatMap((day) => day.tasks);
 
 function TodayHeading({ openCount, hadTasks }: { openCount: number; hadTasks: boolean }) {
   if (openCount > 0) return <Heading className="mt-1">{t("week.openToday")}</Heading>;

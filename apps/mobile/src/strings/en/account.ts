@@ -38,6 +38,10 @@ export const account = {
   linkIncomplete: "This link is incomplete. Open it from the mail again, or ask for a new one.",
   passwordChanged: "Password changed. Sign in with the new one.",
   removed: "A manager removed you from the company, so its data was cleared from this phone.",
+  roleChanged: {
+    manager: "You are now a manager, and have a Team tab.",
+    employee: "You are now an employee, so Team is closed to you.",
+  },
   signedInAs: "Signed in as {{email}}",
   signOut: "Sign out",
   signOutQuestion: "Sign out of this phone?",

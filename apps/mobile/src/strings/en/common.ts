@@ -76,6 +76,7 @@ export const outbox = {
   open: "{{summary}}. Open unsent work",
   waitingToSend: "Waiting to send",
   waitingHint: "Saved on this phone. It is sent as soon as the server can be reached.",
+  waitingForCompany: "Saved on this phone. It is sent when you are in the company again.",
   refusedTitle: "Not accepted",
   completedAt: "Completed {{when}}",
   lastError: "Last try: {{cause}}",

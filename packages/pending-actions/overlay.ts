@@ -11,6 +11,7 @@ import {
   dayFigures,
   type History,
   judgeCompletion,
+  type LocalDate,
   latestCompletionFirst,
   levelFor,
   recountDays,
@@ -24,7 +25,9 @@ import { isWaiting, type PendingAction } from "./action";
 export type ShownTask = Task & { unsent?: PendingAction };
 export type ShownDay = Omit<Day, "tasks"> & { tasks: ShownTask[] };
 
-function layOverTask(task: Task, actions: readonly PendingAction[], now: number, zone: string) {
+type Present = { now: number; zone: string; today: LocalDate };
+
+function layOverTask(task: Task, actions: readonly PendingAction[], { now, zone, today }: Present) {
   let shown: ShownTask = task;
   for (const action of actions) {
     const claim = { claimedAt: Date.parse(action.completedAt), wasApplied: false };
@@ -33,7 +36,7 @@ function layOverTask(task: Task, actions: readonly PendingAction[], now: number,
       shown = { ...task, completedAt: verdict.completedAt, note: action.note, unsent: action };
     }
   }
-  const status = taskStatus(shown, dateAt(now, zone));
+  const status = taskStatus(shown, today);
   return status === shown.status ? shown : { ...shown, status };
 }
 
@@ -51,9 +54,10 @@ export function layOverDays(
   for (const action of actions.filter(isWaiting)) {
     byTask.set(action.taskId, [...(byTask.get(action.taskId) ?? []), action]);
   }
+  const present = { now, zone, today: dateAt(now, zone) };
   return days.map((day) => {
-    const tasks = day.tasks.map((task) => layOverTask(task, byTask.get(task.id) ?? [], now, zone));
-    return { ...day, tasks, ...dayFigures(day.date, tasks, dateAt(now, zone)) };
+    const tasks = day.tasks.map((task) => layOverTask(task, byTask.get(task.id) ?? [], present));
+    return { ...day, tasks, ...dayFigures(day.date, tasks, present.today) };
   });
 }
 

@@ -3,6 +3,7 @@ import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ChartLine from "lucide-react-native/icons/chart-line";
 import CircleUser from "lucide-react-native/icons/circle-user";
 import Users from "lucide-react-native/icons/users";
+import { memo } from "react";
 import { Pressable, View } from "react-native";
 
 import { Icon } from "../components/common/Icon";
@@ -22,8 +23,38 @@ const LABEL_SIZE = 12;
 // As in the systems' own tab bars, labels grow only so far: four must fit side by side.
 const MOST_LABEL_SCALE = 1.25;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+type TabProps = (typeof TABS)[number] &
+  Pick<BottomTabBarProps, "navigation"> & { isSelected: boolean };
+
+const Tab = memo(function Tab({ name, glyph, isSelected, navigation }: TabProps) {
   const fontSize = LABEL_SIZE * Math.min(useTextScale(), MOST_LABEL_SCALE);
+  const label = t(`common.tabs.${name}`);
+  return (
+    <Pressable
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={() => navigation.navigate(name)}
+      className="min-h-14 grow basis-16 items-center gap-0.5 pb-1.5 active:opacity-70"
+    >
+      <View
+        className={`mb-1 h-1 w-8 rounded-b-sm ${isSelected ? "bg-accent" : "bg-transparent"}`}
+      />
+      <Icon glyph={glyph} size={24} color={isSelected ? "accent-ink" : "muted"} />
+      <Text
+        variant={isSelected ? "tag" : "caption"}
+        tone={isSelected ? "accent" : "muted"}
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: fontSize + 4 }}
+      >
+        {label}
+      </Text>
+    </Pressable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const selected = state.routes[state.index]?.name;
   return (
     <View
       role="navigation"
@@ -31,32 +62,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       style={{ paddingBottom: insets.bottom }}
     >
       <View role="tablist" className={`flex-row ${CONTENT_WIDTH}`}>
-        {TABS.filter(({ name }) => state.routeNames.includes(name)).map(({ name, glyph }) => {
-          const isSelected = state.routes[state.index]?.name === name;
-          return (
-            <Pressable
-              key={name}
-              role="tab"
-              aria-label={t(`common.tabs.${name}`)}
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(name)}
-              className="min-h-14 grow basis-16 items-center gap-0.5 pb-1.5 active:opacity-70"
-            >
-              <View
-                className={`mb-1 h-1 w-8 rounded-b-sm ${isSelected ? "bg-accent" : "bg-transparent"}`}
-              />
-              <Icon glyph={glyph} size={24} color={isSelected ? "accent-ink" : "muted"} />
-              <Text
-                variant={isSelected ? "tag" : "caption"}
-                tone={isSelected ? "accent" : "muted"}
-                allowFontScaling={false}
-                style={{ fontSize, lineHeight: fontSize + 4 }}
-              >
-                {t(`common.tabs.${name}`)}
-              </Text>
-            </Pressable>
-          );
-        })}
+        {TABS.filter(({ name }) => state.routeNames.includes(name)).map((tab) => (
+          <Tab key={tab.name} {...tab} isSelected={tab.name === selected} navigation={navigation} />
+        ))}
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps } from "react-native";
+import { BareText, type BareTextProps } from "../../device/BareText";
 
 const VARIANTS = {
   display: "font-strong text-5xl leading-tight",
@@ -22,10 +22,10 @@ const TONES = {
 };
 
 export type Tone = keyof typeof TONES;
-type Props = TextProps & { variant?: keyof typeof VARIANTS; tone?: Tone };
+type Props = BareTextProps & { variant?: keyof typeof VARIANTS; tone?: Tone };
 
 export function Text({ variant = "body", tone = "ink", className = "", ...props }: Props) {
-  return <NativeText className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`} {...props} />;
+  return <BareText className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`} {...props} />;
 }
 
 /** The heading of a section. Each screen's own title is the level above. */

@@ -1,7 +1,8 @@
 import type { PeriodStats } from "@shiftpoints/rules";
 import { memo, useMemo } from "react";
-import { type TextStyle, View } from "react-native";
+import { View } from "react-native";
 
+import type { BareTextStyle } from "../../../device/BareText";
 import { Scrub } from "../../../device/Scrub";
 import { useTextScale } from "../../../device/textScale";
 import { Heading, Text } from "../../common/Text";
@@ -27,7 +28,7 @@ const levelOf = (share: number, height: number) => INSET + (1 - share) * (height
 const Axes = memo(function Axes({ stats, plot, width, height, scale }: Frame) {
   const gutter = GUTTER * scale;
   const lineHeight = (LABEL_SIZE + 4) * scale;
-  const label = (text: string, place: TextStyle) => (
+  const label = (text: string, place: BareTextStyle) => (
     <Text
       variant="caption"
       tone="muted"

@@ -26,6 +26,10 @@
         display: flex;
         height: 100%;
       }
+      /* Cards are buttons, and browsers centre a button's text. */
+      button {
+        text-align: start;
+      }
     </style>
   </head>
   <body>

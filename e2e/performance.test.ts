@@ -18,6 +18,8 @@ async function startWith(days: [string, number, number][], phoneOptions = {}) {
   const server = await startTestServer({ now: `${days[0]?.[0] ?? TODAY}T08:00:00Z` });
   const manager = await server.createCompany();
   const ana = await server.hire(manager);
+  // A notice of all those tasks would lie over the chart.
+  await server.ok(ana, "PUT /prefs", { newTask: false, completion: false });
   const open = [];
   for (const [date, done, count] of days) {
     await server.clock.set(`${date}T09:00:00Z`);

@@ -12,17 +12,11 @@ import { scheduleReminders } from "./scheduleReminders";
 const POLL_EVERY_MS = 20_000;
 /** Long enough for a queue that is being sent to be confirmed in one notice. */
 const AFTER_SENDING_MS = 500;
-/** The change that calls for a new plan is painted first. */
-const PLAN_AFTER_MS = 100;
 
 /** Collects her pushes and keeps her reminders planned while the app is open. */
 export function keepNotified(workspace: Workspace) {
   const { account, answers } = workspace;
-  let planning: ReturnType<typeof setTimeout> | undefined;
-  function plan() {
-    clearTimeout(planning);
-    planning = setTimeout(() => scheduleReminders(workspace), PLAN_AFTER_MS);
-  }
+  const plan = () => scheduleReminders(workspace);
   // Whatever is shown before she has answered the system's question is lost.
   const asked = askForPermissionOnce();
 
@@ -58,7 +52,6 @@ export function keepNotified(workspace: Workspace) {
 
   return () => {
     clearInterval(poll);
-    clearTimeout(planning);
     clearTimeout(afterSending);
     for (const stop of stops) stop();
   };

@@ -7,6 +7,7 @@ import { assignTask, type TaskValues } from "../../queries/taskWrites";
 import { useToday, useWorkspace } from "../../session/SessionContext";
 import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
+import { shieldScreen } from "../common/TapShield";
 import { showToast } from "../common/Toast";
 import { type Choices, TaskChoices } from "./TaskChoices";
 import { TaskForm } from "./TaskForm";
@@ -35,6 +36,7 @@ function useAssignment({ members, types, preset }: Props) {
       const task = await assignTask(workspace, id, values);
       const name = members.find(({ userId }) => userId === task.assigneeId)?.displayName;
       showToast(name ? t("team.form.assigned", { title: task.title, name }) : t("team.form.saved"));
+      shieldScreen();
       if (!addsAnother) return state.leaveSaved();
       setId(newId());
       state.form.setFocus("title");

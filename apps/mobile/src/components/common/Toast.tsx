@@ -18,7 +18,7 @@ export const showToast = (message: string) =>
 
 export const hideToast = () => useToast.setState({ message: undefined });
 
-/** Its children float just above the toast. */
+/** Its children float above the toast's place, and so clear of tabs and footers. */
 export function ToastHost({ children }: { children?: ReactNode }) {
   const toast = useToast();
   const { bottom } = useSafeAreaInsets();
@@ -37,7 +37,7 @@ export function ToastHost({ children }: { children?: ReactNode }) {
       style={{ bottom: bottom + ABOVE_TAB_BAR }}
     >
       {children}
-      <View role="status" pointerEvents="none" className="items-center">
+      <View role="status" pointerEvents="none" className="min-h-16 items-center justify-end">
         {toast.message ? (
           <SlideUp key={toast.id}>
             <View className="mt-2 max-w-content rounded-card bg-ink px-4 py-3">

@@ -3,7 +3,6 @@ import { type DefaultValues, type FieldValues, type Path, useForm } from "react-
 import type * as z from "zod";
 
 import { useWrite } from "../../queries/useWrite";
-import { shieldScreen } from "./TapShield";
 
 /** A form checked by the server's own schema. Errors go beside their fields; typed text stays. */
 export function useApiForm<Typed extends FieldValues, Valid extends FieldValues>(
@@ -23,7 +22,7 @@ export function useApiForm<Typed extends FieldValues, Valid extends FieldValues>
 
   /** The handler for a button that sends the valid form with `write`. */
   const submitWith = (write: (values: Valid) => Promise<unknown>) => () =>
-    form.handleSubmit((values) => run(() => write(values).then(shieldScreen)))();
+    form.handleSubmit((values) => run(() => write(values)))();
 
   return { form, control: form.control, submitWith, isBusy, error };
 }

@@ -133,7 +133,8 @@ test("a slow answer does not land on another week", async () => {
 
   await text(page, "No tasks this week.").waitFor();
   expect(await text(page, /Refreshing…|1 new|Fold towels/).count()).toBe(0);
-  await button(page, "This week").tap();
+  // Chromium spends a tap that follows a flick on stopping it.
+  await button(page, "This week").click();
   await text(page, "Fold towels").waitFor();
 });
 

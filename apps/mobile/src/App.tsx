@@ -10,7 +10,6 @@ import { useStore } from "zustand";
 import { ConfirmHost } from "./components/common/ConfirmSheet";
 import { ScreenShield } from "./components/common/TapShield";
 import { ToastHost } from "./components/common/Toast";
-import { PageNoticeHost } from "./components/notifications/PageNoticeHost";
 import { RootNavigator } from "./navigation/RootNavigator";
 import { useNotifications } from "./reminders/useNotifications";
 import { session } from "./session/appSession";
@@ -36,7 +35,7 @@ export function App() {
       <SessionContext value={state}>
         <StatusBar />
         <RootNavigator />
-        <ToastHost>{Platform.OS === "web" && <PageNoticeHost />}</ToastHost>
+        <ToastHost />
         <ScreenShield />
         <ConfirmHost />
       </SessionContext>

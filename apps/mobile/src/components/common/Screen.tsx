@@ -1,10 +1,11 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, Platform, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { t } from "../../strings/i18n";
+import { PageNoticeHost } from "../notifications/PageNoticeHost";
 import { OutboxBar } from "../outbox/OutboxBar";
 import { IconButton } from "./Button";
 import { Text } from "./Text";
@@ -59,6 +60,7 @@ export function ScreenFrame({ title, subtitle, action, footer, children }: Scree
         </View>
         <OutboxBar />
         {children}
+        {Platform.OS === "web" && <PageNoticeHost />}
         {footer ? (
           <View className="border-t border-line bg-surface">
             <View className={`gap-2 px-4 py-3 ${CONTENT_WIDTH}`}>{footer}</View>

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from "react";
+import { useEffect } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
@@ -8,7 +8,7 @@ import { Text } from "./Text";
 import { useAnnouncement } from "./useAnnouncement";
 
 const SHOWN_MS = 4000;
-const ABOVE_TAB_BAR = 80;
+const ABOVE_TABS_AND_FOOTER = 140;
 
 const useToast = create<{ id: number; message?: string }>(() => ({ id: 0 }));
 
@@ -18,8 +18,7 @@ export const showToast = (message: string) =>
 
 export const hideToast = () => useToast.setState({ message: undefined });
 
-/** Its children float above the toast's place, and so clear of tabs and footers. */
-export function ToastHost({ children }: { children?: ReactNode }) {
+export function ToastHost() {
   const toast = useToast();
   const { bottom } = useSafeAreaInsets();
   useAnnouncement(toast.message);
@@ -32,20 +31,17 @@ export function ToastHost({ children }: { children?: ReactNode }) {
 
   return (
     <View
-      pointerEvents="box-none"
-      className="absolute inset-x-4"
-      style={{ bottom: bottom + ABOVE_TAB_BAR }}
+      role="status"
+      className="pointer-events-none absolute inset-x-4 items-center"
+      style={{ bottom: bottom + ABOVE_TABS_AND_FOOTER }}
     >
-      {children}
-      <View role="status" pointerEvents="none" className="min-h-16 items-center justify-end">
-        {toast.message ? (
-          <SlideUp key={toast.id}>
-            <View className="mt-2 max-w-content rounded-card bg-ink px-4 py-3">
-              <Text tone="inverse">{toast.message}</Text>
-            </View>
-          </SlideUp>
-        ) : null}
-      </View>
+      {toast.message ? (
+        <SlideUp key={toast.id}>
+          <View className="max-w-content rounded-card bg-ink px-4 py-3">
+            <Text tone="inverse">{toast.message}</Text>
+          </View>
+        </SlideUp>
+      ) : null}
     </View>
   );
 }

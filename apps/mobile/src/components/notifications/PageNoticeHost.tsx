@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import Bell from "lucide-react-native/icons/bell";
 import X from "lucide-react-native/icons/x";
 import { useEffect } from "react";
@@ -14,15 +15,13 @@ import { useLargeText } from "../common/useLargeText";
 
 const SHOWN_MS = 5000;
 const SHOWN_BEFORE_NEXT_MS = 2500;
-const FLOATING = { boxShadow: "0 4px 16px rgba(12, 10, 9, 0.25)", maxWidth: 420 };
 
 function open(notice: Notice) {
   dismissPageNotice(notice);
   tappedNotice.setState(notice, true);
 }
 
-/** Pushes and reminders on the web, one at a time. */
-export function PageNoticeHost() {
+function Notices() {
   const [notice, next] = useStore(pageNotices);
   const isCramped = useLargeText();
   const shownMs = next ? SHOWN_BEFORE_NEXT_MS : SHOWN_MS;
@@ -38,14 +37,10 @@ export function PageNoticeHost() {
     <View
       role="log"
       aria-label={t("notifications.region")}
-      pointerEvents="box-none"
-      className="items-center"
+      className="w-full max-w-content self-center px-4"
     >
       {notice && (
-        <View
-          className="w-full flex-row items-start rounded-card border border-accent bg-surface"
-          style={FLOATING}
-        >
+        <View className="my-2 flex-row items-start rounded-card border border-accent bg-surface">
           <Pressable
             role="button"
             onPress={() => open(notice)}
@@ -68,4 +63,9 @@ export function PageNoticeHost() {
       )}
     </View>
   );
+}
+
+/** Pushes and reminders on the web, one at a time, under a screen's content so as to cover nothing. */
+export function PageNoticeHost() {
+  return useIsFocused() ? <Notices /> : null;
 }

@@ -7,10 +7,10 @@ import { memo } from "react";
 import { Pressable, View } from "react-native";
 
 import { Icon } from "../components/common/Icon";
-import { CONTENT_WIDTH } from "../components/common/Screen";
 import { Text } from "../components/common/Text";
 import { useTextScale } from "../device/textScale";
 import { t } from "../strings/i18n";
+import { CONTENT_WIDTH } from "../theme/theme";
 
 const TABS = [
   { name: "Week", glyph: CalendarDays },

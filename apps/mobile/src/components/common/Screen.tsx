@@ -5,12 +5,11 @@ import { KeyboardAvoidingView, Platform, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { t } from "../../strings/i18n";
+import { CONTENT_WIDTH } from "../../theme/theme";
 import { PageNoticeHost } from "../notifications/PageNoticeHost";
 import { OutboxBar } from "../outbox/OutboxBar";
 import { IconButton } from "./Button";
 import { Text } from "./Text";
-
-export const CONTENT_WIDTH = "w-full max-w-content self-center";
 
 export type ScreenProps = {
   title: string;

@@ -6,10 +6,10 @@ import { FlatList, KeyboardAvoidingView, Modal, Pressable, View } from "react-na
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { t } from "../../strings/i18n";
+import { CONTENT_WIDTH } from "../../theme/theme";
 import { IconButton } from "./Button";
 import { EmptyState } from "./EmptyState";
 import { Icon } from "./Icon";
-import { CONTENT_WIDTH } from "./Screen";
 import { type Option, searchIn } from "./searchOptions";
 import { Heading, Text } from "./Text";
 import { TextField } from "./TextField";

@@ -3,6 +3,7 @@ import { Modal, Pressable, ScrollView, useWindowDimensions, View } from "react-n
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SlideUp } from "../../device/SlideUp";
+import { CONTENT_WIDTH } from "../../theme/theme";
 import { TapShield } from "./TapShield";
 import { Heading } from "./Text";
 
@@ -24,7 +25,7 @@ export function Sheet({ title, onClose, children }: Props) {
         <Pressable accessible={false} tabIndex={-1} className="flex-1" onPress={onClose} />
         <SlideUp>
           <View
-            className="w-full max-w-content self-center rounded-t-card bg-surface"
+            className={`${CONTENT_WIDTH} rounded-t-card bg-surface`}
             style={{ paddingBottom: bottom, maxHeight: (height - top) * 0.9 }}
           >
             <ScrollView

@@ -8,6 +8,7 @@ import { useStore } from "zustand";
 import type { Notice } from "../../reminders/notice";
 import { dismissPageNotice, pageNotices, tappedNotice } from "../../reminders/pageNotices";
 import { t } from "../../strings/i18n";
+import { CONTENT_WIDTH } from "../../theme/theme";
 import { IconButton } from "../common/Button";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
@@ -34,11 +35,7 @@ function Notices() {
   }, [notice, shownMs]);
 
   return (
-    <View
-      role="log"
-      aria-label={t("notifications.region")}
-      className="w-full max-w-content self-center px-4"
-    >
+    <View role="log" aria-label={t("notifications.region")} className={`${CONTENT_WIDTH} px-4`}>
       {notice && (
         <View className="my-2 flex-row items-start rounded-card border border-accent bg-surface">
           <Pressable

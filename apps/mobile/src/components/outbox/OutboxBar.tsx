@@ -8,6 +8,7 @@ import { Pressable, View } from "react-native";
 import { useSession } from "../../session/SessionContext";
 import { dotted } from "../../strings/format";
 import { t } from "../../strings/i18n";
+import { CONTENT_WIDTH } from "../../theme/theme";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { useOutboxCounts } from "./useOutbox";
@@ -24,7 +25,7 @@ function Bar() {
 
   const sendingGlyph = isOffline ? CloudOff : CloudUpload;
   return (
-    <View className="w-full max-w-content self-center px-4 pb-2">
+    <View className={`${CONTENT_WIDTH} px-4 pb-2`}>
       <Pressable
         role="button"
         aria-label={t("outbox.open", { summary })}

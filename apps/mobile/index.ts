@@ -1,6 +1,6 @@
 import { registerRootComponent } from "expo";
 
-import "./src/device/prepareDevice";
+import "./src/prepareDevice";
 import { App } from "./src/App";
 
 registerRootComponent(App);

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { joinCompany } from "../../apps/mobile/src/queries/account";
+import { joinCompany } from "../../apps/mobile/src/data/writes/account";
 import { isCompletion } from "./rig/network";
 import { refusalOf, startScene } from "./rig/scene";
 

@@ -1,8 +1,8 @@
 import { addDays, DAY_MS, PERIODS } from "@shiftpoints/rules";
 import { expect, test } from "vitest";
 
-import { CACHE_LIMIT_BYTES } from "../../apps/mobile/src/cache/answerCache";
-import { weekResource } from "../../apps/mobile/src/queries/week";
+import { weekResource } from "../../apps/mobile/src/data/answers/week";
+import { CACHE_LIMIT_BYTES } from "../../apps/mobile/src/data/cache/answerCache";
 import { LOGIN_PAGE } from "./rig/network";
 import { startScene } from "./rig/scene";
 

@@ -1,7 +1,7 @@
 import { addDays, HOUR_MS, MINUTE_MS } from "@shiftpoints/rules";
 import { expect, test } from "vitest";
 
-import { isHeldUp } from "../../apps/mobile/src/session/keepInSync";
+import { isHeldUp } from "../../apps/mobile/src/data/session/keepInSync";
 import { isCompletion, LOGIN_PAGE } from "./rig/network";
 import { refusalOf, startScene } from "./rig/scene";
 

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { storageKeys } from "../../apps/mobile/src/cache/storageKeys";
+import { storageKeys } from "../../apps/mobile/src/data/cache/storageKeys";
 import { simulate } from "./random/simulate";
 import { backend } from "./rig/scene";
 

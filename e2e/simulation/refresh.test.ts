@@ -1,7 +1,7 @@
 import { addDays, DAY_MS, HOUR_MS, MINUTE_MS, PERIODS } from "@shiftpoints/rules";
 import { expect, test } from "vitest";
 
-import { prefsResource } from "../../apps/mobile/src/queries/prefs";
+import { prefsResource } from "../../apps/mobile/src/data/answers/prefs";
 import { saidBy, shownOn } from "./rig/agreement";
 import { startScene } from "./rig/scene";
 

@@ -1,13 +1,13 @@
 import { expect, test } from "vitest";
 
-import { storageKeys } from "../../apps/mobile/src/cache/storageKeys";
-import { createExclusiveHere } from "../../apps/mobile/src/session/exclusiveHere";
+import { storageKeys } from "../../apps/mobile/src/data/cache/storageKeys";
+import { createNamedLocks } from "../../apps/mobile/src/device/namedLocks";
 import { isCompletion } from "./rig/network";
 import { createPhone } from "./rig/phone";
 import { startScene } from "./rig/scene";
 
 async function startTwoTabs() {
-  const locks = createExclusiveHere();
+  const locks = createNamedLocks();
   const scene = await startScene({ locks });
   const other = createPhone(scene.world, { disk: scene.disk, locks });
   await other.restart();

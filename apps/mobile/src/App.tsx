@@ -10,11 +10,12 @@ import { useStore } from "zustand";
 import { ConfirmHost } from "./components/common/ConfirmSheet";
 import { ScreenShield } from "./components/common/TapShield";
 import { ToastHost } from "./components/common/Toast";
+import { session } from "./data/session/appSession";
+import { SessionContext } from "./hooks/SessionContext";
+import { Frame } from "./navigation/Frame";
 import { RootNavigator } from "./navigation/RootNavigator";
-import { useNotifications } from "./reminders/useNotifications";
-import { session } from "./session/appSession";
-import { SessionContext } from "./session/SessionContext";
-import { useSessionSync } from "./session/useSessionSync";
+import { useNotifications } from "./navigation/useNotifications";
+import { useSessionSync } from "./navigation/useSessionSync";
 import { fonts } from "./theme/theme";
 
 export function App() {
@@ -34,7 +35,9 @@ export function App() {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <SessionContext value={state}>
         <StatusBar />
-        <RootNavigator />
+        <Frame>
+          <RootNavigator />
+        </Frame>
         <ToastHost />
         <ScreenShield />
         <ConfirmHost />

@@ -6,7 +6,7 @@ import * as Notifications from "expo-notifications";
 import { definedTasks } from "expo-task-manager";
 
 import { pushService } from "../src/device/pushService";
-import { scheduleReminders } from "../src/reminders/scheduleReminders";
+import { scheduleReminders } from "../src/notifications/scheduleReminders";
 import { backend, completeTask, network, press, restartApp, signIn, startApp } from "./setup";
 import { killSession, runningSession } from "./setup/appProcess";
 import { tray } from "./setup/systemTray";

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 
 import { addDays, DAY_MS, HOUR_MS, MINUTE_MS, PERIODS, weekStartOf } from "@shiftpoints/rules";
 
-import { storageKeys } from "../../../apps/mobile/src/cache/storageKeys";
+import { storageKeys } from "../../../apps/mobile/src/data/cache/storageKeys";
 import { saidBy, shownOn } from "../rig/agreement";
 import { createPhone } from "../rig/phone";
 import { idle } from "../rig/time";

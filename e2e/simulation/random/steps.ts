@@ -1,6 +1,6 @@
 import { addDays, DAY_MS, HOUR_MS, MINUTE_MS, nextMidnight } from "@shiftpoints/rules";
 
-import { signIn } from "../../../apps/mobile/src/queries/account";
+import { signIn } from "../../../apps/mobile/src/data/writes/account";
 import { isCompletion, LOGIN_PAGE } from "../rig/network";
 import { idle } from "../rig/time";
 

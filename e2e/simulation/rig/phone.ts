@@ -1,13 +1,13 @@
 import { computeStats } from "@shiftpoints/rules";
 
-import { signIn } from "../../../apps/mobile/src/queries/account";
-import { ownDaysOf } from "../../../apps/mobile/src/queries/knownWeeks";
-import { profileResource } from "../../../apps/mobile/src/queries/profile";
-import { statsResource } from "../../../apps/mobile/src/queries/stats";
-import { weekResource } from "../../../apps/mobile/src/queries/week";
-import { createExclusiveHere } from "../../../apps/mobile/src/session/exclusiveHere";
-import { keepInSync } from "../../../apps/mobile/src/session/keepInSync";
-import { createSession } from "../../../apps/mobile/src/session/session";
+import { ownDaysOf } from "../../../apps/mobile/src/data/answers/knownWeeks";
+import { profileResource } from "../../../apps/mobile/src/data/answers/profile";
+import { statsResource } from "../../../apps/mobile/src/data/answers/stats";
+import { weekResource } from "../../../apps/mobile/src/data/answers/week";
+import { keepInSync } from "../../../apps/mobile/src/data/session/keepInSync";
+import { createSession } from "../../../apps/mobile/src/data/session/session";
+import { signIn } from "../../../apps/mobile/src/data/writes/account";
+import { createNamedLocks } from "../../../apps/mobile/src/device/namedLocks";
 import { layOverDays, layOverHistory, layOverProfile } from "../../../packages/pending-actions";
 import { createDisk } from "./disk";
 import { createNetwork } from "./network";
@@ -120,7 +120,7 @@ export function createPhone(world: World, { skewMs = 0, disk = createDisk(), loc
       ...disk.mount(isAlive),
       baseUrl: "",
       adapter: network.adapterFor(isAlive),
-      exclusive: locks ?? createExclusiveHere(),
+      exclusive: locks ?? createNamedLocks(),
       deviceNow: () => world.time.now() + phone.skewMs,
       newId: world.newId,
     });

@@ -1,6 +1,6 @@
 import { AppState } from "react-native";
 
-import type { Subscribe } from "../session/keepInSync";
+import type { Subscribe } from "./ports";
 
 export const onForeground: Subscribe = (listener) => {
   const subscription = AppState.addEventListener("change", (state) => {

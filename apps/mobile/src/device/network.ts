@@ -1,6 +1,6 @@
 import NetInfo from "@react-native-community/netinfo";
 
-import type { Subscribe } from "../session/keepInSync";
+import type { Subscribe } from "./ports";
 
 // By default NetInfo polls an outside address. The app calls no host but its backend.
 NetInfo.configure({ reachabilityShouldRun: () => false });

@@ -1,4 +1,4 @@
-import type { Subscribe } from "../session/keepInSync";
+import type { Subscribe } from "./ports";
 
 const EVENTS = ["online", "offline"];
 

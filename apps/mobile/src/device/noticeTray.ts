@@ -1,9 +1,9 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
-import { type Notice, targetSchema } from "../reminders/notice";
 import { t } from "../strings/i18n";
 import type { NoticeTray } from "./noticeTrayType";
+import { type Notice, targetSchema } from "./trayNotice";
 
 const channelId = "shiftpoints";
 

@@ -1,6 +1,6 @@
-import { type Notice, REMINDER_LATE_MS } from "../reminders/notice";
-import { pageNotices, tappedNotice } from "../reminders/pageNotices";
 import type { NoticeTray } from "./noticeTrayType";
+import { pageNotices, tappedNotice } from "./pageNotices";
+import { type Notice, REMINDER_LATE_MS } from "./trayNotice";
 
 // A long timer stands still while the device sleeps, so the clock is looked at instead.
 const LOOK_EVERY_MS = 5000;

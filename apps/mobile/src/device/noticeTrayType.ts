@@ -1,4 +1,4 @@
-import type { Notice, Target } from "../reminders/notice";
+import type { Notice, Target } from "./trayNotice";
 
 export type PermissionState = "granted" | "denied" | "undetermined";
 

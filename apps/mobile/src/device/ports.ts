@@ -1,16 +1,23 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
+import type { Exclusive, KeyValueStorage } from "@shiftpoints/pending-actions";
+import type { AxiosAdapter } from "axios";
 
-import type { Ports } from "../session/ports";
-import { backendAddress } from "./backendAddress";
-import { newId } from "./newId";
-import { exclusive } from "./tabs";
-import { tokenStore } from "./tokenStore";
-
-export const devicePorts: Ports = {
-  baseUrl: backendAddress,
-  storage: AsyncStorage,
-  tokenStore,
-  exclusive,
-  deviceNow: () => Date.now(),
-  newId,
+/** Holds one secret. Reading may throw, as while the phone is locked. */
+export type TokenStore = {
+  read(): Promise<string | null>;
+  write(secret: string): Promise<void>;
+  clear(): Promise<void>;
 };
+
+/** All that the app's core needs from the device, so that it also runs under test. */
+export type Ports = {
+  baseUrl: string;
+  storage: KeyValueStorage;
+  tokenStore: TokenStore;
+  exclusive: Exclusive;
+  deviceNow: () => number;
+  newId: () => string;
+  adapter?: AxiosAdapter;
+};
+
+/** Calls `listener` on some event, until the result is called. */
+export type Subscribe = (listener: () => void) => () => void;

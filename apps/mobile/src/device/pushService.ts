@@ -1,8 +1,8 @@
 import type { DeviceRequest } from "@shiftpoints/contract";
 
-import type { Notice } from "../reminders/notice";
 import { noticeTray } from "./noticeTray";
 import type { NoticeTray } from "./noticeTrayType";
+import type { Notice } from "./trayNotice";
 
 export type PushService = Omit<NoticeTray, "show"> & {
   /** Gives the handle under which a delivery can reach this installation. */

@@ -1,6 +1,6 @@
-import { createExclusiveHere } from "../session/exclusiveHere";
+import { createNamedLocks } from "./namedLocks";
 
 // A phone runs one copy of the app, its background task included.
-export const exclusive = createExclusiveHere();
+export const exclusive = createNamedLocks();
 
 export function onOtherTabWrite(_listener: (key: string) => void) {}

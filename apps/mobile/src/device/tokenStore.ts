@@ -1,6 +1,6 @@
 import * as SecureStore from "expo-secure-store";
 
-import type { TokenStore } from "../session/ports";
+import type { TokenStore } from "./ports";
 
 const KEY = "shiftpoints.token";
 // The background task must be able to read it while the phone is locked.

@@ -1,4 +1,4 @@
-import type { TokenStore } from "../session/ports";
+import type { TokenStore } from "./ports";
 
 const KEY = "shiftpoints.token";
 

@@ -8,7 +8,7 @@ import { Pressable, View } from "react-native";
 
 import { Icon } from "../components/common/Icon";
 import { Text } from "../components/common/Text";
-import { useTextScale } from "../device/textScale";
+import { useTextScale } from "../components/common/textScale";
 import { t } from "../strings/i18n";
 import { CONTENT_WIDTH } from "../theme/theme";
 

@@ -1,12 +1,12 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
 import { CrashGuard } from "../components/common/CrashGuard";
+import type { TabRoutes } from "../components/common/routes";
 import { PerformanceScreen } from "../components/performance/PerformanceScreen";
 import { ProfileScreen } from "../components/profile/ProfileScreen";
 import { TeamScreen } from "../components/team/TeamScreen";
 import { OwnWeekScreen } from "../components/week/WeekScreen";
-import { useAtWork } from "../session/SessionContext";
-import type { TabRoutes } from "./routes";
+import { useAtWork } from "../hooks/SessionContext";
 import { TabBar } from "./TabBar";
 
 const Tab = createBottomTabNavigator<TabRoutes>();

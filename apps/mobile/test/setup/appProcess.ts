@@ -1,5 +1,5 @@
-import { devicePorts } from "../../src/device/ports";
-import { createSession } from "../../src/session/session";
+import { createSession } from "../../src/data/session/session";
+import { devicePorts } from "../../src/device/devicePorts";
 import { network } from "./network";
 
 let session = null;

@@ -47,7 +47,7 @@ jest.mock(
 );
 
 // A restart must give the app a new session, without loading React again.
-jest.mock("../../src/session/appSession", () => ({
+jest.mock("../../src/data/session/appSession", () => ({
   get session() {
     return require("./appProcess").runningSession();
   },

@@ -2,9 +2,9 @@ import { createCompanyRequest } from "@shiftpoints/contract";
 import { useState } from "react";
 import { useController } from "react-hook-form";
 
-import { createCompany } from "../../queries/account";
-import { session } from "../../session/appSession";
-import { useSignedIn } from "../../session/SessionContext";
+import { session } from "../../data/session/appSession";
+import { createCompany } from "../../data/writes/account";
+import { useSignedIn } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";

@@ -1,6 +1,6 @@
-import type { RouteProps } from "../../navigation/routes";
 import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
+import type { RouteProps } from "../common/routes";
 import { Screen } from "../common/Screen";
 import { ResetLinkForm } from "./ResetLinkForm";
 

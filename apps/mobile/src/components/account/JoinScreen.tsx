@@ -1,13 +1,13 @@
 import { joinRequest } from "@shiftpoints/contract";
 
-import type { RouteProps } from "../../navigation/routes";
-import { joinCompany } from "../../queries/account";
-import { session } from "../../session/appSession";
-import { useSignedIn } from "../../session/SessionContext";
+import { session } from "../../data/session/appSession";
+import { joinCompany } from "../../data/writes/account";
+import { useSignedIn } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { FormField } from "../common/FormField";
+import type { RouteProps } from "../common/routes";
 import { Screen } from "../common/Screen";
 import { Text } from "../common/Text";
 import { useApiForm } from "../common/useApiForm";

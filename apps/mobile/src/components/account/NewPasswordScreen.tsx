@@ -1,8 +1,8 @@
-import type { RouteProps } from "../../navigation/routes";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { FormField } from "../common/FormField";
+import type { RouteProps } from "../common/routes";
 import { Screen } from "../common/Screen";
 import { Text } from "../common/Text";
 import { newPasswordInput } from "./credentialInputs";

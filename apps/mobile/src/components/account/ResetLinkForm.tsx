@@ -2,8 +2,8 @@ import { resetRequest } from "@shiftpoints/contract";
 import MailCheck from "lucide-react-native/icons/mail-check";
 import { useState } from "react";
 
-import { askForResetLink } from "../../queries/account";
-import { session } from "../../session/appSession";
+import { session } from "../../data/session/appSession";
+import { askForResetLink } from "../../data/writes/account";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";

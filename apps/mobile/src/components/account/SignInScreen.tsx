@@ -1,13 +1,13 @@
 import { signInRequest } from "@shiftpoints/contract";
 
-import type { RouteProps } from "../../navigation/routes";
-import { signIn } from "../../queries/account";
-import { session } from "../../session/appSession";
-import { useSession } from "../../session/SessionContext";
+import { session } from "../../data/session/appSession";
+import { signIn } from "../../data/writes/account";
+import { useSession } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { FormField } from "../common/FormField";
+import type { RouteProps } from "../common/routes";
 import { Screen } from "../common/Screen";
 import { Text } from "../common/Text";
 import { useApiForm } from "../common/useApiForm";

@@ -1,11 +1,11 @@
-import { useWrite } from "../../queries/useWrite";
-import { session } from "../../session/appSession";
-import { useSignedIn } from "../../session/SessionContext";
+import { session } from "../../data/session/appSession";
+import { useSignedIn } from "../../hooks/SessionContext";
+import { useOutbox } from "../../hooks/useOutbox";
+import { useWrite } from "../../hooks/useWrite";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { confirm } from "../common/ConfirmSheet";
-import { useOutbox } from "../outbox/useOutbox";
 
 export function SignOutButton() {
   const { account } = useSignedIn();

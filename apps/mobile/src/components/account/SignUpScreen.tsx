@@ -1,8 +1,8 @@
 import { signUpRequest } from "@shiftpoints/contract";
 import { useState } from "react";
 
-import { createSignUp } from "../../queries/account";
-import { session } from "../../session/appSession";
+import { session } from "../../data/session/appSession";
+import { createSignUp } from "../../data/writes/account";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";

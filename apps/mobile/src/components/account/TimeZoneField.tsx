@@ -1,7 +1,7 @@
 import { isTimeZone, timeAt } from "@shiftpoints/rules";
 import { useState } from "react";
 
-import { session } from "../../session/appSession";
+import { session } from "../../data/session/appSession";
 import { t } from "../../strings/i18n";
 import { PickerField } from "../common/PickerField";
 import { SearchPicker } from "../common/SearchPicker";

@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { resetConfirmRequest } from "@shiftpoints/contract";
 import { useCallback, useEffect, useState } from "react";
 
-import { isRefusal } from "../../api/apiError";
-import { resetPassword } from "../../queries/account";
-import { session } from "../../session/appSession";
-import { useSession } from "../../session/SessionContext";
+import { isRefusal } from "../../data/http/apiError";
+import { session } from "../../data/session/appSession";
+import { resetPassword } from "../../data/writes/account";
+import { useSession } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
 import { showToast } from "../common/Toast";
 import { useApiForm } from "../common/useApiForm";

@@ -1,12 +1,12 @@
 import { laterOf } from "@shiftpoints/rules";
 import { useState } from "react";
 
+import { assignTask, type TaskValues } from "../../data/writes/taskWrites";
 import { newId } from "../../device/newId";
-import { dateOrElse, type RouteProps, type Routes } from "../../navigation/routes";
-import { assignTask, type TaskValues } from "../../queries/taskWrites";
-import { useToday, useWorkspace } from "../../session/SessionContext";
+import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
+import { dateOrElse, type RouteProps, type Routes } from "../common/routes";
 import { shieldScreen } from "../common/TapShield";
 import { showToast } from "../common/Toast";
 import { type Choices, TaskChoices } from "./TaskChoices";

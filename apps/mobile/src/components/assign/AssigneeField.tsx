@@ -1,8 +1,8 @@
 import type { Member } from "@shiftpoints/contract";
 import { useMemo, useState } from "react";
 
-import { checkTeam } from "../../queries/team";
-import { useAtWork } from "../../session/SessionContext";
+import { checkTeam } from "../../data/writes/team";
+import { useAtWork } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
 import { PickerField } from "../common/PickerField";
 import { SearchPicker } from "../common/SearchPicker";

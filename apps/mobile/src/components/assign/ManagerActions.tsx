@@ -5,11 +5,11 @@ import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { View } from "react-native";
 
-import { deleteTask, reopenTask } from "../../queries/taskWrites";
-import { teamResource } from "../../queries/team";
-import { useResource } from "../../queries/useResource";
-import { useWrite } from "../../queries/useWrite";
-import { useAtWork, useWorkspace } from "../../session/SessionContext";
+import { deleteTask, reopenTask } from "../../data/writes/taskWrites";
+import { teamResource } from "../../data/writes/team";
+import { useAtWork, useWorkspace } from "../../hooks/SessionContext";
+import { useResource } from "../../hooks/useResource";
+import { useWrite } from "../../hooks/useWrite";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";

@@ -1,10 +1,10 @@
 import type { Member, TaskType } from "@shiftpoints/contract";
 import type { ReactNode } from "react";
 
-import { taskTypesResource } from "../../queries/taskTypes";
-import { useResource } from "../../queries/useResource";
-import { useTeam } from "../../queries/useTeam";
-import { useWorkspace } from "../../session/SessionContext";
+import { taskTypesResource } from "../../data/writes/taskTypes";
+import { useWorkspace } from "../../hooks/SessionContext";
+import { useResource } from "../../hooks/useResource";
+import { useTeam } from "../../hooks/useTeam";
 import { t } from "../../strings/i18n";
 import { Screen } from "../common/Screen";
 import { NotLoaded } from "../refresh/NotLoaded";

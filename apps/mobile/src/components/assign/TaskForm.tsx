@@ -4,11 +4,11 @@ import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { View } from "react-native";
 
-import { DateField, TimeField } from "../../device/DateTimeFields";
-import { useToday } from "../../session/SessionContext";
+import { useToday } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { ChoiceChips } from "../common/ChoiceChips";
+import { DateField, TimeField } from "../common/DateTimeFields";
 import { FormField } from "../common/FormField";
 import { Screen } from "../common/Screen";
 import { useLargeText } from "../common/useLargeText";

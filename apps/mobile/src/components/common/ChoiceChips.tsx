@@ -1,8 +1,8 @@
 import Check from "lucide-react-native/icons/check";
 import { Pressable, View } from "react-native";
 
-import { onSpaceBar } from "../../device/spaceBar";
 import { Icon } from "./Icon";
+import { onSpaceBar } from "./spaceBar";
 import { Text } from "./Text";
 import { Field, type FieldProps } from "./TextField";
 

@@ -1,7 +1,7 @@
-import { openSettings } from "../../device/systemSettings";
 import { t } from "../../strings/i18n";
 import { Banner } from "./Banner";
 import { Button } from "./Button";
+import { openSettings } from "./systemSettings";
 
 /** Says what a denied permission prevents, and leads to where it can be given. */
 export function PermissionBanner({ message }: { message: string }) {

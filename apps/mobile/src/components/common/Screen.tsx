@@ -1,15 +1,16 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
-import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Platform, ScrollView, View } from "react-native";
+import { createContext, type ReactNode, useContext } from "react";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { t } from "../../strings/i18n";
 import { CONTENT_WIDTH } from "../../theme/theme";
-import { PageNoticeHost } from "../notifications/PageNoticeHost";
-import { OutboxBar } from "../outbox/OutboxBar";
 import { IconButton } from "./Button";
 import { Text } from "./Text";
+
+/** What the app shows on every screen, whichever it is. */
+export const FrameParts = createContext<{ underHeader?: ReactNode; aboveFooter?: ReactNode }>({});
 
 export type ScreenProps = {
   title: string;
@@ -26,6 +27,7 @@ export type ScreenProps = {
 export function ScreenFrame({ title, subtitle, action, footer, children }: ScreenProps) {
   const navigation = useNavigation();
   const route = useRoute();
+  const { underHeader, aboveFooter } = useContext(FrameParts);
   const { top, bottom, left, right } = useSafeAreaInsets();
   const state = navigation.getState();
   const isTab = state?.type === "tab";
@@ -57,9 +59,9 @@ export function ScreenFrame({ title, subtitle, action, footer, children }: Scree
           </View>
           {action}
         </View>
-        <OutboxBar />
+        {underHeader}
         {children}
-        {Platform.OS === "web" && <PageNoticeHost />}
+        {aboveFooter}
         {footer ? (
           <View className="border-t border-line bg-surface">
             <View className={`gap-2 px-4 py-3 ${CONTENT_WIDTH}`}>{footer}</View>

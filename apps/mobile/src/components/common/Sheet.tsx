@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { Modal, Pressable, ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { SlideUp } from "../../device/SlideUp";
 import { CONTENT_WIDTH } from "../../theme/theme";
+import { SlideUp } from "./SlideUp";
 import { TapShield } from "./TapShield";
 import { Heading } from "./Text";
 

@@ -1,7 +1,7 @@
 import { Pressable, View } from "react-native";
 
-import { SwitchMark } from "../../device/SwitchMark";
-import { onSpaceBar } from "../../device/spaceBar";
+import { SwitchMark } from "./SwitchMark";
+import { onSpaceBar } from "./spaceBar";
 import { Text } from "./Text";
 
 type Props = { label: string; hint?: string; value: boolean; onChange: (value: boolean) => void };

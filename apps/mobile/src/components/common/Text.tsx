@@ -1,4 +1,4 @@
-import { BareText, type BareTextProps } from "../../device/BareText";
+import { BareText, type BareTextProps } from "./BareText";
 
 const VARIANTS = {
   display: "font-strong text-5xl leading-tight",

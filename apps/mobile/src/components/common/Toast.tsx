@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
 
-import { SlideUp } from "../../device/SlideUp";
+import { SlideUp } from "./SlideUp";
 import { Text } from "./Text";
 import { useAnnouncement } from "./useAnnouncement";
 

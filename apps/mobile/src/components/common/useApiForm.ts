@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { type DefaultValues, type FieldValues, type Path, useForm } from "react-hook-form";
 import type * as z from "zod";
 
-import { useWrite } from "../../queries/useWrite";
+import { useWrite } from "../../hooks/useWrite";
 
 /** A form checked by the server's own schema. Errors go beside their fields; typed text stays. */
 export function useApiForm<Typed extends FieldValues, Valid extends FieldValues>(

@@ -2,19 +2,19 @@ import type { Week } from "@shiftpoints/contract";
 import { addDays } from "@shiftpoints/rules";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 
-import { dateOrElse, type RouteProps } from "../../navigation/routes";
-import { useWeek } from "../../queries/useDays";
-import { useNeighbourWeeks } from "../../queries/useNeighbourWeeks";
-import { useAtWork, useToday } from "../../session/SessionContext";
+import { useAtWork, useToday } from "../../hooks/SessionContext";
+import { useWeek } from "../../hooks/useDays";
+import { useNeighbourWeeks } from "../../hooks/useNeighbourWeeks";
 import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
 import { DateStepper } from "../common/DateStepper";
 import { EmptyState } from "../common/EmptyState";
+import { MemberName } from "../common/MemberName";
+import { dateOrElse, type RouteProps } from "../common/routes";
+import { taskList } from "../common/taskList";
 import { describeTaskChanges } from "../refresh/describeTaskChanges";
 import { RefreshScreen } from "../refresh/RefreshScreen";
-import { taskList } from "../task/taskList";
-import { MemberName } from "../team/MemberName";
 import { DaySummary } from "./DaySummary";
 
 export function DayScreen({ route, navigation }: RouteProps<"Day">) {

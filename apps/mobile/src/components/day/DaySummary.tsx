@@ -3,15 +3,15 @@ import { DAILY_BONUS, type LocalDate, sumBy } from "@shiftpoints/rules";
 import Star from "lucide-react-native/icons/star";
 import { View } from "react-native";
 
-import { useTextScale } from "../../device/textScale";
 import { dotted, percent } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Card } from "../common/Card";
+import { describeShift } from "../common/describeShift";
 import { Icon } from "../common/Icon";
 import { Ring } from "../common/Ring";
 import { Text } from "../common/Text";
+import { useTextScale } from "../common/textScale";
 import { useLargeText } from "../common/useLargeText";
-import { describeShift } from "./describeShift";
 
 function describeWorkLeft({ tasks }: ShownDay): string | null {
   const open = tasks.filter((task) => task.status === "assigned");

@@ -2,9 +2,9 @@ import { localTime } from "@shiftpoints/contract";
 import type { LocalTime } from "@shiftpoints/rules";
 import { useState } from "react";
 
-import { TimeField } from "../../device/DateTimeFields";
 import { t } from "../../strings/i18n";
 import { Card } from "../common/Card";
+import { TimeField } from "../common/DateTimeFields";
 import { PermissionBanner } from "../common/PermissionBanner";
 import { Screen } from "../common/Screen";
 import { SwitchRow } from "../common/SwitchRow";

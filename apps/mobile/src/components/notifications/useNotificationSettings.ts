@@ -1,11 +1,11 @@
 import type { PrefsChangeRequest } from "@shiftpoints/contract";
 import { useEffect, useState } from "react";
 
-import { causeOf } from "../../api/apiError";
+import { causeOf } from "../../data/http/apiError";
 import { onForeground } from "../../device/foreground";
 import { pushService } from "../../device/pushService";
-import { usePrefs } from "../../queries/usePrefs";
-import { useWorkspace } from "../../session/SessionContext";
+import { useWorkspace } from "../../hooks/SessionContext";
+import { usePrefs } from "../../hooks/usePrefs";
 import { t } from "../../strings/i18n";
 import { showToast } from "../common/Toast";
 

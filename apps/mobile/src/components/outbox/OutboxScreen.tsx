@@ -4,9 +4,10 @@ import CloudCheck from "lucide-react-native/icons/cloud-check";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { useWrite } from "../../queries/useWrite";
-import { session } from "../../session/appSession";
-import { useSignedIn } from "../../session/SessionContext";
+import { session } from "../../data/session/appSession";
+import { useSignedIn } from "../../hooks/SessionContext";
+import { useOutbox } from "../../hooks/useOutbox";
+import { useWrite } from "../../hooks/useWrite";
 import { moment } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
@@ -16,7 +17,6 @@ import { confirm } from "../common/ConfirmSheet";
 import { EmptyState } from "../common/EmptyState";
 import { Screen } from "../common/Screen";
 import { Heading, Text } from "../common/Text";
-import { useOutbox } from "./useOutbox";
 
 function ActionCard({ action, children }: { action: PendingAction; children: ReactNode }) {
   const { title, note, completedAt, timeZone, refusal } = action;

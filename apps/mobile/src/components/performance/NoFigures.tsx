@@ -2,7 +2,7 @@ import type { Period } from "@shiftpoints/rules";
 import ChartLine from "lucide-react-native/icons/chart-line";
 import Coffee from "lucide-react-native/icons/coffee";
 
-import { useWorkspace } from "../../session/SessionContext";
+import { useWorkspace } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";

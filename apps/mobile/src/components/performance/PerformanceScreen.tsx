@@ -2,10 +2,10 @@ import type { StatsSource } from "@shiftpoints/contract";
 import { memo } from "react";
 import { useStore } from "zustand";
 
-import { statsResource } from "../../queries/stats";
-import { type ShownStats, usePeriodStats } from "../../queries/usePeriodStats";
-import { useResource } from "../../queries/useResource";
-import { useWorkspace } from "../../session/SessionContext";
+import { statsResource } from "../../data/answers/stats";
+import { useWorkspace } from "../../hooks/SessionContext";
+import { type ShownStats, usePeriodStats } from "../../hooks/usePeriodStats";
+import { useResource } from "../../hooks/useResource";
 import { t } from "../../strings/i18n";
 import { RefreshScreen } from "../refresh/RefreshScreen";
 import { BestDays } from "./BestDays";

@@ -2,7 +2,7 @@ import { PERIODS } from "@shiftpoints/rules";
 import { Pressable, View } from "react-native";
 import { useStore } from "zustand";
 
-import { useWorkspace } from "../../session/SessionContext";
+import { useWorkspace } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
 import { Text } from "../common/Text";
 import { useLargeText } from "../common/useLargeText";

@@ -8,7 +8,7 @@ import Lock from "lucide-react-native/icons/lock";
 import Trophy from "lucide-react-native/icons/trophy";
 import { View } from "react-native";
 
-import { useToday, useWorkspace } from "../../session/SessionContext";
+import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { dateRange } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { type Glyph, Icon } from "../common/Icon";

@@ -3,8 +3,8 @@ import Camera from "lucide-react-native/icons/camera";
 import Images from "lucide-react-native/icons/images";
 import { Image, View } from "react-native";
 
-import { useOwnPhoto } from "../../queries/photo";
-import { useAtWork } from "../../session/SessionContext";
+import { useAtWork } from "../../hooks/SessionContext";
+import { useOwnPhoto } from "../../hooks/usePhoto";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";

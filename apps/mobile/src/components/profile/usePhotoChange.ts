@@ -1,9 +1,9 @@
 import { useState } from "react";
 
+import { savePhoto } from "../../data/writes/photo";
 import { type PhotoSource, pickPhoto } from "../../device/photo";
-import { savePhoto } from "../../queries/photo";
-import { useWrite } from "../../queries/useWrite";
-import { useWorkspace } from "../../session/SessionContext";
+import { useWorkspace } from "../../hooks/SessionContext";
+import { useWrite } from "../../hooks/useWrite";
 import { t } from "../../strings/i18n";
 import { showToast } from "../common/Toast";
 

@@ -1,7 +1,7 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 
-import { causeOf, Unreachable } from "../../api/apiError";
+import { causeOf, Unreachable } from "../../data/http/apiError";
 import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";

@@ -3,14 +3,14 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { type ReactElement, type ReactNode, useDeferredValue, useMemo } from "react";
 import { FlatList, View } from "react-native";
 
-import { causeOf, Unreachable } from "../../api/apiError";
-import { PullControl } from "../../device/PullControl";
-import type { Live } from "../../queries/useResource";
-import { useToday, useWorkspace } from "../../session/SessionContext";
+import { causeOf, Unreachable } from "../../data/http/apiError";
+import { useToday, useWorkspace } from "../../hooks/SessionContext";
+import type { Live } from "../../hooks/useResource";
 import { moment } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { CONTENT_WIDTH } from "../../theme/theme";
 import { Button } from "../common/Button";
+import { PullControl } from "../common/PullControl";
 import { ScreenFrame, type ScreenProps } from "../common/Screen";
 import { Text } from "../common/Text";
 import { useAnnouncement } from "../common/useAnnouncement";

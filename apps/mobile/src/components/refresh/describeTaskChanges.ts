@@ -1,6 +1,6 @@
 import type { Task } from "@shiftpoints/contract";
 
-import { changesBetween } from "../../queries/weekChanges";
+import { changesBetween } from "../../data/answers/weekChanges";
 import { t } from "../../strings/i18n";
 
 const completedIds = (tasks: readonly Task[]) =>

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-import type { Live } from "../../queries/useResource";
+import type { Live } from "../../hooks/useResource";
 import { t } from "../../strings/i18n";
 
 const FINDING_SHOWN_MS = 8000;

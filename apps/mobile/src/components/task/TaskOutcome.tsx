@@ -1,13 +1,13 @@
 import type { ShownTask } from "@shiftpoints/pending-actions";
 import { wasSentLater } from "@shiftpoints/rules";
 
-import { useAtWork, useToday } from "../../session/SessionContext";
+import { useAtWork, useToday } from "../../hooks/SessionContext";
 import { moment, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Card } from "../common/Card";
+import { useIsHeldUp } from "../common/StatusChips";
 import { Text } from "../common/Text";
-import { useIsHeldUp } from "./StatusChips";
 
 /** What became of a task, and so why it can or cannot be completed. */
 export function TaskOutcome({ task }: { task: ShownTask }) {

@@ -2,14 +2,14 @@ import type { ShownTask } from "@shiftpoints/pending-actions";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { useToday } from "../../session/SessionContext";
+import { useToday } from "../../hooks/SessionContext";
 import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Card } from "../common/Card";
+import { StatusChips, useIsHeldUp } from "../common/StatusChips";
 import { Heading, Text } from "../common/Text";
 import { TypeLabel } from "../common/TypeLabel";
 import { useLargeText } from "../common/useLargeText";
-import { StatusChips, useIsHeldUp } from "./StatusChips";
 
 function Fact({ label, children }: { label: string; children: ReactNode }) {
   return (

@@ -8,7 +8,7 @@ import {
 import { useState } from "react";
 
 import { buzzSuccess } from "../../device/haptics";
-import { useWorkspace } from "../../session/SessionContext";
+import { useWorkspace } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
 import { confirm } from "../common/ConfirmSheet";
 import { showToast } from "../common/Toast";

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-import { useSignedIn } from "../../session/SessionContext";
+import { useSignedIn } from "../../hooks/SessionContext";
 
 /** The note being typed for a task. Every change is stored, so it survives a restart. */
 export function useNoteDraft(taskId: string) {

@@ -7,7 +7,7 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { shareText } from "../../device/share";
-import { useAtWork, useToday } from "../../session/SessionContext";
+import { useAtWork, useToday } from "../../hooks/SessionContext";
 import { moment } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";

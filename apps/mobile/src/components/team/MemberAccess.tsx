@@ -1,9 +1,9 @@
 import type { Member, MemberChangeRequest } from "@shiftpoints/contract";
 import { View } from "react-native";
 
-import { changeMember } from "../../queries/team";
-import { useWrite } from "../../queries/useWrite";
-import { useAtWork } from "../../session/SessionContext";
+import { changeMember } from "../../data/writes/team";
+import { useAtWork } from "../../hooks/SessionContext";
+import { useWrite } from "../../hooks/useWrite";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";

@@ -1,14 +1,14 @@
 import type { ShiftHours } from "@shiftpoints/rules";
 import { View } from "react-native";
 
-import { TimeField } from "../../device/DateTimeFields";
 import { weekdayName } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Card } from "../common/Card";
+import { TimeField } from "../common/DateTimeFields";
+import { describeShift } from "../common/describeShift";
 import { SwitchRow } from "../common/SwitchRow";
 import { Heading, Text } from "../common/Text";
 import { useLargeText } from "../common/useLargeText";
-import { describeShift } from "../day/describeShift";
 import { isTime, type ShiftDay, type ShiftEditing } from "./useShiftEditor";
 
 const ENDS: (keyof ShiftHours)[] = ["start", "end"];

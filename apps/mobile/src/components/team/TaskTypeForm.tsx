@@ -2,8 +2,8 @@ import { LIMITS, type TaskType, taskTypeRequest } from "@shiftpoints/contract";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
 
-import { saveTaskType } from "../../queries/taskTypes";
-import { useWorkspace } from "../../session/SessionContext";
+import { saveTaskType } from "../../data/writes/taskTypes";
+import { useWorkspace } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";

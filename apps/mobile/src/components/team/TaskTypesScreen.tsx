@@ -4,9 +4,9 @@ import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { View } from "react-native";
 
-import { taskTypesResource } from "../../queries/taskTypes";
-import { useResource } from "../../queries/useResource";
-import { useWorkspace } from "../../session/SessionContext";
+import { taskTypesResource } from "../../data/writes/taskTypes";
+import { useWorkspace } from "../../hooks/SessionContext";
+import { useResource } from "../../hooks/useResource";
 import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
 import { PressableCard } from "../common/Card";

@@ -7,12 +7,12 @@ import UserPlus from "lucide-react-native/icons/user-plus";
 import { useState } from "react";
 import { View } from "react-native";
 
-import { taskTypesResource } from "../../queries/taskTypes";
-import { checkTeam, createInvite } from "../../queries/team";
-import { useResource } from "../../queries/useResource";
-import { useTeam } from "../../queries/useTeam";
-import { useWrite } from "../../queries/useWrite";
-import { useAtWork, useToday } from "../../session/SessionContext";
+import { taskTypesResource } from "../../data/writes/taskTypes";
+import { checkTeam, createInvite } from "../../data/writes/team";
+import { useAtWork, useToday } from "../../hooks/SessionContext";
+import { useResource } from "../../hooks/useResource";
+import { useTeam } from "../../hooks/useTeam";
+import { useWrite } from "../../hooks/useWrite";
 import { dateRange, dotted } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";

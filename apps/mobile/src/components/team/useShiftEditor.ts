@@ -2,9 +2,9 @@ import { localTime, type Member } from "@shiftpoints/contract";
 import type { ShiftHours } from "@shiftpoints/rules";
 import { useState } from "react";
 
-import { saveShifts } from "../../queries/team";
-import { useWrite } from "../../queries/useWrite";
-import { useWorkspace } from "../../session/SessionContext";
+import { saveShifts } from "../../data/writes/team";
+import { useWorkspace } from "../../hooks/SessionContext";
+import { useWrite } from "../../hooks/useWrite";
 import { t } from "../../strings/i18n";
 import { showToast } from "../common/Toast";
 import { useLeaveGuard } from "../common/useLeaveGuard";

@@ -2,13 +2,13 @@ import { isOvernight, weekdayOf } from "@shiftpoints/rules";
 import Moon from "lucide-react-native/icons/moon";
 import { Pressable, View } from "react-native";
 
-import { spokenAs } from "../../device/spokenAs";
-import { useTextScale } from "../../device/textScale";
 import { dayOfMonth, shortWeekday } from "../../strings/format";
 import { t } from "../../strings/i18n";
+import { describeShift } from "../common/describeShift";
 import { Icon } from "../common/Icon";
+import { spokenAs } from "../common/spokenAs";
 import { Text } from "../common/Text";
-import { describeShift } from "../day/describeShift";
+import { useTextScale } from "../common/textScale";
 import { DayRing, DayYield } from "./DayParts";
 import { type DayFacts, describeDay } from "./describeDay";
 

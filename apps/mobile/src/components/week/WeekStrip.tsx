@@ -3,9 +3,9 @@ import { datesOfWeek, type LocalDate, weekdayOf } from "@shiftpoints/rules";
 import { useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 
-import { Swipe } from "../../device/Swipe";
-import { useToday, useWorkspace } from "../../session/SessionContext";
+import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { CARD_SHADOW } from "../../theme/theme";
+import { Swipe } from "../common/Swipe";
 import { useLargeText } from "../common/useLargeText";
 import { DayCell } from "./DayCell";
 

@@ -1,9 +1,9 @@
 import { addDays, compareText, type LocalDate, weekStartOf } from "@shiftpoints/rules";
 
-import { dateOrElse } from "../../navigation/routes";
-import { useOwnDays, useWeek } from "../../queries/useDays";
-import { useNeighbourWeeks } from "../../queries/useNeighbourWeeks";
-import { useToday } from "../../session/SessionContext";
+import { useToday } from "../../hooks/SessionContext";
+import { useOwnDays, useWeek } from "../../hooks/useDays";
+import { useNeighbourWeeks } from "../../hooks/useNeighbourWeeks";
+import { dateOrElse } from "../common/routes";
 
 export type WeekChoice = {
   memberId?: string;

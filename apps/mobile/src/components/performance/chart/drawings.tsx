@@ -2,9 +2,9 @@
 import { memo } from "react";
 import Svg, { G } from "react-native-svg";
 
-import { VictoryBar, VictoryLine, VictoryScatter } from "../../../device/victory";
 import { usePalette } from "../../../theme/theme";
 import { type Plot, STROKES, type Stroke, type Values } from "./plot";
+import { VictoryBar, VictoryLine, VictoryScatter } from "./victory";
 
 type Size = { width: number; height: number };
 type Datum = { x: number; y: number | null };

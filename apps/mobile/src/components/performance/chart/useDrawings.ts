@@ -1,6 +1,6 @@
 import { startTransition, useEffect, useState } from "react";
 
-import { useWorkspace } from "../../../session/SessionContext";
+import { useWorkspace } from "../../../hooks/SessionContext";
 
 export type Drawings = typeof import("./drawings");
 

@@ -1,0 +1,9 @@
+import { teamResource } from "../../data/writes/team";
+import { useResource } from "../../hooks/useResource";
+import { Heading } from "./Text";
+
+/** Whose work a manager is looking at. */
+export function MemberName({ memberId }: { memberId: string }) {
+  const member = useResource(teamResource).data?.members.find(({ userId }) => userId === memberId);
+  return member ? <Heading>{member.displayName}</Heading> : null;
+}

@@ -1,0 +1,27 @@
+import type { ShownTask } from "@shiftpoints/pending-actions";
+import Check from "lucide-react-native/icons/check";
+import Circle from "lucide-react-native/icons/circle";
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import X from "lucide-react-native/icons/x";
+
+import { useHeldUpCount } from "../../hooks/useOutbox";
+import { t } from "../../strings/i18n";
+import { Chip } from "./Chip";
+
+const LOOKS = {
+  assigned: { tone: "muted", glyph: Circle },
+  completed: { tone: "success", glyph: Check },
+  missed: { tone: "danger", glyph: X },
+} as const;
+
+export const useIsHeldUp = ({ unsent }: ShownTask): boolean =>
+  useHeldUpCount(unsent ? [unsent] : []) > 0;
+
+export function StatusChips({ task, isHeldUp }: { task: ShownTask; isHeldUp: boolean }) {
+  return (
+    <>
+      <Chip label={t(`task.status.${task.status}`)} {...LOOKS[task.status]} />
+      {isHeldUp && <Chip label={t("outbox.waitingToSend")} tone="accent" glyph={CloudUpload} />}
+    </>
+  );
+}

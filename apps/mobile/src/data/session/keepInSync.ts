@@ -1,0 +1,80 @@
+import { isWaiting, type PendingAction } from "@shiftpoints/pending-actions";
+import { dateAt, MINUTE_MS, nextMidnight } from "@shiftpoints/rules";
+
+import type { Http } from "../http/http";
+import type { Subscribe } from "../../device/ports";
+import type { Workspace } from "./workspace";
+
+/** A completion that is sent within this moment never reads "Waiting to send". */
+const SENDING_GRACE_MS = 1500;
+
+const graceEndOf = (action: PendingAction) => Date.parse(action.completedAt) + SENDING_GRACE_MS;
+
+export const isHeldUp = (action: PendingAction, now: number): boolean =>
+  isWaiting(action) && (action.tries > 0 || now >= graceEndOf(action));
+
+/**
+ * Runs a workspace while the app is open: moves the time on the screens, retries the queue, and
+ * refreshes at the start, at the company's midnight and whenever one of `wakers` fires.
+ */
+export function keepInSync(workspace: Workspace, { connection }: Http, wakers: Subscribe[]) {
+  const { account, zone, shownTime } = workspace;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function scheduleTick() {
+    const now = workspace.now();
+    const moments = account.queue
+      .list()
+      .filter(isWaiting)
+      .map((action) => action.nextTryAt ?? graceEndOf(action));
+    // What is overdue is being sent; if that goes wrong unrecorded, the minute's tick tries again.
+    const ahead = [...moments, nextMidnight(now, zone), now + MINUTE_MS].filter((at) => at > now);
+    clearTimeout(timer);
+    timer = setTimeout(tick, Math.min(...ahead) - now);
+  }
+
+  /** Gives whether the date has moved. */
+  function showTime() {
+    const dateShown = dateAt(shownTime.getState(), zone);
+    shownTime.setState(workspace.now(), true);
+    scheduleTick();
+    return dateShown !== workspace.today();
+  }
+
+  function tick() {
+    if (showTime()) return workspace.refresh();
+    if (account.queue.list().some(isWaiting)) workspace.sendQueue();
+    // The system says nothing when a server that was down is back.
+    if (connection.getState().isOffline) workspace.checkAccount().catch(() => undefined);
+  }
+
+  function wake() {
+    showTime();
+    workspace.refresh();
+  }
+
+  const stops = [
+    ...wakers.map((subscribe) => subscribe(wake)),
+    account.actions.subscribe(scheduleTick),
+    connection.subscribe((current, before) => {
+      if (current.comebacks > before.comebacks) {
+        workspace.sendQueue({ urge: true });
+        workspace.catchUp();
+      }
+      // Every answer carries the server's time, which may show that our clock was off.
+      if (Math.abs(workspace.now() - shownTime.getState()) > MINUTE_MS && showTime()) {
+        workspace.catchUp();
+      }
+    }),
+  ];
+
+  showTime();
+  workspace.restoreRecentWeeks();
+  workspace.sendQueue({ urge: true });
+  workspace.catchUp();
+
+  return () => {
+    clearTimeout(timer);
+    for (const stop of stops) stop();
+  };
+}

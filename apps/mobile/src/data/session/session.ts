@@ -1,0 +1,174 @@
+import type { Me, SignedIn } from "@shiftpoints/contract";
+import { Mutex } from "async-mutex";
+
+import { createHttp, noContent } from "../http/http";
+import { createServerClock } from "../http/serverClock";
+import { clearCaches, removeUnder } from "../cache/answerCache";
+import { storageKeys } from "../cache/storageKeys";
+import { meRequest } from "../answers/me";
+import { type Account, openAccount } from "./account";
+import type { Ports } from "../../device/ports";
+import { createSessionState } from "./sessionState";
+import { createStoredSignIn } from "./storedSignIn";
+import { openWorkspace } from "./workspace";
+
+export type { AtWork, SessionState } from "./sessionState";
+
+const ignore = () => undefined;
+
+const REMOVAL_CODES = ["membership_inactive", "no_membership"];
+
+const gistOf = ({ user, membership, company, wasRemoved }: Partial<Me>) =>
+  JSON.stringify([user, membership, company, Boolean(wasRemoved)]);
+
+/** Who is signed in on this phone, and every change of that, one at a time. */
+export function createSession(ports: Ports) {
+  const { storage, tokenStore, exclusive } = ports;
+  const clock = createServerClock(storage, ports.deviceNow);
+  const http = createHttp({ ...ports, clock });
+  const stored = createStoredSignIn(ports);
+  const changes = new Mutex();
+  let starting: Promise<void> | undefined;
+
+  const { state, current, enter, leave } = createSessionState((account, company) =>
+    openWorkspace({
+      ports,
+      clock,
+      account,
+      company,
+      checkAccount: () => checkAccount(account),
+      onAccessRefused: (code) => followRefusal(account, code).catch(ignore),
+    }),
+  );
+
+  function newAccount({ user }: Me, token?: string) {
+    const account: Account = openAccount({
+      ports,
+      http,
+      clock,
+      userId: user.id,
+      token,
+      readToken: () => stored.readToken(user.id),
+      onTokenRefused: (refused) => changeFor(account, () => expire(refused)).catch(ignore),
+    });
+    return account;
+  }
+
+  /** Makes a change on behalf of `account`, unless someone else has signed in by its turn. */
+  const changeFor = (account: Account, change: () => Promise<void>) =>
+    changes.runExclusive(() => (account.isOpen() ? change() : undefined));
+
+  const clearOtherCaches = () =>
+    clearCaches(storage, exclusive, current().workspace?.cachePrefix).catch(ignore);
+
+  const clearLeftovers = () => Promise.all([tokenStore.clear().catch(ignore), clearOtherCaches()]);
+
+  /** Takes in what the server now says about the signed-in user. */
+  async function update(account: Account, me: Me) {
+    if (gistOf(me) === gistOf(current())) return;
+    await stored.writeMe(me).catch(ignore);
+    await enter(account, me);
+    await clearOtherCaches();
+  }
+
+  async function checkAccount(account: Account) {
+    const asked = current().workspace;
+    const { data } = await account.send(meRequest);
+    await changeFor(account, async () => {
+      // An answer from before she joined a company must not take her out of it again.
+      if (current().workspace === asked) await update(account, data);
+    });
+    return null;
+  }
+
+  async function followRefusal(account: Account, code: string) {
+    const { user } = current();
+    if (!user || !REMOVAL_CODES.includes(code)) return checkAccount(account);
+    const removed = { user, membership: null, company: null, wasRemoved: true };
+    return changeFor(account, () => update(account, removed));
+  }
+
+  /** Forgets the token and the cache. The queue stays, for when its owner signs in again. */
+  async function end(how: { hasExpired: boolean }) {
+    await stored.removeMe();
+    leave(how);
+    await clearLeftovers();
+  }
+
+  async function expire(refusedToken?: string) {
+    const me = await stored.readMe();
+    const token = me && (await stored.readToken(me.user.id));
+    // Another tab may have signed in meanwhile, and that sign-in is not this tab's to end.
+    if (me && token && token !== refusedToken) await enter(newAccount(me, token), me);
+    else await end({ hasExpired: true });
+  }
+
+  async function followStorage() {
+    const me = await stored.readMe();
+    if (!me) return leave({ hasExpired: false });
+    const { account } = current();
+    await enter(account?.userId === me.user.id ? account : newAccount(me), me);
+  }
+
+  async function open() {
+    await clock.load().catch(ignore);
+    try {
+      await followStorage();
+      // A kill during a sign-out can leave the token or part of a cache behind.
+      if (!current().account) await clearLeftovers();
+    } catch {
+      // Storage cannot be read. Nothing is cleared, so the next start may find her signed in.
+      leave({ hasExpired: false });
+    }
+  }
+
+  return {
+    state,
+    now: clock.now,
+    http,
+    checkAccount,
+
+    /** Opens the stored session without asking the server or the keychain. */
+    start() {
+      starting ??= changes.runExclusive(open);
+      return starting;
+    },
+
+    signInWith: ({ token, ...me }: SignedIn) =>
+      changes.runExclusive(async () => {
+        await stored.write(me, token);
+        await enter(newAccount(me, token), me);
+        await clearOtherCaches();
+      }),
+
+    /** For answers that change the user, her membership or her company. */
+    update: (account: Account, me: Me) => changeFor(account, () => update(account, me)),
+
+    /** Works offline. The token is then only forgotten, and expires on the server unused. */
+    signOut: (account: Account) =>
+      changeFor(account, async () => {
+        await removeUnder(storage, storageKeys.drafts(account.userId));
+        await end({ hasExpired: false });
+        const token = account.close();
+        if (!token) return;
+        const headers = { authorization: `Bearer ${token}` };
+        http
+          .send({ method: "POST", path: "/auth/sign-out", headers, schema: noContent })
+          .catch(ignore);
+      }),
+
+    /** Follows a write that another browser tab made, in the order made. */
+    followOtherTab: (key: string) =>
+      changes.runExclusive(async () => {
+        const { account, workspace } = current();
+        if (key === storageKeys.session) await followStorage();
+        else if (account && key.startsWith(storageKeys.queue(account.userId))) {
+          await account.queue.load();
+        } else if (workspace && key.startsWith(workspace.cachePrefix)) {
+          await workspace.answers.reread(key.slice(workspace.cachePrefix.length));
+        }
+      }),
+  };
+}
+
+export type Session = ReturnType<typeof createSession>;

@@ -1,0 +1,74 @@
+import {
+  type CreateCompanyRequest,
+  type JoinRequest,
+  joinedSchema,
+  type SignInRequest,
+  type SignUpRequest,
+  signedInSchema,
+  type User,
+} from "@shiftpoints/contract";
+
+import { ApiRefusal, isRefusal } from "../http/apiError";
+import { noContent } from "../http/http";
+import type { Account } from "../session/account";
+import type { Session } from "../session/session";
+
+const ignore = () => undefined;
+
+async function enterBy(session: Session, path: string, body: unknown) {
+  const { data } = await session.http.send({ method: "POST", path, body, schema: signedInSchema });
+  await session.signInWith(data);
+}
+
+export const signIn = (session: Session, body: SignInRequest) =>
+  enterBy(session, "/auth/sign-in", body);
+
+/** One form's tries at signing up. If one went unanswered, the taken address may be her own. */
+export function createSignUp(session: Session) {
+  let mayHaveAccount = false;
+  return async ({ displayName, ...credentials }: SignUpRequest) => {
+    try {
+      await enterBy(session, "/auth/sign-up", { displayName, ...credentials });
+    } catch (error) {
+      mayHaveAccount ||= !(error instanceof ApiRefusal) || error.status >= 500;
+      if (!mayHaveAccount || !isRefusal(error, 409)) throw error;
+      await signIn(session, credentials).catch((refusal) => {
+        throw isRefusal(refusal, 401) ? error : refusal;
+      });
+    }
+  };
+}
+
+type Caller = { account: Account; user: User };
+
+async function enterCompany(session: Session, caller: Caller, path: string, body: unknown) {
+  const { account, user } = caller;
+  try {
+    const { data } = await account.send({ method: "POST", path, body, schema: joinedSchema });
+    await session.update(account, { user, ...data });
+  } catch (error) {
+    // This try or an earlier one may have got her in, with its answer lost.
+    const check = session.checkAccount(account).catch(ignore);
+    if (error instanceof ApiRefusal) await check;
+    throw error;
+  }
+}
+
+export const joinCompany = (session: Session, caller: Caller, body: JoinRequest) =>
+  enterCompany(session, caller, "/join", body);
+
+export const createCompany = (session: Session, caller: Caller, body: CreateCompanyRequest) =>
+  enterCompany(session, caller, "/companies", body);
+
+export const askForResetLink = ({ http }: Session, body: { email: string }) =>
+  http.send({ method: "POST", path: "/auth/reset", body, schema: noContent });
+
+/** Sets the password, and leaves this phone signed out. */
+export async function resetPassword(session: Session, body: { token: string; password: string }) {
+  await session.http.send({ method: "POST", path: "/auth/reset/confirm", body, schema: noContent });
+  const state = session.state.getState();
+  if (!("account" in state)) return;
+  // Her own session has just expired, which keeps her draft notes. Anyone else's must be ended.
+  await session.checkAccount(state.account).catch(ignore);
+  await session.signOut(state.account);
+}

@@ -1,0 +1,53 @@
+import type { Day } from "@shiftpoints/contract";
+import { replaceEqualDeep } from "@tanstack/react-query";
+
+import type { Request } from "../http/http";
+import type { Workspace } from "../session/workspace";
+import type { Resource } from "../answers/resource";
+import { weekResource } from "../answers/week";
+
+/** Ways to write what the server said at `heardAt` into the answers that the phone holds. */
+export function amendments({ account, answers, weeks }: Workspace, heardAt: number) {
+  return {
+    resource: <Data>(resource: Resource<Data>, change: (data: Data) => Data) =>
+      answers.amend(resource, change, heardAt),
+
+    /** Changes days in every week in memory. `ownerId` is the user whose day it is. */
+    days: (change: (day: Day, ownerId: string) => Day) =>
+      Promise.all(
+        Object.values(weeks.getState()).map(({ start, memberId, days }) => {
+          const changeAll = (held: Day[]) =>
+            held.map((day) => change(day, memberId ?? account.userId));
+          if (replaceEqualDeep(days, changeAll(days)) === days) return undefined;
+          const resource = weekResource(start, memberId);
+          return answers.amend(
+            resource,
+            (week) => ({ ...week, days: changeAll(week.days) }),
+            heardAt,
+          );
+        }),
+      ),
+  };
+}
+
+export type Amend = ReturnType<typeof amendments>;
+
+/**
+ * Sends a manager's change and has `show` write its answer into what the phone holds, so that the
+ * next screen is right without waiting. Everything is then fetched again, also after a failure:
+ * a refusal shows that we are behind, and an unanswered change may have been made.
+ */
+export async function managerWrite<Data>(
+  workspace: Workspace,
+  request: Request<Data>,
+  show: (data: Data, amend: Amend) => Promise<unknown>,
+): Promise<Data> {
+  try {
+    const { data, serverTime } = await workspace.send(request);
+    // The change is made, even if the cache cannot take it.
+    await show(data, amendments(workspace, serverTime)).catch(() => undefined);
+    return data;
+  } finally {
+    workspace.refetchAll();
+  }
+}

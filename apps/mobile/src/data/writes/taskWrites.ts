@@ -1,0 +1,79 @@
+import {
+  type AssignTaskRequest,
+  type Task,
+  type TaskChangeRequest,
+  taskSchema,
+} from "@shiftpoints/contract";
+import { compareTasks } from "@shiftpoints/rules";
+
+import { isRefusal } from "../http/apiError";
+import { noContent, type Request } from "../http/http";
+import type { Workspace } from "../session/workspace";
+import { type Amend, amendments, managerWrite } from "./managerWrite";
+import { weekResource } from "../answers/week";
+
+export type TaskValues = Omit<AssignTaskRequest, "id">;
+
+/** Leaves the task in the one day that now holds it, or without `task` in none. */
+const place = (amend: Amend, id: string, task?: Task) =>
+  amend.days((day, ownerId) => {
+    const others = day.tasks.filter((each) => each.id !== id);
+    const isHome = task?.date === day.date && task.assigneeId === ownerId;
+    return { ...day, tasks: isHome ? [...others, task].sort(compareTasks) : others };
+  });
+
+function writeTask(workspace: Workspace, request: Omit<Request<Task>, "schema">) {
+  const { account, answers } = workspace;
+  return managerWrite(workspace, { ...request, schema: taskSchema }, async (task, amend) => {
+    const memberId = task.assigneeId === account.userId ? undefined : task.assigneeId;
+    await answers.restore(weekResource(task.date, memberId));
+    await place(amend, task.id, task);
+  });
+}
+
+const changeTask = (workspace: Workspace, id: string, body: TaskChangeRequest) =>
+  writeTask(workspace, { method: "PATCH", path: `/tasks/${id}`, body });
+
+const differences = (task: Record<string, unknown>, values: TaskValues) =>
+  Object.entries(values).filter(([field, value]) => task[field] !== value);
+
+/** Every try with one `id` ends in one task, with the values of the last. */
+export async function assignTask(workspace: Workspace, id: string, values: TaskValues) {
+  const body = { ...values, id };
+  const task = await writeTask(workspace, { method: "POST", path: "/tasks", body });
+  // An earlier try got through unanswered, and the form was edited since.
+  const change = differences(task, values);
+  return change.length === 0 ? task : changeTask(workspace, id, Object.fromEntries(change));
+}
+
+/**
+ * One form's tries at saving a task. Only what she changed is sent, so another manager's edit
+ * stands. A field once sent is sent again, since that try may have got through.
+ */
+export function createTaskEdit(workspace: Workspace, task: Task) {
+  const edited = new Set<string>();
+  return (values: TaskValues) => {
+    for (const [field] of differences(task, values)) edited.add(field);
+    const change = Object.entries(values).filter(([field]) => edited.has(field));
+    return changeTask(workspace, task.id, Object.fromEntries(change));
+  };
+}
+
+export const reopenTask = (workspace: Workspace, id: string) =>
+  writeTask(workspace, { method: "POST", path: `/tasks/${id}/reopen` });
+
+/** `onGone` is called before the task leaves the screens, so that its own can close first. */
+export async function deleteTask(workspace: Workspace, id: string, onGone: () => void) {
+  function show(amend: Amend) {
+    onGone();
+    return place(amend, id);
+  }
+  const request = { method: "DELETE", path: `/tasks/${id}`, schema: noContent } as const;
+  try {
+    await managerWrite(workspace, request, (_, amend) => show(amend));
+  } catch (error) {
+    // An earlier try, or another manager, has already deleted it.
+    if (!isRefusal(error, 404)) throw error;
+    await show(amendments(workspace, workspace.now()));
+  }
+}

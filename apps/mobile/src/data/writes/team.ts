@@ -1,0 +1,57 @@
+import {
+  inviteSchema,
+  type Member,
+  type MemberChangeRequest,
+  memberSchema,
+  type ShiftsRequest,
+  shiftsSchema,
+  type Team,
+  teamSchema,
+} from "@shiftpoints/contract";
+import { weekdayOf } from "@shiftpoints/rules";
+
+import type { Workspace } from "../session/workspace";
+import { type Amend, managerWrite } from "./managerWrite";
+import type { Resource } from "../answers/resource";
+
+/** The members, with this week's rates. For managers only. */
+export const teamResource: Resource<Team> = { key: "team", path: "/team", schema: teamSchema };
+
+/** People join and complete tasks at any moment, so no answer counts as fresh here. */
+export function checkTeam({ answers }: Workspace) {
+  // A failure is shown from the resource's own error.
+  answers.client.query({ ...answers.options(teamResource), staleTime: 0 }).catch(() => undefined);
+}
+
+export async function createInvite({ send }: Workspace) {
+  const { data } = await send({ method: "POST", path: "/invites", body: {}, schema: inviteSchema });
+  return data;
+}
+
+const showMember = (amend: Amend, userId: string, change: Partial<Member>) =>
+  amend.resource(teamResource, (team) => ({
+    ...team,
+    members: team.members.map((held) => (held.userId === userId ? { ...held, ...change } : held)),
+  }));
+
+export const changeMember = (workspace: Workspace, userId: string, body: MemberChangeRequest) =>
+  managerWrite(
+    workspace,
+    { method: "PATCH", path: `/team/${userId}`, body, schema: memberSchema },
+    (member, amend) => showMember(amend, userId, member),
+  );
+
+export const saveShifts = (workspace: Workspace, body: ShiftsRequest) =>
+  managerWrite(
+    workspace,
+    { method: "PUT", path: "/shifts", body, schema: shiftsSchema },
+    ({ shifts }, amend) =>
+      Promise.all([
+        showMember(amend, body.userId, { shifts }),
+        amend.days((day, ownerId) => {
+          if (ownerId !== body.userId) return day;
+          const shift = shifts.find(({ weekday }) => weekday === weekdayOf(day.date));
+          return { ...day, shift: shift ? { start: shift.start, end: shift.end } : null };
+        }),
+      ]),
+  );

@@ -1,0 +1,16 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import { backendAddress } from "./backendAddress";
+import { newId } from "./newId";
+import type { Ports } from "./ports";
+import { exclusive } from "./tabs";
+import { tokenStore } from "./tokenStore";
+
+export const devicePorts: Ports = {
+  baseUrl: backendAddress,
+  storage: AsyncStorage,
+  tokenStore,
+  exclusive,
+  deviceNow: () => Date.now(),
+  newId,
+};

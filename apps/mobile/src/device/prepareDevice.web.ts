@@ -1,5 +1,0 @@
-import "./withoutEval";
-
-import { keepAppCurrent } from "./keepAppCurrent";
-
-if (!__DEV__) keepAppCurrent();

@@ -1,0 +1,34 @@
+import type { Day } from "@shiftpoints/contract";
+import { layOverDays, type ShownDay } from "@shiftpoints/pending-actions";
+import type { LocalDate } from "@shiftpoints/rules";
+import { useMemo } from "react";
+import { useStore } from "zustand";
+
+import { ownDaysOf } from "../data/answers/knownWeeks";
+import { weekResource } from "../data/answers/week";
+import { useToday, useWorkspace } from "./SessionContext";
+import { useResource } from "./useResource";
+
+const NO_DAYS: Day[] = [];
+
+/** Days as they are shown: unsent completions laid over them, statuses as of today. */
+function useShownDays(days: readonly Day[]): ShownDay[] {
+  const { account, now, zone } = useWorkspace();
+  const actions = useStore(account.actions);
+  const today = useToday();
+  // biome-ignore lint/correctness/useExhaustiveDependencies: statuses change when the date does
+  return useMemo(() => layOverDays(days, actions, now(), zone), [days, actions, now, zone, today]);
+}
+
+/** The week that holds `date`: the user's own, or for a manager a member's. */
+export function useWeek(date: LocalDate, memberId?: string) {
+  // A member works on another phone, so a copy of her week is never known to be fresh.
+  const live = useResource(weekResource(date, memberId), memberId ? "always" : true);
+  return { live, days: useShownDays(live.data?.days ?? NO_DAYS) };
+}
+
+/** All of the user's own days that the phone has in memory, in no particular order. */
+export function useOwnDays(): ShownDay[] {
+  const weeks = useStore(useWorkspace().weeks);
+  return useShownDays(useMemo(() => ownDaysOf(weeks), [weeks]));
+}

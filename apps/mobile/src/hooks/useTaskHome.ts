@@ -1,0 +1,51 @@
+import { taskSchema } from "@shiftpoints/contract";
+import { compareText } from "@shiftpoints/rules";
+import { useQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
+import { useStore } from "zustand";
+
+import type { KnownWeek } from "../data/answers/knownWeeks";
+import { type WeekAddress, weekAddressOf, weekResource } from "../data/answers/week";
+import type { Workspace } from "../data/session/workspace";
+import { useWorkspace } from "./SessionContext";
+
+/** The week that holds the task. One that was moved may be in two; the later state counts. */
+function findHome(weeks: Record<string, KnownWeek>, taskId: string): WeekAddress | undefined {
+  const holders = Object.values(weeks).flatMap((week) =>
+    week.days.flatMap((day) =>
+      day.tasks.filter((task) => task.id === taskId).map((task) => ({ week, task })),
+    ),
+  );
+  return holders.sort((a, b) => compareText(b.task.updatedAt, a.task.updatedAt))[0]?.week;
+}
+
+/** Brings the task's week into memory: from storage if it is there, else from the server. */
+async function searchFor(taskId: string, { account, answers, cache, send, weeks }: Workspace) {
+  const stored = (await cache.keys()).flatMap((key) => weekAddressOf(key) ?? []);
+  await Promise.all(stored.map((week) => answers.restore(weekResource(week.start, week.memberId))));
+  if (findHome(weeks.getState(), taskId)) return null;
+
+  const path = `/tasks/${encodeURIComponent(taskId)}`;
+  const { data: task } = await send({ method: "GET", path, schema: taskSchema });
+  const memberId = task.assigneeId === account.userId ? undefined : task.assigneeId;
+  await answers.pull(weekResource(task.date, memberId));
+  return null;
+}
+
+/** Where a task lives. Opened from a list it is known at once; from a link it is searched for. */
+export function useTaskHome(taskId: string) {
+  const workspace = useWorkspace();
+  const weeks = useStore(workspace.weeks);
+  const home = useMemo(() => findHome(weeks, taskId), [weeks, taskId]);
+  const search = useQuery(
+    {
+      queryKey: ["search", taskId],
+      queryFn: () => searchFor(taskId, workspace),
+      enabled: !home,
+      staleTime: 0,
+      gcTime: 0,
+    },
+    workspace.answers.client,
+  );
+  return { home, error: search.error, searchAgain: () => search.refetch() };
+}

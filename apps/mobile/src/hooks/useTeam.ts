@@ -1,0 +1,33 @@
+import { useFocusEffect } from "@react-navigation/native";
+import type { Member } from "@shiftpoints/contract";
+import { poolDays, tallyDay } from "@shiftpoints/rules";
+import { useCallback, useMemo } from "react";
+
+import { checkTeam, teamResource } from "../data/writes/team";
+import { useAtWork, useToday } from "./SessionContext";
+import { useWeek } from "./useDays";
+import { useResource } from "./useResource";
+
+/**
+ * The team, checked whenever its screen comes into view. The manager's own figures are counted
+ * from her Week, so that the two agree while a completion of hers is unsent.
+ */
+export function useTeam() {
+  const { user, workspace } = useAtWork();
+  const today = useToday();
+  const live = useResource(teamResource);
+  const { days } = useWeek(live.data?.start ?? today);
+  useFocusEffect(useCallback(() => checkTeam(workspace), [workspace]));
+
+  const members = useMemo((): Member[] => {
+    const listed = live.data?.members ?? [];
+    if (days.length === 0) return listed;
+    const tallies = days.map((day) => tallyDay(day.date, day.tasks));
+    const { completed, counted, completionRate } = poolDays(tallies, today);
+    return listed.map((member) =>
+      member.userId === user.id ? { ...member, completed, counted, completionRate } : member,
+    );
+  }, [live.data, days, today, user.id]);
+
+  return { live, members };
+}

@@ -1,0 +1,38 @@
+import { useRef, useState } from "react";
+
+import { ApiRefusal, causeOf, Unreachable } from "../data/http/apiError";
+import { t } from "../strings/i18n";
+
+/** What to tell the user when a write that needs the server has failed. */
+const writeErrorOf = (error: unknown): string =>
+  error instanceof Unreachable
+    ? t("errors.needsConnection", { cause: causeOf(error) })
+    : causeOf(error);
+
+type WriteOptions = {
+  /** Shows the server's messages beside their fields, and says whether it could. */
+  onFieldErrors?: (fields: Record<string, string>) => boolean;
+};
+
+/** Runs writes other than a completion, one at a time. They need the network and say so. */
+export function useWrite({ onFieldErrors }: WriteOptions = {}) {
+  const [state, setState] = useState<{ isBusy: boolean; error?: string }>({ isBusy: false });
+  const isRunning = useRef(false);
+
+  async function run(write: () => Promise<unknown>) {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    setState({ isBusy: true });
+    try {
+      await write();
+      setState({ isBusy: false });
+    } catch (error) {
+      const isShown = error instanceof ApiRefusal && onFieldErrors?.(error.fields);
+      setState({ isBusy: false, error: isShown ? undefined : writeErrorOf(error) });
+    } finally {
+      isRunning.current = false;
+    }
+  }
+
+  return { ...state, run };
+}

@@ -1,0 +1,53 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import { Pressable, View } from "react-native";
+
+import { Icon } from "../components/common/Icon";
+import { Text } from "../components/common/Text";
+import { useSession } from "../hooks/SessionContext";
+import { useOutboxCounts } from "../hooks/useOutbox";
+import { dotted } from "../strings/format";
+import { t } from "../strings/i18n";
+import { CONTENT_WIDTH } from "../theme/theme";
+
+function Bar() {
+  const navigation = useNavigation();
+  const { isOffline, heldUp, refused } = useOutboxCounts();
+  const summary = dotted(
+    isOffline && t("outbox.offline"),
+    heldUp > 0 && t("outbox.waiting", { count: heldUp }),
+    refused > 0 && t("outbox.notAccepted", { count: refused }),
+  );
+  if (!summary) return null;
+
+  const sendingGlyph = isOffline ? CloudOff : CloudUpload;
+  return (
+    <View className={`${CONTENT_WIDTH} px-4 pb-2`}>
+      <Pressable
+        role="button"
+        aria-label={t("outbox.open", { summary })}
+        onPress={() => navigation.navigate("Outbox")}
+        className="min-h-12 flex-row items-center gap-2 rounded-xl bg-line px-3 py-1 active:opacity-70"
+      >
+        <Icon
+          glyph={refused > 0 ? CircleAlert : sendingGlyph}
+          color={refused > 0 ? "danger" : "muted"}
+        />
+        <Text variant="label" className="flex-1">
+          {summary}
+        </Text>
+        <Icon glyph={ChevronRight} />
+      </Pressable>
+    </View>
+  );
+}
+
+/** Says on every screen when the phone is offline or holds work, and opens the list of it. */
+export function OutboxBar() {
+  const isSignedIn = "account" in useSession();
+  const { name } = useRoute();
+  return isSignedIn && name !== "Outbox" ? <Bar /> : null;
+}

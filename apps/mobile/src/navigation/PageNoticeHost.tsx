@@ -1,0 +1,68 @@
+import { useIsFocused } from "@react-navigation/native";
+import Bell from "lucide-react-native/icons/bell";
+import X from "lucide-react-native/icons/x";
+import { useEffect } from "react";
+import { AppState, Pressable, View } from "react-native";
+import { useStore } from "zustand";
+
+import { IconButton } from "../components/common/Button";
+import { Icon } from "../components/common/Icon";
+import { Text } from "../components/common/Text";
+import { useLargeText } from "../components/common/useLargeText";
+import { dismissPageNotice, pageNotices, tappedNotice } from "../device/pageNotices";
+import type { Notice } from "../device/trayNotice";
+import { t } from "../strings/i18n";
+import { CONTENT_WIDTH } from "../theme/theme";
+
+const SHOWN_MS = 5000;
+const SHOWN_BEFORE_NEXT_MS = 2500;
+
+function open(notice: Notice) {
+  dismissPageNotice(notice);
+  tappedNotice.setState(notice, true);
+}
+
+function Notices() {
+  const [notice, next] = useStore(pageNotices);
+  const isCramped = useLargeText();
+  const shownMs = next ? SHOWN_BEFORE_NEXT_MS : SHOWN_MS;
+
+  useEffect(() => {
+    if (!notice) return;
+    const dismissIfSeen = () => AppState.currentState === "active" && dismissPageNotice(notice);
+    const timer = setInterval(dismissIfSeen, shownMs);
+    return () => clearInterval(timer);
+  }, [notice, shownMs]);
+
+  return (
+    <View role="log" aria-label={t("notifications.region")} className={`${CONTENT_WIDTH} px-4`}>
+      {notice && (
+        <View className="my-2 flex-row items-start rounded-card border border-accent bg-surface">
+          <Pressable
+            role="button"
+            onPress={() => open(notice)}
+            className="min-h-12 flex-1 flex-row gap-2.5 py-1.5 pl-3 active:opacity-70"
+          >
+            {!isCramped && <Icon glyph={Bell} color="accent-ink" />}
+            <View className="flex-1">
+              <Text variant="label">{notice.title}</Text>
+              <Text variant="small" tone="muted" numberOfLines={2}>
+                {notice.body}
+              </Text>
+            </View>
+          </Pressable>
+          <IconButton
+            glyph={X}
+            name={t("notifications.dismiss")}
+            onPress={() => dismissPageNotice(notice)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** Pushes and reminders on the web, one at a time, under a screen's content so as to cover nothing. */
+export function PageNoticeHost() {
+  return useIsFocused() ? <Notices /> : null;
+}

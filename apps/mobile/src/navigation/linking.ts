@@ -1,0 +1,39 @@
+import type { LinkingOptions } from "@react-navigation/native";
+import { createURL } from "expo-linking";
+import { Platform } from "react-native";
+
+import type { Routes } from "../components/common/routes";
+
+/** Links are under `/app/` on the web and `shiftpoints://` on phones. `home` is where Back leads. */
+export const linkingFrom = (home: keyof Routes): LinkingOptions<Routes> => ({
+  prefixes: ["shiftpoints://", createURL("/")],
+  config: {
+    path: Platform.OS === "web" ? "app" : undefined,
+    initialRouteName: home,
+    screens: {
+      SignIn: "sign-in",
+      SignUp: "sign-up",
+      ForgotPassword: "forgot-password",
+      NewPassword: "reset",
+      Join: "join",
+      CreateCompany: "create-company",
+      Tabs: {
+        screens: {
+          Week: "week/:start?",
+          Performance: "performance",
+          Team: "team",
+          Profile: "profile",
+        },
+      },
+      Day: "days/:date",
+      Task: "tasks/:id",
+      Outbox: "unsent",
+      NotificationSettings: "notifications",
+      MemberWeek: "team/:memberId/week/:start?",
+      Member: "team/:memberId",
+      AssignTask: "assign",
+      EditTask: "tasks/:id/edit",
+      TaskTypes: "task-types",
+    },
+  },
+});

@@ -1,0 +1,60 @@
+import { MINUTE_MS } from "@shiftpoints/rules";
+import { useEffect } from "react";
+
+import { hideToast, showToast } from "../components/common/Toast";
+import { session } from "../data/session/appSession";
+import { keepInSync } from "../data/session/keepInSync";
+import type { SessionState } from "../data/session/session";
+import { onForeground } from "../device/foreground";
+import { onNetworkChange } from "../device/network";
+import { t } from "../strings/i18n";
+
+const wakers = [onForeground, onNetworkChange];
+
+/** Keeps whoever is signed in in step with the server for as long as the app is open. */
+export function useSessionSync(state: SessionState) {
+  const workspace = state.status === "atWork" ? state.workspace : null;
+  const accountWithoutCompany = state.status === "withoutCompany" ? state.account : null;
+
+  useEffect(() => {
+    if (workspace) return keepInSync(workspace, session.http, wakers);
+  }, [workspace]);
+
+  useEffect(() => {
+    if (!workspace) return;
+    const stop = workspace.lastRefusal.subscribe(
+      (refusal) => refusal && showToast(refusal.message),
+    );
+    return () => {
+      stop();
+      // Nothing of hers stays on the screen for the next person.
+      hideToast();
+    };
+  }, [workspace]);
+
+  // A manager may restore her, or she may join on another phone.
+  useEffect(() => {
+    if (!accountWithoutCompany) return;
+    const check = () => session.checkAccount(accountWithoutCompany).catch(() => undefined);
+    check();
+    const timer = setInterval(check, MINUTE_MS);
+    const stop = onForeground(check);
+    return () => {
+      clearInterval(timer);
+      stop();
+    };
+  }, [accountWithoutCompany]);
+
+  // Screens come and go with the role, which must not happen without a word.
+  useEffect(
+    () =>
+      session.state.subscribe((next, before) => {
+        if (next.status !== "atWork" || before.status !== "atWork") return;
+        const { role } = next.membership;
+        if (next.workspace === before.workspace && role !== before.membership.role) {
+          showToast(t(`account.roleChanged.${role}`));
+        }
+      }),
+    [],
+  );
+}

@@ -1,0 +1,81 @@
+import { layOverDays } from "@shiftpoints/pending-actions";
+import { addDays, dateAt, planReminders, weekStartOf } from "@shiftpoints/rules";
+import { Mutex } from "async-mutex";
+
+import { prefsResource } from "../data/answers/prefs";
+import { weekResource } from "../data/answers/week";
+import type { Workspace } from "../data/session/workspace";
+import { pushService } from "../device/pushService";
+import { REMINDER_LATE_MS } from "../device/trayNotice";
+import { dateOfReminderId, noticeOfReminder } from "./notice";
+
+/** A smaller change in how wrong the phone's clock is does not move a reminder. */
+const CLOCK_SLACK_MS = 5000;
+
+type Ledger = Map<string, { body: string; deviceAt: number }>;
+
+const inTurn = new Mutex();
+// A refresh changes several things at once, and one plan covers them all.
+const notBegun = new WeakMap<Workspace, Promise<void>>();
+// Empty at each start, so all is scheduled anew: Android lists alarms that a force stop has dropped.
+const ledgers = new WeakMap<Workspace, Ledger>();
+
+/** From yesterday, whose night shift may still run, to the end of next week. Storage is read first. */
+async function readFacts({ answers, account, today, now, zone }: Workspace) {
+  const yesterday = addDays(today(), -1);
+  const starts = new Set([yesterday, today(), addDays(today(), 7)].map(weekStartOf));
+  const weeks = [...starts].map((start) => weekResource(start));
+  await Promise.all([answers.restore(prefsResource), ...weeks.map(answers.restore)]);
+  const held = weeks
+    .flatMap((week) => answers.peek(week)?.data.days ?? [])
+    .filter((day) => day.date >= yesterday);
+  const days = layOverDays(held, account.queue.list(), now(), zone);
+  return { yesterday, days, prefs: answers.peek(prefsResource)?.data };
+}
+
+async function reconcile(workspace: Workspace) {
+  const { now, zone } = workspace;
+  const { yesterday, days, prefs } = await readFacts(workspace);
+  if (!prefs || !workspace.isOpen()) return;
+  const handedOver: Ledger = ledgers.get(workspace) ?? new Map();
+  ledgers.set(workspace, handedOver);
+
+  // Those just due stay in the plan, or they would be cancelled as the system is about to show them.
+  const plan = planReminders({ days, prefs, now: now() - REMINDER_LATE_MS, zone }).map((each) => ({
+    at: each.at,
+    notice: noticeOfReminder(each, dateAt(each.at, zone)),
+  }));
+
+  for (const id of await pushService.scheduledIds()) {
+    const date = dateOfReminderId(id);
+    const isDayUnknown = date >= yesterday && !days.some((day) => day.date === date);
+    if (isDayUnknown || plan.some(({ notice }) => notice.id === id)) continue;
+    await pushService.cancel(id);
+    handedOver.delete(id);
+  }
+
+  for (const { at, notice } of plan) {
+    if (at <= now()) continue;
+    const deviceAt = at + Date.now() - now();
+    const before = handedOver.get(notice.id);
+    if (before?.body === notice.body && Math.abs(before.deviceAt - deviceAt) < CLOCK_SLACK_MS) {
+      continue;
+    }
+    await pushService.schedule(notice, deviceAt);
+    handedOver.set(notice.id, { body: notice.body, deviceAt });
+  }
+}
+
+/** Makes what the phone has scheduled match the plan. What fails is tried again with the next one. */
+export function scheduleReminders(workspace: Workspace): Promise<void> {
+  function run() {
+    notBegun.delete(workspace);
+    return reconcile(workspace);
+  }
+  const planning = notBegun.get(workspace) ?? inTurn.runExclusive(run).catch(() => undefined);
+  notBegun.set(workspace, planning);
+  return planning;
+}
+
+/** Leaves nothing of hers on the phone, scheduled or shown. */
+export const clearNotices = () => inTurn.runExclusive(pushService.clear).catch(() => undefined);

@@ -1,0 +1,4 @@
+import { runInBackground } from "./device/backgroundTask";
+import { workInBackground } from "./notifications/workInBackground";
+
+runInBackground(workInBackground);

@@ -1,0 +1,5 @@
+import "./device/withoutEval";
+
+import { keepAppCurrent } from "./device/keepAppCurrent";
+
+if (!__DEV__) keepAppCurrent();

@@ -1,11 +1,13 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 
+import { tempFolder } from "@shiftpoints/backend/infra/test/tempFolder";
 import { describe, expect, test } from "vitest";
 
 import { version } from "../../package.json";
 import { runCommand, serveCommand } from "./command";
-import { DATABASES } from "./databases";
+import { DATABASES, onPostgres } from "./databases";
+import { unpackDataFolder } from "./packedFolder";
 import { AWKWARD_NOTE, whatTheySee } from "./sampleCompany";
 
 const FIXTURES = join(import.meta.dirname, "fixtures");
@@ -15,16 +17,11 @@ test("this release has its fixture, made by makeFixture.ts", () => {
   expect(releases).toContain(version);
 });
 
-describe.for(releases)("a backup made by release %s", (release) => {
-  test.for(DATABASES)("opens on $database, and work goes on", async ({ prepare }) => {
-    const { env } = await prepare();
-    const backup = join(FIXTURES, release, "backup.sql");
-    const { company, seen } = JSON.parse(
-      readFileSync(join(FIXTURES, release, "seen.json"), "utf8"),
-    );
-    expect(await runCommand(["restore", backup, "--force"], { env })).toMatchObject({ code: 0 });
+describe.for(releases)("what release %s stored", (release) => {
+  const fixture = (name) => join(FIXTURES, release, name);
+  const { company, seen } = JSON.parse(readFileSync(fixture("seen.json"), "utf8"));
 
-    const server = await serveCommand({ env });
+  async function expectWholeAndWorking(server) {
     // A later release may add fields.
     expect(await whatTheySee(server, company)).toMatchObject(seen);
 
@@ -33,5 +30,26 @@ describe.for(releases)("a backup made by release %s", (release) => {
     const task = await server.assign(company.manager, { userId }, { start: "10:00" });
     const { day } = await server.complete(employee, task);
     expect(day).toMatchObject({ points: 50, tasks: [{ note: AWKWARD_NOTE }, { id: task.id }] });
+  }
+
+  test.for(DATABASES)("its backup opens on $database, and work goes on", async ({ prepare }) => {
+    const { env } = await prepare();
+    const restored = await runCommand(["restore", fixture("backup.sql"), "--force"], { env });
+    expect(restored).toMatchObject({ code: 0 });
+
+    await expectWholeAndWorking(await serveCommand({ env }));
+  });
+
+  test("its data folder opens, and a backup of the migrated folder opens on PostgreSQL", async () => {
+    const env = { DATA_DIR: tempFolder() };
+    unpackDataFolder(fixture("data.tar.br"), env.DATA_DIR);
+    const server = await serveCommand({ env });
+    const backup = join(tempFolder(), "migrated.sql");
+    expect(await runCommand(["backup", backup], { env })).toMatchObject({ code: 0 });
+    await expectWholeAndWorking(server);
+
+    const postgres = await onPostgres();
+    expect(await runCommand(["restore", backup], postgres)).toMatchObject({ code: 0 });
+    await expectWholeAndWorking(await serveCommand(postgres));
   });
 });

@@ -6,6 +6,7 @@ packages:
   - bench
 
 allowBuilds:
+  "@parcel/watcher": false
   esbuild: true
   sharp: true
 
@@ -14,4 +15,4 @@ minimumReleaseAge: 0
 
 overrides:
   # A peer of react-native-worklets that would otherwise float past our React Native.
-  "@react-native/metro-config": 0.86.3
+  "@react-native/metro-config": 0.88.1

@@ -2,6 +2,8 @@
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
+// The mock above loads this file, which would look for the native module.
+jest.mock("react-native-reanimated/src/initializers", () => ({ initializeReanimatedModule() {} }));
 jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,

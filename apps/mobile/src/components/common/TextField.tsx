@@ -1,6 +1,6 @@
 import { textLength } from "@shiftpoints/contract";
 import { type ReactNode, type Ref, useId } from "react";
-import { TextInput, type TextInputProps, View } from "react-native";
+import { TextInput, type TextInputInstance, type TextInputProps, View } from "react-native";
 
 import { usePalette } from "../../theme/theme";
 import { Text } from "./Text";
@@ -42,7 +42,7 @@ export type TextFieldProps = TextInputProps &
   FieldProps & {
     /** Shows a counter. Typing past it is allowed, so that pasted text is never cut. */
     limit?: number;
-    ref?: Ref<TextInput>;
+    ref?: Ref<TextInputInstance>;
   };
 
 export function TextField({ label, hint, error, limit, ...input }: TextFieldProps) {

@@ -1,11 +1,24 @@
 import * as z from "zod";
 
+import { taskSchema } from "./task";
+
+/** What a refusal about a task adds to an error, so that the caller can say what happened. */
+const taskRefusal = z.object({
+  reason: z
+    .enum(["taken_away", "rewritten", "reopened", "stale", "too_late"])
+    .optional()
+    .describe("Tells apart the cases of task_changed; too_late comes with task_missed."),
+  task: taskSchema.optional().describe("The task as it now is, if the caller may see it."),
+});
+export type TaskRefusal = z.infer<typeof taskRefusal>;
+
 export const errorSchema = z
   .object({
     error: z.object({
       code: z.string(),
       message: z.string(),
       fields: z.record(z.string(), z.string()).optional(),
+      ...taskRefusal.shape,
     }),
   })
   .meta({ id: "Error" });

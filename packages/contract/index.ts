@@ -7,5 +7,6 @@ export * from "./notification";
 export * from "./profile";
 export * from "./stats";
 export * from "./task";
+export * from "./taskHistory";
 export * from "./team";
 export * from "./week";

@@ -35,6 +35,10 @@ export const taskSchema = z
     dueThrough: localDate.describe("Its date, or the day on which a manager last reopened it."),
     givenAt: instant.describe("When it was given to this person for this date."),
     reopenedAt: instant.nullable(),
+    earlierChances: z
+      .array(z.object({ from: instant, until: instant }))
+      .optional()
+      .describe("When this person could complete it before a manager's change. Absent if never."),
     completedAt: instant.nullable(),
     receivedAt: instant.nullable().describe("When the completion reached the server."),
     updatedAt: instant,
@@ -56,15 +60,42 @@ const taskFields = body({
 export const assignTaskRequest = taskFields.extend({ id: id("The id must be a UUID").optional() });
 export type AssignTaskRequest = z.infer<typeof assignTaskRequest>;
 
-export const taskChangeRequest = taskFields.partial();
+/** What the manager's screen showed. A write is refused if the task is no longer like that. */
+export const seenByManager = z.object({
+  seenStatus: z.enum(TASK_STATUSES, "Send the task's status as it was shown").optional(),
+  seenUpdatedAt: sentInstant.optional(),
+});
+export type SeenByManager = z.infer<typeof seenByManager>;
+
+export const taskChangeRequest = taskFields.partial().extend(seenByManager.shape);
 export type TaskChangeRequest = z.infer<typeof taskChangeRequest>;
+
+export const reopenRequest = body({
+  reason: text("Reason", LIMITS.note).nullish(),
+  ...seenByManager.shape,
+});
+export type ReopenRequest = z.infer<typeof reopenRequest>;
 
 /** Trimmed; an empty note is null. */
 export const noteField = text("Note", LIMITS.note)
   .nullish()
   .transform((note) => note || null);
 
+/** What the employee's screen showed. A completion is refused if one of these has changed. */
+export const seenByEmployee = z
+  .object(
+    {
+      date: localDate,
+      title: z.string("The title that was shown must be text"),
+      description: z.string("The description that was shown must be text"),
+    },
+    "Send the date, title and description that were shown",
+  )
+  .partial();
+export type SeenByEmployee = z.infer<typeof seenByEmployee>;
+
 export const completeRequest = body({
+  seen: seenByEmployee.nullish(),
   note: noteField,
   completedAt: sentInstant.nullish(),
   actionId: text("The action's id", LIMITS.opaqueId).nullish(),

@@ -1,0 +1,44 @@
+import * as z from "zod";
+
+import { count, instant, localDate, localTime } from "./fields";
+
+const fromTo = <Value extends z.ZodType>(value: Value) => z.object({ from: value, to: value });
+
+/** Only the fields that an edit changed. A member and a type are given by name. */
+const taskEditsSchema = z
+  .object({
+    assignee: fromTo(z.string()),
+    date: fromTo(localDate),
+    title: fromTo(z.string()),
+    description: fromTo(z.string()),
+    type: fromTo(z.string()),
+    start: fromTo(localTime),
+    overnight: fromTo(z.boolean()),
+    durationMin: fromTo(count),
+    points: fromTo(count),
+  })
+  .partial();
+export type TaskEdits = z.infer<typeof taskEditsSchema>;
+
+export const TASK_EVENT_KINDS = ["assigned", "edited", "completed", "reopened", "deleted"] as const;
+export type TaskEventKind = (typeof TASK_EVENT_KINDS)[number];
+
+export const taskEventSchema = z
+  .object({
+    at: instant.describe("When the server stored it."),
+    kind: z.enum(TASK_EVENT_KINDS),
+    actorName: z.string().nullable().describe("Null for a reopening that release 1.0.0 stored."),
+    note: z.string().nullable().describe("A completion's note, or the reason for a reopening."),
+    assigneeName: z.string().optional().describe("With assigned: who got it."),
+    date: localDate.optional().describe("With assigned: the date that it was for."),
+    changes: taskEditsSchema.optional().describe("With edited."),
+    completedAt: instant.optional().describe("With completed: when the work was done."),
+    points: count.optional().describe("With completed: earned. With reopened: taken back."),
+    was: z.enum(["completed", "missed"]).optional().describe("With reopened, where it is known."),
+  })
+  .meta({ id: "TaskEvent" });
+export type TaskEvent = z.infer<typeof taskEventSchema>;
+
+/** Oldest first. */
+export const taskHistorySchema = z.object({ events: z.array(taskEventSchema) });
+export type TaskHistory = z.infer<typeof taskHistorySchema>;

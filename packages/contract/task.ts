@@ -4,6 +4,7 @@ import * as z from "zod";
 import {
   body,
   count,
+  flag,
   id,
   instant,
   localDate,
@@ -28,6 +29,12 @@ export const taskSchema = z
     typeColor: z.string(),
     date: localDate,
     start: localTime,
+    // Release 1.0.0 cached tasks without `overnight` and `dueAt`, and those must still be read.
+    overnight: z
+      .boolean()
+      .default(false)
+      .describe("It belongs to the night that begins on its date."),
+    dueAt: instant.optional().describe("Its deadline, from which it is missed. Always sent."),
     durationMin: count,
     points: count,
     status: z.enum(TASK_STATUSES),
@@ -53,6 +60,7 @@ const taskFields = body({
   typeId: id("Choose a type"),
   date: localDate,
   start: localTime,
+  overnight: flag("Overnight").optional(),
   durationMin: wholeNumber("Duration", LIMITS.durationMin),
   points: wholeNumber("Points", LIMITS.points),
 });

@@ -7,13 +7,13 @@ import {
   unpackHistory,
 } from "@shiftpoints/contract";
 import {
-  dateAt,
   dayFigures,
   type History,
   judgeCompletion,
-  type LocalDate,
   latestCompletionFirst,
   levelFor,
+  type Present,
+  presentAt,
   recountDays,
   sumBy,
   taskStatus,
@@ -25,9 +25,8 @@ import { isWaiting, type PendingAction } from "./action";
 export type ShownTask = Task & { unsent?: PendingAction };
 export type ShownDay = Omit<Day, "tasks"> & { tasks: ShownTask[] };
 
-type Present = { now: number; zone: string; today: LocalDate };
-
-function layOverTask(task: Task, actions: readonly PendingAction[], { now, zone, today }: Present) {
+function layOverTask(task: Task, actions: readonly PendingAction[], present: Present) {
+  const { now, zone } = present;
   let shown: ShownTask = task;
   for (const action of actions) {
     const claim = { claimedAt: Date.parse(action.completedAt), wasApplied: false };
@@ -36,7 +35,7 @@ function layOverTask(task: Task, actions: readonly PendingAction[], { now, zone,
       shown = { ...task, completedAt: verdict.completedAt, note: action.note, unsent: action };
     }
   }
-  const status = taskStatus(shown, today);
+  const status = taskStatus(shown, present);
   return status === shown.status ? shown : { ...shown, status };
 }
 
@@ -54,7 +53,7 @@ export function layOverDays(
   for (const action of actions.filter(isWaiting)) {
     byTask.set(action.taskId, [...(byTask.get(action.taskId) ?? []), action]);
   }
-  const present = { now, zone, today: dateAt(now, zone) };
+  const present = presentAt(now, zone);
   return days.map((day) => {
     const tasks = day.tasks.map((task) => layOverTask(task, byTask.get(task.id) ?? [], present));
     return { ...day, tasks, ...dayFigures(day.date, tasks, present.today) };

@@ -1,4 +1,5 @@
 import { dateAt, daysBetween, type Instant, toInstant } from "./calendar";
+import { isPastDeadline } from "./deadline";
 import type { TaskFacts } from "./task";
 
 /** How many days after it was due a completion made in time may still arrive. */
@@ -37,7 +38,7 @@ export function judgeCompletion(
   const completedAt = isPossible ? claimedAt : now;
 
   const isTooLate =
-    dateAt(completedAt, zone) > task.dueThrough ||
+    isPastDeadline(task, { now: completedAt, zone }) ||
     daysBetween(task.dueThrough, today) > LATE_ARRIVAL_DAYS;
   if (isTooLate) return { outcome: "task_missed" };
 

@@ -2,6 +2,7 @@ export * from "./badges";
 export * from "./calendar";
 export * from "./completion";
 export * from "./day";
+export * from "./deadline";
 export * from "./history";
 export * from "./level";
 export * from "./period";

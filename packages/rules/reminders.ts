@@ -1,6 +1,7 @@
-import { dateAt, instantAt, type LocalDate, type LocalTime, MINUTE_MS } from "./calendar";
+import { instantAt, type LocalDate, type LocalTime, MINUTE_MS } from "./calendar";
+import { presentAt } from "./deadline";
 import { datesOfShift, type ShiftHours, shiftSpan } from "./shift";
-import { type TaskFacts, taskStatus } from "./task";
+import { type StateFacts, taskStatus } from "./task";
 
 /** iOS keeps this many scheduled notifications and silently drops the rest. */
 export const MOST_REMINDERS = 64;
@@ -12,7 +13,7 @@ type ReminderPrefs = Record<ReminderKind, boolean> & { morningTime: LocalTime };
 type ReminderDay = {
   date: LocalDate;
   shift: ShiftHours | null;
-  tasks: readonly Pick<TaskFacts, "completedAt" | "dueThrough">[];
+  tasks: readonly StateFacts[];
 };
 
 export type Reminder = {
@@ -40,10 +41,10 @@ export function planReminders({ days, prefs, now, zone }: ReminderInput): Remind
   const tasksByDate = new Map(days.map((day) => [day.date, day.tasks]));
 
   function reminder(kind: ReminderKind, day: ReminderDay, at: number, dates: LocalDate[]) {
-    const dateThen = dateAt(at, zone);
+    const then = presentAt(at, zone);
     const statuses = dates
       .flatMap((date) => tasksByDate.get(date) ?? [])
-      .map((task) => taskStatus(task, dateThen));
+      .map((task) => taskStatus(task, then));
     const open = statuses.filter((status) => status === "assigned").length;
     const missed = statuses.filter((status) => status === "missed").length;
     return { kind, date: day.date, at, shift: day.shift, open, missed };

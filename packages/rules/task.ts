@@ -1,34 +1,68 @@
-import { compareText, type Instant, type LocalDate, type LocalTime, minutesOf } from "./calendar";
+import {
+  addDays,
+  compareText,
+  type Instant,
+  type LocalDate,
+  type LocalTime,
+  minutesOf,
+} from "./calendar";
+import { type DeadlineFacts, isPastDeadline, NIGHT_ENDS, type Present } from "./deadline";
 
 export const TASK_STATUSES = ["assigned", "completed", "missed"] as const;
 export type TaskStatus = (typeof TASK_STATUSES)[number];
 
 /** What the rules need to know about a task. */
-export type TaskFacts = {
+export type TaskFacts = DeadlineFacts & {
   date: LocalDate;
   points: number;
-  /** Its date, or the day on which a manager last reopened it. */
-  dueThrough: LocalDate;
   /** When it was given to this person for this date. */
   givenAt: Instant;
   reopenedAt: Instant | null;
   completedAt: Instant | null;
 };
 
-/** Derived when read, so it is right even if nothing ran at midnight. */
-export function taskStatus(
-  task: Pick<TaskFacts, "completedAt" | "dueThrough">,
-  today: LocalDate,
-): TaskStatus {
+/** A status, with "assigned" told apart: a planned task's date is still to come. */
+export type TaskState = "planned" | "open" | "completed" | "missed";
+
+export type StateFacts = DeadlineFacts & Pick<TaskFacts, "date" | "completedAt">;
+
+/** Derived when read, so it is right even if nothing ran at the deadline. */
+export function taskState(task: StateFacts, present: Present): TaskState {
   if (task.completedAt) return "completed";
-  return task.dueThrough < today ? "missed" : "assigned";
+  if (task.date > present.today) return "planned";
+  return isPastDeadline(task, present) ? "missed" : "open";
 }
 
-type Scheduled = { id: string; start: LocalTime; givenAt: Instant };
+const STATUS_OF_STATE: Record<TaskState, TaskStatus> = {
+  planned: "assigned",
+  open: "assigned",
+  completed: "completed",
+  missed: "missed",
+};
 
-/** By start time, then in the order given, so that a refresh never shuffles a list. */
+export const taskStatus = (task: StateFacts, present: Present): TaskStatus =>
+  STATUS_OF_STATE[taskState(task, present)];
+
+type Start = { start: LocalTime; overnight: boolean };
+
+export const startsNextMorning = ({ start, overnight }: Start): boolean =>
+  overnight === true && start < NIGHT_ENDS;
+
+/** The calendar date of a task's start, which in a night's morning is not the task's own. */
+export const startDateOf = (task: Start & { date: LocalDate }): LocalDate =>
+  startsNextMorning(task) ? addDays(task.date, 1) : task.date;
+
+type Scheduled = Start & { id: string; givenAt: Instant };
+
+/**
+ * Orders one date's tasks: by start, with a night's morning after its evening, and then in the
+ * order given, so that a refresh never shuffles a list.
+ */
 export const compareTasks = (a: Scheduled, b: Scheduled): number =>
-  compareText(a.start, b.start) || compareText(a.givenAt, b.givenAt) || compareText(a.id, b.id);
+  Number(startsNextMorning(a)) - Number(startsNextMorning(b)) ||
+  compareText(a.start, b.start) ||
+  compareText(a.givenAt, b.givenAt) ||
+  compareText(a.id, b.id);
 
 type Done = { id: string; completedAt: Instant | null };
 

@@ -1,6 +1,6 @@
 import { type Profile, RECENT_TASKS_SHOWN } from "@shiftpoints/contract";
 import { memberships, users } from "@shiftpoints/infra/schema";
-import { BADGES, type LocalDate, latestCompletionFirst, levelFor } from "@shiftpoints/rules";
+import { BADGES, latestCompletionFirst, levelFor, type Present } from "@shiftpoints/rules";
 import { eq, sql } from "drizzle-orm";
 
 import { userFields } from "../feature/account/userRepository";
@@ -38,8 +38,9 @@ const selectProfile = prepared(
 export async function readProfile(
   db: Session,
   { memberId, zone }: ActiveMember,
-  today: LocalDate,
+  present: Present,
 ): Promise<Profile> {
+  const { today } = present;
   const recent = recentDays(today);
   const row = onlyRow(await selectProfile(db, { memberId, ...recent }));
   const earned = await awardBadges(db, row, { today, zone });
@@ -52,7 +53,7 @@ export async function readProfile(
       const earnedAt = earned.find((badge) => badge.badgeId === id)?.earnedAt ?? null;
       return { id, name, description, rule, earnedAt };
     }),
-    recentTasks: toTasks(row.recentTasks, today).sort(latestCompletionFirst),
+    recentTasks: toTasks(row.recentTasks, present).sort(latestCompletionFirst),
     revision: row.revision,
     detailFrom: recent.detailFrom,
     dayPoints: row.dayPoints,

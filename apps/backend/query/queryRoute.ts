@@ -10,7 +10,7 @@ import {
   weekQuery,
   weekSchema,
 } from "@shiftpoints/contract";
-import { dateAt } from "@shiftpoints/rules";
+import { presentAt } from "@shiftpoints/rules";
 import * as z from "zod";
 
 import type { Feature } from "../lib/route";
@@ -26,7 +26,7 @@ const OF_ANOTHER_MEMBER = {
 };
 
 export const queryRoutes: Feature = (route, guards, { database: { db }, clock }) => {
-  const todayOf = (caller: ActiveMember) => dateAt(clock(), caller.zone);
+  const presentOf = (caller: ActiveMember) => presentAt(clock(), caller.zone);
 
   route(
     {
@@ -39,8 +39,13 @@ export const queryRoutes: Feature = (route, guards, { database: { db }, clock })
       refusals: OF_ANOTHER_MEMBER,
     },
     ({ caller, query }) => {
-      const today = todayOf(caller);
-      return readWeek(db, viewedMember(caller, query.userId), query.start ?? today, today);
+      const present = presentOf(caller);
+      return readWeek(
+        db,
+        viewedMember(caller, query.userId),
+        query.start ?? present.today,
+        present,
+      );
     },
   );
 
@@ -56,7 +61,7 @@ export const queryRoutes: Feature = (route, guards, { database: { db }, clock })
       refusals: OF_ANOTHER_MEMBER,
     },
     ({ caller, params, query }) =>
-      readDay(db, viewedMember(caller, query.userId), params.date, todayOf(caller)),
+      readDay(db, viewedMember(caller, query.userId), params.date, presentOf(caller)),
   );
 
   route(
@@ -85,7 +90,7 @@ export const queryRoutes: Feature = (route, guards, { database: { db }, clock })
       answer: teamSchema,
     },
     ({ caller, query }) => {
-      const today = todayOf(caller);
+      const { today } = presentOf(caller);
       return readTeam(db, caller.companyId, query.start ?? today, today);
     },
   );
@@ -98,6 +103,6 @@ export const queryRoutes: Feature = (route, guards, { database: { db }, clock })
       guard: guards.member,
       answer: profileSchema,
     },
-    ({ caller }) => readProfile(db, caller, todayOf(caller)),
+    ({ caller }) => readProfile(db, caller, presentOf(caller)),
   );
 };

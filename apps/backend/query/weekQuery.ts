@@ -5,6 +5,7 @@ import {
   type DateRange,
   datesOfWeek,
   type LocalDate,
+  type Present,
   weekStartOf,
 } from "@shiftpoints/rules";
 import { sql } from "drizzle-orm";
@@ -30,11 +31,11 @@ async function readSchedule(
   db: Session,
   member: MemberKey,
   { from, to }: DateRange,
-  today: LocalDate,
+  present: Present,
 ) {
   const [row] = await selectSchedule(db, { from, to, ...member });
   if (!row) throw notFound("Member");
-  return { revision: row.revision, shifts: row.shifts, tasks: toTasks(row.records, today) };
+  return { revision: row.revision, shifts: row.shifts, tasks: toTasks(row.records, present) };
 }
 
 /** The week that holds a date. */
@@ -42,17 +43,17 @@ export async function readWeek(
   db: Session,
   member: MemberKey,
   date: LocalDate,
-  today: LocalDate,
+  present: Present,
 ): Promise<Week> {
   const start = weekStartOf(date);
-  const schedule = await readSchedule(db, member, { from: start, to: addDays(start, 6) }, today);
-  return { start, days: datesOfWeek(start).map((day) => toDay(schedule, day, today)) };
+  const schedule = await readSchedule(db, member, { from: start, to: addDays(start, 6) }, present);
+  return { start, days: datesOfWeek(start).map((day) => toDay(schedule, day, present.today)) };
 }
 
 export const readDay = async (
   db: Session,
   member: MemberKey,
   date: LocalDate,
-  today: LocalDate,
+  present: Present,
 ): Promise<Day> =>
-  toDay(await readSchedule(db, member, { from: date, to: date }, today), date, today);
+  toDay(await readSchedule(db, member, { from: date, to: date }, present), date, present.today);

@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 import {
   bigint,
+  boolean,
   check,
   date,
   foreignKey,
@@ -32,6 +33,7 @@ export const tasks = pgTable(
     typeId: uuid("type_id").notNull(),
     date: date("date").notNull(),
     dueThrough: date("due_through").notNull(),
+    overnight: boolean("overnight").notNull().default(false),
     durationMin: integer("duration_min").notNull(),
     points: integer("points").notNull(),
     givenAt: instant("given_at").notNull(),

@@ -1,9 +1,17 @@
 import { expect, test } from "vitest";
 
-import { compareTasks, judgeCompletion, runsPastMidnight, taskStatus, wasSentLater } from "..";
+import {
+  compareTasks,
+  judgeCompletion,
+  presentAt,
+  runsPastMidnight,
+  taskStatus,
+  wasSentLater,
+} from "..";
 
 const ZONE = "Asia/Kolkata";
 const at = (wall) => new Date(`${wall}+05:30`).toISOString();
+const on = (date) => presentAt(Date.parse(at(`${date}T00:00`)), ZONE);
 
 const TASK = {
   date: "2027-01-06",
@@ -101,10 +109,10 @@ test.each([
 });
 
 test("an open task is missed after the day it was due through", () => {
-  expect(taskStatus(TASK, "2027-01-06")).toBe("assigned");
-  expect(taskStatus(TASK, "2027-01-07")).toBe("missed");
-  expect(taskStatus({ ...TASK, ...REOPENED }, "2027-01-08")).toBe("assigned");
-  expect(taskStatus({ ...TASK, completedAt: at("2027-01-06T10:00") }, "2027-02-01")).toBe(
+  expect(taskStatus(TASK, on("2027-01-06"))).toBe("assigned");
+  expect(taskStatus(TASK, on("2027-01-07"))).toBe("missed");
+  expect(taskStatus({ ...TASK, ...REOPENED }, on("2027-01-08"))).toBe("assigned");
+  expect(taskStatus({ ...TASK, completedAt: at("2027-01-06T10:00") }, on("2027-02-01"))).toBe(
     "completed",
   );
 });

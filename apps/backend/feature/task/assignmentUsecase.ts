@@ -1,7 +1,14 @@
 import { randomUUID } from "node:crypto";
 
 import { type AssignTaskRequest, LIMITS, type TaskChangeRequest } from "@shiftpoints/contract";
-import { addMonths, dateAt, type LocalDate, laterOf, toInstant } from "@shiftpoints/rules";
+import {
+  addMonths,
+  earliestOpenDate,
+  laterOf,
+  type Present,
+  presentAt,
+  toInstant,
+} from "@shiftpoints/rules";
 
 import { onlyRow, type Session } from "../../infra/database/database";
 import { ApiError, invalidField, notFound } from "../../lib/apiError";
@@ -16,9 +23,10 @@ import { findTask, lockTaskId, type TaskRow } from "./taskRepository";
 
 const NOT_DONE = { note: null, completedAt: null, receivedAt: null };
 
-function checkDate(date: LocalDate, today: LocalDate) {
-  if (date < today) throw invalidField("date", "Choose today or a later date");
-  if (date > addMonths(today, LIMITS.monthsAhead)) {
+function checkDate({ date, overnight }: Pick<TaskRow, "date" | "overnight">, at: Present) {
+  if (date < earliestOpenDate(overnight, at))
+    throw invalidField("date", "Choose today or a later date");
+  if (date > addMonths(at.today, LIMITS.monthsAhead)) {
     throw invalidField("date", `A task can be at most ${LIMITS.monthsAhead / 12} years ahead`);
   }
 }
@@ -42,8 +50,8 @@ function checkNotCompleted(task: TaskRow) {
 }
 
 /** A task that the caller may see: their own, or any of the company's for a manager. */
-export async function visibleTask(db: Session, caller: ActiveMember, id: string, today: LocalDate) {
-  const task = await findTask(db, id, today);
+export async function visibleTask(db: Session, caller: ActiveMember, id: string, at: Present) {
+  const task = await findTask(db, id, at);
   if (task?.companyId !== caller.companyId) throw notFound("Task");
   if (caller.role !== "manager" && task.assigneeId !== caller.userId) throw notFound("Task");
   return task;
@@ -52,18 +60,18 @@ export async function visibleTask(db: Session, caller: ActiveMember, id: string,
 export function createAssignmentUsecase({ database: { transaction }, clock }: Services) {
   /** Read once the locks are held, so that stored times follow the order of the changes. */
   function present({ zone }: ActiveMember) {
-    const now = clock();
-    return { now: toInstant(now), today: dateAt(now, zone), zone };
+    const at = presentAt(clock(), zone);
+    return { now: toInstant(at.now), today: at.today, zone, at };
   }
 
   /** Locks a task, its assignee and perhaps a new one, and gives the task as it then is. */
   async function lockTask(tx: Session, caller: ActiveMember, id: string, newAssigneeId?: string) {
     await lockTaskId(tx, { id });
-    const { assigneeId } = await visibleTask(tx, caller, id, present(caller).today);
+    const { assigneeId } = await visibleTask(tx, caller, id, present(caller).at);
     const members = await lockMembers(tx, caller.companyId, [assigneeId, newAssigneeId]);
     const memberId = onlyRow(members.filter((member) => member.userId === assigneeId)).id;
     const moment = present(caller);
-    const task = await visibleTask(tx, caller, id, moment.today);
+    const task = await visibleTask(tx, caller, id, moment.at);
     return { before: { ...task, memberId }, members, ...moment };
   }
 
@@ -71,13 +79,14 @@ export function createAssignmentUsecase({ database: { transaction }, clock }: Se
     assign: (caller: ActiveMember, { id = randomUUID(), ...request }: AssignTaskRequest) =>
       transaction(async (tx) => {
         await lockTaskId(tx, { id });
-        const repeated = await findTask(tx, id, present(caller).today);
+        const repeated = await findTask(tx, id, present(caller).at);
         if (repeated?.companyId === caller.companyId) return repeated;
         if (repeated) throw new ApiError(409, "id_taken", "This id is taken. Send another.");
 
         const members = await lockMembers(tx, caller.companyId, [request.assigneeId]);
-        const { now, today, zone } = present(caller);
-        checkDate(request.date, today);
+        const { now, today, zone, at } = present(caller);
+        const overnight = request.overnight ?? false;
+        checkDate({ date: request.date, overnight }, at);
         const after: TaskRow = {
           ...request,
           ...NOT_DONE,
@@ -86,6 +95,7 @@ export function createAssignmentUsecase({ database: { transaction }, clock }: Se
           memberId: activeAssignee(members, request.assigneeId),
           assignerId: caller.userId,
           description: request.description ?? "",
+          overnight,
           dueThrough: request.date,
           givenAt: now,
           reopenedAt: null,
@@ -94,12 +104,12 @@ export function createAssignmentUsecase({ database: { transaction }, clock }: Se
         await checkType(tx, caller, after.typeId);
         await applyTaskChange(tx, { before: null, after, today, zone });
         await queuePush(tx, after.memberId, newTaskPush(after));
-        return visibleTask(tx, caller, id, today);
+        return visibleTask(tx, caller, id, at);
       }),
 
     edit: (caller: ActiveMember, id: string, change: TaskChangeRequest) =>
       transaction(async (tx) => {
-        const { before, members, now, today, zone } = await lockTask(
+        const { before, members, now, today, zone, at } = await lockTask(
           tx,
           caller,
           id,
@@ -110,7 +120,7 @@ export function createAssignmentUsecase({ database: { transaction }, clock }: Se
         const after = { ...edited, description: edited.description ?? "", updatedAt: now };
 
         if (after.date !== before.date) {
-          checkDate(after.date, today);
+          checkDate(after, at);
           after.dueThrough = after.date;
           after.givenAt = now;
         }
@@ -124,7 +134,7 @@ export function createAssignmentUsecase({ database: { transaction }, clock }: Se
 
         await applyTaskChange(tx, { before, after, today, zone });
         if (isReassigned) await queuePush(tx, after.memberId, newTaskPush(after));
-        return visibleTask(tx, caller, id, today);
+        return visibleTask(tx, caller, id, at);
       }),
 
     remove: (caller: ActiveMember, id: string) =>
@@ -136,14 +146,14 @@ export function createAssignmentUsecase({ database: { transaction }, clock }: Se
 
     reopen: (caller: ActiveMember, id: string) =>
       transaction(async (tx) => {
-        const { before, now, today, zone } = await lockTask(tx, caller, id);
+        const { before, now, today, zone, at } = await lockTask(tx, caller, id);
         // A repeated request must not move the reopening past a tap that is still on its way.
         if (before.status !== "assigned") {
           const dueThrough = laterOf(before.date, today);
           const after = { ...before, ...NOT_DONE, dueThrough, reopenedAt: now, updatedAt: now };
           await applyTaskChange(tx, { before, after, today, zone });
         }
-        return visibleTask(tx, caller, id, today);
+        return visibleTask(tx, caller, id, at);
       }),
   };
 }

@@ -36,7 +36,7 @@ export function createCompletionUsecase({ database, clock }: Services) {
     const now = clock();
     const today = dateAt(now, zone);
     const { revision, shifts, typeTotals, wasApplied } = stored;
-    const before = toTasks(stored.records, today);
+    const before = toTasks(stored.records, { now, zone, today });
     const task = onlyRow(before.filter(({ id }) => id === taskId));
     const { date, points } = task;
 

@@ -1,6 +1,6 @@
 import type { Task } from "@shiftpoints/contract";
 import { memberships, pointEntries, tasks } from "@shiftpoints/infra/schema";
-import type { LocalDate } from "@shiftpoints/rules";
+import type { Present } from "@shiftpoints/rules";
 import { eq, sql } from "drizzle-orm";
 
 import { prepared, type Session, type Slot } from "../../infra/database/database";
@@ -20,10 +20,10 @@ const selectTask = prepared("selectTask", (db, slot: Slot<{ id: string }>) =>
 export async function findTask(
   db: Session,
   id: string,
-  today: LocalDate,
+  present: Present,
 ): Promise<Task | undefined> {
   const [found] = await selectTask(db, { id });
-  return found && toTasks(found.records, today)[0];
+  return found && toTasks(found.records, present)[0];
 }
 
 /**
@@ -44,6 +44,7 @@ export const saveTask = prepared("saveTask", (db, slot: Slot<TaskRow>) => {
     description: value("description"),
     date: value("date"),
     start: value("start"),
+    overnight: value("overnight"),
     durationMin: value("durationMin"),
     points: value("points"),
     note: value("note"),

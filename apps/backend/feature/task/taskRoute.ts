@@ -5,7 +5,7 @@ import {
   taskChangeRequest,
   taskSchema,
 } from "@shiftpoints/contract";
-import { dateAt } from "@shiftpoints/rules";
+import { presentAt } from "@shiftpoints/rules";
 
 import { idParams, recordId } from "../../lib/ids";
 import type { Feature } from "../../lib/route";
@@ -45,8 +45,8 @@ export const taskRoutes: Feature = (route, guards, services) => {
       refusals: NO_TASK,
     },
     ({ caller, params }) => {
-      const today = dateAt(services.clock(), caller.zone);
-      return visibleTask(services.database.db, caller, taskId(params), today);
+      const present = presentAt(services.clock(), caller.zone);
+      return visibleTask(services.database.db, caller, taskId(params), present);
     },
   );
 

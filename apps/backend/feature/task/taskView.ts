@@ -3,11 +3,14 @@ import type { WeeklyShift } from "@shiftpoints/infra/schema";
 import {
   compareTasks,
   dayFigures,
+  deadlineOf,
   type Instant,
   type LocalDate,
   type LocalTime,
+  type Present,
+  shiftOn,
   taskStatus,
-  weekdayOf,
+  toInstant,
 } from "@shiftpoints/rules";
 import { type SQL, sql } from "drizzle-orm";
 
@@ -36,6 +39,7 @@ export type TaskRecord = [
   completedAt: Instant | null,
   receivedAt: Instant | null,
   updatedAt: Instant,
+  overnight: boolean,
 ];
 
 /** The tasks `t` that meet a condition, all of them the outer `memberships` row's. */
@@ -44,14 +48,15 @@ export const taskRecords = (condition: SQL) => sql<TaskRecord[]>`(
     t.id, t.company_id, memberships.user_id, t.assigner_id, assigner.display_name, t.title,
     t.description, t.type_id, type.name, type.color, t.date, t.start, t.duration_min, t.points,
     t.note, t.due_through, ${isoText("t.given_at")}, ${isoText("t.reopened_at")},
-    ${isoText("t.completed_at")}, ${isoText("t.received_at")}, ${isoText("t.updated_at")}
+    ${isoText("t.completed_at")}, ${isoText("t.received_at")}, ${isoText("t.updated_at")},
+    t.overnight
   )), '[]')
   from tasks t
   join users assigner on assigner.id = t.assigner_id
   join task_types type on type.id = t.type_id
   where t.member_id = memberships.id and ${condition})`;
 
-export const toTasks = (records: TaskRecord[], today: LocalDate): Task[] =>
+export const toTasks = (records: TaskRecord[], present: Present): Task[] =>
   records.map((record) => ({
     id: record[0],
     companyId: record[1],
@@ -65,9 +70,14 @@ export const toTasks = (records: TaskRecord[], today: LocalDate): Task[] =>
     typeColor: record[9],
     date: record[10],
     start: record[11],
+    overnight: record[21],
+    dueAt: toInstant(deadlineOf({ dueThrough: record[15], overnight: record[21] }, present.zone)),
     durationMin: record[12],
     points: record[13],
-    status: taskStatus({ dueThrough: record[15], completedAt: record[18] }, today),
+    status: taskStatus(
+      { date: record[10], dueThrough: record[15], overnight: record[21], completedAt: record[18] },
+      present,
+    ),
     note: record[14],
     dueThrough: record[15],
     givenAt: record[16],
@@ -80,12 +90,10 @@ export const toTasks = (records: TaskRecord[], today: LocalDate): Task[] =>
 type Schedule = { revision: number; shifts: WeeklyShift[]; tasks: Task[] };
 
 export function toDay(schedule: Schedule, date: LocalDate, today: LocalDate): Day {
-  const weekday = weekdayOf(date);
-  const shift = schedule.shifts.find((weekly) => weekly.weekday === weekday);
   const tasks = schedule.tasks.filter((task) => task.date === date).sort(compareTasks);
   return {
     date,
-    shift: shift ? { start: shift.start, end: shift.end } : null,
+    shift: shiftOn(date, schedule.shifts),
     tasks,
     ...dayFigures(date, tasks, today),
     revision: schedule.revision,

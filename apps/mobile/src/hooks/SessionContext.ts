@@ -1,4 +1,4 @@
-import { dateAt, type LocalDate } from "@shiftpoints/rules";
+import { dateAt, type LocalDate, nextDeadline, type Present, presentAt } from "@shiftpoints/rules";
 import { createContext, useContext } from "react";
 import { useStore } from "zustand";
 
@@ -27,4 +27,17 @@ export const useWorkspace = () => useAtWork().workspace;
 export function useToday(): LocalDate {
   const { shownTime, zone } = useWorkspace();
   return useStore(shownTime, (now) => dateAt(now, zone));
+}
+
+/** The next noon or midnight. It moves when tasks change their state, online or not. */
+export function useNextDeadline(): number {
+  const { shownTime, zone } = useWorkspace();
+  return useStore(shownTime, (now) => nextDeadline(presentAt(now, zone)));
+}
+
+/** The present, for `taskState`. Draws the caller again at every deadline, not every minute. */
+export function usePresent(): Present {
+  const { now, zone } = useWorkspace();
+  useNextDeadline();
+  return presentAt(now(), zone);
 }

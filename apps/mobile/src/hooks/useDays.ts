@@ -6,18 +6,21 @@ import { useStore } from "zustand";
 
 import { ownDaysOf } from "../data/answers/knownWeeks";
 import { weekResource } from "../data/answers/week";
-import { useToday, useWorkspace } from "./SessionContext";
+import { useNextDeadline, useWorkspace } from "./SessionContext";
 import { useResource } from "./useResource";
 
 const NO_DAYS: Day[] = [];
 
-/** Days as they are shown: unsent completions laid over them, statuses as of today. */
+/** Days as they are shown: unsent completions laid over them, statuses as of now. */
 function useShownDays(days: readonly Day[]): ShownDay[] {
   const { account, now, zone } = useWorkspace();
   const actions = useStore(account.actions);
-  const today = useToday();
-  // biome-ignore lint/correctness/useExhaustiveDependencies: statuses change when the date does
-  return useMemo(() => layOverDays(days, actions, now(), zone), [days, actions, now, zone, today]);
+  const deadline = useNextDeadline();
+  // biome-ignore lint/correctness/useExhaustiveDependencies: statuses change at a deadline
+  return useMemo(
+    () => layOverDays(days, actions, now(), zone),
+    [days, actions, now, zone, deadline],
+  );
 }
 
 /** The week that holds `date`: the user's own, or for a manager a member's. */

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { View } from "react-native";
 
-import { useToday } from "../../hooks/SessionContext";
+import { usePresent } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { ChoiceChips } from "../common/ChoiceChips";
@@ -55,13 +55,14 @@ export function TaskForm({
   task,
   buttons,
 }: Props) {
-  const today = useToday();
+  const present = usePresent();
+  const { today } = present;
   const isStacked = useLargeText();
   const assignee = useChosen(control, "assigneeId");
   const type = useChosen(control, "typeId");
   const date = useChosen(control, "date");
   const start = useChosen(control, "start");
-  const staysMissed = task?.date === date.value && taskStatus(task, today) === "missed";
+  const staysMissed = task?.date === date.value && taskStatus(task, present) === "missed";
 
   const actions = (
     <>

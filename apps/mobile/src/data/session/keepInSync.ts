@@ -1,5 +1,5 @@
 import { isWaiting, type PendingAction } from "@shiftpoints/pending-actions";
-import { dateAt, MINUTE_MS, nextMidnight } from "@shiftpoints/rules";
+import { dateAt, MINUTE_MS, nextDeadline, presentAt } from "@shiftpoints/rules";
 
 import type { Http } from "../http/http";
 import type { Subscribe } from "../../device/ports";
@@ -28,7 +28,9 @@ export function keepInSync(workspace: Workspace, { connection }: Http, wakers: S
       .filter(isWaiting)
       .map((action) => action.nextTryAt ?? graceEndOf(action));
     // What is overdue is being sent; if that goes wrong unrecorded, the minute's tick tries again.
-    const ahead = [...moments, nextMidnight(now, zone), now + MINUTE_MS].filter((at) => at > now);
+    const ahead = [...moments, nextDeadline(presentAt(now, zone)), now + MINUTE_MS].filter(
+      (at) => at > now,
+    );
     clearTimeout(timer);
     timer = setTimeout(tick, Math.min(...ahead) - now);
   }

@@ -8,7 +8,7 @@ import {
   type Team,
   teamSchema,
 } from "@shiftpoints/contract";
-import { weekdayOf } from "@shiftpoints/rules";
+import { shiftOn } from "@shiftpoints/rules";
 
 import type { Workspace } from "../session/workspace";
 import { type Amend, managerWrite } from "./managerWrite";
@@ -48,10 +48,8 @@ export const saveShifts = (workspace: Workspace, body: ShiftsRequest) =>
     ({ shifts }, amend) =>
       Promise.all([
         showMember(amend, body.userId, { shifts }),
-        amend.days((day, ownerId) => {
-          if (ownerId !== body.userId) return day;
-          const shift = shifts.find(({ weekday }) => weekday === weekdayOf(day.date));
-          return { ...day, shift: shift ? { start: shift.start, end: shift.end } : null };
-        }),
+        amend.days((day, ownerId) =>
+          ownerId === body.userId ? { ...day, shift: shiftOn(day.date, shifts) } : day,
+        ),
       ]),
   );

@@ -1,0 +1,1 @@
+ALTER TABLE "tasks" ADD COLUMN "overnight" boolean DEFAULT false NOT NULL;

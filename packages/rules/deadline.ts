@@ -1,0 +1,57 @@
+import { addDays, dateAt, instantAt, type LocalDate, type LocalTime } from "./calendar";
+
+/** A night's tasks are due by this time on the next day, and a start before it is that morning's. */
+export const NIGHT_ENDS: LocalTime = "12:00";
+
+/** A moment, in epoch milliseconds, with the date that it is then in the company's zone. */
+export type Present = { now: number; zone: string; today: LocalDate };
+
+export const presentAt = (now: number, zone: string): Present => ({
+  now,
+  zone,
+  today: dateAt(now, zone),
+});
+
+export type DeadlineFacts = {
+  /** Its date, or the day on which a manager last reopened it. */
+  dueThrough: LocalDate;
+  /** It belongs to the night that begins on its date. */
+  overnight: boolean;
+};
+
+// Asking Intl for an offset is slow, and a week's tasks share a few deadlines.
+const knownDeadlines = new Map<string, number>();
+const MOST_KNOWN_DEADLINES = 10_000;
+
+/** The instant from which a task is missed: the next midnight, or for a night the next noon. */
+export function deadlineOf({ dueThrough, overnight }: DeadlineFacts, zone: string): number {
+  const time = overnight ? NIGHT_ENDS : "00:00";
+  const key = dueThrough + time + zone;
+  let deadline = knownDeadlines.get(key);
+  if (deadline === undefined) {
+    if (knownDeadlines.size >= MOST_KNOWN_DEADLINES) knownDeadlines.clear();
+    deadline = instantAt(addDays(dueThrough, 1), time, zone);
+    knownDeadlines.set(key, deadline);
+  }
+  return deadline;
+}
+
+export const isPastDeadline = (
+  task: DeadlineFacts,
+  { now, zone }: Pick<Present, "now" | "zone">,
+): boolean => now >= deadlineOf(task, zone);
+
+/** The first date for which a task can still be given: yesterday, for a night that is running. */
+export function earliestOpenDate(overnight: boolean, present: Present): LocalDate {
+  const yesterday = addDays(present.today, -1);
+  return isPastDeadline({ dueThrough: yesterday, overnight }, present) ? present.today : yesterday;
+}
+
+/** The next noon or midnight. Only then does a task change its state with nobody touching it. */
+export function nextDeadline(present: Present): number {
+  const { today, zone } = present;
+  const lastNight = deadlineOf({ dueThrough: addDays(today, -1), overnight: true }, zone);
+  return lastNight > present.now
+    ? lastNight
+    : deadlineOf({ dueThrough: today, overnight: false }, zone);
+}

@@ -127,6 +127,7 @@ describe("reopening", () => {
     expect(reopened).toEqual({
       ...task,
       dueThrough: "2027-01-08",
+      dueAt: "2027-01-09T00:00:00.000Z",
       reopenedAt: now(),
       updatedAt: now(),
     });

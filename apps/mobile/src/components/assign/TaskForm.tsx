@@ -14,13 +14,12 @@ import { Screen } from "../common/Screen";
 import { useLargeText } from "../common/useLargeText";
 import { AssigneeField } from "./AssigneeField";
 import type { Choices } from "./TaskChoices";
-import type { TypedTask } from "./taskFormSchema";
 import { typedNumber } from "./typedNumber";
 import type { TaskFormState } from "./useTaskForm";
 
 type FormControl = TaskFormState["control"];
 
-function useChosen(control: FormControl, name: keyof TypedTask) {
+function useChosen(control: FormControl, name: "assigneeId" | "typeId" | "date" | "start") {
   const { field, fieldState } = useController({ control, name });
   return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
 }

@@ -1,7 +1,10 @@
 import {
+  addDays,
   type DateRange,
+  type DeadlineFacts,
   dateAt,
   type LocalDate,
+  NIGHT_ENDS,
   type Rate,
   timeAt,
   weekdayOf,
@@ -51,6 +54,12 @@ export function moment(ms: number, zone: string, today: LocalDate): string {
   const date = dateAt(ms, zone);
   return date === today ? timeAt(ms, zone) : `${timeAt(ms, zone)}, ${shortDate(date, today)}`;
 }
+
+/** Follows "due by": "the end of Fri 8 Jan", or for a night "12:00 on Sat 9 Jan". */
+export const deadlineInWords = ({ dueThrough, overnight }: DeadlineFacts, today: LocalDate) =>
+  overnight
+    ? t("task.deadline.night", { time: NIGHT_ENDS, date: shortDate(addDays(dueThrough, 1), today) })
+    : t("task.deadline.day", { date: shortDate(dueThrough, today) });
 
 /** "75%", or "—" when no task counts. */
 export const percent = (rate: Rate): string =>

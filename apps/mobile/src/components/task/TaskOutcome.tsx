@@ -1,29 +1,21 @@
 import type { ShownTask } from "@shiftpoints/pending-actions";
-import { wasSentLater } from "@shiftpoints/rules";
+import { type TaskState, wasSentLater } from "@shiftpoints/rules";
+import type { ReactElement } from "react";
 
 import { useAtWork, useToday } from "../../hooks/SessionContext";
-import { moment, shortDate } from "../../strings/format";
+import { deadlineInWords, moment } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Card } from "../common/Card";
 import { useIsHeldUp } from "../common/StatusChips";
 import { Text } from "../common/Text";
 
-/** What became of a task, and so why it can or cannot be completed. */
-export function TaskOutcome({ task }: { task: ShownTask }) {
+function Completion({ task }: { task: ShownTask }) {
   const { workspace, membership } = useAtWork();
   const today = useToday();
   const isHeldUp = useIsHeldUp(task);
   const when = (instant: string) => moment(Date.parse(instant), workspace.zone, today);
-  const date = shortDate(task.dueThrough, today);
-
-  if (task.status === "missed") return <Banner message={t("task.missed", { date })} />;
-  if (!task.completedAt) {
-    if (task.date > today) return <Text tone="muted">{t("task.notDue")}</Text>;
-    // A move or a reassignment since then makes the reopening old news.
-    const isReopened = task.reopenedAt !== null && task.reopenedAt >= task.givenAt;
-    return isReopened && <Banner tone="accent" message={t("task.reopened", { date })} />;
-  }
+  if (!task.completedAt) return null;
 
   return (
     <Card className="gap-1">
@@ -43,4 +35,23 @@ export function TaskOutcome({ task }: { task: ShownTask }) {
       </Text>
     </Card>
   );
+}
+
+/** What became of a task, and so why it can or cannot be completed. */
+export function TaskOutcome({ task, state }: { task: ShownTask; state: TaskState }): ReactElement {
+  const deadline = deadlineInWords(task, useToday());
+  switch (state) {
+    case "planned":
+      return <Text tone="muted">{t("task.notDue")}</Text>;
+    case "open": {
+      // A move or a reassignment since then makes the reopening old news.
+      const isReopened = task.reopenedAt !== null && task.reopenedAt >= task.givenAt;
+      const message = isReopened ? t("task.reopened", { deadline }) : undefined;
+      return <Banner tone="accent" message={message} />;
+    }
+    case "missed":
+      return <Banner message={t("task.missed", { deadline })} />;
+    case "completed":
+      return <Completion task={task} />;
+  }
 }

@@ -1,13 +1,7 @@
 import { LIMITS } from "@shiftpoints/contract";
-import type { ShownDay, ShownTask } from "@shiftpoints/pending-actions";
 import SearchX from "lucide-react-native/icons/search-x";
-import { useEffect } from "react";
 
 import type { WeekAddress } from "../../data/answers/week";
-import { isRefusal } from "../../data/http/apiError";
-import { useAtWork, useToday } from "../../hooks/SessionContext";
-import { useWeek } from "../../hooks/useDays";
-import { useTaskHome } from "../../hooks/useTaskHome";
 import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { ManagerActions } from "../assign/ManagerActions";
@@ -22,10 +16,10 @@ import { TextField } from "../common/TextField";
 import { NotLoaded } from "../refresh/NotLoaded";
 import { TaskOutcome } from "./TaskOutcome";
 import { TaskSummary } from "./TaskSummary";
-import { useCompletion } from "./useCompletion";
-import { type NoteDraft, useNoteDraft } from "./useNoteDraft";
+import type { NoteDraft } from "./useNoteDraft";
+import { type TaskInDay, useShownTask, useTaskDetail, useTaskScreen } from "./useTaskScreen";
 
-/** A note that she can no longer send is still hers to read and copy. */
+/** A note that can no longer be sent can still be read and copied. */
 function StrandedNote({ draft }: { draft: NoteDraft }) {
   if (!draft.text.trim()) return null;
   return (
@@ -36,24 +30,22 @@ function StrandedNote({ draft }: { draft: NoteDraft }) {
   );
 }
 
-function TaskDetail({ task, day, draft }: { task: ShownTask; day: ShownDay; draft: NoteDraft }) {
-  const { user, membership, workspace } = useAtWork();
-  const today = useToday();
-  const { complete, error, noteError } = useCompletion(task, day, draft);
-  // biome-ignore lint/correctness/useExhaustiveDependencies: a change made while it is open is seen too
-  useEffect(() => workspace.markOpened(task.id), [workspace, task.id, task.updatedAt]);
+function TaskDetail(props: TaskInDay) {
+  const { task, draft } = props;
+  const { today, state, canComplete, canCompleteLater, isManager, completion } =
+    useTaskDetail(props);
 
-  const isHersToDo = task.assigneeId === user.id && task.status === "assigned";
-  const isDue = task.date <= today;
-  const footer = isHersToDo && (
+  const footer = (canComplete || canCompleteLater) && (
     <>
-      <Banner message={error} />
+      <Banner message={completion.error} />
       <Button
         label={
-          isDue ? t("task.complete") : t("task.availableOn", { date: shortDate(task.date, today) })
+          canComplete
+            ? t("task.complete")
+            : t("task.availableOn", { date: shortDate(task.date, today) })
         }
-        isDisabled={!isDue}
-        onPress={complete}
+        isDisabled={!canComplete}
+        onPress={completion.complete}
       />
     </>
   );
@@ -61,8 +53,8 @@ function TaskDetail({ task, day, draft }: { task: ShownTask; day: ShownDay; draf
   return (
     <Screen title={t("task.title")} footer={footer}>
       <TaskSummary task={task} />
-      <TaskOutcome task={task} />
-      {isHersToDo && isDue ? (
+      <TaskOutcome task={task} state={state} />
+      {canComplete ? (
         <TextField
           label={t("task.note")}
           hint={t("task.noteHint")}
@@ -70,30 +62,27 @@ function TaskDetail({ task, day, draft }: { task: ShownTask; day: ShownDay; draf
           limit={LIMITS.note.max}
           value={draft.text}
           onChangeText={draft.change}
-          error={noteError}
+          error={completion.noteError}
         />
       ) : (
         !task.unsent && <StrandedNote draft={draft} />
       )}
-      {membership.role === "manager" && <ManagerActions task={task} />}
+      {isManager && <ManagerActions task={task} />}
     </Screen>
   );
 }
 
 function TaskInWeek({ id, home, draft }: { id: string; home: WeekAddress; draft: NoteDraft }) {
-  const { days } = useWeek(home.start, home.memberId);
-  const day = days.find(({ tasks }) => tasks.some((task) => task.id === id));
-  const task = day?.tasks.find((each) => each.id === id);
-  return day && task ? <TaskDetail task={task} day={day} draft={draft} /> : null;
+  const shown = useShownTask(id, home);
+  return shown && <TaskDetail {...shown} draft={draft} />;
 }
 
 function TaskById({ id }: { id: string }) {
-  const { home, error, searchAgain } = useTaskHome(id);
-  const draft = useNoteDraft(id);
+  const { home, error, isGone, searchAgain, draft } = useTaskScreen(id);
   if (home) return <TaskInWeek id={id} home={home} draft={draft} />;
   return (
     <Screen title={t("task.title")}>
-      {isRefusal(error, 404) ? (
+      {isGone ? (
         <EmptyState glyph={SearchX} title={t("task.gone")} hint={t("task.goneHint")} />
       ) : (
         <NotLoaded error={error} notDownloaded={t("task.notDownloaded")} onRetry={searchAgain} />

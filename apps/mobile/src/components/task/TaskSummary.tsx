@@ -1,9 +1,10 @@
 import type { ShownTask } from "@shiftpoints/pending-actions";
+import { startDateOf } from "@shiftpoints/rules";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { useToday } from "../../hooks/SessionContext";
-import { shortDate } from "../../strings/format";
+import { deadlineInWords, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Card } from "../common/Card";
 import { StatusChips, useIsHeldUp } from "../common/StatusChips";
@@ -38,7 +39,15 @@ export function TaskSummary({ task }: { task: ShownTask }) {
           {task.description}
         </Text>
       ) : null}
-      <Fact label={t("task.start")}>{`${shortDate(task.date, today)}, ${task.start}`}</Fact>
+      <Fact label={t("task.start")}>{`${shortDate(startDateOf(task), today)}, ${task.start}`}</Fact>
+      {task.overnight && (
+        <>
+          <Fact label={t("task.night")}>
+            {t("task.nightOf", { date: shortDate(task.date, today) })}
+          </Fact>
+          <Fact label={t("task.due")}>{deadlineInWords(task, today)}</Fact>
+        </>
+      )}
       <Fact label={t("task.duration")}>{t("common.minutes", { count: task.durationMin })}</Fact>
       <Fact label={t("task.points")}>{t("common.points", { count: task.points })}</Fact>
       <Fact label={t("task.assigner")}>{task.assignerName}</Fact>

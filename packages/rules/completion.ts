@@ -5,42 +5,71 @@ import type { TaskFacts } from "./task";
 /** How many days after it was due a completion made in time may still arrive. */
 export const LATE_ARRIVAL_DAYS = 14;
 
+/** The fields that make a task the job that it is. Its points, start, duration and type do not. */
+const JOB_FIELDS = ["date", "title", "description"] as const;
+export type JobField = (typeof JOB_FIELDS)[number];
+type Job = Record<JobField, string>;
+
+/** The fields that are no longer as the employee saw them. One that was not sent is not checked. */
+export const changedSinceSeen = (task: Job, seen: Partial<Job> | null | undefined): JobField[] =>
+  JOB_FIELDS.filter((field) => seen?.[field] !== undefined && seen[field] !== task[field]);
+
+/** A time in which the assignee could complete a task, up to the deadline that it then had. */
+export type Chance = { from: Instant; until: Instant };
+
+type JudgedTask = TaskFacts & Job & { earlierChances?: readonly Chance[] };
+
 export type CompletionClaim = {
-  /** When the person says she finished, in epoch milliseconds. */
+  /** When the employee says that the work was finished, in epoch milliseconds. */
   claimedAt: number;
   /** This very tap completed the task before. */
   wasApplied: boolean;
+  /** What the employee's screen showed. */
+  seen?: Partial<Job> | null;
 };
+
+export type CompletionRefusal =
+  "reopened" | "rewritten" | "task_not_due" | "task_missed" | "too_late";
 
 export type CompletionVerdict =
   | { outcome: "completed"; completedAt: Instant }
-  | { outcome: "already_completed" | "reopened" | "task_not_due" | "task_missed" };
+  | { outcome: "already_completed" | CompletionRefusal };
 
 /** Decides a completion of one of the caller's own tasks. The order of the steps matters. */
 export function judgeCompletion(
-  task: TaskFacts,
-  { claimedAt, wasApplied }: CompletionClaim,
+  task: JudgedTask,
+  { claimedAt, wasApplied, seen }: CompletionClaim,
   now: number,
   zone: string,
 ): CompletionVerdict {
   if (task.completedAt) return { outcome: "already_completed" };
-  if (wasApplied || (task.reopenedAt && claimedAt < Date.parse(task.reopenedAt))) {
-    return { outcome: "reopened" };
-  }
+  if (wasApplied) return { outcome: "reopened" };
+
+  const changed = changedSinceSeen(task, seen);
+  if (changed.includes("date")) return { outcome: "rewritten" };
+
+  const isOnItsDateOrLater = claimedAt <= now && dateAt(claimedAt, zone) >= task.date;
+  // The manager has since reopened it, or passed it around, without knowing that it was done.
+  const wasInTimeThen =
+    isOnItsDateOrLater &&
+    (task.earlierChances ?? []).some(
+      ({ from, until }) => claimedAt >= Date.parse(from) && claimedAt < Date.parse(until),
+    );
+
+  const precedesReopening = task.reopenedAt !== null && claimedAt < Date.parse(task.reopenedAt);
+  if (precedesReopening && !wasInTimeThen) return { outcome: "reopened" };
+  if (changed.length > 0) return { outcome: "rewritten" };
 
   const today = dateAt(now, zone);
   if (task.date > today) return { outcome: "task_not_due" };
 
-  const isPossible =
-    claimedAt <= now &&
-    claimedAt >= Date.parse(task.givenAt) &&
-    dateAt(claimedAt, zone) >= task.date;
-  const completedAt = isPossible ? claimedAt : now;
+  const canBeTrue = wasInTimeThen || (isOnItsDateOrLater && claimedAt >= Date.parse(task.givenAt));
+  const completedAt = canBeTrue ? claimedAt : now;
 
-  const isTooLate =
-    isPastDeadline(task, { now: completedAt, zone }) ||
-    daysBetween(task.dueThrough, today) > LATE_ARRIVAL_DAYS;
-  if (isTooLate) return { outcome: "task_missed" };
+  if (!wasInTimeThen && isPastDeadline(task, { now: completedAt, zone })) {
+    return { outcome: "task_missed" };
+  }
+  if (daysBetween(task.dueThrough, today) > LATE_ARRIVAL_DAYS) return { outcome: "too_late" };
 
   return { outcome: "completed", completedAt: toInstant(completedAt) };
 }

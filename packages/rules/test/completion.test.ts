@@ -95,7 +95,7 @@ test.each([
     { tapped: "2020-01-01T00:00", received: "2027-01-07T06:00" },
   ],
   [
-    "task_missed",
+    "too_late",
     "it arrives on the 15th day",
     { tapped: "2027-01-06T10:00", received: "2027-01-21T00:00" },
   ],

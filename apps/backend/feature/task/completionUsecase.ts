@@ -16,6 +16,8 @@ const taskChanged = () => new ApiError(409, "task_changed", "Task changed by you
 
 const REFUSALS = {
   reopened: taskChanged,
+  rewritten: taskChanged,
+  too_late: () => new ApiError(422, "task_missed", "This work arrived too late to count."),
   task_not_due: () => new ApiError(422, "task_not_due", "This task is not due yet."),
   task_missed: () =>
     new ApiError(422, "task_missed", "This task was missed. Your manager can reopen it."),
@@ -41,7 +43,7 @@ export function createCompletionUsecase({ database, clock }: Services) {
     const { date, points } = task;
 
     const claimedAt = request.completedAt ? Date.parse(request.completedAt) : now;
-    const verdict = judgeCompletion(task, { claimedAt, wasApplied }, now, zone);
+    const verdict = judgeCompletion(task, { claimedAt, wasApplied, seen: request.seen }, now, zone);
     if (verdict.outcome === "already_completed") {
       return { task, day: toDay({ revision, shifts, tasks: before }, date, today) };
     }

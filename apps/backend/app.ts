@@ -7,7 +7,7 @@ import { deleteExpiredTokens } from "./feature/account/tokenRepository";
 import { companyRoutes } from "./feature/company/companyRoute";
 import { photoRoutes } from "./feature/profile/photoRoute";
 import { deliverPushes } from "./feature/push/deliveryJob";
-import { deleteStalePushes } from "./feature/push/pushRepository";
+import { deleteStalePushes } from "./feature/push/pushQueue";
 import { pushRoutes } from "./feature/push/pushRoute";
 import { queueWeeklySummaries } from "./feature/push/weeklySummaryJob";
 import { taskRoutes } from "./feature/task/taskRoute";

@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-import { body, flag, instant, localTime, text } from "./fields";
+import { body, count, flag, instant, localDate, localTime, text } from "./fields";
 import { LIMITS } from "./limits";
 
 const prefsFields = body({
@@ -41,13 +41,27 @@ export const pushesQuery = z.object({
 export const pushSchema = z
   .object({
     id: z.string().describe("A whole number as text. Later pushes have higher ones."),
-    kind: z.enum(["newTask", "completion", "weeklySummary"]),
+    kind: z.enum(["newTask", "completion", "weeklySummary"]).describe("Its toggle in /prefs."),
+    about: z.enum(["newTask", "reopened", "shiftChanged", "completion", "weeklySummary"]),
     title: z.string(),
     body: z.string(),
-    taskId: z.string().nullable(),
+    taskId: z.string().nullable().describe("The first of `tasks`."),
+    tasks: z.array(z.object({ id: z.string(), title: z.string(), date: localDate })),
+    week: localDate.nullable().describe("A weekly summary's Monday."),
+    progress: z
+      .object({ completed: count, counted: count })
+      .nullable()
+      .describe("For a completion, how far its day has come."),
     createdAt: instant,
   })
   .meta({ id: "Push" });
 export type Push = z.infer<typeof pushSchema>;
 
-export const pushesSchema = z.object({ pushes: z.array(pushSchema) });
+export const pushesSchema = z.object({
+  pushes: z.array(pushSchema),
+  lastPushId: z.string().describe("The `after` to send next. It also passes what was left out."),
+  isRegistered: z
+    .boolean()
+    .describe("False until PUT /devices makes the installation the caller's."),
+});
+export type CollectedPushes = z.infer<typeof pushesSchema>;

@@ -2,9 +2,9 @@ import { randomUUID } from "node:crypto";
 
 import { dateAt, toInstant } from "@shiftpoints/rules";
 
+import { DEFAULT_PREFS } from "../../../apps/backend/feature/account/defaultPrefs";
 import { deleteTokensOf, insertToken } from "../../../apps/backend/feature/account/tokenRepository";
 import { insertUser, readMe } from "../../../apps/backend/feature/account/userRepository";
-import { DEFAULT_PREFS } from "../../../apps/backend/feature/push/prefsRepository";
 import { commonHeaders } from "../../../apps/backend/lib/response";
 import { digestOf, newSecret } from "../../../apps/backend/lib/secrets";
 import { START, type TestBackend } from "../../../apps/backend/test/testBackend";

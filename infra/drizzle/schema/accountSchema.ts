@@ -19,6 +19,8 @@ export const users = pgTable("users", {
   displayName: text("display_name").notNull(),
   prefs: jsonb("prefs").$type<StoredPrefs>().notNull(),
   createdAt: instant("created_at").notNull(),
+  /** The newest push that any of this user's phones has collected. */
+  lastCollectedPush: bigint("last_collected_push", { mode: "number" }).notNull().default(0),
 });
 
 const owner = () =>

@@ -1,4 +1,4 @@
-import { bigint, index, pgEnum, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { bigint, date, index, pgEnum, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 
 import { tokens } from "./accountSchema";
 import { instant } from "./columns";
@@ -17,13 +17,24 @@ export const devices = pgTable(
     platform: devicePlatform("platform").notNull(),
     pushHandle: text("push_handle").notNull(),
     updatedAt: instant("updated_at").notNull(),
+    /** Pushes up to this id had been collected when the user signed in here, and are not repeated. */
+    pushesAfter: bigint("pushes_after", { mode: "number" }).notNull().default(0),
   },
   (table) => [index("devices_by_token").on(table.tokenHash)],
 );
 
-export const pushKind = pgEnum("push_kind", ["newTask", "completion", "weeklySummary"]);
+export const pushKind = pgEnum("push_kind", [
+  "newTask",
+  "completion",
+  "weeklySummary",
+  "reopened",
+  "shiftChanged",
+]);
 
-/** Queued only while the member's row is locked, so a member's ids rise in commit order. */
+/**
+ * What happened, without words: a push is worded when it is collected. It is queued only while the
+ * member's row is locked, so a member's ids rise in commit order.
+ */
 export const pushes = pgTable(
   "pushes",
   {
@@ -32,9 +43,11 @@ export const pushes = pgTable(
       .references(() => memberships.id),
     id: bigint("id", { mode: "number" }).notNull().generatedAlwaysAsIdentity(),
     kind: pushKind("kind").notNull(),
-    title: text("title").notNull(),
-    body: text("body").notNull(),
-    taskId: uuid("task_id"),
+    taskIds: uuid("task_ids").array().notNull().default([]),
+    /** What the manager wrote on reopening. */
+    reason: text("reason"),
+    /** The Monday of the week that a summary is about. */
+    week: date("week"),
     createdAt: instant("created_at").notNull(),
     /** When a delivery may next be tried. Null once it succeeded. */
     deliverAt: instant("deliver_at"),

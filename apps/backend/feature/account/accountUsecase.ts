@@ -5,7 +5,7 @@ import type { Session } from "../../infra/database/database";
 import { ApiError } from "../../lib/apiError";
 import { digestOf, newSecret } from "../../lib/secrets";
 import type { Services } from "../../lib/services";
-import { DEFAULT_PREFS } from "../push/prefsRepository";
+import { DEFAULT_PREFS } from "./defaultPrefs";
 import { hashPassword, isPasswordOf, wrongPasswords } from "./password";
 import { insertToken } from "./tokenRepository";
 import { findCredentials, insertUser, lockUser, readMe } from "./userRepository";

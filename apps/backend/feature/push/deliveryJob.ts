@@ -1,37 +1,59 @@
 import type { DeviceRequest } from "@shiftpoints/contract";
-import { pushes } from "@shiftpoints/infra/schema";
+import { memberships, pushes, users } from "@shiftpoints/infra/schema";
 import { MINUTE_MS, toInstant } from "@shiftpoints/rules";
 import { and, eq, sql } from "drizzle-orm";
 
 import type { Session } from "../../infra/database/database";
+import type { PushDelivery } from "../../infra/push/pushDelivery";
 import { describeError } from "../../lib/describeError";
 import type { Services } from "../../lib/services";
 import { jsonRows } from "../../lib/sqlJson";
 import { oldestLiveUse } from "../account/tokenRepository";
-import { isFresh, oldestFreshPush, pushFields } from "./pushRepository";
+import { currentPushes } from "./currentPushes";
+import { pushFactsSql } from "./pushFacts";
+import { noteCollected } from "./pushInbox";
+import { oldestFreshPush } from "./pushQueue";
 
 const BATCH_SIZE = 50;
 const RETRY_AFTER_MS = 5 * MINUTE_MS;
 
+type PushKey = { memberId: string; id: number };
+
 /** Moving their next try ahead keeps other processes off them, and retries them after a crash. */
-const claimDuePushes = (db: Session, now: number) =>
+const claimDuePushes = (db: Session, now: number): Promise<PushKey[]> =>
   db
     .update(pushes)
     .set({ deliverAt: toInstant(now + RETRY_AFTER_MS) })
     .where(sql`(member_id, id) in (
       select member_id, id from pushes
-      where deliver_at <= ${toInstant(now)} and ${isFresh(oldestFreshPush(now))}
+      where deliver_at <= ${toInstant(now)} and created_at > ${oldestFreshPush(now)}
       order by id limit ${BATCH_SIZE} for update skip locked)`)
-    .returning({
-      memberId: pushes.memberId,
-      push: pushFields,
+    .returning({ memberId: pushes.memberId, id: pushes.id });
+
+/** Reads the member's later pushes too, since one of them may take this one's place. */
+const selectRecipient = (db: Session, { memberId, id }: PushKey, now: number) =>
+  db
+    .select({
+      userId: users.id,
+      waiting: pushFactsSql(sql`p.id >= ${id}`),
       devices: jsonRows<DeviceRequest>(sql`
         select installation_id as "installationId", platform, push_handle as "pushHandle"
-        from memberships m
-        join tokens on tokens.user_id = m.user_id and tokens.used_at > ${oldestLiveUse(now)}
-        join devices on devices.token_hash = tokens.hash
-        where m.id = pushes.member_id and m.active`),
-    });
+        from tokens join devices on devices.token_hash = tokens.hash
+        where tokens.user_id = users.id and tokens.used_at > ${oldestLiveUse(now)}
+          and devices.pushes_after < ${id}`),
+    })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(and(eq(memberships.id, memberId), sql`memberships.active`));
+
+async function handOver(db: Session, delivery: PushDelivery, key: PushKey, now: number) {
+  const [recipient] = await selectRecipient(db, key, now);
+  if (!recipient || recipient.devices.length === 0) return;
+  const push = currentPushes(recipient.waiting).find(({ id }) => Number(id) === key.id);
+  if (!push) return;
+  await delivery.deliver(push, recipient.devices);
+  await noteCollected(db, recipient.userId, key.id);
+}
 
 /** Hands every waiting push to the delivery, if one is plugged in. */
 export async function deliverPushes(services: Services): Promise<void> {
@@ -39,18 +61,18 @@ export async function deliverPushes(services: Services): Promise<void> {
   if (!pushDelivery) return;
 
   const claimed = await claimDuePushes(database.db, clock());
-  claimed.sort((a, b) => Number(a.push.id) - Number(b.push.id));
-  for (const { memberId, push, devices } of claimed) {
+  claimed.sort((a, b) => a.id - b.id);
+  for (const key of claimed) {
     try {
-      if (devices.length > 0) await pushDelivery.deliver(push, devices);
+      await handOver(database.db, pushDelivery, key, clock());
     } catch (error) {
-      logger.warn({ pushId: push.id, error: describeError(error) }, "A push was not delivered");
+      logger.warn({ pushId: key.id, error: describeError(error) }, "A push was not delivered");
       continue;
     }
     await database.db
       .update(pushes)
       .set({ deliverAt: null })
-      .where(and(eq(pushes.memberId, memberId), eq(pushes.id, Number(push.id))));
+      .where(and(eq(pushes.memberId, key.memberId), eq(pushes.id, key.id)));
   }
   if (claimed.length >= BATCH_SIZE) await deliverPushes(services);
 }

@@ -1,18 +1,8 @@
 import type { NotificationPrefs, PrefsChangeRequest } from "@shiftpoints/contract";
-import { type StoredPrefs, users } from "@shiftpoints/infra/schema";
+import { users } from "@shiftpoints/infra/schema";
 import { eq, sql } from "drizzle-orm";
 
 import { onlyRow, prepared, type Session, type Slot } from "../../infra/database/database";
-
-export const DEFAULT_PREFS: StoredPrefs = {
-  morning: true,
-  midShift: true,
-  endShift: true,
-  completion: true,
-  newTask: true,
-  weeklySummary: true,
-  morningTime: "07:00",
-};
 
 const selectPrefs = prepared("selectPrefs", (db, slot: Slot<{ userId: string }>) =>
   db

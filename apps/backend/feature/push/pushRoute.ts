@@ -7,9 +7,9 @@ import {
 } from "@shiftpoints/contract";
 
 import type { Feature } from "../../lib/route";
-import { oldestLiveUse } from "../account/tokenRepository";
+import { saveDevice } from "./deviceRepository";
 import { changePrefs, readPrefs } from "./prefsRepository";
-import { listPushes, oldestFreshPush, saveDevice } from "./pushRepository";
+import { collectPushes } from "./pushInbox";
 
 export const pushRoutes: Feature = (route, guards, { database: { db }, clock }) => {
   route(
@@ -56,14 +56,6 @@ export const pushRoutes: Feature = (route, guards, { database: { db }, clock }) 
       query: pushesQuery,
       answer: pushesSchema,
     },
-    async ({ caller, query }) => ({
-      pushes: await listPushes(db, {
-        userId: caller.userId,
-        installationId: query.installationId,
-        after: query.after || "0",
-        madeAfter: oldestFreshPush(clock()),
-        usedAfter: oldestLiveUse(clock()),
-      }),
-    }),
+    ({ caller, query }) => collectPushes(db, { ...query, userId: caller.userId }, clock()),
   );
 };

@@ -1,18 +1,21 @@
+import type { WeeklyShift } from "@shiftpoints/infra/schema";
 import {
-  type Figures,
-  type Instant,
+  addDays,
   type LocalDate,
-  type LocalTime,
+  poolDays,
+  startDateOf,
+  sumBy,
   wholePercent,
 } from "@shiftpoints/rules";
 
-import type { NewPush } from "./pushRepository";
+import type { PushFacts, TaskOfPush } from "./pushFacts";
+import type { PushKind } from "./pushKinds";
 
-type Subject = { id: string; title: string; points: number; updatedAt: Instant };
+type Words = { title: string; body: string };
 
-const pointsText = (points: number) => `${points} ${points === 1 ? "point" : "points"}`;
+const TITLES_SHOWN = 3;
+const WEEKDAYS = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"];
 
-// A date, never "today": the push may be read on another day.
 const dayFormat = new Intl.DateTimeFormat("en-GB", {
   weekday: "short",
   day: "numeric",
@@ -20,27 +23,71 @@ const dayFormat = new Intl.DateTimeFormat("en-GB", {
   timeZone: "UTC",
 });
 
-export const newTaskPush = (task: Subject & { date: LocalDate; start: LocalTime }): NewPush => ({
-  kind: "newTask",
-  title: "New task",
-  body: `${task.title} · ${dayFormat.format(new Date(task.date))}, ${task.start} · ${pointsText(task.points)}`,
-  taskId: task.id,
-  createdAt: task.updatedAt,
-});
+// A date, never "today": the push may be read on another day.
+const dayText = (date: LocalDate) => dayFormat.format(new Date(date));
+const pointsText = (points: number) => `${points} ${points === 1 ? "point" : "points"}`;
+const pointsOf = (tasks: TaskOfPush[]) => pointsText(sumBy(tasks, (task) => task.points));
+const dotted = (...parts: (string | null)[]) => parts.filter(Boolean).join(" · ");
 
-export const completionPush = (task: Subject, bonusPoints: number): NewPush => ({
-  kind: "completion",
-  title: "Task completed",
-  body: `${task.title} · +${pointsText(task.points)}${bonusPoints ? ` and a ${bonusPoints}-point bonus` : ""}`,
-  taskId: task.id,
-  createdAt: task.updatedAt,
-});
-
-export function weeklySummaryPush(week: Figures, createdAt: Instant): NewPush {
-  const work =
-    week.completionRate === null
-      ? "no tasks"
-      : `${week.completed} of ${week.counted} done (${wholePercent(week.completionRate)}%)`;
-  const body = `${pointsText(week.points)} · ${work}`;
-  return { kind: "weeklySummary", title: "Your week", body, taskId: null, createdAt };
+function titlesOf(tasks: TaskOfPush[]) {
+  const named = tasks.slice(0, TITLES_SHOWN).map((task) => task.title);
+  const more = tasks.length - named.length;
+  return named.join(", ") + (more > 0 ? ` and ${more} more` : "");
 }
+
+/** One task's day and time, or the days that several lie between. */
+function whenOf([first, ...others]: TaskOfPush[]) {
+  if (!first) return null;
+  const last = others.at(-1);
+  if (!last) return `${dayText(startDateOf(first))}, ${first.start}`;
+  return [...new Set([first.date, last.date])].map(dayText).join(" to ");
+}
+
+/** "Mon, Tue 09:00–17:00 · Sat 10:00–14:00" */
+function shiftsText(shifts: WeeklyShift[]) {
+  const daysByHours = new Map<string, (string | undefined)[]>();
+  for (const { weekday, start, end } of shifts) {
+    const hours = `${start}–${end}`;
+    daysByHours.set(hours, [...(daysByHours.get(hours) ?? []), WEEKDAYS[weekday - 1]]);
+  }
+  return dotted(...[...daysByHours].map(([hours, days]) => `${days.join(", ")} ${hours}`));
+}
+
+const WORDS: Record<PushKind, (push: PushFacts) => Words> = {
+  newTask: ({ tasks }) => ({
+    title: tasks.length === 1 ? "New task" : `${tasks.length} new tasks`,
+    body: dotted(titlesOf(tasks), whenOf(tasks), pointsOf(tasks)),
+  }),
+
+  reopened: ({ tasks, reason }) => ({
+    title: tasks.length === 1 ? "Task reopened" : `${tasks.length} tasks reopened`,
+    body: dotted(titlesOf(tasks), whenOf(tasks), reason && `“${reason}”`),
+  }),
+
+  shiftChanged: ({ shifts }) => ({
+    title: "Your shifts changed",
+    body: shiftsText(shifts) || "You have no shifts now",
+  }),
+
+  completion({ tasks }) {
+    const bonus = sumBy(tasks, (task) => task.bonusPoints);
+    const earned = `+${pointsOf(tasks)}${bonus > 0 ? ` and a ${bonus}-point bonus` : ""}`;
+    return {
+      title: tasks.length === 1 ? "Task completed" : `${tasks.length} tasks completed`,
+      body: dotted(titlesOf(tasks), earned),
+    };
+  },
+
+  weeklySummary({ week, days }) {
+    if (!week) throw new Error("A weekly summary was stored without its week");
+    const { points, completed, counted, completionRate } = poolDays(days, addDays(week, 6));
+    const work =
+      completionRate === null
+        ? "no tasks"
+        : `${completed} of ${counted} done (${wholePercent(completionRate)}%)`;
+    return { title: "Your week", body: dotted(pointsText(points), work) };
+  },
+};
+
+/** A push's title and body, for whoever collects it and for a vendor. */
+export const wordsOf = (push: PushFacts): Words => WORDS[push.kind](push);

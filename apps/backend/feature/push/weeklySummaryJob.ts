@@ -2,11 +2,9 @@ import { companies, memberships } from "@shiftpoints/infra/schema";
 import {
   addDays,
   DAY_MS,
-  type DayTally,
   dateAt,
   instantAt,
   type LocalDate,
-  poolDays,
   toInstant,
   weekStartOf,
 } from "@shiftpoints/rules";
@@ -14,24 +12,22 @@ import { sql } from "drizzle-orm";
 
 import type { Session } from "../../infra/database/database";
 import type { Services } from "../../lib/services";
-import { jsonRows } from "../../lib/sqlJson";
-import { queuePush } from "./pushRepository";
-import { weeklySummaryPush } from "./pushTexts";
+import { queuePushes } from "./pushQueue";
 
 const BATCH_SIZE = 100;
 
-type DueWeek = { zone: string; monday: LocalDate; sunday: LocalDate; dueAt: number };
+type DueWeek = { zone: string; monday: LocalDate; dueAt: number };
 
 /** The week whose Sunday 18:00 was less than a day ago, if there is one. */
 function weekDueIn(zone: string, now: number): DueWeek | null {
   const monday = weekStartOf(addDays(dateAt(now, zone), -1));
   const sunday = addDays(monday, 6);
   const dueAt = instantAt(sunday, "18:00", zone);
-  return now >= dueAt && now < dueAt + DAY_MS ? { zone, monday, sunday, dueAt } : null;
+  return now >= dueAt && now < dueAt + DAY_MS ? { zone, monday, dueAt } : null;
 }
 
 /** Marks members as summarized, which also locks them. One who is busy waits for the next run. */
-const claimMembers = (tx: Session, { zone, monday, sunday, dueAt }: DueWeek) =>
+const claimMembers = (tx: Session, { zone, monday, dueAt }: DueWeek) =>
   tx
     .update(memberships)
     .set({ summarizedWeek: monday })
@@ -40,12 +36,7 @@ const claimMembers = (tx: Session, { zone, monday, sunday, dueAt }: DueWeek) =>
       where c.time_zone = ${zone} and m.active and m.joined_at <= ${toInstant(dueAt)}
         and (m.summarized_week is null or m.summarized_week < ${monday})
       limit ${BATCH_SIZE} for no key update of m skip locked)`)
-    .returning({
-      memberId: memberships.id,
-      days: jsonRows<DayTally>(sql`
-        select date, tasks, completed, task_points as "taskPoints", bonus_points as "bonusPoints"
-        from day_tallies where member_id = memberships.id and date between ${monday} and ${sunday}`),
-    });
+    .returning({ memberId: memberships.id });
 
 /** Queues each member's summary once a week, however many processes run this. */
 export async function queueWeeklySummaries({ database, clock }: Services): Promise<void> {
@@ -54,13 +45,8 @@ export async function queueWeeklySummaries({ database, clock }: Services): Promi
   async function summarize(week: DueWeek): Promise<void> {
     const count = await database.transaction(async (tx) => {
       const members = await claimMembers(tx, week);
-      for (const { memberId, days } of members) {
-        await queuePush(
-          tx,
-          memberId,
-          weeklySummaryPush(poolDays(days, week.sunday), toInstant(now)),
-        );
-      }
+      const facts = members.map(({ memberId }) => ({ memberId, kind: "weeklySummary" as const }));
+      await queuePushes(tx, facts, toInstant(now), week.monday);
       return members.length;
     });
     if (count > 0) await summarize(week);

@@ -15,8 +15,7 @@ import { ApiError, invalidField, notFound } from "../../lib/apiError";
 import type { Services } from "../../lib/services";
 import type { ActiveMember } from "../../middleware/guards";
 import { listTaskTypes } from "../company/taskTypeRepository";
-import { queuePush } from "../push/pushRepository";
-import { newTaskPush } from "../push/pushTexts";
+import { queuePushes } from "../push/pushQueue";
 import { type LockedMember, lockMembers } from "../team/memberRepository";
 import { applyTaskChange } from "./taskChange";
 import { findTask, lockTaskId, type TaskRow } from "./taskRepository";
@@ -103,7 +102,7 @@ export function createAssignmentUsecase({ database: { transaction }, clock }: Se
         };
         await checkType(tx, caller, after.typeId);
         await applyTaskChange(tx, { before: null, after, today, zone });
-        await queuePush(tx, after.memberId, newTaskPush(after));
+        await queuePushes(tx, [{ memberId: after.memberId, kind: "newTask", taskId: id }], now);
         return visibleTask(tx, caller, id, at);
       }),
 
@@ -133,7 +132,8 @@ export function createAssignmentUsecase({ database: { transaction }, clock }: Se
         if (after.typeId !== before.typeId) await checkType(tx, caller, after.typeId);
 
         await applyTaskChange(tx, { before, after, today, zone });
-        if (isReassigned) await queuePush(tx, after.memberId, newTaskPush(after));
+        if (isReassigned)
+          await queuePushes(tx, [{ memberId: after.memberId, kind: "newTask", taskId: id }], now);
         return visibleTask(tx, caller, id, at);
       }),
 
@@ -152,6 +152,7 @@ export function createAssignmentUsecase({ database: { transaction }, clock }: Se
           const dueThrough = laterOf(before.date, today);
           const after = { ...before, ...NOT_DONE, dueThrough, reopenedAt: now, updatedAt: now };
           await applyTaskChange(tx, { before, after, today, zone });
+          await queuePushes(tx, [{ memberId: after.memberId, kind: "reopened", taskId: id }], now);
         }
         return visibleTask(tx, caller, id, at);
       }),

@@ -1,12 +1,11 @@
 import type { Completed, CompleteRequest, Task } from "@shiftpoints/contract";
-import { dateAt, judgeCompletion, tallyDay, toInstant } from "@shiftpoints/rules";
+import { dateAt, judgeCompletion, toInstant } from "@shiftpoints/rules";
 
 import { onlyRow, type Session } from "../../infra/database/database";
 import { ApiError } from "../../lib/apiError";
 import { isId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
 import type { ActiveMember } from "../../middleware/guards";
-import { completionPush } from "../push/pushTexts";
 import { lockMembers } from "../team/memberRepository";
 import { settleDay } from "./ledger";
 import { saveCompletion, selectDayOfTask } from "./ledgerRepository";
@@ -62,10 +61,9 @@ export function createCompletionUsecase({ database, clock }: Services) {
     };
     const tasks = before.map((other) => (other === task ? done : other));
     const settled = settleDay({ memberId, revision, typeTotals, date, tasks: before }, tasks);
-    const push = completionPush(done, settled.bonusPoints - tallyDay(date, before).bonusPoints);
 
-    const completion = { points, note, actionId, completedAt, receivedAt };
-    const [saved] = await saveCompletion(db, Object.assign(completion, settled, push));
+    const completion = { taskId, points, note, actionId, completedAt, receivedAt };
+    const [saved] = await saveCompletion(db, Object.assign(completion, settled));
     if (!saved) return null;
     return { task: done, day: toDay({ revision: saved.revision, shifts, tasks }, date, today) };
   }

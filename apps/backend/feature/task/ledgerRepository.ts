@@ -4,7 +4,7 @@ import { eq, type SQL, sql } from "drizzle-orm";
 
 import { prepared, type Session, type Slot } from "../../infra/database/database";
 import { isoText, jsonRows } from "../../lib/sqlJson";
-import { insertPushSql, type NewPush } from "../push/pushRepository";
+import { insertPushesSql } from "../push/pushQueue";
 import type { CountedTask, SettledDay } from "./ledger";
 import { taskRecords } from "./taskView";
 
@@ -98,6 +98,7 @@ export const saveDay = prepared("saveDay", (db, slot: Slot<SettledDay>) =>
 );
 
 type Completion = {
+  taskId: string;
   points: number;
   note: string | null;
   actionId: string | null;
@@ -108,7 +109,7 @@ type Completion = {
 /** The task, its credit, its day and its confirmation push: all or nothing. */
 export const saveCompletion = prepared(
   "saveCompletion",
-  (db, slot: Slot<SettledDay & Completion & NewPush>) =>
+  (db, slot: Slot<SettledDay & Completion>) =>
     settlement(db, slot, {
       task: sql`
         update tasks set
@@ -121,6 +122,12 @@ export const saveCompletion = prepared(
         select id, ${slot("taskId")}, ${slot("date")}, ${slot("points")}, 'task',
           ${slot("completedAt")}
         from claimed`,
-      push: insertPushSql(sql`claimed`, slot),
+      push: insertPushesSql(
+        sql`
+          select id as member_id, 'completion' as kind, ${slot("taskId")}::uuid as task_id,
+            null as reason
+          from claimed`,
+        slot("receivedAt"),
+      ),
     }),
 );

@@ -9,7 +9,7 @@ import { readMember, toShifts } from "../../query/teamQuery";
 import { lockUser } from "../account/userRepository";
 import { hasActiveMembership } from "../company/companyRepository";
 import { keepEarnedBadges } from "../profile/badgeRepository";
-import { deletePushesOf } from "../push/pushRepository";
+import { deletePushesOf } from "../push/pushQueue";
 import {
   countActiveManagers,
   lockCompany,

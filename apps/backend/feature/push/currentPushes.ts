@@ -1,0 +1,61 @@
+import type { Push } from "@shiftpoints/contract";
+import { compareTasks, compareText } from "@shiftpoints/rules";
+
+import type { PushFacts, TaskOfPush } from "./pushFacts";
+import { type PushKind, TOGGLE_OF } from "./pushKinds";
+import { wordsOf } from "./pushTexts";
+
+/** For the kinds that are about tasks: whether the news still holds for one of them. */
+const STILL_HOLDS: Partial<Record<PushKind, (task: TaskOfPush) => boolean>> = {
+  newTask: () => true,
+  reopened: (task) => !task.isCompleted,
+  completion: (task) => task.isCompleted,
+};
+
+function toPush(facts: PushFacts): Push {
+  const { id, kind, week, createdAt } = facts;
+  const [first] = facts.tasks;
+  const hasProgress = first && kind === "completion";
+  return {
+    id,
+    kind: TOGGLE_OF[kind],
+    about: kind,
+    ...wordsOf(facts),
+    taskId: first?.id ?? null,
+    tasks: facts.tasks.map((task) => ({ id: task.id, title: task.title, date: task.date })),
+    week,
+    progress: hasProgress ? { completed: first.dayCompleted, counted: first.dayCounted } : null,
+    createdAt,
+  };
+}
+
+/**
+ * Words a member's pushes, given oldest first. It leaves out what is switched off, what is no
+ * longer true, and what a later one of them says again.
+ */
+export function currentPushes(stored: readonly PushFacts[]): Push[] {
+  const told = new Set<string>();
+  function isUntold(...news: (string | null)[]) {
+    const key = news.join();
+    if (told.has(key)) return false;
+    told.add(key);
+    return true;
+  }
+
+  function current(push: PushFacts): PushFacts[] {
+    const { kind } = push;
+    const stillHolds = STILL_HOLDS[kind];
+    if (!stillHolds) return isUntold(kind, push.week) ? [push] : [];
+    const tasks = push.tasks
+      .filter((task) => stillHolds(task) && isUntold(kind, task.id))
+      .sort((a, b) => compareText(a.date, b.date) || compareTasks(a, b))
+      // Of a day's completions, the last one tells of the bonus.
+      .map((task) =>
+        task.bonusPoints > 0 && isUntold(kind, task.date) ? task : { ...task, bonusPoints: 0 },
+      );
+    return tasks.length > 0 ? [{ ...push, tasks }] : [];
+  }
+
+  const newestFirst = stored.filter((push) => push.isSwitchedOn).reverse();
+  return newestFirst.flatMap(current).reverse().map(toPush);
+}

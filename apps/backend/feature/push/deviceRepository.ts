@@ -1,0 +1,33 @@
+import type { DeviceRequest } from "@shiftpoints/contract";
+import { devices } from "@shiftpoints/infra/schema";
+import { toInstant } from "@shiftpoints/rules";
+import { sql } from "drizzle-orm";
+
+import type { Session } from "../../infra/database/database";
+
+/**
+ * Takes the installation over from whoever had it. After a new sign-in it starts behind the pushes
+ * that the user's phones have already collected.
+ */
+export async function saveDevice(
+  db: Session,
+  tokenHash: string,
+  { installationId, platform, pushHandle }: DeviceRequest,
+  now: number,
+) {
+  const updatedAt = toInstant(now);
+  const pushesAfter = sql`
+    case when devices.token_hash = excluded.token_hash
+      then devices.pushes_after else excluded.pushes_after end`;
+  await db
+    .insert(devices)
+    // From the token's row, so that a sign-out at the same moment is no error.
+    .select(sql`
+      select ${installationId}, hash, ${platform}, ${pushHandle}, ${updatedAt}, last_collected_push
+      from tokens join users on users.id = tokens.user_id
+      where hash = ${tokenHash} for key share of tokens`)
+    .onConflictDoUpdate({
+      target: devices.installationId,
+      set: { tokenHash, platform, pushHandle, updatedAt, pushesAfter },
+    });
+}

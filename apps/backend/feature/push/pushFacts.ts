@@ -1,0 +1,63 @@
+import type { WeeklyShift } from "@shiftpoints/infra/schema";
+import type { DayTally, Instant, LocalDate, LocalTime } from "@shiftpoints/rules";
+import { type SQL, sql } from "drizzle-orm";
+
+import { isoText, jsonRows } from "../../lib/sqlJson";
+import { isSwitchedOn, type PushKind } from "./pushKinds";
+
+export type TaskOfPush = {
+  id: string;
+  title: string;
+  date: LocalDate;
+  start: LocalTime;
+  overnight: boolean;
+  givenAt: Instant;
+  points: number;
+  isCompleted: boolean;
+  /** The day's bonus, unless that was earned before this task was given. */
+  bonusPoints: number;
+  dayCompleted: number;
+  dayCounted: number;
+};
+
+/** A stored push beside the present state of what it is about. */
+export type PushFacts = {
+  id: string;
+  kind: PushKind;
+  createdAt: Instant;
+  reason: string | null;
+  week: LocalDate | null;
+  isSwitchedOn: boolean;
+  /** Those of its tasks that are still the member's. */
+  tasks: TaskOfPush[];
+  /** The days of `week`. */
+  days: DayTally[];
+  shifts: WeeklyShift[];
+};
+
+const tasksOfPush = jsonRows(sql`
+  select t.id, t.title, t.date, t.start, t.overnight, t.points,
+    ${isoText("t.given_at")} as "givenAt", t.completed_at is not null as "isCompleted",
+    coalesce(bonus.amount, 0) as "bonusPoints",
+    tally.completed as "dayCompleted", tally.tasks as "dayCounted"
+  from tasks t
+  join day_tallies tally on tally.member_id = t.member_id and tally.date = t.date
+  left join point_entries bonus on bonus.member_id = t.member_id and bonus.date = t.date
+    and bonus.kind = 'bonus' and bonus.earned_at >= t.given_at
+  where t.id = any(p.task_ids) and t.member_id = p.member_id`);
+
+const daysOfWeek = jsonRows(sql`
+  select date, tasks, completed, task_points as "taskPoints", bonus_points as "bonusPoints"
+  from day_tallies where member_id = p.member_id and date between p.week and p.week + 6`);
+
+/**
+ * The pushes `p` of one member that meet `condition`, oldest first. The outer statement has that
+ * member's rows of `memberships` and `users`.
+ */
+export const pushFactsSql = (condition: SQL) =>
+  jsonRows<PushFacts>(sql`
+    select p.id::text, p.kind, ${isoText("p.created_at")} as "createdAt", p.reason, p.week,
+      ${isSwitchedOn(sql`p.kind`)} as "isSwitchedOn",
+      ${tasksOfPush} as tasks, ${daysOfWeek} as days, memberships.shifts
+    from pushes p where p.member_id = memberships.id and ${condition}
+    order by p.id`);

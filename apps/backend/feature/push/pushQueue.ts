@@ -1,0 +1,70 @@
+import { pushes } from "@shiftpoints/infra/schema";
+import { DAY_MS, type Instant, type LocalDate, toInstant } from "@shiftpoints/rules";
+import { eq, lte, type Placeholder, type SQL, sql } from "drizzle-orm";
+
+import { prepared, type Session, type Slot } from "../../infra/database/database";
+import { isSwitchedOn, type PushKind } from "./pushKinds";
+
+const PUSH_LIFE_MS = 3 * DAY_MS;
+
+/** A push made at this moment or earlier is stale. */
+export const oldestFreshPush = (now: number): Instant => toInstant(now - PUSH_LIFE_MS);
+
+/** Something that a member is to be told. An action on many tasks has one fact for each. */
+export type PushFact = {
+  memberId: string;
+  kind: PushKind;
+  taskId?: string;
+  reason?: string | null;
+};
+
+/**
+ * Queues one push for each member and kind among `facts`, a select with the columns `member_id`,
+ * `kind`, `task_id` and `reason`. What happens while a toggle is off is never queued, so switching
+ * it on replays nothing. The members must be locked, or a reader's `after` could skip a push.
+ */
+export const insertPushesSql = (
+  facts: SQL,
+  createdAt: Placeholder | SQL,
+  week: Placeholder | null = null,
+) => sql`
+  insert into pushes (member_id, kind, task_ids, reason, week, created_at, deliver_at)
+  select fact.member_id, fact.kind::push_kind, array_remove(array_agg(fact.task_id), null),
+    min(fact.reason), ${week}::date, ${createdAt}::timestamptz, ${createdAt}::timestamptz
+  from (${facts}) fact
+  where (
+    select ${isSwitchedOn(sql`fact.kind`)}
+    from memberships join users on users.id = memberships.user_id
+    where memberships.id = fact.member_id
+  )
+  group by fact.member_id, fact.kind`;
+
+type Queued = { facts: string; createdAt: Instant; week: LocalDate | null };
+
+const insertPushes = prepared("insertPushes", (db, slot: Slot<Queued>) => {
+  const facts = sql`
+    select "memberId" as member_id, kind, "taskId" as task_id, reason
+    from json_to_recordset(${slot("facts")}::text::json)
+      as given("memberId" uuid, kind text, "taskId" uuid, reason text)`;
+  const insert = insertPushesSql(facts, slot("createdAt"), slot("week"));
+  const queued = db.$with("queued", {}).as(sql`${insert} returning id`);
+  return db.with(queued).select({ id: sql`id` }).from(sql`queued`);
+});
+
+/** `insertPushesSql` as a statement of its own. `week` is the Monday of a weekly summary. */
+export async function queuePushes(
+  tx: Session,
+  facts: PushFact[],
+  createdAt: Instant,
+  week: LocalDate | null = null,
+) {
+  await insertPushes(tx, { facts: JSON.stringify(facts), createdAt, week });
+}
+
+export async function deletePushesOf(tx: Session, memberId: string) {
+  await tx.delete(pushes).where(eq(pushes.memberId, memberId));
+}
+
+export async function deleteStalePushes(db: Session, now: number) {
+  await db.delete(pushes).where(lte(pushes.createdAt, oldestFreshPush(now)));
+}

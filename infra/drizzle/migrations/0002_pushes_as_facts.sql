@@ -1,0 +1,14 @@
+ALTER TYPE "public"."push_kind" ADD VALUE 'reopened';--> statement-breakpoint
+ALTER TYPE "public"."push_kind" ADD VALUE 'shiftChanged';--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "last_collected_push" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "devices" ADD COLUMN "pushes_after" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "pushes" ADD COLUMN "task_ids" uuid[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
+ALTER TABLE "pushes" ADD COLUMN "reason" text;--> statement-breakpoint
+ALTER TABLE "pushes" ADD COLUMN "week" date;--> statement-breakpoint
+UPDATE "pushes" SET "task_ids" = ARRAY["task_id"] WHERE "task_id" IS NOT NULL;--> statement-breakpoint
+-- A push lives three days, so a summary that is still fresh is of the member's last summarized week.
+UPDATE "pushes" SET "week" = "memberships"."summarized_week" FROM "memberships"
+WHERE "memberships"."id" = "pushes"."member_id" AND "pushes"."kind" = 'weeklySummary';--> statement-breakpoint
+ALTER TABLE "pushes" DROP COLUMN "title";--> statement-breakpoint
+ALTER TABLE "pushes" DROP COLUMN "body";--> statement-breakpoint
+ALTER TABLE "pushes" DROP COLUMN "task_id";

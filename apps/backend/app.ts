@@ -1,69 +1,33 @@
-import { sql } from "drizzle-orm";
-import * as z from "zod";
-
-import { version } from "../../package.json";
-import { accountRoutes } from "./feature/account/accountRoute";
+import { accountHandlers } from "./feature/account/accountRoute";
+import { createGuards } from "./feature/account/guards";
 import { deleteExpiredTokens } from "./feature/account/tokenRepository";
-import { companyRoutes } from "./feature/company/companyRoute";
-import { photoRoutes } from "./feature/profile/photoRoute";
+import { companyHandlers } from "./feature/company/companyRoute";
+import { photoHandlers } from "./feature/profile/photoRoute";
 import { deliverPushes } from "./feature/push/deliveryJob";
 import { deleteStalePushes } from "./feature/push/pushQueue";
-import { pushRoutes } from "./feature/push/pushRoute";
+import { pushHandlers } from "./feature/push/pushRoute";
 import { queueWeeklySummaries } from "./feature/push/weeklySummaryJob";
-import { taskRoutes } from "./feature/task/taskRoute";
-import { teamRoutes } from "./feature/team/teamRoute";
+import { serverHandlers } from "./feature/server/serverRoute";
+import { taskHandlers } from "./feature/task/taskRoute";
+import { teamHandlers } from "./feature/team/teamRoute";
 import { createApi } from "./lib/api";
+import { deleteExpiredAttempts } from "./lib/rateLimit";
 import type { Services } from "./lib/services";
-import { createGuards } from "./middleware/guards";
-import { deleteExpiredAttempts } from "./middleware/rateLimit";
-import { queryRoutes } from "./query/queryRoute";
-
-const FEATURES = [
-  accountRoutes,
-  companyRoutes,
-  teamRoutes,
-  taskRoutes,
-  queryRoutes,
-  photoRoutes,
-  pushRoutes,
-];
+import { queryHandlers } from "./query/queryRoute";
 
 /** The whole API, wired once. Each job is safe to run every minute, from several processes. */
 export function createBackend(services: Services) {
   const { db } = services.database;
-  const { app, addRoute } = createApi(services);
-  const guards = createGuards(services);
-  for (const addFeature of FEATURES) addFeature(addRoute, guards, services);
-
-  addRoute(
-    {
-      method: "get",
-      path: "/health",
-      summary: "Answers once the database does",
-      guard: guards.anyone,
-      answer: z.object({ status: z.string() }),
-    },
-    async () => {
-      await db.execute(sql`select 1`);
-      return { status: "ok" };
-    },
-  );
-
-  let document: object | undefined;
-  addRoute(
-    {
-      method: "get",
-      path: "/openapi.json",
-      summary: "This document",
-      guard: guards.anyone,
-      answer: z.looseObject({}),
-    },
-    async () => {
-      const info = { title: "Shiftpoints", version };
-      document ??= app.getOpenAPI31Document({ openapi: "3.1.0", info });
-      return { ...document };
-    },
-  );
+  const app = createApi(services, createGuards(services), {
+    ...accountHandlers(services),
+    ...companyHandlers(services),
+    ...teamHandlers(services),
+    ...taskHandlers(services),
+    ...queryHandlers(services),
+    ...photoHandlers(services),
+    ...pushHandlers(services),
+    ...serverHandlers(services),
+  });
 
   const jobs = {
     queueWeeklySummaries: () => queueWeeklySummaries(services),

@@ -2,7 +2,7 @@ import { defineConfig } from "vitest/config";
 
 const root = import.meta.dirname;
 const patience = { testTimeout: 120_000, hookTimeout: 120_000 };
-const FEATURE_TESTS = ["{feature,query,middleware,lib}/**/*.test.ts", "test/**/*.test.ts"];
+const FEATURE_TESTS = ["{feature,query,lib}/**/*.test.ts", "test/**/*.test.ts"];
 
 const onDatabase = (name: string, globalSetup: string) => ({
   test: { ...patience, name, root, include: FEATURE_TESTS, globalSetup },

@@ -5,6 +5,7 @@ export { localDate, localTime } from "./fields";
 export * from "./limits";
 export * from "./notification";
 export * from "./profile";
+export * from "./routes";
 export * from "./stats";
 export * from "./task";
 export * from "./taskHistory";

@@ -1,14 +1,20 @@
-import { OpenAPIHono } from "@hono/zod-openapi";
-import { LIMITS } from "@shiftpoints/contract";
-import type { Context } from "hono";
+import {
+  LIMITS,
+  ROUTES,
+  type Route,
+  type RouteName,
+  type Routes,
+  splitRouteName,
+} from "@shiftpoints/contract";
+import { type Context, Hono } from "hono";
 
 import { isUnreachable } from "../infra/database/database";
 import { ApiError, notFound } from "./apiError";
+import type { Guards } from "./caller";
 import { describeError } from "./describeError";
-import { BEARER, describeRoute } from "./openApi";
+import type { Handlers } from "./handlers";
 import { type ApiEnv, parseJson, readBytes, validate } from "./request";
 import { commonHeaders, errorResponse, jsonResponse } from "./response";
-import type { AddRoute, RouteSpec } from "./route";
 import type { Services } from "./services";
 
 const PREFLIGHT_HEADERS = {
@@ -18,14 +24,20 @@ const PREFLIGHT_HEADERS = {
   "access-control-max-age": "86400",
 };
 
-function readBody(c: Context<ApiEnv>, { body, bodyType }: RouteSpec) {
+function readBody(c: Context<ApiEnv>, { body, bodyType }: Route) {
   if (!body) return undefined;
   return readBytes(c, bodyType ? LIMITS.photoBytes : LIMITS.jsonBodyBytes);
 }
 
-/** An empty Hono app, and the one way to give it a route. Errors become HTTP here and only here. */
-export function createApi({ clock, logger }: Services) {
-  const app = new OpenAPIHono<ApiEnv>();
+type AnyHandler = (request: Record<"caller" | "params" | "query" | "body", unknown>) => unknown;
+
+/** Hono takes the first route that matches, so a fixed path goes before one with a parameter. */
+const fixedPathsFirst = (a: RouteName, b: RouteName) =>
+  Number(a.includes("{")) - Number(b.includes("{"));
+
+/** Serves the contract's routes with these handlers. Errors become HTTP here and only here. */
+export function createApi({ clock, logger }: Services, guards: Guards, handlers: Handlers<Routes>) {
+  const app = new Hono<ApiEnv>();
 
   function toApiError(error: unknown, route: string): ApiError {
     if (error instanceof ApiError) return error;
@@ -38,10 +50,12 @@ export function createApi({ clock, logger }: Services) {
     return new ApiError(500, "internal_error", "Something went wrong on the server");
   }
 
-  const addRoute: AddRoute = (spec, handle) => {
-    const { method, path, status = 200 } = spec;
-    const route = `${method.toUpperCase()} ${path}`;
-    app.openAPIRegistry.registerPath(describeRoute(spec));
+  for (const route of (Object.keys(ROUTES) as RouteName[]).toSorted(fixedPathsFirst)) {
+    const spec: Route = ROUTES[route];
+    // `Handlers` has already matched each handler to its route's schemas.
+    const handle = handlers[route] as AnyHandler;
+    const { method, path } = splitRouteName(route);
+    const { status = 200 } = spec;
 
     app.on(method, path.replace(/{(\w+)}/g, ":$1"), async (c) => {
       const headers = commonHeaders(clock());
@@ -49,7 +63,7 @@ export function createApi({ clock, logger }: Services) {
         // The caller is judged once the body is in, so a slow body cannot outlast a removal.
         const bytes = await readBody(c, spec);
         const answer = await handle({
-          caller: await spec.guard.admit(c.req.header("authorization")),
+          caller: await guards[spec.who](c.req.header("authorization")),
           params: validate(spec.params, spec.params && c.req.param()),
           query: validate(spec.query, spec.query && c.req.query()),
           body: validate(spec.body, bytes && !spec.bodyType ? parseJson(bytes) : bytes),
@@ -64,12 +78,8 @@ export function createApi({ clock, logger }: Services) {
         return errorResponse(c, toApiError(error, route), headers);
       }
     });
-  };
+  }
 
-  app.openAPIRegistry.registerComponent("securitySchemes", BEARER, {
-    type: "http",
-    scheme: "bearer",
-  });
   app.options("*", () => {
     const headers = { ...commonHeaders(clock()), ...PREFLIGHT_HEADERS };
     return new Response(null, { status: 204, headers });
@@ -77,5 +87,5 @@ export function createApi({ clock, logger }: Services) {
   app.notFound((c) => errorResponse(c, notFound("Address"), commonHeaders(clock())));
   app.onError((error, c) => errorResponse(c, toApiError(error, "other"), commonHeaders(clock())));
 
-  return { app, addRoute };
+  return app;
 }

@@ -9,5 +9,3 @@ export function recordId(text: string, what: string): string {
   if (!isId(text)) throw notFound(what);
   return text.toLowerCase();
 }
-
-export const idParams = z.object({ id: z.string() });

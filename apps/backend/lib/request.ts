@@ -50,7 +50,6 @@ export function validate(schema: z.ZodType | undefined, input: unknown): unknown
   if (!result?.error) return result?.data;
 
   const fields: Record<string, string> = {};
-  for (const { path, message } of result.error.issues)
-    fields[String(path[0] ?? "body")] ??= message;
+  for (const { path, message } of result.error.issues) fields[path.join(".") || "body"] ??= message;
   throw new ApiError(400, "invalid_request", Object.values(fields).join(". "), { fields });
 }

@@ -6,9 +6,9 @@ import { eq, sql } from "drizzle-orm";
 import { userFields } from "../feature/account/userRepository";
 import { awardBadges, badgeFields } from "../feature/profile/badgeRepository";
 import { taskRecords, toTasks } from "../feature/task/taskView";
-import { onlyRow, prepared, type Session, type Slot } from "../infra/database/database";
+import { onlyRow, prepared, type Queryable, type Slot } from "../infra/database/database";
+import type { ActiveMember } from "../lib/caller";
 import { jsonRows } from "../lib/sqlJson";
-import type { ActiveMember } from "../middleware/guards";
 import { detailedTallies, type RecentDays, recentDays } from "./recentDays";
 
 const selectProfile = prepared(
@@ -36,7 +36,7 @@ const selectProfile = prepared(
 );
 
 export async function readProfile(
-  db: Session,
+  db: Queryable,
   { memberId, zone }: ActiveMember,
   present: Present,
 ): Promise<Profile> {

@@ -20,10 +20,10 @@ import { sql } from "drizzle-orm";
 
 import { addTypeCounts } from "../feature/task/ledger";
 import { isMember } from "../feature/team/memberRepository";
-import { prepared, type Session, type Slot } from "../infra/database/database";
+import { prepared, type Queryable, type Slot } from "../infra/database/database";
 import { notFound } from "../lib/apiError";
+import type { MemberKey } from "../lib/caller";
 import { isoText, jsonRows } from "../lib/sqlJson";
-import type { MemberKey } from "../middleware/guards";
 import { detailedTallies, type RecentDays, recentDays, reopenedTasks } from "./recentDays";
 
 type TypesOfDay = { date: LocalDate; types: TypeCounts };
@@ -74,7 +74,7 @@ const toTypeTallies = (date: LocalDate | null, types: TypeCounts): TypeTally[] =
   }));
 
 export async function readStats(
-  db: Session,
+  db: Queryable,
   member: MemberKey,
   period: Period,
   { now, zone }: { now: number; zone: string },

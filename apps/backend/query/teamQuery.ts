@@ -12,11 +12,11 @@ import {
 import { eq, sql } from "drizzle-orm";
 
 import { isMember } from "../feature/team/memberRepository";
-import { prepared, type Session, type Slot } from "../infra/database/database";
+import { prepared, type Queryable, type Slot } from "../infra/database/database";
 import { notFound } from "../lib/apiError";
-import type { MemberKey } from "../middleware/guards";
+import type { MemberKey } from "../lib/caller";
 
-const membersWithWeek = (db: Session, slot: Slot<DateRange>) =>
+const membersWithWeek = (db: Queryable, slot: Slot<DateRange>) =>
   db
     .select({
       memberId: memberships.id,
@@ -80,7 +80,7 @@ const byName = new Intl.Collator("en").compare;
 
 /** Active members first, each group by name. */
 export async function readTeam(
-  db: Session,
+  db: Queryable,
   companyId: string,
   date: LocalDate,
   today: LocalDate,
@@ -96,7 +96,7 @@ export async function readTeam(
   return { start: days.from, members: rows.map((row) => toMember(companyId, row)) };
 }
 
-export async function readMember(db: Session, key: MemberKey, today: LocalDate): Promise<Member> {
+export async function readMember(db: Queryable, key: MemberKey, today: LocalDate): Promise<Member> {
   const [row] = await selectMember(db, { ...key, ...countedDays(today, today) });
   if (!row) throw notFound("Member");
   return toMember(key.companyId, row);

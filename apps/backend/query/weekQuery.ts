@@ -12,9 +12,9 @@ import { sql } from "drizzle-orm";
 
 import { taskRecords, toDay, toTasks } from "../feature/task/taskView";
 import { isMember } from "../feature/team/memberRepository";
-import { prepared, type Session, type Slot } from "../infra/database/database";
+import { prepared, type Queryable, type Slot } from "../infra/database/database";
 import { notFound } from "../lib/apiError";
-import type { MemberKey } from "../middleware/guards";
+import type { MemberKey } from "../lib/caller";
 
 const selectSchedule = prepared("selectSchedule", (db, slot: Slot<MemberKey & DateRange>) =>
   db
@@ -28,7 +28,7 @@ const selectSchedule = prepared("selectSchedule", (db, slot: Slot<MemberKey & Da
 );
 
 async function readSchedule(
-  db: Session,
+  db: Queryable,
   member: MemberKey,
   { from, to }: DateRange,
   present: Present,
@@ -40,7 +40,7 @@ async function readSchedule(
 
 /** The week that holds a date. */
 export async function readWeek(
-  db: Session,
+  db: Queryable,
   member: MemberKey,
   date: LocalDate,
   present: Present,
@@ -51,7 +51,7 @@ export async function readWeek(
 }
 
 export const readDay = async (
-  db: Session,
+  db: Queryable,
   member: MemberKey,
   date: LocalDate,
   present: Present,

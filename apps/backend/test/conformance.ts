@@ -1,16 +1,17 @@
-import { SERVER_TIME_HEADER } from "@shiftpoints/contract";
+import { ROUTES, SERVER_TIME_HEADER } from "@shiftpoints/contract";
 import { expect } from "vitest";
 
-/** The routes that the OpenAPI document is made from. */
-const routesOf = (app) =>
-  app.openAPIRegistry.definitions.flatMap(({ type, route }) => (type === "route" ? [route] : []));
+import { describeRoute } from "../lib/openApi";
+
+/** The routes as the OpenAPI document has them. */
+const routes = Object.keys(ROUTES).map(describeRoute);
 
 /** An answer has a status that its route documents, and exactly the contract's fields. */
-export function expectConformance(app, request: string, { status, headers, body }) {
+export function expectConformance(request: string, { status, headers, body }) {
   expect(headers.get("cache-control")).toBe("no-store");
   expect(headers.get(SERVER_TIME_HEADER)).toMatch(/^\d{4}-.*\.\d{3}Z$/);
 
-  const route = routesOf(app).find(({ method, path }) =>
+  const route = routes.find(({ method, path }) =>
     new RegExp(`^${method} ${path.replace(/{\w+}/g, "[^/?]+")}(\\?|$)`, "i").test(request),
   );
   if (!route) return;

@@ -24,7 +24,7 @@ async function copyOfTemplate() {
 export async function suiteBackend(options = {}) {
   const backend = await createTestBackend({
     ...(await copyOfTemplate()),
-    onAnswer: (request, answer) => expectConformance(backend.app, request, answer),
+    onAnswer: (request, answer) => expectConformance(request, answer),
     ...options,
   });
   const rows = async (query: string) => (await backend.database.db.execute(sql.raw(query))).rows;

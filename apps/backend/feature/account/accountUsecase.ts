@@ -1,7 +1,7 @@
 import type { SignedIn, SignInRequest, SignUpRequest } from "@shiftpoints/contract";
 import { toInstant } from "@shiftpoints/rules";
 
-import type { Session } from "../../infra/database/database";
+import type { Queryable } from "../../infra/database/database";
 import { ApiError } from "../../lib/apiError";
 import { digestOf, newSecret } from "../../lib/secrets";
 import type { Services } from "../../lib/services";
@@ -13,7 +13,7 @@ import { findCredentials, insertUser, lockUser, readMe } from "./userRepository"
 const wrongCredentials = () => new ApiError(401, "wrong_credentials", "Wrong e-mail or password");
 
 export function createAccountUsecase({ database: { db, transaction }, clock }: Services) {
-  async function issueToken(tx: Session, userId: string): Promise<SignedIn> {
+  async function issueToken(tx: Queryable, userId: string): Promise<SignedIn> {
     const token = newSecret();
     await insertToken(tx, { hash: digestOf(token), userId, usedAt: toInstant(clock()) });
     return { token, ...(await readMe(tx, userId)) };

@@ -1,6 +1,6 @@
 import { hash, verify } from "@node-rs/argon2";
 
-import { rateLimit } from "../../middleware/rateLimit";
+import { rateLimit } from "../../lib/rateLimit";
 
 /** Counted by address, whether or not it has an account. */
 export const wrongPasswords = rateLimit({ what: "wrong passwords", most: 10, minutes: 15 });

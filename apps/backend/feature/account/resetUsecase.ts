@@ -1,11 +1,11 @@
 import { HOUR_MS, toInstant } from "@shiftpoints/rules";
 
-import type { Session } from "../../infra/database/database";
+import type { Queryable } from "../../infra/database/database";
 import { invalidField } from "../../lib/apiError";
 import { describeError } from "../../lib/describeError";
+import { rateLimit } from "../../lib/rateLimit";
 import { digestOf, newSecret } from "../../lib/secrets";
 import type { Services } from "../../lib/services";
-import { rateLimit } from "../../middleware/rateLimit";
 import { hashPassword, wrongPasswords } from "./password";
 import { deleteTokensOf, findPasswordReset, insertPasswordReset } from "./tokenRepository";
 import { lockUser, savePasswordHash } from "./userRepository";
@@ -30,7 +30,7 @@ export function createResetUsecase({ database, clock, mailer, logger, publicUrl 
     }
   }
 
-  async function ownerOf(db: Session, token: string) {
+  async function ownerOf(db: Queryable, token: string) {
     const owner = await findPasswordReset(db, digestOf(token), clock());
     if (owner) return owner;
     throw invalidField("token", "This link has expired or was already used. Ask for a new one.");

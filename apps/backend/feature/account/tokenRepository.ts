@@ -2,7 +2,7 @@ import { companies, memberships, passwordResets, tokens, users } from "@shiftpoi
 import { DAY_MS, type Instant, toInstant } from "@shiftpoints/rules";
 import { and, desc, eq, gt, lte, sql } from "drizzle-orm";
 
-import { prepared, type Session, type Slot } from "../../infra/database/database";
+import { prepared, type Queryable, type Slot } from "../../infra/database/database";
 
 const TOKEN_LIFE_MS = 30 * DAY_MS;
 
@@ -40,17 +40,17 @@ export const touchToken = prepared("touchToken", (db, slot: Slot<{ hash: string;
     .where(eq(tokens.hash, slot("hash"))),
 );
 
-export async function insertToken(db: Session, token: typeof tokens.$inferInsert) {
+export async function insertToken(db: Queryable, token: typeof tokens.$inferInsert) {
   await db.insert(tokens).values(token);
 }
 
-export async function deleteToken(db: Session, hash: string) {
+export async function deleteToken(db: Queryable, hash: string) {
   await db.delete(tokens).where(eq(tokens.hash, hash));
 }
 
 /** Does nothing for an unknown address, in the same one statement. */
 export async function insertPasswordReset(
-  db: Session,
+  db: Queryable,
   { email, hash, expiresAt }: { email: string; hash: string; expiresAt: Instant },
 ): Promise<boolean> {
   const inserted = await db
@@ -60,7 +60,7 @@ export async function insertPasswordReset(
   return inserted.length > 0;
 }
 
-export async function findPasswordReset(db: Session, hash: string, now: number) {
+export async function findPasswordReset(db: Queryable, hash: string, now: number) {
   const [owner] = await db
     .select({ userId: users.id, email: users.email })
     .from(passwordResets)
@@ -70,12 +70,12 @@ export async function findPasswordReset(db: Session, hash: string, now: number) 
 }
 
 /** Ends every sign-in and reset link of a user. */
-export async function deleteTokensOf(tx: Session, userId: string) {
+export async function deleteTokensOf(tx: Queryable, userId: string) {
   await tx.delete(passwordResets).where(eq(passwordResets.userId, userId));
   await tx.delete(tokens).where(eq(tokens.userId, userId));
 }
 
-export async function deleteExpiredTokens(db: Session, now: number) {
+export async function deleteExpiredTokens(db: Queryable, now: number) {
   await db.delete(tokens).where(lte(tokens.usedAt, oldestLiveUse(now)));
   await db.delete(passwordResets).where(lte(passwordResets.expiresAt, toInstant(now)));
 }

@@ -1,10 +1,8 @@
-import type { Me } from "@shiftpoints/contract";
+import { type Me, PHOTOS_PATH } from "@shiftpoints/contract";
 import { companies, memberships, users } from "@shiftpoints/infra/schema";
 import { and, eq, sql } from "drizzle-orm";
 
-import { onlyRow, prepared, type Session, type Slot } from "../../infra/database/database";
-import { membershipFields } from "../company/companyRepository";
-import { PHOTOS_PATH } from "../profile/photoRepository";
+import { onlyRow, prepared, type Queryable, type Slot } from "../../infra/database/database";
 
 /** For a statement that joins `users` to another table. */
 export const userFields = {
@@ -15,6 +13,15 @@ export const userFields = {
     string | null
   >`(select ${PHOTOS_PATH}::text || p.id from photos p where p.user_id = users.id)`,
   createdAt: users.createdAt,
+};
+
+export const membershipFields = {
+  id: memberships.id,
+  companyId: memberships.companyId,
+  userId: memberships.userId,
+  role: memberships.role,
+  joinedAt: memberships.joinedAt,
+  active: memberships.active,
 };
 
 const selectMe = prepared("selectMe", (db, slot: Slot<{ userId: string }>) =>
@@ -32,11 +39,11 @@ const selectMe = prepared("selectMe", (db, slot: Slot<{ userId: string }>) =>
     .where(eq(users.id, slot("userId"))),
 );
 
-export const readMe = (db: Session, userId: string): Promise<Me> =>
+export const readMe = (db: Queryable, userId: string): Promise<Me> =>
   selectMe(db, { userId }).then(onlyRow);
 
 /** The new user's id, unless the address is taken. */
-export async function insertUser(db: Session, user: typeof users.$inferInsert) {
+export async function insertUser(db: Queryable, user: typeof users.$inferInsert) {
   const [inserted] = await db
     .insert(users)
     .values(user)
@@ -47,15 +54,15 @@ export async function insertUser(db: Session, user: typeof users.$inferInsert) {
 
 const credentials = { id: users.id, passwordHash: users.passwordHash };
 
-export async function findCredentials(db: Session, email: string) {
+export async function findCredentials(db: Queryable, email: string) {
   const [found] = await db.select(credentials).from(users).where(eq(users.email, email));
   return found;
 }
 
 /** Puts changes to one user's password, tokens and memberships in a row. */
-export const lockUser = (tx: Session, userId: string) =>
+export const lockUser = (tx: Queryable, userId: string) =>
   tx.select(credentials).from(users).where(eq(users.id, userId)).for("no key update").then(onlyRow);
 
-export async function savePasswordHash(tx: Session, userId: string, passwordHash: string) {
+export async function savePasswordHash(tx: Queryable, userId: string, passwordHash: string) {
   await tx.update(users).set({ passwordHash }).where(eq(users.id, userId));
 }

@@ -3,28 +3,20 @@ import { companies, inviteCodes, memberships } from "@shiftpoints/infra/schema";
 import { type Instant, toInstant } from "@shiftpoints/rules";
 import { and, eq, gt, lt, sql } from "drizzle-orm";
 
-import { onlyRow, type Session } from "../../infra/database/database";
+import { onlyRow, type Queryable } from "../../infra/database/database";
+import { membershipFields } from "../account/userRepository";
 
-export const membershipFields = {
-  id: memberships.id,
-  companyId: memberships.companyId,
-  userId: memberships.userId,
-  role: memberships.role,
-  joinedAt: memberships.joinedAt,
-  active: memberships.active,
-};
-
-export const insertCompany = (tx: Session, company: typeof companies.$inferInsert) =>
+export const insertCompany = (tx: Queryable, company: typeof companies.$inferInsert) =>
   tx.insert(companies).values(company).returning().then(onlyRow);
 
-export async function hasActiveMembership(db: Session, userId: string): Promise<boolean> {
+export async function hasActiveMembership(db: Queryable, userId: string): Promise<boolean> {
   const isActive = and(eq(memberships.userId, userId), eq(memberships.active, true));
   return (await db.$count(memberships, isActive)) > 0;
 }
 
 /** Someone who comes back gets their old row, and with it their tasks and points. */
 export const saveMembership = (
-  tx: Session,
+  tx: Queryable,
   membership: { companyId: string; userId: string; role: Role; joinedAt: Instant },
 ) =>
   tx
@@ -38,7 +30,7 @@ export const saveMembership = (
     .then(onlyRow);
 
 /** Gives nothing if the code is taken. */
-export async function insertInvite(db: Session, invite: typeof inviteCodes.$inferInsert) {
+export async function insertInvite(db: Queryable, invite: typeof inviteCodes.$inferInsert) {
   const { code, companyId, createdBy, expiresAt, uses, maxUses } = inviteCodes;
   const [inserted] = await db
     .insert(inviteCodes)
@@ -61,7 +53,7 @@ const admits = ({ userId, now }: Presented) =>
     )`,
   );
 
-export async function findInvite(db: Session, presented: Presented) {
+export async function findInvite(db: Queryable, presented: Presented) {
   const [invite] = await db
     .select({ company: companies, isUsable: sql<boolean>`${admits(presented)}` })
     .from(inviteCodes)
@@ -71,7 +63,7 @@ export async function findInvite(db: Session, presented: Presented) {
 }
 
 /** False if others took its last uses in the meantime. */
-export async function spendInvite(tx: Session, presented: Presented): Promise<boolean> {
+export async function spendInvite(tx: Queryable, presented: Presented): Promise<boolean> {
   const spent = await tx
     .update(inviteCodes)
     .set({ uses: sql`${inviteCodes.uses} + 1` })

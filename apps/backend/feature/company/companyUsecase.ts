@@ -3,11 +3,11 @@ import { randomInt } from "node:crypto";
 import type { CreateCompanyRequest, InviteCode, Joined } from "@shiftpoints/contract";
 import { DAY_MS, toInstant } from "@shiftpoints/rules";
 
-import type { Session } from "../../infra/database/database";
+import type { Queryable } from "../../infra/database/database";
 import { ApiError } from "../../lib/apiError";
+import type { ActiveMember } from "../../lib/caller";
+import { rateLimit } from "../../lib/rateLimit";
 import type { Services } from "../../lib/services";
-import type { ActiveMember } from "../../middleware/guards";
-import { rateLimit } from "../../middleware/rateLimit";
 import { lockUser } from "../account/userRepository";
 import {
   findInvite,
@@ -42,7 +42,7 @@ function codeNotValid(status: 404 | 410) {
   return new ApiError(status, "code_not_valid", message, { fields: { code: message } });
 }
 
-async function lockUserWithoutCompany(tx: Session, userId: string) {
+async function lockUserWithoutCompany(tx: Queryable, userId: string) {
   await lockUser(tx, userId);
   if (await hasActiveMembership(tx, userId)) {
     throw new ApiError(409, "already_member", "You already belong to a company");

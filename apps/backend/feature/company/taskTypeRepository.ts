@@ -2,7 +2,7 @@ import type { TaskType, TaskTypeRequest } from "@shiftpoints/contract";
 import { taskTypes } from "@shiftpoints/infra/schema";
 import { and, eq, sql } from "drizzle-orm";
 
-import { prepared, type Session, type Slot } from "../../infra/database/database";
+import { prepared, type Queryable, type Slot } from "../../infra/database/database";
 
 const fields = {
   id: taskTypes.id,
@@ -26,7 +26,7 @@ export const listTaskTypes = prepared("listTaskTypes", (db, slot: Slot<{ company
 );
 
 export const insertTaskTypes = (
-  db: Session,
+  db: Queryable,
   companyId: string,
   types: TaskTypeRequest[],
 ): Promise<TaskType[]> =>
@@ -35,7 +35,11 @@ export const insertTaskTypes = (
     .values(types.map((type) => ({ ...type, companyId })))
     .returning(fields);
 
-export async function updateTaskType(db: Session, key: TypeKey, change: Partial<TaskTypeRequest>) {
+export async function updateTaskType(
+  db: Queryable,
+  key: TypeKey,
+  change: Partial<TaskTypeRequest>,
+) {
   const [updated] = await db
     .update(taskTypes)
     .set({ name: change.name ?? sql`name`, color: change.color })

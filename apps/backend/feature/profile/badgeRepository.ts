@@ -8,7 +8,7 @@ import {
 } from "@shiftpoints/rules";
 import { eq, sql } from "drizzle-orm";
 
-import { onlyRow, prepared, type Session, type Slot } from "../../infra/database/database";
+import { onlyRow, prepared, type Queryable, type Slot } from "../../infra/database/database";
 import { isoText, jsonRows } from "../../lib/sqlJson";
 
 type EarnedBadge = { badgeId: string; earnedAt: Instant };
@@ -41,7 +41,7 @@ type Evidence = Pick<BadgeFacts, "days" | "credits"> & { userId: string; kept: E
 
 /** Stores the badges that the evidence newly earns, and gives all that the user has. */
 export async function awardBadges(
-  db: Session,
+  db: Queryable,
   { userId, kept, days, credits }: Evidence,
   { today, zone }: Present,
 ): Promise<EarnedBadge[]> {
@@ -62,6 +62,6 @@ const selectEvidence = prepared("selectBadgeEvidence", (db, slot: Slot<{ memberI
 );
 
 /** Call before any change that could take a badge's evidence away. */
-export async function keepEarnedBadges(tx: Session, memberId: string, present: Present) {
+export async function keepEarnedBadges(tx: Queryable, memberId: string, present: Present) {
   await awardBadges(tx, onlyRow(await selectEvidence(tx, { memberId })), present);
 }

@@ -1,14 +1,13 @@
 import { randomUUID } from "node:crypto";
 
+import { PHOTOS_PATH } from "@shiftpoints/contract";
 import { photos } from "@shiftpoints/infra/schema";
 import { and, eq, or, sql } from "drizzle-orm";
 
-import type { Session } from "../../infra/database/database";
-
-export const PHOTOS_PATH = "/photos/";
+import type { Queryable } from "../../infra/database/database";
 
 /** Replaces the user's photo, and gives the new one's address. */
-export async function savePhoto(db: Session, userId: string, jpeg: Uint8Array): Promise<string> {
+export async function savePhoto(db: Queryable, userId: string, jpeg: Uint8Array): Promise<string> {
   const id = randomUUID();
   await db
     .insert(photos)
@@ -18,7 +17,7 @@ export async function savePhoto(db: Session, userId: string, jpeg: Uint8Array): 
 }
 
 /** The viewer's own photo, or that of someone in the same company. */
-export async function findPhoto(db: Session, id: string, viewerId: string) {
+export async function findPhoto(db: Queryable, id: string, viewerId: string) {
   const isColleagues = sql`exists (
     select from memberships owner join memberships viewer using (company_id)
     where owner.user_id = photos.user_id and owner.active

@@ -3,7 +3,7 @@ import { memberships, pushes, users } from "@shiftpoints/infra/schema";
 import { MINUTE_MS, toInstant } from "@shiftpoints/rules";
 import { and, eq, sql } from "drizzle-orm";
 
-import type { Session } from "../../infra/database/database";
+import type { Queryable } from "../../infra/database/database";
 import type { PushDelivery } from "../../infra/push/pushDelivery";
 import { describeError } from "../../lib/describeError";
 import type { Services } from "../../lib/services";
@@ -20,7 +20,7 @@ const RETRY_AFTER_MS = 5 * MINUTE_MS;
 type PushKey = { memberId: string; id: number };
 
 /** Moving their next try ahead keeps other processes off them, and retries them after a crash. */
-const claimDuePushes = (db: Session, now: number): Promise<PushKey[]> =>
+const claimDuePushes = (db: Queryable, now: number): Promise<PushKey[]> =>
   db
     .update(pushes)
     .set({ deliverAt: toInstant(now + RETRY_AFTER_MS) })
@@ -31,7 +31,7 @@ const claimDuePushes = (db: Session, now: number): Promise<PushKey[]> =>
     .returning({ memberId: pushes.memberId, id: pushes.id });
 
 /** Reads the member's later pushes too, since one of them may take this one's place. */
-const selectRecipient = (db: Session, { memberId, id }: PushKey, now: number) =>
+const selectRecipient = (db: Queryable, { memberId, id }: PushKey, now: number) =>
   db
     .select({
       userId: users.id,
@@ -46,7 +46,7 @@ const selectRecipient = (db: Session, { memberId, id }: PushKey, now: number) =>
     .innerJoin(users, eq(users.id, memberships.userId))
     .where(and(eq(memberships.id, memberId), sql`memberships.active`));
 
-async function handOver(db: Session, delivery: PushDelivery, key: PushKey, now: number) {
+async function handOver(db: Queryable, delivery: PushDelivery, key: PushKey, now: number) {
   const [recipient] = await selectRecipient(db, key, now);
   if (!recipient || recipient.devices.length === 0) return;
   const push = currentPushes(recipient.waiting).find(({ id }) => Number(id) === key.id);

@@ -3,14 +3,14 @@ import { devices } from "@shiftpoints/infra/schema";
 import { toInstant } from "@shiftpoints/rules";
 import { sql } from "drizzle-orm";
 
-import type { Session } from "../../infra/database/database";
+import type { Queryable } from "../../infra/database/database";
 
 /**
  * Takes the installation over from whoever had it. After a new sign-in it starts behind the pushes
  * that the user's phones have already collected.
  */
 export async function saveDevice(
-  db: Session,
+  db: Queryable,
   tokenHash: string,
   { installationId, platform, pushHandle }: DeviceRequest,
   now: number,

@@ -2,7 +2,7 @@ import type { NotificationPrefs, PrefsChangeRequest } from "@shiftpoints/contrac
 import { users } from "@shiftpoints/infra/schema";
 import { eq, sql } from "drizzle-orm";
 
-import { onlyRow, prepared, type Session, type Slot } from "../../infra/database/database";
+import { onlyRow, prepared, type Queryable, type Slot } from "../../infra/database/database";
 
 const selectPrefs = prepared("selectPrefs", (db, slot: Slot<{ userId: string }>) =>
   db
@@ -11,13 +11,13 @@ const selectPrefs = prepared("selectPrefs", (db, slot: Slot<{ userId: string }>)
     .where(eq(users.id, slot("userId"))),
 );
 
-export async function readPrefs(db: Session, userId: string): Promise<NotificationPrefs> {
+export async function readPrefs(db: Queryable, userId: string): Promise<NotificationPrefs> {
   return { userId, ...onlyRow(await selectPrefs(db, { userId })).prefs };
 }
 
 /** Merged in the database, so two toggles saved at once both hold. */
 export async function changePrefs(
-  db: Session,
+  db: Queryable,
   userId: string,
   change: PrefsChangeRequest,
 ): Promise<NotificationPrefs> {

@@ -3,7 +3,7 @@ import { devices, memberships, tokens, users } from "@shiftpoints/infra/schema";
 import type { Instant } from "@shiftpoints/rules";
 import { and, eq, gt, lt, sql } from "drizzle-orm";
 
-import { prepared, type Session, type Slot } from "../../infra/database/database";
+import { prepared, type Queryable, type Slot } from "../../infra/database/database";
 import { oldestLiveUse } from "../account/tokenRepository";
 import { currentPushes } from "./currentPushes";
 import { pushFactsSql } from "./pushFacts";
@@ -35,7 +35,7 @@ const selectInbox = prepared("selectInbox", (db, slot: Slot<Inbox>) =>
 );
 
 /** Keeps the pushes up to this one from any phone on which the user signs in later. */
-export async function noteCollected(db: Session, userId: string, pushId: number) {
+export async function noteCollected(db: Queryable, userId: string, pushId: number) {
   await db
     .update(users)
     .set({ lastCollectedPush: pushId })
@@ -44,7 +44,7 @@ export async function noteCollected(db: Session, userId: string, pushId: number)
 
 /** The pushes after `after`, worded as things now stand. With none new, it is one read. */
 export async function collectPushes(
-  db: Session,
+  db: Queryable,
   { userId, installationId, after: given }: Reader,
   now: number,
 ): Promise<CollectedPushes> {

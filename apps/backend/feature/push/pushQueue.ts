@@ -2,7 +2,7 @@ import { pushes } from "@shiftpoints/infra/schema";
 import { DAY_MS, type Instant, type LocalDate, toInstant } from "@shiftpoints/rules";
 import { eq, lte, type Placeholder, type SQL, sql } from "drizzle-orm";
 
-import { prepared, type Session, type Slot } from "../../infra/database/database";
+import { prepared, type Queryable, type Slot } from "../../infra/database/database";
 import { isSwitchedOn, type PushKind } from "./pushKinds";
 
 const PUSH_LIFE_MS = 3 * DAY_MS;
@@ -53,7 +53,7 @@ const insertPushes = prepared("insertPushes", (db, slot: Slot<Queued>) => {
 
 /** `insertPushesSql` as a statement of its own. `week` is the Monday of a weekly summary. */
 export async function queuePushes(
-  tx: Session,
+  tx: Queryable,
   facts: PushFact[],
   createdAt: Instant,
   week: LocalDate | null = null,
@@ -61,10 +61,10 @@ export async function queuePushes(
   await insertPushes(tx, { facts: JSON.stringify(facts), createdAt, week });
 }
 
-export async function deletePushesOf(tx: Session, memberId: string) {
+export async function deletePushesOf(tx: Queryable, memberId: string) {
   await tx.delete(pushes).where(eq(pushes.memberId, memberId));
 }
 
-export async function deleteStalePushes(db: Session, now: number) {
+export async function deleteStalePushes(db: Queryable, now: number) {
   await db.delete(pushes).where(lte(pushes.createdAt, oldestFreshPush(now)));
 }

@@ -10,7 +10,7 @@ import {
 } from "@shiftpoints/rules";
 import { sql } from "drizzle-orm";
 
-import type { Session } from "../../infra/database/database";
+import type { Queryable } from "../../infra/database/database";
 import type { Services } from "../../lib/services";
 import { queuePushes } from "./pushQueue";
 
@@ -27,7 +27,7 @@ function weekDueIn(zone: string, now: number): DueWeek | null {
 }
 
 /** Marks members as summarized, which also locks them. One who is busy waits for the next run. */
-const claimMembers = (tx: Session, { zone, monday, dueAt }: DueWeek) =>
+const claimMembers = (tx: Queryable, { zone, monday, dueAt }: DueWeek) =>
   tx
     .update(memberships)
     .set({ summarizedWeek: monday })

@@ -10,10 +10,10 @@ import {
   toInstant,
 } from "@shiftpoints/rules";
 
-import { onlyRow, type Session } from "../../infra/database/database";
+import { onlyRow, type Queryable } from "../../infra/database/database";
 import { ApiError, invalidField, notFound } from "../../lib/apiError";
+import type { ActiveMember } from "../../lib/caller";
 import type { Services } from "../../lib/services";
-import type { ActiveMember } from "../../middleware/guards";
 import { listTaskTypes } from "../company/taskTypeRepository";
 import { queuePushes } from "../push/pushQueue";
 import { type LockedMember, lockMembers } from "../team/memberRepository";
@@ -37,7 +37,7 @@ function activeAssignee(members: LockedMember[], userId: string): string {
   return member.id;
 }
 
-async function checkType(tx: Session, caller: ActiveMember, typeId: string) {
+async function checkType(tx: Queryable, caller: ActiveMember, typeId: string) {
   const types = await listTaskTypes(tx, caller);
   if (!types.some(({ id }) => id === typeId)) throw notFound("Type", "typeId");
 }
@@ -49,7 +49,7 @@ function checkNotCompleted(task: TaskRow) {
 }
 
 /** A task that the caller may see: their own, or any of the company's for a manager. */
-export async function visibleTask(db: Session, caller: ActiveMember, id: string, at: Present) {
+export async function visibleTask(db: Queryable, caller: ActiveMember, id: string, at: Present) {
   const task = await findTask(db, id, at);
   if (task?.companyId !== caller.companyId) throw notFound("Task");
   if (caller.role !== "manager" && task.assigneeId !== caller.userId) throw notFound("Task");
@@ -64,7 +64,7 @@ export function createAssignmentUsecase({ database: { transaction }, clock }: Se
   }
 
   /** Locks a task, its assignee and perhaps a new one, and gives the task as it then is. */
-  async function lockTask(tx: Session, caller: ActiveMember, id: string, newAssigneeId?: string) {
+  async function lockTask(tx: Queryable, caller: ActiveMember, id: string, newAssigneeId?: string) {
     await lockTaskId(tx, { id });
     const { assigneeId } = await visibleTask(tx, caller, id, present(caller).at);
     const members = await lockMembers(tx, caller.companyId, [assigneeId, newAssigneeId]);

@@ -1,11 +1,11 @@
 import type { Completed, CompleteRequest, Task } from "@shiftpoints/contract";
 import { dateAt, judgeCompletion, toInstant } from "@shiftpoints/rules";
 
-import { onlyRow, type Session } from "../../infra/database/database";
+import { onlyRow, type Queryable } from "../../infra/database/database";
 import { ApiError } from "../../lib/apiError";
+import type { ActiveMember } from "../../lib/caller";
 import { isId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
-import type { ActiveMember } from "../../middleware/guards";
 import { lockMembers } from "../team/memberRepository";
 import { settleDay } from "./ledger";
 import { saveCompletion, selectDayOfTask } from "./ledgerRepository";
@@ -25,7 +25,7 @@ const REFUSALS = {
 export function createCompletionUsecase({ database, clock }: Services) {
   /** Null if another change to this member's tasks came between reading the day and saving it. */
   async function attempt(
-    db: Session,
+    db: Queryable,
     { memberId, zone }: ActiveMember,
     taskId: string,
     request: CompleteRequest,

@@ -2,7 +2,7 @@ import { memberships } from "@shiftpoints/infra/schema";
 import type { Instant, LocalDate } from "@shiftpoints/rules";
 import { eq, type SQL, sql } from "drizzle-orm";
 
-import { prepared, type Session, type Slot } from "../../infra/database/database";
+import { prepared, type Queryable, type Slot } from "../../infra/database/database";
 import { isoText, jsonRows } from "../../lib/sqlJson";
 import { insertPushesSql } from "../push/pushQueue";
 import type { CountedTask, SettledDay } from "./ledger";
@@ -50,7 +50,7 @@ export const selectDayOfTask = prepared(
  * which locks their row. Every other step reads from that one, `claimed`, so if the revision has
  * moved since the day was read, nothing at all is written and no row comes back.
  */
-function settlement(db: Session, slot: Slot<SettledDay>, more: Record<string, SQL>) {
+function settlement(db: Queryable, slot: Slot<SettledDay>, more: Record<string, SQL>) {
   const date = sql`${slot("date")}::date`;
   const bonusAt = sql`${slot("bonusEarnedAt")}::timestamptz`;
   const asJson = (name: "types" | "typeTotals") => sql.param(slot(name), memberships.typeTotals);

@@ -1,7 +1,7 @@
 import { LIMITS } from "@shiftpoints/contract";
 import { isFullyCompleted, type LocalDate, tallyDay } from "@shiftpoints/rules";
 
-import { onlyRow, type Session } from "../../infra/database/database";
+import { onlyRow, type Queryable } from "../../infra/database/database";
 import { invalidField } from "../../lib/apiError";
 import { keepEarnedBadges } from "../profile/badgeRepository";
 import { settleDay } from "./ledger";
@@ -21,7 +21,7 @@ type Change = {
   zone: string;
 };
 
-async function recount(tx: Session, { memberId, date }: Place, change: Change) {
+async function recount(tx: Queryable, { memberId, date }: Place, change: Change) {
   const { before, after } = change;
   const day = { ...onlyRow(await selectOpenDay(tx, { memberId, date })), date };
   const tasks = day.tasks.filter((task) => task.id !== before?.id);
@@ -42,7 +42,7 @@ async function recount(tx: Session, { memberId, date }: Place, change: Change) {
 }
 
 /** Stores a manager's change with all that follows from it. The members must be locked. */
-export async function applyTaskChange(tx: Session, change: Change): Promise<void> {
+export async function applyTaskChange(tx: Queryable, change: Change): Promise<void> {
   const { before, after } = change;
   // The day that gains goes first: a badge must not be judged between the two halves of a move.
   if (after) await recount(tx, after, change);

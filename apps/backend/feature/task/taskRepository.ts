@@ -3,7 +3,7 @@ import { memberships, pointEntries, tasks } from "@shiftpoints/infra/schema";
 import type { Present } from "@shiftpoints/rules";
 import { eq, sql } from "drizzle-orm";
 
-import { prepared, type Session, type Slot } from "../../infra/database/database";
+import { prepared, type Queryable, type Slot } from "../../infra/database/database";
 import { taskRecords, toTasks } from "./taskView";
 
 /** A task's row, without the taps that only a completion writes. */
@@ -18,7 +18,7 @@ const selectTask = prepared("selectTask", (db, slot: Slot<{ id: string }>) =>
 
 /** From any company: the caller checks whose it is. */
 export async function findTask(
-  db: Session,
+  db: Queryable,
   id: string,
   present: Present,
 ): Promise<Task | undefined> {
@@ -61,10 +61,10 @@ export const saveTask = prepared("saveTask", (db, slot: Slot<TaskRow>) => {
     .onConflictDoUpdate({ target: tasks.id, set: changeable });
 });
 
-export async function deleteTask(tx: Session, id: string) {
+export async function deleteTask(tx: Queryable, id: string) {
   await tx.delete(tasks).where(eq(tasks.id, id));
 }
 
-export async function deleteCredit(tx: Session, taskId: string) {
+export async function deleteCredit(tx: Queryable, taskId: string) {
   await tx.delete(pointEntries).where(eq(pointEntries.taskId, taskId));
 }

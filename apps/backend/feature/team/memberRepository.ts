@@ -1,8 +1,8 @@
 import { companies, memberships, type WeeklyShift } from "@shiftpoints/infra/schema";
 import { and, eq, type Placeholder, sql } from "drizzle-orm";
 
-import { prepared, type Session, type Slot } from "../../infra/database/database";
-import type { MemberKey } from "../../middleware/guards";
+import { prepared, type Queryable, type Slot } from "../../infra/database/database";
+import type { MemberKey } from "../../lib/caller";
 
 export const isMember = (companyId: string | Placeholder, userId: string | Placeholder) =>
   and(eq(memberships.companyId, companyId), eq(memberships.userId, userId));
@@ -29,20 +29,20 @@ export type LockedMember = Awaited<ReturnType<typeof selectLocked>>[number];
 
 /** Always in the order of their ids, so that two reassignments cannot wait for each other. */
 export const lockMembers = (
-  tx: Session,
+  tx: Queryable,
   companyId: string,
   [one, other = one]: [string, string?],
 ): Promise<LockedMember[]> => selectLocked(tx, { companyId, one, other });
 
 /** Puts changes to one company's roles in a row. */
-export async function lockCompany(tx: Session, companyId: string) {
+export async function lockCompany(tx: Queryable, companyId: string) {
   await tx.select().from(companies).where(eq(companies.id, companyId)).for("no key update");
 }
 
-export const countActiveManagers = (tx: Session, companyId: string): Promise<number> =>
+export const countActiveManagers = (tx: Queryable, companyId: string): Promise<number> =>
   tx.$count(memberships, sql`company_id = ${companyId} and active and role = 'manager'`);
 
-export async function updateMember(tx: Session, before: LockedMember, after: LockedMember) {
+export async function updateMember(tx: Queryable, before: LockedMember, after: LockedMember) {
   const newestInvite = sql`(select coalesce(max(serial), 0) from invite_codes)`;
   await tx
     .update(memberships)
@@ -55,7 +55,7 @@ export async function updateMember(tx: Session, before: LockedMember, after: Loc
 }
 
 /** The member's id, if there is such a member. */
-export async function saveShifts(db: Session, key: MemberKey, shifts: WeeklyShift[]) {
+export async function saveShifts(db: Queryable, key: MemberKey, shifts: WeeklyShift[]) {
   const [member] = await db
     .update(memberships)
     .set({ shifts })

@@ -1,45 +1,17 @@
-import {
-  memberChangeRequest,
-  memberSchema,
-  shiftsRequest,
-  shiftsSchema,
-} from "@shiftpoints/contract";
-import * as z from "zod";
+import type { teamRoutes } from "@shiftpoints/contract";
 
+import type { Handlers } from "../../lib/handlers";
 import { recordId } from "../../lib/ids";
-import type { Feature } from "../../lib/route";
+import type { Services } from "../../lib/services";
 import { createTeamUsecase } from "./teamUsecase";
 
-const NO_MEMBER = { 404: "No such member" };
-
-export const teamRoutes: Feature = (route, guards, services) => {
+export function teamHandlers(services: Services): Handlers<typeof teamRoutes> {
   const team = createTeamUsecase(services);
 
-  route(
-    {
-      method: "patch",
-      path: "/team/{userId}",
-      summary: "Change a member's role, or remove or restore them",
-      guard: guards.manager,
-      params: z.object({ userId: z.string() }),
-      body: memberChangeRequest,
-      answer: memberSchema,
-      refusals: { ...NO_MEMBER, 409: "last_manager, or already_member of another company" },
-    },
-    ({ caller, params, body }) =>
+  return {
+    "PATCH /team/{userId}": ({ caller, params, body }) =>
       team.changeMember(caller, recordId(params.userId, "Member"), body),
-  );
 
-  route(
-    {
-      method: "put",
-      path: "/shifts",
-      summary: "Replace a member's weekly shifts",
-      guard: guards.manager,
-      body: shiftsRequest,
-      answer: shiftsSchema,
-      refusals: NO_MEMBER,
-    },
-    async ({ caller, body }) => ({ shifts: await team.replaceShifts(caller, body) }),
-  );
-};
+    "PUT /shifts": async ({ caller, body }) => ({ shifts: await team.replaceShifts(caller, body) }),
+  };
+}

@@ -3,8 +3,8 @@ import { dateAt } from "@shiftpoints/rules";
 
 import { onlyRow } from "../../infra/database/database";
 import { ApiError, managerOnly, notFound } from "../../lib/apiError";
+import type { ActiveMember } from "../../lib/caller";
 import type { Services } from "../../lib/services";
-import type { ActiveMember } from "../../middleware/guards";
 import { readMember, toShifts } from "../../query/teamQuery";
 import { lockUser } from "../account/userRepository";
 import { hasActiveMembership } from "../company/companyRepository";

@@ -2,12 +2,12 @@ import { DrizzleQueryError, type Placeholder, sql } from "drizzle-orm";
 import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
 
 /** Runs statements, inside a transaction or each on its own. */
-export type Session = Omit<PgDatabase<PgQueryResultHKT>, "transaction">;
+export type Queryable = Omit<PgDatabase<PgQueryResultHKT>, "transaction">;
 
 export type Database = {
   /** Not for use inside `transaction`: the embedded database has one connection. */
-  db: Session;
-  transaction: <Result>(work: (tx: Session) => Promise<Result>) => Promise<Result>;
+  db: Queryable;
+  transaction: <Result>(work: (tx: Queryable) => Promise<Result>) => Promise<Result>;
   close: () => Promise<void>;
 };
 
@@ -22,10 +22,10 @@ type Prepared<Result> = { execute: (values: Record<string, unknown>) => Promise<
 /** A statement that is built, parsed and planned once per connection. */
 export function prepared<Values extends Record<string, unknown>, Result>(
   name: string,
-  build: (db: Session, slot: Slot<Values>) => { prepare: (name: string) => Prepared<Result> },
+  build: (db: Queryable, slot: Slot<Values>) => { prepare: (name: string) => Prepared<Result> },
 ) {
-  const statements = new WeakMap<Session, Prepared<Result>>();
-  return (db: Session, values: Values): Promise<Result> => {
+  const statements = new WeakMap<Queryable, Prepared<Result>>();
+  return (db: Queryable, values: Values): Promise<Result> => {
     let statement = statements.get(db);
     if (!statement) {
       statement = build(db, sql.placeholder).prepare(name);

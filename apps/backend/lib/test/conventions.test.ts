@@ -74,6 +74,16 @@ test("a 400 gives each field its own message", async () => {
   });
 });
 
+test("a nested field is named by its whole path", async () => {
+  const { maria, ana } = await api.team();
+  const monday = { weekday: 1, start: "09:00", end: "17:00" };
+  const shifts = [monday, { ...monday, weekday: 2, end: "25:00" }];
+
+  const { body } = await api.call(maria, "PUT /shifts", { userId: ana.userId, shifts });
+
+  expect(body.error.fields).toEqual({ "shifts.1.end": "Enter a time as HH:mm" });
+});
+
 describe("the body limit", () => {
   /** Sends the start of a body that never ends, and waits for the answer. */
   async function answerToUnfinished(headers, bytes: number) {

@@ -2,9 +2,9 @@ import { attempts } from "@shiftpoints/infra/schema";
 import { MINUTE_MS, toInstant } from "@shiftpoints/rules";
 import { eq, lte, sql } from "drizzle-orm";
 
-import type { Session } from "../infra/database/database";
-import { ApiError } from "../lib/apiError";
-import { digestOf } from "../lib/secrets";
+import type { Queryable } from "../infra/database/database";
+import { ApiError } from "./apiError";
+import { digestOf } from "./secrets";
 
 type Limit = { what: string; most: number; minutes: number };
 
@@ -20,7 +20,7 @@ export function rateLimit({ what, most, minutes }: Limit) {
     return new ApiError(429, "too_many_tries", message, { retryAfterSeconds });
   }
 
-  async function waitMsFor(db: Session, subject: string, now: number): Promise<number> {
+  async function waitMsFor(db: Queryable, subject: string, now: number): Promise<number> {
     const [row] = await db
       .select()
       .from(attempts)
@@ -30,7 +30,7 @@ export function rateLimit({ what, most, minutes }: Limit) {
   }
 
   /** Whether the subject is still within the limit; if so, and `counts`, this try is added. */
-  async function tryOnce(db: Session, subject: string, now: number, counts = true) {
+  async function tryOnce(db: Queryable, subject: string, now: number, counts = true) {
     const recent = sql`array(select t from unnest(${attempts.times}) t where t > ${now - windowMs})`;
     const expiresAt = toInstant(now + windowMs);
     const allowed = await db
@@ -52,7 +52,7 @@ export function rateLimit({ what, most, minutes }: Limit) {
      * Makes a guess, which is wrong if it finds nothing. Right and wrong guesses then queue on one
      * row, so of any number made at once only those within the limit learn their result.
      */
-    async guess<Found>(db: Session, subject: string, now: number, find: () => Promise<Found>) {
+    async guess<Found>(db: Queryable, subject: string, now: number, find: () => Promise<Found>) {
       const waitMs = await waitMsFor(db, subject, now);
       if (waitMs > 0) throw tooMany(waitMs);
 
@@ -61,12 +61,12 @@ export function rateLimit({ what, most, minutes }: Limit) {
       throw tooMany(Math.max(await waitMsFor(db, subject, now), 1));
     },
 
-    async forget(db: Session, subject: string) {
+    async forget(db: Queryable, subject: string) {
       await db.delete(attempts).where(eq(attempts.key, keyOf(subject)));
     },
   };
 }
 
-export async function deleteExpiredAttempts(db: Session, now: number) {
+export async function deleteExpiredAttempts(db: Queryable, now: number) {
   await db.delete(attempts).where(lte(attempts.expiresAt, toInstant(now)));
 }

@@ -1,0 +1,51 @@
+import { toInstant } from "@shiftpoints/rules";
+
+import { ApiError, managerOnly } from "../../lib/apiError";
+import type { ActiveMember, Guards } from "../../lib/caller";
+import { digestOf } from "../../lib/secrets";
+import type { Services } from "../../lib/services";
+import { findTokenOwner, oldestLiveUse, touchToken } from "./tokenRepository";
+
+/** A token's use is written down at most this often. */
+const TOUCH_EVERY_MS = 60_000;
+
+const notSignedIn = () => new ApiError(401, "unauthorized", "Sign in to continue");
+
+export function createGuards({ database: { db }, clock }: Services): Guards {
+  async function identify(authorization: string | undefined) {
+    const token = authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+    if (!token) throw notSignedIn();
+
+    const now = clock();
+    const hash = digestOf(token);
+    const [owner] = await findTokenOwner(db, { hash, usedAfter: oldestLiveUse(now) });
+    if (!owner) throw notSignedIn();
+    if (now - Date.parse(owner.usedAt) >= TOUCH_EVERY_MS) {
+      await touchToken(db, { hash, now: toInstant(now) });
+    }
+    return owner;
+  }
+
+  async function admitMember(authorization: string | undefined): Promise<ActiveMember> {
+    const { userId, membership, zone } = await identify(authorization);
+    if (!membership || !zone) {
+      throw new ApiError(403, "no_membership", "Join or create a company first");
+    }
+    if (!membership.active) {
+      throw new ApiError(403, "membership_inactive", "You are no longer a member of this company");
+    }
+    const { id: memberId, companyId, role } = membership;
+    return { userId, memberId, companyId, role, zone };
+  }
+
+  return {
+    anyone: async () => null,
+    user: identify,
+    member: admitMember,
+    async manager(authorization) {
+      const caller = await admitMember(authorization);
+      if (caller.role !== "manager") throw managerOnly();
+      return caller;
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import type { Audience, Role } from "@shiftpoints/contract";
+
+import { managerOnly } from "./apiError";
+import { recordId } from "./ids";
+
+export type SignedInUser = { userId: string; tokenHash: string };
+
+export type ActiveMember = {
+  userId: string;
+  memberId: string;
+  companyId: string;
+  role: Role;
+  zone: string;
+};
+
+/** What a handler knows of its caller, by who may call the route. */
+export type Callers = {
+  anyone: null;
+  user: SignedInUser;
+  member: ActiveMember;
+  manager: ActiveMember;
+};
+
+/** Each gives the caller for an Authorization header, or throws the refusal. */
+export type Guards = {
+  [Who in Audience]: (authorization: string | undefined) => Promise<Callers[Who]>;
+};
+
+/** Names a member within the caller's company. */
+export type MemberKey = { companyId: string; userId: string };
+
+/** Whose work is asked for: the caller's own, or any member's if the caller is a manager. */
+export function viewedMember(caller: ActiveMember, userId: string | undefined): MemberKey {
+  const { companyId } = caller;
+  if (!userId || userId.toLowerCase() === caller.userId)
+    return { companyId, userId: caller.userId };
+  if (caller.role !== "manager") throw managerOnly();
+  return { companyId, userId: recordId(userId, "Member") };
+}

@@ -1,0 +1,20 @@
+import type { Route } from "@shiftpoints/contract";
+import type * as z from "zod";
+
+import type { Callers } from "./caller";
+
+type Parsed<Spec, Part extends keyof Route, Otherwise = undefined> =
+  Spec extends Record<Part, z.ZodType> ? z.output<Spec[Part]> : Otherwise;
+
+/** Gets a request that has passed the route's guard and schemas, and gives the route's answer. */
+type Handler<Spec extends Route> = (request: {
+  caller: Callers[Spec["who"]];
+  params: Parsed<Spec, "params">;
+  query: Parsed<Spec, "query">;
+  body: Parsed<Spec, "body">;
+}) => Promise<Parsed<Spec, "answer", void>>;
+
+/** One handler for each route of a table in the contract, no more and no fewer. */
+export type Handlers<Table extends Record<keyof Table, Route>> = {
+  [Name in keyof Table]: Handler<Table[Name]>;
+};

@@ -1,0 +1,49 @@
+import {
+  meSchema,
+  resetConfirmRequest,
+  resetRequest,
+  signedInSchema,
+  signInRequest,
+  signUpRequest,
+} from "../account";
+import type { RouteTable } from "./route";
+
+export const accountRoutes = {
+  "POST /auth/sign-up": {
+    summary: "Create an account and sign in",
+    who: "anyone",
+    body: signUpRequest,
+    status: 201,
+    answer: signedInSchema,
+    refusals: { 409: "The e-mail is taken" },
+  },
+  "POST /auth/sign-in": {
+    summary: "Sign in",
+    who: "anyone",
+    body: signInRequest,
+    answer: signedInSchema,
+    refusals: { 401: "Wrong e-mail or password", 429: "Too many wrong passwords" },
+  },
+  "POST /auth/sign-out": {
+    summary: "End this token and its device's registration",
+    who: "user",
+    status: 204,
+  },
+  "POST /auth/reset": {
+    summary: "Mail a reset link, if the address has an account",
+    who: "anyone",
+    body: resetRequest,
+    status: 202,
+  },
+  "POST /auth/reset/confirm": {
+    summary: "Set a new password and end all of the user's tokens",
+    who: "anyone",
+    body: resetConfirmRequest,
+    status: 204,
+  },
+  "GET /me": {
+    summary: "The caller, with the active membership and its company",
+    who: "user",
+    answer: meSchema,
+  },
+} satisfies RouteTable;

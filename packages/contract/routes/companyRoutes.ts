@@ -1,0 +1,62 @@
+import {
+  createCompanyRequest,
+  inviteRequest,
+  inviteSchema,
+  joinedSchema,
+  joinRequest,
+} from "../company";
+import { taskTypeChangeRequest, taskTypeRequest, taskTypeSchema, taskTypesSchema } from "../team";
+import { idParams, type RouteTable } from "./route";
+
+const ALREADY_MEMBER = { 409: "The caller already belongs to a company" };
+
+export const companyRoutes = {
+  "POST /companies": {
+    summary: "Create a company, with the caller as its manager",
+    who: "user",
+    body: createCompanyRequest,
+    status: 201,
+    answer: joinedSchema,
+    refusals: ALREADY_MEMBER,
+  },
+  "POST /invites": {
+    summary: "Make an invite code",
+    who: "manager",
+    body: inviteRequest,
+    status: 201,
+    answer: inviteSchema,
+  },
+  "POST /join": {
+    summary: "Join a company as an employee",
+    who: "user",
+    body: joinRequest,
+    status: 201,
+    answer: joinedSchema,
+    refusals: {
+      ...ALREADY_MEMBER,
+      404: "The code is unknown",
+      410: "The code has expired, is used up, or is older than the caller's removal",
+      429: "Too many wrong codes",
+    },
+  },
+  "GET /task-types": {
+    summary: "The company's task types",
+    who: "member",
+    answer: taskTypesSchema,
+  },
+  "POST /task-types": {
+    summary: "Add a task type",
+    who: "manager",
+    body: taskTypeRequest,
+    status: 201,
+    answer: taskTypeSchema,
+  },
+  "PATCH /task-types/{id}": {
+    summary: "Rename or recolour a task type",
+    who: "manager",
+    params: idParams,
+    body: taskTypeChangeRequest,
+    answer: taskTypeSchema,
+    refusals: { 404: "No such type" },
+  },
+} satisfies RouteTable;

@@ -1,0 +1,32 @@
+import { accountRoutes } from "./accountRoutes";
+import { companyRoutes } from "./companyRoutes";
+import { photoRoutes } from "./photoRoutes";
+import { pushRoutes } from "./pushRoutes";
+import { queryRoutes } from "./queryRoutes";
+import { serverRoutes } from "./serverRoutes";
+import { taskRoutes } from "./taskRoutes";
+import { teamRoutes } from "./teamRoutes";
+
+/** The whole API. The server answers it, the app calls it, and OpenAPI is made from it. */
+export const ROUTES = {
+  ...accountRoutes,
+  ...companyRoutes,
+  ...teamRoutes,
+  ...taskRoutes,
+  ...queryRoutes,
+  ...photoRoutes,
+  ...pushRoutes,
+  ...serverRoutes,
+};
+export type Routes = typeof ROUTES;
+export type RouteName = keyof Routes;
+
+export * from "./accountRoutes";
+export * from "./companyRoutes";
+export * from "./photoRoutes";
+export * from "./pushRoutes";
+export * from "./queryRoutes";
+export { type Audience, JPEG, type Route, type RouteTable, splitRouteName } from "./route";
+export * from "./serverRoutes";
+export * from "./taskRoutes";
+export * from "./teamRoutes";

@@ -1,0 +1,23 @@
+import { photoSchema } from "../profile";
+import { bytes, idParams, JPEG, type RouteTable } from "./route";
+
+/** A `photoUrl` is this and the photo's id. */
+export const PHOTOS_PATH = "/photos/";
+
+export const photoRoutes = {
+  "PUT /me/photo": {
+    summary: "Replace the caller's photo",
+    who: "user",
+    body: bytes,
+    bodyType: JPEG,
+    answer: photoSchema,
+  },
+  "GET /photos/{id}": {
+    summary: "The caller's or a colleague's photo",
+    who: "user",
+    params: idParams,
+    answer: bytes,
+    answerType: JPEG,
+    refusals: { 404: "No such photo" },
+  },
+} satisfies RouteTable;

@@ -1,0 +1,49 @@
+import * as z from "zod";
+
+import { localDate } from "../fields";
+import { profileSchema } from "../profile";
+import { statsQuery, statsSchema } from "../stats";
+import { teamQuery, teamSchema } from "../team";
+import { daySchema, memberQuery, weekQuery, weekSchema } from "../week";
+import type { RouteTable } from "./route";
+
+const OF_ANOTHER_MEMBER = {
+  403: "no_membership, membership_inactive, or manager_only with another's userId",
+  404: "No such member",
+};
+
+export const queryRoutes = {
+  "GET /week": {
+    summary: "The week that holds a date, or this week",
+    who: "member",
+    query: weekQuery,
+    answer: weekSchema,
+    refusals: OF_ANOTHER_MEMBER,
+  },
+  "GET /days/{date}": {
+    summary: "One day",
+    who: "member",
+    params: z.object({ date: localDate }),
+    query: memberQuery,
+    answer: daySchema,
+    refusals: OF_ANOTHER_MEMBER,
+  },
+  "GET /stats": {
+    summary: "A period's figures, with the tallies that they were computed from",
+    who: "member",
+    query: statsQuery,
+    answer: statsSchema,
+    refusals: OF_ANOTHER_MEMBER,
+  },
+  "GET /team": {
+    summary: "Every member, with their shifts and one week's completion rate",
+    who: "manager",
+    query: teamQuery,
+    answer: teamSchema,
+  },
+  "GET /me/profile": {
+    summary: "The caller's points, level, badges and latest completions",
+    who: "member",
+    answer: profileSchema,
+  },
+} satisfies RouteTable;

@@ -1,0 +1,38 @@
+import * as z from "zod";
+
+type Method = "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
+
+/** A user has a token, a member also an active membership, and a manager that role in it. */
+export type Audience = "anyone" | "user" | "member" | "manager";
+
+/** Marks a body or an answer that is a picture's bytes and not JSON. */
+export const JPEG = "image/jpeg";
+
+/** The schema of such a body or answer. */
+export const bytes = z.custom<Uint8Array>();
+
+/** Any text passes, so that a malformed id is "not found" like any other unknown one. */
+export const idParams = z.object({ id: z.string() });
+
+export type Route = {
+  summary: string;
+  who: Audience;
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  body?: z.ZodType;
+  bodyType?: typeof JPEG;
+  answer?: z.ZodType;
+  answerType?: typeof JPEG;
+  /** 200 unless given. */
+  status?: 201 | 202 | 204;
+  /** What this route's own refusals mean, by status. */
+  refusals?: Record<number, string>;
+};
+
+/** A route's name is its method and path, with parameters in braces: `PATCH /tasks/{id}`. */
+export type RouteTable = Record<`${Method} /${string}`, Route>;
+
+export function splitRouteName(name: keyof RouteTable) {
+  const [method, path] = name.split(" ") as [Method, string];
+  return { method, path };
+}

@@ -1,0 +1,57 @@
+import { assignTaskRequest, completeRequest, taskChangeRequest, taskSchema } from "../task";
+import { completedSchema } from "../week";
+import { idParams, type RouteTable } from "./route";
+
+const NO_TASK = { 404: "No such task" };
+const COMPLETED = { 409: "The task is completed" };
+
+export const taskRoutes = {
+  "POST /tasks": {
+    summary: "Assign a task. The same id sent again makes no second one",
+    who: "manager",
+    body: assignTaskRequest,
+    status: 201,
+    answer: taskSchema,
+    refusals: { 404: "No such member or type", 409: "The id is another company's" },
+  },
+  "GET /tasks/{id}": {
+    summary: "One of the caller's tasks, or any of the company's for a manager",
+    who: "member",
+    params: idParams,
+    answer: taskSchema,
+    refusals: NO_TASK,
+  },
+  "PATCH /tasks/{id}": {
+    summary: "Edit, move or reassign a task",
+    who: "manager",
+    params: idParams,
+    body: taskChangeRequest,
+    answer: taskSchema,
+    refusals: { 404: "No such task, member or type", ...COMPLETED },
+  },
+  "DELETE /tasks/{id}": {
+    summary: "Delete a task",
+    who: "manager",
+    params: idParams,
+    status: 204,
+    refusals: { ...NO_TASK, ...COMPLETED },
+  },
+  "POST /tasks/{id}/reopen": {
+    summary: "Open a completed or missed task again, until tonight",
+    who: "manager",
+    params: idParams,
+    answer: taskSchema,
+    refusals: NO_TASK,
+  },
+  "POST /tasks/{id}/complete": {
+    summary: "Complete one of the caller's tasks. Safe to repeat",
+    who: "member",
+    params: idParams,
+    body: completeRequest,
+    answer: completedSchema,
+    refusals: {
+      409: "The task is not the caller's, or was reopened since this tap",
+      422: "task_missed or task_not_due",
+    },
+  },
+} satisfies RouteTable;

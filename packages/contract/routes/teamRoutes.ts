@@ -1,0 +1,24 @@
+import * as z from "zod";
+
+import { memberChangeRequest, memberSchema, shiftsRequest, shiftsSchema } from "../team";
+import type { RouteTable } from "./route";
+
+const NO_MEMBER = { 404: "No such member" };
+
+export const teamRoutes = {
+  "PATCH /team/{userId}": {
+    summary: "Change a member's role, or remove or restore them",
+    who: "manager",
+    params: z.object({ userId: z.string() }),
+    body: memberChangeRequest,
+    answer: memberSchema,
+    refusals: { ...NO_MEMBER, 409: "last_manager, or already_member of another company" },
+  },
+  "PUT /shifts": {
+    summary: "Replace a member's weekly shifts",
+    who: "manager",
+    body: shiftsRequest,
+    answer: shiftsSchema,
+    refusals: NO_MEMBER,
+  },
+} satisfies RouteTable;

@@ -66,6 +66,7 @@ check: $(INSTALLED)
 	$(BIN)/tsc -p .
 	$(BIN)/tsc -p apps/mobile
 	$(BIN)/knip
+	$(NODE_TS) scripts/checkLayers.ts
 
 test-unit: test-tools $(INSTALLED)
 	$(BIN)/vitest run --project '!e2e'

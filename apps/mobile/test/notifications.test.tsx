@@ -1,4 +1,4 @@
-import "../src/device/backgroundTask";
+import "../src/prepareDevice";
 
 import { screen, waitFor } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";

@@ -26,7 +26,18 @@ export const daySchema = z
   .meta({ id: "Day" });
 export type Day = z.infer<typeof daySchema>;
 
-export const weekSchema = z.object({ start: localDate, days: z.array(daySchema).length(7) });
+export const weekSchema = z.object({
+  start: localDate,
+  days: z.array(daySchema).length(7),
+  earlierDays: z
+    .array(daySchema)
+    // Release 1.0.0 cached weeks without it, and those must still be read.
+    .default([])
+    .describe(
+      "Days before `start`, oldest first, with a task whose deadline is still ahead and not " +
+        "before this week: one that was reopened, or one of Sunday's night.",
+    ),
+});
 export type Week = z.infer<typeof weekSchema>;
 
 export const completedSchema = z.object({ task: taskSchema, day: daySchema });

@@ -2,13 +2,14 @@ import type { Day, Week } from "@shiftpoints/contract";
 import { memberships } from "@shiftpoints/infra/schema";
 import {
   addDays,
-  type DateRange,
   datesOfWeek,
+  earliestOpenDate,
   type LocalDate,
+  laterOf,
   type Present,
   weekStartOf,
 } from "@shiftpoints/rules";
-import { sql } from "drizzle-orm";
+import { type SQL, sql } from "drizzle-orm";
 
 import { taskRecords, toDay, toTasks } from "../feature/task/taskView";
 import { isMember } from "../feature/team/memberRepository";
@@ -16,29 +17,49 @@ import { prepared, type Queryable, type Slot } from "../infra/database/database"
 import { notFound } from "../lib/apiError";
 import type { MemberKey } from "../lib/caller";
 
-const selectSchedule = prepared("selectSchedule", (db, slot: Slot<MemberKey & DateRange>) =>
+/** A task's deadline is ahead if it is due through the first date, or as a night the second. */
+type StillDue = { daysFrom: LocalDate; nightsFrom: LocalDate };
+
+const scheduleFields = (tasksMeeting: SQL) => ({
+  revision: memberships.revision,
+  shifts: memberships.shifts,
+  records: taskRecords(tasksMeeting),
+});
+
+/** A list of dates, and not an OR of conditions, so that each part is found by its own index. */
+const datesToRead = (slot: Slot<{ start: LocalDate } & StillDue>) => sql`array(
+  select ${slot("start")}::date + later from generate_series(0, 6) later
+  union all
+  select date from tasks
+  where member_id = memberships.id and date < ${slot("start")} and due_through > date
+    and due_through >= ${slot("nightsFrom")} and (overnight or due_through >= ${slot("daysFrom")})
+  union all
+  select date from tasks
+  where member_id = memberships.id and date = ${slot("nightsFrom")} and overnight
+    and ${slot("nightsFrom")}::date < ${slot("start")})`;
+
+const selectWeek = prepared(
+  "selectWeek",
+  (db, slot: Slot<MemberKey & { start: LocalDate } & StillDue>) =>
+    db
+      .select(scheduleFields(sql`t.date = any(${datesToRead(slot)})`))
+      .from(memberships)
+      .where(isMember(slot("companyId"), slot("userId"))),
+);
+
+const selectDay = prepared("selectDay", (db, slot: Slot<MemberKey & { date: LocalDate }>) =>
   db
-    .select({
-      revision: memberships.revision,
-      shifts: memberships.shifts,
-      records: taskRecords(sql`t.date between ${slot("from")} and ${slot("to")}`),
-    })
+    .select(scheduleFields(sql`t.date = ${slot("date")}`))
     .from(memberships)
     .where(isMember(slot("companyId"), slot("userId"))),
 );
 
-async function readSchedule(
-  db: Queryable,
-  member: MemberKey,
-  { from, to }: DateRange,
-  present: Present,
-) {
-  const [row] = await selectSchedule(db, { from, to, ...member });
+function toSchedule([row]: Awaited<ReturnType<typeof selectDay>>, present: Present) {
   if (!row) throw notFound("Member");
   return { revision: row.revision, shifts: row.shifts, tasks: toTasks(row.records, present) };
 }
 
-/** The week that holds a date. */
+/** The week that holds a date, and the earlier days whose work can still be done in it. */
 export async function readWeek(
   db: Queryable,
   member: MemberKey,
@@ -46,14 +67,26 @@ export async function readWeek(
   present: Present,
 ): Promise<Week> {
   const start = weekStartOf(date);
-  const schedule = await readSchedule(db, member, { from: start, to: addDays(start, 6) }, present);
-  return { start, days: datesOfWeek(start).map((day) => toDay(schedule, day, present.today)) };
+  const daysFrom = laterOf(present.today, start);
+  const nightsFrom = laterOf(earliestOpenDate(true, present), addDays(start, -1));
+  const rows = await selectWeek(db, { start, daysFrom, nightsFrom, ...member });
+  const schedule = toSchedule(rows, present);
+
+  const dayOn = (day: LocalDate) => toDay(schedule, day, present.today);
+  const earlierDates = schedule.tasks.filter((task) => task.date < start).map((task) => task.date);
+  return {
+    start,
+    days: datesOfWeek(start).map(dayOn),
+    earlierDays: [...new Set(earlierDates)].sort().map(dayOn),
+  };
 }
 
-export const readDay = async (
+export async function readDay(
   db: Queryable,
   member: MemberKey,
   date: LocalDate,
   present: Present,
-): Promise<Day> =>
-  toDay(await readSchedule(db, member, { from: date, to: date }, present), date, present.today);
+): Promise<Day> {
+  const schedule = toSchedule(await selectDay(db, { date, ...member }), present);
+  return toDay(schedule, date, present.today);
+}

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "@shiftpoints/rules";
+import { addDays, DAY_MS, MINUTE_MS } from "@shiftpoints/rules";
 import { expect, test } from "vitest";
 
 import { suiteBackend } from "../../test/suiteBackend";
@@ -44,4 +44,48 @@ test("a week's days are its Days, with tasks by start and then in the order give
   expect(week.days[6]).toMatchObject({ counted: 0, completionRate: null });
   for (const day of week.days) expect(await api.ok(ana, `GET /days/${day.date}`)).toEqual(day);
   expect(await api.ok(maria, `GET /week?userId=${ana.userId.toUpperCase()}`)).toEqual(week);
+});
+
+const earlierDatesOf = async (caller, query = "") =>
+  (await api.ok(caller, `GET /week${query}`)).earlierDays.map((day) => day.date);
+
+test.each([2, 5])(
+  "a task reopened %i weeks on comes with this week until tonight",
+  async (weeks) => {
+    const { maria, ana } = await api.team();
+    const [old, gone] = [
+      await api.assign(maria, ana),
+      await api.assign(maria, ana, { date: "2027-01-07" }),
+    ];
+    for (let week = 0; week < weeks; week++) {
+      api.clock.advance(7 * DAY_MS);
+      for (const person of [maria, ana]) expect(await earlierDatesOf(person)).toEqual([]);
+    }
+
+    for (const { id } of [gone, old]) await api.ok(maria, `POST /tasks/${id}/reopen`);
+    expect(await earlierDatesOf(maria, `?userId=${ana.userId}`)).toEqual([old.date, gone.date]);
+    await api.ok(maria, `DELETE /tasks/${gone.id}`);
+    await api.complete(ana, old);
+    const { start, earlierDays } = await api.ok(ana, "GET /week");
+    expect(earlierDays).toEqual([await api.ok(ana, `GET /days/${old.date}`)]);
+    expect(await earlierDatesOf(ana, `?start=${addDays(start, 7)}`)).toEqual([]);
+
+    api.clock.advance(DAY_MS);
+    expect(await earlierDatesOf(ana)).toEqual([]);
+  },
+);
+
+test("Sunday's night comes with the next week, beforehand and until Monday noon", async () => {
+  const { maria, ana } = await api.team();
+  await api.assign(maria, ana, { date: "2027-01-09", start: "23:00", overnight: true });
+  await api.assign(maria, ana, { date: "2027-01-10" });
+  const nextWeek = () => earlierDatesOf(ana, "?start=2027-01-11");
+  expect(await nextWeek()).toEqual([]);
+
+  await api.assign(maria, ana, { date: "2027-01-10", start: "02:00", overnight: true });
+  expect(await nextWeek()).toEqual(["2027-01-10"]);
+  api.clock.set("2027-01-11T11:59:00Z");
+  expect(await nextWeek()).toEqual(["2027-01-10"]);
+  api.clock.set("2027-01-11T12:00:00Z");
+  expect(await nextWeek()).toEqual([]);
 });

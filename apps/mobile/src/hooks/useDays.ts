@@ -4,9 +4,9 @@ import type { LocalDate } from "@shiftpoints/rules";
 import { useMemo } from "react";
 import { useStore } from "zustand";
 
-import { ownDaysOf } from "../data/answers/knownWeeks";
+import { currentDaysOf, ownDaysOf } from "../data/answers/knownWeeks";
 import { weekResource } from "../data/answers/week";
-import { useNextDeadline, useWorkspace } from "./SessionContext";
+import { useNextDeadline, useToday, useWorkspace } from "./SessionContext";
 import { useResource } from "./useResource";
 
 const NO_DAYS: Day[] = [];
@@ -27,10 +27,20 @@ function useShownDays(days: readonly Day[]): ShownDay[] {
 export function useWeek(date: LocalDate, memberId?: string) {
   // A member works on another phone, so a copy of her week is never known to be fresh.
   const live = useResource(weekResource(date, memberId), memberId ? "always" : true);
-  return { live, days: useShownDays(live.data?.days ?? NO_DAYS) };
+  const days = useShownDays(live.data?.days ?? NO_DAYS);
+  return { live, days, earlierDays: useShownDays(live.data?.earlierDays ?? NO_DAYS) };
 }
 
-/** All of the user's own days that the phone has in memory, in no particular order. */
+/** The days in which to look for due work, whatever its date: the user's own, or a member's. */
+export function useCurrentDays(memberId?: string): ShownDay[] {
+  const weeks = useStore(useWorkspace().weeks);
+  const today = useToday();
+  return useShownDays(
+    useMemo(() => currentDaysOf(weeks, today, memberId), [weeks, today, memberId]),
+  );
+}
+
+/** All of the user's own days that the phone has in memory, oldest first. */
 export function useOwnDays(): ShownDay[] {
   const weeks = useStore(useWorkspace().weeks);
   return useShownDays(useMemo(() => ownDaysOf(weeks), [weeks]));

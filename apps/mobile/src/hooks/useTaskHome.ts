@@ -5,18 +5,20 @@ import { useMemo } from "react";
 import { useStore } from "zustand";
 
 import type { KnownWeek } from "../data/answers/knownWeeks";
-import { type WeekAddress, weekAddressOf, weekResource } from "../data/answers/week";
+import { daysOf, type WeekAddress, weekAddressOf, weekResource } from "../data/answers/week";
 import type { Workspace } from "../data/session/workspace";
 import { useWorkspace } from "./SessionContext";
 
-/** The week that holds the task. One that was moved may be in two; the later state counts. */
+/** The week that holds the task. One that was moved or reopened may be in two; the later state counts. */
 function findHome(weeks: Record<string, KnownWeek>, taskId: string): WeekAddress | undefined {
   const holders = Object.values(weeks).flatMap((week) =>
-    week.days.flatMap((day) =>
-      day.tasks.filter((task) => task.id === taskId).map((task) => ({ week, task })),
+    daysOf(week).flatMap(({ tasks, revision }) =>
+      tasks.filter((task) => task.id === taskId).map((task) => ({ week, revision, task })),
     ),
   );
-  return holders.sort((a, b) => compareText(b.task.updatedAt, a.task.updatedAt))[0]?.week;
+  return holders.sort(
+    (a, b) => compareText(b.task.updatedAt, a.task.updatedAt) || b.revision - a.revision,
+  )[0]?.week;
 }
 
 /** Brings the task's week into memory: from storage if it is there, else from the server. */

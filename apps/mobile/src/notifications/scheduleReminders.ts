@@ -2,6 +2,7 @@ import { layOverDays } from "@shiftpoints/pending-actions";
 import { addDays, dateAt, planReminders, weekStartOf } from "@shiftpoints/rules";
 import { Mutex } from "async-mutex";
 
+import { currentDaysOf } from "../data/answers/knownWeeks";
 import { prefsResource } from "../data/answers/prefs";
 import { weekResource } from "../data/answers/week";
 import type { Workspace } from "../data/session/workspace";
@@ -20,15 +21,14 @@ const notBegun = new WeakMap<Workspace, Promise<void>>();
 // Empty at each start, so all is scheduled anew: Android lists alarms that a force stop has dropped.
 const ledgers = new WeakMap<Workspace, Ledger>();
 
-/** From yesterday, whose night shift may still run, to the end of next week. Storage is read first. */
-async function readFacts({ answers, account, today, now, zone }: Workspace) {
+/** Earlier days with due work, and all up to the end of next week. Storage is read first. */
+async function readFacts({ answers, account, weeks, today, now, zone }: Workspace) {
   const yesterday = addDays(today(), -1);
   const starts = new Set([yesterday, today(), addDays(today(), 7)].map(weekStartOf));
-  const weeks = [...starts].map((start) => weekResource(start));
-  await Promise.all([answers.restore(prefsResource), ...weeks.map(answers.restore)]);
-  const held = weeks
-    .flatMap((week) => answers.peek(week)?.data.days ?? [])
-    .filter((day) => day.date >= yesterday);
+  const needed = [...starts].map((start) => weekResource(start));
+  await Promise.all([answers.restore(prefsResource), ...needed.map(answers.restore)]);
+  const end = addDays(weekStartOf(today()), 14);
+  const held = currentDaysOf(weeks.getState(), today()).filter((day) => day.date < end);
   const days = layOverDays(held, account.queue.list(), now(), zone);
   return { yesterday, days, prefs: answers.peek(prefsResource)?.data };
 }

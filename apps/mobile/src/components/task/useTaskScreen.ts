@@ -18,8 +18,8 @@ export function useTaskScreen(id: string) {
 
 /** The task and its day as they are shown, with unsent work laid over them. */
 export function useShownTask(id: string, home: WeekAddress) {
-  const { days } = useWeek(home.start, home.memberId);
-  const day = days.find(({ tasks }) => tasks.some((task) => task.id === id));
+  const { days, earlierDays } = useWeek(home.start, home.memberId);
+  const day = [...earlierDays, ...days].find(({ tasks }) => tasks.some((task) => task.id === id));
   const task = day?.tasks.find((each) => each.id === id);
   return day && task ? { task, day } : undefined;
 }

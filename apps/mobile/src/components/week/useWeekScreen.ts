@@ -1,9 +1,10 @@
-import { addDays, compareText, type LocalDate, weekStartOf } from "@shiftpoints/rules";
+import { addDays, type LocalDate, weekStartOf } from "@shiftpoints/rules";
 
 import { useToday } from "../../hooks/SessionContext";
-import { useOwnDays, useWeek } from "../../hooks/useDays";
+import { useCurrentDays, useWeek } from "../../hooks/useDays";
 import { useNeighbourWeeks } from "../../hooks/useNeighbourWeeks";
 import { dateOrElse } from "../common/routes";
+import { useReturnToThisWeek } from "./useReturnToThisWeek";
 
 export type WeekChoice = {
   memberId?: string;
@@ -17,14 +18,14 @@ export function useWeekScreen({ memberId, start: chosen, onChoose }: WeekChoice)
   const thisWeek = weekStartOf(today);
   const start = weekStartOf(dateOrElse(chosen, today));
   const { live, days } = useWeek(start, memberId);
-  const ownDays = useOwnDays();
+  const currentDays = useCurrentDays(memberId);
   useNeighbourWeeks(start, memberId);
+  useReturnToThisWeek(chosen, thisWeek, () => onChoose(undefined));
 
   const isThisWeek = start === thisWeek;
   // A task reopened from an earlier week is to be done today too.
-  const openToday = (isThisWeek ? (memberId ? days : ownDays) : [])
+  const openToday = (isThisWeek ? currentDays : [])
     .filter((day) => day.date <= today)
-    .sort((a, b) => compareText(a.date, b.date))
     .flatMap((day) => day.tasks.filter((task) => task.status === "assigned"));
 
   return {

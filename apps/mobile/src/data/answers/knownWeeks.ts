@@ -1,11 +1,12 @@
-import type { Week } from "@shiftpoints/contract";
+import type { Day, Week } from "@shiftpoints/contract";
+import type { LocalDate } from "@shiftpoints/rules";
 import * as z from "zod";
 import { createStore } from "zustand/vanilla";
 
 import type { AnswerCache } from "../cache/answerCache";
 import { createKeptValue } from "../cache/keptValue";
 import type { Answers } from "./answers";
-import { tasksOf, type WeekAddress, weekAddressOf, weekResource } from "./week";
+import { daysOf, newestDays, revisionOfWeek, tasksOf, type WeekAddress, weekAddressOf, weekResource } from "./week";
 import { changesBetween } from "./weekChanges";
 
 export type KnownWeek = WeekAddress & Week;
@@ -33,7 +34,7 @@ export function trackWeeks(answers: Answers, cache: AnswerCache) {
     const address = weekAddressOf(key);
     const week = address && answers.peek(weekResource(address.start, address.memberId))?.data;
     const before = weeks.getState()[key];
-    if (!week || week.days === before?.days) return;
+    if (!week || (week.days === before?.days && week.earlierDays === before.earlierDays)) return;
     weeks.setState({ [key]: { ...address, ...week } });
     if (before && !address.memberId) mark(before, week);
   });
@@ -46,5 +47,21 @@ export function trackWeeks(answers: Answers, cache: AnswerCache) {
   return { weeks, marks, markOpened };
 }
 
-export const ownDaysOf = (weeks: Record<string, KnownWeek>) =>
-  Object.values(weeks).flatMap((week) => (week.memberId ? [] : week.days));
+type KnownWeeks = Record<string, KnownWeek>;
+
+export const weeksOf = (weeks: KnownWeeks, memberId?: string) =>
+  Object.values(weeks).filter((week) => week.memberId === memberId);
+
+/** All of the user's own days in memory, each date once, oldest first. */
+export const ownDaysOf = (weeks: KnownWeeks) => newestDays(weeksOf(weeks).flatMap(daysOf));
+
+/**
+ * The days in which to look for due work, oldest first. This week's answer says which earlier days
+ * have any, so an older copy of an earlier day has no say: its task may have been deleted since.
+ */
+export function currentDaysOf(weeks: KnownWeeks, today: LocalDate, memberId?: string): Day[] {
+  const thisWeek = weeks[weekResource(today, memberId).key];
+  return newestDays(weeksOf(weeks, memberId).flatMap(daysOf)).filter(
+    (day) => !thisWeek || day.date >= thisWeek.start || day.revision >= revisionOfWeek(thisWeek),
+  );
+}

@@ -1,5 +1,5 @@
-import { type Week, weekSchema } from "@shiftpoints/contract";
-import { type LocalDate, weekStartOf } from "@shiftpoints/rules";
+import { type Day, type Week, weekSchema } from "@shiftpoints/contract";
+import { compareText, type LocalDate, weekStartOf } from "@shiftpoints/rules";
 
 import type { Resource } from "./resource";
 
@@ -8,7 +8,7 @@ const OWN = "me";
 /** Without `memberId` the week is the user's own. */
 export type WeekAddress = { start: LocalDate; memberId?: string };
 
-/** The week that holds `date`. Its days and tasks have no other home in the cache. */
+/** The week that holds `date`. Days and tasks are cached only as parts of a week. */
 export function weekResource(date: LocalDate, memberId?: string): Resource<Week> {
   const start = weekStartOf(date);
   return {
@@ -16,20 +16,45 @@ export function weekResource(date: LocalDate, memberId?: string): Resource<Week>
     path: "/week",
     params: { start, userId: memberId },
     schema: weekSchema,
-    revisionOf: memberId ? undefined : (week) => Math.min(...week.days.map((day) => day.revision)),
-    keepNewer(held, incoming) {
-      const days = incoming.days.map((day, index) => {
-        const heldDay = held.days[index];
-        return heldDay && heldDay.revision > day.revision ? heldDay : day;
-      });
-      return days.every((day, index) => day === incoming.days[index])
-        ? incoming
-        : { ...incoming, days };
-    },
+    revisionOf: memberId ? undefined : revisionOfWeek,
+    keepNewer: withNewerDays,
   };
 }
 
-export const tasksOf = (week: Week) => week.days.flatMap((day) => day.tasks);
+/** Every day that a week's answer holds, oldest first. */
+export const daysOf = (week: Week): Day[] => [...week.earlierDays, ...week.days];
+
+export const revisionOfWeek = (week: Week) => Math.min(...week.days.map((day) => day.revision));
+
+/** The week with `day` in place of its own copy of it, unless that copy is the newer. */
+export function withDay(week: Week, day: Day): Week {
+  const replace = (held: Day) => (held.date === day.date && held.revision <= day.revision ? day : held);
+  return { ...week, days: week.days.map(replace), earlierDays: week.earlierDays.map(replace) };
+}
+
+function withNewerDays(held: Week, incoming: Week): Week {
+  if (daysOf(held).every((day) => day.revision <= revisionOfWeek(incoming))) return incoming;
+  // Which earlier days belong is for the later answer to say.
+  const later = revisionOfWeek(held) > revisionOfWeek(incoming) ? held : incoming;
+  return {
+    start: incoming.start,
+    days: newestDays([...held.days, ...incoming.days]),
+    earlierDays: newestDays([...held.earlierDays, ...incoming.earlierDays]).filter(({ date }) =>
+      later.earlierDays.some((day) => day.date === date),
+    ),
+  };
+}
+
+/** Each date once, in its copy with the highest revision, oldest first. */
+export function newestDays(days: readonly Day[]): Day[] {
+  const byDate = new Map<LocalDate, Day>();
+  for (const day of days) {
+    if (day.revision >= (byDate.get(day.date)?.revision ?? 0)) byDate.set(day.date, day);
+  }
+  return [...byDate.values()].sort((a, b) => compareText(a.date, b.date));
+}
+
+export const tasksOf = (week: Week) => daysOf(week).flatMap((day) => day.tasks);
 
 export function weekAddressOf(key: string): WeekAddress | null {
   const [kind, member, start] = key.split(".");

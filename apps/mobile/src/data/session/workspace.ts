@@ -11,7 +11,7 @@ import { createAnswerCache } from "../cache/answerCache";
 import { createKeptValue } from "../cache/keptValue";
 import { storageKeys } from "../cache/storageKeys";
 import { createAnswers } from "../answers/answers";
-import { ownDaysOf, trackWeeks } from "../answers/knownWeeks";
+import { ownDaysOf, trackWeeks, weeksOf } from "../answers/knownWeeks";
 import { createRefresher } from "../answers/refresher";
 import { sendCompletion } from "../answers/sendCompletion";
 import { weekAddressOf, weekResource } from "../answers/week";
@@ -68,6 +68,7 @@ export function openWorkspace(parts: WorkspaceParts) {
   });
   const answers = createAnswers(send, cache);
   const known = trackWeeks(answers, cache);
+  const ownWeeks = () => weeksOf(known.weeks.getState());
   const ownDays = () => ownDaysOf(known.weeks.getState());
   const chosenPeriod = createKeptValue(cache, "period", z.enum(PERIODS), "week");
   const lastRefusal = createStore<Refusal | null>(() => null);
@@ -82,7 +83,7 @@ export function openWorkspace(parts: WorkspaceParts) {
       queue,
       isOpen,
       now: clock.now,
-      send: (action) => sendCompletion({ send, answers, ownDays }, action),
+      send: (action) => sendCompletion({ send, answers, ownWeeks }, action),
       alone: (work) => ports.exclusive(storageKeys.queue(account.userId), work),
       onRefused: (refusal) => lastRefusal.setState(refusal, true),
     }),

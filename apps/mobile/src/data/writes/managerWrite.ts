@@ -15,14 +15,15 @@ export function amendments({ account, answers, weeks }: Workspace, heardAt: numb
     /** Changes days in every week in memory. `ownerId` is the user whose day it is. */
     days: (change: (day: Day, ownerId: string) => Day) =>
       Promise.all(
-        Object.values(weeks.getState()).map(({ start, memberId, days }) => {
+        Object.values(weeks.getState()).map(({ start, memberId, days, earlierDays }) => {
           const changeAll = (held: Day[]) =>
             held.map((day) => change(day, memberId ?? account.userId));
-          if (replaceEqualDeep(days, changeAll(days)) === days) return undefined;
+          const all = [...earlierDays, ...days];
+          if (replaceEqualDeep(all, changeAll(all)) === all) return undefined;
           const resource = weekResource(start, memberId);
           return answers.amend(
             resource,
-            (week) => ({ ...week, days: changeAll(week.days) }),
+            (week) => ({ ...week, days: changeAll(week.days), earlierDays: changeAll(week.earlierDays) }),
             heardAt,
           );
         }),

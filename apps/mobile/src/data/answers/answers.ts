@@ -1,8 +1,8 @@
 import { QueryClient, queryOptions, replaceEqualDeep } from "@tanstack/react-query";
 import * as z from "zod";
 
-import type { Send } from "../http/http";
 import type { AnswerCache } from "../cache/answerCache";
+import type { Send } from "../http/http";
 import { type Answer, mergeAnswers, type Resource } from "./resource";
 
 /** How long an answer is shown without asking again, unless she pulls. */

@@ -6,7 +6,15 @@ import { createStore } from "zustand/vanilla";
 import type { AnswerCache } from "../cache/answerCache";
 import { createKeptValue } from "../cache/keptValue";
 import type { Answers } from "./answers";
-import { daysOf, newestDays, revisionOfWeek, tasksOf, type WeekAddress, weekAddressOf, weekResource } from "./week";
+import {
+  daysOf,
+  newestDays,
+  revisionOfWeek,
+  tasksOf,
+  type WeekAddress,
+  weekAddressOf,
+  weekResource,
+} from "./week";
 import { changesBetween } from "./weekChanges";
 
 export type KnownWeek = WeekAddress & Week;

@@ -1,9 +1,9 @@
 import { completedSchema } from "@shiftpoints/contract";
 import type { PendingAction, SendResult } from "@shiftpoints/pending-actions";
 
+import { t } from "../../strings/i18n";
 import { ApiRefusal, causeOf } from "../http/apiError";
 import type { Send } from "../http/http";
-import { t } from "../../strings/i18n";
 import { type RecorderParts, recordCompletion } from "./recordCompletion";
 
 // These say "not now" or "not you", never "not this completion".

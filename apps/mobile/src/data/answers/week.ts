@@ -28,7 +28,8 @@ export const revisionOfWeek = (week: Week) => Math.min(...week.days.map((day) =>
 
 /** The week with `day` in place of its own copy of it, unless that copy is the newer. */
 export function withDay(week: Week, day: Day): Week {
-  const replace = (held: Day) => (held.date === day.date && held.revision <= day.revision ? day : held);
+  const replace = (held: Day) =>
+    held.date === day.date && held.revision <= day.revision ? day : held;
   return { ...week, days: week.days.map(replace), earlierDays: week.earlierDays.map(replace) };
 }
 

@@ -1,12 +1,12 @@
 import { createQueue, type PendingAction } from "@shiftpoints/pending-actions";
 import { createStore } from "zustand/vanilla";
 
+import type { Ports } from "../../device/ports";
+import { createDrafts } from "../cache/drafts";
+import { storageKeys } from "../cache/storageKeys";
 import { isRefusal, Unreachable } from "../http/apiError";
 import type { Http, Send } from "../http/http";
 import type { ServerClock } from "../http/serverClock";
-import { createDrafts } from "../cache/drafts";
-import { storageKeys } from "../cache/storageKeys";
-import type { Ports } from "../../device/ports";
 
 type AccountParts = {
   ports: Ports;

@@ -1,8 +1,8 @@
 import { isWaiting, type PendingAction } from "@shiftpoints/pending-actions";
 import { dateAt, MINUTE_MS, nextDeadline, presentAt } from "@shiftpoints/rules";
 
-import type { Http } from "../http/http";
 import type { Subscribe } from "../../device/ports";
+import type { Http } from "../http/http";
 import type { Workspace } from "./workspace";
 
 /** A completion that is sent within this moment never reads "Waiting to send". */

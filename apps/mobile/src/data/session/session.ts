@@ -1,13 +1,13 @@
 import type { Me, SignedIn } from "@shiftpoints/contract";
 import { Mutex } from "async-mutex";
 
-import { createHttp, noContent } from "../http/http";
-import { createServerClock } from "../http/serverClock";
+import type { Ports } from "../../device/ports";
+import { meRequest } from "../answers/me";
 import { clearCaches, removeUnder } from "../cache/answerCache";
 import { storageKeys } from "../cache/storageKeys";
-import { meRequest } from "../answers/me";
+import { createHttp, noContent } from "../http/http";
+import { createServerClock } from "../http/serverClock";
 import { type Account, openAccount } from "./account";
-import type { Ports } from "../../device/ports";
 import { createSessionState } from "./sessionState";
 import { createStoredSignIn } from "./storedSignIn";
 import { openWorkspace } from "./workspace";

@@ -2,8 +2,8 @@ import { type Me, meSchema } from "@shiftpoints/contract";
 import { parseStored } from "@shiftpoints/pending-actions";
 import * as z from "zod";
 
-import { storageKeys } from "../cache/storageKeys";
 import type { Ports } from "../../device/ports";
+import { storageKeys } from "../cache/storageKeys";
 
 // The token is stored with its owner, so one user's queue can never go out under another's.
 const credentialsSchema = z.object({ userId: z.string(), token: z.string() });

@@ -4,19 +4,19 @@ import { addDays, dateAt, daysBetween, PERIODS, weekStartOf } from "@shiftpoints
 import * as z from "zod";
 import { createStore } from "zustand/vanilla";
 
-import { isRefusal, Unreachable } from "../http/apiError";
-import type { Send } from "../http/http";
-import type { ServerClock } from "../http/serverClock";
-import { createAnswerCache } from "../cache/answerCache";
-import { createKeptValue } from "../cache/keptValue";
-import { storageKeys } from "../cache/storageKeys";
+import type { Ports } from "../../device/ports";
 import { createAnswers } from "../answers/answers";
 import { ownDaysOf, trackWeeks, weeksOf } from "../answers/knownWeeks";
 import { createRefresher } from "../answers/refresher";
 import { sendCompletion } from "../answers/sendCompletion";
 import { weekAddressOf, weekResource } from "../answers/week";
+import { createAnswerCache } from "../cache/answerCache";
+import { createKeptValue } from "../cache/keptValue";
+import { storageKeys } from "../cache/storageKeys";
+import { isRefusal, Unreachable } from "../http/apiError";
+import type { Send } from "../http/http";
+import type { ServerClock } from "../http/serverClock";
 import type { Account } from "./account";
-import type { Ports } from "../../device/ports";
 
 type WorkspaceParts = {
   ports: Ports;

@@ -1,10 +1,10 @@
 import type { Day } from "@shiftpoints/contract";
 import { replaceEqualDeep } from "@tanstack/react-query";
 
-import type { Request } from "../http/http";
-import type { Workspace } from "../session/workspace";
 import type { Resource } from "../answers/resource";
 import { weekResource } from "../answers/week";
+import type { Request } from "../http/http";
+import type { Workspace } from "../session/workspace";
 
 /** Ways to write what the server said at `heardAt` into the answers that the phone holds. */
 export function amendments({ account, answers, weeks }: Workspace, heardAt: number) {
@@ -23,7 +23,11 @@ export function amendments({ account, answers, weeks }: Workspace, heardAt: numb
           const resource = weekResource(start, memberId);
           return answers.amend(
             resource,
-            (week) => ({ ...week, days: changeAll(week.days), earlierDays: changeAll(week.earlierDays) }),
+            (week) => ({
+              ...week,
+              days: changeAll(week.days),
+              earlierDays: changeAll(week.earlierDays),
+            }),
             heardAt,
           );
         }),

@@ -1,8 +1,8 @@
 import { photoSchema } from "@shiftpoints/contract";
 import * as z from "zod";
 
-import type { Workspace } from "../session/workspace";
 import { profileResource } from "../answers/profile";
+import type { Workspace } from "../session/workspace";
 
 export const PHOTO_KEY = "photo";
 const keptSchema = z.object({ photoUrl: z.string(), jpegBase64: z.string() });

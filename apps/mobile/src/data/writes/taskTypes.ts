@@ -5,9 +5,9 @@ import {
   taskTypesSchema,
 } from "@shiftpoints/contract";
 
+import type { Resource } from "../answers/resource";
 import type { Workspace } from "../session/workspace";
 import { type Amend, managerWrite } from "./managerWrite";
-import type { Resource } from "../answers/resource";
 
 export const taskTypesResource: Resource<{ taskTypes: TaskType[] }> = {
   key: "taskTypes",

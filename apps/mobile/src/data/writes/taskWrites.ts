@@ -6,11 +6,11 @@ import {
 } from "@shiftpoints/contract";
 import { compareTasks } from "@shiftpoints/rules";
 
+import { weekResource } from "../answers/week";
 import { isRefusal } from "../http/apiError";
 import { noContent, type Request } from "../http/http";
 import type { Workspace } from "../session/workspace";
 import { type Amend, amendments, managerWrite } from "./managerWrite";
-import { weekResource } from "../answers/week";
 
 export type TaskValues = Omit<AssignTaskRequest, "id">;
 

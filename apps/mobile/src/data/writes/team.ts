@@ -10,9 +10,9 @@ import {
 } from "@shiftpoints/contract";
 import { shiftOn } from "@shiftpoints/rules";
 
+import type { Resource } from "../answers/resource";
 import type { Workspace } from "../session/workspace";
 import { type Amend, managerWrite } from "./managerWrite";
-import type { Resource } from "../answers/resource";
 
 /** The members, with this week's rates. For managers only. */
 export const teamResource: Resource<Team> = { key: "team", path: "/team", schema: teamSchema };

@@ -2,6 +2,7 @@ import * as z from "zod";
 
 import { companySchema, membershipSchema } from "./company";
 import { body, instant, text, untrimmedText } from "./fields";
+import { userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
 
 // Any script is fine; what would split or quote an address in a mail header is not.
@@ -36,7 +37,7 @@ export const resetConfirmRequest = body({
 
 export const userSchema = z
   .object({
-    id: z.string(),
+    id: userIdSchema,
     email: z.string(),
     displayName: z.string(),
     photoUrl: z.string().nullable().describe("A path on this API; it needs the bearer token."),

@@ -2,21 +2,22 @@ import { isTimeZone } from "@shiftpoints/rules";
 import * as z from "zod";
 
 import { body, count, instant, text, wholeNumber } from "./fields";
+import { companyIdSchema, membershipIdSchema, userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
 
 export const role = z.enum(["employee", "manager"], "Role must be employee or manager");
 export type Role = z.infer<typeof role>;
 
 export const companySchema = z
-  .object({ id: z.string(), name: z.string(), timeZone: z.string(), createdAt: instant })
+  .object({ id: companyIdSchema, name: z.string(), timeZone: z.string(), createdAt: instant })
   .meta({ id: "Company" });
 export type Company = z.infer<typeof companySchema>;
 
 export const membershipSchema = z
   .object({
-    id: z.string(),
-    companyId: z.string(),
-    userId: z.string(),
+    id: membershipIdSchema,
+    companyId: companyIdSchema,
+    userId: userIdSchema,
     role,
     joinedAt: instant,
     active: z.boolean(),
@@ -44,8 +45,8 @@ export const inviteRequest = body({
 export const inviteSchema = z
   .object({
     code: z.string(),
-    companyId: z.string(),
-    createdBy: z.string(),
+    companyId: companyIdSchema,
+    createdBy: userIdSchema,
     expiresAt: instant,
     uses: count,
     maxUses: count,

@@ -2,6 +2,16 @@ export * from "./account";
 export * from "./company";
 export * from "./error";
 export { localDate, localTime } from "./fields";
+export {
+  type CompanyId,
+  type MembershipId,
+  type TaskId,
+  type TaskTypeId,
+  taskIdSchema,
+  taskTypeIdSchema,
+  type UserId,
+  userIdSchema,
+} from "./ids";
 export * from "./limits";
 export * from "./notification";
 export * from "./profile";

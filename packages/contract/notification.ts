@@ -1,6 +1,7 @@
 import * as z from "zod";
 
 import { body, count, flag, instant, localDate, localTime, text } from "./fields";
+import { taskIdSchema, userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
 
 const prefsFields = body({
@@ -14,7 +15,7 @@ const prefsFields = body({
 });
 
 export const prefsSchema = prefsFields
-  .extend({ userId: z.string() })
+  .extend({ userId: userIdSchema })
   .meta({ id: "NotificationPrefs" });
 export type NotificationPrefs = z.infer<typeof prefsSchema>;
 
@@ -45,7 +46,7 @@ export const pushSchema = z
     about: z.enum(["newTask", "reopened", "shiftChanged", "completion", "weeklySummary"]),
     title: z.string(),
     body: z.string(),
-    taskId: z.string().nullable().describe("The first of `tasks`."),
+    taskId: taskIdSchema.nullable().describe("The first of `tasks`."),
     tasks: z.array(z.object({ id: z.string(), title: z.string(), date: localDate })),
     week: localDate.nullable().describe("A weekly summary's Monday."),
     progress: z

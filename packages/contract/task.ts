@@ -13,18 +13,19 @@ import {
   text,
   wholeNumber,
 } from "./fields";
+import { companyIdSchema, taskIdSchema, taskTypeIdSchema, userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
 
 export const taskSchema = z
   .object({
-    id: z.string(),
-    companyId: z.string(),
-    assigneeId: z.string(),
-    assignerId: z.string(),
+    id: taskIdSchema,
+    companyId: companyIdSchema,
+    assigneeId: userIdSchema,
+    assignerId: userIdSchema,
     assignerName: z.string(),
     title: z.string(),
     description: z.string(),
-    typeId: z.string(),
+    typeId: taskTypeIdSchema,
     typeName: z.string(),
     typeColor: z.string(),
     date: localDate,
@@ -54,10 +55,10 @@ export const taskSchema = z
 export type Task = z.infer<typeof taskSchema>;
 
 const taskFields = body({
-  assigneeId: id("Choose a member"),
+  assigneeId: id("Choose a member").brand<"UserId", "inout">(),
   title: text("Title", LIMITS.title),
   description: text("Description", LIMITS.description).nullish(),
-  typeId: id("Choose a type"),
+  typeId: id("Choose a type").brand<"TaskTypeId", "inout">(),
   date: localDate,
   start: localTime,
   overnight: flag("Overnight").optional(),
@@ -65,7 +66,9 @@ const taskFields = body({
   points: wholeNumber("Points", LIMITS.points),
 });
 
-export const assignTaskRequest = taskFields.extend({ id: id("The id must be a UUID").optional() });
+export const assignTaskRequest = taskFields.extend({
+  id: id("The id must be a UUID").brand<"TaskId", "inout">().optional(),
+});
 export type AssignTaskRequest = z.infer<typeof assignTaskRequest>;
 
 /** What the manager's screen showed. A write is refused if the task is no longer like that. */

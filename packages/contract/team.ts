@@ -13,6 +13,7 @@ import {
   text,
   wholeNumber,
 } from "./fields";
+import { companyIdSchema, taskTypeIdSchema, userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
 
 const weeklyShift = z.object(
@@ -21,12 +22,12 @@ const weeklyShift = z.object(
 );
 
 export const shiftSchema = weeklyShift
-  .extend({ id: z.string(), companyId: z.string(), userId: z.string() })
+  .extend({ id: z.string(), companyId: companyIdSchema, userId: userIdSchema })
   .meta({ id: "Shift" });
 export type Shift = z.infer<typeof shiftSchema>;
 
 export const shiftsRequest = body({
-  userId: id("Choose a member"),
+  userId: id("Choose a member").brand<"UserId", "inout">(),
   shifts: z
     .array(weeklyShift, "Shifts must be a list")
     .refine(
@@ -40,7 +41,7 @@ export const shiftsSchema = z.object({ shifts: z.array(shiftSchema) });
 
 export const memberSchema = z
   .object({
-    userId: z.string(),
+    userId: userIdSchema,
     displayName: z.string(),
     role,
     active: z.boolean(),
@@ -61,7 +62,7 @@ export const memberChangeRequest = body({ active: flag("Active"), role }).partia
 export type MemberChangeRequest = z.infer<typeof memberChangeRequest>;
 
 export const taskTypeSchema = z
-  .object({ id: z.string(), companyId: z.string(), name: z.string(), color: z.string() })
+  .object({ id: taskTypeIdSchema, companyId: companyIdSchema, name: z.string(), color: z.string() })
   .meta({ id: "TaskType" });
 export type TaskType = z.infer<typeof taskTypeSchema>;
 

@@ -1,10 +1,11 @@
 import * as z from "zod";
 
 import { count, localDate, localTime, optionalDate, rate, revision } from "./fields";
+import { idInAddress } from "./ids";
 import { taskSchema } from "./task";
 
 /** A manager adds `userId` to see a member's view. */
-export const memberQuery = z.object({ userId: z.string().optional() });
+export const memberQuery = z.object({ userId: idInAddress<"UserId">().optional() });
 export const weekQuery = memberQuery.extend({ start: optionalDate });
 
 export const figures = {

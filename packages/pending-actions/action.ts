@@ -1,3 +1,4 @@
+import { taskIdSchema } from "@shiftpoints/contract";
 import { MINUTE_MS } from "@shiftpoints/rules";
 import * as z from "zod";
 
@@ -12,7 +13,7 @@ export type Refusal = z.infer<typeof refusalSchema>;
 export const pendingActionSchema = z.object({
   version: z.literal(1),
   id: z.string(),
-  taskId: z.string(),
+  taskId: taskIdSchema,
   note: z.string().nullable(),
   completedAt: z.iso.datetime(),
   tries: z.int(),

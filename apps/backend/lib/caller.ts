@@ -1,14 +1,14 @@
-import type { Audience, Role } from "@shiftpoints/contract";
+import type { Audience, CompanyId, MembershipId, Role, UserId } from "@shiftpoints/contract";
 
 import { managerOnly } from "./apiError";
 import { recordId } from "./ids";
 
-export type SignedInUser = { userId: string; tokenHash: string };
+export type SignedInUser = { userId: UserId; tokenHash: string };
 
 export type ActiveMember = {
-  userId: string;
-  memberId: string;
-  companyId: string;
+  userId: UserId;
+  memberId: MembershipId;
+  companyId: CompanyId;
   role: Role;
   zone: string;
 };
@@ -27,13 +27,13 @@ export type Guards = {
 };
 
 /** Names a member within the caller's company. */
-export type MemberKey = { companyId: string; userId: string };
+export type MemberKey = { companyId: CompanyId; userId: UserId };
 
 /** Whose work is asked for: the caller's own, or any member's if the caller is a manager. */
-export function viewedMember(caller: ActiveMember, userId: string | undefined): MemberKey {
+export function viewedMember(caller: ActiveMember, askedId: string | undefined): MemberKey {
   const { companyId } = caller;
-  if (!userId || userId.toLowerCase() === caller.userId)
+  if (!askedId || askedId.toLowerCase() === caller.userId)
     return { companyId, userId: caller.userId };
   if (caller.role !== "manager") throw managerOnly();
-  return { companyId, userId: recordId(userId, "Member") };
+  return { companyId, userId: recordId(askedId, "Member") };
 }

@@ -1,4 +1,4 @@
-import { type Profile, RECENT_TASKS_SHOWN } from "@shiftpoints/contract";
+import { type MembershipId, type Profile, RECENT_TASKS_SHOWN } from "@shiftpoints/contract";
 import { memberships, users } from "@shiftpoints/infra/schema";
 import { BADGES, latestCompletionFirst, levelFor, type Present } from "@shiftpoints/rules";
 import { eq, sql } from "drizzle-orm";
@@ -13,7 +13,7 @@ import { detailedTallies, type RecentDays, recentDays } from "./recentDays";
 
 const selectProfile = prepared(
   "selectProfile",
-  (db, slot: Slot<RecentDays & { memberId: string }>) =>
+  (db, slot: Slot<RecentDays & { memberId: MembershipId }>) =>
     db
       .select({
         ...badgeFields,

@@ -1,4 +1,4 @@
-import type { Member, Shift, Team } from "@shiftpoints/contract";
+import type { CompanyId, Member, MembershipId, Shift, Team } from "@shiftpoints/contract";
 import { memberships, users, type WeeklyShift } from "@shiftpoints/infra/schema";
 import {
   addDays,
@@ -36,7 +36,7 @@ const membersWithWeek = (db: Queryable, slot: Slot<DateRange>) =>
       where member_id = memberships.id and date between ${slot("from")} and ${slot("to")}
     ) week`);
 
-const selectTeam = prepared("selectTeam", (db, slot: Slot<DateRange & { companyId: string }>) =>
+const selectTeam = prepared("selectTeam", (db, slot: Slot<DateRange & { companyId: CompanyId }>) =>
   membersWithWeek(db, slot).where(eq(memberships.companyId, slot("companyId"))),
 );
 
@@ -44,7 +44,7 @@ const selectMember = prepared("selectMember", (db, slot: Slot<DateRange & Member
   membersWithWeek(db, slot).where(isMember(slot("companyId"), slot("userId"))),
 );
 
-export const toShifts = (memberId: string, key: MemberKey, shifts: WeeklyShift[]): Shift[] =>
+export const toShifts = (memberId: MembershipId, key: MemberKey, shifts: WeeklyShift[]): Shift[] =>
   shifts.map(({ weekday, start, end }) => ({
     id: `${memberId}-${weekday}`,
     companyId: key.companyId,
@@ -56,7 +56,7 @@ export const toShifts = (memberId: string, key: MemberKey, shifts: WeeklyShift[]
 
 type MemberRow = Awaited<ReturnType<typeof selectTeam>>[number];
 
-function toMember(companyId: string, row: MemberRow): Member {
+function toMember(companyId: CompanyId, row: MemberRow): Member {
   const { userId, displayName, role, active, completed, counted } = row;
   return {
     userId,
@@ -81,7 +81,7 @@ const byName = new Intl.Collator("en").compare;
 /** Active members first, each group by name. */
 export async function readTeam(
   db: Queryable,
-  companyId: string,
+  companyId: CompanyId,
   date: LocalDate,
   today: LocalDate,
 ): Promise<Team> {

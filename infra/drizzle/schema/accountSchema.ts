@@ -1,3 +1,4 @@
+import type { UserId } from "@shiftpoints/contract";
 import { bigint, index, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 
 import { bytes, instant } from "./columns";
@@ -13,7 +14,7 @@ export type StoredPrefs = {
 };
 
 export const users = pgTable("users", {
-  id: uuid("id").primaryKey().defaultRandom(),
+  id: uuid("id").$type<UserId>().primaryKey().defaultRandom(),
   email: text("email").notNull().unique(),
   passwordHash: text("password_hash").notNull(),
   displayName: text("display_name").notNull(),
@@ -25,6 +26,7 @@ export const users = pgTable("users", {
 
 const owner = () =>
   uuid("user_id")
+    .$type<UserId>()
     .notNull()
     .references(() => users.id);
 

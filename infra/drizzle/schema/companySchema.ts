@@ -1,3 +1,4 @@
+import type { CompanyId, MembershipId, TaskTypeId, UserId } from "@shiftpoints/contract";
 import { sql } from "drizzle-orm";
 import {
   bigint,
@@ -18,7 +19,7 @@ import { users } from "./accountSchema";
 import { instant } from "./columns";
 
 export const companies = pgTable("companies", {
-  id: uuid("id").primaryKey().defaultRandom(),
+  id: uuid("id").$type<CompanyId>().primaryKey().defaultRandom(),
   name: text("name").notNull(),
   timeZone: text("time_zone").notNull(),
   createdAt: instant("created_at").notNull(),
@@ -26,6 +27,7 @@ export const companies = pgTable("companies", {
 
 const company = () =>
   uuid("company_id")
+    .$type<CompanyId>()
     .notNull()
     .references(() => companies.id);
 
@@ -39,9 +41,10 @@ export type TypeCounts = Record<string, { tasks: number; completed: number }>;
 export const memberships = pgTable(
   "memberships",
   {
-    id: uuid("id").primaryKey().defaultRandom(),
+    id: uuid("id").$type<MembershipId>().primaryKey().defaultRandom(),
     companyId: company(),
     userId: uuid("user_id")
+      .$type<UserId>()
       .notNull()
       .references(() => users.id),
     role: memberRole("role").notNull(),
@@ -71,6 +74,7 @@ export const inviteCodes = pgTable(
     serial: integer("serial").notNull().generatedAlwaysAsIdentity().unique(),
     companyId: company(),
     createdBy: uuid("created_by")
+      .$type<UserId>()
       .notNull()
       .references(() => users.id),
     expiresAt: instant("expires_at").notNull(),
@@ -83,7 +87,7 @@ export const inviteCodes = pgTable(
 export const taskTypes = pgTable(
   "task_types",
   {
-    id: uuid("id").primaryKey().defaultRandom(),
+    id: uuid("id").$type<TaskTypeId>().primaryKey().defaultRandom(),
     serial: integer("serial").notNull().generatedAlwaysAsIdentity(),
     companyId: company(),
     name: text("name").notNull(),

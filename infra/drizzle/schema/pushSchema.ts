@@ -1,3 +1,4 @@
+import type { MembershipId } from "@shiftpoints/contract";
 import { bigint, date, index, pgEnum, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 
 import { tokens } from "./accountSchema";
@@ -39,6 +40,7 @@ export const pushes = pgTable(
   "pushes",
   {
     memberId: uuid("member_id")
+      .$type<MembershipId>()
       .notNull()
       .references(() => memberships.id),
     id: bigint("id", { mode: "number" }).notNull().generatedAlwaysAsIdentity(),

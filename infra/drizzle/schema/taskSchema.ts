@@ -1,3 +1,4 @@
+import type { CompanyId, MembershipId, TaskId, TaskTypeId, UserId } from "@shiftpoints/contract";
 import { sql } from "drizzle-orm";
 import {
   bigint,
@@ -24,13 +25,14 @@ import { memberships, type TypeCounts, taskTypes } from "./companySchema";
 export const tasks = pgTable(
   "tasks",
   {
-    id: uuid("id").primaryKey(),
-    companyId: uuid("company_id").notNull(),
-    memberId: uuid("member_id").notNull(),
+    id: uuid("id").$type<TaskId>().primaryKey(),
+    companyId: uuid("company_id").$type<CompanyId>().notNull(),
+    memberId: uuid("member_id").$type<MembershipId>().notNull(),
     assignerId: uuid("assigner_id")
+      .$type<UserId>()
       .notNull()
       .references(() => users.id),
-    typeId: uuid("type_id").notNull(),
+    typeId: uuid("type_id").$type<TaskTypeId>().notNull(),
     date: date("date").notNull(),
     dueThrough: date("due_through").notNull(),
     overnight: boolean("overnight").notNull().default(false),
@@ -72,9 +74,11 @@ export const pointEntries = pgTable(
   {
     id: bigint("id", { mode: "number" }).primaryKey().generatedAlwaysAsIdentity(),
     memberId: uuid("member_id")
+      .$type<MembershipId>()
       .notNull()
       .references(() => memberships.id),
     taskId: uuid("task_id")
+      .$type<TaskId>()
       .unique("one_credit_per_task")
       .references(() => tasks.id),
     date: date("date").notNull(),
@@ -94,6 +98,7 @@ export const dayTallies = pgTable(
   "day_tallies",
   {
     memberId: uuid("member_id")
+      .$type<MembershipId>()
       .notNull()
       .references(() => memberships.id),
     date: date("date").notNull(),

@@ -1,3 +1,5 @@
+import * as z from "zod";
+
 import {
   createCompanyRequest,
   inviteRequest,
@@ -5,8 +7,11 @@ import {
   joinedSchema,
   joinRequest,
 } from "../company";
+import { idInAddress } from "../ids";
 import { taskTypeChangeRequest, taskTypeRequest, taskTypeSchema, taskTypesSchema } from "../team";
-import { idParams, type RouteTable } from "./route";
+import type { RouteTable } from "./route";
+
+const typeParams = z.object({ id: idInAddress<"TaskTypeId">() });
 
 const ALREADY_MEMBER = { 409: "The caller already belongs to a company" };
 
@@ -54,7 +59,7 @@ export const companyRoutes = {
   "PATCH /task-types/{id}": {
     summary: "Rename or recolour a task type",
     who: "manager",
-    params: idParams,
+    params: typeParams,
     body: taskTypeChangeRequest,
     answer: taskTypeSchema,
     refusals: { 404: "No such type" },

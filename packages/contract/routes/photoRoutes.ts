@@ -1,5 +1,7 @@
+import * as z from "zod";
+
 import { photoSchema } from "../profile";
-import { bytes, idParams, JPEG, type RouteTable } from "./route";
+import { bytes, JPEG, type RouteTable } from "./route";
 
 /** A `photoUrl` is this and the photo's id. */
 export const PHOTOS_PATH = "/photos/";
@@ -15,7 +17,7 @@ export const photoRoutes = {
   "GET /photos/{id}": {
     summary: "The caller's or a colleague's photo",
     who: "user",
-    params: idParams,
+    params: z.object({ id: z.string() }),
     answer: bytes,
     answerType: JPEG,
     refusals: { 404: "No such photo" },

@@ -11,9 +11,6 @@ export const JPEG = "image/jpeg";
 /** The schema of such a body or answer. */
 export const bytes = z.custom<Uint8Array>();
 
-/** Any text passes, so that a malformed id is "not found" like any other unknown one. */
-export const idParams = z.object({ id: z.string() });
-
 export type Route = {
   summary: string;
   who: Audience;

@@ -1,6 +1,11 @@
+import * as z from "zod";
+
+import { idInAddress } from "../ids";
 import { assignTaskRequest, completeRequest, taskChangeRequest, taskSchema } from "../task";
 import { completedSchema } from "../week";
-import { idParams, type RouteTable } from "./route";
+import type { RouteTable } from "./route";
+
+const taskParams = z.object({ id: idInAddress<"TaskId">() });
 
 const NO_TASK = { 404: "No such task" };
 const COMPLETED = { 409: "The task is completed" };
@@ -17,14 +22,14 @@ export const taskRoutes = {
   "GET /tasks/{id}": {
     summary: "One of the caller's tasks, or any of the company's for a manager",
     who: "member",
-    params: idParams,
+    params: taskParams,
     answer: taskSchema,
     refusals: NO_TASK,
   },
   "PATCH /tasks/{id}": {
     summary: "Edit, move or reassign a task",
     who: "manager",
-    params: idParams,
+    params: taskParams,
     body: taskChangeRequest,
     answer: taskSchema,
     refusals: { 404: "No such task, member or type", ...COMPLETED },
@@ -32,21 +37,21 @@ export const taskRoutes = {
   "DELETE /tasks/{id}": {
     summary: "Delete a task",
     who: "manager",
-    params: idParams,
+    params: taskParams,
     status: 204,
     refusals: { ...NO_TASK, ...COMPLETED },
   },
   "POST /tasks/{id}/reopen": {
     summary: "Open a completed or missed task again, until tonight",
     who: "manager",
-    params: idParams,
+    params: taskParams,
     answer: taskSchema,
     refusals: NO_TASK,
   },
   "POST /tasks/{id}/complete": {
     summary: "Complete one of the caller's tasks. Safe to repeat",
     who: "member",
-    params: idParams,
+    params: taskParams,
     body: completeRequest,
     answer: completedSchema,
     refusals: {

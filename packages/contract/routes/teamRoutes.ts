@@ -1,5 +1,6 @@
 import * as z from "zod";
 
+import { idInAddress } from "../ids";
 import { memberChangeRequest, memberSchema, shiftsRequest, shiftsSchema } from "../team";
 import type { RouteTable } from "./route";
 
@@ -9,7 +10,7 @@ export const teamRoutes = {
   "PATCH /team/{userId}": {
     summary: "Change a member's role, or remove or restore them",
     who: "manager",
-    params: z.object({ userId: z.string() }),
+    params: z.object({ userId: idInAddress<"UserId">() }),
     body: memberChangeRequest,
     answer: memberSchema,
     refusals: { ...NO_MEMBER, 409: "last_manager, or already_member of another company" },

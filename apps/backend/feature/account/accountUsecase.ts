@@ -1,4 +1,4 @@
-import type { SignedIn, SignInRequest, SignUpRequest } from "@shiftpoints/contract";
+import type { SignedIn, SignInRequest, SignUpRequest, UserId } from "@shiftpoints/contract";
 import { toInstant } from "@shiftpoints/rules";
 
 import type { Queryable } from "../../infra/database/database";
@@ -13,7 +13,7 @@ import { findCredentials, insertUser, lockUser, readMe } from "./userRepository"
 const wrongCredentials = () => new ApiError(401, "wrong_credentials", "Wrong e-mail or password");
 
 export function createAccountUsecase({ database: { db, transaction }, clock }: Services) {
-  async function issueToken(tx: Queryable, userId: string): Promise<SignedIn> {
+  async function issueToken(tx: Queryable, userId: UserId): Promise<SignedIn> {
     const token = newSecret();
     await insertToken(tx, { hash: digestOf(token), userId, usedAt: toInstant(clock()) });
     return { token, ...(await readMe(tx, userId)) };

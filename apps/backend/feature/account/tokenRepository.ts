@@ -1,3 +1,4 @@
+import type { UserId } from "@shiftpoints/contract";
 import { companies, memberships, passwordResets, tokens, users } from "@shiftpoints/infra/schema";
 import { DAY_MS, type Instant, toInstant } from "@shiftpoints/rules";
 import { and, desc, eq, gt, lte, sql } from "drizzle-orm";
@@ -70,7 +71,7 @@ export async function findPasswordReset(db: Queryable, hash: string, now: number
 }
 
 /** Ends every sign-in and reset link of a user. */
-export async function deleteTokensOf(tx: Queryable, userId: string) {
+export async function deleteTokensOf(tx: Queryable, userId: UserId) {
   await tx.delete(passwordResets).where(eq(passwordResets.userId, userId));
   await tx.delete(tokens).where(eq(tokens.userId, userId));
 }

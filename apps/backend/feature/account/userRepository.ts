@@ -1,4 +1,4 @@
-import { type Me, PHOTOS_PATH } from "@shiftpoints/contract";
+import { type Me, PHOTOS_PATH, type UserId } from "@shiftpoints/contract";
 import { companies, memberships, users } from "@shiftpoints/infra/schema";
 import { and, eq, sql } from "drizzle-orm";
 
@@ -24,7 +24,7 @@ export const membershipFields = {
   active: memberships.active,
 };
 
-const selectMe = prepared("selectMe", (db, slot: Slot<{ userId: string }>) =>
+const selectMe = prepared("selectMe", (db, slot: Slot<{ userId: UserId }>) =>
   db
     .select({
       user: userFields,
@@ -39,7 +39,7 @@ const selectMe = prepared("selectMe", (db, slot: Slot<{ userId: string }>) =>
     .where(eq(users.id, slot("userId"))),
 );
 
-export const readMe = (db: Queryable, userId: string): Promise<Me> =>
+export const readMe = (db: Queryable, userId: UserId): Promise<Me> =>
   selectMe(db, { userId }).then(onlyRow);
 
 /** The new user's id, unless the address is taken. */
@@ -60,9 +60,9 @@ export async function findCredentials(db: Queryable, email: string) {
 }
 
 /** Puts changes to one user's password, tokens and memberships in a row. */
-export const lockUser = (tx: Queryable, userId: string) =>
+export const lockUser = (tx: Queryable, userId: UserId) =>
   tx.select(credentials).from(users).where(eq(users.id, userId)).for("no key update").then(onlyRow);
 
-export async function savePasswordHash(tx: Queryable, userId: string, passwordHash: string) {
+export async function savePasswordHash(tx: Queryable, userId: UserId, passwordHash: string) {
   await tx.update(users).set({ passwordHash }).where(eq(users.id, userId));
 }

@@ -1,4 +1,4 @@
-import type { Role } from "@shiftpoints/contract";
+import type { CompanyId, Role, UserId } from "@shiftpoints/contract";
 import { companies, inviteCodes, memberships } from "@shiftpoints/infra/schema";
 import { type Instant, toInstant } from "@shiftpoints/rules";
 import { and, eq, gt, lt, sql } from "drizzle-orm";
@@ -9,7 +9,7 @@ import { membershipFields } from "../account/userRepository";
 export const insertCompany = (tx: Queryable, company: typeof companies.$inferInsert) =>
   tx.insert(companies).values(company).returning().then(onlyRow);
 
-export async function hasActiveMembership(db: Queryable, userId: string): Promise<boolean> {
+export async function hasActiveMembership(db: Queryable, userId: UserId): Promise<boolean> {
   const isActive = and(eq(memberships.userId, userId), eq(memberships.active, true));
   return (await db.$count(memberships, isActive)) > 0;
 }
@@ -17,7 +17,7 @@ export async function hasActiveMembership(db: Queryable, userId: string): Promis
 /** Someone who comes back gets their old row, and with it their tasks and points. */
 export const saveMembership = (
   tx: Queryable,
-  membership: { companyId: string; userId: string; role: Role; joinedAt: Instant },
+  membership: { companyId: CompanyId; userId: UserId; role: Role; joinedAt: Instant },
 ) =>
   tx
     .insert(memberships)
@@ -40,7 +40,7 @@ export async function insertInvite(db: Queryable, invite: typeof inviteCodes.$in
   return inserted;
 }
 
-type Presented = { code: string; userId: string; now: number };
+type Presented = { code: string; userId: UserId; now: number };
 
 const admits = ({ userId, now }: Presented) =>
   and(

@@ -1,6 +1,6 @@
 import { randomInt } from "node:crypto";
 
-import type { CreateCompanyRequest, InviteCode, Joined } from "@shiftpoints/contract";
+import type { CreateCompanyRequest, InviteCode, Joined, UserId } from "@shiftpoints/contract";
 import { DAY_MS, toInstant } from "@shiftpoints/rules";
 
 import type { Queryable } from "../../infra/database/database";
@@ -42,7 +42,7 @@ function codeNotValid(status: 404 | 410) {
   return new ApiError(status, "code_not_valid", message, { fields: { code: message } });
 }
 
-async function lockUserWithoutCompany(tx: Queryable, userId: string) {
+async function lockUserWithoutCompany(tx: Queryable, userId: UserId) {
   await lockUser(tx, userId);
   if (await hasActiveMembership(tx, userId)) {
     throw new ApiError(409, "already_member", "You already belong to a company");
@@ -67,7 +67,7 @@ export function createCompanyUsecase({ database: { db, transaction }, clock }: S
   return {
     invite,
 
-    create: (userId: string, request: CreateCompanyRequest): Promise<Joined> =>
+    create: (userId: UserId, request: CreateCompanyRequest): Promise<Joined> =>
       transaction(async (tx) => {
         await lockUserWithoutCompany(tx, userId);
         const joinedAt = toInstant(clock());
@@ -83,7 +83,7 @@ export function createCompanyUsecase({ database: { db, transaction }, clock }: S
         return { company, membership };
       }),
 
-    async join(userId: string, code: string): Promise<Joined> {
+    async join(userId: UserId, code: string): Promise<Joined> {
       const presented = { code, userId, now: clock() };
       const found = await findInvite(db, presented);
       const company = await wrongCodes.guess(db, userId, presented.now, async () =>

@@ -1,4 +1,4 @@
-import type { TaskType, TaskTypeRequest } from "@shiftpoints/contract";
+import type { CompanyId, TaskType, TaskTypeId, TaskTypeRequest } from "@shiftpoints/contract";
 import { taskTypes } from "@shiftpoints/infra/schema";
 import { and, eq, sql } from "drizzle-orm";
 
@@ -11,13 +11,13 @@ const fields = {
   color: taskTypes.color,
 };
 
-type TypeKey = { companyId: string; id: string };
+type TypeKey = { companyId: CompanyId; id: TaskTypeId };
 
 const isType = ({ companyId, id }: TypeKey) =>
   and(eq(taskTypes.companyId, companyId), eq(taskTypes.id, id));
 
 /** In the order in which they were made. */
-export const listTaskTypes = prepared("listTaskTypes", (db, slot: Slot<{ companyId: string }>) =>
+export const listTaskTypes = prepared("listTaskTypes", (db, slot: Slot<{ companyId: CompanyId }>) =>
   db
     .select(fields)
     .from(taskTypes)
@@ -27,7 +27,7 @@ export const listTaskTypes = prepared("listTaskTypes", (db, slot: Slot<{ company
 
 export const insertTaskTypes = (
   db: Queryable,
-  companyId: string,
+  companyId: CompanyId,
   types: TaskTypeRequest[],
 ): Promise<TaskType[]> =>
   db

@@ -1,3 +1,4 @@
+import type { MembershipId, UserId } from "@shiftpoints/contract";
 import { memberships, userBadges } from "@shiftpoints/infra/schema";
 import {
   BADGES,
@@ -37,7 +38,7 @@ export const badgeFields = {
     from point_entries where member_id = memberships.id and ${anyLocked("credits")}`),
 };
 
-type Evidence = Pick<BadgeFacts, "days" | "credits"> & { userId: string; kept: EarnedBadge[] };
+type Evidence = Pick<BadgeFacts, "days" | "credits"> & { userId: UserId; kept: EarnedBadge[] };
 
 /** Stores the badges that the evidence newly earns, and gives all that the user has. */
 export async function awardBadges(
@@ -54,14 +55,16 @@ export async function awardBadges(
   return [...kept, ...fresh];
 }
 
-const selectEvidence = prepared("selectBadgeEvidence", (db, slot: Slot<{ memberId: string }>) =>
-  db
-    .select(badgeFields)
-    .from(memberships)
-    .where(eq(memberships.id, slot("memberId"))),
+const selectEvidence = prepared(
+  "selectBadgeEvidence",
+  (db, slot: Slot<{ memberId: MembershipId }>) =>
+    db
+      .select(badgeFields)
+      .from(memberships)
+      .where(eq(memberships.id, slot("memberId"))),
 );
 
 /** Call before any change that could take a badge's evidence away. */
-export async function keepEarnedBadges(tx: Queryable, memberId: string, present: Present) {
+export async function keepEarnedBadges(tx: Queryable, memberId: MembershipId, present: Present) {
   await awardBadges(tx, onlyRow(await selectEvidence(tx, { memberId })), present);
 }

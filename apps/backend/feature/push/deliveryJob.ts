@@ -1,4 +1,4 @@
-import type { DeviceRequest } from "@shiftpoints/contract";
+import type { DeviceRequest, MembershipId } from "@shiftpoints/contract";
 import { memberships, pushes, users } from "@shiftpoints/infra/schema";
 import { MINUTE_MS, toInstant } from "@shiftpoints/rules";
 import { and, eq, sql } from "drizzle-orm";
@@ -17,7 +17,7 @@ import { oldestFreshPush } from "./pushQueue";
 const BATCH_SIZE = 50;
 const RETRY_AFTER_MS = 5 * MINUTE_MS;
 
-type PushKey = { memberId: string; id: number };
+type PushKey = { memberId: MembershipId; id: number };
 
 /** Moving their next try ahead keeps other processes off them, and retries them after a crash. */
 const claimDuePushes = (db: Queryable, now: number): Promise<PushKey[]> =>

@@ -1,3 +1,4 @@
+import type { TaskId } from "@shiftpoints/contract";
 import type { WeeklyShift } from "@shiftpoints/infra/schema";
 import type { DayTally, Instant, LocalDate, LocalTime } from "@shiftpoints/rules";
 import { type SQL, sql } from "drizzle-orm";
@@ -6,7 +7,7 @@ import { isoText, jsonRows } from "../../lib/sqlJson";
 import { isSwitchedOn, type PushKind } from "./pushKinds";
 
 export type TaskOfPush = {
-  id: string;
+  id: TaskId;
   title: string;
   date: LocalDate;
   start: LocalTime;

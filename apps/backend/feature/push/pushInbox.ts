@@ -1,4 +1,4 @@
-import type { CollectedPushes } from "@shiftpoints/contract";
+import type { CollectedPushes, UserId } from "@shiftpoints/contract";
 import { devices, memberships, tokens, users } from "@shiftpoints/infra/schema";
 import type { Instant } from "@shiftpoints/rules";
 import { and, eq, gt, lt, sql } from "drizzle-orm";
@@ -9,7 +9,7 @@ import { currentPushes } from "./currentPushes";
 import { pushFactsSql } from "./pushFacts";
 import { oldestFreshPush } from "./pushQueue";
 
-type Reader = { userId: string; installationId: string; after?: string };
+type Reader = { userId: UserId; installationId: string; after?: string };
 type Inbox = Required<Reader> & { madeAfter: Instant; usedAfter: Instant };
 
 /** No row unless the installation is the user's. */
@@ -35,7 +35,7 @@ const selectInbox = prepared("selectInbox", (db, slot: Slot<Inbox>) =>
 );
 
 /** Keeps the pushes up to this one from any phone on which the user signs in later. */
-export async function noteCollected(db: Queryable, userId: string, pushId: number) {
+export async function noteCollected(db: Queryable, userId: UserId, pushId: number) {
   await db
     .update(users)
     .set({ lastCollectedPush: pushId })

@@ -1,3 +1,4 @@
+import type { MembershipId, TaskId } from "@shiftpoints/contract";
 import { pushes } from "@shiftpoints/infra/schema";
 import { DAY_MS, type Instant, type LocalDate, toInstant } from "@shiftpoints/rules";
 import { eq, lte, type Placeholder, type SQL, sql } from "drizzle-orm";
@@ -12,9 +13,9 @@ export const oldestFreshPush = (now: number): Instant => toInstant(now - PUSH_LI
 
 /** Something that a member is to be told. An action on many tasks has one fact for each. */
 export type PushFact = {
-  memberId: string;
+  memberId: MembershipId;
   kind: PushKind;
-  taskId?: string;
+  taskId?: TaskId;
   reason?: string | null;
 };
 
@@ -61,7 +62,7 @@ export async function queuePushes(
   await insertPushes(tx, { facts: JSON.stringify(facts), createdAt, week });
 }
 
-export async function deletePushesOf(tx: Queryable, memberId: string) {
+export async function deletePushesOf(tx: Queryable, memberId: MembershipId) {
   await tx.delete(pushes).where(eq(pushes.memberId, memberId));
 }
 

@@ -1,6 +1,14 @@
 import { randomUUID } from "node:crypto";
 
-import { type AssignTaskRequest, LIMITS, type TaskChangeRequest } from "@shiftpoints/contract";
+import {
+  type AssignTaskRequest,
+  LIMITS,
+  type MembershipId,
+  type TaskChangeRequest,
+  type TaskId,
+  type TaskTypeId,
+  type UserId,
+} from "@shiftpoints/contract";
 import {
   addMonths,
   earliestOpenDate,
@@ -30,14 +38,14 @@ function checkDate({ date, overnight }: Pick<TaskRow, "date" | "overnight">, at:
   }
 }
 
-function activeAssignee(members: LockedMember[], userId: string): string {
+function activeAssignee(members: LockedMember[], userId: UserId): MembershipId {
   const member = members.find((locked) => locked.userId === userId);
   if (!member) throw notFound("Member", "assigneeId");
   if (!member.active) throw invalidField("assigneeId", "This member was removed from the company");
   return member.id;
 }
 
-async function checkType(tx: Queryable, caller: ActiveMember, typeId: string) {
+async function checkType(tx: Queryable, caller: ActiveMember, typeId: TaskTypeId) {
   const types = await listTaskTypes(tx, caller);
   if (!types.some(({ id }) => id === typeId)) throw notFound("Type", "typeId");
 }
@@ -49,7 +57,7 @@ function checkNotCompleted(task: TaskRow) {
 }
 
 /** A task that the caller may see: their own, or any of the company's for a manager. */
-export async function visibleTask(db: Queryable, caller: ActiveMember, id: string, at: Present) {
+export async function visibleTask(db: Queryable, caller: ActiveMember, id: TaskId, at: Present) {
   const task = await findTask(db, id, at);
   if (task?.companyId !== caller.companyId) throw notFound("Task");
   if (caller.role !== "manager" && task.assigneeId !== caller.userId) throw notFound("Task");
@@ -64,7 +72,7 @@ export function createAssignmentUsecase({ database: { transaction }, clock }: Se
   }
 
   /** Locks a task, its assignee and perhaps a new one, and gives the task as it then is. */
-  async function lockTask(tx: Queryable, caller: ActiveMember, id: string, newAssigneeId?: string) {
+  async function lockTask(tx: Queryable, caller: ActiveMember, id: TaskId, newAssigneeId?: UserId) {
     await lockTaskId(tx, { id });
     const { assigneeId } = await visibleTask(tx, caller, id, present(caller).at);
     const members = await lockMembers(tx, caller.companyId, [assigneeId, newAssigneeId]);
@@ -75,7 +83,10 @@ export function createAssignmentUsecase({ database: { transaction }, clock }: Se
   }
 
   return {
-    assign: (caller: ActiveMember, { id = randomUUID(), ...request }: AssignTaskRequest) =>
+    assign: (
+      caller: ActiveMember,
+      { id = randomUUID() as TaskId, ...request }: AssignTaskRequest,
+    ) =>
       transaction(async (tx) => {
         await lockTaskId(tx, { id });
         const repeated = await findTask(tx, id, present(caller).at);
@@ -106,7 +117,7 @@ export function createAssignmentUsecase({ database: { transaction }, clock }: Se
         return visibleTask(tx, caller, id, at);
       }),
 
-    edit: (caller: ActiveMember, id: string, change: TaskChangeRequest) =>
+    edit: (caller: ActiveMember, id: TaskId, change: TaskChangeRequest) =>
       transaction(async (tx) => {
         const { before, members, now, today, zone, at } = await lockTask(
           tx,
@@ -137,14 +148,14 @@ export function createAssignmentUsecase({ database: { transaction }, clock }: Se
         return visibleTask(tx, caller, id, at);
       }),
 
-    remove: (caller: ActiveMember, id: string) =>
+    remove: (caller: ActiveMember, id: TaskId) =>
       transaction(async (tx) => {
         const { before, today, zone } = await lockTask(tx, caller, id);
         checkNotCompleted(before);
         await applyTaskChange(tx, { before, after: null, today, zone });
       }),
 
-    reopen: (caller: ActiveMember, id: string) =>
+    reopen: (caller: ActiveMember, id: TaskId) =>
       transaction(async (tx) => {
         const { before, now, today, zone, at } = await lockTask(tx, caller, id);
         // A repeated request must not move the reopening past a tap that is still on its way.

@@ -1,10 +1,10 @@
-import type { Completed, CompleteRequest, Task } from "@shiftpoints/contract";
+import type { Completed, CompleteRequest, Task, TaskId } from "@shiftpoints/contract";
 import { dateAt, judgeCompletion, toInstant } from "@shiftpoints/rules";
 
 import { onlyRow, type Queryable } from "../../infra/database/database";
 import { ApiError } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
-import { isId } from "../../lib/ids";
+import { isId, recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
 import { lockMembers } from "../team/memberRepository";
 import { settleDay } from "./ledger";
@@ -27,7 +27,7 @@ export function createCompletionUsecase({ database, clock }: Services) {
   async function attempt(
     db: Queryable,
     { memberId, zone }: ActiveMember,
-    taskId: string,
+    taskId: TaskId,
     request: CompleteRequest,
   ): Promise<Completed | null> {
     const actionId = request.actionId ?? null;
@@ -70,7 +70,7 @@ export function createCompletionUsecase({ database, clock }: Services) {
 
   return async function complete(caller: ActiveMember, id: string, request: CompleteRequest) {
     if (!isId(id)) throw taskChanged();
-    const taskId = id.toLowerCase();
+    const taskId = recordId(id, "Task");
 
     // Nearly always there is no race, and two statements do. A loser waits its turn for the lock.
     const completed =

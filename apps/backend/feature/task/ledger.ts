@@ -1,3 +1,4 @@
+import type { MembershipId, TaskTypeId } from "@shiftpoints/contract";
 import type { TypeCounts } from "@shiftpoints/infra/schema";
 import {
   bonusEarnedAt,
@@ -10,12 +11,12 @@ import {
 
 export type CountedTask = Pick<TaskFacts, "points" | "givenAt" | "completedAt"> & {
   id: string;
-  typeId: string;
+  typeId: TaskTypeId;
 };
 
 /** One member's day as it is stored, at one revision. */
 export type OpenDay = {
-  memberId: string;
+  memberId: MembershipId;
   revision: number;
   typeTotals: TypeCounts;
   date: LocalDate;
@@ -24,7 +25,7 @@ export type OpenDay = {
 
 /** Everything that is stored about a day apart from its tasks and their credits. */
 export type SettledDay = DayTally & {
-  memberId: string;
+  memberId: MembershipId;
   /** The revision that this was computed from. It is saved only if that is still the latest. */
   revision: number;
   typeTotals: TypeCounts;

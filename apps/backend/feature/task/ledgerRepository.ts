@@ -1,3 +1,4 @@
+import type { MembershipId, TaskId } from "@shiftpoints/contract";
 import { memberships } from "@shiftpoints/infra/schema";
 import type { Instant, LocalDate } from "@shiftpoints/rules";
 import { eq, type SQL, sql } from "drizzle-orm";
@@ -16,7 +17,7 @@ const ledgerFields = {
 
 export const selectOpenDay = prepared(
   "selectOpenDay",
-  (db, slot: Slot<{ memberId: string; date: LocalDate }>) =>
+  (db, slot: Slot<{ memberId: MembershipId; date: LocalDate }>) =>
     db
       .select({
         ...ledgerFields,
@@ -32,7 +33,7 @@ export const selectOpenDay = prepared(
 /** The whole day of one of a member's tasks. No row if the task is not theirs. */
 export const selectDayOfTask = prepared(
   "selectDayOfTask",
-  (db, slot: Slot<{ memberId: string; taskId: string; actionId: string | null }>) =>
+  (db, slot: Slot<{ memberId: MembershipId; taskId: TaskId; actionId: string | null }>) =>
     db
       .select({
         ...ledgerFields,
@@ -98,7 +99,7 @@ export const saveDay = prepared("saveDay", (db, slot: Slot<SettledDay>) =>
 );
 
 type Completion = {
-  taskId: string;
+  taskId: TaskId;
   points: number;
   note: string | null;
   actionId: string | null;

@@ -1,4 +1,4 @@
-import { LIMITS } from "@shiftpoints/contract";
+import { LIMITS, type MembershipId } from "@shiftpoints/contract";
 import { isFullyCompleted, type LocalDate, tallyDay } from "@shiftpoints/rules";
 
 import { onlyRow, type Queryable } from "../../infra/database/database";
@@ -8,7 +8,7 @@ import { settleDay } from "./ledger";
 import { saveDay, selectOpenDay } from "./ledgerRepository";
 import { deleteCredit, deleteTask, saveTask, type TaskRow } from "./taskRepository";
 
-type Place = { memberId: string; date: LocalDate };
+type Place = { memberId: MembershipId; date: LocalDate };
 
 const isSamePlace = (a: Place, b: Place) => a.memberId === b.memberId && a.date === b.date;
 

@@ -1,4 +1,4 @@
-import type { Task } from "@shiftpoints/contract";
+import type { Task, TaskId } from "@shiftpoints/contract";
 import { memberships, pointEntries, tasks } from "@shiftpoints/infra/schema";
 import type { Present } from "@shiftpoints/rules";
 import { eq, sql } from "drizzle-orm";
@@ -9,7 +9,7 @@ import { taskRecords, toTasks } from "./taskView";
 /** A task's row, without the taps that only a completion writes. */
 export type TaskRow = Omit<typeof tasks.$inferSelect, "appliedActionIds">;
 
-const selectTask = prepared("selectTask", (db, slot: Slot<{ id: string }>) =>
+const selectTask = prepared("selectTask", (db, slot: Slot<{ id: TaskId }>) =>
   db
     .select({ records: taskRecords(sql`t.id = ${slot("id")}`) })
     .from(memberships)
@@ -19,7 +19,7 @@ const selectTask = prepared("selectTask", (db, slot: Slot<{ id: string }>) =>
 /** From any company: the caller checks whose it is. */
 export async function findTask(
   db: Queryable,
-  id: string,
+  id: TaskId,
   present: Present,
 ): Promise<Task | undefined> {
   const [found] = await selectTask(db, { id });
@@ -30,7 +30,7 @@ export async function findTask(
  * Puts managers' changes to one task in a row, whether or not it exists yet. A row lock would
  * deadlock with a completion, which takes the member first and the task second.
  */
-export const lockTaskId = prepared("lockTaskId", (db, slot: Slot<{ id: string }>) =>
+export const lockTaskId = prepared("lockTaskId", (db, slot: Slot<{ id: TaskId }>) =>
   db.select({ locked: sql`1` }).from(sql`pg_advisory_xact_lock(1, hashtext(${slot("id")}))`),
 );
 
@@ -61,10 +61,10 @@ export const saveTask = prepared("saveTask", (db, slot: Slot<TaskRow>) => {
     .onConflictDoUpdate({ target: tasks.id, set: changeable });
 });
 
-export async function deleteTask(tx: Queryable, id: string) {
+export async function deleteTask(tx: Queryable, id: TaskId) {
   await tx.delete(tasks).where(eq(tasks.id, id));
 }
 
-export async function deleteCredit(tx: Queryable, taskId: string) {
+export async function deleteCredit(tx: Queryable, taskId: TaskId) {
   await tx.delete(pointEntries).where(eq(pointEntries.taskId, taskId));
 }

@@ -1,4 +1,4 @@
-import type { Day, Task } from "@shiftpoints/contract";
+import type { CompanyId, Day, Task, TaskId, TaskTypeId, UserId } from "@shiftpoints/contract";
 import type { WeeklyShift } from "@shiftpoints/infra/schema";
 import {
   compareTasks,
@@ -18,14 +18,14 @@ import { isoText } from "../../lib/sqlJson";
 
 /** A list, because without field names a week of these is a third cheaper to build and to parse. */
 export type TaskRecord = [
-  id: string,
-  companyId: string,
-  assigneeId: string,
-  assignerId: string,
+  id: TaskId,
+  companyId: CompanyId,
+  assigneeId: UserId,
+  assignerId: UserId,
   assignerName: string,
   title: string,
   description: string,
-  typeId: string,
+  typeId: TaskTypeId,
   typeName: string,
   typeColor: string,
   date: LocalDate,

@@ -1,15 +1,16 @@
+import type { CompanyId, UserId } from "@shiftpoints/contract";
 import { companies, memberships, type WeeklyShift } from "@shiftpoints/infra/schema";
 import { and, eq, type Placeholder, sql } from "drizzle-orm";
 
 import { prepared, type Queryable, type Slot } from "../../infra/database/database";
 import type { MemberKey } from "../../lib/caller";
 
-export const isMember = (companyId: string | Placeholder, userId: string | Placeholder) =>
+export const isMember = (companyId: CompanyId | Placeholder, userId: UserId | Placeholder) =>
   and(eq(memberships.companyId, companyId), eq(memberships.userId, userId));
 
 const selectLocked = prepared(
   "lockMembers",
-  (db, slot: Slot<{ companyId: string; one: string; other: string }>) =>
+  (db, slot: Slot<{ companyId: CompanyId; one: UserId; other: UserId }>) =>
     db
       .select({
         id: memberships.id,
@@ -30,16 +31,16 @@ export type LockedMember = Awaited<ReturnType<typeof selectLocked>>[number];
 /** Always in the order of their ids, so that two reassignments cannot wait for each other. */
 export const lockMembers = (
   tx: Queryable,
-  companyId: string,
-  [one, other = one]: [string, string?],
+  companyId: CompanyId,
+  [one, other = one]: [UserId, UserId?],
 ): Promise<LockedMember[]> => selectLocked(tx, { companyId, one, other });
 
 /** Puts changes to one company's roles in a row. */
-export async function lockCompany(tx: Queryable, companyId: string) {
+export async function lockCompany(tx: Queryable, companyId: CompanyId) {
   await tx.select().from(companies).where(eq(companies.id, companyId)).for("no key update");
 }
 
-export const countActiveManagers = (tx: Queryable, companyId: string): Promise<number> =>
+export const countActiveManagers = (tx: Queryable, companyId: CompanyId): Promise<number> =>
   tx.$count(memberships, sql`company_id = ${companyId} and active and role = 'manager'`);
 
 export async function updateMember(tx: Queryable, before: LockedMember, after: LockedMember) {

@@ -1,4 +1,10 @@
-import type { Member, MemberChangeRequest, Shift, ShiftsRequest } from "@shiftpoints/contract";
+import type {
+  Member,
+  MemberChangeRequest,
+  Shift,
+  ShiftsRequest,
+  UserId,
+} from "@shiftpoints/contract";
 import { dateAt } from "@shiftpoints/rules";
 
 import { onlyRow } from "../../infra/database/database";
@@ -22,7 +28,7 @@ export function createTeamUsecase({ database: { db, transaction }, clock }: Serv
   return {
     changeMember: (
       { companyId, zone, userId: callerId }: ActiveMember,
-      userId: string,
+      userId: UserId,
       change: MemberChangeRequest,
     ): Promise<Member> =>
       transaction(async (tx) => {

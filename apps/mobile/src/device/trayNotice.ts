@@ -1,10 +1,11 @@
 import type { Push } from "@shiftpoints/contract";
+import { taskIdSchema } from "@shiftpoints/contract";
 import { MINUTE_MS, type ReminderKind } from "@shiftpoints/rules";
 import * as z from "zod";
 
 /** What a tap opens. The system stores it with the notice, so it is checked when it comes back. */
 export const targetSchema = z.discriminatedUnion("screen", [
-  z.object({ screen: z.literal("Task"), id: z.string() }),
+  z.object({ screen: z.literal("Task"), id: taskIdSchema }),
   z.object({ screen: z.literal("Day"), date: z.string() }),
   z.object({ screen: z.enum(["Week", "Performance"]) }),
 ]);

@@ -1,4 +1,4 @@
-import type { Day } from "@shiftpoints/contract";
+import type { Day, UserId } from "@shiftpoints/contract";
 import { layOverDays, type ShownDay } from "@shiftpoints/pending-actions";
 import type { LocalDate } from "@shiftpoints/rules";
 import { useMemo } from "react";
@@ -24,7 +24,7 @@ function useShownDays(days: readonly Day[]): ShownDay[] {
 }
 
 /** The week that holds `date`: the user's own, or for a manager a member's. */
-export function useWeek(date: LocalDate, memberId?: string) {
+export function useWeek(date: LocalDate, memberId?: UserId) {
   // A member works on another phone, so a copy of her week is never known to be fresh.
   const live = useResource(weekResource(date, memberId), memberId ? "always" : true);
   const days = useShownDays(live.data?.days ?? NO_DAYS);
@@ -32,7 +32,7 @@ export function useWeek(date: LocalDate, memberId?: string) {
 }
 
 /** The days in which to look for due work, whatever its date: the user's own, or a member's. */
-export function useCurrentDays(memberId?: string): ShownDay[] {
+export function useCurrentDays(memberId?: UserId): ShownDay[] {
   const weeks = useStore(useWorkspace().weeks);
   const today = useToday();
   return useShownDays(

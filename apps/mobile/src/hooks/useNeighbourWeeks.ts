@@ -1,3 +1,4 @@
+import type { UserId } from "@shiftpoints/contract";
 import { addDays, type LocalDate, weekStartOf } from "@shiftpoints/rules";
 import { useEffect } from "react";
 
@@ -5,7 +6,7 @@ import { weekResource } from "../data/answers/week";
 import { useWorkspace } from "./SessionContext";
 
 /** Loads the weeks on either side of the one shown, so that an arrow never waits. */
-export function useNeighbourWeeks(date: LocalDate, memberId?: string) {
+export function useNeighbourWeeks(date: LocalDate, memberId?: UserId) {
   const { answers } = useWorkspace();
   const start = weekStartOf(date);
   useEffect(() => {

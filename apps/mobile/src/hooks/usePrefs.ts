@@ -1,12 +1,9 @@
-import {
-  type NotificationPrefs,
-  type PrefsChangeRequest,
-  prefsSchema,
-} from "@shiftpoints/contract";
+import type { NotificationPrefs, PrefsChangeRequest } from "@shiftpoints/contract";
 import { Mutex } from "async-mutex";
 import { create } from "zustand";
 
 import { prefsResource } from "../data/answers/prefs";
+import { requestTo } from "../data/http/request";
 import type { Workspace } from "../data/session/workspace";
 import { useWorkspace } from "./SessionContext";
 import { useResource } from "./useResource";
@@ -19,12 +16,7 @@ const inOrder = new Mutex();
 
 async function send({ workspace, change }: Unsaved) {
   const { answers } = workspace;
-  const { data, serverTime } = await workspace.send({
-    method: "PUT",
-    path: prefsResource.path,
-    body: change,
-    schema: prefsSchema,
-  });
+  const { data, serverTime } = await workspace.send(requestTo("PUT /prefs", { body: change }));
   // A read that left before the change must not land after it.
   await answers.client.cancelQueries({ queryKey: [prefsResource.key] });
   // If only storing fails, the change is saved and shown all the same.

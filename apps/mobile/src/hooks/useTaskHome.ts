@@ -1,4 +1,4 @@
-import { taskSchema } from "@shiftpoints/contract";
+import type { TaskId } from "@shiftpoints/contract";
 import { compareText } from "@shiftpoints/rules";
 import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
@@ -6,11 +6,12 @@ import { useStore } from "zustand";
 
 import type { KnownWeek } from "../data/answers/knownWeeks";
 import { daysOf, type WeekAddress, weekAddressOf, weekResource } from "../data/answers/week";
+import { requestTo } from "../data/http/request";
 import type { Workspace } from "../data/session/workspace";
 import { useWorkspace } from "./SessionContext";
 
 /** The week that holds the task. One that was moved or reopened may be in two; the later state counts. */
-function findHome(weeks: Record<string, KnownWeek>, taskId: string): WeekAddress | undefined {
+function findHome(weeks: Record<string, KnownWeek>, taskId: TaskId): WeekAddress | undefined {
   const holders = Object.values(weeks).flatMap((week) =>
     daysOf(week).flatMap(({ tasks, revision }) =>
       tasks.filter((task) => task.id === taskId).map((task) => ({ week, revision, task })),
@@ -22,20 +23,19 @@ function findHome(weeks: Record<string, KnownWeek>, taskId: string): WeekAddress
 }
 
 /** Brings the task's week into memory: from storage if it is there, else from the server. */
-async function searchFor(taskId: string, { account, answers, cache, send, weeks }: Workspace) {
+async function searchFor(taskId: TaskId, { account, answers, cache, send, weeks }: Workspace) {
   const stored = (await cache.keys()).flatMap((key) => weekAddressOf(key) ?? []);
   await Promise.all(stored.map((week) => answers.restore(weekResource(week.start, week.memberId))));
   if (findHome(weeks.getState(), taskId)) return null;
 
-  const path = `/tasks/${encodeURIComponent(taskId)}`;
-  const { data: task } = await send({ method: "GET", path, schema: taskSchema });
+  const { data: task } = await send(requestTo("GET /tasks/{id}", { params: { id: taskId } }));
   const memberId = task.assigneeId === account.userId ? undefined : task.assigneeId;
   await answers.pull(weekResource(task.date, memberId));
   return null;
 }
 
 /** Where a task lives. Opened from a list it is known at once; from a link it is searched for. */
-export function useTaskHome(taskId: string) {
+export function useTaskHome(taskId: TaskId) {
   const workspace = useWorkspace();
   const weeks = useStore(workspace.weeks);
   const home = useMemo(() => findHome(weeks, taskId), [weeks, taskId]);

@@ -1,9 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { deviceRequest, pushesSchema } from "@shiftpoints/contract";
+import { deviceRequest } from "@shiftpoints/contract";
 import { Platform } from "react-native";
 
 import { storageKeys } from "../data/cache/storageKeys";
-import { noContent } from "../data/http/http";
+import { requestTo } from "../data/http/request";
 import type { Workspace } from "../data/session/workspace";
 import { newId } from "../device/newId";
 import { pushService } from "../device/pushService";
@@ -19,7 +19,7 @@ async function register(workspace: Workspace) {
   const platform = deviceRequest.shape.platform.parse(Platform.OS);
   const pushHandle = await pushService.register(installationId, platform);
   const body = { installationId, platform, pushHandle };
-  await workspace.send({ method: "PUT", path: "/devices", body, schema: noContent });
+  await workspace.send(requestTo("PUT /devices", { body }));
   registered.set(workspace, installationId);
   return installationId;
 }
@@ -29,12 +29,9 @@ async function collect(workspace: Workspace) {
   const lastShown = async () => Number(await AsyncStorage.getItem(key)) || 0;
 
   const installationId = registered.get(workspace) ?? (await register(workspace));
-  const { data } = await workspace.send({
-    method: "GET",
-    path: "/pushes",
-    params: { installationId, after: String(await lastShown()) },
-    schema: pushesSchema,
-  });
+  const { data } = await workspace.send(
+    requestTo("GET /pushes", { query: { installationId, after: String(await lastShown()) } }),
+  );
 
   // Read again: another tab's write can reach this one later than its lock does.
   const shown = await lastShown();

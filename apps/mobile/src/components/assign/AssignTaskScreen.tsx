@@ -1,3 +1,4 @@
+import { taskIdSchema } from "@shiftpoints/contract";
 import { laterOf } from "@shiftpoints/rules";
 import { useState } from "react";
 
@@ -16,6 +17,8 @@ import { useTaskForm } from "./useTaskForm";
 
 type Props = Choices & { preset: Routes["AssignTask"] };
 
+const newTaskId = () => taskIdSchema.parse(newId());
+
 function useAssignment({ members, types, preset }: Props) {
   const workspace = useWorkspace();
   const today = useToday();
@@ -27,7 +30,7 @@ function useAssignment({ members, types, preset }: Props) {
     }),
   );
   // The id stays through every try, so that the server makes one task of them.
-  const [id, setId] = useState(newId);
+  const [id, setId] = useState(newTaskId);
   const [isAddingAnother, setIsAddingAnother] = useState(false);
 
   const saveThen = (addsAnother: boolean) =>
@@ -38,7 +41,7 @@ function useAssignment({ members, types, preset }: Props) {
       showToast(name ? t("team.form.assigned", { title: task.title, name }) : t("team.form.saved"));
       shieldScreen();
       if (!addsAnother) return state.leaveSaved();
-      setId(newId());
+      setId(newTaskId());
       state.form.setFocus("title");
       state.form.reset(blankTask(task));
     });

@@ -12,7 +12,7 @@ type Props = {
   members: readonly Member[];
   value: string;
   error?: string;
-  onChange: (userId: string) => void;
+  onChange: (chosenId: string) => void;
 };
 
 export function AssigneeField({ members, value, error, onChange }: Props) {

@@ -1,4 +1,4 @@
-import type { Task } from "@shiftpoints/contract";
+import type { Task, TaskId } from "@shiftpoints/contract";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useEffect, useState } from "react";
 
@@ -38,7 +38,7 @@ function TaskEdit({ task, ...choices }: Choices & { task: Task }) {
 }
 
 /** The task as it was first found. The form must outlast its being moved or deleted meanwhile. */
-function useTaskAsOpened(id: string) {
+function useTaskAsOpened(id: TaskId) {
   const { answers } = useWorkspace();
   const { home, ...search } = useTaskHome(id);
   const held = home && answers.peek(weekResource(home.start, home.memberId))?.data;
@@ -48,7 +48,7 @@ function useTaskAsOpened(id: string) {
   return { task, ...search };
 }
 
-function EditTask({ id }: { id: string }) {
+function EditTask({ id }: { id: TaskId }) {
   const { task, error, searchAgain } = useTaskAsOpened(id);
   if (task) {
     return (

@@ -9,6 +9,8 @@ const typedAsText = z.string().transform(typedNumber);
 
 /** The server's rules, on fields that all hold text. */
 export const taskFormSchema = assignTaskRequest.omit({ id: true }).extend({
+  assigneeId: z.string().pipe(shape.assigneeId),
+  typeId: z.string().pipe(shape.typeId),
   description: shape.description.unwrap().unwrap(),
   date: z.string().min(1, t("team.form.chooseDate")).pipe(shape.date),
   start: z.string().min(1, t("team.form.chooseTime")).pipe(shape.start),

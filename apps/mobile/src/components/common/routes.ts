@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import { localDate } from "@shiftpoints/contract";
+import { localDate, type TaskId, type UserId } from "@shiftpoints/contract";
 import type { LocalDate } from "@shiftpoints/rules";
 
 export type TabRoutes = {
@@ -19,14 +19,14 @@ export type Routes = {
   Join: undefined;
   CreateCompany: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Day: { date: string; memberId?: string };
-  Task: { id: string };
+  Day: { date: string; memberId?: UserId };
+  Task: { id: TaskId };
   Outbox: undefined;
   NotificationSettings: undefined;
-  MemberWeek: { memberId: string; start?: string };
-  Member: { memberId: string };
-  AssignTask: { assigneeId?: string; date?: string } | undefined;
-  EditTask: { id: string };
+  MemberWeek: { memberId: UserId; start?: string };
+  Member: { memberId: UserId };
+  AssignTask: { assigneeId?: UserId; date?: string } | undefined;
+  EditTask: { id: TaskId };
   TaskTypes: undefined;
 };
 

@@ -1,4 +1,4 @@
-import { LIMITS } from "@shiftpoints/contract";
+import { LIMITS, type TaskId } from "@shiftpoints/contract";
 import SearchX from "lucide-react-native/icons/search-x";
 
 import type { WeekAddress } from "../../data/answers/week";
@@ -72,12 +72,12 @@ function TaskDetail(props: TaskInDay) {
   );
 }
 
-function TaskInWeek({ id, home, draft }: { id: string; home: WeekAddress; draft: NoteDraft }) {
+function TaskInWeek({ id, home, draft }: { id: TaskId; home: WeekAddress; draft: NoteDraft }) {
   const shown = useShownTask(id, home);
   return shown && <TaskDetail {...shown} draft={draft} />;
 }
 
-function TaskById({ id }: { id: string }) {
+function TaskById({ id }: { id: TaskId }) {
   const { home, error, isGone, searchAgain, draft } = useTaskScreen(id);
   if (home) return <TaskInWeek id={id} home={home} draft={draft} />;
   return (

@@ -1,9 +1,10 @@
+import type { TaskId } from "@shiftpoints/contract";
 import { useEffect, useState } from "react";
 
 import { useSignedIn } from "../../hooks/SessionContext";
 
 /** The note being typed for a task. Every change is stored, so it survives a restart. */
-export function useNoteDraft(taskId: string) {
+export function useNoteDraft(taskId: TaskId) {
   const { drafts } = useSignedIn().account;
   const [text, setText] = useState<string>();
 

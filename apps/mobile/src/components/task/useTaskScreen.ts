@@ -1,3 +1,4 @@
+import type { TaskId } from "@shiftpoints/contract";
 import type { ShownDay, ShownTask } from "@shiftpoints/pending-actions";
 import { taskState } from "@shiftpoints/rules";
 import { useEffect } from "react";
@@ -11,13 +12,13 @@ import { useCompletion } from "./useCompletion";
 import { type NoteDraft, useNoteDraft } from "./useNoteDraft";
 
 /** Looks for the task's week. The note being typed is kept here, so that it outlasts the task. */
-export function useTaskScreen(id: string) {
+export function useTaskScreen(id: TaskId) {
   const { home, error, searchAgain } = useTaskHome(id);
   return { home, error, searchAgain, isGone: isRefusal(error, 404), draft: useNoteDraft(id) };
 }
 
 /** The task and its day as they are shown, with unsent work laid over them. */
-export function useShownTask(id: string, home: WeekAddress) {
+export function useShownTask(id: TaskId, home: WeekAddress) {
   const { days, earlierDays } = useWeek(home.start, home.memberId);
   const day = [...earlierDays, ...days].find(({ tasks }) => tasks.some((task) => task.id === id));
   const task = day?.tasks.find((each) => each.id === id);

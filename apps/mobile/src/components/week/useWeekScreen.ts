@@ -1,3 +1,4 @@
+import type { UserId } from "@shiftpoints/contract";
 import { addDays, type LocalDate, weekStartOf } from "@shiftpoints/rules";
 
 import { useToday } from "../../hooks/SessionContext";
@@ -7,7 +8,7 @@ import { dateOrElse } from "../common/routes";
 import { useReturnToThisWeek } from "./useReturnToThisWeek";
 
 export type WeekChoice = {
-  memberId?: string;
+  memberId?: UserId;
   /** From the address. Without it the screen follows this week. */
   start?: string;
   onChoose: (start: LocalDate | undefined) => void;

@@ -1,4 +1,4 @@
-import type { Day, Week } from "@shiftpoints/contract";
+import type { Day, TaskId, UserId, Week } from "@shiftpoints/contract";
 import type { LocalDate } from "@shiftpoints/rules";
 import * as z from "zod";
 import { createStore } from "zustand/vanilla";
@@ -47,7 +47,7 @@ export function trackWeeks(answers: Answers, cache: AnswerCache) {
     if (before && !address.memberId) mark(before, week);
   });
 
-  function markOpened(taskId: string) {
+  function markOpened(taskId: TaskId) {
     const { [taskId]: opened, ...others } = marks.store.getState();
     if (opened) marks.set(others);
   }
@@ -57,7 +57,7 @@ export function trackWeeks(answers: Answers, cache: AnswerCache) {
 
 type KnownWeeks = Record<string, KnownWeek>;
 
-export const weeksOf = (weeks: KnownWeeks, memberId?: string) =>
+export const weeksOf = (weeks: KnownWeeks, memberId?: UserId) =>
   Object.values(weeks).filter((week) => week.memberId === memberId);
 
 /** All of the user's own days in memory, each date once, oldest first. */
@@ -67,7 +67,7 @@ export const ownDaysOf = (weeks: KnownWeeks) => newestDays(weeksOf(weeks).flatMa
  * The days in which to look for due work, oldest first. This week's answer says which earlier days
  * have any, so an older copy of an earlier day has no say: its task may have been deleted since.
  */
-export function currentDaysOf(weeks: KnownWeeks, today: LocalDate, memberId?: string): Day[] {
+export function currentDaysOf(weeks: KnownWeeks, today: LocalDate, memberId?: UserId): Day[] {
   const thisWeek = weeks[weekResource(today, memberId).key];
   return newestDays(weeksOf(weeks, memberId).flatMap(daysOf)).filter(
     (day) => !thisWeek || day.date >= thisWeek.start || day.revision >= revisionOfWeek(thisWeek),

@@ -1,6 +1,4 @@
-import { type Me, meSchema } from "@shiftpoints/contract";
-
-import type { Request } from "../http/http";
+import { requestTo } from "../http/request";
 
 /** Kept with the session rather than in a company's cache, since it says which company. */
-export const meRequest: Request<Me> = { method: "GET", path: "/me", schema: meSchema };
+export const meRequest = requestTo("GET /me");

@@ -1,9 +1,9 @@
-import { type NotificationPrefs, prefsSchema } from "@shiftpoints/contract";
+import type { NotificationPrefs } from "@shiftpoints/contract";
 
+import { requestTo } from "../http/request";
 import type { Resource } from "./resource";
 
 export const prefsResource: Resource<NotificationPrefs> = {
   key: "prefs",
-  path: "/prefs",
-  schema: prefsSchema,
+  ...requestTo("GET /prefs"),
 };

@@ -1,10 +1,10 @@
-import { type Profile, profileSchema } from "@shiftpoints/contract";
+import type { Profile } from "@shiftpoints/contract";
 
+import { requestTo } from "../http/request";
 import type { Resource } from "./resource";
 
 export const profileResource: Resource<Profile> = {
   key: "profile",
-  path: "/me/profile",
-  schema: profileSchema,
+  ...requestTo("GET /me/profile"),
   revisionOf: (profile) => profile.revision,
 };

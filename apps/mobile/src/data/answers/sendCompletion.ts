@@ -1,9 +1,9 @@
-import { completedSchema } from "@shiftpoints/contract";
 import type { PendingAction, SendResult } from "@shiftpoints/pending-actions";
 
 import { t } from "../../strings/i18n";
 import { ApiRefusal, causeOf } from "../http/apiError";
 import type { Send } from "../http/http";
+import { requestTo } from "../http/request";
 import { type RecorderParts, recordCompletion } from "./recordCompletion";
 
 // These say "not now" or "not you", never "not this completion".
@@ -34,12 +34,12 @@ export async function sendCompletion(
   { id, taskId, note, completedAt, date }: PendingAction,
 ): Promise<SendResult> {
   const reply = await parts
-    .send({
-      method: "POST",
-      path: `/tasks/${taskId}/complete`,
-      body: { actionId: id, note, completedAt },
-      schema: completedSchema,
-    })
+    .send(
+      requestTo("POST /tasks/{id}/complete", {
+        params: { id: taskId },
+        body: { actionId: id, note, completedAt },
+      }),
+    )
     .catch(resultOfError);
   if ("outcome" in reply) return reply;
 

@@ -1,5 +1,6 @@
 import { type StatsSource, statsSourceSchema } from "@shiftpoints/contract";
 
+import { requestTo } from "../http/request";
 import type { Resource } from "./resource";
 
 /**
@@ -8,8 +9,7 @@ import type { Resource } from "./resource";
  */
 export const statsResource: Resource<StatsSource> = {
   key: "stats",
-  path: "/stats",
-  params: { period: "all" },
+  ...requestTo("GET /stats", { query: { period: "all" } }),
   schema: statsSourceSchema,
   revisionOf: (stats) => stats.revision,
 };

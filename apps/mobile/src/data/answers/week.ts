@@ -1,21 +1,20 @@
-import { type Day, type Week, weekSchema } from "@shiftpoints/contract";
+import { type Day, type UserId, userIdSchema, type Week } from "@shiftpoints/contract";
 import { compareText, type LocalDate, weekStartOf } from "@shiftpoints/rules";
 
+import { requestTo } from "../http/request";
 import type { Resource } from "./resource";
 
 const OWN = "me";
 
 /** Without `memberId` the week is the user's own. */
-export type WeekAddress = { start: LocalDate; memberId?: string };
+export type WeekAddress = { start: LocalDate; memberId?: UserId };
 
 /** The week that holds `date`. Days and tasks are cached only as parts of a week. */
-export function weekResource(date: LocalDate, memberId?: string): Resource<Week> {
+export function weekResource(date: LocalDate, memberId?: UserId): Resource<Week> {
   const start = weekStartOf(date);
   return {
     key: `week.${memberId ?? OWN}.${start}`,
-    path: "/week",
-    params: { start, userId: memberId },
-    schema: weekSchema,
+    ...requestTo("GET /week", { query: { start, userId: memberId } }),
     revisionOf: memberId ? undefined : revisionOfWeek,
     keepNewer: withNewerDays,
   };
@@ -60,5 +59,5 @@ export const tasksOf = (week: Week) => daysOf(week).flatMap((day) => day.tasks);
 export function weekAddressOf(key: string): WeekAddress | null {
   const [kind, member, start] = key.split(".");
   if (kind !== "week" || !start) return null;
-  return { start, memberId: member === OWN ? undefined : member };
+  return { start, memberId: member === OWN ? undefined : userIdSchema.parse(member) };
 }

@@ -1,3 +1,5 @@
+import type { CompanyId, UserId } from "@shiftpoints/contract";
+
 const ALL_CACHES = "shiftpoints.cache.";
 
 /** Every key that the app writes to AsyncStorage. docs/offline.md says when each is cleared. */
@@ -7,8 +9,8 @@ export const storageKeys = {
   installation: "shiftpoints.installation",
   askedToNotify: "shiftpoints.askedToNotify",
   allCaches: ALL_CACHES,
-  cache: (userId: string, companyId: string) => `${ALL_CACHES}${userId}.${companyId}.`,
-  queue: (userId: string) => `shiftpoints.queue.${userId}.`,
-  drafts: (userId: string) => `shiftpoints.draft.${userId}.`,
-  lastPush: (userId: string) => `shiftpoints.lastPush.${userId}`,
+  cache: (userId: UserId, companyId: CompanyId) => `${ALL_CACHES}${userId}.${companyId}.`,
+  queue: (userId: UserId) => `shiftpoints.queue.${userId}.`,
+  drafts: (userId: UserId) => `shiftpoints.draft.${userId}.`,
+  lastPush: (userId: UserId) => `shiftpoints.lastPush.${userId}`,
 };

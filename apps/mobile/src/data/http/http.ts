@@ -1,29 +1,13 @@
 import { errorSchema, SERVER_TIME_HEADER } from "@shiftpoints/contract";
 import { parseStored } from "@shiftpoints/pending-actions";
 import axios, { type AxiosAdapter, type AxiosResponse } from "axios";
-import * as z from "zod";
 import { createStore } from "zustand/vanilla";
 
 import { ApiRefusal, Unreachable } from "./apiError";
+import type { Request } from "./request";
 import type { ServerClock } from "./serverClock";
 
 const TIME_LIMIT_MS = 15_000;
-
-/** The schema of an answer without a body. */
-export const noContent = z.literal("");
-
-export type Request<Data> = {
-  method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
-  path: string;
-  params?: Record<string, string | undefined>;
-  body?: unknown;
-  headers?: Record<string, string>;
-  responseType?: "arraybuffer";
-  /** An answer that does not fit is not from our server. */
-  schema: z.ZodType<Data>;
-  /** Makes the request conditional; a 304 gives this data back. */
-  held?: { data: Data; etag: string | null };
-};
 
 export type Reply<Data> = { data: Data; etag: string | null; serverTime: number };
 

@@ -1,3 +1,4 @@
+import type { UserId } from "@shiftpoints/contract";
 import { createQueue, type PendingAction } from "@shiftpoints/pending-actions";
 import { createStore } from "zustand/vanilla";
 
@@ -12,7 +13,7 @@ type AccountParts = {
   ports: Ports;
   http: Http;
   clock: ServerClock;
-  userId: string;
+  userId: UserId;
   /** Known at sign-in; otherwise read when first needed. */
   token?: string;
   readToken: () => Promise<string | undefined>;

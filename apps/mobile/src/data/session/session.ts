@@ -5,7 +5,8 @@ import type { Ports } from "../../device/ports";
 import { meRequest } from "../answers/me";
 import { clearCaches, removeUnder } from "../cache/answerCache";
 import { storageKeys } from "../cache/storageKeys";
-import { createHttp, noContent } from "../http/http";
+import { createHttp } from "../http/http";
+import { requestTo } from "../http/request";
 import { createServerClock } from "../http/serverClock";
 import { type Account, openAccount } from "./account";
 import { createSessionState } from "./sessionState";
@@ -152,9 +153,7 @@ export function createSession(ports: Ports) {
         const token = account.close();
         if (!token) return;
         const headers = { authorization: `Bearer ${token}` };
-        http
-          .send({ method: "POST", path: "/auth/sign-out", headers, schema: noContent })
-          .catch(ignore);
+        http.send({ ...requestTo("POST /auth/sign-out"), headers }).catch(ignore);
       }),
 
     /** Follows a write that another browser tab made, in the order made. */

@@ -1,4 +1,4 @@
-import { type Me, meSchema } from "@shiftpoints/contract";
+import { type Me, meSchema, type UserId } from "@shiftpoints/contract";
 import { parseStored } from "@shiftpoints/pending-actions";
 import * as z from "zod";
 
@@ -17,7 +17,7 @@ export function createStoredSignIn({ storage, tokenStore }: Ports) {
     writeMe,
     removeMe: () => storage.removeItem(storageKeys.session),
 
-    async readToken(userId: string) {
+    async readToken(userId: UserId) {
       const credentials = parseStored(credentialsSchema, await tokenStore.read());
       return credentials?.userId === userId ? credentials.token : undefined;
     },

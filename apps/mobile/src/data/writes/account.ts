@@ -1,34 +1,37 @@
-import {
-  type CreateCompanyRequest,
-  type JoinRequest,
-  joinedSchema,
-  type SignInRequest,
-  type SignUpRequest,
-  signedInSchema,
-  type User,
+import type {
+  CreateCompanyRequest,
+  Joined,
+  JoinRequest,
+  SignedIn,
+  SignInRequest,
+  SignUpRequest,
+  User,
 } from "@shiftpoints/contract";
 
 import { ApiRefusal, isRefusal } from "../http/apiError";
-import { noContent } from "../http/http";
+import { type Request, requestTo } from "../http/request";
 import type { Account } from "../session/account";
 import type { Session } from "../session/session";
 
 const ignore = () => undefined;
 
-async function enterBy(session: Session, path: string, body: unknown) {
-  const { data } = await session.http.send({ method: "POST", path, body, schema: signedInSchema });
+async function enterBy(session: Session, request: Request<SignedIn>) {
+  const { data } = await session.http.send(request);
   await session.signInWith(data);
 }
 
 export const signIn = (session: Session, body: SignInRequest) =>
-  enterBy(session, "/auth/sign-in", body);
+  enterBy(session, requestTo("POST /auth/sign-in", { body }));
 
 /** One form's tries at signing up. If one went unanswered, the taken address may be her own. */
 export function createSignUp(session: Session) {
   let mayHaveAccount = false;
   return async ({ displayName, ...credentials }: SignUpRequest) => {
     try {
-      await enterBy(session, "/auth/sign-up", { displayName, ...credentials });
+      await enterBy(
+        session,
+        requestTo("POST /auth/sign-up", { body: { displayName, ...credentials } }),
+      );
     } catch (error) {
       mayHaveAccount ||= !(error instanceof ApiRefusal) || error.status >= 500;
       if (!mayHaveAccount || !isRefusal(error, 409)) throw error;
@@ -41,10 +44,10 @@ export function createSignUp(session: Session) {
 
 type Caller = { account: Account; user: User };
 
-async function enterCompany(session: Session, caller: Caller, path: string, body: unknown) {
+async function enterCompany(session: Session, caller: Caller, request: Request<Joined>) {
   const { account, user } = caller;
   try {
-    const { data } = await account.send({ method: "POST", path, body, schema: joinedSchema });
+    const { data } = await account.send(request);
     await session.update(account, { user, ...data });
   } catch (error) {
     // This try or an earlier one may have got her in, with its answer lost.
@@ -55,17 +58,17 @@ async function enterCompany(session: Session, caller: Caller, path: string, body
 }
 
 export const joinCompany = (session: Session, caller: Caller, body: JoinRequest) =>
-  enterCompany(session, caller, "/join", body);
+  enterCompany(session, caller, requestTo("POST /join", { body }));
 
 export const createCompany = (session: Session, caller: Caller, body: CreateCompanyRequest) =>
-  enterCompany(session, caller, "/companies", body);
+  enterCompany(session, caller, requestTo("POST /companies", { body }));
 
 export const askForResetLink = ({ http }: Session, body: { email: string }) =>
-  http.send({ method: "POST", path: "/auth/reset", body, schema: noContent });
+  http.send(requestTo("POST /auth/reset", { body }));
 
 /** Sets the password, and leaves this phone signed out. */
 export async function resetPassword(session: Session, body: { token: string; password: string }) {
-  await session.http.send({ method: "POST", path: "/auth/reset/confirm", body, schema: noContent });
+  await session.http.send(requestTo("POST /auth/reset/confirm", { body }));
   const state = session.state.getState();
   if (!("account" in state)) return;
   // Her own session has just expired, which keeps her draft notes. Anyone else's must be ended.

@@ -1,9 +1,9 @@
-import type { Day } from "@shiftpoints/contract";
+import type { Day, UserId } from "@shiftpoints/contract";
 import { replaceEqualDeep } from "@tanstack/react-query";
 
 import type { Resource } from "../answers/resource";
 import { weekResource } from "../answers/week";
-import type { Request } from "../http/http";
+import type { Request } from "../http/request";
 import type { Workspace } from "../session/workspace";
 
 /** Ways to write what the server said at `heardAt` into the answers that the phone holds. */
@@ -13,7 +13,7 @@ export function amendments({ account, answers, weeks }: Workspace, heardAt: numb
       answers.amend(resource, change, heardAt),
 
     /** Changes days in every week in memory. `ownerId` is the user whose day it is. */
-    days: (change: (day: Day, ownerId: string) => Day) =>
+    days: (change: (day: Day, ownerId: UserId) => Day) =>
       Promise.all(
         Object.values(weeks.getState()).map(({ start, memberId, days, earlierDays }) => {
           const changeAll = (held: Day[]) =>

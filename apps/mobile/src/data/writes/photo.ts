@@ -1,7 +1,8 @@
-import { photoSchema } from "@shiftpoints/contract";
+import { PHOTOS_PATH } from "@shiftpoints/contract";
 import * as z from "zod";
 
 import { profileResource } from "../answers/profile";
+import { requestTo } from "../http/request";
 import type { Workspace } from "../session/workspace";
 
 export const PHOTO_KEY = "photo";
@@ -22,9 +23,7 @@ export async function loadPhoto(workspace: Workspace, photoUrl: string) {
   const kept = await workspace.cache.read(PHOTO_KEY, keptSchema);
   if (kept?.photoUrl === photoUrl) return kept.jpegBase64;
   const { data: jpegBase64 } = await workspace.send({
-    method: "GET",
-    path: photoUrl,
-    responseType: "arraybuffer",
+    ...requestTo("GET /photos/{id}", { params: { id: photoUrl.slice(PHOTOS_PATH.length) } }),
     schema: jpegBase64Schema,
   });
   await keep(workspace, { photoUrl, jpegBase64 });
@@ -33,13 +32,11 @@ export async function loadPhoto(workspace: Workspace, photoUrl: string) {
 
 export async function savePhoto(workspace: Workspace, jpegBase64: string) {
   const { answers } = workspace;
-  const { data, serverTime } = await workspace.send({
-    method: "PUT",
-    path: "/me/photo",
-    headers: { "content-type": "image/jpeg" },
-    body: Uint8Array.from(atob(jpegBase64), (letter) => letter.charCodeAt(0)).buffer,
-    schema: photoSchema,
-  });
+  const { data, serverTime } = await workspace.send(
+    requestTo("PUT /me/photo", {
+      body: Uint8Array.from(atob(jpegBase64), (letter) => letter.charCodeAt(0)),
+    }),
+  );
   answers.client.setQueryData([PHOTO_KEY, data.photoUrl], jpegBase64);
   await keep(workspace, { ...data, jpegBase64 });
   await answers

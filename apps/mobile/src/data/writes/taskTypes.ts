@@ -1,18 +1,13 @@
-import {
-  type TaskType,
-  type TaskTypeRequest,
-  taskTypeSchema,
-  taskTypesSchema,
-} from "@shiftpoints/contract";
+import type { TaskType, TaskTypeId, TaskTypeRequest } from "@shiftpoints/contract";
 
 import type { Resource } from "../answers/resource";
+import { requestTo } from "../http/request";
 import type { Workspace } from "../session/workspace";
 import { type Amend, managerWrite } from "./managerWrite";
 
 export const taskTypesResource: Resource<{ taskTypes: TaskType[] }> = {
   key: "taskTypes",
-  path: "/task-types",
-  schema: taskTypesSchema,
+  ...requestTo("GET /task-types"),
 };
 
 const showType = (type: TaskType, amend: Amend) =>
@@ -33,12 +28,8 @@ const showType = (type: TaskType, amend: Amend) =>
 const nameKey = (name: string) => name.normalize("NFKC").toLowerCase();
 
 /** Adds a type, or changes the one with `id`. A type is for ever, so no name is added twice. */
-export async function saveTaskType(workspace: Workspace, body: TaskTypeRequest, id?: string) {
-  const { data } = await workspace.send({
-    method: "GET",
-    path: "/task-types",
-    schema: taskTypesSchema,
-  });
+export async function saveTaskType(workspace: Workspace, body: TaskTypeRequest, id?: TaskTypeId) {
+  const { data } = await workspace.send(requestTo("GET /task-types"));
   const namesakes = data.taskTypes.filter((type) => nameKey(type.name) === nameKey(body.name));
   // Without an id, the very same type is what an unanswered try left behind.
   const same = namesakes.find((type) =>
@@ -47,9 +38,9 @@ export async function saveTaskType(workspace: Workspace, body: TaskTypeRequest, 
   if (namesakes.length > 0 && !same) return "nameTaken";
 
   const savedId = same?.id ?? id;
-  const target = savedId
-    ? ({ method: "PATCH", path: `/task-types/${savedId}` } as const)
-    : ({ method: "POST", path: "/task-types" } as const);
-  await managerWrite(workspace, { ...target, body, schema: taskTypeSchema }, showType);
+  const request = savedId
+    ? requestTo("PATCH /task-types/{id}", { params: { id: savedId }, body })
+    : requestTo("POST /task-types", { body });
+  await managerWrite(workspace, request, showType);
   return "saved";
 }

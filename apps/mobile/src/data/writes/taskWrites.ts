@@ -1,46 +1,41 @@
-import {
-  type AssignTaskRequest,
-  type Task,
-  type TaskChangeRequest,
-  taskSchema,
-} from "@shiftpoints/contract";
+import type { AssignTaskRequest, Task, TaskChangeRequest, TaskId } from "@shiftpoints/contract";
 import { compareTasks } from "@shiftpoints/rules";
 
 import { weekResource } from "../answers/week";
 import { isRefusal } from "../http/apiError";
-import { noContent, type Request } from "../http/http";
+import { type Request, requestTo } from "../http/request";
 import type { Workspace } from "../session/workspace";
 import { type Amend, amendments, managerWrite } from "./managerWrite";
 
 export type TaskValues = Omit<AssignTaskRequest, "id">;
 
 /** Leaves the task in the one day that now holds it, or without `task` in none. */
-const place = (amend: Amend, id: string, task?: Task) =>
+const place = (amend: Amend, id: TaskId, task?: Task) =>
   amend.days((day, ownerId) => {
     const others = day.tasks.filter((each) => each.id !== id);
     const isHome = task?.date === day.date && task.assigneeId === ownerId;
     return { ...day, tasks: isHome ? [...others, task].sort(compareTasks) : others };
   });
 
-function writeTask(workspace: Workspace, request: Omit<Request<Task>, "schema">) {
+function writeTask(workspace: Workspace, request: Request<Task>) {
   const { account, answers } = workspace;
-  return managerWrite(workspace, { ...request, schema: taskSchema }, async (task, amend) => {
+  return managerWrite(workspace, request, async (task, amend) => {
     const memberId = task.assigneeId === account.userId ? undefined : task.assigneeId;
     await answers.restore(weekResource(task.date, memberId));
     await place(amend, task.id, task);
   });
 }
 
-const changeTask = (workspace: Workspace, id: string, body: TaskChangeRequest) =>
-  writeTask(workspace, { method: "PATCH", path: `/tasks/${id}`, body });
+const changeTask = (workspace: Workspace, id: TaskId, body: TaskChangeRequest) =>
+  writeTask(workspace, requestTo("PATCH /tasks/{id}", { params: { id }, body }));
 
 const differences = (task: Record<string, unknown>, values: TaskValues) =>
   Object.entries(values).filter(([field, value]) => task[field] !== value);
 
 /** Every try with one `id` ends in one task, with the values of the last. */
-export async function assignTask(workspace: Workspace, id: string, values: TaskValues) {
+export async function assignTask(workspace: Workspace, id: TaskId, values: TaskValues) {
   const body = { ...values, id };
-  const task = await writeTask(workspace, { method: "POST", path: "/tasks", body });
+  const task = await writeTask(workspace, requestTo("POST /tasks", { body }));
   // An earlier try got through unanswered, and the form was edited since.
   const change = differences(task, values);
   return change.length === 0 ? task : changeTask(workspace, id, Object.fromEntries(change));
@@ -59,16 +54,16 @@ export function createTaskEdit(workspace: Workspace, task: Task) {
   };
 }
 
-export const reopenTask = (workspace: Workspace, id: string) =>
-  writeTask(workspace, { method: "POST", path: `/tasks/${id}/reopen` });
+export const reopenTask = (workspace: Workspace, id: TaskId) =>
+  writeTask(workspace, requestTo("POST /tasks/{id}/reopen", { params: { id } }));
 
 /** `onGone` is called before the task leaves the screens, so that its own can close first. */
-export async function deleteTask(workspace: Workspace, id: string, onGone: () => void) {
+export async function deleteTask(workspace: Workspace, id: TaskId, onGone: () => void) {
   function show(amend: Amend) {
     onGone();
     return place(amend, id);
   }
-  const request = { method: "DELETE", path: `/tasks/${id}`, schema: noContent } as const;
+  const request = requestTo("DELETE /tasks/{id}", { params: { id } });
   try {
     await managerWrite(workspace, request, (_, amend) => show(amend));
   } catch (error) {

@@ -1,0 +1,56 @@
+import {
+  ROUTES,
+  type Route,
+  type RouteName,
+  type Routes,
+  splitRouteName,
+} from "@shiftpoints/contract";
+import * as z from "zod";
+
+export type Request<Data> = {
+  method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
+  path: string;
+  params?: Record<string, string | undefined>;
+  body?: unknown;
+  headers?: Record<string, string>;
+  responseType?: "arraybuffer";
+  schema: z.ZodType<Data>;
+  /** Makes the request conditional; a 304 gives this data back. */
+  held?: { data: Data; etag: string | null };
+};
+
+/** The `params`, `query` and `body` that a route declares. */
+type InputOf<Spec> = {
+  [Part in keyof Spec & ("params" | "query" | "body")]: z.input<Spec[Part]>;
+};
+
+/** The input can be left out where the route declares none. */
+type InputArgument<Spec> = keyof InputOf<Spec> extends never ? [] : [input: InputOf<Spec>];
+
+type AnswerOf<Spec> = Spec extends { answer: z.ZodType } ? z.output<Spec["answer"]> : unknown;
+
+/** A request to one of the contract's routes, for `send`. */
+export function requestTo<Name extends RouteName>(
+  name: Name,
+  ...input: InputArgument<Routes[Name]>
+): Omit<Request<AnswerOf<Routes[Name]>>, "held">;
+export function requestTo(
+  name: RouteName,
+  input: {
+    params?: Record<string, string>;
+    query?: Request<unknown>["params"];
+    body?: unknown;
+  } = {},
+): Request<unknown> {
+  const { answer, bodyType, answerType }: Route = ROUTES[name];
+  const { method, path } = splitRouteName(name);
+  return {
+    method,
+    path: path.replace(/{(\w+)}/g, (_, param) => encodeURIComponent(String(input.params?.[param]))),
+    params: input.query,
+    body: input.body,
+    headers: bodyType && { "content-type": bodyType },
+    responseType: answerType && "arraybuffer",
+    schema: answer ?? z.unknown(),
+  };
+}

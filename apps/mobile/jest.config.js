@@ -1,3 +1,6 @@
+// The phone is in another zone than the company, and west of UTC, where dates slip back a day.
+process.env.TZ = "America/New_York";
+
 const project = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const [babel, options] = preset.transform["\\.[jt]sx?$"];
@@ -15,12 +18,15 @@ const project = (platform) => {
       "/node_modules/(?!\\.pnpm|(jest-)?react-native|@react-native|@?expo|@react-navigation|standard-navigation|nativewind|lucide|victory|uuid|axios)",
       "/node_modules/@react-native/babel-preset/",
     ],
-    moduleNameMapper: { "\\.css$": "<rootDir>/test/setup/noStyles.ts" },
+    moduleNameMapper: { "\\.css$": "<rootDir>/test/setup/styles.ts" },
+    // Libraries read the clock once more after a file's last test.
+    testEnvironmentOptions: { ...preset.testEnvironmentOptions, globalsCleanup: "off" },
   };
 };
 
 module.exports = {
   projects: [project("ios"), project("android")],
+  globalSetup: "<rootDir>/test/setup/compileStyles.js",
   // Each test file runs its own backend.
   maxWorkers: 2,
   // The first test of a fresh clone also compiles React Native.

@@ -13,6 +13,10 @@ configure({ asyncUtilTimeout: 60_000 });
 const logError = console.error;
 console.error = (...args) => /not wrapped in act|support act/.test(args[0]) || logError(...args);
 
+// NativeWind wraps this component. The app does not use it.
+const logWarning = console.warn;
+console.warn = (...args) => /^ImageBackground is deprecated/.test(args[0]) || logWarning(...args);
+
 beforeEach(async () => {
   await AsyncStorage.clear();
   keychain.clear();

@@ -1,2 +1,0 @@
-// Metro compiles the style sheet; under Jest class names stay as they are.
-export {};

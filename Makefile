@@ -3,8 +3,6 @@ PNPM := npx --yes pnpm@12.31.0
 BIN := node_modules/.bin
 NODE_TS := node --import tsx
 
-# Expo talks to no one.
-export EXPO_OFFLINE := 1
 export EXPO_NO_TELEMETRY := 1
 
 # Folders are listed too, so that deleting a file also makes a build stale.
@@ -14,6 +12,9 @@ sources = $(shell find $(1) \( -name node_modules -o -name dist -o -name test -o
 INSTALLED := node_modules/.installed
 BACKEND := dist/backend/cli.js
 WEB := dist/web/index.html
+
+# Hermes' compiler is not published for Linux on Arm, so there the phones' bundles stay JavaScript.
+WITHOUT_HERMES := $(if $(filter Linux-aarch64,$(shell uname -s)-$(shell uname -m)),--no-bytecode)
 
 .DEFAULT_GOAL := help
 .DELETE_ON_ERROR:
@@ -73,7 +74,7 @@ test-unit: test-tools $(INSTALLED)
 
 test-native: $(INSTALLED)
 	cd apps/mobile && npm run --silent test
-	cd apps/mobile && npm run --silent build:native
+	cd apps/mobile && EXPO_OFFLINE=1 npm run --silent build:native -- $(WITHOUT_HERMES)
 
 test-e2e: test-tools build
 	WEB_OUT_DIR="$(CURDIR)/dist/web" $(BIN)/vitest run --project e2e

@@ -17,11 +17,12 @@ export function lanAddress(interfaces: NodeJS.Dict<NetworkInterfaceInfo[]>): str
   );
 }
 
-const expo = (reach: string, env: Step["env"]): Step => ({
-  args: ["node_modules/expo/bin/cli", "start", reach],
+export const expoCommand = (...args: string[]) => ({
+  args: ["node_modules/expo/bin/cli", ...args],
   cwd: "apps/mobile",
-  env,
 });
+
+const expo = (reach: string, env: Step["env"]): Step => ({ ...expoCommand("start", reach), env });
 
 /** Both on this machine only, the backend restarting on each change. */
 export const devPlan = (port: number): Step[] => [

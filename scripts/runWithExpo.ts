@@ -4,6 +4,7 @@ import { networkInterfaces } from "node:os";
 
 import { runCommand, untilStopSignal } from "../apps/backend/infra/command";
 import { readSettings } from "../apps/backend/settings";
+import { expoLoginSettings } from "./expoLogin";
 import { devPlan, lanAddress, phonePlan } from "./expoPlan";
 
 // Runs the backend beside Expo, for `make dev` and `make phone`. When one ends, so does the other.
@@ -13,9 +14,10 @@ await runCommand(async () => {
     process.argv[2] === "phone"
       ? phonePlan(port, process.env.LAN_ADDRESS || lanAddress(networkInterfaces()))
       : devPlan(port);
+  const shared = { ...process.env, ...expoLoginSettings() };
 
   const children = plan.map(({ args, cwd, env }) =>
-    spawn(process.execPath, args, { cwd, env: { ...process.env, ...env }, stdio: "inherit" }),
+    spawn(process.execPath, args, { cwd, env: { ...shared, ...env }, stdio: "inherit" }),
   );
   const exits = children.map((child) => once(child, "exit"));
   await Promise.race([untilStopSignal(), ...exits]);

@@ -11,7 +11,7 @@ import { ROOT } from "../operations/command";
 const APP_FILES = ["app.config.ts", "package.json", "assets", "plugins", "src/theme/palette.json"];
 
 // A copy, because prebuild replaces the `android` and `ios` folders that a developer may have.
-let copy;
+let copy: string;
 const inApp = (path = "") => join(copy, "apps/mobile", path);
 const read = (path) => readFile(inApp(path), "utf8");
 

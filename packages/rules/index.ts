@@ -3,6 +3,7 @@ export * from "./calendar";
 export * from "./completion";
 export * from "./day";
 export * from "./deadline";
+export * from "./dueWork";
 export * from "./history";
 export * from "./level";
 export * from "./period";

@@ -1,7 +1,8 @@
 import { instantAt, type LocalDate, type LocalTime, MINUTE_MS } from "./calendar";
 import { presentAt } from "./deadline";
-import { datesOfShift, type ShiftHours, shiftSpan } from "./shift";
-import { type StateFacts, taskStatus } from "./task";
+import { openTasks, stillToDo, type WorkDay } from "./dueWork";
+import { type ShiftHours, shiftSpan } from "./shift";
+import { taskState } from "./task";
 
 /** iOS keeps this many scheduled notifications and silently drops the rest. */
 export const MOST_REMINDERS = 64;
@@ -10,12 +11,6 @@ const BEFORE_SHIFT_END_MS = 30 * MINUTE_MS;
 export type ReminderKind = "morning" | "midShift" | "endShift";
 type ReminderPrefs = Record<ReminderKind, boolean> & { morningTime: LocalTime };
 
-type ReminderDay = {
-  date: LocalDate;
-  shift: ShiftHours | null;
-  tasks: readonly StateFacts[];
-};
-
 export type Reminder = {
   kind: ReminderKind;
   /** The day that it is for, or on which its shift begins. */
@@ -23,14 +18,16 @@ export type Reminder = {
   /** Epoch milliseconds on the server's clock. */
   at: number;
   shift: ShiftHours | null;
-  /** The incomplete tasks as they will stand then. In a night shift some are missed at midnight. */
+  /** The tasks that will be open then, reopened ones too, and the dates that they are of. */
   open: number;
+  openDates: LocalDate[];
+  /** The tasks of its own date whose deadline will have passed during the shift. */
   missed: number;
 };
 
 type ReminderInput = {
-  /** With unsent completions laid over, and from yesterday on, whose shift may still be running. */
-  days: readonly ReminderDay[];
+  /** With unsent completions laid over: yesterday on, and earlier days with a reopened task. */
+  days: readonly WorkDay[];
   prefs: ReminderPrefs;
   now: number;
   zone: string;
@@ -38,30 +35,32 @@ type ReminderInput = {
 
 /** Every reminder that is still to come, soonest first. */
 export function planReminders({ days, prefs, now, zone }: ReminderInput): Reminder[] {
-  const tasksByDate = new Map(days.map((day) => [day.date, day.tasks]));
-
-  function reminder(kind: ReminderKind, day: ReminderDay, at: number, dates: LocalDate[]) {
+  function reminder(kind: ReminderKind, day: WorkDay, at: number): Reminder {
     const then = presentAt(at, zone);
-    const statuses = dates
-      .flatMap((date) => tasksByDate.get(date) ?? [])
-      .map((task) => taskStatus(task, then));
-    const open = statuses.filter((status) => status === "assigned").length;
-    const missed = statuses.filter((status) => status === "missed").length;
-    return { kind, date: day.date, at, shift: day.shift, open, missed };
+    // The morning's is about the whole day, even if last night's shift is still running.
+    const open = kind === "morning" ? openTasks(days, then) : stillToDo(days, then);
+    return {
+      kind,
+      date: day.date,
+      at,
+      shift: day.shift,
+      open: open.length,
+      openDates: [...new Set(open.map((task) => task.date))],
+      missed: day.tasks.filter((task) => taskState(task, then) === "missed").length,
+    };
   }
 
-  function inTheMorning(day: ReminderDay): Reminder[] {
-    if (!day.shift && day.tasks.length === 0) return [];
-    return [reminder("morning", day, instantAt(day.date, prefs.morningTime, zone), [day.date])];
+  function inTheMorning(day: WorkDay): Reminder[] {
+    const morning = reminder("morning", day, instantAt(day.date, prefs.morningTime, zone));
+    return day.shift || day.tasks.length > 0 || morning.open > 0 ? [morning] : [];
   }
 
-  function duringShift(day: ReminderDay): Reminder[] {
+  function duringShift(day: WorkDay): Reminder[] {
     if (!day.shift) return [];
     const { startsAt, endsAt } = shiftSpan(day.date, day.shift, zone);
-    const dates = datesOfShift(day.date, day.shift);
     return [
-      reminder("midShift", day, (startsAt + endsAt) / 2, dates),
-      reminder("endShift", day, endsAt - BEFORE_SHIFT_END_MS, dates),
+      reminder("midShift", day, (startsAt + endsAt) / 2),
+      reminder("endShift", day, endsAt - BEFORE_SHIFT_END_MS),
     ].filter(({ open, missed }) => open + missed > 0);
   }
 

@@ -20,7 +20,3 @@ export const shiftSpan = (date: LocalDate, shift: ShiftHours, zone: string) => (
   startsAt: instantAt(date, shift.start, zone),
   endsAt: instantAt(isOvernight(shift) ? addDays(date, 1) : date, shift.end, zone),
 });
-
-/** The dates worked in that shift. One that ends at midnight has no part in the next. */
-export const datesOfShift = (date: LocalDate, shift: ShiftHours): LocalDate[] =>
-  isOvernight(shift) && shift.end !== "00:00" ? [date, addDays(date, 1)] : [date];

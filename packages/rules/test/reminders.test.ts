@@ -12,6 +12,8 @@ const DONE = "2027-01-01T00:00:00.000Z";
 function day(date: string, hours: string | null, marks = "") {
   const [start, end] = hours?.split("-") ?? [];
   const tasks = [...marks].map((mark) => ({
+    date,
+    start: "03:00",
     dueThrough: date,
     completedAt: mark === "x" ? DONE : null,
   }));
@@ -118,6 +120,47 @@ describe("a night shift", () => {
       "endShift 01-07 07:30",
     ]);
   });
+});
+
+describe("overnight tasks", () => {
+  const nightOf = (date: string, marks: string) => {
+    const night = day(date, "22:00-06:00", marks);
+    return { ...night, tasks: night.tasks.map((task) => ({ ...task, overnight: true })) };
+  };
+
+  test("are still open after midnight, and the next night's are not counted with them", () => {
+    const days = [nightOf("2027-01-06", "xoo"), nightOf("2027-01-07", "ooooo")];
+    expect(plan(days, "2027-01-06 22:00").slice(0, 3)).toMatchObject([
+      { kind: "midShift", open: 2, missed: 0, openDates: ["2027-01-06"] },
+      { kind: "endShift", open: 2, missed: 0, openDates: ["2027-01-06"] },
+      { kind: "morning", date: "2027-01-07", open: 7 },
+    ]);
+  });
+
+  test("that are all done leave the night quiet, whatever the next one holds", () => {
+    const days = [nightOf("2027-01-06", "xx"), nightOf("2027-01-07", "oo")];
+    expect(slots(days, "2027-01-06 22:00", { morning: false })).toEqual([
+      "midShift 01-08 02:00",
+      "endShift 01-08 05:30",
+    ]);
+  });
+});
+
+test("a reopened task of any date is counted until its new deadline, also on a day off", () => {
+  const old = day("2026-11-02", "09:00-17:00", "o");
+  old.tasks[0].dueThrough = "2027-01-06";
+  const tomorrow = day("2027-01-07", "09:00-17:00");
+  expect(
+    plan([old, day("2027-01-06", "09:00-17:00", "x"), tomorrow], "2027-01-06 06:00"),
+  ).toMatchObject([
+    { kind: "morning", open: 1 },
+    { kind: "midShift", open: 1, openDates: ["2026-11-02"] },
+    { kind: "endShift", open: 1 },
+    { kind: "morning", date: "2027-01-07", open: 0 },
+  ]);
+  expect(slots([old, day("2027-01-06", null)], "2027-01-06 06:00")).toEqual([
+    "morning 01-06 07:00",
+  ]);
 });
 
 test("a skipped morning time moves forward, and a repeated one is its first occurrence", () => {

@@ -35,9 +35,8 @@ export function noticeOfPushes(pushes: readonly Push[]): Notice | undefined {
   };
 }
 
-/** `shownOn` is the date on which it appears, which in a night shift is not the shift's own. */
-export function noticeOfReminder(reminder: Reminder, shownOn: string): Notice {
-  const { kind, date, at, shift, open, missed } = reminder;
+export function noticeOfReminder(reminder: Reminder): Notice {
+  const { kind, date, at, shift, open, openDates, missed } = reminder;
   return {
     id: `${date}.${kind}.${at}`,
     kind,
@@ -48,7 +47,9 @@ export function noticeOfReminder(reminder: Reminder, shownOn: string): Notice {
       missed > 0 && t("notifications.missed", { count: missed }),
       open + missed === 0 && t("notifications.noneOpen"),
     ),
-    target: { screen: "Day", date: open === 0 && missed > 0 ? date : shownOn },
+    // Only Week lists the open tasks of several dates together.
+    target:
+      openDates.length > 1 ? { screen: "Week" } : { screen: "Day", date: openDates[0] ?? date },
   };
 }
 

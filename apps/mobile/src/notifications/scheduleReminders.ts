@@ -1,5 +1,5 @@
 import { layOverDays } from "@shiftpoints/pending-actions";
-import { addDays, dateAt, planReminders, weekStartOf } from "@shiftpoints/rules";
+import { addDays, planReminders, weekStartOf } from "@shiftpoints/rules";
 import { Mutex } from "async-mutex";
 
 import { currentDaysOf } from "../data/answers/knownWeeks";
@@ -43,7 +43,7 @@ async function reconcile(workspace: Workspace) {
   // Those just due stay in the plan, or they would be cancelled as the system is about to show them.
   const plan = planReminders({ days, prefs, now: now() - REMINDER_LATE_MS, zone }).map((each) => ({
     at: each.at,
-    notice: noticeOfReminder(each, dateAt(each.at, zone)),
+    notice: noticeOfReminder(each),
   }));
 
   for (const id of await pushService.scheduledIds()) {

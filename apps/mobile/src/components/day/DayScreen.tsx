@@ -1,11 +1,17 @@
-import type { Week } from "@shiftpoints/contract";
-import { addDays } from "@shiftpoints/rules";
+import type { Task, Week } from "@shiftpoints/contract";
+import {
+  addDays,
+  earliestOpenDate,
+  isOvernight,
+  startDateOf,
+  startsNextMorning,
+} from "@shiftpoints/rules";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 
-import { useAtWork, useToday } from "../../hooks/SessionContext";
+import { useAtWork, usePresent } from "../../hooks/SessionContext";
 import { useWeek } from "../../hooks/useDays";
 import { useNeighbourWeeks } from "../../hooks/useNeighbourWeeks";
-import { shortDate } from "../../strings/format";
+import { dayAndMonth, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
 import { DateStepper } from "../common/DateStepper";
@@ -17,9 +23,13 @@ import { describeTaskChanges } from "../refresh/describeTaskChanges";
 import { RefreshScreen } from "../refresh/RefreshScreen";
 import { DaySummary } from "./DaySummary";
 
+const dateIfNextMorning = (task: Task) =>
+  startsNextMorning(task) ? dayAndMonth(startDateOf(task)) : undefined;
+
 export function DayScreen({ route, navigation }: RouteProps<"Day">) {
   const { user, membership } = useAtWork();
-  const today = useToday();
+  const present = usePresent();
+  const { today } = present;
   const date = dateOrElse(route.params.date, today);
   const isManager = membership.role === "manager";
   const memberId =
@@ -29,7 +39,8 @@ export function DayScreen({ route, navigation }: RouteProps<"Day">) {
 
   const day = days.find((each) => each.date === date);
   const tasksOf = (week: Week) => week.days.find((each) => each.date === date)?.tasks ?? [];
-  const assignButton = isManager && date >= today && (
+  const isNight = day?.shift ? isOvernight(day.shift) : false;
+  const assignButton = isManager && date >= earliestOpenDate(isNight, present) && (
     <Button
       kind="secondary"
       label={t("day.assign")}
@@ -45,7 +56,7 @@ export function DayScreen({ route, navigation }: RouteProps<"Day">) {
       subject={date}
       describeChange={(before, after) => describeTaskChanges(tasksOf(before), tasksOf(after))}
       notDownloaded={t("day.notDownloaded")}
-      list={taskList(day?.tasks ?? [])}
+      list={taskList(day?.tasks ?? [], dateIfNextMorning)}
       top={
         <>
           {memberId ? <MemberName memberId={memberId} /> : null}

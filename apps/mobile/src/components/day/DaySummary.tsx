@@ -3,7 +3,7 @@ import { DAILY_BONUS, type LocalDate, sumBy } from "@shiftpoints/rules";
 import Star from "lucide-react-native/icons/star";
 import { View } from "react-native";
 
-import { dotted, percent } from "../../strings/format";
+import { deadlineInWords, dotted, percent } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Card } from "../common/Card";
 import { describeShift } from "../common/describeShift";
@@ -41,6 +41,7 @@ function describeProgress({ date, tasks, completed, counted }: ShownDay, today: 
 
 export function DaySummary({ day, today }: { day: ShownDay; today: LocalDate }) {
   const workLeft = describeWorkLeft(day);
+  const nightTask = day.tasks.find((task) => task.overnight && task.status === "assigned");
   const hasBonus = day.bonusPoints > 0;
   const ringSize = 72 * useTextScale();
   return (
@@ -62,6 +63,11 @@ export function DaySummary({ day, today }: { day: ShownDay; today: LocalDate }) 
       {day.tasks.length > 0 && (
         <View className="gap-1 border-t border-line pt-3">
           {workLeft ? <Text variant="small">{workLeft}</Text> : null}
+          {nightTask && (
+            <Text variant="small">
+              {t("day.dueBy", { deadline: deadlineInWords(nightTask, today) })}
+            </Text>
+          )}
           <View className="flex-row items-center gap-1.5">
             <Icon glyph={Star} size={16} color={hasBonus ? "success" : "accent-ink"} />
             <Text variant="label" tone={hasBonus ? "success" : "accent"} className="flex-1">

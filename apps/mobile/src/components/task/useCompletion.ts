@@ -5,12 +5,14 @@ import {
   type ShownDay,
   type ShownTask,
 } from "@shiftpoints/pending-actions";
+import { presentAt } from "@shiftpoints/rules";
 import { useState } from "react";
 
 import { buzzSuccess } from "../../device/haptics";
 import { useWorkspace } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
 import { confirm } from "../common/ConfirmSheet";
+import { completionQuestion } from "../common/completionQuestion";
 import { showToast } from "../common/Toast";
 import type { NoteDraft } from "./useNoteDraft";
 
@@ -32,10 +34,11 @@ export function useCompletion(task: ShownTask, day: ShownDay, draft: NoteDraft) 
   async function complete() {
     setError(undefined);
     if (noteError) return showToast(noteError);
-    const question = {
-      title: t("task.confirm", { title: task.title }),
-      message: t("task.confirmHint"),
-    };
+    const question = completionQuestion(
+      task,
+      day.shift,
+      presentAt(workspace.now(), workspace.zone),
+    );
     if (!(await confirm(question))) return;
 
     const action = await workspace.complete(task, draft.text).catch(() => null);

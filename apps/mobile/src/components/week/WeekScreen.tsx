@@ -1,6 +1,5 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
-import type { Task } from "@shiftpoints/contract";
 import { addDays } from "@shiftpoints/rules";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import CircleCheck from "lucide-react-native/icons/circle-check";
@@ -8,7 +7,7 @@ import Coffee from "lucide-react-native/icons/coffee";
 
 import { tasksOf } from "../../data/answers/week";
 import { useAtWork } from "../../hooks/SessionContext";
-import { dateRange, dayAndMonth } from "../../strings/format";
+import { dateRange } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { DateStepper } from "../common/DateStepper";
 import { EmptyState } from "../common/EmptyState";
@@ -18,16 +17,17 @@ import { Heading } from "../common/Text";
 import { taskList } from "../common/taskList";
 import { describeTaskChanges } from "../refresh/describeTaskChanges";
 import { RefreshScreen } from "../refresh/RefreshScreen";
+import type { StillToDo } from "./useStillToDo";
 import { useWeekScreen, type WeekChoice } from "./useWeekScreen";
 import { WeekStrip } from "./WeekStrip";
 import { WeekTotals } from "./WeekTotals";
 
-function TodayHeading({ openCount, hadTasks }: { openCount: number; hadTasks: boolean }) {
-  if (openCount > 0) return <Heading className="mt-1">{t("week.openToday")}</Heading>;
+function ToDoHeading({ tasks, span, hadTasks }: StillToDo) {
+  if (tasks.length > 0) return <Heading className="mt-1">{t(`week.${span}.open`)}</Heading>;
   return hadTasks ? (
-    <EmptyState glyph={CircleCheck} title={t("week.allDone")} />
+    <EmptyState glyph={CircleCheck} title={t(`week.${span}.allDone`)} />
   ) : (
-    <EmptyState glyph={Coffee} title={t("week.nothingToday")} />
+    <EmptyState glyph={Coffee} title={t(`week.${span}.nothing`)} />
   );
 }
 
@@ -35,14 +35,9 @@ function WeekView(choice: WeekChoice) {
   const { memberId, onChoose } = choice;
   const navigation = useNavigation();
   const isManager = useAtWork().membership.role === "manager";
-  const { today, start, isThisWeek, live, days, openToday, step } = useWeekScreen(choice);
+  const { today, start, isThisWeek, live, days, toDo, step } = useWeekScreen(choice);
 
   const hasTasks = days.some((day) => day.tasks.length > 0);
-  const hasTasksToday = days.some((day) => day.date === today && day.tasks.length > 0);
-  const asideOf = (task: Task) => {
-    if (task.date !== today) return dayAndMonth(task.date);
-    return task.id === openToday[0]?.id ? t("week.upNext") : undefined;
-  };
 
   return (
     <RefreshScreen
@@ -50,7 +45,7 @@ function WeekView(choice: WeekChoice) {
       live={live}
       describeChange={(before, after) => describeTaskChanges(tasksOf(before), tasksOf(after))}
       notDownloaded={t("week.notDownloaded")}
-      list={taskList(openToday, asideOf)}
+      list={taskList(toDo.tasks, toDo.asideOf)}
       top={
         <>
           {memberId ? <MemberName memberId={memberId} /> : null}
@@ -83,8 +78,8 @@ function WeekView(choice: WeekChoice) {
           hint={t(isManager ? "week.emptyHintManager" : "week.emptyHint")}
         />
       )}
-      {isThisWeek && (hasTasks || openToday.length > 0) && (
-        <TodayHeading openCount={openToday.length} hadTasks={hasTasksToday} />
+      {isThisWeek && (hasTasks || toDo.hadTasks || toDo.tasks.length > 0) && (
+        <ToDoHeading {...toDo} />
       )}
     </RefreshScreen>
   );

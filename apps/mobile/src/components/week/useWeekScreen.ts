@@ -6,6 +6,7 @@ import { useCurrentDays, useWeek } from "../../hooks/useDays";
 import { useNeighbourWeeks } from "../../hooks/useNeighbourWeeks";
 import { dateOrElse } from "../common/routes";
 import { useReturnToThisWeek } from "./useReturnToThisWeek";
+import { useStillToDo } from "./useStillToDo";
 
 export type WeekChoice = {
   memberId?: UserId;
@@ -24,10 +25,8 @@ export function useWeekScreen({ memberId, start: chosen, onChoose }: WeekChoice)
   useReturnToThisWeek(chosen, thisWeek, () => onChoose(undefined));
 
   const isThisWeek = start === thisWeek;
-  // A task reopened from an earlier week is to be done today too.
-  const openToday = (isThisWeek ? currentDays : [])
-    .filter((day) => day.date <= today)
-    .flatMap((day) => day.tasks.filter((task) => task.status === "assigned"));
+  // Last Sunday's night, or a task reopened from an earlier week, is to be done now too.
+  const toDo = useStillToDo(isThisWeek ? currentDays : []);
 
   return {
     today,
@@ -35,7 +34,7 @@ export function useWeekScreen({ memberId, start: chosen, onChoose }: WeekChoice)
     isThisWeek,
     live,
     days,
-    openToday,
+    toDo,
     step(weeks: -1 | 1) {
       const next = addDays(start, 7 * weeks);
       onChoose(next === thisWeek ? undefined : next);

@@ -6,6 +6,7 @@ const SET_BY_MANAGER = [
   "typeId",
   "date",
   "start",
+  "overnight",
   "durationMin",
   "points",
   "reopenedAt",

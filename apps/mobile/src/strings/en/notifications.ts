@@ -34,8 +34,8 @@ export const notifications = {
   open_one: "{{count}} task to do",
   open_other: "{{count}} tasks to do",
   noneOpen: "No tasks to do",
-  missed_one: "{{count}} task missed at midnight",
-  missed_other: "{{count}} tasks missed at midnight",
+  missed_one: "{{count}} task missed",
+  missed_other: "{{count}} tasks missed",
   count: {
     newTask_one: "{{count}} new task",
     newTask_other: "{{count}} new tasks",

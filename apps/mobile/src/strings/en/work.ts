@@ -13,10 +13,17 @@ export const week = {
   planned: "{{count}} planned",
   withBonus: "with {{count}} bonus",
   noBonus: "no bonus yet",
-  openToday: "Still to do today",
   upNext: "Next",
-  allDone: "Everything for today is done.",
-  nothingToday: "No tasks today.",
+  today: {
+    open: "Still to do today",
+    allDone: "Everything for today is done.",
+    nothing: "No tasks today.",
+  },
+  night: {
+    open: "Still to do this shift",
+    allDone: "Everything for this shift is done.",
+    nothing: "No tasks in this shift.",
+  },
 } as const;
 
 export const day = {
@@ -41,6 +48,7 @@ export const day = {
   planned_one: "{{count}} task planned",
   planned_other: "{{count}} tasks planned",
   left: "Left: {{summary}}",
+  dueBy: "Overnight tasks are due by {{deadline}}",
   bonusEarned: "{{count}}-point bonus earned",
   bonusNear_one: "{{count}} more task for the {{bonus}}-point bonus",
   bonusNear_other: "{{count}} more tasks for the {{bonus}}-point bonus",
@@ -64,6 +72,7 @@ export const task = {
   complete: "Mark complete",
   confirm: "Mark “{{title}}” complete?",
   confirmHint: "Only a manager can undo this.",
+  beforeShift: "This task is for the shift that begins at {{start}}, in about {{hours}} hours.",
   earned: "Task completed. You earned {{points}}.",
   earnedWithBonus: "Task completed. You earned {{points}} and the {{bonus}}-point bonus.",
   notSaved:

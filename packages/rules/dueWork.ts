@@ -1,0 +1,67 @@
+import {
+  addDays,
+  compareText,
+  HOUR_MS,
+  instantAt,
+  type LocalDate,
+  type LocalTime,
+} from "./calendar";
+import type { Present } from "./deadline";
+import { isOvernight, type ShiftHours, shiftSpan } from "./shift";
+import { type StateFacts, startDateOf, taskState } from "./task";
+
+export type TimedTask = StateFacts & { start: LocalTime };
+export type ShiftOnDate = { date: LocalDate; shift: ShiftHours | null };
+export type WorkDay<Task = TimedTask> = ShiftOnDate & { tasks: readonly Task[] };
+
+/** The overnight shift that is being worked, if one is. A shift begun today ends last night's. */
+export function runningNight(days: readonly ShiftOnDate[], { now, zone, today }: Present) {
+  for (const date of [today, addDays(today, -1)]) {
+    const shift = days.find((day) => day.date === date)?.shift;
+    if (!shift) continue;
+    const { startsAt, endsAt } = shiftSpan(date, shift, zone);
+    if (startsAt <= now) return isOvernight(shift) && now < endsAt ? { date, ...shift } : null;
+  }
+  return null;
+}
+
+/** Every task that can be completed now, whatever its date, in the order in which they start. */
+export const openTasks = <Task extends TimedTask>(
+  days: readonly WorkDay<Task>[],
+  present: Present,
+): Task[] =>
+  days
+    .flatMap((day) => day.tasks.filter((task) => taskState(task, present) === "open"))
+    .sort((a, b) => compareText(startDateOf(a), startDateOf(b)) || compareText(a.start, b.start));
+
+/**
+ * The open tasks of the shift that is being worked. Midnight opens the new date's tasks too, so
+ * until last night's shift ends, those that belong to a later one are left out.
+ */
+export function stillToDo<Task extends TimedTask>(
+  days: readonly WorkDay<Task>[],
+  present: Present,
+): Task[] {
+  const open = openTasks(days, present);
+  const night = runningNight(days, present);
+  if (!night) return open;
+  const isOfLaterShift = (task: Task) =>
+    task.date > night.date && (task.overnight || task.start >= night.end);
+  return open.filter((task) => !isOfLaterShift(task));
+}
+
+const EARLY_FROM_HOURS = 2;
+
+/** How many hours before its shift a task is being completed, or null if that is not worth saying. */
+export function hoursBeforeShift(
+  task: Pick<TimedTask, "date" | "start" | "overnight">,
+  shiftOnItsDate: ShiftHours | null,
+  { now, zone }: Present,
+): number | null {
+  if (!shiftOnItsDate) return null;
+  const { startsAt } = shiftSpan(task.date, shiftOnItsDate, zone);
+  // An ordinary task at 03:00 is no part of the shift that begins that evening.
+  const isOfShift = task.overnight || instantAt(task.date, task.start, zone) >= startsAt;
+  const hours = (startsAt - now) / HOUR_MS;
+  return isOfShift && hours >= EARLY_FROM_HOURS ? Math.round(hours) : null;
+}

@@ -56,7 +56,7 @@ test("a keychain that cannot be read leaves her signed in, and her work goes out
   await reopen();
   await phone.complete(task);
   await network.settle();
-  expect(phone.actions[0].lastError).toBe("The phone's secure storage couldn't be read.");
+  expect(phone.actions[0].lastError).toBe("keychain");
 
   disk.isKeychainLocked = false;
   await phone.wake();

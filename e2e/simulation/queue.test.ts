@@ -19,7 +19,7 @@ test("a completion in flight when the app is killed is sent again and credited o
 test("a lost answer ends in success, not in “Task changed”", async () => {
   const { world, phone, network, task, tap, pointsOf, ana } = await startScene();
   await (await tap(task, "Done early")).loseAnswer();
-  expect(phone.actions).toMatchObject([{ tries: 1, lastError: "The server can't be reached." }]);
+  expect(phone.actions).toMatchObject([{ tries: 1, lastError: "noConnection" }]);
   await world.time.pass(MINUTE_MS, network.settle);
 
   expect([phone.actions, phone.toasts]).toEqual([[], []]);
@@ -119,7 +119,7 @@ test("a completion reads as waiting after a moment, and times out at 15 s", asyn
   expect([readsAsWaiting(), phone.actions[0].tries]).toEqual([true, 0]);
   await world.time.pass(1);
 
-  expect(phone.actions[0].lastError).toBe("The server didn't answer within 15 seconds.");
+  expect(phone.actions[0].lastError).toBe("timeout");
 });
 
 test("409 reverts the task, and keeps its title, time and note until dismissed", async () => {
@@ -137,14 +137,14 @@ test("409 reverts the task, and keeps its title, time and note until dismissed",
   expect(phone.actions).toEqual([]);
 });
 
-test("422 and other refusals revert the task with their reason", async () => {
+test("a move and other refusals revert the task with their reason", async () => {
   const { world, phone, network, tasks, tap } = await startScene({ taskCount: 2 });
   await world.ok(world.maria, `PATCH /tasks/${tasks[0].id}`, { date: addDays(world.today(), 1) });
   await tap(tasks[0], "First");
   await network.settle();
   await (await tap(tasks[1], "Second")).deliver(refusalOf(world, 400));
 
-  expect(phone.toasts).toEqual(["This task is not due yet.", "Reason 400"]);
+  expect(phone.toasts).toEqual(["Task changed by your manager.", "Reason 400"]);
   expect(phone.actions.map(({ note }) => note)).toEqual(["First", "Second"]);
   expect(tasks.map((task) => phone.shows.task(task).status)).toEqual(["assigned", "assigned"]);
 });

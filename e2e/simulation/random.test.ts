@@ -50,18 +50,20 @@ const BREAKAGES = {
   "gives up after a failed try": [
     /^(Lost|Flicker)/,
     breakQueue((queue) => ({
-      replace: (action) => (action.refusal ? queue.replace(action) : queue.remove(action.id)),
+      update: (id, change) => (change.lastError ? queue.remove(id) : queue.update(id, change)),
     })),
   ],
   "drops a refused note": [
     /^(Lost|Flicker)/,
     breakQueue((queue) => ({
-      replace: (action) => (action.refusal ? queue.remove(action.id) : queue.replace(action)),
+      update: (id, change) => (change.refusal ? queue.remove(id) : queue.update(id, change)),
     })),
   ],
   "sends the work without its note": [
     /^Lost/,
-    breakQueue((queue) => ({ add: (task, _note, zone) => queue.add(task, null, zone) })),
+    breakQueue((queue) => ({
+      add: (plan) => queue.add((held) => Object.assign(plan(held), { note: null })),
+    })),
   ],
   "does not wait for storage": [
     /^(Lost|Flicker)/,

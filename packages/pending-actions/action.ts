@@ -1,43 +1,88 @@
 import { taskIdSchema } from "@shiftpoints/contract";
-import { MINUTE_MS } from "@shiftpoints/rules";
 import * as z from "zod";
 
-const refusalSchema = z.object({
-  /** `changed`: reassigned, deleted or reopened. `outdone`: completed before, with another note. */
-  kind: z.enum(["changed", "refused", "outdone"]),
-  message: z.string(),
-});
+/** The server did not answer. That says nothing against the action which was being sent. */
+export const OUTAGES = ["noConnection", "timeout", "foreignAnswer", "keychain"] as const;
+
+const failureSchema = z.enum([...OUTAGES, "serverDeclined", "answerNotStored"]);
+export type Failure = z.infer<typeof failureSchema>;
+
+const refusalSchema = z.discriminatedUnion("kind", [
+  z.object({
+    kind: z.literal("changed"),
+    /** Absent where the server did not say. */
+    how: z.enum(["takenAway", "rewritten", "reopened"]).optional(),
+    /** The task as it was when the server refused. */
+    task: z
+      .object({
+        date: z.iso.date(),
+        title: z.string(),
+        description: z.string(),
+        updatedAt: z.string(),
+      })
+      .optional(),
+  }),
+  /** `outdone`: the task was completed before, with another note. */
+  z.object({ kind: z.enum(["notDue", "missed", "tooLate", "outdone"]) }),
+  /** A reason that this release has no words for, so it keeps the server's. */
+  z.object({ kind: z.literal("other"), serverMessage: z.string() }),
+]);
 export type Refusal = z.infer<typeof refusalSchema>;
 
-/** The stored form. A later release must keep reading every version that was ever written. */
-export const pendingActionSchema = z.object({
-  version: z.literal(1),
+/** Where an accepted completion earned something other than its toast said. */
+const correctionSchema = z.object({
+  points: z.object({ shown: z.int(), earned: z.int() }).optional(),
+  bonus: z.object({ shown: z.int(), openTitle: z.string(), isMissed: z.boolean() }).optional(),
+});
+export type Correction = z.infer<typeof correctionSchema>;
+
+const everyAction = z.object({
+  version: z.literal(2),
   id: z.string(),
   taskId: taskIdSchema,
+  /** Its place in the queue. Times cannot give the order, since a clock can be put back. */
+  position: z.int(),
   note: z.string().nullable(),
-  completedAt: z.iso.datetime(),
+
+  /** What the employee saw. It also names the work once its task has left the phone. */
+  title: z.string(),
+  date: z.iso.date(),
+  /** Null where version 1 did not keep it. */
+  description: z.string().nullable(),
+  timeZone: z.string(),
+
+  /** The failed tries that count towards the back-off. */
   tries: z.int(),
   /** Epoch milliseconds on the server's clock; null until a try has failed. */
   nextTryAt: z.number().nullable(),
-  lastError: z.string().nullable(),
-  /** Set once the server has said no. The action then only waits to be read and dismissed. */
+  lastError: failureSchema.nullable(),
+
+  /** With either of these the action is never sent again. It waits to be read and dismissed. */
   refusal: refusalSchema.nullable(),
-  /** Enough to show the work after its task, or the whole company, is gone from the phone. */
-  title: z.string(),
-  date: z.iso.date(),
-  timeZone: z.string(),
+  correction: correctionSchema.nullable(),
+  /** The refusal or correction has had its toast. */
+  wasAnnounced: z.boolean(),
 });
+
+const completionSchema = everyAction.extend({
+  kind: z.literal("completion"),
+  completedAt: z.iso.datetime(),
+  /** The day on which it was due, from which its time to arrive is counted. */
+  dueThrough: z.iso.date(),
+  /** What its toast said. Null where version 1 did not keep it. */
+  shownPoints: z.int().nullable(),
+  shownBonus: z.int(),
+});
+
+/** The stored form. A later release must keep reading every version that was ever written. */
+export const pendingActionSchema = z.discriminatedUnion("kind", [completionSchema]);
 export type PendingAction = z.infer<typeof pendingActionSchema>;
 
-export const isWaiting = (action: PendingAction): boolean => action.refusal === null;
+export const isWaiting = (action: PendingAction): boolean => !action.refusal && !action.correction;
 
-const RETRY_MINUTES = [1, 5];
-const LATER_RETRY_MINUTES = 30;
-
-/** 1, 5 and 30 minutes, then every 30, without end. */
-export const retryDelayMs = (failedTries: number): number =>
-  (RETRY_MINUTES[failedTries - 1] ?? LATER_RETRY_MINUTES) * MINUTE_MS;
-
-/** A next try further off than any back-off was planned by a clock that has been put right since. */
-export const isDue = ({ nextTryAt, tries }: PendingAction, now: number): boolean =>
-  nextTryAt === null || nextTryAt <= now || nextTryAt - now > retryDelayMs(tries) + MINUTE_MS;
+/** The server takes a completion only while its task still reads like this. */
+export const seenIn = ({ date, title, description }: PendingAction) => ({
+  date,
+  title,
+  description: description ?? undefined,
+});

@@ -1,11 +1,30 @@
-import { isDue, isWaiting, type PendingAction, type Refusal, retryDelayMs } from "./action";
+import {
+  type Correction,
+  type Failure,
+  isWaiting,
+  OUTAGES,
+  type PendingAction,
+  type Refusal,
+} from "./action";
 import type { Queue } from "./queue";
+import { isDue, retryDelayMs } from "./waiting";
 
 export type SendResult =
   /** The server has it, and an answer that includes it is in the cache. */
   | { outcome: "done" }
-  | { outcome: "refused"; refusal: Refusal }
-  | { outcome: "failed"; error: string };
+  /** The server has decided, and the employee must be told something. */
+  | { outcome: "news"; refusal?: Refusal; correction?: Correction }
+  | { outcome: "failed"; failure: Failure };
+
+/** Reasons to send ahead of the back-off. With none, only what is due is sent. */
+export type DrainOptions = {
+  /** Everything goes: the user asked, or the app was opened. */
+  urge?: boolean;
+  /** What failed for want of the server goes, unless it failed again when the server was last heard. */
+  serverAnswered?: boolean;
+  /** The same with no exception, since other requests had failed too. */
+  outageEnded?: boolean;
+};
 
 type DrainParts = {
   queue: Queue;
@@ -13,59 +32,92 @@ type DrainParts = {
   now: () => number;
   /** Keeps other tabs from draining the same queue meanwhile. */
   alone: (work: () => Promise<void>) => Promise<void>;
-  /** False once the user has signed out: what is left waits for her return. */
+  /** False once the user has signed out: what is left waits for the next sign-in. */
   isOpen: () => boolean;
-  onRefused: (refusal: Refusal) => void;
 };
 
-/** Sends the queue, one drain at a time and one action at a time. */
-export function createDrain({ queue, send, now, alone, isOpen, onRefused }: DrainParts) {
+const isOutage = (failure: Failure | null) => OUTAGES.some((outage) => outage === failure);
+
+/** Sends the queue in rounds, one round at a time and one action at a time. */
+export function createDrain({ queue, send, now, alone, isOpen }: DrainParts) {
   let running: Promise<void> | null = null;
-  /** Something asked for a drain since the running one last looked at the queue. */
-  let isWanted = false;
-  /** Set by "send now": waiting times do not hold for actions not yet tried since. */
-  let triedSinceUrged: Set<string> | null = null;
+  /** What was asked for since the present round began. */
+  let nextRound: DrainOptions | null = null;
+  /** Actions that got no answer just after another request did. The fault may be their own. */
+  const unansweredAlone = new Set<string>();
+  /** The tasks whose actions ended a round by getting no answer, the latest last. */
+  let unansweredTasks: string[] = [];
 
-  const isUrged = ({ id }: PendingAction) => triedSinceUrged !== null && !triedSinceUrged.has(id);
-
-  async function settle(action: PendingAction, result: SendResult) {
-    if (result.outcome === "done") return queue.remove(action.id);
-    const tries = action.tries + 1;
-    if (result.outcome === "failed") {
-      const nextTryAt = now() + retryDelayMs(tries);
-      return queue.replace({ ...action, tries, nextTryAt, lastError: result.error });
-    }
-    await queue.replace({ ...action, tries, nextTryAt: null, refusal: result.refusal });
-    onRefused(result.refusal);
+  function mayGo(action: PendingAction, { urge, serverAnswered, outageEnded }: DrainOptions) {
+    if (urge || isDue(action, now())) return true;
+    if (!isOutage(action.lastError)) return false;
+    return outageEnded || (serverAnswered && !unansweredAlone.has(action.id));
   }
 
-  async function sendDue() {
+  /** A try ahead of its time leaves the back-off as it was, so asking never lengthens the wait. */
+  function afterFailure(action: PendingAction, lastError: Failure) {
+    if (!isDue(action, now())) return { lastError };
+    const tries = action.tries + 1;
+    return { lastError, tries, nextTryAt: now() + retryDelayMs(tries) };
+  }
+
+  function record(action: PendingAction, result: SendResult) {
+    if (result.outcome === "done") return queue.remove(action.id);
+    if (result.outcome === "failed") {
+      return queue.update(action.id, afterFailure(action, result.failure));
+    }
+    const { refusal = null, correction = null } = result;
+    return queue.update(action.id, { refusal, correction, nextTryAt: null, lastError: null });
+  }
+
+  /** An action that never gets an answer goes after the others, so that it cannot hold them up. */
+  const inSendingOrder = () =>
+    queue
+      .list()
+      .filter(isWaiting)
+      .sort((a, b) => unansweredTasks.indexOf(a.taskId) - unansweredTasks.indexOf(b.taskId));
+
+  async function sendRound() {
     await queue.load();
-    isWanted = false;
-    for (const action of queue.list().filter(isWaiting)) {
+    const options = nextRound ?? {};
+    nextRound = null;
+    if (options.outageEnded) unansweredAlone.clear();
+    /** Once one try gets no answer, the rest of the round fails with it, without being sent. */
+    let outage: SendResult | undefined;
+
+    for (const { id, taskId } of inSendingOrder()) {
       if (!isOpen()) return;
-      if (!isDue(action, now()) && !isUrged(action)) continue;
-      triedSinceUrged?.add(action.id);
-      const result = await send(action);
+      const action = queue.list().find((held) => held.taskId === taskId && isWaiting(held));
+      // An earlier action on its task still waits, and must not be overtaken.
+      if (action?.id !== id || !mayGo(action, options)) continue;
+
+      const result = outage ?? (await send(action));
+      if (!outage && result.outcome === "failed" && isOutage(result.failure)) {
+        outage = result;
+        unansweredTasks = [...unansweredTasks.filter((other) => other !== taskId), taskId];
+        if (options.serverAnswered) unansweredAlone.add(id);
+      }
       // If this write fails the action stays as it was and is sent again, which is harmless.
-      if (isOpen()) await settle(action, result).catch(() => undefined);
+      if (isOpen()) await record(action, result).catch(() => undefined);
     }
   }
 
   async function run() {
     try {
-      while (isWanted && isOpen()) await alone(sendDue);
+      while (nextRound && isOpen()) await alone(sendRound);
     } finally {
       running = null;
-      triedSinceUrged = null;
     }
   }
 
-  /** Sends what is due; with `urge`, everything that waits. Joins a drain that is under way. */
-  return function drain({ urge = false } = {}): Promise<void> {
+  /** Resolves after a round that began after this call. Joins a drain that is under way. */
+  return function drain(options: DrainOptions = {}): Promise<void> {
     if (!isOpen()) return Promise.resolve();
-    isWanted = true;
-    if (urge) triedSinceUrged = new Set();
+    nextRound = {
+      urge: nextRound?.urge || options.urge,
+      serverAnswered: nextRound?.serverAnswered || options.serverAnswered,
+      outageEnded: nextRound?.outageEnded || options.outageEnded,
+    };
     running ??= run();
     return running;
   };

@@ -19,18 +19,27 @@ import {
   taskStatus,
 } from "@shiftpoints/rules";
 
-import { isWaiting, type PendingAction } from "./action";
+import { isWaiting, type PendingAction, seenIn } from "./action";
 
 /** `unsent` is the completion that the phone holds for this task. */
 export type ShownTask = Task & { unsent?: PendingAction };
 export type ShownDay = Omit<Day, "tasks"> & { tasks: ShownTask[] };
 
+/** What the server will answer, if the task is still as the phone has it. */
+export function foreseeVerdict(task: Task, action: PendingAction, now: number, zone: string) {
+  const claim = {
+    claimedAt: Date.parse(action.completedAt),
+    wasApplied: false,
+    seen: seenIn(action),
+  };
+  return judgeCompletion(task, claim, now, zone);
+}
+
 function layOverTask(task: Task, actions: readonly PendingAction[], present: Present) {
   const { now, zone } = present;
   let shown: ShownTask = task;
   for (const action of actions) {
-    const claim = { claimedAt: Date.parse(action.completedAt), wasApplied: false };
-    const verdict = judgeCompletion(shown, claim, now, zone);
+    const verdict = foreseeVerdict(shown, action, now, zone);
     if (verdict.outcome === "completed") {
       shown = { ...task, completedAt: verdict.completedAt, note: action.note, unsent: action };
     }

@@ -1,33 +1,44 @@
-import type { Task } from "@shiftpoints/contract";
-import { compareText, laterOf, toInstant } from "@shiftpoints/rules";
+import { compareText } from "@shiftpoints/rules";
 import { Mutex } from "async-mutex";
 
 import { isWaiting, type PendingAction, pendingActionSchema } from "./action";
 import { type KeyValueStorage, keysUnder, parseStored } from "./storage";
+import { version1Schema } from "./version1";
 
 type QueueParts = {
   storage: KeyValueStorage;
   /** One user's. Each action has a key of its own under it, so no write can lose another action. */
   prefix: string;
-  now: () => number;
-  newId: () => string;
   onChange: (actions: readonly PendingAction[]) => void;
 };
 
-const oldestFirst = (a: PendingAction, b: PendingAction) =>
-  compareText(a.completedAt, b.completedAt) || compareText(a.id, b.id);
+const storedSchema = pendingActionSchema.or(version1Schema);
 
-/** One user's stored completions. Memory changes only after storage has. */
-export function createQueue({ storage, prefix, now, newId, onChange }: QueueParts) {
+const inOrderMade = (a: PendingAction, b: PendingAction) =>
+  a.position - b.position || compareText(a.completedAt, b.completedAt) || compareText(a.id, b.id);
+
+/** A refusal is over once its task is done again, and a waiting bonus once it is shown again. */
+function isMadeUpFor({ taskId, date, refusal, correction }: PendingAction, later: PendingAction) {
+  if (refusal) return later.taskId === taskId;
+  return Boolean(correction && !correction.points) && later.date === date && later.shownBonus > 0;
+}
+
+/** One user's stored actions, in the order made. Memory changes only after storage has. */
+export function createQueue({ storage, prefix, onChange }: QueueParts) {
   let actions: readonly PendingAction[] = [];
   const inTurn = new Mutex();
 
-  function publish(next: readonly PendingAction[]) {
-    actions = next;
+  function publish(all: readonly PendingAction[]) {
+    const outdated = all.filter(
+      (action, index) =>
+        !isWaiting(action) && all.slice(index + 1).some((later) => isMadeUpFor(action, later)),
+    );
+    // One that cannot be removed now is found again by the next load.
+    for (const { id } of outdated) storage.removeItem(prefix + id).catch(() => undefined);
+    actions = all.filter((action) => !outdated.includes(action));
     onChange(actions);
   }
 
-  const without = (id: string) => actions.filter((action) => action.id !== id);
   const write = (action: PendingAction) =>
     storage.setItem(prefix + action.id, JSON.stringify(action));
 
@@ -39,55 +50,38 @@ export function createQueue({ storage, prefix, now, newId, onChange }: QueuePart
       inTurn.runExclusive(async () => {
         const keys = await keysUnder(storage, prefix);
         const stored = await Promise.all(keys.map((key) => storage.getItem(key)));
-        const loaded = stored.flatMap((json) => parseStored(pendingActionSchema, json) ?? []);
-        if (JSON.stringify(loaded.sort(oldestFirst)) !== JSON.stringify(actions)) publish(loaded);
+        const loaded = stored.flatMap((json) => parseStored(storedSchema, json) ?? []);
+        if (JSON.stringify(loaded.sort(inOrderMade)) !== JSON.stringify(actions)) publish(loaded);
       }),
 
-    /** Resolves once the completion is in storage. A second tap gives the first one's action. */
-    add(task: Task, note: string | null, timeZone: string) {
-      // Read before waiting for storage, which may take until after midnight.
-      const tappedAt = toInstant(now());
-      return inTurn.runExclusive(async () => {
-        // She saw the task as given or reopened, so her tap came after, whatever the clock says.
-        const openSince = laterOf(task.givenAt, task.reopenedAt ?? task.givenAt);
-        const earlier = actions.find(
-          (action) =>
-            action.taskId === task.id &&
-            isWaiting(action) &&
-            action.completedAt >= (task.reopenedAt ?? ""),
-        );
-        if (earlier) return earlier;
-
-        const action: PendingAction = {
-          version: 1,
-          id: newId(),
-          taskId: task.id,
-          note,
-          completedAt: laterOf(tappedAt, openSince),
-          tries: 0,
-          nextTryAt: null,
-          lastError: null,
-          refusal: null,
-          title: task.title,
-          date: task.date,
-          timeZone,
-        };
-        await write(action);
-        publish([...actions, action].sort(oldestFirst));
-        return action;
-      });
-    },
-
-    replace: (changed: PendingAction) =>
+    /**
+     * Stores the action that `plan` makes when its turn comes, so each tap knows of those before.
+     * `plan` may give a held action instead, as for a double tap.
+     */
+    add: (plan: (held: readonly PendingAction[]) => PendingAction) =>
       inTurn.runExclusive(async () => {
+        const planned = plan(actions);
+        if (actions.includes(planned)) return planned;
+        const action = { ...planned, position: (actions.at(-1)?.position ?? 0) + 1 };
+        await write(action);
+        publish([...actions, action]);
+        return action;
+      }),
+
+    /** Does nothing to an action that was removed meanwhile. */
+    update: (id: string, change: Partial<PendingAction>) =>
+      inTurn.runExclusive(async () => {
+        const held = actions.find((action) => action.id === id);
+        if (!held) return;
+        const changed = { ...held, ...change };
         await write(changed);
-        publish(actions.map((action) => (action.id === changed.id ? changed : action)));
+        publish(actions.map((action) => (action === held ? changed : action)));
       }),
 
     remove: (id: string) =>
       inTurn.runExclusive(async () => {
         await storage.removeItem(prefix + id);
-        publish(without(id));
+        publish(actions.filter((action) => action.id !== id));
       }),
   };
 }

@@ -4,6 +4,7 @@ import { ownDaysOf } from "../../../apps/mobile/src/data/answers/knownWeeks";
 import { profileResource } from "../../../apps/mobile/src/data/answers/profile";
 import { statsResource } from "../../../apps/mobile/src/data/answers/stats";
 import { weekResource } from "../../../apps/mobile/src/data/answers/week";
+import { announceNews } from "../../../apps/mobile/src/data/queue/announceNews";
 import { keepInSync } from "../../../apps/mobile/src/data/session/keepInSync";
 import { createSession } from "../../../apps/mobile/src/data/session/session";
 import { signIn } from "../../../apps/mobile/src/data/writes/account";
@@ -45,8 +46,11 @@ export function createPhone(world: World, { skewMs = 0, disk = createDisk(), loc
     network,
     /** How far its clock is ahead. */
     skewMs,
-    /** The reasons that were shown to her as toasts. */
+    /** The headlines of the refusals and corrections that were shown as toasts. */
     toasts: [],
+    /** The same toasts, each with all its lines. */
+    toastTexts: [],
+    isInForeground: true,
     onWorkspace: (_workspace) => {},
 
     get session() {
@@ -81,7 +85,8 @@ export function createPhone(world: World, { skewMs = 0, disk = createDisk(), loc
     async wake() {
       const { status, account } = phone.state;
       if (status === "withoutCompany") phone.session.checkAccount(account).catch(() => {});
-      app.onWake?.();
+      phone.isInForeground = true;
+      for (const listener of app.wakeListeners) listener();
       await idle();
     },
 
@@ -102,9 +107,9 @@ export function createPhone(world: World, { skewMs = 0, disk = createDisk(), loc
     signOut: () => phone.session.signOut(phone.state.account),
 
     /** "Mark complete" and "Confirm". Resolves when the toast would show. */
-    async complete(task, note = "") {
+    async complete(task, note = "", repeats?) {
       const { workspace } = phone;
-      const action = await workspace.complete(task, note);
+      const action = await workspace.complete(task, note, repeats);
       workspace.sendQueue();
       return action;
     },
@@ -124,20 +129,32 @@ export function createPhone(world: World, { skewMs = 0, disk = createDisk(), loc
       deviceNow: () => world.time.now() + phone.skewMs,
       newId: world.newId,
     });
-    const run = { session, isAlive: true };
+    const run = { session, isAlive: true, wakeListeners: new Set() };
 
     const onWake = (listener) => {
-      run.onWake = listener;
-      return () => Object.assign(run, { onWake: null });
+      run.wakeListeners.add(listener);
+      return () => run.wakeListeners.delete(listener);
     };
     // As useSessionSync does.
     session.state.subscribe(({ workspace }, before) => {
       if (!run.isAlive || workspace === before.workspace) return;
       run.stopSync?.();
       if (!workspace) return;
-      workspace.lastRefusal.subscribe(({ message }) => phone.toasts.push(message));
       phone.onWorkspace(workspace);
-      run.stopSync = keepInSync(workspace, session.http, [onWake]);
+      const stopSending = keepInSync(workspace, session.http, [onWake]);
+      const stopAnnouncing = announceNews({
+        ...workspace,
+        isInForeground: () => phone.isInForeground,
+        onForeground: onWake,
+        showToast(message, detail) {
+          phone.toasts.push(message);
+          phone.toastTexts.push(`${message}\n${detail}`);
+        },
+      });
+      run.stopSync = () => {
+        stopSending();
+        stopAnnouncing();
+      };
     });
     return run;
   }

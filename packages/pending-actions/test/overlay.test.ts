@@ -2,8 +2,8 @@ import { addDays, DAY_MS, toInstant } from "@shiftpoints/rules";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { layOverDays } from "..";
-import { NOW, taskOf } from "./samples";
+import { layOverDays, layOverProfile } from "..";
+import { dayOf, NOW, openQueue, taskOf } from "./samples";
 
 const DATES = [-1, 0, 1].map((days) => addDays("2027-01-06", days));
 const IDS = ["a", "b", "c", "d", "e", "f"];
@@ -58,4 +58,36 @@ test("a refused action changes nothing", () => {
     const refused = waiting.map((action) => ({ ...action, refusal: { kind: "changed" } }));
     expect(layOver(held, refused)).toEqual(layOver(held, []));
   });
+});
+
+test.each([{ title: "Another job" }, { description: "Also the balcony" }])(
+  "a completion is not shown on a task that now has %o",
+  async (change) => {
+    const action = await openQueue().complete(taskOf("t"));
+    const statusOf = (task) => layOver([dayOf([task])], [action])[0].tasks[0].status;
+
+    expect(statusOf(taskOf("t", { points: 5 }))).toBe("completed");
+    expect(statusOf(taskOf("t", change))).toBe("assigned");
+  },
+);
+
+test("Profile counts a waiting completion once, whether or not its answer already holds it", async () => {
+  const action = await openQueue().complete(taskOf("t"));
+  const shown = layOver([dayOf([taskOf("t")])], [action]);
+  const done = taskOf("t", { completedAt: action.completedAt });
+  const before = { revision: 1, totalPoints: 100, dayPoints: [], recentTasks: [] };
+  // The server took the completion, but its answer was lost.
+  const after = {
+    revision: 2,
+    totalPoints: 130,
+    dayPoints: [{ date: "2027-01-06", points: 30 }],
+    recentTasks: [done],
+  };
+
+  for (const profile of [before, after]) {
+    expect(layOverProfile({ ...profile, detailFrom: "2026-12-21" }, shown)).toMatchObject({
+      totalPoints: 130,
+      recentTasks: [{ id: "t" }],
+    });
+  }
 });

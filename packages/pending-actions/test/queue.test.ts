@@ -1,79 +1,74 @@
 import { HOUR_MS, toInstant } from "@shiftpoints/rules";
 import { expect, test } from "vitest";
 
-import { createDrain, createQueue } from "..";
-import { NOW, taskOf } from "./samples";
+import { seenIn } from "..";
+import { NOW, openQueue, taskOf } from "./samples";
 import firstRelease from "./storedQueue.v1.json";
+import secondForm from "./storedQueue.v2.json";
 
-function openQueue(stored = {}) {
-  const items = new Map<string, string>(Object.entries(stored));
-  const clock = { now: NOW };
-  let ids = 0;
-  const queue = createQueue({
-    storage: {
-      getItem: async (key) => items.get(key) ?? null,
-      setItem: async (key, value) => void items.set(key, value),
-      removeItem: async (key) => void items.delete(key),
-      getAllKeys: async () => [...items.keys()],
-    },
-    prefix: "shiftpoints.queue.ana.",
-    now: () => clock.now,
-    newId: () => `new${++ids}`,
-    onChange() {},
-  });
+const gistOf = ({ id, taskId, note, completedAt }) => [id, taskId, note, completedAt];
 
-  async function sendAll() {
-    const sent = [];
-    await createDrain({
-      queue,
-      async send({ id, taskId, note, completedAt }) {
-        sent.push([id, taskId, note, completedAt]);
-        return { outcome: "done" };
-      },
-      now: () => clock.now,
-      alone: (work) => work(),
-      isOpen: () => true,
-      onRefused() {},
-    })();
-    return sent;
-  }
-  return { queue, items, clock, sendAll };
-}
-
-// Phones hold queues in this form. Add a file for each new form, and never edit an old one.
+// Phones hold queues in these forms. Add a file for each new form, and never edit an old one.
 test("a queue stored by the first release is opened and sent", async () => {
-  const { queue, sendAll } = openQueue(firstRelease);
+  const { queue, send } = openQueue(firstRelease);
+  const sent = await send();
 
-  expect(await sendAll()).toEqual([
+  expect(sent.map(gistOf)).toEqual([
     ["a1", "t1", null, "2027-01-06T09:00:00.000Z"],
     ["a2", "t2", "水龙头漏水 🚰", "2027-01-06T09:10:00.000Z"],
   ]);
+  expect(sent[1]).toMatchObject({ kind: "completion", tries: 2, lastError: "noConnection" });
+  expect(seenIn(sent[0])).toEqual({ date: "2027-01-06", title: "Room 101" });
   expect(queue.list()).toMatchObject([
-    { title: "Room 103", note: "Lamp broken", refusal: { kind: "changed" } },
+    { title: "Room 103", note: "Lamp broken", refusal: { kind: "changed" }, wasAnnounced: true },
   ]);
+});
+
+test.each([
+  ["This task is not due yet.", { kind: "notDue" }],
+  ["This task was missed. Your manager can reopen it.", { kind: "missed" }],
+  ["Note is too long", { kind: "other", serverMessage: "Note is too long" }],
+])("the first release's refusal “%s” keeps its meaning", async (message, refusal) => {
+  const key = "shiftpoints.queue.ana.a3";
+  const stored = { ...JSON.parse(firstRelease[key]), refusal: { kind: "refused", message } };
+  const { queue } = openQueue({ [key]: JSON.stringify(stored) });
+  await queue.load();
+
+  expect(queue.list()[0].refusal).toEqual(refusal);
+});
+
+test("a queue stored as version 2 opens whole", async () => {
+  const { queue } = openQueue(secondForm);
+  await queue.load();
+
+  expect(queue.list()).toEqual(Object.values(secondForm).map((json) => JSON.parse(json)));
 });
 
 test("what cannot be read is left in storage and holds up nothing", async () => {
   const unreadable = {
-    "shiftpoints.queue.ana.later": '{"version":2}',
+    "shiftpoints.queue.ana.later": '{"version":3}',
+    "shiftpoints.queue.ana.kind": secondForm["shiftpoints.queue.ana.b1"].replace(
+      '"completion"',
+      '"new"',
+    ),
     "shiftpoints.queue.ana.torn": '{"version":1,"id',
     "shiftpoints.queue.ben.a1": firstRelease["shiftpoints.queue.ana.a1"],
   };
-  const { queue, items, sendAll } = openQueue(unreadable);
-  await queue.add(taskOf("t"), null, "UTC");
+  const { complete, items, send } = openQueue(unreadable);
+  await complete(taskOf("t"));
 
-  expect(await sendAll()).toHaveLength(1);
+  expect(await send()).toHaveLength(1);
   expect(Object.fromEntries(items)).toEqual(unreadable);
 });
 
 test("a double tap is one action, and a tap after a reopening is another", async () => {
-  const { queue } = openQueue();
-  const taps = await Promise.all([1, 2].map(() => queue.add(taskOf("t"), "Done", "UTC")));
+  const { queue, complete } = openQueue();
+  const taps = await Promise.all([1, 2].map(() => complete(taskOf("t"), "Done")));
   expect(taps[1]).toBe(taps[0]);
 
   // The phone's clock is a second behind the server's.
   const reopenedAt = toInstant(NOW + 1000);
-  await queue.add(taskOf("t", { reopenedAt }), "Again", "UTC");
+  await complete(taskOf("t", { reopenedAt }), "Again");
   expect(queue.list()).toMatchObject([
     { note: "Done" },
     { note: "Again", completedAt: reopenedAt },
@@ -81,11 +76,40 @@ test("a double tap is one action, and a tap after a reopening is another", async
 });
 
 test("an action has the time of its tap, however long storage keeps it waiting", async () => {
-  const { queue, clock } = openQueue();
+  const { queue, clock, complete } = openQueue();
   const loading = queue.load();
-  const adding = queue.add(taskOf("t"), null, "UTC");
+  const adding = complete(taskOf("t"));
   clock.now += 12 * HOUR_MS;
   await loading;
 
   expect((await adding).completedAt).toBe(toInstant(NOW));
+});
+
+test("actions keep the order in which they were made, though the clock is put back", async () => {
+  const { clock, complete, send } = openQueue();
+  await complete(taskOf("first"));
+  clock.now -= HOUR_MS;
+  await complete(taskOf("second"));
+
+  expect((await send()).map(({ taskId }) => taskId)).toEqual(["first", "second"]);
+});
+
+test("a refusal goes once its task is done again, also if it comes after that", async () => {
+  const { queue, items, complete } = openQueue();
+  const refusal = { kind: "changed" };
+  await queue.update((await complete(taskOf("early"))).id, { refusal });
+  const late = await complete(taskOf("late"));
+  for (const id of ["early", "late"]) await complete(taskOf(id, { title: "Rewritten" }));
+  await queue.update(late.id, { refusal });
+
+  expect(queue.list()).toMatchObject([{ title: "Rewritten" }, { title: "Rewritten" }]);
+  expect(items.size).toBe(2);
+});
+
+test("an update does not bring back what was dismissed", async () => {
+  const { queue, items, complete } = openQueue();
+  const { id } = await complete(taskOf("t"));
+  await Promise.all([queue.remove(id), queue.update(id, { wasAnnounced: true })]);
+
+  expect([queue.list(), items.size]).toEqual([[], 0]);
 });

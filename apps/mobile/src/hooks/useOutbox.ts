@@ -1,31 +1,93 @@
-import { isWaiting, type PendingAction } from "@shiftpoints/pending-actions";
+import { taskIdSchema } from "@shiftpoints/contract";
+import { isWaiting, lastDateToSend, type PendingAction } from "@shiftpoints/pending-actions";
+import { compareText, dateAt, presentAt, taskState } from "@shiftpoints/rules";
 import { useStore } from "zustand";
 import { createStore } from "zustand/vanilla";
 
+import { currentDaysOf } from "../data/answers/knownWeeks";
+import type { Draft } from "../data/cache/drafts";
 import { session } from "../data/session/appSession";
 import { isHeldUp } from "../data/session/keepInSync";
+import { shortDate } from "../strings/format";
 import { useSignedIn } from "./SessionContext";
 
 // Without a company nothing is being sent, so whatever waits is held up.
 const endOfTime = createStore(() => Number.POSITIVE_INFINITY);
+const noWeeks = createStore(() => ({}));
+
+function useShownTime() {
+  const state = useSignedIn();
+  return state.status === "atWork" ? state.workspace.shownTime : endOfTime;
+}
 
 /** How many of these completions have not gone out within a moment. */
 export function useHeldUpCount(actions: readonly PendingAction[]): number {
-  const state = useSignedIn();
-  const time = state.status === "atWork" ? state.workspace.shownTime : endOfTime;
-  return useStore(time, (now) => actions.filter((action) => isHeldUp(action, now)).length);
+  return useStore(useShownTime(), (now) => actions.filter((each) => isHeldUp(each, now)).length);
 }
 
 export function useOutbox() {
   const actions = useStore(useSignedIn().account.actions);
   return {
     waiting: actions.filter(isWaiting),
-    refused: actions.filter((action) => !isWaiting(action)),
+    refused: actions.filter((action) => action.refusal),
+    corrected: actions.filter((action) => action.correction && !action.refusal),
   };
 }
 
-export function useOutboxCounts() {
-  const { waiting, refused } = useOutbox();
-  const isOffline = useStore(session.http.connection, (connection) => connection.isOffline);
-  return { isOffline, heldUp: useHeldUpCount(waiting), refused: refused.length };
+const typedOnly = (drafts: Record<string, Draft>) =>
+  Object.entries(drafts).flatMap(([taskId, draft]) =>
+    draft.text.trim() ? { taskId: taskIdSchema.parse(taskId), ...draft } : [],
+  );
+
+export const useDrafts = () => typedOnly(useStore(useSignedIn().account.drafts.byTask));
+
+/** How many half-typed notes are on tasks that can no longer be completed. */
+function useStrandedDraftCount(): number {
+  const state = useSignedIn();
+  const workspace = state.status === "atWork" ? state.workspace : undefined;
+  const weeks = useStore(workspace?.weeks ?? noWeeks);
+  // Only the ids, so that typing does not draw the bar again.
+  const taskIds = useStore(state.account.drafts.byTask, (drafts) =>
+    typedOnly(drafts)
+      .map(({ taskId }) => taskId)
+      .join(),
+  );
+
+  return useStore(useShownTime(), (now) => {
+    if (!taskIds) return 0;
+    if (!workspace) return taskIds.split(",").length;
+    const present = presentAt(now, workspace.zone);
+    const days = currentDaysOf(weeks, present.today);
+    // Just after signing in nothing is known yet.
+    if (days.length === 0) return 0;
+    const open = days
+      .flatMap((day) => day.tasks)
+      .filter((task) => taskState(task, present) === "open");
+    return taskIds.split(",").filter((id) => !open.some((task) => task.id === id)).length;
+  });
+}
+
+/** For work that has waited for days: the first date, still ahead, by which some must be sent. */
+export function useSendByDate(waiting: readonly PendingAction[]): string | undefined {
+  return useStore(useShownTime(), () => {
+    const now = session.now();
+    const limits = waiting.flatMap((action) => {
+      const [date, today] = [lastDateToSend(action, now), dateAt(now, action.timeZone)];
+      return date && date >= today ? { date, today } : [];
+    });
+    const [first] = limits.sort((a, b) => compareText(a.date, b.date));
+    return first && shortDate(first.date, first.today);
+  });
+}
+
+export function useOutboxSummary() {
+  const { waiting, refused, corrected } = useOutbox();
+  return {
+    isOffline: useStore(session.http.connection, (connection) => connection.isOffline),
+    heldUp: useHeldUpCount(waiting),
+    sendBy: useSendByDate(waiting),
+    refused: refused.length,
+    corrected: corrected.length,
+    strandedDrafts: useStrandedDraftCount(),
+  };
 }

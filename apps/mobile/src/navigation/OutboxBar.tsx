@@ -3,27 +3,33 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import Info from "lucide-react-native/icons/info";
 import { Pressable, View } from "react-native";
 
 import { Icon } from "../components/common/Icon";
 import { Text } from "../components/common/Text";
 import { useSession } from "../hooks/SessionContext";
-import { useOutboxCounts } from "../hooks/useOutbox";
+import { useOutboxSummary } from "../hooks/useOutbox";
 import { dotted } from "../strings/format";
 import { t } from "../strings/i18n";
 import { CONTENT_WIDTH } from "../theme/theme";
 
 function Bar() {
   const navigation = useNavigation();
-  const { isOffline, heldUp, refused } = useOutboxCounts();
+  const { isOffline, heldUp, sendBy, refused, corrected, strandedDrafts } = useOutboxSummary();
   const summary = dotted(
     isOffline && t("outbox.offline"),
     heldUp > 0 && t("outbox.waiting", { count: heldUp }),
+    sendBy && t("outbox.sendBy", { date: sendBy }),
     refused > 0 && t("outbox.notAccepted", { count: refused }),
+    corrected > 0 && t("outbox.corrected", { count: corrected }),
+    strandedDrafts > 0 && t("outbox.strandedNotes", { count: strandedDrafts }),
   );
   if (!summary) return null;
 
-  const sendingGlyph = isOffline ? CloudOff : CloudUpload;
+  const isUrgent = refused > 0 || sendBy !== undefined;
+  const onlineGlyph = heldUp > 0 ? CloudUpload : Info;
+  const calmGlyph = isOffline ? CloudOff : onlineGlyph;
   return (
     <View className={`${CONTENT_WIDTH} px-4 pb-2`}>
       <Pressable
@@ -32,10 +38,7 @@ function Bar() {
         onPress={() => navigation.navigate("Outbox")}
         className="min-h-12 flex-row items-center gap-2 rounded-xl bg-line px-3 py-1 active:opacity-70"
       >
-        <Icon
-          glyph={refused > 0 ? CircleAlert : sendingGlyph}
-          color={refused > 0 ? "danger" : "muted"}
-        />
+        <Icon glyph={isUrgent ? CircleAlert : calmGlyph} color={isUrgent ? "danger" : "muted"} />
         <Text variant="label" className="flex-1">
           {summary}
         </Text>

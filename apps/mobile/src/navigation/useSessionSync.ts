@@ -2,10 +2,11 @@ import { MINUTE_MS } from "@shiftpoints/rules";
 import { useEffect } from "react";
 
 import { hideToast, showToast } from "../components/common/Toast";
+import { announceNews } from "../data/queue/announceNews";
 import { session } from "../data/session/appSession";
 import { keepInSync } from "../data/session/keepInSync";
 import type { SessionState } from "../data/session/session";
-import { onForeground } from "../device/foreground";
+import { isInForeground, onForeground } from "../device/foreground";
 import { onNetworkChange } from "../device/network";
 import { t } from "../strings/i18n";
 
@@ -22,9 +23,7 @@ export function useSessionSync(state: SessionState) {
 
   useEffect(() => {
     if (!workspace) return;
-    const stop = workspace.lastRefusal.subscribe(
-      (refusal) => refusal && showToast(refusal.message),
-    );
+    const stop = announceNews({ ...workspace, isInForeground, onForeground, showToast });
     return () => {
       stop();
       // Nothing of hers stays on the screen for the next person.

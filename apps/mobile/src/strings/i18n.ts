@@ -1,8 +1,9 @@
 import i18next from "i18next";
 
 import { account } from "./en/account";
-import { calendar, common, errors, outbox, refresh } from "./en/common";
+import { calendar, common, errors, refresh } from "./en/common";
 import { notifications } from "./en/notifications";
+import { outbox } from "./en/outbox";
 import { performance } from "./en/performance";
 import { profile } from "./en/profile";
 import { team } from "./en/team";

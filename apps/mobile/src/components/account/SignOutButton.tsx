@@ -1,6 +1,6 @@
 import { session } from "../../data/session/appSession";
 import { useSignedIn } from "../../hooks/SessionContext";
-import { useOutbox } from "../../hooks/useOutbox";
+import { useDrafts, useOutbox, useSendByDate } from "../../hooks/useOutbox";
 import { useWrite } from "../../hooks/useWrite";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
@@ -9,11 +9,22 @@ import { confirm } from "../common/ConfirmSheet";
 
 export function SignOutButton() {
   const { account } = useSignedIn();
-  const count = useOutbox().waiting.length;
+  const { waiting } = useOutbox();
+  const sendBy = useSendByDate(waiting);
+  const drafts = useDrafts();
   const { run, error } = useWrite();
 
   async function signOut() {
-    const message = count > 0 ? t("account.signOutWarning", { count }) : undefined;
+    const titles = drafts.map(({ title }) =>
+      title === null ? t("outbox.someTask") : t("outbox.aboutTask", { title }),
+    );
+    const warnings = [
+      waiting.length > 0 && t("account.signOutWarning", { count: waiting.length }),
+      sendBy && t("outbox.lastDateAtSignOut", { date: sendBy }),
+      drafts.length > 0 &&
+        t("outbox.draftsAtSignOut", { count: drafts.length, titles: titles.join(", ") }),
+    ];
+    const message = warnings.filter(Boolean).join("\n\n");
     if (await confirm({ title: t("account.signOutQuestion"), message })) {
       await run(() => session.signOut(account));
     }

@@ -10,11 +10,11 @@ import { useAnnouncement } from "./useAnnouncement";
 const SHOWN_MS = 4000;
 const ABOVE_TABS_AND_FOOTER = 140;
 
-const useToast = create<{ id: number; message?: string }>(() => ({ id: 0 }));
+const useToast = create<{ id: number; message?: string; detail?: string }>(() => ({ id: 0 }));
 
 /** Shows a message for four seconds, in place of the one before. */
-export const showToast = (message: string) =>
-  useToast.setState(({ id }) => ({ id: id + 1, message }));
+export const showToast = (message: string, detail?: string) =>
+  useToast.setState(({ id }) => ({ id: id + 1, message, detail }));
 
 export const hideToast = () => useToast.setState({ message: undefined });
 
@@ -39,6 +39,11 @@ export function ToastHost() {
         <SlideUp key={toast.id}>
           <View className="max-w-content rounded-card bg-ink px-4 py-3">
             <Text tone="inverse">{toast.message}</Text>
+            {toast.detail ? (
+              <Text variant="small" tone="inverse">
+                {toast.detail}
+              </Text>
+            ) : null}
           </View>
         </SlideUp>
       ) : null}

@@ -14,10 +14,11 @@ import { Screen } from "../common/Screen";
 import { Text } from "../common/Text";
 import { TextField } from "../common/TextField";
 import { NotLoaded } from "../refresh/NotLoaded";
+import { RefusedWork } from "./RefusedWork";
 import { TaskOutcome } from "./TaskOutcome";
 import { TaskSummary } from "./TaskSummary";
 import type { NoteDraft } from "./useNoteDraft";
-import { type TaskInDay, useShownTask, useTaskDetail, useTaskScreen } from "./useTaskScreen";
+import { type FoundTask, useShownTask, useTaskDetail, useTaskScreen } from "./useTaskScreen";
 
 /** A note that can no longer be sent can still be read and copied. */
 function StrandedNote({ draft }: { draft: NoteDraft }) {
@@ -30,7 +31,7 @@ function StrandedNote({ draft }: { draft: NoteDraft }) {
   );
 }
 
-function TaskDetail(props: TaskInDay) {
+function TaskDetail(props: FoundTask) {
   const { task, draft } = props;
   const { today, state, canComplete, canCompleteLater, isManager, completion } =
     useTaskDetail(props);
@@ -54,6 +55,7 @@ function TaskDetail(props: TaskInDay) {
     <Screen title={t("task.title")} footer={footer}>
       <TaskSummary task={task} />
       <TaskOutcome task={task} state={state} />
+      <RefusedWork taskId={task.id} canComplete={canComplete} />
       {canComplete ? (
         <TextField
           label={t("task.note")}
@@ -61,11 +63,11 @@ function TaskDetail(props: TaskInDay) {
           multiline
           limit={LIMITS.note.max}
           value={draft.text}
-          onChangeText={draft.change}
+          onChangeText={(typed) => draft.change(task, typed)}
           error={completion.noteError}
         />
       ) : (
-        !task.unsent && <StrandedNote draft={draft} />
+        draft.text !== task.note && <StrandedNote draft={draft} />
       )}
       {isManager && <ManagerActions task={task} />}
     </Screen>
@@ -73,8 +75,8 @@ function TaskDetail(props: TaskInDay) {
 }
 
 function TaskInWeek({ id, home, draft }: { id: TaskId; home: WeekAddress; draft: NoteDraft }) {
-  const shown = useShownTask(id, home);
-  return shown && <TaskDetail {...shown} draft={draft} />;
+  const task = useShownTask(id, home);
+  return task && <TaskDetail task={task} draft={draft} />;
 }
 
 function TaskById({ id }: { id: TaskId }) {

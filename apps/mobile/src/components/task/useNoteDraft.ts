@@ -1,23 +1,17 @@
-import type { TaskId } from "@shiftpoints/contract";
-import { useEffect, useState } from "react";
+import type { Task, TaskId } from "@shiftpoints/contract";
+import { useStore } from "zustand";
 
+import { noteToOffer } from "../../data/queue/completeTask";
 import { useSignedIn } from "../../hooks/SessionContext";
 
-/** The note being typed for a task. Every change is stored, so it survives a restart. */
+/** The text of a task's note field. Every change is stored, so it survives a restart. */
 export function useNoteDraft(taskId: TaskId) {
-  const { drafts } = useSignedIn().account;
-  const [text, setText] = useState<string>();
-
-  useEffect(() => {
-    drafts.read(taskId).then((stored) => stored && setText((typed) => typed ?? stored));
-  }, [drafts, taskId]);
-
+  const { account } = useSignedIn();
+  useStore(account.actions);
+  const text = useStore(account.drafts.byTask, () => noteToOffer(account, taskId));
   return {
-    text: text ?? "",
-    change(typed: string) {
-      setText(typed);
-      drafts.write(taskId, typed);
-    },
+    text,
+    change: ({ title }: Task, typed: string) => account.drafts.write(taskId, typed, title),
   };
 }
 

@@ -1,5 +1,5 @@
 import type { Day } from "@shiftpoints/contract";
-import { isWaiting, type Queue } from "@shiftpoints/pending-actions";
+import { type DrainOptions, isWaiting, type Queue } from "@shiftpoints/pending-actions";
 import { addDays, type LocalDate } from "@shiftpoints/rules";
 
 import type { Answers } from "./answers";
@@ -12,7 +12,7 @@ import { weekResource } from "./week";
 type RefresherParts = {
   answers: Answers;
   queue: Queue;
-  drain: (options?: { urge: boolean }) => Promise<void>;
+  drain: (options?: DrainOptions) => Promise<void>;
   today: () => LocalDate;
   ownDays: () => Day[];
   checkAccount: () => Promise<unknown>;
@@ -78,7 +78,7 @@ export function createRefresher(parts: RefresherParts) {
   }
 
   /** Sends the queue, and then fetches what the server's answers have put out of date. */
-  async function sendQueue(options?: { urge: boolean }) {
+  async function sendQueue(options?: DrainOptions) {
     const waitingIds = () => queue.list().flatMap((each) => (isWaiting(each) ? each.id : []));
     const settled = new Set(waitingIds());
     await drain(options).catch(() => undefined);

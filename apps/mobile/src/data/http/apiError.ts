@@ -1,4 +1,4 @@
-import type { ErrorBody } from "@shiftpoints/contract";
+import type { ErrorBody, TaskRefusal } from "@shiftpoints/contract";
 
 import { t } from "../../strings/i18n";
 
@@ -7,19 +7,26 @@ export class ApiRefusal extends Error {
   readonly status: number;
   readonly code: string;
   readonly fields: Record<string, string>;
+  readonly reason: TaskRefusal["reason"];
+  readonly task: TaskRefusal["task"];
 
   constructor(status: number, { error }: ErrorBody) {
     super(error.message);
     this.status = status;
     this.code = error.code;
     this.fields = error.fields ?? {};
+    this.reason = error.reason;
+    this.task = error.task;
   }
 }
 
 /** No answer from our server. A login page on hotel Wi-Fi is no answer either. */
 export class Unreachable extends Error {
-  constructor(why: "noConnection" | "timeout" | "foreignAnswer" | "keychain") {
+  readonly why: "noConnection" | "timeout" | "foreignAnswer" | "keychain";
+
+  constructor(why: Unreachable["why"]) {
     super(t(`errors.${why}`));
+    this.why = why;
   }
 }
 

@@ -7,12 +7,10 @@ import { createDrafts } from "../cache/drafts";
 import { storageKeys } from "../cache/storageKeys";
 import { isRefusal, Unreachable } from "../http/apiError";
 import type { Http, Send } from "../http/http";
-import type { ServerClock } from "../http/serverClock";
 
 type AccountParts = {
   ports: Ports;
   http: Http;
-  clock: ServerClock;
   userId: UserId;
   /** Known at sign-in; otherwise read when first needed. */
   token?: string;
@@ -22,7 +20,7 @@ type AccountParts = {
 };
 
 /** One signed-in user: her way to the server, her queue and her drafts. */
-export function openAccount({ ports, http, clock, userId, ...parts }: AccountParts) {
+export function openAccount({ ports, http, userId, ...parts }: AccountParts) {
   let { token } = parts;
   let isOpen = true;
   const actions = createStore<readonly PendingAction[]>(() => []);
@@ -56,8 +54,6 @@ export function openAccount({ ports, http, clock, userId, ...parts }: AccountPar
     queue: createQueue({
       storage: ports.storage,
       prefix: storageKeys.queue(userId),
-      now: clock.now,
-      newId: ports.newId,
       onChange: (list) => actions.setState(list, true),
     }),
     isOpen: () => isOpen,

@@ -59,10 +59,11 @@ export function keepInSync(workspace: Workspace, { connection }: Http, wakers: S
     ...wakers.map((subscribe) => subscribe(wake)),
     account.actions.subscribe(scheduleTick),
     connection.subscribe((current, before) => {
-      if (current.comebacks > before.comebacks) {
-        workspace.sendQueue({ urge: true });
-        workspace.catchUp();
+      const outageEnded = current.comebacks > before.comebacks;
+      if (before.isOffline && !current.isOffline) {
+        workspace.sendQueue({ serverAnswered: true, outageEnded });
       }
+      if (outageEnded) workspace.catchUp();
       // Every answer carries the server's time, which may show that our clock was off.
       if (Math.abs(workspace.now() - shownTime.getState()) > MINUTE_MS && showTime()) {
         workspace.catchUp();

@@ -46,7 +46,6 @@ export function createSession(ports: Ports) {
     const account: Account = openAccount({
       ports,
       http,
-      clock,
       userId: user.id,
       token,
       readToken: () => stored.readToken(user.id),
@@ -163,6 +162,8 @@ export function createSession(ports: Ports) {
         if (key === storageKeys.session) await followStorage();
         else if (account && key.startsWith(storageKeys.queue(account.userId))) {
           await account.queue.load();
+        } else if (account && key.startsWith(storageKeys.drafts(account.userId))) {
+          await account.drafts.load();
         } else if (workspace && key.startsWith(workspace.cachePrefix)) {
           await workspace.answers.reread(key.slice(workspace.cachePrefix.length));
         }

@@ -40,7 +40,7 @@ export function createSessionState(openWorkspace: OpenWorkspace) {
     if (!isSameAccount) {
       before.account?.close();
       // Every drain loads the queue again, so a read that fails here loses nothing.
-      await account.queue.load().catch(() => undefined);
+      await Promise.allSettled([account.queue.load(), account.drafts.load()]);
     }
 
     if (!membership || !company) {

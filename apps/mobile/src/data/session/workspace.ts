@@ -1,5 +1,5 @@
-import { type Company, noteField, type Task } from "@shiftpoints/contract";
-import { createDrain, type Refusal } from "@shiftpoints/pending-actions";
+import type { Company } from "@shiftpoints/contract";
+import { createDrain } from "@shiftpoints/pending-actions";
 import { addDays, dateAt, daysBetween, PERIODS, weekStartOf } from "@shiftpoints/rules";
 import * as z from "zod";
 import { createStore } from "zustand/vanilla";
@@ -8,7 +8,6 @@ import type { Ports } from "../../device/ports";
 import { createAnswers } from "../answers/answers";
 import { ownDaysOf, trackWeeks, weeksOf } from "../answers/knownWeeks";
 import { createRefresher } from "../answers/refresher";
-import { sendCompletion } from "../answers/sendCompletion";
 import { weekAddressOf, weekResource } from "../answers/week";
 import { createAnswerCache } from "../cache/answerCache";
 import { createKeptValue } from "../cache/keptValue";
@@ -16,6 +15,8 @@ import { storageKeys } from "../cache/storageKeys";
 import { isRefusal, Unreachable } from "../http/apiError";
 import type { Send } from "../http/http";
 import type { ServerClock } from "../http/serverClock";
+import { createCompleter } from "../queue/completeTask";
+import { sendCompletion } from "../queue/sendCompletion";
 import type { Account } from "./account";
 
 type WorkspaceParts = {
@@ -71,7 +72,6 @@ export function openWorkspace(parts: WorkspaceParts) {
   const ownWeeks = () => weeksOf(known.weeks.getState());
   const ownDays = () => ownDaysOf(known.weeks.getState());
   const chosenPeriod = createKeptValue(cache, "period", z.enum(PERIODS), "week");
-  const lastRefusal = createStore<Refusal | null>(() => null);
 
   const refresher = createRefresher({
     answers,
@@ -83,9 +83,8 @@ export function openWorkspace(parts: WorkspaceParts) {
       queue,
       isOpen,
       now: clock.now,
-      send: (action) => sendCompletion({ send, answers, ownWeeks }, action),
+      send: (action) => sendCompletion({ send, answers, queue, ownWeeks }, action),
       alone: (work) => ports.exclusive(storageKeys.queue(account.userId), work),
-      onRefused: (refusal) => lastRefusal.setState(refusal, true),
     }),
   });
 
@@ -106,7 +105,7 @@ export function openWorkspace(parts: WorkspaceParts) {
     ...known,
     ...refresher,
     chosenPeriod,
-    lastRefusal,
+    complete: createCompleter({ ...account, ownDays, now: clock.now, newId: ports.newId, zone }),
     checkAccount,
     isOpen,
 
@@ -118,13 +117,6 @@ export function openWorkspace(parts: WorkspaceParts) {
 
     /** Reads the other weeks that can hold a completion which Performance or Profile lacks. */
     restoreRecentWeeks: () => restoreWeeks([-14, -7, 7].map((days) => addDays(today(), days))),
-
-    /** The one way to complete a task, online or not. Resolves once the work is in storage. */
-    async complete(task: Task, typedNote: string) {
-      const action = await queue.add(task, noteField.parse(typedNote), zone);
-      account.drafts.write(task.id, "");
-      return action;
-    },
 
     close() {
       isClosed = true;

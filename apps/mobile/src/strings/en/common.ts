@@ -67,26 +67,3 @@ export const refresh = {
   notLoaded: "Couldn't load this",
   notDownloaded: "This hasn't been downloaded yet.",
 } as const;
-
-export const outbox = {
-  title: "Unsent work",
-  offline: "Offline",
-  waiting: "{{count}} waiting",
-  notAccepted: "{{count}} not accepted",
-  open: "{{summary}}. Open unsent work",
-  waitingToSend: "Waiting to send",
-  waitingHint: "Saved on this phone. It is sent as soon as the server can be reached.",
-  waitingForCompany: "Saved on this phone. It is sent when you are in the company again.",
-  refusedTitle: "Not accepted",
-  completedAt: "Completed {{when}}",
-  lastError: "Last try: {{cause}}",
-  nextTry: "Next try at {{time}}",
-  sendNow: "Send now",
-  dismiss: "Dismiss",
-  dismissQuestion: "Dismiss “{{title}}”?",
-  dismissWarning: "Your note on it will be deleted from this phone.",
-  empty: "Nothing is waiting",
-  emptyHint: "Tasks that you complete without signal wait here until they are sent.",
-  changedByManager: "Task changed by your manager.",
-  outdone: "This task was already completed, so this note was not saved with it.",
-} as const;

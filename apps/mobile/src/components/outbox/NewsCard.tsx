@@ -1,0 +1,87 @@
+import { type PendingAction, seenIn } from "@shiftpoints/pending-actions";
+import { changedSinceSeen } from "@shiftpoints/rules";
+import { View } from "react-native";
+
+import { currentNews } from "../../data/queue/currentNews";
+import { useSignedIn, useWorkspace } from "../../hooks/SessionContext";
+import { useOwnDays } from "../../hooks/useDays";
+import { describeNews } from "../../strings/describeNews";
+import { t } from "../../strings/i18n";
+import { Button } from "../common/Button";
+import { Text } from "../common/Text";
+import { useCompletion } from "../common/useCompletion";
+import { completedWhen, todayFor, WorkCard } from "./WorkCard";
+
+type Props = { action: PendingAction };
+
+function NewsText({ action }: Props) {
+  const { headline, reasons } = describeNews(action, todayFor(action));
+  if (!headline) return null;
+  return (
+    <>
+      <Text variant="label" tone={action.refusal ? "danger" : "accent"} className="mt-1">
+        {headline}
+      </Text>
+      {reasons.length > 0 && <Text variant="small">{reasons.join(" ")}</Text>}
+    </>
+  );
+}
+
+/** "Complete again" says that the employee saw this wording, so it is shown whole. */
+function NewDescription({ action }: Props) {
+  const task = action.refusal?.kind === "changed" && action.refusal.task;
+  if (!task || !changedSinceSeen(task, seenIn(action)).includes("description")) return null;
+  return (
+    <View className="mt-1 rounded-xl bg-ground p-3">
+      <Text variant="tag" tone="muted">
+        {t("outbox.newDescription")}
+      </Text>
+      <Text variant="small">{task.description || t("outbox.noDescription")}</Text>
+    </View>
+  );
+}
+
+/** Why an action was refused or corrected, as its task now stands, and the way to redo it. */
+export function CurrentNews({
+  action: stored,
+  canOfferRepeat = true,
+}: Props & { canOfferRepeat?: boolean }) {
+  const { now } = useWorkspace();
+  const { completeAgain } = useCompletion();
+  const { action, repeatOn, isBonusEarnedSince } = currentNews(stored, useOwnDays(), now());
+  return (
+    <>
+      <NewsText action={action} />
+      {isBonusEarnedSince && (
+        <Text variant="small">{t("outbox.bonusEarnedSince", { bonus: stored.shownBonus })}</Text>
+      )}
+      <NewDescription action={action} />
+      {repeatOn && canOfferRepeat && (
+        <Button
+          label={t("outbox.completeAgain")}
+          onPress={() => completeAgain(repeatOn, stored)}
+          className="mt-2"
+        />
+      )}
+    </>
+  );
+}
+
+/** A completion that was refused, or that earned other points than its toast said. */
+export function NewsCard({ action }: Props) {
+  const { status, account } = useSignedIn();
+  const { id, title, refusal } = action;
+  const isTaskGone = refusal?.kind === "changed" && refusal.how === "takenAway";
+  return (
+    <WorkCard
+      title={title}
+      subtitle={completedWhen(action)}
+      // An accepted note is safe on the server.
+      note={refusal && action.note}
+      taskId={isTaskGone ? undefined : action.taskId}
+      onDismiss={() => account.queue.remove(id)}
+    >
+      {status === "atWork" ? <CurrentNews action={action} /> : <NewsText action={action} />}
+    </WorkCard>
+  );
+}

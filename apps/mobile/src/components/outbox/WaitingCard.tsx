@@ -1,0 +1,40 @@
+import { lastDateToSend, type PendingAction } from "@shiftpoints/pending-actions";
+import { timeAt } from "@shiftpoints/rules";
+
+import { session } from "../../data/session/appSession";
+import { useSignedIn } from "../../hooks/SessionContext";
+import { describeFailure } from "../../strings/describeNews";
+import { shortDate } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { Text } from "../common/Text";
+import { completedWhen, todayFor, WorkCard } from "./WorkCard";
+
+/** A completion that has not reached the server yet. */
+export function WaitingCard({ action }: { action: PendingAction }) {
+  const { status } = useSignedIn();
+  const { title, note, taskId, lastError, nextTryAt, timeZone } = action;
+  const today = todayFor(action);
+  const lastDate = lastDateToSend(action, session.now());
+
+  return (
+    <WorkCard title={title} subtitle={completedWhen(action)} note={note} taskId={taskId} isWaiting>
+      {lastDate ? (
+        <Text variant="label" tone="danger">
+          {t(lastDate >= today ? "outbox.lastDate" : "outbox.lastDatePassed", {
+            date: shortDate(lastDate, today),
+          })}
+        </Text>
+      ) : null}
+      {lastError ? (
+        <Text variant="small" tone="muted">
+          {t("outbox.lastError", { cause: describeFailure(lastError) })}
+        </Text>
+      ) : null}
+      {nextTryAt !== null && status === "atWork" && (
+        <Text variant="label" tone="accent">
+          {t("outbox.nextTry", { time: timeAt(nextTryAt, timeZone) })}
+        </Text>
+      )}
+    </WorkCard>
+  );
+}

@@ -1,0 +1,20 @@
+import type { TaskId } from "@shiftpoints/contract";
+
+import { useOutbox } from "../../hooks/useOutbox";
+import { t } from "../../strings/i18n";
+import { Card } from "../common/Card";
+import { Text } from "../common/Text";
+import { CurrentNews } from "../outbox/NewsCard";
+
+/** Says why a task that the employee completed is not completed. */
+export function RefusedWork({ taskId, canComplete }: { taskId: TaskId; canComplete: boolean }) {
+  const refused = useOutbox().refused.find((action) => action.taskId === taskId);
+  if (!refused) return null;
+  return (
+    <Card className="gap-1">
+      <Text variant="strong">{t("outbox.refusedTitle")}</Text>
+      {/* While "Mark complete" is there, a second button for the same job would only confuse. */}
+      <CurrentNews action={refused} canOfferRepeat={!canComplete} />
+    </Card>
+  );
+}

@@ -1,0 +1,119 @@
+import type { Day, Task } from "@shiftpoints/contract";
+import { type CompletionVerdict, type Instant, laterOf, toInstant } from "@shiftpoints/rules";
+
+import { isWaiting, type PendingAction, type Refusal } from "./action";
+import { foreseeVerdict, layOverDays } from "./overlay";
+
+/** "Confirm", with all that the phone knew at that moment. */
+export type Tap = {
+  id: string;
+  /** The task as the screen showed it. */
+  seen: Task;
+  /** Its day as the server last gave it. A refresh may have come while the question was open. */
+  day: Day | undefined;
+  note: string | null;
+  tappedAt: number;
+  zone: string;
+  /** A refused completion that this one sends again. */
+  repeats?: PendingAction;
+};
+
+/** The phone can tell that the server would refuse this tap, so nothing is queued. */
+export class RefusedOnTheSpot extends Error {
+  readonly refusal: Refusal;
+
+  constructor(refusal: Refusal) {
+    super(`Refused on the spot: ${refusal.kind}`);
+    this.refusal = refusal;
+  }
+}
+
+const REFUSALS: Record<Exclude<CompletionVerdict["outcome"], "completed">, Refusal> = {
+  already_completed: { kind: "outdone" },
+  rewritten: { kind: "changed", how: "rewritten" },
+  reopened: { kind: "changed", how: "reopened" },
+  task_not_due: { kind: "notDue" },
+  task_missed: { kind: "missed" },
+  too_late: { kind: "tooLate" },
+};
+
+function completionOf({ id, seen, note, zone }: Tap, completedAt: Instant): PendingAction {
+  return {
+    version: 2,
+    id,
+    taskId: seen.id,
+    position: 0,
+    note,
+    title: seen.title,
+    date: seen.date,
+    description: seen.description,
+    timeZone: zone,
+    tries: 0,
+    nextTryAt: null,
+    lastError: null,
+    refusal: null,
+    correction: null,
+    wasAnnounced: false,
+    kind: "completion",
+    completedAt,
+    dueThrough: seen.dueThrough,
+    shownPoints: null,
+    shownBonus: 0,
+  };
+}
+
+/** Work that is sent again keeps its own time, where its date stands and that time still counts. */
+function withOwnTime(tap: Tap, task: Task) {
+  const { repeats, tappedAt, zone } = tap;
+  if (repeats?.date !== task.date) return undefined;
+  const action = completionOf(tap, repeats.completedAt);
+  const verdict = foreseeVerdict(task, action, tappedAt, zone);
+  const isKept = verdict.outcome === "completed" && verdict.completedAt === repeats.completedAt;
+  return isKept ? action : undefined;
+}
+
+/**
+ * The action for a tap, with what its toast will say. A second tap gives the first one's action.
+ * Throws RefusedOnTheSpot.
+ */
+export function planCompletion(tap: Tap, held: readonly PendingAction[]): PendingAction {
+  const { seen, zone } = tap;
+  // The task showed as given or reopened, so the tap came after that, whatever the clock says.
+  const openSince = laterOf(seen.givenAt, seen.reopenedAt ?? seen.givenAt);
+  const tappedAt = laterOf(toInstant(tap.tappedAt), openSince);
+  const now = Date.parse(tappedAt);
+
+  const task = tap.day?.tasks.find(({ id }) => id === seen.id) ?? seen;
+  const earlier = held.find(
+    (action) =>
+      action.taskId === task.id &&
+      isWaiting(action) &&
+      foreseeVerdict(task, action, now, zone).outcome === "completed",
+  );
+  if (earlier) return earlier;
+
+  const action = withOwnTime(tap, task) ?? completionOf(tap, tappedAt);
+  const { outcome } = foreseeVerdict(task, action, now, zone);
+  if (outcome !== "completed") throw new RefusedOnTheSpot(REFUSALS[outcome]);
+
+  const bonusWith = (actions: readonly PendingAction[]) =>
+    layOverDays(tap.day ? [tap.day] : [], actions, now, zone)[0]?.bonusPoints ?? 0;
+  const shownBonus = bonusWith([...held, action]) - bonusWith(held);
+  return { ...action, shownPoints: task.points, shownBonus };
+}
+
+/** Whether one tap can send a refused completion again, for its task as that now is. */
+export function canRepeat(refused: PendingAction, task: Task, now: number): boolean {
+  const zone = refused.timeZone;
+  const tap = {
+    id: "",
+    seen: task,
+    day: undefined,
+    note: null,
+    tappedAt: now,
+    zone,
+    repeats: refused,
+  };
+  const action = withOwnTime(tap, task) ?? completionOf(tap, toInstant(now));
+  return foreseeVerdict(task, action, now, zone).outcome === "completed";
+}

@@ -1,13 +1,16 @@
 import { BUCKET_UNITS, type DayTally, type History, PERIODS } from "@shiftpoints/rules";
 import * as z from "zod";
 
-import { count, instant, localDate, rate, revision } from "./fields";
+import { count, instant, localDate, localTime, rate, revision } from "./fields";
 import { taskTypeSchema } from "./team";
 import { figures, memberQuery } from "./week";
 
 const period = z.enum(PERIODS, "Period must be today, week, month or all");
 
-export const statsQuery = memberQuery.extend({ period: period.default("week") });
+export const statsQuery = memberQuery.extend({
+  period: period.default("week"),
+  date: localDate.optional().describe("Any date of an earlier week or month, for that one."),
+});
 
 const range = { from: localDate, to: localDate };
 
@@ -32,7 +35,17 @@ const historySchema = z.object({
   types: z.array(
     z.object({ typeId: z.string(), date: localDate.nullable(), tasks: count, completed: count }),
   ),
-  reopened: z.array(z.object({ date: localDate, dueThrough: localDate, tasks: count })),
+  reopened: z
+    .array(
+      z.object({
+        date: localDate,
+        dueThrough: localDate,
+        overnight: z.boolean().default(false),
+        typeId: z.string().optional(),
+        tasks: count,
+      }),
+    )
+    .describe("Uncompleted tasks that stay open past their date: reopened ones, and nights'."),
   credits: z.array(
     z.object({
       date: localDate,
@@ -44,8 +57,9 @@ const historySchema = z.object({
 });
 export type PackedHistory = z.infer<typeof historySchema>;
 
-export const unpackHistory = (packed: PackedHistory): History => ({
+export const unpackHistory = ({ reopened, ...packed }: PackedHistory): History => ({
   ...packed,
+  extended: reopened,
   days: packed.days.map(
     ([date, tasks, completed, taskPoints, bonusPoints]): DayTally => ({
       date,
@@ -55,6 +69,18 @@ export const unpackHistory = (packed: PackedHistory): History => ({
       bonusPoints,
     }),
   ),
+});
+
+export const packHistory = ({ extended, ...history }: History): PackedHistory => ({
+  ...history,
+  reopened: extended,
+  days: history.days.map((day) => [
+    day.date,
+    day.tasks,
+    day.completed,
+    day.taskPoints,
+    day.bonusPoints,
+  ]),
 });
 
 /** What the figures were computed from, so that the phone can compute them again offline. */
@@ -69,11 +95,12 @@ export type StatsSource = z.infer<typeof statsSourceSchema>;
 export const statsSchema = statsSourceSchema
   .extend({
     period,
+    today: localDate,
     ...range,
     ...figures,
     missed: count,
     open: count,
-    previous: z.object({ ...range, ...figures, series }).nullable(),
+    previous: z.object({ ...range, ...figures, series, asOf: localTime.nullable() }).nullable(),
     change: z.object({ points: z.number().nullable(), completionRate: z.number().nullable() }),
     bucketUnit: z.enum(BUCKET_UNITS),
     series,
@@ -83,6 +110,8 @@ export const statsSchema = statsSourceSchema
         name: z.string(),
         color: z.string(),
         completed: count,
+        missed: count,
+        open: count,
         counted: count,
       }),
     ),

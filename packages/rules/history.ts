@@ -1,8 +1,9 @@
 import { compareText, type Instant, type LocalDate } from "./calendar";
 import { bonusEarnedAt, DAILY_BONUS, type DayTally, tallyDay } from "./day";
+import { type DeadlineFacts, isPastDeadline, type Present } from "./deadline";
 import type { TaskFacts } from "./task";
 
-/** How many days back a history keeps each day's types apart: enough for any This Month. */
+/** How many days back a history keeps each day's detail: enough for this day of last month. */
 export const DETAIL_DAYS = 31;
 
 /** Tasks of one type on one date. A null date pools all the days that have no rows of their own. */
@@ -13,8 +14,8 @@ export type TypeTally = {
   completed: number;
 };
 
-/** Uncompleted tasks that a manager reopened after their date. */
-export type ReopenedTally = { date: LocalDate; dueThrough: LocalDate; tasks: number };
+/** Uncompleted tasks that stay open past the midnight after their date: nights and reopened ones. */
+export type ExtendedTally = DeadlineFacts & { date: LocalDate; typeId?: string; tasks: number };
 
 /** A PointEntry, with the moment at which it was earned. */
 export type Credit = { date: LocalDate; earnedAt: Instant; amount: number; kind: "task" | "bonus" };
@@ -23,12 +24,12 @@ export type Credit = { date: LocalDate; earnedAt: Instant; amount: number; kind:
 export type History = {
   /** Each day that has tasks, oldest first. */
   days: DayTally[];
-  /** Days from this date on, and days in `reopened`, have their own rows in `types`. */
+  /** Days from this date on, and days in `extended`, have their own rows in `types`. */
   detailFrom: LocalDate;
   types: TypeTally[];
   /** Those that can still be completed. */
-  reopened: ReopenedTally[];
-  /** Today's and yesterday's, for the hourly series. */
+  extended: ExtendedTally[];
+  /** Of recent days, so that they can be counted up to a time of day. */
   credits: Credit[];
 };
 
@@ -68,12 +69,36 @@ export function recountDays(history: History, days: readonly TasksOfDay[]): Hist
           completed: completedAt ? 1 : 0,
         })),
     ],
-    reopened: [
-      ...untouched(history.reopened),
+    extended: [
+      ...untouched(history.extended),
       ...tasks
-        .filter((task) => !task.completedAt && task.dueThrough > task.date)
-        .map(({ date, dueThrough }) => ({ date, dueThrough, tasks: 1 })),
+        .filter((task) => !task.completedAt && (task.overnight || task.dueThrough > task.date))
+        .map(({ date, dueThrough, overnight, typeId }) => ({
+          date,
+          dueThrough,
+          overnight,
+          typeId,
+          tasks: 1,
+        })),
     ],
     credits: [...untouched(history.credits), ...days.flatMap(creditsOf)],
   };
+}
+
+export type OpenTally = Pick<ExtendedTally, "date" | "typeId" | "tasks">;
+
+/** Earlier days' tasks whose deadline is still ahead. */
+export const openFromEarlierDays = (history: History, present: Present): ExtendedTally[] =>
+  history.extended.filter((row) => row.date < present.today && !isPastDeadline(row, present));
+
+/** The tasks that count already and can still be completed. */
+export function openTasks(history: History, present: Present): OpenTally[] {
+  const todays = history.types
+    .filter((row) => row.date === present.today && row.completed < row.tasks)
+    .map(({ typeId, tasks, completed }) => ({
+      date: present.today,
+      typeId,
+      tasks: tasks - completed,
+    }));
+  return [...todays, ...openFromEarlierDays(history, present)];
 }

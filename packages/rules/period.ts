@@ -16,17 +16,36 @@ export type Period = (typeof PERIODS)[number];
 export const BUCKET_UNITS = ["hour", "day", "week", "month"] as const;
 export type BucketUnit = (typeof BUCKET_UNITS)[number];
 
-/** A period runs from its first day to today. All Time starts at the first counted task. */
-export function periodRange(period: Period, today: LocalDate, firstCounted = today): DateRange {
-  const starts = { today, week: weekStartOf(today), month: monthStartOf(today), all: firstCounted };
-  return { from: starts[period], to: today };
+/** The periods that can be stepped back through. */
+export const isSteppable = (period: Period): period is "week" | "month" =>
+  period === "week" || period === "month";
+
+/** A period from its first day to `lastDay`. All Time starts at the first counted task. */
+export function periodRange(period: Period, lastDay: LocalDate, firstCounted = lastDay): DateRange {
+  const starts = {
+    today: lastDay,
+    week: weekStartOf(lastDay),
+    month: monthStartOf(lastDay),
+    all: firstCounted,
+  };
+  return { from: starts[period], to: lastDay };
 }
+
+/** Where a period ends: today, unless `date` lies in an earlier week or month. */
+export const lastDayOf = (period: Period, today: LocalDate, date = today): LocalDate =>
+  isSteppable(period) ? earlierOf(bucketEnd[period](date), today) : today;
 
 /** The same stretch of the period before. All Time has none. */
 export function previousRange(period: Period, today: LocalDate): DateRange | null {
   if (period === "all") return null;
   const ends = { today: addDays(today, -1), week: addDays(today, -7), month: addMonths(today, -1) };
   return periodRange(period, ends[period]);
+}
+
+/** What a period is compared with. One that has ended is compared with all of the one before. */
+export function comparedRange(period: Period, lastDay: LocalDate, today: LocalDate) {
+  if (lastDay === today) return previousRange(period, today);
+  return periodRange(period, addDays(periodRange(period, lastDay).from, -1));
 }
 
 const MOST_DAYS_SHOWN_DAILY = 31;

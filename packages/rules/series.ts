@@ -20,14 +20,13 @@ const hourAt = (ms: number, zone: string) => Math.floor(minutesOf(timeAt(ms, zon
 function hourlySeries(history: History, date: LocalDate, now: number, zone: string): Bucket[] {
   const lastHour = hourAt(now, zone);
   const counted = history.days.find((day) => day.date === date)?.tasks ?? 0;
-  const isToday = date === dateAt(now, zone);
   const credits = history.credits
     .filter((credit) => credit.date === date)
     .map((credit) => {
       const earnedAt = Date.parse(credit.earnedAt);
       const hour = dateAt(earnedAt, zone) > date ? 23 : hourAt(earnedAt, zone);
-      // Today's last bucket holds everything, so that it equals the headline.
-      return { ...credit, hour: isToday ? Math.min(hour, lastHour) : hour };
+      // The last bucket holds everything, so that it equals the headline.
+      return { ...credit, hour: Math.min(hour, lastHour) };
     });
 
   return Array.from({ length: lastHour + 1 }, (_, hour) => {
@@ -60,8 +59,10 @@ export function datedSeries(
   });
 }
 
-export const daysWithin = (days: readonly DayTally[], { from, to }: DateRange): DayTally[] =>
-  days.filter((day) => day.date >= from && day.date <= to);
+export const daysWithin = <Dated extends { date: LocalDate }>(
+  days: readonly Dated[],
+  { from, to }: DateRange,
+): Dated[] => days.filter((day) => day.date >= from && day.date <= to);
 
 export const seriesOf = (
   history: History,

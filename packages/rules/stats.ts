@@ -1,21 +1,40 @@
-import { compareText, type DateRange, dateAt, type LocalDate, weekdayOf } from "./calendar";
+import { compareText, type DateRange, type LocalDate, type LocalTime, weekdayOf } from "./calendar";
 import { type DayTally, type Figures, poolDays } from "./day";
-import type { History } from "./history";
-import { type BucketUnit, bucketUnitOf, type Period, periodRange, previousRange } from "./period";
+import { presentAt } from "./deadline";
+import { type History, type OpenTally, openTasks } from "./history";
+import { historyAsFarAlong } from "./likeWithLike";
+import {
+  type BucketUnit,
+  bucketUnitOf,
+  comparedRange,
+  lastDayOf,
+  type Period,
+  periodRange,
+} from "./period";
 import type { Rate } from "./rate";
 import { type Bucket, daysWithin, seriesOf } from "./series";
 import { sumBy } from "./sum";
 
 type TypeLabel = { id: string; name: string; color: string };
-type TypeFigures = Omit<TypeLabel, "id"> & { typeId: string; completed: number; counted: number };
+
+/** `completed + missed + open` is `counted`. */
+type Outcomes = { completed: number; missed: number; open: number; counted: number };
+type TypeFigures = Omit<TypeLabel, "id"> & Outcomes & { typeId: string };
+
+type PreviousFigures = DateRange &
+  Figures & {
+    series: Bucket[];
+    /** The time of day up to which its last day was counted, unless that counts whole. */
+    asOf: LocalTime | null;
+  };
 
 export type PeriodStats = DateRange &
-  Figures & {
+  Figures &
+  Outcomes & {
     period: Period;
-    /** `completed + missed + open` is `counted`. */
-    missed: number;
-    open: number;
-    previous: (DateRange & Figures & { series: Bucket[] }) | null;
+    /** Later than `to` for a week or month that has ended. */
+    today: LocalDate;
+    previous: PreviousFigures | null;
     /** Points: relative to before. Rate: the difference. */
     change: { points: number | null; completionRate: number | null };
     bucketUnit: BucketUnit;
@@ -48,15 +67,25 @@ export function weekdaysOf(days: readonly DayTally[]) {
   };
 }
 
-function typesOf(history: History, labels: readonly TypeLabel[], period: Period, range: DateRange) {
+function outcomesOf(
+  { completed, counted }: Pick<Figures, "completed" | "counted">,
+  openRows: OpenTally[],
+): Outcomes {
+  const open = sumBy(openRows, (row) => row.tasks);
+  return { completed, counted, open, missed: counted - completed - open };
+}
+
+function typesOf({ history, taskTypes, period }: StatsInput, range: DateRange, open: OpenTally[]) {
   const rows = history.types.filter(({ date }) =>
     date === null ? period === "all" : date >= range.from && date <= range.to,
   );
-  return labels
+  return taskTypes
     .map(({ id, name, color }): TypeFigures => {
-      const ofType = rows.filter((row) => row.typeId === id);
-      const completed = sumBy(ofType, (row) => row.completed);
-      return { typeId: id, name, color, completed, counted: sumBy(ofType, (row) => row.tasks) };
+      const isOfType = (row: { typeId?: string }) => row.typeId === id;
+      const completed = sumBy(rows.filter(isOfType), (row) => row.completed);
+      const counted = sumBy(rows.filter(isOfType), (row) => row.tasks);
+      const outcomes = outcomesOf({ completed, counted }, open.filter(isOfType));
+      return { typeId: id, name, color, ...outcomes };
     })
     .filter((type) => type.counted > 0)
     .sort(
@@ -65,28 +94,20 @@ function typesOf(history: History, labels: readonly TypeLabel[], period: Period,
     );
 }
 
-/** Today's uncompleted tasks, and earlier ones that are open again. */
-function countOpen(history: History, { from, to: today }: DateRange): number {
-  const todays = history.days.find((day) => day.date === today);
-  const reopened = history.reopened.filter(
-    (row) => row.date >= from && row.date < today && row.dueThrough >= today,
-  );
-  return (todays ? todays.tasks - todays.completed : 0) + sumBy(reopened, (row) => row.tasks);
-}
-
 function changeFrom(previous: Figures | null, current: Figures): PeriodStats["change"] {
-  const rateBefore = previous?.completionRate ?? null;
+  if (!previous || previous.completionRate === null || current.completionRate === null) {
+    return { points: null, completionRate: null };
+  }
   return {
-    points: previous?.points ? (current.points - previous.points) / previous.points : null,
-    completionRate:
-      rateBefore === null || current.completionRate === null
-        ? null
-        : current.completionRate - rateBefore,
+    points: previous.points > 0 ? (current.points - previous.points) / previous.points : null,
+    completionRate: current.completionRate - previous.completionRate,
   };
 }
 
 export type StatsInput = {
   period: Period;
+  /** Any date of an earlier week or month, for that one and not the present one. */
+  date?: LocalDate;
   /** Must reach back to the start of the previous period. */
   history: History;
   taskTypes: readonly TypeLabel[];
@@ -95,31 +116,35 @@ export type StatsInput = {
 };
 
 /** Every figure on Performance, on the server and on the phone. */
-export function computeStats({ period, history, taskTypes, now, zone }: StatsInput): PeriodStats {
-  const today = dateAt(now, zone);
-  const range = periodRange(period, today, history.days.find((day) => day.date <= today)?.date);
+export function computeStats(input: StatsInput): PeriodStats {
+  const { period, history, now, zone } = input;
+  const present = presentAt(now, zone);
+  const { today } = present;
+  const lastDay = lastDayOf(period, today, input.date);
+  const range = periodRange(period, lastDay, history.days.find((day) => day.date <= today)?.date);
   const bucketUnit = bucketUnitOf(period, range);
-  const measure = (measured: DateRange) => ({
+  const measure = (source: History, measured: DateRange) => ({
     ...measured,
-    ...poolDays(daysWithin(history.days, measured), today),
-    series: seriesOf(history, measured, bucketUnit, now, zone),
+    ...poolDays(daysWithin(source.days, measured), today),
+    series: seriesOf(source, measured, bucketUnit, now, zone),
   });
 
-  const current = measure(range);
-  const before = previousRange(period, today);
-  const previous = before && measure(before);
+  const current = measure(history, range);
+  const before = comparedRange(period, lastDay, today);
+  const compared = historyAsFarAlong(history, period, range, present);
+  const previous = before && { ...measure(compared.history, before), asOf: compared.asOf };
   const days = daysWithin(history.days, range);
-  const open = countOpen(history, range);
+  const open = daysWithin(openTasks(history, present), range);
 
   return {
     period,
+    today,
     ...current,
-    missed: current.counted - current.completed - open,
-    open,
+    ...outcomesOf(current, open),
     previous,
     change: changeFrom(previous, current),
     bucketUnit,
-    byType: typesOf(history, taskTypes, period, range),
+    byType: typesOf(input, range, open),
     bestDays: bestDaysOf(days),
     ...weekdaysOf(days),
   };

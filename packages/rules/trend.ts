@@ -1,45 +1,8 @@
-import { addDays, type LocalDate, weekStartOf } from "./calendar";
+import { addDays, type DateRange, type LocalDate, weekStartOf } from "./calendar";
 import { type DayTally, poolDays } from "./day";
-import type { BucketUnit } from "./period";
-import { completionRate, type Rate, wholePercent } from "./rate";
+import { type Rate, wholePercent } from "./rate";
 import { type Bucket, datedSeries, daysWithin } from "./series";
 import { type PeriodStats, weekdaysOf } from "./stats";
-import { sumBy } from "./sum";
-
-const FEWEST_BUCKETS_AVERAGED = 14;
-const AVERAGED_OVER = { day: 7, week: 4, month: 3 };
-
-export type MovingAverage = {
-  unit: keyof typeof AVERAGED_OVER;
-  length: number;
-  /** One per bucket; null until there are `length` buckets to look back on. */
-  rates: Rate[];
-};
-
-/** The pooled rate of each bucket and those just before it. Hours are running totals already. */
-export function movingAverage(series: readonly Bucket[], unit: BucketUnit): MovingAverage | null {
-  if (unit === "hour" || series.length < FEWEST_BUCKETS_AVERAGED) return null;
-  const length = AVERAGED_OVER[unit];
-  const rates = series.map((_, index) => {
-    const recent = index + 1 < length ? [] : series.slice(index + 1 - length, index + 1);
-    return completionRate(
-      sumBy(recent, (bucket) => bucket.completed),
-      sumBy(recent, (bucket) => bucket.counted),
-    );
-  });
-  return { unit, length, rates };
-}
-
-/** The weekdays (Monday is 1) with the highest and lowest shown percent; none if all are level. */
-export function weekdayExtremes(pattern: readonly Rate[]) {
-  const percents = pattern.map((rate) => (rate === null ? null : wholePercent(rate)));
-  const known = percents.filter((percent) => percent !== null);
-  const weekdaysAt = (wanted: number) =>
-    new Set(known).size < 2
-      ? []
-      : percents.flatMap((percent, index) => (percent === wanted ? index + 1 : []));
-  return { strongest: weekdaysAt(Math.max(...known)), weakest: weekdaysAt(Math.min(...known)) };
-}
 
 export type Trend =
   | { kind: "up" | "down"; weeks: number; from: Rate; to: Rate }
@@ -52,6 +15,13 @@ const FEWEST_DAYS_A_WEEKDAY = 4;
 const FEWEST_WEEKDAYS = 3;
 const SMALLEST_WEEKDAY_GAP = 5;
 
+/** All days, oldest first, and those of them that still have an open task. */
+export type Evidence = { days: readonly DayTally[]; openDates: ReadonlySet<LocalDate> };
+
+/** The days with nothing open. A verdict goes by no other, since an open task may yet be done. */
+export const settledDays = ({ days, openDates }: Evidence, range: DateRange): DayTally[] =>
+  daysWithin(days, range).filter((day) => !openDates.has(day.date));
+
 type Counts = Pick<Bucket, "completed" | "counted">;
 const percentOf = ({ completed, counted }: Counts) => wholePercent(completed / counted);
 
@@ -61,23 +31,24 @@ function countWhile<Item>(items: readonly Item[], passes: (item: Item, index: nu
   return end === -1 ? items.length : end;
 }
 
-/** Last week and those straight before it, newest first, back to one with too few tasks. */
-function finishedWeeks(days: readonly DayTally[], monday: LocalDate): Bucket[] {
+/** Last week and those straight before it, newest first, back to one that is thin or still open. */
+function finishedWeeks({ days, openDates }: Evidence, monday: LocalDate): Bucket[] {
   const range = { from: weekStartOf(days[0]?.date ?? monday), to: addDays(monday, -1) };
   const weeks = datedSeries(daysWithin(days, range), range, "week").reverse();
+  const openWeeks = new Set([...openDates].map(weekStartOf));
   return weeks.slice(
     0,
-    countWhile(weeks, (week) => week.counted >= FEWEST_TASKS_A_WEEK),
+    countWhile(weeks, (week) => week.counted >= FEWEST_TASKS_A_WEEK && !openWeeks.has(week.from)),
   );
 }
 
 /** A run of finished weeks. The running week never adds to one, but its past days can end it. */
-function weeklyRun(days: readonly DayTally[], today: LocalDate): Trend | null {
+function weeklyRun(evidence: Evidence, today: LocalDate): Trend | null {
   const monday = weekStartOf(today);
-  const weeks = finishedWeeks(days, monday);
+  const weeks = finishedWeeks(evidence, monday);
   const [last] = weeks;
   if (!last) return null;
-  const since = poolDays(daysWithin(days, { from: monday, to: addDays(today, -1) }), today);
+  const since = poolDays(settledDays(evidence, { from: monday, to: addDays(today, -1) }), today);
 
   const perfect = countWhile(weeks, (week) => week.completed === week.counted);
   if (perfect >= FEWEST_WEEKS_RUNNING && since.completed === since.counted) {
@@ -99,7 +70,8 @@ function weeklyRun(days: readonly DayTally[], today: LocalDate): Trend | null {
 }
 
 /** The one weekday that is clearly below all others, given enough days to compare. */
-function clearlyLowest({ weekdayPattern, weekdayCounts }: ReturnType<typeof weekdaysOf>) {
+function lowWeekday(days: readonly DayTally[]): Trend | null {
+  const { weekdayPattern, weekdayCounts } = weekdaysOf(days);
   const worked = weekdayPattern.flatMap((rate, index) =>
     rate === null ? [] : { weekday: index + 1, rate, weeks: weekdayCounts[index] ?? 0 },
   );
@@ -107,18 +79,13 @@ function clearlyLowest({ weekdayPattern, weekdayCounts }: ReturnType<typeof week
   const [lowest, next] = worked.sort((a, b) => a.rate - b.rate);
   if (!lowest || !next || wellKnown.length < FEWEST_WEEKDAYS) return null;
   const gap = wholePercent(next.rate) - wholePercent(lowest.rate);
-  return wellKnown.includes(lowest) && gap >= SMALLEST_WEEKDAY_GAP ? lowest : null;
+  const isClear = wellKnown.includes(lowest) && gap >= SMALLEST_WEEKDAY_GAP;
+  return isClear ? { kind: "lowWeekday", ...lowest } : null;
 }
 
-/** It must be the lowest without today too, whose tasks may just not be done yet. */
-function lowWeekday(days: readonly DayTally[], stats: PeriodStats): Trend | null {
-  const lowest = clearlyLowest(stats);
-  const pastDays = daysWithin(days, { from: stats.from, to: addDays(stats.to, -1) });
-  return lowest && lowest.weekday === clearlyLowest(weekdaysOf(pastDays))?.weekday
-    ? { kind: "lowWeekday", ...lowest }
-    : null;
+/** The one thing worth saying about a period, if anything. A run of weeks is of the present. */
+export function trendOf(evidence: Evidence, stats: PeriodStats): Trend | null {
+  if (stats.period === "today") return null;
+  const run = stats.to === stats.today ? weeklyRun(evidence, stats.today) : null;
+  return run ?? lowWeekday(settledDays(evidence, stats));
 }
-
-/** The one thing worth saying about a period, if anything. `days` are all days, oldest first. */
-export const trendOf = (days: readonly DayTally[], stats: PeriodStats): Trend | null =>
-  stats.period === "today" ? null : (weeklyRun(days, stats.to) ?? lowWeekday(days, stats));

@@ -24,7 +24,7 @@ export function queryHandlers({ database: { db }, clock }: Services): Handlers<t
 
     "GET /stats": ({ caller, query }) => {
       const member = viewedMember(caller, query.userId);
-      return readStats(db, member, query.period, { now: clock(), zone: caller.zone });
+      return readStats(db, member, query, presentOf(caller));
     },
 
     "GET /team": ({ caller, query }) => {

@@ -6,14 +6,16 @@ import {
 } from "@shiftpoints/contract";
 import { memberships, type TypeCounts } from "@shiftpoints/infra/schema";
 import {
+  addDays,
   type Credit,
+  comparedRange,
   computeStats,
   type DateRange,
-  dateAt,
+  type ExtendedTally,
   type LocalDate,
+  lastDayOf,
   type Period,
-  previousRange,
-  type ReopenedTally,
+  type Present,
   type TypeTally,
 } from "@shiftpoints/rules";
 import { sql } from "drizzle-orm";
@@ -27,7 +29,9 @@ import { isoText, jsonRows } from "../lib/sqlJson";
 import { detailedTallies, type RecentDays, recentDays, reopenedTasks } from "./recentDays";
 
 type TypesOfDay = { date: LocalDate; types: TypeCounts };
-type Bounds = DateRange & RecentDays & { typesFrom: LocalDate; typesTo: LocalDate };
+type Bounds = DateRange &
+  RecentDays &
+  Record<"typesFrom" | "typesTo" | "creditsFrom" | "creditsTo", LocalDate>;
 
 const selectHistory = prepared("selectHistory", (db, slot: Slot<MemberKey & Bounds>) =>
   db
@@ -45,14 +49,21 @@ const selectHistory = prepared("selectHistory", (db, slot: Slot<MemberKey & Boun
       typesOfDays: jsonRows<TypesOfDay>(sql`
         select date, types from ${detailedTallies(slot, slot("typesFrom"))} day
         where date between ${slot("from")} and ${slot("typesTo")} order by date`),
-      reopened: jsonRows<ReopenedTally>(sql`
-        select date, due_through as "dueThrough", count(*) as tasks from ${reopenedTasks(slot)} task
-        where date >= ${slot("from")} group by date, due_through order by date, due_through`),
+      reopened: jsonRows<ExtendedTally>(sql`
+        select date, due_through as "dueThrough", overnight, type_id as "typeId", count(*) as tasks
+        from (
+          select * from ${reopenedTasks(slot)} task
+          union all
+          select date, due_through, overnight, type_id from tasks
+          where member_id = memberships.id and date between ${slot("to")}::date - 1 and ${slot("to")}
+            and overnight and due_through = date and completed_at is null) task
+        where date between ${slot("from")} and ${slot("to")} group by 1, 2, 3, 4 order by 1, 2, 3, 4`),
       // Nothing is earned before its date begins, in any zone: that bound lets the index find them.
       credits: jsonRows<Credit>(sql`
         select date, ${isoText("earned_at")} as "earnedAt", amount, kind from point_entries
-        where member_id = memberships.id and earned_at >= ${slot("to")}::date - 3
-          and date between ${slot("to")}::date - 1 and ${slot("to")}
+        where member_id = memberships.id and earned_at >= ${slot("creditsFrom")}::date - 2
+          and (date between ${slot("creditsFrom")} and ${slot("creditsTo")}
+            or date between ${slot("to")}::date - 1 and ${slot("to")})
         order by earned_at, kind, id`),
     })
     .from(memberships)
@@ -76,29 +87,37 @@ const toTypeTallies = (date: LocalDate | null, types: TypeCounts): TypeTally[] =
 export async function readStats(
   db: Queryable,
   member: MemberKey,
-  period: Period,
-  { now, zone }: { now: number; zone: string },
+  { period, date }: { period: Period; date?: LocalDate },
+  { now, zone, today }: Present,
 ): Promise<Stats> {
-  const today = dateAt(now, zone);
   const { detailFrom, oldestDue } = recentDays(today);
-  const from = previousRange(period, today)?.from;
+  const lastDay = lastDayOf(period, today, date);
+  const before = comparedRange(period, lastDay, today);
+  // The days that a comparison may cut at a time of day. All Time's serve a phone for weeks offline.
+  const cutDays =
+    before && lastDay === today
+      ? { from: addDays(before.to, -1), to: before.to }
+      : { from: before ? lastDay : detailFrom, to: lastDay };
   const [row] = await selectHistory(db, {
     ...member,
     detailFrom,
     oldestDue,
-    from: from ?? FIRST_DATE,
-    to: today,
-    typesFrom: from ?? detailFrom,
-    typesTo: from ? today : LAST_DATE,
+    from: before?.from ?? FIRST_DATE,
+    to: lastDay,
+    typesFrom: before?.from ?? detailFrom,
+    typesTo: before ? lastDay : LAST_DATE,
+    creditsFrom: cutDays.from,
+    creditsTo: cutDays.to,
   });
   if (!row) throw notFound("Member");
 
   const { revision, taskTypes, days, typesOfDays, reopened, credits } = row;
-  const isApart = ({ date }: TypesOfDay) =>
-    date >= detailFrom || reopened.some((day) => day.date === date);
+  const isInPeriod = (day: TypesOfDay) => before !== null && day.date > before.to;
+  const isApart = (day: TypesOfDay) =>
+    day.date >= detailFrom || isInPeriod(day) || reopened.some((each) => each.date === day.date);
   const apart = typesOfDays.filter(isApart);
   // All Time's pool is the member's totals less the detailed and future days: no old day is read.
-  const pooled = from
+  const pooled = before
     ? sumTypes(typesOfDays.filter((day) => !isApart(day)))
     : addTypeCounts(row.typeTotals, sumTypes(apart), -1);
   const types = [
@@ -107,6 +126,13 @@ export async function readStats(
   ];
 
   const history = { days, detailFrom, types, reopened, credits };
-  const stats = computeStats({ period, history: unpackHistory(history), taskTypes, now, zone });
+  const stats = computeStats({
+    period,
+    date,
+    history: unpackHistory(history),
+    taskTypes,
+    now,
+    zone,
+  });
   return Object.assign(stats, { revision, taskTypes, history });
 }

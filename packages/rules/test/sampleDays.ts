@@ -1,8 +1,10 @@
 import fc from "fast-check";
 
 import { addDays, toInstant } from "../calendar";
+import { presentAt } from "../deadline";
 import { recountDays } from "../history";
 import { computeStats } from "../stats";
+import { verdictsOf } from "../verdicts";
 
 const TYPES = ["Cleaning", "Laundry"].map((name) => ({ id: name, name, color: "#000000" }));
 
@@ -15,23 +17,22 @@ export const dayOf = (date: string, completed: number, tasks: number) => ({
     points: 20,
     dueThrough: date,
     givenAt: toInstant(Date.parse(addDays(date, -1))),
+    overnight: false,
     reopenedAt: null,
     completedAt: index < completed ? `${date}T10:00:00.000Z` : null,
   })),
 });
 
-export const historyOf = (days) =>
-  recountDays({ days: [], detailFrom: "0001-01-01", types: [], reopened: [], credits: [] }, days);
+const historyOf = (days) =>
+  recountDays({ days: [], detailFrom: "0001-01-01", types: [], extended: [], credits: [] }, days);
 
-/** `now` is an instant, or a date for its noon in UTC. */
-export const statsOf = (period, days, now: string, zone = "UTC") =>
-  computeStats({
-    period,
-    history: historyOf(days),
-    taskTypes: TYPES,
-    now: Date.parse(now.includes("T") ? now : `${now}T12:00:00Z`),
-    zone,
-  });
+/** `now` is an instant, or a date for its noon in UTC. `date` asks for an earlier week or month. */
+export function statsOf(period, days, now: string, zone = "UTC", date = undefined) {
+  const history = historyOf(days);
+  const present = presentAt(Date.parse(now.includes("T") ? now : `${now}T12:00:00Z`), zone);
+  const stats = computeStats({ period, date, history, taskTypes: TYPES, ...present });
+  return { ...stats, ...verdictsOf(history, stats, present) };
+}
 
 export const anyDate = fc.integer({ min: 0, max: 1500 }).map((days) => addDays("2026-01-01", days));
 

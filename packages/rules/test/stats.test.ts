@@ -58,6 +58,29 @@ test("the headline pools tasks, and is not the mean of the chart's days", () => 
   expect(shown(stats.completionRate)).toBe(50);
 });
 
+test("of days with equal points the later is the better, also for the last of three places", () => {
+  const days = ["01", "02", "04", "05"].map((day) => dayOf(`2027-01-${day}`, 1, 1));
+  const { bestDays } = statsOf("month", days, "2027-01-06");
+  expect(bestDays.map((day) => day.date)).toEqual(["2027-01-05", "2027-01-04", "2027-01-02"]);
+});
+
+test("a week or month that has ended is whole, and is compared with all of the one before", () => {
+  const days = [dayOf("2027-01-31", 1, 2), dayOf("2027-02-28", 2, 2), dayOf("2027-03-01", 0, 2)];
+  const ended = (period, date) => statsOf(period, days, "2027-03-01", "UTC", date);
+  expect(ended("month", "2027-02-10")).toMatchObject({
+    from: "2027-02-01",
+    to: "2027-02-28",
+    completionRate: 1,
+    open: 0,
+    previous: { from: "2027-01-01", to: "2027-01-31", completionRate: 0.5, asOf: null },
+  });
+  expect(ended("week", "2027-02-22")).toMatchObject({
+    to: "2027-02-28",
+    previous: { from: "2027-02-15", to: "2027-02-21" },
+  });
+  expect(ended("week", "2027-04-01")).toMatchObject({ from: "2027-03-01", to: "2027-03-01" });
+});
+
 test("acceptance check 7: Performance views", () => {
   const days = [dayOf("2027-01-04", 2, 2), dayOf("2027-01-05", 1, 2)];
   expect(statsOf("week", days, "2027-01-06")).toMatchObject({

@@ -2,14 +2,14 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
 import { addDays } from "../calendar";
-import { movingAverage, trendOf, weekdayExtremes } from "../trend";
-import { dayOf, historyOf, statsOf } from "./sampleDays";
+import { movingAverage } from "../movingAverage";
+import { weekdayExtremes } from "../verdicts";
+import { dayOf, statsOf } from "./sampleDays";
 
 const MONDAY = "2027-01-04";
 const TODAY = "2027-01-06";
 
-const trendIn = (days, period = "all") =>
-  trendOf(historyOf(days).days, statsOf(period, days, TODAY));
+const trendIn = (days, period = "all") => statsOf(period, days, TODAY).trend;
 
 /** Finished weeks that end with last week, each with that many of `tasks` done on its Monday. */
 const weeksOf = (done: number[], tasks = 10) =>
@@ -50,6 +50,13 @@ describe("a run of weeks", () => {
   test("is over once this week's past days say otherwise", () => {
     expect(trendIn([...rising, dayOf(MONDAY, 2, 5)])).toBeNull();
     expect(trendIn([...weeksOf([10, 10, 10]), dayOf(MONDAY, 0, 1)])).toBeNull();
+  });
+
+  test("waits for last week's open task, which may yet be done", () => {
+    const falling = weeksOf([10, 9, 8, 7]);
+    expect(trendIn(falling).kind).toBe("down");
+    falling[3].tasks[9].dueThrough = TODAY;
+    expect(trendIn(falling)).toBeNull();
   });
 
   test("is told on every period but Today", () => {

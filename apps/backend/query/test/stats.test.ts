@@ -1,5 +1,5 @@
 import { unpackHistory } from "@shiftpoints/contract";
-import { addDays, computeStats, PERIODS } from "@shiftpoints/rules";
+import { addDays, computeStats, PERIODS, recountDays } from "@shiftpoints/rules";
 import { expect, test } from "vitest";
 
 import { suiteBackend } from "../../test/suiteBackend";
@@ -82,6 +82,54 @@ test("All Time's history gives the phone the same four periods as the server's",
   for (const period of PERIODS) {
     expect(await stats(period)).toMatchObject(computeStats({ period, ...source }));
   }
+});
+
+test("All Time's history still compares like with like after a week offline", async () => {
+  const stats = await memberWith([
+    ["2026-12-13", 2, 2],
+    ["2026-12-28", 1, 1],
+    ["2027-01-06", 2, 2],
+    ["2027-01-13", 0, 1],
+  ]);
+  const { history, taskTypes } = await stats("all");
+  const planned = { date: "2027-01-13", typeId: taskTypes[0].id, points: 20, completedAt: null };
+  const held = recountDays(unpackHistory(history), [{ date: planned.date, tasks: [planned] }]);
+
+  for (const [time, points] of [
+    ["09:30", 0],
+    ["10:30", 50],
+  ]) {
+    api.clock.set(`2027-01-13T${time}:00Z`);
+    for (const period of ["week", "month"]) {
+      const source = { period, history: held, taskTypes, now: api.clock.now(), zone: "UTC" };
+      const { previous } = computeStats(source);
+      expect(previous).toMatchObject({ points, asOf: time });
+      expect((await stats(period)).previous).toEqual(previous);
+    }
+  }
+});
+
+test("an earlier month has its own figures and task types, however old", async () => {
+  const stats = await memberWith(WORKED_EXAMPLE);
+
+  expect(await stats("month&date=2026-12-15")).toMatchObject({
+    from: "2026-12-01",
+    to: "2026-12-31",
+    points: 90,
+    previous: { from: "2026-11-01", to: "2026-11-30", counted: 0, asOf: null },
+    byType: [{ completed: 4, missed: 4, open: 0, counted: 8 }],
+  });
+});
+
+test("last night's task is open until noon", async () => {
+  api.clock.set("2027-01-05T20:00:00Z");
+  const { maria, ana } = await api.team();
+  await api.assign(maria, ana, { date: "2027-01-05", start: "02:00", overnight: true });
+
+  api.clock.set("2027-01-06T11:59:00Z");
+  expect(await api.ok(ana, "GET /stats")).toMatchObject({ open: 1, byType: [{ open: 1 }] });
+  api.clock.set("2027-01-06T12:00:00Z");
+  expect(await api.ok(ana, "GET /stats")).toMatchObject({ open: 0, byType: [{ missed: 1 }] });
 });
 
 test("Monday 1/1 and Tuesday 1/3 pool to 50%, with a gap for a day without tasks", async () => {

@@ -53,7 +53,7 @@ async function expectTrueFigures(maria, person, tasks) {
 
   for (const period of PERIODS) {
     const stats = await api.ok(person, `GET /stats?period=${period}`);
-    const expected = naiveStats(period, today, own);
+    const expected = naiveStats(period, own, api.clock.now(), maria.company.timeZone);
     expect(stats).toMatchObject(expected.stats);
     const byType = stats.byType.map(({ typeId, completed, counted }) => [
       typeId,

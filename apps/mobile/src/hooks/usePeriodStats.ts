@@ -1,23 +1,27 @@
+import { useFocusEffect } from "@react-navigation/native";
 import type { StatsSource } from "@shiftpoints/contract";
 import { layOverHistory, type ShownDay } from "@shiftpoints/pending-actions";
 import {
   computeStats,
-  MINUTE_MS,
+  type LocalDate,
   type Period,
   type PeriodStats,
-  type Trend,
-  trendOf,
+  presentAt,
+  type Verdicts,
+  verdictsOf,
 } from "@shiftpoints/rules";
-import { useDeferredValue, useMemo } from "react";
-import { useStore } from "zustand";
+import { useCallback, useDeferredValue, useMemo, useState } from "react";
 
 import { useWorkspace } from "./SessionContext";
 import { useOwnDays } from "./useDays";
 
-export type ShownStats = PeriodStats & { trend: Trend | null };
-
-// The figures move with the company's hour, which in every zone begins on a quarter of an hour.
-const CLOCK_STEP_MS = 15 * MINUTE_MS;
+export type ShownStats = PeriodStats &
+  Verdicts & {
+    /** The first date with a task that counts. A new member has none. */
+    firstDate: LocalDate | undefined;
+    /** An old week or month's task types are not among All Time's tallies. */
+    hasTypes: boolean;
+  };
 
 /** The answer's types, and any newer one that only a task knows of. */
 function taskTypesOf(source: StatsSource, days: readonly ShownDay[]) {
@@ -27,25 +31,37 @@ function taskTypesOf(source: StatsSource, days: readonly ShownDay[]) {
   return [...new Map([...ofTasks, ...source.taskTypes].map((type) => [type.id, type])).values()];
 }
 
-/** All four periods as of now, unsent completions included, so that a switch computes nothing. */
-export function usePeriodStats(source: StatsSource): Record<Period, ShownStats> {
-  const { shownTime, zone } = useWorkspace();
-  const now = useStore(shownTime, (time) => time - (time % CLOCK_STEP_MS));
+/** Changes about once a minute while the screen is in front. */
+function useMinuteInView(): number {
+  const { shownTime } = useWorkspace();
+  const [minute, setMinute] = useState(shownTime.getState);
+  useFocusEffect(
+    useCallback(() => {
+      setMinute(shownTime.getState());
+      return shownTime.subscribe(setMinute);
+    }, [shownTime]),
+  );
+  return minute;
+}
+
+/** A period as of now, unsent completions included. `date` asks for an earlier week or month. */
+export function usePeriodStats(source: StatsSource, period: Period, date?: LocalDate): ShownStats {
+  const workspace = useWorkspace();
+  const minute = useMinuteInView();
   // Once opened, Performance stays mounted, and counting years again must not hold up a completion.
   const days = useDeferredValue(useOwnDays());
+  const history = useMemo(() => layOverHistory(source, days), [source, days]);
+  const taskTypes = useMemo(() => taskTypesOf(source, days), [source, days]);
 
+  // biome-ignore lint/correctness/useExhaustiveDependencies: the figures move with the time of day
   return useMemo(() => {
-    const history = layOverHistory(source, days);
-    const taskTypes = taskTypesOf(source, days);
-    const statsOf = (period: Period) => {
-      const stats = computeStats({ period, history, taskTypes, now, zone });
-      return { ...stats, trend: trendOf(history.days, stats) };
-    };
+    const present = presentAt(workspace.now(), workspace.zone);
+    const stats = computeStats({ period, date, history, taskTypes, ...present });
     return {
-      today: statsOf("today"),
-      week: statsOf("week"),
-      month: statsOf("month"),
-      all: statsOf("all"),
+      ...stats,
+      ...verdictsOf(history, stats, present),
+      firstDate: history.days.find((day) => day.date <= present.today)?.date,
+      hasTypes: period === "all" || stats.from >= history.detailFrom,
     };
-  }, [source, days, now, zone]);
+  }, [period, date, history, taskTypes, workspace, minute]);
 }

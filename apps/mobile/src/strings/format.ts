@@ -21,7 +21,7 @@ const MONTHS = t("calendar.months", { returnObjects: true });
 export const weekdayName = (weekday: number): string => WEEKDAYS[weekday - 1] ?? "";
 export const shortWeekday = (weekday: number): string => weekdayName(weekday).slice(0, 3);
 
-const monthName = (date: LocalDate): string => MONTHS[Number(date.slice(5, 7)) - 1] ?? "";
+export const monthName = (date: LocalDate): string => MONTHS[Number(date.slice(5, 7)) - 1] ?? "";
 export const shortMonth = (date: LocalDate): string => monthName(date).slice(0, 3);
 export const dayOfMonth = (date: LocalDate): number => Number(date.slice(8));
 export const yearOf = (date: LocalDate): string => date.slice(0, 4);

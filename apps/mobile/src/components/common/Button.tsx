@@ -59,13 +59,16 @@ export function Button(props: Props) {
   );
 }
 
-export function IconButton(props: { glyph: Glyph; name: string; onPress: () => void }) {
+type IconButtonProps = { glyph: Glyph; name: string; isDisabled?: boolean; onPress: () => void };
+
+export function IconButton(props: IconButtonProps) {
   return (
     <Pressable
       role="button"
       aria-label={props.name}
+      disabled={props.isDisabled}
       onPress={props.onPress}
-      className="h-12 w-12 items-center justify-center rounded-xl active:bg-line"
+      className={`h-12 w-12 items-center justify-center rounded-xl active:bg-line ${props.isDisabled ? "opacity-30" : "opacity-100"}`}
     >
       <Icon glyph={props.glyph} color="ink" size={24} />
     </Pressable>

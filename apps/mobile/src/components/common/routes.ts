@@ -6,7 +6,8 @@ import type { LocalDate } from "@shiftpoints/rules";
 export type TabRoutes = {
   /** Without `start` it is this week, and moves on with it. */
   Week: { start?: string } | undefined;
-  Performance: undefined;
+  /** Without `period` it is the one last chosen. `date` is any day of an earlier week or month. */
+  Performance: { period?: string; date?: string } | undefined;
   Team: undefined;
   Profile: undefined;
 };

@@ -22,7 +22,7 @@ export function BestDays({ stats }: { stats: PeriodStats }) {
       <View className="-mb-2">
         {stats.bestDays.map((day, index) => {
           const rank = index + 1;
-          const date = shortDate(day.date, stats.to);
+          const date = shortDate(day.date, stats.today);
           const points = t("common.points", { count: day.points });
           return (
             <Pressable

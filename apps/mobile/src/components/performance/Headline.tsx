@@ -1,18 +1,20 @@
 import type { PeriodStats } from "@shiftpoints/rules";
 import { View } from "react-native";
 
+import type { ShownStats } from "../../hooks/usePeriodStats";
 import { percent } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Card } from "../common/Card";
-import { Heading, Text } from "../common/Text";
-import { describeChange, describeRange } from "./describeStats";
+import { Text } from "../common/Text";
+import { describeChange } from "./describeStats";
 import { HowCounted } from "./HowCounted";
+import { PeriodHeading } from "./PeriodHeading";
 
 function ChangeLine({ stats, of }: { stats: PeriodStats; of: keyof PeriodStats["change"] }) {
   const change = describeChange(stats, of);
   if (!change) return null;
-  // Being behind is no alarm on a day off, or while there are tasks left to catch up with.
-  const isFinal = stats.counted > 0 && stats.open === 0;
+  // Being behind is no alarm while there are tasks left to catch up with.
+  const isFinal = stats.open === 0;
   const tones = { up: "success", down: isFinal ? "danger" : "ink", level: "muted" } as const;
   // As a picture with a name, so that a screen reader says "Up" and not the triangle.
   return (
@@ -42,16 +44,11 @@ function ShareBar({ completed, missed, open }: PeriodStats) {
 
 const FIGURE_ROW = "flex-row flex-wrap items-baseline gap-x-2";
 
-export function Headline({ stats }: { stats: PeriodStats }) {
-  const { period, completed, missed, open, counted, points, bonusPoints } = stats;
+export function Headline({ stats }: { stats: ShownStats }) {
+  const { completed, missed, open, counted, points, bonusPoints } = stats;
   return (
     <Card testID="headline" className="gap-3">
-      <View className={`justify-between ${FIGURE_ROW}`}>
-        <Heading variant="strong">{t(`performance.soFar.${period}`)}</Heading>
-        <Text variant="small" tone="muted">
-          {describeRange(stats)}
-        </Text>
-      </View>
+      <PeriodHeading stats={stats} />
 
       <View className="-mt-2 gap-1">
         <View accessible className={FIGURE_ROW}>

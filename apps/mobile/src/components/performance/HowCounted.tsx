@@ -6,17 +6,18 @@ import { percent } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Text } from "../common/Text";
 import { CardAction } from "./CardAction";
+import { describePeriod } from "./describeStats";
 
-/** Explains the rate with her own numbers. */
+/** Explains the rate with the member's own numbers. */
 export function HowCounted({ stats }: { stats: PeriodStats }) {
-  const { period, completed, counted, completionRate } = stats;
+  const { completed, counted, completionRate } = stats;
   return (
     <CardAction glyph={Info} label={t("performance.how.title")}>
       <Text>{t("performance.how.rate")}</Text>
       {counted > 0 && (
         <View accessible className="items-center rounded-xl bg-ground p-3">
           <Text variant="small" tone="muted">
-            {t(`performance.soFar.${period}`)}
+            {describePeriod(stats)}
           </Text>
           <Text variant="title" className="text-center">
             {t("performance.how.sum", { completed, counted, rate: percent(completionRate) })}
@@ -26,6 +27,7 @@ export function HowCounted({ stats }: { stats: PeriodStats }) {
       <Text>{t("performance.how.open")}</Text>
       <Text>{t("performance.how.points", { bonus: DAILY_BONUS })}</Text>
       <Text>{t("performance.how.change")}</Text>
+      <Text>{t("performance.how.verdicts")}</Text>
     </CardAction>
   );
 }

@@ -1,16 +1,17 @@
-import type { Period } from "@shiftpoints/rules";
 import ChartLine from "lucide-react-native/icons/chart-line";
 import Coffee from "lucide-react-native/icons/coffee";
 
-import { useWorkspace } from "../../hooks/SessionContext";
+import type { ShownStats } from "../../hooks/usePeriodStats";
 import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
+import { useShownPeriod } from "./useShownPeriod";
 
 /** Stands for the charts and lists of a period in which no task counts. */
-export function NoFigures({ period, isNewUser }: { period: Period; isNewUser: boolean }) {
-  const { chosenPeriod } = useWorkspace();
-  if (isNewUser || period === "all") {
+export function NoFigures({ stats }: { stats: ShownStats }) {
+  const { choose } = useShownPeriod();
+  const { period, firstDate, to, today } = stats;
+  if (!firstDate || period === "all") {
     return (
       <EmptyState
         glyph={ChartLine}
@@ -22,13 +23,13 @@ export function NoFigures({ period, isNewUser }: { period: Period; isNewUser: bo
   return (
     <EmptyState
       glyph={Coffee}
-      title={t(`performance.empty.${period}`)}
+      title={t(`performance.empty.${to < today ? "ended" : period}`)}
       hint={t("performance.empty.hint")}
     >
       <Button
         kind="secondary"
         label={t("performance.empty.showAll")}
-        onPress={() => chosenPeriod.set("all")}
+        onPress={() => choose("all")}
       />
     </EmptyState>
   );

@@ -1,30 +1,33 @@
 import type { StatsSource } from "@shiftpoints/contract";
 import { memo } from "react";
-import { useStore } from "zustand";
 
 import { statsResource } from "../../data/answers/stats";
-import { useWorkspace } from "../../hooks/SessionContext";
 import { type ShownStats, usePeriodStats } from "../../hooks/usePeriodStats";
 import { useResource } from "../../hooks/useResource";
 import { t } from "../../strings/i18n";
 import { RefreshScreen } from "../refresh/RefreshScreen";
 import { BestDays } from "./BestDays";
 import { ChartsCard } from "./chart/ChartsCard";
+import { EarlierTaskTypes } from "./EarlierTaskTypes";
 import { Headline } from "./Headline";
 import { NoFigures } from "./NoFigures";
 import { PeriodControl } from "./PeriodControl";
 import { TaskTypeBars } from "./TaskTypeBars";
 import { TrendNote } from "./TrendNote";
 import { useAfterPaint } from "./useAfterPaint";
+import { useShownPeriod } from "./useShownPeriod";
 import { WeekdayPattern } from "./WeekdayPattern";
 
-const Details = memo(function Details(props: { stats: ShownStats; isNewUser: boolean }) {
-  const { stats, isNewUser } = props;
-  if (stats.counted === 0) return <NoFigures period={stats.period} isNewUser={isNewUser} />;
+const Details = memo(function Details({ stats }: { stats: ShownStats }) {
+  if (stats.counted === 0) return <NoFigures stats={stats} />;
   return (
     <>
       <ChartsCard stats={stats} />
-      <TaskTypeBars types={stats.byType} />
+      {stats.hasTypes ? (
+        <TaskTypeBars types={stats.byType} />
+      ) : (
+        <EarlierTaskTypes period={stats.period} date={stats.to} />
+      )}
       <BestDays stats={stats} />
       <WeekdayPattern stats={stats} />
     </>
@@ -32,15 +35,15 @@ const Details = memo(function Details(props: { stats: ShownStats; isNewUser: boo
 });
 
 function Figures({ source }: { source: StatsSource }) {
-  const periods = usePeriodStats(source);
-  const stats = periods[useStore(useWorkspace().chosenPeriod.store)];
+  const { period, endedOn } = useShownPeriod();
+  const stats = usePeriodStats(source, period, endedOn);
   // The headline is painted first, and never waits for the charts.
   const detailed = useAfterPaint(stats);
   return (
     <>
       <Headline stats={stats} />
       {stats.trend && <TrendNote trend={stats.trend} />}
-      <Details stats={detailed} isNewUser={periods.all.counted === 0} />
+      <Details stats={detailed} />
     </>
   );
 }

@@ -1,15 +1,15 @@
 import { PERIODS } from "@shiftpoints/rules";
 import { Pressable, View } from "react-native";
-import { useStore } from "zustand";
 
-import { useWorkspace } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
 import { Text } from "../common/Text";
 import { useLargeText } from "../common/useLargeText";
+import { useShownPeriod } from "./useShownPeriod";
 
 export function PeriodControl() {
-  const { chosenPeriod } = useWorkspace();
-  const chosen = useStore(chosenPeriod.store);
+  const { period: shown, endedOn, choose } = useShownPeriod();
+  // An earlier week is not "This Week", which is then the way back.
+  const chosen = endedOn ? null : shown;
   const isLarge = useLargeText();
   return (
     <View
@@ -23,7 +23,7 @@ export function PeriodControl() {
           role="radio"
           aria-label={t(`performance.periods.${period}`)}
           aria-checked={period === chosen}
-          onPress={() => chosenPeriod.set(period)}
+          onPress={() => choose(period)}
           className={`min-h-12 shrink grow px-0.5 py-1 active:opacity-70 ${isLarge ? "basis-1/2" : "basis-auto"}`}
         >
           <View

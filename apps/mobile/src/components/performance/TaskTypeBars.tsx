@@ -1,4 +1,4 @@
-import { completionRate, type PeriodStats } from "@shiftpoints/rules";
+import { completionRate, mostMissedType, type PeriodStats } from "@shiftpoints/rules";
 import { View } from "react-native";
 
 import { dotted, percent } from "../../strings/format";
@@ -12,32 +12,24 @@ import { useDrawings } from "./chart/useDrawings";
 const BAR_HEIGHT = 10;
 
 type TypeFigures = PeriodStats["byType"][number];
-const undoneOf = (type: TypeFigures) => type.counted - type.completed;
 
-/** The one type with more tasks not done than any other. */
-function describeMostUndone(types: readonly TypeFigures[]): string | null {
-  const [most, next] = [...types].sort((a, b) => undoneOf(b) - undoneOf(a));
-  if (!most || !next || undoneOf(most) === undoneOf(next)) return null;
-  return t("performance.types.mostUndone", { name: most.name, count: undoneOf(most) });
-}
-
-/** A bar is as long as its type has tasks, and filled as far as they are done. */
+/** A bar is as long as its type has tasks: first those done, then the missed, then the open. */
 export function TaskTypeBars({ types }: { types: readonly TypeFigures[] }) {
   const { drawings } = useDrawings();
   const { width, onLayout } = useCardWidth();
   const most = Math.max(...types.map((type) => type.counted));
-  const mostUndone = describeMostUndone(types);
+  const mostMissed = mostMissedType(types);
 
   return (
     <Card>
       <Heading>{t("performance.types.title")}</Heading>
-      {mostUndone ? (
+      {mostMissed ? (
         <Text variant="small" tone="muted">
-          {mostUndone}
+          {t("performance.types.mostMissed", { name: mostMissed.name, count: mostMissed.missed })}
         </Text>
       ) : null}
       <View className="mt-3 gap-3" onLayout={onLayout}>
-        {types.map(({ typeId, name, color, completed, counted }) => (
+        {types.map(({ typeId, name, color, completed, missed, open, counted }) => (
           <View key={typeId} accessible className="gap-1.5">
             <View className="flex-row flex-wrap justify-between gap-x-3">
               <TypeLabel name={name} color={color} />
@@ -53,12 +45,21 @@ export function TaskTypeBars({ types }: { types: readonly TypeFigures[] }) {
                 <drawings.Bar
                   width={width}
                   height={BAR_HEIGHT}
-                  filled={completed}
+                  completed={completed}
+                  missed={missed}
                   length={counted}
                   longest={most}
                 />
               )}
             </View>
+            {missed + open > 0 && (
+              <Text variant="caption" tone="muted">
+                {dotted(
+                  missed > 0 && t("performance.types.missed", { count: missed }),
+                  open > 0 && t("performance.types.open", { count: open }),
+                )}
+              </Text>
+            )}
           </View>
         ))}
       </View>

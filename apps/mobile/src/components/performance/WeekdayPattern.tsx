@@ -1,8 +1,9 @@
-import { type PeriodStats, type Rate, weekdayExtremes } from "@shiftpoints/rules";
+import type { Rate } from "@shiftpoints/rules";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import Star from "lucide-react-native/icons/star";
 import { View } from "react-native";
 
+import type { ShownStats } from "../../hooks/usePeriodStats";
 import { dotted, percent, shortWeekday, weekdayName } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Card } from "../common/Card";
@@ -68,15 +69,14 @@ function WeekdayRow(day: Weekday) {
   );
 }
 
-export function WeekdayPattern({ stats }: { stats: PeriodStats }) {
+export function WeekdayPattern({ stats }: { stats: ShownStats }) {
   const asRows = useLargeText();
   const Day = asRows ? WeekdayRow : WeekdayColumn;
-  const extremes = weekdayExtremes(stats.weekdayPattern);
   const weekdays = stats.weekdayPattern.map((rate, index) => ({
     weekday: index + 1,
     rate,
     count: stats.weekdayCounts[index] ?? 0,
-    mark: EXTREMES.find((extreme) => extremes[extreme].includes(index + 1)),
+    mark: EXTREMES.find((extreme) => stats[extreme].includes(index + 1)),
   }));
 
   return (
@@ -92,17 +92,22 @@ export function WeekdayPattern({ stats }: { stats: PeriodStats }) {
           <Day key={day.weekday} {...day} />
         ))}
       </View>
-      {extremes.strongest.length > 0 && (
+      {stats.strongest.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
           {EXTREMES.map((extreme) => (
             <Chip
               key={extreme}
               glyph={MARKS[extreme].glyph}
               tone={MARKS[extreme].tone}
-              label={`${t(`performance.weekdays.${extreme}`)}: ${extremes[extreme].map(shortWeekday).join(", ")}`}
+              label={`${t(`performance.weekdays.${extreme}`)}: ${stats[extreme].map(shortWeekday).join(", ")}`}
             />
           ))}
         </View>
+      )}
+      {stats.strongest.length > 0 && stats.open > 0 && (
+        <Text variant="caption" tone="muted">
+          {t("performance.weekdays.judgedBy")}
+        </Text>
       )}
     </Card>
   );

@@ -1,17 +1,40 @@
-import { type DateRange, type PeriodStats, type Trend, weekdayOf } from "@shiftpoints/rules";
+import {
+  addDays,
+  type DateRange,
+  type PeriodStats,
+  periodRange,
+  type Trend,
+  weekdayOf,
+} from "@shiftpoints/rules";
 
-import { dateRange, percent, shortDate, shortWeekday, weekdayName } from "../../strings/format";
+import {
+  dateRange,
+  monthName,
+  percent,
+  shortDate,
+  shortWeekday,
+  weekdayName,
+} from "../../strings/format";
 import { t } from "../../strings/i18n";
 
-export function describeRange({ period, from, to }: PeriodStats): string {
-  if (from === to) return shortDate(to, to);
-  if (period === "all") return t("performance.since", { date: shortDate(from, to) });
-  return dateRange({ from, to }, to);
+/** "This week so far", "Last week", "Earlier week" or "November". */
+export function describePeriod({ period, from, to, today }: PeriodStats): string {
+  if (to === today) return t(`performance.soFar.${period}`);
+  if (period === "month") return monthName(from);
+  const isLastWeek = addDays(to, 1) === periodRange("week", today).from;
+  return t(isLastWeek ? "performance.ended.lastWeek" : "performance.ended.earlierWeek");
 }
 
-function describeBase({ period, to: today }: PeriodStats, base: DateRange): string {
+export function describeRange({ period, from, to, today }: PeriodStats): string {
+  if (from === to) return shortDate(to, today);
+  if (period === "all") return t("performance.since", { date: shortDate(from, today) });
+  return dateRange({ from, to }, today);
+}
+
+/** The days that a period is compared with: "yesterday", "Mon–Wed last week" or "1–6 Dec". */
+function describeBase({ period, to, today }: PeriodStats, base: DateRange): string {
   if (period === "today") return t("performance.change.yesterday");
-  if (period === "month") return dateRange(base, today);
+  if (period === "month" || to < today) return dateRange(base, today);
   const ends = new Set([base.from, base.to].map((date) => shortWeekday(weekdayOf(date))));
   return t("performance.change.lastWeek", { days: [...ends].join("–") });
 }
@@ -24,18 +47,20 @@ type Change = {
   spoken: string;
 };
 
-/** "▲ 15%" and "was 60%, Mon–Wed last week". None for All Time, or for two empty periods. */
+/** "▲ 15%" and "was 60% by this time last week". None for All Time, or for a period without tasks. */
 export function describeChange(stats: PeriodStats, of: keyof PeriodStats["change"]): Change | null {
-  const { previous } = stats;
-  if (!previous || previous.counted + stats.counted === 0) return null;
+  const { previous, period } = stats;
+  if (!previous || period === "all" || stats.counted === 0) return null;
   const named = describeBase(stats, previous);
   const value = of === "points" ? previous.points : percent(previous.completionRate);
-  const base =
-    previous.counted === 0
-      ? t("performance.change.hadNoTasks", { base: named })
-      : t("performance.change.was", { value, base: named });
+  const was = previous.asOf
+    ? t(`performance.change.wasByNow.${period}`, { value })
+    : t("performance.change.was", { value, base: named });
+  const base = previous.counted === 0 ? t("performance.change.hadNoTasks", { base: named }) : was;
 
-  const change = stats.change[of];
+  // No points against no points has no percent, but it is level all the same.
+  const isLevel = previous.counted > 0 && previous[of] === stats[of];
+  const change = isLevel ? 0 : stats.change[of];
   if (change === null) {
     const spoken = `${t("performance.change.spokenNone")}, ${base}`;
     return { direction: "level", amount: t("common.noRate"), rest: ` ${base}`, spoken };

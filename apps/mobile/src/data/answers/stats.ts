@@ -1,4 +1,5 @@
 import { type StatsSource, statsSourceSchema } from "@shiftpoints/contract";
+import type { LocalDate, Period } from "@shiftpoints/rules";
 
 import { requestTo } from "../http/request";
 import type { Resource } from "./resource";
@@ -13,3 +14,10 @@ export const statsResource: Resource<StatsSource> = {
   schema: statsSourceSchema,
   revisionOf: (stats) => stats.revision,
 };
+
+/** The tallies of one earlier week or month, for its task types. */
+export const earlierStatsResource = (period: Period, date: LocalDate): Resource<StatsSource> => ({
+  ...statsResource,
+  key: `stats.${period}.${date}`,
+  params: { period, date },
+});

@@ -8,6 +8,11 @@ export const performance = {
     month: "This month so far",
     all: "All time so far",
   },
+  ended: { lastWeek: "Last week", earlierWeek: "Earlier week" },
+  step: {
+    previous: { week: "Previous week", month: "Previous month" },
+    next: { week: "Next week", month: "Next month" },
+  },
   since: "Since {{date}}",
   rate: "Completion rate",
   points: "Points",
@@ -21,6 +26,11 @@ export const performance = {
     spoken: { up: "Up {{size}}", down: "Down {{size}}", level: "No change" },
     spokenNone: "No comparison",
     was: "was {{value}}, {{base}}",
+    wasByNow: {
+      today: "was {{value}} by this time yesterday",
+      week: "was {{value}} by this time last week",
+      month: "was {{value}} by this time last month",
+    },
     hadNoTasks: "no tasks {{base}}",
     yesterday: "yesterday",
     lastWeek: "{{days}} last week",
@@ -40,7 +50,8 @@ export const performance = {
     points:
       "A task earns its points when you complete it. Completing every task of a day adds a {{bonus}}-point bonus.",
     change:
-      "The arrows compare with the same days of the period before. From 60% to 75% is ▲ 15%, and from 100 to 150 points is ▲ 50%. They are worked out before rounding.",
+      "The arrows compare with the same days of the period before, and up to the same time of day while you still have tasks open. From 60% to 75% is ▲ 15%, and from 100 to 150 points is ▲ 50%. They are worked out before rounding.",
+    verdicts: "An open task never makes a weekday your weakest, or a type your most missed.",
   },
   empty: {
     first: "No figures yet",
@@ -49,6 +60,7 @@ export const performance = {
     today: "No tasks today",
     week: "No tasks yet this week",
     month: "No tasks yet this month",
+    ended: "No tasks on these days",
     hint: "Days without tasks don't count against you.",
     showAll: "Show all time",
   },
@@ -64,6 +76,8 @@ export const performance = {
     thousands: "{{count}}k",
     overall: "Overall {{rate}}",
     previous: { today: "Yesterday", week: "Last week", month: "Last month" },
+    before: { today: "Day before", week: "Week before", month: "Month before" },
+    byThisTime: "{{figures}} by this time",
     average: {
       day: "{{count}}-day average",
       week: "{{count}}-week average",
@@ -74,7 +88,13 @@ export const performance = {
     listTitle: "Rate and points",
     notLoaded: "The charts couldn't be loaded. The list has the same figures.",
   },
-  types: { title: "Task types", mostUndone: "Most tasks not done: {{name}} ({{count}})" },
+  types: {
+    title: "Task types",
+    mostMissed: "Most missed: {{name}} ({{count}})",
+    missed: "{{count}} missed",
+    open: "{{count}} open",
+    notDownloaded: "The task types of these days haven't been downloaded yet.",
+  },
   bestDays: {
     title: "Best days",
     none: "Complete a task, and your top three days by points appear here.",
@@ -86,6 +106,7 @@ export const performance = {
     hintWithOpen: "Average rate, open tasks included",
     days_one: "{{count}} day",
     days_other: "{{count}} days",
+    judgedBy: "Strongest and weakest go by days with nothing open.",
     strongest: "Strongest",
     weakest: "Weakest",
     spoken: "{{weekday}}: {{rate}} over {{days}}",

@@ -2,6 +2,7 @@ import type { PeriodStats } from "@shiftpoints/rules";
 import { View } from "react-native";
 
 import { dotted } from "../../../strings/format";
+import { t } from "../../../strings/i18n";
 import { Text } from "../../common/Text";
 import { bucketFacts, bucketName } from "./describeBuckets";
 import type { NamedLine, Plot } from "./plot";
@@ -15,8 +16,10 @@ export function BucketList({ stats, rate, points }: Props) {
     const describe = (line: NamedLine | null) =>
       valueOn(line) !== null && `${line?.name} ${rate.format(valueOn(line))}`;
     const previous = describe(rate.previous);
+    const isCut = stats.previous?.asOf && index === stats.series.length - 1;
+    const figures = `${previous}, ${points.format(valueOn(points.previous))}`;
     return dotted(
-      previous && `${previous}, ${points.format(valueOn(points.previous))}`,
+      previous && (isCut ? t("performance.chart.byThisTime", { figures }) : figures),
       describe(rate.average),
     );
   }

@@ -2,12 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import type { PeriodStats } from "@shiftpoints/rules";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { AccessibilityInfo, Pressable, View } from "react-native";
+import { AccessibilityInfo, View } from "react-native";
 
 import { dotted } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
-import { Button } from "../../common/Button";
-import { type Glyph, Icon } from "../../common/Icon";
+import { Button, IconButton } from "../../common/Button";
+import type { Glyph } from "../../common/Icon";
 import { Text } from "../../common/Text";
 import { useLargeText } from "../../common/useLargeText";
 import { bucketFacts, bucketName } from "./describeBuckets";
@@ -34,17 +34,7 @@ export function Readout({ stats, selected, onSelect }: Props) {
         dotted(bucketName(stats, target), bucketFacts(target)),
       );
     };
-    return (
-      <Pressable
-        role="button"
-        aria-label={label}
-        disabled={!target}
-        onPress={step}
-        className={`h-12 w-12 items-center justify-center rounded-xl active:bg-line ${target ? "opacity-100" : "opacity-30"}`}
-      >
-        <Icon glyph={glyph} color="ink" size={22} />
-      </Pressable>
-    );
+    return <IconButton glyph={glyph} name={label} isDisabled={!target} onPress={step} />;
   }
 
   // Its height stays the same from bucket to bucket, or the chart would move under the finger.

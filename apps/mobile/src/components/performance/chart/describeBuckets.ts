@@ -6,7 +6,7 @@ import type { Plot } from "./plot";
 import { endOfHour } from "./timeAxis";
 
 /** "By 10:00", "Tue 5 Jan", "4–6 Jan" or "Dec 2026". */
-export function bucketName({ bucketUnit, series, to: today }: PeriodStats, bucket: Bucket): string {
+export function bucketName({ bucketUnit, series, today }: PeriodStats, bucket: Bucket): string {
   if (bucket.hour !== undefined) {
     return bucket === series.at(-1)
       ? t("performance.chart.now")

@@ -77,15 +77,18 @@ export const Lines = memo(function Lines({ plot, width, height, inset }: LinesPr
   );
 });
 
-type BarProps = Size & { filled: number; length: number; longest: number };
+type BarProps = Size & { completed: number; missed: number; length: number; longest: number };
 
-export const Bar = memo(function Bar({ filled, length, longest, width, height }: BarProps) {
-  const { accent, line } = usePalette();
+/** Three bars from the same start, each over the longer one before it. */
+export const Bar = memo(function Bar(props: BarProps) {
+  const { completed, missed, length, longest, width, height } = props;
+  const { success, danger, line } = usePalette();
   // The smallest count still shows as a dot.
   const shown = (count: number) => Math.max(count, (longest * height) / width);
   const data = [
     { x: 0, y: shown(length), fill: line },
-    ...(filled > 0 ? [{ x: 0, y: shown(filled), fill: accent }] : []),
+    ...(missed > 0 ? [{ x: 0, y: shown(completed + missed), fill: danger }] : []),
+    ...(completed > 0 ? [{ x: 0, y: shown(completed), fill: success }] : []),
   ];
   return (
     <Svg width={width} height={height}>

@@ -33,16 +33,19 @@ export type Plot = {
   overall: { name: string; value: number; stroke: Stroke } | null;
 };
 
-export function isLastRunning({ bucketUnit, series }: PeriodStats): boolean {
+export function isLastRunning({ bucketUnit, series, to, today }: PeriodStats): boolean {
   const last = series.at(-1);
-  if (bucketUnit === "hour" || !last) return false;
+  if (bucketUnit === "hour" || !last || to < today) return false;
   return bucketUnit !== "day" || last.completed < last.counted;
 }
 
-function previousLine({ period, previous }: PeriodStats, of: "completionRate" | "points") {
+function previousLine(stats: PeriodStats, of: "completionRate" | "points") {
+  const { period, previous, series, to, today } = stats;
   if (period === "all" || !previous?.counted) return null;
-  const values = previous.series.map((bucket) => bucket[of]);
-  return { name: t(`performance.chart.previous.${period}`), values, stroke: STROKES.previous };
+  // The month before may be the longer one.
+  const values = previous.series.slice(0, series.length).map((bucket) => bucket[of]);
+  const name = t(`performance.chart.${to < today ? "before" : "previous"}.${period}`);
+  return { name, values, stroke: STROKES.previous };
 }
 
 export function ratePlot(stats: PeriodStats): Plot {

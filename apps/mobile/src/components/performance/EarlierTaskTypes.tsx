@@ -1,0 +1,33 @@
+import type { StatsSource } from "@shiftpoints/contract";
+import type { LocalDate, Period } from "@shiftpoints/rules";
+
+import { earlierStatsResource } from "../../data/answers/stats";
+import { usePeriodStats } from "../../hooks/usePeriodStats";
+import { useResource } from "../../hooks/useResource";
+import { t } from "../../strings/i18n";
+import { Card } from "../common/Card";
+import { Heading } from "../common/Text";
+import { NotLoaded } from "../refresh/NotLoaded";
+import { TaskTypeBars } from "./TaskTypeBars";
+
+type Props = { period: Period; date: LocalDate };
+
+function Bars({ source, period, date }: Props & { source: StatsSource }) {
+  return <TaskTypeBars types={usePeriodStats(source, period, date).byType} />;
+}
+
+/** The task types of a week or month that is too old for the phone to hold them. */
+export function EarlierTaskTypes({ period, date }: Props) {
+  const live = useResource(earlierStatsResource(period, date), "always");
+  if (live.data) return <Bars source={live.data} period={period} date={date} />;
+  return (
+    <Card>
+      <Heading>{t("performance.types.title")}</Heading>
+      <NotLoaded
+        error={live.error}
+        notDownloaded={t("performance.types.notDownloaded")}
+        onRetry={() => live.pull().catch(() => undefined)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,45 @@
+import { addDays, isSteppable } from "@shiftpoints/rules";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { View } from "react-native";
+
+import type { ShownStats } from "../../hooks/usePeriodStats";
+import { t } from "../../strings/i18n";
+import { IconButton } from "../common/Button";
+import { Heading, Text } from "../common/Text";
+import { describePeriod, describeRange } from "./describeStats";
+import { useShownPeriod } from "./useShownPeriod";
+
+/** Names the period. A week or a month has arrows, which go as far back as there are tasks. */
+export function PeriodHeading({ stats }: { stats: ShownStats }) {
+  const { stepTo } = useShownPeriod();
+  const { period, from, to, today, firstDate = today } = stats;
+  return (
+    <View className="-mr-2 -mt-1 min-h-12 flex-row flex-wrap items-center justify-between">
+      <View className="shrink">
+        <Heading variant="strong" aria-live="polite">
+          {describePeriod(stats)}
+        </Heading>
+        <Text variant="small" tone="muted">
+          {describeRange(stats)}
+        </Text>
+      </View>
+      {isSteppable(period) && (
+        <View className="flex-row">
+          <IconButton
+            glyph={ChevronLeft}
+            name={t(`performance.step.previous.${period}`)}
+            isDisabled={from <= firstDate}
+            onPress={() => stepTo(addDays(from, -1))}
+          />
+          <IconButton
+            glyph={ChevronRight}
+            name={t(`performance.step.next.${period}`)}
+            isDisabled={to === today}
+            onPress={() => stepTo(addDays(to, 1))}
+          />
+        </View>
+      )}
+    </View>
+  );
+}

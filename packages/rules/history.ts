@@ -92,7 +92,7 @@ export const openFromEarlierDays = (history: History, present: Present): Extende
   history.extended.filter((row) => row.date < present.today && !isPastDeadline(row, present));
 
 /** The tasks that count already and can still be completed. */
-export function openTasks(history: History, present: Present): OpenTally[] {
+export function openTallies(history: History, present: Present): OpenTally[] {
   const todays = history.types
     .filter((row) => row.date === present.today && row.completed < row.tasks)
     .map(({ typeId, tasks, completed }) => ({

@@ -10,13 +10,13 @@ import {
 } from "./calendar";
 import type { DayTally } from "./day";
 import type { Present } from "./deadline";
-import { type Credit, type History, openFromEarlierDays, openTasks } from "./history";
+import { type Credit, type History, openFromEarlierDays, openTallies } from "./history";
 import { type Period, previousRange } from "./period";
 import { sumBy } from "./sum";
 
 /** The days that are being worked now: today with an open task, and a night that is still on. */
 function runningDates(history: History, present: Present): LocalDate[] {
-  const todays = openTasks(history, present).filter((row) => row.date === present.today);
+  const todays = openTallies(history, present).filter((row) => row.date === present.today);
   const nights = openFromEarlierDays(history, present).filter((row) => row.dueThrough === row.date);
   return [...new Set([...todays, ...nights].map((row) => row.date))];
 }

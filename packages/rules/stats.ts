@@ -1,7 +1,7 @@
 import { compareText, type DateRange, type LocalDate, type LocalTime, weekdayOf } from "./calendar";
 import { type DayTally, type Figures, poolDays } from "./day";
 import { presentAt } from "./deadline";
-import { type History, type OpenTally, openTasks } from "./history";
+import { type History, type OpenTally, openTallies } from "./history";
 import { historyAsFarAlong } from "./likeWithLike";
 import {
   type BucketUnit,
@@ -134,7 +134,7 @@ export function computeStats(input: StatsInput): PeriodStats {
   const compared = historyAsFarAlong(history, period, range, present);
   const previous = before && { ...measure(compared.history, before), asOf: compared.asOf };
   const days = daysWithin(history.days, range);
-  const open = daysWithin(openTasks(history, present), range);
+  const open = daysWithin(openTallies(history, present), range);
 
   return {
     period,

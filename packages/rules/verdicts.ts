@@ -1,5 +1,5 @@
 import type { Present } from "./deadline";
-import { type History, openTasks } from "./history";
+import { type History, openTallies } from "./history";
 import { type Rate, wholePercent } from "./rate";
 import { type PeriodStats, weekdaysOf } from "./stats";
 import { settledDays, type Trend, trendOf } from "./trend";
@@ -27,7 +27,7 @@ export function mostMissedType<Type extends { missed: number }>(types: readonly 
 }
 
 export function verdictsOf(history: History, stats: PeriodStats, present: Present): Verdicts {
-  const openDates = new Set(openTasks(history, present).map((row) => row.date));
+  const openDates = new Set(openTallies(history, present).map((row) => row.date));
   const evidence = { days: history.days, openDates };
   const { weekdayPattern, weekdayCounts } = weekdaysOf(settledDays(evidence, stats));
   const wellKnown = weekdayPattern.map((rate, index) =>

@@ -2,6 +2,7 @@ import { accountHandlers } from "./feature/account/accountRoute";
 import { createGuards } from "./feature/account/guards";
 import { deleteExpiredTokens } from "./feature/account/tokenRepository";
 import { companyHandlers } from "./feature/company/companyRoute";
+import { keepRecentBadges } from "./feature/profile/badgeJob";
 import { photoHandlers } from "./feature/profile/photoRoute";
 import { deliverPushes } from "./feature/push/deliveryJob";
 import { deleteStalePushes } from "./feature/push/pushQueue";
@@ -40,5 +41,7 @@ export function createBackend(services: Services) {
     },
   };
 
-  return { app, jobs };
+  const nightlyJobs = { keepRecentBadges: () => keepRecentBadges(services) };
+
+  return { app, jobs, nightlyJobs };
 }

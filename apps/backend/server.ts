@@ -5,13 +5,16 @@ import { createClosers } from "./infra/closers";
 import { openStorage } from "./infra/database/storage";
 import { createFolderMailer, mailFolder } from "./infra/mail/folderMailer";
 import { createSmtpMailer } from "./infra/mail/smtpMailer";
-import { startSchedule } from "./infra/schedule/schedule";
+import { type Chore, startSchedule } from "./infra/schedule/schedule";
 import { listen } from "./infra/web/listen";
 import { createWebApp, isWebAddress } from "./infra/web/webApp";
 import { WEB_DIR } from "./paths";
 import type { Settings } from "./settings";
 
 type ServerOptions = { clock?: () => number; webDir?: string; logger?: Logger };
+
+const choresOf = (jobs: Record<string, Chore["run"]>, when: string): Chore[] =>
+  Object.entries(jobs).map(([name, run]) => ({ name, when, run }));
 
 /** Opens the database, serves the API and the web build, and starts the schedule. */
 export async function startServer(settings: Settings, options: ServerOptions = {}) {
@@ -28,7 +31,13 @@ export async function startServer(settings: Settings, options: ServerOptions = {
       : createFolderMailer(settings.dataDir, clock);
     // Never the request's Host header: that would let a stranger choose where a reset link leads.
     const publicUrl = (): string => settings.publicUrl ?? listener.url;
-    const { app, jobs } = createBackend({ database, clock, mailer, logger, publicUrl });
+    const { app, jobs, nightlyJobs } = createBackend({
+      database,
+      clock,
+      mailer,
+      logger,
+      publicUrl,
+    });
     const web = createWebApp(webDir);
 
     const listener = await listen(
@@ -38,12 +47,8 @@ export async function startServer(settings: Settings, options: ServerOptions = {
     );
     closers.add(listener.close);
 
-    const everyMinute = Object.entries(jobs).map(([name, run]) => ({
-      name,
-      when: "* * * * *",
-      run,
-    }));
-    closers.add(startSchedule([...everyMinute, ...upkeep], logger).stop);
+    const chores = [...choresOf(jobs, "* * * * *"), ...choresOf(nightlyJobs, "30 2 * * *")];
+    closers.add(startSchedule([...chores, ...upkeep], logger).stop);
 
     return {
       url: listener.url,

@@ -26,6 +26,15 @@ export type BadgeFacts = {
 export const isFullyCompleted = (day: Pick<DayTally, "tasks" | "completed">): boolean =>
   day.tasks > 0 && day.completed === day.tasks;
 
+/** Whether a change to a day could make the facts stop showing a badge that they show now. */
+export function mayTakeBadgeEvidence(before: DayTally, after: DayTally, today: LocalDate): boolean {
+  const losesPoints = after.completed < before.completed || after.bonusPoints < before.bonusPoints;
+  const isNoLongerFull = isFullyCompleted(before) && !isFullyCompleted(after);
+  // A past day without tasks may lie inside a streak or a perfect week.
+  const fillsPastGap = before.tasks === 0 && before.date < today;
+  return losesPoints || isNoLongerFull || fillsPastGap;
+}
+
 const lastCompletionOf = (days: readonly BadgeDay[], earliest: Instant): Instant =>
   days.reduce((latest, day) => laterOf(latest, day.lastCompletedAt ?? latest), earliest);
 

@@ -66,9 +66,7 @@ export function judgeCompletion(
   const canBeTrue = wasInTimeThen || (isOnItsDateOrLater && claimedAt >= Date.parse(task.givenAt));
   const completedAt = canBeTrue ? claimedAt : now;
 
-  if (!wasInTimeThen && isPastDeadline(task, { now: completedAt, zone })) {
-    return { outcome: "task_missed" };
-  }
+  if (isPastDeadline(task, { now: completedAt, zone })) return { outcome: "task_missed" };
   if (daysBetween(task.dueThrough, today) > LATE_ARRIVAL_DAYS) return { outcome: "too_late" };
 
   return { outcome: "completed", completedAt: toInstant(completedAt) };

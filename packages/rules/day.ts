@@ -40,6 +40,9 @@ export function tallyDay(date: LocalDate, tasksOfDay: readonly TallyFacts[]): Da
   };
 }
 
+export const pointsOf = (earned: Pick<DayTally, "taskPoints" | "bonusPoints">): number =>
+  earned.taskPoints + earned.bonusPoints;
+
 export type Figures = {
   completed: number;
   counted: number;
@@ -59,7 +62,7 @@ export function poolDays(days: readonly DayTally[], today: LocalDate): Figures {
     completed,
     counted,
     completionRate: completionRate(completed, counted),
-    points: sumBy(due, (day) => day.taskPoints) + bonusPoints,
+    points: sumBy(due, pointsOf),
     bonusPoints,
   };
 }

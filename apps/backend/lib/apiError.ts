@@ -1,3 +1,7 @@
+import type { TaskRefusal } from "@shiftpoints/contract";
+
+type Details = TaskRefusal & { fields?: Record<string, string>; retryAfterSeconds?: number };
+
 type Status = 400 | 401 | 403 | 404 | 409 | 410 | 413 | 422 | 429 | 500 | 503;
 
 /** A refusal that can be thrown anywhere. Its message is shown to a person. */
@@ -6,7 +10,7 @@ export class ApiError extends Error {
     readonly status: Status,
     readonly code: string,
     message: string,
-    readonly details: { fields?: Record<string, string>; retryAfterSeconds?: number } = {},
+    readonly details: Details = {},
   ) {
     super(message);
   }

@@ -48,9 +48,9 @@ export function jsonResponse(c: Context, value: unknown, status: number, headers
 }
 
 export function errorResponse(c: Context, error: ApiError, headers: HeaderValues) {
-  const { fields, retryAfterSeconds } = error.details;
+  const { retryAfterSeconds, ...details } = error.details;
   if (retryAfterSeconds) headers["retry-after"] = String(retryAfterSeconds);
   if (error.status === 401) headers["www-authenticate"] = "Bearer";
-  const body: ErrorBody = { error: { code: error.code, message: error.message, fields } };
+  const body: ErrorBody = { error: { code: error.code, message: error.message, ...details } };
   return jsonResponse(c, body, error.status, headers);
 }

@@ -7,3 +7,10 @@ export const isoText = (column: string): SQL =>
 /** A subquery's rows as one JSON value, so that one statement can answer a whole screen. */
 export const jsonRows = <Row>(rows: SQL) =>
   sql<Row[]>`(select coalesce(json_agg(item), '[]') from (${rows}) item)`;
+
+/** `expression as "name"`, for each name. */
+export const selectList = (columns: Record<string, SQL>): SQL =>
+  sql.join(
+    Object.entries(columns).map(([name, value]) => sql`${value} as ${sql.identifier(name)}`),
+    sql`, `,
+  );

@@ -1,15 +1,24 @@
 import { type MembershipId, type Profile, RECENT_TASKS_SHOWN } from "@shiftpoints/contract";
 import { memberships, users } from "@shiftpoints/infra/schema";
-import { BADGES, latestCompletionFirst, levelFor, type Present } from "@shiftpoints/rules";
+import {
+  BADGES,
+  type DayTally,
+  latestCompletionFirst,
+  levelFor,
+  type Present,
+  pointsOf,
+} from "@shiftpoints/rules";
 import { eq, sql } from "drizzle-orm";
 
 import { userFields } from "../feature/account/userRepository";
-import { awardBadges, badgeFields } from "../feature/profile/badgeRepository";
-import { taskRecords, toTasks } from "../feature/task/taskView";
+import { badgeFields, newBadges } from "../feature/profile/badgeRepository";
+import { storedTasks, toTasks } from "../feature/task/taskView";
 import { onlyRow, prepared, type Queryable, type Slot } from "../infra/database/database";
 import type { ActiveMember } from "../lib/caller";
 import { jsonRows } from "../lib/sqlJson";
 import { detailedTallies, type RecentDays, recentDays } from "./recentDays";
+
+type Earned = Pick<DayTally, "taskPoints" | "bonusPoints">;
 
 const selectProfile = prepared(
   "selectProfile",
@@ -19,16 +28,16 @@ const selectProfile = prepared(
         ...badgeFields,
         user: userFields,
         revision: memberships.revision,
-        totalPoints: sql<number>`(
-          select coalesce(sum(task_points + bonus_points), 0)::int
+        total: sql<Earned>`(
+          select json_build_object(
+            'taskPoints', coalesce(sum(task_points), 0), 'bonusPoints', coalesce(sum(bonus_points), 0))
           from day_tallies where member_id = memberships.id)`,
-        recentTasks: taskRecords(sql`t.id = any(array(
+        recentTasks: storedTasks(sql`t.id = any(array(
           select task_id from point_entries where member_id = memberships.id and kind = 'task'
           order by earned_at desc, task_id limit ${sql.raw(String(RECENT_TASKS_SHOWN))}))`),
-        dayPoints: jsonRows<Profile["dayPoints"][number]>(sql`
-          select date, task_points + bonus_points as points
-          from ${detailedTallies(slot, slot("detailFrom"))} day
-          where task_points + bonus_points > 0 or date < ${slot("detailFrom")} order by date`),
+        detailedDays: jsonRows<Earned & Pick<DayTally, "date">>(sql`
+          select date, task_points as "taskPoints", bonus_points as "bonusPoints"
+          from ${detailedTallies(slot, slot("detailFrom"))} day order by date`),
       })
       .from(memberships)
       .innerJoin(users, eq(users.id, memberships.userId))
@@ -43,12 +52,13 @@ export async function readProfile(
   const { today } = present;
   const recent = recentDays(today);
   const row = onlyRow(await selectProfile(db, { memberId, ...recent }));
-  const earned = await awardBadges(db, row, { today, zone });
+  const earned = [...row.kept, ...newBadges(row, { today, zone })];
+  const totalPoints = pointsOf(row.total);
 
   return {
     user: row.user,
-    totalPoints: row.totalPoints,
-    ...levelFor(row.totalPoints),
+    totalPoints,
+    ...levelFor(totalPoints),
     badges: BADGES.map(({ id, name, description, rule }) => {
       const earnedAt = earned.find((badge) => badge.badgeId === id)?.earnedAt ?? null;
       return { id, name, description, rule, earnedAt };
@@ -56,6 +66,8 @@ export async function readProfile(
     recentTasks: toTasks(row.recentTasks, present).sort(latestCompletionFirst),
     revision: row.revision,
     detailFrom: recent.detailFrom,
-    dayPoints: row.dayPoints,
+    dayPoints: row.detailedDays
+      .map((day) => ({ date: day.date, points: pointsOf(day) }))
+      .filter(({ date, points }) => points > 0 || date < recent.detailFrom),
   };
 }

@@ -1,12 +1,12 @@
 import type { queryRoutes } from "@shiftpoints/contract";
 import { presentAt } from "@shiftpoints/rules";
 
+import { readTeam } from "../feature/team/memberView";
 import { type ActiveMember, viewedMember } from "../lib/caller";
 import type { Handlers } from "../lib/handlers";
 import type { Services } from "../lib/services";
 import { readProfile } from "./profileQuery";
 import { readStats } from "./statsQuery";
-import { readTeam } from "./teamQuery";
 import { readDay, readWeek } from "./weekQuery";
 
 export function queryHandlers({ database: { db }, clock }: Services): Handlers<typeof queryRoutes> {

@@ -20,7 +20,7 @@ import {
 } from "@shiftpoints/rules";
 import { sql } from "drizzle-orm";
 
-import { addTypeCounts } from "../feature/task/ledger";
+import { addTypeCounts } from "../feature/task/typeCounts";
 import { isMember } from "../feature/team/memberRepository";
 import { prepared, type Queryable, type Slot } from "../infra/database/database";
 import { notFound } from "../lib/apiError";

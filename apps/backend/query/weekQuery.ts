@@ -11,7 +11,7 @@ import {
 } from "@shiftpoints/rules";
 import { type SQL, sql } from "drizzle-orm";
 
-import { taskRecords, toDay, toTasks } from "../feature/task/taskView";
+import { storedTasks, toDay, toTasks } from "../feature/task/taskView";
 import { isMember } from "../feature/team/memberRepository";
 import { prepared, type Queryable, type Slot } from "../infra/database/database";
 import { notFound } from "../lib/apiError";
@@ -23,7 +23,7 @@ type StillDue = { daysFrom: LocalDate; nightsFrom: LocalDate };
 const scheduleFields = (tasksMeeting: SQL) => ({
   revision: memberships.revision,
   shifts: memberships.shifts,
-  records: taskRecords(tasksMeeting),
+  tasks: storedTasks(tasksMeeting),
 });
 
 /** A list of dates, and not an OR of conditions, so that each part is found by its own index. */
@@ -56,7 +56,7 @@ const selectDay = prepared("selectDay", (db, slot: Slot<MemberKey & { date: Loca
 
 function toSchedule([row]: Awaited<ReturnType<typeof selectDay>>, present: Present) {
   if (!row) throw notFound("Member");
-  return { revision: row.revision, shifts: row.shifts, tasks: toTasks(row.records, present) };
+  return { revision: row.revision, shifts: row.shifts, tasks: toTasks(row.tasks, present) };
 }
 
 /** The week that holds a date, and the earlier days whose work can still be done in it. */

@@ -73,6 +73,7 @@ export const ROUTE_TABLE = {
     (w) => ["/tasks", w.api.taskFor(w.manager, w.employee, { description: "Both beds" })],
   ],
   "GET /tasks/{id}": [members(200, 404, 200, 404), (w) => [`/tasks/${w.task.id}`]],
+  "GET /tasks/{id}/history": [members(200, 404, 200, 404), (w) => [`/tasks/${w.task.id}/history`]],
   "PATCH /tasks/{id}": [
     managers(200, 404),
     (w) => [`/tasks/${w.task.id}`, w.api.taskFor(w.manager, w.employee, { points: 5 })],

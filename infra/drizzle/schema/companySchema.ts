@@ -53,8 +53,10 @@ export const memberships = pgTable(
     /** The newest invite when this member was last removed. Only a later one lets them back. */
     barredThroughInvite: integer("barred_through_invite").notNull().default(0),
     shifts: jsonb("shifts").$type<WeeklyShift[]>().notNull().default([]),
-    /** Raised by every change to this member's tasks, which also puts those changes in a row. */
+    /** Raised by every change to this member's tasks or shifts, which also puts those changes in a row. */
     revision: bigint("revision", { mode: "number" }).notNull().default(0),
+    /** When `revision` was last raised. */
+    revisedAt: instant("revised_at"),
     /** The sum of `day_tallies.types` over all dates. */
     typeTotals: jsonb("type_totals").$type<TypeCounts>().notNull().default({}),
     /** The Monday of the last week whose summary was dealt with. */

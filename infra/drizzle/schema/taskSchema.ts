@@ -21,6 +21,9 @@ import { users } from "./accountSchema";
 import { instant } from "./columns";
 import { memberships, type TypeCounts, taskTypes } from "./companySchema";
 
+/** A time in which one person could complete a task for one date, until a manager changed it. */
+export type HeldChance = { assigneeId: UserId; date: string; from: string; until: string };
+
 /** The status is derived when read. No index names a column that a completion writes. */
 export const tasks = pgTable(
   "tasks",
@@ -49,6 +52,8 @@ export const tasks = pgTable(
     note: text("note"),
     /** Every tap that ever completed this task. A reopening leaves them. */
     appliedActionIds: text("applied_action_ids").array().notNull().default([]),
+    /** Null if it was never moved, reassigned or reopened, or since a completion was undone. */
+    chances: jsonb("chances").$type<HeldChance[]>(),
   },
   (table) => [
     foreignKey({

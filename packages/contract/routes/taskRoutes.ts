@@ -1,14 +1,22 @@
 import * as z from "zod";
 
 import { idInAddress } from "../ids";
-import { assignTaskRequest, completeRequest, taskChangeRequest, taskSchema } from "../task";
+import {
+  assignTaskRequest,
+  completeRequest,
+  reopenRequest,
+  seenByManager,
+  taskChangeRequest,
+  taskSchema,
+} from "../task";
+import { taskHistorySchema } from "../taskHistory";
 import { completedSchema } from "../week";
 import type { RouteTable } from "./route";
 
 const taskParams = z.object({ id: idInAddress<"TaskId">() });
 
 const NO_TASK = { 404: "No such task" };
-const COMPLETED = { 409: "The task is completed" };
+const COMPLETED = { 409: "task_completed, or task_changed if it is not as the caller saw it" };
 
 export const taskRoutes = {
   "POST /tasks": {
@@ -26,6 +34,13 @@ export const taskRoutes = {
     answer: taskSchema,
     refusals: NO_TASK,
   },
+  "GET /tasks/{id}/history": {
+    summary: "Every change to a task that the caller may see, oldest first",
+    who: "member",
+    params: taskParams,
+    answer: taskHistorySchema,
+    refusals: NO_TASK,
+  },
   "PATCH /tasks/{id}": {
     summary: "Edit, move or reassign a task",
     who: "manager",
@@ -38,15 +53,17 @@ export const taskRoutes = {
     summary: "Delete a task",
     who: "manager",
     params: taskParams,
+    query: seenByManager,
     status: 204,
     refusals: { ...NO_TASK, ...COMPLETED },
   },
   "POST /tasks/{id}/reopen": {
-    summary: "Open a completed or missed task again, until tonight",
+    summary: "Open a completed or missed task again, with the deadline of one dated today",
     who: "manager",
     params: taskParams,
+    body: reopenRequest,
     answer: taskSchema,
-    refusals: NO_TASK,
+    refusals: { ...NO_TASK, 409: "task_changed if it is not as the caller saw it" },
   },
   "POST /tasks/{id}/complete": {
     summary: "Complete one of the caller's tasks. Safe to repeat",
@@ -55,7 +72,7 @@ export const taskRoutes = {
     body: completeRequest,
     answer: completedSchema,
     refusals: {
-      409: "The task is not the caller's, or was reopened since this tap",
+      409: "The task is not the caller's, is not as the caller saw it, or was reopened since this tap",
       422: "task_missed or task_not_due",
     },
   },

@@ -1,4 +1,4 @@
-import type { MembershipId, UserId } from "@shiftpoints/contract";
+import type { MembershipId } from "@shiftpoints/contract";
 import { memberships, userBadges } from "@shiftpoints/infra/schema";
 import {
   BADGES,
@@ -7,9 +7,9 @@ import {
   type BadgeFacts,
   type Instant,
 } from "@shiftpoints/rules";
-import { eq, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 
-import { onlyRow, prepared, type Queryable, type Slot } from "../../infra/database/database";
+import { prepared, type Queryable, type Slot } from "../../infra/database/database";
 import { isoText, jsonRows } from "../../lib/sqlJson";
 
 type EarnedBadge = { badgeId: string; earnedAt: Instant };
@@ -25,46 +25,42 @@ function anyLocked(reads: Badge["reads"]) {
 
 /** The outer member's badges, and the evidence for those that they lack. */
 export const badgeFields = {
-  userId: memberships.userId,
   kept: jsonRows<EarnedBadge>(sql`
     select badge_id as "badgeId", ${isoText("earned_at")} as "earnedAt"
     from user_badges where user_id = memberships.user_id`),
   days: jsonRows<BadgeDay>(sql`
-    select date, tasks, completed,
-      case when completed = tasks then ${isoText("last_completed_at")} end as "lastCompletedAt"
+    select date, tasks, completed, ${isoText("last_completed_at")} as "lastCompletedAt"
     from day_tallies where member_id = memberships.id and ${anyLocked("days")} order by date`),
   credits: jsonRows<BadgeFacts["credits"][number]>(sql`
     select ${isoText("earned_at")} as "earnedAt", amount
     from point_entries where member_id = memberships.id and ${anyLocked("credits")}`),
 };
 
-type Evidence = Pick<BadgeFacts, "days" | "credits"> & { userId: UserId; kept: EarnedBadge[] };
+type Evidence = Pick<BadgeFacts, "days" | "credits"> & { kept: EarnedBadge[] };
 
-/** Stores the badges that the evidence newly earns, and gives all that the user has. */
-export async function awardBadges(
-  db: Queryable,
-  { userId, kept, days, credits }: Evidence,
-  { today, zone }: Present,
-): Promise<EarnedBadge[]> {
-  const fresh = BADGES.flatMap((badge) => {
+/** The badges that the evidence earns and that are not stored yet. */
+export const newBadges = ({ kept, days, credits }: Evidence, { today, zone }: Present) =>
+  BADGES.flatMap((badge): EarnedBadge[] => {
     if (kept.some(({ badgeId }) => badgeId === badge.id)) return [];
     const earnedAt = badge.earnedAt({ days, credits, today, zone });
-    return earnedAt ? [{ userId, badgeId: badge.id, earnedAt }] : [];
+    return earnedAt ? [{ badgeId: badge.id, earnedAt }] : [];
   });
-  if (fresh.length > 0) await db.insert(userBadges).values(fresh).onConflictDoNothing();
-  return [...kept, ...fresh];
-}
 
 const selectEvidence = prepared(
   "selectBadgeEvidence",
-  (db, slot: Slot<{ memberId: MembershipId }>) =>
+  (db, slot: Slot<{ memberIds: MembershipId[] }>) =>
     db
-      .select(badgeFields)
+      .select({ userId: memberships.userId, ...badgeFields })
       .from(memberships)
-      .where(eq(memberships.id, slot("memberId"))),
+      .where(sql`memberships.id = any(${slot("memberIds")}::uuid[])`),
 );
 
-/** Call before any change that could take a badge's evidence away. */
-export async function keepEarnedBadges(tx: Queryable, memberId: MembershipId, present: Present) {
-  await awardBadges(tx, onlyRow(await selectEvidence(tx, { memberId })), present);
+/** Stores what these members have earned. Call before a change that could take evidence away. */
+export async function keepEarnedBadges(db: Queryable, memberIds: MembershipId[], present: Present) {
+  if (memberIds.length === 0) return;
+  const members = await selectEvidence(db, { memberIds });
+  const earned = members.flatMap(({ userId, ...evidence }) =>
+    newBadges(evidence, present).map((badge) => ({ userId, ...badge })),
+  );
+  if (earned.length > 0) await db.insert(userBadges).values(earned).onConflictDoNothing();
 }

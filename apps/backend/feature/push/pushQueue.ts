@@ -40,13 +40,16 @@ export const insertPushesSql = (
   )
   group by fact.member_id, fact.kind`;
 
+/** A JSON list of `PushFact`, as the select that `insertPushesSql` takes. */
+export const pushFactRows = (facts: Placeholder) => sql`
+  select "memberId" as member_id, kind, "taskId" as task_id, reason
+  from jsonb_to_recordset(${facts}::jsonb)
+    as given("memberId" uuid, kind text, "taskId" uuid, reason text)`;
+
 type Queued = { facts: string; createdAt: Instant; week: LocalDate | null };
 
 const insertPushes = prepared("insertPushes", (db, slot: Slot<Queued>) => {
-  const facts = sql`
-    select "memberId" as member_id, kind, "taskId" as task_id, reason
-    from json_to_recordset(${slot("facts")}::text::json)
-      as given("memberId" uuid, kind text, "taskId" uuid, reason text)`;
+  const facts = pushFactRows(slot("facts"));
   const insert = insertPushesSql(facts, slot("createdAt"), slot("week"));
   const queued = db.$with("queued", {}).as(sql`${insert} returning id`);
   return db.with(queued).select({ id: sql`id` }).from(sql`queued`);

@@ -1,70 +1,64 @@
-import type { Task, TaskId } from "@shiftpoints/contract";
-import { memberships, pointEntries, tasks } from "@shiftpoints/infra/schema";
+import type { CompanyId, Task, TaskId, TaskType, UserId } from "@shiftpoints/contract";
+import { memberships, users } from "@shiftpoints/infra/schema";
 import type { Present } from "@shiftpoints/rules";
 import { eq, sql } from "drizzle-orm";
 
-import { prepared, type Queryable, type Slot } from "../../infra/database/database";
-import { taskRecords, toTasks } from "./taskView";
-
-/** A task's row, without the taps that only a completion writes. */
-export type TaskRow = Omit<typeof tasks.$inferSelect, "appliedActionIds">;
+import { onlyRow, prepared, type Queryable, type Slot } from "../../infra/database/database";
+import { notFound } from "../../lib/apiError";
+import type { ActiveMember } from "../../lib/caller";
+import { jsonRows } from "../../lib/sqlJson";
+import { storedTasks, toTask } from "./taskView";
 
 const selectTask = prepared("selectTask", (db, slot: Slot<{ id: TaskId }>) =>
   db
-    .select({ records: taskRecords(sql`t.id = ${slot("id")}`) })
+    .select({ tasks: storedTasks(sql`t.id = ${slot("id")}`) })
     .from(memberships)
     .where(sql`memberships.id = (select member_id from tasks where id = ${slot("id")})`),
 );
 
-/** From any company: the caller checks whose it is. */
-export async function findTask(
+/** A task that the caller may see: their own, or any of the company's for a manager. */
+export async function readVisibleTask(
   db: Queryable,
+  caller: ActiveMember,
   id: TaskId,
   present: Present,
-): Promise<Task | undefined> {
+): Promise<Task> {
   const [found] = await selectTask(db, { id });
-  return found && toTasks(found.records, present)[0];
+  const task = found?.tasks[0];
+  if (task?.companyId !== caller.companyId) throw notFound("Task");
+  if (caller.role !== "manager" && task.assigneeId !== caller.userId) throw notFound("Task");
+  return toTask(task, present);
 }
 
-/**
- * Puts managers' changes to one task in a row, whether or not it exists yet. A row lock would
- * deadlock with a completion, which takes the member first and the task second.
- */
-export const lockTaskId = prepared("lockTaskId", (db, slot: Slot<{ id: TaskId }>) =>
-  db.select({ locked: sql`1` }).from(sql`pg_advisory_xact_lock(1, hashtext(${slot("id")}))`),
+/** What a manager's change may refer to, beside the ledger. */
+export type Catalog = {
+  companyId: CompanyId;
+  manager: { userId: UserId; name: string };
+  types: Omit<TaskType, "companyId">[];
+  /** Those of the proposed ids that another company's tasks have. */
+  foreignTaskIds: TaskId[];
+};
+
+type CatalogKey = { companyId: CompanyId; userId: UserId; proposedIds: TaskId[] };
+
+const selectCatalog = prepared("selectCatalog", (db, slot: Slot<CatalogKey>) =>
+  db
+    .select({
+      manager: { userId: users.id, name: users.displayName },
+      types: jsonRows<Catalog["types"][number]>(sql`
+        select id, name, color from task_types where company_id = ${slot("companyId")}`),
+      foreignTaskIds: sql<TaskId[]>`to_json(array(
+        select id from tasks
+        where id = any(${slot("proposedIds")}::uuid[]) and company_id <> ${slot("companyId")}))`,
+    })
+    .from(users)
+    .where(eq(users.id, slot("userId"))),
 );
 
-export const saveTask = prepared("saveTask", (db, slot: Slot<TaskRow>) => {
-  const value = (name: keyof TaskRow) => sql`${slot(name)}`;
-  const changeable = {
-    memberId: value("memberId"),
-    assignerId: value("assignerId"),
-    typeId: value("typeId"),
-    title: value("title"),
-    description: value("description"),
-    date: value("date"),
-    start: value("start"),
-    overnight: value("overnight"),
-    durationMin: value("durationMin"),
-    points: value("points"),
-    note: value("note"),
-    dueThrough: value("dueThrough"),
-    givenAt: value("givenAt"),
-    reopenedAt: value("reopenedAt"),
-    completedAt: value("completedAt"),
-    receivedAt: value("receivedAt"),
-    updatedAt: value("updatedAt"),
-  };
-  return db
-    .insert(tasks)
-    .values({ id: value("id"), companyId: value("companyId"), ...changeable })
-    .onConflictDoUpdate({ target: tasks.id, set: changeable });
-});
-
-export async function deleteTask(tx: Queryable, id: TaskId) {
-  await tx.delete(tasks).where(eq(tasks.id, id));
-}
-
-export async function deleteCredit(tx: Queryable, taskId: TaskId) {
-  await tx.delete(pointEntries).where(eq(pointEntries.taskId, taskId));
+export async function readCatalog(
+  db: Queryable,
+  { companyId, userId }: Pick<ActiveMember, "companyId" | "userId">,
+  proposedIds: TaskId[] = [],
+): Promise<Catalog> {
+  return { companyId, ...onlyRow(await selectCatalog(db, { companyId, userId, proposedIds })) };
 }

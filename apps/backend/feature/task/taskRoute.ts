@@ -1,32 +1,34 @@
 import type { taskRoutes } from "@shiftpoints/contract";
-import { presentAt } from "@shiftpoints/rules";
 
+import { onlyRow } from "../../infra/database/database";
 import type { Handlers } from "../../lib/handlers";
-import { recordId } from "../../lib/ids";
+import { isId, recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
-import { createAssignmentUsecase, visibleTask } from "./assignmentUsecase";
-import { createCompletionUsecase } from "./completionUsecase";
+import { takenAway } from "./decideCompletion";
+import { createTaskUsecase } from "./taskUsecase";
 
 export function taskHandlers(services: Services): Handlers<typeof taskRoutes> {
-  const assignment = createAssignmentUsecase(services);
-  const complete = createCompletionUsecase(services);
+  const tasks = createTaskUsecase(services);
   const taskId = (params: { id: string }) => recordId(params.id, "Task");
 
   return {
-    "POST /tasks": ({ caller, body }) => assignment.assign(caller, body),
+    "POST /tasks": ({ caller, body }) => tasks.assign(caller, [body]).then(onlyRow),
 
-    "GET /tasks/{id}": ({ caller, params }) => {
-      const present = presentAt(services.clock(), caller.zone);
-      return visibleTask(services.database.db, caller, taskId(params), present);
+    "GET /tasks/{id}": ({ caller, params }) => tasks.read(caller, taskId(params)),
+
+    "GET /tasks/{id}/history": ({ caller, params }) => tasks.history(caller, taskId(params)),
+
+    "PATCH /tasks/{id}": ({ caller, params, body }) => tasks.edit(caller, taskId(params), body),
+
+    "DELETE /tasks/{id}": ({ caller, params, query }) =>
+      tasks.remove(caller, taskId(params), query),
+
+    "POST /tasks/{id}/reopen": ({ caller, params, body }) =>
+      tasks.reopen(caller, taskId(params), body),
+
+    "POST /tasks/{id}/complete": ({ caller, params, body }) => {
+      if (!isId(params.id)) throw takenAway();
+      return tasks.complete(caller, taskId(params), body);
     },
-
-    "PATCH /tasks/{id}": ({ caller, params, body }) =>
-      assignment.edit(caller, taskId(params), body),
-
-    "DELETE /tasks/{id}": ({ caller, params }) => assignment.remove(caller, taskId(params)),
-
-    "POST /tasks/{id}/reopen": ({ caller, params }) => assignment.reopen(caller, taskId(params)),
-
-    "POST /tasks/{id}/complete": ({ caller, params, body }) => complete(caller, params.id, body),
   };
 }

@@ -1,12 +1,10 @@
-import type { CompanyId, Day, Task, TaskId, TaskTypeId, UserId } from "@shiftpoints/contract";
-import type { WeeklyShift } from "@shiftpoints/infra/schema";
+import type { Day, Task } from "@shiftpoints/contract";
+import type { HeldChance, WeeklyShift } from "@shiftpoints/infra/schema";
 import {
   compareTasks,
   dayFigures,
   deadlineOf,
-  type Instant,
   type LocalDate,
-  type LocalTime,
   type Present,
   shiftOn,
   taskStatus,
@@ -14,78 +12,83 @@ import {
 } from "@shiftpoints/rules";
 import { type SQL, sql } from "drizzle-orm";
 
-import { isoText } from "../../lib/sqlJson";
+import { isoText, jsonRows, selectList } from "../../lib/sqlJson";
 
-/** A list, because without field names a week of these is a third cheaper to build and to parse. */
-export type TaskRecord = [
-  id: TaskId,
-  companyId: CompanyId,
-  assigneeId: UserId,
-  assignerId: UserId,
-  assignerName: string,
-  title: string,
-  description: string,
-  typeId: TaskTypeId,
-  typeName: string,
-  typeColor: string,
-  date: LocalDate,
-  start: LocalTime,
-  durationMin: number,
-  points: number,
-  note: string | null,
-  dueThrough: LocalDate,
-  givenAt: Instant,
-  reopenedAt: Instant | null,
-  completedAt: Instant | null,
-  receivedAt: Instant | null,
-  updatedAt: Instant,
-  overnight: boolean,
-];
+/** A task with the names that it is shown with, and without what depends on the time of reading. */
+export type StoredTask = Omit<Task, "status" | "dueAt" | "earlierChances"> & {
+  chances: HeldChance[] | null;
+};
+
+const STORED_TASK: Record<keyof StoredTask, SQL> = {
+  id: sql`t.id`,
+  companyId: sql`t.company_id`,
+  assigneeId: sql`memberships.user_id`,
+  assignerId: sql`t.assigner_id`,
+  assignerName: sql`assigner.display_name`,
+  title: sql`t.title`,
+  description: sql`t.description`,
+  typeId: sql`t.type_id`,
+  typeName: sql`type.name`,
+  typeColor: sql`type.color`,
+  date: sql`t.date`,
+  start: sql`t.start`,
+  overnight: sql`t.overnight`,
+  durationMin: sql`t.duration_min`,
+  points: sql`t.points`,
+  note: sql`t.note`,
+  dueThrough: sql`t.due_through`,
+  givenAt: isoText("t.given_at"),
+  reopenedAt: isoText("t.reopened_at"),
+  chances: sql`t.chances`,
+  completedAt: isoText("t.completed_at"),
+  receivedAt: isoText("t.received_at"),
+  updatedAt: isoText("t.updated_at"),
+};
 
 /** The tasks `t` that meet a condition, all of them the outer `memberships` row's. */
-export const taskRecords = (condition: SQL) => sql<TaskRecord[]>`(
-  select coalesce(json_agg(json_build_array(
-    t.id, t.company_id, memberships.user_id, t.assigner_id, assigner.display_name, t.title,
-    t.description, t.type_id, type.name, type.color, t.date, t.start, t.duration_min, t.points,
-    t.note, t.due_through, ${isoText("t.given_at")}, ${isoText("t.reopened_at")},
-    ${isoText("t.completed_at")}, ${isoText("t.received_at")}, ${isoText("t.updated_at")},
-    t.overnight
-  )), '[]')
-  from tasks t
-  join users assigner on assigner.id = t.assigner_id
-  join task_types type on type.id = t.type_id
-  where t.member_id = memberships.id and ${condition})`;
+export const storedTasks = <More = unknown>(condition: SQL, more?: Record<keyof More, SQL>) =>
+  jsonRows<StoredTask & More>(sql`
+    select ${selectList({ ...STORED_TASK, ...more })}
+    from tasks t
+    join users assigner on assigner.id = t.assigner_id
+    join task_types type on type.id = t.type_id
+    where t.member_id = memberships.id and ${condition}`);
 
-export const toTasks = (records: TaskRecord[], present: Present): Task[] =>
-  records.map((record) => ({
-    id: record[0],
-    companyId: record[1],
-    assigneeId: record[2],
-    assignerId: record[3],
-    assignerName: record[4],
-    title: record[5],
-    description: record[6],
-    typeId: record[7],
-    typeName: record[8],
-    typeColor: record[9],
-    date: record[10],
-    start: record[11],
-    overnight: record[21],
-    dueAt: toInstant(deadlineOf({ dueThrough: record[15], overnight: record[21] }, present.zone)),
-    durationMin: record[12],
-    points: record[13],
-    status: taskStatus(
-      { date: record[10], dueThrough: record[15], overnight: record[21], completedAt: record[18] },
-      present,
-    ),
-    note: record[14],
-    dueThrough: record[15],
-    givenAt: record[16],
-    reopenedAt: record[17],
-    completedAt: record[18],
-    receivedAt: record[19],
-    updatedAt: record[20],
-  }));
+function chancesOfAssignee({ chances, assigneeId, date }: StoredTask): Task["earlierChances"] {
+  const own = chances?.filter((held) => held.assigneeId === assigneeId && held.date === date);
+  return own?.length ? own.map(({ from, until }) => ({ from, until })) : undefined;
+}
+
+export const toTask = (stored: StoredTask, present: Present): Task => ({
+  id: stored.id,
+  companyId: stored.companyId,
+  assigneeId: stored.assigneeId,
+  assignerId: stored.assignerId,
+  assignerName: stored.assignerName,
+  title: stored.title,
+  description: stored.description,
+  typeId: stored.typeId,
+  typeName: stored.typeName,
+  typeColor: stored.typeColor,
+  date: stored.date,
+  start: stored.start,
+  overnight: stored.overnight,
+  dueAt: toInstant(deadlineOf(stored, present.zone)),
+  durationMin: stored.durationMin,
+  points: stored.points,
+  status: taskStatus(stored, present),
+  note: stored.note,
+  dueThrough: stored.dueThrough,
+  givenAt: stored.givenAt,
+  reopenedAt: stored.reopenedAt,
+  earlierChances: chancesOfAssignee(stored),
+  completedAt: stored.completedAt,
+  receivedAt: stored.receivedAt,
+  updatedAt: stored.updatedAt,
+});
+
+export const toTasks = (stored: StoredTask[], present: Present): Task[] =>
+  stored.map((task) => toTask(task, present));
 
 type Schedule = { revision: number; shifts: WeeklyShift[]; tasks: Task[] };
 

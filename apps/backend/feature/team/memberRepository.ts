@@ -1,27 +1,28 @@
-import type { CompanyId, UserId } from "@shiftpoints/contract";
+import type { CompanyId, MembershipId, UserId } from "@shiftpoints/contract";
 import { companies, memberships, type WeeklyShift } from "@shiftpoints/infra/schema";
+import type { Instant } from "@shiftpoints/rules";
 import { and, eq, type Placeholder, sql } from "drizzle-orm";
 
 import { prepared, type Queryable, type Slot } from "../../infra/database/database";
-import type { MemberKey } from "../../lib/caller";
+import { raisedRevision } from "../../lib/revision";
 
 export const isMember = (companyId: CompanyId | Placeholder, userId: UserId | Placeholder) =>
   and(eq(memberships.companyId, companyId), eq(memberships.userId, userId));
 
 const selectLocked = prepared(
   "lockMembers",
-  (db, slot: Slot<{ companyId: CompanyId; one: UserId; other: UserId }>) =>
+  (db, slot: Slot<{ companyId: CompanyId; userIds: UserId[] }>) =>
     db
       .select({
         id: memberships.id,
         userId: memberships.userId,
         role: memberships.role,
         active: memberships.active,
+        revision: memberships.revision,
+        shifts: memberships.shifts,
       })
       .from(memberships)
-      .where(
-        sql`user_id in (${slot("one")}, ${slot("other")}) and company_id = ${slot("companyId")}`,
-      )
+      .where(sql`user_id = any(${slot("userIds")}::uuid[]) and company_id = ${slot("companyId")}`)
       .orderBy(memberships.id)
       .for("no key update"),
 );
@@ -32,8 +33,8 @@ export type LockedMember = Awaited<ReturnType<typeof selectLocked>>[number];
 export const lockMembers = (
   tx: Queryable,
   companyId: CompanyId,
-  [one, other = one]: [UserId, UserId?],
-): Promise<LockedMember[]> => selectLocked(tx, { companyId, one, other });
+  userIds: UserId[],
+): Promise<LockedMember[]> => selectLocked(tx, { companyId, userIds });
 
 /** Puts changes to one company's roles in a row. */
 export async function lockCompany(tx: Queryable, companyId: CompanyId) {
@@ -55,12 +56,14 @@ export async function updateMember(tx: Queryable, before: LockedMember, after: L
     .where(eq(memberships.id, before.id));
 }
 
-/** The member's id, if there is such a member. */
-export async function saveShifts(db: Queryable, key: MemberKey, shifts: WeeklyShift[]) {
-  const [member] = await db
+export async function saveShifts(
+  tx: Queryable,
+  id: MembershipId,
+  shifts: WeeklyShift[],
+  now: Instant,
+) {
+  await tx
     .update(memberships)
-    .set({ shifts })
-    .where(isMember(key.companyId, key.userId))
-    .returning({ id: memberships.id });
-  return member?.id;
+    .set({ shifts, ...raisedRevision(now) })
+    .where(eq(memberships.id, id));
 }

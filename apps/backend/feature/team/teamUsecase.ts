@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from "node:util";
+
 import type {
   Member,
   MemberChangeRequest,
@@ -5,17 +7,16 @@ import type {
   ShiftsRequest,
   UserId,
 } from "@shiftpoints/contract";
-import { dateAt } from "@shiftpoints/rules";
+import { dateAt, toInstant } from "@shiftpoints/rules";
 
 import { onlyRow } from "../../infra/database/database";
 import { ApiError, managerOnly, notFound } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import type { Services } from "../../lib/services";
-import { readMember, toShifts } from "../../query/teamQuery";
 import { lockUser } from "../account/userRepository";
 import { hasActiveMembership } from "../company/companyRepository";
 import { keepEarnedBadges } from "../profile/badgeRepository";
-import { deletePushesOf } from "../push/pushQueue";
+import { deletePushesOf, queuePushes } from "../push/pushQueue";
 import {
   countActiveManagers,
   lockCompany,
@@ -23,8 +24,9 @@ import {
   saveShifts,
   updateMember,
 } from "./memberRepository";
+import { readMember, toShifts } from "./memberView";
 
-export function createTeamUsecase({ database: { db, transaction }, clock }: Services) {
+export function createTeamUsecase({ database: { transaction }, clock }: Services) {
   return {
     changeMember: (
       { companyId, zone, userId: callerId }: ActiveMember,
@@ -47,7 +49,7 @@ export function createTeamUsecase({ database: { db, transaction }, clock }: Serv
           throw new ApiError(409, "already_member", "This person now belongs to another company");
         }
         if (before.active && !after.active) {
-          await keepEarnedBadges(tx, before.id, { today, zone });
+          await keepEarnedBadges(tx, [before.id], { today, zone });
           await deletePushesOf(tx, before.id);
         }
         await updateMember(tx, before, after);
@@ -57,12 +59,21 @@ export function createTeamUsecase({ database: { db, transaction }, clock }: Serv
         return readMember(tx, { companyId, userId }, today);
       }),
 
-    async replaceShifts({ companyId }: ActiveMember, request: ShiftsRequest): Promise<Shift[]> {
-      const key = { companyId, userId: request.userId };
-      const shifts = request.shifts.toSorted((a, b) => a.weekday - b.weekday);
-      const memberId = await saveShifts(db, key, shifts);
-      if (!memberId) throw notFound("Member", "userId");
-      return toShifts(memberId, key, shifts);
-    },
+    replaceShifts: ({ companyId }: ActiveMember, request: ShiftsRequest): Promise<Shift[]> =>
+      transaction(async (tx) => {
+        const { userId } = request;
+        const [member] = await lockMembers(tx, companyId, [userId]);
+        if (!member) throw notFound("Member", "userId");
+
+        const shifts = request.shifts.toSorted((a, b) => a.weekday - b.weekday);
+        if (!isDeepStrictEqual(shifts, member.shifts)) {
+          const now = toInstant(clock());
+          await saveShifts(tx, member.id, shifts, now);
+          if (member.active) {
+            await queuePushes(tx, [{ memberId: member.id, kind: "shiftChanged" }], now);
+          }
+        }
+        return toShifts(member.id, { companyId, userId }, shifts);
+      }),
   };
 }

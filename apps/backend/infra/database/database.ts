@@ -47,6 +47,12 @@ export class NoConnectionError extends Error {}
 export const sqlStateOf = ({ cause }: DrizzleQueryError): string | null =>
   cause && "severity" in cause && "code" in cause ? String(cause.code) : null;
 
+/** The name of the constraint that a statement broke, if that is why it failed. */
+export const brokenConstraint = (error: unknown): unknown =>
+  error instanceof DrizzleQueryError && error.cause && "constraint" in error.cause
+    ? error.cause.constraint
+    : undefined;
+
 // Not the request's fault: connection lost or refused, deadlock, out of resources, shutting down,
 // I/O error, a standby after a failover, or a transaction that stalled.
 const OUTAGE_STATES = /^(08|28|3D|40|53|57|58|25006|25P03)/;

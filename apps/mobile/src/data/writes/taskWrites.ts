@@ -55,7 +55,7 @@ export function createTaskEdit(workspace: Workspace, task: Task) {
 }
 
 export const reopenTask = (workspace: Workspace, id: TaskId) =>
-  writeTask(workspace, requestTo("POST /tasks/{id}/reopen", { params: { id } }));
+  writeTask(workspace, requestTo("POST /tasks/{id}/reopen", { params: { id }, body: {} }));
 
 /** `onGone` is called before the task leaves the screens, so that its own can close first. */
 export async function deleteTask(workspace: Workspace, id: TaskId, onGone: () => void) {
@@ -63,7 +63,7 @@ export async function deleteTask(workspace: Workspace, id: TaskId, onGone: () =>
     onGone();
     return place(amend, id);
   }
-  const request = requestTo("DELETE /tasks/{id}", { params: { id } });
+  const request = requestTo("DELETE /tasks/{id}", { params: { id }, query: {} });
   try {
     await managerWrite(workspace, request, (_, amend) => show(amend));
   } catch (error) {

@@ -3,18 +3,19 @@ import { memberships, users, type WeeklyShift } from "@shiftpoints/infra/schema"
 import {
   addDays,
   compareText,
-  completionRate,
   type DateRange,
-  earlierOf,
+  type DayTally,
   type LocalDate,
+  poolDays,
   weekStartOf,
 } from "@shiftpoints/rules";
 import { eq, sql } from "drizzle-orm";
 
-import { isMember } from "../feature/team/memberRepository";
-import { prepared, type Queryable, type Slot } from "../infra/database/database";
-import { notFound } from "../lib/apiError";
-import type { MemberKey } from "../lib/caller";
+import { prepared, type Queryable, type Slot } from "../../infra/database/database";
+import { notFound } from "../../lib/apiError";
+import type { MemberKey } from "../../lib/caller";
+import { jsonRows } from "../../lib/sqlJson";
+import { isMember } from "./memberRepository";
 
 const membersWithWeek = (db: Queryable, slot: Slot<DateRange>) =>
   db
@@ -25,16 +26,13 @@ const membersWithWeek = (db: Queryable, slot: Slot<DateRange>) =>
       role: memberships.role,
       active: memberships.active,
       shifts: memberships.shifts,
-      completed: sql<number>`week.completed`,
-      counted: sql<number>`week.counted`,
+      days: jsonRows<DayTally>(sql`
+        select date, tasks, completed, task_points as "taskPoints", bonus_points as "bonusPoints"
+        from day_tallies
+        where member_id = memberships.id and date between ${slot("from")} and ${slot("to")}`),
     })
     .from(memberships)
-    .innerJoin(users, eq(users.id, memberships.userId))
-    .crossJoinLateral(sql`(
-      select coalesce(sum(completed), 0)::int as completed, coalesce(sum(tasks), 0)::int as counted
-      from day_tallies
-      where member_id = memberships.id and date between ${slot("from")} and ${slot("to")}
-    ) week`);
+    .innerJoin(users, eq(users.id, memberships.userId));
 
 const selectTeam = prepared("selectTeam", (db, slot: Slot<DateRange & { companyId: CompanyId }>) =>
   membersWithWeek(db, slot).where(eq(memberships.companyId, slot("companyId"))),
@@ -56,8 +54,9 @@ export const toShifts = (memberId: MembershipId, key: MemberKey, shifts: WeeklyS
 
 type MemberRow = Awaited<ReturnType<typeof selectTeam>>[number];
 
-function toMember(companyId: CompanyId, row: MemberRow): Member {
-  const { userId, displayName, role, active, completed, counted } = row;
+function toMember(companyId: CompanyId, row: MemberRow, today: LocalDate): Member {
+  const { userId, displayName, role, active } = row;
+  const { completed, counted, completionRate } = poolDays(row.days, today);
   return {
     userId,
     displayName,
@@ -65,15 +64,14 @@ function toMember(companyId: CompanyId, row: MemberRow): Member {
     active,
     completed,
     counted,
-    completionRate: completionRate(completed, counted),
+    completionRate,
     shifts: toShifts(row.memberId, { companyId, userId }, row.shifts),
   };
 }
 
-/** The days of a date's week that count by today. */
-function countedDays(date: LocalDate, today: LocalDate): DateRange {
+function weekOf(date: LocalDate): DateRange {
   const from = weekStartOf(date);
-  return { from, to: earlierOf(addDays(from, 6), today) };
+  return { from, to: addDays(from, 6) };
 }
 
 const byName = new Intl.Collator("en").compare;
@@ -85,7 +83,7 @@ export async function readTeam(
   date: LocalDate,
   today: LocalDate,
 ): Promise<Team> {
-  const days = countedDays(date, today);
+  const days = weekOf(date);
   const rows = await selectTeam(db, { companyId, ...days });
   rows.sort(
     (a, b) =>
@@ -93,11 +91,11 @@ export async function readTeam(
       byName(a.displayName, b.displayName) ||
       compareText(a.userId, b.userId),
   );
-  return { start: days.from, members: rows.map((row) => toMember(companyId, row)) };
+  return { start: days.from, members: rows.map((row) => toMember(companyId, row, today)) };
 }
 
 export async function readMember(db: Queryable, key: MemberKey, today: LocalDate): Promise<Member> {
-  const [row] = await selectMember(db, { ...key, ...countedDays(today, today) });
+  const [row] = await selectMember(db, { ...key, ...weekOf(today) });
   if (!row) throw notFound("Member");
-  return toMember(key.companyId, row);
+  return toMember(key.companyId, row, today);
 }

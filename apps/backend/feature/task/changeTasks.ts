@@ -1,0 +1,60 @@
+import type { UserId } from "@shiftpoints/contract";
+
+import type { Queryable } from "../../infra/database/database";
+import type { Services } from "../../lib/services";
+import { keepEarnedBadges } from "../profile/badgeRepository";
+import { lockMembers } from "../team/memberRepository";
+import type { Ledger, LedgerScope, TaskChange } from "./ledger";
+import { readLedger } from "./readLedger";
+import { type Author, type Settlement, settleChanges } from "./settleChanges";
+import { writeLedger } from "./writeLedger";
+
+/** Pure, since it is asked again after a race. It refuses by throwing, and then nothing is stored. */
+type Decide = (ledger: Ledger) => TaskChange[];
+
+/**
+ * The one way for a task to change: read the days concerned, decide, and save any number of
+ * changes with all that follows from them, all or nothing.
+ */
+export async function changeTasks(
+  { database, clock }: Pick<Services, "database" | "clock">,
+  author: Author & { zone: string },
+  scope: LedgerScope,
+  decide: Decide,
+): Promise<{ before: Ledger; after: Ledger }> {
+  async function readAndDecide(db: Queryable) {
+    const before = await readLedger(db, author, scope, clock);
+    return { before, ...settleChanges(before, decide(before), author) };
+  }
+
+  async function save(db: Queryable, settlement: Settlement) {
+    if (settlement.members.length === 0) return true;
+    await keepEarnedBadges(db, settlement.keepBadgesOf, settlement.after.present);
+    return writeLedger(db, settlement);
+  }
+
+  // Nearly always it is one member and nobody else is changing them, and two statements do.
+  let plan = await readAndDecide(database.db);
+  let isSaved = plan.members.length <= 1 && (await save(database.db, plan));
+
+  // A further round is needed only if a task has gone to someone who is not locked yet.
+  const userIds = new Set<UserId>();
+  while (!isSaved) {
+    for (const { userId } of plan.members) userIds.add(userId);
+    isSaved = await database.transaction(async (tx) => {
+      const locked = await lockMembers(tx, author.companyId, [...userIds]);
+      const stored = new Map(locked.map((member) => [member.id, member]));
+      const isCurrent = () =>
+        plan.members.every(
+          ({ id, revision, active }) =>
+            stored.get(id)?.revision === revision && stored.get(id)?.active === active,
+        );
+
+      if (!isCurrent()) plan = await readAndDecide(tx);
+      if (!isCurrent()) return false;
+      if (!(await save(tx, plan))) throw new Error("A member changed while locked");
+      return true;
+    });
+  }
+  return { before: plan.before, after: plan.after };
+}

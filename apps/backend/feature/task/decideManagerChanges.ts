@@ -1,0 +1,151 @@
+import type {
+  AssignTaskRequest,
+  ReopenRequest,
+  SeenByManager,
+  TaskChangeRequest,
+  TaskId,
+} from "@shiftpoints/contract";
+import { EDITED_FIELDS, type HeldChance, type StoredEdits } from "@shiftpoints/infra/schema";
+import { deadlineOf, laterOf, type Present, taskStatus, toInstant } from "@shiftpoints/rules";
+
+import { ApiError } from "../../lib/apiError";
+import type { Ledger, LedgerTask, TaskChange } from "./ledger";
+import {
+  assigneeFields,
+  checkDate,
+  checkNotCompleted,
+  checkSeen,
+  existingTask,
+  typeFields,
+} from "./managerChecks";
+import type { Catalog } from "./taskRepository";
+
+const NOT_DONE = { note: null, completedAt: null, receivedAt: null };
+
+/** No change if the id is stored already, so an assignment is safe to repeat. */
+export function decideAssignment(
+  ledger: Ledger,
+  catalog: Catalog,
+  request: AssignTaskRequest & { id: TaskId },
+): TaskChange[] {
+  const { id, assigneeId, date, overnight = false } = request;
+  if (ledger.tasks.has(id)) return [];
+  if (catalog.foreignTaskIds.includes(id)) {
+    throw new ApiError(409, "id_taken", "This id is taken. Send another.");
+  }
+  checkDate({ dueThrough: date, overnight }, ledger.present);
+
+  const now = toInstant(ledger.present.now);
+  const task: LedgerTask = {
+    id,
+    companyId: catalog.companyId,
+    title: request.title,
+    description: request.description ?? "",
+    date,
+    start: request.start,
+    overnight,
+    durationMin: request.durationMin,
+    points: request.points,
+    dueThrough: date,
+    givenAt: now,
+    updatedAt: now,
+    reopenedAt: null,
+    chances: null,
+    appliedActionIds: [],
+    ...NOT_DONE,
+    ...assigneeFields(ledger, catalog, assigneeId),
+    ...typeFields(catalog, request.typeId),
+  };
+  const event = { kind: "assigned", details: { assigneeId, date } } as const;
+  return [{ taskId: id, task, event, push: { kind: "newTask" } }];
+}
+
+/** Remembers the time that the assignee has had so far: work done in it may still be on its way. */
+function withPresentChance(task: LedgerTask, { zone }: Present): HeldChance[] {
+  const { assigneeId, date, givenAt, reopenedAt } = task;
+  const from = laterOf(givenAt, reopenedAt ?? givenAt);
+  const until = toInstant(deadlineOf(task, zone));
+  const chances = task.chances ?? [];
+  const isKnown = chances.some(
+    (held) => held.assigneeId === assigneeId && held.date === date && held.until >= until,
+  );
+  return isKnown ? chances : [...chances, { assigneeId, date, from, until }];
+}
+
+function editsBetween(before: LedgerTask, after: LedgerTask): StoredEdits {
+  const edited = EDITED_FIELDS.filter((field) => before[field] !== after[field]);
+  return Object.fromEntries(
+    edited.map((field) => [field, { from: before[field], to: after[field] }]),
+  );
+}
+
+/** Edits, moves or reassigns a task. The ledger must hold today, where a missed one may land. */
+export function decideEdit(
+  ledger: Ledger,
+  catalog: Catalog,
+  taskId: TaskId,
+  { seenStatus, seenUpdatedAt, ...fields }: TaskChangeRequest,
+): TaskChange[] {
+  const { present } = ledger;
+  const before = existingTask(ledger, taskId);
+  const description = fields.description === undefined ? before.description : fields.description;
+  const task = { ...before, ...fields, description: description ?? "" };
+
+  // An edit whose answer was lost is sent again, and finds the task as it wants it.
+  const isAsWanted = EDITED_FIELDS.every((field) => task[field] === before[field]);
+  if (isAsWanted && !before.completedAt) return [];
+  checkSeen(before, { seenStatus, seenUpdatedAt }, present);
+  checkNotCompleted(before, present);
+
+  const wasMissed = taskStatus(before, present) === "missed";
+  const isReassigned = task.assigneeId !== before.assigneeId;
+  if (wasMissed && isReassigned && task.date === before.date) task.date = present.today;
+  const isMoved = task.date !== before.date;
+
+  if (isMoved) task.dueThrough = task.date;
+  if (isMoved || !wasMissed) checkDate(task, present);
+  if (isReassigned) Object.assign(task, assigneeFields(ledger, catalog, task.assigneeId));
+  if (isMoved || isReassigned) {
+    task.givenAt = toInstant(present.now);
+    task.chances = withPresentChance(before, present);
+  }
+  Object.assign(task, typeFields(catalog, task.typeId));
+
+  const event = { kind: "edited", details: { edits: editsBetween(before, task) } } as const;
+  return [{ taskId, task, event, push: isReassigned ? { kind: "newTask" } : undefined }];
+}
+
+export function decideDeletion(ledger: Ledger, taskId: TaskId, seen: SeenByManager): TaskChange[] {
+  const task = existingTask(ledger, taskId);
+  checkSeen(task, seen, ledger.present);
+  checkNotCompleted(task, ledger.present);
+  return [{ taskId, task: null, event: { kind: "deleted" } }];
+}
+
+/** Gives a completed or missed task the deadline that it would have if it were dated today. */
+export function decideReopening(
+  ledger: Ledger,
+  taskId: TaskId,
+  request: ReopenRequest,
+): TaskChange[] {
+  const { present } = ledger;
+  const before = existingTask(ledger, taskId);
+  checkSeen(before, request, present);
+
+  const was = taskStatus(before, present);
+  // A repeated request must not move the reopening past a tap that is still on its way.
+  if (was === "assigned") return [];
+
+  const task = {
+    ...before,
+    ...NOT_DONE,
+    dueThrough: laterOf(before.date, present.today),
+    reopenedAt: toInstant(present.now),
+    // Undoing a completion asks for the work again. A miss may only be work that has not arrived.
+    chances: was === "completed" ? null : withPresentChance(before, present),
+  };
+  const reason = request.reason || null;
+  const details = { was, points: was === "completed" ? before.points : undefined };
+  const event = { kind: "reopened", note: reason, details } as const;
+  return [{ taskId, task, event, push: { kind: "reopened", reason } }];
+}

@@ -1,0 +1,58 @@
+import type { CompanyId, TaskEvent, TaskId } from "@shiftpoints/contract";
+import { taskEvents, taskTypes, users } from "@shiftpoints/infra/schema";
+import { and, eq, sql } from "drizzle-orm";
+
+import { prepared, type Queryable, type Slot } from "../../infra/database/database";
+
+type TaskKey = { companyId: CompanyId; id: TaskId };
+
+const selectEvents = prepared("selectTaskEvents", (db, slot: Slot<TaskKey>) =>
+  db
+    .select()
+    .from(taskEvents)
+    .where(and(eq(taskEvents.taskId, slot("id")), eq(taskEvents.companyId, slot("companyId"))))
+    .orderBy(taskEvents.id),
+);
+
+/** Of people and of types. */
+const selectNames = prepared("selectNames", (db, slot: Slot<{ ids: string[] }>) => {
+  const isNamed = sql`id = any(${slot("ids")}::uuid[])`;
+  return db
+    .select({ id: sql<string>`id`, name: users.displayName })
+    .from(users)
+    .where(isNamed)
+    .unionAll(
+      db.select({ id: sql<string>`id`, name: taskTypes.name }).from(taskTypes).where(isNamed),
+    );
+});
+
+type StoredEvent = typeof taskEvents.$inferSelect;
+
+function idsIn({ actorId, details: { assigneeId, edits = {} } }: StoredEvent): string[] {
+  const edited = [edits.assigneeId, edits.typeId].flatMap((edit) => [edit?.from, edit?.to]);
+  return [actorId, assigneeId, ...edited].flatMap((id) => id ?? []);
+}
+
+function toEvent({ at, kind, actorId, note, details }: StoredEvent, names: Map<string, string>) {
+  const nameOf = (personOrType: string) => names.get(personOrType) ?? "";
+  const byName = (edit?: { from: string; to: string }) =>
+    edit && { from: nameOf(edit.from), to: nameOf(edit.to) };
+
+  const { assigneeId, edits, ...facts } = details;
+  const actorName = actorId && nameOf(actorId);
+  const event: TaskEvent = { at, kind, actorName, note, ...facts };
+  if (assigneeId) event.assigneeName = nameOf(assigneeId);
+  if (edits) {
+    const { assigneeId: assignee, typeId: type, ...values } = edits;
+    event.changes = { assignee: byName(assignee), type: byName(type), ...values };
+  }
+  return event;
+}
+
+/** Oldest first. An event stores ids, so it shows people and types by the names that they have now. */
+export async function readHistory(db: Queryable, { companyId, id }: TaskKey): Promise<TaskEvent[]> {
+  const events = await selectEvents(db, { companyId, id });
+  const named = await selectNames(db, { ids: [...new Set(events.flatMap(idsIn))] });
+  const names = new Map(named.map((row) => [row.id, row.name]));
+  return events.map((event) => toEvent(event, names));
+}

@@ -1,0 +1,37 @@
+import type { MembershipId, TaskId } from "@shiftpoints/contract";
+import type { dayTallies, pointEntries, taskEvents, tasks } from "@shiftpoints/infra/schema";
+import type { LocalDate } from "@shiftpoints/rules";
+
+import type { PushFact } from "../push/pushQueue";
+
+type MemberDay = { memberId: MembershipId; date: LocalDate };
+type PointEntry = Omit<typeof pointEntries.$inferSelect, "id">;
+
+/** What one save writes. Each list is one step of its statement. */
+export type LedgerRows = {
+  newTasks: (typeof tasks.$inferSelect)[];
+  changedTasks: (typeof tasks.$inferSelect)[];
+  deletedTasks: { id: TaskId }[];
+  credits: PointEntry[];
+  forfeitedCredits: { taskId: TaskId }[];
+  bonuses: PointEntry[];
+  forfeitedBonuses: MemberDay[];
+  tallies: (typeof dayTallies.$inferSelect)[];
+  emptiedDays: MemberDay[];
+  events: Omit<typeof taskEvents.$inferSelect, "id">[];
+  pushes: PushFact[];
+};
+
+export const noRows = (): LedgerRows => ({
+  newTasks: [],
+  changedTasks: [],
+  deletedTasks: [],
+  credits: [],
+  forfeitedCredits: [],
+  bonuses: [],
+  forfeitedBonuses: [],
+  tallies: [],
+  emptiedDays: [],
+  events: [],
+  pushes: [],
+});

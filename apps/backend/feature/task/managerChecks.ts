@@ -1,0 +1,67 @@
+import {
+  LIMITS,
+  type SeenByManager,
+  type TaskId,
+  type TaskTypeId,
+  type UserId,
+} from "@shiftpoints/contract";
+import { addMonths, isPastDeadline, type Present, taskStatus } from "@shiftpoints/rules";
+
+import { ApiError, invalidField, notFound } from "../../lib/apiError";
+import type { Ledger, LedgerTask } from "./ledger";
+import type { Catalog } from "./taskRepository";
+import { toTask } from "./taskView";
+
+export function existingTask({ tasks }: Ledger, id: TaskId): LedgerTask {
+  const task = tasks.get(id);
+  if (!task) throw notFound("Task");
+  return task;
+}
+
+/** Refuses a write from a screen that no longer shows the task as it is. */
+export function checkSeen(task: LedgerTask, seen: SeenByManager, present: Present) {
+  const { seenStatus, seenUpdatedAt } = seen;
+  const hasOtherStatus = seenStatus && seenStatus !== taskStatus(task, present);
+  const wasUpdated = seenUpdatedAt && Date.parse(seenUpdatedAt) !== Date.parse(task.updatedAt);
+  if (hasOtherStatus || wasUpdated) {
+    const message = "This task has changed since you last saw it.";
+    throw new ApiError(409, "task_changed", message, {
+      reason: "stale",
+      task: toTask(task, present),
+    });
+  }
+}
+
+export function checkNotCompleted(task: LedgerTask, present: Present) {
+  if (task.completedAt) {
+    const message = "This task is completed. Reopen it first.";
+    throw new ApiError(409, "task_completed", message, { task: toTask(task, present) });
+  }
+}
+
+/** Nobody is handed a miss: a task is given or moved only while its deadline lies ahead. */
+export function checkDate(task: Pick<LedgerTask, "dueThrough" | "overnight">, present: Present) {
+  if (isPastDeadline(task, present)) throw invalidField("date", "Choose today or a later date");
+  if (task.dueThrough > addMonths(present.today, LIMITS.monthsAhead)) {
+    throw invalidField("date", `A task can be at most ${LIMITS.monthsAhead / 12} years ahead`);
+  }
+}
+
+/** The fields of a task that say who has it and who gave it. */
+export function assigneeFields({ members }: Ledger, { manager }: Catalog, assigneeId: UserId) {
+  const member = members.get(assigneeId);
+  if (!member) throw notFound("Member", "assigneeId");
+  if (!member.active) throw invalidField("assigneeId", "This member was removed from the company");
+  return {
+    assigneeId,
+    memberId: member.id,
+    assignerId: manager.userId,
+    assignerName: manager.name,
+  };
+}
+
+export function typeFields({ types }: Catalog, typeId: TaskTypeId) {
+  const type = types.find(({ id }) => id === typeId);
+  if (!type) throw notFound("Type", "typeId");
+  return { typeId, typeName: type.name, typeColor: type.color };
+}

@@ -1,0 +1,140 @@
+import { type CompanyId, LIMITS, type MembershipId, type UserId } from "@shiftpoints/contract";
+import type { TypeCounts } from "@shiftpoints/infra/schema";
+import {
+  bonusEarnedAt,
+  type Instant,
+  type LocalDate,
+  mayTakeBadgeEvidence,
+  tallyDay,
+  toInstant,
+} from "@shiftpoints/rules";
+
+import { invalidField } from "../../lib/apiError";
+import type { Ledger, LedgerMember, LedgerTask, TaskChange } from "./ledger";
+import { type LedgerRows, noRows } from "./ledgerRows";
+import { addTypeCounts, countTypes } from "./typeCounts";
+
+/** Who makes a change. It goes into the tasks' history. */
+export type Author = { companyId: CompanyId; userId: UserId };
+
+/** All that follows from some changes. */
+export type Settlement = {
+  /** The members whose days change, each with the revision that was read. */
+  members: LedgerMember[];
+  rows: LedgerRows;
+  /** The members whose badges must be stored first. */
+  keepBadgesOf: MembershipId[];
+  /** The ledger once this is saved. */
+  after: Ledger;
+};
+
+type Day = { userId: UserId; date: LocalDate; before: LedgerTask[]; after: LedgerTask[] };
+
+const dayKey = (task: LedgerTask) => task.assigneeId + task.date;
+
+/** Always later than the last one, so that it tells any two versions of a task apart. */
+const nextUpdatedAt = (before: LedgerTask | undefined, now: number): Instant =>
+  toInstant(before ? Math.max(now, Date.parse(before.updatedAt) + 1) : now);
+
+function addTaskRows(rows: LedgerRows, before: LedgerTask | undefined, after: LedgerTask | null) {
+  if (after) rows[before ? "changedTasks" : "newTasks"].push(after);
+  else if (before) rows.deletedTasks.push({ id: before.id });
+
+  if (after?.completedAt && !before?.completedAt) {
+    const { memberId, id: taskId, date, points: amount, completedAt: earnedAt } = after;
+    rows.credits.push({ memberId, taskId, date, amount, kind: "task", earnedAt });
+  } else if (before?.completedAt && !after?.completedAt) {
+    rows.forfeitedCredits.push({ taskId: before.id });
+  }
+}
+
+/** The days that hold a changed task, before or after, each with all of its tasks. */
+function changedDays(changes: TaskChange[], before: Ledger["tasks"], after: Ledger["tasks"]) {
+  const days = new Map<string, Day>();
+  for (const task of changes.flatMap(({ taskId }) => [before.get(taskId), after.get(taskId)])) {
+    if (!task) continue;
+    days.set(dayKey(task), { userId: task.assigneeId, date: task.date, before: [], after: [] });
+  }
+  for (const task of before.values()) days.get(dayKey(task))?.before.push(task);
+  for (const task of after.values()) days.get(dayKey(task))?.after.push(task);
+  return days.values();
+}
+
+function countDay(date: LocalDate, tasks: LedgerTask[]) {
+  const completions = tasks.flatMap((task) => task.completedAt ?? []);
+  return {
+    tally: tallyDay(date, tasks),
+    types: countTypes(tasks),
+    lastCompletedAt: completions.sort().at(-1) ?? null,
+    bonusAt: bonusEarnedAt(tasks),
+  };
+}
+
+type DayCount = ReturnType<typeof countDay>;
+
+function addDayRows(rows: LedgerRows, memberId: MembershipId, before: DayCount, after: DayCount) {
+  const { tally, types, lastCompletedAt, bonusAt } = after;
+  const { date, bonusPoints: amount } = tally;
+
+  if (tally.tasks > 0) rows.tallies.push({ memberId, lastCompletedAt, types, ...tally });
+  else rows.emptiedDays.push({ memberId, date });
+
+  if (bonusAt === before.bonusAt) return;
+  if (!bonusAt) rows.forfeitedBonuses.push({ memberId, date });
+  else
+    rows.bonuses.push({ memberId, taskId: null, date, amount, kind: "bonus", earnedAt: bonusAt });
+}
+
+const recountTypes = (totals: TypeCounts, before: DayCount, after: DayCount) =>
+  addTypeCounts(addTypeCounts(totals, before.types, -1), after.types);
+
+/** Works out every row that some changes write. It knows nothing of their kinds. */
+export function settleChanges(ledger: Ledger, changes: TaskChange[], author: Author): Settlement {
+  const { now, today } = ledger.present;
+  const at = toInstant(now);
+  const rows = noRows();
+
+  const tasks = new Map(ledger.tasks);
+  for (const { taskId, task, event, push } of changes) {
+    const before = ledger.tasks.get(taskId);
+    if (tasks.get(taskId) !== before) throw new Error("One save changes a task twice");
+    const after = task && { ...task, updatedAt: nextUpdatedAt(before, now) };
+    if (after) tasks.set(taskId, after);
+    else tasks.delete(taskId);
+
+    addTaskRows(rows, before, after);
+    const { kind, note = null, details = {} } = event;
+    const { companyId, userId: actorId } = author;
+    rows.events.push({ taskId, companyId, actorId, at, kind, note, details });
+    if (after && push) rows.pushes.push({ memberId: after.memberId, taskId, ...push });
+  }
+
+  const changedMembers = new Map<UserId, LedgerMember>();
+  const keepBadgesOf = new Set<MembershipId>();
+  for (const day of changedDays(changes, ledger.tasks, tasks)) {
+    const member = changedMembers.get(day.userId) ?? ledger.members.get(day.userId);
+    if (!member || !ledger.dates.has(day.date)) throw new Error("A changed day was not read");
+    if (day.after.length > LIMITS.tasksPerMemberAndDay) {
+      const most = LIMITS.tasksPerMemberAndDay;
+      throw invalidField("date", `A member can have at most ${most} tasks on one day`);
+    }
+
+    const before = countDay(day.date, day.before);
+    const after = countDay(day.date, day.after);
+    addDayRows(rows, member.id, before, after);
+    const typeTotals = recountTypes(member.typeTotals, before, after);
+    changedMembers.set(day.userId, { ...member, typeTotals });
+    if (mayTakeBadgeEvidence(before.tally, after.tally, today)) keepBadgesOf.add(member.id);
+  }
+
+  const members = new Map(ledger.members);
+  for (const [userId, member] of changedMembers) {
+    members.set(userId, { ...member, revision: member.revision + 1 });
+  }
+  return {
+    members: [...changedMembers.values()],
+    rows,
+    keepBadgesOf: [...keepBadgesOf],
+    after: { ...ledger, members, tasks },
+  };
+}

@@ -1,0 +1,115 @@
+import { randomUUID } from "node:crypto";
+
+import type {
+  AssignTaskRequest,
+  Completed,
+  CompleteRequest,
+  ReopenRequest,
+  SeenByManager,
+  Task,
+  TaskChangeRequest,
+  TaskHistory,
+  TaskId,
+} from "@shiftpoints/contract";
+import { addDays, dateAt, presentAt } from "@shiftpoints/rules";
+
+import { brokenConstraint, onlyRow } from "../../infra/database/database";
+import type { ActiveMember } from "../../lib/caller";
+import type { Services } from "../../lib/services";
+import { changeTasks } from "./changeTasks";
+import { decideCompletion } from "./decideCompletion";
+import {
+  decideAssignment,
+  decideDeletion,
+  decideEdit,
+  decideReopening,
+} from "./decideManagerChanges";
+import { readHistory } from "./historyRepository";
+import type { Ledger } from "./ledger";
+import { existingTask } from "./managerChecks";
+import { readCatalog, readVisibleTask } from "./taskRepository";
+import { toDay, toTask, toTasks } from "./taskView";
+
+const taskIn = (ledger: Ledger, id: TaskId) => toTask(existingTask(ledger, id), ledger.present);
+
+export function createTaskUsecase(services: Pick<Services, "database" | "clock">) {
+  const { database, clock } = services;
+  const { db } = database;
+
+  const read = (caller: ActiveMember, id: TaskId) =>
+    readVisibleTask(db, caller, id, presentAt(clock(), caller.zone));
+
+  /** Any number of tasks for any number of members, all or nothing. */
+  async function assign(caller: ActiveMember, requests: AssignTaskRequest[]): Promise<Task[]> {
+    const proposed = requests.map((request) => ({
+      ...request,
+      id: request.id ?? (randomUUID() as TaskId),
+    }));
+    const scope = {
+      taskIds: requests.flatMap(({ id }) => id ?? []),
+      userIds: [...new Set(requests.map(({ assigneeId }) => assigneeId))],
+      dates: [...new Set(requests.map(({ date }) => date))],
+    };
+    const catalog = await readCatalog(db, caller, scope.taskIds);
+    try {
+      const { after } = await changeTasks(services, caller, scope, (ledger) =>
+        proposed.flatMap((request) => decideAssignment(ledger, catalog, request)),
+      );
+      return proposed.map(({ id }) => taskIn(after, id));
+    } catch (error) {
+      // The same id was stored for someone else at this very moment. The next read finds it.
+      if (brokenConstraint(error) === "tasks_pkey") return assign(caller, requests);
+      throw error;
+    }
+  }
+
+  return {
+    read,
+    assign,
+
+    history: async (caller: ActiveMember, id: TaskId): Promise<TaskHistory> => ({
+      events: await readHistory(db, await read(caller, id)),
+    }),
+
+    async edit(caller: ActiveMember, id: TaskId, request: TaskChangeRequest): Promise<Task> {
+      const { assigneeId, date } = request;
+      const today = dateAt(clock(), caller.zone);
+      // A missed task that is reassigned moves to today, and midnight may pass while this runs.
+      const todayThen = assigneeId ? [today, addDays(today, 1)] : [];
+      const scope = {
+        taskIds: [id],
+        userIds: assigneeId ? [assigneeId] : [],
+        dates: todayThen.concat(date ?? []),
+      };
+      const catalog = await readCatalog(db, caller);
+      const { after } = await changeTasks(services, caller, scope, (ledger) =>
+        decideEdit(ledger, catalog, id, request),
+      );
+      return taskIn(after, id);
+    },
+
+    async remove(caller: ActiveMember, id: TaskId, seen: SeenByManager): Promise<void> {
+      await changeTasks(services, caller, { taskIds: [id] }, (ledger) =>
+        decideDeletion(ledger, id, seen),
+      );
+    },
+
+    async reopen(caller: ActiveMember, id: TaskId, request: ReopenRequest): Promise<Task> {
+      const { after } = await changeTasks(services, caller, { taskIds: [id] }, (ledger) =>
+        decideReopening(ledger, id, request),
+      );
+      return taskIn(after, id);
+    },
+
+    async complete(caller: ActiveMember, id: TaskId, request: CompleteRequest): Promise<Completed> {
+      const { after } = await changeTasks(services, caller, { taskIds: [id] }, (ledger) =>
+        decideCompletion(ledger, { taskId: id, userId: caller.userId }, request),
+      );
+      // The ledger of one task is its assignee's day.
+      const { revision, shifts } = onlyRow([...after.members.values()]);
+      const tasks = toTasks([...after.tasks.values()], after.present);
+      const task = taskIn(after, id);
+      return { task, day: toDay({ revision, shifts, tasks }, task.date, after.present.today) };
+    },
+  };
+}

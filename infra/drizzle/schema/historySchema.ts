@@ -1,0 +1,56 @@
+import type { CompanyId, TaskId, UserId } from "@shiftpoints/contract";
+import { bigint, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+
+import { instant } from "./columns";
+import type { tasks } from "./taskSchema";
+
+/** The fields of a task that a manager can edit. */
+export const EDITED_FIELDS = [
+  "assigneeId",
+  "date",
+  "title",
+  "description",
+  "typeId",
+  "start",
+  "overnight",
+  "durationMin",
+  "points",
+] as const;
+
+type Editable = typeof tasks.$inferSelect & { assigneeId: UserId };
+
+export type StoredEdits = {
+  [Field in (typeof EDITED_FIELDS)[number]]?: { from: Editable[Field]; to: Editable[Field] };
+};
+
+/** Facts and ids, never words or names. The contract's TaskEvent says which kind has which. */
+export type EventDetails = {
+  assigneeId?: UserId;
+  date?: string;
+  edits?: StoredEdits;
+  completedAt?: string;
+  points?: number;
+  was?: "completed" | "missed";
+};
+
+/**
+ * Every change to a task, in the order of `id`. Rows are only added, and outlive a deleted task,
+ * so no foreign key ties them to one.
+ */
+export const taskEvents = pgTable(
+  "task_events",
+  {
+    taskId: uuid("task_id").$type<TaskId>().notNull(),
+    id: bigint("id", { mode: "number" }).notNull().generatedAlwaysAsIdentity(),
+    companyId: uuid("company_id").$type<CompanyId>().notNull(),
+    /** A user. Null for a reopening from before there was a history. */
+    actorId: uuid("actor_id").$type<UserId>(),
+    at: instant("at").notNull(),
+    kind: text("kind", {
+      enum: ["assigned", "edited", "completed", "reopened", "deleted"],
+    }).notNull(),
+    note: text("note"),
+    details: jsonb("details").$type<EventDetails>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.taskId, table.id] })],
+);

@@ -18,12 +18,20 @@ function recordNotices() {
   }).observe(document, { subtree: true, childList: true, characterData: true });
 }
 
+async function withoutPushes({ server, ana }, work) {
+  await server.ok(ana, "PUT /prefs", { newTask: false });
+  await work();
+  await server.ok(ana, "PUT /prefs", { newTask: true });
+}
+
 async function startShift({ prepare, ...phoneOptions } = {}) {
   const server = await startTestServer();
   const manager = await server.createCompany();
   const ana = await server.hire(manager);
   const shifts = [3, 4].map((weekday) => ({ weekday, start: "09:00", end: "17:00" }));
-  await server.ok(manager, "PUT /shifts", { userId: ana.userId, shifts });
+  await withoutPushes({ server, ana }, () =>
+    server.ok(manager, "PUT /shifts", { userId: ana.userId, shifts }),
+  );
   const assign = (fields = {}) => server.assign(manager, ana, fields);
   await prepare?.({ server, ana, assign });
 
@@ -89,11 +97,10 @@ const newTask = (title = "Clean room 101") => `New task\n${title} · Wed 6 Jan, 
 /** Her tasks, given without a push. */
 const withTasks =
   (...tasks) =>
-  async ({ server, ana, assign }) => {
-    await server.ok(ana, "PUT /prefs", { newTask: false });
-    for (const fields of tasks) await assign(fields);
-    await server.ok(ana, "PUT /prefs", { newTask: true });
-  };
+  (shift) =>
+    withoutPushes(shift, async () => {
+      for (const fields of tasks) await shift.assign(fields);
+    });
 
 test("acceptance check 3: New task", async () => {
   const { page, button, assign, nextPoll, expectNotices } = await startShift();
@@ -114,7 +121,7 @@ test("acceptance check 4: Completion", async () => {
   await shift.complete("Done early");
 
   await page.getByRole("status").getByText("Task completed. You earned 20 points").waitFor();
-  await shift.expectNotices("Task completed\nClean room 101 · +20 points and a 10-point bonus");
+  await shift.expectNotices("Task completed\nClean room 101 · 1 of 1 done for 6 Jan");
   const { tasks } = await server.ok(ana, "GET /days/2027-01-06");
   expect(tasks).toMatchObject([{ status: "completed", note: "Done early" }]);
   await button("Back").tap();

@@ -61,8 +61,6 @@ export type Push = z.infer<typeof pushSchema>;
 export const pushesSchema = z.object({
   pushes: z.array(pushSchema),
   lastPushId: z.string().describe("The `after` to send next. It also passes what was left out."),
-  isRegistered: z
-    .boolean()
-    .describe("False until PUT /devices makes the installation the caller's."),
+  isRegistered: z.boolean().describe("False until PUT /devices is sent with this token."),
 });
 export type CollectedPushes = z.infer<typeof pushesSchema>;

@@ -9,7 +9,6 @@ import { useStore } from "zustand";
 
 import { ConfirmHost } from "./components/common/ConfirmSheet";
 import { ScreenShield } from "./components/common/TapShield";
-import { ToastHost } from "./components/common/Toast";
 import { session } from "./data/session/appSession";
 import { SessionContext } from "./hooks/SessionContext";
 import { Frame } from "./navigation/Frame";
@@ -38,7 +37,6 @@ export function App() {
         <Frame>
           <RootNavigator />
         </Frame>
-        <ToastHost />
         <ScreenShield />
         <ConfirmHost />
       </SessionContext>

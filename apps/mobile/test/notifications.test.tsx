@@ -1,11 +1,15 @@
 import "../src/prepareDevice";
 
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
 import * as Notifications from "expo-notifications";
+import { keychain } from "expo-secure-store";
 import { definedTasks } from "expo-task-manager";
+import { AppState, Platform } from "react-native";
 
 import { pushService } from "../src/device/pushService";
+import { navigationRef } from "../src/navigation/navigationRef";
 import { scheduleReminders } from "../src/notifications/scheduleReminders";
 import { backend, completeTask, network, press, restartApp, signIn, startApp } from "./setup";
 import { killSession, runningSession } from "./setup/appProcess";
@@ -27,9 +31,9 @@ const DAY_SHIFTS = [3, 4].map((weekday) => ({ weekday, start: "09:00", end: "17:
 async function startShift(tasks = [], shifts = DAY_SHIFTS) {
   const manager = await backend.createCompany();
   const ana = await backend.hire(manager);
-  await backend.ok(manager, "PUT /shifts", { userId: ana.userId, shifts });
   const assign = (fields = {}) => backend.assign(manager, ana, fields);
   await backend.ok(ana, "PUT /prefs", { newTask: false });
+  await backend.ok(manager, "PUT /shifts", { userId: ana.userId, shifts });
   for (const fields of tasks) await assign(fields);
   await backend.ok(ana, "PUT /prefs", { newTask: true });
   await startApp();
@@ -68,6 +72,12 @@ async function runInBackground() {
   await definedTasks.get("shiftpoints.sync")();
 }
 
+async function comeBackToApp() {
+  for (const [event, listener] of [...AppState.addEventListener.mock.calls]) {
+    if (event === "change") listener("active");
+  }
+}
+
 async function openSettingsScreen() {
   await press("Profile", "tab");
   await press("Notification Settings");
@@ -94,7 +104,18 @@ test("acceptance check 4: Completion", async () => {
   await startShift([{}]);
   await completeTask("Clean room 101", "Done early");
   await screen.findByText("Task completed. You earned 20 points and the 10-point bonus.");
-  await expectShown("Task completed: Clean room 101 · +20 points and a 10-point bonus");
+  await expectShown("Task completed: Clean room 101 · 1 of 1 done for 6 Jan");
+});
+
+test("confirmations make no banner beside the toast, and each replaces the one before", async () => {
+  await startShift([{}, { title: "Mop the lobby" }]);
+  await completeTask("Clean room 101");
+  await expectShown("Task completed: Clean room 101 · 1 of 2 done for 6 Jan");
+  await press("Back");
+  await completeTask("Mop the lobby");
+
+  await expectShown("Task completed: Mop the lobby · 2 of 2 done for 6 Jan");
+  expect(tray.alerts).toEqual([]);
 });
 
 test("acceptance check 8: Notification preferences", async () => {
@@ -219,4 +240,134 @@ test("with permission denied the toggles stay under a banner, and she is asked o
   await press("Open settings");
   expect(openSettings).toHaveBeenCalled();
   expect(tray.questions).toBe(1);
+});
+
+test("where no channel can be made, the app still asks, reminds and shows pushes", async () => {
+  tray.hasChannels = false;
+  const { assign } = await startShift();
+  await assign();
+  await restartApp();
+
+  await expectShown(NEW_TASK);
+  await expectScheduled(...TODAYS, MORNING, ...NEXT_WEEKS);
+  expect([tray.questions, tray.alerts]).toEqual([1, ["New task"]]);
+});
+
+test("a push that could not be shown comes again", async () => {
+  const { assign } = await startShift();
+  await closeApp();
+  await assign();
+
+  tray.failures = 1;
+  await runInBackground();
+  expect(shown()).toEqual([]);
+  await runInBackground();
+  await runInBackground();
+  expect([shown(), tray.alerts]).toEqual([[NEW_TASK], ["New task"]]);
+});
+
+test("a phone that is set up anew repeats nothing, and shows what is new", async () => {
+  const { ana, assign } = await startShift();
+  await closeApp();
+  await assign({ title: "Seen before" });
+  await runInBackground();
+  await assign();
+
+  await AsyncStorage.clear();
+  keychain.clear();
+  tray.reset();
+  killSession();
+  await startApp();
+  await signIn(ana);
+  await expectShown(NEW_TASK);
+});
+
+test("what arrives together is one notice for each toggle, and the summary opens its week", async () => {
+  const { manager, ana, assign } = await startShift();
+  await closeApp();
+  await backend.setClock("2027-01-10T09:00:00Z");
+  const sunday = { date: "2027-01-10" };
+  const task = await assign(sunday);
+  await assign({ ...sunday, title: "Mop the lobby" });
+  await backend.complete(ana, task);
+  await backend.ok(manager, `POST /tasks/${task.id}/reopen`, {});
+  await backend.setClock("2027-01-11T08:00:00Z");
+  await backend.runJobs();
+
+  await runInBackground();
+
+  expect(tray.shown.map(({ content }) => [content.title, content.data])).toEqual([
+    ["2 new tasks, 1 task reopened", { screen: "Day", ...sunday }],
+    ["Your week", { screen: "Performance", week: "2027-01-04" }],
+  ]);
+  tray.tap(tray.shown[1]);
+  await startApp();
+  await waitFor(() =>
+    expect(navigationRef.getCurrentRoute()).toMatchObject({
+      name: "Performance",
+      params: { period: "week", date: "2027-01-04" },
+    }),
+  );
+});
+
+test("a reminder that the system holds back for an hour stays, until its task is done", async () => {
+  await startShift([{}]);
+  await expectScheduled(...TODAYS, MORNING, ...NEXT_WEEKS);
+  const titles = () => [...tray.scheduled.values()].map(({ content }) => content.title);
+
+  await backend.setClock("2027-01-06T14:05:00Z");
+  await closeApp();
+  await runInBackground();
+  expect(titles()).toContain("Mid-shift");
+
+  await startApp();
+  await completeTask("Clean room 101");
+  await waitFor(() => expect(titles()).not.toContain("Mid-shift"));
+});
+
+test("Android offers exact alarms, and sets its reminders again once they are allowed", async () => {
+  const isAndroid = Platform.OS === "android";
+  tray.allowsExactAlarms = false;
+  await startShift([{}]);
+  await openSettingsScreen();
+  await screen.findAllByRole("switch");
+
+  if (isAndroid) {
+    await expectScheduled(
+      "06T13:00 Mid-shift",
+      "06T16:30 Shift ends at 17:00",
+      MORNING,
+      ...NEXT_WEEKS,
+    );
+    await press("Allow on-time reminders");
+    expect(Notifications.requestExactAlarmPermissionsAsync).toHaveBeenCalled();
+    tray.allowsExactAlarms = true;
+    await comeBackToApp();
+  }
+
+  await expectScheduled(...TODAYS, MORNING, ...NEXT_WEEKS);
+  await waitFor(() =>
+    expect([...tray.scheduled.values()].every((each) => each.isExact)).toBe(true),
+  );
+  await waitFor(() => expect(screen.queryByText("Allow on-time reminders")).toBeNull());
+});
+
+test("a preference whose answer was lost shows as the server has it", async () => {
+  const { adapter } = network;
+  const losing = jest.spyOn(network, "adapter");
+  const { ana } = await startShift([THURSDAY]);
+  losing.mockImplementation(async (config) => {
+    const answer = await adapter(config);
+    if (config.method === "put") throw new Error("Network Error");
+    return answer;
+  });
+
+  await openSettingsScreen();
+  await press("Morning reminder", "switch");
+
+  await expectScheduled(...THURSDAYS);
+  losing.mockRestore();
+  expect(await backend.ok(ana, "GET /prefs")).toMatchObject({ morning: false });
+  expect(screen.getByRole("switch", { name: "Morning reminder" })).not.toBeChecked();
+  expect(screen.queryByText(/wasn't saved/)).toBeNull();
 });

@@ -9,13 +9,14 @@ import { currentPushes } from "./currentPushes";
 import { pushFactsSql } from "./pushFacts";
 import { oldestFreshPush } from "./pushQueue";
 
-type Reader = { userId: UserId; installationId: string; after?: string };
-type Inbox = Required<Reader> & { madeAfter: Instant; usedAfter: Instant };
+type Reader = { userId: UserId; tokenHash: string; installationId: string; after?: string };
+type Inbox = Required<Omit<Reader, "tokenHash">> & { madeAfter: Instant; usedAfter: Instant };
 
 /** No row unless the installation is the user's. */
 const selectInbox = prepared("selectInbox", (db, slot: Slot<Inbox>) =>
   db
     .select({
+      tokenHash: devices.tokenHash,
       lastCollected: users.lastCollectedPush,
       waiting: pushFactsSql(sql`
         p.id > greatest(${slot("after")}, devices.pushes_after)
@@ -45,7 +46,7 @@ export async function noteCollected(db: Queryable, userId: UserId, pushId: numbe
 /** The pushes after `after`, worded as things now stand. With none new, it is one read. */
 export async function collectPushes(
   db: Queryable,
-  { userId, installationId, after: given }: Reader,
+  { userId, tokenHash, installationId, after: given }: Reader,
   now: number,
 ): Promise<CollectedPushes> {
   const after = given || "0";
@@ -53,10 +54,12 @@ export async function collectPushes(
   const [inbox] = await selectInbox(db, { userId, installationId, after, ...limits });
   if (!inbox) return { pushes: [], lastPushId: after, isRegistered: false };
 
+  // One that an earlier sign-in registered has to register again, and must not lose these by that.
+  const isRegistered = inbox.tokenHash === tokenHash;
   const newestId = inbox.waiting.at(-1)?.id;
-  if (newestId && Number(newestId) > inbox.lastCollected) {
+  if (isRegistered && newestId && Number(newestId) > inbox.lastCollected) {
     await noteCollected(db, userId, Number(newestId));
   }
   const pushes = currentPushes(inbox.waiting);
-  return { pushes, lastPushId: newestId ?? after, isRegistered: true };
+  return { pushes, lastPushId: newestId ?? after, isRegistered };
 }

@@ -15,6 +15,6 @@ export function pushHandlers({ database: { db }, clock }: Services): Handlers<ty
     "PUT /devices": ({ caller, body }) => saveDevice(db, caller.tokenHash, body, clock()),
 
     "GET /pushes": ({ caller, query }) =>
-      collectPushes(db, { ...query, userId: caller.userId }, clock()),
+      collectPushes(db, { ...query, userId: caller.userId, tokenHash: caller.tokenHash }, clock()),
   };
 }

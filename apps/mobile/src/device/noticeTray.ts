@@ -3,27 +3,34 @@ import { Platform } from "react-native";
 
 import { t } from "../strings/i18n";
 import type { NoticeTray } from "./noticeTrayType";
-import { type Notice, targetSchema } from "./trayNotice";
+import { CONFIRMATION_ID, type Notice, targetSchema } from "./trayNotice";
 
 const channelId = "shiftpoints";
 
-// Without a handler nothing shows while the app is open.
+// Asked only while the app is open, where a toast has just confirmed the completion. Its push then
+// goes into the list quietly. On Android it is the missing sound that keeps the banner away.
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: true,
-    shouldSetBadge: false,
-  }),
+  async handleNotification({ request }) {
+    const isNews = request.identifier !== CONFIRMATION_ID;
+    return {
+      shouldShowBanner: isNews,
+      shouldShowList: true,
+      shouldPlaySound: isNews,
+      shouldSetBadge: false,
+    };
+  },
 });
 
-/** Android needs it before it asks for permission or shows anything. Repeating it does no harm. */
+/**
+ * Gives our notices a name in Android's settings. Repeating it does no harm, and neither does its
+ * failure, as in Expo Go: the library then posts to a channel of its own.
+ */
 async function createChannel() {
   if (Platform.OS !== "android") return;
   await Notifications.setNotificationChannelAsync(channelId, {
     name: t("notifications.channel"),
     importance: Notifications.AndroidImportance.HIGH,
-  });
+  }).catch(() => undefined);
 }
 
 async function post(notice: Notice, trigger: Notifications.NotificationTriggerInput) {
@@ -39,6 +46,16 @@ export const noticeTray: NoticeTray = {
   async requestPermission() {
     await createChannel();
     await Notifications.requestPermissionsAsync();
+  },
+
+  async reminderTiming() {
+    const { granted, canAskAgain } = await Notifications.getExactAlarmPermissionsAsync();
+    if (granted) return "exact";
+    return canAskAgain ? "exactIfAllowed" : "inexact";
+  },
+
+  async requestExactTiming() {
+    await Notifications.requestExactAlarmPermissionsAsync();
   },
 
   show: (notice) => post(notice, { channelId }),

@@ -2,10 +2,17 @@ import type { Notice, Target } from "./trayNotice";
 
 export type PermissionState = "granted" | "denied" | "undetermined";
 
+/** Android may deliver a reminder an hour late unless the user allows exact alarms. */
+export type ReminderTiming = "exact" | "exactIfAllowed" | "inexact";
+
 /** Where notices appear: the system's own tray on phones, the page on the web. */
 export type NoticeTray = {
   permissionState(): Promise<PermissionState>;
   requestPermission(): Promise<void>;
+  reminderTiming(): Promise<ReminderTiming>;
+  /** Opens the system's setting for exact alarms, and resolves when the user is back. */
+  requestExactTiming(): Promise<void>;
+  /** It replaces a shown notice of the same id. */
   show(notice: Notice): Promise<void>;
   /** `at` is on the device's clock. It replaces a scheduled notice of the same id. */
   schedule(notice: Notice, at: number): Promise<void>;

@@ -1,13 +1,13 @@
-import type { Push } from "@shiftpoints/contract";
-import { taskIdSchema } from "@shiftpoints/contract";
-import { MINUTE_MS, type ReminderKind } from "@shiftpoints/rules";
+import { type Push, taskIdSchema } from "@shiftpoints/contract";
+import type { ReminderKind } from "@shiftpoints/rules";
 import * as z from "zod";
 
 /** What a tap opens. The system stores it with the notice, so it is checked when it comes back. */
 export const targetSchema = z.discriminatedUnion("screen", [
   z.object({ screen: z.literal("Task"), id: taskIdSchema }),
   z.object({ screen: z.literal("Day"), date: z.string() }),
-  z.object({ screen: z.enum(["Week", "Performance"]) }),
+  z.object({ screen: z.literal("Week") }),
+  z.object({ screen: z.literal("Performance"), week: z.string().optional() }),
 ]);
 export type Target = z.infer<typeof targetSchema>;
 
@@ -20,5 +20,8 @@ export type Notice = {
   target: Target;
 };
 
-/** A reminder that the system holds back, as Android may, is still of use for this long. */
-export const REMINDER_LATE_MS = 15 * MINUTE_MS;
+/**
+ * Every confirmation of a completion has this id, so each takes the place of the one before and
+ * they never pile up.
+ */
+export const CONFIRMATION_ID = "push.completion";

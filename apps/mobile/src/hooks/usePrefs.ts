@@ -10,7 +10,7 @@ import { useResource } from "./useResource";
 
 type Unsaved = { workspace: Workspace; change: PrefsChangeRequest };
 
-// Kept outside the screen, which she may leave and open again while a change is on its way.
+// Kept outside the screen, which the user may leave and open again while a change is on its way.
 const useUnsaved = create<readonly Unsaved[]>(() => []);
 const inOrder = new Mutex();
 
@@ -23,10 +23,22 @@ async function send({ workspace, change }: Unsaved) {
   await answers.amend(prefsResource, () => data, serverTime).catch(() => undefined);
 }
 
+/** When only the answer was lost, the change was made. So a failure is checked with the server. */
+async function sendAndCheck(unsaved: Unsaved) {
+  const { answers } = unsaved.workspace;
+  try {
+    await send(unsaved);
+  } catch (error) {
+    await answers.pull(prefsResource).catch(() => Promise.reject(error));
+    const saved: Record<string, unknown> = answers.peek(prefsResource)?.data ?? {};
+    if (Object.entries(unsaved.change).some(([name, value]) => saved[name] !== value)) throw error;
+  }
+}
+
 async function save(unsaved: Unsaved) {
   useUnsaved.setState((all) => [...all, unsaved], true);
   try {
-    await inOrder.runExclusive(() => send(unsaved));
+    await inOrder.runExclusive(() => sendAndCheck(unsaved));
   } finally {
     useUnsaved.setState((all) => all.filter((each) => each !== unsaved), true);
   }

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import Bell from "lucide-react-native/icons/bell";
 import X from "lucide-react-native/icons/x";
 import { useEffect } from "react";
@@ -8,6 +7,7 @@ import { useStore } from "zustand";
 import { IconButton } from "../components/common/Button";
 import { Icon } from "../components/common/Icon";
 import { Text } from "../components/common/Text";
+import { useHasToast } from "../components/common/Toast";
 import { useLargeText } from "../components/common/useLargeText";
 import { dismissPageNotice, pageNotices, tappedNotice } from "../device/pageNotices";
 import type { Notice } from "../device/trayNotice";
@@ -22,8 +22,10 @@ function open(notice: Notice) {
   tappedNotice.setState(notice, true);
 }
 
-function Notices() {
-  const [notice, next] = useStore(pageNotices);
+/** Pushes and reminders on the web, one at a time. They wait while a toast is shown. */
+export function PageNoticeHost() {
+  const waiting = useStore(pageNotices);
+  const [notice, next] = useHasToast() ? [] : waiting;
   const isCramped = useLargeText();
   const shownMs = next ? SHOWN_BEFORE_NEXT_MS : SHOWN_MS;
 
@@ -60,9 +62,4 @@ function Notices() {
       )}
     </View>
   );
-}
-
-/** Pushes and reminders on the web, one at a time, under a screen's content so as to cover nothing. */
-export function PageNoticeHost() {
-  return useIsFocused() ? <Notices /> : null;
 }

@@ -4,7 +4,7 @@ import { prefsResource } from "../data/answers/prefs";
 import type { Workspace } from "../data/session/workspace";
 import { onForeground } from "../device/foreground";
 import { pushService } from "../device/pushService";
-import { collectPushes } from "./collectPushes";
+import { collectingPushes } from "./collectPushes";
 import { askForPermissionOnce } from "./permission";
 import { scheduleReminders } from "./scheduleReminders";
 
@@ -12,16 +12,15 @@ const POLL_EVERY_MS = 20_000;
 /** Long enough for a queue that is being sent to be confirmed in one notice. */
 const AFTER_SENDING_MS = 500;
 
-/** Collects her pushes and keeps her reminders planned while the app is open. */
+/** Collects pushes and keeps the reminders planned while the app is open. */
 export function keepNotified(workspace: Workspace) {
   const { account, answers } = workspace;
   const plan = () => scheduleReminders(workspace);
-  // Whatever is shown before she has answered the system's question is lost.
   const asked = askForPermissionOnce();
+  const collectPushes = collectingPushes(workspace);
 
   async function collect() {
-    await asked;
-    if (AppState.currentState !== "background") await collectPushes(workspace);
+    if (AppState.currentState !== "background") await collectPushes();
   }
 
   const poll = setInterval(collect, POLL_EVERY_MS);
@@ -29,6 +28,8 @@ export function keepNotified(workspace: Workspace) {
 
   const stops = [
     onForeground(collect),
+    // The user may be back from allowing exact alarms.
+    onForeground(plan),
     pushService.onReceive(({ kind }) => kind === "newTask" && workspace.refetchAll()),
     workspace.weeks.subscribe(plan),
     // It moves with the date, and when the phone's clock turns out to be wrong.

@@ -4,10 +4,10 @@ import { storageKeys } from "../data/cache/storageKeys";
 import { pushService } from "../device/pushService";
 
 /**
- * Asks once in an installation's life, when she first has a company to hear from. The state alone
+ * Asks once in an installation's life, when the user first has a company to hear from. The state alone
  * cannot tell: Android 13 reports "denied" before it has ever asked.
  */
-export async function askForPermissionOnce() {
+async function askIfNeverAsked() {
   try {
     if ((await pushService.permissionState()) === "granted") return;
     if (await AsyncStorage.getItem(storageKeys.askedToNotify)) return;
@@ -17,3 +17,13 @@ export async function askForPermissionOnce() {
     // Notification Settings shows its banner, and the next start asks.
   }
 }
+
+let question: Promise<void> = Promise.resolve();
+
+export function askForPermissionOnce() {
+  question = askIfNeverAsked();
+  return question;
+}
+
+/** A notice that is shown while the system's question is still open is lost. */
+export const whenPermissionAnswered = () => question;

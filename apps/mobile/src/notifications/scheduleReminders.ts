@@ -1,5 +1,5 @@
 import { layOverDays } from "@shiftpoints/pending-actions";
-import { addDays, planReminders, weekStartOf } from "@shiftpoints/rules";
+import { addDays, HOUR_MS, planReminders, weekStartOf } from "@shiftpoints/rules";
 import { Mutex } from "async-mutex";
 
 import { currentDaysOf } from "../data/answers/knownWeeks";
@@ -7,13 +7,14 @@ import { prefsResource } from "../data/answers/prefs";
 import { weekResource } from "../data/answers/week";
 import type { Workspace } from "../data/session/workspace";
 import { pushService } from "../device/pushService";
-import { REMINDER_LATE_MS } from "../device/trayNotice";
-import { dateOfReminderId, noticeOfReminder } from "./notice";
+import { dateOfReminderId, noticeOfReminder } from "./reminderNotice";
 
 /** A smaller change in how wrong the phone's clock is does not move a reminder. */
 const CLOCK_SLACK_MS = 5000;
+/** Android delivers an inexact alarm within an hour, and a dozing phone may add to that. */
+const LATEST_DELIVERY_MS = 2 * HOUR_MS;
 
-type Ledger = Map<string, { body: string; deviceAt: number }>;
+type Ledger = Map<string, { body: string; deviceAt: number; isExact: boolean }>;
 
 const inTurn = new Mutex();
 // A refresh changes several things at once, and one plan covers them all.
@@ -35,16 +36,19 @@ async function readFacts({ answers, account, weeks, today, now, zone }: Workspac
 
 async function reconcile(workspace: Workspace) {
   const { now, zone } = workspace;
+  const isExact = (await pushService.reminderTiming()) === "exact";
   const { yesterday, days, prefs } = await readFacts(workspace);
   if (!prefs || !workspace.isOpen()) return;
   const handedOver: Ledger = ledgers.get(workspace) ?? new Map();
   ledgers.set(workspace, handedOver);
 
-  // Those just due stay in the plan, or they would be cancelled as the system is about to show them.
-  const plan = planReminders({ days, prefs, now: now() - REMINDER_LATE_MS, zone }).map((each) => ({
-    at: each.at,
-    notice: noticeOfReminder(each),
-  }));
+  // Those lately due stay in the plan, or they would be cancelled while the system still holds them.
+  const plan = planReminders({ days, prefs, now: now() - LATEST_DELIVERY_MS, zone }).map(
+    (each) => ({
+      at: each.at,
+      notice: noticeOfReminder(each, isExact),
+    }),
+  );
 
   for (const id of await pushService.scheduledIds()) {
     const date = dateOfReminderId(id);
@@ -58,11 +62,11 @@ async function reconcile(workspace: Workspace) {
     if (at <= now()) continue;
     const deviceAt = at + Date.now() - now();
     const before = handedOver.get(notice.id);
-    if (before?.body === notice.body && Math.abs(before.deviceAt - deviceAt) < CLOCK_SLACK_MS) {
-      continue;
-    }
+    // An alarm stays as exact as it was when it was set, so a changed permission sets it again.
+    const isSame = before?.body === notice.body && before.isExact === isExact;
+    if (isSame && Math.abs(before.deviceAt - deviceAt) < CLOCK_SLACK_MS) continue;
     await pushService.schedule(notice, deviceAt);
-    handedOver.set(notice.id, { body: notice.body, deviceAt });
+    handedOver.set(notice.id, { body: notice.body, deviceAt, isExact });
   }
 }
 
@@ -77,5 +81,5 @@ export function scheduleReminders(workspace: Workspace): Promise<void> {
   return planning;
 }
 
-/** Leaves nothing of hers on the phone, scheduled or shown. */
+/** Leaves nothing of the user's on the phone, scheduled or shown. */
 export const clearNotices = () => inTurn.runExclusive(pushService.clear).catch(() => undefined);

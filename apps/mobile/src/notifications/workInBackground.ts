@@ -1,5 +1,5 @@
 import { session } from "../data/session/appSession";
-import { collectPushes } from "./collectPushes";
+import { collectingPushes } from "./collectPushes";
 import { clearNotices, scheduleReminders } from "./scheduleReminders";
 
 /** What the app does in the moments that the system grants it while closed. */
@@ -9,8 +9,8 @@ export async function workInBackground() {
   if (before.status === "atWork") {
     await before.workspace.refresh();
     await scheduleReminders(before.workspace);
-    await collectPushes(before.workspace);
+    await collectingPushes(before.workspace)();
   }
-  // The server may just have said that her session has ended, or that she was removed.
+  // The server may just have said that the session has ended, or that the member was removed.
   if (session.state.getState().status !== "atWork") await clearNotices();
 }

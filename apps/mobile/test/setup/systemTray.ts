@@ -7,10 +7,17 @@ const tapListeners = new Set();
 const unused = () => ({
   // Android 13 says "denied" before it has asked.
   status: Platform.OS === "ios" ? "undetermined" : "denied",
-  /** What the user will answer, and how often she was asked. */
+  /** What the user will answer, and how often they were asked. */
   answer: "granted",
   questions: 0,
-  channels: new Set(),
+  /** False as in Expo Go, where making a channel rejects. */
+  hasChannels: true,
+  /** Android 14 denies exact alarms until the user allows them in its settings. */
+  allowsExactAlarms: true,
+  /** How many of the next notices the system fails to show. */
+  failures: 0,
+  /** The titles of the notices that came with a banner or a sound. */
+  alerts: [],
   scheduled: new Map(),
   shown: [],
   lastTap: null,
@@ -27,33 +34,47 @@ export const tray = {
   },
 };
 
-function needChannel(id?: string) {
-  const exists = id ? tray.channels.has(id) : tray.channels.size > 0;
-  if (Platform.OS === "android" && !exists) throw new Error("Android needs a channel first");
+const exactAlarms = () => ({
+  granted: Platform.OS !== "android" || tray.allowsExactAlarms,
+  canAskAgain: true,
+});
+
+async function present(request) {
+  if (tray.failures-- > 0) throw new Error("The notification could not be presented");
+  const behavior = await tray.handler.handleNotification({ request });
+  if (tray.status !== "granted" || !behavior.shouldShowList) return;
+  tray.shown = [
+    ...tray.shown.filter(({ identifier }) => identifier !== request.identifier),
+    request,
+  ];
+  if (behavior.shouldShowBanner || behavior.shouldPlaySound)
+    tray.alerts.push(request.content.title);
 }
 
 export const expoNotifications = {
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: "date" },
   setNotificationHandler: (handler) => Object.assign(tray, { handler }),
-  setNotificationChannelAsync: async (id) => tray.channels.add(id),
   getPermissionsAsync: async () => ({ status: tray.status }),
 
+  async setNotificationChannelAsync() {
+    if (!tray.hasChannels) throw new Error("Call to function has been rejected");
+  },
+
+  getExactAlarmPermissionsAsync: async () => exactAlarms(),
+  requestExactAlarmPermissionsAsync: jest.fn(async () => exactAlarms()),
+
   async requestPermissionsAsync() {
-    needChannel();
     tray.questions += 1;
     tray.status = tray.answer;
   },
 
   async scheduleNotificationAsync(request) {
-    needChannel(request.trigger.channelId);
-    if (request.trigger.type !== "date") {
-      const { shouldShowBanner } = await tray.handler.handleNotification();
-      if (shouldShowBanner && tray.status === "granted") tray.shown.push(request);
-      return;
-    }
+    if (request.trigger.type !== "date") return present(request);
     if (request.trigger.date <= Date.now()) throw new Error("That date has passed");
-    if (tray.scheduled.size < IOS_LIMIT) tray.scheduled.set(request.identifier, request);
+    if (tray.scheduled.size < IOS_LIMIT) {
+      tray.scheduled.set(request.identifier, { ...request, isExact: exactAlarms().granted });
+    }
   },
 
   getAllScheduledNotificationsAsync: async () => [...tray.scheduled.values()],

@@ -128,7 +128,9 @@ describe("a push is worded when it is collected", () => {
 
 describe("a phone that has just signed in", () => {
   async function signInOn(phone) {
-    await register(await api.ok(null, "POST /auth/sign-in", ana), phone);
+    const there = await api.ok(null, "POST /auth/sign-in", ana);
+    await register(there, phone);
+    return there;
   }
 
   test("gets only what none of the user's phones has collected", async () => {
@@ -150,8 +152,7 @@ describe("a phone that has just signed in", () => {
 
   test("takes nothing from a phone that was signed in before, even one that registers again", async () => {
     await api.assign(maria, ana);
-    await signInOn("new");
-    await collect("new");
+    await collect("new", "", await signInOn("new"));
     await register(ana, "phone");
 
     expect(await texts()).toEqual([NEW_TASK]);
@@ -159,6 +160,15 @@ describe("a phone that has just signed in", () => {
 
   test("is told that it has yet to register", async () => {
     expect(await collect("new", "7")).toEqual({ pushes: [], lastPushId: "7", isRegistered: false });
+  });
+
+  test("registers again after a sign-out that the server never heard of, and loses nothing", async () => {
+    await api.assign(maria, ana);
+    const again = await api.ok(null, "POST /auth/sign-in", ana);
+    expect(await collect("phone", "", again)).toMatchObject({ isRegistered: false });
+
+    await register(again, "phone");
+    expect(await texts("phone", "", again)).toEqual([NEW_TASK]);
   });
 });
 

@@ -1,47 +1,48 @@
-import { useEffect } from "react";
-import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useDeferredValue } from "react";
+import { AccessibilityInfo, View } from "react-native";
 import { create } from "zustand";
 
+import { CONTENT_WIDTH } from "../../theme/theme";
 import { SlideUp } from "./SlideUp";
 import { Text } from "./Text";
-import { useAnnouncement } from "./useAnnouncement";
 
 const SHOWN_MS = 4000;
-const ABOVE_TABS_AND_FOOTER = 140;
+const SHOWN_WITH_DETAIL_MS = 8000;
 
 const useToast = create<{ id: number; message?: string; detail?: string }>(() => ({ id: 0 }));
+let hiding: ReturnType<typeof setTimeout> | undefined;
 
-/** Shows a message for four seconds, in place of the one before. */
-export const showToast = (message: string, detail?: string) =>
+export function hideToast() {
+  clearTimeout(hiding);
+  useToast.setState({ message: undefined });
+}
+
+/** Shows a message for some seconds, in place of the one before. `detail` is a smaller line. */
+export function showToast(message: string, detail?: string) {
+  clearTimeout(hiding);
+  hiding = setTimeout(hideToast, detail ? SHOWN_WITH_DETAIL_MS : SHOWN_MS);
   useToast.setState(({ id }) => ({ id: id + 1, message, detail }));
+  // For phones. On the web the region's role does it.
+  AccessibilityInfo.announceForAccessibility(detail ? `${message} ${detail}` : message);
+}
 
-export const hideToast = () => useToast.setState({ message: undefined });
+export const useHasToast = () => useToast(({ message }) => message !== undefined);
 
+/** Each screen has one while it is in view, so a toast follows the user to the next screen. */
 export function ToastHost() {
-  const toast = useToast();
-  const { bottom } = useSafeAreaInsets();
-  useAnnouncement(toast.message);
-
-  useEffect(() => {
-    if (!toast.message) return;
-    const timer = setTimeout(hideToast, SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
+  const { id, message, detail } = useToast();
+  // A screen reader says only what enters a status region that is already there.
+  const isRegionThere = useDeferredValue(true, false);
 
   return (
-    <View
-      role="status"
-      className="pointer-events-none absolute inset-x-4 items-center"
-      style={{ bottom: bottom + ABOVE_TABS_AND_FOOTER }}
-    >
-      {toast.message ? (
-        <SlideUp key={toast.id}>
-          <View className="max-w-content rounded-card bg-ink px-4 py-3">
-            <Text tone="inverse">{toast.message}</Text>
-            {toast.detail ? (
+    <View role="status" className={`items-center px-4 ${CONTENT_WIDTH}`}>
+      {message && isRegionThere ? (
+        <SlideUp key={id}>
+          <View className="my-2 rounded-card bg-ink px-4 py-3">
+            <Text tone="inverse">{message}</Text>
+            {detail ? (
               <Text variant="small" tone="inverse">
-                {toast.detail}
+                {detail}
               </Text>
             ) : null}
           </View>

@@ -3,6 +3,8 @@ import type { LocalTime } from "@shiftpoints/rules";
 import { useState } from "react";
 
 import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { TimeField } from "../common/DateTimeFields";
 import { PermissionBanner } from "../common/PermissionBanner";
@@ -32,7 +34,8 @@ function MorningTime({ time, onChange }: { time: LocalTime; onChange: (time: Loc
 }
 
 export function NotificationSettingsScreen() {
-  const { prefs, change, isBlocked, error, retry } = useNotificationSettings();
+  const { prefs, change, isBlocked, mayBeLate, allowExactTiming, error, retry } =
+    useNotificationSettings();
   // In large text the long word would break in the middle.
   const title = t(useLargeText() ? "notifications.shortTitle" : "notifications.title");
 
@@ -48,6 +51,15 @@ export function NotificationSettingsScreen() {
   return (
     <Screen title={title}>
       {isBlocked && <PermissionBanner message={t("notifications.denied")} />}
+      {mayBeLate && (
+        <Banner tone="accent" message={t("notifications.late")}>
+          <Button
+            kind="secondary"
+            label={t("notifications.allowExact")}
+            onPress={allowExactTiming}
+          />
+        </Banner>
+      )}
       {prefs ? (
         <>
           <Card className="gap-3">

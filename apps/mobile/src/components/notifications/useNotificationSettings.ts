@@ -7,35 +7,36 @@ import { pushService } from "../../device/pushService";
 import { useWorkspace } from "../../hooks/SessionContext";
 import { usePrefs } from "../../hooks/usePrefs";
 import { t } from "../../strings/i18n";
+import { openSettings } from "../common/systemSettings";
 import { showToast } from "../common/Toast";
 
 export type Setting = keyof PrefsChangeRequest;
 
-/** Looked at again when she comes back from the system's settings. */
-function useIsBlocked() {
-  const [isBlocked, setIsBlocked] = useState(false);
+/** What the system allows, looked at again when the user comes back from its settings. */
+function useSystemAnswer<Answer>(ask: () => Promise<Answer>) {
+  const [answer, setAnswer] = useState<Answer>();
   useEffect(() => {
-    const look = () =>
-      pushService.permissionState().then(
-        (state) => setIsBlocked(state !== "granted"),
-        () => undefined,
-      );
+    const look = () => ask().then(setAnswer, () => undefined);
     look();
     return onForeground(look);
-  }, []);
-  return isBlocked;
+  }, [ask]);
+  return answer;
 }
+
+const allowExactTiming = () => pushService.requestExactTiming().catch(openSettings);
 
 export function useNotificationSettings() {
   const { isOpen } = useWorkspace();
   const { live, prefs, save } = usePrefs();
+  const permission = useSystemAnswer(pushService.permissionState);
+  const timing = useSystemAnswer(pushService.reminderTiming);
 
   async function change(name: Setting, value: PrefsChangeRequest[Setting]) {
     try {
       await save({ [name]: value });
     } catch (error) {
       const setting = t(`notifications.setting.${name}`);
-      // A toast, because she may have left the screen by now.
+      // A toast, because the user may have left the screen by now.
       if (isOpen()) showToast(t("notifications.notSaved", { setting, cause: causeOf(error) }));
     }
   }
@@ -43,7 +44,9 @@ export function useNotificationSettings() {
   return {
     prefs,
     change,
-    isBlocked: useIsBlocked(),
+    isBlocked: permission !== undefined && permission !== "granted",
+    mayBeLate: permission === "granted" && timing === "exactIfAllowed",
+    allowExactTiming,
     error: live.error,
     retry: () => live.pull().catch(() => undefined),
   };

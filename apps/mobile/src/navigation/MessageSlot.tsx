@@ -1,0 +1,16 @@
+import { useIsFocused } from "@react-navigation/native";
+import { Platform } from "react-native";
+
+import { ToastHost } from "../components/common/Toast";
+import { PageNoticeHost } from "./PageNoticeHost";
+
+/** Takes room of its own under the content of the screen in view, so a message covers nothing. */
+export function MessageSlot() {
+  if (!useIsFocused()) return null;
+  return (
+    <>
+      <ToastHost />
+      {Platform.OS === "web" && <PageNoticeHost />}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import type { Reminder } from "@shiftpoints/rules";
+
+import type { Notice } from "../device/trayNotice";
+import { dotted } from "../strings/format";
+import { t } from "../strings/i18n";
+
+/** One that may come late must not say "in 30 minutes". */
+function titleOf({ kind, shift }: Reminder, isExact: boolean) {
+  if (kind === "endShift" && shift && !isExact) return t("notifications.shiftEndsAt", shift);
+  return t(`notifications.reminder.${kind}`);
+}
+
+export function noticeOfReminder(reminder: Reminder, isExact: boolean): Notice {
+  const { kind, date, at, shift, open, openDates, missed } = reminder;
+  return {
+    id: `${date}.${kind}.${at}`,
+    kind,
+    title: titleOf(reminder, isExact),
+    body: dotted(
+      kind === "morning" && shift && t("notifications.shift", shift),
+      open > 0 && t("notifications.open", { count: open }),
+      missed > 0 && t("notifications.missed", { count: missed }),
+      open + missed === 0 && t("notifications.noneOpen"),
+    ),
+    // Only Week lists the open tasks of several dates together.
+    target:
+      openDates.length > 1 ? { screen: "Week" } : { screen: "Day", date: openDates[0] ?? date },
+  };
+}
+
+export const dateOfReminderId = (id: string): string => id.slice(0, id.indexOf("."));

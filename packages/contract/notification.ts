@@ -47,7 +47,7 @@ export const pushSchema = z
     title: z.string(),
     body: z.string(),
     taskId: taskIdSchema.nullable().describe("The first of `tasks`."),
-    tasks: z.array(z.object({ id: z.string(), title: z.string(), date: localDate })),
+    tasks: z.array(z.object({ id: taskIdSchema, title: z.string(), date: localDate })),
     week: localDate.nullable().describe("A weekly summary's Monday."),
     progress: z
       .object({ completed: count, counted: count })

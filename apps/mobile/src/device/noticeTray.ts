@@ -49,9 +49,10 @@ export const noticeTray: NoticeTray = {
   },
 
   async reminderTiming() {
-    const { granted, canAskAgain } = await Notifications.getExactAlarmPermissionsAsync();
-    if (granted) return "exact";
-    return canAskAgain ? "exactIfAllowed" : "inexact";
+    // It rejects in an Expo Go whose native half is older, and reminders must not stop for that.
+    const access = await Notifications.getExactAlarmPermissionsAsync().catch(() => undefined);
+    if (access?.granted) return "exact";
+    return access?.canAskAgain ? "exactIfAllowed" : "inexact";
   },
 
   async requestExactTiming() {

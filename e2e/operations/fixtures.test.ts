@@ -30,6 +30,13 @@ describe.for(releases)("what release %s stored", (release) => {
     const task = await server.assign(company.manager, { userId }, { start: "10:00" });
     const { day } = await server.complete(employee, task);
     expect(day).toMatchObject({ points: 50, tasks: [{ note: AWKWARD_NOTE }, { id: task.id }] });
+
+    const [done] = day.tasks;
+    const { events } = await server.ok(employee, `GET /tasks/${done.id}/history`);
+    expect(events).toMatchObject([
+      { kind: "assigned", at: done.givenAt, actorName: "Maria", assigneeName: "Zoë O'Neill" },
+      { kind: "completed", completedAt: done.completedAt, note: AWKWARD_NOTE, points: done.points },
+    ]);
   }
 
   test.for(DATABASES)("its backup opens on $database, and work goes on", async ({ prepare }) => {

@@ -1,3 +1,4 @@
+import { isReopenedAfterItsDate } from "@shiftpoints/infra/schema";
 import { addDays, DETAIL_DAYS, LATE_ARRIVAL_DAYS, type LocalDate } from "@shiftpoints/rules";
 import { type Placeholder, sql } from "drizzle-orm";
 
@@ -14,7 +15,7 @@ export const recentDays = (today: LocalDate): RecentDays => ({
 /** The outer member's tasks that were reopened after their date and can still be completed. */
 export const reopenedTasks = (slot: Slot<RecentDays>) => sql`
   (select date, due_through, overnight, type_id from tasks
-   where member_id = memberships.id and due_through > date and due_through >= ${slot("oldestDue")}
+   where member_id = memberships.id and ${isReopenedAfterItsDate} and due_through >= ${slot("oldestDue")}
      and completed_at is null)`;
 
 /** The outer member's tallies from a date on, and those of earlier days with a reopened task. */

@@ -1,5 +1,5 @@
 import type { Day, Week } from "@shiftpoints/contract";
-import { memberships } from "@shiftpoints/infra/schema";
+import { isReopenedAfterItsDate, memberships } from "@shiftpoints/infra/schema";
 import {
   addDays,
   datesOfWeek,
@@ -31,7 +31,7 @@ const datesToRead = (slot: Slot<{ start: LocalDate } & StillDue>) => sql`array(
   select ${slot("start")}::date + later from generate_series(0, 6) later
   union all
   select date from tasks
-  where member_id = memberships.id and date < ${slot("start")} and due_through > date
+  where member_id = memberships.id and date < ${slot("start")} and ${isReopenedAfterItsDate}
     and due_through >= ${slot("nightsFrom")} and (overnight or due_through >= ${slot("daysFrom")})
   union all
   select date from tasks

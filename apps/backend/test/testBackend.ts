@@ -57,7 +57,7 @@ export async function createTestBackend(options: Options = {}) {
   const servers = [];
   let publicUrl = "https://shiftpoints.example.com";
 
-  const { app, jobs } = createBackend({
+  const { app, jobs, nightlyJobs } = createBackend({
     database,
     clock: clock.now,
     mailer: options.mailer ?? { send: async (message) => void mail.push(message) },
@@ -69,6 +69,7 @@ export async function createTestBackend(options: Options = {}) {
   return {
     app,
     jobs,
+    nightlyJobs,
     database,
     clock,
     mail,

@@ -24,6 +24,9 @@ import { memberships, type TypeCounts, taskTypes } from "./companySchema";
 /** A time in which one person could complete a task for one date, until a manager changed it. */
 export type HeldChance = { assigneeId: UserId; date: string; from: string; until: string };
 
+/** A condition on tasks. A query that has it can use the index `tasks_reopened`. */
+export const isReopenedAfterItsDate = sql`due_through > date`;
+
 /** The status is derived when read. No index names a column that a completion writes. */
 export const tasks = pgTable(
   "tasks",
@@ -67,7 +70,7 @@ export const tasks = pgTable(
       foreignColumns: [taskTypes.companyId, taskTypes.id],
     }),
     index("tasks_by_day").on(table.memberId, table.date),
-    index("tasks_reopened").on(table.memberId, table.dueThrough).where(sql`due_through > date`),
+    index("tasks_reopened").on(table.memberId, table.dueThrough).where(isReopenedAfterItsDate),
     check("due_no_earlier_than_date", sql`due_through >= date`),
   ],
 );

@@ -14,6 +14,7 @@ import type { RouteTable } from "./route";
 const typeParams = z.object({ id: idInAddress<"TaskTypeId">() });
 
 const ALREADY_MEMBER = { 409: "The caller already belongs to a company" };
+const NAME_TAKEN = { 409: "name_taken: another type has this name" };
 
 export const companyRoutes = {
   "POST /companies": {
@@ -55,6 +56,7 @@ export const companyRoutes = {
     body: taskTypeRequest,
     status: 201,
     answer: taskTypeSchema,
+    refusals: NAME_TAKEN,
   },
   "PATCH /task-types/{id}": {
     summary: "Rename or recolour a task type",
@@ -62,6 +64,6 @@ export const companyRoutes = {
     params: typeParams,
     body: taskTypeChangeRequest,
     answer: taskTypeSchema,
-    refusals: { 404: "No such type" },
+    refusals: { 404: "No such type", ...NAME_TAKEN },
   },
 } satisfies RouteTable;

@@ -9,6 +9,11 @@ import { membershipFields } from "../account/userRepository";
 export const insertCompany = (tx: Queryable, company: typeof companies.$inferInsert) =>
   tx.insert(companies).values(company).returning().then(onlyRow);
 
+/** Puts changes to one company's roles and types in a row. */
+export async function lockCompany(tx: Queryable, companyId: CompanyId) {
+  await tx.select().from(companies).where(eq(companies.id, companyId)).for("no key update");
+}
+
 export async function hasActiveMembership(db: Queryable, userId: UserId): Promise<boolean> {
   const isActive = and(eq(memberships.userId, userId), eq(memberships.active, true));
   return (await db.$count(memberships, isActive)) > 0;

@@ -1,16 +1,16 @@
 import type { companyRoutes } from "@shiftpoints/contract";
 
-import { onlyRow } from "../../infra/database/database";
-import { notFound } from "../../lib/apiError";
 import type { Handlers } from "../../lib/handlers";
 import { recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
 import { createCompanyUsecase } from "./companyUsecase";
-import { insertTaskTypes, listTaskTypes, updateTaskType } from "./taskTypeRepository";
+import { listTaskTypes } from "./taskTypeRepository";
+import { createTaskTypeUsecase } from "./taskTypeUsecase";
 
 export function companyHandlers(services: Services): Handlers<typeof companyRoutes> {
   const { db } = services.database;
   const company = createCompanyUsecase(services);
+  const types = createTaskTypeUsecase(services);
 
   return {
     "POST /companies": ({ caller, body }) => company.create(caller.userId, body),
@@ -21,13 +21,9 @@ export function companyHandlers(services: Services): Handlers<typeof companyRout
 
     "GET /task-types": async ({ caller }) => ({ taskTypes: await listTaskTypes(db, caller) }),
 
-    "POST /task-types": ({ caller, body }) =>
-      insertTaskTypes(db, caller.companyId, [body]).then(onlyRow),
+    "POST /task-types": ({ caller, body }) => types.add(caller.companyId, body),
 
-    "PATCH /task-types/{id}": async ({ caller: { companyId }, params, body }) => {
-      const type = await updateTaskType(db, { companyId, id: recordId(params.id, "Type") }, body);
-      if (!type) throw notFound("Type");
-      return type;
-    },
+    "PATCH /task-types/{id}": ({ caller, params, body }) =>
+      types.change(caller.companyId, recordId(params.id, "Type"), body),
   };
 }

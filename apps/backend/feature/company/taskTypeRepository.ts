@@ -1,6 +1,6 @@
-import type { CompanyId, TaskType, TaskTypeId, TaskTypeRequest } from "@shiftpoints/contract";
+import type { CompanyId, TaskType, TaskTypeRequest } from "@shiftpoints/contract";
 import { taskTypes } from "@shiftpoints/infra/schema";
-import { and, eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import { prepared, type Queryable, type Slot } from "../../infra/database/database";
 
@@ -10,11 +10,6 @@ const fields = {
   name: taskTypes.name,
   color: taskTypes.color,
 };
-
-type TypeKey = { companyId: CompanyId; id: TaskTypeId };
-
-const isType = ({ companyId, id }: TypeKey) =>
-  and(eq(taskTypes.companyId, companyId), eq(taskTypes.id, id));
 
 /** In the order in which they were made. */
 export const listTaskTypes = prepared("listTaskTypes", (db, slot: Slot<{ companyId: CompanyId }>) =>
@@ -35,15 +30,6 @@ export const insertTaskTypes = (
     .values(types.map((type) => ({ ...type, companyId })))
     .returning(fields);
 
-export async function updateTaskType(
-  db: Queryable,
-  key: TypeKey,
-  change: Partial<TaskTypeRequest>,
-) {
-  const [updated] = await db
-    .update(taskTypes)
-    .set({ name: change.name ?? sql`name`, color: change.color })
-    .where(isType(key))
-    .returning(fields);
-  return updated;
+export async function updateTaskType(tx: Queryable, { id, name, color }: TaskType) {
+  await tx.update(taskTypes).set({ name, color }).where(eq(taskTypes.id, id));
 }

@@ -1,5 +1,5 @@
 import type { CompanyId, MembershipId, UserId } from "@shiftpoints/contract";
-import { companies, memberships, type WeeklyShift } from "@shiftpoints/infra/schema";
+import { memberships, type WeeklyShift } from "@shiftpoints/infra/schema";
 import type { Instant } from "@shiftpoints/rules";
 import { and, eq, type Placeholder, sql } from "drizzle-orm";
 
@@ -35,11 +35,6 @@ export const lockMembers = (
   companyId: CompanyId,
   userIds: UserId[],
 ): Promise<LockedMember[]> => selectLocked(tx, { companyId, userIds });
-
-/** Puts changes to one company's roles in a row. */
-export async function lockCompany(tx: Queryable, companyId: CompanyId) {
-  await tx.select().from(companies).where(eq(companies.id, companyId)).for("no key update");
-}
 
 export const countActiveManagers = (tx: Queryable, companyId: CompanyId): Promise<number> =>
   tx.$count(memberships, sql`company_id = ${companyId} and active and role = 'manager'`);

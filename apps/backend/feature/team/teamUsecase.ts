@@ -14,16 +14,10 @@ import { ApiError, managerOnly, notFound } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import type { Services } from "../../lib/services";
 import { lockUser } from "../account/userRepository";
-import { hasActiveMembership } from "../company/companyRepository";
+import { hasActiveMembership, lockCompany } from "../company/companyRepository";
 import { keepEarnedBadges } from "../profile/badgeRepository";
 import { deletePushesOf, queuePushes } from "../push/pushQueue";
-import {
-  countActiveManagers,
-  lockCompany,
-  lockMembers,
-  saveShifts,
-  updateMember,
-} from "./memberRepository";
+import { countActiveManagers, lockMembers, saveShifts, updateMember } from "./memberRepository";
 import { readMember, toShifts } from "./memberView";
 
 export function createTeamUsecase({ database: { transaction }, clock }: Services) {

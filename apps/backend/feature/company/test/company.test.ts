@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { outcome, suiteBackend } from "../../../test/suiteBackend";
 
@@ -84,5 +84,43 @@ test("types are listed in the order made, and a change shows on their tasks", as
   expect(await api.ok(maria, `GET /tasks/${task.id}`)).toMatchObject({
     typeName: "Bar",
     typeColor: "#445566",
+  });
+});
+
+describe("a type's name", () => {
+  const add = (manager, name) => api.call(manager, "POST /task-types", { name, color: "#112233" });
+
+  test("is taken in any case or spelling of an accent, but only in its own company", async () => {
+    const [maria, other] = [await api.createCompany(), await api.createCompany()];
+    const { body: cafe } = await add(maria, "Café bar");
+
+    for (const name of ["Café bar", " CAFÉ  BAR ", "Cafe\u0301 bar"]) {
+      const { status, body } = await add(maria, name);
+      expect([status, body.error.code, ...Object.keys(body.error.fields)]).toEqual([
+        409,
+        "name_taken",
+        "name",
+      ]);
+    }
+    const rename = (name) => api.call(maria, `PATCH /task-types/${cafe.id}`, { name });
+    expect(outcome(await rename("cleaning"))).toBe("409 name_taken");
+    expect((await rename("CAFÉ BAR")).body.name).toBe("CAFÉ BAR");
+    expect(outcome(await add(other, "Café bar"))).toBe("201");
+  });
+
+  test("is given once when it is asked for several times at once", async () => {
+    const maria = await api.createCompany();
+    const answers = await Promise.all([1, 2, 3, 4].map(() => add(maria, "Bar")));
+
+    expect(answers.map(({ status }) => status).sort()).toEqual([201, 409, 409, 409]);
+  });
+
+  test("that two types already share leaves both editable", async () => {
+    const maria = await api.createCompany();
+    await api.rows("update task_types set name = 'General' where name = 'Cleaning'");
+    const change = (fields) => api.ok(maria, `PATCH /task-types/${maria.taskTypes[1].id}`, fields);
+
+    expect((await change({ name: "General", color: "#445566" })).color).toBe("#445566");
+    expect((await change({ name: "Rooms" })).name).toBe("Rooms");
   });
 });

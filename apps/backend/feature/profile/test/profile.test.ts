@@ -101,6 +101,28 @@ describe("a badge stays, though nobody looked before its evidence went", () => {
 
     expect(await badges()).toEqual(["first_task", "week_100pct"]);
   });
+
+  test("week_100pct, after a colleague's reopened task lands on a free day of that week", async () => {
+    await workOn("06");
+    const missed = await api.assign(maria, maria, { date: "2027-01-08" });
+    api.clock.advance(5 * DAY_MS);
+    await reopen(missed);
+    await api.ok(maria, `PATCH /tasks/${missed.id}`, { assigneeId: ana.userId });
+
+    expect(await badges()).toEqual(["first_task", "week_100pct"]);
+  });
+});
+
+test("reading it writes nothing, and the nightly job stores the same badges", async () => {
+  await work();
+  const stored = await api.dump();
+
+  const shown = await profile();
+  expect(await api.dump()).toEqual(stored);
+
+  await api.nightlyJobs.keepRecentBadges();
+  expect(await api.rows("select badge_id from user_badges")).toEqual([{ badge_id: "first_task" }]);
+  expect(await profile()).toEqual(shown);
 });
 
 test("week_100pct waits for the week's end", async () => {

@@ -1,0 +1,45 @@
+import type { CompanyId, TaskType, TaskTypeId, TaskTypeRequest } from "@shiftpoints/contract";
+
+import { onlyRow, type Queryable } from "../../infra/database/database";
+import { ApiError, notFound } from "../../lib/apiError";
+import type { Services } from "../../lib/services";
+import { lockCompany } from "./companyRepository";
+import { insertTaskTypes, listTaskTypes, updateTaskType } from "./taskTypeRepository";
+
+/** Names that differ only in case, spacing or the encoding of an accent read as one. */
+const nameKey = (name: string) => name.normalize("NFKC").replace(/\s+/g, " ").toLowerCase();
+
+// Not a unique index: release 1.0.0 allowed two types of one name, and those must stay.
+function checkNameIsFree(types: TaskType[], name: string) {
+  if (types.some((type) => nameKey(type.name) === nameKey(name))) {
+    const message = "There is already a type with this name";
+    throw new ApiError(409, "name_taken", message, { fields: { name: message } });
+  }
+}
+
+async function lockTypes(tx: Queryable, companyId: CompanyId) {
+  await lockCompany(tx, companyId);
+  return listTaskTypes(tx, { companyId });
+}
+
+export function createTaskTypeUsecase({ database: { transaction } }: Services) {
+  return {
+    add: (companyId: CompanyId, request: TaskTypeRequest): Promise<TaskType> =>
+      transaction(async (tx) => {
+        checkNameIsFree(await lockTypes(tx, companyId), request.name);
+        return onlyRow(await insertTaskTypes(tx, companyId, [request]));
+      }),
+
+    change: (companyId: CompanyId, id: TaskTypeId, change: Partial<TaskTypeRequest>) =>
+      transaction(async (tx): Promise<TaskType> => {
+        const types = await lockTypes(tx, companyId);
+        const before = types.find((type) => type.id === id);
+        if (!before) throw notFound("Type");
+
+        const after = { ...before, ...change };
+        if (nameKey(after.name) !== nameKey(before.name)) checkNameIsFree(types, after.name);
+        await updateTaskType(tx, after);
+        return after;
+      }),
+  };
+}

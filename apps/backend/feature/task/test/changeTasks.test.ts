@@ -3,7 +3,9 @@ import { randomUUID } from "node:crypto";
 import { addDays, MINUTE_MS } from "@shiftpoints/rules";
 import { beforeEach, expect, test } from "vitest";
 
+import type { ActiveMember } from "../../../lib/caller";
 import { outcome, suiteBackend } from "../../../test/suiteBackend";
+import type { Manager, Person } from "../../../test/testBackend";
 import { changeTasks } from "../changeTasks";
 import { decideCompletion } from "../decideCompletion";
 import { decideDeletion, decideEdit, decideReopening } from "../decideManagerChanges";
@@ -16,7 +18,10 @@ const api = await suiteBackend();
 const services = { database: api.database, clock: api.clock.now };
 const usecase = createTaskUsecase(services);
 const TODAY = "2027-01-06";
-let maria, ana, ben, author;
+let maria: Manager;
+let ana: Person;
+let ben: Person;
+let author: Pick<ActiveMember, "companyId" | "userId" | "zone">;
 
 beforeEach(async () => {
   ({ maria, ana } = await api.team());

@@ -1,11 +1,16 @@
+import type { Task } from "@shiftpoints/contract";
 import { beforeEach, describe, expect, test } from "vitest";
 
 import { outcome, suiteBackend } from "../../../test/suiteBackend";
+import type { Manager, Person } from "../../../test/testBackend";
 
 // The employee's phone is offline while the manager changes the task. The zone is UTC.
 
 const api = await suiteBackend();
-let maria, ana, ben, task;
+let maria: Manager;
+let ana: Person;
+let ben: Person;
+let task: Task;
 
 beforeEach(async () => {
   ({ maria, ana } = await api.team());

@@ -1,10 +1,14 @@
+import type { Task } from "@shiftpoints/contract";
 import { DAY_MS } from "@shiftpoints/rules";
 import { beforeEach, describe, expect, test } from "vitest";
 
 import { outcome, suiteBackend } from "../../../test/suiteBackend";
+import type { Manager, Person } from "../../../test/testBackend";
 
 const api = await suiteBackend();
-let maria, ana, task;
+let maria: Manager;
+let ana: Person;
+let task: Task;
 
 beforeEach(async () => {
   ({ maria, ana } = await api.team());

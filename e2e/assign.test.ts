@@ -149,6 +149,8 @@ test("an edit opened by its link sends only what changed, also after a lost answ
 
   await app.fill({ Title: task.title, Date: "2027-03-01" });
   await app.tap("Save");
+  await app.see(/^Not saved: this task has changed/);
+  await app.tap("Save");
   await app.see("Mon 1 Mar, 09:00");
   expect(await tasksOf(server, ana, "2027-03-01")).toMatchObject([
     { title: task.title, points: 50 },

@@ -8,6 +8,8 @@ import {
 } from "@shiftpoints/rules";
 import { expect, test } from "vitest";
 
+import { currentDaysOf } from "../../apps/mobile/src/data/answers/knownWeeks";
+import { layOverDays } from "../../packages/pending-actions";
 import { startScene } from "./rig/scene";
 
 const zone = "Europe/London";
@@ -31,15 +33,22 @@ async function startNight(date: string) {
   for (const each of [date, morning]) await Promise.all([phone.pull(each), network.settle()]);
 
   const { now } = world.time;
+  const currentDays = () =>
+    layOverDays(
+      currentDaysOf(phone.workspace.weeks.getState(), world.today()),
+      phone.actions,
+      now(),
+      zone,
+    );
   return {
     ...scene,
     doors,
     papers,
     morning,
     sleepUntil: (time: string) => world.time.sleep(instantAt(morning, time, zone) - now()),
-    toDo: () => stillToDo(phone.shows.days(), presentAt(now(), zone)).map(({ title }) => title),
+    toDo: () => stillToDo(currentDays(), presentAt(now(), zone)).map(({ title }) => title),
     reminders: () =>
-      planReminders({ days: phone.shows.days(), prefs: SHIFT_REMINDERS, now: now(), zone })
+      planReminders({ days: currentDays(), prefs: SHIFT_REMINDERS, now: now(), zone })
         .filter((reminder) => reminder.date === date)
         .map(({ at, open, missed }) => ({ utc: toInstant(at).slice(11, 16), open, missed })),
   };
@@ -97,6 +106,21 @@ test("a phone started offline on Monday still has Sunday's night, until 12:00", 
   expect(phone.workspace.shownTime.getState()).toBe(Date.parse(papers.dueAt));
   expect(phone.shows.task(papers).status).toBe("missed");
   expect(toDo()).toEqual(["Next night's doors"]);
+});
+
+test("Sunday's shift reminds of Monday's ordinary tasks too, and stops once they are done", async () => {
+  const { world, phone, network, ana, doors, papers, morning, ...night } =
+    await startNight("2027-01-10");
+  for (const { id } of [doors, papers]) await world.ok(world.maria, `DELETE /tasks/${id}`);
+  await night.sleepUntil("01:00");
+  const boiler = await world.assign(ana, { title: "Boiler", date: morning, start: "03:00" });
+  await Promise.all([phone.pull(), network.settle()]);
+  expect(night.toDo()).toEqual(["Boiler"]);
+  expect(night.reminders()).toMatchObject([{ open: 1 }, { open: 1 }]);
+
+  await phone.complete(boiler);
+  await network.settle();
+  expect([night.toDo(), night.reminders()]).toEqual([[], []]);
 });
 
 test("a task can be given for a night until that night's deadline", async () => {

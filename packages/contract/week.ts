@@ -36,7 +36,8 @@ export const weekSchema = z.object({
     .default([])
     .describe(
       "Days before `start`, oldest first, with a task whose deadline is still ahead and not " +
-        "before this week: one that was reopened, or one of Sunday's night.",
+        "before this week: one that was reopened, or one of Sunday's night. Until Monday " +
+        "noon also Sunday, if its shift is overnight.",
     ),
 });
 export type Week = z.infer<typeof weekSchema>;

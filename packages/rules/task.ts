@@ -69,8 +69,12 @@ type Done = { id: string; completedAt: Instant | null };
 export const latestCompletionFirst = (a: Done, b: Done): number =>
   compareText(b.completedAt ?? "", a.completedAt ?? "") || compareText(a.id, b.id);
 
-export const runsPastMidnight = (task: { start: LocalTime; durationMin: number }): boolean =>
-  minutesOf(task.start) + task.durationMin > 24 * 60;
+/** Whether it would still be going at midnight, or for a night at noon. */
+export function runsPastDeadline(task: Start & { durationMin: number }): boolean {
+  const dayMin = 24 * 60;
+  const startsAt = minutesOf(task.start) + (startsNextMorning(task) ? dayMin : 0);
+  return startsAt + task.durationMin > dayMin + (task.overnight ? minutesOf(NIGHT_ENDS) : 0);
+}
 
 const SENT_LATER_AFTER_MS = 5 * 60_000;
 

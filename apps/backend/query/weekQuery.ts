@@ -4,6 +4,7 @@ import {
   addDays,
   datesOfWeek,
   earliestOpenDate,
+  isOvernight,
   type LocalDate,
   laterOf,
   type Present,
@@ -34,9 +35,7 @@ const datesToRead = (slot: Slot<{ start: LocalDate } & StillDue>) => sql`array(
   where member_id = memberships.id and date < ${slot("start")} and ${isReopenedAfterItsDate}
     and due_through >= ${slot("nightsFrom")} and (overnight or due_through >= ${slot("daysFrom")})
   union all
-  select date from tasks
-  where member_id = memberships.id and date = ${slot("nightsFrom")} and overnight
-    and ${slot("nightsFrom")}::date < ${slot("start")})`;
+  select ${slot("nightsFrom")}::date where ${slot("nightsFrom")}::date < ${slot("start")})`;
 
 const selectWeek = prepared(
   "selectWeek",
@@ -74,10 +73,15 @@ export async function readWeek(
 
   const dayOn = (day: LocalDate) => toDay(schedule, day, present.today);
   const earlierDates = schedule.tasks.filter((task) => task.date < start).map((task) => task.date);
+  if (nightsFrom < start) earlierDates.push(nightsFrom);
+  // A night shift is still being worked on Monday, even if none of Sunday's tasks is of the night.
+  const lastsIntoWeek = ({ shift, tasks }: Day) =>
+    (shift !== null && isOvernight(shift)) ||
+    tasks.some((task) => task.overnight || task.dueThrough >= daysFrom);
   return {
     start,
     days: datesOfWeek(start).map(dayOn),
-    earlierDays: [...new Set(earlierDates)].sort().map(dayOn),
+    earlierDays: [...new Set(earlierDates)].sort().map(dayOn).filter(lastsIntoWeek),
   };
 }
 

@@ -4,7 +4,7 @@ import {
   compareTasks,
   judgeCompletion,
   presentAt,
-  runsPastMidnight,
+  runsPastDeadline,
   taskStatus,
   wasSentLater,
 } from "..";
@@ -129,8 +129,8 @@ test("tasks sort by start, then in the order given", () => {
 });
 
 test("a task that ends at midnight does not run past it", () => {
-  expect(runsPastMidnight({ start: "23:30", durationMin: 30 })).toBe(false);
-  expect(runsPastMidnight({ start: "23:30", durationMin: 31 })).toBe(true);
+  expect(runsPastDeadline({ start: "23:30", durationMin: 30 })).toBe(false);
+  expect(runsPastDeadline({ start: "23:30", durationMin: 31 })).toBe(true);
 });
 
 test("a completion was sent later when it took over five minutes to arrive", () => {

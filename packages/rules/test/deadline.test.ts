@@ -13,6 +13,7 @@ import {
   MINUTE_MS,
   nextDeadline,
   presentAt,
+  runsPastDeadline,
   startDateOf,
   taskState,
   timeAt,
@@ -118,6 +119,17 @@ test("a task can be given for exactly the dates whose deadline lies ahead", () =
       const present = presentAt(Date.parse(task.date) + offset, zone);
       const canBeGiven = task.date >= earliestOpenDate(task.overnight, present);
       expect(canBeGiven).toBe(!isPastDeadline(task, present));
+    }),
+    SEEDED,
+  );
+});
+
+test("a task runs past its deadline when its start and duration reach beyond it", () => {
+  fc.assert(
+    fc.property(anyTask, anyTime, fc.integer({ min: 5, max: 480 }), (facts, start, durationMin) => {
+      const task = { ...facts, start, durationMin };
+      const endsAt = instantAt(startDateOf(task), start, "UTC") + durationMin * MINUTE_MS;
+      expect(runsPastDeadline(task)).toBe(endsAt > deadlineOf(task, "UTC"));
     }),
     SEEDED,
   );

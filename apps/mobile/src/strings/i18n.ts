@@ -2,6 +2,7 @@ import i18next from "i18next";
 
 import { account } from "./en/account";
 import { calendar, common, errors, refresh } from "./en/common";
+import { history } from "./en/history";
 import { notifications } from "./en/notifications";
 import { outbox } from "./en/outbox";
 import { performance } from "./en/performance";
@@ -16,6 +17,7 @@ const en = {
     common,
     day,
     errors,
+    history,
     notifications,
     outbox,
     performance,

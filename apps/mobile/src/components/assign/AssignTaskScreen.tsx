@@ -1,10 +1,10 @@
 import { taskIdSchema } from "@shiftpoints/contract";
-import { laterOf } from "@shiftpoints/rules";
+import { earliestOpenDate } from "@shiftpoints/rules";
 import { useState } from "react";
 
 import { assignTask, type TaskValues } from "../../data/writes/taskWrites";
 import { newId } from "../../device/newId";
-import { useToday, useWorkspace } from "../../hooks/SessionContext";
+import { usePresent, useWorkspace } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
 import { dateOrElse, type RouteProps, type Routes } from "../common/routes";
@@ -13,6 +13,7 @@ import { showToast } from "../common/Toast";
 import { type Choices, TaskChoices } from "./TaskChoices";
 import { TaskForm } from "./TaskForm";
 import { blankTask } from "./taskFormSchema";
+import { worksOvernight } from "./useSchedule";
 import { useTaskForm } from "./useTaskForm";
 
 type Props = Choices & { preset: Routes["AssignTask"] };
@@ -21,13 +22,13 @@ const newTaskId = () => taskIdSchema.parse(newId());
 
 function useAssignment({ members, types, preset }: Props) {
   const workspace = useWorkspace();
-  const today = useToday();
+  const present = usePresent();
+  const assigneeId = preset?.assigneeId ?? "";
+  const wanted = dateOrElse(preset?.date, present.today);
+  const earliest = earliestOpenDate(worksOvernight(members, { assigneeId, date: wanted }), present);
+  const place = { assigneeId, date: wanted < earliest ? present.today : wanted };
   const state = useTaskForm(
-    blankTask({
-      assigneeId: preset?.assigneeId ?? "",
-      date: laterOf(dateOrElse(preset?.date, today), today),
-      typeId: types[0]?.id ?? "",
-    }),
+    blankTask({ ...place, overnight: worksOvernight(members, place), typeId: types[0]?.id ?? "" }),
   );
   // The id stays through every try, so that the server makes one task of them.
   const [id, setId] = useState(newTaskId);

@@ -4,7 +4,6 @@ import { useEffect, useState } from "react";
 
 import { weekResource } from "../../data/answers/week";
 import { isRefusal } from "../../data/http/apiError";
-import { createTaskEdit } from "../../data/writes/taskWrites";
 import { useWorkspace } from "../../hooks/SessionContext";
 import { useTaskHome } from "../../hooks/useTaskHome";
 import { t } from "../../strings/i18n";
@@ -12,29 +11,28 @@ import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
 import type { RouteProps } from "../common/routes";
 import { Screen } from "../common/Screen";
-import { showToast } from "../common/Toast";
 import { NotLoaded } from "../refresh/NotLoaded";
+import { ChangedTask } from "./ChangedTask";
 import { type Choices, TaskChoices } from "./TaskChoices";
 import { TaskForm } from "./TaskForm";
-import { typedTask } from "./taskFormSchema";
-import { useTaskForm } from "./useTaskForm";
+import { useTaskEdit } from "./useTaskEdit";
 
 const TITLE = t("team.form.editTitle");
 
-function TaskEdit({ task, ...choices }: Choices & { task: Task }) {
-  const workspace = useWorkspace();
-  const state = useTaskForm(typedTask(task));
-  const [saveEdit] = useState(() => createTaskEdit(workspace, task));
-  const save = state.submitWith(async (values) => {
-    await saveEdit(values);
-    showToast(t("team.form.saved"));
-    state.leaveSaved();
-  });
-
-  const button = (
-    <Button label={t("common.save")} isBusy={state.isBusy} onPress={save} className="grow" />
+function TaskEdit({ opened, ...choices }: Choices & { opened: Task }) {
+  const { state, task, changedTask, save } = useTaskEdit(opened);
+  return (
+    <TaskForm
+      title={TITLE}
+      state={state}
+      task={task}
+      top={changedTask && <ChangedTask task={changedTask} members={choices.members} />}
+      buttons={
+        <Button label={t("common.save")} isBusy={state.isBusy} onPress={save} className="grow" />
+      }
+      {...choices}
+    />
   );
-  return <TaskForm title={TITLE} state={state} task={task} buttons={button} {...choices} />;
 }
 
 /** The task as it was first found. The form must outlast its being moved or deleted meanwhile. */
@@ -52,7 +50,9 @@ function EditTask({ id }: { id: TaskId }) {
   const { task, error, searchAgain } = useTaskAsOpened(id);
   if (task) {
     return (
-      <TaskChoices title={TITLE}>{(choices) => <TaskEdit task={task} {...choices} />}</TaskChoices>
+      <TaskChoices title={TITLE}>
+        {(choices) => <TaskEdit opened={task} {...choices} />}
+      </TaskChoices>
     );
   }
   return (

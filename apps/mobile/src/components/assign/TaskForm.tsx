@@ -1,10 +1,9 @@
-import { LIMITS, localTime, type Task } from "@shiftpoints/contract";
-import { addMonths, earlierOf, runsPastMidnight, taskStatus } from "@shiftpoints/rules";
+import { LIMITS, type Task } from "@shiftpoints/contract";
+import { addMonths } from "@shiftpoints/rules";
 import type { ReactNode } from "react";
-import { useController, useWatch } from "react-hook-form";
+import { useController } from "react-hook-form";
 import { View } from "react-native";
 
-import { usePresent } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { ChoiceChips } from "../common/ChoiceChips";
@@ -13,8 +12,9 @@ import { FormField } from "../common/FormField";
 import { Screen } from "../common/Screen";
 import { useLargeText } from "../common/useLargeText";
 import { AssigneeField } from "./AssigneeField";
+import { OvernightField } from "./OvernightField";
 import type { Choices } from "./TaskChoices";
-import { typedNumber } from "./typedNumber";
+import { useSchedule } from "./useSchedule";
 import type { TaskFormState } from "./useTaskForm";
 
 type FormControl = TaskFormState["control"];
@@ -22,14 +22,6 @@ type FormControl = TaskFormState["control"];
 function useChosen(control: FormControl, name: "assigneeId" | "typeId" | "date" | "start") {
   const { field, fieldState } = useController({ control, name });
   return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
-}
-
-function MidnightNotice({ control }: { control: FormControl }) {
-  const [start, duration] = useWatch({ control, name: ["start", "durationMin"] });
-  const isLate =
-    localTime.safeParse(start).success &&
-    runsPastMidnight({ start, durationMin: typedNumber(duration) });
-  return <Banner tone="accent" message={isLate ? t("team.form.pastMidnight") : undefined} />;
 }
 
 const NUMBERS = [
@@ -42,26 +34,20 @@ type Props = Choices & {
   state: TaskFormState;
   /** The task that is being edited. */
   task?: Task;
+  /** Stands above the fields. */
+  top?: ReactNode;
   buttons: ReactNode;
 };
 
 /** The form of Assign Task and Edit Task. */
-export function TaskForm({
-  title,
-  state: { control, error },
-  members,
-  types,
-  task,
-  buttons,
-}: Props) {
-  const present = usePresent();
-  const { today } = present;
+export function TaskForm({ title, state, members, types, task, top, buttons }: Props) {
+  const { control, error } = state;
+  const schedule = useSchedule(state, members, task);
   const isStacked = useLargeText();
   const assignee = useChosen(control, "assigneeId");
   const type = useChosen(control, "typeId");
   const date = useChosen(control, "date");
   const start = useChosen(control, "start");
-  const staysMissed = task?.date === date.value && taskStatus(task, present) === "missed";
 
   const actions = (
     <>
@@ -73,7 +59,8 @@ export function TaskForm({
   // With large text the buttons scroll with the form, or they and the keyboard would hide it.
   return (
     <Screen title={title} footer={!isStacked && actions}>
-      <AssigneeField members={members} {...assignee} />
+      {top}
+      <AssigneeField members={members} {...assignee} onChange={schedule.chooseAssignee} />
       <FormField
         control={control}
         name="title"
@@ -96,13 +83,14 @@ export function TaskForm({
       />
       <DateField
         label={t("team.form.date")}
-        hint={staysMissed ? t("team.form.staysMissed") : undefined}
-        min={earlierOf(task?.date ?? today, today)}
-        max={addMonths(today, LIMITS.monthsAhead)}
+        hint={schedule.dateHint}
+        min={schedule.earliestDate}
+        max={addMonths(schedule.today, LIMITS.monthsAhead)}
         {...date}
+        onChange={schedule.chooseDate}
       />
       <TimeField label={t("team.form.start")} {...start} />
-      <MidnightNotice control={control} />
+      <OvernightField control={control} task={task} />
       <View className={`gap-4 ${isStacked ? "flex-col" : "flex-row"}`}>
         {NUMBERS.map(({ name, label }) => (
           <View key={name} className={isStacked ? "flex-none" : "flex-1"}>

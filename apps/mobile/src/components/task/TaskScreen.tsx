@@ -11,12 +11,13 @@ import { Card } from "../common/Card";
 import { EmptyState } from "../common/EmptyState";
 import type { RouteProps } from "../common/routes";
 import { Screen } from "../common/Screen";
+import { TaskSummary } from "../common/TaskSummary";
 import { Text } from "../common/Text";
 import { TextField } from "../common/TextField";
 import { NotLoaded } from "../refresh/NotLoaded";
 import { RefusedWork } from "./RefusedWork";
+import { TaskHistory } from "./TaskHistory";
 import { TaskOutcome } from "./TaskOutcome";
-import { TaskSummary } from "./TaskSummary";
 import type { NoteDraft } from "./useNoteDraft";
 import { type FoundTask, useShownTask, useTaskDetail, useTaskScreen } from "./useTaskScreen";
 
@@ -70,6 +71,7 @@ function TaskDetail(props: FoundTask) {
         draft.text !== task.note && <StrandedNote draft={draft} />
       )}
       {isManager && <ManagerActions task={task} />}
+      <TaskHistory task={task} />
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
-import type { AssignTaskRequest, Task, TaskChangeRequest, TaskId } from "@shiftpoints/contract";
-import { compareTasks } from "@shiftpoints/rules";
+import type { AssignTaskRequest, SeenByManager, Task, TaskId } from "@shiftpoints/contract";
+import { compareTasks, presentAt, taskStatus } from "@shiftpoints/rules";
 
 import { weekResource } from "../answers/week";
-import { isRefusal } from "../http/apiError";
+import { ApiRefusal, isRefusal } from "../http/apiError";
 import { type Request, requestTo } from "../http/request";
 import type { Workspace } from "../session/workspace";
 import { type Amend, amendments, managerWrite } from "./managerWrite";
@@ -17,58 +17,122 @@ const place = (amend: Amend, id: TaskId, task?: Task) =>
     return { ...day, tasks: isHome ? [...others, task].sort(compareTasks) : others };
   });
 
-function writeTask(workspace: Workspace, request: Request<Task>) {
-  const { account, answers } = workspace;
-  return managerWrite(workspace, request, async (task, amend) => {
-    const memberId = task.assigneeId === account.userId ? undefined : task.assigneeId;
-    await answers.restore(weekResource(task.date, memberId));
-    await place(amend, task.id, task);
-  });
+async function showTask({ account, answers }: Workspace, task: Task, amend: Amend) {
+  const memberId = task.assigneeId === account.userId ? undefined : task.assigneeId;
+  await answers.restore(weekResource(task.date, memberId));
+  await place(amend, task.id, task);
 }
 
-const changeTask = (workspace: Workspace, id: TaskId, body: TaskChangeRequest) =>
-  writeTask(workspace, requestTo("PATCH /tasks/{id}", { params: { id }, body }));
+const writeTask = (workspace: Workspace, request: Request<Task>) =>
+  managerWrite(workspace, request, (task, amend) => showTask(workspace, task, amend));
+
+/** What the screen shows of a task. The server refuses a write if that is no longer true. */
+const seenOf = (task: Task, { now, zone }: Workspace): SeenByManager => ({
+  seenStatus: taskStatus(task, presentAt(now(), zone)),
+  seenUpdatedAt: task.updatedAt,
+});
+
+/** Puts the task that came with a refusal on the screens, and gives it. Throws any other error. */
+async function showChangedTask(workspace: Workspace, error: unknown): Promise<Task> {
+  if (!isRefusal(error, 409) || !error.task) throw error;
+  const amend = amendments(workspace, workspace.now());
+  // The refusal must be told, even if the cache cannot take the task.
+  await showTask(workspace, error.task, amend).catch(() => undefined);
+  return error.task;
+}
+
+/** The task as it now is. `isStale` says that it had changed, so that nothing was written. */
+type Outcome = { task: Task; isStale: boolean };
+
+async function writeUnlessChanged(workspace: Workspace, request: Request<Task>): Promise<Outcome> {
+  try {
+    return { task: await writeTask(workspace, request), isStale: false };
+  } catch (error) {
+    return { task: await showChangedTask(workspace, error), isStale: true };
+  }
+}
 
 const differences = (task: Record<string, unknown>, values: TaskValues) =>
   Object.entries(values).filter(([field, value]) => task[field] !== value);
 
 /** Every try with one `id` ends in one task, with the values of the last. */
 export async function assignTask(workspace: Workspace, id: TaskId, values: TaskValues) {
-  const body = { ...values, id };
-  const task = await writeTask(workspace, requestTo("POST /tasks", { body }));
-  // An earlier try got through unanswered, and the form was edited since.
+  const task = await writeTask(workspace, requestTo("POST /tasks", { body: { ...values, id } }));
   const change = differences(task, values);
-  return change.length === 0 ? task : changeTask(workspace, id, Object.fromEntries(change));
+  if (change.length === 0) return task;
+  // An earlier try got through unanswered, and the form was edited since.
+  const body = { ...Object.fromEntries(change), ...seenOf(task, workspace) };
+  return writeTask(workspace, requestTo("PATCH /tasks/{id}", { params: { id }, body }));
 }
 
 /**
- * One form's tries at saving a task. Only what she changed is sent, so another manager's edit
- * stands. A field once sent is sent again, since that try may have got through.
+ * One form's tries at saving a task. Only the fields that the manager changed are sent. A field
+ * once sent is sent again, since that try may have got through.
  */
-export function createTaskEdit(workspace: Workspace, task: Task) {
-  const edited = new Set<string>();
-  return (values: TaskValues) => {
-    for (const [field] of differences(task, values)) edited.add(field);
-    const change = Object.entries(values).filter(([field]) => edited.has(field));
-    return changeTask(workspace, task.id, Object.fromEntries(change));
+export function createTaskEdit(workspace: Workspace, opened: Task) {
+  const sentFields = new Set<string>();
+  let unansweredTries: TaskValues[] = [];
+  let seen = opened;
+
+  async function send(values: TaskValues) {
+    for (const [field] of differences(seen, values)) sentFields.add(field);
+    const change = Object.entries(values).filter(([field]) => sentFields.has(field));
+    const body = { ...Object.fromEntries(change), ...seenOf(seen, workspace) };
+    const request = requestTo("PATCH /tasks/{id}", { params: { id: seen.id }, body });
+    const outcome = await writeUnlessChanged(workspace, request).catch((error) => {
+      if (!(error instanceof ApiRefusal)) unansweredTries.push(values);
+      throw error;
+    });
+    seen = outcome.task;
+    return outcome;
+  }
+
+  const isLeftByOwnTry = (task: Task) =>
+    !task.completedAt && unansweredTries.some((tried) => differences(task, tried).length === 0);
+
+  return {
+    hasSent: (field: string) => sentFields.has(field),
+
+    async save(values: TaskValues): Promise<Outcome> {
+      const outcome = await send(values);
+      const goesAgain = outcome.isStale && isLeftByOwnTry(outcome.task);
+      unansweredTries = [];
+      return goesAgain ? send(values) : outcome;
+    },
   };
 }
 
-export const reopenTask = (workspace: Workspace, id: TaskId) =>
-  writeTask(workspace, requestTo("POST /tasks/{id}/reopen", { params: { id }, body: {} }));
+export async function reopenTask(workspace: Workspace, shown: Task): Promise<Outcome> {
+  const input = { params: { id: shown.id }, body: seenOf(shown, workspace) };
+  const { task, isStale } = await writeUnlessChanged(
+    workspace,
+    requestTo("POST /tasks/{id}/reopen", input),
+  );
+  // An earlier try, or another manager, may have done just what was asked.
+  const isReopened = task.status === "assigned" && task.reopenedAt !== shown.reopenedAt;
+  return { task, isStale: isStale && !isReopened };
+}
 
-/** `onGone` is called before the task leaves the screens, so that its own can close first. */
-export async function deleteTask(workspace: Workspace, id: TaskId, onGone: () => void) {
+/**
+ * Gives the task as it now is if it had changed, and so was not deleted. `onGone` is called before
+ * a deleted task leaves the screens, so that its own can close first.
+ */
+export async function deleteTask(workspace: Workspace, shown: Task, onGone: () => void) {
+  const { id } = shown;
   function show(amend: Amend) {
     onGone();
     return place(amend, id);
   }
-  const request = requestTo("DELETE /tasks/{id}", { params: { id }, query: {} });
+  const request = requestTo("DELETE /tasks/{id}", {
+    params: { id },
+    query: seenOf(shown, workspace),
+  });
   try {
     await managerWrite(workspace, request, (_, amend) => show(amend));
   } catch (error) {
+    if (!isRefusal(error, 404)) return showChangedTask(workspace, error);
     // An earlier try, or another manager, has already deleted it.
-    if (!isRefusal(error, 404)) throw error;
     await show(amendments(workspace, workspace.now()));
   }
+  return undefined;
 }

@@ -107,6 +107,19 @@ export const team = {
     pastMidnight:
       "This task would run past midnight. It counts as missed unless it is completed before then.",
     staysMissed: "This date has passed. The task stays missed unless you move or reopen it.",
+    movesToToday: "Nobody is handed a missed task, so this one moves to today.",
+    lastNightRuns: "Last night's shift runs until {{end}}. For that shift, choose {{date}}.",
+    overnightHint: "For night work: it can be completed until {{time}} on the next day.",
+    overnightChosen:
+      "Starts {{startDate}}, {{start}}. It counts on {{date}} and is due by {{deadline}}.",
+    pastNight:
+      "This task would run past {{time}}. It counts as missed unless it is completed before then.",
+    stale:
+      "Not saved: this task has changed. Check it at the top, then save again. What you typed is still here.",
+    staleCompleted:
+      "Not saved: this task has been completed, and can only be edited once it is reopened.",
+    taskNow: "The task as it is now",
+    yourVersion: "Your version",
     checkFields: "Not saved. Check the marked fields.",
     saveAndAdd: "Save and add another",
     assigned: "“{{title}}” assigned to {{name}}.",
@@ -124,9 +137,13 @@ export const team = {
     reopen: "Reopen task",
     reopenQuestion: "Reopen “{{title}}”?",
     reopenCompleted:
-      "Its points, note and completion time are removed. It is due again by midnight.",
-    reopenMissed: "It can be completed again until midnight.",
+      "Its points are taken back, and its note stays only in its history. It is due again by {{deadline}}.",
+    reopenMissed: "It can be completed again until {{deadline}}.",
     reopened: "Task reopened.",
+    notReopened: "Not reopened: {{why}}",
+    notDeleted: "Not deleted: {{why}}",
+    completedMeanwhile: "this task has been completed meanwhile.",
+    changedMeanwhile: "this task has changed meanwhile. Check it, then try again.",
     unsent: "It can be reopened once its completion has been sent.",
   },
 } as const;

@@ -6,11 +6,11 @@ import { View } from "react-native";
 import { useToday } from "../../hooks/SessionContext";
 import { deadlineInWords, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { Card } from "../common/Card";
-import { StatusChips, useIsHeldUp } from "../common/StatusChips";
-import { Heading, Text } from "../common/Text";
-import { TypeLabel } from "../common/TypeLabel";
-import { useLargeText } from "../common/useLargeText";
+import { Card } from "./Card";
+import { StatusChips, useIsHeldUp } from "./StatusChips";
+import { Heading, Text } from "./Text";
+import { TypeLabel } from "./TypeLabel";
+import { useLargeText } from "./useLargeText";
 
 function Fact({ label, children }: { label: string; children: ReactNode }) {
   return (

@@ -1,0 +1,21 @@
+import type { Member, Task } from "@shiftpoints/contract";
+import { View } from "react-native";
+
+import { t } from "../../strings/i18n";
+import { TaskSummary } from "../common/TaskSummary";
+import { Heading, Text } from "../common/Text";
+
+/** The task as the server has it, above a form that was refused because the task had changed. */
+export function ChangedTask({ task, members }: { task: Task; members: readonly Member[] }) {
+  const name = members.find(({ userId }) => userId === task.assigneeId)?.displayName;
+  return (
+    <View className="gap-2">
+      <View>
+        <Heading>{t("team.form.taskNow")}</Heading>
+        {name ? <Text tone="muted">{t("team.task.assignedTo", { name })}</Text> : null}
+      </View>
+      <TaskSummary task={task} />
+      <Heading className="mt-2">{t("team.form.yourVersion")}</Heading>
+    </View>
+  );
+}

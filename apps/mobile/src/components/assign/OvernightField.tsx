@@ -1,0 +1,52 @@
+import { localDate, localTime, type Task } from "@shiftpoints/contract";
+import { NIGHT_ENDS, runsPastDeadline, startDateOf } from "@shiftpoints/rules";
+import { useController, useWatch } from "react-hook-form";
+
+import { useToday } from "../../hooks/SessionContext";
+import { deadlineInWords, shortDate } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
+import { SwitchRow } from "../common/SwitchRow";
+import { typedNumber } from "./typedNumber";
+import type { TaskFormState } from "./useTaskForm";
+
+type Props = { control: TaskFormState["control"]; task?: Task };
+
+/** The "Overnight" switch, with what it makes of the date and time that were entered. */
+export function OvernightField({ control, task }: Props) {
+  const today = useToday();
+  const { field } = useController({ control, name: "overnight" });
+  const overnight = field.value;
+  const [date, start, duration] = useWatch({ control, name: ["date", "start", "durationMin"] });
+  const hasStart = localTime.safeParse(start).success;
+
+  function explain() {
+    if (!overnight || !hasStart || !localDate.safeParse(date).success) {
+      return t("team.form.overnightHint", { time: NIGHT_ENDS });
+    }
+    const dueThrough = task?.date === date ? task.dueThrough : date;
+    return t("team.form.overnightChosen", {
+      startDate: shortDate(startDateOf({ date, start, overnight }), today),
+      start,
+      date: shortDate(date, today),
+      deadline: deadlineInWords({ dueThrough, overnight }, today),
+    });
+  }
+
+  const isLate =
+    hasStart && runsPastDeadline({ start, overnight, durationMin: typedNumber(duration) });
+  const warning = overnight
+    ? t("team.form.pastNight", { time: NIGHT_ENDS })
+    : t("team.form.pastMidnight");
+  return (
+    <>
+      <SwitchRow
+        label={t("task.night")}
+        hint={explain()}
+        value={overnight}
+        onChange={field.onChange}
+      />
+      <Banner tone="accent" message={isLate ? warning : undefined} />
+    </>
+  );
+}

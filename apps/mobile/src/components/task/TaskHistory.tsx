@@ -1,0 +1,68 @@
+import type { Task, TaskEvent } from "@shiftpoints/contract";
+import { useState } from "react";
+import { View } from "react-native";
+
+import { causeOf } from "../../data/http/apiError";
+import { usePresent } from "../../hooks/SessionContext";
+import { useTaskHistory } from "../../hooks/useTaskHistory";
+import { t } from "../../strings/i18n";
+import { Button } from "../common/Button";
+import { Card } from "../common/Card";
+import { Heading, Text } from "../common/Text";
+import { describeEvent } from "./describeEvent";
+
+function EventLines({ event }: { event: TaskEvent }) {
+  const { headline, when, details } = describeEvent(event, usePresent());
+  return (
+    <View role="listitem">
+      <Text variant="strong">{headline}</Text>
+      <Text variant="small" tone="muted">
+        {when}
+      </Text>
+      {details ? (
+        <Text variant="small" selectable>
+          {details}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+function Events({ task }: { task: Task }) {
+  const { events, error, isFetching, retry } = useTaskHistory(task);
+  return (
+    <View className="gap-2">
+      <Heading>{t("history.title")}</Heading>
+      <Card className="gap-3">
+        {events && (
+          <View role="list" className="gap-3">
+            {events.map((event, index) => (
+              // biome-ignore lint/suspicious/noArrayIndexKey: a history only grows at its end
+              <EventLines key={index} event={event} />
+            ))}
+          </View>
+        )}
+        {error ? (
+          <>
+            <Text tone="muted">{t("history.notLoaded", { cause: causeOf(error) })}</Text>
+            <Button
+              kind="secondary"
+              label={t("common.retry")}
+              isBusy={isFetching}
+              onPress={retry}
+            />
+          </>
+        ) : (
+          !events && <Text tone="muted">{t("history.loading")}</Text>
+        )}
+      </Card>
+    </View>
+  );
+}
+
+/** It costs a request, so it waits for a tap, unless a reopening may have cleared a note. */
+export function TaskHistory({ task }: { task: Task }) {
+  const [isAskedFor, setIsAskedFor] = useState(false);
+  if (isAskedFor || task.reopenedAt) return <Events task={task} />;
+  return <Button kind="quiet" label={t("history.show")} onPress={() => setIsAskedFor(true)} />;
+}

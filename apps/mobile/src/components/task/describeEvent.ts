@@ -1,0 +1,68 @@
+import type { TaskEdits, TaskEvent } from "@shiftpoints/contract";
+import { type Present, wasSentLater } from "@shiftpoints/rules";
+
+import { moment, shortDate } from "../../strings/format";
+import { t } from "../../strings/i18n";
+
+type FromTo<Value> = { from: Value; to: Value } | undefined;
+
+function describeEdits(edits: TaskEdits, { today }: Present) {
+  const line = <Value>(
+    field: keyof TaskEdits,
+    edit: FromTo<Value>,
+    word: (value: Value) => string,
+  ) =>
+    edit &&
+    t("history.change", {
+      field: t(`history.field.${field}`),
+      from: word(edit.from),
+      to: word(edit.to),
+    });
+  const quoted = (text: string) => (text ? t("history.quoted", { text }) : t("history.empty"));
+  return [
+    line("assignee", edits.assignee, String),
+    line("date", edits.date, (date) => shortDate(date, today)),
+    line("title", edits.title, quoted),
+    line("description", edits.description, quoted),
+    line("type", edits.type, String),
+    line("start", edits.start, String),
+    line("overnight", edits.overnight, (isOn) => t(isOn ? "history.on" : "history.off")),
+    line("durationMin", edits.durationMin, (count) => t("common.minutes", { count })),
+    line("points", edits.points, String),
+  ];
+}
+
+function detailsOf(event: TaskEvent, present: Present): (string | false | undefined)[] {
+  const { at, assigneeName: name, date, completedAt, note } = event;
+  const { zone, today } = present;
+  const points = event.points ? t("common.points", { count: event.points }) : undefined;
+  switch (event.kind) {
+    case "assigned":
+      return [name && date && t("history.givenTo", { name, date: shortDate(date, today) })];
+    case "edited":
+      return describeEdits(event.changes ?? {}, present);
+    case "completed":
+      return [
+        completedAt &&
+          wasSentLater({ completedAt, receivedAt: at }) &&
+          t("history.doneAt", { when: moment(Date.parse(completedAt), zone, today) }),
+        points && t("history.earned", { points }),
+        note ? t("history.note", { note }) : undefined,
+      ];
+    case "reopened":
+      return [
+        event.was === "missed" && t("history.wasMissed"),
+        points && t("history.takenBack", { points }),
+        note ? t("history.reason", { note }) : undefined,
+      ];
+    case "deleted":
+      return [];
+  }
+}
+
+/** One event of a task's history, in words. */
+export const describeEvent = (event: TaskEvent, present: Present) => ({
+  headline: t(`history.kind.${event.kind}`, { name: event.actorName ?? t("history.aManager") }),
+  when: moment(Date.parse(event.at), present.zone, present.today),
+  details: detailsOf(event, present).filter(Boolean).join("\n"),
+});

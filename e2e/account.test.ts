@@ -168,3 +168,29 @@ test.for([
   await app.see(daysLater ? "Back to sign-in" : /^This phone is signed in as /);
   await chooseNewPassword(app, ana);
 });
+
+test("where new companies are closed, Join does not offer to create one", async () => {
+  const server = await startTestServer({ env: { DAILY_NEW_COMPANIES: "0" } });
+  const app = await openApp(server);
+
+  await app.signUp("Ana", "ana@example.com");
+
+  await app.field("Invite code").waitFor();
+  await app.control("Create a company").waitFor({ state: "hidden" });
+});
+
+test("a colleague's wrong passwords do not lock out a phone that has signed in before", async () => {
+  const server = await startTestServer();
+  const ana = await server.signUp();
+  const app = await openApp(server);
+  await app.signIn(ana);
+  await app.tap("Sign out");
+  await app.page.getByRole("dialog").getByRole("button", { name: "Sign out" }).tap();
+  const guess = () => server.call(null, "POST /auth/sign-in", { ...ana, password: "wrong" });
+  for (let tries = 0; tries < 10; tries++) await guess();
+  expect((await guess()).status).toBe(429);
+
+  await app.signIn(ana);
+
+  await app.field("Invite code").waitFor();
+});

@@ -37,6 +37,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
       mailer,
       logger,
       publicUrl,
+      dailyLimits: settings.dailyLimits,
     });
     const web = createWebApp(webDir);
 

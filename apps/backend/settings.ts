@@ -6,11 +6,19 @@ import { OperatorError } from "./infra/operatorError";
 
 const LOG_LEVELS = ["debug", "info", "warn", "error", "silent"] as const;
 
+export const DEFAULT_DAILY_LIMITS = { signUps: 1000, newCompanies: 100 };
+
 const PORT_ERROR = "must be a whole number from 0 to 65535";
 const PUBLIC_URL_ERROR = "must be an address without a path, such as https://tasks.example.com";
 
 const urlWith = (protocol: RegExp, error: string) =>
   z.string().refine((url) => protocol.test(url) && URL.canParse(url), { error, abort: true });
+
+const wholeNumber = (least: number) => {
+  const error = `must be a whole number from ${least} to 100000`;
+  const inRange = z.number(error).min(least, error).max(100_000, error);
+  return z.string().regex(/^\d+$/, error).transform(Number).pipe(inRange);
+};
 
 const environment = z.object({
   PORT: z
@@ -38,6 +46,8 @@ const environment = z.object({
       "must be an address, such as Shiftpoints <tasks@example.com>",
     )
     .optional(),
+  DAILY_SIGN_UPS: wholeNumber(1).default(DEFAULT_DAILY_LIMITS.signUps),
+  DAILY_NEW_COMPANIES: wholeNumber(0).default(DEFAULT_DAILY_LIMITS.newCompanies),
   LOG_LEVEL: z
     .string()
     .toLowerCase()
@@ -67,6 +77,7 @@ export function readSettings(variables: Record<string, string | undefined>) {
     publicUrl: data.PUBLIC_URL,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM ?? `Shiftpoints <no-reply@${publicHost}>`,
+    dailyLimits: { signUps: data.DAILY_SIGN_UPS, newCompanies: data.DAILY_NEW_COMPANIES },
     logLevel: data.LOG_LEVEL,
   };
 }

@@ -14,17 +14,22 @@ const email = typedEmail.refine(
   "Enter an e-mail address, such as name@example.com",
 );
 const newPassword = untrimmedText("Password", LIMITS.password);
+const installationId = text("Installation id", LIMITS.opaqueId)
+  .optional()
+  .describe("Wrong passwords typed elsewhere never lock out an installation that has signed in.");
 
 export const signUpRequest = body({
   email,
   password: newPassword,
   displayName: text("Name", LIMITS.displayName),
+  installationId,
 });
 export type SignUpRequest = z.infer<typeof signUpRequest>;
 
 export const signInRequest = body({
   email: typedEmail,
   password: untrimmedText("Password", { ...LIMITS.password, min: 1 }),
+  installationId,
 });
 export type SignInRequest = z.infer<typeof signInRequest>;
 

@@ -16,6 +16,7 @@ export * from "./limits";
 export * from "./notification";
 export * from "./profile";
 export * from "./routes";
+export * from "./server";
 export * from "./stats";
 export * from "./task";
 export * from "./taskHistory";

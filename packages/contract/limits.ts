@@ -18,6 +18,10 @@ export const LIMITS = {
   inviteDays: { min: 1, max: 365, default: 7 },
   tasksPerMemberAndDay: 200,
   monthsAhead: 24,
+  taskTypesPerCompany: 100,
+  validInvitesPerCompany: 200,
+  tokensPerUser: 50,
+  devicesPerUser: 20,
 } as const;
 
 export const textLength = (text: string): number => [...text.trim()].length;

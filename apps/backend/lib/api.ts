@@ -13,7 +13,8 @@ import { ApiError, notFound } from "./apiError";
 import type { Guards } from "./caller";
 import { describeError } from "./describeError";
 import type { Handlers } from "./handlers";
-import { type ApiEnv, parseJson, readBytes, validate } from "./request";
+import { type ApiEnv, parseJson, validate } from "./request";
+import { readBytes } from "./requestBody";
 import { commonHeaders, errorResponse, jsonResponse } from "./response";
 import type { Services } from "./services";
 

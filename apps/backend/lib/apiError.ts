@@ -25,4 +25,8 @@ export function notFound(what: string, field?: string): ApiError {
   return new ApiError(404, "not_found", message, field ? { fields: { [field]: message } } : {});
 }
 
+/** The server has as much of this in hand as it takes at one time. */
+export const tooBusy = (message: string) =>
+  new ApiError(429, "too_many_tries", message, { retryAfterSeconds: 5 });
+
 export const managerOnly = () => new ApiError(403, "manager_only", "Only a manager can do this");

@@ -8,14 +8,23 @@ import { digestOf } from "./secrets";
 
 type Limit = { what: string; most: number; minutes: number };
 
+export const MINUTES_A_DAY = 24 * 60;
+
+/** The subject of a limit that holds for the server as a whole. */
+export const EVERYONE = "everyone";
+
+const inWords = (minutes: number) =>
+  minutes > 90 ? `${Math.ceil(minutes / 60)} hours` : `${Math.ceil(minutes)} min`;
+
 /** A sliding window per subject, kept in the database so that it holds across processes. */
 export function rateLimit({ what, most, minutes }: Limit) {
   const windowMs = minutes * MINUTE_MS;
   const keyOf = (subject: string) => digestOf(`${what}:${subject}`);
 
   function tooMany(waitMs: number) {
-    const wait = `${Math.ceil(waitMs / MINUTE_MS)} min`;
-    const message = `Too many ${what}: the limit is ${most} in ${minutes} minutes. Try again in ${wait}.`;
+    const window = minutes === MINUTES_A_DAY ? "a day" : `in ${minutes} minutes`;
+    const wait = inWords(waitMs / MINUTE_MS);
+    const message = `Too many ${what}: the limit is ${most} ${window}. Try again in ${wait}.`;
     const retryAfterSeconds = Math.ceil(waitMs / 1000);
     return new ApiError(429, "too_many_tries", message, { retryAfterSeconds });
   }
@@ -45,20 +54,32 @@ export function rateLimit({ what, most, minutes }: Limit) {
     return allowed.length > 0;
   }
 
+  /** Refuses early, before work that would be wasted. It counts nothing. */
+  async function check(db: Queryable, subject: string, now: number) {
+    const waitMs = await waitMsFor(db, subject, now);
+    if (waitMs > 0) throw tooMany(waitMs);
+  }
+
+  /** Refuses past the limit, and otherwise adds this try if it `counts`. */
+  async function spend(db: Queryable, subject: string, now: number, counts = true) {
+    if (await tryOnce(db, subject, now, counts)) return;
+    throw tooMany(Math.max(await waitMsFor(db, subject, now), 1));
+  }
+
   return {
     tryOnce,
+    check,
+    spend,
 
     /**
      * Makes a guess, which is wrong if it finds nothing. Right and wrong guesses then queue on one
      * row, so of any number made at once only those within the limit learn their result.
      */
     async guess<Found>(db: Queryable, subject: string, now: number, find: () => Promise<Found>) {
-      const waitMs = await waitMsFor(db, subject, now);
-      if (waitMs > 0) throw tooMany(waitMs);
-
+      await check(db, subject, now);
       const found = await find();
-      if (await tryOnce(db, subject, now, !found)) return found;
-      throw tooMany(Math.max(await waitMsFor(db, subject, now), 1));
+      await spend(db, subject, now, !found);
+      return found;
     },
 
     async forget(db: Queryable, subject: string) {

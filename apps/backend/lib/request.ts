@@ -1,33 +1,9 @@
 import type { HttpBindings } from "@hono/node-server";
-import type { Context } from "hono";
 import type * as z from "zod";
 
 import { ApiError, invalidField } from "./apiError";
 
 export type ApiEnv = { Bindings: Partial<HttpBindings> | undefined };
-
-/** Refuses a body by its declared length, or else as soon as it grows past the limit. */
-export async function readBytes(c: Context<ApiEnv>, maxBytes: number): Promise<Buffer> {
-  const tooLarge = () =>
-    new ApiError(413, "too_large", `The body can be at most ${maxBytes / 1024} KB`);
-  if (Number(c.req.header("content-length")) > maxBytes) throw tooLarge();
-
-  // Node's own stream is several times cheaper than the web stream that wraps it.
-  const source = c.env?.incoming?.iterator({ destroyOnReturn: false }) ?? c.req.raw.body ?? [];
-  const chunks: Uint8Array[] = [];
-  let size = 0;
-  try {
-    for await (const chunk of source) {
-      size += chunk.length;
-      if (size > maxBytes) break;
-      chunks.push(chunk);
-    }
-  } catch {
-    throw invalidField("body", "The body was cut short");
-  }
-  if (size > maxBytes) throw tooLarge();
-  return Buffer.concat(chunks);
-}
 
 const utf8 = new TextDecoder("utf-8", { fatal: true });
 

@@ -12,5 +12,7 @@ export type Services = {
   mailer: Mailer;
   logger: Logger;
   publicUrl: () => string;
+  /** How many accounts and companies anyone may make in 24 hours, all together. */
+  dailyLimits: { signUps: number; newCompanies: number };
   pushDelivery?: PushDelivery;
 };

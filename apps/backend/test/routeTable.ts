@@ -100,6 +100,7 @@ export const ROUTE_TABLE = {
     () => ["/devices", { installationId: "phone", platform: "web", pushHandle: "h" }],
   ],
   "GET /pushes": [users(200), () => ["/pushes?installationId=phone&after=0"]],
+  "GET /server": [anyone(200), () => ["/server"]],
   "GET /health": [anyone(200), () => ["/health"]],
   "GET /openapi.json": [anyone(200), () => ["/openapi.json"]],
 };

@@ -23,6 +23,7 @@ type Options = {
   database?: Database;
   now?: string | number;
   mailer?: Mailer;
+  dailyLimits?: { signUps: number; newCompanies: number };
   pushDelivery?: PushDelivery;
   /** Sees every answer to `call` and the shortcuts. */
   onAnswer?: (route: string, answer: object) => void;
@@ -64,6 +65,8 @@ export async function createTestBackend(options: Options = {}) {
     logger: pino({ level: "trace" }, { write: (line) => logs.push(line) }),
     publicUrl: () => publicUrl,
     pushDelivery: options.pushDelivery,
+    // Many tests share one database, and one day.
+    dailyLimits: options.dailyLimits ?? { signUps: 100_000, newCompanies: 100_000 },
   });
 
   return {

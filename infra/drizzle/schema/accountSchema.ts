@@ -20,6 +20,8 @@ export const users = pgTable("users", {
   displayName: text("display_name").notNull(),
   prefs: jsonb("prefs").$type<StoredPrefs>().notNull(),
   createdAt: instant("created_at").notNull(),
+  /** The installations on which this user last signed in, newest first. */
+  knownInstallations: text("known_installations").array().notNull().default([]),
   /** The newest push that any of this user's phones has collected. */
   lastCollectedPush: bigint("last_collected_push", { mode: "number" }).notNull().default(0),
 });

@@ -15,7 +15,7 @@ export const accountRoutes = {
     body: signUpRequest,
     status: 201,
     answer: signedInSchema,
-    refusals: { 409: "The e-mail is taken" },
+    refusals: { 409: "The e-mail is taken", 429: "The server has had its day's sign-ups" },
   },
   "POST /auth/sign-in": {
     summary: "Sign in",

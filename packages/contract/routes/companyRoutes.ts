@@ -23,7 +23,11 @@ export const companyRoutes = {
     body: createCompanyRequest,
     status: 201,
     answer: joinedSchema,
-    refusals: ALREADY_MEMBER,
+    refusals: {
+      ...ALREADY_MEMBER,
+      403: "companies_closed",
+      429: "The server has had its day's new companies",
+    },
   },
   "POST /invites": {
     summary: "Make an invite code",

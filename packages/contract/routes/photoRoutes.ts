@@ -13,6 +13,7 @@ export const photoRoutes = {
     body: bytes,
     bodyType: JPEG,
     answer: photoSchema,
+    refusals: { 429: "Too many photos are in hand at once" },
   },
   "GET /photos/{id}": {
     summary: "The caller's or a colleague's photo",

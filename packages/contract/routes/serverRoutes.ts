@@ -1,5 +1,6 @@
 import * as z from "zod";
 
+import { serverFactsSchema } from "../server";
 import type { RouteTable } from "./route";
 
 export const serverRoutes = {
@@ -7,6 +8,11 @@ export const serverRoutes = {
     summary: "Answers once the database does",
     who: "anyone",
     answer: z.object({ status: z.string() }),
+  },
+  "GET /server": {
+    summary: "What this server lets a newcomer do",
+    who: "anyone",
+    answer: serverFactsSchema,
   },
   "GET /openapi.json": {
     summary: "This document",

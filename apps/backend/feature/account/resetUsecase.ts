@@ -6,9 +6,10 @@ import { describeError } from "../../lib/describeError";
 import { rateLimit } from "../../lib/rateLimit";
 import { digestOf, newSecret } from "../../lib/secrets";
 import type { Services } from "../../lib/services";
-import { hashPassword, wrongPasswords } from "./password";
+import { hashNewPassword } from "./password";
 import { deleteTokensOf, findPasswordReset, insertPasswordReset } from "./tokenRepository";
 import { lockUser, savePasswordHash } from "./userRepository";
+import { forgetWrongPasswords } from "./wrongPasswords";
 
 const LINK_LIFE_MS = HOUR_MS;
 
@@ -50,14 +51,14 @@ export function createResetUsecase({ database, clock, mailer, logger, publicUrl 
 
     async confirm(token: string, password: string): Promise<void> {
       const { userId, email } = await ownerOf(database.db, token);
-      const passwordHash = await hashPassword(password);
+      const passwordHash = await hashNewPassword(password);
       await database.transaction(async (tx) => {
-        await lockUser(tx, userId);
+        const user = await lockUser(tx, userId);
         // Again under the lock, so that the link works once even when it is opened twice at once.
         await ownerOf(tx, token);
         await savePasswordHash(tx, userId, passwordHash);
         await deleteTokensOf(tx, userId);
-        await wrongPasswords.forget(tx, email);
+        await forgetWrongPasswords(tx, user);
         await resetMails.forget(tx, email);
       });
     },

@@ -1,7 +1,7 @@
-import type { UserId } from "@shiftpoints/contract";
+import { LIMITS, type UserId } from "@shiftpoints/contract";
 import { companies, memberships, passwordResets, tokens, users } from "@shiftpoints/infra/schema";
 import { DAY_MS, type Instant, toInstant } from "@shiftpoints/rules";
-import { and, desc, eq, gt, lte, sql } from "drizzle-orm";
+import { and, desc, eq, gt, inArray, lte, sql } from "drizzle-orm";
 
 import { prepared, type Queryable, type Slot } from "../../infra/database/database";
 
@@ -41,7 +41,15 @@ export const touchToken = prepared("touchToken", (db, slot: Slot<{ hash: string;
     .where(eq(tokens.hash, slot("hash"))),
 );
 
+/** Past the user's limit, the token that has gone unused the longest ends. */
 export async function insertToken(db: Queryable, token: typeof tokens.$inferInsert) {
+  const surplus = db
+    .select({ hash: tokens.hash })
+    .from(tokens)
+    .where(eq(tokens.userId, token.userId))
+    .orderBy(desc(tokens.usedAt))
+    .offset(LIMITS.tokensPerUser - 1);
+  await db.delete(tokens).where(inArray(tokens.hash, surplus));
   await db.insert(tokens).values(token);
 }
 

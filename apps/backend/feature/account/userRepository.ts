@@ -52,7 +52,12 @@ export async function insertUser(db: Queryable, user: typeof users.$inferInsert)
   return inserted?.id;
 }
 
-const credentials = { id: users.id, passwordHash: users.passwordHash };
+const credentials = {
+  id: users.id,
+  email: users.email,
+  passwordHash: users.passwordHash,
+  knownInstallations: users.knownInstallations,
+};
 
 export async function findCredentials(db: Queryable, email: string) {
   const [found] = await db.select(credentials).from(users).where(eq(users.email, email));

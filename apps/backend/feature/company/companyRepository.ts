@@ -9,7 +9,7 @@ import { membershipFields } from "../account/userRepository";
 export const insertCompany = (tx: Queryable, company: typeof companies.$inferInsert) =>
   tx.insert(companies).values(company).returning().then(onlyRow);
 
-/** Puts changes to one company's roles and types in a row. */
+/** Puts changes to one company's roles, types and invites in a row. */
 export async function lockCompany(tx: Queryable, companyId: CompanyId) {
   await tx.select().from(companies).where(eq(companies.id, companyId)).for("no key update");
 }
@@ -47,10 +47,15 @@ export async function insertInvite(db: Queryable, invite: typeof inviteCodes.$in
 
 type Presented = { code: string; userId: UserId; now: number };
 
+const isValidAt = (now: number) =>
+  and(gt(inviteCodes.expiresAt, toInstant(now)), lt(inviteCodes.uses, inviteCodes.maxUses));
+
+export const countValidInvites = (db: Queryable, companyId: CompanyId, now: number) =>
+  db.$count(inviteCodes, and(eq(inviteCodes.companyId, companyId), isValidAt(now)));
+
 const admits = ({ userId, now }: Presented) =>
   and(
-    gt(inviteCodes.expiresAt, toInstant(now)),
-    lt(inviteCodes.uses, inviteCodes.maxUses),
+    isValidAt(now),
     sql`not exists (
       select from memberships m
       where m.user_id = ${userId} and m.company_id = invite_codes.company_id

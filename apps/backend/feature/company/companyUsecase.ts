@@ -1,19 +1,27 @@
 import { randomInt } from "node:crypto";
 
-import type { CreateCompanyRequest, InviteCode, Joined, UserId } from "@shiftpoints/contract";
+import {
+  type CreateCompanyRequest,
+  type InviteCode,
+  type Joined,
+  LIMITS,
+  type UserId,
+} from "@shiftpoints/contract";
 import { DAY_MS, toInstant } from "@shiftpoints/rules";
 
 import type { Queryable } from "../../infra/database/database";
-import { ApiError } from "../../lib/apiError";
+import { ApiError, invalidField } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
-import { rateLimit } from "../../lib/rateLimit";
+import { EVERYONE, MINUTES_A_DAY, rateLimit } from "../../lib/rateLimit";
 import type { Services } from "../../lib/services";
 import { lockUser } from "../account/userRepository";
 import {
+  countValidInvites,
   findInvite,
   hasActiveMembership,
   insertCompany,
   insertInvite,
+  lockCompany,
   saveMembership,
   spendInvite,
 } from "./companyRepository";
@@ -49,27 +57,54 @@ async function lockUserWithoutCompany(tx: Queryable, userId: UserId) {
   }
 }
 
-export function createCompanyUsecase({ database: { db, transaction }, clock }: Services) {
-  async function invite(
+type InviteTerms = { maxUses: number; expiresInDays: number };
+
+export function createCompanyUsecase({
+  database: { db, transaction },
+  clock,
+  dailyLimits,
+}: Services) {
+  const newCompanies = rateLimit({
+    what: "new companies on this server",
+    most: dailyLimits.newCompanies,
+    minutes: MINUTES_A_DAY,
+  });
+
+  async function insertNewCode(
+    tx: Queryable,
     caller: ActiveMember,
-    terms: { maxUses: number; expiresInDays: number },
+    terms: InviteTerms,
   ): Promise<InviteCode> {
-    const inserted = await insertInvite(db, {
+    const inserted = await insertInvite(tx, {
       code: newCode(),
       companyId: caller.companyId,
       createdBy: caller.userId,
       expiresAt: toInstant(clock() + terms.expiresInDays * DAY_MS),
       maxUses: terms.maxUses,
     });
-    return inserted ?? invite(caller, terms);
+    return inserted ?? insertNewCode(tx, caller, terms);
   }
 
   return {
-    invite,
+    invite: (caller: ActiveMember, terms: InviteTerms) =>
+      transaction(async (tx) => {
+        await lockCompany(tx, caller.companyId);
+        const most = LIMITS.validInvitesPerCompany;
+        if ((await countValidInvites(tx, caller.companyId, clock())) >= most) {
+          throw invalidField("body", `A company can have at most ${most} valid invite codes`);
+        }
+        return insertNewCode(tx, caller, terms);
+      }),
 
     create: (userId: UserId, request: CreateCompanyRequest): Promise<Joined> =>
       transaction(async (tx) => {
+        if (dailyLimits.newCompanies === 0) {
+          const message =
+            "This server takes no new companies. Ask your manager for an invite code.";
+          throw new ApiError(403, "companies_closed", message);
+        }
         await lockUserWithoutCompany(tx, userId);
+        await newCompanies.spend(tx, EVERYONE, clock());
         const joinedAt = toInstant(clock());
         const company = await insertCompany(tx, { ...request, createdAt: joinedAt });
         const companyId = company.id;

@@ -1,7 +1,13 @@
-import type { CompanyId, TaskType, TaskTypeId, TaskTypeRequest } from "@shiftpoints/contract";
+import {
+  type CompanyId,
+  LIMITS,
+  type TaskType,
+  type TaskTypeId,
+  type TaskTypeRequest,
+} from "@shiftpoints/contract";
 
 import { onlyRow, type Queryable } from "../../infra/database/database";
-import { ApiError, notFound } from "../../lib/apiError";
+import { ApiError, invalidField, notFound } from "../../lib/apiError";
 import type { Services } from "../../lib/services";
 import { lockCompany } from "./companyRepository";
 import { insertTaskTypes, listTaskTypes, updateTaskType } from "./taskTypeRepository";
@@ -26,7 +32,14 @@ export function createTaskTypeUsecase({ database: { transaction } }: Services) {
   return {
     add: (companyId: CompanyId, request: TaskTypeRequest): Promise<TaskType> =>
       transaction(async (tx) => {
-        checkNameIsFree(await lockTypes(tx, companyId), request.name);
+        const types = await lockTypes(tx, companyId);
+        checkNameIsFree(types, request.name);
+        if (types.length >= LIMITS.taskTypesPerCompany) {
+          throw invalidField(
+            "name",
+            `A company can have at most ${LIMITS.taskTypesPerCompany} task types`,
+          );
+        }
         return onlyRow(await insertTaskTypes(tx, companyId, [request]));
       }),
 

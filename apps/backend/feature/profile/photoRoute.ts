@@ -5,13 +5,17 @@ import type { Handlers } from "../../lib/handlers";
 import { recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
 import { findPhoto, savePhoto } from "./photoRepository";
+import { createPhotoTurns } from "./photoTurns";
 import { toPortrait } from "./portrait";
 
 export function photoHandlers({ database: { db } }: Services): Handlers<typeof photoRoutes> {
+  const inTurn = createPhotoTurns();
+
   return {
-    "PUT /me/photo": async ({ caller, body }) => ({
-      photoUrl: await savePhoto(db, caller.userId, await toPortrait(body)),
-    }),
+    "PUT /me/photo": async ({ caller: { userId }, body }) => {
+      const jpeg = await inTurn(userId, () => toPortrait(body));
+      return { photoUrl: await savePhoto(db, userId, jpeg) };
+    },
 
     "GET /photos/{id}": async ({ caller, params }) => {
       const jpeg = await findPhoto(db, recordId(params.id, "Photo"), caller.userId);

@@ -1,4 +1,4 @@
-import type { DeviceRequest } from "@shiftpoints/contract";
+import { type DeviceRequest, LIMITS } from "@shiftpoints/contract";
 import { devices } from "@shiftpoints/infra/schema";
 import { toInstant } from "@shiftpoints/rules";
 import { sql } from "drizzle-orm";
@@ -7,7 +7,7 @@ import type { Queryable } from "../../infra/database/database";
 
 /**
  * Takes the installation over from whoever had it. After a new sign-in it starts behind the pushes
- * that the user's phones have already collected.
+ * that the user's phones have already collected. Past the user's limit, the oldest registration ends.
  */
 export async function saveDevice(
   db: Queryable,
@@ -30,4 +30,10 @@ export async function saveDevice(
       target: devices.installationId,
       set: { tokenHash, platform, pushHandle, updatedAt, pushesAfter },
     });
+  await db.execute(sql`
+    delete from devices where installation_id in (
+      select installation_id from devices join tokens on tokens.hash = devices.token_hash
+      where user_id = (select user_id from tokens where hash = ${tokenHash})
+        and installation_id <> ${installationId}
+      order by updated_at desc offset ${LIMITS.devicesPerUser - 1})`);
 }

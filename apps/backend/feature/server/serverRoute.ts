@@ -6,7 +6,10 @@ import type { Handlers } from "../../lib/handlers";
 import { openApiDocument } from "../../lib/openApi";
 import type { Services } from "../../lib/services";
 
-export function serverHandlers({ database: { db } }: Services): Handlers<typeof serverRoutes> {
+export function serverHandlers({
+  database: { db },
+  dailyLimits,
+}: Services): Handlers<typeof serverRoutes> {
   let document: object | undefined;
 
   return {
@@ -14,6 +17,8 @@ export function serverHandlers({ database: { db } }: Services): Handlers<typeof 
       await db.execute(sql`select 1`);
       return { status: "ok" };
     },
+
+    "GET /server": async () => ({ takesNewCompanies: dailyLimits.newCompanies > 0 }),
 
     "GET /openapi.json": async () => {
       document ??= openApiDocument({ title: "Shiftpoints", version });

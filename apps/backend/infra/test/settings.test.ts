@@ -10,6 +10,7 @@ test("with nothing set, the server stays on this machine", () => {
     host: "127.0.0.1",
     dataDir: resolve("data"),
     mailFrom: "Shiftpoints <no-reply@localhost>",
+    dailyLimits: { signUps: 1000, newCompanies: 100 },
     logLevel: "info",
   });
 });

@@ -11,6 +11,16 @@ const GRACE_MS = 5000;
 /** Longer than the idle time of common proxies, which otherwise reuse a connection as it closes. */
 const KEEP_ALIVE_MS = 125_000;
 
+/** A request that has not arrived whole by now is dropped. The app has given up on it too. */
+const ARRIVAL_MS = 15_000;
+
+const TIMEOUTS = {
+  keepAliveTimeout: KEEP_ALIVE_MS,
+  headersTimeout: ARRIVAL_MS,
+  requestTimeout: ARRIVAL_MS,
+  connectionsCheckingInterval: 1000,
+};
+
 const LOOPBACK_OF_WILDCARD: Record<string, string> = { "0.0.0.0": "127.0.0.1", "::": "::1" };
 
 type Handler = Parameters<typeof getRequestListener>[0];
@@ -25,7 +35,7 @@ function explain(error: unknown, host: string, port: number) {
 }
 
 export async function listen(handler: Handler, host: string, port: number) {
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, getRequestListener(handler));
+  const server = createServer(TIMEOUTS, getRequestListener(handler));
   await once(server.listen(port, host), "listening").catch((error) => {
     throw explain(error, host, port);
   });

@@ -4,20 +4,13 @@ import { Platform } from "react-native";
 
 import { storageKeys } from "../data/cache/storageKeys";
 import { requestTo } from "../data/http/request";
+import { readInstallationId } from "../data/session/installation";
 import type { Workspace } from "../data/session/workspace";
-import { newId } from "../device/newId";
+import { devicePorts } from "../device/devicePorts";
 import { pushService } from "../device/pushService";
 import { exclusive } from "../device/tabs";
 import { whenPermissionAnswered } from "./permission";
 import { noticesOfPushes } from "./pushNotices";
-
-async function readInstallationId() {
-  const stored = await AsyncStorage.getItem(storageKeys.installation);
-  if (stored) return stored;
-  const made = newId();
-  await AsyncStorage.setItem(storageKeys.installation, made);
-  return made;
-}
 
 /**
  * Shows each push once on this installation. It asks for none itself: `cursor` goes out with the
@@ -25,7 +18,7 @@ async function readInstallationId() {
  */
 export function createPushCollector(workspace: Workspace, checkAgain: () => Promise<unknown>) {
   const key = storageKeys.lastPush(workspace.account.userId);
-  const installationId = () => exclusive(storageKeys.installation, readInstallationId);
+  const installationId = () => readInstallationId(devicePorts);
   // Kept here as well, so that full storage cannot bring the same notice with every check.
   let shownHere = 0;
   let hasRegistered = false;

@@ -37,6 +37,17 @@ test("a refusal by the server is an error", async () => {
   expect(smtp.inbox).toEqual([]);
 });
 
+test("the folder keeps the newest 200 mails", async () => {
+  const dataDir = tempFolder();
+  let now = Date.parse("2027-01-06T09:00:00Z");
+  const mailer = createFolderMailer(dataDir, () => now);
+  for (let sent = 0; sent < 203; sent++, now += 1000) await mailer.send(mail);
+
+  const names = readdirSync(mailFolder(dataDir)).sort();
+  expect(names).toHaveLength(200);
+  expect(names[0]).toMatch(/^20270106T090003Z/);
+});
+
 test("without a server, each mail is a private file whose link can be copied out", async () => {
   const dataDir = tempFolder();
   const mailer = createFolderMailer(dataDir, () => Date.parse("2027-01-06T09:00:00Z"));

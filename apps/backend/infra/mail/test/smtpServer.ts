@@ -15,31 +15,39 @@ function decode(headers, body) {
   );
 }
 
-/** A real SMTP server on loopback, for the length of one test. */
-export async function startSmtpServer() {
+/**
+ * A real SMTP server on loopback, for the length of one test. Given `tls`, it takes a password only
+ * over TLS: from the first byte if that is `secure`, and otherwise after STARTTLS.
+ */
+export async function startSmtpServer(tls?: { key: Buffer; cert: Buffer; secure: boolean }) {
   const inbox = [];
   const server = new SMTPServer({
-    disabledCommands: ["STARTTLS"],
+    ...(tls ?? { disabledCommands: ["STARTTLS"], allowInsecureAuth: true }),
     disableReverseLookup: true,
-    allowInsecureAuth: true,
     onAuth: ({ username, password }, _session, answer) =>
       username === USER && password === PASSWORD
         ? answer(null, { user: username })
         : answer(new Error("Wrong password")),
-    async onData(stream, { envelope }, answer) {
+    async onData(stream, { envelope, secure }, answer) {
       const [, headers, body] = (await text(stream)).match(/^(.*?)\r\n\r\n(.*)$/s);
       inbox.push({
         from: envelope.mailFrom.address,
         to: envelope.rcptTo.map((recipient) => recipient.address),
         headers,
+        secure,
         text: decode(headers, body).replaceAll("\r\n", "\n").trimEnd(),
       });
       answer();
     },
   });
+  // A client that distrusts the certificate hangs up.
+  server.on("error", () => undefined);
   const socket = server.listen(0, "127.0.0.1");
   await once(socket, "listening");
   onTestFinished(() => new Promise((resolve) => server.close(resolve)));
   const login = `${encodeURIComponent(USER)}:${encodeURIComponent(PASSWORD)}`;
-  return { url: `smtp://${login}@127.0.0.1:${socket.address().port}`, inbox };
+  return {
+    url: `${tls?.secure ? "smtps" : "smtp"}://${login}@127.0.0.1:${socket.address().port}`,
+    inbox,
+  };
 }

@@ -3,6 +3,7 @@ import { joinRequest } from "@shiftpoints/contract";
 import { session } from "../../data/session/appSession";
 import { joinCompany } from "../../data/writes/account";
 import { useSignedIn } from "../../hooks/SessionContext";
+import { useServerFacts } from "../../hooks/useServerFacts";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
@@ -15,6 +16,7 @@ import { SignOutButton } from "./SignOutButton";
 
 export function JoinScreen({ navigation }: RouteProps<"Join">) {
   const state = useSignedIn();
+  const server = useServerFacts();
   const { control, submitWith, isBusy, error } = useApiForm(joinRequest, { code: "" });
   const submit = submitWith((values) => joinCompany(session, state, values));
 
@@ -36,11 +38,13 @@ export function JoinScreen({ navigation }: RouteProps<"Join">) {
       />
       <Banner message={error} />
       <Button label={t("account.join")} isBusy={isBusy} onPress={submit} />
-      <Button
-        kind="secondary"
-        label={t("account.createCompany")}
-        onPress={() => navigation.navigate("CreateCompany")}
-      />
+      {server?.takesNewCompanies !== false && (
+        <Button
+          kind="secondary"
+          label={t("account.createCompany")}
+          onPress={() => navigation.navigate("CreateCompany")}
+        />
+      )}
       <Text variant="small" tone="muted" className="mt-6 text-center">
         {t("account.signedInAs", { email: state.user.email })}
       </Text>

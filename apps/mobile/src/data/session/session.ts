@@ -9,6 +9,7 @@ import { createHttp } from "../http/http";
 import { requestTo } from "../http/request";
 import { createServerClock } from "../http/serverClock";
 import { type Account, openAccount } from "./account";
+import { readInstallationId } from "./installation";
 import { createSessionState } from "./sessionState";
 import { createStoredSignIn } from "./storedSignIn";
 import { openWorkspace } from "./workspace";
@@ -140,6 +141,8 @@ export function createSession(ports: Ports) {
         await enter(newAccount(me, token), me);
         await clearOtherCaches();
       }),
+
+    installationId: () => readInstallationId(ports),
 
     /** For answers that change the user, her membership or her company. */
     update: (account: Account, me: Me) => changeFor(account, () => update(account, me)),

@@ -20,18 +20,24 @@ async function enterBy(session: Session, request: Request<SignedIn>) {
   await session.signInWith(data);
 }
 
-export const signIn = (session: Session, body: SignInRequest) =>
-  enterBy(session, requestTo("POST /auth/sign-in", { body }));
+/** Lets the server know this phone again, so that others' wrong passwords cannot lock it out. */
+const fromThisPhone = async <Body>(session: Session, body: Body) => ({
+  ...body,
+  installationId: await session.installationId().catch(ignore),
+});
+
+export async function signIn(session: Session, credentials: SignInRequest) {
+  const body = await fromThisPhone(session, credentials);
+  await enterBy(session, requestTo("POST /auth/sign-in", { body }));
+}
 
 /** One form's tries at signing up. If one went unanswered, the taken address may be her own. */
 export function createSignUp(session: Session) {
   let mayHaveAccount = false;
   return async ({ displayName, ...credentials }: SignUpRequest) => {
     try {
-      await enterBy(
-        session,
-        requestTo("POST /auth/sign-up", { body: { displayName, ...credentials } }),
-      );
+      const body = await fromThisPhone(session, { displayName, ...credentials });
+      await enterBy(session, requestTo("POST /auth/sign-up", { body }));
     } catch (error) {
       mayHaveAccount ||= !(error instanceof ApiRefusal) || error.status >= 500;
       if (!mayHaveAccount || !isRefusal(error, 409)) throw error;

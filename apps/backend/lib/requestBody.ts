@@ -1,0 +1,48 @@
+import type { Context } from "hono";
+
+import { ApiError, invalidField, tooBusy } from "./apiError";
+import type { ApiEnv } from "./request";
+
+/** A sign-in or a completion fits in this, and so is read however many others are under way. */
+const ALWAYS_READ_BYTES = 8 * 1024;
+/** What all bodies that are still arriving may hold beyond that, together. */
+const SHARED_BYTES = 32 * 1024 * 1024;
+/** Holding a chunk costs about this much, however little is in it. */
+const LEAST_CHUNK_BYTES = 128;
+
+let sharedBytesInUse = 0;
+
+/**
+ * Refuses a body by its declared length, as soon as it grows past the limit, or when half-sent
+ * bodies have used up their memory. Hono's bodyLimit knows nothing of other requests.
+ */
+export async function readBytes(c: Context<ApiEnv>, maxBytes: number): Promise<Buffer> {
+  const tooLarge = () =>
+    new ApiError(413, "too_large", `The body can be at most ${maxBytes / 1024} KB`);
+  if (Number(c.req.header("content-length")) > maxBytes) throw tooLarge();
+
+  // Node's own stream is several times cheaper than the web stream that wraps it.
+  const source = c.env?.incoming?.iterator({ destroyOnReturn: false }) ?? c.req.raw.body ?? [];
+  const chunks: Uint8Array[] = [];
+  let size = 0;
+  let borrowed = 0;
+  try {
+    for await (const chunk of source) {
+      size += chunk.length;
+      if (size > maxBytes) throw tooLarge();
+      chunks.push(chunk);
+
+      const needed = Math.max(size, chunks.length * LEAST_CHUNK_BYTES) - ALWAYS_READ_BYTES;
+      if (needed <= 0) continue;
+      sharedBytesInUse += needed - borrowed;
+      borrowed = needed;
+      if (sharedBytesInUse > SHARED_BYTES)
+        throw tooBusy("The server is busy. Try again in a moment.");
+    }
+    return Buffer.concat(chunks);
+  } catch (error) {
+    throw error instanceof ApiError ? error : invalidField("body", "The body was cut short");
+  } finally {
+    sharedBytesInUse -= borrowed;
+  }
+}

@@ -1,8 +1,9 @@
-import { type Logger, pino } from "pino";
+import type { Logger } from "pino";
 
 import { createBackend } from "./app";
 import { createClosers } from "./infra/closers";
 import { openStorage } from "./infra/database/storage";
+import { createLogger } from "./infra/log";
 import { createFolderMailer, mailFolder } from "./infra/mail/folderMailer";
 import { createSmtpMailer } from "./infra/mail/smtpMailer";
 import { type Chore, startSchedule } from "./infra/schedule/schedule";
@@ -18,11 +19,7 @@ const choresOf = (jobs: Record<string, Chore["run"]>, when: string): Chore[] =>
 
 /** Opens the database, serves the API and the web build, and starts the schedule. */
 export async function startServer(settings: Settings, options: ServerOptions = {}) {
-  const {
-    clock = Date.now,
-    webDir = WEB_DIR,
-    logger = pino({ level: settings.logLevel }),
-  } = options;
+  const { clock = Date.now, webDir = WEB_DIR, logger = createLogger(settings.logLevel) } = options;
   const closers = createClosers();
   try {
     const { database, upkeep } = await openStorage(settings, clock, closers);

@@ -8,8 +8,11 @@ const { APP_IDENTIFIER, APP_BUILD = "0", EXPO_PUBLIC_API_URL: backendAddress } =
 const identifier = APP_IDENTIFIER ?? "com.example.shiftpoints";
 
 // Without this, a release would build and install, and then never reach its server.
-if (APP_IDENTIFIER && !backendAddress?.startsWith("https://")) {
-  throw new Error("A build with APP_IDENTIFIER needs an https:// address in EXPO_PUBLIC_API_URL.");
+// With no address at all, the app asks for one.
+if (APP_IDENTIFIER && backendAddress && !backendAddress.startsWith("https://")) {
+  throw new Error(
+    "A build with APP_IDENTIFIER needs an https:// address in EXPO_PUBLIC_API_URL, or none.",
+  );
 }
 
 if (!/^\d{1,2}$/.test(APP_BUILD)) throw new Error("APP_BUILD must be a number from 0 to 99.");

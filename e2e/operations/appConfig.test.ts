@@ -52,3 +52,8 @@ test("a real build without an https address is refused", async () => {
   const building = expoConfig({ ...RELEASE, EXPO_PUBLIC_API_URL: "http://tasks.example.com" });
   await expect(building).rejects.toThrow("needs an https:// address");
 });
+
+test("a real build without any address is made, and asks for one", async () => {
+  const { extra } = await expoConfig({ APP_IDENTIFIER: RELEASE.APP_IDENTIFIER });
+  expect(extra.backendAddress).toBeUndefined();
+});

@@ -69,7 +69,13 @@ test("a first start says where things are, keeps its files private and stops cle
   const person = await first.signUp();
   await first.ok(null, "POST /auth/reset", { email: person.email });
   const startLine = `Shiftpoints is at ${first.url}/app/ (data in ${dataDir}; mail is written to ${dataDir}/mail)\n`;
-  expect(await first.kill("SIGINT")).toEqual({ code: 0, stdout: startLine, stderr: "" });
+  const { stdout, ...ending } = await first.kill("SIGINT");
+  const [firstLine, ...logLines] = stdout.split(/(?<=\n)/);
+  expect({ ...ending, firstLine }).toEqual({ code: 0, firstLine: startLine, stderr: "" });
+  expect(logLines.map((line) => JSON.parse(line).route)).toEqual([
+    "POST /auth/sign-up",
+    "POST /auth/reset",
+  ]);
 
   const names = [".", ...readdirSync(dataDir, { recursive: true })];
   expect(names).toContain("backups/daily-2027-01-06.sql");

@@ -1,5 +1,6 @@
 export * from "./account";
 export * from "./company";
+export * from "./crash";
 export * from "./error";
 export { localDate, localTime } from "./fields";
 export {

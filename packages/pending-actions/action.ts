@@ -2,9 +2,16 @@ import { taskIdSchema } from "@shiftpoints/contract";
 import * as z from "zod";
 
 /** The server did not answer. That says nothing against the action which was being sent. */
-export const OUTAGES = ["noConnection", "timeout", "foreignAnswer", "keychain"] as const;
+export const OUTAGES = [
+  "noConnection",
+  "timeout",
+  "foreignAnswer",
+  "tokenDropped",
+  "noServer",
+  "keychain",
+] as const;
 
-const failureSchema = z.enum([...OUTAGES, "serverDeclined", "answerNotStored"]);
+const failureSchema = z.enum([...OUTAGES, "serverDeclined", "answerNotStored", "needsUpdate"]);
 export type Failure = z.infer<typeof failureSchema>;
 
 const refusalSchema = z.discriminatedUnion("kind", [

@@ -5,6 +5,7 @@ import {
   type RouteName,
   type Routes,
   splitRouteName,
+  type UserId,
 } from "@shiftpoints/contract";
 import { type Context, Hono } from "hono";
 
@@ -15,7 +16,7 @@ import { describeError } from "./describeError";
 import type { Handlers } from "./handlers";
 import { type ApiEnv, parseJson, validate } from "./request";
 import { readBytes } from "./requestBody";
-import { commonHeaders, errorResponse, jsonResponse } from "./response";
+import { answerResponse, commonHeaders, errorResponse } from "./response";
 import type { Services } from "./services";
 
 const PREFLIGHT_HEADERS = {
@@ -31,6 +32,15 @@ function readBody(c: Context<ApiEnv>, { body, bodyType }: Route) {
 }
 
 type AnyHandler = (request: Record<"caller" | "params" | "query" | "body", unknown>) => unknown;
+
+/** The route is named as the table has it, so nothing that the caller wrote is logged. */
+type LogLine = {
+  route: RouteName | "other";
+  userId?: UserId;
+  status?: number;
+  code?: string;
+  ms?: number;
+};
 
 /** Hono takes the first route that matches, so a fixed path goes before one with a parameter. */
 const fixedPathsFirst = (a: RouteName, b: RouteName) =>
@@ -51,33 +61,40 @@ export function createApi({ clock, logger }: Services, guards: Guards, handlers:
     return new ApiError(500, "internal_error", "Something went wrong on the server");
   }
 
-  for (const route of (Object.keys(ROUTES) as RouteName[]).toSorted(fixedPathsFirst)) {
+  async function respond(c: Context<ApiEnv>, route: RouteName, line: LogLine) {
     const spec: Route = ROUTES[route];
     // `Handlers` has already matched each handler to its route's schemas.
     const handle = handlers[route] as AnyHandler;
-    const { method, path } = splitRouteName(route);
-    const { status = 200 } = spec;
+    const headers = commonHeaders(clock());
+    try {
+      // The caller is judged once the body is in, so a slow body cannot outlast a removal.
+      const bytes = await readBody(c, spec);
+      const caller = await guards[spec.who](c.req.header("authorization"));
+      line.userId = caller?.userId;
+      const answer = await handle({
+        caller,
+        params: validate(spec.params, spec.params && c.req.param()),
+        query: validate(spec.query, spec.query && c.req.query()),
+        body: validate(spec.body, bytes && !spec.bodyType ? parseJson(bytes) : bytes),
+      });
+      return answerResponse(c, spec, answer, headers);
+    } catch (error) {
+      const refusal = toApiError(error, route);
+      line.code = refusal.code;
+      return errorResponse(c, refusal, headers);
+    }
+  }
 
+  for (const route of (Object.keys(ROUTES) as RouteName[]).toSorted(fixedPathsFirst)) {
+    const { method, path } = splitRouteName(route);
     app.on(method, path.replace(/{(\w+)}/g, ":$1"), async (c) => {
-      const headers = commonHeaders(clock());
-      try {
-        // The caller is judged once the body is in, so a slow body cannot outlast a removal.
-        const bytes = await readBody(c, spec);
-        const answer = await handle({
-          caller: await guards[spec.who](c.req.header("authorization")),
-          params: validate(spec.params, spec.params && c.req.param()),
-          query: validate(spec.query, spec.query && c.req.query()),
-          body: validate(spec.body, bytes && !spec.bodyType ? parseJson(bytes) : bytes),
-        });
-        if (!spec.answer) return new Response(null, { status, headers });
-        if (spec.answerType && answer instanceof Uint8Array) {
-          headers["content-type"] = spec.answerType;
-          return new Response(new Uint8Array(answer), { status, headers });
-        }
-        return jsonResponse(c, answer, status, headers);
-      } catch (error) {
-        return errorResponse(c, toApiError(error, route), headers);
-      }
+      const startedAt = performance.now();
+      const line: LogLine = { route };
+      const response = await respond(c, route, line);
+      line.status = response.status;
+      line.ms = Math.round(performance.now() - startedAt);
+      logger.info(line, "request");
+      return response;
     });
   }
 
@@ -85,7 +102,10 @@ export function createApi({ clock, logger }: Services, guards: Guards, handlers:
     const headers = { ...commonHeaders(clock()), ...PREFLIGHT_HEADERS };
     return new Response(null, { status: 204, headers });
   });
-  app.notFound((c) => errorResponse(c, notFound("Address"), commonHeaders(clock())));
+  app.notFound((c) => {
+    logger.info({ route: "other", status: 404 } satisfies LogLine, "request");
+    return errorResponse(c, notFound("Address"), commonHeaders(clock()));
+  });
   app.onError((error, c) => errorResponse(c, toApiError(error, "other"), commonHeaders(clock())));
 
   return app;

@@ -1,7 +1,7 @@
 import { hash } from "node:crypto";
 import { gzipSync } from "node:zlib";
 
-import { type ErrorBody, SERVER_TIME_HEADER } from "@shiftpoints/contract";
+import { type ErrorBody, type Route, SERVER_TIME_HEADER } from "@shiftpoints/contract";
 import { toInstant } from "@shiftpoints/rules";
 import type { Context } from "hono";
 import { accepts } from "hono/accepts";
@@ -28,7 +28,7 @@ export const commonHeaders = (arrivedAt: number): HeaderValues => ({
 const acceptsGzip = (c: Context) =>
   accepts(c, { header: "Accept-Encoding", supports: ["gzip"], default: "identity" }) === "gzip";
 
-export function jsonResponse(c: Context, value: unknown, status: number, headers: HeaderValues) {
+function jsonResponse(c: Context, value: unknown, status: number, headers: HeaderValues) {
   const body = JSON.stringify(value);
 
   if (status === 200 && (c.req.method === "GET" || c.req.method === "HEAD")) {
@@ -45,6 +45,17 @@ export function jsonResponse(c: Context, value: unknown, status: number, headers
   if (!acceptsGzip(c)) return new Response(body, { status, headers });
   headers["content-encoding"] = "gzip";
   return new Response(gzipSync(body, { level: GZIP_LEVEL }), { status, headers });
+}
+
+/** A handler's answer in the form that its route declares: nothing, bytes or JSON. */
+export function answerResponse(c: Context, route: Route, answer: unknown, headers: HeaderValues) {
+  const { status = 200 } = route;
+  if (!route.answer) return new Response(null, { status, headers });
+  if (route.answerType && answer instanceof Uint8Array) {
+    headers["content-type"] = route.answerType;
+    return new Response(new Uint8Array(answer), { status, headers });
+  }
+  return jsonResponse(c, answer, status, headers);
 }
 
 export function errorResponse(c: Context, error: ApiError, headers: HeaderValues) {

@@ -1,10 +1,17 @@
 import { ROUTES, SERVER_TIME_HEADER } from "@shiftpoints/contract";
 import { expect } from "vitest";
+import * as z from "zod";
 
 import { describeRoute } from "../lib/openApi";
+import answersOfFirstRelease from "./fixtures/answers-1.0.0.json";
 
 /** The routes as the OpenAPI document has them. */
 const routes = Object.keys(ROUTES).map(describeRoute);
+
+/** What an installed 1.0.0 app can read, by route. It takes an unknown value for a lost network. */
+const firstRelease = new Map(
+  Object.entries(answersOfFirstRelease).map(([name, schema]) => [name, z.fromJSONSchema(schema)]),
+);
 
 /** An answer has a status that its route documents, and exactly the contract's fields. */
 export function expectConformance(request: string, { status, headers, body }) {
@@ -19,6 +26,11 @@ export function expectConformance(request: string, { status, headers, body }) {
   const documented = route.responses[status];
   expect(documented, `${request} answered ${status}: ${JSON.stringify(body)}`).toBeDefined();
   const schema = documented.content?.["application/json"]?.schema;
-  if (schema && !headers.has("content-encoding")) expect(schema.parse(body)).toEqual(body);
+  if (schema && !headers.has("content-encoding")) {
+    expect(schema.parse(body)).toEqual(body);
+    const oldSchema =
+      status < 300 && firstRelease.get(`${route.method.toUpperCase()} ${route.path}`);
+    if (oldSchema) expect(oldSchema.safeParse(body).error, "read by release 1.0.0").toBeUndefined();
+  }
   if (status === 400) expect(Object.keys(body.error.fields)).not.toHaveLength(0);
 }

@@ -36,6 +36,14 @@ const managers = (ok, other = ok) => members(403, 403, ok, other);
 const ownOrManagers = members(200, 403, 200, 404);
 const withoutCompany = [401, 201, 201, 409, 409, 409, 409];
 
+export const CRASH = {
+  release: "1.0.0",
+  platform: "android",
+  errorName: "TypeError",
+  screen: "Day",
+  frames: [{ function: "DayScreen", file: "index.android.bundle", line: 1, column: 4711 }],
+};
+
 const type = { name: "Laundry", color: "#123456" };
 const shifts = [{ weekday: 1, start: "09:00", end: "17:00" }];
 
@@ -102,5 +110,6 @@ export const ROUTE_TABLE = {
   "GET /pushes": [users(200), () => ["/pushes?installationId=phone&after=0"]],
   "GET /server": [anyone(200), () => ["/server"]],
   "GET /health": [anyone(200), () => ["/health"]],
+  "POST /crashes": [users(204), () => ["/crashes", CRASH]],
   "GET /openapi.json": [anyone(200), () => ["/openapi.json"]],
 };

@@ -42,6 +42,7 @@ export async function suiteBackend(options = {}) {
     backend.clock.set(START);
     backend.mail.length = 0;
     backend.logs.length = 0;
+    backend.requestLog.length = 0;
   });
   afterAll(backend.close);
 

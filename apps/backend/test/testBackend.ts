@@ -54,7 +54,9 @@ export async function createTestBackend(options: Options = {}) {
       : await connectPglite(new PGlite(), MIGRATIONS_DIR));
   const clock = createClock(options.now ?? START);
   const mail = [];
+  /** Every line of the log but the one for each request, which goes to `requestLog`. */
   const logs: string[] = [];
+  const requestLog: string[] = [];
   const servers = [];
   let publicUrl = "https://shiftpoints.example.com";
 
@@ -62,7 +64,10 @@ export async function createTestBackend(options: Options = {}) {
     database,
     clock: clock.now,
     mailer: options.mailer ?? { send: async (message) => void mail.push(message) },
-    logger: pino({ level: "trace" }, { write: (line) => logs.push(line) }),
+    logger: pino(
+      { level: "trace" },
+      { write: (line) => (line.includes('"msg":"request"') ? requestLog : logs).push(line) },
+    ),
     publicUrl: () => publicUrl,
     pushDelivery: options.pushDelivery,
     // Many tests share one database, and one day.
@@ -77,6 +82,7 @@ export async function createTestBackend(options: Options = {}) {
     clock,
     mail,
     logs,
+    requestLog,
     ...createApiHelpers(app.request, clock.now, options.onAnswer),
 
     /** Serves the app on a free loopback port, and gives its address. */

@@ -31,6 +31,7 @@ export function createNetwork(serve) {
 
     const exchange = {
       route: `${method} ${path}`,
+      server: config.baseURL,
       headers,
       body: config.data && JSON.parse(config.data),
       answer: null,

@@ -46,6 +46,8 @@ export function createPhone(world: World, { skewMs = 0, disk = createDisk(), loc
     network,
     /** How far its clock is ahead. */
     skewMs,
+    /** The address built into the app at its next start; null makes it ask for one. */
+    builtInServer: "",
     /** The headlines of the refusals and corrections that were shown as toasts. */
     toasts: [],
     /** The same toasts, each with all its lines. */
@@ -123,7 +125,7 @@ export function createPhone(world: World, { skewMs = 0, disk = createDisk(), loc
     const isAlive = () => run.isAlive;
     const session = createSession({
       ...disk.mount(isAlive),
-      baseUrl: "",
+      baseUrl: phone.builtInServer,
       adapter: network.adapterFor(isAlive),
       exclusive: locks ?? createNamedLocks(),
       deviceNow: () => world.time.now() + phone.skewMs,

@@ -20,6 +20,7 @@ export async function createWorld(backend: TestBackend, { now = START, zone = "U
     time.outside(() => {
       backend.clock.set(time.now());
       backend.logs.length = 0;
+      backend.requestLog.length = 0;
       return work();
     });
   const ok = (person, route: string, body?) => onServer(() => backend.ok(person, route, body));

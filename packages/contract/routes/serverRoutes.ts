@@ -1,5 +1,6 @@
 import * as z from "zod";
 
+import { crashRequest } from "../crash";
 import { serverFactsSchema } from "../server";
 import type { RouteTable } from "./route";
 
@@ -13,6 +14,13 @@ export const serverRoutes = {
     summary: "What this server lets a newcomer do",
     who: "anyone",
     answer: serverFactsSchema,
+  },
+  "POST /crashes": {
+    summary: "Write a crash of the app to the server's log",
+    who: "user",
+    body: crashRequest,
+    status: 204,
+    refusals: { 429: "Too many reports" },
   },
   "GET /openapi.json": {
     summary: "This document",

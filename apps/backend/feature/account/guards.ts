@@ -9,12 +9,17 @@ import { findTokenOwner, oldestLiveUse, touchToken } from "./tokenRepository";
 /** A token's use is written down at most this often. */
 const TOUCH_EVERY_MS = 60_000;
 
-const notSignedIn = () => new ApiError(401, "unauthorized", "Sign in to continue");
+const notSignedIn = (fields?: Record<string, string>) =>
+  new ApiError(401, "unauthorized", "Sign in to continue", { fields });
+
+/** Lets a caller that did send its token know that a proxy dropped or replaced the header. */
+const noToken = () => notSignedIn({ authorization: "No bearer token reached the server" });
 
 export function createGuards({ database: { db }, clock }: Services): Guards {
   async function identify(authorization: string | undefined) {
-    const token = authorization?.match(/^Bearer +(\S+)$/i)?.[1];
-    if (!token) throw notSignedIn();
+    // A proxy's own token, with its dots, counts as none.
+    const token = authorization?.match(/^Bearer +([^\s.]+)$/i)?.[1];
+    if (!token) throw noToken();
 
     const now = clock();
     const hash = digestOf(token);

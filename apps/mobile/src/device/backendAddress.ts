@@ -1,4 +1,4 @@
 import Constants from "expo-constants";
 
-/** From app.config.ts, which takes it from EXPO_PUBLIC_API_URL when the app is built. */
-export const backendAddress: string = Constants.expoConfig?.extra?.backendAddress ?? "";
+/** From EXPO_PUBLIC_API_URL when the app was built. Without it, the app asks for the address. */
+export const backendAddress: string | null = Constants.expoConfig?.extra?.backendAddress || null;

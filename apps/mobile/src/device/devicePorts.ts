@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { backendAddress } from "./backendAddress";
+import { httpAdapter } from "./httpAdapter";
 import { newId } from "./newId";
 import type { Ports } from "./ports";
 import { exclusive } from "./tabs";
@@ -8,6 +9,7 @@ import { tokenStore } from "./tokenStore";
 
 export const devicePorts: Ports = {
   baseUrl: backendAddress,
+  adapter: httpAdapter,
   storage: AsyncStorage,
   tokenStore,
   exclusive,

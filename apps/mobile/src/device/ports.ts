@@ -1,5 +1,5 @@
 import type { Exclusive, KeyValueStorage } from "@shiftpoints/pending-actions";
-import type { AxiosAdapter } from "axios";
+import type { AxiosRequestConfig } from "axios";
 
 /** Holds one secret. Reading may throw, as while the phone is locked. */
 export type TokenStore = {
@@ -10,13 +10,14 @@ export type TokenStore = {
 
 /** All that the app's core needs from the device, so that it also runs under test. */
 export type Ports = {
-  baseUrl: string;
+  /** The server's address as built into the app, or null if the user is to be asked. */
+  baseUrl: string | null;
   storage: KeyValueStorage;
   tokenStore: TokenStore;
   exclusive: Exclusive;
   deviceNow: () => number;
   newId: () => string;
-  adapter?: AxiosAdapter;
+  adapter?: AxiosRequestConfig["adapter"];
 };
 
 /** Calls `listener` on some event, until the result is called. */

@@ -10,6 +10,7 @@ import { session } from "../data/session/appSession";
 import { isHeldUp } from "../data/session/keepInSync";
 import { shortDate } from "../strings/format";
 import { useSignedIn } from "./SessionContext";
+import { useIsOffline } from "./useConnection";
 
 // Without a company nothing is being sent, so whatever waits is held up.
 const endOfTime = createStore(() => Number.POSITIVE_INFINITY);
@@ -83,7 +84,7 @@ export function useSendByDate(waiting: readonly PendingAction[]): string | undef
 export function useOutboxSummary() {
   const { waiting, refused, corrected } = useOutbox();
   return {
-    isOffline: useStore(session.http.connection, (connection) => connection.isOffline),
+    isOffline: useIsOffline(),
     heldUp: useHeldUpCount(waiting),
     sendBy: useSendByDate(waiting),
     refused: refused.length,

@@ -1,13 +1,11 @@
 import { useRef, useState } from "react";
 
-import { ApiRefusal, causeOf, Unreachable } from "../data/http/apiError";
+import { ApiRefusal, causeOf, isOfflineError } from "../data/http/apiError";
 import { t } from "../strings/i18n";
 
 /** What to tell the user when a write that needs the server has failed. */
 const writeErrorOf = (error: unknown): string =>
-  error instanceof Unreachable
-    ? t("errors.needsConnection", { cause: causeOf(error) })
-    : causeOf(error);
+  isOfflineError(error) ? t("errors.needsConnection", { cause: causeOf(error) }) : causeOf(error);
 
 type WriteOptions = {
   /** Shows the server's messages beside their fields, and says whether it could. */

@@ -2,10 +2,16 @@ import type { ReactNode } from "react";
 
 import { FrameParts } from "../components/common/Screen";
 import { MessageSlot } from "./MessageSlot";
+import { ObstacleBanner } from "./ObstacleBanner";
 import { OutboxBar } from "./OutboxBar";
 
 const PARTS = {
-  underHeader: <OutboxBar />,
+  underHeader: (
+    <>
+      <ObstacleBanner />
+      <OutboxBar />
+    </>
+  ),
   aboveFooter: <MessageSlot />,
 };
 

@@ -7,6 +7,7 @@ import { CreateCompanyScreen } from "../components/account/CreateCompanyScreen";
 import { ForgotPasswordScreen } from "../components/account/ForgotPasswordScreen";
 import { JoinScreen } from "../components/account/JoinScreen";
 import { NewPasswordScreen } from "../components/account/NewPasswordScreen";
+import { ServerScreen } from "../components/account/ServerScreen";
 import { SignInScreen } from "../components/account/SignInScreen";
 import { SignUpScreen } from "../components/account/SignUpScreen";
 import { AssignTaskScreen } from "../components/assign/AssignTaskScreen";
@@ -68,7 +69,9 @@ export function RootNavigator() {
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+        screenLayout={({ route, children }) => (
+          <CrashGuard screen={route.name}>{children}</CrashGuard>
+        )}
       >
         <Stack.Group navigationKey={owner}>
           {session.status === "signedOut" && (
@@ -102,6 +105,7 @@ export function RootNavigator() {
             </>
           )}
           {"account" in session && <Stack.Screen name="Outbox" component={OutboxScreen} />}
+          <Stack.Screen name="Server" component={ServerScreen} />
         </Stack.Group>
         {/* Outside the group, so that a reset link survives finding its session expired. */}
         <Stack.Screen name="NewPassword" component={NewPasswordScreen} />

@@ -18,7 +18,9 @@ export function Tabs() {
     <Tab.Navigator
       initialRouteName={opensOnTeam ? "Team" : "Week"}
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+      screenLayout={({ route, children }) => (
+        <CrashGuard screen={route.name}>{children}</CrashGuard>
+      )}
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Week" component={OwnWeekScreen} />

@@ -7,6 +7,7 @@ import { notifications } from "./en/notifications";
 import { outbox } from "./en/outbox";
 import { performance } from "./en/performance";
 import { profile } from "./en/profile";
+import { server } from "./en/server";
 import { team } from "./en/team";
 import { day, task, week } from "./en/work";
 
@@ -23,6 +24,7 @@ const en = {
     performance,
     profile,
     refresh,
+    server,
     task,
     team,
     week,

@@ -1,8 +1,11 @@
 import { signInRequest } from "@shiftpoints/contract";
+import { View } from "react-native";
 
+import { hostOf } from "../../data/http/serverAddress";
 import { session } from "../../data/session/appSession";
 import { signIn } from "../../data/writes/account";
 import { useSession } from "../../hooks/SessionContext";
+import { useServerAddress } from "../../hooks/useConnection";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
@@ -12,15 +15,18 @@ import { Screen } from "../common/Screen";
 import { Text } from "../common/Text";
 import { useApiForm } from "../common/useApiForm";
 import { emailInput, passwordInput } from "./credentialInputs";
+import { ServerScreen } from "./ServerScreen";
 
 export function SignInScreen({ navigation }: RouteProps<"SignIn">) {
   const state = useSession();
+  const address = useServerAddress();
   const { form, control, submitWith, isBusy, error } = useApiForm(signInRequest, {
     email: "",
     password: "",
   });
   const submit = submitWith((values) => signIn(session, values));
 
+  if (address === null) return <ServerScreen />;
   return (
     <Screen title={t("common.appName")}>
       <Text tone="muted">{t("account.tagline")}</Text>
@@ -47,6 +53,18 @@ export function SignInScreen({ navigation }: RouteProps<"SignIn">) {
         label={t("account.forgotPassword")}
         onPress={() => navigation.navigate("ForgotPassword")}
       />
+      {session.server.canBeChanged && (
+        <View className="items-center border-t border-line pt-4">
+          <Text variant="small" tone="muted">
+            {t("server.current", { host: hostOf(address) })}
+          </Text>
+          <Button
+            kind="quiet"
+            label={t("server.change")}
+            onPress={() => navigation.navigate("Server")}
+          />
+        </View>
+      )}
     </Screen>
   );
 }

@@ -1,17 +1,22 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { Component, type ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
+import { session } from "../../data/session/appSession";
 import { t } from "../../strings/i18n";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
 
 /** Keeps a screen that fails to draw from taking the app, and with it the queue, down. */
-export class CrashGuard extends Component<{ children: ReactNode }> {
+export class CrashGuard extends Component<{ screen: string; children: ReactNode }> {
   override state = { hasCrashed: false };
 
   static getDerivedStateFromError() {
     return { hasCrashed: true };
+  }
+
+  override componentDidCatch(error: unknown) {
+    session.reportCrash({ error, platform: Platform.OS, screen: this.props.screen });
   }
 
   override render() {

@@ -13,6 +13,7 @@ export type TabRoutes = {
 };
 
 export type Routes = {
+  Server: undefined;
   SignIn: undefined;
   SignUp: undefined;
   ForgotPassword: undefined;

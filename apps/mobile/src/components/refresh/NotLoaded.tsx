@@ -1,7 +1,7 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 
-import { causeOf, Unreachable } from "../../data/http/apiError";
+import { causeOf, isOfflineError } from "../../data/http/apiError";
 import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
@@ -12,7 +12,7 @@ type Props = { error: unknown; notDownloaded?: string; onRetry: () => void };
 /** What stands where there is no data: a skeleton while it is fetched, then why there is none. */
 export function NotLoaded({ error, notDownloaded = t("refresh.notDownloaded"), onRetry }: Props) {
   if (!error) return <Skeleton />;
-  const isOffline = error instanceof Unreachable;
+  const isOffline = isOfflineError(error);
   return (
     <EmptyState
       glyph={isOffline ? CloudOff : CircleAlert}

@@ -5,12 +5,15 @@ const ALL_CACHES = "shiftpoints.cache.";
 /** Every key that the app writes to AsyncStorage. docs/offline.md says when each is cleared. */
 export const storageKeys = {
   session: "shiftpoints.session",
+  server: "shiftpoints.server",
+  crash: "shiftpoints.crash",
   clock: "shiftpoints.clock",
   installation: "shiftpoints.installation",
   askedToNotify: "shiftpoints.askedToNotify",
   allCaches: ALL_CACHES,
   cache: (userId: UserId, companyId: CompanyId) => `${ALL_CACHES}${userId}.${companyId}.`,
   queue: (userId: UserId) => `shiftpoints.queue.${userId}.`,
+  queueElsewhere: (userId: UserId, server: string) => `shiftpoints.queue.${userId}@${server}/`,
   drafts: (userId: UserId) => `shiftpoints.draft.${userId}.`,
   lastPush: (userId: UserId) => `shiftpoints.lastPush.${userId}`,
 };

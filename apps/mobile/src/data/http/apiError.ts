@@ -22,7 +22,13 @@ export class ApiRefusal extends Error {
 
 /** No answer from our server. A login page on hotel Wi-Fi is no answer either. */
 export class Unreachable extends Error {
-  readonly why: "noConnection" | "timeout" | "foreignAnswer" | "keychain";
+  readonly why:
+    | "noConnection"
+    | "timeout"
+    | "foreignAnswer"
+    | "tokenDropped"
+    | "noServer"
+    | "keychain";
 
   constructor(why: Unreachable["why"]) {
     super(t(`errors.${why}`));
@@ -30,9 +36,22 @@ export class Unreachable extends Error {
   }
 }
 
+/** Our server answered in a form that this release of the app cannot read. */
+export class UnreadableAnswer extends Error {
+  constructor() {
+    super(t("errors.needsUpdate"));
+  }
+}
+
+/** A failure that may pass once the phone has a proper connection. */
+export const isOfflineError = (error: unknown): boolean =>
+  error instanceof Unreachable && error.why !== "tokenDropped" && error.why !== "noServer";
+
 export const isRefusal = (error: unknown, status: number): error is ApiRefusal =>
   error instanceof ApiRefusal && error.status === status;
 
 /** The cause of a failure, in a line that can be shown. */
 export const causeOf = (error: unknown): string =>
-  error instanceof ApiRefusal || error instanceof Unreachable ? error.message : t("errors.unknown");
+  error instanceof ApiRefusal || error instanceof Unreachable || error instanceof UnreadableAnswer
+    ? error.message
+    : t("errors.unknown");

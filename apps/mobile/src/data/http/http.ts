@@ -1,101 +1,158 @@
 import { errorSchema, SERVER_TIME_HEADER } from "@shiftpoints/contract";
 import { parseStored } from "@shiftpoints/pending-actions";
-import axios, { type AxiosAdapter, type AxiosResponse } from "axios";
+import axios, { type AxiosResponse } from "axios";
+import * as z from "zod";
 import { createStore } from "zustand/vanilla";
 
-import { ApiRefusal, Unreachable } from "./apiError";
-import type { Request } from "./request";
+import type { Ports } from "../../device/ports";
+import { ApiRefusal, Unreachable, UnreadableAnswer } from "./apiError";
+import { readAnswer } from "./readAnswer";
+import { type Request, requestTo } from "./request";
 import type { ServerClock } from "./serverClock";
 
 const TIME_LIMIT_MS = 15_000;
 
 export type Reply<Data> = { data: Data; etag: string | null; serverTime: number };
 
-type Refused = { refusal: ApiRefusal; serverTime: number };
+type Connection = {
+  isOffline: boolean;
+  /** Why, if something between the phone and the server stands in the way. */
+  obstacle: "foreignAnswer" | "tokenDropped" | null;
+  /** Counts the times that the server answered again after a read had failed. */
+  comebacks: number;
+};
 
-type HttpParts = { baseUrl: string; clock: ServerClock; adapter?: AxiosAdapter };
+type HttpParts = {
+  address: () => string | null;
+  clock: ServerClock;
+  adapter?: Ports["adapter"];
+};
 
 const headerOf = (response: AxiosResponse, name: string) => {
   const value: unknown = response.headers[name];
   return typeof value === "string" ? value : null;
 };
 
-/** A request for bytes gets its refusal as bytes too. */
-const errorIn = (data: unknown) =>
-  data instanceof ArrayBuffer
-    ? parseStored(errorSchema, new TextDecoder().decode(data))
-    : errorSchema.safeParse(data).data;
+/** A proxy says that the server is down. 511 is a network that asks for a sign-in. */
+const isGatewayError = (status: number) => status >= 500 && status !== 511;
 
-const isGatewayError = (status: number) => [502, 503, 504].includes(status);
+/** Each of our answers carries the time. A proxy's 401 or 404 must not end a sign-in or a retry. */
+function serverTimeOf(response: AxiosResponse) {
+  const serverTime = Date.parse(headerOf(response, SERVER_TIME_HEADER) ?? "");
+  if (serverTime) return serverTime;
+  throw new Unreachable(isGatewayError(response.status) ? "noConnection" : "foreignAnswer");
+}
+
+/** A request for bytes gets its refusal as bytes too. */
+const jsonIn = (data: unknown) =>
+  data instanceof ArrayBuffer ? parseStored(z.unknown(), new TextDecoder().decode(data)) : data;
+
+/** Whole JSON that does not fit is from a later release. Anything else was damaged on its way. */
+const misfitError = (data: unknown) =>
+  typeof jsonIn(data) === "object" ? new UnreadableAnswer() : new Unreachable("noConnection");
+
+/** Gives the data, or the failure to throw. */
+function understand<Data>(request: Request<Data>, { status, data }: AxiosResponse) {
+  if (status === 304 && request.held) return { data: request.held.data };
+  if (status < 300) {
+    const answer = readAnswer(request.schema, data);
+    return answer.success ? { data: answer.data } : { failure: misfitError(data) };
+  }
+  const error = readAnswer(errorSchema, jsonIn(data)).data;
+  if (!error) return { failure: misfitError(data) };
+  const refusal = new ApiRefusal(status, error);
+  const wasTokenDropped = request.headers?.authorization && refusal.fields.authorization;
+  return { failure: wasTokenDropped ? new Unreachable("tokenDropped") : refusal };
+}
 
 /** The only way to the backend. Its own requests, not the system, say whether we are offline. */
-export function createHttp({ baseUrl, clock, adapter }: HttpParts) {
-  const client = axios.create({ baseURL: baseUrl, adapter, validateStatus: null });
-  /** `comebacks` counts the times that the server answered again after a read had failed. */
-  const connection = createStore(() => ({ isOffline: false, comebacks: 0 }));
+export function createHttp({ address, clock, adapter }: HttpParts) {
+  const client = axios.create({
+    adapter,
+    validateStatus: null,
+    // A browser that followed a proxy's redirect to its login would report a lost connection.
+    fetchOptions: { redirect: "manual" },
+  });
+  const connection = createStore<Connection>(() => ({
+    isOffline: false,
+    obstacle: null,
+    comebacks: 0,
+  }));
   let hasReadFailed = false;
 
-  async function transmit({ path, body, held, schema: _, ...request }: Request<unknown>) {
-    const limit = new AbortController();
-    const timer = setTimeout(() => limit.abort(), TIME_LIMIT_MS);
+  async function transmit(baseURL: string, request: Request<unknown>) {
+    const { method, path: url, params, body: data, responseType, held } = request;
     const headers = { ...request.headers, "if-none-match": held?.etag ?? undefined };
+    const limit = new AbortController();
+    const { signal } = limit;
+    const timer = setTimeout(() => limit.abort(), TIME_LIMIT_MS);
     try {
       return await client.request({
-        ...request,
-        url: path,
-        data: body,
+        baseURL,
+        method,
+        url,
+        params,
+        data,
         headers,
-        signal: limit.signal,
+        responseType,
+        signal,
       });
     } catch {
-      throw new Unreachable(limit.signal.aborted ? "timeout" : "noConnection");
+      throw new Unreachable(signal.aborted ? "timeout" : "noConnection");
     } finally {
       clearTimeout(timer);
     }
   }
 
-  function understand<Data>({ schema, held }: Request<Data>, response: AxiosResponse) {
-    const { status, data } = response;
-    // Each of our answers carries the time. A proxy's 401 or 404 must not end a sign-in or a retry.
-    const serverTime = Date.parse(headerOf(response, SERVER_TIME_HEADER) ?? "");
-    if (!serverTime)
-      throw new Unreachable(isGatewayError(status) ? "noConnection" : "foreignAnswer");
+  async function exchange<Data>(request: Request<Data>): Promise<Reply<Data>> {
+    const sentTo = address();
+    if (sentTo === null) throw new Unreachable("noServer");
+    const noteServerTime = clock.startExchange();
+    const response = await transmit(sentTo, request);
+    // What a server that was left meanwhile says, a token above all, is not for the new one.
+    if (sentTo !== address()) throw new Unreachable("noConnection");
 
-    const reply = { etag: headerOf(response, "etag"), serverTime };
-    if (status === 304 && held) return { ...reply, data: held.data };
-    if (status < 300) {
-      const answer = schema.safeParse(data);
-      if (answer.success) return { ...reply, data: answer.data };
-    }
-    const refusal = status >= 400 && errorIn(data);
-    if (!refusal) throw new Unreachable("foreignAnswer");
-    return { serverTime, refusal: new ApiRefusal(status, refusal) };
+    const serverTime = serverTimeOf(response);
+    const answer = understand(request, response);
+    noteServerTime(serverTime);
+    if (answer.failure) throw answer.failure;
+    return { data: answer.data, etag: headerOf(response, "etag"), serverTime };
   }
 
-  async function exchange<Data>(request: Request<Data>): Promise<Reply<Data> | Refused> {
+  function noteReached() {
+    const comebacks = connection.getState().comebacks + Number(hasReadFailed);
+    hasReadFailed = false;
+    connection.setState({ isOffline: false, obstacle: null, comebacks });
+  }
+
+  function noteUnreached({ method }: Request<unknown>, { why }: Unreachable) {
+    hasReadFailed ||= method === "GET";
+    const obstacle = why === "foreignAnswer" || why === "tokenDropped" ? why : null;
+    connection.setState({ isOffline: true, obstacle });
+  }
+
+  async function send<Data>(request: Request<Data>): Promise<Reply<Data>> {
     try {
-      return understand(request, await transmit(request));
+      const reply = await exchange(request);
+      noteReached();
+      return reply;
     } catch (error) {
-      hasReadFailed ||= request.method === "GET";
-      connection.setState({ isOffline: true });
+      if (error instanceof Unreachable) noteUnreached(request, error);
+      else noteReached();
       throw error;
     }
   }
 
-  async function send<Data>(request: Request<Data>): Promise<Reply<Data>> {
-    const noteServerTime = clock.startExchange();
-    const answer = await exchange(request);
-    noteServerTime(answer.serverTime);
+  return {
+    send,
+    connection,
 
-    const comebacks = connection.getState().comebacks + Number(hasReadFailed);
-    hasReadFailed = false;
-    connection.setState({ isOffline: false, comebacks });
-
-    if ("refusal" in answer) throw answer.refusal;
-    return answer;
-  }
-
-  return { send, connection };
+    /** Throws unless a Shiftpoints server answers at `candidate`. No token goes with the request. */
+    async checkServer(candidate: string) {
+      serverTimeOf(await transmit(candidate, requestTo("GET /health")));
+      noteReached();
+    },
+  };
 }
 
 export type Http = ReturnType<typeof createHttp>;

@@ -8,7 +8,7 @@ import {
 } from "@shiftpoints/pending-actions";
 
 import { type RecorderParts, recordCompletion } from "../answers/recordCompletion";
-import { ApiRefusal, Unreachable } from "../http/apiError";
+import { ApiRefusal, Unreachable, UnreadableAnswer } from "../http/apiError";
 import type { Send } from "../http/http";
 import { requestTo } from "../http/request";
 
@@ -36,6 +36,7 @@ function refusalIn({ status, code, reason, task, message }: ApiRefusal): Refusal
 
 function resultOfError(error: unknown): SendResult {
   if (error instanceof Unreachable) return { outcome: "failed", failure: error.why };
+  if (error instanceof UnreadableAnswer) return { outcome: "failed", failure: "needsUpdate" };
   const isFinal =
     error instanceof ApiRefusal && error.status < 500 && !RETRIED_STATUSES.includes(error.status);
   return isFinal

@@ -4,7 +4,6 @@ import { createStore } from "zustand/vanilla";
 
 import type { Ports } from "../../device/ports";
 import { createDrafts } from "../cache/drafts";
-import { storageKeys } from "../cache/storageKeys";
 import { isRefusal, Unreachable } from "../http/apiError";
 import type { Http, Send } from "../http/http";
 
@@ -12,6 +11,7 @@ type AccountParts = {
   ports: Ports;
   http: Http;
   userId: UserId;
+  queuePrefix: string;
   /** Known at sign-in; otherwise read when first needed. */
   token?: string;
   readToken: () => Promise<string | undefined>;
@@ -53,7 +53,7 @@ export function openAccount({ ports, http, userId, ...parts }: AccountParts) {
     drafts: createDrafts(ports.storage, userId),
     queue: createQueue({
       storage: ports.storage,
-      prefix: storageKeys.queue(userId),
+      prefix: parts.queuePrefix,
       onChange: (list) => actions.setState(list, true),
     }),
     isOpen: () => isOpen,

@@ -5,10 +5,13 @@ import type { Ports } from "../../device/ports";
 import { meRequest } from "../answers/me";
 import { clearCaches, removeUnder } from "../cache/answerCache";
 import { storageKeys } from "../cache/storageKeys";
+import { Unreachable } from "../http/apiError";
 import { createHttp } from "../http/http";
 import { requestTo } from "../http/request";
 import { createServerClock } from "../http/serverClock";
 import { type Account, openAccount } from "./account";
+import { createChosenServer } from "./chosenServer";
+import { createCrashReports } from "./crashReports";
 import { readInstallationId } from "./installation";
 import { createSessionState } from "./sessionState";
 import { createStoredSignIn } from "./storedSignIn";
@@ -27,7 +30,8 @@ const gistOf = ({ user, membership, company, wasRemoved }: Partial<Me>) =>
 export function createSession(ports: Ports) {
   const { storage, tokenStore, exclusive } = ports;
   const clock = createServerClock(storage, ports.deviceNow);
-  const http = createHttp({ ...ports, clock });
+  const server = createChosenServer(ports);
+  const http = createHttp({ address: server.address.getState, adapter: ports.adapter, clock });
   const stored = createStoredSignIn(ports);
   const changes = new Mutex();
   let starting: Promise<void> | undefined;
@@ -43,11 +47,17 @@ export function createSession(ports: Ports) {
     }),
   );
 
+  const crashes = createCrashReports(storage, () => current().account);
+  state.subscribe((next, before) => {
+    if ("account" in next && !("account" in before)) crashes.sendKept();
+  });
+
   function newAccount({ user }: Me, token?: string) {
     const account: Account = openAccount({
       ports,
       http,
       userId: user.id,
+      queuePrefix: server.queuePrefix(user.id),
       token,
       readToken: () => stored.readToken(user.id),
       onTokenRefused: (refused) => changeFor(account, () => expire(refused)).catch(ignore),
@@ -107,6 +117,7 @@ export function createSession(ports: Ports) {
   async function followStorage() {
     const me = await stored.readMe();
     if (!me) return leave({ hasExpired: false });
+    await server.noteSignIn(me.user.id).catch(ignore);
     const { account } = current();
     await enter(account?.userId === me.user.id ? account : newAccount(me), me);
   }
@@ -114,6 +125,9 @@ export function createSession(ports: Ports) {
   async function open() {
     await clock.load().catch(ignore);
     try {
+      await server.load();
+      // A token goes only to the address that gave it.
+      if (server.hasMoved() && (await stored.readMe())) await end({ hasExpired: true });
       await followStorage();
       // A kill during a sign-out can leave the token or part of a cache behind.
       if (!current().account) await clearLeftovers();
@@ -127,6 +141,8 @@ export function createSession(ports: Ports) {
     state,
     now: clock.now,
     http,
+    server,
+    reportCrash: crashes.report,
     checkAccount,
 
     /** Opens the stored session without asking the server or the keychain. */
@@ -135,12 +151,26 @@ export function createSession(ports: Ports) {
       return starting;
     },
 
-    signInWith: ({ token, ...me }: SignedIn) =>
-      changes.runExclusive(async () => {
+    signInWith({ token, ...me }: SignedIn) {
+      const givenBy = server.address.getState();
+      return changes.runExclusive(async () => {
+        if (givenBy !== server.address.getState()) throw new Unreachable("noConnection");
         await stored.write(me, token);
+        await server.noteSignIn(me.user.id);
         await enter(newAccount(me, token), me);
         await clearOtherCaches();
-      }),
+      });
+    },
+
+    /** Checks the address, and forgets any token before a request can go there. */
+    async changeServer(address: string) {
+      await http.checkServer(address);
+      await changes.runExclusive(async () => {
+        if (address === server.address.getState()) return;
+        await end({ hasExpired: true });
+        await server.change(address);
+      });
+    },
 
     installationId: () => readInstallationId(ports),
 
@@ -163,7 +193,7 @@ export function createSession(ports: Ports) {
       changes.runExclusive(async () => {
         const { account, workspace } = current();
         if (key === storageKeys.session) await followStorage();
-        else if (account && key.startsWith(storageKeys.queue(account.userId))) {
+        else if (account && key.startsWith(server.queuePrefix(account.userId))) {
           await account.queue.load();
         } else if (account && key.startsWith(storageKeys.drafts(account.userId))) {
           await account.drafts.load();

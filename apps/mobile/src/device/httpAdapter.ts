@@ -1,0 +1,2 @@
+/** Left to itself, axios takes XMLHttpRequest, which React Native runs natively. */
+export const httpAdapter = undefined;

@@ -1,0 +1,2 @@
+/** Only fetch can see a redirect without following it. */
+export const httpAdapter = "fetch";

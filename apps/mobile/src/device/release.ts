@@ -1,0 +1,1 @@
+export { version as release } from "../../../../package.json";

@@ -1,0 +1,19 @@
+import { useStore } from "zustand";
+
+import { session } from "../data/session/appSession";
+
+/** Null while a build without an address of its own has not been given one. */
+export const useServerAddress = () => useStore(session.server.address);
+
+/** What keeps the app from its server, where waiting for a signal will not help. */
+export function useObstacle() {
+  const obstacle = useStore(session.http.connection, (connection) => connection.obstacle);
+  return useServerAddress() === null ? "noServer" : obstacle;
+}
+
+/** False where the network works and only the token is kept from the server. */
+export const useIsOffline = () =>
+  useStore(
+    session.http.connection,
+    ({ isOffline, obstacle }) => isOffline && obstacle !== "tokenDropped",
+  );

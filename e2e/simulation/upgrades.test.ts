@@ -1,0 +1,138 @@
+import { describe, expect, test } from "vitest";
+
+import { prefsResource } from "../../apps/mobile/src/data/answers/prefs";
+import { profileResource } from "../../apps/mobile/src/data/answers/profile";
+import { statsResource } from "../../apps/mobile/src/data/answers/stats";
+import { weekResource } from "../../apps/mobile/src/data/answers/week";
+import { requestTo } from "../../apps/mobile/src/data/http/request";
+import { taskTypesResource } from "../../apps/mobile/src/data/writes/taskTypes";
+import { teamResource } from "../../apps/mobile/src/data/writes/team";
+import { phoneOfFirstRelease } from "./rig/firstRelease";
+import { startScene } from "./rig/scene";
+
+/** Delivers the server's answer with each of its fields passed through `revive`. */
+const rewritten = (revive) => async (exchange) => {
+  await exchange.reachServer();
+  const { data } = exchange.answer;
+  await exchange.deliver({
+    ...exchange.answer,
+    data: data && JSON.stringify(JSON.parse(data, revive)),
+  });
+};
+
+const LISTED_VALUES = ["status", "role", "kind", "about", "reason"];
+
+/** A later server: every object has a new field, and every value from a fixed list is a new one. */
+const fromLaterRelease = rewritten((key, value) => {
+  if (value?.constructor === Object) return { ...value, addedLater: "new" };
+  return LISTED_VALUES.includes(key) ? "added_later" : value;
+});
+
+describe("after the app's upgrade from 1.0.0", () => {
+  async function openOffline(who) {
+    const { world } = await startScene();
+    const phone = phoneOfFirstRelease(world, who);
+    phone.network.isOnline = false;
+    await phone.restart();
+    return phone;
+  }
+
+  async function stored(phone, resource) {
+    await phone.workspace.answers.restore(resource);
+    return phone.workspace.answers.peek(resource)?.data;
+  }
+
+  test("the employee's week, figures and waiting work open offline", async () => {
+    const phone = await openOffline("employee");
+
+    const tasks = phone.shows.days().flatMap((day) => day.tasks);
+    expect(tasks.map(({ title, status, note }) => [title, status, note])).toEqual([
+      ["Lobby", "completed", "Polished"],
+      ["Stairs", "assigned", null],
+      ["Windows", "missed", null],
+      ["Room 101", "completed", "Towels changed"],
+      ["Room 102", "assigned", null],
+      ["Laundry", "assigned", null],
+    ]);
+    expect(await stored(phone, prefsResource)).toMatchObject({ morningTime: "07:00" });
+    await Promise.all([stored(phone, statsResource), stored(phone, profileResource)]);
+    expect(phone.shows.stats("all")).toMatchObject({ completed: 2, counted: 5 });
+    expect(phone.shows.profile().recentTasks.map(({ title }) => title)).toEqual([
+      "Room 101",
+      "Lobby",
+    ]);
+  });
+
+  test("the manager's team, types and a member's week open offline", async () => {
+    const phone = await openOffline("manager");
+
+    const { members } = await stored(phone, teamResource);
+    expect(members.map((member) => member.displayName)).toEqual(["Ana", "Ben", "Maria"]);
+    expect((await stored(phone, taskTypesResource)).taskTypes).toHaveLength(4);
+    const week = await stored(phone, weekResource("2027-01-06", members[0].userId));
+    expect(week.days.flatMap((day) => day.tasks)).toHaveLength(6);
+  });
+
+  test("the waiting completion arrives, with no new sign-in", async () => {
+    const { world, ana, task } = await startScene();
+    const phone = phoneOfFirstRelease(world, "employee", { person: ana, task });
+    phone.builtInServer = "https://tasks.example.com";
+
+    await phone.restart();
+    await phone.network.settle();
+
+    expect(await world.ok(ana, `GET /tasks/${task.id}`)).toMatchObject({ note: "Towels changed" });
+  });
+});
+
+describe("after the server's upgrade", () => {
+  test("unknown values and fields are passed over, and the phone stays online", async () => {
+    const { world, phone, network, ana, task } = await startScene();
+    await phone.complete(task, "Done");
+    await network.settle(fromLaterRelease);
+    const added = await world.assign(ana, { title: "Room 102" });
+
+    const pulled = phone.pull();
+    await network.settle(fromLaterRelease);
+
+    expect(await pulled).not.toBeInstanceOf(Error);
+    expect(phone.session.http.connection.getState().isOffline).toBe(false);
+    expect(phone.actions).toEqual([]);
+    expect([task, added].map((each) => phone.shows.task(each).status)).toEqual([
+      "completed",
+      "assigned",
+    ]);
+    expect(phone.shows.stats("week")).toMatchObject({ completed: 1, counted: 2 });
+    expect(phone.state.membership.role).toBe("employee");
+  });
+
+  test("a history entry of an unknown kind is left out, and the others stay", async () => {
+    const { world, phone, network, ana, task } = await startScene();
+    await world.ok(ana, `POST /tasks/${task.id}/complete`);
+
+    const request = requestTo("GET /tasks/{id}/history", { params: { id: task.id } });
+    const reply = phone.workspace.send(request);
+    await network.settle(rewritten((_, value) => (value === "assigned" ? "added_later" : value)));
+
+    expect((await reply).data.events.map((event) => event.kind)).toEqual(["completed"]);
+  });
+
+  test("an answer that cannot be read asks for an update, and loses nothing", async () => {
+    const { world, phone, network, ana, task } = await startScene();
+    const withOtherPoints = rewritten((key, value) => (key === "points" ? { value } : value));
+    await world.assign(ana, { title: "Room 102" });
+
+    const pulled = phone.pull();
+    await network.settle(withOtherPoints);
+    await phone.complete(task, "Done");
+    await network.settle(withOtherPoints);
+
+    expect((await pulled).message).toMatch(/^The app needs updating/);
+    expect(phone.session.http.connection.getState()).toMatchObject({
+      isOffline: false,
+      obstacle: null,
+    });
+    expect(phone.actions).toMatchObject([{ note: "Done", lastError: "needsUpdate" }]);
+    expect(phone.shows.task(task).status).toBe("completed");
+  });
+});

@@ -2,10 +2,13 @@ import { build } from "esbuild";
 
 import { dependencies } from "../package.json";
 
-// Bundles the command into one file. What the package depends on holds native code or
+// Bundles the command and its database's thread. What the package depends on holds native code or
 // WebAssembly that it finds beside itself, so it stays outside.
 await build({
-  entryPoints: ["apps/backend/cli.ts"],
+  entryPoints: {
+    cli: "apps/backend/cli.ts",
+    startThread: "apps/backend/infra/database/insideThread.ts",
+  },
   outdir: "dist/backend",
   bundle: true,
   platform: "node",

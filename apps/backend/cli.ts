@@ -9,19 +9,20 @@ import { restore } from "./infra/backup/restore";
 import { runCommand } from "./infra/command";
 import { stampOf } from "./infra/files";
 import { OperatorError } from "./infra/operatorError";
+import { DEFAULT_SETTINGS_FILE, withSettingsFile } from "./infra/settingsFile";
 import { serve } from "./serve";
-import { readSettings, type Settings } from "./settings";
+import { placeOfData, readSettings, type Settings } from "./settings";
 
 const HELP = `Usage: shiftpoints [command]
 
 Commands:
   serve                   Serve the API and the web app (the default)
   backup [FILE]           Write the database to a file of SQL, also while it is served
-                          (by default under DATA_DIR/backups)
+                          (by default under DATA_DIR/backups). A name ending in .gz compresses
   restore FILE [--force]  Load a backup. --force sets an existing database aside first
   --help, --version
 
-Settings, from the environment:
+Settings, from the environment or else from the file SETTINGS_FILE (${DEFAULT_SETTINGS_FILE}):
   PORT          3000
   HOST          127.0.0.1
   DATA_DIR      ./data    The embedded database, its backups and unsent mail
@@ -33,7 +34,7 @@ Settings, from the environment:
 
 async function backUpCommand(settings: Settings, named?: string) {
   const file = resolve(
-    named ?? join(backupFolder(settings.dataDir), `manual-${stampOf(Date.now())}.sql`),
+    named ?? join(backupFolder(settings.dataDir), `manual-${stampOf(Date.now())}.sql.gz`),
   );
   await backUp(file, settings);
   console.log(`Backed up to ${file}`);
@@ -41,7 +42,8 @@ async function backUpCommand(settings: Settings, named?: string) {
 
 async function restoreCommand(settings: Settings, file: string, force: boolean) {
   const setAside = await restore(resolve(file), settings, { force });
-  console.log(`Restored ${file}${setAside ? `. The earlier data is kept as ${setAside}` : ""}`);
+  const kept = setAside ? `. The earlier data is kept as ${setAside}` : "";
+  console.log(`Restored ${file} into ${placeOfData(settings)}${kept}`);
 }
 
 await runCommand(async () => {
@@ -57,7 +59,7 @@ await runCommand(async () => {
   if (values.version) return console.log(version);
 
   const [command = "serve", file, ...extra] = positionals;
-  const settings = readSettings(process.env);
+  const settings = readSettings(withSettingsFile(process.env));
   if (extra.length === 0) {
     if (command === "restore" && file) return restoreCommand(settings, file, values.force);
     if (command === "backup" && !values.force) return backUpCommand(settings, file);

@@ -30,7 +30,7 @@ const environment = z.object({
   HOST: z
     .union([z.ipv6(), z.hostname()], "must be a host name or an IP address, such as 127.0.0.1")
     .default("127.0.0.1"),
-  DATA_DIR: z.string().default("data"),
+  DATA_DIR: z.string().optional(),
   DATABASE_URL: urlWith(
     /^postgres(ql)?:\/\//,
     "must look like postgres://user:password@host:5432/database",
@@ -72,12 +72,21 @@ export function readSettings(variables: Record<string, string | undefined>) {
   return {
     port: data.PORT,
     host: data.HOST,
-    dataDir: resolve(data.DATA_DIR),
+    dataDir: resolve(data.DATA_DIR ?? "data"),
     databaseUrl: data.DATABASE_URL,
+    /** False where the database is ./data only because nothing was set. */
+    namesDatabase: Boolean(data.DATA_DIR ?? data.DATABASE_URL),
     publicUrl: data.PUBLIC_URL,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM ?? `Shiftpoints <no-reply@${publicHost}>`,
     dailyLimits: { signUps: data.DAILY_SIGN_UPS, newCompanies: data.DAILY_NEW_COMPANIES },
     logLevel: data.LOG_LEVEL,
   };
+}
+
+/** Where the data is, in words that are safe to print. */
+export function placeOfData({ databaseUrl, dataDir }: Settings) {
+  if (!databaseUrl) return dataDir;
+  const { host, pathname } = new URL(databaseUrl);
+  return `PostgreSQL at ${host}${pathname}`;
 }

@@ -1,6 +1,7 @@
 import { execFileSync } from "node:child_process";
 import { readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { gunzipSync, gzipSync } from "node:zlib";
 
 import { tempFolder } from "@shiftpoints/backend/infra/test/tempFolder";
 import { runSql } from "@shiftpoints/backend/test/postgres";
@@ -47,7 +48,7 @@ test.for(DATABASES)(
   },
 );
 
-test("a backup of a stopped server goes to the data folder, and psql loads it as it is", async () => {
+test("a backup of a stopped server goes to the data folder, and psql loads it unzipped", async () => {
   const { env } = await onEmbedded();
   const { server, company, file, seen } = await serveAndBackUp(env);
   expect(await runCommand(["backup", file], { env })).toMatchObject(refusedWith("already exists"));
@@ -58,7 +59,8 @@ test("a backup of a stopped server goes to the data folder, and psql loads it as
   expect(saved).toContain(join(env.DATA_DIR, "backups", "manual-20270106T"));
 
   const target = await onPostgres();
-  execFileSync("psql", ["-X", "-v", "ON_ERROR_STOP=1", "-f", saved, target.env.DATABASE_URL]);
+  const input = gunzipSync(readFileSync(saved));
+  execFileSync("psql", ["-X", "-v", "ON_ERROR_STOP=1", target.env.DATABASE_URL], { input });
   expect(await whatTheySee(await serveCommand(target), company)).toEqual(seen);
 });
 
@@ -86,6 +88,7 @@ test.for(DATABASES)(
     for (const [content, message] of [
       [sql.slice(0, sql.indexOf('INSERT INTO public."tasks"')), "is cut short"],
       [sql.replace('INSERT INTO public."tasks"', "INSERT INTO nowhere"), "does not load"],
+      [gzipSync(sql).subarray(0, -4), "is cut short"],
       ["DROP TABLE tasks;", "is not a Shiftpoints backup"],
       ["", "is not a Shiftpoints backup"],
     ]) {

@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { fileURLToPath } from "node:url";
 
 import { START } from "@shiftpoints/backend/test/testBackend";
-import { onTestFinished } from "vitest";
+import { expect, onTestFinished } from "vitest";
 
 import { apiAt } from "../setup/api";
 
@@ -20,7 +20,7 @@ type Options = {
 };
 
 /** Starts the built command as a process of its own, killed when the test ends. */
-function spawnCommand(args: string[], { env, now = START, program = BUILT, cwd }: Options) {
+export function spawnCommand(args: string[], { env, now = START, program = BUILT, cwd }: Options) {
   const offsetMs = Date.parse(now) - Date.now();
   const shiftClock = `const real = Date.now; Date.now = () => real() + ${offsetMs};`;
   const child = spawn(program, args, {
@@ -29,6 +29,8 @@ function spawnCommand(args: string[], { env, now = START, program = BUILT, cwd }
       PATH: process.env.PATH,
       TZ: "UTC",
       PORT: "0",
+      // Not the settings of a server that is installed on this machine.
+      SETTINGS_FILE: "/dev/null",
       NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(shiftClock)}`,
       ...env,
     },
@@ -49,6 +51,17 @@ function spawnCommand(args: string[], { env, now = START, program = BUILT, cwd }
 }
 
 export const runCommand = (args: string[], options: Options) => spawnCommand(args, options).ended;
+
+/** The command ends with status 1, having printed just this one line. */
+export async function expectRefusal(args, env, line) {
+  const { code, stdout, stderr } = await runCommand(args, { env });
+  expect({ code, stdout, lines: stderr.trimEnd().split("\n") }).toEqual({
+    code: 1,
+    stdout: "",
+    lines: [expect.stringContaining(line)],
+  });
+  return stderr;
+}
 
 /** The command, serving, with the tests' API shortcuts pointed at it. */
 export async function serveCommand(options: Options) {

@@ -7,19 +7,8 @@ import { freePort } from "@shiftpoints/backend/test/postgres";
 import { expect, test } from "vitest";
 
 import { version } from "../../package.json";
-import { runCommand, serveCommand } from "./command";
+import { expectRefusal, runCommand, serveCommand } from "./command";
 import { onEmbedded } from "./databases";
-
-/** The command ends with status 1, having printed just this one line. */
-async function expectRefusal(args, env, line) {
-  const { code, stdout, stderr } = await runCommand(args, { env });
-  expect({ code, stdout, lines: stderr.trimEnd().split("\n") }).toEqual({
-    code: 1,
-    stdout: "",
-    lines: [expect.stringContaining(line)],
-  });
-  return stderr;
-}
 
 test("--help and --version answer without touching anything", async () => {
   const options = { cwd: tempFolder(), env: { PORT: "not a port" } };
@@ -78,7 +67,7 @@ test("a first start says where things are, keeps its files private and stops cle
   ]);
 
   const names = [".", ...readdirSync(dataDir, { recursive: true })];
-  expect(names).toContain("backups/daily-2027-01-06.sql");
+  expect(names).toContain("backups/daily-2027-01-06.sql.gz");
   expect(names).toContainEqual(expect.stringMatching(/^mail\/.*\.txt$/));
   // Inside the database's own private folder, PostgreSQL chooses the modes.
   const ours = names.filter((name) => !name.startsWith("database/"));

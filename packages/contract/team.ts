@@ -6,6 +6,7 @@ import {
   count,
   flag,
   id,
+  instant,
   localDate,
   localTime,
   optionalDate,
@@ -55,7 +56,12 @@ export type Member = z.infer<typeof memberSchema>;
 
 export const teamQuery = z.object({ start: optionalDate });
 
-export const teamSchema = z.object({ start: localDate, members: z.array(memberSchema) });
+export const teamSchema = z.object({
+  start: localDate,
+  members: z.array(memberSchema),
+  /** Present while the server's daily backup fails, with the time of the last one that it made. */
+  backupsStopped: z.object({ lastAt: instant.nullable() }).optional(),
+});
 export type Team = z.infer<typeof teamSchema>;
 
 export const memberChangeRequest = body({ active: flag("Active"), role }).partial();

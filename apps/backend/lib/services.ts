@@ -1,5 +1,6 @@
 import type { Logger } from "pino";
 
+import type { BackupStatus } from "../infra/backup/dailyBackup";
 import type { Database } from "../infra/database/database";
 import type { Mailer } from "../infra/mail/mailer";
 import type { PushDelivery } from "../infra/push/pushDelivery";
@@ -9,6 +10,7 @@ export type Services = {
   database: Database;
   /** Epoch milliseconds. The only source of time. */
   clock: () => number;
+  backupStatus: () => Promise<BackupStatus>;
   mailer: Mailer;
   logger: Logger;
   publicUrl: () => string;

@@ -1,5 +1,5 @@
 import type { queryRoutes } from "@shiftpoints/contract";
-import { presentAt } from "@shiftpoints/rules";
+import { presentAt, toInstant } from "@shiftpoints/rules";
 
 import { readTeam } from "../feature/team/memberView";
 import { type ActiveMember, viewedMember } from "../lib/caller";
@@ -9,7 +9,11 @@ import { readProfile } from "./profileQuery";
 import { readStats } from "./statsQuery";
 import { readDay, readWeek } from "./weekQuery";
 
-export function queryHandlers({ database: { db }, clock }: Services): Handlers<typeof queryRoutes> {
+export function queryHandlers({
+  database: { db },
+  clock,
+  backupStatus,
+}: Services): Handlers<typeof queryRoutes> {
   const presentOf = (caller: ActiveMember) => presentAt(clock(), caller.zone);
 
   return {
@@ -27,9 +31,12 @@ export function queryHandlers({ database: { db }, clock }: Services): Handlers<t
       return readStats(db, member, query, presentOf(caller));
     },
 
-    "GET /team": ({ caller, query }) => {
+    "GET /team": async ({ caller, query }) => {
       const { today } = presentOf(caller);
-      return readTeam(db, caller.companyId, query.start ?? today, today);
+      const team = await readTeam(db, caller.companyId, query.start ?? today, today);
+      const { hasStopped, lastAt } = await backupStatus();
+      if (!hasStopped) return team;
+      return { ...team, backupsStopped: { lastAt: lastAt === null ? null : toInstant(lastAt) } };
     },
 
     "GET /me/profile": ({ caller }) => readProfile(db, caller, presentOf(caller)),

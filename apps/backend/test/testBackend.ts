@@ -63,6 +63,7 @@ export async function createTestBackend(options: Options = {}) {
   const { app, jobs, nightlyJobs } = createBackend({
     database,
     clock: clock.now,
+    backupStatus: async () => ({ lastAt: null, hasStopped: false }),
     mailer: options.mailer ?? { send: async (message) => void mail.push(message) },
     logger: pino(
       { level: "trace" },

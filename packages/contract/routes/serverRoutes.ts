@@ -6,9 +6,9 @@ import type { RouteTable } from "./route";
 
 export const serverRoutes = {
   "GET /health": {
-    summary: "Answers once the database does",
+    summary: "Answers while the database takes writes",
     who: "anyone",
-    answer: z.object({ status: z.string() }),
+    answer: z.object({ status: z.string(), lastBackupAgeSeconds: z.number().nullable() }),
   },
   "GET /server": {
     summary: "What this server lets a newcomer do",

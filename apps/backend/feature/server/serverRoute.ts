@@ -1,32 +1,31 @@
 import type { serverRoutes } from "@shiftpoints/contract";
-import { sql } from "drizzle-orm";
 
 import { version } from "../../../../package.json";
 import type { Handlers } from "../../lib/handlers";
 import { openApiDocument } from "../../lib/openApi";
 import { rateLimit } from "../../lib/rateLimit";
 import type { Services } from "../../lib/services";
+import { createWriteCheck } from "./writeCheck";
 
 const crashReports = rateLimit({ what: "crash reports", most: 10, minutes: 60 });
 
-export function serverHandlers({
-  database: { db },
-  clock,
-  logger,
-  dailyLimits,
-}: Services): Handlers<typeof serverRoutes> {
+export function serverHandlers(services: Services): Handlers<typeof serverRoutes> {
+  const { database, backupStatus, clock, logger, dailyLimits } = services;
+  const checkWrites = createWriteCheck(services);
   let document: object | undefined;
 
   return {
     "GET /health": async () => {
-      await db.execute(sql`select 1`);
-      return { status: "ok" };
+      await checkWrites();
+      const { lastAt } = await backupStatus();
+      const ageSeconds = lastAt && Math.max(0, Math.floor((clock() - lastAt) / 1000));
+      return { status: "ok", lastBackupAgeSeconds: ageSeconds };
     },
 
     "GET /server": async () => ({ takesNewCompanies: dailyLimits.newCompanies > 0 }),
 
     "POST /crashes": async ({ caller: { userId }, body }) => {
-      await crashReports.spend(db, userId, clock());
+      await crashReports.spend(database.db, userId, clock());
       logger.error({ userId, crash: body }, "The app crashed");
     },
 

@@ -1,33 +1,81 @@
 import { existsSync } from "node:fs";
-import { readdir, rm } from "node:fs/promises";
+import { readdir, rm, stat, utimes } from "node:fs/promises";
 import { join } from "node:path";
 
 import { dateAt, HOUR_MS } from "@shiftpoints/rules";
 
+import type { SqlSession } from "../database/sqlSession";
 import { makePrivateFolder, UNFINISHED_SUFFIX } from "../files";
 import { serverZone } from "../serverZone";
+import { requireRoomForBackup } from "./backupRoom";
 import { dumpTo } from "./dump";
-import type { SqlSession } from "./session";
 
 const DAYS_KEPT = 7;
 /** A backup's day begins at this hour of the server's zone, when few people are working. */
 const QUIET_HOUR = 3;
 
+/** Release 1.0.0 did not compress its backups. */
+const DAILY_NAME = /^daily-[\d-]+\.sql(\.gz)?$/;
+const BACKUP_NAME = /\.sql(\.gz)?$/;
+
+export type BackupStatus = {
+  /** When the newest backup in the data folder was written, in epoch milliseconds. */
+  lastAt: number | null;
+  /** The daily backup's latest try failed. */
+  hasStopped: boolean;
+};
+
 export const backupFolder = (dataDir: string) => join(dataDir, "backups");
+
+export async function newestBackupAt(dataDir: string) {
+  const folder = backupFolder(dataDir);
+  // A folder or file that cannot be read is no backup to count on.
+  const names = await readdir(folder).catch(() => []);
+  const files = await Promise.all(
+    names
+      .filter((name) => BACKUP_NAME.test(name))
+      .map((name) => stat(join(folder, name)).catch(() => null)),
+  );
+  const times = files.flatMap((file) => (file ? Math.round(file.mtimeMs) : []));
+  return times.length > 0 ? Math.max(...times) : null;
+}
 
 /** Makes today's backup if it is missing. Old ones go only once a new one is safely written. */
 export async function backUpIfDue(dataDir: string, session: SqlSession, now: number) {
   const folder = backupFolder(dataDir);
-  const today = `daily-${dateAt(now - QUIET_HOUR * HOUR_MS, serverZone())}.sql`;
+  const today = `daily-${dateAt(now - QUIET_HOUR * HOUR_MS, serverZone())}.sql.gz`;
   if (existsSync(join(folder, today))) return;
 
   await makePrivateFolder(folder);
-  await dumpTo(join(folder, today), session);
-
-  const earlier = (await readdir(folder)).filter((name) => name !== today).sort();
-  const surplus = earlier
-    .filter((name) => /^daily-[\d-]+\.sql$/.test(name))
-    .slice(0, 1 - DAYS_KEPT);
+  const earlier = (await readdir(folder)).sort();
   const abandoned = earlier.filter((n) => n.startsWith("daily-") && n.endsWith(UNFINISHED_SUFFIX));
-  for (const name of [...surplus, ...abandoned]) await rm(join(folder, name));
+  for (const name of abandoned) await rm(join(folder, name));
+
+  await requireRoomForBackup(dataDir, session);
+  await dumpTo(join(folder, today), session);
+  // Dated by the moment that it holds.
+  await utimes(join(folder, today), new Date(now), new Date(now));
+
+  const surplus = earlier.filter((name) => DAILY_NAME.test(name)).slice(0, 1 - DAYS_KEPT);
+  for (const name of surplus) await rm(join(folder, name));
+}
+
+/** The daily backup, which remembers whether it worked. */
+export function createDailyBackup(dataDir: string, session: SqlSession) {
+  let hasStopped = false;
+  return {
+    async runIfDue(now: number) {
+      try {
+        await backUpIfDue(dataDir, session, now);
+        hasStopped = false;
+      } catch (error) {
+        hasStopped = true;
+        throw error;
+      }
+    },
+    status: async (): Promise<BackupStatus> => ({
+      lastAt: await newestBackupAt(dataDir),
+      hasStopped,
+    }),
+  };
 }

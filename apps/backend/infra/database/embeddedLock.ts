@@ -1,4 +1,4 @@
-import { closeSync, ftruncateSync, openSync, readFileSync, writeSync } from "node:fs";
+import { closeSync, fstatSync, ftruncateSync, openSync, readFileSync, writeSync } from "node:fs";
 import { join } from "node:path";
 
 import { tryLock } from "fs-native-extensions";
@@ -21,6 +21,14 @@ export async function lockDataFolder(dataDir: string) {
     throw new FolderInUseError(
       `The data folder ${dataDir} is in use by process ${readFileSync(file, "utf8")}. ` +
         "Stop that one first, or set another DATA_DIR.",
+    );
+  }
+  const { uid } = fstatSync(descriptor);
+  if (process.getuid?.() === 0 && uid !== 0) {
+    closeSync(descriptor);
+    throw new OperatorError(
+      `The data folder ${dataDir} is used by user ${uid}, who could not open files made by root. ` +
+        `Run this as that user: sudo -u '#${uid}' shiftpoints …`,
     );
   }
   ftruncateSync(descriptor);

@@ -9,6 +9,7 @@ test("with nothing set, the server stays on this machine", () => {
     port: 3000,
     host: "127.0.0.1",
     dataDir: resolve("data"),
+    namesDatabase: false,
     mailFrom: "Shiftpoints <no-reply@localhost>",
     dailyLimits: { signUps: 1000, newCompanies: 100 },
     logLevel: "info",

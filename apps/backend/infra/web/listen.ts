@@ -10,6 +10,8 @@ import { OperatorError, reasonOf } from "../operatorError";
 const GRACE_MS = 5000;
 /** Longer than the idle time of common proxies, which otherwise reuse a connection as it closes. */
 const KEEP_ALIVE_MS = 125_000;
+/** Connections that may wait to be accepted. Node's 511 overflows when a shift's phones all open. */
+const BACKLOG = 4096;
 
 /** A request that has not arrived whole by now is dropped. The app has given up on it too. */
 const ARRIVAL_MS = 15_000;
@@ -36,7 +38,7 @@ function explain(error: unknown, host: string, port: number) {
 
 export async function listen(handler: Handler, host: string, port: number) {
   const server = createServer(TIMEOUTS, getRequestListener(handler));
-  await once(server.listen(port, host), "listening").catch((error) => {
+  await once(server.listen({ port, host, backlog: BACKLOG }), "listening").catch((error) => {
     throw explain(error, host, port);
   });
   const address = server.address();

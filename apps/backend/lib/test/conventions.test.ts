@@ -51,7 +51,10 @@ test("only a large answer is compressed, and only when asked", async () => {
   expect(JSON.parse(gunzipSync(packed.body))).toEqual(plain.body);
   expect(packed.headers.get("etag")).toBe(plain.headers.get("etag"));
   expect((await ask("GET /openapi.json", "gzip;q=0")).body).toEqual(plain.body);
-  expect((await ask("GET /health", "gzip")).body).toEqual({ status: "ok" });
+  expect((await ask("GET /health", "gzip")).body).toEqual({
+    status: "ok",
+    lastBackupAgeSeconds: null,
+  });
 });
 
 test("a missing body is an empty object, and the content type does not matter", async () => {

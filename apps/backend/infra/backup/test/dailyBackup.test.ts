@@ -1,5 +1,6 @@
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { gunzipSync } from "node:zlib";
 
 import { PGlite } from "@electric-sql/pglite";
 import { DAY_MS, HOUR_MS } from "@shiftpoints/rules";
@@ -8,14 +9,14 @@ import { afterAll, expect, test } from "vitest";
 import { MIGRATIONS_DIR } from "../../../paths";
 import { connectPglite } from "../../database/connect";
 import { tempFolder } from "../../test/tempFolder";
-import { backUpIfDue, backupFolder } from "../dailyBackup";
-import { embeddedSession } from "../session";
+import { backUpIfDue, backupFolder, createDailyBackup } from "../dailyBackup";
 
 const pglite = new PGlite();
-afterAll((await connectPglite(pglite, MIGRATIONS_DIR)).close);
-const session = embeddedSession(pglite);
+const { session, close } = await connectPglite(pglite, MIGRATIONS_DIR);
+afterAll(close);
 const noon = new Date(2027, 0, 6, 12).getTime();
-const daily = (...days) => days.map((day) => `daily-2027-01-${String(day).padStart(2, "0")}.sql`);
+const daily = (...days) =>
+  days.map((day) => `daily-2027-01-${String(day).padStart(2, "0")}.sql.gz`);
 
 test("one backup a day, the next at 03:00 of the server's zone", async () => {
   const dataDir = tempFolder();
@@ -24,13 +25,18 @@ test("one backup a day, the next at 03:00 of the server's zone", async () => {
   await backUpIfDue(dataDir, session, noon + 15 * HOUR_MS);
 
   expect(readdirSync(backupFolder(dataDir))).toEqual(daily(6, 7));
-  expect(readFileSync(join(backupFolder(dataDir), ...daily(6)), "utf8")).toContain('TABLE "tasks"');
+  const packed = readFileSync(join(backupFolder(dataDir), ...daily(6)));
+  expect(String(gunzipSync(packed))).toContain('TABLE "tasks"');
 });
 
 test("a week is kept; a person's own backups stay and a killed one is cleared", async () => {
   const dataDir = tempFolder();
   mkdirSync(backupFolder(dataDir));
-  for (const name of ["manual-1.sql", "daily-2027-01-05.sql.1.unfinished"]) {
+  for (const name of [
+    "manual-1.sql",
+    "daily-2027-01-04.sql",
+    "daily-2027-01-05.sql.1.unfinished",
+  ]) {
     writeFileSync(join(backupFolder(dataDir), name), "");
   }
   for (let day = 0; day < 10; day++) await backUpIfDue(dataDir, session, noon + day * DAY_MS);
@@ -52,4 +58,20 @@ test("a backup that fails leaves no file and costs no earlier one", async () => 
   await expect(backUpIfDue(dataDir, failingLate, noon + 7 * DAY_MS)).rejects.toThrow("division");
   expect(readdirSync(backupFolder(dataDir))).toEqual(daily(6, 7, 8, 9, 10, 11, 12));
   expect(await session.run("SELECT name FROM pg_cursors")).toEqual([]);
+});
+
+test("backups count as stopped from a failed try until the next that works", async () => {
+  let failure: Error | undefined;
+  const run = (sql) => (failure ? Promise.reject(failure) : session.run(sql));
+  const backup = createDailyBackup(tempFolder(), { ...session, run });
+  expect(await backup.status()).toEqual({ lastAt: null, hasStopped: false });
+  await backup.runIfDue(noon);
+
+  failure = new Error("no room");
+  await expect(backup.runIfDue(noon + DAY_MS)).rejects.toThrow(failure);
+  expect(await backup.status()).toEqual({ lastAt: noon, hasStopped: true });
+
+  failure = undefined;
+  await backup.runIfDue(noon + 25 * HOUR_MS);
+  expect(await backup.status()).toEqual({ lastAt: noon + 25 * HOUR_MS, hasStopped: false });
 });

@@ -1,8 +1,9 @@
 import { join } from "node:path";
 
 import { PGlite } from "@electric-sql/pglite";
+import { readMigrationFiles } from "drizzle-orm/migrator";
 import fc from "fast-check";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 
 import { seedDemo } from "../../../demo/seedDemo";
 import { MIGRATIONS_DIR } from "../../../paths";
@@ -10,7 +11,8 @@ import { connectPglite } from "../../database/connect";
 import { tempFolder } from "../../test/tempFolder";
 import { dumpTo } from "../dump";
 import { readStatements } from "../format";
-import { embeddedSession } from "../session";
+
+vi.mock("drizzle-orm/migrator", { spy: true });
 
 function emptyDatabase() {
   const pglite = new PGlite();
@@ -18,11 +20,13 @@ function emptyDatabase() {
   return pglite;
 }
 
+const FOREIGN_KEYS = `(SELECT conname, pg_get_constraintdef(oid) FROM pg_constraint WHERE contype = 'f')`;
+
 async function everyRow(pglite) {
   const { rows: tables } = await pglite.query(`
     SELECT schemaname || '.' || tablename AS name FROM pg_tables
     WHERE schemaname IN ('public', 'drizzle') ORDER BY 1`);
-  const sources = [...tables.map(({ name }) => name), "pg_sequences"];
+  const sources = [...tables.map(({ name }) => name), "pg_sequences", FOREIGN_KEYS];
   const results = await pglite.exec(
     sources.map((name) => `SELECT t::text FROM ${name} t ORDER BY 1`).join(";"),
   );
@@ -53,7 +57,8 @@ const anyText = fc.oneof(
 test("every row and counter comes back as it was at one moment, whatever text it holds", async () => {
   const source = emptyDatabase();
   const demo = { now: Date.parse("2027-01-06T12:00:00Z"), timeZone: "UTC", days: 20 };
-  await seedDemo(await connectPglite(source, MIGRATIONS_DIR), demo);
+  const { session, ...database } = await connectPglite(source, MIGRATIONS_DIR);
+  await seedDemo(database, demo);
   const { rows: tasks } = await source.query("SELECT id FROM tasks");
   expect(tasks.length).toBeGreaterThan(200);
   const texts = fc.sample(anyText, { seed: 7, numRuns: tasks.length });
@@ -64,9 +69,8 @@ test("every row and counter comes back as it was at one moment, whatever text it
     ]);
   }
 
-  const file = join(tempFolder(), "backup.sql");
+  const file = join(tempFolder(), "backup.sql.gz");
   const before = await everyRow(source);
-  const session = embeddedSession(source);
   // Work goes on while the file is written, and none of it gets in.
   const busy = (sql) =>
     source.exec("UPDATE memberships SET revision = revision + 1").then(() => session.run(sql));
@@ -79,11 +83,36 @@ test("every row and counter comes back as it was at one moment, whatever text it
 
 test("a database from a newer release is refused rather than saved in part", async () => {
   const source = emptyDatabase();
-  await connectPglite(source, MIGRATIONS_DIR);
+  const { session } = await connectPglite(source, MIGRATIONS_DIR);
   await source.exec(
     "INSERT INTO drizzle.__drizzle_migrations (hash, created_at) VALUES ('', 9e15)",
   );
 
-  const dump = dumpTo(join(tempFolder(), "backup.sql"), embeddedSession(source));
+  const dump = dumpTo(join(tempFolder(), "backup.sql"), session);
   await expect(dump).rejects.toThrow("newer release");
+});
+
+test("a later migration's tables are covered unasked, with their own rows and a circle of keys", async () => {
+  const later = [
+    "CREATE TABLE hens (id serial PRIMARY KEY, egg int, mother int REFERENCES hens, photo bytea)",
+    'CREATE TABLE "eggs" (id int GENERATED ALWAYS AS IDENTITY PRIMARY KEY, hen int REFERENCES hens)',
+    "ALTER TABLE hens ADD FOREIGN KEY (egg) REFERENCES eggs",
+    "INSERT INTO eggs DEFAULT VALUES",
+  ];
+  const source = emptyDatabase();
+  const { session } = await connectPglite(source, MIGRATIONS_DIR);
+  await source.exec(`${later.join(";")};
+    INSERT INTO drizzle.__drizzle_migrations (hash, created_at) VALUES ('', 9e15);
+    INSERT INTO hens (egg, mother, photo) SELECT 1, 9, '\\x00ff' FROM generate_series(1, 9);
+    UPDATE eggs SET hen = 9`);
+  const released = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIR });
+  readMigrationFiles.mockReturnValueOnce([...released, { folderMillis: 9e15, sql: later }]);
+
+  const file = join(tempFolder(), "backup.sql");
+  await dumpTo(file, session);
+  const copy = emptyDatabase();
+  for await (const statement of readStatements(file)) await copy.exec(statement);
+
+  expect(await everyRow(copy)).toEqual(await everyRow(source));
+  await expect(copy.exec("UPDATE eggs SET hen = 10")).rejects.toThrow("foreign key");
 });

@@ -1,16 +1,21 @@
 import { PGlite } from "@electric-sql/pglite";
 import { sql } from "drizzle-orm";
+import { integer, pgTable } from "drizzle-orm/pg-core";
 import { expect, test } from "vitest";
 
 import { MIGRATIONS_DIR } from "../../../paths";
 import { connectPglite } from "../connect";
-import { isUnreachable } from "../database";
+import { isUnreachable, prepared } from "../database";
 
 const pglite = new PGlite();
 const { db, transaction, close } = await connectPglite(pglite, MIGRATIONS_DIR);
 await pglite.exec("create table numbers (n int primary key)");
 
-const insert = (session, n: number) => session.execute(sql`insert into numbers values (${n})`);
+const numbers = pgTable("numbers", { n: integer() });
+const insertNumber = prepared("insertNumber", (on, slot) =>
+  on.insert(numbers).values({ n: slot("n") }),
+);
+const insert = (on, n: number) => insertNumber(on, { n });
 const stored = async () =>
   (await pglite.query("select n from numbers order by n")).rows.map(({ n }) => n);
 
@@ -24,7 +29,7 @@ test("a statement is prepared once, and works again after it failed", async () =
 
   expect(await stored()).toEqual([1, 2]);
   const { rows } = await pglite.query("select statement from pg_prepared_statements");
-  expect(rows).toEqual([{ statement: "insert into numbers values ($1)" }]);
+  expect(rows).toEqual([{ statement: 'insert into "numbers" ("n") values ($1)' }]);
 });
 
 test("a statement sent during another's transaction is not rolled back with it", async () => {
@@ -33,7 +38,7 @@ test("a statement sent during another's transaction is not rolled back with it",
 
   const failing = transaction(async (tx) => {
     await insert(tx, 1);
-    outside = insert(db, 2).execute();
+    outside = insert(db, 2);
     await insert(tx, 3);
     await insert(tx, 3);
   });
@@ -41,6 +46,20 @@ test("a statement sent during another's transaction is not rolled back with it",
   await expect(failing).rejects.toThrow();
   await outside;
   expect(await stored()).toEqual([2]);
+});
+
+test("statements and transactions sent all at once each get their own answer", async () => {
+  await pglite.exec("delete from numbers");
+  const divide = async (on, n) => (await on.execute(sql`select 60 / ${n % 4}::int as n`)).rows[0].n;
+  const keepUnlessFailing = (n) => transaction((tx) => insert(tx, n).then(() => divide(tx, n)));
+  const all = Array.from({ length: 60 }, (_, n) => n);
+
+  const answers = await Promise.all(
+    all.map((n) => (n % 3 ? divide(db, n) : keepUnlessFailing(n)).catch(({ cause }) => cause.code)),
+  );
+
+  expect(answers).toEqual(all.map((n) => (n % 4 ? 60 / (n % 4) : "22012")));
+  expect(await stored()).toEqual(all.filter((n) => n % 3 === 0 && n % 4));
 });
 
 test("once closed, it is unreachable", async () => {

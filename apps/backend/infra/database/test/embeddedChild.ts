@@ -16,7 +16,9 @@ function hang() {
 async function fillDisk() {
   const pglite = await openEmbedded(dataDir);
   await pglite.exec("CREATE TABLE note AS SELECT 7 AS n");
-  fs.writeSync = () => {
+  const write = fs.writeSync;
+  fs.writeSync = (descriptor, ...rest) => {
+    if (descriptor === 2) return write(descriptor, ...rest);
     throw Object.assign(new Error("No space left on device"), { code: "ENOSPC" });
   };
   syncBuiltinESMExports();

@@ -19,6 +19,7 @@ import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { Heading, Text } from "../common/Text";
 import { RefreshScreen } from "../refresh/RefreshScreen";
+import { BackupsStopped } from "./BackupsStopped";
 import { InviteSheet } from "./InviteSheet";
 import { MemberRow } from "./MemberRow";
 
@@ -90,6 +91,7 @@ export function TeamScreen() {
         />
       }
     >
+      <BackupsStopped stopped={live.data?.backupsStopped} />
       {members.length === 1 && <Text tone="muted">{t("team.alone")}</Text>}
       <View className="mt-1">
         <Heading>{company.name}</Heading>

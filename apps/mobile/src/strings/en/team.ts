@@ -11,6 +11,13 @@ export const team = {
   alone: "Nobody else has joined yet. Make an invite code and pass it to your team.",
   assign: "Assign task",
 
+  backups: {
+    stopped:
+      "Backups have stopped. The last one was made on {{date}}. Tell whoever runs your Shiftpoints server.",
+    neverMade:
+      "Backups are failing, and there is none yet. Tell whoever runs your Shiftpoints server.",
+  },
+
   invite: {
     create: "New invite code",
     title: "Invite code",

@@ -1,0 +1,47 @@
+import { readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+
+import { PGlite } from "@electric-sql/pglite";
+import { expect, onTestFinished, test, vi } from "vitest";
+
+import { MIGRATIONS_DIR } from "../../../paths";
+import { connectPglite } from "../../database/connect";
+import { tempFolder } from "../../test/tempFolder";
+import { answerBackupRequests, requestBackup } from "../backupRequests";
+
+async function failingServer() {
+  const dataDir = tempFolder();
+  const run = vi.fn(() => Promise.reject(new Error("no space left")));
+  onTestFinished((await answerBackupRequests(dataDir, { run })).close);
+  return { dataDir, run };
+}
+
+test("it listens on loopback and does nothing without the key", async () => {
+  const { dataDir, run } = await failingServer();
+  const { url } = JSON.parse(readFileSync(join(dataDir, "backup-port.json"), "utf8"));
+  expect(new URL(url).hostname).toBe("127.0.0.1");
+  for (const headers of [{}, { Authorization: "Bearer guess" }]) {
+    expect((await fetch(url, { method: "POST", headers })).status).toBe(401);
+  }
+  expect(run).not.toHaveBeenCalled();
+});
+
+test("the server's failure reaches the command, which writes no file", async () => {
+  const { dataDir } = await failingServer();
+  const target = tempFolder();
+  await expect(requestBackup(join(target, "a.sql"), dataDir)).rejects.toThrow("no space left");
+  expect(readdirSync(target)).toEqual([]);
+});
+
+test("a failure part of the way through leaves no file either", async () => {
+  const dataDir = tempFolder();
+  const { session, close } = await connectPglite(new PGlite(), MIGRATIONS_DIR);
+  onTestFinished(close);
+  const run = (sql) => session.run(sql.includes("FROM public.pushes_id_seq") ? "SELECT 1/0" : sql);
+  onTestFinished((await answerBackupRequests(dataDir, { ...session, run })).close);
+
+  const target = tempFolder();
+  await expect(requestBackup(join(target, "a.sql.gz"), dataDir)).rejects.toThrow("gave no backup");
+  expect(readdirSync(target)).toEqual([]);
+  expect(await session.run("SELECT name FROM pg_cursors")).toEqual([]);
+});

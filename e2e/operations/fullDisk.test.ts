@@ -1,0 +1,115 @@
+import { readdirSync } from "node:fs";
+import { join } from "node:path";
+
+import { openEmbedded } from "@shiftpoints/backend/infra/database/embedded";
+import { tempFolder } from "@shiftpoints/backend/infra/test/tempFolder";
+import { expect, test } from "vitest";
+
+import { copyEmptyDatabase } from "../setup/dataFolder";
+import { expectRefusal, runCommand, serveCommand } from "./command";
+import { smallDisk } from "./smallDisk";
+
+const BACKUP = join(import.meta.dirname, "fixtures/1.0.0/backup.sql");
+const isFull = (folder) => `The disk that holds ${folder} is full. Make room`;
+
+async function serveOnSmallDisk(context) {
+  const disk = smallDisk(120, context);
+  const env = { DATA_DIR: disk.folder };
+  await copyEmptyDatabase(disk.folder);
+  const server = await serveCommand({ env });
+  const manager = await server.createCompany();
+  const health = (on = server) => on.call(null, "GET /health");
+  await expect.poll(async () => (await health()).body.lastBackupAgeSeconds).not.toBeNull();
+  return { disk, env, server, manager, health };
+}
+
+test("a first start or a restore without room says so, ends and leaves no draft", async (context) => {
+  const env = { DATA_DIR: smallDisk(20, context).folder };
+  await expectRefusal([], env, isFull(env.DATA_DIR));
+  await expectRefusal(["restore", BACKUP], env, isFull(env.DATA_DIR));
+  expect(readdirSync(env.DATA_DIR)).toEqual(["lock"]);
+});
+
+test("while the disk is full /health fails as writes do, and both recover with room", async (context) => {
+  const { disk, server, manager, health } = await serveOnSmallDisk(context);
+
+  disk.fill();
+  const assign = () => server.call(manager, "POST /tasks", server.taskFor(manager, manager));
+  expect((await assign()).status).toBe(503);
+  await expect.poll(async () => (await health()).status).toBe(503);
+  expect((await server.call(manager, "GET /week")).status).toBe(200);
+
+  disk.makeRoom();
+  expect((await health()).status).toBe(200);
+  expect((await assign()).status).toBe(201);
+});
+
+test("when the log cannot grow the server ends; a start refuses until there is room", async (context) => {
+  const { disk, env, server: first, manager } = await serveOnSmallDisk(context);
+  const task = await first.assign(manager, manager);
+  await first.kill("SIGTERM");
+  await fillLogFile(env.DATA_DIR);
+
+  const server = await serveCommand({ env });
+  disk.fill();
+  let answered = task;
+  for (let n = 0; server.child.exitCode === null; n++) {
+    const change = { title: `Room ${n}` };
+    const answer = await server.call(manager, `PATCH /tasks/${task.id}`, change).catch(() => null);
+    if (answer?.status === 200) answered = answer.body;
+    await server.call(null, "GET /health").catch(() => null);
+  }
+  const { code, stderr } = await server.ended;
+  expect([code, stderr]).toEqual([1, expect.stringContaining(isFull(env.DATA_DIR))]);
+
+  disk.fill();
+  expect(await expectRefusal([], env, isFull(env.DATA_DIR))).not.toContain("restore");
+
+  disk.makeRoom();
+  const restarted = await serveCommand({ env });
+  expect((await restarted.ok(manager, "GET /days/2027-01-06")).tasks).toMatchObject([
+    { id: task.id, title: answered.title },
+  ]);
+});
+
+/** Brings the log to within 20 KB of the end of its file, as 16 MB of work would. */
+async function fillLogFile(dataDir) {
+  const pglite = await openEmbedded(dataDir);
+  const left = "16777216 - (pg_current_wal_insert_lsn() - '0/0') % 16777216";
+  const write = (bytes) =>
+    pglite.exec(`SELECT pg_logical_emit_message(true, '', repeat('x', (${bytes})::int))`);
+  // Twice, since the log adds headers of its own to a long record.
+  await write(`(${left}) * 0.98`);
+  await write(`${left} - 20000`);
+  await pglite.close();
+}
+
+test("without room for the daily backup, work goes on and managers are told", async (context) => {
+  const { disk, env, server, manager, health } = await serveOnSmallDisk(context);
+  expect(await server.ok(manager, "GET /team")).not.toHaveProperty("backupsStopped");
+  await server.kill("SIGTERM");
+
+  disk.fill(20);
+  const later = await serveCommand({ env, now: "2027-01-08T10:00:00Z" });
+  await expect
+    .poll(async () => (await later.ok(manager, "GET /team")).backupsStopped)
+    .toEqual({ lastAt: expect.stringContaining("2027-01-06T09:0") });
+  expect(later.output.stdout).toContain("has no room for a backup");
+  const { body } = await health(later);
+  expect(Math.round(body.lastBackupAgeSeconds / 3600)).toBe(49);
+  await later.assign(manager, manager, { date: "2027-01-08" });
+
+  const target = tempFolder();
+  await expectRefusal(["backup", join(target, "a.sql")], env, "has no room for a backup");
+  expect(readdirSync(target)).toEqual([]);
+});
+
+test("a backup to a disk without room fails with one line and keeps no file", async (context) => {
+  const { env } = await serveOnSmallDisk(context);
+  const target = smallDisk(1, context);
+  target.fill();
+
+  await expectRefusal(["backup", join(target.folder, "a.sql.gz")], env, "no space left");
+  expect(readdirSync(target.folder)).toEqual(["filler"]);
+  expect(await runCommand(["backup"], { env })).toMatchObject({ code: 0 });
+});

@@ -1,5 +1,5 @@
 #!/bin/sh
-# The tests need Chromium and PostgreSQL. Installs Debian's packages where it may, and otherwise
+# The tests need Chromium, PostgreSQL, PgBouncer and OpenSSL. Installs Debian's packages where it may, and otherwise
 # says what is missing. It looks where the tests do.
 set -eu
 
@@ -18,6 +18,8 @@ has_postgresql() {
 missing() {
   has_chromium || printf ' chromium'
   has_postgresql || printf ' postgresql'
+  has pgbouncer || [ -x /usr/sbin/pgbouncer ] || printf ' pgbouncer'
+  has openssl || printf ' openssl'
 }
 
 as_root() {
@@ -32,6 +34,6 @@ fi
 
 if [ -n "$(missing)" ]; then
   echo "The tests need:$(missing). On Debian: sudo apt-get install$(missing)" >&2
-  echo "Elsewhere, put initdb and psql (PostgreSQL 15+) on PATH and name the browser in CHROMIUM_PATH." >&2
+  echo "Elsewhere, put initdb and psql (PostgreSQL 15+), pgbouncer and openssl on PATH and name the browser in CHROMIUM_PATH." >&2
   exit 1
 fi

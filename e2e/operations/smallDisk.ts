@@ -1,5 +1,5 @@
 import { execFileSync, spawnSync } from "node:child_process";
-import { rmSync, statfsSync, writeFileSync } from "node:fs";
+import { rmSync, statfsSync } from "node:fs";
 import { join } from "node:path";
 
 import { tempFolder } from "@shiftpoints/backend/infra/test/tempFolder";
@@ -19,7 +19,9 @@ export function smallDisk(megabytes: number, { skip }: TestContext) {
     fill(leftMegabytes = 0) {
       rmSync(filler, { force: true });
       const { bavail, bsize } = statfsSync(folder);
-      writeFileSync(filler, Buffer.alloc(bavail * bsize - leftMegabytes * 2 ** 20));
+      // The server may take some of it meanwhile, and then this writes as much as fits.
+      const input = Buffer.alloc(bavail * bsize - leftMegabytes * 2 ** 20);
+      spawnSync("dd", [`of=${filler}`, "bs=1M"], { input });
     },
     makeRoom: () => rmSync(filler),
   };

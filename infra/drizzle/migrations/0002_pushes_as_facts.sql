@@ -1,5 +1,7 @@
-ALTER TYPE "public"."push_kind" ADD VALUE 'reopened';--> statement-breakpoint
-ALTER TYPE "public"."push_kind" ADD VALUE 'shiftChanged';--> statement-breakpoint
+ALTER TYPE "public"."push_kind" RENAME TO "earlier_push_kind";--> statement-breakpoint
+CREATE TYPE "public"."push_kind" AS ENUM('newTask', 'completion', 'weeklySummary', 'reopened', 'shiftChanged');--> statement-breakpoint
+ALTER TABLE "pushes" ALTER COLUMN "kind" TYPE "public"."push_kind" USING "kind"::text::"public"."push_kind";--> statement-breakpoint
+DROP TYPE "public"."earlier_push_kind";--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "last_collected_push" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "devices" ADD COLUMN "pushes_after" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "pushes" ADD COLUMN "task_ids" uuid[] DEFAULT '{}' NOT NULL;--> statement-breakpoint

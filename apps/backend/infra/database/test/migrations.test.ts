@@ -3,8 +3,17 @@ import { expect, test } from "vitest";
 
 import { MIGRATIONS_DIR } from "../../../paths";
 
+const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIR });
+
 test("each migration is dated after the one before, since an upgrade skips one that is not", () => {
-  const dates = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIR }).map((m) => m.folderMillis);
+  const dates = migrations.map(({ folderMillis }) => folderMillis);
 
   expect(dates).toEqual([...new Set(dates)].sort((a, b) => a - b));
+});
+
+// An upgrade and a restore are each one transaction, in which PostgreSQL refuses such a value.
+test("no migration adds a value to an enum; 0002 shows how to make the type afresh", () => {
+  const statements = migrations.flatMap(({ sql }) => sql);
+
+  expect(statements.filter((sql) => /ADD\s+VALUE/i.test(sql))).toEqual([]);
 });

@@ -1,8 +1,8 @@
-import { lastDateToSend } from "../../packages/pending-actions";
 import { addDays, DAY_MS, HOUR_MS, toInstant } from "@shiftpoints/rules";
 import { expect, test } from "vitest";
 
 import { noteToOffer } from "../../apps/mobile/src/data/queue/completeTask";
+import { lastDateToSend } from "../../packages/pending-actions";
 import { startScene } from "./rig/scene";
 
 const CHANGED = "Task changed by your manager.";
@@ -44,7 +44,8 @@ test("a task that was reopened because it looked missed is completed at her own 
 });
 
 test("a task that was moved to today is reverted, and one tap completes it today", async () => {
-  const { world, phone, edit, reconnect, completeAgain, stored, points } = await completedLastNight();
+  const { world, phone, edit, reconnect, completeAgain, stored, points } =
+    await completedLastNight();
   await edit({ date: world.today() });
   await reconnect();
   expect(phone.toastTexts[0]).toContain(`${CHANGED}\n“Room 101”\nIt was moved to Thu 7 Jan.`);
@@ -57,10 +58,13 @@ test("a task that was moved to today is reverted, and one tap completes it today
 });
 
 test("a rewritten task is not paid, and one tap completes it at her own time", async () => {
-  const { phone, completedAt, edit, reconnect, completeAgain, stored, points } = await completedLastNight();
+  const { phone, completedAt, edit, reconnect, completeAgain, stored, points } =
+    await completedLastNight();
   await edit({ title: "Clean the pool", description: "Both filters", points: 90 });
   await reconnect();
-  expect(phone.toastTexts[0]).toContain("Its title is now “Clean the pool”.\nIts description was changed.");
+  expect(phone.toastTexts[0]).toContain(
+    "Its title is now “Clean the pool”.\nIts description was changed.",
+  );
   expect(await points()).toBe(0);
   await completeAgain();
 
@@ -69,10 +73,14 @@ test("a rewritten task is not paid, and one tap completes it at her own time", a
 });
 
 test("a task that was moved to tomorrow can be completed again tomorrow, not before", async () => {
-  const { world, phone, network, edit, reconnect, completeAgain, points } = await completedLastNight();
+  const { world, phone, network, edit, reconnect, completeAgain, points } =
+    await completedLastNight();
   await edit({ date: addDays(world.today(), 1) });
   await reconnect();
-  expect(phone.shows.card(phone.actions[0])).toMatchObject({ headline: CHANGED, repeatOn: undefined });
+  expect(phone.shows.card(phone.actions[0])).toMatchObject({
+    headline: CHANGED,
+    repeatOn: undefined,
+  });
 
   await world.time.sleep(DAY_MS);
   await network.settle();
@@ -112,19 +120,22 @@ test("the note of a refused completion is in the task's field, and the refusal g
   expect(phone.actions).toMatchObject([{ note: "The tap still drips", refusal: null }]);
 });
 
-test.each([true, false])("changed points are told, with the true figure (online: %s)", async (isOnline) => {
-  const { world, phone, network, task, pointsOf, ana } = await startScene();
-  await world.ok(world.maria, `PATCH /tasks/${task.id}`, { points: 2 });
-  network.isOnline = isOnline;
-  expect(await phone.complete(task)).toMatchObject({ shownPoints: 20, shownBonus: 10 });
-  await phone.setOnline(true);
-  await network.settle();
+test.each([true, false])(
+  "changed points are told, with the true figure (online: %s)",
+  async (isOnline) => {
+    const { world, phone, network, task, pointsOf, ana } = await startScene();
+    await world.ok(world.maria, `PATCH /tasks/${task.id}`, { points: 2 });
+    network.isOnline = isOnline;
+    expect(await phone.complete(task)).toMatchObject({ shownPoints: 20, shownBonus: 10 });
+    await phone.setOnline(true);
+    await network.settle();
 
-  expect(phone.toastTexts).toEqual([
-    "You earned 2 points, not 20.\n“Room 101”\nYour manager changed its points.",
-  ]);
-  expect(await pointsOf(ana)).toBe(12);
-});
+    expect(phone.toastTexts).toEqual([
+      "You earned 2 points, not 20.\n“Room 101”\nYour manager changed its points.",
+    ]);
+    expect(await pointsOf(ana)).toBe(12);
+  },
+);
 
 test("a bonus that now waits is told, and no longer once it is earned", async () => {
   const { world, phone, network, task, ana } = await startScene();
@@ -152,7 +163,10 @@ test("a card about a waiting bonus follows the day", async () => {
   await world.ok(world.maria, `DELETE /tasks/${added.id}`);
   await phone.wake();
   await network.settle();
-  expect(phone.shows.card(phone.actions[0])).toMatchObject({ headline: "", isBonusEarnedSince: true });
+  expect(phone.shows.card(phone.actions[0])).toMatchObject({
+    headline: "",
+    isBonusEarnedSince: true,
+  });
 });
 
 test("a task that is added after she finished offline takes no bonus, and nothing is said", async () => {
@@ -202,7 +216,9 @@ test("Confirm at 00:00:05 offline is refused on the spot, and the note outlasts 
   const { world, phone, task } = await startScene({ now: "2027-01-06T23:59:50Z" });
   await phone.setOnline(false);
   await world.time.pass(15_000);
-  await expect(phone.complete(task, "Lamp broken")).rejects.toMatchObject({ refusal: { kind: "missed" } });
+  await expect(phone.complete(task, "Lamp broken")).rejects.toMatchObject({
+    refusal: { kind: "missed" },
+  });
   await phone.restart();
 
   expect([phone.actions, phone.shows.task(task).status]).toEqual([[], "missed"]);

@@ -13,6 +13,9 @@ test("no promise is broken in a quick set of random runs", async () => {
   expect(runs.filter((run) => run.fault)).toEqual([]);
   expect(runs.filter(({ counts }) => counts.taps > 0).length).toBeGreaterThan(30);
   expect(runs.filter(({ counts }) => counts.refusals > 0).length).toBeGreaterThan(5);
+  for (const drawn of ["overnight", "staleWrites", "corrections", "sentAgain"]) {
+    expect(runs.filter(({ counts }) => counts[drawn] > 0).length, drawn).toBeGreaterThan(0);
+  }
 });
 
 test("a seed gives the same run every time", async () => {
@@ -46,6 +49,30 @@ function handQueueOver({ disk }) {
   };
 }
 
+const forgetCorrection = (part: string) =>
+  breakQueue((queue) => ({
+    update: (id, change) =>
+      change.correction?.[part] ? queue.remove(id) : queue.update(id, change),
+  }));
+
+const leaveOutOfSeen = (field: string) => ({
+  world(world) {
+    const { serve } = world;
+    world.serve = (path, init) => {
+      if (!path.endsWith("/complete")) return serve(path, init);
+      const body = JSON.parse(init.body);
+      delete body.seen[field];
+      return serve(path, { ...init, body: JSON.stringify(body) });
+    };
+  },
+});
+
+function ignoreManagersScreen(world) {
+  const { call } = world;
+  world.call = (person, route, body) =>
+    call(person, route, body && { ...body, seenStatus: undefined, seenUpdatedAt: undefined });
+}
+
 const BREAKAGES = {
   "gives up after a failed try": [
     /^(Lost|Flicker)/,
@@ -76,9 +103,15 @@ const BREAKAGES = {
     { workspace: ({ answers }) => Object.assign(answers, { amend: async () => {} }) },
   ],
   "passes to whoever signs in next": [/^Leak/, { phone: handQueueOver }],
+  "does not send the date that she saw": [/^Wrong job/, leaveOutOfSeen("date")],
+  "does not send the title that she saw": [/^Wrong job/, leaveOutOfSeen("title")],
+  "does not send the description that she saw": [/^Wrong job/, leaveOutOfSeen("description")],
+  "says nothing of changed points": [/^Untold: .* other points/, forgetCorrection("points")],
+  "says nothing of a bonus that waits": [/^Untold: the bonus/, forgetCorrection("bonus")],
+  "takes a manager's write from an old screen": [/^Stale/, { world: ignoreManagersScreen }],
 };
 
-test.each(Object.entries(BREAKAGES))("a queue that %s is caught", async (_, [fault, tamper]) => {
+test.each(Object.entries(BREAKAGES))("a build that %s is caught", async (_, [fault, tamper]) => {
   let run = {};
   for (let seed = 1; seed <= 200 && !run.fault; seed++) run = await simulate(backend, seed, tamper);
 

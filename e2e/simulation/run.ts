@@ -19,7 +19,7 @@ if (![seeds, from].every((number) => Number.isInteger(number) && number > 0)) {
 
 const postgres = await startPostgres();
 const backend = await createTestBackend({ databaseUrl: postgres.url });
-const totals = { seeds: 0, failed: 0, steps: 0, taps: 0, refusals: 0, requests: 0 };
+const totals = {};
 let isInterrupted = false;
 for (const signal of ["SIGINT", "SIGTERM"]) {
   process.once(signal, () => {
@@ -32,8 +32,8 @@ try {
     const { trace, counts, fault } = await simulate(backend, seed);
     if (values.trace) console.log(trace.join("\n"));
     if (fault) console.log(`Seed ${seed}: ${fault}`);
-    const added = { ...counts, seeds: 1, failed: fault ? 1 : 0, steps: trace.length };
-    for (const name of Object.keys(totals)) totals[name] += added[name];
+    const added = { seeds: 1, failed: fault ? 1 : 0, steps: trace.length, ...counts };
+    for (const name of Object.keys(added)) totals[name] = (totals[name] ?? 0) + added[name];
     if (totals.seeds % 250 === 0 && totals.seeds < seeds) console.log(JSON.stringify(totals));
   }
 } finally {

@@ -35,26 +35,29 @@ test.each([
   ["the server fails on it", (world) => refusalOf(world, 500), [0, 1, 6, 36]],
   // It gets one more try, since the first answer to another request may be the end of an outage.
   ["a firewall stops it", () => LOGIN_PAGE, [0, 0, 1, 6, 36]],
-])("while other requests succeed, an action keeps its back-off if %s", async (_, answerFor, expected) => {
-  const { world, phone, network, task } = await startScene();
-  const start = world.time.now();
-  const minutes = [];
-  async function serve() {
-    for (const askAlso of [false, true]) {
-      if (askAlso) phone.workspace.checkAccount();
-      await network.settle((exchange) => {
-        if (!isCompletion(exchange)) return exchange.deliver();
-        minutes.push((world.time.now() - start) / MINUTE_MS);
-        return exchange.deliver(answerFor(world));
-      });
+])(
+  "while other requests succeed, an action keeps its back-off if %s",
+  async (_, answerFor, expected) => {
+    const { world, phone, network, task } = await startScene();
+    const start = world.time.now();
+    const minutes = [];
+    async function serve() {
+      for (const askAlso of [false, true]) {
+        if (askAlso) phone.workspace.checkAccount();
+        await network.settle((exchange) => {
+          if (!isCompletion(exchange)) return exchange.deliver();
+          minutes.push((world.time.now() - start) / MINUTE_MS);
+          return exchange.deliver(answerFor(world));
+        });
+      }
     }
-  }
-  await phone.complete(task);
-  await serve();
-  await world.time.pass(HOUR_MS, serve);
+    await phone.complete(task);
+    await serve();
+    await world.time.pass(HOUR_MS, serve);
 
-  expect(minutes).toEqual(expected);
-});
+    expect(minutes).toEqual(expected);
+  },
+);
 
 test("a server that hangs costs “Send now” one timeout, however much waits", async () => {
   const { world, phone, network, tasks, completionsSent } = await startScene({ taskCount: 5 });

@@ -18,8 +18,10 @@ const inOrderMade = (a: PendingAction, b: PendingAction) =>
   a.position - b.position || compareText(a.completedAt, b.completedAt) || compareText(a.id, b.id);
 
 /** A refusal is over once its task is done again, and a waiting bonus once it is shown again. */
-function isMadeUpFor({ taskId, date, refusal, correction }: PendingAction, later: PendingAction) {
-  if (refusal) return later.taskId === taskId;
+function isMadeUpFor(action: PendingAction, later: PendingAction) {
+  const { taskId, date, refusal, correction, shownBonus, wasAnnounced } = action;
+  // If the new toast had no bonus where the old one had, that must still be told.
+  if (refusal) return later.taskId === taskId && (wasAnnounced || later.shownBonus >= shownBonus);
   return Boolean(correction && !correction.points) && later.date === date && later.shownBonus > 0;
 }
 

@@ -3,11 +3,13 @@ import assert from "node:assert/strict";
 import { addDays, DAY_MS, HOUR_MS, MINUTE_MS, PERIODS, weekStartOf } from "@shiftpoints/rules";
 
 import { storageKeys } from "../../../apps/mobile/src/data/cache/storageKeys";
+import { isWaiting } from "../../../packages/pending-actions";
 import { saidBy, shownOn } from "../rig/agreement";
 import { createPhone } from "../rig/phone";
 import { idle } from "../rig/time";
 import { createWorld } from "../rig/world";
 import { createDice } from "./dice";
+import { checkScreen, checkServer, checkWorkOf } from "./promises";
 import { createRecord } from "./record";
 import { createSteps } from "./steps";
 
@@ -18,17 +20,21 @@ const STARTS = ["2027-01-06T09:00Z", "2027-01-10T09:00Z", "2027-01-31T09:00Z", "
 const SKEWS_MS = [0, 3 * HOUR_MS, -3 * HOUR_MS, 400 * DAY_MS, -10_000 * DAY_MS];
 
 /** What the state of the phone makes likely, so that few steps are spent signed out or stalled. */
-function pressingSteps({ state, disk }, isClockMeddledWith: boolean) {
+function pressingSteps(phone, isClockMeddledWith: boolean) {
+  const { state, disk } = phone;
+  const hasRefusal = state.account && phone.actions.some((action) => action.refusal);
   return {
     ...(state.status === "signedOut" && { signIn: 100, switchNetwork: 20 }),
     ...(state.status === "withoutCompany" && { setMembership: 30, deliverAll: 20 }),
     ...(disk.isStalled() && { kill: 25, resumeDisk: 15 }),
+    ...(hasRefusal && { completeAgain: 10 }),
     ...(isClockMeddledWith && { setClock: 3 }),
   };
 }
 
 /** Ends all trouble. Then the queue must empty by its timers alone, and the phone equal the server. */
-async function checkEnding({ world, phone, record, dice }) {
+async function checkEnding(parts) {
+  const { world, phone, record, dice } = parts;
   const { network, disk } = phone;
   disk.failsToWrite = () => false;
   disk.resume();
@@ -47,24 +53,24 @@ async function checkEnding({ world, phone, record, dice }) {
       } else if (tries === 0) {
         await world.time.sleep(32 * MINUTE_MS);
         await network.settle();
-        const isStuck = phone.workspace && phone.actions.some((action) => !action.refusal);
+        const isStuck = phone.workspace && phone.actions.some(isWaiting);
         assert(!isStuck, "Stuck: the back-off did not send everything");
         await phone.wake();
         await network.settle();
       }
     }
-    await record.checkWorkOf(person);
+    await checkWorkOf(parts, person);
 
     const weeks = [-7, 0].map((days) => weekStartOf(addDays(world.today(), days)));
     const periods = [dice.pick(PERIODS)];
     assert.deepEqual(shownOn(phone, weeks, periods), await saidBy(world, person, weeks, periods));
   }
-  await record.checkServer();
+  await checkServer(parts);
 }
 
 /**
  * One seeded run. Gives its steps, and the first broken promise as `fault`.
- * `tamper` may break the `phone` before it starts, and each `workspace` that it opens.
+ * `tamper` may break the `world` or the `phone` before they start, and each `workspace` that it opens.
  */
 export async function simulate(backend, seed: number, tamper = {}) {
   const dice = createDice(seed);
@@ -76,11 +82,12 @@ export async function simulate(backend, seed: number, tamper = {}) {
   const isClockMeddledWith = dice.chance(0.1);
   const trace: string[] = [];
 
+  tamper.world?.(world);
   tamper.phone?.(phone);
   phone.onWorkspace = (workspace) => {
     tamper.workspace?.(workspace);
-    workspace.weeks.subscribe(record.checkScreen);
-    workspace.account.actions.subscribe(record.checkScreen);
+    workspace.weeks.subscribe(() => checkScreen(parts));
+    workspace.account.actions.subscribe(() => checkScreen(parts));
   };
 
   async function take(name: string) {
@@ -88,7 +95,7 @@ export async function simulate(backend, seed: number, tamper = {}) {
     await world.time.pass(1 + dice.below(300));
     await steps[name][1]();
     await idle();
-    record.checkScreen();
+    checkScreen(parts);
     trace.push(`${trace.pop()} → ${phone.state.status}, ${phone.network.sent.length} requests`);
     assert(record.faults.length === 0, record.faults[0]);
   }
@@ -116,8 +123,16 @@ export async function simulate(backend, seed: number, tamper = {}) {
   }
 }
 
-const countsOf = ({ phone, record }) => ({
-  taps: record.taps.filter((tap) => tap.actionId).length,
-  refusals: phone.toasts.length,
-  requests: phone.network.sent.length,
-});
+function countsOf({ phone, record }) {
+  const taps = record.taps.filter((tap) => tap.actionId);
+  const corrections = phone.toasts.filter((toast) => /^You earned|bonus/.test(toast)).length;
+  return {
+    taps: taps.length,
+    overnight: taps.filter((tap) => tap.seen.overnight).length,
+    sentAgain: taps.filter((tap) => tap.repeated).length,
+    refusals: phone.toasts.length - corrections,
+    corrections,
+    ...record.counts,
+    requests: phone.network.sent.length,
+  };
+}

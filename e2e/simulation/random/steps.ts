@@ -1,8 +1,10 @@
-import { addDays, DAY_MS, HOUR_MS, MINUTE_MS, nextMidnight } from "@shiftpoints/rules";
+import { DAY_MS, HOUR_MS, MINUTE_MS, nextDeadline, presentAt } from "@shiftpoints/rules";
 
 import { signIn } from "../../../apps/mobile/src/data/writes/account";
 import { isCompletion, LOGIN_PAGE } from "../rig/network";
 import { idle } from "../rig/time";
+import { createEmployeeSteps } from "./employee";
+import { createManagerSteps } from "./manager";
 
 const FOREIGN_ANSWERS = [
   LOGIN_PAGE,
@@ -10,7 +12,7 @@ const FOREIGN_ANSWERS = [
   { status: 401, headers: {}, data: '{"error":{"code":"proxy","message":"Log in"}}' },
 ];
 // Work that is two weeks late is rightly refused, so a run stays well short of that.
-const MOST_MIDNIGHTS = 4;
+const MOST_DEADLINES = 8;
 const ignore = () => {};
 
 /** All that can happen next, each with how often it does. */
@@ -18,59 +20,9 @@ export function createSteps({ world, phone, record, dice }) {
   const { network, disk } = phone;
   const people = [world.ana, world.ana, world.ana, world.ben];
   const signedIn = () => people.find(({ userId }) => userId === phone.state.user?.id);
-  let midnights = 0;
-  let tasksMade = 0;
-
-  async function assign() {
-    const { status, body } = await world.call(world.maria, "POST /tasks", {
-      id: world.newId(),
-      assigneeId: dice.pick(people).userId,
-      title: `Task ${++tasksMade}`,
-      typeId: dice.pick(world.maria.taskTypes).id,
-      date: addDays(world.today(), dice.pick([0, 0, 0, 1])),
-      start: "09:00",
-      durationMin: 30,
-      points: dice.pick([0, 5, 20, 100]),
-    });
-    if (status === 201) record.tasks.set(body.id, body);
-  }
-
-  /** Most often to a task that she has tapped, since that is where the races are. */
-  async function manage(method: string, suffix: string, change?) {
-    const tapped = dice.chance(0.6) && record.taps.at(-1)?.seen.id;
-    const id = tapped || dice.pick([...record.tasks.keys()]);
-    const { status, body } = await world.call(
-      world.maria,
-      `${method} /tasks/${id}${suffix}`,
-      change,
-    );
-    if (status === 200) record.tasks.set(id, body);
-    if (status === 204) record.tasks.delete(id);
-  }
-
-  function tap() {
-    const { workspace } = phone;
-    const isBeingStored = ({ id }) =>
-      record.taps.some((each) => each.seen.id === id && each.storedBy === phone.session);
-    const open = (workspace ? phone.shows.days() : [])
-      .flatMap((day) => day.tasks)
-      .filter((task) => task.status === "assigned" && task.date <= workspace.today());
-    const seen = dice.pick(open.filter((task) => !isBeingStored(task)));
-    if (!seen) return;
-    const note = dice.chance(0.8) ? `Note ${record.taps.length}` : null;
-    const made = { person: signedIn(), seen, note, storedBy: phone.session };
-    record.taps.push(made);
-    for (let press = dice.pick([1, 1, 2]); press > 0; press--) {
-      made.at = world.time.now();
-      phone
-        .complete(seen, note ?? "")
-        .then(({ id }) => {
-          if (made.actionId && made.actionId !== id) record.faults.push("Twice: a double tap");
-          made.actionId = id;
-        }, ignore)
-        .finally(() => Object.assign(made, { storedBy: null }));
-    }
-  }
+  const manager = createManagerSteps({ world, record, dice, people });
+  const employee = createEmployeeSteps({ world, phone, record, dice, signedIn });
+  let deadlines = 0;
 
   /** Completions are few among the requests, so they are picked more often. */
   function anyRequest() {
@@ -104,10 +56,12 @@ export function createSteps({ world, phone, record, dice }) {
     disk.failsToWrite = () => skipped-- <= 0 && failing-- > 0;
   }
 
-  function midnight() {
-    if (midnights++ >= MOST_MIDNIGHTS) return;
+  /** To just before or after the next midnight, or the noon at which a night's tasks are due. */
+  function deadline() {
+    if (deadlines++ >= MOST_DEADLINES) return;
     const now = world.time.now();
-    const wakesAt = nextMidnight(now, world.zone) + dice.pick([-2000, 0, MINUTE_MS, 6 * HOUR_MS]);
+    const wakesAt =
+      nextDeadline(presentAt(now, world.zone)) + dice.pick([-2000, 0, MINUTE_MS, 6 * HOUR_MS]);
     return sleep(Math.max(0, wakesAt - now));
   }
 
@@ -117,20 +71,14 @@ export function createSteps({ world, phone, record, dice }) {
     return world.ok(world.maria, `PATCH /team/${userId}`, { active }).then(phone.wake);
   }
 
-  function dismiss() {
-    const refused = signedIn() && phone.actions.find((action) => action.refusal);
-    if (!refused) return;
-    for (const each of record.taps) each.isDismissed ||= each.actionId === refused.id;
-    phone.state.account.queue.remove(refused.id).catch(ignore);
-  }
-
   function setClock() {
     record.mayMistakeTime = true;
     phone.skewMs += dice.pick([-3650 * DAY_MS, -HOUR_MS, HOUR_MS, DAY_MS]);
   }
 
   return {
-    tap: [18, tap],
+    tap: [18, employee.tap],
+    completeAgain: [1, employee.completeAgain],
     deliver: [8, () => anyRequest()?.deliver()],
     deliverAll: [5, () => network.settle()],
     holdAnswer: [6, () => anyRequest()?.reachServer()],
@@ -141,24 +89,27 @@ export function createSteps({ world, phone, record, dice }) {
     switchNetwork: [4, () => phone.setOnline(!network.isOnline)],
     pull: [3, () => void (phone.workspace && phone.pull())],
     foreground: [1, phone.wake],
+    background: [1, () => Object.assign(phone, { isInForeground: false })],
     kill: [3, phone.restart],
     stallDisk: [4, () => Object.assign(disk, { writesBeforeStall: dice.below(6) })],
     resumeDisk: [2, disk.resume],
     failWrites: [2, failWrites],
     waitSeconds: [2, () => world.time.pass(dice.below(20_000))],
     waitMinutes: [2, () => sleep(dice.pick([1, 5, 30]) * MINUTE_MS)],
-    midnight: [2, midnight],
-    assign: [5, assign],
-    reassign: [2, () => manage("PATCH", "", { assigneeId: dice.pick(people.slice(2)).userId })],
-    move: [2, () => manage("PATCH", "", { date: addDays(world.today(), dice.pick([0, 1, 1, 7])) })],
-    edit: [1, () => manage("PATCH", "", { points: dice.below(100) })],
-    remove: [1, () => manage("DELETE", "")],
-    reopen: [2, () => manage("POST", "/reopen")],
+    deadline: [4, deadline],
+    assign: [5, manager.assign],
+    look: [1, manager.look],
+    reassign: [2, manager.reassign],
+    move: [2, manager.move],
+    rewrite: [3, manager.rewrite],
+    changePoints: [2, manager.changePoints],
+    remove: [1, manager.remove],
+    reopen: [3, manager.reopen],
     setMembership: [1, setMembership],
     expireToken: [1, () => world.expireTokens(dice.pick(people))],
     signOut: [1, () => void (signedIn() && phone.signOut().catch(ignore))],
     signIn: [0, signInAnyone],
-    dismiss: [1, dismiss],
+    dismiss: [1, employee.dismiss],
     setClock: [0, setClock],
   };
 }

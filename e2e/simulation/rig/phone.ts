@@ -5,10 +5,12 @@ import { profileResource } from "../../../apps/mobile/src/data/answers/profile";
 import { statsResource } from "../../../apps/mobile/src/data/answers/stats";
 import { weekResource } from "../../../apps/mobile/src/data/answers/week";
 import { announceNews } from "../../../apps/mobile/src/data/queue/announceNews";
+import { currentNews } from "../../../apps/mobile/src/data/queue/currentNews";
 import { keepInSync } from "../../../apps/mobile/src/data/session/keepInSync";
 import { createSession } from "../../../apps/mobile/src/data/session/session";
 import { signIn } from "../../../apps/mobile/src/data/writes/account";
 import { createNamedLocks } from "../../../apps/mobile/src/device/namedLocks";
+import { describeNews } from "../../../apps/mobile/src/strings/describeNews";
 import { layOverDays, layOverHistory, layOverProfile } from "../../../packages/pending-actions";
 import { createDisk } from "./disk";
 import { createNetwork } from "./network";
@@ -26,6 +28,11 @@ function screensOf(workspace) {
       days()
         .flatMap((day) => day.tasks)
         .find((task) => task.id === id),
+    /** Its card under Unsent work. */
+    card(stored) {
+      const news = currentNews(stored, days(), now());
+      return { ...news, ...describeNews(news.action, workspace.today()) };
+    },
     stats(period) {
       const { data } = answers.peek(statsResource);
       const history = layOverHistory(data, days());
@@ -38,7 +45,7 @@ function screensOf(workspace) {
 
 /** The app's real core on a simulated device. Two with one `disk` and `locks` are browser tabs. */
 export function createPhone(world: World, { skewMs = 0, disk = createDisk(), locks = null } = {}) {
-  const network = createNetwork(world.serve);
+  const network = createNetwork((path, init) => world.serve(path, init));
   let app = null;
 
   const phone = {

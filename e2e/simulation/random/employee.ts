@@ -1,0 +1,61 @@
+import { noteToOffer } from "../../../apps/mobile/src/data/queue/completeTask";
+import { describeEarnings } from "../../../apps/mobile/src/strings/describeNews";
+import { isWaiting } from "../../../packages/pending-actions";
+
+/** What the employee does with her tasks and with Unsent work. */
+export function createEmployeeSteps({ world, phone, record, dice, signedIn }) {
+  const isBeingStored = ({ id }) =>
+    record.taps.some((tap) => tap.seen.id === id && tap.storedBy === phone.session);
+
+  function confirm(seen, note: string | null, repeats?) {
+    const repeated = repeats && record.taps.find(({ actionId }) => actionId === repeats.id);
+    const tap = {
+      person: signedIn(),
+      seen,
+      note,
+      repeated,
+      at: world.time.now(),
+      storedBy: phone.session,
+    };
+    record.taps.push(tap);
+    for (let presses = dice.pick([1, 1, 2]); presses > 0; presses--) {
+      phone
+        .complete(seen, note ?? "", repeats)
+        .then(
+          (action) => {
+            if (tap.actionId && tap.actionId !== action.id)
+              record.faults.push("Twice: a double tap");
+            Object.assign(tap, { actionId: action.id, toast: describeEarnings(action) });
+          },
+          () => {},
+        )
+        .finally(() => Object.assign(tap, { storedBy: null }));
+    }
+  }
+
+  return {
+    tap() {
+      const open = (phone.workspace ? phone.shows.days() : [])
+        .flatMap((day) => day.tasks)
+        .filter((task) => task.status === "assigned" && task.date <= phone.workspace.today());
+      const seen = dice.pick(open.filter((task) => !isBeingStored(task)));
+      if (!seen) return;
+      const typed = dice.chance(0.8) ? `Note ${record.taps.length}` : null;
+      confirm(seen, noteToOffer(phone.state.account, seen.id) || typed);
+    },
+
+    completeAgain() {
+      for (const refused of phone.workspace ? phone.actions : []) {
+        const task = phone.shows.card(refused).repeatOn;
+        if (task && !isBeingStored(task)) return confirm(task, refused.note, refused);
+      }
+    },
+
+    dismiss() {
+      const read = signedIn() && phone.actions.find((action) => !isWaiting(action));
+      if (!read) return;
+      record.noteDismissal(read);
+      phone.state.account.queue.remove(read.id).catch(() => {});
+    },
+  };
+}

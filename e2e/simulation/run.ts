@@ -1,3 +1,6 @@
+import cluster from "node:cluster";
+import { once } from "node:events";
+import { availableParallelism } from "node:os";
 import { parseArgs } from "node:util";
 
 import { startPostgres } from "../../apps/backend/test/postgres";
@@ -8,37 +11,58 @@ const { values } = parseArgs({
   options: {
     seeds: { type: "string", default: "1000" },
     from: { type: "string", default: "1" },
+    jobs: { type: "string", default: String(availableParallelism()) },
     trace: { type: "boolean", default: false },
   },
 });
-const [seeds, from] = [values.seeds, values.from].map(Number);
-if (![seeds, from].every((number) => Number.isInteger(number) && number > 0)) {
-  console.error("Usage: run.ts [--seeds 1000] [--from 1] [--trace]");
+const [seeds, from, jobs] = [values.seeds, values.from, values.jobs].map(Number);
+if (![seeds, from, jobs].every((number) => Number.isInteger(number) && number > 0)) {
+  console.error("Usage: run.ts [--seeds 1000] [--from 1] [--jobs <cores>] [--trace]");
   process.exit(2);
 }
 
-const postgres = await startPostgres();
-const backend = await createTestBackend({ databaseUrl: postgres.url });
-const totals = {};
-let isInterrupted = false;
-for (const signal of ["SIGINT", "SIGTERM"]) {
-  process.once(signal, () => {
-    isInterrupted = true;
-  });
+/** Each job is a process, since a run takes over its process's clock and timers. */
+async function runShareOfSeeds({ JOB, JOB_DATABASE_URL }) {
+  // Thousands of requests fail on purpose, and nobody reads their stacks.
+  Error.stackTraceLimit = 0;
+  const backend = await createTestBackend({ databaseUrl: JOB_DATABASE_URL });
+  for (let seed = from + Number(JOB); seed < from + seeds; seed += jobs) {
+    process.send(await simulate(backend, seed));
+  }
+  await backend.close();
+  process.disconnect();
 }
 
-try {
-  for (let seed = from; seed < from + seeds && !isInterrupted; seed++) {
-    const { trace, counts, fault } = await simulate(backend, seed);
+async function runAllSeeds() {
+  const totals = { seeds: 0, failed: 0 };
+  function report({ seed, trace, counts, fault }) {
     if (values.trace) console.log(trace.join("\n"));
     if (fault) console.log(`Seed ${seed}: ${fault}`);
     const added = { seeds: 1, failed: fault ? 1 : 0, steps: trace.length, ...counts };
     for (const name of Object.keys(added)) totals[name] = (totals[name] ?? 0) + added[name];
-    if (totals.seeds % 250 === 0 && totals.seeds < seeds) console.log(JSON.stringify(totals));
+    if (totals.seeds % 1000 === 0 && totals.seeds < seeds) console.log(JSON.stringify(totals));
   }
-} finally {
-  await backend.close();
-  await postgres.remove();
+
+  const postgres = await startPostgres({ settings: ["synchronous_commit = off", "jit = off"] });
+  const workers = [];
+  for (const signal of ["SIGINT", "SIGTERM"]) {
+    process.once(signal, () => {
+      for (const worker of workers) worker.kill();
+    });
+  }
+  try {
+    const endings = [];
+    for (let job = 0; job < Math.min(jobs, seeds); job++) {
+      const worker = cluster.fork({ JOB: job, JOB_DATABASE_URL: await postgres.createDatabase() });
+      workers.push(worker.on("message", report));
+      endings.push(once(worker, "disconnect"));
+    }
+    await Promise.all(endings);
+  } finally {
+    await postgres.remove();
+  }
+  console.log(JSON.stringify(totals));
+  process.exitCode = totals.failed === 0 && totals.seeds === seeds ? 0 : 1;
 }
-console.log(JSON.stringify(totals));
-process.exitCode = totals.failed > 0 || isInterrupted ? 1 : 0;
+
+await (cluster.isPrimary ? runAllSeeds() : runShareOfSeeds(process.env));

@@ -87,3 +87,21 @@ test("a task that was reassigned meanwhile is reverted, and her note is kept", a
 
   expect(await screen.findByText("Broken lamp")).toBeOnTheScreen();
 });
+
+test("a task that was rewritten meanwhile is completed again in one tap, with her note", async () => {
+  const { manager, ana, tasks } = await startAsEmployee({});
+  await setAirplaneMode(true);
+  await completeTask("Clean room 101", "Broken lamp");
+  await screen.findByText("Waiting to send");
+  await backend.ok(manager, `PATCH /tasks/${tasks[0].id}`, { title: "Clean the pool" });
+
+  await setAirplaneMode(false);
+  await press(/^1 not accepted/);
+  await press("Complete again");
+
+  await screen.findByText("Nothing is waiting");
+  expect(await backend.ok(ana, `GET /tasks/${tasks[0].id}`)).toMatchObject({
+    status: "completed",
+    note: "Broken lamp",
+  });
+});

@@ -52,8 +52,11 @@ export function createManagerSteps({ world, record, dice, people }) {
     const isStale = shown.status !== actual.status || shown.updatedAt !== actual.updatedAt;
     if (isStale) record.counts.staleWrites++;
     assert(status < 500, `The server failed on a ${method} of ${actual.title}`);
+    // A write that asks for what is already so may pass, as the repeat of one whose answer was lost.
+    const changedNothing =
+      status === 409 || (status === 200 && body.updatedAt === actual.updatedAt);
     assert(
-      isStale ? status === 409 : body?.error?.reason !== "stale",
+      isStale ? changedNothing : body?.error?.reason !== "stale",
       `Stale: a write to ${actual.title} got ${status}, from a screen that was ${isStale ? "old" : "current"}`,
     );
     if (status === 204) record.tasks.delete(id);

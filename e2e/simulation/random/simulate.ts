@@ -19,14 +19,23 @@ const ZONES = ["UTC", "America/New_York", "Asia/Kolkata", "Pacific/Auckland"];
 const STARTS = ["2027-01-06T09:00Z", "2027-01-10T09:00Z", "2027-01-31T09:00Z", "2027-03-13T20:00Z"];
 const SKEWS_MS = [0, 3 * HOUR_MS, -3 * HOUR_MS, 400 * DAY_MS, -10_000 * DAY_MS];
 
-/** What the state of the phone makes likely, so that few steps are spent signed out or stalled. */
+/** What the state of the phone makes likely, so that steps go to where work crosses a change. */
 function pressingSteps(phone, isClockMeddledWith: boolean) {
   const { state, disk } = phone;
+  const hasWaitingWork = state.account && phone.actions.some(isWaiting);
   const hasRefusal = state.account && phone.actions.some((action) => action.refusal);
   return {
     ...(state.status === "signedOut" && { signIn: 100, switchNetwork: 20 }),
     ...(state.status === "withoutCompany" && { setMembership: 30, deliverAll: 20 }),
     ...(disk.isStalled() && { kill: 25, resumeDisk: 15 }),
+    ...(hasWaitingWork && {
+      rewrite: 5,
+      changePoints: 4,
+      move: 4,
+      reassign: 5,
+      reopen: 5,
+      deadline: 6,
+    }),
     ...(hasRefusal && { completeAgain: 10 }),
     ...(isClockMeddledWith && { setClock: 3 }),
   };

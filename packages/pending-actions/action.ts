@@ -56,6 +56,8 @@ const everyAction = z.object({
   date: z.iso.date(),
   /** Null where version 1 did not keep it. */
   description: z.string().nullable(),
+  /** The task's `updatedAt` on that screen. Null likewise. */
+  seenUpdatedAt: z.string().nullable(),
   timeZone: z.string(),
 
   /** The failed tries that count towards the back-off. */

@@ -47,6 +47,7 @@ function completionOf({ id, seen, note, zone }: Tap, completedAt: Instant): Pend
     title: seen.title,
     date: seen.date,
     description: seen.description,
+    seenUpdatedAt: seen.updatedAt,
     timeZone: zone,
     tries: 0,
     nextTryAt: null,

@@ -27,11 +27,10 @@ export type ShownDay = Omit<Day, "tasks"> & { tasks: ShownTask[] };
 
 /** What the server will answer, if the task is still as the phone has it. */
 export function foreseeVerdict(task: Task, action: PendingAction, now: number, zone: string) {
-  const claim = {
-    claimedAt: Date.parse(action.completedAt),
-    wasApplied: false,
-    seen: seenIn(action),
-  };
+  // If the answer that the employee saw could not be stored, a restart brings back older wording.
+  const isOlderCopy = task.updatedAt < (action.seenUpdatedAt ?? "");
+  const seen = isOlderCopy ? { date: action.date } : seenIn(action);
+  const claim = { claimedAt: Date.parse(action.completedAt), wasApplied: false, seen };
   return judgeCompletion(task, claim, now, zone);
 }
 

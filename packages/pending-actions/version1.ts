@@ -47,6 +47,7 @@ export const version1Schema = z
       kind: "completion",
       position: 0,
       description: null,
+      seenUpdatedAt: null,
       // A task could then be completed only on the day on which it was due.
       dueThrough: dateAt(Date.parse(stored.completedAt), stored.timeZone),
       shownPoints: null,

@@ -71,6 +71,13 @@ test.each([{ title: "Another job" }, { description: "Also the balcony" }])(
   },
 );
 
+test("a completion is shown on a copy that is older than the wording which she saw", async () => {
+  const seen = taskOf("t", { title: "New wording", updatedAt: toInstant(NOW) });
+  const action = await openQueue().complete(seen);
+
+  expect(layOver([dayOf([taskOf("t")])], [action])[0].completed).toBe(1);
+});
+
 test("Profile counts a waiting completion once, whether or not its answer already holds it", async () => {
   const action = await openQueue().complete(taskOf("t"));
   const shown = layOver([dayOf([taskOf("t")])], [action]);

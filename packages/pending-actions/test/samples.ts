@@ -13,6 +13,7 @@ export const taskOf = (id: string, fields = {}) => ({
   status: "assigned",
   note: null,
   givenAt: "2027-01-01T08:00:00.000Z",
+  updatedAt: "2027-01-01T08:00:00.000Z",
   reopenedAt: null,
   completedAt: null,
   ...fields,

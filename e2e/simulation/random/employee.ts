@@ -33,15 +33,23 @@ export function createEmployeeSteps({ world, phone, record, dice, signedIn }) {
     }
   }
 
+  const openTasks = () =>
+    (phone.workspace ? phone.shows.days() : [])
+      .flatMap((day) => day.tasks)
+      .filter((task) => task.status === "assigned" && task.date <= phone.workspace.today())
+      .filter((task) => !isBeingStored(task));
+
+  function tick(seen) {
+    const typed = dice.chance(0.8) ? `Note ${record.taps.length}` : null;
+    if (seen) confirm(seen, noteToOffer(phone.state.account, seen.id) || typed);
+  }
+
   return {
-    tap() {
-      const open = (phone.workspace ? phone.shows.days() : [])
-        .flatMap((day) => day.tasks)
-        .filter((task) => task.status === "assigned" && task.date <= phone.workspace.today());
-      const seen = dice.pick(open.filter((task) => !isBeingStored(task)));
-      if (!seen) return;
-      const typed = dice.chance(0.8) ? `Note ${record.taps.length}` : null;
-      confirm(seen, noteToOffer(phone.state.account, seen.id) || typed);
+    tap: () => tick(dice.pick(openTasks())),
+
+    /** Which is how a bonus comes to be shown. */
+    tapAll() {
+      for (const task of openTasks()) tick(task);
     },
 
     completeAgain() {

@@ -77,7 +77,8 @@ export function createSteps({ world, phone, record, dice }) {
   }
 
   return {
-    tap: [18, employee.tap],
+    tap: [14, employee.tap],
+    tapAll: [4, employee.tapAll],
     completeAgain: [1, employee.completeAgain],
     deliver: [8, () => anyRequest()?.deliver()],
     deliverAll: [5, () => network.settle()],
@@ -97,7 +98,7 @@ export function createSteps({ world, phone, record, dice }) {
     waitSeconds: [2, () => world.time.pass(dice.below(20_000))],
     waitMinutes: [2, () => sleep(dice.pick([1, 5, 30]) * MINUTE_MS)],
     deadline: [4, deadline],
-    assign: [5, manager.assign],
+    assign: [8, manager.assign],
     look: [1, manager.look],
     reassign: [2, manager.reassign],
     move: [2, manager.move],

@@ -13,6 +13,7 @@ const APPS: Record<string, Layers> = {
     ["device"],
     ["strings", "theme"],
   ],
+  "apps/backend": [["demo"], ["."], ["query"], ["feature/*"], ["lib"], ["infra/*"]],
 };
 
 for (const [root, layers] of Object.entries(APPS)) {

@@ -3,7 +3,7 @@ import { once } from "node:events";
 import { networkInterfaces } from "node:os";
 
 import { runCommand, untilStopSignal } from "../apps/backend/infra/command";
-import { readSettings } from "../apps/backend/settings";
+import { readSettings } from "../apps/backend/infra/settings";
 import { expoLoginSettings } from "./expoLogin";
 import { devPlan, lanAddress, phonePlan } from "./expoPlan";
 

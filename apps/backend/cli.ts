@@ -9,9 +9,9 @@ import { restore } from "./infra/backup/restore";
 import { runCommand } from "./infra/command";
 import { stampOf } from "./infra/files";
 import { OperatorError } from "./infra/operatorError";
+import { placeOfData, readSettings, type Settings } from "./infra/settings";
 import { DEFAULT_SETTINGS_FILE, withSettingsFile } from "./infra/settingsFile";
 import { serve } from "./serve";
-import { placeOfData, readSettings, type Settings } from "./settings";
 
 const HELP = `Usage: shiftpoints [command]
 

@@ -1,8 +1,8 @@
 import { setFlagsFromString } from "node:v8";
 
 import { untilStopSignal } from "./infra/command";
+import { placeOfData, type Settings } from "./infra/settings";
 import { startServer } from "./server";
-import { placeOfData, type Settings } from "./settings";
 
 /** Serves until told to stop, saying where. */
 export async function serve(settings: Settings, ...notices: string[]) {

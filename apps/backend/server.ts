@@ -1,16 +1,20 @@
+import { fileURLToPath } from "node:url";
+
 import type { Logger } from "pino";
 
 import { createBackend } from "./app";
 import { createClosers } from "./infra/closers";
-import { openStorage } from "./infra/database/storage";
 import { createLogger } from "./infra/log";
 import { createFolderMailer, mailFolder } from "./infra/mail/folderMailer";
 import { createSmtpMailer } from "./infra/mail/smtpMailer";
 import { type Chore, startSchedule } from "./infra/schedule/schedule";
+import type { Settings } from "./infra/settings";
 import { listen } from "./infra/web/listen";
 import { createWebApp, isWebAddress } from "./infra/web/webApp";
-import { WEB_DIR } from "./paths";
-import type { Settings } from "./settings";
+import { openStorage } from "./storage";
+
+// The bundle in dist/backend sits as deep as this file, so this holds in the source and the package.
+const WEB_DIR = fileURLToPath(new URL("../../dist/web", import.meta.url));
 
 type ServerOptions = { clock?: () => number; webDir?: string; logger?: Logger };
 

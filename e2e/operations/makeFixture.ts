@@ -2,7 +2,7 @@ import { mkdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 
 import { backUp } from "@shiftpoints/backend/infra/backup/backUp";
-import { readSettings } from "@shiftpoints/backend/settings";
+import { readSettings } from "@shiftpoints/backend/infra/settings";
 
 import { version } from "../../package.json";
 import { launchServer } from "../setup/server";

@@ -5,8 +5,8 @@ import { join, resolve } from "node:path";
 import { fileURLToPath } from "node:url";
 
 import { createDemo } from "@shiftpoints/backend/demo/createDemo";
+import { readSettings } from "@shiftpoints/backend/infra/settings";
 import { startServer } from "@shiftpoints/backend/server";
-import { readSettings } from "@shiftpoints/backend/settings";
 import { instantAt } from "@shiftpoints/rules";
 
 import { apiAt } from "./api";

@@ -10,9 +10,9 @@ import {
 import { type Context, Hono } from "hono";
 
 import { isUnreachable } from "../infra/database/database";
+import { describeError } from "../infra/database/describeError";
 import { ApiError, notFound } from "./apiError";
 import type { Guards } from "./caller";
-import { describeError } from "./describeError";
 import type { Handlers } from "./handlers";
 import { type ApiEnv, parseJson, validate } from "./request";
 import { readBytes } from "./requestBody";

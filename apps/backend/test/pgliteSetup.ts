@@ -3,9 +3,9 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import { PGlite } from "@electric-sql/pglite";
+import { MIGRATIONS_DIR } from "@shiftpoints/infra/migrations";
 
 import { connectPglite } from "../infra/database/connect";
-import { MIGRATIONS_DIR } from "../paths";
 
 /** Migrates once. Loading a copy is several times quicker than making a database. */
 export default async function setup(project) {

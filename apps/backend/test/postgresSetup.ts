@@ -1,5 +1,6 @@
+import { MIGRATIONS_DIR } from "@shiftpoints/infra/migrations";
+
 import { connectPostgres } from "../infra/database/connect";
-import { MIGRATIONS_DIR } from "../paths";
 import { startPostgres } from "./postgres";
 
 /** One cluster for the run, with a migrated database for each test file to copy. */

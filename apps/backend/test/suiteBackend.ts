@@ -1,11 +1,11 @@
 import { openAsBlob } from "node:fs";
 
 import { PGlite } from "@electric-sql/pglite";
+import { MIGRATIONS_DIR } from "@shiftpoints/infra/migrations";
 import { sql } from "drizzle-orm";
 import { afterAll, beforeEach, inject } from "vitest";
 
 import { connectPglite } from "../infra/database/connect";
-import { MIGRATIONS_DIR } from "../paths";
 import { expectConformance } from "./conformance";
 import { createDatabase } from "./postgres";
 import { createTestBackend, START } from "./testBackend";

@@ -2,6 +2,7 @@ import { once } from "node:events";
 
 import { PGlite } from "@electric-sql/pglite";
 import { serve } from "@hono/node-server";
+import { MIGRATIONS_DIR } from "@shiftpoints/infra/migrations";
 import { pino } from "pino";
 
 import { createBackend } from "../app";
@@ -9,7 +10,6 @@ import { connectPglite, connectPostgres } from "../infra/database/connect";
 import type { Database } from "../infra/database/database";
 import type { Mailer } from "../infra/mail/mailer";
 import type { PushDelivery } from "../infra/push/pushDelivery";
-import { MIGRATIONS_DIR } from "../paths";
 import { createApiHelpers } from "./apiHelpers";
 
 export { type Manager, PASSWORD, type Person } from "./apiHelpers";

@@ -1,8 +1,8 @@
 import { HOUR_MS, toInstant } from "@shiftpoints/rules";
 
 import type { Queryable } from "../../infra/database/database";
+import { describeError } from "../../infra/database/describeError";
 import { invalidField } from "../../lib/apiError";
-import { describeError } from "../../lib/describeError";
 import { rateLimit } from "../../lib/rateLimit";
 import { digestOf, newSecret } from "../../lib/secrets";
 import type { Services } from "../../lib/services";

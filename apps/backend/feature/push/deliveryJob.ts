@@ -4,8 +4,8 @@ import { MINUTE_MS, toInstant } from "@shiftpoints/rules";
 import { and, eq, sql } from "drizzle-orm";
 
 import type { Queryable } from "../../infra/database/database";
+import { describeError } from "../../infra/database/describeError";
 import type { PushDelivery } from "../../infra/push/pushDelivery";
-import { describeError } from "../../lib/describeError";
 import type { Services } from "../../lib/services";
 import { jsonRows } from "../../lib/sqlJson";
 import { oldestLiveUse } from "../account/tokenRepository";

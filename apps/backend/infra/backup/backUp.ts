@@ -1,11 +1,11 @@
 import { existsSync } from "node:fs";
 import { dirname } from "node:path";
 
-import type { Settings } from "../../settings";
 import { hasEmbedded, openEmbedded } from "../database/embedded";
 import { FolderInUseError, lockDataFolder } from "../database/embeddedLock";
 import { makePrivateFolder } from "../files";
 import { OperatorError } from "../operatorError";
+import type { Settings } from "../settings";
 import { requestBackup } from "./backupRequests";
 import { dumpTo } from "./dump";
 import { embeddedSession, withPostgres } from "./session";

@@ -1,11 +1,11 @@
 import { existsSync } from "node:fs";
 
-import type { Settings } from "../../settings";
 import { createEmbedded, hasEmbedded } from "../database/embedded";
 import { lockDataFolder } from "../database/embeddedLock";
 import type { RunSql } from "../database/sqlSession";
 import { stampOf } from "../files";
 import { OperatorError, reasonOf } from "../operatorError";
+import type { Settings } from "../settings";
 import { DEFAULT_SETTINGS_FILE } from "../settingsFile";
 import { readStatements, requireBackup } from "./format";
 import { embeddedSession, withPostgres } from "./session";

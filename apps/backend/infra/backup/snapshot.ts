@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 
+import { MIGRATIONS_DIR } from "@shiftpoints/infra/migrations";
 import { readMigrationFiles } from "drizzle-orm/migrator";
 
-import { MIGRATIONS_DIR } from "../../paths";
 import { JOURNAL } from "../database/migrations";
 import type { RunSql } from "../database/sqlSession";
 import { OperatorError } from "../operatorError";

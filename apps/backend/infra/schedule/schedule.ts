@@ -1,7 +1,7 @@
 import { Cron } from "croner";
 import type { Logger } from "pino";
 
-import { describeError } from "../../lib/describeError";
+import { describeError } from "../database/describeError";
 
 export type Chore = {
   name: string;

@@ -2,7 +2,7 @@ import { resolve } from "node:path";
 
 import { expect, test } from "vitest";
 
-import { readSettings } from "../../settings";
+import { readSettings } from "../settings";
 
 test("with nothing set, the server stays on this machine", () => {
   expect(readSettings({ PORT: "", DATABASE_URL: " " })).toEqual({

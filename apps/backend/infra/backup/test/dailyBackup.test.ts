@@ -3,10 +3,10 @@ import { join } from "node:path";
 import { gunzipSync } from "node:zlib";
 
 import { PGlite } from "@electric-sql/pglite";
+import { MIGRATIONS_DIR } from "@shiftpoints/infra/migrations";
 import { DAY_MS, HOUR_MS } from "@shiftpoints/rules";
 import { afterAll, expect, test } from "vitest";
 
-import { MIGRATIONS_DIR } from "../../../paths";
 import { connectPglite } from "../../database/connect";
 import { tempFolder } from "../../test/tempFolder";
 import { backUpIfDue, backupFolder, createDailyBackup } from "../dailyBackup";

@@ -1,12 +1,12 @@
 import { join } from "node:path";
 
 import { PGlite } from "@electric-sql/pglite";
+import { MIGRATIONS_DIR } from "@shiftpoints/infra/migrations";
 import { readMigrationFiles } from "drizzle-orm/migrator";
 import fc from "fast-check";
 import { expect, onTestFinished, test, vi } from "vitest";
 
 import { seedDemo } from "../../../demo/seedDemo";
-import { MIGRATIONS_DIR } from "../../../paths";
 import { connectPglite } from "../../database/connect";
 import { tempFolder } from "../../test/tempFolder";
 import { dumpTo } from "../dump";

@@ -1,9 +1,9 @@
 import { PGlite } from "@electric-sql/pglite";
+import { MIGRATIONS_DIR } from "@shiftpoints/infra/migrations";
 import { sql } from "drizzle-orm";
 import { integer, pgTable } from "drizzle-orm/pg-core";
 import { expect, test } from "vitest";
 
-import { MIGRATIONS_DIR } from "../../../paths";
 import { connectPglite } from "../connect";
 import { isUnreachable, prepared } from "../database";
 

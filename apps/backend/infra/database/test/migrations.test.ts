@@ -1,7 +1,6 @@
+import { MIGRATIONS_DIR } from "@shiftpoints/infra/migrations";
 import { readMigrationFiles } from "drizzle-orm/migrator";
 import { expect, test } from "vitest";
-
-import { MIGRATIONS_DIR } from "../../../paths";
 
 const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIR });
 

@@ -1,8 +1,8 @@
+import { MIGRATIONS_DIR } from "@shiftpoints/infra/migrations";
 import { sql } from "drizzle-orm";
 import pg from "pg";
 import { afterAll, expect, onTestFinished, test, vi } from "vitest";
 
-import { MIGRATIONS_DIR } from "../../../paths";
 import { runSql, startPostgres } from "../../../test/postgres";
 import { createTestBackend } from "../../../test/testBackend";
 import { connectPostgres } from "../connect";

@@ -2,7 +2,7 @@ import { resolve } from "node:path";
 
 import * as z from "zod";
 
-import { OperatorError } from "./infra/operatorError";
+import { OperatorError } from "./operatorError";
 
 const LOG_LEVELS = ["debug", "info", "warn", "error", "silent"] as const;
 

@@ -1,6 +1,6 @@
 import { DrizzleQueryError } from "drizzle-orm";
 
-import { sqlStateOf } from "../infra/database/database";
+import { sqlStateOf } from "./database";
 
 /** What may be logged of an error. Drizzle's and PostgreSQL's messages quote the values sent. */
 export function describeError(error: unknown): Record<string, string | undefined> {

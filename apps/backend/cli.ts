@@ -23,14 +23,16 @@ Commands:
   --help, --version
 
 Settings, from the environment or else from the file SETTINGS_FILE (${DEFAULT_SETTINGS_FILE}):
-  PORT          3000
-  HOST          127.0.0.1
-  DATA_DIR      ./data    The embedded database, its backups and unsent mail
-  DATABASE_URL            A PostgreSQL server, in place of the embedded database
-  PUBLIC_URL              The address that people use, for links in mail
-  SMTP_URL                A mail server; without one, mail is written to DATA_DIR/mail
-  MAIL_FROM               The sender of mail; by default no-reply at PUBLIC_URL's host
-  LOG_LEVEL     info      debug, info, warn, error or silent`;
+  PORT                 3000
+  HOST                 127.0.0.1
+  DATA_DIR             ./data     The embedded database, its backups and unsent mail
+  DATABASE_URL                    A PostgreSQL server, in place of the embedded database
+  PUBLIC_URL                      The address that people use, for links in mail
+  SMTP_URL                        A mail server; without one, mail is written to DATA_DIR/mail
+  MAIL_FROM                       The sender of mail; by default no-reply at PUBLIC_URL's host
+  DAILY_SIGN_UPS       1000       The most new accounts in any 24 hours
+  DAILY_NEW_COMPANIES  100        The same for companies; 0 closes new ones
+  LOG_LEVEL            info       debug, info, warn, error or silent`;
 
 async function backUpCommand(settings: Settings, named?: string) {
   const file = resolve(

@@ -20,18 +20,16 @@ jest.mock("expo-image-manipulator", () => ({
 const ONE_PIXEL_JPEG =
   "/9j/2wBDAAYEBQYFBAYGBQYHBwYIChAKCgkJChQODwwQFxQYGBcUFhYaHSUfGhsjHBYWICwgIyYnKSopGR8tMC0oMCUoKSj/2wBDAQcHBwoIChMKChMoGhYaKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCj/wAARCAABAAEDASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAf/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFQEBAQAAAAAAAAAAAAAAAAAABgj/xAAUEQEAAAAAAAAAAAAAAAAAAAAA/9oADAMBAAIRAxEAPwCdABykX//Z";
 
-const SOURCES = {
-  "Take photo": [ImagePicker.requestCameraPermissionsAsync, ImagePicker.launchCameraAsync],
-  "Choose from gallery": [
-    ImagePicker.requestMediaLibraryPermissionsAsync,
-    ImagePicker.launchImageLibraryAsync,
-  ],
+const LAUNCHERS = {
+  "Take photo": ImagePicker.launchCameraAsync,
+  "Choose from gallery": ImagePicker.launchImageLibraryAsync,
 };
+const askForCamera = ImagePicker.requestCameraPermissionsAsync;
 
 /** The next pick gives a picture of this upright size. Gives the steps that are then applied. */
 function offerPicture(source: string, width: number, height: number) {
-  const [ask, launch] = SOURCES[source];
-  ask.mockResolvedValue({ granted: true });
+  const launch = LAUNCHERS[source];
+  askForCamera.mockResolvedValue({ granted: true });
   // The picker reports the sides as they are stored, here on their side.
   launch.mockResolvedValue({ assets: [{ uri: "file:///picked", width: height, height: width }] });
   const steps = [];
@@ -50,27 +48,50 @@ function offerPicture(source: string, width: number, height: number) {
 
 beforeEach(() => jest.clearAllMocks());
 
-test.each([
-  ["Take photo", /isn't allowed to use the camera/],
-  ["Choose from gallery", /isn't allowed to open your photos/],
-])("acceptance check 9: Photo (%s)", async (source, explanation) => {
-  const [ask, launch] = SOURCES[source];
-  ask.mockResolvedValue({ granted: false });
+test("acceptance check 9: Photo", async () => {
+  const explanation = /isn't allowed to use the camera/;
+  const launch = ImagePicker.launchCameraAsync;
+  askForCamera.mockResolvedValue({ granted: false });
   await startAsEmployee();
   await press("Profile", "tab");
 
-  await press(source);
+  await press("Take photo");
 
   await screen.findByText(explanation);
   expect(launch).not.toHaveBeenCalled();
   await press("Open settings");
   expect(openSettings).toHaveBeenCalledTimes(1);
 
-  ask.mockResolvedValue({ granted: true });
+  askForCamera.mockResolvedValue({ granted: true });
   launch.mockResolvedValue({ canceled: true, assets: null });
-  await press(source);
+  await press("Take photo");
   await waitFor(() => expect(launch).toHaveBeenCalled());
   expect(screen.queryByText(explanation)).toBeNull();
+});
+
+test("someone who refuses every permission can still choose a photo from the gallery", async () => {
+  offerPicture("Choose from gallery", 64, 64);
+  const questions = [askForCamera, ImagePicker.requestMediaLibraryPermissionsAsync];
+  for (const ask of questions) ask.mockResolvedValue({ granted: false });
+  await startAsEmployee();
+  await press("Profile", "tab");
+
+  await press("Choose from gallery");
+
+  await screen.findByLabelText("Photo of Ana");
+  for (const ask of questions) expect(ask).not.toHaveBeenCalled();
+});
+
+test("up to Android 9, refusing the camera its storage is explained as a denial too", async () => {
+  askForCamera.mockResolvedValue({ granted: true });
+  const refusal = Object.assign(new Error(), { code: "ERR_USER_REJECTED_PERMISSIONS" });
+  ImagePicker.launchCameraAsync.mockRejectedValueOnce(refusal);
+  await startAsEmployee();
+  await press("Profile", "tab");
+
+  await press("Take photo");
+
+  expect(await screen.findByRole("button", { name: "Open settings" })).toBeOnTheScreen();
 });
 
 test("a picture is cropped to its middle square, sent as a 512 px JPEG and kept", async () => {

@@ -8,7 +8,7 @@ import {
 } from "expo-image-picker";
 import { Platform } from "react-native";
 
-import { mayUse } from "./photoAccess";
+import { mayUseCamera } from "./cameraAccess";
 
 export type PhotoSource = "camera" | "gallery";
 type Picked = { outcome: "picked"; jpegBase64: string } | { outcome: "denied" | "cancelled" };
@@ -47,11 +47,17 @@ async function toSquareJpeg(uri: string): Promise<string> {
   return saved.base64;
 }
 
-/** Lets her take or choose a picture. Rejects if there is no camera, or it is not a picture. */
+/** Lets the user take or choose a picture. Rejects if there is no camera, or it is not a picture. */
 export async function pickPhoto(source: PhotoSource): Promise<Picked> {
-  if (!(await mayUse(source))) return { outcome: "denied" };
+  // The gallery needs no permission: the system's picker hands over only the picture chosen.
+  if (source === "camera" && !(await mayUseCamera())) return { outcome: "denied" };
   const launch = source === "camera" ? launchCameraAsync : launchImageLibraryAsync;
-  const picture = (await launch(PICKER)).assets?.[0];
+  const result = await launch(PICKER).catch((error) => {
+    // Up to Android 9 the camera also asks, by itself, for leave to store its picture.
+    if (error?.code !== "ERR_USER_REJECTED_PERMISSIONS") throw error;
+  });
+  if (!result) return { outcome: "denied" };
+  const picture = result.assets?.[0];
   if (!picture) return { outcome: "cancelled" };
   return { outcome: "picked", jpegBase64: await toSquareJpeg(picture.uri) };
 }

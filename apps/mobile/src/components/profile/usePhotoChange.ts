@@ -34,7 +34,7 @@ export function usePhotoChange() {
     change,
     isBusy,
     savingFrom: isBusy ? attempt?.source : undefined,
-    denial: attempt?.outcome === "denied" ? t(`profile.denied.${attempt.source}`) : undefined,
+    denial: attempt?.outcome === "denied" ? t("profile.cameraDenied") : undefined,
     pickError: attempt?.outcome === "failed" ? t(`profile.notPicked.${attempt.source}`) : undefined,
     /** The picture is kept, so that she need not take it again. */
     unsent:

@@ -2,12 +2,8 @@ export const profile = {
   title: "Profile",
   photoOf: "Photo of {{name}}",
   source: { camera: "Take photo", gallery: "Choose from gallery" },
-  denied: {
-    camera:
-      "Shiftpoints isn't allowed to use the camera. Allow it in settings to take your profile photo.",
-    gallery:
-      "Shiftpoints isn't allowed to open your photos. Allow it in settings to choose your profile photo.",
-  },
+  cameraDenied:
+    "Shiftpoints isn't allowed to use the camera. Allow it in settings to take your profile photo.",
   notPicked: {
     camera: "No photo came from the camera. Try again, or choose one from the gallery.",
     gallery: "That file couldn't be read as a picture. Choose another.",

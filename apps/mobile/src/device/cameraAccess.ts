@@ -1,0 +1,4 @@
+import { requestCameraPermissionsAsync } from "expo-image-picker";
+
+export const mayUseCamera = async (): Promise<boolean> =>
+  (await requestCameraPermissionsAsync()).granted;

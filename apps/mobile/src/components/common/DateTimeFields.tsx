@@ -16,15 +16,27 @@ import type { FieldProps } from "./TextField";
 export type TimeFieldProps = FieldProps & { value: LocalTime; onChange: (value: string) => void };
 export type DateFieldProps = TimeFieldProps & { min?: LocalDate; max?: LocalDate };
 
-// The pickers work on instants. In UTC every wall time exists once, wherever the phone is.
-const inUtc = (date: LocalDate, time: LocalTime) => new Date(`${date}T${time}:00Z`);
-const ANY_DATE = "2001-01-01";
+// The pickers work on instants. Android's calendar greys out days by the phone's zone, whatever zone
+// it is given, so a date is that day's noon on the phone.
+const noonOnPhone = (date: LocalDate) => new Date(`${date}T12:00:00`);
+const dateOnPhone = (picked: Date) =>
+  toInstant(Date.UTC(picked.getFullYear(), picked.getMonth(), picked.getDate())).slice(0, 10);
+
+// In UTC every wall time exists once, wherever the phone is.
+const timeInUtc = (time: LocalTime) => new Date(`2001-01-01T${time}:00Z`);
+
 const MONDAY = 1;
 
 type Props = FieldProps & {
   shown: string;
-  picker: { mode: "date" | "time"; value: Date; minimumDate?: Date; maximumDate?: Date };
-  onPick: (instant: string) => void;
+  picker: {
+    mode: "date" | "time";
+    value: Date;
+    minimumDate?: Date;
+    maximumDate?: Date;
+    timeZoneName?: string;
+  };
+  onPick: (picked: Date) => void;
 };
 
 /** Android has a dialog of its own. On iOS the picker is a view, which stands in a sheet. */
@@ -33,8 +45,7 @@ function SystemPickerField({ shown, picker, onPick, ...field }: Props) {
   const palette = usePalette();
   const options = {
     ...picker,
-    timeZoneName: "UTC",
-    onValueChange: (_event: unknown, picked: Date) => onPick(toInstant(picked.getTime())),
+    onValueChange: (_event: unknown, picked: Date) => onPick(picked),
   };
   const isDate = picker.mode === "date";
   const close = () => setIsOpen(false);
@@ -73,11 +84,11 @@ export function DateField({ value, onChange, min, max, ...field }: DateFieldProp
       shown={`${spokenDate(value)} ${yearOf(value)}`}
       picker={{
         mode: "date",
-        value: inUtc(value, "12:00"),
-        minimumDate: min ? inUtc(min, "00:00") : undefined,
-        maximumDate: max ? inUtc(max, "23:59") : undefined,
+        value: noonOnPhone(value),
+        minimumDate: min ? noonOnPhone(min) : undefined,
+        maximumDate: max ? noonOnPhone(max) : undefined,
       }}
-      onPick={(instant) => onChange(instant.slice(0, 10))}
+      onPick={(picked) => onChange(dateOnPhone(picked))}
     />
   );
 }
@@ -87,8 +98,8 @@ export function TimeField({ value, onChange, ...field }: TimeFieldProps) {
     <SystemPickerField
       {...field}
       shown={value}
-      picker={{ mode: "time", value: inUtc(ANY_DATE, value) }}
-      onPick={(instant) => onChange(instant.slice(11, 16))}
+      picker={{ mode: "time", value: timeInUtc(value), timeZoneName: "UTC" }}
+      onPick={(picked) => onChange(toInstant(picked.getTime()).slice(11, 16))}
     />
   );
 }

@@ -1,4 +1,8 @@
-import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+  usePanGesture,
+} from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
 import { reportSwipe, type SwipeProps } from "./swipeStep";
@@ -7,14 +11,19 @@ import { reportSwipe, type SwipeProps } from "./swipeStep";
 export function Swipe({ onStep, children }: SwipeProps) {
   const shift = useSharedValue(0);
   const following = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
-  const pan = Gesture.Pan()
-    .withTestId("swipe")
-    .runOnJS(true)
-    .activeOffsetX([-20, 20])
-    .failOffsetY([-20, 20])
-    .onUpdate(({ translationX }) => shift.set(translationX / 3))
-    .onEnd(({ translationX, translationY }) => reportSwipe(translationX, translationY, onStep))
-    .onFinalize(() => shift.set(withTiming(0)));
+  const pan = usePanGesture({
+    testID: "swipe",
+    // The callbacks run with React, since `onStep` changes its state.
+    disableReanimated: true,
+    activeOffsetX: [-20, 20],
+    failOffsetY: [-20, 20],
+    onUpdate: ({ translationX }) => shift.set(translationX / 3),
+    onDeactivate: ({ translationX, translationY, canceled }) => {
+      // The system cancels a drag that it takes over, such as its own gesture for Back.
+      if (!canceled) reportSwipe(translationX, translationY, onStep);
+    },
+    onFinalize: () => shift.set(withTiming(0)),
+  });
 
   return (
     <GestureHandlerRootView style={{ flexGrow: 0 }}>

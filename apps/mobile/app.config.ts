@@ -34,6 +34,9 @@ const config: ExpoConfig = {
     bundleIdentifier: identifier,
     buildNumber: String(buildNumber),
     supportsTablet: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription: "Shiftpoints reaches your company's server on this network.",
+    },
     config: { usesNonExemptEncryption: false },
   },
   android: {

@@ -77,12 +77,13 @@ test("Android's release takes the company's key, and never the debug key", async
   expect(gradle).toContain("release.signingConfig = signingConfigs.findByName('release')");
 });
 
-test("iOS has a scene manifest, no entitlement, and a reason only for the photo", async () => {
+test("iOS has a scene manifest, no entitlement, and reasons only for what the app uses", async () => {
   const info = await read("ios/Shiftpoints/Info.plist");
 
   expect(info).toContain("<key>UIApplicationSceneManifest</key>");
   expect(info.match(/NS\w+UsageDescription/g).sort()).toEqual([
     "NSCameraUsageDescription",
+    "NSLocalNetworkUsageDescription",
     "NSPhotoLibraryUsageDescription",
   ]);
   expect(info).not.toContain("remote-notification");

@@ -2,5 +2,5 @@
 const http = require("node:http");
 const https = require("node:https");
 
-https.request = ({ method, path, headers }) =>
-  http.request(`${process.env.EXPO_STAND_IN_URL}${path}`, { method, headers });
+https.request = ({ method, path, headers, signal }) =>
+  http.request(`${process.env.EXPO_STAND_IN_URL}${path}`, { method, headers, signal });

@@ -1,5 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { Linking } from "react-native";
+import { getLinkingURL } from "expo-linking";
 
 import { backend, press, restartApp, signIn, startApp, type } from "./setup";
 
@@ -35,7 +35,7 @@ test("a reset link that starts the app leads to a new password and on to Sign-in
     return mail.text.match(/token=(\S+)/)[1];
   });
 
-  Linking.getInitialURL.mockResolvedValueOnce(`shiftpoints://reset?token=${token}`);
+  getLinkingURL.mockReturnValueOnce(`shiftpoints://reset?token=${token}`);
   await restartApp();
   await type("New password", "a new password");
   await press("Save password");

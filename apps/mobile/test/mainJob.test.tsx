@@ -4,8 +4,9 @@ import { notificationAsync } from "expo-haptics";
 import { keychain, setItemAsync } from "expo-secure-store";
 
 import { backend, completeTask, press, restartApp, startApp, startAsEmployee, type } from "./setup";
+import { pull, setAirplaneMode } from "./setup/system";
 
-test("an employee signs up, joins, completes her task and earns 30 points", async () => {
+test("an employee joins, pulls in a new task, completes it offline, and it arrives for 30 points", async () => {
   const manager = await backend.createCompany();
   const { code } = await backend.ok(manager, "POST /invites");
   await startApp();
@@ -22,11 +23,17 @@ test("an employee signs up, joins, completes her task and earns 30 points", asyn
   const { members } = await backend.ok(manager, "GET /team");
   const ana = members.find((member) => member.displayName === "Ana");
   const task = await backend.assign(manager, ana, { durationMin: 30, points: 20 });
-  await press("Refresh");
+  await pull();
+  await screen.findByText("1 new");
+  await setAirplaneMode(true);
   await completeTask("Clean room 101", "Done early");
 
   await screen.findByText("Task completed. You earned 20 points and the 10-point bonus.");
   expect(notificationAsync).toHaveBeenCalledWith("success");
+  await screen.findByText("Waiting to send");
+  expect(await backend.ok(manager, `GET /tasks/${task.id}`)).toMatchObject({ status: "assigned" });
+
+  await setAirplaneMode(false);
   await waitFor(async () =>
     expect(await backend.ok(manager, `GET /tasks/${task.id}`)).toMatchObject({
       status: "completed",

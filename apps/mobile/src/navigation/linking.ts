@@ -1,5 +1,5 @@
 import type { LinkingOptions } from "@react-navigation/native";
-import { createURL } from "expo-linking";
+import { createURL, getLinkingURL } from "expo-linking";
 import { Platform } from "react-native";
 
 import type { Routes } from "../components/common/routes";
@@ -7,6 +7,8 @@ import type { Routes } from "../components/common/routes";
 /** Links are under `/app/` on the web and `shiftpoints://` on phones. `home` is where Back leads. */
 export const linkingFrom = (home: keyof Routes): LinkingOptions<Routes> => ({
   prefixes: ["shiftpoints://", createURL("/")],
+  // By default the link that started the app is dropped if a slow phone takes 150 ms to name it.
+  getInitialURL: getLinkingURL,
   config: {
     path: Platform.OS === "web" ? "app" : undefined,
     initialRouteName: home,

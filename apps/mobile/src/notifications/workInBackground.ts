@@ -4,7 +4,8 @@ import { clearNotices, scheduleReminders } from "./scheduleReminders";
 
 /** What the app does in the moments that the system grants it while closed. */
 export async function workInBackground() {
-  await session.start();
+  // Storage that cannot be read says nothing about who is signed in.
+  if (!(await session.start())) return;
   const before = session.state.getState();
   if (before.status === "atWork") {
     await before.workspace.refresh();

@@ -19,8 +19,17 @@ jest.mock("expo-crypto", () => ({ getRandomBytes: require("node:crypto").randomB
 jest.mock("expo-notifications", () => require("./systemTray").expoNotifications);
 jest.mock("expo-linking", () => ({
   createURL: (path) => `shiftpoints://${path}`,
+  getLinkingURL: jest.fn(() => null),
   openSettings: jest.fn(async () => undefined),
 }));
+jest.mock("expo-background-task", () => ({
+  BackgroundTaskResult: { Success: 1 },
+  registerTaskAsync: jest.fn(async () => undefined),
+}));
+jest.mock("expo-task-manager", () => {
+  const tasks = new Map();
+  return { definedTasks: tasks, defineTask: (name, run) => tasks.set(name, run) };
+});
 jest.mock("expo-haptics", () => ({
   NotificationFeedbackType: { Success: "success" },
   notificationAsync: jest.fn(async () => undefined),

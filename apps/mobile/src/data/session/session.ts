@@ -34,7 +34,7 @@ export function createSession(ports: Ports) {
   const http = createHttp({ address: server.address.getState, adapter: ports.adapter, clock });
   const stored = createStoredSignIn(ports);
   const changes = new Mutex();
-  let starting: Promise<void> | undefined;
+  let starting: Promise<boolean> | undefined;
 
   const { state, current, enter, leave } = createSessionState((account, company) =>
     openWorkspace({
@@ -131,9 +131,12 @@ export function createSession(ports: Ports) {
       await followStorage();
       // A kill during a sign-out can leave the token or part of a cache behind.
       if (!current().account) await clearLeftovers();
+      return true;
     } catch {
-      // Storage cannot be read. Nothing is cleared, so the next start may find her signed in.
+      // Storage cannot be read, as before an iPhone's first unlock. The next start tries again.
+      starting = undefined;
       leave({ hasExpired: false });
+      return false;
     }
   }
 
@@ -145,7 +148,7 @@ export function createSession(ports: Ports) {
     reportCrash: crashes.report,
     checkAccount,
 
-    /** Opens the stored session without asking the server or the keychain. */
+    /** Opens the stored session without the server or the keychain. False if storage was unreadable. */
     start() {
       starting ??= changes.runExclusive(open);
       return starting;

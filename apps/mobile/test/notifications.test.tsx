@@ -1,28 +1,17 @@
-import "../src/prepareDevice";
-
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
 import { openSettings } from "expo-linking";
 import * as Notifications from "expo-notifications";
 import { keychain } from "expo-secure-store";
-import { definedTasks } from "expo-task-manager";
-import { AppState, Platform } from "react-native";
+import { Platform } from "react-native";
 
 import { pushService } from "../src/device/pushService";
 import { navigationRef } from "../src/navigation/navigationRef";
 import { scheduleReminders } from "../src/notifications/scheduleReminders";
 import { backend, completeTask, network, press, restartApp, signIn, startApp } from "./setup";
 import { killSession, runningSession } from "./setup/appProcess";
+import { closeApp, runBackgroundTask, setAppState } from "./setup/system";
 import { tray } from "./setup/systemTray";
-
-jest.mock("expo-background-task", () => ({
-  BackgroundTaskResult: { Success: 1 },
-  registerTaskAsync: async () => undefined,
-}));
-jest.mock("expo-task-manager", () => {
-  const tasks = new Map();
-  return { definedTasks: tasks, defineTask: (name, run) => tasks.set(name, run) };
-});
 
 const THURSDAY = { date: "2027-01-07" };
 const NEXT_MONDAY = { date: "2027-01-11" };
@@ -62,21 +51,7 @@ const shown = () => tray.shown.map(({ content }) => `${content.title}: ${content
 const expectShown = (...texts) => waitFor(() => expect(shown()).toEqual(texts));
 const planningDone = () => scheduleReminders(runningSession().state.getState().workspace);
 
-async function closeApp() {
-  await screen.unmount();
-  killSession();
-}
-
-async function runInBackground() {
-  killSession();
-  await definedTasks.get("shiftpoints.sync")();
-}
-
-async function comeBackToApp() {
-  for (const [event, listener] of [...AppState.addEventListener.mock.calls]) {
-    if (event === "change") listener("active");
-  }
-}
+const comeBackToApp = () => setAppState("active");
 
 async function openSettingsScreen() {
   await press("Profile", "tab");
@@ -182,8 +157,8 @@ test("the background task shows a push once and plans for its task; a tap opens 
   await closeApp();
   await assign();
 
-  await runInBackground();
-  await runInBackground();
+  await runBackgroundTask();
+  await runBackgroundTask();
 
   expect(shown()).toEqual([NEW_TASK]);
   expect(await scheduled()).toEqual([...TODAYS, MORNING, ...NEXT_WEEKS]);
@@ -216,7 +191,7 @@ describe("nothing of hers stays scheduled or shown", () => {
     const { manager, ana } = await startWithNotices();
     await closeApp();
     await backend.ok(manager, `PATCH /team/${ana.userId}`, { active: false });
-    await runInBackground();
+    await runBackgroundTask();
     expect([await scheduled(), shown()]).toEqual([[], []]);
   });
 
@@ -224,7 +199,7 @@ describe("nothing of hers stays scheduled or shown", () => {
     await startWithNotices();
     await closeApp();
     await backend.setClock("2027-03-01T09:00:00Z");
-    await runInBackground();
+    await runBackgroundTask();
     expect([await scheduled(), shown()]).toEqual([[], []]);
   });
 });
@@ -259,10 +234,10 @@ test("a push that could not be shown comes again", async () => {
   await assign();
 
   tray.failures = 1;
-  await runInBackground();
+  await runBackgroundTask();
   expect(shown()).toEqual([]);
-  await runInBackground();
-  await runInBackground();
+  await runBackgroundTask();
+  await runBackgroundTask();
   expect([shown(), tray.alerts]).toEqual([[NEW_TASK], ["New task"]]);
 });
 
@@ -270,7 +245,7 @@ test("a phone that is set up anew repeats nothing, and shows what is new", async
   const { ana, assign } = await startShift();
   await closeApp();
   await assign({ title: "Seen before" });
-  await runInBackground();
+  await runBackgroundTask();
   await assign();
 
   await AsyncStorage.clear();
@@ -294,7 +269,7 @@ test("what arrives together is one notice for each toggle, and the summary opens
   await backend.setClock("2027-01-11T08:00:00Z");
   await backend.runJobs();
 
-  await runInBackground();
+  await runBackgroundTask();
 
   expect(tray.shown.map(({ content }) => [content.title, content.data])).toEqual([
     ["2 new tasks, 1 task reopened", { screen: "Day", ...sunday }],
@@ -317,7 +292,7 @@ test("a reminder that the system holds back for an hour stays, until its task is
 
   await backend.setClock("2027-01-06T14:05:00Z");
   await closeApp();
-  await runInBackground();
+  await runBackgroundTask();
   expect(titles()).toContain("Mid-shift");
 
   await startApp();

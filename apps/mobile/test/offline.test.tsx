@@ -1,13 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
 import { getItemAsync } from "expo-secure-store";
 
 import { backend, completeTask, network, press, restartApp, startAsEmployee, type } from "./setup";
+import { setAirplaneMode } from "./setup/system";
 
 const untilStored = (part) =>
   waitFor(async () => expect((await AsyncStorage.getAllKeys()).join()).toContain(part));
-const setAirplaneMode = (isOn) => act(() => network.setAirplaneMode(isOn));
 
 test("acceptance check 5: Offline completion", async () => {
   const { ana, tasks } = await startAsEmployee({});

@@ -1,11 +1,10 @@
 import { configure } from "@react-native-community/netinfo";
 import { act, screen, waitFor, within } from "@testing-library/react-native";
-import { AppState, Dimensions, RefreshControl } from "react-native";
+import { Dimensions, RefreshControl } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { backend, network, press, startAsEmployee } from "./setup";
-
-const pull = () => act(() => RefreshControl.latestRef.props.onRefresh());
+import { pull, setAppState } from "./setup/system";
 
 test("acceptance check 3: a pull on RefreshControl lists the new task on Day", async () => {
   const { manager, ana } = await startAsEmployee();
@@ -37,11 +36,7 @@ test("returning to the foreground refreshes", async () => {
   const { manager, ana } = await startAsEmployee();
   await backend.assign(manager, ana, { title: "Fold towels" });
 
-  await act(() => {
-    for (const [event, listener] of AppState.addEventListener.mock.calls) {
-      if (event === "change") listener("active");
-    }
-  });
+  await setAppState("active");
 
   expect(await screen.findByText("Fold towels")).toBeOnTheScreen();
 });

@@ -20,12 +20,16 @@ export function runBackgroundTask() {
   return definedTasks.get("shiftpoints.sync")();
 }
 
-export const setAppState = (state: "active" | "background") =>
-  act(() => {
-    for (const [event, listener] of AppState.addEventListener.mock.calls) {
-      if (event === "change") listener(state);
-    }
+/** Tells those who still listen. Waking an app that was closed would start its timers for ever. */
+export function setAppState(state: "active" | "background") {
+  const { calls, results } = AppState.addEventListener.mock;
+  const listening = calls.filter(
+    ([event], index) => event === "change" && results[index].value.remove.mock.calls.length === 0,
+  );
+  return act(() => {
+    for (const [, listener] of listening) listener(state);
   });
+}
 
 export const setAirplaneMode = (isOn: boolean) => act(() => network.setAirplaneMode(isOn));
 

@@ -65,7 +65,7 @@ test("each kind of day reads aloud as sentences", async () => {
   ]) {
     await button(page, sentences).waitFor();
   }
-  expect(await text(page, "1 of 2 done 2 planned").count()).toBe(1);
+  expect(await text(page, "1 of 2 done, 2 planned").count()).toBe(1);
 });
 
 test("Day lists 200 tasks by start time and says what is left", async () => {

@@ -1,10 +1,13 @@
 import {
   addDays,
   compareText,
+  daysBetween,
   HOUR_MS,
   instantAt,
   type LocalDate,
   type LocalTime,
+  minutesOf,
+  timeAt,
 } from "./calendar";
 import type { Present } from "./deadline";
 import { isOvernight, type ShiftHours, shiftSpan } from "./shift";
@@ -48,6 +51,14 @@ export function stillToDo<Task extends TimedTask>(
   const isOfLaterShift = (task: Task) =>
     task.date > night.date && (task.overnight || task.start >= night.end);
   return open.filter((task) => !isOfLaterShift(task));
+}
+
+/** An open task whose start plus duration has passed, by the company's clock. */
+export function isLate(task: TimedTask & { durationMin: number }, present: Present): boolean {
+  if (taskState(task, present) !== "open") return false;
+  const daysSince = daysBetween(startDateOf(task), present.today);
+  const minutesNow = daysSince * 24 * 60 + minutesOf(timeAt(present.now, present.zone));
+  return minutesNow >= minutesOf(task.start) + task.durationMin;
 }
 
 const EARLY_FROM_HOURS = 2;

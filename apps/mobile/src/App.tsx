@@ -12,6 +12,7 @@ import { ScreenShield } from "./components/common/TapShield";
 import { session } from "./data/session/appSession";
 import { SessionContext } from "./hooks/SessionContext";
 import { Frame } from "./navigation/Frame";
+import { useAchievements } from "./navigation/Moments";
 import { RootNavigator } from "./navigation/RootNavigator";
 import { useNotifications } from "./navigation/useNotifications";
 import { useSessionSync } from "./navigation/useSessionSync";
@@ -25,6 +26,7 @@ export function App() {
   }, []);
   useSessionSync(state);
   useNotifications(state);
+  useAchievements(state);
 
   // A phone does not redraw text when its font arrives. A browser does, and may have to fetch it.
   const canDrawText = hasFonts || fontError !== null || Platform.OS === "web";

@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { Platform } from "react-native";
 
 import { ToastHost } from "../components/common/Toast";
+import { MomentHost } from "./Moments";
 import { PageNoticeHost } from "./PageNoticeHost";
 
 /** Takes room of its own under the content of the screen in view, so a message covers nothing. */
@@ -9,6 +10,7 @@ export function MessageSlot() {
   if (!useIsFocused()) return null;
   return (
     <>
+      <MomentHost />
       <ToastHost />
       {Platform.OS === "web" && <PageNoticeHost />}
     </>

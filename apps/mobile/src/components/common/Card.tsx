@@ -6,10 +6,17 @@ import { CARD_SHADOW } from "../../theme/theme";
 type Tint = { isTinted?: boolean };
 
 const cardClass = (isTinted = false) =>
-  `rounded-card border p-4 ${isTinted ? "border-accent bg-accent-tint" : "border-line bg-surface"}`;
+  `rounded-card border ${isTinted ? "border-accent bg-accent-tint" : "border-line bg-surface"}`;
 
-export function Card({ isTinted, className = "", ...props }: ViewProps & Tint) {
-  return <View style={CARD_SHADOW} className={`${cardClass(isTinted)} ${className}`} {...props} />;
+/** `isBare` leaves the padding to the content. */
+export function Card({
+  isTinted,
+  isBare,
+  className = "",
+  ...props
+}: ViewProps & Tint & { isBare?: boolean }) {
+  const look = `${cardClass(isTinted)} ${isBare ? "" : "p-4"}`;
+  return <View style={CARD_SHADOW} className={`${look} ${className}`} {...props} />;
 }
 
 export function PressableCard({ isTinted, className = "", ...props }: PressableProps & Tint) {
@@ -17,7 +24,7 @@ export function PressableCard({ isTinted, className = "", ...props }: PressableP
     <Pressable
       role="button"
       style={CARD_SHADOW}
-      className={`${cardClass(isTinted)} min-h-12 active:opacity-70 ${className}`}
+      className={`${cardClass(isTinted)} min-h-12 p-4 active:opacity-70 ${className}`}
       {...props}
     />
   );

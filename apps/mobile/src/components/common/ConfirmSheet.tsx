@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { Keyboard } from "react-native";
 import { create } from "zustand";
 
@@ -7,7 +8,12 @@ import { Sheet } from "./Sheet";
 import { shieldScreen } from "./TapShield";
 import { Text } from "./Text";
 
-type Question = { title: string; message?: string };
+type Question = {
+  title: string;
+  message?: string;
+  /** Something to fill in first. Confirm waits until `isValid`; the field says what is wrong. */
+  field?: { input: ReactNode; isValid: () => boolean };
+};
 
 const useAsked = create<(Question & { resolve: (isConfirmed: boolean) => void }) | null>(
   () => null,
@@ -15,7 +21,7 @@ const useAsked = create<(Question & { resolve: (isConfirmed: boolean) => void })
 
 function answer(isConfirmed: boolean) {
   const asked = useAsked.getState();
-  if (!asked) return;
+  if (!asked || (isConfirmed && asked.field && !asked.field.isValid())) return;
   asked.resolve(isConfirmed);
   useAsked.setState(null, true);
   shieldScreen();
@@ -36,6 +42,7 @@ export function ConfirmHost() {
   return (
     <Sheet title={asked.title} onClose={cancelConfirmation}>
       {asked.message ? <Text tone="muted">{asked.message}</Text> : null}
+      {asked.field?.input}
       <Button label={t("common.confirm")} onPress={() => answer(true)} className="mt-1" />
       <Button kind="secondary" label={t("common.cancel")} onPress={cancelConfirmation} />
     </Sheet>

@@ -19,7 +19,7 @@ export function DateStepper({ title, isCurrent, names, onStep, onReturn }: Props
   return (
     <View className="-mx-2 flex-row items-center">
       <IconButton glyph={ChevronLeft} name={names.previous} onPress={() => onStep(-1)} />
-      <View className="flex-1 flex-row flex-wrap items-center justify-center gap-x-1">
+      <View className="flex-1 flex-row flex-wrap items-center justify-center gap-x-2">
         <View
           className={`shrink rounded-xl py-1.5 ${isCurrent ? "bg-ink px-4" : "bg-transparent px-1"}`}
         >
@@ -33,7 +33,7 @@ export function DateStepper({ title, isCurrent, names, onStep, onReturn }: Props
           </Heading>
         </View>
         {!isCurrent && (
-          <Button kind="quiet" glyph={Undo2} label={names.current} onPress={onReturn} />
+          <Button kind="secondary" glyph={Undo2} label={names.current} onPress={onReturn} />
         )}
       </View>
       <IconButton glyph={ChevronRight} name={names.next} onPress={() => onStep(1)} />

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Modal, Pressable, ScrollView, useWindowDimensions, View } from "react-native";
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CONTENT_WIDTH } from "../../theme/theme";
@@ -12,7 +12,6 @@ type Props = { title: string; onClose: () => void; children: ReactNode };
 /** A panel that rises over the screen. Mount it to open it. */
 export function Sheet({ title, onClose, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
   return (
     <Modal
       supportedOrientations={["portrait", "landscape"]}
@@ -21,24 +20,31 @@ export function Sheet({ title, onClose, children }: Props) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View className="flex-1 justify-end bg-scrim">
-        <Pressable accessible={false} tabIndex={-1} className="flex-1" onPress={onClose} />
-        <SlideUp>
-          <View
-            className={`${CONTENT_WIDTH} rounded-t-card bg-surface`}
-            style={{ paddingBottom: bottom, maxHeight: (height - top) * 0.9 }}
-          >
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-3 p-4 pt-5"
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View className="flex-1 justify-end bg-scrim" style={{ paddingTop: top }}>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            className="min-h-16 flex-1"
+            onPress={onClose}
+          />
+          <SlideUp>
+            <View
+              className={`${CONTENT_WIDTH} shrink rounded-t-card bg-surface`}
+              style={{ paddingBottom: bottom }}
             >
-              <Heading>{title}</Heading>
-              {children}
-            </ScrollView>
-          </View>
-        </SlideUp>
-        <TapShield />
-      </View>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="gap-3 p-4 pt-5"
+              >
+                <Heading>{title}</Heading>
+                {children}
+              </ScrollView>
+            </View>
+          </SlideUp>
+          <TapShield />
+        </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }

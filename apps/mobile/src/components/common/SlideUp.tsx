@@ -3,5 +3,9 @@ import Animated, { FadeInDown } from "react-native-reanimated";
 
 /** Reanimated leaves the motion out when the system asks for less of it. */
 export function SlideUp({ children }: { children: ReactNode }) {
-  return <Animated.View entering={FadeInDown.duration(180)}>{children}</Animated.View>;
+  return (
+    <Animated.View style={{ flexShrink: 1 }} entering={FadeInDown.duration(180)}>
+      {children}
+    </Animated.View>
+  );
 }

@@ -17,11 +17,10 @@ const LOOKS = {
 export const useIsHeldUp = ({ unsent }: ShownTask): boolean =>
   useHeldUpCount(unsent ? [unsent] : []) > 0;
 
-export function StatusChips({ task, isHeldUp }: { task: ShownTask; isHeldUp: boolean }) {
-  return (
-    <>
-      <Chip label={t(`task.status.${task.status}`)} {...LOOKS[task.status]} />
-      {isHeldUp && <Chip label={t("outbox.waitingToSend")} tone="accent" glyph={CloudUpload} />}
-    </>
-  );
+export function StatusChip({ status }: Pick<ShownTask, "status">) {
+  return <Chip label={t(`task.status.${status}`)} {...LOOKS[status]} />;
+}
+
+export function WaitingChip() {
+  return <Chip label={t("outbox.waitingToSend")} tone="accent" glyph={CloudUpload} />;
 }

@@ -1,69 +1,127 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ShownTask } from "@shiftpoints/pending-actions";
+import { isLate, presentAt, taskState } from "@shiftpoints/rules";
+import MessageSquare from "lucide-react-native/icons/message-square";
+import TextIcon from "lucide-react-native/icons/text-align-start";
 import { memo } from "react";
-import { View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 
 import { useWorkspace } from "../../hooks/SessionContext";
 import { dotted } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { PressableCard } from "./Card";
+import { Card } from "./Card";
 import { Chip } from "./Chip";
-import { StatusChips, useIsHeldUp } from "./StatusChips";
+import { CompleteCheck } from "./CompleteCheck";
+import { Icon } from "./Icon";
+import { StatusChip, useIsHeldUp, WaitingChip } from "./StatusChips";
 import { Text } from "./Text";
 import { TypeLabel } from "./TypeLabel";
 import { useLargeText } from "./useLargeText";
 
-type Props = {
+const ROOM_FOR_A_CORNER = 360;
+
+export type TaskLineProps = {
   task: ShownTask;
-  /** Stands under the start time: "Next", or the date in a list of several days. */
+  /** The time in the margin, where that is not the task's start. */
+  time?: string;
+  /** Stands under the time: "Next", or the date in a list of several days. */
   aside?: string;
+  /** For a list whose heading already says what its tasks' status is. */
+  hidesStatus?: boolean;
 };
 
-export const TaskLine = memo(function TaskLine({ task, aside }: Props) {
+/** What is true of a task just now, apart from its status. */
+function useTaskFacts(task: ShownTask) {
+  const { account, marks, shownTime, zone } = useWorkspace();
+  const isOpen = useStore(shownTime, (now) => taskState(task, presentAt(now, zone)) === "open");
+  return {
+    mark: useStore(marks.store, (all) => all[task.id]),
+    isHeldUp: useIsHeldUp(task),
+    isOverdue: useStore(shownTime, (now) => isLate(task, presentAt(now, zone))),
+    canComplete: isOpen && task.assigneeId === account.userId,
+  };
+}
+
+/** A task in two lines. The row opens it, and its check completes it. */
+export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
+  const { task, time = task.start, aside, hidesStatus } = props;
   const navigation = useNavigation();
-  const mark = useStore(useWorkspace().marks.store, (marks) => marks[task.id]);
-  const isHeldUp = useIsHeldUp(task);
+  const { mark, isHeldUp, isOverdue, canComplete } = useTaskFacts(task);
   const isStacked = useLargeText();
-  const indent = isStacked ? "ml-0" : "ml-14";
 
   const markLabel = mark && t(`task.mark.${mark}`);
   const size = [
     t("common.minutes", { count: task.durationMin }),
     t("common.points", { count: task.points }),
   ];
-  const state = [t(`task.status.${task.status}`), isHeldUp && t("outbox.waitingToSend"), markLabel];
-  const spoken = [task.title, aside, task.start, task.typeName, ...size, ...state];
+  const spoken = [
+    task.title,
+    aside,
+    time,
+    isOverdue && t("task.late"),
+    task.typeName,
+    ...size,
+    t(`task.status.${task.status}`),
+    isHeldUp && t("outbox.waitingToSend"),
+    markLabel,
+    task.description && t("task.hasDescription"),
+    task.note && t("task.hasNote"),
+  ];
+
+  // One chip stands beside the title, where there is room. Any others follow the second line.
+  const hasCorner = useWindowDimensions().width >= ROOM_FOR_A_CORNER && !isStacked;
+  const corner = hasCorner ? `absolute top-2.5 ${canComplete ? "right-0" : "right-3"}` : "";
+  const besideCorner = hasCorner && (!hidesStatus || isOverdue);
 
   return (
-    <PressableCard
-      isTinted={isHeldUp}
-      aria-label={spoken.filter(Boolean).join(", ")}
-      onPress={() => navigation.navigate("Task", { id: task.id })}
-      className="gap-1"
-    >
-      {/* In the order in which it is spoken; the time is then moved into the margin. */}
-      <Text variant="strong" className={indent}>
-        {task.title}
-      </Text>
-      <View className={`flex-col-reverse ${isStacked ? "" : "absolute left-4 top-4 w-14"}`}>
-        {aside ? (
-          <Text variant="tag" tone="accent">
-            {aside}
+    <Card isTinted={isHeldUp} isBare className={`flex-row ${isStacked && mark ? "pt-4" : ""}`}>
+      <Pressable
+        role="button"
+        aria-label={spoken.filter(Boolean).join(", ")}
+        onPress={() => navigation.navigate("Task", { id: task.id })}
+        className={`flex-1 flex-row flex-wrap items-center gap-x-2 py-2 active:opacity-60 ${canComplete ? "pr-0" : "pr-3"} ${isStacked ? "pl-3" : "pl-16"}`}
+      >
+        {/* In the order in which it is spoken; the time and a chip are then moved aside. */}
+        <View className={`w-full flex-row items-center gap-1.5 ${besideCorner ? "pr-24" : "pr-0"}`}>
+          <Text variant="strong" className="shrink">
+            {task.title}
           </Text>
-        ) : null}
-        <Text variant="strong">{task.start}</Text>
-      </View>
-      <View className={`flex-row flex-wrap items-center gap-x-3 ${indent}`}>
+          {task.description ? <Icon glyph={TextIcon} size={14} /> : null}
+          {task.note ? <Icon glyph={MessageSquare} size={14} color="accent-ink" /> : null}
+        </View>
+        <View className={`flex-col-reverse ${isStacked ? "w-full" : "absolute left-3 top-2"}`}>
+          {aside ? (
+            <Text variant="tag" tone="accent" className="leading-none">
+              {aside}
+            </Text>
+          ) : null}
+          <Text variant="strong">{time}</Text>
+        </View>
+        {isOverdue && (
+          <View className={hidesStatus ? corner : ""}>
+            <Chip label={t("task.late")} tone="danger" />
+          </View>
+        )}
         <TypeLabel name={task.typeName} color={task.typeColor} />
         <Text variant="small" tone="muted" className="shrink">
           {dotted(...size)}
         </Text>
-      </View>
-      <View className={`mt-0.5 flex-row flex-wrap gap-1.5 ${indent}`}>
-        <StatusChips task={task} isHeldUp={isHeldUp} />
-        {markLabel ? <Chip label={markLabel} tone="accent" /> : null}
-      </View>
-    </PressableCard>
+        {!hidesStatus && (
+          <View className={corner}>
+            <StatusChip status={task.status} />
+          </View>
+        )}
+        {isHeldUp && <WaitingChip />}
+      </Pressable>
+      {canComplete && <CompleteCheck task={task} />}
+      {markLabel ? (
+        <View className="pointer-events-none absolute -top-1.5 left-2 rounded-sm border border-accent bg-accent-tint px-1">
+          <Text variant="tag" tone="accent" className="leading-none">
+            {markLabel}
+          </Text>
+        </View>
+      ) : null}
+    </Card>
   );
 });

@@ -7,7 +7,7 @@ import { useToday } from "../../hooks/SessionContext";
 import { deadlineInWords, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Card } from "./Card";
-import { StatusChips, useIsHeldUp } from "./StatusChips";
+import { StatusChip, useIsHeldUp, WaitingChip } from "./StatusChips";
 import { Heading, Text } from "./Text";
 import { TypeLabel } from "./TypeLabel";
 import { useLargeText } from "./useLargeText";
@@ -30,7 +30,8 @@ export function TaskSummary({ task }: { task: ShownTask }) {
   return (
     <Card isTinted={isHeldUp} className="gap-2.5">
       <View className="flex-row flex-wrap items-center gap-2">
-        <StatusChips task={task} isHeldUp={isHeldUp} />
+        <StatusChip status={task.status} />
+        {isHeldUp && <WaitingChip />}
         <TypeLabel name={task.typeName} color={task.typeColor} />
       </View>
       <Heading variant={useLargeText() ? "heading" : "title"}>{task.title}</Heading>

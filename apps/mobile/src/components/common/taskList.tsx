@@ -1,13 +1,13 @@
 import type { ShownTask } from "@shiftpoints/pending-actions";
 
-import { TaskLine } from "./TaskLine";
+import { TaskLine, type TaskLineProps } from "./TaskLine";
 
 /** Tasks as the `list` of a RefreshScreen. */
 export const taskList = (
   rows: readonly ShownTask[],
-  asideOf?: (task: ShownTask) => string | undefined,
+  lookOf: (task: ShownTask) => Omit<TaskLineProps, "task">,
 ) => ({
   rows,
   keyOf: (task: ShownTask) => task.id,
-  draw: (task: ShownTask) => <TaskLine task={task} aside={asideOf?.(task)} />,
+  draw: (task: ShownTask) => <TaskLine task={task} {...lookOf(task)} />,
 });

@@ -56,7 +56,7 @@ export function DayScreen({ route, navigation }: RouteProps<"Day">) {
       subject={date}
       describeChange={(before, after) => describeTaskChanges(tasksOf(before), tasksOf(after))}
       notDownloaded={t("day.notDownloaded")}
-      list={taskList(day?.tasks ?? [], dateIfNextMorning)}
+      list={taskList(day?.tasks ?? [], (task) => ({ aside: dateIfNextMorning(task) }))}
       top={
         <>
           {memberId ? <MemberName memberId={memberId} /> : null}

@@ -47,7 +47,11 @@ export function DaySummary({ day, today }: { day: ShownDay; today: LocalDate }) 
   return (
     <Card className="gap-3">
       <View className={useLargeText() ? "flex-col gap-2" : "flex-row items-center gap-4"}>
-        <Ring rate={day.completionRate} size={ringSize} isPlanned={day.completionRate === null}>
+        <Ring
+          rate={day.completionRate}
+          size={ringSize}
+          isPlanned={day.completionRate === null && day.tasks.length > 0}
+        >
           <Text variant="heading">{percent(day.completionRate)}</Text>
         </Ring>
         <View className="shrink">

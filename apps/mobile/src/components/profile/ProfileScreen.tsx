@@ -8,18 +8,17 @@ import { View } from "react-native";
 import { profileResource } from "../../data/answers/profile";
 import { useOwnDays } from "../../hooks/useDays";
 import { useResource } from "../../hooks/useResource";
-import { dayAndMonth } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { SignOutButton } from "../account/SignOutButton";
 import { PressableCard } from "../common/Card";
 import { Icon } from "../common/Icon";
-import { TaskLine } from "../common/TaskLine";
 import { Heading, Text } from "../common/Text";
 import { useLargeText } from "../common/useLargeText";
 import { RefreshScreen } from "../refresh/RefreshScreen";
 import { BadgeGrid } from "./BadgeGrid";
 import { IdentityCard } from "./IdentityCard";
 import { LevelCard } from "./LevelCard";
+import { RecentTask } from "./RecentTask";
 
 function SettingsLink() {
   const navigation = useNavigation();
@@ -44,7 +43,7 @@ function RecentTasks({ tasks }: { tasks: readonly ShownTask[] }) {
       <Heading>{t("profile.recent")}</Heading>
       {tasks.length === 0 && <Text tone="muted">{t("profile.noRecent")}</Text>}
       {tasks.map((task) => (
-        <TaskLine key={task.id} task={task} aside={dayAndMonth(task.date)} />
+        <RecentTask key={task.id} task={task} />
       ))}
     </View>
   );

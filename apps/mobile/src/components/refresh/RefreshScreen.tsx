@@ -71,9 +71,9 @@ function Content<Data, Row>(props: Props<Data, Row>) {
         data={hasData ? list?.rows : undefined}
         keyExtractor={list?.keyOf}
         renderItem={({ item }) => (
-          <View className={`px-4 pb-2 ${CONTENT_WIDTH}`}>{list?.draw(item)}</View>
+          <View className={`px-4 pb-1.5 ${CONTENT_WIDTH}`}>{list?.draw(item)}</View>
         )}
-        initialNumToRender={4}
+        initialNumToRender={6}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
         testID="refreshable"

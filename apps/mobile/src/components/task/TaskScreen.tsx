@@ -1,7 +1,8 @@
-import { LIMITS, type TaskId } from "@shiftpoints/contract";
+import type { TaskId } from "@shiftpoints/contract";
 import SearchX from "lucide-react-native/icons/search-x";
 
 import type { WeekAddress } from "../../data/answers/week";
+import type { NoteDraft } from "../../hooks/useNoteDraft";
 import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { ManagerActions } from "../assign/ManagerActions";
@@ -9,16 +10,16 @@ import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { EmptyState } from "../common/EmptyState";
+import { NoteField } from "../common/NoteField";
 import type { RouteProps } from "../common/routes";
 import { Screen } from "../common/Screen";
 import { TaskSummary } from "../common/TaskSummary";
 import { Text } from "../common/Text";
-import { TextField } from "../common/TextField";
 import { NotLoaded } from "../refresh/NotLoaded";
+import { NextTaskButton } from "./NextTaskButton";
 import { RefusedWork } from "./RefusedWork";
 import { TaskHistory } from "./TaskHistory";
 import { TaskOutcome } from "./TaskOutcome";
-import type { NoteDraft } from "./useNoteDraft";
 import { type FoundTask, useShownTask, useTaskDetail, useTaskScreen } from "./useTaskScreen";
 
 /** A note that can no longer be sent can still be read and copied. */
@@ -34,8 +35,16 @@ function StrandedNote({ draft }: { draft: NoteDraft }) {
 
 function TaskDetail(props: FoundTask) {
   const { task, draft } = props;
-  const { today, state, canComplete, canCompleteLater, isManager, completion } =
-    useTaskDetail(props);
+  const {
+    account,
+    wasJustCompleted,
+    today,
+    state,
+    canComplete,
+    canCompleteLater,
+    isManager,
+    completion,
+  } = useTaskDetail(props);
 
   const footer = (canComplete || canCompleteLater) && (
     <>
@@ -56,17 +65,10 @@ function TaskDetail(props: FoundTask) {
     <Screen title={t("task.title")} footer={footer}>
       <TaskSummary task={task} />
       <TaskOutcome task={task} state={state} />
+      {wasJustCompleted && <NextTaskButton />}
       <RefusedWork taskId={task.id} canComplete={canComplete} />
       {canComplete ? (
-        <TextField
-          label={t("task.note")}
-          hint={t("task.noteHint")}
-          multiline
-          limit={LIMITS.note.max}
-          value={draft.text}
-          onChangeText={(typed) => draft.change(task, typed)}
-          error={completion.noteError}
-        />
+        <NoteField account={account} task={task} />
       ) : (
         draft.text !== task.note && <StrandedNote draft={draft} />
       )}

@@ -7,14 +7,20 @@ import type { WeekAddress } from "../../data/answers/week";
 import { isRefusal } from "../../data/http/apiError";
 import { useAtWork, usePresent } from "../../hooks/SessionContext";
 import { useWeek } from "../../hooks/useDays";
+import { type NoteDraft, useNoteDraft } from "../../hooks/useNoteDraft";
 import { useTaskHome } from "../../hooks/useTaskHome";
-import { noteErrorOf, useCompletion } from "../common/useCompletion";
-import { type NoteDraft, useNoteDraft } from "./useNoteDraft";
+import { useCompletion } from "../common/useCompletion";
 
 /** Looks for the task's week. The note being typed is kept here, so that it outlasts the task. */
 export function useTaskScreen(id: TaskId) {
   const { home, error, searchAgain } = useTaskHome(id);
-  return { home, error, searchAgain, isGone: isRefusal(error, 404), draft: useNoteDraft(id) };
+  return {
+    home,
+    error,
+    searchAgain,
+    isGone: isRefusal(error, 404),
+    draft: useNoteDraft(useAtWork().account, id),
+  };
 }
 
 /** The task as it is shown, with unsent work laid over it. */
@@ -26,8 +32,8 @@ export function useShownTask(id: TaskId, home: WeekAddress) {
 export type FoundTask = { task: ShownTask; draft: NoteDraft };
 
 /** What the user can do with a task that was found. */
-export function useTaskDetail({ task, draft }: FoundTask) {
-  const { user, membership, workspace } = useAtWork();
+export function useTaskDetail({ task }: FoundTask) {
+  const { account, user, membership, workspace } = useAtWork();
   const present = usePresent();
   const [error, setError] = useState<string>();
   const { complete } = useCompletion(setError);
@@ -36,7 +42,10 @@ export function useTaskDetail({ task, draft }: FoundTask) {
 
   const state = taskState(task, present);
   const isAssignee = task.assigneeId === user.id;
+  const [wasOpenAtFirst] = useState(state === "open");
   return {
+    account,
+    wasJustCompleted: isAssignee && wasOpenAtFirst && state === "completed",
     today: present.today,
     state,
     canComplete: isAssignee && state === "open",
@@ -44,7 +53,6 @@ export function useTaskDetail({ task, draft }: FoundTask) {
     isManager: membership.role === "manager",
     completion: {
       error,
-      noteError: noteErrorOf(draft.text),
       complete() {
         setError(undefined);
         return complete(task);

@@ -18,7 +18,7 @@ function AsColumn({ date, today, day }: DayFacts) {
   const isToday = date === today;
   const shift = day?.shift;
   return (
-    <View aria-hidden className="grow items-center gap-1 py-2">
+    <View aria-hidden className="grow items-center gap-0.5 py-1">
       <Text variant={isToday ? "tag" : "caption"} tone={isToday ? "ink" : "muted"}>
         {shortWeekday(weekdayOf(date))}
       </Text>

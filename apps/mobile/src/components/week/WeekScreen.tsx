@@ -23,7 +23,12 @@ import { WeekStrip } from "./WeekStrip";
 import { WeekTotals } from "./WeekTotals";
 
 function ToDoHeading({ tasks, span, hadTasks }: StillToDo) {
-  if (tasks.length > 0) return <Heading className="mt-1">{t(`week.${span}.open`)}</Heading>;
+  if (tasks.length > 0)
+    return (
+      <Heading variant="strong" className="-mb-1">
+        {t(`week.${span}.open`)}
+      </Heading>
+    );
   return hadTasks ? (
     <EmptyState glyph={CircleCheck} title={t(`week.${span}.allDone`)} />
   ) : (
@@ -45,7 +50,7 @@ function WeekView(choice: WeekChoice) {
       live={live}
       describeChange={(before, after) => describeTaskChanges(tasksOf(before), tasksOf(after))}
       notDownloaded={t("week.notDownloaded")}
-      list={taskList(toDo.tasks, toDo.asideOf)}
+      list={taskList(toDo.tasks, (task) => ({ aside: toDo.asideOf(task), hidesStatus: true }))}
       top={
         <>
           {memberId ? <MemberName memberId={memberId} /> : null}

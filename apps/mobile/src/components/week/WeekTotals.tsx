@@ -4,45 +4,35 @@ import { View } from "react-native";
 
 import { percent } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { Card } from "../common/Card";
 import { Text } from "../common/Text";
-import { useLargeText } from "../common/useLargeText";
 
-function Total({ label, value, working }: { label: string; value: string; working: string }) {
-  return (
-    <View accessible className="shrink grow">
-      <Text variant="small" tone="muted">
-        {label}
-      </Text>
-      <Text variant="title">{value}</Text>
-      <Text variant="small" tone="muted">
-        {working}
-      </Text>
-    </View>
-  );
-}
-
+/** The week in one line under the strip, so that the tasks get the room. */
 export function WeekTotals({ days, today }: { days: readonly ShownDay[]; today: LocalDate }) {
   const tallies = days.map((day) => tallyDay(day.date, day.tasks));
   const { completed, counted, completionRate, points, bonusPoints } = poolDays(tallies, today);
   const planned = sumBy(tallies, (day) => day.tasks) - counted;
+  const progress = [
+    counted > 0 && t("week.done", { completed, counted }),
+    planned > 0 && t("week.planned", { count: planned }),
+  ];
   return (
-    <Card className={`gap-3 ${useLargeText() ? "flex-col" : "flex-row"}`}>
-      <Total
-        label={t("week.rate")}
-        value={percent(completionRate)}
-        working={[
-          counted > 0 && t("week.done", { completed, counted }),
-          planned > 0 && t("week.planned", { count: planned }),
-        ]
-          .filter(Boolean)
-          .join("\n")}
-      />
-      <Total
-        label={t("week.points")}
-        value={String(points)}
-        working={bonusPoints > 0 ? t("week.withBonus", { count: bonusPoints }) : t("week.noBonus")}
-      />
-    </Card>
+    <View accessible className="-my-1 flex-row flex-wrap justify-between gap-x-3 px-1">
+      <View className="max-w-full flex-row flex-wrap gap-x-1.5">
+        {counted > 0 && <Text variant="label">{percent(completionRate)}</Text>}
+        <Text variant="small" tone="muted" className="shrink">
+          {progress.filter(Boolean).join(", ")}
+        </Text>
+      </View>
+      {counted > 0 && (
+        <View className="max-w-full flex-row flex-wrap gap-x-1.5">
+          <Text variant="label">{t("common.points", { count: points })}</Text>
+          {bonusPoints > 0 && (
+            <Text variant="small" tone="muted">
+              {t("week.withBonus", { count: bonusPoints })}
+            </Text>
+          )}
+        </View>
+      )}
+    </View>
   );
 }

@@ -23,9 +23,12 @@ export function useStillToDo(days: readonly ShownDay[]) {
     span: night ? ("night" as const) : ("today" as const),
     hadTasks: days.some((day) => day.date === workDate && day.tasks.length > 0),
     asideOf(task: ShownTask) {
-      if (task === tasks[0] && task.date === workDate) return t("week.upNext");
       const startDate = startDateOf(task);
-      return startDate === present.today ? undefined : dayAndMonth(startDate);
+      const isNext = task === tasks[0];
+      // The night that is being worked needs no date on the task that leads it.
+      const isDated = startDate !== present.today && !(isNext && task.date === workDate);
+      const lines = [isNext && t("week.upNext"), isDated && dayAndMonth(startDate)];
+      return lines.filter(Boolean).join("\n");
     },
   };
 }

@@ -62,7 +62,6 @@ export const outbox = {
   notCompleted: "Not completed. {{reason}}",
   alreadyCompleted: "This task is already completed.",
   noteKept: "Your note is kept under Unsent work.",
-  withNote: "Your note: {{note}}",
   completeAgain: "Complete again",
   openTask: "Open task",
   copyNote: "Copy note",

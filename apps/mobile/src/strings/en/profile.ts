@@ -19,6 +19,12 @@ export const profile = {
   badgeCount: "{{earned}} of {{all}}",
   locked: "Locked",
   earned: "Earned {{date}}",
+  moment: {
+    day_one: "Day finished",
+    day_other: "Day finished: all {{count}} tasks done",
+    badge: "New badge: {{name}}",
+    level: "You reached level {{level}}",
+  },
   recent: "Recently completed",
   noRecent: "Tasks that you complete appear here.",
 } as const;

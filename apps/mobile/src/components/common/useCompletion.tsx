@@ -1,4 +1,4 @@
-import { noteField, type Task } from "@shiftpoints/contract";
+import type { Task } from "@shiftpoints/contract";
 import { type PendingAction, type Refusal, RefusedOnTheSpot } from "@shiftpoints/pending-actions";
 import { presentAt } from "@shiftpoints/rules";
 
@@ -10,10 +10,9 @@ import { describeEarnings, describeRefusal } from "../../strings/describeNews";
 import { t } from "../../strings/i18n";
 import { confirm } from "./ConfirmSheet";
 import { completionQuestion } from "./completionQuestion";
+import { NoteField, noteErrorOf } from "./NoteField";
 import { shieldScreen } from "./TapShield";
 import { showToast } from "./Toast";
-
-export const noteErrorOf = (note: string) => noteField.safeParse(note).error?.issues[0]?.message;
 
 function showRefusal(refusal: Refusal, note: string) {
   const message =
@@ -41,24 +40,35 @@ export function useCompletion(onNotStored: (message: string) => void = showToast
     workspace.sendQueue();
   }
 
+  const noteOf = (task: Task) => noteToOffer(workspace.account, task.id);
+
+  function questionAbout(task: Task) {
+    const day = ownDaysOf(workspace.weeks.getState()).find(({ date }) => date === task.date);
+    return completionQuestion(task, day?.shift ?? null, presentAt(workspace.now(), workspace.zone));
+  }
+
   return {
-    /** Asks first. The question shows the note, since a list has no field for it. */
+    /** From a screen that has the note's field. */
     async complete(task: Task) {
-      const note = noteToOffer(workspace.account, task.id);
-      const noteError = noteErrorOf(note);
+      const noteError = noteErrorOf(noteOf(task));
       if (noteError) return showToast(noteError);
-      const day = ownDaysOf(workspace.weeks.getState()).find(({ date }) => date === task.date);
-      const present = presentAt(workspace.now(), workspace.zone);
-      const { title, message } = completionQuestion(task, day?.shift ?? null, present);
-      const noteLine = note.trim() && `${t("outbox.withNote", { note })}\n\n`;
-      if (await confirm({ title, message: noteLine + message })) await store(task, note);
+      if (await confirm(questionAbout(task))) await store(task, noteOf(task));
+    },
+
+    /** From a row of a list: the question holds the note's field. */
+    async completeWithNote(task: Task) {
+      const field = {
+        input: <NoteField account={workspace.account} task={task} />,
+        isValid: () => !noteErrorOf(noteOf(task)),
+      };
+      if (await confirm({ ...questionAbout(task), field })) await store(task, noteOf(task));
     },
 
     /** Sends refused work again in one tap. The screen must show how `task` has changed. */
     completeAgain(task: Task, refused: PendingAction) {
       // Its card goes, and a double tap must not land on the next one.
       shieldScreen();
-      return store(task, noteToOffer(workspace.account, task.id) || (refused.note ?? ""), refused);
+      return store(task, noteOf(task) || (refused.note ?? ""), refused);
     },
   };
 }

@@ -1,12 +1,11 @@
 import type { Task, TaskId } from "@shiftpoints/contract";
 import { useStore } from "zustand";
 
-import { noteToOffer } from "../../data/queue/completeTask";
-import { useSignedIn } from "../../hooks/SessionContext";
+import { noteToOffer } from "../data/queue/completeTask";
+import type { Account } from "../data/session/account";
 
 /** The text of a task's note field. Every change is stored, so it survives a restart. */
-export function useNoteDraft(taskId: TaskId) {
-  const { account } = useSignedIn();
+export function useNoteDraft(account: Account, taskId: TaskId) {
   useStore(account.actions);
   const text = useStore(account.drafts.byTask, () => noteToOffer(account, taskId));
   return {

@@ -1,0 +1,24 @@
+import { useNavigation } from "@react-navigation/native";
+import { stillToDo } from "@shiftpoints/rules";
+import ArrowRight from "lucide-react-native/icons/arrow-right";
+
+import { usePresent } from "../../hooks/SessionContext";
+import { useCurrentDays } from "../../hooks/useDays";
+import { t } from "../../strings/i18n";
+import { Button } from "../common/Button";
+import type { RouteProps } from "../common/routes";
+
+/** Leads on to the task that Week would show first, if there is one. */
+export function NextTaskButton() {
+  const navigation = useNavigation<RouteProps<"Task">["navigation"]>();
+  const [next] = stillToDo(useCurrentDays(), usePresent());
+  if (!next) return null;
+  return (
+    <Button
+      kind="secondary"
+      glyph={ArrowRight}
+      label={t("task.openNext", { title: next.title })}
+      onPress={() => navigation.setParams({ id: next.id })}
+    />
+  );
+}

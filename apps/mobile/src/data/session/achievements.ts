@@ -1,0 +1,72 @@
+import type { Profile } from "@shiftpoints/contract";
+import { layOverDays, type PendingAction } from "@shiftpoints/pending-actions";
+import * as z from "zod";
+
+import { ownDaysOf } from "../answers/knownWeeks";
+import { profileResource } from "../answers/profile";
+import { createKeptValue } from "../cache/keptValue";
+import type { Workspace } from "./workspace";
+
+export type Achievement =
+  | { kind: "day"; tasks: number }
+  | { kind: "badge"; name: string }
+  | { kind: "level"; level: number };
+
+const standingSchema = z.object({ level: z.number(), badgeIds: z.array(z.string()) }).nullable();
+type Standing = NonNullable<z.infer<typeof standingSchema>>;
+
+function gainsSince(before: Standing, { level, badges }: Profile): Achievement[] {
+  const gains: Achievement[] = badges
+    .filter(({ id, earnedAt }) => earnedAt && !before.badgeIds.includes(id))
+    .map(({ name }) => ({ kind: "badge", name }));
+  return level > before.level ? [...gains, { kind: "level", level }] : gains;
+}
+
+/** The day that this completion has finished, with every one of its tasks done. */
+function finishedDay(workspace: Workspace, { taskId }: PendingAction): Achievement | null {
+  const { weeks, account, now, zone } = workspace;
+  const own = ownDaysOf(weeks.getState()).filter((day) =>
+    day.tasks.some(({ id }) => id === taskId),
+  );
+  const [day] = layOverDays(own, account.queue.list(), now(), zone);
+  return day?.completionRate === 1 ? { kind: "day", tasks: day.counted } : null;
+}
+
+/**
+ * Tells of each achievement once, until the result is called. A finished day is told at the tap.
+ * Badges and levels wait for the server, and for the app to be opened.
+ */
+export function watchAchievements(workspace: Workspace, tell: (achieved: Achievement) => void) {
+  const { account, answers, cache } = workspace;
+  const told = createKeptValue(cache, "standing", standingSchema, null);
+  const loaded = told.load();
+
+  async function compareProfile() {
+    await loaded;
+    const profile = answers.peek(profileResource)?.data;
+    if (!profile || !workspace.isOpen()) return;
+    const before = told.store.getState();
+    const gains = before ? gainsSince(before, profile) : [];
+    // What was earned before this phone first saw the profile is no news.
+    if (before && gains.length === 0) return;
+    const badgeIds = profile.badges.flatMap(({ id, earnedAt }) => (earnedAt ? id : []));
+    told.set({ level: Math.max(profile.level, before?.level ?? 0), badgeIds });
+    for (const gain of gains) tell(gain);
+  }
+
+  const stops = [
+    answers.client.getQueryCache().subscribe(({ type, query }) => {
+      if (type === "updated" && query.queryKey[0] === profileResource.key) compareProfile();
+    }),
+    account.actions.subscribe((actions, before) => {
+      const added = actions.find((action) => !before.some(({ id }) => id === action.id));
+      const finished = added && finishedDay(workspace, added);
+      if (finished) tell(finished);
+    }),
+  ];
+  compareProfile();
+
+  return () => {
+    for (const stop of stops) stop();
+  };
+}

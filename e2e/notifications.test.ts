@@ -245,7 +245,43 @@ describe("pushes", () => {
     await server.runJobs();
     await setVisibility("visible");
     await notice.getByText("Your week").tap();
-    await page.waitForURL("**/performance");
+    await page.waitForURL("**/performance?*");
+  });
+
+  test("a weekly summary that is tapped on Monday opens the week that it is about", async () => {
+    const shift = await startShift({ prepare: withTasks({}) });
+    const { page, server, ana, notice, setVisibility } = shift;
+    await setVisibility("hidden");
+    const { tasks } = await server.ok(ana, "GET /days/2027-01-06");
+    await server.ok(ana, "PUT /prefs", { completion: false });
+    await server.complete(ana, tasks[0]);
+    await server.clock.set("2027-01-11T08:00:00Z");
+    await server.runJobs();
+    await setVisibility("visible");
+
+    await notice.getByText("30 points · 1 of 1 done (100%)").tap();
+
+    await page.waitForURL("**/performance?period=week&date=2027-01-04");
+    await page.getByText("100%", { exact: true }).first().waitFor();
+  });
+
+  test("the toast and the confirmation take turns, and neither covers the screen", async () => {
+    const { page, notice, complete } = await startShift({ prepare: withTasks({}) });
+    const toast = page.getByRole("status").getByText(/^Task completed\./);
+    const confirmation = notice.getByText("1 of 1 done for 6 Jan");
+    async function expectUnderContent(message) {
+      const content = page.locator("[role=main]:visible > [tabindex='0']").last();
+      const { y, height } = await content.boundingBox();
+      expect((await message.boundingBox()).y).toBeGreaterThanOrEqual(y + height);
+    }
+
+    await complete();
+    await toast.waitFor();
+    await expectUnderContent(toast);
+
+    await confirmation.waitFor();
+    expect(await toast.count()).toBe(0);
+    await expectUnderContent(confirmation);
   });
 
   test("the poll finds that the server is back, and the queue goes out", async () => {

@@ -142,7 +142,7 @@ test("opened five times, also offline, it has one reminder a slot and cancels no
 
 test("a night shift that began last Sunday still reminds on Monday", async () => {
   await backend.setClock("2027-01-11T01:00:00Z");
-  await startShift([{}], [{ weekday: 7, start: "22:00", end: "06:00" }]);
+  await startShift([{ start: "03:00" }], [{ weekday: 7, start: "22:00", end: "06:00" }]);
   await expectScheduled(
     "11T02:00 Mid-shift",
     "11T05:30 Shift ends in 30 minutes",

@@ -190,4 +190,29 @@ describe("under the new-task toggle, and with its kind", () => {
     await api.ok(ana, "PUT /prefs", { newTask: false });
     expect(await texts()).toEqual([]);
   });
+
+  test("a reopening gives its reason as it was typed", async () => {
+    await completeAndReopen({ reason: "Mirror's {{missed}} <b>" });
+    expect(await textsAbout("reopened")).toEqual([
+      "Task reopened: Clean room 101 · Wed 6 Jan, 09:00 · “Mirror's {{missed}} <b>”",
+    ]);
+  });
+
+  test("changed shifts are told once, as they then are", async () => {
+    const shift = (weekday, start = "09:00") => ({ weekday, start, end: "17:00" });
+    const setShifts = (...shifts) => api.ok(maria, "PUT /shifts", { userId: ana.userId, shifts });
+    await setShifts(shift(1));
+    await setShifts(shift(1), shift(2), shift(6, "12:00"));
+
+    const first = await collect();
+    expect(first.pushes).toMatchObject([{ kind: "newTask", about: "shiftChanged", taskId: null }]);
+    expect(textsOf(first)).toEqual(["Your shifts changed: Mon, Tue 09:00–17:00 · Sat 12:00–17:00"]);
+
+    await setShifts(shift(6, "12:00"), shift(1), shift(2));
+    expect(await texts("phone", first.lastPushId)).toEqual([]);
+    await setShifts();
+    expect(await texts()).toEqual(["Your shifts changed: You have no shifts now"]);
+    await api.ok(ana, "PUT /prefs", { newTask: false });
+    expect(await texts()).toEqual([]);
+  });
 });

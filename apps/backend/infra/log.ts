@@ -1,24 +1,32 @@
 import { pino } from "pino";
 
+/** Lines leave together, since a write for each would cost several times what making it does. */
+const WRITE_EVERY_MS = 100;
 /** Lines are dropped while this much is waiting for whatever reads standard output. */
 const MOST_UNREAD_BYTES = 1024 * 1024;
 
-const { stdout } = process;
 const ignore = () => undefined;
 
-// Pino's own destination stops the server while a pipe is full, and ends it when the disk is.
-function write(line: string) {
-  if (stdout.writableLength > MOST_UNREAD_BYTES) return;
-  if (!stdout.writableCorked) {
-    // The lines of one turn of the event loop leave in one write.
-    stdout.cork();
-    setImmediate(() => stdout.uncork());
-  }
-  stdout.write(line);
+let unwritten = "";
+
+function flush() {
+  if (unwritten && process.stdout.writableLength < MOST_UNREAD_BYTES)
+    process.stdout.write(unwritten);
+  unwritten = "";
 }
 
-/** JSON lines on standard output. A log that cannot be written never holds up a request. */
+function write(line: string) {
+  if (!unwritten) setTimeout(flush, WRITE_EVERY_MS);
+  unwritten += line;
+}
+
+/**
+ * JSON lines on standard output. Pino's own destination would stop the server while a pipe is
+ * full, and end it when the disk is.
+ */
 export function createLogger(level: string) {
-  stdout.off("error", ignore).on("error", ignore);
+  // A process that starts several servers still gets one listener of each.
+  process.stdout.off("error", ignore).on("error", ignore);
+  process.off("exit", flush).on("exit", flush);
   return pino({ level }, { write });
 }

@@ -7,7 +7,7 @@ export type ApiEnv = { Bindings: Partial<HttpBindings> | undefined };
 
 const utf8 = new TextDecoder("utf-8", { fatal: true });
 
-/** The content type is not consulted, and no body at all is an empty object. */
+/** Hono's `json()` would fail on no body, and store text that is not UTF-8 garbled. */
 export function parseJson(bytes: Buffer): unknown {
   try {
     return JSON.parse(utf8.decode(bytes).trim() || "{}");
@@ -16,7 +16,7 @@ export function parseJson(bytes: Buffer): unknown {
   }
 }
 
-/** Gives each field its first problem. A route that declares no schema gets nothing. */
+/** Gives each field, named by its whole path, its first problem. With no schema, gives nothing. */
 export function validate<Schema extends z.ZodType>(
   schema: Schema | undefined,
   input: unknown,

@@ -21,7 +21,7 @@ export async function readBytes(c: Context<ApiEnv>, maxBytes: number): Promise<B
     new ApiError(413, "too_large", `The body can be at most ${maxBytes / 1024} KB`);
   if (Number(c.req.header("content-length")) > maxBytes) throw tooLarge();
 
-  // Node's own stream is several times cheaper than the web stream that wraps it.
+  // Node's own stream takes half the CPU of the web stream that wraps it (bench/plumbing).
   const source = c.env?.incoming?.iterator({ destroyOnReturn: false }) ?? c.req.raw.body ?? [];
   const chunks: Uint8Array[] = [];
   let size = 0;

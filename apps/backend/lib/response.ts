@@ -8,8 +8,7 @@ import { accepts } from "hono/accepts";
 
 import type { ApiError } from "./apiError";
 
-// Hono's etag and compress middleware read the answer back through web streams, which costs more
-// than the rest of a request. Here both work on the text before there is a Response.
+// Hono's cors, etag and compress middleware take 2 to 3 times the CPU of this (bench/plumbing).
 
 const COMPRESS_FROM_LENGTH = 8 * 1024;
 const GZIP_LEVEL = 4;

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from "@shiftpoints/rules";
 import { expect, test } from "vitest";
 
-import { button, openAsEmployee, pullDown, text, touchDrag } from "./setup";
+import { button, expectAccessible, openAsEmployee, pullDown, text, touchDrag } from "./setup";
 
 const THIS_WEEK = /\/week\?start=2027-01-04$/;
 
@@ -26,7 +26,7 @@ async function holdAnswers(page, url) {
   return release;
 }
 
-// Without pushes, only what a test does can refresh the screen.
+// Without pushes, no notice covers the screen. The app's own check comes only after 20 seconds.
 const openWithoutPushes = (options) =>
   openAsEmployee({
     ...options,
@@ -209,7 +209,7 @@ test("the company's date and the server's time decide, not a fast phone in anoth
 
 test("a 401 leads to Sign-in", async () => {
   const { page } = await openWithoutPushes();
-  await page.route(/\/week\?/, (route) =>
+  await page.route(/\/sync\?/, (route) =>
     route.continue({ headers: { authorization: "Bearer expired" } }),
   );
   await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
@@ -234,4 +234,76 @@ test("a removed member is told why, and the company's data leaves the phone", as
   await server.ok(manager, `PATCH /team/${ana.userId}`, { active: true });
   await server.clock.advance(MINUTE_MS);
   await text(page, "Clean room 101").waitFor();
+});
+
+test("opening takes one request and a completion one, its push and badge included", async () => {
+  const { page } = await openAsEmployee({ tasks: [{}], prefs: { newTask: false } });
+  await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.endsWith(".prefs")));
+  await page.waitForLoadState("networkidle");
+  const requests = [];
+  page.on("request", (request) => {
+    const { pathname } = new URL(request.url());
+    if (!pathname.startsWith("/app/")) requests.push(pathname.split("/").at(-1));
+  });
+
+  await page.reload({ waitUntil: "networkidle" });
+  await button(page, /^Clean room 101, /).tap();
+  await button(page, "Mark complete").tap();
+  await button(page, "Confirm").tap();
+  await text(page, /1 of 1 done for 6 Jan/).waitFor();
+  await button(page, "Back").tap();
+  await page.getByRole("tab", { name: "Performance" }).tap();
+  await text(page, "20 from tasks · 10 bonus").waitFor();
+  await page.getByRole("tab", { name: "Profile" }).tap();
+  await text(page, "Earned 6 Jan").waitFor();
+
+  // A slow run may also see the check that an open app makes every 20 seconds.
+  expect(requests.slice(0, 1).concat(requests.filter((each) => each !== "sync"))).toEqual([
+    "sync",
+    "complete",
+  ]);
+});
+
+test("a tap on the line names each change, and a changed shift marks its day until it is opened", async () => {
+  const { page, server, manager, ana, tasks } = await openWithoutPushes({ tasks: [{}] });
+  await server.ok(manager, `PATCH /tasks/${tasks[0].id}`, { date: "2027-01-07" });
+  await pullDown(page);
+  await button(page, "Moved to Thursday. Show what changed").tap();
+  await text(page, "Moved from Wed 6 Jan to Thu 7 Jan").waitFor();
+  await expectAccessible(page);
+  await button(page, "Done").tap();
+
+  const shifts = [{ weekday: 5, start: "10:00", end: "18:00" }];
+  await server.ok(manager, "PUT /shifts", { userId: ana.userId, shifts });
+  await button(page, "Refresh").tap();
+  await text(page, /Shift changed$/i).waitFor();
+  await button(page, /^Friday 8 January.* Changed\.$/).tap();
+  await button(page, "Back").tap();
+  await button(page, /^Friday 8 January.* No tasks\.$/).waitFor();
+});
+
+test("a pull on Task Detail shows the edit and keeps the note", async () => {
+  const { page, server, manager, tasks } = await openWithoutPushes({ tasks: [{}] });
+  await button(page, /^Clean room 101, /).tap();
+  await page.getByLabel("Note").fill("Half a tho");
+  await server.ok(manager, `PATCH /tasks/${tasks[0].id}`, { title: "Room four" });
+
+  await button(page, "Refresh").tap();
+
+  await page.getByRole("heading", { name: "Room four" }).waitFor();
+  await text(page, "1 changed").waitFor();
+  await text(page, /^Updated 09:0\d$/).waitFor();
+  expect(await page.getByLabel("Note").inputValue()).toBe("Half a tho");
+});
+
+test("Week that was paged ahead follows the calendar again once it gets there", async () => {
+  const { page, server } = await openWithoutPushes({ server: { now: "2027-01-10T23:50:00Z" } });
+  await button(page, "Next week").tap();
+  await text(page, "11–17 Jan").waitFor();
+  await server.clock.advance(11 * MINUTE_MS);
+  await button(page, /^Today, Monday 11 January/).waitFor();
+
+  await server.clock.set("2027-01-18T06:00:00Z");
+
+  await button(page, /^Today, Monday 18 January/).waitFor();
 });

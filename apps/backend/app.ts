@@ -15,6 +15,7 @@ import { createApi } from "./lib/api";
 import { deleteExpiredAttempts } from "./lib/rateLimit";
 import type { Services } from "./lib/services";
 import { queryHandlers } from "./query/queryRoute";
+import { readAfterCompletion } from "./query/syncQuery";
 
 /** The whole API, wired once. Each job is safe to run every minute, from several processes. */
 export function createBackend(services: Services) {
@@ -23,7 +24,7 @@ export function createBackend(services: Services) {
     ...accountHandlers(services),
     ...companyHandlers(services),
     ...teamHandlers(services),
-    ...taskHandlers(services),
+    ...taskHandlers(services, readAfterCompletion(services)),
     ...queryHandlers(services),
     ...photoHandlers(services),
     ...pushHandlers(services),

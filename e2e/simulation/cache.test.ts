@@ -60,6 +60,8 @@ test.each([
   await world.ok(world.maria, `PATCH /tasks/${task.id}`, { date });
   await phone.setOnline(false);
   await world.time.sleep(DAY_MS);
+  // On another phone: this one saw the old date, which alone would have it refused.
+  await world.ok(world.ana, `POST /tasks/${task.id}/complete`);
   network.isOnline = true;
   phone.workspace.sendQueue({ urge: true });
   await network.settle((exchange) => (phone.actions[0] ? exchange.deliver() : exchange.lose()));

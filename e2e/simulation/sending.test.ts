@@ -16,7 +16,7 @@ test("after “Send now” failed twice, any answer of the server sends the queu
   }
   expect(phone.actions).toMatchObject([{ tries: 1, nextTryAt: world.time.now() + MINUTE_MS }]);
 
-  phone.workspace.checkAccount();
+  phone.workspace.check();
   await network.settle();
   expect(await pointsOf(ana)).toBe(30);
 });
@@ -43,7 +43,7 @@ test.each([
     const minutes = [];
     async function serve() {
       for (const askAlso of [false, true]) {
-        if (askAlso) phone.workspace.checkAccount();
+        if (askAlso) phone.workspace.check();
         await network.settle((exchange) => {
           if (!isCompletion(exchange)) return exchange.deliver();
           minutes.push((world.time.now() - start) / MINUTE_MS);

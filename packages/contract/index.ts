@@ -19,6 +19,7 @@ export * from "./profile";
 export * from "./routes";
 export * from "./server";
 export * from "./stats";
+export * from "./sync";
 export * from "./task";
 export * from "./taskHistory";
 export * from "./team";

@@ -15,6 +15,7 @@ import {
 } from "./fields";
 import { companyIdSchema, taskIdSchema, taskTypeIdSchema, userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
+import { syncQuery } from "./sync";
 
 export const taskSchema = z
   .object({
@@ -110,5 +111,7 @@ export const completeRequest = body({
   note: noteField,
   completedAt: sentInstant.nullish(),
   actionId: text("The action's id", LIMITS.opaqueId).nullish(),
+  withRevisionBefore: flag("withRevisionBefore").nullish(),
+  sync: syncQuery.nullish().describe("Asks for `sync` and `profile` in the answer."),
 });
 export type CompleteRequest = z.infer<typeof completeRequest>;

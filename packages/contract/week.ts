@@ -2,6 +2,8 @@ import * as z from "zod";
 
 import { count, localDate, localTime, optionalDate, rate, revision } from "./fields";
 import { idInAddress } from "./ids";
+import { profileSchema } from "./profile";
+import { syncSchema } from "./sync";
 import { taskSchema } from "./task";
 
 /** A manager adds `userId` to see a member's view. */
@@ -42,5 +44,13 @@ export const weekSchema = z.object({
 });
 export type Week = z.infer<typeof weekSchema>;
 
-export const completedSchema = z.object({ task: taskSchema, day: daySchema });
+export const completedSchema = z.object({
+  task: taskSchema,
+  day: daySchema,
+  revisionBefore: revision
+    .optional()
+    .describe("If asked for. Only this completion lies between it and the day's revision."),
+  sync: syncSchema.optional(),
+  profile: profileSchema.optional(),
+});
 export type Completed = z.infer<typeof completedSchema>;

@@ -5,8 +5,7 @@ import { recordId } from "./ids";
 
 export type SignedInUser = { userId: UserId; tokenHash: string };
 
-export type ActiveMember = {
-  userId: UserId;
+export type ActiveMember = SignedInUser & {
   memberId: MembershipId;
   companyId: CompanyId;
   role: Role;

@@ -7,6 +7,7 @@ import type { Handlers } from "../lib/handlers";
 import type { Services } from "../lib/services";
 import { readProfile } from "./profileQuery";
 import { readStats } from "./statsQuery";
+import { readSync } from "./syncQuery";
 import { readDay, readWeek } from "./weekQuery";
 
 export function queryHandlers({
@@ -17,6 +18,8 @@ export function queryHandlers({
   const presentOf = (caller: ActiveMember) => presentAt(clock(), caller.zone);
 
   return {
+    "GET /sync": ({ caller, query }) => readSync(db, caller, query, clock()),
+
     "GET /week": ({ caller, query }) => {
       const present = presentOf(caller);
       const member = viewedMember(caller, query.userId);

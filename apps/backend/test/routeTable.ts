@@ -95,6 +95,7 @@ export const ROUTE_TABLE = {
       { note: "Done", actionId: "tap", completedAt: w.task.givenAt },
     ],
   ],
+  "GET /sync": [members(200, 200, 200, 200), () => ["/sync?installationId=phone&after=0"]],
   "GET /week": [ownOrManagers, (w) => [`/week?start=2027-01-04&userId=${w.employee.userId}`]],
   "GET /days/{date}": [ownOrManagers, (w) => [`/days/2027-01-06?userId=${w.employee.userId}`]],
   "GET /stats": [ownOrManagers, (w) => [`/stats?period=all&userId=${w.employee.userId}`]],

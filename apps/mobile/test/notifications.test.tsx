@@ -28,9 +28,10 @@ async function startShift(tasks = [], shifts = DAY_SHIFTS) {
   await startApp();
   await signIn(ana);
   await screen.findByText(/^Updated /);
-  await waitFor(() =>
-    expect(network.log).toEqual(expect.arrayContaining(["GET /pushes 200", "GET /prefs 200"])),
-  );
+  await waitFor(() => {
+    expect(network.log).toContain("GET /prefs 200");
+    expect(network.log.join()).toMatch(/PUT \/devices 204.*GET \/sync 200/);
+  });
   return { manager, ana, assign };
 }
 

@@ -3,8 +3,9 @@ import { act, screen, waitFor, within } from "@testing-library/react-native";
 import { Dimensions, RefreshControl } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
-import { backend, network, press, startAsEmployee } from "./setup";
+import { backend, completeTask, network, press, restartApp, startAsEmployee } from "./setup";
 import { pull, setAppState } from "./setup/system";
+import { tray } from "./setup/systemTray";
 
 test("acceptance check 3: a pull on RefreshControl lists the new task on Day", async () => {
   const { manager, ana } = await startAsEmployee();
@@ -79,4 +80,29 @@ test("with large text the days become rows", async () => {
   expect(today().getByText("Wed", { hidden: true })).toBeOnTheScreen();
   await setFontScale(2);
   expect(today().getByText("Wed 6", { hidden: true })).toBeOnTheScreen();
+});
+
+test("opening with nothing changed takes one request, and a completion one", async () => {
+  await startAsEmployee({});
+  await waitFor(() => expect(network.log.join()).toMatch(/PUT \/devices 204.*GET \/sync 200/));
+  await waitFor(() => expect(network.log).toContain("GET /me/profile 200"));
+  await restartApp();
+  network.log = [];
+  await waitFor(() => expect(network.log).toContain("GET /sync 200"));
+
+  await completeTask("Clean room 101");
+  await waitFor(() => expect(tray.shown.at(-1)?.content.title).toBe("Task completed"));
+
+  expect(network.log).toEqual(["GET /sync 200", expect.stringMatching(/complete 200$/)]);
+});
+
+test("a pull on Task Detail finds an edit, and a tap on the line names it", async () => {
+  const { manager, tasks } = await startAsEmployee({});
+  await press(/^Clean room 101, /);
+  await backend.ok(manager, `PATCH /tasks/${tasks[0].id}`, { start: "14:00" });
+
+  await press("Refresh");
+  await press("1 changed. Show what changed");
+
+  expect(await screen.findByText(/Starts at 14:00, was 09:00/)).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import * as z from "zod";
 import { localDate } from "../fields";
 import { profileSchema } from "../profile";
 import { statsQuery, statsSchema } from "../stats";
+import { syncQuery, syncSchema } from "../sync";
 import { teamQuery, teamSchema } from "../team";
 import { daySchema, memberQuery, weekQuery, weekSchema } from "../week";
 import type { RouteTable } from "./route";
@@ -13,6 +14,12 @@ const OF_ANOTHER_MEMBER = {
 };
 
 export const queryRoutes = {
+  "GET /sync": {
+    summary: "Whether anything has changed: the caller's account, revision, preferences and pushes",
+    who: "member",
+    query: syncQuery,
+    answer: syncSchema,
+  },
   "GET /week": {
     summary: "The week that holds a date, or this week",
     who: "member",

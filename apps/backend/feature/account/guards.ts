@@ -32,7 +32,7 @@ export function createGuards({ database: { db }, clock }: Services): Guards {
   }
 
   async function admitMember(authorization: string | undefined): Promise<ActiveMember> {
-    const { userId, membership, zone } = await identify(authorization);
+    const { userId, tokenHash, membership, zone } = await identify(authorization);
     if (!membership || !zone) {
       throw new ApiError(403, "no_membership", "Join or create a company first");
     }
@@ -40,7 +40,7 @@ export function createGuards({ database: { db }, clock }: Services): Guards {
       throw new ApiError(403, "membership_inactive", "You are no longer a member of this company");
     }
     const { id: memberId, companyId, role } = membership;
-    return { userId, memberId, companyId, role, zone };
+    return { userId, tokenHash, memberId, companyId, role, zone };
   }
 
   return {

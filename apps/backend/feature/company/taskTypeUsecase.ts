@@ -5,9 +5,11 @@ import {
   type TaskTypeId,
   type TaskTypeRequest,
 } from "@shiftpoints/contract";
+import { toInstant } from "@shiftpoints/rules";
 
 import { onlyRow, type Queryable } from "../../infra/database/database";
 import { ApiError, invalidField, notFound } from "../../lib/apiError";
+import { raiseAllRevisions } from "../../lib/revision";
 import type { Services } from "../../lib/services";
 import { lockCompany } from "./companyRepository";
 import { insertTaskTypes, listTaskTypes, updateTaskType } from "./taskTypeRepository";
@@ -28,7 +30,7 @@ async function lockTypes(tx: Queryable, companyId: CompanyId) {
   return listTaskTypes(tx, { companyId });
 }
 
-export function createTaskTypeUsecase({ database: { transaction } }: Services) {
+export function createTaskTypeUsecase({ database: { transaction }, clock }: Services) {
   return {
     add: (companyId: CompanyId, request: TaskTypeRequest): Promise<TaskType> =>
       transaction(async (tx) => {
@@ -51,6 +53,8 @@ export function createTaskTypeUsecase({ database: { transaction } }: Services) {
 
         const after = { ...before, ...change };
         if (nameKey(after.name) !== nameKey(before.name)) checkNameIsFree(types, after.name);
+        // Every task shows its type's name and colour.
+        await raiseAllRevisions(tx, companyId, toInstant(clock()));
         await updateTaskType(tx, after);
         return after;
       }),

@@ -1,13 +1,22 @@
-import type { taskRoutes } from "@shiftpoints/contract";
+import type { Completed, SyncQuery, taskRoutes } from "@shiftpoints/contract";
 
 import { onlyRow } from "../../infra/database/database";
+import type { ActiveMember } from "../../lib/caller";
 import type { Handlers } from "../../lib/handlers";
 import { isId, recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
 import { takenAway } from "./decideCompletion";
 import { createTaskUsecase } from "./taskUsecase";
 
-export function taskHandlers(services: Services): Handlers<typeof taskRoutes> {
+type ReadAfterCompletion = (
+  caller: ActiveMember,
+  query: SyncQuery,
+) => Promise<Pick<Completed, "sync" | "profile">>;
+
+export function taskHandlers(
+  services: Services,
+  readAfterCompletion: ReadAfterCompletion,
+): Handlers<typeof taskRoutes> {
   const tasks = createTaskUsecase(services);
   const taskId = (params: { id: string }) => recordId(params.id, "Task");
 
@@ -26,9 +35,11 @@ export function taskHandlers(services: Services): Handlers<typeof taskRoutes> {
     "POST /tasks/{id}/reopen": ({ caller, params, body }) =>
       tasks.reopen(caller, taskId(params), body),
 
-    "POST /tasks/{id}/complete": ({ caller, params, body }) => {
+    "POST /tasks/{id}/complete": async ({ caller, params, body }) => {
       if (!isId(params.id)) throw takenAway();
-      return tasks.complete(caller, taskId(params), body);
+      const completed = await tasks.complete(caller, taskId(params), body);
+      if (!body.sync) return completed;
+      return { ...completed, ...(await readAfterCompletion(caller, body.sync)) };
     },
   };
 }

@@ -102,14 +102,16 @@ export function createTaskUsecase(services: Pick<Services, "database" | "clock">
     },
 
     async complete(caller: ActiveMember, id: TaskId, request: CompleteRequest): Promise<Completed> {
-      const { after } = await changeTasks(services, caller, { taskIds: [id] }, (ledger) =>
+      const { before, after } = await changeTasks(services, caller, { taskIds: [id] }, (ledger) =>
         decideCompletion(ledger, { taskId: id, userId: caller.userId }, request),
       );
       // The ledger of one task is its assignee's day.
       const { revision, shifts } = onlyRow([...after.members.values()]);
       const tasks = toTasks([...after.tasks.values()], after.present);
       const task = taskIn(after, id);
-      return { task, day: toDay({ revision, shifts, tasks }, task.date, after.present.today) };
+      const day = toDay({ revision, shifts, tasks }, task.date, after.present.today);
+      if (!request.withRevisionBefore) return { task, day };
+      return { task, day, revisionBefore: onlyRow([...before.members.values()]).revision };
     },
   };
 }

@@ -1,6 +1,6 @@
 import type { Day, UserId } from "@shiftpoints/contract";
 import { layOverDays, type ShownDay } from "@shiftpoints/pending-actions";
-import type { LocalDate } from "@shiftpoints/rules";
+import { type LocalDate, weekStartOf } from "@shiftpoints/rules";
 import { useMemo } from "react";
 import { useStore } from "zustand";
 
@@ -26,7 +26,12 @@ function useShownDays(days: readonly Day[]): ShownDay[] {
 /** The week that holds `date`: the user's own, or for a manager a member's. */
 export function useWeek(date: LocalDate, memberId?: UserId) {
   // A member works on another phone, so a copy of her week is never known to be fresh.
-  const live = useResource(weekResource(date, memberId), memberId ? "always" : true);
+  const week = useResource(weekResource(date, memberId), memberId ? "always" : true);
+  const { withPull, pullWeek } = useWorkspace();
+  const live = {
+    ...week,
+    pull: () => withPull(() => pullWeek({ start: weekStartOf(date), memberId })),
+  };
   const days = useShownDays(live.data?.days ?? NO_DAYS);
   return { live, days, earlierDays: useShownDays(live.data?.earlierDays ?? NO_DAYS) };
 }

@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import type { Resource } from "../data/answers/resource";
+import type { Findings } from "../data/answers/weekPull";
 import { useWorkspace } from "./SessionContext";
 
 /** A resource as a screen sees it. Its data stays through a refresh and after a failed one. */
@@ -11,9 +12,21 @@ export type Live<Data> = {
   fetchedAt: number | undefined;
   /** Why the last try failed, until one succeeds. */
   error: unknown;
-  /** Asks the server now. Gives the data before and after; rejects if it fails. */
-  pull: () => Promise<{ before: Data | undefined; after: Data | undefined }>;
+  /** Asks the server now. Rejects if that fails. */
+  pull: () => Promise<Findings>;
 };
+
+function differs<Data>(
+  { afterCompletion, revisionOf }: Resource<Data>,
+  before?: Data,
+  after?: Data,
+) {
+  if (!before || !after) return false;
+  // A copy that the phone has added to says what the server's does, but in another form.
+  return afterCompletion && revisionOf
+    ? revisionOf(before) !== revisionOf(after)
+    : before !== after;
+}
 
 /** Shows the stored answer at once, and asks the server if that is not fresh. */
 export function useResource<Data>(
@@ -37,7 +50,8 @@ export function useResource<Data>(
     async pull() {
       const before = answers.peek(resource)?.data;
       await pull(resource);
-      return { before, after: answers.peek(resource)?.data };
+      const hasChanged = differs(resource, before, answers.peek(resource)?.data);
+      return { hasChanged, changes: [], isComplete: true };
     },
   };
 }

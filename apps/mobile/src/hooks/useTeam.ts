@@ -21,7 +21,7 @@ export function useTeam() {
 
   const members = useMemo((): Member[] => {
     const listed = live.data?.members ?? [];
-    if (days.length === 0) return listed;
+    if (days.length < 7) return listed;
     const tallies = days.map((day) => tallyDay(day.date, day.tasks));
     const { completed, counted, completionRate } = poolDays(tallies, today);
     return listed.map((member) =>

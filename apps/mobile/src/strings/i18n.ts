@@ -1,12 +1,13 @@
 import i18next from "i18next";
 
 import { account } from "./en/account";
-import { calendar, common, errors, refresh } from "./en/common";
+import { calendar, common, errors } from "./en/common";
 import { history } from "./en/history";
 import { notifications } from "./en/notifications";
 import { outbox } from "./en/outbox";
 import { performance } from "./en/performance";
 import { profile } from "./en/profile";
+import { refresh } from "./en/refresh";
 import { server } from "./en/server";
 import { team } from "./en/team";
 import { day, task, week } from "./en/work";

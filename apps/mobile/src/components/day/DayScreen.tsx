@@ -1,4 +1,4 @@
-import type { Task, Week } from "@shiftpoints/contract";
+import type { Task } from "@shiftpoints/contract";
 import {
   addDays,
   earliestOpenDate,
@@ -10,6 +10,7 @@ import CalendarCheck from "lucide-react-native/icons/calendar-check";
 
 import { useAtWork, usePresent } from "../../hooks/SessionContext";
 import { useWeek } from "../../hooks/useDays";
+import { useMarkOpened } from "../../hooks/useMarkOpened";
 import { useNeighbourWeeks } from "../../hooks/useNeighbourWeeks";
 import { dayAndMonth, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
@@ -19,8 +20,8 @@ import { EmptyState } from "../common/EmptyState";
 import { MemberName } from "../common/MemberName";
 import { dateOrElse, type RouteProps } from "../common/routes";
 import { taskList } from "../common/taskList";
-import { describeTaskChanges } from "../refresh/describeTaskChanges";
 import { RefreshScreen } from "../refresh/RefreshScreen";
+import { StorageNote } from "../refresh/StorageNote";
 import { DaySummary } from "./DaySummary";
 
 const dateIfNextMorning = (task: Task) =>
@@ -36,9 +37,9 @@ export function DayScreen({ route, navigation }: RouteProps<"Day">) {
     isManager && route.params.memberId !== user.id ? route.params.memberId : undefined;
   const { live, days } = useWeek(date, memberId);
   useNeighbourWeeks(date, memberId);
+  useMarkOpened(memberId ? undefined : date);
 
   const day = days.find((each) => each.date === date);
-  const tasksOf = (week: Week) => week.days.find((each) => each.date === date)?.tasks ?? [];
   const isNight = day?.shift ? isOvernight(day.shift) : false;
   const assignButton = isManager && date >= earliestOpenDate(isNight, present) && (
     <Button
@@ -52,9 +53,9 @@ export function DayScreen({ route, navigation }: RouteProps<"Day">) {
     <RefreshScreen
       title={t("day.title")}
       footer={assignButton}
-      live={live}
+      // Storage may have had room for the week, but not for this day.
+      live={day ? live : { ...live, data: undefined, fetchedAt: undefined }}
       subject={date}
-      describeChange={(before, after) => describeTaskChanges(tasksOf(before), tasksOf(after))}
       notDownloaded={t("day.notDownloaded")}
       list={taskList(day?.tasks ?? [], (task) => ({ aside: dateIfNextMorning(task) }))}
       top={
@@ -74,6 +75,7 @@ export function DayScreen({ route, navigation }: RouteProps<"Day">) {
         </>
       }
     >
+      {!memberId && <StorageNote from={date} to={date} />}
       {day && <DaySummary day={day} today={today} />}
       {day?.tasks.length === 0 && <EmptyState glyph={CalendarCheck} title={t("day.empty")} />}
     </RefreshScreen>

@@ -4,25 +4,22 @@ import { type ReactElement, type ReactNode, useDeferredValue, useMemo } from "re
 import { FlatList, View } from "react-native";
 
 import { causeOf, Unreachable } from "../../data/http/apiError";
-import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import type { Live } from "../../hooks/useResource";
-import { moment } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { CONTENT_WIDTH } from "../../theme/theme";
 import { Button } from "../common/Button";
 import { PullControl } from "../common/PullControl";
 import { ScreenFrame, type ScreenProps } from "../common/Screen";
 import { Text } from "../common/Text";
-import { useAnnouncement } from "../common/useAnnouncement";
 import { useLargeText } from "../common/useLargeText";
+import { Freshness } from "./Freshness";
 import { NotLoaded } from "./NotLoaded";
-import { type DescribeChange, usePull } from "./usePull";
+import { usePull } from "./usePull";
 
 type Props<Data, Row> = Pick<ScreenProps, "title" | "footer"> & {
   live: Live<Data>;
   /** Tells apart views of one resource, such as the days of a week. */
   subject?: string;
-  describeChange?: DescribeChange<Data>;
   notDownloaded?: string;
   /** Shown with or without data. */
   top?: ReactNode;
@@ -34,24 +31,10 @@ type Props<Data, Row> = Pick<ScreenProps, "title" | "footer"> & {
 
 function Content<Data, Row>(props: Props<Data, Row>) {
   const { title, footer, live, subject = live.key, top, children, list } = props;
-  const { zone } = useWorkspace();
-  const today = useToday();
   const isCramped = useLargeText();
-  const pull = usePull(live, subject, props.describeChange);
-  useAnnouncement(pull.finding);
+  const pull = usePull(live.pull, subject);
 
-  const freshness = (
-    <View className="flex-row flex-wrap gap-x-2">
-      <Text variant="small" tone="muted">
-        {live.fetchedAt === undefined
-          ? t("refresh.neverUpdated")
-          : t("refresh.updated", { when: moment(live.fetchedAt, zone, today) })}
-      </Text>
-      <Text variant="label" tone="accent" role="status">
-        {pull.isRunning ? t("refresh.refreshing") : pull.finding}
-      </Text>
-    </View>
-  );
+  const freshness = <Freshness fetchedAt={live.fetchedAt} pull={pull} />;
   const refreshButton = (
     <Button
       kind="quiet"

@@ -1,45 +1,54 @@
 import { useEffect, useState } from "react";
 
-import type { Live } from "../../hooks/useResource";
-import { t } from "../../strings/i18n";
+import { SAME_PULL_MS } from "../../data/answers/answers";
+import type { Findings } from "../../data/answers/weekPull";
 
-const FINDING_SHOWN_MS = 8000;
+const SHOWN_MS = 8000;
+/** Changes stay long enough to be tapped with gloves on, or found with a screen reader. */
+const CHANGES_SHOWN_MS = 60_000;
 
-/** Says what a pull changed on this screen, or nothing to have it said in general words. */
-export type DescribeChange<Data> = (before: Data, after: Data) => string | undefined;
-
-type Pull = { subject: string; isRunning: boolean; isGesture?: boolean; finding?: string };
+type Try = { subject: string; isRunning: boolean; findings?: Findings };
 
 /** A screen's pull and what it found. `subject` is what is shown; another's pull is not reported. */
-export function usePull<Data>(live: Live<Data>, subject: string, describe?: DescribeChange<Data>) {
-  const [pull, setPull] = useState<Pull | null>(null);
+export function usePull(pull: () => Promise<Findings>, subject: string) {
+  const [latest, setLatest] = useState<Try | null>(null);
+  const [isHeldOpen, setHeldOpen] = useState(false);
 
   useEffect(() => {
-    if (!pull?.finding) return;
-    const timer = setTimeout(() => setPull(null), FINDING_SHOWN_MS);
+    if (!latest?.findings) return;
+    const shownMs = latest.findings.changes.length > 0 ? CHANGES_SHOWN_MS : SHOWN_MS;
+    const timer = setTimeout(() => setLatest(null), shownMs);
     return () => clearTimeout(timer);
-  }, [pull]);
+  }, [latest]);
 
-  function findingOf({ before, after }: { before?: Data; after?: Data }) {
-    if (!before || !after || before === after) return t("refresh.upToDate");
-    return describe?.(before, after) ?? t("refresh.changesLoaded");
-  }
+  // A phone ignores the gesture while its spinner is held, and a request that hangs needs a new try.
+  useEffect(() => {
+    if (!isHeldOpen) return;
+    const timer = setTimeout(() => setHeldOpen(false), SAME_PULL_MS);
+    return () => clearTimeout(timer);
+  }, [isHeldOpen]);
 
-  async function run(isGesture: boolean) {
-    const started = { subject, isRunning: true, isGesture };
-    setPull(started);
+  async function start() {
+    const started = { subject, isRunning: true };
+    setLatest(started);
     // A failure is shown from the resource's own error.
-    const finding = await live.pull().then(findingOf, () => undefined);
-    setPull((shown) => (shown === started ? { subject, isRunning: false, finding } : shown));
+    const findings = await pull().catch(() => undefined);
+    setHeldOpen(false);
+    setLatest((shown) => (shown === started ? { subject, isRunning: false, findings } : shown));
   }
 
-  const shown = pull?.subject === subject ? pull : null;
+  const shown = latest?.subject === subject ? latest : null;
   return {
-    start: () => run(false),
-    startByGesture: () => run(true),
+    start,
+    startByGesture() {
+      setHeldOpen(true);
+      return start();
+    },
     isRunning: shown?.isRunning ?? false,
     /** Only after a gesture: iOS would otherwise shift the list to make room for its spinner. */
-    isHeldOpen: shown?.isGesture ?? false,
-    finding: shown?.finding,
+    isHeldOpen: isHeldOpen && shown !== null,
+    findings: shown?.findings,
   };
 }
+
+export type Pull = ReturnType<typeof usePull>;

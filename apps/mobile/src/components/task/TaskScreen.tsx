@@ -16,6 +16,7 @@ import { Screen } from "../common/Screen";
 import { TaskSummary } from "../common/TaskSummary";
 import { Text } from "../common/Text";
 import { NotLoaded } from "../refresh/NotLoaded";
+import { RefreshScreen } from "../refresh/RefreshScreen";
 import { NextTaskButton } from "./NextTaskButton";
 import { RefusedWork } from "./RefusedWork";
 import { TaskHistory } from "./TaskHistory";
@@ -34,7 +35,7 @@ function StrandedNote({ draft }: { draft: NoteDraft }) {
 }
 
 function TaskDetail(props: FoundTask) {
-  const { task, draft } = props;
+  const { task, live, draft } = props;
   const {
     account,
     wasJustCompleted,
@@ -62,7 +63,7 @@ function TaskDetail(props: FoundTask) {
   );
 
   return (
-    <Screen title={t("task.title")} footer={footer}>
+    <RefreshScreen title={t("task.title")} footer={footer} live={live} subject={task.id}>
       <TaskSummary task={task} />
       <TaskOutcome task={task} state={state} />
       {wasJustCompleted && <NextTaskButton />}
@@ -74,13 +75,13 @@ function TaskDetail(props: FoundTask) {
       )}
       {isManager && <ManagerActions task={task} />}
       <TaskHistory task={task} />
-    </Screen>
+    </RefreshScreen>
   );
 }
 
 function TaskInWeek({ id, home, draft }: { id: TaskId; home: WeekAddress; draft: NoteDraft }) {
-  const task = useShownTask(id, home);
-  return task && <TaskDetail task={task} draft={draft} />;
+  const { task, live } = useShownTask(id, home);
+  return task && <TaskDetail task={task} live={live} draft={draft} />;
 }
 
 function TaskById({ id }: { id: TaskId }) {

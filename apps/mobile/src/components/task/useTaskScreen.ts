@@ -1,13 +1,15 @@
-import type { TaskId } from "@shiftpoints/contract";
+import type { TaskId, Week } from "@shiftpoints/contract";
 import type { ShownTask } from "@shiftpoints/pending-actions";
 import { taskState } from "@shiftpoints/rules";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 
 import type { WeekAddress } from "../../data/answers/week";
 import { isRefusal } from "../../data/http/apiError";
 import { useAtWork, usePresent } from "../../hooks/SessionContext";
 import { useWeek } from "../../hooks/useDays";
+import { useMarkOpened } from "../../hooks/useMarkOpened";
 import { type NoteDraft, useNoteDraft } from "../../hooks/useNoteDraft";
+import type { Live } from "../../hooks/useResource";
 import { useTaskHome } from "../../hooks/useTaskHome";
 import { useCompletion } from "../common/useCompletion";
 
@@ -23,22 +25,22 @@ export function useTaskScreen(id: TaskId) {
   };
 }
 
-/** The task as it is shown, with unsent work laid over it. */
+/** The task as it is shown, with unsent work laid over it, and the week that a pull asks for. */
 export function useShownTask(id: TaskId, home: WeekAddress) {
-  const { days, earlierDays } = useWeek(home.start, home.memberId);
-  return [...earlierDays, ...days].flatMap((day) => day.tasks).find((task) => task.id === id);
+  const { live, days, earlierDays } = useWeek(home.start, home.memberId);
+  const tasks = [...earlierDays, ...days].flatMap((day) => day.tasks);
+  return { live, task: tasks.find((task) => task.id === id) };
 }
 
-export type FoundTask = { task: ShownTask; draft: NoteDraft };
+export type FoundTask = { task: ShownTask; live: Live<Week>; draft: NoteDraft };
 
 /** What the user can do with a task that was found. */
 export function useTaskDetail({ task }: FoundTask) {
-  const { account, user, membership, workspace } = useAtWork();
+  const { account, user, membership } = useAtWork();
   const present = usePresent();
   const [error, setError] = useState<string>();
   const { complete } = useCompletion(setError);
-  // biome-ignore lint/correctness/useExhaustiveDependencies: a change made while it is open is seen too
-  useEffect(() => workspace.markOpened(task.id), [workspace, task.id, task.updatedAt]);
+  useMarkOpened(task.id);
 
   const state = taskState(task, present);
   const isAssignee = task.assigneeId === user.id;

@@ -84,7 +84,7 @@ export function DayCell({ isRow, onPress, ...facts }: Props) {
       className={`rounded-xl border active:opacity-60 ${ground} ${isRow ? "flex-none" : "flex-1"}`}
     >
       {isRow ? <AsRow {...facts} /> : <AsColumn {...facts} />}
-      {facts.marked > 0 && (
+      {(facts.marked > 0 || facts.isChanged) && (
         <View className="absolute right-0.5 top-0.5 h-2 w-2 rounded-full bg-accent" />
       )}
     </Pressable>

@@ -5,7 +5,6 @@ import CalendarDays from "lucide-react-native/icons/calendar-days";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Coffee from "lucide-react-native/icons/coffee";
 
-import { tasksOf } from "../../data/answers/week";
 import { useAtWork } from "../../hooks/SessionContext";
 import { dateRange } from "../../strings/format";
 import { t } from "../../strings/i18n";
@@ -15,8 +14,8 @@ import { MemberName } from "../common/MemberName";
 import type { RouteProps, TabRoutes } from "../common/routes";
 import { Heading } from "../common/Text";
 import { taskList } from "../common/taskList";
-import { describeTaskChanges } from "../refresh/describeTaskChanges";
 import { RefreshScreen } from "../refresh/RefreshScreen";
+import { StorageNote } from "../refresh/StorageNote";
 import type { StillToDo } from "./useStillToDo";
 import { useWeekScreen, type WeekChoice } from "./useWeekScreen";
 import { WeekStrip } from "./WeekStrip";
@@ -40,15 +39,15 @@ function WeekView(choice: WeekChoice) {
   const { memberId, onChoose } = choice;
   const navigation = useNavigation();
   const isManager = useAtWork().membership.role === "manager";
-  const { today, start, isThisWeek, live, days, toDo, step } = useWeekScreen(choice);
+  const { today, start, isThisWeek, live, days, missingDates, toDo, step } = useWeekScreen(choice);
 
   const hasTasks = days.some((day) => day.tasks.length > 0);
+  const isWhole = missingDates.length === 0;
 
   return (
     <RefreshScreen
       title={t("week.title")}
       live={live}
-      describeChange={(before, after) => describeTaskChanges(tasksOf(before), tasksOf(after))}
       notDownloaded={t("week.notDownloaded")}
       list={taskList(toDo.tasks, (task) => ({ aside: toDo.asideOf(task), hidesStatus: true }))}
       top={
@@ -68,15 +67,19 @@ function WeekView(choice: WeekChoice) {
           <WeekStrip
             start={start}
             days={days}
+            isOwn={!memberId}
             onStep={step}
             onOpen={(date) => navigation.navigate("Day", { date, memberId })}
           />
         </>
       }
     >
-      {hasTasks ? (
-        <WeekTotals days={days} today={today} />
-      ) : (
+      {!memberId && (
+        // This week speaks for the next too, which the employee expects to have offline.
+        <StorageNote from={start} to={addDays(start, isThisWeek ? 13 : 6)} missing={missingDates} />
+      )}
+      {isWhole && hasTasks && <WeekTotals days={days} today={today} />}
+      {isWhole && !hasTasks && (
         <EmptyState
           glyph={CalendarDays}
           title={t("week.empty")}

@@ -12,6 +12,8 @@ import { DayCell } from "./DayCell";
 type Props = {
   start: LocalDate;
   days: readonly ShownDay[];
+  /** Only the user's own days are marked. */
+  isOwn: boolean;
   onOpen: (date: LocalDate) => void;
   onStep: (step: -1 | 1) => void;
 };
@@ -19,7 +21,7 @@ type Props = {
 // Narrower screens have no room for gutters beside seven targets of 48.
 const ROOM_FOR_GUTTERS = 380;
 
-export function WeekStrip({ start, days, onOpen, onStep }: Props) {
+export function WeekStrip({ start, days, isOwn, onOpen, onStep }: Props) {
   const today = useToday();
   const marks = useStore(useWorkspace().marks.store);
   const asRows = useLargeText();
@@ -33,18 +35,22 @@ export function WeekStrip({ start, days, onOpen, onStep }: Props) {
           style={CARD_SHADOW}
           className={`border-line bg-surface ${frame} ${asRows ? "flex-col" : "flex-row"}`}
         >
-          {datesOfWeek(start).map((date, index) => (
-            <DayCell
-              // Keyed by weekday, so that a step to another week reuses the cells.
-              key={weekdayOf(date)}
-              isRow={asRows}
-              date={date}
-              today={today}
-              day={days[index]}
-              marked={days[index]?.tasks.filter((task) => marks[task.id]).length ?? 0}
-              onPress={() => onOpen(date)}
-            />
-          ))}
+          {datesOfWeek(start).map((date) => {
+            const day = days.find((each) => each.date === date);
+            return (
+              <DayCell
+                // Keyed by weekday, so that a step to another week reuses the cells.
+                key={weekdayOf(date)}
+                isRow={asRows}
+                date={date}
+                today={today}
+                day={day}
+                marked={day?.tasks.filter((task) => marks[task.id]).length ?? 0}
+                isChanged={isOwn && date in marks}
+                onPress={() => onOpen(date)}
+              />
+            );
+          })}
         </View>
       </Swipe>
     </View>

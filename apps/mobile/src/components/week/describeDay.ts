@@ -11,6 +11,8 @@ export type DayFacts = {
   day: ShownDay | undefined;
   /** How many of its tasks are new or changed. */
   marked: number;
+  /** Its shift changed, or it lost a task, since it was last opened. */
+  isChanged: boolean;
 };
 
 function spokenShift({ shift }: ShownDay) {
@@ -26,13 +28,14 @@ function spokenProgress({ tasks, completed, counted, completionRate }: ShownDay)
 }
 
 /** A day of the strip in sentences, for screen readers. */
-export function describeDay({ date, today, day, marked }: DayFacts): string {
+export function describeDay({ date, today, day, marked, isChanged }: DayFacts): string {
   const sentences = [
     date === today ? `${t("calendar.today")}, ${spokenDate(date)}` : spokenDate(date),
     day ? spokenShift(day) : t("refresh.neverUpdated"),
     day && spokenProgress(day),
     day?.bonusPoints && t("day.spokenBonus", { count: day.bonusPoints }),
     marked > 0 && t("day.spokenMarked", { count: marked }),
+    isChanged && t("task.mark.changed"),
   ];
   return `${sentences.filter(Boolean).join(". ")}.`;
 }

@@ -1,5 +1,5 @@
 import type { UserId } from "@shiftpoints/contract";
-import { addDays, type LocalDate, weekStartOf } from "@shiftpoints/rules";
+import { addDays, datesOfWeek, type LocalDate, weekStartOf } from "@shiftpoints/rules";
 
 import { useToday } from "../../hooks/SessionContext";
 import { useCurrentDays, useWeek } from "../../hooks/useDays";
@@ -34,6 +34,8 @@ export function useWeekScreen({ memberId, start: chosen, onChoose }: WeekChoice)
     isThisWeek,
     live,
     days,
+    /** Those that storage had no room for, until the server answers. */
+    missingDates: datesOfWeek(start).filter((date) => !days.some((day) => day.date === date)),
     toDo,
     step(weeks: -1 | 1) {
       const next = addDays(start, 7 * weeks);

@@ -2,17 +2,45 @@ import { QueryClient, queryOptions, replaceEqualDeep } from "@tanstack/react-que
 import * as z from "zod";
 
 import type { AnswerCache } from "../cache/answerCache";
-import type { Send } from "../http/http";
+import type { Reply, Send } from "../http/http";
 import { type Answer, mergeAnswers, type Resource } from "./resource";
 
-/** How long an answer is shown without asking again, unless she pulls. */
+/** How long an answer is shown without asking again, unless the user pulls. */
 const FRESH_FOR_MS = 30_000;
+/** A pull this soon after another is a repeated gesture, and shares its request. */
+export const SAME_PULL_MS = 2000;
 
 const answerSchema = <Data>(data: z.ZodType<Data>) =>
-  z.object({ data, etag: z.string().nullable(), fetchedAt: z.number(), heardAt: z.number() });
+  z.object({
+    data,
+    etag: z.string().nullable(),
+    fetchedAt: z.number(),
+    heardAt: z.number(),
+    servedAt: z.number().nullable().default(null),
+  });
+
+const answerOf = <Data>({ data, etag, serverTime }: Reply<Data>): Answer<Data> => ({
+  data,
+  etag,
+  fetchedAt: serverTime,
+  heardAt: serverTime,
+  servedAt: serverTime,
+});
+
+type AnswersParts = {
+  send: Send;
+  cache: AnswerCache;
+  now: () => number;
+  /** Writes what memory holds under the key to storage. */
+  save: (key: string) => Promise<void>;
+  /** The time at which the server last said that the held copy is current, if it is. */
+  confirm: <Data>(resource: Resource<Data>) => Promise<number | undefined>;
+  /** False for what the user's role does not let her see. */
+  mayHold: (key: string) => boolean;
+};
 
 /** The server's last answers: in memory for the screens, in storage for the next start. */
-export function createAnswers(send: Send, cache: AnswerCache) {
+export function createAnswers({ send, cache, now, save, confirm, mayHold }: AnswersParts) {
   const client = new QueryClient({
     // Our own requests say whether the server can be reached, so nothing waits to be "online".
     defaultOptions: {
@@ -20,15 +48,13 @@ export function createAnswers(send: Send, cache: AnswerCache) {
     },
   });
   const restoring = new Map<string, { resource: Resource<unknown>; done: Promise<void> }>();
-  const pulling = new Map<string, Promise<unknown>>();
+  const pulls = new Map<string, { startedAt: number; done: Promise<void> }>();
   // What was held when each answer was asked for. If that is still held, the answer is the newer,
   // even with a lower revision or an earlier time, as after a restore from a backup.
-  const succeeds = new WeakMap<object, unknown>();
+  const heldWhenAsked = new WeakMap<object, unknown>();
 
   const peek = <Data>({ key }: Pick<Resource<Data>, "key" | "schema">) =>
     client.getQueryData<Answer<Data>>([key]);
-
-  const save = (key: string) => cache.write(key, () => client.getQueryData([key]));
 
   client.getQueryCache().subscribe((event) => {
     if (event.type !== "updated" || event.action.type !== "success" || event.action.manual) return;
@@ -37,26 +63,45 @@ export function createAnswers(send: Send, cache: AnswerCache) {
     if (restoring.has(key)) save(key).catch(() => undefined);
   });
 
+  function inPlaceOf<Data>(held: Answer<Data> | undefined, answer: Answer<Data>) {
+    heldWhenAsked.set(answer, held);
+    return answer;
+  }
+
   async function ask<Data>(resource: Resource<Data>): Promise<Answer<Data>> {
     await restore(resource);
     const { path, params, schema } = resource;
     const held = peek(resource);
-    const { data, etag, serverTime } = await send({ method: "GET", path, params, schema, held });
-    const answer = { data, etag, fetchedAt: serverTime, heardAt: serverTime };
-    succeeds.set(answer, held);
+    return inPlaceOf(held, answerOf(await send({ method: "GET", path, params, schema, held })));
+  }
+
+  async function confirmOrAsk<Data>(resource: Resource<Data>): Promise<Answer<Data>> {
+    await restore(resource);
+    const confirmedAt = await confirm(resource);
+    const held = peek(resource);
+    if (!held || confirmedAt === undefined) return ask(resource);
+    return inPlaceOf(held, { ...held, fetchedAt: Math.max(held.fetchedAt, confirmedAt) });
+  }
+
+  async function load<Data>(resource: Resource<Data>): Promise<Answer<Data>> {
+    const pull = pulls.get(resource.key);
+    if (!pull) return confirmOrAsk(resource);
+    const answer = await ask(resource);
+    // A new try has taken over, but on a slow network this answer may be the only one to arrive.
+    if (pulls.get(resource.key) !== pull) put(resource, answer);
     return answer;
   }
 
   function answerToKeep<Data>(resource: Resource<Data>, incoming: Answer<Data>) {
     const held = peek(resource);
-    if (!held || succeeds.get(incoming) === held) return incoming;
+    if (!held || heldWhenAsked.get(incoming) === held) return incoming;
     return mergeAnswers(resource, held, incoming);
   }
 
   const options = <Data>(resource: Resource<Data>) =>
     queryOptions({
       queryKey: [resource.key],
-      queryFn: () => ask(resource),
+      queryFn: () => load(resource),
       // Runs at the very moment an answer is put in place, so nothing can slip in between.
       structuralSharing: (held, incoming) =>
         replaceEqualDeep(held, isAnswer<Data>(incoming) && answerToKeep(resource, incoming)),
@@ -64,6 +109,7 @@ export function createAnswers(send: Send, cache: AnswerCache) {
 
   /** Puts an answer in memory without making the resource count as just fetched. */
   function put<Data>(resource: Resource<Data>, answer: Answer<Data>) {
+    if (!mayHold(resource.key)) return;
     const query = client
       .getQueryCache()
       .build(client, client.defaultQueryOptions(options(resource)));
@@ -71,7 +117,8 @@ export function createAnswers(send: Send, cache: AnswerCache) {
   }
 
   async function readStored<Data>(resource: Resource<Data>) {
-    const stored = await cache.read(resource.key, answerSchema(resource.schema));
+    const schema = answerSchema(resource.storedSchema ?? resource.schema);
+    const stored = await cache.read(resource.key, schema);
     if (stored) put(resource, stored);
   }
 
@@ -83,9 +130,25 @@ export function createAnswers(send: Send, cache: AnswerCache) {
   }
 
   async function askAfresh<Data>(resource: Resource<Data>) {
-    // A request already under way may have left before the change that she is pulling for.
+    // A request already under way may hang, or have left before the change that is pulled for.
     await client.cancelQueries({ queryKey: [resource.key] });
     await client.query({ ...options(resource), staleTime: 0 });
+  }
+
+  /** Always asks the server. A pull that a new try takes over ends when that one does. */
+  function pull<Data>(resource: Resource<Data>): Promise<void> {
+    const running = pulls.get(resource.key);
+    if (running && now() - running.startedAt < SAME_PULL_MS) return running.done;
+
+    const asked = askAfresh(resource);
+    const done: Promise<void> = Promise.allSettled([asked]).then(() => {
+      const latest = pulls.get(resource.key);
+      if (latest && latest.done !== done) return latest.done;
+      pulls.delete(resource.key);
+      return asked;
+    });
+    pulls.set(resource.key, { startedAt: now(), done });
+    return done;
   }
 
   /** Fetches and stores by a request of its own, which no refresh can join or cancel. */
@@ -100,23 +163,14 @@ export function createAnswers(send: Send, cache: AnswerCache) {
     peek,
     restore,
     renew,
+    pull,
 
-    /** Asks the server unless the answer is fresh. Rejects if that fails. */
+    /** Does nothing if the answer is fresh, and else has it confirmed or fetched. May reject. */
     ensure: <Data>(resource: Resource<Data>) => client.query(options(resource)),
-
-    /** Always asks the server. Pulls that overlap share one request. */
-    pull<Data>(resource: Resource<Data>): Promise<unknown> {
-      const { key } = resource;
-      const pull = pulling.get(key) ?? askAfresh(resource).finally(() => pulling.delete(key));
-      pulling.set(key, pull);
-      return pull;
-    },
 
     /** Takes no answer as fresh, and drops the requests under way, but for those of a pull. */
     async expireAll() {
-      await client.cancelQueries({
-        predicate: ({ queryKey }) => !pulling.has(String(queryKey[0])),
-      });
+      await client.cancelQueries({ predicate: ({ queryKey }) => !pulls.has(String(queryKey[0])) });
       await client.invalidateQueries({ refetchType: "none" });
     },
 
@@ -125,10 +179,21 @@ export function createAnswers(send: Send, cache: AnswerCache) {
       await restore(resource);
       const held = peek(resource);
       if (!held) return renew(resource);
-      const amended = { ...held, data: change(held.data), etag: null, heardAt };
-      succeeds.set(amended, held);
-      put(resource, amended);
+      put(resource, inPlaceOf(held, { ...held, data: change(held.data), etag: null, heardAt }));
       await save(resource.key);
+    },
+
+    /** Takes a whole answer that came with the answer to another request. */
+    async take<Data>(resource: Resource<Data>, data: Data, serverTime: number) {
+      await restore(resource);
+      put(resource, answerOf({ data, etag: null, serverTime }));
+      await save(resource.key);
+    },
+
+    /** Drops from memory and storage whatever may no longer be held. */
+    forgetForbidden() {
+      client.removeQueries({ predicate: ({ queryKey }) => !mayHold(String(queryKey[0])) });
+      return cache.keepOnly(mayHold);
     },
 
     /** Takes in what another tab has stored under `key`. */

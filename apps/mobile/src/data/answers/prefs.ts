@@ -1,9 +1,10 @@
 import type { NotificationPrefs } from "@shiftpoints/contract";
 
 import { requestTo } from "../http/request";
-import type { Resource } from "./resource";
+import { isSame, type Resource } from "./resource";
 
 export const prefsResource: Resource<NotificationPrefs> = {
   key: "prefs",
   ...requestTo("GET /prefs"),
+  agreesWithSync: (prefs, sync) => isSame(prefs, sync.prefs),
 };

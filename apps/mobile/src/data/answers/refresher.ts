@@ -1,60 +1,42 @@
-import type { Day } from "@shiftpoints/contract";
 import { type DrainOptions, isWaiting, type Queue } from "@shiftpoints/pending-actions";
-import { addDays, type LocalDate } from "@shiftpoints/rules";
+import type { LocalDate } from "@shiftpoints/rules";
 
 import type { Answers } from "./answers";
+import type { Currency } from "./currency";
+import { nearWeekStarts } from "./offlineStore";
+import type { OwnCompletions } from "./ownCompletions";
 import { prefsResource } from "./prefs";
 import { profileResource } from "./profile";
 import type { Resource } from "./resource";
 import { statsResource } from "./stats";
+import { SYNC_KEY, type SyncChannel } from "./sync";
 import { weekResource } from "./week";
 
 type RefresherParts = {
   answers: Answers;
+  sync: SyncChannel;
+  currency: Currency;
+  completions: OwnCompletions;
   queue: Queue;
   drain: (options?: DrainOptions) => Promise<void>;
   today: () => LocalDate;
-  ownDays: () => Day[];
-  checkAccount: () => Promise<unknown>;
+  keepPhoto: () => Promise<unknown>;
 };
 
-/** Decides what is fetched when. None of its promises rejects but `pull`. */
+/** Decides what is fetched when. None of its promises rejects but those of a pull. */
 export function createRefresher(parts: RefresherParts) {
-  const { answers, queue, drain, today, ownDays, checkAccount } = parts;
+  const { answers, sync, currency, completions, queue, drain, today, keepPhoto } = parts;
   const { client } = answers;
 
-  /** What must be on the phone before she goes down to the basement. */
+  /** What must be on the phone before the employee goes down to the basement. */
   const essentials = (): Resource<unknown>[] => [
-    ...[0, -7, 7].map((days) => weekResource(addDays(today(), days))),
-    ...queue
-      .list()
-      .filter(isWaiting)
-      .map((action) => weekResource(action.date)),
+    ...nearWeekStarts({ today, queue }).map((start) => weekResource(start)),
     statsResource,
     profileResource,
     prefsResource,
   ];
 
-  function revisionHeld(resource: Resource<unknown>) {
-    const held = answers.peek(resource);
-    return held && resource.revisionOf?.(held.data);
-  }
-
-  /** The essentials that another answer shows to be behind. */
-  function behind() {
-    const resources = essentials();
-    const latest = Math.max(
-      ...ownDays().map((day) => day.revision),
-      ...resources.map((each) => revisionHeld(each) ?? 0),
-    );
-    return resources.filter((each) => (revisionHeld(each) ?? latest) < latest);
-  }
-
-  /** Weeks that claim more than the server's latest word, as after a restore from a backup. */
-  function ahead() {
-    const latest = revisionHeld(statsResource) ?? Number.POSITIVE_INFINITY;
-    return ownDays().flatMap((day) => (day.revision > latest ? weekResource(day.date) : []));
-  }
+  const behind = () => essentials().filter(currency.isBehind);
 
   function expire(resources: Resource<unknown>[]) {
     for (const { key } of resources) {
@@ -63,18 +45,33 @@ export function createRefresher(parts: RefresherParts) {
     return resources;
   }
 
-  /** Quietly fetches the essentials that are old or behind. */
+  /** Quietly has the essentials and what is on a screen confirmed, and fetches what has changed. */
   async function catchUp() {
     expire(behind());
     const results = await Promise.allSettled([
+      sync.recent(),
       ...essentials().map(answers.ensure),
       client.refetchQueries({ type: "active", stale: true }, { cancelRefetch: false }),
-      client.query({ queryKey: ["account"], queryFn: checkAccount }),
     ]);
     if (results.some(({ status }) => status === "rejected")) return;
+    await Promise.allSettled(expire(currency.weeksAhead()).map(answers.ensure));
     // A request that was already under way may have left before the latest change.
-    await Promise.allSettled(ahead().map(answers.ensure));
-    await Promise.allSettled(expire(behind()).map(answers.ensure));
+    await Promise.allSettled([...expire(behind()).map(answers.ensure), keepPhoto()]);
+  }
+
+  /** Asks whether anything has changed, and only then does any more. */
+  async function check() {
+    const reply = await sync.askNow().catch(() => undefined);
+    if (!reply) return;
+    await Promise.all(essentials().map(answers.restore));
+    const isInOrder = (resource: Resource<unknown>) =>
+      currency.isCurrent(resource, reply) && !client.getQueryState([resource.key])?.error;
+    if (essentials().every(isInOrder)) return;
+    await client.invalidateQueries({
+      predicate: ({ queryKey }) => queryKey[0] !== SYNC_KEY,
+      refetchType: "none",
+    });
+    await catchUp();
   }
 
   /** Sends the queue, and then fetches what the server's answers have put out of date. */
@@ -83,6 +80,7 @@ export function createRefresher(parts: RefresherParts) {
     const settled = new Set(waitingIds());
     await drain(options).catch(() => undefined);
     for (const id of waitingIds()) settled.delete(id);
+    await completions.carryForward();
     if (settled.size === 0) return;
     // A refusal carries no revision, but shows that its week is not as we hold it.
     const refused = queue.list().filter(({ id }) => settled.has(id));
@@ -96,21 +94,26 @@ export function createRefresher(parts: RefresherParts) {
     await catchUp();
   }
 
+  /** Runs a screen's pull. The queue and the other screens follow without holding it up. */
+  async function withPull<Result>(pull: () => Promise<Result>) {
+    sendQueue({ urge: true });
+    const result = await pull();
+    catchUp();
+    return result;
+  }
+
   return {
     catchUp,
+    check,
     sendQueue,
     refetchAll,
+    withPull,
 
-    /** Opening the app, reconnecting, midnight: send what waits and ask for everything. */
+    /** Opening the app, reconnecting, midnight: send what waits and ask what has changed. */
     async refresh() {
       await Promise.all([sendQueue({ urge: true }), refetchAll()]);
     },
 
-    /** One request for the screen. The queue and the other screens follow without holding it up. */
-    async pull<Data>(resource: Resource<Data>) {
-      sendQueue({ urge: true });
-      await answers.pull(resource);
-      catchUp();
-    },
+    pull: <Data>(resource: Resource<Data>) => withPull(() => answers.pull(resource)),
   };
 }

@@ -1,3 +1,6 @@
+import type { Day, Sync } from "@shiftpoints/contract";
+import type { LocalDate } from "@shiftpoints/rules";
+import { replaceEqualDeep } from "@tanstack/react-query";
 import type * as z from "zod";
 
 /** Something that the app reads from the server and keeps. */
@@ -7,8 +10,14 @@ export type Resource<Data> = {
   path: string;
   params?: Record<string, string | undefined>;
   schema: z.ZodType<Data>;
+  /** Where storage may hold less than the server sent. */
+  storedSchema?: z.ZodType<Data>;
   /** For answers about the user's own tasks: how far they had come when it was made. */
   revisionOf?(data: Data): number;
+  /** For answers that a sync can confirm: whatever must hold beside an equal revision. */
+  agreesWithSync?(data: Data, sync: Sync, today: LocalDate): boolean;
+  /** What the server would now answer, if all that happened since is one completion on `day`. */
+  afterCompletion?(data: Data, day: Day): Data;
   /** For answers that can overtake each other: keeps whatever `held` knows better. */
   keepNewer?(held: Data, incoming: Data): Data;
 };
@@ -21,6 +30,8 @@ export type Answer<Data> = {
   fetchedAt: number;
   /** When its newest part was made. */
   heardAt: number;
+  /** When its own route last gave it. Null for a part of an answer, and for what 1.0.0 stored. */
+  servedAt: number | null;
 };
 
 /** The answer to keep of two whose requests overlapped: a slow one never replaces a newer one. */
@@ -36,5 +47,9 @@ export function mergeAnswers<Data>(
     etag: data === incoming.data ? incoming.etag : null,
     fetchedAt: Math.max(held.fetchedAt, incoming.fetchedAt),
     heardAt: Math.max(held.heardAt, incoming.heardAt),
+    servedAt: incoming.servedAt ?? held.servedAt,
   };
 }
+
+/** Whether two pieces of JSON say the same. */
+export const isSame = (one: unknown, other: unknown) => replaceEqualDeep(one, other) === one;

@@ -1,5 +1,10 @@
-import { type StatsSource, statsSourceSchema } from "@shiftpoints/contract";
-import type { LocalDate, Period } from "@shiftpoints/rules";
+import {
+  packHistory,
+  type StatsSource,
+  statsSourceSchema,
+  unpackHistory,
+} from "@shiftpoints/contract";
+import { type LocalDate, type Period, recountDays } from "@shiftpoints/rules";
 
 import { requestTo } from "../http/request";
 import type { Resource } from "./resource";
@@ -13,6 +18,13 @@ export const statsResource: Resource<StatsSource> = {
   ...requestTo("GET /stats", { query: { period: "all" } }),
   schema: statsSourceSchema,
   revisionOf: (stats) => stats.revision,
+  // The tallies end with the day on which they were fetched.
+  agreesWithSync: (stats, _, today) => stats.to === today,
+  afterCompletion: (stats, day) => ({
+    ...stats,
+    revision: day.revision,
+    history: packHistory(recountDays(unpackHistory(stats.history), [day])),
+  }),
 };
 
 /** The tallies of one earlier week or month, for its task types. */

@@ -1,10 +1,23 @@
-import { type Day, type UserId, userIdSchema, type Week } from "@shiftpoints/contract";
+import {
+  type Day,
+  daySchema,
+  type UserId,
+  userIdSchema,
+  type Week,
+  weekSchema,
+} from "@shiftpoints/contract";
 import { compareText, type LocalDate, weekStartOf } from "@shiftpoints/rules";
+import * as z from "zod";
 
 import { requestTo } from "../http/request";
 import type { Resource } from "./resource";
 
 const OWN = "me";
+
+/** Storage may have had no room for some of its days. */
+const storedWeekSchema = weekSchema.extend({ days: z.array(daySchema) });
+
+export const isWhole = (week: Week) => week.days.length === 7;
 
 /** Without `memberId` the week is the user's own. */
 export type WeekAddress = { start: LocalDate; memberId?: UserId };
@@ -15,15 +28,19 @@ export function weekResource(date: LocalDate, memberId?: UserId): Resource<Week>
   return {
     key: `week.${memberId ?? OWN}.${start}`,
     ...requestTo("GET /week", { query: { start, userId: memberId } }),
-    revisionOf: memberId ? undefined : revisionOfWeek,
+    storedSchema: storedWeekSchema,
     keepNewer: withNewerDays,
+    // A sync and the phone's completions say nothing about a colleague's week.
+    ...(!memberId && { revisionOf: revisionOfWeek, agreesWithSync: isWhole, afterCompletion }),
   };
 }
 
 /** Every day that a week's answer holds, oldest first. */
 export const daysOf = (week: Week): Day[] => [...week.earlierDays, ...week.days];
 
-export const revisionOfWeek = (week: Week) => Math.min(...week.days.map((day) => day.revision));
+/** The revision that all of its days have reached. */
+export const revisionOfWeek = ({ days }: Week) =>
+  days.length > 0 ? Math.min(...days.map((day) => day.revision)) : 0;
 
 /** The week with `day` in place of its own copy of it, unless that copy is the newer. */
 export function withDay(week: Week, day: Day): Week {
@@ -32,10 +49,17 @@ export function withDay(week: Week, day: Day): Week {
   return { ...week, days: week.days.map(replace), earlierDays: week.earlierDays.map(replace) };
 }
 
+function afterCompletion(week: Week, completed: Day): Week {
+  const { days, earlierDays } = withDay(week, completed);
+  const raise = (day: Day) => ({ ...day, revision: Math.max(day.revision, completed.revision) });
+  return { ...week, days: days.map(raise), earlierDays: earlierDays.map(raise) };
+}
+
 function withNewerDays(held: Week, incoming: Week): Week {
-  if (daysOf(held).every((day) => day.revision <= revisionOfWeek(incoming))) return incoming;
+  const isNoOlder = daysOf(held).every((day) => day.revision <= revisionOfWeek(incoming));
+  if (isNoOlder && isWhole(incoming)) return incoming;
   // Which earlier days belong is for the later answer to say.
-  const later = revisionOfWeek(held) > revisionOfWeek(incoming) ? held : incoming;
+  const later = revisionOfWeek(held) >= revisionOfWeek(incoming) ? held : incoming;
   return {
     start: incoming.start,
     days: newestDays([...held.days, ...incoming.days]),

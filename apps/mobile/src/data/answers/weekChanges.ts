@@ -1,29 +1,90 @@
-import type { Task } from "@shiftpoints/contract";
+import type { Day, Task, Week } from "@shiftpoints/contract";
+import { compareText, type LocalDate, type Present, taskState } from "@shiftpoints/rules";
 
-const SET_BY_MANAGER = [
+import { daysOf, newestDays, revisionOfWeek } from "./week";
+
+const EDITABLE_FIELDS = [
   "title",
   "description",
   "typeId",
-  "date",
   "start",
   "overnight",
   "durationMin",
   "points",
-  "reopenedAt",
 ] as const;
+export type EditableField = (typeof EDITABLE_FIELDS)[number];
 
-export type TaskChanges = { added: Task[]; changed: Task[]; removed: Task[] };
+type TaskChange =
+  | { kind: "added" | "reopened"; task: Task }
+  | { kind: "changed" | "moved"; task: Task; was: Task }
+  /** `left` its day. Only the server can tell whether it was `removed`, or moved far away. */
+  | { kind: "left" | "removed"; task: Task };
+type ShiftChange = { kind: "shift"; date: LocalDate; shift: Day["shift"] };
+export type Change = TaskChange | ShiftChange;
 
-/** What a manager did between two answers. Her own completions are no news to her. */
-export function changesBetween(before: readonly Task[], after: readonly Task[]): TaskChanges {
-  const earlier = new Map(before.map((task) => [task.id, task]));
-  const remaining = new Set(after.map((task) => task.id));
-  return {
-    added: after.filter((task) => !earlier.has(task.id)),
-    changed: after.filter((task) => {
-      const was = earlier.get(task.id);
-      return was && SET_BY_MANAGER.some((field) => was[field] !== task[field]);
-    }),
-    removed: before.filter((task) => !remaining.has(task.id)),
-  };
+/** A task or a shift has one change at most. */
+export const subjectOf = (change: Change) =>
+  change.kind === "shift" ? change.date : change.task.id;
+
+export const editedFields = (was: Task, task: Task): EditableField[] =>
+  EDITABLE_FIELDS.filter((field) => was[field] !== task[field]);
+
+/** A task that was moved may still be in an old copy of another week. The later state counts. */
+function tasksById(days: readonly Day[]) {
+  const tasks = days.flatMap((day) => day.tasks);
+  tasks.sort((a, b) => compareText(a.updatedAt, b.updatedAt));
+  return new Map(tasks.map((task) => [task.id, task]));
+}
+
+export function changeBetween(was: Task, task: Task): TaskChange | undefined {
+  if (was.date !== task.date) return { kind: "moved", task, was };
+  if (was.reopenedAt !== task.reopenedAt) return { kind: "reopened", task };
+  return editedFields(was, task).length > 0 ? { kind: "changed", task, was } : undefined;
+}
+
+const dayOn = (date: LocalDate, days: Day[]) => days.find((day) => day.date === date);
+
+const hoursOf = ({ shift }: Day) => shift && shift.start + shift.end;
+
+/**
+ * What managers did between two states of the same weeks of one member. Her own completions are no
+ * news to her, and nor is a day that the phone merely gained or lost.
+ */
+export function changesBetween(before: readonly Week[], after: readonly Week[], present: Present) {
+  // A week that no longer brings an earlier day knows better than an older copy of that day.
+  const isOverruled = ({ date, revision }: Day) =>
+    after.some(
+      (week) =>
+        revision < revisionOfWeek(week) &&
+        before.some((was) => was.start === week.start && dayOn(date, was.earlierDays)),
+    );
+  const daysBefore = newestDays(before.flatMap(daysOf));
+  const daysAfter = newestDays(after.flatMap(daysOf)).filter((day) => !isOverruled(day));
+  const tasksBefore = tasksById(daysBefore);
+  const tasksAfter = tasksById(daysAfter);
+  // An earlier day comes with a week for as long as it has such a task.
+  const isDueEarlier = (task: Task, weeks: readonly Week[]) =>
+    taskState(task, present) === "open" && weeks.some((week) => dayOn(task.date, week.earlierDays));
+
+  const changes: Change[] = [];
+  for (const task of tasksAfter.values()) {
+    const was = tasksBefore.get(task.id);
+    const change = was && changeBetween(was, task);
+    if (change) changes.push(change);
+    else if (!was && (dayOn(task.date, daysBefore) || isDueEarlier(task, after))) {
+      changes.push({ kind: task.reopenedAt ? "reopened" : "added", task });
+    }
+  }
+  for (const task of tasksBefore.values()) {
+    if (!tasksAfter.has(task.id) && (dayOn(task.date, daysAfter) || isDueEarlier(task, before))) {
+      changes.push({ kind: "left", task });
+    }
+  }
+  for (const day of daysAfter) {
+    const was = dayOn(day.date, daysBefore);
+    if (was && day.date >= present.today && hoursOf(was) !== hoursOf(day)) {
+      changes.push({ kind: "shift", date: day.date, shift: day.shift });
+    }
+  }
+  return changes;
 }

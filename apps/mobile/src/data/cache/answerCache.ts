@@ -11,7 +11,7 @@ import { storageKeys } from "./storageKeys";
 
 // Android's AsyncStorage holds 6 MB in all and cannot read back a row of over 1 to 2 MB.
 export const CACHE_LIMIT_BYTES = 2_000_000;
-const ENTRY_LIMIT_BYTES = 1_000_000;
+export const ENTRY_LIMIT_BYTES = 1_000_000;
 const INDEX_KEY = "index";
 const LOCK = "shiftpoints.cache";
 
@@ -27,13 +27,18 @@ type CacheParts = {
   now: () => number;
   /** When space runs out the lowest rank goes first, and within a rank the least lately seen. */
   rankOf: (key: string) => number;
+  /** Hears of each entry that had to go, or that found no room. */
+  onDropped: (key: string) => void;
   isOpen: () => boolean;
 };
 
-const bytesOf = (text: string) => new TextEncoder().encode(text).length;
+export type Entry = { fetchedAt: number };
+
+export const bytesOf = (text: string) => new TextEncoder().encode(text).length;
 
 /** One user's answers from one company: a storage key each, and an index of their CacheMeta. */
-export function createAnswerCache({ storage, exclusive, prefix, now, rankOf, isOpen }: CacheParts) {
+export function createAnswerCache(parts: CacheParts) {
+  const { storage, exclusive, prefix, now, rankOf, onDropped, isOpen } = parts;
   const seenAt = new Map<string, number>();
 
   async function read<Value>(key: string, schema: z.ZodType<Value>) {
@@ -47,24 +52,44 @@ export function createAnswerCache({ storage, exclusive, prefix, now, rankOf, isO
     return (index ?? []).map((meta) => ({ ...meta, seenAt: seenAt.get(meta.key) ?? meta.seenAt }));
   }
 
-  async function store(key: string, json: string, fetchedAt: number) {
+  const writeIndex = (index: CacheMeta[]) =>
+    storage.setItem(prefix + INDEX_KEY, JSON.stringify(index));
+
+  /** Gives the keys that had to go, or that found no room. */
+  async function store(entries: Record<string, Entry>) {
     const index = await readIndex();
-    const before = index.find((meta) => meta.key === key);
-    const bytes = bytesOf(prefix + key + json);
-    const added = { key, fetchedAt, seenAt: before?.seenAt ?? seenAt.get(key) ?? 0, bytes };
-    const kept = [added, ...index.filter((meta) => meta !== before)]
+    const added = Object.entries(entries).map(([key, entry]) => {
+      const json = JSON.stringify(entry);
+      const lastSeen = index.find((meta) => meta.key === key)?.seenAt ?? seenAt.get(key) ?? 0;
+      const bytes = bytesOf(prefix + key + json);
+      return { json, meta: { key, fetchedAt: entry.fetchedAt, seenAt: lastSeen, bytes } };
+    });
+    const all = [...added.map(({ meta }) => meta), ...index.filter(({ key }) => !(key in entries))];
+    const kept = all
       .filter((meta) => meta.bytes <= ENTRY_LIMIT_BYTES)
       .sort((a, b) => rankOf(b.key) - rankOf(a.key) || b.seenAt - a.seenAt);
     const size = () => sumBy(kept, (meta) => meta.bytes) + bytesOf(prefix + JSON.stringify(kept));
     while (size() >= CACHE_LIMIT_BYTES) kept.pop();
 
     // In this order a kill between two writes leaves nothing stored that the index does not list.
-    for (const { key: listed } of [...index, added]) {
-      if (!kept.some((meta) => meta.key === listed)) await storage.removeItem(prefix + listed);
+    const dropped = all.filter((meta) => !kept.includes(meta)).map(({ key }) => key);
+    for (const key of dropped) await storage.removeItem(prefix + key);
+    await writeIndex(kept);
+    for (const { meta, json } of added) {
+      if (kept.includes(meta)) await storage.setItem(prefix + meta.key, json);
     }
-    await storage.setItem(prefix + INDEX_KEY, JSON.stringify(kept));
-    if (kept.includes(added)) await storage.setItem(prefix + key, json);
+    return dropped;
   }
+
+  /**
+   * Stores what `latest` gives, by key, when its turn comes. Once this resolves, storage holds
+   * nothing older under those keys: an entry that does not fit is removed instead.
+   */
+  const writeAll = (latest: () => Record<string, Entry>) =>
+    exclusive(LOCK, async () => {
+      const entries = isOpen() ? latest() : {};
+      if (Object.keys(entries).length > 0) (await store(entries)).forEach(onDropped);
+    });
 
   return {
     read,
@@ -75,14 +100,15 @@ export function createAnswerCache({ storage, exclusive, prefix, now, rankOf, isO
       seenAt.set(key, now());
     },
 
-    /**
-     * Stores what `latest` gives when its turn comes. Once this resolves, storage holds nothing
-     * older under the key: an entry that does not fit is removed instead.
-     */
-    write: (key: string, latest: () => { fetchedAt: number } | undefined) =>
+    writeAll,
+    write: (key: string, latest: () => Entry) => writeAll(() => ({ [key]: latest() })),
+
+    keepOnly: (isKept: (key: string) => boolean) =>
       exclusive(LOCK, async () => {
-        const entry = latest();
-        if (entry && isOpen()) await store(key, JSON.stringify(entry), entry.fetchedAt);
+        const index = isOpen() ? await readIndex() : [];
+        const unwanted = index.filter(({ key }) => !isKept(key));
+        for (const { key } of unwanted) await storage.removeItem(prefix + key);
+        if (unwanted.length > 0) await writeIndex(index.filter(({ key }) => isKept(key)));
       }),
   };
 }

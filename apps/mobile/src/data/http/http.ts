@@ -79,6 +79,9 @@ export function createHttp({ address, clock, adapter }: HttpParts) {
     comebacks: 0,
   }));
   let hasReadFailed = false;
+  let requestsSent = 0;
+  /** The place, in the order of sending, of the latest request that succeeded. */
+  let latestAnswered = 0;
 
   async function transmit(baseURL: string, request: Request<unknown>) {
     const { method, path: url, params, body: data, responseType, held } = request;
@@ -125,19 +128,23 @@ export function createHttp({ address, clock, adapter }: HttpParts) {
     connection.setState({ isOffline: false, obstacle: null, comebacks });
   }
 
-  function noteUnreached({ method }: Request<unknown>, { why }: Unreachable) {
+  function noteUnreached({ method }: Request<unknown>, { why }: Unreachable, place: number) {
     hasReadFailed ||= method === "GET";
+    // A request that hung from before the server came back says nothing about it now.
+    if (why === "timeout" && place < latestAnswered) return;
     const obstacle = why === "foreignAnswer" || why === "tokenDropped" ? why : null;
     connection.setState({ isOffline: true, obstacle });
   }
 
   async function send<Data>(request: Request<Data>): Promise<Reply<Data>> {
+    const place = ++requestsSent;
     try {
       const reply = await exchange(request);
+      latestAnswered = Math.max(latestAnswered, place);
       noteReached();
       return reply;
     } catch (error) {
-      if (error instanceof Unreachable) noteUnreached(request, error);
+      if (error instanceof Unreachable) noteUnreached(request, error, place);
       else noteReached();
       throw error;
     }

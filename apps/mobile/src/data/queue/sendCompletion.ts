@@ -7,7 +7,7 @@ import {
   seenIn,
 } from "@shiftpoints/pending-actions";
 
-import { type RecorderParts, recordCompletion } from "../answers/recordCompletion";
+import type { OwnCompletions } from "../answers/ownCompletions";
 import { ApiRefusal, Unreachable, UnreadableAnswer } from "../http/apiError";
 import type { Send } from "../http/http";
 import { requestTo } from "../http/request";
@@ -44,7 +44,7 @@ function resultOfError(error: unknown): SendResult {
     : { outcome: "failed", failure: "serverDeclined" };
 }
 
-type SenderParts = RecorderParts & { send: Send; queue: Queue };
+type SenderParts = { send: Send; queue: Queue; completions: OwnCompletions };
 
 /** Sends one completion. It is done only once the day that includes it is in the cache. */
 export async function sendCompletion(
@@ -52,18 +52,19 @@ export async function sendCompletion(
   action: PendingAction,
 ): Promise<SendResult> {
   const { id, taskId, note, completedAt, date } = action;
+  const extras = await parts.completions.extrasToAskFor();
   const reply = await parts
     .send(
       requestTo("POST /tasks/{id}/complete", {
         params: { id: taskId },
-        body: { actionId: id, note, completedAt, seen: seenIn(action) },
+        body: { actionId: id, note, completedAt, seen: seenIn(action), ...extras },
       }),
     )
     .catch(resultOfError);
   if ("outcome" in reply) return reply;
 
   try {
-    await recordCompletion(parts, reply, date);
+    await parts.completions.record(reply, date);
     return await reviewAcceptance(parts.queue, action, reply.data, reply.serverTime);
   } catch {
     return { outcome: "failed", failure: "answerNotStored" };

@@ -47,7 +47,7 @@ export function keepInSync(workspace: Workspace, { connection }: Http, wakers: S
     if (showTime()) return workspace.refresh();
     if (account.queue.list().some(isWaiting)) workspace.sendQueue();
     // The system says nothing when a server that was down is back.
-    if (connection.getState().isOffline) workspace.checkAccount().catch(() => undefined);
+    if (connection.getState().isOffline) workspace.check();
   }
 
   function wake() {

@@ -15,7 +15,7 @@ import { createCrashReports } from "./crashReports";
 import { readInstallationId } from "./installation";
 import { createSessionState } from "./sessionState";
 import { createStoredSignIn } from "./storedSignIn";
-import { openWorkspace } from "./workspace";
+import { openWorkspace, type Workspace } from "./workspace";
 
 export type { AtWork, SessionState } from "./sessionState";
 
@@ -36,16 +36,17 @@ export function createSession(ports: Ports) {
   const changes = new Mutex();
   let starting: Promise<boolean> | undefined;
 
-  const { state, current, enter, leave } = createSessionState((account, company) =>
-    openWorkspace({
+  const { state, current, enter, leave } = createSessionState((account, company) => {
+    const workspace: Workspace = openWorkspace({
       ports,
       clock,
       account,
       company,
-      checkAccount: () => checkAccount(account),
+      onAccount: (me) => takeAnswer(account, workspace, me),
       onAccessRefused: (code) => followRefusal(account, code).catch(ignore),
-    }),
-  );
+    });
+    return workspace;
+  });
 
   const crashes = createCrashReports(storage, () => current().account);
   state.subscribe((next, before) => {
@@ -82,14 +83,16 @@ export function createSession(ports: Ports) {
     await clearOtherCaches();
   }
 
-  async function checkAccount(account: Account) {
-    const asked = current().workspace;
-    const { data } = await account.send(meRequest);
-    await changeFor(account, async () => {
-      // An answer from before she joined a company must not take her out of it again.
-      if (current().workspace === asked) await update(account, data);
+  /** An answer from before the user joined a company must not take her out of it again. */
+  const takeAnswer = (account: Account, askedIn: Workspace | undefined, me: Me) =>
+    changeFor(account, async () => {
+      if (current().workspace === askedIn) await update(account, me);
     });
-    return null;
+
+  async function checkAccount(account: Account) {
+    const { workspace } = current();
+    const { data } = await account.send(meRequest);
+    await takeAnswer(account, workspace, data);
   }
 
   async function followRefusal(account: Account, code: string) {

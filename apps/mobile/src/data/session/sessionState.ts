@@ -47,6 +47,7 @@ export function createSessionState(openWorkspace: OpenWorkspace) {
       return state.setState({ status: "withoutCompany", user, account, wasRemoved }, true);
     }
     const workspace = kept ?? openWorkspace(account, company);
+    workspace.setRole(membership.role);
     if (!kept) await workspace.load();
     const opensOnTeam = isSameAccount && !before.company && membership.role === "manager";
     const atWork = { user, account, membership, company, workspace, opensOnTeam };

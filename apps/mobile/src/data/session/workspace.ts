@@ -1,15 +1,14 @@
-import type { Company } from "@shiftpoints/contract";
+import type { Company, Me } from "@shiftpoints/contract";
 import { createDrain } from "@shiftpoints/pending-actions";
-import { addDays, dateAt, daysBetween, PERIODS, weekStartOf } from "@shiftpoints/rules";
+import { addDays, dateAt, PERIODS } from "@shiftpoints/rules";
 import * as z from "zod";
 import { createStore } from "zustand/vanilla";
 
 import type { Ports } from "../../device/ports";
-import { createAnswers } from "../answers/answers";
-import { ownDaysOf, trackWeeks, weeksOf } from "../answers/knownWeeks";
+import { openCopies } from "../answers/copies";
+import { ownDaysOf } from "../answers/knownWeeks";
 import { createRefresher } from "../answers/refresher";
-import { weekAddressOf, weekResource } from "../answers/week";
-import { createAnswerCache } from "../cache/answerCache";
+import { weekResource } from "../answers/week";
 import { createKeptValue } from "../cache/keptValue";
 import { storageKeys } from "../cache/storageKeys";
 import { isRefusal, Unreachable } from "../http/apiError";
@@ -24,13 +23,14 @@ type WorkspaceParts = {
   clock: ServerClock;
   account: Account;
   company: Company;
-  checkAccount: () => Promise<unknown>;
+  /** Hears what each sync says about the user, her role and her company. */
+  onAccount: (me: Me) => Promise<unknown>;
   onAccessRefused: (code: string) => void;
 };
 
 /** One user in one company: her cache, and the queue's way out. It starts no timers of its own. */
 export function openWorkspace(parts: WorkspaceParts) {
-  const { ports, clock, account, company, checkAccount, onAccessRefused } = parts;
+  const { ports, clock, account, company, onAccount, onAccessRefused } = parts;
   const { queue } = account;
   const zone = company.timeZone;
   const cachePrefix = storageKeys.cache(account.userId, company.id);
@@ -49,41 +49,33 @@ export function openWorkspace(parts: WorkspaceParts) {
     }
   };
 
-  /** What she can least do without offline is dropped last. */
-  function rankOf(key: string) {
-    const week = weekAddressOf(key);
-    if (!week) return 2;
-    if (week.memberId) return 0;
-    const daysAway = Math.abs(daysBetween(week.start, weekStartOf(today())));
-    if (daysAway === 0) return 4;
-    if (queue.list().some((action) => weekStartOf(action.date) === week.start)) return 3;
-    return daysAway === 7 ? 1 : 0;
-  }
-
-  const cache = createAnswerCache({
-    ...ports,
-    prefix: cachePrefix,
+  const { sync, currency, completions, keepPhoto, ...copies } = openCopies({
+    ports,
+    cachePrefix,
+    send,
+    queue,
     now: clock.now,
-    rankOf,
+    zone,
     isOpen,
+    onAccount,
   });
-  const answers = createAnswers(send, cache);
-  const known = trackWeeks(answers, cache);
-  const ownWeeks = () => weeksOf(known.weeks.getState());
-  const ownDays = () => ownDaysOf(known.weeks.getState());
+  const { cache, answers } = copies;
+  const ownDays = () => ownDaysOf(copies.weeks.getState());
   const chosenPeriod = createKeptValue(cache, "period", z.enum(PERIODS), "week");
 
   const refresher = createRefresher({
     answers,
+    sync,
+    currency,
+    completions,
     queue,
     today,
-    checkAccount,
-    ownDays,
+    keepPhoto,
     drain: createDrain({
       queue,
       isOpen,
       now: clock.now,
-      send: (action) => sendCompletion({ send, answers, queue, ownWeeks }, action),
+      send: (action) => sendCompletion({ send, queue, completions }, action),
       alone: (work) => ports.exclusive(storageKeys.queue(account.userId), work),
     }),
   });
@@ -99,19 +91,17 @@ export function openWorkspace(parts: WorkspaceParts) {
     /** The time as the screens last drew it; see `keepInSync`. */
     shownTime: createStore(clock.now),
     send,
-    cache,
     cachePrefix,
-    answers,
-    ...known,
+    ...copies,
     ...refresher,
     chosenPeriod,
     complete: createCompleter({ ...account, ownDays, now: clock.now, newId: ports.newId, zone }),
-    checkAccount,
+    collectPushesWith: sync.collectPushesWith,
     isOpen,
 
     /** Reads what the first screen needs and no more, so a full cache starts as fast as an empty. */
     async load() {
-      await Promise.all([known.marks.load(), chosenPeriod.load()]);
+      await Promise.all([copies.marks.load(), chosenPeriod.load()]);
       await restoreWeeks([today(), ...queue.list().map((action) => action.date)]);
     },
 

@@ -54,19 +54,3 @@ export const errors = {
   crashed: "This screen couldn't be shown",
   crashedHint: "Your completed work is safe on this phone.",
 } as const;
-
-export const refresh = {
-  action: "Refresh",
-  refreshing: "Refreshing…",
-  updated: "Updated {{when}}",
-  neverUpdated: "Not downloaded yet",
-  upToDate: "Up to date",
-  changesLoaded: "Changes loaded",
-  added: "{{count}} new",
-  changed: "{{count}} changed",
-  removed: "{{count}} removed",
-  failed: "Couldn't refresh. {{cause}}",
-  offline: "You're offline",
-  notLoaded: "Couldn't load this",
-  notDownloaded: "This hasn't been downloaded yet.",
-} as const;

@@ -1,0 +1,111 @@
+import type { Week } from "@shiftpoints/contract";
+import type { Queue } from "@shiftpoints/pending-actions";
+import { addDays, datesOfWeek, daysBetween, type LocalDate, weekStartOf } from "@shiftpoints/rules";
+import { createStore } from "zustand/vanilla";
+
+import type { AnswerCache, Entry } from "../cache/answerCache";
+import { cutToFit } from "./daysToStore";
+import type { Answer } from "./resource";
+import { daysOf, weekAddressOf, weekResource } from "./week";
+
+type Calendar = { today: () => LocalDate; queue: Queue };
+
+const datesWithUnsentWork = (queue: Queue) => queue.list().map((action) => action.date);
+
+/** The Mondays of the weeks that must work offline: this, last, next, and any with unsent work. */
+export function nearWeekStarts({ today, queue }: Calendar): LocalDate[] {
+  const around = [0, -7, 7].map((days) => addDays(today(), days));
+  return [...new Set([...around, ...datesWithUnsentWork(queue)].map(weekStartOf))];
+}
+
+/** What the user can least do without offline has the highest rank, and is dropped last. */
+export function rankInCache(key: string, { today, queue }: Calendar): number {
+  const week = weekAddressOf(key);
+  // An earlier period's task types are an extra.
+  if (!week) return key.startsWith("stats.") ? 0 : 2;
+  if (week.memberId) return 0;
+  const daysAway = Math.abs(daysBetween(week.start, weekStartOf(today())));
+  if (daysAway === 0) return 4;
+  if (datesWithUnsentWork(queue).map(weekStartOf).includes(week.start)) return 3;
+  return daysAway === 7 ? 1 : 0;
+}
+
+type StoreParts = Calendar & {
+  cache: AnswerCache;
+  held: <Data>(key: string) => Answer<Data> | undefined;
+};
+
+/** Writes the answers in memory to storage, and knows which days found no room there. */
+export function createOfflineStore({ cache, held, ...calendar }: StoreParts) {
+  /** By the key of their week. */
+  const unstoredDates = createStore<Record<string, LocalDate[]>>(() => ({}));
+  const lastLeftOut = new Map<string, LocalDate[]>();
+
+  function noteUnstored(key: string, dates: LocalDate[]) {
+    if (String(dates) !== String(unstoredDates.getState()[key] ?? [])) {
+      unstoredDates.setState({ [key]: dates });
+    }
+  }
+
+  function noteDropped(key: string) {
+    const week = weekAddressOf(key);
+    if (week) noteUnstored(key, datesOfWeek(week.start));
+  }
+
+  /** The near weeks share their room, so saving one can change which days of another are stored. */
+  function nearWeeksCutToFit() {
+    const answers = nearWeekStarts(calendar).flatMap(
+      (start) => held<Week>(weekResource(start).key) ?? [],
+    );
+    const needs = {
+      today: calendar.today(),
+      datesWithUnsentWork: datesWithUnsentWork(calendar.queue),
+    };
+    const cutWeeks = cutToFit(
+      answers.map((answer) => answer.data),
+      needs,
+    );
+
+    return answers.map((answer, index) => {
+      const data = cutWeeks[index] ?? answer.data;
+      // A part of an answer must never be taken for the whole by a 304 or a sync.
+      const entry = data === answer.data ? answer : { ...answer, data, etag: null, servedAt: null };
+      const leftOut = daysOf(answer.data).filter((day) => !daysOf(data).includes(day));
+      return { key: weekResource(data.start).key, entry, leftOut: leftOut.map((day) => day.date) };
+    });
+  }
+
+  /** The entry under `key`, and those of the near weeks that gain or lose a day by it. */
+  function entriesFor(key: string): Record<string, Entry> {
+    const nearWeeks = weekAddressOf(key) ? nearWeeksCutToFit() : [];
+    if (!nearWeeks.some((week) => week.key === key)) {
+      const answer = held(key);
+      noteUnstored(key, []);
+      return answer ? { [key]: answer } : {};
+    }
+    const changed = nearWeeks.filter(
+      (week) =>
+        week.key === key || String(week.leftOut) !== String(lastLeftOut.get(week.key) ?? []),
+    );
+    for (const week of changed) {
+      lastLeftOut.set(week.key, week.leftOut);
+      noteUnstored(week.key, week.leftOut);
+    }
+    return Object.fromEntries(changed.map((week) => [week.key, week.entry]));
+  }
+
+  return {
+    unstoredDates,
+    noteDropped,
+
+    /** Once this resolves, storage holds nothing older under the key than memory does. */
+    async save(key: string) {
+      try {
+        await cache.writeAll(() => entriesFor(key));
+      } catch (error) {
+        noteDropped(key);
+        throw error;
+      }
+    },
+  };
+}

@@ -1,3 +1,5 @@
+import { availableParallelism } from "node:os";
+
 import { defineConfig } from "vitest/config";
 
 import { backendProjects } from "./apps/backend/vitest.config.ts";
@@ -5,7 +7,7 @@ import { backendProjects } from "./apps/backend/vitest.config.ts";
 export default defineConfig({
   test: {
     // Each worker may hold a database and a browser.
-    maxWorkers: 2,
+    maxWorkers: availableParallelism() >= 4 ? 3 : 2,
     projects: [
       { test: { name: "packages", include: ["packages/**/*.test.ts"], testTimeout: 60_000 } },
       ...backendProjects,
@@ -14,6 +16,8 @@ export default defineConfig({
         test: {
           name: "e2e",
           include: ["e2e/**/*.test.ts"],
+          // Most tests start a database, which would be gone before optimising it paid off.
+          execArgv: ["--wasm-tiering-budget=300000000"],
           testTimeout: 180_000,
           hookTimeout: 180_000,
           expect: { poll: { timeout: 30_000 } },

@@ -90,7 +90,7 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
           {task.description ? <Icon glyph={TextIcon} size={14} /> : null}
           {task.note ? <Icon glyph={MessageSquare} size={14} color="accent-ink" /> : null}
         </View>
-        <View className={`flex-col-reverse ${isStacked ? "w-full" : "absolute left-3 top-2"}`}>
+        <View className={`flex-col-reverse ${isStacked ? "w-full" : "absolute left-2.5 top-2"}`}>
           {aside ? (
             <Text variant="tag" tone="accent" className="leading-none">
               {aside}

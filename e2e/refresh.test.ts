@@ -239,6 +239,7 @@ test("a removed member is told why, and the company's data leaves the phone", as
 test("opening takes one request and a completion one, its push and badge included", async () => {
   const { page } = await openAsEmployee({ tasks: [{}], prefs: { newTask: false } });
   await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.endsWith(".prefs")));
+  await page.waitForFunction(() => Object.keys(localStorage).join().includes("installation"));
   await page.waitForLoadState("networkidle");
   const requests = [];
   page.on("request", (request) => {

@@ -24,8 +24,9 @@ export function App() {
   useEffect(() => {
     session.start();
   }, []);
-  useSessionSync(state);
+  // In this order, so that the first sync already asks for pushes.
   useNotifications(state);
+  useSessionSync(state);
   useAchievements(state);
 
   // A phone does not redraw text when its font arrives. A browser does, and may have to fetch it.

@@ -43,7 +43,9 @@ test("a porter works Sunday's night into Monday offline, and what is left is mis
   await app.see("Only a manager can undo this.");
   await app.tap("Confirm");
   await app.see(/^Completed 00:0/);
-  await app.tap("Back", /^Today, /, /^Lobby, /, "Mark complete");
+  await app.tap("Back");
+  await app.see("Night of Sun 10 Jan: 1 of 2 done");
+  await app.tap(/^Today, /, /^Lobby, /, "Mark complete");
   await app.see(/^This task is for the shift that begins at 22:00, in about 22 hours\./);
   await app.tap("Cancel", "Back", "Back");
 

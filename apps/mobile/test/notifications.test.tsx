@@ -141,6 +141,27 @@ test("opened five times, also offline, it has one reminder a slot and cancels no
   expect(tray.questions).toBe(1);
 });
 
+test("Sunday's night reminds of its own tasks on Monday, and goes quiet once they are done", async () => {
+  await backend.setClock("2027-01-11T01:00:00Z");
+  const nights = [1, 7].map((weekday) => ({ weekday, start: "22:00", end: "06:00" }));
+  const doors = { title: "Doors", date: "2027-01-10", start: "23:40", overnight: true };
+  await startShift([doors, { ...doors, title: "Lobby", ...NEXT_MONDAY }], nights);
+  const later = [
+    "11T07:00 Your day",
+    "12T02:00 Mid-shift",
+    "12T05:30 Shift ends in 30 minutes",
+    "12T07:00 Your day",
+    "17T07:00 Your day",
+    "18T07:00 Your day",
+    "24T07:00 Your day",
+  ];
+  await expectScheduled("11T02:00 Mid-shift", "11T05:30 Shift ends in 30 minutes", ...later);
+
+  network.setAirplaneMode(true);
+  await completeTask("Doors");
+  await expectScheduled(...later);
+});
+
 test("a night shift that began last Sunday still reminds on Monday", async () => {
   await backend.setClock("2027-01-11T01:00:00Z");
   await startShift([{ start: "03:00" }], [{ weekday: 7, start: "22:00", end: "06:00" }]);

@@ -55,9 +55,7 @@ export function TaskTypeForm({ type, types, onClose }: Props) {
   useLeaveGuard(form.formState.isDirty);
 
   const save = submitWith(async (values) => {
-    if ((await saveTaskType(workspace, values, type?.id)) === "nameTaken") {
-      return form.setError("name", { message: t("team.types.nameTaken") });
-    }
+    await saveTaskType(workspace, values, type?.id);
     showToast(t("team.types.saved", { name: values.name }));
     onClose();
   });

@@ -4,6 +4,7 @@ import { addDays } from "@shiftpoints/rules";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Coffee from "lucide-react-native/icons/coffee";
+import { View } from "react-native";
 
 import { useAtWork } from "../../hooks/SessionContext";
 import { dateRange } from "../../strings/format";
@@ -12,7 +13,7 @@ import { DateStepper } from "../common/DateStepper";
 import { EmptyState } from "../common/EmptyState";
 import { MemberName } from "../common/MemberName";
 import type { RouteProps, TabRoutes } from "../common/routes";
-import { Heading } from "../common/Text";
+import { Heading, Text } from "../common/Text";
 import { taskList } from "../common/taskList";
 import { RefreshScreen } from "../refresh/RefreshScreen";
 import { StorageNote } from "../refresh/StorageNote";
@@ -21,15 +22,21 @@ import { useWeekScreen, type WeekChoice } from "./useWeekScreen";
 import { WeekStrip } from "./WeekStrip";
 import { WeekTotals } from "./WeekTotals";
 
-function ToDoHeading({ tasks, span, hadTasks }: StillToDo) {
-  if (tasks.length > 0)
+function ToDoHeading({ tasks, span, hadTasks, progress }: StillToDo) {
+  if (tasks.length > 0) {
     return (
-      <Heading variant="strong" className="-mb-1">
-        {t(`week.${span}.open`)}
-      </Heading>
+      <View className="-mb-1">
+        <Heading variant="strong">{t(`week.${span}.open`)}</Heading>
+        {progress ? (
+          <Text variant="small" tone="muted">
+            {progress}
+          </Text>
+        ) : null}
+      </View>
     );
+  }
   return hadTasks ? (
-    <EmptyState glyph={CircleCheck} title={t(`week.${span}.allDone`)} />
+    <EmptyState glyph={CircleCheck} title={t(`week.${span}.allDone`)} hint={progress} />
   ) : (
     <EmptyState glyph={Coffee} title={t(`week.${span}.nothing`)} />
   );

@@ -3,7 +3,7 @@ import { presentAt, runningNight, startDateOf, stillToDo } from "@shiftpoints/ru
 import { useStore } from "zustand";
 
 import { useNextDeadline, useWorkspace } from "../../hooks/SessionContext";
-import { dayAndMonth } from "../../strings/format";
+import { dayAndMonth, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 
 /** The list under the week: what is open today, or in the overnight shift that is being worked. */
@@ -16,12 +16,22 @@ export function useStillToDo(days: readonly ShownDay[]) {
   const present = presentAt(now(), zone);
   const night = runningNight(days, present);
   const workDate = night?.date ?? present.today;
+  const workDay = days.find((day) => day.date === workDate && day.tasks.length > 0);
   const tasks = stillToDo(days, present);
 
   return {
     tasks,
     span: night ? ("night" as const) : ("today" as const),
-    hadTasks: days.some((day) => day.date === workDate && day.tasks.length > 0),
+    hadTasks: workDay !== undefined,
+    // After midnight the day that the calendar marks, and on Monday the whole week, is another.
+    progress:
+      workDay && workDate !== present.today
+        ? t("week.night.progress", {
+            date: shortDate(workDate, present.today),
+            completed: workDay.completed,
+            counted: workDay.counted,
+          })
+        : undefined,
     asideOf(task: ShownTask) {
       const startDate = startDateOf(task);
       const isNext = task === tasks[0];

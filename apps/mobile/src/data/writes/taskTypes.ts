@@ -1,6 +1,7 @@
 import type { TaskType, TaskTypeId, TaskTypeRequest } from "@shiftpoints/contract";
 
 import type { Resource } from "../answers/resource";
+import { isRefusal } from "../http/apiError";
 import { requestTo } from "../http/request";
 import type { Workspace } from "../session/workspace";
 import { type Amend, managerWrite } from "./managerWrite";
@@ -25,22 +26,21 @@ const showType = (type: TaskType, amend: Amend) =>
     })),
   ]);
 
-const nameKey = (name: string) => name.normalize("NFKC").toLowerCase();
+async function hasVeryType({ send }: Workspace, { name, color }: TaskTypeRequest) {
+  const { data } = await send(requestTo("GET /task-types"));
+  return data.taskTypes.some((type) => type.name === name && type.color === color);
+}
 
-/** Adds a type, or changes the one with `id`. A type is for ever, so no name is added twice. */
+/** Adds a type, or changes the one with `id`. The server refuses a name that is taken. */
 export async function saveTaskType(workspace: Workspace, body: TaskTypeRequest, id?: TaskTypeId) {
-  const { data } = await workspace.send(requestTo("GET /task-types"));
-  const namesakes = data.taskTypes.filter((type) => nameKey(type.name) === nameKey(body.name));
-  // Without an id, the very same type is what an unanswered try left behind.
-  const same = namesakes.find((type) =>
-    id ? type.id === id : type.name === body.name && type.color === body.color,
-  );
-  if (namesakes.length > 0 && !same) return "nameTaken";
-
-  const savedId = same?.id ?? id;
-  const request = savedId
-    ? requestTo("PATCH /task-types/{id}", { params: { id: savedId }, body })
+  const request = id
+    ? requestTo("PATCH /task-types/{id}", { params: { id }, body })
     : requestTo("POST /task-types", { body });
-  await managerWrite(workspace, request, showType);
-  return "saved";
+  try {
+    await managerWrite(workspace, request, showType);
+  } catch (error) {
+    // The name may be taken by what an unanswered try left behind.
+    const isAlreadyAdded = !id && isRefusal(error, 409) && (await hasVeryType(workspace, body));
+    if (!isAlreadyAdded) throw error;
+  }
 }

@@ -80,7 +80,6 @@ export const team = {
     edit: "Edit {{name}}",
     name: "Name",
     color: "Colour",
-    nameTaken: "There is already a type with this name",
     saved: "“{{name}}” saved.",
     colors: {
       own: "Current",

@@ -18,6 +18,7 @@ export const week = {
   },
   night: {
     open: "Still to do this shift",
+    progress: "Night of {{date}}: {{completed}} of {{counted}} done",
     allDone: "Everything for this shift is done.",
     nothing: "No tasks in this shift.",
   },

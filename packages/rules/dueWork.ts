@@ -39,7 +39,7 @@ export const openTasks = <Task extends TimedTask>(
 
 /**
  * The open tasks of the shift that is being worked. Midnight opens the new date's tasks too, so
- * until last night's shift ends, those that belong to a later one are left out.
+ * until last night's shift ends, those of the coming night are left out.
  */
 export function stillToDo<Task extends TimedTask>(
   days: readonly WorkDay<Task>[],
@@ -47,10 +47,7 @@ export function stillToDo<Task extends TimedTask>(
 ): Task[] {
   const open = openTasks(days, present);
   const night = runningNight(days, present);
-  if (!night) return open;
-  const isOfLaterShift = (task: Task) =>
-    task.date > night.date && (task.overnight || task.start >= night.end);
-  return open.filter((task) => !isOfLaterShift(task));
+  return night ? open.filter((task) => !(task.overnight && task.date > night.date)) : open;
 }
 
 /** An open task whose start plus duration has passed, by the company's clock. */

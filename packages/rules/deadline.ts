@@ -1,4 +1,12 @@
-import { addDays, dateAt, instantAt, type LocalDate, type LocalTime } from "./calendar";
+import {
+  addDays,
+  dateAt,
+  type Instant,
+  instantAt,
+  type LocalDate,
+  type LocalTime,
+  toInstant,
+} from "./calendar";
 
 /** A night's tasks are due by this time on the next day, and a start before it is that morning's. */
 export const NIGHT_ENDS: LocalTime = "12:00";
@@ -19,22 +27,30 @@ export type DeadlineFacts = {
   overnight: boolean;
 };
 
-// Asking Intl for an offset is slow, and a week's tasks share a few deadlines.
-const knownDeadlines = new Map<string, number>();
+// Asking Intl for an offset and writing an instant are slow, and a week's tasks share a few deadlines.
+const knownDeadlines = new Map<string, { ms: number; instant: Instant }>();
 const MOST_KNOWN_DEADLINES = 10_000;
 
-/** The instant from which a task is missed: the next midnight, or for a night the next noon. */
-export function deadlineOf({ dueThrough, overnight }: DeadlineFacts, zone: string): number {
+function findDeadline({ dueThrough, overnight }: DeadlineFacts, zone: string) {
   const time = overnight ? NIGHT_ENDS : "00:00";
   const key = dueThrough + time + zone;
   let deadline = knownDeadlines.get(key);
   if (deadline === undefined) {
     if (knownDeadlines.size >= MOST_KNOWN_DEADLINES) knownDeadlines.clear();
-    deadline = instantAt(addDays(dueThrough, 1), time, zone);
+    const ms = instantAt(addDays(dueThrough, 1), time, zone);
+    deadline = { ms, instant: toInstant(ms) };
     knownDeadlines.set(key, deadline);
   }
   return deadline;
 }
+
+/** The instant from which a task is missed: the next midnight, or for a night the next noon. */
+export const deadlineOf = (task: DeadlineFacts, zone: string): number =>
+  findDeadline(task, zone).ms;
+
+/** The same, as the API writes it. */
+export const dueAtOf = (task: DeadlineFacts, zone: string): Instant =>
+  findDeadline(task, zone).instant;
 
 export const isPastDeadline = (
   task: DeadlineFacts,

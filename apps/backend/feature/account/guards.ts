@@ -4,7 +4,7 @@ import { ApiError, managerOnly } from "../../lib/apiError";
 import type { ActiveMember, Guards } from "../../lib/caller";
 import { digestOf } from "../../lib/secrets";
 import type { Services } from "../../lib/services";
-import { findTokenOwner, oldestLiveUse, touchToken } from "./tokenRepository";
+import { createTokenFinder, touchToken } from "./tokenRepository";
 
 /** A token's use is written down at most this often. */
 const TOUCH_EVERY_MS = 60_000;
@@ -16,6 +16,8 @@ const notSignedIn = (fields?: Record<string, string>) =>
 const noToken = () => notSignedIn({ authorization: "No bearer token reached the server" });
 
 export function createGuards({ database: { db }, clock }: Services): Guards {
+  const findOwner = createTokenFinder(db, clock);
+
   async function identify(authorization: string | undefined) {
     // A proxy's own token, with its dots, counts as none.
     const token = authorization?.match(/^Bearer +([^\s.]+)$/i)?.[1];
@@ -23,7 +25,7 @@ export function createGuards({ database: { db }, clock }: Services): Guards {
 
     const now = clock();
     const hash = digestOf(token);
-    const [owner] = await findTokenOwner(db, { hash, usedAfter: oldestLiveUse(now) });
+    const owner = await findOwner(hash);
     if (!owner) throw notSignedIn();
     if (now - Date.parse(owner.usedAt) >= TOUCH_EVERY_MS) {
       await touchToken(db, { hash, now: toInstant(now) });

@@ -1,6 +1,7 @@
 import { LIMITS, type UserId } from "@shiftpoints/contract";
 import { companies, memberships, passwordResets, tokens, users } from "@shiftpoints/infra/schema";
 import { DAY_MS, type Instant, toInstant } from "@shiftpoints/rules";
+import DataLoader from "dataloader";
 import { and, desc, eq, gt, inArray, lte, sql } from "drizzle-orm";
 
 import { prepared, type Queryable, type Slot } from "../../infra/database/database";
@@ -10,29 +11,56 @@ const TOKEN_LIFE_MS = 30 * DAY_MS;
 /** A token that was last used at this moment or earlier has expired. */
 export const oldestLiveUse = (now: number): Instant => toInstant(now - TOKEN_LIFE_MS);
 
-/** The token's user, with the active membership if there is one and else an ended one. */
-export const findTokenOwner = prepared(
-  "findTokenOwner",
-  (db, slot: Slot<{ hash: string; usedAfter: Instant }>) =>
-    db
+/** Each token's user, with the active membership if there is one and else an ended one. */
+const selectTokenOwners = prepared(
+  "selectTokenOwners",
+  (db, slot: Slot<{ hashes: readonly string[]; usedAfter: Instant }>) => {
+    const membership = db
+      .select({
+        id: memberships.id,
+        companyId: memberships.companyId,
+        role: memberships.role,
+        active: memberships.active,
+        zone: companies.timeZone,
+      })
+      .from(memberships)
+      .innerJoin(companies, eq(companies.id, memberships.companyId))
+      .where(eq(memberships.userId, tokens.userId))
+      .orderBy(desc(memberships.active))
+      .limit(1)
+      .as("membership");
+    return db
       .select({
         userId: tokens.userId,
         tokenHash: tokens.hash,
         usedAt: tokens.usedAt,
         membership: {
-          id: memberships.id,
-          companyId: memberships.companyId,
-          role: memberships.role,
-          active: memberships.active,
+          id: membership.id,
+          companyId: membership.companyId,
+          role: membership.role,
+          active: membership.active,
         },
-        zone: companies.timeZone,
+        zone: membership.zone,
       })
       .from(tokens)
-      .leftJoin(memberships, eq(memberships.userId, tokens.userId))
-      .leftJoin(companies, eq(companies.id, memberships.companyId))
-      .where(and(eq(tokens.hash, slot("hash")), gt(tokens.usedAt, slot("usedAfter"))))
-      .orderBy(desc(memberships.active)),
+      .leftJoinLateral(membership, sql`true`)
+      .where(and(sql`hash = any(${slot("hashes")}::text[])`, gt(tokens.usedAt, slot("usedAfter"))));
+  },
 );
+
+/**
+ * Finds a live token's owner by its hash. Requests that arrive in one turn of the event loop share
+ * a round trip. Nothing is cached, so a sign-out or a removal holds from the next request.
+ */
+export function createTokenFinder(db: Queryable, clock: () => number) {
+  async function findOwners(hashes: readonly string[]) {
+    const owners = await selectTokenOwners(db, { hashes, usedAfter: oldestLiveUse(clock()) });
+    return hashes.map((hash) => owners.find((owner) => owner.tokenHash === hash));
+  }
+  const options = { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate };
+  const loader = new DataLoader(findOwners, options);
+  return (hash: string) => loader.load(hash);
+}
 
 export const touchToken = prepared("touchToken", (db, slot: Slot<{ hash: string; now: Instant }>) =>
   db

@@ -6,7 +6,7 @@ import type {
   TaskId,
 } from "@shiftpoints/contract";
 import { EDITED_FIELDS, type HeldChance, type StoredEdits } from "@shiftpoints/infra/schema";
-import { deadlineOf, laterOf, type Present, taskStatus, toInstant } from "@shiftpoints/rules";
+import { dueAtOf, laterOf, type Present, taskStatus, toInstant } from "@shiftpoints/rules";
 
 import { ApiError } from "../../lib/apiError";
 import type { Ledger, LedgerTask, TaskChange } from "./ledger";
@@ -64,7 +64,7 @@ export function decideAssignment(
 function withPresentChance(task: LedgerTask, { zone }: Present): HeldChance[] {
   const { assigneeId, date, givenAt, reopenedAt } = task;
   const from = laterOf(givenAt, reopenedAt ?? givenAt);
-  const until = toInstant(deadlineOf(task, zone));
+  const until = dueAtOf(task, zone);
   const chances = task.chances ?? [];
   const isKnown = chances.some(
     (held) => held.assigneeId === assigneeId && held.date === date && held.until >= until,

@@ -3,12 +3,11 @@ import type { HeldChance, WeeklyShift } from "@shiftpoints/infra/schema";
 import {
   compareTasks,
   dayFigures,
-  deadlineOf,
+  dueAtOf,
   type LocalDate,
   type Present,
   shiftOn,
   taskStatus,
-  toInstant,
 } from "@shiftpoints/rules";
 import { type SQL, sql } from "drizzle-orm";
 
@@ -73,7 +72,7 @@ export const toTask = (stored: StoredTask, present: Present): Task => ({
   date: stored.date,
   start: stored.start,
   overnight: stored.overnight,
-  dueAt: toInstant(deadlineOf(stored, present.zone)),
+  dueAt: dueAtOf(stored, present.zone),
   durationMin: stored.durationMin,
   points: stored.points,
   status: taskStatus(stored, present),

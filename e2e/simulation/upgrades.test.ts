@@ -85,6 +85,23 @@ describe("after the app's upgrade from 1.0.0", () => {
   });
 });
 
+test("what another release stored is fetched again, though nothing has changed since", async () => {
+  const { world, phone, disk, ana, reopen } = await startScene();
+  const night = await world.assign(ana, { overnight: true });
+  await reopen();
+  const asOlderRelease = (key, value) =>
+    key === "overnight" ? undefined : key === "release" ? "0.9.0" : value;
+  for (const key of disk.keys(".week.")) {
+    disk.items.set(key, JSON.stringify(JSON.parse(disk.items.get(key), asOlderRelease)));
+  }
+
+  await phone.restart();
+  expect(phone.shows.task(night).overnight).toBe(false);
+  await phone.network.settle();
+
+  expect(phone.shows.task(night).overnight).toBe(true);
+});
+
 describe("after the server's upgrade", () => {
   test("unknown values and fields are passed over, and the phone stays online", async () => {
     const { world, phone, network, ana, task } = await startScene();

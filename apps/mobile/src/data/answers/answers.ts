@@ -1,6 +1,7 @@
 import { QueryClient, queryOptions, replaceEqualDeep } from "@tanstack/react-query";
 import * as z from "zod";
 
+import { release } from "../../device/release";
 import type { AnswerCache } from "../cache/answerCache";
 import type { Reply, Send } from "../http/http";
 import { type Answer, mergeAnswers, type Resource } from "./resource";
@@ -11,13 +12,19 @@ const FRESH_FOR_MS = 30_000;
 export const SAME_PULL_MS = 2000;
 
 const answerSchema = <Data>(data: z.ZodType<Data>) =>
-  z.object({
-    data,
-    etag: z.string().nullable(),
-    fetchedAt: z.number(),
-    heardAt: z.number(),
-    servedAt: z.number().nullable().default(null),
-  });
+  z
+    .object({
+      data,
+      etag: z.string().nullable(),
+      fetchedAt: z.number(),
+      heardAt: z.number(),
+      servedAt: z.number().nullable().default(null),
+      release: z.string().optional(),
+    })
+    // Another release passed over other fields. Its copy is shown, but no 304 or sync confirms it.
+    .transform(({ release: storedBy, ...answer }) =>
+      storedBy === release ? answer : { ...answer, etag: null, servedAt: null },
+    );
 
 const answerOf = <Data>({ data, etag, serverTime }: Reply<Data>): Answer<Data> => ({
   data,

@@ -7,6 +7,7 @@ import {
 import { sumBy } from "@shiftpoints/rules";
 import * as z from "zod";
 
+import { release } from "../../device/release";
 import { storageKeys } from "./storageKeys";
 
 // Android's AsyncStorage holds 6 MB in all and cannot read back a row of over 1 to 2 MB.
@@ -59,7 +60,7 @@ export function createAnswerCache(parts: CacheParts) {
   async function store(entries: Record<string, Entry>) {
     const index = await readIndex();
     const added = Object.entries(entries).map(([key, entry]) => {
-      const json = JSON.stringify(entry);
+      const json = JSON.stringify({ ...entry, release });
       const lastSeen = index.find((meta) => meta.key === key)?.seenAt ?? seenAt.get(key) ?? 0;
       const bytes = bytesOf(prefix + key + json);
       return { json, meta: { key, fetchedAt: entry.fetchedAt, seenAt: lastSeen, bytes } };

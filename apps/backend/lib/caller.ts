@@ -6,7 +6,7 @@ import { recordId } from "./ids";
 export type SignedInUser = { userId: UserId; tokenHash: string };
 
 export type ActiveMember = SignedInUser & {
-  memberId: MembershipId;
+  membershipId: MembershipId;
   companyId: CompanyId;
   role: Role;
   zone: string;

@@ -22,7 +22,7 @@ type Earned = Pick<DayTally, "taskPoints" | "bonusPoints">;
 
 const selectProfile = prepared(
   "selectProfile",
-  (db, slot: Slot<RecentDays & { memberId: MembershipId }>) =>
+  (db, slot: Slot<RecentDays & { membershipId: MembershipId }>) =>
     db
       .select({
         ...badgeFields,
@@ -41,17 +41,17 @@ const selectProfile = prepared(
       })
       .from(memberships)
       .innerJoin(users, eq(users.id, memberships.userId))
-      .where(eq(memberships.id, slot("memberId"))),
+      .where(eq(memberships.id, slot("membershipId"))),
 );
 
 export async function readProfile(
   db: Queryable,
-  { memberId, zone }: ActiveMember,
+  { membershipId, zone }: ActiveMember,
   present: Present,
 ): Promise<Profile> {
   const { today } = present;
   const recent = recentDays(today);
-  const row = onlyRow(await selectProfile(db, { memberId, ...recent }));
+  const row = onlyRow(await selectProfile(db, { membershipId, ...recent }));
   const earned = [...row.kept, ...newBadges(row, { today, zone })];
   const totalPoints = pointsOf(row.total);
 

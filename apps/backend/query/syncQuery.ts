@@ -10,7 +10,7 @@ import type { ActiveMember } from "../lib/caller";
 import type { Services } from "../lib/services";
 import { readProfile } from "./profileQuery";
 
-const selectState = prepared("selectSyncState", (db, slot: Slot<{ memberId: MembershipId }>) =>
+const selectState = prepared("selectSyncState", (db, slot: Slot<{ membershipId: MembershipId }>) =>
   db
     .select({
       user: userFields,
@@ -23,13 +23,13 @@ const selectState = prepared("selectSyncState", (db, slot: Slot<{ memberId: Memb
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .innerJoin(companies, eq(companies.id, memberships.companyId))
-    .where(eq(memberships.id, slot("memberId"))),
+    .where(eq(memberships.id, slot("membershipId"))),
 );
 
 /** All that a phone needs to tell whether its copies are current. It reads no task. */
 export async function readSync(
   db: Queryable,
-  { memberId, userId, tokenHash }: ActiveMember,
+  { membershipId, userId, tokenHash }: ActiveMember,
   { installationId, after }: SyncQuery,
   now: number,
 ): Promise<Sync> {
@@ -37,7 +37,7 @@ export async function readSync(
   const collected = installationId
     ? await collectPushes(db, { userId, tokenHash, installationId, after }, now)
     : null;
-  const state = onlyRow(await selectState(db, { memberId }));
+  const state = onlyRow(await selectState(db, { membershipId }));
   return { ...state, prefs: { userId, ...state.prefs }, collected };
 }
 

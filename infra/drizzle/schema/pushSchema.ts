@@ -39,7 +39,7 @@ export const pushKind = pgEnum("push_kind", [
 export const pushes = pgTable(
   "pushes",
   {
-    memberId: uuid("member_id")
+    membershipId: uuid("member_id")
       .$type<MembershipId>()
       .notNull()
       .references(() => memberships.id),
@@ -54,5 +54,5 @@ export const pushes = pgTable(
     /** When a delivery may next be tried. Null once it succeeded. */
     deliverAt: instant("deliver_at"),
   },
-  (table) => [primaryKey({ columns: [table.memberId, table.id] })],
+  (table) => [primaryKey({ columns: [table.membershipId, table.id] })],
 );

@@ -33,7 +33,7 @@ export const tasks = pgTable(
   {
     id: uuid("id").$type<TaskId>().primaryKey(),
     companyId: uuid("company_id").$type<CompanyId>().notNull(),
-    memberId: uuid("member_id").$type<MembershipId>().notNull(),
+    membershipId: uuid("member_id").$type<MembershipId>().notNull(),
     assignerId: uuid("assigner_id")
       .$type<UserId>()
       .notNull()
@@ -61,7 +61,7 @@ export const tasks = pgTable(
   (table) => [
     foreignKey({
       name: "assignee_of_same_company",
-      columns: [table.companyId, table.memberId],
+      columns: [table.companyId, table.membershipId],
       foreignColumns: [memberships.companyId, memberships.id],
     }),
     foreignKey({
@@ -69,8 +69,8 @@ export const tasks = pgTable(
       columns: [table.companyId, table.typeId],
       foreignColumns: [taskTypes.companyId, taskTypes.id],
     }),
-    index("tasks_by_day").on(table.memberId, table.date),
-    index("tasks_reopened").on(table.memberId, table.dueThrough).where(isReopenedAfterItsDate),
+    index("tasks_by_day").on(table.membershipId, table.date),
+    index("tasks_reopened").on(table.membershipId, table.dueThrough).where(isReopenedAfterItsDate),
     check("due_no_earlier_than_date", sql`due_through >= date`),
   ],
 );
@@ -81,7 +81,7 @@ export const pointEntries = pgTable(
   "point_entries",
   {
     id: bigint("id", { mode: "number" }).primaryKey().generatedAlwaysAsIdentity(),
-    memberId: uuid("member_id")
+    membershipId: uuid("member_id")
       .$type<MembershipId>()
       .notNull()
       .references(() => memberships.id),
@@ -95,8 +95,8 @@ export const pointEntries = pgTable(
     earnedAt: instant("earned_at").notNull(),
   },
   (table) => [
-    uniqueIndex("one_bonus_per_day").on(table.memberId, table.date).where(sql`kind = 'bonus'`),
-    index("point_entries_by_time").on(table.memberId, table.earnedAt),
+    uniqueIndex("one_bonus_per_day").on(table.membershipId, table.date).where(sql`kind = 'bonus'`),
+    index("point_entries_by_time").on(table.membershipId, table.earnedAt),
     check("credit_has_its_task", sql`(kind = 'task') = (task_id is not null)`),
   ],
 );
@@ -105,7 +105,7 @@ export const pointEntries = pgTable(
 export const dayTallies = pgTable(
   "day_tallies",
   {
-    memberId: uuid("member_id")
+    membershipId: uuid("member_id")
       .$type<MembershipId>()
       .notNull()
       .references(() => memberships.id),
@@ -117,5 +117,5 @@ export const dayTallies = pgTable(
     lastCompletedAt: instant("last_completed_at"),
     types: jsonb("types").$type<TypeCounts>().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.memberId, table.date] })],
+  (table) => [primaryKey({ columns: [table.membershipId, table.date] })],
 );

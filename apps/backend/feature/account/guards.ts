@@ -41,8 +41,8 @@ export function createGuards({ database: { db }, clock }: Services): Guards {
     if (!membership.active) {
       throw new ApiError(403, "membership_inactive", "You are no longer a member of this company");
     }
-    const { id: memberId, companyId, role } = membership;
-    return { userId, tokenHash, memberId, companyId, role, zone };
+    const { id: membershipId, companyId, role } = membership;
+    return { userId, tokenHash, membershipId, companyId, role, zone };
   }
 
   return {

@@ -48,17 +48,21 @@ export const newBadges = ({ kept, days, credits }: Evidence, { today, zone }: Pr
 
 const selectEvidence = prepared(
   "selectBadgeEvidence",
-  (db, slot: Slot<{ memberIds: MembershipId[] }>) =>
+  (db, slot: Slot<{ membershipIds: MembershipId[] }>) =>
     db
       .select({ userId: memberships.userId, ...badgeFields })
       .from(memberships)
-      .where(sql`memberships.id = any(${slot("memberIds")}::uuid[])`),
+      .where(sql`memberships.id = any(${slot("membershipIds")}::uuid[])`),
 );
 
 /** Stores what these members have earned. Call before a change that could take evidence away. */
-export async function keepEarnedBadges(db: Queryable, memberIds: MembershipId[], present: Present) {
-  if (memberIds.length === 0) return;
-  const members = await selectEvidence(db, { memberIds });
+export async function keepEarnedBadges(
+  db: Queryable,
+  membershipIds: MembershipId[],
+  present: Present,
+) {
+  if (membershipIds.length === 0) return;
+  const members = await selectEvidence(db, { membershipIds });
   const earned = members.flatMap(({ userId, ...evidence }) =>
     newBadges(evidence, present).map((badge) => ({ userId, ...badge })),
   );

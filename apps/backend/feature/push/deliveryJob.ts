@@ -17,7 +17,7 @@ import { oldestFreshPush } from "./pushQueue";
 const BATCH_SIZE = 50;
 const RETRY_AFTER_MS = 5 * MINUTE_MS;
 
-type PushKey = { memberId: MembershipId; id: number };
+type PushKey = { membershipId: MembershipId; id: number };
 
 /** Moving their next try ahead keeps other processes off them, and retries them after a crash. */
 const claimDuePushes = (db: Queryable, now: number): Promise<PushKey[]> =>
@@ -28,10 +28,10 @@ const claimDuePushes = (db: Queryable, now: number): Promise<PushKey[]> =>
       select member_id, id from pushes
       where deliver_at <= ${toInstant(now)} and created_at > ${oldestFreshPush(now)}
       order by id limit ${BATCH_SIZE} for update skip locked)`)
-    .returning({ memberId: pushes.memberId, id: pushes.id });
+    .returning({ membershipId: pushes.membershipId, id: pushes.id });
 
 /** Reads the member's later pushes too, since one of them may take this one's place. */
-const selectRecipient = (db: Queryable, { memberId, id }: PushKey, now: number) =>
+const selectRecipient = (db: Queryable, { membershipId, id }: PushKey, now: number) =>
   db
     .select({
       userId: users.id,
@@ -44,7 +44,7 @@ const selectRecipient = (db: Queryable, { memberId, id }: PushKey, now: number) 
     })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
-    .where(and(eq(memberships.id, memberId), sql`memberships.active`));
+    .where(and(eq(memberships.id, membershipId), sql`memberships.active`));
 
 async function handOver(db: Queryable, delivery: PushDelivery, key: PushKey, now: number) {
   const [recipient] = await selectRecipient(db, key, now);
@@ -72,7 +72,7 @@ export async function deliverPushes(services: Services): Promise<void> {
     await database.db
       .update(pushes)
       .set({ deliverAt: null })
-      .where(and(eq(pushes.memberId, key.memberId), eq(pushes.id, key.id)));
+      .where(and(eq(pushes.membershipId, key.membershipId), eq(pushes.id, key.id)));
   }
   if (claimed.length >= BATCH_SIZE) await deliverPushes(services);
 }

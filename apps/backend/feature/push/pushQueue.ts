@@ -13,7 +13,7 @@ export const oldestFreshPush = (now: number): Instant => toInstant(now - PUSH_LI
 
 /** Something that a member is to be told. An action on many tasks has one fact for each. */
 export type PushFact = {
-  memberId: MembershipId;
+  membershipId: MembershipId;
   kind: PushKind;
   taskId?: TaskId;
   reason?: string | null;
@@ -42,9 +42,9 @@ export const insertPushesSql = (
 
 /** A JSON list of `PushFact`, as the select that `insertPushesSql` takes. */
 export const pushFactRows = (facts: Placeholder) => sql`
-  select "memberId" as member_id, kind, "taskId" as task_id, reason
+  select "membershipId" as member_id, kind, "taskId" as task_id, reason
   from jsonb_to_recordset(${facts}::jsonb)
-    as given("memberId" uuid, kind text, "taskId" uuid, reason text)`;
+    as given("membershipId" uuid, kind text, "taskId" uuid, reason text)`;
 
 type Queued = { facts: string; createdAt: Instant; week: LocalDate | null };
 
@@ -65,8 +65,8 @@ export async function queuePushes(
   await insertPushes(tx, { facts: JSON.stringify(facts), createdAt, week });
 }
 
-export async function deletePushesOf(tx: Queryable, memberId: MembershipId) {
-  await tx.delete(pushes).where(eq(pushes.memberId, memberId));
+export async function deletePushesOf(tx: Queryable, membershipId: MembershipId) {
+  await tx.delete(pushes).where(eq(pushes.membershipId, membershipId));
 }
 
 export async function deleteStalePushes(db: Queryable, now: number) {

@@ -36,7 +36,7 @@ const claimMembers = (tx: Queryable, { zone, monday, dueAt }: DueWeek) =>
       where c.time_zone = ${zone} and m.active and m.joined_at <= ${toInstant(dueAt)}
         and (m.summarized_week is null or m.summarized_week < ${monday})
       limit ${BATCH_SIZE} for no key update of m skip locked)`)
-    .returning({ memberId: memberships.id });
+    .returning({ membershipId: memberships.id });
 
 /** Queues each member's summary once a week, however many processes run this. */
 export async function queueWeeklySummaries({ database, clock }: Services): Promise<void> {
@@ -45,7 +45,10 @@ export async function queueWeeklySummaries({ database, clock }: Services): Promi
   async function summarize(week: DueWeek): Promise<void> {
     const count = await database.transaction(async (tx) => {
       const members = await claimMembers(tx, week);
-      const facts = members.map(({ memberId }) => ({ memberId, kind: "weeklySummary" as const }));
+      const facts = members.map(({ membershipId }) => ({
+        membershipId,
+        kind: "weeklySummary" as const,
+      }));
       await queuePushes(tx, facts, toInstant(now), week.monday);
       return members.length;
     });

@@ -6,7 +6,7 @@ import type { PushFact } from "../push/pushQueue";
 import type { StoredTask } from "./taskView";
 
 export type LedgerTask = StoredTask & {
-  memberId: MembershipId;
+  membershipId: MembershipId;
   /** Every tap that ever completed it. */
   appliedActionIds: string[];
 };

@@ -4,7 +4,7 @@ import type { LocalDate } from "@shiftpoints/rules";
 
 import type { PushFact } from "../push/pushQueue";
 
-type MemberDay = { memberId: MembershipId; date: LocalDate };
+type MemberDay = { membershipId: MembershipId; date: LocalDate };
 type PointEntry = Omit<typeof pointEntries.$inferSelect, "id">;
 
 /** What one save writes. Each list is one step of its statement. */

@@ -54,7 +54,7 @@ export function assigneeFields({ members }: Ledger, { manager }: Catalog, assign
   if (!member.active) throw invalidField("assigneeId", "This member was removed from the company");
   return {
     assigneeId,
-    memberId: member.id,
+    membershipId: member.id,
     assignerId: manager.userId,
     assignerName: manager.name,
   };

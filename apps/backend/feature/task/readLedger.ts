@@ -20,9 +20,9 @@ const selectMembersDays = prepared("selectMembersDays", (db, slot: Slot<Bounds>)
       revision: memberships.revision,
       shifts: memberships.shifts,
       typeTotals: memberships.typeTotals,
-      tasks: storedTasks<{ memberId: MembershipId; appliedActionIds: string[] }>(
+      tasks: storedTasks<{ membershipId: MembershipId; appliedActionIds: string[] }>(
         sql`t.date = any(array(${ofNamedTasks("date")}) || ${slot("dates")}::date[])`,
-        { memberId: sql`t.member_id`, appliedActionIds: sql`t.applied_action_ids` },
+        { membershipId: sql`t.member_id`, appliedActionIds: sql`t.applied_action_ids` },
       ),
     })
     .from(memberships)

@@ -41,8 +41,8 @@ function addTaskRows(rows: LedgerRows, before: LedgerTask | undefined, after: Le
   else if (before) rows.deletedTasks.push({ id: before.id });
 
   if (after?.completedAt && !before?.completedAt) {
-    const { memberId, id: taskId, date, points: amount, completedAt: earnedAt } = after;
-    rows.credits.push({ memberId, taskId, date, amount, kind: "task", earnedAt });
+    const { membershipId, id: taskId, date, points: amount, completedAt: earnedAt } = after;
+    rows.credits.push({ membershipId, taskId, date, amount, kind: "task", earnedAt });
   } else if (before?.completedAt && !after?.completedAt) {
     rows.forfeitedCredits.push({ taskId: before.id });
   }
@@ -72,17 +72,29 @@ function countDay(date: LocalDate, tasks: LedgerTask[]) {
 
 type DayCount = ReturnType<typeof countDay>;
 
-function addDayRows(rows: LedgerRows, memberId: MembershipId, before: DayCount, after: DayCount) {
+function addDayRows(
+  rows: LedgerRows,
+  membershipId: MembershipId,
+  before: DayCount,
+  after: DayCount,
+) {
   const { tally, types, lastCompletedAt, bonusAt } = after;
   const { date, bonusPoints: amount } = tally;
 
-  if (tally.tasks > 0) rows.tallies.push({ memberId, lastCompletedAt, types, ...tally });
-  else rows.emptiedDays.push({ memberId, date });
+  if (tally.tasks > 0) rows.tallies.push({ membershipId, lastCompletedAt, types, ...tally });
+  else rows.emptiedDays.push({ membershipId, date });
 
   if (bonusAt === before.bonusAt) return;
-  if (!bonusAt) rows.forfeitedBonuses.push({ memberId, date });
+  if (!bonusAt) rows.forfeitedBonuses.push({ membershipId, date });
   else
-    rows.bonuses.push({ memberId, taskId: null, date, amount, kind: "bonus", earnedAt: bonusAt });
+    rows.bonuses.push({
+      membershipId,
+      taskId: null,
+      date,
+      amount,
+      kind: "bonus",
+      earnedAt: bonusAt,
+    });
 }
 
 const recountTypes = (totals: TypeCounts, before: DayCount, after: DayCount) =>
@@ -106,7 +118,7 @@ export function settleChanges(ledger: Ledger, changes: TaskChange[], author: Aut
     const { kind, note = null, details = {} } = event;
     const { companyId, userId: actorId } = author;
     rows.events.push({ taskId, companyId, actorId, at, kind, note, details });
-    if (after && push) rows.pushes.push({ memberId: after.memberId, taskId, ...push });
+    if (after && push) rows.pushes.push({ membershipId: after.membershipId, taskId, ...push });
   }
 
   const changedMembers = new Map<UserId, LedgerMember>();

@@ -18,7 +18,7 @@ import type { Settlement } from "./settleChanges";
 
 type StepName = keyof LedgerRows;
 type Values = Partial<Record<StepName, string>> & {
-  memberIds: MembershipId[];
+  membershipIds: MembershipId[];
   /** JSON, by member id. */
   members: string;
   now: string;
@@ -37,9 +37,9 @@ const STEPS: Record<StepName, (rows: Placeholder, now: Placeholder) => SQL> = {
   bonuses: (rows) =>
     upsertRows(pointEntries, rows, isClaimed, sql`(member_id, date) where ${isBonus}`),
   forfeitedBonuses: (rows) =>
-    deleteRows(pointEntries, ["memberId", "date"], rows, sql`${isClaimed} and ${isBonus}`),
+    deleteRows(pointEntries, ["membershipId", "date"], rows, sql`${isClaimed} and ${isBonus}`),
   tallies: (rows) => upsertRows(dayTallies, rows, isClaimed, sql`(member_id, date)`),
-  emptiedDays: (rows) => deleteRows(dayTallies, ["memberId", "date"], rows, isClaimed),
+  emptiedDays: (rows) => deleteRows(dayTallies, ["membershipId", "date"], rows, isClaimed),
   events: (rows) => insertRows(taskEvents, rows, isClaimed),
   pushes: (rows, now) => insertPushesSql(sql`${pushFactRows(rows)} where ${isClaimed}`, now),
 };
@@ -53,7 +53,7 @@ const statementWith = (name: string, steps: StepName[]) =>
         .update(memberships)
         .set({ ...raisedRevision(slot("now")), typeTotals: sql`${member} -> 'typeTotals'` })
         .where(sql`
-          id = any(${slot("memberIds")}::uuid[])
+          id = any(${slot("membershipIds")}::uuid[])
             and revision = (${member} -> 'revision')::bigint and active = (${member} -> 'active')::boolean`)
         .returning({ id: memberships.id }),
     );
@@ -85,7 +85,7 @@ export async function writeLedger(db: Queryable, { members, rows, after }: Settl
     { revision, active, typeTotals },
   ]);
   const values: Values = {
-    memberIds: members.map(({ id }) => id),
+    membershipIds: members.map(({ id }) => id),
     members: JSON.stringify(Object.fromEntries(claims)),
     now: toInstant(after.present.now),
   };

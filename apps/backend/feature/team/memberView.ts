@@ -20,7 +20,7 @@ import { isMember } from "./memberRepository";
 const membersWithWeek = (db: Queryable, slot: Slot<DateRange>) =>
   db
     .select({
-      memberId: memberships.id,
+      membershipId: memberships.id,
       userId: memberships.userId,
       displayName: users.displayName,
       role: memberships.role,
@@ -42,9 +42,13 @@ const selectMember = prepared("selectMember", (db, slot: Slot<DateRange & Member
   membersWithWeek(db, slot).where(isMember(slot("companyId"), slot("userId"))),
 );
 
-export const toShifts = (memberId: MembershipId, key: MemberKey, shifts: WeeklyShift[]): Shift[] =>
+export const toShifts = (
+  membershipId: MembershipId,
+  key: MemberKey,
+  shifts: WeeklyShift[],
+): Shift[] =>
   shifts.map(({ weekday, start, end }) => ({
-    id: `${memberId}-${weekday}`,
+    id: `${membershipId}-${weekday}`,
     companyId: key.companyId,
     userId: key.userId,
     weekday,
@@ -65,7 +69,7 @@ function toMember(companyId: CompanyId, row: MemberRow, today: LocalDate): Membe
     completed,
     counted,
     completionRate,
-    shifts: toShifts(row.memberId, { companyId, userId }, row.shifts),
+    shifts: toShifts(row.membershipId, { companyId, userId }, row.shifts),
   };
 }
 

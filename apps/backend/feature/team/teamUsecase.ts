@@ -64,7 +64,7 @@ export function createTeamUsecase({ database: { transaction }, clock }: Services
           const now = toInstant(clock());
           await saveShifts(tx, member.id, shifts, now);
           if (member.active) {
-            await queuePushes(tx, [{ memberId: member.id, kind: "shiftChanged" }], now);
+            await queuePushes(tx, [{ membershipId: member.id, kind: "shiftChanged" }], now);
           }
         }
         return toShifts(member.id, { companyId, userId }, shifts);

@@ -40,7 +40,7 @@ test("one action gives each person one push, however many tasks it holds", async
   await api.rows("delete from pushes");
   const members = await api.rows("select id, user_id from memberships");
   const facts = tasks.map(({ id, assigneeId }) => ({
-    memberId: members.find((member) => member.user_id === assigneeId).id,
+    membershipId: members.find((member) => member.user_id === assigneeId).id,
     kind: "newTask",
     taskId: id,
   }));

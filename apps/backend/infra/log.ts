@@ -1,6 +1,6 @@
 import { pino } from "pino";
 
-/** Lines leave together, since a write for each would cost several times what making it does. */
+/** Lines leave together, so that a busy server does not pay for a write with each request. */
 const WRITE_EVERY_MS = 100;
 /** Lines are dropped while this much is waiting for whatever reads standard output. */
 const MOST_UNREAD_BYTES = 1024 * 1024;

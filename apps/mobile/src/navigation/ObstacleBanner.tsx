@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { Banner } from "../components/common/Banner";
 import { Button } from "../components/common/Button";
+import { useLargeText } from "../components/common/useLargeText";
 import { openLoginPage } from "../device/loginPage";
 import { useObstacle, useServerAddress } from "../hooks/useConnection";
 import { t } from "../strings/i18n";
@@ -14,27 +15,26 @@ export function ObstacleBanner() {
   const { name } = useRoute();
   const obstacle = useObstacle();
   const address = useServerAddress();
+  const isCramped = useLargeText();
   const asksForServer = name === "Server" || (name === "SignIn" && address === null);
   if (!obstacle || asksForServer) return null;
 
+  const action =
+    address === null
+      ? { label: t("server.enterAddress"), onPress: () => navigation.navigate("Server") }
+      : { label: t("server.openLogin"), onPress: () => openLoginPage(address) };
+  const button = obstacle !== "tokenDropped" && <Button kind="secondary" {...action} />;
+
   return (
     <View className={`${CONTENT_WIDTH} px-4 pb-2`}>
-      <Banner tone="accent" message={t(`server.obstacles.${obstacle}`)}>
-        {address === null && (
-          <Button
-            kind="secondary"
-            label={t("server.enterAddress")}
-            onPress={() => navigation.navigate("Server")}
-          />
-        )}
-        {address !== null && obstacle === "foreignAnswer" && (
-          <Button
-            kind="secondary"
-            label={t("server.openLogin")}
-            onPress={() => openLoginPage(address)}
-          />
-        )}
-      </Banner>
+      {/* This does not scroll away, so with large text the sentence would fill the screen. */}
+      {isCramped && button ? (
+        button
+      ) : (
+        <Banner tone="accent" message={t(`server.obstacles.${obstacle}`)}>
+          {button}
+        </Banner>
+      )}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { accountHandlers } from "./feature/account/accountRoute";
 import { createGuards } from "./feature/account/guards";
 import { deleteExpiredTokens } from "./feature/account/tokenRepository";
 import { companyHandlers } from "./feature/company/companyRoute";
+import { importHandlers } from "./feature/import/importRoute";
 import { keepRecentBadges } from "./feature/profile/badgeJob";
 import { photoHandlers } from "./feature/profile/photoRoute";
 import { deliverPushes } from "./feature/push/deliveryJob";
@@ -25,6 +26,7 @@ export function createBackend(services: Services) {
     ...companyHandlers(services),
     ...teamHandlers(services),
     ...taskHandlers(services, readAfterCompletion(services)),
+    ...importHandlers(services),
     ...queryHandlers(services),
     ...photoHandlers(services),
     ...pushHandlers(services),

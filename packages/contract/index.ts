@@ -22,5 +22,7 @@ export * from "./stats";
 export * from "./sync";
 export * from "./task";
 export * from "./taskHistory";
+export * from "./taskImport";
 export * from "./team";
+export * from "./typedNumber";
 export * from "./week";

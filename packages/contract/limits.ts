@@ -2,6 +2,9 @@
 export const LIMITS = {
   jsonBodyBytes: 64 * 1024,
   photoBytes: 1024 * 1024,
+  /** A batch of tasks, or a spreadsheet of them. */
+  bulkBodyBytes: 2 * 1024 * 1024,
+  tasksPerRequest: 2000,
   photoSide: 512,
   email: { min: 1, max: 254 },
   password: { min: 8, max: 256 },

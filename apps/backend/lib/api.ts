@@ -26,10 +26,8 @@ const PREFLIGHT_HEADERS = {
   "access-control-max-age": "86400",
 };
 
-function readBody(c: Context<ApiEnv>, { body, bodyType }: Route) {
-  if (!body) return undefined;
-  return readBytes(c, bodyType ? LIMITS.photoBytes : LIMITS.jsonBodyBytes);
-}
+const readBody = (c: Context<ApiEnv>, { body, mostBodyBytes = LIMITS.jsonBodyBytes }: Route) =>
+  body && readBytes(c, mostBodyBytes);
 
 type AnyHandler = (request: Record<"caller" | "params" | "query" | "body", unknown>) => unknown;
 

@@ -110,6 +110,10 @@ export const ROUTE_TABLE = {
   ],
   "GET /pushes": [users(200), () => ["/pushes?installationId=phone&after=0"]],
   "GET /server": [anyone(200), () => ["/server"]],
+  "POST /tasks/import": [
+    managers(200),
+    () => ["/tasks/import", "assignee,title,date,start,minutes,points,type"],
+  ],
   "GET /health": [anyone(200), () => ["/health"]],
   "POST /crashes": [users(204), () => ["/crashes", CRASH]],
   "GET /openapi.json": [anyone(200), () => ["/openapi.json"]],

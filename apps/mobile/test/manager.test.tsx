@@ -1,12 +1,12 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { mockAndroidDialogDateChange } from "@react-native-community/datetimepicker/jest";
+import { typedNumber } from "@shiftpoints/contract";
 import { dateAt, instantAt, timeAt } from "@shiftpoints/rules";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import fc from "fast-check";
 import { Platform, Share } from "react-native";
 
-import { typedNumber } from "../src/components/assign/typedNumber";
 import { backend, network, press, signIn, startApp, type } from "./setup";
 
 const PHONE_ZONE = "America/New_York";

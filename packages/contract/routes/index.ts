@@ -1,5 +1,6 @@
 import { accountRoutes } from "./accountRoutes";
 import { companyRoutes } from "./companyRoutes";
+import { importRoutes } from "./importRoutes";
 import { photoRoutes } from "./photoRoutes";
 import { pushRoutes } from "./pushRoutes";
 import { queryRoutes } from "./queryRoutes";
@@ -13,6 +14,7 @@ export const ROUTES = {
   ...companyRoutes,
   ...teamRoutes,
   ...taskRoutes,
+  ...importRoutes,
   ...queryRoutes,
   ...photoRoutes,
   ...pushRoutes,
@@ -23,6 +25,7 @@ export type RouteName = keyof Routes;
 
 export * from "./accountRoutes";
 export * from "./companyRoutes";
+export * from "./importRoutes";
 export * from "./photoRoutes";
 export * from "./pushRoutes";
 export * from "./queryRoutes";

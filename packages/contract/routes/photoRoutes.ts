@@ -1,5 +1,6 @@
 import * as z from "zod";
 
+import { LIMITS } from "../limits";
 import { photoSchema } from "../profile";
 import { bytes, JPEG, type RouteTable } from "./route";
 
@@ -12,6 +13,7 @@ export const photoRoutes = {
     who: "user",
     body: bytes,
     bodyType: JPEG,
+    mostBodyBytes: LIMITS.photoBytes,
     answer: photoSchema,
     refusals: { 429: "Too many photos are in hand at once" },
   },

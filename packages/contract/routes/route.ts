@@ -8,6 +8,9 @@ export type Audience = "anyone" | "user" | "member" | "manager";
 /** Marks a body or an answer that is a picture's bytes and not JSON. */
 export const JPEG = "image/jpeg";
 
+/** Marks a body that is a file's bytes, in any format. */
+export const ANY_FILE = "application/octet-stream";
+
 /** The schema of such a body or answer. */
 export const bytes = z.custom<Uint8Array>();
 
@@ -17,7 +20,9 @@ export type Route = {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
-  bodyType?: typeof JPEG;
+  bodyType?: typeof JPEG | typeof ANY_FILE;
+  /** `LIMITS.jsonBodyBytes` unless given. */
+  mostBodyBytes?: number;
   answer?: z.ZodType;
   answerType?: typeof JPEG;
   /** 200 unless given. */

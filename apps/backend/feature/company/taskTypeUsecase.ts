@@ -9,13 +9,11 @@ import { toInstant } from "@shiftpoints/rules";
 
 import { onlyRow, type Queryable } from "../../infra/database/database";
 import { ApiError, invalidField, notFound } from "../../lib/apiError";
+import { nameKey } from "../../lib/nameKey";
 import { raiseAllRevisions } from "../../lib/revision";
 import type { Services } from "../../lib/services";
 import { lockCompany } from "./companyRepository";
 import { insertTaskTypes, listTaskTypes, updateTaskType } from "./taskTypeRepository";
-
-/** Names that differ only in case, spacing or the encoding of an accent read as one. */
-const nameKey = (name: string) => name.normalize("NFKC").replace(/\s+/g, " ").toLowerCase();
 
 // Not a unique index: release 1.0.0 allowed two types of one name, and those must stay.
 function checkNameIsFree(types: TaskType[], name: string) {

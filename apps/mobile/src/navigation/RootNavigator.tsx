@@ -16,6 +16,7 @@ import { cancelConfirmation } from "../components/common/ConfirmSheet";
 import { CrashGuard } from "../components/common/CrashGuard";
 import type { Routes } from "../components/common/routes";
 import { DayScreen } from "../components/day/DayScreen";
+import { ImportScreen } from "../components/import/ImportScreen";
 import { NotificationSettingsScreen } from "../components/notifications/NotificationSettingsScreen";
 import { OutboxScreen } from "../components/outbox/OutboxScreen";
 import { TaskScreen } from "../components/task/TaskScreen";
@@ -102,6 +103,7 @@ export function RootNavigator() {
               <Stack.Screen name="AssignTask" component={AssignTaskScreen} />
               <Stack.Screen name="EditTask" component={EditTaskScreen} />
               <Stack.Screen name="TaskTypes" component={TaskTypesScreen} />
+              <Stack.Screen name="Import" component={ImportScreen} />
             </>
           )}
           {"account" in session && <Stack.Screen name="Outbox" component={OutboxScreen} />}

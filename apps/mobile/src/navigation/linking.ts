@@ -35,6 +35,7 @@ export const linkingFrom = (home: keyof Routes): LinkingOptions<Routes> => ({
       Member: "team/:memberId",
       AssignTask: "assign",
       EditTask: "tasks/:id/edit",
+      Import: "import",
       TaskTypes: "task-types",
     },
   },

@@ -9,6 +9,7 @@ import { performance } from "./en/performance";
 import { profile } from "./en/profile";
 import { refresh } from "./en/refresh";
 import { server } from "./en/server";
+import { taskImport } from "./en/taskImport";
 import { team } from "./en/team";
 import { day, task, week } from "./en/work";
 
@@ -27,6 +28,7 @@ const en = {
     refresh,
     server,
     task,
+    taskImport,
     team,
     week,
   },

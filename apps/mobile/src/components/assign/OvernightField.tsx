@@ -1,4 +1,4 @@
-import { localDate, localTime, type Task } from "@shiftpoints/contract";
+import { localDate, localTime, type Task, typedNumber } from "@shiftpoints/contract";
 import { NIGHT_ENDS, runsPastDeadline, startDateOf } from "@shiftpoints/rules";
 import { useController, useWatch } from "react-hook-form";
 
@@ -7,7 +7,6 @@ import { deadlineInWords, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { SwitchRow } from "../common/SwitchRow";
-import { typedNumber } from "./typedNumber";
 import type { TaskFormState } from "./useTaskForm";
 
 type Props = { control: TaskFormState["control"]; task?: Task };

@@ -1,8 +1,7 @@
-import { assignTaskRequest, type Task } from "@shiftpoints/contract";
+import { assignTaskRequest, type Task, typedNumber } from "@shiftpoints/contract";
 import * as z from "zod";
 
 import { t } from "../../strings/i18n";
-import { typedNumber } from "./typedNumber";
 
 const { shape } = assignTaskRequest;
 const typedAsText = z.string().transform(typedNumber);

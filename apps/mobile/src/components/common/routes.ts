@@ -30,6 +30,7 @@ export type Routes = {
   AssignTask: { assigneeId?: UserId; date?: string } | undefined;
   EditTask: { id: TaskId };
   TaskTypes: undefined;
+  Import: undefined;
 };
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -8,11 +8,15 @@ function valueOfDigit(digit: string): string {
   return String(place % 10);
 }
 
-/** A whole number typed in the digits of any script, or NaN. */
-export function typedNumber(text: string): number {
-  const digits = text
+/** Text with the digits of any script made ASCII, and without invisible marks or outer spaces. */
+export const withPlainDigits = (text: string): string =>
+  text
     .replace(/\p{Cf}/gu, "")
     .replace(/\p{Nd}/gu, valueOfDigit)
     .trim();
+
+/** A whole number typed in the digits of any script, or NaN. */
+export function typedNumber(text: string): number {
+  const digits = withPlainDigits(text);
   return /^\d+$/.test(digits) ? Number(digits) : Number.NaN;
 }

@@ -1,0 +1,69 @@
+import Download from "lucide-react-native/icons/download";
+import FileUp from "lucide-react-native/icons/file-up";
+import { View } from "react-native";
+
+import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
+import { Screen } from "../common/Screen";
+import { Text } from "../common/Text";
+import { TextField } from "../common/TextField";
+import { ImportPreview } from "./ImportPreview";
+import { useImport } from "./useImport";
+
+export function ImportScreen() {
+  const { pasted, preview, isBusy, error, ...actions } = useImport();
+  const count = preview && preview.found.errors.length === 0 ? preview.found.tasks.length : 0;
+  const canCheck = !preview && pasted.trim() !== "";
+
+  const footer = (error || count > 0 || canCheck) && (
+    <>
+      <Banner message={error} />
+      {canCheck && (
+        <Button label={t("taskImport.check")} isBusy={isBusy} onPress={actions.checkPasted} />
+      )}
+      {count > 0 && (
+        <Button label={t("taskImport.save", { count })} isBusy={isBusy} onPress={actions.save} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen title={t("taskImport.title")} footer={footer}>
+      <Text variant="small" tone="muted">
+        {t("taskImport.hint")}
+      </Text>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          kind="secondary"
+          glyph={FileUp}
+          label={t("taskImport.chooseFile")}
+          onPress={actions.chooseFile}
+          className="max-w-full grow"
+        />
+        <Button
+          kind="secondary"
+          glyph={Download}
+          label={t("taskImport.sample")}
+          onPress={actions.shareSample}
+          className="max-w-full grow"
+        />
+      </View>
+      <TextField
+        label={t("taskImport.paste")}
+        multiline
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={pasted}
+        onChangeText={actions.paste}
+      />
+      {preview && (
+        <ImportPreview
+          name={preview.name}
+          found={preview.found}
+          onDateOrder={actions.chooseDateOrder}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,92 @@
+import { type DateOrder, IMPORT_COLUMNS, type Imported, LIMITS } from "@shiftpoints/contract";
+import { addDays } from "@shiftpoints/rules";
+import { useState } from "react";
+
+import { type ImportSource, previewImport, saveImport } from "../../data/writes/taskImport";
+import { taskTypesResource } from "../../data/writes/taskTypes";
+import { pickFile, shareCsv } from "../../device/files";
+import { useAtWork } from "../../hooks/SessionContext";
+import { useResource } from "../../hooks/useResource";
+import { useWrite } from "../../hooks/useWrite";
+import { t } from "../../strings/i18n";
+import { showToast } from "../common/Toast";
+import { useLeaveGuard } from "../common/useLeaveGuard";
+
+type Preview = ImportSource & { name: string; found: Imported };
+
+const quoted = (cell: string) => `"${cell.replaceAll('"', '""')}"`;
+
+/** Reads a file or pasted cells, shows what they would do, and only then stores it. */
+export function useImport() {
+  const { user, workspace } = useAtWork();
+  const types = useResource(taskTypesResource).data?.taskTypes;
+  const write = useWrite();
+  const [pasted, setPasted] = useState("");
+  const [preview, setPreview] = useState<Preview>();
+  const [isTooLarge, setIsTooLarge] = useState(false);
+  useLeaveGuard(pasted.trim() !== "");
+
+  async function check(name: string, source: ImportSource) {
+    setPreview({ ...source, name, found: await previewImport(workspace, source) });
+  }
+
+  async function checkNew(name: string, size: number, read: () => Promise<ArrayBuffer>) {
+    setPreview(undefined);
+    setIsTooLarge(size > LIMITS.bulkBodyBytes);
+    if (size <= LIMITS.bulkBodyBytes)
+      await write.run(async () => check(name, { bytes: await read() }));
+  }
+
+  return {
+    pasted,
+    preview,
+    isBusy: write.isBusy,
+    error: isTooLarge ? t("taskImport.tooLarge") : write.error,
+
+    paste(cells: string) {
+      setPasted(cells);
+      setPreview(undefined);
+    },
+
+    async chooseFile() {
+      const file = await pickFile();
+      if (file) await checkNew(file.name, file.size, file.read);
+    },
+
+    checkPasted() {
+      const { buffer } = new TextEncoder().encode(pasted);
+      return checkNew(t("taskImport.pastedName"), buffer.byteLength, async () => buffer);
+    },
+
+    chooseDateOrder: (dateOrder: DateOrder) =>
+      preview && write.run(() => check(preview.name, { bytes: preview.bytes, dateOrder })),
+
+    save: () =>
+      preview &&
+      write.run(async () => {
+        const { tasks } = await saveImport(workspace, preview);
+        showToast(t("taskImport.done", { count: tasks.length }));
+        setPreview(undefined);
+        setPasted("");
+      }),
+
+    shareSample() {
+      const tomorrow = addDays(workspace.today(), 1);
+      const title = t("taskImport.sampleTitle");
+      const row = [
+        user.email,
+        title,
+        tomorrow,
+        "09:00",
+        "30",
+        "20",
+        types?.[0]?.name ?? "",
+        "",
+        "no",
+      ];
+      // The byte-order mark tells Excel that it is UTF-8.
+      const sample = `\uFEFF${IMPORT_COLUMNS.join(",")}\r\n${row.map(quoted).join(",")}\r\n`;
+      return write.run(() => shareCsv("tasks-sample.csv", sample));
+    },
+  };
+}

@@ -1,0 +1,60 @@
+import { useNavigation } from "@react-navigation/native";
+import type { InviteCode } from "@shiftpoints/contract";
+import FileUp from "lucide-react-native/icons/file-up";
+import Tags from "lucide-react-native/icons/tags";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import { useState } from "react";
+import { View } from "react-native";
+
+import { checkTeam, createInvite } from "../../data/writes/team";
+import { useWorkspace } from "../../hooks/SessionContext";
+import { useWrite } from "../../hooks/useWrite";
+import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
+import { InviteSheet } from "./InviteSheet";
+
+const LINKS = [
+  { screen: "TaskTypes", glyph: Tags, label: "team.types.title" },
+  { screen: "Import", glyph: FileUp, label: "taskImport.title" },
+] as const;
+
+/** The way from Team to the manager's other screens. */
+export function TeamTools() {
+  const navigation = useNavigation();
+  const workspace = useWorkspace();
+  const { run, isBusy, error } = useWrite();
+  const [invite, setInvite] = useState<InviteCode>();
+
+  function closeInvite() {
+    setInvite(undefined);
+    checkTeam(workspace);
+  }
+
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          kind="secondary"
+          glyph={UserPlus}
+          label={t("team.invite.create")}
+          isBusy={isBusy}
+          onPress={() => run(() => createInvite(workspace).then(setInvite))}
+          className="max-w-full grow"
+        />
+        {LINKS.map(({ screen, glyph, label }) => (
+          <Button
+            key={screen}
+            kind="secondary"
+            glyph={glyph}
+            label={t(label)}
+            onPress={() => navigation.navigate(screen)}
+            className="max-w-full grow"
+          />
+        ))}
+      </View>
+      <Banner message={error} />
+      {invite && <InviteSheet invite={invite} onClose={closeInvite} />}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import * as z from "zod";
+
+import { count } from "./fields";
+import { assignTaskRequest } from "./task";
+
+/** A spreadsheet of tasks has these columns, in any order. */
+export const IMPORT_COLUMNS = [
+  "assignee",
+  "title",
+  "date",
+  "start",
+  "minutes",
+  "points",
+  "type",
+  "description",
+  "overnight",
+] as const;
+export type ImportColumn = (typeof IMPORT_COLUMNS)[number];
+
+export const importQuery = z.object({
+  save: z.enum(["true", "false", ""], "save must be true or false").optional(),
+  dateOrder: z
+    .enum(["dayFirst", "monthFirst"], "dateOrder must be dayFirst or monthFirst")
+    .optional()
+    .describe("How to read a date such as 03/04/2027. Needed only if no row settles it."),
+});
+export type ImportQuery = z.infer<typeof importQuery>;
+export type DateOrder = NonNullable<ImportQuery["dateOrder"]>;
+
+const importErrorSchema = z.object({
+  row: count.describe("As the spreadsheet numbers it."),
+  column: z.string(),
+  message: z.string(),
+});
+export type ImportError = z.infer<typeof importErrorSchema>;
+
+export const importedSchema = z.object({
+  tasks: z
+    .array(assignTaskRequest.extend({ row: count, assigneeName: z.string(), typeName: z.string() }))
+    .describe("The new tasks. They have an `id` once they are stored."),
+  skipped: z.array(count).describe("The rows that equal a stored task, or an earlier row."),
+  errors: z.array(importErrorSchema),
+  needsDateOrder: z.boolean(),
+});
+export type Imported = z.infer<typeof importedSchema>;

@@ -265,6 +265,18 @@ describe("pushes", () => {
     await page.getByText("100%", { exact: true }).first().waitFor();
   });
 
+  test("with the new-task toggle off, an open app still learns of a task and reminds", async () => {
+    const { server, ana, button, assign, nextPoll, ...shift } = await startShift();
+    await server.ok(ana, "PUT /prefs", { newTask: false });
+    await assign();
+    await nextPoll();
+    await button(/^Clean room 101, /).waitFor();
+    await shift.goOfflineOnceStored("Clean room 101");
+
+    await server.clock.set("2027-01-06T13:00:05Z");
+    await shift.expectNotices(MID_SHIFT);
+  });
+
   test("the toast and the confirmation take turns, and neither covers the screen", async () => {
     const { page, notice, complete } = await startShift({ prepare: withTasks({}) });
     const toast = page.getByRole("status").getByText(/^Task completed\./);

@@ -126,7 +126,7 @@ test("acceptance check 4: Completion", async () => {
   expect(tasks).toMatchObject([{ status: "completed", note: "Done early" }]);
   await button("Back").tap();
   await button(/^Today, .*1 of 1 done, 100%\. 10 bonus points/).tap();
-  await page.getByText("30 points", { exact: true }).waitFor();
+  await page.getByRole("main").getByText("30 points", { exact: true }).waitFor();
   await button(/^Clean room 101, .*Completed/).waitFor();
 });
 
@@ -282,7 +282,7 @@ describe("pushes", () => {
     const toast = page.getByRole("status").getByText(/^Task completed\./);
     const confirmation = notice.getByText("1 of 1 done for 6 Jan");
     async function expectUnderContent(message) {
-      const content = page.locator("[role=main]:visible > [tabindex='0']").last();
+      const content = page.getByRole("main").getByTestId("refreshable");
       const { y, height } = await content.boundingBox();
       expect((await message.boundingBox()).y).toBeGreaterThanOrEqual(y + height);
     }

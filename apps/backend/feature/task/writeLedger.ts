@@ -54,7 +54,8 @@ const statementWith = (name: string, steps: StepName[]) =>
         .set({ ...raisedRevision(slot("now")), typeTotals: sql`${member} -> 'typeTotals'` })
         .where(sql`
           id = any(${slot("membershipIds")}::uuid[])
-            and revision = (${member} -> 'revision')::bigint and active = (${member} -> 'active')::boolean`)
+            and revision = (${member} -> 'revision')::bigint
+            and active = (${member} -> 'active')::boolean`)
         .returning({ id: memberships.id }),
     );
     const writes = steps.map((step) => db.$with(step, {}).as(STEPS[step](slot(step), slot("now"))));

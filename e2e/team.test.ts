@@ -170,3 +170,35 @@ test("a type is added once, and a new name and colour reach its tasks", async ()
   await app.openTab("Week");
   await app.control(/^Clean room 101, .*Front desk/).waitFor();
 });
+
+test("a retired type keeps its tasks and is no longer offered, and a long name wraps", async () => {
+  const long = "W".repeat(40);
+  const { server, maria, app } = await openAsManager(
+    async ({ server, maria }) => {
+      await server.ok(maria, "POST /task-types", { name: long, color: "#123456" });
+      return { task: await server.assign(maria, maria) };
+    },
+    { width: 320 },
+  );
+  const expectInside = async () => {
+    const { x, width } = await app.text(long).boundingBox();
+    expect(x + width).toBeLessThanOrEqual(320 - 16);
+  };
+  await app.tap("Task types");
+  await expectInside();
+  await app.tap("Edit General", "Retire this type");
+  await app.control("Edit General, retired").waitFor();
+
+  await app.tap("Back", "Assign a task");
+  await expectInside();
+  expect(await app.control("General", "radio").count()).toBe(0);
+  expect((await server.ok(maria, "GET /stats")).byType).toMatchObject([{ name: "General" }]);
+  const again = await server.call(maria, "POST /task-types", { name: "general", color: "#123456" });
+  expect(again.body.error.fields.name).toContain("retired");
+  const retire = ({ id }) => server.call(maria, `PATCH /task-types/${id}`, { retired: true });
+  const statuses = [];
+  for (const type of (await server.ok(maria, "GET /task-types")).taskTypes) {
+    statuses.push((await retire(type)).status);
+  }
+  expect(statuses).toEqual([200, 200, 200, 200, 400]);
+});

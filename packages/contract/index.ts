@@ -13,6 +13,7 @@ export {
   type UserId,
   userIdSchema,
 } from "./ids";
+export * from "./isolated";
 export * from "./limits";
 export * from "./notification";
 export * from "./profile";

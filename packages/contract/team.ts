@@ -68,7 +68,16 @@ export const memberChangeRequest = body({ active: flag("Active"), role }).partia
 export type MemberChangeRequest = z.infer<typeof memberChangeRequest>;
 
 export const taskTypeSchema = z
-  .object({ id: taskTypeIdSchema, companyId: companyIdSchema, name: z.string(), color: z.string() })
+  .object({
+    id: taskTypeIdSchema,
+    companyId: companyIdSchema,
+    name: z.string(),
+    color: z.string(),
+    retired: z
+      .boolean()
+      .optional()
+      .describe("No longer offered for new tasks. Those that have it keep it."),
+  })
   .meta({ id: "TaskType" });
 export type TaskType = z.infer<typeof taskTypeSchema>;
 
@@ -85,4 +94,5 @@ export const taskTypeRequest = body({
 });
 export type TaskTypeRequest = z.infer<typeof taskTypeRequest>;
 
-export const taskTypeChangeRequest = taskTypeRequest.partial();
+export const taskTypeChangeRequest = taskTypeRequest.extend({ retired: flag("Retired") }).partial();
+export type TaskTypeChangeRequest = z.infer<typeof taskTypeChangeRequest>;

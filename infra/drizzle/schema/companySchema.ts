@@ -94,6 +94,7 @@ export const taskTypes = pgTable(
     companyId: company(),
     name: text("name").notNull(),
     color: text("color").notNull(),
+    retired: boolean("retired").notNull().default(false),
   },
   (table) => [unique("task_types_by_company").on(table.companyId, table.id)],
 );

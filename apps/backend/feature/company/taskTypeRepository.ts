@@ -9,6 +9,7 @@ const fields = {
   companyId: taskTypes.companyId,
   name: taskTypes.name,
   color: taskTypes.color,
+  retired: taskTypes.retired,
 };
 
 /** In the order in which they were made. */
@@ -30,6 +31,6 @@ export const insertTaskTypes = (
     .values(types.map((type) => ({ ...type, companyId })))
     .returning(fields);
 
-export async function updateTaskType(tx: Queryable, { id, name, color }: TaskType) {
-  await tx.update(taskTypes).set({ name, color }).where(eq(taskTypes.id, id));
+export async function updateTaskType(tx: Queryable, { id, name, color, retired }: TaskType) {
+  await tx.update(taskTypes).set({ name, color, retired }).where(eq(taskTypes.id, id));
 }

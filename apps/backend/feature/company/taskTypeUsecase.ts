@@ -2,6 +2,7 @@ import {
   type CompanyId,
   LIMITS,
   type TaskType,
+  type TaskTypeChangeRequest,
   type TaskTypeId,
   type TaskTypeRequest,
 } from "@shiftpoints/contract";
@@ -17,8 +18,11 @@ import { insertTaskTypes, listTaskTypes, updateTaskType } from "./taskTypeReposi
 
 // Not a unique index: release 1.0.0 allowed two types of one name, and those must stay.
 function checkNameIsFree(types: TaskType[], name: string) {
-  if (types.some((type) => nameKey(type.name) === nameKey(name))) {
-    const message = "There is already a type with this name";
+  const namesake = types.find((type) => nameKey(type.name) === nameKey(name));
+  if (namesake) {
+    const message = namesake.retired
+      ? "A retired type has this name. You can bring that one back"
+      : "There is already a type with this name";
     throw new ApiError(409, "name_taken", message, { fields: { name: message } });
   }
 }
@@ -43,7 +47,7 @@ export function createTaskTypeUsecase({ database: { transaction }, clock }: Serv
         return onlyRow(await insertTaskTypes(tx, companyId, [request]));
       }),
 
-    change: (companyId: CompanyId, id: TaskTypeId, change: Partial<TaskTypeRequest>) =>
+    change: (companyId: CompanyId, id: TaskTypeId, change: TaskTypeChangeRequest) =>
       transaction(async (tx): Promise<TaskType> => {
         const types = await lockTypes(tx, companyId);
         const before = types.find((type) => type.id === id);
@@ -51,6 +55,9 @@ export function createTaskTypeUsecase({ database: { transaction }, clock }: Serv
 
         const after = { ...before, ...change };
         if (nameKey(after.name) !== nameKey(before.name)) checkNameIsFree(types, after.name);
+        if (after.retired && types.every((type) => type.retired || type.id === id)) {
+          throw invalidField("retired", "The last type in use cannot be retired");
+        }
         // Every task shows its type's name and colour.
         await raiseAllRevisions(tx, companyId, toInstant(clock()));
         await updateTaskType(tx, after);

@@ -1,3 +1,4 @@
+import { isolated } from "@shiftpoints/contract";
 import type { WeeklyShift } from "@shiftpoints/infra/schema";
 import {
   addDays,
@@ -30,7 +31,7 @@ const pointsOf = (tasks: TaskOfPush[]) => pointsText(sumBy(tasks, (task) => task
 const dotted = (...parts: (string | null)[]) => parts.filter(Boolean).join(" · ");
 
 function titlesOf(tasks: TaskOfPush[]) {
-  const named = tasks.slice(0, TITLES_SHOWN).map((task) => task.title);
+  const named = tasks.slice(0, TITLES_SHOWN).map((task) => isolated(task.title));
   const more = tasks.length - named.length;
   return named.join(", ") + (more > 0 ? ` and ${more} more` : "");
 }
@@ -61,7 +62,7 @@ const WORDS: Record<PushKind, (push: PushFacts) => Words> = {
 
   reopened: ({ tasks, reason }) => ({
     title: tasks.length === 1 ? "Task reopened" : `${tasks.length} tasks reopened`,
-    body: dotted(titlesOf(tasks), whenOf(tasks), reason && `“${reason}”`),
+    body: dotted(titlesOf(tasks), whenOf(tasks), reason && `“${isolated(reason)}”`),
   }),
 
   shiftChanged: ({ shifts }) => ({

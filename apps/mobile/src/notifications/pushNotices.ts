@@ -1,4 +1,4 @@
-import { type Push, pushSchema } from "@shiftpoints/contract";
+import { isolated, type Push, pushSchema } from "@shiftpoints/contract";
 import { sumBy } from "@shiftpoints/rules";
 
 import { CONFIRMATION_ID, type Notice, type Target } from "../device/trayNotice";
@@ -37,7 +37,7 @@ function newestOf(lines: string[]) {
 function confirmationOf(pushes: Push[], { progress, tasks: [task] }: Push) {
   const titles = newestOf(pushes.flatMap((push) => push.tasks.map(({ title }) => title)));
   return dotted(
-    titles.join(", "),
+    titles.map(isolated).join(", "),
     progress && task && t("notifications.progress", { ...progress, day: dayAndMonth(task.date) }),
   );
 }

@@ -1,3 +1,4 @@
+import { isolated } from "@shiftpoints/contract";
 import {
   addDays,
   type DateRange,
@@ -67,4 +68,4 @@ export const percent = (rate: Rate): string =>
 
 /** Joins the parts that are there with a middle dot. */
 export const dotted = (...parts: (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(" · ");
+  parts.flatMap((part) => (part ? isolated(part) : [])).join(" · ");

@@ -1,3 +1,4 @@
+import { isolated } from "@shiftpoints/contract";
 import i18next from "i18next";
 
 import { account } from "./en/account";
@@ -41,12 +42,12 @@ declare module "i18next" {
   }
 }
 
-// React Native draws text as text, so nothing needs escaping.
+// React Native draws text as text, so a value needs no escaping, only keeping to its place.
 i18next.init({
   lng: "en",
   resources: { en },
   initAsync: false,
-  interpolation: { escapeValue: false },
+  interpolation: { escape: isolated },
 });
 
 export const { t } = i18next;

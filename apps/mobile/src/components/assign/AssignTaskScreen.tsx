@@ -2,6 +2,7 @@ import { taskIdSchema } from "@shiftpoints/contract";
 import { earliestOpenDate } from "@shiftpoints/rules";
 import { useState } from "react";
 
+import { offeredTypes } from "../../data/writes/taskTypes";
 import { assignTask, type TaskValues } from "../../data/writes/taskWrites";
 import { newId } from "../../device/newId";
 import { usePresent, useWorkspace } from "../../hooks/SessionContext";
@@ -28,7 +29,11 @@ function useAssignment({ members, types, preset }: Props) {
   const earliest = earliestOpenDate(worksOvernight(members, { assigneeId, date: wanted }), present);
   const place = { assigneeId, date: wanted < earliest ? present.today : wanted };
   const state = useTaskForm(
-    blankTask({ ...place, overnight: worksOvernight(members, place), typeId: types[0]?.id ?? "" }),
+    blankTask({
+      ...place,
+      overnight: worksOvernight(members, place),
+      typeId: offeredTypes(types)[0]?.id ?? "",
+    }),
   );
   // The id stays through every try, so that the server makes one task of them.
   const [id, setId] = useState(newTaskId);

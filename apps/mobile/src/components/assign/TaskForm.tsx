@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
 
+import { offeredTypes } from "../../data/writes/taskTypes";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { ChoiceChips } from "../common/ChoiceChips";
@@ -78,7 +79,11 @@ export function TaskForm({ title, state, members, types, task, top, buttons }: P
       />
       <ChoiceChips
         label={t("team.form.type")}
-        choices={types.map(({ id, name, color }) => ({ value: id, label: name, color }))}
+        choices={offeredTypes(types, task?.typeId).map(({ id, name, color }) => ({
+          value: id,
+          label: name,
+          color,
+        }))}
         {...type}
       />
       <DateField

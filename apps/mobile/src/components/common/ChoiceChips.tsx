@@ -31,7 +31,7 @@ export function ChoiceChips({ choices, value, onChange, ...field }: Props) {
               className={`min-h-12 max-w-full flex-row items-center gap-2 rounded-xl border px-3 py-2 active:opacity-70 ${isChosen ? "border-accent bg-accent-tint" : "border-outline bg-surface"}`}
             >
               <View className="h-4 w-4 rounded-full" style={{ backgroundColor: choice.color }} />
-              <Text className="shrink">{choice.label}</Text>
+              <Text className="min-w-0 shrink">{choice.label}</Text>
               {isChosen && <Icon glyph={Check} color="accent-ink" size={18} />}
             </Pressable>
           );

@@ -10,7 +10,7 @@ export function TypeLabel({ name, color }: { name: string; color: string }) {
         className="h-3 w-3 rounded-full border border-outline"
         style={{ backgroundColor: color }}
       />
-      <Text variant="small" tone="muted" className="shrink">
+      <Text variant="small" tone="muted" className="min-w-0 shrink">
         {name}
       </Text>
     </View>

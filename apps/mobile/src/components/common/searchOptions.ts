@@ -1,3 +1,5 @@
+import { deburr } from "es-toolkit/string";
+
 export type Option = {
   value: string;
   label: string;
@@ -6,10 +8,10 @@ export type Option = {
   keywords?: string;
 };
 
+/** Without case, marks in any script, or letters such as ł, ø and ı that have none to take off. */
 const plain = (text: string) =>
-  text
-    .normalize("NFKD")
-    .replace(/[\u0300-\u036f]/g, "")
+  deburr(text.normalize("NFKD"))
+    .replace(/[\p{M}\p{Cf}]/gu, "")
     .replace(/[_,]/g, " ")
     .toLowerCase();
 

@@ -3,7 +3,7 @@ import { addDays } from "@shiftpoints/rules";
 import { useState } from "react";
 
 import { type ImportSource, previewImport, saveImport } from "../../data/writes/taskImport";
-import { taskTypesResource } from "../../data/writes/taskTypes";
+import { offeredTypes, taskTypesResource } from "../../data/writes/taskTypes";
 import { pickFile, shareCsv } from "../../device/files";
 import { useAtWork } from "../../hooks/SessionContext";
 import { useResource } from "../../hooks/useResource";
@@ -80,7 +80,7 @@ export function useImport() {
         "09:00",
         "30",
         "20",
-        types?.[0]?.name ?? "",
+        offeredTypes(types ?? [])[0]?.name ?? "",
         "",
         "no",
       ];

@@ -6,6 +6,7 @@ import { Image, View } from "react-native";
 import { useAtWork } from "../../hooks/SessionContext";
 import { useOwnPhoto } from "../../hooks/usePhoto";
 import { t } from "../../strings/i18n";
+import { initialsOf } from "../../strings/initials";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
@@ -21,12 +22,6 @@ const SOURCES = [
 
 const PORTRAIT = { width: 80, height: 80 };
 const INITIALS = { fontSize: 28, lineHeight: 36 };
-
-/** The first letters of the first and the last word, in any script. */
-function initialsOf(name: string) {
-  const [first = "", ...others] = name.trim().split(/\s+/);
-  return [first, ...others.slice(-1)].map(([letter = ""]) => letter.toUpperCase()).join("");
-}
 
 function Portrait({ user }: { user: User }) {
   const uri = useOwnPhoto(user.photoUrl);

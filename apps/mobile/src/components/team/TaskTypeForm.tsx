@@ -1,9 +1,11 @@
 import { LIMITS, type TaskType, taskTypeRequest } from "@shiftpoints/contract";
+import { useState } from "react";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
 
-import { saveTaskType } from "../../data/writes/taskTypes";
+import { changeTaskType, createTypeAdder } from "../../data/writes/taskTypes";
 import { useWorkspace } from "../../hooks/SessionContext";
+import { useWrite } from "../../hooks/useWrite";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
@@ -53,12 +55,21 @@ export function TaskTypeForm({ type, types, onClose }: Props) {
   });
   const { field: color } = useController({ control, name: "color" });
   useLeaveGuard(form.formState.isDirty);
+  const [add] = useState(() => createTypeAdder(workspace));
+  const retiring = useWrite();
 
   const save = submitWith(async (values) => {
-    await saveTaskType(workspace, values, type?.id);
+    await (type ? changeTaskType(workspace, type.id, values) : add(values));
     showToast(t("team.types.saved", { name: values.name }));
     onClose();
   });
+
+  const toggleRetired = ({ id, name, retired }: TaskType) =>
+    retiring.run(async () => {
+      await changeTaskType(workspace, id, { retired: !retired });
+      showToast(t(retired ? "team.types.wasBroughtBack" : "team.types.wasRetired", { name }));
+      onClose();
+    });
 
   return (
     <Card className="gap-3">
@@ -76,11 +87,19 @@ export function TaskTypeForm({ type, types, onClose }: Props) {
         value={color.value}
         onChange={color.onChange}
       />
-      <Banner message={error} />
+      <Banner message={error ?? retiring.error} />
       <View className="mt-1 flex-row flex-wrap gap-2">
         <Button kind="secondary" label={t("common.cancel")} onPress={onClose} className="grow" />
         <Button label={t("common.save")} isBusy={isBusy} onPress={save} className="grow" />
       </View>
+      {type && (
+        <Button
+          kind="quiet"
+          label={t(type.retired ? "team.types.bringBack" : "team.types.retire")}
+          isBusy={retiring.isBusy}
+          onPress={() => toggleRetired(type)}
+        />
+      )}
     </Card>
   );
 }

@@ -10,6 +10,7 @@ import { useResource } from "../../hooks/useResource";
 import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
 import { PressableCard } from "../common/Card";
+import { Chip } from "../common/Chip";
 import { Icon } from "../common/Icon";
 import { Screen } from "../common/Screen";
 import { Text } from "../common/Text";
@@ -24,14 +25,17 @@ function TypeRow({ type, types }: { type?: TaskType; types: readonly TaskType[] 
   if (!type) return <Button glyph={Plus} label={t("team.types.add")} onPress={open} />;
   return (
     <PressableCard
-      aria-label={t("team.types.edit", { name: type.name })}
+      aria-label={t(type.retired ? "team.types.editRetired" : "team.types.edit", {
+        name: type.name,
+      })}
       onPress={open}
       className="flex-row items-center gap-3"
     >
       <View className="h-4 w-4 rounded-full" style={{ backgroundColor: type.color }} />
-      <Text variant="strong" className="flex-1">
+      <Text variant="strong" className="min-w-0 flex-1">
         {type.name}
       </Text>
+      {type.retired && <Chip label={t("team.types.retired")} />}
       <Icon glyph={Pencil} />
     </PressableCard>
   );

@@ -1,7 +1,12 @@
-import type { TaskType, TaskTypeId, TaskTypeRequest } from "@shiftpoints/contract";
+import type {
+  TaskType,
+  TaskTypeChangeRequest,
+  TaskTypeId,
+  TaskTypeRequest,
+} from "@shiftpoints/contract";
 
 import type { Resource } from "../answers/resource";
-import { isRefusal } from "../http/apiError";
+import { ApiRefusal, isRefusal } from "../http/apiError";
 import { requestTo } from "../http/request";
 import type { Workspace } from "../session/workspace";
 import { type Amend, managerWrite } from "./managerWrite";
@@ -31,16 +36,27 @@ async function hasVeryType({ send }: Workspace, { name, color }: TaskTypeRequest
   return data.taskTypes.some((type) => type.name === name && type.color === color);
 }
 
-/** Adds a type, or changes the one with `id`. The server refuses a name that is taken. */
-export async function saveTaskType(workspace: Workspace, body: TaskTypeRequest, id?: TaskTypeId) {
-  const request = id
-    ? requestTo("PATCH /task-types/{id}", { params: { id }, body })
-    : requestTo("POST /task-types", { body });
-  try {
-    await managerWrite(workspace, request, showType);
-  } catch (error) {
-    // The name may be taken by what an unanswered try left behind.
-    const isAlreadyAdded = !id && isRefusal(error, 409) && (await hasVeryType(workspace, body));
-    if (!isAlreadyAdded) throw error;
-  }
+const changeOf = (id: TaskTypeId, body: TaskTypeChangeRequest) =>
+  requestTo("PATCH /task-types/{id}", { params: { id }, body });
+
+export const changeTaskType = (workspace: Workspace, id: TaskTypeId, body: TaskTypeChangeRequest) =>
+  managerWrite(workspace, changeOf(id, body), showType);
+
+/** One form's tries at adding a type. The server refuses a name that is taken. */
+export function createTypeAdder(workspace: Workspace) {
+  const unansweredNames = new Set<string>();
+  return async (body: TaskTypeRequest) => {
+    try {
+      await managerWrite(workspace, requestTo("POST /task-types", { body }), showType);
+    } catch (error) {
+      if (!(error instanceof ApiRefusal)) unansweredNames.add(body.name);
+      // The name may be taken by what an unanswered try left behind.
+      const mayBeOwn = isRefusal(error, 409) && unansweredNames.has(body.name);
+      if (!mayBeOwn || !(await hasVeryType(workspace, body))) throw error;
+    }
+  };
 }
+
+/** The types to choose from: those in use, and a retired one that is already chosen. */
+export const offeredTypes = (types: readonly TaskType[], ...chosenIds: (string | undefined)[]) =>
+  types.filter((type) => !type.retired || chosenIds.includes(type.id));

@@ -6,7 +6,7 @@ export const profile = {
     "Shiftpoints isn't allowed to use the camera. Allow it in settings to take your profile photo.",
   notPicked: {
     camera: "No photo came from the camera. Try again, or choose one from the gallery.",
-    gallery: "That file couldn't be read as a picture. Choose another.",
+    gallery: "That file couldn't be read as a picture. Choose a JPEG, PNG or WebP file.",
   },
   photoSaved: "Photo saved",
   openSettings: "Open settings",

@@ -1,0 +1,1 @@
+ALTER TABLE "task_types" ADD COLUMN "retired" boolean DEFAULT false NOT NULL;

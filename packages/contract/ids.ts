@@ -19,9 +19,12 @@ export type TaskId = z.infer<typeof taskIdSchema>;
 export const taskTypeIdSchema = z.string().brand<"TaskTypeId">();
 export type TaskTypeId = z.infer<typeof taskTypeIdSchema>;
 
+export const routineIdSchema = z.string().brand<"RoutineId">();
+export type RoutineId = z.infer<typeof routineIdSchema>;
+
 /**
  * An id in a path or query. The app must give one of the right kind. The server takes any text,
  * so that a malformed id is "not found" like any other unknown one.
  */
-export const idInAddress = <Kind extends "UserId" | "TaskId" | "TaskTypeId">() =>
+export const idInAddress = <Kind extends "UserId" | "TaskId" | "TaskTypeId" | "RoutineId">() =>
   z.string().brand<Kind, "in">();

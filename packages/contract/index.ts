@@ -6,6 +6,8 @@ export { localDate, localTime } from "./fields";
 export {
   type CompanyId,
   type MembershipId,
+  type RoutineId,
+  routineIdSchema,
   type TaskId,
   type TaskTypeId,
   taskIdSchema,
@@ -18,6 +20,7 @@ export * from "./limits";
 export * from "./notification";
 export * from "./profile";
 export * from "./routes";
+export * from "./routine";
 export * from "./server";
 export * from "./stats";
 export * from "./sync";

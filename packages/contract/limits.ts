@@ -20,6 +20,13 @@ export const LIMITS = {
   inviteUses: { min: 1, max: 10_000, default: 50 },
   inviteDays: { min: 1, max: 365, default: 7 },
   tasksPerMemberAndDay: 200,
+  routineName: { min: 1, max: 80 },
+  routineEveryWeeks: { min: 1, max: 8 },
+  routinesPerCompany: 1000,
+  itemsPerRoutine: 200,
+  peoplePerRoutine: 100,
+  /** Items times people, where each person does the list. */
+  tasksPerRoutineAndDay: 1000,
   monthsAhead: 24,
   taskTypesPerCompany: 100,
   validInvitesPerCompany: 200,

@@ -13,7 +13,13 @@ import {
   text,
   wholeNumber,
 } from "./fields";
-import { companyIdSchema, taskIdSchema, taskTypeIdSchema, userIdSchema } from "./ids";
+import {
+  companyIdSchema,
+  routineIdSchema,
+  taskIdSchema,
+  taskTypeIdSchema,
+  userIdSchema,
+} from "./ids";
 import { LIMITS } from "./limits";
 import { syncQuery } from "./sync";
 
@@ -37,6 +43,11 @@ export const taskSchema = z
       .default(false)
       .describe("It belongs to the night that begins on its date."),
     dueAt: instant.optional().describe("Its deadline, from which it is missed. Always sent."),
+    routineId: routineIdSchema.nullish().describe("The routine that made it. Always sent."),
+    routineItemId: z
+      .string()
+      .nullish()
+      .describe("The routine's item that it follows. Null once a manager has changed it singly."),
     durationMin: count,
     points: count,
     status: z.enum(TASK_STATUSES),

@@ -10,6 +10,7 @@ export * from "./movingAverage";
 export * from "./period";
 export * from "./rate";
 export * from "./reminders";
+export * from "./routine";
 export * from "./series";
 export * from "./shift";
 export * from "./stats";

@@ -30,6 +30,7 @@ export * from "./photoRoutes";
 export * from "./pushRoutes";
 export * from "./queryRoutes";
 export { type Audience, JPEG, type Route, type RouteTable, splitRouteName } from "./route";
+export * from "./routineRoutes";
 export * from "./serverRoutes";
 export * from "./taskRoutes";
 export * from "./teamRoutes";

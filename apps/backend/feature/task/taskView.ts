@@ -14,7 +14,10 @@ import { type SQL, sql } from "drizzle-orm";
 import { isoText, jsonRows, selectList } from "../../lib/sqlJson";
 
 /** A task with the names that it is shown with, and without what depends on the time of reading. */
-export type StoredTask = Omit<Task, "status" | "dueAt" | "earlierChances"> & {
+export type StoredTask = Omit<
+  Task,
+  "status" | "dueAt" | "earlierChances" | "routineId" | "routineItemId"
+> & {
   chances: HeldChance[] | null;
 };
 

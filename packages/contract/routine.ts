@@ -1,0 +1,162 @@
+import { ROUTINE_MODES } from "@shiftpoints/rules";
+import * as z from "zod";
+
+import {
+  body,
+  count,
+  flag,
+  id,
+  instant,
+  localDate,
+  localTime,
+  sentInstant,
+  text,
+  wholeNumber,
+} from "./fields";
+import { routineIdSchema, taskTypeIdSchema, userIdSchema } from "./ids";
+import { LIMITS } from "./limits";
+import { assignTaskRequest } from "./task";
+
+const hasNoRepeats = (values: unknown[]) => new Set(values).size === values.length;
+
+const memberId = id("Choose a member").brand<"UserId", "inout">();
+
+// One object and not a union, so that an error names the field that is wrong.
+const repeatRequest = z
+  .object(
+    {
+      weekdays: z
+        .array(wholeNumber("Weekday", { min: 1, max: 7 }), "Weekdays must be a list")
+        .min(1, "Choose at least one weekday"),
+      everyWeeks: wholeNumber("The number of weeks", LIMITS.routineEveryWeeks),
+      monthDay: wholeNumber("The day of the month", { min: 1, max: 31 }),
+    },
+    "Say when it repeats",
+  )
+  .partial()
+  .refine(
+    ({ weekdays, everyWeeks = 1, monthDay }) =>
+      monthDay === undefined ? weekdays : !weekdays && everyWeeks === 1,
+    "Choose either weekdays or a day of the month",
+  )
+  .transform(({ weekdays = [], everyWeeks = 1, monthDay }) =>
+    monthDay === undefined ? { weekdays: [...new Set(weekdays)].sort(), everyWeeks } : { monthDay },
+  );
+
+const { title, description, typeId, start, durationMin, points } = assignTaskRequest.shape;
+
+export const routineItemRequest = z.object(
+  {
+    id: id("The id must be a UUID").optional().describe("An item without one is new."),
+    title,
+    description,
+    typeId,
+    start,
+    durationMin,
+    points,
+  },
+  "An item must be a JSON object",
+);
+export type RoutineItemRequest = z.infer<typeof routineItemRequest>;
+
+const routineFields = body({
+  name: text("Name", LIMITS.routineName),
+  assigneeIds: z
+    .array(memberId, "Choose who does it")
+    .min(1, "Choose who does it")
+    .max(LIMITS.peoplePerRoutine, `A routine can have at most ${LIMITS.peoplePerRoutine} people`)
+    .refine(hasNoRepeats, "A person can be on the list once"),
+  mode: z.enum(ROUTINE_MODES, "The mode must be first or each"),
+  repeat: repeatRequest,
+  from: localDate,
+  until: localDate.nullish(),
+  overnight: flag("Overnight").optional(),
+  paused: flag("Paused").optional(),
+  items: z
+    .array(routineItemRequest, "Add at least one task")
+    .min(1, "Add at least one task")
+    .max(LIMITS.itemsPerRoutine, `A routine can have at most ${LIMITS.itemsPerRoutine} tasks`)
+    .refine(
+      (items) => hasNoRepeats(items.flatMap((item) => item.id ?? [])),
+      "Two items share an id",
+    ),
+});
+
+const routineId = id("The id must be a UUID").brand<"RoutineId", "inout">();
+
+export const routineRequest = routineFields.extend({ id: routineId.optional() });
+export type RoutineRequest = z.infer<typeof routineRequest>;
+
+/** The `updatedAt` that the manager's screen showed. A write is refused if it has moved since. */
+export const seenRoutine = z.object({ seenUpdatedAt: sentInstant.optional() });
+export type SeenRoutine = z.infer<typeof seenRoutine>;
+
+export const routineChangeRequest = routineFields.partial().extend({
+  applyFrom: localDate.optional().describe("Earlier dates stay as they are. Today unless given."),
+  ...seenRoutine.shape,
+});
+export type RoutineChangeRequest = z.infer<typeof routineChangeRequest>;
+
+export const coverRequest = body({ date: localDate, assigneeId: memberId });
+export type CoverRequest = z.infer<typeof coverRequest>;
+
+export const routinePreviewRequest = routineFields
+  .pick({ assigneeIds: true, mode: true, repeat: true, from: true, until: true })
+  .extend({ id: routineId.optional().describe("The routine being edited, for its cover.") });
+export type RoutinePreviewRequest = z.infer<typeof routinePreviewRequest>;
+
+const nextDates = z
+  .array(z.object({ date: localDate, assigneeIds: z.array(userIdSchema) }))
+  .describe("The next seven dates with who gets each. A date with nobody is uncovered.");
+
+export const routinePreviewSchema = z.object({ nextDates });
+export type RoutinePreview = z.infer<typeof routinePreviewSchema>;
+
+const routineItemSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  description: z.string(),
+  typeId: taskTypeIdSchema,
+  start: localTime,
+  durationMin: count,
+  points: count,
+});
+export type RoutineItem = z.infer<typeof routineItemSchema>;
+
+export const routineSchema = z
+  .object({
+    id: routineIdSchema,
+    name: z.string(),
+    assigneeIds: z.array(userIdSchema),
+    mode: z.enum(ROUTINE_MODES),
+    repeat: z.union([
+      z.object({ weekdays: z.array(count), everyWeeks: count }),
+      z.object({ monthDay: count }),
+    ]),
+    from: localDate,
+    until: localDate.nullable(),
+    overnight: z.boolean(),
+    paused: z.boolean(),
+    items: z.array(routineItemSchema),
+    appliesFrom: localDate
+      .nullable()
+      .describe(
+        "Set while the last change waits for its date. Until then the routine is as before.",
+      ),
+    nextDates,
+    updatedAt: instant,
+  })
+  .meta({ id: "Routine" });
+export type Routine = z.infer<typeof routineSchema>;
+
+export const routinesSchema = z.object({ routines: z.array(routineSchema) });
+
+/** A date for which a routine could not make its tasks. */
+export const routineProblemSchema = z.object({
+  routineId: routineIdSchema,
+  name: z.string(),
+  date: localDate,
+  kind: z.enum(["uncovered", "overfull"]),
+  userId: userIdSchema.nullable().describe("With overfull: whose day has no room for the tasks."),
+});
+export type RoutineProblem = z.infer<typeof routineProblemSchema>;

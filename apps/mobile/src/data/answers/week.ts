@@ -17,7 +17,7 @@ const OWN = "me";
 /** Storage may have had no room for some of its days. */
 const storedWeekSchema = weekSchema.extend({ days: z.array(daySchema) });
 
-export const isWhole = (week: Week) => week.days.length === 7;
+const isWhole = (week: Week) => week.days.length === 7;
 
 /** Without `memberId` the week is the user's own. */
 export type WeekAddress = { start: LocalDate; memberId?: UserId };

@@ -184,8 +184,7 @@ test("a colleague's wrong passwords do not lock out a phone that has signed in b
   const ana = await server.signUp();
   const app = await openApp(server);
   await app.signIn(ana);
-  await app.tap("Sign out");
-  await app.page.getByRole("dialog").getByRole("button", { name: "Sign out" }).tap();
+  await app.tap("Sign out", "Confirm");
   const guess = () => server.call(null, "POST /auth/sign-in", { ...ana, password: "wrong" });
   for (let tries = 0; tries < 10; tries++) await guess();
   expect((await guess()).status).toBe(429);

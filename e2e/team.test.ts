@@ -189,7 +189,7 @@ test("a retired type keeps its tasks and is no longer offered, and a long name w
   await app.tap("Edit General", "Retire this type");
   await app.control("Edit General, retired").waitFor();
 
-  await app.tap("Back", "Assign a task");
+  await app.tap("Back", "Assign task");
   await expectInside();
   expect(await app.control("General", "radio").count()).toBe(0);
   expect((await server.ok(maria, "GET /stats")).byType).toMatchObject([{ name: "General" }]);

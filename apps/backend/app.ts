@@ -10,6 +10,7 @@ import { deleteStalePushes } from "./feature/push/pushQueue";
 import { pushHandlers } from "./feature/push/pushRoute";
 import { queueWeeklySummaries } from "./feature/push/weeklySummaryJob";
 import { serverHandlers } from "./feature/server/serverRoute";
+import { flagHandlers } from "./feature/task/flagRoute";
 import { taskHandlers } from "./feature/task/taskRoute";
 import { teamHandlers } from "./feature/team/teamRoute";
 import { createApi } from "./lib/api";
@@ -26,6 +27,7 @@ export function createBackend(services: Services) {
     ...companyHandlers(services),
     ...teamHandlers(services),
     ...taskHandlers(services, readAfterCompletion(services)),
+    ...flagHandlers(services),
     ...importHandlers(services),
     ...queryHandlers(services),
     ...photoHandlers(services),

@@ -5,7 +5,7 @@ import { taskSchema } from "./task";
 /** What a refusal about a task adds to an error, so that the caller can say what happened. */
 const taskRefusal = z.object({
   reason: z
-    .enum(["taken_away", "rewritten", "reopened", "stale", "too_late"])
+    .enum(["taken_away", "rewritten", "reopened", "excused", "stale", "too_late"])
     .optional()
     .describe("Tells apart the cases of task_changed; too_late comes with task_missed."),
   task: taskSchema.optional().describe("The task as it now is, if the caller may see it."),

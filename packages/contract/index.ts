@@ -3,6 +3,7 @@ export * from "./company";
 export * from "./crash";
 export * from "./error";
 export { localDate, localTime } from "./fields";
+export * from "./flag";
 export {
   type CompanyId,
   type MembershipId,

@@ -43,7 +43,14 @@ export const pushSchema = z
   .object({
     id: z.string().describe("A whole number as text. Later pushes have higher ones."),
     kind: z.enum(["newTask", "completion", "weeklySummary"]).describe("Its toggle in /prefs."),
-    about: z.enum(["newTask", "reopened", "shiftChanged", "completion", "weeklySummary"]),
+    about: z.enum([
+      "newTask",
+      "reopened",
+      "shiftChanged",
+      "flagged",
+      "completion",
+      "weeklySummary",
+    ]),
     title: z.string(),
     body: z.string(),
     taskId: taskIdSchema.nullable().describe("The first of `tasks`."),

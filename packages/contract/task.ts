@@ -23,6 +23,17 @@ import {
 import { LIMITS } from "./limits";
 import { syncQuery } from "./sync";
 
+export const FLAG_REASONS = ["no_access", "no_supplies", "broken", "did_it", "other"] as const;
+export type FlagReason = (typeof FLAG_REASONS)[number];
+
+/** The assignee's word that a task cannot be done. It changes no status and no figure. */
+export const flagSchema = z.object({
+  reason: z.enum(FLAG_REASONS),
+  note: z.string().nullable(),
+  at: instant,
+});
+export type Flag = z.infer<typeof flagSchema>;
+
 export const taskSchema = z
   .object({
     id: taskIdSchema,
@@ -37,7 +48,7 @@ export const taskSchema = z
     typeColor: z.string(),
     date: localDate,
     start: localTime,
-    // Release 1.0.0 cached tasks without `overnight` and `dueAt`, and those must still be read.
+    // Release 1.0.0 cached tasks without `overnight`, `dueAt` and `flag`, and those must still be read.
     overnight: z
       .boolean()
       .default(false)
@@ -52,6 +63,7 @@ export const taskSchema = z
     points: count,
     status: z.enum(TASK_STATUSES),
     note: z.string().nullable(),
+    flag: flagSchema.nullable().default(null),
     dueThrough: localDate.describe("Its date, or the day on which a manager last reopened it."),
     givenAt: instant.describe("When it was given to this person for this date."),
     reopenedAt: instant.nullable(),
@@ -85,7 +97,9 @@ export type AssignTaskRequest = z.infer<typeof assignTaskRequest>;
 
 /** What the manager's screen showed. A write is refused if the task is no longer like that. */
 export const seenByManager = z.object({
-  seenStatus: z.enum(TASK_STATUSES, "Send the task's status as it was shown").optional(),
+  seenStatus: z
+    .enum([...TASK_STATUSES, "excused"], "Send the task's status as it was shown")
+    .optional(),
   seenUpdatedAt: sentInstant.optional(),
 });
 export type SeenByManager = z.infer<typeof seenByManager>;

@@ -1,6 +1,7 @@
 import * as z from "zod";
 
 import { count, instant, localDate, localTime } from "./fields";
+import { FLAG_REASONS } from "./task";
 
 const fromTo = <Value extends z.ZodType>(value: Value) => z.object({ from: value, to: value });
 
@@ -20,7 +21,17 @@ const taskEditsSchema = z
   .partial();
 export type TaskEdits = z.infer<typeof taskEditsSchema>;
 
-export const TASK_EVENT_KINDS = ["assigned", "edited", "completed", "reopened", "deleted"] as const;
+export const TASK_EVENT_KINDS = [
+  "assigned",
+  "edited",
+  "completed",
+  "reopened",
+  "deleted",
+  "flagged",
+  "flag_withdrawn",
+  "flag_dismissed",
+  "excused",
+] as const;
 export type TaskEventKind = (typeof TASK_EVENT_KINDS)[number];
 
 export const taskEventSchema = z
@@ -28,13 +39,17 @@ export const taskEventSchema = z
     at: instant.describe("When the server stored it."),
     kind: z.enum(TASK_EVENT_KINDS),
     actorName: z.string().nullable().describe("Null for a reopening that release 1.0.0 stored."),
-    note: z.string().nullable().describe("A completion's note, or the reason for a reopening."),
+    note: z.string().nullable().describe("The employee's note, or the manager's reason."),
     assigneeName: z.string().optional().describe("With assigned: who got it."),
     date: localDate.optional().describe("With assigned: the date that it was for."),
     changes: taskEditsSchema.optional().describe("With edited."),
     completedAt: instant.optional().describe("With completed: when the work was done."),
     points: count.optional().describe("With completed: earned. With reopened: taken back."),
-    was: z.enum(["completed", "missed"]).optional().describe("With reopened, where it is known."),
+    reason: z.enum(FLAG_REASONS).optional().describe("With flagged."),
+    was: z
+      .enum(["completed", "missed", "excused"])
+      .optional()
+      .describe("With reopened, where it is known."),
   })
   .meta({ id: "TaskEvent" });
 export type TaskEvent = z.infer<typeof taskEventSchema>;

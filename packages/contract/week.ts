@@ -1,7 +1,7 @@
 import * as z from "zod";
 
-import { count, localDate, localTime, optionalDate, rate, revision } from "./fields";
-import { idInAddress } from "./ids";
+import { count, instant, localDate, localTime, optionalDate, rate, revision } from "./fields";
+import { idInAddress, taskIdSchema } from "./ids";
 import { profileSchema } from "./profile";
 import { syncSchema } from "./sync";
 import { taskSchema } from "./task";
@@ -18,11 +18,23 @@ export const figures = {
   bonusPoints: count,
 };
 
+const excusedTaskSchema = z.object({
+  id: taskIdSchema,
+  title: z.string(),
+  start: localTime,
+  overnight: z.boolean(),
+  reason: z.string().nullable(),
+  updatedAt: instant,
+});
+export type ExcusedTask = z.infer<typeof excusedTaskSchema>;
+
 export const daySchema = z
   .object({
     date: localDate,
     shift: z.object({ start: localTime, end: localTime }).nullable(),
     tasks: z.array(taskSchema),
+    // Release 1.0.0 cached days without it, and those must still be read.
+    excused: z.array(excusedTaskSchema).default([]).describe("Not in `tasks`, nor in any figure."),
     ...figures,
     revision,
   })

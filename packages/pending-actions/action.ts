@@ -18,7 +18,7 @@ const refusalSchema = z.discriminatedUnion("kind", [
   z.object({
     kind: z.literal("changed"),
     /** Absent where the server did not say. */
-    how: z.enum(["takenAway", "rewritten", "reopened"]).optional(),
+    how: z.enum(["takenAway", "rewritten", "reopened", "excused"]).optional(),
     /** The task as it was when the server refused. */
     task: z
       .object({

@@ -1,6 +1,6 @@
 import { instantAt, type LocalDate, type LocalTime, MINUTE_MS } from "./calendar";
 import { presentAt } from "./deadline";
-import { openTasks, stillToDo, type WorkDay } from "./dueWork";
+import { openTasks, stillToDo, type TimedTask, type WorkDay } from "./dueWork";
 import { type ShiftHours, shiftSpan } from "./shift";
 import { taskState } from "./task";
 
@@ -25,16 +25,20 @@ export type Reminder = {
   missed: number;
 };
 
+type RemindedTask = TimedTask & { flag?: object | null };
+
 type ReminderInput = {
   /** With unsent completions laid over: yesterday on, and earlier days with a reopened task. */
-  days: readonly WorkDay[];
+  days: readonly WorkDay<RemindedTask>[];
   prefs: ReminderPrefs;
   now: number;
   zone: string;
 };
 
-/** Every reminder that is still to come, soonest first. */
-export function planReminders({ days, prefs, now, zone }: ReminderInput): Reminder[] {
+/** Every reminder that is still to come, soonest first. None counts a flagged task. */
+export function planReminders({ prefs, now, zone, ...input }: ReminderInput): Reminder[] {
+  const days = input.days.map((day) => ({ ...day, tasks: day.tasks.filter((task) => !task.flag) }));
+
   function reminder(kind: ReminderKind, day: WorkDay, at: number): Reminder {
     const then = presentAt(at, zone);
     // The morning's is about the whole day, even if last night's shift is still running.

@@ -1,4 +1,4 @@
-import { isReopenedAfterItsDate } from "@shiftpoints/infra/schema";
+import { isCounted, isReopenedAfterItsDate } from "@shiftpoints/infra/schema";
 import { addDays, DETAIL_DAYS, LATE_ARRIVAL_DAYS, type LocalDate } from "@shiftpoints/rules";
 import { type Placeholder, sql } from "drizzle-orm";
 
@@ -16,7 +16,7 @@ export const recentDays = (today: LocalDate): RecentDays => ({
 export const reopenedTasks = (slot: Slot<RecentDays>) => sql`
   (select date, due_through, overnight, type_id from tasks
    where member_id = memberships.id and ${isReopenedAfterItsDate} and due_through >= ${slot("oldestDue")}
-     and completed_at is null)`;
+     and completed_at is null and ${isCounted})`;
 
 /** The outer member's tallies from a date on, and those of earlier days with a reopened task. */
 export const detailedTallies = (slot: Slot<RecentDays>, from: Placeholder) => sql`

@@ -4,7 +4,7 @@ import {
   type TaskType,
   unpackHistory,
 } from "@shiftpoints/contract";
-import { memberships, type TypeCounts } from "@shiftpoints/infra/schema";
+import { isCounted, memberships, type TypeCounts } from "@shiftpoints/infra/schema";
 import {
   addDays,
   type Credit,
@@ -56,7 +56,7 @@ const selectHistory = prepared("selectHistory", (db, slot: Slot<MemberKey & Boun
           union all
           select date, due_through, overnight, type_id from tasks
           where member_id = memberships.id and date between ${slot("to")}::date - 1 and ${slot("to")}
-            and overnight and due_through = date and completed_at is null) task
+            and overnight and due_through = date and completed_at is null and ${isCounted}) task
         where date between ${slot("from")} and ${slot("to")} group by 1, 2, 3, 4 order by 1, 2, 3, 4`),
       // Nothing is earned before its date begins, in any zone: that bound lets the index find them.
       credits: jsonRows<Credit>(sql`

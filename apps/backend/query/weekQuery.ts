@@ -1,5 +1,5 @@
 import type { Day, Week } from "@shiftpoints/contract";
-import { isReopenedAfterItsDate, memberships } from "@shiftpoints/infra/schema";
+import { isCounted, isReopenedAfterItsDate, memberships } from "@shiftpoints/infra/schema";
 import {
   addDays,
   datesOfWeek,
@@ -12,7 +12,7 @@ import {
 } from "@shiftpoints/rules";
 import { type SQL, sql } from "drizzle-orm";
 
-import { storedTasks, toDay, toTasks } from "../feature/task/taskView";
+import { storedTasks, toDay } from "../feature/task/taskView";
 import { isMember } from "../feature/team/memberRepository";
 import { prepared, type Queryable, type Slot } from "../infra/database/database";
 import { notFound } from "../lib/apiError";
@@ -32,7 +32,7 @@ const datesToRead = (slot: Slot<{ start: LocalDate } & StillDue>) => sql`array(
   select ${slot("start")}::date + later from generate_series(0, 6) later
   union all
   select date from tasks
-  where member_id = memberships.id and date < ${slot("start")} and ${isReopenedAfterItsDate}
+  where member_id = memberships.id and date < ${slot("start")} and ${isReopenedAfterItsDate} and ${isCounted}
     and due_through >= ${slot("nightsFrom")} and (overnight or due_through >= ${slot("daysFrom")})
   union all
   select ${slot("nightsFrom")}::date where ${slot("nightsFrom")}::date < ${slot("start")})`;
@@ -53,9 +53,9 @@ const selectDay = prepared("selectDay", (db, slot: Slot<MemberKey & { date: Loca
     .where(isMember(slot("companyId"), slot("userId"))),
 );
 
-function toSchedule([row]: Awaited<ReturnType<typeof selectDay>>, present: Present) {
+function toSchedule([row]: Awaited<ReturnType<typeof selectDay>>) {
   if (!row) throw notFound("Member");
-  return { revision: row.revision, shifts: row.shifts, tasks: toTasks(row.tasks, present) };
+  return row;
 }
 
 /** The week that holds a date, and the earlier days whose work can still be done in it. */
@@ -69,9 +69,9 @@ export async function readWeek(
   const daysFrom = laterOf(present.today, start);
   const nightsFrom = laterOf(earliestOpenDate(true, present), addDays(start, -1));
   const rows = await selectWeek(db, { start, daysFrom, nightsFrom, ...member });
-  const schedule = toSchedule(rows, present);
+  const schedule = toSchedule(rows);
 
-  const dayOn = (day: LocalDate) => toDay(schedule, day, present.today);
+  const dayOn = (day: LocalDate) => toDay(schedule, day, present);
   const earlierDates = schedule.tasks.filter((task) => task.date < start).map((task) => task.date);
   if (nightsFrom < start) earlierDates.push(nightsFrom);
   // A night shift is still being worked on Monday, even if none of Sunday's tasks is of the night.
@@ -91,6 +91,6 @@ export async function readDay(
   date: LocalDate,
   present: Present,
 ): Promise<Day> {
-  const schedule = toSchedule(await selectDay(db, { date, ...member }), present);
-  return toDay(schedule, date, present.today);
+  const schedule = toSchedule(await selectDay(db, { date, ...member }));
+  return toDay(schedule, date, present);
 }

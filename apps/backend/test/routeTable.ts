@@ -95,6 +95,19 @@ export const ROUTE_TABLE = {
       { note: "Done", actionId: "tap", completedAt: w.task.givenAt },
     ],
   ],
+  "POST /tasks/{id}/flag": [
+    members(200, 409, 409, 409),
+    (w) => [`/tasks/${w.task.id}/flag`, { reason: "broken", note: "The tap", actionId: "tap" }],
+  ],
+  "DELETE /tasks/{id}/flag": [members(204, 404, 204, 404), (w) => [`/tasks/${w.task.id}/flag`]],
+  "POST /tasks/{id}/excuse": [
+    managers(204, 404),
+    (w) => [`/tasks/${w.task.id}/excuse`, { reason: "Room closed" }],
+  ],
+  "POST /tasks/settle": [
+    managers(200),
+    (w) => ["/tasks/settle", { action: "excuse", reason: "Sick", tasks: [{ id: w.task.id }] }],
+  ],
   "GET /sync": [members(200, 200, 200, 200), () => ["/sync?installationId=phone&after=0"]],
   "GET /week": [ownOrManagers, (w) => [`/week?start=2027-01-04&userId=${w.employee.userId}`]],
   "GET /days/{date}": [ownOrManagers, (w) => [`/days/2027-01-06?userId=${w.employee.userId}`]],

@@ -1,4 +1,4 @@
-import type { CompanyId, TaskId, UserId } from "@shiftpoints/contract";
+import type { CompanyId, FlagReason, TaskId, UserId } from "@shiftpoints/contract";
 import { bigint, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 
 import { instant } from "./columns";
@@ -30,7 +30,8 @@ export type EventDetails = {
   edits?: StoredEdits;
   completedAt?: string;
   points?: number;
-  was?: "completed" | "missed";
+  reason?: FlagReason;
+  was?: "completed" | "missed" | "excused";
 };
 
 /**
@@ -47,7 +48,17 @@ export const taskEvents = pgTable(
     actorId: uuid("actor_id").$type<UserId>(),
     at: instant("at").notNull(),
     kind: text("kind", {
-      enum: ["assigned", "edited", "completed", "reopened", "deleted"],
+      enum: [
+        "assigned",
+        "edited",
+        "completed",
+        "reopened",
+        "deleted",
+        "flagged",
+        "flag_withdrawn",
+        "flag_dismissed",
+        "excused",
+      ],
     }).notNull(),
     note: text("note"),
     details: jsonb("details").$type<EventDetails>().notNull(),

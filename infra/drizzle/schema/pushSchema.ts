@@ -30,6 +30,7 @@ export const pushKind = pgEnum("push_kind", [
   "weeklySummary",
   "reopened",
   "shiftChanged",
+  "flagged",
 ]);
 
 /**

@@ -1,4 +1,11 @@
-import type { CompanyId, MembershipId, TaskId, TaskTypeId, UserId } from "@shiftpoints/contract";
+import type {
+  CompanyId,
+  Flag,
+  MembershipId,
+  TaskId,
+  TaskTypeId,
+  UserId,
+} from "@shiftpoints/contract";
 import { sql } from "drizzle-orm";
 import {
   bigint,
@@ -27,7 +34,15 @@ export type HeldChance = { assigneeId: UserId; date: string; from: string; until
 /** A condition on tasks. A query that has it can use the index `tasks_reopened`. */
 export const isReopenedAfterItsDate = sql`due_through > date`;
 
-/** The status is derived when read. No index names a column that a completion writes. */
+/** A manager took the task out of every figure. Its row stays, so that it can be reopened. */
+export type Excuse = { reason: string | null; at: string };
+
+// Conditions on tasks. The last two have an index each.
+export const isCounted = sql`excuse is null`;
+export const isExcused = sql`excuse is not null`;
+export const isFlagged = sql`flag is not null`;
+
+/** The status is derived when read. No index names a value that an ordinary completion changes. */
 export const tasks = pgTable(
   "tasks",
   {
@@ -53,10 +68,12 @@ export const tasks = pgTable(
     title: text("title").notNull(),
     description: text("description").notNull(),
     note: text("note"),
-    /** Every tap that ever completed this task. A reopening leaves them. */
+    /** Every tap that ever completed, flagged or unflagged this task. A reopening leaves them. */
     appliedActionIds: text("applied_action_ids").array().notNull().default([]),
     /** Null if it was never moved, reassigned or reopened, or since a completion was undone. */
     chances: jsonb("chances").$type<HeldChance[]>(),
+    flag: jsonb("flag").$type<Flag>(),
+    excuse: jsonb("excuse").$type<Excuse>(),
   },
   (table) => [
     foreignKey({
@@ -71,6 +88,9 @@ export const tasks = pgTable(
     }),
     index("tasks_by_day").on(table.membershipId, table.date),
     index("tasks_reopened").on(table.membershipId, table.dueThrough).where(isReopenedAfterItsDate),
+    index("tasks_flagged").on(table.companyId).where(isFlagged),
+    index("tasks_excused").on(table.membershipId, table.date).where(isExcused),
+    check("completed_flagged_or_excused", sql`num_nonnulls(completed_at, flag, excuse) <= 1`),
     check("due_no_earlier_than_date", sql`due_through >= date`),
   ],
 );

@@ -1,5 +1,6 @@
 import { accountRoutes } from "./accountRoutes";
 import { companyRoutes } from "./companyRoutes";
+import { flagRoutes } from "./flagRoutes";
 import { importRoutes } from "./importRoutes";
 import { photoRoutes } from "./photoRoutes";
 import { pushRoutes } from "./pushRoutes";
@@ -14,6 +15,7 @@ export const ROUTES = {
   ...companyRoutes,
   ...teamRoutes,
   ...taskRoutes,
+  ...flagRoutes,
   ...importRoutes,
   ...queryRoutes,
   ...photoRoutes,
@@ -25,6 +27,7 @@ export type RouteName = keyof Routes;
 
 export * from "./accountRoutes";
 export * from "./companyRoutes";
+export * from "./flagRoutes";
 export * from "./importRoutes";
 export * from "./photoRoutes";
 export * from "./pushRoutes";

@@ -58,7 +58,7 @@ export const taskRoutes = {
     refusals: { ...NO_TASK, ...COMPLETED },
   },
   "POST /tasks/{id}/reopen": {
-    summary: "Open a completed or missed task again, with the deadline of one dated today",
+    summary: "Open a completed, missed or excused task again, with the deadline of one dated today",
     who: "manager",
     params: taskParams,
     body: reopenRequest,

@@ -21,7 +21,11 @@ export function decideImport(ledger: Ledger, catalog: Catalog, rowTasks: RowTask
     known.add(sameTaskKey(task));
     tasksOnDay.set(dayKey(task), (tasksOnDay.get(dayKey(task)) ?? 0) + 1);
   }
-  for (const task of ledger.tasks.values()) count(task);
+  for (const task of ledger.tasks.values()) {
+    // An excused task does not come back with the file, and takes up no room in its day.
+    if (task.excuse) known.add(sameTaskKey(task));
+    else count(task);
+  }
 
   const changes: TaskChange[] = [];
   const tasks: RowTask[] = [];

@@ -9,6 +9,7 @@ import { wordsOf } from "./pushTexts";
 const STILL_HOLDS: Partial<Record<PushKind, (task: TaskOfPush) => boolean>> = {
   newTask: () => true,
   reopened: (task) => !task.isCompleted,
+  flagged: (task) => task.flag !== null,
   completion: (task) => task.isCompleted,
 };
 

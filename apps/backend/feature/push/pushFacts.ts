@@ -1,5 +1,5 @@
-import type { TaskId } from "@shiftpoints/contract";
-import type { WeeklyShift } from "@shiftpoints/infra/schema";
+import type { Flag, TaskId } from "@shiftpoints/contract";
+import { isCounted, type WeeklyShift } from "@shiftpoints/infra/schema";
 import type { DayTally, Instant, LocalDate, LocalTime } from "@shiftpoints/rules";
 import { type SQL, sql } from "drizzle-orm";
 
@@ -15,6 +15,8 @@ export type TaskOfPush = {
   givenAt: Instant;
   points: number;
   isCompleted: boolean;
+  /** Only in a push about a flag. */
+  flag: (Flag & { by: string }) | null;
   /** The day's bonus, unless that was earned before this task was given. */
   bonusPoints: number;
   dayCompleted: number;
@@ -29,7 +31,7 @@ export type PushFacts = {
   reason: string | null;
   week: LocalDate | null;
   isSwitchedOn: boolean;
-  /** Those of its tasks that are still the member's. */
+  /** Those of its tasks that still count and are the member's, or for a flag are the manager's to see. */
   tasks: TaskOfPush[];
   /** The days of `week`. */
   days: DayTally[];
@@ -39,13 +41,17 @@ export type PushFacts = {
 const tasksOfPush = jsonRows(sql`
   select t.id, t.title, t.date, t.start, t.overnight, t.points,
     ${isoText("t.given_at")} as "givenAt", t.completed_at is not null as "isCompleted",
+    case when p.kind = 'flagged' then t.flag || jsonb_build_object('by', (
+      select assignee.display_name from memberships held join users assignee on assignee.id = held.user_id
+      where held.id = t.member_id)) end as flag,
     coalesce(bonus.amount, 0) as "bonusPoints",
     tally.completed as "dayCompleted", tally.tasks as "dayCounted"
   from tasks t
   join day_tallies tally on tally.member_id = t.member_id and tally.date = t.date
   left join point_entries bonus on bonus.member_id = t.member_id and bonus.date = t.date
     and bonus.kind = 'bonus' and bonus.earned_at >= t.given_at
-  where t.id = any(p.task_ids) and t.member_id = p.member_id`);
+  where t.id = any(p.task_ids) and ${isCounted}
+    and case when p.kind = 'flagged' then memberships.role = 'manager' else t.member_id = p.member_id end`);
 
 const daysOfWeek = jsonRows(sql`
   select date, tasks, completed, task_points as "taskPoints", bonus_points as "bonusPoints"

@@ -8,6 +8,7 @@ export const TOGGLE_OF: Record<PushKind, Push["kind"]> = {
   newTask: "newTask",
   reopened: "newTask",
   shiftChanged: "newTask",
+  flagged: "newTask",
   completion: "completion",
   weeklySummary: "weeklySummary",
 };

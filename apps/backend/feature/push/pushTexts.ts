@@ -1,3 +1,4 @@
+import type { FlagReason } from "@shiftpoints/contract";
 import { isolated } from "@shiftpoints/contract";
 import type { WeeklyShift } from "@shiftpoints/infra/schema";
 import {
@@ -16,6 +17,14 @@ type Words = { title: string; body: string };
 
 const TITLES_SHOWN = 3;
 const WEEKDAYS = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"];
+
+const FLAG_REASON_TEXTS: Record<FlagReason, string> = {
+  no_access: "No access",
+  no_supplies: "No supplies",
+  broken: "Something is broken",
+  did_it: "Did it but could not tick it",
+  other: "Other",
+};
 
 const dayFormat = new Intl.DateTimeFormat("en-GB", {
   weekday: "short",
@@ -69,6 +78,15 @@ const WORDS: Record<PushKind, (push: PushFacts) => Words> = {
     title: "Your shifts changed",
     body: shiftsText(shifts) || "You have no shifts now",
   }),
+
+  flagged({ tasks }) {
+    const flag = tasks[0]?.flag;
+    if (!flag) throw new Error("A push about a flag was worded without one");
+    return {
+      title: `${flag.by} flagged a task`,
+      body: dotted(titlesOf(tasks), FLAG_REASON_TEXTS[flag.reason], flag.note && `“${flag.note}”`),
+    };
+  },
 
   completion({ tasks }) {
     const bonus = sumBy(tasks, (task) => task.bonusPoints);

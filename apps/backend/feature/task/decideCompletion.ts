@@ -1,38 +1,21 @@
-import type { CompleteRequest, TaskId, TaskRefusal, UserId } from "@shiftpoints/contract";
-import {
-  type CompletionRefusal,
-  judgeCompletion,
-  LATE_ARRIVAL_DAYS,
-  toInstant,
-} from "@shiftpoints/rules";
+import type { CompleteRequest, TaskId, UserId } from "@shiftpoints/contract";
+import { judgeCompletion, toInstant } from "@shiftpoints/rules";
 
-import { ApiError } from "../../lib/apiError";
+import { decideFlag } from "./decideFlags";
+import { refusalOf, takenAway } from "./employeeRefusals";
 import type { Ledger, TaskChange } from "./ledger";
 import { toTask } from "./taskView";
 
-const taskChanged = (refusal: TaskRefusal) =>
-  new ApiError(409, "task_changed", "Task changed by your manager.", refusal);
-
-/** Also for an id that names no task, which must look like one that was deleted. */
-export const takenAway = () => taskChanged({ reason: "taken_away" });
-
-const TOO_LATE = `This work arrived too late to count: over ${LATE_ARRIVAL_DAYS} days after it was due. Your manager can reopen the task.`;
-
-const REFUSALS: Record<CompletionRefusal, (task: TaskRefusal["task"]) => ApiError> = {
-  reopened: (task) => taskChanged({ reason: "reopened", task }),
-  rewritten: (task) => taskChanged({ reason: "rewritten", task }),
-  task_not_due: (task) => new ApiError(422, "task_not_due", "This task is not due yet.", { task }),
-  task_missed: (task) =>
-    new ApiError(422, "task_missed", "This task was missed. Your manager can reopen it.", { task }),
-  too_late: (task) => new ApiError(422, "task_missed", TOO_LATE, { reason: "too_late", task }),
-};
-
-/** No change if the task is already completed, so a completion is safe to repeat. */
+/**
+ * No change if the task is already completed, so a completion is safe to repeat. Work done in time
+ * counts even if the task was excused meanwhile. Work that arrives too late only flags the task.
+ */
 export function decideCompletion(
-  { tasks, present }: Ledger,
+  ledger: Ledger,
   { taskId, userId }: { taskId: TaskId; userId: UserId },
   { actionId, note, seen, completedAt: claimed }: CompleteRequest,
 ): TaskChange[] {
+  const { tasks, present } = ledger;
   const task = tasks.get(taskId);
   if (task?.assigneeId !== userId) throw takenAway();
 
@@ -45,14 +28,18 @@ export function decideCompletion(
   };
   const verdict = judgeCompletion(shown, claim, now, zone);
   if (verdict.outcome === "already_completed") return [];
-  if (verdict.outcome !== "completed") throw REFUSALS[verdict.outcome](shown);
+  if (verdict.outcome === "too_late" && !task.excuse) {
+    return decideFlag(ledger, { taskId, userId }, { reason: "did_it", note, actionId });
+  }
+  if (verdict.outcome !== "completed") throw refusalOf(verdict.outcome, task, present);
 
   const { completedAt } = verdict;
   const appliedActionIds = task.appliedActionIds.concat(actionId ?? []);
+  const done = { note, completedAt, receivedAt: toInstant(now), appliedActionIds };
   return [
     {
       taskId,
-      task: { ...task, note, completedAt, receivedAt: toInstant(now), appliedActionIds },
+      task: { ...task, ...done, flag: null, excuse: null },
       event: { kind: "completed", note, details: { completedAt, points: task.points } },
       push: { kind: "completion" },
     },

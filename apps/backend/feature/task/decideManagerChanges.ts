@@ -14,8 +14,10 @@ import {
   assigneeFields,
   checkDate,
   checkNotCompleted,
+  checkNotExcused,
   checkSeen,
   existingTask,
+  shownStatus,
   typeFields,
 } from "./managerChecks";
 import type { Catalog } from "./taskRepository";
@@ -51,6 +53,8 @@ export function decideAssignment(
     updatedAt: now,
     reopenedAt: null,
     chances: null,
+    flag: null,
+    excuse: null,
     appliedActionIds: [],
     ...NOT_DONE,
     ...assigneeFields(ledger, catalog, assigneeId),
@@ -88,6 +92,7 @@ export function decideEdit(
 ): TaskChange[] {
   const { present } = ledger;
   const before = existingTask(ledger, taskId);
+  checkNotExcused(before);
   const description = fields.description === undefined ? before.description : fields.description;
   const task = { ...before, ...fields, description: description ?? "" };
 
@@ -107,6 +112,7 @@ export function decideEdit(
   if (isReassigned) Object.assign(task, assigneeFields(ledger, catalog, task.assigneeId));
   if (isMoved || isReassigned) {
     task.givenAt = toInstant(present.now);
+    task.flag = null;
     task.chances = withPresentChance(before, present);
   }
   Object.assign(task, typeFields(catalog, task.typeId));
@@ -122,7 +128,7 @@ export function decideDeletion(ledger: Ledger, taskId: TaskId, seen: SeenByManag
   return [{ taskId, task: null, event: { kind: "deleted" } }];
 }
 
-/** Gives a completed or missed task the deadline that it would have if it were dated today. */
+/** Gives a completed, missed or excused task the deadline that it would have if it were dated today. */
 export function decideReopening(
   ledger: Ledger,
   taskId: TaskId,
@@ -132,20 +138,26 @@ export function decideReopening(
   const before = existingTask(ledger, taskId);
   checkSeen(before, request, present);
 
-  const was = taskStatus(before, present);
+  const was = shownStatus(before, present);
+  const reason = request.reason || null;
+  const push = { kind: "reopened", reason } as const;
   // A repeated request must not move the reopening past a tap that is still on its way.
-  if (was === "assigned") return [];
+  if (was === "assigned") {
+    const event = { kind: "reopened", note: reason } as const;
+    return before.flag ? [{ taskId, task: { ...before, flag: null }, event, push }] : [];
+  }
 
   const task = {
     ...before,
     ...NOT_DONE,
+    flag: null,
+    excuse: null,
     dueThrough: laterOf(before.date, present.today),
     reopenedAt: toInstant(present.now),
     // Undoing a completion asks for the work again. A miss may only be work that has not arrived.
     chances: was === "completed" ? null : withPresentChance(before, present),
   };
-  const reason = request.reason || null;
   const details = { was, points: was === "completed" ? before.points : undefined };
   const event = { kind: "reopened", note: reason, details } as const;
-  return [{ taskId, task, event, push: { kind: "reopened", reason } }];
+  return [{ taskId, task, event, push }];
 }

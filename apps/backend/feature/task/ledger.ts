@@ -7,7 +7,7 @@ import type { StoredTask } from "./taskView";
 
 export type LedgerTask = StoredTask & {
   membershipId: MembershipId;
-  /** Every tap that ever completed it. */
+  /** Every tap that ever completed, flagged or unflagged it. */
   appliedActionIds: string[];
 };
 
@@ -27,7 +27,7 @@ export type LedgerScope = { taskIds: TaskId[]; userIds?: UserId[]; dates?: Local
 export type Ledger = {
   members: Map<UserId, LedgerMember>;
   dates: Set<LocalDate>;
-  /** Every task of those members on those dates. */
+  /** Every task of those members on those dates, excused ones too. */
   tasks: Map<TaskId, LedgerTask>;
   present: Present;
 };

@@ -18,12 +18,22 @@ export function existingTask({ tasks }: Ledger, id: TaskId): LedgerTask {
   return task;
 }
 
+export const shownStatus = (task: LedgerTask, present: Present) =>
+  task.excuse ? ("excused" as const) : taskStatus(task, present);
+
+export function checkNotExcused(task: LedgerTask) {
+  if (task.excuse) {
+    throw new ApiError(409, "task_changed", "This task was excused.", { reason: "excused" });
+  }
+}
+
 /** Refuses a write from a screen that no longer shows the task as it is. */
 export function checkSeen(task: LedgerTask, seen: SeenByManager, present: Present) {
   const { seenStatus, seenUpdatedAt } = seen;
-  const hasOtherStatus = seenStatus && seenStatus !== taskStatus(task, present);
+  const hasOtherStatus = seenStatus && seenStatus !== shownStatus(task, present);
   const wasUpdated = seenUpdatedAt && Date.parse(seenUpdatedAt) !== Date.parse(task.updatedAt);
   if (hasOtherStatus || wasUpdated) {
+    checkNotExcused(task);
     const message = "This task has changed since you last saw it.";
     throw new ApiError(409, "task_changed", message, {
       reason: "stale",

@@ -48,16 +48,23 @@ function addTaskRows(rows: LedgerRows, before: LedgerTask | undefined, after: Le
   }
 }
 
-/** The days that hold a changed task, before or after, each with all of its tasks. */
+/** The days that hold a changed task, before or after, each with all of its tasks that count. */
 function changedDays(changes: TaskChange[], before: Ledger["tasks"], after: Ledger["tasks"]) {
   const days = new Map<string, Day>();
   for (const task of changes.flatMap(({ taskId }) => [before.get(taskId), after.get(taskId)])) {
     if (!task) continue;
     days.set(dayKey(task), { userId: task.assigneeId, date: task.date, before: [], after: [] });
   }
-  for (const task of before.values()) days.get(dayKey(task))?.before.push(task);
-  for (const task of after.values()) days.get(dayKey(task))?.after.push(task);
+  for (const task of before.values()) if (!task.excuse) days.get(dayKey(task))?.before.push(task);
+  for (const task of after.values()) if (!task.excuse) days.get(dayKey(task))?.after.push(task);
   return days.values();
+}
+
+/** Work that was done is never refused for want of room, as an excused task's might be. */
+function isOverfilled({ before, after }: Day) {
+  if (after.length <= LIMITS.tasksPerMemberAndDay) return false;
+  const held = new Set(before.map((task) => task.id));
+  return after.some((task) => !held.has(task.id) && !task.completedAt);
 }
 
 function countDay(date: LocalDate, tasks: LedgerTask[]) {
@@ -126,7 +133,7 @@ export function settleChanges(ledger: Ledger, changes: TaskChange[], author: Aut
   for (const day of changedDays(changes, ledger.tasks, tasks)) {
     const member = changedMembers.get(day.userId) ?? ledger.members.get(day.userId);
     if (!member || !ledger.dates.has(day.date)) throw new Error("A changed day was not read");
-    if (day.after.length > LIMITS.tasksPerMemberAndDay) {
+    if (isOverfilled(day)) {
       const most = LIMITS.tasksPerMemberAndDay;
       throw invalidField("date", `A member can have at most ${most} tasks on one day`);
     }

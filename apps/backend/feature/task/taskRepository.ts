@@ -1,13 +1,12 @@
-import type { CompanyId, Task, TaskId, TaskType, UserId } from "@shiftpoints/contract";
+import type { CompanyId, TaskId, TaskType, UserId } from "@shiftpoints/contract";
 import { memberships, users } from "@shiftpoints/infra/schema";
-import type { Present } from "@shiftpoints/rules";
 import { eq, sql } from "drizzle-orm";
 
 import { onlyRow, prepared, type Queryable, type Slot } from "../../infra/database/database";
 import { notFound } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import { jsonRows } from "../../lib/sqlJson";
-import { storedTasks, toTask } from "./taskView";
+import { type StoredTask, storedTasks } from "./taskView";
 
 const selectTask = prepared("selectTask", (db, slot: Slot<{ id: TaskId }>) =>
   db
@@ -21,13 +20,12 @@ export async function readVisibleTask(
   db: Queryable,
   caller: ActiveMember,
   id: TaskId,
-  present: Present,
-): Promise<Task> {
+): Promise<StoredTask> {
   const [found] = await selectTask(db, { id });
   const task = found?.tasks[0];
   if (task?.companyId !== caller.companyId) throw notFound("Task");
   if (caller.role !== "manager" && task.assigneeId !== caller.userId) throw notFound("Task");
-  return toTask(task, present);
+  return task;
 }
 
 /** What a manager's change may refer to, beside the ledger. */

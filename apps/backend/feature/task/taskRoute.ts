@@ -5,7 +5,7 @@ import type { ActiveMember } from "../../lib/caller";
 import type { Handlers } from "../../lib/handlers";
 import { isId, recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
-import { takenAway } from "./decideCompletion";
+import { takenAway } from "./employeeRefusals";
 import { createTaskUsecase } from "./taskUsecase";
 
 type ReadAfterCompletion = (

@@ -14,6 +14,7 @@ import type {
 import { addDays, dateAt, presentAt } from "@shiftpoints/rules";
 
 import { brokenConstraint, onlyRow } from "../../infra/database/database";
+import { notFound } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import type { Services } from "../../lib/services";
 import { changeTasks } from "./changeTasks";
@@ -24,11 +25,14 @@ import {
   decideEdit,
   decideReopening,
 } from "./decideManagerChanges";
+import { refusalOf } from "./employeeRefusals";
 import { readHistory } from "./historyRepository";
 import type { Ledger } from "./ledger";
+import { taskWithItsDay } from "./ledgerView";
 import { existingTask } from "./managerChecks";
 import { readCatalog, readVisibleTask } from "./taskRepository";
-import { toDay, toTask, toTasks } from "./taskView";
+import { toTask } from "./taskView";
+import { tellManagersOfFlag } from "./tellManagers";
 
 const taskIn = (ledger: Ledger, id: TaskId) => toTask(existingTask(ledger, id), ledger.present);
 
@@ -36,8 +40,12 @@ export function createTaskUsecase(services: Pick<Services, "database" | "clock">
   const { database, clock } = services;
   const { db } = database;
 
-  const read = (caller: ActiveMember, id: TaskId) =>
-    readVisibleTask(db, caller, id, presentAt(clock(), caller.zone));
+  async function read(caller: ActiveMember, id: TaskId): Promise<Task> {
+    const task = await readVisibleTask(db, caller, id);
+    // None of a task's three statuses is true of an excused one, which is found on its day.
+    if (task.excuse) throw notFound("Task");
+    return toTask(task, presentAt(clock(), caller.zone));
+  }
 
   /** Any number of tasks for any number of members, all or nothing. */
   async function assign(caller: ActiveMember, requests: AssignTaskRequest[]): Promise<Task[]> {
@@ -68,7 +76,7 @@ export function createTaskUsecase(services: Pick<Services, "database" | "clock">
     assign,
 
     history: async (caller: ActiveMember, id: TaskId): Promise<TaskHistory> => ({
-      events: await readHistory(db, await read(caller, id)),
+      events: await readHistory(db, await readVisibleTask(db, caller, id)),
     }),
 
     async edit(caller: ActiveMember, id: TaskId, request: TaskChangeRequest): Promise<Task> {
@@ -105,11 +113,13 @@ export function createTaskUsecase(services: Pick<Services, "database" | "clock">
       const { before, after } = await changeTasks(services, caller, { taskIds: [id] }, (ledger) =>
         decideCompletion(ledger, { taskId: id, userId: caller.userId }, request),
       );
-      // The ledger of one task is its assignee's day.
-      const { revision, shifts } = onlyRow([...after.members.values()]);
-      const tasks = toTasks([...after.tasks.values()], after.present);
-      const task = taskIn(after, id);
-      const day = toDay({ revision, shifts, tasks }, task.date, after.present.today);
+      const stored = existingTask(after, id);
+      // Work that came too late has left a flag, and is refused all the same.
+      if (!stored.completedAt) {
+        await tellManagersOfFlag(database, id, { before, after });
+        throw refusalOf("too_late", stored, after.present);
+      }
+      const { task, day } = taskWithItsDay(after, id);
       if (!request.withRevisionBefore) return { task, day };
       return { task, day, revisionBefore: onlyRow([...before.members.values()]).revision };
     },

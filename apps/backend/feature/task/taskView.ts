@@ -1,5 +1,5 @@
-import type { Day, Task } from "@shiftpoints/contract";
-import type { HeldChance, WeeklyShift } from "@shiftpoints/infra/schema";
+import type { Day, ExcusedTask, Task } from "@shiftpoints/contract";
+import type { Excuse, HeldChance, WeeklyShift } from "@shiftpoints/infra/schema";
 import {
   compareTasks,
   dayFigures,
@@ -19,6 +19,7 @@ export type StoredTask = Omit<
   "status" | "dueAt" | "earlierChances" | "routineId" | "routineItemId"
 > & {
   chances: HeldChance[] | null;
+  excuse: Excuse | null;
 };
 
 const STORED_TASK: Record<keyof StoredTask, SQL> = {
@@ -38,6 +39,8 @@ const STORED_TASK: Record<keyof StoredTask, SQL> = {
   durationMin: sql`t.duration_min`,
   points: sql`t.points`,
   note: sql`t.note`,
+  flag: sql`t.flag`,
+  excuse: sql`t.excuse`,
   dueThrough: sql`t.due_through`,
   givenAt: isoText("t.given_at"),
   reopenedAt: isoText("t.reopened_at"),
@@ -47,7 +50,7 @@ const STORED_TASK: Record<keyof StoredTask, SQL> = {
   updatedAt: isoText("t.updated_at"),
 };
 
-/** The tasks `t` that meet a condition, all of them the outer `memberships` row's. */
+/** The tasks `t` that meet a condition, excused ones too, all of them the outer `memberships` row's. */
 export const storedTasks = <More = unknown>(condition: SQL, more?: Record<keyof More, SQL>) =>
   jsonRows<StoredTask & More>(sql`
     select ${selectList({ ...STORED_TASK, ...more })}
@@ -80,6 +83,7 @@ export const toTask = (stored: StoredTask, present: Present): Task => ({
   points: stored.points,
   status: taskStatus(stored, present),
   note: stored.note,
+  flag: stored.flag,
   dueThrough: stored.dueThrough,
   givenAt: stored.givenAt,
   reopenedAt: stored.reopenedAt,
@@ -89,18 +93,26 @@ export const toTask = (stored: StoredTask, present: Present): Task => ({
   updatedAt: stored.updatedAt,
 });
 
+/** Leaves out the excused ones, which no answer has among its tasks. */
 export const toTasks = (stored: StoredTask[], present: Present): Task[] =>
-  stored.map((task) => toTask(task, present));
+  stored.filter((task) => !task.excuse).map((task) => toTask(task, present));
 
-type Schedule = { revision: number; shifts: WeeklyShift[]; tasks: Task[] };
+const toExcusedTasks = (stored: StoredTask[]): ExcusedTask[] =>
+  stored.flatMap(({ id, title, start, overnight, excuse, updatedAt }) =>
+    excuse ? { id, title, start, overnight, reason: excuse.reason, updatedAt } : [],
+  );
 
-export function toDay(schedule: Schedule, date: LocalDate, today: LocalDate): Day {
-  const tasks = schedule.tasks.filter((task) => task.date === date).sort(compareTasks);
+type Schedule = { revision: number; shifts: WeeklyShift[]; tasks: StoredTask[] };
+
+export function toDay(schedule: Schedule, date: LocalDate, present: Present): Day {
+  const stored = schedule.tasks.filter((task) => task.date === date).sort(compareTasks);
+  const tasks = toTasks(stored, present);
   return {
     date,
     shift: shiftOn(date, schedule.shifts),
     tasks,
-    ...dayFigures(date, tasks, today),
+    excused: toExcusedTasks(stored),
+    ...dayFigures(date, tasks, present.today),
     revision: schedule.revision,
   };
 }

@@ -3,6 +3,7 @@ import i18next from "i18next";
 
 import { account } from "./en/account";
 import { calendar, common, errors } from "./en/common";
+import { flags } from "./en/flags";
 import { history } from "./en/history";
 import { notifications } from "./en/notifications";
 import { outbox } from "./en/outbox";
@@ -21,6 +22,7 @@ const en = {
     common,
     day,
     errors,
+    flags,
     history,
     notifications,
     outbox,

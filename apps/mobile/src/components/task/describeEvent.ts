@@ -52,9 +52,19 @@ function detailsOf(event: TaskEvent, present: Present): (string | false | undefi
     case "reopened":
       return [
         event.was === "missed" && t("history.wasMissed"),
+        event.was === "excused" && t("history.wasExcused"),
         points && t("history.takenBack", { points }),
         note ? t("history.reason", { note }) : undefined,
       ];
+    case "flagged":
+      return [
+        event.reason && t(`flags.reason.${event.reason}`),
+        note ? t("history.note", { note }) : undefined,
+      ];
+    case "excused":
+      return [note ? t("history.reason", { note }) : undefined];
+    case "flag_withdrawn":
+    case "flag_dismissed":
     case "deleted":
       return [];
   }

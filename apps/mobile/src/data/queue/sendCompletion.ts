@@ -15,7 +15,12 @@ import { requestTo } from "../http/request";
 // These say "not now" or "not you", never "not this completion".
 const RETRIED_STATUSES = [401, 403, 408, 429];
 
-const CHANGES = { taken_away: "takenAway", rewritten: "rewritten", reopened: "reopened" } as const;
+const CHANGES = {
+  taken_away: "takenAway",
+  rewritten: "rewritten",
+  reopened: "reopened",
+  excused: "excused",
+} as const;
 
 function refusalIn({ status, code, reason, task, message }: ApiRefusal): Refusal {
   if (reason === "too_late") return { kind: "tooLate" };

@@ -27,7 +27,7 @@ const writeTask = (workspace: Workspace, request: Request<Task>) =>
   managerWrite(workspace, request, (task, amend) => showTask(workspace, task, amend));
 
 /** What the screen shows of a task. The server refuses a write if that is no longer true. */
-const seenOf = (task: Task, { now, zone }: Workspace): SeenByManager => ({
+export const seenOf = (task: Task, { now, zone }: Workspace): SeenByManager => ({
   seenStatus: taskStatus(task, presentAt(now(), zone)),
   seenUpdatedAt: task.updatedAt,
 });

@@ -9,6 +9,10 @@ export const history = {
     completed: "Completed by {{name}}",
     reopened: "Reopened by {{name}}",
     deleted: "Deleted by {{name}}",
+    flagged: "Flagged by {{name}}",
+    flag_withdrawn: "Flag withdrawn by {{name}}",
+    flag_dismissed: "Flag dismissed by {{name}}",
+    excused: "Excused by {{name}}",
   },
   aManager: "a manager",
   givenTo: "To {{name}}, for {{date}}",
@@ -32,6 +36,7 @@ export const history = {
   earned: "{{points}} earned",
   takenBack: "{{points}} taken back",
   wasMissed: "It showed as missed",
+  wasExcused: "It had been excused",
   note: "Note: {{note}}",
   reason: "Reason: {{note}}",
 } as const;

@@ -44,6 +44,8 @@ export const notifications = {
     newTask_other: "{{count}} new tasks",
     reopened_one: "{{count}} task reopened",
     reopened_other: "{{count}} tasks reopened",
+    flagged_one: "{{count}} task flagged",
+    flagged_other: "{{count}} tasks flagged",
     shiftChanged_one: "Your shifts changed",
     shiftChanged_other: "Your shifts changed",
     completion_one: "{{count}} task completed",

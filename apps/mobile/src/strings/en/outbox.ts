@@ -43,6 +43,7 @@ export const outbox = {
   },
   takenAway: "It was deleted or given to someone else.",
   reopened: "It was reopened.",
+  excused: "It was excused, and no longer counts.",
   movedTo: "It was moved to {{date}}.",
   retitled: "Its title is now “{{title}}”.",
   redescribed: "Its description was changed.",

@@ -1,0 +1,48 @@
+import * as z from "zod";
+
+import { excuseRequest, flagRequest, settledSchema, settleRequest, unflagQuery } from "../flag";
+import { idInAddress } from "../ids";
+import { LIMITS } from "../limits";
+import { completedSchema } from "../week";
+import type { RouteTable } from "./route";
+
+const taskParams = z.object({ id: idInAddress<"TaskId">() });
+
+export const flagRoutes = {
+  "POST /tasks/{id}/flag": {
+    summary: "Tell the managers that one of the caller's tasks cannot be done. Safe to repeat",
+    who: "member",
+    params: taskParams,
+    body: flagRequest,
+    answer: completedSchema.pick({ task: true, day: true }),
+    refusals: {
+      409: "task_completed, or task_changed if it is not the caller's, is excused, or is not as the caller saw it",
+    },
+  },
+  "DELETE /tasks/{id}/flag": {
+    summary: "Withdraw the flag on one's own task, or as a manager dismiss another's",
+    who: "member",
+    params: taskParams,
+    query: unflagQuery,
+    status: 204,
+    refusals: { 404: "No such task", 409: "task_changed if it is not as the manager saw it" },
+  },
+  "POST /tasks/{id}/excuse": {
+    summary: "Take a task out of every figure, and keep it on its day",
+    who: "manager",
+    params: taskParams,
+    body: excuseRequest,
+    status: 204,
+    refusals: {
+      404: "No such task",
+      409: "task_completed, or task_changed if it is not as the caller saw it",
+    },
+  },
+  "POST /tasks/settle": {
+    summary: "Excuse or reopen several tasks, or dismiss their flags",
+    who: "manager",
+    body: settleRequest,
+    mostBodyBytes: LIMITS.bulkBodyBytes,
+    answer: settledSchema,
+  },
+} satisfies RouteTable;

@@ -95,6 +95,16 @@ test("a kill during the first start leaves nothing that the next start trips on"
   expect(statSync(join(dataDir, "database")).mode & 0o077).toBe(0);
 });
 
+test("the room that a killed backup took is given back at the next start", async () => {
+  const dataDir = tempFolder();
+  await (await hangingChild(dataDir, "copying")).kill();
+  const copies = join(dataDir, "database", "base", "pgsql_tmp");
+  expect(readdirSync(copies)).not.toEqual([]);
+
+  await open(dataDir);
+  expect(existsSync(copies)).toBe(false);
+});
+
 test("a kill between the two renames of a restore does not start an empty database", async () => {
   const dataDir = tempFolder();
   await createEmbedded(dataDir, (pglite) => pglite.exec("CREATE TABLE note AS SELECT 7 AS n"));

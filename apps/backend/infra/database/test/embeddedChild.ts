@@ -25,5 +25,16 @@ async function fillDisk() {
   for (const n of [8, 9]) await pglite.exec(`UPDATE note SET n = ${n}`).catch(() => {});
 }
 
+async function copyRowsAndHang() {
+  const pglite = await openEmbedded(dataDir);
+  await pglite.exec("DECLARE copy CURSOR WITH HOLD FOR SELECT generate_series(1, 500000)");
+  hang();
+}
+
 await lockDataFolder(dataDir);
-await { busy: hang, creating: () => createEmbedded(dataDir, hang), full: fillDisk }[trouble]();
+await {
+  busy: hang,
+  creating: () => createEmbedded(dataDir, hang),
+  full: fillDisk,
+  copying: copyRowsAndHang,
+}[trouble]();

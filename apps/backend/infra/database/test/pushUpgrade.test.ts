@@ -1,9 +1,9 @@
 import { readFileSync } from "node:fs";
 
 import { PGlite } from "@electric-sql/pglite";
+import { MIGRATIONS_DIR } from "@shiftpoints/infra/migrations";
 import { expect, onTestFinished, test } from "vitest";
 
-import { MIGRATIONS_DIR } from "../../../paths";
 import { createTestBackend } from "../../../test/testBackend";
 import { connectPglite } from "../connect";
 

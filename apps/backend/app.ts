@@ -1,6 +1,7 @@
 import { accountHandlers } from "./feature/account/accountRoute";
 import { createGuards } from "./feature/account/guards";
 import { deleteExpiredTokens } from "./feature/account/tokenRepository";
+import { batchHandlers } from "./feature/batch/batchRoute";
 import { companyHandlers } from "./feature/company/companyRoute";
 import { importHandlers } from "./feature/import/importRoute";
 import { keepRecentBadges } from "./feature/profile/badgeJob";
@@ -28,6 +29,7 @@ export function createBackend(services: Services) {
     ...teamHandlers(services),
     ...taskHandlers(services, readAfterCompletion(services)),
     ...flagHandlers(services),
+    ...batchHandlers(services),
     ...importHandlers(services),
     ...queryHandlers(services),
     ...photoHandlers(services),

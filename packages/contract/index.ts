@@ -26,6 +26,7 @@ export * from "./server";
 export * from "./stats";
 export * from "./sync";
 export * from "./task";
+export * from "./taskBatch";
 export * from "./taskHistory";
 export * from "./taskImport";
 export * from "./team";

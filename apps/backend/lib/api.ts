@@ -41,7 +41,7 @@ type LogLine = {
 };
 
 /** Hono takes the first route that matches, so a fixed path goes before one with a parameter. */
-const fixedPathsFirst = (a: RouteName, b: RouteName) =>
+export const fixedPathsFirst = (a: RouteName, b: RouteName) =>
   Number(a.includes("{")) - Number(b.includes("{"));
 
 /** Serves the contract's routes with these handlers. Errors become HTTP here and only here. */

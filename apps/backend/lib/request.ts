@@ -27,5 +27,6 @@ export function validate(schema: z.ZodType | undefined, input: unknown): unknown
 
   const fields: Record<string, string> = {};
   for (const { path, message } of result.error.issues) fields[path.join(".") || "body"] ??= message;
-  throw new ApiError(400, "invalid_request", Object.values(fields).join(". "), { fields });
+  const messages = [...new Set(Object.values(fields))];
+  throw new ApiError(400, "invalid_request", messages.join(". "), { fields });
 }

@@ -2,11 +2,12 @@ import { ROUTES, SERVER_TIME_HEADER } from "@shiftpoints/contract";
 import { expect } from "vitest";
 import * as z from "zod";
 
+import { fixedPathsFirst } from "../lib/api";
 import { describeRoute } from "../lib/openApi";
 import answersOfFirstRelease from "./fixtures/answers-1.0.0.json";
 
 /** The routes as the OpenAPI document has them. */
-const routes = Object.keys(ROUTES).map(describeRoute);
+const routes = Object.keys(ROUTES).toSorted(fixedPathsFirst).map(describeRoute);
 
 /** What an installed 1.0.0 app can read, by route. It takes an unknown value for a lost network. */
 const firstRelease = new Map(

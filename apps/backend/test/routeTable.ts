@@ -80,6 +80,15 @@ export const ROUTE_TABLE = {
     managers(201, 404),
     (w) => ["/tasks", w.api.taskFor(w.manager, w.employee, { description: "Both beds" })],
   ],
+  "POST /tasks/batch": [
+    managers(201, 404),
+    (w) => ["/tasks/batch", { tasks: [w.api.taskFor(w.manager, w.employee)] }],
+  ],
+  "PATCH /tasks/batch": [
+    managers(200, 404),
+    (w) => ["/tasks/batch", { ids: [w.task.id], assigneeId: w.manager.userId, date: w.task.date }],
+  ],
+  "POST /tasks/batch/delete": [managers(200), (w) => ["/tasks/batch/delete", { ids: [w.task.id] }]],
   "GET /tasks/{id}": [members(200, 404, 200, 404), (w) => [`/tasks/${w.task.id}`]],
   "GET /tasks/{id}/history": [members(200, 404, 200, 404), (w) => [`/tasks/${w.task.id}/history`]],
   "PATCH /tasks/{id}": [

@@ -1,4 +1,5 @@
 import { accountRoutes } from "./accountRoutes";
+import { batchRoutes } from "./batchRoutes";
 import { companyRoutes } from "./companyRoutes";
 import { flagRoutes } from "./flagRoutes";
 import { importRoutes } from "./importRoutes";
@@ -16,6 +17,7 @@ export const ROUTES = {
   ...teamRoutes,
   ...taskRoutes,
   ...flagRoutes,
+  ...batchRoutes,
   ...importRoutes,
   ...queryRoutes,
   ...photoRoutes,
@@ -26,6 +28,7 @@ export type Routes = typeof ROUTES;
 export type RouteName = keyof Routes;
 
 export * from "./accountRoutes";
+export * from "./batchRoutes";
 export * from "./companyRoutes";
 export * from "./flagRoutes";
 export * from "./importRoutes";

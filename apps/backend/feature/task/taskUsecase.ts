@@ -30,11 +30,18 @@ import { readHistory } from "./historyRepository";
 import type { Ledger } from "./ledger";
 import { taskWithItsDay } from "./ledgerView";
 import { existingTask } from "./managerChecks";
-import { readCatalog, readVisibleTask } from "./taskRepository";
+import { type Catalog, readCatalog, readVisibleTask } from "./taskRepository";
 import { toTask } from "./taskView";
 import { tellManagersOfFlag } from "./tellManagers";
 
-const taskIn = (ledger: Ledger, id: TaskId) => toTask(existingTask(ledger, id), ledger.present);
+export const taskIn = (ledger: Ledger, id: TaskId) =>
+  toTask(existingTask(ledger, id), ledger.present);
+
+const decideEachAssignment = (
+  ledger: Ledger,
+  catalog: Catalog,
+  requests: (AssignTaskRequest & { id: TaskId })[],
+) => requests.flatMap((request) => decideAssignment(ledger, catalog, request));
 
 export function createTaskUsecase(services: Pick<Services, "database" | "clock">) {
   const { database, clock } = services;
@@ -48,7 +55,11 @@ export function createTaskUsecase(services: Pick<Services, "database" | "clock">
   }
 
   /** Any number of tasks for any number of members, all or nothing. */
-  async function assign(caller: ActiveMember, requests: AssignTaskRequest[]): Promise<Task[]> {
+  async function assign(
+    caller: ActiveMember,
+    requests: AssignTaskRequest[],
+    decide = decideEachAssignment,
+  ): Promise<Task[]> {
     const proposed = requests.map((request) => ({
       ...request,
       id: request.id ?? (randomUUID() as TaskId),
@@ -61,12 +72,12 @@ export function createTaskUsecase(services: Pick<Services, "database" | "clock">
     const catalog = await readCatalog(db, caller, scope.taskIds);
     try {
       const { after } = await changeTasks(services, caller, scope, (ledger) =>
-        proposed.flatMap((request) => decideAssignment(ledger, catalog, request)),
+        decide(ledger, catalog, proposed),
       );
       return proposed.map(({ id }) => taskIn(after, id));
     } catch (error) {
       // The same id was stored for someone else at this very moment. The next read finds it.
-      if (brokenConstraint(error) === "tasks_pkey") return assign(caller, requests);
+      if (brokenConstraint(error) === "tasks_pkey") return assign(caller, requests, decide);
       throw error;
     }
   }

@@ -1,0 +1,97 @@
+import {
+  type AssignTaskRequest,
+  LIMITS,
+  type SeenByManager,
+  type TaskChangeRequest,
+  type TaskId,
+} from "@shiftpoints/contract";
+
+import { ApiError, invalidField } from "../../lib/apiError";
+import { decideAssignment, decideDeletion, decideEdit } from "../task/decideManagerChanges";
+import type { Ledger, LedgerTask, TaskChange } from "../task/ledger";
+import type { Catalog } from "../task/taskRepository";
+
+/** Counts each member's day as tasks are added, so that the one too many can be named. */
+function createDayCounter(ledger: Ledger) {
+  const counts = new Map<string, number>();
+  function add({ assigneeId, date }: LedgerTask) {
+    const count = (counts.get(assigneeId + date) ?? 0) + 1;
+    counts.set(assigneeId + date, count);
+    return count;
+  }
+  for (const task of ledger.tasks.values()) add(task);
+  return add;
+}
+
+/** Refuses with every task's fault, each under its whole path, and the status of the first. */
+export function decideAssignments(
+  ledger: Ledger,
+  catalog: Catalog,
+  requests: (AssignTaskRequest & { id: TaskId })[],
+): TaskChange[] {
+  const countOnDay = createDayCounter(ledger);
+  const ids = new Set<TaskId>();
+  const most = LIMITS.tasksPerMemberAndDay;
+
+  function decideOne(request: (typeof requests)[number]) {
+    if (ids.has(request.id)) throw invalidField("id", "Another task in this batch has this id");
+    ids.add(request.id);
+    const changes = decideAssignment(ledger, catalog, request);
+    if (changes.some(({ task }) => task && countOnDay(task) > most)) {
+      throw invalidField("date", `A member can have at most ${most} tasks on one day`);
+    }
+    return changes;
+  }
+
+  const fields: Record<string, string> = {};
+  let refusal: ApiError | undefined;
+  const changes = requests.flatMap((request, place) => {
+    try {
+      return decideOne(request);
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      const [field = "id"] = Object.keys(error.details.fields ?? {});
+      fields[`tasks.${place}.${field}`] = error.message;
+      refusal ??= error;
+      return [];
+    }
+  });
+  if (refusal) throw new ApiError(refusal.status, refusal.code, refusal.message, { fields });
+  return changes;
+}
+
+type Decided = { changes: TaskChange[]; skipped: TaskId[] };
+
+/** A task that someone else got to first is skipped. Any other refusal stops the whole batch. */
+function decideEach<Item extends { id: TaskId }>(
+  ledger: Ledger,
+  items: Item[],
+  decideOne: (item: Item) => TaskChange[],
+): Decided {
+  const decided: Decided = { changes: [], skipped: [] };
+  for (const item of items) {
+    try {
+      if (ledger.tasks.has(item.id)) decided.changes.push(...decideOne(item));
+      else decided.skipped.push(item.id);
+    } catch (error) {
+      if (!(error instanceof ApiError && error.status === 409)) throw error;
+      decided.skipped.push(item.id);
+    }
+  }
+  return decided;
+}
+
+export const decideEdits = (
+  ledger: Ledger,
+  catalog: Catalog,
+  edits: (TaskChangeRequest & { id: TaskId })[],
+): Decided => decideEach(ledger, edits, ({ id, ...edit }) => decideEdit(ledger, catalog, id, edit));
+
+/** A task that is gone already is as wanted, so a deletion is safe to repeat. */
+export function decideDeletions(
+  ledger: Ledger,
+  shown: (SeenByManager & { id: TaskId })[],
+): Decided {
+  const held = shown.filter(({ id }) => ledger.tasks.has(id));
+  return decideEach(ledger, held, ({ id, ...seen }) => decideDeletion(ledger, id, seen));
+}

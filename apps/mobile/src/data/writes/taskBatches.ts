@@ -1,0 +1,51 @@
+import type { AssignTaskRequest, Task, TaskId, UserId } from "@shiftpoints/contract";
+import { compareTasks, type LocalDate } from "@shiftpoints/rules";
+
+import { requestTo } from "../http/request";
+import type { Workspace } from "../session/workspace";
+import { type Amend, managerWrite } from "./managerWrite";
+import { seenOf } from "./taskWrites";
+
+/** Takes `goneIds` off the days that the phone holds, and leaves each of `tasks` in its own day. */
+function showTasks(amend: Amend, tasks: Task[], goneIds: TaskId[] = []) {
+  const ids = new Set([...goneIds, ...tasks.map(({ id }) => id)]);
+  return amend.days((day, ownerId) => {
+    const others = day.tasks.filter(({ id }) => !ids.has(id));
+    const own = tasks.filter((task) => task.date === day.date && task.assigneeId === ownerId);
+    return { ...day, tasks: [...others, ...own].sort(compareTasks) };
+  });
+}
+
+/** All or nothing. Tasks that keep their ids from try to try are made once. */
+export async function assignTasks(workspace: Workspace, tasks: AssignTaskRequest[]) {
+  const request = requestTo("POST /tasks/batch", { body: { tasks } });
+  const answer = await managerWrite(workspace, request, (made, amend) =>
+    showTasks(amend, made.tasks),
+  );
+  return answer.tasks;
+}
+
+/** Gives or moves each task that is still as it was shown. `assigneeId` beside a task is its own. */
+export function changeTasks(
+  workspace: Workspace,
+  shown: { task: Task; assigneeId?: UserId }[],
+  forAll: { assigneeId?: UserId; date?: LocalDate } = {},
+) {
+  const tasks = shown.map(({ task, assigneeId }) => ({
+    id: task.id,
+    assigneeId,
+    ...seenOf(task, workspace),
+  }));
+  const request = requestTo("PATCH /tasks/batch", { body: { tasks, ...forAll } });
+  return managerWrite(workspace, request, (changed, amend) => showTasks(amend, changed.tasks));
+}
+
+/** Deletes each task that is still as it was shown. */
+export function deleteTasks(workspace: Workspace, shown: Task[]) {
+  const tasks = shown.map((task) => ({ id: task.id, ...seenOf(task, workspace) }));
+  const request = requestTo("POST /tasks/batch/delete", { body: { tasks } });
+  return managerWrite(workspace, request, ({ skipped }, amend) => {
+    const goneIds = shown.map(({ id }) => id).filter((id) => !skipped.includes(id));
+    return showTasks(amend, [], goneIds);
+  });
+}

@@ -1,0 +1,36 @@
+import { LIMITS } from "../limits";
+import {
+  assignBatchRequest,
+  assignedBatchSchema,
+  changeBatchRequest,
+  changedBatchSchema,
+  deleteBatchRequest,
+  deletedBatchSchema,
+} from "../taskBatch";
+import type { RouteTable } from "./route";
+
+const BULK = { who: "manager", mostBodyBytes: LIMITS.bulkBodyBytes } as const;
+
+export const batchRoutes = {
+  "POST /tasks/batch": {
+    ...BULK,
+    summary: "Assign many tasks, all or none. Ids sent again make no second task",
+    body: assignBatchRequest,
+    status: 201,
+    answer: assignedBatchSchema,
+    refusals: { 404: "No such member or type", 409: "An id is another company's" },
+  },
+  "PATCH /tasks/batch": {
+    ...BULK,
+    summary: "Reassign or move many tasks, all or none, skipping those that changed meanwhile",
+    body: changeBatchRequest,
+    answer: changedBatchSchema,
+    refusals: { 404: "No such member" },
+  },
+  "POST /tasks/batch/delete": {
+    ...BULK,
+    summary: "Delete many tasks, skipping those that changed meanwhile",
+    body: deleteBatchRequest,
+    answer: deletedBatchSchema,
+  },
+} satisfies RouteTable;

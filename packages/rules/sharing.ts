@@ -1,0 +1,57 @@
+import { type LocalTime, minutesOf } from "./calendar";
+import { NIGHT_ENDS } from "./deadline";
+import { startsNextMorning } from "./task";
+
+const DAY_MIN = 24 * 60;
+
+const timeOfMinutes = (minutes: number): LocalTime =>
+  [Math.floor(minutes / 60) % 24, minutes % 60]
+    .map((part) => String(part).padStart(2, "0"))
+    .join(":");
+
+/** Starts that follow one another. One that would fall after the day's or night's end is null. */
+export function startsInTurn(
+  first: { start: LocalTime; overnight: boolean },
+  durationsMin: readonly number[],
+): (LocalTime | null)[] {
+  const endsAt = DAY_MIN + (first.overnight ? minutesOf(NIGHT_ENDS) : 0);
+  let next = minutesOf(first.start) + (startsNextMorning(first) ? DAY_MIN : 0);
+  return durationsMin.map((duration) => {
+    const start = next < endsAt ? timeOfMinutes(next) : null;
+    next += duration;
+    return start;
+  });
+}
+
+/**
+ * Shares tasks out so that people end with planned minutes as even as may be. Tasks of one length
+ * go in runs, so that neighbouring rooms stay with one person. Each share keeps the tasks' order.
+ */
+export function shareOut<
+  Task extends { durationMin: number },
+  Person extends { plannedMin: number },
+>(tasks: readonly Task[], people: readonly Person[]): { person: Person; tasks: Task[] }[] {
+  if (people.length === 0) return [];
+  const shares = people.map((person) => ({
+    person,
+    load: person.plannedMin,
+    taken: [] as number[],
+  }));
+  const longestFirst = [...new Set(tasks.map((task) => task.durationMin))].sort((a, b) => b - a);
+
+  for (const duration of longestFirst) {
+    const places = tasks.flatMap((task, place) => (task.durationMin === duration ? place : []));
+    const takers = places.map(() => {
+      const lightest = shares.reduce((best, share) => (share.load < best.load ? share : best));
+      lightest.load += duration;
+      return lightest;
+    });
+    for (const share of shares) {
+      share.taken.push(...places.splice(0, takers.filter((taker) => taker === share).length));
+    }
+  }
+  return shares.map(({ person, taken }) => ({
+    person,
+    tasks: taken.sort((a, b) => a - b).flatMap((place) => tasks[place] ?? []),
+  }));
+}

@@ -22,7 +22,7 @@ module.exports = {
     borderRadius: { none: "0px", sm: "4px", lg: "8px", xl: "12px", card: "16px", full: "9999px" },
     extend: {
       fontFamily: { regular: outfit("400Regular"), strong: outfit("600SemiBold") },
-      maxWidth: { content: "768px" },
+      maxWidth: { content: "768px", desk: "1440px" },
     },
   },
   plugins: [

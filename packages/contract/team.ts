@@ -40,10 +40,18 @@ export type ShiftsRequest = z.infer<typeof shiftsRequest>;
 
 export const shiftsSchema = z.object({ shifts: z.array(shiftSchema) });
 
+/** What tells one member from another. Optional, as release 1.0.0 stored members without it. */
+export const identityFields = {
+  email: z.string().optional(),
+  photoUrl: z.string().nullable().optional(),
+  sharesName: z.boolean().optional().describe("In a list: another member has the same name."),
+};
+
 export const memberSchema = z
   .object({
     userId: userIdSchema,
     displayName: z.string(),
+    ...identityFields,
     role,
     active: z.boolean(),
     completed: count,

@@ -6,3 +6,11 @@ export const nameKey = (name: string): string =>
     .replace(/\s+/g, " ")
     .trim()
     .toLowerCase();
+
+/** The people, each marked with whether another of them has the same name. */
+export function markNamesakes<Person extends { displayName: string }>(people: Person[]) {
+  const keyed = people.map((person) => ({ person, key: nameKey(person.displayName) }));
+  const uses = new Map<string, number>();
+  for (const { key } of keyed) uses.set(key, (uses.get(key) ?? 0) + 1);
+  return keyed.map(({ person, key }) => ({ ...person, sharesName: uses.get(key) !== 1 }));
+}

@@ -14,6 +14,8 @@ import { eq, sql } from "drizzle-orm";
 import { prepared, type Queryable, type Slot } from "../../infra/database/database";
 import { notFound } from "../../lib/apiError";
 import type { MemberKey } from "../../lib/caller";
+import { markNamesakes } from "../../lib/nameKey";
+import { memberPhotoUrl } from "../../lib/photoUrl";
 import { jsonRows } from "../../lib/sqlJson";
 import { isMember } from "./memberRepository";
 
@@ -23,6 +25,8 @@ const membersWithWeek = (db: Queryable, slot: Slot<DateRange>) =>
       membershipId: memberships.id,
       userId: memberships.userId,
       displayName: users.displayName,
+      email: users.email,
+      photoUrl: memberPhotoUrl,
       role: memberships.role,
       active: memberships.active,
       shifts: memberships.shifts,
@@ -59,11 +63,13 @@ export const toShifts = (
 type MemberRow = Awaited<ReturnType<typeof selectTeam>>[number];
 
 function toMember(companyId: CompanyId, row: MemberRow, today: LocalDate): Member {
-  const { userId, displayName, role, active } = row;
+  const { userId, displayName, email, photoUrl, role, active } = row;
   const { completed, counted, completionRate } = poolDays(row.days, today);
   return {
     userId,
     displayName,
+    email,
+    photoUrl,
     role,
     active,
     completed,
@@ -95,7 +101,8 @@ export async function readTeam(
       byName(a.displayName, b.displayName) ||
       compareText(a.userId, b.userId),
   );
-  return { start: days.from, members: rows.map((row) => toMember(companyId, row, today)) };
+  const members = markNamesakes(rows.map((row) => toMember(companyId, row, today)));
+  return { start: days.from, members };
 }
 
 export async function readMember(db: Queryable, key: MemberKey, today: LocalDate): Promise<Member> {

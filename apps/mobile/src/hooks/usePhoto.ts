@@ -1,11 +1,19 @@
 import { useQuery } from "@tanstack/react-query";
 
-import { photoQuery } from "../data/answers/photo";
+import { faceQuery, photoQuery } from "../data/answers/photo";
 import { useWorkspace } from "./SessionContext";
 
-/** The user's photo as a data address, since an image on the web cannot send the bearer token. */
+/** A photo is shown from a data address, since an image on the web cannot send the bearer token. */
+const dataAddress = (jpegBase64?: string | null) =>
+  jpegBase64 ? `data:image/jpeg;base64,${jpegBase64}` : undefined;
+
 export function useOwnPhoto(photoUrl: string | null): string | undefined {
   const workspace = useWorkspace();
   const { data } = useQuery(photoQuery(workspace, photoUrl), workspace.answers.client);
-  return data ? `data:image/jpeg;base64,${data}` : undefined;
+  return dataAddress(data);
+}
+
+export function useColleaguePhoto(photoUrl: string | null): string | undefined {
+  const { send, answers } = useWorkspace();
+  return dataAddress(useQuery(faceQuery(send, photoUrl), answers.client).data);
 }

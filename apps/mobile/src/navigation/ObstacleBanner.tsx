@@ -1,16 +1,18 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
+import { useContext } from "react";
 import { View } from "react-native";
 
 import { Banner } from "../components/common/Banner";
 import { Button } from "../components/common/Button";
 import { useLargeText } from "../components/common/useLargeText";
+import { ScreenWidth } from "../components/common/width";
 import { openLoginPage } from "../device/loginPage";
 import { useObstacle, useServerAddress } from "../hooks/useConnection";
 import { t } from "../strings/i18n";
-import { CONTENT_WIDTH } from "../theme/theme";
 
 /** Names on every screen what stands between the app and its server, and offers the way past. */
 export function ObstacleBanner() {
+  const width = useContext(ScreenWidth);
   const navigation = useNavigation();
   const { name } = useRoute();
   const obstacle = useObstacle();
@@ -26,7 +28,7 @@ export function ObstacleBanner() {
   const button = obstacle !== "tokenDropped" && <Button kind="secondary" {...action} />;
 
   return (
-    <View className={`${CONTENT_WIDTH} px-4 pb-2`}>
+    <View className={`${width} px-4 pb-2`}>
       {/* This does not scroll away, so with large text the sentence would fill the screen. */}
       {isCramped && button ? (
         button

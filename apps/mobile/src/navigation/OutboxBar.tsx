@@ -4,17 +4,19 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import Info from "lucide-react-native/icons/info";
+import { useContext } from "react";
 import { Pressable, View } from "react-native";
 
 import { Icon } from "../components/common/Icon";
 import { Text } from "../components/common/Text";
+import { ScreenWidth } from "../components/common/width";
 import { useSession } from "../hooks/SessionContext";
 import { useOutboxSummary } from "../hooks/useOutbox";
 import { dotted } from "../strings/format";
 import { t } from "../strings/i18n";
-import { CONTENT_WIDTH } from "../theme/theme";
 
 function Bar() {
+  const width = useContext(ScreenWidth);
   const navigation = useNavigation();
   const { isOffline, heldUp, sendBy, refused, corrected, strandedDrafts } = useOutboxSummary();
   const summary = dotted(
@@ -31,7 +33,7 @@ function Bar() {
   const onlineGlyph = heldUp > 0 ? CloudUpload : Info;
   const calmGlyph = isOffline ? CloudOff : onlineGlyph;
   return (
-    <View className={`${CONTENT_WIDTH} px-4 pb-2`}>
+    <View className={`${width} px-4 pb-2`}>
       <Pressable
         role="button"
         aria-label={t("outbox.open", { summary })}

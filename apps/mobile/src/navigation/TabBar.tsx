@@ -20,13 +20,16 @@ const TABS = [
 ] as const;
 
 const LABEL_SIZE = 12;
-// As in the systems' own tab bars, labels grow only so far: four must fit side by side.
+// As in the systems' own tab bars, labels grow only so far: five must fit side by side.
 const MOST_LABEL_SCALE = 1.25;
 
-type TabProps = (typeof TABS)[number] &
-  Pick<BottomTabBarProps, "navigation"> & { isSelected: boolean };
+const BAR_MARK = "mb-1 h-1 w-8 rounded-b-sm";
+const RAIL_MARK = "absolute left-0 top-4 h-8 w-1 rounded-r-sm";
 
-const Tab = memo(function Tab({ name, glyph, isSelected, navigation }: TabProps) {
+type TabProps = (typeof TABS)[number] &
+  Pick<BottomTabBarProps, "navigation"> & { isSelected: boolean; isRail: boolean };
+
+const Tab = memo(function Tab({ name, glyph, isSelected, isRail, navigation }: TabProps) {
   const fontSize = LABEL_SIZE * Math.min(useTextScale(), MOST_LABEL_SCALE);
   const label = t(`common.tabs.${name}`);
   return (
@@ -35,10 +38,10 @@ const Tab = memo(function Tab({ name, glyph, isSelected, navigation }: TabProps)
       aria-label={label}
       aria-selected={isSelected}
       onPress={() => navigation.navigate(name)}
-      className="min-h-14 grow basis-16 items-center gap-0.5 pb-1.5 active:opacity-70"
+      className={`min-h-14 items-center gap-0.5 active:opacity-70 ${isRail ? "px-2 py-3" : "min-w-12 grow pb-1.5"}`}
     >
       <View
-        className={`mb-1 h-1 w-8 rounded-b-sm ${isSelected ? "bg-accent" : "bg-transparent"}`}
+        className={`${isRail ? RAIL_MARK : BAR_MARK} ${isSelected ? "bg-accent" : "bg-transparent"}`}
       />
       <Icon glyph={glyph} size={24} color={isSelected ? "accent-ink" : "muted"} />
       <Text
@@ -53,17 +56,37 @@ const Tab = memo(function Tab({ name, glyph, isSelected, navigation }: TabProps)
   );
 });
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+/** Along the bottom, or as a rail down the left. */
+export function TabBar({
+  state,
+  navigation,
+  insets,
+  isRail,
+}: BottomTabBarProps & { isRail: boolean }) {
   const selected = state.routes[state.index]?.name;
   return (
     <View
       role="navigation"
-      className="border-t border-line bg-surface"
-      style={{ paddingBottom: insets.bottom }}
+      testID="tabs"
+      className={`border-line bg-surface ${isRail ? "border-r" : "border-t"}`}
+      style={
+        isRail
+          ? { paddingTop: insets.top, paddingLeft: insets.left }
+          : { paddingBottom: insets.bottom }
+      }
     >
-      <View role="tablist" className={`flex-row ${CONTENT_WIDTH}`}>
+      <View
+        role="tablist"
+        className={isRail ? "min-w-24 flex-col pt-2" : `flex-row ${CONTENT_WIDTH}`}
+      >
         {TABS.filter(({ name }) => state.routeNames.includes(name)).map((tab) => (
-          <Tab key={tab.name} {...tab} isSelected={tab.name === selected} navigation={navigation} />
+          <Tab
+            key={tab.name}
+            {...tab}
+            isSelected={tab.name === selected}
+            isRail={isRail}
+            navigation={navigation}
+          />
         ))}
       </View>
     </View>

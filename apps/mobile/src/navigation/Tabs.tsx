@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
 import { CrashGuard } from "../components/common/CrashGuard";
 import type { TabRoutes } from "../components/common/routes";
+import { useHasRail } from "../components/common/width";
 import { PerformanceScreen } from "../components/performance/PerformanceScreen";
 import { ProfileScreen } from "../components/profile/ProfileScreen";
 import { TeamScreen } from "../components/team/TeamScreen";
@@ -14,14 +15,15 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 export function Tabs() {
   const { membership, opensOnTeam } = useAtWork();
   const isManager = membership.role === "manager";
+  const hasRail = useHasRail();
   return (
     <Tab.Navigator
       initialRouteName={opensOnTeam ? "Team" : "Week"}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => <TabBar {...props} isRail={hasRail} />}
       screenLayout={({ route, children }) => (
         <CrashGuard screen={route.name}>{children}</CrashGuard>
       )}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, tabBarPosition: hasRail ? "left" : "bottom" }}
     >
       <Tab.Screen name="Week" component={OwnWeekScreen} />
       <Tab.Screen name="Performance" component={PerformanceScreen} />

@@ -14,3 +14,4 @@ export const fonts = { Outfit_400Regular, Outfit_600SemiBold };
 export const CARD_SHADOW = { boxShadow: "0 1px 3px rgba(28, 25, 23, 0.06)" };
 
 export const CONTENT_WIDTH = "w-full max-w-content self-center";
+export const DESK_WIDTH = "w-full max-w-desk self-center";

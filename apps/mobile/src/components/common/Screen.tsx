@@ -5,9 +5,9 @@ import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { t } from "../../strings/i18n";
-import { CONTENT_WIDTH } from "../../theme/theme";
 import { IconButton } from "./Button";
 import { Text } from "./Text";
+import { ScreenWidth, useContentWidth } from "./width";
 
 /** What the app shows on every screen, whichever it is. */
 export const FrameParts = createContext<{ underHeader?: ReactNode; aboveFooter?: ReactNode }>({});
@@ -20,11 +20,15 @@ export type ScreenProps = {
   action?: ReactNode;
   /** Stays in view under the content and above the keyboard. */
   footer?: ReactNode;
+  /** From 1,000 wide, the content fills the window. */
+  usesWidth?: boolean;
   children?: ReactNode;
 };
 
 /** The header, the bar for unsent work and the safe areas, around content that scrolls itself. */
-export function ScreenFrame({ title, subtitle, action, footer, children }: ScreenProps) {
+export function ScreenFrame(props: ScreenProps) {
+  const { title, subtitle, action, footer, usesWidth, children } = props;
+  const width = useContentWidth(usesWidth);
   const navigation = useNavigation();
   const route = useRoute();
   const { underHeader, aboveFooter } = useContext(FrameParts);
@@ -46,7 +50,7 @@ export function ScreenFrame({ title, subtitle, action, footer, children }: Scree
         }}
       >
         <View
-          className={`min-h-16 flex-row items-center gap-1 py-1 pr-2 ${hasBack ? "pl-1" : "pl-4"} ${CONTENT_WIDTH}`}
+          className={`min-h-16 flex-row items-center gap-1 py-1 pr-2 ${hasBack ? "pl-1" : "pl-4"} ${width}`}
         >
           {hasBack && (
             <IconButton glyph={ArrowLeft} name={t("common.back")} onPress={navigation.goBack} />
@@ -59,12 +63,12 @@ export function ScreenFrame({ title, subtitle, action, footer, children }: Scree
           </View>
           {action}
         </View>
-        {underHeader}
+        <ScreenWidth value={width}>{underHeader}</ScreenWidth>
         {children}
         {aboveFooter}
         {footer ? (
           <View className="border-t border-line bg-surface">
-            <View className={`gap-2 px-4 py-3 ${CONTENT_WIDTH}`}>{footer}</View>
+            <View className={`gap-2 px-4 py-3 ${width}`}>{footer}</View>
           </View>
         ) : null}
       </View>
@@ -74,10 +78,11 @@ export function ScreenFrame({ title, subtitle, action, footer, children }: Scree
 
 /** A screen whose content scrolls, also with the keyboard open. */
 export function Screen({ children, ...frame }: ScreenProps) {
+  const width = useContentWidth(frame.usesWidth);
   return (
     <ScreenFrame {...frame}>
       <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
-        <View className={`gap-4 px-4 pb-6 pt-2 ${CONTENT_WIDTH}`}>{children}</View>
+        <View className={`gap-4 px-4 pb-6 pt-2 ${width}`}>{children}</View>
       </ScrollView>
     </ScreenFrame>
   );

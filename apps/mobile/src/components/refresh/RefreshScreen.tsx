@@ -6,17 +6,17 @@ import { FlatList, View } from "react-native";
 import { causeOf, Unreachable } from "../../data/http/apiError";
 import type { Live } from "../../hooks/useResource";
 import { t } from "../../strings/i18n";
-import { CONTENT_WIDTH } from "../../theme/theme";
 import { Button } from "../common/Button";
 import { PullControl } from "../common/PullControl";
 import { ScreenFrame, type ScreenProps } from "../common/Screen";
 import { Text } from "../common/Text";
 import { useLargeText } from "../common/useLargeText";
+import { useContentWidth } from "../common/width";
 import { Freshness } from "./Freshness";
 import { NotLoaded } from "./NotLoaded";
 import { usePull } from "./usePull";
 
-type Props<Data, Row> = Pick<ScreenProps, "title" | "footer"> & {
+type Props<Data, Row> = Pick<ScreenProps, "title" | "footer" | "usesWidth"> & {
   live: Live<Data>;
   /** Tells apart views of one resource, such as the days of a week. */
   subject?: string;
@@ -26,11 +26,26 @@ type Props<Data, Row> = Pick<ScreenProps, "title" | "footer"> & {
   /** Shown once there is data. */
   children?: ReactNode;
   /** A list of any length after the children. */
-  list?: { rows: readonly Row[]; keyOf: (row: Row) => string; draw: (row: Row) => ReactElement };
+  list?: {
+    rows: readonly Row[];
+    keyOf: (row: Row) => string;
+    draw: (row: Row) => ReactElement;
+    /** How many rows stand side by side. */
+    columns?: number;
+  };
 };
 
+const ROW_OF_COLUMNS = {
+  width: "100%",
+  maxWidth: 1440,
+  alignSelf: "center",
+  paddingHorizontal: 12,
+} as const;
+
 function Content<Data, Row>(props: Props<Data, Row>) {
-  const { title, footer, live, subject = live.key, top, children, list } = props;
+  const { title, footer, usesWidth, live, subject = live.key, top, children, list } = props;
+  const width = useContentWidth(usesWidth);
+  const columns = list?.columns ?? 1;
   const isCramped = useLargeText();
   const pull = usePull(live.pull, subject);
 
@@ -49,13 +64,22 @@ function Content<Data, Row>(props: Props<Data, Row>) {
   // With large text these scroll away, or the header would fill the screen.
   const header = isCramped ? {} : { subtitle: freshness, action: refreshButton };
   return (
-    <ScreenFrame title={title} footer={footer} {...header}>
+    <ScreenFrame title={title} footer={footer} usesWidth={usesWidth} {...header}>
       <FlatList
+        key={columns}
+        numColumns={columns}
+        columnWrapperStyle={columns > 1 ? ROW_OF_COLUMNS : undefined}
         data={hasData ? list?.rows : undefined}
         keyExtractor={list?.keyOf}
-        renderItem={({ item }) => (
-          <View className={`px-4 pb-1.5 ${CONTENT_WIDTH}`}>{list?.draw(item)}</View>
-        )}
+        renderItem={({ item }) =>
+          columns > 1 ? (
+            <View className="px-1 pb-2" style={{ width: `${100 / columns}%` }}>
+              {list?.draw(item)}
+            </View>
+          ) : (
+            <View className={`px-4 pb-1.5 ${width}`}>{list?.draw(item)}</View>
+          )
+        }
         initialNumToRender={6}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
@@ -65,7 +89,7 @@ function Content<Data, Row>(props: Props<Data, Row>) {
           <PullControl refreshing={pull.isHeldOpen} onRefresh={pull.startByGesture} />
         }
         ListHeaderComponent={
-          <View className={`gap-3 px-4 pb-3 pt-1 ${CONTENT_WIDTH}`}>
+          <View className={`gap-3 px-4 pb-3 pt-1 ${width}`}>
             {isCramped && (
               <View className="items-start">
                 {freshness}

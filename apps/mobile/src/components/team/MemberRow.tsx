@@ -6,6 +6,7 @@ import { View } from "react-native";
 
 import { dotted, percent } from "../../strings/format";
 import { PressableCard } from "../common/Card";
+import { Face } from "../common/Face";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { useLargeText } from "../common/useLargeText";
@@ -24,8 +25,9 @@ export const MemberRow = memo(function MemberRow(props: { member: Member; ownId:
     <PressableCard
       aria-label={[name, ...facts, ...spokenRate].join(", ")}
       onPress={() => navigation.navigate("Member", { memberId: member.userId })}
-      className={`py-3 ${isStacked ? "flex-col" : "flex-row items-center gap-3"}`}
+      className={`grow py-2 ${isStacked ? "flex-col" : "flex-row items-center gap-3"}`}
     >
+      {!isStacked && <Face person={member} />}
       <View className="shrink grow">
         <Text variant="strong" tone={member.active ? "ink" : "muted"}>
           {name}

@@ -12,6 +12,7 @@ import { dateRange, dotted } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
 import { Heading, Text } from "../common/Text";
+import { useIsWide } from "../common/width";
 import { RefreshScreen } from "../refresh/RefreshScreen";
 import { BackupsStopped } from "./BackupsStopped";
 import { MemberRow } from "./MemberRow";
@@ -22,6 +23,7 @@ const keyOf = (member: Member) => member.userId;
 export function TeamScreen() {
   const navigation = useNavigation();
   const { user, company } = useAtWork();
+  const isWide = useIsWide();
   const today = useToday();
   const { live, members } = useTeam();
   // Loaded here, so that Assign Task opens without waiting.
@@ -33,11 +35,13 @@ export function TeamScreen() {
   return (
     <RefreshScreen
       title={t("team.title")}
+      usesWidth
       live={live}
       notDownloaded={t("team.notDownloaded")}
       list={{
         rows: members,
         keyOf,
+        columns: isWide ? 3 : 1,
         draw: (member) => <MemberRow member={member} ownId={user.id} />,
       }}
       top={<TeamTools />}

@@ -1,9 +1,10 @@
 import type { Member } from "@shiftpoints/contract";
 
 import { t } from "../../strings/i18n";
+import { personName } from "../../strings/personName";
 
 export const memberName = (member: Member, ownId: string): string =>
-  member.userId === ownId ? t("team.you", { name: member.displayName }) : member.displayName;
+  member.userId === ownId ? t("team.you", { name: member.displayName }) : personName(member);
 
 export const memberRole = (member: Member): string =>
   t(member.active ? `team.role.${member.role}` : "team.removed");

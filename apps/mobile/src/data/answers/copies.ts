@@ -10,7 +10,7 @@ import { trackWeeks, weeksOf } from "./knownWeeks";
 import { trackMarks } from "./marks";
 import { createOfflineStore, rankInCache } from "./offlineStore";
 import { trackOwnCompletions } from "./ownCompletions";
-import { photoQuery } from "./photo";
+import { FACE_KEY, photoQuery } from "./photo";
 import { profileResource } from "./profile";
 import { createSync } from "./sync";
 import { weekAddressOf } from "./week";
@@ -27,7 +27,8 @@ type CopiesParts = {
   onAccount: (me: Me) => Promise<unknown>;
 };
 
-const isAboutColleagues = (key: string) => key === "team" || Boolean(weekAddressOf(key)?.memberId);
+const isAboutColleagues = (key: string) =>
+  key === "team" || key === FACE_KEY || Boolean(weekAddressOf(key)?.memberId);
 
 /** Wires together the phone's copies of the server's answers, in memory and in storage. */
 export function openCopies(parts: CopiesParts) {

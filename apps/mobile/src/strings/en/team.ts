@@ -5,6 +5,7 @@ export const team = {
   members_other: "{{count}} members",
   rates: "Completion rates, {{week}}",
   you: "{{name}} (you)",
+  namesake: "{{name}} ({{email}})",
   role: { employee: "Employee", manager: "Manager" },
   removed: "Removed",
   nothingCounted: "No tasks due",

@@ -10,6 +10,7 @@ import { deliverPushes } from "./feature/push/deliveryJob";
 import { deleteStalePushes } from "./feature/push/pushQueue";
 import { pushHandlers } from "./feature/push/pushRoute";
 import { queueWeeklySummaries } from "./feature/push/weeklySummaryJob";
+import { rotaHandlers } from "./feature/rota/rotaRoute";
 import { serverHandlers } from "./feature/server/serverRoute";
 import { flagHandlers } from "./feature/task/flagRoute";
 import { taskHandlers } from "./feature/task/taskRoute";
@@ -27,6 +28,7 @@ export function createBackend(services: Services) {
     ...accountHandlers(services),
     ...companyHandlers(services),
     ...teamHandlers(services),
+    ...rotaHandlers(services, async () => {}),
     ...taskHandlers(services, readAfterCompletion(services)),
     ...flagHandlers(services),
     ...batchHandlers(services),

@@ -20,6 +20,7 @@ export * from "./isolated";
 export * from "./limits";
 export * from "./notification";
 export * from "./profile";
+export * from "./rota";
 export * from "./routes";
 export * from "./routine";
 export * from "./server";

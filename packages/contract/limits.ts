@@ -5,6 +5,8 @@ export const LIMITS = {
   /** A batch of tasks, or a spreadsheet of them. */
   bulkBodyBytes: 2 * 1024 * 1024,
   tasksPerRequest: 2000,
+  /** A whole week of 500 members, and some more. */
+  rotaDaysPerRequest: 4000,
   photoSide: 512,
   email: { min: 1, max: 254 },
   password: { min: 8, max: 256 },

@@ -35,6 +35,12 @@ export const shiftsRequest = body({
       (shifts) => new Set(shifts.map((shift) => shift.weekday)).size === shifts.length,
       "A weekday can have one shift",
     ),
+  from: localDate.optional().describe("Today unless given. It holds until the next pattern."),
+  replaceLater: flag("Replace later").optional().describe("Drops the patterns after `from`."),
+  seenShifts: z
+    .array(weeklyShift, "Shifts must be a list")
+    .optional()
+    .describe("What the screen showed for that date. If it has changed, nothing is stored."),
 });
 export type ShiftsRequest = z.infer<typeof shiftsRequest>;
 
@@ -57,7 +63,11 @@ export const memberSchema = z
     completed: count,
     counted: count,
     completionRate: rate,
-    shifts: z.array(shiftSchema),
+    shifts: z.array(shiftSchema).describe("The pattern that holds today."),
+    laterPatterns: z
+      .array(z.object({ from: localDate, shifts: z.array(weeklyShift) }))
+      .optional()
+      .describe("Patterns that begin after today, oldest first, if there are any."),
   })
   .meta({ id: "Member" });
 export type Member = z.infer<typeof memberSchema>;

@@ -32,6 +32,7 @@ export const daySchema = z
   .object({
     date: localDate,
     shift: z.object({ start: localTime, end: localTime }).nullable(),
+    away: z.boolean().default(false).describe("Sick or on leave. Such a day has no shift."),
     tasks: z.array(taskSchema),
     // Release 1.0.0 cached days without it, and those must still be read.
     excused: z.array(excusedTaskSchema).default([]).describe("Not in `tasks`, nor in any figure."),

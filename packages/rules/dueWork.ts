@@ -15,7 +15,7 @@ import { type StateFacts, startDateOf, taskState } from "./task";
 
 export type TimedTask = StateFacts & { start: LocalTime };
 export type ShiftOnDate = { date: LocalDate; shift: ShiftHours | null };
-export type WorkDay<Task = TimedTask> = ShiftOnDate & { tasks: readonly Task[] };
+export type WorkDay<Task = TimedTask> = ShiftOnDate & { away?: boolean; tasks: readonly Task[] };
 
 /** The overnight shift that is being worked, if one is. A shift begun today ends last night's. */
 export function runningNight(days: readonly ShiftOnDate[], { now, zone, today }: Present) {

@@ -10,6 +10,7 @@ export * from "./movingAverage";
 export * from "./period";
 export * from "./rate";
 export * from "./reminders";
+export * from "./rota";
 export * from "./routine";
 export * from "./series";
 export * from "./sharing";

@@ -69,6 +69,7 @@ export function planReminders({ prefs, now, zone, ...input }: ReminderInput): Re
   }
 
   return days
+    .filter((day) => !day.away)
     .flatMap((day) => [...inTheMorning(day), ...duringShift(day)])
     .filter(({ kind, at }) => prefs[kind] && at > now)
     .sort((a, b) => a.at - b.at)

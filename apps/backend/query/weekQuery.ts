@@ -17,14 +17,15 @@ import { isMember } from "../feature/team/memberRepository";
 import { prepared, type Queryable, type Slot } from "../infra/database/database";
 import { notFound } from "../lib/apiError";
 import type { MemberKey } from "../lib/caller";
+import { rotaAround } from "../lib/rotaSql";
 
 /** A task's deadline is ahead if it is due through the first date, or as a night the second. */
 type StillDue = { daysFrom: LocalDate; nightsFrom: LocalDate };
 
-const scheduleFields = (tasksMeeting: SQL) => ({
+const scheduleFields = (dates: SQL) => ({
   revision: memberships.revision,
-  shifts: memberships.shifts,
-  tasks: storedTasks(tasksMeeting),
+  rota: rotaAround(dates),
+  tasks: storedTasks(sql`t.date = any(${dates})`),
 });
 
 /** A list of dates, and not an OR of conditions, so that each part is found by its own index. */
@@ -41,14 +42,14 @@ const selectWeek = prepared(
   "selectWeek",
   (db, slot: Slot<MemberKey & { start: LocalDate } & StillDue>) =>
     db
-      .select(scheduleFields(sql`t.date = any(${datesToRead(slot)})`))
+      .select(scheduleFields(datesToRead(slot)))
       .from(memberships)
       .where(isMember(slot("companyId"), slot("userId"))),
 );
 
 const selectDay = prepared("selectDay", (db, slot: Slot<MemberKey & { date: LocalDate }>) =>
   db
-    .select(scheduleFields(sql`t.date = ${slot("date")}`))
+    .select(scheduleFields(sql`array[${slot("date")}::date]`))
     .from(memberships)
     .where(isMember(slot("companyId"), slot("userId"))),
 );

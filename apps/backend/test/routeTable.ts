@@ -76,6 +76,11 @@ export const ROUTE_TABLE = {
     (w) => [`/team/${w.employee.userId}`, { role: "manager", active: true }],
   ],
   "PUT /shifts": [managers(200, 404), (w) => ["/shifts", { userId: w.employee.userId, shifts }]],
+  "GET /rota": [managers(200), () => ["/rota?start=2027-01-04"]],
+  "PUT /rota": [
+    managers(200, 404),
+    (w) => ["/rota", { days: [{ userId: w.employee.userId, date: "2027-01-08", away: true }] }],
+  ],
   "POST /tasks": [
     managers(201, 404),
     (w) => ["/tasks", w.api.taskFor(w.manager, w.employee, { description: "Both beds" })],

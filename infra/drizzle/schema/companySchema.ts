@@ -33,8 +33,6 @@ const company = () =>
 
 export const memberRole = pgEnum("member_role", ["employee", "manager"]);
 
-export type WeeklyShift = { weekday: number; start: string; end: string };
-
 /** How many tasks there are of each type, by the type's id. */
 export type TypeCounts = Record<string, { tasks: number; completed: number }>;
 
@@ -52,7 +50,6 @@ export const memberships = pgTable(
     joinedAt: instant("joined_at").notNull(),
     /** The newest invite when this member was last removed. Only a later one lets them back. */
     barredThroughInvite: integer("barred_through_invite").notNull().default(0),
-    shifts: jsonb("shifts").$type<WeeklyShift[]>().notNull().default([]),
     /** Raised by every change to this member's tasks or shifts, which also puts those changes in a row. */
     revision: bigint("revision", { mode: "number" }).notNull().default(0),
     /** When `revision` was last raised. */

@@ -2,4 +2,5 @@ export * from "./accountSchema";
 export * from "./companySchema";
 export * from "./historySchema";
 export * from "./pushSchema";
+export * from "./rotaSchema";
 export * from "./taskSchema";

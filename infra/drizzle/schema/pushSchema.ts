@@ -1,5 +1,15 @@
 import type { MembershipId } from "@shiftpoints/contract";
-import { bigint, date, index, pgEnum, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import {
+  bigint,
+  date,
+  index,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 
 import { tokens } from "./accountSchema";
 import { instant } from "./columns";
@@ -33,6 +43,9 @@ export const pushKind = pgEnum("push_kind", [
   "flagged",
 ]);
 
+/** What a push about shifts is to tell: the pattern that holds from a date, or some single days. */
+export type RotaNews = { from: string; isAhead: boolean } | { dates: string[] };
+
 /**
  * What happened, without words: a push is worded when it is collected. It is queued only while the
  * member's row is locked, so a member's ids rise in commit order.
@@ -51,6 +64,7 @@ export const pushes = pgTable(
     reason: text("reason"),
     /** The Monday of the week that a summary is about. */
     week: date("week"),
+    rotaNews: jsonb("rota_news").$type<RotaNews>(),
     createdAt: instant("created_at").notNull(),
     /** When a delivery may next be tried. Null once it succeeded. */
     deliverAt: instant("deliver_at"),

@@ -6,6 +6,7 @@ import { importRoutes } from "./importRoutes";
 import { photoRoutes } from "./photoRoutes";
 import { pushRoutes } from "./pushRoutes";
 import { queryRoutes } from "./queryRoutes";
+import { rotaRoutes } from "./rotaRoutes";
 import { serverRoutes } from "./serverRoutes";
 import { taskRoutes } from "./taskRoutes";
 import { teamRoutes } from "./teamRoutes";
@@ -15,6 +16,7 @@ export const ROUTES = {
   ...accountRoutes,
   ...companyRoutes,
   ...teamRoutes,
+  ...rotaRoutes,
   ...taskRoutes,
   ...flagRoutes,
   ...batchRoutes,
@@ -35,6 +37,7 @@ export * from "./importRoutes";
 export * from "./photoRoutes";
 export * from "./pushRoutes";
 export * from "./queryRoutes";
+export * from "./rotaRoutes";
 export { type Audience, JPEG, type Route, type RouteTable, splitRouteName } from "./route";
 export * from "./routineRoutes";
 export * from "./serverRoutes";

@@ -1,7 +1,7 @@
 import * as z from "zod";
 
 import { idInAddress } from "../ids";
-import { memberChangeRequest, memberSchema, shiftsRequest, shiftsSchema } from "../team";
+import { memberChangeRequest, memberSchema } from "../team";
 import type { RouteTable } from "./route";
 
 const NO_MEMBER = { 404: "No such member" };
@@ -14,12 +14,5 @@ export const teamRoutes = {
     body: memberChangeRequest,
     answer: memberSchema,
     refusals: { ...NO_MEMBER, 409: "last_manager, or already_member of another company" },
-  },
-  "PUT /shifts": {
-    summary: "Replace a member's weekly shifts",
-    who: "manager",
-    body: shiftsRequest,
-    answer: shiftsSchema,
-    refusals: NO_MEMBER,
   },
 } satisfies RouteTable;

@@ -13,6 +13,13 @@ const STILL_HOLDS: Partial<Record<PushKind, (task: TaskOfPush) => boolean>> = {
   completion: (task) => task.isCompleted,
 };
 
+/** Of two pushes about the same week, days or pattern, the later one says all that there is. */
+function subjectOf({ week, rotaNews }: PushFacts) {
+  if (!rotaNews) return week;
+  if ("dates" in rotaNews) return `days ${rotaNews.dates.join()}`;
+  return rotaNews.isAhead ? `pattern ${rotaNews.from}` : "pattern";
+}
+
 function toPush(facts: PushFacts): Push {
   const { id, kind, week, createdAt } = facts;
   const [first] = facts.tasks;
@@ -46,7 +53,7 @@ export function currentPushes(stored: readonly PushFacts[]): Push[] {
   function current(push: PushFacts): PushFacts[] {
     const { kind } = push;
     const stillHolds = STILL_HOLDS[kind];
-    if (!stillHolds) return isUntold(kind, push.week) ? [push] : [];
+    if (!stillHolds) return isUntold(kind, subjectOf(push)) ? [push] : [];
     const tasks = push.tasks
       .filter((task) => stillHolds(task) && isUntold(kind, task.id))
       .sort((a, b) => compareText(a.date, b.date) || compareTasks(a, b))

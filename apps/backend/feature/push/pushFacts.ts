@@ -1,8 +1,9 @@
 import type { Flag, TaskId } from "@shiftpoints/contract";
-import { isCounted, type WeeklyShift } from "@shiftpoints/infra/schema";
-import type { DayTally, Instant, LocalDate, LocalTime } from "@shiftpoints/rules";
+import { isCounted, type RotaNews } from "@shiftpoints/infra/schema";
+import type { DayTally, Instant, LocalDate, LocalTime, Rota } from "@shiftpoints/rules";
 import { type SQL, sql } from "drizzle-orm";
 
+import { rotaAround } from "../../lib/rotaSql";
 import { isoText, jsonRows } from "../../lib/sqlJson";
 import { isSwitchedOn, type PushKind } from "./pushKinds";
 
@@ -35,7 +36,9 @@ export type PushFacts = {
   tasks: TaskOfPush[];
   /** The days of `week`. */
   days: DayTally[];
-  shifts: WeeklyShift[];
+  rotaNews: RotaNews | null;
+  /** Covers the dates of `rotaNews`. */
+  rota: Rota | null;
 };
 
 const tasksOfPush = jsonRows(sql`
@@ -57,6 +60,12 @@ const daysOfWeek = jsonRows(sql`
   select date, tasks, completed, task_points as "taskPoints", bonus_points as "bonusPoints"
   from day_tallies where member_id = p.member_id and date between p.week and p.week + 6`);
 
+const datesOfNews = sql`array(
+  select jsonb_array_elements_text(p.rota_news -> 'dates')::date
+  union all select (p.rota_news ->> 'from')::date)`;
+
+const rotaOfNews = sql`case when p.rota_news is not null then ${rotaAround(datesOfNews)} end`;
+
 /**
  * The pushes `p` of one member that meet `condition`, oldest first. The outer statement has that
  * member's rows of `memberships` and `users`.
@@ -65,6 +74,7 @@ export const pushFactsSql = (condition: SQL) =>
   jsonRows<PushFacts>(sql`
     select p.id::text, p.kind, ${isoText("p.created_at")} as "createdAt", p.reason, p.week,
       ${isSwitchedOn(sql`p.kind`)} as "isSwitchedOn",
-      ${tasksOfPush} as tasks, ${daysOfWeek} as days, memberships.shifts
+      ${tasksOfPush} as tasks, ${daysOfWeek} as days,
+      p.rota_news as "rotaNews", ${rotaOfNews} as rota
     from pushes p where p.member_id = memberships.id and ${condition}
     order by p.id`);

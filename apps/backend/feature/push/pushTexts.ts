@@ -3,8 +3,12 @@ import { isolated } from "@shiftpoints/contract";
 import type { WeeklyShift } from "@shiftpoints/infra/schema";
 import {
   addDays,
+  type DateRange,
   type LocalDate,
+  patternOn,
   poolDays,
+  type Rota,
+  rotaOn,
   startDateOf,
   sumBy,
   wholePercent,
@@ -16,6 +20,7 @@ import type { PushKind } from "./pushKinds";
 type Words = { title: string; body: string };
 
 const TITLES_SHOWN = 3;
+const RUNS_SHOWN = 4;
 const WEEKDAYS = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"];
 
 const FLAG_REASON_TEXTS: Record<FlagReason, string> = {
@@ -63,9 +68,37 @@ function shiftsText(shifts: WeeklyShift[]) {
   return dotted(...[...daysByHours].map(([hours, days]) => `${days.join(", ")} ${hours}`));
 }
 
+/** "Thu 7 Jan to Sat 9 Jan away · Mon 11 Jan 10:00–14:00" */
+function daysText(dates: LocalDate[], rota: Rota) {
+  const runs: (DateRange & { duty: string })[] = [];
+  for (const date of dates) {
+    const { shift, away } = rotaOn(date, rota);
+    const withoutShift = away ? "away" : "off";
+    const duty = shift ? `${shift.start}–${shift.end}` : withoutShift;
+    const last = runs.at(-1);
+    if (last?.duty === duty && addDays(last.to, 1) === date) last.to = date;
+    else runs.push({ from: date, to: date, duty });
+  }
+  const named = runs
+    .slice(0, RUNS_SHOWN)
+    .map(({ from, to, duty }) => `${[...new Set([from, to])].map(dayText).join(" to ")} ${duty}`);
+  return dotted(...named, runs.length > RUNS_SHOWN ? "and more" : null);
+}
+
+function rotaText({ rotaNews, rota }: PushFacts) {
+  if (!rotaNews || !rota) return null;
+  if ("dates" in rotaNews) return daysText(rotaNews.dates, rota);
+  const shifts = shiftsText(patternOn(rotaNews.from, rota.patterns));
+  if (rotaNews.isAhead) return `From ${dayText(rotaNews.from)}: ${shifts || "no shifts"}`;
+  return shifts || "You have no shifts now";
+}
+
+const newTasksText = (tasks: TaskOfPush[]) =>
+  tasks.length === 1 ? "New task" : `${tasks.length} new tasks`;
+
 const WORDS: Record<PushKind, (push: PushFacts) => Words> = {
   newTask: ({ tasks }) => ({
-    title: tasks.length === 1 ? "New task" : `${tasks.length} new tasks`,
+    title: newTasksText(tasks),
     body: dotted(titlesOf(tasks), whenOf(tasks), pointsOf(tasks)),
   }),
 
@@ -74,9 +107,9 @@ const WORDS: Record<PushKind, (push: PushFacts) => Words> = {
     body: dotted(titlesOf(tasks), whenOf(tasks), reason && `“${isolated(reason)}”`),
   }),
 
-  shiftChanged: ({ shifts }) => ({
+  shiftChanged: (push) => ({
     title: "Your shifts changed",
-    body: shiftsText(shifts) || "You have no shifts now",
+    body: dotted(rotaText(push), push.tasks.length > 0 ? newTasksText(push.tasks) : null),
   }),
 
   flagged({ tasks }) {

@@ -1,6 +1,6 @@
 import type { MembershipId, TaskEventKind, TaskId, UserId } from "@shiftpoints/contract";
-import type { EventDetails, TypeCounts, WeeklyShift } from "@shiftpoints/infra/schema";
-import type { LocalDate, Present } from "@shiftpoints/rules";
+import type { EventDetails, TypeCounts } from "@shiftpoints/infra/schema";
+import type { LocalDate, Present, Rota } from "@shiftpoints/rules";
 
 import type { PushFact } from "../push/pushQueue";
 import type { StoredTask } from "./taskView";
@@ -16,7 +16,8 @@ export type LedgerMember = {
   userId: UserId;
   active: boolean;
   revision: number;
-  shifts: WeeklyShift[];
+  /** Covers the ledger's dates. */
+  rota: Rota;
   typeTotals: TypeCounts;
 };
 

@@ -4,6 +4,7 @@ import { presentAt } from "@shiftpoints/rules";
 import { sql } from "drizzle-orm";
 
 import { prepared, type Queryable, type Slot } from "../../infra/database/database";
+import { rotaAround } from "../../lib/rotaSql";
 import type { Ledger, LedgerScope } from "./ledger";
 import { storedTasks } from "./taskView";
 
@@ -12,16 +13,17 @@ type Bounds = Required<LedgerScope> & { companyId: CompanyId };
 const selectMembersDays = prepared("selectMembersDays", (db, slot: Slot<Bounds>) => {
   const ofNamedTasks = (column: string) =>
     sql`select ${sql.raw(column)} from tasks where id = any(${slot("taskIds")}::uuid[])`;
+  const dates = sql`array(${ofNamedTasks("date")}) || ${slot("dates")}::date[]`;
   return db
     .select({
       id: memberships.id,
       userId: memberships.userId,
       active: memberships.active,
       revision: memberships.revision,
-      shifts: memberships.shifts,
+      rota: rotaAround(dates),
       typeTotals: memberships.typeTotals,
       tasks: storedTasks<{ membershipId: MembershipId; appliedActionIds: string[] }>(
-        sql`t.date = any(array(${ofNamedTasks("date")}) || ${slot("dates")}::date[])`,
+        sql`t.date = any(${dates})`,
         { membershipId: sql`t.member_id`, appliedActionIds: sql`t.applied_action_ids` },
       ),
     })

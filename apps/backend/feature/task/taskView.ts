@@ -1,12 +1,13 @@
 import type { Day, ExcusedTask, Task } from "@shiftpoints/contract";
-import type { Excuse, HeldChance, WeeklyShift } from "@shiftpoints/infra/schema";
+import type { Excuse, HeldChance } from "@shiftpoints/infra/schema";
 import {
   compareTasks,
   dayFigures,
   dueAtOf,
   type LocalDate,
   type Present,
-  shiftOn,
+  type Rota,
+  rotaOn,
   taskStatus,
 } from "@shiftpoints/rules";
 import { type SQL, sql } from "drizzle-orm";
@@ -102,14 +103,14 @@ const toExcusedTasks = (stored: StoredTask[]): ExcusedTask[] =>
     excuse ? { id, title, start, overnight, reason: excuse.reason, updatedAt } : [],
   );
 
-type Schedule = { revision: number; shifts: WeeklyShift[]; tasks: StoredTask[] };
+type Schedule = { revision: number; rota: Rota; tasks: StoredTask[] };
 
 export function toDay(schedule: Schedule, date: LocalDate, present: Present): Day {
   const stored = schedule.tasks.filter((task) => task.date === date).sort(compareTasks);
   const tasks = toTasks(stored, present);
   return {
     date,
-    shift: shiftOn(date, schedule.shifts),
+    ...rotaOn(date, schedule.rota),
     tasks,
     excused: toExcusedTasks(stored),
     ...dayFigures(date, tasks, present.today),

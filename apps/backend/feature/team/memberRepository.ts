@@ -1,10 +1,8 @@
-import type { CompanyId, MembershipId, UserId } from "@shiftpoints/contract";
-import { memberships, type WeeklyShift } from "@shiftpoints/infra/schema";
-import type { Instant } from "@shiftpoints/rules";
+import type { CompanyId, UserId } from "@shiftpoints/contract";
+import { memberships } from "@shiftpoints/infra/schema";
 import { and, eq, type Placeholder, sql } from "drizzle-orm";
 
 import { prepared, type Queryable, type Slot } from "../../infra/database/database";
-import { raisedRevision } from "../../lib/revision";
 
 export const isMember = (companyId: CompanyId | Placeholder, userId: UserId | Placeholder) =>
   and(eq(memberships.companyId, companyId), eq(memberships.userId, userId));
@@ -19,7 +17,6 @@ const selectLocked = prepared(
         role: memberships.role,
         active: memberships.active,
         revision: memberships.revision,
-        shifts: memberships.shifts,
       })
       .from(memberships)
       .where(sql`user_id = any(${slot("userIds")}::uuid[]) and company_id = ${slot("companyId")}`)
@@ -49,16 +46,4 @@ export async function updateMember(tx: Queryable, before: LockedMember, after: L
       barredThroughInvite: before.active && !after.active ? newestInvite : undefined,
     })
     .where(eq(memberships.id, before.id));
-}
-
-export async function saveShifts(
-  tx: Queryable,
-  id: MembershipId,
-  shifts: WeeklyShift[],
-  now: Instant,
-) {
-  await tx
-    .update(memberships)
-    .set({ shifts, ...raisedRevision(now) })
-    .where(eq(memberships.id, id));
 }

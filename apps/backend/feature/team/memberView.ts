@@ -6,6 +6,7 @@ import {
   type DateRange,
   type DayTally,
   type LocalDate,
+  patternOn,
   poolDays,
   weekStartOf,
 } from "@shiftpoints/rules";
@@ -16,10 +17,14 @@ import { notFound } from "../../lib/apiError";
 import type { MemberKey } from "../../lib/caller";
 import { markNamesakes } from "../../lib/nameKey";
 import { memberPhotoUrl } from "../../lib/photoUrl";
+import { patternsFrom } from "../../lib/rotaSql";
 import { jsonRows } from "../../lib/sqlJson";
 import { isMember } from "./memberRepository";
 
-const membersWithWeek = (db: Queryable, slot: Slot<DateRange>) =>
+/** The week whose rate is asked for, and the date whose shifts are. */
+type Dates = DateRange & { today: LocalDate };
+
+const membersWithWeek = (db: Queryable, slot: Slot<Dates>) =>
   db
     .select({
       membershipId: memberships.id,
@@ -29,7 +34,7 @@ const membersWithWeek = (db: Queryable, slot: Slot<DateRange>) =>
       photoUrl: memberPhotoUrl,
       role: memberships.role,
       active: memberships.active,
-      shifts: memberships.shifts,
+      patterns: patternsFrom(slot("today")),
       days: jsonRows<DayTally>(sql`
         select date, tasks, completed, task_points as "taskPoints", bonus_points as "bonusPoints"
         from day_tallies
@@ -38,11 +43,11 @@ const membersWithWeek = (db: Queryable, slot: Slot<DateRange>) =>
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId));
 
-const selectTeam = prepared("selectTeam", (db, slot: Slot<DateRange & { companyId: CompanyId }>) =>
+const selectTeam = prepared("selectTeam", (db, slot: Slot<Dates & { companyId: CompanyId }>) =>
   membersWithWeek(db, slot).where(eq(memberships.companyId, slot("companyId"))),
 );
 
-const selectMember = prepared("selectMember", (db, slot: Slot<DateRange & MemberKey>) =>
+const selectMember = prepared("selectMember", (db, slot: Slot<Dates & MemberKey>) =>
   membersWithWeek(db, slot).where(isMember(slot("companyId"), slot("userId"))),
 );
 
@@ -65,6 +70,7 @@ type MemberRow = Awaited<ReturnType<typeof selectTeam>>[number];
 function toMember(companyId: CompanyId, row: MemberRow, today: LocalDate): Member {
   const { userId, displayName, email, photoUrl, role, active } = row;
   const { completed, counted, completionRate } = poolDays(row.days, today);
+  const laterPatterns = row.patterns.filter((pattern) => pattern.from > today);
   return {
     userId,
     displayName,
@@ -75,7 +81,8 @@ function toMember(companyId: CompanyId, row: MemberRow, today: LocalDate): Membe
     completed,
     counted,
     completionRate,
-    shifts: toShifts(row.membershipId, { companyId, userId }, row.shifts),
+    shifts: toShifts(row.membershipId, { companyId, userId }, patternOn(today, row.patterns)),
+    laterPatterns: laterPatterns.length > 0 ? laterPatterns : undefined,
   };
 }
 
@@ -94,7 +101,7 @@ export async function readTeam(
   today: LocalDate,
 ): Promise<Team> {
   const days = weekOf(date);
-  const rows = await selectTeam(db, { companyId, ...days });
+  const rows = await selectTeam(db, { companyId, today, ...days });
   rows.sort(
     (a, b) =>
       Number(b.active) - Number(a.active) ||
@@ -106,7 +113,7 @@ export async function readTeam(
 }
 
 export async function readMember(db: Queryable, key: MemberKey, today: LocalDate): Promise<Member> {
-  const [row] = await selectMember(db, { ...key, ...weekOf(today) });
+  const [row] = await selectMember(db, { ...key, today, ...weekOf(today) });
   if (!row) throw notFound("Member");
   return toMember(key.companyId, row, today);
 }

@@ -11,7 +11,5 @@ export function teamHandlers(services: Services): Handlers<typeof teamRoutes> {
   return {
     "PATCH /team/{userId}": ({ caller, params, body }) =>
       team.changeMember(caller, recordId(params.userId, "Member"), body),
-
-    "PUT /shifts": async ({ caller, body }) => ({ shifts: await team.replaceShifts(caller, body) }),
   };
 }

@@ -1,24 +1,16 @@
-import { isDeepStrictEqual } from "node:util";
-
-import type {
-  Member,
-  MemberChangeRequest,
-  Shift,
-  ShiftsRequest,
-  UserId,
-} from "@shiftpoints/contract";
-import { dateAt, toInstant } from "@shiftpoints/rules";
+import type { Member, MemberChangeRequest, UserId } from "@shiftpoints/contract";
+import { dateAt } from "@shiftpoints/rules";
 
 import { onlyRow } from "../../infra/database/database";
-import { ApiError, managerOnly, notFound } from "../../lib/apiError";
+import { ApiError, managerOnly } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import type { Services } from "../../lib/services";
 import { lockUser } from "../account/userRepository";
 import { hasActiveMembership, lockCompany } from "../company/companyRepository";
 import { keepEarnedBadges } from "../profile/badgeRepository";
-import { deletePushesOf, queuePushes } from "../push/pushQueue";
-import { countActiveManagers, lockMembers, saveShifts, updateMember } from "./memberRepository";
-import { readMember, toShifts } from "./memberView";
+import { deletePushesOf } from "../push/pushQueue";
+import { countActiveManagers, lockMembers, updateMember } from "./memberRepository";
+import { readMember } from "./memberView";
 
 export function createTeamUsecase({ database: { transaction }, clock }: Services) {
   return {
@@ -51,23 +43,6 @@ export function createTeamUsecase({ database: { transaction }, clock }: Services
           throw new ApiError(409, "last_manager", "A company needs at least one active manager");
         }
         return readMember(tx, { companyId, userId }, today);
-      }),
-
-    replaceShifts: ({ companyId }: ActiveMember, request: ShiftsRequest): Promise<Shift[]> =>
-      transaction(async (tx) => {
-        const { userId } = request;
-        const [member] = await lockMembers(tx, companyId, [userId]);
-        if (!member) throw notFound("Member", "userId");
-
-        const shifts = request.shifts.toSorted((a, b) => a.weekday - b.weekday);
-        if (!isDeepStrictEqual(shifts, member.shifts)) {
-          const now = toInstant(clock());
-          await saveShifts(tx, member.id, shifts, now);
-          if (member.active) {
-            await queuePushes(tx, [{ membershipId: member.id, kind: "shiftChanged" }], now);
-          }
-        }
-        return toShifts(member.id, { companyId, userId }, shifts);
       }),
   };
 }

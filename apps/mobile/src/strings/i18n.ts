@@ -10,6 +10,7 @@ import { outbox } from "./en/outbox";
 import { performance } from "./en/performance";
 import { profile } from "./en/profile";
 import { refresh } from "./en/refresh";
+import { rota } from "./en/rota";
 import { server } from "./en/server";
 import { taskImport } from "./en/taskImport";
 import { team } from "./en/team";
@@ -29,6 +30,7 @@ const en = {
     performance,
     profile,
     refresh,
+    rota,
     server,
     task,
     taskImport,

@@ -39,7 +39,8 @@ const storedPushes = fc
       isSwitchedOn: true,
       week: null,
       reason: null,
-      shifts: [],
+      rotaNews: null,
+      rota: null,
     })),
   );
 

@@ -53,7 +53,7 @@ test("shifts replace a member's week, and show on Week and Team", async () => {
 
   expect(shifts).toMatchObject([{ weekday: 1, userId: ana.userId }, { weekday: 7 }]);
   expect((await api.ok(maria, "GET /team")).members[0].shifts).toEqual(shifts);
-  const week = await api.ok(ana, "GET /week");
+  const week = await api.ok(ana, "GET /week?start=2027-01-11");
   expect(week.days.map(({ shift }) => shift)).toEqual([day, null, null, null, null, null, night]);
 });
 

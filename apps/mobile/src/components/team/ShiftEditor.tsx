@@ -1,10 +1,12 @@
-import type { ShiftHours } from "@shiftpoints/rules";
+import { LIMITS } from "@shiftpoints/contract";
+import { addMonths, type ShiftHours, type WeekdayShift } from "@shiftpoints/rules";
 import { View } from "react-native";
 
-import { weekdayName } from "../../strings/format";
+import { dotted, shortDate, shortWeekday, weekdayName } from "../../strings/format";
 import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
 import { Card } from "../common/Card";
-import { TimeField } from "../common/DateTimeFields";
+import { DateField, TimeField } from "../common/DateTimeFields";
 import { describeShift } from "../common/describeShift";
 import { SwitchRow } from "../common/SwitchRow";
 import { Heading, Text } from "../common/Text";
@@ -47,6 +49,29 @@ function DayRow({ day, editor }: { day: ShiftDay; editor: ShiftEditing }) {
   );
 }
 
+/** "Mon 09:00–17:00 · Tue 10:00–14:00" */
+const patternText = (shifts: WeekdayShift[]) =>
+  dotted(...shifts.map(({ weekday, start, end }) => `${shortWeekday(weekday)} ${start}–${end}`)) ||
+  t("rota.pattern.none");
+
+function LaterPatterns({ editor }: { editor: ShiftEditing }) {
+  if (editor.laterPatterns.length === 0) return null;
+  return (
+    <Card className="gap-2">
+      <Text variant="strong">{t("rota.pattern.later")}</Text>
+      {editor.laterPatterns.map(({ from, shifts }) => (
+        <Text key={from} variant="small" tone="muted">
+          {t("rota.pattern.from", {
+            date: shortDate(from, editor.today),
+            shifts: patternText(shifts),
+          })}
+        </Text>
+      ))}
+      <SwitchRow label={t("rota.pattern.replaceLater")} {...editor.replaceLater} />
+    </Card>
+  );
+}
+
 export function ShiftEditor({ editor }: { editor: ShiftEditing }) {
   return (
     <View className="gap-2">
@@ -56,11 +81,25 @@ export function ShiftEditor({ editor }: { editor: ShiftEditing }) {
           {t("team.shifts.hint")}
         </Text>
       </View>
+      <DateField
+        label={t("rota.pattern.holdsFrom")}
+        min={editor.today}
+        max={addMonths(editor.today, LIMITS.monthsAhead)}
+        {...editor.from}
+      />
+      <Banner
+        tone="accent"
+        message={
+          editor.overtakenBy &&
+          t("rota.pattern.nowSaved", { shifts: patternText(editor.overtakenBy) })
+        }
+      />
       <Card className="px-3 py-1">
         {editor.days.map((day) => (
           <DayRow key={day.weekday} day={day} editor={editor} />
         ))}
       </Card>
+      <LaterPatterns editor={editor} />
     </View>
   );
 }

@@ -1,9 +1,10 @@
-import { localTime, type Member } from "@shiftpoints/contract";
-import type { ShiftHours } from "@shiftpoints/rules";
+import { localDate, localTime, type Member } from "@shiftpoints/contract";
+import { type LocalDate, patternOn, type ShiftHours, type ShiftPattern } from "@shiftpoints/rules";
 import { useState } from "react";
 
-import { saveShifts } from "../../data/writes/team";
-import { useWorkspace } from "../../hooks/SessionContext";
+import { ApiRefusal } from "../../data/http/apiError";
+import { patternsOf, saveShifts } from "../../data/writes/team";
+import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { useWrite } from "../../hooks/useWrite";
 import { t } from "../../strings/i18n";
 import { showToast } from "../common/Toast";
@@ -18,20 +19,35 @@ export type ShiftDay = DayEdit & { weekday: number };
 
 export const isTime = (value: string) => localTime.safeParse(value).success;
 
+const isDateFrom = (value: string, today: LocalDate) =>
+  localDate.safeParse(value).success && value >= today;
+
 const shiftsOf = (days: ShiftDay[]) =>
   days.flatMap(({ weekday, isWorking, hours }) =>
     isWorking && hours ? { weekday, ...hours } : [],
   );
 
-/** The member's week, with her unsaved edits laid over it. */
+/** The member's week from a chosen date, with the manager's unsaved edits laid over it. */
 export function useShiftEditor(member: Member) {
   const workspace = useWorkspace();
   const { run, isBusy, error } = useWrite();
   const [edits, setEdits] = useState<Record<number, DayEdit>>({});
   const [wasTried, setWasTried] = useState(false);
+  const today = useToday();
+  const [typedFrom, setTypedFrom] = useState<string>();
+  const [replaceLater, setReplaceLater] = useState(false);
+  // The patterns as they were at the first edit, so that a colleague's change since then is caught.
+  const [seenPatterns, setSeenPatterns] = useState<ShiftPattern[]>();
+  const [wasOvertaken, setWasOvertaken] = useState(false);
+
+  const isFromValid = typedFrom === undefined || isDateFrom(typedFrom, today);
+  const from = typedFrom && isFromValid ? typedFrom : today;
+  const patterns = patternsOf(member, today);
+  const savedShifts = patternOn(from, patterns);
+  const laterPatterns = patterns.filter((pattern) => pattern.from > from);
 
   const saved = WEEKDAYS.map((weekday): ShiftDay => {
-    const shift = member.shifts.find((each) => each.weekday === weekday);
+    const shift = savedShifts.find((each) => each.weekday === weekday);
     return { weekday, isWorking: !!shift, hours: shift && { start: shift.start, end: shift.end } };
   });
   const days = saved.map((day) => ({ ...day, ...edits[day.weekday] }));
@@ -39,10 +55,26 @@ export function useShiftEditor(member: Member) {
   const isComplete = shifts.every(({ start, end }) => isTime(start) && isTime(end));
   useLeaveGuard(JSON.stringify(shifts) !== JSON.stringify(shiftsOf(saved)));
 
-  const edit = (weekday: number, day: DayEdit) => setEdits((held) => ({ ...held, [weekday]: day }));
+  function edit(weekday: number, day: DayEdit) {
+    setSeenPatterns((held) => held ?? patterns);
+    setEdits((held) => ({ ...held, [weekday]: day }));
+  }
 
   async function send() {
-    await saveShifts(workspace, { userId: member.userId, shifts });
+    const seenShifts = patternOn(from, seenPatterns ?? patterns);
+    try {
+      await saveShifts(workspace, member, { from, shifts, replaceLater }, { today, seenShifts });
+    } catch (refusal) {
+      if (refusal instanceof ApiRefusal && refusal.code === "rota_changed") {
+        // The editor now shows the other change, so the next try is made knowingly.
+        setWasOvertaken(true);
+        setSeenPatterns(undefined);
+      }
+      throw refusal;
+    }
+    setSeenPatterns(undefined);
+    setWasOvertaken(false);
+    setReplaceLater(false);
     // What was edited during the request is still unsaved.
     setEdits((held) => (held === edits ? {} : held));
     showToast(t("team.shifts.saved"));
@@ -50,7 +82,17 @@ export function useShiftEditor(member: Member) {
 
   return {
     days,
-    isEdited: Object.keys(edits).length > 0,
+    today,
+    from: {
+      value: typedFrom ?? today,
+      error: isFromValid ? undefined : t("rota.pattern.notPast"),
+      onChange: setTypedFrom,
+    },
+    laterPatterns,
+    replaceLater: { value: replaceLater, onChange: setReplaceLater },
+    /** What another manager saved while this one was editing. */
+    overtakenBy: wasOvertaken ? savedShifts : undefined,
+    isEdited: Object.keys(edits).length > 0 || replaceLater,
     isBusy,
     showsGaps: wasTried,
     error: wasTried && !isComplete ? t("team.shifts.incomplete") : error,
@@ -65,7 +107,7 @@ export function useShiftEditor(member: Member) {
 
     save() {
       setWasTried(!isComplete);
-      if (isComplete) run(send);
+      if (isComplete && isFromValid) run(send);
     },
   };
 }

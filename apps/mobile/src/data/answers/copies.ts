@@ -28,7 +28,10 @@ type CopiesParts = {
 };
 
 const isAboutColleagues = (key: string) =>
-  key === "team" || key === FACE_KEY || Boolean(weekAddressOf(key)?.memberId);
+  key === "team" ||
+  key.startsWith("rota.") ||
+  key === FACE_KEY ||
+  Boolean(weekAddressOf(key)?.memberId);
 
 /** Wires together the phone's copies of the server's answers, in memory and in storage. */
 export function openCopies(parts: CopiesParts) {

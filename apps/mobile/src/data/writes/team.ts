@@ -1,11 +1,12 @@
-import type {
-  Member,
-  MemberChangeRequest,
-  ShiftsRequest,
-  Team,
-  UserId,
-} from "@shiftpoints/contract";
-import { shiftOn } from "@shiftpoints/rules";
+import type { Day, Member, MemberChangeRequest, Team, UserId } from "@shiftpoints/contract";
+import {
+  isSameShift,
+  type LocalDate,
+  patternOn,
+  type ShiftPattern,
+  shiftOn,
+  type WeekdayShift,
+} from "@shiftpoints/rules";
 
 import type { Resource } from "../answers/resource";
 import { requestTo } from "../http/request";
@@ -42,12 +43,43 @@ export const changeMember = (workspace: Workspace, userId: UserId, body: MemberC
     (member, amend) => showMember(amend, userId, member),
   );
 
-export const saveShifts = (workspace: Workspace, body: ShiftsRequest) =>
-  managerWrite(workspace, requestTo("PUT /shifts", { body }), ({ shifts }, amend) =>
+/** The member's patterns as far as Team knows them: today's, and those to come. */
+export const patternsOf = (member: Member, today: LocalDate): ShiftPattern[] => [
+  { from: today, shifts: member.shifts },
+  ...(member.laterPatterns ?? []),
+];
+
+export function saveShifts(
+  workspace: Workspace,
+  member: Member,
+  pattern: ShiftPattern & { replaceLater: boolean },
+  { today, seenShifts }: { today: LocalDate; seenShifts: WeekdayShift[] },
+) {
+  const { userId } = member;
+  const { from, replaceLater } = pattern;
+  const body = { userId, ...pattern, seenShifts };
+  const before = patternsOf(member, today);
+  const after = [
+    ...before.filter((held) => held.from < from),
+    pattern,
+    ...before.filter((held) => held.from > from && !replaceLater),
+  ];
+
+  // A day that differs from the pattern has been overridden, and stays.
+  const withNewShift = (day: Day) =>
+    day.date >= from &&
+    !day.away &&
+    isSameShift(day.shift, shiftOn(day.date, patternOn(day.date, before)))
+      ? { ...day, shift: shiftOn(day.date, patternOn(day.date, after)) }
+      : day;
+
+  return managerWrite(workspace, requestTo("PUT /shifts", { body }), ({ shifts }, amend) =>
     Promise.all([
-      showMember(amend, body.userId, { shifts }),
-      amend.days((day, ownerId) =>
-        ownerId === body.userId ? { ...day, shift: shiftOn(day.date, shifts) } : day,
-      ),
+      showMember(amend, userId, {
+        shifts: from === today ? shifts : member.shifts,
+        laterPatterns: after.slice(1),
+      }),
+      amend.days((day, ownerId) => (ownerId === userId ? withNewShift(day) : day)),
     ]),
   );
+}

@@ -65,7 +65,7 @@ export const team = {
 
   shifts: {
     title: "Shifts",
-    hint: "The same every week, in the company's time zone.",
+    hint: "The usual week, in the company's time zone. Change single days in Rota.",
     start: "{{weekday}} start",
     end: "{{weekday}} end",
     save: "Save shifts",

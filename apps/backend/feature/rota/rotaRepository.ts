@@ -1,0 +1,84 @@
+import type { CompanyId, MembershipId, UserId } from "@shiftpoints/contract";
+import { memberships, rotaDays, shiftPatterns, users } from "@shiftpoints/infra/schema";
+import type { Duty, Instant, LocalDate, Rota, ShiftPattern } from "@shiftpoints/rules";
+import { and, eq, gt, inArray, sql } from "drizzle-orm";
+
+import type { Queryable } from "../../infra/database/database";
+import { raisedRevision } from "../../lib/revision";
+import { rotaBetween } from "../../lib/rotaSql";
+
+export type RotaHolder = {
+  id: MembershipId;
+  userId: UserId;
+  displayName: string;
+  active: boolean;
+  rota: Rota;
+};
+
+/** All of them, since one member's absence passes tasks on to colleagues. */
+export async function lockAllMembers(tx: Queryable, companyId: CompanyId) {
+  await tx
+    .select({ id: memberships.id })
+    .from(memberships)
+    .where(eq(memberships.companyId, companyId))
+    .orderBy(memberships.id)
+    .for("no key update");
+}
+
+/** These members, each with the whole of their rota from a date on. */
+export async function readRotas(
+  tx: Queryable,
+  companyId: CompanyId,
+  userIds: UserId[],
+  from: LocalDate,
+): Promise<Map<UserId, RotaHolder>> {
+  const rows = await tx
+    .select({
+      id: memberships.id,
+      userId: memberships.userId,
+      displayName: users.displayName,
+      active: memberships.active,
+      rota: rotaBetween(from, sql`'infinity'`),
+    })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(and(eq(memberships.companyId, companyId), inArray(memberships.userId, userIds)));
+  return new Map(rows.map((row) => [row.userId, row]));
+}
+
+export async function savePattern(
+  tx: Queryable,
+  membershipId: MembershipId,
+  { from, shifts }: ShiftPattern,
+) {
+  await tx
+    .insert(shiftPatterns)
+    .values({ membershipId, holdsFrom: from, shifts })
+    .onConflictDoUpdate({
+      target: [shiftPatterns.membershipId, shiftPatterns.holdsFrom],
+      set: { shifts },
+    });
+}
+
+export async function deletePatternsAfter(tx: Queryable, id: MembershipId, date: LocalDate) {
+  await tx
+    .delete(shiftPatterns)
+    .where(and(eq(shiftPatterns.membershipId, id), gt(shiftPatterns.holdsFrom, date)));
+}
+
+type DayToSave = { member: RotaHolder; date: LocalDate; override: Duty | null };
+
+export async function saveOverrides(tx: Queryable, days: readonly DayToSave[]) {
+  const keys = days.map(({ member, date }) => ({ id: member.id, date }));
+  await tx.delete(rotaDays).where(sql`(member_id, date) in (
+    select * from jsonb_to_recordset(${JSON.stringify(keys)}::jsonb) as day(id uuid, date date))`);
+
+  const rows = days.flatMap(({ member, date, override }) =>
+    override ? { membershipId: member.id, date, ...override } : [],
+  );
+  if (rows.length > 0) await tx.insert(rotaDays).values(rows);
+}
+
+export async function raiseRevisions(tx: Queryable, ids: MembershipId[], now: Instant) {
+  await tx.update(memberships).set(raisedRevision(now)).where(inArray(memberships.id, ids));
+}

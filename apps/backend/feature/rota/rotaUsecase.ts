@@ -1,0 +1,90 @@
+import type { RotaDayChange, Shift, ShiftsRequest, UserId } from "@shiftpoints/contract";
+import { addDays, dateAt, type LocalDate, toInstant } from "@shiftpoints/rules";
+
+import type { Queryable } from "../../infra/database/database";
+import { notFound } from "../../lib/apiError";
+import type { ActiveMember } from "../../lib/caller";
+import type { Services } from "../../lib/services";
+import { lockCompany } from "../company/companyRepository";
+import { toShifts } from "../team/memberView";
+import { decideDays, decidePattern } from "./decideRota";
+import { foldInLaterPushes, type MemberNews, queueRotaPushes } from "./rotaPushes";
+import {
+  deletePatternsAfter,
+  lockAllMembers,
+  raiseRevisions,
+  readRotas,
+  saveOverrides,
+  savePattern,
+} from "./rotaRepository";
+
+/** Brings the tasks of routines in line with a changed rota, inside the same transaction. */
+export type FollowRota = (
+  tx: Queryable,
+  caller: ActiveMember,
+  changed: { userIds: UserId[]; from: LocalDate },
+) => Promise<unknown>;
+
+export function createRotaUsecase({ database, clock }: Services, followRota: FollowRota) {
+  /** Reads from yesterday on, since last night's shift can run into today's. */
+  async function lockAndRead(tx: Queryable, { companyId, zone }: ActiveMember, userIds: UserId[]) {
+    await lockCompany(tx, companyId);
+    await lockAllMembers(tx, companyId);
+    const today = dateAt(clock(), zone);
+    return { today, members: await readRotas(tx, companyId, userIds, addDays(today, -1)) };
+  }
+
+  async function announce(
+    tx: Queryable,
+    caller: ActiveMember,
+    told: MemberNews[],
+    today: LocalDate,
+  ) {
+    const now = toInstant(clock());
+    const membershipIds = told.map((each) => each.member.id);
+    await raiseRevisions(tx, membershipIds, now);
+    const pushes = await queueRotaPushes(tx, told, now);
+    // From today, since a member's first shift alters their availability on every other date too.
+    await followRota(tx, caller, { userIds: told.map((each) => each.member.userId), from: today });
+    await foldInLaterPushes(tx, pushes);
+  }
+
+  return {
+    setPattern: (caller: ActiveMember, request: ShiftsRequest): Promise<Shift[]> =>
+      database.transaction(async (tx) => {
+        const { userId } = request;
+        const { today, members } = await lockAndRead(tx, caller, [userId]);
+        const member = members.get(userId);
+        if (!member) throw notFound("Member", "userId");
+
+        const from = request.from ?? today;
+        const isAhead = from > today;
+        const { isChange } = decidePattern(member, { ...request, from }, today);
+        const shifts = request.shifts.toSorted((a, b) => a.weekday - b.weekday);
+        // Unchanged shifts on a later date are kept too: they end whatever is put before them.
+        if (isChange || isAhead) await savePattern(tx, member.id, { from, shifts });
+        if (request.replaceLater) await deletePatternsAfter(tx, member.id, from);
+        if (isChange) {
+          await announce(tx, caller, [{ member, news: { from, isAhead } }], today);
+        }
+        return toShifts(member.id, { companyId: caller.companyId, userId }, shifts);
+      }),
+
+    /** Gives the number of days that changed. */
+    setDays: (caller: ActiveMember, changes: RotaDayChange[]): Promise<number> =>
+      database.transaction(async (tx) => {
+        const userIds = [...new Set(changes.map((change) => change.userId))];
+        const { today, members } = await lockAndRead(tx, caller, userIds);
+        const decided = decideDays(members, changes, today);
+        await saveOverrides(tx, decided);
+
+        const changed = decided.filter((day) => day.isChange);
+        const told = [...members.values()].flatMap((member) => {
+          const dates = changed.filter((day) => day.member === member).map((day) => day.date);
+          return dates.length > 0 ? { member, news: { dates: dates.sort() } } : [];
+        });
+        if (told.length > 0) await announce(tx, caller, told, today);
+        return changed.length;
+      }),
+  };
+}

@@ -1,0 +1,73 @@
+import type { CompanyId, RotaDay, RotaWeek } from "@shiftpoints/contract";
+import { isCounted, memberships, users } from "@shiftpoints/infra/schema";
+import {
+  addDays,
+  compareText,
+  type DateRange,
+  datesOfWeek,
+  isAvailable,
+  type LocalDate,
+  overrideOn,
+  rotaOn,
+  usualShiftOn,
+  weekStartOf,
+} from "@shiftpoints/rules";
+import { and, eq, sql } from "drizzle-orm";
+
+import { prepared, type Queryable, type Slot } from "../../infra/database/database";
+import { hasHadShift, rotaBetween } from "../../lib/rotaSql";
+import { jsonRows } from "../../lib/sqlJson";
+
+const selectRota = prepared("selectRota", (db, slot: Slot<DateRange & { companyId: CompanyId }>) =>
+  db
+    .select({
+      userId: memberships.userId,
+      displayName: users.displayName,
+      active: memberships.active,
+      hasHadShift,
+      rota: rotaBetween(slot("from"), slot("to")),
+      loads: jsonRows<Pick<RotaDay, "date" | "taskCount" | "plannedMin">>(sql`
+        select date, count(*) as "taskCount", sum(duration_min) as "plannedMin" from tasks
+        where member_id = memberships.id and date between ${slot("from")} and ${slot("to")}
+          and ${isCounted}
+        group by date`),
+    })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(and(eq(memberships.companyId, slot("companyId")), eq(memberships.active, true))),
+);
+
+type RotaRow = Awaited<ReturnType<typeof selectRota>>[number];
+
+function toRotaDay(member: RotaRow, date: LocalDate): RotaDay {
+  const load = member.loads.find((each) => each.date === date);
+  return {
+    date,
+    ...rotaOn(date, member.rota),
+    usualShift: usualShiftOn(date, member.rota),
+    overridden: overrideOn(date, member.rota) !== undefined,
+    available: isAvailable(date, member),
+    taskCount: load?.taskCount ?? 0,
+    plannedMin: load?.plannedMin ?? 0,
+  };
+}
+
+const byName = new Intl.Collator("en").compare;
+
+/** The active members, by name, in the week that holds a date. */
+export async function readRotaWeek(
+  db: Queryable,
+  companyId: CompanyId,
+  date: LocalDate,
+): Promise<RotaWeek> {
+  const start = weekStartOf(date);
+  const dates = datesOfWeek(start);
+  const rows = await selectRota(db, { companyId, from: start, to: addDays(start, 6) });
+  rows.sort((a, b) => byName(a.displayName, b.displayName) || compareText(a.userId, b.userId));
+  const members = rows.map((row) => ({
+    userId: row.userId,
+    displayName: row.displayName,
+    days: dates.map((day) => toRotaDay(row, day)),
+  }));
+  return { start, members };
+}

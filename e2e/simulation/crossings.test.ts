@@ -1,7 +1,7 @@
 import { addDays, DAY_MS, HOUR_MS, toInstant } from "@shiftpoints/rules";
 import { expect, test } from "vitest";
 
-import { noteToOffer } from "../../apps/mobile/src/data/queue/completeTask";
+import { noteToOffer } from "../../apps/mobile/src/data/queue/taps";
 import { lastDateToSend } from "../../packages/pending-actions";
 import { startScene } from "./rig/scene";
 

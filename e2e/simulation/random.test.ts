@@ -13,7 +13,15 @@ test("no promise is broken in a quick set of random runs", async () => {
   expect(runs.filter((run) => run.fault)).toEqual([]);
   expect(runs.filter(({ counts }) => counts.taps > 0).length).toBeGreaterThan(30);
   expect(runs.filter(({ counts }) => counts.refusals > 0).length).toBeGreaterThan(5);
-  for (const drawn of ["overnight", "staleWrites", "corrections", "sentAgain"]) {
+  for (const drawn of [
+    "overnight",
+    "staleWrites",
+    "corrections",
+    "sentAgain",
+    "flags",
+    "withdrawals",
+    "excusedYetDone",
+  ]) {
     expect(runs.filter(({ counts }) => counts[drawn] > 0).length, drawn).toBeGreaterThan(0);
   }
 });
@@ -67,6 +75,20 @@ const leaveOutOfSeen = (field: string) => ({
   },
 });
 
+/** Tampers with the flags that reach the server. */
+const changeFlags = (change) => ({
+  world(world) {
+    const { serve } = world;
+    world.serve = (path, init) => {
+      if (!path.endsWith("/flag")) return serve(path, init);
+      return serve(path, {
+        ...init,
+        body: JSON.stringify({ ...JSON.parse(init.body), ...change }),
+      });
+    };
+  },
+});
+
 function ignoreManagersScreen(world) {
   const { call } = world;
   world.call = (person, route, body) =>
@@ -108,6 +130,8 @@ const BREAKAGES = {
   "does not send the description that she saw": [/^Wrong job/, leaveOutOfSeen("description")],
   "says nothing of changed points": [/^Untold: .* other points/, forgetCorrection("points")],
   "says nothing of a bonus that waits": [/^Untold: the bonus/, forgetCorrection("bonus")],
+  "sends a flag without its note": [/^(Lost|Flicker): .*flag/, changeFlags({ note: null })],
+  "flags a task that was rewritten": [/^Wrong job: a flag/, changeFlags({ seen: null })],
   "takes a manager's write from an old screen": [/^Stale/, { world: ignoreManagersScreen }],
 };
 

@@ -1,6 +1,6 @@
 import type { Completed } from "@shiftpoints/contract";
 
-import { type Correction, isWaiting, type PendingAction } from "./action";
+import { type Completion, type Correction, isWaiting } from "./action";
 import type { SendResult } from "./drain";
 import { layOverDays } from "./overlay";
 import type { Queue } from "./queue";
@@ -11,7 +11,7 @@ import type { Queue } from "./queue";
  */
 async function checkBonus(
   queue: Queue,
-  { id, shownBonus, timeZone }: PendingAction,
+  { id, shownBonus, timeZone }: Completion,
   { day }: Completed,
   now: number,
 ): Promise<Correction["bonus"]> {
@@ -29,7 +29,7 @@ async function checkBonus(
 /** Holds the server's answer to a completion against what the employee typed and was shown. */
 export async function reviewAcceptance(
   queue: Queue,
-  action: PendingAction,
+  action: Completion,
   answer: Completed,
   now: number,
 ): Promise<SendResult> {

@@ -1,4 +1,4 @@
-import { taskIdSchema } from "@shiftpoints/contract";
+import { FLAG_REASONS, type Task, taskIdSchema } from "@shiftpoints/contract";
 import * as z from "zod";
 
 /** The server did not answer. That says nothing against the action which was being sent. */
@@ -30,7 +30,9 @@ const refusalSchema = z.discriminatedUnion("kind", [
       .optional(),
   }),
   /** `outdone`: the task was completed before, with another note. */
-  z.object({ kind: z.enum(["notDue", "missed", "tooLate", "outdone"]) }),
+  z.object({ kind: z.enum(["notDue", "missed", "outdone"]) }),
+  /** `isFlagged`: the note went to the manager as a flag. */
+  z.object({ kind: z.literal("tooLate"), isFlagged: z.boolean().optional() }),
   /** A reason that this release has no words for, so it keeps the server's. */
   z.object({ kind: z.literal("other"), serverMessage: z.string() }),
 ]);
@@ -83,13 +85,50 @@ const completionSchema = everyAction.extend({
   shownBonus: z.int(),
 });
 
+export type Completion = z.infer<typeof completionSchema>;
+
+const flagActionSchema = everyAction.extend({
+  kind: z.literal("flag"),
+  /** Null withdraws the task's flag. */
+  reason: z.enum(FLAG_REASONS).nullable(),
+  madeAt: z.iso.datetime(),
+});
+export type FlagAction = z.infer<typeof flagActionSchema>;
+
 /** The stored form. A later release must keep reading every version that was ever written. */
-export const pendingActionSchema = z.discriminatedUnion("kind", [completionSchema]);
+export const pendingActionSchema = z.discriminatedUnion("kind", [
+  completionSchema,
+  flagActionSchema,
+]);
 export type PendingAction = z.infer<typeof pendingActionSchema>;
+
+/** When the employee did it. */
+export const timeOf = (action: PendingAction): string =>
+  action.kind === "completion" ? action.completedAt : action.madeAt;
+
+/** What every new action has. The queue gives it its position. */
+export const newAction = (id: string, seen: Task, note: string | null, timeZone: string) => ({
+  version: 2 as const,
+  id,
+  taskId: seen.id,
+  position: 0,
+  note,
+  title: seen.title,
+  date: seen.date,
+  description: seen.description,
+  seenUpdatedAt: seen.updatedAt,
+  timeZone,
+  tries: 0,
+  nextTryAt: null,
+  lastError: null,
+  refusal: null,
+  correction: null,
+  wasAnnounced: false,
+});
 
 export const isWaiting = (action: PendingAction): boolean => !action.refusal && !action.correction;
 
-/** The server takes a completion only while its task still reads like this. */
+/** The server takes an action only while its task still reads like this. */
 export const seenIn = ({ date, title, description }: PendingAction) => ({
   date,
   title,

@@ -1,7 +1,7 @@
 import type { Day, Task } from "@shiftpoints/contract";
 import { type CompletionVerdict, type Instant, laterOf, toInstant } from "@shiftpoints/rules";
 
-import { isWaiting, type PendingAction, type Refusal } from "./action";
+import { type Completion, isWaiting, newAction, type PendingAction, type Refusal } from "./action";
 import { foreseeVerdict, layOverDays } from "./overlay";
 
 /** "Confirm", with all that the phone knew at that moment. */
@@ -15,7 +15,7 @@ export type Tap = {
   tappedAt: number;
   zone: string;
   /** A refused completion that this one sends again. */
-  repeats?: PendingAction;
+  repeats?: Completion;
 };
 
 /** The phone can tell that the server would refuse this tap, so nothing is queued. */
@@ -37,24 +37,9 @@ const REFUSALS: Record<Exclude<CompletionVerdict["outcome"], "completed">, Refus
   too_late: { kind: "tooLate" },
 };
 
-function completionOf({ id, seen, note, zone }: Tap, completedAt: Instant): PendingAction {
+function completionOf({ id, seen, note, zone }: Tap, completedAt: Instant): Completion {
   return {
-    version: 2,
-    id,
-    taskId: seen.id,
-    position: 0,
-    note,
-    title: seen.title,
-    date: seen.date,
-    description: seen.description,
-    seenUpdatedAt: seen.updatedAt,
-    timeZone: zone,
-    tries: 0,
-    nextTryAt: null,
-    lastError: null,
-    refusal: null,
-    correction: null,
-    wasAnnounced: false,
+    ...newAction(id, seen, note, zone),
     kind: "completion",
     completedAt,
     dueThrough: seen.dueThrough,
@@ -77,7 +62,7 @@ function withOwnTime(tap: Tap, task: Task) {
  * The action for a tap, with what its toast will say. A second tap gives the first one's action.
  * Throws RefusedOnTheSpot.
  */
-export function planCompletion(tap: Tap, held: readonly PendingAction[]): PendingAction {
+export function planCompletion(tap: Tap, held: readonly PendingAction[]): Completion {
   const { seen, zone } = tap;
   // The task showed as given or reopened, so the tap came after that, whatever the clock says.
   const openSince = laterOf(seen.givenAt, seen.reopenedAt ?? seen.givenAt);
@@ -86,7 +71,8 @@ export function planCompletion(tap: Tap, held: readonly PendingAction[]): Pendin
 
   const task = tap.day?.tasks.find(({ id }) => id === seen.id) ?? seen;
   const earlier = held.find(
-    (action) =>
+    (action): action is Completion =>
+      action.kind === "completion" &&
       action.taskId === task.id &&
       isWaiting(action) &&
       foreseeVerdict(task, action, now, zone).outcome === "completed",
@@ -104,7 +90,7 @@ export function planCompletion(tap: Tap, held: readonly PendingAction[]): Pendin
 }
 
 /** Whether one tap can send a refused completion again, for its task as that now is. */
-export function canRepeat(refused: PendingAction, task: Task, now: number): boolean {
+export function canRepeat(refused: Completion, task: Task, now: number): boolean {
   const zone = refused.timeZone;
   const tap = {
     id: "",

@@ -2,6 +2,7 @@ export * from "./acceptance";
 export * from "./action";
 export * from "./completion";
 export * from "./drain";
+export * from "./flag";
 export * from "./overlay";
 export * from "./queue";
 export * from "./storage";

@@ -7,6 +7,7 @@ import {
   unpackHistory,
 } from "@shiftpoints/contract";
 import {
+  changedSinceSeen,
   dayFigures,
   type History,
   judgeCompletion,
@@ -19,36 +20,53 @@ import {
   taskStatus,
 } from "@shiftpoints/rules";
 
-import { isWaiting, type PendingAction, seenIn } from "./action";
+import { type Completion, type FlagAction, isWaiting, type PendingAction, seenIn } from "./action";
 
-/** `unsent` is the completion that the phone holds for this task. */
-export type ShownTask = Task & { unsent?: PendingAction };
+/** `unsent` is the completion that the phone holds for this task, and `unsentFlag` its flag or withdrawal. */
+export type ShownTask = Task & { unsent?: Completion; unsentFlag?: FlagAction };
 export type ShownDay = Omit<Day, "tasks"> & { tasks: ShownTask[] };
 
-/** What the server will answer, if the task is still as the phone has it. */
-export function foreseeVerdict(task: Task, action: PendingAction, now: number, zone: string) {
+/** What to hold the phone's copy of a task against. */
+function seenAgainst(task: Task, action: PendingAction) {
   // If the answer that the employee saw could not be stored, a restart brings back older wording.
   const isOlderCopy = task.updatedAt < (action.seenUpdatedAt ?? "");
-  const seen = isOlderCopy ? { date: action.date } : seenIn(action);
+  return isOlderCopy ? { date: action.date } : seenIn(action);
+}
+
+/** What the server will answer, if the task is still as the phone has it. */
+export function foreseeVerdict(task: Task, action: Completion, now: number, zone: string) {
+  const seen = seenAgainst(task, action);
   const claim = { claimedAt: Date.parse(action.completedAt), wasApplied: false, seen };
   return judgeCompletion(task, claim, now, zone);
 }
 
+function withCompletion(task: ShownTask, action: Completion, { now, zone }: Present): ShownTask {
+  const verdict = foreseeVerdict(task, action, now, zone);
+  if (verdict.outcome !== "completed") return task;
+  const { completedAt } = verdict;
+  return { ...task, completedAt, note: action.note, flag: null, unsent: action };
+}
+
+function withFlag(task: ShownTask, action: FlagAction): ShownTask {
+  const { reason, note, madeAt: at } = action;
+  if (task.completedAt) return task;
+  if (!reason) return { ...task, flag: null, unsentFlag: action };
+  if (changedSinceSeen(task, seenAgainst(task, action)).length > 0) return task;
+  return { ...task, flag: { reason, note, at }, unsentFlag: action };
+}
+
 function layOverTask(task: Task, actions: readonly PendingAction[], present: Present) {
-  const { now, zone } = present;
   let shown: ShownTask = task;
   for (const action of actions) {
-    const verdict = foreseeVerdict(shown, action, now, zone);
-    if (verdict.outcome === "completed") {
-      shown = { ...task, completedAt: verdict.completedAt, note: action.note, unsent: action };
-    }
+    shown =
+      action.kind === "flag" ? withFlag(shown, action) : withCompletion(shown, action, present);
   }
   const status = taskStatus(shown, present);
   return status === shown.status ? shown : { ...shown, status };
 }
 
 /**
- * What the server will say about these days once it has the waiting completions. Each day is
+ * What the server will say about these days once it has the waiting actions. Each day is
  * counted again from its tasks, so an action that an answer already holds changes nothing.
  */
 export function layOverDays(

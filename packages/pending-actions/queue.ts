@@ -1,7 +1,13 @@
 import { compareText } from "@shiftpoints/rules";
 import { Mutex } from "async-mutex";
 
-import { isWaiting, type PendingAction, pendingActionSchema } from "./action";
+import {
+  type Completion,
+  isWaiting,
+  type PendingAction,
+  pendingActionSchema,
+  timeOf,
+} from "./action";
 import { type KeyValueStorage, keysUnder, parseStored } from "./storage";
 import { version1Schema } from "./version1";
 
@@ -15,10 +21,23 @@ type QueueParts = {
 const storedSchema = pendingActionSchema.or(version1Schema);
 
 const inOrderMade = (a: PendingAction, b: PendingAction) =>
-  a.position - b.position || compareText(a.completedAt, b.completedAt) || compareText(a.id, b.id);
+  a.position - b.position || compareText(timeOf(a), timeOf(b)) || compareText(a.id, b.id);
 
-/** A refusal is over once its task is done again, and a waiting bonus once it is shown again. */
+/** What may change in an action once it is stored. */
+type Progress = Pick<
+  Completion,
+  "tries" | "nextTryAt" | "lastError" | "refusal" | "correction" | "wasAnnounced" | "shownBonus"
+>;
+
+/**
+ * A refusal is over once its task is done again, or a refused flag's is flagged again. A waiting
+ * bonus is over once it is shown again.
+ */
 function isMadeUpFor(action: PendingAction, later: PendingAction) {
+  if (action.kind === "flag") {
+    return later.taskId === action.taskId && (later.kind === "completion" || later.reason !== null);
+  }
+  if (later.kind === "flag") return false;
   const { taskId, date, refusal, correction, shownBonus, wasAnnounced } = action;
   // If the new toast had no bonus where the old one had, that must still be told.
   if (refusal) return later.taskId === taskId && (wasAnnounced || later.shownBonus >= shownBonus);
@@ -60,7 +79,7 @@ export function createQueue({ storage, prefix, onChange }: QueueParts) {
      * Stores the action that `plan` makes when its turn comes, so each tap knows of those before.
      * `plan` may give a held action instead, as for a double tap.
      */
-    add: (plan: (held: readonly PendingAction[]) => PendingAction) =>
+    add: <Action extends PendingAction>(plan: (held: readonly PendingAction[]) => Action) =>
       inTurn.runExclusive(async () => {
         const planned = plan(actions);
         if (actions.includes(planned)) return planned;
@@ -71,7 +90,7 @@ export function createQueue({ storage, prefix, onChange }: QueueParts) {
       }),
 
     /** Does nothing to an action that was removed meanwhile. */
-    update: (id: string, change: Partial<PendingAction>) =>
+    update: (id: string, change: Partial<Progress>) =>
       inTurn.runExclusive(async () => {
         const held = actions.find((action) => action.id === id);
         if (!held) return;

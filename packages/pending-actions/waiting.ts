@@ -25,6 +25,8 @@ const WARN_AFTER_DAYS = 3;
 
 /** For work that has waited for days: the last date on which the server will still take it. */
 export function lastDateToSend(action: PendingAction, now: number): LocalDate | undefined {
+  // A flag is taken however late it comes.
+  if (action.kind === "flag") return undefined;
   const daysWaited = daysBetween(action.dueThrough, dateAt(now, action.timeZone));
   const isOld = isWaiting(action) && daysWaited >= WARN_AFTER_DAYS;
   return isOld ? addDays(action.dueThrough, LATE_ARRIVAL_DAYS) : undefined;

@@ -1,11 +1,14 @@
-import { noteToOffer } from "../../../apps/mobile/src/data/queue/completeTask";
+import { noteToOffer } from "../../../apps/mobile/src/data/queue/taps";
 import { describeEarnings } from "../../../apps/mobile/src/strings/describeNews";
 import { isWaiting } from "../../../packages/pending-actions";
+import { createFlagSteps } from "./flags";
 
 /** What the employee does with her tasks and with Unsent work. */
 export function createEmployeeSteps({ world, phone, record, dice, signedIn }) {
   const isBeingStored = ({ id }) =>
-    record.taps.some((tap) => tap.seen.id === id && tap.storedBy === phone.session);
+    [...record.taps, ...record.flagTaps].some(
+      (tap) => tap.seen.id === id && tap.storedBy === phone.session,
+    );
 
   function confirm(seen, note: string | null, repeats?) {
     const repeated = repeats && record.taps.find(({ actionId }) => actionId === repeats.id);
@@ -45,6 +48,8 @@ export function createEmployeeSteps({ world, phone, record, dice, signedIn }) {
   }
 
   return {
+    ...createFlagSteps({ phone, record, dice, signedIn }, isBeingStored),
+
     tap: () => tick(dice.pick(openTasks())),
 
     /** Which is how a bonus comes to be shown. */

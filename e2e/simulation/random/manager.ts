@@ -29,7 +29,8 @@ export function createManagerSteps({ world, record, dice, people }) {
 
   /** Most often a task that the employee has tapped, since that is where the races are. */
   const anyTaskId = () =>
-    (dice.chance(0.6) && record.taps.at(-1)?.seen.id) || dice.pick([...record.tasks.keys()]);
+    (dice.chance(0.6) && dice.pick([record.taps, record.taps, record.flagTaps]).at(-1)?.seen.id) ||
+    dice.pick([...record.tasks.keys()]);
 
   async function lookAt(id: string) {
     const { status, body } = await call(`GET /tasks/${id}`);
@@ -37,16 +38,15 @@ export function createManagerSteps({ world, record, dice, people }) {
     return status === 200 ? body : undefined;
   }
 
-  async function write(method: string, suffix: string, change = {}) {
-    const id = anyTaskId();
+  async function write(method: string, suffix: string, change = {}, id = anyTaskId()) {
     const seenEarlier = onHerScreen.get(id);
     const actual = id && (await lookAt(id));
-    if (!actual) return;
+    if (!actual || (suffix === "/flag" && !actual.flag)) return;
 
     const shown = dice.chance(0.35) ? seenEarlier : actual;
     const seen = { seenStatus: shown.status, seenUpdatedAt: shown.updatedAt };
     const { status, body } = await (method === "DELETE"
-      ? call(`DELETE /tasks/${id}?${new URLSearchParams(seen)}`)
+      ? call(`DELETE /tasks/${id}${suffix}?${new URLSearchParams(seen)}`)
       : call(`${method} /tasks/${id}${suffix}`, { ...change, ...seen }));
 
     const isStale = shown.status !== actual.status || shown.updatedAt !== actual.updatedAt;
@@ -59,10 +59,22 @@ export function createManagerSteps({ world, record, dice, people }) {
       isStale ? changedNothing : body?.error?.reason !== "stale",
       `Stale: a write to ${actual.title} got ${status}, from a screen that was ${isStale ? "old" : "current"}`,
     );
-    if (status === 204) record.tasks.delete(id);
+    if (status === 204 && suffix) record.noteSettling(actual, suffix === "/excuse");
+    else if (status === 204) record.tasks.delete(id);
     if (status !== 200) return;
     record.noteChange(actual, body);
     onHerScreen.set(id, body);
+  }
+
+  /** From Day, where an excused task stays. */
+  async function reopenExcused() {
+    const excused = dice.pick([...record.tasks.values()].filter((task) => task.isExcused));
+    if (!excused) return;
+    const task = await world.ok(world.maria, `POST /tasks/${excused.id}/reopen`, {
+      seenStatus: "excused",
+    });
+    record.noteChange({ completedAt: null }, task);
+    onHerScreen.set(task.id, task);
   }
 
   const edit = (change) => write("PATCH", "", change);
@@ -75,5 +87,8 @@ export function createManagerSteps({ world, record, dice, people }) {
     changePoints: () => edit({ points: dice.below(100) }),
     remove: () => write("DELETE", ""),
     reopen: () => write("POST", "/reopen"),
+    excuse: () => write("POST", "/excuse"),
+    dismissFlag: () => write("DELETE", "/flag", {}, dice.pick(record.flagTaps)?.seen.id),
+    reopenExcused,
   };
 }

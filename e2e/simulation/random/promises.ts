@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
 
+import { checkFlagsOf, checkFlagsOnScreen } from "./flags";
+
 /** An answer may take this long, and the phone's idea of the time may lag by as much. */
 const CLOCK_ERROR_MS = 15_000;
 
@@ -25,6 +27,7 @@ export function checkScreen({ world, phone, record }) {
       faults.push(`Flicker: ${seen.title} shows as ${task.status} again`);
     }
   }
+  checkFlagsOnScreen({ phone, record }, shown);
   const isTimeOff = Math.abs(phone.workspace.now() - world.time.now()) > CLOCK_ERROR_MS;
   if (isTimeOff && !record.mayMistakeTime) faults.push("Clock: not the server's time");
 }
@@ -114,6 +117,7 @@ export async function checkWorkOf(parts, person) {
     await checkKept(parts, tap, receipts);
     await checkTold(parts, tap, receipts);
   }
+  await checkFlagsOf(parts, person);
 }
 
 /** Points were credited once for each completed task, to someone who tapped it. */

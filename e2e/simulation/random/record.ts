@@ -1,5 +1,7 @@
+import { toInstant } from "@shiftpoints/rules";
+
 import { describeNews } from "../../../apps/mobile/src/strings/describeNews";
-import { isCompletion } from "../rig/network";
+import { isCompletion, isFlagging } from "../rig/network";
 import type { Phone } from "../rig/phone";
 import type { World } from "../rig/world";
 
@@ -12,8 +14,11 @@ export function createRecord(world: World, phone: Phone) {
     taps: [],
     /** Each completion that the server answered with 200, whether or not the phone heard. */
     receipts: [],
+    /** The same for flags and withdrawals. */
+    flagTaps: [],
+    flagReceipts: [],
     faults: [] as string[],
-    counts: { staleWrites: 0 },
+    counts: { staleWrites: 0, excusedYetDone: 0 },
     /** The phone's clock was set, or its offset not stored, so it cannot be held to the time. */
     mayMistakeTime: false,
 
@@ -22,9 +27,16 @@ export function createRecord(world: World, phone: Phone) {
       record.tasks.set(after.id, { ...after, undoneAt });
     },
 
+    /** Excusing and dismissing a flag answer with no task. */
+    noteSettling(before, isExcused: boolean) {
+      const updatedAt = toInstant(Math.max(world.time.now(), Date.parse(before.updatedAt) + 1));
+      record.tasks.set(before.id, { ...record.tasks.get(before.id), updatedAt, isExcused });
+    },
+
     noteDismissal(action) {
       dismissedCards.push(cardOf(action));
-      for (const tap of record.taps) tap.isDismissed ||= tap.actionId === action.id;
+      for (const tap of [...record.taps, ...record.flagTaps])
+        tap.isDismissed ||= tap.actionId === action.id;
     },
 
     /** Every toast, and every card that was read and dismissed or is still there to read. */
@@ -55,8 +67,11 @@ export function createRecord(world: World, phone: Phone) {
   }
 
   phone.network.onServed = (exchange) => {
-    if (!isCompletion(exchange)) return;
     const { body, headers, answer } = exchange;
+    if (isFlagging(exchange) && answer.status === 200) {
+      record.flagReceipts.push({ ...body, task: JSON.parse(answer.data).task });
+    }
+    if (!isCompletion(exchange)) return;
     const tap = record.taps.find(({ actionId }) => actionId === body.actionId);
     if (tap && tap.person.userId !== world.ownerOf(headers.authorization)) {
       record.faults.push(
@@ -68,6 +83,9 @@ export function createRecord(world: World, phone: Phone) {
     const isRepeat = record.receipts.some(
       (earlier) => earlier.task.id === task.id && earlier.task.receivedAt === task.receivedAt,
     );
+    const known = record.tasks.get(task.id);
+    if (known.isExcused) record.counts.excusedYetDone++;
+    known.isExcused = false;
     record.receipts.push({ ...body, task, day, completedTheTask: !isRepeat, at: world.time.now() });
   };
 

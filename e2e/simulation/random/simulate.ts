@@ -34,6 +34,7 @@ function pressingSteps(phone, isClockMeddledWith: boolean) {
       move: 4,
       reassign: 5,
       reopen: 5,
+      excuse: 4,
       deadline: 6,
     }),
     ...(hasRefusal && { completeAgain: 10 }),
@@ -52,7 +53,8 @@ async function checkEnding(parts) {
 
   const isSignedIn = (person) => phone.state.user?.id === person.userId;
   for (const person of isSignedIn(world.ben) ? [world.ben, world.ana] : [world.ana, world.ben]) {
-    if (!isSignedIn(person) && !record.taps.some((tap) => tap.person === person)) continue;
+    const hasTapped = [...record.taps, ...record.flagTaps].some((tap) => tap.person === person);
+    if (!isSignedIn(person) && !hasTapped) continue;
     await world.ok(world.maria, `PATCH /team/${person.userId}`, { active: true });
     // Twice, since the first request may only find that her token has expired.
     for (let tries = 0; tries < 2; tries++) {
@@ -137,6 +139,8 @@ function countsOf({ phone, record }) {
   const corrections = phone.toasts.filter((toast) => /^You earned|bonus/.test(toast)).length;
   return {
     taps: taps.length,
+    flags: record.flagTaps.filter((tap) => tap.actionId && tap.reason).length,
+    withdrawals: record.flagTaps.filter((tap) => tap.actionId && !tap.reason).length,
     overnight: taps.filter((tap) => tap.seen.overnight).length,
     sentAgain: taps.filter((tap) => tap.repeated).length,
     refusals: phone.toasts.length - corrections,

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, nextDeadline, presentAt } from "@shiftpoints/rules";
 
 import { signIn } from "../../../apps/mobile/src/data/writes/account";
-import { isCompletion, LOGIN_PAGE } from "../rig/network";
+import { isCompletion, isFlagging, LOGIN_PAGE } from "../rig/network";
 import { idle } from "../rig/time";
 import { createEmployeeSteps } from "./employee";
 import { createManagerSteps } from "./manager";
@@ -13,6 +13,7 @@ const FOREIGN_ANSWERS = [
 ];
 // Work that is two weeks late is rightly refused, so a run stays well short of that.
 const MOST_DEADLINES = 8;
+const isQueued = (exchange) => isCompletion(exchange) || isFlagging(exchange);
 const ignore = () => {};
 
 /** All that can happen next, each with how often it does. */
@@ -24,10 +25,10 @@ export function createSteps({ world, phone, record, dice }) {
   const employee = createEmployeeSteps({ world, phone, record, dice, signedIn });
   let deadlines = 0;
 
-  /** Completions are few among the requests, so they are picked more often. */
+  /** Completions and flags are few among the requests, so they are picked more often. */
   function anyRequest() {
-    const completion = dice.chance(0.5) && network.open.find(isCompletion);
-    return completion || dice.pick(network.open);
+    const queued = dice.chance(0.5) && network.open.find(isQueued);
+    return queued || dice.pick(network.open);
   }
 
   async function sleep(ms: number) {
@@ -44,9 +45,9 @@ export function createSteps({ world, phone, record, dice }) {
     await network.open.findLast(({ route }) => route === "POST /auth/sign-in")?.deliver();
   }
 
-  /** A completion overtakes reads that the server has already answered. */
+  /** A completion or a flag overtakes reads that the server has already answered. */
   async function overtake() {
-    const reads = network.open.filter((exchange) => !isCompletion(exchange));
+    const reads = network.open.filter((exchange) => !isQueued(exchange));
     for (const read of reads) await read.reachServer();
     await network.settle(undefined, reads);
   }
@@ -80,6 +81,8 @@ export function createSteps({ world, phone, record, dice }) {
     tap: [14, employee.tap],
     tapAll: [4, employee.tapAll],
     completeAgain: [1, employee.completeAgain],
+    flag: [6, employee.flag],
+    withdraw: [4, employee.withdraw],
     deliver: [8, () => anyRequest()?.deliver()],
     deliverAll: [5, () => network.settle()],
     holdAnswer: [6, () => anyRequest()?.reachServer()],
@@ -106,6 +109,9 @@ export function createSteps({ world, phone, record, dice }) {
     changePoints: [2, manager.changePoints],
     remove: [1, manager.remove],
     reopen: [3, manager.reopen],
+    excuse: [2, manager.excuse],
+    dismissFlag: [1, manager.dismissFlag],
+    reopenExcused: [2, manager.reopenExcused],
     setMembership: [1, setMembership],
     expireToken: [1, () => world.expireTokens(dice.pick(people))],
     signOut: [1, () => void (signedIn() && phone.signOut().catch(ignore))],

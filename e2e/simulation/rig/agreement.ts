@@ -4,7 +4,8 @@ import type { Phone } from "./phone";
 
 /** Everything on Week, Performance and Profile, without what only the server can know yet. */
 function comparable({ days, stats, profile }) {
-  const task = ({ unsent: _, receivedAt: _at, updatedAt: _changed, ...facts }) => facts;
+  const task = ({ unsent: _, unsentFlag: _flag, receivedAt: _at, updatedAt: _changed, ...facts }) =>
+    facts;
   return {
     days: days.map(({ revision: _, ...day }) => ({ ...day, tasks: day.tasks.map(task) })),
     stats: stats.map(({ revision: _, history: _days, taskTypes: _types, ...figures }) => figures),

@@ -6,6 +6,8 @@ const MOST_EXCHANGES = 5000;
 
 export const isCompletion = ({ route }) => route.endsWith("/complete");
 
+export const isFlagging = ({ route }) => /\/flag(\?|$)/.test(route);
+
 /** A network on which nothing moves by itself: each request waits to be passed on, held or lost. */
 export function createNetwork(serve) {
   const network = {

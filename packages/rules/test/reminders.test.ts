@@ -8,7 +8,7 @@ const ZONE = "Europe/London";
 const ALL_ON = { morning: true, midShift: true, endShift: true, morningTime: "07:00" };
 const DONE = "2027-01-01T00:00:00.000Z";
 
-/** `marks` has an o for each incomplete task and an x for each completed one. */
+/** `marks` has an o for each incomplete task, an x for a completed one and an f for a flagged one. */
 function day(date: string, hours: string | null, marks = "") {
   const [start, end] = hours?.split("-") ?? [];
   const tasks = [...marks].map((mark) => ({
@@ -16,6 +16,7 @@ function day(date: string, hours: string | null, marks = "") {
     start: "03:00",
     dueThrough: date,
     completedAt: mark === "x" ? DONE : null,
+    flag: mark === "f" ? { reason: "other" } : null,
   }));
   return { date, shift: hours ? { start, end } : null, tasks };
 }
@@ -39,6 +40,12 @@ describe("a day shift", () => {
 
   test("with all tasks finished at 11:00 has nothing at 13:00 or 16:30", () => {
     expect(slots([day("2027-01-06", "09:00-17:00", "xx")], "2027-01-06 11:00")).toEqual([]);
+  });
+
+  test("leaves a flagged task out", () => {
+    expect(slots([day("2027-01-06", "09:00-17:00", "xf")], "2027-01-06 11:00")).toEqual([]);
+    const reminders = plan([day("2027-01-06", "09:00-17:00", "of")], "2027-01-06 00:00");
+    expect(reminders.map(({ open }) => open)).toEqual([1, 1, 1]);
   });
 
   test("has no reminder in the past, nor one for this very moment", () => {

@@ -1,7 +1,7 @@
 import type { Task, TaskId } from "@shiftpoints/contract";
 import { useStore } from "zustand";
 
-import { noteToOffer } from "../data/queue/completeTask";
+import { noteToOffer } from "../data/queue/taps";
 import type { Account } from "../data/session/account";
 
 /** The text of a task's note field. Every change is stored, so it survives a restart. */

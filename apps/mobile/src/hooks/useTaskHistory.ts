@@ -5,7 +5,7 @@ import { requestTo } from "../data/http/request";
 import { useWorkspace } from "./SessionContext";
 
 /** A task's events, oldest first. They are fetched again when the task changes, and never stored. */
-export function useTaskHistory({ id, updatedAt }: Task) {
+export function useTaskHistory({ id, updatedAt }: Pick<Task, "id" | "updatedAt">) {
   const { answers, send } = useWorkspace();
   const { data, error, isFetching, refetch } = useQuery(
     {

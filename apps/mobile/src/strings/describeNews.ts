@@ -1,4 +1,5 @@
 import {
+  type Completion,
   type Correction,
   type Failure,
   type PendingAction,
@@ -19,7 +20,10 @@ export const describeRefusal = (refusal: Refusal): string =>
   refusal.kind === "other" ? refusal.serverMessage : t(`outbox.refusal.${refusal.kind}`);
 
 function reasonsFor(refusal: Refusal, action: PendingAction, today: LocalDate): string[] {
-  if (refusal.kind === "tooLate") return [t("outbox.tooLateHint", { count: LATE_ARRIVAL_DAYS })];
+  if (refusal.kind === "tooLate") {
+    const hint = refusal.isFlagged ? "flags.tooLateHint" : "outbox.tooLateHint";
+    return [t(hint, { count: LATE_ARRIVAL_DAYS })];
+  }
   if (refusal.kind !== "changed") return [];
   const { how, task } = refusal;
   const reasons: string[] = how && how !== "rewritten" ? [t(`outbox.${how}`)] : [];
@@ -43,8 +47,21 @@ function describeBonus({
     : [t("outbox.bonusWaits", { bonus }), t("outbox.bonusWaitsFor", { title })];
 }
 
+function describeRefusedFlag(refusal: Refusal, action: PendingAction, today: LocalDate) {
+  const why = refusal.kind === "outdone" ? t("outbox.alreadyCompleted") : describeRefusal(refusal);
+  return {
+    headline: why,
+    reasons: [...reasonsFor(refusal, action, today), t("flags.notDelivered")],
+  };
+}
+
 /** What the employee is told of an action that was refused, or earned other points than shown. */
 export function describeNews(action: PendingAction, today: LocalDate) {
+  if (action.kind === "flag") {
+    return action.refusal
+      ? describeRefusedFlag(action.refusal, action, today)
+      : { headline: "", reasons: [] };
+  }
   const { refusal, correction, shownBonus } = action;
   const sentences: string[] = [];
   if (refusal) sentences.push(describeRefusal(refusal), ...reasonsFor(refusal, action, today));
@@ -63,7 +80,7 @@ export function describeNews(action: PendingAction, today: LocalDate) {
 }
 
 /** The toast for a completion that has just been stored. */
-export function describeEarnings({ shownPoints, shownBonus: bonus }: PendingAction): string {
+export function describeEarnings({ shownPoints, shownBonus: bonus }: Completion): string {
   if (shownPoints === null) return t("outbox.waitingToSend");
   const points = t("common.points", { count: shownPoints });
   return bonus > 0 ? t("task.earnedWithBonus", { points, bonus }) : t("task.earned", { points });

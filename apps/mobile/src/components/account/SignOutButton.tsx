@@ -18,8 +18,11 @@ export function SignOutButton() {
     const titles = drafts.map(({ title }) =>
       title === null ? t("outbox.someTask") : t("outbox.aboutTask", { title }),
     );
+    const flags = waiting.filter(({ kind }) => kind === "flag").length;
+    const completions = waiting.length - flags;
     const warnings = [
-      waiting.length > 0 && t("account.signOutWarning", { count: waiting.length }),
+      completions > 0 && t("account.signOutWarning", { count: completions }),
+      flags > 0 && t("flags.unsentAtSignOut", { count: flags }),
       sendBy && t("outbox.lastDateAtSignOut", { date: sendBy }),
       drafts.length > 0 &&
         t("outbox.draftsAtSignOut", { count: drafts.length, titles: titles.join(", ") }),

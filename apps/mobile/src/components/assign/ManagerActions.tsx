@@ -1,4 +1,6 @@
 import type { ShownTask } from "@shiftpoints/pending-actions";
+import CircleSlash from "lucide-react-native/icons/circle-slash";
+import FlagOff from "lucide-react-native/icons/flag-off";
 import Pencil from "lucide-react-native/icons/pencil";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Trash2 from "lucide-react-native/icons/trash-2";
@@ -11,6 +13,7 @@ import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { Heading, Text } from "../common/Text";
+import { useSettling } from "../flags/useSettling";
 import { memberName } from "../team/describeMember";
 import { useManagerActions } from "./useManagerActions";
 
@@ -20,6 +23,7 @@ export function ManagerActions({ task }: { task: ShownTask }) {
   const members = useResource(teamResource).data?.members;
   const assignee = members?.find(({ userId }) => userId === task.assigneeId);
   const { reopening, deleting, refusal, edit, reopen, remove } = useManagerActions(task);
+  const settling = useSettling();
 
   return (
     <View className="gap-2">
@@ -44,6 +48,25 @@ export function ManagerActions({ task }: { task: ShownTask }) {
             onPress={reopen}
           />
         </>
+      )}
+      <Banner message={settling.error} />
+      {task.status !== "completed" && (
+        <Button
+          kind="secondary"
+          glyph={CircleSlash}
+          label={t("flags.excuseTask")}
+          isDisabled={settling.isBusy}
+          onPress={() => settling.settle("excuse", [task])}
+        />
+      )}
+      {task.flag && task.assigneeId !== user.id && (
+        <Button
+          kind="secondary"
+          glyph={FlagOff}
+          label={t("flags.dismissFlag")}
+          isDisabled={settling.isBusy}
+          onPress={() => settling.settle("dismiss", [task])}
+        />
       )}
       {task.status !== "completed" && (
         <Button kind="secondary" glyph={Pencil} label={t("team.task.edit")} onPress={edit} />

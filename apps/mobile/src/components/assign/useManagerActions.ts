@@ -10,6 +10,7 @@ import { deadlineInWords } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { confirm } from "../common/ConfirmSheet";
 import { showToast } from "../common/Toast";
+import { useReasonQuestion } from "../flags/useReasonQuestion";
 
 /** Each action is about the task as it was shown at the tap, whatever arrives during the question. */
 export function useManagerActions(task: Task) {
@@ -17,6 +18,7 @@ export function useManagerActions(task: Task) {
   const navigation = useNavigation();
   const workspace = useWorkspace();
   const reopening = useWrite();
+  const question = useReasonQuestion();
   const deleting = useWrite();
   const [refusal, setRefusal] = useState<string>();
 
@@ -53,11 +55,17 @@ export function useManagerActions(task: Task) {
       const message = t(task.completedAt ? "team.task.reopenCompleted" : "team.task.reopenMissed", {
         deadline,
       });
-      if (!(await confirm({ title: t("team.task.reopenQuestion", { title }), message }))) return;
+      const reason = await question.ask({
+        title: t("team.task.reopenQuestion", { title }),
+        message,
+        reopens: [task],
+      });
+      if (reason === null) return;
       await reopening.run(async () => {
-        const { isStale, task: latest } = await reopenTask(workspace, task);
-        if (isStale) refuse("notReopened", latest);
-        else showToast(t("team.task.reopened"));
+        const { isStale, task: latest } = await reopenTask(workspace, task, reason);
+        if (isStale) return refuse("notReopened", latest);
+        question.forget();
+        showToast(t("team.task.reopened"));
       });
     },
 

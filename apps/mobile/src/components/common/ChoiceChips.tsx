@@ -7,12 +7,12 @@ import { Text } from "./Text";
 import { Field, type FieldProps } from "./TextField";
 
 type Props = FieldProps & {
-  choices: readonly { value: string; label: string; color: string }[];
+  choices: readonly { value: string; label: string; color?: string }[];
   value: string;
   onChange: (value: string) => void;
 };
 
-/** One of a few coloured choices, all in view. */
+/** One of a few choices, all in view. */
 export function ChoiceChips({ choices, value, onChange, ...field }: Props) {
   return (
     <Field {...field}>
@@ -30,7 +30,9 @@ export function ChoiceChips({ choices, value, onChange, ...field }: Props) {
               {...onSpaceBar(choose)}
               className={`min-h-12 max-w-full flex-row items-center gap-2 rounded-xl border px-3 py-2 active:opacity-70 ${isChosen ? "border-accent bg-accent-tint" : "border-outline bg-surface"}`}
             >
-              <View className="h-4 w-4 rounded-full" style={{ backgroundColor: choice.color }} />
+              {choice.color ? (
+                <View className="h-4 w-4 rounded-full" style={{ backgroundColor: choice.color }} />
+              ) : null}
               <Text className="min-w-0 shrink">{choice.label}</Text>
               {isChosen && <Icon glyph={Check} color="accent-ink" size={18} />}
             </Pressable>

@@ -7,7 +7,7 @@ import { TextField } from "./TextField";
 
 export const noteErrorOf = (note: string) => noteField.safeParse(note).error?.issues[0]?.message;
 
-/** The note that goes with a completion. It is stored as it is typed. */
+/** The note that goes with a completion or a flag. It is stored as it is typed. */
 export function NoteField({ account, task }: { account: Account; task: Task }) {
   const draft = useNoteDraft(account, task.id);
   return (

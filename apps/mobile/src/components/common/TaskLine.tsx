@@ -14,7 +14,7 @@ import { Card } from "./Card";
 import { Chip } from "./Chip";
 import { CompleteCheck } from "./CompleteCheck";
 import { Icon } from "./Icon";
-import { StatusChip, useIsHeldUp, WaitingChip } from "./StatusChips";
+import { FlaggedChip, StatusChip, useIsHeldUp, WaitingChip } from "./StatusChips";
 import { Text } from "./Text";
 import { TypeLabel } from "./TypeLabel";
 import { useLargeText } from "./useLargeText";
@@ -63,6 +63,7 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
     task.typeName,
     ...size,
     t(`task.status.${task.status}`),
+    task.flag && t("flags.flagged"),
     isHeldUp && t("outbox.waitingToSend"),
     markLabel,
     task.description && t("task.hasDescription"),
@@ -112,6 +113,7 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
             <StatusChip status={task.status} />
           </View>
         )}
+        {task.flag && <FlaggedChip />}
         {isHeldUp && <WaitingChip />}
       </Pressable>
       {canComplete && <CompleteCheck task={task} />}

@@ -1,9 +1,9 @@
 import type { Task } from "@shiftpoints/contract";
-import { type PendingAction, type Refusal, RefusedOnTheSpot } from "@shiftpoints/pending-actions";
+import { type Completion, type Refusal, RefusedOnTheSpot } from "@shiftpoints/pending-actions";
 import { presentAt } from "@shiftpoints/rules";
 
 import { ownDaysOf } from "../../data/answers/knownWeeks";
-import { noteToOffer } from "../../data/queue/completeTask";
+import { noteToOffer } from "../../data/queue/taps";
 import { buzzSuccess } from "../../device/haptics";
 import { useWorkspace } from "../../hooks/SessionContext";
 import { describeEarnings, describeRefusal } from "../../strings/describeNews";
@@ -29,7 +29,7 @@ function showRefusal(refusal: Refusal, note: string) {
 export function useCompletion(onNotStored: (message: string) => void = showToast) {
   const workspace = useWorkspace();
 
-  async function store(task: Task, note: string, repeats?: PendingAction) {
+  async function store(task: Task, note: string, repeats?: Completion) {
     try {
       showToast(describeEarnings(await workspace.complete(task, note, repeats)));
     } catch (error) {
@@ -65,7 +65,7 @@ export function useCompletion(onNotStored: (message: string) => void = showToast
     },
 
     /** Sends refused work again in one tap. The screen must show how `task` has changed. */
-    completeAgain(task: Task, refused: PendingAction) {
+    completeAgain(task: Task, refused: Completion) {
       // Its card goes, and a double tap must not land on the next one.
       shieldScreen();
       return store(task, noteOf(task) || (refused.note ?? ""), refused);

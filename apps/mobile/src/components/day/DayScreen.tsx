@@ -20,6 +20,7 @@ import { EmptyState } from "../common/EmptyState";
 import { MemberName } from "../common/MemberName";
 import { dateOrElse, type RouteProps } from "../common/routes";
 import { taskList } from "../common/taskList";
+import { ExcusedTasks } from "../flags/ExcusedTasks";
 import { RefreshScreen } from "../refresh/RefreshScreen";
 import { StorageNote } from "../refresh/StorageNote";
 import { DaySummary } from "./DaySummary";
@@ -58,6 +59,11 @@ export function DayScreen({ route, navigation }: RouteProps<"Day">) {
       subject={date}
       notDownloaded={t("day.notDownloaded")}
       list={taskList(day?.tasks ?? [], (task) => ({ aside: dateIfNextMorning(task) }))}
+      bottom={
+        day?.excused.length ? (
+          <ExcusedTasks tasks={day.excused} date={date} memberId={memberId} />
+        ) : null
+      }
       top={
         <>
           {memberId ? <MemberName memberId={memberId} /> : null}
@@ -77,7 +83,9 @@ export function DayScreen({ route, navigation }: RouteProps<"Day">) {
     >
       {!memberId && <StorageNote from={date} to={date} />}
       {day && <DaySummary day={day} today={today} />}
-      {day?.tasks.length === 0 && <EmptyState glyph={CalendarCheck} title={t("day.empty")} />}
+      {day?.tasks.length === 0 && day.excused.length === 0 && (
+        <EmptyState glyph={CalendarCheck} title={t("day.empty")} />
+      )}
     </RefreshScreen>
   );
 }

@@ -10,7 +10,7 @@ import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
 import { Text } from "../common/Text";
 import { useCompletion } from "../common/useCompletion";
-import { completedWhen, todayFor, WorkCard } from "./WorkCard";
+import { describeAction, todayFor, WorkCard } from "./WorkCard";
 
 type Props = { action: PendingAction };
 
@@ -52,11 +52,11 @@ export function CurrentNews({
   return (
     <>
       <NewsText action={action} />
-      {isBonusEarnedSince && (
+      {isBonusEarnedSince && stored.kind === "completion" && (
         <Text variant="small">{t("outbox.bonusEarnedSince", { bonus: stored.shownBonus })}</Text>
       )}
       <NewDescription action={action} />
-      {repeatOn && canOfferRepeat && (
+      {repeatOn && canOfferRepeat && stored.kind === "completion" && (
         <Button
           label={t("outbox.completeAgain")}
           onPress={() => completeAgain(repeatOn, stored)}
@@ -67,7 +67,7 @@ export function CurrentNews({
   );
 }
 
-/** A completion that was refused, or that earned other points than its toast said. */
+/** An action that was refused, or that earned other points than its toast said. */
 export function NewsCard({ action }: Props) {
   const { status, account } = useSignedIn();
   const { id, title, refusal } = action;
@@ -75,7 +75,7 @@ export function NewsCard({ action }: Props) {
   return (
     <WorkCard
       title={title}
-      subtitle={completedWhen(action)}
+      subtitle={describeAction(action)}
       // An accepted note is safe on the server.
       note={refusal && action.note}
       taskId={isTaskGone ? undefined : action.taskId}

@@ -7,9 +7,9 @@ import { describeFailure } from "../../strings/describeNews";
 import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Text } from "../common/Text";
-import { completedWhen, todayFor, WorkCard } from "./WorkCard";
+import { describeAction, todayFor, WorkCard } from "./WorkCard";
 
-/** A completion that has not reached the server yet. */
+/** An action that has not reached the server yet. */
 export function WaitingCard({ action }: { action: PendingAction }) {
   const { status } = useSignedIn();
   const { title, note, taskId, lastError, nextTryAt, timeZone } = action;
@@ -17,7 +17,7 @@ export function WaitingCard({ action }: { action: PendingAction }) {
   const lastDate = lastDateToSend(action, session.now());
 
   return (
-    <WorkCard title={title} subtitle={completedWhen(action)} note={note} taskId={taskId} isWaiting>
+    <WorkCard title={title} subtitle={describeAction(action)} note={note} taskId={taskId} isWaiting>
       {lastDate ? (
         <Text variant="label" tone="danger">
           {t(lastDate >= today ? "outbox.lastDate" : "outbox.lastDatePassed", {

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { TaskId } from "@shiftpoints/contract";
-import type { PendingAction } from "@shiftpoints/pending-actions";
+import { type PendingAction, timeOf } from "@shiftpoints/pending-actions";
 import { dateAt } from "@shiftpoints/rules";
 import { setStringAsync } from "expo-clipboard";
 import type { ReactNode } from "react";
@@ -9,7 +9,7 @@ import { View } from "react-native";
 import { session } from "../../data/session/appSession";
 import { useSignedIn } from "../../hooks/SessionContext";
 import { useWrite } from "../../hooks/useWrite";
-import { moment } from "../../strings/format";
+import { dotted, moment } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
@@ -20,10 +20,13 @@ import { showToast } from "../common/Toast";
 
 export const todayFor = ({ timeZone }: PendingAction) => dateAt(session.now(), timeZone);
 
-export const completedWhen = (action: PendingAction) =>
-  t("outbox.completedAt", {
-    when: moment(Date.parse(action.completedAt), action.timeZone, todayFor(action)),
-  });
+/** What the employee did, and when. */
+export function describeAction(action: PendingAction): string {
+  const when = moment(Date.parse(timeOf(action)), action.timeZone, todayFor(action));
+  if (action.kind === "completion") return t("outbox.completedAt", { when });
+  if (!action.reason) return t("flags.withdrawnAt", { when });
+  return dotted(t("flags.flaggedAt", { when }), t(`flags.reason.${action.reason}`));
+}
 
 async function copy(note: string) {
   const isCopied = await setStringAsync(note).catch(() => false);

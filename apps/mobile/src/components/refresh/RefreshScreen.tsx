@@ -33,6 +33,8 @@ type Props<Data, Row> = Pick<ScreenProps, "title" | "footer" | "usesWidth"> & {
     /** How many rows stand side by side. */
     columns?: number;
   };
+  /** After the list. */
+  bottom?: ReactNode;
 };
 
 const ROW_OF_COLUMNS = {
@@ -87,6 +89,9 @@ function Content<Data, Row>(props: Props<Data, Row>) {
         contentContainerStyle={{ flexGrow: 1, paddingBottom: 16 }}
         refreshControl={
           <PullControl refreshing={pull.isHeldOpen} onRefresh={pull.startByGesture} />
+        }
+        ListFooterComponent={
+          props.bottom ? <View className={`px-4 ${width}`}>{props.bottom}</View> : undefined
         }
         ListHeaderComponent={
           <View className={`gap-3 px-4 pb-3 pt-1 ${width}`}>

@@ -12,6 +12,7 @@ const KINDS_IN_ORDER = [
   "reopened",
   "changed",
   "moved",
+  "excused",
   "removed",
   "left",
   "shift",

@@ -6,7 +6,7 @@ import { Card } from "../common/Card";
 import { Text } from "../common/Text";
 import { CurrentNews } from "../outbox/NewsCard";
 
-/** Says why a task that the employee completed is not completed. */
+/** Says why the employee's completion or flag of this task was not accepted. */
 export function RefusedWork({ taskId, canComplete }: { taskId: TaskId; canComplete: boolean }) {
   const refused = useOutbox().refused.find((action) => action.taskId === taskId);
   if (!refused) return null;

@@ -11,6 +11,8 @@ import { Card } from "../common/Card";
 import { Heading, Text } from "../common/Text";
 import { describeEvent } from "./describeEvent";
 
+type Props = { task: Pick<Task, "id" | "updatedAt"> & Partial<Pick<Task, "reopenedAt">> };
+
 function EventLines({ event }: { event: TaskEvent }) {
   const { headline, when, details } = describeEvent(event, usePresent());
   return (
@@ -28,7 +30,7 @@ function EventLines({ event }: { event: TaskEvent }) {
   );
 }
 
-function Events({ task }: { task: Task }) {
+function Events({ task }: Props) {
   const { events, error, isFetching, retry } = useTaskHistory(task);
   return (
     <View className="gap-2">
@@ -61,7 +63,7 @@ function Events({ task }: { task: Task }) {
 }
 
 /** It costs a request, so it waits for a tap, unless a reopening may have cleared a note. */
-export function TaskHistory({ task }: { task: Task }) {
+export function TaskHistory({ task }: Props) {
   const [isAskedFor, setIsAskedFor] = useState(false);
   if (isAskedFor || task.reopenedAt) return <Events task={task} />;
   return <Button kind="quiet" label={t("history.show")} onPress={() => setIsAskedFor(true)} />;

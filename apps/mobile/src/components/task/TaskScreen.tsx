@@ -2,6 +2,8 @@ import type { TaskId } from "@shiftpoints/contract";
 import SearchX from "lucide-react-native/icons/search-x";
 
 import type { WeekAddress } from "../../data/answers/week";
+import { useWeek } from "../../hooks/useDays";
+import { type ExcusedHome, useExcusedHome } from "../../hooks/useExcusedHome";
 import type { NoteDraft } from "../../hooks/useNoteDraft";
 import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
@@ -15,6 +17,8 @@ import type { RouteProps } from "../common/routes";
 import { Screen } from "../common/Screen";
 import { TaskSummary } from "../common/TaskSummary";
 import { Text } from "../common/Text";
+import { ExcusedTasks } from "../flags/ExcusedTasks";
+import { TaskFlag } from "../flags/TaskFlag";
 import { NotLoaded } from "../refresh/NotLoaded";
 import { RefreshScreen } from "../refresh/RefreshScreen";
 import { NextTaskButton } from "./NextTaskButton";
@@ -65,6 +69,7 @@ function TaskDetail(props: FoundTask) {
   return (
     <RefreshScreen title={t("task.title")} footer={footer} live={live} subject={task.id}>
       <TaskSummary task={task} />
+      {task.flag && <TaskFlag task={task} />}
       <TaskOutcome task={task} state={state} />
       {wasJustCompleted && <NextTaskButton />}
       <RefusedWork taskId={task.id} canComplete={canComplete} />
@@ -73,6 +78,7 @@ function TaskDetail(props: FoundTask) {
       ) : (
         draft.text !== task.note && <StrandedNote draft={draft} />
       )}
+      {!task.flag && <TaskFlag task={task} />}
       {isManager && <ManagerActions task={task} />}
       <TaskHistory task={task} />
     </RefreshScreen>
@@ -84,9 +90,23 @@ function TaskInWeek({ id, home, draft }: { id: TaskId; home: WeekAddress; draft:
   return task && <TaskDetail task={task} live={live} draft={draft} />;
 }
 
+function ExcusedDetail({ task, date, memberId, draft }: ExcusedHome & { draft: NoteDraft }) {
+  const { live } = useWeek(date, memberId);
+  return (
+    <RefreshScreen title={t("task.title")} live={live} subject={task.id}>
+      <ExcusedTasks tasks={[task]} date={date} memberId={memberId} />
+      <Text tone="muted">{t("flags.excusedHint")}</Text>
+      <StrandedNote draft={draft} />
+      <TaskHistory task={task} />
+    </RefreshScreen>
+  );
+}
+
 function TaskById({ id }: { id: TaskId }) {
   const { home, error, isGone, searchAgain, draft } = useTaskScreen(id);
+  const excused = useExcusedHome(id);
   if (home) return <TaskInWeek id={id} home={home} draft={draft} />;
+  if (excused) return <ExcusedDetail {...excused} draft={draft} />;
   return (
     <Screen title={t("task.title")}>
       {isGone ? (

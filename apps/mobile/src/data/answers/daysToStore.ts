@@ -12,10 +12,10 @@ const DAY_FRAME_BYTES = 1000;
 // Measuring means writing the tasks out as text, and most days are the same from one save to the next.
 const measured = new WeakMap<Day["tasks"], number>();
 
-function bytesOfDay({ tasks }: Day): number {
+function bytesOfDay({ tasks, excused }: Day): number {
   const bytes = measured.get(tasks) ?? bytesOf(JSON.stringify(tasks)) + DAY_FRAME_BYTES;
   measured.set(tasks, bytes);
-  return bytes;
+  return bytes + bytesOf(JSON.stringify(excused));
 }
 
 type Needs = { today: LocalDate; datesWithUnsentWork: readonly LocalDate[] };

@@ -12,7 +12,8 @@ const MOST_MARKS = 1000;
 /** A change marks its task, by id. One that leaves no task to mark marks its day, by date. */
 export function markedBy(change: Change): string {
   if (change.kind === "shift") return change.date;
-  return change.kind === "left" || change.kind === "removed" ? change.task.date : change.task.id;
+  const isGone = ["left", "removed", "excused"].includes(change.kind);
+  return isGone ? change.task.date : change.task.id;
 }
 
 /** Which of the user's tasks and days are new or changed since she last opened them. */

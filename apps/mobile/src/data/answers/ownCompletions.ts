@@ -1,4 +1,4 @@
-import type { Completed, Day } from "@shiftpoints/contract";
+import type { Completed, Day, TaskId } from "@shiftpoints/contract";
 import { isWaiting, type Queue } from "@shiftpoints/pending-actions";
 import type { LocalDate } from "@shiftpoints/rules";
 
@@ -21,21 +21,24 @@ type CompletionParts = {
 /** A completion that took the server from one revision to its day's, and changed nothing else. */
 type Step = { revisionBefore: number; day: Day; madeAt: number };
 
+/** The task of an action, and the date on which the employee saw it. */
+type Tapped = { taskId: TaskId; date: LocalDate };
+
 const ignore = () => undefined;
 
 /** Keeps the phone's copies true through its own completions, so that none needs fetching again. */
 export function trackOwnCompletions({ answers, sync, queue, ownWeeks }: CompletionParts) {
   const steps: Step[] = [];
 
-  /** Leaves no day in the cache that would show the task as open once its action is gone. */
-  async function storeDay({ task, day }: Completed, tappedDate: LocalDate, madeAt: number) {
-    await Promise.all([tappedDate, day.date].map((date) => answers.restore(weekResource(date))));
+  /** Leaves no day in the cache that would show the task as it was once its action is gone. */
+  async function storeDay(day: Day, tapped: Tapped, madeAt: number) {
+    await Promise.all([tapped.date, day.date].map((date) => answers.restore(weekResource(date))));
     const copyIn = (week: KnownWeek) => daysOf(week).find(({ date }) => date === day.date);
 
     // The task may have been moved, and a higher revision may be from before a restored backup.
     const doubtful = ownWeeks().filter(
       (week) =>
-        tasksOf(week).some(({ id, date }) => id === task.id && date !== day.date) ||
+        tasksOf(week).some(({ id, date }) => id === tapped.taskId && date !== day.date) ||
         (copyIn(week)?.revision ?? 0) > day.revision,
     );
     for (const { start } of doubtful) await answers.renew(weekResource(start));
@@ -62,6 +65,8 @@ export function trackOwnCompletions({ answers, sync, queue, ownWeeks }: Completi
   }
 
   return {
+    storeDay,
+
     /** For a completion's request. The last that waits asks for its push and any badge too. */
     async extrasToAskFor() {
       const isLast = queue.list().filter(isWaiting).length <= 1;
@@ -73,7 +78,7 @@ export function trackOwnCompletions({ answers, sync, queue, ownWeeks }: Completi
       const { task, day, revisionBefore = day.revision, profile } = data;
       // The server's time in an answer is from when the request arrived, before the change.
       const madeAt = Math.max(serverTime, Date.parse(task.updatedAt));
-      await storeDay(data, tappedDate, madeAt);
+      await storeDay(day, { taskId: task.id, date: tappedDate }, madeAt);
       if (revisionBefore < day.revision) steps.push({ revisionBefore, day, madeAt });
 
       // The completion is safe without these, and what they miss is fetched.

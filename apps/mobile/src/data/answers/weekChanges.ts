@@ -18,7 +18,7 @@ type TaskChange =
   | { kind: "added" | "reopened"; task: Task }
   | { kind: "changed" | "moved"; task: Task; was: Task }
   /** `left` its day. Only the server can tell whether it was `removed`, or moved far away. */
-  | { kind: "left" | "removed"; task: Task };
+  | { kind: "left" | "removed" | "excused"; task: Task };
 type ShiftChange = { kind: "shift"; date: LocalDate; shift: Day["shift"] };
 export type Change = TaskChange | ShiftChange;
 
@@ -76,8 +76,10 @@ export function changesBetween(before: readonly Week[], after: readonly Week[], 
     }
   }
   for (const task of tasksBefore.values()) {
-    if (!tasksAfter.has(task.id) && (dayOn(task.date, daysAfter) || isDueEarlier(task, before))) {
-      changes.push({ kind: "left", task });
+    const day = dayOn(task.date, daysAfter);
+    if (!tasksAfter.has(task.id) && (day || isDueEarlier(task, before))) {
+      const isExcused = day?.excused.some(({ id }) => id === task.id);
+      changes.push({ kind: isExcused ? "excused" : "left", task });
     }
   }
   for (const day of daysAfter) {

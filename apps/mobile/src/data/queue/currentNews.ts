@@ -47,6 +47,10 @@ export function currentNews(
     action.correction = { ...correction, bonus: isBonusEarnedSince ? undefined : bonus };
   }
 
-  const isRepeatable = task && refusal?.kind === "changed" && canRepeat(stored, task, now);
+  const isRepeatable =
+    task &&
+    stored.kind === "completion" &&
+    refusal?.kind === "changed" &&
+    canRepeat(stored, task, now);
   return { action, repeatOn: isRepeatable ? task : undefined, isBonusEarnedSince };
 }

@@ -60,7 +60,7 @@ export function watchAchievements(workspace: Workspace, tell: (achieved: Achieve
     }),
     account.actions.subscribe((actions, before) => {
       const added = actions.find((action) => !before.some(({ id }) => id === action.id));
-      const finished = added && finishedDay(workspace, added);
+      const finished = added?.kind === "completion" && finishedDay(workspace, added);
       if (finished) tell(finished);
     }),
   ];

@@ -1,14 +1,14 @@
-import { isWaiting, type PendingAction } from "@shiftpoints/pending-actions";
+import { isWaiting, type PendingAction, timeOf } from "@shiftpoints/pending-actions";
 import { dateAt, MINUTE_MS, nextDeadline, presentAt } from "@shiftpoints/rules";
 
 import type { Subscribe } from "../../device/ports";
 import type { Http } from "../http/http";
 import type { Workspace } from "./workspace";
 
-/** A completion that is sent within this moment never reads "Waiting to send". */
+/** An action that is sent within this moment never reads "Waiting to send". */
 const SENDING_GRACE_MS = 1500;
 
-const graceEndOf = (action: PendingAction) => Date.parse(action.completedAt) + SENDING_GRACE_MS;
+const graceEndOf = (action: PendingAction) => Date.parse(timeOf(action)) + SENDING_GRACE_MS;
 
 export const isHeldUp = (action: PendingAction, now: number): boolean =>
   isWaiting(action) && (action.tries > 0 || now >= graceEndOf(action));

@@ -14,8 +14,9 @@ import { storageKeys } from "../cache/storageKeys";
 import { isRefusal, Unreachable } from "../http/apiError";
 import type { Send } from "../http/http";
 import type { ServerClock } from "../http/serverClock";
-import { createCompleter } from "../queue/completeTask";
 import { sendCompletion } from "../queue/sendCompletion";
+import { sendFlag } from "../queue/sendFlag";
+import { createTaps } from "../queue/taps";
 import type { Account } from "./account";
 
 type WorkspaceParts = {
@@ -63,6 +64,7 @@ export function openWorkspace(parts: WorkspaceParts) {
   const ownDays = () => ownDaysOf(copies.weeks.getState());
   const chosenPeriod = createKeptValue(cache, "period", z.enum(PERIODS), "week");
 
+  const sender = { send, queue, completions };
   const refresher = createRefresher({
     answers,
     sync,
@@ -75,7 +77,8 @@ export function openWorkspace(parts: WorkspaceParts) {
       queue,
       isOpen,
       now: clock.now,
-      send: (action) => sendCompletion({ send, queue, completions }, action),
+      send: (action) =>
+        action.kind === "flag" ? sendFlag(sender, action) : sendCompletion(sender, action),
       alone: (work) => ports.exclusive(storageKeys.queue(account.userId), work),
     }),
   });
@@ -95,7 +98,7 @@ export function openWorkspace(parts: WorkspaceParts) {
     ...copies,
     ...refresher,
     chosenPeriod,
-    complete: createCompleter({ ...account, ownDays, now: clock.now, newId: ports.newId, zone }),
+    ...createTaps({ ...account, ownDays, now: clock.now, newId: ports.newId, zone }),
     collectPushesWith: sync.collectPushesWith,
     isOpen,
 

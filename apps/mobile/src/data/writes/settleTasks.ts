@@ -6,7 +6,7 @@ import { managerWrite } from "./managerWrite";
 import { seenOf } from "./taskWrites";
 
 /** A task as the screen showed it, or one of a day's excused ones. */
-export type TaskToSettle = Task | { id: TaskId };
+export type TaskToSettle = Task | Pick<Task, "id" | "title" | "assigneeId" | "date">;
 
 /** What the answer alone tells of a day. A reopened task comes with the fetch that follows. */
 function settledDay(day: Day, action: SettleAction, ids: TaskId[], reason: string | null): Day {

@@ -102,8 +102,12 @@ export function createTaskEdit(workspace: Workspace, opened: Task) {
   };
 }
 
-export async function reopenTask(workspace: Workspace, shown: Task): Promise<Outcome> {
-  const input = { params: { id: shown.id }, body: seenOf(shown, workspace) };
+export async function reopenTask(
+  workspace: Workspace,
+  shown: Task,
+  reason?: string,
+): Promise<Outcome> {
+  const input = { params: { id: shown.id }, body: { reason, ...seenOf(shown, workspace) } };
   const { task, isStale } = await writeUnlessChanged(
     workspace,
     requestTo("POST /tasks/{id}/reopen", input),

@@ -10,7 +10,7 @@ export const outbox = {
   strandedNotes_other: "{{count}} unsent notes",
   open: "{{summary}}. Open unsent work",
   empty: "Nothing is waiting",
-  emptyHint: "Tasks that you complete without signal wait here until they are sent.",
+  emptyHint: "Tasks that you complete or flag without signal wait here until they are sent.",
 
   waitingToSend: "Waiting to send",
   waitingHint: "Saved on this phone. It is sent as soon as the server can be reached.",
@@ -28,7 +28,7 @@ export const outbox = {
   refusedTitle: "Not accepted",
   correctedTitle: "Changes to your points",
   draftsTitle: "Half-typed notes",
-  draftsHint: "Only on this phone. A note is sent when its task is completed.",
+  draftsHint: "Only on this phone. A note is sent when its task is completed or flagged.",
   draftWithoutTitle: "A task",
   someTask: "a task",
 

@@ -1,0 +1,61 @@
+import type { Day, ExcusedTask, UserId } from "@shiftpoints/contract";
+import CircleSlash from "lucide-react-native/icons/circle-slash";
+import { View } from "react-native";
+
+import type { TaskToSettle } from "../../data/writes/settleTasks";
+import { useAtWork } from "../../hooks/SessionContext";
+import { dotted } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
+import { Card } from "../common/Card";
+import { Chip } from "../common/Chip";
+import { Text } from "../common/Text";
+import { useSettling } from "./useSettling";
+
+function ReopenButton({ task }: { task: TaskToSettle }) {
+  const { settle, isBusy, error } = useSettling();
+  return (
+    <>
+      <Banner message={error} />
+      <Button
+        kind="quiet"
+        label={t("flags.reopen")}
+        name={t("flags.reopenNamed", { title: task.title })}
+        isBusy={isBusy}
+        onPress={() => settle("reopen", [task])}
+        className="-mx-2 -mb-2 self-start"
+      />
+    </>
+  );
+}
+
+type Props = {
+  tasks: readonly ExcusedTask[];
+  date: Day["date"];
+  /** Absent on the user's own day. */
+  memberId?: UserId;
+};
+
+/** A day's excused tasks, each with its reason. A manager can reopen them. */
+export function ExcusedTasks({ tasks, date, memberId }: Props) {
+  const { user, membership } = useAtWork();
+  return (
+    <View className="gap-1.5">
+      {tasks.map(({ id, title, start, reason }) => (
+        <Card key={id} role="group" aria-label={title} className="gap-1">
+          <View className="flex-row flex-wrap items-center justify-between gap-2">
+            <Text variant="strong" tone="muted" className="shrink">
+              {dotted(start, title)}
+            </Text>
+            <Chip label={t("flags.excused")} glyph={CircleSlash} />
+          </View>
+          {reason ? <Text selectable>{reason}</Text> : null}
+          {membership.role === "manager" && (
+            <ReopenButton task={{ id, title, date, assigneeId: memberId ?? user.id }} />
+          )}
+        </Card>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import type { SettleAction } from "@shiftpoints/contract";
+
+import { settleTasks, type TaskToSettle } from "../../data/writes/settleTasks";
+import { useWorkspace } from "../../hooks/SessionContext";
+import { useWrite } from "../../hooks/useWrite";
+import { t } from "../../strings/i18n";
+import { showToast } from "../common/Toast";
+import { useReasonQuestion } from "./useReasonQuestion";
+
+/** Excuses or reopens tasks, or dismisses their flags: asks first, and then says what was done. */
+export function useSettling() {
+  const workspace = useWorkspace();
+  const question = useReasonQuestion();
+  const { run, isBusy, error } = useWrite();
+
+  function askReason(action: SettleAction, tasks: readonly TaskToSettle[]) {
+    if (action === "dismiss") return "";
+    const about = { count: tasks.length, title: tasks[0]?.title ?? "" };
+    return question.ask({
+      title: t(`flags.ask.${action}`, about),
+      message: t(`flags.effect.${action}`, about),
+      reopens: action === "reopen" ? tasks : [],
+    });
+  }
+
+  /** Gives whether the server has answered. */
+  async function settle(action: SettleAction, tasks: readonly TaskToSettle[]): Promise<boolean> {
+    const reason = await askReason(action, tasks);
+    if (reason === null) return false;
+
+    let isAnswered = false;
+    await run(async () => {
+      const { settled, skipped } = await settleTasks(workspace, action, tasks, reason);
+      isAnswered = true;
+      const left = skipped.length > 0 ? t("flags.skipped", { count: skipped.length }) : undefined;
+      if (left && settled.length === 0) return showToast(left);
+      question.forget();
+      showToast(t(`flags.done.${action}`, { count: settled.length }), left);
+    });
+    return isAnswered;
+  }
+
+  return { settle, isBusy, error };
+}

@@ -1,0 +1,83 @@
+import {
+  type Day,
+  type FlagReason,
+  noteField,
+  type Task,
+  type TaskId,
+} from "@shiftpoints/contract";
+import {
+  type Completion,
+  type PendingAction,
+  planCompletion,
+  planFlag,
+  type Queue,
+  type Tap,
+} from "@shiftpoints/pending-actions";
+
+import type { Drafts } from "../cache/drafts";
+
+/** The note that a task's field opens with: the draft, or else that of work which did not count. */
+export function noteToOffer({ queue, drafts }: { queue: Queue; drafts: Drafts }, taskId: TaskId) {
+  const mayNotCount = (action: PendingAction) =>
+    action.refusal || (action.kind === "completion" && !action.correction);
+  const unaccepted = queue
+    .list()
+    .filter((action) => action.taskId === taskId && mayNotCount(action));
+  return drafts.read(taskId) ?? unaccepted.at(-1)?.note ?? "";
+}
+
+type TapParts = {
+  queue: Queue;
+  drafts: Drafts;
+  ownDays: () => Day[];
+  now: () => number;
+  newId: () => string;
+  zone: string;
+};
+
+type Plan<Action> = (tap: Tap, held: readonly PendingAction[]) => Action;
+
+/** The one way to complete or flag a task, online or not. Each resolves once it is in storage. */
+export function createTaps({ queue, drafts, ownDays, now, newId, zone }: TapParts) {
+  function store<Action extends PendingAction>(
+    seen: Task,
+    note: string | null,
+    plan: Plan<Action>,
+  ) {
+    // Read before waiting for storage, which may take until after the deadline.
+    const tap = { id: newId(), seen, note, tappedAt: now(), zone };
+    return queue.add((held) =>
+      plan({ ...tap, day: ownDays().find(({ date }) => date === seen.date) }, held),
+    );
+  }
+
+  /** On any rejection the note stays as a draft. */
+  async function storeWithNote<Action extends PendingAction>(
+    seen: Task,
+    typedNote: string,
+    plan: Plan<Action>,
+  ) {
+    const note = noteField.parse(typedNote);
+    try {
+      const action = await store(seen, note, plan);
+      drafts.remove(seen.id);
+      return action;
+    } catch (error) {
+      const isKept = noteToOffer({ queue, drafts }, seen.id) === typedNote;
+      if (!isKept) await drafts.write(seen.id, typedNote, seen.title);
+      throw error;
+    }
+  }
+
+  return {
+    /** `repeats` is a refused completion that this one sends again. */
+    complete: (seen: Task, typedNote: string, repeats?: Completion) =>
+      storeWithNote(seen, typedNote, (tap, held) => planCompletion({ ...tap, repeats }, held)),
+
+    flag: (seen: Task, reason: FlagReason, typedNote: string) =>
+      storeWithNote(seen, typedNote, (tap, held) => planFlag({ ...tap, reason }, held)),
+
+    withdrawFlag: (seen: Task) =>
+      store(seen, null, (tap, held) => planFlag({ ...tap, reason: null }, held)),
+  };
+}

@@ -65,16 +65,19 @@ const OLDER_NAMES: Record<string, string> = {
   "Pacific/Kanton": "Pacific/Enderbury",
 };
 
-// Asking Intl for an offset is slow, and nearly every call is about the present minute.
-const lastOffsets = new Map<string, { minute: number; offsetMs: number }>();
+// Asking Intl for an offset is slow, and the same minutes recur: the present, midnights, shifts.
+const offsetsByZone = new Map<string, Map<number, number>>();
+const MOST_OFFSETS_KEPT = 1000;
 
 function offsetAt(ms: number, zone: string): number {
   const minute = Math.floor(ms / MINUTE_MS);
-  const last = lastOffsets.get(zone);
-  if (last?.minute === minute) return last.offsetMs;
+  const offsets = offsetsByZone.get(zone) ?? new Map<number, number>();
+  const known = offsets.get(minute);
+  if (known !== undefined) return known;
   const offsetMs =
     IANAZone.create(OLDER_NAMES[zone] ?? zone).offset(minute * MINUTE_MS) * MINUTE_MS;
-  lastOffsets.set(zone, { minute, offsetMs });
+  if (offsets.size >= MOST_OFFSETS_KEPT) offsets.clear();
+  offsetsByZone.set(zone, offsets.set(minute, offsetMs));
   return offsetMs;
 }
 

@@ -30,6 +30,24 @@
       button {
         text-align: start;
       }
+      /* React Native's defaults, for View.web.tsx. Any class outweighs them. */
+      :where(.view) {
+        position: relative;
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-content: flex-start;
+        min-width: 0;
+        min-height: 0;
+      }
+      /* A screen behind the one in front is neither drawn nor reached, but keeps its layout. */
+      [aria-hidden="true"] :is([role="main"], [role="navigation"]) {
+        content-visibility: hidden;
+      }
+      /* The tabs turn this off for those behind, and each element would be styled again. */
+      [role="main"] {
+        pointer-events: auto;
+      }
     </style>
   </head>
   <body>

@@ -2,13 +2,13 @@ import Award from "lucide-react-native/icons/award";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import TrendingUp from "lucide-react-native/icons/trending-up";
 import { useEffect } from "react";
-import { View } from "react-native";
 import { create } from "zustand";
 
 import { Icon } from "../components/common/Icon";
 import { SlideUp } from "../components/common/SlideUp";
 import { Text } from "../components/common/Text";
 import { useAnnouncement } from "../components/common/useAnnouncement";
+import { View } from "../components/common/View";
 import { type Achievement, watchAchievements } from "../data/session/achievements";
 import type { SessionState } from "../data/session/session";
 import { t } from "../strings/i18n";

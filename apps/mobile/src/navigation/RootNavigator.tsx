@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useRef, useState } from "react";
-import { useColorScheme } from "react-native";
+import { Platform, useColorScheme } from "react-native";
 
 import { CreateCompanyScreen } from "../components/account/CreateCompanyScreen";
 import { ForgotPasswordScreen } from "../components/account/ForgotPasswordScreen";
@@ -10,27 +10,36 @@ import { NewPasswordScreen } from "../components/account/NewPasswordScreen";
 import { ServerScreen } from "../components/account/ServerScreen";
 import { SignInScreen } from "../components/account/SignInScreen";
 import { SignUpScreen } from "../components/account/SignUpScreen";
-import { AssignTaskScreen } from "../components/assign/AssignTaskScreen";
-import { EditTaskScreen } from "../components/assign/EditTaskScreen";
 import { cancelConfirmation } from "../components/common/ConfirmSheet";
 import { CrashGuard } from "../components/common/CrashGuard";
 import type { Routes } from "../components/common/routes";
 import { DayScreen } from "../components/day/DayScreen";
-import { ImportScreen } from "../components/import/ImportScreen";
 import { NotificationSettingsScreen } from "../components/notifications/NotificationSettingsScreen";
 import { OutboxScreen } from "../components/outbox/OutboxScreen";
 import { TaskScreen } from "../components/task/TaskScreen";
-import { MemberScreen } from "../components/team/MemberScreen";
-import { TaskTypesScreen } from "../components/team/TaskTypesScreen";
 import { MemberWeekScreen } from "../components/week/WeekScreen";
 import { useSession } from "../hooks/SessionContext";
 import { t } from "../strings/i18n";
 import { usePalette } from "../theme/theme";
+import { managerScreen, useManagerScreensAhead } from "./lazyScreens";
 import { linkingFrom } from "./linking";
 import { navigationRef } from "./navigationRef";
 import { Tabs } from "./Tabs";
 
 const Stack = createNativeStackNavigator<Routes>();
+
+const AssignTaskScreen = managerScreen((screens) => screens.AssignTaskScreen);
+const EditTaskScreen = managerScreen((screens) => screens.EditTaskScreen);
+const ImportScreen = managerScreen((screens) => screens.ImportScreen);
+const MemberScreen = managerScreen((screens) => screens.MemberScreen);
+const TaskTypesScreen = managerScreen((screens) => screens.TaskTypesScreen);
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // On the web a card takes the screens behind it out of the page, and Back must lay them out
+  // again. This leaves them in place, and index.html hides them.
+  presentation: Platform.OS === "web" ? "transparentModal" : "card",
+} as const;
 
 const HOMES = {
   starting: "SignIn",
@@ -51,6 +60,7 @@ export function RootNavigator() {
   const atWork = session.status === "atWork" ? session : null;
   const owner = atWork?.workspace.cachePrefix ?? session.status;
   const shownRoute = useRef<string>(undefined);
+  useManagerScreensAhead(atWork?.membership.role === "manager");
 
   // A question belongs to the screen that asked it, and the browser's Back can leave that.
   function followRoute() {
@@ -69,7 +79,7 @@ export function RootNavigator() {
       documentTitle={{ formatter: () => t("common.appName") }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={SCREEN_OPTIONS}
         screenLayout={({ route, children }) => (
           <CrashGuard screen={route.name}>{children}</CrashGuard>
         )}

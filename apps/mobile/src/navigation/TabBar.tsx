@@ -4,11 +4,12 @@ import ChartLine from "lucide-react-native/icons/chart-line";
 import CircleUser from "lucide-react-native/icons/circle-user";
 import Users from "lucide-react-native/icons/users";
 import { memo } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable } from "react-native";
 
 import { Icon } from "../components/common/Icon";
 import { Text } from "../components/common/Text";
 import { useTextScale } from "../components/common/textScale";
+import { View } from "../components/common/View";
 import { t } from "../strings/i18n";
 import { CONTENT_WIDTH } from "../theme/theme";
 

@@ -5,12 +5,14 @@ import type { TabRoutes } from "../components/common/routes";
 import { useHasRail } from "../components/common/width";
 import { PerformanceScreen } from "../components/performance/PerformanceScreen";
 import { ProfileScreen } from "../components/profile/ProfileScreen";
-import { TeamScreen } from "../components/team/TeamScreen";
 import { OwnWeekScreen } from "../components/week/WeekScreen";
 import { useAtWork } from "../hooks/SessionContext";
+import { managerScreen } from "./lazyScreens";
 import { TabBar } from "./TabBar";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
+
+const TeamScreen = managerScreen((screens) => screens.TeamScreen);
 
 export function Tabs() {
   const { membership, opensOnTeam } = useAtWork();

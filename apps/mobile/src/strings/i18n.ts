@@ -54,4 +54,15 @@ i18next.init({
   interpolation: { escape: isolated },
 });
 
-export const { t } = i18next;
+const said = new Map<string, unknown>();
+
+/** Keeps the sentences that take no value or only a count: every row of a list asks for several. */
+function remembering(key: never, values?: { count?: number }) {
+  const isPlain = Object.keys(values ?? {}).every((name) => name === "count");
+  if (!isPlain) return i18next.t(key, values as never);
+  const id = `${key} ${values?.count}`;
+  if (!said.has(id)) said.set(id, i18next.t(key, values as never));
+  return said.get(id);
+}
+
+export const t = remembering as unknown as typeof i18next.t;

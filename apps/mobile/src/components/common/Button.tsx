@@ -1,8 +1,9 @@
-import { ActivityIndicator, Pressable, View } from "react-native";
+import { ActivityIndicator, Pressable } from "react-native";
 
 import { usePalette } from "../../theme/theme";
 import { type Glyph, Icon } from "./Icon";
 import { Text } from "./Text";
+import { View } from "./View";
 
 const KINDS = {
   primary: { box: "bg-ink px-5", tone: "inverse", color: "inverse" },

@@ -1,6 +1,7 @@
-import { Pressable, type PressableProps, View, type ViewProps } from "react-native";
+import { Pressable, type PressableProps } from "react-native";
 
 import { CARD_SHADOW } from "../../theme/theme";
+import { View, type ViewProps } from "./View";
 
 /** `isTinted` marks work that is waiting to be sent. */
 type Tint = { isTinted?: boolean };

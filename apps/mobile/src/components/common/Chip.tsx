@@ -1,7 +1,6 @@
-import { View } from "react-native";
-
 import { type Glyph, Icon } from "./Icon";
 import { Text } from "./Text";
+import { View } from "./View";
 
 export const TINTS = {
   muted: { box: "border-transparent bg-ground", color: "muted" },

@@ -1,11 +1,12 @@
 import type { Task } from "@shiftpoints/contract";
 import Check from "lucide-react-native/icons/check";
-import { Pressable, View } from "react-native";
+import { Pressable } from "react-native";
 
 import { t } from "../../strings/i18n";
 import { Icon } from "./Icon";
 import { onSpaceBar } from "./spaceBar";
 import { useCompletion } from "./useCompletion";
+import { View } from "./View";
 
 /** Opens the confirmation straight from a list. It is as tall as its row, for a gloved thumb. */
 export function CompleteCheck({ task }: { task: Task }) {

@@ -1,10 +1,10 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Undo2 from "lucide-react-native/icons/undo-2";
-import { View } from "react-native";
 
 import { Button, IconButton } from "./Button";
 import { Heading } from "./Text";
+import { View } from "./View";
 
 type Props = {
   title: string;

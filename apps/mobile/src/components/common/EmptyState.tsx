@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { type Glyph, Icon } from "./Icon";
 import { Heading, Text } from "./Text";
+import { View } from "./View";
 
 type Props = { glyph: Glyph; title: string; hint?: string; children?: ReactNode };
 

@@ -5,10 +5,10 @@ import { View } from "react-native";
 import { type ColorName, usePalette } from "../../theme/theme";
 
 export type Glyph = LucideIcon;
-type Props = { glyph: Glyph; color?: ColorName; size?: number };
+export type IconProps = { glyph: Glyph; color?: ColorName; size?: number };
 
 /** Decoration only: the text or label beside it carries the meaning. */
-export const Icon = memo(function Icon({ glyph: Drawing, color = "muted", size = 20 }: Props) {
+export const Icon = memo(function Icon({ glyph: Drawing, color = "muted", size = 20 }: IconProps) {
   const palette = usePalette();
   return (
     <View aria-hidden>

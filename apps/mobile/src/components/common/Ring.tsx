@@ -1,9 +1,9 @@
 import type { Rate } from "@shiftpoints/rules";
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import Svg, { Circle } from "react-native-svg";
 
 import { usePalette } from "../../theme/theme";
+import { Circle, Svg } from "./shapes";
+import { View } from "./View";
 
 type Props = {
   rate: Rate;
@@ -35,7 +35,7 @@ export function Ring({ rate, size, isPlanned, children }: Props) {
               {...circle}
               stroke={rate === 1 ? success : accent}
               strokeWidth={width}
-              strokeDasharray={[length * rate, length]}
+              strokeDasharray={`${length * rate} ${length}`}
             />
           ) : null}
         </Svg>

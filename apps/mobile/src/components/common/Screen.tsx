@@ -1,12 +1,13 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import { createContext, type ReactNode, useContext } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { t } from "../../strings/i18n";
 import { IconButton } from "./Button";
 import { Text } from "./Text";
+import { View } from "./View";
 import { ScreenWidth, useContentWidth } from "./width";
 
 /** What the app shows on every screen, whichever it is. */

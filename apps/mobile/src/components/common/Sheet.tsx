@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CONTENT_WIDTH } from "../../theme/theme";
 import { SlideUp } from "./SlideUp";
 import { TapShield } from "./TapShield";
 import { Heading } from "./Text";
+import { View } from "./View";
 
 type Props = { title: string; onClose: () => void; children: ReactNode };
 

@@ -4,7 +4,7 @@ import { isLate, presentAt, taskState } from "@shiftpoints/rules";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import TextIcon from "lucide-react-native/icons/text-align-start";
 import { memo } from "react";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Pressable, useWindowDimensions } from "react-native";
 import { useStore } from "zustand";
 
 import { useWorkspace } from "../../hooks/SessionContext";
@@ -18,6 +18,7 @@ import { FlaggedChip, StatusChip, useIsHeldUp, WaitingChip } from "./StatusChips
 import { Text } from "./Text";
 import { TypeLabel } from "./TypeLabel";
 import { useLargeText } from "./useLargeText";
+import { View } from "./View";
 
 const ROOM_FOR_A_CORNER = 360;
 

@@ -1,7 +1,6 @@
 import type { ShownTask } from "@shiftpoints/pending-actions";
 import { startDateOf } from "@shiftpoints/rules";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { useToday } from "../../hooks/SessionContext";
 import { deadlineInWords, shortDate } from "../../strings/format";
@@ -11,6 +10,7 @@ import { StatusChip, useIsHeldUp, WaitingChip } from "./StatusChips";
 import { Heading, Text } from "./Text";
 import { TypeLabel } from "./TypeLabel";
 import { useLargeText } from "./useLargeText";
+import { View } from "./View";
 
 function Fact({ label, children }: { label: string; children: ReactNode }) {
   return (

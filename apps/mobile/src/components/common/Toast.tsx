@@ -1,10 +1,11 @@
 import { useDeferredValue } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo } from "react-native";
 import { create } from "zustand";
 
 import { CONTENT_WIDTH } from "../../theme/theme";
 import { SlideUp } from "./SlideUp";
 import { Text } from "./Text";
+import { View } from "./View";
 
 const SHOWN_MS = 4000;
 const SHOWN_WITH_DETAIL_MS = 8000;

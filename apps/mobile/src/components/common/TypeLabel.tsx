@@ -1,6 +1,5 @@
-import { View } from "react-native";
-
 import { Text } from "./Text";
+import { View } from "./View";
 
 /** A task type. Managers choose the colour, so it fills a dot and the name keeps its contrast. */
 export function TypeLabel({ name, color }: { name: string; color: string }) {

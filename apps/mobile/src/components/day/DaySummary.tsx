@@ -1,7 +1,6 @@
 import type { ShownDay } from "@shiftpoints/pending-actions";
 import { DAILY_BONUS, type LocalDate, sumBy } from "@shiftpoints/rules";
 import Star from "lucide-react-native/icons/star";
-import { View } from "react-native";
 
 import { deadlineInWords, dotted, percent } from "../../strings/format";
 import { t } from "../../strings/i18n";
@@ -12,6 +11,7 @@ import { Ring } from "../common/Ring";
 import { Text } from "../common/Text";
 import { useTextScale } from "../common/textScale";
 import { useLargeText } from "../common/useLargeText";
+import { View } from "../common/View";
 
 function describeWorkLeft({ tasks }: ShownDay): string | null {
   const open = tasks.filter((task) => task.status === "assigned");

@@ -1,11 +1,11 @@
 import type { PeriodStats } from "@shiftpoints/rules";
-import { View } from "react-native";
 
 import type { ShownStats } from "../../hooks/usePeriodStats";
 import { percent } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Card } from "../common/Card";
 import { Text } from "../common/Text";
+import { View } from "../common/View";
 import { describeChange } from "./describeStats";
 import { HowCounted } from "./HowCounted";
 import { PeriodHeading } from "./PeriodHeading";

@@ -2,6 +2,7 @@ import type { StatsSource } from "@shiftpoints/contract";
 import { memo } from "react";
 
 import { statsResource } from "../../data/answers/stats";
+import { useAfterPaint } from "../../hooks/useAfterPaint";
 import { type ShownStats, usePeriodStats } from "../../hooks/usePeriodStats";
 import { useResource } from "../../hooks/useResource";
 import { t } from "../../strings/i18n";
@@ -14,7 +15,6 @@ import { NoFigures } from "./NoFigures";
 import { PeriodControl } from "./PeriodControl";
 import { TaskTypeBars } from "./TaskTypeBars";
 import { TrendNote } from "./TrendNote";
-import { useAfterPaint } from "./useAfterPaint";
 import { useShownPeriod } from "./useShownPeriod";
 import { WeekdayPattern } from "./WeekdayPattern";
 
@@ -43,7 +43,7 @@ function Figures({ source }: { source: StatsSource }) {
     <>
       <Headline stats={stats} />
       {stats.trend && <TrendNote trend={stats.trend} />}
-      <Details stats={detailed} />
+      {detailed && <Details stats={detailed} />}
     </>
   );
 }

@@ -6,7 +6,6 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import Flame from "lucide-react-native/icons/flame";
 import Lock from "lucide-react-native/icons/lock";
 import Trophy from "lucide-react-native/icons/trophy";
-import { View } from "react-native";
 
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { dateRange } from "../../strings/format";
@@ -14,6 +13,7 @@ import { t } from "../../strings/i18n";
 import { type Glyph, Icon } from "../common/Icon";
 import { Heading, Text } from "../common/Text";
 import { useLargeText } from "../common/useLargeText";
+import { View } from "../common/View";
 
 const GLYPHS: Record<string, Glyph> = {
   first_task: CircleCheck,

@@ -3,9 +3,9 @@ import { layOverProfile, type ShownTask } from "@shiftpoints/pending-actions";
 import Bell from "lucide-react-native/icons/bell";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useMemo } from "react";
-import { View } from "react-native";
 
 import { profileResource } from "../../data/answers/profile";
+import { useAfterPaint } from "../../hooks/useAfterPaint";
 import { useOwnDays } from "../../hooks/useDays";
 import { useResource } from "../../hooks/useResource";
 import { t } from "../../strings/i18n";
@@ -14,6 +14,7 @@ import { PressableCard } from "../common/Card";
 import { Icon } from "../common/Icon";
 import { Heading, Text } from "../common/Text";
 import { useLargeText } from "../common/useLargeText";
+import { View } from "../common/View";
 import { RefreshScreen } from "../refresh/RefreshScreen";
 import { BadgeGrid } from "./BadgeGrid";
 import { IdentityCard } from "./IdentityCard";
@@ -53,6 +54,8 @@ export function ProfileScreen() {
   const live = useResource(profileResource);
   const days = useOwnDays();
   const profile = useMemo(() => live.data && layOverProfile(live.data, days), [live.data, days]);
+  // The top of the screen does not wait for what is mostly below its edge.
+  const isPainted = useAfterPaint(true);
 
   return (
     <RefreshScreen
@@ -66,9 +69,13 @@ export function ProfileScreen() {
           <IdentityCard user={profile.user} />
           <LevelCard profile={profile} />
           <SettingsLink />
-          <BadgeGrid badges={profile.badges} />
-          <RecentTasks tasks={profile.recentTasks} />
-          <SignOutButton />
+          {isPainted && (
+            <>
+              <BadgeGrid badges={profile.badges} />
+              <RecentTasks tasks={profile.recentTasks} />
+              <SignOutButton />
+            </>
+          )}
         </>
       )}
     </RefreshScreen>

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable } from "react-native";
 
 import type { Change } from "../../data/answers/weekChanges";
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
@@ -7,6 +7,7 @@ import { moment } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Text } from "../common/Text";
 import { useAnnouncement } from "../common/useAnnouncement";
+import { View } from "../common/View";
 import { ChangesSheet } from "./ChangesSheet";
 import { summarize } from "./describeFindings";
 import type { Pull } from "./usePull";

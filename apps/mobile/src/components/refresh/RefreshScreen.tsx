@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { type ReactElement, type ReactNode, useDeferredValue, useMemo } from "react";
-import { FlatList, View } from "react-native";
+import { FlatList } from "react-native";
 
 import { causeOf, Unreachable } from "../../data/http/apiError";
 import type { Live } from "../../hooks/useResource";
@@ -11,6 +11,7 @@ import { PullControl } from "../common/PullControl";
 import { ScreenFrame, type ScreenProps } from "../common/Screen";
 import { Text } from "../common/Text";
 import { useLargeText } from "../common/useLargeText";
+import { View } from "../common/View";
 import { useContentWidth } from "../common/width";
 import { Freshness } from "./Freshness";
 import { NotLoaded } from "./NotLoaded";

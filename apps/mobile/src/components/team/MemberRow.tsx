@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { Member } from "@shiftpoints/contract";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { memo } from "react";
-import { View } from "react-native";
 
 import { dotted, percent } from "../../strings/format";
 import { PressableCard } from "../common/Card";
@@ -10,6 +9,7 @@ import { Face } from "../common/Face";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { useLargeText } from "../common/useLargeText";
+import { View } from "../common/View";
 import { memberName, memberProgress, memberRole } from "./describeMember";
 import { MemberRate } from "./MemberRate";
 

@@ -1,6 +1,7 @@
-import { isOvernight, weekdayOf } from "@shiftpoints/rules";
+import { isOvernight, type LocalDate, weekdayOf } from "@shiftpoints/rules";
 import Moon from "lucide-react-native/icons/moon";
-import { Pressable, View } from "react-native";
+import { memo } from "react";
+import { Pressable } from "react-native";
 
 import { dayOfMonth, shortWeekday } from "../../strings/format";
 import { t } from "../../strings/i18n";
@@ -9,6 +10,7 @@ import { Icon } from "../common/Icon";
 import { spokenAs } from "../common/spokenAs";
 import { Text } from "../common/Text";
 import { useTextScale } from "../common/textScale";
+import { View } from "../common/View";
 import { DayRing, DayYield } from "./DayParts";
 import { type DayFacts, describeDay } from "./describeDay";
 
@@ -68,10 +70,10 @@ function AsRow({ date, today, day }: DayFacts) {
   );
 }
 
-type Props = DayFacts & { isRow: boolean; onPress: () => void };
+type Props = DayFacts & { isRow: boolean; onOpen: (date: LocalDate) => void };
 
 /** One of the week's seven columns, or with large text one of its rows. */
-export function DayCell({ isRow, onPress, ...facts }: Props) {
+export const DayCell = memo(function DayCell({ isRow, onOpen, ...facts }: Props) {
   const ground =
     facts.date === facts.today
       ? "border-accent bg-accent-tint"
@@ -80,7 +82,7 @@ export function DayCell({ isRow, onPress, ...facts }: Props) {
     <Pressable
       role="button"
       {...spokenAs(describeDay(facts))}
-      onPress={onPress}
+      onPress={() => onOpen(facts.date)}
       className={`rounded-xl border active:opacity-60 ${ground} ${isRow ? "flex-none" : "flex-1"}`}
     >
       {isRow ? <AsRow {...facts} /> : <AsColumn {...facts} />}
@@ -89,4 +91,4 @@ export function DayCell({ isRow, onPress, ...facts }: Props) {
       )}
     </Pressable>
   );
-}
+});

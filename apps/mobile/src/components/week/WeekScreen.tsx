@@ -1,10 +1,10 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
-import { addDays } from "@shiftpoints/rules";
+import { addDays, type LocalDate } from "@shiftpoints/rules";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Coffee from "lucide-react-native/icons/coffee";
-import { View } from "react-native";
+import { useCallback } from "react";
 
 import { useAtWork } from "../../hooks/SessionContext";
 import { dateRange } from "../../strings/format";
@@ -15,6 +15,7 @@ import { MemberName } from "../common/MemberName";
 import type { RouteProps, TabRoutes } from "../common/routes";
 import { Heading, Text } from "../common/Text";
 import { taskList } from "../common/taskList";
+import { View } from "../common/View";
 import { RefreshScreen } from "../refresh/RefreshScreen";
 import { StorageNote } from "../refresh/StorageNote";
 import type { StillToDo } from "./useStillToDo";
@@ -48,6 +49,11 @@ function WeekView(choice: WeekChoice) {
   const isManager = useAtWork().membership.role === "manager";
   const { today, start, isThisWeek, live, days, missingDates, toDo, step } = useWeekScreen(choice);
 
+  const openDay = useCallback(
+    (date: LocalDate) => navigation.navigate("Day", { date, memberId }),
+    [navigation, memberId],
+  );
+
   const hasTasks = days.some((day) => day.tasks.length > 0);
   const isWhole = missingDates.length === 0;
 
@@ -71,13 +77,7 @@ function WeekView(choice: WeekChoice) {
             onStep={step}
             onReturn={() => onChoose(undefined)}
           />
-          <WeekStrip
-            start={start}
-            days={days}
-            isOwn={!memberId}
-            onStep={step}
-            onOpen={(date) => navigation.navigate("Day", { date, memberId })}
-          />
+          <WeekStrip start={start} days={days} isOwn={!memberId} onStep={step} onOpen={openDay} />
         </>
       }
     >

@@ -1,12 +1,13 @@
 import type { ShownDay } from "@shiftpoints/pending-actions";
 import { datesOfWeek, type LocalDate, weekdayOf } from "@shiftpoints/rules";
-import { useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { useStore } from "zustand";
 
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { CARD_SHADOW } from "../../theme/theme";
 import { Swipe } from "../common/Swipe";
 import { useLargeText } from "../common/useLargeText";
+import { View } from "../common/View";
 import { DayCell } from "./DayCell";
 
 type Props = {
@@ -47,7 +48,7 @@ export function WeekStrip({ start, days, isOwn, onOpen, onStep }: Props) {
                 day={day}
                 marked={day?.tasks.filter((task) => marks[task.id]).length ?? 0}
                 isChanged={isOwn && date in marks}
-                onPress={() => onOpen(date)}
+                onOpen={onOpen}
               />
             );
           })}

@@ -1,10 +1,10 @@
 import type { ShownDay } from "@shiftpoints/pending-actions";
 import { type LocalDate, poolDays, sumBy, tallyDay } from "@shiftpoints/rules";
-import { View } from "react-native";
 
 import { percent } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Text } from "../common/Text";
+import { View } from "../common/View";
 
 /** The week in one line under the strip, so that the tasks get the room. */
 export function WeekTotals({ days, today }: { days: readonly ShownDay[]; today: LocalDate }) {

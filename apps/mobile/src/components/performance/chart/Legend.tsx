@@ -1,8 +1,8 @@
 import { memo } from "react";
 import { View } from "react-native";
-import Svg, { Line } from "react-native-svg";
 
 import { usePalette } from "../../../theme/theme";
+import { Line, Svg } from "../../common/shapes";
 import { Text } from "../../common/Text";
 import type { Plot } from "./plot";
 

@@ -1,0 +1,1 @@
+export { Circle, Line, Svg } from "react-native-svg";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View as NativeView, type Role } from "react-native";
 
-type Measure = "width" | "height" | "flexGrow" | `padding${"Top" | "Bottom" | "Left" | "Right"}`;
+type Measure = "height" | "flexGrow" | `padding${"Top" | "Bottom" | "Left" | "Right"}`;
 
 export type ViewProps = {
   children?: ReactNode;
@@ -13,7 +13,11 @@ export type ViewProps = {
   "aria-live"?: "polite";
   "aria-hidden"?: boolean;
   testID?: string;
-  style?: Partial<Record<Measure, number>> & { backgroundColor?: string; boxShadow?: string };
+  style?: Partial<Record<Measure, number>> & {
+    width?: number | `${number}%`;
+    backgroundColor?: string;
+    boxShadow?: string;
+  };
 };
 
 /** A box that only lays out and draws. One that is measured or takes touches is React Native's. */

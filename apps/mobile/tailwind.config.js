@@ -12,6 +12,8 @@ const outfit = (weight) => [`Outfit_${weight}`, "system-ui", "sans-serif"];
 module.exports = {
   content: ["./src/**/*.{ts,tsx}"],
   presets: [require("nativewind/preset")],
+  // In a browser, every element would otherwise be given fifty variables that few of them use.
+  experimental: { optimizeUniversalDefaults: (process.env.NATIVEWIND_OS ?? "web") === "web" },
   theme: {
     colors: {
       transparent: "transparent",

@@ -40,6 +40,13 @@
         min-width: 0;
         min-height: 0;
       }
+      .glyph {
+        flex-shrink: 0;
+        fill: none;
+        stroke-width: 2;
+        stroke-linecap: round;
+        stroke-linejoin: round;
+      }
       /* A screen behind the one in front is neither drawn nor reached, but keeps its layout. */
       [aria-hidden="true"] :is([role="main"], [role="navigation"]) {
         content-visibility: hidden;

@@ -4,9 +4,9 @@ import ChartLine from "lucide-react-native/icons/chart-line";
 import CircleUser from "lucide-react-native/icons/circle-user";
 import Users from "lucide-react-native/icons/users";
 import { memo } from "react";
-import { Pressable } from "react-native";
 
 import { Icon } from "../components/common/Icon";
+import { Pressable } from "../components/common/Pressable";
 import { Text } from "../components/common/Text";
 import { useTextScale } from "../components/common/textScale";
 import { View } from "../components/common/View";

@@ -1,7 +1,8 @@
-import { ActivityIndicator, Pressable } from "react-native";
+import { ActivityIndicator } from "react-native";
 
 import { usePalette } from "../../theme/theme";
 import { type Glyph, Icon } from "./Icon";
+import { Pressable } from "./Pressable";
 import { Text } from "./Text";
 import { View } from "./View";
 

@@ -1,24 +1,21 @@
 import type { Task } from "@shiftpoints/contract";
 import Check from "lucide-react-native/icons/check";
-import { Pressable } from "react-native";
 
 import { t } from "../../strings/i18n";
 import { Icon } from "./Icon";
-import { onSpaceBar } from "./spaceBar";
+import { Pressable } from "./Pressable";
 import { useCompletion } from "./useCompletion";
 import { View } from "./View";
 
 /** Opens the confirmation straight from a list. It is as tall as its row, for a gloved thumb. */
 export function CompleteCheck({ task }: { task: Task }) {
   const { completeWithNote } = useCompletion();
-  const ask = () => completeWithNote(task);
   return (
     <Pressable
       role="checkbox"
       aria-checked={false}
       aria-label={t("task.check", { title: task.title })}
-      onPress={ask}
-      {...onSpaceBar(ask)}
+      onPress={() => completeWithNote(task)}
       className="min-h-12 w-14 items-center justify-center active:opacity-50"
     >
       <View className="h-8 w-8 items-center justify-center rounded-full border-2 border-outline">

@@ -4,5 +4,5 @@ import type { IconProps } from "./Icon";
 
 /** The page's own variable gives the colour, so no icon has to watch for dark mode. */
 export const Icon = memo(function Icon({ glyph: Drawing, color = "muted", size = 20 }: IconProps) {
-  return <Drawing aria-hidden size={size} color={`var(--color-${color})`} className="shrink-0" />;
+  return <Drawing size={size} color={`var(--color-${color})`} />;
 });

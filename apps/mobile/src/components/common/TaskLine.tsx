@@ -4,7 +4,7 @@ import { isLate, presentAt, taskState } from "@shiftpoints/rules";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import TextIcon from "lucide-react-native/icons/text-align-start";
 import { memo } from "react";
-import { Pressable, useWindowDimensions } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { useStore } from "zustand";
 
 import { useWorkspace } from "../../hooks/SessionContext";
@@ -14,6 +14,7 @@ import { Card } from "./Card";
 import { Chip } from "./Chip";
 import { CompleteCheck } from "./CompleteCheck";
 import { Icon } from "./Icon";
+import { Pressable } from "./Pressable";
 import { FlaggedChip, StatusChip, useIsHeldUp, WaitingChip } from "./StatusChips";
 import { Text } from "./Text";
 import { TypeLabel } from "./TypeLabel";

@@ -1,12 +1,12 @@
 import { isOvernight, type LocalDate, weekdayOf } from "@shiftpoints/rules";
 import Moon from "lucide-react-native/icons/moon";
 import { memo } from "react";
-import { Pressable } from "react-native";
 
 import { dayOfMonth, shortWeekday } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { describeShift } from "../common/describeShift";
 import { Icon } from "../common/Icon";
+import { Pressable } from "../common/Pressable";
 import { spokenAs } from "../common/spokenAs";
 import { Text } from "../common/Text";
 import { useTextScale } from "../common/textScale";

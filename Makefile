@@ -82,4 +82,4 @@ test-e2e: test-tools build
 bench: test-tools build
 	$(NODE_TS) bench/api/run.ts
 	$(NODE_TS) bench/plumbing/run.ts
-	WEB_OUT_DIR="$(CURDIR)/dist/web" $(NODE_TS) bench/screens/run.ts
+	$(NODE_TS) bench/screens/run.ts

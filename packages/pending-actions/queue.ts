@@ -30,12 +30,14 @@ type Progress = Pick<
 >;
 
 /**
- * A refusal is over once its task is done again, or a refused flag's is flagged again. A waiting
- * bonus is over once it is shown again.
+ * A refused completion is over once its task is done again, and a waiting bonus once it is shown
+ * again. A refused flag is over once a later flag or completion carries its note.
  */
 function isMadeUpFor(action: PendingAction, later: PendingAction) {
   if (action.kind === "flag") {
-    return later.taskId === action.taskId && (later.kind === "completion" || later.reason !== null);
+    const isWithdrawal = later.kind === "flag" && !later.reason;
+    const hasItsNote = (later.note ?? "").includes(action.note ?? "");
+    return later.taskId === action.taskId && !isWithdrawal && hasItsNote;
   }
   if (later.kind === "flag") return false;
   const { taskId, date, refusal, correction, shownBonus, wasAnnounced } = action;

@@ -77,7 +77,7 @@ async function checkFlag({ world, phone, record }, tap) {
     const isKept = phone.actions.some(
       (kept) => kept.id === actionId && kept.refusal && kept.note === note,
     );
-    const isExplained = tap.isDismissed || isKept || redone.some((later) => later.note);
+    const isExplained = tap.isDismissed || isKept || redone.some((later) => later.note === note);
     return assert(isExplained, `Lost: the flag on ${seen.title}, unexplained`);
   }
 

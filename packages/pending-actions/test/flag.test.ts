@@ -64,7 +64,7 @@ test("a flag is neither made nor shown on a task that has become another job", a
   expect(shownDay(rewritten).tasks[0].flag).toBeNull();
 });
 
-test("a refused flag goes when it is raised again, and a flag hides no refused completion", async () => {
+test("a refused flag goes only with its note, and a flag hides no refused completion", async () => {
   const { flag, complete, send, server, queue } = openFlagQueue();
   server.answer = () => ({ outcome: "news", refusal: { kind: "changed" } });
   await complete(task, "Done");
@@ -74,5 +74,6 @@ test("a refused flag goes when it is raised again, and a flag hides no refused c
   await flag(null);
   expect(queue.list().map(({ note }) => note)).toEqual(["Done", "First", null]);
   await flag("other", "Second");
-  expect(queue.list().map(({ note }) => note)).toEqual(["Done", null, "Second"]);
+  await flag("other", "First, again");
+  expect(queue.list().map(({ note }) => note)).toEqual(["Done", null, "Second", "First, again"]);
 });

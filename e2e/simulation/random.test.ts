@@ -111,7 +111,11 @@ const BREAKAGES = {
   "sends the work without its note": [
     /^Lost/,
     breakQueue((queue) => ({
-      add: (plan) => queue.add((held) => Object.assign(plan(held), { note: null })),
+      add: (plan) =>
+        queue.add((held) => {
+          const action = plan(held);
+          return action.kind === "flag" ? action : Object.assign(action, { note: null });
+        }),
     })),
   ],
   "does not wait for storage": [

@@ -11,6 +11,7 @@ export * from "./period";
 export * from "./rate";
 export * from "./reminders";
 export * from "./rota";
+export * from "./rotaPlanning";
 export * from "./routine";
 export * from "./series";
 export * from "./sharing";

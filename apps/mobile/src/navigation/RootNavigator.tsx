@@ -16,6 +16,7 @@ import type { Routes } from "../components/common/routes";
 import { DayScreen } from "../components/day/DayScreen";
 import { NotificationSettingsScreen } from "../components/notifications/NotificationSettingsScreen";
 import { OutboxScreen } from "../components/outbox/OutboxScreen";
+import { RotaScreen } from "../components/rota/RotaScreen";
 import { TaskScreen } from "../components/task/TaskScreen";
 import { MemberWeekScreen } from "../components/week/WeekScreen";
 import { useSession } from "../hooks/SessionContext";
@@ -114,6 +115,7 @@ export function RootNavigator() {
               <Stack.Screen name="EditTask" component={EditTaskScreen} />
               <Stack.Screen name="TaskTypes" component={TaskTypesScreen} />
               <Stack.Screen name="Import" component={ImportScreen} />
+              <Stack.Screen name="Rota" component={RotaScreen} />
             </>
           )}
           {"account" in session && <Stack.Screen name="Outbox" component={OutboxScreen} />}

@@ -36,6 +36,7 @@ export const linkingFrom = (home: keyof Routes): LinkingOptions<Routes> => ({
       AssignTask: "assign",
       EditTask: "tasks/:id/edit",
       Import: "import",
+      Rota: "rota/:start?",
       TaskTypes: "task-types",
     },
   },

@@ -14,7 +14,7 @@ import { showToast } from "../common/Toast";
 import { type Choices, TaskChoices } from "./TaskChoices";
 import { TaskForm } from "./TaskForm";
 import { blankTask } from "./taskFormSchema";
-import { worksOvernight } from "./useSchedule";
+import { useShiftLookup } from "./useSchedule";
 import { useTaskForm } from "./useTaskForm";
 
 type Props = Choices & { preset: Routes["AssignTask"] };
@@ -24,14 +24,15 @@ const newTaskId = () => taskIdSchema.parse(newId());
 function useAssignment({ members, types, preset }: Props) {
   const workspace = useWorkspace();
   const present = usePresent();
+  const { worksOvernight } = useShiftLookup(members);
   const assigneeId = preset?.assigneeId ?? "";
   const wanted = dateOrElse(preset?.date, present.today);
-  const earliest = earliestOpenDate(worksOvernight(members, { assigneeId, date: wanted }), present);
+  const earliest = earliestOpenDate(worksOvernight({ assigneeId, date: wanted }), present);
   const place = { assigneeId, date: wanted < earliest ? present.today : wanted };
   const state = useTaskForm(
     blankTask({
       ...place,
-      overnight: worksOvernight(members, place),
+      overnight: worksOvernight(place),
       typeId: offeredTypes(types)[0]?.id ?? "",
     }),
   );

@@ -1,35 +1,26 @@
 import type { Member } from "@shiftpoints/contract";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 
 import { checkTeam } from "../../data/writes/team";
 import { useAtWork } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
 import { PickerField } from "../common/PickerField";
-import { SearchPicker } from "../common/SearchPicker";
-import { memberName, memberRole } from "../team/describeMember";
+import { memberName } from "../team/describeMember";
+import { AssigneePicker } from "./AssigneePicker";
 
 type Props = {
   members: readonly Member[];
+  /** The day whose shifts and loads the list shows. */
+  date?: string;
   value: string;
   error?: string;
   onChange: (chosenId: string) => void;
 };
 
-export function AssigneeField({ members, value, error, onChange }: Props) {
+export function AssigneeField({ members, date, value, error, onChange }: Props) {
   const { user, workspace } = useAtWork();
   const [isOpen, setIsOpen] = useState(false);
   const chosen = members.find(({ userId }) => userId === value);
-  const options = useMemo(
-    () =>
-      members
-        .filter((member) => member.active)
-        .map((member) => ({
-          value: member.userId,
-          label: memberName(member, user.id),
-          detail: memberRole(member),
-        })),
-    [members, user.id],
-  );
 
   function open() {
     setIsOpen(true);
@@ -47,10 +38,9 @@ export function AssigneeField({ members, value, error, onChange }: Props) {
         onPress={open}
       />
       {isOpen && (
-        <SearchPicker
-          title={t("team.form.assignee")}
-          placeholder={t("team.form.searchAssignee")}
-          options={options}
+        <AssigneePicker
+          members={members}
+          date={date}
           value={value}
           onChange={onChange}
           onClose={() => setIsOpen(false)}

@@ -14,6 +14,7 @@ import { Screen } from "../common/Screen";
 import { useLargeText } from "../common/useLargeText";
 import { AssigneeField } from "./AssigneeField";
 import { OvernightField } from "./OvernightField";
+import { ScheduleWarning } from "./ScheduleWarning";
 import type { Choices } from "./TaskChoices";
 import { useSchedule } from "./useSchedule";
 import type { TaskFormState } from "./useTaskForm";
@@ -61,7 +62,12 @@ export function TaskForm({ title, state, members, types, task, top, buttons }: P
   return (
     <Screen title={title} footer={!isStacked && actions}>
       {top}
-      <AssigneeField members={members} {...assignee} onChange={schedule.chooseAssignee} />
+      <AssigneeField
+        members={members}
+        date={date.value}
+        {...assignee}
+        onChange={schedule.chooseAssignee}
+      />
       <FormField
         control={control}
         name="title"
@@ -95,6 +101,7 @@ export function TaskForm({ title, state, members, types, task, top, buttons }: P
         onChange={schedule.chooseDate}
       />
       <TimeField label={t("team.form.start")} {...start} />
+      <ScheduleWarning control={control} />
       <OvernightField control={control} task={task} />
       <View className={`gap-4 ${isStacked ? "flex-col" : "flex-row"}`}>
         {NUMBERS.map(({ name, label }) => (

@@ -5,28 +5,43 @@ import {
   earliestOpenDate,
   isOvernight,
   isPastDeadline,
+  patternOn,
   runningNight,
+  type ShiftHours,
   shiftOn,
   taskState,
 } from "@shiftpoints/rules";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
 
-import { usePresent } from "../../hooks/SessionContext";
+import { membersOn, rotaResource } from "../../data/answers/rota";
+import { patternsOf } from "../../data/writes/team";
+import { usePresent, useWorkspace } from "../../hooks/SessionContext";
+import { useRotaDay } from "../../hooks/useRota";
 import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import type { TaskFormState } from "./useTaskForm";
 
 type Place = { assigneeId: string; date: string };
 
-function shiftOf(members: readonly Member[], { assigneeId, date }: Place) {
-  const member = members.find(({ userId }) => userId === assigneeId);
-  return member && localDate.safeParse(date).success ? shiftOn(date, member.shifts) : null;
-}
+/** Looks up shifts in the rota as the phone holds it, and until it does in the weekly patterns. */
+export function useShiftLookup(members: readonly Member[]) {
+  const { answers } = useWorkspace();
 
-export function worksOvernight(members: readonly Member[], place: Place): boolean {
-  const shift = shiftOf(members, place);
-  return shift !== null && isOvernight(shift);
+  function shiftOf({ assigneeId, date }: Place): ShiftHours | null {
+    const member = members.find(({ userId }) => userId === assigneeId);
+    if (!member || !localDate.safeParse(date).success) return null;
+    const rota = answers.peek(rotaResource(date))?.data;
+    const day = membersOn(date, rota).find(({ userId }) => userId === assigneeId);
+    return day ? day.shift : shiftOn(date, patternOn(date, patternsOf(member, date)));
+  }
+
+  function worksOvernight(place: Place): boolean {
+    const shift = shiftOf(place);
+    return shift !== null && isOvernight(shift);
+  }
+
+  return { shiftOf, worksOvernight };
 }
 
 /** How a task form's assignee, date and "Overnight" follow each other. `task` is the one edited. */
@@ -44,10 +59,23 @@ export function useSchedule(
   const [wasMovedToToday, setWasMovedToToday] = useState(false);
   const isMissed = task !== undefined && taskState(task, present) === "missed";
 
+  // The rota of the chosen date may arrive after the choice, and say otherwise than the pattern.
+  useRotaDay(date);
+  const { shiftOf, worksOvernight } = useShiftLookup(members);
+  const isNightShift = worksOvernight({ assigneeId, date });
+  const wasNightShift = useRef(isNightShift);
+  const isAsStored = task?.assigneeId === assigneeId && task.date === date;
+  useEffect(() => {
+    if (isNightShift !== wasNightShift.current && !isAsStored) {
+      form.setValue("overnight", isNightShift, { shouldDirty: task !== undefined });
+    }
+    wasNightShift.current = isNightShift;
+  });
+
   /** A choice made by hand stands until the kind of shift changes. */
   function overnightAt(place: Place) {
-    const isNight = worksOvernight(members, place);
-    return isNight === worksOvernight(members, { assigneeId, date }) ? overnight : isNight;
+    const isNight = worksOvernight(place);
+    return isNight === isNightShift ? overnight : isNight;
   }
 
   function moveTo(place: Place) {
@@ -80,12 +108,12 @@ export function useSchedule(
     if (isMissed && task.date === date) {
       return t(task.assigneeId === assigneeId ? "team.form.staysMissed" : "team.form.movesToToday");
     }
-    const night = runningNight([{ date: yesterday, shift: shiftOf(members, lastNight) }], present);
+    const night = runningNight([{ date: yesterday, shift: shiftOf(lastNight) }], present);
     if (!night || date !== today) return undefined;
     return t("team.form.lastNightRuns", { end: night.end, date: shortDate(yesterday, today) });
   }
 
-  const earliest = earliestOpenDate(overnight || worksOvernight(members, lastNight), present);
+  const earliest = earliestOpenDate(overnight || worksOvernight(lastNight), present);
   return {
     today,
     chooseAssignee,

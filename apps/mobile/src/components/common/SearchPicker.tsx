@@ -1,7 +1,7 @@
 import Check from "lucide-react-native/icons/check";
 import SearchX from "lucide-react-native/icons/search-x";
 import X from "lucide-react-native/icons/x";
-import { useMemo, useState } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { FlatList, KeyboardAvoidingView, Modal, Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -14,8 +14,13 @@ import { type Option, searchIn } from "./searchOptions";
 import { Heading, Text } from "./Text";
 import { TextField } from "./TextField";
 
-function OptionRow(props: { option: Option; isChosen: boolean; onPress: () => void }) {
-  const { option, isChosen, onPress } = props;
+function OptionRow(props: {
+  option: Option;
+  picture: ReactNode;
+  isChosen: boolean;
+  onPress: () => void;
+}) {
+  const { option, picture, isChosen, onPress } = props;
   return (
     <Pressable
       role="button"
@@ -24,6 +29,7 @@ function OptionRow(props: { option: Option; isChosen: boolean; onPress: () => vo
       onPress={onPress}
       className={`min-h-14 flex-row items-center gap-3 border-b border-line px-4 py-2 active:bg-line ${CONTENT_WIDTH}`}
     >
+      {picture}
       <View className="flex-1">
         <Text variant="strong">{option.label}</Text>
         {option.detail ? (
@@ -42,13 +48,16 @@ type Props = {
   /** What can be typed to search. */
   placeholder: string;
   options: readonly Option[];
+  /** Draws what stands before an option's label. */
+  pictureOf?: (option: Option) => ReactNode;
   value: string;
   onChange: (value: string) => void;
   onClose: () => void;
 };
 
 /** One of a long list, on a screen of its own. Mount it to open it. */
-export function SearchPicker({ title, placeholder, options, value, onChange, onClose }: Props) {
+export function SearchPicker(props: Props) {
+  const { title, placeholder, options, pictureOf, value, onChange, onClose } = props;
   const { top, bottom, left, right } = useSafeAreaInsets();
   const [typed, setTyped] = useState("");
   const search = useMemo(() => searchIn(options), [options]);
@@ -95,6 +104,7 @@ export function SearchPicker({ title, placeholder, options, value, onChange, onC
             renderItem={({ item }) => (
               <OptionRow
                 option={item}
+                picture={pictureOf?.(item)}
                 isChosen={item.value === value}
                 onPress={() => choose(item)}
               />

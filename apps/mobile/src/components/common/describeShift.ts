@@ -1,4 +1,4 @@
-import { isOvernight, type ShiftHours } from "@shiftpoints/rules";
+import { type Duty, isOvernight, type ShiftHours } from "@shiftpoints/rules";
 
 import { t } from "../../strings/i18n";
 
@@ -7,3 +7,6 @@ export function describeShift(shift: ShiftHours | null): string {
   const { start, end } = shift;
   return t(isOvernight(shift) ? "day.overnightShift" : "day.shift", { start, end });
 }
+
+export const describeDuty = ({ shift, away }: Duty): string =>
+  away ? t("rota.away") : describeShift(shift);

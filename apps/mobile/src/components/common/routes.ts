@@ -31,6 +31,8 @@ export type Routes = {
   EditTask: { id: TaskId };
   TaskTypes: undefined;
   Import: undefined;
+  /** Without `start` it is this week. */
+  Rota: { start?: string } | undefined;
 };
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -5,7 +5,7 @@ import Star from "lucide-react-native/icons/star";
 import { deadlineInWords, dotted, percent } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Card } from "../common/Card";
-import { describeShift } from "../common/describeShift";
+import { describeDuty } from "../common/describeShift";
 import { Icon } from "../common/Icon";
 import { Ring } from "../common/Ring";
 import { Text } from "../common/Text";
@@ -60,7 +60,7 @@ export function DaySummary({ day, today }: { day: ShownDay; today: LocalDate }) 
             {describeProgress(day, today)}
           </Text>
           <Text variant="small" tone="muted">
-            {describeShift(day.shift)}
+            {describeDuty(day)}
           </Text>
         </View>
       </View>

@@ -5,7 +5,7 @@ import { type Change, type EditableField, editedFields } from "../../data/answer
 import type { Findings } from "../../data/answers/weekPull";
 import { shortDate, weekdayName } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { describeShift } from "../common/describeShift";
+import { describeDuty } from "../common/describeShift";
 
 const KINDS_IN_ORDER = [
   "added",
@@ -70,7 +70,7 @@ function describeEdit(field: EditableField, was: Task, task: Task): string {
 export function describeChange(change: Change, today: LocalDate) {
   const date = shortDate(dateOf(change), today);
   if (change.kind === "shift") {
-    return { title: t("refresh.change.shift", { date }), lines: [describeShift(change.shift)] };
+    return { title: t("refresh.change.shift", { date }), lines: [describeDuty(change)] };
   }
   const { kind, task } = change;
   const was = "was" in change ? change.was : task;

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { InviteCode } from "@shiftpoints/contract";
+import CalendarRange from "lucide-react-native/icons/calendar-range";
 import FileUp from "lucide-react-native/icons/file-up";
 import Tags from "lucide-react-native/icons/tags";
 import UserPlus from "lucide-react-native/icons/user-plus";
@@ -15,6 +16,7 @@ import { Button } from "../common/Button";
 import { InviteSheet } from "./InviteSheet";
 
 const LINKS = [
+  { screen: "Rota", glyph: CalendarRange, label: "rota.title" },
   { screen: "TaskTypes", glyph: Tags, label: "team.types.title" },
   { screen: "Import", glyph: FileUp, label: "taskImport.title" },
 ] as const;

@@ -4,7 +4,7 @@ import { memo } from "react";
 
 import { dayOfMonth, shortWeekday } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { describeShift } from "../common/describeShift";
+import { describeDuty } from "../common/describeShift";
 import { Icon } from "../common/Icon";
 import { Pressable } from "../common/Pressable";
 import { spokenAs } from "../common/spokenAs";
@@ -34,7 +34,7 @@ function AsColumn({ date, today, day }: DayFacts) {
       <View className="min-h-8 grow items-center justify-center">
         {day && (
           <Text variant="caption" tone="muted" className="text-center">
-            {shift ? `${shift.start}\n${shift.end}` : t("day.off")}
+            {shift ? `${shift.start}\n${shift.end}` : t(day.away ? "rota.away" : "day.off")}
           </Text>
         )}
         {shift && isOvernight(shift) && (
@@ -61,7 +61,7 @@ function AsRow({ date, today, day }: DayFacts) {
         <Text variant="strong">{`${shortWeekday(weekdayOf(date))} ${dayOfMonth(date)}`}</Text>
         {date === today && <Text variant="tag">{t("calendar.today")}</Text>}
         <Text variant="caption" tone="muted">
-          {day ? describeShift(day.shift) : t("refresh.neverUpdated")}
+          {day ? describeDuty(day) : t("refresh.neverUpdated")}
         </Text>
         <DayYield day={day} />
       </View>

@@ -15,8 +15,8 @@ export type DayFacts = {
   isChanged: boolean;
 };
 
-function spokenShift({ shift }: ShownDay) {
-  if (!shift) return t("day.dayOff");
+function spokenShift({ shift, away }: ShownDay) {
+  if (!shift) return t(away ? "rota.away" : "day.dayOff");
   const { start, end } = shift;
   return t(isOvernight(shift) ? "day.spokenOvernightShift" : "day.spokenShift", { start, end });
 }

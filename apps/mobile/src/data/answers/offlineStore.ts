@@ -21,8 +21,8 @@ export function nearWeekStarts({ today, queue }: Calendar): LocalDate[] {
 /** What the user can least do without offline has the highest rank, and is dropped last. */
 export function rankInCache(key: string, { today, queue }: Calendar): number {
   const week = weekAddressOf(key);
-  // An earlier period's task types are an extra.
-  if (!week) return key.startsWith("stats.") ? 0 : 2;
+  // An earlier period's task types and the weeks of the rota are extras.
+  if (!week) return key.startsWith("stats.") || key.startsWith("rota.") ? 0 : 2;
   if (week.memberId) return 0;
   const daysAway = Math.abs(daysBetween(week.start, weekStartOf(today())));
   if (daysAway === 0) return 4;

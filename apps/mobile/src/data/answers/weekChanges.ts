@@ -1,5 +1,12 @@
 import type { Day, Task, Week } from "@shiftpoints/contract";
-import { compareText, type LocalDate, type Present, taskState } from "@shiftpoints/rules";
+import {
+  compareText,
+  type Duty,
+  isSameDuty,
+  type LocalDate,
+  type Present,
+  taskState,
+} from "@shiftpoints/rules";
 
 import { daysOf, newestDays, revisionOfWeek } from "./week";
 
@@ -19,7 +26,7 @@ type TaskChange =
   | { kind: "changed" | "moved"; task: Task; was: Task }
   /** `left` its day. Only the server can tell whether it was `removed`, or moved far away. */
   | { kind: "left" | "removed" | "excused"; task: Task };
-type ShiftChange = { kind: "shift"; date: LocalDate; shift: Day["shift"] };
+type ShiftChange = { kind: "shift"; date: LocalDate } & Duty;
 export type Change = TaskChange | ShiftChange;
 
 /** A task or a shift has one change at most. */
@@ -43,8 +50,6 @@ export function changeBetween(was: Task, task: Task): TaskChange | undefined {
 }
 
 const dayOn = (date: LocalDate, days: Day[]) => days.find((day) => day.date === date);
-
-const hoursOf = ({ shift }: Day) => shift && shift.start + shift.end;
 
 /**
  * What managers did between two states of the same weeks of one member. Her own completions are no
@@ -84,8 +89,8 @@ export function changesBetween(before: readonly Week[], after: readonly Week[], 
   }
   for (const day of daysAfter) {
     const was = dayOn(day.date, daysBefore);
-    if (was && day.date >= present.today && hoursOf(was) !== hoursOf(day)) {
-      changes.push({ kind: "shift", date: day.date, shift: day.shift });
+    if (was && day.date >= present.today && !isSameDuty(was, day)) {
+      changes.push({ kind: "shift", date: day.date, shift: day.shift, away: day.away });
     }
   }
   return changes;

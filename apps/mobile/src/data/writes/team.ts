@@ -43,9 +43,9 @@ export const changeMember = (workspace: Workspace, userId: UserId, body: MemberC
     (member, amend) => showMember(amend, userId, member),
   );
 
-/** The member's patterns as far as Team knows them: today's, and those to come. */
-export const patternsOf = (member: Member, today: LocalDate): ShiftPattern[] => [
-  { from: today, shifts: member.shifts },
+/** The member's patterns as far as Team knows them: today's, dated `since`, and those to come. */
+export const patternsOf = (member: Member, since: LocalDate): ShiftPattern[] => [
+  { from: since, shifts: member.shifts },
   ...(member.laterPatterns ?? []),
 ];
 

@@ -1,0 +1,32 @@
+import { localTime, typedNumber } from "@shiftpoints/contract";
+import { isWithinShift } from "@shiftpoints/rules";
+import { useWatch } from "react-hook-form";
+
+import { useToday } from "../../hooks/SessionContext";
+import { useRotaDay } from "../../hooks/useRota";
+import { shortDate } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
+import type { TaskFormState } from "./useTaskForm";
+
+/** Says so if the assignee is away, off or not on shift at that time. The task can still be saved. */
+export function ScheduleWarning({ control }: { control: TaskFormState["control"] }) {
+  const today = useToday();
+  const [assigneeId, date, start, duration, overnight] = useWatch({
+    control,
+    name: ["assigneeId", "date", "start", "durationMin", "overnight"],
+  });
+  const day = useRotaDay(date).find(({ userId }) => userId === assigneeId);
+
+  function warning() {
+    if (!day) return undefined;
+    const facts = { name: day.displayName, date: shortDate(day.date, today) };
+    if (!day.available) return t(day.away ? "rota.warning.away" : "rota.warning.off", facts);
+    if (!day.shift || !localTime.safeParse(start).success) return undefined;
+    const task = { start, overnight, durationMin: typedNumber(duration) || 0 };
+    if (isWithinShift(task, day.shift)) return undefined;
+    return t("rota.warning.outside", { name: facts.name, ...day.shift });
+  }
+
+  return <Banner tone="accent" message={warning()} />;
+}

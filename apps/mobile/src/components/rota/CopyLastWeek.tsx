@@ -1,0 +1,49 @@
+import type { RotaWeek } from "@shiftpoints/contract";
+import { addDays } from "@shiftpoints/rules";
+import Copy from "lucide-react-native/icons/copy";
+
+import { changeRota, changesToCopyLastWeek } from "../../data/writes/rota";
+import { useToday, useWorkspace } from "../../hooks/SessionContext";
+import { useWrite } from "../../hooks/useWrite";
+import { dateRange } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
+import { confirm } from "../common/ConfirmSheet";
+import { showToast } from "../common/Toast";
+
+export function CopyLastWeek({ week }: { week: RotaWeek }) {
+  const workspace = useWorkspace();
+  const today = useToday();
+  const { run, isBusy, error } = useWrite();
+  const weekFrom = (start: string) => dateRange({ from: start, to: addDays(start, 6) }, today);
+
+  async function copy() {
+    const changes = await changesToCopyLastWeek(workspace, week, today);
+    if (changes.length === 0) return showToast(t("rota.copy.same"));
+    const isConfirmed = await confirm({
+      title: t("rota.copy.question", {
+        from: weekFrom(addDays(week.start, -7)),
+        to: weekFrom(week.start),
+      }),
+      message: t("rota.copy.warning", { count: changes.length }),
+    });
+    if (!isConfirmed) return;
+    await changeRota(workspace, changes, week.start);
+    showToast(t("rota.copy.done"));
+  }
+
+  return (
+    <>
+      <Button
+        kind="secondary"
+        glyph={Copy}
+        label={t("rota.copy.action")}
+        isBusy={isBusy}
+        onPress={() => run(copy)}
+        className="self-start"
+      />
+      <Banner message={error} />
+    </>
+  );
+}

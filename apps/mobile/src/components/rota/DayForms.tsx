@@ -1,0 +1,61 @@
+import { localDate, localTime } from "@shiftpoints/contract";
+import { addMonths, type LocalDate, type ShiftHours } from "@shiftpoints/rules";
+import { useState } from "react";
+
+import { shortDate } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { Button } from "../common/Button";
+import { DateField, TimeField } from "../common/DateTimeFields";
+import type { DayChanging } from "./useDayChange";
+
+const ENDS: (keyof ShiftHours)[] = ["start", "end"];
+const LONGEST_ABSENCE_MONTHS = 12;
+
+export function HoursForm({ first, change }: { first: ShiftHours; change: DayChanging }) {
+  const [hours, setHours] = useState(first);
+  const isGiven = (end: keyof ShiftHours) => localTime.safeParse(hours[end]).success;
+  return (
+    <>
+      {ENDS.map((end) => (
+        <TimeField
+          key={end}
+          label={t(`rota.day.${end}`)}
+          value={hours[end]}
+          error={isGiven(end) ? undefined : t("team.form.chooseTime")}
+          onChange={(time) => setHours({ ...hours, [end]: time })}
+        />
+      ))}
+      <Button
+        label={t("rota.day.saveHours")}
+        isBusy={change.isBusy}
+        isDisabled={!ENDS.every(isGiven)}
+        onPress={() => change.setHours(hours)}
+      />
+    </>
+  );
+}
+
+export function AbsenceForm({ from, change }: { from: LocalDate; change: DayChanging }) {
+  const [until, setUntil] = useState(from);
+  const latest = addMonths(from, LONGEST_ABSENCE_MONTHS);
+  const isValid = localDate.safeParse(until).success && until >= from && until <= latest;
+  const bounds = { from: shortDate(from, from), to: shortDate(latest, from) };
+  return (
+    <>
+      <DateField
+        label={t("rota.day.awayUntil")}
+        min={from}
+        max={latest}
+        value={until}
+        error={isValid ? undefined : t("rota.day.untilError", bounds)}
+        onChange={setUntil}
+      />
+      <Button
+        label={t("rota.day.markAway")}
+        isBusy={change.isBusy}
+        isDisabled={!isValid}
+        onPress={() => change.setAwayUntil(until)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,106 @@
+import type { RotaWeek } from "@shiftpoints/contract";
+import { isSameShift, type ShiftHours } from "@shiftpoints/rules";
+import { useState } from "react";
+import { ActivityIndicator, View } from "react-native";
+
+import type { MemberOnDay } from "../../data/answers/rota";
+import { useToday } from "../../hooks/SessionContext";
+import { dotted, shortDate } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
+import { dutyText, hoursText, loadText } from "../common/describeRotaDay";
+import { Sheet } from "../common/Sheet";
+import { Text } from "../common/Text";
+import { AbsenceForm, HoursForm } from "./DayForms";
+import { LeftTasks } from "./LeftTasks";
+import { useDayChange } from "./useDayChange";
+
+const HOURS_OFFERED = 4;
+const OFFICE_HOURS = { start: "09:00", end: "17:00" };
+
+/** The hours that the team works most often in that week, most common first. */
+function commonHours({ members }: RotaWeek): ShiftHours[] {
+  const counted = new Map<string, { shift: ShiftHours; times: number }>();
+  for (const day of members.flatMap((member) => member.days)) {
+    const shift = day.shift ?? day.usualShift;
+    if (!shift) continue;
+    const key = hoursText(shift);
+    counted.set(key, { shift, times: (counted.get(key)?.times ?? 0) + 1 });
+  }
+  return [...counted.values()].sort((a, b) => b.times - a.times).map(({ shift }) => shift);
+}
+
+const Choice = (props: { label: string; onPress: () => void }) => (
+  <Button kind="secondary" className="max-w-full grow" {...props} />
+);
+
+type Props = {
+  day: MemberOnDay;
+  name: string;
+  week: RotaWeek;
+  onShowTasks: () => void;
+  onClose: () => void;
+};
+
+/** Changes one member's day. The usual choices save with one tap. */
+export function DaySheet({ day, name, week, onShowTasks, onClose }: Props) {
+  const today = useToday();
+  const change = useDayChange(day, onClose);
+  const [form, setForm] = useState<"hours" | "absence">();
+  if (change.left)
+    return <LeftTasks name={name} left={change.left} change={change} onClose={onClose} />;
+
+  const offered = commonHours(week)
+    .filter((shift) => !isSameShift(shift, day.shift))
+    .slice(0, HOURS_OFFERED);
+  const usual = day.usualShift ? hoursText(day.usualShift) : t("rota.day.noShift");
+
+  const choices = (
+    <>
+      <View className="flex-row flex-wrap gap-2">
+        {offered.map((shift) => (
+          <Choice
+            key={hoursText(shift)}
+            label={hoursText(shift)}
+            onPress={() => change.setHours(shift)}
+          />
+        ))}
+        <Choice label={t("rota.day.otherHours")} onPress={() => setForm("hours")} />
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        {day.shift && <Choice label={t("rota.off")} onPress={change.setOff} />}
+        {!day.away && (
+          <Choice label={t("rota.away")} onPress={() => change.setAwayUntil(day.date)} />
+        )}
+        <Choice label={t("rota.day.awayLonger")} onPress={() => setForm("absence")} />
+      </View>
+      {day.overridden && (
+        <Choice label={t("rota.day.usual", { duty: usual })} onPress={change.setUsual} />
+      )}
+      {day.away && <Choice label={t("rota.day.backFromHere")} onPress={change.endAbsence} />}
+      {!day.available && day.taskCount > 0 && (
+        <Button label={t("rota.left.open")} onPress={change.showWhatIsLeft} />
+      )}
+      <Button kind="quiet" label={t("rota.day.openDay")} onPress={onShowTasks} />
+    </>
+  );
+
+  return (
+    <Sheet title={dotted(name, shortDate(day.date, today))} onClose={onClose}>
+      <View className="flex-row items-center gap-2">
+        <Text tone="muted" className="flex-1">
+          {dotted(dutyText(day), loadText(day))}
+        </Text>
+        {change.isBusy && <ActivityIndicator aria-label={t("rota.day.saving")} />}
+      </View>
+      <Banner message={change.error} />
+      {form === undefined && choices}
+      {form === "hours" && (
+        <HoursForm first={day.shift ?? day.usualShift ?? OFFICE_HOURS} change={change} />
+      )}
+      {form === "absence" && <AbsenceForm from={day.date} change={change} />}
+      <Button kind="quiet" label={t("common.cancel")} onPress={onClose} />
+    </Sheet>
+  );
+}

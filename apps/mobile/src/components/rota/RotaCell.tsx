@@ -1,0 +1,81 @@
+import type { RotaDay } from "@shiftpoints/contract";
+import { type LocalDate, weekdayOf } from "@shiftpoints/rules";
+import { Pressable, View } from "react-native";
+
+import { dayOfMonth, shortWeekday, spokenDate } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { dutyText, hoursText, loadText } from "../common/describeRotaDay";
+import { spokenAs } from "../common/spokenAs";
+import { Text } from "../common/Text";
+import { arrowKeysAt } from "./arrowKeys";
+
+/** Seven narrow columns on a phone, a table's cells at a desk, and with large text one a line. */
+export type Layout = "columns" | "table" | "lines";
+
+function shownDuty(day: RotaDay, layout: Layout) {
+  if (day.shift) {
+    return layout === "columns" ? `${day.shift.start}\n${day.shift.end}` : hoursText(day.shift);
+  }
+  return day.available ? t("common.noRate") : dutyText(day);
+}
+
+function groundOf({ away, shift, overridden }: RotaDay) {
+  const edge = overridden ? "border-dashed border-accent" : "border-solid border-line";
+  if (away) return `${edge} bg-danger-tint`;
+  return `${edge} ${shift ? "bg-surface" : "bg-transparent"}`;
+}
+
+type Props = {
+  name: string;
+  day: RotaDay;
+  today: LocalDate;
+  layout: Layout;
+  row: number;
+  onPress: () => void;
+};
+
+export function RotaCell({ name, day, today, layout, row, onPress }: Props) {
+  const weekday = weekdayOf(day.date);
+  const isToday = day.date === today;
+  const isNarrow = layout === "columns";
+  const spoken = [
+    t("rota.cell", { name, date: spokenDate(day.date), duty: dutyText(day) }),
+    day.overridden && !day.away && t("rota.changed"),
+    loadText(day),
+  ];
+  const minutes = t(isNarrow ? "rota.shortMinutes" : "rota.planned", { count: day.plannedMin });
+
+  return (
+    <Pressable
+      role="button"
+      {...spokenAs(spoken.filter(Boolean).join(", "))}
+      {...arrowKeysAt(row, weekday)}
+      onPress={onPress}
+      className={`min-h-12 rounded-lg border active:opacity-60 ${groundOf(day)} ${layout === "lines" ? "flex-none" : "flex-1"}`}
+    >
+      <View aria-hidden className="grow items-center py-1">
+        {layout !== "table" && (
+          <Text variant={isToday ? "tag" : "caption"} tone={isToday ? "accent" : "muted"}>
+            {isNarrow ? shortWeekday(weekday) : `${shortWeekday(weekday)} ${dayOfMonth(day.date)}`}
+          </Text>
+        )}
+        <View className="grow justify-center">
+          <Text
+            variant={isNarrow ? "tag" : "label"}
+            tone={day.away ? "danger" : "ink"}
+            className="text-center"
+          >
+            {shownDuty(day, layout)}
+          </Text>
+        </View>
+        <Text
+          variant="caption"
+          tone={day.available ? "muted" : "danger"}
+          className="min-h-4 text-center"
+        >
+          {day.plannedMin > 0 ? minutes : ""}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,68 @@
+import type { Member, RotaDay, RotaMember } from "@shiftpoints/contract";
+import { datesOfWeek, type LocalDate } from "@shiftpoints/rules";
+import { useWindowDimensions, View } from "react-native";
+
+import { shortDate } from "../../strings/format";
+import { personName } from "../../strings/personName";
+import { Face } from "../common/Face";
+import { Text } from "../common/Text";
+import { type Layout, RotaCell } from "./RotaCell";
+
+const NAME_COLUMN = { width: 200 };
+/** Below this width, seven cells need the gutters to stay large enough for a thumb. */
+const NEEDS_GUTTERS_BELOW = 360;
+
+/** The dates above the table. In the other layouts each cell names its own day. */
+export function RotaHeader({ start, today }: { start: LocalDate; today: LocalDate }) {
+  return (
+    <View aria-hidden className="-mb-2 flex-row gap-1">
+      <View style={NAME_COLUMN} />
+      {datesOfWeek(start).map((date) => (
+        <View
+          key={date}
+          className={`flex-1 items-center rounded-lg py-1 ${date === today ? "bg-ink" : "bg-transparent"}`}
+        >
+          <Text variant="label" tone={date === today ? "inverse" : "muted"}>
+            {shortDate(date, date)}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+type Props = {
+  member: RotaMember;
+  person: Pick<Member, "displayName" | "email" | "photoUrl" | "sharesName">;
+  row: number;
+  today: LocalDate;
+  layout: Layout;
+  onOpen: (day: RotaDay) => void;
+};
+
+export function RotaRow({ member, person, onOpen, ...cell }: Props) {
+  const name = personName(person);
+  const isTable = cell.layout === "table";
+  const isTight = useWindowDimensions().width < NEEDS_GUTTERS_BELOW;
+  const cellsClass = {
+    table: "flex-1 flex-row gap-1",
+    lines: "flex-col gap-1",
+    columns: isTight ? "-mx-4 flex-row gap-0" : "flex-row gap-0.5",
+  }[cell.layout];
+
+  return (
+    <View className={`gap-1 ${isTable ? "flex-row" : "flex-col pb-2"}`}>
+      <View className="flex-row items-center gap-2" style={isTable ? NAME_COLUMN : undefined}>
+        <Face person={person} size={28} />
+        <Text variant="strong" className="flex-1">
+          {name}
+        </Text>
+      </View>
+      <View className={cellsClass}>
+        {member.days.map((day) => (
+          <RotaCell key={day.date} name={name} day={day} onPress={() => onOpen(day)} {...cell} />
+        ))}
+      </View>
+    </View>
+  );
+}

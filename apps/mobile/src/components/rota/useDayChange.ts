@@ -1,0 +1,110 @@
+import type { RotaDayChange } from "@shiftpoints/contract";
+import { addDays, daysBetween, type LocalDate, type ShiftHours } from "@shiftpoints/rules";
+import { useState } from "react";
+
+import type { MemberOnDay } from "../../data/answers/rota";
+import {
+  absenceFrom,
+  changeRota,
+  type LeftTask,
+  seenOn,
+  tasksLeftWith,
+} from "../../data/writes/rota";
+import { changeTasks } from "../../data/writes/taskBatches";
+import { useToday, useWorkspace } from "../../hooks/SessionContext";
+import { useWrite } from "../../hooks/useWrite";
+import { dateRange } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { hoursText } from "../common/describeRotaDay";
+import { shieldScreen } from "../common/TapShield";
+import { showToast } from "../common/Toast";
+
+type DayChange = Omit<RotaDayChange, "userId">;
+
+/** What the sheet of one member's day can do. `onDone` closes it. */
+export function useDayChange(day: MemberOnDay, onDone: () => void) {
+  const workspace = useWorkspace();
+  const today = useToday();
+  const { run, isBusy, error } = useWrite();
+  const [left, setLeft] = useState<LeftTask[]>();
+  const { userId, date, displayName: name } = day;
+  const thisDay = { date, seen: seenOn(day) };
+
+  const save = (changes: DayChange[]) =>
+    changeRota(
+      workspace,
+      changes.map((change) => ({ userId, ...change })),
+      date,
+    );
+
+  function finish(message: string) {
+    showToast(message);
+    shieldScreen();
+    onDone();
+  }
+
+  const savedAs = (duty: string, to = date) =>
+    t("rota.day.saved", { name, date: dateRange({ from: date, to }, today), duty });
+
+  /** Routines have passed their tasks on by now. The others are still with the member. */
+  async function offerWhatIsLeft(to: LocalDate, otherwise: string) {
+    const found = await tasksLeftWith(workspace, userId, { from: date, to });
+    if (found.length > 0) setLeft(found);
+    else finish(otherwise);
+  }
+
+  async function setHours(shift: ShiftHours) {
+    await save([{ ...thisDay, shift }]);
+    finish(savedAs(hoursText(shift)));
+  }
+
+  async function setOff() {
+    await save([{ ...thisDay, shift: null }]);
+    await offerWhatIsLeft(date, savedAs(t("rota.off")));
+  }
+
+  async function setAwayUntil(to: LocalDate) {
+    const laterDays = Array.from({ length: daysBetween(date, to) }, (_, later) => ({
+      date: addDays(date, later + 1),
+    }));
+    await save([thisDay, ...laterDays].map((each) => ({ ...each, away: true })));
+    await offerWhatIsLeft(to, savedAs(t("rota.away"), to));
+  }
+
+  async function setUsual() {
+    await save([{ ...thisDay, usual: true }]);
+    finish(savedAs(t("rota.day.asUsual")));
+  }
+
+  async function endAbsence() {
+    const dates = await absenceFrom(workspace, userId, date);
+    await save(dates.map((each) => ({ date: each, away: false })));
+    finish(savedAs(t("rota.day.asUsual"), dates.at(-1)));
+  }
+
+  async function share() {
+    const given = (left ?? []).flatMap(({ task, taker }) =>
+      taker ? { task, assigneeId: taker.userId } : [],
+    );
+    const { tasks, skipped } = await changeTasks(workspace, given);
+    const handedOn = t("rota.left.shared", { count: tasks.length });
+    const changed = t("rota.left.skipped", { count: skipped.length });
+    finish(skipped.length > 0 ? `${handedOn} ${changed}` : handedOn);
+  }
+
+  return {
+    isBusy,
+    error,
+    /** The tasks that are still with someone who is off or away, once they have been looked up. */
+    left,
+    setHours: (shift: ShiftHours) => run(() => setHours(shift)),
+    setOff: () => run(setOff),
+    setAwayUntil: (to: LocalDate) => run(() => setAwayUntil(to)),
+    setUsual: () => run(setUsual),
+    endAbsence: () => run(endAbsence),
+    showWhatIsLeft: () => run(() => offerWhatIsLeft(date, t("rota.left.none", { name }))),
+    share: () => run(share),
+  };
+}
+
+export type DayChanging = ReturnType<typeof useDayChange>;

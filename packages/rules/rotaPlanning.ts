@@ -1,0 +1,67 @@
+import { type LocalTime, minutesOf } from "./calendar";
+import { type Duty, isSameShift } from "./rota";
+import { shareOut } from "./sharing";
+import { isOvernight, type ShiftHours } from "./shift";
+import { sumBy } from "./sum";
+import { startsNextMorning } from "./task";
+
+const DAY_MINUTES = 24 * 60;
+
+type Timed = { start: LocalTime; overnight: boolean; durationMin: number };
+
+/** Whether a task begins and ends within the shift of its own date. */
+export function isWithinShift(task: Timed, shift: ShiftHours): boolean {
+  const starts = minutesOf(task.start) + (startsNextMorning(task) ? DAY_MINUTES : 0);
+  const shiftEnds = minutesOf(shift.end) + (isOvernight(shift) ? DAY_MINUTES : 0);
+  return starts >= minutesOf(shift.start) && starts + task.durationMin <= shiftEnds;
+}
+
+type Colleague = { shift: ShiftHours | null; available: boolean; plannedMin: number };
+
+/** Those at work at the task's time, or else those on any shift, or else whoever is available. */
+function bestPlaced<Person extends Colleague>(task: Timed, people: readonly Person[]): Person[] {
+  const available = people.filter((person) => person.available);
+  const onShift = available.filter((person) => person.shift);
+  const atThatTime = onShift.filter(({ shift }) => shift && isWithinShift(task, shift));
+  return [atThatTime, onShift].find((group) => group.length > 0) ?? available;
+}
+
+/** Shares one day's tasks among colleagues by planned minutes. With nobody there, none has a taker. */
+export function handOn<Task extends Timed, Person extends Colleague>(
+  tasks: readonly Task[],
+  colleagues: readonly Person[],
+): { task: Task; taker: Person | undefined }[] {
+  const people = colleagues.map((person, place) => ({ ...person, place }));
+  const tasksByGroup = new Map<string, { group: typeof people; tasks: Task[] }>();
+  for (const task of tasks) {
+    const group = bestPlaced(task, people);
+    const key = group.map((person) => person.place).join();
+    tasksByGroup.set(key, { group, tasks: [...(tasksByGroup.get(key)?.tasks ?? []), task] });
+  }
+
+  // What only a few can take goes first, so that the rest can even out the load.
+  const takers = new Map<Task, Person | undefined>();
+  const fewestFirst = [...tasksByGroup.values()].sort((a, b) => a.group.length - b.group.length);
+  for (const { group, tasks: shared } of fewestFirst) {
+    for (const { person, tasks: taken } of shareOut(shared, group)) {
+      person.plannedMin += sumBy(taken, (task) => task.durationMin);
+      for (const task of taken) takers.set(task, colleagues[person.place]);
+    }
+  }
+  return tasks.map((task) => ({ task, taker: takers.get(task) }));
+}
+
+type PlannedDay = Duty & { usualShift: ShiftHours | null };
+
+/**
+ * What makes `day` like the same day of an earlier week, if it is not so already. An absence is
+ * neither copied nor overwritten.
+ */
+export function copyOfDay(
+  earlier: PlannedDay,
+  day: PlannedDay,
+): { usual: true } | { shift: ShiftHours | null } | undefined {
+  const shift = earlier.away ? earlier.usualShift : earlier.shift;
+  if (day.away || isSameShift(shift, day.shift)) return undefined;
+  return isSameShift(shift, day.usualShift) ? { usual: true } : { shift };
+}

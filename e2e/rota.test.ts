@@ -1,0 +1,174 @@
+import { datesOfWeek } from "@shiftpoints/rules";
+import { expect, test } from "vitest";
+
+import { expectAccessible, startTestServer } from "./setup";
+import { openApp } from "./setup/steps";
+
+// Today is Wednesday 6 January 2027.
+const EARLY = { start: "07:00", end: "15:00" };
+const LATE = { start: "14:00", end: "22:00" };
+const NIGHT = { start: "22:00", end: "06:00" };
+const THIS_WEEK = datesOfWeek("2027-01-04");
+
+/** Ana, Bea and Cy work early and Dan nights, every day. Maria's phone is on Week, where it opens. */
+async function openHotel(phone = {}) {
+  const server = await startTestServer({ now: "2027-01-04T06:00:00Z" });
+  const maria = await server.createCompany();
+  const people = [];
+  for (const [name, hours] of Object.entries({ Ana: EARLY, Bea: EARLY, Cy: EARLY, Dan: NIGHT })) {
+    const person = await server.hire(maria, name);
+    const shifts = [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({ weekday, ...hours }));
+    await server.ok(maria, "PUT /shifts", { userId: person.userId, shifts });
+    people.push(person);
+  }
+  const [ana, bea, cy, dan] = people;
+  const setDay = ({ userId }, date, duty) =>
+    server.ok(maria, "PUT /rota", { days: [{ userId, date, ...duty }] });
+  await setDay(bea, THIS_WEEK[0], { shift: LATE });
+  await server.clock.set("2027-01-06T06:00:00Z");
+
+  const app = await openApp(server, phone);
+  await app.signIn(maria);
+  await app.see(/^Updated /);
+  // Counted by the page itself, so that no step can go uncounted.
+  await app.page.evaluate(() => {
+    globalThis.taps = 0;
+    addEventListener("touchstart", () => globalThis.taps++, true);
+  });
+  const taps = () => app.page.evaluate(() => globalThis.taps);
+  const rotaOf = async (start) => (await server.ok(maria, `GET /rota?start=${start}`)).members;
+  return { server, maria, ana, bea, cy, dan, app, taps, setDay, rotaOf };
+}
+
+async function openRota(app) {
+  await app.openTab("Team");
+  await app.tap("Rota");
+}
+
+test("a sick call: her 10 tasks go to those at work, in at most 6 taps", async () => {
+  const { server, maria, ana, bea, app, taps, rotaOf } = await openHotel();
+  for (let room = 101; room <= 110; room++) await server.assign(maria, ana, { title: `Room ${room}` });
+  await server.assign(maria, bea, { durationMin: 60 });
+
+  await openRota(app);
+  await app.tap(/^Ana, Wednesday 6 January: 07:00–15:00, 10 tasks/);
+  await app.see("Away for longer");
+  await app.tap("Away");
+  await app.see("10 tasks are still with Ana");
+  await expectAccessible(app.page);
+  await app.tap("Share among those on shift");
+  await app.see("10 tasks were handed on.");
+
+  expect(await taps()).toBeLessThanOrEqual(6);
+  const minutes = (await rotaOf(THIS_WEEK[0])).map(({ days }) => days[2].plannedMin);
+  expect(minutes).toEqual([0, 180, 180, 0, 0]);
+  await app.control(/^Ana, Wednesday 6 January: Away, No tasks/).waitFor();
+
+  const hers = await openApp(server);
+  await hers.signIn(ana);
+  await hers.tap(/^Today, Wednesday 6 January\. Away\./);
+  await hers.see("Away");
+});
+
+test("next week is last week's with 2 changes, in at most 12 taps, on a narrow phone", async () => {
+  const { ana, cy, app, taps, setDay, rotaOf } = await openHotel({ width: 320, colorScheme: "dark" });
+  await setDay(cy, THIS_WEEK[4], { shift: null });
+  await setDay(ana, THIS_WEEK[3], { away: true });
+
+  await openRota(app);
+  await app.tap("Next week");
+  await app.control(/^Ana, Monday 11 January/).waitFor();
+  await app.tap("Copy last week");
+  await app.see(/^2 days change\./);
+  await app.tap("Confirm", /^Ana, Tuesday 12 January/, "14:00–22:00");
+  await app.tap(/^Bea, Sunday 17 January/, "Off");
+  const sunday = app.control(/^Bea, Sunday 17 January: Off, changed from the usual/);
+  await sunday.waitFor();
+  await app.page.getByRole("dialog").waitFor({ state: "hidden" });
+
+  expect(await taps()).toBeLessThanOrEqual(12);
+  expect((await sunday.boundingBox()).width).toBeGreaterThanOrEqual(44);
+  await expectAccessible(app.page);
+  const shifts = (await rotaOf("2027-01-11")).map(({ days }) => days.map((day) => day.shift));
+  expect(shifts.slice(0, 3)).toEqual([
+    [EARLY, LATE, EARLY, EARLY, EARLY, EARLY, EARLY],
+    [LATE, EARLY, EARLY, EARLY, EARLY, EARLY, null],
+    [EARLY, EARLY, EARLY, EARLY, null, EARLY, EARLY],
+  ]);
+});
+
+test("at a desk: arrow keys, a range of leave, an overlap and a second manager's change", async () => {
+  const { cy, app, setDay, rotaOf } = await openHotel({ width: 1280, height: 800 });
+  const awayDays = async () =>
+    [...(await rotaOf("2027-01-04"))[1].days, ...(await rotaOf("2027-01-11"))[1].days]
+      .filter((day) => day.away)
+      .map((day) => day.date.slice(8));
+  await app.page.goto("rota");
+
+  await app.control(/^Ana, Thursday 7 January/).focus();
+  for (const key of ["ArrowDown", "ArrowRight", "Enter"]) await app.page.keyboard.press(key);
+  await app.tap("Away for longer");
+  await app.fill({ "Last day away": "2027-01-12" });
+  await app.tap("Mark away");
+  await app.see("Bea, 8–12 Jan: Away");
+  expect(await awayDays()).toEqual(["08", "09", "10", "11", "12"]);
+  await expectAccessible(app.page);
+  await app.tap(/^Bea, Sunday 10 January: Away/, "Back from this day on");
+  await app.see("Bea, 10–12 Jan: as usual");
+  expect(await awayDays()).toEqual(["08", "09"]);
+
+  await app.tap(/^Dan, Friday 8 January/, "Other hours");
+  await app.fill({ Start: "05:00", End: "13:00" });
+  await app.tap("Save hours");
+  await app.see(/^Dan's shift on Thursday 7 January ends at 06:00 the next day/);
+  await app.tap("Cancel", /^Cy, Friday 8 January/);
+  await setDay(cy, "2027-01-08", { shift: LATE });
+  await app.tap("Off");
+  await app.see("Someone else has changed Cy's shifts meanwhile");
+  await app.see("14:00–22:00 · No tasks");
+});
+
+test("the weekday editor holds from a date, and shows what a second manager saved", async () => {
+  const { server, maria, ana, app } = await openHotel();
+  const shiftOn = async (date) => (await server.ok(ana, `GET /days/${date}`)).shift;
+  await app.openTab("Team");
+  await app.tap(/^Ana, /);
+  await app.fill({ "Holds from": "2027-02-01", "Monday end": "11:00" });
+  await server.ok(maria, "PUT /shifts", { userId: ana.userId, shifts: [{ weekday: 1, ...LATE }] });
+
+  await app.tap("Save shifts");
+  await app.see(/^Another manager has saved: Mon 14:00–22:00\./);
+  expect(await shiftOn("2027-02-01")).toEqual(LATE);
+  await app.tap("Save shifts");
+  await app.see("Shifts saved.");
+
+  expect(await shiftOn("2027-01-25")).toEqual(LATE);
+  expect(await shiftOn("2027-02-01")).toEqual({ start: "07:00", end: "11:00" });
+  await app.fill({ "Holds from": "2027-01-06" });
+  await app.see("From Mon 1 Feb: Mon 07:00–11:00");
+});
+
+test("the task form lists available people first, and knows each day's shift", async () => {
+  const { server, maria, ana, bea, cy, app, setDay } = await openHotel();
+  await setDay(ana, THIS_WEEK[2], { away: true });
+  await setDay(bea, THIS_WEEK[2], { shift: null });
+  await setDay(cy, "2027-01-20", { shift: NIGHT });
+  await server.assign(maria, cy);
+  await app.page.goto("assign");
+
+  await app.tap(/^Assignee: /);
+  await app.see("07:00–15:00 · 1 task · 30 min planned");
+  const rows = app.page.getByRole("dialog").getByRole("button", { name: /tasks?/ });
+  const names = (await rows.allInnerTexts()).map((row) => row.split("\n").at(-2));
+  expect(names).toEqual(["Cy", "Dan", "Maria (you)", "Bea", "Ana"]);
+  await rows.last().tap();
+  await app.see("Ana is away on Wed 6 Jan.");
+  await app.chooseAssignee("Bea");
+  await app.see("Bea is off on Wed 6 Jan.");
+  await app.chooseAssignee("Cy");
+  await app.fill({ "Start time": "14:45" });
+  await app.see("This is outside Cy's shift, 07:00–15:00.");
+
+  await app.fill({ Date: "2027-01-20" });
+  await app.page.getByRole("switch", { name: "Overnight", checked: true }).waitFor();
+});

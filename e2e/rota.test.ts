@@ -47,7 +47,8 @@ async function openRota(app) {
 
 test("a sick call: her 10 tasks go to those at work, in at most 6 taps", async () => {
   const { server, maria, ana, bea, app, taps, rotaOf } = await openHotel();
-  for (let room = 101; room <= 110; room++) await server.assign(maria, ana, { title: `Room ${room}` });
+  for (let room = 101; room <= 110; room++)
+    await server.assign(maria, ana, { title: `Room ${room}` });
   await server.assign(maria, bea, { durationMin: 60 });
 
   await openRota(app);
@@ -71,7 +72,10 @@ test("a sick call: her 10 tasks go to those at work, in at most 6 taps", async (
 });
 
 test("next week is last week's with 2 changes, in at most 12 taps, on a narrow phone", async () => {
-  const { ana, cy, app, taps, setDay, rotaOf } = await openHotel({ width: 320, colorScheme: "dark" });
+  const { ana, cy, app, taps, setDay, rotaOf } = await openHotel({
+    width: 320,
+    colorScheme: "dark",
+  });
   await setDay(cy, THIS_WEEK[4], { shift: null });
   await setDay(ana, THIS_WEEK[3], { away: true });
 

@@ -1,4 +1,4 @@
-import { IANAZone } from "luxon";
+import { isKnownZone, zoneOffset } from "./zoneOffset";
 
 /** `YYYY-MM-DD` in the company's zone. Sorts as text. */
 export type LocalDate = string;
@@ -53,8 +53,7 @@ export const minutesOf = (time: LocalTime): number =>
   Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
 /** A named IANA zone. Some engines also take a bare offset, which phones would not. */
-export const isTimeZone = (name: string): boolean =>
-  /^[A-Za-z]/.test(name) && IANAZone.isValidZone(name);
+export const isTimeZone = (name: string): boolean => /^[A-Za-z]/.test(name) && isKnownZone(name);
 
 // An old phone knows these zones only by an older name, under which they keep the same time.
 const OLDER_NAMES: Record<string, string> = {
@@ -74,8 +73,7 @@ function offsetAt(ms: number, zone: string): number {
   const offsets = offsetsByZone.get(zone) ?? new Map<number, number>();
   const known = offsets.get(minute);
   if (known !== undefined) return known;
-  const offsetMs =
-    IANAZone.create(OLDER_NAMES[zone] ?? zone).offset(minute * MINUTE_MS) * MINUTE_MS;
+  const offsetMs = zoneOffset(minute * MINUTE_MS, OLDER_NAMES[zone] ?? zone);
   if (offsets.size >= MOST_OFFSETS_KEPT) offsets.clear();
   offsetsByZone.set(zone, offsets.set(minute, offsetMs));
   return offsetMs;

@@ -1,4 +1,4 @@
-// Loaded apart from the rest of the app, and only for a manager: see lazyScreens.tsx.
+// On the web these are loaded apart, and only for a manager: see lazyScreens.web.tsx.
 export { AssignTaskScreen } from "../components/assign/AssignTaskScreen";
 export { EditTaskScreen } from "../components/assign/EditTaskScreen";
 export { ImportScreen } from "../components/import/ImportScreen";

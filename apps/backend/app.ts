@@ -3,6 +3,8 @@ import { createGuards } from "./feature/account/guards";
 import { deleteExpiredTokens } from "./feature/account/tokenRepository";
 import { batchHandlers } from "./feature/batch/batchRoute";
 import { companyHandlers } from "./feature/company/companyRoute";
+import { departureHandlers } from "./feature/departure/departureRoute";
+import { createReleaseWork } from "./feature/departure/releaseWork";
 import { importHandlers } from "./feature/import/importRoute";
 import { keepRecentBadges } from "./feature/profile/badgeJob";
 import { photoHandlers } from "./feature/profile/photoRoute";
@@ -13,6 +15,7 @@ import { queueWeeklySummaries } from "./feature/push/weeklySummaryJob";
 import { rotaHandlers } from "./feature/rota/rotaRoute";
 import { serverHandlers } from "./feature/server/serverRoute";
 import { flagHandlers } from "./feature/task/flagRoute";
+import { keepChancesOfOldZone } from "./feature/task/oldZoneChances";
 import { taskHandlers } from "./feature/task/taskRoute";
 import { teamHandlers } from "./feature/team/teamRoute";
 import { createApi } from "./lib/api";
@@ -24,11 +27,13 @@ import { readAfterCompletion } from "./query/syncQuery";
 /** The whole API, wired once. Each job is safe to run every minute, from several processes. */
 export function createBackend(services: Services) {
   const { db } = services.database;
+  const releaseWork = createReleaseWork(services);
   const app = createApi(services, createGuards(services), {
     ...accountHandlers(services),
-    ...companyHandlers(services),
-    ...teamHandlers(services),
     ...rotaHandlers(services, async () => {}),
+    ...companyHandlers(services, keepChancesOfOldZone),
+    ...departureHandlers(services, releaseWork),
+    ...teamHandlers(services, releaseWork),
     ...taskHandlers(services, readAfterCompletion(services)),
     ...flagHandlers(services),
     ...batchHandlers(services),

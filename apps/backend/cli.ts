@@ -11,6 +11,7 @@ import { stampOf } from "./infra/files";
 import { OperatorError } from "./infra/operatorError";
 import { placeOfData, readSettings, type Settings } from "./infra/settings";
 import { DEFAULT_SETTINGS_FILE, withSettingsFile } from "./infra/settingsFile";
+import { resetLinkCommand } from "./resetLinkCommand";
 import { serve } from "./serve";
 
 const HELP = `Usage: shiftpoints [command]
@@ -20,6 +21,7 @@ Commands:
   backup [FILE]           Write the database to a file of SQL, also while it is served
                           (by default under DATA_DIR/backups). A name ending in .gz compresses
   restore FILE [--force]  Load a backup. --force sets an existing database aside first
+  reset-link EMAIL        Print a one-hour link for choosing a new password, also while serving
   --help, --version
 
 Settings, from the environment or else from the file SETTINGS_FILE (${DEFAULT_SETTINGS_FILE}):
@@ -60,12 +62,16 @@ await runCommand(async () => {
   if (values.help) return console.log(HELP);
   if (values.version) return console.log(version);
 
-  const [command = "serve", file, ...extra] = positionals;
+  const [command = "serve", argument, ...extra] = positionals;
   const settings = readSettings(withSettingsFile(process.env));
   if (extra.length === 0) {
-    if (command === "restore" && file) return restoreCommand(settings, file, values.force);
-    if (command === "backup" && !values.force) return backUpCommand(settings, file);
-    if (command === "serve" && !file && !values.force) return serve(settings);
+    if (command === "restore" && argument) return restoreCommand(settings, argument, values.force);
+    if (command === "backup" && !values.force) return backUpCommand(settings, argument);
+    if (command === "reset-link" && argument && !values.force)
+      return resetLinkCommand(settings, argument);
+    if (command === "serve" && !argument && !values.force) return serve(settings);
   }
-  throw new OperatorError("Expected serve, backup [FILE] or restore FILE [--force]. See --help.");
+  throw new OperatorError(
+    "Expected serve, backup [FILE], restore FILE [--force] or reset-link EMAIL. See --help.",
+  );
 });

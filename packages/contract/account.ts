@@ -4,16 +4,21 @@ import { companySchema, membershipSchema } from "./company";
 import { body, instant, text, untrimmedText } from "./fields";
 import { userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
+import { plainEmail } from "./plainEmail";
 
 // Any script is fine; what would split or quote an address in a mail header is not.
 const ADDRESS = /^[^\s\p{Cc}@,;:<>()[\]"\\]+@([^\s\p{Cc}@,;:<>()[\]"\\.]+\.)+[\p{L}\p{M}\p{N}-]+$/u;
 
 const typedEmail = text("E-mail", LIMITS.email).normalize("NFKC").toLowerCase();
-const email = typedEmail.refine(
-  (value) => value.length <= 2 * LIMITS.email.max && ADDRESS.test(value),
-  "Enter an e-mail address, such as name@example.com",
-);
+const email = typedEmail
+  .overwrite(plainEmail)
+  .refine(
+    (value) => value.length <= 2 * LIMITS.email.max && ADDRESS.test(value),
+    "Enter an e-mail address, such as name@example.com",
+  );
 const newPassword = untrimmedText("Password", LIMITS.password);
+const presentPassword = untrimmedText("Password", { ...LIMITS.password, min: 1 });
+const displayName = text("Name", LIMITS.displayName);
 const installationId = text("Installation id", LIMITS.opaqueId)
   .optional()
   .describe("Wrong passwords typed elsewhere never lock out an installation that has signed in.");
@@ -21,14 +26,15 @@ const installationId = text("Installation id", LIMITS.opaqueId)
 export const signUpRequest = body({
   email,
   password: newPassword,
-  displayName: text("Name", LIMITS.displayName),
+  displayName,
   installationId,
 });
 export type SignUpRequest = z.infer<typeof signUpRequest>;
 
 export const signInRequest = body({
+  // With any invisible marks: they tell apart two accounts that release 1.0.0 let one address have.
   email: typedEmail,
-  password: untrimmedText("Password", { ...LIMITS.password, min: 1 }),
+  password: presentPassword,
   installationId,
 });
 export type SignInRequest = z.infer<typeof signInRequest>;
@@ -39,6 +45,30 @@ export const resetConfirmRequest = body({
   token: text("Reset token", LIMITS.opaqueId),
   password: newPassword,
 });
+
+export const resetCheckRequest = resetConfirmRequest.pick({ token: true });
+
+export const resetLinkSchema = z.object({ url: z.string(), token: z.string(), expiresAt: instant });
+export type ResetLink = z.infer<typeof resetLinkSchema>;
+
+export const nameChangeRequest = body({ displayName });
+
+export const emailChangeRequest = body({ email, password: presentPassword });
+
+export const accountChangeRequest = emailChangeRequest
+  .extend(nameChangeRequest.shape)
+  .partial()
+  .refine(({ email, password }) => !email || password, {
+    path: ["password"],
+    error: "Enter your password to change your e-mail address",
+  });
+export type AccountChangeRequest = z.infer<typeof accountChangeRequest>;
+
+export const passwordChangeRequest = body({ password: presentPassword, newPassword });
+export type PasswordChangeRequest = z.infer<typeof passwordChangeRequest>;
+
+export const accountDeletionRequest = body({ password: presentPassword });
+export type AccountDeletionRequest = z.infer<typeof accountDeletionRequest>;
 
 export const userSchema = z
   .object({

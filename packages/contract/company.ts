@@ -37,6 +37,9 @@ export const createCompanyRequest = body({
 });
 export type CreateCompanyRequest = z.infer<typeof createCompanyRequest>;
 
+export const companyChangeRequest = createCompanyRequest.partial();
+export type CompanyChangeRequest = z.infer<typeof companyChangeRequest>;
+
 export const inviteRequest = body({
   maxUses: wholeNumber("Uses", LIMITS.inviteUses).default(LIMITS.inviteUses.default),
   expiresInDays: wholeNumber("Days", LIMITS.inviteDays).default(LIMITS.inviteDays.default),
@@ -53,6 +56,9 @@ export const inviteSchema = z
   })
   .meta({ id: "InviteCode" });
 export type InviteCode = z.infer<typeof inviteSchema>;
+
+export const invitesSchema = z.object({ invites: z.array(inviteSchema) });
+export type Invites = z.infer<typeof invitesSchema>;
 
 export const joinRequest = body({
   code: text("Invite code", LIMITS.opaqueId)

@@ -19,6 +19,7 @@ export {
 export * from "./isolated";
 export * from "./limits";
 export * from "./notification";
+export * from "./plainEmail";
 export * from "./profile";
 export * from "./rota";
 export * from "./routes";

@@ -32,6 +32,7 @@ export const LIMITS = {
   monthsAhead: 24,
   taskTypesPerCompany: 100,
   validInvitesPerCompany: 200,
+  resetMailsPerHour: 3,
   tokensPerUser: 50,
   devicesPerUser: 20,
 } as const;

@@ -1,4 +1,14 @@
 import * as z from "zod";
 
-export const serverFactsSchema = z.object({ takesNewCompanies: z.boolean() });
+export const serverFactsSchema = z.object({
+  takesNewCompanies: z.boolean(),
+  sendsMail: z.boolean().optional().describe("False where mail is only written to a folder."),
+});
 export type ServerFacts = z.infer<typeof serverFactsSchema>;
+
+/** The pages of a server that people are given links to. */
+export const PAGES = {
+  privacy: "/privacy",
+  join: (code: string) => `/app/join/${code}`,
+  reset: (token: string) => `/app/reset?token=${token}`,
+};

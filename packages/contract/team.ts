@@ -60,6 +60,7 @@ export const memberSchema = z
     ...identityFields,
     role,
     active: z.boolean(),
+    hasLeft: z.boolean().optional().describe("Left by choice, so only an invite brings them back."),
     completed: count,
     counted: count,
     completionRate: rate,

@@ -66,7 +66,9 @@ export function judgeCompletion(
   const canBeTrue = wasInTimeThen || (isOnItsDateOrLater && claimedAt >= Date.parse(task.givenAt));
   const completedAt = canBeTrue ? claimedAt : now;
 
-  if (isPastDeadline(task, { now: completedAt, zone })) return { outcome: "task_missed" };
+  // The deadline may since have moved before it, as by a change of the company's time zone.
+  const isInTime = wasInTimeThen || !isPastDeadline(task, { now: completedAt, zone });
+  if (!isInTime) return { outcome: "task_missed" };
   if (daysBetween(task.dueThrough, today) > LATE_ARRIVAL_DAYS) return { outcome: "too_late" };
 
   return { outcome: "completed", completedAt: toInstant(completedAt) };

@@ -30,3 +30,6 @@ export const tooBusy = (message: string) =>
   new ApiError(429, "too_many_tries", message, { retryAfterSeconds: 5 });
 
 export const managerOnly = () => new ApiError(403, "manager_only", "Only a manager can do this");
+
+export const notSignedIn = (fields?: Record<string, string>) =>
+  new ApiError(401, "unauthorized", "Sign in to continue", { fields });

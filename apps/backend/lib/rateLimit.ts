@@ -82,6 +82,15 @@ export function rateLimit({ what, most, minutes }: Limit) {
       return found;
     },
 
+    /** Takes back one try that was counted at `now`. */
+    async refund(db: Queryable, subject: string, now: number) {
+      const at = sql`array_position(times, ${now}::bigint)`;
+      await db
+        .update(attempts)
+        .set({ times: sql`times[:${at} - 1] || times[${at} + 1:]` })
+        .where(sql`key = ${keyOf(subject)} and ${at} is not null`);
+    },
+
     async forget(db: Queryable, subject: string) {
       await db.delete(attempts).where(eq(attempts.key, keyOf(subject)));
     },

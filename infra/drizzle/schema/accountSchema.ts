@@ -1,4 +1,5 @@
-import type { UserId } from "@shiftpoints/contract";
+import { INVISIBLE_MARKS, type UserId } from "@shiftpoints/contract";
+import { sql } from "drizzle-orm";
 import { bigint, index, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 
 import { bytes, instant } from "./columns";
@@ -13,18 +14,27 @@ export type StoredPrefs = {
   morningTime: string;
 };
 
-export const users = pgTable("users", {
-  id: uuid("id").$type<UserId>().primaryKey().defaultRandom(),
-  email: text("email").notNull().unique(),
-  passwordHash: text("password_hash").notNull(),
-  displayName: text("display_name").notNull(),
-  prefs: jsonb("prefs").$type<StoredPrefs>().notNull(),
-  createdAt: instant("created_at").notNull(),
-  /** The installations on which this user last signed in, newest first. */
-  knownInstallations: text("known_installations").array().notNull().default([]),
-  /** The newest push that any of this user's phones has collected. */
-  lastCollectedPush: bigint("last_collected_push", { mode: "number" }).notNull().default(0),
-});
+/** A user's address without the invisible marks that release 1.0.0 stored. It has an index. */
+export const storedPlainEmail = sql.raw(`regexp_replace(email, '${INVISIBLE_MARKS}', '', 'g')`);
+
+export const users = pgTable(
+  "users",
+  {
+    id: uuid("id").$type<UserId>().primaryKey().defaultRandom(),
+    email: text("email").notNull().unique(),
+    passwordHash: text("password_hash").notNull(),
+    displayName: text("display_name").notNull(),
+    prefs: jsonb("prefs").$type<StoredPrefs>().notNull(),
+    createdAt: instant("created_at").notNull(),
+    /** The installations on which this user last signed in, newest first. */
+    knownInstallations: text("known_installations").array().notNull().default([]),
+    /** The newest push that any of this user's phones has collected. */
+    lastCollectedPush: bigint("last_collected_push", { mode: "number" }).notNull().default(0),
+    /** A deleted account's row stays, emptied, since a company's figures refer to it. */
+    deletedAt: instant("deleted_at"),
+  },
+  () => [index("users_by_plain_email").on(storedPlainEmail)],
+);
 
 const owner = () =>
   uuid("user_id")

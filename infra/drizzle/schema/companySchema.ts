@@ -47,6 +47,8 @@ export const memberships = pgTable(
       .references(() => users.id),
     role: memberRole("role").notNull(),
     active: boolean("active").notNull().default(true),
+    /** The member ended it, not a manager. No manager can then restore it. */
+    hasLeft: boolean("has_left").notNull().default(false),
     joinedAt: instant("joined_at").notNull(),
     /** The newest invite when this member was last removed. Only a later one lets them back. */
     barredThroughInvite: integer("barred_through_invite").notNull().default(0),

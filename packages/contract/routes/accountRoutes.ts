@@ -1,5 +1,8 @@
 import {
+  accountChangeRequest,
   meSchema,
+  passwordChangeRequest,
+  resetCheckRequest,
   resetConfirmRequest,
   resetRequest,
   signedInSchema,
@@ -35,6 +38,12 @@ export const accountRoutes = {
     body: resetRequest,
     status: 202,
   },
+  "POST /auth/reset/check": {
+    summary: "Ask whether a reset link still works, without using it",
+    who: "anyone",
+    body: resetCheckRequest,
+    status: 204,
+  },
   "POST /auth/reset/confirm": {
     summary: "Set a new password and end all of the user's tokens",
     who: "anyone",
@@ -45,5 +54,19 @@ export const accountRoutes = {
     summary: "The caller, with the active membership and its company",
     who: "user",
     answer: meSchema,
+  },
+  "PATCH /me": {
+    summary: "Change the caller's name or, with the password, e-mail address",
+    who: "user",
+    body: accountChangeRequest,
+    answer: meSchema,
+    refusals: { 409: "The e-mail is taken", 429: "Too many wrong passwords" },
+  },
+  "POST /me/password": {
+    summary: "Change the password, and end the caller's other tokens",
+    who: "user",
+    body: passwordChangeRequest,
+    status: 204,
+    refusals: { 429: "Too many wrong passwords" },
   },
 } satisfies RouteTable;

@@ -1,9 +1,12 @@
 import * as z from "zod";
 
 import {
+  companyChangeRequest,
+  companySchema,
   createCompanyRequest,
   inviteRequest,
   inviteSchema,
+  invitesSchema,
   joinedSchema,
   joinRequest,
 } from "../company";
@@ -28,6 +31,24 @@ export const companyRoutes = {
       403: "companies_closed",
       429: "The server has had its day's new companies",
     },
+  },
+  "PATCH /company": {
+    summary: "Change the company's name or time zone. Dates and times stay as written",
+    who: "manager",
+    body: companyChangeRequest,
+    answer: companySchema,
+  },
+  "GET /invites": {
+    summary: "The invite codes that are still valid, newest first",
+    who: "manager",
+    answer: invitesSchema,
+  },
+  "DELETE /invites/{code}": {
+    summary: "Revoke an invite code",
+    who: "manager",
+    params: joinRequest,
+    status: 204,
+    refusals: { 404: "No such code" },
   },
   "POST /invites": {
     summary: "Make an invite code",

@@ -1,6 +1,7 @@
 import { accountRoutes } from "./accountRoutes";
 import { batchRoutes } from "./batchRoutes";
 import { companyRoutes } from "./companyRoutes";
+import { departureRoutes } from "./departureRoutes";
 import { flagRoutes } from "./flagRoutes";
 import { importRoutes } from "./importRoutes";
 import { photoRoutes } from "./photoRoutes";
@@ -15,6 +16,7 @@ import { teamRoutes } from "./teamRoutes";
 export const ROUTES = {
   ...accountRoutes,
   ...companyRoutes,
+  ...departureRoutes,
   ...teamRoutes,
   ...rotaRoutes,
   ...taskRoutes,
@@ -32,6 +34,7 @@ export type RouteName = keyof Routes;
 export * from "./accountRoutes";
 export * from "./batchRoutes";
 export * from "./companyRoutes";
+export * from "./departureRoutes";
 export * from "./flagRoutes";
 export * from "./importRoutes";
 export * from "./photoRoutes";

@@ -1,5 +1,6 @@
 import * as z from "zod";
 
+import { resetLinkSchema } from "../account";
 import { idInAddress } from "../ids";
 import { memberChangeRequest, memberSchema } from "../team";
 import type { RouteTable } from "./route";
@@ -13,6 +14,17 @@ export const teamRoutes = {
     params: z.object({ userId: idInAddress<"UserId">() }),
     body: memberChangeRequest,
     answer: memberSchema,
-    refusals: { ...NO_MEMBER, 409: "last_manager, or already_member of another company" },
+    refusals: { ...NO_MEMBER, 409: "last_manager, has_left, or already_member of another company" },
+  },
+  "POST /team/{userId}/reset-link": {
+    summary: "Make a one-hour link with which an employee chooses a new password",
+    who: "manager",
+    params: z.object({ userId: idInAddress<"UserId">() }),
+    status: 201,
+    answer: resetLinkSchema,
+    refusals: {
+      ...NO_MEMBER,
+      403: "manager_only, or reset_not_allowed: a manager, removed, or once in another company",
+    },
   },
 } satisfies RouteTable;

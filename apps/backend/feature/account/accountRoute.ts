@@ -2,6 +2,7 @@ import type { accountRoutes } from "@shiftpoints/contract";
 
 import type { Handlers } from "../../lib/handlers";
 import type { Services } from "../../lib/services";
+import { createAccountChangeUsecase } from "./accountChangeUsecase";
 import { createAccountUsecase } from "./accountUsecase";
 import { createResetUsecase } from "./resetUsecase";
 import { deleteToken } from "./tokenRepository";
@@ -10,6 +11,7 @@ import { readMe } from "./userRepository";
 export function accountHandlers(services: Services): Handlers<typeof accountRoutes> {
   const { db } = services.database;
   const account = createAccountUsecase(services);
+  const changes = createAccountChangeUsecase(services);
   const reset = createResetUsecase(services);
 
   return {
@@ -21,8 +23,14 @@ export function accountHandlers(services: Services): Handlers<typeof accountRout
 
     "POST /auth/reset": ({ body }) => reset.request(body.email),
 
+    "POST /auth/reset/check": ({ body }) => reset.check(body.token),
+
     "POST /auth/reset/confirm": ({ body }) => reset.confirm(body.token, body.password),
 
     "GET /me": ({ caller }) => readMe(db, caller.userId),
+
+    "PATCH /me": ({ caller, body }) => changes.change(caller.userId, body),
+
+    "POST /me/password": ({ caller, body }) => changes.changePassword(caller, body),
   };
 }

@@ -9,10 +9,23 @@ import type { Services } from "../../lib/services";
 import { DEFAULT_PREFS } from "./defaultPrefs";
 import { hashNewPassword, isPasswordOf } from "./password";
 import { insertToken } from "./tokenRepository";
-import { findCredentials, insertUser, lockUser, readMe } from "./userRepository";
+import { type Credentials, findAccounts, insertUser, lockUser, readMe } from "./userRepository";
 import { guesserOf, rememberInstallation, wrongPasswords } from "./wrongPasswords";
 
 const wrongCredentials = () => new ApiError(401, "wrong_credentials", "Wrong e-mail or password");
+
+export function emailTaken() {
+  const message = "This e-mail already has an account";
+  return new ApiError(409, "email_taken", message, { fields: { email: message } });
+}
+
+async function accountWithPassword(accounts: Credentials[], password: string) {
+  // An unknown address takes as long as a known one.
+  for (const account of accounts.length > 0 ? accounts : [undefined]) {
+    if (await isPasswordOf(account?.passwordHash, password)) return account;
+  }
+  return undefined;
+}
 
 export function createAccountUsecase({
   database: { db, transaction },
@@ -47,24 +60,21 @@ export function createAccountUsecase({
       const passwordHash = await hashNewPassword(password);
       return transaction(async (tx) => {
         await signUps.spend(tx, EVERYONE, clock());
+        if ((await findAccounts(tx, email)).length > 0) throw emailTaken();
         const createdAt = toInstant(clock());
         const user = { email, passwordHash, displayName, prefs: DEFAULT_PREFS, createdAt };
         const userId = await insertUser(tx, user);
-        if (userId) return issueToken(tx, userId, installationId);
-
-        const message = "This e-mail already has an account";
-        throw new ApiError(409, "email_taken", message, { fields: { email: message } });
+        if (!userId) throw emailTaken();
+        return issueToken(tx, userId, installationId);
       });
     },
 
     async signIn({ email, password, installationId }: SignInRequest): Promise<SignedIn> {
-      const found = await findCredentials(db, email);
-      const guesser = guesserOf(found ?? { email, knownInstallations: [] }, installationId);
-      const user = await wrongPasswords.guess(
-        db,
-        guesser,
-        clock(),
-        async () => (await isPasswordOf(found?.passwordHash, password)) && found,
+      const accounts = await findAccounts(db, email);
+      const knownInstallations = accounts.flatMap((account) => account.knownInstallations);
+      const guesser = guesserOf({ email, knownInstallations }, installationId);
+      const user = await wrongPasswords.guess(db, guesser, clock(), () =>
+        accountWithPassword(accounts, password),
       );
       if (!user) throw wrongCredentials();
 

@@ -1,6 +1,6 @@
 import { toInstant } from "@shiftpoints/rules";
 
-import { ApiError, managerOnly } from "../../lib/apiError";
+import { ApiError, managerOnly, notSignedIn } from "../../lib/apiError";
 import type { ActiveMember, Guards } from "../../lib/caller";
 import { digestOf } from "../../lib/secrets";
 import type { Services } from "../../lib/services";
@@ -8,9 +8,6 @@ import { createTokenFinder, touchToken } from "./tokenRepository";
 
 /** A token's use is written down at most this often. */
 const TOUCH_EVERY_MS = 60_000;
-
-const notSignedIn = (fields?: Record<string, string>) =>
-  new ApiError(401, "unauthorized", "Sign in to continue", { fields });
 
 /** Lets a caller that did send its token know that a proxy dropped or replaced the header. */
 const noToken = () => notSignedIn({ authorization: "No bearer token reached the server" });

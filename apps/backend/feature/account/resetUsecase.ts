@@ -1,39 +1,38 @@
-import { HOUR_MS, toInstant } from "@shiftpoints/rules";
+import { PAGES } from "@shiftpoints/contract";
 
 import type { Queryable } from "../../infra/database/database";
 import { describeError } from "../../infra/database/describeError";
 import { invalidField } from "../../lib/apiError";
-import { rateLimit } from "../../lib/rateLimit";
-import { digestOf, newSecret } from "../../lib/secrets";
+import { digestOf } from "../../lib/secrets";
 import type { Services } from "../../lib/services";
 import { hashNewPassword } from "./password";
-import { deleteTokensOf, findPasswordReset, insertPasswordReset } from "./tokenRepository";
-import { lockUser, savePasswordHash } from "./userRepository";
-import { forgetWrongPasswords } from "./wrongPasswords";
-
-const LINK_LIFE_MS = HOUR_MS;
-
-// As long as a link lasts, so whoever meets the limit still holds a link that works.
-const resetMails = rateLimit({ what: "reset mails", most: 3, minutes: 60 });
+import { forgetAttempts, issueResetToken, resetMails } from "./resetLinks";
+import { deletePasswordReset, deleteTokensOf, findPasswordReset } from "./tokenRepository";
+import { findAccounts, lockUser, updateUser } from "./userRepository";
 
 export function createResetUsecase({ database, clock, mailer, logger, publicUrl }: Services) {
-  async function mailLink(to: string, token: string) {
-    const link = `${publicUrl().replace(/\/+$/, "")}/app/reset?token=${token}`;
+  const logFailure = (error: unknown) =>
+    logger.error({ error: describeError(error) }, "A reset mail could not be sent");
+
+  /** A mail that could not be sent leaves no link, and does not count towards the limit. */
+  async function mailLink(to: string, token: string, askedAt: number) {
     const text = [
       "Open this link to choose a new Shiftpoints password. It works once, within an hour.",
-      link,
+      publicUrl() + PAGES.reset(token),
       "If you did not ask for it, ignore this mail. Your password stays as it is.",
     ].join("\n\n");
     try {
       await mailer.send({ to, subject: "Reset your Shiftpoints password", text });
     } catch (error) {
-      logger.error({ error: describeError(error) }, "A reset mail could not be sent");
+      logFailure(error);
+      await resetMails.refund(database.db, to, askedAt);
+      await deletePasswordReset(database.db, digestOf(token));
     }
   }
 
   async function ownerOf(db: Queryable, token: string) {
     const owner = await findPasswordReset(db, digestOf(token), clock());
-    if (owner) return owner;
+    if (owner) return owner.userId;
     throw invalidField("token", "This link has expired or was already used. Ask for a new one.");
   }
 
@@ -41,25 +40,29 @@ export function createResetUsecase({ database, clock, mailer, logger, publicUrl 
     /** Known and unknown addresses run the same statements, and the mail leaves after the answer. */
     async request(email: string): Promise<void> {
       const now = clock();
-      const token = newSecret();
-      const reset = { email, hash: digestOf(token), expiresAt: toInstant(now + LINK_LIFE_MS) };
-      const isIssued = await database.transaction(
-        async (tx) => (await resetMails.tryOnce(tx, email, now)) && insertPasswordReset(tx, reset),
-      );
-      if (isIssued) setImmediate(mailLink, email, token);
+      const token = await database.transaction(async (tx) => {
+        if (!(await resetMails.tryOnce(tx, email, now))) return null;
+        const [account] = await findAccounts(tx, email);
+        const issued = await issueResetToken(tx, account?.id, now);
+        return account ? issued.token : null;
+      });
+      if (token) setImmediate(() => mailLink(email, token, now).catch(logFailure));
+    },
+
+    async check(token: string): Promise<void> {
+      await ownerOf(database.db, token);
     },
 
     async confirm(token: string, password: string): Promise<void> {
-      const { userId, email } = await ownerOf(database.db, token);
+      const userId = await ownerOf(database.db, token);
       const passwordHash = await hashNewPassword(password);
       await database.transaction(async (tx) => {
         const user = await lockUser(tx, userId);
         // Again under the lock, so that the link works once even when it is opened twice at once.
         await ownerOf(tx, token);
-        await savePasswordHash(tx, userId, passwordHash);
+        await updateUser(tx, userId, { passwordHash });
         await deleteTokensOf(tx, userId);
-        await forgetWrongPasswords(tx, user);
-        await resetMails.forget(tx, email);
+        await forgetAttempts(tx, user);
       });
     },
   };

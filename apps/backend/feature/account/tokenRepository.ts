@@ -1,8 +1,8 @@
 import { LIMITS, type UserId } from "@shiftpoints/contract";
-import { companies, memberships, passwordResets, tokens, users } from "@shiftpoints/infra/schema";
+import { companies, memberships, passwordResets, tokens } from "@shiftpoints/infra/schema";
 import { DAY_MS, type Instant, toInstant } from "@shiftpoints/rules";
 import DataLoader from "dataloader";
-import { and, desc, eq, gt, inArray, lte, sql } from "drizzle-orm";
+import { and, desc, eq, gt, inArray, lte, ne, sql } from "drizzle-orm";
 
 import { prepared, type Queryable, type Slot } from "../../infra/database/database";
 
@@ -85,31 +85,38 @@ export async function deleteToken(db: Queryable, hash: string) {
   await db.delete(tokens).where(eq(tokens.hash, hash));
 }
 
-/** Does nothing for an unknown address, in the same one statement. */
+/** Does nothing without a user, in the same one statement, so that it takes as long. */
 export async function insertPasswordReset(
   db: Queryable,
-  { email, hash, expiresAt }: { email: string; hash: string; expiresAt: Instant },
-): Promise<boolean> {
-  const inserted = await db
+  { userId, hash, expiresAt }: { userId?: UserId; hash: string; expiresAt: Instant },
+) {
+  await db
     .insert(passwordResets)
-    .select(sql`select ${hash}, id, ${expiresAt}::timestamptz from users where email = ${email}`)
-    .returning();
-  return inserted.length > 0;
+    .select(
+      sql`select ${hash}, id, ${expiresAt}::timestamptz from users where id = ${userId ?? null}`,
+    );
+}
+
+export async function deletePasswordReset(db: Queryable, hash: string) {
+  await db.delete(passwordResets).where(eq(passwordResets.hash, hash));
+}
+
+export async function deletePasswordResetsOf(tx: Queryable, userId: UserId) {
+  await tx.delete(passwordResets).where(eq(passwordResets.userId, userId));
 }
 
 export async function findPasswordReset(db: Queryable, hash: string, now: number) {
   const [owner] = await db
-    .select({ userId: users.id, email: users.email })
+    .select({ userId: passwordResets.userId })
     .from(passwordResets)
-    .innerJoin(users, eq(users.id, passwordResets.userId))
     .where(and(eq(passwordResets.hash, hash), gt(passwordResets.expiresAt, toInstant(now))));
   return owner;
 }
 
-/** Ends every sign-in and reset link of a user. */
-export async function deleteTokensOf(tx: Queryable, userId: UserId) {
-  await tx.delete(passwordResets).where(eq(passwordResets.userId, userId));
-  await tx.delete(tokens).where(eq(tokens.userId, userId));
+/** Ends every reset link of a user, and every sign-in but the one with `keptHash`. */
+export async function deleteTokensOf(tx: Queryable, userId: UserId, keptHash = "") {
+  await deletePasswordResetsOf(tx, userId);
+  await tx.delete(tokens).where(and(eq(tokens.userId, userId), ne(tokens.hash, keptHash)));
 }
 
 export async function deleteExpiredTokens(db: Queryable, now: number) {

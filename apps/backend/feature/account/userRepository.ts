@@ -1,8 +1,9 @@
-import { type Me, PHOTOS_PATH, type UserId } from "@shiftpoints/contract";
-import { companies, memberships, users } from "@shiftpoints/infra/schema";
-import { and, eq, sql } from "drizzle-orm";
+import { type Me, PHOTOS_PATH, plainEmail, type UserId } from "@shiftpoints/contract";
+import { companies, memberships, storedPlainEmail, users } from "@shiftpoints/infra/schema";
+import { and, desc, eq, isNull, sql } from "drizzle-orm";
 
 import { onlyRow, prepared, type Queryable, type Slot } from "../../infra/database/database";
+import { notSignedIn } from "../../lib/apiError";
 
 /** For a statement that joins `users` to another table. */
 export const userFields = {
@@ -31,7 +32,8 @@ const selectMe = prepared("selectMe", (db, slot: Slot<{ userId: UserId }>) =>
       membership: membershipFields,
       company: companies,
       wasRemoved: sql<boolean>`memberships.id is null
-        and exists (select from memberships ended where ended.user_id = users.id)`,
+        and exists (select from memberships ended where ended.user_id = users.id
+          and not ended.has_left)`,
     })
     .from(users)
     .leftJoin(memberships, and(eq(memberships.userId, users.id), sql`${memberships.active}`))
@@ -57,17 +59,49 @@ const credentials = {
   email: users.email,
   passwordHash: users.passwordHash,
   knownInstallations: users.knownInstallations,
+  deletedAt: users.deletedAt,
 };
 
-export async function findCredentials(db: Queryable, email: string) {
-  const [found] = await db.select(credentials).from(users).where(eq(users.email, email));
-  return found;
-}
+export type Credentials = Awaited<ReturnType<typeof lockUser>>;
+
+/**
+ * The accounts whose address looks like this one, the exact match first. There is at most one,
+ * but for those that release 1.0.0 opened under addresses that differ only in invisible marks.
+ */
+export const findAccounts = (db: Queryable, email: string) =>
+  db
+    .select(credentials)
+    .from(users)
+    .where(and(eq(storedPlainEmail, plainEmail(email)), isNull(users.deletedAt)))
+    .orderBy(desc(eq(users.email, email)), users.createdAt);
+
+export const readCredentials = (db: Queryable, userId: UserId) =>
+  db.select(credentials).from(users).where(eq(users.id, userId)).then(onlyRow);
 
 /** Puts changes to one user's password, tokens and memberships in a row. */
 export const lockUser = (tx: Queryable, userId: UserId) =>
   tx.select(credentials).from(users).where(eq(users.id, userId)).for("no key update").then(onlyRow);
 
-export async function savePasswordHash(tx: Queryable, userId: UserId, passwordHash: string) {
-  await tx.update(users).set({ passwordHash }).where(eq(users.id, userId));
+/** For a request that was let in just before its account was deleted. */
+export async function lockCaller(tx: Queryable, userId: UserId) {
+  const user = await lockUser(tx, userId);
+  if (user.deletedAt) throw notSignedIn();
+  return user;
 }
+
+export async function updateUser(
+  tx: Queryable,
+  userId: UserId,
+  change: Partial<typeof users.$inferInsert>,
+) {
+  await tx.update(users).set(change).where(eq(users.id, userId));
+}
+
+/** Every membership that the user has or had. */
+export const membershipsOf = (db: Queryable, userId: UserId) =>
+  db
+    .select({ ...membershipFields, zone: companies.timeZone })
+    .from(memberships)
+    .innerJoin(companies, eq(companies.id, memberships.companyId))
+    .where(eq(memberships.userId, userId))
+    .orderBy(memberships.companyId);

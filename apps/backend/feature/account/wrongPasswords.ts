@@ -1,9 +1,12 @@
-import { LIMITS, type UserId } from "@shiftpoints/contract";
+import { LIMITS, plainEmail, type UserId } from "@shiftpoints/contract";
 import { users } from "@shiftpoints/infra/schema";
 import { eq, sql } from "drizzle-orm";
 
 import type { Queryable } from "../../infra/database/database";
+import { ApiError } from "../../lib/apiError";
 import { rateLimit } from "../../lib/rateLimit";
+import { isPasswordOf } from "./password";
+import { lockCaller, readCredentials } from "./userRepository";
 
 export const wrongPasswords = rateLimit({ what: "wrong passwords", most: 10, minutes: 15 });
 
@@ -16,10 +19,38 @@ type Guessed = { email: string; knownInstallations: string[] };
  */
 export const guesserOf = ({ email, knownInstallations }: Guessed, installationId?: string) =>
   installationId && knownInstallations.includes(installationId)
-    ? `${email} ${installationId}`
-    : email;
+    ? `${plainEmail(email)} ${installationId}`
+    : plainEmail(email);
 
-export async function forgetWrongPasswords(tx: Queryable, user: Guessed) {
+/** A signed-in user's count is apart from the address's, which any stranger can fill. */
+const signedInGuesser = (userId: UserId) => `signed in as ${userId}`;
+
+function wrongPassword() {
+  const message = "Wrong password";
+  // Not 401, which tells an app that its token has ended.
+  return new ApiError(400, "wrong_password", message, { fields: { password: message } });
+}
+
+/**
+ * Checks a signed-in user's password, counting a wrong one. The check is slow, so it is made before
+ * a transaction. The result locks the user in one, and refuses if the password has changed since.
+ */
+export async function provePassword(db: Queryable, userId: UserId, password: string, now: number) {
+  const { passwordHash } = await readCredentials(db, userId);
+  const isRight = await wrongPasswords.guess(db, signedInGuesser(userId), now, () =>
+    isPasswordOf(passwordHash, password),
+  );
+  if (!isRight) throw wrongPassword();
+
+  return async function lockProvenUser(tx: Queryable) {
+    const user = await lockCaller(tx, userId);
+    if (user.passwordHash !== passwordHash) throw wrongPassword();
+    return user;
+  };
+}
+
+export async function forgetWrongPasswords(tx: Queryable, user: Guessed & { id: UserId }) {
+  await wrongPasswords.forget(tx, signedInGuesser(user.id));
   for (const installationId of [undefined, ...user.knownInstallations]) {
     await wrongPasswords.forget(tx, guesserOf(user, installationId));
   }

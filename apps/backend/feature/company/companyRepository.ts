@@ -1,7 +1,7 @@
-import type { CompanyId, Role, UserId } from "@shiftpoints/contract";
+import type { Company, CompanyId, Role, UserId } from "@shiftpoints/contract";
 import { companies, inviteCodes, memberships } from "@shiftpoints/infra/schema";
 import { type Instant, toInstant } from "@shiftpoints/rules";
-import { and, eq, gt, lt, sql } from "drizzle-orm";
+import { and, desc, eq, gt, lt, sql } from "drizzle-orm";
 
 import { onlyRow, type Queryable } from "../../infra/database/database";
 import { membershipFields } from "../account/userRepository";
@@ -9,9 +9,18 @@ import { membershipFields } from "../account/userRepository";
 export const insertCompany = (tx: Queryable, company: typeof companies.$inferInsert) =>
   tx.insert(companies).values(company).returning().then(onlyRow);
 
-/** Puts changes to one company's roles, types and invites in a row. */
-export async function lockCompany(tx: Queryable, companyId: CompanyId) {
-  await tx.select().from(companies).where(eq(companies.id, companyId)).for("no key update");
+/** Puts changes to one company's settings, roles, types and invites in a row. */
+export const lockCompany = (tx: Queryable, companyId: CompanyId) =>
+  tx.select().from(companies).where(eq(companies.id, companyId)).for("no key update").then(onlyRow);
+
+export async function updateCompany(tx: Queryable, { id, name, timeZone }: Company) {
+  await tx.update(companies).set({ name, timeZone }).where(eq(companies.id, id));
+}
+
+export async function activeMembershipIds(db: Queryable, companyId: CompanyId) {
+  const isActive = and(eq(memberships.companyId, companyId), eq(memberships.active, true));
+  const members = await db.select({ id: memberships.id }).from(memberships).where(isActive);
+  return members.map(({ id }) => id);
 }
 
 export async function hasActiveMembership(db: Queryable, userId: UserId): Promise<boolean> {
@@ -29,19 +38,27 @@ export const saveMembership = (
     .values(membership)
     .onConflictDoUpdate({
       target: [memberships.userId, memberships.companyId],
-      set: { active: true, role: membership.role },
+      set: { active: true, hasLeft: false, role: membership.role },
     })
     .returning(membershipFields)
     .then(onlyRow);
 
+const inviteFields = {
+  code: inviteCodes.code,
+  companyId: inviteCodes.companyId,
+  createdBy: inviteCodes.createdBy,
+  expiresAt: inviteCodes.expiresAt,
+  uses: inviteCodes.uses,
+  maxUses: inviteCodes.maxUses,
+};
+
 /** Gives nothing if the code is taken. */
 export async function insertInvite(db: Queryable, invite: typeof inviteCodes.$inferInsert) {
-  const { code, companyId, createdBy, expiresAt, uses, maxUses } = inviteCodes;
   const [inserted] = await db
     .insert(inviteCodes)
     .values(invite)
     .onConflictDoNothing()
-    .returning({ code, companyId, createdBy, expiresAt, uses, maxUses });
+    .returning(inviteFields);
   return inserted;
 }
 
@@ -52,6 +69,23 @@ const isValidAt = (now: number) =>
 
 export const countValidInvites = (db: Queryable, companyId: CompanyId, now: number) =>
   db.$count(inviteCodes, and(eq(inviteCodes.companyId, companyId), isValidAt(now)));
+
+export const listValidInvites = (db: Queryable, companyId: CompanyId, now: number) =>
+  db
+    .select(inviteFields)
+    .from(inviteCodes)
+    .where(and(eq(inviteCodes.companyId, companyId), isValidAt(now)))
+    .orderBy(desc(inviteCodes.serial));
+
+/** False if the company has no such code. */
+export async function revokeInvite(db: Queryable, companyId: CompanyId, code: string) {
+  const isNamed = and(eq(inviteCodes.companyId, companyId), eq(inviteCodes.code, code));
+  return (await db.delete(inviteCodes).where(isNamed).returning()).length > 0;
+}
+
+export async function revokeAllInvites(tx: Queryable, companyId: CompanyId) {
+  await tx.delete(inviteCodes).where(eq(inviteCodes.companyId, companyId));
+}
 
 const admits = ({ userId, now }: Presented) =>
   and(

@@ -1,19 +1,34 @@
 import type { companyRoutes } from "@shiftpoints/contract";
 
+import { notFound } from "../../lib/apiError";
 import type { Handlers } from "../../lib/handlers";
 import { recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
-import { createCompanyUsecase } from "./companyUsecase";
+import { listValidInvites, revokeInvite } from "./companyRepository";
+import { createCompanyUsecase, type OnZoneChange } from "./companyUsecase";
 import { listTaskTypes } from "./taskTypeRepository";
 import { createTaskTypeUsecase } from "./taskTypeUsecase";
 
-export function companyHandlers(services: Services): Handlers<typeof companyRoutes> {
+export function companyHandlers(
+  services: Services,
+  onZoneChange: OnZoneChange,
+): Handlers<typeof companyRoutes> {
   const { db } = services.database;
-  const company = createCompanyUsecase(services);
+  const company = createCompanyUsecase(services, onZoneChange);
   const types = createTaskTypeUsecase(services);
 
   return {
     "POST /companies": ({ caller, body }) => company.create(caller.userId, body),
+
+    "PATCH /company": ({ caller, body }) => company.change(caller.companyId, body),
+
+    "GET /invites": async ({ caller }) => ({
+      invites: await listValidInvites(db, caller.companyId, services.clock()),
+    }),
+
+    "DELETE /invites/{code}": async ({ caller, params }) => {
+      if (!(await revokeInvite(db, caller.companyId, params.code))) throw notFound("Invite code");
+    },
 
     "POST /invites": ({ caller, body }) => company.invite(caller, body),
 

@@ -1,21 +1,27 @@
 import { randomInt } from "node:crypto";
 
 import {
+  type Company,
+  type CompanyChangeRequest,
+  type CompanyId,
   type CreateCompanyRequest,
   type InviteCode,
   type Joined,
   LIMITS,
   type UserId,
 } from "@shiftpoints/contract";
-import { DAY_MS, toInstant } from "@shiftpoints/rules";
+import { DAY_MS, type Present, presentAt, toInstant } from "@shiftpoints/rules";
 
 import type { Queryable } from "../../infra/database/database";
 import { ApiError, invalidField } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import { EVERYONE, MINUTES_A_DAY, rateLimit } from "../../lib/rateLimit";
+import { raiseAllRevisions } from "../../lib/revision";
 import type { Services } from "../../lib/services";
-import { lockUser } from "../account/userRepository";
+import { lockCaller } from "../account/userRepository";
+import { keepEarnedBadges } from "../profile/badgeRepository";
 import {
+  activeMembershipIds,
   countValidInvites,
   findInvite,
   hasActiveMembership,
@@ -24,6 +30,7 @@ import {
   lockCompany,
   saveMembership,
   spendInvite,
+  updateCompany,
 } from "./companyRepository";
 import { insertTaskTypes } from "./taskTypeRepository";
 
@@ -51,19 +58,21 @@ function codeNotValid(status: 404 | 410) {
 }
 
 async function lockUserWithoutCompany(tx: Queryable, userId: UserId) {
-  await lockUser(tx, userId);
+  await lockCaller(tx, userId);
   if (await hasActiveMembership(tx, userId)) {
     throw new ApiError(409, "already_member", "You already belong to a company");
   }
 }
 
+/** Runs when a company leaves the zone of `present`, with all of its members locked. */
+export type OnZoneChange = (tx: Queryable, companyId: CompanyId, present: Present) => Promise<void>;
+
 type InviteTerms = { maxUses: number; expiresInDays: number };
 
-export function createCompanyUsecase({
-  database: { db, transaction },
-  clock,
-  dailyLimits,
-}: Services) {
+export function createCompanyUsecase(
+  { database: { db, transaction }, clock, dailyLimits }: Services,
+  onZoneChange: OnZoneChange,
+) {
   const newCompanies = rateLimit({
     what: "new companies on this server",
     most: dailyLimits.newCompanies,
@@ -116,6 +125,22 @@ export function createCompanyUsecase({
           joinedAt,
         });
         return { company, membership };
+      }),
+
+    change: (companyId: CompanyId, change: CompanyChangeRequest): Promise<Company> =>
+      transaction(async (tx) => {
+        const before = await lockCompany(tx, companyId);
+        const after = { ...before, ...change };
+        await updateCompany(tx, after);
+        if (after.timeZone !== before.timeZone) {
+          const present = presentAt(clock(), before.timeZone);
+          await raiseAllRevisions(tx, companyId, toInstant(clock()));
+          // Some badges go by the time of day, which the new zone reads differently.
+          const members = await activeMembershipIds(tx, companyId);
+          await keepEarnedBadges(tx, members, present);
+          await onZoneChange(tx, companyId, present);
+        }
+        return after;
       }),
 
     async join(userId: UserId, code: string): Promise<Joined> {

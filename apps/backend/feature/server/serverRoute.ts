@@ -10,7 +10,7 @@ import { createWriteCheck } from "./writeCheck";
 const crashReports = rateLimit({ what: "crash reports", most: 10, minutes: 60 });
 
 export function serverHandlers(services: Services): Handlers<typeof serverRoutes> {
-  const { database, backupStatus, clock, logger, dailyLimits } = services;
+  const { database, backupStatus, clock, logger, dailyLimits, mailer } = services;
   const checkWrites = createWriteCheck(services);
   let document: object | undefined;
 
@@ -22,7 +22,10 @@ export function serverHandlers(services: Services): Handlers<typeof serverRoutes
       return { status: "ok", lastBackupAgeSeconds: ageSeconds };
     },
 
-    "GET /server": async () => ({ takesNewCompanies: dailyLimits.newCompanies > 0 }),
+    "GET /server": async () => ({
+      takesNewCompanies: dailyLimits.newCompanies > 0,
+      sendsMail: !mailer.folder,
+    }),
 
     "POST /crashes": async ({ caller: { userId }, body }) => {
       await crashReports.spend(database.db, userId, clock());

@@ -16,6 +16,7 @@ const selectLocked = prepared(
         userId: memberships.userId,
         role: memberships.role,
         active: memberships.active,
+        hasLeft: memberships.hasLeft,
         revision: memberships.revision,
       })
       .from(memberships)
@@ -33,17 +34,29 @@ export const lockMembers = (
   userIds: UserId[],
 ): Promise<LockedMember[]> => selectLocked(tx, { companyId, userIds });
 
+/** For a change that can pass one member's work to any colleague. */
+export async function lockAllMembers(tx: Queryable, companyId: CompanyId) {
+  await tx
+    .select({ id: memberships.id })
+    .from(memberships)
+    .where(eq(memberships.companyId, companyId))
+    .orderBy(memberships.id)
+    .for("no key update");
+}
+
 export const countActiveManagers = (tx: Queryable, companyId: CompanyId): Promise<number> =>
   tx.$count(memberships, sql`company_id = ${companyId} and active and role = 'manager'`);
 
 export async function updateMember(tx: Queryable, before: LockedMember, after: LockedMember) {
+  const isRemoved = before.active && !after.active && !after.hasLeft;
   const newestInvite = sql`(select coalesce(max(serial), 0) from invite_codes)`;
   await tx
     .update(memberships)
     .set({
       role: after.role,
       active: after.active,
-      barredThroughInvite: before.active && !after.active ? newestInvite : undefined,
+      hasLeft: after.hasLeft,
+      barredThroughInvite: isRemoved ? newestInvite : undefined,
     })
     .where(eq(memberships.id, before.id));
 }

@@ -30,10 +30,12 @@ const membersWithWeek = (db: Queryable, slot: Slot<Dates>) =>
       membershipId: memberships.id,
       userId: memberships.userId,
       displayName: users.displayName,
-      email: users.email,
+      // A deleted account has no address.
+      email: sql<string>`case when users.deleted_at is null then users.email else '' end`,
       photoUrl: memberPhotoUrl,
       role: memberships.role,
       active: memberships.active,
+      hasLeft: memberships.hasLeft,
       patterns: patternsFrom(slot("today")),
       days: jsonRows<DayTally>(sql`
         select date, tasks, completed, task_points as "taskPoints", bonus_points as "bonusPoints"
@@ -78,6 +80,7 @@ function toMember(companyId: CompanyId, row: MemberRow, today: LocalDate): Membe
     photoUrl,
     role,
     active,
+    hasLeft: row.hasLeft,
     completed,
     counted,
     completionRate,

@@ -1,5 +1,5 @@
 import type { Member, MemberChangeRequest, UserId } from "@shiftpoints/contract";
-import { dateAt } from "@shiftpoints/rules";
+import { dateAt, presentAt } from "@shiftpoints/rules";
 
 import { onlyRow } from "../../infra/database/database";
 import { ApiError, managerOnly } from "../../lib/apiError";
@@ -7,12 +7,14 @@ import type { ActiveMember } from "../../lib/caller";
 import type { Services } from "../../lib/services";
 import { lockUser } from "../account/userRepository";
 import { hasActiveMembership, lockCompany } from "../company/companyRepository";
-import { keepEarnedBadges } from "../profile/badgeRepository";
-import { deletePushesOf } from "../push/pushQueue";
-import { countActiveManagers, lockMembers, updateMember } from "./memberRepository";
+import { countActiveManagers, lockAllMembers, lockMembers } from "./memberRepository";
 import { readMember } from "./memberView";
+import { lastManager, type ReleaseWork, saveMemberChange } from "./saveMemberChange";
 
-export function createTeamUsecase({ database: { transaction }, clock }: Services) {
+export function createTeamUsecase(
+  { database: { transaction }, clock }: Services,
+  releaseWork: ReleaseWork,
+) {
   return {
     changeMember: (
       { companyId, zone, userId: callerId }: ActiveMember,
@@ -28,19 +30,20 @@ export function createTeamUsecase({ database: { transaction }, clock }: Services
         await readMember(tx, { companyId, userId }, today);
         // The user before the member, as joining does.
         await lockUser(tx, userId);
+        await lockAllMembers(tx, companyId);
         const before = onlyRow(await lockMembers(tx, companyId, [userId]));
         const after = { ...before, ...change };
 
         if (after.active && !before.active && (await hasActiveMembership(tx, userId))) {
           throw new ApiError(409, "already_member", "This person now belongs to another company");
         }
-        if (before.active && !after.active) {
-          await keepEarnedBadges(tx, [before.id], { today, zone });
-          await deletePushesOf(tx, before.id);
+        if (after.active && before.hasLeft) {
+          throw new ApiError(409, "has_left", "This person left. Only an invite brings them back.");
         }
-        await updateMember(tx, before, after);
-        if ((await countActiveManagers(tx, companyId)) === 0) {
-          throw new ApiError(409, "last_manager", "A company needs at least one active manager");
+        await saveMemberChange(tx, before, after, presentAt(clock(), zone));
+        if ((await countActiveManagers(tx, companyId)) === 0) throw lastManager();
+        if (before.active && !after.active) {
+          await releaseWork(tx, { companyId, zone, userId: callerId }, userId);
         }
         return readMember(tx, { companyId, userId }, today);
       }),

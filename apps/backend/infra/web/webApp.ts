@@ -1,6 +1,9 @@
 import { serveStatic } from "@hono/node-server/serve-static";
+import { PAGES } from "@shiftpoints/contract";
 import { Hono, type MiddlewareHandler } from "hono";
 import { secureHeaders } from "hono/secure-headers";
+
+import { PRIVACY_PAGE } from "./privacyPage";
 
 const BASE = "/app";
 const HASHED_FILE = /^\/app\/(_expo\/static|assets)\//;
@@ -36,12 +39,13 @@ const cacheHeaders: MiddlewareHandler = async (context, next) => {
   context.header("Vary", "Accept-Encoding");
 };
 
-/** Serves the app's web build under /app/, and leads there from the root. */
+/** Serves the app's web build under /app/ and the privacy page, and leads there from the root. */
 export function createWebApp(webDir: string) {
   const files = { root: webDir, precompressed: true };
   const page = serveStatic({ ...files, path: "index.html" });
   return new Hono()
     .on("GET", ["/", BASE], (context) => context.redirect(`${BASE}/`))
+    .get(PAGES.privacy, guardHeaders, cacheHeaders, (context) => context.html(PRIVACY_PAGE))
     .get(
       `${BASE}/*`,
       guardHeaders,
@@ -53,4 +57,5 @@ export function createWebApp(webDir: string) {
 }
 
 /** The API keeps every other address, with its own guards and its own 404. */
-export const isWebAddress = (url: string) => /^https?:\/\/[^/]*\/(app(\/.*)?)?(\?.*)?$/.test(url);
+export const isWebAddress = (url: string) =>
+  /^https?:\/\/[^/]*\/(privacy|app(\/.*)?)?(\?.*)?$/.test(url);

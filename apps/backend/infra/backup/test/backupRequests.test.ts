@@ -5,9 +5,13 @@ import { PGlite } from "@electric-sql/pglite";
 import { MIGRATIONS_DIR } from "@shiftpoints/infra/migrations";
 import { expect, onTestFinished, test, vi } from "vitest";
 
+import { answerCommands } from "../../commandPort";
 import { connectPglite } from "../../database/connect";
 import { tempFolder } from "../../test/tempFolder";
-import { answerBackupRequests, requestBackup } from "../backupRequests";
+import { answerBackup, requestBackup } from "../backupRequests";
+
+const answerBackupRequests = (dataDir, session) =>
+  answerCommands(dataDir, { backup: answerBackup(dataDir, session) });
 
 async function failingServer() {
   const dataDir = tempFolder();
@@ -18,10 +22,10 @@ async function failingServer() {
 
 test("it listens on loopback and does nothing without the key", async () => {
   const { dataDir, run } = await failingServer();
-  const { url } = JSON.parse(readFileSync(join(dataDir, "backup-port.json"), "utf8"));
+  const { url } = JSON.parse(readFileSync(join(dataDir, "command-port.json"), "utf8"));
   expect(new URL(url).hostname).toBe("127.0.0.1");
   for (const headers of [{}, { Authorization: "Bearer guess" }]) {
-    expect((await fetch(url, { method: "POST", headers })).status).toBe(401);
+    expect((await fetch(`${url}/backup`, { method: "POST", headers })).status).toBe(401);
   }
   expect(run).not.toHaveBeenCalled();
 });

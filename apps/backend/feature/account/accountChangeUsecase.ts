@@ -1,0 +1,78 @@
+import type {
+  AccountChangeRequest,
+  Me,
+  PasswordChangeRequest,
+  UserId,
+} from "@shiftpoints/contract";
+import { type Instant, toInstant } from "@shiftpoints/rules";
+
+import { brokenConstraint, type Queryable } from "../../infra/database/database";
+import type { SignedInUser } from "../../lib/caller";
+import { raiseAllRevisions } from "../../lib/revision";
+import type { Services } from "../../lib/services";
+import { emailTaken } from "./accountUsecase";
+import { hashNewPassword } from "./password";
+import { forgetAttempts } from "./resetLinks";
+import { deletePasswordResetsOf, deleteTokensOf } from "./tokenRepository";
+import {
+  type Credentials,
+  findAccounts,
+  lockCaller,
+  membershipsOf,
+  readMe,
+  updateUser,
+} from "./userRepository";
+import { provePassword } from "./wrongPasswords";
+
+/** Colleagues' days show who assigned each task, so a change to a user reaches them all. */
+export async function raiseColleaguesRevisions(tx: Queryable, userId: UserId, now: Instant) {
+  for (const { companyId } of await membershipsOf(tx, userId)) {
+    await raiseAllRevisions(tx, companyId, now);
+  }
+}
+
+async function changeEmail(tx: Queryable, user: Credentials, email: string) {
+  const holders = await findAccounts(tx, email);
+  if (holders.some(({ id }) => id !== user.id)) throw emailTaken();
+  await updateUser(tx, user.id, { email }).catch((error) => {
+    throw brokenConstraint(error) === "users_email_unique" ? emailTaken() : error;
+  });
+  // Whoever reads the old mailbox must not get in by a link that was sent there.
+  await deletePasswordResetsOf(tx, user.id);
+  await forgetAttempts(tx, user);
+}
+
+export function createAccountChangeUsecase({
+  database: { db, transaction },
+  clock,
+  mailer,
+}: Services) {
+  return {
+    async change(
+      userId: UserId,
+      { displayName, email, password = "" }: AccountChangeRequest,
+    ): Promise<Me> {
+      const lockProvenUser = email ? await provePassword(db, userId, password, clock()) : undefined;
+      const before = await transaction(async (tx) => {
+        const user = await (lockProvenUser?.(tx) ?? lockCaller(tx, userId));
+        if (email && email !== user.email) await changeEmail(tx, user, email);
+        if (displayName) await updateUser(tx, userId, { displayName });
+        if (email || displayName) await raiseColleaguesRevisions(tx, userId, toInstant(clock()));
+        return user;
+      });
+      if (email && email !== before.email) await mailer.folder?.discardMailTo(before.email);
+      return readMe(db, userId);
+    },
+
+    async changePassword({ userId, tokenHash }: SignedInUser, request: PasswordChangeRequest) {
+      const lockProvenUser = await provePassword(db, userId, request.password, clock());
+      const passwordHash = await hashNewPassword(request.newPassword, "newPassword");
+      await transaction(async (tx) => {
+        const user = await lockProvenUser(tx);
+        await updateUser(tx, userId, { passwordHash });
+        await deleteTokensOf(tx, userId, tokenHash);
+        await forgetAttempts(tx, user);
+      });
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import type { departureRoutes } from "@shiftpoints/contract";
+import { presentAt } from "@shiftpoints/rules";
+
+import { viewedMember } from "../../lib/caller";
+import type { Handlers } from "../../lib/handlers";
+import type { Services } from "../../lib/services";
+import { readOpenTasks } from "../task/openTasks";
+import type { ReleaseWork } from "../team/saveMemberChange";
+import { createDepartureUsecase } from "./departureUsecase";
+
+export function departureHandlers(
+  services: Services,
+  releaseWork: ReleaseWork,
+): Handlers<typeof departureRoutes> {
+  const departure = createDepartureUsecase(services, releaseWork);
+  const { database, clock } = services;
+
+  return {
+    "GET /open-tasks": async ({ caller, query }) => {
+      const member = viewedMember(caller, query.userId);
+      return { tasks: await readOpenTasks(database.db, member, presentAt(clock(), caller.zone)) };
+    },
+
+    "POST /me/leave": ({ caller }) => departure.leave(caller),
+
+    "DELETE /me": ({ caller, body }) => departure.deleteAccount(caller.userId, body.password),
+  };
+}

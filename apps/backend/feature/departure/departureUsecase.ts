@@ -1,0 +1,58 @@
+import type { UserId } from "@shiftpoints/contract";
+import { presentAt, toInstant } from "@shiftpoints/rules";
+
+import { onlyRow, type Queryable } from "../../infra/database/database";
+import type { MemberKey } from "../../lib/caller";
+import type { Services } from "../../lib/services";
+import { lockUser, membershipsOf } from "../account/userRepository";
+import { provePassword } from "../account/wrongPasswords";
+import { activeMembershipIds, lockCompany, revokeAllInvites } from "../company/companyRepository";
+import { countActiveManagers, lockAllMembers, lockMembers } from "../team/memberRepository";
+import { lastManager, type ReleaseWork, saveMemberChange } from "../team/saveMemberChange";
+import { eraseUser } from "./eraseUser";
+
+export function createDepartureUsecase(services: Services, releaseWork: ReleaseWork) {
+  const { database, clock, mailer } = services;
+
+  async function leaveCompany(tx: Queryable, { companyId, userId }: MemberKey) {
+    // The company, the user and then the member, as a manager's change does.
+    const { timeZone: zone } = await lockCompany(tx, companyId);
+    await lockUser(tx, userId);
+    await lockAllMembers(tx, companyId);
+    const member = onlyRow(await lockMembers(tx, companyId, [userId]));
+    if (!member.active) return;
+
+    const isLastManager =
+      member.role === "manager" && (await countActiveManagers(tx, companyId)) === 1;
+    if (isLastManager) {
+      // Before counting, so that nobody joins a company that is closing. A refusal undoes it.
+      await revokeAllInvites(tx, companyId);
+      if ((await activeMembershipIds(tx, companyId)).length > 1) throw lastManager();
+    }
+    const gone = { ...member, active: false, hasLeft: true };
+    await saveMemberChange(tx, member, gone, presentAt(clock(), zone));
+    await releaseWork(tx, { companyId, userId, zone }, userId);
+  }
+
+  async function leaveAnyCompany(tx: Queryable, userId: UserId) {
+    const membership = (await membershipsOf(tx, userId)).find(({ active }) => active);
+    if (membership) await leaveCompany(tx, membership);
+  }
+
+  return {
+    leave: (caller: MemberKey) => database.transaction((tx) => leaveCompany(tx, caller)),
+
+    async deleteAccount(userId: UserId, password: string) {
+      const lockProvenUser = await provePassword(database.db, userId, password, clock());
+      const { email } = await database.transaction(async (tx) => {
+        await leaveAnyCompany(tx, userId);
+        const user = await lockProvenUser(tx);
+        // Until the user was locked, they could still join one on another phone.
+        await leaveAnyCompany(tx, userId);
+        await eraseUser(tx, user, toInstant(clock()));
+        return user;
+      });
+      await mailer.folder?.discardMailTo(email);
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import type { UserId } from "@shiftpoints/contract";
+import { memberships, photos, userBadges } from "@shiftpoints/infra/schema";
+import type { Instant } from "@shiftpoints/rules";
+import { eq, sql } from "drizzle-orm";
+
+import type { Queryable } from "../../infra/database/database";
+import { raiseColleaguesRevisions } from "../account/accountChangeUsecase";
+import { DEFAULT_PREFS } from "../account/defaultPrefs";
+import { forgetAttempts } from "../account/resetLinks";
+import { deleteTokensOf } from "../account/tokenRepository";
+import { type Credentials, updateUser } from "../account/userRepository";
+
+const FORMER_MEMBER = "Former member";
+
+/** An employee's notes and a manager's reasons. The history says who wrote each, so it goes last. */
+async function eraseNotes(tx: Queryable, userId: UserId) {
+  const ownMemberships = sql`select id from memberships where user_id = ${userId}`;
+  const written = sql`select task_id, note from task_events where actor_id = ${userId} and note is not null`;
+
+  await tx.execute(sql`
+    update tasks set note = null where member_id in (${ownMemberships}) and note is not null`);
+  await tx.execute(sql`
+    update tasks set flag = flag || '{"note": null}'
+    where member_id in (${ownMemberships}) and flag is not null`);
+  await tx.execute(sql`
+    update tasks set excuse = excuse || '{"reason": null}' from (${written}) written
+    where written.task_id = tasks.id and written.note = excuse ->> 'reason'`);
+  await tx.execute(sql`delete from pushes where member_id in (${ownMemberships})`);
+  await tx.execute(sql`
+    update pushes set reason = null from (${written}) written
+    where written.note = pushes.reason and written.task_id = any(pushes.task_ids)`);
+  await tx.execute(sql`
+    update task_events set note = null where actor_id = ${userId} and note is not null`);
+}
+
+/** Removes all that tells who a user was. Tasks, points and tallies stay, so no total changes. */
+export async function eraseUser(tx: Queryable, user: Credentials, now: Instant) {
+  // First, since it also locks the members whose tasks are about to change.
+  await raiseColleaguesRevisions(tx, user.id, now);
+  await eraseNotes(tx, user.id);
+  await tx.update(memberships).set({ hasLeft: true }).where(eq(memberships.userId, user.id));
+  await tx.delete(photos).where(eq(photos.userId, user.id));
+  await tx.delete(userBadges).where(eq(userBadges.userId, user.id));
+  // Devices go with their tokens.
+  await deleteTokensOf(tx, user.id);
+  await forgetAttempts(tx, user);
+  await updateUser(tx, user.id, {
+    displayName: FORMER_MEMBER,
+    // The column must be unique, and an id is nobody's address.
+    email: user.id,
+    passwordHash: "",
+    prefs: DEFAULT_PREFS,
+    knownInstallations: [],
+    deletedAt: now,
+  });
+}

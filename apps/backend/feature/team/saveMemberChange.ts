@@ -1,0 +1,38 @@
+import type { UserId } from "@shiftpoints/contract";
+import type { Present } from "@shiftpoints/rules";
+
+import type { Queryable } from "../../infra/database/database";
+import { ApiError } from "../../lib/apiError";
+import type { MemberKey } from "../../lib/caller";
+import { deletePasswordResetsOf } from "../account/tokenRepository";
+import { keepEarnedBadges } from "../profile/badgeRepository";
+import { deletePushesOf } from "../push/pushQueue";
+import { type LockedMember, updateMember } from "./memberRepository";
+
+/** Lets go of the work of a member who has just gone. All the company's members must be locked. */
+export type ReleaseWork = (
+  tx: Queryable,
+  author: MemberKey & { zone: string },
+  userId: UserId,
+) => Promise<void>;
+
+export const lastManager = () =>
+  new ApiError(409, "last_manager", "A company needs at least one active manager");
+
+/** Stores a change of role or access. The company, the user and the member must be locked. */
+export async function saveMemberChange(
+  tx: Queryable,
+  before: LockedMember,
+  after: LockedMember,
+  present: Present,
+) {
+  if (before.active && !after.active) {
+    await keepEarnedBadges(tx, [before.id], present);
+    await deletePushesOf(tx, before.id);
+  }
+  // A link that a manager made for an employee must not open what the account becomes.
+  if (before.active && (!after.active || before.role !== after.role)) {
+    await deletePasswordResetsOf(tx, before.userId);
+  }
+  await updateMember(tx, before, after);
+}

@@ -1,0 +1,3 @@
+ALTER TABLE "users" ADD COLUMN "deleted_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "memberships" ADD COLUMN "has_left" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+CREATE INDEX "users_by_plain_email" ON "users" USING btree (regexp_replace(email, '[\u00AD\u034F\u061C\u115F\u1160\u17B4\u17B5\u180B-\u180F\u200B-\u200F\u202A-\u202E\u2060-\u206F\uFE00-\uFE0F\uFEFF]', '', 'g'));

@@ -1,0 +1,31 @@
+import * as z from "zod";
+
+import { accountDeletionRequest } from "../account";
+import { idInAddress } from "../ids";
+import { taskSchema } from "../task";
+import type { RouteTable } from "./route";
+
+const LAST_MANAGER = { 409: "last_manager: the company has other members and no other manager" };
+
+export const departureRoutes = {
+  "GET /open-tasks": {
+    summary: "A member's open and planned tasks: what a removal or leaving would let go of",
+    who: "member",
+    query: z.object({ userId: idInAddress<"UserId">().optional() }),
+    answer: z.object({ tasks: z.array(taskSchema) }),
+    refusals: { 404: "No such member" },
+  },
+  "POST /me/leave": {
+    summary: "Leave the company. Its only member closes it by leaving",
+    who: "member",
+    status: 204,
+    refusals: LAST_MANAGER,
+  },
+  "DELETE /me": {
+    summary: "Leave the company and delete the account. The company keeps the figures",
+    who: "user",
+    body: accountDeletionRequest,
+    status: 204,
+    refusals: { ...LAST_MANAGER, 429: "Too many wrong passwords" },
+  },
+} satisfies RouteTable;

@@ -22,6 +22,7 @@ import { createApi } from "./lib/api";
 import { deleteExpiredAttempts } from "./lib/rateLimit";
 import type { Services } from "./lib/services";
 import { queryHandlers } from "./query/queryRoute";
+import { reportHandlers } from "./query/report/reportRoute";
 import { readAfterCompletion } from "./query/syncQuery";
 
 /** The whole API, wired once. Each job is safe to run every minute, from several processes. */
@@ -39,6 +40,7 @@ export function createBackend(services: Services) {
     ...batchHandlers(services),
     ...importHandlers(services),
     ...queryHandlers(services),
+    ...reportHandlers(services),
     ...photoHandlers(services),
     ...pushHandlers(services),
     ...serverHandlers(services),

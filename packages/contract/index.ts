@@ -21,6 +21,7 @@ export * from "./limits";
 export * from "./notification";
 export * from "./plainEmail";
 export * from "./profile";
+export * from "./report";
 export * from "./rota";
 export * from "./routes";
 export * from "./routine";

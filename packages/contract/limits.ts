@@ -30,6 +30,7 @@ export const LIMITS = {
   /** Items times people, where each person does the list. */
   tasksPerRoutineAndDay: 1000,
   monthsAhead: 24,
+  reportYears: 5,
   taskTypesPerCompany: 100,
   validInvitesPerCompany: 200,
   resetMailsPerHour: 3,

@@ -51,12 +51,14 @@ export function comparedRange(period: Period, lastDay: LocalDate, today: LocalDa
 const MOST_DAYS_SHOWN_DAILY = 31;
 const MOST_DAYS_SHOWN_WEEKLY = 182;
 
-export function bucketUnitOf(period: Period, { from, to }: DateRange): BucketUnit {
-  if (period === "today") return "hour";
+export function datedBucketUnitOf({ from, to }: DateRange): Exclude<BucketUnit, "hour"> {
   const length = daysBetween(from, to) + 1;
   if (length <= MOST_DAYS_SHOWN_DAILY) return "day";
   return length <= MOST_DAYS_SHOWN_WEEKLY ? "week" : "month";
 }
+
+export const bucketUnitOf = (period: Period, range: DateRange): BucketUnit =>
+  period === "today" ? "hour" : datedBucketUnitOf(range);
 
 const bucketEnd = {
   day: (date: LocalDate) => date,

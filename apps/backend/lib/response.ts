@@ -1,7 +1,14 @@
 import { hash } from "node:crypto";
+import { Readable } from "node:stream";
 import { gzipSync } from "node:zlib";
 
-import { type ErrorBody, type Route, SERVER_TIME_HEADER } from "@shiftpoints/contract";
+import {
+  CSV,
+  type CsvFile,
+  type ErrorBody,
+  type Route,
+  SERVER_TIME_HEADER,
+} from "@shiftpoints/contract";
 import { toInstant } from "@shiftpoints/rules";
 import type { Context } from "hono";
 import { accepts } from "hono/accepts";
@@ -46,10 +53,19 @@ function jsonResponse(c: Context, value: unknown, status: number, headers: Heade
   return new Response(gzipSync(body, { level: GZIP_LEVEL }), { status, headers });
 }
 
+/** Each piece is made when the one before has gone out. A failure breaks the connection. */
+function fileResponse({ name, pieces }: CsvFile, headers: HeaderValues) {
+  headers["content-type"] = CSV;
+  headers["content-disposition"] = `attachment; filename="${name}"`;
+  const body = Readable.toWeb(Readable.from(pieces, { objectMode: false }));
+  return new Response(body as ReadableStream, { headers });
+}
+
 /** A handler's answer in the form that its route declares: nothing, bytes or JSON. */
 export function answerResponse(c: Context, route: Route, answer: unknown, headers: HeaderValues) {
   const { status = 200 } = route;
   if (!route.answer) return new Response(null, { status, headers });
+  if (route.answerType === CSV) return fileResponse(answer as CsvFile, headers);
   if (route.answerType && answer instanceof Uint8Array) {
     headers["content-type"] = route.answerType;
     return new Response(new Uint8Array(answer), { status, headers });

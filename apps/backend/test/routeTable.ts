@@ -160,6 +160,15 @@ export const ROUTE_TABLE = {
     managers(200),
     () => ["/tasks/import", "assignee,title,date,start,minutes,points,type"],
   ],
+  "GET /reports/team": [managers(200), () => ["/reports/team?from=2027-01-04&to=2027-01-10"]],
+  "GET /reports/team.csv": [
+    managers(200),
+    () => ["/reports/team.csv?from=2027-01-04&to=2027-01-10"],
+  ],
+  "GET /reports/tasks.csv": [
+    managers(200),
+    () => ["/reports/tasks.csv?from=2027-01-04&to=2027-01-10"],
+  ],
   "GET /health": [anyone(200), () => ["/health"]],
   "POST /crashes": [users(204), () => ["/crashes", CRASH]],
   "GET /openapi.json": [anyone(200), () => ["/openapi.json"]],

@@ -55,6 +55,42 @@
       [role="main"] {
         pointer-events: auto;
       }
+      /* A screen can give the printer a plain page of its own. */
+      #printed {
+        display: none;
+        color: black;
+        font: 11pt sans-serif;
+      }
+      #printed h1 {
+        font-size: 16pt;
+        font-weight: bold;
+      }
+      #printed table {
+        width: 100%;
+        margin-top: 16pt;
+      }
+      #printed :is(th, td) {
+        padding: 3pt 6pt;
+        border-bottom: 1px solid #bbb;
+        text-align: right;
+      }
+      #printed :is(th, td):first-child {
+        text-align: left;
+      }
+      @media print {
+        :is(html, body):has(#printed) {
+          height: auto;
+          overflow: visible;
+          background: white;
+          color-scheme: light;
+        }
+        body:has(#printed) #root {
+          display: none;
+        }
+        #printed {
+          display: block;
+        }
+      }
     </style>
   </head>
   <body>

@@ -1,5 +1,6 @@
 import type { CompanyId, FlagReason, TaskId, UserId } from "@shiftpoints/contract";
-import { bigint, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { sql } from "drizzle-orm";
+import { bigint, index, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 
 import { instant } from "./columns";
 import type { tasks } from "./taskSchema";
@@ -63,5 +64,8 @@ export const taskEvents = pgTable(
     note: text("note"),
     details: jsonb("details").$type<EventDetails>().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.taskId, table.id] })],
+  (table) => [
+    primaryKey({ columns: [table.taskId, table.id] }),
+    index("task_events_flagged").on(table.companyId).where(sql`kind = 'flagged'`),
+  ],
 );

@@ -139,3 +139,17 @@ export const dayTallies = pgTable(
   },
   (table) => [primaryKey({ columns: [table.membershipId, table.date] })],
 );
+
+/** When a day's tasks were last changed after their deadline. A past report says so by it. */
+export const lateChanges = pgTable(
+  "late_changes",
+  {
+    membershipId: uuid("member_id")
+      .$type<MembershipId>()
+      .notNull()
+      .references(() => memberships.id),
+    date: date("date").notNull(),
+    changedAt: instant("changed_at").notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.membershipId, table.date] })],
+);

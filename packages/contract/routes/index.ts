@@ -7,6 +7,7 @@ import { importRoutes } from "./importRoutes";
 import { photoRoutes } from "./photoRoutes";
 import { pushRoutes } from "./pushRoutes";
 import { queryRoutes } from "./queryRoutes";
+import { reportRoutes } from "./reportRoutes";
 import { rotaRoutes } from "./rotaRoutes";
 import { serverRoutes } from "./serverRoutes";
 import { taskRoutes } from "./taskRoutes";
@@ -24,6 +25,7 @@ export const ROUTES = {
   ...batchRoutes,
   ...importRoutes,
   ...queryRoutes,
+  ...reportRoutes,
   ...photoRoutes,
   ...pushRoutes,
   ...serverRoutes,
@@ -40,8 +42,17 @@ export * from "./importRoutes";
 export * from "./photoRoutes";
 export * from "./pushRoutes";
 export * from "./queryRoutes";
+export * from "./reportRoutes";
 export * from "./rotaRoutes";
-export { type Audience, JPEG, type Route, type RouteTable, splitRouteName } from "./route";
+export {
+  type Audience,
+  CSV,
+  type CsvFile,
+  JPEG,
+  type Route,
+  type RouteTable,
+  splitRouteName,
+} from "./route";
 export * from "./routineRoutes";
 export * from "./serverRoutes";
 export * from "./taskRoutes";

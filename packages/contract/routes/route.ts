@@ -11,7 +11,14 @@ export const JPEG = "image/jpeg";
 /** Marks a body that is a file's bytes, in any format. */
 export const ANY_FILE = "application/octet-stream";
 
-/** The schema of such a body or answer. */
+/** Marks an answer that is a spreadsheet, sent piece by piece. */
+export const CSV = "text/csv; charset=utf-8";
+
+/** What a handler gives for it. A caller gets the bytes. */
+export type CsvFile = { name: string; pieces: AsyncIterable<string> };
+export const csvFile = z.custom<CsvFile>();
+
+/** The schema of a body or an answer that is bytes. */
 export const bytes = z.custom<Uint8Array>();
 
 export type Route = {
@@ -24,7 +31,7 @@ export type Route = {
   /** `LIMITS.jsonBodyBytes` unless given. */
   mostBodyBytes?: number;
   answer?: z.ZodType;
-  answerType?: typeof JPEG;
+  answerType?: typeof JPEG | typeof CSV;
   /** 200 unless given. */
   status?: 201 | 202 | 204;
   /** What this route's own refusals mean, by status. */

@@ -1,5 +1,11 @@
 import type { MembershipId, TaskId } from "@shiftpoints/contract";
-import type { dayTallies, pointEntries, taskEvents, tasks } from "@shiftpoints/infra/schema";
+import type {
+  dayTallies,
+  lateChanges,
+  pointEntries,
+  taskEvents,
+  tasks,
+} from "@shiftpoints/infra/schema";
 import type { LocalDate } from "@shiftpoints/rules";
 
 import type { PushFact } from "../push/pushQueue";
@@ -18,6 +24,7 @@ export type LedgerRows = {
   forfeitedBonuses: MemberDay[];
   tallies: (typeof dayTallies.$inferSelect)[];
   emptiedDays: MemberDay[];
+  lateChanges: (typeof lateChanges.$inferSelect)[];
   events: Omit<typeof taskEvents.$inferSelect, "id">[];
   pushes: PushFact[];
 };
@@ -32,6 +39,7 @@ export const noRows = (): LedgerRows => ({
   forfeitedBonuses: [],
   tallies: [],
   emptiedDays: [],
+  lateChanges: [],
   events: [],
   pushes: [],
 });

@@ -10,6 +10,7 @@ import {
 } from "@shiftpoints/rules";
 
 import { invalidField } from "../../lib/apiError";
+import { lateChangesOf } from "./lateChanges";
 import type { Ledger, LedgerMember, LedgerTask, TaskChange } from "./ledger";
 import { type LedgerRows, noRows } from "./ledgerRows";
 import { addTypeCounts, countTypes } from "./typeCounts";
@@ -112,6 +113,7 @@ export function settleChanges(ledger: Ledger, changes: TaskChange[], author: Aut
   const { now, today } = ledger.present;
   const at = toInstant(now);
   const rows = noRows();
+  rows.lateChanges = lateChangesOf(ledger, changes);
 
   const tasks = new Map(ledger.tasks);
   for (const { taskId, task, event, push } of changes) {

@@ -1,6 +1,7 @@
 import type { MembershipId } from "@shiftpoints/contract";
 import {
   dayTallies,
+  lateChanges,
   memberships,
   pointEntries,
   taskEvents,
@@ -40,6 +41,7 @@ const STEPS: Record<StepName, (rows: Placeholder, now: Placeholder) => SQL> = {
     deleteRows(pointEntries, ["membershipId", "date"], rows, sql`${isClaimed} and ${isBonus}`),
   tallies: (rows) => upsertRows(dayTallies, rows, isClaimed, sql`(member_id, date)`),
   emptiedDays: (rows) => deleteRows(dayTallies, ["membershipId", "date"], rows, isClaimed),
+  lateChanges: (rows) => upsertRows(lateChanges, rows, isClaimed, sql`(member_id, date)`),
   events: (rows) => insertRows(taskEvents, rows, isClaimed),
   pushes: (rows, now) => insertPushesSql(sql`${pushFactRows(rows)} where ${isClaimed}`, now),
 };

@@ -1,5 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
-import type { StatsSource } from "@shiftpoints/contract";
+import type { StatsSource, UserId } from "@shiftpoints/contract";
 import { layOverHistory, type ShownDay } from "@shiftpoints/pending-actions";
 import {
   computeStats,
@@ -44,12 +44,18 @@ function useMinuteInView(): number {
   return minute;
 }
 
-/** A period as of now, unsent completions included. `date` asks for an earlier week or month. */
-export function usePeriodStats(source: StatsSource, period: Period, date?: LocalDate): ShownStats {
+/** `date` asks for an earlier week or month. `memberId` says that the tallies are a colleague's. */
+type Shown = { period: Period; date?: LocalDate; memberId?: UserId };
+
+const NO_DAYS: ShownDay[] = [];
+
+/** A period as of now, with the user's unsent completions. */
+export function usePeriodStats(source: StatsSource, { period, date, memberId }: Shown): ShownStats {
   const workspace = useWorkspace();
   const minute = useMinuteInView();
   // Once opened, Performance stays mounted, and counting years again must not hold up a completion.
-  const days = useDeferredValue(useOwnDays());
+  const ownDays = useDeferredValue(useOwnDays());
+  const days = memberId ? NO_DAYS : ownDays;
   const history = useMemo(() => layOverHistory(source, days), [source, days]);
   const taskTypes = useMemo(() => taskTypesOf(source, days), [source, days]);
 

@@ -1,9 +1,9 @@
 import { useFocusEffect } from "@react-navigation/native";
 import type { Member } from "@shiftpoints/contract";
-import { poolDays, tallyDay } from "@shiftpoints/rules";
+import { type LocalDate, poolDays, tallyDay } from "@shiftpoints/rules";
 import { useCallback, useMemo } from "react";
 
-import { checkTeam, teamResource } from "../data/writes/team";
+import { checkTeam, teamInWeekResource, teamResource } from "../data/writes/team";
 import { useAtWork, useToday } from "./SessionContext";
 import { useWeek } from "./useDays";
 import { useResource } from "./useResource";
@@ -12,10 +12,13 @@ import { useResource } from "./useResource";
  * The team, checked whenever its screen comes into view. The manager's own figures are counted
  * from her Week, so that the two agree while a completion of hers is unsent.
  */
-export function useTeam() {
+export function useTeam(otherWeek?: LocalDate) {
   const { user, workspace } = useAtWork();
   const today = useToday();
-  const live = useResource(teamResource);
+  const live = useResource(
+    otherWeek ? teamInWeekResource(otherWeek) : teamResource,
+    otherWeek ? "always" : true,
+  );
   const { days } = useWeek(live.data?.start ?? today);
   useFocusEffect(useCallback(() => checkTeam(workspace), [workspace]));
 

@@ -16,6 +16,8 @@ import type { Routes } from "../components/common/routes";
 import { DayScreen } from "../components/day/DayScreen";
 import { NotificationSettingsScreen } from "../components/notifications/NotificationSettingsScreen";
 import { OutboxScreen } from "../components/outbox/OutboxScreen";
+import { MemberPerformanceScreen } from "../components/performance/PerformanceScreen";
+import { ReportsScreen } from "../components/reports/ReportsScreen";
 import { RotaScreen } from "../components/rota/RotaScreen";
 import { TaskScreen } from "../components/task/TaskScreen";
 import { MemberWeekScreen } from "../components/week/WeekScreen";
@@ -116,6 +118,8 @@ export function RootNavigator() {
               <Stack.Screen name="TaskTypes" component={TaskTypesScreen} />
               <Stack.Screen name="Import" component={ImportScreen} />
               <Stack.Screen name="Rota" component={RotaScreen} />
+              <Stack.Screen name="Reports" component={ReportsScreen} />
+              <Stack.Screen name="MemberPerformance" component={MemberPerformanceScreen} />
             </>
           )}
           {"account" in session && <Stack.Screen name="Outbox" component={OutboxScreen} />}

@@ -37,6 +37,8 @@ export const linkingFrom = (home: keyof Routes): LinkingOptions<Routes> => ({
       EditTask: "tasks/:id/edit",
       Import: "import",
       Rota: "rota/:start?",
+      Reports: "reports",
+      MemberPerformance: "team/:memberId/performance",
       TaskTypes: "task-types",
     },
   },

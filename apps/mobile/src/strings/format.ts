@@ -4,6 +4,7 @@ import {
   type DateRange,
   type DeadlineFacts,
   dateAt,
+  daysBetween,
   type LocalDate,
   NIGHT_ENDS,
   type Rate,
@@ -45,6 +46,10 @@ export const spokenDate = (date: LocalDate): string =>
 export function dateRange({ from, to }: DateRange, today: LocalDate): string {
   const end = dayAndMonth(to) + yearUnlessCurrent(to, today);
   if (from === to) return end;
+  // Over half a year, the first date's year no longer goes without saying.
+  if (yearOf(from) !== yearOf(to) && daysBetween(from, to) > 182) {
+    return `${dayAndMonth(from)} ${yearOf(from)} – ${dayAndMonth(to)} ${yearOf(to)}`;
+  }
   return from.slice(0, 7) === to.slice(0, 7)
     ? `${dayOfMonth(from)}–${end}`
     : `${dayAndMonth(from)} – ${end}`;

@@ -10,6 +10,7 @@ import { outbox } from "./en/outbox";
 import { performance } from "./en/performance";
 import { profile } from "./en/profile";
 import { refresh } from "./en/refresh";
+import { reports } from "./en/reports";
 import { rota } from "./en/rota";
 import { server } from "./en/server";
 import { taskImport } from "./en/taskImport";
@@ -31,6 +32,7 @@ const en = {
     profile,
     refresh,
     rota,
+    reports,
     server,
     task,
     taskImport,

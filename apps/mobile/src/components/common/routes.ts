@@ -29,6 +29,9 @@ export type Routes = {
   Member: { memberId: UserId };
   AssignTask: { assigneeId?: UserId; date?: string } | undefined;
   EditTask: { id: TaskId };
+  /** Without a range it is this week. */
+  Reports: { from?: string; to?: string } | undefined;
+  MemberPerformance: { memberId: UserId; period?: string; date?: string };
   TaskTypes: undefined;
   Import: undefined;
   /** Without `start` it is this week. */

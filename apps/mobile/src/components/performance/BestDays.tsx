@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { PeriodStats } from "@shiftpoints/rules";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { use } from "react";
 import { Pressable, View } from "react-native";
 
 import { shortDate } from "../../strings/format";
@@ -8,9 +9,11 @@ import { t } from "../../strings/i18n";
 import { Card } from "../common/Card";
 import { Icon } from "../common/Icon";
 import { Heading, Text } from "../common/Text";
+import { ViewedMember } from "./ViewedMember";
 
 export function BestDays({ stats }: { stats: PeriodStats }) {
   const navigation = useNavigation();
+  const memberId = use(ViewedMember);
   return (
     <Card className="gap-1">
       <Heading>{t("performance.bestDays.title")}</Heading>
@@ -29,7 +32,7 @@ export function BestDays({ stats }: { stats: PeriodStats }) {
               key={rank}
               role="button"
               aria-label={t("performance.bestDays.spoken", { rank, date, points })}
-              onPress={() => navigation.navigate("Day", { date: day.date })}
+              onPress={() => navigation.navigate("Day", { date: day.date, memberId })}
               className="min-h-12 flex-row items-center gap-3 py-1 active:opacity-60"
             >
               <View

@@ -1,7 +1,8 @@
 import type { StatsSource } from "@shiftpoints/contract";
 import type { LocalDate, Period } from "@shiftpoints/rules";
+import { use } from "react";
 
-import { earlierStatsResource } from "../../data/answers/stats";
+import { otherStatsResource } from "../../data/answers/stats";
 import { usePeriodStats } from "../../hooks/usePeriodStats";
 import { useResource } from "../../hooks/useResource";
 import { t } from "../../strings/i18n";
@@ -9,16 +10,19 @@ import { Card } from "../common/Card";
 import { Heading } from "../common/Text";
 import { NotLoaded } from "../refresh/NotLoaded";
 import { TaskTypeBars } from "./TaskTypeBars";
+import { ViewedMember } from "./ViewedMember";
 
 type Props = { period: Period; date: LocalDate };
 
 function Bars({ source, period, date }: Props & { source: StatsSource }) {
-  return <TaskTypeBars types={usePeriodStats(source, period, date).byType} />;
+  const memberId = use(ViewedMember);
+  return <TaskTypeBars types={usePeriodStats(source, { period, date, memberId }).byType} />;
 }
 
 /** The task types of a week or month that is too old for the phone to hold them. */
 export function EarlierTaskTypes({ period, date }: Props) {
-  const live = useResource(earlierStatsResource(period, date), "always");
+  const memberId = use(ViewedMember);
+  const live = useResource(otherStatsResource({ period, date, memberId }), "always");
   if (live.data) return <Bars source={live.data} period={period} date={date} />;
   return (
     <Card>

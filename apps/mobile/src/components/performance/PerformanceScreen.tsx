@@ -1,11 +1,13 @@
 import type { StatsSource } from "@shiftpoints/contract";
-import { memo } from "react";
+import { memo, use } from "react";
 
-import { statsResource } from "../../data/answers/stats";
+import { otherStatsResource, statsResource } from "../../data/answers/stats";
 import { useAfterPaint } from "../../hooks/useAfterPaint";
 import { type ShownStats, usePeriodStats } from "../../hooks/usePeriodStats";
 import { useResource } from "../../hooks/useResource";
 import { t } from "../../strings/i18n";
+import { MemberName } from "../common/MemberName";
+import type { RouteProps } from "../common/routes";
 import { RefreshScreen } from "../refresh/RefreshScreen";
 import { BestDays } from "./BestDays";
 import { ChartsCard } from "./chart/ChartsCard";
@@ -16,6 +18,7 @@ import { PeriodControl } from "./PeriodControl";
 import { TaskTypeBars } from "./TaskTypeBars";
 import { TrendNote } from "./TrendNote";
 import { useShownPeriod } from "./useShownPeriod";
+import { ViewedMember } from "./ViewedMember";
 import { WeekdayPattern } from "./WeekdayPattern";
 
 const Details = memo(function Details({ stats }: { stats: ShownStats }) {
@@ -36,7 +39,7 @@ const Details = memo(function Details({ stats }: { stats: ShownStats }) {
 
 function Figures({ source }: { source: StatsSource }) {
   const { period, endedOn } = useShownPeriod();
-  const stats = usePeriodStats(source, period, endedOn);
+  const stats = usePeriodStats(source, { period, date: endedOn, memberId: use(ViewedMember) });
   // The headline is painted first, and never waits for the charts.
   const detailed = useAfterPaint(stats);
   return (
@@ -59,5 +62,28 @@ export function PerformanceScreen() {
     >
       {live.data && <Figures source={live.data} />}
     </RefreshScreen>
+  );
+}
+
+/** A member's Performance, for a manager. */
+export function MemberPerformanceScreen({ route }: RouteProps<"MemberPerformance">) {
+  const { memberId } = route.params;
+  const live = useResource(otherStatsResource({ period: "all", memberId }), "always");
+  return (
+    <ViewedMember value={memberId}>
+      <RefreshScreen
+        title={t("performance.title")}
+        live={live}
+        notDownloaded={t("performance.notDownloaded")}
+        top={
+          <>
+            <MemberName memberId={memberId} />
+            <PeriodControl />
+          </>
+        }
+      >
+        {live.data && <Figures source={live.data} />}
+      </RefreshScreen>
+    </ViewedMember>
   );
 }

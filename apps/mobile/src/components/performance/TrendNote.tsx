@@ -3,12 +3,14 @@ import CalendarDays from "lucide-react-native/icons/calendar-days";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import TrendingDown from "lucide-react-native/icons/trending-down";
 import TrendingUp from "lucide-react-native/icons/trending-up";
+import { use } from "react";
 import { View } from "react-native";
 
 import { TINTS } from "../common/Chip";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { describeTrend } from "./describeStats";
+import { ViewedMember } from "./ViewedMember";
 
 const LOOKS = {
   up: { glyph: TrendingUp, ...TINTS.success },
@@ -25,7 +27,7 @@ export function TrendNote({ trend }: { trend: Trend }) {
     >
       <Icon glyph={glyph} color={color} />
       <Text variant="label" className="flex-1">
-        {describeTrend(trend)}
+        {describeTrend(trend, use(ViewedMember) === undefined)}
       </Text>
     </View>
   );

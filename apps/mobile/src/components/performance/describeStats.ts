@@ -78,10 +78,10 @@ export function describeChange(stats: PeriodStats, of: keyof PeriodStats["change
 
 const NUMBERS = t("performance.trend.numbers", { returnObjects: true });
 
-export function describeTrend(trend: Trend): string {
+export function describeTrend(trend: Trend, isOwn: boolean): string {
   if (trend.kind === "lowWeekday") {
     const { weekday, rate, weeks } = trend;
-    return t("performance.trend.lowWeekday", {
+    return t(isOwn ? "performance.trend.lowWeekday" : "performance.trend.lowWeekdayOfMember", {
       weekday: weekdayName(weekday),
       rate: percent(rate),
       weeks,

@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Member } from "@shiftpoints/contract";
-import { addDays } from "@shiftpoints/rules";
+import { addDays, weekStartOf } from "@shiftpoints/rules";
 import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
 import { View } from "react-native";
 
 import { taskTypesResource } from "../../data/writes/taskTypes";
@@ -11,6 +12,7 @@ import { useTeam } from "../../hooks/useTeam";
 import { dateRange, dotted } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
+import { DateStepper } from "../common/DateStepper";
 import { Heading, Text } from "../common/Text";
 import { useIsWide } from "../common/width";
 import { RefreshScreen } from "../refresh/RefreshScreen";
@@ -25,11 +27,13 @@ export function TeamScreen() {
   const { user, company } = useAtWork();
   const isWide = useIsWide();
   const today = useToday();
-  const { live, members } = useTeam();
+  const [weeksAway, setWeeksAway] = useState(0);
+  const from = addDays(weekStartOf(today), 7 * weeksAway);
+  const { live, members } = useTeam(weeksAway === 0 ? undefined : from);
   // Loaded here, so that Assign Task opens without waiting.
   useResource(taskTypesResource);
 
-  const from = live.data?.start ?? today;
+  const ratesFrom = live.data?.start ?? from;
   const count = members.filter((member) => member.active).length;
 
   return (
@@ -44,7 +48,22 @@ export function TeamScreen() {
         columns: isWide ? 3 : 1,
         draw: (member) => <MemberRow member={member} ownId={user.id} />,
       }}
-      top={<TeamTools />}
+      top={
+        <>
+          <TeamTools />
+          <DateStepper
+            title={dateRange({ from, to: addDays(from, 6) }, today)}
+            isCurrent={weeksAway === 0}
+            names={{
+              previous: t("week.previous"),
+              next: t("week.next"),
+              current: t("week.thisWeek"),
+            }}
+            onStep={(step) => setWeeksAway(weeksAway + step)}
+            onReturn={() => setWeeksAway(0)}
+          />
+        </>
+      }
       footer={
         <Button
           glyph={Plus}
@@ -60,7 +79,9 @@ export function TeamScreen() {
         <Text variant="small" tone="muted">
           {dotted(
             t("team.members", { count }),
-            t("team.rates", { week: dateRange({ from, to: addDays(from, 6) }, today) }),
+            t("team.rates", {
+              week: dateRange({ from: ratesFrom, to: addDays(ratesFrom, 6) }, today),
+            }),
           )}
         </Text>
       </View>

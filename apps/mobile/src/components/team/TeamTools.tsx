@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { InviteCode } from "@shiftpoints/contract";
 import CalendarRange from "lucide-react-native/icons/calendar-range";
+import ChartColumn from "lucide-react-native/icons/chart-column";
 import FileUp from "lucide-react-native/icons/file-up";
 import Tags from "lucide-react-native/icons/tags";
 import UserPlus from "lucide-react-native/icons/user-plus";
@@ -17,6 +18,7 @@ import { InviteSheet } from "./InviteSheet";
 
 const LINKS = [
   { screen: "Rota", glyph: CalendarRange, label: "rota.title" },
+  { screen: "Reports", glyph: ChartColumn, label: "reports.title" },
   { screen: "TaskTypes", glyph: Tags, label: "team.types.title" },
   { screen: "Import", glyph: FileUp, label: "taskImport.title" },
 ] as const;

@@ -2,6 +2,7 @@ import {
   packHistory,
   type StatsSource,
   statsSourceSchema,
+  type UserId,
   unpackHistory,
 } from "@shiftpoints/contract";
 import { type LocalDate, type Period, recountDays } from "@shiftpoints/rules";
@@ -27,9 +28,11 @@ export const statsResource: Resource<StatsSource> = {
   }),
 };
 
-/** The tallies of one earlier week or month, for its task types. */
-export const earlierStatsResource = (period: Period, date: LocalDate): Resource<StatsSource> => ({
-  ...statsResource,
-  key: `stats.${period}.${date}`,
-  params: { period, date },
+type Asked = { period: Period; date?: LocalDate; memberId?: UserId };
+
+/** Other tallies: of a member whom a manager looks at, or of an earlier week or month. */
+export const otherStatsResource = ({ period, date, memberId }: Asked): Resource<StatsSource> => ({
+  key: [memberId ? `memberStats.${memberId}` : "stats", period, date].filter(Boolean).join("."),
+  ...requestTo("GET /stats", { query: { period, date, userId: memberId } }),
+  schema: statsSourceSchema,
 });

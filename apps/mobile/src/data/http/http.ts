@@ -88,7 +88,7 @@ export function createHttp({ address, clock, adapter }: HttpParts) {
     const headers = { ...request.headers, "if-none-match": held?.etag ?? undefined };
     const limit = new AbortController();
     const { signal } = limit;
-    const timer = setTimeout(() => limit.abort(), TIME_LIMIT_MS);
+    const timer = setTimeout(() => limit.abort(), request.timeLimitMs ?? TIME_LIMIT_MS);
     try {
       return await client.request({
         baseURL,

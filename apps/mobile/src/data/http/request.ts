@@ -14,6 +14,8 @@ export type Request<Data> = {
   body?: unknown;
   headers?: Record<string, string>;
   responseType?: "arraybuffer";
+  /** For an answer that is known to take longer than the usual 15 seconds. */
+  timeLimitMs?: number;
   schema: z.ZodType<Data>;
   /** Makes the request conditional; a 304 gives this data back. */
   held?: { data: Data; etag: string | null };

@@ -19,6 +19,12 @@ export const teamResource: Resource<Team> = {
   ...requestTo("GET /team", { query: {} }),
 };
 
+/** The same, with another week's rates. */
+export const teamInWeekResource = (start: LocalDate): Resource<Team> => ({
+  key: `team.${start}`,
+  ...requestTo("GET /team", { query: { start } }),
+});
+
 /** People join and complete tasks at any moment, so no answer counts as fresh here. */
 export function checkTeam({ answers }: Workspace) {
   // A failure is shown from the resource's own error.

@@ -40,28 +40,29 @@ export const performance = {
     down: "Down {{weeks}} weeks running, from {{from}} to {{to}} last week.",
     perfect: "Every task done, {{weeks}} weeks running.",
     lowWeekday: "{{weekday}}s are your lowest: {{rate}} over {{weeks}} weeks.",
+    lowWeekdayOfMember: "{{weekday}}s are the lowest: {{rate}} over {{weeks}} weeks.",
     numbers: ["zero", "one", "two", "three", "four", "five", "six", "seven", "eight", "nine"],
   },
   how: {
     title: "How this is counted",
-    rate: "Your completion rate is the tasks you completed, out of all your tasks from the start of the period through today.",
+    rate: "The completion rate is the tasks completed, out of all the tasks of the period through today.",
     sum: "{{completed}} ÷ {{counted}} = {{rate}}",
-    open: "Today's open tasks already count, so the rate climbs as you finish them. Tasks planned for later days don't count yet, and a day without tasks changes nothing.",
+    open: "Today's open tasks already count, so the rate climbs as they are finished. Tasks planned for later days don't count yet, and a day without tasks changes nothing.",
     points:
-      "A task earns its points when you complete it. Completing every task of a day adds a {{bonus}}-point bonus.",
+      "A task earns its points when it is completed. Completing every task of a day adds a {{bonus}}-point bonus.",
     change:
-      "The arrows compare with the same days of the period before, and up to the same time of day while you still have tasks open. From 60% to 75% is ▲ 15%, and from 100 to 150 points is ▲ 50%. They are worked out before rounding.",
-    verdicts: "An open task never makes a weekday your weakest, or a type your most missed.",
+      "The arrows compare with the same days of the period before, and up to the same time of day while tasks are still open. From 60% to 75% is ▲ 15%, and from 100 to 150 points is ▲ 50%. They are worked out before rounding.",
+    verdicts: "An open task never makes a weekday the weakest, or a type the most missed.",
   },
   empty: {
     first: "No figures yet",
     firstHint:
-      "From your first task on, this shows charts of your rate and points, your task types, best days and weekday pattern.",
+      "From the first task on, this shows charts of the rate and points, task types, best days and weekday pattern.",
     today: "No tasks today",
     week: "No tasks yet this week",
     month: "No tasks yet this month",
     ended: "No tasks on these days",
-    hint: "Days without tasks don't count against you.",
+    hint: "Days without tasks don't lower the rate.",
     showAll: "Show all time",
   },
   notDownloaded: "Your figures haven't been downloaded yet.",
@@ -97,7 +98,7 @@ export const performance = {
   },
   bestDays: {
     title: "Best days",
-    none: "Complete a task, and your top three days by points appear here.",
+    none: "The top three days by points appear here once a task is completed.",
     spoken: "Best day {{rank}}: {{date}}, {{points}}",
   },
   weekdays: {

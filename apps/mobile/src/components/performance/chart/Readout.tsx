@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { PeriodStats } from "@shiftpoints/rules";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { use } from "react";
 import { AccessibilityInfo, View } from "react-native";
 
 import { dotted } from "../../../strings/format";
@@ -10,6 +11,7 @@ import { Button, IconButton } from "../../common/Button";
 import type { Glyph } from "../../common/Icon";
 import { Text } from "../../common/Text";
 import { useLargeText } from "../../common/useLargeText";
+import { ViewedMember } from "../ViewedMember";
 import { bucketFacts, bucketName } from "./describeBuckets";
 import { isLastRunning } from "./plot";
 
@@ -18,6 +20,7 @@ type Props = { stats: PeriodStats; selected: number; onSelect: (index: number) =
 /** The selected bucket in words, with arrows that do what a finger on the chart does. */
 export function Readout({ stats, selected, onSelect }: Props) {
   const navigation = useNavigation();
+  const memberId = use(ViewedMember);
   const isLarge = useLargeText();
   const { series, bucketUnit } = stats;
   const bucket = series[selected];
@@ -55,7 +58,7 @@ export function Readout({ stats, selected, onSelect }: Props) {
             <Button
               kind="quiet"
               label={t("performance.chart.openDay")}
-              onPress={() => navigation.navigate("Day", { date: bucket.from })}
+              onPress={() => navigation.navigate("Day", { date: bucket.from, memberId })}
             />
           ) : (
             <Text variant="small" tone="muted" className="pl-2">

@@ -1,0 +1,21 @@
+import { isPastDeadline, toInstant } from "@shiftpoints/rules";
+
+import type { Ledger, TaskChange } from "./ledger";
+import type { LedgerRows } from "./ledgerRows";
+
+/** A flag changes no figure, and no row of a report. */
+const changesNoFigure = ({ event }: TaskChange) => event.kind.startsWith("flag");
+
+/** The days that these changes alter after they were over. A night is over at the next noon. */
+export function lateChangesOf({ tasks, present }: Ledger, changes: TaskChange[]) {
+  const days = new Map<string, LedgerRows["lateChanges"][number]>();
+  for (const change of changes) {
+    const task = tasks.get(change.taskId);
+    if (!task || changesNoFigure(change)) continue;
+    const { membershipId, date, overnight } = task;
+    if (isPastDeadline({ dueThrough: date, overnight }, present)) {
+      days.set(membershipId + date, { membershipId, date, changedAt: toInstant(present.now) });
+    }
+  }
+  return [...days.values()];
+}

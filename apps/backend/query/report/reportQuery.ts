@@ -1,0 +1,95 @@
+import type { CompanyId, TaskTypeId, TeamReport, UserId } from "@shiftpoints/contract";
+import { companies, isCounted, isExcused } from "@shiftpoints/infra/schema";
+import type { DateRange, DayTally, Instant, LocalDate } from "@shiftpoints/rules";
+import { eq, sql } from "drizzle-orm";
+
+import { onlyRow, prepared, type Queryable, type Slot } from "../../infra/database/database";
+import { memberPhotoUrl } from "../../lib/photoUrl";
+import { isoText, jsonRows } from "../../lib/sqlJson";
+
+const TITLES_SHOWN = 10;
+
+type Sums = Omit<DayTally, "date">;
+type Person = Pick<TeamReport["members"][number], "displayName" | "email" | "photoUrl" | "active">;
+
+/** `dayOpenFrom` and `nightOpenFrom` are the first last days whose deadline is still ahead. */
+export type ReportBounds = DateRange & {
+  companyId: CompanyId;
+  dayOpenFrom: LocalDate;
+  nightOpenFrom: LocalDate;
+};
+
+const SUMS = sql`
+  coalesce(sum(tasks), 0) as tasks, coalesce(sum(completed), 0) as completed,
+  coalesce(sum(task_points), 0) as "taskPoints", coalesce(sum(bonus_points), 0) as "bonusPoints"`;
+
+const selectReport = prepared("selectReport", (db, slot: Slot<ReportBounds>) => {
+  const inRange = sql`date between ${slot("from")} and ${slot("to")}`;
+  const ofEachMember = (table: string) => sql`
+    memberships, lateral (
+      select * from ${sql.raw(table)} where member_id = memberships.id and ${inRange} offset 0) each
+    where memberships.company_id = ${slot("companyId")}`;
+
+  const tallies = db
+    .$with("tallies", {})
+    .as(sql`select each.* from ${ofEachMember("day_tallies")}`);
+  // Only the days with something left undone are looked into.
+  const undone = db.$with("undone", {}).as(sql`
+    select task.* from tallies, lateral (
+      select member_id, type_id, title, due_through < case
+        when overnight then ${slot("nightOpenFrom")}::date else ${slot("dayOpenFrom")}::date end as is_missed
+      from tasks
+      where member_id = tallies.member_id and date = tallies.date and completed_at is null and ${isCounted}
+      offset 0) task
+    where tallies.completed < tallies.tasks`);
+
+  return db
+    .with(tallies, undone)
+    .select({
+      members: jsonRows<Person & Sums & { userId: UserId; open: number; excused: number }>(sql`
+        select users.id as "userId", display_name as "displayName", email, active,
+          ${memberPhotoUrl} as "photoUrl", sums.*, coalesce(open.count, 0) as open,
+          (select count(*) from tasks
+           where member_id = memberships.id and ${inRange} and ${isExcused}) as excused
+        from memberships
+        join users on users.id = memberships.user_id
+        cross join lateral (
+          select ${SUMS} from day_tallies where member_id = memberships.id and ${inRange}) sums
+        left join (select member_id, count(*) from undone where not is_missed group by 1) open
+          on open.member_id = memberships.id
+        where memberships.company_id = ${slot("companyId")}`),
+      days: jsonRows<DayTally>(sql`select date, ${SUMS} from tallies group by date order by date`),
+      types: jsonRows<{
+        typeId: TaskTypeId;
+        name: string;
+        color: string;
+        tasks: number;
+        completed: number;
+        open: number;
+      }>(sql`
+        select id as "typeId", name, color, tasks, completed, coalesce(open.count, 0) as open
+        from (
+          select key::uuid as type_id, sum((value -> 'tasks')::int) as tasks,
+            sum((value -> 'completed')::int) as completed
+          from tallies, jsonb_each(types) group by key) sums
+        join task_types on task_types.id = sums.type_id
+        left join (select type_id, count(*) from undone where not is_missed group by 1) open
+          using (type_id)`),
+      mostMissed: jsonRows<TeamReport["mostMissed"][number]>(sql`
+        select title, count(*) from undone where is_missed
+        group by title order by 2 desc, title limit ${sql.raw(String(TITLES_SHOWN))}`),
+      mostFlagged: jsonRows<TeamReport["mostFlagged"][number]>(sql`
+        select title, count(distinct tasks.id) from task_events
+        join tasks on tasks.id = task_events.task_id
+        where task_events.company_id = ${slot("companyId")} and kind = 'flagged' and ${inRange}
+        group by title order by 2 desc, title limit ${sql.raw(String(TITLES_SHOWN))}`),
+      changedAt: sql<Instant | null>`(
+        select ${isoText("max(each.changed_at)")} from ${ofEachMember("late_changes")})`,
+    })
+    .from(companies)
+    .where(eq(companies.id, slot("companyId")));
+});
+
+/** The sums behind a report, from one statement so that they agree with each other. */
+export const readReportSums = (db: Queryable, bounds: ReportBounds) =>
+  selectReport(db, bounds).then(onlyRow);

@@ -1,0 +1,67 @@
+import { Pressable, View } from "react-native";
+
+import { percent } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { Face } from "../common/Face";
+import { spokenAs } from "../common/spokenAs";
+import { Text } from "../common/Text";
+import { useIsWide } from "../common/width";
+import {
+  COLUMNS,
+  cellOf,
+  describePoints,
+  describeTasks,
+  nameOf,
+  type ReportMember,
+} from "./describeReport";
+
+/** The headings over the wide rows. Each row says them again to a screen reader. */
+export function ColumnHeadings() {
+  if (!useIsWide()) return null;
+  return (
+    <View aria-hidden className="-mb-2 flex-row justify-end gap-3 px-3">
+      {COLUMNS.map((column) => (
+        <Text key={column} variant="label" tone="muted" className="w-20 text-right">
+          {t(`reports.columns.${column}`)}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+/** One person's figures: a row of the table at a desk, and three lines on a phone. */
+export function PersonLine({ member, onPress }: { member: ReportMember; onPress: () => void }) {
+  const isWide = useIsWide();
+  const rate = percent(member.completionRate);
+  return (
+    <Pressable
+      role="button"
+      {...spokenAs(
+        [nameOf(member), describeTasks(member), describePoints(member), rate].join(", "),
+      )}
+      onPress={onPress}
+      className="min-h-12 justify-center rounded-xl border border-line bg-surface px-3 py-1.5 active:opacity-70"
+    >
+      <View aria-hidden className="flex-row items-center gap-3">
+        <Face person={member} size={32} />
+        <View className="flex-1">
+          <Text variant="strong">{nameOf(member)}</Text>
+          {!isWide && (
+            <Text variant="small" tone="muted">
+              {`${describeTasks(member)}\n${describePoints(member)}`}
+            </Text>
+          )}
+        </View>
+        {isWide ? (
+          COLUMNS.map((column) => (
+            <Text key={column} className="w-20 text-right">
+              {cellOf(member, column)}
+            </Text>
+          ))
+        ) : (
+          <Text variant="strong">{rate}</Text>
+        )}
+      </View>
+    </Pressable>
+  );
+}

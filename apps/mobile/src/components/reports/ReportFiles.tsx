@@ -1,0 +1,38 @@
+import type { DateRange } from "@shiftpoints/rules";
+import Download from "lucide-react-native/icons/download";
+import { View } from "react-native";
+
+import { fetchReportFile, type ReportFile } from "../../data/answers/report";
+import { shareCsv } from "../../device/files";
+import { useWorkspace } from "../../hooks/SessionContext";
+import { useWrite } from "../../hooks/useWrite";
+import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
+
+function FileButton({ file, range }: { file: ReportFile; range: DateRange }) {
+  const { send } = useWorkspace();
+  const { run, isBusy, error } = useWrite();
+  const name = `${file}-${range.from}-to-${range.to}.csv`;
+  return (
+    <View className="max-w-full shrink grow gap-2">
+      <Banner message={error} />
+      <Button
+        kind="secondary"
+        glyph={Download}
+        label={t(`reports.files.${file}`)}
+        isBusy={isBusy}
+        onPress={() => run(async () => shareCsv(name, await fetchReportFile(send, file, range)))}
+      />
+    </View>
+  );
+}
+
+export function ReportFiles({ range }: { range: DateRange }) {
+  return (
+    <View className="flex-row flex-wrap items-end gap-2">
+      <FileButton file="team" range={range} />
+      <FileButton file="tasks" range={range} />
+    </View>
+  );
+}

@@ -1,0 +1,77 @@
+import { addMonths, BUCKET_UNITS } from "@shiftpoints/rules";
+import * as z from "zod";
+
+import { count, instant, localDate, rate } from "./fields";
+import { taskTypeIdSchema, userIdSchema } from "./ids";
+import { LIMITS } from "./limits";
+
+export const reportQuery = z
+  .object({ from: localDate, to: localDate })
+  .refine(({ from, to }) => from <= to, {
+    path: ["to"],
+    error: "The last day cannot be before the first",
+  })
+  .refine(({ from, to }) => to < addMonths(from, 12 * LIMITS.reportYears), {
+    path: ["to"],
+    error: `A report can cover at most ${LIMITS.reportYears} years`,
+    when: ({ issues }) => issues.length === 0,
+  });
+
+const reportFiguresSchema = z.object({
+  completed: count,
+  missed: count,
+  open: count,
+  excused: count,
+  taskPoints: count,
+  bonusPoints: count,
+  completionRate: rate,
+});
+export type ReportFigures = z.infer<typeof reportFiguresSchema>;
+
+const byTitle = z.array(z.object({ title: z.string(), count }));
+
+export const teamReportSchema = z
+  .object({
+    from: localDate,
+    to: localDate,
+    total: reportFiguresSchema,
+    members: z
+      .array(
+        reportFiguresSchema.extend({
+          userId: userIdSchema,
+          displayName: z.string(),
+          email: z.string(),
+          photoUrl: z.string().nullable(),
+          sharesName: z.boolean(),
+          active: z.boolean(),
+        }),
+      )
+      .describe("The present members, and those who have left but had tasks in the range."),
+    bucketUnit: z.enum(BUCKET_UNITS),
+    series: z.array(
+      z.object({
+        from: localDate,
+        to: localDate,
+        points: count,
+        completed: count,
+        counted: count,
+        completionRate: rate,
+      }),
+    ),
+    byType: z.array(
+      z.object({
+        typeId: taskTypeIdSchema,
+        name: z.string(),
+        color: z.string(),
+        completed: count,
+        missed: count,
+        open: count,
+        counted: count,
+      }),
+    ),
+    mostMissed: byTitle,
+    mostFlagged: byTitle,
+    changedAt: instant.nullable().describe("The last change to its tasks after the range ended."),
+  })
+  .meta({ id: "TeamReport" });
+export type TeamReport = z.infer<typeof teamReportSchema>;

@@ -13,6 +13,10 @@ import { deleteStalePushes } from "./feature/push/pushQueue";
 import { pushHandlers } from "./feature/push/pushRoute";
 import { queueWeeklySummaries } from "./feature/push/weeklySummaryJob";
 import { rotaHandlers } from "./feature/rota/rotaRoute";
+import { alignRoutinesOfMembers } from "./feature/routine/alignRoutines";
+import { extendRoutines } from "./feature/routine/extensionJob";
+import { deletePastExceptions } from "./feature/routine/routineRepository";
+import { routineHandlers } from "./feature/routine/routineRoute";
 import { serverHandlers } from "./feature/server/serverRoute";
 import { flagHandlers } from "./feature/task/flagRoute";
 import { keepChancesOfOldZone } from "./feature/task/oldZoneChances";
@@ -28,17 +32,19 @@ import { readAfterCompletion } from "./query/syncQuery";
 /** The whole API, wired once. Each job is safe to run every minute, from several processes. */
 export function createBackend(services: Services) {
   const { db } = services.database;
-  const releaseWork = createReleaseWork(services);
+  const alignRoutines = alignRoutinesOfMembers(services);
+  const releaseWork = createReleaseWork(services, alignRoutines);
   const app = createApi(services, createGuards(services), {
     ...accountHandlers(services),
-    ...rotaHandlers(services, async () => {}),
-    ...companyHandlers(services, keepChancesOfOldZone),
+    ...rotaHandlers(services, alignRoutines),
+    ...companyHandlers(services, keepChancesOfOldZone, alignRoutines),
     ...departureHandlers(services, releaseWork),
-    ...teamHandlers(services, releaseWork),
+    ...teamHandlers(services, releaseWork, alignRoutines),
     ...taskHandlers(services, readAfterCompletion(services)),
     ...flagHandlers(services),
     ...batchHandlers(services),
     ...importHandlers(services),
+    ...routineHandlers(services),
     ...queryHandlers(services),
     ...reportHandlers(services),
     ...photoHandlers(services),
@@ -48,6 +54,7 @@ export function createBackend(services: Services) {
 
   const jobs = {
     queueWeeklySummaries: () => queueWeeklySummaries(services),
+    extendRoutines: () => extendRoutines(services),
     deliverPushes: () => deliverPushes(services),
     async clearExpired() {
       const now = services.clock();
@@ -57,7 +64,10 @@ export function createBackend(services: Services) {
     },
   };
 
-  const nightlyJobs = { keepRecentBadges: () => keepRecentBadges(services) };
+  const nightlyJobs = {
+    keepRecentBadges: () => keepRecentBadges(services),
+    deletePastExceptions: () => deletePastExceptions(db, services.clock()),
+  };
 
   return { app, jobs, nightlyJobs };
 }

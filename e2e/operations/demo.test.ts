@@ -35,6 +35,16 @@ test("the demo company has six months of varied history, work today and work pla
   expect(members.flatMap((member) => member.shifts)).toContainEqual(
     expect.objectContaining({ start: "22:00", end: "06:00" }),
   );
+
+  expect(members).toHaveLength(12);
+  expect(thisWeek.days[3].tasks.every((task) => task.routineId)).toBe(true);
+  const { routines } = await server.ok(maria, "GET /routines");
+  const tomorrowOf = (name) => routines.find((routine) => routine.name === name).nextDates[1];
+  const emil = members.find(({ displayName }) => displayName === "Emil Demo");
+  expect(tomorrowOf("Second floor").assigneeIds).toEqual([emil.userId]);
+  expect(tomorrowOf("Laundry").assigneeIds).toEqual([]);
+  const { tasks } = await server.ok(maria, `GET /days/2027-01-06?userId=${emil.userId}`);
+  expect(tasks.filter((task) => task.flag)).toHaveLength(1);
 });
 
 test.for([

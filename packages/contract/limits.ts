@@ -27,6 +27,7 @@ export const LIMITS = {
   routinesPerCompany: 1000,
   itemsPerRoutine: 200,
   peoplePerRoutine: 100,
+  waitingChangesPerRoutine: 10,
   /** Items times people, where each person does the list. */
   tasksPerRoutineAndDay: 1000,
   monthsAhead: 24,

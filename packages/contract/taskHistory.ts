@@ -1,6 +1,7 @@
 import * as z from "zod";
 
 import { count, instant, localDate, localTime } from "./fields";
+import { routineIdSchema } from "./ids";
 import { FLAG_REASONS } from "./task";
 
 const fromTo = <Value extends z.ZodType>(value: Value) => z.object({ from: value, to: value });
@@ -42,6 +43,7 @@ export const taskEventSchema = z
     note: z.string().nullable().describe("The employee's note, or the manager's reason."),
     assigneeName: z.string().optional().describe("With assigned: who got it."),
     date: localDate.optional().describe("With assigned: the date that it was for."),
+    routineId: routineIdSchema.optional().describe("Where a routine made the change."),
     changes: taskEditsSchema.optional().describe("With edited."),
     completedAt: instant.optional().describe("With completed: when the work was done."),
     points: count.optional().describe("With completed: earned. With reopened: taken back."),

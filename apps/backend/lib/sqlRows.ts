@@ -3,7 +3,7 @@ import { getTableColumns, type Placeholder, type SQL, sql, type Table } from "dr
 // Statements that take any number of rows as one JSON value, so that one prepared statement serves
 // a single row and a thousand. The rows have Drizzle's names for the columns; others are ignored.
 
-function givenRows(table: Table, rows: Placeholder, keys?: string[]) {
+function givenRows(table: Table, rows: Placeholder | SQL, keys?: string[]) {
   const columns = Object.entries(getTableColumns(table)).filter(([key, column]) =>
     keys ? keys.includes(key) : !column.generatedIdentity,
   );
@@ -15,7 +15,7 @@ function givenRows(table: Table, rows: Placeholder, keys?: string[]) {
   };
 }
 
-export function insertRows(table: Table, rows: Placeholder, condition: SQL): SQL {
+export function insertRows(table: Table, rows: Placeholder | SQL, condition: SQL): SQL {
   const { source, columnsOf } = givenRows(table, rows);
   return sql`insert into ${table} (${columnsOf("")}) select * from ${source} where ${condition}`;
 }

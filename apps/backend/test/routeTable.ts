@@ -5,6 +5,18 @@ import { PASSWORD } from "./testBackend";
 export const picture = (width = 64, height = 64, background = "teal") =>
   sharp({ create: { width, height, channels: 3, background } });
 
+const monthlyRoutine = (manager, employee) => ({
+  name: "Stocktaking",
+  assigneeIds: [employee.userId],
+  mode: "first",
+  repeat: { monthDay: 15 },
+  from: "2027-01-06",
+  until: "2027-12-31",
+  items: [
+    { title: "Count", typeId: manager.taskTypes[0].id, start: "10:00", durationMin: 30, points: 5 },
+  ],
+});
+
 /** Every kind of caller, and records that belong to the employee. */
 export async function createWorld(api) {
   const { maria: manager, ana: employee } = await api.team();
@@ -23,9 +35,10 @@ export async function createWorld(api) {
   const { photoUrl } = await api.ok(employee, "PUT /me/photo", jpeg);
   const { code } = await api.ok(manager, "POST /invites");
   const task = await api.assign(manager, employee);
+  const routine = await api.ok(manager, "POST /routines", monthlyRoutine(manager, employee));
   await api.ok(null, "POST /auth/reset", { email: employee.email });
   const resetToken = api.mail.at(-1).text.match(/token=(\S+)/)[1];
-  return { api, callers, employee, manager, jpeg, photoUrl, code, task, resetToken };
+  return { api, callers, employee, manager, jpeg, photoUrl, code, task, routine, resetToken };
 }
 
 // Statuses for: nobody, noCompany, removed, employee, colleague, manager, otherManager.
@@ -140,6 +153,31 @@ export const ROUTE_TABLE = {
   "POST /tasks/settle": [
     managers(200),
     (w) => ["/tasks/settle", { action: "excuse", reason: "Sick", tasks: [{ id: w.task.id }] }],
+  ],
+  "POST /routines": [
+    managers(201, 404),
+    (w) => ["/routines", monthlyRoutine(w.manager, w.employee)],
+  ],
+  "GET /routines": [managers(200), () => ["/routines"]],
+  "POST /routines/preview": [
+    managers(200),
+    (w) => ["/routines/preview", { ...monthlyRoutine(w.manager, w.employee), id: w.routine.id }],
+  ],
+  "GET /routines/{id}": [managers(200, 404), (w) => [`/routines/${w.routine.id}`]],
+  "PATCH /routines/{id}": [
+    managers(200, 404),
+    (w) => [
+      `/routines/${w.routine.id}`,
+      { paused: true, applyFrom: "2027-01-08", seenUpdatedAt: w.routine.updatedAt },
+    ],
+  ],
+  "DELETE /routines/{id}": [managers(204, 404), (w) => [`/routines/${w.routine.id}`]],
+  "POST /routines/{id}/cover": [
+    managers(200, 404),
+    (w) => [
+      `/routines/${w.routine.id}/cover`,
+      { date: "2027-01-15", assigneeId: w.manager.userId },
+    ],
   ],
   "GET /sync": [members(200, 200, 200, 200), () => ["/sync?installationId=phone&after=0"]],
   "GET /week": [ownOrManagers, (w) => [`/week?start=2027-01-04&userId=${w.employee.userId}`]],

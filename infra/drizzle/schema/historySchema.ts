@@ -1,4 +1,4 @@
-import type { CompanyId, FlagReason, TaskId, UserId } from "@shiftpoints/contract";
+import type { CompanyId, FlagReason, RoutineId, TaskId, UserId } from "@shiftpoints/contract";
 import { sql } from "drizzle-orm";
 import { bigint, index, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 
@@ -28,6 +28,7 @@ export type StoredEdits = {
 export type EventDetails = {
   assigneeId?: UserId;
   date?: string;
+  routineId?: RoutineId;
   edits?: StoredEdits;
   completedAt?: string;
   points?: number;

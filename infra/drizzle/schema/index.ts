@@ -3,4 +3,5 @@ export * from "./companySchema";
 export * from "./historySchema";
 export * from "./pushSchema";
 export * from "./rotaSchema";
+export * from "./routineSchema";
 export * from "./taskSchema";

@@ -2,6 +2,7 @@ import type {
   CompanyId,
   Flag,
   MembershipId,
+  RoutineId,
   TaskId,
   TaskTypeId,
   UserId,
@@ -68,6 +69,10 @@ export const tasks = pgTable(
     title: text("title").notNull(),
     description: text("description").notNull(),
     note: text("note"),
+    /** The routine that made it, which may have ended since. */
+    routineId: uuid("routine_id").$type<RoutineId>(),
+    /** The routine's item that it follows. Null once a manager has changed it singly. */
+    routineItemId: uuid("routine_item_id"),
     /** Every tap that ever completed, flagged or unflagged this task. A reopening leaves them. */
     appliedActionIds: text("applied_action_ids").array().notNull().default([]),
     /** Null if it was never moved, reassigned or reopened, or since a completion was undone. */
@@ -91,6 +96,7 @@ export const tasks = pgTable(
     index("tasks_flagged").on(table.companyId).where(isFlagged),
     index("tasks_excused").on(table.membershipId, table.date).where(isExcused),
     check("completed_flagged_or_excused", sql`num_nonnulls(completed_at, flag, excuse) <= 1`),
+    index("tasks_by_routine").on(table.routineId, table.date).where(sql`routine_id is not null`),
     check("due_no_earlier_than_date", sql`due_through >= date`),
   ],
 );

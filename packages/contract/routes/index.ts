@@ -9,6 +9,7 @@ import { pushRoutes } from "./pushRoutes";
 import { queryRoutes } from "./queryRoutes";
 import { reportRoutes } from "./reportRoutes";
 import { rotaRoutes } from "./rotaRoutes";
+import { routineRoutes } from "./routineRoutes";
 import { serverRoutes } from "./serverRoutes";
 import { taskRoutes } from "./taskRoutes";
 import { teamRoutes } from "./teamRoutes";
@@ -24,6 +25,7 @@ export const ROUTES = {
   ...flagRoutes,
   ...batchRoutes,
   ...importRoutes,
+  ...routineRoutes,
   ...queryRoutes,
   ...reportRoutes,
   ...photoRoutes,

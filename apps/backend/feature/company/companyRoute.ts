@@ -1,5 +1,6 @@
 import type { companyRoutes } from "@shiftpoints/contract";
 
+import type { AlignRoutines } from "../../lib/alignRoutines";
 import { notFound } from "../../lib/apiError";
 import type { Handlers } from "../../lib/handlers";
 import { recordId } from "../../lib/ids";
@@ -12,9 +13,10 @@ import { createTaskTypeUsecase } from "./taskTypeUsecase";
 export function companyHandlers(
   services: Services,
   onZoneChange: OnZoneChange,
+  alignRoutines: AlignRoutines,
 ): Handlers<typeof companyRoutes> {
   const { db } = services.database;
-  const company = createCompanyUsecase(services, onZoneChange);
+  const company = createCompanyUsecase(services, onZoneChange, alignRoutines);
   const types = createTaskTypeUsecase(services);
 
   return {

@@ -13,6 +13,7 @@ import {
 import { DAY_MS, type Present, presentAt, toInstant } from "@shiftpoints/rules";
 
 import type { Queryable } from "../../infra/database/database";
+import type { AlignRoutines } from "../../lib/alignRoutines";
 import { ApiError, invalidField } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import { EVERYONE, MINUTES_A_DAY, rateLimit } from "../../lib/rateLimit";
@@ -72,6 +73,7 @@ type InviteTerms = { maxUses: number; expiresInDays: number };
 export function createCompanyUsecase(
   { database: { db, transaction }, clock, dailyLimits }: Services,
   onZoneChange: OnZoneChange,
+  alignRoutines: AlignRoutines,
 ) {
   const newCompanies = rateLimit({
     what: "new companies on this server",
@@ -152,6 +154,7 @@ export function createCompanyUsecase(
       if (!company) throw codeNotValid(found ? 410 : 404);
 
       return transaction(async (tx) => {
+        const { timeZone: zone } = await lockCompany(tx, company.id);
         await lockUserWithoutCompany(tx, userId);
         if (!(await spendInvite(tx, presented))) throw codeNotValid(410);
         const membership = await saveMembership(tx, {
@@ -160,6 +163,8 @@ export function createCompanyUsecase(
           role: "employee",
           joinedAt: toInstant(presented.now),
         });
+        // Someone who comes back may still be on a routine's list.
+        await alignRoutines(tx, { companyId: company.id, zone, userId }, { userIds: [userId] });
         return { company, membership };
       });
     },

@@ -1,5 +1,7 @@
 import { presentAt } from "@shiftpoints/rules";
 
+import { within } from "../../infra/database/database";
+import type { AlignRoutines } from "../../lib/alignRoutines";
 import type { Services } from "../../lib/services";
 import { changeTasks } from "../task/changeTasks";
 import { decideExcuse } from "../task/decideExcusing";
@@ -8,20 +10,15 @@ import type { ReleaseWork } from "../team/saveMemberChange";
 
 const REASON = "No longer in the company";
 
-/** Excuses a departing member's open and planned tasks, so that none turns missed. */
+/** Passes on a departing member's routines and excuses the other tasks, so that none turns missed. */
 export const createReleaseWork =
-  (services: Services): ReleaseWork =>
+  ({ clock }: Services, alignRoutines: AlignRoutines): ReleaseWork =>
   async (tx, author, userId) => {
-    const { clock } = services;
+    await alignRoutines(tx, author, { userIds: [userId] });
     const { companyId, zone } = author;
     const open = await readOpenTasks(tx, { companyId, userId }, presentAt(clock(), zone));
     const taskIds = open.map(({ id }) => id);
-    const database: Services["database"] = {
-      ...services.database,
-      db: tx,
-      transaction: (work) => work(tx),
-    };
-    await changeTasks({ clock, database }, author, { taskIds }, (ledger) =>
+    await changeTasks({ clock, database: within(tx) }, author, { taskIds }, (ledger) =>
       taskIds.flatMap((id) => decideExcuse(ledger, id, { reason: REASON })),
     );
   };

@@ -55,6 +55,8 @@ export function decideAssignment(
     chances: null,
     flag: null,
     excuse: null,
+    routineId: null,
+    routineItemId: null,
     appliedActionIds: [],
     ...NOT_DONE,
     ...assigneeFields(ledger, catalog, assigneeId),

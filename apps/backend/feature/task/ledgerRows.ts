@@ -3,6 +3,7 @@ import type {
   dayTallies,
   lateChanges,
   pointEntries,
+  routineExceptions,
   taskEvents,
   tasks,
 } from "@shiftpoints/infra/schema";
@@ -27,6 +28,7 @@ export type LedgerRows = {
   lateChanges: (typeof lateChanges.$inferSelect)[];
   events: Omit<typeof taskEvents.$inferSelect, "id">[];
   pushes: PushFact[];
+  routineExceptions: (typeof routineExceptions.$inferSelect)[];
 };
 
 export const noRows = (): LedgerRows => ({
@@ -42,4 +44,5 @@ export const noRows = (): LedgerRows => ({
   lateChanges: [],
   events: [],
   pushes: [],
+  routineExceptions: [],
 });

@@ -13,6 +13,7 @@ import { invalidField } from "../../lib/apiError";
 import { lateChangesOf } from "./lateChanges";
 import type { Ledger, LedgerMember, LedgerTask, TaskChange } from "./ledger";
 import { type LedgerRows, noRows } from "./ledgerRows";
+import { routineExceptionOf } from "./routineException";
 import { addTypeCounts, countTypes } from "./typeCounts";
 
 /** Who makes a change. It goes into the tasks' history. */
@@ -120,6 +121,9 @@ export function settleChanges(ledger: Ledger, changes: TaskChange[], author: Aut
     const before = ledger.tasks.get(taskId);
     if (tasks.get(taskId) !== before) throw new Error("One save changes a task twice");
     const after = task && { ...task, updatedAt: nextUpdatedAt(before, now) };
+    const exception = before && routineExceptionOf(before, event);
+    if (exception) rows.routineExceptions.push(exception);
+    if (exception && after) after.routineItemId = null;
     if (after) tasks.set(taskId, after);
     else tasks.delete(taskId);
 

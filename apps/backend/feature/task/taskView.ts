@@ -1,4 +1,4 @@
-import type { Day, ExcusedTask, Task } from "@shiftpoints/contract";
+import type { Day, ExcusedTask, RoutineId, Task } from "@shiftpoints/contract";
 import type { Excuse, HeldChance } from "@shiftpoints/infra/schema";
 import {
   compareTasks,
@@ -20,6 +20,8 @@ export type StoredTask = Omit<
   "status" | "dueAt" | "earlierChances" | "routineId" | "routineItemId"
 > & {
   chances: HeldChance[] | null;
+  routineId: RoutineId | null;
+  routineItemId: string | null;
   excuse: Excuse | null;
 };
 
@@ -37,6 +39,8 @@ const STORED_TASK: Record<keyof StoredTask, SQL> = {
   date: sql`t.date`,
   start: sql`t.start`,
   overnight: sql`t.overnight`,
+  routineId: sql`t.routine_id`,
+  routineItemId: sql`t.routine_item_id`,
   durationMin: sql`t.duration_min`,
   points: sql`t.points`,
   note: sql`t.note`,
@@ -80,6 +84,8 @@ export const toTask = (stored: StoredTask, present: Present): Task => ({
   start: stored.start,
   overnight: stored.overnight,
   dueAt: dueAtOf(stored, present.zone),
+  routineId: stored.routineId,
+  routineItemId: stored.routineItemId,
   durationMin: stored.durationMin,
   points: stored.points,
   status: taskStatus(stored, present),

@@ -4,6 +4,7 @@ import {
   lateChanges,
   memberships,
   pointEntries,
+  routineExceptions,
   taskEvents,
   tasks,
 } from "@shiftpoints/infra/schema";
@@ -43,6 +44,7 @@ const STEPS: Record<StepName, (rows: Placeholder, now: Placeholder) => SQL> = {
   emptiedDays: (rows) => deleteRows(dayTallies, ["membershipId", "date"], rows, isClaimed),
   lateChanges: (rows) => upsertRows(lateChanges, rows, isClaimed, sql`(member_id, date)`),
   events: (rows) => insertRows(taskEvents, rows, isClaimed),
+  routineExceptions: (rows) => insertRows(routineExceptions, rows, isClaimed),
   pushes: (rows, now) => insertPushesSql(sql`${pushFactRows(rows)} where ${isClaimed}`, now),
 };
 const STEP_NAMES = Object.keys(STEPS) as StepName[];

@@ -1,5 +1,6 @@
 import type { teamRoutes } from "@shiftpoints/contract";
 
+import type { AlignRoutines } from "../../lib/alignRoutines";
 import type { Handlers } from "../../lib/handlers";
 import { recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
@@ -10,8 +11,9 @@ import { createTeamUsecase } from "./teamUsecase";
 export function teamHandlers(
   services: Services,
   releaseWork: ReleaseWork,
+  alignRoutines: AlignRoutines,
 ): Handlers<typeof teamRoutes> {
-  const team = createTeamUsecase(services, releaseWork);
+  const team = createTeamUsecase(services, releaseWork, alignRoutines);
 
   return {
     "PATCH /team/{userId}": ({ caller, params, body }) =>

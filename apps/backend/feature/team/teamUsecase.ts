@@ -2,6 +2,7 @@ import type { Member, MemberChangeRequest, UserId } from "@shiftpoints/contract"
 import { dateAt, presentAt } from "@shiftpoints/rules";
 
 import { onlyRow } from "../../infra/database/database";
+import type { AlignRoutines } from "../../lib/alignRoutines";
 import { ApiError, managerOnly } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import type { Services } from "../../lib/services";
@@ -14,6 +15,7 @@ import { lastManager, type ReleaseWork, saveMemberChange } from "./saveMemberCha
 export function createTeamUsecase(
   { database: { transaction }, clock }: Services,
   releaseWork: ReleaseWork,
+  alignRoutines: AlignRoutines,
 ) {
   return {
     changeMember: (
@@ -42,9 +44,9 @@ export function createTeamUsecase(
         }
         await saveMemberChange(tx, before, after, presentAt(clock(), zone));
         if ((await countActiveManagers(tx, companyId)) === 0) throw lastManager();
-        if (before.active && !after.active) {
-          await releaseWork(tx, { companyId, zone, userId: callerId }, userId);
-        }
+        const author = { companyId, zone, userId: callerId };
+        if (before.active && !after.active) await releaseWork(tx, author, userId);
+        if (!before.active && after.active) await alignRoutines(tx, author, { userIds: [userId] });
         return readMember(tx, { companyId, userId }, today);
       }),
   };

@@ -1,0 +1,95 @@
+import { isolated, LIMITS, type SeenRoutine, type UserId } from "@shiftpoints/contract";
+import type { RoutineCover, RoutineTerms } from "@shiftpoints/infra/schema";
+import { addMonths, isRoutineDate, type LocalDate, type Present } from "@shiftpoints/rules";
+
+import { ApiError, invalidField, notFound } from "../../lib/apiError";
+import type { Catalog } from "../task/taskRepository";
+import type { StoredProblem } from "./decideRoutineTasks";
+import { type StoredRoutine, versionOn } from "./routineVersions";
+import { canCover, type Staff } from "./staff";
+
+export const tasksPerDay = ({ items, mode, assigneeIds }: RoutineTerms) =>
+  items.length * (mode === "each" ? assigneeIds.length : 1);
+
+export function checkSeenRoutine({ updatedAt }: StoredRoutine, { seenUpdatedAt }: SeenRoutine) {
+  if (seenUpdatedAt && Date.parse(seenUpdatedAt) !== Date.parse(updatedAt)) {
+    throw new ApiError(409, "routine_changed", "This routine has changed since you last saw it.");
+  }
+}
+
+export function checkNotTooFar(field: string, date: LocalDate, { today }: Present) {
+  if (date > addMonths(today, LIMITS.monthsAhead)) {
+    throw invalidField(field, `Choose a date at most ${LIMITS.monthsAhead / 12} years ahead`);
+  }
+}
+
+export function checkDates(
+  { from, until }: Pick<RoutineTerms, "from" | "until">,
+  present: Present,
+) {
+  checkNotTooFar("from", from, present);
+  if (until && until < from)
+    throw invalidField("until", "The last date cannot be before the first");
+}
+
+/** A removed member may stay on a list, in case they are restored, but cannot be put on one. */
+function checkMember(field: string, userId: UserId, staff: Staff, wasListed = false) {
+  const member = staff.get(userId);
+  if (!member) throw notFound("Member", field);
+  if (!member.active && !wasListed) {
+    throw invalidField(field, "This member was removed from the company");
+  }
+}
+
+type Known = { present: Present; staff: Staff; catalog: Catalog; listedBefore: UserId[] };
+
+export function checkVersions({ versions }: StoredRoutine, known: Known) {
+  const { present, staff, catalog, listedBefore } = known;
+  if (versions.length - 1 > LIMITS.waitingChangesPerRoutine) {
+    const most = LIMITS.waitingChangesPerRoutine;
+    throw invalidField("applyFrom", `At most ${most} changes can wait for their dates`);
+  }
+
+  // The newest first, since it is the one that the manager sees.
+  for (const { terms } of versions.toReversed()) {
+    checkDates(terms, present);
+    for (const [at, userId] of terms.assigneeIds.entries()) {
+      checkMember(`assigneeIds.${at}`, userId, staff, listedBefore.includes(userId));
+    }
+    for (const [at, { typeId }] of terms.items.entries()) {
+      if (!catalog.types.some(({ id }) => id === typeId)) {
+        throw notFound("Type", `items.${at}.typeId`);
+      }
+    }
+    if (tasksPerDay(terms) > LIMITS.tasksPerRoutineAndDay) {
+      const most = LIMITS.tasksPerRoutineAndDay;
+      throw invalidField("items", `A routine can make at most ${most} tasks a day in all`);
+    }
+  }
+}
+
+/** A manager who is saving is told at once. Otherwise such a date goes to the board. */
+export function checkRoom(field: string, problems: StoredProblem[], staff: Staff) {
+  const overfull = problems.find(({ kind }) => kind === "overfull");
+  if (!overfull?.userId) return;
+  const name = isolated(staff.get(overfull.userId)?.displayName ?? "");
+  const most = LIMITS.tasksPerMemberAndDay;
+  throw invalidField(field, `${name} would have more than ${most} tasks on ${overfull.date}`);
+}
+
+export function checkCover(
+  routine: StoredRoutine,
+  cover: RoutineCover,
+  staff: Staff,
+  present: Present,
+) {
+  const { date, userId } = cover;
+  checkMember("assigneeId", userId, staff);
+  if (date < present.today) throw invalidField("date", "Choose today or a later date");
+  checkNotTooFar("date", date, present);
+  const { terms } = versionOn(routine.versions, date);
+  if (terms.paused || !isRoutineDate(terms, date)) {
+    throw invalidField("date", "This routine does not run on that date");
+  }
+  if (!canCover(staff, cover)) throw invalidField("assigneeId", "This member is away on that date");
+}

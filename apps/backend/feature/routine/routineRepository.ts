@@ -1,0 +1,93 @@
+import type { CompanyId, RoutineId, UserId } from "@shiftpoints/contract";
+import { companies, memberships, routineExceptions, routines } from "@shiftpoints/infra/schema";
+import {
+  addDays,
+  type DateRange,
+  dateAt,
+  type Instant,
+  type LocalDate,
+  toInstant,
+} from "@shiftpoints/rules";
+import { and, eq, inArray, lt, lte, type SQL, sql } from "drizzle-orm";
+
+import { prepared, type Queryable, type Slot } from "../../infra/database/database";
+import type { StoredRoutine } from "./routineVersions";
+
+export const readRoutines = (db: Queryable, companyId: CompanyId, condition?: SQL) =>
+  db
+    .select()
+    .from(routines)
+    .where(and(eq(routines.companyId, companyId), condition))
+    .orderBy(sql`lower(name)`, routines.id);
+
+export async function findRoutine(db: Queryable, companyId: CompanyId, id: RoutineId) {
+  const [routine] = await readRoutines(db, companyId, eq(routines.id, id));
+  return routine;
+}
+
+/** The routines that list any of these members, or that one of them covers. */
+export const readRoutinesOf = (db: Queryable, companyId: CompanyId, userIds: UserId[]) =>
+  readRoutines(
+    db,
+    companyId,
+    sql`jsonb_path_query_array(versions, '$[*].terms.assigneeIds[*]')
+      || jsonb_path_query_array(covers, '$[*].userId') ?| ${sql.param(userIds)}::text[]`,
+  );
+
+export const countRoutines = (db: Queryable, companyId: CompanyId): Promise<number> =>
+  db.$count(routines, eq(routines.companyId, companyId));
+
+/** False if the id is taken. */
+export async function insertRoutine(tx: Queryable, routine: StoredRoutine): Promise<boolean> {
+  const { id } = routines;
+  const inserted = await tx
+    .insert(routines)
+    .values(routine)
+    .onConflictDoNothing()
+    .returning({ id });
+  return inserted.length > 0;
+}
+
+export async function updateRoutines(tx: Queryable, ids: RoutineId[], set: Partial<StoredRoutine>) {
+  await tx.update(routines).set(set).where(inArray(routines.id, ids));
+}
+
+export async function deleteRoutine(tx: Queryable, id: RoutineId) {
+  await tx.delete(routines).where(eq(routines.id, id));
+}
+
+type RoutineDates = DateRange & { routineIds: RoutineId[] };
+
+const isOfRoutineDates = (slot: Slot<RoutineDates>) => sql`
+  routine_id = any(${slot("routineIds")}::uuid[])
+    and date between ${slot("from")}::date and ${slot("to")}::date`;
+
+/** Who has a task of these routines. A completed or flagged one stays with someone taken off the list. */
+export const readHolders = prepared("selectRoutineHolders", (db, slot: Slot<RoutineDates>) =>
+  db
+    .select({ userId: memberships.userId })
+    .from(memberships)
+    .where(sql`id = any(array(select member_id from tasks where ${isOfRoutineDates(slot)}))`),
+);
+
+export const readExceptions = prepared("selectRoutineExceptions", (db, slot: Slot<RoutineDates>) =>
+  db.select().from(routineExceptions).where(isOfRoutineDates(slot)),
+);
+
+/** A routine never changes a past date. Two days back is past in every zone. */
+export async function deletePastExceptions(db: Queryable, now: number) {
+  const past: LocalDate = addDays(dateAt(now, "UTC"), -2);
+  await db.delete(routineExceptions).where(lt(routineExceptions.date, past));
+}
+
+const selectDue = prepared("selectDueRoutines", (db, slot: Slot<{ now: Instant }>) =>
+  db
+    .select({ id: routines.id, companyId: routines.companyId, zone: companies.timeZone })
+    .from(routines)
+    .innerJoin(companies, eq(companies.id, routines.companyId))
+    .where(lte(routines.extendAt, slot("now")))
+    .orderBy(routines.madeThrough, routines.id),
+);
+
+export const readDueRoutines = (db: Queryable, now: number) =>
+  selectDue(db, { now: toInstant(now) });

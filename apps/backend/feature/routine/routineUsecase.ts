@@ -1,0 +1,201 @@
+import { randomUUID } from "node:crypto";
+import { isDeepStrictEqual } from "node:util";
+
+import {
+  type CoverRequest,
+  LIMITS,
+  type Routine,
+  type RoutineChangeRequest,
+  type RoutineId,
+  type RoutineItem,
+  type RoutineItemRequest,
+  type RoutinePreview,
+  type RoutinePreviewRequest,
+  type RoutineRequest,
+  type SeenRoutine,
+} from "@shiftpoints/contract";
+import { addDays, laterOf, type Present, presentAt, toInstant } from "@shiftpoints/rules";
+
+import { onlyRow, type Queryable } from "../../infra/database/database";
+import { ApiError, invalidField, notFound } from "../../lib/apiError";
+import type { ActiveMember } from "../../lib/caller";
+import type { Services } from "../../lib/services";
+import { lockCompany } from "../company/companyRepository";
+import { readCatalog } from "../task/taskRepository";
+import { alignFrom, type Planning } from "./alignRoutines";
+import {
+  checkCover,
+  checkDates,
+  checkNotTooFar,
+  checkRoom,
+  checkSeenRoutine,
+  checkVersions,
+} from "./routineChecks";
+import {
+  countRoutines,
+  deleteRoutine,
+  findRoutine,
+  insertRoutine,
+  readRoutines,
+  updateRoutines,
+} from "./routineRepository";
+import { changeVersions, peopleOf, type StoredRoutine } from "./routineVersions";
+import { readNextDates, viewRoutines } from "./routineView";
+import { readStaff } from "./staff";
+
+const toItem = ({ id, description, ...fields }: RoutineItemRequest): RoutineItem => ({
+  ...fields,
+  id: id ?? randomUUID(),
+  description: description ?? "",
+});
+
+async function existingRoutine(db: Queryable, { companyId }: Planning["author"], id: RoutineId) {
+  const routine = await findRoutine(db, companyId, id);
+  if (!routine) throw notFound("Routine");
+  return routine;
+}
+
+/** Checks a routine that is about to be stored, and gives its people. */
+async function checkRoutine(
+  { tx, author }: Planning,
+  present: Present,
+  routine: StoredRoutine,
+  before?: StoredRoutine,
+) {
+  const { companyId } = author;
+  const { today } = present;
+  const userIds = peopleOf(routine);
+  const staff = await readStaff(tx, { companyId, userIds, from: today, to: today });
+  const catalog = await readCatalog(tx, author);
+  checkVersions(routine, { present, staff, catalog, listedBefore: before ? peopleOf(before) : [] });
+  return staff;
+}
+
+export function createRoutineUsecase({ database, clock }: Services) {
+  const { db } = database;
+  const presentOf = ({ zone }: ActiveMember) => presentAt(clock(), zone);
+
+  const view = (caller: ActiveMember, routines: StoredRoutine[]) =>
+    viewRoutines(db, caller.companyId, routines, presentOf(caller).today);
+
+  /** A routine and its tasks are stored together or not at all. */
+  async function save(
+    caller: ActiveMember,
+    work: (planning: Planning, present: Present) => Promise<StoredRoutine>,
+  ): Promise<Routine> {
+    const routine = await database.transaction(async (tx) => {
+      await lockCompany(tx, caller.companyId);
+      return work({ tx, clock, author: caller }, presentOf(caller));
+    });
+    return onlyRow(await view(caller, [routine]));
+  }
+
+  return {
+    list: async (caller: ActiveMember) => view(caller, await readRoutines(db, caller.companyId)),
+
+    read: async (caller: ActiveMember, id: RoutineId) =>
+      onlyRow(await view(caller, [await existingRoutine(db, caller, id)])),
+
+    async preview(caller: ActiveMember, request: RoutinePreviewRequest): Promise<RoutinePreview> {
+      const { companyId } = caller;
+      const present = presentOf(caller);
+      const { id, until = null, ...fields } = request;
+      const terms = { ...fields, until, paused: false };
+      checkDates(terms, present);
+
+      const stored = id && (await findRoutine(db, companyId, id));
+      const versions = [{ holdsFrom: present.today, terms }];
+      const schedule = { versions, covers: stored?.covers ?? [] };
+      return { nextDates: onlyRow(await readNextDates(db, companyId, [schedule], present.today)) };
+    },
+
+    create: (caller: ActiveMember, request: RoutineRequest) =>
+      save(caller, async (planning, present) => {
+        const { tx } = planning;
+        const { companyId } = caller;
+        const { id = randomUUID() as RoutineId, name, items, ...fields } = request;
+        const sentBefore = await findRoutine(tx, companyId, id);
+        if (sentBefore) return sentBefore;
+        if ((await countRoutines(tx, companyId)) >= LIMITS.routinesPerCompany) {
+          const most = LIMITS.routinesPerCompany;
+          throw invalidField("name", `A company can have at most ${most} routines`);
+        }
+
+        const now = toInstant(present.now);
+        const defaults = { until: null, overnight: false, paused: false };
+        const terms = { ...defaults, ...fields, items: items.map(toItem) };
+        const routine: StoredRoutine = {
+          id,
+          companyId,
+          name,
+          versions: [{ holdsFrom: present.today, savedAt: now, terms }],
+          covers: [],
+          savedBy: caller.userId,
+          updatedAt: now,
+          madeThrough: addDays(present.today, -1),
+          extendAt: now,
+        };
+        const staff = await checkRoutine(planning, present, routine);
+        if (!(await insertRoutine(tx, routine))) {
+          throw new ApiError(409, "id_taken", "This id is taken. Send another.");
+        }
+        checkRoom("items", await alignFrom(planning, [routine]), staff);
+        return routine;
+      }),
+
+    change: (caller: ActiveMember, id: RoutineId, request: RoutineChangeRequest) =>
+      save(caller, async (planning, present) => {
+        const before = await existingRoutine(planning.tx, caller, id);
+        checkSeenRoutine(before, request);
+        const { name = before.name, items, applyFrom, seenUpdatedAt: _, ...fields } = request;
+        const from = laterOf(applyFrom ?? present.today, present.today);
+        checkNotTooFar("applyFrom", from, present);
+
+        const terms = items ? { ...fields, items: items.map(toItem) } : fields;
+        const changed = {
+          name,
+          versions: changeVersions(before.versions, terms, from, present),
+          savedBy: caller.userId,
+          // Always later than the last one, so that it tells any two saves apart.
+          updatedAt: toInstant(Math.max(present.now, Date.parse(before.updatedAt) + 1)),
+        };
+        const routine = { ...before, ...changed };
+        const staff = await checkRoutine(planning, present, routine, before);
+        await updateRoutines(planning.tx, [id], changed);
+
+        const problems = await alignFrom(planning, [routine], from);
+        // A date that had no room before is no reason to refuse a new name.
+        const unchanged = changeVersions(before.versions, {}, from, present);
+        if (!isDeepStrictEqual(routine.versions, unchanged)) checkRoom("items", problems, staff);
+        return routine;
+      }),
+
+    async end(caller: ActiveMember, id: RoutineId, seen: SeenRoutine): Promise<void> {
+      await save(caller, async (planning, present) => {
+        const routine = await existingRoutine(planning.tx, caller, id);
+        checkSeenRoutine(routine, seen);
+        const versions = changeVersions(routine.versions, { paused: true }, present.today, present);
+        await alignFrom(planning, [{ ...routine, versions }]);
+        await deleteRoutine(planning.tx, id);
+        return routine;
+      });
+    },
+
+    cover: (caller: ActiveMember, id: RoutineId, { date, assigneeId: userId }: CoverRequest) =>
+      save(caller, async (planning, present) => {
+        const { tx } = planning;
+        const { companyId } = caller;
+        const before = await existingRoutine(tx, caller, id);
+        const staff = await readStaff(tx, { companyId, userIds: [userId], from: date, to: date });
+        checkCover(before, { date, userId }, staff, present);
+
+        const others = before.covers.filter((c) => c.date !== date && c.date >= present.today);
+        const routine = { ...before, covers: [...others, { date, userId }] };
+        await updateRoutines(tx, [id], { covers: routine.covers });
+        const problems = await alignFrom(planning, [routine], date);
+        const onThatDate = problems.filter((problem) => problem.date === date);
+        checkRoom("assigneeId", onThatDate, staff);
+        return routine;
+      }),
+  };
+}

@@ -1,0 +1,59 @@
+import type { CompanyId, UserId } from "@shiftpoints/contract";
+import { memberships, type RoutineCover, type RoutineTerms } from "@shiftpoints/infra/schema";
+import {
+  type DateRange,
+  isAvailable,
+  type LocalDate,
+  rotaOn,
+  routineAssignees,
+} from "@shiftpoints/rules";
+import { sql } from "drizzle-orm";
+
+import { prepared, type Queryable, type Slot } from "../../infra/database/database";
+import { hasHadShift, rotaBetween } from "../../lib/rotaSql";
+
+type StaffKey = DateRange & { companyId: CompanyId; userIds: UserId[] };
+
+const selectStaff = prepared("selectRoutineStaff", (db, slot: Slot<StaffKey>) =>
+  db
+    .select({
+      userId: memberships.userId,
+      displayName: sql<string>`(select display_name from users where id = memberships.user_id)`,
+      active: memberships.active,
+      hasHadShift,
+      rota: rotaBetween(slot("from"), slot("to")),
+    })
+    .from(memberships)
+    .where(sql`user_id = any(${slot("userIds")}::uuid[]) and company_id = ${slot("companyId")}`),
+);
+
+/** Some members, each with their rota for a range of dates. */
+export type Staff = Map<UserId, Awaited<ReturnType<typeof selectStaff>>[number]>;
+
+export async function readStaff(db: Queryable, key: StaffKey): Promise<Staff> {
+  const members = await selectStaff(db, { ...key, userIds: [...new Set(key.userIds)] });
+  return new Map(members.map((member) => [member.userId, member]));
+}
+
+/** A manager may call in someone who has the day off, but not someone who is away. */
+export function canCover(staff: Staff, { userId, date }: RoutineCover): boolean {
+  const member = staff.get(userId);
+  return member?.active === true && !rotaOn(date, member.rota).away;
+}
+
+/** Who gets a date, and whether each of them gets a list of their own. */
+export function whoGets(
+  date: LocalDate,
+  terms: Pick<RoutineTerms, "mode" | "assigneeIds">,
+  covers: RoutineCover[],
+  staff: Staff,
+): { assigneeIds: UserId[]; isForEach: boolean } {
+  const cover = covers.find((given) => given.date === date);
+  if (cover && canCover(staff, cover)) return { assigneeIds: [cover.userId], isForEach: false };
+
+  const assigneeIds = routineAssignees(terms, (userId) => {
+    const member = staff.get(userId);
+    return member !== undefined && isAvailable(date, member);
+  });
+  return { assigneeIds, isForEach: terms.mode === "each" };
+}

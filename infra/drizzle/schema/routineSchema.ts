@@ -1,0 +1,79 @@
+import type { CompanyId, Routine, RoutineId, UserId } from "@shiftpoints/contract";
+import { date, index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+
+import { users } from "./accountSchema";
+import { instant } from "./columns";
+import { companies } from "./companySchema";
+
+/** What a routine makes, when and for whom. */
+export type RoutineTerms = Pick<
+  Routine,
+  "assigneeIds" | "mode" | "repeat" | "from" | "until" | "overnight" | "paused" | "items"
+>;
+
+/** A routine's terms from one date until the next version's. */
+export type RoutineVersion = { holdsFrom: string; savedAt: string; terms: RoutineTerms };
+
+/** One date's list, which a manager gave to this member. */
+export type RoutineCover = { date: string; userId: UserId };
+
+/** A company's routines, their problems and their tasks change only while its row is locked. */
+export const routines = pgTable(
+  "routines",
+  {
+    id: uuid("id").$type<RoutineId>().primaryKey(),
+    companyId: uuid("company_id")
+      .$type<CompanyId>()
+      .notNull()
+      .references(() => companies.id),
+    name: text("name").notNull(),
+    /** Oldest first, and never empty. */
+    versions: jsonb("versions").$type<[RoutineVersion, ...RoutineVersion[]]>().notNull(),
+    covers: jsonb("covers").$type<RoutineCover[]>().notNull(),
+    /** The manager who last saved it, in whose name its tasks are assigned. */
+    savedBy: uuid("saved_by")
+      .$type<UserId>()
+      .notNull()
+      .references(() => users.id),
+    updatedAt: instant("updated_at").notNull(),
+    /** The last date whose tasks have been made. */
+    madeThrough: date("made_through").notNull(),
+    /** When the next date's tasks are due to be made. */
+    extendAt: instant("extend_at").notNull(),
+  },
+  (table) => [
+    index("routines_by_company").on(table.companyId),
+    index("routines_by_extension").on(table.extendAt),
+  ],
+);
+
+/**
+ * A routine's task that a manager edited, moved, excused or deleted singly, as it was before. The
+ * routine never makes it again. Such a task can outlive its routine, so there is no foreign key.
+ */
+export const routineExceptions = pgTable(
+  "routine_exceptions",
+  {
+    routineId: uuid("routine_id").$type<RoutineId>().notNull(),
+    date: date("date").notNull(),
+    routineItemId: uuid("item_id").notNull(),
+    assigneeId: uuid("assignee_id").$type<UserId>().notNull(),
+  },
+  (table) => [index("routine_exceptions_by_date").on(table.routineId, table.date)],
+);
+
+/** The dates for which a routine could not make its tasks. */
+export const routineProblems = pgTable(
+  "routine_problems",
+  {
+    routineId: uuid("routine_id")
+      .$type<RoutineId>()
+      .notNull()
+      .references(() => routines.id, { onDelete: "cascade" }),
+    date: date("date").notNull(),
+    kind: text("kind", { enum: ["uncovered", "overfull"] }).notNull(),
+    /** With overfull: whose day had no room. */
+    userId: uuid("user_id").$type<UserId>(),
+  },
+  (table) => [index("routine_problems_by_date").on(table.routineId, table.date)],
+);

@@ -1,4 +1,5 @@
 export * from "./account";
+export * from "./board";
 export * from "./company";
 export * from "./crash";
 export * from "./error";

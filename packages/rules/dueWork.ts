@@ -50,13 +50,18 @@ export function stillToDo<Task extends TimedTask>(
   return night ? open.filter((task) => !(task.overnight && task.date > night.date)) : open;
 }
 
-/** An open task whose start plus duration has passed, by the company's clock. */
-export function isLate(task: TimedTask & { durationMin: number }, present: Present): boolean {
-  if (taskState(task, present) !== "open") return false;
+export type TaskWithEnd = TimedTask & { durationMin: number };
+
+/** Minutes on the company's clock until a task should be over. Zero or less once it should be. */
+export function minutesUntilEnd(task: TaskWithEnd, present: Present): number {
   const daysSince = daysBetween(startDateOf(task), present.today);
   const minutesNow = daysSince * 24 * 60 + minutesOf(timeAt(present.now, present.zone));
-  return minutesNow >= minutesOf(task.start) + task.durationMin;
+  return minutesOf(task.start) + task.durationMin - minutesNow;
 }
+
+/** An open task whose start plus duration has passed, by the company's clock. */
+export const isLate = (task: TaskWithEnd, present: Present): boolean =>
+  taskState(task, present) === "open" && minutesUntilEnd(task, present) <= 0;
 
 const EARLY_FROM_HOURS = 2;
 

@@ -1,4 +1,5 @@
 export * from "./badges";
+export * from "./board";
 export * from "./calendar";
 export * from "./completion";
 export * from "./day";

@@ -29,7 +29,9 @@ const PREFLIGHT_HEADERS = {
 const readBody = (c: Context<ApiEnv>, { body, mostBodyBytes = LIMITS.jsonBodyBytes }: Route) =>
   body && readBytes(c, mostBodyBytes);
 
-type AnyHandler = (request: Record<"caller" | "params" | "query" | "body", unknown>) => unknown;
+type AnyHandler = (
+  request: Record<"caller" | "params" | "query" | "body" | "ifNoneMatch", unknown>,
+) => unknown;
 
 /** The route is named as the table has it, so nothing that the caller wrote is logged. */
 type LogLine = {
@@ -71,6 +73,7 @@ export function createApi({ clock, logger }: Services, guards: Guards, handlers:
       line.userId = caller?.userId;
       const answer = await handle({
         caller,
+        ifNoneMatch: c.req.header("if-none-match"),
         params: validate(spec.params, spec.params && c.req.param()),
         query: validate(spec.query, spec.query && c.req.query()),
         body: validate(spec.body, bytes && !spec.bodyType ? parseJson(bytes) : bytes),

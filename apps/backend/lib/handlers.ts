@@ -2,6 +2,7 @@ import type { Route } from "@shiftpoints/contract";
 import type * as z from "zod";
 
 import type { Callers } from "./caller";
+import type { Tagged } from "./tagged";
 
 type Parsed<Spec, Part extends keyof Route, Otherwise = undefined> =
   Spec extends Record<Part, z.ZodType> ? z.output<Spec[Part]> : Otherwise;
@@ -12,7 +13,8 @@ type Handler<Spec extends Route> = (request: {
   params: Parsed<Spec, "params">;
   query: Parsed<Spec, "query">;
   body: Parsed<Spec, "body">;
-}) => Promise<Parsed<Spec, "answer", void>>;
+  ifNoneMatch: string | undefined;
+}) => Promise<Tagged<Parsed<Spec, "answer">> | Parsed<Spec, "answer", void>>;
 
 /** One handler for each route of a table in the contract, no more and no fewer. */
 export type Handlers<Table extends Record<keyof Table, Route>> = {

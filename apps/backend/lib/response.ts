@@ -14,6 +14,7 @@ import type { Context } from "hono";
 import { accepts } from "hono/accepts";
 
 import type { ApiError } from "./apiError";
+import { Tagged } from "./tagged";
 
 // Hono's cors, etag and compress middleware take 2 to 3 times the CPU of this (bench/plumbing).
 
@@ -37,7 +38,7 @@ const acceptsGzip = (c: Context) =>
 function jsonResponse(c: Context, value: unknown, status: number, headers: HeaderValues) {
   const body = JSON.stringify(value);
 
-  if (status === 200 && (c.req.method === "GET" || c.req.method === "HEAD")) {
+  if (status === 200 && !headers.etag && (c.req.method === "GET" || c.req.method === "HEAD")) {
     const tag = `"${hash("sha1", body, "base64url")}"`;
     headers.etag = `W/${tag}`;
     const known = c.req.header("if-none-match");
@@ -64,6 +65,11 @@ function fileResponse({ name, pieces }: CsvFile, headers: HeaderValues) {
 /** A handler's answer in the form that its route declares: nothing, bytes or JSON. */
 export function answerResponse(c: Context, route: Route, answer: unknown, headers: HeaderValues) {
   const { status = 200 } = route;
+  if (answer instanceof Tagged) {
+    headers.etag = `W/"${answer.tag}"`;
+    if (answer.answer === undefined) return new Response(null, { status: 304, headers });
+    return jsonResponse(c, answer.answer, status, headers);
+  }
   if (!route.answer) return new Response(null, { status, headers });
   if (route.answerType === CSV) return fileResponse(answer as CsvFile, headers);
   if (route.answerType && answer instanceof Uint8Array) {

@@ -5,6 +5,7 @@ import { readTeam } from "../feature/team/memberView";
 import { type ActiveMember, viewedMember } from "../lib/caller";
 import type { Handlers } from "../lib/handlers";
 import type { Services } from "../lib/services";
+import { readBoard } from "./boardQuery";
 import { readProfile } from "./profileQuery";
 import { readStats } from "./statsQuery";
 import { readSync } from "./syncQuery";
@@ -40,6 +41,12 @@ export function queryHandlers({
       const { hasStopped, lastAt } = await backupStatus();
       if (!hasStopped) return team;
       return { ...team, backupsStopped: { lastAt: lastAt === null ? null : toInstant(lastAt) } };
+    },
+
+    "GET /board": ({ caller, query, ifNoneMatch }) => {
+      const present = presentOf(caller);
+      const date = query.date ?? present.today;
+      return readBoard(db, { companyId: caller.companyId, date, ifNoneMatch }, present);
     },
 
     "GET /me/profile": ({ caller }) => readProfile(db, caller, presentOf(caller)),

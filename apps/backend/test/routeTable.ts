@@ -99,6 +99,7 @@ export const ROUTE_TABLE = {
   "POST /companies": [withoutCompany, () => ["/companies", { name: "Demo", timeZone: "UTC" }]],
   "POST /invites": [managers(201), () => ["/invites", { maxUses: 5, expiresInDays: 2 }]],
   "POST /join": [withoutCompany, (w) => ["/join", { code: w.code }]],
+  "GET /board": [managers(200), () => ["/board?date=2027-01-06"]],
   "GET /task-types": [members(200, 200, 200, 200), () => ["/task-types"]],
   "POST /task-types": [managers(201), () => ["/task-types", type]],
   "PATCH /task-types/{id}": [managers(200, 404), (w) => [`/task-types/${w.task.typeId}`, type]],

@@ -1,5 +1,6 @@
 import * as z from "zod";
 
+import { boardQuery, boardSchema } from "../board";
 import { localDate } from "../fields";
 import { profileSchema } from "../profile";
 import { statsQuery, statsSchema } from "../stats";
@@ -47,6 +48,12 @@ export const queryRoutes = {
     who: "manager",
     query: teamQuery,
     answer: teamSchema,
+  },
+  "GET /board": {
+    summary: "One date of the whole team: what needs a manager, who is behind, and the notes",
+    who: "manager",
+    query: boardQuery,
+    answer: boardSchema,
   },
   "GET /me/profile": {
     summary: "The caller's points, level, badges and latest completions",

@@ -64,6 +64,16 @@ export const storedTasks = <More = unknown>(condition: SQL, more?: Record<keyof 
     join task_types type on type.id = t.type_id
     where t.member_id = memberships.id and ${condition}`);
 
+/** The tasks whose ids a select gives, of whichever active members. */
+export const storedTasksWithIds = (ids: SQL) =>
+  jsonRows<StoredTask>(sql`
+    select ${selectList(STORED_TASK)}
+    from tasks t
+    join memberships on memberships.id = t.member_id and memberships.active
+    join users assigner on assigner.id = t.assigner_id
+    join task_types type on type.id = t.type_id
+    where t.id = any(array(${ids}))`);
+
 function chancesOfAssignee({ chances, assigneeId, date }: StoredTask): Task["earlierChances"] {
   const own = chances?.filter((held) => held.assigneeId === assigneeId && held.date === date);
   return own?.length ? own.map(({ from, until }) => ({ from, until })) : undefined;

@@ -1,0 +1,130 @@
+import { hash } from "node:crypto";
+
+import type { Board, BoardMember, CompanyId, Task } from "@shiftpoints/contract";
+import {
+  addDays,
+  boardHoldsUntil,
+  compareTasks,
+  compareText,
+  instantAt,
+  isLate,
+  isOvernight,
+  type LocalDate,
+  laterOf,
+  latestCompletionFirst,
+  type Present,
+  ROUTINE_DAYS_AHEAD,
+  rotaOn,
+  runningNight,
+  taskState,
+  toInstant,
+} from "@shiftpoints/rules";
+
+import { toTasks } from "../feature/task/taskView";
+import { onlyRow, type Queryable } from "../infra/database/database";
+import { markNamesakes } from "../lib/nameKey";
+import { Tagged, tagsIn } from "../lib/tagged";
+import { type BoardScope, type MemberRow, selectBoardRows, selectBoardState } from "./boardRows";
+
+/** Today's board looks ahead and behind. That of another date is about that date alone. */
+function scopeOf(companyId: CompanyId, date: LocalDate, { today }: Present) {
+  const isToday = date === today;
+  const dayBefore = addDays(date, -1);
+  return {
+    companyId,
+    date,
+    dayBefore,
+    isToday,
+    missedOn: isToday ? dayBefore : date,
+    aheadFrom: laterOf(date, today),
+    aheadTo: isToday ? addDays(date, ROUTINE_DAYS_AHEAD) : date,
+  };
+}
+
+const shiftsOf = (row: MemberRow, { dayBefore, date }: BoardScope) =>
+  [dayBefore, date].map((day) => ({ date: day, shift: rotaOn(day, row.rota).shift }));
+
+function toBoardMember(row: MemberRow, scope: BoardScope, present: Present): BoardMember {
+  const shifts = shiftsOf(row, scope);
+  const lastNight = shifts[0]?.shift;
+  const night =
+    scope.isToday && lastNight && isOvernight(lastNight) && runningNight(shifts, present);
+  const date = night ? night.date : scope.date;
+  const { tasks = 0, completed = 0 } = row.tallies.find((tally) => tally.date === date) ?? {};
+  const earlier = scope.isToday ? row.unfinished.filter((task) => task.date < date) : [];
+  return {
+    userId: row.userId,
+    displayName: row.displayName,
+    email: row.email,
+    photoUrl: row.photoUrl,
+    date,
+    ...rotaOn(date, row.rota),
+    tasks,
+    completed,
+    counted: date <= present.today ? tasks : 0,
+    late: row.unfinished.filter((task) => task.date === date && isLate(task, present)).length,
+    openFromBefore: earlier.filter((task) => taskState(task, present) === "open").length,
+    lastSeenAt: row.lastHeard && toInstant(Date.parse(row.lastHeard)),
+  };
+}
+
+const compareNames = new Intl.Collator("en").compare;
+const byName = (a: BoardMember, b: BoardMember) =>
+  compareNames(a.displayName, b.displayName) || compareText(a.userId, b.userId);
+
+const newestFlagFirst = (a: Task, b: Task) =>
+  compareText(b.flag?.at ?? "", a.flag?.at ?? "") || compareText(a.id, b.id);
+
+async function buildBoard(db: Queryable, scope: BoardScope, present: Present) {
+  const rows = onlyRow(await selectBoardRows(db, scope));
+  const members = rows.members.map((row) => toBoardMember(row, scope, present)).sort(byName);
+  const places = new Map(members.map(({ userId }, place) => [userId, place]));
+  const placeOf = (task: Task) => places.get(task.assigneeId) ?? 0;
+  const byDayAndPerson = (a: Task, b: Task) =>
+    compareText(a.dueThrough, b.dueThrough) || placeOf(a) - placeOf(b) || compareTasks(a, b);
+
+  const board: Board = {
+    date: scope.date,
+    members: markNamesakes(members),
+    flagged: toTasks(rows.flagged, present).sort(newestFlagFirst),
+    notes: toTasks(rows.notes, present).sort(latestCompletionFirst),
+    uncovered: rows.problems.filter(({ kind }) => kind === "uncovered"),
+    overfull: rows.problems.filter(({ kind }) => kind === "overfull"),
+    leftWithAway: toTasks(rows.leftWithAway, present).sort(byDayAndPerson),
+    missed: toTasks(rows.perhapsMissed, present)
+      .filter(({ status }) => status === "missed")
+      .sort(byDayAndPerson),
+  };
+  const holdsUntil = boardHoldsUntil(
+    rows.members.flatMap((row) => row.unfinished),
+    rows.members.flatMap((row) => shiftsOf(row, scope).flatMap(({ shift }) => shift ?? [])),
+    present,
+  );
+  return { board, holdsUntil };
+}
+
+/**
+ * The board's ETag is a digest of what is stored, and the moment until which time alone cannot
+ * change the board. So a copy is known to be current without reading a task.
+ */
+export async function readBoard(
+  db: Queryable,
+  request: { companyId: CompanyId; date: LocalDate; ifNoneMatch: string | undefined },
+  present: Present,
+): Promise<Tagged<Board>> {
+  const { companyId, date } = request;
+  const dates = scopeOf(companyId, date, present);
+  // Read before the board, so that a board is never older than its tag.
+  const state = await selectBoardState(db, dates);
+  const digest = hash("sha1", JSON.stringify([dates, present.zone, state]), "base64url");
+  const current = tagsIn(request.ifNoneMatch).find((tag) => {
+    const [heldDigest, holdsUntil] = tag.split(".");
+    return heldDigest === digest && present.now < Number(holdsUntil);
+  });
+  if (current) return new Tagged(current);
+
+  const midnightOf = (day: LocalDate) => toInstant(instantAt(day, "00:00", present.zone));
+  const scope = { ...dates, beginsAt: midnightOf(date), endsAt: midnightOf(addDays(date, 1)) };
+  const { board, holdsUntil } = await buildBoard(db, scope, present);
+  return new Tagged(`${digest}.${holdsUntil}`, board);
+}

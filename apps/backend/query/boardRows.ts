@@ -1,0 +1,156 @@
+import type { BoardMember, CompanyId } from "@shiftpoints/contract";
+import { companies, isCounted, isFlagged, isReopenedAfterItsDate } from "@shiftpoints/infra/schema";
+import type { Instant, LocalDate, Rota, TaskWithEnd } from "@shiftpoints/rules";
+import { eq, type SQL, sql } from "drizzle-orm";
+
+import { routineProblemsSql } from "../feature/routine/routineProblems";
+import { storedTasksWithIds } from "../feature/task/taskView";
+import { prepared, type Slot } from "../infra/database/database";
+import { memberPhotoUrl } from "../lib/photoUrl";
+import { rotaBetween } from "../lib/rotaSql";
+import { jsonRows, selectList } from "../lib/sqlJson";
+
+/** What one board reads. */
+export type BoardScope = {
+  companyId: CompanyId;
+  date: LocalDate;
+  dayBefore: LocalDate;
+  isToday: boolean;
+  /** The instants at which `date` begins and ends. */
+  beginsAt: Instant;
+  endsAt: Instant;
+  /** The date whose misses are listed. */
+  missedOn: LocalDate;
+  /** The dates in which it looks for trouble to come. There are none on a past board. */
+  aheadFrom: LocalDate;
+  aheadTo: LocalDate;
+};
+type Slots = Slot<BoardScope>;
+
+const lastHeard = sql`(select max(used_at) from tokens where tokens.user_id = memberships.user_id)`;
+
+type Ahead = Slot<Pick<BoardScope, "companyId" | "aheadFrom" | "aheadTo">>;
+
+const routineProblems = (slot: Ahead) =>
+  routineProblemsSql(slot("companyId"), slot("aheadFrom"), slot("aheadTo"));
+
+/** An open app is heard from every minute, and that alone must not make every board a new one. */
+const HEARD_STEP = sql.raw("interval '5 minutes'");
+
+/** Differs whenever anything stored that a board shows does. It reads no task. */
+export const selectBoardState = prepared("selectBoardState", (db, slot: Ahead) =>
+  db
+    .select({
+      members: sql<string>`(
+        select sum(hashtextextended(concat_ws('|',
+          memberships.id, revision, revised_at, active, users.display_name, users.email, photos.id,
+          date_bin(${HEARD_STEP}, ${lastHeard}, 'epoch')), 0))::text
+        from memberships
+        join users on users.id = memberships.user_id
+        left join photos on photos.user_id = users.id
+        where memberships.company_id = ${slot("companyId")})`,
+      problems: routineProblems(slot),
+    })
+    .from(companies)
+    .where(eq(companies.id, slot("companyId"))),
+);
+
+/**
+ * The outer member's tasks that are dated on the board's date or the day before, or were reopened
+ * for one of those. Each half has its own index.
+ */
+const tasksAround = (slot: Slots, condition: SQL) => {
+  const days = sql`between ${slot("dayBefore")}::date and ${slot("date")}::date`;
+  const own = sql`select * from tasks where member_id = memberships.id and ${isCounted} and ${condition}`;
+  return sql`(
+    ${own} and date ${days}
+    union all
+    ${own} and ${isReopenedAfterItsDate} and due_through ${days} and date < ${slot("dayBefore")}::date)`;
+};
+
+const isUnfinished = sql`completed_at is null`;
+const isActiveHere = (slot: Slots) =>
+  sql`memberships.company_id = ${slot("companyId")} and memberships.active`;
+
+/** `offset 0` keeps the planner to one member at a time, and so to the indexes. */
+const idsOfEachMember = (slot: Slots, tasks: SQL) => sql`
+  select found.id from memberships, lateral (select id from ${tasks} own offset 0) found
+  where ${isActiveHere(slot)}`;
+
+const noteIds = (slot: Slots) => {
+  const arrivedOnDate = sql`received_at >= ${slot("beginsAt")} and received_at < ${slot("endsAt")}`;
+  const isListed = sql`note is not null and (date = ${slot("date")} or ${arrivedOnDate})`;
+  return idsOfEachMember(slot, tasksAround(slot, isListed));
+};
+
+const missIds = (slot: Slots) =>
+  idsOfEachMember(
+    slot,
+    tasksAround(slot, sql`${isUnfinished} and flag is null and due_through = ${slot("missedOn")}`),
+  );
+
+const flagIds = (slot: Slots) => sql`
+  select id from tasks
+  where company_id = ${slot("companyId")} and ${isFlagged}
+    and (${slot("isToday")}::boolean or date = ${slot("date")})`;
+
+const leftWithAwayIds = (slot: Slots) => sql`
+  select found.id
+  from memberships,
+    lateral (
+      select date from rota_days
+      where member_id = memberships.id and away
+        and date between ${slot("aheadFrom")}::date and ${slot("aheadTo")}::date
+      offset 0) absence,
+    lateral (
+      select * from tasks where member_id = memberships.id and date = absence.date
+      union all
+      select * from tasks
+      where member_id = memberships.id and ${isReopenedAfterItsDate} and due_through = absence.date
+      offset 0) found
+  where ${isActiveHere(slot)} and ${isUnfinished} and ${isCounted} and flag is null`;
+
+export type MemberRow = Pick<BoardMember, "userId" | "displayName" | "email" | "photoUrl"> & {
+  lastHeard: string | null;
+  rota: Rota;
+  tallies: { date: LocalDate; tasks: number; completed: number }[];
+  unfinished: TaskWithEnd[];
+};
+
+const memberRows = (slot: Slots) => {
+  const columns: Record<keyof MemberRow, SQL> = {
+    userId: sql`users.id`,
+    displayName: sql`users.display_name`,
+    email: sql`users.email`,
+    photoUrl: memberPhotoUrl,
+    lastHeard,
+    rota: rotaBetween(slot("dayBefore"), slot("date")),
+    tallies: jsonRows(sql`
+      select date, tasks, completed from day_tallies
+      where member_id = memberships.id
+        and date between ${slot("dayBefore")}::date and ${slot("date")}::date`),
+    unfinished: jsonRows(sql`
+      select date, due_through as "dueThrough", overnight, start, duration_min as "durationMin",
+        completed_at as "completedAt"
+      from ${tasksAround(slot, isUnfinished)} own`),
+  };
+  return jsonRows<MemberRow>(sql`
+    select ${selectList(columns)}
+    from memberships join users on users.id = memberships.user_id
+    where ${isActiveHere(slot)}`);
+};
+
+/** A whole board in one statement, which reads only the days around its date. */
+export const selectBoardRows = prepared("selectBoardRows", (db, slot: Slots) =>
+  db
+    .select({
+      members: memberRows(slot),
+      flagged: storedTasksWithIds(flagIds(slot)),
+      notes: storedTasksWithIds(noteIds(slot)),
+      perhapsMissed: storedTasksWithIds(missIds(slot)),
+      leftWithAway: storedTasksWithIds(leftWithAwayIds(slot)),
+      problems: routineProblems(slot),
+    })
+    .from(companies)
+    .where(eq(companies.id, slot("companyId"))),
+);

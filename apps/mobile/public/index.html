@@ -40,6 +40,9 @@
         min-width: 0;
         min-height: 0;
       }
+      [data-initials]::before {
+        content: attr(data-initials);
+      }
       .glyph {
         flex-shrink: 0;
         fill: none;

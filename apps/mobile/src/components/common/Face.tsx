@@ -1,8 +1,7 @@
 import { Image, View } from "react-native";
 
 import { useColleaguePhoto } from "../../hooks/usePhoto";
-import { initialsOf } from "../../strings/initials";
-import { Text } from "./Text";
+import { Initials } from "./Initials";
 
 type Props = { person: { displayName: string; photoUrl?: string | null }; size?: number };
 
@@ -20,14 +19,7 @@ export function Face({ person, size = 40 }: Props) {
       {uri ? (
         <Image source={{ uri }} style={box} />
       ) : (
-        <Text
-          variant="tag"
-          tone="accent"
-          allowFontScaling={false}
-          style={{ fontSize: size * 0.38, lineHeight: size * 0.6 }}
-        >
-          {initialsOf(person.displayName)}
-        </Text>
+        <Initials name={person.displayName} fontSize={size * 0.38} />
       )}
     </View>
   );

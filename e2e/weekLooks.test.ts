@@ -60,8 +60,8 @@ test("each kind of day reads aloud as sentences", async () => {
   for (const sentences of [
     "Monday 4 January. Day off. No tasks.",
     "Tuesday 5 January. Day off. 0 of 1 done, 0%.",
-    "Today, Wednesday 6 January. Shift 09:00 to 17:00. 1 of 1 done, 100%. 10 bonus points.",
-    "Friday 8 January. Shift 22:00 to 06:00 the next day. 2 tasks planned.",
+    "Today, Wednesday 6 January. Shift 09:00 to 17:00. 1 of 1 done, 100%. 10 bonus points. Changed.",
+    "Friday 8 January. Shift 22:00 to 06:00 the next day. 2 tasks planned. Changed.",
   ]) {
     await button(page, sentences).waitFor();
   }

@@ -17,8 +17,6 @@ import { DayScreen } from "../components/day/DayScreen";
 import { NotificationSettingsScreen } from "../components/notifications/NotificationSettingsScreen";
 import { OutboxScreen } from "../components/outbox/OutboxScreen";
 import { MemberPerformanceScreen } from "../components/performance/PerformanceScreen";
-import { ReportsScreen } from "../components/reports/ReportsScreen";
-import { RotaScreen } from "../components/rota/RotaScreen";
 import { TaskScreen } from "../components/task/TaskScreen";
 import { MemberWeekScreen } from "../components/week/WeekScreen";
 import { useSession } from "../hooks/SessionContext";
@@ -35,6 +33,8 @@ const AssignTaskScreen = managerScreen((screens) => screens.AssignTaskScreen);
 const EditTaskScreen = managerScreen((screens) => screens.EditTaskScreen);
 const ImportScreen = managerScreen((screens) => screens.ImportScreen);
 const MemberScreen = managerScreen((screens) => screens.MemberScreen);
+const ReportsScreen = managerScreen((screens) => screens.ReportsScreen);
+const RotaScreen = managerScreen((screens) => screens.RotaScreen);
 const TaskTypesScreen = managerScreen((screens) => screens.TaskTypesScreen);
 
 const SCREEN_OPTIONS = {

@@ -2,6 +2,8 @@
 export { AssignTaskScreen } from "../components/assign/AssignTaskScreen";
 export { EditTaskScreen } from "../components/assign/EditTaskScreen";
 export { ImportScreen } from "../components/import/ImportScreen";
+export { ReportsScreen } from "../components/reports/ReportsScreen";
+export { RotaScreen } from "../components/rota/RotaScreen";
 export { MemberScreen } from "../components/team/MemberScreen";
 export { TaskTypesScreen } from "../components/team/TaskTypesScreen";
 export { TeamScreen } from "../components/team/TeamScreen";

@@ -19,7 +19,7 @@ function createDayCounter(ledger: Ledger) {
     counts.set(assigneeId + date, count);
     return count;
   }
-  for (const task of ledger.tasks.values()) add(task);
+  for (const task of ledger.tasks.values()) if (!task.excuse) add(task);
   return add;
 }
 

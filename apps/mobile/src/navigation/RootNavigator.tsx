@@ -31,6 +31,11 @@ const Stack = createNativeStackNavigator<Routes>();
 
 const AssignTaskScreen = managerScreen((screens) => screens.AssignTaskScreen);
 const EditTaskScreen = managerScreen((screens) => screens.EditTaskScreen);
+const SelectTasksScreen = managerScreen((screens) => screens.SelectTasksScreen);
+const CopyDayScreen = managerScreen((screens) => screens.CopyDayScreen);
+const RoutinesScreen = managerScreen((screens) => screens.RoutinesScreen);
+const NewRoutineScreen = managerScreen((screens) => screens.NewRoutineScreen);
+const EditRoutineScreen = managerScreen((screens) => screens.EditRoutineScreen);
 const ImportScreen = managerScreen((screens) => screens.ImportScreen);
 const MemberScreen = managerScreen((screens) => screens.MemberScreen);
 const ReportsScreen = managerScreen((screens) => screens.ReportsScreen);
@@ -117,6 +122,11 @@ export function RootNavigator() {
               <Stack.Screen name="EditTask" component={EditTaskScreen} />
               <Stack.Screen name="TaskTypes" component={TaskTypesScreen} />
               <Stack.Screen name="Import" component={ImportScreen} />
+              <Stack.Screen name="SelectTasks" component={SelectTasksScreen} />
+              <Stack.Screen name="CopyDay" component={CopyDayScreen} />
+              <Stack.Screen name="Routines" component={RoutinesScreen} />
+              <Stack.Screen name="NewRoutine" component={NewRoutineScreen} />
+              <Stack.Screen name="EditRoutine" component={EditRoutineScreen} />
               <Stack.Screen name="Rota" component={RotaScreen} />
               <Stack.Screen name="Reports" component={ReportsScreen} />
               <Stack.Screen name="MemberPerformance" component={MemberPerformanceScreen} />

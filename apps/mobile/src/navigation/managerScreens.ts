@@ -1,9 +1,13 @@
 // On the web these are loaded apart, and only for a manager: see lazyScreens.web.tsx.
 export { AssignTaskScreen } from "../components/assign/AssignTaskScreen";
 export { EditTaskScreen } from "../components/assign/EditTaskScreen";
+export { CopyDayScreen } from "../components/dayTools/CopyDayScreen";
+export { SelectTasksScreen } from "../components/dayTools/SelectTasksScreen";
 export { ImportScreen } from "../components/import/ImportScreen";
 export { ReportsScreen } from "../components/reports/ReportsScreen";
 export { RotaScreen } from "../components/rota/RotaScreen";
+export { EditRoutineScreen, NewRoutineScreen } from "../components/routines/EditorScreens";
+export { RoutinesScreen } from "../components/routines/RoutinesScreen";
 export { MemberScreen } from "../components/team/MemberScreen";
 export { TaskTypesScreen } from "../components/team/TaskTypesScreen";
 export { TeamScreen } from "../components/team/TeamScreen";

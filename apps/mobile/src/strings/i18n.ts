@@ -8,6 +8,7 @@ import { history } from "./en/history";
 import { notifications } from "./en/notifications";
 import { outbox } from "./en/outbox";
 import { performance } from "./en/performance";
+import { plan, routines } from "./en/plan";
 import { profile } from "./en/profile";
 import { refresh } from "./en/refresh";
 import { reports } from "./en/reports";
@@ -29,10 +30,12 @@ const en = {
     notifications,
     outbox,
     performance,
+    plan,
     profile,
     refresh,
     rota,
     reports,
+    routines,
     server,
     task,
     taskImport,

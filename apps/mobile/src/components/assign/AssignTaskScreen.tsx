@@ -9,11 +9,15 @@ import { usePresent, useWorkspace } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
 import { dateOrElse, type RouteProps, type Routes } from "../common/routes";
+import { SwitchRow } from "../common/SwitchRow";
 import { shieldScreen } from "../common/TapShield";
 import { showToast } from "../common/Toast";
+import { PreviewSheet } from "../plan/PreviewSheet";
+import { RepeatChoice } from "./ManyTasksFields";
 import { type Choices, TaskChoices } from "./TaskChoices";
 import { TaskForm } from "./TaskForm";
-import { blankTask } from "./taskFormSchema";
+import { blankTask, manyTasksSchema, taskFormSchema } from "./taskFormSchema";
+import { useManyTasks } from "./useManyTasks";
 import { useShiftLookup } from "./useSchedule";
 import { useTaskForm } from "./useTaskForm";
 
@@ -21,7 +25,7 @@ type Props = Choices & { preset: Routes["AssignTask"] };
 
 const newTaskId = () => taskIdSchema.parse(newId());
 
-function useAssignment({ members, types, preset }: Props) {
+function useAssignment({ members, types, preset }: Props, isMany: boolean) {
   const workspace = useWorkspace();
   const present = usePresent();
   const { worksOvernight } = useShiftLookup(members);
@@ -35,6 +39,7 @@ function useAssignment({ members, types, preset }: Props) {
       overnight: worksOvernight(place),
       typeId: offeredTypes(types)[0]?.id ?? "",
     }),
+    isMany ? manyTasksSchema : taskFormSchema,
   );
   // The id stays through every try, so that the server makes one task of them.
   const [id, setId] = useState(newTaskId);
@@ -57,29 +62,51 @@ function useAssignment({ members, types, preset }: Props) {
 }
 
 function Assignment(props: Props) {
-  const { state, isAddingAnother, save, saveAndAdd } = useAssignment(props);
+  const [isMany, setIsMany] = useState(false);
+  const { state, isAddingAnother, save, saveAndAdd } = useAssignment(props, isMany);
+  const many = useManyTasks(state, props.members, isMany);
+
+  function chooseMany(chosen: boolean) {
+    // A field of one line would hide the other lines.
+    state.form.setValue("title", state.form.getValues("title").replace(/\n+/g, ", "));
+    state.form.clearErrors();
+    setIsMany(chosen);
+  }
+
   return (
     <TaskForm
       title={t("team.assign")}
       state={state}
       members={props.members}
       types={props.types}
-      buttons={
+      many={isMany ? many : undefined}
+      top={<SwitchRow label={t("plan.many")} value={isMany} onChange={chooseMany} />}
+      bottom={
         <>
-          <Button
-            kind="secondary"
-            label={t("team.form.saveAndAdd")}
-            isBusy={state.isBusy && isAddingAnother}
-            onPress={saveAndAdd}
-            className="shrink"
-          />
-          <Button
-            label={t("common.save")}
-            isBusy={state.isBusy && !isAddingAnother}
-            onPress={save}
-            className="grow"
-          />
+          <RepeatChoice many={many} />
+          {many.proposal && <PreviewSheet proposal={many.proposal} onClose={many.closeProposal} />}
         </>
+      }
+      buttons={
+        isMany || many.repeat ? (
+          <Button label={t("plan.check")} onPress={many.preview} className="grow" />
+        ) : (
+          <>
+            <Button
+              kind="secondary"
+              label={t("team.form.saveAndAdd")}
+              isBusy={state.isBusy && isAddingAnother}
+              onPress={saveAndAdd}
+              className="shrink"
+            />
+            <Button
+              label={t("common.save")}
+              isBusy={state.isBusy && !isAddingAnother}
+              onPress={save}
+              className="grow"
+            />
+          </>
+        )
       }
     />
   );

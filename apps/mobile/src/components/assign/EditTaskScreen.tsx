@@ -13,20 +13,24 @@ import type { RouteProps } from "../common/routes";
 import { Screen } from "../common/Screen";
 import { NotLoaded } from "../refresh/NotLoaded";
 import { ChangedTask } from "./ChangedTask";
+import { ScopeSheet } from "./ScopeSheet";
 import { type Choices, TaskChoices } from "./TaskChoices";
 import { TaskForm } from "./TaskForm";
+import { useRoutineScope } from "./useRoutineScope";
 import { useTaskEdit } from "./useTaskEdit";
 
 const TITLE = t("team.form.editTitle");
 
 function TaskEdit({ opened, ...choices }: Choices & { opened: Task }) {
-  const { state, task, changedTask, save } = useTaskEdit(opened);
+  const { state, task, changedTask, save: saveThisDay } = useTaskEdit(opened);
+  const { save, question } = useRoutineScope(state, task, saveThisDay);
   return (
     <TaskForm
       title={TITLE}
       state={state}
       task={task}
       top={changedTask && <ChangedTask task={changedTask} members={choices.members} />}
+      bottom={question && <ScopeSheet {...question} />}
       buttons={
         <Button label={t("common.save")} isBusy={state.isBusy} onPress={save} className="grow" />
       }

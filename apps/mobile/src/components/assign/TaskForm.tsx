@@ -1,35 +1,26 @@
 import { LIMITS, type Task } from "@shiftpoints/contract";
 import { addMonths } from "@shiftpoints/rules";
 import type { ReactNode } from "react";
-import { useController } from "react-hook-form";
 import { View } from "react-native";
 
 import { offeredTypes } from "../../data/writes/taskTypes";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
-import { ChoiceChips } from "../common/ChoiceChips";
 import { DateField, TimeField } from "../common/DateTimeFields";
 import { FormField } from "../common/FormField";
 import { Screen } from "../common/Screen";
+import { useChosen } from "../common/useChosen";
 import { useLargeText } from "../common/useLargeText";
+import { TaskSizeFields } from "../plan/TaskSizeFields";
+import { TypeField } from "../plan/TypeField";
 import { AssigneeField } from "./AssigneeField";
+import { ManyTasksFields } from "./ManyTasksFields";
 import { OvernightField } from "./OvernightField";
 import { ScheduleWarning } from "./ScheduleWarning";
 import type { Choices } from "./TaskChoices";
+import type { ManyTasks } from "./useManyTasks";
 import { useSchedule } from "./useSchedule";
 import type { TaskFormState } from "./useTaskForm";
-
-type FormControl = TaskFormState["control"];
-
-function useChosen(control: FormControl, name: "assigneeId" | "typeId" | "date" | "start") {
-  const { field, fieldState } = useController({ control, name });
-  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
-}
-
-const NUMBERS = [
-  { name: "durationMin", label: t("team.form.duration") },
-  { name: "points", label: t("team.form.points") },
-] as const;
 
 type Props = Choices & {
   title: string;
@@ -38,11 +29,15 @@ type Props = Choices & {
   task?: Task;
   /** Stands above the fields. */
   top?: ReactNode;
+  bottom?: ReactNode;
+  /** Given while the form is for many tasks and people. */
+  many?: ManyTasks;
   buttons: ReactNode;
 };
 
 /** The form of Assign Task and Edit Task. */
-export function TaskForm({ title, state, members, types, task, top, buttons }: Props) {
+export function TaskForm(props: Props) {
+  const { title, state, members, types, task, top, bottom, many, buttons } = props;
   const { control, error } = state;
   const schedule = useSchedule(state, members, task);
   const isStacked = useLargeText();
@@ -62,19 +57,25 @@ export function TaskForm({ title, state, members, types, task, top, buttons }: P
   return (
     <Screen title={title} footer={!isStacked && actions}>
       {top}
-      <AssigneeField
-        members={members}
-        date={date.value}
-        {...assignee}
-        onChange={schedule.chooseAssignee}
-      />
-      <FormField
-        control={control}
-        name="title"
-        label={t("team.form.title")}
-        limit={LIMITS.title.max}
-        enterKeyHint="done"
-      />
+      {many ? (
+        <ManyTasksFields control={control} many={many} chooseAssignee={schedule.chooseAssignee} />
+      ) : (
+        <>
+          <AssigneeField
+            members={members}
+            date={date.value}
+            {...assignee}
+            onChange={schedule.chooseAssignee}
+          />
+          <FormField
+            control={control}
+            name="title"
+            label={t("team.form.title")}
+            limit={LIMITS.title.max}
+            enterKeyHint="done"
+          />
+        </>
+      )}
       <FormField
         control={control}
         name="description"
@@ -83,15 +84,7 @@ export function TaskForm({ title, state, members, types, task, top, buttons }: P
         limit={LIMITS.description.max}
         multiline
       />
-      <ChoiceChips
-        label={t("team.form.type")}
-        choices={offeredTypes(types, task?.typeId).map(({ id, name, color }) => ({
-          value: id,
-          label: name,
-          color,
-        }))}
-        {...type}
-      />
+      <TypeField types={offeredTypes(types, task?.typeId)} {...type} />
       <DateField
         label={t("team.form.date")}
         hint={schedule.dateHint}
@@ -103,20 +96,8 @@ export function TaskForm({ title, state, members, types, task, top, buttons }: P
       <TimeField label={t("team.form.start")} {...start} />
       <ScheduleWarning control={control} />
       <OvernightField control={control} task={task} />
-      <View className={`gap-4 ${isStacked ? "flex-col" : "flex-row"}`}>
-        {NUMBERS.map(({ name, label }) => (
-          <View key={name} className={isStacked ? "flex-none" : "flex-1"}>
-            <FormField
-              control={control}
-              name={name}
-              label={label}
-              hint={t("team.form.range", LIMITS[name])}
-              inputMode="numeric"
-              selectTextOnFocus
-            />
-          </View>
-        ))}
-      </View>
+      <TaskSizeFields control={control} />
+      {bottom}
       {isStacked && actions}
     </Screen>
   );

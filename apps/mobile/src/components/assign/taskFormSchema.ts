@@ -1,7 +1,8 @@
-import { assignTaskRequest, type Task, typedNumber } from "@shiftpoints/contract";
+import { assignTaskRequest, LIMITS, type Task, typedNumber } from "@shiftpoints/contract";
 import * as z from "zod";
 
 import { t } from "../../strings/i18n";
+import { titleLines } from "../plan/typedTitles";
 
 const { shape } = assignTaskRequest;
 const typedAsText = z.string().transform(typedNumber);
@@ -18,6 +19,9 @@ export const taskFormSchema = assignTaskRequest.omit({ id: true }).extend({
   points: typedAsText.pipe(shape.points),
 });
 export type TypedTask = z.input<typeof taskFormSchema>;
+
+/** With "Many tasks", `title` holds one title a line. */
+export const manyTasksSchema = taskFormSchema.extend({ title: titleLines(LIMITS.tasksPerRequest) });
 
 /** A new task's form. These four are also what "Save and add another" keeps. */
 export const blankTask = (

@@ -6,8 +6,8 @@ import { useApiForm } from "../common/useApiForm";
 import { useLeaveGuard } from "../common/useLeaveGuard";
 import { type TypedTask, taskFormSchema } from "./taskFormSchema";
 
-export function useTaskForm(initial: TypedTask) {
-  const { form, error, ...rest } = useApiForm(taskFormSchema, initial);
+export function useTaskForm(initial: TypedTask, schema = taskFormSchema) {
+  const { form, error, ...rest } = useApiForm(schema, initial);
   const { isDirty, errors } = form.formState;
   const { leaveSaved } = useLeaveGuard(isDirty);
   // The field at fault may be scrolled out of view.

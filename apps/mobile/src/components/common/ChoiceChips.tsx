@@ -6,6 +6,9 @@ import { onSpaceBar } from "./spaceBar";
 import { Text } from "./Text";
 import { Field, type FieldProps } from "./TextField";
 
+export const choiceClass = (isChosen: boolean) =>
+  `min-h-12 max-w-full flex-row items-center gap-2 rounded-xl border px-3 py-2 active:opacity-70 ${isChosen ? "border-accent bg-accent-tint" : "border-outline bg-surface"}`;
+
 type Props = FieldProps & {
   choices: readonly { value: string; label: string; color?: string }[];
   value: string;
@@ -28,7 +31,7 @@ export function ChoiceChips({ choices, value, onChange, ...field }: Props) {
               aria-checked={isChosen}
               onPress={choose}
               {...onSpaceBar(choose)}
-              className={`min-h-12 max-w-full flex-row items-center gap-2 rounded-xl border px-3 py-2 active:opacity-70 ${isChosen ? "border-accent bg-accent-tint" : "border-outline bg-surface"}`}
+              className={choiceClass(isChosen)}
             >
               {choice.color ? (
                 <View className="h-4 w-4 rounded-full" style={{ backgroundColor: choice.color }} />

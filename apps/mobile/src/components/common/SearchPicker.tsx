@@ -7,7 +7,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { t } from "../../strings/i18n";
 import { CONTENT_WIDTH } from "../../theme/theme";
-import { IconButton } from "./Button";
+import { Button, IconButton } from "./Button";
+import { CheckRow } from "./CheckRow";
 import { EmptyState } from "./EmptyState";
 import { Icon } from "./Icon";
 import { type Option, searchIn } from "./searchOptions";
@@ -50,7 +51,8 @@ type Props = {
   options: readonly Option[];
   /** Draws what stands before an option's label. */
   pictureOf?: (option: Option) => ReactNode;
-  value: string;
+  /** With a list, each tap switches one option on or off, and the picker stays open. */
+  value: string | readonly string[];
   onChange: (value: string) => void;
   onClose: () => void;
 };
@@ -61,6 +63,8 @@ export function SearchPicker(props: Props) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const [typed, setTyped] = useState("");
   const search = useMemo(() => searchIn(options), [options]);
+
+  const isMultiple = typeof value !== "string";
 
   function choose(option: Option) {
     onChange(option.value);
@@ -81,10 +85,11 @@ export function SearchPicker(props: Props) {
       >
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <View className={`min-h-16 flex-row items-center gap-1 pl-1 pr-4 ${CONTENT_WIDTH}`}>
-            <IconButton glyph={X} name={t("common.cancel")} onPress={onClose} />
-            <Heading variant="title" className="flex-1">
+            {!isMultiple && <IconButton glyph={X} name={t("common.cancel")} onPress={onClose} />}
+            <Heading variant="title" className={isMultiple ? "flex-1 pl-3" : "flex-1"}>
               {title}
             </Heading>
+            {isMultiple && <Button label={t("common.done")} onPress={onClose} />}
           </View>
           <View className={`px-4 pb-2 ${CONTENT_WIDTH}`}>
             <TextField
@@ -101,14 +106,25 @@ export function SearchPicker(props: Props) {
             data={search(typed)}
             extraData={value}
             keyExtractor={(option) => option.value}
-            renderItem={({ item }) => (
-              <OptionRow
-                option={item}
-                picture={pictureOf?.(item)}
-                isChosen={item.value === value}
-                onPress={() => choose(item)}
-              />
-            )}
+            renderItem={({ item }) =>
+              isMultiple ? (
+                <View className={`px-4 ${CONTENT_WIDTH}`}>
+                  <CheckRow
+                    label={item.label}
+                    detail={item.detail}
+                    isChecked={value.includes(item.value)}
+                    onToggle={() => onChange(item.value)}
+                  />
+                </View>
+              ) : (
+                <OptionRow
+                  option={item}
+                  picture={pictureOf?.(item)}
+                  isChosen={item.value === value}
+                  onPress={() => choose(item)}
+                />
+              )
+            }
             initialNumToRender={14}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ paddingBottom: bottom }}

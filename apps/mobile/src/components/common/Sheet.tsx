@@ -8,10 +8,16 @@ import { TapShield } from "./TapShield";
 import { Heading } from "./Text";
 import { View } from "./View";
 
-type Props = { title: string; onClose: () => void; children: ReactNode };
+type Props = {
+  title: string;
+  onClose: () => void;
+  /** Stays in view under long content. */
+  footer?: ReactNode;
+  children: ReactNode;
+};
 
 /** A panel that rises over the screen. Mount it to open it. */
-export function Sheet({ title, onClose, children }: Props) {
+export function Sheet({ title, onClose, footer, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -41,6 +47,9 @@ export function Sheet({ title, onClose, children }: Props) {
                 <Heading>{title}</Heading>
                 {children}
               </ScrollView>
+              {footer ? (
+                <View className="gap-2 border-t border-line px-4 py-3">{footer}</View>
+              ) : null}
             </View>
           </SlideUp>
           <TapShield />

@@ -1,11 +1,13 @@
 import type { ShownTask } from "@shiftpoints/pending-actions";
 import { startDateOf } from "@shiftpoints/rules";
+import Repeat from "lucide-react-native/icons/repeat";
 import type { ReactNode } from "react";
 
 import { useToday } from "../../hooks/SessionContext";
 import { deadlineInWords, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Card } from "./Card";
+import { Chip } from "./Chip";
 import { StatusChip, useIsHeldUp, WaitingChip } from "./StatusChips";
 import { Heading, Text } from "./Text";
 import { TypeLabel } from "./TypeLabel";
@@ -32,6 +34,7 @@ export function TaskSummary({ task }: { task: ShownTask }) {
       <View className="flex-row flex-wrap items-center gap-2">
         <StatusChip status={task.status} />
         {isHeldUp && <WaitingChip />}
+        {task.routineId && <Chip glyph={Repeat} label={t("routines.mark")} />}
         <TypeLabel name={task.typeName} color={task.typeColor} />
       </View>
       <Heading variant={useLargeText() ? "heading" : "title"}>{task.title}</Heading>

@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import { localDate, type TaskId, type UserId } from "@shiftpoints/contract";
+import { localDate, type RoutineId, type TaskId, type UserId } from "@shiftpoints/contract";
 import type { LocalDate } from "@shiftpoints/rules";
 
 export type TabRoutes = {
@@ -34,6 +34,12 @@ export type Routes = {
   MemberPerformance: { memberId: UserId; period?: string; date?: string };
   TaskTypes: undefined;
   Import: undefined;
+  SelectTasks: { date: string; memberId: UserId };
+  CopyDay: { date: string; memberId: UserId };
+  Routines: undefined;
+  /** It starts blank, as a copy of a routine, or from a member's day. */
+  NewRoutine: { copyOf?: RoutineId; memberId?: UserId; date?: string } | undefined;
+  EditRoutine: { id: RoutineId };
   /** Without `start` it is this week. */
   Rota: { start?: string } | undefined;
 };

@@ -20,6 +20,7 @@ import { EmptyState } from "../common/EmptyState";
 import { MemberName } from "../common/MemberName";
 import { dateOrElse, type RouteProps } from "../common/routes";
 import { taskList } from "../common/taskList";
+import { DayTools } from "../dayTools/DayTools";
 import { ExcusedTasks } from "../flags/ExcusedTasks";
 import { RefreshScreen } from "../refresh/RefreshScreen";
 import { StorageNote } from "../refresh/StorageNote";
@@ -83,6 +84,9 @@ export function DayScreen({ route, navigation }: RouteProps<"Day">) {
     >
       {!memberId && <StorageNote from={date} to={date} />}
       {day && <DaySummary day={day} today={today} />}
+      {isManager && day && (
+        <DayTools date={date} memberId={memberId ?? user.id} tasks={day.tasks} />
+      )}
       {day?.tasks.length === 0 && day.excused.length === 0 && (
         <EmptyState glyph={CalendarCheck} title={t("day.empty")} />
       )}

@@ -3,6 +3,7 @@ import type { InviteCode } from "@shiftpoints/contract";
 import CalendarRange from "lucide-react-native/icons/calendar-range";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import FileUp from "lucide-react-native/icons/file-up";
+import Repeat from "lucide-react-native/icons/repeat";
 import Tags from "lucide-react-native/icons/tags";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { useState } from "react";
@@ -19,6 +20,7 @@ import { InviteSheet } from "./InviteSheet";
 const LINKS = [
   { screen: "Rota", glyph: CalendarRange, label: "rota.title" },
   { screen: "Reports", glyph: ChartColumn, label: "reports.title" },
+  { screen: "Routines", glyph: Repeat, label: "routines.title" },
   { screen: "TaskTypes", glyph: Tags, label: "team.types.title" },
   { screen: "Import", glyph: FileUp, label: "taskImport.title" },
 ] as const;

@@ -1,10 +1,11 @@
-import type { AssignTaskRequest, Task, TaskId, UserId } from "@shiftpoints/contract";
+import type { Task, TaskId, UserId } from "@shiftpoints/contract";
 import { compareTasks, type LocalDate } from "@shiftpoints/rules";
 
 import { requestTo } from "../http/request";
 import type { Workspace } from "../session/workspace";
+import { createOnce } from "./createOnce";
 import { type Amend, managerWrite } from "./managerWrite";
-import { seenOf } from "./taskWrites";
+import { seenOf, type TaskValues } from "./taskWrites";
 
 /** Takes `goneIds` off the days that the phone holds, and leaves each of `tasks` in its own day. */
 function showTasks(amend: Amend, tasks: Task[], goneIds: TaskId[] = []) {
@@ -16,14 +17,17 @@ function showTasks(amend: Amend, tasks: Task[], goneIds: TaskId[] = []) {
   });
 }
 
-/** All or nothing. Tasks that keep their ids from try to try are made once. */
-export async function assignTasks(workspace: Workspace, tasks: AssignTaskRequest[]) {
-  const request = requestTo("POST /tasks/batch", { body: { tasks } });
-  const answer = await managerWrite(workspace, request, (made, amend) =>
-    showTasks(amend, made.tasks),
-  );
-  return answer.tasks;
-}
+/** One form's tries at assigning many tasks, all or none. */
+export const createBatchAssigner = (workspace: Workspace) =>
+  createOnce<TaskValues, TaskId>({
+    create(tasks) {
+      const request = requestTo("POST /tasks/batch", {
+        body: { tasks },
+      });
+      return managerWrite(workspace, request, (made, amend) => showTasks(amend, made.tasks));
+    },
+    remove: (ids) => workspace.send(requestTo("POST /tasks/batch/delete", { body: { ids } })),
+  });
 
 /** Gives or moves each task that is still as it was shown. `assigneeId` beside a task is its own. */
 export function changeTasks(

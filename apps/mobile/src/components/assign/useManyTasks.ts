@@ -1,0 +1,89 @@
+import { LIMITS, type Member, type UserId } from "@shiftpoints/contract";
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
+
+import { createRoutineAdder } from "../../data/writes/routines";
+import { createBatchAssigner } from "../../data/writes/taskBatches";
+import type { TaskValues } from "../../data/writes/taskWrites";
+import { useToday, useWorkspace } from "../../hooks/SessionContext";
+import { shortDate } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { showToast } from "../common/Toast";
+import { describeRule } from "../plan/describeRule";
+import type { Proposal } from "../plan/PreviewSheet";
+import { routinesOfShares, timedShares } from "../plan/shares";
+import { readRepeat, type TypedRepeat } from "../plan/typedRepeat";
+import { doesNotFit, readTitles } from "../plan/typedTitles";
+import { usePeopleOn } from "../plan/usePeopleOn";
+import type { TaskFormState } from "./useTaskForm";
+
+/**
+ * Assign Task with "Many tasks" or "Repeat", which are shown before they are saved. With many, the
+ * form's `title` holds the lines, and its assignee is the first of those who share them.
+ */
+export function useManyTasks(state: TaskFormState, members: readonly Member[], isMany: boolean) {
+  const workspace = useWorkspace();
+  const today = useToday();
+  const [firstId, chosenDate] = useWatch({ control: state.control, name: ["assigneeId", "date"] });
+  const people = usePeopleOn(chosenDate, members);
+  const [otherIds, setOtherIds] = useState<UserId[]>([]);
+  const [repeat, setRepeat] = useState<TypedRepeat>();
+  const [proposal, setProposal] = useState<Proposal>();
+  const [assignBatch] = useState(() => createBatchAssigner(workspace));
+  const [addRoutines] = useState(() => createRoutineAdder(workspace));
+
+  const chosenIds = firstId ? [firstId as UserId, ...(isMany ? otherIds : [])] : [];
+  const sharers = [...new Set(chosenIds)].map(people.sharerOf);
+
+  function finish(message: string) {
+    setProposal(undefined);
+    showToast(message);
+    state.leaveSaved();
+  }
+
+  function propose({
+    assigneeId: _,
+    title: lines,
+    date,
+    overnight = false,
+    ...fields
+  }: TaskValues) {
+    const titles = isMany ? readTitles(lines, LIMITS.tasksPerRequest).titles : [lines];
+    const untimed = titles.map((title) => ({ ...fields, title }));
+    const shares = timedShares(untimed, sharers, { start: fields.start, overnight });
+    if (!shares) return state.form.setError("start", { message: doesNotFit(overnight) });
+    const note = sharers.length > 1 ? people.note : undefined;
+
+    if (!repeat) {
+      const tasks = shares.flatMap((share) =>
+        share.tasks.map((task) => ({ ...task, assigneeId: share.person.userId, date, overnight })),
+      );
+      const save = () =>
+        assignBatch(tasks).then(() => finish(t("plan.assigned", { count: tasks.length })));
+      return setProposal({ when: shortDate(date, today), note, shares, save });
+    }
+
+    const rule = readRepeat(repeat).data;
+    if (!rule) return;
+    const [name = ""] = lines.trim().split("\n");
+    const routine = { name, repeat: rule, from: date, overnight };
+    const routines = routinesOfShares(routine, shares);
+    const save = () =>
+      addRoutines(routines).then(() => finish(t("routines.saved", { count: routines.length })));
+    setProposal({ when: describeRule(routine, today), note, shares, save });
+  }
+
+  return {
+    chosenDate,
+    options: people.options,
+    sharers,
+    setOtherIds,
+    repeat,
+    setRepeat,
+    proposal,
+    closeProposal: () => setProposal(undefined),
+    preview: state.submitWith(async (values) => propose(values)),
+  };
+}
+
+export type ManyTasks = ReturnType<typeof useManyTasks>;

@@ -1,0 +1,64 @@
+import type { Task } from "@shiftpoints/contract";
+import { taskStatus } from "@shiftpoints/rules";
+import { useState } from "react";
+
+import { changeFromThisDay } from "../../data/writes/routines";
+import type { TaskValues } from "../../data/writes/taskWrites";
+import { usePresent, useWorkspace } from "../../hooks/SessionContext";
+import { t } from "../../strings/i18n";
+import { showToast } from "../common/Toast";
+import type { TaskFormState } from "./useTaskForm";
+
+const ITEM_FIELDS = ["title", "description", "typeId", "start", "durationMin", "points"];
+
+const changedFields = (task: Record<string, unknown>, values: TaskValues) =>
+  Object.entries(values).filter(([field, value]) => task[field] !== value);
+
+/**
+ * Puts a question before `saveThisDay` where the edit could hold for the task's routine too. A new
+ * person or date is about one day, and a routine no longer touches a missed or flagged task.
+ */
+export function useRoutineScope(
+  state: TaskFormState,
+  task: Task,
+  saveThisDay: () => Promise<void>,
+) {
+  const workspace = useWorkspace();
+  const present = usePresent();
+  const [isAsking, setIsAsking] = useState(false);
+  const { routineId } = task;
+  const followsRoutine =
+    task.routineItemId &&
+    !task.flag &&
+    task.date >= present.today &&
+    taskStatus(task, present) === "assigned";
+  if (!routineId || !followsRoutine) return { save: saveThisDay };
+
+  const save = state.form.handleSubmit((values) => {
+    const changes = changedFields(task, values);
+    const suitsRoutine =
+      changes.length > 0 && changes.every(([field]) => ITEM_FIELDS.includes(field));
+    return suitsRoutine ? setIsAsking(true) : saveThisDay();
+  });
+
+  const saveFromThisDay = state.submitWith(async (values) => {
+    await changeFromThisDay(
+      workspace,
+      { ...task, routineId },
+      Object.fromEntries(changedFields(task, values)),
+    );
+    showToast(t("routines.saved", { count: 1 }));
+    state.leaveSaved();
+  });
+
+  const closeThen = (next?: () => void) => () => {
+    setIsAsking(false);
+    next?.();
+  };
+  const answers = {
+    onThisDay: closeThen(saveThisDay),
+    onFromThisDay: closeThen(saveFromThisDay),
+    onCancel: closeThen(),
+  };
+  return { save: () => save(), question: isAsking ? answers : undefined };
+}

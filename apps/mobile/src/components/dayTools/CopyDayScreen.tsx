@@ -1,0 +1,106 @@
+import { LIMITS, type Task, type UserId } from "@shiftpoints/contract";
+import { addDays, datesOfWeek, type LocalDate, laterOf, weekStartOf } from "@shiftpoints/rules";
+import { useState } from "react";
+
+import { createBatchAssigner } from "../../data/writes/taskBatches";
+import { useToday, useWorkspace } from "../../hooks/SessionContext";
+import { useManagedDay } from "../../hooks/useManagedDay";
+import { useWrite } from "../../hooks/useWrite";
+import { dateRange, shortDate, spokenDate } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
+import { CheckChips } from "../common/CheckChips";
+import { DateStepper } from "../common/DateStepper";
+import { MemberName } from "../common/MemberName";
+import { dateOrElse, type RouteProps } from "../common/routes";
+import { Screen } from "../common/Screen";
+import { SwitchRow } from "../common/SwitchRow";
+import { Heading } from "../common/Text";
+import { showToast } from "../common/Toast";
+import { NotLoaded } from "../refresh/NotLoaded";
+
+function copyOf(task: Task, date: LocalDate) {
+  const { assigneeId, title, description, typeId, start, overnight, durationMin, points } = task;
+  return { assigneeId, title, description, typeId, date, start, overnight, durationMin, points };
+}
+
+type Props = { date: LocalDate; memberId: UserId; tasks: readonly Task[]; onDone: () => void };
+
+function CopyForm({ date, memberId, tasks, onDone }: Props) {
+  const workspace = useWorkspace();
+  const today = useToday();
+  const thisWeek = weekStartOf(today);
+  const [week, setWeek] = useState(weekStartOf(laterOf(addDays(date, 1), today)));
+  const [dates, setDates] = useState<LocalDate[]>([]);
+  const singleTasks = tasks.filter((task) => !task.routineId);
+  const [withRoutines, setWithRoutines] = useState(singleTasks.length === 0);
+  const [assignBatch] = useState(() => createBatchAssigner(workspace));
+  const { run, isBusy, error } = useWrite();
+
+  const copied = withRoutines ? tasks : singleTasks;
+  const count = copied.length * dates.length;
+  const most = LIMITS.tasksPerRequest;
+  const chosen = dates.map((each) => shortDate(each, today)).join(", ");
+
+  async function copy() {
+    await assignBatch(dates.flatMap((to) => copied.map((task) => copyOf(task, to))));
+    showToast(t("plan.copy.done", { count: dates.length }));
+    onDone();
+  }
+
+  return (
+    <Screen title={t("plan.copy.open")}>
+      <MemberName memberId={memberId} />
+      <Heading>
+        {t("plan.copy.question", { count: copied.length, date: shortDate(date, today) })}
+      </Heading>
+      <DateStepper
+        title={dateRange({ from: week, to: addDays(week, 6) }, today)}
+        isCurrent={week === thisWeek}
+        names={{ previous: t("week.previous"), next: t("week.next"), current: t("week.thisWeek") }}
+        onStep={(step) => setWeek(laterOf(addDays(week, 7 * step), thisWeek))}
+        onReturn={() => setWeek(thisWeek)}
+      />
+      <CheckChips
+        label={t("plan.copy.dates")}
+        hint={chosen ? t("plan.copy.chosen", { dates: chosen }) : t("plan.copy.noDates")}
+        error={count > most ? t("plan.copy.tooMany", { most }) : undefined}
+        choices={datesOfWeek(week)
+          .filter((each) => each >= today && each !== date)
+          .map((value) => ({ value, label: shortDate(value, today), name: spokenDate(value) }))}
+        value={dates}
+        onChange={(next) => setDates(next.sort())}
+      />
+      {singleTasks.length < tasks.length && (
+        <SwitchRow
+          label={t("plan.copy.withRoutines")}
+          hint={t("plan.copy.withRoutinesHint")}
+          value={withRoutines}
+          onChange={setWithRoutines}
+        />
+      )}
+      <Banner message={error} />
+      <Button
+        label={t("plan.copy.save")}
+        isBusy={isBusy}
+        isDisabled={count === 0 || count > most}
+        onPress={() => run(copy)}
+      />
+    </Screen>
+  );
+}
+
+export function CopyDayScreen({ route, navigation }: RouteProps<"CopyDay">) {
+  const { refetchAll } = useWorkspace();
+  const { memberId } = route.params;
+  const date = dateOrElse(route.params.date, useToday());
+  const { live, day } = useManagedDay(date, memberId);
+  const leave = () => navigation.isFocused() && navigation.goBack();
+  if (day) return <CopyForm date={date} memberId={memberId} tasks={day.tasks} onDone={leave} />;
+  return (
+    <Screen title={t("plan.copy.open")}>
+      <NotLoaded error={live.error} notDownloaded={t("day.notDownloaded")} onRetry={refetchAll} />
+    </Screen>
+  );
+}

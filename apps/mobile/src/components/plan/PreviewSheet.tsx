@@ -1,0 +1,42 @@
+import { sumBy } from "@shiftpoints/rules";
+
+import { useWrite } from "../../hooks/useWrite";
+import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
+import { Sheet } from "../common/Sheet";
+import { Text } from "../common/Text";
+import { ShareCard, type ShownShare } from "./ShareCard";
+
+/** What is shown is what `save` sends, whatever arrives from the server meanwhile. */
+export type Proposal = {
+  /** The date, or the rule in words. */
+  when: string;
+  note?: string;
+  shares: ShownShare[];
+  save: () => Promise<unknown>;
+};
+
+/** Who would get what, before anything is saved. */
+export function PreviewSheet({ proposal, onClose }: { proposal: Proposal; onClose: () => void }) {
+  const { when, note, shares, save } = proposal;
+  const { run, isBusy, error } = useWrite();
+  const count = sumBy(shares, (share) => share.tasks.length);
+  const footer = (
+    <>
+      {" "}
+      <Banner message={error} />
+      <Button label={t("plan.save", { count })} isBusy={isBusy} onPress={() => run(save)} />
+      <Button kind="secondary" label={t("common.cancel")} isDisabled={isBusy} onPress={onClose} />
+    </>
+  );
+  return (
+    <Sheet footer={footer} title={t("plan.preview")} onClose={() => isBusy || onClose()}>
+      <Text>{when}</Text>
+      <Banner tone="accent" message={note} />
+      {shares.map((share) => (
+        <ShareCard key={share.person.userId} {...share} />
+      ))}
+    </Sheet>
+  );
+}

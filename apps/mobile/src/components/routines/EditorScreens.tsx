@@ -1,0 +1,99 @@
+import type { Routine, RoutineId, Task, UserId } from "@shiftpoints/contract";
+import { addDays, type LocalDate, laterOf } from "@shiftpoints/rules";
+import SearchX from "lucide-react-native/icons/search-x";
+import { useState } from "react";
+
+import { routinesResource } from "../../data/writes/routines";
+import { newId } from "../../device/newId";
+import { useToday } from "../../hooks/SessionContext";
+import { useManagedDay } from "../../hooks/useManagedDay";
+import { type Live, useResource } from "../../hooks/useResource";
+import { t } from "../../strings/i18n";
+import { TaskChoices } from "../assign/TaskChoices";
+import { EmptyState } from "../common/EmptyState";
+import { dateOrElse, type RouteProps } from "../common/routes";
+import { Screen } from "../common/Screen";
+import { asRoutineName } from "../plan/shares";
+import { NotLoaded } from "../refresh/NotLoaded";
+import { RoutineEditor } from "./RoutineEditor";
+import type { RoutineDraft } from "./routineForm";
+
+type Start = { draft: RoutineDraft; stored?: Routine };
+
+/** Opens the editor once `start` is known. The form must outlast whatever changes after that. */
+function EditorFrom(props: { title: string; start?: Start; source?: Live<unknown> }) {
+  const { title, source } = props;
+  const [start, setStart] = useState(props.start);
+  if (!start && props.start) setStart(props.start);
+
+  if (start) {
+    return (
+      <TaskChoices title={title}>
+        {(choices) => <RoutineEditor title={title} {...start} {...choices} />}
+      </TaskChoices>
+    );
+  }
+  return (
+    <Screen title={title}>
+      {source?.data ? (
+        <EmptyState glyph={SearchX} title={t("routines.gone")} />
+      ) : (
+        <NotLoaded error={source?.error} onRetry={() => source?.pull().catch(() => undefined)} />
+      )}
+    </Screen>
+  );
+}
+
+function useRoutine(id: RoutineId) {
+  const source = useResource(routinesResource, "always");
+  return { source, routine: source.data?.routines.find((each) => each.id === id) };
+}
+
+export function EditRoutineScreen({ route }: RouteProps<"EditRoutine">) {
+  const { source, routine } = useRoutine(route.params.id);
+  const start = routine && { draft: routine, stored: routine };
+  return (
+    <EditorFrom
+      key={route.params.id}
+      title={t("routines.editTitle")}
+      start={start}
+      source={source}
+    />
+  );
+}
+
+function CopyOfRoutine({ id }: { id: RoutineId }) {
+  const { source, routine } = useRoutine(id);
+  const draft = routine && {
+    ...routine,
+    name: asRoutineName(t("routines.copyName", { name: routine.name })),
+    items: routine.items.map((item) => ({ ...item, id: newId() })),
+  };
+  return <EditorFrom title={t("routines.create")} start={draft && { draft }} source={source} />;
+}
+
+function itemOf({ title, description, typeId, start, durationMin, points }: Task) {
+  return { id: newId(), title, description, typeId, start, durationMin, points };
+}
+
+/** It begins after that day and leaves out what routines made, so that nothing is doubled. */
+function RoutineFromDay({ date, memberId }: { date: LocalDate; memberId: UserId }) {
+  const today = useToday();
+  const { live, day } = useManagedDay(date, memberId);
+  const tasks = day?.tasks.filter((task) => !task.routineId);
+  const draft = tasks && {
+    assigneeIds: [memberId],
+    from: laterOf(addDays(date, 1), today),
+    overnight: tasks.some((task) => task.overnight),
+    items: tasks.map(itemOf),
+  };
+  return <EditorFrom title={t("routines.create")} start={draft && { draft }} source={live} />;
+}
+
+export function NewRoutineScreen({ route }: RouteProps<"NewRoutine">) {
+  const today = useToday();
+  const { copyOf, memberId, date } = route.params ?? {};
+  if (copyOf) return <CopyOfRoutine id={copyOf} />;
+  if (memberId) return <RoutineFromDay date={dateOrElse(date, today)} memberId={memberId} />;
+  return <EditorFrom title={t("routines.create")} start={{ draft: {} }} />;
+}

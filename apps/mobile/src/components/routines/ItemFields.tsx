@@ -1,0 +1,30 @@
+import { LIMITS, type TaskType } from "@shiftpoints/contract";
+
+import { t } from "../../strings/i18n";
+import { TimeField } from "../common/DateTimeFields";
+import { FormField } from "../common/FormField";
+import { useChosen } from "../common/useChosen";
+import { TaskSizeFields } from "../plan/TaskSizeFields";
+import { TypeField } from "../plan/TypeField";
+import type { ItemAdder } from "./useItemAdder";
+
+type Props = { control: ItemAdder["control"]; types: readonly TaskType[] };
+
+/** All that a routine's item has beside its title. */
+export function ItemFields({ control, types }: Props) {
+  return (
+    <>
+      <FormField
+        control={control}
+        name="description"
+        label={t("team.form.description")}
+        hint={t("team.form.optional")}
+        limit={LIMITS.description.max}
+        multiline
+      />
+      <TypeField types={types} {...useChosen(control, "typeId")} />
+      <TimeField label={t("team.form.start")} {...useChosen(control, "start")} />
+      <TaskSizeFields control={control} />
+    </>
+  );
+}

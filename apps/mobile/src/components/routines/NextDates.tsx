@@ -1,0 +1,78 @@
+import { localDate, type Member, type RoutineId } from "@shiftpoints/contract";
+import { nextRoutineDates } from "@shiftpoints/rules";
+import { skipToken, useQuery } from "@tanstack/react-query";
+import { View } from "react-native";
+
+import { causeOf } from "../../data/http/apiError";
+import { previewRoutine } from "../../data/writes/routines";
+import { useToday, useWorkspace } from "../../hooks/SessionContext";
+import { shortDate } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { Card } from "../common/Card";
+import { Text } from "../common/Text";
+import { describeRule } from "../plan/describeRule";
+import { readRepeat } from "../plan/typedRepeat";
+import { namesOf } from "./describeRoutine";
+import type { TypedRoutine } from "./routineForm";
+
+const SHOWN_DATES = 7;
+
+/** The form's dates, once they make sense. */
+function calendarOf({ repeat: typed, from, until }: TypedRoutine) {
+  const repeat = readRepeat(typed).data;
+  const areDates = [from, until ?? from].every((date) => localDate.safeParse(date).success);
+  return repeat && areDates ? { repeat, from, until } : undefined;
+}
+
+type Props = { typed: TypedRoutine; id?: RoutineId; members: readonly Member[] };
+
+/** The rule in words and its next dates. Only the server knows who would get each. */
+export function NextDates({ typed, id, members }: Props) {
+  const workspace = useWorkspace();
+  const today = useToday();
+  const { assigneeIds, mode } = typed;
+  const calendar = calendarOf(typed);
+  const dates = calendar ? nextRoutineDates(calendar, today, SHOWN_DATES) : [];
+
+  const canAsk = calendar && dates.length > 0 && assigneeIds.length > 0;
+  const request = canAsk && {
+    ...calendar,
+    id,
+    assigneeIds,
+    mode: mode === "share" ? "each" : mode,
+  };
+  const { data: answered, error } = useQuery(
+    {
+      queryKey: ["routinePreview", request],
+      queryFn: request ? () => previewRoutine(workspace, request) : skipToken,
+      gcTime: 0,
+    },
+    workspace.answers.client,
+  );
+  if (!calendar) return null;
+
+  return (
+    <Card role="group" aria-label={t("routines.form.nextDates")} className="gap-1.5">
+      <Text variant="strong">{describeRule(calendar, today)}</Text>
+      {dates.length === 0 && <Text tone="danger">{t("routines.form.noDates")}</Text>}
+      {dates.map((date) => {
+        const who = answered?.find((each) => each.date === date)?.assigneeIds;
+        return (
+          <View key={date} className="flex-row flex-wrap justify-between gap-x-4">
+            <Text variant="small">{shortDate(date, today)}</Text>
+            {who && (
+              <Text variant="small" tone={who.length > 0 ? "muted" : "danger"} className="shrink">
+                {namesOf(who, members)}
+              </Text>
+            )}
+          </View>
+        );
+      })}
+      {error && (
+        <Text variant="small" tone="muted">
+          {t("routines.form.whoUnknown", { cause: causeOf(error) })}
+        </Text>
+      )}
+    </Card>
+  );
+}

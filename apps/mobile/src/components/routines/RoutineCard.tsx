@@ -1,0 +1,82 @@
+import { useNavigation } from "@react-navigation/native";
+import type { Member, Routine } from "@shiftpoints/contract";
+import { View } from "react-native";
+
+import { changeRoutine, endRoutine } from "../../data/writes/routines";
+import { useWorkspace } from "../../hooks/SessionContext";
+import { useWrite } from "../../hooks/useWrite";
+import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
+import { Card } from "../common/Card";
+import { confirm } from "../common/ConfirmSheet";
+import { showToast } from "../common/Toast";
+import { RoutineSummary } from "./RoutineSummary";
+
+/** Each action is about the routine as it was shown at the tap. */
+function useRoutineActions(routine: Routine) {
+  const { id, name, paused, updatedAt } = routine;
+  const navigation = useNavigation();
+  const workspace = useWorkspace();
+  const { run, error } = useWrite();
+
+  const write = (send: () => Promise<unknown>, done: string) =>
+    run(() => send().then(() => showToast(done)));
+  const mayStop = (title: string) => confirm({ title, message: t("routines.stopWarning") });
+
+  async function pause() {
+    if (!(await mayStop(t("routines.pauseQuestion", { name })))) return;
+    await write(() => changeRoutine(workspace, routine, { paused: true }), t("routines.didPause"));
+  }
+  async function resume() {
+    await write(
+      () => changeRoutine(workspace, routine, { paused: false }),
+      t("routines.didResume"),
+    );
+  }
+  async function end() {
+    if (!(await mayStop(t("routines.endQuestion", { name })))) return;
+    await write(() => endRoutine(workspace, id, updatedAt), t("routines.didEnd"));
+  }
+
+  const actions = [
+    { label: t("routines.edit"), onPress: () => navigation.navigate("EditRoutine", { id }) },
+    {
+      label: t("routines.duplicate"),
+      onPress: () => navigation.navigate("NewRoutine", { copyOf: id }),
+    },
+    paused
+      ? { label: t("routines.resume"), onPress: resume }
+      : { label: t("routines.pause"), onPress: pause },
+    { label: t("routines.end"), onPress: end },
+  ];
+  return { actions, error };
+}
+
+export function RoutineCard({
+  routine,
+  members,
+}: {
+  routine: Routine;
+  members: readonly Member[];
+}) {
+  const { actions, error } = useRoutineActions(routine);
+  return (
+    <Card className="grow justify-between pb-1">
+      <RoutineSummary routine={routine} members={members} />
+      <Banner message={error} />
+      <View className="-mx-2 flex-row flex-wrap">
+        {actions.map(({ label, onPress }) => (
+          <Button
+            key={label}
+            kind="quiet"
+            label={label}
+            name={t("routines.named", { action: label, name: routine.name })}
+            onPress={onPress}
+            className="min-w-12 grow"
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,75 @@
+import type { Routine } from "@shiftpoints/contract";
+import { View } from "react-native";
+
+import { dotted } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import type { Choices } from "../assign/TaskChoices";
+import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
+import { Card } from "../common/Card";
+import { Screen } from "../common/Screen";
+import { Heading, Text } from "../common/Text";
+import { useLargeText } from "../common/useLargeText";
+import { useIsWide } from "../common/width";
+import { PreviewSheet } from "../plan/PreviewSheet";
+import { describeItem } from "./describeRoutine";
+import { RoutineItems } from "./RoutineItems";
+import { RoutineSummary } from "./RoutineSummary";
+import { RoutineTerms } from "./RoutineTerms";
+import { type EditorProps, useRoutineEditor } from "./useRoutineEditor";
+
+/** The routine as the server has it, above a form that was refused because it had changed. */
+function ChangedRoutine({ routine, members, types }: Choices & { routine: Routine }) {
+  const lines = routine.items.map((item) =>
+    dotted(item.start, item.title, describeItem(item, types)),
+  );
+  return (
+    <View className="gap-2">
+      <Heading>{t("routines.form.routineNow")}</Heading>
+      <Card>
+        <RoutineSummary routine={routine} members={members} />
+        <Text variant="small">{lines.join("\n")}</Text>
+      </Card>
+      <Heading className="mt-2">{t("team.form.yourVersion")}</Heading>
+    </View>
+  );
+}
+
+export function RoutineEditor({ title, ...props }: EditorProps & { title: string }) {
+  const { stored, members, types } = props;
+  const editor = useRoutineEditor(props);
+  const { changedRoutine, proposal } = editor;
+  const isWide = useIsWide();
+  const isCramped = useLargeText();
+  const column = isWide ? "flex-1 gap-4" : "flex-none gap-4";
+
+  const actions = (
+    <>
+      <Banner message={editor.error} />
+      <Button
+        label={t(editor.typed.mode === "share" ? "plan.check" : "common.save")}
+        isBusy={editor.isBusy}
+        onPress={editor.save}
+      />
+    </>
+  );
+
+  // With large text the button scrolls with the form, or it and the keyboard would hide the form.
+  return (
+    <Screen title={title} usesWidth footer={!isCramped && actions}>
+      {changedRoutine && (
+        <ChangedRoutine routine={changedRoutine} members={members} types={types} />
+      )}
+      <View className={isWide ? "flex-row gap-8" : "flex-col gap-6"}>
+        <View className={column}>
+          <RoutineTerms editor={editor} stored={stored} members={members} />
+        </View>
+        <View className={column}>
+          <RoutineItems editor={editor} types={types} />
+        </View>
+      </View>
+      {isCramped && actions}
+      {proposal && <PreviewSheet proposal={proposal} onClose={editor.closeProposal} />}
+    </Screen>
+  );
+}

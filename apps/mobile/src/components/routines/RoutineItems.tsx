@@ -1,0 +1,103 @@
+import type { RoutineItem, TaskType } from "@shiftpoints/contract";
+import Plus from "lucide-react-native/icons/plus";
+import X from "lucide-react-native/icons/x";
+import { useState } from "react";
+import { Pressable, View } from "react-native";
+
+import { offeredTypes } from "../../data/writes/taskTypes";
+import { dotted } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
+import { Button, IconButton } from "../common/Button";
+import { Card } from "../common/Card";
+import { FormField } from "../common/FormField";
+import { Heading, Text } from "../common/Text";
+import { useChosen } from "../common/useChosen";
+import { describeItem } from "./describeRoutine";
+import { ItemFields } from "./ItemFields";
+import { ItemSheet } from "./ItemSheet";
+import type { RoutineEditorState } from "./useRoutineEditor";
+
+type RowProps = { item: RoutineItem; detail: string; onEdit: () => void; onRemove: () => void };
+
+function ItemRow({ item, detail, onEdit, onRemove }: RowProps) {
+  return (
+    <Card isBare className="flex-row items-center">
+      <Pressable
+        role="button"
+        onPress={onEdit}
+        className="min-h-12 flex-1 py-2 pl-3 active:opacity-70"
+      >
+        <Text variant="strong">{dotted(item.start, item.title)}</Text>
+        <Text variant="small" tone="muted">
+          {detail}
+        </Text>
+      </Pressable>
+      <IconButton
+        glyph={X}
+        name={t("routines.form.removeTask", { title: item.title })}
+        onPress={onRemove}
+      />
+    </Card>
+  );
+}
+
+type Props = { editor: RoutineEditorState; types: readonly TaskType[] };
+
+/** A routine's tasks, and the form that adds many of them at once. */
+export function RoutineItems({ editor: { control, adder }, types }: Props) {
+  const { value: items, onChange, error } = useChosen(control, "items");
+  const [edited, setEdited] = useState<RoutineItem>();
+
+  function replace(changed: RoutineItem) {
+    onChange(items.map((item) => (item.id === changed.id ? changed : item)));
+    setEdited(undefined);
+  }
+
+  return (
+    <>
+      {items.length > 0 && (
+        <View className="gap-1.5">
+          <Heading>{t("common.tasks", { count: items.length })}</Heading>
+          {items.map((item) => (
+            <ItemRow
+              key={item.id}
+              item={item}
+              detail={describeItem(item, types)}
+              onEdit={() => setEdited(item)}
+              onRemove={() => onChange(items.filter(({ id }) => id !== item.id))}
+            />
+          ))}
+        </View>
+      )}
+      <Banner message={error} />
+      <Heading>{t("routines.form.addTasks")}</Heading>
+      <FormField
+        control={adder.control}
+        name="title"
+        label={t("plan.titles")}
+        hint={t("plan.titlesHint")}
+        multiline
+      />
+      <ItemFields control={adder.control} types={offeredTypes(types)} />
+      <Button
+        kind="secondary"
+        glyph={Plus}
+        label={
+          adder.count > 0
+            ? t("routines.form.add", { count: adder.count })
+            : t("routines.form.addTasks")
+        }
+        onPress={adder.add}
+      />
+      {edited && (
+        <ItemSheet
+          item={edited}
+          types={types}
+          onDone={replace}
+          onCancel={() => setEdited(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import type { Member, Routine } from "@shiftpoints/contract";
+import { sumBy } from "@shiftpoints/rules";
+import { View } from "react-native";
+
+import { useToday } from "../../hooks/SessionContext";
+import { dotted, shortDate } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { Chip } from "../common/Chip";
+import { Text } from "../common/Text";
+import { describeRule } from "../plan/describeRule";
+import { describePeople, namesOf } from "./describeRoutine";
+
+/** A routine in a few lines: when, who, how much, and whatever needs the manager. */
+export function RoutineSummary({
+  routine,
+  members,
+}: {
+  routine: Routine;
+  members: readonly Member[];
+}) {
+  const today = useToday();
+  const { name, items, paused, appliesFrom, nextDates } = routine;
+  const next = nextDates.find(({ assigneeIds }) => assigneeIds.length > 0);
+  const uncovered = nextDates.find(({ assigneeIds }) => assigneeIds.length === 0);
+  const inWords = (date: string) => shortDate(date, today);
+  return (
+    <View className="gap-0.5">
+      <Text variant="heading">{name}</Text>
+      <Text>{describeRule(routine, today)}</Text>
+      <Text variant="small" tone="muted">
+        {dotted(
+          describePeople(routine, members),
+          t("common.tasks", { count: items.length }),
+          t("common.minutes", { count: sumBy(items, (item) => item.durationMin) }),
+          routine.overnight && t("task.night"),
+        )}
+      </Text>
+      {next && (
+        <Text variant="small" tone="muted">
+          {t("routines.next", {
+            date: inWords(next.date),
+            people: namesOf(next.assigneeIds, members),
+          })}
+        </Text>
+      )}
+      <View className="flex-row flex-wrap gap-1.5 pt-1">
+        {paused && <Chip tone="accent" label={t("routines.paused")} />}
+        {!paused && nextDates.length === 0 && <Chip label={t("routines.over")} />}
+        {appliesFrom && <Chip label={t("routines.changesOn", { date: inWords(appliesFrom) })} />}
+        {uncovered && (
+          <Chip
+            tone="danger"
+            label={t("routines.uncoveredOn", { date: inWords(uncovered.date) })}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

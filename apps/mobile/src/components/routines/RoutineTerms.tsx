@@ -1,0 +1,76 @@
+import { LIMITS, type Member, type Routine } from "@shiftpoints/contract";
+import { NIGHT_ENDS } from "@shiftpoints/rules";
+
+import { useToday } from "../../hooks/SessionContext";
+import { t } from "../../strings/i18n";
+import { ChoiceChips } from "../common/ChoiceChips";
+import { DateField } from "../common/DateTimeFields";
+import { FormField } from "../common/FormField";
+import { SwitchRow } from "../common/SwitchRow";
+import { useChosen } from "../common/useChosen";
+import { PeopleField } from "../plan/PeopleField";
+import { RepeatField } from "../plan/RepeatField";
+import { NextDates } from "./NextDates";
+import { MODES } from "./routineForm";
+import type { RoutineEditorState } from "./useRoutineEditor";
+
+type Props = { editor: RoutineEditorState; stored?: Routine; members: readonly Member[] };
+
+/** A routine's name, people and dates. */
+export function RoutineTerms({ editor: { control, typed, people }, stored, members }: Props) {
+  const today = useToday();
+  const assignees = useChosen(control, "assigneeIds");
+  const mode = useChosen(control, "mode");
+  const repeat = useChosen(control, "repeat");
+  const from = useChosen(control, "from");
+  const until = useChosen(control, "until");
+  const applyFrom = useChosen(control, "applyFrom");
+  const overnight = useChosen(control, "overnight");
+  const modes = MODES.filter((each) => each !== "share" || !stored);
+
+  return (
+    <>
+      <FormField
+        control={control}
+        name="name"
+        label={t("routines.form.name")}
+        limit={LIMITS.routineName.max}
+      />
+      <PeopleField
+        label={t("routines.form.people")}
+        options={people.options}
+        chosen={assignees.value.map(people.sharerOf)}
+        error={assignees.error}
+        onChange={assignees.onChange}
+      />
+      <ChoiceChips
+        label={t("routines.form.mode")}
+        hint={t(`routines.form.modeHints.${mode.value}`)}
+        choices={modes.map((value) => ({ value, label: t(`routines.form.modes.${value}`) }))}
+        {...mode}
+      />
+      <RepeatField value={repeat.value} onChange={repeat.onChange} />
+      <DateField label={t("routines.form.from")} {...from} />
+      <SwitchRow
+        label={t("routines.form.ends")}
+        value={until.value !== null}
+        onChange={(ends) => until.onChange(ends ? "" : null)}
+      />
+      {until.value !== null && (
+        <DateField
+          label={t("routines.form.until")}
+          min={from.value}
+          {...until}
+          value={until.value}
+        />
+      )}
+      <SwitchRow
+        label={t("task.night")}
+        hint={t("team.form.overnightHint", { time: NIGHT_ENDS })}
+        {...overnight}
+      />
+      {stored && <DateField label={t("routines.form.applyFrom")} min={today} {...applyFrom} />}
+      <NextDates typed={typed} id={stored?.id} members={members} />
+    </>
+  );
+}

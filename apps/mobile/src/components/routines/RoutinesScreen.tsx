@@ -1,0 +1,40 @@
+import type { Routine } from "@shiftpoints/contract";
+import Repeat from "lucide-react-native/icons/repeat";
+
+import { routinesResource } from "../../data/writes/routines";
+import { useResource } from "../../hooks/useResource";
+import { useTeam } from "../../hooks/useTeam";
+import { t } from "../../strings/i18n";
+import { Button } from "../common/Button";
+import { EmptyState } from "../common/EmptyState";
+import type { RouteProps } from "../common/routes";
+import { useIsWide } from "../common/width";
+import { RefreshScreen } from "../refresh/RefreshScreen";
+import { RoutineCard } from "./RoutineCard";
+
+export function RoutinesScreen({ navigation }: RouteProps<"Routines">) {
+  const live = useResource(routinesResource, "always");
+  const { members } = useTeam();
+  const routines = live.data?.routines ?? [];
+  return (
+    <RefreshScreen
+      title={t("routines.title")}
+      usesWidth
+      live={live}
+      notDownloaded={t("routines.notDownloaded")}
+      footer={
+        <Button label={t("routines.create")} onPress={() => navigation.navigate("NewRoutine")} />
+      }
+      list={{
+        rows: routines,
+        columns: useIsWide() ? 3 : 1,
+        keyOf: (routine: Routine) => routine.id,
+        draw: (routine: Routine) => <RoutineCard routine={routine} members={members} />,
+      }}
+    >
+      {routines.length === 0 && (
+        <EmptyState glyph={Repeat} title={t("routines.empty")} hint={t("routines.emptyHint")} />
+      )}
+    </RefreshScreen>
+  );
+}

@@ -1,0 +1,26 @@
+import type { Member, Routine, RoutineItem, TaskType, UserId } from "@shiftpoints/contract";
+
+import { dotted } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { personName } from "../../strings/personName";
+import { listed } from "../plan/describeRule";
+
+export function namesOf(userIds: readonly UserId[], members: readonly Member[]): string {
+  const names = userIds.map((userId) => {
+    const member = members.find((each) => each.userId === userId);
+    return member ? personName(member) : t("team.removed");
+  });
+  return listed(names) || t("routines.uncovered");
+}
+
+export function describePeople({ mode, assigneeIds }: Routine, members: readonly Member[]): string {
+  const people = namesOf(assigneeIds, members);
+  return assigneeIds.length > 1 ? t(`routines.rule.${mode}`, { people }) : people;
+}
+
+export const describeItem = (item: RoutineItem, types: readonly TaskType[]): string =>
+  dotted(
+    types.find(({ id }) => id === item.typeId)?.name,
+    t("common.minutes", { count: item.durationMin }),
+    t("common.points", { count: item.points }),
+  );

@@ -1,0 +1,57 @@
+import { type Routine, type RoutineItem, routineRequest, type UserId } from "@shiftpoints/contract";
+import { type LocalDate, laterOf } from "@shiftpoints/rules";
+import * as z from "zod";
+
+import { t } from "../../strings/i18n";
+import { readRepeat, type TypedRepeat, typedRepeat } from "../plan/typedRepeat";
+
+/** "share" is not stored: it makes a routine for each person. */
+export const MODES = ["first", "each", "share"] as const;
+
+const { shape } = routineRequest;
+const typedDate = z.string().min(1, t("team.form.chooseDate")).pipe(shape.from);
+
+/** The server's rules, on fields that hold what was typed. */
+export const routineFormSchema = z
+  .object({
+    name: shape.name,
+    assigneeIds: z.custom<UserId[]>().pipe(shape.assigneeIds),
+    mode: z.enum(MODES),
+    repeat: z.custom<TypedRepeat>().transform((typed, context) => {
+      const { data, error } = readRepeat(typed);
+      if (error) context.addIssue(error.message);
+      return data ?? z.NEVER;
+    }),
+    from: typedDate,
+    until: typedDate.nullable(),
+    applyFrom: typedDate,
+    overnight: z.boolean(),
+    items: z.custom<RoutineItem[]>().superRefine((items, context) => {
+      const [issue] = shape.items.safeParse(items).error?.issues ?? [];
+      if (issue) context.addIssue(issue.message);
+    }),
+  })
+  .refine(({ from, until }) => until === null || until >= from, {
+    path: ["until"],
+    error: t("routines.form.untilBeforeFrom"),
+  });
+export type TypedRoutine = z.input<typeof routineFormSchema>;
+
+/** What a form can start from: a stored routine, a copy of one, or somebody's day. */
+export type RoutineDraft = Partial<Routine>;
+
+export function typedRoutine(draft: RoutineDraft, today: LocalDate): TypedRoutine {
+  const { from = today } = draft;
+  return {
+    name: draft.name ?? "",
+    assigneeIds: draft.assigneeIds ?? [],
+    mode: draft.mode ?? "first",
+    repeat: typedRepeat(from, draft.repeat),
+    from,
+    until: draft.until ?? null,
+    // The form shows a change that is still waiting, and must not bring it forward unasked.
+    applyFrom: laterOf(draft.appliesFrom ?? today, today),
+    overnight: draft.overnight ?? false,
+    items: draft.items ?? [],
+  };
+}

@@ -1,0 +1,73 @@
+import { LIMITS, type RoutineItem, type TaskType } from "@shiftpoints/contract";
+import { startsInTurn } from "@shiftpoints/rules";
+
+import { offeredTypes } from "../../data/writes/taskTypes";
+import { newId } from "../../device/newId";
+import { blankTask, taskFormSchema } from "../assign/taskFormSchema";
+import { useApiForm } from "../common/useApiForm";
+import { doesNotFit, inTurn, readTitles, titleLines } from "../plan/typedTitles";
+
+/** The fields that a routine's item shares with a task. */
+export const itemFormSchema = taskFormSchema.omit({
+  assigneeId: true,
+  date: true,
+  overnight: true,
+});
+
+const linesSchema = itemFormSchema.extend({ title: titleLines(LIMITS.itemsPerRoutine) });
+
+type List = { items: RoutineItem[]; overnight: boolean; mode: string };
+
+function startAfter({ items, overnight, mode }: List) {
+  if (mode === "share") return items[0]?.start;
+  const last = items.at(-1);
+  return last && startsInTurn({ start: last.start, overnight }, [last.durationMin, 0])[1];
+}
+
+/** The editor's "Add tasks" form, whose `title` holds one title a line. */
+export function useItemAdder(
+  types: readonly TaskType[],
+  listNow: () => List,
+  setItems: (items: RoutineItem[]) => void,
+) {
+  const typeId = offeredTypes(types)[0]?.id ?? "";
+  const blank = blankTask({ assigneeId: "", date: "", overnight: false, typeId });
+  const { form } = useApiForm(linesSchema, {
+    ...blank,
+    start: startAfter(listNow()) ?? blank.start,
+  });
+  const lines = form.watch("title");
+
+  /** Says whether the lines were added. If not, their fields say why. */
+  async function add() {
+    let isAdded = false;
+    await form.handleSubmit(({ title: typed, start, ...fields }) => {
+      const { items: held, overnight, mode } = listNow();
+      const { titles } = readTitles(typed, LIMITS.itemsPerRoutine);
+      const untimed = titles.map((title) => ({ ...fields, title, id: newId() }));
+      // Tasks that will be shared out are timed then, and need not fit in one person's day.
+      const added =
+        mode === "share"
+          ? untimed.map((item) => ({ ...item, start }))
+          : inTurn(untimed, { start, overnight });
+      if (!added) return form.setError("start", { message: doesNotFit(overnight) });
+
+      const items = [...held, ...added];
+      setItems(items);
+      isAdded = true;
+    })();
+    if (isAdded)
+      form.reset({ ...form.getValues(), title: "", start: startAfter(listNow()) ?? blank.start });
+    return isAdded;
+  }
+
+  return {
+    control: form.control,
+    hasLines: lines.trim() !== "",
+    hasFaults: Object.keys(form.formState.errors).length > 0,
+    count: readTitles(lines, LIMITS.itemsPerRoutine).titles.length,
+    add,
+  };
+}
+
+export type ItemAdder = ReturnType<typeof useItemAdder>;

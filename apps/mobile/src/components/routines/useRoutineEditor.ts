@@ -1,0 +1,106 @@
+import type { Routine } from "@shiftpoints/contract";
+import { useState } from "react";
+
+import { isRefusal } from "../../data/http/apiError";
+import {
+  changeRoutine,
+  createRoutineAdder,
+  type RoutineValues,
+  readRoutine,
+} from "../../data/writes/routines";
+import { useToday, useWorkspace } from "../../hooks/SessionContext";
+import { t } from "../../strings/i18n";
+import type { Choices } from "../assign/TaskChoices";
+import { showToast } from "../common/Toast";
+import { useApiForm } from "../common/useApiForm";
+import { useLeaveGuard } from "../common/useLeaveGuard";
+import { describeRule } from "../plan/describeRule";
+import type { Proposal } from "../plan/PreviewSheet";
+import { routinesOfShares, timedShares } from "../plan/shares";
+import { doesNotFit } from "../plan/typedTitles";
+import { usePeopleOn } from "../plan/usePeopleOn";
+import { mergeEdits } from "./mergeEdits";
+import { type RoutineDraft, routineFormSchema, typedRoutine } from "./routineForm";
+import { useItemAdder } from "./useItemAdder";
+
+/** `stored` is the routine that is edited. Without it, `draft` becomes a new one. */
+export type EditorProps = Choices & { draft: RoutineDraft; stored?: Routine };
+
+export function useRoutineEditor({ draft, stored, members, types }: EditorProps) {
+  const workspace = useWorkspace();
+  const today = useToday();
+  const state = useApiForm(routineFormSchema, typedRoutine(draft, today));
+  const { form } = state;
+  const typed = form.watch();
+  const people = usePeopleOn(typed.from, members);
+  const adder = useItemAdder(types, form.getValues, (items) =>
+    form.setValue("items", items, { shouldDirty: true, shouldValidate: true }),
+  );
+  const [addRoutines] = useState(() => createRoutineAdder(workspace));
+  const [changedRoutine, setChangedRoutine] = useState<Routine>();
+  const [proposal, setProposal] = useState<Proposal>();
+  const { leaveSaved } = useLeaveGuard(form.formState.isDirty || adder.hasLines);
+
+  function finish(count: number) {
+    setProposal(undefined);
+    showToast(t("routines.saved", { count }));
+    leaveSaved();
+  }
+
+  async function create(routines: RoutineValues[]) {
+    await addRoutines(routines);
+    finish(routines.length);
+  }
+
+  async function change(seen: Routine, values: RoutineValues & { applyFrom: string }) {
+    try {
+      await changeRoutine(workspace, seen, values);
+      finish(1);
+    } catch (error) {
+      if (!isRefusal(error, 409)) throw error;
+      const latest = await readRoutine(workspace, seen.id);
+      const [opened, theirs] = [typedRoutine(seen, today), typedRoutine(latest, today)];
+      form.reset(mergeEdits({ opened, mine: form.getValues(), theirs }), {
+        keepDefaultValues: true,
+      });
+      setChangedRoutine(latest);
+    }
+  }
+
+  function proposeShares({ assigneeIds, items, ...routine }: Omit<RoutineValues, "mode">) {
+    const first = { start: items[0]?.start ?? "", overnight: routine.overnight === true };
+    const shares = timedShares(items, assigneeIds.map(people.sharerOf), first);
+    if (!shares) return form.setError("items", { message: doesNotFit(first.overnight) });
+    const save = () => create(routinesOfShares(routine, shares));
+    setProposal({ when: describeRule(routine, today), note: people.note, shares, save });
+  }
+
+  const submit = state.submitWith(async ({ mode, applyFrom, ...values }) => {
+    if (mode === "share") return proposeShares(values);
+    const seen = changedRoutine ?? stored;
+    await (seen ? change(seen, { ...values, mode, applyFrom }) : create([{ ...values, mode }]));
+  });
+
+  // The field at fault may be scrolled out of view.
+  const hasFaults =
+    Object.keys(form.formState.errors).length > 0 || (adder.hasLines && adder.hasFaults);
+  const refusal = changedRoutine && !state.isBusy ? t("routines.form.stale") : undefined;
+  return {
+    control: state.control,
+    isBusy: state.isBusy,
+    error: hasFaults ? t("team.form.checkFields") : (state.error ?? refusal),
+    typed,
+    people,
+    adder,
+    changedRoutine,
+    proposal,
+    closeProposal: () => setProposal(undefined),
+
+    /** Titles that were typed but not yet added are saved too. */
+    async save() {
+      if (!adder.hasLines || (await adder.add())) await submit();
+    },
+  };
+}
+
+export type RoutineEditorState = ReturnType<typeof useRoutineEditor>;

@@ -1,0 +1,87 @@
+import type {
+  Routine,
+  RoutineChangeRequest,
+  RoutineId,
+  RoutineItem,
+  RoutinePreviewRequest,
+  RoutineRequest,
+  Task,
+} from "@shiftpoints/contract";
+
+import { t } from "../../strings/i18n";
+import type { Resource } from "../answers/resource";
+import { ApiRefusal, isRefusal } from "../http/apiError";
+import { requestTo } from "../http/request";
+import type { Workspace } from "../session/workspace";
+import { createOnce } from "./createOnce";
+import { type Amend, managerWrite } from "./managerWrite";
+
+export type RoutineValues = Omit<RoutineRequest, "id">;
+
+export const routinesResource: Resource<{ routines: Routine[] }> = {
+  key: "routines",
+  ...requestTo("GET /routines"),
+};
+
+const showRoutine = (routine: Routine, amend: Amend) =>
+  amend.resource(routinesResource, ({ routines }) => ({
+    routines: routines.some(({ id }) => id === routine.id)
+      ? routines.map((held) => (held.id === routine.id ? routine : held))
+      : [...routines, routine],
+  }));
+
+export const readRoutine = async ({ send }: Workspace, id: RoutineId) =>
+  (await send(requestTo("GET /routines/{id}", { params: { id } }))).data;
+
+export const previewRoutine = async ({ send }: Workspace, body: RoutinePreviewRequest) =>
+  (await send(requestTo("POST /routines/preview", { body }))).data.nextDates;
+
+/** Refused with `routine_changed` if the routine is no longer as it was shown. */
+export function changeRoutine(workspace: Workspace, shown: Routine, change: RoutineChangeRequest) {
+  const body = { ...change, seenUpdatedAt: shown.updatedAt };
+  const request = requestTo("PATCH /routines/{id}", { params: { id: shown.id }, body });
+  return managerWrite(workspace, request, showRoutine);
+}
+
+export async function endRoutine(workspace: Workspace, id: RoutineId, seenUpdatedAt?: string) {
+  const request = requestTo("DELETE /routines/{id}", { params: { id }, query: { seenUpdatedAt } });
+  try {
+    await managerWrite(workspace, request, (_, amend) =>
+      amend.resource(routinesResource, ({ routines }) => ({
+        routines: routines.filter((routine) => routine.id !== id),
+      })),
+    );
+  } catch (error) {
+    // An earlier try, or another manager, has already ended it.
+    if (!isRefusal(error, 404)) throw error;
+  }
+}
+
+/** One form's tries at saving new routines. If one is refused, the others are taken back. */
+export const createRoutineAdder = (workspace: Workspace) =>
+  createOnce<RoutineValues, RoutineId>({
+    async create(routines) {
+      for (const body of routines) {
+        await managerWrite(workspace, requestTo("POST /routines", { body }), showRoutine);
+      }
+    },
+    async remove(ids) {
+      for (const id of ids) await endRoutine(workspace, id);
+    },
+  });
+
+/** Changes the item that a routine's task follows, from the task's date on. */
+export async function changeFromThisDay(
+  workspace: Workspace,
+  task: Task & { routineId: RoutineId },
+  change: Partial<RoutineItem>,
+) {
+  const routine = await readRoutine(workspace, task.routineId);
+  const isFollowed = (item: RoutineItem) => item.id === task.routineItemId;
+  if (!routine.items.some(isFollowed)) {
+    const error = { code: "routine_changed", message: t("routines.scope.itemGone") };
+    throw new ApiRefusal(409, { error });
+  }
+  const items = routine.items.map((item) => (isFollowed(item) ? { ...item, ...change } : item));
+  await changeRoutine(workspace, routine, { items, applyFrom: task.date });
+}

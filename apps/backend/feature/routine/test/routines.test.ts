@@ -38,6 +38,17 @@ test("on the day that it is saved it skips what should have ended, also after a 
   expect(await tasksOn("2027-01-07")).toHaveLength(2);
 });
 
+test("a night's routine makes tonight's morning tasks, and ending it spares a running night", async () => {
+  const { maria, ana, save, rooms, tasks } = await createHotel(api);
+  const { id } = await save([ana], { overnight: true, items: rooms(1, { start: "02:00" }) });
+  const [tonight] = (await api.ok(ana, `GET /days/${TODAY}`)).tasks;
+  expect(tonight).toMatchObject({ overnight: true, dueAt: "2027-01-07T12:00:00.000Z" });
+
+  api.clock.set("2027-01-07T01:00:00Z");
+  await api.ok(maria, `DELETE /routines/${id}`);
+  expect(await tasks()).toMatchObject([{ id: tonight.id }]);
+});
+
 test("a deleted Tuesday stays deleted when the routine is renamed and edited", async () => {
   const { maria, ana, save, change, tasksOn } = await createHotel(api);
   const routine = await save([ana]);

@@ -15,16 +15,6 @@ export type RotaHolder = {
   rota: Rota;
 };
 
-/** All of them, since one member's absence passes tasks on to colleagues. */
-export async function lockAllMembers(tx: Queryable, companyId: CompanyId) {
-  await tx
-    .select({ id: memberships.id })
-    .from(memberships)
-    .where(eq(memberships.companyId, companyId))
-    .orderBy(memberships.id)
-    .for("no key update");
-}
-
 /** These members, each with the whole of their rota from a date on. */
 export async function readRotas(
   tx: Queryable,

@@ -6,12 +6,12 @@ import { notFound } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import type { Services } from "../../lib/services";
 import { lockCompany } from "../company/companyRepository";
+import { lockAllMembers } from "../team/memberRepository";
 import { toShifts } from "../team/memberView";
 import { decideDays, decidePattern } from "./decideRota";
 import { foldInLaterPushes, type MemberNews, queueRotaPushes } from "./rotaPushes";
 import {
   deletePatternsAfter,
-  lockAllMembers,
   raiseRevisions,
   readRotas,
   saveOverrides,

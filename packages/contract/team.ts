@@ -83,7 +83,13 @@ export const teamSchema = z.object({
 });
 export type Team = z.infer<typeof teamSchema>;
 
-export const memberChangeRequest = body({ active: flag("Active"), role }).partial();
+export const memberChangeRequest = body({
+  active: flag("Active"),
+  role,
+  seen: z
+    .object({ active: flag("Active"), role })
+    .describe("What the screen showed. If the member has changed since, nothing is stored."),
+}).partial();
 export type MemberChangeRequest = z.infer<typeof memberChangeRequest>;
 
 export const taskTypeSchema = z

@@ -14,7 +14,10 @@ export const teamRoutes = {
     params: z.object({ userId: idInAddress<"UserId">() }),
     body: memberChangeRequest,
     answer: memberSchema,
-    refusals: { ...NO_MEMBER, 409: "last_manager, has_left, or already_member of another company" },
+    refusals: {
+      ...NO_MEMBER,
+      409: "last_manager, member_changed, has_left, or already_member of another company",
+    },
   },
   "POST /team/{userId}/reset-link": {
     summary: "Make a one-hour link with which an employee chooses a new password",

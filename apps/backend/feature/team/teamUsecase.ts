@@ -21,7 +21,7 @@ export function createTeamUsecase(
     changeMember: (
       { companyId, zone, userId: callerId }: ActiveMember,
       userId: UserId,
-      change: MemberChangeRequest,
+      { seen, ...change }: MemberChangeRequest,
     ): Promise<Member> =>
       transaction(async (tx) => {
         const today = dateAt(clock(), zone);
@@ -36,6 +36,15 @@ export function createTeamUsecase(
         const before = onlyRow(await lockMembers(tx, companyId, [userId]));
         const after = { ...before, ...change };
 
+        const differsFromStored = ({ role, active }: Pick<Member, "role" | "active">) =>
+          role !== before.role || active !== before.active;
+        if (seen && differsFromStored(seen) && differsFromStored(after)) {
+          throw new ApiError(
+            409,
+            "member_changed",
+            "Someone else has changed this member meanwhile",
+          );
+        }
         if (after.active && !before.active && (await hasActiveMembership(tx, userId))) {
           throw new ApiError(409, "already_member", "This person now belongs to another company");
         }

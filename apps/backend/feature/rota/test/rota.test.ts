@@ -169,6 +169,14 @@ describe("a second manager", () => {
     expect(await shiftsOn("2027-01-07")).toEqual([DAY]);
   });
 
+  test("does not promote someone who was removed meanwhile", async () => {
+    const seen = { role: "employee", active: true };
+    const change = (fields) => api.call(maria, `PATCH /team/${ana.userId}`, { ...fields, seen });
+    await change({ active: false });
+    expect(outcome(await change({ role: "manager" }))).toBe("409 member_changed");
+    expect((await change({ active: false })).body).toMatchObject({ role: "employee" });
+  });
+
   test("loses a race for the same day, and is told", async () => {
     const seen = { shift: null, away: false };
     const answers = await Promise.all(

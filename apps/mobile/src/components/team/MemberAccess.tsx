@@ -28,7 +28,8 @@ function ChangeButton({ member, change }: { member: Member; change: Change }) {
     const title = t(`team.member.${change}.question`, { name: memberName(member, user.id) });
     if (!(await confirm({ title, message: t(`team.member.${change}.warning`) }))) return;
     await run(async () => {
-      await changeMember(workspace, member.userId, CHANGES[change]);
+      const seen = { role: member.role, active: member.active };
+      await changeMember(workspace, member.userId, { ...CHANGES[change], seen });
       showToast(t(`team.member.${change}.done`, { name: member.displayName }));
     });
   }

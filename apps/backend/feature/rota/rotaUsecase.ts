@@ -29,6 +29,7 @@ export function createRotaUsecase({ database, clock }: Services, followRota: Fol
   /** Reads from yesterday on, since last night's shift can run into today's. */
   async function lockAndRead(tx: Queryable, { companyId, zone }: ActiveMember, userIds: UserId[]) {
     await lockCompany(tx, companyId);
+    // All of them, since one member's absence passes tasks on to colleagues.
     await lockAllMembers(tx, companyId);
     const today = dateAt(clock(), zone);
     return { today, members: await readRotas(tx, companyId, userIds, addDays(today, -1)) };

@@ -37,7 +37,6 @@ const RoutinesScreen = managerScreen((screens) => screens.RoutinesScreen);
 const NewRoutineScreen = managerScreen((screens) => screens.NewRoutineScreen);
 const EditRoutineScreen = managerScreen((screens) => screens.EditRoutineScreen);
 const ImportScreen = managerScreen((screens) => screens.ImportScreen);
-const RotaScreen = managerScreen((screens) => screens.RotaScreen);
 const MemberScreen = managerScreen((screens) => screens.MemberScreen);
 const ReportsScreen = managerScreen((screens) => screens.ReportsScreen);
 const RotaScreen = managerScreen((screens) => screens.RotaScreen);

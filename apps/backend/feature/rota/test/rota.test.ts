@@ -200,3 +200,43 @@ test("one action is one push, which tells the days as they are when it is collec
     "From Mon 1 Feb: Mon, Tue 09:00–13:00",
   ]);
 });
+
+test("a change of shifts and the routine's tasks that follow it are one push a person", async () => {
+  const bea = await api.hire(maria, "Bea");
+  const cy = await api.hire(maria, "Cy");
+  const date = "2027-01-07";
+  const { typeId, start, durationMin, points } = api.taskFor(maria, ana);
+  const items = ["Lobby", "Stairs"].map((title) => ({ title, typeId, start, durationMin, points }));
+  await api.ok(maria, "PUT /shifts", { userId: bea.userId, shifts: on(DAY, [1]) });
+  for (const second of [bea, cy]) {
+    await api.ok(maria, "POST /routines", {
+      name: `With ${second.displayName}`,
+      assigneeIds: [ana.userId, second.userId],
+      mode: "first",
+      repeat: { weekdays: [4] },
+      from: date,
+      items,
+    });
+  }
+  for (const person of [ana, bea, cy]) {
+    await api.ok(person, "PUT /devices", {
+      installationId: person.userId,
+      platform: "web",
+      pushHandle: "x",
+    });
+  }
+  await api.rows("delete from pushes");
+
+  await setDays({ date, away: true }, { date, userId: bea.userId, shift: DAY });
+
+  const told = [];
+  for (const person of [ana, bea, cy]) {
+    const { pushes } = await api.ok(person, `GET /pushes?installationId=${person.userId}`);
+    told.push(pushes.map(({ title, body }) => `${title}: ${body}`));
+  }
+  expect(told).toEqual([
+    ["Your shifts changed: Thu 7 Jan away"],
+    ["Your shifts changed: Thu 7 Jan 09:00–17:00 · 2 new tasks"],
+    [expect.stringMatching(/^2 new tasks: /)],
+  ]);
+});

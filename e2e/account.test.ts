@@ -1,3 +1,4 @@
+import { startSmtpServer } from "@shiftpoints/backend/infra/mail/test/smtpServer";
 import { DAY_MS } from "@shiftpoints/rules";
 import { expect, test } from "vitest";
 
@@ -122,7 +123,9 @@ async function chooseNewPassword(app, person) {
 }
 
 test("a password is reset by the mail's link, which works once", async () => {
-  const server = await startTestServer();
+  const { url, inbox } = await startSmtpServer();
+  const server = await startTestServer({ env: { SMTP_URL: url } });
+  const mailbox = { mail: () => inbox.map(({ text }) => text) };
   const ana = await server.hire(await server.createCompany());
   const app = await openApp(server);
   await app.tap("Forgot password?");
@@ -130,9 +133,10 @@ test("a password is reset by the mail's link, which works once", async () => {
   await expectAccessible(app.page);
   await app.tap("Send reset link");
   await app.see("Check your mail");
+  await app.see(/at most 3 links an hour/);
   await expectAccessible(app.page);
 
-  const link = await mailedLink(server);
+  const link = await mailedLink(mailbox);
   await app.page.goto(link);
   await app.fill({ "New password": "short" });
   await app.tap("Save password");
@@ -141,12 +145,10 @@ test("a password is reset by the mail's link, which works once", async () => {
   await chooseNewPassword(app, ana);
 
   await app.page.goto(link);
-  await app.fill({ "New password": "a third password" });
-  await app.tap("Save password");
   await app.see("This link has expired or was already used. Ask for a new one.");
   await app.fill({ "E-mail": ana.email });
   await app.tap("Send reset link");
-  expect(await mailedLink(server, 2)).not.toBe(link);
+  expect(await mailedLink(mailbox, 2)).not.toBe(link);
 });
 
 test.for([

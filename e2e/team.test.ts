@@ -129,8 +129,8 @@ test("a member is removed, restored and made a manager, each after a question", 
 
 test("a manager steps down only if another remains, and then loses Team", async () => {
   const { server, maria, ana, app } = await openAsManager();
-  await app.tap(/^Maria \(you\), /, "Make employee", "Confirm");
-  await app.see("A company needs at least one active manager");
+  await app.tap(/^Maria \(you\), /, "Make employee");
+  await app.see(/^A company needs at least one active manager/);
 
   await server.ok(maria, `PATCH /team/${ana.userId}`, { role: "manager" });
   await app.tap("Make employee", "Confirm");

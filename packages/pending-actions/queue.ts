@@ -26,7 +26,14 @@ const inOrderMade = (a: PendingAction, b: PendingAction) =>
 /** What may change in an action once it is stored. */
 type Progress = Pick<
   Completion,
-  "tries" | "nextTryAt" | "lastError" | "refusal" | "correction" | "wasAnnounced" | "shownBonus"
+  | "tries"
+  | "nextTryAt"
+  | "lastError"
+  | "refusal"
+  | "correction"
+  | "wasAnnounced"
+  | "shownBonus"
+  | "timeZone"
 >;
 
 /**

@@ -34,7 +34,7 @@ Whoever runs the server can read all that is stored. A reset mail goes through t
 that they chose.</p>
 
 <h2>Changing and deleting</h2>
-<p>In <a href="/app/account">Profile, under Account</a>, you can change your name, e-mail address
+<p>In <a href="/app/profile">Profile, under Account</a>, you can change your name, e-mail address
 and password, leave your company, and delete your account.</p>
 <p>Deleting removes your name, e-mail address, photo, notes, phones and sign-ins at once. The
 company keeps its tasks, shifts and figures under “Former member”, with what its managers wrote.

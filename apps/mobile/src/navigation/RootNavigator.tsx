@@ -3,7 +3,11 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useRef, useState } from "react";
 import { Platform, useColorScheme } from "react-native";
 
+import { ChangeEmailScreen } from "../components/account/ChangeEmailScreen";
+import { ChangeNameScreen } from "../components/account/ChangeNameScreen";
+import { ChangePasswordScreen } from "../components/account/ChangePasswordScreen";
 import { CreateCompanyScreen } from "../components/account/CreateCompanyScreen";
+import { DeleteAccountScreen } from "../components/account/DeleteAccountScreen";
 import { ForgotPasswordScreen } from "../components/account/ForgotPasswordScreen";
 import { JoinScreen } from "../components/account/JoinScreen";
 import { NewPasswordScreen } from "../components/account/NewPasswordScreen";
@@ -26,10 +30,13 @@ import { managerScreen, useManagerScreensAhead } from "./lazyScreens";
 import { linkingFrom } from "./linking";
 import { navigationRef } from "./navigationRef";
 import { Tabs } from "./Tabs";
+import { followWaitingLink } from "./waitingLink";
 
 const Stack = createNativeStackNavigator<Routes>();
 
 const AssignTaskScreen = managerScreen((screens) => screens.AssignTaskScreen);
+const CompanyScreen = managerScreen((screens) => screens.CompanyScreen);
+const InvitesScreen = managerScreen((screens) => screens.InvitesScreen);
 const EditTaskScreen = managerScreen((screens) => screens.EditTaskScreen);
 const SelectTasksScreen = managerScreen((screens) => screens.SelectTasksScreen);
 const CopyDayScreen = managerScreen((screens) => screens.CopyDayScreen);
@@ -61,12 +68,12 @@ function useNavigationTheme() {
   return { ...base, colors: { ...base.colors, background: usePalette().ground } };
 }
 
-/** The screens that the session allows. A change of user or company starts from a clean stack. */
+/** The screens that the session allows. A change of user, company or zone starts from a clean stack. */
 export function RootNavigator() {
   const session = useSession();
   const [linking] = useState(() => linkingFrom(HOMES[session.status]));
   const atWork = session.status === "atWork" ? session : null;
-  const owner = atWork?.workspace.cachePrefix ?? session.status;
+  const owner = atWork ? atWork.workspace.cachePrefix + atWork.workspace.zone : session.status;
   const shownRoute = useRef<string>(undefined);
   useManagerScreensAhead(atWork?.membership.role === "manager");
 
@@ -75,6 +82,7 @@ export function RootNavigator() {
     const key = navigationRef.getCurrentRoute()?.key;
     if (key !== shownRoute.current) cancelConfirmation();
     shownRoute.current = key;
+    followWaitingLink();
   }
 
   return (
@@ -120,6 +128,8 @@ export function RootNavigator() {
               <Stack.Screen name="Member" component={MemberScreen} />
               <Stack.Screen name="AssignTask" component={AssignTaskScreen} />
               <Stack.Screen name="EditTask" component={EditTaskScreen} />
+              <Stack.Screen name="Company" component={CompanyScreen} />
+              <Stack.Screen name="Invites" component={InvitesScreen} />
               <Stack.Screen name="TaskTypes" component={TaskTypesScreen} />
               <Stack.Screen name="Import" component={ImportScreen} />
               <Stack.Screen name="SelectTasks" component={SelectTasksScreen} />
@@ -132,7 +142,15 @@ export function RootNavigator() {
               <Stack.Screen name="MemberPerformance" component={MemberPerformanceScreen} />
             </>
           )}
-          {"account" in session && <Stack.Screen name="Outbox" component={OutboxScreen} />}
+          {"account" in session && (
+            <>
+              <Stack.Screen name="Outbox" component={OutboxScreen} />
+              <Stack.Screen name="ChangeName" component={ChangeNameScreen} />
+              <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+              <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+              <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+            </>
+          )}
           <Stack.Screen name="Server" component={ServerScreen} />
         </Stack.Group>
         {/* Outside the group, so that a reset link survives finding its session expired. */}

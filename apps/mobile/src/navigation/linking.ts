@@ -3,12 +3,14 @@ import { createURL, getLinkingURL } from "expo-linking";
 import { Platform } from "react-native";
 
 import type { Routes } from "../components/common/routes";
+import { stateOrWait } from "./waitingLink";
 
 /** Links are under `/app/` on the web and `shiftpoints://` on phones. `home` is where Back leads. */
 export const linkingFrom = (home: keyof Routes): LinkingOptions<Routes> => ({
   prefixes: ["shiftpoints://", createURL("/")],
   // By default the link that started the app is dropped if a slow phone takes 150 ms to name it.
   getInitialURL: getLinkingURL,
+  getStateFromPath: stateOrWait,
   config: {
     path: Platform.OS === "web" ? "app" : undefined,
     initialRouteName: home,
@@ -17,7 +19,13 @@ export const linkingFrom = (home: keyof Routes): LinkingOptions<Routes> => ({
       SignUp: "sign-up",
       ForgotPassword: "forgot-password",
       NewPassword: "reset",
-      Join: "join",
+      Join: "join/:code?",
+      ChangeName: "account/name",
+      ChangeEmail: "account/email",
+      ChangePassword: "account/password",
+      DeleteAccount: "account/delete",
+      Company: "company",
+      Invites: "invites",
       CreateCompany: "create-company",
       Tabs: {
         screens: {

@@ -1,4 +1,6 @@
 // On the web these are loaded apart, and only for a manager: see lazyScreens.web.tsx.
+
+export { CompanyScreen } from "../components/account/CompanyScreen";
 export { AssignTaskScreen } from "../components/assign/AssignTaskScreen";
 export { EditTaskScreen } from "../components/assign/EditTaskScreen";
 export { CopyDayScreen } from "../components/dayTools/CopyDayScreen";
@@ -8,6 +10,7 @@ export { ReportsScreen } from "../components/reports/ReportsScreen";
 export { RotaScreen } from "../components/rota/RotaScreen";
 export { EditRoutineScreen, NewRoutineScreen } from "../components/routines/EditorScreens";
 export { RoutinesScreen } from "../components/routines/RoutinesScreen";
+export { InvitesScreen } from "../components/team/InvitesScreen";
 export { MemberScreen } from "../components/team/MemberScreen";
 export { TaskTypesScreen } from "../components/team/TaskTypesScreen";
 export { TeamScreen } from "../components/team/TeamScreen";

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from "@shiftpoints/rules";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 
+import { zoneLabel } from "../components/account/timeZones";
 import { hideToast, showToast } from "../components/common/Toast";
 import { announceNews } from "../data/queue/announceNews";
 import { session } from "../data/session/appSession";
@@ -30,6 +31,16 @@ export function useSessionSync(state: SessionState) {
       hideToast();
     };
   }, [workspace]);
+
+  // Every screen starts afresh in a new zone, which must not happen without a word.
+  const zone = workspace?.zone;
+  const shownZone = useRef(zone);
+  useEffect(() => {
+    if (zone && shownZone.current && zone !== shownZone.current) {
+      showToast(t("people.company.zoneChanged", { zone: zoneLabel(zone) }));
+    }
+    shownZone.current = zone;
+  }, [zone]);
 
   // A manager may restore her, or she may join on another phone.
   useEffect(() => {

@@ -7,6 +7,7 @@ import { flags } from "./en/flags";
 import { history } from "./en/history";
 import { notifications } from "./en/notifications";
 import { outbox } from "./en/outbox";
+import { people } from "./en/people";
 import { performance } from "./en/performance";
 import { plan, routines } from "./en/plan";
 import { profile } from "./en/profile";
@@ -29,6 +30,7 @@ const en = {
     history,
     notifications,
     outbox,
+    people,
     performance,
     plan,
     profile,

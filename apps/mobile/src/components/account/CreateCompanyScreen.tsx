@@ -1,6 +1,5 @@
 import { createCompanyRequest } from "@shiftpoints/contract";
 import { useState } from "react";
-import { useController } from "react-hook-form";
 
 import { session } from "../../data/session/appSession";
 import { createCompany } from "../../data/writes/account";
@@ -8,12 +7,11 @@ import { useSignedIn } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
-import { FormField } from "../common/FormField";
 import { Screen } from "../common/Screen";
 import { Text } from "../common/Text";
 import { useApiForm } from "../common/useApiForm";
 import { useLeaveGuard } from "../common/useLeaveGuard";
-import { TimeZoneField } from "./TimeZoneField";
+import { CompanyFields } from "./CompanyFields";
 import { phoneZone } from "./timeZones";
 
 export function CreateCompanyScreen() {
@@ -23,25 +21,12 @@ export function CreateCompanyScreen() {
     name: "",
     timeZone,
   });
-  const zone = useController({ control, name: "timeZone" });
   useLeaveGuard(form.formState.isDirty);
 
   return (
     <Screen title={t("account.createCompany")}>
       <Text tone="muted">{t("account.companyHint")}</Text>
-      <FormField
-        control={control}
-        name="name"
-        label={t("account.companyName")}
-        autoComplete="organization"
-        autoCapitalize="words"
-        enterKeyHint="done"
-      />
-      <TimeZoneField
-        value={zone.field.value}
-        error={zone.fieldState.error?.message}
-        onChange={zone.field.onChange}
-      />
+      <CompanyFields control={control} />
       <Banner message={error} />
       <Button
         label={t("account.create")}

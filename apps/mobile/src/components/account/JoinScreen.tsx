@@ -1,4 +1,5 @@
 import { joinRequest } from "@shiftpoints/contract";
+import { useEffect } from "react";
 
 import { session } from "../../data/session/appSession";
 import { joinCompany } from "../../data/writes/account";
@@ -10,15 +11,23 @@ import { Button } from "../common/Button";
 import { FormField } from "../common/FormField";
 import type { RouteProps } from "../common/routes";
 import { Screen } from "../common/Screen";
-import { Text } from "../common/Text";
 import { useApiForm } from "../common/useApiForm";
-import { SignOutButton } from "./SignOutButton";
+import { AccountActions } from "./AccountActions";
+import { dropInvite, useHeldInvite } from "./heldInvite";
 
 export function JoinScreen({ navigation }: RouteProps<"Join">) {
   const state = useSignedIn();
   const server = useServerFacts();
-  const { control, submitWith, isBusy, error } = useApiForm(joinRequest, { code: "" });
+  const { form, control, submitWith, isBusy, error } = useApiForm(joinRequest, { code: "" });
   const submit = submitWith((values) => joinCompany(session, state, values));
+
+  const invite = useHeldInvite();
+  useEffect(() => {
+    if (!invite) return;
+    dropInvite();
+    form.setValue("code", invite.code);
+    if (invite.isAccepted) submit();
+  });
 
   return (
     <Screen title={t("account.joinTitle")}>
@@ -45,10 +54,7 @@ export function JoinScreen({ navigation }: RouteProps<"Join">) {
           onPress={() => navigation.navigate("CreateCompany")}
         />
       )}
-      <Text variant="small" tone="muted" className="mt-6 text-center">
-        {t("account.signedInAs", { email: state.user.email })}
-      </Text>
-      <SignOutButton />
+      <AccountActions />
     </Screen>
   );
 }

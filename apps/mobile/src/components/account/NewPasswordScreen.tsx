@@ -10,7 +10,15 @@ import { ResetLinkForm } from "./ResetLinkForm";
 import { useNewPassword } from "./useNewPassword";
 
 function NewPassword({ token }: { token: string }) {
-  const { control, submit, isBusy, error, linkFault, signedInAs, toSignIn } = useNewPassword(token);
+  const { control, submit, isBusy, error, isChecked, linkFault, signedInAs, toSignIn } =
+    useNewPassword(token);
+  if (!isChecked) {
+    return (
+      <Screen title={t("account.resetTitle")}>
+        <Text tone="muted">{t("account.checkingLink")}</Text>
+      </Screen>
+    );
+  }
   return (
     <Screen title={t("account.resetTitle")}>
       {linkFault ? (

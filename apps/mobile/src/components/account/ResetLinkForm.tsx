@@ -1,9 +1,11 @@
-import { resetRequest } from "@shiftpoints/contract";
+import { LIMITS, resetRequest } from "@shiftpoints/contract";
+import KeyRound from "lucide-react-native/icons/key-round";
 import MailCheck from "lucide-react-native/icons/mail-check";
 import { useState } from "react";
 
 import { session } from "../../data/session/appSession";
 import { askForResetLink } from "../../data/writes/account";
+import { useServerFacts } from "../../hooks/useServerFacts";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
@@ -13,9 +15,10 @@ import { useAnnouncement } from "../common/useAnnouncement";
 import { useApiForm } from "../common/useApiForm";
 import { emailInput } from "./credentialInputs";
 
-/** Asks for a reset link. `notice` says why, until one is sent. */
+/** Asks for a reset link, or says whom to ask where the server sends no mail. `notice` says why, until one is sent. */
 export function ResetLinkForm({ notice }: { notice?: string }) {
   const { control, submitWith, isBusy, error } = useApiForm(resetRequest, { email: "" });
+  const server = useServerFacts();
   const [sentTo, setSentTo] = useState<string>();
   useAnnouncement(sentTo && t("account.linkSent"));
   const submit = submitWith(async (values) => {
@@ -23,12 +26,24 @@ export function ResetLinkForm({ notice }: { notice?: string }) {
     setSentTo(values.email);
   });
 
+  if (server?.sendsMail === false) {
+    return (
+      <>
+        <Banner message={notice} />
+        <EmptyState
+          glyph={KeyRound}
+          title={t("account.askManager")}
+          hint={t("account.askManagerHint")}
+        />
+      </>
+    );
+  }
   if (sentTo) {
     return (
       <EmptyState
         glyph={MailCheck}
         title={t("account.linkSent")}
-        hint={t("account.linkSentHint", { email: sentTo })}
+        hint={t("account.linkSentHint", { email: sentTo, most: LIMITS.resetMailsPerHour })}
       >
         <Button kind="quiet" label={t("account.notArrived")} onPress={() => setSentTo(undefined)} />
       </EmptyState>

@@ -15,6 +15,8 @@ import { Screen } from "../common/Screen";
 import { Text } from "../common/Text";
 import { useApiForm } from "../common/useApiForm";
 import { emailInput, passwordInput } from "./credentialInputs";
+import { InviteNotice } from "./InviteNotice";
+import { Mark } from "./Mark";
 import { ServerScreen } from "./ServerScreen";
 
 export function SignInScreen({ navigation }: RouteProps<"SignIn">) {
@@ -29,7 +31,13 @@ export function SignInScreen({ navigation }: RouteProps<"SignIn">) {
   if (address === null) return <ServerScreen />;
   return (
     <Screen title={t("common.appName")}>
-      <Text tone="muted">{t("account.tagline")}</Text>
+      <View className="flex-row items-center gap-4">
+        <Mark />
+        <Text tone="muted" className="flex-1">
+          {t("account.tagline")}
+        </Text>
+      </View>
+      <InviteNotice />
       {state.status === "signedOut" && state.hasExpired && (
         <Banner tone="accent" message={t("account.expired")} />
       )}

@@ -9,7 +9,9 @@ import { Button } from "../common/Button";
 import { FormField } from "../common/FormField";
 import { Screen } from "../common/Screen";
 import { useApiForm } from "../common/useApiForm";
-import { emailInput, newPasswordInput } from "./credentialInputs";
+import { emailInput, nameInput, newPasswordInput } from "./credentialInputs";
+import { InviteNotice } from "./InviteNotice";
+import { PrivacyLink } from "./PrivacyLink";
 
 export function SignUpScreen() {
   const { form, control, submitWith, isBusy, error } = useApiForm(signUpRequest, {
@@ -22,12 +24,11 @@ export function SignUpScreen() {
 
   return (
     <Screen title={t("account.createAccount")}>
+      <InviteNotice />
       <FormField
         control={control}
         name="displayName"
-        label={t("account.name")}
-        autoComplete="name"
-        autoCapitalize="words"
+        {...nameInput}
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus("email")}
       />
@@ -41,6 +42,7 @@ export function SignUpScreen() {
       <FormField control={control} name="password" {...newPasswordInput} onSubmitEditing={submit} />
       <Banner message={error} />
       <Button label={t("account.signUp")} isBusy={isBusy} onPress={submit} />
+      <PrivacyLink />
     </Screen>
   );
 }

@@ -24,3 +24,9 @@ export const newPasswordInput = {
   autoComplete: "new-password",
   hint: t("account.passwordHint", { count: LIMITS.password.min }),
 } as const;
+
+export const nameInput = {
+  label: t("account.name"),
+  autoComplete: "name",
+  autoCapitalize: "words",
+} as const;

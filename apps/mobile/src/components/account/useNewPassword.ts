@@ -4,7 +4,7 @@ import { useCallback, useEffect, useState } from "react";
 
 import { isRefusal } from "../../data/http/apiError";
 import { session } from "../../data/session/appSession";
-import { resetPassword } from "../../data/writes/account";
+import { checkResetLink, resetPassword } from "../../data/writes/account";
 import { useSession } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
 import { showToast } from "../common/Toast";
@@ -21,6 +21,15 @@ export function useNewPassword(token: string) {
   );
   const [isChanged, setIsChanged] = useState(false);
   const isSignedOut = state.status === "signedOut";
+
+  // Without an answer the form is shown, and saving tells whether the link works.
+  const [isChecked, setIsChecked] = useState(!token);
+  useEffect(() => {
+    if (!token) return;
+    checkResetLink(session, token)
+      .catch((failure) => isRefusal(failure, 400) && setLinkFault(failure.fields.token))
+      .finally(() => setIsChecked(true));
+  }, [token]);
 
   // A reset leaves no way back to the used link.
   const toSignIn = useCallback(
@@ -46,5 +55,5 @@ export function useNewPassword(token: string) {
   });
 
   const signedInAs = "user" in state ? state.user.email : undefined;
-  return { control, submit, isBusy, error, linkFault, signedInAs, toSignIn };
+  return { control, submit, isBusy, error, isChecked, linkFault, signedInAs, toSignIn };
 }

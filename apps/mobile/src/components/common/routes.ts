@@ -18,7 +18,14 @@ export type Routes = {
   SignUp: undefined;
   ForgotPassword: undefined;
   NewPassword: { token?: string } | undefined;
-  Join: undefined;
+  /** A link's code is taken off it on the way, and held for Join. */
+  Join: { code?: string } | undefined;
+  ChangeName: undefined;
+  ChangeEmail: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
+  Company: undefined;
+  Invites: undefined;
   CreateCompany: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Day: { date: string; memberId?: UserId };

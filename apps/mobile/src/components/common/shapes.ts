@@ -1,1 +1,1 @@
-export { Circle, Line, Svg } from "react-native-svg";
+export { Circle, Line, Path, Svg } from "react-native-svg";

@@ -2,3 +2,4 @@
 export const Svg = "svg";
 export const Circle = "circle";
 export const Line = "line";
+export const Path = "path";

@@ -10,6 +10,7 @@ import CalendarCheck from "lucide-react-native/icons/calendar-check";
 
 import { useAtWork, usePresent } from "../../hooks/SessionContext";
 import { useWeek } from "../../hooks/useDays";
+import { useIsFormerMember } from "../../hooks/useIsFormerMember";
 import { useMarkOpened } from "../../hooks/useMarkOpened";
 import { useNeighbourWeeks } from "../../hooks/useNeighbourWeeks";
 import { dayAndMonth, shortDate } from "../../strings/format";
@@ -43,13 +44,16 @@ export function DayScreen({ route, navigation }: RouteProps<"Day">) {
 
   const day = days.find((each) => each.date === date);
   const isNight = day?.shift ? isOvernight(day.shift) : false;
-  const assignButton = isManager && date >= earliestOpenDate(isNight, present) && (
-    <Button
-      kind="secondary"
-      label={t("day.assign")}
-      onPress={() => navigation.navigate("AssignTask", { assigneeId: memberId ?? user.id, date })}
-    />
-  );
+  const isFormerMember = useIsFormerMember(memberId);
+  const assignButton = isManager &&
+    !isFormerMember &&
+    date >= earliestOpenDate(isNight, present) && (
+      <Button
+        kind="secondary"
+        label={t("day.assign")}
+        onPress={() => navigation.navigate("AssignTask", { assigneeId: memberId ?? user.id, date })}
+      />
+    );
 
   return (
     <RefreshScreen

@@ -9,6 +9,7 @@ import { useAfterPaint } from "../../hooks/useAfterPaint";
 import { useOwnDays } from "../../hooks/useDays";
 import { useResource } from "../../hooks/useResource";
 import { t } from "../../strings/i18n";
+import { AccountActions } from "../account/AccountActions";
 import { SignOutButton } from "../account/SignOutButton";
 import { PressableCard } from "../common/Card";
 import { Icon } from "../common/Icon";
@@ -73,7 +74,7 @@ export function ProfileScreen() {
             <>
               <BadgeGrid badges={profile.badges} />
               <RecentTasks tasks={profile.recentTasks} />
-              <SignOutButton />
+              <AccountActions />
             </>
           )}
         </>

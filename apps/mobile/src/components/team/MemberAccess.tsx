@@ -1,21 +1,25 @@
 import type { Member, MemberChangeRequest } from "@shiftpoints/contract";
+import { useState } from "react";
 import { View } from "react-native";
 
+import { requestTo } from "../../data/http/request";
+import { standingOf } from "../../data/writes/departure";
 import { changeMember } from "../../data/writes/team";
 import { useAtWork } from "../../hooks/SessionContext";
 import { useWrite } from "../../hooks/useWrite";
 import { t } from "../../strings/i18n";
+import { DepartureButton } from "../account/DepartureButton";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { confirm } from "../common/ConfirmSheet";
-import { Heading } from "../common/Text";
+import { Heading, Text } from "../common/Text";
 import { showToast } from "../common/Toast";
 import { memberName } from "./describeMember";
+import { ResetLinkButton } from "./ResetLinkButton";
 
 const CHANGES = {
   promote: { role: "manager" },
   demote: { role: "employee" },
-  remove: { active: false },
   restore: { active: true },
 } satisfies Record<string, MemberChangeRequest>;
 type Change = keyof typeof CHANGES;
@@ -24,39 +28,57 @@ function ChangeButton({ member, change }: { member: Member; change: Change }) {
   const { user, workspace } = useAtWork();
   const { run, isBusy, error } = useWrite();
 
+  const [isRefused, setIsRefused] = useState(false);
+
+  /** Asks the server, since another manager may just have been made. */
+  async function isLastManager() {
+    const { data } = await workspace.send(requestTo("GET /team", { query: {} }));
+    return standingOf(data.members, member.userId) !== undefined;
+  }
+
   async function ask() {
+    const mustStay = change === "demote" && (await isLastManager());
+    setIsRefused(mustStay);
+    if (mustStay) return;
     const title = t(`team.member.${change}.question`, { name: memberName(member, user.id) });
     if (!(await confirm({ title, message: t(`team.member.${change}.warning`) }))) return;
-    await run(async () => {
-      const seen = { role: member.role, active: member.active };
-      await changeMember(workspace, member.userId, { ...CHANGES[change], seen });
-      showToast(t(`team.member.${change}.done`, { name: member.displayName }));
-    });
+    const seen = { role: member.role, active: member.active };
+    await changeMember(workspace, member.userId, { ...CHANGES[change], seen });
+    showToast(t(`team.member.${change}.done`, { name: member.displayName }));
   }
 
   return (
     <>
-      <Banner message={error} />
+      <Banner message={error ?? (isRefused ? t("people.standing.lastManager") : undefined)} />
       <Button
-        kind={change === "remove" ? "danger" : "secondary"}
+        kind="secondary"
         label={t(`team.member.${change}.action`)}
         isBusy={isBusy}
-        onPress={ask}
+        onPress={() => run(ask)}
       />
     </>
   );
 }
 
+function ActiveMemberActions({ member }: { member: Member }) {
+  const { user } = useAtWork();
+  const isEmployee = member.role === "employee";
+  return (
+    <>
+      {isEmployee && <ResetLinkButton member={member} />}
+      <ChangeButton member={member} change={isEmployee ? "promote" : "demote"} />
+      <DepartureButton removed={member.userId === user.id ? undefined : member} />
+    </>
+  );
+}
+
 export function MemberAccess({ member }: { member: Member }) {
-  const changes: Change[] = member.active
-    ? [member.role === "manager" ? "demote" : "promote", "remove"]
-    : ["restore"];
   return (
     <View className="gap-2">
       <Heading>{t("team.member.access")}</Heading>
-      {changes.map((change) => (
-        <ChangeButton key={change} member={member} change={change} />
-      ))}
+      {member.active && <ActiveMemberActions member={member} />}
+      {member.hasLeft && <Text tone="muted">{t("people.leave.cannotRestore")}</Text>}
+      {!member.active && !member.hasLeft && <ChangeButton member={member} change="restore" />}
     </View>
   );
 }

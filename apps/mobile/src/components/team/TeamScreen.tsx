@@ -17,6 +17,7 @@ import { Heading, Text } from "../common/Text";
 import { useIsWide } from "../common/width";
 import { RefreshScreen } from "../refresh/RefreshScreen";
 import { BackupsStopped } from "./BackupsStopped";
+import { FirstSteps } from "./FirstSteps";
 import { MemberRow } from "./MemberRow";
 import { TeamTools } from "./TeamTools";
 
@@ -73,7 +74,7 @@ export function TeamScreen() {
       }
     >
       <BackupsStopped stopped={live.data?.backupsStopped} />
-      {members.length === 1 && <Text tone="muted">{t("team.alone")}</Text>}
+      <FirstSteps members={members} />
       <View className="mt-1">
         <Heading>{company.name}</Heading>
         <Text variant="small" tone="muted">

@@ -1,10 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import type { InviteCode } from "@shiftpoints/contract";
 import CalendarRange from "lucide-react-native/icons/calendar-range";
+
+
 import ChartColumn from "lucide-react-native/icons/chart-column";
+
+
+import Building2 from "lucide-react-native/icons/building-2";
+
+
 import FileUp from "lucide-react-native/icons/file-up";
 import Repeat from "lucide-react-native/icons/repeat";
 import Tags from "lucide-react-native/icons/tags";
+import Ticket from "lucide-react-native/icons/ticket";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { useState } from "react";
 import { View } from "react-native";
@@ -23,6 +31,8 @@ const LINKS = [
   { screen: "Routines", glyph: Repeat, label: "routines.title" },
   { screen: "TaskTypes", glyph: Tags, label: "team.types.title" },
   { screen: "Import", glyph: FileUp, label: "taskImport.title" },
+  { screen: "Invites", glyph: Ticket, label: "people.invites.title" },
+  { screen: "Company", glyph: Building2, label: "people.company.title" },
 ] as const;
 
 /** The way from Team to the manager's other screens. */

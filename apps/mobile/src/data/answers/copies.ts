@@ -28,7 +28,7 @@ type CopiesParts = {
 };
 
 const isAboutColleagues = (key: string) =>
-  /^(team|routines|report|memberStats)\b/.test(key) ||
+  /^(team|invites|routines|report|memberStats)\b/.test(key) ||
   key.startsWith("rota.") ||
   key === FACE_KEY ||
   Boolean(weekAddressOf(key)?.memberId);

@@ -35,3 +35,7 @@ export const typedServerAddress = z
 
 /** An address as it is shown. */
 export const hostOf = (address: string) => address.replace(/^https:\/\//, "");
+
+/** Such a link leads somewhere else on any other device. */
+export const leadsToThisDevice = (link: string) =>
+  /^https?:\/\/(localhost|\[::1\]|127(\.\d+){3})[:/]/.test(link);

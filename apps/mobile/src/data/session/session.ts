@@ -1,4 +1,4 @@
-import type { Me, SignedIn } from "@shiftpoints/contract";
+import type { Me, SignedIn, UserId } from "@shiftpoints/contract";
 import { Mutex } from "async-mutex";
 
 import type { Ports } from "../../device/ports";
@@ -192,6 +192,20 @@ export function createSession(ports: Ports) {
         if (!token) return;
         const headers = { authorization: `Bearer ${token}` };
         http.send({ ...requestTo("POST /auth/sign-out"), headers }).catch(ignore);
+      }),
+
+    /** Clears a deleted account from the phone, with the unsent work that nobody can now send. */
+    forgetDeleted: (userId: UserId) =>
+      changes.runExclusive(async () => {
+        // Another request may have met the ended token first, and taken it for expired.
+        const { account } = current();
+        if (!account || account.userId === userId) {
+          await end({ hasExpired: false });
+          state.setState({ status: "signedOut", hasExpired: false }, true);
+        }
+        await removeUnder(storage, server.queuePrefix(userId));
+        await removeUnder(storage, storageKeys.drafts(userId));
+        await storage.removeItem(storageKeys.lastPush(userId));
       }),
 
     /** Follows a write that another browser tab made, in the order made. */

@@ -11,7 +11,7 @@ export type AtWork = {
   membership: Membership;
   company: Company;
   workspace: Workspace;
-  /** She has just created the company, or was restored to it as a manager. */
+  /** A manager has just created the company or was restored to it, or its zone has changed. */
   opensOnTeam: boolean;
 };
 
@@ -35,7 +35,10 @@ export function createSessionState(openWorkspace: OpenWorkspace) {
   async function enter(account: Account, { user, membership, company, wasRemoved = false }: Me) {
     const before = current();
     const isSameAccount = account === before.account;
-    const kept = isSameAccount && before.company?.id === company?.id ? before.workspace : undefined;
+    // A workspace counts days in one zone, so a new zone opens a new one on the same cache.
+    const isSameCompany =
+      before.company?.id === company?.id && before.company?.timeZone === company?.timeZone;
+    const kept = isSameAccount && isSameCompany ? before.workspace : undefined;
     if (!kept) before.workspace?.close();
     if (!isSameAccount) {
       before.account?.close();
@@ -49,7 +52,7 @@ export function createSessionState(openWorkspace: OpenWorkspace) {
     const workspace = kept ?? openWorkspace(account, company);
     workspace.setRole(membership.role);
     if (!kept) await workspace.load();
-    const opensOnTeam = isSameAccount && !before.company && membership.role === "manager";
+    const opensOnTeam = isSameAccount && !kept && membership.role === "manager";
     const atWork = { user, account, membership, company, workspace, opensOnTeam };
     state.setState({ status: "atWork", ...atWork }, true);
   }

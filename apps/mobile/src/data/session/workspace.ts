@@ -86,6 +86,15 @@ export function openWorkspace(parts: WorkspaceParts) {
   const restoreWeeks = (dates: string[]) =>
     Promise.all(dates.map((date) => answers.restore(weekResource(date))));
 
+  /** Work that was queued before the company changed its zone tells its times in the new one. */
+  const rezoneQueue = () =>
+    Promise.allSettled(
+      queue
+        .list()
+        .filter(({ timeZone }) => timeZone !== zone)
+        .map(({ id }) => queue.update(id, { timeZone: zone })),
+    );
+
   return {
     account,
     zone,
@@ -104,7 +113,7 @@ export function openWorkspace(parts: WorkspaceParts) {
 
     /** Reads what the first screen needs and no more, so a full cache starts as fast as an empty. */
     async load() {
-      await Promise.all([copies.marks.load(), chosenPeriod.load()]);
+      await Promise.all([copies.marks.load(), chosenPeriod.load(), rezoneQueue()]);
       await restoreWeeks([today(), ...queue.list().map((action) => action.date)]);
     },
 

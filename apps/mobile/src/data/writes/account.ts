@@ -1,7 +1,10 @@
 import type {
+  AccountChangeRequest,
+  AccountDeletionRequest,
   CreateCompanyRequest,
   Joined,
   JoinRequest,
+  PasswordChangeRequest,
   SignedIn,
   SignInRequest,
   SignUpRequest,
@@ -72,6 +75,9 @@ export const createCompany = (session: Session, caller: Caller, body: CreateComp
 export const askForResetLink = ({ http }: Session, body: { email: string }) =>
   http.send(requestTo("POST /auth/reset", { body }));
 
+export const checkResetLink = ({ http }: Session, token: string) =>
+  http.send(requestTo("POST /auth/reset/check", { body: { token } }));
+
 /** Sets the password, and leaves this phone signed out. */
 export async function resetPassword(session: Session, body: { token: string; password: string }) {
   await session.http.send(requestTo("POST /auth/reset/confirm", { body }));
@@ -80,4 +86,27 @@ export async function resetPassword(session: Session, body: { token: string; pas
   // Her own session has just expired, which keeps her draft notes. Anyone else's must be ended.
   await session.checkAccount(state.account).catch(ignore);
   await session.signOut(state.account);
+}
+
+export async function changeAccount(
+  session: Session,
+  account: Account,
+  body: AccountChangeRequest,
+) {
+  const { data } = await account.send(requestTo("PATCH /me", { body }));
+  await session.update(account, data);
+  const state = session.state.getState();
+  if (state.status === "atWork") state.workspace.refetchAll();
+}
+
+export const changePassword = (account: Account, body: PasswordChangeRequest) =>
+  account.send(requestTo("POST /me/password", { body }));
+
+export async function deleteAccount(
+  session: Session,
+  account: Account,
+  body: AccountDeletionRequest,
+) {
+  await account.send(requestTo("DELETE /me", { body }));
+  await session.forgetDeleted(account.userId);
 }

@@ -89,3 +89,8 @@ export function saveShifts(
     ]),
   );
 }
+
+export async function createResetLink({ send }: Workspace, userId: UserId) {
+  const { data } = await send(requestTo("POST /team/{userId}/reset-link", { params: { userId } }));
+  return data;
+}

@@ -17,8 +17,7 @@ export const account = {
   companyName: "Company name",
   companyHint: "You become its manager, and invite your team with a code.",
   timeZone: "Time zone",
-  timeZoneHint:
-    "It is {{time}} there. Every day starts and ends by this zone, and it can't be changed later.",
+  timeZoneHint: "It is {{time}} there. Every day starts and ends by this zone.",
   chooseZone: "Choose a time zone",
   searchZone: "City, country or region",
   phoneZone: "This phone's time zone",
@@ -29,13 +28,18 @@ export const account = {
   resetHint: "We send you a link for choosing a new password.",
   sendLink: "Send reset link",
   linkSent: "Check your mail",
-  linkSentHint: "If {{email}} has an account, a link is on its way. It works once, within an hour.",
+  linkSentHint:
+    "If {{email}} has an account, it is sent a link that works once, within an hour. An address gets at most {{most}} links an hour; past that, use one of those. If none arrives, ask a manager.",
+  askManager: "Ask a manager",
+  askManagerHint:
+    "This server sends no mail. A manager can show you a link or QR code for choosing a new password. If you are a manager, ask whoever runs your Shiftpoints server.",
+  checkingLink: "Checking the link…",
   notArrived: "No mail? Try again",
   backToSignIn: "Back to sign-in",
   newPassword: "New password",
   savePassword: "Save password",
   signsOut: "This phone is signed in as {{email}}. Saving signs it out, and keeps any unsent work.",
-  linkIncomplete: "This link is incomplete. Open it from the mail again, or ask for a new one.",
+  linkIncomplete: "This link is incomplete. Open it again, or ask for a new one.",
   passwordChanged: "Password changed. Sign in with the new one.",
   removed: "A manager removed you from the company, so its data was cleared from this phone.",
   roleChanged: {

@@ -9,7 +9,6 @@ export const team = {
   role: { employee: "Employee", manager: "Manager" },
   removed: "Removed",
   nothingCounted: "No tasks due",
-  alone: "Nobody else has joined yet. Make an invite code and pass it to your team.",
   assign: "Assign task",
 
   backups: {
@@ -27,8 +26,8 @@ export const team = {
     copied: "Copied",
     share: "Share",
     message:
-      "Join {{company}} on Shiftpoints with the invite code {{code}}. It expires at {{when}}.",
-    notPassedOn: "That didn't work here. Select the code to copy it, or read it out.",
+      "Join {{company}} on Shiftpoints at {{link}} or with the invite code {{code}}. It expires at {{when}}.",
+    notPassedOn: "That didn't work here. Select the text to copy it, or show the QR code.",
   },
 
   member: {
@@ -52,13 +51,14 @@ export const team = {
       action: "Remove from company",
       question: "Remove {{name}} from the company?",
       warning:
-        "Their access ends at their next refresh. Their tasks and points stay, and a manager can restore them.",
+        "Their access ends at their next refresh. Their past work and points stay, and a manager can restore them.",
       done: "{{name}} was removed.",
     },
     restore: {
       action: "Restore to company",
       question: "Restore {{name}} to the company?",
-      warning: "They get their role, tasks and points back.",
+      warning:
+        "They get their role, past work and points back. Tasks that were excused or handed on stay so.",
       done: "{{name}} was restored.",
     },
   },

@@ -1,0 +1,44 @@
+import { emailChangeRequest } from "@shiftpoints/contract";
+
+import { session } from "../../data/session/appSession";
+import { changeAccount } from "../../data/writes/account";
+import { useSignedIn } from "../../hooks/SessionContext";
+import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
+import { FormField } from "../common/FormField";
+import { Screen } from "../common/Screen";
+import { showToast } from "../common/Toast";
+import { useApiForm } from "../common/useApiForm";
+import { useLeaveGuard } from "../common/useLeaveGuard";
+import { emailInput, passwordInput } from "./credentialInputs";
+
+export function ChangeEmailScreen() {
+  const { account, user } = useSignedIn();
+  const { form, control, submitWith, isBusy, error } = useApiForm(emailChangeRequest, {
+    email: user.email,
+    password: "",
+  });
+  const { leaveSaved } = useLeaveGuard(form.formState.isDirty);
+  const submit = submitWith(async (values) => {
+    await changeAccount(session, account, values);
+    showToast(t("people.email.done"));
+    leaveSaved();
+  });
+
+  return (
+    <Screen title={t("people.email.title")}>
+      <FormField
+        control={control}
+        name="email"
+        {...emailInput}
+        hint={t("people.email.hint")}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus("password")}
+      />
+      <FormField control={control} name="password" {...passwordInput} onSubmitEditing={submit} />
+      <Banner message={error} />
+      <Button label={t("people.save")} isBusy={isBusy} onPress={submit} />
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import type { CreateCompanyRequest } from "@shiftpoints/contract";
+import { type Control, useController } from "react-hook-form";
+
+import { t } from "../../strings/i18n";
+import { FormField } from "../common/FormField";
+import { TimeZoneField } from "./TimeZoneField";
+
+export function CompanyFields({ control }: { control: Control<CreateCompanyRequest> }) {
+  const zone = useController({ control, name: "timeZone" });
+  return (
+    <>
+      <FormField
+        control={control}
+        name="name"
+        label={t("account.companyName")}
+        autoComplete="organization"
+        autoCapitalize="words"
+        enterKeyHint="done"
+      />
+      <TimeZoneField
+        value={zone.field.value}
+        error={zone.fieldState.error?.message}
+        onChange={zone.field.onChange}
+      />
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { createCompanyRequest } from "@shiftpoints/contract";
+import { useState } from "react";
+
+import { session } from "../../data/session/appSession";
+import { changeCompany } from "../../data/writes/company";
+import { useAtWork } from "../../hooks/SessionContext";
+import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
+import { confirm } from "../common/ConfirmSheet";
+import { Screen } from "../common/Screen";
+import { showToast } from "../common/Toast";
+import { useApiForm } from "../common/useApiForm";
+import { useLeaveGuard } from "../common/useLeaveGuard";
+import { CompanyFields } from "./CompanyFields";
+import { zoneLabel } from "./timeZones";
+
+export function CompanyScreen() {
+  const atWork = useAtWork();
+  const [{ name, timeZone }] = useState(atWork.company);
+  const { form, control, submitWith, isBusy, error } = useApiForm(createCompanyRequest, {
+    name,
+    timeZone,
+  });
+  const { leaveSaved } = useLeaveGuard(form.formState.isDirty);
+
+  const submit = submitWith(async (typed) => {
+    const isNewZone = typed.timeZone !== timeZone;
+    const title = t("people.company.zoneQuestion", { zone: zoneLabel(typed.timeZone) });
+    if (isNewZone && !(await confirm({ title, message: t("people.company.zoneWarning") }))) return;
+    // Only what was changed here, so that another manager's change is not undone.
+    await changeCompany(session, atWork, {
+      name: typed.name === name ? undefined : typed.name,
+      timeZone: isNewZone ? typed.timeZone : undefined,
+    });
+    // A new zone starts every screen afresh, and says so itself.
+    if (isNewZone) return;
+    showToast(t("people.company.saved"));
+    leaveSaved();
+  });
+
+  return (
+    <Screen title={t("people.company.title")}>
+      <CompanyFields control={control} />
+      <Banner message={error} />
+      <Button label={t("people.save")} isBusy={isBusy} onPress={submit} />
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { accountDeletionRequest } from "@shiftpoints/contract";
+
+import { session } from "../../data/session/appSession";
+import { deleteAccount } from "../../data/writes/account";
+import { standingOf } from "../../data/writes/departure";
+import { teamResource } from "../../data/writes/team";
+import { useAtWork, useSignedIn } from "../../hooks/SessionContext";
+import { useResource } from "../../hooks/useResource";
+import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
+import { confirm } from "../common/ConfirmSheet";
+import { FormField } from "../common/FormField";
+import { Screen } from "../common/Screen";
+import { Text } from "../common/Text";
+import { useApiForm } from "../common/useApiForm";
+import { passwordInput } from "./credentialInputs";
+import { UnsentWorkWarning } from "./UnsentWorkWarning";
+
+/** The server refuses the last manager of a team. This says so before the password is typed. */
+function ManagerWarning() {
+  const { user } = useAtWork();
+  const team = useResource(teamResource, "always").data;
+  const standing = team && standingOf(team.members, user.id);
+  return standing && <Banner tone="accent" message={t(`people.standing.${standing}`)} />;
+}
+
+export function DeleteAccountScreen() {
+  const state = useSignedIn();
+  const role = state.status === "atWork" ? state.membership.role : undefined;
+  const { control, submitWith, isBusy, error } = useApiForm(accountDeletionRequest, {
+    password: "",
+  });
+
+  const submit = submitWith(async (values) => {
+    const title = t("people.deletion.question", { email: state.user.email });
+    if (!(await confirm({ title, message: t("people.deletion.final") }))) return;
+    await deleteAccount(session, state.account, values);
+  });
+
+  return (
+    <Screen title={t("people.deletion.title")}>
+      <Text>{t("people.deletion.removed")}</Text>
+      <Text tone="muted">{t(role ? "people.deletion.leaves" : "people.deletion.kept")}</Text>
+      {role === "manager" && <ManagerWarning />}
+      <UnsentWorkWarning />
+      <FormField control={control} name="password" {...passwordInput} onSubmitEditing={submit} />
+      <Banner message={error} />
+      <Button kind="danger" label={t("people.deletion.title")} isBusy={isBusy} onPress={submit} />
+    </Screen>
+  );
+}

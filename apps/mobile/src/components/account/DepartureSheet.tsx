@@ -1,0 +1,92 @@
+import type { Member, UserId } from "@shiftpoints/contract";
+import { useState } from "react";
+
+import { session } from "../../data/session/appSession";
+import {
+  handOn,
+  type LooseEnds,
+  leaveCompany,
+  removeMember,
+  standingOf,
+} from "../../data/writes/departure";
+import { useAtWork } from "../../hooks/SessionContext";
+import { useWrite } from "../../hooks/useWrite";
+import { t } from "../../strings/i18n";
+import { personName } from "../../strings/personName";
+import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
+import { Sheet } from "../common/Sheet";
+import { SwitchRow } from "../common/SwitchRow";
+import { Text } from "../common/Text";
+import { showToast } from "../common/Toast";
+import { DepartingTasks } from "./DepartingTasks";
+import { UnsentWorkWarning } from "./UnsentWorkWarning";
+
+type Props = {
+  /** Who is being removed. Without one, the user is leaving. */
+  removed?: Member;
+  looseEnds: LooseEnds;
+  onClose: () => void;
+};
+
+/** Asks before someone leaves or is removed, and shows what becomes of their work. */
+export function DepartureSheet({ removed, looseEnds, onClose }: Props) {
+  const atWork = useAtWork();
+  const { workspace, user, company } = atWork;
+  const { tasks, routineTaskCount, invites, members } = looseEnds;
+  const goingId = removed?.userId ?? user.id;
+  const [successorId, setSuccessorId] = useState<UserId>();
+  const [revokes, setRevokes] = useState(false);
+  const { run, isBusy, error } = useWrite();
+
+  const title = removed
+    ? t("team.member.remove.question", { name: personName(removed) })
+    : t("people.leave.question", { company: company.name });
+  const standing = members && standingOf(members, goingId);
+
+  async function depart() {
+    if (successorId) await handOn(workspace, tasks, successorId);
+    if (!removed) return leaveCompany(session, atWork);
+    await removeMember(workspace, goingId, revokes ? invites : []);
+    onClose();
+    showToast(t("team.member.remove.done", { name: removed.displayName }));
+  }
+
+  const leaveWarning =
+    standing === "alone" ? t("people.standing.alone") : t("people.leave.warning");
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Text tone="muted">{removed ? t("team.member.remove.warning") : leaveWarning}</Text>
+      {!removed && <UnsentWorkWarning />}
+      {tasks.length > 0 && (
+        <DepartingTasks
+          tasks={tasks}
+          colleagues={members?.filter(({ active, userId }) => active && userId !== goingId) ?? []}
+          successorId={successorId}
+          onChange={setSuccessorId}
+        />
+      )}
+      {routineTaskCount > 0 && (
+        <Text variant="small" tone="muted">
+          {t("people.departure.routines", { count: routineTaskCount })}
+        </Text>
+      )}
+      {invites.length > 0 && (
+        <SwitchRow
+          label={t("people.departure.revoke", { count: invites.length })}
+          hint={t("people.departure.revokeHint")}
+          value={revokes}
+          onChange={setRevokes}
+        />
+      )}
+      <Banner message={error} />
+      <Button
+        label={t("common.confirm")}
+        isBusy={isBusy}
+        onPress={() => run(depart)}
+        className="mt-1"
+      />
+      <Button kind="secondary" label={t("common.cancel")} onPress={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,8 @@
+import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
+import { useHeldInvite } from "./heldInvite";
+
+export function InviteNotice() {
+  const invite = useHeldInvite();
+  return invite && <Banner tone="accent" message={t("people.invited", { code: invite.code })} />;
+}

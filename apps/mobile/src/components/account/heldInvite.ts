@@ -1,0 +1,14 @@
+import { create } from "zustand";
+
+type HeldInvite = {
+  code: string;
+  /** The user signed up or in under the invite's notice, so Join need not ask again. */
+  isAccepted: boolean;
+};
+
+/** The code of an invite link, until Join takes it. */
+export const useHeldInvite = create<HeldInvite | null>(() => null);
+
+export const holdInvite = (invite: HeldInvite) => useHeldInvite.setState(invite, true);
+
+export const dropInvite = () => useHeldInvite.setState(null, true);

@@ -1,0 +1,27 @@
+import type { Member } from "@shiftpoints/contract";
+
+import { t } from "../../strings/i18n";
+import { Card } from "../common/Card";
+import { Heading, Text } from "../common/Text";
+
+/** What a company has yet to do to get going. Each step goes once it is done. */
+export function FirstSteps({ members }: { members: readonly Member[] }) {
+  const hasShifts = ({ shifts, laterPatterns }: Member) =>
+    shifts.length > 0 || laterPatterns?.length;
+  const steps = [
+    members.length === 1 && t("people.firstSteps.invite"),
+    !members.some(hasShifts) && t("people.firstSteps.shifts"),
+  ].filter((step) => step !== false);
+  if (members.length === 0 || steps.length === 0) return null;
+
+  return (
+    <Card className="gap-1">
+      <Heading>{t("people.firstSteps.title")}</Heading>
+      {steps.map((step) => (
+        <Text key={step} variant="small" tone="muted">
+          {step}
+        </Text>
+      ))}
+    </Card>
+  );
+}

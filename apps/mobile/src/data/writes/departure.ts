@@ -1,0 +1,75 @@
+import {
+  type InviteCode,
+  LIMITS,
+  type Member,
+  type Task,
+  type UserId,
+} from "@shiftpoints/contract";
+import { chunk } from "es-toolkit";
+
+import { requestTo } from "../http/request";
+import type { AtWork, Session } from "../session/session";
+import type { Workspace } from "../session/workspace";
+import { revokeInvite } from "./company";
+import { changeTasks } from "./taskBatches";
+import { changeMember } from "./team";
+
+/** Whether this member is the company's last manager, and if so whether anybody else is left. */
+export function standingOf(members: readonly Member[], userId: UserId) {
+  const others = members.filter((member) => member.active && member.userId !== userId);
+  if (others.some((member) => member.role === "manager")) return undefined;
+  return others.length > 0 ? "lastManager" : "alone";
+}
+
+/** What a member's going would leave behind. */
+export type LooseEnds = {
+  /** Open and planned, but for those that a routine passes down its own list. */
+  tasks: Task[];
+  routineTaskCount: number;
+  /** The codes with which a removed person could return under another address. */
+  invites: InviteCode[];
+  /** The whole team. Null for an employee, who may not see it. */
+  members: Member[] | null;
+};
+
+/** Always from the server: a copy could hide a task that is about to be excused. */
+export async function readLooseEnds(
+  { workspace: { send }, user, membership }: AtWork,
+  userId: UserId,
+): Promise<LooseEnds> {
+  const [open, valid, team] = await Promise.all([
+    send(requestTo("GET /open-tasks", { query: { userId } })),
+    userId === user.id ? undefined : send(requestTo("GET /invites")),
+    membership.role === "manager" ? send(requestTo("GET /team", { query: {} })) : undefined,
+  ]);
+  const tasks = open.data.tasks.filter((task) => !task.routineItemId);
+  const routineTaskCount = open.data.tasks.length - tasks.length;
+  return {
+    tasks,
+    routineTaskCount,
+    invites: valid?.data.invites ?? [],
+    members: team?.data.members ?? null,
+  };
+}
+
+/** A task that has changed since it was shown is left where it is. */
+export async function handOn(workspace: Workspace, tasks: Task[], assigneeId: UserId) {
+  for (const batch of chunk(tasks, LIMITS.tasksPerRequest)) {
+    await changeTasks(
+      workspace,
+      batch.map((task) => ({ task })),
+      { assigneeId },
+    );
+  }
+}
+
+/** The codes go first, so that a failure leaves the member there to be removed again. */
+export async function removeMember(workspace: Workspace, userId: UserId, revoked: InviteCode[]) {
+  for (const { code } of revoked) await revokeInvite(workspace, code);
+  await changeMember(workspace, userId, { active: false });
+}
+
+export async function leaveCompany(session: Session, { account, workspace, user }: AtWork) {
+  await workspace.send(requestTo("POST /me/leave"));
+  await session.update(account, { user, membership: null, company: null });
+}

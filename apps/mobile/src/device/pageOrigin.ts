@@ -1,0 +1,2 @@
+/** Where the web build was loaded from. A phone has no page. */
+export const pageOrigin: string = "";

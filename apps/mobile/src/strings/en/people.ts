@@ -1,0 +1,111 @@
+export const people = {
+  account: "Account",
+  save: "Save",
+  privacy: "Privacy",
+  openInBrowser: "Open this address in a browser.",
+  invited:
+    "You are invited to a company, with the code {{code}}. Sign up, or sign in if you have an account, and you join it.",
+  alreadyMember:
+    "You already belong to {{company}}. To use another invite, first leave it in Profile.",
+  unsentWork_one:
+    "{{count}} completed task has not been sent yet. If you go now, it will not count. Send it first.",
+  unsentWork_other:
+    "{{count}} completed tasks have not been sent yet. If you go now, they will not count. Send them first.",
+
+  name: { title: "Change name", done: "Name changed." },
+  email: {
+    title: "Change e-mail",
+    hint: "You will sign in with this address, so check it well.",
+    done: "E-mail changed.",
+  },
+  password: {
+    title: "Change password",
+    hint: "Your other phones and browsers will be signed out.",
+    current: "Current password",
+    done: "Password changed.",
+  },
+
+  deletion: {
+    title: "Delete account",
+    removed:
+      "This removes your name, e-mail address, photo and notes, and signs you out everywhere.",
+    kept: "A company that you worked for keeps its figures, under “Former member”.",
+    leaves:
+      "You leave the company, and your open and planned tasks are excused or passed down their routines. It keeps its figures, under “Former member”.",
+    question: "Delete the account {{email}}?",
+    final: "This can't be undone.",
+  },
+
+  leave: {
+    action: "Leave company",
+    question: "Leave {{company}}?",
+    warning:
+      "Your access ends at once. The company keeps your past work, and only an invite brings you back.",
+    left: "Left",
+    cannotRestore: "This person left by choice. Only an invite brings them back.",
+  },
+
+  standing: {
+    lastManager: "A company needs at least one active manager. Make someone else a manager first.",
+    alone:
+      "You are the only member, so the company closes for good when you go, and its invite codes stop working.",
+  },
+
+  departure: {
+    tasks_one: "{{count}} open or planned task",
+    tasks_other: "{{count}} open or planned tasks",
+    more: "and {{count}} more",
+    handOn: "Hand on to",
+    nobody: "Nobody",
+    excused: "Tasks that are not handed on are excused, and count in no figure.",
+    routines_one: "{{count}} task of a routine passes down that routine's list.",
+    routines_other: "{{count}} tasks of routines pass down those routines' lists.",
+    revoke_one: "Revoke the invite code",
+    revoke_other: "Revoke all {{count}} invite codes",
+    revokeHint: "With a valid code, they could join again under another address.",
+  },
+
+  link: {
+    qrCode: "QR code of the link",
+    copy: "Copy link",
+    onlyHere:
+      "This link works only on this device. Open Shiftpoints at the address that your team uses, and share it from there.",
+  },
+
+  reset: {
+    action: "Reset password",
+    title: "Reset link for {{name}}",
+    terms:
+      "Show or send it only to {{name}}: it opens their account. It works once, until {{when}}.",
+    message: "Choose a new Shiftpoints password at {{link}} before {{when}}.",
+  },
+
+  invites: {
+    title: "Invites",
+    notDownloaded: "The invite codes haven't been downloaded yet.",
+    none: "No code is valid now. Make a new one on Team.",
+    state: "Used {{uses}} of {{maxUses}} times. Expires at {{when}}.",
+    show: "Show",
+    showCode: "Show {{code}}",
+    revoke: "Revoke",
+    revokeCode: "Revoke {{code}}",
+    revokeQuestion: "Revoke {{code}}?",
+    revokeWarning: "Nobody more can join with it. Those who have joined stay.",
+  },
+
+  company: {
+    title: "Company",
+    saved: "Company saved.",
+    zoneQuestion: "Change the time zone to {{zone}}?",
+    zoneWarning:
+      "Dates and times stay as written. Days end by the new zone at once, so open tasks turn missed if it is already tomorrow there.",
+    zoneChanged: "The company's time zone is now {{zone}}.",
+  },
+
+  firstSteps: {
+    title: "Next steps",
+    invite: "Nobody else has joined yet. Make an invite code and pass it to your team.",
+    shifts: "Set shifts: open a member, and choose their working days.",
+    routine: "Make a routine: a list of tasks that repeats by itself.",
+  },
+} as const;

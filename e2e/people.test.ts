@@ -1,0 +1,149 @@
+import { expect, test } from "vitest";
+
+import { expectAccessible, startTestServer } from "./setup";
+import { openApp, openAsManager } from "./setup/steps";
+
+const shot = (app, name) => app.page.screenshot({ path: `/tmp/acc_${name}.png` });
+const shownLink = (app) => app.page.getByRole("dialog").getByText(/^http/).innerText();
+
+test("an invite link leads through sign-up into the company, until it is revoked", async () => {
+  const server = await startTestServer({ env: { PUBLIC_URL: "https://elsewhere.example.com" } });
+  const maria = await openApp(server);
+  await maria.page.getByTestId("mark").waitFor();
+  await shot(maria, "1");
+  await maria.signIn(await server.createCompany());
+  await maria.openTab("Team");
+  await maria.see(/^Nobody else has joined yet/);
+  await maria.see(/^Set shifts/);
+  await shot(maria, "2");
+  await maria.tap("New invite code");
+  await maria.control("QR code of the link", "img").waitFor();
+  await shot(maria, "3");
+  const link = await shownLink(maria);
+  expect(link).toMatch(new RegExp(`^${server.url}/app/join/\\w{8}$`));
+
+  const ana = await openApp(server);
+  await ana.page.goto(link);
+  await ana.see(/^You are invited/);
+  await ana.fill({ Name: "Ana", "E-mail": "ana@example.com", Password: "correct horse" });
+  await ana.tap("Sign up");
+  await ana.see("No tasks this week.");
+  await ana.page.goto(link);
+  await ana.see(/^You already belong to Hotel Demo/);
+
+  await maria.tap("Done");
+  await maria.text(/^Nobody else has joined yet/).waitFor({ state: "hidden" });
+  await maria.tap("Invites");
+  await maria.see(/^Used 1 of 50 times/);
+  await expectAccessible(maria.page);
+  await shot(maria, "4");
+  await maria.tap(/^Revoke /, "Confirm");
+  await maria.see(/^No code is valid now/);
+});
+
+test("a new hire leaves the company that she made, mends her account, joins, and deletes it", async () => {
+  const server = await startTestServer();
+  const maria = await server.createCompany();
+  const { code } = await server.ok(maria, "POST /invites");
+  const ana = await server.createCompany({ name: "Mistake", manager: "Anna" });
+  const app = await openApp(server);
+  await app.signIn(ana);
+
+  await app.openTab("Profile");
+  await app.tap("Change name");
+  await app.fill({ Name: "Ana" });
+  await app.tap("Save");
+  await app.control("Ana", "heading").waitFor();
+  await app.tap("Change e-mail");
+  await app.fill({ "E-mail": "ana@example.com", Password: "wrong" });
+  await app.tap("Save");
+  await app.see("Wrong password");
+  await app.fill({ Password: ana.password });
+  await app.tap("Save");
+  await app.see("Signed in as ana@example.com");
+  await app.tap("Change password");
+  await app.fill({ "Current password": ana.password, "New password": "a new password" });
+  await app.tap("Save");
+  await app.see("Password changed.");
+  const [privacy] = await Promise.all([app.context.waitForEvent("page"), app.tap("Privacy")]);
+  await privacy.getByRole("heading", { name: "What is stored" }).waitFor();
+  await privacy.close();
+  await app.control("Delete account").scrollIntoViewIfNeeded();
+  await shot(app, "5");
+
+  await app.tap("Leave company");
+  await app.see(/^You are the only member, so the company closes/);
+  await app.tap("Confirm");
+  await app.fill({ "Invite code": code });
+  await shot(app, "6");
+  expect(await app.text(/^A manager removed you/).count()).toBe(0);
+  await app.tap("Join");
+  await app.openTab("Profile");
+  await app.tap("Delete account");
+  await app.fill({ Password: "a new password" });
+  await expectAccessible(app.page);
+  await app.tap("Delete account", "Confirm");
+  await app.control("Sign in").waitFor();
+
+  const { members } = await server.ok(maria, "GET /team");
+  expect(members.map(({ displayName }) => displayName)).toEqual(["Maria", "Former member"]);
+  const storedKeys = await app.page.evaluate(() => Object.keys(localStorage).join());
+  expect(storedKeys).not.toContain(ana.userId);
+});
+
+test("without mail a manager shows a reset link, and a link opened signed out is followed", async () => {
+  const { server, maria, ana, app } = await openAsManager();
+  const task = await server.assign(maria, ana);
+  const phone = await openApp(server);
+  await phone.tap("Forgot password?");
+  await phone.see("Ask a manager");
+
+  await app.tap(/^Ana, /, "Reset password");
+  const link = await shownLink(app);
+  await phone.page.goto(link);
+  await phone.fill({ "New password": "a new password" });
+  await phone.tap("Save password");
+  await phone.see("Password changed. Sign in with the new one.");
+  await phone.page.goto(link);
+  await phone.see("This link has expired or was already used. Ask for a new one.");
+  expect(await phone.field("New password").count()).toBe(0);
+
+  await phone.page.goto(`tasks/${task.id}`);
+  await phone.fill({ "E-mail": ana.email, Password: "a new password" });
+  await phone.tap("Sign in");
+  await phone.control("Mark complete").waitFor();
+  await phone.tap("Back");
+  await phone.control("Week", "tab").waitFor();
+});
+
+test("removing a member hands on her tasks and revokes the codes; the zone is then mended", async () => {
+  const { server, maria, ana, app } = await openAsManager(({ server, maria, ana }) =>
+    server.assign(maria, ana, { date: "2027-01-08" }).then(() => ({})),
+  );
+  await app.tap(/^Maria \(you\), /, "Leave company");
+  await app.see(/^A company needs at least one active manager/);
+  await app.page.emulateMedia({ colorScheme: "dark" });
+  await app.page.setViewportSize({ width: 320, height: 640 });
+  await app.tap("Back", /^Ana, /, "Remove from company");
+  await app.see("Fri 8 Jan · 09:00 · Clean room 101");
+  await shot(app, "7");
+  await app.tap("Hand on to: Nobody", "Maria");
+  await app.control("Revoke the invite code", "switch").tap();
+  await app.tap("Confirm");
+  await app.see("Ana was removed.");
+  expect((await server.ok(maria, "GET /days/2027-01-08")).tasks).toHaveLength(1);
+  expect((await server.ok(maria, "GET /invites")).invites).toEqual([]);
+  await app.page.goto(`days/2027-01-08?memberId=${ana.userId}`);
+  await app.see("Ana");
+  expect(await app.control("Assign a task").count()).toBe(0);
+
+  await app.page.goto("company");
+  await app.tap(/^Time zone: /);
+  await app.page.getByPlaceholder("City, country or region").fill("Pago Pago");
+  await app.tap(/^Pacific\/Pago Pago/, "Save", "Confirm");
+  await app.see("The company's time zone is now Pacific/Pago Pago.");
+  await shot(app, "8");
+  // It is still Tuesday there.
+  await app.page.goto("days/today");
+  await app.see("Tue 5 Jan");
+});

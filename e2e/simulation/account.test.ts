@@ -1,6 +1,9 @@
+import { HOUR_MS } from "@shiftpoints/rules";
 import { expect, test } from "vitest";
 
-import { joinCompany } from "../../apps/mobile/src/data/writes/account";
+import { hashNewPassword } from "../../apps/backend/feature/account/password";
+import { PASSWORD } from "../../apps/backend/test/testBackend";
+import { deleteAccount, joinCompany } from "../../apps/mobile/src/data/writes/account";
 import { isCompletion } from "./rig/network";
 import { refusalOf, startScene } from "./rig/scene";
 
@@ -150,4 +153,36 @@ test("signing out online ends the token on the server", async () => {
   await network.settle();
 
   expect((await world.call(credentials, "GET /me")).status).toBe(401);
+});
+
+test("an open phone follows the company's new zone, and the work that it had queued counts", async () => {
+  const { world, phone, network, task, ana, pointsOf } = await startScene({ now: "2027-01-06T12:00:00Z" });
+  await phone.setOnline(false);
+  await phone.complete(task);
+  await world.time.pass(HOUR_MS);
+  // Fourteen hours ahead, where her day is over.
+  const timeZone = "Pacific/Kiritimati";
+  await world.ok(world.maria, "PATCH /company", { timeZone });
+
+  await phone.setOnline(true);
+  await network.settle();
+
+  expect([phone.workspace.zone, phone.workspace.today()]).toEqual([timeZone, "2027-01-07"]);
+  expect([phone.actions, await pointsOf(ana)]).toEqual([[], 30]);
+});
+
+test("a deleted account leaves nothing on the phone, unsent work included", async () => {
+  const { world, phone, network, disk, ana, task } = await startScene();
+  const hash = await world.time.outside(() => hashNewPassword(PASSWORD));
+  await world.sql(`update users set password_hash = '${hash}' where id = '${ana.userId}'`);
+  const { session, state } = phone;
+  await state.workspace.complete(task, "Never sent");
+
+  await Promise.all([
+    deleteAccount(session, state.account, { password: PASSWORD }),
+    network.settle(),
+  ]);
+
+  expect(phone.state).toEqual({ status: "signedOut", hasExpired: false });
+  expect(keysOf(disk, ana)).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import type { UserId } from "@shiftpoints/contract";
-import { memberships, photos, userBadges } from "@shiftpoints/infra/schema";
+import { memberships, photos, taskEvents, userBadges } from "@shiftpoints/infra/schema";
 import type { Instant } from "@shiftpoints/rules";
-import { eq, sql } from "drizzle-orm";
+import { and, eq, isNotNull, sql } from "drizzle-orm";
 
 import type { Queryable } from "../../infra/database/database";
 import { raiseColleaguesRevisions } from "../account/accountChangeUsecase";
@@ -12,10 +12,16 @@ import { type Credentials, updateUser } from "../account/userRepository";
 
 const FORMER_MEMBER = "Former member";
 
-/** An employee's notes and a manager's reasons. The history says who wrote each, so it goes last. */
+/** An employee's notes and a manager's reasons. The history says who wrote each. */
 async function eraseNotes(tx: Queryable, userId: UserId) {
   const ownMemberships = sql`select id from memberships where user_id = ${userId}`;
-  const written = sql`select task_id, note from task_events where actor_id = ${userId} and note is not null`;
+  // No index leads from a user to their events, so the history is searched only once.
+  const events = await tx
+    .select({ task_id: taskEvents.taskId, id: taskEvents.id, note: taskEvents.note })
+    .from(taskEvents)
+    .where(and(eq(taskEvents.actorId, userId), isNotNull(taskEvents.note)));
+  const written = sql`
+    jsonb_to_recordset(${JSON.stringify(events)}::jsonb) as written(task_id uuid, id bigint, note text)`;
 
   await tx.execute(sql`
     update tasks set note = null where member_id in (${ownMemberships}) and note is not null`);
@@ -23,14 +29,15 @@ async function eraseNotes(tx: Queryable, userId: UserId) {
     update tasks set flag = flag || '{"note": null}'
     where member_id in (${ownMemberships}) and flag is not null`);
   await tx.execute(sql`
-    update tasks set excuse = excuse || '{"reason": null}' from (${written}) written
+    update tasks set excuse = excuse || '{"reason": null}' from ${written}
     where written.task_id = tasks.id and written.note = excuse ->> 'reason'`);
   await tx.execute(sql`delete from pushes where member_id in (${ownMemberships})`);
   await tx.execute(sql`
-    update pushes set reason = null from (${written}) written
+    update pushes set reason = null from ${written}
     where written.note = pushes.reason and written.task_id = any(pushes.task_ids)`);
   await tx.execute(sql`
-    update task_events set note = null where actor_id = ${userId} and note is not null`);
+    update task_events set note = null from ${written}
+    where written.task_id = task_events.task_id and written.id = task_events.id`);
 }
 
 /** Removes all that tells who a user was. Tasks, points and tallies stay, so no total changes. */

@@ -3,22 +3,19 @@ import { expect, test } from "vitest";
 import { expectAccessible, startTestServer } from "./setup";
 import { openApp, openAsManager } from "./setup/steps";
 
-const shot = (app, name) => app.page.screenshot({ path: `/tmp/acc_${name}.png` });
 const shownLink = (app) => app.page.getByRole("dialog").getByText(/^http/).innerText();
 
 test("an invite link leads through sign-up into the company, until it is revoked", async () => {
   const server = await startTestServer({ env: { PUBLIC_URL: "https://elsewhere.example.com" } });
   const maria = await openApp(server);
   await maria.page.getByTestId("mark").waitFor();
-  await shot(maria, "1");
   await maria.signIn(await server.createCompany());
   await maria.openTab("Team");
   await maria.see(/^Nobody else has joined yet/);
   await maria.see(/^Set shifts/);
-  await shot(maria, "2");
+  await maria.see(/^Make a routine/);
   await maria.tap("New invite code");
   await maria.control("QR code of the link", "img").waitFor();
-  await shot(maria, "3");
   const link = await shownLink(maria);
   expect(link).toMatch(new RegExp(`^${server.url}/app/join/\\w{8}$`));
 
@@ -36,7 +33,6 @@ test("an invite link leads through sign-up into the company, until it is revoked
   await maria.tap("Invites");
   await maria.see(/^Used 1 of 50 times/);
   await expectAccessible(maria.page);
-  await shot(maria, "4");
   await maria.tap(/^Revoke /, "Confirm");
   await maria.see(/^No code is valid now/);
 });
@@ -68,14 +64,11 @@ test("a new hire leaves the company that she made, mends her account, joins, and
   const [privacy] = await Promise.all([app.context.waitForEvent("page"), app.tap("Privacy")]);
   await privacy.getByRole("heading", { name: "What is stored" }).waitFor();
   await privacy.close();
-  await app.control("Delete account").scrollIntoViewIfNeeded();
-  await shot(app, "5");
 
   await app.tap("Leave company");
   await app.see(/^You are the only member, so the company closes/);
   await app.tap("Confirm");
   await app.fill({ "Invite code": code });
-  await shot(app, "6");
   expect(await app.text(/^A manager removed you/).count()).toBe(0);
   await app.tap("Join");
   await app.openTab("Profile");
@@ -126,7 +119,6 @@ test("removing a member hands on her tasks and revokes the codes; the zone is th
   await app.page.setViewportSize({ width: 320, height: 640 });
   await app.tap("Back", /^Ana, /, "Remove from company");
   await app.see("Fri 8 Jan · 09:00 · Clean room 101");
-  await shot(app, "7");
   await app.tap("Hand on to: Nobody", "Maria");
   await app.control("Revoke the invite code", "switch").tap();
   await app.tap("Confirm");
@@ -142,7 +134,6 @@ test("removing a member hands on her tasks and revokes the codes; the zone is th
   await app.page.getByPlaceholder("City, country or region").fill("Pago Pago");
   await app.tap(/^Pacific\/Pago Pago/, "Save", "Confirm");
   await app.see("The company's time zone is now Pacific/Pago Pago.");
-  await shot(app, "8");
   // It is still Tuesday there.
   await app.page.goto("days/today");
   await app.see("Tue 5 Jan");

@@ -5,7 +5,7 @@ import * as z from "zod";
 
 import { issueResetTokenByEmail } from "./feature/account/resetLinks";
 import { createClosers } from "./infra/closers";
-import { askServer } from "./infra/commandPort";
+import { askServer } from "./infra/commands/commandPort";
 import { hasEmbedded } from "./infra/database/embedded";
 import { FolderInUseError } from "./infra/database/embeddedLock";
 import { OperatorError, reasonOf } from "./infra/operatorError";

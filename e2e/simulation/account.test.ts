@@ -156,7 +156,9 @@ test("signing out online ends the token on the server", async () => {
 });
 
 test("an open phone follows the company's new zone, and the work that it had queued counts", async () => {
-  const { world, phone, network, task, ana, pointsOf } = await startScene({ now: "2027-01-06T12:00:00Z" });
+  const { world, phone, network, task, ana, pointsOf } = await startScene({
+    now: "2027-01-06T12:00:00Z",
+  });
   await phone.setOnline(false);
   await phone.complete(task);
   await world.time.pass(HOUR_MS);

@@ -3,7 +3,7 @@ import { pipeline } from "node:stream/promises";
 
 import { RESPONSE_ALREADY_SENT } from "@hono/node-server/utils/response";
 
-import { askServer, type CommandAnswer } from "../commandPort";
+import { askServer, type CommandAnswer } from "../commands/commandPort";
 import type { SqlSession } from "../database/sqlSession";
 import { OperatorError, reasonOf } from "../operatorError";
 import { requireRoomForBackup } from "./backupRoom";

@@ -5,7 +5,7 @@ import { PGlite } from "@electric-sql/pglite";
 import { MIGRATIONS_DIR } from "@shiftpoints/infra/migrations";
 import { expect, onTestFinished, test, vi } from "vitest";
 
-import { answerCommands } from "../../commandPort";
+import { answerCommands } from "../../commands/commandPort";
 import { connectPglite } from "../../database/connect";
 import { tempFolder } from "../../test/tempFolder";
 import { answerBackup, requestBackup } from "../backupRequests";

@@ -1,14 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { InviteCode } from "@shiftpoints/contract";
-import CalendarRange from "lucide-react-native/icons/calendar-range";
-
-
-import ChartColumn from "lucide-react-native/icons/chart-column";
-
-
 import Building2 from "lucide-react-native/icons/building-2";
-
-
+import CalendarRange from "lucide-react-native/icons/calendar-range";
+import ChartColumn from "lucide-react-native/icons/chart-column";
 import FileUp from "lucide-react-native/icons/file-up";
 import Repeat from "lucide-react-native/icons/repeat";
 import Tags from "lucide-react-native/icons/tags";

@@ -7,8 +7,8 @@ import { type Handler, Hono } from "hono";
 import { bearerAuth } from "hono/bearer-auth";
 import * as z from "zod";
 
-import { writePrivateFile } from "./files";
-import { listen } from "./web/listen";
+import { writePrivateFile } from "../files";
+import { listen } from "../web/listen";
 
 // Only the running server can open the embedded database, so a command asks it, on a loopback
 // port of its own. The key is in the data folder: whoever can read it has the data anyway.

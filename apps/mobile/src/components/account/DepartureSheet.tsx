@@ -47,7 +47,7 @@ export function DepartureSheet({ removed, looseEnds, onClose }: Props) {
   async function depart() {
     if (successorId) await handOn(workspace, tasks, successorId);
     if (!removed) return leaveCompany(session, atWork);
-    await removeMember(workspace, goingId, revokes ? invites : []);
+    await removeMember(workspace, removed, revokes ? invites : []);
     onClose();
     showToast(t("team.member.remove.done", { name: removed.displayName }));
   }

@@ -64,9 +64,10 @@ export async function handOn(workspace: Workspace, tasks: Task[], assigneeId: Us
 }
 
 /** The codes go first, so that a failure leaves the member there to be removed again. */
-export async function removeMember(workspace: Workspace, userId: UserId, revoked: InviteCode[]) {
+export async function removeMember(workspace: Workspace, member: Member, revoked: InviteCode[]) {
   for (const { code } of revoked) await revokeInvite(workspace, code);
-  await changeMember(workspace, userId, { active: false });
+  const seen = { role: member.role, active: member.active };
+  await changeMember(workspace, member.userId, { active: false, seen });
 }
 
 export async function leaveCompany(session: Session, { account, workspace, user }: AtWork) {

@@ -4,7 +4,10 @@ import { useState } from "react";
 import { useStore } from "zustand";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { useToday } from "../../hooks/SessionContext";
+import { useRotaDay } from "../../hooks/useRota";
 import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
 import { confirm } from "../common/ConfirmSheet";
 import { TextField } from "../common/TextField";
 
@@ -33,12 +36,28 @@ type Question = {
 
 /** A manager's confirmation with an optional reason, which is kept until `forget` is called. */
 export function useReasonQuestion() {
+  const today = useToday();
+  const members = useRotaDay(today);
   const [typed] = useState(() => createStore(() => ""));
+
+  function offToday(reopens: Question["reopens"] = []) {
+    const isDueToday = (userId: UserId) =>
+      reopens.some((task) => task.assigneeId === userId && task.date <= today);
+    return members
+      .filter(({ userId, available }) => !available && isDueToday(userId))
+      .map(({ displayName: name }) => t("flags.offToday", { name }))
+      .join(" ");
+  }
 
   return {
     /** Gives the reason, which may be empty, or null if the manager cancelled. */
-    async ask({ title, message }: Question): Promise<string | null> {
-      const input = <ReasonField typed={typed} />;
+    async ask({ title, message, reopens }: Question): Promise<string | null> {
+      const input = (
+        <>
+          <Banner tone="accent" message={offToday(reopens)} />
+          <ReasonField typed={typed} />
+        </>
+      );
       const field = { input, isValid: () => !errorOf(typed.getState()) };
       return (await confirm({ title, message, field })) ? typed.getState() : null;
     },

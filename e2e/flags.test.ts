@@ -3,7 +3,6 @@ import { expect, test } from "vitest";
 import { bar, button, confirm, startShift, text } from "./offline/basement";
 import { expectAccessible } from "./setup";
 import { openApp } from "./setup/steps";
-import { shots } from "./shots.scratch";
 
 const NOTE = "Do not disturb on the door";
 
@@ -28,21 +27,18 @@ test("Ana flags tasks offline, and Maria excuses one and reopens it with a reaso
   await button(page, "Confirm").tap();
   await text(page, "Choose a reason").waitFor();
   await expectAccessible(page);
-  await shots(page, "sheet");
   await page.reload();
   await expect
     .poll(() => page.getByLabel("Note", { exact: true }).inputValue())
     .toBe("Do not dist");
 
   await flag(page, tasks[0], "No access", NOTE);
-  await shots(page, "flagged");
   await flag(page, tasks[1], "No supplies", "No towels");
   await confirm(page, "Withdraw flag");
   await text(page, "Flag withdrawn.").waitFor();
   await flag(page, tasks[2], "Something is broken", "The lock is stuck");
   await page.goto("");
   await page.getByRole("button", { name: /^Room 101, .*Flagged, Waiting to send/ }).waitFor();
-  await shots(page, "week");
   await bar(page, "Offline · 4 waiting").tap();
   await text(page, /^Flagged .* · No access$/).waitFor();
 
@@ -50,9 +46,8 @@ test("Ana flags tasks offline, and Maria excuses one and reopens it with a reaso
   await server.ok(maria, `DELETE /tasks/${tasks[2].id}`);
   await shift.context.setOffline(false);
   const refused = page.getByRole("group", { name: "Room 103" });
-  await refused.getByText(/Your flag did not reach your manager\./).waitFor();
+  await refused.getByText(/Your flag is not on the task\./).waitFor();
   await refused.getByText("The lock is stuck").waitFor();
-  await shots(page, "unsent");
   const flags = async () => (await shift.dayOf(ana)).tasks.map((task) => task.flag?.note ?? null);
   await expect.poll(async () => (await flags()).filter(Boolean)).toEqual([NOTE]);
 
@@ -60,18 +55,15 @@ test("Ana flags tasks offline, and Maria excuses one and reopens it with a reaso
   await manager.signIn(maria);
   await manager.page.goto(`tasks/${tasks[0].id}`);
   await manager.see(NOTE);
-  await shots(manager.page, "manager");
   await manager.tap("Excuse task");
   await manager.fill({ Reason: "The guest stayed in" });
   await manager.tap("Confirm");
   await manager.see("An excused task counts in no figure.");
-  await shots(manager.page, "excused");
 
   await page.goto("days/2027-01-06");
   await page.getByRole("group", { name: "Room 101" }).getByText("The guest stayed in").waitFor();
   expect(await shift.dayOf(ana)).toMatchObject({ counted: 1 });
   await expectAccessible(page);
-  await shots(page, "day");
 
   const shifts = [{ weekday: 1, start: "09:00", end: "17:00" }];
   await server.ok(maria, "PUT /shifts", { userId: ana.userId, shifts });
@@ -79,7 +71,6 @@ test("Ana flags tasks offline, and Maria excuses one and reopens it with a reaso
   await manager.tap("Reopen Room 101");
   await manager.see("Ana is off today.");
   await manager.fill({ Reason: "The guest has left" });
-  await shots(manager.page, "reopen");
   await manager.tap("Confirm");
   await manager.control(/^Room 101, /).waitFor();
 

@@ -51,7 +51,7 @@ function describeRefusedFlag(refusal: Refusal, action: PendingAction, today: Loc
   const why = refusal.kind === "outdone" ? t("outbox.alreadyCompleted") : describeRefusal(refusal);
   return {
     headline: why,
-    reasons: [...reasonsFor(refusal, action, today), t("flags.notDelivered")],
+    reasons: [...reasonsFor(refusal, action, today), t("flags.notOnTask")],
   };
 }
 

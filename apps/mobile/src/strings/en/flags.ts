@@ -20,7 +20,7 @@ export const flags = {
   withdrawQuestion: "Withdraw the flag on “{{title}}”?",
   withdrawn: "Flag withdrawn.",
   withdrawnAt: "Flag withdrawn {{when}}",
-  notDelivered: "Your flag did not reach your manager.",
+  notOnTask: "Your flag is not on the task.",
   unsentAtSignOut_one:
     "{{count}} change to a flag has not been sent yet. It is kept on this phone and sent when you sign in here again.",
   unsentAtSignOut_other:

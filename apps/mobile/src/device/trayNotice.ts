@@ -7,6 +7,7 @@ export const targetSchema = z.discriminatedUnion("screen", [
   z.object({ screen: z.literal("Task"), id: taskIdSchema }),
   z.object({ screen: z.literal("Day"), date: z.string() }),
   z.object({ screen: z.literal("Week") }),
+  z.object({ screen: z.literal("Today") }),
   z.object({ screen: z.literal("Performance"), week: z.string().optional() }),
 ]);
 export type Target = z.infer<typeof targetSchema>;

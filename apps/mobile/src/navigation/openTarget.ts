@@ -4,8 +4,8 @@ import { navigationRef } from "./navigationRef";
 function navigateTo(target: Target) {
   if (target.screen === "Task") navigationRef.navigate("Task", { id: target.id });
   else if (target.screen === "Day") navigationRef.navigate("Day", { date: target.date });
-  else if (target.screen === "Week")
-    navigationRef.navigate("Tabs", { screen: "Week" }, { pop: true });
+  else if (target.screen === "Week" || target.screen === "Today")
+    navigationRef.navigate("Tabs", { screen: target.screen }, { pop: true });
   else {
     const params = { period: "week", date: target.week } as const;
     navigationRef.navigate("Tabs", { screen: "Performance", params }, { pop: true });

@@ -8,6 +8,7 @@ import { t } from "../strings/i18n";
 const LINES_SHOWN = 3;
 
 function targetOf(pushes: Push[], newest: Push): Target {
+  if (newest.about === "flagged") return { screen: "Today" };
   if (newest.week) return { screen: "Performance", week: newest.week };
   const [task, ...others] = pushes.flatMap((push) => push.tasks);
   if (!task || pushes.some((push) => push.tasks.length === 0)) return { screen: "Week" };
@@ -53,10 +54,13 @@ function noticeOf(pushes: Push[], newest: Push): Notice {
   return { id: `push.${newest.id}`, kind, title, body, target };
 }
 
-/** Pushes that arrive together, oldest first, become one notice for each toggle among them. */
+/** Flags are news of others' work, so they stand apart from the toggle that they share. */
+const groupOf = ({ kind, about }: Push) => (about === "flagged" ? about : kind);
+
+/** Pushes that arrive together, oldest first, become one notice for each group among them. */
 export const noticesOfPushes = (pushes: readonly Push[]): Notice[] =>
-  pushSchema.shape.kind.options.flatMap((kind) => {
-    const ofKind = pushes.filter((push) => push.kind === kind);
-    const newest = ofKind.at(-1);
-    return newest ? noticeOf(ofKind, newest) : [];
+  [...pushSchema.shape.kind.options, "flagged"].flatMap((group) => {
+    const ofGroup = pushes.filter((push) => groupOf(push) === group);
+    const newest = ofGroup.at(-1);
+    return newest ? noticeOf(ofGroup, newest) : [];
   });

@@ -8,10 +8,10 @@ import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
 import type { RouteProps } from "../common/routes";
 
-/** Leads on to the task that Week would show first, if there is one. */
+/** Leads on to the task that Week would mark as next, if there is one. */
 export function NextTaskButton() {
   const navigation = useNavigation<RouteProps<"Task">["navigation"]>();
-  const [next] = stillToDo(useCurrentDays(), usePresent());
+  const next = stillToDo(useCurrentDays(), usePresent()).find(({ flag }) => !flag);
   if (!next) return null;
   return (
     <Button

@@ -34,7 +34,7 @@ export function useStillToDo(days: readonly ShownDay[]) {
         : undefined,
     asideOf(task: ShownTask) {
       const startDate = startDateOf(task);
-      const isNext = task === tasks[0];
+      const isNext = task === tasks.find(({ flag }) => !flag);
       // The night that is being worked needs no date on the task that leads it.
       const isDated = startDate !== present.today && !(isNext && task.date === workDate);
       const lines = [isNext && t("week.upNext"), isDated && dayAndMonth(startDate)];

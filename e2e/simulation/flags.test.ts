@@ -1,0 +1,43 @@
+import { DAY_MS } from "@shiftpoints/rules";
+import { expect, test } from "vitest";
+
+import { summarize } from "../../apps/mobile/src/components/refresh/describeFindings";
+import { noticesOfPushes } from "../../apps/mobile/src/notifications/pushNotices";
+import { startScene } from "./rig/scene";
+
+test("work that arrives too late shows as a flag, and the employee is told so", async () => {
+  const { world, phone, network, task } = await startScene();
+  await phone.setOnline(false);
+  await phone.complete(task, "The tap drips");
+  await world.time.sleep(15 * DAY_MS);
+  await phone.setOnline(true);
+  await network.settle();
+
+  expect(phone.toastTexts.join()).toContain("Your manager has it as a flag, with your note.");
+  expect(phone.shows.task(task).flag).toMatchObject({ reason: "did_it", note: "The tap drips" });
+});
+
+test("a pull names a task that was excused", async () => {
+  const { world, phone, network, task } = await startScene();
+  await world.ok(world.maria, `POST /tasks/${task.id}/excuse`);
+
+  const pulling = phone.workspace.pullWeek({ start: "2027-01-04" });
+  await network.settle();
+
+  expect(summarize(await pulling, world.today())).toBe("1 excused");
+});
+
+test("a manager's flags are one notice that opens Today, apart from her own new task", async () => {
+  const { world, ana, tasks } = await startScene({ taskCount: 2 });
+  const { maria } = world;
+  const installationId = maria.userId;
+  await world.ok(maria, "PUT /devices", { installationId, platform: "web", pushHandle: "h" });
+  for (const { id } of tasks) await world.ok(ana, `POST /tasks/${id}/flag`, { reason: "broken" });
+  await world.assign(maria);
+
+  const { pushes } = await world.ok(maria, `GET /pushes?installationId=${installationId}`);
+  expect(noticesOfPushes(pushes)).toMatchObject([
+    { title: "New task", target: { screen: "Task" } },
+    { title: "2 tasks flagged", target: { screen: "Today" } },
+  ]);
+});

@@ -66,10 +66,18 @@ export function createSteps({ world, phone, record, dice }) {
     return sleep(Math.max(0, wakesAt - now));
   }
 
-  function setMembership() {
+  async function setMembership() {
     const active = phone.state.status === "withoutCompany";
     const { userId } = signedIn() ?? world.ana;
-    return world.ok(world.maria, `PATCH /team/${userId}`, { active }).then(phone.wake);
+    await world.ok(world.maria, `PATCH /team/${userId}`, { active });
+    // A removal excuses the member's open work.
+    const excused = await world.sql(
+      `select id from tasks where company_id = '${world.maria.company.id}' and excuse is not null`,
+    );
+    for (const task of excused.map(({ id }) => record.tasks.get(id))) {
+      if (!task.isExcused) record.noteSettling(task, true);
+    }
+    await phone.wake();
   }
 
   function setClock() {

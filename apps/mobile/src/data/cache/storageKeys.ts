@@ -1,6 +1,7 @@
 import type { CompanyId, UserId } from "@shiftpoints/contract";
 
 const ALL_CACHES = "shiftpoints.cache.";
+const ALL_LAST_PUSHES = "shiftpoints.lastPush.";
 
 /** Every key that the app writes to AsyncStorage. docs/offline.md says when each is cleared. */
 export const storageKeys = {
@@ -15,5 +16,6 @@ export const storageKeys = {
   queue: (userId: UserId) => `shiftpoints.queue.${userId}.`,
   queueElsewhere: (userId: UserId, server: string) => `shiftpoints.queue.${userId}@${server}/`,
   drafts: (userId: UserId) => `shiftpoints.draft.${userId}.`,
-  lastPush: (userId: UserId) => `shiftpoints.lastPush.${userId}`,
+  allLastPushes: ALL_LAST_PUSHES,
+  lastPush: (userId: UserId) => ALL_LAST_PUSHES + userId,
 };

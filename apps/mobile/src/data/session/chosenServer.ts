@@ -5,6 +5,7 @@ import { createStore } from "zustand/vanilla";
 
 import type { Ports } from "../../device/ports";
 import { storageKeys } from "../cache/storageKeys";
+import { forgetInstallation } from "./installation";
 
 const storedSchema = z.object({
   /** The server that the stored sign-in is for. Release 1.0.0 stored none. */
@@ -15,7 +16,8 @@ const storedSchema = z.object({
 type Stored = z.infer<typeof storedSchema>;
 
 /** Which server this phone talks to: the one built into the app, or else the one typed in. */
-export function createChosenServer({ baseUrl: builtIn, storage }: Ports) {
+export function createChosenServer(ports: Ports) {
+  const { baseUrl: builtIn, storage } = ports;
   const address = createStore<string | null>(() => builtIn);
   let stored: Stored = { address: null, firstServers: {} };
 
@@ -32,6 +34,8 @@ export function createChosenServer({ baseUrl: builtIn, storage }: Ports) {
     stored = next;
   }
 
+  const isLeftFor = (next: string | null) => stored.address !== null && stored.address !== next;
+
   return {
     /** Null until one is typed in. On the web it is empty, which means the page's own origin. */
     address,
@@ -39,13 +43,17 @@ export function createChosenServer({ baseUrl: builtIn, storage }: Ports) {
 
     async load() {
       await read();
-      address.setState(builtIn ?? stored.address, true);
+      const present = builtIn ?? stored.address;
+      if (isLeftFor(present)) await forgetInstallation(ports);
+      address.setState(present, true);
     },
 
     /** The app was replaced by a build for another address. */
-    hasMoved: () => stored.address !== null && stored.address !== address.getState(),
+    hasMoved: () => isLeftFor(address.getState()),
 
     async change(next: string) {
+      await read();
+      if (isLeftFor(next)) await forgetInstallation(ports);
       await store(next);
       address.setState(next, true);
     },

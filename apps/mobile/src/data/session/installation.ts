@@ -1,4 +1,5 @@
 import type { Ports } from "../../device/ports";
+import { removeUnder } from "../cache/answerCache";
 import { storageKeys } from "../cache/storageKeys";
 
 /** The id of this installation of the app, made when it is first asked for. */
@@ -10,3 +11,12 @@ export const readInstallationId = ({ storage, exclusive, newId }: Ports): Promis
     await storage.setItem(storageKeys.installation, made);
     return made;
   });
+
+/**
+ * For a change of server. The id lifts the sign-in lockout, so no other server may learn it. And one
+ * server's push ids would hide another's lower ones.
+ */
+export async function forgetInstallation({ storage }: Ports) {
+  await storage.removeItem(storageKeys.installation);
+  await removeUnder(storage, storageKeys.allLastPushes);
+}

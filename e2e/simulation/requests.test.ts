@@ -4,13 +4,14 @@ import { expect, test } from "vitest";
 import { prefsResource } from "../../apps/mobile/src/data/answers/prefs";
 import { createDice } from "./random/dice";
 import { saidBy, shownOn } from "./rig/agreement";
+import { isCompletion } from "./rig/network";
 import { startScene } from "./rig/scene";
 
 /** Does something, answers all that the app then asks, and gives those routes without their ids. */
-async function requestsOf({ network }, action: () => Promise<unknown>) {
+async function requestsOf({ network }, action: () => Promise<unknown>, handle?) {
   network.sent.length = 0;
-  await Promise.all([action(), network.settle()]);
-  await network.settle();
+  await Promise.all([action(), network.settle(handle)]);
+  await network.settle(handle);
   return network.sent.map(({ route }) => route.replace(/\?.*|\/[\da-f-]{36}/g, ""));
 }
 
@@ -140,5 +141,34 @@ test.each([1, 2, 3, 4, 5, 6])(
       await requestsOf(scene, phone.workspace.check);
       await expectTrue(scene);
     }
+  },
+);
+
+test.each(["a change of network", "a restart", "a check that is answered"])(
+  "completions that waited offline are not fetched again partway, after %s",
+  async (cause) => {
+    const scene = await startScene({ taskCount: 3 });
+    const { world, phone, network, tasks } = scene;
+    await phone.setOnline(false);
+    for (const task of tasks) await phone.complete(task);
+    await world.time.pass(MINUTE_MS / 2);
+    network.isOnline = true;
+    const reconnect = {
+      "a change of network": phone.wake,
+      "a restart": phone.restart,
+      "a check that is answered": phone.workspace.check,
+    }[cause];
+
+    const sent = await requestsOf(scene, reconnect, async (exchange) => {
+      // A completion overtakes the sync, which then shows a revision that no copy has yet.
+      await network.open.find(isCompletion)?.reachServer();
+      await exchange.deliver();
+    });
+
+    expect(sent.filter((route) => route !== "GET /sync")).toEqual(
+      tasks.map(() => "POST /tasks/complete"),
+    );
+    expect(sent.length).toBeLessThanOrEqual(tasks.length + 1);
+    await expectTrue(scene);
   },
 );

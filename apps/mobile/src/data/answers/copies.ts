@@ -66,7 +66,8 @@ export function openCopies(parts: CopiesParts) {
   const ownWeeks = () => weeksOf(weeks.getState());
   const { marks, markOpened } = trackMarks(weeks, cache, present);
   const sync = createSync({ client: answers.client, send, onAccount });
-  const currency = createCurrency({ answers, sync, ownWeeks });
+  const completions = trackOwnCompletions({ answers, sync, queue, ownWeeks });
+  const currency = createCurrency({ answers, sync, completions, ownWeeks });
   const isMarked = (taskIdOrDate: string) => taskIdOrDate in marks.store.getState();
 
   return {
@@ -78,7 +79,7 @@ export function openCopies(parts: CopiesParts) {
     sync,
     currency,
     unstoredDates: offline.unstoredDates,
-    completions: trackOwnCompletions({ answers, sync, queue, ownWeeks }),
+    completions,
     pullWeek: createWeekPull({ weeks, isMarked, present, send, pull: answers.pull }),
 
     /** Has the user's photo in storage, whether or not Profile was ever opened. */

@@ -2,16 +2,22 @@ import { dateAt, weekStartOf } from "@shiftpoints/rules";
 
 import type { Answers } from "./answers";
 import type { KnownWeek } from "./knownWeeks";
+import type { OwnCompletions } from "./ownCompletions";
 import { profileResource } from "./profile";
 import type { Resource } from "./resource";
 import { statsResource } from "./stats";
 import type { SyncChannel, SyncReply } from "./sync";
 import { daysOf, weekResource } from "./week";
 
-type CurrencyParts = { answers: Answers; sync: SyncChannel; ownWeeks: () => KnownWeek[] };
+type CurrencyParts = {
+  answers: Answers;
+  sync: SyncChannel;
+  completions: OwnCompletions;
+  ownWeeks: () => KnownWeek[];
+};
 
 /** Judges which of the phone's copies are current, by a sync and by each other. */
-export function createCurrency({ answers, sync, ownWeeks }: CurrencyParts) {
+export function createCurrency({ answers, sync, completions, ownWeeks }: CurrencyParts) {
   function revisionHeld<Data>(resource: Resource<Data>) {
     const held = answers.peek(resource);
     return held && resource.revisionOf?.(held.data);
@@ -48,6 +54,12 @@ export function createCurrency({ answers, sync, ownWeeks }: CurrencyParts) {
     return resource.agreesWithSync?.(held.data, said, today) ?? false;
   }
 
+  async function confirmedAt<Data>(resource: Resource<Data>) {
+    if (isBehind(resource)) return undefined;
+    const reply = await sync.recent();
+    return isCurrent(resource, reply) ? reply.serverTime : undefined;
+  }
+
   return {
     isBehind,
     isCurrent,
@@ -55,9 +67,12 @@ export function createCurrency({ answers, sync, ownWeeks }: CurrencyParts) {
     /** The time of a recent sync that shows the copy to be current, if one does. May reject. */
     async confirm<Data>(resource: Resource<Data>) {
       const canBeCurrent = resource.agreesWithSync && answers.peek(resource)?.servedAt;
-      if (!canBeCurrent || isBehind(resource)) return undefined;
-      const reply = await sync.recent();
-      return isCurrent(resource, reply) ? reply.serverTime : undefined;
+      if (!canBeCurrent) return undefined;
+      const confirmed = await confirmedAt(resource);
+      if (confirmed !== undefined) return confirmed;
+      // It may lack only the phone's own completions, which are still being sent.
+      await completions.whenCarried();
+      return confirmedAt(resource);
     },
 
     /** Weeks that claim more than the server's latest word, as after a restore from a backup. */

@@ -29,6 +29,7 @@ const ignore = () => undefined;
 /** Keeps the phone's copies true through its own completions, so that none needs fetching again. */
 export function trackOwnCompletions({ answers, sync, queue, ownWeeks }: CompletionParts) {
   const steps: Step[] = [];
+  let carrying: Promise<void> = Promise.resolve();
 
   /** Leaves no day in the cache that would show the task as it was once its action is gone. */
   async function storeDay(day: Day, tapped: Tapped, madeAt: number) {
@@ -64,6 +65,14 @@ export function trackOwnCompletions({ answers, sync, queue, ownWeeks }: Completi
     await answers.amend(resource, (data) => made.reduce(takeStep, data), heardAt);
   }
 
+  /** Brings the other copies in line, once for a whole queue. One that misses a step is fetched. */
+  async function carryForward() {
+    const made = steps.splice(0);
+    if (made.length === 0) return;
+    const weeks = ownWeeks().map(({ start }) => carry(weekResource(start), made));
+    await Promise.allSettled([...weeks, carry(statsResource, made)]);
+  }
+
   return {
     storeDay,
 
@@ -86,13 +95,14 @@ export function trackOwnCompletions({ answers, sync, queue, ownWeeks }: Completi
       if (data.sync) sync.take({ data: data.sync, serverTime }).catch(ignore);
     },
 
-    /** Brings the other copies in line, once for a whole queue. One that misses a step is fetched. */
-    async carryForward() {
-      const made = steps.splice(0);
-      if (made.length === 0) return;
-      const weeks = ownWeeks().map(({ start }) => carry(weekResource(start), made));
-      await Promise.allSettled([...weeks, carry(statsResource, made)]);
+    /** Waits for the queue to be sent, and carries its completions into the copies. Never rejects. */
+    carryAfter(drained: Promise<void>) {
+      carrying = Promise.allSettled([carrying, drained]).then(carryForward);
+      return carrying;
     },
+
+    /** Resolves once the copies hold whatever is being sent now. */
+    whenCarried: () => carrying,
   };
 }
 

@@ -78,9 +78,8 @@ export function createRefresher(parts: RefresherParts) {
   async function sendQueue(options?: DrainOptions) {
     const waitingIds = () => queue.list().flatMap((each) => (isWaiting(each) ? each.id : []));
     const settled = new Set(waitingIds());
-    await drain(options).catch(() => undefined);
+    await completions.carryAfter(drain(options));
     for (const id of waitingIds()) settled.delete(id);
-    await completions.carryForward();
     if (settled.size === 0) return;
     // A refusal carries no revision, but shows that its week is not as we hold it.
     const refused = queue.list().filter(({ id }) => settled.has(id));

@@ -8,6 +8,7 @@ import {
 } from "@shiftpoints/rules";
 import { expect, test } from "vitest";
 
+import { describeNothingOpen } from "../../apps/mobile/src/components/week/describeNothingOpen";
 import { currentDaysOf } from "../../apps/mobile/src/data/answers/knownWeeks";
 import { layOverDays } from "../../packages/pending-actions";
 import { startScene } from "./rig/scene";
@@ -131,4 +132,20 @@ test("a task can be given for a night until that night's deadline", async () => 
   await expect(give(undefined)).rejects.toThrow("answered 400");
   await sleepUntil("12:00");
   await expect(give(true)).rejects.toThrow("answered 400");
+});
+
+test("a shift whose ordinary task was missed at midnight is not said to be all done", async () => {
+  const date = "2027-01-06";
+  const { world, phone, network, ana, sleepUntil, toDo } = await startNight(date);
+  await world.assign(ana, { title: "Bins", date, start: "23:00" });
+  await Promise.all([phone.pull(date), network.settle()]);
+  for (const task of phone.shows.day(date).tasks) if (task.overnight) await phone.complete(task);
+  await phone.setOnline(false);
+  await sleepUntil("01:00");
+
+  expect(toDo()).toEqual([]);
+  expect(describeNothingOpen(phone.shows.day(date), "night")).toEqual({
+    title: "Nothing is open. 1 missed.",
+    isAllDone: false,
+  });
 });

@@ -23,7 +23,7 @@ import { useWeekScreen, type WeekChoice } from "./useWeekScreen";
 import { WeekStrip } from "./WeekStrip";
 import { WeekTotals } from "./WeekTotals";
 
-function ToDoHeading({ tasks, span, hadTasks, progress }: StillToDo) {
+function ToDoHeading({ tasks, span, nothingOpen, progress }: StillToDo) {
   if (tasks.length > 0) {
     return (
       <View className="-mb-1">
@@ -36,11 +36,8 @@ function ToDoHeading({ tasks, span, hadTasks, progress }: StillToDo) {
       </View>
     );
   }
-  return hadTasks ? (
-    <EmptyState glyph={CircleCheck} title={t(`week.${span}.allDone`)} hint={progress} />
-  ) : (
-    <EmptyState glyph={Coffee} title={t(`week.${span}.nothing`)} />
-  );
+  const { isAllDone, title } = nothingOpen;
+  return <EmptyState glyph={isAllDone ? CircleCheck : Coffee} title={title} hint={progress} />;
 }
 
 function WeekView(choice: WeekChoice) {

@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 import { useNextDeadline, useWorkspace } from "../../hooks/SessionContext";
 import { dayAndMonth, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
+import { describeNothingOpen } from "./describeNothingOpen";
 
 /** The list under the week: what is open today, or in the overnight shift that is being worked. */
 export function useStillToDo(days: readonly ShownDay[]) {
@@ -18,10 +19,12 @@ export function useStillToDo(days: readonly ShownDay[]) {
   const workDate = night?.date ?? present.today;
   const workDay = days.find((day) => day.date === workDate && day.tasks.length > 0);
   const tasks = stillToDo(days, present);
+  const span = night ? ("night" as const) : ("today" as const);
 
   return {
     tasks,
-    span: night ? ("night" as const) : ("today" as const),
+    span,
+    nothingOpen: describeNothingOpen(workDay, span),
     hadTasks: workDay !== undefined,
     // After midnight the day that the calendar marks, and on Monday the whole week, is another.
     progress:

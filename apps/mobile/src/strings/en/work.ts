@@ -11,6 +11,7 @@ export const week = {
   planned: "{{count}} planned",
   withBonus: "with {{count}} bonus",
   upNext: "Next",
+  onlyMissed: "Nothing is open. {{missed}} missed.",
   today: {
     open: "Still to do today",
     allDone: "Everything for today is done.",

@@ -2,6 +2,7 @@ import { BUCKET_UNITS, type DayTally, type History, PERIODS } from "@shiftpoints
 import * as z from "zod";
 
 import { count, instant, localDate, localTime, rate, revision } from "./fields";
+import { type TaskTypeId, taskTypeIdSchema } from "./ids";
 import { taskTypeSchema } from "./team";
 import { figures, memberQuery } from "./week";
 
@@ -33,7 +34,12 @@ const historySchema = z.object({
     ),
   detailFrom: localDate,
   types: z.array(
-    z.object({ typeId: z.string(), date: localDate.nullable(), tasks: count, completed: count }),
+    z.object({
+      typeId: taskTypeIdSchema,
+      date: localDate.nullable(),
+      tasks: count,
+      completed: count,
+    }),
   ),
   reopened: z
     .array(
@@ -41,7 +47,7 @@ const historySchema = z.object({
         date: localDate,
         dueThrough: localDate,
         overnight: z.boolean().default(false),
-        typeId: z.string().optional(),
+        typeId: taskTypeIdSchema.optional(),
         tasks: count,
       }),
     )
@@ -57,7 +63,7 @@ const historySchema = z.object({
 });
 export type PackedHistory = z.infer<typeof historySchema>;
 
-export const unpackHistory = ({ reopened, ...packed }: PackedHistory): History => ({
+export const unpackHistory = ({ reopened, ...packed }: PackedHistory): History<TaskTypeId> => ({
   ...packed,
   extended: reopened,
   days: packed.days.map(
@@ -71,7 +77,7 @@ export const unpackHistory = ({ reopened, ...packed }: PackedHistory): History =
   ),
 });
 
-export const packHistory = ({ extended, ...history }: History): PackedHistory => ({
+export const packHistory = ({ extended, ...history }: History<TaskTypeId>): PackedHistory => ({
   ...history,
   reopened: extended,
   days: history.days.map((day) => [
@@ -106,7 +112,7 @@ export const statsSchema = statsSourceSchema
     series,
     byType: z.array(
       z.object({
-        typeId: z.string(),
+        typeId: taskTypeIdSchema,
         name: z.string(),
         color: z.string(),
         completed: count,

@@ -90,6 +90,21 @@ const taskFields = body({
   points: wholeNumber("Points", LIMITS.points),
 });
 
+/** What a manager can edit in a task that stays with its person on its date. */
+export const DETAIL_FIELDS = [
+  "title",
+  "description",
+  "typeId",
+  "start",
+  "overnight",
+  "durationMin",
+  "points",
+] as const;
+export type DetailField = (typeof DETAIL_FIELDS)[number];
+
+export const EDITABLE_FIELDS = ["assigneeId", "date", ...DETAIL_FIELDS] as const;
+export type EditableField = (typeof EDITABLE_FIELDS)[number];
+
 export const assignTaskRequest = taskFields.extend({
   id: id("The id must be a UUID").brand<"TaskId", "inout">().optional(),
 });

@@ -4,6 +4,7 @@ import {
   RECENT_TASKS_SHOWN,
   type StatsSource,
   type Task,
+  type TaskTypeId,
   unpackHistory,
 } from "@shiftpoints/contract";
 import {
@@ -90,7 +91,10 @@ const knowsMoreThan = (answer: { revision: number }, day: ShownDay) =>
   day.revision > answer.revision || day.tasks.some((task) => task.unsent);
 
 /** The server's tallies, corrected by the days that the phone knows better. */
-export const layOverHistory = (source: StatsSource, days: readonly ShownDay[]): History =>
+export const layOverHistory = (
+  source: StatsSource,
+  days: readonly ShownDay[],
+): History<TaskTypeId> =>
   recountDays(
     unpackHistory(source.history),
     days.filter((day) => knowsMoreThan(source, day) || day.date > source.to),

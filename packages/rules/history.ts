@@ -7,35 +7,42 @@ import type { TaskFacts } from "./task";
 export const DETAIL_DAYS = 31;
 
 /** Tasks of one type on one date. A null date pools all the days that have no rows of their own. */
-export type TypeTally = {
-  typeId: string;
+export type TypeTally<TypeId = string> = {
+  typeId: TypeId;
   date: LocalDate | null;
   tasks: number;
   completed: number;
 };
 
 /** Uncompleted tasks that stay open past the midnight after their date: nights and reopened ones. */
-export type ExtendedTally = DeadlineFacts & { date: LocalDate; typeId?: string; tasks: number };
+export type ExtendedTally<TypeId = string> = DeadlineFacts & {
+  date: LocalDate;
+  typeId?: TypeId;
+  tasks: number;
+};
 
 /** A PointEntry, with the moment at which it was earned. */
 export type Credit = { date: LocalDate; earnedAt: Instant; amount: number; kind: "task" | "bonus" };
 
-/** A member's work, tallied. Every figure on Performance is computed from this. */
-export type History = {
+/**
+ * A member's work, tallied. Every figure on Performance is computed from this. `TypeId` lets the
+ * contract's branded ids pass through the rules, which cannot import them.
+ */
+export type History<TypeId = string> = {
   /** Each day that has tasks, oldest first. */
   days: DayTally[];
   /** Days from this date on, and days in `extended`, have their own rows in `types`. */
   detailFrom: LocalDate;
-  types: TypeTally[];
+  types: TypeTally<TypeId>[];
   /** Those that can still be completed. */
-  extended: ExtendedTally[];
+  extended: ExtendedTally<TypeId>[];
   /** Of recent days, so that they can be counted up to a time of day. */
   credits: Credit[];
 };
 
-type TasksOfDay = { date: LocalDate; tasks: readonly (TaskFacts & { typeId: string })[] };
+type TasksOfDay<TypeId> = { date: LocalDate; tasks: readonly (TaskFacts & { typeId: TypeId })[] };
 
-function creditsOf({ date, tasks }: TasksOfDay): Credit[] {
+function creditsOf({ date, tasks }: TasksOfDay<unknown>): Credit[] {
   const credits = tasks.flatMap(({ completedAt, points }): Credit[] =>
     completedAt ? [{ date, earnedAt: completedAt, amount: points, kind: "task" }] : [],
   );
@@ -44,7 +51,10 @@ function creditsOf({ date, tasks }: TasksOfDay): Credit[] {
 }
 
 /** Counts some days again from their tasks, so doing it twice changes nothing. */
-export function recountDays(history: History, days: readonly TasksOfDay[]): History {
+export function recountDays<TypeId>(
+  history: History<TypeId>,
+  days: readonly TasksOfDay<TypeId>[],
+): History<TypeId> {
   const recounted = new Set<LocalDate | null>(days.map((day) => day.date));
   const untouched = <Row extends { date: LocalDate | null }>(rows: Row[]) =>
     rows.filter((row) => !recounted.has(row.date));

@@ -15,11 +15,11 @@ import type { Rate } from "./rate";
 import { type Bucket, daysWithin, seriesOf } from "./series";
 import { sumBy } from "./sum";
 
-type TypeLabel = { id: string; name: string; color: string };
+type TypeLabel<TypeId> = { id: TypeId; name: string; color: string };
 
 /** `completed + missed + open` is `counted`. */
 type Outcomes = { completed: number; missed: number; open: number; counted: number };
-type TypeFigures = Omit<TypeLabel, "id"> & Outcomes & { typeId: string };
+type TypeFigures<TypeId> = Outcomes & { typeId: TypeId; name: string; color: string };
 
 type PreviousFigures = DateRange &
   Figures & {
@@ -28,7 +28,7 @@ type PreviousFigures = DateRange &
     asOf: LocalTime | null;
   };
 
-export type PeriodStats = DateRange &
+export type PeriodStats<TypeId = string> = DateRange &
   Figures &
   Outcomes & {
     period: Period;
@@ -39,7 +39,7 @@ export type PeriodStats = DateRange &
     change: { points: number | null; completionRate: number | null };
     bucketUnit: BucketUnit;
     series: Bucket[];
-    byType: TypeFigures[];
+    byType: TypeFigures<TypeId>[];
     bestDays: { date: LocalDate; points: number }[];
     /** Monday first: the mean of each weekday's daily rates, and how many days are behind it. */
     weekdayPattern: Rate[];
@@ -75,12 +75,16 @@ function outcomesOf(
   return { completed, counted, open, missed: counted - completed - open };
 }
 
-function typesOf({ history, taskTypes, period }: StatsInput, range: DateRange, open: OpenTally[]) {
+function typesOf<TypeId extends string>(
+  { history, taskTypes, period }: StatsInput<TypeId>,
+  range: DateRange,
+  open: OpenTally[],
+) {
   const rows = history.types.filter(({ date }) =>
     date === null ? period === "all" : date >= range.from && date <= range.to,
   );
   return taskTypes
-    .map(({ id, name, color }): TypeFigures => {
+    .map(({ id, name, color }): TypeFigures<TypeId> => {
       const isOfType = (row: { typeId?: string }) => row.typeId === id;
       const completed = sumBy(rows.filter(isOfType), (row) => row.completed);
       const counted = sumBy(rows.filter(isOfType), (row) => row.tasks);
@@ -104,19 +108,21 @@ function changeFrom(previous: Figures | null, current: Figures): PeriodStats["ch
   };
 }
 
-export type StatsInput = {
+export type StatsInput<TypeId = string> = {
   period: Period;
   /** Any date of an earlier week or month, for that one and not the present one. */
   date?: LocalDate;
   /** Must reach back to the start of the previous period. */
-  history: History;
-  taskTypes: readonly TypeLabel[];
+  history: History<TypeId>;
+  taskTypes: readonly TypeLabel<TypeId>[];
   now: number;
   zone: string;
 };
 
 /** Every figure on Performance, on the server and on the phone. */
-export function computeStats(input: StatsInput): PeriodStats {
+export function computeStats<TypeId extends string>(
+  input: StatsInput<TypeId>,
+): PeriodStats<TypeId> {
   const { period, history, now, zone } = input;
   const present = presentAt(now, zone);
   const { today } = present;

@@ -2,6 +2,7 @@ import {
   type PackedHistory,
   type Stats,
   type TaskType,
+  type TaskTypeId,
   unpackHistory,
 } from "@shiftpoints/contract";
 import { isCounted, memberships, type TypeCounts } from "@shiftpoints/infra/schema";
@@ -49,7 +50,7 @@ const selectHistory = prepared("selectHistory", (db, slot: Slot<MemberKey & Boun
       typesOfDays: jsonRows<TypesOfDay>(sql`
         select date, types from ${detailedTallies(slot, slot("typesFrom"))} day
         where date between ${slot("from")} and ${slot("typesTo")} order by date`),
-      reopened: jsonRows<ExtendedTally>(sql`
+      reopened: jsonRows<ExtendedTally<TaskTypeId>>(sql`
         select date, due_through as "dueThrough", overnight, type_id as "typeId", count(*) as tasks
         from (
           select * from ${reopenedTasks(slot)} task
@@ -76,9 +77,9 @@ const LAST_DATE = "9999-12-31";
 const sumTypes = (days: TypesOfDay[]) =>
   days.reduce((sum: TypeCounts, day) => addTypeCounts(sum, day.types), {});
 
-const toTypeTallies = (date: LocalDate | null, types: TypeCounts): TypeTally[] =>
+const toTypeTallies = (date: LocalDate | null, types: TypeCounts): TypeTally<TaskTypeId>[] =>
   Object.entries(types).map(([typeId, { tasks, completed }]) => ({
-    typeId,
+    typeId: typeId as TaskTypeId,
     date,
     tasks,
     completed,

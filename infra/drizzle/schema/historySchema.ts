@@ -1,27 +1,22 @@
-import type { CompanyId, FlagReason, RoutineId, TaskId, UserId } from "@shiftpoints/contract";
+import type {
+  CompanyId,
+  EditableField,
+  FlagReason,
+  RoutineId,
+  TaskEventKind,
+  TaskId,
+  UserId,
+} from "@shiftpoints/contract";
 import { sql } from "drizzle-orm";
 import { bigint, index, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 
 import { instant } from "./columns";
 import type { tasks } from "./taskSchema";
 
-/** The fields of a task that a manager can edit. */
-export const EDITED_FIELDS = [
-  "assigneeId",
-  "date",
-  "title",
-  "description",
-  "typeId",
-  "start",
-  "overnight",
-  "durationMin",
-  "points",
-] as const;
-
 type Editable = typeof tasks.$inferSelect & { assigneeId: UserId };
 
 export type StoredEdits = {
-  [Field in (typeof EDITED_FIELDS)[number]]?: { from: Editable[Field]; to: Editable[Field] };
+  [Field in EditableField]?: { from: Editable[Field]; to: Editable[Field] };
 };
 
 /** Facts and ids, never words or names. The contract's TaskEvent says which kind has which. */
@@ -49,19 +44,7 @@ export const taskEvents = pgTable(
     /** A user. Null for a reopening from before there was a history. */
     actorId: uuid("actor_id").$type<UserId>(),
     at: instant("at").notNull(),
-    kind: text("kind", {
-      enum: [
-        "assigned",
-        "edited",
-        "completed",
-        "reopened",
-        "deleted",
-        "flagged",
-        "flag_withdrawn",
-        "flag_dismissed",
-        "excused",
-      ],
-    }).notNull(),
+    kind: text("kind").$type<TaskEventKind>().notNull(),
     note: text("note"),
     details: jsonb("details").$type<EventDetails>().notNull(),
   },

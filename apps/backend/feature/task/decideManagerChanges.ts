@@ -1,11 +1,12 @@
-import type {
-  AssignTaskRequest,
-  ReopenRequest,
-  SeenByManager,
-  TaskChangeRequest,
-  TaskId,
+import {
+  type AssignTaskRequest,
+  EDITABLE_FIELDS,
+  type ReopenRequest,
+  type SeenByManager,
+  type TaskChangeRequest,
+  type TaskId,
 } from "@shiftpoints/contract";
-import { EDITED_FIELDS, type HeldChance, type StoredEdits } from "@shiftpoints/infra/schema";
+import type { HeldChance, StoredEdits } from "@shiftpoints/infra/schema";
 import { dueAtOf, laterOf, type Present, taskStatus, toInstant } from "@shiftpoints/rules";
 
 import { ApiError } from "../../lib/apiError";
@@ -79,7 +80,7 @@ function withPresentChance(task: LedgerTask, { zone }: Present): HeldChance[] {
 }
 
 function editsBetween(before: LedgerTask, after: LedgerTask): StoredEdits {
-  const edited = EDITED_FIELDS.filter((field) => before[field] !== after[field]);
+  const edited = EDITABLE_FIELDS.filter((field) => before[field] !== after[field]);
   return Object.fromEntries(
     edited.map((field) => [field, { from: before[field], to: after[field] }]),
   );
@@ -99,7 +100,7 @@ export function decideEdit(
   const task = { ...before, ...fields, description: description ?? "" };
 
   // An edit whose answer was lost is sent again, and finds the task as it wants it.
-  const isAsWanted = EDITED_FIELDS.every((field) => task[field] === before[field]);
+  const isAsWanted = EDITABLE_FIELDS.every((field) => task[field] === before[field]);
   if (isAsWanted && !before.completedAt) return [];
   checkSeen(before, { seenStatus, seenUpdatedAt }, present);
   checkNotCompleted(before, present);

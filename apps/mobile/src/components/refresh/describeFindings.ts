@@ -1,7 +1,7 @@
-import type { Task } from "@shiftpoints/contract";
+import type { DetailField, Task } from "@shiftpoints/contract";
 import { addDays, daysBetween, type LocalDate, weekdayOf, weekStartOf } from "@shiftpoints/rules";
 
-import { type Change, type EditableField, editedFields } from "../../data/answers/weekChanges";
+import { type Change, editedFields } from "../../data/answers/weekChanges";
 import type { Findings } from "../../data/answers/weekPull";
 import { shortDate, weekdayName } from "../../strings/format";
 import { t } from "../../strings/i18n";
@@ -58,7 +58,7 @@ export function summarize({ changes, hasChanged, isComplete }: Findings, today: 
   return line || t(hasChanged ? "refresh.changesLoaded" : "refresh.upToDate");
 }
 
-function describeEdit(field: EditableField, was: Task, task: Task): string {
+function describeEdit(field: DetailField, was: Task, task: Task): string {
   if (field === "overnight") {
     return t(task.overnight ? "refresh.edit.overnight" : "refresh.edit.notOvernight");
   }

@@ -1,4 +1,10 @@
-import type { Day, Task, Week } from "@shiftpoints/contract";
+import {
+  type Day,
+  DETAIL_FIELDS,
+  type DetailField,
+  type Task,
+  type Week,
+} from "@shiftpoints/contract";
 import {
   compareText,
   type Duty,
@@ -9,17 +15,6 @@ import {
 } from "@shiftpoints/rules";
 
 import { daysOf, newestDays, revisionOfWeek } from "./week";
-
-const EDITABLE_FIELDS = [
-  "title",
-  "description",
-  "typeId",
-  "start",
-  "overnight",
-  "durationMin",
-  "points",
-] as const;
-export type EditableField = (typeof EDITABLE_FIELDS)[number];
 
 type TaskChange =
   | { kind: "added" | "reopened"; task: Task }
@@ -33,8 +28,8 @@ export type Change = TaskChange | ShiftChange;
 export const subjectOf = (change: Change) =>
   change.kind === "shift" ? change.date : change.task.id;
 
-export const editedFields = (was: Task, task: Task): EditableField[] =>
-  EDITABLE_FIELDS.filter((field) => was[field] !== task[field]);
+export const editedFields = (was: Task, task: Task): DetailField[] =>
+  DETAIL_FIELDS.filter((field) => was[field] !== task[field]);
 
 /** A task that was moved may still be in an old copy of another week. The later state counts. */
 function tasksById(days: readonly Day[]) {

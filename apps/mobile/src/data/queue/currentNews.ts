@@ -1,3 +1,4 @@
+import type { TaskId } from "@shiftpoints/contract";
 import {
   canRepeat,
   type PendingAction,
@@ -8,7 +9,7 @@ import {
 import { compareText } from "@shiftpoints/rules";
 
 /** The newest copy of a refused task on the phone, unless the refusal itself knew a newer one. */
-function taskSince(refusal: Refusal | null, taskId: string, days: readonly ShownDay[]) {
+function taskSince(refusal: Refusal | null, taskId: TaskId, days: readonly ShownDay[]) {
   const [task] = days
     .flatMap((day) => day.tasks.filter(({ id }) => id === taskId))
     .sort((a, b) => compareText(b.updatedAt, a.updatedAt));

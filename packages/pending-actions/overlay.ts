@@ -8,7 +8,11 @@ import {
   unpackHistory,
 } from "@shiftpoints/contract";
 import {
+  addDays,
   changedSinceSeen,
+  type DateRange,
+  laterOf,
+  splitRange,
   dayFigures,
   type History,
   judgeCompletion,
@@ -99,6 +103,12 @@ export const layOverHistory = (
     unpackHistory(source.history),
     days.filter((day) => knowsMoreThan(source, day) || day.date > source.to),
   );
+
+/** The dates of a range that came after the tallies, and whose days are not on the phone either. */
+export const datesNotKnown = (source: StatsSource, days: readonly ShownDay[], range: DateRange) =>
+  splitRange({ from: laterOf(range.from, addDays(source.to, 1)), to: range.to }, "day")
+    .map(({ from }) => from)
+    .filter((date) => !days.some((day) => day.date === date));
 
 /** The server's profile, corrected likewise. Badges wait for the server, since they are final. */
 export function layOverProfile(

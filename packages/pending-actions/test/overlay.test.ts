@@ -1,8 +1,8 @@
-import { addDays, DAY_MS, toInstant } from "@shiftpoints/rules";
+import { addDays, DAY_MS, datesOfWeek, toInstant } from "@shiftpoints/rules";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { layOverDays, layOverProfile } from "..";
+import { datesNotKnown, layOverDays, layOverProfile } from "..";
 import { dayOf, NOW, openQueue, taskOf } from "./samples";
 
 const DATES = [-1, 0, 1].map((days) => addDays("2027-01-06", days));
@@ -97,4 +97,15 @@ test("Profile counts a waiting completion once, whether or not its answer alread
       recentTasks: [{ id: "t" }],
     });
   }
+});
+
+test("a day is unknown only if it came after the tallies and is in no week on the phone", () => {
+  const source = { to: "2027-01-10" };
+  const nextWeek = datesOfWeek("2027-01-11").map((date) => ({ date }));
+  const unknown = (from, to) => datesNotKnown(source, nextWeek, { from, to });
+
+  expect(unknown("2020-01-01", "2027-01-17")).toEqual([]);
+  expect(unknown("2027-01-01", "2027-01-19")).toEqual(["2027-01-18", "2027-01-19"]);
+  expect(unknown("2027-01-19", "2027-01-19")).toEqual(["2027-01-19"]);
+  expect(unknown("2026-12-01", "2026-12-31")).toEqual([]);
 });

@@ -1,6 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native";
 import type { StatsSource, UserId } from "@shiftpoints/contract";
-import { layOverHistory, type ShownDay } from "@shiftpoints/pending-actions";
+import { datesNotKnown, layOverHistory, type ShownDay } from "@shiftpoints/pending-actions";
 import {
   computeStats,
   type LocalDate,
@@ -21,6 +21,8 @@ export type ShownStats = PeriodStats &
     firstDate: LocalDate | undefined;
     /** An old week or month's task types are not among All Time's tallies. */
     hasTypes: boolean;
+    /** Left out of the figures, since the phone has been offline for longer than it looked ahead. */
+    unknownDates: LocalDate[];
   };
 
 /** The answer's types, and any newer one that only a task knows of. */
@@ -68,6 +70,7 @@ export function usePeriodStats(source: StatsSource, { period, date, memberId }: 
       ...verdictsOf(history, stats, present),
       firstDate: history.days.find((day) => day.date <= present.today)?.date,
       hasTypes: period === "all" || stats.from >= history.detailFrom,
+      unknownDates: datesNotKnown(source, days, stats),
     };
-  }, [period, date, history, taskTypes, workspace, minute]);
+  }, [period, date, source, days, history, taskTypes, workspace, minute]);
 }

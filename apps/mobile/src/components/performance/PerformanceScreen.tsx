@@ -9,6 +9,7 @@ import { t } from "../../strings/i18n";
 import { MemberName } from "../common/MemberName";
 import type { RouteProps } from "../common/routes";
 import { RefreshScreen } from "../refresh/RefreshScreen";
+import { MissingDaysNote } from "../refresh/StorageNote";
 import { BestDays } from "./BestDays";
 import { ChartsCard } from "./chart/ChartsCard";
 import { EarlierTaskTypes } from "./EarlierTaskTypes";
@@ -22,7 +23,8 @@ import { ViewedMember } from "./ViewedMember";
 import { WeekdayPattern } from "./WeekdayPattern";
 
 const Details = memo(function Details({ stats }: { stats: ShownStats }) {
-  if (stats.counted === 0) return <NoFigures stats={stats} />;
+  // Days that never reached the phone may well have had tasks.
+  if (stats.counted === 0) return stats.unknownDates.length > 0 ? null : <NoFigures stats={stats} />;
   return (
     <>
       <ChartsCard stats={stats} />
@@ -44,6 +46,7 @@ function Figures({ source }: { source: StatsSource }) {
   const detailed = useAfterPaint(stats);
   return (
     <>
+      <MissingDaysNote dates={stats.unknownDates} />
       <Headline stats={stats} />
       {stats.trend && <TrendNote trend={stats.trend} />}
       {detailed && <Details stats={detailed} />}

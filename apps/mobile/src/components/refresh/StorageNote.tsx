@@ -18,6 +18,14 @@ function datesInWords(dates: readonly LocalDate[], today: LocalDate) {
   return ranges.map((range) => dateRange(range, today)).join(", ");
 }
 
+/** Says which days are missing from the figures on a screen. */
+export function MissingDaysNote({ dates }: { dates: readonly LocalDate[] }) {
+  const today = useToday();
+  if (dates.length === 0) return null;
+  const message = t("refresh.notOnPhone", { dates: datesInWords(dates, today) });
+  return <Banner tone="accent" message={message} />;
+}
+
 type Props = DateRange & {
   /** Dates that the screen should show, but storage had no room for before this start. */
   missing?: readonly LocalDate[];

@@ -144,7 +144,6 @@ export const seenByEmployee = z
     "Send the date, title and description that were shown",
   )
   .partial();
-export type SeenByEmployee = z.infer<typeof seenByEmployee>;
 
 export const completeRequest = body({
   seen: seenByEmployee.nullish(),

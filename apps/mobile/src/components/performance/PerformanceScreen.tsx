@@ -24,7 +24,8 @@ import { WeekdayPattern } from "./WeekdayPattern";
 
 const Details = memo(function Details({ stats }: { stats: ShownStats }) {
   // Days that never reached the phone may well have had tasks.
-  if (stats.counted === 0) return stats.unknownDates.length > 0 ? null : <NoFigures stats={stats} />;
+  if (stats.counted === 0)
+    return stats.unknownDates.length > 0 ? null : <NoFigures stats={stats} />;
   return (
     <>
       <ChartsCard stats={stats} />

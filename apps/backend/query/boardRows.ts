@@ -27,6 +27,10 @@ export type BoardScope = {
 };
 type Slots = Slot<BoardScope>;
 
+/** `offset 0` keeps the planner to one member at a time, and so to the indexes. */
+const membersWithUsers = sql`
+  memberships, lateral (select * from users where id = memberships.user_id offset 0) users`;
+
 const lastHeard = sql`(select max(used_at) from tokens where tokens.user_id = memberships.user_id)`;
 
 type Ahead = Slot<Pick<BoardScope, "companyId" | "aheadFrom" | "aheadTo">>;
@@ -43,11 +47,10 @@ export const selectBoardState = prepared("selectBoardState", (db, slot: Ahead) =
     .select({
       members: sql<string>`(
         select sum(hashtextextended(concat_ws('|',
-          memberships.id, revision, revised_at, active, users.display_name, users.email, photos.id,
+          memberships.id, revision, revised_at, active, users.display_name, users.email,
+          (select id from photos where photos.user_id = memberships.user_id),
           date_bin(${HEARD_STEP}, ${lastHeard}, 'epoch')), 0))::text
-        from memberships
-        join users on users.id = memberships.user_id
-        left join photos on photos.user_id = users.id
+        from ${membersWithUsers}
         where memberships.company_id = ${slot("companyId")})`,
       problems: routineProblems(slot),
     })
@@ -72,7 +75,6 @@ const isUnfinished = sql`completed_at is null`;
 const isActiveHere = (slot: Slots) =>
   sql`memberships.company_id = ${slot("companyId")} and memberships.active`;
 
-/** `offset 0` keeps the planner to one member at a time, and so to the indexes. */
 const idsOfEachMember = (slot: Slots, tasks: SQL) => sql`
   select found.id from memberships, lateral (select id from ${tasks} own offset 0) found
   where ${isActiveHere(slot)}`;
@@ -136,7 +138,7 @@ const memberRows = (slot: Slots) => {
   };
   return jsonRows<MemberRow>(sql`
     select ${selectList(columns)}
-    from memberships join users on users.id = memberships.user_id
+    from ${membersWithUsers}
     where ${isActiveHere(slot)}`);
 };
 

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ChartLine from "lucide-react-native/icons/chart-line";
 import CircleUser from "lucide-react-native/icons/circle-user";
+import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import Users from "lucide-react-native/icons/users";
 import { memo } from "react";
 
@@ -15,6 +16,7 @@ import { CONTENT_WIDTH } from "../theme/theme";
 
 const TABS = [
   { name: "Week", glyph: CalendarDays },
+  { name: "Today", glyph: ClipboardList },
   { name: "Performance", glyph: ChartLine },
   { name: "Team", glyph: Users },
   { name: "Profile", glyph: CircleUser },

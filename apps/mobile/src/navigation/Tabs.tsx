@@ -13,6 +13,7 @@ import { TabBar } from "./TabBar";
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const TeamScreen = managerScreen((screens) => screens.TeamScreen);
+const TodayScreen = managerScreen((screens) => screens.TodayScreen);
 
 export function Tabs() {
   const { membership, opensOnTeam } = useAtWork();
@@ -28,6 +29,7 @@ export function Tabs() {
       screenOptions={{ headerShown: false, tabBarPosition: hasRail ? "left" : "bottom" }}
     >
       <Tab.Screen name="Week" component={OwnWeekScreen} />
+      {isManager && <Tab.Screen name="Today" component={TodayScreen} />}
       <Tab.Screen name="Performance" component={PerformanceScreen} />
       {isManager && <Tab.Screen name="Team" component={TeamScreen} />}
       <Tab.Screen name="Profile" component={ProfileScreen} />

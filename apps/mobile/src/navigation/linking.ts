@@ -30,6 +30,7 @@ export const linkingFrom = (home: keyof Routes): LinkingOptions<Routes> => ({
       Tabs: {
         screens: {
           Week: "week/:start?",
+          Today: "today",
           Performance: "performance",
           Team: "team",
           Profile: "profile",

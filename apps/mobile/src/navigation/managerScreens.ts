@@ -14,3 +14,4 @@ export { InvitesScreen } from "../components/team/InvitesScreen";
 export { MemberScreen } from "../components/team/MemberScreen";
 export { TaskTypesScreen } from "../components/team/TaskTypesScreen";
 export { TeamScreen } from "../components/team/TeamScreen";
+export { TodayScreen } from "../components/today/TodayScreen";

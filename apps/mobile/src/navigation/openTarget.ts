@@ -1,5 +1,3 @@
-import { CommonActions } from "@react-navigation/native";
-
 import type { Target } from "../device/trayNotice";
 import { navigationRef } from "./navigationRef";
 
@@ -7,9 +5,7 @@ function navigateTo(target: Target) {
   if (target.screen === "Task") navigationRef.navigate("Task", { id: target.id });
   else if (target.screen === "Day") navigationRef.navigate("Day", { date: target.date });
   else if (target.screen === "Week" || target.screen === "Today")
-    navigationRef.dispatch(
-      CommonActions.navigate("Tabs", { screen: target.screen }, { pop: true }),
-    );
+    navigationRef.navigate("Tabs", { screen: target.screen }, { pop: true });
   else {
     const params = { period: "week", date: target.week } as const;
     navigationRef.navigate("Tabs", { screen: "Performance", params }, { pop: true });

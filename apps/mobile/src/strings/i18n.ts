@@ -2,6 +2,7 @@ import { isolated } from "@shiftpoints/contract";
 import i18next from "i18next";
 
 import { account } from "./en/account";
+import { board } from "./en/board";
 import { calendar, common, errors } from "./en/common";
 import { flags } from "./en/flags";
 import { history } from "./en/history";
@@ -22,6 +23,7 @@ import { day, task, week } from "./en/work";
 const en = {
   translation: {
     account,
+    board,
     calendar,
     common,
     day,

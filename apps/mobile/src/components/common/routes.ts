@@ -6,6 +6,8 @@ import type { LocalDate } from "@shiftpoints/rules";
 export type TabRoutes = {
   /** Without `start` it is this week, and moves on with it. */
   Week: { start?: string } | undefined;
+  /** Without `date` it is today, and moves on with it. */
+  Today: { date?: string } | undefined;
   /** Without `period` it is the one last chosen. `date` is any day of an earlier week or month. */
   Performance: { period?: string; date?: string } | undefined;
   Team: undefined;

@@ -18,6 +18,7 @@ import { taskList } from "../common/taskList";
 import { View } from "../common/View";
 import { RefreshScreen } from "../refresh/RefreshScreen";
 import { StorageNote } from "../refresh/StorageNote";
+import { TodayLink } from "../today/TodayLink";
 import type { StillToDo } from "./useStillToDo";
 import { useWeekScreen, type WeekChoice } from "./useWeekScreen";
 import { WeekStrip } from "./WeekStrip";
@@ -63,6 +64,7 @@ function WeekView(choice: WeekChoice) {
       top={
         <>
           {memberId ? <MemberName memberId={memberId} /> : null}
+          {isManager && !memberId && <TodayLink />}
           <DateStepper
             title={dateRange({ from: start, to: addDays(start, 6) }, today)}
             isCurrent={isThisWeek}

@@ -5,6 +5,7 @@ import { presentAt } from "@shiftpoints/rules";
 import { createAnswerCache } from "../cache/answerCache";
 import type { Send } from "../http/http";
 import { type Answers, createAnswers } from "./answers";
+import { BOARD_KEYS } from "./board";
 import { createCurrency } from "./currency";
 import { trackWeeks, weeksOf } from "./knownWeeks";
 import { trackMarks } from "./marks";
@@ -31,6 +32,7 @@ const isAboutColleagues = (key: string) =>
   /^(team|invites|routines|report|memberStats)\b/.test(key) ||
   key.startsWith("rota.") ||
   key === FACE_KEY ||
+  key.startsWith(BOARD_KEYS) ||
   Boolean(weekAddressOf(key)?.memberId);
 
 /** Wires together the phone's copies of the server's answers, in memory and in storage. */

@@ -4,6 +4,7 @@ import { addDays, datesOfWeek, daysBetween, type LocalDate, weekStartOf } from "
 import { createStore } from "zustand/vanilla";
 
 import type { AnswerCache, Entry } from "../cache/answerCache";
+import { BOARD_KEYS } from "./board";
 import { cutToFit } from "./daysToStore";
 import type { Answer } from "./resource";
 import { daysOf, weekAddressOf, weekResource } from "./week";
@@ -21,8 +22,8 @@ export function nearWeekStarts({ today, queue }: Calendar): LocalDate[] {
 /** What the user can least do without offline has the highest rank, and is dropped last. */
 export function rankInCache(key: string, { today, queue }: Calendar): number {
   const week = weekAddressOf(key);
-  // An earlier period's task types and the weeks of the rota are extras.
-  if (!week) return key.startsWith("stats.") || key.startsWith("rota.") ? 0 : 2;
+  // An earlier period's task types, the weeks of the rota and the boards are extras.
+  if (!week) return ["stats.", "rota.", BOARD_KEYS].some((kind) => key.startsWith(kind)) ? 0 : 2;
   if (week.memberId) return 0;
   const daysAway = Math.abs(daysBetween(week.start, weekStartOf(today())));
   if (daysAway === 0) return 4;

@@ -19,7 +19,13 @@ export const common = {
   tasks_one: "{{count}} task",
   tasks_other: "{{count}} tasks",
   minutes: "{{count}} min",
-  tabs: { Week: "Week", Performance: "Performance", Team: "Team", Profile: "Profile" },
+  tabs: {
+    Week: "Week",
+    Today: "Today",
+    Performance: "Performance",
+    Team: "Team",
+    Profile: "Profile",
+  },
 } as const;
 
 export const calendar = {

@@ -1,0 +1,113 @@
+import type { LocalDate } from "@shiftpoints/rules";
+import { Children, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { t } from "../../strings/i18n";
+import { Button } from "../common/Button";
+import { Heading, Text } from "../common/Text";
+import type { BoardRow } from "./boardRows";
+import { RoutineNeed, TaskNeed } from "./NeedCards";
+import { NoteCard } from "./NoteCard";
+import { PersonCard } from "./PersonCard";
+import type { TodayState } from "./useTodayScreen";
+
+function Columns({ count, children }: { count: number; children: ReactNode }) {
+  return (
+    <View className="-mx-1 flex-row">
+      {Children.map(children, (child) => (
+        <View className="px-1" style={{ width: `${100 / count}%` }}>
+          {child}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+type HeadingProps = { row: BoardRow & { kind: "heading" }; state: TodayState };
+
+function GroupHeading({ row: { group, count, selectable = [] }, state }: HeadingProps) {
+  const title = t(`board.groups.${group}`);
+  const areAllSelected = selectable.every(state.isSelected);
+  const action = t(areAllSelected ? "board.selectNone" : "board.selectAll");
+  return (
+    <View className="flex-row flex-wrap items-center justify-between pt-2">
+      <Heading variant="strong" className="max-w-full">
+        {t("board.heading", { title, count })}
+      </Heading>
+      {selectable.length > 1 && (
+        <Button
+          kind="quiet"
+          label={action}
+          name={t("board.named", { action, subject: title })}
+          onPress={() => state.select(selectable, !areAllSelected)}
+        />
+      )}
+    </View>
+  );
+}
+
+type Props = { row: BoardRow; date: LocalDate; state: TodayState };
+
+/** Draws one row of the board's list. */
+export function BoardLine({ row, date, state }: Props) {
+  const { asOf, columns, memberOf } = state;
+  switch (row.kind) {
+    case "heading":
+      return <GroupHeading row={row} state={state} />;
+    case "more": {
+      const action = row.isExpanded
+        ? t("board.showFewer")
+        : t("board.showAll", { count: row.count });
+      return (
+        <Button
+          kind="quiet"
+          label={action}
+          name={t("board.named", { action, subject: t(`board.groups.${row.group}`) })}
+          onPress={() => state.toggleExpanded(row.group)}
+        />
+      );
+    }
+    case "task":
+      return (
+        <TaskNeed
+          task={row.task}
+          member={memberOf(row.task.assigneeId)}
+          isSelected={state.isSelected(row.task)}
+          onToggle={() => state.select([row.task], !state.isSelected(row.task))}
+          onAct={state.act}
+        />
+      );
+    case "routine":
+      return (
+        <RoutineNeed
+          problem={row.problem}
+          member={memberOf(row.problem.userId)}
+          onCover={() => state.cover(row.problem)}
+        />
+      );
+    case "people":
+      return (
+        <Columns count={columns}>
+          {row.people.map((member) => (
+            <PersonCard
+              key={member.userId}
+              member={member}
+              phase={row.phase}
+              boardDate={date}
+              asOf={asOf}
+            />
+          ))}
+        </Columns>
+      );
+    case "notes":
+      return (
+        <Columns count={columns}>
+          {row.tasks.map((task) => (
+            <NoteCard key={task.id} task={task} member={memberOf(task.assigneeId)} />
+          ))}
+        </Columns>
+      );
+    case "noNotes":
+      return <Text tone="muted">{t("board.noNotes")}</Text>;
+  }
+}

@@ -1,0 +1,19 @@
+import type { BoardMember } from "@shiftpoints/contract";
+import { View } from "react-native";
+
+import { dotted } from "../../strings/format";
+import { personName } from "../../strings/personName";
+import { Face } from "../common/Face";
+import { Text } from "../common/Text";
+
+/** Whose task it is, and a fact about it. */
+export function Byline({ member, fact }: { member: BoardMember | undefined; fact: string }) {
+  return (
+    <View className="flex-row items-center gap-1.5">
+      {member && <Face person={member} size={24} />}
+      <Text variant="small" tone="muted" className="min-w-0 flex-1">
+        {dotted(member && personName(member), fact)}
+      </Text>
+    </View>
+  );
+}

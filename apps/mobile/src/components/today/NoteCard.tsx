@@ -1,0 +1,25 @@
+import { useNavigation } from "@react-navigation/native";
+import type { BoardMember, Task } from "@shiftpoints/contract";
+
+import { useToday, useWorkspace } from "../../hooks/SessionContext";
+import { dotted, moment } from "../../strings/format";
+import { PressableCard } from "../common/Card";
+import { Text } from "../common/Text";
+import { Byline } from "./Byline";
+
+/** A completion's note, whole. It opens its task. */
+export function NoteCard({ task, member }: { task: Task; member: BoardMember | undefined }) {
+  const navigation = useNavigation();
+  const { zone } = useWorkspace();
+  const today = useToday();
+  const when = task.completedAt && moment(Date.parse(task.completedAt), zone, today);
+  return (
+    <PressableCard
+      onPress={() => navigation.navigate("Task", { id: task.id })}
+      className="grow gap-1 px-3 py-2"
+    >
+      <Text>{task.note}</Text>
+      <Byline member={member} fact={dotted(task.title, when)} />
+    </PressableCard>
+  );
+}

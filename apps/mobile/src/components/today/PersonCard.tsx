@@ -1,0 +1,63 @@
+import { useNavigation } from "@react-navigation/native";
+import type { BoardMember } from "@shiftpoints/contract";
+import type { LocalDate, Present, ShiftPhase } from "@shiftpoints/rules";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import { View } from "react-native";
+
+import { dotted } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { personName } from "../../strings/personName";
+import { PressableCard } from "../common/Card";
+import { Chip } from "../common/Chip";
+import { Face } from "../common/Face";
+import { Icon } from "../common/Icon";
+import { Text } from "../common/Text";
+import { useLargeText } from "../common/useLargeText";
+import { describeContact, describeHours, describeProgress } from "./describePerson";
+
+type Props = { member: BoardMember; phase: ShiftPhase; boardDate: LocalDate; asOf: Present };
+
+/** How far a member is with the day. It opens that day. */
+export function PersonCard({ member, phase, boardDate, asOf }: Props) {
+  const navigation = useNavigation();
+  const isCramped = useLargeText();
+  const { userId, date, late, openFromBefore } = member;
+  const isAtWork = phase !== "off" && phase !== "away";
+
+  const name = personName(member);
+  const lateness = late > 0 && t("board.person.late", { count: late });
+  const facts = [
+    (isAtWork || member.tasks > 0) && describeProgress(member, phase),
+    isAtWork && describeHours(member, boardDate),
+    openFromBefore > 0 && t("board.person.openFromBefore", { count: openFromBefore }),
+  ];
+  const isDueNow = boardDate === asOf.today && (phase === "working" || late > 0);
+  const contact = isAtWork && isDueNow ? describeContact(member, asOf) : undefined;
+
+  return (
+    <PressableCard
+      aria-label={[name, lateness, ...facts, contact?.words].filter(Boolean).join(", ")}
+      onPress={() => navigation.navigate("Day", { date, memberId: userId })}
+      className="grow flex-row items-center gap-3 px-3 py-2"
+    >
+      {!isCramped && <Face person={member} />}
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="strong" className="max-w-full shrink">
+            {name}
+          </Text>
+          {lateness ? <Chip label={lateness} tone="danger" /> : null}
+        </View>
+        {facts.some(Boolean) && <Text variant="small">{dotted(...facts)}</Text>}
+        {contact && (
+          <View className="flex-row items-center gap-1">
+            {contact.isSilent && <Icon glyph={CloudOff} color="accent-ink" size={14} />}
+            <Text variant="caption" tone={contact.isSilent ? "accent" : "muted"} className="shrink">
+              {contact.words}
+            </Text>
+          </View>
+        )}
+      </View>
+    </PressableCard>
+  );
+}

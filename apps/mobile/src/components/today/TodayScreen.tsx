@@ -1,0 +1,117 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import { useNavigation } from "@react-navigation/native";
+import { addDays, laterOf } from "@shiftpoints/rules";
+import ClipboardList from "lucide-react-native/icons/clipboard-list";
+import X from "lucide-react-native/icons/x";
+import { View } from "react-native";
+
+import { useToday } from "../../hooks/SessionContext";
+import { shortDate } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
+import { Button, IconButton } from "../common/Button";
+import { DateStepper } from "../common/DateStepper";
+import { EmptyState } from "../common/EmptyState";
+import { dateOrElse, type TabRoutes } from "../common/routes";
+import { Text } from "../common/Text";
+import { MoveSheet, ReassignSheet } from "../dayTools/SelectionSheets";
+import { RefreshScreen } from "../refresh/RefreshScreen";
+import { BoardLine } from "./BoardLine";
+import type { BoardRow } from "./boardRows";
+import { isIdle, summarizeBoard } from "./boardSummary";
+import { CoverSheet } from "./CoverSheet";
+import { TaskActions } from "./TaskActions";
+import { type TodayState, useTodayScreen } from "./useTodayScreen";
+
+function SelectionBar({ state: { selected, select, act } }: { state: TodayState }) {
+  const subject = t("board.selected", { count: selected.length });
+  return (
+    <View className="-mx-2 -my-2 flex-row flex-wrap items-center justify-between">
+      <View className="flex-row items-center">
+        <IconButton
+          glyph={X}
+          name={t("board.selectNone")}
+          onPress={() => select(selected, false)}
+        />
+        <Text variant="strong" aria-live="polite">
+          {subject}
+        </Text>
+      </View>
+      <TaskActions tasks={selected} subject={subject} onAct={act} />
+    </View>
+  );
+}
+
+function OpenSheet({ state: { sheet, closeSheet, markSettled } }: { state: TodayState }) {
+  if (!sheet) return null;
+  if (sheet.kind === "cover") return <CoverSheet problem={sheet.problem} onClose={closeSheet} />;
+  const ChangeSheet = sheet.kind === "move" ? MoveSheet : ReassignSheet;
+  const { tasks } = sheet;
+  function finish() {
+    markSettled(tasks);
+    closeSheet();
+  }
+  return <ChangeSheet tasks={tasks} onDone={finish} onClose={closeSheet} />;
+}
+
+const keyOf = (row: BoardRow) => row.key;
+
+/** The manager's board: what needs settling, who is behind, and the day's notes. */
+export function TodayScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, "Today">) {
+  const { navigate } = useNavigation();
+  const today = useToday();
+  const date = dateOrElse(route.params?.date, today);
+  const state = useTodayScreen(date);
+  const { live, board, rows, selected, error } = state;
+  // Without a date it is today's, and moves on at midnight.
+  const show = (next: string) => navigation.setParams({ date: next === today ? undefined : next });
+
+  // The row that failed may be far down the list, so the error stays in view.
+  const footer = (selected.length > 0 || error) && (
+    <>
+      <Banner message={error} />
+      {selected.length > 0 && <SelectionBar state={state} />}
+    </>
+  );
+
+  return (
+    <>
+      <RefreshScreen
+        title={t("board.title")}
+        usesWidth
+        live={live}
+        notDownloaded={t("board.notDownloaded")}
+        footer={footer}
+        list={{ rows, keyOf, draw: (row) => <BoardLine row={row} date={date} state={state} /> }}
+        top={
+          <DateStepper
+            title={shortDate(date, today)}
+            isCurrent={date === today}
+            names={{
+              previous: t("day.previous"),
+              next: t("day.next"),
+              current: t("calendar.today"),
+            }}
+            onStep={(step) => show(addDays(date, step))}
+            onReturn={() => show(today)}
+          />
+        }
+      >
+        {board && !isIdle(board) && (
+          <Text tone="muted" className="-my-2 text-center">
+            {summarizeBoard(board)}
+          </Text>
+        )}
+        {board && isIdle(board) && (
+          <EmptyState glyph={ClipboardList} title={t("board.empty")} hint={t("board.emptyHint")}>
+            <Button
+              label={t("team.assign")}
+              onPress={() => navigate("AssignTask", { date: laterOf(date, today) })}
+            />
+          </EmptyState>
+        )}
+      </RefreshScreen>
+      <OpenSheet state={state} />
+    </>
+  );
+}

@@ -1,0 +1,104 @@
+import type { Board, BoardMember, RoutineProblem, Task } from "@shiftpoints/contract";
+import {
+  compareText,
+  mostBehindFirst,
+  type Present,
+  SHIFT_PHASES,
+  type ShiftPhase,
+  shiftPhasesAt,
+} from "@shiftpoints/rules";
+import { chunk } from "es-toolkit/array";
+
+/** A long list of needs must not push the people off the screen. */
+const SHOWN_AT_FIRST = 3;
+
+type NeedGroup = "flagged" | "routines" | "leftWithAway" | "missedYesterday" | "missed";
+export type Group = NeedGroup | ShiftPhase | "notes";
+
+export type BoardRow = { key: string } & (
+  | { kind: "heading"; group: Group; count: number; selectable?: Task[] }
+  | { kind: "more"; group: Group; count: number; isExpanded: boolean }
+  | { kind: "task"; task: Task }
+  | { kind: "routine"; problem: RoutineProblem }
+  | { kind: "people"; people: BoardMember[]; phase: ShiftPhase }
+  | { kind: "notes"; tasks: Task[] }
+  | { kind: "noNotes" }
+);
+
+/** Names a task as it is shown. Once it has changed, it is another row. */
+export const shownKey = (task: Task) => `${task.id} ${task.updatedAt} ${task.flag?.at}`;
+
+const problemKey = ({ routineId, date, userId }: RoutineProblem) =>
+  `${routineId} ${date} ${userId}`;
+
+type Layout = { columns: number; expanded: readonly Group[] };
+
+function needRows(board: Board, asOf: Present, { expanded }: Layout): BoardRow[] {
+  function section(group: NeedGroup, rows: BoardRow[], selectable?: Task[]): BoardRow[] {
+    const count = rows.length;
+    if (count === 0) return [];
+    const heading: BoardRow = { kind: "heading", key: group, group, count, selectable };
+    // The button takes the room of a row, so it never stands for just one.
+    if (count <= SHOWN_AT_FIRST + 1) return [heading, ...rows];
+    const isExpanded = expanded.includes(group);
+    const more: BoardRow = { kind: "more", key: `more ${group}`, group, count, isExpanded };
+    return [heading, ...(isExpanded ? rows : rows.slice(0, SHOWN_AT_FIRST)), more];
+  }
+
+  function taskSection(group: NeedGroup, tasks: Task[]) {
+    const rows = tasks.map((task): BoardRow => ({ kind: "task", key: task.id, task }));
+    return section(group, rows, tasks);
+  }
+
+  const routines = [...board.uncovered, ...board.overfull]
+    .sort((a, b) => compareText(a.date, b.date))
+    .map((problem): BoardRow => ({ kind: "routine", key: problemKey(problem), problem }));
+  return [
+    ...taskSection("flagged", board.flagged),
+    ...section("routines", routines),
+    ...taskSection("leftWithAway", board.leftWithAway),
+    ...taskSection(board.date === asOf.today ? "missedYesterday" : "missed", board.missed),
+  ];
+}
+
+const earliestShiftFirst = (a: BoardMember, b: BoardMember) =>
+  compareText(a.shift?.start ?? "", b.shift?.start ?? "");
+
+function peopleRows(board: Board, asOf: Present, { columns }: Layout, phases: ShiftPhase[]) {
+  const phaseOf = shiftPhasesAt(asOf);
+  return phases.flatMap((phase): BoardRow[] => {
+    const members = board.members
+      .filter((member) => phaseOf(member) === phase)
+      .sort(phase === "ahead" ? earliestShiftFirst : mostBehindFirst);
+    if (members.length === 0) return [];
+    return [
+      { kind: "heading", key: phase, group: phase, count: members.length },
+      ...chunk(members, columns).map(
+        (people): BoardRow => ({ kind: "people", key: `${people[0]?.userId}`, people, phase }),
+      ),
+    ];
+  });
+}
+
+function noteRows({ date, notes }: Board, asOf: Present, { columns }: Layout): BoardRow[] {
+  if (date > asOf.today) return [];
+  const heading: BoardRow = { kind: "heading", key: "notes", group: "notes", count: notes.length };
+  if (notes.length === 0) return [heading, { kind: "noNotes", key: "noNotes" }];
+  return [
+    heading,
+    ...chunk(notes, columns).map(
+      (tasks): BoardRow => ({ kind: "notes", key: `note ${tasks[0]?.id}`, tasks }),
+    ),
+  ];
+}
+
+const ABSENT: ShiftPhase[] = ["away", "off"];
+const AT_WORK = SHIFT_PHASES.filter((phase) => !ABSENT.includes(phase));
+
+/** The whole screen as one list, so that 500 members cost no more to draw than 12. */
+export const boardRows = (board: Board, asOf: Present, layout: Layout): BoardRow[] => [
+  ...needRows(board, asOf, layout),
+  ...peopleRows(board, asOf, layout, AT_WORK),
+  ...noteRows(board, asOf, layout),
+  ...peopleRows(board, asOf, layout, ABSENT),
+];

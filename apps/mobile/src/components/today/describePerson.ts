@@ -1,0 +1,30 @@
+import type { BoardMember } from "@shiftpoints/contract";
+import { MINUTE_MS, type Present, type ShiftPhase } from "@shiftpoints/rules";
+
+import { moment } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { describeShift } from "../common/describeShift";
+
+/** A copy's `lastSeenAt` may be five minutes behind, so a shorter silence would prove nothing. */
+const IN_TOUCH_MS = 10 * MINUTE_MS;
+
+/** Work that has not begun is a number of tasks, and never "0 of 8 done". */
+export function describeProgress({ tasks, completed }: BoardMember, phase: ShiftPhase): string {
+  if (tasks === 0) return t("board.person.noTasks");
+  if (phase === "ahead" && completed === 0) return t("common.tasks", { count: tasks });
+  return t("week.done", { completed, counted: tasks });
+}
+
+export function describeHours({ date, shift }: BoardMember, boardDate: string): string {
+  if (!shift) return t("board.person.noShift");
+  return date < boardDate ? t("board.person.sinceYesterday", { ...shift }) : describeShift(shift);
+}
+
+/** A silent phone may be in a basement, with work on it that the board cannot know of. */
+export function describeContact({ lastSeenAt }: BoardMember, { now, zone, today }: Present) {
+  if (!lastSeenAt) return { words: t("board.person.signedOut"), isSilent: true };
+  const heardAt = Date.parse(lastSeenAt);
+  if (now - heardAt < IN_TOUCH_MS) return { words: t("board.person.inTouch"), isSilent: false };
+  const when = moment(heardAt, zone, today);
+  return { words: t("board.person.lastHeard", { when }), isSilent: true };
+}

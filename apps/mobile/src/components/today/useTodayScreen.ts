@@ -1,0 +1,98 @@
+import type { Board, RoutineProblem, Task, UserId } from "@shiftpoints/contract";
+import type { LocalDate } from "@shiftpoints/rules";
+import { xor } from "es-toolkit/array";
+import { useMemo, useState } from "react";
+
+import { useBoard } from "../../hooks/useBoard";
+import { shieldScreen } from "../common/TapShield";
+import { useIsWide } from "../common/width";
+import { useSettling } from "../flags/useSettling";
+import { boardRows, type Group, shownKey } from "./boardRows";
+import { isIdle, tasksToSettle } from "./boardSummary";
+import type { TaskAction } from "./TaskActions";
+
+const ASK_EVERY_MS = 20_000;
+const COLUMNS_AT_A_DESK = 3;
+
+type OpenSheet =
+  { kind: "reassign" | "move"; tasks: Task[] } | { kind: "cover"; problem: RoutineProblem };
+
+/** Leaves out what the manager has just settled, until the next answer does so itself. */
+function without(board: Board, settled: ReadonlySet<string>): Board {
+  const unsettled = (tasks: Task[]) => tasks.filter((task) => !settled.has(shownKey(task)));
+  return {
+    ...board,
+    flagged: unsettled(board.flagged),
+    leftWithAway: unsettled(board.leftWithAway),
+    missed: unsettled(board.missed),
+  };
+}
+
+export function useTodayScreen(date: LocalDate) {
+  const { live, asOf } = useBoard(date, ASK_EVERY_MS);
+  const settling = useSettling();
+  const columns = useIsWide() ? COLUMNS_AT_A_DESK : 1;
+  const [expanded, setExpanded] = useState<Group[]>([]);
+  const [sheet, setSheet] = useState<OpenSheet>();
+  // A task that changes gets another key, so it leaves the selection and is shown again.
+  const [selectedKeys, setSelectedKeys] = useState<ReadonlySet<string>>(new Set());
+  const [settled, setSettled] = useState<{ on?: Board; keys: ReadonlySet<string> }>();
+
+  const board = useMemo(
+    () => (live.data && settled?.on === live.data ? without(live.data, settled.keys) : live.data),
+    [live.data, settled],
+  );
+  const rows = useMemo(
+    () => (board && !isIdle(board) ? boardRows(board, asOf, { columns, expanded }) : []),
+    [board, asOf, columns, expanded],
+  );
+  const members = useMemo(
+    () => new Map(board?.members.map((member) => [member.userId, member])),
+    [board?.members],
+  );
+  const isSelected = (task: Task) => selectedKeys.has(shownKey(task));
+
+  function select(tasks: Task[], isOn: boolean) {
+    const keys = new Set(selectedKeys);
+    for (const task of tasks) {
+      if (isOn) keys.add(shownKey(task));
+      else keys.delete(shownKey(task));
+    }
+    setSelectedKeys(keys);
+  }
+
+  function markSettled(tasks: Task[]) {
+    const earlier = settled && settled.on === live.data ? settled.keys : [];
+    setSettled({ on: live.data, keys: new Set([...earlier, ...tasks.map(shownKey)]) });
+    select(tasks, false);
+    // The next row now lies under the finger.
+    shieldScreen();
+  }
+
+  return {
+    live,
+    board,
+    asOf,
+    rows,
+    columns,
+    error: settling.error,
+    memberOf: (userId: UserId | null) => (userId ? members.get(userId) : undefined),
+    toggleExpanded: (group: Group) => setExpanded(xor(expanded, [group])),
+
+    selected: board ? tasksToSettle(board).filter(isSelected) : [],
+    isSelected,
+    select,
+
+    sheet,
+    closeSheet: () => setSheet(undefined),
+    cover: (problem: RoutineProblem) => setSheet({ kind: "cover", problem }),
+    markSettled,
+
+    async act(action: TaskAction, tasks: Task[]) {
+      if (action === "reassign" || action === "move") setSheet({ kind: action, tasks });
+      else if (await settling.settle(action, tasks)) markSettled(tasks);
+    },
+  };
+}
+
+export type TodayState = ReturnType<typeof useTodayScreen>;

@@ -64,7 +64,8 @@ export function useManyTasks(state: TaskFormState, members: readonly Member[], i
     }
 
     const rule = readRepeat(repeat).data;
-    if (!rule) return;
+    // The field at fault shows its own error, but may be scrolled out of view.
+    if (!rule) return state.form.setError("root", {});
     const [name = ""] = lines.trim().split("\n");
     const routine = { name, repeat: rule, from: date, overnight };
     const routines = routinesOfShares(routine, shares);

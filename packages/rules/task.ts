@@ -52,16 +52,17 @@ export const startsNextMorning = ({ start, overnight }: Start): boolean =>
 export const startDateOf = (task: Start & { date: LocalDate }): LocalDate =>
   startsNextMorning(task) ? addDays(task.date, 1) : task.date;
 
-type Scheduled = Start & { id: string; givenAt: Instant };
+type Scheduled = Start & { id: string; title: string; givenAt: Instant };
 
 /**
  * Orders one date's tasks: by start, with a night's morning after its evening, and then in the
- * order given, so that a refresh never shuffles a list.
+ * order given. Tasks given together go by title, so that a refresh never shuffles a list.
  */
 export const compareTasks = (a: Scheduled, b: Scheduled): number =>
   Number(startsNextMorning(a)) - Number(startsNextMorning(b)) ||
   compareText(a.start, b.start) ||
   compareText(a.givenAt, b.givenAt) ||
+  compareText(a.title, b.title) ||
   compareText(a.id, b.id);
 
 type Done = { id: string; completedAt: Instant | null };

@@ -29,6 +29,22 @@ export async function fillCompany(api) {
   const done = await api.assign(manager, employee, { description: AWKWARD_NOTE });
   await api.complete(employee, done, { note: AWKWARD_NOTE, actionId: 'a "tap", {1}' });
   await api.assign(manager, employee, { date: "2027-01-08", title: "Planned" });
+
+  const flagged = await api.assign(manager, employee, { date: "2027-01-09", overnight: true });
+  await api.ok(employee, `POST /tasks/${flagged.id}/flag`, { reason: "other", note: AWKWARD_NOTE });
+  const excused = await api.assign(manager, employee, { date: "2027-01-09", start: "10:00" });
+  await api.ok(manager, `POST /tasks/${excused.id}/excuse`, { reason: AWKWARD_NOTE });
+  const { userId } = employee;
+  await api.ok(manager, "PUT /rota", { days: [{ userId, date: "2027-01-10", away: true }] });
+  const { title, typeId, start, durationMin, points } = done;
+  await api.ok(manager, "POST /routines", {
+    name: "Fridays",
+    assigneeIds: [userId, manager.userId],
+    mode: "first",
+    repeat: { weekdays: [5] },
+    from: "2027-01-06",
+    items: [{ title, typeId, start, durationMin, points }],
+  });
   return { manager, employee };
 }
 

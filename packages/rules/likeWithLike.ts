@@ -64,10 +64,11 @@ export function historyAsFarAlong(
   const { now, zone, today } = present;
   const time = timeAt(now, zone);
   let compared: ReturnType<typeof historyAsFarAlong> = { history, asOf: null };
-  if (range.to < today) return compared;
+  // On Monday morning Sunday's night may still be on. Months end on days that do not match.
+  if (range.to < today && period !== "week") return compared;
 
   for (const date of runningDates(history, present)) {
-    const match = date >= range.from && matchingDate(period, date);
+    const match = date >= range.from && date <= range.to && matchingDate(period, date);
     if (!match) continue;
     const at = instantAt(addDays(match, daysBetween(date, today)), time, zone) + (now % MINUTE_MS);
     const cut = cutDay(compared.history, match, at);

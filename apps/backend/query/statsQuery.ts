@@ -95,10 +95,9 @@ export async function readStats(
   const lastDay = lastDayOf(period, today, date);
   const before = comparedRange(period, lastDay, today);
   // The days that a comparison may cut at a time of day. All Time's serve a phone for weeks offline.
-  const cutDays =
-    before && lastDay === today
-      ? { from: addDays(before.to, -1), to: before.to }
-      : { from: before ? lastDay : detailFrom, to: lastDay };
+  const cutDays = before
+    ? { from: addDays(before.to, -1), to: before.to }
+    : { from: detailFrom, to: lastDay };
   const [row] = await selectHistory(db, {
     ...member,
     detailFrom,

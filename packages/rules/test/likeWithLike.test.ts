@@ -95,6 +95,15 @@ test.each([
   expect(previous.series.at(-1)).toMatchObject(figures);
 });
 
+test("on Monday morning, last week with its running night is level with the week before", () => {
+  const now = "2027-01-11T02:00:00.000Z";
+  const days = alikeDays(["23:00", "04:00"], now, { overnight: true });
+  expect(statsOf("week", days, now, "UTC", "2027-01-04")).toMatchObject({
+    open: 1,
+    change: { points: 0, completionRate: 0 },
+  });
+});
+
 test("a period with no tasks shows no change", () => {
   const { change } = statsOf("week", [dayOf("2026-12-28", 2, 2)], "2027-01-04");
   expect(change).toEqual({ points: null, completionRate: null });

@@ -24,9 +24,10 @@ async function busyMorning() {
     server.assign(maria, person, { title, date: TODAY, start: "14:00", ...fields });
   for (const room of [1, 2, 3, 4, 5]) await assign(ana, `Room ${room}`, { date: "2027-01-05" });
   const day = { start: "08:00", end: "16:00" };
+  await server.ok(maria, "PUT /shifts", { userId: ben.userId, shifts: [{ weekday: 3, ...day }] });
   await server.ok(maria, "PUT /rota", {
     days: [
-      ...[ana, ben, ...others].map(({ userId }) => ({ userId, date: TODAY, shift: day })),
+      ...[ana, ...others].map(({ userId }) => ({ userId, date: TODAY, shift: day })),
       { userId: cleo.userId, date: TODAY, shift: { start: "14:00", end: "22:00" } },
       { userId: namesake.userId, date: TODAY, away: true },
     ],

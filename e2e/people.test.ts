@@ -138,3 +138,21 @@ test("removing a member hands on her tasks and revokes the codes; the zone is th
   await app.page.goto("days/today");
   await app.see("Tue 5 Jan");
 });
+
+test("leaving and deleting warn of a completion that has not been sent", async () => {
+  const server = await startTestServer();
+  const maria = await server.createCompany();
+  const ana = await server.hire(maria);
+  const task = await server.assign(maria, ana);
+  const app = await openApp(server);
+  await app.context.route(/\/complete/, (route) => route.abort());
+  await app.signIn(ana);
+  await app.tap(new RegExp(`^${task.title}, `), "Mark complete", "Confirm", "Back");
+  await app.openTab("Profile");
+  const warning = /^1 completed task has not been sent yet\. If you go now/;
+
+  await app.tap("Leave company");
+  await app.see(warning);
+  await app.tap("Cancel", "Delete account");
+  await app.see(warning);
+});

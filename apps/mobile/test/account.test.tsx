@@ -44,3 +44,16 @@ test("a reset link that starts the app leads to a new password and on to Sign-in
   await signIn({ ...ana, password: "a new password" });
   expect(await screen.findByText("No tasks this week.")).toBeOnTheScreen();
 });
+
+test("an invite link that starts the app leads through sign-up into the company", async () => {
+  const { code } = await backend.ok(await backend.createCompany(), "POST /invites");
+  getLinkingURL.mockReturnValueOnce(`shiftpoints://join/${code}`);
+  await startApp();
+
+  await type("Name", "Ana");
+  await type("E-mail", "invited@example.com");
+  await type("Password", "correct horse");
+  await press("Sign up");
+
+  expect(await screen.findByText("No tasks this week.")).toBeOnTheScreen();
+});

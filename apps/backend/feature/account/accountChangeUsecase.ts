@@ -18,6 +18,7 @@ import {
   type Credentials,
   findAccounts,
   lockCaller,
+  lockCompaniesOf,
   membershipsOf,
   readMe,
   updateUser,
@@ -34,12 +35,12 @@ export async function raiseColleaguesRevisions(tx: Queryable, userId: UserId, no
 async function changeEmail(tx: Queryable, user: Credentials, email: string) {
   const holders = await findAccounts(tx, email);
   if (holders.some(({ id }) => id !== user.id)) throw emailTaken();
+  await forgetAttempts(tx, user);
   await updateUser(tx, user.id, { email }).catch((error) => {
     throw brokenConstraint(error) === "users_email_unique" ? emailTaken() : error;
   });
   // Whoever reads the old mailbox must not get in by a link that was sent there.
   await deletePasswordResetsOf(tx, user.id);
-  await forgetAttempts(tx, user);
 }
 
 export function createAccountChangeUsecase({
@@ -54,10 +55,13 @@ export function createAccountChangeUsecase({
     ): Promise<Me> {
       const lockProvenUser = email ? await provePassword(db, userId, password, clock()) : undefined;
       const before = await transaction(async (tx) => {
+        await lockCompaniesOf(tx, userId);
         const user = await (lockProvenUser?.(tx) ?? lockCaller(tx, userId));
+        // The members before the address: a new one holds up every task that is saved in the
+        // user's name, and such a save has locked its members already.
+        if (email || displayName) await raiseColleaguesRevisions(tx, userId, toInstant(clock()));
         if (email && email !== user.email) await changeEmail(tx, user, email);
         if (displayName) await updateUser(tx, userId, { displayName });
-        if (email || displayName) await raiseColleaguesRevisions(tx, userId, toInstant(clock()));
         return user;
       });
       if (email && email !== before.email) await mailer.folder?.discardMailTo(before.email);

@@ -97,6 +97,19 @@ export async function updateUser(
   await tx.update(users).set(change).where(eq(users.id, userId));
 }
 
+/**
+ * Comes first in a change that reaches the members of every company that the user was ever in. Two
+ * such changes could otherwise take those companies' members in opposite orders.
+ */
+export async function lockCompaniesOf(tx: Queryable, userId: UserId) {
+  await tx
+    .select({ id: companies.id })
+    .from(companies)
+    .where(sql`id in (select company_id from memberships where user_id = ${userId})`)
+    .orderBy(companies.id)
+    .for("no key update");
+}
+
 /** Every membership that the user has or had. */
 export const membershipsOf = (db: Queryable, userId: UserId) =>
   db

@@ -4,7 +4,7 @@ import { presentAt, toInstant } from "@shiftpoints/rules";
 import { onlyRow, type Queryable } from "../../infra/database/database";
 import type { MemberKey } from "../../lib/caller";
 import type { Services } from "../../lib/services";
-import { lockUser, membershipsOf } from "../account/userRepository";
+import { lockCompaniesOf, lockUser, membershipsOf } from "../account/userRepository";
 import { provePassword } from "../account/wrongPasswords";
 import { activeMembershipIds, lockCompany, revokeAllInvites } from "../company/companyRepository";
 import { countActiveManagers, lockAllMembers, lockMembers } from "../team/memberRepository";
@@ -34,21 +34,16 @@ export function createDepartureUsecase(services: Services, releaseWork: ReleaseW
     await releaseWork(tx, { companyId, userId, zone }, userId);
   }
 
-  async function leaveAnyCompany(tx: Queryable, userId: UserId) {
-    const membership = (await membershipsOf(tx, userId)).find(({ active }) => active);
-    if (membership) await leaveCompany(tx, membership);
-  }
-
   return {
     leave: (caller: MemberKey) => database.transaction((tx) => leaveCompany(tx, caller)),
 
     async deleteAccount(userId: UserId, password: string) {
       const lockProvenUser = await provePassword(database.db, userId, password, clock());
       const { email } = await database.transaction(async (tx) => {
-        await leaveAnyCompany(tx, userId);
+        await lockCompaniesOf(tx, userId);
         const user = await lockProvenUser(tx);
-        // Until the user was locked, they could still join one on another phone.
-        await leaveAnyCompany(tx, userId);
+        const membership = (await membershipsOf(tx, userId)).find(({ active }) => active);
+        if (membership) await leaveCompany(tx, membership);
         await eraseUser(tx, user, toInstant(clock()));
         return user;
       });

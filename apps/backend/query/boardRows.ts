@@ -6,7 +6,7 @@ import { eq, type SQL, sql } from "drizzle-orm";
 import { routineProblemsSql } from "../feature/routine/routineProblems";
 import { storedTasksWithIds } from "../feature/task/taskView";
 import { prepared, type Slot } from "../infra/database/database";
-import { memberPhotoUrl } from "../lib/photoUrl";
+import { memberPhotoUrl } from "../lib/identitySql";
 import { rotaBetween } from "../lib/rotaSql";
 import { jsonRows, selectList } from "../lib/sqlJson";
 

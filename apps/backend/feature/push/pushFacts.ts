@@ -53,7 +53,7 @@ const tasksOfPush = jsonRows(sql`
   join day_tallies tally on tally.member_id = t.member_id and tally.date = t.date
   left join point_entries bonus on bonus.member_id = t.member_id and bonus.date = t.date
     and bonus.kind = 'bonus' and bonus.earned_at >= t.given_at
-  where t.id = any(p.task_ids) and ${isCounted}
+  where t.id = any(p.task_ids) and t.company_id = memberships.company_id and ${isCounted}
     and case when p.kind = 'flagged' then memberships.role = 'manager' else t.member_id = p.member_id end`);
 
 const daysOfWeek = jsonRows(sql`

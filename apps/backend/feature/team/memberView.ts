@@ -15,8 +15,8 @@ import { eq, sql } from "drizzle-orm";
 import { prepared, type Queryable, type Slot } from "../../infra/database/database";
 import { notFound } from "../../lib/apiError";
 import type { MemberKey } from "../../lib/caller";
+import { memberEmail, memberPhotoUrl } from "../../lib/identitySql";
 import { markNamesakes } from "../../lib/nameKey";
-import { memberPhotoUrl } from "../../lib/photoUrl";
 import { patternsFrom } from "../../lib/rotaSql";
 import { jsonRows } from "../../lib/sqlJson";
 import { isMember } from "./memberRepository";
@@ -30,8 +30,7 @@ const membersWithWeek = (db: Queryable, slot: Slot<Dates>) =>
       membershipId: memberships.id,
       userId: memberships.userId,
       displayName: users.displayName,
-      // A deleted account has no address.
-      email: sql<string>`case when users.deleted_at is null then users.email else '' end`,
+      email: memberEmail,
       photoUrl: memberPhotoUrl,
       role: memberships.role,
       active: memberships.active,

@@ -4,7 +4,7 @@ import type { DateRange, DayTally, Instant, LocalDate } from "@shiftpoints/rules
 import { eq, sql } from "drizzle-orm";
 
 import { onlyRow, prepared, type Queryable, type Slot } from "../../infra/database/database";
-import { memberPhotoUrl } from "../../lib/photoUrl";
+import { memberEmail, memberPhotoUrl } from "../../lib/identitySql";
 import { isoText, jsonRows } from "../../lib/sqlJson";
 
 const TITLES_SHOWN = 10;
@@ -47,7 +47,7 @@ const selectReport = prepared("selectReport", (db, slot: Slot<ReportBounds>) => 
     .with(tallies, undone)
     .select({
       members: jsonRows<Person & Sums & { userId: UserId; open: number; excused: number }>(sql`
-        select users.id as "userId", display_name as "displayName", email, active,
+        select users.id as "userId", display_name as "displayName", ${memberEmail} as email, active,
           ${memberPhotoUrl} as "photoUrl", sums.*, coalesce(open.count, 0) as open,
           (select count(*) from tasks
            where member_id = memberships.id and ${inRange} and ${isExcused}) as excused
@@ -80,7 +80,7 @@ const selectReport = prepared("selectReport", (db, slot: Slot<ReportBounds>) => 
         group by title order by 2 desc, title limit ${sql.raw(String(TITLES_SHOWN))}`),
       mostFlagged: jsonRows<TeamReport["mostFlagged"][number]>(sql`
         select title, count(distinct tasks.id) from task_events
-        join tasks on tasks.id = task_events.task_id
+        join tasks on tasks.id = task_events.task_id and tasks.company_id = task_events.company_id
         where task_events.company_id = ${slot("companyId")} and kind = 'flagged' and ${inRange}
         group by title order by 2 desc, title limit ${sql.raw(String(TITLES_SHOWN))}`),
       changedAt: sql<Instant | null>`(

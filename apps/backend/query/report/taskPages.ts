@@ -14,6 +14,7 @@ import { asc, eq, sql } from "drizzle-orm";
 
 import { type StoredTask, storedTasks } from "../../feature/task/taskView";
 import { prepared, type Queryable, type Slot } from "../../infra/database/database";
+import { memberEmail } from "../../lib/identitySql";
 import { type Cell, wallTime } from "./csv";
 
 export const TASK_COLUMNS = [
@@ -75,7 +76,7 @@ export async function* taskPages(
   const members = await db
     .select({
       id: memberships.id,
-      email: users.email,
+      email: memberEmail,
       name: users.displayName,
       first: edge("min"),
       last: edge("max"),

@@ -178,6 +178,21 @@ describe("deleting an account", () => {
     expect((await api.ok(ana, "GET /sync")).revision).toBeGreaterThan(revision);
   });
 
+  test("leaves her in the reports, with no address", async () => {
+    const { maria, ana } = await api.team();
+    await api.complete(ana, await api.assign(maria, ana));
+    await api.ok(ana, "DELETE /me", { password: PASSWORD });
+
+    const range = "from=2027-01-01&to=2027-01-31";
+    const { members } = await api.ok(maria, `GET /reports/team?${range}`);
+    expect(members[0]).toMatchObject({ displayName: "Former member", email: "", completed: 1 });
+    for (const file of ["team.csv", "tasks.csv"]) {
+      const text = String(await api.ok(maria, `GET /reports/${file}?${range}`));
+      expect(text).toContain("Former member");
+      expect(text).not.toContain(ana.userId);
+    }
+  });
+
   test("ends it for good, and frees the address", async () => {
     const { maria, ana } = await api.team();
     await api.ok(maria, `PATCH /team/${ana.userId}`, { active: false });

@@ -29,6 +29,8 @@ export function notFound(what: string, field?: string): ApiError {
 export const tooBusy = (message: string) =>
   new ApiError(429, "too_many_tries", message, { retryAfterSeconds: 5 });
 
+export const idTaken = () => new ApiError(409, "id_taken", "This id is taken. Send another.");
+
 export const managerOnly = () => new ApiError(403, "manager_only", "Only a manager can do this");
 
 export const notSignedIn = (fields?: Record<string, string>) =>

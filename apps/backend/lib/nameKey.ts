@@ -1,3 +1,5 @@
+import { compareText } from "@shiftpoints/rules";
+
 /** Names that differ only in case, spacing, invisible marks or an accent's encoding read as one. */
 export const nameKey = (name: string): string =>
   name
@@ -14,3 +16,11 @@ export function markNamesakes<Person extends { displayName: string }>(people: Pe
   for (const { key } of keyed) uses.set(key, (uses.get(key) ?? 0) + 1);
   return keyed.map(({ person, key }) => ({ ...person, sharesName: uses.get(key) !== 1 }));
 }
+
+const compareNames = new Intl.Collator("en").compare;
+
+type Named = { displayName: string; userId: string };
+
+/** The order of every list of people. */
+export const byName = (a: Named, b: Named) =>
+  compareNames(a.displayName, b.displayName) || compareText(a.userId, b.userId);

@@ -22,7 +22,7 @@ import {
 
 import { toTasks } from "../feature/task/taskView";
 import { onlyRow, type Queryable } from "../infra/database/database";
-import { markNamesakes } from "../lib/nameKey";
+import { byName, markNamesakes } from "../lib/nameKey";
 import { Tagged, tagsIn } from "../lib/tagged";
 import { type BoardScope, type MemberRow, selectBoardRows, selectBoardState } from "./boardRows";
 
@@ -67,10 +67,6 @@ function toBoardMember(row: MemberRow, scope: BoardScope, present: Present): Boa
     lastSeenAt: row.lastHeard && toInstant(Date.parse(row.lastHeard)),
   };
 }
-
-const compareNames = new Intl.Collator("en").compare;
-const byName = (a: BoardMember, b: BoardMember) =>
-  compareNames(a.displayName, b.displayName) || compareText(a.userId, b.userId);
 
 const newestFlagFirst = (a: Task, b: Task) =>
   compareText(b.flag?.at ?? "", a.flag?.at ?? "") || compareText(a.id, b.id);

@@ -1,27 +1,15 @@
-import {
-  type AssignTaskRequest,
-  LIMITS,
-  type SeenByManager,
-  type TaskChangeRequest,
-  type TaskId,
+import type {
+  AssignTaskRequest,
+  SeenByManager,
+  TaskChangeRequest,
+  TaskId,
 } from "@shiftpoints/contract";
 
 import { ApiError, invalidField } from "../../lib/apiError";
+import { createDayRoom, dayIsFull } from "../task/dayRoom";
 import { decideAssignment, decideDeletion, decideEdit } from "../task/decideManagerChanges";
-import type { Ledger, LedgerTask, TaskChange } from "../task/ledger";
+import type { Ledger, TaskChange } from "../task/ledger";
 import type { Catalog } from "../task/taskRepository";
-
-/** Counts each member's day as tasks are added, so that the one too many can be named. */
-function createDayCounter(ledger: Ledger) {
-  const counts = new Map<string, number>();
-  function add({ assigneeId, date }: LedgerTask) {
-    const count = (counts.get(assigneeId + date) ?? 0) + 1;
-    counts.set(assigneeId + date, count);
-    return count;
-  }
-  for (const task of ledger.tasks.values()) if (!task.excuse) add(task);
-  return add;
-}
 
 /** Refuses with every task's fault, each under its whole path, and the status of the first. */
 export function decideAssignments(
@@ -29,17 +17,17 @@ export function decideAssignments(
   catalog: Catalog,
   requests: (AssignTaskRequest & { id: TaskId })[],
 ): TaskChange[] {
-  const countOnDay = createDayCounter(ledger);
+  const room = createDayRoom(ledger);
   const ids = new Set<TaskId>();
-  const most = LIMITS.tasksPerMemberAndDay;
 
   function decideOne(request: (typeof requests)[number]) {
     if (ids.has(request.id)) throw invalidField("id", "Another task in this batch has this id");
     ids.add(request.id);
     const changes = decideAssignment(ledger, catalog, request);
-    if (changes.some(({ task }) => task && countOnDay(task) > most)) {
-      throw invalidField("date", `A member can have at most ${most} tasks on one day`);
-    }
+    // A task that was sent before has its room already.
+    if (changes.length === 0) return [];
+    if (!room.fits(request)) throw dayIsFull();
+    room.take(request);
     return changes;
   }
 

@@ -4,6 +4,7 @@ import {
   type ImportColumn,
   type ImportError,
   type Imported,
+  isolated,
   type TaskType,
   type UserId,
 } from "@shiftpoints/contract";
@@ -36,7 +37,7 @@ function peopleByName(people: Person[]): Map<string, Person[]> {
   return fitting;
 }
 
-const quoted = (cell: string) => `"${[...cell].slice(0, 60).join("")}"`;
+const quoted = (cell: string) => `"${isolated([...cell].slice(0, 60).join(""))}"`;
 
 /** Makes a task of each row that has no error. It knows nothing of the tasks that are stored. */
 export function readRows(rows: TableRow[], { people, types }: Named, chosenOrder?: DateOrder) {

@@ -1,4 +1,10 @@
-import { LIMITS, type RotaDayChange, type ShiftsRequest, type UserId } from "@shiftpoints/contract";
+import {
+  isolated,
+  LIMITS,
+  type RotaDayChange,
+  type ShiftsRequest,
+  type UserId,
+} from "@shiftpoints/contract";
 import {
   addDays,
   addMonths,
@@ -32,7 +38,11 @@ const dayFormat = new Intl.DateTimeFormat("en-GB", {
 const dayText = (date: LocalDate) => dayFormat.format(new Date(date));
 
 const changedMeanwhile = ({ displayName }: RotaHolder) =>
-  new ApiError(409, "rota_changed", `Someone else has changed ${displayName}'s shifts meanwhile`);
+  new ApiError(
+    409,
+    "rota_changed",
+    `Someone else has changed ${isolated(displayName)}'s shifts meanwhile`,
+  );
 
 function checkDate(date: LocalDate, today: LocalDate, field: string) {
   if (date < today) throw invalidField(field, "A past day cannot be changed");
@@ -48,7 +58,7 @@ function checkOverlap({ displayName }: RotaHolder, rota: Rota, date: LocalDate, 
   const begins = rotaOn(addDays(night, 1), rota).shift?.start;
   throw invalidField(
     field,
-    `${displayName}'s shift on ${dayText(night)} ends at ${ends} the next day, ` +
+    `${isolated(displayName)}'s shift on ${dayText(night)} ends at ${ends} the next day, ` +
       `after the next one begins at ${begins}`,
   );
 }

@@ -1,17 +1,18 @@
 import type { rotaRoutes } from "@shiftpoints/contract";
 import { dateAt } from "@shiftpoints/rules";
 
+import type { AlignRoutines } from "../../lib/alignRoutines";
 import type { Handlers } from "../../lib/handlers";
 import type { Services } from "../../lib/services";
-import { createRotaUsecase, type FollowRota } from "./rotaUsecase";
+import { createRotaUsecase } from "./rotaUsecase";
 import { readRotaWeek } from "./rotaView";
 
 export function rotaHandlers(
   services: Services,
-  followRota: FollowRota,
+  alignRoutines: AlignRoutines,
 ): Handlers<typeof rotaRoutes> {
   const { database, clock } = services;
-  const rota = createRotaUsecase(services, followRota);
+  const rota = createRotaUsecase(services, alignRoutines);
 
   return {
     "GET /rota": ({ caller, query }) =>

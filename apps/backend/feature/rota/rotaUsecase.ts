@@ -2,6 +2,7 @@ import type { RotaDayChange, Shift, ShiftsRequest, UserId } from "@shiftpoints/c
 import { addDays, dateAt, type LocalDate, toInstant } from "@shiftpoints/rules";
 
 import type { Queryable } from "../../infra/database/database";
+import type { AlignRoutines } from "../../lib/alignRoutines";
 import { notFound } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import type { Services } from "../../lib/services";
@@ -18,14 +19,7 @@ import {
   savePattern,
 } from "./rotaRepository";
 
-/** Brings the tasks of routines in line with a changed rota, inside the same transaction. */
-export type FollowRota = (
-  tx: Queryable,
-  caller: ActiveMember,
-  changed: { userIds: UserId[]; from: LocalDate },
-) => Promise<unknown>;
-
-export function createRotaUsecase({ database, clock }: Services, followRota: FollowRota) {
+export function createRotaUsecase({ database, clock }: Services, alignRoutines: AlignRoutines) {
   /** Reads from yesterday on, since last night's shift can run into today's. */
   async function lockAndRead(tx: Queryable, { companyId, zone }: ActiveMember, userIds: UserId[]) {
     await lockCompany(tx, companyId);
@@ -46,7 +40,10 @@ export function createRotaUsecase({ database, clock }: Services, followRota: Fol
     await raiseRevisions(tx, membershipIds, now);
     const pushes = await queueRotaPushes(tx, told, now);
     // From today, since a member's first shift alters their availability on every other date too.
-    await followRota(tx, caller, { userIds: told.map((each) => each.member.userId), from: today });
+    await alignRoutines(tx, caller, {
+      userIds: told.map((each) => each.member.userId),
+      from: today,
+    });
     await foldInLaterPushes(tx, pushes);
   }
 

@@ -2,7 +2,6 @@ import type { CompanyId, RotaDay, RotaWeek } from "@shiftpoints/contract";
 import { isCounted, memberships, users } from "@shiftpoints/infra/schema";
 import {
   addDays,
-  compareText,
   type DateRange,
   datesOfWeek,
   isAvailable,
@@ -15,6 +14,7 @@ import {
 import { and, eq, sql } from "drizzle-orm";
 
 import { prepared, type Queryable, type Slot } from "../../infra/database/database";
+import { byName } from "../../lib/nameKey";
 import { hasHadShift, rotaBetween } from "../../lib/rotaSql";
 import { jsonRows } from "../../lib/sqlJson";
 
@@ -52,8 +52,6 @@ function toRotaDay(member: RotaRow, date: LocalDate): RotaDay {
   };
 }
 
-const byName = new Intl.Collator("en").compare;
-
 /** The active members, by name, in the week that holds a date. */
 export async function readRotaWeek(
   db: Queryable,
@@ -63,7 +61,7 @@ export async function readRotaWeek(
   const start = weekStartOf(date);
   const dates = datesOfWeek(start);
   const rows = await selectRota(db, { companyId, from: start, to: addDays(start, 6) });
-  rows.sort((a, b) => byName(a.displayName, b.displayName) || compareText(a.userId, b.userId));
+  rows.sort(byName);
   const members = rows.map((row) => ({
     userId: row.userId,
     displayName: row.displayName,

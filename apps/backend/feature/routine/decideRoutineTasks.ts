@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto";
 
-import { LIMITS, type RoutineId, type TaskId, type UserId } from "@shiftpoints/contract";
+import type { RoutineId, TaskId } from "@shiftpoints/contract";
 import type { routineProblems } from "@shiftpoints/infra/schema";
 import type { LocalDate } from "@shiftpoints/rules";
 import { groupBy } from "es-toolkit/array";
 
+import { createDayRoom } from "../task/dayRoom";
 import { decideAssignment, decideDeletion, decideEdit } from "../task/decideManagerChanges";
 import type { Ledger, LedgerTask, TaskChange } from "../task/ledger";
 import type { Catalog } from "../task/taskRepository";
@@ -24,16 +25,6 @@ export type RoutineFacts = {
 
 const routineDayKey = (of: { routineId: RoutineId | null; date: LocalDate }) =>
   `${of.routineId} ${of.date}`;
-
-/** How many tasks each member has on each date, as the changes decided so far leave it. */
-function countTasks(ledger: Ledger) {
-  const counts = new Map<string, number>();
-  const on = (userId: UserId, date: LocalDate) => counts.get(userId + date) ?? 0;
-  const add = (userId: UserId, date: LocalDate, tasks: number) =>
-    counts.set(userId + date, on(userId, date) + tasks);
-  for (const task of ledger.tasks.values()) if (!task.excuse) add(task.assigneeId, task.date, 1);
-  return { on, add };
-}
 
 /** Marks a change as the routine's own. Any other would take the task out of the routine. */
 const byRoutine = (routineId: RoutineId, change: TaskChange): TaskChange => ({
@@ -77,10 +68,10 @@ export function decideRoutineTasks(ledger: Ledger, facts: RoutineFacts) {
   );
 
   // What leaves a day makes room first, so two people can swap long lists.
-  const counts = countTasks(ledger);
+  const room = createDayRoom(ledger);
   for (const { wanted, unwanted } of matches) {
     const handedOver = wanted.filter(isNewToAssignee).flatMap(({ task }) => task ?? []);
-    for (const task of [...unwanted, ...handedOver]) counts.add(task.assigneeId, task.date, -1);
+    for (const task of [...unwanted, ...handedOver]) room.free(task);
   }
 
   const changes: TaskChange[] = [];
@@ -95,8 +86,9 @@ export function decideRoutineTasks(ledger: Ledger, facts: RoutineFacts) {
     for (const userId of new Set(wanted.map(({ assigneeId }) => assigneeId))) {
       const list = wanted.filter(({ assigneeId }) => assigneeId === userId);
       const added = list.filter(isNewToAssignee).length;
-      const hasRoom = added === 0 || counts.on(userId, date) + added <= LIMITS.tasksPerMemberAndDay;
-      if (hasRoom) counts.add(userId, date, added);
+      const memberDay = { assigneeId: userId, date };
+      const hasRoom = added === 0 || room.fits(memberDay, added);
+      if (hasRoom) room.take(memberDay, added);
       else problems.push({ routineId, date, kind: "overfull", userId });
 
       for (const one of list) {

@@ -17,7 +17,7 @@ import {
 import { addDays, laterOf, type Present, presentAt, toInstant } from "@shiftpoints/rules";
 
 import { onlyRow, type Queryable } from "../../infra/database/database";
-import { ApiError, invalidField, notFound } from "../../lib/apiError";
+import { idTaken, invalidField, notFound } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import type { Services } from "../../lib/services";
 import { lockCompany } from "../company/companyRepository";
@@ -137,7 +137,7 @@ export function createRoutineUsecase({ database, clock }: Services) {
         };
         const staff = await checkRoutine(planning, present, routine);
         if (!(await insertRoutine(tx, routine))) {
-          throw new ApiError(409, "id_taken", "This id is taken. Send another.");
+          throw idTaken();
         }
         checkRoom("items", await alignFrom(planning, [routine]), staff);
         return routine;

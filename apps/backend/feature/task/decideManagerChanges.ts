@@ -9,7 +9,7 @@ import {
 import type { HeldChance, StoredEdits } from "@shiftpoints/infra/schema";
 import { dueAtOf, laterOf, type Present, taskStatus, toInstant } from "@shiftpoints/rules";
 
-import { ApiError } from "../../lib/apiError";
+import { idTaken } from "../../lib/apiError";
 import type { Ledger, LedgerTask, TaskChange } from "./ledger";
 import {
   assigneeFields,
@@ -34,7 +34,7 @@ export function decideAssignment(
   const { id, assigneeId, date, overnight = false } = request;
   if (ledger.tasks.has(id)) return [];
   if (catalog.foreignTaskIds.includes(id)) {
-    throw new ApiError(409, "id_taken", "This id is taken. Send another.");
+    throw idTaken();
   }
   checkDate({ dueThrough: date, overnight }, ledger.present);
 

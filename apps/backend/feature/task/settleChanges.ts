@@ -9,7 +9,7 @@ import {
   toInstant,
 } from "@shiftpoints/rules";
 
-import { invalidField } from "../../lib/apiError";
+import { dayIsFull } from "./dayRoom";
 import { lateChangesOf } from "./lateChanges";
 import type { Ledger, LedgerMember, LedgerTask, TaskChange } from "./ledger";
 import { type LedgerRows, noRows } from "./ledgerRows";
@@ -139,10 +139,7 @@ export function settleChanges(ledger: Ledger, changes: TaskChange[], author: Aut
   for (const day of changedDays(changes, ledger.tasks, tasks)) {
     const member = changedMembers.get(day.userId) ?? ledger.members.get(day.userId);
     if (!member || !ledger.dates.has(day.date)) throw new Error("A changed day was not read");
-    if (isOverfilled(day)) {
-      const most = LIMITS.tasksPerMemberAndDay;
-      throw invalidField("date", `A member can have at most ${most} tasks on one day`);
-    }
+    if (isOverfilled(day)) throw dayIsFull();
 
     const before = countDay(day.date, day.before);
     const after = countDay(day.date, day.after);

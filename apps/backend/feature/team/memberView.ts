@@ -2,7 +2,6 @@ import type { CompanyId, Member, MembershipId, Shift, Team } from "@shiftpoints/
 import { memberships, users, type WeeklyShift } from "@shiftpoints/infra/schema";
 import {
   addDays,
-  compareText,
   type DateRange,
   type DayTally,
   type LocalDate,
@@ -16,7 +15,7 @@ import { prepared, type Queryable, type Slot } from "../../infra/database/databa
 import { notFound } from "../../lib/apiError";
 import type { MemberKey } from "../../lib/caller";
 import { memberEmail, memberPhotoUrl } from "../../lib/identitySql";
-import { markNamesakes } from "../../lib/nameKey";
+import { byName, markNamesakes } from "../../lib/nameKey";
 import { patternsFrom } from "../../lib/rotaSql";
 import { jsonRows } from "../../lib/sqlJson";
 import { isMember } from "./memberRepository";
@@ -93,8 +92,6 @@ function weekOf(date: LocalDate): DateRange {
   return { from, to: addDays(from, 6) };
 }
 
-const byName = new Intl.Collator("en").compare;
-
 /** Active members first, each group by name. */
 export async function readTeam(
   db: Queryable,
@@ -104,12 +101,7 @@ export async function readTeam(
 ): Promise<Team> {
   const days = weekOf(date);
   const rows = await selectTeam(db, { companyId, today, ...days });
-  rows.sort(
-    (a, b) =>
-      Number(b.active) - Number(a.active) ||
-      byName(a.displayName, b.displayName) ||
-      compareText(a.userId, b.userId),
-  );
+  rows.sort((a, b) => Number(b.active) - Number(a.active) || byName(a, b));
   const members = markNamesakes(rows.map((row) => toMember(companyId, row, today)));
   return { start: days.from, members };
 }

@@ -14,7 +14,7 @@ import {
 } from "@shiftpoints/rules";
 
 import type { Queryable } from "../../infra/database/database";
-import { markNamesakes } from "../../lib/nameKey";
+import { byName, markNamesakes } from "../../lib/nameKey";
 import { readReportSums } from "./reportQuery";
 
 type Counts = Omit<DayTally, "date"> & { open: number; excused: number };
@@ -65,9 +65,7 @@ export async function readTeamReport(
   return {
     ...range,
     total: figuresOf(listed),
-    members: members.sort(
-      (a, b) => a.displayName.localeCompare(b.displayName, "en") || compareText(a.userId, b.userId),
-    ),
+    members: members.sort(byName),
     bucketUnit,
     series: datedSeries(sums.days, counted, bucketUnit),
     byType: byType.sort((a, b) => b.counted - a.counted || compareText(a.name, b.name)),

@@ -1,0 +1,25 @@
+import { LIMITS, type UserId } from "@shiftpoints/contract";
+import type { LocalDate } from "@shiftpoints/rules";
+
+import { invalidField } from "../../lib/apiError";
+import type { Ledger } from "./ledger";
+
+type MemberDay = { assigneeId: UserId; date: LocalDate };
+
+export const dayIsFull = () =>
+  invalidField("date", `A member can have at most ${LIMITS.tasksPerMemberAndDay} tasks on one day`);
+
+/** The room in each member's days, as the changes decided so far leave it. Excused tasks take none. */
+export function createDayRoom(ledger: Ledger) {
+  const counts = new Map<string, number>();
+  const countOn = ({ assigneeId, date }: MemberDay) => counts.get(assigneeId + date) ?? 0;
+  const take = (day: MemberDay, tasks = 1) =>
+    counts.set(day.assigneeId + day.date, countOn(day) + tasks);
+  for (const task of ledger.tasks.values()) if (!task.excuse) take(task);
+
+  return {
+    fits: (day: MemberDay, tasks = 1) => countOn(day) + tasks <= LIMITS.tasksPerMemberAndDay,
+    take,
+    free: (day: MemberDay) => take(day, -1),
+  };
+}

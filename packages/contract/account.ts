@@ -85,7 +85,10 @@ export const meSchema = z.object({
   user: userSchema,
   membership: membershipSchema.nullable().describe("The active membership, if there is one."),
   company: companySchema.nullable(),
-  wasRemoved: z.boolean().optional().describe("She has no company because a manager removed her."),
+  wasRemoved: z
+    .boolean()
+    .optional()
+    .describe("There is no company because a manager removed the user."),
 });
 export type Me = z.infer<typeof meSchema>;
 

@@ -84,7 +84,7 @@ export const companyRoutes = {
     refusals: NAME_TAKEN,
   },
   "PATCH /task-types/{id}": {
-    summary: "Rename or recolour a task type",
+    summary: "Rename, recolour or retire a task type",
     who: "manager",
     params: typeParams,
     body: taskTypeChangeRequest,

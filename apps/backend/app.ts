@@ -15,7 +15,7 @@ import { queueWeeklySummaries } from "./feature/push/weeklySummaryJob";
 import { rotaHandlers } from "./feature/rota/rotaRoute";
 import { alignRoutinesOfMembers } from "./feature/routine/alignRoutines";
 import { extendRoutines } from "./feature/routine/extensionJob";
-import { deletePastExceptions } from "./feature/routine/routineRepository";
+import { deletePastRoutineDates } from "./feature/routine/routineRepository";
 import { routineHandlers } from "./feature/routine/routineRoute";
 import { serverHandlers } from "./feature/server/serverRoute";
 import { flagHandlers } from "./feature/task/flagRoute";
@@ -66,7 +66,7 @@ export function createBackend(services: Services) {
 
   const nightlyJobs = {
     keepRecentBadges: () => keepRecentBadges(services),
-    deletePastExceptions: () => deletePastExceptions(db, services.clock()),
+    deletePastRoutineDates: () => deletePastRoutineDates(db, services.clock()),
   };
 
   return { app, jobs, nightlyJobs };

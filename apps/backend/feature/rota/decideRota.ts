@@ -1,13 +1,11 @@
 import {
   isolated,
-  LIMITS,
   type RotaDayChange,
   type ShiftsRequest,
   type UserId,
 } from "@shiftpoints/contract";
 import {
   addDays,
-  addMonths,
   type Duty,
   datesOfWeek,
   isSameDuty,
@@ -25,6 +23,7 @@ import {
 } from "@shiftpoints/rules";
 
 import { ApiError, invalidField, notFound } from "../../lib/apiError";
+import { checkNotTooFar } from "../../lib/checkNotTooFar";
 import type { RotaHolder } from "./rotaRepository";
 
 // Pure decisions about the rota. Each refuses by throwing, and then nothing is stored.
@@ -46,9 +45,7 @@ const changedMeanwhile = ({ displayName }: RotaHolder) =>
 
 function checkDate(date: LocalDate, today: LocalDate, field: string) {
   if (date < today) throw invalidField(field, "A past day cannot be changed");
-  if (date > addMonths(today, LIMITS.monthsAhead)) {
-    throw invalidField(field, `Choose a date at most ${LIMITS.monthsAhead} months ahead`);
-  }
+  checkNotTooFar(field, date, today);
 }
 
 function checkOverlap({ displayName }: RotaHolder, rota: Rota, date: LocalDate, field: string) {

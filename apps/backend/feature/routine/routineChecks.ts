@@ -1,8 +1,9 @@
 import { isolated, LIMITS, type SeenRoutine, type UserId } from "@shiftpoints/contract";
 import type { RoutineCover, RoutineTerms } from "@shiftpoints/infra/schema";
-import { addMonths, isRoutineDate, type LocalDate, type Present } from "@shiftpoints/rules";
+import { isRoutineDate, type Present } from "@shiftpoints/rules";
 
 import { ApiError, invalidField, notFound } from "../../lib/apiError";
+import { checkNotTooFar } from "../../lib/checkNotTooFar";
 import type { Catalog } from "../task/taskRepository";
 import type { StoredProblem } from "./decideRoutineTasks";
 import { type StoredRoutine, versionOn } from "./routineVersions";
@@ -17,17 +18,11 @@ export function checkSeenRoutine({ updatedAt }: StoredRoutine, { seenUpdatedAt }
   }
 }
 
-export function checkNotTooFar(field: string, date: LocalDate, { today }: Present) {
-  if (date > addMonths(today, LIMITS.monthsAhead)) {
-    throw invalidField(field, `Choose a date at most ${LIMITS.monthsAhead / 12} years ahead`);
-  }
-}
-
 export function checkDates(
   { from, until }: Pick<RoutineTerms, "from" | "until">,
   present: Present,
 ) {
-  checkNotTooFar("from", from, present);
+  checkNotTooFar("from", from, present.today);
   if (until && until < from)
     throw invalidField("until", "The last date cannot be before the first");
 }
@@ -86,7 +81,7 @@ export function checkCover(
   const { date, userId } = cover;
   checkMember("assigneeId", userId, staff);
   if (date < present.today) throw invalidField("date", "Choose today or a later date");
-  checkNotTooFar("date", date, present);
+  checkNotTooFar("date", date, present.today);
   const { terms } = versionOn(routine.versions, date);
   if (terms.paused || !isRoutineDate(terms, date)) {
     throw invalidField("date", "This routine does not run on that date");

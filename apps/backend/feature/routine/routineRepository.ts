@@ -1,5 +1,11 @@
 import type { CompanyId, RoutineId, UserId } from "@shiftpoints/contract";
-import { companies, memberships, routineExceptions, routines } from "@shiftpoints/infra/schema";
+import {
+  companies,
+  memberships,
+  routineExceptions,
+  routineProblems,
+  routines,
+} from "@shiftpoints/infra/schema";
 import {
   addDays,
   type DateRange,
@@ -74,10 +80,11 @@ export const readExceptions = prepared("selectRoutineExceptions", (db, slot: Slo
   db.select().from(routineExceptions).where(isOfRoutineDates(slot)),
 );
 
-/** A routine never changes a past date. Two days back is past in every zone. */
-export async function deletePastExceptions(db: Queryable, now: number) {
+/** No routine or board reads these rows once their date is past. Two days back is past in every zone. */
+export async function deletePastRoutineDates(db: Queryable, now: number) {
   const past: LocalDate = addDays(dateAt(now, "UTC"), -2);
   await db.delete(routineExceptions).where(lt(routineExceptions.date, past));
+  await db.delete(routineProblems).where(lt(routineProblems.date, past));
 }
 
 const selectDue = prepared("selectDueRoutines", (db, slot: Slot<{ now: Instant }>) =>

@@ -19,6 +19,7 @@ import { addDays, laterOf, type Present, presentAt, toInstant } from "@shiftpoin
 import { onlyRow, type Queryable } from "../../infra/database/database";
 import { idTaken, invalidField, notFound } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
+import { checkNotTooFar } from "../../lib/checkNotTooFar";
 import type { Services } from "../../lib/services";
 import { lockCompany } from "../company/companyRepository";
 import { readCatalog } from "../task/taskRepository";
@@ -26,7 +27,6 @@ import { alignFrom, type Planning } from "./alignRoutines";
 import {
   checkCover,
   checkDates,
-  checkNotTooFar,
   checkRoom,
   checkSeenRoutine,
   checkVersions,
@@ -149,7 +149,7 @@ export function createRoutineUsecase({ database, clock }: Services) {
         checkSeenRoutine(before, request);
         const { name = before.name, items, applyFrom, seenUpdatedAt: _, ...fields } = request;
         const from = laterOf(applyFrom ?? present.today, present.today);
-        checkNotTooFar("applyFrom", from, present);
+        checkNotTooFar("applyFrom", from, present.today);
 
         const terms = items ? { ...fields, items: items.map(toItem) } : fields;
         const changed = {

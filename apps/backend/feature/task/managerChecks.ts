@@ -1,13 +1,8 @@
-import {
-  LIMITS,
-  type SeenByManager,
-  type TaskId,
-  type TaskTypeId,
-  type UserId,
-} from "@shiftpoints/contract";
-import { addMonths, isPastDeadline, type Present, taskStatus } from "@shiftpoints/rules";
+import type { SeenByManager, TaskId, TaskTypeId, UserId } from "@shiftpoints/contract";
+import { isPastDeadline, type Present, taskStatus } from "@shiftpoints/rules";
 
 import { ApiError, invalidField, notFound } from "../../lib/apiError";
+import { checkNotTooFar } from "../../lib/checkNotTooFar";
 import type { Ledger, LedgerTask } from "./ledger";
 import type { Catalog } from "./taskRepository";
 import { toTask } from "./taskView";
@@ -52,9 +47,7 @@ export function checkNotCompleted(task: LedgerTask, present: Present) {
 /** Nobody is handed a miss: a task is given or moved only while its deadline lies ahead. */
 export function checkDate(task: Pick<LedgerTask, "dueThrough" | "overnight">, present: Present) {
   if (isPastDeadline(task, present)) throw invalidField("date", "Choose today or a later date");
-  if (task.dueThrough > addMonths(present.today, LIMITS.monthsAhead)) {
-    throw invalidField("date", `A task can be at most ${LIMITS.monthsAhead / 12} years ahead`);
-  }
+  checkNotTooFar("date", task.dueThrough, present.today);
 }
 
 /** The fields of a task that say who has it and who gave it. */

@@ -87,3 +87,19 @@ test("with nothing due it opens no transaction", async () => {
   expect(transaction).toHaveBeenCalledOnce();
   transaction.mockRestore();
 });
+
+test("what a routine noted about a date is cleared two days after it", async () => {
+  const { maria, ana, save, setDay, tasksOn } = await createHotel(api);
+  await save([ana]);
+  for (const date of ["2027-01-07", "2027-01-09"]) await setDay(ana, date, { away: true });
+  for (const date of [TODAY, "2027-01-08"]) {
+    await api.ok(maria, `DELETE /tasks/${(await tasksOn(date))[0].id}`);
+  }
+
+  api.clock.advance(4 * DAY_MS);
+  await api.nightlyJobs.deletePastRoutineDates();
+
+  const datesIn = async (table) => datesOf(await api.rows(`select date::text from ${table}`));
+  expect(await datesIn("routine_exceptions")).toEqual(["2027-01-08"]);
+  expect(await datesIn("routine_problems")).toEqual(["2027-01-09"]);
+});

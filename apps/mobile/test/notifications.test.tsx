@@ -15,14 +15,17 @@ import { tray } from "./setup/systemTray";
 
 const THURSDAY = { date: "2027-01-07" };
 const NEXT_MONDAY = { date: "2027-01-11" };
+const MONDAY_AT_ONE = "2027-01-11T01:00:00Z";
 const DAY_SHIFTS = [3, 4].map((weekday) => ({ weekday, start: "09:00", end: "17:00" }));
 
-async function startShift(tasks = [], shifts = DAY_SHIFTS) {
+/** The shifts are given first, and the rest happens at `later` if there is one. */
+async function startShift(tasks = [], shifts = DAY_SHIFTS, later = undefined) {
   const manager = await backend.createCompany();
   const ana = await backend.hire(manager);
   const assign = (fields = {}) => backend.assign(manager, ana, fields);
   await backend.ok(ana, "PUT /prefs", { newTask: false });
   await backend.ok(manager, "PUT /shifts", { userId: ana.userId, shifts });
+  if (later) await backend.setClock(later);
   for (const fields of tasks) await assign(fields);
   await backend.ok(ana, "PUT /prefs", { newTask: true });
   await startApp();
@@ -142,10 +145,9 @@ test("opened five times, also offline, it has one reminder a slot and cancels no
 });
 
 test("Sunday's night reminds of its own tasks on Monday, and goes quiet once they are done", async () => {
-  await backend.setClock("2027-01-11T01:00:00Z");
   const nights = [1, 7].map((weekday) => ({ weekday, start: "22:00", end: "06:00" }));
   const doors = { title: "Doors", date: "2027-01-10", start: "23:40", overnight: true };
-  await startShift([doors, { ...doors, title: "Lobby", ...NEXT_MONDAY }], nights);
+  await startShift([doors, { ...doors, title: "Lobby", ...NEXT_MONDAY }], nights, MONDAY_AT_ONE);
   const later = [
     "11T07:00 Your day",
     "12T02:00 Mid-shift",
@@ -163,8 +165,11 @@ test("Sunday's night reminds of its own tasks on Monday, and goes quiet once the
 });
 
 test("a night shift that began last Sunday still reminds on Monday", async () => {
-  await backend.setClock("2027-01-11T01:00:00Z");
-  await startShift([{ start: "03:00" }], [{ weekday: 7, start: "22:00", end: "06:00" }]);
+  await startShift(
+    [{ start: "03:00" }],
+    [{ weekday: 7, start: "22:00", end: "06:00" }],
+    MONDAY_AT_ONE,
+  );
   await expectScheduled(
     "11T02:00 Mid-shift",
     "11T05:30 Shift ends in 30 minutes",

@@ -65,6 +65,8 @@ export function TeamScreen() {
           />
         </>
       }
+      // At a desk the whole team fits, and comes first.
+      bottom={isWide && <FirstSteps members={members} />}
       footer={
         <Button
           glyph={Plus}
@@ -74,7 +76,7 @@ export function TeamScreen() {
       }
     >
       <BackupsStopped stopped={live.data?.backupsStopped} />
-      <FirstSteps members={members} />
+      {!isWide && <FirstSteps members={members} />}
       <View className="mt-1">
         <Heading>{company.name}</Heading>
         <Text variant="small" tone="muted">

@@ -16,8 +16,8 @@ import { useWorkspace } from "../../hooks/SessionContext";
 import { useWrite } from "../../hooks/useWrite";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
-import { Button } from "../common/Button";
 import { InviteSheet } from "./InviteSheet";
+import { ToolTile } from "./ToolTile";
 
 const LINKS = [
   { screen: "Rota", glyph: CalendarRange, label: "rota.title" },
@@ -43,23 +43,19 @@ export function TeamTools() {
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          kind="secondary"
+      <View className="flex-row flex-wrap gap-1.5">
+        <ToolTile
           glyph={UserPlus}
           label={t("team.invite.create")}
           isBusy={isBusy}
           onPress={() => run(() => createInvite(workspace).then(setInvite))}
-          className="max-w-full grow"
         />
         {LINKS.map(({ screen, glyph, label }) => (
-          <Button
+          <ToolTile
             key={screen}
-            kind="secondary"
             glyph={glyph}
             label={t(label)}
             onPress={() => navigation.navigate(screen)}
-            className="max-w-full grow"
           />
         ))}
       </View>

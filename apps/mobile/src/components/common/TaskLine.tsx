@@ -75,7 +75,8 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
   // One chip stands beside the title, where there is room. Any others follow the second line.
   const hasCorner = useWindowDimensions().width >= ROOM_FOR_A_CORNER && !isStacked;
   const corner = hasCorner ? `absolute top-2.5 ${canComplete ? "right-0" : "right-3"}` : "";
-  const besideCorner = hasCorner && (!hidesStatus || isOverdue);
+  const besideLate = isOverdue ? "pr-12" : "pr-0";
+  const besideCorner = hidesStatus ? besideLate : "pr-24";
 
   return (
     <Card isTinted={isHeldUp} isBare className={`flex-row ${isStacked && mark ? "pt-4" : ""}`}>
@@ -86,7 +87,9 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
         className={`flex-1 flex-row flex-wrap items-center gap-x-2 py-2 active:opacity-60 ${canComplete ? "pr-0" : "pr-3"} ${isStacked ? "pl-3" : "pl-16"}`}
       >
         {/* In the order in which it is spoken; the time and a chip are then moved aside. */}
-        <View className={`w-full flex-row items-center gap-1.5 ${besideCorner ? "pr-24" : "pr-0"}`}>
+        <View
+          className={`w-full flex-row items-center gap-1.5 ${hasCorner ? besideCorner : "pr-0"}`}
+        >
           <Text variant="strong" className="shrink">
             {task.title}
           </Text>

@@ -103,17 +103,20 @@ test("when the server hangs the spinner ends at 15 s, and data and Updated stay"
 test("Retry and a pull both work on an error screen once the network is back", async () => {
   const { page, assign } = await openWithoutPushes();
   await assign({ date: "2027-02-03" });
+  // Any answer at all would make the app try again by itself, before she does.
+  await page.context().route(/\/sync\b/, (route) => route.abort());
+  const anyWeek = /\/week\?/;
   for (const [start, tryAgain, shown] of [
     ["2027-02-01", () => button(page, "Retry").tap(), "1 planned"],
     ["2027-03-01", () => pullDown(page), "No tasks this week."],
   ]) {
-    await page.context().route(/\/week\?/, (route) => route.abort());
+    await page.context().route(anyWeek, (route) => route.abort());
     await page.goto(`week/${start}`);
     await text(page, "You're offline").waitFor();
     expect(await text(page, "No tasks this week.").count()).toBe(0);
     await button(page, /^Monday .*Not downloaded yet\.$/).waitFor();
 
-    await page.context().unrouteAll();
+    await page.context().unroute(anyWeek);
     await tryAgain();
     await text(page, shown).waitFor();
   }

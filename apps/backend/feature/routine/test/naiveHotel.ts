@@ -44,6 +44,8 @@ export function createNaiveHotel(firstTerms, startHour: number) {
       if (!task) {
         if (fixed.some(({ slot }) => !isForEach || slot.person === person)) continue;
         if (!isForEach) task = loose[0];
+        // Where several people's tasks become one, any of them may be the one that stays.
+        if (task) task.standsFor = loose.map((held) => held.serial);
         if (!task && hadEnded) continue;
       }
       if (task) loose.splice(loose.indexOf(task), 1);

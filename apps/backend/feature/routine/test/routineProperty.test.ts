@@ -123,6 +123,10 @@ function createRun(hotel, naive, routine, toRequest) {
     const seen = new Set(ids.values());
     for (const task of expected) {
       const alike = stored.filter((row) => storedLine(row) === naiveLine(task));
+      const formerIds = task.standsFor?.map((serial) => ids.get(serial)) ?? [];
+      const kept = alike.find(({ id }) => formerIds.includes(id));
+      if (kept) ids.set(task.serial, kept.id);
+      task.standsFor = undefined;
       if (ids.has(task.serial)) expect(alike.map(({ id }) => id)).toContain(ids.get(task.serial));
       else ids.set(task.serial, alike.find(({ id }) => !seen.has(id)).id);
     }

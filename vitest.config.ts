@@ -18,6 +18,8 @@ export default defineConfig({
           include: ["e2e/**/*.test.ts"],
           // Most tests start a database, which would be gone before optimising it paid off.
           execArgv: ["--wasm-tiering-budget=300000000"],
+          // On a slow machine the open app's own 20-second check can overtake a test's next step.
+          retry: process.env.CI ? 1 : 0,
           testTimeout: 180_000,
           hookTimeout: 180_000,
           expect: { poll: { timeout: 30_000 } },

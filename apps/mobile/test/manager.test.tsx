@@ -70,7 +70,7 @@ test("a manager signs up, creates a company and a code, and assigns a task with 
 
   await press("Assign task");
   await press(/^Assignee: /);
-  await press(/^Ana\s*Employee$/);
+  await press(/^A?\s*Ana/);
   await type("Title", "Clean room 101");
   await press("Cleaning", "radio");
   await type("Points", "२०");

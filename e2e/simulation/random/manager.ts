@@ -83,6 +83,7 @@ export function createManagerSteps({ world, record, dice, people }) {
     look: () => lookAt(anyTaskId()),
     reassign: () => edit({ assigneeId: dice.pick(people.slice(2)).userId }),
     move: () => edit({ date: addDays(world.today(), dice.pick([0, 0, 1, 7])) }),
+    postpone: () => edit({ date: addDays(world.today(), 1) }),
     rewrite: () => edit({ [dice.pick(["title", "description"])]: `Wording ${++wordings}` }),
     changePoints: () => edit({ points: dice.below(100) }),
     remove: () => write("DELETE", ""),

@@ -32,6 +32,7 @@ function pressingSteps(phone, isClockMeddledWith: boolean) {
       rewrite: 5,
       changePoints: 4,
       move: 4,
+      postponeAndSleep: 4,
       reassign: 5,
       reopen: 5,
       excuse: 4,

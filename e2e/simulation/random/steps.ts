@@ -113,6 +113,7 @@ export function createSteps({ world, phone, record, dice }) {
     look: [1, manager.look],
     reassign: [2, manager.reassign],
     move: [2, manager.move],
+    postponeAndSleep: [0, () => manager.postpone().then(() => sleep(DAY_MS))],
     rewrite: [3, manager.rewrite],
     changePoints: [2, manager.changePoints],
     remove: [1, manager.remove],

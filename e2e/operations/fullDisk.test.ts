@@ -94,7 +94,7 @@ test("without room for the daily backup, work goes on and managers are told", as
   await expect
     .poll(async () => (await later.ok(manager, "GET /team")).backupsStopped)
     .toEqual({ lastAt: expect.stringContaining("2027-01-06T09:0") });
-  expect(later.output.stdout).toContain("has no room for a backup");
+  await expect.poll(() => later.output.stdout).toContain("has no room for a backup");
   const { body } = await health(later);
   expect(Math.round(body.lastBackupAgeSeconds / 3600)).toBe(49);
   await later.assign(manager, manager, { date: "2027-01-08" });

@@ -31,6 +31,7 @@ export const TASK_EVENT_KINDS = [
   "flagged",
   "flag_withdrawn",
   "flag_dismissed",
+  "miss_dismissed",
   "excused",
 ] as const;
 export type TaskEventKind = (typeof TASK_EVENT_KINDS)[number];

@@ -85,11 +85,16 @@ const noteIds = (slot: Slots) => {
   return idsOfEachMember(slot, tasksAround(slot, isListed));
 };
 
-const missIds = (slot: Slots) =>
-  idsOfEachMember(
-    slot,
-    tasksAround(slot, sql`${isUnfinished} and flag is null and due_through = ${slot("missedOn")}`),
-  );
+/** A miss that a manager has dismissed is listed again only if its task changes after that. */
+const isNotDismissed = sql`
+  (select kind from task_events where task_id = tasks.id order by id desc limit 1)
+  is distinct from 'miss_dismissed'`;
+
+const missIds = (slot: Slots) => {
+  const isMissed = sql`${isUnfinished} and due_through = ${slot("missedOn")}`;
+  const isListed = sql`${isMissed} and flag is null and ${isNotDismissed}`;
+  return idsOfEachMember(slot, tasksAround(slot, isListed));
+};
 
 const flagIds = (slot: Slots) => sql`
   select id from tasks

@@ -39,7 +39,7 @@ export const flagRoutes = {
     },
   },
   "POST /tasks/settle": {
-    summary: "Excuse or reopen several tasks, or dismiss their flags",
+    summary: "Excuse or reopen several tasks, or dismiss their flags or misses",
     who: "manager",
     body: settleRequest,
     mostBodyBytes: LIMITS.bulkBodyBytes,

@@ -1,15 +1,32 @@
-import type { SettleAction, Settled, SettleRequest } from "@shiftpoints/contract";
+import type {
+  SeenByManager,
+  SettleAction,
+  Settled,
+  SettleRequest,
+  TaskId,
+} from "@shiftpoints/contract";
 
 import { ApiError } from "../../lib/apiError";
 import { decideExcuse } from "./decideExcusing";
 import { decideFlagDismissal } from "./decideFlags";
 import { decideReopening } from "./decideManagerChanges";
 import type { Ledger, TaskChange } from "./ledger";
+import { checkSeen, existingTask, shownStatus } from "./managerChecks";
+
+/** Dismisses a task's flag, or else its miss, which then leaves the board and still counts. */
+function decideDismissal(ledger: Ledger, taskId: TaskId, seen: SeenByManager): TaskChange[] {
+  const task = existingTask(ledger, taskId);
+  if (task.flag || shownStatus(task, ledger.present) !== "missed") {
+    return decideFlagDismissal(ledger, taskId, seen);
+  }
+  checkSeen(task, seen, ledger.present);
+  return [{ taskId, task, event: { kind: "miss_dismissed" } }];
+}
 
 const DECIDE: Record<SettleAction, typeof decideExcuse> = {
   excuse: decideExcuse,
   reopen: decideReopening,
-  dismiss: decideFlagDismissal,
+  dismiss: decideDismissal,
 };
 
 /** Does one thing to several tasks. One that would be refused on its own is skipped. */

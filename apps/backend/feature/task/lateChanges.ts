@@ -3,8 +3,9 @@ import { isPastDeadline, toInstant } from "@shiftpoints/rules";
 import type { Ledger, TaskChange } from "./ledger";
 import type { LedgerRows } from "./ledgerRows";
 
-/** A flag changes no figure, and no row of a report. */
-const changesNoFigure = ({ event }: TaskChange) => event.kind.startsWith("flag");
+/** A flag or a dismissal changes no figure. */
+const changesNoFigure = ({ event }: TaskChange) =>
+  event.kind.startsWith("flag") || event.kind === "miss_dismissed";
 
 /** The days that these changes alter after they were over. A night is over at the next noon. */
 export function lateChangesOf({ tasks, present }: Ledger, changes: TaskChange[]) {

@@ -197,3 +197,41 @@ test("as time passes over a change of the clocks, a 304 never confirms an outdat
   }
   expect(confirmed).toBeGreaterThan(80);
 });
+
+test("a dismissed miss leaves the board and still counts, until it is reopened and missed again", async () => {
+  const { maria, ana } = await api.team();
+  const lobby = await api.assign(maria, ana, { title: "Lobby" });
+  const stairs = await api.assign(maria, ana, { title: "Stairs" });
+  await flag(ana, stairs);
+  api.clock.set("2027-01-07T09:00:00Z");
+  const dismiss = (...tasks) => api.ok(maria, "POST /tasks/settle", { action: "dismiss", tasks });
+  const missed = async () => titles((await api.ok(maria, "GET /board")).missed);
+  const report = () => api.ok(maria, "GET /reports/team?from=2027-01-06&to=2027-01-06");
+  const before = await report();
+
+  // A flag goes first, and leaves its miss to be settled.
+  await dismiss({ id: lobby.id }, { id: stairs.id });
+  expect(await missed()).toEqual(["Stairs"]);
+  const fromOldScreen = await dismiss({ id: stairs.id, seenUpdatedAt: stairs.updatedAt });
+  expect(fromOldScreen.skipped).toEqual([stairs.id]);
+  await dismiss({ id: stairs.id });
+  expect(await missed()).toEqual([]);
+
+  expect(await report()).toEqual(before);
+  const { events } = await api.ok(ana, `GET /tasks/${lobby.id}/history`);
+  expect(events.at(-1)).toMatchObject({ kind: "miss_dismissed", actorName: "Maria" });
+
+  await api.ok(maria, `POST /tasks/${lobby.id}/reopen`, {});
+  api.clock.set("2027-01-08T09:00:00Z");
+  expect(await missed()).toEqual(["Lobby"]);
+});
+
+test("work that was done in time still counts after its miss was dismissed", async () => {
+  const { maria, ana } = await api.team();
+  const task = await api.assign(maria, ana);
+  api.clock.set("2027-01-07T09:00:00Z");
+  await api.ok(maria, "POST /tasks/settle", { action: "dismiss", tasks: [{ id: task.id }] });
+
+  const { day } = await api.complete(ana, task, { completedAt: "2027-01-06T15:00:00Z" });
+  expect(day).toMatchObject({ completed: 1, counted: 1 });
+});

@@ -7,7 +7,9 @@ import { t } from "../../strings/i18n";
 import { showToast } from "../common/Toast";
 import { useReasonQuestion } from "./useReasonQuestion";
 
-/** Excuses or reopens tasks, or dismisses their flags: asks first, and then says what was done. */
+const hasFlag = (task: TaskToSettle) => "flag" in task && task.flag !== null;
+
+/** Excuses, reopens or dismisses tasks: asks first, and then says what was done. */
 export function useSettling() {
   const workspace = useWorkspace();
   const question = useReasonQuestion();
@@ -35,7 +37,8 @@ export function useSettling() {
       const left = skipped.length > 0 ? t("flags.skipped", { count: skipped.length }) : undefined;
       if (left && settled.length === 0) return showToast(left);
       question.forget();
-      showToast(t(`flags.done.${action}`, { count: settled.length }), left);
+      const done = action === "dismiss" && !tasks.every(hasFlag) ? "dismissMiss" : action;
+      showToast(t(`flags.done.${done}`, { count: settled.length }), left);
     });
     return isAnswered;
   }

@@ -24,7 +24,6 @@ export function PreviewSheet({ proposal, onClose }: { proposal: Proposal; onClos
   const count = sumBy(shares, (share) => share.tasks.length);
   const footer = (
     <>
-      {" "}
       <Banner message={error} />
       <Button label={t("plan.save", { count })} isBusy={isBusy} onPress={() => run(save)} />
       <Button kind="secondary" label={t("common.cancel")} isDisabled={isBusy} onPress={onClose} />

@@ -65,6 +65,7 @@ function detailsOf(event: TaskEvent, present: Present): (string | false | undefi
       return [note ? t("history.reason", { note }) : undefined];
     case "flag_withdrawn":
     case "flag_dismissed":
+    case "miss_dismissed":
     case "deleted":
       return [];
   }

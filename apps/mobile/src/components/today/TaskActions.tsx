@@ -11,7 +11,7 @@ const ACTIONS = {
   reassign: () => true,
   move: () => true,
   reopen: isMissed,
-  dismiss: (task: Task) => task.flag !== null,
+  dismiss: (task: Task) => task.flag !== null || isMissed(task),
 };
 export type TaskAction = keyof typeof ACTIONS;
 

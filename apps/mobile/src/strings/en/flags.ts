@@ -56,6 +56,8 @@ export const flags = {
     reopen_other: "{{count}} tasks reopened.",
     dismiss_one: "Flag dismissed.",
     dismiss_other: "{{count}} flags dismissed.",
+    dismissMiss_one: "Dismissed. It still counts as missed.",
+    dismissMiss_other: "{{count}} dismissed. Misses still count.",
   },
   skipped_one: "{{count}} task had changed meanwhile, and was left as it is.",
   skipped_other: "{{count}} tasks had changed meanwhile, and were left as they are.",

@@ -12,6 +12,7 @@ export const history = {
     flagged: "Flagged by {{name}}",
     flag_withdrawn: "Flag withdrawn by {{name}}",
     flag_dismissed: "Flag dismissed by {{name}}",
+    miss_dismissed: "Left as missed by {{name}}",
     excused: "Excused by {{name}}",
   },
   aManager: "a manager",

@@ -5,6 +5,8 @@ export const LIMITS = {
   /** A batch of tasks, or a spreadsheet of them. */
   bulkBodyBytes: 2 * 1024 * 1024,
   tasksPerRequest: 2000,
+  /** What the members' days that one such request changes may hold already. */
+  tasksOnDaysOfRequest: 50_000,
   /** A whole week of 500 members, and some more. */
   rotaDaysPerRequest: 4000,
   photoSide: 512,

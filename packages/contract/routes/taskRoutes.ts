@@ -63,7 +63,10 @@ export const taskRoutes = {
     params: taskParams,
     body: reopenRequest,
     answer: taskSchema,
-    refusals: { ...NO_TASK, 409: "task_changed if it is not as the caller saw it" },
+    refusals: {
+      ...NO_TASK,
+      409: "member_removed, or task_changed if it is not as the caller saw it",
+    },
   },
   "POST /tasks/{id}/complete": {
     summary: "Complete one of the caller's tasks. Safe to repeat",

@@ -1,10 +1,11 @@
-import type { batchRoutes, ChangeBatchRequest, TaskId } from "@shiftpoints/contract";
-import { addDays, dateAt } from "@shiftpoints/rules";
+import type { batchRoutes, ChangeBatchRequest } from "@shiftpoints/contract";
+import { dateAt } from "@shiftpoints/rules";
+import { difference } from "es-toolkit/array";
 
 import type { Handlers } from "../../lib/handlers";
 import type { Services } from "../../lib/services";
-import { changeTasks } from "../task/changeTasks";
-import { assigneeFields } from "../task/managerChecks";
+import { changeManyTasks } from "../task/changeTasks";
+import { scopeOfEdits } from "../task/editScope";
 import { readCatalog } from "../task/taskRepository";
 import { createTaskUsecase, taskIn } from "../task/taskUsecase";
 import { decideAssignments, decideDeletions, decideEdits } from "./decideBatch";
@@ -29,34 +30,22 @@ export function batchHandlers(services: Services): Handlers<typeof batchRoutes> 
     "PATCH /tasks/batch": async ({ caller, body }) => {
       const { ids, tasks, ...forAll } = body;
       const edits = namedTasks({ ids, tasks }).map((task) => ({ ...forAll, ...task }));
-      const today = dateAt(clock(), caller.zone);
-      const scope = {
-        taskIds: edits.map(({ id }) => id),
-        userIds: [...new Set(edits.flatMap(({ assigneeId }) => assigneeId ?? []))],
-        // A missed task that is reassigned moves to today, and midnight may pass while this runs.
-        dates: [today, addDays(today, 1)].concat(forAll.date ?? []),
-      };
+      const scope = scopeOfEdits(edits, dateAt(clock(), caller.zone));
       const catalog = await readCatalog(database.db, caller);
 
-      let skipped = new Set<TaskId>();
-      const { after } = await changeTasks(services, caller, scope, (ledger) => {
-        for (const userId of scope.userIds) assigneeFields(ledger, catalog, userId);
-        const decided = decideEdits(ledger, catalog, edits);
-        skipped = new Set(decided.skipped);
-        return decided.changes;
-      });
-      const changed = scope.taskIds.filter((id) => !skipped.has(id));
-      return { tasks: changed.map((id) => taskIn(after, id)), skipped: [...skipped] };
+      const { after, skipped } = await changeManyTasks(services, caller, scope, (ledger) =>
+        decideEdits(ledger, catalog, edits),
+      );
+      const changed = difference(scope.taskIds, skipped);
+      return { tasks: changed.map((id) => taskIn(after, id)), skipped };
     },
 
     "POST /tasks/batch/delete": async ({ caller, body }) => {
       const shown = namedTasks(body);
-      let skipped: TaskId[] = [];
-      await changeTasks(services, caller, { taskIds: shown.map(({ id }) => id) }, (ledger) => {
-        const decided = decideDeletions(ledger, shown);
-        skipped = decided.skipped;
-        return decided.changes;
-      });
+      const scope = { taskIds: shown.map(({ id }) => id) };
+      const { skipped } = await changeManyTasks(services, caller, scope, (ledger) =>
+        decideDeletions(ledger, shown),
+      );
       return { skipped };
     },
   };

@@ -1,14 +1,11 @@
-import type {
-  AssignTaskRequest,
-  SeenByManager,
-  TaskChangeRequest,
-  TaskId,
-} from "@shiftpoints/contract";
+import type { AssignTaskRequest, SeenByManager, TaskId } from "@shiftpoints/contract";
 
 import { ApiError, invalidField } from "../../lib/apiError";
 import { createDayRoom, dayIsFull } from "../task/dayRoom";
 import { decideAssignment, decideDeletion, decideEdit } from "../task/decideManagerChanges";
+import type { TaskEdit } from "../task/editScope";
 import type { Ledger, TaskChange } from "../task/ledger";
+import { assigneeFields } from "../task/managerChecks";
 import type { Catalog } from "../task/taskRepository";
 
 /** Refuses with every task's fault, each under its whole path, and the status of the first. */
@@ -69,11 +66,11 @@ function decideEach<Item extends { id: TaskId }>(
   return decided;
 }
 
-export const decideEdits = (
-  ledger: Ledger,
-  catalog: Catalog,
-  edits: (TaskChangeRequest & { id: TaskId })[],
-): Decided => decideEach(ledger, edits, ({ id, ...edit }) => decideEdit(ledger, catalog, id, edit));
+export function decideEdits(ledger: Ledger, catalog: Catalog, edits: TaskEdit[]): Decided {
+  // A wrong assignee is refused even if every task would be skipped.
+  for (const { assigneeId } of edits) if (assigneeId) assigneeFields(ledger, catalog, assigneeId);
+  return decideEach(ledger, edits, ({ id, ...edit }) => decideEdit(ledger, catalog, id, edit));
+}
 
 /** A task that is gone already is as wanted, so a deletion is safe to repeat. */
 export function decideDeletions(

@@ -1,4 +1,4 @@
-import type { CompanyId, ImportError, Imported, importRoutes } from "@shiftpoints/contract";
+import type { CompanyId, ImportError, importRoutes } from "@shiftpoints/contract";
 import { memberships, users } from "@shiftpoints/infra/schema";
 import { eq } from "drizzle-orm";
 
@@ -6,7 +6,7 @@ import type { Queryable } from "../../infra/database/database";
 import { ApiError } from "../../lib/apiError";
 import type { Handlers } from "../../lib/handlers";
 import type { Services } from "../../lib/services";
-import { changeTasks } from "../task/changeTasks";
+import { changeManyTasks } from "../task/changeTasks";
 import { readCatalog } from "../task/taskRepository";
 import { decideImport } from "./decideImport";
 import { readRows } from "./readRows";
@@ -41,26 +41,26 @@ export function importHandlers(services: Services): Handlers<typeof importRoutes
       const catalog = await readCatalog(db, caller);
       const people = await readPeople(db, caller.companyId);
       const read = readRows(rows, { people, types: catalog.types }, query.dateOrder);
-      const scope = {
-        taskIds: [],
-        userIds: [...new Set(read.tasks.map((task) => task.assigneeId))],
-        dates: [...new Set(read.tasks.map((task) => task.date))],
-      };
+      const isPreview = query.save !== "true";
 
-      const answer: Imported = { ...read, skipped: [] };
-      await changeTasks(services, caller, scope, (ledger) => {
-        const { changes, tasks, skipped, errors } = decideImport(ledger, catalog, read.tasks);
-        answer.skipped = skipped;
-        answer.errors = [...read.errors, ...errors].sort((a, b) => a.row - b.row);
-        if (query.save !== "true") {
-          answer.tasks = tasks.map((task) => ({ ...task, id: undefined }));
-          return [];
-        }
-        refuseIfAny(answer.errors);
-        answer.tasks = tasks;
-        return changes;
-      });
-      return answer;
+      const scope = { taskIds: [], days: read.tasks };
+      const { tasks, skipped, errors } = await changeManyTasks(
+        services,
+        caller,
+        scope,
+        (ledger) => {
+          const decided = decideImport(ledger, catalog, read.tasks);
+          const errors = [...read.errors, ...decided.errors].sort((a, b) => a.row - b.row);
+          if (!isPreview) refuseIfAny(errors);
+          return { ...decided, errors, changes: isPreview ? [] : decided.changes };
+        },
+      );
+      return {
+        tasks: isPreview ? tasks.map((task) => ({ ...task, id: undefined })) : tasks,
+        skipped,
+        errors,
+        needsDateOrder: read.needsDateOrder,
+      };
     },
   };
 }

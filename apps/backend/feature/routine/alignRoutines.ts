@@ -78,7 +78,8 @@ export async function alignDates(
   };
 
   let problems: StoredProblem[] = [];
-  const scope = { taskIds: [], userIds, dates: facts.dates };
+  const days = userIds.flatMap((assigneeId) => facts.dates.map((date) => ({ assigneeId, date })));
+  const scope = { taskIds: [], days };
   await changeTasks({ database: within(tx), clock }, author, scope, (ledger) => {
     const decided = decideRoutineTasks(ledger, facts);
     problems = decided.problems;

@@ -5,7 +5,7 @@ import type { Services } from "../../lib/services";
 import { keepEarnedBadges } from "../profile/badgeRepository";
 import { lockMembers } from "../team/memberRepository";
 import type { Ledger, LedgerScope, TaskChange } from "./ledger";
-import { readLedger } from "./readLedger";
+import { checkLedgerSize, readLedger } from "./readLedger";
 import { type Author, type Settlement, settleChanges } from "./settleChanges";
 import { writeLedger } from "./writeLedger";
 
@@ -57,4 +57,23 @@ export async function changeTasks(
     });
   }
   return { before: plan.before, after: plan.after };
+}
+
+/**
+ * `changeTasks` for a request that names any number of tasks. It bounds what is read, and hands
+ * back the decision that was saved, which may say more than its changes.
+ */
+export async function changeManyTasks<Decision extends { changes: TaskChange[] }>(
+  services: Pick<Services, "database" | "clock">,
+  author: Author & { zone: string },
+  scope: LedgerScope,
+  decide: (ledger: Ledger) => Decision,
+): Promise<Decision & { after: Ledger }> {
+  await checkLedgerSize(services.database.db, author.companyId, scope);
+  let decision!: Decision;
+  const { after } = await changeTasks(services, author, scope, (ledger) => {
+    decision = decide(ledger);
+    return decision.changes;
+  });
+  return { ...decision, after };
 }

@@ -1,10 +1,7 @@
-import { LIMITS, type UserId } from "@shiftpoints/contract";
-import type { LocalDate } from "@shiftpoints/rules";
+import { LIMITS } from "@shiftpoints/contract";
 
 import { invalidField } from "../../lib/apiError";
-import type { Ledger } from "./ledger";
-
-type MemberDay = { assigneeId: UserId; date: LocalDate };
+import { dayKey, type Ledger, type MemberDay } from "./ledger";
 
 export const dayIsFull = () =>
   invalidField("date", `A member can have at most ${LIMITS.tasksPerMemberAndDay} tasks on one day`);
@@ -12,9 +9,8 @@ export const dayIsFull = () =>
 /** The room in each member's days, as the changes decided so far leave it. Excused tasks take none. */
 export function createDayRoom(ledger: Ledger) {
   const counts = new Map<string, number>();
-  const countOn = ({ assigneeId, date }: MemberDay) => counts.get(assigneeId + date) ?? 0;
-  const take = (day: MemberDay, tasks = 1) =>
-    counts.set(day.assigneeId + day.date, countOn(day) + tasks);
+  const countOn = (day: MemberDay) => counts.get(dayKey(day)) ?? 0;
+  const take = (day: MemberDay, tasks = 1) => counts.set(dayKey(day), countOn(day) + tasks);
   for (const task of ledger.tasks.values()) if (!task.excuse) take(task);
 
   return {

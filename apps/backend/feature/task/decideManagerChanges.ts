@@ -9,7 +9,7 @@ import {
 import type { HeldChance, StoredEdits } from "@shiftpoints/infra/schema";
 import { dueAtOf, laterOf, type Present, taskStatus, toInstant } from "@shiftpoints/rules";
 
-import { idTaken } from "../../lib/apiError";
+import { ApiError, idTaken, invalidField } from "../../lib/apiError";
 import type { Ledger, LedgerTask, TaskChange } from "./ledger";
 import {
   assigneeFields,
@@ -18,12 +18,14 @@ import {
   checkNotExcused,
   checkSeen,
   existingTask,
+  isAssigneeGone,
   shownStatus,
   typeFields,
 } from "./managerChecks";
 import type { Catalog } from "./taskRepository";
 
 const NOT_DONE = { note: null, completedAt: null, receivedAt: null };
+const ASSIGNEE_IS_GONE = "This task's assignee is no longer in the company.";
 
 /** No change if the id is stored already, so an assignment is safe to repeat. */
 export function decideAssignment(
@@ -33,9 +35,7 @@ export function decideAssignment(
 ): TaskChange[] {
   const { id, assigneeId, date, overnight = false } = request;
   if (ledger.tasks.has(id)) return [];
-  if (catalog.foreignTaskIds.includes(id)) {
-    throw idTaken();
-  }
+  if (catalog.foreignTaskIds.includes(id)) throw idTaken();
   checkDate({ dueThrough: date, overnight }, ledger.present);
 
   const now = toInstant(ledger.present.now);
@@ -113,6 +113,10 @@ export function decideEdit(
   if (isMoved) task.dueThrough = task.date;
   if (isMoved || !wasMissed) checkDate(task, present);
   if (isReassigned) Object.assign(task, assigneeFields(ledger, catalog, task.assigneeId));
+  const getsNewTime = isMoved || (wasMissed && taskStatus(task, present) !== "missed");
+  if (getsNewTime && isAssigneeGone(ledger, task)) {
+    throw invalidField("assigneeId", `${ASSIGNEE_IS_GONE} Choose who gets it.`);
+  }
   if (isMoved || isReassigned) {
     task.givenAt = toInstant(present.now);
     task.flag = null;
@@ -148,6 +152,9 @@ export function decideReopening(
   if (was === "assigned") {
     const event = { kind: "reopened", note: reason } as const;
     return before.flag ? [{ taskId, task: { ...before, flag: null }, event, push }] : [];
+  }
+  if (isAssigneeGone(ledger, before)) {
+    throw new ApiError(409, "member_removed", `${ASSIGNEE_IS_GONE} It cannot be reopened.`);
   }
 
   const task = {

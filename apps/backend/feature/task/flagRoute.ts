@@ -1,10 +1,10 @@
-import type { flagRoutes, Settled } from "@shiftpoints/contract";
+import type { flagRoutes } from "@shiftpoints/contract";
 
 import { notFound } from "../../lib/apiError";
 import type { Handlers } from "../../lib/handlers";
 import { isId, recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
-import { changeTasks } from "./changeTasks";
+import { changeManyTasks, changeTasks } from "./changeTasks";
 import { decideExcuse } from "./decideExcusing";
 import { decideFlag, decideFlagDismissal, decideFlagWithdrawal } from "./decideFlags";
 import { decideSettling } from "./decideSettling";
@@ -44,13 +44,11 @@ export function flagHandlers(services: Services): Handlers<typeof flagRoutes> {
     },
 
     "POST /tasks/settle": async ({ caller, body }) => {
-      let answer: Settled = { settled: [], skipped: [] };
-      await changeTasks(services, caller, { taskIds: body.tasks.map(({ id }) => id) }, (ledger) => {
-        const { changes, outcome } = decideSettling(ledger, body);
-        answer = outcome;
-        return changes;
-      });
-      return answer;
+      const scope = { taskIds: body.tasks.map(({ id }) => id) };
+      const { outcome } = await changeManyTasks(services, caller, scope, (ledger) =>
+        decideSettling(ledger, body),
+      );
+      return outcome;
     },
   };
 }

@@ -1,8 +1,9 @@
-import type { CompanyId, TaskEvent, TaskId } from "@shiftpoints/contract";
+import type { CompanyId, TaskEvent, TaskId, UserId } from "@shiftpoints/contract";
 import { taskEvents, taskTypes, users } from "@shiftpoints/infra/schema";
 import { and, eq, sql } from "drizzle-orm";
 
 import { prepared, type Queryable, type Slot } from "../../infra/database/database";
+import type { ActiveMember } from "../../lib/caller";
 
 type TaskKey = { companyId: CompanyId; id: TaskId };
 
@@ -49,9 +50,24 @@ function toEvent({ at, kind, actorId, note, details }: StoredEvent, names: Map<s
   return event;
 }
 
+/** A note is by, or a reason is for, whoever had the task then. No other employee reads it. */
+function withOwnNotesOnly(events: StoredEvent[], readerId: UserId): StoredEvent[] {
+  let holderId: UserId | undefined;
+  return events.map((event) => {
+    holderId = event.details.assigneeId ?? event.details.edits?.assigneeId?.to ?? holderId;
+    const isOwn = holderId === readerId || event.actorId === readerId;
+    return isOwn ? event : { ...event, note: null };
+  });
+}
+
 /** Oldest first. An event stores ids, so it shows people and types by the names that they have now. */
-export async function readHistory(db: Queryable, { companyId, id }: TaskKey): Promise<TaskEvent[]> {
-  const events = await selectEvents(db, { companyId, id });
+export async function readHistory(
+  db: Queryable,
+  { companyId, userId, role }: ActiveMember,
+  id: TaskId,
+): Promise<TaskEvent[]> {
+  const stored = await selectEvents(db, { companyId, id });
+  const events = role === "manager" ? stored : withOwnNotesOnly(stored, userId);
   const named = await selectNames(db, { ids: [...new Set(events.flatMap(idsIn))] });
   const names = new Map(named.map((row) => [row.id, row.name]));
   return events.map((event) => toEvent(event, names));

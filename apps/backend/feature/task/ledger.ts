@@ -16,19 +16,27 @@ export type LedgerMember = {
   userId: UserId;
   active: boolean;
   revision: number;
-  /** Covers the ledger's dates. */
+  /** Covers this member's days in the ledger. */
   rota: Rota;
   typeTotals: TypeCounts;
 };
 
-/** What to read: these tasks' assignees and these people, on these tasks' dates and these dates. */
-export type LedgerScope = { taskIds: TaskId[]; userIds?: UserId[]; dates?: LocalDate[] };
+export type MemberDay = { assigneeId: UserId; date: LocalDate };
+
+export const dayKey = ({ assigneeId, date }: MemberDay) => assigneeId + date;
+
+/** A day that a stored task may land on. What is left out is as the task has it. */
+type Landing = Partial<MemberDay> & { taskId: TaskId };
+
+/** What to read: the days that these tasks are on, and some other days. */
+export type LedgerScope = { taskIds: TaskId[]; days?: (MemberDay | Landing)[] };
 
 /** The whole days that a change concerns, as they were stored at one moment. */
 export type Ledger = {
   members: Map<UserId, LedgerMember>;
-  dates: Set<LocalDate>;
-  /** Every task of those members on those dates, excused ones too. */
+  /** Each as its `dayKey`. */
+  days: Set<string>;
+  /** Every task on those days, excused ones too. */
   tasks: Map<TaskId, LedgerTask>;
   present: Present;
 };

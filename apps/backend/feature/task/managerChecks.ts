@@ -50,6 +50,10 @@ export function checkDate(task: Pick<LedgerTask, "dueThrough" | "overnight">, pr
   checkNotTooFar("date", task.dueThrough, present.today);
 }
 
+/** Nobody who has left, or was removed, is given open work. */
+export const isAssigneeGone = ({ members }: Ledger, { assigneeId }: LedgerTask) =>
+  !members.get(assigneeId)?.active;
+
 /** The fields of a task that say who has it and who gave it. */
 export function assigneeFields({ members }: Ledger, { manager }: Catalog, assigneeId: UserId) {
   const member = members.get(assigneeId);

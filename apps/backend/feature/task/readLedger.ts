@@ -1,61 +1,107 @@
-import type { CompanyId, MembershipId } from "@shiftpoints/contract";
+import { type CompanyId, LIMITS, type MembershipId } from "@shiftpoints/contract";
 import { memberships } from "@shiftpoints/infra/schema";
-import { presentAt } from "@shiftpoints/rules";
+import { type LocalDate, presentAt } from "@shiftpoints/rules";
 import { sql } from "drizzle-orm";
 
-import { prepared, type Queryable, type Slot } from "../../infra/database/database";
+import { onlyRow, prepared, type Queryable, type Slot } from "../../infra/database/database";
+import { invalidField } from "../../lib/apiError";
 import { rotaAround } from "../../lib/rotaSql";
-import type { Ledger, LedgerScope } from "./ledger";
+import { dayKey, type Ledger, type LedgerScope } from "./ledger";
 import { storedTasks } from "./taskView";
 
-type Bounds = Required<LedgerScope> & { companyId: CompanyId };
+/** `days` is JSON. */
+type Bounds = { companyId: CompanyId; days: string };
+
+function boundsOf(companyId: CompanyId, { taskIds, days = [] }: LedgerScope): Bounds {
+  const named = [...taskIds.map((taskId) => ({ taskId })), ...days];
+  return { companyId, days: JSON.stringify(named, ["taskId", "assigneeId", "date"]) };
+}
+
+/**
+ * A table `wanted` with one row for each member of the company whom a scope concerns, and that
+ * member's own `dates`. `offset 0` keeps the planner to the indexes.
+ */
+const wantedDays = (slot: Slot<Bounds>) => sql`(
+  select
+    coalesce(assignee.id, task.member_id) as member_id,
+    array_remove(array_agg(distinct coalesce(named.date, task.date)), null) as dates
+  from jsonb_to_recordset(${slot("days")}::jsonb) as named("taskId" uuid, "assigneeId" uuid, date date)
+  left join lateral (
+    select member_id, date from tasks
+    where id = named."taskId" and company_id = ${slot("companyId")} offset 0) task on true
+  left join lateral (
+    select id from memberships
+    where user_id = named."assigneeId" and company_id = ${slot("companyId")} offset 0) assignee on true
+  group by 1) wanted`;
 
 const selectMembersDays = prepared("selectMembersDays", (db, slot: Slot<Bounds>) => {
-  const ofNamedTasks = (column: string) =>
-    sql`select ${sql.raw(column)} from tasks where id = any(${slot("taskIds")}::uuid[])`;
-  const dates = sql`array(${ofNamedTasks("date")}) || ${slot("dates")}::date[]`;
-  return db
+  const member = db
     .select({
       id: memberships.id,
       userId: memberships.userId,
       active: memberships.active,
       revision: memberships.revision,
-      rota: rotaAround(dates),
       typeTotals: memberships.typeTotals,
+    })
+    .from(memberships)
+    .where(sql`id = wanted.member_id offset 0`)
+    .as("memberships");
+  return db
+    .select({
+      id: member.id,
+      userId: member.userId,
+      active: member.active,
+      revision: member.revision,
+      typeTotals: member.typeTotals,
+      dates: sql<LocalDate[]>`to_json(wanted.dates)`,
+      rota: rotaAround(sql`wanted.dates`),
       tasks: storedTasks<{ membershipId: MembershipId; appliedActionIds: string[] }>(
-        sql`t.date = any(${dates})`,
+        sql`t.date = any(wanted.dates)`,
         { membershipId: sql`t.member_id`, appliedActionIds: sql`t.applied_action_ids` },
       ),
     })
-    .from(memberships)
-    .where(sql`
-      company_id = ${slot("companyId")} and id = any(array(
-        ${ofNamedTasks("member_id")}
-        union all
-        select id from memberships
-        where user_id = any(${slot("userIds")}::uuid[]) and company_id = ${slot("companyId")}))`);
+    .from(wantedDays(slot))
+    .crossJoinLateral(member);
 });
 
 /** One statement, so each member's revision is that of the tasks. Other companies' are left out. */
 export async function readLedger(
   db: Queryable,
   { companyId, zone }: { companyId: CompanyId; zone: string },
-  { taskIds, userIds = [], dates = [] }: LedgerScope,
+  scope: LedgerScope,
   clock: () => number,
 ): Promise<Ledger> {
-  const found = await selectMembersDays(db, { companyId, taskIds, userIds, dates });
+  const found = await selectMembersDays(db, boundsOf(companyId, scope));
 
   const members: Ledger["members"] = new Map();
+  const days: Ledger["days"] = new Set();
   const tasks: Ledger["tasks"] = new Map();
-  for (const { tasks: held, ...member } of found) {
+  for (const { tasks: held, dates, ...member } of found) {
     members.set(member.userId, member);
+    for (const date of dates) days.add(dayKey({ assigneeId: member.userId, date }));
     for (const task of held) tasks.set(task.id, task);
   }
-  return {
-    members,
-    tasks,
-    dates: new Set([...dates, ...taskIds.flatMap((id) => tasks.get(id)?.date ?? [])]),
-    // After the read, so that stored times follow the order of the changes.
-    present: presentAt(clock(), zone),
-  };
+  // The clock is read last, so that stored times follow the order of the changes.
+  return { members, days, tasks, present: presentAt(clock(), zone) };
+}
+
+const MOST_TASKS = LIMITS.tasksOnDaysOfRequest;
+
+const countTasks = prepared("countLedgerTasks", (db, slot: Slot<Bounds>) =>
+  db.select({ count: sql<number>`count(*)::int` }).from(sql`(
+    select from ${wantedDays(slot)}, lateral (
+      select from tasks where member_id = wanted.member_id and date = any(wanted.dates) offset 0) task
+    limit ${sql.raw(String(MOST_TASKS + 1))}) counted`),
+);
+
+/** Refuses a scope whose days hold too many tasks to be read at once. */
+export async function checkLedgerSize(db: Queryable, companyId: CompanyId, scope: LedgerScope) {
+  const mostDays = scope.taskIds.length + (scope.days?.length ?? 0);
+  if (mostDays * LIMITS.tasksPerMemberAndDay <= MOST_TASKS) return;
+
+  const { count } = onlyRow(await countTasks(db, boundsOf(companyId, scope)));
+  if (count > MOST_TASKS) {
+    const problem = `The days that this changes hold more than ${MOST_TASKS} tasks`;
+    throw invalidField("body", `${problem}. Send fewer at a time.`);
+  }
 }

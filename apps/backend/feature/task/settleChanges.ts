@@ -11,7 +11,14 @@ import {
 
 import { dayIsFull } from "./dayRoom";
 import { lateChangesOf } from "./lateChanges";
-import type { Ledger, LedgerMember, LedgerTask, TaskChange } from "./ledger";
+import {
+  dayKey,
+  type Ledger,
+  type LedgerMember,
+  type LedgerTask,
+  type MemberDay,
+  type TaskChange,
+} from "./ledger";
 import { type LedgerRows, noRows } from "./ledgerRows";
 import { routineExceptionOf } from "./routineException";
 import { addTypeCounts, countTypes } from "./typeCounts";
@@ -30,9 +37,7 @@ export type Settlement = {
   after: Ledger;
 };
 
-type Day = { userId: UserId; date: LocalDate; before: LedgerTask[]; after: LedgerTask[] };
-
-const dayKey = (task: LedgerTask) => task.assigneeId + task.date;
+type Day = MemberDay & { before: LedgerTask[]; after: LedgerTask[] };
 
 /** Always later than the last one, so that it tells any two versions of a task apart. */
 const nextUpdatedAt = (before: LedgerTask | undefined, now: number): Instant =>
@@ -55,7 +60,7 @@ function changedDays(changes: TaskChange[], before: Ledger["tasks"], after: Ledg
   const days = new Map<string, Day>();
   for (const task of changes.flatMap(({ taskId }) => [before.get(taskId), after.get(taskId)])) {
     if (!task) continue;
-    days.set(dayKey(task), { userId: task.assigneeId, date: task.date, before: [], after: [] });
+    days.set(dayKey(task), { assigneeId: task.assigneeId, date: task.date, before: [], after: [] });
   }
   for (const task of before.values()) if (!task.excuse) days.get(dayKey(task))?.before.push(task);
   for (const task of after.values()) if (!task.excuse) days.get(dayKey(task))?.after.push(task);
@@ -137,15 +142,15 @@ export function settleChanges(ledger: Ledger, changes: TaskChange[], author: Aut
   const changedMembers = new Map<UserId, LedgerMember>();
   const keepBadgesOf = new Set<MembershipId>();
   for (const day of changedDays(changes, ledger.tasks, tasks)) {
-    const member = changedMembers.get(day.userId) ?? ledger.members.get(day.userId);
-    if (!member || !ledger.dates.has(day.date)) throw new Error("A changed day was not read");
+    const member = changedMembers.get(day.assigneeId) ?? ledger.members.get(day.assigneeId);
+    if (!member || !ledger.days.has(dayKey(day))) throw new Error("A changed day was not read");
     if (isOverfilled(day)) throw dayIsFull();
 
     const before = countDay(day.date, day.before);
     const after = countDay(day.date, day.after);
     addDayRows(rows, member.id, before, after);
     const typeTotals = recountTypes(member.typeTotals, before, after);
-    changedMembers.set(day.userId, { ...member, typeTotals });
+    changedMembers.set(day.assigneeId, { ...member, typeTotals });
     if (mayTakeBadgeEvidence(before.tally, after.tally, today)) keepBadgesOf.add(member.id);
   }
 

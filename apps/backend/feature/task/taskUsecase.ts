@@ -11,13 +11,13 @@ import type {
   TaskHistory,
   TaskId,
 } from "@shiftpoints/contract";
-import { addDays, dateAt, presentAt } from "@shiftpoints/rules";
+import { dateAt, presentAt } from "@shiftpoints/rules";
 
 import { brokenConstraint, onlyRow } from "../../infra/database/database";
 import { notFound } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import type { Services } from "../../lib/services";
-import { changeTasks } from "./changeTasks";
+import { changeManyTasks, changeTasks } from "./changeTasks";
 import { decideCompletion } from "./decideCompletion";
 import {
   decideAssignment,
@@ -25,6 +25,7 @@ import {
   decideEdit,
   decideReopening,
 } from "./decideManagerChanges";
+import { scopeOfEdits } from "./editScope";
 import { refusalOf } from "./employeeRefusals";
 import { readHistory } from "./historyRepository";
 import type { Ledger } from "./ledger";
@@ -64,16 +65,12 @@ export function createTaskUsecase(services: Pick<Services, "database" | "clock">
       ...request,
       id: request.id ?? (randomUUID() as TaskId),
     }));
-    const scope = {
-      taskIds: requests.flatMap(({ id }) => id ?? []),
-      userIds: [...new Set(requests.map(({ assigneeId }) => assigneeId))],
-      dates: [...new Set(requests.map(({ date }) => date))],
-    };
+    const scope = { taskIds: requests.flatMap(({ id }) => id ?? []), days: requests };
     const catalog = await readCatalog(db, caller, scope.taskIds);
     try {
-      const { after } = await changeTasks(services, caller, scope, (ledger) =>
-        decide(ledger, catalog, proposed),
-      );
+      const { after } = await changeManyTasks(services, caller, scope, (ledger) => ({
+        changes: decide(ledger, catalog, proposed),
+      }));
       return proposed.map(({ id }) => taskIn(after, id));
     } catch (error) {
       // The same id was stored for someone else at this very moment. The next read finds it.
@@ -86,20 +83,13 @@ export function createTaskUsecase(services: Pick<Services, "database" | "clock">
     read,
     assign,
 
-    history: async (caller: ActiveMember, id: TaskId): Promise<TaskHistory> => ({
-      events: await readHistory(db, await readVisibleTask(db, caller, id)),
-    }),
+    async history(caller: ActiveMember, id: TaskId): Promise<TaskHistory> {
+      await readVisibleTask(db, caller, id);
+      return { events: await readHistory(db, caller, id) };
+    },
 
     async edit(caller: ActiveMember, id: TaskId, request: TaskChangeRequest): Promise<Task> {
-      const { assigneeId, date } = request;
-      const today = dateAt(clock(), caller.zone);
-      // A missed task that is reassigned moves to today, and midnight may pass while this runs.
-      const todayThen = assigneeId ? [today, addDays(today, 1)] : [];
-      const scope = {
-        taskIds: [id],
-        userIds: assigneeId ? [assigneeId] : [],
-        dates: todayThen.concat(date ?? []),
-      };
+      const scope = scopeOfEdits([{ ...request, id }], dateAt(clock(), caller.zone));
       const catalog = await readCatalog(db, caller);
       const { after } = await changeTasks(services, caller, scope, (ledger) =>
         decideEdit(ledger, catalog, id, request),

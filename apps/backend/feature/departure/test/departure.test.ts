@@ -223,3 +223,38 @@ describe("deleting an account", () => {
     expect(await api.ok(null, "GET /server")).toMatchObject({ sendsMail: true });
   });
 });
+
+test("a removed member gets no open work back, by a reopening or a move", async () => {
+  const { maria, ana } = await api.team();
+  const [missed, done] = [await api.assign(maria, ana), await api.assign(maria, ana)];
+  const excused = await api.assign(maria, ana, { date: "2027-01-08" });
+  await api.complete(ana, done);
+  api.clock.set("2027-01-07T09:00:00Z");
+  await api.ok(maria, `PATCH /team/${ana.userId}`, { active: false });
+  const tasks = [missed, done, excused].map(({ id }) => ({ id }));
+  const stored = await api.dump("tokens");
+
+  for (const { id } of tasks) {
+    expect(outcome(await api.call(maria, `POST /tasks/${id}/reopen`))).toBe("409 member_removed");
+  }
+  const settling = await api.ok(maria, "POST /tasks/settle", { action: "reopen", tasks });
+  expect(settling).toEqual({ settled: [], skipped: tasks.map(({ id }) => id) });
+  for (const [route, body] of [
+    [`PATCH /tasks/${missed.id}`, { date: "2027-01-08" }],
+    // Last night's work would be open until noon.
+    [`PATCH /tasks/${missed.id}`, { overnight: true }],
+    ["PATCH /tasks/batch", { ids: [missed.id], date: "2027-01-08" }],
+  ]) {
+    const refusal = await api.call(maria, route, body);
+    expect([refusal.status, Object.keys(refusal.body.error.fields)]).toEqual([400, ["assigneeId"]]);
+  }
+  expect(await api.dump("tokens")).toEqual(stored);
+
+  const change = (fields) => api.ok(maria, `PATCH /tasks/${missed.id}`, fields);
+  expect(await change({ title: "Room 102" })).toMatchObject({ status: "missed" });
+  expect(await change({ assigneeId: maria.userId, date: "2027-01-08" })).toMatchObject({
+    status: "assigned",
+  });
+  await api.ok(maria, `PATCH /team/${ana.userId}`, { active: true });
+  await api.ok(maria, `POST /tasks/${done.id}/reopen`);
+});

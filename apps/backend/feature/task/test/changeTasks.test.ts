@@ -9,10 +9,10 @@ import type { Manager, Person } from "../../../test/testBackend";
 import { changeTasks } from "../changeTasks";
 import { decideCompletion } from "../decideCompletion";
 import { decideDeletion, decideEdit, decideReopening } from "../decideManagerChanges";
+import { scopeOfEdits } from "../editScope";
+import { readLedger } from "../readLedger";
 import { readCatalog } from "../taskRepository";
 import { createTaskUsecase } from "../taskUsecase";
-
-// No route saves several changes at once, so these call the save itself.
 
 const api = await suiteBackend();
 const services = { database: api.database, clock: api.clock.now };
@@ -78,8 +78,9 @@ test("changes of different kinds in one save keep points, tallies and types in s
   api.clock.advance(MINUTE_MS);
   const catalog = await readCatalog(api.database.db, author);
   const taskIds = [deleted, handedOn, open, undone].map(({ id }) => id);
+  const days = [{ assigneeId: maria.userId, date: TODAY }];
 
-  await changeTasks(services, author, { taskIds }, (ledger) => [
+  await changeTasks(services, author, { taskIds, days }, (ledger) => [
     ...decideDeletion(ledger, deleted.id, {}),
     ...decideEdit(ledger, catalog, handedOn.id, { assigneeId: maria.userId }),
     ...decideCompletion(ledger, { taskId: open.id, userId: ben.userId }, { note: null }),
@@ -146,7 +147,7 @@ test("a member who is removed between the read and the save gets no task", async
   const saving = changeTasks(
     { ...services, database: { ...api.database, transaction } },
     author,
-    { taskIds: [task.id], userIds: [ben.userId] },
+    { taskIds: [task.id], days: [{ assigneeId: ben.userId, date: TODAY }] },
     (ledger) => decideEdit(ledger, catalog, task.id, { assigneeId: ben.userId }),
   );
 
@@ -159,4 +160,62 @@ test("a change of shifts raises the revision, and the same shifts again do not",
 
   expect((await dayOf(ana)).revision).toBe(1);
   expect(await api.rows("select kind from pushes")).toEqual([{ kind: "shiftChanged" }]);
+});
+
+test("a ledger has the days concerned, and not every named member on every named date", async () => {
+  const dateOf = (n) => addDays(TODAY, n + 2);
+  const grid = [ana, ben, maria].flatMap((person) =>
+    several(3, (n) =>
+      api.taskFor(maria, person, { date: dateOf(n), title: `${person.displayName} ${n}` }),
+    ),
+  );
+  const tasks = await usecase.assign(author, grid);
+  const idOf = (title) => tasks.find((task) => task.title === title).id;
+  async function titlesRead(scope) {
+    const ledger = await readLedger(api.database.db, author, scope, api.clock.now);
+    return [...ledger.tasks.values()].map(({ title }) => title).sort();
+  }
+
+  expect(await titlesRead({ taskIds: [idOf("Ana 0")], days: [grid[4], grid[8]] })).toEqual([
+    "Ana 0",
+    "Ben 1",
+    "Maria 2",
+  ]);
+  const edits = [
+    { id: idOf("Ana 0"), assigneeId: ben.userId },
+    { id: idOf("Maria 1"), date: dateOf(2) },
+  ];
+  expect(await titlesRead(scopeOfEdits(edits, TODAY))).toEqual([
+    "Ana 0",
+    "Ben 0",
+    "Maria 1",
+    "Maria 2",
+  ]);
+});
+
+test("a request whose days hold over 50,000 tasks is refused before they are read", async () => {
+  const rows = several(251, (n) => api.taskFor(maria, ana, { date: addDays(TODAY, n) }));
+  const ids = (await usecase.assign(author, rows)).map(({ id }) => id);
+  await api.rows(`
+    insert into tasks (id, company_id, member_id, assigner_id, type_id, date, due_through,
+      duration_min, points, given_at, updated_at, start, title, description)
+    select gen_random_uuid(), company_id, member_id, assigner_id, type_id, date, due_through,
+      duration_min, points, given_at, updated_at, start, title, description
+    from tasks, generate_series(1, 199)`);
+  const lines = rows.map(({ date }) => `Ana,Room 2,${date},9:00,30,20,General`);
+
+  for (const [route, body] of [
+    ["POST /tasks/batch", { tasks: rows }],
+    ["PATCH /tasks/batch", { ids, assigneeId: ben.userId }],
+    ["POST /tasks/batch/delete", { ids }],
+    ["POST /tasks/settle", { action: "excuse", tasks: ids.map((id) => ({ id })) }],
+    ["POST /tasks/import", ["assignee,title,date,start,minutes,points,type", ...lines].join("\n")],
+  ]) {
+    const refusal = await api.call(maria, route, body);
+    expect(refusal.body.error.fields).toEqual({ body: expect.stringContaining("50000 tasks") });
+  }
+  const forBen = rows.map((row) => ({ ...row, assigneeId: ben.userId }));
+  await api.ok(maria, "POST /tasks/batch", {
+    tasks: [...forBen, { ...rows[0], date: "2028-01-06" }],
+  });
 });

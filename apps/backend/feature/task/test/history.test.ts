@@ -81,3 +81,38 @@ test("a deleted task's history is kept, and stays with its company if another ta
   const stored = await api.rows("select kind from task_events order by id");
   expect(stored.map(({ kind }) => kind)).toEqual(["assigned", "deleted", "assigned"]);
 });
+
+test("an employee reads no note by a colleague, and no reason that was given to one", async () => {
+  const { maria, ana } = await api.team();
+  const ben = await api.hire(maria, "Ben");
+  const task = await api.assign(maria, ana);
+  const act = (person, action, body) => api.ok(person, `POST /tasks/${task.id}/${action}`, body);
+  const handTo = ({ userId }) => api.ok(maria, `PATCH /tasks/${task.id}`, { assigneeId: userId });
+  const notesFor = async (person) =>
+    (await historyOf(person, task)).flatMap(({ note }) => note ?? []);
+  const anas = ["Ana's note", "Ana, do it again", "Ana is ill", "Ana is back", "Ana's flag"];
+  await api.ok(ben, "PUT /devices", { installationId: "b", platform: "web", pushHandle: "b" });
+
+  await act(ana, "complete", { note: anas[0] });
+  await act(maria, "reopen", { reason: anas[1] });
+  await act(maria, "excuse", { reason: anas[2] });
+  await act(maria, "reopen", { reason: anas[3] });
+  await act(ana, "flag", { reason: "other", note: anas[4] });
+  await handTo(ben);
+
+  const bensAnswers = [`/tasks/${task.id}`, "/week", "/open-tasks", "/pushes?installationId=b"];
+  for (const path of bensAnswers) {
+    const answer = JSON.stringify(await api.ok(ben, `GET ${path}`));
+    expect(answer).toContain(task.id);
+    expect(answer).not.toContain("Ana");
+  }
+  await act(ben, "flag", { reason: "other", note: "Ben's flag" });
+  await act(maria, "reopen", { reason: "Ben, try again" });
+  const bens = ["Ben's flag", "Ben, try again"];
+  expect(await notesFor(ben)).toEqual(bens);
+
+  await handTo(ana);
+  expect(await notesFor(ana)).toEqual(anas);
+  expect(await notesFor(maria)).toEqual([...anas, ...bens]);
+  expect(await historyOf(ana, task)).toHaveLength((await historyOf(maria, task)).length);
+});

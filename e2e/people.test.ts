@@ -23,7 +23,9 @@ test("an invite link leads through sign-up into the company, until it is revoked
   await ana.page.goto(link);
   await ana.see(/^You are invited/);
   await ana.fill({ Name: "Ana", "E-mail": "ana@example.com", Password: "correct horse" });
+  const signUp = ana.page.waitForRequest("**/auth/sign-up");
   await ana.tap("Sign up");
+  expect((await signUp).postDataJSON().inviteCode).toBe(link.slice(-8));
   await ana.see("No tasks this week.");
   await ana.page.goto(link);
   await ana.see(/^You already belong to Hotel Demo/);

@@ -2,6 +2,7 @@ import { accountHandlers } from "./feature/account/accountRoute";
 import { createGuards } from "./feature/account/guards";
 import { deleteExpiredTokens } from "./feature/account/tokenRepository";
 import { batchHandlers } from "./feature/batch/batchRoute";
+import { isValidInvite } from "./feature/company/companyRepository";
 import { companyHandlers } from "./feature/company/companyRoute";
 import { departureHandlers } from "./feature/departure/departureRoute";
 import { createReleaseWork } from "./feature/departure/releaseWork";
@@ -35,7 +36,7 @@ export function createBackend(services: Services) {
   const alignRoutines = alignRoutinesOfMembers(services);
   const releaseWork = createReleaseWork(services, alignRoutines);
   const app = createApi(services, createGuards(services), {
-    ...accountHandlers(services),
+    ...accountHandlers(services, isValidInvite),
     ...rotaHandlers(services, alignRoutines),
     ...companyHandlers(services, keepChancesOfOldZone, alignRoutines),
     ...departureHandlers(services, releaseWork),

@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-import { companySchema, membershipSchema } from "./company";
+import { companySchema, joinRequest, membershipSchema } from "./company";
 import { body, instant, text, untrimmedText } from "./fields";
 import { userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
@@ -28,6 +28,11 @@ export const signUpRequest = body({
   password: newPassword,
   displayName,
   installationId,
+  inviteCode: joinRequest.shape.code
+    .optional()
+    .describe(
+      "With a valid one, strangers' sign-ups do not count against this one. It is not used up.",
+    ),
 });
 export type SignUpRequest = z.infer<typeof signUpRequest>;
 

@@ -29,6 +29,26 @@ test("the server takes so many accounts a day, and a refused sign-up is not one 
   expect(outcome(await signUp("late@example.com"))).toBe("201");
 });
 
+test("strangers who use up the day's accounts do not keep out someone with a valid invite", async () => {
+  const maria = await api.createCompany();
+  const [{ code }, revoked] = await times(2, () => api.ok(maria, "POST /invites"));
+  await api.ok(maria, `DELETE /invites/${revoked.code}`);
+  await times(5, () => api.signUp());
+  const invitedBy = (inviteCode, at = 0) =>
+    api.call(null, "POST /auth/sign-up", {
+      email: `${at}@example.com`,
+      password: PASSWORD,
+      displayName: "Ana",
+      inviteCode,
+    });
+
+  for (const wrong of [undefined, "AAAAAAAA", revoked.code]) {
+    expect(outcome(await invitedBy(wrong))).toBe("429 too_many_tries");
+  }
+  const answers = await times(8, (_, at) => invitedBy(code.toLowerCase(), at));
+  expect([countOf(answers, "201"), countOf(answers, "429 too_many_tries")]).toEqual([6, 2]);
+});
+
 test("the server takes so many companies a day, and people still join those that it has", async () => {
   const [maria] = await times(2, () => api.createCompany());
   const refused = await api.call(await api.signUp(), "POST /companies", company);

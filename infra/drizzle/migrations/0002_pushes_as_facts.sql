@@ -11,6 +11,15 @@ UPDATE "pushes" SET "task_ids" = ARRAY["task_id"] WHERE "task_id" IS NOT NULL;--
 -- A push lives three days, so a summary that is still fresh is of the member's last summarized week.
 UPDATE "pushes" SET "week" = "memberships"."summarized_week" FROM "memberships"
 WHERE "memberships"."id" = "pushes"."member_id" AND "pushes"."kind" = 'weeklySummary';--> statement-breakpoint
+-- An open app collects its pushes, so those from before a phone's last use, which is noted to the minute, were collected.
+UPDATE "users" SET "last_collected_push" = collected.id FROM (
+	SELECT m.user_id, max(p.id) AS id
+	FROM "pushes" p
+	JOIN "memberships" m ON m.id = p.member_id
+	JOIN "tokens" t ON t.user_id = m.user_id AND p.created_at < t.used_at + interval '1 minute'
+	JOIN "devices" d ON d.token_hash = t.hash
+	GROUP BY m.user_id
+) collected WHERE collected.user_id = "users"."id";--> statement-breakpoint
 ALTER TABLE "pushes" DROP COLUMN "title";--> statement-breakpoint
 ALTER TABLE "pushes" DROP COLUMN "body";--> statement-breakpoint
 ALTER TABLE "pushes" DROP COLUMN "task_id";

@@ -31,6 +31,9 @@ export type EventDetails = {
   was?: "completed" | "missed" | "excused";
 };
 
+/** A condition on events, which has an index: the task got another assignee or date. */
+export const isMove = sql`details -> 'edits' ?| array['assigneeId', 'date']`;
+
 /**
  * Every change to a task, in the order of `id`. Rows are only added, and outlive a deleted task,
  * so no foreign key ties them to one.
@@ -51,5 +54,6 @@ export const taskEvents = pgTable(
   (table) => [
     primaryKey({ columns: [table.taskId, table.id] }),
     index("task_events_flagged").on(table.companyId).where(sql`kind = 'flagged'`),
+    index("task_events_moves").on(table.companyId, table.id).where(isMove),
   ],
 );

@@ -3,14 +3,17 @@ import type { accountRoutes } from "@shiftpoints/contract";
 import type { Handlers } from "../../lib/handlers";
 import type { Services } from "../../lib/services";
 import { createAccountChangeUsecase } from "./accountChangeUsecase";
-import { createAccountUsecase } from "./accountUsecase";
+import { createAccountUsecase, type IsValidInvite } from "./accountUsecase";
 import { createResetUsecase } from "./resetUsecase";
 import { deleteToken } from "./tokenRepository";
 import { readMe } from "./userRepository";
 
-export function accountHandlers(services: Services): Handlers<typeof accountRoutes> {
+export function accountHandlers(
+  services: Services,
+  isValidInvite: IsValidInvite,
+): Handlers<typeof accountRoutes> {
   const { db } = services.database;
-  const account = createAccountUsecase(services);
+  const account = createAccountUsecase(services, isValidInvite);
   const changes = createAccountChangeUsecase(services);
   const reset = createResetUsecase(services);
 

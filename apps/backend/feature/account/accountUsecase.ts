@@ -27,16 +27,17 @@ async function accountWithPassword(accounts: Credentials[], password: string) {
   return undefined;
 }
 
-export function createAccountUsecase({
-  database: { db, transaction },
-  clock,
-  dailyLimits,
-}: Services) {
-  const signUps = rateLimit({
-    what: "new accounts on this server",
-    most: dailyLimits.signUps,
-    minutes: MINUTES_A_DAY,
-  });
+export type IsValidInvite = (db: Queryable, code: string, now: number) => Promise<boolean>;
+
+export function createAccountUsecase(
+  { database: { db, transaction }, clock, dailyLimits }: Services,
+  isValidInvite: IsValidInvite,
+) {
+  const daily = { most: dailyLimits.signUps, minutes: MINUTES_A_DAY };
+  const signUps = rateLimit({ what: "new accounts on this server", ...daily });
+  // Counted apart, so that strangers cannot keep a team out. It has a limit too, since whoever can
+  // make a company can make an invite.
+  const invitedSignUps = rateLimit({ what: "new accounts by invite on this server", ...daily });
 
   async function issueToken(
     tx: Queryable,
@@ -55,11 +56,14 @@ export function createAccountUsecase({
       password,
       displayName,
       installationId,
+      inviteCode,
     }: SignUpRequest): Promise<SignedIn> {
-      await signUps.check(db, EVERYONE, clock());
+      // A code is looked up only after the slow hash, so that guessing codes here is slow too.
+      if (!inviteCode) await signUps.check(db, EVERYONE, clock());
       const passwordHash = await hashNewPassword(password);
       return transaction(async (tx) => {
-        await signUps.spend(tx, EVERYONE, clock());
+        const isInvited = inviteCode && (await isValidInvite(tx, inviteCode, clock()));
+        await (isInvited ? invitedSignUps : signUps).spend(tx, EVERYONE, clock());
         if ((await findAccounts(tx, email)).length > 0) throw emailTaken();
         const createdAt = toInstant(clock());
         const user = { email, passwordHash, displayName, prefs: DEFAULT_PREFS, createdAt };

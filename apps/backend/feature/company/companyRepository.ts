@@ -70,6 +70,9 @@ const isValidAt = (now: number) =>
 export const countValidInvites = (db: Queryable, companyId: CompanyId, now: number) =>
   db.$count(inviteCodes, and(eq(inviteCodes.companyId, companyId), isValidAt(now)));
 
+export const isValidInvite = async (db: Queryable, code: string, now: number) =>
+  (await db.$count(inviteCodes, and(eq(inviteCodes.code, code), isValidAt(now)))) > 0;
+
 export const listValidInvites = (db: Queryable, companyId: CompanyId, now: number) =>
   db
     .select(inviteFields)

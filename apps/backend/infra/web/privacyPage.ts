@@ -29,7 +29,8 @@ except for work that has not been sent.</p>
 
 <h2>Who sees it</h2>
 <p>Your company's managers see your name, e-mail address, photo, shifts, tasks, notes and figures.
-They can make a link that resets an employee's password. Other employees do not see your work.
+They can make a link that resets an employee's password. Other employees do not see your work or notes, except
+that whoever takes over one of your tasks sees who did what in its history.
 Whoever runs the server can read all that is stored. A reset mail goes through the mail service
 that they chose.</p>
 

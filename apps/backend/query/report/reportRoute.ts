@@ -4,7 +4,8 @@ import { type DateRange, presentAt, wholePercent } from "@shiftpoints/rules";
 import type { Handlers } from "../../lib/handlers";
 import type { Services } from "../../lib/services";
 import { type Cell, reportPieces } from "./csv";
-import { TASK_COLUMNS, taskPages } from "./taskPages";
+import { taskPages } from "./taskPages";
+import { TASK_COLUMNS } from "./taskRow";
 import { readTeamReport } from "./teamReport";
 
 const MEMBER_COLUMNS: Record<string, (member: TeamReport["members"][number]) => Cell> = {
@@ -23,10 +24,8 @@ const MEMBER_COLUMNS: Record<string, (member: TeamReport["members"][number]) => 
 
 const fileName = (what: string, { from, to }: DateRange) => `${what}-${from}-to-${to}.csv`;
 
-export function reportHandlers({
-  database: { db },
-  clock,
-}: Services): Handlers<typeof reportRoutes> {
+export function reportHandlers({ database, clock }: Services): Handlers<typeof reportRoutes> {
+  const { db } = database;
   return {
     "GET /reports/team": ({ caller, query }) =>
       readTeamReport(db, caller.companyId, query, presentAt(clock(), caller.zone)),
@@ -43,7 +42,7 @@ export function reportHandlers({
 
     "GET /reports/tasks.csv": async ({ caller, query }) => {
       const present = presentAt(clock(), caller.zone);
-      const pages = taskPages(db, caller.companyId, query, present);
+      const pages = taskPages(database, caller.companyId, query, present);
       return {
         name: fileName("tasks", query),
         pieces: reportPieces(TASK_COLUMNS, pages, query, present),

@@ -1,5 +1,5 @@
-import { type CompanyId, IMPORT_COLUMNS } from "@shiftpoints/contract";
-import { memberships, users } from "@shiftpoints/infra/schema";
+import type { CompanyId, MembershipId, TaskId } from "@shiftpoints/contract";
+import { isMove, memberships, taskEvents, users } from "@shiftpoints/infra/schema";
 import {
   addDays,
   compareTasks,
@@ -8,91 +8,114 @@ import {
   earlierOf,
   type LocalDate,
   type Present,
-  taskState,
 } from "@shiftpoints/rules";
-import { asc, eq, sql } from "drizzle-orm";
+import { and, asc, eq, max, sql } from "drizzle-orm";
 
 import { type StoredTask, storedTasks } from "../../feature/task/taskView";
-import { prepared, type Queryable, type Slot } from "../../infra/database/database";
+import { lockAllMembers } from "../../feature/team/memberRepository";
+import {
+  type Database,
+  onlyRow,
+  prepared,
+  type Queryable,
+  type Slot,
+} from "../../infra/database/database";
 import { memberEmail } from "../../lib/identitySql";
-import { type Cell, wallTime } from "./csv";
+import { taskRow } from "./taskRow";
 
-export const TASK_COLUMNS = [
-  ...IMPORT_COLUMNS,
-  "name",
-  "status",
-  "completed at",
-  "note",
-  "flag",
-  "flag note",
-  "excused because",
-];
+// Work goes on between pages, so a task can move from one page to another. Each task therefore
+// belongs to the page that it was on when the export began, which its history tells.
 
 /** A page is one member's month: short enough for completions to go on between pages. */
 const DAYS_A_PAGE = 31;
 
-const selectPage = prepared("selectTaskPage", (db, slot: Slot<DateRange & { id: string }>) =>
-  db
-    .select({ tasks: storedTasks(sql`t.date between ${slot("from")} and ${slot("to")}`) })
-    .from(memberships)
-    .where(eq(memberships.id, slot("id"))),
-);
+const memberFields = { email: memberEmail, name: users.displayName };
 
-function rowOf(
-  task: StoredTask,
-  member: { email: string; name: string },
-  present: Present,
-): Cell[] {
-  return [
-    member.email,
-    task.title,
-    task.date,
-    task.start,
-    task.durationMin,
-    task.points,
-    task.typeName,
-    task.description,
-    task.overnight ? "yes" : "no",
-    member.name,
-    task.excuse ? "excused" : taskState(task, present),
-    task.completedAt && wallTime(Date.parse(task.completedAt), present.zone),
-    task.note,
-    task.flag?.reason ?? null,
-    task.flag?.note ?? null,
-    task.excuse?.reason ?? null,
-  ];
-}
-
-/** Every task of the company in a range, member by member and then by date, a few at a time. */
-export async function* taskPages(
-  db: Queryable,
-  companyId: CompanyId,
-  range: DateRange,
-  present: Present,
-) {
+/** Each member's first and last date with a task, and the latest move, as of one moment. */
+async function readBeginning(tx: Queryable, companyId: CompanyId, range: DateRange) {
+  // Waits for saves under way, so that every later move has a higher id.
+  await lockAllMembers(tx, companyId);
   const edge = (pick: "min" | "max") => sql<LocalDate | null>`(
     select ${sql.raw(pick)}(date)::text from tasks
     where member_id = memberships.id and date between ${range.from} and ${range.to})`;
-  const members = await db
-    .select({
-      id: memberships.id,
-      email: memberEmail,
-      name: users.displayName,
-      first: edge("min"),
-      last: edge("max"),
-    })
+  const members = await tx
+    .select({ ...memberFields, id: memberships.id, first: edge("min"), last: edge("max") })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .where(eq(memberships.companyId, companyId))
     .orderBy(asc(users.displayName), asc(users.id));
+  const moves = await tx
+    .select({ lastId: max(taskEvents.id) })
+    .from(taskEvents)
+    .where(and(eq(taskEvents.companyId, companyId), isMove));
+  return { members, lastMoveId: onlyRow(moves).lastId ?? 0 };
+}
+
+type Page = DateRange & { companyId: CompanyId; id: MembershipId; lastMoveId: number };
+
+/** What a field was before the first of a task's moves that changed it. */
+const valueBefore = (field: "assigneeId" | "date") =>
+  sql.raw(`(array_remove(array_agg(details #>> '{edits,${field},from}' order by id), null))[1]`);
+
+const selectPage = prepared("selectTaskPage", (db, slot: Slot<Page>) => {
+  const onPage = sql`between ${slot("from")}::date and ${slot("to")}::date`;
+  const moved = db.$with("moved", {}).as(sql`
+    select task_id, ${valueBefore("assigneeId")}::uuid as user_id, ${valueBefore("date")}::date as date
+    from task_events
+    where company_id = ${slot("companyId")} and id > ${slot("lastMoveId")} and ${isMove}
+    group by task_id`);
+  return db
+    .with(moved)
+    .select({
+      unmoved: storedTasks(sql`t.date ${onPage} and t.id not in (select task_id from moved)`),
+      movedIds: sql<TaskId[]>`to_json(array(
+        select task_id
+        from moved, lateral (select member_id, date from tasks where id = task_id offset 0) task
+        where coalesce(moved.date, task.date) ${onPage}
+          and coalesce(moved.user_id = memberships.user_id, task.member_id = memberships.id)))`,
+    })
+    .from(memberships)
+    .where(eq(memberships.id, slot("id")));
+});
+
+/** Those of the tasks that are still in the range, with whoever has them now. */
+const readMoved = (db: Queryable, companyId: CompanyId, ids: TaskId[], { from, to }: DateRange) =>
+  db
+    .select({
+      ...memberFields,
+      tasks: storedTasks(
+        sql`t.id = any(${sql.param(ids)}::uuid[]) and t.date between ${from} and ${to}`,
+      ),
+    })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(sql`memberships.company_id = ${companyId} and memberships.id in (
+      select member_id from tasks where id = any(${sql.param(ids)}::uuid[]))`);
+
+const byDateAndStart = (a: StoredTask, b: StoredTask) =>
+  compareText(a.date, b.date) || compareTasks(a, b);
+
+/** Every task of the company in a range, once, member by member and then by date, a few at a time. */
+export async function* taskPages(
+  { db, transaction }: Database,
+  companyId: CompanyId,
+  range: DateRange,
+  present: Present,
+) {
+  const rowsOf = (member: { email: string; name: string }, tasks: StoredTask[]) =>
+    tasks.sort(byDateAndStart).map((task) => taskRow(task, member, present));
+  const { members, lastMoveId } = await transaction((tx) => readBeginning(tx, companyId, range));
 
   for (const { id, first, last, ...member } of members) {
     if (!first || !last) continue;
     for (let from = first; from <= last; from = addDays(from, DAYS_A_PAGE)) {
       const to = earlierOf(addDays(from, DAYS_A_PAGE - 1), last);
-      const [page] = await selectPage(db, { id, from, to });
-      const tasks = page?.tasks.sort((a, b) => compareText(a.date, b.date) || compareTasks(a, b));
-      yield (tasks ?? []).map((task) => rowOf(task, member, present));
+      const page = onlyRow(await selectPage(db, { companyId, id, from, to, lastMoveId }));
+      yield rowsOf(member, page.unmoved);
+
+      if (page.movedIds.length === 0) continue;
+      const holders = await readMoved(db, companyId, page.movedIds, range);
+      yield holders.flatMap((holder) => rowsOf(holder, holder.tasks));
     }
   }
 }

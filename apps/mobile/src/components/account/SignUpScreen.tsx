@@ -10,6 +10,7 @@ import { FormField } from "../common/FormField";
 import { Screen } from "../common/Screen";
 import { useApiForm } from "../common/useApiForm";
 import { emailInput, nameInput, newPasswordInput } from "./credentialInputs";
+import { useHeldInvite } from "./heldInvite";
 import { InviteNotice } from "./InviteNotice";
 import { PrivacyLink } from "./PrivacyLink";
 
@@ -19,8 +20,9 @@ export function SignUpScreen() {
     email: "",
     password: "",
   });
+  const invite = useHeldInvite();
   const [signUp] = useState(() => createSignUp(session));
-  const submit = submitWith(signUp);
+  const submit = submitWith((fields) => signUp({ ...fields, inviteCode: invite?.code }));
 
   return (
     <Screen title={t("account.createAccount")}>

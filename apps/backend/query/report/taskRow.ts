@@ -1,0 +1,41 @@
+import { IMPORT_COLUMNS } from "@shiftpoints/contract";
+import { type Present, taskState } from "@shiftpoints/rules";
+
+import type { StoredTask } from "../../feature/task/taskView";
+import { type Cell, wallTime } from "./csv";
+
+export const TASK_COLUMNS = [
+  ...IMPORT_COLUMNS,
+  "name",
+  "status",
+  "completed at",
+  "note",
+  "flag",
+  "flag note",
+  "excused because",
+];
+
+export function taskRow(
+  task: StoredTask,
+  member: { email: string; name: string },
+  present: Present,
+): Cell[] {
+  return [
+    member.email,
+    task.title,
+    task.date,
+    task.start,
+    task.durationMin,
+    task.points,
+    task.typeName,
+    task.description,
+    task.overnight ? "yes" : "no",
+    member.name,
+    task.excuse ? "excused" : taskState(task, present),
+    task.completedAt && wallTime(Date.parse(task.completedAt), present.zone),
+    task.note,
+    task.flag?.reason ?? null,
+    task.flag?.note ?? null,
+    task.excuse?.reason ?? null,
+  ];
+}

@@ -1,0 +1,50 @@
+import { presentAt } from "@shiftpoints/rules";
+import fc from "fast-check";
+import { expect, test } from "vitest";
+
+import { suiteBackend } from "../../../test/suiteBackend";
+import { taskPages } from "../taskPages";
+
+const api = await suiteBackend();
+
+const RANGE = { from: "2027-01-01", to: "2027-06-30" };
+/** Each is on a page of its own. */
+const DATES = ["2027-01-10", "2027-02-20", "2027-04-01"];
+const oneOfThree = fc.integer({ min: 0, max: 2 });
+const move = fc.record({
+  task: fc.integer({ min: 0, max: 5 }),
+  person: fc.option(oneOfThree, { nil: undefined }),
+  date: fc.option(oneOfThree, { nil: undefined }),
+});
+
+test("tasks that are moved and reassigned between the pages of an export are each in it once", async () => {
+  const { maria, ana } = await api.team();
+  const people = [ana, await api.hire(maria, "Ben"), maria];
+  const titles = [..."abcdef"];
+  const { tasks } = await api.ok(maria, "POST /tasks/batch", {
+    tasks: titles.map((title, n) =>
+      api.taskFor(maria, people[n % 3], { title, date: DATES[n >> 1] }),
+    ),
+  });
+  const present = presentAt(api.clock.now(), "UTC");
+
+  const movesAfterEachPage = fc.array(fc.array(move, { maxLength: 3 }), { minLength: 4 });
+  const property = fc.asyncProperty(movesAfterEachPage, async (rounds) => {
+    const listed = [];
+    const waiting = rounds.values();
+    for await (const rows of taskPages(api.database, maria.company.id, RANGE, present)) {
+      for (const [email, title, date] of rows) {
+        listed.push(title);
+        const task = await api.ok(maria, `GET /tasks/${tasks[titles.indexOf(title)].id}`);
+        const assignee = people.find(({ userId }) => userId === task.assigneeId);
+        expect([email, date]).toEqual([assignee.email, task.date]);
+      }
+      for (const { task, person, date } of waiting.next().value ?? []) {
+        const change = { assigneeId: people[person]?.userId, date: DATES[date] };
+        await api.ok(maria, `PATCH /tasks/${tasks[task].id}`, change);
+      }
+    }
+    expect(listed.sort()).toEqual(titles);
+  });
+  await fc.assert(property, { seed: 1, numRuns: 12 });
+});

@@ -1,0 +1,1 @@
+CREATE INDEX "task_events_moves" ON "task_events" USING btree ("company_id","id") WHERE details -> 'edits' ?| array['assigneeId', 'date'];

@@ -21,6 +21,8 @@ test("an invite link leads through sign-up into the company, until it is revoked
 
   const ana = await openApp(server);
   await ana.page.goto(link);
+  await ana.page.waitForURL("**/sign-up");
+  await ana.page.reload();
   await ana.see(/^You are invited/);
   await ana.fill({ Name: "Ana", "E-mail": "ana@example.com", Password: "correct horse" });
   const signUp = ana.page.waitForRequest("**/auth/sign-up");
@@ -86,7 +88,7 @@ test("a new hire leaves the company that she made, mends her account, joins, and
   expect(storedKeys).not.toContain(ana.userId);
 });
 
-test("without mail a manager shows a reset link, and a link opened signed out is followed", async () => {
+test("without mail a manager shows a reset link, and a link opened signed out outlasts a reload", async () => {
   const { server, maria, ana, app } = await openAsManager();
   const task = await server.assign(maria, ana);
   const phone = await openApp(server);
@@ -104,11 +106,15 @@ test("without mail a manager shows a reset link, and a link opened signed out is
   expect(await phone.field("New password").count()).toBe(0);
 
   await phone.page.goto(`tasks/${task.id}`);
+  await phone.page.waitForURL("**/sign-in");
+  await phone.page.reload();
   await phone.fill({ "E-mail": ana.email, Password: "a new password" });
   await phone.tap("Sign in");
   await phone.control("Mark complete").waitFor();
   await phone.tap("Back");
   await phone.control("Week", "tab").waitFor();
+  await phone.page.goto("profile");
+  await phone.see("Total points");
 });
 
 test("removing a member hands on her tasks and revokes the codes; the zone is then mended", async () => {

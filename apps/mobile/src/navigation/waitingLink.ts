@@ -1,9 +1,11 @@
 import { getStateFromPath } from "@react-navigation/native";
+import { createStore } from "zustand/vanilla";
 
 import { dropInvite, holdInvite, useHeldInvite } from "../components/account/heldInvite";
 import type { Routes } from "../components/common/routes";
 import { showToast } from "../components/common/Toast";
 import { session } from "../data/session/appSession";
+import { keepOverReload } from "../device/keepOverReload";
 import { t } from "../strings/i18n";
 import { navigationRef } from "./navigationRef";
 
@@ -21,7 +23,8 @@ const ENTRANCES: string[] = [
 ] satisfies (keyof Routes)[];
 
 /** Where a link pointed that was opened while signed out. */
-let waiting: LinkedScreen | undefined;
+const waiting = createStore<LinkedScreen | null>(() => null);
+keepOverReload(waiting, "shiftpoints.waitingLink");
 
 function inviteCodeOf({ name, params }: LinkedScreen) {
   return name === "Join" && params && "code" in params && params.code
@@ -55,7 +58,7 @@ export function stateOrWait(
   }
 
   if (status !== "signedOut" || ENTRANCES.includes(screen.name)) return state;
-  waiting = screen;
+  waiting.setState(screen, true);
   return { routes: [{ name: "SignIn" }] };
 }
 
@@ -63,11 +66,11 @@ export function stateOrWait(
 export function followWaitingLink() {
   declineInviteAtWork();
   const { routeNames = [], routes: [home] = [] } = navigationRef.getRootState() ?? {};
-  const screen = waiting;
+  const screen = waiting.getState();
   if (!screen || !home) return;
 
   const canOpen = routeNames.includes(screen.name);
-  if (canOpen || routeNames.includes("Tabs")) waiting = undefined;
+  if (canOpen || routeNames.includes("Tabs")) waiting.setState(null, true);
   if (!canOpen) return;
   navigationRef.resetRoot({
     routes: screen.name === home.name ? [screen] : [{ name: home.name }, screen],

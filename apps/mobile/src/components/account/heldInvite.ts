@@ -1,5 +1,7 @@
 import { create } from "zustand";
 
+import { keepOverReload } from "../../device/keepOverReload";
+
 type HeldInvite = {
   code: string;
   /** The user signed up or in under the invite's notice, so Join need not ask again. */
@@ -8,6 +10,7 @@ type HeldInvite = {
 
 /** The code of an invite link, until Join takes it. */
 export const useHeldInvite = create<HeldInvite | null>(() => null);
+keepOverReload(useHeldInvite, "shiftpoints.heldInvite");
 
 export const holdInvite = (invite: HeldInvite) => useHeldInvite.setState(invite, true);
 

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 
+import palettes from "../apps/mobile/src/theme/palette.json";
 import { button, expectAccessible, openAsEmployee, text } from "./setup";
 import { misfitsOf } from "./setup/misfits";
 
@@ -114,4 +115,28 @@ test("a double tap on Mark complete still asks, and Back takes the question away
   await page.goBack();
   await button(page, "Confirm").waitFor({ state: "detached" });
   expect(await server.ok(ana, "GET /days/2027-01-06")).toMatchObject({ completed: 0 });
+});
+
+test("rings follow the system into the dark, also if the app draws before the browser tells it", async () => {
+  const { page } = await openAsEmployee({ tasks: [{}] });
+  // As a page in the background does, which gets no frames and so no word of the change.
+  await button(page, "Refresh").evaluate((refresh) => {
+    const dark = matchMedia("(prefers-color-scheme: dark)");
+    let wasDark = dark.matches;
+    globalThis.loop = new MessageChannel();
+    loop.port1.onmessage = () => {
+      if (dark.matches !== wasDark) {
+        wasDark = !wasDark;
+        refresh.click();
+      }
+      loop.port2.postMessage(0);
+    };
+    loop.port2.postMessage(0);
+  });
+
+  const track = button(page, /^Today, /).locator("circle");
+  for (const colorScheme of ["dark", "light", "dark", "light"]) {
+    await page.emulateMedia({ colorScheme });
+    await expect.poll(() => track.getAttribute("stroke")).toBe(palettes[colorScheme].line);
+  }
 });

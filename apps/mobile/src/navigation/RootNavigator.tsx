@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useRef, useState } from "react";
-import { Platform, useColorScheme } from "react-native";
+import { Platform } from "react-native";
 
 import { ChangeEmailScreen } from "../components/account/ChangeEmailScreen";
 import { ChangeNameScreen } from "../components/account/ChangeNameScreen";
@@ -25,7 +25,7 @@ import { TaskScreen } from "../components/task/TaskScreen";
 import { MemberWeekScreen } from "../components/week/WeekScreen";
 import { useSession } from "../hooks/SessionContext";
 import { t } from "../strings/i18n";
-import { usePalette } from "../theme/theme";
+import { useIsDark, usePalette } from "../theme/theme";
 import { managerScreen, useManagerScreensAhead } from "./lazyScreens";
 import { linkingFrom } from "./linking";
 import { navigationRef } from "./navigationRef";
@@ -64,7 +64,7 @@ const HOMES = {
 } as const;
 
 function useNavigationTheme() {
-  const base = useColorScheme() === "dark" ? DarkTheme : DefaultTheme;
+  const base = useIsDark() ? DarkTheme : DefaultTheme;
   return { ...base, colors: { ...base.colors, background: usePalette().ground } };
 }
 

@@ -1,13 +1,19 @@
 import Outfit_400Regular from "@expo-google-fonts/outfit/400Regular/Outfit_400Regular.ttf";
 import Outfit_600SemiBold from "@expo-google-fonts/outfit/600SemiBold/Outfit_600SemiBold.ttf";
-import { useColorScheme } from "react-native";
+import { Appearance } from "react-native";
+import { create } from "zustand";
 
 import palettes from "./palette.json";
 
 export type ColorName = keyof typeof palettes.light;
 
+// Not `useColorScheme`. On the web it asks the browser at every draw, and Chromium sends no event
+// for a change that has already been asked about.
+export const useIsDark = create(() => Appearance.getColorScheme() === "dark");
+Appearance.addChangeListener(({ colorScheme }) => useIsDark.setState(colorScheme === "dark", true));
+
 /** For what cannot take a class name, such as icons and SVG. The names are those of the classes. */
-export const usePalette = () => palettes[useColorScheme() === "dark" ? "dark" : "light"];
+export const usePalette = () => palettes[useIsDark() ? "dark" : "light"];
 
 export const fonts = { Outfit_400Regular, Outfit_600SemiBold };
 

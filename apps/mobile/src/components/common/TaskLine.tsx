@@ -87,15 +87,9 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
         className={`flex-1 flex-row flex-wrap items-center gap-x-2 py-2 active:opacity-60 ${canComplete ? "pr-0" : "pr-3"} ${isStacked ? "pl-3" : "pl-16"}`}
       >
         {/* In the order in which it is spoken; the time and a chip are then moved aside. */}
-        <View
-          className={`w-full flex-row items-center gap-1.5 ${hasCorner ? besideCorner : "pr-0"}`}
-        >
-          <Text variant="strong" className="shrink">
-            {task.title}
-          </Text>
-          {task.description ? <Icon glyph={TextIcon} size={14} /> : null}
-          {task.note ? <Icon glyph={MessageSquare} size={14} color="accent-ink" /> : null}
-        </View>
+        <Text variant="strong" className={`w-full ${hasCorner ? besideCorner : "pr-0"}`}>
+          {task.title}
+        </Text>
         <View className={`flex-col-reverse ${isStacked ? "w-full" : "absolute left-2.5 top-2"}`}>
           {aside ? (
             <Text variant="tag" tone="accent" className="leading-none">
@@ -110,9 +104,13 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
           </View>
         )}
         <TypeLabel name={task.typeName} color={task.typeColor} />
-        <Text variant="small" tone="muted" className="shrink">
-          {dotted(...size)}
-        </Text>
+        <View className="shrink flex-row items-center gap-1.5">
+          <Text variant="small" tone="muted" className="shrink">
+            {dotted(...size)}
+          </Text>
+          {task.description ? <Icon glyph={TextIcon} size={14} /> : null}
+          {task.note ? <Icon glyph={MessageSquare} size={14} color="accent-ink" /> : null}
+        </View>
         {!hidesStatus && (
           <View className={corner}>
             <StatusChip status={task.status} />

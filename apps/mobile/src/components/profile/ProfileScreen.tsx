@@ -62,7 +62,7 @@ export function ProfileScreen() {
     <RefreshScreen
       title={t("profile.title")}
       live={live}
-      // She can sign out even if her profile was never downloaded.
+      // Signing out must work even if the profile was never downloaded.
       footer={!profile && <SignOutButton />}
     >
       {profile && (

@@ -11,6 +11,11 @@ export function RecentTask({ task }: { task: ShownTask }) {
   if (!task.completedAt) return null;
   const doneAt = Date.parse(task.completedAt);
   return (
-    <TaskLine task={task} time={timeAt(doneAt, zone)} aside={dayAndMonth(dateAt(doneAt, zone))} />
+    <TaskLine
+      task={task}
+      time={timeAt(doneAt, zone)}
+      aside={dayAndMonth(dateAt(doneAt, zone))}
+      hidesStatus
+    />
   );
 }

@@ -36,7 +36,7 @@ export function usePhotoChange() {
     savingFrom: isBusy ? attempt?.source : undefined,
     denial: attempt?.outcome === "denied" ? t("profile.cameraDenied") : undefined,
     pickError: attempt?.outcome === "failed" ? t(`profile.notPicked.${attempt.source}`) : undefined,
-    /** The picture is kept, so that she need not take it again. */
+    /** The picture is kept, so that it need not be taken again. */
     unsent:
       attempt?.outcome === "picked" && error
         ? { error, retry: () => upload(attempt.jpegBase64) }

@@ -23,6 +23,9 @@ test("an invite link leads through sign-up into the company, until it is revoked
   await ana.page.goto(link);
   await ana.page.waitForURL("**/sign-up");
   await ana.page.reload();
+  await ana.tap("Sign in");
+  await ana.control("Forgot password?").waitFor();
+  await ana.tap("Sign up");
   await ana.see(/^You are invited/);
   await ana.fill({ Name: "Ana", "E-mail": "ana@example.com", Password: "correct horse" });
   const signUp = ana.page.waitForRequest("**/auth/sign-up");
@@ -147,19 +150,24 @@ test("removing a member hands on her tasks and revokes the codes; the zone is th
   await app.see("Tue 5 Jan");
 });
 
-test("leaving and deleting warn of a completion that has not been sent", async () => {
+test("leaving and deleting warn of a completion and a flag that have not been sent", async () => {
   const server = await startTestServer();
   const maria = await server.createCompany();
   const ana = await server.hire(maria);
   const task = await server.assign(maria, ana);
+  await server.assign(maria, ana, { title: "Locked room" });
   const app = await openApp(server);
-  await app.context.route(/\/complete/, (route) => route.abort());
+  await app.context.route(/\/(complete|flag)(\?|$)/, (route) => route.abort());
   await app.signIn(ana);
   await app.tap(new RegExp(`^${task.title}, `), "Mark complete", "Confirm", "Back");
+  await app.tap(/^Locked room, /, "Can't do it");
+  await app.control("No access", "radio").tap();
+  await app.tap("Confirm", "Back");
   await app.openTab("Profile");
-  const warning = /^1 completed task has not been sent yet\. If you go now/;
+  const warning = /^1 completed task has not been sent yet\. If you go now.* 1 change to a flag /;
 
   await app.tap("Leave company");
+  await app.see(/^Your access ends at once/);
   await app.see(warning);
   await app.tap("Cancel", "Delete account");
   await app.see(warning);

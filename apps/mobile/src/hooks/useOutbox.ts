@@ -21,7 +21,7 @@ function useShownTime() {
   return state.status === "atWork" ? state.workspace.shownTime : endOfTime;
 }
 
-/** How many of these completions have not gone out within a moment. */
+/** How many of these actions have not gone out within a moment. */
 export function useHeldUpCount(actions: readonly PendingAction[]): number {
   return useStore(useShownTime(), (now) => actions.filter((each) => isHeldUp(each, now)).length);
 }
@@ -33,6 +33,11 @@ export function useOutbox() {
     refused: actions.filter((action) => action.refusal),
     corrected: actions.filter((action) => action.correction && !action.refusal),
   };
+}
+
+export function countByKind(actions: readonly PendingAction[]) {
+  const flags = actions.filter(({ kind }) => kind === "flag").length;
+  return { flags, completions: actions.length - flags };
 }
 
 const typedOnly = (drafts: Record<string, Draft>) =>

@@ -1,6 +1,6 @@
 import { session } from "../../data/session/appSession";
 import { useSignedIn } from "../../hooks/SessionContext";
-import { useDrafts, useOutbox, useSendByDate } from "../../hooks/useOutbox";
+import { countByKind, useDrafts, useOutbox, useSendByDate } from "../../hooks/useOutbox";
 import { useWrite } from "../../hooks/useWrite";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
@@ -18,8 +18,7 @@ export function SignOutButton() {
     const titles = drafts.map(({ title }) =>
       title === null ? t("outbox.someTask") : t("outbox.aboutTask", { title }),
     );
-    const flags = waiting.filter(({ kind }) => kind === "flag").length;
-    const completions = waiting.length - flags;
+    const { completions, flags } = countByKind(waiting);
     const warnings = [
       completions > 0 && t("account.signOutWarning", { count: completions }),
       flags > 0 && t("flags.unsentAtSignOut", { count: flags }),

@@ -7,6 +7,7 @@ import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { FormField } from "../common/FormField";
+import type { RouteProps } from "../common/routes";
 import { Screen } from "../common/Screen";
 import { useApiForm } from "../common/useApiForm";
 import { emailInput, nameInput, newPasswordInput } from "./credentialInputs";
@@ -14,7 +15,7 @@ import { useHeldInvite } from "./heldInvite";
 import { InviteNotice } from "./InviteNotice";
 import { PrivacyLink } from "./PrivacyLink";
 
-export function SignUpScreen() {
+export function SignUpScreen({ navigation }: RouteProps<"SignUp">) {
   const { form, control, submitWith, isBusy, error } = useApiForm(signUpRequest, {
     displayName: "",
     email: "",
@@ -44,6 +45,14 @@ export function SignUpScreen() {
       <FormField control={control} name="password" {...newPasswordInput} onSubmitEditing={submit} />
       <Banner message={error} />
       <Button label={t("account.signUp")} isBusy={isBusy} onPress={submit} />
+      {/* An invite link opens this screen first, also for someone who has an account. */}
+      {invite && (
+        <Button
+          kind="secondary"
+          label={t("account.signIn")}
+          onPress={() => navigation.popTo("SignIn")}
+        />
+      )}
       <PrivacyLink />
     </Screen>
   );

@@ -1,8 +1,13 @@
-import { useOutbox } from "../../hooks/useOutbox";
+import { countByKind, useOutbox } from "../../hooks/useOutbox";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
-/** Completions that are still on this phone are lost to someone who leaves the company. */
+
+/** Work that is still on this phone is lost to someone who leaves the company. */
 export function UnsentWorkWarning() {
-  const count = useOutbox().waiting.length;
-  return <Banner message={count > 0 ? t("people.unsentWork", { count }) : undefined} />;
+  const { completions, flags } = countByKind(useOutbox().waiting);
+  const sentences = [
+    completions > 0 && t("people.unsentWork", { count: completions }),
+    flags > 0 && t("people.unsentFlags", { count: flags }),
+  ];
+  return <Banner message={sentences.filter(Boolean).join(" ")} />;
 }

@@ -43,8 +43,8 @@ export const account = {
   passwordChanged: "Password changed. Sign in with the new one.",
   removed: "A manager removed you from the company, so its data was cleared from this phone.",
   roleChanged: {
-    manager: "You are now a manager, and have a Team tab.",
-    employee: "You are now an employee, so Team is closed to you.",
+    manager: "You are now a manager, and have the tabs Today and Team.",
+    employee: "You are now an employee, so Today and Team are closed to you.",
   },
   signedInAs: "Signed in as {{email}}",
   signOut: "Sign out",

@@ -11,6 +11,8 @@ export const people = {
     "{{count}} completed task has not been sent yet. If you go now, it will not count. Send it first.",
   unsentWork_other:
     "{{count}} completed tasks have not been sent yet. If you go now, they will not count. Send them first.",
+  unsentFlags_one: "{{count}} change to a flag has not reached your manager yet.",
+  unsentFlags_other: "{{count}} changes to flags have not reached your manager yet.",
 
   name: { title: "Change name", done: "Name changed." },
   email: {
@@ -31,7 +33,7 @@ export const people = {
       "This removes your name, e-mail address, photo and notes, and signs you out everywhere.",
     kept: "A company that you worked for keeps its figures, under “Former member”.",
     leaves:
-      "You leave the company, and your open and planned tasks are excused or passed down their routines. It keeps its figures, under “Former member”.",
+      "You leave the company, and your open and planned tasks are excused or passed on by their routines. The company keeps its figures, under “Former member”.",
     question: "Delete the account {{email}}?",
     final: "This can't be undone.",
   },
@@ -58,8 +60,10 @@ export const people = {
     handOn: "Hand on to",
     nobody: "Nobody",
     excused: "Tasks that are not handed on are excused, and count in no figure.",
-    routines_one: "{{count}} task of a routine passes down that routine's list.",
-    routines_other: "{{count}} tasks of routines pass down those routines' lists.",
+    routines_one:
+      "{{count}} task comes from a routine, which passes it on if someone else is available.",
+    routines_other:
+      "{{count}} tasks come from routines, which pass them on if someone else is available.",
     revoke_one: "Revoke the invite code",
     revoke_other: "Revoke all {{count}} invite codes",
     revokeHint: "With a valid code, they could join again under another address.",

@@ -90,6 +90,32 @@ test("Task Detail offers the next task; the day, a badge and a level each get on
   expect(await text(page, /^(New badge|You reached|Day finished)/).count()).toBe(0);
 });
 
+test("a moment slides in, unless the system asks for less motion", async () => {
+  const { page } = await openAsEmployee({ prefs: QUIET, tasks: rooms(2) });
+  const slides = await page.evaluateHandle(() => {
+    const { animate } = Element.prototype;
+    const seen = [];
+    Element.prototype.animate = function (...how) {
+      seen.push(this.textContent);
+      return animate.apply(this, how);
+    };
+    return seen;
+  });
+  const takeSlides = () => slides.evaluate((seen) => seen.splice(0).join());
+  async function complete(title: string, moment: RegExp) {
+    await check(page, title).tap();
+    await button(page, "Confirm").tap();
+    await text(page, moment).waitFor();
+  }
+
+  await complete("Room 101", /^New badge/);
+  expect(await takeSlides()).toContain("New badge");
+
+  await page.emulateMedia({ reducedMotion: "reduce" });
+  await complete("Room 102", /^Day finished/);
+  expect(await takeSlides()).toBe("");
+});
+
 test("a reopened task that leads is Next, and an ended week promises no bonus", async () => {
   const { page, server, manager, tasks, assign } = await openAsEmployee({
     server: { now: "2026-12-30T09:00:00Z" },

@@ -36,6 +36,14 @@ export function useWeek(date: LocalDate, memberId?: UserId) {
   return { live, days, earlierDays: useShownDays(live.data?.earlierDays ?? NO_DAYS) };
 }
 
+/** One day of such a week. */
+export function useDay(date: LocalDate, memberId?: UserId) {
+  const { live, days } = useWeek(date, memberId);
+  const day = days.find((each) => each.date === date);
+  // Storage may have had room for the week, but not for this day.
+  return { day, live: day ? live : { ...live, data: undefined, fetchedAt: undefined } };
+}
+
 /** The days in which to look for due work, whatever its date: the user's own, or a member's. */
 export function useCurrentDays(memberId?: UserId): ShownDay[] {
   const weeks = useStore(useWorkspace().weeks);

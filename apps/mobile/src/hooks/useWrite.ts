@@ -12,7 +12,7 @@ type WriteOptions = {
   onFieldErrors?: (fields: Record<string, string>) => boolean;
 };
 
-/** Runs writes other than a completion, one at a time. They need the network and say so. */
+/** Runs writes that do not go through the queue, one at a time. They need the network and say so. */
 export function useWrite({ onFieldErrors }: WriteOptions = {}) {
   const [state, setState] = useState<{ isBusy: boolean; error?: string }>({ isBusy: false });
   const isRunning = useRef(false);

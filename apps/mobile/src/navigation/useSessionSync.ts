@@ -27,7 +27,7 @@ export function useSessionSync(state: SessionState) {
     const stop = announceNews({ ...workspace, isInForeground, onForeground, showToast });
     return () => {
       stop();
-      // Nothing of hers stays on the screen for the next person.
+      // Nothing of this user's stays on the screen for the next person.
       hideToast();
     };
   }, [workspace]);
@@ -42,7 +42,7 @@ export function useSessionSync(state: SessionState) {
     shownZone.current = zone;
   }, [zone]);
 
-  // A manager may restore her, or she may join on another phone.
+  // A manager may restore the member, who may also join on another phone.
   useEffect(() => {
     if (!accountWithoutCompany) return;
     const check = () => session.checkAccount(accountWithoutCompany).catch(() => undefined);

@@ -9,7 +9,7 @@ import {
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 
 import { useAtWork, usePresent } from "../../hooks/SessionContext";
-import { useWeek } from "../../hooks/useDays";
+import { useDay } from "../../hooks/useDays";
 import { useIsFormerMember } from "../../hooks/useIsFormerMember";
 import { useMarkOpened } from "../../hooks/useMarkOpened";
 import { useNeighbourWeeks } from "../../hooks/useNeighbourWeeks";
@@ -38,11 +38,10 @@ export function DayScreen({ route, navigation }: RouteProps<"Day">) {
   const isManager = membership.role === "manager";
   const memberId =
     isManager && route.params.memberId !== user.id ? route.params.memberId : undefined;
-  const { live, days } = useWeek(date, memberId);
+  const { live, day } = useDay(date, memberId);
   useNeighbourWeeks(date, memberId);
   useMarkOpened(memberId ? undefined : date);
 
-  const day = days.find((each) => each.date === date);
   const isNight = day?.shift ? isOvernight(day.shift) : false;
   const isFormerMember = useIsFormerMember(memberId);
   const assignButton = isManager &&
@@ -59,8 +58,7 @@ export function DayScreen({ route, navigation }: RouteProps<"Day">) {
     <RefreshScreen
       title={t("day.title")}
       footer={assignButton}
-      // Storage may have had room for the week, but not for this day.
-      live={day ? live : { ...live, data: undefined, fetchedAt: undefined }}
+      live={live}
       subject={date}
       notDownloaded={t("day.notDownloaded")}
       list={taskList(day?.tasks ?? [], (task) => ({ aside: dateIfNextMorning(task) }))}
@@ -92,7 +90,11 @@ export function DayScreen({ route, navigation }: RouteProps<"Day">) {
         <DayTools date={date} memberId={memberId ?? user.id} tasks={day.tasks} />
       )}
       {day?.tasks.length === 0 && day.excused.length === 0 && (
-        <EmptyState glyph={CalendarCheck} title={t("day.empty")} />
+        <EmptyState
+          glyph={CalendarCheck}
+          title={t("day.empty")}
+          hint={isManager || date < today ? undefined : t("week.emptyHint")}
+        />
       )}
     </RefreshScreen>
   );

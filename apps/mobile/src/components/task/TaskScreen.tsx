@@ -1,10 +1,12 @@
-import type { TaskId } from "@shiftpoints/contract";
+import type { TaskId, Week } from "@shiftpoints/contract";
+import type { ShownTask } from "@shiftpoints/pending-actions";
 import SearchX from "lucide-react-native/icons/search-x";
 
 import type { WeekAddress } from "../../data/answers/week";
 import { useWeek } from "../../hooks/useDays";
 import { type ExcusedHome, useExcusedHome } from "../../hooks/useExcusedHome";
 import type { NoteDraft } from "../../hooks/useNoteDraft";
+import type { Live } from "../../hooks/useResource";
 import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { ManagerActions } from "../assign/ManagerActions";
@@ -25,7 +27,7 @@ import { NextTaskButton } from "./NextTaskButton";
 import { RefusedWork } from "./RefusedWork";
 import { TaskHistory } from "./TaskHistory";
 import { TaskOutcome } from "./TaskOutcome";
-import { type FoundTask, useShownTask, useTaskDetail, useTaskScreen } from "./useTaskScreen";
+import { useShownTask, useTaskDetail, useTaskScreen } from "./useTaskScreen";
 
 /** A note that can no longer be sent can still be read and copied. */
 function StrandedNote({ draft }: { draft: NoteDraft }) {
@@ -38,8 +40,9 @@ function StrandedNote({ draft }: { draft: NoteDraft }) {
   );
 }
 
-function TaskDetail(props: FoundTask) {
-  const { task, live, draft } = props;
+type DetailProps = { task: ShownTask; live: Live<Week>; draft: NoteDraft };
+
+function TaskDetail({ task, live, draft }: DetailProps) {
   const {
     account,
     wasJustCompleted,
@@ -49,7 +52,7 @@ function TaskDetail(props: FoundTask) {
     canCompleteLater,
     isManager,
     completion,
-  } = useTaskDetail(props);
+  } = useTaskDetail(task);
 
   const footer = (canComplete || canCompleteLater) && (
     <>

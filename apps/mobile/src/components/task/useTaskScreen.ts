@@ -1,4 +1,4 @@
-import type { TaskId, Week } from "@shiftpoints/contract";
+import type { TaskId } from "@shiftpoints/contract";
 import type { ShownTask } from "@shiftpoints/pending-actions";
 import { taskState } from "@shiftpoints/rules";
 import { useState } from "react";
@@ -8,8 +8,7 @@ import { isRefusal } from "../../data/http/apiError";
 import { useAtWork, usePresent } from "../../hooks/SessionContext";
 import { useWeek } from "../../hooks/useDays";
 import { useMarkOpened } from "../../hooks/useMarkOpened";
-import { type NoteDraft, useNoteDraft } from "../../hooks/useNoteDraft";
-import type { Live } from "../../hooks/useResource";
+import { useNoteDraft } from "../../hooks/useNoteDraft";
 import { useTaskHome } from "../../hooks/useTaskHome";
 import { useCompletion } from "../common/useCompletion";
 
@@ -32,10 +31,8 @@ export function useShownTask(id: TaskId, home: WeekAddress) {
   return { live, task: tasks.find((task) => task.id === id) };
 }
 
-export type FoundTask = { task: ShownTask; live: Live<Week>; draft: NoteDraft };
-
 /** What the user can do with a task that was found. */
-export function useTaskDetail({ task }: FoundTask) {
+export function useTaskDetail(task: ShownTask) {
   const { account, user, membership } = useAtWork();
   const present = usePresent();
   const [error, setError] = useState<string>();

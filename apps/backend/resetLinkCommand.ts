@@ -6,8 +6,8 @@ import * as z from "zod";
 import { issueResetTokenByEmail } from "./feature/account/resetLinks";
 import { createClosers } from "./infra/closers";
 import { askServer } from "./infra/commands/commandPort";
-import { hasEmbedded } from "./infra/database/embedded";
 import { FolderInUseError } from "./infra/database/embeddedLock";
+import { requireDatabase } from "./infra/database/requireDatabase";
 import { OperatorError, reasonOf } from "./infra/operatorError";
 import { placeOfData, type Settings } from "./infra/settings";
 import { openStorage } from "./storage";
@@ -27,10 +27,7 @@ async function tokenFromRunningServer(dataDir: string, email: string) {
 }
 
 async function issueToken(settings: Settings, email: string) {
-  const { dataDir, databaseUrl } = settings;
-  if (!databaseUrl && !hasEmbedded(dataDir)) {
-    throw new OperatorError(`There is no database in ${dataDir}. Set DATA_DIR or DATABASE_URL.`);
-  }
+  requireDatabase(settings);
   const closers = createClosers();
   try {
     const { database } = await openStorage(settings, {
@@ -41,7 +38,7 @@ async function issueToken(settings: Settings, email: string) {
     return await issueResetTokenByEmail(database.db, email, Date.now());
   } catch (error) {
     if (!(error instanceof FolderInUseError)) throw error;
-    return await tokenFromRunningServer(dataDir, email);
+    return await tokenFromRunningServer(settings.dataDir, email);
   } finally {
     await closers.closeAll();
   }

@@ -51,7 +51,10 @@ test("PgBouncer is refused by name in transaction mode, and works in session mod
   await expectRefusal([], pooled, "transaction mode, such as PgBouncer");
   await expectRefusal(["backup"], pooled, "transaction mode, such as PgBouncer");
   const rotating = await through("pool_mode = transaction", "server_round_robin = 1");
-  await Promise.all([1, 2, 3, 4].map(() => runSql(rotating.DATABASE_URL, "select pg_sleep(0.3)")));
+  // Two transactions that are open together give the pooler two processes to hand round.
+  const clients = await Promise.all([1, 2].map(() => openClient(rotating.DATABASE_URL)));
+  for (const step of ["begin", "commit"]) for (const client of clients) await client.query(step);
+  for (const client of clients) await client.end();
   await expectRefusal([], rotating, "transaction mode, such as PgBouncer");
   expect(
     await runSql(env.DATABASE_URL, "select from pg_locks where locktype = 'advisory'"),

@@ -30,6 +30,9 @@ export function wholeNumber(label: string, { min, max }: Bounds) {
 
 export const id = (error: string) => z.guid({ error }).toLowerCase();
 
+export const sentTaskId = id("The id must be a UUID").brand<"TaskId", "inout">();
+export const sentUserId = id("Choose a member").brand<"UserId", "inout">();
+
 export const localDate = z.iso
   .date({ error: "Enter a date as YYYY-MM-DD", abort: true })
   .refine((date) => date >= "1900" && date < "3000", "Enter a date from 1900 to 2999");
@@ -50,7 +53,7 @@ export const optionalDate = z
   .preprocess((date) => date || undefined, localDate.optional())
   .optional();
 
-export const flag = (label: string) => z.boolean(`${label} must be true or false`);
+export const trueOrFalse = (label: string) => z.boolean(`${label} must be true or false`);
 
 export const body = <Shape extends z.ZodRawShape>(shape: Shape) =>
   z.object(shape, "The body must be a JSON object");

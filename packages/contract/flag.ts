@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-import { body, id, sentInstant, text } from "./fields";
+import { body, sentInstant, sentTaskId, text } from "./fields";
 import { taskIdSchema } from "./ids";
 import { LIMITS } from "./limits";
 import { FLAG_REASONS, noteField, reopenRequest, seenByEmployee, seenByManager } from "./task";
@@ -32,10 +32,7 @@ export const settleRequest = body({
   action: z.enum(SETTLE_ACTIONS, "The action must be excuse, reopen or dismiss"),
   reason: reopenRequest.shape.reason,
   tasks: z
-    .array(
-      body({ id: id("The id must be a UUID").brand<"TaskId", "inout">(), ...seenByManager.shape }),
-      HOW_MANY,
-    )
+    .array(body({ id: sentTaskId, ...seenByManager.shape }), HOW_MANY)
     .min(1, HOW_MANY)
     .max(LIMITS.tasksPerRequest, HOW_MANY),
 });

@@ -1,16 +1,16 @@
 import * as z from "zod";
 
-import { body, count, flag, instant, localDate, localTime, text } from "./fields";
+import { body, count, instant, localDate, localTime, text, trueOrFalse } from "./fields";
 import { taskIdSchema, userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
 
 const prefsFields = body({
-  morning: flag("morning"),
-  midShift: flag("midShift"),
-  endShift: flag("endShift"),
-  completion: flag("completion"),
-  newTask: flag("newTask"),
-  weeklySummary: flag("weeklySummary"),
+  morning: trueOrFalse("morning"),
+  midShift: trueOrFalse("midShift"),
+  endShift: trueOrFalse("endShift"),
+  completion: trueOrFalse("completion"),
+  newTask: trueOrFalse("newTask"),
+  weeklySummary: trueOrFalse("weeklySummary"),
   morningTime: localTime,
 });
 

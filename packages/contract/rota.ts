@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-import { body, count, flag, id, localDate, localTime, optionalDate } from "./fields";
+import { body, count, localDate, localTime, optionalDate, sentUserId, trueOrFalse } from "./fields";
 import { userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
 
@@ -35,13 +35,13 @@ export type RotaWeek = z.infer<typeof rotaWeekSchema>;
 const dayChange = z
   .object(
     {
-      userId: id("Choose a member").brand<"UserId", "inout">(),
+      userId: sentUserId,
       date: localDate,
       shift: hours.nullable().optional().describe("Other hours, or null for off."),
-      away: flag("Away").optional().describe("False alone takes an absence back."),
-      usual: flag("Usual").optional().describe("True takes the override back."),
+      away: trueOrFalse("Away").optional().describe("False alone takes an absence back."),
+      usual: trueOrFalse("Usual").optional().describe("True takes the override back."),
       seen: z
-        .object({ shift: hours.nullable(), away: flag("Away") })
+        .object({ shift: hours.nullable(), away: trueOrFalse("Away") })
         .optional()
         .describe("What the screen showed. If the day has changed since, nothing is stored."),
     },

@@ -4,13 +4,14 @@ import * as z from "zod";
 import {
   body,
   count,
-  flag,
   id,
   instant,
   localDate,
   localTime,
   sentInstant,
+  sentUserId,
   text,
+  trueOrFalse,
   wholeNumber,
 } from "./fields";
 import { routineIdSchema, taskTypeIdSchema, userIdSchema } from "./ids";
@@ -18,8 +19,6 @@ import { LIMITS } from "./limits";
 import { assignTaskRequest } from "./task";
 
 const hasNoRepeats = (values: unknown[]) => new Set(values).size === values.length;
-
-const memberId = id("Choose a member").brand<"UserId", "inout">();
 
 // One object and not a union, so that an error names the field that is wrong.
 const repeatRequest = z
@@ -62,7 +61,7 @@ export type RoutineItemRequest = z.infer<typeof routineItemRequest>;
 const routineFields = body({
   name: text("Name", LIMITS.routineName),
   assigneeIds: z
-    .array(memberId, "Choose who does it")
+    .array(sentUserId, "Choose who does it")
     .min(1, "Choose who does it")
     .max(LIMITS.peoplePerRoutine, `A routine can have at most ${LIMITS.peoplePerRoutine} people`)
     .refine(hasNoRepeats, "A person can be on the list once"),
@@ -70,8 +69,8 @@ const routineFields = body({
   repeat: repeatRequest,
   from: localDate,
   until: localDate.nullish(),
-  overnight: flag("Overnight").optional(),
-  paused: flag("Paused").optional(),
+  overnight: trueOrFalse("Overnight").optional(),
+  paused: trueOrFalse("Paused").optional(),
   items: z
     .array(routineItemRequest, "Add at least one task")
     .min(1, "Add at least one task")
@@ -97,7 +96,7 @@ export const routineChangeRequest = routineFields.partial().extend({
 });
 export type RoutineChangeRequest = z.infer<typeof routineChangeRequest>;
 
-export const coverRequest = body({ date: localDate, assigneeId: memberId });
+export const coverRequest = body({ date: localDate, assigneeId: sentUserId });
 export type CoverRequest = z.infer<typeof coverRequest>;
 
 export const routinePreviewRequest = routineFields

@@ -4,13 +4,15 @@ import * as z from "zod";
 import {
   body,
   count,
-  flag,
   id,
   instant,
   localDate,
   localTime,
   sentInstant,
+  sentTaskId,
+  sentUserId,
   text,
+  trueOrFalse,
   wholeNumber,
 } from "./fields";
 import {
@@ -79,13 +81,13 @@ export const taskSchema = z
 export type Task = z.infer<typeof taskSchema>;
 
 const taskFields = body({
-  assigneeId: id("Choose a member").brand<"UserId", "inout">(),
+  assigneeId: sentUserId,
   title: text("Title", LIMITS.title),
   description: text("Description", LIMITS.description).nullish(),
   typeId: id("Choose a type").brand<"TaskTypeId", "inout">(),
   date: localDate,
   start: localTime,
-  overnight: flag("Overnight").optional(),
+  overnight: trueOrFalse("Overnight").optional(),
   durationMin: wholeNumber("Duration", LIMITS.durationMin),
   points: wholeNumber("Points", LIMITS.points),
 });
@@ -106,7 +108,7 @@ export const EDITABLE_FIELDS = ["assigneeId", "date", ...DETAIL_FIELDS] as const
 export type EditableField = (typeof EDITABLE_FIELDS)[number];
 
 export const assignTaskRequest = taskFields.extend({
-  id: id("The id must be a UUID").brand<"TaskId", "inout">().optional(),
+  id: sentTaskId.optional(),
 });
 export type AssignTaskRequest = z.infer<typeof assignTaskRequest>;
 
@@ -150,7 +152,7 @@ export const completeRequest = body({
   note: noteField,
   completedAt: sentInstant.nullish(),
   actionId: text("The action's id", LIMITS.opaqueId).nullish(),
-  withRevisionBefore: flag("withRevisionBefore").nullish(),
+  withRevisionBefore: trueOrFalse("withRevisionBefore").nullish(),
   sync: syncQuery.nullish().describe("Asks for `sync` and `profile` in the answer."),
 });
 export type CompleteRequest = z.infer<typeof completeRequest>;

@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-import { body, id, localDate } from "./fields";
+import { body, localDate, sentTaskId } from "./fields";
 import { taskIdSchema } from "./ids";
 import { LIMITS } from "./limits";
 import { assignTaskRequest, seenByManager, taskSchema } from "./task";
@@ -14,9 +14,8 @@ const batchOf = <Item extends z.ZodType>(item: Item) =>
     z.array(item, "Send a list").max(MOST, `Send at most ${MOST} tasks at a time`),
   );
 
-const taskId = id("The id must be a UUID").brand<"TaskId", "inout">();
 const assigneeId = assignTaskRequest.shape.assigneeId.optional();
-const shownTask = seenByManager.extend({ id: taskId });
+const shownTask = seenByManager.extend({ id: sentTaskId });
 
 export const assignBatchRequest = body({ tasks: batchOf(assignTaskRequest) });
 export const assignedBatchSchema = z.object({ tasks: z.array(taskSchema) });
@@ -27,7 +26,7 @@ const namesTasksOnce = (request: { ids?: unknown; tasks?: unknown }) =>
 const NAME_TASKS = { path: ["ids"], error: "Send either ids or tasks" };
 
 export const changeBatchRequest = body({
-  ids: batchOf(taskId).optional(),
+  ids: batchOf(sentTaskId).optional(),
   tasks: batchOf(shownTask.extend({ assigneeId })).optional(),
   assigneeId,
   date: localDate.optional(),
@@ -35,7 +34,7 @@ export const changeBatchRequest = body({
 export type ChangeBatchRequest = z.infer<typeof changeBatchRequest>;
 
 export const deleteBatchRequest = body({
-  ids: batchOf(taskId).optional(),
+  ids: batchOf(sentTaskId).optional(),
   tasks: batchOf(shownTask).optional(),
 }).refine(namesTasksOnce, NAME_TASKS);
 export type DeleteBatchRequest = z.infer<typeof deleteBatchRequest>;

@@ -4,14 +4,14 @@ import { role } from "./company";
 import {
   body,
   count,
-  flag,
-  id,
   instant,
   localDate,
   localTime,
   optionalDate,
   rate,
+  sentUserId,
   text,
+  trueOrFalse,
   wholeNumber,
 } from "./fields";
 import { companyIdSchema, taskTypeIdSchema, userIdSchema } from "./ids";
@@ -28,7 +28,7 @@ export const shiftSchema = weeklyShift
 export type Shift = z.infer<typeof shiftSchema>;
 
 export const shiftsRequest = body({
-  userId: id("Choose a member").brand<"UserId", "inout">(),
+  userId: sentUserId,
   shifts: z
     .array(weeklyShift, "Shifts must be a list")
     .refine(
@@ -36,7 +36,9 @@ export const shiftsRequest = body({
       "A weekday can have one shift",
     ),
   from: localDate.optional().describe("Today unless given. It holds until the next pattern."),
-  replaceLater: flag("Replace later").optional().describe("Drops the patterns after `from`."),
+  replaceLater: trueOrFalse("Replace later")
+    .optional()
+    .describe("Drops the patterns after `from`."),
   seenShifts: z
     .array(weeklyShift, "Shifts must be a list")
     .optional()
@@ -84,10 +86,10 @@ export const teamSchema = z.object({
 export type Team = z.infer<typeof teamSchema>;
 
 export const memberChangeRequest = body({
-  active: flag("Active"),
+  active: trueOrFalse("Active"),
   role,
   seen: z
-    .object({ active: flag("Active"), role })
+    .object({ active: trueOrFalse("Active"), role })
     .describe("What the screen showed. If the member has changed since, nothing is stored."),
 }).partial();
 export type MemberChangeRequest = z.infer<typeof memberChangeRequest>;
@@ -119,5 +121,7 @@ export const taskTypeRequest = body({
 });
 export type TaskTypeRequest = z.infer<typeof taskTypeRequest>;
 
-export const taskTypeChangeRequest = taskTypeRequest.extend({ retired: flag("Retired") }).partial();
+export const taskTypeChangeRequest = taskTypeRequest
+  .extend({ retired: trueOrFalse("Retired") })
+  .partial();
 export type TaskTypeChangeRequest = z.infer<typeof taskTypeChangeRequest>;

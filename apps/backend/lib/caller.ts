@@ -28,6 +28,9 @@ export type Guards = {
 /** Names a member within the caller's company. */
 export type MemberKey = { companyId: CompanyId; userId: UserId };
 
+/** Who makes a change, as the tasks' history will say, and their company's time zone. */
+export type Author = MemberKey & { zone: string };
+
 /** Whose work is asked for: the caller's own, or any member's if the caller is a manager. */
 export function viewedMember(caller: ActiveMember, askedId: string | undefined): MemberKey {
   const { companyId } = caller;

@@ -46,13 +46,13 @@ const selectProfile = prepared(
 
 export async function readProfile(
   db: Queryable,
-  { membershipId, zone }: ActiveMember,
+  { membershipId }: ActiveMember,
   present: Present,
 ): Promise<Profile> {
   const { today } = present;
   const recent = recentDays(today);
   const row = onlyRow(await selectProfile(db, { membershipId, ...recent }));
-  const earned = [...row.kept, ...newBadges(row, { today, zone })];
+  const earned = [...row.kept, ...newBadges(row, present)];
   const totalPoints = pointsOf(row.total);
 
   return {

@@ -1,12 +1,8 @@
-import * as z from "zod";
-
 import { excuseRequest, flagRequest, settledSchema, settleRequest, unflagQuery } from "../flag";
-import { idInAddress } from "../ids";
 import { LIMITS } from "../limits";
 import { completedSchema } from "../week";
 import type { RouteTable } from "./route";
-
-const taskParams = z.object({ id: idInAddress<"TaskId">() });
+import { taskParams } from "./taskRoutes";
 
 export const flagRoutes = {
   "POST /tasks/{id}/flag": {

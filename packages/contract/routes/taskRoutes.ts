@@ -13,7 +13,7 @@ import { taskHistorySchema } from "../taskHistory";
 import { completedSchema } from "../week";
 import type { RouteTable } from "./route";
 
-const taskParams = z.object({ id: idInAddress<"TaskId">() });
+export const taskParams = z.object({ id: idInAddress<"TaskId">() });
 
 const NO_TASK = { 404: "No such task" };
 const COMPLETED = { 409: "task_completed, or task_changed if it is not as the caller saw it" };

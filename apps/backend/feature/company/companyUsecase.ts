@@ -164,7 +164,7 @@ export function createCompanyUsecase(
           joinedAt: toInstant(presented.now),
         });
         // Someone who comes back may still be on a routine's list.
-        await alignRoutines(tx, { companyId: company.id, zone, userId }, { userIds: [userId] });
+        await alignRoutines(tx, { companyId: company.id, zone, userId }, [userId]);
         return { company, membership };
       });
     },

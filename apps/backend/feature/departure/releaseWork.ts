@@ -14,7 +14,7 @@ const REASON = "No longer in the company";
 export const createReleaseWork =
   ({ clock }: Services, alignRoutines: AlignRoutines): ReleaseWork =>
   async (tx, author, userId) => {
-    await alignRoutines(tx, author, { userIds: [userId] });
+    await alignRoutines(tx, author, [userId]);
     const { companyId, zone } = author;
     const open = await readOpenTasks(tx, { companyId, userId }, presentAt(clock(), zone));
     const taskIds = open.map(({ id }) => id);

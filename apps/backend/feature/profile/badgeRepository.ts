@@ -6,6 +6,7 @@ import {
   type BadgeDay,
   type BadgeFacts,
   type Instant,
+  type Present,
 } from "@shiftpoints/rules";
 import { sql } from "drizzle-orm";
 
@@ -13,7 +14,6 @@ import { prepared, type Queryable, type Slot } from "../../infra/database/databa
 import { isoText, jsonRows } from "../../lib/sqlJson";
 
 type EarnedBadge = { badgeId: string; earnedAt: Instant };
-type Present = Pick<BadgeFacts, "today" | "zone">;
 
 /** A list of facts is read only while a badge that it decides is still locked. */
 function anyLocked(reads: Badge["reads"]) {

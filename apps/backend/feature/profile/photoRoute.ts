@@ -4,17 +4,24 @@ import { notFound } from "../../lib/apiError";
 import type { Handlers } from "../../lib/handlers";
 import { recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
+import { lockCaller } from "../account/userRepository";
 import { findPhoto, savePhoto } from "./photoRepository";
 import { createPhotoTurns } from "./photoTurns";
 import { toPortrait } from "./portrait";
 
-export function photoHandlers({ database: { db } }: Services): Handlers<typeof photoRoutes> {
+export function photoHandlers({
+  database: { db, transaction },
+}: Services): Handlers<typeof photoRoutes> {
   const inTurn = createPhotoTurns();
 
   return {
     "PUT /me/photo": async ({ caller: { userId }, body }) => {
       const jpeg = await inTurn(userId, () => toPortrait(body));
-      return { photoUrl: await savePhoto(db, userId, jpeg) };
+      return transaction(async (tx) => {
+        // The account may have been deleted while the photo waited for its turn.
+        await lockCaller(tx, userId);
+        return { photoUrl: await savePhoto(tx, userId, jpeg) };
+      });
     },
 
     "GET /photos/{id}": async ({ caller, params }) => {

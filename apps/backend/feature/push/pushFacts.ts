@@ -5,6 +5,7 @@ import { type SQL, sql } from "drizzle-orm";
 
 import { rotaAround } from "../../lib/rotaSql";
 import { isoText, jsonRows } from "../../lib/sqlJson";
+import { talliesBetween } from "../../lib/tallySql";
 import { isSwitchedOn, type PushKind } from "./pushKinds";
 
 export type TaskOfPush = {
@@ -56,9 +57,7 @@ const tasksOfPush = jsonRows(sql`
   where t.id = any(p.task_ids) and t.company_id = memberships.company_id and ${isCounted}
     and case when p.kind = 'flagged' then memberships.role = 'manager' else t.member_id = p.member_id end`);
 
-const daysOfWeek = jsonRows(sql`
-  select date, tasks, completed, task_points as "taskPoints", bonus_points as "bonusPoints"
-  from day_tallies where member_id = p.member_id and date between p.week and p.week + 6`);
+const daysOfWeek = talliesBetween(sql`p.week`, sql`p.week + 6`);
 
 const datesOfNews = sql`array(
   select jsonb_array_elements_text(p.rota_news -> 'dates')::date

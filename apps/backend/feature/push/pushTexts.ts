@@ -42,6 +42,7 @@ const dayFormat = new Intl.DateTimeFormat("en-GB", {
 const dayText = (date: LocalDate) => dayFormat.format(new Date(date));
 const pointsText = (points: number) => `${points} ${points === 1 ? "point" : "points"}`;
 const pointsOf = (tasks: TaskOfPush[]) => pointsText(sumBy(tasks, (task) => task.points));
+const quoted = (text: string | null) => text && `“${isolated(text)}”`;
 const dotted = (...parts: (string | null)[]) => parts.filter(Boolean).join(" · ");
 
 function titlesOf(tasks: TaskOfPush[]) {
@@ -104,7 +105,7 @@ const WORDS: Record<PushKind, (push: PushFacts) => Words> = {
 
   reopened: ({ tasks, reason }) => ({
     title: tasks.length === 1 ? "Task reopened" : `${tasks.length} tasks reopened`,
-    body: dotted(titlesOf(tasks), whenOf(tasks), reason && `“${isolated(reason)}”`),
+    body: dotted(titlesOf(tasks), whenOf(tasks), quoted(reason)),
   }),
 
   shiftChanged: (push) => ({
@@ -116,8 +117,8 @@ const WORDS: Record<PushKind, (push: PushFacts) => Words> = {
     const flag = tasks[0]?.flag;
     if (!flag) throw new Error("A push about a flag was worded without one");
     return {
-      title: `${flag.by} flagged a task`,
-      body: dotted(titlesOf(tasks), FLAG_REASON_TEXTS[flag.reason], flag.note && `“${flag.note}”`),
+      title: `${isolated(flag.by)} flagged a task`,
+      body: dotted(titlesOf(tasks), FLAG_REASON_TEXTS[flag.reason], quoted(flag.note)),
     };
   },
 

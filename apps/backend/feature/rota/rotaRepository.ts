@@ -1,10 +1,9 @@
 import type { CompanyId, MembershipId, UserId } from "@shiftpoints/contract";
 import { memberships, rotaDays, shiftPatterns, users } from "@shiftpoints/infra/schema";
-import type { Duty, Instant, LocalDate, Rota, ShiftPattern } from "@shiftpoints/rules";
+import type { Duty, LocalDate, Rota, ShiftPattern } from "@shiftpoints/rules";
 import { and, eq, gt, inArray, sql } from "drizzle-orm";
 
 import type { Queryable } from "../../infra/database/database";
-import { raisedRevision } from "../../lib/revision";
 import { rotaBetween } from "../../lib/rotaSql";
 
 export type RotaHolder = {
@@ -67,8 +66,4 @@ export async function saveOverrides(tx: Queryable, days: readonly DayToSave[]) {
     override ? { membershipId: member.id, date, ...override } : [],
   );
   if (rows.length > 0) await tx.insert(rotaDays).values(rows);
-}
-
-export async function raiseRevisions(tx: Queryable, ids: MembershipId[], now: Instant) {
-  await tx.update(memberships).set(raisedRevision(now)).where(inArray(memberships.id, ids));
 }

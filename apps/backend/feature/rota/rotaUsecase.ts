@@ -1,23 +1,18 @@
 import type { RotaDayChange, Shift, ShiftsRequest, UserId } from "@shiftpoints/contract";
-import { addDays, dateAt, type LocalDate, toInstant } from "@shiftpoints/rules";
+import { addDays, dateAt, toInstant } from "@shiftpoints/rules";
 
 import type { Queryable } from "../../infra/database/database";
 import type { AlignRoutines } from "../../lib/alignRoutines";
 import { notFound } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
+import { raiseRevisions } from "../../lib/revision";
 import type { Services } from "../../lib/services";
 import { lockCompany } from "../company/companyRepository";
 import { lockAllMembers } from "../team/memberRepository";
 import { toShifts } from "../team/memberView";
 import { decideDays, decidePattern } from "./decideRota";
 import { foldInLaterPushes, type MemberNews, queueRotaPushes } from "./rotaPushes";
-import {
-  deletePatternsAfter,
-  raiseRevisions,
-  readRotas,
-  saveOverrides,
-  savePattern,
-} from "./rotaRepository";
+import { deletePatternsAfter, readRotas, saveOverrides, savePattern } from "./rotaRepository";
 
 export function createRotaUsecase({ database, clock }: Services, alignRoutines: AlignRoutines) {
   /** Reads from yesterday on, since last night's shift can run into today's. */
@@ -29,21 +24,13 @@ export function createRotaUsecase({ database, clock }: Services, alignRoutines: 
     return { today, members: await readRotas(tx, companyId, userIds, addDays(today, -1)) };
   }
 
-  async function announce(
-    tx: Queryable,
-    caller: ActiveMember,
-    told: MemberNews[],
-    today: LocalDate,
-  ) {
+  async function announce(tx: Queryable, caller: ActiveMember, told: MemberNews[]) {
     const now = toInstant(clock());
     const membershipIds = told.map((each) => each.member.id);
     await raiseRevisions(tx, membershipIds, now);
     const pushes = await queueRotaPushes(tx, told, now);
-    // From today, since a member's first shift alters their availability on every other date too.
-    await alignRoutines(tx, caller, {
-      userIds: told.map((each) => each.member.userId),
-      from: today,
-    });
+    const userIds = told.map((each) => each.member.userId);
+    await alignRoutines(tx, caller, userIds);
     await foldInLaterPushes(tx, pushes);
   }
 
@@ -63,7 +50,7 @@ export function createRotaUsecase({ database, clock }: Services, alignRoutines: 
         if (isChange || isAhead) await savePattern(tx, member.id, { from, shifts });
         if (request.replaceLater) await deletePatternsAfter(tx, member.id, from);
         if (isChange) {
-          await announce(tx, caller, [{ member, news: { from, isAhead } }], today);
+          await announce(tx, caller, [{ member, news: { from, isAhead } }]);
         }
         return toShifts(member.id, { companyId: caller.companyId, userId }, shifts);
       }),
@@ -81,7 +68,7 @@ export function createRotaUsecase({ database, clock }: Services, alignRoutines: 
           const dates = changed.filter((day) => day.member === member).map((day) => day.date);
           return dates.length > 0 ? { member, news: { dates: dates.sort() } } : [];
         });
-        if (told.length > 0) await announce(tx, caller, told, today);
+        if (told.length > 0) await announce(tx, caller, told);
         return changed.length;
       }),
   };

@@ -15,9 +15,9 @@ import {
 
 import { type Queryable, within } from "../../infra/database/database";
 import type { AlignRoutines } from "../../lib/alignRoutines";
+import type { Author } from "../../lib/caller";
 import type { Services } from "../../lib/services";
 import { changeTasks } from "../task/changeTasks";
-import type { Author } from "../task/settleChanges";
 import { type Catalog, readCatalog } from "../task/taskRepository";
 import { lockMembers } from "../team/memberRepository";
 import { decideRoutineTasks, type StoredProblem } from "./decideRoutineTasks";
@@ -30,7 +30,7 @@ import { readStaff } from "./staff";
 export type Planning = {
   tx: Queryable;
   clock: Services["clock"];
-  author: Author & { zone: string };
+  author: Author;
 };
 
 export const lastDateAhead = ({ today }: Present) => addDays(today, ROUTINE_DAYS_AHEAD);
@@ -119,7 +119,7 @@ export async function alignFrom(planning: Planning, routines: StoredRoutine[], d
 
 export const alignRoutinesOfMembers =
   ({ clock }: Pick<Services, "clock">): AlignRoutines =>
-  async (tx, author, { userIds, from }) => {
+  async (tx, author, userIds) => {
     const routines = await readRoutinesOf(tx, author.companyId, userIds);
-    await alignFrom({ tx, clock, author }, routines, from);
+    await alignFrom({ tx, clock, author }, routines);
   };

@@ -18,8 +18,9 @@ import { addDays, laterOf, type Present, presentAt, toInstant } from "@shiftpoin
 
 import { onlyRow, type Queryable } from "../../infra/database/database";
 import { idTaken, invalidField, notFound } from "../../lib/apiError";
-import type { ActiveMember } from "../../lib/caller";
+import type { ActiveMember, Author } from "../../lib/caller";
 import { checkNotTooFar } from "../../lib/checkNotTooFar";
+import { nextUpdatedAt } from "../../lib/nextUpdatedAt";
 import type { Services } from "../../lib/services";
 import { lockCompany } from "../company/companyRepository";
 import { readCatalog } from "../task/taskRepository";
@@ -49,7 +50,7 @@ const toItem = ({ id, description, ...fields }: RoutineItemRequest): RoutineItem
   description: description ?? "",
 });
 
-async function existingRoutine(db: Queryable, { companyId }: Planning["author"], id: RoutineId) {
+async function existingRoutine(db: Queryable, { companyId }: Author, id: RoutineId) {
   const routine = await findRoutine(db, companyId, id);
   if (!routine) throw notFound("Routine");
   return routine;
@@ -136,9 +137,7 @@ export function createRoutineUsecase({ database, clock }: Services) {
           extendAt: now,
         };
         const staff = await checkRoutine(planning, present, routine);
-        if (!(await insertRoutine(tx, routine))) {
-          throw idTaken();
-        }
+        if (!(await insertRoutine(tx, routine))) throw idTaken();
         checkRoom("items", await alignFrom(planning, [routine]), staff);
         return routine;
       }),
@@ -156,8 +155,7 @@ export function createRoutineUsecase({ database, clock }: Services) {
           name,
           versions: changeVersions(before.versions, terms, from, present),
           savedBy: caller.userId,
-          // Always later than the last one, so that it tells any two saves apart.
-          updatedAt: toInstant(Math.max(present.now, Date.parse(before.updatedAt) + 1)),
+          updatedAt: nextUpdatedAt(before, present.now),
         };
         const routine = { ...before, ...changed };
         const staff = await checkRoutine(planning, present, routine, before);

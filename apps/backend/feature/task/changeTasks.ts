@@ -1,12 +1,13 @@
 import type { UserId } from "@shiftpoints/contract";
 
 import type { Queryable } from "../../infra/database/database";
+import type { Author } from "../../lib/caller";
 import type { Services } from "../../lib/services";
 import { keepEarnedBadges } from "../profile/badgeRepository";
 import { lockMembers } from "../team/memberRepository";
 import type { Ledger, LedgerScope, TaskChange } from "./ledger";
 import { checkLedgerSize, readLedger } from "./readLedger";
-import { type Author, type Settlement, settleChanges } from "./settleChanges";
+import { type Settlement, settleChanges } from "./settleChanges";
 import { writeLedger } from "./writeLedger";
 
 /** Pure, since it is asked again after a race. It refuses by throwing, and then nothing is stored. */
@@ -18,7 +19,7 @@ type Decide = (ledger: Ledger) => TaskChange[];
  */
 export async function changeTasks(
   { database, clock }: Pick<Services, "database" | "clock">,
-  author: Author & { zone: string },
+  author: Author,
   scope: LedgerScope,
   decide: Decide,
 ): Promise<{ before: Ledger; after: Ledger }> {
@@ -65,7 +66,7 @@ export async function changeTasks(
  */
 export async function changeManyTasks<Decision extends { changes: TaskChange[] }>(
   services: Pick<Services, "database" | "clock">,
-  author: Author & { zone: string },
+  author: Author,
   scope: LedgerScope,
   decide: (ledger: Ledger) => Decision,
 ): Promise<Decision & { after: Ledger }> {

@@ -7,7 +7,7 @@ import {
   type TaskId,
 } from "@shiftpoints/contract";
 import type { HeldChance, StoredEdits } from "@shiftpoints/infra/schema";
-import { dueAtOf, laterOf, type Present, taskStatus, toInstant } from "@shiftpoints/rules";
+import { laterOf, type Present, taskStatus, toInstant } from "@shiftpoints/rules";
 
 import { ApiError, idTaken, invalidField } from "../../lib/apiError";
 import type { Ledger, LedgerTask, TaskChange } from "./ledger";
@@ -22,6 +22,7 @@ import {
   shownStatus,
   typeFields,
 } from "./managerChecks";
+import { presentChance } from "./presentChance";
 import type { Catalog } from "./taskRepository";
 
 const NOT_DONE = { note: null, completedAt: null, receivedAt: null };
@@ -69,14 +70,13 @@ export function decideAssignment(
 
 /** Remembers the time that the assignee has had so far: work done in it may still be on its way. */
 function withPresentChance(task: LedgerTask, { zone }: Present): HeldChance[] {
-  const { assigneeId, date, givenAt, reopenedAt } = task;
-  const from = laterOf(givenAt, reopenedAt ?? givenAt);
-  const until = dueAtOf(task, zone);
+  const chance = presentChance(task, zone);
+  const { assigneeId, date, until } = chance;
   const chances = task.chances ?? [];
   const isKnown = chances.some(
     (held) => held.assigneeId === assigneeId && held.date === date && held.until >= until,
   );
-  return isKnown ? chances : [...chances, { assigneeId, date, from, until }];
+  return isKnown ? chances : [...chances, chance];
 }
 
 function editsBetween(before: LedgerTask, after: LedgerTask): StoredEdits {

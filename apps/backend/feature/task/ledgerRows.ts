@@ -11,7 +11,7 @@ import type { LocalDate } from "@shiftpoints/rules";
 
 import type { PushFact } from "../push/pushQueue";
 
-type MemberDay = { membershipId: MembershipId; date: LocalDate };
+type DayKey = { membershipId: MembershipId; date: LocalDate };
 type PointEntry = Omit<typeof pointEntries.$inferSelect, "id">;
 
 /** What one save writes. Each list is one step of its statement. */
@@ -22,9 +22,9 @@ export type LedgerRows = {
   credits: PointEntry[];
   forfeitedCredits: { taskId: TaskId }[];
   bonuses: PointEntry[];
-  forfeitedBonuses: MemberDay[];
+  forfeitedBonuses: DayKey[];
   tallies: (typeof dayTallies.$inferSelect)[];
-  emptiedDays: MemberDay[];
+  emptiedDays: DayKey[];
   lateChanges: (typeof lateChanges.$inferSelect)[];
   events: Omit<typeof taskEvents.$inferSelect, "id">[];
   pushes: PushFact[];

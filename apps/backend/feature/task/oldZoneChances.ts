@@ -1,17 +1,10 @@
 import type { CompanyId } from "@shiftpoints/contract";
-import { type HeldChance, memberships, tasks } from "@shiftpoints/infra/schema";
-import {
-  addDays,
-  dueAtOf,
-  earlierOf,
-  LATE_ARRIVAL_DAYS,
-  laterOf,
-  type Present,
-  toInstant,
-} from "@shiftpoints/rules";
+import { memberships, tasks } from "@shiftpoints/infra/schema";
+import { addDays, earlierOf, LATE_ARRIVAL_DAYS, type Present, toInstant } from "@shiftpoints/rules";
 import { and, eq, gte, isNull, lte, sql } from "drizzle-orm";
 
 import type { Queryable } from "../../infra/database/database";
+import { presentChance } from "./presentChance";
 
 /**
  * A new time zone can put a deadline before work that was done in time and still waits on a phone.
@@ -33,9 +26,8 @@ export async function keepChancesOfOldZone(tx: Queryable, companyId: CompanyId, 
     );
 
   const held = unfinished.map(({ task, assigneeId }) => {
-    const from = laterOf(task.givenAt, task.reopenedAt ?? task.givenAt);
-    const until = earlierOf(dueAtOf(task, present.zone), toInstant(present.now));
-    const chance: HeldChance = { assigneeId, date: task.date, from, until };
+    const chance = presentChance({ ...task, assigneeId }, present.zone);
+    chance.until = earlierOf(chance.until, toInstant(present.now));
     return { id: task.id, chances: [...(task.chances ?? []), chance] };
   });
   await tx.execute(sql`

@@ -1,14 +1,15 @@
-import { type CompanyId, LIMITS, type MembershipId, type UserId } from "@shiftpoints/contract";
+import { LIMITS, type MembershipId, type UserId } from "@shiftpoints/contract";
 import type { TypeCounts } from "@shiftpoints/infra/schema";
 import {
   bonusEarnedAt,
-  type Instant,
   type LocalDate,
   mayTakeBadgeEvidence,
   tallyDay,
   toInstant,
 } from "@shiftpoints/rules";
 
+import type { Author } from "../../lib/caller";
+import { nextUpdatedAt } from "../../lib/nextUpdatedAt";
 import { dayIsFull } from "./dayRoom";
 import { lateChangesOf } from "./lateChanges";
 import {
@@ -23,9 +24,6 @@ import { type LedgerRows, noRows } from "./ledgerRows";
 import { routineExceptionOf } from "./routineException";
 import { addTypeCounts, countTypes } from "./typeCounts";
 
-/** Who makes a change. It goes into the tasks' history. */
-export type Author = { companyId: CompanyId; userId: UserId };
-
 /** All that follows from some changes. */
 export type Settlement = {
   /** The members whose days change, each with the revision that was read. */
@@ -38,10 +36,6 @@ export type Settlement = {
 };
 
 type Day = MemberDay & { before: LedgerTask[]; after: LedgerTask[] };
-
-/** Always later than the last one, so that it tells any two versions of a task apart. */
-const nextUpdatedAt = (before: LedgerTask | undefined, now: number): Instant =>
-  toInstant(before ? Math.max(now, Date.parse(before.updatedAt) + 1) : now);
 
 function addTaskRows(rows: LedgerRows, before: LedgerTask | undefined, after: LedgerTask | null) {
   if (after) rows[before ? "changedTasks" : "newTasks"].push(after);

@@ -3,13 +3,12 @@ import { memberships, users, type WeeklyShift } from "@shiftpoints/infra/schema"
 import {
   addDays,
   type DateRange,
-  type DayTally,
   type LocalDate,
   patternOn,
   poolDays,
   weekStartOf,
 } from "@shiftpoints/rules";
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import { prepared, type Queryable, type Slot } from "../../infra/database/database";
 import { notFound } from "../../lib/apiError";
@@ -17,7 +16,7 @@ import type { MemberKey } from "../../lib/caller";
 import { memberEmail, memberPhotoUrl } from "../../lib/identitySql";
 import { byName, markNamesakes } from "../../lib/nameKey";
 import { patternsFrom } from "../../lib/rotaSql";
-import { jsonRows } from "../../lib/sqlJson";
+import { talliesBetween } from "../../lib/tallySql";
 import { isMember } from "./memberRepository";
 
 /** The week whose rate is asked for, and the date whose shifts are. */
@@ -35,10 +34,7 @@ const membersWithWeek = (db: Queryable, slot: Slot<Dates>) =>
       active: memberships.active,
       hasLeft: memberships.hasLeft,
       patterns: patternsFrom(slot("today")),
-      days: jsonRows<DayTally>(sql`
-        select date, tasks, completed, task_points as "taskPoints", bonus_points as "bonusPoints"
-        from day_tallies
-        where member_id = memberships.id and date between ${slot("from")} and ${slot("to")}`),
+      days: talliesBetween(slot("from"), slot("to")),
     })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId));

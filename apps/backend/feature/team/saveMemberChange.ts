@@ -3,18 +3,14 @@ import type { Present } from "@shiftpoints/rules";
 
 import type { Queryable } from "../../infra/database/database";
 import { ApiError } from "../../lib/apiError";
-import type { MemberKey } from "../../lib/caller";
+import type { Author } from "../../lib/caller";
 import { deletePasswordResetsOf } from "../account/tokenRepository";
 import { keepEarnedBadges } from "../profile/badgeRepository";
 import { deletePushesOf } from "../push/pushQueue";
 import { type LockedMember, updateMember } from "./memberRepository";
 
 /** Lets go of the work of a member who has just gone. All the company's members must be locked. */
-export type ReleaseWork = (
-  tx: Queryable,
-  author: MemberKey & { zone: string },
-  userId: UserId,
-) => Promise<void>;
+export type ReleaseWork = (tx: Queryable, author: Author, userId: UserId) => Promise<void>;
 
 export const lastManager = () =>
   new ApiError(409, "last_manager", "A company needs at least one active manager");

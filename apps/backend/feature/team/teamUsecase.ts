@@ -55,7 +55,7 @@ export function createTeamUsecase(
         if ((await countActiveManagers(tx, companyId)) === 0) throw lastManager();
         const author = { companyId, zone, userId: callerId };
         if (before.active && !after.active) await releaseWork(tx, author, userId);
-        if (!before.active && after.active) await alignRoutines(tx, author, { userIds: [userId] });
+        if (!before.active && after.active) await alignRoutines(tx, author, [userId]);
         return readMember(tx, { companyId, userId }, today);
       }),
   };

@@ -1,8 +1,9 @@
 import { existsSync } from "node:fs";
 import { dirname } from "node:path";
 
-import { hasEmbedded, openEmbedded } from "../database/embedded";
+import { openEmbedded } from "../database/embedded";
 import { FolderInUseError, lockDataFolder } from "../database/embeddedLock";
+import { requireDatabase } from "../database/requireDatabase";
 import { makePrivateFolder } from "../files";
 import { OperatorError } from "../operatorError";
 import type { Settings } from "../settings";
@@ -21,11 +22,10 @@ async function dumpEmbedded(file: string, dataDir: string) {
 }
 
 /** Backs up whichever database the settings name, whether or not a server is running on it. */
-export async function backUp(file: string, { dataDir, databaseUrl }: Settings) {
+export async function backUp(file: string, settings: Settings) {
+  const { dataDir, databaseUrl } = settings;
   if (existsSync(file)) throw new OperatorError(`${file} already exists. Name a new file.`);
-  if (!databaseUrl && !hasEmbedded(dataDir)) {
-    throw new OperatorError(`There is no database in ${dataDir}. Set DATA_DIR or DATABASE_URL.`);
-  }
+  requireDatabase(settings);
   await makePrivateFolder(dirname(file));
   if (databaseUrl) return withPostgres(databaseUrl, (session) => dumpTo(file, session));
   await dumpEmbedded(file, dataDir).catch((error) => {

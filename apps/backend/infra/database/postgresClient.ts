@@ -53,10 +53,13 @@ export async function refuseTransactionPooler(url: string) {
   const clients: pg.Client[] = [];
   try {
     const pids: number[] = [];
-    for (const _ of [1, 2])
-      clients.push(await openClient(url, { query_timeout: CONNECT_TIMEOUT_MS }));
-    for (const client of [...clients, ...clients]) pids.push(await backendPidOf(client));
-    const [first, second, firstAgain, secondAgain] = pids;
+    for (const _ of [1, 2]) {
+      const client = await openClient(url, { query_timeout: CONNECT_TIMEOUT_MS });
+      clients.push(client);
+      // Twice in a row: clients that took turns would each keep one of two rotating processes.
+      pids.push(await backendPidOf(client), await backendPidOf(client));
+    }
+    const [first, firstAgain, second, secondAgain] = pids;
     if (first !== second && first === firstAgain && second === secondAgain) return;
     throw new Error(
       "it is a pooler in transaction mode, such as PgBouncer. " +

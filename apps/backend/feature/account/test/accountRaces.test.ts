@@ -1,7 +1,9 @@
 import { expect, test } from "vitest";
 
 import { PASSWORD } from "../../../test/apiHelpers";
+import { picture } from "../../../test/routeTable";
 import { outcome, suiteBackend } from "../../../test/suiteBackend";
+import { createTestBackend } from "../../../test/testBackend";
 
 // PGlite runs one statement at a time, so it is on PostgreSQL that these can really fail.
 
@@ -44,4 +46,18 @@ test("two people who swapped companies can delete their accounts at once", async
 
     expect(answers.map(outcome)).toEqual(["204", "204"]);
   }
+});
+
+test("a photo that is being decoded as its account is deleted is not stored", async () => {
+  const ana = await api.signUp();
+  async function transaction(work) {
+    await api.ok(ana, "DELETE /me", { password: PASSWORD });
+    return api.database.transaction(work);
+  }
+  const slow = await createTestBackend({ database: { ...api.database, transaction } });
+
+  const upload = await slow.call(ana, "PUT /me/photo", await picture(20, 20).jpeg().toBuffer());
+
+  expect(outcome(upload)).toBe("401 unauthorized");
+  expect(await api.rows("select from photos")).toEqual([]);
 });

@@ -216,3 +216,16 @@ describe("under the new-task toggle, and with its kind", () => {
     expect(await texts()).toEqual([]);
   });
 });
+
+test("a flag's push keeps a name, a title and a note in Hebrew apart from our words", async () => {
+  const apart = (text) => `\u200e\u2068${text}\u2069`;
+  await register(maria, "desk");
+  await api.ok(ana, "PATCH /me", { displayName: "נועה" });
+  const task = await api.assign(maria, ana, { title: "חדר 5" });
+
+  await api.ok(ana, `POST /tasks/${task.id}/flag`, { reason: "no_access", note: "נעול" });
+
+  expect(await texts("desk", "", maria)).toEqual([
+    `${apart("נועה")} flagged a task: ${apart("חדר 5")} · No access · “${apart("נעול")}”`,
+  ]);
+});

@@ -42,6 +42,17 @@ test("an invite link leads through sign-up into the company, until it is revoked
   await expectAccessible(maria.page);
   await maria.tap(/^Revoke /, "Confirm");
   await maria.see(/^No code is valid now/);
+  await maria.tap("New invite code", "Done");
+  await maria.see(/^Used 0 of 50 times/);
+
+  // A company that wants no shifts or routines is not asked for them for ever.
+  await maria.tap("Back", "Hide next steps");
+  await expect
+    .poll(() => maria.page.evaluate(() => Object.keys(localStorage).join()))
+    .toContain("hidesFirstSteps");
+  await maria.page.reload();
+  await maria.see("Hotel Demo");
+  expect(await maria.text(/^Set shifts/).count()).toBe(0);
 });
 
 test("a new hire leaves the company that she made, mends her account, joins, and deletes it", async () => {

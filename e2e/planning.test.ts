@@ -80,7 +80,7 @@ test("100 repeating tasks for 10 people take at most 120 taps once, and then non
   await choosePeople("People", "Ana", ...NAMES);
   await app.control("Share it out", "radio").tap();
   await type(TITLES, "Room 101-150\nRoom 201-250");
-  await app.tap("Preview", "Save 100 tasks");
+  await app.tap("Preview", "Save 10 routines");
   await app.see("10 routines saved.");
   expect(await taps()).toBe(20);
   await app.see("Rooms, Ana");
@@ -99,7 +99,7 @@ test("a repeating task says so, and is edited for one day or from that day on", 
   await app.control("Sunday", "checkbox").tap();
   await app.tap("Preview");
   await app.see("Every Monday to Saturday, from Thu 7 Jan");
-  await app.tap("Save 1 task");
+  await app.tap("Save routine");
   await app.see("Routine saved.");
 
   async function rename(date, title, scope, toast) {
@@ -210,4 +210,30 @@ test("a routine made from a day survives a second manager, and is paused, copied
     { name: "Mornings (copy)" },
   ]);
   expect(await titlesOf(ana, TOMORROW)).toHaveLength(3);
+});
+
+test("a routine's editor shows today's shifts, and the dates from which a change applies", async () => {
+  const { app, server, maria, ana } = await openHotel(1);
+  const typeId = maria.taskTypes[0].id;
+  await server.ok(maria, "POST /routines", {
+    name: "Lobby",
+    assigneeIds: [ana.userId],
+    mode: "first",
+    repeat: { weekdays: [1, 2, 3, 4, 5, 6, 7] },
+    from: "2027-01-06",
+    items: [{ title: "Mop", typeId, start: "10:00", durationMin: 30, points: 5 }],
+  });
+  await server.clock.set("2027-01-07T09:00:00Z");
+  await server.ok(maria, "PUT /rota", {
+    days: [{ userId: ana.userId, date: TOMORROW, away: true }],
+  });
+  await app.page.goto("routines");
+  await app.tap("Edit Lobby", /^People: /);
+  await app.see("Away · No tasks");
+  await app.tap("Done");
+
+  const nextDates = () => app.control("Next dates", "group").innerText();
+  await expect.poll(nextDates).toMatch(/^Every day\s+Thu 7 Jan\s+Nobody available/);
+  await app.fill({ "Changes apply from": "2027-02-01" });
+  await expect.poll(nextDates).toMatch(/^Every day\s+Mon 1 Feb\s+Ana/);
 });

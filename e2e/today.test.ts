@@ -155,6 +155,10 @@ test("at a desk the whole team fits, and everything is settled by keyboard", asy
   expect((await app.page.getByTestId("tabs").boundingBox()).height).toBe(800);
 
   await press("Today", "tab");
+  // However much needs the manager, those who are behind are in view beside it.
+  const behind = await app.control(/^Ben .*3 late/).boundingBox();
+  expect(behind.y + behind.height).toBeLessThan(800);
+
   await press("Select all: Missed yesterday");
   await press(/^Select Room 1/, "checkbox", "Space");
   await press("Excuse: 4 selected");
@@ -170,6 +174,7 @@ test("at a desk the whole team fits, and everything is settled by keyboard", asy
   await press(/^Reassign: Room 204/);
   await press(/^Give to: /);
   await press(/^Dora/, "checkbox", "Space");
+  await expectAccessible(app.page);
   await press("Done");
   await press("Confirm");
   await app.control(/^Dora, 1 late, 1 of 2 done/).waitFor();
@@ -190,6 +195,24 @@ test("at a desk the whole team fits, and everything is settled by keyboard", asy
   await press("Confirm");
   await app.see("Nothing needs you · 2 people are behind");
   expect((await server.ok(ben, "GET /days/2027-01-07")).tasks).toMatchObject([{ title: "Skim" }]);
+});
+
+test("misses that are to stand are dismissed, singly or together, and still count", async () => {
+  const { server, maria, ana } = await busyMorning();
+  const app = await openWeek(server, maria);
+  await app.openTab("Today");
+
+  await app.tap("Show all 5: Missed yesterday", /^Dismiss: Room 5/);
+  await app.see("Dismissed. It still counts as missed.");
+  await heading(app, "Missed yesterday (4)").waitFor();
+  await app.tap("Select all: Missed yesterday", "Dismiss: 4 selected");
+  await app.see("3 things need you · 2 people are behind");
+
+  await app.page.reload();
+  await app.see("3 things need you · 2 people are behind");
+  expect(await server.ok(ana, "GET /days/2027-01-05")).toMatchObject({ completed: 0, counted: 5 });
+  await app.tap("Edit: Pool, Thu 7 Jan");
+  await app.see("Edit routine");
 });
 
 test("Today fits and is accessible, full and empty", async () => {

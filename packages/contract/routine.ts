@@ -101,7 +101,10 @@ export type CoverRequest = z.infer<typeof coverRequest>;
 
 export const routinePreviewRequest = routineFields
   .pick({ assigneeIds: true, mode: true, repeat: true, from: true, until: true })
-  .extend({ id: routineId.optional().describe("The routine being edited, for its cover.") });
+  .extend({
+    id: routineId.optional().describe("The routine being edited, for its cover."),
+    applyFrom: localDate.optional().describe("Earlier dates are left out. Today unless given."),
+  });
 export type RoutinePreviewRequest = z.infer<typeof routinePreviewRequest>;
 
 const nextDates = z

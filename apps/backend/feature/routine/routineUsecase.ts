@@ -100,12 +100,13 @@ export function createRoutineUsecase({ database, clock }: Services) {
     async preview(caller: ActiveMember, request: RoutinePreviewRequest): Promise<RoutinePreview> {
       const { companyId } = caller;
       const present = presentOf(caller);
-      const { id, until = null, ...fields } = request;
+      const { id, until = null, applyFrom = present.today, ...fields } = request;
       const terms = { ...fields, until, paused: false };
       checkDates(terms, present);
+      checkNotTooFar("applyFrom", applyFrom, present.today);
 
       const stored = id && (await findRoutine(db, companyId, id));
-      const versions = [{ holdsFrom: present.today, terms }];
+      const versions = [{ holdsFrom: applyFrom, terms }];
       const schedule = { versions, covers: stored?.covers ?? [] };
       return { nextDates: onlyRow(await readNextDates(db, companyId, [schedule], present.today)) };
     },

@@ -55,6 +55,9 @@ export function dateRange({ from, to }: DateRange, today: LocalDate): string {
     : `${dayAndMonth(from)} – ${end}`;
 }
 
+export const weekRange = (start: LocalDate, today: LocalDate): string =>
+  dateRange({ from: start, to: addDays(start, 6) }, today);
+
 /** "09:41" in the company's zone, with the date when it is not today's. */
 export function moment(ms: number, zone: string, today: LocalDate): string {
   const date = dateAt(ms, zone);

@@ -136,6 +136,10 @@ test("the preview names who would get each date, and stores nothing", async () =
     { date: "2027-01-30", assigneeIds: [ana.userId] },
     { date: "2027-02-28", assigneeIds: [ben.userId] },
   ]);
+  const later = { ...draft, applyFrom: "2027-02-01" };
+  expect((await api.ok(maria, "POST /routines/preview", later)).nextDates).toEqual([
+    { date: "2027-02-28", assigneeIds: [ben.userId] },
+  ]);
   expect(await api.dump()).toEqual(before);
 });
 

@@ -1,4 +1,4 @@
-import { localDate, localTime, type Task, typedNumber } from "@shiftpoints/contract";
+import { type Task, typedNumber } from "@shiftpoints/contract";
 import { NIGHT_ENDS, runsPastDeadline, startDateOf } from "@shiftpoints/rules";
 import { useController, useWatch } from "react-hook-form";
 
@@ -7,6 +7,7 @@ import { deadlineInWords, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { SwitchRow } from "../common/SwitchRow";
+import { isDate, isTime } from "../plan/typedTimes";
 import type { TaskFormState } from "./useTaskForm";
 
 type Props = { control: TaskFormState["control"]; task?: Task };
@@ -17,10 +18,10 @@ export function OvernightField({ control, task }: Props) {
   const { field } = useController({ control, name: "overnight" });
   const overnight = field.value;
   const [date, start, duration] = useWatch({ control, name: ["date", "start", "durationMin"] });
-  const hasStart = localTime.safeParse(start).success;
+  const hasStart = isTime(start);
 
   function explain() {
-    if (!overnight || !hasStart || !localDate.safeParse(date).success) {
+    if (!overnight || !hasStart || !isDate(date)) {
       return t("team.form.overnightHint", { time: NIGHT_ENDS });
     }
     const dueThrough = task?.date === date ? task.dueThrough : date;

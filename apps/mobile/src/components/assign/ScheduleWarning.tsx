@@ -1,4 +1,4 @@
-import { localTime, typedNumber } from "@shiftpoints/contract";
+import { typedNumber } from "@shiftpoints/contract";
 import { isWithinShift } from "@shiftpoints/rules";
 import { useWatch } from "react-hook-form";
 
@@ -7,6 +7,7 @@ import { useRotaDay } from "../../hooks/useRota";
 import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
+import { isTime } from "../plan/typedTimes";
 import type { TaskFormState } from "./useTaskForm";
 
 /** Says so if the assignee is away, off or not on shift at that time. The task can still be saved. */
@@ -22,7 +23,7 @@ export function ScheduleWarning({ control }: { control: TaskFormState["control"]
     if (!day) return undefined;
     const facts = { name: day.displayName, date: shortDate(day.date, today) };
     if (!day.available) return t(day.away ? "rota.warning.away" : "rota.warning.off", facts);
-    if (!day.shift || !localTime.safeParse(start).success) return undefined;
+    if (!day.shift || !isTime(start)) return undefined;
     const task = { start, overnight, durationMin: typedNumber(duration) || 0 };
     if (isWithinShift(task, day.shift)) return undefined;
     return t("rota.warning.outside", { name: facts.name, ...day.shift });

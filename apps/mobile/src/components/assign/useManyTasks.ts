@@ -2,16 +2,16 @@ import { LIMITS, type Member, type UserId } from "@shiftpoints/contract";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 
-import { createRoutineAdder } from "../../data/writes/routines";
+import { createRoutineAdder, type RoutineValues } from "../../data/writes/routines";
 import { createBatchAssigner } from "../../data/writes/taskBatches";
 import type { TaskValues } from "../../data/writes/taskWrites";
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { showToast } from "../common/Toast";
-import { describeRule } from "../plan/describeRule";
 import type { Proposal } from "../plan/PreviewSheet";
-import { routinesOfShares, timedShares } from "../plan/shares";
+import { proposeRoutines } from "../plan/proposeRoutines";
+import { timedShares } from "../plan/shares";
 import { readRepeat, type TypedRepeat } from "../plan/typedRepeat";
 import { doesNotFit, readTitles } from "../plan/typedTitles";
 import { usePeopleOn } from "../plan/usePeopleOn";
@@ -41,6 +41,11 @@ export function useManyTasks(state: TaskFormState, members: readonly Member[], i
     state.leaveSaved();
   }
 
+  async function create(routines: RoutineValues[]) {
+    await addRoutines(routines);
+    finish(t("routines.saved", { count: routines.length }));
+  }
+
   function propose({
     assigneeId: _,
     title: lines,
@@ -60,7 +65,8 @@ export function useManyTasks(state: TaskFormState, members: readonly Member[], i
       );
       const save = () =>
         assignBatch(tasks).then(() => finish(t("plan.assigned", { count: tasks.length })));
-      return setProposal({ when: shortDate(date, today), note, shares, save });
+      const saveLabel = t("plan.save", { count: tasks.length });
+      return setProposal({ when: shortDate(date, today), note, shares, saveLabel, save });
     }
 
     const rule = readRepeat(repeat).data;
@@ -68,10 +74,7 @@ export function useManyTasks(state: TaskFormState, members: readonly Member[], i
     if (!rule) return state.form.setError("root", {});
     const [name = ""] = lines.trim().split("\n");
     const routine = { name, repeat: rule, from: date, overnight };
-    const routines = routinesOfShares(routine, shares);
-    const save = () =>
-      addRoutines(routines).then(() => finish(t("routines.saved", { count: routines.length })));
-    setProposal({ when: describeRule(routine, today), note, shares, save });
+    setProposal(proposeRoutines({ routine, shares, note, today, create }));
   }
 
   return {

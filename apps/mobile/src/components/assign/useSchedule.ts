@@ -1,4 +1,4 @@
-import { localDate, type Member, type Task } from "@shiftpoints/contract";
+import type { Member, Task } from "@shiftpoints/contract";
 import {
   addDays,
   earlierOf,
@@ -20,6 +20,7 @@ import { usePresent, useWorkspace } from "../../hooks/SessionContext";
 import { useRotaDay } from "../../hooks/useRota";
 import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
+import { isDate } from "../plan/typedTimes";
 import type { TaskFormState } from "./useTaskForm";
 
 type Place = { assigneeId: string; date: string };
@@ -30,7 +31,7 @@ export function useShiftLookup(members: readonly Member[]) {
 
   function shiftOf({ assigneeId, date }: Place): ShiftHours | null {
     const member = members.find(({ userId }) => userId === assigneeId);
-    if (!member || !localDate.safeParse(date).success) return null;
+    if (!member || !isDate(date)) return null;
     const rota = answers.peek(rotaResource(date))?.data;
     const day = membersOn(date, rota).find(({ userId }) => userId === assigneeId);
     return day ? day.shift : shiftOn(date, patternOn(date, patternsOf(member, date)));

@@ -1,15 +1,22 @@
 import Square from "lucide-react-native/icons/square";
 import SquareCheck from "lucide-react-native/icons/square-check";
+import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
 import { Icon } from "./Icon";
 import { onSpaceBar } from "./spaceBar";
 import { Text } from "./Text";
 
-type Props = { label: string; detail?: string; isChecked: boolean; onToggle: () => void };
+type Props = {
+  label: string;
+  detail?: string;
+  picture?: ReactNode;
+  isChecked: boolean;
+  onToggle: () => void;
+};
 
 /** One row of a list from which several are chosen. */
-export function CheckRow({ label, detail, isChecked, onToggle }: Props) {
+export function CheckRow({ label, detail, picture, isChecked, onToggle }: Props) {
   return (
     <Pressable
       role="checkbox"
@@ -23,6 +30,7 @@ export function CheckRow({ label, detail, isChecked, onToggle }: Props) {
         color={isChecked ? "accent-ink" : "muted"}
         size={24}
       />
+      {picture}
       <View className="flex-1">
         <Text variant="strong">{label}</Text>
         {detail ? (

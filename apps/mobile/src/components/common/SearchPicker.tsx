@@ -14,6 +14,7 @@ import { Icon } from "./Icon";
 import { type Option, searchIn } from "./searchOptions";
 import { Heading, Text } from "./Text";
 import { TextField } from "./TextField";
+import { useIsCovered } from "./useIsCovered";
 
 function OptionRow(props: {
   option: Option;
@@ -61,6 +62,7 @@ type Props = {
 export function SearchPicker(props: Props) {
   const { title, placeholder, options, pictureOf, value, onChange, onClose } = props;
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const isCovered = useIsCovered();
   const [typed, setTyped] = useState("");
   const search = useMemo(() => searchIn(options), [options]);
 
@@ -77,6 +79,7 @@ export function SearchPicker(props: Props) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={isCovered}
       onRequestClose={onClose}
     >
       <View
@@ -112,6 +115,7 @@ export function SearchPicker(props: Props) {
                   <CheckRow
                     label={item.label}
                     detail={item.detail}
+                    picture={pictureOf?.(item)}
                     isChecked={value.includes(item.value)}
                     onToggle={() => onChange(item.value)}
                   />

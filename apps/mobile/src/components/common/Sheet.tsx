@@ -6,6 +6,7 @@ import { CONTENT_WIDTH } from "../../theme/theme";
 import { SlideUp } from "./SlideUp";
 import { TapShield } from "./TapShield";
 import { Heading } from "./Text";
+import { useIsCovered } from "./useIsCovered";
 import { View } from "./View";
 
 type Props = {
@@ -19,12 +20,14 @@ type Props = {
 /** A panel that rises over the screen. Mount it to open it. */
 export function Sheet({ title, onClose, footer, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
+  const isCovered = useIsCovered();
   return (
     <Modal
       supportedOrientations={["portrait", "landscape"]}
       transparent
       statusBarTranslucent
       aria-label={title}
+      aria-hidden={isCovered}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>

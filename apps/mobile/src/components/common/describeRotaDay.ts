@@ -20,4 +20,4 @@ export function dutyText({
 export const loadText = ({ taskCount, plannedMin }: RotaDay): string =>
   taskCount === 0
     ? t("rota.noTasks")
-    : dotted(t("rota.tasks", { count: taskCount }), t("rota.planned", { count: plannedMin }));
+    : dotted(t("common.tasks", { count: taskCount }), t("rota.planned", { count: plannedMin }));

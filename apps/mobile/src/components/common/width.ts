@@ -5,6 +5,10 @@ import { CONTENT_WIDTH, DESK_WIDTH } from "../../theme/theme";
 import { useLargeText } from "./useLargeText";
 
 const WIDE_FROM = 1000;
+const NARROW_BELOW = 360;
+
+/** Whether this is one of the smallest phones, where ornaments give their room to words. */
+export const useIsNarrow = (): boolean => useWindowDimensions().width < NARROW_BELOW;
 
 /** Whether the window is a desk's, where the tabs are a rail. */
 export const useHasRail = (): boolean => useWindowDimensions().width >= WIDE_FROM;

@@ -6,18 +6,18 @@ import { createBatchAssigner } from "../../data/writes/taskBatches";
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { useManagedDay } from "../../hooks/useManagedDay";
 import { useWrite } from "../../hooks/useWrite";
-import { dateRange, shortDate, spokenDate } from "../../strings/format";
+import { shortDate, spokenDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { CheckChips } from "../common/CheckChips";
-import { DateStepper } from "../common/DateStepper";
 import { MemberName } from "../common/MemberName";
 import { dateOrElse, type RouteProps } from "../common/routes";
 import { Screen } from "../common/Screen";
 import { SwitchRow } from "../common/SwitchRow";
 import { Heading } from "../common/Text";
 import { showToast } from "../common/Toast";
+import { WeekStepper } from "../common/WeekStepper";
 import { NotLoaded } from "../refresh/NotLoaded";
 
 function copyOf(task: Task, date: LocalDate) {
@@ -55,13 +55,7 @@ function CopyForm({ date, memberId, tasks, onDone }: Props) {
       <Heading>
         {t("plan.copy.question", { count: copied.length, date: shortDate(date, today) })}
       </Heading>
-      <DateStepper
-        title={dateRange({ from: week, to: addDays(week, 6) }, today)}
-        isCurrent={week === thisWeek}
-        names={{ previous: t("week.previous"), next: t("week.next"), current: t("week.thisWeek") }}
-        onStep={(step) => setWeek(laterOf(addDays(week, 7 * step), thisWeek))}
-        onReturn={() => setWeek(thisWeek)}
-      />
+      <WeekStepper start={week} onChange={(next = thisWeek) => setWeek(laterOf(next, thisWeek))} />
       <CheckChips
         label={t("plan.copy.dates")}
         hint={chosen ? t("plan.copy.chosen", { dates: chosen }) : t("plan.copy.noDates")}

@@ -1,4 +1,4 @@
-import { LIMITS, localDate, type Task, type UserId } from "@shiftpoints/contract";
+import { LIMITS, type Task, type UserId } from "@shiftpoints/contract";
 import { addDays, addMonths, laterOf, shareOut } from "@shiftpoints/rules";
 import { useState } from "react";
 
@@ -13,6 +13,7 @@ import { DateField } from "../common/DateTimeFields";
 import { Sheet } from "../common/Sheet";
 import { PeopleField } from "../plan/PeopleField";
 import { ShareCard } from "../plan/ShareCard";
+import { isDate } from "../plan/typedTimes";
 import { usePeopleOn } from "../plan/usePeopleOn";
 import { tellOutcome } from "./tellOutcome";
 
@@ -100,7 +101,7 @@ export function MoveSheet({ tasks, onDone, onClose }: Props) {
         onChange={setTo}
       />
       <SendButtons
-        canSend={localDate.safeParse(to).success && tasks.some((task) => task.date !== to)}
+        canSend={isDate(to) && tasks.some((task) => task.date !== to)}
         send={send}
         onClose={onClose}
       />

@@ -3,7 +3,7 @@ import { showToast } from "../common/Toast";
 
 /** Says how many of the tasks that were sent have changed, and how many were skipped. */
 export function tellOutcome(
-  outcome: "reassigned" | "moved" | "deleted",
+  outcome: "reassigned" | "handedOn" | "moved" | "deleted",
   sent: readonly unknown[],
   { skipped }: { skipped: unknown[] },
 ) {

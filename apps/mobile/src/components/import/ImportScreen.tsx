@@ -38,6 +38,7 @@ export function ImportScreen() {
           kind="secondary"
           glyph={FileUp}
           label={t("taskImport.chooseFile")}
+          isBusy={isBusy && !canCheck && !preview}
           onPress={actions.chooseFile}
           className="max-w-full grow"
         />

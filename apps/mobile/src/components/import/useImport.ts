@@ -22,16 +22,19 @@ export function useImport() {
   const types = useResource(taskTypesResource).data?.taskTypes;
   const write = useWrite();
   const [pasted, setPasted] = useState("");
-  const [preview, setPreview] = useState<Preview>();
+  const [checked, setChecked] = useState<Preview & { whilePasted: string }>();
+  // Typing outdates a preview, also one that is still on its way.
+  const preview = checked?.whilePasted === pasted ? checked : undefined;
   const [isTooLarge, setIsTooLarge] = useState(false);
   useLeaveGuard(pasted.trim() !== "");
 
   async function check(name: string, source: ImportSource) {
-    setPreview({ ...source, name, found: await previewImport(workspace, source) });
+    const found = await previewImport(workspace, source);
+    setChecked({ ...source, name, found, whilePasted: pasted });
   }
 
   async function checkNew(name: string, size: number, read: () => Promise<ArrayBuffer>) {
-    setPreview(undefined);
+    setChecked(undefined);
     setIsTooLarge(size > LIMITS.bulkBodyBytes);
     if (size <= LIMITS.bulkBodyBytes)
       await write.run(async () => check(name, { bytes: await read() }));
@@ -45,7 +48,7 @@ export function useImport() {
 
     paste(cells: string) {
       setPasted(cells);
-      setPreview(undefined);
+      setIsTooLarge(false);
     },
 
     async chooseFile() {
@@ -66,7 +69,7 @@ export function useImport() {
       write.run(async () => {
         const { tasks } = await saveImport(workspace, preview);
         showToast(t("taskImport.done", { count: tasks.length }));
-        setPreview(undefined);
+        setChecked(undefined);
         setPasted("");
       }),
 

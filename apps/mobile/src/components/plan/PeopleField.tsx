@@ -6,6 +6,7 @@ import { toggled } from "../common/CheckChips";
 import { PickerField } from "../common/PickerField";
 import { SearchPicker } from "../common/SearchPicker";
 import type { Option } from "../common/searchOptions";
+import { faceOfOption } from "./MemberFace";
 
 type Props = {
   label: string;
@@ -37,6 +38,7 @@ export function PeopleField({ label, options, chosen, error, onChange }: Props) 
           title={label}
           placeholder={t("team.form.searchAssignee")}
           options={[...options, ...gone]}
+          pictureOf={faceOfOption}
           value={chosenIds}
           onChange={(userId) => onChange(toggled(chosenIds, userId as UserId))}
           onClose={() => setIsOpen(false)}

@@ -1,5 +1,3 @@
-import { sumBy } from "@shiftpoints/rules";
-
 import { useWrite } from "../../hooks/useWrite";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
@@ -14,18 +12,18 @@ export type Proposal = {
   when: string;
   note?: string;
   shares: ShownShare[];
+  saveLabel: string;
   save: () => Promise<unknown>;
 };
 
 /** Who would get what, before anything is saved. */
 export function PreviewSheet({ proposal, onClose }: { proposal: Proposal; onClose: () => void }) {
-  const { when, note, shares, save } = proposal;
+  const { when, note, shares, saveLabel, save } = proposal;
   const { run, isBusy, error } = useWrite();
-  const count = sumBy(shares, (share) => share.tasks.length);
   const footer = (
     <>
       <Banner message={error} />
-      <Button label={t("plan.save", { count })} isBusy={isBusy} onPress={() => run(save)} />
+      <Button label={saveLabel} isBusy={isBusy} onPress={() => run(save)} />
       <Button kind="secondary" label={t("common.cancel")} isDisabled={isBusy} onPress={onClose} />
     </>
   );

@@ -1,11 +1,13 @@
 import { sumBy } from "@shiftpoints/rules";
 import { useState } from "react";
+import { View } from "react-native";
 
 import { dotted } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { Text } from "../common/Text";
+import { MemberFace } from "./MemberFace";
 import type { Share } from "./shares";
 
 export type ShownShare = Share<{ title: string; start: string; durationMin: number }>;
@@ -18,7 +20,12 @@ export function ShareCard({ person, tasks }: ShownShare) {
   const shown = showsAll ? tasks : tasks.slice(0, SHOWN_AT_FIRST);
   return (
     <Card role="group" aria-label={person.name} className="gap-1">
-      <Text variant="strong">{person.name}</Text>
+      <View className="flex-row items-center gap-2">
+        <MemberFace userId={person.userId} size={28} />
+        <Text variant="strong" className="min-w-0 flex-1">
+          {person.name}
+        </Text>
+      </View>
       {person.absence ? (
         <Text variant="small" tone="danger">
           {person.absence}

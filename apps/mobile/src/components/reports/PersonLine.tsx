@@ -21,7 +21,7 @@ export function ColumnHeadings() {
   return (
     <View aria-hidden className="-mb-2 flex-row justify-end gap-3 px-3">
       {COLUMNS.map((column) => (
-        <Text key={column} variant="label" tone="muted" className="w-20 text-right">
+        <Text key={column} variant="label" tone="muted" className="w-24 text-right">
           {t(`reports.columns.${column}`)}
         </Text>
       ))}
@@ -54,7 +54,7 @@ export function PersonLine({ member, onPress }: { member: ReportMember; onPress:
         </View>
         {isWide ? (
           COLUMNS.map((column) => (
-            <Text key={column} className="w-20 text-right">
+            <Text key={column} className="w-24 text-right">
               {cellOf(member, column)}
             </Text>
           ))

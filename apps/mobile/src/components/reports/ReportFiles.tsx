@@ -9,17 +9,20 @@ import { useWrite } from "../../hooks/useWrite";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
+import { FooterActions } from "../common/FooterActions";
+import { useIsNarrow } from "../common/width";
 
 function FileButton({ file, range }: { file: ReportFile; range: DateRange }) {
   const { send } = useWorkspace();
   const { run, isBusy, error } = useWrite();
+  const isNarrow = useIsNarrow();
   const name = `${file}-${range.from}-to-${range.to}.csv`;
   return (
     <View className="max-w-full shrink grow gap-2">
       <Banner message={error} />
       <Button
         kind="secondary"
-        glyph={Download}
+        glyph={isNarrow ? undefined : Download}
         label={t(`reports.files.${file}`)}
         isBusy={isBusy}
         onPress={() => run(async () => shareCsv(name, await fetchReportFile(send, file, range)))}
@@ -30,9 +33,11 @@ function FileButton({ file, range }: { file: ReportFile; range: DateRange }) {
 
 export function ReportFiles({ range }: { range: DateRange }) {
   return (
-    <View className="flex-row flex-wrap items-end gap-2">
-      <FileButton file="team" range={range} />
-      <FileButton file="tasks" range={range} />
-    </View>
+    <FooterActions>
+      <View className="flex-row flex-wrap items-end gap-2">
+        <FileButton file="team" range={range} />
+        <FileButton file="tasks" range={range} />
+      </View>
+    </FooterActions>
   );
 }

@@ -1,57 +1,68 @@
 import type { TeamReport } from "@shiftpoints/contract";
+import { weekdayOf } from "@shiftpoints/rules";
 import { View } from "react-native";
 
 import { useToday } from "../../hooks/SessionContext";
-import { dateRange, percent } from "../../strings/format";
+import { dateRange, percent, shortWeekday } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Card } from "../common/Card";
 import { Text } from "../common/Text";
 import { describePoints, describeTasks } from "./describeReport";
 
-/** The rate of each day, week or month as a column, with the first and last named. */
+/** Up to this many columns each have room for a rate and a name. */
+const NAMED_COLUMNS = 7;
+const WIDEST_COLUMN = 96;
+/** With less room beside the figures, the trend goes under them. */
+const NARROWEST_TREND = 280;
+
+/** It keeps its size under large text, since a column has no room to grow. */
+const ColumnLabel = ({ children }: { children: string }) => (
+  <Text variant="caption" allowFontScaling={false} style={{ fontSize: 12, lineHeight: 16 }}>
+    {children}
+  </Text>
+);
+
+/** The rate of each day, week or month as a column. */
 function Trend({ series }: Pick<TeamReport, "series">) {
   const today = useToday();
   const [first, last] = [series[0], series.at(-1)];
   if (!first || !last || first === last) return null;
   const spoken = series.map((each) => `${dateRange(each, today)}: ${percent(each.completionRate)}`);
-  const hasRoomForRates = series.length <= 7;
+  const hasRoom = series.length <= NAMED_COLUMNS;
+  const namesDays = hasRoom && series.every(({ from, to }) => from === to);
   return (
     <View
       accessible
       role="img"
       aria-label={t("reports.trend", { rates: spoken.join(", ") })}
-      className="min-w-32 shrink grow basis-80"
+      className="shrink grow"
+      style={{ flexBasis: NARROWEST_TREND, maxWidth: series.length * WIDEST_COLUMN }}
     >
       <View className="flex-row gap-0.5">
         {series.map(({ from, completionRate }) => (
           <View key={from} className="flex-1 items-center">
-            {hasRoomForRates && (
-              <Text
-                variant="caption"
-                allowFontScaling={false}
-                style={{ fontSize: 12, lineHeight: 16 }}
-              >
-                {percent(completionRate)}
-              </Text>
-            )}
+            {hasRoom && <ColumnLabel>{percent(completionRate)}</ColumnLabel>}
             <View
-              className={`h-12 w-full max-w-12 justify-end rounded-sm ${completionRate === null ? "bg-transparent" : "bg-line"}`}
+              className={`h-12 w-full justify-end rounded-sm ${completionRate === null ? "bg-transparent" : "bg-line"}`}
             >
               <View
                 className="rounded-sm bg-accent"
                 style={{ height: `${(completionRate ?? 0) * 100}%` }}
               />
             </View>
+            {namesDays && <ColumnLabel>{shortWeekday(weekdayOf(from))}</ColumnLabel>}
           </View>
         ))}
       </View>
-      <View className="flex-row flex-wrap justify-between">
-        {[first, last].map((each) => (
-          <Text key={each.from} variant="caption" tone="muted">
-            {dateRange(each, today)}
-          </Text>
-        ))}
-      </View>
+      {!namesDays && (
+        <View className="flex-row flex-wrap justify-between">
+          {[first, last].map((each) => (
+            <Text key={each.from} variant="caption" tone="muted">
+              {dateRange(each, today)}
+            </Text>
+          ))}
+        </View>
+      )}
     </View>
   );
 }

@@ -1,11 +1,12 @@
 import type { RotaWeek } from "@shiftpoints/contract";
 import { addDays } from "@shiftpoints/rules";
 import Copy from "lucide-react-native/icons/copy";
+import { View } from "react-native";
 
 import { changeRota, changesToCopyLastWeek } from "../../data/writes/rota";
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { useWrite } from "../../hooks/useWrite";
-import { dateRange } from "../../strings/format";
+import { weekRange } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
@@ -16,15 +17,14 @@ export function CopyLastWeek({ week }: { week: RotaWeek }) {
   const workspace = useWorkspace();
   const today = useToday();
   const { run, isBusy, error } = useWrite();
-  const weekFrom = (start: string) => dateRange({ from: start, to: addDays(start, 6) }, today);
 
   async function copy() {
     const changes = await changesToCopyLastWeek(workspace, week, today);
     if (changes.length === 0) return showToast(t("rota.copy.same"));
     const isConfirmed = await confirm({
       title: t("rota.copy.question", {
-        from: weekFrom(addDays(week.start, -7)),
-        to: weekFrom(week.start),
+        from: weekRange(addDays(week.start, -7), today),
+        to: weekRange(week.start, today),
       }),
       message: t("rota.copy.warning", { count: changes.length }),
     });
@@ -34,7 +34,7 @@ export function CopyLastWeek({ week }: { week: RotaWeek }) {
   }
 
   return (
-    <>
+    <View className="shrink gap-2">
       <Button
         kind="secondary"
         glyph={Copy}
@@ -44,6 +44,6 @@ export function CopyLastWeek({ week }: { week: RotaWeek }) {
         className="self-start"
       />
       <Banner message={error} />
-    </>
+    </View>
   );
 }

@@ -1,4 +1,3 @@
-import { localDate, localTime } from "@shiftpoints/contract";
 import { addMonths, type LocalDate, type ShiftHours } from "@shiftpoints/rules";
 import { useState } from "react";
 
@@ -6,29 +5,28 @@ import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
 import { DateField, TimeField } from "../common/DateTimeFields";
+import { hasBothEnds, isDate, isTime, SHIFT_ENDS } from "../plan/typedTimes";
 import type { DayChanging } from "./useDayChange";
 
-const ENDS: (keyof ShiftHours)[] = ["start", "end"];
 const LONGEST_ABSENCE_MONTHS = 12;
 
 export function HoursForm({ first, change }: { first: ShiftHours; change: DayChanging }) {
   const [hours, setHours] = useState(first);
-  const isGiven = (end: keyof ShiftHours) => localTime.safeParse(hours[end]).success;
   return (
     <>
-      {ENDS.map((end) => (
+      {SHIFT_ENDS.map((end) => (
         <TimeField
           key={end}
           label={t(`rota.day.${end}`)}
           value={hours[end]}
-          error={isGiven(end) ? undefined : t("team.form.chooseTime")}
+          error={isTime(hours[end]) ? undefined : t("team.form.chooseTime")}
           onChange={(time) => setHours({ ...hours, [end]: time })}
         />
       ))}
       <Button
         label={t("rota.day.saveHours")}
         isBusy={change.isBusy}
-        isDisabled={!ENDS.every(isGiven)}
+        isDisabled={!hasBothEnds(hours)}
         onPress={() => change.setHours(hours)}
       />
     </>
@@ -38,7 +36,7 @@ export function HoursForm({ first, change }: { first: ShiftHours; change: DayCha
 export function AbsenceForm({ from, change }: { from: LocalDate; change: DayChanging }) {
   const [until, setUntil] = useState(from);
   const latest = addMonths(from, LONGEST_ABSENCE_MONTHS);
-  const isValid = localDate.safeParse(until).success && until >= from && until <= latest;
+  const isValid = isDate(until) && until >= from && until <= latest;
   const bounds = { from: shortDate(from, from), to: shortDate(latest, from) };
   return (
     <>

@@ -12,12 +12,12 @@ import { Button } from "../common/Button";
 import { dutyText, hoursText, loadText } from "../common/describeRotaDay";
 import { Sheet } from "../common/Sheet";
 import { Text } from "../common/Text";
+import { OFFICE_HOURS } from "../plan/typedTimes";
 import { AbsenceForm, HoursForm } from "./DayForms";
 import { LeftTasks } from "./LeftTasks";
 import { useDayChange } from "./useDayChange";
 
 const HOURS_OFFERED = 4;
-const OFFICE_HOURS = { start: "09:00", end: "17:00" };
 
 /** The hours that the team works most often in that week, most common first. */
 function commonHours({ members }: RotaWeek): ShiftHours[] {

@@ -68,13 +68,11 @@ export function RotaCell({ name, day, today, layout, row, onPress }: Props) {
             {shownDuty(day, layout)}
           </Text>
         </View>
-        <Text
-          variant="caption"
-          tone={day.available ? "muted" : "danger"}
-          className="min-h-4 text-center"
-        >
-          {day.plannedMin > 0 ? minutes : ""}
-        </Text>
+        {day.plannedMin > 0 && (
+          <Text variant="caption" tone={day.available ? "muted" : "danger"} className="text-center">
+            {minutes}
+          </Text>
+        )}
       </View>
     </Pressable>
   );

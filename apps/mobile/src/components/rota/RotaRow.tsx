@@ -1,16 +1,15 @@
 import type { Member, RotaDay, RotaMember } from "@shiftpoints/contract";
 import { datesOfWeek, type LocalDate } from "@shiftpoints/rules";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { shortDate } from "../../strings/format";
 import { personName } from "../../strings/personName";
 import { Face } from "../common/Face";
 import { Text } from "../common/Text";
+import { useIsNarrow } from "../common/width";
 import { type Layout, RotaCell } from "./RotaCell";
 
 const NAME_COLUMN = { width: 200 };
-/** Below this width, seven cells need the gutters to stay large enough for a thumb. */
-const NEEDS_GUTTERS_BELOW = 360;
 
 /** The dates above the table. In the other layouts each cell names its own day. */
 export function RotaHeader({ start, today }: { start: LocalDate; today: LocalDate }) {
@@ -43,7 +42,8 @@ type Props = {
 export function RotaRow({ member, person, onOpen, ...cell }: Props) {
   const name = personName(person);
   const isTable = cell.layout === "table";
-  const isTight = useWindowDimensions().width < NEEDS_GUTTERS_BELOW;
+  // Seven cells then need the gutters, to stay large enough for a thumb.
+  const isTight = useIsNarrow();
   const cellsClass = {
     table: "flex-1 flex-row gap-1",
     lines: "flex-col gap-1",

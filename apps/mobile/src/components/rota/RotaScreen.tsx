@@ -1,24 +1,27 @@
 import type { RotaDay, RotaMember, UserId } from "@shiftpoints/contract";
-import { addDays, type LocalDate, weekStartOf } from "@shiftpoints/rules";
+import { type LocalDate, weekStartOf } from "@shiftpoints/rules";
 import { useState } from "react";
+import { View } from "react-native";
 
 import { membersOn } from "../../data/answers/rota";
 import { useToday } from "../../hooks/SessionContext";
 import { usePeople } from "../../hooks/usePeople";
 import { useRota } from "../../hooks/useRota";
-import { dateRange } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { personName } from "../../strings/personName";
-import { DateStepper } from "../common/DateStepper";
 import { dateOrElse, type RouteProps } from "../common/routes";
 import { Text } from "../common/Text";
 import { useLargeText } from "../common/useLargeText";
+import { WeekStepper } from "../common/WeekStepper";
 import { useIsWide } from "../common/width";
 import { RefreshScreen } from "../refresh/RefreshScreen";
 import { CopyLastWeek } from "./CopyLastWeek";
 import { DaySheet } from "./DaySheet";
 import type { Layout } from "./RotaCell";
 import { RotaHeader, RotaRow } from "./RotaRow";
+
+/** The dates scroll away, so a long table repeats them. */
+const ROWS_UNDER_THE_DATES = 12;
 
 function useLayout(): Layout {
   const isWide = useIsWide();
@@ -32,10 +35,12 @@ const keyOf = (member: RotaMember) => member.userId;
 export function RotaScreen({ route, navigation }: RouteProps<"Rota">) {
   const today = useToday();
   const start = weekStartOf(dateOrElse(route.params?.start, today));
-  const end = addDays(start, 6);
+  const isPast = start < weekStartOf(today);
   const live = useRota(start);
   const week = live.data;
   const members = week?.members ?? [];
+  const hasShifts = members.some(({ days }) => days.some((day) => day.shift));
+  const guidance = hasShifts ? "rota.legend" : "rota.noShiftsHint";
   const personOf = usePeople();
   const layout = useLayout();
   const [opened, setOpened] = useState<{ userId: UserId; date: LocalDate }>();
@@ -52,16 +57,23 @@ export function RotaScreen({ route, navigation }: RouteProps<"Rota">) {
     else setOpened({ userId, date });
   }
 
-  const drawRow = (member: RotaMember) => (
-    <RotaRow
-      member={member}
-      person={personOf(member)}
-      row={members.indexOf(member)}
-      today={today}
-      layout={layout}
-      onOpen={(day) => open(member, day)}
-    />
-  );
+  function drawRow(member: RotaMember) {
+    const row = members.indexOf(member);
+    const repeatsDates = layout === "table" && row > 0 && row % ROWS_UNDER_THE_DATES === 0;
+    return (
+      <View className="gap-3">
+        {repeatsDates && <RotaHeader start={start} today={today} />}
+        <RotaRow
+          member={member}
+          person={personOf(member)}
+          row={row}
+          today={today}
+          layout={layout}
+          onOpen={(day) => open(member, day)}
+        />
+      </View>
+    );
+  }
 
   return (
     <>
@@ -72,23 +84,15 @@ export function RotaScreen({ route, navigation }: RouteProps<"Rota">) {
         notDownloaded={t("rota.notDownloaded")}
         list={{ rows: members, keyOf, draw: drawRow }}
         top={
-          <DateStepper
-            title={dateRange({ from: start, to: end }, today)}
-            isCurrent={start === weekStartOf(today)}
-            names={{
-              previous: t("week.previous"),
-              next: t("week.next"),
-              current: t("week.thisWeek"),
-            }}
-            onStep={(step) => navigation.setParams({ start: addDays(start, 7 * step) })}
-            onReturn={() => navigation.setParams({ start: undefined })}
-          />
+          <WeekStepper start={start} onChange={(next) => navigation.setParams({ start: next })} />
         }
       >
-        {week && end >= today && <CopyLastWeek key={start} week={week} />}
-        <Text variant="small" tone="muted">
-          {t(end < today ? "rota.pastWeek" : "rota.legend")}
-        </Text>
+        <View className={layout === "table" ? "flex-row items-center gap-4" : "flex-col gap-3"}>
+          {week && !isPast && <CopyLastWeek key={start} week={week} />}
+          <Text variant="small" tone="muted" className="shrink">
+            {t(isPast ? "rota.pastWeek" : guidance)}
+          </Text>
+        </View>
         {layout === "table" && <RotaHeader start={start} today={today} />}
       </RefreshScreen>
       {week && openedDay && (

@@ -18,6 +18,7 @@ import { t } from "../../strings/i18n";
 import { hoursText } from "../common/describeRotaDay";
 import { shieldScreen } from "../common/TapShield";
 import { showToast } from "../common/Toast";
+import { tellOutcome } from "../dayTools/tellOutcome";
 
 type DayChange = Omit<RotaDayChange, "userId">;
 
@@ -37,10 +38,14 @@ export function useDayChange(day: MemberOnDay, onDone: () => void) {
       date,
     );
 
-  function finish(message: string) {
-    showToast(message);
+  function close() {
     shieldScreen();
     onDone();
+  }
+
+  function finish(message: string) {
+    showToast(message);
+    close();
   }
 
   const savedAs = (duty: string, to = date) =>
@@ -86,10 +91,8 @@ export function useDayChange(day: MemberOnDay, onDone: () => void) {
     const given = (left ?? []).flatMap(({ task, taker }) =>
       taker ? { task, assigneeId: taker.userId } : [],
     );
-    const { tasks, skipped } = await changeTasks(workspace, given);
-    const handedOn = t("rota.left.shared", { count: tasks.length });
-    const changed = t("rota.left.skipped", { count: skipped.length });
-    finish(skipped.length > 0 ? `${handedOn} ${changed}` : handedOn);
+    tellOutcome("handedOn", given, await changeTasks(workspace, given));
+    close();
   }
 
   return {

@@ -1,5 +1,5 @@
-import { localDate, type Member, type RoutineId } from "@shiftpoints/contract";
-import { nextRoutineDates } from "@shiftpoints/rules";
+import type { Member, RoutineId } from "@shiftpoints/contract";
+import { laterOf, nextRoutineDates } from "@shiftpoints/rules";
 import { skipToken, useQuery } from "@tanstack/react-query";
 import { View } from "react-native";
 
@@ -9,9 +9,11 @@ import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Card } from "../common/Card";
+import { dateOrElse } from "../common/routes";
 import { Text } from "../common/Text";
 import { describeRule } from "../plan/describeRule";
 import { readRepeat } from "../plan/typedRepeat";
+import { isDate } from "../plan/typedTimes";
 import { namesOf } from "./describeRoutine";
 import type { TypedRoutine } from "./routineForm";
 
@@ -20,7 +22,7 @@ const SHOWN_DATES = 7;
 /** The form's dates, once they make sense. */
 function calendarOf({ repeat: typed, from, until }: TypedRoutine) {
   const repeat = readRepeat(typed).data;
-  const areDates = [from, until ?? from].every((date) => localDate.safeParse(date).success);
+  const areDates = [from, until ?? from].every(isDate);
   return repeat && areDates ? { repeat, from, until } : undefined;
 }
 
@@ -32,12 +34,14 @@ export function NextDates({ typed, id, members }: Props) {
   const today = useToday();
   const { assigneeIds, mode } = typed;
   const calendar = calendarOf(typed);
-  const dates = calendar ? nextRoutineDates(calendar, today, SHOWN_DATES) : [];
+  const applyFrom = laterOf(dateOrElse(typed.applyFrom, today), today);
+  const dates = calendar ? nextRoutineDates(calendar, applyFrom, SHOWN_DATES) : [];
 
   const canAsk = calendar && dates.length > 0 && assigneeIds.length > 0;
   const request = canAsk && {
     ...calendar,
     id,
+    applyFrom,
     assigneeIds,
     mode: mode === "share" ? "each" : mode,
   };
@@ -68,6 +72,11 @@ export function NextDates({ typed, id, members }: Props) {
           </View>
         );
       })}
+      {dates[0] === today && (
+        <Text variant="small" tone="muted">
+          {t("routines.skipsEnded")}
+        </Text>
+      )}
       {error && (
         <Text variant="small" tone="muted">
           {t("routines.form.whoUnknown", { cause: causeOf(error) })}

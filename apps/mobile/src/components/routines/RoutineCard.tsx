@@ -22,10 +22,10 @@ function useRoutineActions(routine: Routine) {
 
   const write = (send: () => Promise<unknown>, done: string) =>
     run(() => send().then(() => showToast(done)));
-  const mayStop = (title: string) => confirm({ title, message: t("routines.stopWarning") });
 
   async function pause() {
-    if (!(await mayStop(t("routines.pauseQuestion", { name })))) return;
+    const title = t("routines.pauseQuestion", { name });
+    if (!(await confirm({ title, message: t("routines.stopWarning") }))) return;
     await write(() => changeRoutine(workspace, routine, { paused: true }), t("routines.didPause"));
   }
   async function resume() {
@@ -35,7 +35,8 @@ function useRoutineActions(routine: Routine) {
     );
   }
   async function end() {
-    if (!(await mayStop(t("routines.endQuestion", { name })))) return;
+    const message = `${t("routines.stopWarning")} ${t("routines.endWarning")}`;
+    if (!(await confirm({ title: t("routines.endQuestion", { name }), message }))) return;
     await write(() => endRoutine(workspace, id, updatedAt), t("routines.didEnd"));
   }
 

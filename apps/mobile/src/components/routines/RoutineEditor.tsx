@@ -7,6 +7,7 @@ import type { Choices } from "../assign/TaskChoices";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
+import { FooterActions } from "../common/FooterActions";
 import { Screen } from "../common/Screen";
 import { Heading, Text } from "../common/Text";
 import { useLargeText } from "../common/useLargeText";
@@ -44,14 +45,14 @@ export function RoutineEditor({ title, ...props }: EditorProps & { title: string
   const column = isWide ? "flex-1 gap-4" : "flex-none gap-4";
 
   const actions = (
-    <>
+    <FooterActions>
       <Banner message={editor.error} />
       <Button
         label={t(editor.typed.mode === "share" ? "plan.check" : "common.save")}
         isBusy={editor.isBusy}
         onPress={editor.save}
       />
-    </>
+    </FooterActions>
   );
 
   // With large text the button scrolls with the form, or it and the keyboard would hide the form.

@@ -28,8 +28,10 @@ export function RoutineSummary({
       <Text variant="heading">{name}</Text>
       <Text>{describeRule(routine, today)}</Text>
       <Text variant="small" tone="muted">
+        {describePeople(routine, members)}
+      </Text>
+      <Text variant="small" tone="muted">
         {dotted(
-          describePeople(routine, members),
           t("common.tasks", { count: items.length }),
           t("common.minutes", { count: sumBy(items, (item) => item.durationMin) }),
           routine.overnight && t("task.night"),

@@ -1,4 +1,5 @@
 import type { Routine } from "@shiftpoints/contract";
+import Plus from "lucide-react-native/icons/plus";
 import Repeat from "lucide-react-native/icons/repeat";
 
 import { routinesResource } from "../../data/writes/routines";
@@ -7,6 +8,7 @@ import { useTeam } from "../../hooks/useTeam";
 import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
+import { FooterActions } from "../common/FooterActions";
 import type { RouteProps } from "../common/routes";
 import { useIsWide } from "../common/width";
 import { RefreshScreen } from "../refresh/RefreshScreen";
@@ -23,7 +25,13 @@ export function RoutinesScreen({ navigation }: RouteProps<"Routines">) {
       live={live}
       notDownloaded={t("routines.notDownloaded")}
       footer={
-        <Button label={t("routines.create")} onPress={() => navigation.navigate("NewRoutine")} />
+        <FooterActions>
+          <Button
+            glyph={Plus}
+            label={t("routines.create")}
+            onPress={() => navigation.navigate("NewRoutine")}
+          />
+        </FooterActions>
       }
       list={{
         rows: routines,

@@ -1,4 +1,5 @@
 import type { Routine } from "@shiftpoints/contract";
+import { laterOf } from "@shiftpoints/rules";
 import { useState } from "react";
 
 import { isRefusal } from "../../data/http/apiError";
@@ -14,9 +15,9 @@ import type { Choices } from "../assign/TaskChoices";
 import { showToast } from "../common/Toast";
 import { useApiForm } from "../common/useApiForm";
 import { useLeaveGuard } from "../common/useLeaveGuard";
-import { describeRule } from "../plan/describeRule";
 import type { Proposal } from "../plan/PreviewSheet";
-import { routinesOfShares, timedShares } from "../plan/shares";
+import { proposeRoutines } from "../plan/proposeRoutines";
+import { timedShares } from "../plan/shares";
 import { doesNotFit } from "../plan/typedTitles";
 import { usePeopleOn } from "../plan/usePeopleOn";
 import { mergeEdits } from "./mergeEdits";
@@ -32,7 +33,7 @@ export function useRoutineEditor({ draft, stored, members, types }: EditorProps)
   const state = useApiForm(routineFormSchema, typedRoutine(draft, today));
   const { form } = state;
   const typed = form.watch();
-  const people = usePeopleOn(typed.from, members);
+  const people = usePeopleOn(laterOf(typed.from, today), members);
   const adder = useItemAdder(types, form.getValues, (items) =>
     form.setValue("items", items, { shouldDirty: true, shouldValidate: true }),
   );
@@ -71,8 +72,7 @@ export function useRoutineEditor({ draft, stored, members, types }: EditorProps)
     const first = { start: items[0]?.start ?? "", overnight: routine.overnight === true };
     const shares = timedShares(items, assigneeIds.map(people.sharerOf), first);
     if (!shares) return form.setError("items", { message: doesNotFit(first.overnight) });
-    const save = () => create(routinesOfShares(routine, shares));
-    setProposal({ when: describeRule(routine, today), note: people.note, shares, save });
+    setProposal(proposeRoutines({ routine, shares, note: people.note, today, create }));
   }
 
   const submit = state.submitWith(async ({ mode, applyFrom, ...values }) => {

@@ -1,13 +1,19 @@
 import type { Member } from "@shiftpoints/contract";
+import { View } from "react-native";
+import { useStore } from "zustand";
 
 import { routinesResource } from "../../data/writes/routines";
+import { useWorkspace } from "../../hooks/SessionContext";
 import { useResource } from "../../hooks/useResource";
 import { t } from "../../strings/i18n";
+import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { Heading, Text } from "../common/Text";
 
-/** What a company has yet to do to get going. Each step goes once it is done. */
+/** What a company has yet to do to get going. Each step goes once it is done, or all on Hide. */
 export function FirstSteps({ members }: { members: readonly Member[] }) {
+  const { hidesFirstSteps } = useWorkspace();
+  const isHidden = useStore(hidesFirstSteps.store);
   const routines = useResource(routinesResource).data?.routines;
   const hasShifts = ({ shifts, laterPatterns }: Member) =>
     shifts.length > 0 || laterPatterns?.length;
@@ -16,11 +22,19 @@ export function FirstSteps({ members }: { members: readonly Member[] }) {
     !members.some(hasShifts) && t("people.firstSteps.shifts"),
     routines?.length === 0 && t("people.firstSteps.routine"),
   ].filter((step) => step !== false);
-  if (members.length === 0 || steps.length === 0) return null;
+  if (isHidden || members.length === 0 || steps.length === 0) return null;
 
   return (
     <Card className="gap-1">
-      <Heading>{t("people.firstSteps.title")}</Heading>
+      <View className="-mr-2 -mt-3 flex-row flex-wrap items-center justify-between">
+        <Heading>{t("people.firstSteps.title")}</Heading>
+        <Button
+          kind="quiet"
+          label={t("people.firstSteps.hide")}
+          name={t("people.firstSteps.hideNamed")}
+          onPress={() => hidesFirstSteps.set(true)}
+        />
+      </View>
       {steps.map((step) => (
         <Text key={step} variant="small" tone="muted">
           {step}

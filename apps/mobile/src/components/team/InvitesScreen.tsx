@@ -1,9 +1,108 @@
-import { t } from "../../strings/i18n";
-import { Screen } from "../common/Screen";
-import { InviteList } from "./InviteList";
+import type { InviteCode, Invites } from "@shiftpoints/contract";
+import Ticket from "lucide-react-native/icons/ticket";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import { useState } from "react";
+import { View } from "react-native";
 
-export const InvitesScreen = () => (
-  <Screen title={t("people.invites.title")}>
-    <InviteList />
-  </Screen>
-);
+import { invitesResource, revokeInvite } from "../../data/writes/company";
+import { useToday, useWorkspace } from "../../hooks/SessionContext";
+import { type Live, useResource } from "../../hooks/useResource";
+import { useWrite } from "../../hooks/useWrite";
+import { moment } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { Banner } from "../common/Banner";
+import { Button } from "../common/Button";
+import { Card } from "../common/Card";
+import { confirm } from "../common/ConfirmSheet";
+import { EmptyState } from "../common/EmptyState";
+import { Screen } from "../common/Screen";
+import { Text } from "../common/Text";
+import { NotLoaded } from "../refresh/NotLoaded";
+import { InviteSheet } from "./InviteSheet";
+import { useNewInvite } from "./useNewInvite";
+
+function InviteRow({ invite }: { invite: InviteCode }) {
+  const workspace = useWorkspace();
+  const { run, isBusy, error } = useWrite();
+  const [isShown, setIsShown] = useState(false);
+  const { code, uses, maxUses } = invite;
+  const when = moment(Date.parse(invite.expiresAt), workspace.zone, useToday());
+
+  async function revoke() {
+    const title = t("people.invites.revokeQuestion", { code });
+    if (await confirm({ title, message: t("people.invites.revokeWarning") })) {
+      await run(() => revokeInvite(workspace, code));
+    }
+  }
+
+  return (
+    <Card className="gap-2">
+      <Text variant="strong" className="tracking-widest">
+        {code}
+      </Text>
+      <Text variant="small" tone="muted">
+        {t("people.invites.state", { uses, maxUses, when })}
+      </Text>
+      <Banner message={error} />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          kind="secondary"
+          label={t("people.invites.show")}
+          name={t("people.invites.showCode", { code })}
+          onPress={() => setIsShown(true)}
+          className="max-w-full grow"
+        />
+        <Button
+          kind="danger"
+          label={t("people.invites.revoke")}
+          name={t("people.invites.revokeCode", { code })}
+          isBusy={isBusy}
+          onPress={revoke}
+          className="max-w-full grow"
+        />
+      </View>
+      {isShown && <InviteSheet invite={invite} onClose={() => setIsShown(false)} />}
+    </Card>
+  );
+}
+
+function InviteList({ live }: { live: Live<Invites> }) {
+  if (!live.data) {
+    return (
+      <NotLoaded
+        error={live.error}
+        notDownloaded={t("people.invites.notDownloaded")}
+        onRetry={() => live.pull().catch(() => undefined)}
+      />
+    );
+  }
+  const { invites } = live.data;
+  if (invites.length > 0) {
+    return invites.map((invite) => <InviteRow key={invite.code} invite={invite} />);
+  }
+  return (
+    <EmptyState
+      glyph={Ticket}
+      title={t("people.invites.none")}
+      hint={t("people.invites.noneHint")}
+    />
+  );
+}
+
+/** The codes with which someone can still join. */
+export function InvitesScreen() {
+  const live = useResource(invitesResource, "always");
+  const { invite, isBusy, error, create, close } = useNewInvite();
+  const footer = (
+    <>
+      <Banner message={error} />
+      <Button glyph={UserPlus} label={t("team.invite.create")} isBusy={isBusy} onPress={create} />
+    </>
+  );
+  return (
+    <Screen title={t("people.invites.title")} footer={footer}>
+      <InviteList live={live} />
+      {invite && <InviteSheet invite={invite} onClose={close} />}
+    </Screen>
+  );
+}

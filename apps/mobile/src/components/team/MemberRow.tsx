@@ -10,6 +10,7 @@ import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { useLargeText } from "../common/useLargeText";
 import { View } from "../common/View";
+import { useIsNarrow } from "../common/width";
 import { memberName, memberProgress, memberRole } from "./describeMember";
 import { MemberRate } from "./MemberRate";
 
@@ -17,6 +18,7 @@ export const MemberRow = memo(function MemberRow(props: { member: Member; ownId:
   const { member, ownId } = props;
   const navigation = useNavigation();
   const isStacked = useLargeText();
+  const isNarrow = useIsNarrow();
   const name = memberName(member, ownId);
   const facts = [memberRole(member), memberProgress(member)];
   const spokenRate = member.completionRate === null ? [] : [percent(member.completionRate)];
@@ -25,7 +27,7 @@ export const MemberRow = memo(function MemberRow(props: { member: Member; ownId:
     <PressableCard
       aria-label={[name, ...facts, ...spokenRate].join(", ")}
       onPress={() => navigation.navigate("Member", { memberId: member.userId })}
-      className={`grow py-2 ${isStacked ? "flex-col" : "flex-row items-center gap-3"}`}
+      className={`grow px-3 py-2 ${isStacked ? "flex-col" : "flex-row items-center gap-2"}`}
     >
       {!isStacked && <Face person={member} />}
       <View className="shrink grow">
@@ -37,7 +39,7 @@ export const MemberRow = memo(function MemberRow(props: { member: Member; ownId:
         </Text>
       </View>
       <MemberRate rate={member.completionRate} />
-      {!isStacked && <Icon glyph={ChevronRight} />}
+      {!isStacked && !isNarrow && <Icon glyph={ChevronRight} />}
     </PressableCard>
   );
 });

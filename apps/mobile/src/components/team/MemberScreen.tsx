@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Member } from "@shiftpoints/contract";
-import { addDays, type LocalDate } from "@shiftpoints/rules";
+import type { LocalDate } from "@shiftpoints/rules";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Plus from "lucide-react-native/icons/plus";
 import SearchX from "lucide-react-native/icons/search-x";
@@ -9,13 +9,14 @@ import { View } from "react-native";
 import { checkTeam } from "../../data/writes/team";
 import { useAtWork, useToday, useWorkspace } from "../../hooks/SessionContext";
 import { useTeam } from "../../hooks/useTeam";
-import { dateRange, dotted } from "../../strings/format";
+import { dotted, weekRange } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { Chip } from "../common/Chip";
 import { EmptyState } from "../common/EmptyState";
+import { Face } from "../common/Face";
 import type { RouteProps } from "../common/routes";
 import { Screen } from "../common/Screen";
 import { Heading, Text } from "../common/Text";
@@ -32,10 +33,12 @@ type Props = { member: Member; weekStart: LocalDate };
 function MemberSummary({ member, weekStart }: Props) {
   const navigation = useNavigation();
   const { user } = useAtWork();
-  const week = dateRange({ from: weekStart, to: addDays(weekStart, 6) }, useToday());
+  const isStacked = useLargeText();
+  const week = weekRange(weekStart, useToday());
   return (
     <Card className="gap-3">
-      <View className={useLargeText() ? "flex-col gap-1" : "flex-row items-center gap-3"}>
+      <View className={isStacked ? "flex-col gap-1" : "flex-row items-center gap-3"}>
+        {!isStacked && <Face person={member} size={48} />}
         <View className="shrink grow items-start gap-1">
           <Chip label={memberRole(member)} tone={member.active ? "muted" : "danger"} />
           <Heading className="max-w-full">{memberName(member, user.id)}</Heading>

@@ -1,5 +1,5 @@
 import { LIMITS } from "@shiftpoints/contract";
-import { addMonths, type ShiftHours, type WeekdayShift } from "@shiftpoints/rules";
+import { addMonths, type WeekdayShift } from "@shiftpoints/rules";
 import { View } from "react-native";
 
 import { dotted, shortDate, shortWeekday, weekdayName } from "../../strings/format";
@@ -11,15 +11,14 @@ import { describeShift } from "../common/describeShift";
 import { SwitchRow } from "../common/SwitchRow";
 import { Heading, Text } from "../common/Text";
 import { useLargeText } from "../common/useLargeText";
-import { isTime, type ShiftDay, type ShiftEditing } from "./useShiftEditor";
-
-const ENDS: (keyof ShiftHours)[] = ["start", "end"];
+import { hasBothEnds, isTime, SHIFT_ENDS } from "../plan/typedTimes";
+import type { ShiftDay, ShiftEditing } from "./useShiftEditor";
 
 function DayRow({ day, editor }: { day: ShiftDay; editor: ShiftEditing }) {
   const isStacked = useLargeText();
   const weekday = weekdayName(day.weekday);
   const hours = (day.isWorking && day.hours) || null;
-  const isIncomplete = hours && !(isTime(hours.start) && isTime(hours.end));
+  const isIncomplete = hours && !hasBothEnds(hours);
 
   return (
     <View className={`gap-1 border-line py-2 ${day.weekday === 1 ? "border-t-0" : "border-t"}`}>
@@ -31,7 +30,7 @@ function DayRow({ day, editor }: { day: ShiftDay; editor: ShiftEditing }) {
       />
       {hours && (
         <View className={`gap-2 pb-2 ${isStacked ? "flex-col" : "flex-row"}`}>
-          {ENDS.map((end) => (
+          {SHIFT_ENDS.map((end) => (
             <View key={end} className={isStacked ? "flex-none" : "flex-1"}>
               <TimeField
                 label={t(`team.shifts.${end}`, { weekday })}

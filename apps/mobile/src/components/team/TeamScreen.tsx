@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Member } from "@shiftpoints/contract";
-import { addDays, weekStartOf } from "@shiftpoints/rules";
+import { type LocalDate, weekStartOf } from "@shiftpoints/rules";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { View } from "react-native";
@@ -9,11 +9,12 @@ import { taskTypesResource } from "../../data/writes/taskTypes";
 import { useAtWork, useToday } from "../../hooks/SessionContext";
 import { useResource } from "../../hooks/useResource";
 import { useTeam } from "../../hooks/useTeam";
-import { dateRange, dotted } from "../../strings/format";
+import { dotted, weekRange } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
-import { DateStepper } from "../common/DateStepper";
+import { FooterActions } from "../common/FooterActions";
 import { Heading, Text } from "../common/Text";
+import { WeekStepper } from "../common/WeekStepper";
 import { useIsWide } from "../common/width";
 import { RefreshScreen } from "../refresh/RefreshScreen";
 import { BackupsStopped } from "./BackupsStopped";
@@ -28,13 +29,12 @@ export function TeamScreen() {
   const { user, company } = useAtWork();
   const isWide = useIsWide();
   const today = useToday();
-  const [weeksAway, setWeeksAway] = useState(0);
-  const from = addDays(weekStartOf(today), 7 * weeksAway);
-  const { live, members } = useTeam(weeksAway === 0 ? undefined : from);
+  const [chosenWeek, setChosenWeek] = useState<LocalDate>();
+  const start = chosenWeek ?? weekStartOf(today);
+  const { live, members } = useTeam(chosenWeek);
   // Loaded here, so that Assign Task opens without waiting.
   useResource(taskTypesResource);
 
-  const ratesFrom = live.data?.start ?? from;
   const count = members.filter((member) => member.active).length;
 
   return (
@@ -52,27 +52,19 @@ export function TeamScreen() {
       top={
         <>
           <TeamTools />
-          <DateStepper
-            title={dateRange({ from, to: addDays(from, 6) }, today)}
-            isCurrent={weeksAway === 0}
-            names={{
-              previous: t("week.previous"),
-              next: t("week.next"),
-              current: t("week.thisWeek"),
-            }}
-            onStep={(step) => setWeeksAway(weeksAway + step)}
-            onReturn={() => setWeeksAway(0)}
-          />
+          <WeekStepper start={start} onChange={setChosenWeek} />
         </>
       }
       // At a desk the whole team fits, and comes first.
       bottom={isWide && <FirstSteps members={members} />}
       footer={
-        <Button
-          glyph={Plus}
-          label={t("team.assign")}
-          onPress={() => navigation.navigate("AssignTask")}
-        />
+        <FooterActions>
+          <Button
+            glyph={Plus}
+            label={t("team.assign")}
+            onPress={() => navigation.navigate("AssignTask")}
+          />
+        </FooterActions>
       }
     >
       <BackupsStopped stopped={live.data?.backupsStopped} />
@@ -82,9 +74,7 @@ export function TeamScreen() {
         <Text variant="small" tone="muted">
           {dotted(
             t("team.members", { count }),
-            t("team.rates", {
-              week: dateRange({ from: ratesFrom, to: addDays(ratesFrom, 6) }, today),
-            }),
+            t("team.rates", { week: weekRange(live.data?.start ?? start, today) }),
           )}
         </Text>
       </View>

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import type { InviteCode } from "@shiftpoints/contract";
 import Building2 from "lucide-react-native/icons/building-2";
 import CalendarRange from "lucide-react-native/icons/calendar-range";
 import ChartColumn from "lucide-react-native/icons/chart-column";
@@ -8,38 +7,28 @@ import Repeat from "lucide-react-native/icons/repeat";
 import Tags from "lucide-react-native/icons/tags";
 import Ticket from "lucide-react-native/icons/ticket";
 import UserPlus from "lucide-react-native/icons/user-plus";
-import { useState } from "react";
 import { View } from "react-native";
 
-import { checkTeam, createInvite } from "../../data/writes/team";
-import { useWorkspace } from "../../hooks/SessionContext";
-import { useWrite } from "../../hooks/useWrite";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { InviteSheet } from "./InviteSheet";
 import { ToolTile } from "./ToolTile";
+import { useNewInvite } from "./useNewInvite";
 
 const LINKS = [
-  { screen: "Rota", glyph: CalendarRange, label: "rota.title" },
-  { screen: "Reports", glyph: ChartColumn, label: "reports.title" },
-  { screen: "Routines", glyph: Repeat, label: "routines.title" },
-  { screen: "TaskTypes", glyph: Tags, label: "team.types.title" },
-  { screen: "Import", glyph: FileUp, label: "taskImport.title" },
   { screen: "Invites", glyph: Ticket, label: "people.invites.title" },
+  { screen: "TaskTypes", glyph: Tags, label: "team.types.title" },
   { screen: "Company", glyph: Building2, label: "people.company.title" },
+  { screen: "Rota", glyph: CalendarRange, label: "rota.title" },
+  { screen: "Routines", glyph: Repeat, label: "routines.title" },
+  { screen: "Import", glyph: FileUp, label: "taskImport.title" },
+  { screen: "Reports", glyph: ChartColumn, label: "reports.title" },
 ] as const;
 
 /** The way from Team to the manager's other screens. */
 export function TeamTools() {
   const navigation = useNavigation();
-  const workspace = useWorkspace();
-  const { run, isBusy, error } = useWrite();
-  const [invite, setInvite] = useState<InviteCode>();
-
-  function closeInvite() {
-    setInvite(undefined);
-    checkTeam(workspace);
-  }
+  const { invite, isBusy, error, create, close } = useNewInvite();
 
   return (
     <>
@@ -48,7 +37,7 @@ export function TeamTools() {
           glyph={UserPlus}
           label={t("team.invite.create")}
           isBusy={isBusy}
-          onPress={() => run(() => createInvite(workspace).then(setInvite))}
+          onPress={create}
         />
         {LINKS.map(({ screen, glyph, label }) => (
           <ToolTile
@@ -60,7 +49,7 @@ export function TeamTools() {
         ))}
       </View>
       <Banner message={error} />
-      {invite && <InviteSheet invite={invite} onClose={closeInvite} />}
+      {invite && <InviteSheet invite={invite} onClose={close} />}
     </>
   );
 }

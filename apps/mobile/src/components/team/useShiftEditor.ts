@@ -1,5 +1,5 @@
-import { localDate, localTime, type Member } from "@shiftpoints/contract";
-import { type LocalDate, patternOn, type ShiftHours, type ShiftPattern } from "@shiftpoints/rules";
+import type { Member } from "@shiftpoints/contract";
+import { patternOn, type ShiftHours, type ShiftPattern } from "@shiftpoints/rules";
 import { useState } from "react";
 
 import { ApiRefusal } from "../../data/http/apiError";
@@ -9,18 +9,12 @@ import { useWrite } from "../../hooks/useWrite";
 import { t } from "../../strings/i18n";
 import { showToast } from "../common/Toast";
 import { useLeaveGuard } from "../common/useLeaveGuard";
-
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-const USUAL_HOURS = { start: "09:00", end: "17:00" };
+import { ALL_WEEKDAYS } from "../plan/typedRepeat";
+import { hasBothEnds, isDate, OFFICE_HOURS } from "../plan/typedTimes";
 
 /** A day that is switched off keeps its hours, in case it is switched on again. */
 type DayEdit = { isWorking: boolean; hours?: ShiftHours };
 export type ShiftDay = DayEdit & { weekday: number };
-
-export const isTime = (value: string) => localTime.safeParse(value).success;
-
-const isDateFrom = (value: string, today: LocalDate) =>
-  localDate.safeParse(value).success && value >= today;
 
 const shiftsOf = (days: ShiftDay[]) =>
   days.flatMap(({ weekday, isWorking, hours }) =>
@@ -40,19 +34,19 @@ export function useShiftEditor(member: Member) {
   const [seenPatterns, setSeenPatterns] = useState<ShiftPattern[]>();
   const [wasOvertaken, setWasOvertaken] = useState(false);
 
-  const isFromValid = typedFrom === undefined || isDateFrom(typedFrom, today);
+  const isFromValid = typedFrom === undefined || (isDate(typedFrom) && typedFrom >= today);
   const from = typedFrom && isFromValid ? typedFrom : today;
   const patterns = patternsOf(member, today);
   const savedShifts = patternOn(from, patterns);
   const laterPatterns = patterns.filter((pattern) => pattern.from > from);
 
-  const saved = WEEKDAYS.map((weekday): ShiftDay => {
+  const saved = ALL_WEEKDAYS.map((weekday): ShiftDay => {
     const shift = savedShifts.find((each) => each.weekday === weekday);
     return { weekday, isWorking: !!shift, hours: shift && { start: shift.start, end: shift.end } };
   });
   const days = saved.map((day) => ({ ...day, ...edits[day.weekday] }));
   const shifts = shiftsOf(days);
-  const isComplete = shifts.every(({ start, end }) => isTime(start) && isTime(end));
+  const isComplete = shifts.every(hasBothEnds);
   useLeaveGuard(JSON.stringify(shifts) !== JSON.stringify(shiftsOf(saved)));
 
   function edit(weekday: number, day: DayEdit) {
@@ -80,12 +74,16 @@ export function useShiftEditor(member: Member) {
     showToast(t("team.shifts.saved"));
   }
 
+  // The field at fault may be scrolled out of view, so the footer says it too.
+  const fromError = isFromValid ? undefined : t("rota.pattern.notPast");
+  const fault = isComplete ? fromError : t("team.shifts.incomplete");
+
   return {
     days,
     today,
     from: {
       value: typedFrom ?? today,
-      error: isFromValid ? undefined : t("rota.pattern.notPast"),
+      error: fromError,
       onChange: setTypedFrom,
     },
     laterPatterns,
@@ -95,19 +93,19 @@ export function useShiftEditor(member: Member) {
     isEdited: Object.keys(edits).length > 0 || replaceLater,
     isBusy,
     showsGaps: wasTried,
-    error: wasTried && !isComplete ? t("team.shifts.incomplete") : error,
+    error: wasTried && fault ? fault : error,
     setHours: (weekday: number, hours: ShiftHours) => edit(weekday, { isWorking: true, hours }),
 
     /** A new working day starts with the hours of the one before it. */
     setWorking({ weekday, hours }: ShiftDay, isWorking: boolean) {
       const before = shifts.filter((shift) => shift.weekday < weekday).pop();
-      const { start, end } = hours ?? before ?? shifts[0] ?? USUAL_HOURS;
+      const { start, end } = hours ?? before ?? shifts[0] ?? OFFICE_HOURS;
       edit(weekday, { isWorking, hours: { start, end } });
     },
 
     save() {
-      setWasTried(!isComplete);
-      if (isComplete && isFromValid) run(send);
+      setWasTried(fault !== undefined);
+      if (!fault) run(send);
     },
   };
 }

@@ -1,5 +1,4 @@
 import type { LocalDate } from "@shiftpoints/rules";
-import { Children, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { t } from "../../strings/i18n";
@@ -10,18 +9,6 @@ import { RoutineNeed, TaskNeed } from "./NeedCards";
 import { NoteCard } from "./NoteCard";
 import { PersonCard } from "./PersonCard";
 import type { TodayState } from "./useTodayScreen";
-
-function Columns({ count, children }: { count: number; children: ReactNode }) {
-  return (
-    <View className="-mx-1 flex-row">
-      {Children.map(children, (child) => (
-        <View className="px-1" style={{ width: `${100 / count}%` }}>
-          {child}
-        </View>
-      ))}
-    </View>
-  );
-}
 
 type HeadingProps = { row: BoardRow & { kind: "heading" }; state: TodayState };
 
@@ -50,7 +37,7 @@ type Props = { row: BoardRow; date: LocalDate; state: TodayState };
 
 /** Draws one row of the board's list. */
 export function BoardLine({ row, date, state }: Props) {
-  const { asOf, columns, memberOf } = state;
+  const { asOf, memberOf } = state;
   switch (row.kind) {
     case "heading":
       return <GroupHeading row={row} state={state} />;
@@ -87,26 +74,16 @@ export function BoardLine({ row, date, state }: Props) {
       );
     case "people":
       return (
-        <Columns count={columns}>
+        <View className="-mx-1 flex-row">
           {row.people.map((member) => (
-            <PersonCard
-              key={member.userId}
-              member={member}
-              phase={row.phase}
-              boardDate={date}
-              asOf={asOf}
-            />
+            <View key={member.userId} className="px-1" style={{ width: `${100 / row.columns}%` }}>
+              <PersonCard member={member} phase={row.phase} boardDate={date} asOf={asOf} />
+            </View>
           ))}
-        </Columns>
+        </View>
       );
-    case "notes":
-      return (
-        <Columns count={columns}>
-          {row.tasks.map((task) => (
-            <NoteCard key={task.id} task={task} member={memberOf(task.assigneeId)} />
-          ))}
-        </Columns>
-      );
+    case "note":
+      return <NoteCard task={row.task} member={memberOf(row.task.assigneeId)} />;
     case "noNotes":
       return <Text tone="muted">{t("board.noNotes")}</Text>;
   }

@@ -14,7 +14,6 @@ import { Card } from "../common/Card";
 import { Icon } from "../common/Icon";
 import { onSpaceBar } from "../common/spaceBar";
 import { Text } from "../common/Text";
-import { useIsWide } from "../common/width";
 import { FlagNote } from "../flags/FlagNote";
 import { Byline } from "./Byline";
 import { type TaskAction, TaskActions } from "./TaskActions";
@@ -27,16 +26,15 @@ type TaskProps = {
   onAct: (action: TaskAction, tasks: Task[]) => void;
 };
 
-/** A task that needs the manager, with the ways to settle it. At a desk it is a table's row. */
+/** A task that needs the manager, with the ways to settle it. */
 export function TaskNeed({ task, member, isSelected, onToggle, onAct }: TaskProps) {
   const navigation = useNavigation();
-  const isWide = useIsWide();
   const when = `${shortDate(startDateOf(task), useToday())}, ${task.start}`;
   const subject = [task.title, member && personName(member)].filter(Boolean).join(", ");
 
   return (
-    <Card isBare className={isWide ? "flex-row items-center gap-4 pr-2" : "flex-col"}>
-      <View className={`flex-row items-center ${isWide ? "flex-1" : "flex-none"}`}>
+    <Card isBare>
+      <View className="flex-row items-center">
         <Pressable
           role="checkbox"
           aria-checked={isSelected}
@@ -57,7 +55,7 @@ export function TaskNeed({ task, member, isSelected, onToggle, onAct }: TaskProp
         </Pressable>
       </View>
       {task.flag && (
-        <View className={isWide ? "flex-1 py-1.5" : "flex-none px-3"}>
+        <View className="px-3">
           <FlagNote flag={task.flag} />
         </View>
       )}
@@ -76,11 +74,14 @@ type RoutineProps = {
 
 /** A date on which a routine made no tasks. `member` is the one whose day had no room. */
 export function RoutineNeed({ problem, member, onCover }: RoutineProps) {
+  const navigation = useNavigation();
   const date = shortDate(problem.date, useToday());
   const why = member
     ? t("board.routine.overfull", { name: personName(member) })
     : t("board.routine.uncovered");
-  const action = t("board.actions.cover");
+  const subject = `${problem.name}, ${date}`;
+  const named = (action: string) =>
+    ({ kind: "quiet", label: action, name: t("board.named", { action, subject }) }) as const;
   return (
     <Card isBare className="flex-row flex-wrap items-center py-1.5 pl-3 pr-2">
       <View className="min-w-32 flex-1">
@@ -89,11 +90,10 @@ export function RoutineNeed({ problem, member, onCover }: RoutineProps) {
           {dotted(date, why)}
         </Text>
       </View>
+      <Button {...named(t("board.actions.cover"))} onPress={onCover} />
       <Button
-        kind="quiet"
-        label={action}
-        name={t("board.named", { action, subject: `${problem.name}, ${date}` })}
-        onPress={onCover}
+        {...named(t("routines.edit"))}
+        onPress={() => navigation.navigate("EditRoutine", { id: problem.routineId })}
       />
     </Card>
   );

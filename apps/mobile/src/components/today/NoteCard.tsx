@@ -16,7 +16,7 @@ export function NoteCard({ task, member }: { task: Task; member: BoardMember | u
   return (
     <PressableCard
       onPress={() => navigation.navigate("Task", { id: task.id })}
-      className="grow gap-1 px-3 py-2"
+      className="gap-1 px-3 py-2"
     >
       <Text>{task.note}</Text>
       <Byline member={member} fact={dotted(task.title, when)} />

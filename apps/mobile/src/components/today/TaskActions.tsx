@@ -2,7 +2,8 @@ import type { Task } from "@shiftpoints/contract";
 import { View } from "react-native";
 
 import { t } from "../../strings/i18n";
-import { Button } from "../common/Button";
+import { Pressable } from "../common/Pressable";
+import { Text } from "../common/Text";
 
 const isMissed = (task: Task) => task.status === "missed";
 
@@ -28,16 +29,20 @@ export function TaskActions({ tasks, subject, onAct }: Props) {
     tasks.every(ACTIONS[action]),
   );
   return (
-    <View className="max-w-full flex-row flex-wrap">
+    <View className="max-w-full grow flex-row flex-wrap">
       {offered.map((action) => (
-        <Button
+        // Smaller than a Button, so that five stand in one line on the narrowest phone.
+        <Pressable
           key={action}
-          kind="quiet"
-          label={t(`board.actions.${action}`)}
-          name={t("board.named", { action: t(`board.actions.${action}`), subject })}
+          role="button"
+          aria-label={t("board.named", { action: t(`board.actions.${action}`), subject })}
           onPress={() => onAct(action, tasks)}
-          className="max-w-full"
-        />
+          className="min-h-12 min-w-12 max-w-full grow items-center justify-center px-0.5 active:opacity-70"
+        >
+          <Text variant="label" tone="accent">
+            {t(`board.actions.${action}`)}
+          </Text>
+        </Pressable>
       ))}
     </View>
   );

@@ -17,9 +17,10 @@ import { Text } from "../common/Text";
 import { MoveSheet, ReassignSheet } from "../dayTools/SelectionSheets";
 import { RefreshScreen } from "../refresh/RefreshScreen";
 import { BoardLine } from "./BoardLine";
-import type { BoardRow } from "./boardRows";
+import { keyOfRow } from "./boardRows";
 import { isIdle, summarizeBoard } from "./boardSummary";
 import { CoverSheet } from "./CoverSheet";
+import { PeoplePane } from "./PeoplePane";
 import { TaskActions } from "./TaskActions";
 import { type TodayState, useTodayScreen } from "./useTodayScreen";
 
@@ -54,8 +55,6 @@ function OpenSheet({ state: { sheet, closeSheet, markSettled } }: { state: Today
   return <ChangeSheet tasks={tasks} onDone={finish} onClose={closeSheet} />;
 }
 
-const keyOf = (row: BoardRow) => row.key;
-
 /** The manager's board: what needs settling, who is behind, and the day's notes. */
 export function TodayScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, "Today">) {
   const { navigate } = useNavigation();
@@ -75,14 +74,18 @@ export function TodayScreen({ route, navigation }: BottomTabScreenProps<TabRoute
   );
 
   return (
-    <>
+    <View className="flex-1 flex-row">
       <RefreshScreen
         title={t("board.title")}
         usesWidth
         live={live}
         notDownloaded={t("board.notDownloaded")}
         footer={footer}
-        list={{ rows, keyOf, draw: (row) => <BoardLine row={row} date={date} state={state} /> }}
+        list={{
+          rows,
+          keyOf: keyOfRow,
+          draw: (row) => <BoardLine row={row} date={date} state={state} />,
+        }}
         top={
           <DateStepper
             title={shortDate(date, today)}
@@ -111,7 +114,8 @@ export function TodayScreen({ route, navigation }: BottomTabScreenProps<TabRoute
           </EmptyState>
         )}
       </RefreshScreen>
+      <PeoplePane date={date} state={state} />
       <OpenSheet state={state} />
-    </>
+    </View>
   );
 }

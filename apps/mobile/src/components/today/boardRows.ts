@@ -20,8 +20,8 @@ export type BoardRow = { key: string } & (
   | { kind: "more"; group: Group; count: number; isExpanded: boolean }
   | { kind: "task"; task: Task }
   | { kind: "routine"; problem: RoutineProblem }
-  | { kind: "people"; people: BoardMember[]; phase: ShiftPhase }
-  | { kind: "notes"; tasks: Task[] }
+  | { kind: "people"; people: BoardMember[]; phase: ShiftPhase; columns: number }
+  | { kind: "note"; task: Task }
   | { kind: "noNotes" }
 );
 
@@ -31,9 +31,7 @@ export const shownKey = (task: Task) => `${task.id} ${task.updatedAt} ${task.fla
 const problemKey = ({ routineId, date, userId }: RoutineProblem) =>
   `${routineId} ${date} ${userId}`;
 
-type Layout = { columns: number; expanded: readonly Group[] };
-
-function needRows(board: Board, asOf: Present, { expanded }: Layout): BoardRow[] {
+function needRows(board: Board, asOf: Present, expanded: readonly Group[]): BoardRow[] {
   function section(group: NeedGroup, rows: BoardRow[], selectable?: Task[]): BoardRow[] {
     const count = rows.length;
     if (count === 0) return [];
@@ -64,7 +62,7 @@ function needRows(board: Board, asOf: Present, { expanded }: Layout): BoardRow[]
 const earliestShiftFirst = (a: BoardMember, b: BoardMember) =>
   compareText(a.shift?.start ?? "", b.shift?.start ?? "");
 
-function peopleRows(board: Board, asOf: Present, { columns }: Layout, phases: ShiftPhase[]) {
+function peopleRows(board: Board, asOf: Present, columns: number, phases: ShiftPhase[]) {
   const phaseOf = shiftPhasesAt(asOf);
   return phases.flatMap((phase): BoardRow[] => {
     const members = board.members
@@ -74,31 +72,43 @@ function peopleRows(board: Board, asOf: Present, { columns }: Layout, phases: Sh
     return [
       { kind: "heading", key: phase, group: phase, count: members.length },
       ...chunk(members, columns).map(
-        (people): BoardRow => ({ kind: "people", key: `${people[0]?.userId}`, people, phase }),
+        (people): BoardRow => ({
+          kind: "people",
+          key: `${people[0]?.userId}`,
+          people,
+          phase,
+          columns,
+        }),
       ),
     ];
   });
 }
 
-function noteRows({ date, notes }: Board, asOf: Present, { columns }: Layout): BoardRow[] {
+function noteRows({ date, notes }: Board, asOf: Present): BoardRow[] {
   if (date > asOf.today) return [];
   const heading: BoardRow = { kind: "heading", key: "notes", group: "notes", count: notes.length };
   if (notes.length === 0) return [heading, { kind: "noNotes", key: "noNotes" }];
   return [
     heading,
-    ...chunk(notes, columns).map(
-      (tasks): BoardRow => ({ kind: "notes", key: `note ${tasks[0]?.id}`, tasks }),
-    ),
+    ...notes.map((task): BoardRow => ({ kind: "note", key: `note ${task.id}`, task })),
   ];
 }
 
 const ABSENT: ShiftPhase[] = ["away", "off"];
 const AT_WORK = SHIFT_PHASES.filter((phase) => !ABSENT.includes(phase));
 
-/** The whole screen as one list, so that 500 members cost no more to draw than 12. */
-export const boardRows = (board: Board, asOf: Present, layout: Layout): BoardRow[] => [
-  ...needRows(board, asOf, layout),
-  ...peopleRows(board, asOf, layout, AT_WORK),
-  ...noteRows(board, asOf, layout),
-  ...peopleRows(board, asOf, layout, ABSENT),
-];
+/** `paneColumns` is how many people stand side by side in their pane. With 0 there is no pane. */
+type Layout = { paneColumns: number; expanded: readonly Group[] };
+
+/** The screen as lists, so that 500 members cost no more to draw than 12. */
+export function boardRows(board: Board, asOf: Present, { paneColumns, expanded }: Layout) {
+  const needs = needRows(board, asOf, expanded);
+  const notes = noteRows(board, asOf);
+  const atWork = peopleRows(board, asOf, paneColumns || 1, AT_WORK);
+  const absent = peopleRows(board, asOf, paneColumns || 1, ABSENT);
+  return paneColumns > 0
+    ? { rows: [...needs, ...notes], paneRows: [...atWork, ...absent] }
+    : { rows: [...needs, ...atWork, ...notes, ...absent], paneRows: [] };
+}
+
+export const keyOfRow = (row: BoardRow) => row.key;

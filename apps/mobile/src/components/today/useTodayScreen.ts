@@ -2,6 +2,7 @@ import type { Board, RoutineProblem, Task, UserId } from "@shiftpoints/contract"
 import type { LocalDate } from "@shiftpoints/rules";
 import { xor } from "es-toolkit/array";
 import { useMemo, useState } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { useBoard } from "../../hooks/useBoard";
 import { shieldScreen } from "../common/TapShield";
@@ -12,7 +13,8 @@ import { isIdle, tasksToSettle } from "./boardSummary";
 import type { TaskAction } from "./TaskActions";
 
 const ASK_EVERY_MS = 20_000;
-const COLUMNS_AT_A_DESK = 3;
+const TWO_COLUMNS_FROM = 1200;
+const NO_ROWS = { rows: [], paneRows: [] };
 
 type OpenSheet =
   { kind: "reassign" | "move"; tasks: Task[] } | { kind: "cover"; problem: RoutineProblem };
@@ -28,10 +30,15 @@ function without(board: Board, settled: ReadonlySet<string>): Board {
   };
 }
 
+function usePaneColumns() {
+  const columns = useWindowDimensions().width >= TWO_COLUMNS_FROM ? 2 : 1;
+  return useIsWide() ? columns : 0;
+}
+
 export function useTodayScreen(date: LocalDate) {
   const { live, asOf } = useBoard(date, ASK_EVERY_MS);
   const settling = useSettling();
-  const columns = useIsWide() ? COLUMNS_AT_A_DESK : 1;
+  const paneColumns = usePaneColumns();
   const [expanded, setExpanded] = useState<Group[]>([]);
   const [sheet, setSheet] = useState<OpenSheet>();
   // A task that changes gets another key, so it leaves the selection and is shown again.
@@ -42,9 +49,9 @@ export function useTodayScreen(date: LocalDate) {
     () => (live.data && settled?.on === live.data ? without(live.data, settled.keys) : live.data),
     [live.data, settled],
   );
-  const rows = useMemo(
-    () => (board && !isIdle(board) ? boardRows(board, asOf, { columns, expanded }) : []),
-    [board, asOf, columns, expanded],
+  const { rows, paneRows } = useMemo(
+    () => (board && !isIdle(board) ? boardRows(board, asOf, { paneColumns, expanded }) : NO_ROWS),
+    [board, asOf, paneColumns, expanded],
   );
   const members = useMemo(
     () => new Map(board?.members.map((member) => [member.userId, member])),
@@ -74,7 +81,8 @@ export function useTodayScreen(date: LocalDate) {
     board,
     asOf,
     rows,
-    columns,
+    paneRows,
+    paneColumns,
     error: settling.error,
     memberOf: (userId: UserId | null) => (userId ? members.get(userId) : undefined),
     toggleExpanded: (group: Group) => setExpanded(xor(expanded, [group])),

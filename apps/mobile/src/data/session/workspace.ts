@@ -63,6 +63,7 @@ export function openWorkspace(parts: WorkspaceParts) {
   const { cache, answers } = copies;
   const ownDays = () => ownDaysOf(copies.weeks.getState());
   const chosenPeriod = createKeptValue(cache, "period", z.enum(PERIODS), "week");
+  const hidesFirstSteps = createKeptValue(cache, "hidesFirstSteps", z.boolean(), false);
 
   const sender = { send, queue, completions };
   const refresher = createRefresher({
@@ -107,13 +108,19 @@ export function openWorkspace(parts: WorkspaceParts) {
     ...copies,
     ...refresher,
     chosenPeriod,
+    hidesFirstSteps,
     ...createTaps({ ...account, ownDays, now: clock.now, newId: ports.newId, zone }),
     collectPushesWith: sync.collectPushesWith,
     isOpen,
 
     /** Reads what the first screen needs and no more, so a full cache starts as fast as an empty. */
     async load() {
-      await Promise.all([copies.marks.load(), chosenPeriod.load(), rezoneQueue()]);
+      await Promise.all([
+        copies.marks.load(),
+        chosenPeriod.load(),
+        hidesFirstSteps.load(),
+        rezoneQueue(),
+      ]);
       await restoreWeeks([today(), ...queue.list().map((action) => action.date)]);
     },
 

@@ -9,6 +9,13 @@ import { managerWrite } from "./managerWrite";
 
 export const invitesResource: Resource<Invites> = { key: "invites", ...requestTo("GET /invites") };
 
+export const createInvite = (workspace: Workspace) =>
+  managerWrite(workspace, requestTo("POST /invites", { body: {} }), (invite, amend) =>
+    amend.resource(invitesResource, ({ invites }) => ({
+      invites: [invite, ...invites.filter(({ code }) => code !== invite.code)],
+    })),
+  );
+
 export async function revokeInvite(workspace: Workspace, code: string) {
   const request = requestTo("DELETE /invites/{code}", { params: { code } });
   await managerWrite(workspace, request, (_, amend) =>

@@ -31,11 +31,6 @@ export function checkTeam({ answers }: Workspace) {
   answers.client.query({ ...answers.options(teamResource), staleTime: 0 }).catch(() => undefined);
 }
 
-export async function createInvite({ send }: Workspace) {
-  const { data } = await send(requestTo("POST /invites", { body: {} }));
-  return data;
-}
-
 const showMember = (amend: Amend, userId: UserId, change: Partial<Member>) =>
   amend.resource(teamResource, (team) => ({
     ...team,

@@ -32,6 +32,7 @@ export const board = {
     off: "Off",
     notes: "Notes",
   },
+  people: "People",
   noNotes: "No notes on this day.",
   actions: {
     excuse: "Excuse",

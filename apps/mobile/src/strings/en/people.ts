@@ -87,7 +87,8 @@ export const people = {
   invites: {
     title: "Invites",
     notDownloaded: "The invite codes haven't been downloaded yet.",
-    none: "No code is valid now. Make a new one on Team.",
+    none: "No code is valid now",
+    noneHint: "Make one, and pass it to those who should join.",
     state: "Used {{uses}} of {{maxUses}} times. Expires at {{when}}.",
     show: "Show",
     showCode: "Show {{code}}",
@@ -108,6 +109,8 @@ export const people = {
 
   firstSteps: {
     title: "Next steps",
+    hide: "Hide",
+    hideNamed: "Hide next steps",
     invite: "Nobody else has joined yet. Make an invite code and pass it to your team.",
     shifts: "Set shifts: open a member, and choose their working days.",
     routine: "Make a routine: a list of tasks that repeats by itself.",

@@ -7,6 +7,8 @@ import type { World } from "../rig/world";
 
 /** What people did and were told, noted outside the app. The promises are checked against it. */
 export function createRecord(world: World, phone: Phone) {
+  /** When each task's completion was last reopened. That stays true if the task is then deleted. */
+  const undoneAt = new Map<string, string>();
   const record = {
     /** Each task as its manager last left it. */
     tasks: new Map(),
@@ -23,8 +25,8 @@ export function createRecord(world: World, phone: Phone) {
     mayMistakeTime: false,
 
     noteChange(before, after) {
-      const undoneAt = before.completedAt ? after.reopenedAt : record.tasks.get(after.id).undoneAt;
-      record.tasks.set(after.id, { ...after, undoneAt });
+      if (before.completedAt) undoneAt.set(after.id, after.reopenedAt);
+      record.tasks.set(after.id, { ...after });
     },
 
     /** Excusing and dismissing a flag answer with no task. */
@@ -43,7 +45,7 @@ export function createRecord(world: World, phone: Phone) {
     allNews: () => [...phone.toastTexts, ...dismissedCards, ...phone.actions.map(cardOf)],
 
     /** A manager has reopened a completion of its task since the employee's screen was drawn. */
-    wasUndone: ({ seen }) => record.tasks.get(seen.id)?.undoneAt > (seen.reopenedAt ?? ""),
+    wasUndone: ({ seen }) => undoneAt.get(seen.id) > (seen.reopenedAt ?? ""),
 
     /** Nothing gives the server a reason to refuse it. Reopening what only looked missed is none. */
     mustCount: (tap) =>

@@ -5,7 +5,7 @@ import {
   type Task,
   type UserId,
 } from "@shiftpoints/contract";
-import { chunk } from "es-toolkit";
+import { chunk } from "es-toolkit/array";
 
 import { requestTo } from "../http/request";
 import type { AtWork, Session } from "../session/session";

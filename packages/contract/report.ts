@@ -2,8 +2,9 @@ import { addMonths, BUCKET_UNITS } from "@shiftpoints/rules";
 import * as z from "zod";
 
 import { count, instant, localDate, rate } from "./fields";
-import { taskTypeIdSchema, userIdSchema } from "./ids";
+import { userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
+import { figuresByType } from "./stats";
 
 export const reportQuery = z
   .object({ from: localDate, to: localDate })
@@ -58,17 +59,7 @@ export const teamReportSchema = z
         completionRate: rate,
       }),
     ),
-    byType: z.array(
-      z.object({
-        typeId: taskTypeIdSchema,
-        name: z.string(),
-        color: z.string(),
-        completed: count,
-        missed: count,
-        open: count,
-        counted: count,
-      }),
-    ),
+    byType: figuresByType,
     mostMissed: byTitle,
     mostFlagged: byTitle,
     changedAt: instant.nullable().describe("The last change to its tasks after the range ended."),

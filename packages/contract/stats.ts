@@ -26,6 +26,18 @@ const series = z.array(
   }),
 );
 
+export const figuresByType = z.array(
+  z.object({
+    typeId: taskTypeIdSchema,
+    name: z.string(),
+    color: z.string(),
+    completed: count,
+    missed: count,
+    open: count,
+    counted: count,
+  }),
+);
+
 const historySchema = z.object({
   days: z
     .array(z.tuple([localDate, count, count, count, count]))
@@ -110,17 +122,7 @@ export const statsSchema = statsSourceSchema
     change: z.object({ points: z.number().nullable(), completionRate: z.number().nullable() }),
     bucketUnit: z.enum(BUCKET_UNITS),
     series,
-    byType: z.array(
-      z.object({
-        typeId: taskTypeIdSchema,
-        name: z.string(),
-        color: z.string(),
-        completed: count,
-        missed: count,
-        open: count,
-        counted: count,
-      }),
-    ),
+    byType: figuresByType,
     bestDays: z.array(z.object({ date: localDate, points: count })),
     weekdayPattern: z.array(rate).length(7),
     weekdayCounts: z.array(count).length(7),

@@ -11,6 +11,7 @@ export type DateRange = { from: LocalDate; to: LocalDate };
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const DAY_MINUTES = 24 * 60;
 
 export const toInstant = (ms: number): Instant => new Date(ms).toISOString();
 

@@ -1,6 +1,7 @@
 import {
   addDays,
   compareText,
+  DAY_MINUTES,
   daysBetween,
   HOUR_MS,
   instantAt,
@@ -37,17 +38,23 @@ export const openTasks = <Task extends TimedTask>(
     .flatMap((day) => day.tasks.filter((task) => taskState(task, present) === "open"))
     .sort((a, b) => compareText(startDateOf(a), startDateOf(b)) || compareText(a.start, b.start));
 
-/**
- * The open tasks of the shift that is being worked. Midnight opens the new date's tasks too, so
- * until last night's shift ends, those of the coming night are left out.
- */
+/** While last night's shift runs: the next night's tasks, which midnight has opened and which count. */
+export function openForComingNight<Task extends TimedTask>(
+  days: readonly WorkDay<Task>[],
+  present: Present,
+): Task[] {
+  const night = runningNight(days, present);
+  if (!night) return [];
+  return openTasks(days, present).filter((task) => task.overnight && task.date > night.date);
+}
+
+/** The open tasks of the shift that is being worked. */
 export function stillToDo<Task extends TimedTask>(
   days: readonly WorkDay<Task>[],
   present: Present,
 ): Task[] {
-  const open = openTasks(days, present);
-  const night = runningNight(days, present);
-  return night ? open.filter((task) => !(task.overnight && task.date > night.date)) : open;
+  const later = new Set(openForComingNight(days, present));
+  return openTasks(days, present).filter((task) => !later.has(task));
 }
 
 export type TaskWithEnd = TimedTask & { durationMin: number };
@@ -55,7 +62,7 @@ export type TaskWithEnd = TimedTask & { durationMin: number };
 /** Minutes on the company's clock until a task should be over. Zero or less once it should be. */
 export function minutesUntilEnd(task: TaskWithEnd, present: Present): number {
   const daysSince = daysBetween(startDateOf(task), present.today);
-  const minutesNow = daysSince * 24 * 60 + minutesOf(timeAt(present.now, present.zone));
+  const minutesNow = daysSince * DAY_MINUTES + minutesOf(timeAt(present.now, present.zone));
   return minutesOf(task.start) + task.durationMin - minutesNow;
 }
 

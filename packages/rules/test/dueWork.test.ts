@@ -1,6 +1,14 @@
 import { expect, test } from "vitest";
 
-import { hoursBeforeShift, instantAt, presentAt, runningNight, shiftOn, stillToDo } from "..";
+import {
+  hoursBeforeShift,
+  instantAt,
+  openForComingNight,
+  presentAt,
+  runningNight,
+  shiftOn,
+  stillToDo,
+} from "..";
 
 const ZONE = "Europe/London";
 const NIGHT = { start: "22:00", end: "06:00" };
@@ -38,6 +46,16 @@ test.each([
   [MONDAY, "12:00", ["03:00", "14:00", "01:00"]],
 ])("on %s at %s, still to do are %j", (date, time, starts) => {
   expect(stillToDo(DAYS, at(date, time)).map(({ start }) => start)).toEqual(starts);
+});
+
+test("the coming night's tasks stand apart only from midnight until last night's shift ends", () => {
+  const moments = [
+    at(SUNDAY, "23:59"),
+    at(MONDAY, "05:55"),
+    at(MONDAY, "06:00"),
+    at(MONDAY, "22:00"),
+  ];
+  expect(moments.map((present) => openForComingNight(DAYS, present).length)).toEqual([0, 1, 0, 0]);
 });
 
 test("a night runs from its start to its end, unless the next shift has begun", () => {

@@ -14,6 +14,7 @@ import { BestDays } from "./BestDays";
 import { ChartsCard } from "./chart/ChartsCard";
 import { EarlierTaskTypes } from "./EarlierTaskTypes";
 import { Headline } from "./Headline";
+import { NightNote } from "./NightNote";
 import { NoFigures } from "./NoFigures";
 import { PeriodControl } from "./PeriodControl";
 import { TaskTypeBars } from "./TaskTypeBars";
@@ -42,12 +43,14 @@ const Details = memo(function Details({ stats }: { stats: ShownStats }) {
 
 function Figures({ source }: { source: StatsSource }) {
   const { period, endedOn } = useShownPeriod();
-  const stats = usePeriodStats(source, { period, date: endedOn, memberId: use(ViewedMember) });
+  const memberId = use(ViewedMember);
+  const stats = usePeriodStats(source, { period, date: endedOn, memberId });
   // The headline is painted first, and never waits for the charts.
   const detailed = useAfterPaint(stats);
   return (
     <>
       <MissingDaysNote dates={stats.unknownDates} />
+      {!memberId && stats.to === stats.today && <NightNote />}
       <Headline stats={stats} />
       {stats.trend && <TrendNote trend={stats.trend} />}
       {detailed && <Details stats={detailed} />}

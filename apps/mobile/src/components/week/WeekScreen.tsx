@@ -84,7 +84,9 @@ function WeekView(choice: WeekChoice) {
         // This week speaks for the next too, which the employee expects to have offline.
         <StorageNote from={start} to={addDays(start, isThisWeek ? 13 : 6)} missing={missingDates} />
       )}
-      {isWhole && hasTasks && <WeekTotals days={days} today={today} />}
+      {isWhole && hasTasks && (
+        <WeekTotals days={days} today={today} comingNightCount={toDo.comingNightCount} />
+      )}
       {isWhole && !hasTasks && (
         <EmptyState
           glyph={CalendarDays}

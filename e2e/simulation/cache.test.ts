@@ -1,6 +1,9 @@
 import { addDays, DAY_MS, PERIODS } from "@shiftpoints/rules";
 import { expect, test } from "vitest";
 
+import { boardResource } from "../../apps/mobile/src/data/answers/board";
+import { reportResource } from "../../apps/mobile/src/data/answers/report";
+import { otherStatsResource } from "../../apps/mobile/src/data/answers/stats";
 import { weekResource } from "../../apps/mobile/src/data/answers/week";
 import { CACHE_LIMIT_BYTES } from "../../apps/mobile/src/data/cache/answerCache";
 import { LOGIN_PAGE } from "./rig/network";
@@ -129,6 +132,25 @@ test("the cache stays under 2 MB by dropping the weeks least lately seen", async
   await storeWeek(phone, 0, 990_000);
   expect(held([1, 0, -1])).toEqual([0, -1]);
   expect(["stats", "profile", "prefs"].flatMap(disk.keys)).toHaveLength(3);
+});
+
+test.each([
+  ["reports", (date) => reportResource({ from: date, to: date })],
+  ["members' figures", (date, memberId) => otherStatsResource({ period: "week", date, memberId })],
+  ["boards", boardResource],
+])("%s that were browsed never take the room of the user's own work", async (_, resourceOf) => {
+  const { world, phone, disk } = await startScene();
+  for (const weeksAway of [1, -1]) await storeWeek(phone, weeksAway, 300_000);
+  const own = disk.keys("cache");
+
+  for (let weeksBack = 1; weeksBack <= 8; weeksBack++) {
+    const { key } = resourceOf(addDays(THIS_WEEK, -7 * weeksBack), world.ben.userId);
+    await world.time.pass(1000);
+    phone.workspace.cache.markSeen(key);
+    await phone.workspace.cache.write(key, () => ({ fetchedAt: 0, text: "x".repeat(300_000) }));
+  }
+
+  expect(disk.keys("cache")).toEqual(expect.arrayContaining(own));
 });
 
 test("an answer too large for one row removes the older one and harms no other", async () => {

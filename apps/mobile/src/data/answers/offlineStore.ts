@@ -4,7 +4,6 @@ import { addDays, datesOfWeek, daysBetween, type LocalDate, weekStartOf } from "
 import { createStore } from "zustand/vanilla";
 
 import type { AnswerCache, Entry } from "../cache/answerCache";
-import { BOARD_KEYS } from "./board";
 import { cutToFit } from "./daysToStore";
 import type { Answer } from "./resource";
 import { daysOf, weekAddressOf, weekResource } from "./week";
@@ -19,16 +18,17 @@ export function nearWeekStarts({ today, queue }: Calendar): LocalDate[] {
   return [...new Set([...around, ...datesWithUnsentWork(queue)].map(weekStartOf))];
 }
 
+const RANK = { browsed: 0, neighbouringWeek: 1, oneOfAKind: 2, unsentWork: 3, thisWeek: 4 };
+
 /** What the user can least do without offline has the highest rank, and is dropped last. */
 export function rankInCache(key: string, { today, queue }: Calendar): number {
   const week = weekAddressOf(key);
-  // An earlier period's task types, the weeks of the rota and the boards are extras.
-  if (!week) return ["stats.", "rota.", BOARD_KEYS].some((kind) => key.startsWith(kind)) ? 0 : 2;
-  if (week.memberId) return 0;
+  // A key of several parts names a date, a range or a member, and browsing adds those without end.
+  if (!week || week.memberId) return key.includes(".") ? RANK.browsed : RANK.oneOfAKind;
   const daysAway = Math.abs(daysBetween(week.start, weekStartOf(today())));
-  if (daysAway === 0) return 4;
-  if (datesWithUnsentWork(queue).map(weekStartOf).includes(week.start)) return 3;
-  return daysAway === 7 ? 1 : 0;
+  if (daysAway === 0) return RANK.thisWeek;
+  if (datesWithUnsentWork(queue).map(weekStartOf).includes(week.start)) return RANK.unsentWork;
+  return daysAway === 7 ? RANK.neighbouringWeek : RANK.browsed;
 }
 
 type StoreParts = Calendar & {

@@ -181,3 +181,16 @@ test("an action stays until the answer that includes it is in storage", async ()
   expect(phone.actions).toHaveLength(1);
   expect(phone.shows.task(task).status).toBe("completed");
 });
+
+test("a second tap on a waiting task adds no action, and its other note stays as a draft", async () => {
+  const { phone, task, tap } = await startScene();
+  await (await tap(task, "The tap drips")).lose();
+  const { drafts } = phone.state.account;
+
+  await phone.complete(task, "The tap drips ");
+  expect(drafts.read(task.id)).toBeUndefined();
+  await phone.complete(task, "And the lamp is out");
+
+  expect(phone.actions).toMatchObject([{ note: "The tap drips" }]);
+  expect(drafts.read(task.id)).toBe("And the lamp is out");
+});

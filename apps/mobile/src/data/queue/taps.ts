@@ -51,20 +51,22 @@ export function createTaps({ queue, drafts, ownDays, now, newId, zone }: TapPart
     );
   }
 
-  /** On any rejection the note stays as a draft. */
+  /** A note that no action carries stays as a draft. */
   async function storeWithNote<Action extends PendingAction>(
     seen: Task,
     typedNote: string,
     plan: Plan<Action>,
   ) {
     const note = noteField.parse(typedNote);
+    const keepAsDraft = () => drafts.write(seen.id, typedNote, seen.title);
     try {
       const action = await store(seen, note, plan);
-      drafts.remove(seen.id);
+      // A tap in another tab may have been first, with a note of its own.
+      if (note && note !== action.note) await keepAsDraft();
+      else drafts.remove(seen.id);
       return action;
     } catch (error) {
-      const isKept = noteToOffer({ queue, drafts }, seen.id) === typedNote;
-      if (!isKept) await drafts.write(seen.id, typedNote, seen.title);
+      if (noteToOffer({ queue, drafts }, seen.id) !== typedNote) await keepAsDraft();
       throw error;
     }
   }

@@ -327,6 +327,29 @@ test("a reminder that the system holds back for an hour stays, until its task is
   await waitFor(() => expect(titles()).not.toContain("Mid-shift"));
 });
 
+test("a reminder whose count stays the same still opens the day that has the work", async () => {
+  const { manager, ana, assign } = await startShift();
+  const old = await assign();
+  await backend.complete(ana, old);
+  await backend.setClock("2027-01-07T09:00:00Z");
+  const todays = await assign(THURSDAY);
+  const midShift = () =>
+    [...tray.scheduled.values()].find(({ identifier }) => /07.midShift/.test(identifier));
+  await comeBackToApp();
+  await waitFor(() => expect(midShift().content.data.date).toBe("2027-01-07"));
+
+  await backend.ok(manager, `DELETE /tasks/${todays.id}`);
+  await backend.ok(manager, `POST /tasks/${old.id}/reopen`);
+  await comeBackToApp();
+
+  await waitFor(() =>
+    expect(midShift().content).toMatchObject({
+      body: "1 task to do",
+      data: { date: "2027-01-06" },
+    }),
+  );
+});
+
 test("Android offers exact alarms, and sets its reminders again once they are allowed", async () => {
   const isAndroid = Platform.OS === "android";
   tray.allowsExactAlarms = false;

@@ -4,9 +4,11 @@ import { Mutex } from "async-mutex";
 
 import { currentDaysOf } from "../data/answers/knownWeeks";
 import { prefsResource } from "../data/answers/prefs";
+import { isSame } from "../data/answers/resource";
 import { weekResource } from "../data/answers/week";
 import type { Workspace } from "../data/session/workspace";
 import { pushService } from "../device/pushService";
+import type { Notice } from "../device/trayNotice";
 import { dateOfReminderId, noticeOfReminder } from "./reminderNotice";
 
 /** A smaller change in how wrong the phone's clock is does not move a reminder. */
@@ -14,7 +16,8 @@ const CLOCK_SLACK_MS = 5000;
 /** Android delivers an inexact alarm within an hour, and a dozing phone may add to that. */
 const LATEST_DELIVERY_MS = 2 * HOUR_MS;
 
-type Ledger = Map<string, { body: string; deviceAt: number; isExact: boolean }>;
+/** What the system was given, by id. */
+type Ledger = Map<string, { notice: Notice; deviceAt: number; isExact: boolean }>;
 
 const inTurn = new Mutex();
 // A refresh changes several things at once, and one plan covers them all.
@@ -63,10 +66,10 @@ async function reconcile(workspace: Workspace) {
     const deviceAt = at + Date.now() - now();
     const before = handedOver.get(notice.id);
     // An alarm stays as exact as it was when it was set, so a changed permission sets it again.
-    const isSame = before?.body === notice.body && before.isExact === isExact;
-    if (isSame && Math.abs(before.deviceAt - deviceAt) < CLOCK_SLACK_MS) continue;
+    const isUnchanged = before?.isExact === isExact && isSame(before.notice, notice);
+    if (isUnchanged && Math.abs(before.deviceAt - deviceAt) < CLOCK_SLACK_MS) continue;
     await pushService.schedule(notice, deviceAt);
-    handedOver.set(notice.id, { body: notice.body, deviceAt, isExact });
+    handedOver.set(notice.id, { notice, deviceAt, isExact });
   }
 }
 

@@ -10,6 +10,7 @@ export const OUTAGES = [
   "noServer",
   "keychain",
 ] as const;
+export type Outage = (typeof OUTAGES)[number];
 
 const failureSchema = z.enum([...OUTAGES, "serverDeclined", "answerNotStored", "needsUpdate"]);
 export type Failure = z.infer<typeof failureSchema>;

@@ -1,4 +1,4 @@
-import { type LocalDate, MINUTE_MS, minutesOf, timeAt } from "./calendar";
+import { DAY_MINUTES, type LocalDate, MINUTE_MS, minutesOf, timeAt } from "./calendar";
 import type { Present } from "./deadline";
 import { minutesUntilEnd, type TaskWithEnd } from "./dueWork";
 import { type ShiftHours, shiftSpan } from "./shift";
@@ -49,7 +49,6 @@ const shareLeft = ({ tasks, completed }: Progress) => (tasks === 0 ? 0 : 1 - com
 export const mostBehindFirst = (a: Progress, b: Progress): number =>
   b.late - a.late || shareLeft(b) - shareLeft(a);
 
-const DAY_MINUTES = 24 * 60;
 // In every zone, noon, midnight and a change of the clocks fall on a quarter of an hour.
 const QUARTER_MINUTES = 15;
 

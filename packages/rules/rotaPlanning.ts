@@ -1,17 +1,15 @@
-import { type LocalTime, minutesOf } from "./calendar";
+import { DAY_MINUTES, type LocalTime, minutesOf } from "./calendar";
 import { type Duty, isSameShift } from "./rota";
 import { shareOut } from "./sharing";
 import { isOvernight, type ShiftHours } from "./shift";
 import { sumBy } from "./sum";
-import { startsNextMorning } from "./task";
-
-const DAY_MINUTES = 24 * 60;
+import { startMinuteOf } from "./task";
 
 type Timed = { start: LocalTime; overnight: boolean; durationMin: number };
 
 /** Whether a task begins and ends within the shift of its own date. */
 export function isWithinShift(task: Timed, shift: ShiftHours): boolean {
-  const starts = minutesOf(task.start) + (startsNextMorning(task) ? DAY_MINUTES : 0);
+  const starts = startMinuteOf(task);
   const shiftEnds = minutesOf(shift.end) + (isOvernight(shift) ? DAY_MINUTES : 0);
   return starts >= minutesOf(shift.start) && starts + task.durationMin <= shiftEnds;
 }

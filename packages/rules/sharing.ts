@@ -1,8 +1,5 @@
-import { type LocalTime, minutesOf } from "./calendar";
-import { NIGHT_ENDS } from "./deadline";
-import { startsNextMorning } from "./task";
-
-const DAY_MIN = 24 * 60;
+import type { LocalTime } from "./calendar";
+import { deadlineMinuteOf, startMinuteOf } from "./task";
 
 const timeOfMinutes = (minutes: number): LocalTime =>
   [Math.floor(minutes / 60) % 24, minutes % 60]
@@ -14,10 +11,9 @@ export function startsInTurn(
   first: { start: LocalTime; overnight: boolean },
   durationsMin: readonly number[],
 ): (LocalTime | null)[] {
-  const endsAt = DAY_MIN + (first.overnight ? minutesOf(NIGHT_ENDS) : 0);
-  let next = minutesOf(first.start) + (startsNextMorning(first) ? DAY_MIN : 0);
+  let next = startMinuteOf(first);
   return durationsMin.map((duration) => {
-    const start = next < endsAt ? timeOfMinutes(next) : null;
+    const start = next < deadlineMinuteOf(first) ? timeOfMinutes(next) : null;
     next += duration;
     return start;
   });

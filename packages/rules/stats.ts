@@ -1,5 +1,5 @@
 import { compareText, type DateRange, type LocalDate, type LocalTime, weekdayOf } from "./calendar";
-import { type DayTally, type Figures, poolDays } from "./day";
+import { type DayTally, type Figures, pointsOf, poolDays } from "./day";
 import { presentAt } from "./deadline";
 import { type History, type OpenTally, openTallies } from "./history";
 import { historyAsFarAlong } from "./likeWithLike";
@@ -50,7 +50,7 @@ const BEST_DAYS_SHOWN = 3;
 
 function bestDaysOf(days: readonly DayTally[]): PeriodStats["bestDays"] {
   return days
-    .map((day) => ({ date: day.date, points: day.taskPoints + day.bonusPoints }))
+    .map((day) => ({ date: day.date, points: pointsOf(day) }))
     .filter((day) => day.points > 0)
     .sort((a, b) => b.points - a.points || compareText(b.date, a.date))
     .slice(0, BEST_DAYS_SHOWN);

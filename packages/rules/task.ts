@@ -1,6 +1,7 @@
 import {
   addDays,
   compareText,
+  DAY_MINUTES,
   type Instant,
   type LocalDate,
   type LocalTime,
@@ -70,12 +71,15 @@ type Done = { id: string; completedAt: Instant | null };
 export const latestCompletionFirst = (a: Done, b: Done): number =>
   compareText(b.completedAt ?? "", a.completedAt ?? "") || compareText(a.id, b.id);
 
+// Minutes on the company's clock from the beginning of the task's own date.
+export const startMinuteOf = (task: Start): number =>
+  minutesOf(task.start) + (startsNextMorning(task) ? DAY_MINUTES : 0);
+export const deadlineMinuteOf = ({ overnight }: Start): number =>
+  DAY_MINUTES + (overnight ? minutesOf(NIGHT_ENDS) : 0);
+
 /** Whether it would still be going at midnight, or for a night at noon. */
-export function runsPastDeadline(task: Start & { durationMin: number }): boolean {
-  const dayMin = 24 * 60;
-  const startsAt = minutesOf(task.start) + (startsNextMorning(task) ? dayMin : 0);
-  return startsAt + task.durationMin > dayMin + (task.overnight ? minutesOf(NIGHT_ENDS) : 0);
-}
+export const runsPastDeadline = (task: Start & { durationMin: number }): boolean =>
+  startMinuteOf(task) + task.durationMin > deadlineMinuteOf(task);
 
 const SENT_LATER_AFTER_MS = 5 * 60_000;
 

@@ -1,4 +1,4 @@
-// Asked of Intl directly: a date library is 22 KB of the app's script, and this is all we need.
+// Asked of Intl directly: a date library would add 22 KB to the app's script for this alone.
 
 const clocks = new Map<string, Intl.DateTimeFormat>();
 

@@ -4,10 +4,8 @@ import type { LocalDate } from "@shiftpoints/rules";
 import { requestTo } from "../http/request";
 import type { Resource } from "./resource";
 
-export const BOARD_KEYS = "board.";
-
 /** One date of the whole team. For managers only. */
 export const boardResource = (date: LocalDate): Resource<Board> => ({
-  key: BOARD_KEYS + date,
+  key: `board.${date}`,
   ...requestTo("GET /board", { query: { date } }),
 });

@@ -5,7 +5,6 @@ import { presentAt } from "@shiftpoints/rules";
 import { createAnswerCache } from "../cache/answerCache";
 import type { Send } from "../http/http";
 import { type Answers, createAnswers } from "./answers";
-import { BOARD_KEYS } from "./board";
 import { createCurrency } from "./currency";
 import { trackWeeks, weeksOf } from "./knownWeeks";
 import { trackMarks } from "./marks";
@@ -28,11 +27,20 @@ type CopiesParts = {
   onAccount: (me: Me) => Promise<unknown>;
 };
 
+/** The first parts of the keys that only a manager may hold, beside members' weeks. */
+const MANAGERS_KINDS = [
+  "board",
+  "invites",
+  "memberStats",
+  "report",
+  "rota",
+  "routines",
+  "team",
+  FACE_KEY,
+];
+
 const isAboutColleagues = (key: string) =>
-  /^(team|invites|routines|report|memberStats)\b/.test(key) ||
-  key.startsWith("rota.") ||
-  key === FACE_KEY ||
-  key.startsWith(BOARD_KEYS) ||
+  MANAGERS_KINDS.some((kind) => key === kind || key.startsWith(`${kind}.`)) ||
   Boolean(weekAddressOf(key)?.memberId);
 
 /** Wires together the phone's copies of the server's answers, in memory and in storage. */

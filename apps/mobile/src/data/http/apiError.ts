@@ -1,4 +1,5 @@
 import type { ErrorBody, TaskRefusal } from "@shiftpoints/contract";
+import type { Outage } from "@shiftpoints/pending-actions";
 
 import { t } from "../../strings/i18n";
 
@@ -22,15 +23,9 @@ export class ApiRefusal extends Error {
 
 /** No answer from our server. A login page on hotel Wi-Fi is no answer either. */
 export class Unreachable extends Error {
-  readonly why:
-    | "noConnection"
-    | "timeout"
-    | "foreignAnswer"
-    | "tokenDropped"
-    | "noServer"
-    | "keychain";
+  readonly why: Outage;
 
-  constructor(why: Unreachable["why"]) {
+  constructor(why: Outage) {
     super(t(`errors.${why}`));
     this.why = why;
   }

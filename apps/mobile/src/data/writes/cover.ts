@@ -13,5 +13,4 @@ export const coverRoutine = (
   managerWrite(
     workspace,
     requestTo("POST /routines/{id}/cover", { params: { id }, body: { date, assigneeId } }),
-    async () => undefined,
   );

@@ -1,7 +1,6 @@
 import type { Day, UserId } from "@shiftpoints/contract";
-import { replaceEqualDeep } from "@tanstack/react-query";
 
-import type { Resource } from "../answers/resource";
+import { isSame, type Resource } from "../answers/resource";
 import { weekResource } from "../answers/week";
 import type { Request } from "../http/request";
 import type { Workspace } from "../session/workspace";
@@ -19,7 +18,7 @@ export function amendments({ account, answers, weeks }: Workspace, heardAt: numb
           const changeAll = (held: Day[]) =>
             held.map((day) => change(day, memberId ?? account.userId));
           const all = [...earlierDays, ...days];
-          if (replaceEqualDeep(all, changeAll(all)) === all) return undefined;
+          if (isSame(all, changeAll(all))) return undefined;
           const resource = weekResource(start, memberId);
           return answers.amend(
             resource,
@@ -45,14 +44,20 @@ export type Amend = ReturnType<typeof amendments>;
 export async function managerWrite<Data>(
   workspace: Workspace,
   request: Request<Data>,
-  show: (data: Data, amend: Amend) => Promise<unknown>,
+  show?: (data: Data, amend: Amend) => Promise<unknown>,
 ): Promise<Data> {
   try {
     const { data, serverTime } = await workspace.send(request);
     // The change is made, even if the cache cannot take it.
-    await show(data, amendments(workspace, serverTime)).catch(() => undefined);
+    await show?.(data, amendments(workspace, serverTime)).catch(() => undefined);
     return data;
   } finally {
     workspace.refetchAll();
   }
 }
+
+/** The list with `item` in place of the one that has its id, or else at its end. */
+export const withItem = <Item extends { id: string }>(list: Item[], item: Item): Item[] =>
+  list.some(({ id }) => id === item.id)
+    ? list.map((held) => (held.id === item.id ? item : held))
+    : [...list, item];

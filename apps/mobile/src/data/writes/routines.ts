@@ -14,7 +14,7 @@ import { ApiRefusal, isRefusal } from "../http/apiError";
 import { requestTo } from "../http/request";
 import type { Workspace } from "../session/workspace";
 import { createOnce } from "./createOnce";
-import { type Amend, managerWrite } from "./managerWrite";
+import { type Amend, managerWrite, withItem } from "./managerWrite";
 
 export type RoutineValues = Omit<RoutineRequest, "id">;
 
@@ -25,9 +25,7 @@ export const routinesResource: Resource<{ routines: Routine[] }> = {
 
 const showRoutine = (routine: Routine, amend: Amend) =>
   amend.resource(routinesResource, ({ routines }) => ({
-    routines: routines.some(({ id }) => id === routine.id)
-      ? routines.map((held) => (held.id === routine.id ? routine : held))
-      : [...routines, routine],
+    routines: withItem(routines, routine),
   }));
 
 export const readRoutine = async ({ send }: Workspace, id: RoutineId) =>

@@ -1,29 +1,17 @@
 import type { Task, TaskId, UserId } from "@shiftpoints/contract";
-import { compareTasks, type LocalDate } from "@shiftpoints/rules";
+import type { LocalDate } from "@shiftpoints/rules";
 
 import { requestTo } from "../http/request";
 import type { Workspace } from "../session/workspace";
 import { createOnce } from "./createOnce";
-import { type Amend, managerWrite } from "./managerWrite";
-import { seenOf, type TaskValues } from "./taskWrites";
-
-/** Takes `goneIds` off the days that the phone holds, and leaves each of `tasks` in its own day. */
-function showTasks(amend: Amend, tasks: Task[], goneIds: TaskId[] = []) {
-  const ids = new Set([...goneIds, ...tasks.map(({ id }) => id)]);
-  return amend.days((day, ownerId) => {
-    const others = day.tasks.filter(({ id }) => !ids.has(id));
-    const own = tasks.filter((task) => task.date === day.date && task.assigneeId === ownerId);
-    return { ...day, tasks: [...others, ...own].sort(compareTasks) };
-  });
-}
+import { managerWrite } from "./managerWrite";
+import { seenOf, showTasks, type TaskValues } from "./taskWrites";
 
 /** One form's tries at assigning many tasks, all or none. */
 export const createBatchAssigner = (workspace: Workspace) =>
   createOnce<TaskValues, TaskId>({
     create(tasks) {
-      const request = requestTo("POST /tasks/batch", {
-        body: { tasks },
-      });
+      const request = requestTo("POST /tasks/batch", { body: { tasks } });
       return managerWrite(workspace, request, (made, amend) => showTasks(amend, made.tasks));
     },
     remove: (ids) => workspace.send(requestTo("POST /tasks/batch/delete", { body: { ids } })),

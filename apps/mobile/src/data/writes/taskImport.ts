@@ -16,4 +16,4 @@ export const previewImport = async (workspace: Workspace, source: ImportSource) 
   (await workspace.send(requestFor(source, "false"))).data;
 
 export const saveImport = (workspace: Workspace, source: ImportSource) =>
-  managerWrite(workspace, requestFor(source, "true"), async () => undefined);
+  managerWrite(workspace, requestFor(source, "true"));

@@ -9,7 +9,7 @@ import type { Resource } from "../answers/resource";
 import { ApiRefusal, isRefusal } from "../http/apiError";
 import { requestTo } from "../http/request";
 import type { Workspace } from "../session/workspace";
-import { type Amend, managerWrite } from "./managerWrite";
+import { type Amend, managerWrite, withItem } from "./managerWrite";
 
 export const taskTypesResource: Resource<{ taskTypes: TaskType[] }> = {
   key: "taskTypes",
@@ -19,9 +19,7 @@ export const taskTypesResource: Resource<{ taskTypes: TaskType[] }> = {
 const showType = (type: TaskType, amend: Amend) =>
   Promise.all([
     amend.resource(taskTypesResource, ({ taskTypes }) => ({
-      taskTypes: taskTypes.some(({ id }) => id === type.id)
-        ? taskTypes.map((held) => (held.id === type.id ? type : held))
-        : [...taskTypes, type],
+      taskTypes: withItem(taskTypes, type),
     })),
     amend.days((day) => ({
       ...day,

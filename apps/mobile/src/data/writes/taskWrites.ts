@@ -9,18 +9,20 @@ import { type Amend, amendments, managerWrite } from "./managerWrite";
 
 export type TaskValues = Omit<AssignTaskRequest, "id">;
 
-/** Leaves the task in the one day that now holds it, or without `task` in none. */
-const place = (amend: Amend, id: TaskId, task?: Task) =>
-  amend.days((day, ownerId) => {
-    const others = day.tasks.filter((each) => each.id !== id);
-    const isHome = task?.date === day.date && task.assigneeId === ownerId;
-    return { ...day, tasks: isHome ? [...others, task].sort(compareTasks) : others };
+/** Takes `goneIds` off the days that the phone holds, and leaves each of `tasks` in its own day. */
+export function showTasks(amend: Amend, tasks: Task[], goneIds: TaskId[] = []) {
+  const ids = new Set([...goneIds, ...tasks.map(({ id }) => id)]);
+  return amend.days((day, ownerId) => {
+    const others = day.tasks.filter(({ id }) => !ids.has(id));
+    const own = tasks.filter((task) => task.date === day.date && task.assigneeId === ownerId);
+    return { ...day, tasks: [...others, ...own].sort(compareTasks) };
   });
+}
 
 async function showTask({ account, answers }: Workspace, task: Task, amend: Amend) {
   const memberId = task.assigneeId === account.userId ? undefined : task.assigneeId;
   await answers.restore(weekResource(task.date, memberId));
-  await place(amend, task.id, task);
+  await showTasks(amend, [task]);
 }
 
 const writeTask = (workspace: Workspace, request: Request<Task>) =>
@@ -125,7 +127,7 @@ export async function deleteTask(workspace: Workspace, shown: Task, onGone: () =
   const { id } = shown;
   function show(amend: Amend) {
     onGone();
-    return place(amend, id);
+    return showTasks(amend, [], [id]);
   }
   const request = requestTo("DELETE /tasks/{id}", {
     params: { id },

@@ -25,8 +25,13 @@ export function useImport() {
   const [checked, setChecked] = useState<Preview & { whilePasted: string }>();
   // Typing outdates a preview, also one that is still on its way.
   const preview = checked?.whilePasted === pasted ? checked : undefined;
-  const [isTooLarge, setIsTooLarge] = useState(false);
+  const [fileError, setFileError] = useState<string>();
   useLeaveGuard(pasted.trim() !== "");
+
+  function run(work: () => Promise<unknown>) {
+    setFileError(undefined);
+    return write.run(work);
+  }
 
   async function check(name: string, source: ImportSource) {
     const found = await previewImport(workspace, source);
@@ -35,24 +40,23 @@ export function useImport() {
 
   async function checkNew(name: string, size: number, read: () => Promise<ArrayBuffer>) {
     setChecked(undefined);
-    setIsTooLarge(size > LIMITS.bulkBodyBytes);
-    if (size <= LIMITS.bulkBodyBytes)
-      await write.run(async () => check(name, { bytes: await read() }));
+    if (size > LIMITS.bulkBodyBytes) setFileError(t("taskImport.tooLarge"));
+    else await run(async () => check(name, { bytes: await read() }));
   }
 
   return {
     pasted,
     preview,
     isBusy: write.isBusy,
-    error: isTooLarge ? t("taskImport.tooLarge") : write.error,
+    error: fileError ?? write.error,
 
     paste(cells: string) {
       setPasted(cells);
-      setIsTooLarge(false);
+      setFileError(undefined);
     },
 
     async chooseFile() {
-      const file = await pickFile();
+      const file = await pickFile().catch(() => setFileError(t("taskImport.notOpened")));
       if (file) await checkNew(file.name, file.size, file.read);
     },
 
@@ -62,11 +66,11 @@ export function useImport() {
     },
 
     chooseDateOrder: (dateOrder: DateOrder) =>
-      preview && write.run(() => check(preview.name, { bytes: preview.bytes, dateOrder })),
+      preview && run(() => check(preview.name, { bytes: preview.bytes, dateOrder })),
 
     save: () =>
       preview &&
-      write.run(async () => {
+      run(async () => {
         const { tasks } = await saveImport(workspace, preview);
         showToast(t("taskImport.done", { count: tasks.length }));
         setChecked(undefined);
@@ -89,7 +93,7 @@ export function useImport() {
       ];
       // The byte-order mark tells Excel that it is UTF-8.
       const sample = `\uFEFF${IMPORT_COLUMNS.join(",")}\r\n${row.map(quoted).join(",")}\r\n`;
-      return write.run(() => shareCsv("tasks-sample.csv", sample));
+      return run(() => shareCsv("tasks-sample.csv", sample));
     },
   };
 }

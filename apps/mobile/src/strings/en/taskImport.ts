@@ -8,6 +8,7 @@ export const taskImport = {
   pastedName: "Pasted cells",
   check: "Preview",
   tooLarge: "A file can be at most 2 MB. Split it into smaller ones.",
+  notOpened: "That file couldn't be opened. Save it on this device, and choose it again.",
   errors_one: "{{count}} error. Mend it and try again; nothing has been saved.",
   errors_other: "{{count}} errors. Mend them and try again; nothing has been saved.",
   place: "Row {{row}}, {{column}}",

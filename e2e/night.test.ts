@@ -58,6 +58,29 @@ test("a porter works Sunday's night into Monday offline, and what is left is mis
   expect(await app.control("Mark complete").count()).toBe(0);
 });
 
+test("at 05:55 with the night's work done, Week and Performance say so beside the rate", async () => {
+  const server = await startTestServer({ now: "2027-01-06T21:00:00Z" });
+  const maria = await server.createCompany();
+  const ana = await server.hire(maria);
+  await putOnNights(server, maria, ana);
+  const assign = (date) => server.assign(maria, ana, { date, start: "23:40", overnight: true });
+  const tonight = [await assign("2027-01-06"), await assign("2027-01-06")];
+  await assign("2027-01-07");
+  await server.clock.set("2027-01-07T05:55:00Z");
+  for (const task of tonight) await server.complete(ana, task);
+
+  const app = await openApp(server);
+  await app.signIn(ana);
+  await app.see("Everything for this shift is done.");
+  await app.see("2 of 3 done, 1 for the coming night");
+  await app.control(/^Wednesday 6 January\. .*2 of 2 done, 100%/).waitFor();
+
+  await app.control("Performance", "tab").tap();
+  await app.see("2 done · 0 missed · 1 open");
+  await app.see("Night of Wed 6 Jan: 2 of 2 done");
+  await app.see("1 task for the coming night already counts as open.");
+});
+
 test("the form chooses Overnight from the assignee's shift on that date, and says what it means", async () => {
   const { server, ana, app } = await openAsManager(withAnaOnNights);
   await app.tap("Assign task");

@@ -1,9 +1,10 @@
 // The manager's planning screens, which must need nothing that only a browser has.
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { disk } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
+import { navigationRef } from "../src/navigation/navigationRef";
 import { backend, network, press, signIn, startApp, type } from "./setup";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
@@ -158,4 +159,35 @@ test("a report and a sample go to the share sheet, and a picked file is imported
 
   await screen.findByText("1 task imported");
   expect(await titlesOf(maria, "2027-01-07")).toEqual(["Café"]);
+});
+
+test("the screens and sheets that no story passes through are drawn", async () => {
+  const maria = await backend.createCompany();
+  const ana = await backend.hire(maria);
+  const memberId = ana.userId;
+  const { id } = await backend.assign(maria, ana, { title: "Lobby" });
+  const { code } = await backend.ok(maria, "POST /invites");
+  await backend.ok(ana, `POST /tasks/${id}/flag`, { reason: "no_access", note: "Locked" });
+  await openTeam(maria);
+
+  // Each row: a route, its parameters, a button that opens a sheet, and what must then show.
+  for (const [route, params, button, text] of [
+    ["MemberWeek", { memberId }, null, "Still to do today"],
+    ["MemberPerformance", { memberId }, "How this is counted", "0 ÷ 1 = 0%"],
+    ["Task", { id }, null, "Locked"],
+    ["EditTask", { id }, null, "Start time"],
+    ["Member", { memberId }, "Reset password", /^Show or send it only to/],
+    ["Member", { memberId }, /^Remove/, "1 open or planned task"],
+    ["Invites", undefined, `Show ${code}`, "Copy link"],
+    ["TaskTypes", undefined, null, "Cleaning"],
+    ["Company", undefined, null, "Company name"],
+    ["ChangeName", undefined, null, "Change name"],
+    ["ChangeEmail", undefined, null, /^You will sign in with this address/],
+    ["ChangePassword", undefined, null, "Current password"],
+    ["DeleteAccount", undefined, null, /^This removes your name/],
+  ]) {
+    await act(() => navigationRef.reset({ routes: [{ name: route, params }] }));
+    if (button) await press(button);
+    await screen.findByText(text);
+  }
 });

@@ -1,5 +1,6 @@
 import { isolated, type Push, pushSchema } from "@shiftpoints/contract";
 import { sumBy } from "@shiftpoints/rules";
+import { upperFirst } from "es-toolkit/string";
 
 import { CONFIRMATION_ID, type Notice, type Target } from "../device/trayNotice";
 import { dayAndMonth, dotted } from "../strings/format";
@@ -45,7 +46,7 @@ function confirmationOf(pushes: Push[], { progress, tasks: [task] }: Push) {
 
 function noticeOf(pushes: Push[], newest: Push): Notice {
   const { kind } = newest;
-  const title = pushes.length === 1 ? newest.title : countsOf(pushes);
+  const title = pushes.length === 1 ? newest.title : upperFirst(countsOf(pushes));
   const target = targetOf(pushes, newest);
   if (kind === "completion") {
     return { id: CONFIRMATION_ID, kind, title, body: confirmationOf(pushes, newest), target };

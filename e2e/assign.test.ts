@@ -54,7 +54,10 @@ test("Save and add another keeps the assignee, date and type, and a double tap m
   await app.control("Cleaning", "radio").tap();
   await app.fill({ Title: "Room 101", Description: "Cot", Date: "2027-01-08" });
   await app.tap("Save and add another");
-  await app.see("“Room 101” assigned to Ana.");
+  const toast = await app.text("“Room 101” assigned to Ana.").first().boundingBox();
+  const scroller = app.page.locator("div[tabindex='0']", { has: app.field("Title") });
+  const form = await scroller.last().boundingBox();
+  expect(toast.y, "the toast covers no field").toBeGreaterThanOrEqual(form.y + form.height);
   await expect.poll(() => app.field("Title").inputValue()).toBe("");
 
   await app.fill({ Title: "Room 102" });

@@ -176,3 +176,20 @@ test("the task form lists available people first, and knows each day's shift", a
   await app.fill({ Date: "2027-01-20" });
   await app.page.getByRole("switch", { name: "Overnight", checked: true }).waitFor();
 });
+
+test("the preview of many tasks warns of each person who is not at work for them", async () => {
+  const { bea, app, setDay } = await openHotel();
+  await setDay(bea, THIS_WEEK[2], { away: true });
+  await app.page.goto("assign");
+  await app.control("Many tasks", "switch").tap();
+  await app.tap(/^Shared among: /);
+  await app.see("Away · No tasks");
+  for (const name of [/^Ana/, /^Bea/, /^Dan/]) await app.control(name, "checkbox").tap();
+  await app.tap("Done");
+  await app.fill({ "Titles, one a line": "Room 1-9", "Start time": "14:00" });
+  await app.tap("Preview");
+
+  await app.see("1 is outside the shift of Wed 6 Jan, 07:00–15:00.");
+  await app.see("Wed 6 Jan · Away");
+  await app.see("3 are outside the shift of Wed 6 Jan, 22:00–06:00.");
+});

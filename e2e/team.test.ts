@@ -28,6 +28,26 @@ test("Team shows roles and rates, and the manager's own counts her unsent work",
   await app.control("Maria (you), Manager, 1 of 1 done, 100%").waitFor();
 });
 
+test("two members of one name have a face and an address, in Team and in both pickers", async () => {
+  const { app } = await openAsManager(async ({ server, maria }) => {
+    await server.hire(maria, "Bea", "bea@example.com");
+    await server.hire(maria, "Bea", "bea.two@example.com");
+  });
+  async function expectNamesakes(role) {
+    for (const name of [/^Bea \(bea@example\.com\)/, /^Bea \(bea\.two@example\.com\)/]) {
+      await app.control(name, role).getByTestId("face").waitFor();
+    }
+  }
+
+  await expectNamesakes("button");
+  await app.tap("Assign task", /^Assignee: /);
+  await expectNamesakes("button");
+  await app.tap("Cancel");
+  await app.control("Many tasks", "switch").tap();
+  await app.tap(/^Shared among: /);
+  await expectNamesakes("checkbox");
+});
+
 test("a team of 500 is drawn in part, and its last member can be found for a task", async () => {
   const { app } = await openAsManager();
   await app.context.route(/\/team$/, async (route) => {

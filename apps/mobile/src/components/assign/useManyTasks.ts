@@ -66,7 +66,14 @@ export function useManyTasks(state: TaskFormState, members: readonly Member[], i
       const save = () =>
         assignBatch(tasks).then(() => finish(t("plan.assigned", { count: tasks.length })));
       const saveLabel = t("plan.save", { count: tasks.length });
-      return setProposal({ when: shortDate(date, today), note, shares, saveLabel, save });
+      return setProposal({
+        when: shortDate(date, today),
+        note,
+        shares,
+        overnight,
+        saveLabel,
+        save,
+      });
     }
 
     const rule = readRepeat(repeat).data;

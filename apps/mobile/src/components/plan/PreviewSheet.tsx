@@ -12,13 +12,14 @@ export type Proposal = {
   when: string;
   note?: string;
   shares: ShownShare[];
+  overnight: boolean;
   saveLabel: string;
   save: () => Promise<unknown>;
 };
 
 /** Who would get what, before anything is saved. */
 export function PreviewSheet({ proposal, onClose }: { proposal: Proposal; onClose: () => void }) {
-  const { when, note, shares, saveLabel, save } = proposal;
+  const { when, note, shares, overnight, saveLabel, save } = proposal;
   const { run, isBusy, error } = useWrite();
   const footer = (
     <>
@@ -32,7 +33,7 @@ export function PreviewSheet({ proposal, onClose }: { proposal: Proposal; onClos
       <Text>{when}</Text>
       <Banner tone="accent" message={note} />
       {shares.map((share) => (
-        <ShareCard key={share.person.userId} {...share} />
+        <ShareCard key={share.person.userId} {...share} overnight={overnight} />
       ))}
     </Sheet>
   );

@@ -1,21 +1,44 @@
-import { sumBy } from "@shiftpoints/rules";
+import { isWithinShift, type LocalDate, sumBy } from "@shiftpoints/rules";
 import { useState } from "react";
 import { View } from "react-native";
 
-import { dotted } from "../../strings/format";
+import { useToday } from "../../hooks/SessionContext";
+import { dotted, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
+import { dutyText, hoursText } from "../common/describeRotaDay";
 import { Text } from "../common/Text";
 import { MemberFace } from "./MemberFace";
 import type { Share } from "./shares";
 
-export type ShownShare = Share<{ title: string; start: string; durationMin: number }>;
+export type ShownShare = Share<{
+  title: string;
+  start: string;
+  durationMin: number;
+  overnight?: boolean;
+}>;
 
 const SHOWN_AT_FIRST = 10;
 
+/** `overnight` holds for the tasks that do not say so themselves. */
+type Props = ShownShare & { overnight?: boolean };
+
+/** Says so if the person is off or away, or not on shift at the time of some of the tasks. */
+function warningOf({ person: { day }, tasks, overnight = false }: Props, today: LocalDate) {
+  if (!day || tasks.length === 0) return undefined;
+  const { shift, available } = day;
+  const date = shortDate(day.date, today);
+  if (!available) return dotted(date, dutyText(day));
+  if (!shift) return undefined;
+  const count = tasks.filter((task) => !isWithinShift({ overnight, ...task }, shift)).length;
+  return count > 0 ? t("plan.outsideShift", { count, date, hours: hoursText(shift) }) : undefined;
+}
+
 /** What one person would get. */
-export function ShareCard({ person, tasks }: ShownShare) {
+export function ShareCard(share: Props) {
+  const { person, tasks } = share;
+  const warning = warningOf(share, useToday());
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? tasks : tasks.slice(0, SHOWN_AT_FIRST);
   return (
@@ -26,9 +49,9 @@ export function ShareCard({ person, tasks }: ShownShare) {
           {person.name}
         </Text>
       </View>
-      {person.absence ? (
+      {warning ? (
         <Text variant="small" tone="danger">
-          {person.absence}
+          {warning}
         </Text>
       ) : null}
       <Text variant="small" tone="muted">

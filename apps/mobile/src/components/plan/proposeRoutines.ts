@@ -23,6 +23,7 @@ export function proposeRoutines({ routine, shares, note, today, create }: Plan):
     when: firstDate === today ? `${rule}\n${t("routines.skipsEnded")}` : rule,
     note,
     shares,
+    overnight: routine.overnight === true,
     saveLabel: t("routines.save", { count: routines.length }),
     save: () => create(routines),
   };

@@ -1,4 +1,4 @@
-import { LIMITS, type UserId } from "@shiftpoints/contract";
+import { LIMITS, type RotaDay, type UserId } from "@shiftpoints/contract";
 import { shareOut } from "@shiftpoints/rules";
 
 import type { RoutineValues } from "../../data/writes/routines";
@@ -9,8 +9,8 @@ export type Sharer = {
   userId: UserId;
   name: string;
   plannedMin: number;
-  /** Given if the person is off or away on the date. */
-  absence?: string;
+  /** The person's day in the rota, once that is loaded. */
+  day?: RotaDay;
 };
 export type Share<Task> = { person: Sharer; tasks: Task[] };
 

@@ -1,17 +1,13 @@
 import type { Member, UserId } from "@shiftpoints/contract";
 
-import { useToday } from "../../hooks/SessionContext";
 import { useRotaDay } from "../../hooks/useRota";
-import { dotted, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { personName } from "../../strings/personName";
-import { dutyText } from "../common/describeRotaDay";
 import type { Sharer } from "./shares";
 import { useMemberOptions } from "./useMemberOptions";
 
 /** The people to choose from for a date, and what each of them has planned on it. */
 export function usePeopleOn(date: string, members: readonly Member[]) {
-  const today = useToday();
   const rota = useRotaDay(date);
   const options = useMemberOptions(date, members);
 
@@ -22,8 +18,7 @@ export function usePeopleOn(date: string, members: readonly Member[]) {
       userId,
       name: member ? personName(member) : t("team.removed"),
       plannedMin: day?.plannedMin ?? 0,
-      absence:
-        day?.available === false ? dotted(shortDate(day.date, today), dutyText(day)) : undefined,
+      day,
     };
   }
 

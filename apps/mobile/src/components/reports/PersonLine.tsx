@@ -5,6 +5,7 @@ import { t } from "../../strings/i18n";
 import { Face } from "../common/Face";
 import { spokenAs } from "../common/spokenAs";
 import { Text } from "../common/Text";
+import { useLargeText } from "../common/useLargeText";
 import { useIsWide } from "../common/width";
 import {
   COLUMNS,
@@ -32,6 +33,7 @@ export function ColumnHeadings() {
 /** One person's figures: a row of the table at a desk, and three lines on a phone. */
 export function PersonLine({ member, onPress }: { member: ReportMember; onPress: () => void }) {
   const isWide = useIsWide();
+  const isStacked = useLargeText();
   const rate = percent(member.completionRate);
   return (
     <Pressable
@@ -42,9 +44,9 @@ export function PersonLine({ member, onPress }: { member: ReportMember; onPress:
       onPress={onPress}
       className="min-h-12 justify-center rounded-xl border border-line bg-surface px-3 py-1.5 active:opacity-70"
     >
-      <View aria-hidden className="flex-row items-center gap-3">
-        <Face person={member} size={32} />
-        <View className="flex-1">
+      <View aria-hidden className={isStacked ? "flex-col" : "flex-row items-center gap-3"}>
+        {!isStacked && <Face person={member} size={32} />}
+        <View className={isStacked ? "flex-none" : "flex-1"}>
           <Text variant="strong">{nameOf(member)}</Text>
           {!isWide && (
             <Text variant="small" tone="muted">

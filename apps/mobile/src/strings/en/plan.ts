@@ -14,6 +14,8 @@ export const plan = {
   check: "Preview",
   preview: "Before you save",
   planned: "{{count}} min already planned",
+  outsideShift_one: "{{count}} is outside the shift of {{date}}, {{hours}}.",
+  outsideShift_other: "{{count}} are outside the shift of {{date}}, {{hours}}.",
   loadsUnknown: "What each person already has on that day isn't loaded, so it is not counted.",
   showAll: "Show all {{count}}",
   save_one: "Save {{count}} task",

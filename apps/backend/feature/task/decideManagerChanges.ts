@@ -153,7 +153,8 @@ export function decideReopening(
     const event = { kind: "reopened", note: reason } as const;
     return before.flag ? [{ taskId, task: { ...before, flag: null }, event, push }] : [];
   }
-  if (isAssigneeGone(ledger, before)) {
+  // A completion that was not true can always be undone, and the work then given to another.
+  if (!before.completedAt && isAssigneeGone(ledger, before)) {
     throw new ApiError(409, "member_removed", `${ASSIGNEE_IS_GONE} It cannot be reopened.`);
   }
 

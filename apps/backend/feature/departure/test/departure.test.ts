@@ -224,14 +224,14 @@ describe("deleting an account", () => {
   });
 });
 
-test("a removed member gets no open work back, by a reopening or a move", async () => {
+test("a removed member gets no missed or excused work back, but a completion can be undone", async () => {
   const { maria, ana } = await api.team();
   const [missed, done] = [await api.assign(maria, ana), await api.assign(maria, ana)];
   const excused = await api.assign(maria, ana, { date: "2027-01-08" });
   await api.complete(ana, done);
   api.clock.set("2027-01-07T09:00:00Z");
   await api.ok(maria, `PATCH /team/${ana.userId}`, { active: false });
-  const tasks = [missed, done, excused].map(({ id }) => ({ id }));
+  const tasks = [missed, excused].map(({ id }) => ({ id }));
   const stored = await api.dump("tokens");
 
   for (const { id } of tasks) {
@@ -255,6 +255,5 @@ test("a removed member gets no open work back, by a reopening or a move", async 
   expect(await change({ assigneeId: maria.userId, date: "2027-01-08" })).toMatchObject({
     status: "assigned",
   });
-  await api.ok(maria, `PATCH /team/${ana.userId}`, { active: true });
-  await api.ok(maria, `POST /tasks/${done.id}/reopen`);
+  expect(await api.ok(maria, `POST /tasks/${done.id}/reopen`)).toMatchObject({ completedAt: null });
 });

@@ -24,6 +24,8 @@ export function ManagerActions({ task }: { task: ShownTask }) {
   const assignee = members?.find(({ userId }) => userId === task.assigneeId);
   const { reopening, deleting, refusal, edit, reopen, remove } = useManagerActions(task);
   const settling = useSettling();
+  // Someone who was removed gets no open work back.
+  const canReopen = task.status !== "assigned" && !task.unsent && assignee?.active !== false;
 
   return (
     <View className="gap-2">
@@ -37,7 +39,7 @@ export function ManagerActions({ task }: { task: ShownTask }) {
       </View>
       <Banner message={refusal} />
       {task.unsent && <Text tone="muted">{t("team.task.unsent")}</Text>}
-      {task.status !== "assigned" && !task.unsent && (
+      {canReopen && (
         <>
           <Banner message={reopening.error} />
           <Button

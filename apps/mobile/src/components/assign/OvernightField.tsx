@@ -7,7 +7,7 @@ import { deadlineInWords, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { SwitchRow } from "../common/SwitchRow";
-import { isDate, isTime } from "../plan/typedTimes";
+import { isDate, isTime } from "../common/typedTimes";
 import type { TaskFormState } from "./useTaskForm";
 
 type Props = { control: TaskFormState["control"]; task?: Task };

@@ -7,7 +7,7 @@ import { useRotaDay } from "../../hooks/useRota";
 import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
-import { isTime } from "../plan/typedTimes";
+import { isTime } from "../common/typedTimes";
 import type { TaskFormState } from "./useTaskForm";
 
 /** Says so if the assignee is away, off or not on shift at that time. The task can still be saved. */

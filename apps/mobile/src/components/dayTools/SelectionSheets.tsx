@@ -11,9 +11,9 @@ import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { DateField } from "../common/DateTimeFields";
 import { Sheet } from "../common/Sheet";
+import { isDate } from "../common/typedTimes";
 import { PeopleField } from "../plan/PeopleField";
 import { ShareCard } from "../plan/ShareCard";
-import { isDate } from "../plan/typedTimes";
 import { usePeopleOn } from "../plan/usePeopleOn";
 import { tellOutcome } from "./tellOutcome";
 

@@ -5,7 +5,8 @@ import { t } from "../../strings/i18n";
 import { CheckChips } from "../common/CheckChips";
 import { ChoiceChips } from "../common/ChoiceChips";
 import { TextField } from "../common/TextField";
-import { ALL_WEEKDAYS, readRepeat, type TypedRepeat } from "./typedRepeat";
+import { ALL_WEEKDAYS } from "../common/typedTimes";
+import { readRepeat, type TypedRepeat } from "./typedRepeat";
 
 const KINDS = (["weekly", "monthly"] as const).map((value) => ({
   value,

@@ -2,8 +2,7 @@ import { routineRequest, typedNumber } from "@shiftpoints/contract";
 import type { LocalDate, Repeat } from "@shiftpoints/rules";
 
 import { dayOfMonth } from "../../strings/format";
-
-export const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+import { ALL_WEEKDAYS } from "../common/typedTimes";
 
 /** Both kinds of rule are held, so that a look at the other loses nothing. */
 export type TypedRepeat = {

@@ -5,7 +5,7 @@ import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
 import { DateField, TimeField } from "../common/DateTimeFields";
-import { hasBothEnds, isDate, isTime, SHIFT_ENDS } from "../plan/typedTimes";
+import { hasBothEnds, isDate, isTime, SHIFT_ENDS } from "../common/typedTimes";
 import type { DayChanging } from "./useDayChange";
 
 const LONGEST_ABSENCE_MONTHS = 12;

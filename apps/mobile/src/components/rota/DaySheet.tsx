@@ -12,7 +12,7 @@ import { Button } from "../common/Button";
 import { dutyText, hoursText, loadText } from "../common/describeRotaDay";
 import { Sheet } from "../common/Sheet";
 import { Text } from "../common/Text";
-import { OFFICE_HOURS } from "../plan/typedTimes";
+import { OFFICE_HOURS } from "../common/typedTimes";
 import { AbsenceForm, HoursForm } from "./DayForms";
 import { LeftTasks } from "./LeftTasks";
 import { useDayChange } from "./useDayChange";

@@ -11,9 +11,9 @@ import { t } from "../../strings/i18n";
 import { Card } from "../common/Card";
 import { dateOrElse } from "../common/routes";
 import { Text } from "../common/Text";
+import { isDate } from "../common/typedTimes";
 import { describeRule } from "../plan/describeRule";
 import { readRepeat } from "../plan/typedRepeat";
-import { isDate } from "../plan/typedTimes";
 import { namesOf } from "./describeRoutine";
 import type { TypedRoutine } from "./routineForm";
 

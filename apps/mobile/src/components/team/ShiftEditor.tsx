@@ -10,8 +10,8 @@ import { DateField, TimeField } from "../common/DateTimeFields";
 import { describeShift } from "../common/describeShift";
 import { SwitchRow } from "../common/SwitchRow";
 import { Heading, Text } from "../common/Text";
+import { hasBothEnds, isTime, SHIFT_ENDS } from "../common/typedTimes";
 import { useLargeText } from "../common/useLargeText";
-import { hasBothEnds, isTime, SHIFT_ENDS } from "../plan/typedTimes";
 import type { ShiftDay, ShiftEditing } from "./useShiftEditor";
 
 function DayRow({ day, editor }: { day: ShiftDay; editor: ShiftEditing }) {

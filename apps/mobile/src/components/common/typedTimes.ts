@@ -5,6 +5,8 @@ import type { ShiftHours } from "@shiftpoints/rules";
 export const isDate = (typed: string) => localDate.safeParse(typed).success;
 export const isTime = (typed: string) => localTime.safeParse(typed).success;
 
+export const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
 export const SHIFT_ENDS: (keyof ShiftHours)[] = ["start", "end"];
 export const hasBothEnds = ({ start, end }: ShiftHours) => isTime(start) && isTime(end);
 

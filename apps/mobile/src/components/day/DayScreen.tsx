@@ -1,11 +1,5 @@
 import type { Task } from "@shiftpoints/contract";
-import {
-  addDays,
-  earliestOpenDate,
-  isOvernight,
-  startDateOf,
-  startsNextMorning,
-} from "@shiftpoints/rules";
+import { earliestOpenDate, isOvernight, startDateOf, startsNextMorning } from "@shiftpoints/rules";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 
 import { useAtWork, usePresent } from "../../hooks/SessionContext";
@@ -13,10 +7,10 @@ import { useDay } from "../../hooks/useDays";
 import { useIsFormerMember } from "../../hooks/useIsFormerMember";
 import { useMarkOpened } from "../../hooks/useMarkOpened";
 import { useNeighbourWeeks } from "../../hooks/useNeighbourWeeks";
-import { dayAndMonth, shortDate } from "../../strings/format";
+import { dayAndMonth } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
-import { DateStepper } from "../common/DateStepper";
+import { DayStepper } from "../common/DayStepper";
 import { EmptyState } from "../common/EmptyState";
 import { MemberName } from "../common/MemberName";
 import { dateOrElse, type RouteProps } from "../common/routes";
@@ -70,17 +64,7 @@ export function DayScreen({ route, navigation }: RouteProps<"Day">) {
       top={
         <>
           {memberId ? <MemberName memberId={memberId} /> : null}
-          <DateStepper
-            title={shortDate(date, today)}
-            isCurrent={date === today}
-            names={{
-              previous: t("day.previous"),
-              next: t("day.next"),
-              current: t("calendar.today"),
-            }}
-            onStep={(step) => navigation.setParams({ date: addDays(date, step) })}
-            onReturn={() => navigation.setParams({ date: today })}
-          />
+          <DayStepper date={date} onChange={(next) => navigation.setParams({ date: next })} />
         </>
       }
     >

@@ -1,16 +1,15 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
-import { addDays, laterOf } from "@shiftpoints/rules";
+import { laterOf } from "@shiftpoints/rules";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import X from "lucide-react-native/icons/x";
 import { View } from "react-native";
 
 import { useToday } from "../../hooks/SessionContext";
-import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Button, IconButton } from "../common/Button";
-import { DateStepper } from "../common/DateStepper";
+import { DayStepper } from "../common/DayStepper";
 import { EmptyState } from "../common/EmptyState";
 import { dateOrElse, type TabRoutes } from "../common/routes";
 import { Text } from "../common/Text";
@@ -86,19 +85,7 @@ export function TodayScreen({ route, navigation }: BottomTabScreenProps<TabRoute
           keyOf: keyOfRow,
           draw: (row) => <BoardLine row={row} date={date} state={state} />,
         }}
-        top={
-          <DateStepper
-            title={shortDate(date, today)}
-            isCurrent={date === today}
-            names={{
-              previous: t("day.previous"),
-              next: t("day.next"),
-              current: t("calendar.today"),
-            }}
-            onStep={(step) => show(addDays(date, step))}
-            onReturn={() => show(today)}
-          />
-        }
+        top={<DayStepper date={date} onChange={show} />}
       >
         {board && !isIdle(board) && (
           <Text tone="muted" className="-my-2 text-center">

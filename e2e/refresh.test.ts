@@ -26,7 +26,7 @@ async function holdAnswers(page, url) {
   return release;
 }
 
-// Without pushes, no notice covers the screen. The app's own check comes only after 20 seconds.
+// Without pushes, no notice covers the screen.
 const openWithoutPushes = (options) =>
   openAsEmployee({
     ...options,
@@ -38,6 +38,8 @@ test("acceptance check 3: after a pull with a finger, Day lists the new task", a
   const { page, assign } = await openWithoutPushes();
   await button(page, /^Today, /).tap();
   await text(page, "No tasks on this day.").waitFor();
+  // A dashed ring would say that something is planned.
+  expect(await page.getByRole("main").locator("svg:not(.glyph) circle").count()).toBe(0);
   await assign({ title: "Fold towels" });
 
   await pullDown(page, 40);
@@ -243,9 +245,6 @@ test("a removed member is told why, and the company's data leaves the phone", as
 
 test("opening takes one request and a completion one, its push and badge included", async () => {
   const { page } = await openAsEmployee({ tasks: [{}], prefs: { newTask: false } });
-  await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.endsWith(".prefs")));
-  await page.waitForFunction(() => Object.keys(localStorage).join().includes("installation"));
-  await page.waitForLoadState("networkidle");
   const requests = [];
   page.on("request", (request) => {
     const { pathname } = new URL(request.url());
@@ -263,11 +262,7 @@ test("opening takes one request and a completion one, its push and badge include
   await page.getByRole("tab", { name: "Profile" }).tap();
   await text(page, "Earned 6 Jan").waitFor();
 
-  // A slow run may also see the check that an open app makes every 20 seconds.
-  expect(requests.slice(0, 1).concat(requests.filter((each) => each !== "sync"))).toEqual([
-    "sync",
-    "complete",
-  ]);
+  expect(requests).toEqual(["sync", "complete"]);
 });
 
 test("a tap on the line names each change, and a changed shift marks its day until it is opened", async () => {

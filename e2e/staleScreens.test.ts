@@ -16,6 +16,7 @@ async function openTask({ isMissed = false } = {}) {
   const { server, maria, task, app } = scene;
   await app.page.goto(`tasks/${task.id}`);
   await app.see("Assigned to Ana");
+  await app.untilStarted();
   await app.cutOffReads();
   return { ...scene, stored: () => server.ok(maria, `GET /tasks/${task.id}`) };
 }

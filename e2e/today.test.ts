@@ -66,19 +66,20 @@ async function busyMorning() {
 async function openWeek(server, maria, phone = {}) {
   const app = await openApp(server, phone);
   await app.signIn(maria);
+  await app.untilStarted();
   await app.control(/^Your team today/).waitFor();
   return app;
 }
 
 /** Opens the app again, and gives what it asks of the server until it has been quiet for a while. */
-async function requestsOfStart(page) {
+async function requestsOfStart({ page, untilStarted }) {
   const asked = [];
   const note = (request) =>
     request.headers().authorization && asked.push(new URL(request.url()).pathname);
   page.on("request", note);
   await page.reload();
   await expect.poll(() => asked).toEqual(expect.arrayContaining(["/board", "/sync"]));
-  await page.waitForTimeout(2000);
+  await untilStarted();
   page.off("request", note);
   return asked.sort();
 }
@@ -90,9 +91,7 @@ test("one tap shows who is behind and every note, and two more excuse a flagged 
   const app = await openWeek(server, maria);
   await app.see("8 things need you · 2 people are behind");
 
-  // The first start may not have fetched everything yet.
-  await requestsOfStart(app.page);
-  expect(await requestsOfStart(app.page)).toEqual(["/board", "/sync"]);
+  expect(await requestsOfStart(app)).toEqual(["/board", "/sync"]);
 
   await app.tap(/^Your team today/);
   await app.see("Out of soap");
@@ -120,6 +119,7 @@ test("one tap shows who is behind and every note, and two more excuse a flagged 
   // It keeps itself fresh.
   await server.complete(others[2], noted[2], { note: "Bulb is out" });
   await server.clock.set("2027-01-06T11:00:30Z");
+  await app.runChecks();
   await app.see("Bulb is out");
 
   // It steps through dates, and opens from the cache.

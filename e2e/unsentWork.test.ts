@@ -11,8 +11,6 @@ const anyBar = (page) => page.getByRole("button", { name: /Open unsent work/ });
 async function completedAndRewritten() {
   const shift = await startShift();
   const { page, server, maria, task } = shift;
-  // Cut off first, or the open app may hear of the change.
-  await shift.context.setOffline(true);
   const change = { title: "Clean the pool", description: "Both filters", points: 90 };
   await server.ok(maria, `PATCH /tasks/${task.id}`, change);
   await shift.goOffline();
@@ -53,8 +51,7 @@ test("a refused task opens with her note, and the bar goes once it is redone", a
 });
 
 test("other points and a bonus that waits are told, and stay to be read", async () => {
-  const { page, context, server, maria, ana, task, goOffline, goOnline } = await startShift();
-  await context.setOffline(true);
+  const { page, server, maria, ana, task, goOffline, goOnline } = await startShift();
   await server.ok(maria, `PATCH /tasks/${task.id}`, { points: 2 });
   await server.assign(maria, ana, { title: "Fold towels" });
   await goOffline();

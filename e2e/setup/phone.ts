@@ -1,6 +1,7 @@
 import type { BrowserContext } from "playwright-core";
 
 import { launchChromium } from "./chromium";
+import { controlOwnRequests, runChecks, untilStarted } from "./ownRequests";
 
 type PhoneOptions = {
   width?: number;
@@ -66,6 +67,7 @@ export async function launchPhone(server, options: PhoneOptions = {}) {
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const faults = await watchForFaults(context, server.url);
   const unfollow = options.realClock ? null : await followClock(context, server.clock, clockSkewMs);
+  if (!options.realClock) await controlOwnRequests(context);
   if (textScale !== 1) {
     await context.addInitScript((percent) => {
       document.addEventListener("readystatechange", () => {
@@ -93,6 +95,8 @@ export async function launchPhone(server, options: PhoneOptions = {}) {
       await page.getByRole("button", { name: "Sign in", exact: true }).tap();
       await passwordField.waitFor({ state: "hidden" });
     },
+    untilStarted: () => untilStarted(page),
+    runChecks: () => runChecks(context),
     async close() {
       unfollow?.();
       await browser.close();

@@ -74,6 +74,7 @@ export async function openAsManager(prepare = async (_company) => ({}), phoneOpt
   const prepared = await prepare(company);
   const app = await openApp(server, phoneOptions);
   await app.signIn(maria);
+  await app.untilStarted();
   await app.openTab("Team");
   await app.see("Hotel Demo");
   return { ...company, ...prepared, app };

@@ -6,6 +6,7 @@ import { useToday } from "../../hooks/SessionContext";
 import { dotted, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { personName } from "../../strings/personName";
+import { Face } from "../common/Face";
 import { PickerField } from "../common/PickerField";
 import { SearchPicker } from "../common/SearchPicker";
 import { Text } from "../common/Text";
@@ -25,7 +26,8 @@ type Props = {
 export function DepartingTasks({ tasks, colleagues, successorId, onChange }: Props) {
   const today = useToday();
   const [isChoosing, setIsChoosing] = useState(false);
-  const successor = colleagues.find(({ userId }) => userId === successorId);
+  const colleagueWith = (id?: string) => colleagues.find(({ userId }) => userId === id);
+  const successor = colleagueWith(successorId);
   const options = [
     { value: NOBODY, label: t("people.departure.nobody") },
     ...colleagues.map((member) => ({ value: member.userId, label: personName(member) })),
@@ -65,9 +67,11 @@ export function DepartingTasks({ tasks, colleagues, successorId, onChange }: Pro
           placeholder={t("team.form.searchAssignee")}
           options={options}
           value={successorId ?? NOBODY}
-          onChange={(chosen) =>
-            onChange(colleagues.find(({ userId }) => userId === chosen)?.userId)
-          }
+          pictureOf={({ value }) => {
+            const colleague = colleagueWith(value);
+            return colleague && <Face person={colleague} />;
+          }}
+          onChange={(chosen) => onChange(colleagueWith(chosen)?.userId)}
           onClose={() => setIsChoosing(false)}
         />
       )}

@@ -15,7 +15,10 @@ import { useAnnouncement } from "../common/useAnnouncement";
 import { useApiForm } from "../common/useApiForm";
 import { emailInput } from "./credentialInputs";
 
-/** Asks for a reset link, or says whom to ask where the server sends no mail. `notice` says why, until one is sent. */
+/**
+ * Asks for a reset link, or says whom to ask where the server sends no mail. `notice` says why a new
+ * link is needed, until one is sent.
+ */
 export function ResetLinkForm({ notice }: { notice?: string }) {
   const { control, submitWith, isBusy, error } = useApiForm(resetRequest, { email: "" });
   const server = useServerFacts();

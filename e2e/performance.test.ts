@@ -80,6 +80,8 @@ test("in the morning she is compared with the same time of day, in the headline 
   const phone = await startWith([...days, [TODAY, 0, 2]]);
   const { server, page, choose, headline, button } = phone;
   await server.clock.set(`${TODAY}T08:30:00Z`);
+  // The app believes a clock that was put back only once the server has said so.
+  await phone.runChecks();
   await phone.openPerformance();
   await choose("Today");
 

@@ -58,6 +58,24 @@ test("a phone has its own zone, clock and text size, and follows the server's cl
   );
 });
 
+test("a 20-second check runs only when the test says so, and other timers as usual", async () => {
+  const server = await startWithPage("<p>Text</p>");
+  const { page, runChecks } = await openPhone(server);
+  await page.goto("");
+  const fired = await page.evaluateHandle(() => {
+    const names = [];
+    setInterval(() => names.push("check"), 20_000);
+    clearInterval(setInterval(() => names.push("stopped"), 20_000));
+    setInterval(() => names.push("hourly"), 3_600_000);
+    return names;
+  });
+
+  await server.clock.advance(HOUR_MS);
+  await runChecks();
+
+  expect(await fired.jsonValue()).toEqual(["hourly", "check"]);
+});
+
 test("a drag arrives as trusted touches", async () => {
   const { page } = await openPhone(await startWithPage("<p>Text</p>"));
   await page.goto("");

@@ -1,10 +1,10 @@
-import type { StatsSource } from "@shiftpoints/contract";
+import type { StatsSource, UserId } from "@shiftpoints/contract";
 import { memo, use } from "react";
 
 import { otherStatsResource, statsResource } from "../../data/answers/stats";
 import { useAfterPaint } from "../../hooks/useAfterPaint";
 import { type ShownStats, usePeriodStats } from "../../hooks/usePeriodStats";
-import { useResource } from "../../hooks/useResource";
+import { type Live, useResource } from "../../hooks/useResource";
 import { t } from "../../strings/i18n";
 import { MemberName } from "../common/MemberName";
 import type { RouteProps } from "../common/routes";
@@ -58,24 +58,7 @@ function Figures({ source }: { source: StatsSource }) {
   );
 }
 
-export function PerformanceScreen() {
-  const live = useResource(statsResource);
-  return (
-    <RefreshScreen
-      title={t("performance.title")}
-      live={live}
-      notDownloaded={t("performance.notDownloaded")}
-      top={<PeriodControl />}
-    >
-      {live.data && <Figures source={live.data} />}
-    </RefreshScreen>
-  );
-}
-
-/** A member's Performance, for a manager. */
-export function MemberPerformanceScreen({ route }: RouteProps<"MemberPerformance">) {
-  const { memberId } = route.params;
-  const live = useResource(otherStatsResource({ period: "all", memberId }), "always");
+function Performance({ live, memberId }: { live: Live<StatsSource>; memberId?: UserId }) {
   return (
     <ViewedMember value={memberId}>
       <RefreshScreen
@@ -84,7 +67,7 @@ export function MemberPerformanceScreen({ route }: RouteProps<"MemberPerformance
         notDownloaded={t("performance.notDownloaded")}
         top={
           <>
-            <MemberName memberId={memberId} />
+            {memberId ? <MemberName memberId={memberId} /> : null}
             <PeriodControl />
           </>
         }
@@ -93,4 +76,15 @@ export function MemberPerformanceScreen({ route }: RouteProps<"MemberPerformance
       </RefreshScreen>
     </ViewedMember>
   );
+}
+
+export function PerformanceScreen() {
+  return <Performance live={useResource(statsResource)} />;
+}
+
+/** A member's Performance, for a manager. */
+export function MemberPerformanceScreen({ route }: RouteProps<"MemberPerformance">) {
+  const { memberId } = route.params;
+  const live = useResource(otherStatsResource({ period: "all", memberId }), "always");
+  return <Performance live={live} memberId={memberId} />;
 }

@@ -212,6 +212,21 @@ test("the company's date and the server's time decide, not a fast phone in anoth
   await expect.poll(() => server.ok(ana, "GET /days/2027-01-06")).toMatchObject({ points: 30 });
 });
 
+test("a pull and the app's own check still ask once a fast phone's clock is put right", async () => {
+  const { page, server, phone, assign } = await openWithoutPushes({
+    phone: { clockSkewMs: 3 * HOUR_MS },
+  });
+  await page.clock.setSystemTime(server.clock.now());
+
+  await assign({ title: "Fold towels" });
+  await button(page, "Refresh").tap();
+  await text(page, "1 new").waitFor();
+
+  await assign({ title: "Mop the lobby" });
+  await phone.runChecks();
+  await button(page, /^Mop the lobby, /).waitFor();
+});
+
 test("a 401 leads to Sign-in", async () => {
   const { page } = await openWithoutPushes();
   await page.route(/\/sync\?/, (route) =>

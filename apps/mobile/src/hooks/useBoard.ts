@@ -4,6 +4,7 @@ import { useCallback, useMemo } from "react";
 import { useStore } from "zustand";
 
 import { boardResource } from "../data/answers/board";
+import { NEVER_FRESH } from "../data/answers/resource";
 import { isInForeground } from "../device/foreground";
 import { useWorkspace } from "./SessionContext";
 import { useResource } from "./useResource";
@@ -17,7 +18,7 @@ export function useBoard(date: LocalDate, everyMs: number) {
     useCallback(() => {
       function ask() {
         if (!isInForeground()) return;
-        const options = { ...answers.options(boardResource(date)), staleTime: 0 };
+        const options = { ...answers.options(boardResource(date)), ...NEVER_FRESH };
         // A failure is shown from the resource's own error.
         answers.client.query(options).catch(() => undefined);
       }

@@ -4,7 +4,7 @@ import * as z from "zod";
 import { release } from "../../device/release";
 import type { AnswerCache } from "../cache/answerCache";
 import type { Reply, Send } from "../http/http";
-import { type Answer, mergeAnswers, type Resource } from "./resource";
+import { type Answer, mergeAnswers, NEVER_FRESH, type Resource } from "./resource";
 
 /** How long an answer is shown without asking again, unless the user pulls. */
 const FRESH_FOR_MS = 30_000;
@@ -139,7 +139,7 @@ export function createAnswers({ send, cache, now, save, confirm, mayHold }: Answ
   async function askAfresh<Data>(resource: Resource<Data>) {
     // A request already under way may hang, or have left before the change that is pulled for.
     await client.cancelQueries({ queryKey: [resource.key] });
-    await client.query({ ...options(resource), staleTime: 0 });
+    await client.query({ ...options(resource), ...NEVER_FRESH });
   }
 
   /** Always asks the server. A pull that a new try takes over ends when that one does. */

@@ -53,3 +53,6 @@ export function mergeAnswers<Data>(
 
 /** Whether two pieces of JSON say the same. */
 export const isSame = (one: unknown, other: unknown) => replaceEqualDeep(one, other) === one;
+
+/** Options that make a query ask. With 0, an answer would stay fresh if the phone's clock is put back. */
+export const NEVER_FRESH = { staleTime: Number.NEGATIVE_INFINITY };

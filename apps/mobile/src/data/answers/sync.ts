@@ -3,6 +3,7 @@ import type { QueryClient } from "@tanstack/react-query";
 
 import type { Reply, Send } from "../http/http";
 import { requestTo } from "../http/request";
+import { NEVER_FRESH } from "./resource";
 
 /** Pushes come with a sync, to whoever shows them. */
 type PushCollector = {
@@ -42,7 +43,7 @@ export function createSync({ client, send, onAccount }: SyncParts) {
     query,
     /** Asks unless the last answer is fresh. Callers that overlap share one request. */
     recent: () => client.query(options),
-    askNow: () => client.query({ ...options, staleTime: 0 }),
+    askNow: () => client.query({ ...options, ...NEVER_FRESH }),
 
     /** Takes a sync that came with another answer. */
     async take(reply: SyncReply) {

@@ -284,7 +284,9 @@ test("a tap on the line names each change, and a changed shift marks its day unt
   const { page, server, manager, ana, tasks } = await openWithoutPushes({ tasks: [{}] });
   await server.ok(manager, `PATCH /tasks/${tasks[0].id}`, { date: "2027-01-07" });
   await pullDown(page);
-  await button(page, "Moved to Thursday. Show what changed").tap();
+  const line = button(page, "Moved to Thursday. Show what changed");
+  expect((await line.boundingBox()).height).toBeGreaterThanOrEqual(48);
+  await line.tap();
   await text(page, "Moved from Wed 6 Jan to Thu 7 Jan").waitFor();
   await expectAccessible(page);
   await button(page, "Done").tap();

@@ -4,7 +4,6 @@ import { isLate, presentAt, taskState } from "@shiftpoints/rules";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import TextIcon from "lucide-react-native/icons/text-align-start";
 import { memo } from "react";
-import { useWindowDimensions } from "react-native";
 import { useStore } from "zustand";
 
 import { useWorkspace } from "../../hooks/SessionContext";
@@ -20,8 +19,7 @@ import { Text } from "./Text";
 import { TypeLabel } from "./TypeLabel";
 import { useLargeText } from "./useLargeText";
 import { View } from "./View";
-
-const ROOM_FOR_A_CORNER = 360;
+import { useIsNarrow } from "./width";
 
 export type TaskLineProps = {
   task: ShownTask;
@@ -73,7 +71,7 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
   ];
 
   // One chip stands beside the title, where there is room. Any others follow the second line.
-  const hasCorner = useWindowDimensions().width >= ROOM_FOR_A_CORNER && !isStacked;
+  const hasCorner = !useIsNarrow() && !isStacked;
   const corner = hasCorner ? `absolute top-2.5 ${canComplete ? "right-0" : "right-3"}` : "";
   const besideLate = isOverdue ? "pr-12" : "pr-0";
   const besideCorner = hidesStatus ? besideLate : "pr-24";

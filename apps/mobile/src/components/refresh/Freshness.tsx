@@ -35,7 +35,7 @@ export function Freshness({ fetchedAt, pull }: { fetchedAt: number | undefined; 
             aria-label={t("refresh.showChanges", { summary })}
             onPress={() => setOpened(changes)}
             // A full-size target that takes no more room than its line of text.
-            className="-my-3.5 min-w-12 py-3.5 active:opacity-60"
+            className="-my-4 min-w-12 py-4 active:opacity-60"
           >
             <Text variant="label" tone="accent" className="underline">
               {summary}

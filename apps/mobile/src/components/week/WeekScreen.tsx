@@ -7,15 +7,14 @@ import Coffee from "lucide-react-native/icons/coffee";
 import { useCallback } from "react";
 
 import { useAtWork } from "../../hooks/SessionContext";
-import { dateRange } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { DateStepper } from "../common/DateStepper";
 import { EmptyState } from "../common/EmptyState";
 import { MemberName } from "../common/MemberName";
 import type { RouteProps, TabRoutes } from "../common/routes";
 import { Heading, Text } from "../common/Text";
 import { taskList } from "../common/taskList";
 import { View } from "../common/View";
+import { WeekStepper } from "../common/WeekStepper";
 import { RefreshScreen } from "../refresh/RefreshScreen";
 import { StorageNote } from "../refresh/StorageNote";
 import { TodayLink } from "../today/TodayLink";
@@ -65,17 +64,7 @@ function WeekView(choice: WeekChoice) {
         <>
           {memberId ? <MemberName memberId={memberId} /> : null}
           {isManager && !memberId && <TodayLink />}
-          <DateStepper
-            title={dateRange({ from: start, to: addDays(start, 6) }, today)}
-            isCurrent={isThisWeek}
-            names={{
-              previous: t("week.previous"),
-              next: t("week.next"),
-              current: t("week.thisWeek"),
-            }}
-            onStep={step}
-            onReturn={() => onChoose(undefined)}
-          />
+          <WeekStepper start={start} onChange={onChoose} />
           <WeekStrip start={start} days={days} isOwn={!memberId} onStep={step} onOpen={openDay} />
         </>
       }

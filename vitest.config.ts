@@ -18,7 +18,7 @@ export default defineConfig({
           include: ["e2e/**/*.test.ts"],
           // Most tests start a database, which would be gone before optimising it paid off.
           execArgv: ["--wasm-tiering-budget=300000000"],
-          // On a slow machine the open app's own 20-second check can overtake a test's next step.
+          // These tests wait on real processes and a browser, which a crowded CI machine can starve.
           retry: process.env.CI ? 1 : 0,
           testTimeout: 180_000,
           hookTimeout: 180_000,

@@ -1,10 +1,10 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useContext } from "react";
-import { View } from "react-native";
 
 import { Banner } from "../components/common/Banner";
 import { Button } from "../components/common/Button";
 import { useLargeText } from "../components/common/useLargeText";
+import { View } from "../components/common/View";
 import { ScreenWidth } from "../components/common/width";
 import { openLoginPage } from "../device/loginPage";
 import { useObstacle, useServerAddress } from "../hooks/useConnection";

@@ -5,10 +5,11 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import Info from "lucide-react-native/icons/info";
 import { useContext } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable } from "react-native";
 
 import { Icon } from "../components/common/Icon";
 import { Text } from "../components/common/Text";
+import { View } from "../components/common/View";
 import { ScreenWidth } from "../components/common/width";
 import { useSession } from "../hooks/SessionContext";
 import { useOutboxSummary } from "../hooks/useOutbox";

@@ -1,7 +1,7 @@
 import Bell from "lucide-react-native/icons/bell";
 import X from "lucide-react-native/icons/x";
 import { useEffect } from "react";
-import { AppState, Pressable, View } from "react-native";
+import { AppState, Pressable } from "react-native";
 import { useStore } from "zustand";
 
 import { IconButton } from "../components/common/Button";
@@ -9,6 +9,7 @@ import { Icon } from "../components/common/Icon";
 import { Text } from "../components/common/Text";
 import { useHasToast } from "../components/common/Toast";
 import { useLargeText } from "../components/common/useLargeText";
+import { View } from "../components/common/View";
 import { dismissPageNotice, pageNotices, tappedNotice } from "../device/pageNotices";
 import type { Notice } from "../device/trayNotice";
 import { t } from "../strings/i18n";

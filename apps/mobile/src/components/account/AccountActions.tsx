@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { View } from "react-native";
 
 import { useSignedIn } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
 import { Heading, Text } from "../common/Text";
+import { View } from "../common/View";
 import { DepartureButton } from "./DepartureButton";
 import { PrivacyLink } from "./PrivacyLink";
 import { SignOutButton } from "./SignOutButton";

@@ -1,6 +1,5 @@
 import type { Member, Task, UserId } from "@shiftpoints/contract";
 import { useState } from "react";
-import { View } from "react-native";
 
 import { useToday } from "../../hooks/SessionContext";
 import { dotted, shortDate } from "../../strings/format";
@@ -10,6 +9,7 @@ import { Face } from "../common/Face";
 import { PickerField } from "../common/PickerField";
 import { SearchPicker } from "../common/SearchPicker";
 import { Text } from "../common/Text";
+import { View } from "../common/View";
 
 const MOST_LISTED = 8;
 const NOBODY = "";

@@ -1,7 +1,6 @@
-import { View } from "react-native";
-
 import { usePalette } from "../../theme/theme";
 import { Path, Svg } from "../common/shapes";
+import { View } from "../common/View";
 
 /** The strokes of assets/mark.svg, without the margin that an app icon needs. */
 export function Mark() {

@@ -1,5 +1,4 @@
 import { signInRequest } from "@shiftpoints/contract";
-import { View } from "react-native";
 
 import { hostOf } from "../../data/http/serverAddress";
 import { session } from "../../data/session/appSession";
@@ -14,6 +13,7 @@ import type { RouteProps } from "../common/routes";
 import { Screen } from "../common/Screen";
 import { Text } from "../common/Text";
 import { useApiForm } from "../common/useApiForm";
+import { View } from "../common/View";
 import { emailInput, passwordInput } from "./credentialInputs";
 import { InviteNotice } from "./InviteNotice";
 import { Mark } from "./Mark";

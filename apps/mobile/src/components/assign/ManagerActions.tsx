@@ -4,7 +4,6 @@ import FlagOff from "lucide-react-native/icons/flag-off";
 import Pencil from "lucide-react-native/icons/pencil";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Trash2 from "lucide-react-native/icons/trash-2";
-import { View } from "react-native";
 
 import { teamResource } from "../../data/writes/team";
 import { useAtWork } from "../../hooks/SessionContext";
@@ -13,6 +12,7 @@ import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { Heading, Text } from "../common/Text";
+import { View } from "../common/View";
 import { useSettling } from "../flags/useSettling";
 import { memberName } from "../team/describeMember";
 import { useManagerActions } from "./useManagerActions";

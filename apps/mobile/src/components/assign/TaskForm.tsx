@@ -1,7 +1,6 @@
 import { LIMITS, type Task } from "@shiftpoints/contract";
 import { addMonths } from "@shiftpoints/rules";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { offeredTypes } from "../../data/writes/taskTypes";
 import { t } from "../../strings/i18n";
@@ -11,6 +10,7 @@ import { FormField } from "../common/FormField";
 import { Screen } from "../common/Screen";
 import { useChosen } from "../common/useChosen";
 import { useLargeText } from "../common/useLargeText";
+import { View } from "../common/View";
 import { TaskSizeFields } from "../plan/TaskSizeFields";
 import { TypeField } from "../plan/TypeField";
 import { AssigneeField } from "./AssigneeField";

@@ -1,12 +1,12 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Info from "lucide-react-native/icons/info";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { TINTS } from "./Chip";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { useAnnouncement } from "./useAnnouncement";
+import { View } from "./View";
 
 type Props = { message: string | undefined; tone?: "danger" | "accent"; children?: ReactNode };
 

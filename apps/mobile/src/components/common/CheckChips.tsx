@@ -1,11 +1,12 @@
 import Check from "lucide-react-native/icons/check";
-import { Pressable, View } from "react-native";
+import { Pressable } from "react-native";
 
 import { choiceClass } from "./ChoiceChips";
 import { Icon } from "./Icon";
 import { onSpaceBar } from "./spaceBar";
 import { Text } from "./Text";
 import { Field, type FieldProps } from "./TextField";
+import { View } from "./View";
 
 /** The list without the value if it is in it, and otherwise with the value at its end. */
 export const toggled = <Value,>(list: readonly Value[], value: Value): Value[] =>

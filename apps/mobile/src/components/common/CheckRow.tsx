@@ -1,11 +1,12 @@
 import Square from "lucide-react-native/icons/square";
 import SquareCheck from "lucide-react-native/icons/square-check";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable } from "react-native";
 
 import { Icon } from "./Icon";
 import { onSpaceBar } from "./spaceBar";
 import { Text } from "./Text";
+import { View } from "./View";
 
 type Props = {
   label: string;

@@ -1,10 +1,11 @@
 import Check from "lucide-react-native/icons/check";
-import { Pressable, View } from "react-native";
+import { Pressable } from "react-native";
 
 import { Icon } from "./Icon";
 import { onSpaceBar } from "./spaceBar";
 import { Text } from "./Text";
 import { Field, type FieldProps } from "./TextField";
+import { View } from "./View";
 
 export const choiceClass = (isChosen: boolean) =>
   `min-h-12 max-w-full flex-row items-center gap-2 rounded-xl border px-3 py-2 active:opacity-70 ${isChosen ? "border-accent bg-accent-tint" : "border-outline bg-surface"}`;

@@ -1,11 +1,12 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { Component, type ReactNode } from "react";
-import { Platform, View } from "react-native";
+import { Platform } from "react-native";
 
 import { session } from "../../data/session/appSession";
 import { t } from "../../strings/i18n";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
+import { View } from "./View";
 
 /** Keeps a screen that fails to draw from taking the app, and with it the queue, down. */
 export class CrashGuard extends Component<{ screen: string; children: ReactNode }> {

@@ -1,7 +1,8 @@
-import { Image, View } from "react-native";
+import { Image } from "react-native";
 
 import { useColleaguePhoto } from "../../hooks/usePhoto";
 import { Initials } from "./Initials";
+import { View } from "./View";
 
 type Props = { person: { displayName: string; photoUrl?: string | null }; size?: number };
 

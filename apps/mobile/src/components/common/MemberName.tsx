@@ -1,11 +1,11 @@
 import type { UserId } from "@shiftpoints/contract";
-import { View } from "react-native";
 
 import { teamResource } from "../../data/writes/team";
 import { useResource } from "../../hooks/useResource";
 import { personName } from "../../strings/personName";
 import { Face } from "./Face";
 import { Heading } from "./Text";
+import { View } from "./View";
 
 /** Whose work a manager is looking at. */
 export function MemberName({ memberId }: { memberId: UserId }) {

@@ -1,7 +1,8 @@
-import { Pressable, View } from "react-native";
+import { Pressable } from "react-native";
 
 import { Text } from "./Text";
 import { useLargeText } from "./useLargeText";
+import { View } from "./View";
 
 type Props<Value> = {
   name: string;

@@ -1,6 +1,5 @@
-import { View } from "react-native";
-
 import { t } from "../../strings/i18n";
+import { View } from "./View";
 
 /** Stands in for content only while there is nothing else to show. */
 export function Skeleton() {

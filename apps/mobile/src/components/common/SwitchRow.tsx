@@ -1,8 +1,9 @@
-import { Pressable, View } from "react-native";
+import { Pressable } from "react-native";
 
 import { SwitchMark } from "./SwitchMark";
 import { onSpaceBar } from "./spaceBar";
 import { Text } from "./Text";
+import { View } from "./View";
 
 type Props = { label: string; hint?: string; value: boolean; onChange: (value: boolean) => void };
 

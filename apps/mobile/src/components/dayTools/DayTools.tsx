@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Task, UserId } from "@shiftpoints/contract";
 import type { LocalDate } from "@shiftpoints/rules";
-import { View } from "react-native";
 
 import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
+import { View } from "../common/View";
 
 type Props = { date: LocalDate; memberId: UserId; tasks: readonly Task[] };
 

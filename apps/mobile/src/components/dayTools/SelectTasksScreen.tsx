@@ -1,7 +1,6 @@
 import type { Task, TaskId } from "@shiftpoints/contract";
 import ListChecks from "lucide-react-native/icons/list-checks";
 import { useState } from "react";
-import { View } from "react-native";
 
 import { deleteTasks } from "../../data/writes/taskBatches";
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
@@ -18,6 +17,7 @@ import { EmptyState } from "../common/EmptyState";
 import { MemberName } from "../common/MemberName";
 import { dateOrElse, type RouteProps } from "../common/routes";
 import { Text } from "../common/Text";
+import { View } from "../common/View";
 import { RefreshScreen } from "../refresh/RefreshScreen";
 import { MoveSheet, ReassignSheet } from "./SelectionSheets";
 import { tellOutcome } from "./tellOutcome";

@@ -1,6 +1,5 @@
 import type { Day, ExcusedTask, UserId } from "@shiftpoints/contract";
 import CircleSlash from "lucide-react-native/icons/circle-slash";
-import { View } from "react-native";
 
 import type { TaskToSettle } from "../../data/writes/settleTasks";
 import { useAtWork } from "../../hooks/SessionContext";
@@ -11,6 +10,7 @@ import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { Chip } from "../common/Chip";
 import { Text } from "../common/Text";
+import { View } from "../common/View";
 import { useSettling } from "./useSettling";
 
 function ReopenButton({ task }: { task: TaskToSettle }) {

@@ -1,12 +1,12 @@
 import type { Flag } from "@shiftpoints/contract";
 import FlagIcon from "lucide-react-native/icons/flag";
-import { View } from "react-native";
 
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { moment } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
+import { View } from "../common/View";
 
 /** A flag's reason, note and time. */
 export function FlagNote({ flag }: { flag: Flag | null }) {

@@ -1,5 +1,4 @@
 import type { DateOrder, Imported } from "@shiftpoints/contract";
-import { View } from "react-native";
 
 import { useToday } from "../../hooks/SessionContext";
 import { dotted, shortDate } from "../../strings/format";
@@ -8,6 +7,7 @@ import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { Heading, Text } from "../common/Text";
+import { View } from "../common/View";
 
 const ROWS_SHOWN = 100;
 const DATE_ORDERS = ["dayFirst", "monthFirst"] as const;

@@ -1,6 +1,5 @@
 import Download from "lucide-react-native/icons/download";
 import FileUp from "lucide-react-native/icons/file-up";
-import { View } from "react-native";
 
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
@@ -8,6 +7,7 @@ import { Button } from "../common/Button";
 import { Screen } from "../common/Screen";
 import { Text } from "../common/Text";
 import { TextField } from "../common/TextField";
+import { View } from "../common/View";
 import { ImportPreview } from "./ImportPreview";
 import { useImport } from "./useImport";
 

@@ -1,6 +1,5 @@
 import { type PendingAction, seenIn } from "@shiftpoints/pending-actions";
 import { changedSinceSeen } from "@shiftpoints/rules";
-import { View } from "react-native";
 
 import { currentNews } from "../../data/queue/currentNews";
 import { useSignedIn, useWorkspace } from "../../hooks/SessionContext";
@@ -10,6 +9,7 @@ import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
 import { Text } from "../common/Text";
 import { useCompletion } from "../common/useCompletion";
+import { View } from "../common/View";
 import { describeAction, todayFor, WorkCard } from "./WorkCard";
 
 type Props = { action: PendingAction };

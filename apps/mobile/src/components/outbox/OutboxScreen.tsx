@@ -1,6 +1,5 @@
 import CloudCheck from "lucide-react-native/icons/cloud-check";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { useSignedIn } from "../../hooks/SessionContext";
 import { useDrafts, useOutbox } from "../../hooks/useOutbox";
@@ -10,6 +9,7 @@ import { Button } from "../common/Button";
 import { EmptyState } from "../common/EmptyState";
 import { Screen } from "../common/Screen";
 import { Heading, Text } from "../common/Text";
+import { View } from "../common/View";
 import { NewsCard } from "./NewsCard";
 import { WaitingCard } from "./WaitingCard";
 import { WorkCard } from "./WorkCard";

@@ -4,7 +4,6 @@ import { type PendingAction, timeOf } from "@shiftpoints/pending-actions";
 import { dateAt } from "@shiftpoints/rules";
 import { setStringAsync } from "expo-clipboard";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { session } from "../../data/session/appSession";
 import { useSignedIn } from "../../hooks/SessionContext";
@@ -17,6 +16,7 @@ import { Card } from "../common/Card";
 import { confirm } from "../common/ConfirmSheet";
 import { Text } from "../common/Text";
 import { showToast } from "../common/Toast";
+import { View } from "../common/View";
 
 export const todayFor = ({ timeZone }: PendingAction) => dateAt(session.now(), timeZone);
 

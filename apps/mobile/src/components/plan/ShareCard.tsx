@@ -1,6 +1,5 @@
 import { isWithinShift, type LocalDate, sumBy } from "@shiftpoints/rules";
 import { useState } from "react";
-import { View } from "react-native";
 
 import { useToday } from "../../hooks/SessionContext";
 import { dotted, shortDate } from "../../strings/format";
@@ -9,6 +8,7 @@ import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { dutyText, hoursText } from "../common/describeRotaDay";
 import { Text } from "../common/Text";
+import { View } from "../common/View";
 import { MemberFace } from "./MemberFace";
 import type { Share } from "./shares";
 

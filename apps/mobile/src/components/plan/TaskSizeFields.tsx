@@ -1,10 +1,10 @@
 import { LIMITS } from "@shiftpoints/contract";
 import type { Control, FieldValues, Path } from "react-hook-form";
-import { View } from "react-native";
 
 import { t } from "../../strings/i18n";
 import { FormField } from "../common/FormField";
 import { useLargeText } from "../common/useLargeText";
+import { View } from "../common/View";
 
 const NUMBERS = [
   { name: "durationMin", label: t("team.form.duration") },

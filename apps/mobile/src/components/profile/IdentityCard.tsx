@@ -1,7 +1,7 @@
 import type { User } from "@shiftpoints/contract";
 import Camera from "lucide-react-native/icons/camera";
 import Images from "lucide-react-native/icons/images";
-import { Image, View } from "react-native";
+import { Image } from "react-native";
 
 import { useAtWork } from "../../hooks/SessionContext";
 import { useOwnPhoto } from "../../hooks/usePhoto";
@@ -13,6 +13,7 @@ import { Card } from "../common/Card";
 import { PermissionBanner } from "../common/PermissionBanner";
 import { Heading, Text } from "../common/Text";
 import { useLargeText } from "../common/useLargeText";
+import { View } from "../common/View";
 import { usePhotoChange } from "./usePhotoChange";
 
 const SOURCES = [

@@ -1,11 +1,11 @@
 import type { Profile } from "@shiftpoints/contract";
 import { POINTS_PER_LEVEL } from "@shiftpoints/rules";
-import { View } from "react-native";
 
 import { t } from "../../strings/i18n";
 import { Card } from "../common/Card";
 import { Text } from "../common/Text";
 import { useLargeText } from "../common/useLargeText";
+import { View } from "../common/View";
 
 export function LevelCard({ profile }: { profile: Profile }) {
   const { totalPoints, level, levelProgress } = profile;

@@ -1,11 +1,10 @@
-import { View } from "react-native";
-
 import { type Change, subjectOf } from "../../data/answers/weekChanges";
 import { useToday } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
 import { Sheet } from "../common/Sheet";
 import { Text } from "../common/Text";
+import { View } from "../common/View";
 import { describeChange } from "./describeFindings";
 
 /** Names each change that a pull found. */

@@ -1,11 +1,11 @@
-import { Pressable, View } from "react-native";
-
 import { percent } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Face } from "../common/Face";
+import { Pressable } from "../common/Pressable";
 import { spokenAs } from "../common/spokenAs";
 import { Text } from "../common/Text";
 import { useLargeText } from "../common/useLargeText";
+import { View } from "../common/View";
 import { useIsWide } from "../common/width";
 import {
   COLUMNS,

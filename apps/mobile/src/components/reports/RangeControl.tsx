@@ -1,11 +1,10 @@
-import { View } from "react-native";
-
 import { useToday } from "../../hooks/SessionContext";
 import { dateRange } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { DateStepper } from "../common/DateStepper";
 import { DateField } from "../common/DateTimeFields";
 import { Segments } from "../common/Segments";
+import { View } from "../common/View";
 import { RANGE_KINDS, type ReportRange } from "./useReportRange";
 
 export function RangeControl({

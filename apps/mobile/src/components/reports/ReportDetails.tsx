@@ -1,9 +1,9 @@
 import type { TeamReport } from "@shiftpoints/contract";
-import { View } from "react-native";
 
 import { t } from "../../strings/i18n";
 import { Card } from "../common/Card";
 import { Heading, Text } from "../common/Text";
+import { View } from "../common/View";
 import { useIsWide } from "../common/width";
 import { TaskTypeBars } from "../performance/TaskTypeBars";
 

@@ -1,6 +1,5 @@
 import type { DateRange } from "@shiftpoints/rules";
 import Download from "lucide-react-native/icons/download";
-import { View } from "react-native";
 
 import { fetchReportFile, type ReportFile } from "../../data/answers/report";
 import { shareCsv } from "../../device/files";
@@ -10,6 +9,7 @@ import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { FooterActions } from "../common/FooterActions";
+import { View } from "../common/View";
 import { useIsNarrow } from "../common/width";
 
 function FileButton({ file, range }: { file: ReportFile; range: DateRange }) {

@@ -1,7 +1,6 @@
 import type { RotaWeek } from "@shiftpoints/contract";
 import { addDays } from "@shiftpoints/rules";
 import Copy from "lucide-react-native/icons/copy";
-import { View } from "react-native";
 
 import { changeRota, changesToCopyLastWeek } from "../../data/writes/rota";
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
@@ -12,6 +11,7 @@ import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { confirm } from "../common/ConfirmSheet";
 import { showToast } from "../common/Toast";
+import { View } from "../common/View";
 
 export function CopyLastWeek({ week }: { week: RotaWeek }) {
   const workspace = useWorkspace();

@@ -1,7 +1,7 @@
 import type { RotaWeek } from "@shiftpoints/contract";
 import { isSameShift, type ShiftHours } from "@shiftpoints/rules";
 import { useState } from "react";
-import { ActivityIndicator, View } from "react-native";
+import { ActivityIndicator } from "react-native";
 
 import type { MemberOnDay } from "../../data/answers/rota";
 import { useToday } from "../../hooks/SessionContext";
@@ -13,6 +13,7 @@ import { dutyText, hoursText, loadText } from "../common/describeRotaDay";
 import { Sheet } from "../common/Sheet";
 import { Text } from "../common/Text";
 import { OFFICE_HOURS } from "../common/typedTimes";
+import { View } from "../common/View";
 import { AbsenceForm, HoursForm } from "./DayForms";
 import { LeftTasks } from "./LeftTasks";
 import { useDayChange } from "./useDayChange";

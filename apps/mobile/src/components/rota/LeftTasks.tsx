@@ -1,5 +1,3 @@
-import { View } from "react-native";
-
 import type { LeftTask } from "../../data/writes/rota";
 import { useToday } from "../../hooks/SessionContext";
 import { usePeople } from "../../hooks/usePeople";
@@ -11,6 +9,7 @@ import { Button } from "../common/Button";
 import { Face } from "../common/Face";
 import { Sheet } from "../common/Sheet";
 import { Text } from "../common/Text";
+import { View } from "../common/View";
 import type { DayChanging } from "./useDayChange";
 
 type Props = { name: string; left: LeftTask[]; change: DayChanging; onClose: () => void };

@@ -1,12 +1,13 @@
 import type { RotaDay } from "@shiftpoints/contract";
 import { type LocalDate, weekdayOf } from "@shiftpoints/rules";
-import { Pressable, View } from "react-native";
 
 import { dayOfMonth, shortWeekday, spokenDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { dutyText, hoursText, loadText } from "../common/describeRotaDay";
+import { Pressable } from "../common/Pressable";
 import { spokenAs } from "../common/spokenAs";
 import { Text } from "../common/Text";
+import { View } from "../common/View";
 import { arrowKeysAt } from "./arrowKeys";
 
 /** Seven narrow columns on a phone, a table's cells at a desk, and with large text one a line. */

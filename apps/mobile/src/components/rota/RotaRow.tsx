@@ -1,11 +1,11 @@
 import type { Member, RotaDay, RotaMember } from "@shiftpoints/contract";
 import { datesOfWeek, type LocalDate } from "@shiftpoints/rules";
-import { View } from "react-native";
 
 import { shortDate } from "../../strings/format";
 import { personName } from "../../strings/personName";
 import { Face } from "../common/Face";
 import { Text } from "../common/Text";
+import { View } from "../common/View";
 import { useIsNarrow } from "../common/width";
 import { type Layout, RotaCell } from "./RotaCell";
 

@@ -1,7 +1,6 @@
 import type { RotaDay, RotaMember, UserId } from "@shiftpoints/contract";
 import { type LocalDate, weekStartOf } from "@shiftpoints/rules";
 import { useState } from "react";
-import { View } from "react-native";
 
 import { membersOn } from "../../data/answers/rota";
 import { useToday } from "../../hooks/SessionContext";
@@ -12,6 +11,7 @@ import { personName } from "../../strings/personName";
 import { dateOrElse, type RouteProps } from "../common/routes";
 import { Text } from "../common/Text";
 import { useLargeText } from "../common/useLargeText";
+import { View } from "../common/View";
 import { WeekStepper } from "../common/WeekStepper";
 import { useIsWide } from "../common/width";
 import { RefreshScreen } from "../refresh/RefreshScreen";

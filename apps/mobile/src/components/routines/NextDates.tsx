@@ -1,7 +1,6 @@
 import type { Member, RoutineId } from "@shiftpoints/contract";
 import { laterOf, nextRoutineDates } from "@shiftpoints/rules";
 import { skipToken, useQuery } from "@tanstack/react-query";
-import { View } from "react-native";
 
 import { causeOf } from "../../data/http/apiError";
 import { previewRoutine } from "../../data/writes/routines";
@@ -12,6 +11,7 @@ import { Card } from "../common/Card";
 import { dateOrElse } from "../common/routes";
 import { Text } from "../common/Text";
 import { isDate } from "../common/typedTimes";
+import { View } from "../common/View";
 import { describeRule } from "../plan/describeRule";
 import { readRepeat } from "../plan/typedRepeat";
 import { namesOf } from "./describeRoutine";

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Member, Routine } from "@shiftpoints/contract";
-import { View } from "react-native";
 
 import { changeRoutine, endRoutine } from "../../data/writes/routines";
 import { useWorkspace } from "../../hooks/SessionContext";
@@ -11,6 +10,7 @@ import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { confirm } from "../common/ConfirmSheet";
 import { showToast } from "../common/Toast";
+import { View } from "../common/View";
 import { RoutineSummary } from "./RoutineSummary";
 
 /** Each action is about the routine as it was shown at the tap. */

@@ -1,6 +1,6 @@
 import type { Routine } from "@shiftpoints/contract";
-import { View } from "react-native";
 
+import { useAfterPaint } from "../../hooks/useAfterPaint";
 import { dotted } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import type { Choices } from "../assign/TaskChoices";
@@ -11,6 +11,7 @@ import { FooterActions } from "../common/FooterActions";
 import { Screen } from "../common/Screen";
 import { Heading, Text } from "../common/Text";
 import { useLargeText } from "../common/useLargeText";
+import { View } from "../common/View";
 import { useIsWide } from "../common/width";
 import { PreviewSheet } from "../plan/PreviewSheet";
 import { describeItem } from "./describeRoutine";
@@ -42,6 +43,8 @@ export function RoutineEditor({ title, ...props }: EditorProps & { title: string
   const { changedRoutine, proposal } = editor;
   const isWide = useIsWide();
   const isCramped = useLargeText();
+  // On a phone the tasks begin below the edge of the screen, so they can follow by a frame.
+  const showsItems = useAfterPaint(true) || isWide;
   const column = isWide ? "flex-1 gap-4" : "flex-none gap-4";
 
   const actions = (
@@ -66,7 +69,7 @@ export function RoutineEditor({ title, ...props }: EditorProps & { title: string
           <RoutineTerms editor={editor} stored={stored} members={members} />
         </View>
         <View className={column}>
-          <RoutineItems editor={editor} types={types} />
+          {showsItems && <RoutineItems editor={editor} types={types} />}
         </View>
       </View>
       {isCramped && actions}

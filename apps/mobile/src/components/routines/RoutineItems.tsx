@@ -2,7 +2,6 @@ import type { RoutineItem, TaskType } from "@shiftpoints/contract";
 import Plus from "lucide-react-native/icons/plus";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
-import { Pressable, View } from "react-native";
 
 import { offeredTypes } from "../../data/writes/taskTypes";
 import { dotted } from "../../strings/format";
@@ -11,8 +10,10 @@ import { Banner } from "../common/Banner";
 import { Button, IconButton } from "../common/Button";
 import { Card } from "../common/Card";
 import { FormField } from "../common/FormField";
+import { Pressable } from "../common/Pressable";
 import { Heading, Text } from "../common/Text";
 import { useChosen } from "../common/useChosen";
+import { View } from "../common/View";
 import { describeItem } from "./describeRoutine";
 import { ItemFields } from "./ItemFields";
 import { ItemSheet } from "./ItemSheet";

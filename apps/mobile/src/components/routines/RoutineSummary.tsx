@@ -1,12 +1,12 @@
 import type { Member, Routine } from "@shiftpoints/contract";
 import { sumBy } from "@shiftpoints/rules";
-import { View } from "react-native";
 
 import { useToday } from "../../hooks/SessionContext";
 import { dotted, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Chip } from "../common/Chip";
 import { Text } from "../common/Text";
+import { View } from "../common/View";
 import { describeRule } from "../plan/describeRule";
 import { describePeople, namesOf } from "./describeRoutine";
 

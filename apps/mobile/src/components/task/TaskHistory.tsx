@@ -1,6 +1,5 @@
 import type { Task, TaskEvent } from "@shiftpoints/contract";
 import { useState } from "react";
-import { View } from "react-native";
 
 import { causeOf } from "../../data/http/apiError";
 import { usePresent } from "../../hooks/SessionContext";
@@ -9,6 +8,7 @@ import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { Heading, Text } from "../common/Text";
+import { View } from "../common/View";
 import { describeEvent } from "./describeEvent";
 
 type Props = { task: Pick<Task, "id" | "updatedAt"> & Partial<Pick<Task, "reopenedAt">> };

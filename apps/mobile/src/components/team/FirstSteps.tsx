@@ -1,5 +1,4 @@
 import type { Member } from "@shiftpoints/contract";
-import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { routinesResource } from "../../data/writes/routines";
@@ -9,6 +8,7 @@ import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
 import { Heading, Text } from "../common/Text";
+import { View } from "../common/View";
 
 /** What a company has yet to do to get going. Each step goes once it is done, or all on Hide. */
 export function FirstSteps({ members }: { members: readonly Member[] }) {

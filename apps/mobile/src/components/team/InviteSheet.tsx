@@ -1,5 +1,4 @@
 import { type InviteCode, PAGES } from "@shiftpoints/contract";
-import { View } from "react-native";
 
 import { useAtWork, useToday } from "../../hooks/SessionContext";
 import { useServerLink } from "../../hooks/useConnection";
@@ -9,6 +8,7 @@ import { Button } from "../common/Button";
 import { Sheet } from "../common/Sheet";
 import { Text } from "../common/Text";
 import { useLargeText } from "../common/useLargeText";
+import { View } from "../common/View";
 import { LinkToPassOn } from "./LinkToPassOn";
 
 export function InviteSheet({ invite, onClose }: { invite: InviteCode; onClose: () => void }) {

@@ -2,7 +2,6 @@ import type { InviteCode, Invites } from "@shiftpoints/contract";
 import Ticket from "lucide-react-native/icons/ticket";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { useState } from "react";
-import { View } from "react-native";
 
 import { invitesResource, revokeInvite } from "../../data/writes/company";
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
@@ -17,6 +16,7 @@ import { confirm } from "../common/ConfirmSheet";
 import { EmptyState } from "../common/EmptyState";
 import { Screen } from "../common/Screen";
 import { Text } from "../common/Text";
+import { View } from "../common/View";
 import { NotLoaded } from "../refresh/NotLoaded";
 import { InviteSheet } from "./InviteSheet";
 import { useNewInvite } from "./useNewInvite";

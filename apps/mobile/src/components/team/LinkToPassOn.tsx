@@ -3,7 +3,6 @@ import Check from "lucide-react-native/icons/check";
 import Copy from "lucide-react-native/icons/copy";
 import Share2 from "lucide-react-native/icons/share-2";
 import { useState } from "react";
-import { View } from "react-native";
 
 import { leadsToThisDevice } from "../../data/http/serverAddress";
 import { shareText } from "../../device/share";
@@ -13,6 +12,7 @@ import { Button } from "../common/Button";
 import { QrCode } from "../common/QrCode";
 import { Text } from "../common/Text";
 import { useAnnouncement } from "../common/useAnnouncement";
+import { View } from "../common/View";
 
 type Props = {
   link: string;

@@ -1,6 +1,5 @@
 import type { Member, MemberChangeRequest } from "@shiftpoints/contract";
 import { useState } from "react";
-import { View } from "react-native";
 
 import { requestTo } from "../../data/http/request";
 import { standingOf } from "../../data/writes/departure";
@@ -14,6 +13,7 @@ import { Button } from "../common/Button";
 import { confirm } from "../common/ConfirmSheet";
 import { Heading, Text } from "../common/Text";
 import { showToast } from "../common/Toast";
+import { View } from "../common/View";
 import { memberName } from "./describeMember";
 import { ResetLinkButton } from "./ResetLinkButton";
 

@@ -4,7 +4,6 @@ import type { LocalDate } from "@shiftpoints/rules";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Plus from "lucide-react-native/icons/plus";
 import SearchX from "lucide-react-native/icons/search-x";
-import { View } from "react-native";
 
 import { checkTeam } from "../../data/writes/team";
 import { useAtWork, useToday, useWorkspace } from "../../hooks/SessionContext";
@@ -21,6 +20,7 @@ import type { RouteProps } from "../common/routes";
 import { Screen } from "../common/Screen";
 import { Heading, Text } from "../common/Text";
 import { useLargeText } from "../common/useLargeText";
+import { View } from "../common/View";
 import { NotLoaded } from "../refresh/NotLoaded";
 import { memberName, memberProgress, memberRole } from "./describeMember";
 import { MemberAccess } from "./MemberAccess";

@@ -1,6 +1,5 @@
 import { LIMITS } from "@shiftpoints/contract";
 import { addMonths, type WeekdayShift } from "@shiftpoints/rules";
-import { View } from "react-native";
 
 import { dotted, shortDate, shortWeekday, weekdayName } from "../../strings/format";
 import { t } from "../../strings/i18n";
@@ -12,6 +11,7 @@ import { SwitchRow } from "../common/SwitchRow";
 import { Heading, Text } from "../common/Text";
 import { hasBothEnds, isTime, SHIFT_ENDS } from "../common/typedTimes";
 import { useLargeText } from "../common/useLargeText";
+import { View } from "../common/View";
 import type { ShiftDay, ShiftEditing } from "./useShiftEditor";
 
 function DayRow({ day, editor }: { day: ShiftDay; editor: ShiftEditing }) {

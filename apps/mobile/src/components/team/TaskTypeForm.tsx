@@ -1,7 +1,6 @@
 import { LIMITS, type TaskType, taskTypeRequest } from "@shiftpoints/contract";
 import { useState } from "react";
 import { useController } from "react-hook-form";
-import { View } from "react-native";
 
 import { changeTaskType, createTypeAdder } from "../../data/writes/taskTypes";
 import { useWorkspace } from "../../hooks/SessionContext";
@@ -15,6 +14,7 @@ import { FormField } from "../common/FormField";
 import { showToast } from "../common/Toast";
 import { useApiForm } from "../common/useApiForm";
 import { useLeaveGuard } from "../common/useLeaveGuard";
+import { View } from "../common/View";
 
 // A type's colour is company data, the same in both themes. The first four are a new company's.
 const GREY = "#57534e";

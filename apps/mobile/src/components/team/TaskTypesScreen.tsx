@@ -2,7 +2,6 @@ import type { TaskType } from "@shiftpoints/contract";
 import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
-import { View } from "react-native";
 
 import { taskTypesResource } from "../../data/writes/taskTypes";
 import { useWorkspace } from "../../hooks/SessionContext";
@@ -14,6 +13,7 @@ import { Chip } from "../common/Chip";
 import { Icon } from "../common/Icon";
 import { Screen } from "../common/Screen";
 import { Text } from "../common/Text";
+import { View } from "../common/View";
 import { NotLoaded } from "../refresh/NotLoaded";
 import { TaskTypeForm } from "./TaskTypeForm";
 

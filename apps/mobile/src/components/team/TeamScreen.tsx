@@ -3,7 +3,6 @@ import type { Member } from "@shiftpoints/contract";
 import { type LocalDate, weekStartOf } from "@shiftpoints/rules";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
-import { View } from "react-native";
 
 import { taskTypesResource } from "../../data/writes/taskTypes";
 import { useAtWork, useToday } from "../../hooks/SessionContext";
@@ -14,6 +13,7 @@ import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
 import { FooterActions } from "../common/FooterActions";
 import { Heading, Text } from "../common/Text";
+import { View } from "../common/View";
 import { WeekStepper } from "../common/WeekStepper";
 import { useIsWide } from "../common/width";
 import { RefreshScreen } from "../refresh/RefreshScreen";

@@ -7,10 +7,10 @@ import Repeat from "lucide-react-native/icons/repeat";
 import Tags from "lucide-react-native/icons/tags";
 import Ticket from "lucide-react-native/icons/ticket";
 import UserPlus from "lucide-react-native/icons/user-plus";
-import { View } from "react-native";
 
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
+import { View } from "../common/View";
 import { InviteSheet } from "./InviteSheet";
 import { ToolTile } from "./ToolTile";
 import { useNewInvite } from "./useNewInvite";

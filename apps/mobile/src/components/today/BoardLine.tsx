@@ -1,9 +1,9 @@
 import type { LocalDate } from "@shiftpoints/rules";
-import { View } from "react-native";
 
 import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
 import { Heading, Text } from "../common/Text";
+import { View } from "../common/View";
 import type { BoardRow } from "./boardRows";
 import { RoutineNeed, TaskNeed } from "./NeedCards";
 import { NoteCard } from "./NoteCard";

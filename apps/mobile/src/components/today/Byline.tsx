@@ -1,10 +1,10 @@
 import type { BoardMember } from "@shiftpoints/contract";
-import { View } from "react-native";
 
 import { dotted } from "../../strings/format";
 import { personName } from "../../strings/personName";
 import { Face } from "../common/Face";
 import { Text } from "../common/Text";
+import { View } from "../common/View";
 
 /** Whose task it is, and a fact about it. */
 export function Byline({ member, fact }: { member: BoardMember | undefined; fact: string }) {

@@ -3,7 +3,7 @@ import type { BoardMember, RoutineProblem, Task } from "@shiftpoints/contract";
 import { startDateOf } from "@shiftpoints/rules";
 import Square from "lucide-react-native/icons/square";
 import SquareCheck from "lucide-react-native/icons/square-check";
-import { Pressable, View } from "react-native";
+import { Pressable } from "react-native";
 
 import { useToday } from "../../hooks/SessionContext";
 import { dotted, shortDate } from "../../strings/format";
@@ -14,6 +14,7 @@ import { Card } from "../common/Card";
 import { Icon } from "../common/Icon";
 import { onSpaceBar } from "../common/spaceBar";
 import { Text } from "../common/Text";
+import { View } from "../common/View";
 import { FlagNote } from "../flags/FlagNote";
 import { Byline } from "./Byline";
 import { type TaskAction, TaskActions } from "./TaskActions";

@@ -1,8 +1,9 @@
 import type { LocalDate } from "@shiftpoints/rules";
-import { FlatList, View } from "react-native";
+import { FlatList } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { t } from "../../strings/i18n";
+import { View } from "../common/View";
 import { BoardLine } from "./BoardLine";
 import { keyOfRow } from "./boardRows";
 import type { TodayState } from "./useTodayScreen";

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { BoardMember } from "@shiftpoints/contract";
 import type { LocalDate, Present, ShiftPhase } from "@shiftpoints/rules";
 import CloudOff from "lucide-react-native/icons/cloud-off";
-import { View } from "react-native";
 
 import { dotted } from "../../strings/format";
 import { t } from "../../strings/i18n";
@@ -13,6 +12,7 @@ import { Face } from "../common/Face";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
 import { useLargeText } from "../common/useLargeText";
+import { View } from "../common/View";
 import { describeContact, describeHours, describeProgress } from "./describePerson";
 
 type Props = { member: BoardMember; phase: ShiftPhase; boardDate: LocalDate; asOf: Present };

@@ -1,9 +1,9 @@
 import type { Task } from "@shiftpoints/contract";
-import { View } from "react-native";
 
 import { t } from "../../strings/i18n";
 import { Pressable } from "../common/Pressable";
 import { Text } from "../common/Text";
+import { View } from "../common/View";
 
 const isMissed = (task: Task) => task.status === "missed";
 

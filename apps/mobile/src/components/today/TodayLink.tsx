@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { View } from "react-native";
 
 import { useToday } from "../../hooks/SessionContext";
 import { useBoard } from "../../hooks/useBoard";
@@ -9,6 +8,7 @@ import { t } from "../../strings/i18n";
 import { PressableCard } from "../common/Card";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
+import { View } from "../common/View";
 import { summarizeBoard } from "./boardSummary";
 
 const ASK_EVERY_MS = 60_000;

@@ -3,7 +3,6 @@ import { useNavigation } from "@react-navigation/native";
 import { laterOf } from "@shiftpoints/rules";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import X from "lucide-react-native/icons/x";
-import { View } from "react-native";
 
 import { useToday } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
@@ -13,6 +12,7 @@ import { DayStepper } from "../common/DayStepper";
 import { EmptyState } from "../common/EmptyState";
 import { dateOrElse, type TabRoutes } from "../common/routes";
 import { Text } from "../common/Text";
+import { View } from "../common/View";
 import { MoveSheet, ReassignSheet } from "../dayTools/SelectionSheets";
 import { RefreshScreen } from "../refresh/RefreshScreen";
 import { BoardLine } from "./BoardLine";

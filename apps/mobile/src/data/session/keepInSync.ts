@@ -27,12 +27,14 @@ export function keepInSync(workspace: Workspace, { connection }: Http, wakers: S
       .list()
       .filter(isWaiting)
       .map((action) => action.nextTryAt ?? graceEndOf(action));
-    // What is overdue is being sent; if that goes wrong unrecorded, the minute's tick tries again.
-    const ahead = [...moments, nextDeadline(presentAt(now, zone)), now + MINUTE_MS].filter(
-      (at) => at > now,
+    // Not from now: on a busy phone a moment can pass before its timer has had a turn.
+    const lastTick = Math.min(shownTime.getState(), now);
+    // What was overdue then is being sent; if that goes wrong unrecorded, the minute's tick tries again.
+    const ahead = [...moments, nextDeadline(presentAt(lastTick, zone)), now + MINUTE_MS].filter(
+      (at) => at > lastTick,
     );
     clearTimeout(timer);
-    timer = setTimeout(tick, Math.min(...ahead) - now);
+    timer = setTimeout(tick, Math.max(0, Math.min(...ahead) - now));
   }
 
   /** Gives whether the date has moved. */

@@ -1,5 +1,6 @@
+import { bonusEarnedAt, DAILY_BONUS } from "./bonus";
 import { compareText, type Instant, type LocalDate } from "./calendar";
-import { bonusEarnedAt, DAILY_BONUS, type DayTally, tallyDay } from "./day";
+import { type DayTally, tallyDay } from "./day";
 import { type DeadlineFacts, isPastDeadline, type Present } from "./deadline";
 import type { TaskFacts } from "./task";
 

@@ -1,5 +1,6 @@
 export * from "./badges";
 export * from "./board";
+export * from "./bonus";
 export * from "./calendar";
 export * from "./completion";
 export * from "./day";

@@ -73,6 +73,19 @@ export const taskSchema = z
       .array(z.object({ from: instant, until: instant }))
       .optional()
       .describe("When this person could complete it before a manager's change. Absent if never."),
+    handedOnAs: taskIdSchema
+      .optional()
+      .describe("Only on a miss that stayed behind: the id of the task that was handed on."),
+    bonusTerms: z
+      .object({
+        owedSince: instant.describe("The bonus counts the task as given then."),
+        departure: z
+          .object({ at: instant, tasks: count })
+          .optional()
+          .describe("When its assignee left with the day unfinished, and the day's tasks then."),
+      })
+      .optional()
+      .describe("Absent unless undone work has left its day."),
     completedAt: instant.nullable(),
     receivedAt: instant.nullable().describe("When the completion reached the server."),
     updatedAt: instant,

@@ -24,6 +24,7 @@ const excusedTaskSchema = z.object({
   start: localTime,
   overnight: z.boolean(),
   reason: z.string().nullable(),
+  handedOnAs: taskSchema.shape.handedOnAs,
   updatedAt: instant,
 });
 export type ExcusedTask = z.infer<typeof excusedTaskSchema>;

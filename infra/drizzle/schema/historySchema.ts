@@ -25,6 +25,7 @@ export type EventDetails = {
   date?: string;
   routineId?: RoutineId;
   edits?: StoredEdits;
+  handedOnTo?: { assigneeId: UserId; date: string };
   completedAt?: string;
   points?: number;
   reason?: FlagReason;

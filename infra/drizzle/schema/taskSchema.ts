@@ -3,6 +3,7 @@ import type {
   Flag,
   MembershipId,
   RoutineId,
+  Task,
   TaskId,
   TaskTypeId,
   UserId,
@@ -37,6 +38,8 @@ export const isReopenedAfterItsDate = sql`due_through > date`;
 
 /** A manager took the task out of every figure. Its row stays, so that it can be reopened. */
 export type Excuse = { reason: string | null; at: string };
+
+type BonusTerms = NonNullable<Task["bonusTerms"]>;
 
 // Conditions on tasks. The last two have an index each.
 export const isCounted = sql`excuse is null`;
@@ -79,6 +82,9 @@ export const tasks = pgTable(
     chances: jsonb("chances").$type<HeldChance[]>(),
     flag: jsonb("flag").$type<Flag>(),
     excuse: jsonb("excuse").$type<Excuse>(),
+    /** On a miss that stayed behind: the task that went on, which may since have been deleted. */
+    handedOnAs: uuid("handed_on_as").$type<TaskId>(),
+    bonusTerms: jsonb("bonus_terms").$type<BonusTerms>(),
   },
   (table) => [
     foreignKey({
@@ -99,6 +105,23 @@ export const tasks = pgTable(
     index("tasks_by_routine").on(table.routineId, table.date).where(sql`routine_id is not null`),
     check("due_no_earlier_than_date", sql`due_through >= date`),
   ],
+);
+
+/** Each time that undone work left a member's day, so that it is not taken for new if it returns. */
+export const takenWork = pgTable(
+  "taken_work",
+  {
+    membershipId: uuid("member_id")
+      .$type<MembershipId>()
+      .notNull()
+      .references(() => memberships.id),
+    date: date("date").notNull(),
+    /** What it is known by: its task, and its routine's item if it followed one. */
+    keys: text("keys").array().notNull(),
+    takenAt: instant("taken_at").notNull(),
+    bonusTerms: jsonb("bonus_terms").$type<BonusTerms>().notNull(),
+  },
+  (table) => [index("taken_work_by_day").on(table.membershipId, table.date)],
 );
 
 export const pointKind = pgEnum("point_kind", ["task", "bonus"]);

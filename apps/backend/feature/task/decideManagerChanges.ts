@@ -57,6 +57,8 @@ export function decideAssignment(
     chances: null,
     flag: null,
     excuse: null,
+    handedOnAs: null,
+    bonusTerms: null,
     routineId: null,
     routineItemId: null,
     appliedActionIds: [],

@@ -1,6 +1,7 @@
-import type { Day, ExcusedTask, RoutineId, Task } from "@shiftpoints/contract";
+import type { Day, ExcusedTask, RoutineId, Task, TaskId } from "@shiftpoints/contract";
 import type { Excuse, HeldChance } from "@shiftpoints/infra/schema";
 import {
+  type BonusTerms,
   compareTasks,
   dayFigures,
   dueAtOf,
@@ -17,12 +18,14 @@ import { isoText, jsonRows, selectList } from "../../lib/sqlJson";
 /** A task with the names that it is shown with, and without what depends on the time of reading. */
 export type StoredTask = Omit<
   Task,
-  "status" | "dueAt" | "earlierChances" | "routineId" | "routineItemId"
+  "status" | "dueAt" | "earlierChances" | "routineId" | "routineItemId" | "handedOnAs" | "bonusTerms"
 > & {
   chances: HeldChance[] | null;
   routineId: RoutineId | null;
   routineItemId: string | null;
   excuse: Excuse | null;
+  handedOnAs: TaskId | null;
+  bonusTerms: BonusTerms | null;
 };
 
 const STORED_TASK: Record<keyof StoredTask, SQL> = {
@@ -46,6 +49,8 @@ const STORED_TASK: Record<keyof StoredTask, SQL> = {
   note: sql`t.note`,
   flag: sql`t.flag`,
   excuse: sql`t.excuse`,
+  handedOnAs: sql`t.handed_on_as`,
+  bonusTerms: sql`t.bonus_terms`,
   dueThrough: sql`t.due_through`,
   givenAt: isoText("t.given_at"),
   reopenedAt: isoText("t.reopened_at"),
@@ -105,6 +110,8 @@ export const toTask = (stored: StoredTask, present: Present): Task => ({
   givenAt: stored.givenAt,
   reopenedAt: stored.reopenedAt,
   earlierChances: chancesOfAssignee(stored),
+  handedOnAs: stored.handedOnAs ?? undefined,
+  bonusTerms: stored.bonusTerms ?? undefined,
   completedAt: stored.completedAt,
   receivedAt: stored.receivedAt,
   updatedAt: stored.updatedAt,
@@ -115,8 +122,8 @@ export const toTasks = (stored: StoredTask[], present: Present): Task[] =>
   stored.filter((task) => !task.excuse).map((task) => toTask(task, present));
 
 const toExcusedTasks = (stored: StoredTask[]): ExcusedTask[] =>
-  stored.flatMap(({ id, title, start, overnight, excuse, updatedAt }) =>
-    excuse ? { id, title, start, overnight, reason: excuse.reason, updatedAt } : [],
+  stored.flatMap(({ id, title, start, overnight, excuse, handedOnAs, updatedAt }) =>
+    excuse ? { id, title, start, overnight, reason: excuse.reason, handedOnAs: handedOnAs ?? undefined, updatedAt } : [],
   );
 
 type Schedule = { revision: number; rota: Rota; tasks: StoredTask[] };

@@ -36,7 +36,9 @@ const routineDates = z.array(routineProblemSchema);
 export const boardSchema = z.object({
   date: localDate,
   members: z.array(boardMemberSchema).describe("The active ones, by name."),
-  flagged: tasks.describe("Newest first. Today's board has those of every date."),
+  flagged: tasks.describe(
+    "Newest first, excused tasks and former members' too. Today's board has those of every date.",
+  ),
   notes: tasks.describe("Completed tasks with a note, newest first."),
   uncovered: routineDates.describe("Today's board looks 14 days ahead."),
   overfull: routineDates.describe("As `uncovered`, where a member's day had no room."),

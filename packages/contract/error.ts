@@ -8,6 +8,10 @@ const taskRefusal = z.object({
     .enum(["taken_away", "rewritten", "reopened", "excused", "stale", "too_late"])
     .optional()
     .describe("Tells apart the cases of task_changed; too_late comes with task_missed."),
+  flagged: z
+    .literal(true)
+    .optional()
+    .describe("The refused work stands before the managers, as the caller's did_it flag."),
   task: taskSchema.optional().describe("The task as it now is, if the caller may see it."),
 });
 export type TaskRefusal = z.infer<typeof taskRefusal>;

@@ -1,9 +1,43 @@
 import * as z from "zod";
 
-import { body, sentInstant, sentTaskId, text } from "./fields";
+import { body, sentInstant, sentTaskId, sentUserId, text } from "./fields";
 import { taskIdSchema } from "./ids";
 import { LIMITS } from "./limits";
-import { FLAG_REASONS, noteField, reopenRequest, seenByEmployee, seenByManager } from "./task";
+import {
+  FLAG_REASONS,
+  type Flag,
+  noteField,
+  reopenRequest,
+  seenByEmployee,
+  seenByManager,
+  type Task,
+} from "./task";
+
+type Flagged = Pick<Task, "flag" | "moreFlags">;
+
+/** Those of work done before a hand-over come first, and the assignee's own last. */
+export const flagsOf = ({ flag, moreFlags = [] }: Flagged): Flag[] =>
+  flag ? [flag, ...moreFlags] : [];
+
+/** A list of flags, as a task holds it. */
+export const flagFields = ([flag, ...more]: Flag[]): Flagged => ({
+  flag: flag ?? null,
+  moreFlags: more.length > 0 ? more : undefined,
+});
+
+/** The one flag that the assignee can replace or withdraw. */
+export const ownFlagOf = (task: Flagged): Flag | null =>
+  flagsOf(task).find((flag) => !flag.handOver) ?? null;
+
+/** A task's flags once its assignee has raised one, or with null withdrawn hers. */
+export function flagsWithOwn(task: Flagged, own: Flag | null): Flagged {
+  const handedOver = flagsOf(task).filter((flag) => flag.handOver);
+  return flagFields(own ? [...handedOver, own] : handedOver);
+}
+
+/** A task's flags once its assignee has completed it: only other people's stay. */
+export const flagsAfterCompletion = (task: Flagged & Pick<Task, "assigneeId">): Flagged =>
+  flagFields(flagsOf(task).filter((flag) => flag.handOver && flag.userId !== task.assigneeId));
 
 const actionId = text("The action's id", LIMITS.opaqueId);
 
@@ -23,16 +57,20 @@ export type UnflagQuery = z.infer<typeof unflagQuery>;
 export const excuseRequest = reopenRequest;
 export type ExcuseRequest = z.infer<typeof excuseRequest>;
 
-export const SETTLE_ACTIONS = ["excuse", "reopen", "dismiss"] as const;
+export const SETTLE_ACTIONS = ["excuse", "reopen", "dismiss", "credit"] as const;
 export type SettleAction = (typeof SETTLE_ACTIONS)[number];
 
 const HOW_MANY = `Send from 1 to ${LIMITS.tasksPerRequest} tasks`;
 
+const whichFlag = body({ userId: sentUserId, reason: flagRequest.shape.reason })
+  .optional()
+  .describe("Which flag to credit or dismiss, where several stand. The first unless given.");
+
 export const settleRequest = body({
-  action: z.enum(SETTLE_ACTIONS, "The action must be excuse, reopen or dismiss"),
+  action: z.enum(SETTLE_ACTIONS, "The action must be excuse, reopen, dismiss or credit"),
   reason: reopenRequest.shape.reason,
   tasks: z
-    .array(body({ id: sentTaskId, ...seenByManager.shape }), HOW_MANY)
+    .array(body({ id: sentTaskId, flag: whichFlag, ...seenByManager.shape }), HOW_MANY)
     .min(1, HOW_MANY)
     .max(LIMITS.tasksPerRequest, HOW_MANY),
 });

@@ -48,6 +48,7 @@ export const pushSchema = z
       "reopened",
       "shiftChanged",
       "flagged",
+      "credited",
       "completion",
       "weeklySummary",
     ]),

@@ -25,14 +25,23 @@ import {
 import { LIMITS } from "./limits";
 import { syncQuery } from "./sync";
 
-export const FLAG_REASONS = ["no_access", "no_supplies", "broken", "did_it", "other"] as const;
+/** What "Can't do it" offers. */
+export const CANT_DO_REASONS = ["no_access", "no_supplies", "broken", "did_it", "other"] as const;
+export const FLAG_REASONS = [...CANT_DO_REASONS, "mistake"] as const;
 export type FlagReason = (typeof FLAG_REASONS)[number];
 
-/** The assignee's word that a task cannot be done. It changes no status and no figure. */
+/** A member's word to the managers about a task. It changes no status and no figure. */
 export const flagSchema = z.object({
   reason: z.enum(FLAG_REASONS),
-  note: z.string().nullable(),
+  note: z.string().nullable().describe("Null for anyone but its writer and the managers."),
   at: instant,
+  // Release 1.1.0 cached flags without it.
+  userId: userIdSchema.optional().describe("Who raised it. Always sent."),
+  completedAt: instant.optional().describe("With did_it: when the work was ticked, if it was."),
+  handOver: z
+    .object({ userName: z.string(), date: localDate })
+    .optional()
+    .describe("On work done before the task left its person: her name, and its date then."),
 });
 export type Flag = z.infer<typeof flagSchema>;
 
@@ -66,6 +75,14 @@ export const taskSchema = z
     status: z.enum(TASK_STATUSES),
     note: z.string().nullable(),
     flag: flagSchema.nullable().default(null),
+    moreFlags: z
+      .array(flagSchema)
+      .optional()
+      .describe("Where several stand: those after `flag`, with the assignee's own last."),
+    excuse: z
+      .object({ reason: z.string().nullable() })
+      .nullish()
+      .describe("Set if it is excused, and so counts in no figure. Always sent."),
     dueThrough: localDate.describe("Its date, or the day on which a manager last reopened it."),
     givenAt: instant.describe("When it was given to this person for this date."),
     reopenedAt: instant.nullable(),

@@ -33,6 +33,7 @@ export const TASK_EVENT_KINDS = [
   "flag_dismissed",
   "miss_dismissed",
   "excused",
+  "credited",
 ] as const;
 export type TaskEventKind = (typeof TASK_EVENT_KINDS)[number];
 
@@ -42,12 +43,18 @@ export const taskEventSchema = z
     kind: z.enum(TASK_EVENT_KINDS),
     actorName: z.string().nullable().describe("Null for a reopening that release 1.0.0 stored."),
     note: z.string().nullable().describe("The employee's note, or the manager's reason."),
-    assigneeName: z.string().optional().describe("With assigned: who got it."),
-    date: localDate.optional().describe("With assigned: the date that it was for."),
+    assigneeName: z.string().optional().describe("With assigned and credited: who got it."),
+    date: localDate.optional().describe("With assigned and credited: the date that it was for."),
     routineId: routineIdSchema.optional().describe("Where a routine made the change."),
-    changes: taskEditsSchema.optional().describe("With edited."),
-    completedAt: instant.optional().describe("With completed: when the work was done."),
-    points: count.optional().describe("With completed: earned. With reopened: taken back."),
+    changes: taskEditsSchema
+      .optional()
+      .describe("With edited, and with credited if the task went back."),
+    completedAt: instant
+      .optional()
+      .describe("With completed, credited and flagged: when the work was done."),
+    points: count
+      .optional()
+      .describe("With completed and credited: earned. With reopened: taken back."),
     reason: z.enum(FLAG_REASONS).optional().describe("With flagged."),
     was: z
       .enum(["completed", "missed", "excused"])

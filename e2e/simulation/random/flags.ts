@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 
 import { noteToOffer } from "../../../apps/mobile/src/data/queue/taps";
-import { FLAG_REASONS } from "../../../packages/contract";
+import { CANT_DO_REASONS } from "../../../packages/contract";
 
 /** The employee flags tasks and withdraws flags. A tap without a reason is a withdrawal. */
 export function createFlagSteps({ phone, record, dice, signedIn }, isBeingStored) {
@@ -33,7 +33,7 @@ export function createFlagSteps({ phone, record, dice, signedIn }, isBeingStored
       const task = dice.pick(unfinishedTasks().filter(({ flag }) => !flag));
       if (!task) return;
       const note = noteToOffer(phone.state.account, task.id) || `Flag ${record.flagTaps.length}`;
-      confirm(task, dice.pick(FLAG_REASONS), note);
+      confirm(task, dice.pick(CANT_DO_REASONS), note);
     },
 
     withdraw() {

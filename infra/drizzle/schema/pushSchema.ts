@@ -41,6 +41,7 @@ export const pushKind = pgEnum("push_kind", [
   "reopened",
   "shiftChanged",
   "flagged",
+  "credited",
 ]);
 
 /** What a push about shifts is to tell: the pattern that holds from a date, or some single days. */

@@ -41,10 +41,19 @@ export type Excuse = { reason: string | null; at: string };
 
 type BonusTerms = NonNullable<Task["bonusTerms"]>;
 
+/** The flag of a task's assignee. */
+export type OwnFlag = Omit<Flag, "userId" | "handOver">;
+
+/** How a task stood while one person had it. */
+export type Tenure = { date: string; dueThrough: string; overnight: boolean; givenAt: string };
+
+/** Someone's word that she did a task before it left her. The API shows it as a did_it flag. */
+export type Claim = Omit<OwnFlag, "reason"> & { userId: UserId; tenure: Tenure };
+
 // Conditions on tasks. The last two have an index each.
 export const isCounted = sql`excuse is null`;
 export const isExcused = sql`excuse is not null`;
-export const isFlagged = sql`flag is not null`;
+export const isFlagged = sql`(flag is not null or claims is not null)`;
 
 /** The status is derived when read. No index names a value that an ordinary completion changes. */
 export const tasks = pgTable(
@@ -80,7 +89,9 @@ export const tasks = pgTable(
     appliedActionIds: text("applied_action_ids").array().notNull().default([]),
     /** Null if it was never moved, reassigned or reopened, or since a completion was undone. */
     chances: jsonb("chances").$type<HeldChance[]>(),
-    flag: jsonb("flag").$type<Flag>(),
+    flag: jsonb("flag").$type<OwnFlag>(),
+    /** Oldest first, one for each person. Null if there are none. */
+    claims: jsonb("claims").$type<Claim[]>(),
     excuse: jsonb("excuse").$type<Excuse>(),
     /** On a miss that stayed behind: the task that went on, which may since have been deleted. */
     handedOnAs: uuid("handed_on_as").$type<TaskId>(),
@@ -101,7 +112,7 @@ export const tasks = pgTable(
     index("tasks_reopened").on(table.membershipId, table.dueThrough).where(isReopenedAfterItsDate),
     index("tasks_flagged").on(table.companyId).where(isFlagged),
     index("tasks_excused").on(table.membershipId, table.date).where(isExcused),
-    check("completed_flagged_or_excused", sql`num_nonnulls(completed_at, flag, excuse) <= 1`),
+    check("completed_or_excused", sql`num_nonnulls(completed_at, excuse) <= 1`),
     index("tasks_by_routine").on(table.routineId, table.date).where(sql`routine_id is not null`),
     check("due_no_earlier_than_date", sql`due_through >= date`),
   ],

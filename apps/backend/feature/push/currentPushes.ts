@@ -10,6 +10,7 @@ const STILL_HOLDS: Partial<Record<PushKind, (task: TaskOfPush) => boolean>> = {
   newTask: () => true,
   reopened: (task) => !task.isCompleted,
   flagged: (task) => task.flag !== null,
+  credited: (task) => task.isCompleted,
   completion: (task) => task.isCompleted,
 };
 

@@ -9,6 +9,7 @@ export const TOGGLE_OF: Record<PushKind, Push["kind"]> = {
   reopened: "newTask",
   shiftChanged: "newTask",
   flagged: "newTask",
+  credited: "newTask",
   completion: "completion",
   weeklySummary: "weeklySummary",
 };

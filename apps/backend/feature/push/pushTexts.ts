@@ -29,6 +29,7 @@ const FLAG_REASON_TEXTS: Record<FlagReason, string> = {
   broken: "Something is broken",
   did_it: "Did it but could not tick it",
   other: "Other",
+  mistake: "Ticked by mistake",
 };
 
 const dayFormat = new Intl.DateTimeFormat("en-GB", {
@@ -97,6 +98,11 @@ function rotaText({ rotaNews, rota }: PushFacts) {
 const newTasksText = (tasks: TaskOfPush[]) =>
   tasks.length === 1 ? "New task" : `${tasks.length} new tasks`;
 
+function earnedBy(tasks: TaskOfPush[]) {
+  const bonus = sumBy(tasks, (task) => task.bonusPoints);
+  return `+${pointsOf(tasks)}${bonus > 0 ? ` and a ${bonus}-point bonus` : ""}`;
+}
+
 const WORDS: Record<PushKind, (push: PushFacts) => Words> = {
   newTask: ({ tasks }) => ({
     title: newTasksText(tasks),
@@ -122,14 +128,15 @@ const WORDS: Record<PushKind, (push: PushFacts) => Words> = {
     };
   },
 
-  completion({ tasks }) {
-    const bonus = sumBy(tasks, (task) => task.bonusPoints);
-    const earned = `+${pointsOf(tasks)}${bonus > 0 ? ` and a ${bonus}-point bonus` : ""}`;
-    return {
-      title: tasks.length === 1 ? "Task completed" : `${tasks.length} tasks completed`,
-      body: dotted(titlesOf(tasks), earned),
-    };
-  },
+  credited: ({ tasks }) => ({
+    title: tasks.length === 1 ? "Task credited to you" : `${tasks.length} tasks credited to you`,
+    body: dotted(titlesOf(tasks), earnedBy(tasks)),
+  }),
+
+  completion: ({ tasks }) => ({
+    title: tasks.length === 1 ? "Task completed" : `${tasks.length} tasks completed`,
+    body: dotted(titlesOf(tasks), earnedBy(tasks)),
+  }),
 
   weeklySummary({ week, days }) {
     if (!week) throw new Error("A weekly summary was stored without its week");

@@ -56,6 +56,8 @@ export function decideAssignment(
     reopenedAt: null,
     chances: null,
     flag: null,
+    claims: null,
+    claimantNames: null,
     excuse: null,
     handedOnAs: null,
     bonusTerms: null,

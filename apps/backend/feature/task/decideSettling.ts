@@ -23,7 +23,7 @@ function decideDismissal(ledger: Ledger, taskId: TaskId, seen: SeenByManager): T
   return [{ taskId, task, event: { kind: "miss_dismissed" } }];
 }
 
-const DECIDE: Record<SettleAction, typeof decideExcuse> = {
+const DECIDE: Record<Exclude<SettleAction, "credit">, typeof decideExcuse> = {
   excuse: decideExcuse,
   reopen: decideReopening,
   dismiss: decideDismissal,
@@ -36,6 +36,7 @@ export function decideSettling(ledger: Ledger, { action, reason, tasks }: Settle
 
   for (const [id, seen] of new Map(tasks.map(({ id, ...seen }) => [id, seen]))) {
     try {
+      if (action === "credit") throw new ApiError(409, "task_changed", "Nothing to credit.");
       changes.push(...DECIDE[action](ledger, id, { reason, ...seen }));
       outcome.settled.push(id);
     } catch (error) {

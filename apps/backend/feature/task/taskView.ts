@@ -14,19 +14,30 @@ import {
 import { type SQL, sql } from "drizzle-orm";
 
 import { isoText, jsonRows, selectList } from "../../lib/sqlJson";
+import { claimantNames, type Reader, type StoredFlags, toFlags } from "./flagView";
 
 /** A task with the names that it is shown with, and without what depends on the time of reading. */
 export type StoredTask = Omit<
   Task,
-  "status" | "dueAt" | "earlierChances" | "routineId" | "routineItemId" | "handedOnAs" | "bonusTerms"
-> & {
-  chances: HeldChance[] | null;
-  routineId: RoutineId | null;
-  routineItemId: string | null;
-  excuse: Excuse | null;
-  handedOnAs: TaskId | null;
-  bonusTerms: BonusTerms | null;
-};
+  | "status"
+  | "dueAt"
+  | "earlierChances"
+  | "routineId"
+  | "routineItemId"
+  | "flag"
+  | "moreFlags"
+  | "excuse"
+  | "handedOnAs"
+  | "bonusTerms"
+> &
+  StoredFlags & {
+    chances: HeldChance[] | null;
+    routineId: RoutineId | null;
+    routineItemId: string | null;
+    excuse: Excuse | null;
+    handedOnAs: TaskId | null;
+    bonusTerms: BonusTerms | null;
+  };
 
 const STORED_TASK: Record<keyof StoredTask, SQL> = {
   id: sql`t.id`,
@@ -48,6 +59,8 @@ const STORED_TASK: Record<keyof StoredTask, SQL> = {
   points: sql`t.points`,
   note: sql`t.note`,
   flag: sql`t.flag`,
+  claims: sql`t.claims`,
+  claimantNames,
   excuse: sql`t.excuse`,
   handedOnAs: sql`t.handed_on_as`,
   bonusTerms: sql`t.bonus_terms`,
@@ -84,7 +97,7 @@ function chancesOfAssignee({ chances, assigneeId, date }: StoredTask): Task["ear
   return own?.length ? own.map(({ from, until }) => ({ from, until })) : undefined;
 }
 
-export const toTask = (stored: StoredTask, present: Present): Task => ({
+export const toTask = (stored: StoredTask, present: Present, reader?: Reader): Task => ({
   id: stored.id,
   companyId: stored.companyId,
   assigneeId: stored.assigneeId,
@@ -105,7 +118,8 @@ export const toTask = (stored: StoredTask, present: Present): Task => ({
   points: stored.points,
   status: taskStatus(stored, present),
   note: stored.note,
-  flag: stored.flag,
+  ...toFlags(stored, reader),
+  excuse: stored.excuse && { reason: stored.excuse.reason },
   dueThrough: stored.dueThrough,
   givenAt: stored.givenAt,
   reopenedAt: stored.reopenedAt,
@@ -118,8 +132,8 @@ export const toTask = (stored: StoredTask, present: Present): Task => ({
 });
 
 /** Leaves out the excused ones, which no answer has among its tasks. */
-export const toTasks = (stored: StoredTask[], present: Present): Task[] =>
-  stored.filter((task) => !task.excuse).map((task) => toTask(task, present));
+export const toTasks = (stored: StoredTask[], present: Present, reader?: Reader): Task[] =>
+  stored.filter((task) => !task.excuse).map((task) => toTask(task, present, reader));
 
 const toExcusedTasks = (stored: StoredTask[]): ExcusedTask[] =>
   stored.flatMap(({ id, title, start, overnight, excuse, handedOnAs, updatedAt }) =>
@@ -128,9 +142,9 @@ const toExcusedTasks = (stored: StoredTask[]): ExcusedTask[] =>
 
 type Schedule = { revision: number; rota: Rota; tasks: StoredTask[] };
 
-export function toDay(schedule: Schedule, date: LocalDate, present: Present): Day {
+export function toDay(schedule: Schedule, date: LocalDate, present: Present, reader?: Reader): Day {
   const stored = schedule.tasks.filter((task) => task.date === date).sort(compareTasks);
-  const tasks = toTasks(stored, present);
+  const tasks = toTasks(stored, present, reader);
   return {
     date,
     ...rotaOn(date, schedule.rota),

@@ -1,4 +1,4 @@
-import { FLAG_REASONS, type FlagReason, type Task } from "@shiftpoints/contract";
+import { CANT_DO_REASONS, type FlagReason, type Task } from "@shiftpoints/contract";
 import { RefusedOnTheSpot } from "@shiftpoints/pending-actions";
 import { useState } from "react";
 import { useStore } from "zustand";
@@ -21,7 +21,7 @@ function ReasonChoice({ choice }: { choice: StoreApi<Choice> }) {
     <ChoiceChips
       label={t("flags.why")}
       error={error}
-      choices={FLAG_REASONS.map((value) => ({ value, label: t(`flags.reason.${value}`) }))}
+      choices={CANT_DO_REASONS.map((value) => ({ value, label: t(`flags.reason.${value}`) }))}
       value={reason}
       onChange={(value) => choice.setState({ reason: value as FlagReason }, true)}
     />

@@ -16,7 +16,7 @@ export function useSettling() {
   const { run, isBusy, error } = useWrite();
 
   function askReason(action: SettleAction, tasks: readonly TaskToSettle[]) {
-    if (action === "dismiss") return "";
+    if (action === "dismiss" || action === "credit") return "";
     const about = { count: tasks.length, title: tasks[0]?.title ?? "" };
     return question.ask({
       title: t(`flags.ask.${action}`, about),

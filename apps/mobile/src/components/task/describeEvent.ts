@@ -36,19 +36,24 @@ function detailsOf(event: TaskEvent, present: Present): (string | false | undefi
   const { at, assigneeName: name, date, completedAt, note } = event;
   const { zone, today } = present;
   const points = event.points ? t("common.points", { count: event.points }) : undefined;
+  const givenTo = name && date && t("history.givenTo", { name, date: shortDate(date, today) });
+  const doneAt =
+    completedAt &&
+    wasSentLater({ completedAt, receivedAt: at }) &&
+    t("history.doneAt", { when: moment(Date.parse(completedAt), zone, today) });
   switch (event.kind) {
     case "assigned":
-      return [name && date && t("history.givenTo", { name, date: shortDate(date, today) })];
+      return [givenTo];
     case "edited":
       return describeEdits(event.changes ?? {}, present);
     case "completed":
       return [
-        completedAt &&
-          wasSentLater({ completedAt, receivedAt: at }) &&
-          t("history.doneAt", { when: moment(Date.parse(completedAt), zone, today) }),
+        doneAt,
         points && t("history.earned", { points }),
         note ? t("history.note", { note }) : undefined,
       ];
+    case "credited":
+      return [givenTo, doneAt, points && t("history.earned", { points })];
     case "reopened":
       return [
         event.was === "missed" && t("history.wasMissed"),
@@ -59,6 +64,7 @@ function detailsOf(event: TaskEvent, present: Present): (string | false | undefi
     case "flagged":
       return [
         event.reason && t(`flags.reason.${event.reason}`),
+        doneAt,
         note ? t("history.note", { note }) : undefined,
       ];
     case "excused":

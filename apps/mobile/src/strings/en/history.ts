@@ -14,6 +14,7 @@ export const history = {
     flag_dismissed: "Flag dismissed by {{name}}",
     miss_dismissed: "Left as missed by {{name}}",
     excused: "Excused by {{name}}",
+    credited: "Credited by {{name}}",
   },
   aManager: "a manager",
   givenTo: "To {{name}}, for {{date}}",

@@ -46,6 +46,8 @@ export const notifications = {
     reopened_other: "{{count}} tasks reopened",
     flagged_one: "{{count}} task flagged",
     flagged_other: "{{count}} tasks flagged",
+    credited_one: "{{count}} task credited to you",
+    credited_other: "{{count}} tasks credited to you",
     shiftChanged_one: "your shifts changed",
     shiftChanged_other: "your shifts changed",
     completion_one: "{{count}} task completed",

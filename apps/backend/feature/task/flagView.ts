@@ -1,0 +1,28 @@
+import { type Flag, flagFields, type Role, type UserId } from "@shiftpoints/contract";
+import type { Claim, OwnFlag } from "@shiftpoints/infra/schema";
+import { sql } from "drizzle-orm";
+
+export type StoredFlags = {
+  assigneeId: UserId;
+  flag: OwnFlag | null;
+  claims: Claim[] | null;
+  claimantNames: Record<UserId, string> | null;
+};
+
+/** Whom an answer is for. Where none is given, it holds only what the assignee may read. */
+export type Reader = { role: Role };
+
+/** Of the task `t`. Names are not stored with a claim, so they follow a renaming or an erasure. */
+export const claimantNames = sql`case when t.claims is not null then (
+  select jsonb_object_agg(id, display_name) from users
+  where id = any(array(select (jsonb_array_elements(t.claims) ->> 'userId')::uuid))) end`;
+
+export function toFlags(task: StoredFlags, reader?: Reader) {
+  const flags = (task.claims ?? []).map(({ tenure, ...claim }): Flag => {
+    const mayReadNote = reader?.role === "manager" || claim.userId === task.assigneeId;
+    const handOver = { userName: task.claimantNames?.[claim.userId] ?? "", date: tenure.date };
+    return { ...claim, reason: "did_it", note: mayReadNote ? claim.note : null, handOver };
+  });
+  if (task.flag) flags.push({ ...task.flag, userId: task.assigneeId });
+  return flagFields(flags);
+}

@@ -129,6 +129,10 @@ export const newAction = (id: string, seen: Task, note: string | null, timeZone:
 
 export const isWaiting = (action: PendingAction): boolean => !action.refusal && !action.correction;
 
+/** Whether this copy of a task is from after the one on which the action was made. */
+export const isNewerThanSeen = (task: Pick<Task, "updatedAt">, action: PendingAction): boolean =>
+  task.updatedAt > (action.seenUpdatedAt ?? timeOf(action));
+
 /** The server takes an action only while its task still reads like this. */
 export const seenIn = ({ date, title, description }: PendingAction) => ({
   date,

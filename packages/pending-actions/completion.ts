@@ -1,32 +1,9 @@
-import type { Day, Task } from "@shiftpoints/contract";
+import type { Task } from "@shiftpoints/contract";
 import { type CompletionVerdict, type Instant, laterOf, toInstant } from "@shiftpoints/rules";
 
 import { type Completion, isWaiting, newAction, type PendingAction, type Refusal } from "./action";
 import { foreseeVerdict, layOverDays } from "./overlay";
-
-/** "Confirm", with all that the phone knew at that moment. */
-export type Tap = {
-  id: string;
-  /** The task as the screen showed it. */
-  seen: Task;
-  /** Its day as the server last gave it. A refresh may have come while the question was open. */
-  day: Day | undefined;
-  note: string | null;
-  tappedAt: number;
-  zone: string;
-  /** A refused completion that this one sends again. */
-  repeats?: Completion;
-};
-
-/** The phone can tell that the server would refuse this tap, so nothing is queued. */
-export class RefusedOnTheSpot extends Error {
-  readonly refusal: Refusal;
-
-  constructor(refusal: Refusal) {
-    super(`Refused on the spot: ${refusal.kind}`);
-    this.refusal = refusal;
-  }
-}
+import { RefusedOnTheSpot, type Tap, tappedTask } from "./tap";
 
 const REFUSALS: Record<Exclude<CompletionVerdict["outcome"], "completed">, Refusal> = {
   already_completed: { kind: "outdone" },
@@ -69,7 +46,7 @@ export function planCompletion(tap: Tap, held: readonly PendingAction[]): Comple
   const tappedAt = laterOf(toInstant(tap.tappedAt), openSince);
   const now = Date.parse(tappedAt);
 
-  const task = tap.day?.tasks.find(({ id }) => id === seen.id) ?? seen;
+  const task = tappedTask(tap, held);
   const earlier = held.find(
     (action): action is Completion =>
       action.kind === "completion" &&

@@ -2,7 +2,7 @@ import type { FlagReason } from "@shiftpoints/contract";
 import { changedSinceSeen, laterOf, toInstant } from "@shiftpoints/rules";
 
 import { type FlagAction, isWaiting, newAction, type PendingAction } from "./action";
-import { RefusedOnTheSpot, type Tap } from "./completion";
+import { RefusedOnTheSpot, type Tap, tappedTask } from "./tap";
 
 /** "Can't do it", or with no reason "Withdraw flag". */
 type FlagTap = Omit<Tap, "repeats"> & { reason: FlagReason | null };
@@ -15,7 +15,7 @@ export function planFlag(tap: FlagTap, held: readonly PendingAction[]): FlagActi
     if (latest.seenUpdatedAt === seen.updatedAt) return latest;
   }
 
-  const task = tap.day?.tasks.find((each) => each.id === seen.id) ?? seen;
+  const task = reason ? tappedTask(tap, held) : seen;
   if (reason && task.completedAt) throw new RefusedOnTheSpot({ kind: "outdone" });
   if (reason && changedSinceSeen(task, seen).length > 0) {
     throw new RefusedOnTheSpot({ kind: "changed", how: "rewritten" });

@@ -6,4 +6,5 @@ export * from "./flag";
 export * from "./overlay";
 export * from "./queue";
 export * from "./storage";
+export { RefusedOnTheSpot, type Tap } from "./tap";
 export * from "./waiting";

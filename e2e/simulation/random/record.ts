@@ -64,7 +64,9 @@ export function createRecord(world: World, phone: Phone) {
 
   const dismissedCards: string[] = [];
   function cardOf(action) {
-    const { headline, reasons } = describeNews(action, world.today());
+    const { headline, reasons } = phone.workspace
+      ? phone.shows.card(action)
+      : describeNews(action, world.today());
     return headline && [headline, `“${action.title}”`, ...reasons].join("\n");
   }
 

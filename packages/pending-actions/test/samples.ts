@@ -22,6 +22,7 @@ export const taskOf = (id: string, fields = {}) => ({
 export const dayOf = (tasks, fields = {}) => ({
   date: "2027-01-06",
   tasks,
+  excused: [],
   revision: 1,
   ...fields,
 });

@@ -11,6 +11,17 @@ import { changedSinceSeen, LATE_ARRIVAL_DAYS, type LocalDate } from "@shiftpoint
 import { shortDate } from "./format";
 import { t } from "./i18n";
 
+/** A refused or corrected action, with what the phone has learned since. */
+export type News = PendingAction & {
+  /** What has become of a refused task. */
+  since?: "back" | "completed" | "excused" | "gone";
+  /** Absent while the phone does not have the day as it now is. */
+  dayHasBonus?: boolean;
+};
+
+/** A toast has room for this many titles. */
+const TITLES_IN_TOAST = 3;
+
 export const describeFailure = (failure: Failure): string =>
   failure === "serverDeclined" || failure === "answerNotStored"
     ? t(`outbox.${failure}`)
@@ -19,13 +30,16 @@ export const describeFailure = (failure: Failure): string =>
 export const describeRefusal = (refusal: Refusal): string =>
   refusal.kind === "other" ? refusal.serverMessage : t(`outbox.refusal.${refusal.kind}`);
 
-function reasonsFor(refusal: Refusal, action: PendingAction, today: LocalDate): string[] {
+function reasonsFor(refusal: Refusal, action: News, today: LocalDate): string[] {
+  const { since } = action;
+  if (since && since !== "back") return [t(`outbox.${since}`)];
   if (refusal.kind === "tooLate") {
     const hint = refusal.isFlagged ? "flags.tooLateHint" : "outbox.tooLateHint";
     return [t(hint, { count: LATE_ARRIVAL_DAYS })];
   }
   if (refusal.kind !== "changed") return [];
-  const { how, task } = refusal;
+  const { task } = refusal;
+  const how = since ?? refusal.how;
   const reasons: string[] = how && how !== "rewritten" ? [t(`outbox.${how}`)] : [];
   if (!task) return reasons;
 
@@ -47,7 +61,7 @@ function describeBonus({
     : [t("outbox.bonusWaits", { bonus }), t("outbox.bonusWaitsFor", { title })];
 }
 
-function describeRefusedFlag(refusal: Refusal, action: PendingAction, today: LocalDate) {
+function describeRefusedFlag(refusal: Refusal, action: News, today: LocalDate) {
   const why = refusal.kind === "outdone" ? t("outbox.alreadyCompleted") : describeRefusal(refusal);
   return {
     headline: why,
@@ -56,17 +70,19 @@ function describeRefusedFlag(refusal: Refusal, action: PendingAction, today: Loc
 }
 
 /** What the employee is told of an action that was refused, or earned other points than shown. */
-export function describeNews(action: PendingAction, today: LocalDate) {
+export function describeNews(action: News, today: LocalDate) {
   if (action.kind === "flag") {
     return action.refusal
       ? describeRefusedFlag(action.refusal, action, today)
       : { headline: "", reasons: [] };
   }
-  const { refusal, correction, shownBonus } = action;
+  const { refusal, correction, shownBonus, dayHasBonus } = action;
   const sentences: string[] = [];
   if (refusal) sentences.push(describeRefusal(refusal), ...reasonsFor(refusal, action, today));
-  if (refusal && refusal.kind !== "outdone" && shownBonus > 0) {
-    sentences.push(t("outbox.bonusDepended", { bonus: shownBonus }));
+  if (refusal && refusal.kind !== "outdone" && shownBonus > 0 && dayHasBonus !== undefined) {
+    sentences.push(
+      t(dayHasBonus ? "outbox.bonusAnyway" : "outbox.bonusNotThere", { bonus: shownBonus }),
+    );
   }
   if (correction?.points) {
     const earned = t("common.points", { count: correction.points.earned });
@@ -77,6 +93,32 @@ export function describeNews(action: PendingAction, today: LocalDate) {
 
   const [headline = "", ...reasons] = sentences;
   return { headline, reasons };
+}
+
+/** The one toast for all the news that came together. */
+export function describeNewsToast(first: News, others: readonly News[], today: LocalDate) {
+  const quoted = ({ title }: News): string => t("outbox.aboutTask", { title });
+  if (others.length === 0) {
+    const { headline, reasons } = describeNews(first, today);
+    return { headline, lines: [quoted(first), ...reasons] };
+  }
+
+  const all = [first, ...others];
+  const refused = all.filter(({ refusal }) => refusal);
+  const correctedCount = all.length - refused.length;
+  // A task may have had both a flag and a completion refused.
+  const tasks = [...new Map(refused.map((each) => [each.taskId, each])).values()];
+  const titles = tasks.slice(0, TITLES_IN_TOAST).map(quoted);
+  if (tasks.length > TITLES_IN_TOAST) titles.push("…");
+
+  const lines: string[] = [];
+  if (tasks.length > 0) {
+    lines.push(t("outbox.tasksNotAccepted", { count: tasks.length, titles: titles.join(", ") }));
+  }
+  if (correctedCount > 0) lines.push(t("outbox.tasksCorrected", { count: correctedCount }));
+  lines.push(t("outbox.seeUnsentWork"));
+  const gravest = refused.find(({ refusal }) => refusal?.kind === "changed") ?? refused[0] ?? first;
+  return { headline: describeNews(gravest, today).headline, lines };
 }
 
 /** The toast for a completion that has just been stored. */

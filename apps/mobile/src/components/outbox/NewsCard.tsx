@@ -1,5 +1,6 @@
 import { type PendingAction, seenIn } from "@shiftpoints/pending-actions";
 import { changedSinceSeen } from "@shiftpoints/rules";
+import type { ReactNode } from "react";
 
 import { currentNews } from "../../data/queue/currentNews";
 import { useSignedIn, useWorkspace } from "../../hooks/SessionContext";
@@ -13,6 +14,9 @@ import { View } from "../common/View";
 import { describeAction, todayFor, WorkCard } from "./WorkCard";
 
 type Props = { action: PendingAction };
+
+const useCurrentNews = (stored: PendingAction) =>
+  currentNews(stored, useOwnDays(), useWorkspace().now());
 
 function NewsText({ action }: Props) {
   const { headline, reasons } = describeNews(action, todayFor(action));
@@ -46,9 +50,8 @@ export function CurrentNews({
   action: stored,
   canOfferRepeat = true,
 }: Props & { canOfferRepeat?: boolean }) {
-  const { now } = useWorkspace();
   const { completeAgain } = useCompletion();
-  const { action, repeatOn, isBonusEarnedSince } = currentNews(stored, useOwnDays(), now());
+  const { action, repeatOn, isBonusEarnedSince } = useCurrentNews(stored);
   return (
     <>
       <NewsText action={action} />
@@ -67,11 +70,13 @@ export function CurrentNews({
   );
 }
 
-/** An action that was refused, or that earned other points than its toast said. */
-export function NewsCard({ action }: Props) {
-  const { status, account } = useSignedIn();
+function NewsFrame({
+  action,
+  isTaskGone,
+  children,
+}: Props & { isTaskGone: boolean; children: ReactNode }) {
+  const { account } = useSignedIn();
   const { id, title, refusal } = action;
-  const isTaskGone = refusal?.kind === "changed" && refusal.how === "takenAway";
   return (
     <WorkCard
       title={title}
@@ -81,7 +86,26 @@ export function NewsCard({ action }: Props) {
       taskId={isTaskGone ? undefined : action.taskId}
       onDismiss={() => account.queue.remove(id)}
     >
-      {status === "atWork" ? <CurrentNews action={action} /> : <NewsText action={action} />}
+      {children}
     </WorkCard>
+  );
+}
+
+function NewsCardAtWork({ action }: Props) {
+  const { isTaskGone } = useCurrentNews(action);
+  return (
+    <NewsFrame action={action} isTaskGone={isTaskGone}>
+      <CurrentNews action={action} />
+    </NewsFrame>
+  );
+}
+
+/** An action that was refused, or that earned other points than its toast said. */
+export function NewsCard({ action }: Props) {
+  if (useSignedIn().status === "atWork") return <NewsCardAtWork action={action} />;
+  return (
+    <NewsFrame action={action} isTaskGone>
+      <NewsText action={action} />
+    </NewsFrame>
   );
 }

@@ -1,5 +1,6 @@
 import { type DrainOptions, isWaiting, type Queue } from "@shiftpoints/pending-actions";
 import type { LocalDate } from "@shiftpoints/rules";
+import { createStore } from "zustand/vanilla";
 
 import type { Answers } from "./answers";
 import type { Currency } from "./currency";
@@ -27,6 +28,8 @@ type RefresherParts = {
 export function createRefresher(parts: RefresherParts) {
   const { answers, sync, currency, completions, queue, drain, today, keepPhoto } = parts;
   const { client } = answers;
+  /** News waits for these to end, so that it is told whole and with the day as it now is. */
+  const sendingsUnderWay = createStore(() => 0);
 
   /** What must be on the phone before the employee goes down to the basement. */
   const essentials = (): Resource<unknown>[] => [
@@ -74,17 +77,25 @@ export function createRefresher(parts: RefresherParts) {
     await catchUp();
   }
 
-  /** Sends the queue, and then fetches what the server's answers have put out of date. */
-  async function sendQueue(options?: DrainOptions) {
+  /** Gives whether the server decided on any action. */
+  async function sendAndFetchRefused(options?: DrainOptions) {
     const waitingIds = () => queue.list().flatMap((each) => (isWaiting(each) ? each.id : []));
     const settled = new Set(waitingIds());
     await completions.carryAfter(drain(options));
     for (const id of waitingIds()) settled.delete(id);
-    if (settled.size === 0) return;
     // A refusal carries no revision, but shows that its week is not as we hold it.
     const refused = queue.list().filter(({ id }) => settled.has(id));
     await Promise.allSettled(refused.map(({ date }) => answers.pull(weekResource(date))));
-    await catchUp();
+    return settled.size > 0;
+  }
+
+  /** Sends the queue, and then fetches what the server's answers have put out of date. */
+  async function sendQueue(options?: DrainOptions) {
+    sendingsUnderWay.setState((count) => count + 1);
+    const wasAnyDecided = await sendAndFetchRefused(options).finally(() =>
+      sendingsUnderWay.setState((count) => count - 1),
+    );
+    if (wasAnyDecided) await catchUp();
   }
 
   /** For after a write, or after a time in which anything may have changed. */
@@ -105,6 +116,7 @@ export function createRefresher(parts: RefresherParts) {
     catchUp,
     check,
     sendQueue,
+    sendingsUnderWay,
     refetchAll,
     withPull,
 

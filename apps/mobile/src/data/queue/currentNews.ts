@@ -1,28 +1,52 @@
-import type { TaskId } from "@shiftpoints/contract";
 import {
+  type Correction,
   canRepeat,
+  isNewerThanSeen,
   type PendingAction,
-  type Refusal,
   type ShownDay,
   type ShownTask,
 } from "@shiftpoints/pending-actions";
 import { compareText } from "@shiftpoints/rules";
 
-/** The newest copy of a refused task on the phone, unless the refusal itself knew a newer one. */
-function taskSince(refusal: Refusal | null, taskId: TaskId, days: readonly ShownDay[]) {
-  const [task] = days
+import type { News } from "../../strings/describeNews";
+
+function newestCopy({ taskId }: PendingAction, days: readonly ShownDay[]) {
+  return days
     .flatMap((day) => day.tasks.filter(({ id }) => id === taskId))
-    .sort((a, b) => compareText(b.updatedAt, a.updatedAt));
-  const refusedAt = refusal?.kind === "changed" ? refusal.task?.updatedAt : undefined;
-  return task && task.updatedAt >= (refusedAt ?? "") ? task : undefined;
+    .sort((a, b) => compareText(b.updatedAt, a.updatedAt))[0];
+}
+
+/** The refusal tells of a change that the phone's copy of the task does not have yet. */
+function isBehindRefusal(copy: ShownTask, action: PendingAction) {
+  const { refusal } = action;
+  if (refusal?.kind !== "changed") return false;
+  return refusal.task ? copy.updatedAt < refusal.task.updatedAt : !isNewerThanSeen(copy, action);
+}
+
+function sinceRefusal(action: PendingAction, task?: ShownTask, day?: ShownDay): News["since"] {
+  const { refusal, taskId, date } = action;
+  if (!refusal || refusal.kind === "outdone") return undefined;
+  if (task?.completedAt) return "completed";
+  if (refusal.kind !== "changed") return undefined;
+  if (task) return refusal.how === "takenAway" || refusal.how === "excused" ? "back" : undefined;
+  if (day?.excused.some(({ id }) => id === taskId)) return "excused";
+  // A task that was moved may be on a day which the phone has not fetched.
+  return day && refusal.task?.date === date ? "gone" : undefined;
+}
+
+function bonusAsOf(day: ShownDay, bonus: Correction["bonus"]): Correction["bonus"] {
+  const open = day.tasks.find((task) => !task.completedAt);
+  if (!bonus || !open || day.bonusPoints > 0) return undefined;
+  return { ...bonus, openTitle: open.title, isMissed: open.status === "missed" };
 }
 
 type CurrentNews = {
   /** The action, with its refusal and correction as of now. */
-  action: PendingAction;
+  action: News;
   /** Set where one tap can complete the task again. It is the task that `action` describes. */
   repeatOn?: ShownTask;
   isBonusEarnedSince: boolean;
+  isTaskGone: boolean;
 };
 
 /** A card may be read days later, when the task has changed again or the bonus is decided. */
@@ -31,27 +55,26 @@ export function currentNews(
   days: readonly ShownDay[],
   now: number,
 ): CurrentNews {
-  const action = { ...stored };
   const { refusal, correction } = stored;
-  const task = taskSince(refusal, stored.taskId, days);
-  if (task && refusal?.kind === "changed") action.refusal = { ...refusal, task };
+  const copy = newestCopy(stored, days);
+  const isBehind = copy && isBehindRefusal(copy, stored);
+  const task = isBehind ? undefined : copy;
+  const day = isBehind ? undefined : days.find(({ date }) => date === stored.date);
 
-  const day = days.find(({ date }) => date === stored.date);
-  const isBonusEarnedSince = Boolean(correction?.bonus && day?.bonusPoints);
-  if (correction?.bonus && day) {
-    const open = day.tasks.find((each) => !each.completedAt);
-    const bonus = open && {
-      ...correction.bonus,
-      openTitle: open.title,
-      isMissed: open.status === "missed",
-    };
-    action.correction = { ...correction, bonus: isBonusEarnedSince ? undefined : bonus };
+  const since = sinceRefusal(stored, task, day);
+  const action: News = { ...stored, since, dayHasBonus: day && day.bonusPoints > 0 };
+  if (task && refusal?.kind === "changed") action.refusal = { ...refusal, task };
+  if (correction && day) {
+    action.correction = { ...correction, bonus: bonusAsOf(day, correction.bonus) };
   }
 
+  const isChanged = refusal?.kind === "changed";
   const isRepeatable =
-    task &&
-    stored.kind === "completion" &&
-    refusal?.kind === "changed" &&
-    canRepeat(stored, task, now);
-  return { action, repeatOn: isRepeatable ? task : undefined, isBonusEarnedSince };
+    task && isChanged && stored.kind === "completion" && canRepeat(stored, task, now);
+  return {
+    action,
+    repeatOn: isRepeatable ? task : undefined,
+    isBonusEarnedSince: Boolean(correction?.bonus && day?.bonusPoints),
+    isTaskGone: since ? since === "gone" : isChanged && refusal.how === "takenAway",
+  };
 }

@@ -33,7 +33,11 @@ export const outbox = {
   someTask: "a task",
 
   aboutTask: "“{{title}}”",
-  moreNews: "{{count}} more under Unsent work.",
+  tasksNotAccepted_one: "{{count}} task was not accepted: {{titles}}",
+  tasksNotAccepted_other: "{{count}} tasks were not accepted: {{titles}}",
+  tasksCorrected_one: "{{count}} task earned other points than you were shown.",
+  tasksCorrected_other: "{{count}} tasks earned other points than you were shown.",
+  seeUnsentWork: "The details are under Unsent work.",
   refusal: {
     changed: "Task changed by your manager.",
     notDue: "This task was sent before its day.",
@@ -42,6 +46,9 @@ export const outbox = {
     outdone: "This task was already completed, so this note was not saved with it.",
   },
   takenAway: "It was deleted or given to someone else.",
+  back: "It has been given back to you.",
+  gone: "It is no longer on that day's list.",
+  completed: "It has been completed since, and counts for you.",
   reopened: "It was reopened.",
   excused: "It was excused, and no longer counts.",
   movedTo: "It was moved to {{date}}.",
@@ -51,7 +58,8 @@ export const outbox = {
   noDescription: "None",
   tooLateHint:
     "A completion must reach the server within {{count}} days. Tell your manager about it.",
-  bonusDepended: "The {{bonus}}-point bonus that you were shown depended on it.",
+  bonusNotThere: "You don't have the {{bonus}}-point bonus that you were shown.",
+  bonusAnyway: "You have the {{bonus}}-point bonus all the same.",
   pointsDiffer: "You earned {{earned}}, not {{shown}}.",
   pointsChanged: "Your manager changed its points.",
   bonusWaits: "The {{bonus}}-point bonus now waits.",

@@ -1,0 +1,45 @@
+import type { Day, Task } from "@shiftpoints/contract";
+
+import { type Completion, isNewerThanSeen, type PendingAction, type Refusal } from "./action";
+
+/** "Confirm", with all that the phone knew at that moment. */
+export type Tap = {
+  id: string;
+  /** The task as the screen showed it. */
+  seen: Task;
+  /** Its day as the server last gave it. A refresh may have come while the question was open. */
+  day: Day | undefined;
+  note: string | null;
+  tappedAt: number;
+  zone: string;
+  /** A refused completion that this one sends again. */
+  repeats?: Completion;
+};
+
+/** The phone can tell that the server would refuse this tap, so nothing is queued. */
+export class RefusedOnTheSpot extends Error {
+  readonly refusal: Refusal;
+
+  constructor(refusal: Refusal) {
+    super(`Refused on the spot: ${refusal.kind}`);
+    this.refusal = refusal;
+  }
+}
+
+/** The tapped task as the phone now has it. Throws RefusedOnTheSpot if it is known to be gone. */
+export function tappedTask({ seen, day }: Tap, held: readonly PendingAction[]): Task {
+  const task = day?.tasks.find(({ id }) => id === seen.id) ?? seen;
+  const hasLeftItsDay = day && ![...day.tasks, ...day.excused].some(({ id }) => id === seen.id);
+  // The signal can fail between a refusal and the fetching of its week.
+  const wasRefusedAsGone = held.some(
+    (action) =>
+      action.taskId === seen.id &&
+      action.refusal?.kind === "changed" &&
+      action.refusal.how === "takenAway" &&
+      !isNewerThanSeen(task, action),
+  );
+  if (hasLeftItsDay || wasRefusedAsGone) {
+    throw new RefusedOnTheSpot({ kind: "changed", how: "takenAway" });
+  }
+  return task;
+}

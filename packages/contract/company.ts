@@ -9,7 +9,16 @@ export const role = z.enum(["employee", "manager"], "Role must be employee or ma
 export type Role = z.infer<typeof role>;
 
 export const companySchema = z
-  .object({ id: companyIdSchema, name: z.string(), timeZone: z.string(), createdAt: instant })
+  .object({
+    id: companyIdSchema,
+    name: z.string(),
+    timeZone: z.string(),
+    earlierZones: z
+      .array(z.object({ timeZone: z.string(), until: instant }))
+      .default([])
+      .describe("The zones that it had before, oldest first."),
+    createdAt: instant,
+  })
   .meta({ id: "Company" });
 export type Company = z.infer<typeof companySchema>;
 

@@ -36,6 +36,7 @@ export const LIMITS = {
   reportYears: 5,
   taskTypesPerCompany: 100,
   validInvitesPerCompany: 200,
+  zoneChangesPerCompany: 100,
   resetMailsPerHour: 3,
   tokensPerUser: 50,
   devicesPerUser: 20,

@@ -65,6 +65,9 @@ export const taskSchema = z
       .default(false)
       .describe("It belongs to the night that begins on its date."),
     dueAt: instant.optional().describe("Its deadline, from which it is missed. Always sent."),
+    keptDeadline: instant
+      .nullish()
+      .describe("Sent only where `dueAt` dates from before a change of the company's zone."),
     routineId: routineIdSchema.nullish().describe("The routine that made it. Always sent."),
     routineItemId: z
       .string()

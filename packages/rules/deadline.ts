@@ -25,6 +25,8 @@ export type DeadlineFacts = {
   dueThrough: LocalDate;
   /** It belongs to the night that begins on its date. */
   overnight: boolean;
+  /** From before the company changed its zone. It takes the place of the usual deadline. */
+  keptDeadline?: Instant | null;
 };
 
 // Asking Intl for an offset and writing an instant are slow, and a week's tasks share a few deadlines.
@@ -46,11 +48,11 @@ function findDeadline({ dueThrough, overnight }: DeadlineFacts, zone: string) {
 
 /** The instant from which a task is missed: the next midnight, or for a night the next noon. */
 export const deadlineOf = (task: DeadlineFacts, zone: string): number =>
-  findDeadline(task, zone).ms;
+  task.keptDeadline ? Date.parse(task.keptDeadline) : findDeadline(task, zone).ms;
 
 /** The same, as the API writes it. */
 export const dueAtOf = (task: DeadlineFacts, zone: string): Instant =>
-  findDeadline(task, zone).instant;
+  task.keptDeadline ?? findDeadline(task, zone).instant;
 
 export const isPastDeadline = (
   task: DeadlineFacts,

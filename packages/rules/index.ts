@@ -24,3 +24,4 @@ export * from "./task";
 export * from "./titleLines";
 export * from "./trend";
 export * from "./verdicts";
+export * from "./zoneChange";

@@ -1,4 +1,4 @@
-import type { CompanyId, MembershipId, TaskTypeId, UserId } from "@shiftpoints/contract";
+import type { Company, CompanyId, MembershipId, TaskTypeId, UserId } from "@shiftpoints/contract";
 import { sql } from "drizzle-orm";
 import {
   bigint,
@@ -22,6 +22,7 @@ export const companies = pgTable("companies", {
   id: uuid("id").$type<CompanyId>().primaryKey().defaultRandom(),
   name: text("name").notNull(),
   timeZone: text("time_zone").notNull(),
+  earlierZones: jsonb("earlier_zones").$type<Company["earlierZones"]>().notNull().default([]),
   createdAt: instant("created_at").notNull(),
 });
 

@@ -70,6 +70,8 @@ export const tasks = pgTable(
     date: date("date").notNull(),
     dueThrough: date("due_through").notNull(),
     overnight: boolean("overnight").notNull().default(false),
+    /** The deadline that it had in the company's former zone, where that one still holds. */
+    keptDeadline: instant("kept_deadline"),
     durationMin: integer("duration_min").notNull(),
     points: integer("points").notNull(),
     givenAt: instant("given_at").notNull(),
@@ -110,6 +112,9 @@ export const tasks = pgTable(
     }),
     index("tasks_by_day").on(table.membershipId, table.date),
     index("tasks_reopened").on(table.membershipId, table.dueThrough).where(isReopenedAfterItsDate),
+    index("tasks_with_kept_deadline")
+      .on(table.membershipId, table.keptDeadline)
+      .where(sql`kept_deadline is not null`),
     index("tasks_flagged").on(table.companyId).where(isFlagged),
     index("tasks_excused").on(table.membershipId, table.date).where(isExcused),
     check("completed_or_excused", sql`num_nonnulls(completed_at, excuse) <= 1`),

@@ -9,12 +9,15 @@ import { membershipFields } from "../account/userRepository";
 export const insertCompany = (tx: Queryable, company: typeof companies.$inferInsert) =>
   tx.insert(companies).values(company).returning().then(onlyRow);
 
+export const readCompany = (db: Queryable, companyId: CompanyId) =>
+  db.select().from(companies).where(eq(companies.id, companyId)).then(onlyRow);
+
 /** Puts changes to one company's settings, roles, types and invites in a row. */
 export const lockCompany = (tx: Queryable, companyId: CompanyId) =>
   tx.select().from(companies).where(eq(companies.id, companyId)).for("no key update").then(onlyRow);
 
-export async function updateCompany(tx: Queryable, { id, name, timeZone }: Company) {
-  await tx.update(companies).set({ name, timeZone }).where(eq(companies.id, id));
+export async function updateCompany(tx: Queryable, { id, name, timeZone, earlierZones }: Company) {
+  await tx.update(companies).set({ name, timeZone, earlierZones }).where(eq(companies.id, id));
 }
 
 export async function activeMembershipIds(db: Queryable, companyId: CompanyId) {

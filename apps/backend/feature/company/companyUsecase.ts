@@ -65,6 +65,18 @@ async function lockUserWithoutCompany(tx: Queryable, userId: UserId) {
   }
 }
 
+function changedCompany(before: Company, change: CompanyChangeRequest, now: number): Company {
+  const after = { ...before, ...change };
+  if (after.timeZone === before.timeZone) return after;
+
+  const most = LIMITS.zoneChangesPerCompany;
+  if (before.earlierZones.length >= most) {
+    throw invalidField("timeZone", `A company can change its time zone at most ${most} times`);
+  }
+  const ended = { timeZone: before.timeZone, until: toInstant(now) };
+  return { ...after, earlierZones: [...before.earlierZones, ended] };
+}
+
 /** Runs when a company leaves the zone of `present`, with all of its members locked. */
 export type OnZoneChange = (tx: Queryable, companyId: CompanyId, present: Present) => Promise<void>;
 
@@ -132,7 +144,7 @@ export function createCompanyUsecase(
     change: (companyId: CompanyId, change: CompanyChangeRequest): Promise<Company> =>
       transaction(async (tx) => {
         const before = await lockCompany(tx, companyId);
-        const after = { ...before, ...change };
+        const after = changedCompany(before, change, clock());
         await updateCompany(tx, after);
         if (after.timeZone !== before.timeZone) {
           const present = presentAt(clock(), before.timeZone);

@@ -51,6 +51,7 @@ export function decideAssignment(
     durationMin: request.durationMin,
     points: request.points,
     dueThrough: date,
+    keptDeadline: null,
     givenAt: now,
     updatedAt: now,
     reopenedAt: null,

@@ -5,6 +5,7 @@ import {
   compareTasks,
   dayFigures,
   dueAtOf,
+  type Instant,
   type LocalDate,
   type Present,
   type Rota,
@@ -21,6 +22,7 @@ export type StoredTask = Omit<
   Task,
   | "status"
   | "dueAt"
+  | "keptDeadline"
   | "earlierChances"
   | "routineId"
   | "routineItemId"
@@ -31,6 +33,7 @@ export type StoredTask = Omit<
   | "bonusTerms"
 > &
   StoredFlags & {
+    keptDeadline: Instant | null;
     chances: HeldChance[] | null;
     routineId: RoutineId | null;
     routineItemId: string | null;
@@ -65,6 +68,7 @@ const STORED_TASK: Record<keyof StoredTask, SQL> = {
   handedOnAs: sql`t.handed_on_as`,
   bonusTerms: sql`t.bonus_terms`,
   dueThrough: sql`t.due_through`,
+  keptDeadline: isoText("t.kept_deadline"),
   givenAt: isoText("t.given_at"),
   reopenedAt: isoText("t.reopened_at"),
   chances: sql`t.chances`,
@@ -112,6 +116,7 @@ export const toTask = (stored: StoredTask, present: Present, reader?: Reader): T
   start: stored.start,
   overnight: stored.overnight,
   dueAt: dueAtOf(stored, present.zone),
+  keptDeadline: stored.keptDeadline ?? undefined,
   routineId: stored.routineId,
   routineItemId: stored.routineItemId,
   durationMin: stored.durationMin,

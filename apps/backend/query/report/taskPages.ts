@@ -11,6 +11,7 @@ import {
 } from "@shiftpoints/rules";
 import { and, asc, eq, max, sql } from "drizzle-orm";
 
+import { readCompany } from "../../feature/company/companyRepository";
 import { type StoredTask, storedTasks } from "../../feature/task/taskView";
 import { lockAllMembers } from "../../feature/team/memberRepository";
 import {
@@ -102,8 +103,9 @@ export async function* taskPages(
   range: DateRange,
   present: Present,
 ) {
+  const company = await readCompany(db, companyId);
   const rowsOf = (member: { email: string; name: string }, tasks: StoredTask[]) =>
-    tasks.sort(byDateAndStart).map((task) => taskRow(task, member, present));
+    tasks.sort(byDateAndStart).map((task) => taskRow(task, member, present, company));
   const { members, lastMoveId } = await transaction((tx) => readBeginning(tx, companyId, range));
 
   for (const { id, first, last, ...member } of members) {

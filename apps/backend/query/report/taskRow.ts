@@ -1,5 +1,5 @@
 import { IMPORT_COLUMNS } from "@shiftpoints/contract";
-import { type Present, taskState } from "@shiftpoints/rules";
+import { type Present, taskState, type ZoneHistory, zoneAt } from "@shiftpoints/rules";
 
 import type { StoredTask } from "../../feature/task/taskView";
 import { type Cell, wallTime } from "./csv";
@@ -19,6 +19,7 @@ export function taskRow(
   task: StoredTask,
   member: { email: string; name: string },
   present: Present,
+  zones: ZoneHistory,
 ): Cell[] {
   return [
     member.email,
@@ -32,7 +33,7 @@ export function taskRow(
     task.overnight ? "yes" : "no",
     member.name,
     task.excuse ? "excused" : taskState(task, present),
-    task.completedAt && wallTime(Date.parse(task.completedAt), present.zone),
+    task.completedAt && wallTime(Date.parse(task.completedAt), zoneAt(task.completedAt, zones)),
     task.note,
     task.flag?.reason ?? null,
     task.flag?.note ?? null,

@@ -103,6 +103,98 @@ test("what came in by itself is told by the next pull, unless she has opened it"
   expect((await pullOnWeek(scene)).line).toBe("Up to date");
 });
 
+const arriveByItself = ({ phone, network }) =>
+  Promise.all([phone.workspace.check(), network.settle()]);
+
+test("what she has not seen is still told after a restart, and only once", async () => {
+  const scene = await startScene({ taskCount: 3 });
+  const { world, phone, ana, tasks } = scene;
+  await edit(scene, tasks[0], { start: "14:00" });
+  await world.ok(world.maria, `DELETE /tasks/${tasks[1].id}`);
+  await edit(scene, tasks[2], { points: 5 });
+  const shifts = [{ weekday: 1, start: "10:00", end: "18:00" }];
+  await world.ok(world.maria, "PUT /shifts", { userId: ana.userId, shifts });
+  await arriveByItself(scene);
+  phone.workspace.markOpened(tasks[2].id);
+  await world.time.pass(0);
+
+  await scene.reopen();
+  expect((await pullOnWeek(scene)).list.sort()).toEqual([
+    "Room 101 / Changed on Wed 6 Jan / Starts at 14:00, was 09:00",
+    "Room 102 / Removed from Wed 6 Jan",
+    "Shift changed on Mon 11 Jan / Shift 10:00–18:00",
+  ]);
+  await world.time.pass(0);
+  await scene.reopen();
+  expect((await pullOnWeek(scene)).line).toBe("Up to date");
+});
+
+test.each([
+  [[{ start: "12:00" }, { start: "14:00" }], ["Changed on Wed 6 Jan / Starts at 14:00, was 09:00"]],
+  [[{ start: "12:00" }, { start: "09:00" }], []],
+  [[{ date: "2027-01-12" }], ["Moved from Wed 6 Jan to Tue 12 Jan"]],
+  [[{ date: "2027-01-12" }, { date: "2027-01-07" }], ["Moved from Wed 6 Jan to Thu 7 Jan"]],
+  [[{ date: "2027-01-12" }, { date: "2027-01-06" }], []],
+])("the unseen edits %j are told as what they come to", async (edits, told) => {
+  const scene = await startScene();
+  for (const change of edits) {
+    await scene.world.time.pass(1000);
+    await edit(scene, scene.task, change);
+    await scene.reopen();
+  }
+  await scene.reopen();
+
+  expect((await pullOnWeek(scene)).list).toEqual(told.map((line) => `Room 101 / ${line}`));
+});
+
+test("a task that came and went unseen is no news", async () => {
+  const scene = await startScene();
+  const { id } = await scene.world.assign(scene.ana);
+  await arriveByItself(scene);
+  await scene.world.ok(scene.world.maria, `DELETE /tasks/${id}`);
+  await arriveByItself(scene);
+
+  expect((await pullOnWeek(scene)).line).toBe("Up to date");
+});
+
+test("a second pull, made before the first has ended, tells the news", async () => {
+  const scene = await startScene();
+  await scene.world.assign(scene.ana);
+  await arriveByItself(scene);
+  scene.phone.workspace.pullWeek({ start: THIS_WEEK });
+
+  expect((await pullOnWeek(scene)).line).toBe("1 new");
+});
+
+test("a task completed without being opened is neither new nor changed, offline too", async () => {
+  const scene = await startScene();
+  const { world, phone, network, ana, task } = scene;
+  const added = await world.assign(ana);
+  await edit(scene, task, { start: "14:00" });
+  await arriveByItself(scene);
+  const marks = phone.workspace.marks.store;
+  expect(marks.getState()).toEqual({ [added.id]: "new", [task.id]: "changed" });
+
+  await phone.setOnline(false);
+  for (const each of [added, task]) await phone.complete(phone.shows.task(each));
+  expect(marks.getState()).toEqual({});
+
+  await edit(scene, task, { durationMin: 45 });
+  await phone.setOnline(true);
+  await network.settle();
+  expect(await pullOnWeek(scene)).toEqual({ line: "Up to date", list: [], marks: {} });
+});
+
+test("a new task that she completes on another phone loses its mark on this one", async () => {
+  const scene = await startScene();
+  const added = await scene.world.assign(scene.ana);
+  await arriveByItself(scene);
+  await scene.world.ok(scene.ana, `POST /tasks/${added.id}/complete`, {});
+
+  const { list, marks } = await pullOnWeek(scene);
+  expect([list, marks]).toEqual([[], {}]);
+});
+
 test("her own completion is no news", async () => {
   const scene = await startScene();
   await scene.phone.complete(scene.task);

@@ -284,6 +284,24 @@ test("a phone that is set up anew repeats nothing, and shows what is new", async
   await expectShown(NEW_TASK);
 });
 
+test("work done elsewhere brings no notice, on a new phone or later", async () => {
+  const manager = await backend.createCompany();
+  const ana = await backend.hire(manager);
+  const doElsewhere = async (title) =>
+    backend.complete(ana, await backend.assign(manager, ana, { title }));
+  await doElsewhere("Room 1");
+  await doElsewhere("Room 2");
+  await backend.assign(manager, ana);
+  await startApp();
+  await signIn(ana);
+  await expectShown(NEW_TASK);
+
+  await closeApp();
+  await doElsewhere("Room 3");
+  await runBackgroundTask();
+  expect(shown()).toEqual([NEW_TASK]);
+});
+
 test("what arrives together is one notice for each toggle, and the summary opens its week", async () => {
   const { manager, ana, assign } = await startShift();
   await closeApp();

@@ -9,6 +9,7 @@ import type { Workspace } from "../data/session/workspace";
 import { devicePorts } from "../device/devicePorts";
 import { pushService } from "../device/pushService";
 import { exclusive } from "../device/tabs";
+import { isNewsHere } from "./isNewsHere";
 import { whenPermissionAnswered } from "./permission";
 import { noticesOfPushes } from "./pushNotices";
 
@@ -40,7 +41,8 @@ export function createPushCollector(workspace: Workspace, checkAgain: () => Prom
   async function show({ pushes, lastPushId }: CollectedPushes) {
     const shown = await lastShown();
     if (Number(lastPushId) <= shown) return;
-    for (const notice of noticesOfPushes(pushes.filter(({ id }) => Number(id) > shown))) {
+    const news = pushes.filter((push) => Number(push.id) > shown && isNewsHere(push, workspace));
+    for (const notice of noticesOfPushes(news)) {
       if (!workspace.isOpen()) return;
       await pushService.emit(notice);
     }

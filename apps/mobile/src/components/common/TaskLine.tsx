@@ -17,6 +17,7 @@ import { Pressable } from "./Pressable";
 import { FlaggedChip, StatusChip, useIsHeldUp, WaitingChip } from "./StatusChips";
 import { Text } from "./Text";
 import { TypeLabel } from "./TypeLabel";
+import { useTextScale } from "./textScale";
 import { useLargeText } from "./useLargeText";
 import { View } from "./View";
 import { useIsNarrow } from "./width";
@@ -49,6 +50,7 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
   const navigation = useNavigation();
   const { mark, isHeldUp, isOverdue, canComplete } = useTaskFacts(task);
   const isStacked = useLargeText();
+  const besideTime = useTextScale() > 1 ? "pl-20" : "pl-16";
 
   const markLabel = mark && t(`task.mark.${mark}`);
   const size = [
@@ -82,7 +84,7 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
         role="button"
         aria-label={spoken.filter(Boolean).join(", ")}
         onPress={() => navigation.navigate("Task", { id: task.id })}
-        className={`flex-1 flex-row flex-wrap items-center gap-x-2 py-2 active:opacity-60 ${canComplete ? "pr-0" : "pr-3"} ${isStacked ? "pl-3" : "pl-16"}`}
+        className={`flex-1 flex-row flex-wrap items-center gap-x-2 py-2 active:opacity-60 ${canComplete ? "pr-0" : "pr-3"} ${isStacked ? "pl-3" : besideTime}`}
       >
         {/* In the order in which it is spoken; the time and a chip are then moved aside. */}
         <Text variant="strong" className={`w-full ${hasCorner ? besideCorner : "pr-0"}`}>

@@ -52,6 +52,8 @@ function WeekView(choice: WeekChoice) {
   );
 
   const hasTasks = days.some((day) => day.tasks.length > 0);
+  // On Monday, Sunday's night or a reopened task can stand under a week that has none of its own.
+  const showsToDo = isThisWeek && (hasTasks || toDo.hadTasks || toDo.tasks.length > 0);
   const isWhole = missingDates.length === 0;
 
   return (
@@ -76,16 +78,14 @@ function WeekView(choice: WeekChoice) {
       {isWhole && hasTasks && (
         <WeekTotals days={days} today={today} comingNightCount={toDo.comingNightCount} />
       )}
-      {isWhole && !hasTasks && (
+      {isWhole && !hasTasks && !showsToDo && (
         <EmptyState
           glyph={CalendarDays}
           title={t("week.empty")}
           hint={t(isManager ? "week.emptyHintManager" : "week.emptyHint")}
         />
       )}
-      {isThisWeek && (hasTasks || toDo.hadTasks || toDo.tasks.length > 0) && (
-        <ToDoHeading {...toDo} />
-      )}
+      {showsToDo && <ToDoHeading {...toDo} />}
     </RefreshScreen>
   );
 }

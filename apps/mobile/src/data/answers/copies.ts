@@ -74,23 +74,21 @@ export function openCopies(parts: CopiesParts) {
 
   const weeks = trackWeeks(answers);
   const ownWeeks = () => weeksOf(weeks.getState());
-  const { marks, markOpened } = trackMarks(weeks, cache, present);
+  const { untoldChanges, markTold, ...marking } = trackMarks(weeks, cache, present);
   const sync = createSync({ client: answers.client, send, onAccount });
   const completions = trackOwnCompletions({ answers, sync, queue, ownWeeks });
   const currency = createCurrency({ answers, sync, completions, ownWeeks });
-  const isMarked = (taskIdOrDate: string) => taskIdOrDate in marks.store.getState();
 
   return {
     cache,
     answers,
     weeks,
-    marks,
-    markOpened,
+    ...marking,
     sync,
     currency,
     unstoredDates: offline.unstoredDates,
     completions,
-    pullWeek: createWeekPull({ weeks, isMarked, present, send, pull: answers.pull }),
+    pullWeek: createWeekPull({ weeks, untoldChanges, markTold, present, send, pull: answers.pull }),
 
     /** Has the user's photo in storage, whether or not Profile was ever opened. */
     keepPhoto() {

@@ -2,27 +2,35 @@ import {
   type Day,
   DETAIL_FIELDS,
   type DetailField,
+  daySchema,
   type Task,
+  taskSchema,
   type Week,
 } from "@shiftpoints/contract";
 import {
   compareText,
-  type Duty,
   isSameDuty,
   type LocalDate,
   type Present,
   taskState,
 } from "@shiftpoints/rules";
+import * as z from "zod";
 
 import { daysOf, newestDays, revisionOfWeek } from "./week";
 
-type TaskChange =
-  | { kind: "added" | "reopened"; task: Task }
-  | { kind: "changed" | "moved"; task: Task; was: Task }
-  /** `left` its day. Only the server can tell whether it was `removed`, or moved far away. */
-  | { kind: "left" | "removed" | "excused"; task: Task };
-type ShiftChange = { kind: "shift"; date: LocalDate } & Duty;
-export type Change = TaskChange | ShiftChange;
+const dutySchema = daySchema.pick({ shift: true, away: true });
+
+export const changeSchema = z.discriminatedUnion("kind", [
+  z.object({ kind: z.enum(["added", "reopened"]), task: taskSchema }),
+  z.object({ kind: z.enum(["changed", "moved"]), task: taskSchema, was: taskSchema }),
+  // It `left` its day. Only the server can tell whether it was `removed`, or moved far away.
+  z.object({ kind: z.enum(["left", "removed", "excused"]), task: taskSchema }),
+  dutySchema.extend({ kind: z.literal("shift"), date: daySchema.shape.date, was: dutySchema }),
+]);
+export type Change = z.infer<typeof changeSchema>;
+export type TaskChange = Exclude<Change, { kind: "shift" }>;
+
+export const isGone = ({ kind }: Change) => ["left", "removed", "excused"].includes(kind);
 
 /** A task or a shift has one change at most. */
 export const subjectOf = (change: Change) =>
@@ -44,11 +52,12 @@ export function changeBetween(was: Task, task: Task): TaskChange | undefined {
   return editedFields(was, task).length > 0 ? { kind: "changed", task, was } : undefined;
 }
 
+const dutyOf = ({ shift, away }: Day) => ({ shift, away });
 const dayOn = (date: LocalDate, days: Day[]) => days.find((day) => day.date === date);
 
 /**
- * What managers did between two states of the same weeks of one member. Her own completions are no
- * news to her, and nor is a day that the phone merely gained or lost.
+ * What managers did between two states of the same weeks of one member. A task that she has completed
+ * is no news to her, and nor is a day that the phone merely gained or lost.
  */
 export function changesBetween(before: readonly Week[], after: readonly Week[], present: Present) {
   // A week that no longer brings an earlier day knows better than an older copy of that day.
@@ -68,6 +77,7 @@ export function changesBetween(before: readonly Week[], after: readonly Week[], 
 
   const changes: Change[] = [];
   for (const task of tasksAfter.values()) {
+    if (task.completedAt) continue;
     const was = tasksBefore.get(task.id);
     const change = was && changeBetween(was, task);
     if (change) changes.push(change);
@@ -85,7 +95,7 @@ export function changesBetween(before: readonly Week[], after: readonly Week[], 
   for (const day of daysAfter) {
     const was = dayOn(day.date, daysBefore);
     if (was && day.date >= present.today && !isSameDuty(was, day)) {
-      changes.push({ kind: "shift", date: day.date, shift: day.shift, away: day.away });
+      changes.push({ kind: "shift", date: day.date, ...dutyOf(day), was: dutyOf(was) });
     }
   }
   return changes;

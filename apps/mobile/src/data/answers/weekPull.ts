@@ -5,7 +5,6 @@ import { isRefusal } from "../http/apiError";
 import type { Send } from "../http/http";
 import { requestTo } from "../http/request";
 import type { KnownWeeks, WeeksStore } from "./knownWeeks";
-import { markedBy } from "./marks";
 import type { Resource } from "./resource";
 import { revisionOfWeek, type WeekAddress, weekResource } from "./week";
 import { type Change, changeBetween, changesBetween, subjectOf } from "./weekChanges";
@@ -24,19 +23,17 @@ const MOST_TASKS_TRACED = 20;
 
 type PullParts = {
   weeks: WeeksStore;
-  isMarked: (taskIdOrDate: string) => boolean;
+  /** What has come in since her last pull, and she has not opened. */
+  untoldChanges: () => Change[];
+  markTold: () => void;
   present: () => Present;
   send: Send;
   pull: (resource: Resource<Week>) => Promise<unknown>;
 };
 
 /** Pulls a week, and the weeks around it if they turn out to be behind, and names what changed. */
-export function createWeekPull({ weeks, isMarked, present, send, pull }: PullParts) {
-  /** Each of the user's own weeks as it was at her last pull, or when it came into memory. */
-  let lastReported: KnownWeeks = {};
-  weeks.subscribe((now) => {
-    lastReported = { ...now, ...lastReported };
-  });
+export function createWeekPull({ weeks, untoldChanges, markTold, present, send, pull }: PullParts) {
+  let pullsStarted = 0;
 
   function changesSince(before: KnownWeeks, memberId: WeekAddress["memberId"]) {
     const now = weeks.getState();
@@ -46,23 +43,26 @@ export function createWeekPull({ weeks, isMarked, present, send, pull }: PullPar
   }
 
   /** Asks where a task went that is in none of the weeks on the phone. */
-  async function trace(was: Task): Promise<Change> {
+  async function trace(was: Task): Promise<Change | undefined> {
     try {
       const { data: task } = await send(requestTo("GET /tasks/{id}", { params: { id: was.id } }));
       if (task.assigneeId !== was.assigneeId) return { kind: "removed", task: was };
+      // An earlier day also leaves the week when she finishes it on another phone.
+      if (task.completedAt) return undefined;
       return changeBetween(was, task) ?? { kind: "left", task: was };
     } catch (error) {
       return { kind: isRefusal(error, 404) ? "removed" : "left", task: was };
     }
   }
 
-  function traceLeavers(changes: Change[]) {
+  async function traceLeavers(changes: Change[]) {
     const traced = changes.filter(({ kind }) => kind === "left").slice(0, MOST_TASKS_TRACED);
-    return Promise.all(
+    const found = await Promise.all(
       changes.map((each) =>
         each.kind === "left" && traced.includes(each) ? trace(each.task) : each,
       ),
     );
+    return found.filter((each) => each !== undefined);
   }
 
   /** Of the weeks around today and around the one pulled, those held at another revision. */
@@ -82,18 +82,17 @@ export function createWeekPull({ weeks, isMarked, present, send, pull }: PullPar
     const { start, memberId } = address;
     const resource = weekResource(start, memberId);
     const revisionIn = ({ [resource.key]: week }: KnownWeeks) => week && revisionOfWeek(week);
-    const [atStart, reported] = [weeks.getState(), lastReported];
+    const atStart = weeks.getState();
+    pullsStarted += 1;
+    const thisPull = pullsStarted;
 
     await pull(resource);
     const revision = revisionIn(weeks.getState());
     const others = await Promise.allSettled(weeksBehind(address, revision).map(pull));
 
-    // What came in by itself since her last pull is still news while she has not opened it.
-    const unopened = memberId
-      ? []
-      : changesSince(reported, undefined).filter((each) => isMarked(markedBy(each)));
-    const found = [...changesSince(atStart, memberId), ...unopened];
-    if (!memberId) lastReported = weeks.getState();
+    const found = [...changesSince(atStart, memberId), ...(memberId ? [] : untoldChanges())];
+    // Of pulls that overlap, only the last is shown.
+    if (!memberId && thisPull === pullsStarted) markTold();
 
     return {
       hasChanged: (revisionIn(atStart) ?? revision) !== revision,

@@ -14,6 +14,7 @@ import { storageKeys } from "../cache/storageKeys";
 import { isRefusal, Unreachable } from "../http/apiError";
 import type { Send } from "../http/http";
 import type { ServerClock } from "../http/serverClock";
+import { trackCompletedHere } from "../queue/completedHere";
 import { sendCompletion } from "../queue/sendCompletion";
 import { sendFlag } from "../queue/sendFlag";
 import { createTaps } from "../queue/taps";
@@ -64,6 +65,14 @@ export function openWorkspace(parts: WorkspaceParts) {
   const ownDays = () => ownDaysOf(copies.weeks.getState());
   const chosenPeriod = createKeptValue(cache, "period", z.enum(PERIODS), "week");
   const hidesFirstSteps = createKeptValue(cache, "hidesFirstSteps", z.boolean(), false);
+  const completedHere = trackCompletedHere(cache);
+
+  // A task that she completes from its row is never opened, but she has seen it.
+  const stopWatchingTaps = account.actions.subscribe((actions, before) => {
+    const taps = actions.filter(({ id }) => !before.some((held) => held.id === id));
+    copies.markOpened(...taps.map((tap) => tap.taskId));
+    completedHere.add(taps);
+  });
 
   const sender = { send, queue, completions };
   const refresher = createRefresher({
@@ -109,6 +118,7 @@ export function openWorkspace(parts: WorkspaceParts) {
     ...refresher,
     chosenPeriod,
     hidesFirstSteps,
+    completedHere,
     ...createTaps({ ...account, ownDays, now: clock.now, newId: ports.newId, zone }),
     collectPushesWith: sync.collectPushesWith,
     isOpen,
@@ -116,7 +126,9 @@ export function openWorkspace(parts: WorkspaceParts) {
     /** Reads what the first screen needs and no more, so a full cache starts as fast as an empty. */
     async load() {
       await Promise.all([
-        copies.marks.load(),
+        copies.loadMarks(),
+        // The queue outlives the cache, as when a session expires.
+        completedHere.load().then(() => completedHere.add(queue.list())),
         chosenPeriod.load(),
         hidesFirstSteps.load(),
         rezoneQueue(),
@@ -129,6 +141,7 @@ export function openWorkspace(parts: WorkspaceParts) {
 
     close() {
       isClosed = true;
+      stopWatchingTaps();
     },
   };
 }

@@ -104,7 +104,10 @@ test("a task that went to someone else says so, and cannot be completed again", 
   await reconnect();
 
   const { reasons, repeatOn } = phone.shows.card(phone.actions[0]);
-  expect([reasons[0], repeatOn]).toEqual(["It was deleted or given to someone else.", undefined]);
+  expect([reasons[0], repeatOn]).toEqual([
+    "It was taken off your list before your work arrived.",
+    undefined,
+  ]);
 });
 
 test("the note of a refused completion is in the task's field, and the refusal goes when it is redone", async () => {

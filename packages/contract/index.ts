@@ -7,6 +7,7 @@ export { localDate, localTime } from "./fields";
 export * from "./flag";
 export {
   type CompanyId,
+  companyIdSchema,
   type MembershipId,
   type RoutineId,
   routineIdSchema,

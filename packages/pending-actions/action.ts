@@ -1,4 +1,4 @@
-import { FLAG_REASONS, type Task, taskIdSchema } from "@shiftpoints/contract";
+import { companyIdSchema, FLAG_REASONS, type Task, taskIdSchema } from "@shiftpoints/contract";
 import * as z from "zod";
 
 /** The server did not answer. That says nothing against the action which was being sent. */
@@ -15,8 +15,15 @@ export type Outage = (typeof OUTAGES)[number];
 const failureSchema = z.enum([...OUTAGES, "serverDeclined", "answerNotStored", "needsUpdate"]);
 export type Failure = z.infer<typeof failureSchema>;
 
+const everyRefusal = z.object({
+  /** The server put the work before the managers, as a `did_it` flag with its time and note. */
+  isFlagged: z.boolean().optional(),
+  /** The employee has said that she ticked it by mistake. */
+  isDisowned: z.boolean().optional(),
+});
+
 const refusalSchema = z.discriminatedUnion("kind", [
-  z.object({
+  everyRefusal.extend({
     kind: z.literal("changed"),
     /** Absent where the server did not say. */
     how: z.enum(["takenAway", "rewritten", "reopened", "excused"]).optional(),
@@ -30,12 +37,13 @@ const refusalSchema = z.discriminatedUnion("kind", [
       })
       .optional(),
   }),
-  /** `outdone`: the task was completed before, with another note. */
-  z.object({ kind: z.enum(["notDue", "missed", "outdone"]) }),
-  /** `isFlagged`: the note went to the manager as a flag. */
-  z.object({ kind: z.literal("tooLate"), isFlagged: z.boolean().optional() }),
+  /**
+   * `outdone`: the task was completed before, with another note.
+   * `removed`: she was no member. It alone is not final, and is lifted if she returns.
+   */
+  everyRefusal.extend({ kind: z.enum(["notDue", "missed", "outdone", "tooLate", "removed"]) }),
   /** A reason that this release has no words for, so it keeps the server's. */
-  z.object({ kind: z.literal("other"), serverMessage: z.string() }),
+  everyRefusal.extend({ kind: z.literal("other"), serverMessage: z.string() }),
 ]);
 export type Refusal = z.infer<typeof refusalSchema>;
 
@@ -47,9 +55,11 @@ const correctionSchema = z.object({
 export type Correction = z.infer<typeof correctionSchema>;
 
 const everyAction = z.object({
-  version: z.literal(2),
+  version: z.literal(3),
   id: z.string(),
   taskId: taskIdSchema,
+  /** Null where versions 1 and 2 did not keep it. */
+  companyId: companyIdSchema.nullable(),
   /** Its place in the queue. Times cannot give the order, since a clock can be put back. */
   position: z.int(),
   note: z.string().nullable(),
@@ -69,7 +79,7 @@ const everyAction = z.object({
   nextTryAt: z.number().nullable(),
   lastError: failureSchema.nullable(),
 
-  /** With either of these the action is never sent again. It waits to be read and dismissed. */
+  /** With either of these the action is not sent again. It waits to be read and dismissed. */
   refusal: refusalSchema.nullable(),
   correction: correctionSchema.nullable(),
   /** The refusal or correction has had its toast. */
@@ -103,15 +113,22 @@ export const pendingActionSchema = z.discriminatedUnion("kind", [
 ]);
 export type PendingAction = z.infer<typeof pendingActionSchema>;
 
+/** Reads an action as release 1.1.0 stored it: today's form without its company. */
+export const version2Schema = z
+  .looseObject({ version: z.literal(2) })
+  .transform((stored): unknown => ({ ...stored, version: 3, companyId: null }))
+  .pipe(pendingActionSchema);
+
 /** When the employee did it. */
 export const timeOf = (action: PendingAction): string =>
   action.kind === "completion" ? action.completedAt : action.madeAt;
 
 /** What every new action has. The queue gives it its position. */
 export const newAction = (id: string, seen: Task, note: string | null, timeZone: string) => ({
-  version: 2 as const,
+  version: 3 as const,
   id,
   taskId: seen.id,
+  companyId: seen.companyId,
   position: 0,
   note,
   title: seen.title,
@@ -128,6 +145,9 @@ export const newAction = (id: string, seen: Task, note: string | null, timeZone:
 });
 
 export const isWaiting = (action: PendingAction): boolean => !action.refusal && !action.correction;
+
+export const isMistakeFlag = (action: PendingAction): boolean =>
+  action.kind === "flag" && action.reason === "mistake";
 
 /** Whether this copy of a task is from after the one on which the action was made. */
 export const isNewerThanSeen = (task: Pick<Task, "updatedAt">, action: PendingAction): boolean =>

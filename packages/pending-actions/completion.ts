@@ -35,6 +35,21 @@ function withOwnTime(tap: Tap, task: Task) {
   return isKept ? action : undefined;
 }
 
+/** The unsent completion for which the phone shows this task as completed. */
+export const waitingCompletionOf = (
+  task: Task,
+  held: readonly PendingAction[],
+  now: number,
+  zone: string,
+) =>
+  held.find(
+    (action): action is Completion =>
+      action.kind === "completion" &&
+      action.taskId === task.id &&
+      isWaiting(action) &&
+      foreseeVerdict(task, action, now, zone).outcome === "completed",
+  );
+
 /**
  * The action for a tap, with what its toast will say. A second tap gives the first one's action.
  * Throws RefusedOnTheSpot.
@@ -47,13 +62,7 @@ export function planCompletion(tap: Tap, held: readonly PendingAction[]): Comple
   const now = Date.parse(tappedAt);
 
   const task = tappedTask(tap, held);
-  const earlier = held.find(
-    (action): action is Completion =>
-      action.kind === "completion" &&
-      action.taskId === task.id &&
-      isWaiting(action) &&
-      foreseeVerdict(task, action, now, zone).outcome === "completed",
-  );
+  const earlier = waitingCompletionOf(task, held, now, zone);
   if (earlier) return earlier;
 
   const action = withOwnTime(tap, task) ?? completionOf(tap, tappedAt);

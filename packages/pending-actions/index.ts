@@ -5,6 +5,7 @@ export * from "./drain";
 export * from "./flag";
 export * from "./overlay";
 export * from "./queue";
+export * from "./refusedWork";
 export * from "./storage";
 export { RefusedOnTheSpot, type Tap } from "./tap";
 export * from "./waiting";

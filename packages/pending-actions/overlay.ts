@@ -1,5 +1,7 @@
 import {
   type Day,
+  flagsAfterCompletion,
+  flagsWithOwn,
   type Profile,
   RECENT_TASKS_SHOWN,
   type StatsSource,
@@ -49,15 +51,17 @@ function withCompletion(task: ShownTask, action: Completion, { now, zone }: Pres
   const verdict = foreseeVerdict(task, action, now, zone);
   if (verdict.outcome !== "completed") return task;
   const { completedAt } = verdict;
-  return { ...task, completedAt, note: action.note, flag: null, unsent: action };
+  return { ...task, completedAt, note: action.note, ...flagsAfterCompletion(task), unsent: action };
 }
 
 function withFlag(task: ShownTask, action: FlagAction): ShownTask {
   const { reason, note, madeAt: at } = action;
-  if (task.completedAt) return task;
-  if (!reason) return { ...task, flag: null, unsentFlag: action };
+  if (!reason) return { ...task, ...flagsWithOwn(task, null), unsentFlag: action };
+  // A completed task takes "Ticked by mistake" and no other flag.
+  if (Boolean(task.completedAt) !== (reason === "mistake")) return task;
   if (changedSinceSeen(task, seenAgainst(task, action)).length > 0) return task;
-  return { ...task, flag: { reason, note, at }, unsentFlag: action };
+  const flag = { reason, note, at, userId: task.assigneeId };
+  return { ...task, ...flagsWithOwn(task, flag), unsentFlag: action };
 }
 
 function layOverTask(task: Task, actions: readonly PendingAction[], present: Present) {

@@ -7,6 +7,7 @@ import {
   type PendingAction,
   pendingActionSchema,
   timeOf,
+  version2Schema,
 } from "./action";
 import { type KeyValueStorage, keysUnder, parseStored } from "./storage";
 import { version1Schema } from "./version1";
@@ -18,7 +19,7 @@ type QueueParts = {
   onChange: (actions: readonly PendingAction[]) => void;
 };
 
-const storedSchema = pendingActionSchema.or(version1Schema);
+const storedSchema = pendingActionSchema.or(version2Schema).or(version1Schema);
 
 const inOrderMade = (a: PendingAction, b: PendingAction) =>
   a.position - b.position || compareText(timeOf(a), timeOf(b)) || compareText(a.id, b.id);

@@ -43,7 +43,8 @@ export const version1Schema = z
   .transform(
     (stored): PendingAction => ({
       ...stored,
-      version: 2,
+      version: 3,
+      companyId: null,
       kind: "completion",
       position: 0,
       description: null,

@@ -32,3 +32,24 @@ test("a task is flagged offline, reaches the manager, and is shown as excused", 
   expect(await screen.findByText("The guest stayed in")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Mark complete" })).toBeNull();
 });
+
+test("a tick is called a mistake offline, while the completion itself still waits", async () => {
+  const { manager, tasks } = await startAsEmployee({});
+  await setAirplaneMode(true);
+  await press(/^Clean room 101, /);
+  await press("Mark complete");
+  await press("Confirm");
+
+  await press("Ticked by mistake");
+  await type("Note", "I meant 104");
+  await press("Confirm");
+  await screen.findByRole("button", { name: "Withdraw flag" });
+
+  await setAirplaneMode(false);
+  await waitFor(async () =>
+    expect(await backend.ok(manager, `GET /tasks/${tasks[0].id}`)).toMatchObject({
+      status: "completed",
+      flag: { reason: "mistake", note: "I meant 104" },
+    }),
+  );
+});

@@ -1,10 +1,11 @@
 import { HOUR_MS, toInstant } from "@shiftpoints/rules";
 import { expect, test } from "vitest";
 
-import { seenIn } from "..";
+import { resumeAfterRemoval, seenIn } from "..";
 import { NOW, openQueue, taskOf } from "./samples";
 import firstRelease from "./storedQueue.v1.json";
 import secondForm from "./storedQueue.v2.json";
+import thirdForm from "./storedQueue.v3.json";
 
 const gistOf = ({ id, taskId, note, completedAt }) => [id, taskId, note, completedAt];
 
@@ -37,16 +38,31 @@ test.each([
   expect(queue.list()[0].refusal).toEqual(refusal);
 });
 
-test("a queue stored as version 2 opens whole", async () => {
-  const { queue } = openQueue(secondForm);
+test.each([
+  [2, secondForm],
+  [3, thirdForm],
+])("a queue stored as version %i opens whole", async (_, stored) => {
+  const { queue } = openQueue(stored);
   await queue.load();
 
-  expect(queue.list()).toEqual(Object.values(secondForm).map((json) => JSON.parse(json)));
+  expect(queue.list()).toEqual(
+    Object.values(stored).map((json) => ({ companyId: null, ...JSON.parse(json), version: 3 })),
+  );
+});
+
+test("work refused for her removal is sent again in its own company, unless she took it back", async () => {
+  const { queue, send } = openQueue(thirdForm);
+  await queue.load();
+  await resumeAfterRemoval(queue, "another company");
+  expect(await send()).toMatchObject([{ id: "c4" }]);
+
+  await resumeAfterRemoval(queue, "company");
+  expect(await send()).toMatchObject([{ id: "c1" }]);
 });
 
 test("what cannot be read is left in storage and holds up nothing", async () => {
   const unreadable = {
-    "shiftpoints.queue.ana.later": '{"version":3}',
+    "shiftpoints.queue.ana.later": '{"version":4}',
     "shiftpoints.queue.ana.kind": secondForm["shiftpoints.queue.ana.b1"].replace(
       '"completion"',
       '"new"',

@@ -4,6 +4,7 @@ export const NOW = Date.parse("2027-01-06T12:00:00.000Z");
 
 export const taskOf = (id: string, fields = {}) => ({
   id,
+  companyId: "company",
   title: `Task ${id}`,
   description: "",
   typeId: "type",

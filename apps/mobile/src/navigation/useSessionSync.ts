@@ -48,10 +48,10 @@ export function useSessionSync(state: SessionState) {
     const check = () => session.checkAccount(accountWithoutCompany).catch(() => undefined);
     check();
     const timer = setInterval(check, MINUTE_MS);
-    const stop = onForeground(check);
+    const stops = wakers.map((subscribe) => subscribe(check));
     return () => {
       clearInterval(timer);
-      stop();
+      for (const stop of stops) stop();
     };
   }, [accountWithoutCompany]);
 

@@ -23,6 +23,7 @@ export async function workInBackground() {
   if (!(await session.start())) return;
   const before = session.state.getState();
   if (before.status === "atWork") await refreshAndNotify(before.workspace);
+  await session.sendIfRemoved();
   // The server may just have said that the session has ended, or that the member was removed.
   if (session.state.getState().status !== "atWork") await clearNotices();
 }

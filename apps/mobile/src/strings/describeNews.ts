@@ -2,6 +2,7 @@ import {
   type Completion,
   type Correction,
   type Failure,
+  type FlagAction,
   type PendingAction,
   type Refusal,
   seenIn,
@@ -37,9 +38,12 @@ function reasonsFor(refusal: Refusal, action: News, today: LocalDate): string[] 
     const hint = refusal.isFlagged ? "flags.tooLateHint" : "outbox.tooLateHint";
     return [t(hint, { count: LATE_ARRIVAL_DAYS })];
   }
+  if (refusal.kind === "removed") return refusal.isDisowned ? [] : [t("outbox.removedHint")];
   if (refusal.kind !== "changed") return [];
   const { task } = refusal;
-  const how = since ?? refusal.how;
+  // A deleted task takes no flag.
+  const isHandedOver = refusal.how === "takenAway" && refusal.isFlagged;
+  const how = since ?? (isHandedOver ? "handedOver" : refusal.how);
   const reasons: string[] = how && how !== "rewritten" ? [t(`outbox.${how}`)] : [];
   if (!task) return reasons;
 
@@ -49,6 +53,13 @@ function reasonsFor(refusal: Refusal, action: News, today: LocalDate): string[] 
     description: t("outbox.redescribed"),
   };
   return [...reasons, ...changedSinceSeen(task, seenIn(action)).map((field) => changes[field])];
+}
+
+/** Whether the managers know that she did it. Work that came too late says so in its reason. */
+function describeHerWord({ kind, isFlagged, isDisowned }: Refusal, { since }: News): string[] {
+  if (since === "completed") return [];
+  if (isDisowned) return [t("outbox.disowned")];
+  return isFlagged && kind !== "tooLate" ? [t("outbox.managerHasWord")] : [];
 }
 
 function describeBonus({
@@ -61,12 +72,11 @@ function describeBonus({
     : [t("outbox.bonusWaits", { bonus }), t("outbox.bonusWaitsFor", { title })];
 }
 
-function describeRefusedFlag(refusal: Refusal, action: News, today: LocalDate) {
+function describeRefusedFlag(refusal: Refusal, action: News & FlagAction, today: LocalDate) {
   const why = refusal.kind === "outdone" ? t("outbox.alreadyCompleted") : describeRefusal(refusal);
-  return {
-    headline: why,
-    reasons: [...reasonsFor(refusal, action, today), t("flags.notOnTask")],
-  };
+  const reasons = [...reasonsFor(refusal, action, today), ...describeHerWord(refusal, action)];
+  if (action.reason && !refusal.isFlagged) reasons.push(t("flags.notOnTask"));
+  return { headline: why, reasons };
 }
 
 /** What the employee is told of an action that was refused, or earned other points than shown. */
@@ -79,6 +89,7 @@ export function describeNews(action: News, today: LocalDate) {
   const { refusal, correction, shownBonus, dayHasBonus } = action;
   const sentences: string[] = [];
   if (refusal) sentences.push(describeRefusal(refusal), ...reasonsFor(refusal, action, today));
+  if (refusal) sentences.push(...describeHerWord(refusal, action));
   if (refusal && refusal.kind !== "outdone" && shownBonus > 0 && dayHasBonus !== undefined) {
     sentences.push(
       t(dayHasBonus ? "outbox.bonusAnyway" : "outbox.bonusNotThere", { bonus: shownBonus }),
@@ -115,6 +126,8 @@ export function describeNewsToast(first: News, others: readonly News[], today: L
   if (tasks.length > 0) {
     lines.push(t("outbox.tasksNotAccepted", { count: tasks.length, titles: titles.join(", ") }));
   }
+  const flaggedCount = tasks.filter(({ refusal }) => refusal?.isFlagged).length;
+  if (flaggedCount > 0) lines.push(t("outbox.managerHasWordOn", { count: flaggedCount }));
   if (correctedCount > 0) lines.push(t("outbox.tasksCorrected", { count: correctedCount }));
   lines.push(t("outbox.seeUnsentWork"));
   const gravest = refused.find(({ refusal }) => refusal?.kind === "changed") ?? refused[0] ?? first;

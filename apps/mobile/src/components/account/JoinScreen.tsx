@@ -4,6 +4,7 @@ import { useEffect } from "react";
 import { session } from "../../data/session/appSession";
 import { joinCompany } from "../../data/writes/account";
 import { useSignedIn } from "../../hooks/SessionContext";
+import { useOutbox } from "../../hooks/useOutbox";
 import { useServerFacts } from "../../hooks/useServerFacts";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
@@ -14,6 +15,17 @@ import { Screen } from "../common/Screen";
 import { useApiForm } from "../common/useApiForm";
 import { AccountActions } from "./AccountActions";
 import { dropInvite, useHeldInvite } from "./heldInvite";
+
+function RemovalNotice() {
+  const flagged = useOutbox().refused.filter(({ refusal }) => refusal?.isFlagged);
+  const count = new Set(flagged.map(({ taskId }) => taskId)).size;
+  return (
+    <>
+      <Banner tone="accent" message={t("account.removed")} />
+      {count > 0 && <Banner tone="accent" message={t("outbox.managerHasWordOn", { count })} />}
+    </>
+  );
+}
 
 export function JoinScreen({ navigation }: RouteProps<"Join">) {
   const state = useSignedIn();
@@ -31,9 +43,7 @@ export function JoinScreen({ navigation }: RouteProps<"Join">) {
 
   return (
     <Screen title={t("account.joinTitle")}>
-      {state.status === "withoutCompany" && state.wasRemoved && (
-        <Banner tone="accent" message={t("account.removed")} />
-      )}
+      {state.status === "withoutCompany" && state.wasRemoved && <RemovalNotice />}
       <FormField
         control={control}
         name="code"

@@ -1,3 +1,4 @@
+import { flagsOf, type UserId } from "@shiftpoints/contract";
 import type { ShownTask } from "@shiftpoints/pending-actions";
 import Check from "lucide-react-native/icons/check";
 import Circle from "lucide-react-native/icons/circle";
@@ -6,6 +7,8 @@ import Flag from "lucide-react-native/icons/flag";
 import X from "lucide-react-native/icons/x";
 
 import { useHeldUpCount } from "../../hooks/useOutbox";
+import { whoSaysSo } from "../../strings/describeFlag";
+import { dotted } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Chip } from "./Chip";
 
@@ -22,8 +25,12 @@ export function StatusChip({ status }: Pick<ShownTask, "status">) {
   return <Chip label={t(`task.status.${status}`)} {...LOOKS[status]} />;
 }
 
-export function FlaggedChip() {
-  return <Chip label={t("flags.flagged")} tone="danger" glyph={Flag} />;
+/** What a row says of its task's flags. Empty without any. */
+export const flagsLabel = (task: ShownTask, readerId: UserId): string =>
+  dotted(...flagsOf(task).map((flag) => whoSaysSo(flag, readerId) ?? t("flags.flagged")));
+
+export function FlaggedChip({ label }: { label: string }) {
+  return <Chip label={label} tone="danger" glyph={Flag} />;
 }
 
 export function WaitingChip() {

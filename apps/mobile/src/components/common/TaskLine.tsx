@@ -14,7 +14,7 @@ import { Chip } from "./Chip";
 import { CompleteCheck } from "./CompleteCheck";
 import { Icon } from "./Icon";
 import { Pressable } from "./Pressable";
-import { FlaggedChip, StatusChip, useIsHeldUp, WaitingChip } from "./StatusChips";
+import { FlaggedChip, flagsLabel, StatusChip, useIsHeldUp, WaitingChip } from "./StatusChips";
 import { Text } from "./Text";
 import { TypeLabel } from "./TypeLabel";
 import { useTextScale } from "./textScale";
@@ -39,6 +39,7 @@ function useTaskFacts(task: ShownTask) {
   return {
     mark: useStore(marks.store, (all) => all[task.id]),
     isHeldUp: useIsHeldUp(task),
+    flags: flagsLabel(task, account.userId),
     isOverdue: useStore(shownTime, (now) => isLate(task, presentAt(now, zone))),
     canComplete: isOpen && task.assigneeId === account.userId,
   };
@@ -48,7 +49,7 @@ function useTaskFacts(task: ShownTask) {
 export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
   const { task, time = task.start, aside, hidesStatus } = props;
   const navigation = useNavigation();
-  const { mark, isHeldUp, isOverdue, canComplete } = useTaskFacts(task);
+  const { mark, flags, isHeldUp, isOverdue, canComplete } = useTaskFacts(task);
   const isStacked = useLargeText();
   const besideTime = useTextScale() > 1 ? "pl-20" : "pl-16";
 
@@ -65,7 +66,7 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
     task.typeName,
     ...size,
     t(`task.status.${task.status}`),
-    task.flag && t("flags.flagged"),
+    flags,
     isHeldUp && t("outbox.waitingToSend"),
     markLabel,
     task.description && t("task.hasDescription"),
@@ -116,7 +117,7 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
             <StatusChip status={task.status} />
           </View>
         )}
-        {task.flag && <FlaggedChip />}
+        {flags ? <FlaggedChip label={flags} /> : null}
         {isHeldUp && <WaitingChip />}
       </Pressable>
       {canComplete && <CompleteCheck task={task} />}

@@ -1,4 +1,4 @@
-import type { Task } from "@shiftpoints/contract";
+import { flagsOf, type Task } from "@shiftpoints/contract";
 import { hoursBeforeShift, type Present, type ShiftHours } from "@shiftpoints/rules";
 
 import { t } from "../../strings/i18n";
@@ -7,8 +7,14 @@ import { t } from "../../strings/i18n";
 export function completionQuestion(task: Task, shift: ShiftHours | null, present: Present) {
   const hours = hoursBeforeShift(task, shift, present);
   const warning = shift && hours !== null && t("task.beforeShift", { start: shift.start, hours });
+  const claims = flagsOf(task).map(
+    ({ handOver, userId }) =>
+      handOver &&
+      userId !== task.assigneeId &&
+      t("flags.beforeCompleting", { name: handOver.userName }),
+  );
   return {
     title: t("task.confirm", { title: task.title }),
-    message: [warning, t("task.confirmHint")].filter(Boolean).join("\n\n"),
+    message: [warning, ...claims, t("task.confirmHint")].filter(Boolean).join("\n\n"),
   };
 }

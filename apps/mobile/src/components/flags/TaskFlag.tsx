@@ -1,3 +1,4 @@
+import { flagsOf, ownFlagOf } from "@shiftpoints/contract";
 import type { ShownTask } from "@shiftpoints/pending-actions";
 import FlagIcon from "lucide-react-native/icons/flag";
 
@@ -6,26 +7,47 @@ import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
+import { Text } from "../common/Text";
 import { FlagNote } from "./FlagNote";
 import { useFlagging } from "./useFlagging";
 
-/** On Task Detail: the task's flag, and for its assignee the way to raise or withdraw one. */
-export function TaskFlag({ task }: { task: ShownTask }) {
-  const isAssignee = useAtWork().user.id === task.assigneeId;
-  const { error, raise, withdraw } = useFlagging(task);
-  if (task.completedAt) return null;
+/** On Task Detail: the task's flags, and for its assignee the way to withdraw her own. */
+export function TaskFlags({ task }: { task: ShownTask }) {
+  const { user } = useAtWork();
+  const isAssignee = user.id === task.assigneeId;
+  const { error, withdraw } = useFlagging(task);
   return (
     <>
       <Banner message={error} />
-      {task.flag && (
-        <Card className="gap-2">
-          <FlagNote flag={task.flag} />
-          {isAssignee && <Button kind="secondary" label={t("flags.withdraw")} onPress={withdraw} />}
+      {flagsOf(task).map((flag) => (
+        <Card key={flag.handOver ? flag.userId : "own"} className="gap-2">
+          <FlagNote flag={flag} />
+          {isAssignee && !flag.handOver && (
+            <Button kind="secondary" label={t("flags.withdraw")} onPress={withdraw} />
+          )}
+          {isAssignee && flag.handOver && flag.userId !== user.id && task.status === "assigned" && (
+            <Text variant="small">{t("flags.checkFirst")}</Text>
+          )}
         </Card>
-      )}
-      {!task.flag && isAssignee && (
-        <Button kind="secondary" glyph={FlagIcon} label={t("flags.raise")} onPress={raise} />
-      )}
+      ))}
+    </>
+  );
+}
+
+/** For the assignee: "Can't do it", or once the task is completed "Ticked by mistake". */
+export function RaiseFlag({ task }: { task: ShownTask }) {
+  const isAssignee = useAtWork().user.id === task.assigneeId;
+  const { error, raise, reportMistake } = useFlagging(task);
+  if (!isAssignee || ownFlagOf(task) || task.handedOnAs) return null;
+  return (
+    <>
+      <Banner message={error} />
+      <Button
+        kind="secondary"
+        glyph={FlagIcon}
+        label={t(task.completedAt ? "flags.reason.mistake" : "flags.raise")}
+        onPress={task.completedAt ? reportMistake : raise}
+      />
     </>
   );
 }

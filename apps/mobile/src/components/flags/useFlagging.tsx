@@ -10,7 +10,7 @@ import { describeRefusal } from "../../strings/describeNews";
 import { t } from "../../strings/i18n";
 import { ChoiceChips } from "../common/ChoiceChips";
 import { confirm } from "../common/ConfirmSheet";
-import { NoteField, noteErrorOf } from "../common/NoteField";
+import { NoteField, NoteInput, noteErrorOf } from "../common/NoteField";
 import { showToast } from "../common/Toast";
 
 type Choice = { reason?: FlagReason; error?: string };
@@ -28,6 +28,10 @@ function ReasonChoice({ choice }: { choice: StoreApi<Choice> }) {
   );
 }
 
+function MistakeNote({ typed }: { typed: StoreApi<string> }) {
+  return <NoteInput text={useStore(typed)} onChange={(text) => typed.setState(text, true)} />;
+}
+
 function whyNotStored(error: unknown): string {
   if (!(error instanceof RefusedOnTheSpot)) return t("flags.notStored");
   const { refusal } = error;
@@ -41,6 +45,7 @@ export function useFlagging(task: Task) {
   const { account } = workspace;
   const [error, setError] = useState<string>();
   const [choice] = useState(() => createStore<Choice>(() => ({})));
+  const [mistakeNote] = useState(() => createStore(() => ""));
   const note = () => noteToOffer(account, task.id);
 
   async function announce(storing: Promise<unknown>, toast: string) {
@@ -78,6 +83,19 @@ export function useFlagging(task: Task) {
       const { reason } = choice.getState();
       if (!isConfirmed || !reason) return;
       await announce(workspace.flag(task, reason, note()), t("flags.raised"));
+    },
+
+    async reportMistake() {
+      const isConfirmed = await confirm({
+        title: t("flags.mistakeQuestion", { title: task.title }),
+        message: t("flags.mistakeHint"),
+        field: {
+          input: <MistakeNote typed={mistakeNote} />,
+          isValid: () => !noteErrorOf(mistakeNote.getState()),
+        },
+      });
+      if (!isConfirmed) return;
+      await announce(workspace.flagMistake(task, mistakeNote.getState()), t("flags.raised"));
     },
 
     async withdraw() {

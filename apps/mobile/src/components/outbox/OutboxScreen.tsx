@@ -66,10 +66,7 @@ export function OutboxScreen() {
           <NewsCard key={action.id} action={action} />
         ))}
       </Section>
-      <Section
-        title={t("outbox.waitingToSend")}
-        hint={t(state.status === "atWork" ? "outbox.waitingHint" : "outbox.waitingForCompany")}
-      >
+      <Section title={t("outbox.waitingToSend")} hint={t("outbox.waitingHint")}>
         {waiting.map((action) => (
           <WaitingCard key={action.id} action={action} />
         ))}

@@ -31,7 +31,7 @@ function Completion({ task }: { task: ShownTask }) {
         {task.note ?? t("task.noNote")}
       </Text>
       <Text variant="small" tone="muted" className="mt-1">
-        {t(isHeldUp ? "outbox.waitingHint" : "task.isFinal")}
+        {t(isHeldUp && task.unsent ? "outbox.waitingHint" : "task.isFinal")}
       </Text>
     </Card>
   );

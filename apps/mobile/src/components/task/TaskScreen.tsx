@@ -20,7 +20,7 @@ import { Screen } from "../common/Screen";
 import { TaskSummary } from "../common/TaskSummary";
 import { Text } from "../common/Text";
 import { ExcusedTasks } from "../flags/ExcusedTasks";
-import { TaskFlag } from "../flags/TaskFlag";
+import { RaiseFlag, TaskFlags } from "../flags/TaskFlag";
 import { NotLoaded } from "../refresh/NotLoaded";
 import { RefreshScreen } from "../refresh/RefreshScreen";
 import { NextTaskButton } from "./NextTaskButton";
@@ -72,7 +72,7 @@ function TaskDetail({ task, live, draft }: DetailProps) {
   return (
     <RefreshScreen title={t("task.title")} footer={footer} live={live} subject={task.id}>
       <TaskSummary task={task} />
-      {task.flag && <TaskFlag task={task} />}
+      {task.flag && <TaskFlags task={task} />}
       <TaskOutcome task={task} state={state} />
       {wasJustCompleted && <NextTaskButton />}
       <RefusedWork taskId={task.id} canComplete={canComplete} />
@@ -81,7 +81,7 @@ function TaskDetail({ task, live, draft }: DetailProps) {
       ) : (
         draft.text !== task.note && <StrandedNote draft={draft} />
       )}
-      {!task.flag && <TaskFlag task={task} />}
+      <RaiseFlag task={task} />
       {isManager && <ManagerActions task={task} />}
       <TaskHistory task={task} />
     </RefreshScreen>

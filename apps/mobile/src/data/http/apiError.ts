@@ -10,6 +10,7 @@ export class ApiRefusal extends Error {
   readonly fields: Record<string, string>;
   readonly reason: TaskRefusal["reason"];
   readonly task: TaskRefusal["task"];
+  readonly flagged: TaskRefusal["flagged"];
 
   constructor(status: number, { error }: ErrorBody) {
     super(error.message);
@@ -18,6 +19,7 @@ export class ApiRefusal extends Error {
     this.fields = error.fields ?? {};
     this.reason = error.reason;
     this.task = error.task;
+    this.flagged = error.flagged;
   }
 }
 
@@ -44,6 +46,9 @@ export const isOfflineError = (error: unknown): boolean =>
 
 export const isRefusal = (error: unknown, status: number): error is ApiRefusal =>
   error instanceof ApiRefusal && error.status === status;
+
+/** The codes of a 403 which say that the user is in no company. */
+export const REMOVAL_CODES = ["membership_inactive", "no_membership"];
 
 /** The cause of a failure, in a line that can be shown. */
 export const causeOf = (error: unknown): string =>

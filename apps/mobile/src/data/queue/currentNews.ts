@@ -69,12 +69,17 @@ export function currentNews(
   }
 
   const isChanged = refusal?.kind === "changed";
+  const wasGone = isChanged ? refusal.how === "takenAway" : refusal?.kind === "removed";
   const isRepeatable =
-    task && isChanged && stored.kind === "completion" && canRepeat(stored, task, now);
+    task &&
+    isChanged &&
+    !refusal.isDisowned &&
+    stored.kind === "completion" &&
+    canRepeat(stored, task, now);
   return {
     action,
     repeatOn: isRepeatable ? task : undefined,
     isBonusEarnedSince: Boolean(correction?.bonus && day?.bonusPoints),
-    isTaskGone: since ? since === "gone" : isChanged && refusal.how === "takenAway",
+    isTaskGone: since ? since === "gone" : wasGone,
   };
 }

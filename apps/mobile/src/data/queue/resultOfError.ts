@@ -1,6 +1,6 @@
 import type { Refusal, SendResult } from "@shiftpoints/pending-actions";
 
-import { ApiRefusal, Unreachable, UnreadableAnswer } from "../http/apiError";
+import { ApiRefusal, REMOVAL_CODES, Unreachable, UnreadableAnswer } from "../http/apiError";
 
 // These say "not now" or "not you", never "not this action".
 const RETRIED_STATUSES = [401, 403, 408, 429];
@@ -13,7 +13,8 @@ const CHANGES = {
 } as const;
 
 function refusalIn({ status, code, reason, task, message }: ApiRefusal): Refusal {
-  if (reason === "too_late") return { kind: "tooLate", isFlagged: Boolean(task?.flag) };
+  if (reason === "too_late") return { kind: "tooLate" };
+  if (REMOVAL_CODES.includes(code)) return { kind: "removed" };
   if (code === "task_completed") return { kind: "outdone" };
   if (code === "task_missed") return { kind: "missed" };
   if (code === "task_not_due") return { kind: "notDue" };
@@ -30,13 +31,14 @@ function refusalIn({ status, code, reason, task, message }: ApiRefusal): Refusal
   };
 }
 
+const isFinal = ({ status, code }: ApiRefusal) =>
+  REMOVAL_CODES.includes(code) || (status < 500 && !RETRIED_STATUSES.includes(status));
+
 /** Whether an action that was not accepted is tried again, or kept with its reason. */
 export function resultOfError(error: unknown): SendResult {
   if (error instanceof Unreachable) return { outcome: "failed", failure: error.why };
   if (error instanceof UnreadableAnswer) return { outcome: "failed", failure: "needsUpdate" };
-  const isFinal =
-    error instanceof ApiRefusal && error.status < 500 && !RETRIED_STATUSES.includes(error.status);
-  return isFinal
-    ? { outcome: "news", refusal: refusalIn(error) }
+  return error instanceof ApiRefusal && isFinal(error)
+    ? { outcome: "news", refusal: { ...refusalIn(error), isFlagged: error.flagged } }
     : { outcome: "failed", failure: "serverDeclined" };
 }

@@ -1,5 +1,11 @@
 import type { Day, FlagReason } from "@shiftpoints/contract";
-import { type FlagAction, type SendResult, seenIn } from "@shiftpoints/pending-actions";
+import {
+  disownRefused,
+  type FlagAction,
+  isMistakeFlag,
+  type SendResult,
+  seenIn,
+} from "@shiftpoints/pending-actions";
 
 import { isRefusal } from "../http/apiError";
 import type { Send } from "../http/http";
@@ -19,30 +25,47 @@ async function raise(send: Send, action: FlagAction, reason: FlagReason): Promis
   return { day: data.day, heardAt: Math.max(serverTime, Date.parse(data.task.updatedAt)) };
 }
 
-/** Its answer is empty, so the day is asked for afterwards. */
-async function withdraw(send: Send, { id: actionId, taskId, date }: FlagAction): Promise<DayHeard> {
-  const input = { params: { id: taskId }, query: { actionId } };
-  await send(requestTo("DELETE /tasks/{id}/flag", input)).catch((error) => {
-    // A task that was deleted or reassigned has lost its flag, which is all that was asked.
-    if (!isRefusal(error, 404)) throw error;
-  });
+async function askForDay(send: Send, { date }: FlagAction): Promise<DayHeard> {
   const { data, serverTime } = await send(
     requestTo("GET /days/{date}", { params: { date }, query: {} }),
   );
   return { day: data, heardAt: serverTime };
 }
 
+/** Its answer is empty, so the day is asked for afterwards. */
+async function withdraw(send: Send, action: FlagAction): Promise<DayHeard> {
+  const input = { params: { id: action.taskId }, query: { actionId: action.id } };
+  await send(requestTo("DELETE /tasks/{id}/flag", input)).catch((error) => {
+    // A task that was deleted or reassigned has lost its flag, which is all that was asked.
+    if (!isRefusal(error, 404)) throw error;
+  });
+  return askForDay(send, action);
+}
+
+async function reportMistake({ send, queue }: SenderParts, action: FlagAction): Promise<DayHeard> {
+  try {
+    return await raise(send, action, "mistake");
+  } catch (error) {
+    // Even as it refuses, the server takes back the flag that her refused tick had left.
+    if (isRefusal(error, 409) || isRefusal(error, 403)) await disownRefused(queue, action);
+    // With 409 the tick does not stand, which is all that was asked.
+    if (!isRefusal(error, 409)) throw error;
+    return askForDay(send, action);
+  }
+}
+
+function transmit(parts: SenderParts, action: FlagAction): Promise<DayHeard> {
+  if (isMistakeFlag(action)) return reportMistake(parts, action);
+  return action.reason ? raise(parts.send, action, action.reason) : withdraw(parts.send, action);
+}
+
 /** Sends a flag or its withdrawal. It is done only once the day that shows it is in the cache. */
-export async function sendFlag(
-  { send, completions }: SenderParts,
-  action: FlagAction,
-): Promise<SendResult> {
-  const sending = action.reason ? raise(send, action, action.reason) : withdraw(send, action);
-  const answer = await sending.catch(resultOfError);
+export async function sendFlag(parts: SenderParts, action: FlagAction): Promise<SendResult> {
+  const answer = await transmit(parts, action).catch(resultOfError);
   if ("outcome" in answer) return answer;
 
   try {
-    await completions.storeDay(answer.day, action, answer.heardAt);
+    await parts.completions?.storeDay(answer.day, action, answer.heardAt);
     return { outcome: "done" };
   } catch {
     return { outcome: "failed", failure: "answerNotStored" };

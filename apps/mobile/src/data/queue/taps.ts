@@ -7,6 +7,7 @@ import {
 } from "@shiftpoints/contract";
 import {
   type Completion,
+  isMistakeFlag,
   type PendingAction,
   planCompletion,
   planFlag,
@@ -22,7 +23,7 @@ export function noteToOffer({ queue, drafts }: { queue: Queue; drafts: Drafts },
     action.refusal || (action.kind === "completion" && !action.correction);
   const unaccepted = queue
     .list()
-    .filter((action) => action.taskId === taskId && mayNotCount(action));
+    .filter((action) => action.taskId === taskId && mayNotCount(action) && !isMistakeFlag(action));
   return drafts.read(taskId) ?? unaccepted.at(-1)?.note ?? "";
 }
 
@@ -78,6 +79,12 @@ export function createTaps({ queue, drafts, ownDays, now, newId, zone }: TapPart
 
     flag: (seen: Task, reason: FlagReason, typedNote: string) =>
       storeWithNote(seen, typedNote, (tap, held) => planFlag({ ...tap, reason }, held)),
+
+    /** Its note is its own, since the task's field went with the completion. */
+    flagMistake: (seen: Task, typedNote: string) =>
+      store(seen, noteField.parse(typedNote), (tap, held) =>
+        planFlag({ ...tap, reason: "mistake" }, held),
+      ),
 
     withdrawFlag: (seen: Task) =>
       store(seen, null, (tap, held) => planFlag({ ...tap, reason: null }, held)),

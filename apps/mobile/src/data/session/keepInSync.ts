@@ -1,7 +1,8 @@
-import { isWaiting, type PendingAction, timeOf } from "@shiftpoints/pending-actions";
+import { isWaiting, type PendingAction, timeOf, wasCredited } from "@shiftpoints/pending-actions";
 import { dateAt, MINUTE_MS, nextDeadline, presentAt } from "@shiftpoints/rules";
 
 import type { Subscribe } from "../../device/ports";
+import { ownDaysOf } from "../answers/knownWeeks";
 import type { Http } from "../http/http";
 import type { Workspace } from "./workspace";
 
@@ -12,6 +13,16 @@ const graceEndOf = (action: PendingAction) => Date.parse(timeOf(action)) + SENDI
 
 export const isHeldUp = (action: PendingAction, now: number): boolean =>
   isWaiting(action) && (action.tries > 0 || now >= graceEndOf(action));
+
+/** A card of refused work goes once a manager has credited that work. */
+function dropCredited({ account: { queue }, weeks }: Workspace) {
+  const refused = queue.list().filter(({ refusal }) => refusal);
+  if (refused.length === 0) return;
+  const days = ownDaysOf(weeks.getState());
+  // Its removal changes the queue, which brings the next one's turn.
+  const credited = refused.find((action) => wasCredited(action, days));
+  if (credited) queue.remove(credited.id).catch(() => undefined);
+}
 
 /**
  * Runs a workspace while the app is open: moves the time on the screens, retries the queue, and
@@ -60,6 +71,8 @@ export function keepInSync(workspace: Workspace, { connection }: Http, wakers: S
   const stops = [
     ...wakers.map((subscribe) => subscribe(wake)),
     account.actions.subscribe(scheduleTick),
+    account.actions.subscribe(() => dropCredited(workspace)),
+    workspace.weeks.subscribe(() => dropCredited(workspace)),
     connection.subscribe((current, before) => {
       const outageEnded = current.comebacks > before.comebacks;
       if (before.isOffline && !current.isOffline) {
@@ -74,6 +87,7 @@ export function keepInSync(workspace: Workspace, { connection }: Http, wakers: S
   ];
 
   showTime();
+  dropCredited(workspace);
   workspace.restoreRecentWeeks();
   workspace.sendQueue({ urge: true });
   workspace.catchUp();

@@ -1,14 +1,16 @@
 import type { Me, SignedIn, UserId } from "@shiftpoints/contract";
+import type { DrainOptions } from "@shiftpoints/pending-actions";
 import { Mutex } from "async-mutex";
 
 import type { Ports } from "../../device/ports";
 import { meRequest } from "../answers/me";
 import { clearCaches, removeUnder } from "../cache/answerCache";
 import { storageKeys } from "../cache/storageKeys";
-import { Unreachable } from "../http/apiError";
+import { REMOVAL_CODES, Unreachable } from "../http/apiError";
 import { createHttp } from "../http/http";
 import { requestTo } from "../http/request";
 import { createServerClock } from "../http/serverClock";
+import { drainWithoutCompany } from "../queue/drains";
 import { type Account, openAccount } from "./account";
 import { createChosenServer } from "./chosenServer";
 import { createCrashReports } from "./crashReports";
@@ -20,8 +22,6 @@ import { openWorkspace, type Workspace } from "./workspace";
 export type { AtWork, SessionState } from "./sessionState";
 
 const ignore = () => undefined;
-
-const REMOVAL_CODES = ["membership_inactive", "no_membership"];
 
 const gistOf = ({ user, membership, company, wasRemoved }: Partial<Me>) =>
   JSON.stringify([user, membership, company, Boolean(wasRemoved)]);
@@ -51,7 +51,17 @@ export function createSession(ports: Ports) {
   const crashes = createCrashReports(storage, () => current().account);
   state.subscribe((next, before) => {
     if ("account" in next && !("account" in before)) crashes.sendKept();
+    sendWithoutCompany({ urge: true });
   });
+
+  /** Work that was on the phone when its owner was removed still goes out. Never rejects. */
+  async function sendWithoutCompany(options: DrainOptions) {
+    const shown = state.getState();
+    if (shown.status !== "withoutCompany") return;
+    const isOpen = () => state.getState() === shown && shown.account.isOpen();
+    const drain = drainWithoutCompany({ ...shown.account, isOpen, exclusive, now: clock.now });
+    await drain(options).catch(ignore);
+  }
 
   function newAccount({ user }: Me, token?: string) {
     const account: Account = openAccount({
@@ -93,6 +103,7 @@ export function createSession(ports: Ports) {
     const { workspace } = current();
     const { data } = await account.send(meRequest);
     await takeAnswer(account, workspace, data);
+    sendWithoutCompany({ outageEnded: true });
   }
 
   async function followRefusal(account: Account, code: string) {
@@ -150,6 +161,12 @@ export function createSession(ports: Ports) {
     server,
     reportCrash: crashes.report,
     checkAccount,
+
+    /** For the background. Waits for a removal that has just been heard of to take effect. */
+    async sendIfRemoved() {
+      await changes.waitForUnlock();
+      await sendWithoutCompany({ outageEnded: true });
+    },
 
     /** Opens the stored session without the server or the keychain. False if storage was unreadable. */
     start() {

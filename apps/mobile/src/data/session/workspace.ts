@@ -1,5 +1,5 @@
 import type { Company, Me } from "@shiftpoints/contract";
-import { createDrain } from "@shiftpoints/pending-actions";
+import { resumeAfterRemoval } from "@shiftpoints/pending-actions";
 import { addDays, dateAt, PERIODS } from "@shiftpoints/rules";
 import * as z from "zod";
 import { createStore } from "zustand/vanilla";
@@ -15,8 +15,7 @@ import { isRefusal, Unreachable } from "../http/apiError";
 import type { Send } from "../http/http";
 import type { ServerClock } from "../http/serverClock";
 import { trackCompletedHere } from "../queue/completedHere";
-import { sendCompletion } from "../queue/sendCompletion";
-import { sendFlag } from "../queue/sendFlag";
+import { drainInCompany } from "../queue/drains";
 import { createTaps } from "../queue/taps";
 import type { Account } from "./account";
 
@@ -74,7 +73,6 @@ export function openWorkspace(parts: WorkspaceParts) {
     completedHere.add(taps);
   });
 
-  const sender = { send, queue, completions };
   const refresher = createRefresher({
     answers,
     sync,
@@ -83,13 +81,13 @@ export function openWorkspace(parts: WorkspaceParts) {
     queue,
     today,
     keepPhoto,
-    drain: createDrain({
-      queue,
+    drain: drainInCompany(company.id, {
+      ...account,
+      send,
+      completions,
       isOpen,
       now: clock.now,
-      send: (action) =>
-        action.kind === "flag" ? sendFlag(sender, action) : sendCompletion(sender, action),
-      alone: (work) => ports.exclusive(storageKeys.queue(account.userId), work),
+      exclusive: ports.exclusive,
     }),
   });
 
@@ -132,6 +130,7 @@ export function openWorkspace(parts: WorkspaceParts) {
         chosenPeriod.load(),
         hidesFirstSteps.load(),
         rezoneQueue(),
+        resumeAfterRemoval(queue, company.id),
       ]);
       await restoreWeeks([today(), ...queue.list().map((action) => action.date)]);
     },

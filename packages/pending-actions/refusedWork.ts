@@ -1,0 +1,38 @@
+import type { CompanyId, Day } from "@shiftpoints/contract";
+
+import { type FlagAction, isMistakeFlag, isNewerThanSeen, type PendingAction } from "./action";
+import type { Queue } from "./queue";
+
+/** Whether refused work is now on the server, note and all, so that its card has no more to say. */
+export function wasCredited(action: PendingAction, days: readonly Day[]): boolean {
+  const { refusal, taskId, note } = action;
+  // Work that was refused as missed is credited through a flag that she raises herself.
+  if (isMistakeFlag(action) || !(refusal?.isFlagged || refusal?.kind === "missed")) return false;
+  const day = days.find(({ date }) => date === action.date);
+  const task = day?.tasks.find(({ id }) => id === taskId);
+  if (!day || !task?.completedAt || !isNewerThanSeen(task, action)) return false;
+
+  const lacksBonus = action.kind === "completion" && action.shownBonus > day.bonusPoints;
+  return (!note || note === task.note) && (action.wasAnnounced || !lacksBonus);
+}
+
+/** Notes that the refused completions which came before a "Ticked by mistake" are taken back. */
+export async function disownRefused(queue: Queue, { taskId, position }: FlagAction) {
+  for (const action of queue.list()) {
+    const isBefore = action.taskId === taskId && action.position < position;
+    if (!isBefore || action.kind !== "completion" || !action.refusal) continue;
+    const refusal = { ...action.refusal, isFlagged: false, isDisowned: true };
+    await queue.update(action.id, { refusal });
+  }
+}
+
+/** Lets what was refused for her removal wait again. Its id keeps it from counting twice. */
+export function resumeAfterRemoval(queue: Queue, companyId: CompanyId) {
+  const toResume = queue
+    .list()
+    .filter(({ refusal }) => refusal?.kind === "removed" && !refusal.isDisowned)
+    .filter((action) => (action.companyId ?? companyId) === companyId);
+  return Promise.allSettled(
+    toResume.map(({ id }) => queue.update(id, { refusal: null, wasAnnounced: false })),
+  );
+}

@@ -72,6 +72,24 @@ const historySchema = z.object({
       kind: z.enum(["task", "bonus"]),
     }),
   ),
+  // Release 1.1.0 cached tallies without these two, and those must still be read.
+  nightTasks: z
+    .array(z.object({ date: localDate, completedAt: instant.nullable() }))
+    .default([])
+    .describe("The overnight tasks of the days that have their credits here."),
+  unfinished: z
+    .array(
+      z.object({
+        date: localDate,
+        dueThrough: localDate,
+        overnight: z.boolean(),
+        start: localTime,
+        durationMin: count,
+        completedAt: instant.nullable(),
+      }),
+    )
+    .default([])
+    .describe("The uncompleted tasks of yesterday and today, to tell when one is late."),
 });
 export type PackedHistory = z.infer<typeof historySchema>;
 
@@ -118,6 +136,9 @@ export const statsSchema = statsSourceSchema
     ...figures,
     missed: count,
     open: count,
+    onTrack: z.boolean().describe("The rate is down only because of open tasks that are not late."),
+    openDates: z.array(localDate).describe("The dates that have an open task."),
+    night: localDate.nullable().describe("Last night's date, while `today` gives that night."),
     previous: z.object({ ...range, ...figures, series, asOf: localTime.nullable() }).nullable(),
     change: z.object({ points: z.number().nullable(), completionRate: z.number().nullable() }),
     bucketUnit: z.enum(BUCKET_UNITS),

@@ -91,7 +91,7 @@ export function layOverDays(
   const present = presentAt(now, zone);
   return days.map((day) => {
     const tasks = day.tasks.map((task) => layOverTask(task, byTask.get(task.id) ?? [], present));
-    return { ...day, tasks, ...dayFigures(day.date, tasks, present.today) };
+    return { ...day, tasks, ...dayFigures(day.date, tasks, present) };
   });
 }
 

@@ -1,8 +1,9 @@
 import { type BonusFacts, bonusEarnedAt, DAILY_BONUS } from "./bonus";
 import type { LocalDate } from "./calendar";
+import type { Present } from "./deadline";
 import { completionRate, type Rate } from "./rate";
 import { sumBy } from "./sum";
-import type { TaskFacts } from "./task";
+import { countPlannedTonight, type StateFacts, type TaskFacts } from "./task";
 
 /** One day of one member, counted. */
 export type DayTally = {
@@ -38,11 +39,11 @@ export type Figures = {
   bonusPoints: number;
 };
 
-/** Pools days into one set of figures. A task counts when its date is today or earlier. */
-export function poolDays(days: readonly DayTally[], today: LocalDate): Figures {
+/** Pools the days up to today into one set of figures, less the tasks planned for tonight. */
+export function poolDays(days: readonly DayTally[], today: LocalDate, plannedTonight = 0): Figures {
   const due = days.filter((day) => day.date <= today);
   const completed = sumBy(due, (day) => day.completed);
-  const counted = sumBy(due, (day) => day.tasks);
+  const counted = sumBy(due, (day) => day.tasks) - plannedTonight;
   const bonusPoints = sumBy(due, (day) => day.bonusPoints);
   return {
     completed,
@@ -55,6 +56,20 @@ export function poolDays(days: readonly DayTally[], today: LocalDate): Figures {
 
 export const dayFigures = (
   date: LocalDate,
-  tasksOfDay: readonly TallyFacts[],
-  today: LocalDate,
-): Figures => poolDays([tallyDay(date, tasksOfDay)], today);
+  tasksOfDay: readonly (TallyFacts & StateFacts)[],
+  present: Present,
+): Figures =>
+  poolDays([tallyDay(date, tasksOfDay)], present.today, countPlannedTonight(tasksOfDay, present));
+
+/** Adds up days that have their figures already, as a week's do. */
+export function sumFigures(days: readonly Figures[]): Figures {
+  const completed = sumBy(days, (day) => day.completed);
+  const counted = sumBy(days, (day) => day.counted);
+  return {
+    completed,
+    counted,
+    completionRate: completionRate(completed, counted),
+    points: sumBy(days, (day) => day.points),
+    bonusPoints: sumBy(days, (day) => day.bonusPoints),
+  };
+}

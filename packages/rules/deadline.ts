@@ -65,6 +65,10 @@ export function earliestOpenDate(overnight: boolean, present: Present): LocalDat
   return isPastDeadline({ dueThrough: yesterday, overnight }, present) ? present.today : yesterday;
 }
 
+/** Until noon, the night that is dated today is still planned. */
+export const isBeforeNoon = (present: Present): boolean =>
+  earliestOpenDate(true, present) < present.today;
+
 /** The next noon or midnight. Only then does a task change its state with nobody touching it. */
 export function nextDeadline(present: Present): number {
   const { today, zone } = present;

@@ -29,7 +29,7 @@ export function runningNight(days: readonly ShiftOnDate[], { now, zone, today }:
   return null;
 }
 
-/** Every task that can be completed now, whatever its date, in the order in which they start. */
+/** Every open task, whatever its date, in the order in which they start. */
 export const openTasks = <Task extends TimedTask>(
   days: readonly WorkDay<Task>[],
   present: Present,
@@ -38,23 +38,15 @@ export const openTasks = <Task extends TimedTask>(
     .flatMap((day) => day.tasks.filter((task) => taskState(task, present) === "open"))
     .sort((a, b) => compareText(startDateOf(a), startDateOf(b)) || compareText(a.start, b.start));
 
-/** While last night's shift runs: the next night's tasks, which midnight has opened and which count. */
-export function openForComingNight<Task extends TimedTask>(
-  days: readonly WorkDay<Task>[],
-  present: Present,
-): Task[] {
-  const night = runningNight(days, present);
-  if (!night) return [];
-  return openTasks(days, present).filter((task) => task.overnight && task.date > night.date);
-}
-
-/** The open tasks of the shift that is being worked. */
+/** The open tasks of the shift that is being worked. One that runs past noon is not the next night's. */
 export function stillToDo<Task extends TimedTask>(
   days: readonly WorkDay<Task>[],
   present: Present,
 ): Task[] {
-  const later = new Set(openForComingNight(days, present));
-  return openTasks(days, present).filter((task) => !later.has(task));
+  const night = runningNight(days, present);
+  return openTasks(days, present).filter(
+    (task) => !(night && task.overnight && task.date > night.date),
+  );
 }
 
 export type TaskWithEnd = TimedTask & { durationMin: number };

@@ -1,7 +1,9 @@
 import { bonusEarnedAt, DAILY_BONUS } from "./bonus";
 import { compareText, type Instant, type LocalDate } from "./calendar";
 import { type DayTally, tallyDay } from "./day";
-import { type DeadlineFacts, isPastDeadline, type Present } from "./deadline";
+import { type DeadlineFacts, isBeforeNoon, isPastDeadline, type Present } from "./deadline";
+import type { TaskWithEnd } from "./dueWork";
+import { sumBy } from "./sum";
 import type { TaskFacts } from "./task";
 
 /** How many days back a history keeps each day's detail: enough for this day of last month. */
@@ -22,6 +24,9 @@ export type ExtendedTally<TypeId = string> = DeadlineFacts & {
   tasks: number;
 };
 
+/** An overnight task. On its date it counts from noon, or from its completion if that is earlier. */
+export type NightTask = { date: LocalDate; completedAt: Instant | null };
+
 /** A PointEntry, with the moment at which it was earned. */
 export type Credit = { date: LocalDate; earnedAt: Instant; amount: number; kind: "task" | "bonus" };
 
@@ -39,9 +44,16 @@ export type History<TypeId = string> = {
   extended: ExtendedTally<TypeId>[];
   /** Of recent days, so that they can be counted up to a time of day. */
   credits: Credit[];
+  /** Of the same days as `credits`. */
+  nightTasks: NightTask[];
+  /** Uncompleted tasks from yesterday on. An older one that is still open is late in any case. */
+  unfinished: TaskWithEnd[];
 };
 
-type TasksOfDay<TypeId> = { date: LocalDate; tasks: readonly (TaskFacts & { typeId: TypeId })[] };
+type TasksOfDay<TypeId> = {
+  date: LocalDate;
+  tasks: readonly (TaskFacts & TaskWithEnd & { typeId: TypeId })[];
+};
 
 function creditsOf({ date, tasks }: TasksOfDay<unknown>): Credit[] {
   const credits = tasks.flatMap(({ completedAt, points }): Credit[] =>
@@ -49,6 +61,11 @@ function creditsOf({ date, tasks }: TasksOfDay<unknown>): Credit[] {
   );
   const earnedAt = bonusEarnedAt(tasks);
   return earnedAt ? [...credits, { date, earnedAt, amount: DAILY_BONUS, kind: "bonus" }] : credits;
+}
+
+function timesOf(task: TaskWithEnd): TaskWithEnd {
+  const { date, dueThrough, overnight, start, durationMin, completedAt } = task;
+  return { date, dueThrough, overnight, start, durationMin, completedAt };
 }
 
 /** Counts some days again from their tasks, so doing it twice changes nothing. */
@@ -93,6 +110,42 @@ export function recountDays<TypeId>(
         })),
     ],
     credits: [...untouched(history.credits), ...days.flatMap(creditsOf)],
+    nightTasks: [
+      ...untouched(history.nightTasks),
+      ...tasks
+        .filter((task) => task.overnight)
+        .map(({ date, completedAt }) => ({ date, completedAt })),
+    ],
+    unfinished: [
+      ...untouched(history.unfinished),
+      ...tasks.filter((task) => !task.completedAt).map(timesOf),
+    ],
+  };
+}
+
+/** A history without the tasks that are still planned for tonight. Doing it twice changes nothing. */
+export function countedHistory<TypeId>(
+  history: History<TypeId>,
+  present: Present,
+): History<TypeId> {
+  const { today } = present;
+  const planned = history.extended.filter((row) => row.overnight && row.date === today);
+  if (planned.length === 0 || !isBeforeNoon(present)) return history;
+
+  const tasksIn = (rows: { tasks: number }[]) => sumBy(rows, (row) => row.tasks);
+  const todays = history.types.filter((row) => row.date === today);
+  const countedTypes = [...new Set(todays.map((row) => row.typeId))].map((typeId) => {
+    const rows = todays.filter((row) => row.typeId === typeId);
+    const tasks = tasksIn(rows) - tasksIn(planned.filter((row) => row.typeId === typeId));
+    return { typeId, date: today, tasks, completed: sumBy(rows, (row) => row.completed) };
+  });
+  return {
+    ...history,
+    days: history.days
+      .map((day) => (day.date === today ? { ...day, tasks: day.tasks - tasksIn(planned) } : day))
+      .filter((day) => day.tasks > 0),
+    types: [...history.types.filter((row) => row.date !== today), ...countedTypes],
+    extended: history.extended.filter((row) => !planned.includes(row)),
   };
 }
 
@@ -104,8 +157,8 @@ export const openFromEarlierDays = (history: History, present: Present): Extende
 
 /** The tasks that count already and can still be completed. */
 export function openTallies(history: History, present: Present): OpenTally[] {
-  const todays = history.types
-    .filter((row) => row.date === present.today && row.completed < row.tasks)
+  const todays = countedHistory(history, present)
+    .types.filter((row) => row.date === present.today && row.completed < row.tasks)
     .map(({ typeId, tasks, completed }) => ({
       date: present.today,
       typeId,

@@ -9,6 +9,7 @@ export * from "./dueWork";
 export * from "./history";
 export * from "./level";
 export * from "./movingAverage";
+export * from "./onTrack";
 export * from "./period";
 export * from "./rate";
 export * from "./reminders";

@@ -9,16 +9,23 @@ import {
   timeAt,
 } from "./calendar";
 import type { DayTally } from "./day";
-import type { Present } from "./deadline";
-import { type Credit, type History, openFromEarlierDays, openTallies } from "./history";
+import { isBeforeNoon, type Present, presentAt } from "./deadline";
+import {
+  type Credit,
+  countedHistory,
+  type History,
+  type NightTask,
+  openFromEarlierDays,
+} from "./history";
 import { type Period, previousRange } from "./period";
 import { sumBy } from "./sum";
 
-/** The days that are being worked now: today with an open task, and a night that is still on. */
+/** The days that are not over: a night that is still on, and today while it or that night has work left. */
 function runningDates(history: History, present: Present): LocalDate[] {
-  const todays = openTallies(history, present).filter((row) => row.date === present.today);
-  const nights = openFromEarlierDays(history, present).filter((row) => row.dueThrough === row.date);
-  return [...new Set([...todays, ...nights].map((row) => row.date))];
+  const { today } = present;
+  const night = openFromEarlierDays(history, present).find((row) => row.dueThrough === row.date);
+  if (night) return [night.date, today];
+  return history.days.some((day) => day.date === today && day.completed < day.tasks) ? [today] : [];
 }
 
 /** A date's match in the period before. Last month may have none. */
@@ -38,16 +45,27 @@ function countCredits(day: DayTally, credits: readonly Credit[]): DayTally {
   };
 }
 
-/** A day as it stood at a moment; all its tasks count. Null if its credits are not held. */
-function cutDay(history: History, date: LocalDate, at: number): History | null {
+/** How many of a date's tasks were still planned at an earlier moment. */
+function plannedAt(history: History, date: LocalDate, then: Present): number {
+  if (date !== then.today || !isBeforeNoon(then)) return 0;
+  const wasDone = ({ completedAt }: NightTask) =>
+    completedAt && Date.parse(completedAt) <= then.now;
+  return history.nightTasks.filter((task) => task.date === date && !wasDone(task)).length;
+}
+
+/** A day as it stood at an earlier moment. Null if its credits are not held. */
+function cutDay(history: History, date: LocalDate, then: Present): History | null {
   const whole = history.days.find((day) => day.date === date);
   if (!whole) return history;
   if (countCredits(whole, history.credits).completed !== whole.completed) return null;
 
   const credits = history.credits.filter(
-    (credit) => credit.date !== date || Date.parse(credit.earnedAt) <= at,
+    (credit) => credit.date !== date || Date.parse(credit.earnedAt) <= then.now,
   );
-  const days = history.days.map((day) => (day === whole ? countCredits(day, credits) : day));
+  const tasks = whole.tasks - plannedAt(history, date, then);
+  const days = history.days.map((day) =>
+    day === whole ? countCredits({ ...day, tasks }, credits) : day,
+  );
   return { ...history, days, credits };
 }
 
@@ -63,15 +81,18 @@ export function historyAsFarAlong(
 ): { history: History; asOf: LocalTime | null } {
   const { now, zone, today } = present;
   const time = timeAt(now, zone);
-  let compared: ReturnType<typeof historyAsFarAlong> = { history, asOf: null };
+  let compared: ReturnType<typeof historyAsFarAlong> = {
+    history: countedHistory(history, present),
+    asOf: null,
+  };
   // On Monday morning Sunday's night may still be on. Months end on days that do not match.
-  if (range.to < today && period !== "week") return compared;
+  if (range.to < today && period === "month") return compared;
 
   for (const date of runningDates(history, present)) {
     const match = date >= range.from && date <= range.to && matchingDate(period, date);
     if (!match) continue;
     const at = instantAt(addDays(match, daysBetween(date, today)), time, zone) + (now % MINUTE_MS);
-    const cut = cutDay(compared.history, match, at);
+    const cut = cutDay(compared.history, match, presentAt(at, zone));
     if (cut) compared = { history: cut, asOf: time };
   }
   return compared;

@@ -1,8 +1,8 @@
 import { instantAt, type LocalDate, type LocalTime, MINUTE_MS } from "./calendar";
 import { presentAt } from "./deadline";
-import { openTasks, stillToDo, type TimedTask, type WorkDay } from "./dueWork";
+import { stillToDo, type TimedTask, type WorkDay } from "./dueWork";
 import { type ShiftHours, shiftSpan } from "./shift";
-import { taskState } from "./task";
+import { canBeCompleted, taskState } from "./task";
 
 /** iOS keeps this many scheduled notifications and silently drops the rest. */
 export const MOST_REMINDERS = 64;
@@ -18,7 +18,7 @@ export type Reminder = {
   /** Epoch milliseconds on the server's clock. */
   at: number;
   shift: ShiftHours | null;
-  /** The tasks that will be open then, reopened ones too, and the dates that they are of. */
+  /** The tasks that will be left to do then, reopened ones too, and the dates that they are of. */
   open: number;
   openDates: LocalDate[];
   /** The tasks of its own date whose deadline will have passed during the shift. */
@@ -38,11 +38,15 @@ type ReminderInput = {
 /** Every reminder that is still to come, soonest first. None counts a flagged task. */
 export function planReminders({ prefs, now, zone, ...input }: ReminderInput): Reminder[] {
   const days = input.days.map((day) => ({ ...day, tasks: day.tasks.filter((task) => !task.flag) }));
+  const tasks = days.flatMap((day) => day.tasks);
 
   function reminder(kind: ReminderKind, day: WorkDay, at: number): Reminder {
     const then = presentAt(at, zone);
-    // The morning's is about the whole day, even if last night's shift is still running.
-    const open = kind === "morning" ? openTasks(days, then) : stillToDo(days, then);
+    // The morning's is about the whole day, and so also about what is planned for tonight.
+    const open =
+      kind === "morning"
+        ? tasks.filter((task) => canBeCompleted(task, then))
+        : stillToDo(days, then);
     return {
       kind,
       date: day.date,

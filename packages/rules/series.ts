@@ -1,5 +1,6 @@
-import { type DateRange, dateAt, type LocalDate, minutesOf, timeAt } from "./calendar";
+import { type DateRange, dateAt, daysBetween, type LocalDate, minutesOf, timeAt } from "./calendar";
 import { type DayTally, poolDays } from "./day";
+import type { Present } from "./deadline";
 import type { History } from "./history";
 import { type BucketUnit, splitRange } from "./period";
 import { completionRate, type Rate } from "./rate";
@@ -14,28 +15,39 @@ export type Bucket = DateRange & {
   completionRate: Rate;
 };
 
-const hourAt = (ms: number, zone: string) => Math.floor(minutesOf(timeAt(ms, zone)) / 60);
+const DAY_HOURS = 24;
+const NOON_HOUR = 12;
 
-/** Running totals of one day, from midnight to the hour that it is now. */
-function hourlySeries(history: History, date: LocalDate, now: number, zone: string): Bucket[] {
-  const lastHour = hourAt(now, zone);
+/** The hour of a moment, counted on from the beginning of a date: 26 is 02:00 on the next day. */
+const hoursInto = (date: LocalDate, ms: number, zone: string) =>
+  daysBetween(date, dateAt(ms, zone)) * DAY_HOURS + Math.floor(minutesOf(timeAt(ms, zone)) / 60);
+
+/** Running totals of one date up to the hour that it is now: from midnight, or for a night from noon. */
+export function hourlySeries(
+  history: History,
+  date: LocalDate,
+  isNight: boolean,
+  { now, zone, today }: Present,
+): Bucket[] {
+  const firstHour = isNight ? NOON_HOUR : 0;
+  const lastHour = hoursInto(today, now, zone) + (isNight ? DAY_HOURS : 0);
   const counted = history.days.find((day) => day.date === date)?.tasks ?? 0;
   const credits = history.credits
     .filter((credit) => credit.date === date)
     .map((credit) => {
-      const earnedAt = Date.parse(credit.earnedAt);
-      const hour = dateAt(earnedAt, zone) > date ? 23 : hourAt(earnedAt, zone);
+      const hour = hoursInto(date, Date.parse(credit.earnedAt), zone);
       // The last bucket holds everything, so that it equals the headline.
       return { ...credit, hour: Math.min(hour, lastHour) };
     });
 
-  return Array.from({ length: lastHour + 1 }, (_, hour) => {
+  return Array.from({ length: lastHour - firstHour + 1 }, (_, index) => {
+    const hour = firstHour + index;
     const soFar = credits.filter((credit) => credit.hour <= hour);
     const completed = soFar.filter((credit) => credit.kind === "task").length;
     return {
       from: date,
       to: date,
-      hour,
+      hour: hour % DAY_HOURS,
       points: sumBy(soFar, (credit) => credit.amount),
       completed,
       counted,
@@ -63,14 +75,3 @@ export const daysWithin = <Dated extends { date: LocalDate }>(
   days: readonly Dated[],
   { from, to }: DateRange,
 ): Dated[] => days.filter((day) => day.date >= from && day.date <= to);
-
-export const seriesOf = (
-  history: History,
-  range: DateRange,
-  unit: BucketUnit,
-  now: number,
-  zone: string,
-): Bucket[] =>
-  unit === "hour"
-    ? hourlySeries(history, range.from, now, zone)
-    : datedSeries(daysWithin(history.days, range), range, unit);

@@ -1,8 +1,16 @@
-import { compareText, type DateRange, type LocalDate, type LocalTime, weekdayOf } from "./calendar";
+import {
+  addDays,
+  compareText,
+  type DateRange,
+  type LocalDate,
+  type LocalTime,
+  weekdayOf,
+} from "./calendar";
 import { type DayTally, type Figures, pointsOf, poolDays } from "./day";
-import { presentAt } from "./deadline";
-import { type History, type OpenTally, openTallies } from "./history";
+import { isBeforeNoon, type Present, presentAt } from "./deadline";
+import { countedHistory, type History, type OpenTally, openTallies } from "./history";
 import { historyAsFarAlong } from "./likeWithLike";
+import { countInTime, isOnTrack, willCatchUp } from "./onTrack";
 import {
   type BucketUnit,
   bucketUnitOf,
@@ -12,7 +20,7 @@ import {
   periodRange,
 } from "./period";
 import type { Rate } from "./rate";
-import { type Bucket, daysWithin, seriesOf } from "./series";
+import { type Bucket, datedSeries, daysWithin, hourlySeries } from "./series";
 import { sumBy } from "./sum";
 
 type TypeLabel<TypeId> = { id: TypeId; name: string; color: string };
@@ -32,8 +40,14 @@ export type PeriodStats<TypeId = string> = DateRange &
   Figures &
   Outcomes & {
     period: Period;
-    /** Later than `to` for a week or month that has ended. */
+    /** Later than `to` for a week or month that has ended, and for last night. */
     today: LocalDate;
+    /** Last night's date, while Today shows that night. */
+    night: LocalDate | null;
+    /** The rate is down only because of open tasks that are not late yet. */
+    onTrack: boolean;
+    /** The period's dates with an open task, oldest first. */
+    openDates: LocalDate[];
     previous: PreviousFigures | null;
     /** Points: relative to before. Rate: the difference. */
     change: { points: number | null; completionRate: number | null };
@@ -119,38 +133,59 @@ export type StatsInput<TypeId = string> = {
   zone: string;
 };
 
+/** Until noon, Today is last night for someone who worked it and has nothing else counted today. */
+function nightShownAsToday({ days, nightTasks }: History, present: Present): LocalDate | null {
+  if (!isBeforeNoon(present) || days.some((day) => day.date === present.today)) return null;
+  const yesterday = addDays(present.today, -1);
+  return nightTasks.some((task) => task.date === yesterday) ? yesterday : null;
+}
+
 /** Every figure on Performance, on the server and on the phone. */
 export function computeStats<TypeId extends string>(
   input: StatsInput<TypeId>,
 ): PeriodStats<TypeId> {
-  const { period, history, now, zone } = input;
+  const { period, now, zone } = input;
   const present = presentAt(now, zone);
   const { today } = present;
-  const lastDay = lastDayOf(period, today, input.date);
+  const history = countedHistory(input.history, present);
+  const night = period === "today" ? nightShownAsToday(history, present) : null;
+  const lastDay = night ?? lastDayOf(period, today, input.date);
   const range = periodRange(period, lastDay, history.days.find((day) => day.date <= today)?.date);
   const bucketUnit = bucketUnitOf(period, range);
-  const measure = (source: History, measured: DateRange) => ({
-    ...measured,
-    ...poolDays(daysWithin(source.days, measured), today),
-    series: seriesOf(source, measured, bucketUnit, now, zone),
-  });
+  const measure = (source: History, measured: DateRange) => {
+    const days = daysWithin(source.days, measured);
+    const series =
+      bucketUnit === "hour"
+        ? hourlySeries(source, measured.from, night !== null, present)
+        : datedSeries(days, measured, bucketUnit);
+    return { ...measured, ...poolDays(days, today), series };
+  };
 
   const current = measure(history, range);
   const before = comparedRange(period, lastDay, today);
-  const compared = historyAsFarAlong(history, period, range, present);
+  const compared = historyAsFarAlong(input.history, period, range, present);
   const previous = before && { ...measure(compared.history, before), asOf: compared.asOf };
   const days = daysWithin(history.days, range);
   const open = daysWithin(openTallies(history, present), range);
+  const outcomes = outcomesOf(current, open);
+  const inTime = countInTime(daysWithin(history.unfinished, range), present);
+  const previousRates = {
+    soFar: previous?.completionRate ?? null,
+    inTheEnd: before && poolDays(daysWithin(history.days, before), today).completionRate,
+  };
 
   return {
     period,
     today,
+    night,
     ...current,
-    ...outcomesOf(current, open),
+    ...outcomes,
+    onTrack: isOnTrack(outcomes, inTime) || willCatchUp(outcomes, inTime, previousRates),
+    openDates: [...new Set(open.map((row) => row.date))].sort(),
     previous,
     change: changeFrom(previous, current),
     bucketUnit,
-    byType: typesOf(input, range, open),
+    byType: typesOf({ ...input, history }, range, open),
     bestDays: bestDaysOf(days),
     ...weekdaysOf(days),
   };

@@ -7,7 +7,13 @@ import {
   type LocalTime,
   minutesOf,
 } from "./calendar";
-import { type DeadlineFacts, isPastDeadline, NIGHT_ENDS, type Present } from "./deadline";
+import {
+  type DeadlineFacts,
+  isBeforeNoon,
+  isPastDeadline,
+  NIGHT_ENDS,
+  type Present,
+} from "./deadline";
 
 export const TASK_STATUSES = ["assigned", "completed", "missed"] as const;
 export type TaskStatus = (typeof TASK_STATUSES)[number];
@@ -22,7 +28,10 @@ export type TaskFacts = DeadlineFacts & {
   completedAt: Instant | null;
 };
 
-/** A status, with "assigned" told apart: a planned task's date is still to come. */
+/**
+ * A status, with "assigned" told apart: a planned task's day is still to come, and it is in no
+ * rate. A night's day runs from noon to noon.
+ */
 export type TaskState = "planned" | "open" | "completed" | "missed";
 
 export type StateFacts = DeadlineFacts & Pick<TaskFacts, "date" | "completedAt">;
@@ -31,8 +40,18 @@ export type StateFacts = DeadlineFacts & Pick<TaskFacts, "date" | "completedAt">
 export function taskState(task: StateFacts, present: Present): TaskState {
   if (task.completedAt) return "completed";
   if (task.date > present.today) return "planned";
+  if (task.overnight && task.date === present.today && isBeforeNoon(present)) return "planned";
   return isPastDeadline(task, present) ? "missed" : "open";
 }
+
+/** An open task can be, and from midnight on also one that is planned for tonight. */
+export const canBeCompleted = (task: StateFacts, present: Present): boolean =>
+  !task.completedAt && task.date <= present.today && !isPastDeadline(task, present);
+
+/** How many of the tasks are dated today and do not count yet. */
+export const countPlannedTonight = (tasks: readonly StateFacts[], present: Present): number =>
+  tasks.filter((task) => task.date === present.today && taskState(task, present) === "planned")
+    .length;
 
 const STATUS_OF_STATE: Record<TaskState, TaskStatus> = {
   planned: "assigned",

@@ -1,5 +1,5 @@
 import type { Present } from "./deadline";
-import { type History, openTallies } from "./history";
+import { countedHistory, type History, openTallies } from "./history";
 import { type Rate, wholePercent } from "./rate";
 import { type PeriodStats, weekdaysOf } from "./stats";
 import { settledDays, type Trend, trendOf } from "./trend";
@@ -28,7 +28,7 @@ export function mostMissedType<Type extends { missed: number }>(types: readonly 
 
 export function verdictsOf(history: History, stats: PeriodStats, present: Present): Verdicts {
   const openDates = new Set(openTallies(history, present).map((row) => row.date));
-  const evidence = { days: history.days, openDates };
+  const evidence = { days: countedHistory(history, present).days, openDates };
   const { weekdayPattern, weekdayCounts } = weekdaysOf(settledDays(evidence, stats));
   const wellKnown = weekdayPattern.map((rate, index) =>
     (weekdayCounts[index] ?? 0) >= FEWEST_DAYS_JUDGED ? rate : null,

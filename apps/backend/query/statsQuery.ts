@@ -13,8 +13,10 @@ import {
   computeStats,
   type DateRange,
   type ExtendedTally,
+  earliestOpenDate,
   type LocalDate,
   lastDayOf,
+  type NightTask,
   type Period,
   type Present,
   type TypeTally,
@@ -27,12 +29,18 @@ import { prepared, type Queryable, type Slot } from "../infra/database/database"
 import { notFound } from "../lib/apiError";
 import type { MemberKey } from "../lib/caller";
 import { isoText, jsonRows } from "../lib/sqlJson";
+import { unfinishedAround } from "../lib/tallySql";
 import { detailedTallies, type RecentDays, recentDays, reopenedTasks } from "./recentDays";
 
 type TypesOfDay = { date: LocalDate; types: TypeCounts };
 type Bounds = DateRange &
   RecentDays &
   Record<"typesFrom" | "typesTo" | "creditsFrom" | "creditsTo", LocalDate>;
+
+/** The days that may have to be counted up to a time of day. */
+const isTimedDay = (slot: Slot<Bounds>) => sql`(
+  date between ${slot("creditsFrom")} and ${slot("creditsTo")}
+  or date between ${slot("to")}::date - 1 and ${slot("to")})`;
 
 const selectHistory = prepared("selectHistory", (db, slot: Slot<MemberKey & Bounds>) =>
   db
@@ -63,9 +71,14 @@ const selectHistory = prepared("selectHistory", (db, slot: Slot<MemberKey & Boun
       credits: jsonRows<Credit>(sql`
         select date, ${isoText("earned_at")} as "earnedAt", amount, kind from point_entries
         where member_id = memberships.id and earned_at >= ${slot("creditsFrom")}::date - 2
-          and (date between ${slot("creditsFrom")} and ${slot("creditsTo")}
-            or date between ${slot("to")}::date - 1 and ${slot("to")})
+          and ${isTimedDay(slot)}
         order by earned_at, kind, id`),
+      nightTasks: jsonRows<NightTask>(sql`
+        select date, ${isoText("completed_at")} as "completedAt" from tasks
+        where member_id = memberships.id and date between ${slot("creditsFrom")} and ${slot("to")}
+          and ${isTimedDay(slot)} and overnight and ${isCounted}
+        order by date, completed_at`),
+      unfinished: unfinishedAround(slot("to")),
     })
     .from(memberships)
     .where(isMember(slot("companyId"), slot("userId"))),
@@ -89,8 +102,9 @@ export async function readStats(
   db: Queryable,
   member: MemberKey,
   { period, date }: { period: Period; date?: LocalDate },
-  { now, zone, today }: Present,
+  present: Present,
 ): Promise<Stats> {
+  const { now, zone, today } = present;
   const { detailFrom, oldestDue } = recentDays(today);
   const lastDay = lastDayOf(period, today, date);
   const before = comparedRange(period, lastDay, today);
@@ -98,20 +112,22 @@ export async function readStats(
   const cutDays = before
     ? { from: addDays(before.to, -1), to: before.to }
     : { from: detailFrom, to: lastDay };
+  // Until noon Today may be last night, which is compared with the day before that.
+  const from = period === "today" ? addDays(earliestOpenDate(true, present), -1) : before?.from;
   const [row] = await selectHistory(db, {
     ...member,
     detailFrom,
     oldestDue,
-    from: before?.from ?? FIRST_DATE,
+    from: from ?? FIRST_DATE,
     to: lastDay,
-    typesFrom: before?.from ?? detailFrom,
+    typesFrom: from ?? detailFrom,
     typesTo: before ? lastDay : LAST_DATE,
     creditsFrom: cutDays.from,
     creditsTo: cutDays.to,
   });
   if (!row) throw notFound("Member");
 
-  const { revision, taskTypes, days, typesOfDays, reopened, credits } = row;
+  const { revision, taskTypes, days, typesOfDays, reopened, credits, nightTasks, unfinished } = row;
   const isInPeriod = (day: TypesOfDay) => before !== null && day.date > before.to;
   const isApart = (day: TypesOfDay) =>
     day.date >= detailFrom || isInPeriod(day) || reopened.some((each) => each.date === day.date);
@@ -125,7 +141,7 @@ export async function readStats(
     ...apart.flatMap((day) => (day.date <= today ? toTypeTallies(day.date, day.types) : [])),
   ];
 
-  const history = { days, detailFrom, types, reopened, credits };
+  const history = { days, detailFrom, types, reopened, credits, nightTasks, unfinished };
   const stats = computeStats({
     period,
     date,

@@ -15,6 +15,8 @@ export const dayOf = (date: string, completed: number, tasks: number) => ({
     date,
     typeId: TYPES[index % 2].id,
     points: 20,
+    start: "09:00",
+    durationMin: 60,
     dueThrough: date,
     givenAt: toInstant(Date.parse(addDays(date, -1))),
     overnight: false,
@@ -24,7 +26,18 @@ export const dayOf = (date: string, completed: number, tasks: number) => ({
 });
 
 const historyOf = (days) =>
-  recountDays({ days: [], detailFrom: "0001-01-01", types: [], extended: [], credits: [] }, days);
+  recountDays(
+    {
+      days: [],
+      detailFrom: "0001-01-01",
+      types: [],
+      extended: [],
+      credits: [],
+      nightTasks: [],
+      unfinished: [],
+    },
+    days,
+  );
 
 /** `now` is an instant, or a date for its noon in UTC. `date` asks for an earlier week or month. */
 export function statsOf(period, days, now: string, zone = "UTC", date = undefined) {

@@ -155,7 +155,7 @@ export function toDay(schedule: Schedule, date: LocalDate, present: Present, rea
     ...rotaOn(date, schedule.rota),
     tasks,
     excused: toExcusedTasks(stored),
-    ...dayFigures(date, tasks, present.today),
+    ...dayFigures(date, tasks, present),
     revision: schedule.revision,
   };
 }

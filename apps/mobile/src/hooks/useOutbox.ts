@@ -1,6 +1,6 @@
 import { taskIdSchema } from "@shiftpoints/contract";
 import { isWaiting, lastDateToSend, type PendingAction } from "@shiftpoints/pending-actions";
-import { compareText, dateAt, presentAt, taskState } from "@shiftpoints/rules";
+import { canBeCompleted, compareText, dateAt, presentAt } from "@shiftpoints/rules";
 import { useStore } from "zustand";
 import { createStore } from "zustand/vanilla";
 
@@ -66,9 +66,7 @@ function useStrandedDraftCount(): number {
     const days = currentDaysOf(weeks, present.today);
     // Just after signing in nothing is known yet.
     if (days.length === 0) return 0;
-    const open = days
-      .flatMap((day) => day.tasks)
-      .filter((task) => taskState(task, present) === "open");
+    const open = days.flatMap((day) => day.tasks).filter((task) => canBeCompleted(task, present));
     return taskIds.split(",").filter((id) => !open.some((task) => task.id === id)).length;
   });
 }

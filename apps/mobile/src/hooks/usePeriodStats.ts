@@ -3,6 +3,7 @@ import type { StatsSource, UserId } from "@shiftpoints/contract";
 import { datesNotKnown, layOverHistory, type ShownDay } from "@shiftpoints/pending-actions";
 import {
   computeStats,
+  countedHistory,
   type LocalDate,
   type Period,
   type PeriodStats,
@@ -68,7 +69,8 @@ export function usePeriodStats(source: StatsSource, { period, date, memberId }: 
     return {
       ...stats,
       ...verdictsOf(history, stats, present),
-      firstDate: history.days.find((day) => day.date <= present.today)?.date,
+      firstDate: countedHistory(history, present).days.find((day) => day.date <= present.today)
+        ?.date,
       hasTypes: period === "all" || stats.from >= history.detailFrom,
       unknownDates: datesNotKnown(source, days, stats),
     };

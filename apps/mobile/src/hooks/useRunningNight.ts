@@ -1,5 +1,5 @@
 import type { ShownDay } from "@shiftpoints/pending-actions";
-import { openForComingNight, presentAt, runningNight } from "@shiftpoints/rules";
+import { presentAt, runningNight } from "@shiftpoints/rules";
 import { useStore } from "zustand";
 
 import { shortDate } from "../strings/format";
@@ -30,6 +30,5 @@ export function useRunningNight(days: readonly ShownDay[]) {
             counted: day.counted,
           })
         : undefined,
-    comingNightCount: openForComingNight(days, present).length,
   };
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ShownTask } from "@shiftpoints/pending-actions";
-import { isLate, presentAt, taskState } from "@shiftpoints/rules";
+import { canBeCompleted, isLate, presentAt } from "@shiftpoints/rules";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import TextIcon from "lucide-react-native/icons/text-align-start";
 import { memo } from "react";
@@ -35,7 +35,7 @@ export type TaskLineProps = {
 /** What is true of a task just now, apart from its status. */
 function useTaskFacts(task: ShownTask) {
   const { account, marks, shownTime, zone } = useWorkspace();
-  const isOpen = useStore(shownTime, (now) => taskState(task, presentAt(now, zone)) === "open");
+  const isOpen = useStore(shownTime, (now) => canBeCompleted(task, presentAt(now, zone)));
   return {
     mark: useStore(marks.store, (all) => all[task.id]),
     isHeldUp: useIsHeldUp(task),

@@ -14,7 +14,6 @@ import { BestDays } from "./BestDays";
 import { ChartsCard } from "./chart/ChartsCard";
 import { EarlierTaskTypes } from "./EarlierTaskTypes";
 import { Headline } from "./Headline";
-import { NightNote } from "./NightNote";
 import { NoFigures } from "./NoFigures";
 import { PeriodControl } from "./PeriodControl";
 import { TaskTypeBars } from "./TaskTypeBars";
@@ -50,7 +49,6 @@ function Figures({ source }: { source: StatsSource }) {
   return (
     <>
       <MissingDaysNote dates={stats.unknownDates} />
-      {!memberId && stats.to === stats.today && <NightNote />}
       <Headline stats={stats} />
       {stats.trend && <TrendNote trend={stats.trend} />}
       {detailed && <Details stats={detailed} />}

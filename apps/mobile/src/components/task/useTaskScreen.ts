@@ -1,6 +1,6 @@
 import type { TaskId } from "@shiftpoints/contract";
 import type { ShownTask } from "@shiftpoints/pending-actions";
-import { taskState } from "@shiftpoints/rules";
+import { canBeCompleted, taskState } from "@shiftpoints/rules";
 import { useState } from "react";
 
 import type { WeekAddress } from "../../data/answers/week";
@@ -39,7 +39,8 @@ export function useTaskDetail(task: ShownTask) {
   const { complete } = useCompletion(setError);
   useMarkOpened(task.id);
 
-  const state = taskState(task, present);
+  // Tonight's task is in no rate until noon, but it can be done before.
+  const state = canBeCompleted(task, present) ? "open" : taskState(task, present);
   const isAssignee = task.assigneeId === user.id;
   const [wasOpenAtFirst] = useState(state === "open");
   return {

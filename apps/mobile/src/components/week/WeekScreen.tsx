@@ -44,7 +44,7 @@ function WeekView(choice: WeekChoice) {
   const { memberId, onChoose } = choice;
   const navigation = useNavigation();
   const isManager = useAtWork().membership.role === "manager";
-  const { today, start, isThisWeek, live, days, missingDates, toDo, step } = useWeekScreen(choice);
+  const { start, isThisWeek, live, days, missingDates, toDo, step } = useWeekScreen(choice);
 
   const openDay = useCallback(
     (date: LocalDate) => navigation.navigate("Day", { date, memberId }),
@@ -75,9 +75,7 @@ function WeekView(choice: WeekChoice) {
         // This week speaks for the next too, which the employee expects to have offline.
         <StorageNote from={start} to={addDays(start, isThisWeek ? 13 : 6)} missing={missingDates} />
       )}
-      {isWhole && hasTasks && (
-        <WeekTotals days={days} today={today} comingNightCount={toDo.comingNightCount} />
-      )}
+      {isWhole && hasTasks && <WeekTotals days={days} />}
       {isWhole && !hasTasks && !showsToDo && (
         <EmptyState
           glyph={CalendarDays}

@@ -1,21 +1,17 @@
 import type { ShownDay } from "@shiftpoints/pending-actions";
-import { type LocalDate, poolDays, sumBy, tallyDay } from "@shiftpoints/rules";
+import { sumBy, sumFigures } from "@shiftpoints/rules";
 
 import { percent } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Text } from "../common/Text";
 import { View } from "../common/View";
 
-type Props = { days: readonly ShownDay[]; today: LocalDate; comingNightCount: number };
-
 /** The week in one line under the strip, so that the tasks get the room. */
-export function WeekTotals({ days, today, comingNightCount }: Props) {
-  const tallies = days.map((day) => tallyDay(day.date, day.tasks));
-  const { completed, counted, completionRate, points, bonusPoints } = poolDays(tallies, today);
-  const planned = sumBy(tallies, (day) => day.tasks) - counted;
+export function WeekTotals({ days }: { days: readonly ShownDay[] }) {
+  const { completed, counted, completionRate, points, bonusPoints } = sumFigures(days);
+  const planned = sumBy(days, (day) => day.tasks.length) - counted;
   const progress = [
     counted > 0 && t("week.done", { completed, counted }),
-    comingNightCount > 0 && t("week.night.coming", { count: comingNightCount }),
     planned > 0 && t("week.planned", { count: planned }),
   ];
   return (

@@ -8,7 +8,7 @@ import { describeNothingOpen } from "./describeNothingOpen";
 
 /** The list under the week: what is open today, or in the overnight shift that is being worked. */
 export function useStillToDo(days: readonly ShownDay[]) {
-  const { present, night, progress, comingNightCount } = useRunningNight(days);
+  const { present, night, progress } = useRunningNight(days);
   const workDate = night?.date ?? present.today;
   const workDay = days.find((day) => day.date === workDate && day.tasks.length > 0);
   const tasks = stillToDo(days, present);
@@ -20,7 +20,6 @@ export function useStillToDo(days: readonly ShownDay[]) {
     nothingOpen: describeNothingOpen(workDay, span),
     hadTasks: workDay !== undefined,
     progress,
-    comingNightCount,
     asideOf(task: ShownTask) {
       const startDate = startDateOf(task);
       const isNext = task === tasks.find(({ flag }) => !flag);

@@ -13,6 +13,8 @@ export const common = {
   retry: "Retry",
   loading: "Loading",
   noRate: "—",
+  onTrack: "On track: {{count}} to go",
+  nightOf: "Night of {{date}}",
   percent: "{{percent}}%",
   points_one: "{{count}} point",
   points_other: "{{count}} points",

@@ -20,9 +20,6 @@ export const week = {
   night: {
     open: "Still to do this shift",
     progress: "Night of {{date}}: {{completed}} of {{counted}} done",
-    coming: "{{count}} for the coming night",
-    comingCounts_one: "{{count}} task for the coming night already counts as open.",
-    comingCounts_other: "{{count}} tasks for the coming night already count as open.",
     allDone: "Everything for this shift is done.",
     nothing: "No tasks in this shift.",
   },

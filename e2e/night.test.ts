@@ -58,7 +58,7 @@ test("a porter works Sunday's night into Monday offline, and what is left is mis
   expect(await app.control("Mark complete").count()).toBe(0);
 });
 
-test("at 05:55 with the night's work done, Week and Performance say so beside the rate", async () => {
+test("at 05:55 with the night's work done, the week is 100%, and from noon on track", async () => {
   const server = await startTestServer({ now: "2027-01-06T21:00:00Z" });
   const maria = await server.createCompany();
   const ana = await server.hire(maria);
@@ -72,13 +72,22 @@ test("at 05:55 with the night's work done, Week and Performance say so beside th
   const app = await openApp(server);
   await app.signIn(ana);
   await app.see("Everything for this shift is done.");
-  await app.see("2 of 3 done, 1 for the coming night");
+  await app.see("2 of 2 done, 1 planned");
   await app.control(/^Wednesday 6 January\. .*2 of 2 done, 100%/).waitFor();
 
   await app.control("Performance", "tab").tap();
-  await app.see("2 done · 0 missed · 1 open");
-  await app.see("Night of Wed 6 Jan: 2 of 2 done");
-  await app.see("1 task for the coming night already counts as open.");
+  await app.see("2 done · 0 missed · 0 open");
+
+  await app.control("Week", "tab").tap();
+  await server.clock.set("2027-01-07T09:00:00Z");
+  await app.see("Nothing is open. 1 task is planned for tonight.");
+  await server.clock.set("2027-01-07T14:00:00Z");
+  await app.see("On track: 1 to go");
+
+  const managers = await openApp(server);
+  await managers.signIn(maria);
+  await managers.control("Team", "tab").tap();
+  await managers.control(/^Ana, .*2 of 3 done · On track: 1 to go, 67%/).waitFor();
 });
 
 test("the form chooses Overnight from the assignee's shift on that date, and says what it means", async () => {

@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-import { count, instant, localDate, localTime, optionalDate } from "./fields";
+import { count, instant, localDate, localTime, onTrack, optionalDate } from "./fields";
 import { userIdSchema } from "./ids";
 import { routineProblemSchema } from "./routine";
 import { taskSchema } from "./task";
@@ -18,9 +18,10 @@ const boardMemberSchema = z
     ),
     shift: z.object({ start: localTime, end: localTime }).nullable(),
     away: z.boolean(),
-    tasks: count.describe("As `counted`, but also on a date that is still to come."),
+    tasks: count.describe("As `counted`, with the planned ones."),
     completed: count,
     counted: count,
+    onTrack,
     late: count.describe("The date's open tasks whose start plus duration has passed."),
     openFromBefore: count.describe("On today's board: open tasks of earlier dates."),
     lastSeenAt: instant

@@ -59,6 +59,12 @@ export const body = <Shape extends z.ZodRawShape>(shape: Shape) =>
   z.object(shape, "The body must be a JSON object");
 
 export const count = z.int().nonnegative();
+// Release 1.1.0 cached answers without it, and those must still be read.
+export const onTrack = z
+  .boolean()
+  .default(false)
+  .describe("The rate is down only because of open tasks that are not late yet.");
+
 export const rate = z.number().min(0).max(1).nullable();
 
 export const revision = count.describe(

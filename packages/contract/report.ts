@@ -1,7 +1,7 @@
 import { addMonths, BUCKET_UNITS } from "@shiftpoints/rules";
 import * as z from "zod";
 
-import { count, instant, localDate, rate } from "./fields";
+import { count, instant, localDate, onTrack, rate } from "./fields";
 import { userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
 import { figuresByType } from "./stats";
@@ -26,6 +26,7 @@ const reportFiguresSchema = z.object({
   taskPoints: count,
   bonusPoints: count,
   completionRate: rate,
+  onTrack,
 });
 export type ReportFigures = z.infer<typeof reportFiguresSchema>;
 
@@ -59,6 +60,7 @@ export const teamReportSchema = z
         completionRate: rate,
       }),
     ),
+    openDates: z.array(localDate).default([]).describe("The dates that have an open task."),
     byType: figuresByType,
     mostMissed: byTitle,
     mostFlagged: byTitle,

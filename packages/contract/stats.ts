@@ -1,7 +1,7 @@
 import { BUCKET_UNITS, type DayTally, type History, PERIODS } from "@shiftpoints/rules";
 import * as z from "zod";
 
-import { count, instant, localDate, localTime, rate, revision } from "./fields";
+import { count, instant, localDate, localTime, onTrack, rate, revision } from "./fields";
 import { type TaskTypeId, taskTypeIdSchema } from "./ids";
 import { taskTypeSchema } from "./team";
 import { figures, memberQuery } from "./week";
@@ -83,6 +83,7 @@ const historySchema = z.object({
         date: localDate,
         dueThrough: localDate,
         overnight: z.boolean(),
+        keptDeadline: instant.nullish(),
         start: localTime,
         durationMin: count,
         completedAt: instant.nullable(),
@@ -136,7 +137,7 @@ export const statsSchema = statsSourceSchema
     ...figures,
     missed: count,
     open: count,
-    onTrack: z.boolean().describe("The rate is down only because of open tasks that are not late."),
+    onTrack,
     openDates: z.array(localDate).describe("The dates that have an open task."),
     night: localDate.nullable().describe("Last night's date, while `today` gives that night."),
     previous: z.object({ ...range, ...figures, series, asOf: localTime.nullable() }).nullable(),

@@ -7,6 +7,7 @@ import {
   instant,
   localDate,
   localTime,
+  onTrack,
   optionalDate,
   rate,
   sentUserId,
@@ -66,6 +67,7 @@ export const memberSchema = z
     completed: count,
     counted: count,
     completionRate: rate,
+    onTrack,
     shifts: z.array(shiftSchema).describe("The pattern that holds today."),
     laterPatterns: z
       .array(z.object({ from: localDate, shifts: z.array(weeklyShift) }))

@@ -64,8 +64,8 @@ function creditsOf({ date, tasks }: TasksOfDay<unknown>): Credit[] {
 }
 
 function timesOf(task: TaskWithEnd): TaskWithEnd {
-  const { date, dueThrough, overnight, start, durationMin, completedAt } = task;
-  return { date, dueThrough, overnight, start, durationMin, completedAt };
+  const { date, dueThrough, overnight, keptDeadline, start, durationMin, completedAt } = task;
+  return { date, dueThrough, overnight, keptDeadline, start, durationMin, completedAt };
 }
 
 /** Counts some days again from their tasks, so doing it twice changes nothing. */

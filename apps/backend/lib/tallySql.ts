@@ -2,7 +2,7 @@ import { isCounted } from "@shiftpoints/infra/schema";
 import type { DayTally, TaskWithEnd } from "@shiftpoints/rules";
 import { type Placeholder, type SQL, sql } from "drizzle-orm";
 
-import { jsonRows } from "./sqlJson";
+import { isoText, jsonRows } from "./sqlJson";
 
 /** For a select from `memberships`: that member's tallies in a range of dates. */
 export const talliesBetween = (from: Placeholder | SQL, to: Placeholder | SQL) =>
@@ -17,7 +17,7 @@ export const talliesBetween = (from: Placeholder | SQL, to: Placeholder | SQL) =
 export const unfinishedAround = (today: Placeholder | SQL) =>
   jsonRows<TaskWithEnd>(sql`
     select date, due_through as "dueThrough", overnight, start, duration_min as "durationMin",
-      completed_at as "completedAt"
+      ${isoText("kept_deadline")} as "keptDeadline", completed_at as "completedAt"
     from tasks
     where member_id = memberships.id and date between ${today}::date - 1 and ${today}::date
       and completed_at is null and ${isCounted}

@@ -6,8 +6,11 @@ import {
   boardHoldsUntil,
   compareTasks,
   compareText,
+  countInTime,
+  countPlannedTonight,
   instantAt,
   isLate,
+  isOnTrack,
   isOvernight,
   type LocalDate,
   laterOf,
@@ -52,6 +55,9 @@ function toBoardMember(row: MemberRow, scope: BoardScope, present: Present): Boa
   const date = night ? night.date : scope.date;
   const { tasks = 0, completed = 0 } = row.tallies.find((tally) => tally.date === date) ?? {};
   const earlier = scope.isToday ? row.unfinished.filter((task) => task.date < date) : [];
+  const unfinished = row.unfinished.filter((task) => task.date === date);
+  const counted = date <= present.today ? tasks - countPlannedTonight(unfinished, present) : 0;
+  const isBehind = earlier.some((task) => isLate(task, present));
   return {
     userId: row.userId,
     displayName: row.displayName,
@@ -61,8 +67,9 @@ function toBoardMember(row: MemberRow, scope: BoardScope, present: Present): Boa
     ...rotaOn(date, row.rota),
     tasks,
     completed,
-    counted: date <= present.today ? tasks : 0,
-    late: row.unfinished.filter((task) => task.date === date && isLate(task, present)).length,
+    counted,
+    onTrack: !isBehind && isOnTrack({ completed, counted }, countInTime(unfinished, present)),
+    late: unfinished.filter((task) => isLate(task, present)).length,
     openFromBefore: earlier.filter((task) => taskState(task, present) === "open").length,
     lastSeenAt: row.lastHeard && toInstant(Date.parse(row.lastHeard)),
   };

@@ -36,8 +36,8 @@ export function queryHandlers({
     },
 
     "GET /team": async ({ caller, query }) => {
-      const { today } = presentOf(caller);
-      const team = await readTeam(db, caller.companyId, query.start ?? today, today);
+      const present = presentOf(caller);
+      const team = await readTeam(db, caller.companyId, query.start ?? present.today, present);
       const { hasStopped, lastAt } = await backupStatus();
       if (!hasStopped) return team;
       return { ...team, backupsStopped: { lastAt: lastAt === null ? null : toInstant(lastAt) } };

@@ -1,9 +1,18 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { bonusEarnedAt, dayFigures, HOUR_MS, levelFor, toInstant, wholePercent } from "..";
+import {
+  bonusEarnedAt,
+  dayFigures,
+  HOUR_MS,
+  levelFor,
+  presentAt,
+  toInstant,
+  wholePercent,
+} from "..";
 
 const TODAY = "2027-01-06";
+const PRESENT = presentAt(Date.parse(`${TODAY}T15:00:00Z`), "UTC");
 const RUNS = { seed: 20270106, numRuns: 1000 };
 const hour = (hours) => toInstant(Date.parse(TODAY) + hours * HOUR_MS);
 const task = (given, done = null) => ({
@@ -43,16 +52,16 @@ test("the bonus is earned at the first moment when every task given by then is c
 });
 
 test("a day's points include its bonus, and a day to come counts nothing", () => {
-  expect(dayFigures(TODAY, [task(8, 9)], TODAY)).toEqual({
+  expect(dayFigures(TODAY, [task(8, 9)], PRESENT)).toEqual({
     completed: 1,
     counted: 1,
     completionRate: 1,
     points: 30,
     bonusPoints: 10,
   });
-  expect(dayFigures(TODAY, [task(8)], TODAY).completionRate).toBe(0);
-  expect(dayFigures(TODAY, [], TODAY).completionRate).toBeNull();
-  expect(dayFigures("2027-01-07", [task(8)], TODAY)).toMatchObject({
+  expect(dayFigures(TODAY, [task(8)], PRESENT).completionRate).toBe(0);
+  expect(dayFigures(TODAY, [], PRESENT).completionRate).toBeNull();
+  expect(dayFigures("2027-01-07", [task(8)], PRESENT)).toMatchObject({
     counted: 0,
     completionRate: null,
   });

@@ -1,14 +1,6 @@
 import { expect, test } from "vitest";
 
-import {
-  hoursBeforeShift,
-  instantAt,
-  openForComingNight,
-  presentAt,
-  runningNight,
-  shiftOn,
-  stillToDo,
-} from "..";
+import { hoursBeforeShift, instantAt, presentAt, runningNight, shiftOn, stillToDo } from "..";
 
 const ZONE = "Europe/London";
 const NIGHT = { start: "22:00", end: "06:00" };
@@ -42,20 +34,16 @@ test.each([
   [SUNDAY, "23:59", ["23:40", "04:00"]],
   [MONDAY, "00:02", ["23:40", "03:00", "04:00", "14:00"]],
   [MONDAY, "05:59", ["23:40", "03:00", "04:00", "14:00"]],
-  [MONDAY, "06:00", ["23:40", "03:00", "04:00", "14:00", "01:00"]],
+  [MONDAY, "06:00", ["23:40", "03:00", "04:00", "14:00"]],
   [MONDAY, "12:00", ["03:00", "14:00", "01:00"]],
 ])("on %s at %s, still to do are %j", (date, time, starts) => {
   expect(stillToDo(DAYS, at(date, time)).map(({ start }) => start)).toEqual(starts);
 });
 
-test("the coming night's tasks stand apart only from midnight until last night's shift ends", () => {
-  const moments = [
-    at(SUNDAY, "23:59"),
-    at(MONDAY, "05:55"),
-    at(MONDAY, "06:00"),
-    at(MONDAY, "22:00"),
-  ];
-  expect(moments.map((present) => openForComingNight(DAYS, present).length)).toEqual([0, 1, 0, 0]);
+test("a shift that runs past noon is not given the next night's tasks", () => {
+  const days = [DAYS[0], { date: SUNDAY, shift: { start: "23:00", end: "13:00" }, tasks: [] }];
+  const nightTasksAt = (time) => stillToDo(days, at(MONDAY, time)).filter((each) => each.overnight);
+  expect(["12:30", "13:00"].map((time) => nightTasksAt(time).length)).toEqual([0, 1]);
 });
 
 test("a night runs from its start to its end, unless the next shift has begun", () => {

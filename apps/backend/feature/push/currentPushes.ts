@@ -21,7 +21,7 @@ function subjectOf({ week, rotaNews }: PushFacts) {
   return rotaNews.isAhead ? `pattern ${rotaNews.from}` : "pattern";
 }
 
-function toPush(facts: PushFacts): Push {
+function toPush(facts: PushFacts, now: number): Push {
   const { id, kind, week, createdAt } = facts;
   const [first] = facts.tasks;
   const hasProgress = first && kind === "completion";
@@ -29,7 +29,7 @@ function toPush(facts: PushFacts): Push {
     id,
     kind: TOGGLE_OF[kind],
     about: kind,
-    ...wordsOf(facts),
+    ...wordsOf(facts, now),
     taskId: first?.id ?? null,
     tasks: facts.tasks.map((task) => ({ id: task.id, title: task.title, date: task.date })),
     week,
@@ -42,7 +42,7 @@ function toPush(facts: PushFacts): Push {
  * Words a member's pushes, given oldest first. It leaves out what is switched off, what is no
  * longer true, and what a later one of them says again.
  */
-export function currentPushes(stored: readonly PushFacts[]): Push[] {
+export function currentPushes(stored: readonly PushFacts[], now: number): Push[] {
   const told = new Set<string>();
   function isUntold(...news: (string | null)[]) {
     const key = news.join();
@@ -66,5 +66,8 @@ export function currentPushes(stored: readonly PushFacts[]): Push[] {
   }
 
   const newestFirst = stored.filter((push) => push.isSwitchedOn).reverse();
-  return newestFirst.flatMap(current).reverse().map(toPush);
+  return newestFirst
+    .flatMap(current)
+    .reverse()
+    .map((facts) => toPush(facts, now));
 }

@@ -49,7 +49,7 @@ const selectRecipient = (db: Queryable, { membershipId, id }: PushKey, now: numb
 async function handOver(db: Queryable, delivery: PushDelivery, key: PushKey, now: number) {
   const [recipient] = await selectRecipient(db, key, now);
   if (!recipient || recipient.devices.length === 0) return;
-  const push = currentPushes(recipient.waiting).find(({ id }) => Number(id) === key.id);
+  const push = currentPushes(recipient.waiting, now).find(({ id }) => Number(id) === key.id);
   if (!push) return;
   await delivery.deliver(push, recipient.devices);
   await noteCollected(db, recipient.userId, key.id);

@@ -1,6 +1,13 @@
 import type { Flag, TaskId } from "@shiftpoints/contract";
 import { isCounted, type RotaNews } from "@shiftpoints/infra/schema";
-import type { DayTally, Instant, LocalDate, LocalTime, Rota } from "@shiftpoints/rules";
+import type {
+  DayTally,
+  DeadlineFacts,
+  Instant,
+  LocalDate,
+  LocalTime,
+  Rota,
+} from "@shiftpoints/rules";
 import { type SQL, sql } from "drizzle-orm";
 
 import { rotaAround } from "../../lib/rotaSql";
@@ -37,6 +44,8 @@ export type PushFacts = {
   tasks: TaskOfPush[];
   /** The days of `week`. */
   days: DayTally[];
+  /** The uncompleted tasks of `week`. */
+  undone: (DeadlineFacts & { zone: string })[];
   rotaNews: RotaNews | null;
   /** Covers the dates of `rotaNews`. */
   rota: Rota | null;
@@ -59,6 +68,13 @@ const tasksOfPush = jsonRows(sql`
 
 const daysOfWeek = talliesBetween(sql`p.week`, sql`p.week + 6`);
 
+const undoneInWeek = jsonRows(sql`
+  select due_through as "dueThrough", overnight, ${isoText("kept_deadline")} as "keptDeadline",
+    (select time_zone from companies where companies.id = memberships.company_id) as zone
+  from tasks
+  where member_id = memberships.id and date between p.week and p.week + 6
+    and completed_at is null and ${isCounted}`);
+
 const datesOfNews = sql`array(
   select jsonb_array_elements_text(p.rota_news -> 'dates')::date
   union all select (p.rota_news ->> 'from')::date)`;
@@ -73,7 +89,7 @@ export const pushFactsSql = (condition: SQL) =>
   jsonRows<PushFacts>(sql`
     select p.id::text, p.kind, ${isoText("p.created_at")} as "createdAt", p.reason, p.week,
       ${isSwitchedOn(sql`p.kind`)} as "isSwitchedOn",
-      ${tasksOfPush} as tasks, ${daysOfWeek} as days,
+      ${tasksOfPush} as tasks, ${daysOfWeek} as days, ${undoneInWeek} as undone,
       p.rota_news as "rotaNews", ${rotaOfNews} as rota
     from pushes p where p.member_id = memberships.id and ${condition}
     order by p.id`);

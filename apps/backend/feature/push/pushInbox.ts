@@ -60,6 +60,6 @@ export async function collectPushes(
   if (isRegistered && newestId && Number(newestId) > inbox.lastCollected) {
     await noteCollected(db, userId, Number(newestId));
   }
-  const pushes = currentPushes(inbox.waiting);
+  const pushes = currentPushes(inbox.waiting, now);
   return { pushes, lastPushId: newestId ?? after, isRegistered };
 }

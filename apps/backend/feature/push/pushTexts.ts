@@ -4,6 +4,8 @@ import type { WeeklyShift } from "@shiftpoints/infra/schema";
 import {
   addDays,
   type DateRange,
+  type Figures,
+  isPastDeadline,
   type LocalDate,
   patternOn,
   poolDays,
@@ -103,7 +105,14 @@ function earnedBy(tasks: TaskOfPush[]) {
   return `+${pointsOf(tasks)}${bonus > 0 ? ` and a ${bonus}-point bonus` : ""}`;
 }
 
-const WORDS: Record<PushKind, (push: PushFacts) => Words> = {
+/** A week with an open task has no percent yet. */
+function workText({ completed, counted, completionRate }: Figures, open: number): string {
+  if (completionRate === null) return "no tasks";
+  const done = `${completed} of ${counted} done`;
+  return open > 0 ? `${done}, ${open} to go` : `${done} (${wholePercent(completionRate)}%)`;
+}
+
+const WORDS: Record<PushKind, (push: PushFacts, now: number) => Words> = {
   newTask: ({ tasks }) => ({
     title: newTasksText(tasks),
     body: dotted(titlesOf(tasks), whenOf(tasks), pointsOf(tasks)),
@@ -138,16 +147,16 @@ const WORDS: Record<PushKind, (push: PushFacts) => Words> = {
     body: dotted(titlesOf(tasks), earnedBy(tasks)),
   }),
 
-  weeklySummary({ week, days }) {
+  weeklySummary({ week, days, undone }, now) {
     if (!week) throw new Error("A weekly summary was stored without its week");
-    const { points, completed, counted, completionRate } = poolDays(days, addDays(week, 6));
-    const work =
-      completionRate === null
-        ? "no tasks"
-        : `${completed} of ${counted} done (${wholePercent(completionRate)}%)`;
-    return { title: "Your week", body: dotted(pointsText(points), work) };
+    const figures = poolDays(days, addDays(week, 6));
+    const open = undone.filter((task) => !isPastDeadline(task, { now, zone: task.zone })).length;
+    return {
+      title: "Your week",
+      body: dotted(pointsText(figures.points), workText(figures, open)),
+    };
   },
 };
 
 /** A push's title and body, for whoever collects it and for a vendor. */
-export const wordsOf = (push: PushFacts): Words => WORDS[push.kind](push);
+export const wordsOf = (push: PushFacts, now: number): Words => WORDS[push.kind](push, now);

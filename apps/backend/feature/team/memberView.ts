@@ -2,8 +2,13 @@ import type { CompanyId, Member, MembershipId, Shift, Team } from "@shiftpoints/
 import { memberships, users, type WeeklyShift } from "@shiftpoints/infra/schema";
 import {
   addDays,
+  countInTime,
+  countPlannedTonight,
   type DateRange,
+  daysWithin,
+  isOnTrack,
   type LocalDate,
+  type Present,
   patternOn,
   poolDays,
   weekStartOf,
@@ -16,7 +21,7 @@ import type { MemberKey } from "../../lib/caller";
 import { memberEmail, memberPhotoUrl } from "../../lib/identitySql";
 import { byName, markNamesakes } from "../../lib/nameKey";
 import { patternsFrom } from "../../lib/rotaSql";
-import { talliesBetween } from "../../lib/tallySql";
+import { talliesBetween, unfinishedAround } from "../../lib/tallySql";
 import { isMember } from "./memberRepository";
 
 /** The week whose rate is asked for, and the date whose shifts are. */
@@ -35,6 +40,7 @@ const membersWithWeek = (db: Queryable, slot: Slot<Dates>) =>
       hasLeft: memberships.hasLeft,
       patterns: patternsFrom(slot("today")),
       days: talliesBetween(slot("from"), slot("to")),
+      unfinished: unfinishedAround(slot("today")),
     })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId));
@@ -63,9 +69,12 @@ export const toShifts = (
 
 type MemberRow = Awaited<ReturnType<typeof selectTeam>>[number];
 
-function toMember(companyId: CompanyId, row: MemberRow, today: LocalDate): Member {
+function toMember(companyId: CompanyId, row: MemberRow, week: DateRange, present: Present): Member {
+  const { today } = present;
   const { userId, displayName, email, photoUrl, role, active } = row;
-  const { completed, counted, completionRate } = poolDays(row.days, today);
+  const unfinished = daysWithin(row.unfinished, week);
+  const planned = countPlannedTonight(unfinished, present);
+  const { completed, counted, completionRate } = poolDays(row.days, today, planned);
   const laterPatterns = row.patterns.filter((pattern) => pattern.from > today);
   return {
     userId,
@@ -78,6 +87,7 @@ function toMember(companyId: CompanyId, row: MemberRow, today: LocalDate): Membe
     completed,
     counted,
     completionRate,
+    onTrack: isOnTrack({ completed, counted }, countInTime(unfinished, present)),
     shifts: toShifts(row.membershipId, { companyId, userId }, patternOn(today, row.patterns)),
     laterPatterns: laterPatterns.length > 0 ? laterPatterns : undefined,
   };
@@ -93,17 +103,19 @@ export async function readTeam(
   db: Queryable,
   companyId: CompanyId,
   date: LocalDate,
-  today: LocalDate,
+  present: Present,
 ): Promise<Team> {
   const days = weekOf(date);
-  const rows = await selectTeam(db, { companyId, today, ...days });
+  const rows = await selectTeam(db, { companyId, today: present.today, ...days });
   rows.sort((a, b) => Number(b.active) - Number(a.active) || byName(a, b));
-  const members = markNamesakes(rows.map((row) => toMember(companyId, row, today)));
+  const members = markNamesakes(rows.map((row) => toMember(companyId, row, days, present)));
   return { start: days.from, members };
 }
 
-export async function readMember(db: Queryable, key: MemberKey, today: LocalDate): Promise<Member> {
-  const [row] = await selectMember(db, { ...key, today, ...weekOf(today) });
+export async function readMember(db: Queryable, key: MemberKey, present: Present): Promise<Member> {
+  const { today } = present;
+  const week = weekOf(today);
+  const [row] = await selectMember(db, { ...key, today, ...week });
   if (!row) throw notFound("Member");
-  return toMember(key.companyId, row, today);
+  return toMember(key.companyId, row, week, present);
 }

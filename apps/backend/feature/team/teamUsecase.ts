@@ -1,5 +1,5 @@
 import type { Member, MemberChangeRequest, UserId } from "@shiftpoints/contract";
-import { dateAt, presentAt } from "@shiftpoints/rules";
+import { presentAt } from "@shiftpoints/rules";
 
 import { onlyRow } from "../../infra/database/database";
 import type { AlignRoutines } from "../../lib/alignRoutines";
@@ -24,12 +24,12 @@ export function createTeamUsecase(
       { seen, ...change }: MemberChangeRequest,
     ): Promise<Member> =>
       transaction(async (tx) => {
-        const today = dateAt(clock(), zone);
+        const present = presentAt(clock(), zone);
         await lockCompany(tx, companyId);
         // The change that held the lock before this one may have taken the caller's own role.
-        const caller = await readMember(tx, { companyId, userId: callerId }, today);
+        const caller = await readMember(tx, { companyId, userId: callerId }, present);
         if (!caller.active || caller.role !== "manager") throw managerOnly();
-        await readMember(tx, { companyId, userId }, today);
+        await readMember(tx, { companyId, userId }, present);
         // The user before the member, as joining does.
         await lockUser(tx, userId);
         await lockAllMembers(tx, companyId);
@@ -56,7 +56,7 @@ export function createTeamUsecase(
         const author = { companyId, zone, userId: callerId };
         if (before.active && !after.active) await releaseWork(tx, author, userId);
         if (!before.active && after.active) await alignRoutines(tx, author, [userId]);
-        return readMember(tx, { companyId, userId }, today);
+        return readMember(tx, { companyId, userId }, present);
       }),
   };
 }

@@ -1,6 +1,6 @@
 import type { CompanyId, TaskTypeId, TeamReport, UserId } from "@shiftpoints/contract";
 import { companies, isCounted, isExcused } from "@shiftpoints/infra/schema";
-import type { DateRange, DayTally, Instant, LocalDate } from "@shiftpoints/rules";
+import type { DateRange, DayTally, Instant, LocalDate, TaskWithEnd } from "@shiftpoints/rules";
 import { eq, sql } from "drizzle-orm";
 
 import { onlyRow, prepared, type Queryable, type Slot } from "../../infra/database/database";
@@ -19,6 +19,9 @@ export type ReportBounds = DateRange & {
   nightOpenFrom: LocalDate;
 };
 
+/** A task that is open, or planned for tonight. */
+export type PendingTask = TaskWithEnd & { userId: UserId; typeId: TaskTypeId };
+
 const SUMS = sql`
   coalesce(sum(tasks), 0) as tasks, coalesce(sum(completed), 0) as completed,
   coalesce(sum(task_points), 0) as "taskPoints", coalesce(sum(bonus_points), 0) as "bonusPoints"`;
@@ -32,11 +35,11 @@ const selectReport = prepared("selectReport", (db, slot: Slot<ReportBounds>) => 
 
   const tallies = db
     .$with("tallies", {})
-    .as(sql`select each.* from ${ofEachMember("day_tallies")}`);
+    .as(sql`select each.*, memberships.user_id from ${ofEachMember("day_tallies")}`);
   // Only the days with something left undone are looked into.
   const undone = db.$with("undone", {}).as(sql`
-    select task.* from tallies, lateral (
-      select member_id, type_id, title, due_through < case
+    select task.*, tallies.user_id from tallies, lateral (
+      select type_id, title, date, due_through, overnight, start, duration_min, due_through < case
         when overnight then ${slot("nightOpenFrom")}::date else ${slot("dayOpenFrom")}::date end as is_missed
       from tasks
       where member_id = tallies.member_id and date = tallies.date and completed_at is null and ${isCounted}
@@ -46,17 +49,15 @@ const selectReport = prepared("selectReport", (db, slot: Slot<ReportBounds>) => 
   return db
     .with(tallies, undone)
     .select({
-      members: jsonRows<Person & Sums & { userId: UserId; open: number; excused: number }>(sql`
+      members: jsonRows<Person & Sums & { userId: UserId; excused: number }>(sql`
         select users.id as "userId", display_name as "displayName", ${memberEmail} as email, active,
-          ${memberPhotoUrl} as "photoUrl", sums.*, coalesce(open.count, 0) as open,
+          ${memberPhotoUrl} as "photoUrl", sums.*,
           (select count(*) from tasks
            where member_id = memberships.id and ${inRange} and ${isExcused}) as excused
         from memberships
         join users on users.id = memberships.user_id
         cross join lateral (
           select ${SUMS} from day_tallies where member_id = memberships.id and ${inRange}) sums
-        left join (select member_id, count(*) from undone where not is_missed group by 1) open
-          on open.member_id = memberships.id
         where memberships.company_id = ${slot("companyId")}`),
       days: jsonRows<DayTally>(sql`select date, ${SUMS} from tallies group by date order by date`),
       types: jsonRows<{
@@ -65,16 +66,17 @@ const selectReport = prepared("selectReport", (db, slot: Slot<ReportBounds>) => 
         color: string;
         tasks: number;
         completed: number;
-        open: number;
       }>(sql`
-        select id as "typeId", name, color, tasks, completed, coalesce(open.count, 0) as open
+        select id as "typeId", name, color, tasks, completed
         from (
           select key::uuid as type_id, sum((value -> 'tasks')::int) as tasks,
             sum((value -> 'completed')::int) as completed
           from tallies, jsonb_each(types) group by key) sums
-        join task_types on task_types.id = sums.type_id
-        left join (select type_id, count(*) from undone where not is_missed group by 1) open
-          using (type_id)`),
+        join task_types on task_types.id = sums.type_id`),
+      pending: jsonRows<PendingTask>(sql`
+        select user_id as "userId", type_id as "typeId", date, due_through as "dueThrough",
+          overnight, start, duration_min as "durationMin", null as "completedAt"
+        from undone where not is_missed`),
       mostMissed: jsonRows<TeamReport["mostMissed"][number]>(sql`
         select title, count(*) from undone where is_missed
         group by title order by 2 desc, title limit ${sql.raw(String(TITLES_SHOWN))}`),

@@ -2,6 +2,8 @@ import type { CompanyId, ReportFigures, TeamReport } from "@shiftpoints/contract
 import {
   compareText,
   completionRate,
+  countInTime,
+  countPlannedTonight,
   type DateRange,
   type DayTally,
   datedBucketUnitOf,
@@ -9,15 +11,17 @@ import {
   deadlineOf,
   earlierOf,
   earliestOpenDate,
+  isOnTrack,
   type Present,
   sumBy,
+  taskState,
 } from "@shiftpoints/rules";
 
 import type { Queryable } from "../../infra/database/database";
 import { byName, markNamesakes } from "../../lib/nameKey";
-import { readReportSums } from "./reportQuery";
+import { type PendingTask, readReportSums } from "./reportQuery";
 
-type Counts = Omit<DayTally, "date"> & { open: number; excused: number };
+type Counts = Omit<DayTally, "date"> & { open: number; inTime: number; excused: number };
 
 function figuresOf(rows: readonly Counts[]): ReportFigures {
   const sum = (field: keyof Counts) => sumBy(rows, (row) => row[field]);
@@ -29,10 +33,27 @@ function figuresOf(rows: readonly Counts[]): ReportFigures {
     taskPoints: sum("taskPoints"),
     bonusPoints: sum("bonusPoints"),
     completionRate: completionRate(sum("completed"), sum("tasks")),
+    onTrack: isOnTrack({ completed: sum("completed"), counted: sum("tasks") }, sum("inTime")),
   };
 }
 
-/** A range's figures, from the tallies behind each member's Performance. Planned days do not count. */
+/** Takes tonight's planned tasks out of some sums, and says how many of the others are open. */
+function countedSums<Key extends "userId" | "typeId" | "date", Row extends { tasks: number }>(
+  rows: readonly (Row & Record<Key, string>)[],
+  key: Key,
+  pending: readonly PendingTask[],
+  present: Present,
+) {
+  const byKey = Map.groupBy(pending, (task): string => task[key]);
+  return rows.map((row) => {
+    const own = byKey.get(row[key]) ?? [];
+    const planned = countPlannedTonight(own, present);
+    const inTime = countInTime(own, present);
+    return { ...row, tasks: row.tasks - planned, open: own.length - planned, inTime };
+  });
+}
+
+/** A range's figures, from the tallies behind each member's Performance. Planned tasks do not count. */
 export async function readTeamReport(
   db: Queryable,
   companyId: CompanyId,
@@ -47,14 +68,19 @@ export async function readTeamReport(
     nightOpenFrom: earliestOpenDate(true, present),
   });
 
-  const listed = sums.members.filter(
+  const { pending } = sums;
+  const open = pending.filter((task) => taskState(task, present) === "open");
+  const listed = countedSums(sums.members, "userId", pending, present).filter(
     (member) => member.active || member.tasks + member.excused > 0,
   );
   const members = markNamesakes(listed).map((member) => {
     const { userId, displayName, email, photoUrl, sharesName, active } = member;
     return { userId, displayName, email, photoUrl, sharesName, active, ...figuresOf([member]) };
   });
-  const byType = sums.types.map(({ tasks, ...type }) => ({
+  const types = countedSums(sums.types, "typeId", pending, present).filter(
+    ({ tasks }) => tasks > 0,
+  );
+  const byType = types.map(({ tasks, inTime: _, ...type }) => ({
     ...type,
     counted: tasks,
     missed: tasks - type.completed - type.open,
@@ -67,7 +93,8 @@ export async function readTeamReport(
     total: figuresOf(listed),
     members: members.sort(byName),
     bucketUnit,
-    series: datedSeries(sums.days, counted, bucketUnit),
+    series: datedSeries(countedSums(sums.days, "date", pending, present), counted, bucketUnit),
+    openDates: [...new Set(open.map((task) => task.date))].sort(),
     byType: byType.sort((a, b) => b.counted - a.counted || compareText(a.name, b.name)),
     mostMissed: sums.mostMissed,
     mostFlagged: sums.mostFlagged,

@@ -1,11 +1,12 @@
 import { useFocusEffect } from "@react-navigation/native";
 import type { Member } from "@shiftpoints/contract";
-import { type LocalDate, poolDays, tallyDay } from "@shiftpoints/rules";
+import { type LocalDate, sumFigures } from "@shiftpoints/rules";
 import { useCallback, useMemo } from "react";
 
 import { checkTeam, teamInWeekResource, teamResource } from "../data/writes/team";
 import { useAtWork, useToday } from "./SessionContext";
 import { useWeek } from "./useDays";
+import { useIsOnTrack } from "./useIsOnTrack";
 import { useResource } from "./useResource";
 
 /**
@@ -20,17 +21,19 @@ export function useTeam(otherWeek?: LocalDate) {
     otherWeek ? "always" : true,
   );
   const { days } = useWeek(live.data?.start ?? today);
+  const onTrack = useIsOnTrack(days);
   useFocusEffect(useCallback(() => checkTeam(workspace), [workspace]));
 
   const members = useMemo((): Member[] => {
     const listed = live.data?.members ?? [];
     if (days.length < 7) return listed;
-    const tallies = days.map((day) => tallyDay(day.date, day.tasks));
-    const { completed, counted, completionRate } = poolDays(tallies, today);
+    const { completed, counted, completionRate } = sumFigures(days);
     return listed.map((member) =>
-      member.userId === user.id ? { ...member, completed, counted, completionRate } : member,
+      member.userId === user.id
+        ? { ...member, completed, counted, completionRate, onTrack }
+        : member,
     );
-  }, [live.data, days, today, user.id]);
+  }, [live.data, days, onTrack, user.id]);
 
   return { live, members };
 }

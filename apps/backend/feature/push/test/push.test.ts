@@ -94,11 +94,12 @@ describe("the weekly summary", () => {
   test("comes once a week, on Sunday at 18:00 in the company's zone", async () => {
     await api.complete(ana, await api.assign(maria, ana));
     await api.assign(maria, ana, { date: "2027-01-10" });
-    const summary = "30 points · 1 of 2 done (50%)";
+    const whileOpen = "30 points · 1 of 2 done, 1 to go";
+    const onceMissed = "30 points · 1 of 2 done (50%)";
 
     expect(await summariesAt("2027-01-10T17:59:00")).toEqual([]);
-    expect(await summariesAt("2027-01-10T18:00:00")).toEqual([summary]);
-    expect(await summariesAt("2027-01-11T09:00:00")).toEqual([summary]);
+    expect(await summariesAt("2027-01-10T18:00:00")).toEqual([whileOpen]);
+    expect(await summariesAt("2027-01-11T09:00:00")).toEqual([onceMissed]);
     expect(await summariesAt("2027-01-17T18:00:00")).toEqual(["0 points · no tasks"]);
   });
 

@@ -2,11 +2,13 @@ import type { ShownDay } from "@shiftpoints/pending-actions";
 import { DAILY_BONUS, type LocalDate, sumBy } from "@shiftpoints/rules";
 import Star from "lucide-react-native/icons/star";
 
+import { useIsOnTrack } from "../../hooks/useIsOnTrack";
 import { deadlineInWords, dotted, percent } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Card } from "../common/Card";
 import { describeDuty } from "../common/describeShift";
 import { Icon } from "../common/Icon";
+import { OnTrack } from "../common/OnTrack";
 import { Ring } from "../common/Ring";
 import { Text } from "../common/Text";
 import { useTextScale } from "../common/textScale";
@@ -32,16 +34,19 @@ function describeBonus({ tasks, bonusPoints }: ShownDay): string {
   return t("day.bonusNear", { count, bonus: DAILY_BONUS });
 }
 
-function describeProgress({ date, tasks, completed, counted }: ShownDay, today: LocalDate) {
+function describeProgress({ tasks, completed, counted }: ShownDay) {
   if (tasks.length === 0) return t("day.noTasks");
-  return date > today
-    ? t("day.planned", { count: tasks.length })
-    : t("week.done", { completed, counted });
+  if (counted === 0) return t("day.planned", { count: tasks.length });
+  return dotted(
+    t("week.done", { completed, counted }),
+    tasks.length > counted && t("week.planned", { count: tasks.length - counted }),
+  );
 }
 
 export function DaySummary({ day, today }: { day: ShownDay; today: LocalDate }) {
   const workLeft = describeWorkLeft(day);
   const nightTask = day.tasks.find((task) => task.overnight && task.status === "assigned");
+  const isOnTrack = useIsOnTrack([day]);
   const hasBonus = day.bonusPoints > 0;
   const ringSize = 72 * useTextScale();
   return (
@@ -55,9 +60,10 @@ export function DaySummary({ day, today }: { day: ShownDay; today: LocalDate }) 
           <Text variant="heading">{percent(day.completionRate)}</Text>
         </Ring>
         <View className="shrink">
+          {isOnTrack && <OnTrack toGo={day.counted - day.completed} />}
           <Text variant="title">{t("common.points", { count: day.points })}</Text>
           <Text variant="small" tone="muted">
-            {describeProgress(day, today)}
+            {describeProgress(day)}
           </Text>
           <Text variant="small" tone="muted">
             {describeDuty(day)}

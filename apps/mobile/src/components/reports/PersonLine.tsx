@@ -1,6 +1,7 @@
 import { percent } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Face } from "../common/Face";
+import { OnTrack } from "../common/OnTrack";
 import { Pressable } from "../common/Pressable";
 import { spokenAs } from "../common/spokenAs";
 import { Text } from "../common/Text";
@@ -35,11 +36,14 @@ export function PersonLine({ member, onPress }: { member: ReportMember; onPress:
   const isWide = useIsWide();
   const isStacked = useLargeText();
   const rate = percent(member.completionRate);
+  const onTrack = member.onTrack ? [t("common.isOnTrack")] : [];
   return (
     <Pressable
       role="button"
       {...spokenAs(
-        [nameOf(member), describeTasks(member), describePoints(member), rate].join(", "),
+        [nameOf(member), describeTasks(member), describePoints(member), rate, ...onTrack].join(
+          ", ",
+        ),
       )}
       onPress={onPress}
       className="min-h-12 justify-center rounded-xl border border-line bg-surface px-3 py-1.5 active:opacity-70"
@@ -48,6 +52,7 @@ export function PersonLine({ member, onPress }: { member: ReportMember; onPress:
         {!isStacked && <Face person={member} size={32} />}
         <View className={isStacked ? "flex-none" : "flex-1"}>
           <Text variant="strong">{nameOf(member)}</Text>
+          {member.onTrack && <OnTrack toGo={member.open} />}
           {!isWide && (
             <Text variant="small" tone="muted">
               {`${describeTasks(member)}\n${describePoints(member)}`}

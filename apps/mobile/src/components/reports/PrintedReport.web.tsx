@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { createPortal } from "react-dom";
 
+import { dotted } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { COLUMNS, cellOf, nameOf } from "./describeReport";
 import type { PrintedReportProps } from "./PrintedReport";
@@ -37,7 +38,11 @@ export function PrintedReport({ report, title, lines }: PrintedReportProps) {
   const { members, total, byType } = report;
   const headingsOf = (...columns: (typeof COLUMNS)[number][]) =>
     columns.map((column) => t(`reports.columns.${column}`));
-  const cellsOf = (figures: typeof total) => COLUMNS.map((column) => cellOf(figures, column));
+  const cellsOf = (figures: typeof total) =>
+    COLUMNS.map((column) => {
+      const isOnTrack = column === "completionRate" && figures.onTrack;
+      return dotted(cellOf(figures, column), isOnTrack && t("common.isOnTrack"));
+    });
 
   return createPortal(
     <article id="printed">

@@ -1,11 +1,12 @@
 import type { TeamReport } from "@shiftpoints/contract";
-import { weekdayOf } from "@shiftpoints/rules";
+import { isUnfinished, weekdayOf } from "@shiftpoints/rules";
 import { View } from "react-native";
 
 import { useToday } from "../../hooks/SessionContext";
 import { dateRange, percent, shortWeekday } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Card } from "../common/Card";
+import { OnTrack } from "../common/OnTrack";
 import { Text } from "../common/Text";
 import { describePoints, describeTasks } from "./describeReport";
 
@@ -22,8 +23,9 @@ const ColumnLabel = ({ children }: { children: string }) => (
   </Text>
 );
 
-/** The rate of each day, week or month as a column. */
-function Trend({ series }: Pick<TeamReport, "series">) {
+/** The rate of each day, week or month as a column, which is pale while it can still rise. */
+function Trend({ report }: { report: TeamReport }) {
+  const { series } = report;
   const today = useToday();
   const [first, last] = [series[0], series.at(-1)];
   if (!first || !last || first === last) return null;
@@ -39,14 +41,14 @@ function Trend({ series }: Pick<TeamReport, "series">) {
       style={{ flexBasis: NARROWEST_TREND, maxWidth: series.length * WIDEST_COLUMN }}
     >
       <View className="flex-row gap-0.5">
-        {series.map(({ from, completionRate }) => (
+        {series.map(({ from, to, completionRate }) => (
           <View key={from} className="flex-1 items-center">
             {hasRoom && <ColumnLabel>{percent(completionRate)}</ColumnLabel>}
             <View
               className={`h-12 w-full justify-end rounded-sm ${completionRate === null ? "bg-transparent" : "bg-line"}`}
             >
               <View
-                className="rounded-sm bg-accent"
+                className={`rounded-sm bg-accent ${isUnfinished({ from, to }, report) ? "opacity-50" : "opacity-100"}`}
                 style={{ height: `${(completionRate ?? 0) * 100}%` }}
               />
             </View>
@@ -67,10 +69,12 @@ function Trend({ series }: Pick<TeamReport, "series">) {
   );
 }
 
-export function TeamFigures({ report: { total, series } }: { report: TeamReport }) {
+export function TeamFigures({ report }: { report: TeamReport }) {
+  const { total } = report;
   return (
     <Card className="flex-row flex-wrap items-center gap-x-8 gap-y-3">
       <View accessible className="max-w-full">
+        {total.onTrack && <OnTrack toGo={total.open} />}
         <View className="flex-row flex-wrap items-baseline gap-x-2">
           <Text variant="title">{percent(total.completionRate)}</Text>
           <Text tone="muted">{t("performance.rate")}</Text>
@@ -78,7 +82,7 @@ export function TeamFigures({ report: { total, series } }: { report: TeamReport 
         <Text variant="small">{describeTasks(total)}</Text>
         <Text variant="small">{describePoints(total)}</Text>
       </View>
-      {total.completionRate !== null && <Trend series={series} />}
+      {total.completionRate !== null && <Trend report={report} />}
     </Card>
   );
 }

@@ -26,6 +26,7 @@ export function PersonCard({ member, phase, boardDate, asOf }: Props) {
 
   const name = personName(member);
   const lateness = late > 0 && t("board.person.late", { count: late });
+  const onTrack = member.onTrack && !member.away && t("common.isOnTrack");
   const facts = [
     (isAtWork || member.tasks > 0) && describeProgress(member, phase),
     isAtWork && describeHours(member, boardDate),
@@ -36,7 +37,7 @@ export function PersonCard({ member, phase, boardDate, asOf }: Props) {
 
   return (
     <PressableCard
-      aria-label={[name, lateness, ...facts, contact?.words].filter(Boolean).join(", ")}
+      aria-label={[name, lateness, ...facts, contact?.words, onTrack].filter(Boolean).join(", ")}
       onPress={() => navigation.navigate("Day", { date, memberId: userId })}
       className="grow flex-row items-center gap-3 px-3 py-2"
     >
@@ -47,6 +48,7 @@ export function PersonCard({ member, phase, boardDate, asOf }: Props) {
             {name}
           </Text>
           {lateness ? <Chip label={lateness} tone="danger" /> : null}
+          {onTrack ? <Chip label={onTrack} tone="success" /> : null}
         </View>
         {facts.some(Boolean) && <Text variant="small">{dotted(...facts)}</Text>}
         {contact && (

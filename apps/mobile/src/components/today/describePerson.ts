@@ -1,7 +1,7 @@
 import type { BoardMember } from "@shiftpoints/contract";
 import { MINUTE_MS, type Present, type ShiftPhase } from "@shiftpoints/rules";
 
-import { moment } from "../../strings/format";
+import { dotted, moment } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { describeShift } from "../common/describeShift";
 
@@ -9,10 +9,17 @@ import { describeShift } from "../common/describeShift";
 const IN_TOUCH_MS = 10 * MINUTE_MS;
 
 /** Work that has not begun is a number of tasks, and never "0 of 8 done". */
-export function describeProgress({ tasks, completed }: BoardMember, phase: ShiftPhase): string {
+export function describeProgress(
+  { tasks, completed, counted }: BoardMember,
+  phase: ShiftPhase,
+): string {
   if (tasks === 0) return t("board.person.noTasks");
-  if (phase === "ahead" && completed === 0) return t("common.tasks", { count: tasks });
-  return t("week.done", { completed, counted: tasks });
+  if (counted === 0 || (phase === "ahead" && completed === 0))
+    return t("common.tasks", { count: tasks });
+  return dotted(
+    t("week.done", { completed, counted }),
+    tasks > counted && t("week.planned", { count: tasks - counted }),
+  );
 }
 
 export function describeHours({ date, shift }: BoardMember, boardDate: string): string {

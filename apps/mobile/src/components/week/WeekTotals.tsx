@@ -1,8 +1,10 @@
 import type { ShownDay } from "@shiftpoints/pending-actions";
 import { sumBy, sumFigures } from "@shiftpoints/rules";
 
+import { useIsOnTrack } from "../../hooks/useIsOnTrack";
 import { percent } from "../../strings/format";
 import { t } from "../../strings/i18n";
+import { OnTrack } from "../common/OnTrack";
 import { Text } from "../common/Text";
 import { View } from "../common/View";
 
@@ -10,6 +12,7 @@ import { View } from "../common/View";
 export function WeekTotals({ days }: { days: readonly ShownDay[] }) {
   const { completed, counted, completionRate, points, bonusPoints } = sumFigures(days);
   const planned = sumBy(days, (day) => day.tasks.length) - counted;
+  const isOnTrack = useIsOnTrack(days);
   const progress = [
     counted > 0 && t("week.done", { completed, counted }),
     planned > 0 && t("week.planned", { count: planned }),
@@ -17,6 +20,7 @@ export function WeekTotals({ days }: { days: readonly ShownDay[] }) {
   return (
     <View accessible className="-my-1 flex-row flex-wrap justify-between gap-x-3 px-1">
       <View className="max-w-full flex-row flex-wrap gap-x-1.5">
+        {isOnTrack && <OnTrack toGo={counted - completed} />}
         {counted > 0 && <Text variant="label">{percent(completionRate)}</Text>}
         <Text variant="small" tone="muted" className="shrink">
           {progress.filter(Boolean).join(", ")}

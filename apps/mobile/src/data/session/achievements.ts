@@ -29,7 +29,7 @@ function finishedDay(workspace: Workspace, { taskId }: PendingAction): Achieveme
     day.tasks.some(({ id }) => id === taskId),
   );
   const [day] = layOverDays(own, account.queue.list(), now(), zone);
-  return day?.completionRate === 1 ? { kind: "day", tasks: day.counted } : null;
+  return day && day.completed === day.tasks.length ? { kind: "day", tasks: day.counted } : null;
 }
 
 /**

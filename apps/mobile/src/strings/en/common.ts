@@ -13,6 +13,7 @@ export const common = {
   retry: "Retry",
   loading: "Loading",
   noRate: "—",
+  isOnTrack: "On track",
   onTrack: "On track: {{count}} to go",
   nightOf: "Night of {{date}}",
   percent: "{{percent}}%",

@@ -12,6 +12,8 @@ export const week = {
   withBonus: "with {{count}} bonus",
   upNext: "Next",
   onlyMissed: "Nothing is open. {{missed}} missed.",
+  onlyTonight_one: "Nothing is open. {{count}} task is planned for tonight.",
+  onlyTonight_other: "Nothing is open. {{count}} tasks are planned for tonight.",
   today: {
     open: "Still to do today",
     allDone: "Everything for today is done.",

@@ -71,15 +71,19 @@ test.each([
     expect(night.reminders()).toEqual(remindersOf(2));
     await phone.complete(doors);
     expect(night.reminders()).toEqual(remindersOf(1));
+    expect(phone.shows.stats("today")).toMatchObject({ night: date, open: 1, onTrack: true });
 
     await night.sleepUntil("05:10");
     await phone.complete(papers);
     expect([night.toDo(), night.reminders()]).toEqual([[], []]);
     const whole = { completionRate: 1, points: 50, bonusPoints: 10 };
     expect(phone.shows.day(date)).toMatchObject(whole);
+    expect(phone.shows.stats("all")).toMatchObject(whole);
+    expect(phone.shows.day(morning).completionRate).toBeNull();
 
     // The work arrives after the night's deadline.
     await night.sleepUntil("13:00");
+    expect(phone.shows.stats("all")).toMatchObject({ completed: 2, counted: 3, onTrack: true });
     await phone.setOnline(true);
     await network.settle();
     expect(await world.ok(ana, `GET /days/${date}`)).toMatchObject({

@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 
 import {
   addDays,
+  canBeCompleted,
   compareTasks,
   DAY_MS,
   deadlineOf,
@@ -74,10 +75,10 @@ test("a deadline is the first instant at which the wall clock reads midnight or 
   );
 });
 
-test("an untouched task is planned until its date, open until its deadline, and then missed", () => {
+test("an untouched task is planned until its day begins, open until its deadline, and then missed", () => {
   fc.assert(
     fc.property(anyTask, anyZone, (task, zone) => {
-      const opens = instantAt(task.date, "00:00", zone);
+      const opens = instantAt(task.date, task.overnight ? "12:00" : "00:00", zone);
       const deadline = deadlineOf(task, zone);
       expect(
         [opens - 1, opens, deadline - 1, deadline].map((at) =>
@@ -89,12 +90,12 @@ test("an untouched task is planned until its date, open until its deadline, and 
   );
 });
 
-test("a tap completes exactly the tasks that show as open", () => {
+test("a tap completes exactly the tasks that a screen offers to complete", () => {
   fc.assert(
     fc.property(anyTask, anyZone, anyOffset, (task, zone, offset) => {
       const now = Date.parse(task.date) + offset;
       const { outcome } = judgeCompletion(task, { claimedAt: now, wasApplied: false }, now, zone);
-      expect(outcome === "completed").toBe(taskState(task, presentAt(now, zone)) === "open");
+      expect(outcome === "completed").toBe(canBeCompleted(task, presentAt(now, zone)));
     }),
     SEEDED,
   );

@@ -16,6 +16,7 @@ import {
   sumBy,
   taskState,
 } from "@shiftpoints/rules";
+import { groupBy } from "es-toolkit/array";
 
 import type { Queryable } from "../../infra/database/database";
 import { byName, markNamesakes } from "../../lib/nameKey";
@@ -44,9 +45,9 @@ function countedSums<Key extends "userId" | "typeId" | "date", Row extends { tas
   pending: readonly PendingTask[],
   present: Present,
 ) {
-  const byKey = Map.groupBy(pending, (task): string => task[key]);
+  const byKey = groupBy(pending, (task): string => task[key]);
   return rows.map((row) => {
-    const own = byKey.get(row[key]) ?? [];
+    const own = byKey[row[key]] ?? [];
     const planned = countPlannedTonight(own, present);
     const inTime = countInTime(own, present);
     return { ...row, tasks: row.tasks - planned, open: own.length - planned, inTime };

@@ -92,7 +92,15 @@ test("All Time's history still compares like with like after a week offline", as
     ["2027-01-13", 0, 1],
   ]);
   const { history, taskTypes } = await stats("all");
-  const planned = { date: "2027-01-13", typeId: taskTypes[0].id, points: 20, completedAt: null };
+  const planned = {
+    date: "2027-01-13",
+    dueThrough: "2027-01-13",
+    start: "09:00",
+    durationMin: 30,
+    typeId: taskTypes[0].id,
+    points: 20,
+    completedAt: null,
+  };
   const held = recountDays(unpackHistory(history), [{ date: planned.date, tasks: [planned] }]);
 
   for (const [time, points] of [

@@ -21,6 +21,7 @@ import { routineHandlers } from "./feature/routine/routineRoute";
 import { serverHandlers } from "./feature/server/serverRoute";
 import { flagHandlers } from "./feature/task/flagRoute";
 import { keepChancesOfOldZone } from "./feature/task/oldZoneChances";
+import { deleteOldTakenWork } from "./feature/task/takenWorkRepository";
 import { taskHandlers } from "./feature/task/taskRoute";
 import { teamHandlers } from "./feature/team/teamRoute";
 import { createApi } from "./lib/api";
@@ -67,6 +68,7 @@ export function createBackend(services: Services) {
 
   const nightlyJobs = {
     keepRecentBadges: () => keepRecentBadges(services),
+    deleteOldTakenWork: () => deleteOldTakenWork(db, services.clock()),
     deletePastRoutineDates: () => deletePastRoutineDates(db, services.clock()),
   };
 

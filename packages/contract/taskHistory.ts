@@ -33,6 +33,7 @@ export const TASK_EVENT_KINDS = [
   "flag_dismissed",
   "miss_dismissed",
   "excused",
+  "handed_on",
   "credited",
 ] as const;
 export type TaskEventKind = (typeof TASK_EVENT_KINDS)[number];
@@ -46,6 +47,12 @@ export const taskEventSchema = z
     assigneeName: z.string().optional().describe("With assigned and credited: who got it."),
     date: localDate.optional().describe("With assigned and credited: the date that it was for."),
     routineId: routineIdSchema.optional().describe("Where a routine made the change."),
+    handedOnTo: z
+      .object({ name: z.string(), date: localDate })
+      .optional()
+      .describe(
+        "With handed_on, which begins a miss that stayed behind: who got its task, for when.",
+      ),
     changes: taskEditsSchema
       .optional()
       .describe("With edited, and with credited if the task went back."),

@@ -3,7 +3,7 @@ import type { TaskFacts } from "./task";
 
 export const DAILY_BONUS = 10;
 
-/** What a task remembers of undone work that left its day. `takenWork.ts` keeps it up to date. */
+/** What a task remembers of undone work that left its day. `followWork` keeps it up to date. */
 export type BonusTerms = {
   /** The bonus counts the task as given then. */
   owedSince: Instant;
@@ -15,25 +15,24 @@ export type BonusFacts = Pick<TaskFacts, "givenAt" | "completedAt"> & {
   bonusTerms?: BonusTerms | null;
 };
 
-export const owedSince = (task: BonusFacts): Instant => task.bonusTerms?.owedSince ?? task.givenAt;
+const owedSince = (task: BonusFacts): Instant => task.bonusTerms?.owedSince ?? task.givenAt;
 
-/** Whether these tasks were all that was left at a moment only because a departure took the rest. */
-const isCutShort = (done: readonly BonusFacts[], moment: Instant) =>
-  done.some(({ bonusTerms }) => {
-    const departure = bonusTerms?.departure;
-    return departure !== undefined && moment <= departure.at && done.length < departure.tasks;
-  });
-
-/** The first moment at which every task owed by then was completed, if there was one. */
+/**
+ * The first moment at which every task owed by then was completed, if there was one. A moment
+ * before a departure is none: the work that the departure took was still to do.
+ */
 export function bonusEarnedAt(tasksOfDay: readonly BonusFacts[]): Instant | null {
   const tasks = [...tasksOfDay].sort((a, b) => compareText(owedSince(a), owedSince(b)));
-  const done: BonusFacts[] = [];
-  let allDoneAt: Instant | null = null;
-  for (const task of tasks) {
-    if (allDoneAt && allDoneAt < owedSince(task) && !isCutShort(done, allDoneAt)) return allDoneAt;
+  let allDoneAt: Instant = "";
+  let departedAt: Instant = "";
+  for (const [place, task] of tasks.entries()) {
     if (!task.completedAt) return null;
-    allDoneAt = laterOf(allDoneAt ?? owedSince(task), task.completedAt);
-    done.push(task);
+    allDoneAt = laterOf(allDoneAt || owedSince(task), task.completedAt);
+    departedAt = laterOf(departedAt, task.bonusTerms?.departure?.at ?? "");
+
+    const next = tasks[place + 1];
+    const isNothingOwed = !next || owedSince(next) > allDoneAt;
+    if (isNothingOwed && allDoneAt > departedAt) return allDoneAt;
   }
-  return allDoneAt && !isCutShort(done, allDoneAt) ? allDoneAt : null;
+  return null;
 }

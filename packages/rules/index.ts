@@ -21,6 +21,7 @@ export * from "./sharing";
 export * from "./shift";
 export * from "./stats";
 export * from "./sum";
+export * from "./takenWork";
 export * from "./task";
 export * from "./titleLines";
 export * from "./trend";

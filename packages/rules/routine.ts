@@ -66,6 +66,6 @@ export function routineAssignees<Id>(
 
 type Timed = { date: LocalDate; start: LocalTime; overnight: boolean; durationMin: number };
 
-/** Whether a task should have been over at a moment. A routine saved then does not make it. */
+/** Whether a task should have been over at a moment. A routine begun then does not make it. */
 export const shouldHaveEnded = (task: Timed, moment: number, zone: string): boolean =>
   instantAt(startDateOf(task), task.start, zone) + task.durationMin * MINUTE_MS <= moment;

@@ -63,6 +63,12 @@ const STATUS_OF_STATE: Record<TaskState, TaskStatus> = {
 export const taskStatus = (task: StateFacts, present: Present): TaskStatus =>
   STATUS_OF_STATE[taskState(task, present)];
 
+/** Whether the day that a task counts on has ended, whatever time a reopening has given it since. */
+export function isItsDayOver(task: Omit<StateFacts, "completedAt">, present: Present): boolean {
+  const { date, dueThrough, overnight } = task;
+  return isPastDeadline(dueThrough > date ? { dueThrough: date, overnight } : task, present);
+}
+
 type Start = { start: LocalTime; overnight: boolean };
 
 export const startsNextMorning = ({ start, overnight }: Start): boolean =>

@@ -12,7 +12,16 @@ export type RoutineTerms = Pick<
 >;
 
 /** A routine's terms from one date until the next version's. */
-export type RoutineVersion = { holdsFrom: string; savedAt: string; terms: RoutineTerms };
+export type RoutineVersion = {
+  holdsFrom: string;
+  /** The save since which it owes its tasks. It makes none that should have ended by then. */
+  savedAt: string;
+  /** The same for items that were added later, by id. */
+  itemsAddedAt?: Record<string, string>;
+  /** The day on which a manager paused it. */
+  pausedOn?: string;
+  terms: RoutineTerms;
+};
 
 /** One date's list, which a manager gave to this member. */
 export type RoutineCover = { date: string; userId: UserId };

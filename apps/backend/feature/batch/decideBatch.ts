@@ -5,7 +5,7 @@ import { createDayRoom, dayIsFull } from "../task/dayRoom";
 import { decideAssignment, decideDeletion, decideEdit } from "../task/decideManagerChanges";
 import type { TaskEdit } from "../task/editScope";
 import type { Ledger, TaskChange } from "../task/ledger";
-import { assigneeFields } from "../task/managerChecks";
+import { assigneeFields, checkNotExcused, existingTask } from "../task/managerChecks";
 import type { Catalog } from "../task/taskRepository";
 
 /** Refuses with every task's fault, each under its whole path, and the status of the first. */
@@ -69,7 +69,11 @@ function decideEach<Item extends { id: TaskId }>(
 export function decideEdits(ledger: Ledger, catalog: Catalog, edits: TaskEdit[]): Decided {
   // A wrong assignee is refused even if every task would be skipped.
   for (const { assigneeId } of edits) if (assigneeId) assigneeFields(ledger, catalog, assigneeId);
-  return decideEach(ledger, edits, ({ id, ...edit }) => decideEdit(ledger, catalog, id, edit));
+  return decideEach(ledger, edits, ({ id, ...edit }) => {
+    // A task may have been excused since the list was made. It goes along only if it was seen so.
+    if (edit.seenStatus !== "excused") checkNotExcused(existingTask(ledger, id));
+    return decideEdit(ledger, catalog, id, edit);
+  });
 }
 
 /** A task that is gone already is as wanted, so a deletion is safe to repeat. */

@@ -1,4 +1,4 @@
-import { presentAt } from "@shiftpoints/rules";
+import { isItsDayOver, presentAt } from "@shiftpoints/rules";
 
 import { within } from "../../infra/database/database";
 import type { AlignRoutines } from "../../lib/alignRoutines";
@@ -10,14 +10,18 @@ import type { ReleaseWork } from "../team/saveMemberChange";
 
 const REASON = "No longer in the company";
 
-/** Passes on a departing member's routines and excuses the other tasks, so that none turns missed. */
+/**
+ * Passes on a departing member's routines and excuses the other tasks, so that none turns missed.
+ * A past day's reopened task stays, since excusing it would change that day's figures.
+ */
 export const createReleaseWork =
   ({ clock }: Services, alignRoutines: AlignRoutines): ReleaseWork =>
   async (tx, author, userId) => {
     await alignRoutines(tx, author, [userId]);
     const { companyId, zone } = author;
-    const open = await readOpenTasks(tx, { companyId, userId }, presentAt(clock(), zone));
-    const taskIds = open.map(({ id }) => id);
+    const present = presentAt(clock(), zone);
+    const open = await readOpenTasks(tx, { companyId, userId }, present);
+    const taskIds = open.filter((task) => !isItsDayOver(task, present)).map(({ id }) => id);
     await changeTasks({ clock, database: within(tx) }, author, { taskIds }, (ledger) =>
       taskIds.flatMap((id) => decideExcuse(ledger, id, { reason: REASON })),
     );

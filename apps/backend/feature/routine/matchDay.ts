@@ -4,7 +4,7 @@ import { isRoutineDate, type LocalDate, shouldHaveEnded } from "@shiftpoints/rul
 import { groupBy } from "es-toolkit/array";
 
 import type { LedgerTask } from "../task/ledger";
-import { type StoredRoutine, versionOn } from "./routineVersions";
+import { itemOwedSince, type StoredRoutine, versionOn } from "./routineVersions";
 import { type Staff, whoGets } from "./staff";
 
 export type RoutineException = typeof routineExceptions.$inferSelect;
@@ -28,7 +28,8 @@ const isProtected = (task: LedgerTask) => task.completedAt !== null || task.flag
 /** Holds what a routine wants on one date, today or later, against the tasks that it has there. */
 export function matchDay(day: RoutineDay, staff: Staff, zone: string): DayMatch {
   const { routine, date } = day;
-  const { terms, savedAt } = versionOn(routine.versions, date);
+  const version = versionOn(routine.versions, date);
+  const { terms } = version;
   const openTasks = day.tasks.filter((task) => !isProtected(task));
   if (terms.paused || !isRoutineDate(terms, date)) {
     return { wanted: [], unwanted: openTasks, isUncovered: false };
@@ -47,7 +48,7 @@ export function matchDay(day: RoutineDay, staff: Staff, zone: string): DayMatch 
     const open = openByItem[item.id] ?? [];
     const settled = settledByItem[item.id] ?? [];
     const timing = { ...item, date, overnight: terms.overnight };
-    const isSkipped = shouldHaveEnded(timing, Date.parse(savedAt), zone);
+    const isSkipped = shouldHaveEnded(timing, Date.parse(itemOwedSince(version, item.id)), zone);
 
     for (const assigneeId of assigneeIds) {
       const own = open.find((task) => task.assigneeId === assigneeId);

@@ -7,7 +7,7 @@ import {
   type TaskId,
 } from "@shiftpoints/contract";
 import type { HeldChance, StoredEdits } from "@shiftpoints/infra/schema";
-import { laterOf, type Present, taskStatus, toInstant } from "@shiftpoints/rules";
+import { isItsDayOver, laterOf, type Present, taskStatus, toInstant } from "@shiftpoints/rules";
 
 import { ApiError, idTaken, invalidField } from "../../lib/apiError";
 import type { Ledger, LedgerTask, TaskChange } from "./ledger";
@@ -16,6 +16,7 @@ import {
   checkDate,
   checkNotCompleted,
   checkNotExcused,
+  checkNotHandedOn,
   checkSeen,
   existingTask,
   isAssigneeGone,
@@ -91,7 +92,10 @@ function editsBetween(before: LedgerTask, after: LedgerTask): StoredEdits {
   );
 }
 
-/** Edits, moves or reassigns a task. The ledger must hold today, where a missed one may land. */
+/**
+ * Edits, moves or reassigns a task. An excused one can only be handed on, and then counts again.
+ * The ledger must hold today, where a past day's task may land.
+ */
 export function decideEdit(
   ledger: Ledger,
   catalog: Catalog,
@@ -100,19 +104,21 @@ export function decideEdit(
 ): TaskChange[] {
   const { present } = ledger;
   const before = existingTask(ledger, taskId);
-  checkNotExcused(before);
   const description = fields.description === undefined ? before.description : fields.description;
   const task = { ...before, ...fields, description: description ?? "" };
+  const isReassigned = task.assigneeId !== before.assigneeId;
+  if (!isReassigned && task.date === before.date) checkNotExcused(before);
 
   // An edit whose answer was lost is sent again, and finds the task as it wants it.
   const isAsWanted = EDITABLE_FIELDS.every((field) => task[field] === before[field]);
   if (isAsWanted && !before.completedAt) return [];
   checkSeen(before, { seenStatus, seenUpdatedAt }, present);
   checkNotCompleted(before, present);
+  checkNotHandedOn(before);
 
   const wasMissed = taskStatus(before, present) === "missed";
-  const isReassigned = task.assigneeId !== before.assigneeId;
-  if (wasMissed && isReassigned && task.date === before.date) task.date = present.today;
+  const isOfPastDay = isItsDayOver(before, present) || isItsDayOver(task, present);
+  if (isOfPastDay && isReassigned && task.date === before.date) task.date = present.today;
   const isMoved = task.date !== before.date;
 
   if (isMoved) task.dueThrough = task.date;
@@ -125,6 +131,7 @@ export function decideEdit(
   if (isMoved || isReassigned) {
     task.givenAt = toInstant(present.now);
     task.flag = null;
+    task.excuse = null;
     task.chances = withPresentChance(before, present);
   }
   Object.assign(task, typeFields(catalog, task.typeId));
@@ -149,6 +156,7 @@ export function decideReopening(
   const { present } = ledger;
   const before = existingTask(ledger, taskId);
   checkSeen(before, request, present);
+  checkNotHandedOn(before);
 
   const was = shownStatus(before, present);
   const reason = request.reason || null;

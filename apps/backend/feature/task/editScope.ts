@@ -7,7 +7,7 @@ export type TaskEdit = TaskChangeRequest & { id: TaskId };
 
 /** The days that some edited tasks are on, and those that they may land on. */
 export function scopeOfEdits(edits: TaskEdit[], today: LocalDate): LedgerScope {
-  // A missed task that is reassigned moves to today, and midnight may pass while this runs.
+  // A past day's task that is reassigned moves to today, and midnight may pass while this runs.
   const todayThen = [today, addDays(today, 1)];
   const assigneeIds = new Set(edits.flatMap(({ assigneeId }) => assigneeId ?? []));
   return {

@@ -29,9 +29,12 @@ const selectNames = prepared("selectNames", (db, slot: Slot<{ ids: string[] }>) 
 
 type StoredEvent = typeof taskEvents.$inferSelect;
 
-function idsIn({ actorId, details: { assigneeId, edits = {} } }: StoredEvent): string[] {
+function idsIn({
+  actorId,
+  details: { assigneeId, handedOnTo, edits = {} },
+}: StoredEvent): string[] {
   const edited = [edits.assigneeId, edits.typeId].flatMap((edit) => [edit?.from, edit?.to]);
-  return [actorId, assigneeId, ...edited].flatMap((id) => id ?? []);
+  return [actorId, assigneeId, handedOnTo?.assigneeId, ...edited].flatMap((id) => id ?? []);
 }
 
 function toEvent({ at, kind, actorId, note, details }: StoredEvent, names: Map<string, string>) {
@@ -39,10 +42,11 @@ function toEvent({ at, kind, actorId, note, details }: StoredEvent, names: Map<s
   const byName = (edit?: { from: string; to: string }) =>
     edit && { from: nameOf(edit.from), to: nameOf(edit.to) };
 
-  const { assigneeId, edits, ...facts } = details;
+  const { assigneeId, handedOnTo, edits, ...facts } = details;
   const actorName = actorId && nameOf(actorId);
   const event: TaskEvent = { at, kind, actorName, note, ...facts };
   if (assigneeId) event.assigneeName = nameOf(assigneeId);
+  if (handedOnTo) event.handedOnTo = { name: nameOf(handedOnTo.assigneeId), date: handedOnTo.date };
   if (edits) {
     const { assigneeId: assignee, typeId: type, ...values } = edits;
     event.changes = { assignee: byName(assignee), type: byName(type), ...values };

@@ -1,6 +1,6 @@
 import type { MembershipId, TaskEventKind, TaskId, UserId } from "@shiftpoints/contract";
 import type { EventDetails, TypeCounts } from "@shiftpoints/infra/schema";
-import type { LocalDate, Present, Rota } from "@shiftpoints/rules";
+import type { LocalDate, Present, Rota, TakenWork } from "@shiftpoints/rules";
 
 import type { PushFact } from "../push/pushQueue";
 import type { StoredTask } from "./taskView";
@@ -19,6 +19,8 @@ export type LedgerMember = {
   /** Covers this member's days in the ledger. */
   rota: Rota;
   typeTotals: TypeCounts;
+  /** What has left those days. Read only for a scope with `days`, since nothing else can return. */
+  takenWork: (TakenWork & { date: LocalDate })[];
 };
 
 export type MemberDay = { assigneeId: UserId; date: LocalDate };

@@ -4,6 +4,7 @@ import type {
   lateChanges,
   pointEntries,
   routineExceptions,
+  takenWork,
   taskEvents,
   tasks,
 } from "@shiftpoints/infra/schema";
@@ -25,6 +26,7 @@ export type LedgerRows = {
   forfeitedBonuses: DayKey[];
   tallies: (typeof dayTallies.$inferSelect)[];
   emptiedDays: DayKey[];
+  takenWork: (typeof takenWork.$inferSelect)[];
   lateChanges: (typeof lateChanges.$inferSelect)[];
   events: Omit<typeof taskEvents.$inferSelect, "id">[];
   pushes: PushFact[];
@@ -41,6 +43,7 @@ export const noRows = (): LedgerRows => ({
   forfeitedBonuses: [],
   tallies: [],
   emptiedDays: [],
+  takenWork: [],
   lateChanges: [],
   events: [],
   pushes: [],

@@ -22,6 +22,13 @@ export function checkNotExcused(task: LedgerTask) {
   }
 }
 
+export function checkNotHandedOn(task: LedgerTask) {
+  if (task.handedOnAs) {
+    const message = "This task was handed on. Its miss can only be excused or deleted.";
+    throw new ApiError(409, "task_changed", message, { reason: "taken_away" });
+  }
+}
+
 /** Refuses a write from a screen that no longer shows the task as it is. */
 export function checkSeen(task: LedgerTask, seen: SeenByManager, present: Present) {
   const { seenStatus, seenUpdatedAt } = seen;

@@ -1,9 +1,14 @@
+import { isDeepStrictEqual } from "node:util";
+
 import { LIMITS, type MembershipId, type UserId } from "@shiftpoints/contract";
 import type { TypeCounts } from "@shiftpoints/infra/schema";
 import {
   bonusEarnedAt,
+  followWork,
+  isPastDeadline,
   type LocalDate,
   mayTakeBadgeEvidence,
+  type Present,
   tallyDay,
   toInstant,
 } from "@shiftpoints/rules";
@@ -21,6 +26,7 @@ import {
   type TaskChange,
 } from "./ledger";
 import { type LedgerRows, noRows } from "./ledgerRows";
+import { withMissesLeftBehind } from "./missesLeftBehind";
 import { routineExceptionOf } from "./routineException";
 import { addTypeCounts, countTypes } from "./typeCounts";
 
@@ -49,20 +55,42 @@ function addTaskRows(rows: LedgerRows, before: LedgerTask | undefined, after: Le
   }
 }
 
-/** The days that hold a changed task, before or after, each with all of its tasks that count. */
+/** The days that hold a changed task, before or after, each with all of its tasks. */
 function changedDays(changes: TaskChange[], before: Ledger["tasks"], after: Ledger["tasks"]) {
   const days = new Map<string, Day>();
   for (const task of changes.flatMap(({ taskId }) => [before.get(taskId), after.get(taskId)])) {
     if (!task) continue;
     days.set(dayKey(task), { assigneeId: task.assigneeId, date: task.date, before: [], after: [] });
   }
-  for (const task of before.values()) if (!task.excuse) days.get(dayKey(task))?.before.push(task);
-  for (const task of after.values()) if (!task.excuse) days.get(dayKey(task))?.after.push(task);
+  for (const task of before.values()) days.get(dayKey(task))?.before.push(task);
+  for (const task of after.values()) days.get(dayKey(task))?.after.push(task);
   return days.values();
 }
 
+const counted = (tasks: LedgerTask[]) => tasks.filter((task) => !task.excuse);
+
+/** A day's tasks with the bonus terms that its change gives them, and the work that left it. */
+function followDay({ date, before, after }: Day, member: LedgerMember, present: Present) {
+  const isStillDue = (task: LedgerTask) => !task.completedAt && !isPastDeadline(task, present);
+  const { terms, taken } = followWork({
+    before,
+    after,
+    takenEarlier: member.takenWork.filter((work) => work.date === date),
+    at: toInstant(present.now),
+    hasBegun: date <= present.today,
+    isDeparture: !member.active && counted(before).some(isStillDue),
+  });
+  return {
+    tasks: after.map((task) => {
+      const bonusTerms = terms.get(task.id) ?? null;
+      return isDeepStrictEqual(bonusTerms, task.bonusTerms) ? task : { ...task, bonusTerms };
+    }),
+    taken: taken.map((work) => ({ ...work, membershipId: member.id, date })),
+  };
+}
+
 /** Work that was done is never refused for want of room, as an excused task's might be. */
-function isOverfilled({ before, after }: Day) {
+function isOverfilled(before: LedgerTask[], after: LedgerTask[]) {
   if (after.length <= LIMITS.tasksPerMemberAndDay) return false;
   const held = new Set(before.map((task) => task.id));
   return after.some((task) => !held.has(task.id) && !task.completedAt);
@@ -109,7 +137,8 @@ const recountTypes = (totals: TypeCounts, before: DayCount, after: DayCount) =>
   addTypeCounts(addTypeCounts(totals, before.types, -1), after.types);
 
 /** Works out every row that some changes write. It knows nothing of their kinds. */
-export function settleChanges(ledger: Ledger, changes: TaskChange[], author: Author): Settlement {
+export function settleChanges(ledger: Ledger, decided: TaskChange[], author: Author): Settlement {
+  const changes = withMissesLeftBehind(ledger, decided);
   const { now, today } = ledger.present;
   const at = toInstant(now);
   const rows = noRows();
@@ -126,7 +155,6 @@ export function settleChanges(ledger: Ledger, changes: TaskChange[], author: Aut
     if (after) tasks.set(taskId, after);
     else tasks.delete(taskId);
 
-    addTaskRows(rows, before, after);
     const { kind, note = null, details = {} } = event;
     const { companyId, userId: actorId } = author;
     rows.events.push({ taskId, companyId, actorId, at, kind, note, details });
@@ -138,14 +166,24 @@ export function settleChanges(ledger: Ledger, changes: TaskChange[], author: Aut
   for (const day of changedDays(changes, ledger.tasks, tasks)) {
     const member = changedMembers.get(day.assigneeId) ?? ledger.members.get(day.assigneeId);
     if (!member || !ledger.days.has(dayKey(day))) throw new Error("A changed day was not read");
-    if (isOverfilled(day)) throw dayIsFull();
+    if (isOverfilled(counted(day.before), counted(day.after))) throw dayIsFull();
 
-    const before = countDay(day.date, day.before);
-    const after = countDay(day.date, day.after);
+    const followed = followDay(day, member, ledger.present);
+    for (const task of followed.tasks) tasks.set(task.id, task);
+    rows.takenWork.push(...followed.taken);
+
+    const before = countDay(day.date, counted(day.before));
+    const after = countDay(day.date, counted(followed.tasks));
     addDayRows(rows, member.id, before, after);
     const typeTotals = recountTypes(member.typeTotals, before, after);
     changedMembers.set(day.assigneeId, { ...member, typeTotals });
     if (mayTakeBadgeEvidence(before.tally, after.tally, today)) keepBadgesOf.add(member.id);
+  }
+
+  // Last, since a change can give other tasks of its day new bonus terms.
+  for (const id of new Set([...ledger.tasks.keys(), ...tasks.keys()])) {
+    const [before, after] = [ledger.tasks.get(id), tasks.get(id)];
+    if (after !== before) addTaskRows(rows, before, after ?? null);
   }
 
   const members = new Map(ledger.members);

@@ -5,6 +5,7 @@ import {
   memberships,
   pointEntries,
   routineExceptions,
+  takenWork,
   taskEvents,
   tasks,
 } from "@shiftpoints/infra/schema";
@@ -42,6 +43,7 @@ const STEPS: Record<StepName, (rows: Placeholder, now: Placeholder) => SQL> = {
     deleteRows(pointEntries, ["membershipId", "date"], rows, sql`${isClaimed} and ${isBonus}`),
   tallies: (rows) => upsertRows(dayTallies, rows, isClaimed, sql`(member_id, date)`),
   emptiedDays: (rows) => deleteRows(dayTallies, ["membershipId", "date"], rows, isClaimed),
+  takenWork: (rows) => insertRows(takenWork, rows, isClaimed),
   lateChanges: (rows) => upsertRows(lateChanges, rows, isClaimed, sql`(member_id, date)`),
   events: (rows) => insertRows(taskEvents, rows, isClaimed),
   routineExceptions: (rows) => insertRows(routineExceptions, rows, isClaimed),

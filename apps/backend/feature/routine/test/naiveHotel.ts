@@ -9,8 +9,12 @@ export const hourOfItem = (item: number) => 6 + 4 * item;
 
 export function createNaiveHotel(firstTerms, startHour: number) {
   const clock = { day: 0, hour: startHour };
-  /** The routine's terms for each day. */
-  const calendar = Array.from({ length: 400 }, () => ({ terms: firstTerms, saved: { ...clock } }));
+  /** The routine's terms for each day, and since when it owes each item. */
+  const calendar = Array.from({ length: 400 }, () => ({
+    terms: firstTerms,
+    begun: [0, 1, 2].map(() => ({ ...clock })),
+    pausedOn: -1,
+  }));
   const absences = new Map<string, "away" | "off">();
   const covers = new Map<number, number>();
   /** `slot` is where the routine last put a task. A deleted one stays here, as a record. */
@@ -25,19 +29,18 @@ export function createNaiveHotel(firstTerms, startHour: number) {
     return terms.mode === "each" ? [present, true] : [present.slice(0, 1), false];
   }
 
-  function runsOn(day: number) {
-    const { paused, weekdays, everyWeeks } = calendar[day].terms;
-    return !paused && weekdays.includes(weekdayOf(day)) && weekOf(day) % everyWeeks === 0;
-  }
+  const hasDay = ({ weekdays, everyWeeks }, day: number) =>
+    weekdays.includes(weekdayOf(day)) && weekOf(day) % everyWeeks === 0;
+  const runsOn = (day: number) => !calendar[day].terms.paused && hasDay(calendar[day].terms, day);
 
   function alignItem(day: number, item: number) {
-    const { terms, saved } = calendar[day];
+    const { terms, begun } = calendar[day];
     const here = tasks.filter(({ slot }) => slot.day === day && slot.item === item);
     const fixed = here.filter((task) => task.isDone || task.isOverruled || task.isFlagged);
     const loose = here.filter((task) => !fixed.includes(task));
     const isWanted = runsOn(day) && terms.items.includes(item);
     const [people, isForEach] = isWanted ? peopleOn(day, terms) : [[], false];
-    const hadEnded = saved.day === day && saved.hour > hourOfItem(item);
+    const hadEnded = begun[item].day === day && begun[item].hour > hourOfItem(item);
 
     for (const person of people) {
       let task = loose.find((held) => held.person === person);
@@ -76,7 +79,12 @@ export function createNaiveHotel(firstTerms, startHour: number) {
     edit(change, from: number) {
       for (const entry of calendar.slice(from)) {
         const terms = { ...entry.terms, ...change };
-        if (JSON.stringify(terms) !== JSON.stringify(entry.terms)) entry.saved = { ...clock };
+        const wasPausedBefore = entry.terms.paused && entry.pausedOn < clock.day;
+        const ranToday = !wasPausedBefore && hasDay(entry.terms, clock.day);
+        for (const item of terms.items) {
+          if (!ranToday || !entry.terms.items.includes(item)) entry.begun[item] = { ...clock };
+        }
+        if (terms.paused && !entry.terms.paused) entry.pausedOn = clock.day;
         entry.terms = terms;
       }
       align(from);

@@ -67,6 +67,10 @@ function detailsOf(event: TaskEvent, present: Present): (string | false | undefi
         doneAt,
         note ? t("history.note", { note }) : undefined,
       ];
+    case "handed_on": {
+      const to = event.handedOnTo;
+      return [to && t("history.givenTo", { name: to.name, date: shortDate(to.date, today) })];
+    }
     case "excused":
       return [note ? t("history.reason", { note }) : undefined];
     case "flag_withdrawn":

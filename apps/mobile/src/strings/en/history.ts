@@ -13,6 +13,7 @@ export const history = {
     flag_withdrawn: "Flag withdrawn by {{name}}",
     flag_dismissed: "Flag dismissed by {{name}}",
     miss_dismissed: "Left as missed by {{name}}",
+    handed_on: "Handed on by {{name}}",
     excused: "Excused by {{name}}",
     credited: "Credited by {{name}}",
   },

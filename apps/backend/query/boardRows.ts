@@ -92,7 +92,9 @@ const isNotDismissed = sql`
 
 const missIds = (slot: Slots) => {
   const isMissed = sql`${isUnfinished} and due_through = ${slot("missedOn")}`;
-  const isListed = sql`${isMissed} and flag is null and ${isNotDismissed}`;
+  // Today lists what needs a manager, which a miss that was handed on no longer does.
+  const isOfInterest = sql`(handed_on_as is null or not ${slot("isToday")}::boolean)`;
+  const isListed = sql`${isMissed} and ${isOfInterest} and flag is null and ${isNotDismissed}`;
   return idsOfEachMember(slot, tasksAround(slot, isListed));
 };
 

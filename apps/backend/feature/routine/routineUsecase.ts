@@ -7,6 +7,8 @@ import {
   type Routine,
   type RoutineChangeRequest,
   type RoutineId,
+  type RoutineItem,
+  type RoutineItemRequest,
   type RoutinePreview,
   type RoutinePreviewRequest,
   type RoutineRequest,
@@ -30,7 +32,6 @@ import {
   checkSeenRoutine,
   checkVersions,
 } from "./routineChecks";
-import { toItems } from "./routineItems";
 import {
   countRoutines,
   deleteRoutine,
@@ -39,9 +40,15 @@ import {
   readRoutines,
   updateRoutines,
 } from "./routineRepository";
-import { changeVersions, peopleOf, type StoredRoutine, versionOn } from "./routineVersions";
+import { changeVersions, peopleOf, type StoredRoutine } from "./routineVersions";
 import { readNextDates, viewRoutines } from "./routineView";
 import { readStaff } from "./staff";
+
+const toItem = ({ id, description, ...fields }: RoutineItemRequest): RoutineItem => ({
+  ...fields,
+  id: id ?? randomUUID(),
+  description: description ?? "",
+});
 
 async function existingRoutine(db: Queryable, { companyId }: Author, id: RoutineId) {
   const routine = await findRoutine(db, companyId, id);
@@ -118,7 +125,7 @@ export function createRoutineUsecase({ database, clock }: Services) {
 
         const now = toInstant(present.now);
         const defaults = { until: null, overnight: false, paused: false };
-        const terms = { ...defaults, ...fields, items: toItems(items) };
+        const terms = { ...defaults, ...fields, items: items.map(toItem) };
         const routine: StoredRoutine = {
           id,
           companyId,
@@ -144,8 +151,7 @@ export function createRoutineUsecase({ database, clock }: Services) {
         const from = laterOf(applyFrom ?? present.today, present.today);
         checkNotTooFar("applyFrom", from, present.today);
 
-        const held = versionOn(before.versions, from).terms.items;
-        const terms = items ? { ...fields, items: toItems(items, held) } : fields;
+        const terms = items ? { ...fields, items: items.map(toItem) } : fields;
         const changed = {
           name,
           versions: changeVersions(before.versions, terms, from, present),

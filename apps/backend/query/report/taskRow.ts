@@ -13,6 +13,7 @@ export const TASK_COLUMNS = [
   "flag",
   "flag note",
   "excused because",
+  "handed on",
 ];
 
 export function taskRow(
@@ -38,5 +39,6 @@ export function taskRow(
     task.flag?.reason ?? null,
     task.flag?.note ?? null,
     task.excuse?.reason ?? null,
+    task.handedOnAs && "yes",
   ];
 }

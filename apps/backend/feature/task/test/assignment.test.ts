@@ -104,7 +104,11 @@ describe("editing", () => {
     expect(refusedField(await edit(task, { date: "2027-01-07" }))).toBe("400 date");
     expect((await edit(task, { date: "2027-01-08" })).body.status).toBe("assigned");
     await api.ok(maria, `DELETE /tasks/${other.id}`);
-    expect(await dayOf(ana)).toMatchObject({ tasks: [], completionRate: null, points: 0 });
+    expect(await dayOf(ana)).toMatchObject({
+      tasks: [{ handedOnAs: task.id }],
+      completionRate: 0,
+      points: 0,
+    });
   });
 
   test("a completed task can be neither edited nor deleted", async () => {

@@ -1,11 +1,13 @@
 import { bonusEarnedAt, DAILY_BONUS } from "@shiftpoints/rules";
 import { beforeEach, expect, test } from "vitest";
 
+import type { Manager, Person } from "../../../test/apiHelpers";
 import { suiteBackend } from "../../../test/suiteBackend";
 import { createHotel, TODAY } from "../../routine/test/hotel";
 
 const api = await suiteBackend();
-let hotel, maria, ana, ben;
+let hotel: Awaited<ReturnType<typeof createHotel>>;
+let maria: Manager, ana: Person, ben: Person;
 
 beforeEach(async () => {
   hotel = await createHotel(api);

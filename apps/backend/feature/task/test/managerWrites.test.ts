@@ -87,9 +87,8 @@ describe("nobody is handed a miss", () => {
     const { body } = await edit({ assigneeId: ben.userId, ...fields });
 
     expect(body).toMatchObject({ date, dueThrough: date, status: "assigned" });
-    for (const person of [ana, ben]) {
-      expect((await api.ok(person, "GET /days/2027-01-06")).counted).toBe(0);
-    }
+    expect((await api.ok(ana, "GET /days/2027-01-06")).counted).toBe(1);
+    expect((await api.ok(ben, "GET /days/2027-01-06")).counted).toBe(0);
   });
 
   test("last night's task can be given and reassigned until noon", async () => {

@@ -40,6 +40,11 @@ export const boardSchema = z.object({
   flagged: tasks.describe(
     "Newest first, excused tasks and former members' too. Today's board has those of every date.",
   ),
+  formerMembers: z
+    .array(boardMemberSchema.pick({ userId: true, displayName: true }))
+    // Release 1.1.0 cached boards without it.
+    .optional()
+    .describe("The assignees of `flagged` who are no longer among `members`. Always sent."),
   notes: tasks.describe("Completed tasks with a note, newest first."),
   uncovered: routineDates.describe("Today's board looks 14 days ahead."),
   overfull: routineDates.describe("As `uncovered`, where a member's day had no room."),

@@ -39,6 +39,13 @@ export function flagsWithOwn(task: Flagged, own: Flag | null): Flagged {
 export const flagsAfterCompletion = (task: Flagged & Pick<Task, "assigneeId">): Flagged =>
   flagFields(flagsOf(task).filter((flag) => flag.handOver && flag.userId !== task.assigneeId));
 
+/** A task is paid once, so a completed one must be reopened first. None is paid before its date. */
+export const canBeCredited = (
+  task: Pick<Task, "completedAt" | "date">,
+  flag: Flag,
+  today: string,
+) => flag.reason === "did_it" && !task.completedAt && (flag.handOver ?? task).date <= today;
+
 const actionId = text("The action's id", LIMITS.opaqueId);
 
 export const flagRequest = body({
@@ -75,6 +82,7 @@ export const settleRequest = body({
     .max(LIMITS.tasksPerRequest, HOW_MANY),
 });
 export type SettleRequest = z.infer<typeof settleRequest>;
+export type TaskToSettle = SettleRequest["tasks"][number];
 
 export const settledSchema = z.object({
   settled: z.array(taskIdSchema).describe("Now as the action wants them."),

@@ -1,6 +1,6 @@
 import type { Audience, CompanyId, MembershipId, Role, UserId } from "@shiftpoints/contract";
 
-import { managerOnly } from "./apiError";
+import { ApiError, managerOnly } from "./apiError";
 import { recordId } from "./ids";
 
 export type SignedInUser = { userId: UserId; tokenHash: string };
@@ -12,10 +12,20 @@ export type ActiveMember = SignedInUser & {
   zone: string;
 };
 
+type FormerMember = SignedInUser & { isFormer: true };
+
+export function activeMember(caller: ActiveMember | FormerMember): ActiveMember {
+  if ("isFormer" in caller) {
+    throw new ApiError(403, "membership_inactive", "You are no longer a member of this company");
+  }
+  return caller;
+}
+
 /** What a handler knows of its caller, by who may call the route. */
 export type Callers = {
   anyone: null;
   user: SignedInUser;
+  memberOrFormer: ActiveMember | FormerMember;
   member: ActiveMember;
   manager: ActiveMember;
 };

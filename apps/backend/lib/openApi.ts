@@ -15,6 +15,7 @@ const NO_TOKEN = { 401: "No valid token" };
 const GUARD_REFUSALS: Record<Audience, Record<number, string>> = {
   anyone: {},
   user: NO_TOKEN,
+  memberOrFormer: { ...NO_TOKEN, 403: "no_membership or membership_inactive" },
   member: { ...NO_TOKEN, 403: "no_membership or membership_inactive" },
   manager: { ...NO_TOKEN, 403: "no_membership, membership_inactive or manager_only" },
 };

@@ -23,7 +23,8 @@ import {
   toInstant,
 } from "@shiftpoints/rules";
 
-import { toTasks } from "../feature/task/taskView";
+import { MANAGER } from "../feature/task/flagView";
+import { toTask, toTasks } from "../feature/task/taskView";
 import { onlyRow, type Queryable } from "../infra/database/database";
 import { byName, markNamesakes } from "../lib/nameKey";
 import { Tagged, tagsIn } from "../lib/tagged";
@@ -89,8 +90,9 @@ async function buildBoard(db: Queryable, scope: BoardScope, present: Present) {
   const board: Board = {
     date: scope.date,
     members: markNamesakes(members),
-    flagged: toTasks(rows.flagged, present).sort(newestFlagFirst),
-    notes: toTasks(rows.notes, present).sort(latestCompletionFirst),
+    flagged: rows.flagged.map((task) => toTask(task, present, MANAGER)).sort(newestFlagFirst),
+    formerMembers: rows.formerMembers,
+    notes: toTasks(rows.notes, present, MANAGER).sort(latestCompletionFirst),
     uncovered: rows.problems.filter(({ kind }) => kind === "uncovered"),
     overfull: rows.problems.filter(({ kind }) => kind === "overfull"),
     leftWithAway: toTasks(rows.leftWithAway, present).sort(byDayAndPerson),

@@ -94,14 +94,20 @@ const missIds = (slot: Slots) => {
   const isMissed = sql`${isUnfinished} and due_through = ${slot("missedOn")}`;
   // Today lists what needs a manager, which a miss that was handed on no longer does.
   const isOfInterest = sql`(handed_on_as is null or not ${slot("isToday")}::boolean)`;
-  const isListed = sql`${isMissed} and ${isOfInterest} and flag is null and ${isNotDismissed}`;
+  const isListed = sql`${isMissed} and ${isOfInterest} and not ${isFlagged} and ${isNotDismissed}`;
   return idsOfEachMember(slot, tasksAround(slot, isListed));
 };
 
-const flagIds = (slot: Slots) => sql`
-  select id from tasks
+const flaggedTasks = (slot: Slots) => sql`
+  tasks
   where company_id = ${slot("companyId")} and ${isFlagged}
     and (${slot("isToday")}::boolean or date = ${slot("date")})`;
+
+const formerMembers = (slot: Slots) =>
+  jsonRows<Pick<BoardMember, "userId" | "displayName">>(sql`
+    select users.id as "userId", users.display_name as "displayName"
+    from ${membersWithUsers}
+    where memberships.id = any(array(select member_id from ${flaggedTasks(slot)})) and not active`);
 
 const leftWithAwayIds = (slot: Slots) => sql`
   select found.id
@@ -117,7 +123,7 @@ const leftWithAwayIds = (slot: Slots) => sql`
       select * from tasks
       where member_id = memberships.id and ${isReopenedAfterItsDate} and due_through = absence.date
       offset 0) found
-  where ${isActiveHere(slot)} and ${isUnfinished} and ${isCounted} and flag is null`;
+  where ${isActiveHere(slot)} and ${isUnfinished} and ${isCounted} and not ${isFlagged}`;
 
 export type MemberRow = Pick<BoardMember, "userId" | "displayName" | "email" | "photoUrl"> & {
   lastHeard: string | null;
@@ -154,7 +160,8 @@ export const selectBoardRows = prepared("selectBoardRows", (db, slot: Slots) =>
   db
     .select({
       members: memberRows(slot),
-      flagged: storedTasksWithIds(flagIds(slot)),
+      flagged: storedTasksWithIds(sql`select id from ${flaggedTasks(slot)}`),
+      formerMembers: formerMembers(slot),
       notes: storedTasksWithIds(noteIds(slot)),
       perhapsMissed: storedTasksWithIds(missIds(slot)),
       leftWithAway: storedTasksWithIds(leftWithAwayIds(slot)),

@@ -24,11 +24,11 @@ export function queryHandlers({
     "GET /week": ({ caller, query }) => {
       const present = presentOf(caller);
       const member = viewedMember(caller, query.userId);
-      return readWeek(db, member, query.start ?? present.today, present);
+      return readWeek(db, member, query.start ?? present.today, present, caller);
     },
 
     "GET /days/{date}": ({ caller, params, query }) =>
-      readDay(db, viewedMember(caller, query.userId), params.date, presentOf(caller)),
+      readDay(db, viewedMember(caller, query.userId), params.date, presentOf(caller), caller),
 
     "GET /stats": ({ caller, query }) => {
       const member = viewedMember(caller, query.userId);

@@ -12,6 +12,7 @@ import {
 } from "@shiftpoints/rules";
 import { type SQL, sql } from "drizzle-orm";
 
+import type { Reader } from "../feature/task/flagView";
 import { storedTasks, toDay } from "../feature/task/taskView";
 import { isMember } from "../feature/team/memberRepository";
 import { prepared, type Queryable, type Slot } from "../infra/database/database";
@@ -65,6 +66,7 @@ export async function readWeek(
   member: MemberKey,
   date: LocalDate,
   present: Present,
+  reader: Reader,
 ): Promise<Week> {
   const start = weekStartOf(date);
   const daysFrom = laterOf(present.today, start);
@@ -72,7 +74,7 @@ export async function readWeek(
   const rows = await selectWeek(db, { start, daysFrom, nightsFrom, ...member });
   const schedule = toSchedule(rows);
 
-  const dayOn = (day: LocalDate) => toDay(schedule, day, present);
+  const dayOn = (day: LocalDate) => toDay(schedule, day, present, reader);
   const earlierDates = schedule.tasks.filter((task) => task.date < start).map((task) => task.date);
   if (nightsFrom < start) earlierDates.push(nightsFrom);
   // A night shift is still being worked on Monday, even if none of Sunday's tasks is of the night.
@@ -91,7 +93,8 @@ export async function readDay(
   member: MemberKey,
   date: LocalDate,
   present: Present,
+  reader: Reader,
 ): Promise<Day> {
   const schedule = toSchedule(await selectDay(db, { date, ...member }));
-  return toDay(schedule, date, present);
+  return toDay(schedule, date, present, reader);
 }

@@ -6,13 +6,14 @@ import { taskParams } from "./taskRoutes";
 
 export const flagRoutes = {
   "POST /tasks/{id}/flag": {
-    summary: "Tell the managers that one of the caller's tasks cannot be done. Safe to repeat",
-    who: "member",
+    summary:
+      "Tell the managers that one's task cannot be done, or was ticked by mistake. Safe to repeat",
+    who: "memberOrFormer",
     params: taskParams,
     body: flagRequest,
     answer: completedSchema.pick({ task: true, day: true }),
     refusals: {
-      409: "task_completed, or task_changed if it is not the caller's, is excused, or is not as the caller saw it",
+      409: "task_completed, task_not_completed for a mistake, or task_changed if it is not the caller's, is excused, or is not as the caller saw it",
     },
   },
   "DELETE /tasks/{id}/flag": {
@@ -35,7 +36,7 @@ export const flagRoutes = {
     },
   },
   "POST /tasks/settle": {
-    summary: "Excuse or reopen several tasks, or dismiss their flags or misses",
+    summary: "Excuse, reopen or credit several tasks, or dismiss their flags or misses",
     who: "manager",
     body: settleRequest,
     mostBodyBytes: LIMITS.bulkBodyBytes,

@@ -2,8 +2,11 @@ import * as z from "zod";
 
 type Method = "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
 
-/** A user has a token, a member also an active membership, and a manager that role in it. */
-export type Audience = "anyone" | "user" | "member" | "manager";
+/**
+ * A user has a token, a member also an active membership, and a manager that role in it. With
+ * `memberOrFormer` it is the handler that refuses a former member, so that it can keep her work.
+ */
+export type Audience = "anyone" | "user" | "memberOrFormer" | "member" | "manager";
 
 /** Marks a body or an answer that is a picture's bytes and not JSON. */
 export const JPEG = "image/jpeg";

@@ -70,7 +70,7 @@ export const taskRoutes = {
   },
   "POST /tasks/{id}/complete": {
     summary: "Complete one of the caller's tasks. Safe to repeat",
-    who: "member",
+    who: "memberOrFormer",
     params: taskParams,
     body: completeRequest,
     answer: completedSchema,

@@ -1,7 +1,7 @@
 import { toInstant } from "@shiftpoints/rules";
 
 import { ApiError, managerOnly, notSignedIn } from "../../lib/apiError";
-import type { ActiveMember, Guards } from "../../lib/caller";
+import { activeMember, type Callers, type Guards } from "../../lib/caller";
 import { digestOf } from "../../lib/secrets";
 import type { Services } from "../../lib/services";
 import { createTokenFinder, touchToken } from "./tokenRepository";
@@ -30,14 +30,14 @@ export function createGuards({ database: { db }, clock }: Services): Guards {
     return owner;
   }
 
-  async function admitMember(authorization: string | undefined): Promise<ActiveMember> {
+  async function admitMemberOrFormer(
+    authorization: string | undefined,
+  ): Promise<Callers["memberOrFormer"]> {
     const { userId, tokenHash, membership, zone } = await identify(authorization);
     if (!membership || !zone) {
       throw new ApiError(403, "no_membership", "Join or create a company first");
     }
-    if (!membership.active) {
-      throw new ApiError(403, "membership_inactive", "You are no longer a member of this company");
-    }
+    if (!membership.active) return { userId, tokenHash, isFormer: true };
     const { id: membershipId, companyId, role } = membership;
     return { userId, tokenHash, membershipId, companyId, role, zone };
   }
@@ -45,9 +45,10 @@ export function createGuards({ database: { db }, clock }: Services): Guards {
   return {
     anyone: async () => null,
     user: identify,
-    member: admitMember,
+    memberOrFormer: admitMemberOrFormer,
+    member: (authorization) => admitMemberOrFormer(authorization).then(activeMember),
     async manager(authorization) {
-      const caller = await admitMember(authorization);
+      const caller = activeMember(await admitMemberOrFormer(authorization));
       if (caller.role !== "manager") throw managerOnly();
       return caller;
     },

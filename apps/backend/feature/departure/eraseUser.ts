@@ -29,6 +29,13 @@ async function eraseNotes(tx: Queryable, userId: UserId) {
     update tasks set flag = flag || '{"note": null}'
     where member_id in (${ownMemberships}) and flag is not null`);
   await tx.execute(sql`
+    update tasks set claims = (
+      select jsonb_agg(
+        case when claim ->> 'userId' = ${userId} then claim || '{"note": null}' else claim end
+        order by place)
+      from jsonb_array_elements(claims) with ordinality as held(claim, place))
+    where id in (select task_id from ${written}) and claims is not null`);
+  await tx.execute(sql`
     update tasks set excuse = excuse || '{"reason": null}' from ${written}
     where written.task_id = tasks.id and written.note = excuse ->> 'reason'`);
   await tx.execute(sql`delete from pushes where member_id in (${ownMemberships})`);

@@ -25,7 +25,7 @@ export type TaskOfPush = {
   points: number;
   isCompleted: boolean;
   /** Only in a push about a flag. */
-  flag: (Flag & { by: string }) | null;
+  flag: (Flag & { by: string; isHandedOver?: true }) | null;
   /** The day's bonus, unless that was earned before this task was given. */
   bonusPoints: number;
   dayCompleted: number;
@@ -51,20 +51,31 @@ export type PushFacts = {
   rota: Rota | null;
 };
 
+/** Of the task `t`: its assignee's flag, or a former assignee's claim. */
+const newestFlag = sql`(
+  select raised.flag || jsonb_build_object('by', author.display_name)
+  from (
+    select t.flag, held.user_id from memberships held
+    where held.id = t.member_id and t.flag is not null
+    union all
+    select claim || '{"reason": "did_it", "isHandedOver": true}', (claim ->> 'userId')::uuid
+    from jsonb_array_elements(t.claims) claim) raised
+  join users author on author.id = raised.user_id
+  order by raised.flag ->> 'at' desc limit 1)`;
+
 const tasksOfPush = jsonRows(sql`
   select t.id, t.title, t.date, t.start, t.overnight, t.points,
     ${isoText("t.given_at")} as "givenAt", t.completed_at is not null as "isCompleted",
-    case when p.kind = 'flagged' then t.flag || jsonb_build_object('by', (
-      select assignee.display_name from memberships held join users assignee on assignee.id = held.user_id
-      where held.id = t.member_id)) end as flag,
+    case when p.kind = 'flagged' then ${newestFlag} end as flag,
     coalesce(bonus.amount, 0) as "bonusPoints",
     tally.completed as "dayCompleted", tally.tasks as "dayCounted"
   from tasks t
-  join day_tallies tally on tally.member_id = t.member_id and tally.date = t.date
+  left join day_tallies tally on tally.member_id = t.member_id and tally.date = t.date
   left join point_entries bonus on bonus.member_id = t.member_id and bonus.date = t.date
     and bonus.kind = 'bonus' and bonus.earned_at >= t.given_at
-  where t.id = any(p.task_ids) and t.company_id = memberships.company_id and ${isCounted}
-    and case when p.kind = 'flagged' then memberships.role = 'manager' else t.member_id = p.member_id end`);
+  where t.id = any(p.task_ids) and t.company_id = memberships.company_id
+    and case when p.kind = 'flagged' then memberships.role = 'manager'
+      else t.member_id = p.member_id and ${isCounted} end`);
 
 const daysOfWeek = talliesBetween(sql`p.week`, sql`p.week + 6`);
 

@@ -131,9 +131,12 @@ const WORDS: Record<PushKind, (push: PushFacts, now: number) => Words> = {
   flagged({ tasks }) {
     const flag = tasks[0]?.flag;
     if (!flag) throw new Error("A push about a flag was worded without one");
+    const reason = flag.isHandedOver
+      ? "Did it before the hand-over"
+      : FLAG_REASON_TEXTS[flag.reason];
     return {
       title: `${isolated(flag.by)} flagged a task`,
-      body: dotted(titlesOf(tasks), FLAG_REASON_TEXTS[flag.reason], quoted(flag.note)),
+      body: dotted(titlesOf(tasks), reason, quoted(flag.note)),
     };
   },
 

@@ -4,6 +4,7 @@ import { judgeCompletion, toInstant } from "@shiftpoints/rules";
 import { decideFlag } from "./decideFlags";
 import { refusalOf, takenAway } from "./employeeRefusals";
 import type { Ledger, TaskChange } from "./ledger";
+import { claimsWithout } from "./storedFlags";
 import { toTask } from "./taskView";
 
 /**
@@ -29,7 +30,8 @@ export function decideCompletion(
   const verdict = judgeCompletion(shown, claim, now, zone);
   if (verdict.outcome === "already_completed") return [];
   if (verdict.outcome === "too_late" && !task.excuse) {
-    return decideFlag(ledger, { taskId, userId }, { reason: "did_it", note, actionId });
+    const work = { note, actionId, completedAt: toInstant(claim.claimedAt) };
+    return decideFlag(ledger, { taskId, userId }, { reason: "did_it", ...work });
   }
   if (verdict.outcome !== "completed") throw refusalOf(verdict.outcome, task, present);
 
@@ -39,7 +41,7 @@ export function decideCompletion(
   return [
     {
       taskId,
-      task: { ...task, ...done, flag: null, excuse: null },
+      task: { ...task, ...done, flag: null, claims: claimsWithout(task, userId), excuse: null },
       event: { kind: "completed", note, details: { completedAt, points: task.points } },
       push: { kind: "completion" },
     },

@@ -85,7 +85,7 @@ function withPresentChance(task: LedgerTask, { zone }: Present): HeldChance[] {
   return isKnown ? chances : [...chances, chance];
 }
 
-function editsBetween(before: LedgerTask, after: LedgerTask): StoredEdits {
+export function editsBetween(before: LedgerTask, after: LedgerTask): StoredEdits {
   const edited = EDITABLE_FIELDS.filter((field) => before[field] !== after[field]);
   return Object.fromEntries(
     edited.map((field) => [field, { from: before[field], to: after[field] }]),

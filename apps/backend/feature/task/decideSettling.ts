@@ -1,32 +1,36 @@
 import type {
-  SeenByManager,
   SettleAction,
   Settled,
   SettleRequest,
   TaskId,
+  TaskToSettle,
 } from "@shiftpoints/contract";
 
 import { ApiError } from "../../lib/apiError";
+import { decideCredit } from "./decideCredit";
 import { decideExcuse } from "./decideExcusing";
 import { decideFlagDismissal } from "./decideFlags";
 import { decideReopening } from "./decideManagerChanges";
 import type { Ledger, TaskChange } from "./ledger";
 import { checkSeen, existingTask, shownStatus } from "./managerChecks";
 
+type Asked = Omit<TaskToSettle, "id"> & Pick<SettleRequest, "reason">;
+
 /** Dismisses a task's flag, or else its miss, which then leaves the board and still counts. */
-function decideDismissal(ledger: Ledger, taskId: TaskId, seen: SeenByManager): TaskChange[] {
+function decideDismissal(ledger: Ledger, taskId: TaskId, asked: Asked): TaskChange[] {
   const task = existingTask(ledger, taskId);
-  if (task.flag || shownStatus(task, ledger.present) !== "missed") {
-    return decideFlagDismissal(ledger, taskId, seen);
+  if (asked.flag || task.flag || task.claims || shownStatus(task, ledger.present) !== "missed") {
+    return decideFlagDismissal(ledger, taskId, asked);
   }
-  checkSeen(task, seen, ledger.present);
+  checkSeen(task, asked, ledger.present);
   return [{ taskId, task, event: { kind: "miss_dismissed" } }];
 }
 
-const DECIDE: Record<Exclude<SettleAction, "credit">, typeof decideExcuse> = {
+const DECIDE: Record<SettleAction, typeof decideDismissal> = {
   excuse: decideExcuse,
   reopen: decideReopening,
   dismiss: decideDismissal,
+  credit: decideCredit,
 };
 
 /** Does one thing to several tasks. One that would be refused on its own is skipped. */
@@ -36,7 +40,6 @@ export function decideSettling(ledger: Ledger, { action, reason, tasks }: Settle
 
   for (const [id, seen] of new Map(tasks.map(({ id, ...seen }) => [id, seen]))) {
     try {
-      if (action === "credit") throw new ApiError(409, "task_changed", "Nothing to credit.");
       changes.push(...DECIDE[action](ledger, id, { reason, ...seen }));
       outcome.settled.push(id);
     } catch (error) {

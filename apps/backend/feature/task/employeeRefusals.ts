@@ -1,4 +1,4 @@
-import type { TaskRefusal } from "@shiftpoints/contract";
+import { ownFlagOf, type TaskRefusal } from "@shiftpoints/contract";
 import { type CompletionRefusal, LATE_ARRIVAL_DAYS, type Present } from "@shiftpoints/rules";
 
 import { ApiError } from "../../lib/apiError";
@@ -21,7 +21,10 @@ const REFUSALS: Record<CompletionRefusal, (task: TaskRefusal["task"]) => ApiErro
   task_not_due: (task) => new ApiError(422, "task_not_due", "This task is not due yet.", { task }),
   task_missed: (task) =>
     new ApiError(422, "task_missed", "This task was missed. Your manager can reopen it.", { task }),
-  too_late: (task) => new ApiError(422, "task_missed", TOO_LATE, { reason: "too_late", task }),
+  too_late(task) {
+    const flagged = (task && ownFlagOf(task)?.reason === "did_it") || undefined;
+    return new ApiError(422, "task_missed", TOO_LATE, { reason: "too_late", flagged, task });
+  },
 };
 
 /** What the assignee is answered. It holds the task as it now is, unless that is excused. */

@@ -1,37 +1,53 @@
-import type { flagRoutes } from "@shiftpoints/contract";
+import type { FlagRequest, flagRoutes } from "@shiftpoints/contract";
 
 import { notFound } from "../../lib/apiError";
+import { activeMember, type Callers } from "../../lib/caller";
 import type { Handlers } from "../../lib/handlers";
 import { isId, recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
 import { changeManyTasks, changeTasks } from "./changeTasks";
+import { readCreditScope } from "./claimRepository";
 import { decideExcuse } from "./decideExcusing";
 import { decideFlag, decideFlagDismissal, decideFlagWithdrawal } from "./decideFlags";
 import { decideSettling } from "./decideSettling";
 import { takenAway } from "./employeeRefusals";
 import { taskWithItsDay } from "./ledgerView";
 import { existingTask } from "./managerChecks";
+import { keepAndRefuse } from "./refusedWork";
 import { tellManagersOfFlag } from "./tellManagers";
 
 export function flagHandlers(services: Services): Handlers<typeof flagRoutes> {
+  async function flag(sender: Callers["memberOrFormer"], id: string, request: FlagRequest) {
+    const caller = activeMember(sender);
+    if (!isId(id)) throw takenAway();
+    const taskId = recordId(id, "Task");
+    const whose = { taskId, userId: caller.userId };
+    const change = await changeTasks(services, caller, { taskIds: [taskId] }, (ledger) =>
+      decideFlag(ledger, whose, request),
+    );
+    await tellManagersOfFlag(services.database, whose, change);
+    return taskWithItsDay(change.after, taskId, caller);
+  }
+
   return {
-    "POST /tasks/{id}/flag": async ({ caller, params, body }) => {
-      if (!isId(params.id)) throw takenAway();
-      const taskId = recordId(params.id, "Task");
-      const change = await changeTasks(services, caller, { taskIds: [taskId] }, (ledger) =>
-        decideFlag(ledger, { taskId, userId: caller.userId }, body),
-      );
-      await tellManagersOfFlag(services.database, taskId, change);
-      return taskWithItsDay(change.after, taskId);
-    },
+    "POST /tasks/{id}/flag": ({ caller, params, body }) =>
+      flag(caller, params.id, body).catch((error) => {
+        const { reason: says, flaggedAt: at, actionId, note } = body;
+        if (says !== "did_it" && says !== "mistake") throw error;
+        const tap = { userId: caller.userId, taskId: params.id, says, at, actionId, note };
+        return keepAndRefuse(services, tap, error);
+      }),
 
     "DELETE /tasks/{id}/flag": async ({ caller, params, query }) => {
       const taskId = recordId(params.id, "Task");
       await changeTasks(services, caller, { taskIds: [taskId] }, (ledger) => {
         const task = existingTask(ledger, taskId);
-        if (task.assigneeId === caller.userId) return decideFlagWithdrawal(task, query.actionId);
-        // A manager's queued withdrawal must not dismiss the flag of whoever has the task now.
-        if (caller.role !== "manager" || query.actionId) throw notFound("Task");
+        // A manager's queued withdrawal must not dismiss somebody else's flag.
+        const mayDismiss = caller.role === "manager" && !query.actionId;
+        if (task.assigneeId === caller.userId && (task.flag || !mayDismiss)) {
+          return decideFlagWithdrawal(task, query.actionId);
+        }
+        if (!mayDismiss) throw notFound("Task");
         return decideFlagDismissal(ledger, taskId, query);
       });
     },
@@ -44,7 +60,11 @@ export function flagHandlers(services: Services): Handlers<typeof flagRoutes> {
     },
 
     "POST /tasks/settle": async ({ caller, body }) => {
-      const scope = { taskIds: body.tasks.map(({ id }) => id) };
+      const taskIds = body.tasks.map(({ id }) => id);
+      const scope =
+        body.action === "credit"
+          ? await readCreditScope(services.database.db, caller.companyId, taskIds)
+          : { taskIds };
       const { outcome } = await changeManyTasks(services, caller, scope, (ledger) =>
         decideSettling(ledger, body),
       );

@@ -1,4 +1,4 @@
-import { type Flag, flagFields, type Role, type UserId } from "@shiftpoints/contract";
+import { type Flag, flagFields, flagsOf, type Role, type UserId } from "@shiftpoints/contract";
 import type { Claim, OwnFlag } from "@shiftpoints/infra/schema";
 import { sql } from "drizzle-orm";
 
@@ -11,6 +11,8 @@ export type StoredFlags = {
 
 /** Whom an answer is for. Where none is given, it holds only what the assignee may read. */
 export type Reader = { role: Role };
+
+export const MANAGER: Reader = { role: "manager" };
 
 /** Of the task `t`. Names are not stored with a claim, so they follow a renaming or an erasure. */
 export const claimantNames = sql`case when t.claims is not null then (
@@ -26,3 +28,9 @@ export function toFlags(task: StoredFlags, reader?: Reader) {
   if (task.flag) flags.push({ ...task.flag, userId: task.assigneeId });
   return flagFields(flags);
 }
+
+/** The first of a task's flags that has this author and reason, as far as they are given. */
+export const findFlag = (task: StoredFlags, { userId, reason }: Partial<Flag> = {}) =>
+  flagsOf(toFlags(task, MANAGER)).find(
+    (flag) => (!userId || flag.userId === userId) && (!reason || flag.reason === reason),
+  );

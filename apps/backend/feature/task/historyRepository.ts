@@ -59,8 +59,9 @@ function withOwnNotesOnly(events: StoredEvent[], readerId: UserId): StoredEvent[
   let holderId: UserId | undefined;
   return events.map((event) => {
     holderId = event.details.assigneeId ?? event.details.edits?.assigneeId?.to ?? holderId;
-    const isOwn = holderId === readerId || event.actorId === readerId;
-    return isOwn ? event : { ...event, note: null };
+    // A flag can come from someone who had the task earlier.
+    const isForReader = holderId === readerId && event.kind !== "flagged";
+    return isForReader || event.actorId === readerId ? event : { ...event, note: null };
   });
 }
 

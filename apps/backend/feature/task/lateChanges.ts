@@ -13,8 +13,9 @@ export function lateChangesOf({ tasks, present }: Ledger, changes: TaskChange[])
   for (const change of changes) {
     const task = tasks.get(change.taskId);
     if (!task || changesNoFigure(change)) continue;
-    const { membershipId, date, overnight } = task;
-    if (isPastDeadline({ dueThrough: date, overnight }, present)) {
+    // A credit can bring a task to a past day.
+    for (const { membershipId, date, overnight } of [task, change.task ?? task]) {
+      if (!isPastDeadline({ dueThrough: date, overnight }, present)) continue;
       days.set(membershipId + date, { membershipId, date, changedAt: toInstant(present.now) });
     }
   }

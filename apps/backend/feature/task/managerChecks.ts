@@ -3,6 +3,7 @@ import { isPastDeadline, type Present, taskStatus } from "@shiftpoints/rules";
 
 import { ApiError, invalidField, notFound } from "../../lib/apiError";
 import { checkNotTooFar } from "../../lib/checkNotTooFar";
+import { MANAGER } from "./flagView";
 import type { Ledger, LedgerTask } from "./ledger";
 import type { Catalog } from "./taskRepository";
 import { toTask } from "./taskView";
@@ -39,7 +40,7 @@ export function checkSeen(task: LedgerTask, seen: SeenByManager, present: Presen
     const message = "This task has changed since you last saw it.";
     throw new ApiError(409, "task_changed", message, {
       reason: "stale",
-      task: toTask(task, present),
+      task: toTask(task, present, MANAGER),
     });
   }
 }
@@ -47,7 +48,7 @@ export function checkSeen(task: LedgerTask, seen: SeenByManager, present: Presen
 export function checkNotCompleted(task: LedgerTask, present: Present) {
   if (task.completedAt) {
     const message = "This task is completed. Reopen it first.";
-    throw new ApiError(409, "task_completed", message, { task: toTask(task, present) });
+    throw new ApiError(409, "task_completed", message, { task: toTask(task, present, MANAGER) });
   }
 }
 

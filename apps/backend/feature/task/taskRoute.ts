@@ -1,11 +1,12 @@
-import type { Completed, SyncQuery, taskRoutes } from "@shiftpoints/contract";
+import type { Completed, CompleteRequest, SyncQuery, taskRoutes } from "@shiftpoints/contract";
 
 import { onlyRow } from "../../infra/database/database";
-import type { ActiveMember } from "../../lib/caller";
+import { type ActiveMember, activeMember, type Callers } from "../../lib/caller";
 import type { Handlers } from "../../lib/handlers";
 import { isId, recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
 import { takenAway } from "./employeeRefusals";
+import { keepAndRefuse } from "./refusedWork";
 import { createTaskUsecase } from "./taskUsecase";
 
 type ReadAfterCompletion = (
@@ -19,6 +20,18 @@ export function taskHandlers(
 ): Handlers<typeof taskRoutes> {
   const tasks = createTaskUsecase(services);
   const taskId = (params: { id: string }) => recordId(params.id, "Task");
+
+  async function complete(
+    sender: Callers["memberOrFormer"],
+    params: { id: string },
+    request: CompleteRequest,
+  ): Promise<Completed> {
+    const caller = activeMember(sender);
+    if (!isId(params.id)) throw takenAway();
+    const completed = await tasks.complete(caller, taskId(params), request);
+    if (!request.sync) return completed;
+    return { ...completed, ...(await readAfterCompletion(caller, request.sync)) };
+  }
 
   return {
     "POST /tasks": ({ caller, body }) => tasks.assign(caller, [body]).then(onlyRow),
@@ -35,11 +48,11 @@ export function taskHandlers(
     "POST /tasks/{id}/reopen": ({ caller, params, body }) =>
       tasks.reopen(caller, taskId(params), body),
 
-    "POST /tasks/{id}/complete": async ({ caller, params, body }) => {
-      if (!isId(params.id)) throw takenAway();
-      const completed = await tasks.complete(caller, taskId(params), body);
-      if (!body.sync) return completed;
-      return { ...completed, ...(await readAfterCompletion(caller, body.sync)) };
-    },
+    "POST /tasks/{id}/complete": ({ caller, params, body }) =>
+      complete(caller, params, body).catch((error) => {
+        const { completedAt: at, actionId, note } = body;
+        const tap = { userId: caller.userId, taskId: params.id, at, actionId, note };
+        return keepAndRefuse(services, { ...tap, says: "completed" }, error);
+      }),
   };
 }

@@ -27,6 +27,7 @@ import {
 } from "./decideManagerChanges";
 import { scopeOfEdits } from "./editScope";
 import { refusalOf } from "./employeeRefusals";
+import { MANAGER } from "./flagView";
 import { readHistory } from "./historyRepository";
 import type { Ledger } from "./ledger";
 import { taskWithItsDay } from "./ledgerView";
@@ -35,8 +36,9 @@ import { type Catalog, readCatalog, readVisibleTask } from "./taskRepository";
 import { toTask } from "./taskView";
 import { tellManagersOfFlag } from "./tellManagers";
 
+/** As the manager who changed it is answered. */
 export const taskIn = (ledger: Ledger, id: TaskId) =>
-  toTask(existingTask(ledger, id), ledger.present);
+  toTask(existingTask(ledger, id), ledger.present, MANAGER);
 
 const decideEachAssignment = (
   ledger: Ledger,
@@ -52,7 +54,7 @@ export function createTaskUsecase(services: Pick<Services, "database" | "clock">
     const task = await readVisibleTask(db, caller, id);
     // None of a task's three statuses is true of an excused one, which is found on its day.
     if (task.excuse) throw notFound("Task");
-    return toTask(task, presentAt(clock(), caller.zone));
+    return toTask(task, presentAt(clock(), caller.zone), caller);
   }
 
   /** Any number of tasks for any number of members, all or nothing. */
@@ -117,10 +119,14 @@ export function createTaskUsecase(services: Pick<Services, "database" | "clock">
       const stored = existingTask(after, id);
       // Work that came too late has left a flag, and is refused all the same.
       if (!stored.completedAt) {
-        await tellManagersOfFlag(database, id, { before, after });
+        await tellManagersOfFlag(
+          database,
+          { taskId: id, userId: caller.userId },
+          { before, after },
+        );
         throw refusalOf("too_late", stored, after.present);
       }
-      const { task, day } = taskWithItsDay(after, id);
+      const { task, day } = taskWithItsDay(after, id, caller);
       if (!request.withRevisionBefore) return { task, day };
       return { task, day, revisionBefore: onlyRow([...before.members.values()]).revision };
     },

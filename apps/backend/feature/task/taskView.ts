@@ -86,12 +86,12 @@ export const storedTasks = <More = unknown>(condition: SQL, more?: Record<keyof 
     join task_types type on type.id = t.type_id
     where t.member_id = memberships.id and ${condition}`);
 
-/** The tasks whose ids a select gives, of whichever active members. */
+/** The tasks whose ids a select gives, of whichever members. */
 export const storedTasksWithIds = (ids: SQL) =>
   jsonRows<StoredTask>(sql`
     select ${selectList(STORED_TASK)}
     from tasks t
-    join memberships on memberships.id = t.member_id and memberships.active
+    join memberships on memberships.id = t.member_id
     join users assigner on assigner.id = t.assigner_id
     join task_types type on type.id = t.type_id
     where t.id = any(array(${ids}))`);
@@ -142,7 +142,17 @@ export const toTasks = (stored: StoredTask[], present: Present, reader?: Reader)
 
 const toExcusedTasks = (stored: StoredTask[]): ExcusedTask[] =>
   stored.flatMap(({ id, title, start, overnight, excuse, handedOnAs, updatedAt }) =>
-    excuse ? { id, title, start, overnight, reason: excuse.reason, handedOnAs: handedOnAs ?? undefined, updatedAt } : [],
+    excuse
+      ? {
+          id,
+          title,
+          start,
+          overnight,
+          reason: excuse.reason,
+          handedOnAs: handedOnAs ?? undefined,
+          updatedAt,
+        }
+      : [],
   );
 
 type Schedule = { revision: number; rota: Rota; tasks: StoredTask[] };

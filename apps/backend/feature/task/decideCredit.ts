@@ -1,0 +1,64 @@
+import { canBeCredited, type TaskId, type TaskToSettle } from "@shiftpoints/contract";
+import { toInstant } from "@shiftpoints/rules";
+
+import { ApiError } from "../../lib/apiError";
+import { editsBetween } from "./decideManagerChanges";
+import { findFlag } from "./flagView";
+import { dayKey, type Ledger, type LedgerTask, type TaskChange } from "./ledger";
+import { checkSeen, existingTask, isAssigneeGone } from "./managerChecks";
+import { claimOf, claimsWithout } from "./storedFlags";
+
+const nothingToCredit = () =>
+  new ApiError(409, "task_changed", "This task has no work that can be credited.");
+
+/** Nobody missed a task that was done. A miss from before the credited date is still true. */
+const deleteMissesOf = (credited: LedgerTask, { tasks }: Ledger): TaskChange[] =>
+  [...tasks.values()]
+    .filter((miss) => miss.handedOnAs === credited.id && miss.date >= credited.date)
+    .map(({ id }) => ({ taskId: id, task: null, event: { kind: "deleted" } }));
+
+/**
+ * Completes a task for the person whose did_it flag it has, on the date when it was hers and at
+ * her time. The ledger must hold what `readCreditScope` names.
+ */
+export function decideCredit(
+  ledger: Ledger,
+  taskId: TaskId,
+  { flag: chosen, ...seen }: Omit<TaskToSettle, "id">,
+): TaskChange[] {
+  const { present } = ledger;
+  const before = existingTask(ledger, taskId);
+  // A credit whose answer was lost is sent again.
+  if (before.completedAt && before.assigneeId === chosen?.userId) return [];
+  checkSeen(before, seen, present);
+  const flag = findFlag(before, chosen ?? { reason: "did_it" });
+  if (!flag || !canBeCredited(before, flag, present.today)) throw nothingToCredit();
+
+  const claim = flag.handOver && claimOf(before, flag.userId);
+  const assigneeId = claim?.userId ?? before.assigneeId;
+  const date = claim?.tenure.date ?? before.date;
+  const member = ledger.members.get(assigneeId);
+  // The flag came after the scope was read, so the manager has not seen it.
+  if (!member || !ledger.days.has(dayKey({ assigneeId, date }))) throw nothingToCredit();
+
+  const completedAt = flag.completedAt ?? flag.at;
+  const task: LedgerTask = {
+    ...before,
+    ...claim?.tenure,
+    assigneeId,
+    membershipId: member.id,
+    note: flag.note,
+    completedAt,
+    receivedAt: toInstant(present.now),
+    flag: null,
+    claims: claimsWithout(before, assigneeId),
+    excuse: null,
+  };
+  const edits = editsBetween(before, task);
+  const details = { assigneeId, date, completedAt, points: task.points, edits };
+  const push = isAssigneeGone(ledger, task) ? undefined : ({ kind: "credited" } as const);
+  return [
+    { taskId, task, event: { kind: "credited", details }, push },
+    ...deleteMissesOf(task, ledger),
+  ];
+}

@@ -1,0 +1,76 @@
+import type { UserId } from "@shiftpoints/contract";
+import type { Tenure, taskEvents } from "@shiftpoints/infra/schema";
+import { dateAt, type Instant, isPastDeadline, laterOf } from "@shiftpoints/rules";
+
+export type PastEvent = Pick<typeof taskEvents.$inferSelect, "at" | "kind" | "details">;
+
+type Held = Tenure & { assigneeId: UserId };
+
+/** A time in which a task had one assignee and one deadline. Both of its ends belong to it. */
+type Stretch = Held & { from: Instant; to?: Instant; isExcused?: boolean; isHandedOver?: boolean };
+
+function asFirstGiven(task: Held, events: PastEvent[]): Stretch {
+  const edits = events.flatMap(({ details }) => details.edits ?? []);
+  const date = edits.find((edit) => edit.date)?.date?.from ?? task.date;
+  const givenAt = events[0]?.at ?? task.givenAt;
+  return {
+    assigneeId: edits.find((edit) => edit.assigneeId)?.assigneeId?.from ?? task.assigneeId,
+    overnight: edits.find((edit) => edit.overnight)?.overnight?.from ?? task.overnight,
+    date,
+    dueThrough: date,
+    givenAt,
+    from: givenAt,
+  };
+}
+
+function stretchesOf(task: Held, events: PastEvent[], zone: string): Stretch[] {
+  let ended: Stretch[] = [];
+  let current = asFirstGiven(task, events);
+  function begin(at: Instant, changes: Partial<Stretch>) {
+    ended.push({ ...current, to: at });
+    current = { ...current, isExcused: false, ...changes, from: at };
+  }
+
+  for (const { at, kind, details } of events) {
+    const { assigneeId, date, overnight } = details.edits ?? {};
+    if (assigneeId || date) {
+      const newDate = date && { date: date.to, dueThrough: date.to };
+      begin(at, { assigneeId: assigneeId?.to ?? current.assigneeId, givenAt: at, ...newDate });
+      for (const stretch of ended) stretch.isHandedOver = true;
+    }
+    if (overnight) current.overnight = overnight.to;
+    if (kind === "excused") begin(at, { isExcused: true });
+    if (details.was) begin(at, { dueThrough: laterOf(current.date, dateAt(at, zone)) });
+    // Undoing her completion asks for the work again, whatever she had ticked before.
+    if (details.was === "completed") {
+      ended = ended.filter((stretch) => stretch.assigneeId !== current.assigneeId);
+    }
+  }
+  return [...ended, current];
+}
+
+/**
+ * How a task stood at someone's tap, if it was then hers and due, and has left her since: for
+ * another person or date, or with her own going. `events` is its history, oldest first.
+ */
+export function lostTenureAt(
+  task: Held,
+  events: PastEvent[],
+  tap: { userId: UserId; isMember: boolean; at: Instant },
+  zone: string,
+): Tenure | null {
+  const then = { now: Date.parse(tap.at), zone };
+  const wasHers = ({ assigneeId, from, to = tap.at }: Stretch) =>
+    assigneeId === tap.userId && from <= tap.at && tap.at <= to;
+  const wasDue = (held: Stretch) =>
+    held.date <= dateAt(then.now, zone) && !isPastDeadline(held, then);
+  // A departure excuses what it does not hand over, so a tap on an excused task came after it.
+  const isLost = (held: Stretch) => (tap.isMember ? held.isHandedOver : !held.isExcused);
+
+  const found = stretchesOf(task, events, zone).find(
+    (held) => wasHers(held) && wasDue(held) && isLost(held),
+  );
+  if (!found) return null;
+  const { date, dueThrough, overnight, givenAt } = found;
+  return { date, dueThrough, overnight, givenAt };
+}

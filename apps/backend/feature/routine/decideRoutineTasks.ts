@@ -79,7 +79,9 @@ export function decideRoutineTasks(ledger: Ledger, facts: RoutineFacts) {
   for (const { day, catalog, wanted, unwanted, isUncovered } of matches) {
     const { date } = day;
     const routineId = day.routine.id;
-    const remove = (task?: LedgerTask) => (task ? decideDeletion(ledger, task.id, {}) : []);
+    // A task that someone says she did waits for a manager.
+    const remove = (task?: LedgerTask) =>
+      task && !task.claims ? decideDeletion(ledger, task.id, {}) : [];
     const dayChanges = unwanted.flatMap(remove);
     if (isUncovered) problems.push({ routineId, date, kind: "uncovered", userId: null });
 

@@ -257,7 +257,7 @@ describe("her flag", () => {
 
   test("loses her note and name with her account", async () => {
     const { maria, ana } = await handedOver();
-    await api.ok(ana, "POST /me/delete", { password: ana.password });
+    await api.ok(ana, "DELETE /me", { password: ana.password });
     expect((await api.dump()).join()).not.toContain(NOTE);
     expect(await flagged(maria)).toMatchObject([
       { flag: { handOver: { userName: "Former member" } } },

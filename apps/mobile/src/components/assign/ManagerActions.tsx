@@ -1,6 +1,5 @@
 import type { ShownTask } from "@shiftpoints/pending-actions";
 import CircleSlash from "lucide-react-native/icons/circle-slash";
-import FlagOff from "lucide-react-native/icons/flag-off";
 import Pencil from "lucide-react-native/icons/pencil";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Trash2 from "lucide-react-native/icons/trash-2";
@@ -13,6 +12,7 @@ import { Banner } from "../common/Banner";
 import { Button } from "../common/Button";
 import { Heading, Text } from "../common/Text";
 import { View } from "../common/View";
+import { FlagSettling } from "../flags/FlagSettling";
 import { useSettling } from "../flags/useSettling";
 import { memberName } from "../team/describeMember";
 import { useManagerActions } from "./useManagerActions";
@@ -24,8 +24,10 @@ export function ManagerActions({ task }: { task: ShownTask }) {
   const assignee = members?.find(({ userId }) => userId === task.assigneeId);
   const { reopening, deleting, refusal, edit, reopen, remove } = useManagerActions(task);
   const settling = useSettling();
-  // Someone who was removed gets no open work back.
-  const canReopen = task.status !== "assigned" && !task.unsent && assignee?.active !== false;
+  // Someone who was removed gets no open work back, but a wrong tick can always be undone.
+  const isReopenable =
+    task.status === "missed" ? assignee?.active !== false : task.status === "completed";
+  const canReopen = isReopenable && !task.unsent;
 
   return (
     <View className="gap-2">
@@ -39,6 +41,7 @@ export function ManagerActions({ task }: { task: ShownTask }) {
       </View>
       <Banner message={refusal} />
       {task.unsent && <Text tone="muted">{t("team.task.unsent")}</Text>}
+      <FlagSettling task={task} />
       {canReopen && (
         <>
           <Banner message={reopening.error} />
@@ -59,15 +62,6 @@ export function ManagerActions({ task }: { task: ShownTask }) {
           label={t("flags.excuseTask")}
           isDisabled={settling.isBusy}
           onPress={() => settling.settle("excuse", [task])}
-        />
-      )}
-      {task.flag && task.assigneeId !== user.id && (
-        <Button
-          kind="secondary"
-          glyph={FlagOff}
-          label={t("flags.dismissFlag")}
-          isDisabled={settling.isBusy}
-          onPress={() => settling.settle("dismiss", [task])}
         />
       )}
       {task.status !== "completed" && (

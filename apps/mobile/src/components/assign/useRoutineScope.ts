@@ -1,4 +1,5 @@
 import type { Task } from "@shiftpoints/contract";
+import { ownFlagOf } from "@shiftpoints/contract";
 import { taskStatus } from "@shiftpoints/rules";
 import { useState } from "react";
 
@@ -29,7 +30,7 @@ export function useRoutineScope(
   const { routineId } = task;
   const followsRoutine =
     task.routineItemId &&
-    !task.flag &&
+    !ownFlagOf(task) &&
     task.date >= present.today &&
     taskStatus(task, present) === "assigned";
   if (!routineId || !followsRoutine) return { save: saveThisDay };

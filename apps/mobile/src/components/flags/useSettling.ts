@@ -8,8 +8,9 @@ import { showToast } from "../common/Toast";
 import { useReasonQuestion } from "./useReasonQuestion";
 
 const hasFlag = (task: TaskToSettle) => "flag" in task && task.flag !== null;
+const isCompleted = (task: TaskToSettle) => "status" in task && task.status === "completed";
 
-/** Excuses, reopens or dismisses tasks: asks first, and then says what was done. */
+/** Excuses, reopens, credits or dismisses tasks: asks for any reason, and then says what was done. */
 export function useSettling() {
   const workspace = useWorkspace();
   const question = useReasonQuestion();
@@ -18,9 +19,10 @@ export function useSettling() {
   function askReason(action: SettleAction, tasks: readonly TaskToSettle[]) {
     if (action === "dismiss" || action === "credit") return "";
     const about = { count: tasks.length, title: tasks[0]?.title ?? "" };
+    const effect = action === "reopen" && tasks.some(isCompleted) ? "undo" : action;
     return question.ask({
       title: t(`flags.ask.${action}`, about),
-      message: t(`flags.effect.${action}`, about),
+      message: t(`flags.effect.${effect}`, about),
       reopens: action === "reopen" ? tasks : [],
     });
   }

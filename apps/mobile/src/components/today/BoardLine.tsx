@@ -5,7 +5,7 @@ import { Button } from "../common/Button";
 import { Heading, Text } from "../common/Text";
 import { View } from "../common/View";
 import type { BoardRow } from "./boardRows";
-import { RoutineNeed, TaskNeed } from "./NeedCards";
+import { CreditAll, RoutineNeed, TaskNeed } from "./NeedCards";
 import { NoteCard } from "./NoteCard";
 import { PersonCard } from "./PersonCard";
 import type { TodayState } from "./useTodayScreen";
@@ -54,11 +54,14 @@ export function BoardLine({ row, date, state }: Props) {
         />
       );
     }
+    case "creditAll":
+      return <CreditAll name={row.name} tasks={row.tasks} onAct={state.act} />;
     case "task":
       return (
         <TaskNeed
           task={row.task}
           member={memberOf(row.task.assigneeId)}
+          formerName={state.formerNameOf(row.task.assigneeId)}
           isSelected={state.isSelected(row.task)}
           onToggle={() => state.select([row.task], !state.isSelected(row.task))}
           onAct={state.act}

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import type { BoardMember, RoutineProblem, Task } from "@shiftpoints/contract";
-import { startDateOf } from "@shiftpoints/rules";
+import { type BoardMember, isolated, type RoutineProblem, type Task } from "@shiftpoints/contract";
+import { compareTasks, startDateOf } from "@shiftpoints/rules";
 import Square from "lucide-react-native/icons/square";
 import SquareCheck from "lucide-react-native/icons/square-check";
 import { Pressable } from "react-native";
@@ -22,16 +22,32 @@ import { type TaskAction, TaskActions } from "./TaskActions";
 type TaskProps = {
   task: Task;
   member: BoardMember | undefined;
+  /** In place of `member`, if the assignee is no longer in the company. */
+  formerName: string | undefined;
   isSelected: boolean;
   onToggle: () => void;
   onAct: (action: TaskAction, tasks: Task[]) => void;
 };
 
 /** A task that needs the manager, with the ways to settle it. */
-export function TaskNeed({ task, member, isSelected, onToggle, onAct }: TaskProps) {
+export function TaskNeed({ task, member, formerName, isSelected, onToggle, onAct }: TaskProps) {
   const navigation = useNavigation();
   const when = `${shortDate(startDateOf(task), useToday())}, ${task.start}`;
-  const subject = [task.title, member && personName(member)].filter(Boolean).join(", ");
+  // The buttons are about the flag, and so about whoever raised it.
+  const name = task.flag?.handOver?.userName ?? (member ? personName(member) : formerName);
+  const subject = [task.title, name].filter(Boolean).join(", ");
+  const fact = dotted(
+    formerName && t("board.formerMember", { name: formerName }),
+    when,
+    task.completedAt && t("board.completed"),
+    task.excuse && t("flags.excused"),
+  );
+
+  function open() {
+    // An excused task is found only on its day.
+    if (task.excuse) navigation.navigate("Day", { date: task.date, memberId: task.assigneeId });
+    else navigation.navigate("Task", { id: task.id });
+  }
 
   return (
     <Card isBare>
@@ -48,11 +64,11 @@ export function TaskNeed({ task, member, isSelected, onToggle, onAct }: TaskProp
         </Pressable>
         <Pressable
           role="button"
-          onPress={() => navigation.navigate("Task", { id: task.id })}
+          onPress={open}
           className="min-w-0 flex-1 py-1.5 pr-3 active:opacity-70"
         >
           <Text variant="strong">{task.title}</Text>
-          <Byline member={member} fact={when} />
+          <Byline member={member} fact={fact} />
         </Pressable>
       </View>
       {task.flag && (
@@ -63,6 +79,35 @@ export function TaskNeed({ task, member, isSelected, onToggle, onAct }: TaskProp
       <View className="px-1">
         <TaskActions tasks={[task]} subject={subject} onAct={onAct} />
       </View>
+      {task.moreFlags?.map((flag) => (
+        <View key={`${flag.userId} ${flag.at}`} className="px-3 pb-3">
+          <FlagNote flag={flag} />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+type CreditProps = Pick<TaskProps, "onAct"> & { name: string; tasks: Task[] };
+
+/** Credits all that one person says she did. It names the tasks, since their cards may be folded. */
+export function CreditAll({ name, tasks, onAct }: CreditProps) {
+  const count = tasks.length;
+  const action = t("board.creditAll", { count });
+  const titles = [...tasks].sort(compareTasks).map(({ title }) => isolated(title));
+  return (
+    <Card className="gap-2">
+      <View>
+        <Text variant="strong">{t("board.saysDone", { name, count })}</Text>
+        <Text variant="small" tone="muted">
+          {titles.join(", ")}
+        </Text>
+      </View>
+      <Button
+        label={action}
+        name={t("board.named", { action, subject: name })}
+        onPress={() => onAct("credit", tasks)}
+      />
     </Card>
   );
 }

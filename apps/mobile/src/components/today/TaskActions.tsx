@@ -1,17 +1,23 @@
-import type { Task } from "@shiftpoints/contract";
+import { canBeCredited, type Task } from "@shiftpoints/contract";
+import type { LocalDate } from "@shiftpoints/rules";
 
+import { useToday } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
 import { Pressable } from "../common/Pressable";
 import { Text } from "../common/Text";
 import { View } from "../common/View";
 
 const isMissed = (task: Task) => task.status === "missed";
+/** Work done before a hand-over is settled only by Credit or Dismiss, so those come first. */
+const isUndone = (task: Task) => !task.completedAt && !task.flag?.handOver;
 
 const ACTIONS = {
-  excuse: () => true,
-  reassign: () => true,
-  move: () => true,
-  reopen: isMissed,
+  credit: (task: Task, today: LocalDate) =>
+    task.flag !== null && canBeCredited(task, task.flag, today),
+  excuse: (task: Task) => isUndone(task) && !task.excuse,
+  reassign: isUndone,
+  move: isUndone,
+  reopen: (task: Task) => task.completedAt !== null || (isUndone(task) && isMissed(task)),
   dismiss: (task: Task) => task.flag !== null || isMissed(task),
 };
 export type TaskAction = keyof typeof ACTIONS;
@@ -25,8 +31,9 @@ type Props = {
 
 /** The ways to settle tasks that fit every one of them. */
 export function TaskActions({ tasks, subject, onAct }: Props) {
+  const today = useToday();
   const offered = (Object.keys(ACTIONS) as TaskAction[]).filter((action) =>
-    tasks.every(ACTIONS[action]),
+    tasks.every((task) => ACTIONS[action](task, today)),
   );
   return (
     <View className="max-w-full grow flex-row flex-wrap">

@@ -1,4 +1,10 @@
-import type { Board, BoardMember, RoutineProblem, Task } from "@shiftpoints/contract";
+import {
+  type Board,
+  type BoardMember,
+  canBeCredited,
+  type RoutineProblem,
+  type Task,
+} from "@shiftpoints/contract";
 import {
   compareText,
   mostBehindFirst,
@@ -7,7 +13,7 @@ import {
   type ShiftPhase,
   shiftPhasesAt,
 } from "@shiftpoints/rules";
-import { chunk } from "es-toolkit/array";
+import { chunk, groupBy } from "es-toolkit/array";
 
 /** A long list of needs must not push the people off the screen. */
 const SHOWN_AT_FIRST = 3;
@@ -18,6 +24,7 @@ export type Group = NeedGroup | ShiftPhase | "notes";
 export type BoardRow = { key: string } & (
   | { kind: "heading"; group: Group; count: number; selectable?: Task[] }
   | { kind: "more"; group: Group; count: number; isExpanded: boolean }
+  | { kind: "creditAll"; name: string; tasks: Task[] }
   | { kind: "task"; task: Task }
   | { kind: "routine"; problem: RoutineProblem }
   | { kind: "people"; people: BoardMember[]; phase: ShiftPhase; columns: number }
@@ -31,16 +38,32 @@ export const shownKey = (task: Task) => `${task.id} ${task.updatedAt} ${task.fla
 const problemKey = ({ routineId, date, userId }: RoutineProblem) =>
   `${routineId} ${date} ${userId}`;
 
+/** One row for each person who says that she did several tasks. */
+function creditAllRows(board: Board, { today }: Present): BoardRow[] {
+  const creditable = board.flagged.filter(
+    (task) => task.flag && canBeCredited(task, task.flag, today),
+  );
+  const people = [...board.members, ...(board.formerMembers ?? [])];
+  return Object.entries(groupBy(creditable, (task) => task.flag?.userId ?? task.assigneeId))
+    .filter(([, tasks]) => tasks.length > 1)
+    .map(([userId, tasks]) => {
+      const person = people.find((one) => one.userId === userId);
+      const name = person?.displayName ?? tasks[0]?.flag?.handOver?.userName ?? "";
+      return { kind: "creditAll", key: `credit ${userId}`, name, tasks };
+    });
+}
+
 function needRows(board: Board, asOf: Present, expanded: readonly Group[]): BoardRow[] {
   function section(group: NeedGroup, rows: BoardRow[], selectable?: Task[]): BoardRow[] {
     const count = rows.length;
     if (count === 0) return [];
     const heading: BoardRow = { kind: "heading", key: group, group, count, selectable };
+    const top = [heading, ...(group === "flagged" ? creditAllRows(board, asOf) : [])];
     // The button takes the room of a row, so it never stands for just one.
-    if (count <= SHOWN_AT_FIRST + 1) return [heading, ...rows];
+    if (count <= SHOWN_AT_FIRST + 1) return [...top, ...rows];
     const isExpanded = expanded.includes(group);
     const more: BoardRow = { kind: "more", key: `more ${group}`, group, count, isExpanded };
-    return [heading, ...(isExpanded ? rows : rows.slice(0, SHOWN_AT_FIRST)), more];
+    return [...top, ...(isExpanded ? rows : rows.slice(0, SHOWN_AT_FIRST)), more];
   }
 
   function taskSection(group: NeedGroup, tasks: Task[]) {

@@ -85,6 +85,8 @@ export function useTodayScreen(date: LocalDate) {
     paneColumns,
     error: settling.error,
     memberOf: (userId: UserId | null) => (userId ? members.get(userId) : undefined),
+    formerNameOf: (userId: UserId) =>
+      board?.formerMembers?.find((one) => one.userId === userId)?.displayName,
     toggleExpanded: (group: Group) => setExpanded(xor(expanded, [group])),
 
     selected: board ? tasksToSettle(board).filter(isSelected) : [],

@@ -1,4 +1,14 @@
-import type { Day, SettleAction, Settled, Task, TaskId } from "@shiftpoints/contract";
+import {
+  type Day,
+  type Flag,
+  flagFields,
+  flagsOf,
+  flagsWithOwn,
+  type SettleAction,
+  type Settled,
+  type Task,
+  type TaskId,
+} from "@shiftpoints/contract";
 
 import { requestTo } from "../http/request";
 import type { Workspace } from "../session/workspace";
@@ -8,14 +18,32 @@ import { seenOf } from "./taskWrites";
 /** A task as the screen showed it, or one of a day's excused ones. */
 export type TaskToSettle = Task | Pick<Task, "id" | "title" | "assigneeId" | "date">;
 
-/** What the answer alone tells of a day. A reopened task comes with the fetch that follows. */
-function settledDay(day: Day, action: SettleAction, ids: TaskId[], reason: string | null): Day {
-  const isSettled = ({ id }: { id: TaskId }) => ids.includes(id);
+type Asked = { id: TaskId; flag?: Pick<Flag, "userId" | "reason"> };
+
+/** Credit and Dismiss are about the task's `flag`, and leave any others. */
+function askedOf(task: TaskToSettle, workspace: Workspace) {
+  const { id } = task;
+  if (!("status" in task)) return { id, seenStatus: "excused" as const };
+  const flag = task.flag?.userId && { userId: task.flag.userId, reason: task.flag.reason };
+  return { id, flag, ...seenOf(task, workspace) };
+}
+
+function flagsLeft(task: Task, action: SettleAction, { flag: settled }: Asked) {
+  if (action === "reopen" || !settled) return flagsWithOwn(task, null);
+  const isOther = ({ userId, reason }: Flag) =>
+    userId !== settled.userId || reason !== settled.reason;
+  return flagFields(flagsOf(task).filter(isOther));
+}
+
+/** What the answer alone tells of a day. A reopened or credited task comes with the next fetch. */
+function settledDay(day: Day, action: SettleAction, settled: Asked[], reason: string | null): Day {
+  const isSettled = (task: Task) => settled.some(({ id }) => id === task.id);
   if (action !== "excuse") {
-    return {
-      ...day,
-      tasks: day.tasks.map((task) => (isSettled(task) ? { ...task, flag: null } : task)),
-    };
+    const tasks = day.tasks.map((task) => {
+      const asked = settled.find(({ id }) => id === task.id);
+      return asked ? { ...task, ...flagsLeft(task, action, asked) } : task;
+    });
+    return { ...day, tasks };
   }
   const excused = day.tasks.filter(isSettled).map(({ id, title, start, overnight, updatedAt }) => ({
     id,
@@ -29,7 +57,7 @@ function settledDay(day: Day, action: SettleAction, ids: TaskId[], reason: strin
   return { ...day, tasks, excused: [...day.excused, ...excused] };
 }
 
-/** Excuses or reopens tasks, or dismisses their flags. Any that has changed meanwhile is skipped. */
+/** Excuses, reopens or credits tasks, or dismisses their flags. Any that has changed is skipped. */
 export function settleTasks(
   workspace: Workspace,
   action: SettleAction,
@@ -37,12 +65,10 @@ export function settleTasks(
   typedReason = "",
 ): Promise<Settled> {
   const reason = typedReason.trim() || null;
-  const tasks = shown.map((task) => ({
-    id: task.id,
-    ...("status" in task ? seenOf(task, workspace) : { seenStatus: "excused" as const }),
-  }));
+  const tasks = shown.map((task) => askedOf(task, workspace));
   const request = requestTo("POST /tasks/settle", { body: { action, reason, tasks } });
-  return managerWrite(workspace, request, ({ settled }, amend) =>
-    amend.days((day) => settledDay(day, action, settled, reason)),
-  );
+  return managerWrite(workspace, request, ({ settled }, amend) => {
+    const done = tasks.filter(({ id }) => settled.includes(id));
+    return amend.days((day) => settledDay(day, action, done, reason));
+  });
 }

@@ -30,7 +30,7 @@ const writeTask = (workspace: Workspace, request: Request<Task>) =>
 
 /** What the screen shows of a task. The server refuses a write if that is no longer true. */
 export const seenOf = (task: Task, { now, zone }: Workspace): SeenByManager => ({
-  seenStatus: taskStatus(task, presentAt(now(), zone)),
+  seenStatus: task.excuse ? "excused" : taskStatus(task, presentAt(now(), zone)),
   seenUpdatedAt: task.updatedAt,
 });
 

@@ -34,7 +34,12 @@ export const board = {
   },
   people: "People",
   noNotes: "No notes on this day.",
+  saysDone: "{{name}} flagged {{count}} tasks as done",
+  creditAll: "Credit all {{count}}",
+  completed: "Completed",
+  formerMember: "{{name}}, no longer in the company",
   actions: {
+    credit: "Credit",
     excuse: "Excuse",
     reassign: "Reassign",
     move: "Move",

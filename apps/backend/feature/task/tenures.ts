@@ -40,7 +40,7 @@ function stretchesOf(task: Held, events: PastEvent[], zone: string): Stretch[] {
     }
     if (overnight) current.overnight = overnight.to;
     if (kind === "excused") begin(at, { isExcused: true });
-    if (details.was) begin(at, { dueThrough: laterOf(current.date, dateAt(at, zone)) });
+    if (details.was) begin(at, { dueThrough: laterOf(current.date, dateAt(Date.parse(at), zone)) });
     // Undoing her completion asks for the work again, whatever she had ticked before.
     if (details.was === "completed") {
       ended = ended.filter((stretch) => stretch.assigneeId !== current.assigneeId);

@@ -34,7 +34,7 @@ export const board = {
   },
   people: "People",
   noNotes: "No notes on this day.",
-  saysDone: "{{name}} flagged {{count}} tasks as done",
+  saysDone: "{{name}} says they did {{count}} tasks",
   creditAll: "Credit all {{count}}",
   completed: "Completed",
   formerMember: "{{name}}, no longer in the company",

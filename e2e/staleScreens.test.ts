@@ -92,7 +92,7 @@ test("reassigning a missed task moves it to today, in the form and on the server
   const { maria, app, stored } = await openTask({ isMissed: true });
   await app.tap("Edit or reassign");
   await app.chooseAssignee("Maria (you)");
-  await app.see("Nobody is handed a missed task, so this one moves to today.");
+  await app.see("Its day is over, so it moves to today. A miss stays on the old day.");
   expect(await app.field("Date").inputValue()).toBe("2027-01-07");
   await app.chooseAssignee("Ana");
   await app.see(/^This date has passed/);

@@ -90,11 +90,16 @@ export type Team = z.infer<typeof teamSchema>;
 export const memberChangeRequest = body({
   active: trueOrFalse("Active"),
   role,
+  handOnTo: sentUserId.describe("With a removal: who gets the tasks that would be excused."),
   seen: z
     .object({ active: trueOrFalse("Active"), role })
     .describe("What the screen showed. If the member has changed since, nothing is stored."),
 }).partial();
 export type MemberChangeRequest = z.infer<typeof memberChangeRequest>;
+
+export const leaveQuery = z.object({
+  handOnTo: sentUserId.optional().describe("For a manager: who gets her tasks."),
+});
 
 export const taskTypeSchema = z
   .object({

@@ -3,6 +3,7 @@ import * as z from "zod";
 import { accountDeletionRequest } from "../account";
 import { idInAddress } from "../ids";
 import { taskSchema } from "../task";
+import { leaveQuery } from "../team";
 import type { RouteTable } from "./route";
 
 const LAST_MANAGER = { 409: "last_manager: the company has other members and no other manager" };
@@ -18,6 +19,7 @@ export const departureRoutes = {
   "POST /me/leave": {
     summary: "Leave the company. Its only member closes it by leaving",
     who: "member",
+    query: leaveQuery,
     status: 204,
     refusals: LAST_MANAGER,
   },

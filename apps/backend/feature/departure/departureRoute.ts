@@ -1,6 +1,7 @@
 import type { departureRoutes } from "@shiftpoints/contract";
 import { presentAt } from "@shiftpoints/rules";
 
+import { managerOnly } from "../../lib/apiError";
 import { viewedMember } from "../../lib/caller";
 import type { Handlers } from "../../lib/handlers";
 import type { Services } from "../../lib/services";
@@ -21,7 +22,10 @@ export function departureHandlers(
       return { tasks: await readOpenTasks(database.db, member, presentAt(clock(), caller.zone)) };
     },
 
-    "POST /me/leave": ({ caller }) => departure.leave(caller),
+    "POST /me/leave": ({ caller, query: { handOnTo } }) => {
+      if (handOnTo && caller.role !== "manager") throw managerOnly();
+      return departure.leave(caller, handOnTo);
+    },
 
     "DELETE /me": ({ caller, body }) => departure.deleteAccount(caller.userId, body.password),
   };

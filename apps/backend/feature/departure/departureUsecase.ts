@@ -14,7 +14,7 @@ import { eraseUser } from "./eraseUser";
 export function createDepartureUsecase(services: Services, releaseWork: ReleaseWork) {
   const { database, clock, mailer } = services;
 
-  async function leaveCompany(tx: Queryable, { companyId, userId }: MemberKey) {
+  async function leaveCompany(tx: Queryable, { companyId, userId }: MemberKey, handOnTo?: UserId) {
     // The company, the user and then the member, as a manager's change does.
     const { timeZone: zone } = await lockCompany(tx, companyId);
     await lockUser(tx, userId);
@@ -31,11 +31,12 @@ export function createDepartureUsecase(services: Services, releaseWork: ReleaseW
     }
     const gone = { ...member, active: false, hasLeft: true };
     await saveMemberChange(tx, member, gone, presentAt(clock(), zone));
-    await releaseWork(tx, { companyId, userId, zone }, userId);
+    await releaseWork(tx, { companyId, userId, zone }, userId, handOnTo);
   }
 
   return {
-    leave: (caller: MemberKey) => database.transaction((tx) => leaveCompany(tx, caller)),
+    leave: (caller: MemberKey, handOnTo?: UserId) =>
+      database.transaction((tx) => leaveCompany(tx, caller, handOnTo)),
 
     async deleteAccount(userId: UserId, password: string) {
       const lockProvenUser = await provePassword(database.db, userId, password, clock());

@@ -1,40 +1,65 @@
-import type { TaskId } from "@shiftpoints/contract";
-import { isItsDayOver, presentAt } from "@shiftpoints/rules";
+import type { Task, TaskId, UserId } from "@shiftpoints/contract";
+import { dateAt, isItsDayOver, presentAt } from "@shiftpoints/rules";
 
 import { within } from "../../infra/database/database";
 import type { AlignRoutines } from "../../lib/alignRoutines";
+import { invalidField } from "../../lib/apiError";
+import type { Author } from "../../lib/caller";
 import type { Services } from "../../lib/services";
 import { changeTasks } from "../task/changeTasks";
 import { decideExcuse } from "../task/decideExcusing";
+import { decideEdit } from "../task/decideManagerChanges";
+import { scopeOfEdits } from "../task/editScope";
 import type { Ledger, TaskChange } from "../task/ledger";
 import { existingTask } from "../task/managerChecks";
 import { readOpenTasks } from "../task/openTasks";
+import { readCatalog } from "../task/taskRepository";
 import type { ReleaseWork } from "../team/saveMemberChange";
+
+type Store = Pick<Services, "database" | "clock">;
 
 const REASON = "No longer in the company";
 
-/** Nobody has read her flag yet, so it stays. */
+/**
+ * Excuses a task, so that it does not turn missed. Its flag stays, since no manager has settled it.
+ * A past day's reopened task is left alone, since excusing it would change that day's figures.
+ */
 function decideRelease(ledger: Ledger, id: TaskId): TaskChange[] {
-  const { flag } = existingTask(ledger, id);
+  const before = existingTask(ledger, id);
+  if (isItsDayOver(before, ledger.present)) return [];
   return decideExcuse(ledger, id, { reason: REASON }).map((change) => ({
     ...change,
-    task: change.task && { ...change.task, flag },
+    task: change.task && { ...change.task, flag: before.flag },
   }));
 }
 
-/**
- * Passes on a departing member's routines and excuses the other tasks, so that none turns missed.
- * A past day's reopened task stays, since excusing it would change that day's figures.
- */
+async function excuseAll(store: Store, author: Author, tasks: Task[]) {
+  const taskIds = tasks.map(({ id }) => id);
+  await changeTasks(store, author, { taskIds }, (ledger) =>
+    taskIds.flatMap((id) => decideRelease(ledger, id)),
+  );
+}
+
+async function handOnAll(store: Store, author: Author, tasks: Task[], assigneeId: UserId) {
+  if (tasks.length === 0) return;
+  const edits = tasks.map(({ id }) => ({ id, assigneeId }));
+  const scope = scopeOfEdits(edits, dateAt(store.clock(), author.zone));
+  const catalog = await readCatalog(store.database.db, author);
+  await changeTasks(store, author, scope, (ledger) => {
+    if (!ledger.members.get(assigneeId)?.active) {
+      throw invalidField("handOnTo", "Choose someone who stays in the company");
+    }
+    return tasks.flatMap(({ id }) => decideEdit(ledger, catalog, id, { assigneeId }));
+  });
+}
+
+/** Passes on a departed member's routines, and hands on or excuses the other tasks. */
 export const createReleaseWork =
   ({ clock }: Services, alignRoutines: AlignRoutines): ReleaseWork =>
-  async (tx, author, userId) => {
+  async (tx, author, userId, handOnTo) => {
     await alignRoutines(tx, author, [userId]);
     const { companyId, zone } = author;
-    const present = presentAt(clock(), zone);
-    const open = await readOpenTasks(tx, { companyId, userId }, present);
-    const taskIds = open.filter((task) => !isItsDayOver(task, present)).map(({ id }) => id);
-    await changeTasks({ clock, database: within(tx) }, author, { taskIds }, (ledger) =>
-      taskIds.flatMap((id) => decideRelease(ledger, id)),
-    );
+    const open = await readOpenTasks(tx, { companyId, userId }, presentAt(clock(), zone));
+    const store = { clock, database: within(tx) };
+    await (handOnTo ? handOnAll(store, author, open, handOnTo) : excuseAll(store, author, open));
   };

@@ -10,7 +10,12 @@ import { deletePushesOf } from "../push/pushQueue";
 import { type LockedMember, updateMember } from "./memberRepository";
 
 /** Lets go of the work of a member who has just gone. All the company's members must be locked. */
-export type ReleaseWork = (tx: Queryable, author: Author, userId: UserId) => Promise<void>;
+export type ReleaseWork = (
+  tx: Queryable,
+  author: Author,
+  userId: UserId,
+  handOnTo?: UserId,
+) => Promise<void>;
 
 export const lastManager = () =>
   new ApiError(409, "last_manager", "A company needs at least one active manager");

@@ -3,7 +3,7 @@ import { presentAt } from "@shiftpoints/rules";
 
 import { onlyRow } from "../../infra/database/database";
 import type { AlignRoutines } from "../../lib/alignRoutines";
-import { ApiError, managerOnly } from "../../lib/apiError";
+import { ApiError, invalidField, managerOnly } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import type { Services } from "../../lib/services";
 import { lockUser } from "../account/userRepository";
@@ -21,7 +21,7 @@ export function createTeamUsecase(
     changeMember: (
       { companyId, zone, userId: callerId }: ActiveMember,
       userId: UserId,
-      { seen, ...change }: MemberChangeRequest,
+      { seen, handOnTo, ...change }: MemberChangeRequest,
     ): Promise<Member> =>
       transaction(async (tx) => {
         const present = presentAt(clock(), zone);
@@ -35,6 +35,7 @@ export function createTeamUsecase(
         await lockAllMembers(tx, companyId);
         const before = onlyRow(await lockMembers(tx, companyId, [userId]));
         const after = { ...before, ...change };
+        if (handOnTo && after.active) throw invalidField("handOnTo", "Send it only with a removal");
 
         const differsFromStored = ({ role, active }: Pick<Member, "role" | "active">) =>
           role !== before.role || active !== before.active;
@@ -54,7 +55,7 @@ export function createTeamUsecase(
         await saveMemberChange(tx, before, after, presentAt(clock(), zone));
         if ((await countActiveManagers(tx, companyId)) === 0) throw lastManager();
         const author = { companyId, zone, userId: callerId };
-        if (before.active && !after.active) await releaseWork(tx, author, userId);
+        if (before.active && !after.active) await releaseWork(tx, author, userId, handOnTo);
         if (!before.active && after.active) await alignRoutines(tx, author, [userId]);
         return readMember(tx, { companyId, userId }, present);
       }),

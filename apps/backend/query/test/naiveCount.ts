@@ -10,14 +10,16 @@ const done = (tasks) => tasks.filter((task) => task.completedAt);
 export const localDate = (ms: number, timeZone: string) =>
   new Date(ms).toLocaleDateString("sv-SE", { timeZone });
 
-/** The first completion at which every task given by then was completed. */
+/** The first completion at which every task owed by then was completed. */
 const bonusMoment = (ofDay) =>
   done(ofDay)
     .map((task) => task.completedAt)
     .sort()
     .find((moment) =>
       ofDay.every(
-        (task) => task.givenAt > moment || (task.completedAt && task.completedAt <= moment),
+        (task) =>
+          (task.owedSince ?? task.givenAt) > moment ||
+          (task.completedAt && task.completedAt <= moment),
       ),
     );
 

@@ -4,6 +4,7 @@ import { expect, test } from "vitest";
 
 import { suiteBackend } from "../../test/suiteBackend";
 import { historyLines, localDate, naiveFigures, naiveHistory, naiveStats } from "./naiveCount";
+import { withRecord } from "./withRecord";
 
 const api = await suiteBackend();
 
@@ -47,7 +48,8 @@ const history = fc.record({
   steps: fc.array(step, { minLength: 50, maxLength: 70 }),
 });
 
-async function expectTrueFigures(maria, person, tasks) {
+async function expectTrueFigures(maria, person, followed) {
+  const tasks = await withRecord(api, maria, followed);
   const today = localDate(api.clock.now(), maria.company.timeZone);
   const own = tasks.filter((task) => task.assigneeId === person.userId);
 

@@ -2,7 +2,7 @@ import { bonusEarnedAt, DAILY_BONUS } from "@shiftpoints/rules";
 import { beforeEach, expect, test } from "vitest";
 
 import type { Manager, Person } from "../../../test/apiHelpers";
-import { suiteBackend } from "../../../test/suiteBackend";
+import { outcome, suiteBackend } from "../../../test/suiteBackend";
 import { createHotel, TODAY } from "../../routine/test/hotel";
 
 const api = await suiteBackend();
@@ -143,6 +143,24 @@ test("what a departure excuses brings no bonus, nor does her return; finishing f
   await expectBonus(0);
   await api.complete(ana, added);
   await expectBonus(10);
+});
+
+test("a departure that hands her work on brings no bonus either", async () => {
+  const open = await oneOfTwoDone();
+  const remove = ({ userId }) =>
+    api.call(maria, `PATCH /team/${ana.userId}`, { active: false, handOnTo: userId });
+  const leave = () => api.call(ana, `POST /me/leave?handOnTo=${ben.userId}`);
+  expect([(await remove(ana)).status, (await leave()).status]).toEqual([400, 403]);
+
+  expect(outcome(await remove(ben))).toBe("200");
+  expect((await api.ok(ben, `GET /days/${TODAY}`)).tasks).toMatchObject([{ id: open.id }]);
+  await expectBonus(0);
+
+  await api.ok(maria, `PATCH /team/${ana.userId}`, { active: true, role: "manager" });
+  await edit(open, { assigneeId: ana.userId });
+  expect(outcome(await leave())).toBe("204");
+  expect((await api.ok(ben, `GET /days/${TODAY}`)).tasks).toMatchObject([{ id: open.id }]);
+  await expectBonus(0);
 });
 
 test("a bonus that release 1.1.0 paid for work taken and brought back stays", async () => {

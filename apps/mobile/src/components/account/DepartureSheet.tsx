@@ -3,7 +3,6 @@ import { useState } from "react";
 
 import { session } from "../../data/session/appSession";
 import {
-  handOn,
   type LooseEnds,
   leaveCompany,
   removeMember,
@@ -45,9 +44,8 @@ export function DepartureSheet({ removed, looseEnds, onClose }: Props) {
   const standing = members && standingOf(members, goingId);
 
   async function depart() {
-    if (successorId) await handOn(workspace, tasks, successorId);
-    if (!removed) return leaveCompany(session, atWork);
-    await removeMember(workspace, removed, revokes ? invites : []);
+    if (!removed) return leaveCompany(session, atWork, successorId);
+    await removeMember(workspace, removed, revokes ? invites : [], successorId);
     onClose();
     showToast(t("team.member.remove.done", { name: removed.displayName }));
   }

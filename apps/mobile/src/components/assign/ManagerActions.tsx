@@ -27,7 +27,7 @@ export function ManagerActions({ task }: { task: ShownTask }) {
   // Someone who was removed gets no open work back, but a wrong tick can always be undone.
   const isReopenable =
     task.status === "missed" ? assignee?.active !== false : task.status === "completed";
-  const canReopen = isReopenable && !task.unsent;
+  const canReopen = isReopenable && !task.unsent && !task.handedOnAs;
 
   return (
     <View className="gap-2">
@@ -64,7 +64,7 @@ export function ManagerActions({ task }: { task: ShownTask }) {
           onPress={() => settling.settle("excuse", [task])}
         />
       )}
-      {task.status !== "completed" && (
+      {task.status !== "completed" && !task.handedOnAs && (
         <Button kind="secondary" glyph={Pencil} label={t("team.task.edit")} onPress={edit} />
       )}
       <Banner message={deleting.error} />

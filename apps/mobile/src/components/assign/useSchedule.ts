@@ -3,8 +3,8 @@ import {
   addDays,
   earlierOf,
   earliestOpenDate,
+  isItsDayOver,
   isOvernight,
-  isPastDeadline,
   patternOn,
   runningNight,
   type ShiftHours,
@@ -59,6 +59,7 @@ export function useSchedule(
   });
   const [wasMovedToToday, setWasMovedToToday] = useState(false);
   const isMissed = task !== undefined && taskState(task, present) === "missed";
+  const isOfPastDay = task !== undefined && isItsDayOver(task, present);
 
   // The rota of the chosen date may arrive after the choice, and say otherwise than the pattern.
   useRotaDay(date);
@@ -91,7 +92,7 @@ export function useSchedule(
     const wouldHandOnAMiss =
       task?.date === place.date &&
       task.assigneeId !== chosen &&
-      (isMissed || isPastDeadline({ ...task, overnight: overnightAt(place) }, present));
+      (isOfPastDay || isItsDayOver({ ...task, overnight: overnightAt(place) }, present));
     setWasMovedToToday(wouldHandOnAMiss);
     moveTo(wouldHandOnAMiss ? { ...place, date: today } : place);
   }
@@ -109,6 +110,7 @@ export function useSchedule(
     if (isMissed && task.date === date) {
       return t(task.assigneeId === assigneeId ? "team.form.staysMissed" : "team.form.movesToToday");
     }
+    if (isOfPastDay && task.date !== date) return t("team.form.missStays");
     const night = runningNight([{ date: yesterday, shift: shiftOf(lastNight) }], present);
     if (!night || date !== today) return undefined;
     return t("team.form.lastNightRuns", { end: night.end, date: shortDate(yesterday, today) });

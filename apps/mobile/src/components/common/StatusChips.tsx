@@ -4,6 +4,7 @@ import Check from "lucide-react-native/icons/check";
 import Circle from "lucide-react-native/icons/circle";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import Flag from "lucide-react-native/icons/flag";
+import Forward from "lucide-react-native/icons/forward";
 import X from "lucide-react-native/icons/x";
 
 import { useHeldUpCount } from "../../hooks/useOutbox";
@@ -31,6 +32,10 @@ export const flagsLabel = (task: ShownTask, readerId: UserId): string =>
 
 export function FlaggedChip({ label }: { label: string }) {
   return <Chip label={label} tone="danger" glyph={Flag} />;
+}
+
+export function HandedOnChip() {
+  return <Chip label={t("flags.handedOn")} glyph={Forward} />;
 }
 
 export function WaitingChip() {

@@ -14,7 +14,14 @@ import { Chip } from "./Chip";
 import { CompleteCheck } from "./CompleteCheck";
 import { Icon } from "./Icon";
 import { Pressable } from "./Pressable";
-import { FlaggedChip, flagsLabel, StatusChip, useIsHeldUp, WaitingChip } from "./StatusChips";
+import {
+  FlaggedChip,
+  flagsLabel,
+  HandedOnChip,
+  StatusChip,
+  useIsHeldUp,
+  WaitingChip,
+} from "./StatusChips";
 import { Text } from "./Text";
 import { TypeLabel } from "./TypeLabel";
 import { useTextScale } from "./textScale";
@@ -66,6 +73,7 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
     task.typeName,
     ...size,
     t(`task.status.${task.status}`),
+    task.handedOnAs && t("flags.handedOn"),
     flags,
     isHeldUp && t("outbox.waitingToSend"),
     markLabel,
@@ -117,6 +125,7 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
             <StatusChip status={task.status} />
           </View>
         )}
+        {task.handedOnAs && <HandedOnChip />}
         {flags ? <FlaggedChip label={flags} /> : null}
         {isHeldUp && <WaitingChip />}
       </Pressable>

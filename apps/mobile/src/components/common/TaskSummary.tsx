@@ -8,7 +8,7 @@ import { deadlineInWords, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Card } from "./Card";
 import { Chip } from "./Chip";
-import { StatusChip, useIsHeldUp, WaitingChip } from "./StatusChips";
+import { HandedOnChip, StatusChip, useIsHeldUp, WaitingChip } from "./StatusChips";
 import { Heading, Text } from "./Text";
 import { TypeLabel } from "./TypeLabel";
 import { useLargeText } from "./useLargeText";
@@ -33,6 +33,7 @@ export function TaskSummary({ task }: { task: ShownTask }) {
     <Card isTinted={isHeldUp} className="gap-2.5">
       <View className="flex-row flex-wrap items-center gap-2">
         <StatusChip status={task.status} />
+        {task.handedOnAs && <HandedOnChip />}
         {isHeldUp && <WaitingChip />}
         {task.routineId && <Chip glyph={Repeat} label={t("routines.mark")} />}
         <TypeLabel name={task.typeName} color={task.typeColor} />

@@ -34,7 +34,7 @@ export function SelectTasksScreen({ route, navigation }: RouteProps<"SelectTasks
   const [asked, setAsked] = useState<{ kind: keyof typeof SHEETS; tasks: Task[] }>();
   const deleting = useWrite();
 
-  const tasks = day?.tasks.filter((task) => !task.completedAt) ?? [];
+  const tasks = day?.tasks.filter((task) => !task.completedAt && !task.handedOnAs) ?? [];
   const selected = tasks.filter(({ id }) => ids.includes(id));
   const count = selected.length;
   const hasAll = count === tasks.length;

@@ -1,9 +1,9 @@
 import { LIMITS, type Task, type UserId } from "@shiftpoints/contract";
-import { addDays, addMonths, laterOf, shareOut } from "@shiftpoints/rules";
+import { addDays, addMonths, isItsDayOver, laterOf, shareOut } from "@shiftpoints/rules";
 import { useState } from "react";
 
 import { changeTasks } from "../../data/writes/taskBatches";
-import { useToday, useWorkspace } from "../../hooks/SessionContext";
+import { usePresent, useToday, useWorkspace } from "../../hooks/SessionContext";
 import { useTeam } from "../../hooks/useTeam";
 import { useWrite } from "../../hooks/useWrite";
 import { t } from "../../strings/i18n";
@@ -47,13 +47,14 @@ function SendButtons(props: {
 /** Gives the tasks to one person, or shares them among several. Their times stay. */
 export function ReassignSheet({ tasks, onDone, onClose }: Props) {
   const workspace = useWorkspace();
-  const people = usePeopleOn(laterOf(tasks[0]?.date ?? "", useToday()), useTeam().members);
+  const present = usePresent();
+  const people = usePeopleOn(laterOf(tasks[0]?.date ?? "", present.today), useTeam().members);
   const [chosenIds, setChosenIds] = useState<UserId[]>([]);
   const shares = shareOut(tasks, chosenIds.map(people.sharerOf));
   const given = shares.flatMap((share) =>
     share.tasks.map((task) => ({ task, assigneeId: share.person.userId })),
   );
-  const hasMissed = tasks.some((task) => task.status === "missed");
+  const leavesMisses = tasks.some((task) => !task.excuse && isItsDayOver(task, present));
 
   async function send() {
     tellOutcome("reassigned", tasks, await changeTasks(workspace, given));
@@ -70,7 +71,7 @@ export function ReassignSheet({ tasks, onDone, onClose }: Props) {
         chosen={shares.map(({ person }) => person)}
         onChange={setChosenIds}
       />
-      <Banner tone="accent" message={hasMissed ? t("plan.select.missedMove") : undefined} />
+      <Banner tone="accent" message={leavesMisses ? t("plan.select.missedMove") : undefined} />
       <Banner tone="accent" message={shares.length > 1 ? people.note : undefined} />
       {shares.map((share) => (
         <ShareCard key={share.person.userId} {...share} />

@@ -11,6 +11,7 @@ import { Card } from "../common/Card";
 import { Chip } from "../common/Chip";
 import { Text } from "../common/Text";
 import { View } from "../common/View";
+import { HandOnButton } from "./HandOnButton";
 import { useSettling } from "./useSettling";
 
 function ReopenButton({ task }: { task: TaskToSettle }) {
@@ -37,12 +38,12 @@ type Props = {
   memberId?: UserId;
 };
 
-/** A day's excused tasks, each with its reason. A manager can reopen them. */
+/** A day's excused tasks, each with its reason. A manager can reopen them, or hand them on. */
 export function ExcusedTasks({ tasks, date, memberId }: Props) {
   const { user, membership } = useAtWork();
   return (
     <View className="gap-1.5">
-      {tasks.map(({ id, title, start, reason }) => (
+      {tasks.map(({ id, title, start, reason, handedOnAs }) => (
         <Card key={id} role="group" aria-label={title} className="gap-1">
           <View className="flex-row flex-wrap items-center justify-between gap-2">
             <Text variant="strong" tone="muted" className="shrink">
@@ -51,8 +52,12 @@ export function ExcusedTasks({ tasks, date, memberId }: Props) {
             <Chip label={t("flags.excused")} glyph={CircleSlash} />
           </View>
           {reason ? <Text selectable>{reason}</Text> : null}
-          {membership.role === "manager" && (
-            <ReopenButton task={{ id, title, date, assigneeId: memberId ?? user.id }} />
+          {handedOnAs && <Text tone="muted">{t("flags.handedOn")}</Text>}
+          {membership.role === "manager" && !handedOnAs && (
+            <View className="flex-row flex-wrap gap-x-4 gap-y-2">
+              <ReopenButton task={{ id, title, date, assigneeId: memberId ?? user.id }} />
+              <HandOnButton id={id} title={title} />
+            </View>
           )}
         </Card>
       ))}

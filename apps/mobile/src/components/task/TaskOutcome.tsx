@@ -50,6 +50,7 @@ export function TaskOutcome({ task, state }: { task: ShownTask; state: TaskState
       return <Banner tone="accent" message={message} />;
     }
     case "missed":
+      if (task.handedOnAs) return <Banner message={t("flags.handedOnHint")} />;
       return <Banner message={t("task.missed", { deadline })} />;
     case "completed":
       return <Completion task={task} />;

@@ -41,6 +41,7 @@ export function TaskNeed({ task, member, formerName, isSelected, onToggle, onAct
     when,
     task.completedAt && t("board.completed"),
     task.excuse && t("flags.excused"),
+    task.handedOnAs && t("flags.handedOn"),
   );
 
   function open() {

@@ -10,14 +10,16 @@ import { View } from "../common/View";
 const isMissed = (task: Task) => task.status === "missed";
 /** Work done before a hand-over is settled only by Credit or Dismiss, so those come first. */
 const isUndone = (task: Task) => !task.completedAt && !task.flag?.handOver;
+/** A miss that stayed behind is only a record: its work has gone on already. */
+const canGoOn = (task: Task) => isUndone(task) && !task.handedOnAs;
 
 const ACTIONS = {
   credit: (task: Task, today: LocalDate) =>
     task.flag !== null && canBeCredited(task, task.flag, today),
   excuse: (task: Task) => isUndone(task) && !task.excuse,
-  reassign: isUndone,
-  move: isUndone,
-  reopen: (task: Task) => task.completedAt !== null || (isUndone(task) && isMissed(task)),
+  reassign: canGoOn,
+  move: canGoOn,
+  reopen: (task: Task) => task.completedAt !== null || (canGoOn(task) && isMissed(task)),
   dismiss: (task: Task) => task.flag !== null || isMissed(task),
 };
 export type TaskAction = keyof typeof ACTIONS;

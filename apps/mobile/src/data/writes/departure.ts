@@ -1,17 +1,9 @@
-import {
-  type InviteCode,
-  LIMITS,
-  type Member,
-  type Task,
-  type UserId,
-} from "@shiftpoints/contract";
-import { chunk } from "es-toolkit/array";
+import type { InviteCode, Member, Task, UserId } from "@shiftpoints/contract";
 
 import { requestTo } from "../http/request";
 import type { AtWork, Session } from "../session/session";
 import type { Workspace } from "../session/workspace";
 import { revokeInvite } from "./company";
-import { changeTasks } from "./taskBatches";
 import { changeMember } from "./team";
 
 /** Whether this member is the company's last manager, and if so whether anybody else is left. */
@@ -52,25 +44,23 @@ export async function readLooseEnds(
   };
 }
 
-/** A task that has changed since it was shown is left where it is. */
-export async function handOn(workspace: Workspace, tasks: Task[], assigneeId: UserId) {
-  for (const batch of chunk(tasks, LIMITS.tasksPerRequest)) {
-    await changeTasks(
-      workspace,
-      batch.map((task) => ({ task })),
-      { assigneeId },
-    );
-  }
-}
-
 /** The codes go first, so that a failure leaves the member there to be removed again. */
-export async function removeMember(workspace: Workspace, member: Member, revoked: InviteCode[]) {
+export async function removeMember(
+  workspace: Workspace,
+  member: Member,
+  revoked: InviteCode[],
+  handOnTo?: UserId,
+) {
   for (const { code } of revoked) await revokeInvite(workspace, code);
   const seen = { role: member.role, active: member.active };
-  await changeMember(workspace, member.userId, { active: false, seen });
+  await changeMember(workspace, member.userId, { active: false, handOnTo, seen });
 }
 
-export async function leaveCompany(session: Session, { account, workspace, user }: AtWork) {
-  await workspace.send(requestTo("POST /me/leave"));
+export async function leaveCompany(
+  session: Session,
+  { account, workspace, user }: AtWork,
+  handOnTo?: UserId,
+) {
+  await workspace.send(requestTo("POST /me/leave", { query: { handOnTo } }));
   await session.update(account, { user, membership: null, company: null });
 }

@@ -1,4 +1,5 @@
 import type { Day, UserId } from "@shiftpoints/contract";
+import { presentAt } from "@shiftpoints/rules";
 
 import { isSame, type Resource } from "../answers/resource";
 import { weekResource } from "../answers/week";
@@ -6,8 +7,10 @@ import type { Request } from "../http/request";
 import type { Workspace } from "../session/workspace";
 
 /** Ways to write what the server said at `heardAt` into the answers that the phone holds. */
-export function amendments({ account, answers, weeks }: Workspace, heardAt: number) {
+export function amendments({ account, answers, weeks, zone }: Workspace, heardAt: number) {
   return {
+    present: presentAt(heardAt, zone),
+
     resource: <Data>(resource: Resource<Data>, change: (data: Data) => Data) =>
       answers.amend(resource, change, heardAt),
 

@@ -45,14 +45,17 @@ function settledDay(day: Day, action: SettleAction, settled: Asked[], reason: st
     });
     return { ...day, tasks };
   }
-  const excused = day.tasks.filter(isSettled).map(({ id, title, start, overnight, updatedAt }) => ({
-    id,
-    title,
-    start,
-    overnight,
-    updatedAt,
-    reason,
-  }));
+  const excused = day.tasks
+    .filter(isSettled)
+    .map(({ id, title, start, overnight, handedOnAs, updatedAt }) => ({
+      id,
+      title,
+      start,
+      overnight,
+      handedOnAs,
+      updatedAt,
+      reason,
+    }));
   const tasks = day.tasks.filter((task) => !isSettled(task));
   return { ...day, tasks, excused: [...day.excused, ...excused] };
 }

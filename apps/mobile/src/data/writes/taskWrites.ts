@@ -1,6 +1,13 @@
 import type { AssignTaskRequest, SeenByManager, Task, TaskId } from "@shiftpoints/contract";
-import { compareTasks, presentAt, taskStatus } from "@shiftpoints/rules";
+import {
+  compareTasks,
+  isItsDayOver,
+  type Present,
+  presentAt,
+  taskStatus,
+} from "@shiftpoints/rules";
 
+import { newId } from "../../device/newId";
 import { weekResource } from "../answers/week";
 import { ApiRefusal, isRefusal } from "../http/apiError";
 import { type Request, requestTo } from "../http/request";
@@ -9,13 +16,23 @@ import { type Amend, amendments, managerWrite } from "./managerWrite";
 
 export type TaskValues = Omit<AssignTaskRequest, "id">;
 
+/** Stands for the miss that a task left until the next fetch, so that its day never shows as 100%. */
+function missLeftBy(was: Task, task: Task | undefined, present: Present): Task[] {
+  const hasMoved = task && (task.date !== was.date || task.assigneeId !== was.assigneeId);
+  if (!hasMoved || was.completedAt || task.completedAt || !isItsDayOver(was, present)) return [];
+  return [{ ...was, id: newId() as TaskId, handedOnAs: was.id, dueThrough: was.date, flag: null }];
+}
+
 /** Takes `goneIds` off the days that the phone holds, and leaves each of `tasks` in its own day. */
 export function showTasks(amend: Amend, tasks: Task[], goneIds: TaskId[] = []) {
   const ids = new Set([...goneIds, ...tasks.map(({ id }) => id)]);
+  const byId = new Map(tasks.map((task) => [task.id, task]));
   return amend.days((day, ownerId) => {
     const others = day.tasks.filter(({ id }) => !ids.has(id));
     const own = tasks.filter((task) => task.date === day.date && task.assigneeId === ownerId);
-    return { ...day, tasks: [...others, ...own].sort(compareTasks) };
+    const misses = day.tasks.flatMap((was) => missLeftBy(was, byId.get(was.id), amend.present));
+    const excused = day.excused.filter(({ id }) => !ids.has(id));
+    return { ...day, tasks: [...others, ...misses, ...own].sort(compareTasks), excused };
   });
 }
 
@@ -27,6 +44,10 @@ async function showTask({ account, answers }: Workspace, task: Task, amend: Amen
 
 const writeTask = (workspace: Workspace, request: Request<Task>) =>
   managerWrite(workspace, request, (task, amend) => showTask(workspace, task, amend));
+
+export async function readTask({ send }: Workspace, id: TaskId): Promise<Task> {
+  return (await send(requestTo("GET /tasks/{id}", { params: { id } }))).data;
+}
 
 /** What the screen shows of a task. The server refuses a write if that is no longer true. */
 export const seenOf = (task: Task, { now, zone }: Workspace): SeenByManager => ({

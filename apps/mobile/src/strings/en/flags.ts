@@ -44,6 +44,11 @@ export const flags = {
   credit: "Credit task",
   creditTo: "Credit to {{name}}",
   reopenToCredit: "A task is paid once. To credit it to someone else, reopen it first.",
+  handOn: "Hand on",
+  handOnNamed: "Hand on {{title}}",
+  handedOn: "Handed on",
+  handedOnHint:
+    "It was not done on this day, and was handed on. The miss counts unless a manager excuses it.",
   reopen: "Reopen",
   reopenNamed: "Reopen {{title}}",
   reasonLabel: "Reason",

@@ -59,7 +59,8 @@ export const people = {
     more: "and {{count}} more",
     handOn: "Hand on to",
     nobody: "Nobody",
-    excused: "Tasks that are not handed on are excused, and count in no figure.",
+    excused:
+      "Tasks that are not handed on are excused, and count in no figure. A past day's reopened task stays, and counts.",
     routines_one:
       "{{count}} task comes from a routine, which passes it on if someone else is available.",
     routines_other:

@@ -49,7 +49,7 @@ export const plan = {
     reassignQuestion_one: "Reassign {{count}} task",
     reassignQuestion_other: "Reassign {{count}} tasks",
     to: "Give to",
-    missedMove: "Missed tasks move to today.",
+    missedMove: "Tasks of a past day move to today. Their misses stay on that day.",
     move: "Move",
     moveQuestion_one: "Move {{count}} task",
     moveQuestion_other: "Move {{count}} tasks",

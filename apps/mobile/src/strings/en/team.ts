@@ -119,8 +119,9 @@ export const team = {
     chooseTime: "Choose a time",
     pastMidnight:
       "This task would run past midnight. It counts as missed unless it is completed before then.",
-    staysMissed: "This date has passed. The task stays missed unless you move or reopen it.",
-    movesToToday: "Nobody is handed a missed task, so this one moves to today.",
+    staysMissed: "This date has passed. The task stays missed unless you reopen it.",
+    movesToToday: "Its day is over, so it moves to today. A miss stays on the old day.",
+    missStays: "A miss stays on the old day. You can excuse it there.",
     lastNightRuns: "Last night's shift runs until {{end}}. For that shift, choose {{date}}.",
     overnightHint: "For night work: it can be completed until {{time}} on the next day.",
     overnightChosen:

@@ -143,6 +143,7 @@ test("a move and other refusals revert the task with their reason", async () => 
   await tap(tasks[0], "First");
   await network.settle();
   await (await tap(tasks[1], "Second")).deliver(refusalOf(world, 400));
+  await network.settle();
 
   expect(phone.toasts).toEqual(["Task changed by your manager.", "Reason 400"]);
   expect(phone.actions.map(({ note }) => note)).toEqual(["First", "Second"]);

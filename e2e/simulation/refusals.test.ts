@@ -115,7 +115,7 @@ test("a refusal is told even if the next request hangs", async () => {
   await remove(task);
   await phone.setOnline(true);
   await network.open.find(isCompletion).deliver();
-  await world.time.pass(30_000);
+  await world.time.pass(10_000);
 
   expect(phone.toasts).toEqual([CHANGED]);
 });

@@ -12,6 +12,9 @@ import { describeNews, describeNewsToast } from "../../strings/describeNews";
 import { ownDaysOf, type WeeksStore } from "../answers/knownWeeks";
 import { currentNews } from "./currentNews";
 
+/** A request that hangs must not keep her from hearing why a task was reverted. */
+const LONGEST_WAIT_MS = 10_000;
+
 type AnnouncerParts = {
   account: { queue: Queue; actions: StoreApi<readonly PendingAction[]> };
   weeks: WeeksStore;
@@ -32,14 +35,17 @@ export function announceNews(parts: AnnouncerParts) {
   const { account, weeks, sendingsUnderWay, zone, now, today, showToast, ...app } = parts;
   /** Storage takes a moment to note a toast, and may fail to. */
   const announcedIds = new Set<string>();
+  let waitLimit: ReturnType<typeof setTimeout> | undefined;
+
+  const isNews = (action: PendingAction) =>
+    !isWaiting(action) && !action.wasAnnounced && !announcedIds.has(action.id);
 
   function announce() {
-    if (sendingsUnderWay.getState() > 0 || !app.isInForeground()) return;
+    clearTimeout(waitLimit);
+    waitLimit = undefined;
     const actions = account.queue.list();
-    const news = actions.filter(
-      (action) => !isWaiting(action) && !action.wasAnnounced && !announcedIds.has(action.id),
-    );
-    if (news.length === 0) return;
+    const news = actions.filter(isNews);
+    if (news.length === 0 || !app.isInForeground()) return;
 
     const days = layOverDays(ownDaysOf(weeks.getState()), actions, now(), zone);
     const [first, ...others] = news
@@ -57,13 +63,19 @@ export function announceNews(parts: AnnouncerParts) {
     }
   }
 
+  function announceOnceSent() {
+    if (sendingsUnderWay.getState() === 0) announce();
+    else if (account.queue.list().some(isNews)) waitLimit ??= setTimeout(announce, LONGEST_WAIT_MS);
+  }
+
   const stops = [
-    account.actions.subscribe(announce),
-    sendingsUnderWay.subscribe(announce),
-    app.onForeground(announce),
+    account.actions.subscribe(announceOnceSent),
+    sendingsUnderWay.subscribe(announceOnceSent),
+    app.onForeground(announceOnceSent),
   ];
-  announce();
+  announceOnceSent();
   return () => {
+    clearTimeout(waitLimit);
     for (const stop of stops) stop();
   };
 }

@@ -18,18 +18,18 @@ async function lateMorning() {
 }
 
 test.for([
-  ["an absence", (away) => hotel.setDay(hotel.ana, TODAY, { away })],
-  ["a pause", (paused) => hotel.change(routine, { paused })],
+  ["an absence", (away, hotel) => hotel.setDay(hotel.ana, TODAY, { away })],
+  ["a pause", (paused, hotel, routine) => hotel.change(routine, { paused })],
   [
     "a removal",
-    (gone) => api.ok(hotel.maria, `PATCH /team/${hotel.ana.userId}`, { active: !gone }),
+    (gone, hotel) => api.ok(hotel.maria, `PATCH /team/${hotel.ana.userId}`, { active: !gone }),
   ],
 ])("a late task of a routine edited today comes back after %s", async ([, setGone]) => {
   const { hotel, routine } = await lateMorning();
   await hotel.change(routine, { items: routine.items.map((one) => ({ ...one, points: 15 })) });
-  await setGone(true);
+  await setGone(true, hotel, routine);
   expect(await titlesOn(hotel, TODAY)).toEqual([]);
-  await setGone(false);
+  await setGone(false, hotel, routine);
   expect(await hotel.tasksOn(TODAY)).toMatchObject([{ title: "Morning", points: 15 }]);
 });
 

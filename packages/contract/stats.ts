@@ -59,6 +59,7 @@ const historySchema = z.object({
         date: localDate,
         dueThrough: localDate,
         overnight: z.boolean().default(false),
+        keptDeadline: instant.nullish(),
         typeId: taskTypeIdSchema.optional(),
         tasks: count,
       }),

@@ -63,6 +63,9 @@ function creditsOf({ date, tasks }: TasksOfDay<unknown>): Credit[] {
   return earnedAt ? [...credits, { date, earnedAt, amount: DAILY_BONUS, kind: "bonus" }] : credits;
 }
 
+const outlastsItsDate = (task: TaskFacts) =>
+  task.overnight || task.dueThrough > task.date || Boolean(task.keptDeadline);
+
 function timesOf(task: TaskWithEnd): TaskWithEnd {
   const { date, dueThrough, overnight, keptDeadline, start, durationMin, completedAt } = task;
   return { date, dueThrough, overnight, keptDeadline, start, durationMin, completedAt };
@@ -100,11 +103,12 @@ export function recountDays<TypeId>(
     extended: [
       ...untouched(history.extended),
       ...tasks
-        .filter((task) => !task.completedAt && (task.overnight || task.dueThrough > task.date))
-        .map(({ date, dueThrough, overnight, typeId }) => ({
+        .filter((task) => !task.completedAt && outlastsItsDate(task))
+        .map(({ date, dueThrough, overnight, keptDeadline, typeId }) => ({
           date,
           dueThrough,
           overnight,
+          keptDeadline,
           typeId,
           tasks: 1,
         })),

@@ -14,7 +14,7 @@ export const recentDays = (today: LocalDate): RecentDays => ({
 
 /** The outer member's tasks that were reopened after their date and can still be completed. */
 export const reopenedTasks = (slot: Slot<RecentDays>) => sql`
-  (select date, due_through, overnight, type_id from tasks
+  (select date, due_through, overnight, type_id, kept_deadline from tasks
    where member_id = memberships.id and ${isReopenedAfterItsDate} and due_through >= ${slot("oldestDue")}
      and completed_at is null and ${isCounted})`;
 

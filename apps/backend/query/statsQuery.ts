@@ -59,14 +59,17 @@ const selectHistory = prepared("selectHistory", (db, slot: Slot<MemberKey & Boun
         select date, types from ${detailedTallies(slot, slot("typesFrom"))} day
         where date between ${slot("from")} and ${slot("typesTo")} order by date`),
       reopened: jsonRows<ExtendedTally<TaskTypeId>>(sql`
-        select date, due_through as "dueThrough", overnight, type_id as "typeId", count(*) as tasks
+        select date, due_through as "dueThrough", overnight, type_id as "typeId",
+          ${isoText("kept_deadline")} as "keptDeadline", count(*) as tasks
         from (
           select * from ${reopenedTasks(slot)} task
           union all
-          select date, due_through, overnight, type_id from tasks
+          select date, due_through, overnight, type_id, kept_deadline from tasks
           where member_id = memberships.id and date between ${slot("to")}::date - 1 and ${slot("to")}
-            and overnight and due_through = date and completed_at is null and ${isCounted}) task
-        where date between ${slot("from")} and ${slot("to")} group by 1, 2, 3, 4 order by 1, 2, 3, 4`),
+            and (overnight or kept_deadline is not null) and due_through = date
+            and completed_at is null and ${isCounted}) task
+        where date between ${slot("from")} and ${slot("to")}
+        group by 1, 2, 3, 4, 5 order by 1, 2, 3, 4, 5`),
       // Nothing is earned before its date begins, in any zone: that bound lets the index find them.
       credits: jsonRows<Credit>(sql`
         select date, ${isoText("earned_at")} as "earnedAt", amount, kind from point_entries

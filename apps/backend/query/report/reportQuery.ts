@@ -17,6 +17,7 @@ export type ReportBounds = DateRange & {
   companyId: CompanyId;
   dayOpenFrom: LocalDate;
   nightOpenFrom: LocalDate;
+  now: Instant;
 };
 
 /** A task that is open, or planned for tonight. */
@@ -39,8 +40,9 @@ const selectReport = prepared("selectReport", (db, slot: Slot<ReportBounds>) => 
   // Only the days with something left undone are looked into.
   const undone = db.$with("undone", {}).as(sql`
     select task.*, tallies.user_id from tallies, lateral (
-      select type_id, title, date, due_through, overnight, start, duration_min, due_through < case
-        when overnight then ${slot("nightOpenFrom")}::date else ${slot("dayOpenFrom")}::date end as is_missed
+      select type_id, title, date, due_through, overnight, start, duration_min, kept_deadline,
+        coalesce(kept_deadline <= ${slot("now")}, due_through < case
+          when overnight then ${slot("nightOpenFrom")}::date else ${slot("dayOpenFrom")}::date end) as is_missed
       from tasks
       where member_id = tallies.member_id and date = tallies.date and completed_at is null and ${isCounted}
       offset 0) task
@@ -75,6 +77,7 @@ const selectReport = prepared("selectReport", (db, slot: Slot<ReportBounds>) => 
         join task_types on task_types.id = sums.type_id`),
       pending: jsonRows<PendingTask>(sql`
         select user_id as "userId", type_id as "typeId", date, due_through as "dueThrough",
+          ${isoText("kept_deadline")} as "keptDeadline",
           overnight, start, duration_min as "durationMin", null as "completedAt"
         from undone where not is_missed`),
       mostMissed: jsonRows<TeamReport["mostMissed"][number]>(sql`

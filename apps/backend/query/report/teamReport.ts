@@ -15,6 +15,7 @@ import {
   type Present,
   sumBy,
   taskState,
+  toInstant,
 } from "@shiftpoints/rules";
 import { groupBy } from "es-toolkit/array";
 
@@ -67,6 +68,7 @@ export async function readTeamReport(
     ...counted,
     dayOpenFrom: earliestOpenDate(false, present),
     nightOpenFrom: earliestOpenDate(true, present),
+    now: toInstant(present.now),
   });
 
   const { pending } = sums;

@@ -1,4 +1,4 @@
-import { addDays, DAY_MS, dateAt, HOUR_MS, MINUTE_MS, sumBy } from "@shiftpoints/rules";
+import { addDays, DAY_MS, dateAt, HOUR_MS, MINUTE_MS, sumBy, timeAt } from "@shiftpoints/rules";
 import fc from "fast-check";
 import Papa from "papaparse";
 import { expect, test } from "vitest";
@@ -153,7 +153,10 @@ test("the board, the report and both files equal a naive count and each member's
     const statusOf = (task) => {
       if (task.isExcused) return "excused";
       if (task.completedAt) return "completed";
-      if (task.date > today) return "planned";
+      const isBeforeNoon = timeAt(api.clock.now(), timeZone) < "12:00";
+      if (task.date > today || (task.date === today && task.overnight && isBeforeNoon)) {
+        return "planned";
+      }
       return Date.parse(task.dueAt) <= api.clock.now() ? "missed" : "open";
     };
     const report = await api.ok(maria, `GET /reports/team?${range}`);
@@ -164,13 +167,11 @@ test("the board, the report and both files equal a naive count and each member's
     for (const person of people) {
       const own = tasks.filter((task) => task.assigneeId === person.userId);
       const counted = own.filter((task) => !task.isExcused);
+      const begun = counted.filter((task) => statusOf(task) !== "planned");
       const countOf = (status) =>
         own.filter((task) => task.date <= today && statusOf(task) === status).length;
-      const { completed, completionRate, points, bonusPoints } = naiveFigures(
-        counted,
-        "2027-01-01",
-        today,
-      );
+      const { completed, completionRate } = naiveFigures(begun, "2027-01-01", today);
+      const { points, bonusPoints } = naiveFigures(counted, "2027-01-01", today);
       const shared = {
         completed,
         missed: countOf("missed"),
@@ -197,7 +198,7 @@ test("the board, the report and both files equal a naive count and each member's
           .map((row) => `${row.date} ${row.status}`)
           .sort(),
       ).toEqual(own.map((task) => `${task.date} ${statusOf(task)}`).sort());
-      const todays = naiveFigures(counted, today, today);
+      const todays = naiveFigures(begun, today, today);
       expect(board.members.find(isOwn)).toMatchObject({
         completed: todays.completed,
         counted: todays.counted,

@@ -101,7 +101,7 @@ test("one tap shows who is behind and every note, and two more excuse a flagged 
   expect([people[0], people[1], people.at(-1)]).toEqual([
     "Ben Okonkwo-Vandenberghe, 3 late, 0 of 3 done, Shift 08:00–16:00, Last heard 09:12",
     "Ana Silva (ana@example.com), 1 late, 0 of 1 done, Shift 08:00–16:00, Phone in touch",
-    "Cleo, 1 task, Shift 14:00–22:00",
+    "Cleo, 1 task, Shift 14:00–22:00, On track",
   ]);
   expect(await app.text(/^(Out of soap|Leak under sink!)$/).allTextContents()).toEqual([
     "Leak under sink!",

@@ -4,9 +4,11 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { memo } from "react";
 
 import { dotted, percent } from "../../strings/format";
+import { t } from "../../strings/i18n";
 import { PressableCard } from "../common/Card";
 import { Face } from "../common/Face";
 import { Icon } from "../common/Icon";
+import { OnTrack } from "../common/OnTrack";
 import { Text } from "../common/Text";
 import { useLargeText } from "../common/useLargeText";
 import { View } from "../common/View";
@@ -22,10 +24,11 @@ export const MemberRow = memo(function MemberRow(props: { member: Member; ownId:
   const name = memberName(member, ownId);
   const facts = [memberRole(member), memberProgress(member)];
   const spokenRate = member.completionRate === null ? [] : [percent(member.completionRate)];
+  const spokenTrack = member.onTrack ? [t("common.isOnTrack")] : [];
 
   return (
     <PressableCard
-      aria-label={[name, ...facts, ...spokenRate].join(", ")}
+      aria-label={[name, ...facts, ...spokenRate, ...spokenTrack].join(", ")}
       onPress={() => navigation.navigate("Member", { memberId: member.userId })}
       className={`grow px-3 py-2 ${isStacked ? "flex-col" : "flex-row items-center gap-2"}`}
     >
@@ -34,6 +37,7 @@ export const MemberRow = memo(function MemberRow(props: { member: Member; ownId:
         <Text variant="strong" tone={member.active ? "ink" : "muted"}>
           {name}
         </Text>
+        {member.onTrack && <OnTrack toGo={member.counted - member.completed} />}
         <Text variant="small" tone="muted">
           {dotted(...facts)}
         </Text>

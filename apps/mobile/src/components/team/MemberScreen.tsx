@@ -16,6 +16,7 @@ import { Card } from "../common/Card";
 import { Chip } from "../common/Chip";
 import { EmptyState } from "../common/EmptyState";
 import { Face } from "../common/Face";
+import { OnTrack } from "../common/OnTrack";
 import type { RouteProps } from "../common/routes";
 import { Screen } from "../common/Screen";
 import { Heading, Text } from "../common/Text";
@@ -42,6 +43,7 @@ function MemberSummary({ member, weekStart }: Props) {
         <View className="shrink grow items-start gap-1">
           <Chip label={memberRole(member)} tone={member.active ? "muted" : "danger"} />
           <Heading className="max-w-full">{memberName(member, user.id)}</Heading>
+          {member.onTrack && <OnTrack toGo={member.counted - member.completed} />}
           <Text variant="small" tone="muted">
             {dotted(week, memberProgress(member))}
           </Text>

@@ -1,6 +1,5 @@
 import type { Member } from "@shiftpoints/contract";
 
-import { dotted } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { personName } from "../../strings/personName";
 
@@ -12,10 +11,5 @@ export const memberRole = (member: Member): string =>
     ? t(`team.role.${member.role}`)
     : t(member.hasLeft ? "people.leave.left" : "team.removed");
 
-export function memberProgress({ completed, counted, onTrack }: Member): string {
-  if (counted === 0) return t("team.nothingCounted");
-  return dotted(
-    t("week.done", { completed, counted }),
-    onTrack && t("common.onTrack", { count: counted - completed }),
-  );
-}
+export const memberProgress = ({ completed, counted }: Member): string =>
+  counted > 0 ? t("week.done", { completed, counted }) : t("team.nothingCounted");

@@ -5,6 +5,7 @@ import { expect, test } from "vitest";
 
 import { suiteBackend } from "../../../test/suiteBackend";
 import { naiveFigures } from "../../test/naiveCount";
+import { withRecord } from "../../test/withRecord";
 
 const api = await suiteBackend();
 
@@ -134,7 +135,7 @@ async function play(steps, maria, people) {
     else if (action === "excuse") task.isExcused = true;
     else tasks.set((body.task ?? body).id, body.task ?? body);
   }
-  return [...tasks.values()];
+  return withRecord(api, maria, [...tasks.values()]);
 }
 
 test("the board, the report and both files equal a naive count and each member's Performance", async () => {

@@ -20,7 +20,7 @@ import { deletePastRoutineDates } from "./feature/routine/routineRepository";
 import { routineHandlers } from "./feature/routine/routineRoute";
 import { serverHandlers } from "./feature/server/serverRoute";
 import { flagHandlers } from "./feature/task/flagRoute";
-import { keepChancesOfOldZone } from "./feature/task/oldZoneChances";
+import { keepDeadlinesOfOldZone } from "./feature/task/oldZoneDeadlines";
 import { deleteOldTakenWork } from "./feature/task/takenWorkRepository";
 import { taskHandlers } from "./feature/task/taskRoute";
 import { teamHandlers } from "./feature/team/teamRoute";
@@ -39,7 +39,7 @@ export function createBackend(services: Services) {
   const app = createApi(services, createGuards(services), {
     ...accountHandlers(services, isValidInvite),
     ...rotaHandlers(services, alignRoutines),
-    ...companyHandlers(services, keepChancesOfOldZone, alignRoutines),
+    ...companyHandlers(services, keepDeadlinesOfOldZone, alignRoutines),
     ...departureHandlers(services, releaseWork),
     ...teamHandlers(services, releaseWork, alignRoutines),
     ...taskHandlers(services, readAfterCompletion(services)),

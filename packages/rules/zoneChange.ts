@@ -1,5 +1,12 @@
 import type { Instant } from "./calendar";
-import { type DeadlineFacts, dueAtOf, isPastDeadline, type Present } from "./deadline";
+import {
+  type DeadlineFacts,
+  dueAtOf,
+  isPastDeadline,
+  nextDeadline,
+  type Present,
+  presentAt,
+} from "./deadline";
 import type { TaskFacts } from "./task";
 
 export type ZoneHistory = {
@@ -25,6 +32,12 @@ export function deadlineKeptIn(
   const usual = dueAtOf({ ...task, keptDeadline: null }, newZone);
   const isKept = isPastDeadline(task, present) ? old !== usual : old > usual;
   return isKept ? old : null;
+}
+
+/** The next noon or midnight of any zone that a company has had, since a task may have kept it. */
+export function nextDeadlineInAnyZone(now: number, company: ZoneHistory): number {
+  const zones = new Set([company, ...company.earlierZones].map(({ timeZone }) => timeZone));
+  return Math.min(...[...zones].map((zone) => nextDeadline(presentAt(now, zone))));
 }
 
 type Timed = DeadlineFacts & Pick<TaskFacts, "givenAt" | "reopenedAt">;

@@ -8,7 +8,7 @@ import { storedTasksWithIds } from "../feature/task/taskView";
 import { prepared, type Slot } from "../infra/database/database";
 import { memberPhotoUrl } from "../lib/identitySql";
 import { rotaBetween } from "../lib/rotaSql";
-import { jsonRows, selectList } from "../lib/sqlJson";
+import { isoText, jsonRows, selectList } from "../lib/sqlJson";
 
 /** What one board reads. */
 export type BoardScope = {
@@ -146,7 +146,7 @@ const memberRows = (slot: Slots) => {
         and date between ${slot("dayBefore")}::date and ${slot("date")}::date`),
     unfinished: jsonRows(sql`
       select date, due_through as "dueThrough", overnight, start, duration_min as "durationMin",
-        completed_at as "completedAt"
+        ${isoText("kept_deadline")} as "keptDeadline", completed_at as "completedAt"
       from ${tasksAround(slot, isUnfinished)} own`),
   };
   return jsonRows<MemberRow>(sql`

@@ -1,13 +1,16 @@
-import type { Day, Week } from "@shiftpoints/contract";
+import type { Day, Task, Week } from "@shiftpoints/contract";
 import { isCounted, isReopenedAfterItsDate, memberships } from "@shiftpoints/infra/schema";
 import {
   addDays,
+  dateAt,
   datesOfWeek,
   earliestOpenDate,
+  type Instant,
   isOvernight,
   type LocalDate,
   laterOf,
   type Present,
+  toInstant,
   weekStartOf,
 } from "@shiftpoints/rules";
 import { type SQL, sql } from "drizzle-orm";
@@ -21,7 +24,7 @@ import type { MemberKey } from "../lib/caller";
 import { rotaAround } from "../lib/rotaSql";
 
 /** A task's deadline is ahead if it is due through the first date, or as a night the second. */
-type StillDue = { daysFrom: LocalDate; nightsFrom: LocalDate };
+type StillDue = { daysFrom: LocalDate; nightsFrom: LocalDate; now: Instant };
 
 const scheduleFields = (dates: SQL) => ({
   revision: memberships.revision,
@@ -36,6 +39,9 @@ const datesToRead = (slot: Slot<{ start: LocalDate } & StillDue>) => sql`array(
   select date from tasks
   where member_id = memberships.id and date < ${slot("start")} and ${isReopenedAfterItsDate} and ${isCounted}
     and due_through >= ${slot("nightsFrom")} and (overnight or due_through >= ${slot("daysFrom")})
+  union all
+  select date from tasks
+  where member_id = memberships.id and kept_deadline > ${slot("now")}
   union all
   select ${slot("nightsFrom")}::date where ${slot("nightsFrom")}::date < ${slot("start")})`;
 
@@ -71,16 +77,19 @@ export async function readWeek(
   const start = weekStartOf(date);
   const daysFrom = laterOf(present.today, start);
   const nightsFrom = laterOf(earliestOpenDate(true, present), addDays(start, -1));
-  const rows = await selectWeek(db, { start, daysFrom, nightsFrom, ...member });
+  const now = toInstant(present.now);
+  const rows = await selectWeek(db, { start, daysFrom, nightsFrom, now, ...member });
   const schedule = toSchedule(rows);
 
   const dayOn = (day: LocalDate) => toDay(schedule, day, present, reader);
   const earlierDates = schedule.tasks.filter((task) => task.date < start).map((task) => task.date);
   if (nightsFrom < start) earlierDates.push(nightsFrom);
+  const isKeptOpen = ({ keptDeadline }: Task) =>
+    keptDeadline && dateAt(Date.parse(keptDeadline), present.zone) >= daysFrom;
   // A night shift is still being worked on Monday, even if none of Sunday's tasks is of the night.
   const lastsIntoWeek = ({ shift, tasks }: Day) =>
     (shift !== null && isOvernight(shift)) ||
-    tasks.some((task) => task.overnight || task.dueThrough >= daysFrom);
+    tasks.some((task) => task.overnight || task.dueThrough >= daysFrom || isKeptOpen(task));
   return {
     start,
     days: datesOfWeek(start).map(dayOn),

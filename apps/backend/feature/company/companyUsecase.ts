@@ -78,7 +78,7 @@ function changedCompany(before: Company, change: CompanyChangeRequest, now: numb
 }
 
 /** Runs when a company leaves the zone of `present`, with all of its members locked. */
-export type OnZoneChange = (tx: Queryable, companyId: CompanyId, present: Present) => Promise<void>;
+export type OnZoneChange = (tx: Queryable, company: Company, present: Present) => Promise<void>;
 
 type InviteTerms = { maxUses: number; expiresInDays: number };
 
@@ -152,7 +152,7 @@ export function createCompanyUsecase(
           // Some badges go by the time of day, which the new zone reads differently.
           const members = await activeMembershipIds(tx, companyId);
           await keepEarnedBadges(tx, members, present);
-          await onZoneChange(tx, companyId, present);
+          await onZoneChange(tx, after, present);
         }
         return after;
       }),

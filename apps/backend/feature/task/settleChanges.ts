@@ -5,6 +5,7 @@ import type { TypeCounts } from "@shiftpoints/infra/schema";
 import {
   bonusEarnedAt,
   followWork,
+  getsNewDeadline,
   isPastDeadline,
   type LocalDate,
   mayTakeBadgeEvidence,
@@ -149,6 +150,8 @@ export function settleChanges(ledger: Ledger, decided: TaskChange[], author: Aut
     const before = ledger.tasks.get(taskId);
     if (tasks.get(taskId) !== before) throw new Error("One save changes a task twice");
     const after = task && { ...task, updatedAt: nextUpdatedAt(before, now) };
+    if (before && after && getsNewDeadline(before, after, ledger.present))
+      after.keptDeadline = null;
     const exception = before && routineExceptionOf(before, event);
     if (exception) rows.routineExceptions.push(exception);
     if (exception && after) after.routineItemId = null;

@@ -1,4 +1,10 @@
-import { dateAt, type LocalDate, nextDeadline, type Present, presentAt } from "@shiftpoints/rules";
+import {
+  dateAt,
+  type LocalDate,
+  nextDeadlineInAnyZone,
+  type Present,
+  presentAt,
+} from "@shiftpoints/rules";
 import { createContext, useContext } from "react";
 import { useStore } from "zustand";
 
@@ -31,8 +37,8 @@ export function useToday(): LocalDate {
 
 /** The next noon or midnight. It moves when tasks change their state, online or not. */
 export function useNextDeadline(): number {
-  const { shownTime, zone } = useWorkspace();
-  return useStore(shownTime, (now) => nextDeadline(presentAt(now, zone)));
+  const { workspace, company } = useAtWork();
+  return useStore(workspace.shownTime, (now) => nextDeadlineInAnyZone(now, company));
 }
 
 /** The present, for `taskState`. Draws the caller again at every deadline, not every minute. */

@@ -5,8 +5,9 @@ import {
   type DeadlineFacts,
   dateAt,
   daysBetween,
+  deadlineOf,
   type LocalDate,
-  NIGHT_ENDS,
+  type Present,
   type Rate,
   timeAt,
   weekdayOf,
@@ -65,10 +66,13 @@ export function moment(ms: number, zone: string, today: LocalDate): string {
 }
 
 /** Follows "due by": "the end of Fri 8 Jan", or for a night "12:00 on Sat 9 Jan". */
-export const deadlineInWords = ({ dueThrough, overnight }: DeadlineFacts, today: LocalDate) =>
-  overnight
-    ? t("task.deadline.night", { time: NIGHT_ENDS, date: shortDate(addDays(dueThrough, 1), today) })
-    : t("task.deadline.day", { date: shortDate(dueThrough, today) });
+export function deadlineInWords(task: DeadlineFacts, { zone, today }: Present): string {
+  const deadline = deadlineOf(task, zone);
+  const date = shortDate(dateAt(deadline, zone), today);
+  return task.overnight || task.keptDeadline
+    ? t("task.deadline.night", { time: timeAt(deadline, zone), date })
+    : t("task.deadline.day", { date: shortDate(task.dueThrough, today) });
+}
 
 /** "75%", or "—" when no task counts. */
 export const percent = (rate: Rate): string =>

@@ -2,7 +2,7 @@ import { type Task, typedNumber } from "@shiftpoints/contract";
 import { NIGHT_ENDS, runsPastDeadline, startDateOf } from "@shiftpoints/rules";
 import { useController, useWatch } from "react-hook-form";
 
-import { useToday } from "../../hooks/SessionContext";
+import { usePresent } from "../../hooks/SessionContext";
 import { deadlineInWords, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
@@ -14,7 +14,8 @@ type Props = { control: TaskFormState["control"]; task?: Task };
 
 /** The "Overnight" switch, with what it makes of the date and time that were entered. */
 export function OvernightField({ control, task }: Props) {
-  const today = useToday();
+  const present = usePresent();
+  const { today } = present;
   const { field } = useController({ control, name: "overnight" });
   const overnight = field.value;
   const [date, start, duration] = useWatch({ control, name: ["date", "start", "durationMin"] });
@@ -29,7 +30,7 @@ export function OvernightField({ control, task }: Props) {
       startDate: shortDate(startDateOf({ date, start, overnight }), today),
       start,
       date: shortDate(date, today),
-      deadline: deadlineInWords({ dueThrough, overnight }, today),
+      deadline: deadlineInWords({ dueThrough, overnight }, present),
     });
   }
 

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Task } from "@shiftpoints/contract";
-import { laterOf } from "@shiftpoints/rules";
+import { laterOf, presentAt } from "@shiftpoints/rules";
 import { useState } from "react";
 
 import { deleteTask, reopenTask } from "../../data/writes/taskWrites";
@@ -50,8 +50,11 @@ export function useManagerActions(task: Task) {
 
     async reopen() {
       setRefusal(undefined);
-      const today = workspace.today();
-      const deadline = deadlineInWords({ dueThrough: laterOf(task.date, today), overnight }, today);
+      const present = presentAt(workspace.now(), workspace.zone);
+      const deadline = deadlineInWords(
+        { dueThrough: laterOf(task.date, present.today), overnight },
+        present,
+      );
       const message = t(task.completedAt ? "team.task.reopenCompleted" : "team.task.reopenMissed", {
         deadline,
       });

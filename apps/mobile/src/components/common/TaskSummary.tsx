@@ -3,7 +3,7 @@ import { startDateOf } from "@shiftpoints/rules";
 import Repeat from "lucide-react-native/icons/repeat";
 import type { ReactNode } from "react";
 
-import { useToday } from "../../hooks/SessionContext";
+import { usePresent } from "../../hooks/SessionContext";
 import { deadlineInWords, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Card } from "./Card";
@@ -27,7 +27,8 @@ function Fact({ label, children }: { label: string; children: ReactNode }) {
 
 /** Everything that the manager wrote down for a task. */
 export function TaskSummary({ task }: { task: ShownTask }) {
-  const today = useToday();
+  const present = usePresent();
+  const { today } = present;
   const isHeldUp = useIsHeldUp(task);
   return (
     <Card isTinted={isHeldUp} className="gap-2.5">
@@ -50,7 +51,7 @@ export function TaskSummary({ task }: { task: ShownTask }) {
           <Fact label={t("task.night")}>
             {t("task.nightOf", { date: shortDate(task.date, today) })}
           </Fact>
-          <Fact label={t("task.due")}>{deadlineInWords(task, today)}</Fact>
+          <Fact label={t("task.due")}>{deadlineInWords(task, present)}</Fact>
         </>
       )}
       <Fact label={t("task.duration")}>{t("common.minutes", { count: task.durationMin })}</Fact>

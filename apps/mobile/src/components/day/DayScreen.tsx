@@ -69,7 +69,7 @@ export function DayScreen({ route, navigation }: RouteProps<"Day">) {
       }
     >
       {!memberId && <StorageNote from={date} to={date} />}
-      {day && <DaySummary day={day} today={today} />}
+      {day && <DaySummary day={day} />}
       {isManager && day && (
         <DayTools date={date} memberId={memberId ?? user.id} tasks={day.tasks} />
       )}

@@ -1,7 +1,8 @@
 import type { ShownDay } from "@shiftpoints/pending-actions";
-import { DAILY_BONUS, type LocalDate, sumBy } from "@shiftpoints/rules";
+import { DAILY_BONUS, sumBy } from "@shiftpoints/rules";
 import Star from "lucide-react-native/icons/star";
 
+import { usePresent } from "../../hooks/SessionContext";
 import { useIsOnTrack } from "../../hooks/useIsOnTrack";
 import { deadlineInWords, dotted, percent } from "../../strings/format";
 import { t } from "../../strings/i18n";
@@ -43,7 +44,8 @@ function describeProgress({ tasks, completed, counted }: ShownDay) {
   );
 }
 
-export function DaySummary({ day, today }: { day: ShownDay; today: LocalDate }) {
+export function DaySummary({ day }: { day: ShownDay }) {
+  const present = usePresent();
   const workLeft = describeWorkLeft(day);
   const nightTask = day.tasks.find((task) => task.overnight && task.status === "assigned");
   const isOnTrack = useIsOnTrack([day]);
@@ -75,7 +77,7 @@ export function DaySummary({ day, today }: { day: ShownDay; today: LocalDate }) 
           {workLeft ? <Text variant="small">{workLeft}</Text> : null}
           {nightTask && (
             <Text variant="small">
-              {t("day.dueBy", { deadline: deadlineInWords(nightTask, today) })}
+              {t("day.dueBy", { deadline: deadlineInWords(nightTask, present) })}
             </Text>
           )}
           <View className="flex-row items-center gap-1.5">

@@ -1,9 +1,9 @@
 import type { Flag } from "@shiftpoints/contract";
 import FlagIcon from "lucide-react-native/icons/flag";
 
-import { useToday, useWorkspace } from "../../hooks/SessionContext";
+import { useWorkspace } from "../../hooks/SessionContext";
+import { useTimeThen } from "../../hooks/useTimeThen";
 import { whoSaysSo } from "../../strings/describeFlag";
-import { moment } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Icon } from "../common/Icon";
 import { Text } from "../common/Text";
@@ -11,10 +11,10 @@ import { View } from "../common/View";
 
 /** A flag's reason, note and time. */
 export function FlagNote({ flag }: { flag: Flag | null }) {
-  const { zone, account } = useWorkspace();
-  const today = useToday();
+  const { account } = useWorkspace();
+  const timeThen = useTimeThen();
   if (!flag) return null;
-  const when = moment(Date.parse(flag.completedAt ?? flag.at), zone, today);
+  const when = timeThen(flag.completedAt ?? flag.at);
   return (
     <View className="gap-1">
       <View className="flex-row items-center gap-1.5">

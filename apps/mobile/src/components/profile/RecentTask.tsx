@@ -1,15 +1,16 @@
 import type { ShownTask } from "@shiftpoints/pending-actions";
-import { dateAt, timeAt } from "@shiftpoints/rules";
+import { dateAt, timeAt, zoneAt } from "@shiftpoints/rules";
 
-import { useWorkspace } from "../../hooks/SessionContext";
+import { useAtWork } from "../../hooks/SessionContext";
 import { dayAndMonth } from "../../strings/format";
 import { TaskLine } from "../common/TaskLine";
 
 /** A completed task, under the time at which it was done. */
 export function RecentTask({ task }: { task: ShownTask }) {
-  const { zone } = useWorkspace();
+  const { company } = useAtWork();
   if (!task.completedAt) return null;
   const doneAt = Date.parse(task.completedAt);
+  const zone = zoneAt(task.completedAt, company);
   return (
     <TaskLine
       task={task}

@@ -4,6 +4,7 @@ import { useState } from "react";
 import { causeOf } from "../../data/http/apiError";
 import { usePresent } from "../../hooks/SessionContext";
 import { useTaskHistory } from "../../hooks/useTaskHistory";
+import { useTimeThen } from "../../hooks/useTimeThen";
 import { t } from "../../strings/i18n";
 import { Button } from "../common/Button";
 import { Card } from "../common/Card";
@@ -14,7 +15,7 @@ import { describeEvent } from "./describeEvent";
 type Props = { task: Pick<Task, "id" | "updatedAt"> & Partial<Pick<Task, "reopenedAt">> };
 
 function EventLines({ event }: { event: TaskEvent }) {
-  const { headline, when, details } = describeEvent(event, usePresent());
+  const { headline, when, details } = describeEvent(event, usePresent(), useTimeThen());
   return (
     <View role="listitem">
       <Text variant="strong">{headline}</Text>

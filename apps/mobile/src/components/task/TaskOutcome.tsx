@@ -2,8 +2,9 @@ import type { ShownTask } from "@shiftpoints/pending-actions";
 import { type TaskState, wasSentLater } from "@shiftpoints/rules";
 import type { ReactElement } from "react";
 
-import { useAtWork, useToday } from "../../hooks/SessionContext";
-import { deadlineInWords, moment } from "../../strings/format";
+import { useAtWork, usePresent } from "../../hooks/SessionContext";
+import { useTimeThen } from "../../hooks/useTimeThen";
+import { deadlineInWords } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/Banner";
 import { Card } from "../common/Card";
@@ -11,10 +12,9 @@ import { useIsHeldUp } from "../common/StatusChips";
 import { Text } from "../common/Text";
 
 function Completion({ task }: { task: ShownTask }) {
-  const { workspace, membership } = useAtWork();
-  const today = useToday();
+  const { membership } = useAtWork();
   const isHeldUp = useIsHeldUp(task);
-  const when = (instant: string) => moment(Date.parse(instant), workspace.zone, today);
+  const when = useTimeThen();
   if (!task.completedAt) return null;
 
   return (
@@ -39,7 +39,7 @@ function Completion({ task }: { task: ShownTask }) {
 
 /** What became of a task, and so why it can or cannot be completed. */
 export function TaskOutcome({ task, state }: { task: ShownTask; state: TaskState }): ReactElement {
-  const deadline = deadlineInWords(task, useToday());
+  const deadline = deadlineInWords(task, usePresent());
   switch (state) {
     case "planned":
       return <Text tone="muted">{t("task.notDue")}</Text>;

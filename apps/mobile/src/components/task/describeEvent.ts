@@ -1,7 +1,7 @@
 import type { TaskEdits, TaskEvent } from "@shiftpoints/contract";
-import { type Present, wasSentLater } from "@shiftpoints/rules";
+import { type Instant, type Present, wasSentLater } from "@shiftpoints/rules";
 
-import { moment, shortDate } from "../../strings/format";
+import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 
 type FromTo<Value> = { from: Value; to: Value } | undefined;
@@ -32,15 +32,21 @@ function describeEdits(edits: TaskEdits, { today }: Present) {
   ];
 }
 
-function detailsOf(event: TaskEvent, present: Present): (string | false | undefined)[] {
+type TimeThen = (at: Instant) => string;
+
+function detailsOf(
+  event: TaskEvent,
+  present: Present,
+  timeThen: TimeThen,
+): (string | false | undefined)[] {
   const { at, assigneeName: name, date, completedAt, note } = event;
-  const { zone, today } = present;
+  const { today } = present;
   const points = event.points ? t("common.points", { count: event.points }) : undefined;
   const givenTo = name && date && t("history.givenTo", { name, date: shortDate(date, today) });
   const doneAt =
     completedAt &&
     wasSentLater({ completedAt, receivedAt: at }) &&
-    t("history.doneAt", { when: moment(Date.parse(completedAt), zone, today) });
+    t("history.doneAt", { when: timeThen(completedAt) });
   switch (event.kind) {
     case "assigned":
       return [givenTo];
@@ -82,8 +88,8 @@ function detailsOf(event: TaskEvent, present: Present): (string | false | undefi
 }
 
 /** One event of a task's history, in words. */
-export const describeEvent = (event: TaskEvent, present: Present) => ({
+export const describeEvent = (event: TaskEvent, present: Present, timeThen: TimeThen) => ({
   headline: t(`history.kind.${event.kind}`, { name: event.actorName ?? t("history.aManager") }),
-  when: moment(Date.parse(event.at), present.zone, present.today),
-  details: detailsOf(event, present).filter(Boolean).join("\n"),
+  when: timeThen(event.at),
+  details: detailsOf(event, present, timeThen).filter(Boolean).join("\n"),
 });

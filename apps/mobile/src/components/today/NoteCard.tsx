@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { BoardMember, Task } from "@shiftpoints/contract";
 
-import { useToday, useWorkspace } from "../../hooks/SessionContext";
-import { dotted, moment } from "../../strings/format";
+import { useTimeThen } from "../../hooks/useTimeThen";
+import { dotted } from "../../strings/format";
 import { PressableCard } from "../common/Card";
 import { Text } from "../common/Text";
 import { Byline } from "./Byline";
@@ -10,9 +10,8 @@ import { Byline } from "./Byline";
 /** A completion's note, whole. It opens its task. */
 export function NoteCard({ task, member }: { task: Task; member: BoardMember | undefined }) {
   const navigation = useNavigation();
-  const { zone } = useWorkspace();
-  const today = useToday();
-  const when = task.completedAt && moment(Date.parse(task.completedAt), zone, today);
+  const timeThen = useTimeThen();
+  const when = task.completedAt && timeThen(task.completedAt);
   return (
     <PressableCard
       onPress={() => navigation.navigate("Task", { id: task.id })}

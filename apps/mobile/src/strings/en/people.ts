@@ -104,7 +104,7 @@ export const people = {
     saved: "Company saved.",
     zoneQuestion: "Change the time zone to {{zone}}?",
     zoneWarning:
-      "Dates and times stay as written. Days end by the new zone at once, so open tasks turn missed if it is already tomorrow there.",
+      "Dates and times stay as written. Days end by the new zone from now on. An open task keeps the later of its two deadlines.",
     zoneChanged: "The company's time zone is now {{zone}}.",
   },
 

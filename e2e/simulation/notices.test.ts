@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { isNewsHere } from "../../apps/mobile/src/notifications/isNewsHere";
+import { newsHere } from "../../apps/mobile/src/notifications/newsHere";
 import { noticesOfPushes } from "../../apps/mobile/src/notifications/pushNotices";
 import { startScene } from "./rig/scene";
 
@@ -14,24 +14,37 @@ test.each([
   expect(noticesOfPushes(pushes)).toMatchObject([{ title, target: { screen: "Week" } }]);
 });
 
-const pushAbout = (about, task) => ({ about, tasks: [task], createdAt: task.givenAt });
+async function noticesOn({ world, ana, phone }) {
+  await world.ok(ana, "PUT /devices", { installationId: "a", platform: "ios", pushHandle: "a" });
+  const { pushes } = await world.ok(ana, "GET /pushes?installationId=a");
+  return noticesOfPushes(newsHere(pushes, phone.workspace));
+}
 
 test("a task whose completion is still on the phone is not announced as new", async () => {
-  const { phone, tasks } = await startScene({ taskCount: 2 });
-  await phone.setOnline(false);
-  await phone.complete(tasks[0]);
+  const scene = await startScene({ taskCount: 2 });
+  await scene.phone.setOnline(false);
+  await scene.world.time.pass(1000);
+  await scene.phone.complete(scene.task);
 
-  const areNews = tasks.map((task) => isNewsHere(pushAbout("newTask", task), phone.workspace));
-  expect(areNews).toEqual([false, true]);
+  expect(await noticesOn(scene)).toMatchObject([
+    { title: "New task", body: "Room 102 · Wed 6 Jan, 09:00 · 20 points" },
+  ]);
+
+  const ofBoth = { ...newTask, tasks: scene.tasks, createdAt: scene.task.givenAt };
+  expect(newsHere([ofBoth], scene.phone.workspace)).toMatchObject([
+    { title: "1 new task", body: "Room 102" },
+  ]);
 });
 
 test("only what was completed on this phone is confirmed on it, also after a restart", async () => {
-  const { world, phone, network, ana, tasks, reopen } = await startScene({ taskCount: 2 });
+  const scene = await startScene({ taskCount: 2 });
+  const { world, phone, network, ana, tasks } = scene;
   await phone.complete(tasks[0]);
   await network.settle();
   await world.ok(ana, `POST /tasks/${tasks[1].id}/complete`, {});
-  await reopen();
+  await scene.reopen();
 
-  const areNews = tasks.map((task) => isNewsHere(pushAbout("completion", task), phone.workspace));
-  expect(areNews).toEqual([true, false]);
+  expect(await noticesOn(scene)).toMatchObject([
+    { title: "Task completed", body: "Room 101 · 2 of 2 done for 6 Jan" },
+  ]);
 });

@@ -9,7 +9,7 @@ import type { Workspace } from "../data/session/workspace";
 import { devicePorts } from "../device/devicePorts";
 import { pushService } from "../device/pushService";
 import { exclusive } from "../device/tabs";
-import { isNewsHere } from "./isNewsHere";
+import { newsHere } from "./newsHere";
 import { whenPermissionAnswered } from "./permission";
 import { noticesOfPushes } from "./pushNotices";
 
@@ -41,8 +41,8 @@ export function createPushCollector(workspace: Workspace, checkAgain: () => Prom
   async function show({ pushes, lastPushId }: CollectedPushes) {
     const shown = await lastShown();
     if (Number(lastPushId) <= shown) return;
-    const news = pushes.filter((push) => Number(push.id) > shown && isNewsHere(push, workspace));
-    for (const notice of noticesOfPushes(news)) {
+    const unshown = pushes.filter(({ id }) => Number(id) > shown);
+    for (const notice of noticesOfPushes(newsHere(unshown, workspace))) {
       if (!workspace.isOpen()) return;
       await pushService.emit(notice);
     }

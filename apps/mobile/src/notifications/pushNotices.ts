@@ -35,6 +35,13 @@ function newestOf(lines: string[]) {
   return more > 0 ? [...shown, t("notifications.more", { more })] : shown;
 }
 
+/** A push about only some of its tasks. The server's words were about them all. */
+export function narrowedTo(tasks: Push["tasks"], push: Push): Push {
+  const narrowed = { ...push, tasks };
+  const titles = newestOf(tasks.map(({ title }) => title));
+  return { ...narrowed, title: countsOf([narrowed]), body: titles.map(isolated).join(", ") };
+}
+
 /** The toast has told the points, so the confirmation tells how far the day has come. */
 function confirmationOf(pushes: Push[], { progress, tasks: [task] }: Push) {
   const titles = newestOf(pushes.flatMap((push) => push.tasks.map(({ title }) => title)));

@@ -257,6 +257,88 @@ test("the figures stand if the charts' code cannot be fetched, and a refresh tri
   await rateChart.locator("path").first().waitFor({ state: "attached" });
 });
 
+/** How many points each line of a chart joins. A dot is a path too, but of arcs. */
+const linesOf = (chart) =>
+  chart
+    .locator("path[d*='L']")
+    .evaluateAll((paths) => paths.map((path) => path.getAttribute("d").split(/[ML]/).length - 1));
+
+test("two rates that are shown alike are no change", async () => {
+  // 10 of 11 is 90.9%, and 21 of 23 is 91.3%.
+  const { openPerformance, headline } = await startWith([
+    ["2026-12-28", 21, 23],
+    ["2027-01-04", 10, 11],
+  ]);
+  await openPerformance();
+
+  await headline().toMatch(/91%.*No change · was 91%/s);
+});
+
+test("with tasks open and none late she is on track, and today is drawn as unfinished", async () => {
+  const days = ["2026-12-30", "2027-01-04", "2027-01-05"].map((date) => [date, 2, 2]);
+  const { server, manager, ana, page, headline, rateChart, ...phone } = await startWith(days);
+  for (let made = 0; made < 4; made++) await server.assign(manager, ana, { start: "14:00" });
+  await phone.openPerformance();
+  await phone.button("Refresh").tap();
+
+  await headline().toMatch(/On track: 4 to go\s+50%\s+Completion rate so far/);
+  await headline().toContain("▼ 50% so far · was 100% by this time last week");
+  const colorOf = (words) =>
+    page.getByText(words, { exact: true }).evaluate((text) => getComputedStyle(text).color);
+  expect(await colorOf("▼ 50% so far")).toBe(await colorOf("Completion rate so far"));
+  await page.getByRole("img", { name: /^Wednesday: 0% over 1 day.*Tasks still open/ }).waitFor();
+  await expect.poll(() => linesOf(rateChart)).toEqual([2]);
+  expect(await rateChart.getAttribute("aria-label")).toContain("Lowest 100%");
+
+  await server.clock.set(`${TODAY}T14:31:00Z`);
+  await headline().not.toContain("On track");
+});
+
+test("a chart has two lines at most, and the list has the rest", async () => {
+  const server = await startTestServer({ demo: { days: 60 }, now: "2027-01-27T10:00:00Z" });
+  const { page, signIn } = await openPhone(server);
+  const { openPerformance, choose, rateChart, button } = screenOf(page);
+  await signIn({ email: "ana@example.com", password: DEMO_PASSWORD });
+  await openPerformance();
+  await choose("This Month");
+  await page.getByText("Last month", { exact: true }).first().waitFor();
+  await expect.poll(() => linesOf(rateChart)).toHaveLength(2);
+
+  await button("Show as a list").tap();
+  await expect
+    .poll(() => page.getByRole("dialog").innerText())
+    .toMatch(/Overall \d+%.*Last month \d+%.*7-day average \d+%/s);
+});
+
+test("until noon a porter's Today is last night, by name", async () => {
+  const server = await startTestServer({ now: "2027-01-04T23:00:00Z" });
+  const manager = await server.createCompany();
+  const porter = await server.hire(manager);
+  for (const date of ["2027-01-04", "2027-01-05"]) {
+    await server.clock.set(`${date}T23:00:00Z`);
+    const task = await server.assign(manager, porter, { start: "23:00", overnight: true });
+    await server.complete(porter, task);
+  }
+  await server.assign(manager, porter, { date: TODAY, start: "23:00", overnight: true });
+  await server.clock.set(`${TODAY}T05:55:00Z`);
+  const { page, signIn } = await openPhone(server);
+  const { openPerformance, choose, headline } = screenOf(page);
+  await signIn(porter);
+  await openPerformance();
+  await choose("Today");
+
+  await headline().toMatch(/^Night of Tue 5 Jan\s.*\s+100%/);
+  await headline().toContain("No change · was 100%, the night before");
+  await server.clock.set(`${TODAY}T14:00:00Z`);
+  await headline().toMatch(/^Today so far\s+Wed 6 Jan\s+On track: 1 to go/);
+});
+
+/** Texts that take more than one line. */
+const wrappedTexts = (parent: Element) =>
+  [...parent.querySelectorAll("[dir]")]
+    .filter((text) => text.clientHeight > 1.5 * parseFloat(getComputedStyle(text).lineHeight))
+    .map((text) => text.textContent);
+
 /** Texts of a chart that run into each other or off the screen. */
 const crowdedLabels = (chart: Element) => {
   const labels = [...chart.querySelectorAll("[dir]")].map((label) => {
@@ -290,5 +372,7 @@ test("every period is accessible and uncrowded at 320 wide, dark and with large 
       expect(await list.evaluate((each) => each.scrollWidth)).toBe(320);
       await expectAccessible(page);
     }
+    const weekday = page.getByRole("img", { name: /day: \d+% over \d\d days/ }).first();
+    expect(await weekday.evaluate(wrappedTexts)).toEqual([]);
   }
 }, 360_000);

@@ -31,6 +31,33 @@ test.each([
   }
 });
 
+test("with text a size larger, a row's time stays clear of its title", async () => {
+  const { page } = await openAsEmployee({
+    phone: { textScale: 1.15 },
+    tasks: [{ start: "00:00" }],
+  });
+  const boxOf = (words) =>
+    button(page, /^Clean room 101, /)
+      .getByText(words, { exact: true })
+      .boundingBox();
+  const gap = async () => {
+    const [time, title] = [await boxOf("00:00"), await boxOf("Clean room 101")];
+    return title.x - time.x - time.width;
+  };
+
+  await expect.poll(gap).toBeGreaterThanOrEqual(6);
+});
+
+test("a week with only last Sunday's night open does not say that it has no tasks", async () => {
+  const { page } = await openAsEmployee({
+    server: { now: "2027-01-11T02:00:00Z" },
+    tasks: [{ date: "2027-01-10", start: "05:00", overnight: true }],
+  });
+  await button(page, /^Clean room 101, /).waitFor();
+
+  expect(await text(page, "No tasks this week.").count()).toBe(0);
+});
+
 test("each kind of day reads aloud as sentences", async () => {
   const { page, server, manager, ana, tasks } = await openAsEmployee({
     server: { now: "2027-01-05T09:00:00Z" },

@@ -14,3 +14,7 @@ export function wholePercent(fraction: number): number {
   const rounded = Math.round(size * 100 + ROUNDING_SLACK);
   return size > 0 && size < 1 ? Math.min(99, Math.max(1, rounded)) : rounded;
 }
+
+/** The difference of two rates as they are shown, so that 91.4% to 90.6% is no change. */
+export const shownRateChange = (from: Rate, to: Rate): number | null =>
+  from === null || to === null ? null : (wholePercent(to) - wholePercent(from)) / 100;

@@ -1,23 +1,41 @@
+import { weekdayOf } from "./calendar";
 import type { Present } from "./deadline";
 import { countedHistory, type History, openTallies } from "./history";
-import { type Rate, wholePercent } from "./rate";
-import { type PeriodStats, weekdaysOf } from "./stats";
-import { settledDays, type Trend, trendOf } from "./trend";
+import { wholePercent } from "./rate";
+import type { PeriodStats } from "./stats";
+import { type Trend, trendOf } from "./trend";
 
 const FEWEST_DAYS_JUDGED = 2;
 
-/** What Performance concludes about a period. No open task has a say in it. */
-export type Verdicts = ReturnType<typeof weekdayExtremes> & { trend: Trend | null };
+/** What Performance concludes about a period. An open task can hold a verdict back, but never brings one. */
+export type Verdicts = ReturnType<typeof weekdayMarks> & { trend: Trend | null };
 
-/** The weekdays (Monday is 1) with the highest and lowest shown percent; none if all are level. */
-export function weekdayExtremes(pattern: readonly Rate[]) {
-  const percents = pattern.map((rate) => (rate === null ? null : wholePercent(rate)));
-  const known = percents.filter((percent) => percent !== null);
-  const weekdaysAt = (wanted: number) =>
-    new Set(known).size < 2
+type WeekdayChart = Pick<PeriodStats, "weekdayPattern" | "weekdayCounts" | "openDates">;
+
+/**
+ * Which weekdays (Monday is 1) are marked. Only the highest bar of all can be the strongest, and
+ * only the lowest the weakest. If that bar is unfinished or rests on one day, no other takes its mark.
+ */
+export function weekdayMarks({ weekdayPattern, weekdayCounts, openDates }: WeekdayChart) {
+  const unfinished = [...new Set(openDates.map(weekdayOf))];
+  const bars = weekdayPattern.flatMap((rate, index) =>
+    rate === null
       ? []
-      : percents.flatMap((percent, index) => (percent === wanted ? index + 1 : []));
-  return { strongest: weekdaysAt(Math.max(...known)), weakest: weekdaysAt(Math.min(...known)) };
+      : { weekday: index + 1, percent: wholePercent(rate), days: weekdayCounts[index] ?? 0 },
+  );
+  const judged = bars.filter(
+    ({ weekday, days }) => days >= FEWEST_DAYS_JUDGED && !unfinished.includes(weekday),
+  );
+  const areLevel = new Set(judged.map((bar) => bar.percent)).size < 2;
+  const judgedAt = (percent: number) =>
+    areLevel ? [] : judged.filter((bar) => bar.percent === percent).map((bar) => bar.weekday);
+
+  const percents = bars.map((bar) => bar.percent);
+  return {
+    unfinished,
+    strongest: judgedAt(Math.max(...percents)),
+    weakest: judgedAt(Math.min(...percents)),
+  };
 }
 
 /** The one type with more missed tasks than any other. */
@@ -29,9 +47,8 @@ export function mostMissedType<Type extends { missed: number }>(types: readonly 
 export function verdictsOf(history: History, stats: PeriodStats, present: Present): Verdicts {
   const openDates = new Set(openTallies(history, present).map((row) => row.date));
   const evidence = { days: countedHistory(history, present).days, openDates };
-  const { weekdayPattern, weekdayCounts } = weekdaysOf(settledDays(evidence, stats));
-  const wellKnown = weekdayPattern.map((rate, index) =>
-    (weekdayCounts[index] ?? 0) >= FEWEST_DAYS_JUDGED ? rate : null,
-  );
-  return { ...weekdayExtremes(wellKnown), trend: trendOf(evidence, stats) };
+  const marks = weekdayMarks(stats);
+  const trend = trendOf(evidence, stats);
+  const contradictsChart = trend?.kind === "lowWeekday" && !marks.weakest.includes(trend.weekday);
+  return { ...marks, trend: contradictsChart ? null : trend };
 }

@@ -10,17 +10,16 @@ import { describeChange } from "./describeStats";
 import { HowCounted } from "./HowCounted";
 import { PeriodHeading } from "./PeriodHeading";
 
+const TONES = { good: "success", bad: "danger", neutral: "muted" } as const;
+
 function ChangeLine({ stats, of }: { stats: PeriodStats; of: keyof PeriodStats["change"] }) {
   const change = describeChange(stats, of);
   if (!change) return null;
-  // Being behind is no alarm while there are tasks left to catch up with.
-  const isFinal = stats.open === 0;
-  const tones = { up: "success", down: isFinal ? "danger" : "ink", level: "muted" } as const;
   // As a picture with a name, so that a screen reader says "Up" and not the triangle.
   return (
     <View accessible role="img" aria-label={change.spoken}>
       <Text variant="small" tone="muted">
-        <Text variant="label" tone={tones[change.direction]}>
+        <Text variant="label" tone={TONES[change.tone]}>
           {change.amount}
         </Text>
         {change.rest}
@@ -51,9 +50,16 @@ export function Headline({ stats }: { stats: ShownStats }) {
       <PeriodHeading stats={stats} />
 
       <View className="-mt-2 gap-1">
+        {stats.onTrack && (
+          <Text variant="heading" tone="success" className="mt-1">
+            {t("common.onTrack", { count: open })}
+          </Text>
+        )}
         <View accessible className={FIGURE_ROW}>
           <Text variant="display">{percent(stats.completionRate)}</Text>
-          <Text tone="muted">{t("performance.rate")}</Text>
+          <Text tone="muted">
+            {t(stats.onTrack ? "performance.rateSoFar" : "performance.rate")}
+          </Text>
         </View>
         {counted > 0 && <ShareBar {...stats} />}
         <Text variant="small">{t("performance.working", { completed, missed, open })}</Text>

@@ -1,5 +1,6 @@
 import type { Rate } from "@shiftpoints/rules";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
+import Clock from "lucide-react-native/icons/clock";
 import Star from "lucide-react-native/icons/star";
 import { View } from "react-native";
 
@@ -12,10 +13,11 @@ import { Icon } from "../common/Icon";
 import { Heading, Text } from "../common/Text";
 import { useLargeText } from "../common/useLargeText";
 
-const EXTREMES = ["strongest", "weakest"] as const;
+const MARK_NAMES = ["strongest", "weakest", "unfinished"] as const;
 const MARKS = {
   strongest: { glyph: Star, tone: "success" },
   weakest: { glyph: ArrowDown, tone: "danger" },
+  unfinished: { glyph: Clock, tone: "muted" },
 } as const;
 
 type Weekday = { weekday: number; rate: Rate; count: number; mark?: keyof typeof MARKS };
@@ -43,11 +45,18 @@ function WeekdayColumn(day: Weekday) {
       <View
         className={`my-1.5 h-16 w-5 justify-end overflow-hidden rounded-sm ${rate === null ? "border border-dashed border-line" : "bg-line"}`}
       >
-        <View className="bg-accent" style={{ height: `${(rate ?? 0) * 100}%` }} />
+        <View
+          className={
+            mark === "unfinished"
+              ? "border border-dashed border-accent bg-accent-tint"
+              : "bg-accent"
+          }
+          style={{ height: `${(rate ?? 0) * 100}%` }}
+        />
       </View>
       <Text variant="tag">{shortWeekday(weekday)}</Text>
-      <Text variant="caption" tone="muted" className="px-1 text-center">
-        {count > 0 ? daysBehind(count) : null}
+      <Text variant="caption" tone="muted">
+        {count > 0 ? count : null}
       </Text>
     </View>
   );
@@ -76,15 +85,16 @@ export function WeekdayPattern({ stats }: { stats: ShownStats }) {
     weekday: index + 1,
     rate,
     count: stats.weekdayCounts[index] ?? 0,
-    mark: EXTREMES.find((extreme) => stats[extreme].includes(index + 1)),
+    mark: MARK_NAMES.find((name) => stats[name].includes(index + 1)),
   }));
+  const marksShown = MARK_NAMES.filter((name) => stats[name].length > 0);
 
   return (
     <Card className="gap-3">
       <View>
         <Heading>{t("performance.weekdays.title")}</Heading>
         <Text variant="small" tone="muted">
-          {t(stats.open > 0 ? "performance.weekdays.hintWithOpen" : "performance.weekdays.hint")}
+          {t("performance.weekdays.hint")}
         </Text>
       </View>
       <View className={asRows ? "flex-col" : "-mx-2 flex-row"}>
@@ -92,22 +102,21 @@ export function WeekdayPattern({ stats }: { stats: ShownStats }) {
           <Day key={day.weekday} {...day} />
         ))}
       </View>
-      {stats.strongest.length > 0 && (
+      {!asRows && (
+        <Text variant="caption" tone="muted">
+          {t("performance.weekdays.daysBelow")}
+        </Text>
+      )}
+      {marksShown.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
-          {EXTREMES.map((extreme) => (
+          {marksShown.map((name) => (
             <Chip
-              key={extreme}
-              glyph={MARKS[extreme].glyph}
-              tone={MARKS[extreme].tone}
-              label={`${t(`performance.weekdays.${extreme}`)}: ${stats[extreme].map(shortWeekday).join(", ")}`}
+              key={name}
+              {...MARKS[name]}
+              label={`${t(`performance.weekdays.${name}`)}: ${stats[name].map(shortWeekday).join(", ")}`}
             />
           ))}
         </View>
-      )}
-      {stats.strongest.length > 0 && stats.open > 0 && (
-        <Text variant="caption" tone="muted">
-          {t("performance.weekdays.judgedBy")}
-        </Text>
       )}
     </Card>
   );

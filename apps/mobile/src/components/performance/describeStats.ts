@@ -3,7 +3,9 @@ import {
   type DateRange,
   type PeriodStats,
   periodRange,
+  shownRateChange,
   type Trend,
+  toneOfChange,
   weekdayOf,
 } from "@shiftpoints/rules";
 
@@ -17,22 +19,25 @@ import {
 } from "../../strings/format";
 import { t } from "../../strings/i18n";
 
-/** "This week so far", "Last week", "Earlier week" or "November". */
-export function describePeriod({ period, from, to, today }: PeriodStats): string {
+/** "This week so far", "Last week", "Earlier week", "November" or "Night of Wed 6 Jan". */
+export function describePeriod({ period, from, to, today, night }: PeriodStats): string {
+  if (night) return t("common.nightOf", { date: shortDate(night, today) });
   if (to === today) return t(`performance.soFar.${period}`);
   if (period === "month") return monthName(from);
   const isLastWeek = addDays(to, 1) === periodRange("week", today).from;
   return t(isLastWeek ? "performance.ended.lastWeek" : "performance.ended.earlierWeek");
 }
 
-export function describeRange({ period, from, to, today }: PeriodStats): string {
+export function describeRange({ period, from, to, today, night }: PeriodStats): string {
+  if (night) return t("performance.nightUntilNoon");
   if (from === to) return shortDate(to, today);
   if (period === "all") return t("performance.since", { date: shortDate(from, today) });
   return dateRange({ from, to }, today);
 }
 
 /** The days that a period is compared with: "yesterday", "Mon–Wed last week" or "1–6 Dec". */
-function describeBase({ period, to, today }: PeriodStats, base: DateRange): string {
+function describeBase({ period, to, today, night }: PeriodStats, base: DateRange): string {
+  if (night) return t("performance.change.nightBefore");
   if (period === "today") return t("performance.change.yesterday");
   if (period === "month" || to < today) return dateRange(base, today);
   const ends = new Set([base.from, base.to].map((date) => shortWeekday(weekdayOf(date))));
@@ -40,7 +45,7 @@ function describeBase({ period, to, today }: PeriodStats, base: DateRange): stri
 }
 
 type Change = {
-  direction: "up" | "down" | "level";
+  tone: ReturnType<typeof toneOfChange>;
   amount: string;
   /** What follows the amount. */
   rest: string;
@@ -54,25 +59,31 @@ export function describeChange(stats: PeriodStats, of: keyof PeriodStats["change
   const named = describeBase(stats, previous);
   const value = of === "points" ? previous.points : percent(previous.completionRate);
   const was = previous.asOf
-    ? t(`performance.change.wasByNow.${period}`, { value })
+    ? t(`performance.change.wasByNow.${stats.night ? "night" : period}`, { value })
     : t("performance.change.was", { value, base: named });
   const base = previous.counted === 0 ? t("performance.change.hadNoTasks", { base: named }) : was;
 
   // No points against no points has no percent, but it is level all the same.
-  const isLevel = previous.counted > 0 && previous[of] === stats[of];
-  const change = isLevel ? 0 : stats.change[of];
+  const isLevel = previous.counted > 0 && previous.points === stats.points;
+  const change = {
+    points: isLevel ? 0 : stats.change.points,
+    completionRate: shownRateChange(previous.completionRate, stats.completionRate),
+  }[of];
   if (change === null) {
     const spoken = `${t("performance.change.spokenNone")}, ${base}`;
-    return { direction: "level", amount: t("common.noRate"), rest: ` ${base}`, spoken };
+    return { tone: "neutral", amount: t("common.noRate"), rest: ` ${base}`, spoken };
   }
   const moved = change > 0 ? "up" : "down";
   const direction = change === 0 ? "level" : moved;
   const size = percent(change);
+  const isForNow = stats.onTrack && direction === "down";
+  const worded = (words: string) =>
+    isForNow ? t("performance.change.soFar", { change: words }) : words;
   return {
-    direction,
-    amount: t(`performance.change.${direction}`, { size }),
+    tone: toneOfChange(change, stats),
+    amount: worded(t(`performance.change.${direction}`, { size })),
     rest: ` · ${base}`,
-    spoken: `${t(`performance.change.spoken.${direction}`, { size })}, ${base}`,
+    spoken: `${worded(t(`performance.change.spoken.${direction}`, { size }))}, ${base}`,
   };
 }
 

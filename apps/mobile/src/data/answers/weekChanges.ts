@@ -77,7 +77,8 @@ export function changesBetween(before: readonly Week[], after: readonly Week[], 
 
   const changes: Change[] = [];
   for (const task of tasksAfter.values()) {
-    if (task.completedAt) continue;
+    // The miss that a task leaves behind has a new id, but is no new work.
+    if (task.completedAt || task.handedOnAs) continue;
     const was = tasksBefore.get(task.id);
     const change = was && changeBetween(was, task);
     if (change) changes.push(change);

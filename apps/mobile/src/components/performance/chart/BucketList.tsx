@@ -5,7 +5,7 @@ import { dotted } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
 import { Text } from "../../common/Text";
 import { bucketFacts, bucketName } from "./describeBuckets";
-import type { NamedLine, Plot } from "./plot";
+import { canStillRise, type NamedLine, type Plot } from "./plot";
 
 type Props = { stats: PeriodStats; rate: Plot; points: Plot };
 
@@ -26,25 +26,31 @@ export function BucketList({ stats, rate, points }: Props) {
 
   const rows = stats.series.map((bucket, index) => ({
     name: bucketName(stats, bucket),
-    facts: bucketFacts(bucket),
+    facts: dotted(
+      bucketFacts(bucket),
+      canStillRise(bucket, stats) && t("performance.chart.running"),
+    ),
     comparisons: comparisonsAt(index),
   }));
 
   return (
-    <View role="list">
-      {rows.reverse().map(({ name, facts, comparisons }) => (
-        <View key={name} accessible role="listitem" className="border-t border-line py-2">
-          <View className="flex-row flex-wrap justify-between gap-x-3">
-            <Text variant="label">{name}</Text>
-            <Text variant="small">{facts}</Text>
+    <>
+      {rate.overall && <Text variant="label">{rate.overall.name}</Text>}
+      <View role="list">
+        {rows.reverse().map(({ name, facts, comparisons }) => (
+          <View key={name} accessible role="listitem" className="border-t border-line py-2">
+            <View className="flex-row flex-wrap justify-between gap-x-3">
+              <Text variant="label">{name}</Text>
+              <Text variant="small">{facts}</Text>
+            </View>
+            {comparisons ? (
+              <Text variant="caption" tone="muted">
+                {comparisons}
+              </Text>
+            ) : null}
           </View>
-          {comparisons ? (
-            <Text variant="caption" tone="muted">
-              {comparisons}
-            </Text>
-          ) : null}
-        </View>
-      ))}
-    </View>
+        ))}
+      </View>
+    </>
   );
 }

@@ -1,38 +1,48 @@
 import { memo } from "react";
 import { View } from "react-native";
 
+import { t } from "../../../strings/i18n";
 import { usePalette } from "../../../theme/theme";
 import { Line, Svg } from "../../common/shapes";
 import { Text } from "../../common/Text";
-import type { Plot } from "./plot";
+import { type Plot, secondLineOf } from "./plot";
 
-/** Names the lines that stand beside the chart's own. */
+const ENTRY = "max-w-full flex-row items-center gap-1.5";
+
+/** Names what is drawn beside the chart's own line. */
 export const Legend = memo(function Legend({ plot }: { plot: Plot }) {
   const palette = usePalette();
-  const lines = [plot.overall, plot.previous, plot.average].filter((line) => line !== null);
-  if (lines.length === 0) return null;
+  const second = secondLineOf(plot);
   return (
     <View className="max-w-full flex-row flex-wrap gap-x-3">
-      {lines.map(({ name, stroke }) => (
-        <View key={name} className="max-w-full flex-row items-center gap-1.5">
+      {second && (
+        <View className={ENTRY}>
           <View aria-hidden>
             <Svg width={14} height={4}>
               <Line
                 x2={14}
                 y1={2}
                 y2={2}
-                stroke={palette[stroke.color]}
-                strokeWidth={stroke.width}
-                strokeOpacity={stroke.opacity}
-                strokeDasharray={stroke.dashes}
+                stroke={palette[second.stroke.color]}
+                strokeWidth={second.stroke.width}
+                strokeOpacity={second.stroke.opacity}
+                strokeDasharray={second.stroke.dashes}
               />
             </Svg>
           </View>
           <Text variant="caption" tone="muted" className="shrink">
-            {name}
+            {second.name}
           </Text>
         </View>
-      ))}
+      )}
+      {plot.unfinished.some((value) => value !== null) && (
+        <View className={ENTRY}>
+          <View className="h-2.5 w-2.5 rounded-full border-2 border-outline" />
+          <Text variant="caption" tone="muted" className="shrink">
+            {t("performance.chart.unfinished")}
+          </Text>
+        </View>
+      )}
     </View>
   );
 });

@@ -74,6 +74,7 @@ export function LineChart({ stats, plot, height, drawings, selected, onSelect }:
   const count = plot.values.length;
   const x = gutter + centreOf(selected, count, width);
   const value = plot.values[selected] ?? null;
+  const isUnfinished = plot.unfinished[selected] !== null;
   const description = useMemo(() => describePlot(stats, plot), [stats, plot]);
 
   return (
@@ -97,7 +98,7 @@ export function LineChart({ stats, plot, height, drawings, selected, onSelect }:
             </View>
             {value !== null && (
               <View
-                className="absolute rounded-full border-accent bg-surface"
+                className={`absolute rounded-full ${isUnfinished ? "border-outline bg-surface" : "border-accent bg-accent"}`}
                 style={{
                   left: x - MARKER / 2,
                   top: levelOf(value / plot.top, height) - MARKER / 2,

@@ -13,7 +13,7 @@ import { Text } from "../../common/Text";
 import { useLargeText } from "../../common/useLargeText";
 import { ViewedMember } from "../ViewedMember";
 import { bucketFacts, bucketName } from "./describeBuckets";
-import { isLastRunning } from "./plot";
+import { canStillRise } from "./plot";
 
 type Props = { stats: PeriodStats; selected: number; onSelect: (index: number) => void };
 
@@ -26,7 +26,7 @@ export function Readout({ stats, selected, onSelect }: Props) {
   const bucket = series[selected];
   if (!bucket) return null;
   const name = bucketName(stats, bucket);
-  const isRunning = bucket === series.at(-1) && isLastRunning(stats);
+  const isRunning = canStillRise(bucket, stats);
 
   function arrow(glyph: Glyph, label: string, index: number) {
     const target = series[index];

@@ -1,8 +1,9 @@
 import type { Bucket, PeriodStats } from "@shiftpoints/rules";
+import { maxBy, minBy } from "es-toolkit/array";
 
 import { dateRange, dotted, percent, shortDate, shortMonth, yearOf } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
-import type { Plot } from "./plot";
+import type { Plot, Values } from "./plot";
 import { endOfHour } from "./timeAxis";
 
 /** "By 10:00", "Tue 5 Jan", "4–6 Jan" or "Dec 2026". */
@@ -27,20 +28,29 @@ export const bucketFacts = ({ completionRate, completed, counted, points }: Buck
         t("common.points", { count: points }),
       );
 
-/** What a look at the chart would tell. Of equal values, the later is named. */
-export function describePlot(stats: PeriodStats, { title, values, format }: Plot): string {
-  const latestFirst = stats.series
-    .flatMap((bucket, index) => (bucket.counted > 0 ? { bucket, value: values[index] ?? 0 } : []))
-    .reverse();
-  const known = latestFirst.map(({ value }) => value);
-  const describe = (wanted: number | undefined) => {
-    const found = latestFirst.find(({ value }) => value === wanted);
-    return found ? `${format(found.value)}, ${bucketName(stats, found.bucket)}` : format(null);
-  };
+/**
+ * What a look at the chart would tell. Of equal values, the later is named. An unfinished bucket
+ * is the lowest only if there is no other.
+ */
+export function describePlot(
+  stats: PeriodStats,
+  { title, values, finished, format }: Plot,
+): string {
+  const latestFirst = (of: Values) =>
+    stats.series
+      .flatMap((bucket, index) => {
+        const value = of[index] ?? null;
+        return bucket.counted > 0 && value !== null ? { bucket, value } : [];
+      })
+      .reverse();
+  const all = latestFirst(values);
+  const lowestOf = (dots: typeof all) => minBy(dots, ({ value }) => value);
+  const describe = (dot: (typeof all)[number] | undefined) =>
+    dot ? `${format(dot.value)}, ${bucketName(stats, dot.bucket)}` : format(null);
   return t("performance.chart.spoken", {
     title,
-    latest: describe(known[0]),
-    highest: describe(Math.max(...known)),
-    lowest: describe(Math.min(...known)),
+    latest: describe(all[0]),
+    highest: describe(maxBy(all, ({ value }) => value)),
+    lowest: describe(lowestOf(latestFirst(finished)) ?? lowestOf(all)),
   });
 }

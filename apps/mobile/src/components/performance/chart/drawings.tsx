@@ -3,7 +3,7 @@ import { memo } from "react";
 import Svg, { G } from "react-native-svg";
 
 import { usePalette } from "../../../theme/theme";
-import { type Plot, STROKES, type Stroke, type Values } from "./plot";
+import { type Plot, STROKES, type Stroke, secondLineOf, type Values } from "./plot";
 import { VictoryBar, VictoryLine, VictoryScatter } from "./victory";
 
 type Size = { width: number; height: number };
@@ -21,7 +21,8 @@ type LinesProps = Size & { plot: Plot; inset: number };
 
 export const Lines = memo(function Lines({ plot, width, height, inset }: LinesProps) {
   const palette = usePalette();
-  const { values, previous, average, overall } = plot;
+  const { values, finished } = plot;
+  const second = secondLineOf(plot);
   const x: [number, number] = [-0.5, values.length - 0.5];
   const y: [number, number] = [0, plot.top];
   const frame = {
@@ -59,20 +60,19 @@ export const Lines = memo(function Lines({ plot, width, height, inset }: LinesPr
     );
   }
 
-  const current = dataOf(values);
+  const current = dataOf(finished);
+  const unfinished = dataOf(plot.unfinished).filter((datum) => datum.y !== null);
+  const hollow = { data: { fill: palette.surface, stroke: palette.outline, strokeWidth: 2 } };
   return (
     <Svg width={width} height={height}>
-      {overall &&
-        line(
-          x.map((edge) => ({ x: edge, y: overall.value })),
-          overall.stroke,
-        )}
-      {previous && line(dataOf(previous.values), previous.stroke)}
-      {previous && dots(previous.values, previous.stroke)}
+      {second && line(dataOf(second.values), second.stroke)}
+      {second && dots(second.values, second.stroke)}
       {line(plot.isLastRunning ? current.slice(0, -1) : current, STROKES.current)}
       {plot.isLastRunning && line(current.slice(-2), STROKES.running)}
-      {dots(values, STROKES.current, values.length <= MOST_POINTS_DOTTED)}
-      {average && line(dataOf(average.values), average.stroke)}
+      {dots(finished, STROKES.current, values.length <= MOST_POINTS_DOTTED)}
+      {unfinished.length > 0 && (
+        <VictoryScatter {...frame} data={unfinished} size={4} style={hollow} />
+      )}
     </Svg>
   );
 });

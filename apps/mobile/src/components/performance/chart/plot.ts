@@ -1,4 +1,10 @@
-import { movingAverage, type PeriodStats, type Rate } from "@shiftpoints/rules";
+import {
+  type Bucket,
+  isUnfinished,
+  movingAverage,
+  type PeriodStats,
+  type Rate,
+} from "@shiftpoints/rules";
 
 import { percent } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
@@ -26,17 +32,39 @@ export type Plot = {
   top: number;
   format: (value: Rate) => string;
   formatTick: (value: number) => string;
-  /** The last bucket can still rise, so the line that leads to it is dotted. */
+  /** `values` without the unfinished buckets, which no line joins. */
+  finished: Values;
+  /** Only the unfinished buckets. */
+  unfinished: Values;
+  /** The last bucket is a week or month that has not ended, so the line to it is dotted. */
   isLastRunning: boolean;
   previous: NamedLine | null;
   average: NamedLine | null;
-  overall: { name: string; value: number; stroke: Stroke } | null;
+  overall: NamedLine | null;
 };
 
-export function isLastRunning({ bucketUnit, series, to, today }: PeriodStats): boolean {
-  const last = series.at(-1);
-  if (bucketUnit === "hour" || !last || to < today) return false;
-  return bucketUnit !== "day" || last.completed < last.counted;
+/** The one line that is drawn beside the chart's own. The list has them all. */
+export const secondLineOf = ({ previous, average, overall }: Plot) =>
+  previous ?? average ?? overall;
+
+/** Hours are running totals, so an open task pulls none of them down. */
+const hasOpenTasks = (bucket: Bucket, stats: PeriodStats) =>
+  stats.bucketUnit !== "hour" && isUnfinished(bucket, stats);
+
+const isLastRunning = ({ bucketUnit }: PeriodStats) =>
+  bucketUnit === "week" || bucketUnit === "month";
+
+export const canStillRise = (bucket: Bucket, stats: PeriodStats): boolean =>
+  hasOpenTasks(bucket, stats) || (bucket === stats.series.at(-1) && isLastRunning(stats));
+
+function ownLine(stats: PeriodStats, of: "completionRate" | "points") {
+  const { series } = stats;
+  return {
+    values: series.map((bucket) => bucket[of]),
+    finished: series.map((bucket) => (hasOpenTasks(bucket, stats) ? null : bucket[of])),
+    unfinished: series.map((bucket) => (hasOpenTasks(bucket, stats) ? bucket[of] : null)),
+    isLastRunning: isLastRunning(stats),
+  };
 }
 
 function previousLine(stats: PeriodStats, of: "completionRate" | "points") {
@@ -49,25 +77,27 @@ function previousLine(stats: PeriodStats, of: "completionRate" | "points") {
 }
 
 export function ratePlot(stats: PeriodStats): Plot {
-  const moving = movingAverage(stats.series, stats.bucketUnit);
+  const moving = movingAverage(stats.series, stats.bucketUnit, stats.openDates);
   // A single value makes no line for the legend to name.
   const average = moving && moving.rates.filter((each) => each !== null).length > 1 ? moving : null;
   const rate = stats.completionRate;
   const overallName = t("performance.chart.overall", { rate: percent(rate) });
   return {
     title: t("performance.rate"),
-    values: stats.series.map((bucket) => bucket.completionRate),
+    ...ownLine(stats, "completionRate"),
     top: 1,
     format: percent,
     formatTick: percent,
-    isLastRunning: isLastRunning(stats),
     previous: previousLine(stats, "completionRate"),
     average: average && {
       name: t(`performance.chart.average.${average.unit}`, { count: average.length }),
       values: average.rates,
       stroke: STROKES.average,
     },
-    overall: rate === null ? null : { name: overallName, value: rate, stroke: STROKES.overall },
+    overall:
+      rate === null
+        ? null
+        : { name: overallName, values: stats.series.map(() => rate), stroke: STROKES.overall },
   };
 }
 
@@ -79,19 +109,17 @@ function roundTop(highest: number): number {
 }
 
 export function pointsPlot(stats: PeriodStats): Plot {
-  const values = stats.series.map((bucket) => bucket.points);
-  const before = stats.previous?.series.map((bucket) => bucket.points) ?? [];
-  const top = roundTop(Math.max(...values, ...before));
+  const buckets = [...stats.series, ...(stats.previous?.series ?? [])];
+  const top = roundTop(Math.max(...buckets.map((bucket) => bucket.points)));
   return {
     title: t("performance.points"),
-    values,
+    ...ownLine(stats, "points"),
     top,
     format: (points) => t("common.points", { count: points ?? 0 }),
     formatTick: (points) =>
       top >= 10_000 && points > 0
         ? t("performance.chart.thousands", { count: points / 1000 })
         : String(points),
-    isLastRunning: isLastRunning(stats),
     previous: previousLine(stats, "points"),
     average: null,
     overall: null,

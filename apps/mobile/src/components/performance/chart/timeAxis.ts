@@ -43,7 +43,7 @@ const LABELLINGS: Record<Timeline["bucketUnit"], Labelling> = {
   hour: {
     room: 44,
     steps: [1, 2, 3, 4, 6],
-    ordinal: (_, hour) => hour + 1,
+    ordinal: ({ hour = 0 }) => hour + 1,
     label: ({ hour = 0 }, isLast) => (isLast ? t("performance.chart.now") : endOfHour(hour)),
   },
   day: byDate,

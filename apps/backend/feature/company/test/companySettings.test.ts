@@ -96,5 +96,5 @@ test("a new zone revives no miss, and rewrites no exported time", async () => {
 
   expect((await api.ok(ana, `GET /tasks/${missed.id}`)).status).toBe("missed");
   const file = await api.ok(maria, "GET /reports/tasks.csv?from=2027-01-06&to=2027-01-06");
-  expect(file).toContain("completed,2027-01-06 19:00");
+  expect(Buffer.from(file).toString()).toContain("completed,2027-01-06 19:00");
 });

@@ -34,7 +34,7 @@ test("after a hand-over both see that she says she did it, until she is credited
   await his.signIn(ben);
   await his.control(/^Room 101, .*Ana says they did it/).waitFor();
   await his.tap(/^Room 101, /);
-  await his.see("Check before you do it again.");
+  await his.see(/Check before you do it again/);
   expect(await his.page.getByText(NOTE).count()).toBe(0);
   await expectAccessible(his.page);
   await his.tap("Mark complete");

@@ -28,9 +28,8 @@ async function threeRoomsDone() {
       completedAt,
     })),
     async flags() {
-      const flags = [];
-      for (const { id } of tasks) flags.push(...flagsOf(await manage(`GET /tasks/${id}`)));
-      return flags;
+      const { flagged } = await manage("GET /board");
+      return flagged.sort((a, b) => a.title.localeCompare(b.title)).flatMap(flagsOf);
     },
     async handOver() {
       for (const { id } of tasks)

@@ -29,6 +29,8 @@ export type EventDetails = {
   completedAt?: string;
   points?: number;
   reason?: FlagReason;
+  /** With a routine's deletion of a task that was due: the task, in case it turns out to be done. */
+  dropped?: Editable;
   was?: "completed" | "missed" | "excused";
 };
 

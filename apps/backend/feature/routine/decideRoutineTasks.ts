@@ -4,9 +4,10 @@ import type { RoutineId, TaskId } from "@shiftpoints/contract";
 import type { routineProblems } from "@shiftpoints/infra/schema";
 import type { LocalDate } from "@shiftpoints/rules";
 import { groupBy } from "es-toolkit/array";
+import { omit } from "es-toolkit/object";
 
 import { createDayRoom } from "../task/dayRoom";
-import { decideAssignment, decideDeletion, decideEdit } from "../task/decideManagerChanges";
+import { decideAssignment, decideEdit } from "../task/decideManagerChanges";
 import type { Ledger, LedgerTask, TaskChange } from "../task/ledger";
 import type { Catalog } from "../task/taskRepository";
 import { matchDay, type RoutineDay, type RoutineException, type Wanted } from "./matchDay";
@@ -47,6 +48,14 @@ function decideWanted(ledger: Ledger, catalog: Catalog, day: RoutineDay, wanted:
   }));
 }
 
+/** A task that someone says she did waits for a manager. Her word may also be on its way still. */
+function decideDrop(task: LedgerTask, today: LocalDate): TaskChange[] {
+  if (task.claims) return [];
+  const withoutNames = omit(task, ["assignerName", "typeName", "typeColor", "claimantNames"]);
+  const details = task.date <= today ? { dropped: withoutNames } : {};
+  return [{ taskId: task.id, task: null, event: { kind: "deleted", details } }];
+}
+
 const isNewToAssignee = ({ task, assigneeId }: Wanted) => task?.assigneeId !== assigneeId;
 
 /** The changes that bring some routines' tasks in line, and the dates where that cannot be done. */
@@ -79,9 +88,7 @@ export function decideRoutineTasks(ledger: Ledger, facts: RoutineFacts) {
   for (const { day, catalog, wanted, unwanted, isUncovered } of matches) {
     const { date } = day;
     const routineId = day.routine.id;
-    // A task that someone says she did waits for a manager.
-    const remove = (task?: LedgerTask) =>
-      task && !task.claims ? decideDeletion(ledger, task.id, {}) : [];
+    const remove = (task?: LedgerTask) => (task ? decideDrop(task, today) : []);
     const dayChanges = unwanted.flatMap(remove);
     if (isUncovered) problems.push({ routineId, date, kind: "uncovered", userId: null });
 

@@ -23,7 +23,7 @@ export type Wanted = { item: RoutineItem; assigneeId: UserId; task?: LedgerTask 
 
 export type DayMatch = { wanted: Wanted[]; unwanted: LedgerTask[]; isUncovered: boolean };
 
-const isProtected = (task: LedgerTask) => task.completedAt !== null || task.flag !== null;
+const isProtected = (task: LedgerTask) => Boolean(task.completedAt || task.flag || task.excuse);
 
 /** Holds what a routine wants on one date, today or later, against the tasks that it has there. */
 export function matchDay(day: RoutineDay, staff: Staff, zone: string): DayMatch {

@@ -6,7 +6,7 @@ import type { Handlers } from "../../lib/handlers";
 import { isId, recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
 import { changeManyTasks, changeTasks } from "./changeTasks";
-import { readCreditScope } from "./claimRepository";
+import { readCreditScope } from "./creditScope";
 import { decideExcuse } from "./decideExcusing";
 import { decideFlag, decideFlagDismissal, decideFlagWithdrawal } from "./decideFlags";
 import { decideSettling } from "./decideSettling";

@@ -1,13 +1,14 @@
 import type { TaskId, UserId } from "@shiftpoints/contract";
-import { toInstant } from "@shiftpoints/rules";
+import { type Instant, toInstant, zoneAt } from "@shiftpoints/rules";
 
 import { ApiError } from "../../lib/apiError";
 import { isId, recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
 import { changeTasks } from "./changeTasks";
-import { readTaskWithPast } from "./claimRepository";
 import { decideClaim, decideDisowning } from "./decideClaims";
+import type { LedgerTask, TaskChange } from "./ledger";
 import { type ActionId, claimOf } from "./storedFlags";
+import { readTaskPast, type TaskPast } from "./taskPast";
 import { tellManagersOfFlag } from "./tellManagers";
 import { lostTenureAt } from "./tenures";
 
@@ -23,38 +24,46 @@ type Tap = {
   at: string | null | undefined;
 };
 
+/** Changes the task that takes her word, which a dropped one does by coming back. */
+function changeClaims(
+  services: Services,
+  { target, zones }: TaskPast,
+  userId: UserId,
+  decide: (task: LedgerTask, now: Instant) => TaskChange[],
+) {
+  const { id, companyId, comesBackAs } = target;
+  const scope = { taskIds: [id], days: comesBackAs && [comesBackAs] };
+  return changeTasks(services, { companyId, userId, zone: zones.timeZone }, scope, (ledger) => {
+    const task = ledger.tasks.get(id) ?? comesBackAs;
+    return task ? decide(task, toInstant(ledger.present.now)) : [];
+  });
+}
+
 /** Gives whether her claim now stands. */
 async function keepClaim(services: Services, taskId: TaskId, tap: Tap): Promise<boolean> {
   const { userId, note, actionId } = tap;
   if (!tap.at || Date.parse(tap.at) > services.clock()) return false;
-  const past = await readTaskWithPast(services.database.db, taskId, userId);
+  const past = await readTaskPast(services.database.db, taskId, userId);
   if (!past) return false;
 
-  const { events, isMember, zone } = past;
+  const { events, isMember, zones, target } = past;
   const at = toInstant(Date.parse(tap.at));
-  const tenure = lostTenureAt(past.task, events, { userId, isMember, at }, zone);
+  const tenure = lostTenureAt(past.task, events, { userId, isMember, at }, zoneAt(at, zones));
   if (!tenure) return false;
 
-  const author = { companyId: past.task.companyId, userId, zone };
-  const change = await changeTasks(services, author, { taskIds: [taskId] }, (ledger) => {
-    const task = ledger.tasks.get(taskId);
-    const now = toInstant(ledger.present.now);
+  const change = await changeClaims(services, past, userId, (task, now) => {
     const times = tap.says === "completed" ? { at: now, completedAt: at } : { at };
-    return task ? decideClaim(task, { userId, note, tenure, ...times }, actionId) : [];
+    return decideClaim(task, { userId, note, tenure, ...times }, actionId);
   });
-  await tellManagersOfFlag(services.database, { taskId, userId }, change);
-  const task = change.after.tasks.get(taskId);
+  await tellManagersOfFlag(services.database, { taskId: target.id, userId }, change);
+  const task = change.after.tasks.get(target.id);
   return Boolean(task && claimOf(task, userId));
 }
 
 async function dropClaim(services: Services, taskId: TaskId, { userId, actionId }: Tap) {
-  const past = await readTaskWithPast(services.database.db, taskId, userId);
-  if (!past?.task.claims) return;
-  const author = { companyId: past.task.companyId, userId, zone: past.zone };
-  await changeTasks(services, author, { taskIds: [taskId] }, (ledger) => {
-    const task = ledger.tasks.get(taskId);
-    return task ? decideDisowning(task, userId, actionId) : [];
-  });
+  const past = await readTaskPast(services.database.db, taskId, userId);
+  if (!past) return;
+  await changeClaims(services, past, userId, (task) => decideDisowning(task, userId, actionId));
 }
 
 /**
@@ -65,9 +74,6 @@ export async function keepAndRefuse(services: Services, tap: Tap, error: unknown
   if (!(error instanceof ApiError) || !isId(tap.taskId)) throw error;
   const taskId = recordId(tap.taskId, "Task");
   if (tap.says === "mistake") await dropClaim(services, taskId, tap);
-  else if (await keepClaim(services, taskId, tap)) {
-    // Any task that the refusal holds is from before the flag, which the next read brings.
-    error.details.flagged = true;
-  }
+  else if (await keepClaim(services, taskId, tap)) error.details.flagged = true;
   throw error;
 }

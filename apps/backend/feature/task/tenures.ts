@@ -33,7 +33,7 @@ function stretchesOf(task: Held, events: PastEvent[], zone: string): Stretch[] {
 
   for (const { at, kind, details } of events) {
     const { assigneeId, date, overnight } = details.edits ?? {};
-    if (assigneeId || date) {
+    if (assigneeId || date || details.dropped) {
       const newDate = date && { date: date.to, dueThrough: date.to };
       begin(at, { assigneeId: assigneeId?.to ?? current.assigneeId, givenAt: at, ...newDate });
       for (const stretch of ended) stretch.isHandedOver = true;
@@ -51,7 +51,8 @@ function stretchesOf(task: Held, events: PastEvent[], zone: string): Stretch[] {
 
 /**
  * How a task stood at someone's tap, if it was then hers and due, and has left her since: for
- * another person or date, or with her own going. `events` is its history, oldest first.
+ * another person or date, by its routine's dropping it, or with her own going. `events` is its
+ * history, oldest first.
  */
 export function lostTenureAt(
   task: Held,

@@ -115,6 +115,41 @@ test.each([
   },
 );
 
+describe("work on a task that its routine then dropped", () => {
+  test.each([
+    ["she was marked away", ({ ana, setDay }) => setDay(ana, TODAY, { away: true })],
+    ["she was removed", ({ maria, ana }) => setActive(maria, ana, false)],
+    ["it was paused", ({ change }, routine) => change(routine, { paused: true })],
+  ])("since %s brings the task back, against nobody", async (_, drop) => {
+    const hotel = await createHotel(api);
+    const { maria, ana, tasksOn } = hotel;
+    const routine = await hotel.save([ana], { items: hotel.rooms(2) });
+    const [task, other] = await tasksOn(TODAY);
+    const send = tick(ana, task);
+    await drop(hotel, routine);
+
+    expect((await send()).body.error.flagged).toBe(true);
+    expect((await tick(ana, other)()).body.error.flagged).toBeUndefined();
+    expect(await tasksOn(TODAY)).toMatchObject([{ id: task.id, isExcused: true }]);
+    await settle(maria, "credit", ...(await flagged(maria)));
+    expect(await tasksOn(TODAY)).toMatchObject([{ id: task.id, who: "Ana", isDone: true }]);
+  });
+
+  test("is flagged on the task that the routine has made in its place", async () => {
+    const { maria, ana, cleo, save, tasksOn, setDay } = await createHotel(api);
+    const routine = await save([ana]);
+    const send = tick(ana, (await tasksOn(TODAY))[0]);
+    await setDay(ana, TODAY, { away: true });
+    await api.ok(maria, `POST /routines/${routine.id}/cover`, { date: TODAY, userId: cleo.userId });
+    await send();
+
+    const tasks = await flagged(maria);
+    expect(tasks).toMatchObject([{ assigneeId: cleo.userId, flag: { userId: ana.userId } }]);
+    await settle(maria, "credit", ...tasks);
+    expect(await tasksOn(TODAY)).toMatchObject([{ who: "Ana", isDone: true }]);
+  });
+});
+
 describe("a removed member", () => {
   test("is refused, and her work and her earlier flag are both on the board", async () => {
     const { maria, ana } = await api.team();
@@ -150,12 +185,14 @@ describe("a removed member", () => {
   });
 });
 
-test("no flag comes of a tap while the task was not hers, not yet due or no longer due", async () => {
+test("no flag comes of a deleted task, or a tap while it was not hers or not due", async () => {
   const { maria, ana, ben, cleo } = await createHotel(api);
   const task = await api.assign(maria, ana);
   const missed = await api.assign(maria, ana);
   const planned = await api.assign(maria, ana, { date: TOMORROW });
-  const taps = [tick(cleo, task), tick(ana, planned)];
+  const deleted = await api.assign(maria, ana);
+  const taps = [tick(cleo, task), tick(ana, planned), tick(ana, deleted)];
+  await api.ok(maria, `DELETE /tasks/${deleted.id}`);
   await give(maria, task, ben);
   await give(maria, planned, ben);
   taps.push(tick(ana, task));

@@ -39,7 +39,7 @@ function stretchesOf(task: Held, events: PastEvent[], zone: string): Stretch[] {
       for (const stretch of ended) stretch.isHandedOver = true;
     }
     if (overnight) current.overnight = overnight.to;
-    if (kind === "excused") begin(at, { isExcused: true });
+    if (kind === "excused" || details.dropped) begin(at, { isExcused: true });
     if (details.was) begin(at, { dueThrough: laterOf(current.date, dateAt(Date.parse(at), zone)) });
     // Undoing her completion asks for the work again, whatever she had ticked before.
     if (details.was === "completed") {
@@ -65,7 +65,7 @@ export function lostTenureAt(
     assigneeId === tap.userId && from <= tap.at && tap.at <= to;
   const wasDue = (held: Stretch) =>
     held.date <= dateAt(then.now, zone) && !isPastDeadline(held, then);
-  // A departure excuses what it does not hand over, so a tap on an excused task came after it.
+  // A departure excuses or drops what it does not hand over, so a tap on such a task came after it.
   const isLost = (held: Stretch) => (tap.isMember ? held.isHandedOver : !held.isExcused);
 
   const found = stretchesOf(task, events, zone).find(

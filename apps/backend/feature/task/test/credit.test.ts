@@ -95,7 +95,7 @@ test.each([
     "covered",
     409,
     ({ maria, cleo }, _, { id }) =>
-      api.ok(maria, `POST /routines/${id}/cover`, { date: TODAY, userId: cleo.userId }),
+      api.ok(maria, `POST /routines/${id}/cover`, { date: TODAY, assigneeId: cleo.userId }),
   ],
   ["passed on at her removal", 403, ({ maria, ana }) => setActive(maria, ana, false)],
 ])(
@@ -140,7 +140,10 @@ describe("work on a task that its routine then dropped", () => {
     const routine = await save([ana]);
     const send = tick(ana, (await tasksOn(TODAY))[0]);
     await setDay(ana, TODAY, { away: true });
-    await api.ok(maria, `POST /routines/${routine.id}/cover`, { date: TODAY, userId: cleo.userId });
+    await api.ok(maria, `POST /routines/${routine.id}/cover`, {
+      date: TODAY,
+      assigneeId: cleo.userId,
+    });
     await send();
 
     const tasks = await flagged(maria);

@@ -52,8 +52,6 @@ export function createTaskUsecase(services: Pick<Services, "database" | "clock">
 
   async function read(caller: ActiveMember, id: TaskId): Promise<Task> {
     const task = await readVisibleTask(db, caller, id);
-    // None of a task's three statuses is true of an excused one, which is found on its day.
-    if (task.excuse) throw notFound("Task");
     return toTask(task, presentAt(clock(), caller.zone), caller);
   }
 

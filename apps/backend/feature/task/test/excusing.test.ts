@@ -40,7 +40,7 @@ test.each([
 
     expect(outcome(await excuse(maria, task))).toBe("204");
     expect(await everyAnswer()).toEqual(afterDeleting);
-    expect(outcome(await api.call(ana, `GET /tasks/${task.id}`))).toBe("404 not_found");
+    expect((await api.ok(ana, `GET /tasks/${task.id}`)).excuse).toEqual({ reason: null });
   },
 );
 

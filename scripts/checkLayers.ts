@@ -13,7 +13,15 @@ const APPS: Record<string, Layers> = {
     ["device"],
     ["strings", "theme"],
   ],
-  "apps/backend": [["demo"], ["."], ["query"], ["feature/*"], ["lib"], ["infra/*"]],
+  "apps/backend": [
+    ["demo"],
+    ["."],
+    ["feature/*", "query"],
+    ["planning"],
+    ["ledger"],
+    ["lib"],
+    ["infra/*"],
+  ],
 };
 
 for (const [root, layers] of Object.entries(APPS)) {

@@ -23,9 +23,9 @@ import {
   toInstant,
 } from "@shiftpoints/rules";
 
-import { MANAGER } from "../feature/task/flagView";
-import { toTask, toTasks } from "../feature/task/taskView";
 import { onlyRow, type Queryable } from "../infra/database/database";
+import { MANAGER } from "../ledger/flagView";
+import { toTask, toTasks } from "../ledger/taskView";
 import { byName, markNamesakes } from "../lib/nameKey";
 import { Tagged, tagsIn } from "../lib/tagged";
 import { type BoardScope, type MemberRow, selectBoardRows, selectBoardState } from "./boardRows";

@@ -3,12 +3,12 @@ import { companies, isCounted, isFlagged, isReopenedAfterItsDate } from "@shiftp
 import type { Instant, LocalDate, Rota, TaskWithEnd } from "@shiftpoints/rules";
 import { eq, type SQL, sql } from "drizzle-orm";
 
-import { routineProblemsSql } from "../feature/routine/routineProblems";
-import { storedTasksWithIds } from "../feature/task/taskView";
 import { prepared, type Slot } from "../infra/database/database";
+import { storedTasksWithIds } from "../ledger/taskView";
 import { memberPhotoUrl } from "../lib/identitySql";
 import { rotaBetween } from "../lib/rotaSql";
 import { isoText, jsonRows, selectList } from "../lib/sqlJson";
+import { routineProblemsSql } from "../planning/routineProblems";
 
 /** What one board reads. */
 export type BoardScope = {

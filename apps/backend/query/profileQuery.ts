@@ -11,9 +11,9 @@ import {
 import { eq, sql } from "drizzle-orm";
 
 import { userFields } from "../feature/account/userRepository";
-import { badgeFields, newBadges } from "../feature/profile/badgeRepository";
-import { storedTasks, toTasks } from "../feature/task/taskView";
 import { onlyRow, prepared, type Queryable, type Slot } from "../infra/database/database";
+import { badgeFields, newBadges } from "../ledger/badgeRepository";
+import { storedTasks, toTasks } from "../ledger/taskView";
 import type { ActiveMember } from "../lib/caller";
 import { jsonRows } from "../lib/sqlJson";
 import { detailedTallies, type RecentDays, recentDays } from "./recentDays";

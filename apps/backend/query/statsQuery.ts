@@ -23,9 +23,9 @@ import {
 } from "@shiftpoints/rules";
 import { sql } from "drizzle-orm";
 
-import { addTypeCounts } from "../feature/task/typeCounts";
-import { isMember } from "../feature/team/memberRepository";
 import { prepared, type Queryable, type Slot } from "../infra/database/database";
+import { isMember } from "../ledger/memberRepository";
+import { addTypeCounts } from "../ledger/typeCounts";
 import { notFound } from "../lib/apiError";
 import type { MemberKey } from "../lib/caller";
 import { isoText, jsonRows } from "../lib/sqlJson";

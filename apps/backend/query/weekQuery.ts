@@ -15,10 +15,10 @@ import {
 } from "@shiftpoints/rules";
 import { type SQL, sql } from "drizzle-orm";
 
-import type { Reader } from "../feature/task/flagView";
-import { storedTasks, toDay } from "../feature/task/taskView";
-import { isMember } from "../feature/team/memberRepository";
 import { prepared, type Queryable, type Slot } from "../infra/database/database";
+import type { Reader } from "../ledger/flagView";
+import { isMember } from "../ledger/memberRepository";
+import { storedTasks, toDay } from "../ledger/taskView";
 import { notFound } from "../lib/apiError";
 import type { MemberKey } from "../lib/caller";
 import { rotaAround } from "../lib/rotaSql";

@@ -2,11 +2,11 @@ import type { batchRoutes, ChangeBatchRequest } from "@shiftpoints/contract";
 import { dateAt } from "@shiftpoints/rules";
 import { difference } from "es-toolkit/array";
 
+import { changeManyTasks } from "../../ledger/changeTasks";
+import { scopeOfEdits } from "../../ledger/ledger";
+import { readCatalog } from "../../ledger/taskRepository";
 import type { Handlers } from "../../lib/handlers";
 import type { Services } from "../../lib/services";
-import { changeManyTasks } from "../task/changeTasks";
-import { scopeOfEdits } from "../task/editScope";
-import { readCatalog } from "../task/taskRepository";
 import { createTaskUsecase, taskIn } from "../task/taskUsecase";
 import { decideAssignments, decideDeletions, decideEdits } from "./decideBatch";
 

@@ -1,12 +1,11 @@
 import type { AssignTaskRequest, SeenByManager, TaskId } from "@shiftpoints/contract";
 
+import { createDayRoom, dayIsFull } from "../../ledger/dayRoom";
+import { decideAssignment, decideDeletion, decideEdit } from "../../ledger/decideManagerChanges";
+import type { Ledger, TaskChange, TaskEdit } from "../../ledger/ledger";
+import { assigneeFields, checkNotExcused, existingTask } from "../../ledger/managerChecks";
+import type { Catalog } from "../../ledger/taskRepository";
 import { ApiError, invalidField } from "../../lib/apiError";
-import { createDayRoom, dayIsFull } from "../task/dayRoom";
-import { decideAssignment, decideDeletion, decideEdit } from "../task/decideManagerChanges";
-import type { TaskEdit } from "../task/editScope";
-import type { Ledger, TaskChange } from "../task/ledger";
-import { assigneeFields, checkNotExcused, existingTask } from "../task/managerChecks";
-import type { Catalog } from "../task/taskRepository";
 
 /** Refuses with every task's fault, each under its whole path, and the status of the first. */
 export function decideAssignments(

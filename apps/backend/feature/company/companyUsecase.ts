@@ -13,6 +13,7 @@ import {
 import { DAY_MS, type Present, presentAt, toInstant } from "@shiftpoints/rules";
 
 import type { Queryable } from "../../infra/database/database";
+import { keepEarnedBadges } from "../../ledger/badgeRepository";
 import type { AlignRoutines } from "../../lib/alignRoutines";
 import { ApiError, invalidField } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
@@ -20,7 +21,6 @@ import { EVERYONE, MINUTES_A_DAY, rateLimit } from "../../lib/rateLimit";
 import { raiseAllRevisions } from "../../lib/revision";
 import type { Services } from "../../lib/services";
 import { lockCaller } from "../account/userRepository";
-import { keepEarnedBadges } from "../profile/badgeRepository";
 import {
   activeMembershipIds,
   countValidInvites,

@@ -1,11 +1,11 @@
 import type { departureRoutes } from "@shiftpoints/contract";
 import { presentAt } from "@shiftpoints/rules";
 
+import { readOpenTasks } from "../../ledger/taskRepository";
 import { managerOnly } from "../../lib/apiError";
 import { viewedMember } from "../../lib/caller";
 import type { Handlers } from "../../lib/handlers";
 import type { Services } from "../../lib/services";
-import { readOpenTasks } from "../task/openTasks";
 import type { ReleaseWork } from "../team/saveMemberChange";
 import { createDepartureUsecase } from "./departureUsecase";
 

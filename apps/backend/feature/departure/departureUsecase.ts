@@ -2,12 +2,12 @@ import type { UserId } from "@shiftpoints/contract";
 import { presentAt, toInstant } from "@shiftpoints/rules";
 
 import { onlyRow, type Queryable } from "../../infra/database/database";
+import { countActiveManagers, lockAllMembers, lockMembers } from "../../ledger/memberRepository";
 import type { MemberKey } from "../../lib/caller";
 import type { Services } from "../../lib/services";
 import { lockCompaniesOf, lockUser, membershipsOf } from "../account/userRepository";
 import { provePassword } from "../account/wrongPasswords";
 import { activeMembershipIds, lockCompany, revokeAllInvites } from "../company/companyRepository";
-import { countActiveManagers, lockAllMembers, lockMembers } from "../team/memberRepository";
 import { lastManager, type ReleaseWork, saveMemberChange } from "../team/saveMemberChange";
 import { eraseUser } from "./eraseUser";
 

@@ -2,11 +2,11 @@ import { randomUUID } from "node:crypto";
 
 import type { ImportError, TaskId } from "@shiftpoints/contract";
 
+import { createDayRoom, dayIsFull } from "../../ledger/dayRoom";
+import { decideAssignment } from "../../ledger/decideManagerChanges";
+import type { Ledger, TaskChange } from "../../ledger/ledger";
+import type { Catalog } from "../../ledger/taskRepository";
 import { ApiError } from "../../lib/apiError";
-import { createDayRoom, dayIsFull } from "../task/dayRoom";
-import { decideAssignment } from "../task/decideManagerChanges";
-import type { Ledger, TaskChange } from "../task/ledger";
-import type { Catalog } from "../task/taskRepository";
 import { columnOf, type RowTask } from "./readRows";
 
 type Alike = Pick<RowTask, "assigneeId" | "date" | "start" | "title">;

@@ -3,11 +3,11 @@ import { memberships, users } from "@shiftpoints/infra/schema";
 import { eq } from "drizzle-orm";
 
 import type { Queryable } from "../../infra/database/database";
+import { changeManyTasks } from "../../ledger/changeTasks";
+import { readCatalog } from "../../ledger/taskRepository";
 import { ApiError } from "../../lib/apiError";
 import type { Handlers } from "../../lib/handlers";
 import type { Services } from "../../lib/services";
-import { changeManyTasks } from "../task/changeTasks";
-import { readCatalog } from "../task/taskRepository";
 import { decideImport } from "./decideImport";
 import { readRows } from "./readRows";
 import { readTable } from "./readTable";

@@ -2,8 +2,8 @@ import { companies, memberships } from "@shiftpoints/infra/schema";
 import { BADGES, DAY_MS, presentAt, toInstant } from "@shiftpoints/rules";
 import { and, eq, gt, sql } from "drizzle-orm";
 
+import { keepEarnedBadges } from "../../ledger/badgeRepository";
 import type { Services } from "../../lib/services";
-import { keepEarnedBadges } from "./badgeRepository";
 
 /** A perfect week is earned when it ends, which can be a week after its last change. */
 const LOOK_BACK_MS = 8 * DAY_MS;

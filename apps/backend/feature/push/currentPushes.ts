@@ -1,8 +1,8 @@
 import type { Push } from "@shiftpoints/contract";
 import { compareTasks, compareText } from "@shiftpoints/rules";
 
+import { type PushKind, TOGGLE_OF } from "../../ledger/pushQueue";
 import type { PushFacts, TaskOfPush } from "./pushFacts";
-import { type PushKind, TOGGLE_OF } from "./pushKinds";
 import { wordsOf } from "./pushTexts";
 
 /** For the kinds that are about tasks: whether the news still holds for one of them. */

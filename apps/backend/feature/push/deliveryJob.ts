@@ -6,13 +6,13 @@ import { and, eq, sql } from "drizzle-orm";
 import type { Queryable } from "../../infra/database/database";
 import { describeError } from "../../infra/database/describeError";
 import type { PushDelivery } from "../../infra/push/pushDelivery";
+import { oldestFreshPush } from "../../ledger/pushQueue";
 import type { Services } from "../../lib/services";
 import { jsonRows } from "../../lib/sqlJson";
 import { oldestLiveUse } from "../account/tokenRepository";
 import { currentPushes } from "./currentPushes";
 import { pushFactsSql } from "./pushFacts";
 import { noteCollected } from "./pushInbox";
-import { oldestFreshPush } from "./pushQueue";
 
 const BATCH_SIZE = 50;
 const RETRY_AFTER_MS = 5 * MINUTE_MS;

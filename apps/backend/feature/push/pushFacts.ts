@@ -10,10 +10,10 @@ import type {
 } from "@shiftpoints/rules";
 import { type SQL, sql } from "drizzle-orm";
 
+import { isSwitchedOn, type PushKind } from "../../ledger/pushQueue";
 import { rotaAround } from "../../lib/rotaSql";
 import { isoText, jsonRows } from "../../lib/sqlJson";
 import { talliesBetween } from "../../lib/tallySql";
-import { isSwitchedOn, type PushKind } from "./pushKinds";
 
 export type TaskOfPush = {
   id: TaskId;

@@ -4,10 +4,10 @@ import type { Instant } from "@shiftpoints/rules";
 import { and, eq, gt, lt, sql } from "drizzle-orm";
 
 import { prepared, type Queryable, type Slot } from "../../infra/database/database";
+import { oldestFreshPush } from "../../ledger/pushQueue";
 import { oldestLiveUse } from "../account/tokenRepository";
 import { currentPushes } from "./currentPushes";
 import { pushFactsSql } from "./pushFacts";
-import { oldestFreshPush } from "./pushQueue";
 
 type Reader = { userId: UserId; tokenHash: string; installationId: string; after?: string };
 type Inbox = Required<Omit<Reader, "tokenHash">> & { madeAfter: Instant; usedAfter: Instant };

@@ -1,5 +1,4 @@
-import type { FlagReason } from "@shiftpoints/contract";
-import { isolated } from "@shiftpoints/contract";
+import { type FlagReason, isolated } from "@shiftpoints/contract";
 import type { WeeklyShift } from "@shiftpoints/infra/schema";
 import {
   addDays,
@@ -16,8 +15,8 @@ import {
   wholePercent,
 } from "@shiftpoints/rules";
 
+import type { PushKind } from "../../ledger/pushQueue";
 import type { PushFacts, TaskOfPush } from "./pushFacts";
-import type { PushKind } from "./pushKinds";
 
 type Words = { title: string; body: string };
 

@@ -11,8 +11,8 @@ import {
 import { sql } from "drizzle-orm";
 
 import type { Queryable } from "../../infra/database/database";
+import { queuePushes } from "../../ledger/pushQueue";
 import type { Services } from "../../lib/services";
-import { queuePushes } from "./pushQueue";
 
 const BATCH_SIZE = 100;
 

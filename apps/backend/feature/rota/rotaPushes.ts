@@ -3,7 +3,7 @@ import type { Instant } from "@shiftpoints/rules";
 import { sql } from "drizzle-orm";
 
 import type { Queryable } from "../../infra/database/database";
-import { isSwitchedOn } from "../push/pushKinds";
+import { isSwitchedOn } from "../../ledger/pushQueue";
 import type { RotaHolder } from "./rotaRepository";
 
 export type MemberNews = { member: RotaHolder; news: RotaNews };

@@ -2,13 +2,13 @@ import type { RotaDayChange, Shift, ShiftsRequest, UserId } from "@shiftpoints/c
 import { addDays, dateAt, toInstant } from "@shiftpoints/rules";
 
 import type { Queryable } from "../../infra/database/database";
+import { lockAllMembers } from "../../ledger/memberRepository";
 import type { AlignRoutines } from "../../lib/alignRoutines";
 import { notFound } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import { raiseRevisions } from "../../lib/revision";
 import type { Services } from "../../lib/services";
 import { lockCompany } from "../company/companyRepository";
-import { lockAllMembers } from "../team/memberRepository";
 import { toShifts } from "../team/memberView";
 import { decideDays, decidePattern } from "./decideRota";
 import { foldInLaterPushes, type MemberNews, queueRotaPushes } from "./rotaPushes";

@@ -5,10 +5,15 @@ import { addDays, earlierOf, laterOf, presentAt } from "@shiftpoints/rules";
 import { isUnreachable } from "../../infra/database/database";
 import { describeError } from "../../infra/database/describeError";
 import type { Services } from "../../lib/services";
+import {
+  alignDates,
+  firstUnmadeDate,
+  lastDateAhead,
+  noteMadeThrough,
+} from "../../planning/alignRoutines";
+import { findRoutine, readDueRoutines } from "../../planning/routineRepository";
 import { lockCompany } from "../company/companyRepository";
-import { alignDates, firstUnmadeDate, lastDateAhead, noteMadeThrough } from "./alignRoutines";
 import { tasksPerDay } from "./routineChecks";
-import { findRoutine, readDueRoutines } from "./routineRepository";
 
 /** One step makes about this many tasks at most, or one date of a routine that is larger. */
 const TASKS_PER_STEP = 200;

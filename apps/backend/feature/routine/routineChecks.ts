@@ -2,12 +2,12 @@ import { isolated, LIMITS, type SeenRoutine, type UserId } from "@shiftpoints/co
 import type { RoutineCover, RoutineTerms } from "@shiftpoints/infra/schema";
 import { isRoutineDate, type Present } from "@shiftpoints/rules";
 
+import type { Catalog } from "../../ledger/taskRepository";
 import { ApiError, invalidField, notFound } from "../../lib/apiError";
 import { checkNotTooFar } from "../../lib/checkNotTooFar";
-import type { Catalog } from "../task/taskRepository";
-import type { StoredProblem } from "./decideRoutineTasks";
-import { type StoredRoutine, versionOn } from "./routineVersions";
-import { canCover, type Staff } from "./staff";
+import type { StoredProblem } from "../../planning/decideRoutineTasks";
+import { type StoredRoutine, versionOn } from "../../planning/routineVersions";
+import { canCover, type Staff } from "../../planning/staff";
 
 export const tasksPerDay = ({ items, mode, assigneeIds }: RoutineTerms) =>
   items.length * (mode === "each" ? assigneeIds.length : 1);

@@ -17,21 +17,13 @@ import {
 import { addDays, laterOf, type Present, presentAt, toInstant } from "@shiftpoints/rules";
 
 import { onlyRow, type Queryable } from "../../infra/database/database";
+import { readCatalog } from "../../ledger/taskRepository";
 import { idTaken, invalidField, notFound } from "../../lib/apiError";
 import type { ActiveMember, Author } from "../../lib/caller";
 import { checkNotTooFar } from "../../lib/checkNotTooFar";
 import { nextUpdatedAt } from "../../lib/nextUpdatedAt";
 import type { Services } from "../../lib/services";
-import { lockCompany } from "../company/companyRepository";
-import { readCatalog } from "../task/taskRepository";
-import { alignFrom, type Planning } from "./alignRoutines";
-import {
-  checkCover,
-  checkDates,
-  checkRoom,
-  checkSeenRoutine,
-  checkVersions,
-} from "./routineChecks";
+import { alignFrom, type Planning } from "../../planning/alignRoutines";
 import {
   countRoutines,
   deleteRoutine,
@@ -39,10 +31,18 @@ import {
   insertRoutine,
   readRoutines,
   updateRoutines,
-} from "./routineRepository";
-import { changeVersions, peopleOf, type StoredRoutine } from "./routineVersions";
+} from "../../planning/routineRepository";
+import { changeVersions, peopleOf, type StoredRoutine } from "../../planning/routineVersions";
+import { readStaff } from "../../planning/staff";
+import { lockCompany } from "../company/companyRepository";
+import {
+  checkCover,
+  checkDates,
+  checkRoom,
+  checkSeenRoutine,
+  checkVersions,
+} from "./routineChecks";
 import { readNextDates, viewRoutines } from "./routineView";
-import { readStaff } from "./staff";
 
 const toItem = ({ id, description, ...fields }: RoutineItemRequest): RoutineItem => ({
   ...fields,

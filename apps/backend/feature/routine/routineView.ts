@@ -3,8 +3,8 @@ import type { RoutineCover, RoutineTerms } from "@shiftpoints/infra/schema";
 import { type LocalDate, laterOf, nextRoutineDates } from "@shiftpoints/rules";
 
 import type { Queryable } from "../../infra/database/database";
-import { latestVersion, peopleOf, type StoredRoutine } from "./routineVersions";
-import { readStaff, whoGets } from "./staff";
+import { latestVersion, peopleOf, type StoredRoutine } from "../../planning/routineVersions";
+import { readStaff, whoGets } from "../../planning/staff";
 
 const NEXT_DATES = 7;
 

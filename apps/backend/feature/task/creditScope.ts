@@ -4,7 +4,7 @@ import { earlierOf } from "@shiftpoints/rules";
 import { and, eq, gte, inArray } from "drizzle-orm";
 
 import type { Queryable } from "../../infra/database/database";
-import type { LedgerScope } from "./ledger";
+import type { LedgerScope } from "../../ledger/ledger";
 
 /** What crediting some tasks may change: their days, their claimants' and their misses'. */
 export async function readCreditScope(

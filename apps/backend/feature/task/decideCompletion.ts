@@ -1,11 +1,10 @@
 import type { CompleteRequest, TaskId, UserId } from "@shiftpoints/contract";
 import { judgeCompletion, toInstant } from "@shiftpoints/rules";
 
-import { decideFlag } from "./decideFlags";
+import type { Ledger, TaskChange } from "../../ledger/ledger";
+import { toTask } from "../../ledger/taskView";
+import { claimsWithout, decideFlag } from "./decideFlags";
 import { refusalOf, takenAway } from "./employeeRefusals";
-import type { Ledger, TaskChange } from "./ledger";
-import { claimsWithout } from "./storedFlags";
-import { toTask } from "./taskView";
 
 /**
  * No change if the task is already completed, so a completion is safe to repeat. Work done in time

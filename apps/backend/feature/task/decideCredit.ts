@@ -1,12 +1,12 @@
 import { canBeCredited, type TaskId, type TaskToSettle } from "@shiftpoints/contract";
 import { toInstant } from "@shiftpoints/rules";
 
+import { editsBetween } from "../../ledger/decideManagerChanges";
+import { findFlag } from "../../ledger/flagView";
+import { dayKey, type Ledger, type LedgerTask, type TaskChange } from "../../ledger/ledger";
+import { checkSeen, existingTask, isAssigneeGone } from "../../ledger/managerChecks";
 import { ApiError } from "../../lib/apiError";
-import { editsBetween } from "./decideManagerChanges";
-import { findFlag } from "./flagView";
-import { dayKey, type Ledger, type LedgerTask, type TaskChange } from "./ledger";
-import { checkSeen, existingTask, isAssigneeGone } from "./managerChecks";
-import { claimOf, claimsWithout } from "./storedFlags";
+import { claimOf, claimsWithout } from "./decideFlags";
 
 const nothingToCredit = () =>
   new ApiError(409, "task_changed", "This task has no work that can be credited.");

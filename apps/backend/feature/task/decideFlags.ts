@@ -1,13 +1,34 @@
 import type { FlagRequest, TaskId, TaskToSettle, UserId } from "@shiftpoints/contract";
+import type { Claim } from "@shiftpoints/infra/schema";
 import { changedSinceSeen, type Instant, type Present, toInstant } from "@shiftpoints/rules";
 
+import { findFlag } from "../../ledger/flagView";
+import type { Ledger, LedgerTask, TaskChange } from "../../ledger/ledger";
+import { checkSeen, existingTask } from "../../ledger/managerChecks";
+import { toTask } from "../../ledger/taskView";
 import { ApiError } from "../../lib/apiError";
 import { excusedMeanwhile, refusalOf, takenAway } from "./employeeRefusals";
-import { findFlag } from "./flagView";
-import type { Ledger, LedgerTask, TaskChange } from "./ledger";
-import { checkSeen, existingTask } from "./managerChecks";
-import { type ActionId, claimsWithout, hasFlagAction, withFlagAction } from "./storedFlags";
-import { toTask } from "./taskView";
+
+export type ActionId = string | null | undefined;
+
+// Marked, since a refused completion lends its id to a flag, and has completed nothing.
+const marked = (actionId: ActionId) => (actionId ? [`flag:${actionId}`] : []);
+
+export const hasFlagAction = (task: LedgerTask, actionId: ActionId) =>
+  marked(actionId).some((id) => task.appliedActionIds.includes(id));
+
+export const withFlagAction = (task: LedgerTask, actionId: ActionId): LedgerTask => ({
+  ...task,
+  appliedActionIds: task.appliedActionIds.concat(marked(actionId)),
+});
+
+export const claimOf = (task: LedgerTask, userId: UserId | undefined) =>
+  task.claims?.find((claim) => claim.userId === userId);
+
+export function claimsWithout(task: LedgerTask, userId: UserId | undefined) {
+  const others = task.claims?.filter((claim) => claim.userId !== userId);
+  return others?.length ? others : null;
+}
 
 function checkUndone(task: LedgerTask, present: Present) {
   if (!task.completedAt) return;
@@ -71,4 +92,32 @@ export function decideFlagDismissal(
   checkSeen(task, seen, ledger.present);
   const left = flag.handOver ? { claims: claimsWithout(task, flag.userId) } : { flag: null };
   return [{ taskId, task: { ...task, ...left }, event: { kind: "flag_dismissed" } }];
+}
+
+/** It can stand on a task in any state. A tap sent again changes nothing, even after a dismissal. */
+export function decideClaim(task: LedgerTask, claim: Claim, actionId: ActionId): TaskChange[] {
+  const { userId, note, completedAt } = claim;
+  const wasCounted =
+    task.appliedActionIds.some((applied) => applied === actionId) ||
+    (task.completedAt !== null && task.assigneeId === userId);
+  const earlier = claimOf(task, userId);
+  const isRepeated = actionId
+    ? hasFlagAction(task, actionId)
+    : earlier?.note === note && earlier.completedAt === completedAt;
+  if (wasCounted || isRepeated) return [];
+
+  const claims = [...(claimsWithout(task, userId) ?? []), claim];
+  const event = { kind: "flagged", note, details: { reason: "did_it", completedAt } } as const;
+  return [{ taskId: task.id, task: { ...withFlagAction(task, actionId), claims }, event }];
+}
+
+/** She says that her tick was a mistake, so no manager is to credit it. */
+export function decideDisowning(
+  task: LedgerTask,
+  userId: UserId,
+  actionId: ActionId,
+): TaskChange[] {
+  if (!claimOf(task, userId) || hasFlagAction(task, actionId)) return [];
+  const disowned = { ...withFlagAction(task, actionId), claims: claimsWithout(task, userId) };
+  return [{ taskId: task.id, task: disowned, event: { kind: "flag_withdrawn" } }];
 }

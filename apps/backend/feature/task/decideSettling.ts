@@ -6,13 +6,12 @@ import type {
   TaskToSettle,
 } from "@shiftpoints/contract";
 
+import { decideExcuse, decideReopening } from "../../ledger/decideManagerChanges";
+import type { Ledger, TaskChange } from "../../ledger/ledger";
+import { checkSeen, existingTask, shownStatus } from "../../ledger/managerChecks";
 import { ApiError } from "../../lib/apiError";
 import { decideCredit } from "./decideCredit";
-import { decideExcuse } from "./decideExcusing";
 import { decideFlagDismissal } from "./decideFlags";
-import { decideReopening } from "./decideManagerChanges";
-import type { Ledger, TaskChange } from "./ledger";
-import { checkSeen, existingTask, shownStatus } from "./managerChecks";
 
 type Asked = Omit<TaskToSettle, "id"> & Pick<SettleRequest, "reason">;
 

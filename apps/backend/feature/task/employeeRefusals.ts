@@ -1,9 +1,9 @@
 import { ownFlagOf, type TaskRefusal } from "@shiftpoints/contract";
 import { type CompletionRefusal, LATE_ARRIVAL_DAYS, type Present } from "@shiftpoints/rules";
 
+import type { LedgerTask } from "../../ledger/ledger";
+import { toTask } from "../../ledger/taskView";
 import { ApiError } from "../../lib/apiError";
-import type { LedgerTask } from "./ledger";
-import { toTask } from "./taskView";
 
 const taskChanged = (refusal: TaskRefusal) =>
   new ApiError(409, "task_changed", "Task changed by your manager.", refusal);

@@ -1,19 +1,19 @@
 import type { FlagRequest, flagRoutes } from "@shiftpoints/contract";
 
+import { changeManyTasks, changeTasks } from "../../ledger/changeTasks";
+import { decideExcuse } from "../../ledger/decideManagerChanges";
+import { existingTask } from "../../ledger/managerChecks";
 import { notFound } from "../../lib/apiError";
 import { activeMember, type Callers } from "../../lib/caller";
 import type { Handlers } from "../../lib/handlers";
 import { isId, recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
-import { changeManyTasks, changeTasks } from "./changeTasks";
 import { readCreditScope } from "./creditScope";
-import { decideExcuse } from "./decideExcusing";
 import { decideFlag, decideFlagDismissal, decideFlagWithdrawal } from "./decideFlags";
 import { decideSettling } from "./decideSettling";
 import { takenAway } from "./employeeRefusals";
-import { taskWithItsDay } from "./ledgerView";
-import { existingTask } from "./managerChecks";
 import { keepAndRefuse } from "./refusedWork";
+import { taskWithItsDay } from "./taskUsecase";
 import { tellManagersOfFlag } from "./tellManagers";
 
 export function flagHandlers(services: Services): Handlers<typeof flagRoutes> {

@@ -1,13 +1,12 @@
 import type { TaskId, UserId } from "@shiftpoints/contract";
 import { type Instant, toInstant, zoneAt } from "@shiftpoints/rules";
 
+import { changeTasks } from "../../ledger/changeTasks";
+import type { LedgerTask, TaskChange } from "../../ledger/ledger";
 import { ApiError } from "../../lib/apiError";
 import { isId, recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
-import { changeTasks } from "./changeTasks";
-import { decideClaim, decideDisowning } from "./decideClaims";
-import type { LedgerTask, TaskChange } from "./ledger";
-import { type ActionId, claimOf } from "./storedFlags";
+import { type ActionId, claimOf, decideClaim, decideDisowning } from "./decideFlags";
 import { readTaskPast, type TaskPast } from "./taskPast";
 import { tellManagersOfFlag } from "./tellManagers";
 import { lostTenureAt } from "./tenures";

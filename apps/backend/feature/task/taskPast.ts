@@ -12,7 +12,7 @@ import type { Instant } from "@shiftpoints/rules";
 import { and, desc, eq, sql } from "drizzle-orm";
 
 import { onlyRow, type Queryable } from "../../infra/database/database";
-import type { LedgerTask } from "./ledger";
+import type { LedgerTask } from "../../ledger/ledger";
 
 type Dropped = NonNullable<EventDetails["dropped"]>;
 

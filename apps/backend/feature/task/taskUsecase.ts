@@ -4,6 +4,7 @@ import type {
   AssignTaskRequest,
   Completed,
   CompleteRequest,
+  Day,
   ReopenRequest,
   SeenByManager,
   Task,
@@ -14,27 +15,37 @@ import type {
 import { dateAt, presentAt } from "@shiftpoints/rules";
 
 import { brokenConstraint, onlyRow } from "../../infra/database/database";
-import { notFound } from "../../lib/apiError";
-import type { ActiveMember } from "../../lib/caller";
-import type { Services } from "../../lib/services";
-import { changeManyTasks, changeTasks } from "./changeTasks";
-import { decideCompletion } from "./decideCompletion";
+import { changeManyTasks, changeTasks } from "../../ledger/changeTasks";
 import {
   decideAssignment,
   decideDeletion,
   decideEdit,
   decideReopening,
-} from "./decideManagerChanges";
-import { scopeOfEdits } from "./editScope";
+} from "../../ledger/decideManagerChanges";
+import { MANAGER, type Reader } from "../../ledger/flagView";
+import { type Ledger, scopeOfEdits } from "../../ledger/ledger";
+import { existingTask } from "../../ledger/managerChecks";
+import { type Catalog, readCatalog, readVisibleTask } from "../../ledger/taskRepository";
+import { toDay, toTask } from "../../ledger/taskView";
+import { notFound } from "../../lib/apiError";
+import type { ActiveMember } from "../../lib/caller";
+import type { Services } from "../../lib/services";
+import { decideCompletion } from "./decideCompletion";
 import { refusalOf } from "./employeeRefusals";
-import { MANAGER } from "./flagView";
 import { readHistory } from "./historyRepository";
-import type { Ledger } from "./ledger";
-import { taskWithItsDay } from "./ledgerView";
-import { existingTask } from "./managerChecks";
-import { type Catalog, readCatalog, readVisibleTask } from "./taskRepository";
-import { toTask } from "./taskView";
 import { tellManagersOfFlag } from "./tellManagers";
+
+/** From the ledger of one task, which is its assignee's day. */
+export function taskWithItsDay(
+  ledger: Ledger,
+  id: TaskId,
+  reader: Reader,
+): { task: Task; day: Day } {
+  const member = onlyRow([...ledger.members.values()]);
+  const task = toTask(existingTask(ledger, id), ledger.present, reader);
+  const schedule = { ...member, tasks: [...ledger.tasks.values()] };
+  return { task, day: toDay(schedule, task.date, ledger.present, reader) };
+}
 
 /** As the manager who changed it is answered. */
 export const taskIn = (ledger: Ledger, id: TaskId) =>

@@ -2,9 +2,9 @@ import type { TaskId, UserId } from "@shiftpoints/contract";
 import { memberships } from "@shiftpoints/infra/schema";
 import { sql } from "drizzle-orm";
 
+import type { Ledger } from "../../ledger/ledger";
+import { queuePushes } from "../../ledger/pushQueue";
 import type { Services } from "../../lib/services";
-import { queuePushes } from "../push/pushQueue";
-import type { Ledger } from "./ledger";
 
 /**
  * Gives the company's other managers a push, if this user has just flagged this task. It follows the

@@ -16,13 +16,13 @@ import {
 import { eq } from "drizzle-orm";
 
 import { prepared, type Queryable, type Slot } from "../../infra/database/database";
+import { isMember } from "../../ledger/memberRepository";
 import { notFound } from "../../lib/apiError";
 import type { MemberKey } from "../../lib/caller";
 import { memberEmail, memberPhotoUrl } from "../../lib/identitySql";
 import { byName, markNamesakes } from "../../lib/nameKey";
 import { patternsFrom } from "../../lib/rotaSql";
 import { talliesBetween, unfinishedAround } from "../../lib/tallySql";
-import { isMember } from "./memberRepository";
 
 /** The week whose rate is asked for, and the date whose shifts are. */
 type Dates = DateRange & { today: LocalDate };

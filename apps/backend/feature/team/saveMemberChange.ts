@@ -2,12 +2,12 @@ import type { UserId } from "@shiftpoints/contract";
 import type { Present } from "@shiftpoints/rules";
 
 import type { Queryable } from "../../infra/database/database";
+import { keepEarnedBadges } from "../../ledger/badgeRepository";
+import { type LockedMember, updateMember } from "../../ledger/memberRepository";
+import { deletePushesOf } from "../../ledger/pushQueue";
 import { ApiError } from "../../lib/apiError";
 import type { Author } from "../../lib/caller";
 import { deletePasswordResetsOf } from "../account/tokenRepository";
-import { keepEarnedBadges } from "../profile/badgeRepository";
-import { deletePushesOf } from "../push/pushQueue";
-import { type LockedMember, updateMember } from "./memberRepository";
 
 /** Lets go of the work of a member who has just gone. All the company's members must be locked. */
 export type ReleaseWork = (

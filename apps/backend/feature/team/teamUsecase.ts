@@ -2,13 +2,13 @@ import type { Member, MemberChangeRequest, UserId } from "@shiftpoints/contract"
 import { presentAt } from "@shiftpoints/rules";
 
 import { onlyRow } from "../../infra/database/database";
+import { countActiveManagers, lockAllMembers, lockMembers } from "../../ledger/memberRepository";
 import type { AlignRoutines } from "../../lib/alignRoutines";
 import { ApiError, invalidField, managerOnly } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import type { Services } from "../../lib/services";
 import { lockUser } from "../account/userRepository";
 import { hasActiveMembership, lockCompany } from "../company/companyRepository";
-import { countActiveManagers, lockAllMembers, lockMembers } from "./memberRepository";
 import { readMember } from "./memberView";
 import { lastManager, type ReleaseWork, saveMemberChange } from "./saveMemberChange";
 

@@ -12,8 +12,6 @@ import {
 import { and, asc, eq, max, sql } from "drizzle-orm";
 
 import { readCompany } from "../../feature/company/companyRepository";
-import { type StoredTask, storedTasks } from "../../feature/task/taskView";
-import { lockAllMembers } from "../../feature/team/memberRepository";
 import {
   type Database,
   onlyRow,
@@ -21,6 +19,8 @@ import {
   type Queryable,
   type Slot,
 } from "../../infra/database/database";
+import { lockAllMembers } from "../../ledger/memberRepository";
+import { type StoredTask, storedTasks } from "../../ledger/taskView";
 import { memberEmail } from "../../lib/identitySql";
 import { taskRow } from "./taskRow";
 

@@ -1,7 +1,7 @@
 import { IMPORT_COLUMNS } from "@shiftpoints/contract";
 import { type Present, taskState, type ZoneHistory, zoneAt } from "@shiftpoints/rules";
 
-import type { StoredTask } from "../../feature/task/taskView";
+import type { StoredTask } from "../../ledger/taskView";
 import { type Cell, wallTime } from "./csv";
 
 export const TASK_COLUMNS = [

@@ -1,9 +1,9 @@
 import { MINUTE_MS, toInstant } from "@shiftpoints/rules";
 import { beforeEach, describe, expect, test, vi } from "vitest";
 
+import { queuePushes } from "../../../ledger/pushQueue";
 import { suiteBackend } from "../../../test/suiteBackend";
 import type { Manager, Person } from "../../../test/testBackend";
-import { queuePushes } from "../pushQueue";
 
 const deliver = vi.fn();
 const api = await suiteBackend({ pushDelivery: { deliver } });

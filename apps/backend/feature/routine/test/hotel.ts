@@ -1,7 +1,7 @@
 import { addDays, dateAt } from "@shiftpoints/rules";
 import { sql } from "drizzle-orm";
 
-import { routineProblemsSql } from "../routineProblems";
+import { routineProblemsSql } from "../../../planning/routineProblems";
 
 export const TODAY = "2027-01-06";
 export const DAILY = { weekdays: [1, 2, 3, 4, 5, 6, 7] };

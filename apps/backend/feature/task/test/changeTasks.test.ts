@@ -3,15 +3,15 @@ import { randomUUID } from "node:crypto";
 import { addDays, MINUTE_MS } from "@shiftpoints/rules";
 import { beforeEach, expect, test } from "vitest";
 
+import { changeTasks } from "../../../ledger/changeTasks";
+import { decideDeletion, decideEdit, decideReopening } from "../../../ledger/decideManagerChanges";
+import { scopeOfEdits } from "../../../ledger/ledger";
+import { readLedger } from "../../../ledger/readLedger";
+import { readCatalog } from "../../../ledger/taskRepository";
 import type { ActiveMember } from "../../../lib/caller";
 import { outcome, suiteBackend } from "../../../test/suiteBackend";
 import type { Manager, Person } from "../../../test/testBackend";
-import { changeTasks } from "../changeTasks";
 import { decideCompletion } from "../decideCompletion";
-import { decideDeletion, decideEdit, decideReopening } from "../decideManagerChanges";
-import { scopeOfEdits } from "../editScope";
-import { readLedger } from "../readLedger";
-import { readCatalog } from "../taskRepository";
 import { createTaskUsecase } from "../taskUsecase";
 
 const api = await suiteBackend();

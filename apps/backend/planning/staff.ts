@@ -9,8 +9,8 @@ import {
 } from "@shiftpoints/rules";
 import { sql } from "drizzle-orm";
 
-import { prepared, type Queryable, type Slot } from "../../infra/database/database";
-import { hasHadShift, rotaBetween } from "../../lib/rotaSql";
+import { prepared, type Queryable, type Slot } from "../infra/database/database";
+import { hasHadShift, rotaBetween } from "../lib/rotaSql";
 
 type StaffKey = DateRange & { companyId: CompanyId; userIds: UserId[] };
 

@@ -14,10 +14,9 @@ import {
   toInstant,
 } from "@shiftpoints/rules";
 
-import type { Author } from "../../lib/caller";
-import { nextUpdatedAt } from "../../lib/nextUpdatedAt";
+import type { Author } from "../lib/caller";
+import { nextUpdatedAt } from "../lib/nextUpdatedAt";
 import { dayIsFull } from "./dayRoom";
-import { lateChangesOf } from "./lateChanges";
 import {
   dayKey,
   type Ledger,
@@ -26,13 +25,12 @@ import {
   type MemberDay,
   type TaskChange,
 } from "./ledger";
-import { type LedgerRows, noRows } from "./ledgerRows";
+import { type LedgerRows, lateChangesOf, noRows, routineExceptionOf } from "./ledgerRows";
 import { withMissesLeftBehind } from "./missesLeftBehind";
-import { routineExceptionOf } from "./routineException";
 import { addTypeCounts, countTypes } from "./typeCounts";
 
 /** All that follows from some changes. */
-export type Settlement = {
+export type SavePlan = {
   /** The members whose days change, each with the revision that was read. */
   members: LedgerMember[];
   rows: LedgerRows;
@@ -138,7 +136,7 @@ const recountTypes = (totals: TypeCounts, before: DayCount, after: DayCount) =>
   addTypeCounts(addTypeCounts(totals, before.types, -1), after.types);
 
 /** Works out every row that some changes write. It knows nothing of their kinds. */
-export function settleChanges(ledger: Ledger, decided: TaskChange[], author: Author): Settlement {
+export function planSave(ledger: Ledger, decided: TaskChange[], author: Author): SavePlan {
   const changes = withMissesLeftBehind(ledger, decided);
   const { now, today } = ledger.present;
   const at = toInstant(now);

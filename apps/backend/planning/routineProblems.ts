@@ -3,9 +3,9 @@ import { routineProblems } from "@shiftpoints/infra/schema";
 import type { DateRange, LocalDate } from "@shiftpoints/rules";
 import { and, between, inArray, type Placeholder, type SQL, sql } from "drizzle-orm";
 
-import type { Queryable } from "../../infra/database/database";
-import { jsonRows } from "../../lib/sqlJson";
-import { insertRows } from "../../lib/sqlRows";
+import type { Queryable } from "../infra/database/database";
+import { jsonRows } from "../lib/sqlJson";
+import { insertRows } from "../lib/sqlRows";
 
 type Bound = LocalDate | Placeholder | SQL;
 

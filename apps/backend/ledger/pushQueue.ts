@@ -1,10 +1,28 @@
-import type { MembershipId, TaskId } from "@shiftpoints/contract";
+import type { MembershipId, Push, TaskId } from "@shiftpoints/contract";
 import { pushes } from "@shiftpoints/infra/schema";
 import { DAY_MS, type Instant, type LocalDate, toInstant } from "@shiftpoints/rules";
 import { eq, lte, type Placeholder, type SQL, sql } from "drizzle-orm";
 
-import { prepared, type Queryable, type Slot } from "../../infra/database/database";
-import { isSwitchedOn, type PushKind } from "./pushKinds";
+import { prepared, type Queryable, type Slot } from "../infra/database/database";
+
+export type PushKind = Push["about"];
+
+/** The preference that switches each kind of push on and off. */
+export const TOGGLE_OF: Record<PushKind, Push["kind"]> = {
+  newTask: "newTask",
+  reopened: "newTask",
+  shiftChanged: "newTask",
+  flagged: "newTask",
+  credited: "newTask",
+  completion: "completion",
+  weeklySummary: "weeklySummary",
+};
+
+const toggles = sql.raw(`'${JSON.stringify(TOGGLE_OF)}'::jsonb`);
+
+/** Whether the row of `users` wants pushes of this kind. */
+export const isSwitchedOn = (kind: SQL) =>
+  sql<boolean>`users.prefs -> (${toggles} ->> ${kind}::text) = 'true'`;
 
 const PUSH_LIFE_MS = 3 * DAY_MS;
 

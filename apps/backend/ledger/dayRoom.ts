@@ -1,6 +1,6 @@
 import { LIMITS } from "@shiftpoints/contract";
 
-import { invalidField } from "../../lib/apiError";
+import { invalidField } from "../lib/apiError";
 import { dayKey, type Ledger, type MemberDay } from "./ledger";
 
 export const dayIsFull = () =>

@@ -1,8 +1,20 @@
-import type { MembershipId, TaskEventKind, TaskId, UserId } from "@shiftpoints/contract";
+import type {
+  MembershipId,
+  TaskChangeRequest,
+  TaskEventKind,
+  TaskId,
+  UserId,
+} from "@shiftpoints/contract";
 import type { EventDetails, TypeCounts } from "@shiftpoints/infra/schema";
-import type { LocalDate, Present, Rota, TakenWork } from "@shiftpoints/rules";
+import {
+  addDays,
+  type LocalDate,
+  type Present,
+  type Rota,
+  type TakenWork,
+} from "@shiftpoints/rules";
 
-import type { PushFact } from "../push/pushQueue";
+import type { PushFact } from "./pushQueue";
 import type { StoredTask } from "./taskView";
 
 export type LedgerTask = StoredTask & {
@@ -52,3 +64,19 @@ export type TaskChange = {
   /** What its assignee is to be told. */
   push?: Pick<PushFact, "kind" | "reason">;
 };
+
+export type TaskEdit = TaskChangeRequest & { id: TaskId };
+
+/** The days that some edited tasks are on, and those that they may land on. */
+export function scopeOfEdits(edits: TaskEdit[], today: LocalDate): LedgerScope {
+  // A past day's task that is reassigned moves to today, and midnight may pass while this runs.
+  const todayThen = [today, addDays(today, 1)];
+  const assigneeIds = new Set(edits.flatMap(({ assigneeId }) => assigneeId ?? []));
+  return {
+    taskIds: edits.map(({ id }) => id),
+    days: [
+      ...edits.map(({ id, assigneeId, date }) => ({ taskId: id, assigneeId, date })),
+      ...[...assigneeIds].flatMap((assigneeId) => todayThen.map((date) => ({ assigneeId, date }))),
+    ],
+  };
+}

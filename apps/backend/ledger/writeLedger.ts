@@ -12,12 +12,12 @@ import {
 import { toInstant } from "@shiftpoints/rules";
 import { type Placeholder, type SQL, sql } from "drizzle-orm";
 
-import { prepared, type Queryable, type Slot } from "../../infra/database/database";
-import { raisedRevision } from "../../lib/revision";
-import { deleteRows, insertRows, upsertRows } from "../../lib/sqlRows";
-import { insertPushesSql, pushFactRows } from "../push/pushQueue";
+import { prepared, type Queryable, type Slot } from "../infra/database/database";
+import { raisedRevision } from "../lib/revision";
+import { deleteRows, insertRows, upsertRows } from "../lib/sqlRows";
 import type { LedgerRows } from "./ledgerRows";
-import type { Settlement } from "./settleChanges";
+import type { SavePlan } from "./planSave";
+import { insertPushesSql, pushFactRows } from "./pushQueue";
 
 type StepName = keyof LedgerRows;
 type Values = Partial<Record<StepName, string>> & {
@@ -82,10 +82,10 @@ function statementFor(steps: StepName[]) {
 }
 
 /**
- * Writes a settlement in one statement. False if a member was changed since the ledger was read.
+ * Writes a plan in one statement. False if a member was changed since the ledger was read.
  * For one member nothing is then written; several members must therefore be locked beforehand.
  */
-export async function writeLedger(db: Queryable, { members, rows, after }: Settlement) {
+export async function writeLedger(db: Queryable, { members, rows, after }: SavePlan) {
   const steps = STEP_NAMES.filter((step) => rows[step].length > 0);
   const claims = members.map(({ id, revision, active, typeTotals }) => [
     id,

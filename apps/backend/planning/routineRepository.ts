@@ -16,7 +16,7 @@ import {
 } from "@shiftpoints/rules";
 import { and, eq, inArray, lt, lte, type SQL, sql } from "drizzle-orm";
 
-import { prepared, type Queryable, type Slot } from "../../infra/database/database";
+import { prepared, type Queryable, type Slot } from "../infra/database/database";
 import type { StoredRoutine } from "./routineVersions";
 
 export const readRoutines = (db: Queryable, companyId: CompanyId, condition?: SQL) =>

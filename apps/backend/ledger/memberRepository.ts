@@ -2,7 +2,7 @@ import type { CompanyId, UserId } from "@shiftpoints/contract";
 import { memberships } from "@shiftpoints/infra/schema";
 import { and, eq, type Placeholder, sql } from "drizzle-orm";
 
-import { prepared, type Queryable, type Slot } from "../../infra/database/database";
+import { prepared, type Queryable, type Slot } from "../infra/database/database";
 
 export const isMember = (companyId: CompanyId | Placeholder, userId: UserId | Placeholder) =>
   and(eq(memberships.companyId, companyId), eq(memberships.userId, userId));

@@ -13,13 +13,13 @@ import {
   toInstant,
 } from "@shiftpoints/rules";
 
-import { type Queryable, within } from "../../infra/database/database";
-import type { AlignRoutines } from "../../lib/alignRoutines";
-import type { Author } from "../../lib/caller";
-import type { Services } from "../../lib/services";
-import { changeTasks } from "../task/changeTasks";
-import { type Catalog, readCatalog } from "../task/taskRepository";
-import { lockMembers } from "../team/memberRepository";
+import { type Queryable, within } from "../infra/database/database";
+import { changeTasks } from "../ledger/changeTasks";
+import { lockMembers } from "../ledger/memberRepository";
+import { type Catalog, readCatalog } from "../ledger/taskRepository";
+import type { AlignRoutines } from "../lib/alignRoutines";
+import type { Author } from "../lib/caller";
+import type { Services } from "../lib/services";
 import { decideRoutineTasks, type StoredProblem } from "./decideRoutineTasks";
 import { replaceProblems } from "./routineProblems";
 import { readExceptions, readHolders, readRoutinesOf, updateRoutines } from "./routineRepository";

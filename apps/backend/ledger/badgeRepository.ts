@@ -10,8 +10,8 @@ import {
 } from "@shiftpoints/rules";
 import { sql } from "drizzle-orm";
 
-import { prepared, type Queryable, type Slot } from "../../infra/database/database";
-import { isoText, jsonRows } from "../../lib/sqlJson";
+import { prepared, type Queryable, type Slot } from "../infra/database/database";
+import { isoText, jsonRows } from "../lib/sqlJson";
 
 type EarnedBadge = { badgeId: string; earnedAt: Instant };
 

@@ -1,15 +1,23 @@
 import {
   type AssignTaskRequest,
   EDITABLE_FIELDS,
+  type ExcuseRequest,
   type ReopenRequest,
   type SeenByManager,
   type TaskChangeRequest,
   type TaskId,
 } from "@shiftpoints/contract";
 import type { HeldChance, StoredEdits } from "@shiftpoints/infra/schema";
-import { isItsDayOver, laterOf, type Present, taskStatus, toInstant } from "@shiftpoints/rules";
+import {
+  dueAtOf,
+  isItsDayOver,
+  laterOf,
+  type Present,
+  taskStatus,
+  toInstant,
+} from "@shiftpoints/rules";
 
-import { ApiError, idTaken, invalidField } from "../../lib/apiError";
+import { ApiError, idTaken, invalidField } from "../lib/apiError";
 import type { Ledger, LedgerTask, TaskChange } from "./ledger";
 import {
   assigneeFields,
@@ -23,8 +31,8 @@ import {
   shownStatus,
   typeFields,
 } from "./managerChecks";
-import { presentChance } from "./presentChance";
 import type { Catalog } from "./taskRepository";
+import type { StoredTask } from "./taskView";
 
 const NOT_DONE = { note: null, completedAt: null, receivedAt: null };
 const ASSIGNEE_IS_GONE = "This task's assignee is no longer in the company.";
@@ -184,4 +192,29 @@ export function decideReopening(
   const details = { was, points: was === "completed" ? before.points : undefined };
   const event = { kind: "reopened", note: reason, details } as const;
   return [{ taskId, task, event, push }];
+}
+
+/** No change if the task is excused already. Its deadline stays, for work that is on its way. */
+export function decideExcuse(ledger: Ledger, taskId: TaskId, request: ExcuseRequest): TaskChange[] {
+  const { present } = ledger;
+  const before = existingTask(ledger, taskId);
+  if (before.excuse) return [];
+  checkSeen(before, request, present);
+  checkNotCompleted(before, present);
+
+  const reason = request.reason || null;
+  const task = { ...before, flag: null, excuse: { reason, at: toInstant(present.now) } };
+  return [{ taskId, task, event: { kind: "excused", note: reason } }];
+}
+
+type Timed = Pick<
+  StoredTask,
+  "assigneeId" | "date" | "dueThrough" | "overnight" | "givenAt" | "reopenedAt"
+>;
+
+/** The time in which the assignee can complete a task, as it now stands. */
+export function presentChance(task: Timed, zone: string): HeldChance {
+  const { assigneeId, date, givenAt, reopenedAt } = task;
+  const from = laterOf(givenAt, reopenedAt ?? givenAt);
+  return { assigneeId, date, from, until: dueAtOf(task, zone) };
 }

@@ -6,10 +6,10 @@ import type { LocalDate } from "@shiftpoints/rules";
 import { groupBy } from "es-toolkit/array";
 import { omit } from "es-toolkit/object";
 
-import { createDayRoom } from "../task/dayRoom";
-import { decideAssignment, decideEdit } from "../task/decideManagerChanges";
-import type { Ledger, LedgerTask, TaskChange } from "../task/ledger";
-import type { Catalog } from "../task/taskRepository";
+import { createDayRoom } from "../ledger/dayRoom";
+import { decideAssignment, decideEdit } from "../ledger/decideManagerChanges";
+import type { Ledger, LedgerTask, TaskChange } from "../ledger/ledger";
+import type { Catalog } from "../ledger/taskRepository";
 import { matchDay, type RoutineDay, type RoutineException, type Wanted } from "./matchDay";
 import { type StoredRoutine, versionOn } from "./routineVersions";
 import type { Staff } from "./staff";

@@ -2,8 +2,8 @@ import { takenWork } from "@shiftpoints/infra/schema";
 import { addDays, dateAt, LATE_ARRIVAL_DAYS } from "@shiftpoints/rules";
 import { lt, type SQL, sql } from "drizzle-orm";
 
-import type { Queryable } from "../../infra/database/database";
-import { isoText, jsonRows } from "../../lib/sqlJson";
+import type { Queryable } from "../infra/database/database";
+import { isoText, jsonRows } from "../lib/sqlJson";
 import type { LedgerMember } from "./ledger";
 
 /** What has left the outer `memberships` row's days on some dates. */

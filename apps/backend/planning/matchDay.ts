@@ -3,7 +3,7 @@ import type { routineExceptions } from "@shiftpoints/infra/schema";
 import { isRoutineDate, type LocalDate, shouldHaveEnded } from "@shiftpoints/rules";
 import { groupBy } from "es-toolkit/array";
 
-import type { LedgerTask } from "../task/ledger";
+import type { LedgerTask } from "../ledger/ledger";
 import { itemOwedSince, type StoredRoutine, versionOn } from "./routineVersions";
 import { type Staff, whoGets } from "./staff";
 

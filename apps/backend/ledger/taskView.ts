@@ -14,7 +14,7 @@ import {
 } from "@shiftpoints/rules";
 import { type SQL, sql } from "drizzle-orm";
 
-import { isoText, jsonRows, selectList } from "../../lib/sqlJson";
+import { isoText, jsonRows, selectList } from "../lib/sqlJson";
 import { claimantNames, type Reader, type StoredFlags, toFlags } from "./flagView";
 
 /** A task with the names that it is shown with, and without what depends on the time of reading. */

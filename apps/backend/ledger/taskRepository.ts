@@ -1,12 +1,14 @@
-import type { CompanyId, TaskId, TaskType, UserId } from "@shiftpoints/contract";
+import type { CompanyId, Task, TaskId, TaskType, UserId } from "@shiftpoints/contract";
 import { memberships, users } from "@shiftpoints/infra/schema";
+import { addDays, compareText, type Present } from "@shiftpoints/rules";
 import { eq, sql } from "drizzle-orm";
 
-import { onlyRow, prepared, type Queryable, type Slot } from "../../infra/database/database";
-import { notFound } from "../../lib/apiError";
-import type { ActiveMember } from "../../lib/caller";
-import { jsonRows } from "../../lib/sqlJson";
-import { type StoredTask, storedTasks } from "./taskView";
+import { onlyRow, prepared, type Queryable, type Slot } from "../infra/database/database";
+import { notFound } from "../lib/apiError";
+import type { ActiveMember, MemberKey } from "../lib/caller";
+import { jsonRows } from "../lib/sqlJson";
+import { isMember } from "./memberRepository";
+import { type StoredTask, storedTasks, toTasks } from "./taskView";
 
 const selectTask = prepared("selectTask", (db, slot: Slot<{ id: TaskId }>) =>
   db
@@ -59,4 +61,22 @@ export async function readCatalog(
   proposedIds: TaskId[] = [],
 ): Promise<Catalog> {
   return { companyId, ...onlyRow(await selectCatalog(db, { companyId, userId, proposedIds })) };
+}
+
+/** A member's open and planned tasks, by date. */
+export async function readOpenTasks(
+  db: Queryable,
+  { companyId, userId }: MemberKey,
+  present: Present,
+): Promise<Task[]> {
+  // Last night's tasks are open until noon.
+  const mayBeOpen = sql`t.completed_at is null and t.due_through >= ${addDays(present.today, -1)}::date`;
+  const [member] = await db
+    .select({ tasks: storedTasks(mayBeOpen) })
+    .from(memberships)
+    .where(isMember(companyId, userId));
+  if (!member) throw notFound("Member");
+  return toTasks(member.tasks, present)
+    .filter((task) => task.status === "assigned")
+    .sort((a, b) => compareText(a.date, b.date));
 }

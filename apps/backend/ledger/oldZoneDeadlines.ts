@@ -10,7 +10,7 @@ import {
 } from "@shiftpoints/rules";
 import { and, eq, gte, isNull, lte, sql } from "drizzle-orm";
 
-import type { Queryable } from "../../infra/database/database";
+import type { Queryable } from "../infra/database/database";
 
 /**
  * Runs as a company leaves `present.zone`, so that the new zone neither ends open work nor revives

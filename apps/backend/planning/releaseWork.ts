@@ -1,20 +1,17 @@
 import type { Task, TaskId, UserId } from "@shiftpoints/contract";
 import { dateAt, isItsDayOver, presentAt } from "@shiftpoints/rules";
 
-import { within } from "../../infra/database/database";
-import type { AlignRoutines } from "../../lib/alignRoutines";
-import { invalidField } from "../../lib/apiError";
-import type { Author } from "../../lib/caller";
-import type { Services } from "../../lib/services";
-import { changeTasks } from "../task/changeTasks";
-import { decideExcuse } from "../task/decideExcusing";
-import { decideEdit } from "../task/decideManagerChanges";
-import { scopeOfEdits } from "../task/editScope";
-import type { Ledger, TaskChange } from "../task/ledger";
-import { existingTask } from "../task/managerChecks";
-import { readOpenTasks } from "../task/openTasks";
-import { readCatalog } from "../task/taskRepository";
-import type { ReleaseWork } from "../team/saveMemberChange";
+import type { ReleaseWork } from "../feature/team/saveMemberChange";
+import { within } from "../infra/database/database";
+import { changeTasks } from "../ledger/changeTasks";
+import { decideEdit, decideExcuse } from "../ledger/decideManagerChanges";
+import { type Ledger, scopeOfEdits, type TaskChange } from "../ledger/ledger";
+import { existingTask } from "../ledger/managerChecks";
+import { readCatalog, readOpenTasks } from "../ledger/taskRepository";
+import type { AlignRoutines } from "../lib/alignRoutines";
+import { invalidField } from "../lib/apiError";
+import type { Author } from "../lib/caller";
+import type { Services } from "../lib/services";
 
 type Store = Pick<Services, "database" | "clock">;
 

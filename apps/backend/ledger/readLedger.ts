@@ -3,9 +3,9 @@ import { memberships } from "@shiftpoints/infra/schema";
 import { type LocalDate, presentAt } from "@shiftpoints/rules";
 import { type SQL, sql } from "drizzle-orm";
 
-import { onlyRow, prepared, type Queryable, type Slot } from "../../infra/database/database";
-import { invalidField } from "../../lib/apiError";
-import { rotaAround } from "../../lib/rotaSql";
+import { onlyRow, prepared, type Queryable, type Slot } from "../infra/database/database";
+import { invalidField } from "../lib/apiError";
+import { rotaAround } from "../lib/rotaSql";
 import { dayKey, type Ledger, type LedgerMember, type LedgerScope } from "./ledger";
 import { takenWorkOn } from "./takenWorkRepository";
 import { storedTasks } from "./taskView";

@@ -1,13 +1,13 @@
 import type { UserId } from "@shiftpoints/contract";
 
-import type { Queryable } from "../../infra/database/database";
-import type { Author } from "../../lib/caller";
-import type { Services } from "../../lib/services";
-import { keepEarnedBadges } from "../profile/badgeRepository";
-import { lockMembers } from "../team/memberRepository";
+import type { Queryable } from "../infra/database/database";
+import type { Author } from "../lib/caller";
+import type { Services } from "../lib/services";
+import { keepEarnedBadges } from "./badgeRepository";
 import type { Ledger, LedgerScope, TaskChange } from "./ledger";
+import { lockMembers } from "./memberRepository";
+import { planSave, type SavePlan } from "./planSave";
 import { checkLedgerSize, readLedger } from "./readLedger";
-import { type Settlement, settleChanges } from "./settleChanges";
 import { writeLedger } from "./writeLedger";
 
 /** Pure, since it is asked again after a race. It refuses by throwing, and then nothing is stored. */
@@ -25,13 +25,13 @@ export async function changeTasks(
 ): Promise<{ before: Ledger; after: Ledger }> {
   async function readAndDecide(db: Queryable) {
     const before = await readLedger(db, author, scope, clock);
-    return { before, ...settleChanges(before, decide(before), author) };
+    return { before, ...planSave(before, decide(before), author) };
   }
 
-  async function save(db: Queryable, settlement: Settlement) {
-    if (settlement.members.length === 0) return true;
-    await keepEarnedBadges(db, settlement.keepBadgesOf, settlement.after.present);
-    return writeLedger(db, settlement);
+  async function save(db: Queryable, plan: SavePlan) {
+    if (plan.members.length === 0) return true;
+    await keepEarnedBadges(db, plan.keepBadgesOf, plan.after.present);
+    return writeLedger(db, plan);
   }
 
   // Nearly always it is one member and nobody else is changing them, and two statements do.

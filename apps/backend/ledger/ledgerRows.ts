@@ -1,0 +1,85 @@
+import type { MembershipId, TaskEventKind, TaskId } from "@shiftpoints/contract";
+import type {
+  dayTallies,
+  lateChanges,
+  pointEntries,
+  routineExceptions,
+  takenWork,
+  taskEvents,
+  tasks,
+} from "@shiftpoints/infra/schema";
+import { isPastDeadline, type LocalDate, toInstant } from "@shiftpoints/rules";
+
+import type { Ledger, LedgerTask, TaskChange } from "./ledger";
+import type { PushFact } from "./pushQueue";
+
+type DayKey = { membershipId: MembershipId; date: LocalDate };
+type PointEntry = Omit<typeof pointEntries.$inferSelect, "id">;
+
+/** What one save writes. Each list is one step of its statement. */
+export type LedgerRows = {
+  newTasks: (typeof tasks.$inferSelect)[];
+  changedTasks: (typeof tasks.$inferSelect)[];
+  deletedTasks: { id: TaskId }[];
+  credits: PointEntry[];
+  forfeitedCredits: { taskId: TaskId }[];
+  bonuses: PointEntry[];
+  forfeitedBonuses: DayKey[];
+  tallies: (typeof dayTallies.$inferSelect)[];
+  emptiedDays: DayKey[];
+  takenWork: (typeof takenWork.$inferSelect)[];
+  lateChanges: (typeof lateChanges.$inferSelect)[];
+  events: Omit<typeof taskEvents.$inferSelect, "id">[];
+  pushes: PushFact[];
+  routineExceptions: (typeof routineExceptions.$inferSelect)[];
+};
+
+export const noRows = (): LedgerRows => ({
+  newTasks: [],
+  changedTasks: [],
+  deletedTasks: [],
+  credits: [],
+  forfeitedCredits: [],
+  bonuses: [],
+  forfeitedBonuses: [],
+  tallies: [],
+  emptiedDays: [],
+  takenWork: [],
+  lateChanges: [],
+  events: [],
+  pushes: [],
+  routineExceptions: [],
+});
+
+/** A flag or a dismissal changes no figure. */
+const changesNoFigure = ({ event }: TaskChange) =>
+  event.kind.startsWith("flag") || event.kind === "miss_dismissed";
+
+/** The days that these changes alter after they were over. A night is over at the next noon. */
+export function lateChangesOf({ tasks, present }: Ledger, changes: TaskChange[]) {
+  const days = new Map<string, LedgerRows["lateChanges"][number]>();
+  for (const change of changes) {
+    const task = tasks.get(change.taskId);
+    if (!task || changesNoFigure(change)) continue;
+    // A credit can bring a task to a past day.
+    for (const { membershipId, date, overnight } of [task, change.task ?? task]) {
+      if (!isPastDeadline({ dueThrough: date, overnight }, present)) continue;
+      days.set(membershipId + date, { membershipId, date, changedAt: toInstant(present.now) });
+    }
+  }
+  return [...days.values()];
+}
+
+const OVERRULING_KINDS: TaskEventKind[] = ["edited", "excused", "deleted"];
+
+/**
+ * A manager who edits, moves, excuses or deletes a routine's task overrules the routine. This is
+ * what the routine must then remember, so that it neither undoes that nor makes the task again.
+ */
+export function routineExceptionOf(task: LedgerTask, { kind, details }: TaskChange["event"]) {
+  const { routineId, routineItemId, date, assigneeId } = task;
+  const isOverruled = OVERRULING_KINDS.includes(kind) && !details?.routineId;
+  return routineId && routineItemId && isOverruled
+    ? { routineId, routineItemId, date, assigneeId }
+    : null;
+}

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { searchIn } from "../apps/mobile/src/components/common/searchOptions";
+import { searchIn } from "../apps/mobile/src/components/common/form/searchOptions";
 import { dotted } from "../apps/mobile/src/strings/format";
 import { t } from "../apps/mobile/src/strings/i18n";
 import { initialsOf } from "../apps/mobile/src/strings/initials";

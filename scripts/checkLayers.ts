@@ -1,12 +1,26 @@
 import { findLayerFaults, type Layers } from "./layers/layers";
 import { readImports } from "./layers/readImports";
 
+const common = (...kinds: string[]) => ({
+  apart: kinds.map((kind) => `components/common/${kind}`),
+});
+
 const APPS: Record<string, Layers> = {
   "apps/mobile/src": [
     ["."],
     ["navigation"],
-    ["components/*"],
-    ["components/common"],
+    { apart: ["components/*"] },
+    common("flag"),
+    common("plan", "account"),
+    common("task"),
+    common("member", "refresh"),
+    common("shift"),
+    common("form", "permission"),
+    common("sheet"),
+    common("layout"),
+    common("control"),
+    common("text", "gesture"),
+    common("base"),
     ["hooks"],
     ["notifications"],
     ["data/*"],

@@ -18,7 +18,7 @@ config.resolver.resolveRequest = (context, name, platform) => {
   ) {
     return {
       type: "sourceFile",
-      filePath: join(__dirname, "src/components/common/createGlyph.web.tsx"),
+      filePath: join(__dirname, "src/components/common/base/createGlyph.web.tsx"),
     };
   }
   return context.resolveRequest(context, name, platform);

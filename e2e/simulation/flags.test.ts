@@ -1,7 +1,7 @@
 import { DAY_MS } from "@shiftpoints/rules";
 import { expect, test } from "vitest";
 
-import { summarize } from "../../apps/mobile/src/components/refresh/describeFindings";
+import { summarize } from "../../apps/mobile/src/components/common/refresh/describeFindings";
 import { noticesOfPushes } from "../../apps/mobile/src/notifications/pushNotices";
 import { startScene } from "./rig/scene";
 

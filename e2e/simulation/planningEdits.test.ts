@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { describeRule } from "../../apps/mobile/src/components/plan/describeRule";
+import { describeRule } from "../../apps/mobile/src/components/common/plan/describeRule";
 import { mergeEdits } from "../../apps/mobile/src/components/routines/mergeEdits";
 
 const item = (id, fields = {}) => ({ id, title: id, points: 10, ...fields });

@@ -4,7 +4,7 @@ import { expect, test } from "vitest";
 import {
   describeChange,
   summarize,
-} from "../../apps/mobile/src/components/refresh/describeFindings";
+} from "../../apps/mobile/src/components/common/refresh/describeFindings";
 import { currentDaysOf } from "../../apps/mobile/src/data/answers/knownWeeks";
 import { weekResource } from "../../apps/mobile/src/data/answers/week";
 import { createPhone } from "./rig/phone";

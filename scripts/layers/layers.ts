@@ -5,17 +5,22 @@ export type Import = { from: string; to: string };
 
 /**
  * An app's folders from the top down: each imports only from its own line and those below it.
+ * The folders of a line marked `apart` do not import each other either.
  * `name/*` stands for each folder in `name`, and "." for the files at the root.
  */
-export type Layers = string[][];
+export type Layers = (string[] | { apart: string[] })[];
 
-/** The folder that a file counts under, and that folder's line. */
+/** The folder that a file counts under, and that folder's line. The closest pattern wins. */
 function placeOf(file: string, layers: Layers) {
-  const [first, second] = dirname(file).split("/");
-  const subfolder = second ? `${first}/${second}` : `${first}`;
-  for (const pattern of [subfolder, `${first}/*`, `${first}`]) {
-    const line = layers.findIndex((patterns) => patterns.includes(pattern));
-    if (line !== -1) return { folder: pattern.endsWith("*") ? subfolder : pattern, line };
+  const lines = layers.map((line) => ("apart" in line ? line.apart : line));
+  const names = dirname(file).split("/");
+  for (let depth = names.length; depth > 0; depth--) {
+    const folder = names.slice(0, depth).join("/");
+    const siblings = depth > 1 ? `${dirname(folder)}/*` : `${folder}/*`;
+    for (const pattern of [folder, siblings]) {
+      const line = lines.findIndex((patterns) => patterns.includes(pattern));
+      if (line !== -1) return { folder, line, isApart: !Array.isArray(layers[line]) };
+    }
   }
   throw new Error(`${file} is in no layer`);
 }
@@ -36,7 +41,7 @@ function findPath(graph: Graph, from: string, to: string, seen: Set<string>): Im
 
 const describe = ({ from, to }: Import) => `${from} imports ${to}`;
 
-/** Names each upward import, and each import that closes a cycle of folders. */
+/** Names each upward or sideways import, and each import that closes a cycle of folders. */
 export function findLayerFaults(imports: Import[], layers: Layers): string[] {
   const faults: string[] = [];
   const graph: Graph = new Map();
@@ -44,9 +49,12 @@ export function findLayerFaults(imports: Import[], layers: Layers): string[] {
   for (const step of imports) {
     const from = placeOf(step.from, layers);
     const to = placeOf(step.to, layers);
+    if (from.folder === to.folder) continue;
     if (to.line < from.line) {
       faults.push(`Upward: ${describe(step)}`);
-    } else if (from.folder !== to.folder) {
+    } else if (to.line === from.line && from.isApart) {
+      faults.push(`Sideways: ${describe(step)}`);
+    } else {
       const wayBack = findPath(graph, to.folder, from.folder, new Set());
       if (wayBack) faults.push(`Cycle: ${[step, ...wayBack].map(describe).join(", and ")}`);
       else graph.set(from.folder, new Map(graph.get(from.folder)).set(to.folder, step));

@@ -9,14 +9,14 @@ import { readImports } from "../layers/readImports";
 
 const LAYERS = [["."], ["feature/*"], ["feature/common"], ["lib"]];
 
-function faultsIn(files) {
+function faultsIn(files, layers = LAYERS) {
   const root = mkdtempSync(join(tmpdir(), "layers-"));
   onTestFinished(() => rmSync(root, { recursive: true }));
   for (const [path, code] of Object.entries(files)) {
     mkdirSync(dirname(join(root, path)), { recursive: true });
     writeFileSync(join(root, path), code);
   }
-  return findLayerFaults(readImports(root), LAYERS);
+  return findLayerFaults(readImports(root), layers);
 }
 
 test("imports may run down, along a line, within a folder and from tests", () => {
@@ -54,4 +54,19 @@ test("a cycle of folders is named, though no file is in one", () => {
 
 test("a new folder must be given its layer", () => {
   expect(() => faultsIn({ "misc/m.ts": 'import "../lib/l";' })).toThrow("is in no layer");
+});
+
+test("screens share only through common, whose kinds have an order too", () => {
+  const layers = [{ apart: ["ui/*"] }, ["ui/common/task"], ["ui/common/text"]];
+  const files = {
+    "ui/day/Day.ts": 'import "./parts/Row"; import "../common/task/Line";',
+    "ui/day/parts/Row.ts": 'import "../Day"; import "../../week/parts/Cell";',
+    "ui/common/task/Line.ts": 'import "../text/Text";',
+    "ui/common/text/Text.ts": 'import "../task/Line"; import "../../day/Day";',
+  };
+  expect(faultsIn(files, layers)).toEqual([
+    "Upward: ui/common/text/Text.ts imports ui/common/task/Line",
+    "Upward: ui/common/text/Text.ts imports ui/day/Day",
+    "Sideways: ui/day/parts/Row.ts imports ui/week/parts/Cell",
+  ]);
 });

@@ -7,8 +7,8 @@ import { Platform } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
-import { ConfirmHost } from "./components/common/ConfirmSheet";
-import { ScreenShield } from "./components/common/TapShield";
+import { ScreenShield } from "./components/common/gesture/TapShield";
+import { ConfirmHost } from "./components/common/sheet/ConfirmSheet";
 import { session } from "./data/session/appSession";
 import { SessionContext } from "./hooks/SessionContext";
 import { Frame } from "./navigation/Frame";

@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
-import { CrashGuard } from "../src/components/common/CrashGuard";
+import { CrashGuard } from "../src/components/common/layout/CrashGuard";
 import { devicePorts } from "../src/device/devicePorts";
 import {
   backend,

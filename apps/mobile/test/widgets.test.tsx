@@ -6,10 +6,10 @@ import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
-import { DateField } from "../src/components/common/DateTimeFields";
-import { SlideUp } from "../src/components/common/SlideUp";
-import { Swipe } from "../src/components/common/Swipe";
-import { SwitchRow } from "../src/components/common/SwitchRow";
+import { DateField } from "../src/components/common/form/DateTimeFields";
+import { SwitchRow } from "../src/components/common/form/SwitchRow";
+import { Swipe } from "../src/components/common/gesture/Swipe";
+import { SlideUp } from "../src/components/common/sheet/SlideUp";
 import { holdPage } from "../src/device/holdPage";
 import { exclusive, onOtherTabWrite } from "../src/device/tabs";
 import { press } from "./setup";

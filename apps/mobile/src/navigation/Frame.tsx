@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { FrameParts } from "../components/common/Screen";
+import { FrameParts } from "../components/common/layout/Screen";
 import { MessageSlot } from "./MessageSlot";
 import { ObstacleBanner } from "./ObstacleBanner";
 import { OutboxBar } from "./OutboxBar";

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { Platform } from "react-native";
 
-import { ToastHost } from "../components/common/Toast";
+import { ToastHost } from "../components/common/sheet/Toast";
 import { MomentHost } from "./Moments";
 import { PageNoticeHost } from "./PageNoticeHost";
 

@@ -4,11 +4,11 @@ import TrendingUp from "lucide-react-native/icons/trending-up";
 import { useEffect } from "react";
 import { create } from "zustand";
 
-import { Icon } from "../components/common/Icon";
-import { SlideUp } from "../components/common/SlideUp";
-import { Text } from "../components/common/Text";
-import { useAnnouncement } from "../components/common/useAnnouncement";
-import { View } from "../components/common/View";
+import { Icon } from "../components/common/base/Icon";
+import { useAnnouncement } from "../components/common/base/useAnnouncement";
+import { View } from "../components/common/base/View";
+import { SlideUp } from "../components/common/sheet/SlideUp";
+import { Text } from "../components/common/text/Text";
 import { type Achievement, watchAchievements } from "../data/session/achievements";
 import type { SessionState } from "../data/session/session";
 import { t } from "../strings/i18n";

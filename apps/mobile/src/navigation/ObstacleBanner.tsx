@@ -1,11 +1,11 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useContext } from "react";
 
-import { Banner } from "../components/common/Banner";
-import { Button } from "../components/common/Button";
-import { useLargeText } from "../components/common/useLargeText";
-import { View } from "../components/common/View";
-import { ScreenWidth } from "../components/common/width";
+import { View } from "../components/common/base/View";
+import { Banner } from "../components/common/control/Banner";
+import { Button } from "../components/common/control/Button";
+import { ScreenWidth } from "../components/common/layout/width";
+import { useLargeText } from "../components/common/text/useLargeText";
 import { openLoginPage } from "../device/loginPage";
 import { useObstacle, useServerAddress } from "../hooks/useConnection";
 import { t } from "../strings/i18n";

@@ -7,10 +7,10 @@ import Info from "lucide-react-native/icons/info";
 import { useContext } from "react";
 import { Pressable } from "react-native";
 
-import { Icon } from "../components/common/Icon";
-import { Text } from "../components/common/Text";
-import { View } from "../components/common/View";
-import { ScreenWidth } from "../components/common/width";
+import { Icon } from "../components/common/base/Icon";
+import { View } from "../components/common/base/View";
+import { ScreenWidth } from "../components/common/layout/width";
+import { Text } from "../components/common/text/Text";
 import { useSession } from "../hooks/SessionContext";
 import { useOutboxSummary } from "../hooks/useOutbox";
 import { dotted } from "../strings/format";

@@ -4,12 +4,12 @@ import { useEffect } from "react";
 import { AppState, Pressable } from "react-native";
 import { useStore } from "zustand";
 
-import { IconButton } from "../components/common/Button";
-import { Icon } from "../components/common/Icon";
-import { Text } from "../components/common/Text";
-import { useHasToast } from "../components/common/Toast";
-import { useLargeText } from "../components/common/useLargeText";
-import { View } from "../components/common/View";
+import { Icon } from "../components/common/base/Icon";
+import { View } from "../components/common/base/View";
+import { IconButton } from "../components/common/control/Button";
+import { useHasToast } from "../components/common/sheet/Toast";
+import { Text } from "../components/common/text/Text";
+import { useLargeText } from "../components/common/text/useLargeText";
 import { dismissPageNotice, pageNotices, tappedNotice } from "../device/pageNotices";
 import type { Notice } from "../device/trayNotice";
 import { t } from "../strings/i18n";

@@ -6,11 +6,11 @@ import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import Users from "lucide-react-native/icons/users";
 import { memo } from "react";
 
-import { Icon } from "../components/common/Icon";
-import { Pressable } from "../components/common/Pressable";
-import { Text } from "../components/common/Text";
-import { useTextScale } from "../components/common/textScale";
-import { View } from "../components/common/View";
+import { Icon } from "../components/common/base/Icon";
+import { Pressable } from "../components/common/base/Pressable";
+import { View } from "../components/common/base/View";
+import { Text } from "../components/common/text/Text";
+import { useTextScale } from "../components/common/text/textScale";
 import { t } from "../strings/i18n";
 import { CONTENT_WIDTH } from "../theme/theme";
 

@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
-import { CrashGuard } from "../components/common/CrashGuard";
-import type { TabRoutes } from "../components/common/routes";
-import { useHasRail } from "../components/common/width";
+import type { TabRoutes } from "../components/common/base/routes";
+import { CrashGuard } from "../components/common/layout/CrashGuard";
+import { useHasRail } from "../components/common/layout/width";
 import { PerformanceScreen } from "../components/performance/PerformanceScreen";
 import { ProfileScreen } from "../components/profile/ProfileScreen";
 import { OwnWeekScreen } from "../components/week/WeekScreen";

@@ -1,8 +1,8 @@
 import { type ComponentType, useEffect } from "react";
 import { create } from "zustand";
 
-import { Screen } from "../components/common/Screen";
-import { NotLoaded } from "../components/refresh/NotLoaded";
+import { Screen } from "../components/common/layout/Screen";
+import { NotLoaded } from "../components/common/refresh/NotLoaded";
 import { t } from "../strings/i18n";
 
 type Screens = typeof import("./managerScreens");

@@ -2,7 +2,7 @@ import type { LinkingOptions } from "@react-navigation/native";
 import { createURL, getLinkingURL } from "expo-linking";
 import { Platform } from "react-native";
 
-import type { Routes } from "../components/common/routes";
+import type { Routes } from "../components/common/base/routes";
 import { stateOrWait } from "./waitingLink";
 
 /** Links are under `/app/` on the web and `shiftpoints://` on phones. `home` is where Back leads. */

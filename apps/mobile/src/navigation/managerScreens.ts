@@ -6,7 +6,7 @@ export { EditTaskScreen } from "../components/assign/EditTaskScreen";
 export { CopyDayScreen } from "../components/dayTools/CopyDayScreen";
 export { SelectTasksScreen } from "../components/dayTools/SelectTasksScreen";
 export { ImportScreen } from "../components/import/ImportScreen";
-export { ReportsScreen } from "../components/reports/ReportsScreen";
+export { ReportsScreen } from "../components/performance/reports/ReportsScreen";
 export { RotaScreen } from "../components/rota/RotaScreen";
 export { EditRoutineScreen, NewRoutineScreen } from "../components/routines/EditorScreens";
 export { RoutinesScreen } from "../components/routines/RoutinesScreen";

@@ -2,7 +2,7 @@ import { MINUTE_MS } from "@shiftpoints/rules";
 import { useEffect, useRef } from "react";
 
 import { zoneLabel } from "../components/account/timeZones";
-import { hideToast, showToast } from "../components/common/Toast";
+import { hideToast, showToast } from "../components/common/sheet/Toast";
 import { announceNews } from "../data/queue/announceNews";
 import { session } from "../data/session/appSession";
 import { keepInSync } from "../data/session/keepInSync";

@@ -2,8 +2,8 @@ import { getStateFromPath } from "@react-navigation/native";
 import { createStore } from "zustand/vanilla";
 
 import { dropInvite, holdInvite, useHeldInvite } from "../components/account/heldInvite";
-import type { Routes } from "../components/common/routes";
-import { showToast } from "../components/common/Toast";
+import type { Routes } from "../components/common/base/routes";
+import { showToast } from "../components/common/sheet/Toast";
 import { session } from "../data/session/appSession";
 import { keepOverReload } from "../device/keepOverReload";
 import { t } from "../strings/i18n";

@@ -3,14 +3,14 @@ import { passwordChangeRequest } from "@shiftpoints/contract";
 import { changePassword } from "../../data/writes/account";
 import { useSignedIn } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
-import { Banner } from "../common/Banner";
-import { Button } from "../common/Button";
-import { FormField } from "../common/FormField";
-import { Screen } from "../common/Screen";
-import { Text } from "../common/Text";
-import { showToast } from "../common/Toast";
-import { useApiForm } from "../common/useApiForm";
-import { useLeaveGuard } from "../common/useLeaveGuard";
+import { Banner } from "../common/control/Banner";
+import { Button } from "../common/control/Button";
+import { FormField } from "../common/form/FormField";
+import { useApiForm } from "../common/form/useApiForm";
+import { useLeaveGuard } from "../common/form/useLeaveGuard";
+import { Screen } from "../common/layout/Screen";
+import { showToast } from "../common/sheet/Toast";
+import { Text } from "../common/text/Text";
 import { newPasswordInput, passwordInput } from "./credentialInputs";
 
 export function ChangePasswordScreen() {

@@ -2,7 +2,7 @@ import type { CreateCompanyRequest } from "@shiftpoints/contract";
 import { type Control, useController } from "react-hook-form";
 
 import { t } from "../../strings/i18n";
-import { FormField } from "../common/FormField";
+import { FormField } from "../common/form/FormField";
 import { TimeZoneField } from "./TimeZoneField";
 
 export function CompanyFields({ control }: { control: Control<CreateCompanyRequest> }) {

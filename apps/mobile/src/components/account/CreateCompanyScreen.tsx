@@ -5,12 +5,12 @@ import { session } from "../../data/session/appSession";
 import { createCompany } from "../../data/writes/account";
 import { useSignedIn } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
-import { Banner } from "../common/Banner";
-import { Button } from "../common/Button";
-import { Screen } from "../common/Screen";
-import { Text } from "../common/Text";
-import { useApiForm } from "../common/useApiForm";
-import { useLeaveGuard } from "../common/useLeaveGuard";
+import { Banner } from "../common/control/Banner";
+import { Button } from "../common/control/Button";
+import { useApiForm } from "../common/form/useApiForm";
+import { useLeaveGuard } from "../common/form/useLeaveGuard";
+import { Screen } from "../common/layout/Screen";
+import { Text } from "../common/text/Text";
 import { CompanyFields } from "./CompanyFields";
 import { phoneZone } from "./timeZones";
 

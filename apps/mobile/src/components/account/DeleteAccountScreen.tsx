@@ -7,15 +7,15 @@ import { teamResource } from "../../data/writes/team";
 import { useAtWork, useSignedIn } from "../../hooks/SessionContext";
 import { useResource } from "../../hooks/useResource";
 import { t } from "../../strings/i18n";
-import { Banner } from "../common/Banner";
-import { Button } from "../common/Button";
-import { confirm } from "../common/ConfirmSheet";
-import { FormField } from "../common/FormField";
-import { Screen } from "../common/Screen";
-import { Text } from "../common/Text";
-import { useApiForm } from "../common/useApiForm";
+import { UnsentWorkWarning } from "../common/account/UnsentWorkWarning";
+import { Banner } from "../common/control/Banner";
+import { Button } from "../common/control/Button";
+import { FormField } from "../common/form/FormField";
+import { useApiForm } from "../common/form/useApiForm";
+import { Screen } from "../common/layout/Screen";
+import { confirm } from "../common/sheet/ConfirmSheet";
+import { Text } from "../common/text/Text";
 import { passwordInput } from "./credentialInputs";
-import { UnsentWorkWarning } from "./UnsentWorkWarning";
 
 /** The server refuses the last manager of a team. This says so before the password is typed. */
 function ManagerWarning() {

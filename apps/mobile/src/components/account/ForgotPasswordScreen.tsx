@@ -1,7 +1,7 @@
 import { t } from "../../strings/i18n";
-import { Button } from "../common/Button";
-import type { RouteProps } from "../common/routes";
-import { Screen } from "../common/Screen";
+import type { RouteProps } from "../common/base/routes";
+import { Button } from "../common/control/Button";
+import { Screen } from "../common/layout/Screen";
 import { ResetLinkForm } from "./ResetLinkForm";
 
 export function ForgotPasswordScreen({ navigation }: RouteProps<"ForgotPassword">) {

@@ -1,5 +1,5 @@
 import { t } from "../../strings/i18n";
-import { Banner } from "../common/Banner";
+import { Banner } from "../common/control/Banner";
 import { useHeldInvite } from "./heldInvite";
 
 export function InviteNotice() {

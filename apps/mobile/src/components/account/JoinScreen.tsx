@@ -7,13 +7,13 @@ import { useSignedIn } from "../../hooks/SessionContext";
 import { useOutbox } from "../../hooks/useOutbox";
 import { useServerFacts } from "../../hooks/useServerFacts";
 import { t } from "../../strings/i18n";
-import { Banner } from "../common/Banner";
-import { Button } from "../common/Button";
-import { FormField } from "../common/FormField";
-import type { RouteProps } from "../common/routes";
-import { Screen } from "../common/Screen";
-import { useApiForm } from "../common/useApiForm";
-import { AccountActions } from "./AccountActions";
+import { AccountActions } from "../common/account/AccountActions";
+import type { RouteProps } from "../common/base/routes";
+import { Banner } from "../common/control/Banner";
+import { Button } from "../common/control/Button";
+import { FormField } from "../common/form/FormField";
+import { useApiForm } from "../common/form/useApiForm";
+import { Screen } from "../common/layout/Screen";
 import { dropInvite, useHeldInvite } from "./heldInvite";
 
 function RemovalNotice() {

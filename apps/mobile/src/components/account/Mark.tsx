@@ -1,6 +1,6 @@
 import { usePalette } from "../../theme/theme";
-import { Path, Svg } from "../common/shapes";
-import { View } from "../common/View";
+import { Path, Svg } from "../common/base/shapes";
+import { View } from "../common/base/View";
 
 /** The strokes of assets/mark.svg, without the margin that an app icon needs. */
 export function Mark() {

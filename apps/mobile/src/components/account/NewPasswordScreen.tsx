@@ -1,10 +1,10 @@
 import { t } from "../../strings/i18n";
-import { Banner } from "../common/Banner";
-import { Button } from "../common/Button";
-import { FormField } from "../common/FormField";
-import type { RouteProps } from "../common/routes";
-import { Screen } from "../common/Screen";
-import { Text } from "../common/Text";
+import type { RouteProps } from "../common/base/routes";
+import { Banner } from "../common/control/Banner";
+import { Button } from "../common/control/Button";
+import { FormField } from "../common/form/FormField";
+import { Screen } from "../common/layout/Screen";
+import { Text } from "../common/text/Text";
 import { newPasswordInput } from "./credentialInputs";
 import { ResetLinkForm } from "./ResetLinkForm";
 import { useNewPassword } from "./useNewPassword";

@@ -7,12 +7,12 @@ import { session } from "../../data/session/appSession";
 import { askForResetLink } from "../../data/writes/account";
 import { useServerFacts } from "../../hooks/useServerFacts";
 import { t } from "../../strings/i18n";
-import { Banner } from "../common/Banner";
-import { Button } from "../common/Button";
-import { EmptyState } from "../common/EmptyState";
-import { FormField } from "../common/FormField";
-import { useAnnouncement } from "../common/useAnnouncement";
-import { useApiForm } from "../common/useApiForm";
+import { useAnnouncement } from "../common/base/useAnnouncement";
+import { Banner } from "../common/control/Banner";
+import { Button } from "../common/control/Button";
+import { EmptyState } from "../common/control/EmptyState";
+import { FormField } from "../common/form/FormField";
+import { useApiForm } from "../common/form/useApiForm";
 import { emailInput } from "./credentialInputs";
 
 /**

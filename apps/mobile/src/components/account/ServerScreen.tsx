@@ -1,9 +1,9 @@
 import { t } from "../../strings/i18n";
-import { Banner } from "../common/Banner";
-import { Button } from "../common/Button";
-import { FormField } from "../common/FormField";
-import { Screen } from "../common/Screen";
-import { Text } from "../common/Text";
+import { Banner } from "../common/control/Banner";
+import { Button } from "../common/control/Button";
+import { FormField } from "../common/form/FormField";
+import { Screen } from "../common/layout/Screen";
+import { Text } from "../common/text/Text";
 import { useServerForm } from "./useServerForm";
 
 /** Asks for the company's server, in a build that has no address of its own. */

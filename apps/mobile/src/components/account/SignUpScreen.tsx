@@ -4,16 +4,16 @@ import { useState } from "react";
 import { session } from "../../data/session/appSession";
 import { createSignUp } from "../../data/writes/account";
 import { t } from "../../strings/i18n";
-import { Banner } from "../common/Banner";
-import { Button } from "../common/Button";
-import { FormField } from "../common/FormField";
-import type { RouteProps } from "../common/routes";
-import { Screen } from "../common/Screen";
-import { useApiForm } from "../common/useApiForm";
+import { PrivacyLink } from "../common/account/PrivacyLink";
+import type { RouteProps } from "../common/base/routes";
+import { Banner } from "../common/control/Banner";
+import { Button } from "../common/control/Button";
+import { FormField } from "../common/form/FormField";
+import { useApiForm } from "../common/form/useApiForm";
+import { Screen } from "../common/layout/Screen";
 import { emailInput, nameInput, newPasswordInput } from "./credentialInputs";
 import { useHeldInvite } from "./heldInvite";
 import { InviteNotice } from "./InviteNotice";
-import { PrivacyLink } from "./PrivacyLink";
 
 export function SignUpScreen({ navigation }: RouteProps<"SignUp">) {
   const { form, control, submitWith, isBusy, error } = useApiForm(signUpRequest, {

@@ -3,9 +3,9 @@ import { useState } from "react";
 
 import { session } from "../../data/session/appSession";
 import { t } from "../../strings/i18n";
-import { PickerField } from "../common/PickerField";
-import { SearchPicker } from "../common/SearchPicker";
-import type { Option } from "../common/searchOptions";
+import { PickerField } from "../common/form/PickerField";
+import { SearchPicker } from "../common/form/SearchPicker";
+import type { Option } from "../common/form/searchOptions";
 import { loadZoneOptions, zoneLabel } from "./timeZones";
 
 type Props = { value: string; error?: string; onChange: (zone: string) => void };

@@ -3,7 +3,7 @@ import { getCalendars } from "expo-localization";
 
 import { dotted } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import type { Option } from "../common/searchOptions";
+import type { Option } from "../common/form/searchOptions";
 
 export const zoneLabel = (zone: string) => zone.replace(/_/g, " ");
 

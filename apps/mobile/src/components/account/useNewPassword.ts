@@ -7,8 +7,8 @@ import { session } from "../../data/session/appSession";
 import { checkResetLink, resetPassword } from "../../data/writes/account";
 import { useSession } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
-import { showToast } from "../common/Toast";
-import { useApiForm } from "../common/useApiForm";
+import { useApiForm } from "../common/form/useApiForm";
+import { showToast } from "../common/sheet/Toast";
 
 const passwordForm = resetConfirmRequest.pick({ password: true });
 

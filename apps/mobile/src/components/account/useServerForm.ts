@@ -7,7 +7,7 @@ import { session } from "../../data/session/appSession";
 import { useSession } from "../../hooks/SessionContext";
 import { useServerAddress } from "../../hooks/useConnection";
 import { t } from "../../strings/i18n";
-import { useApiForm } from "../common/useApiForm";
+import { useApiForm } from "../common/form/useApiForm";
 
 const serverForm = z.object({ address: typedServerAddress });
 

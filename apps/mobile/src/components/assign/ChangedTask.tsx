@@ -1,9 +1,9 @@
 import type { Member, Task } from "@shiftpoints/contract";
 
 import { t } from "../../strings/i18n";
-import { TaskSummary } from "../common/TaskSummary";
-import { Heading, Text } from "../common/Text";
-import { View } from "../common/View";
+import { View } from "../common/base/View";
+import { TaskSummary } from "../common/task/TaskSummary";
+import { Heading, Text } from "../common/text/Text";
 
 /** The task as the server has it, above a form that was refused because the task had changed. */
 export function ChangedTask({ task, members }: { task: Task; members: readonly Member[] }) {

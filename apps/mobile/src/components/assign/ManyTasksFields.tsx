@@ -1,12 +1,12 @@
 import { useToday } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
-import { FormField } from "../common/FormField";
-import { dateOrElse } from "../common/routes";
-import { SwitchRow } from "../common/SwitchRow";
-import { useChosen } from "../common/useChosen";
-import { PeopleField } from "../plan/PeopleField";
-import { RepeatField } from "../plan/RepeatField";
-import { typedRepeat } from "../plan/typedRepeat";
+import { dateOrElse } from "../common/base/routes";
+import { FormField } from "../common/form/FormField";
+import { SwitchRow } from "../common/form/SwitchRow";
+import { useChosen } from "../common/form/useChosen";
+import { PeopleField } from "../common/member/PeopleField";
+import { RepeatField } from "../common/plan/RepeatField";
+import { typedRepeat } from "../common/plan/typedRepeat";
 import type { ManyTasks } from "./useManyTasks";
 import type { TaskFormState } from "./useTaskForm";
 

@@ -5,9 +5,9 @@ import { useController, useWatch } from "react-hook-form";
 import { usePresent } from "../../hooks/SessionContext";
 import { deadlineInWords, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { Banner } from "../common/Banner";
-import { SwitchRow } from "../common/SwitchRow";
-import { isDate, isTime } from "../common/typedTimes";
+import { Banner } from "../common/control/Banner";
+import { SwitchRow } from "../common/form/SwitchRow";
+import { isDate, isTime } from "../common/form/typedTimes";
 import type { TaskFormState } from "./useTaskForm";
 
 type Props = { control: TaskFormState["control"]; task?: Task };

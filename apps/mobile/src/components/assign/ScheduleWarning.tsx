@@ -6,8 +6,8 @@ import { useToday } from "../../hooks/SessionContext";
 import { useRotaDay } from "../../hooks/useRota";
 import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { Banner } from "../common/Banner";
-import { isTime } from "../common/typedTimes";
+import { Banner } from "../common/control/Banner";
+import { isTime } from "../common/form/typedTimes";
 import type { TaskFormState } from "./useTaskForm";
 
 /** Says so if the assignee is away, off or not on shift at that time. The task can still be saved. */

@@ -1,7 +1,7 @@
 import { t } from "../../strings/i18n";
-import { Button } from "../common/Button";
-import { Sheet } from "../common/Sheet";
-import { Text } from "../common/Text";
+import { Button } from "../common/control/Button";
+import { Sheet } from "../common/sheet/Sheet";
+import { Text } from "../common/text/Text";
 
 type Props = { onThisDay: () => void; onFromThisDay: () => void; onCancel: () => void };
 

@@ -8,13 +8,13 @@ import type { TaskValues } from "../../data/writes/taskWrites";
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { showToast } from "../common/Toast";
-import type { Proposal } from "../plan/PreviewSheet";
-import { proposeRoutines } from "../plan/proposeRoutines";
-import { timedShares } from "../plan/shares";
-import { readRepeat, type TypedRepeat } from "../plan/typedRepeat";
-import { doesNotFit, readTitles } from "../plan/typedTitles";
-import { usePeopleOn } from "../plan/usePeopleOn";
+import type { Proposal } from "../common/plan/PreviewSheet";
+import { proposeRoutines } from "../common/plan/proposeRoutines";
+import { timedShares } from "../common/plan/shares";
+import { readRepeat, type TypedRepeat } from "../common/plan/typedRepeat";
+import { doesNotFit, readTitles } from "../common/plan/typedTitles";
+import { usePeopleOn } from "../common/plan/usePeopleOn";
+import { showToast } from "../common/sheet/Toast";
 import type { TaskFormState } from "./useTaskForm";
 
 /**

@@ -7,7 +7,7 @@ import { changeFromThisDay } from "../../data/writes/routines";
 import type { TaskValues } from "../../data/writes/taskWrites";
 import { usePresent, useWorkspace } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
-import { showToast } from "../common/Toast";
+import { showToast } from "../common/sheet/Toast";
 import type { TaskFormState } from "./useTaskForm";
 
 const ITEM_FIELDS = ["title", "description", "typeId", "start", "durationMin", "points"];

@@ -20,7 +20,7 @@ import { usePresent, useWorkspace } from "../../hooks/SessionContext";
 import { useRotaDay } from "../../hooks/useRota";
 import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { isDate } from "../common/typedTimes";
+import { isDate } from "../common/form/typedTimes";
 import type { TaskFormState } from "./useTaskForm";
 
 type Place = { assigneeId: string; date: string };

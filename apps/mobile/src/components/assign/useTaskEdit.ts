@@ -4,8 +4,8 @@ import { useState } from "react";
 import { createTaskEdit } from "../../data/writes/taskWrites";
 import { useWorkspace } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
-import { showToast } from "../common/Toast";
-import { type TypedTask, typedTask } from "./taskFormSchema";
+import { type TypedTask, typedTask } from "../common/plan/taskFormSchema";
+import { showToast } from "../common/sheet/Toast";
 import { useTaskForm } from "./useTaskForm";
 
 /** Edit Task's form. If the task has changed since it was opened, the form starts from the new one. */

@@ -1,10 +1,10 @@
 import { useEffect } from "react";
 
 import { t } from "../../strings/i18n";
-import { hideToast } from "../common/Toast";
-import { useApiForm } from "../common/useApiForm";
-import { useLeaveGuard } from "../common/useLeaveGuard";
-import { type TypedTask, taskFormSchema } from "./taskFormSchema";
+import { useApiForm } from "../common/form/useApiForm";
+import { useLeaveGuard } from "../common/form/useLeaveGuard";
+import { type TypedTask, taskFormSchema } from "../common/plan/taskFormSchema";
+import { hideToast } from "../common/sheet/Toast";
 
 export function useTaskForm(initial: TypedTask, schema = taskFormSchema) {
   const { form, error, ...rest } = useApiForm(schema, initial);

@@ -9,17 +9,17 @@ import { useMarkOpened } from "../../hooks/useMarkOpened";
 import { useNeighbourWeeks } from "../../hooks/useNeighbourWeeks";
 import { dayAndMonth } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { Button } from "../common/Button";
-import { DayStepper } from "../common/DayStepper";
-import { EmptyState } from "../common/EmptyState";
-import { MemberName } from "../common/MemberName";
-import { dateOrElse, type RouteProps } from "../common/routes";
-import { taskList } from "../common/taskList";
-import { DayTools } from "../dayTools/DayTools";
-import { ExcusedTasks } from "../flags/ExcusedTasks";
-import { RefreshScreen } from "../refresh/RefreshScreen";
-import { StorageNote } from "../refresh/StorageNote";
+import { dateOrElse, type RouteProps } from "../common/base/routes";
+import { Button } from "../common/control/Button";
+import { DayStepper } from "../common/control/DayStepper";
+import { EmptyState } from "../common/control/EmptyState";
+import { ExcusedTasks } from "../common/flag/ExcusedTasks";
+import { MemberName } from "../common/member/MemberName";
+import { RefreshScreen } from "../common/refresh/RefreshScreen";
+import { StorageNote } from "../common/refresh/StorageNote";
+import { taskList } from "../common/task/taskList";
 import { DaySummary } from "./DaySummary";
+import { DayTools } from "./DayTools";
 
 const dateIfNextMorning = (task: Task) =>
   startsNextMorning(task) ? dayAndMonth(startDateOf(task)) : undefined;

@@ -6,15 +6,15 @@ import { usePresent } from "../../hooks/SessionContext";
 import { useIsOnTrack } from "../../hooks/useIsOnTrack";
 import { deadlineInWords, dotted, percent } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { Card } from "../common/Card";
-import { describeDuty } from "../common/describeShift";
-import { Icon } from "../common/Icon";
-import { OnTrack } from "../common/OnTrack";
-import { Ring } from "../common/Ring";
-import { Text } from "../common/Text";
-import { useTextScale } from "../common/textScale";
-import { useLargeText } from "../common/useLargeText";
-import { View } from "../common/View";
+import { Icon } from "../common/base/Icon";
+import { View } from "../common/base/View";
+import { Ring } from "../common/control/Ring";
+import { Card } from "../common/layout/Card";
+import { describeDuty } from "../common/shift/describeShift";
+import { OnTrack } from "../common/shift/OnTrack";
+import { Text } from "../common/text/Text";
+import { useTextScale } from "../common/text/textScale";
+import { useLargeText } from "../common/text/useLargeText";
 
 function describeWorkLeft({ tasks }: ShownDay): string | null {
   const open = tasks.filter((task) => task.status === "assigned");

@@ -8,17 +8,17 @@ import { useManagedDay } from "../../hooks/useManagedDay";
 import { useWrite } from "../../hooks/useWrite";
 import { shortDate, spokenDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { Banner } from "../common/Banner";
-import { Button } from "../common/Button";
-import { CheckChips } from "../common/CheckChips";
-import { MemberName } from "../common/MemberName";
-import { dateOrElse, type RouteProps } from "../common/routes";
-import { Screen } from "../common/Screen";
-import { SwitchRow } from "../common/SwitchRow";
-import { Heading } from "../common/Text";
-import { showToast } from "../common/Toast";
-import { WeekStepper } from "../common/WeekStepper";
-import { NotLoaded } from "../refresh/NotLoaded";
+import { dateOrElse, type RouteProps } from "../common/base/routes";
+import { Banner } from "../common/control/Banner";
+import { Button } from "../common/control/Button";
+import { WeekStepper } from "../common/control/WeekStepper";
+import { CheckChips } from "../common/form/CheckChips";
+import { SwitchRow } from "../common/form/SwitchRow";
+import { Screen } from "../common/layout/Screen";
+import { MemberName } from "../common/member/MemberName";
+import { NotLoaded } from "../common/refresh/NotLoaded";
+import { showToast } from "../common/sheet/Toast";
+import { Heading } from "../common/text/Text";
 
 function copyOf(task: Task, date: LocalDate) {
   const { assigneeId, title, description, typeId, start, overnight, durationMin, points } = task;

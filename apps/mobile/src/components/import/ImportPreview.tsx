@@ -3,11 +3,11 @@ import type { DateOrder, Imported } from "@shiftpoints/contract";
 import { useToday } from "../../hooks/SessionContext";
 import { dotted, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { Banner } from "../common/Banner";
-import { Button } from "../common/Button";
-import { Card } from "../common/Card";
-import { Heading, Text } from "../common/Text";
-import { View } from "../common/View";
+import { View } from "../common/base/View";
+import { Banner } from "../common/control/Banner";
+import { Button } from "../common/control/Button";
+import { Card } from "../common/layout/Card";
+import { Heading, Text } from "../common/text/Text";
 
 const ROWS_SHOWN = 100;
 const DATE_ORDERS = ["dayFirst", "monthFirst"] as const;

@@ -2,12 +2,12 @@ import Download from "lucide-react-native/icons/download";
 import FileUp from "lucide-react-native/icons/file-up";
 
 import { t } from "../../strings/i18n";
-import { Banner } from "../common/Banner";
-import { Button } from "../common/Button";
-import { Screen } from "../common/Screen";
-import { Text } from "../common/Text";
-import { TextField } from "../common/TextField";
-import { View } from "../common/View";
+import { View } from "../common/base/View";
+import { Banner } from "../common/control/Banner";
+import { Button } from "../common/control/Button";
+import { TextField } from "../common/form/TextField";
+import { Screen } from "../common/layout/Screen";
+import { Text } from "../common/text/Text";
 import { ImportPreview } from "./ImportPreview";
 import { useImport } from "./useImport";
 

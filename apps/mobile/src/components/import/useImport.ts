@@ -9,8 +9,8 @@ import { useAtWork } from "../../hooks/SessionContext";
 import { useResource } from "../../hooks/useResource";
 import { useWrite } from "../../hooks/useWrite";
 import { t } from "../../strings/i18n";
-import { showToast } from "../common/Toast";
-import { useLeaveGuard } from "../common/useLeaveGuard";
+import { useLeaveGuard } from "../common/form/useLeaveGuard";
+import { showToast } from "../common/sheet/Toast";
 
 type Preview = ImportSource & { name: string; found: Imported };
 

@@ -3,16 +3,16 @@ import type { LocalTime } from "@shiftpoints/rules";
 import { useState } from "react";
 
 import { t } from "../../strings/i18n";
-import { Banner } from "../common/Banner";
-import { Button } from "../common/Button";
-import { Card } from "../common/Card";
-import { TimeField } from "../common/DateTimeFields";
-import { PermissionBanner } from "../common/PermissionBanner";
-import { Screen } from "../common/Screen";
-import { SwitchRow } from "../common/SwitchRow";
-import { Heading, Text } from "../common/Text";
-import { useLargeText } from "../common/useLargeText";
-import { NotLoaded } from "../refresh/NotLoaded";
+import { Banner } from "../common/control/Banner";
+import { Button } from "../common/control/Button";
+import { TimeField } from "../common/form/DateTimeFields";
+import { SwitchRow } from "../common/form/SwitchRow";
+import { Card } from "../common/layout/Card";
+import { Screen } from "../common/layout/Screen";
+import { PermissionBanner } from "../common/permission/PermissionBanner";
+import { NotLoaded } from "../common/refresh/NotLoaded";
+import { Heading, Text } from "../common/text/Text";
+import { useLargeText } from "../common/text/useLargeText";
 import { type Setting, useNotificationSettings } from "./useNotificationSettings";
 
 function MorningTime({ time, onChange }: { time: LocalTime; onChange: (time: LocalTime) => void }) {

@@ -7,8 +7,8 @@ import { pushService } from "../../device/pushService";
 import { useWorkspace } from "../../hooks/SessionContext";
 import { usePrefs } from "../../hooks/usePrefs";
 import { t } from "../../strings/i18n";
-import { openSettings } from "../common/systemSettings";
-import { showToast } from "../common/Toast";
+import { openSettings } from "../common/permission/systemSettings";
+import { showToast } from "../common/sheet/Toast";
 
 export type Setting = keyof PrefsChangeRequest;
 

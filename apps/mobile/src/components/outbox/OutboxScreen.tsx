@@ -5,14 +5,14 @@ import { useSignedIn } from "../../hooks/SessionContext";
 import { useDrafts, useOutbox } from "../../hooks/useOutbox";
 import { useWrite } from "../../hooks/useWrite";
 import { t } from "../../strings/i18n";
-import { Button } from "../common/Button";
-import { EmptyState } from "../common/EmptyState";
-import { Screen } from "../common/Screen";
-import { Heading, Text } from "../common/Text";
-import { View } from "../common/View";
-import { NewsCard } from "./NewsCard";
+import { View } from "../common/base/View";
+import { Button } from "../common/control/Button";
+import { EmptyState } from "../common/control/EmptyState";
+import { Screen } from "../common/layout/Screen";
+import { NewsCard } from "../common/task/NewsCard";
+import { WorkCard } from "../common/task/WorkCard";
+import { Heading, Text } from "../common/text/Text";
 import { WaitingCard } from "./WaitingCard";
-import { WorkCard } from "./WorkCard";
 
 function Section({
   title,

@@ -6,8 +6,8 @@ import { useSignedIn } from "../../hooks/SessionContext";
 import { describeFailure } from "../../strings/describeNews";
 import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { Text } from "../common/Text";
-import { describeAction, todayFor, WorkCard } from "./WorkCard";
+import { describeAction, todayFor, WorkCard } from "../common/task/WorkCard";
+import { Text } from "../common/text/Text";
 
 /** An action that has not reached the server yet. */
 export function WaitingCard({ action }: { action: PendingAction }) {

@@ -6,9 +6,9 @@ import { Pressable, View } from "react-native";
 
 import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { Card } from "../common/Card";
-import { Icon } from "../common/Icon";
-import { Heading, Text } from "../common/Text";
+import { Icon } from "../common/base/Icon";
+import { Card } from "../common/layout/Card";
+import { Heading, Text } from "../common/text/Text";
 import { ViewedMember } from "./ViewedMember";
 
 export function BestDays({ stats }: { stats: PeriodStats }) {

@@ -2,10 +2,10 @@ import { type ReactNode, useState } from "react";
 import { Pressable } from "react-native";
 
 import { t } from "../../strings/i18n";
-import { Button } from "../common/Button";
-import { type Glyph, Icon } from "../common/Icon";
-import { Sheet } from "../common/Sheet";
-import { Text } from "../common/Text";
+import { type Glyph, Icon } from "../common/base/Icon";
+import { Button } from "../common/control/Button";
+import { Sheet } from "../common/sheet/Sheet";
+import { Text } from "../common/text/Text";
 
 type Props = { glyph: Glyph; label: string; title?: string; children: ReactNode };
 

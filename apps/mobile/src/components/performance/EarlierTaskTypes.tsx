@@ -6,9 +6,9 @@ import { otherStatsResource } from "../../data/answers/stats";
 import { usePeriodStats } from "../../hooks/usePeriodStats";
 import { useResource } from "../../hooks/useResource";
 import { t } from "../../strings/i18n";
-import { Card } from "../common/Card";
-import { Heading } from "../common/Text";
-import { NotLoaded } from "../refresh/NotLoaded";
+import { Card } from "../common/layout/Card";
+import { NotLoaded } from "../common/refresh/NotLoaded";
+import { Heading } from "../common/text/Text";
 import { TaskTypeBars } from "./TaskTypeBars";
 import { ViewedMember } from "./ViewedMember";
 

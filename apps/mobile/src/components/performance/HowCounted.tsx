@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { percent } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { Text } from "../common/Text";
+import { Text } from "../common/text/Text";
 import { CardAction } from "./CardAction";
 import { describePeriod } from "./describeStats";
 

@@ -3,8 +3,8 @@ import Coffee from "lucide-react-native/icons/coffee";
 
 import type { ShownStats } from "../../hooks/usePeriodStats";
 import { t } from "../../strings/i18n";
-import { Button } from "../common/Button";
-import { EmptyState } from "../common/EmptyState";
+import { Button } from "../common/control/Button";
+import { EmptyState } from "../common/control/EmptyState";
 import { useShownPeriod } from "./useShownPeriod";
 
 /** Stands for the charts and lists of a period in which no task counts. */

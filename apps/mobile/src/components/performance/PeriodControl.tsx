@@ -1,7 +1,7 @@
 import { PERIODS } from "@shiftpoints/rules";
 
 import { t } from "../../strings/i18n";
-import { Segments } from "../common/Segments";
+import { Segments } from "../common/control/Segments";
 import { useShownPeriod } from "./useShownPeriod";
 
 export function PeriodControl() {

@@ -5,8 +5,8 @@ import { View } from "react-native";
 
 import type { ShownStats } from "../../hooks/usePeriodStats";
 import { t } from "../../strings/i18n";
-import { IconButton } from "../common/Button";
-import { Heading, Text } from "../common/Text";
+import { IconButton } from "../common/control/Button";
+import { Heading, Text } from "../common/text/Text";
 import { describePeriod, describeRange } from "./describeStats";
 import { useShownPeriod } from "./useShownPeriod";
 

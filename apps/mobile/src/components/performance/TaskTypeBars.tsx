@@ -3,9 +3,9 @@ import { View } from "react-native";
 
 import { dotted, percent } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { Card } from "../common/Card";
-import { Heading, Text } from "../common/Text";
-import { TypeLabel } from "../common/TypeLabel";
+import { Card } from "../common/layout/Card";
+import { TypeLabel } from "../common/task/TypeLabel";
+import { Heading, Text } from "../common/text/Text";
 import { useCardWidth } from "./chart/useCardWidth";
 import { useDrawings } from "./chart/useDrawings";
 

@@ -6,9 +6,9 @@ import TrendingUp from "lucide-react-native/icons/trending-up";
 import { use } from "react";
 import { View } from "react-native";
 
-import { TINTS } from "../common/Chip";
-import { Icon } from "../common/Icon";
-import { Text } from "../common/Text";
+import { Icon } from "../common/base/Icon";
+import { TINTS } from "../common/control/Chip";
+import { Text } from "../common/text/Text";
 import { describeTrend } from "./describeStats";
 import { ViewedMember } from "./ViewedMember";
 

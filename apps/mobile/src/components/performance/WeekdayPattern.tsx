@@ -7,11 +7,11 @@ import { View } from "react-native";
 import type { ShownStats } from "../../hooks/usePeriodStats";
 import { dotted, percent, shortWeekday, weekdayName } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { Card } from "../common/Card";
-import { Chip } from "../common/Chip";
-import { Icon } from "../common/Icon";
-import { Heading, Text } from "../common/Text";
-import { useLargeText } from "../common/useLargeText";
+import { Icon } from "../common/base/Icon";
+import { Chip } from "../common/control/Chip";
+import { Card } from "../common/layout/Card";
+import { Heading, Text } from "../common/text/Text";
+import { useLargeText } from "../common/text/useLargeText";
 
 const MARK_NAMES = ["strongest", "weakest", "unfinished"] as const;
 const MARKS = {

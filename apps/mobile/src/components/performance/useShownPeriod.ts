@@ -4,7 +4,7 @@ import { type LocalDate, lastDayOf, PERIODS, type Period } from "@shiftpoints/ru
 import { useStore } from "zustand";
 
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
-import { dateOrElse, type TabRoutes } from "../common/routes";
+import { dateOrElse, type TabRoutes } from "../common/base/routes";
 
 /** The period on the screen: the one last chosen, unless a link or an arrow has named another. */
 export function useShownPeriod() {

@@ -10,10 +10,10 @@ import Trophy from "lucide-react-native/icons/trophy";
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { dateRange } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { type Glyph, Icon } from "../common/Icon";
-import { Heading, Text } from "../common/Text";
-import { useLargeText } from "../common/useLargeText";
-import { View } from "../common/View";
+import { type Glyph, Icon } from "../common/base/Icon";
+import { View } from "../common/base/View";
+import { Heading, Text } from "../common/text/Text";
+import { useLargeText } from "../common/text/useLargeText";
 
 const GLYPHS: Record<string, Glyph> = {
   first_task: CircleCheck,

@@ -7,13 +7,13 @@ import { useAtWork } from "../../hooks/SessionContext";
 import { useOwnPhoto } from "../../hooks/usePhoto";
 import { t } from "../../strings/i18n";
 import { initialsOf } from "../../strings/initials";
-import { Banner } from "../common/Banner";
-import { Button } from "../common/Button";
-import { Card } from "../common/Card";
-import { PermissionBanner } from "../common/PermissionBanner";
-import { Heading, Text } from "../common/Text";
-import { useLargeText } from "../common/useLargeText";
-import { View } from "../common/View";
+import { View } from "../common/base/View";
+import { Banner } from "../common/control/Banner";
+import { Button } from "../common/control/Button";
+import { Card } from "../common/layout/Card";
+import { PermissionBanner } from "../common/permission/PermissionBanner";
+import { Heading, Text } from "../common/text/Text";
+import { useLargeText } from "../common/text/useLargeText";
 import { usePhotoChange } from "./usePhotoChange";
 
 const SOURCES = [

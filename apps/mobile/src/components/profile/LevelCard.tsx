@@ -2,10 +2,10 @@ import type { Profile } from "@shiftpoints/contract";
 import { POINTS_PER_LEVEL } from "@shiftpoints/rules";
 
 import { t } from "../../strings/i18n";
-import { Card } from "../common/Card";
-import { Text } from "../common/Text";
-import { useLargeText } from "../common/useLargeText";
-import { View } from "../common/View";
+import { View } from "../common/base/View";
+import { Card } from "../common/layout/Card";
+import { Text } from "../common/text/Text";
+import { useLargeText } from "../common/text/useLargeText";
 
 export function LevelCard({ profile }: { profile: Profile }) {
   const { totalPoints, level, levelProgress } = profile;

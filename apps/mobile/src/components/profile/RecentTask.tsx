@@ -3,7 +3,7 @@ import { dateAt, timeAt, zoneAt } from "@shiftpoints/rules";
 
 import { useAtWork } from "../../hooks/SessionContext";
 import { dayAndMonth } from "../../strings/format";
-import { TaskLine } from "../common/TaskLine";
+import { TaskLine } from "../common/task/TaskLine";
 
 /** A completed task, under the time at which it was done. */
 export function RecentTask({ task }: { task: ShownTask }) {

@@ -5,7 +5,7 @@ import { type PhotoSource, pickPhoto } from "../../device/photo";
 import { useWorkspace } from "../../hooks/SessionContext";
 import { useWrite } from "../../hooks/useWrite";
 import { t } from "../../strings/i18n";
-import { showToast } from "../common/Toast";
+import { showToast } from "../common/sheet/Toast";
 
 type Attempt = { source: PhotoSource } & (
   | { outcome: "denied" | "cancelled" | "failed" }

@@ -7,11 +7,11 @@ import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { useWrite } from "../../hooks/useWrite";
 import { weekRange } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { Banner } from "../common/Banner";
-import { Button } from "../common/Button";
-import { confirm } from "../common/ConfirmSheet";
-import { showToast } from "../common/Toast";
-import { View } from "../common/View";
+import { View } from "../common/base/View";
+import { Banner } from "../common/control/Banner";
+import { Button } from "../common/control/Button";
+import { confirm } from "../common/sheet/ConfirmSheet";
+import { showToast } from "../common/sheet/Toast";
 
 export function CopyLastWeek({ week }: { week: RotaWeek }) {
   const workspace = useWorkspace();

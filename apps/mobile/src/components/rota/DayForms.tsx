@@ -3,9 +3,9 @@ import { useState } from "react";
 
 import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { Button } from "../common/Button";
-import { DateField, TimeField } from "../common/DateTimeFields";
-import { hasBothEnds, isDate, isTime, SHIFT_ENDS } from "../common/typedTimes";
+import { Button } from "../common/control/Button";
+import { DateField, TimeField } from "../common/form/DateTimeFields";
+import { hasBothEnds, isDate, isTime, SHIFT_ENDS } from "../common/form/typedTimes";
 import type { DayChanging } from "./useDayChange";
 
 const LONGEST_ABSENCE_MONTHS = 12;

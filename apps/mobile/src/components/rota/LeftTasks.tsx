@@ -4,12 +4,12 @@ import { usePeople } from "../../hooks/usePeople";
 import { dotted, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { personName } from "../../strings/personName";
-import { Banner } from "../common/Banner";
-import { Button } from "../common/Button";
-import { Face } from "../common/Face";
-import { Sheet } from "../common/Sheet";
-import { Text } from "../common/Text";
-import { View } from "../common/View";
+import { View } from "../common/base/View";
+import { Banner } from "../common/control/Banner";
+import { Button } from "../common/control/Button";
+import { Face } from "../common/member/Face";
+import { Sheet } from "../common/sheet/Sheet";
+import { Text } from "../common/text/Text";
 import type { DayChanging } from "./useDayChange";
 
 type Props = { name: string; left: LeftTask[]; change: DayChanging; onClose: () => void };

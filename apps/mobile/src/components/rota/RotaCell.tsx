@@ -3,11 +3,11 @@ import { type LocalDate, weekdayOf } from "@shiftpoints/rules";
 
 import { dayOfMonth, shortWeekday, spokenDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { dutyText, hoursText, loadText } from "../common/describeRotaDay";
-import { Pressable } from "../common/Pressable";
-import { spokenAs } from "../common/spokenAs";
-import { Text } from "../common/Text";
-import { View } from "../common/View";
+import { Pressable } from "../common/base/Pressable";
+import { spokenAs } from "../common/base/spokenAs";
+import { View } from "../common/base/View";
+import { dutyText, hoursText, loadText } from "../common/shift/describeRotaDay";
+import { Text } from "../common/text/Text";
 import { arrowKeysAt } from "./arrowKeys";
 
 /** Seven narrow columns on a phone, a table's cells at a desk, and with large text one a line. */

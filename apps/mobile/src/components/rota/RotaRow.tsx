@@ -3,10 +3,10 @@ import { datesOfWeek, type LocalDate } from "@shiftpoints/rules";
 
 import { shortDate } from "../../strings/format";
 import { personName } from "../../strings/personName";
-import { Face } from "../common/Face";
-import { Text } from "../common/Text";
-import { View } from "../common/View";
-import { useIsNarrow } from "../common/width";
+import { View } from "../common/base/View";
+import { useIsNarrow } from "../common/layout/width";
+import { Face } from "../common/member/Face";
+import { Text } from "../common/text/Text";
 import { type Layout, RotaCell } from "./RotaCell";
 
 const NAME_COLUMN = { width: 200 };

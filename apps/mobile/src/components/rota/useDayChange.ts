@@ -15,10 +15,10 @@ import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { useWrite } from "../../hooks/useWrite";
 import { dateRange } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { hoursText } from "../common/describeRotaDay";
-import { shieldScreen } from "../common/TapShield";
-import { showToast } from "../common/Toast";
-import { tellOutcome } from "../dayTools/tellOutcome";
+import { shieldScreen } from "../common/gesture/TapShield";
+import { tellOutcome } from "../common/plan/tellOutcome";
+import { showToast } from "../common/sheet/Toast";
+import { hoursText } from "../common/shift/describeRotaDay";
 
 type DayChange = Omit<RotaDayChange, "userId">;
 

@@ -9,12 +9,12 @@ import { useToday } from "../../hooks/SessionContext";
 import { useManagedDay } from "../../hooks/useManagedDay";
 import { type Live, useResource } from "../../hooks/useResource";
 import { t } from "../../strings/i18n";
-import { TaskChoices } from "../assign/TaskChoices";
-import { EmptyState } from "../common/EmptyState";
-import { dateOrElse, type RouteProps } from "../common/routes";
-import { Screen } from "../common/Screen";
-import { asRoutineName } from "../plan/shares";
-import { NotLoaded } from "../refresh/NotLoaded";
+import { dateOrElse, type RouteProps } from "../common/base/routes";
+import { EmptyState } from "../common/control/EmptyState";
+import { Screen } from "../common/layout/Screen";
+import { asRoutineName } from "../common/plan/shares";
+import { TaskChoices } from "../common/plan/TaskChoices";
+import { NotLoaded } from "../common/refresh/NotLoaded";
 import { RoutineEditor } from "./RoutineEditor";
 import type { RoutineDraft } from "./routineForm";
 

@@ -1,11 +1,11 @@
 import { LIMITS, type TaskType } from "@shiftpoints/contract";
 
 import { t } from "../../strings/i18n";
-import { TimeField } from "../common/DateTimeFields";
-import { FormField } from "../common/FormField";
-import { useChosen } from "../common/useChosen";
-import { TaskSizeFields } from "../plan/TaskSizeFields";
-import { TypeField } from "../plan/TypeField";
+import { TimeField } from "../common/form/DateTimeFields";
+import { FormField } from "../common/form/FormField";
+import { useChosen } from "../common/form/useChosen";
+import { TaskSizeFields } from "../common/plan/TaskSizeFields";
+import { TypeField } from "../common/plan/TypeField";
 import type { ItemAdder } from "./useItemAdder";
 
 type Props = { control: ItemAdder["control"]; types: readonly TaskType[] };

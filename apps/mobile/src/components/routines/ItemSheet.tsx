@@ -2,10 +2,10 @@ import { LIMITS, type RoutineItem, type TaskType } from "@shiftpoints/contract";
 
 import { offeredTypes } from "../../data/writes/taskTypes";
 import { t } from "../../strings/i18n";
-import { Button } from "../common/Button";
-import { FormField } from "../common/FormField";
-import { Sheet } from "../common/Sheet";
-import { useApiForm } from "../common/useApiForm";
+import { Button } from "../common/control/Button";
+import { FormField } from "../common/form/FormField";
+import { useApiForm } from "../common/form/useApiForm";
+import { Sheet } from "../common/sheet/Sheet";
 import { ItemFields } from "./ItemFields";
 import { itemFormSchema } from "./useItemAdder";
 

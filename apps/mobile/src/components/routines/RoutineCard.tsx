@@ -5,12 +5,12 @@ import { changeRoutine, endRoutine } from "../../data/writes/routines";
 import { useWorkspace } from "../../hooks/SessionContext";
 import { useWrite } from "../../hooks/useWrite";
 import { t } from "../../strings/i18n";
-import { Banner } from "../common/Banner";
-import { Button } from "../common/Button";
-import { Card } from "../common/Card";
-import { confirm } from "../common/ConfirmSheet";
-import { showToast } from "../common/Toast";
-import { View } from "../common/View";
+import { View } from "../common/base/View";
+import { Banner } from "../common/control/Banner";
+import { Button } from "../common/control/Button";
+import { Card } from "../common/layout/Card";
+import { confirm } from "../common/sheet/ConfirmSheet";
+import { showToast } from "../common/sheet/Toast";
 import { RoutineSummary } from "./RoutineSummary";
 
 /** Each action is about the routine as it was shown at the tap. */

@@ -4,10 +4,10 @@ import { sumBy } from "@shiftpoints/rules";
 import { useToday } from "../../hooks/SessionContext";
 import { dotted, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { Chip } from "../common/Chip";
-import { Text } from "../common/Text";
-import { View } from "../common/View";
-import { describeRule } from "../plan/describeRule";
+import { View } from "../common/base/View";
+import { Chip } from "../common/control/Chip";
+import { describeRule } from "../common/plan/describeRule";
+import { Text } from "../common/text/Text";
 import { describePeople, namesOf } from "./describeRoutine";
 
 /** A routine in a few lines: when, who, how much, and whatever needs the manager. */

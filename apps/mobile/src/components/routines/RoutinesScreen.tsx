@@ -6,12 +6,12 @@ import { routinesResource } from "../../data/writes/routines";
 import { useResource } from "../../hooks/useResource";
 import { useTeam } from "../../hooks/useTeam";
 import { t } from "../../strings/i18n";
-import { Button } from "../common/Button";
-import { EmptyState } from "../common/EmptyState";
-import { FooterActions } from "../common/FooterActions";
-import type { RouteProps } from "../common/routes";
-import { useIsWide } from "../common/width";
-import { RefreshScreen } from "../refresh/RefreshScreen";
+import type { RouteProps } from "../common/base/routes";
+import { Button } from "../common/control/Button";
+import { EmptyState } from "../common/control/EmptyState";
+import { FooterActions } from "../common/layout/FooterActions";
+import { useIsWide } from "../common/layout/width";
+import { RefreshScreen } from "../common/refresh/RefreshScreen";
 import { RoutineCard } from "./RoutineCard";
 
 export function RoutinesScreen({ navigation }: RouteProps<"Routines">) {

@@ -3,7 +3,7 @@ import type { Member, Routine, RoutineItem, TaskType, UserId } from "@shiftpoint
 import { dotted } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { personName } from "../../strings/personName";
-import { listed } from "../plan/describeRule";
+import { listed } from "../common/plan/describeRule";
 
 export function namesOf(userIds: readonly UserId[], members: readonly Member[]): string {
   const names = userIds.map((userId) => {

@@ -3,7 +3,7 @@ import { type LocalDate, laterOf } from "@shiftpoints/rules";
 import * as z from "zod";
 
 import { t } from "../../strings/i18n";
-import { readRepeat, type TypedRepeat, typedRepeat } from "../plan/typedRepeat";
+import { readRepeat, type TypedRepeat, typedRepeat } from "../common/plan/typedRepeat";
 
 /** "share" is not stored: it makes a routine for each person. */
 export const MODES = ["first", "each", "share"] as const;

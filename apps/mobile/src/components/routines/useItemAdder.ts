@@ -3,9 +3,9 @@ import { startsInTurn } from "@shiftpoints/rules";
 
 import { offeredTypes } from "../../data/writes/taskTypes";
 import { newId } from "../../device/newId";
-import { blankTask, taskFormSchema } from "../assign/taskFormSchema";
-import { useApiForm } from "../common/useApiForm";
-import { doesNotFit, inTurn, readTitles, titleLines } from "../plan/typedTitles";
+import { useApiForm } from "../common/form/useApiForm";
+import { blankTask, taskFormSchema } from "../common/plan/taskFormSchema";
+import { doesNotFit, inTurn, readTitles, titleLines } from "../common/plan/typedTitles";
 
 /** The fields that a routine's item shares with a task. */
 export const itemFormSchema = taskFormSchema.omit({

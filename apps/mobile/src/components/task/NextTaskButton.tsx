@@ -5,8 +5,8 @@ import ArrowRight from "lucide-react-native/icons/arrow-right";
 import { usePresent } from "../../hooks/SessionContext";
 import { useCurrentDays } from "../../hooks/useDays";
 import { t } from "../../strings/i18n";
-import { Button } from "../common/Button";
-import type { RouteProps } from "../common/routes";
+import type { RouteProps } from "../common/base/routes";
+import { Button } from "../common/control/Button";
 
 /** Leads on to the task that Week would mark as next, if there is one. */
 export function NextTaskButton() {

@@ -2,9 +2,9 @@ import type { TaskId } from "@shiftpoints/contract";
 
 import { useOutbox } from "../../hooks/useOutbox";
 import { t } from "../../strings/i18n";
-import { Card } from "../common/Card";
-import { Text } from "../common/Text";
-import { CurrentNews } from "../outbox/NewsCard";
+import { Card } from "../common/layout/Card";
+import { CurrentNews } from "../common/task/NewsCard";
+import { Text } from "../common/text/Text";
 
 /** Says why the employee's completion or flag of this task was not accepted. */
 export function RefusedWork({ taskId, canComplete }: { taskId: TaskId; canComplete: boolean }) {

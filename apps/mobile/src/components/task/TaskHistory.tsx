@@ -6,10 +6,10 @@ import { usePresent } from "../../hooks/SessionContext";
 import { useTaskHistory } from "../../hooks/useTaskHistory";
 import { useTimeThen } from "../../hooks/useTimeThen";
 import { t } from "../../strings/i18n";
-import { Button } from "../common/Button";
-import { Card } from "../common/Card";
-import { Heading, Text } from "../common/Text";
-import { View } from "../common/View";
+import { View } from "../common/base/View";
+import { Button } from "../common/control/Button";
+import { Card } from "../common/layout/Card";
+import { Heading, Text } from "../common/text/Text";
 import { describeEvent } from "./describeEvent";
 
 type Props = { task: Pick<Task, "id" | "updatedAt"> & Partial<Pick<Task, "reopenedAt">> };

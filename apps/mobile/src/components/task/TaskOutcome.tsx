@@ -6,10 +6,10 @@ import { useAtWork, usePresent } from "../../hooks/SessionContext";
 import { useTimeThen } from "../../hooks/useTimeThen";
 import { deadlineInWords } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { Banner } from "../common/Banner";
-import { Card } from "../common/Card";
-import { useIsHeldUp } from "../common/StatusChips";
-import { Text } from "../common/Text";
+import { Banner } from "../common/control/Banner";
+import { Card } from "../common/layout/Card";
+import { useIsHeldUp } from "../common/task/StatusChips";
+import { Text } from "../common/text/Text";
 
 function Completion({ task }: { task: ShownTask }) {
   const { membership } = useAtWork();

@@ -10,7 +10,7 @@ import { useWeek } from "../../hooks/useDays";
 import { useMarkOpened } from "../../hooks/useMarkOpened";
 import { useNoteDraft } from "../../hooks/useNoteDraft";
 import { useTaskHome } from "../../hooks/useTaskHome";
-import { useCompletion } from "../common/useCompletion";
+import { useCompletion } from "../common/task/useCompletion";
 
 /** Looks for the task's week. The note being typed is kept here, so that it outlasts the task. */
 export function useTaskScreen(id: TaskId) {

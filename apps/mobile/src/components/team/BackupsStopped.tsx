@@ -4,7 +4,7 @@ import { dateAt } from "@shiftpoints/rules";
 import { useAtWork, useToday } from "../../hooks/SessionContext";
 import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { Banner } from "../common/Banner";
+import { Banner } from "../common/control/Banner";
 
 /** Nobody reads a small company's server log, so its managers are told here. */
 export function BackupsStopped({ stopped }: { stopped: Team["backupsStopped"] }) {

@@ -5,10 +5,10 @@ import { routinesResource } from "../../data/writes/routines";
 import { useWorkspace } from "../../hooks/SessionContext";
 import { useResource } from "../../hooks/useResource";
 import { t } from "../../strings/i18n";
-import { Button } from "../common/Button";
-import { Card } from "../common/Card";
-import { Heading, Text } from "../common/Text";
-import { View } from "../common/View";
+import { View } from "../common/base/View";
+import { Button } from "../common/control/Button";
+import { Card } from "../common/layout/Card";
+import { Heading, Text } from "../common/text/Text";
 
 /** What a company has yet to do to get going. Each step goes once it is done, or all on Hide. */
 export function FirstSteps({ members }: { members: readonly Member[] }) {

@@ -4,11 +4,11 @@ import { useAtWork, useToday } from "../../hooks/SessionContext";
 import { useServerLink } from "../../hooks/useConnection";
 import { moment } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { Button } from "../common/Button";
-import { Sheet } from "../common/Sheet";
-import { Text } from "../common/Text";
-import { useLargeText } from "../common/useLargeText";
-import { View } from "../common/View";
+import { View } from "../common/base/View";
+import { Button } from "../common/control/Button";
+import { Sheet } from "../common/sheet/Sheet";
+import { Text } from "../common/text/Text";
+import { useLargeText } from "../common/text/useLargeText";
 import { LinkToPassOn } from "./LinkToPassOn";
 
 export function InviteSheet({ invite, onClose }: { invite: InviteCode; onClose: () => void }) {

@@ -7,12 +7,12 @@ import { useState } from "react";
 import { leadsToThisDevice } from "../../data/http/serverAddress";
 import { shareText } from "../../device/share";
 import { t } from "../../strings/i18n";
-import { Banner } from "../common/Banner";
-import { Button } from "../common/Button";
-import { QrCode } from "../common/QrCode";
-import { Text } from "../common/Text";
-import { useAnnouncement } from "../common/useAnnouncement";
-import { View } from "../common/View";
+import { useAnnouncement } from "../common/base/useAnnouncement";
+import { View } from "../common/base/View";
+import { Banner } from "../common/control/Banner";
+import { Button } from "../common/control/Button";
+import { Text } from "../common/text/Text";
+import { QrCode } from "./QrCode";
 
 type Props = {
   link: string;

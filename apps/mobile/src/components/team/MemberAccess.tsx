@@ -7,14 +7,14 @@ import { changeMember } from "../../data/writes/team";
 import { useAtWork } from "../../hooks/SessionContext";
 import { useWrite } from "../../hooks/useWrite";
 import { t } from "../../strings/i18n";
-import { DepartureButton } from "../account/DepartureButton";
-import { Banner } from "../common/Banner";
-import { Button } from "../common/Button";
-import { confirm } from "../common/ConfirmSheet";
-import { Heading, Text } from "../common/Text";
-import { showToast } from "../common/Toast";
-import { View } from "../common/View";
-import { memberName } from "./describeMember";
+import { DepartureButton } from "../common/account/DepartureButton";
+import { View } from "../common/base/View";
+import { Banner } from "../common/control/Banner";
+import { Button } from "../common/control/Button";
+import { memberName } from "../common/member/describeMember";
+import { confirm } from "../common/sheet/ConfirmSheet";
+import { showToast } from "../common/sheet/Toast";
+import { Heading, Text } from "../common/text/Text";
 import { ResetLinkButton } from "./ResetLinkButton";
 
 const CHANGES = {

@@ -1,9 +1,9 @@
 import type { Rate } from "@shiftpoints/rules";
 
 import { percent } from "../../strings/format";
-import { Ring } from "../common/Ring";
-import { Text } from "../common/Text";
-import { useLargeText } from "../common/useLargeText";
+import { Ring } from "../common/control/Ring";
+import { Text } from "../common/text/Text";
+import { useLargeText } from "../common/text/useLargeText";
 
 /** A member's completion rate in its ring. Large text would not fit, and stands alone. */
 export function MemberRate({ rate }: { rate: Rate }) {

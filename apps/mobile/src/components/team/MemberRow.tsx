@@ -5,15 +5,15 @@ import { memo } from "react";
 
 import { dotted, percent } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { PressableCard } from "../common/Card";
-import { Face } from "../common/Face";
-import { Icon } from "../common/Icon";
-import { OnTrack } from "../common/OnTrack";
-import { Text } from "../common/Text";
-import { useLargeText } from "../common/useLargeText";
-import { View } from "../common/View";
-import { useIsNarrow } from "../common/width";
-import { memberName, memberProgress, memberRole } from "./describeMember";
+import { Icon } from "../common/base/Icon";
+import { View } from "../common/base/View";
+import { PressableCard } from "../common/layout/Card";
+import { useIsNarrow } from "../common/layout/width";
+import { memberName, memberProgress, memberRole } from "../common/member/describeMember";
+import { Face } from "../common/member/Face";
+import { OnTrack } from "../common/shift/OnTrack";
+import { Text } from "../common/text/Text";
+import { useLargeText } from "../common/text/useLargeText";
 import { MemberRate } from "./MemberRate";
 
 export const MemberRow = memo(function MemberRow(props: { member: Member; ownId: string }) {

@@ -7,10 +7,10 @@ import { useServerLink } from "../../hooks/useConnection";
 import { useWrite } from "../../hooks/useWrite";
 import { moment } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { Banner } from "../common/Banner";
-import { Button } from "../common/Button";
-import { Sheet } from "../common/Sheet";
-import { Text } from "../common/Text";
+import { Banner } from "../common/control/Banner";
+import { Button } from "../common/control/Button";
+import { Sheet } from "../common/sheet/Sheet";
+import { Text } from "../common/text/Text";
 import { LinkToPassOn } from "./LinkToPassOn";
 
 type SheetProps = { name: string; reset: ResetLink; onClose: () => void };

@@ -3,15 +3,15 @@ import { addMonths, type WeekdayShift } from "@shiftpoints/rules";
 
 import { dotted, shortDate, shortWeekday, weekdayName } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { Banner } from "../common/Banner";
-import { Card } from "../common/Card";
-import { DateField, TimeField } from "../common/DateTimeFields";
-import { describeShift } from "../common/describeShift";
-import { SwitchRow } from "../common/SwitchRow";
-import { Heading, Text } from "../common/Text";
-import { hasBothEnds, isTime, SHIFT_ENDS } from "../common/typedTimes";
-import { useLargeText } from "../common/useLargeText";
-import { View } from "../common/View";
+import { View } from "../common/base/View";
+import { Banner } from "../common/control/Banner";
+import { DateField, TimeField } from "../common/form/DateTimeFields";
+import { SwitchRow } from "../common/form/SwitchRow";
+import { hasBothEnds, isTime, SHIFT_ENDS } from "../common/form/typedTimes";
+import { Card } from "../common/layout/Card";
+import { describeShift } from "../common/shift/describeShift";
+import { Heading, Text } from "../common/text/Text";
+import { useLargeText } from "../common/text/useLargeText";
 import type { ShiftDay, ShiftEditing } from "./useShiftEditor";
 
 function DayRow({ day, editor }: { day: ShiftDay; editor: ShiftEditing }) {

@@ -6,15 +6,15 @@ import { changeTaskType, createTypeAdder } from "../../data/writes/taskTypes";
 import { useWorkspace } from "../../hooks/SessionContext";
 import { useWrite } from "../../hooks/useWrite";
 import { t } from "../../strings/i18n";
-import { Banner } from "../common/Banner";
-import { Button } from "../common/Button";
-import { Card } from "../common/Card";
-import { ChoiceChips } from "../common/ChoiceChips";
-import { FormField } from "../common/FormField";
-import { showToast } from "../common/Toast";
-import { useApiForm } from "../common/useApiForm";
-import { useLeaveGuard } from "../common/useLeaveGuard";
-import { View } from "../common/View";
+import { View } from "../common/base/View";
+import { Banner } from "../common/control/Banner";
+import { Button } from "../common/control/Button";
+import { ChoiceChips } from "../common/form/ChoiceChips";
+import { FormField } from "../common/form/FormField";
+import { useApiForm } from "../common/form/useApiForm";
+import { useLeaveGuard } from "../common/form/useLeaveGuard";
+import { Card } from "../common/layout/Card";
+import { showToast } from "../common/sheet/Toast";
 
 // A type's colour is company data, the same in both themes. The first four are a new company's.
 const GREY = "#57534e";

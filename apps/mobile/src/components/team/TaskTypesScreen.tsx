@@ -7,14 +7,14 @@ import { taskTypesResource } from "../../data/writes/taskTypes";
 import { useWorkspace } from "../../hooks/SessionContext";
 import { useResource } from "../../hooks/useResource";
 import { t } from "../../strings/i18n";
-import { Button } from "../common/Button";
-import { PressableCard } from "../common/Card";
-import { Chip } from "../common/Chip";
-import { Icon } from "../common/Icon";
-import { Screen } from "../common/Screen";
-import { Text } from "../common/Text";
-import { View } from "../common/View";
-import { NotLoaded } from "../refresh/NotLoaded";
+import { Icon } from "../common/base/Icon";
+import { View } from "../common/base/View";
+import { Button } from "../common/control/Button";
+import { Chip } from "../common/control/Chip";
+import { PressableCard } from "../common/layout/Card";
+import { Screen } from "../common/layout/Screen";
+import { NotLoaded } from "../common/refresh/NotLoaded";
+import { Text } from "../common/text/Text";
 import { TaskTypeForm } from "./TaskTypeForm";
 
 /** A type, or without one the button that adds another. Each opens into its form. */

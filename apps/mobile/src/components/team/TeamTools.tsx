@@ -9,8 +9,8 @@ import Ticket from "lucide-react-native/icons/ticket";
 import UserPlus from "lucide-react-native/icons/user-plus";
 
 import { t } from "../../strings/i18n";
-import { Banner } from "../common/Banner";
-import { View } from "../common/View";
+import { View } from "../common/base/View";
+import { Banner } from "../common/control/Banner";
 import { InviteSheet } from "./InviteSheet";
 import { ToolTile } from "./ToolTile";
 import { useNewInvite } from "./useNewInvite";

@@ -1,8 +1,8 @@
-import { type Glyph, Icon } from "../common/Icon";
-import { Pressable } from "../common/Pressable";
-import { Text } from "../common/Text";
-import { useLargeText } from "../common/useLargeText";
-import { useIsWide } from "../common/width";
+import { type Glyph, Icon } from "../common/base/Icon";
+import { Pressable } from "../common/base/Pressable";
+import { useIsWide } from "../common/layout/width";
+import { Text } from "../common/text/Text";
+import { useLargeText } from "../common/text/useLargeText";
 
 type Props = { glyph: Glyph; label: string; isBusy?: boolean; onPress: () => void };
 

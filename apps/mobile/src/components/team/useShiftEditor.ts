@@ -7,9 +7,9 @@ import { patternsOf, saveShifts } from "../../data/writes/team";
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { useWrite } from "../../hooks/useWrite";
 import { t } from "../../strings/i18n";
-import { showToast } from "../common/Toast";
-import { ALL_WEEKDAYS, hasBothEnds, isDate, OFFICE_HOURS } from "../common/typedTimes";
-import { useLeaveGuard } from "../common/useLeaveGuard";
+import { ALL_WEEKDAYS, hasBothEnds, isDate, OFFICE_HOURS } from "../common/form/typedTimes";
+import { useLeaveGuard } from "../common/form/useLeaveGuard";
+import { showToast } from "../common/sheet/Toast";
 
 /** A day that is switched off keeps its hours, in case it is switched on again. */
 type DayEdit = { isWorking: boolean; hours?: ShiftHours };

@@ -1,9 +1,9 @@
 import type { LocalDate } from "@shiftpoints/rules";
 
 import { t } from "../../strings/i18n";
-import { Button } from "../common/Button";
-import { Heading, Text } from "../common/Text";
-import { View } from "../common/View";
+import { View } from "../common/base/View";
+import { Button } from "../common/control/Button";
+import { Heading, Text } from "../common/text/Text";
 import type { BoardRow } from "./boardRows";
 import { CreditAll, RoutineNeed, TaskNeed } from "./NeedCards";
 import { NoteCard } from "./NoteCard";

@@ -2,9 +2,9 @@ import type { BoardMember } from "@shiftpoints/contract";
 
 import { dotted } from "../../strings/format";
 import { personName } from "../../strings/personName";
-import { Face } from "../common/Face";
-import { Text } from "../common/Text";
-import { View } from "../common/View";
+import { View } from "../common/base/View";
+import { Face } from "../common/member/Face";
+import { Text } from "../common/text/Text";
 
 /** Whose task it is, and a fact about it. */
 export function Byline({ member, fact }: { member: BoardMember | undefined; fact: string }) {

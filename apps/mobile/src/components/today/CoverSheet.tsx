@@ -8,11 +8,11 @@ import { useResource } from "../../hooks/useResource";
 import { useWrite } from "../../hooks/useWrite";
 import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { AssigneeField } from "../assign/AssigneeField";
-import { Banner } from "../common/Banner";
-import { Button } from "../common/Button";
-import { Sheet } from "../common/Sheet";
-import { showToast } from "../common/Toast";
+import { Banner } from "../common/control/Banner";
+import { Button } from "../common/control/Button";
+import { AssigneeField } from "../common/member/AssigneeField";
+import { Sheet } from "../common/sheet/Sheet";
+import { showToast } from "../common/sheet/Toast";
 
 /** Gives one date of a routine to someone. */
 export function CoverSheet({ problem, onClose }: { problem: RoutineProblem; onClose: () => void }) {

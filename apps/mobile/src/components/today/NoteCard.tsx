@@ -3,8 +3,8 @@ import type { BoardMember, Task } from "@shiftpoints/contract";
 
 import { useTimeThen } from "../../hooks/useTimeThen";
 import { dotted } from "../../strings/format";
-import { PressableCard } from "../common/Card";
-import { Text } from "../common/Text";
+import { PressableCard } from "../common/layout/Card";
+import { Text } from "../common/text/Text";
 import { Byline } from "./Byline";
 
 /** A completion's note, whole. It opens its task. */

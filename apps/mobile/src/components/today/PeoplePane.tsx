@@ -3,7 +3,7 @@ import { FlatList } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { t } from "../../strings/i18n";
-import { View } from "../common/View";
+import { View } from "../common/base/View";
 import { BoardLine } from "./BoardLine";
 import { keyOfRow } from "./boardRows";
 import type { TodayState } from "./useTodayScreen";

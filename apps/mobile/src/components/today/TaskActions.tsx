@@ -3,9 +3,9 @@ import type { LocalDate } from "@shiftpoints/rules";
 
 import { useToday } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
-import { Pressable } from "../common/Pressable";
-import { Text } from "../common/Text";
-import { View } from "../common/View";
+import { Pressable } from "../common/base/Pressable";
+import { View } from "../common/base/View";
+import { Text } from "../common/text/Text";
 
 const isMissed = (task: Task) => task.status === "missed";
 /** Work done before a hand-over is settled only by Credit or Dismiss, so those come first. */

@@ -3,7 +3,7 @@ import { MINUTE_MS, type Present, type ShiftPhase } from "@shiftpoints/rules";
 
 import { dotted, moment } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { describeShift } from "../common/describeShift";
+import { describeShift } from "../common/shift/describeShift";
 
 /** A copy's `lastSeenAt` may be five minutes behind, so a shorter silence would prove nothing. */
 const IN_TOUCH_MS = 10 * MINUTE_MS;

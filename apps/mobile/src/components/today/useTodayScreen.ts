@@ -5,11 +5,11 @@ import { useMemo, useState } from "react";
 import { useWindowDimensions } from "react-native";
 
 import { useBoard } from "../../hooks/useBoard";
-import { shieldScreen } from "../common/TapShield";
-import { useIsWide } from "../common/width";
-import { useSettling } from "../flags/useSettling";
+import { useSettling } from "../common/flag/useSettling";
+import { shieldScreen } from "../common/gesture/TapShield";
+import { useIsWide } from "../common/layout/width";
+import { isIdle, tasksToSettle } from "../common/task/boardSummary";
 import { boardRows, type Group, shownKey } from "./boardRows";
-import { isIdle, tasksToSettle } from "./boardSummary";
 import type { TaskAction } from "./TaskActions";
 
 const ASK_EVERY_MS = 20_000;

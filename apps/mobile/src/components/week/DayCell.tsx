@@ -4,13 +4,13 @@ import { memo } from "react";
 
 import { dayOfMonth, shortWeekday } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { describeDuty } from "../common/describeShift";
-import { Icon } from "../common/Icon";
-import { Pressable } from "../common/Pressable";
-import { spokenAs } from "../common/spokenAs";
-import { Text } from "../common/Text";
-import { useTextScale } from "../common/textScale";
-import { View } from "../common/View";
+import { Icon } from "../common/base/Icon";
+import { Pressable } from "../common/base/Pressable";
+import { spokenAs } from "../common/base/spokenAs";
+import { View } from "../common/base/View";
+import { describeDuty } from "../common/shift/describeShift";
+import { Text } from "../common/text/Text";
+import { useTextScale } from "../common/text/textScale";
 import { DayRing, DayYield } from "./DayParts";
 import { type DayFacts, describeDay } from "./describeDay";
 

@@ -3,9 +3,9 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 
 import { percent } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { Icon } from "../common/Icon";
-import { Ring } from "../common/Ring";
-import { Text } from "../common/Text";
+import { Icon } from "../common/base/Icon";
+import { Ring } from "../common/control/Ring";
+import { Text } from "../common/text/Text";
 
 /** A ring for a day that counts, a dashed one for a planned day, a bare dash for one without tasks. */
 export function DayRing({ day, size }: { day: ShownDay | undefined; size: number }) {

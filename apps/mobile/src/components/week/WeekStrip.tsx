@@ -5,9 +5,9 @@ import { useStore } from "zustand";
 
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { CARD_SHADOW } from "../../theme/theme";
-import { Swipe } from "../common/Swipe";
-import { useLargeText } from "../common/useLargeText";
-import { View } from "../common/View";
+import { View } from "../common/base/View";
+import { Swipe } from "../common/gesture/Swipe";
+import { useLargeText } from "../common/text/useLargeText";
 import { DayCell } from "./DayCell";
 
 type Props = {

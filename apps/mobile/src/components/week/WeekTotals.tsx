@@ -4,9 +4,9 @@ import { sumBy, sumFigures } from "@shiftpoints/rules";
 import { useIsOnTrack } from "../../hooks/useIsOnTrack";
 import { percent } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { OnTrack } from "../common/OnTrack";
-import { Text } from "../common/Text";
-import { View } from "../common/View";
+import { View } from "../common/base/View";
+import { OnTrack } from "../common/shift/OnTrack";
+import { Text } from "../common/text/Text";
 
 /** The week in one line under the strip, so that the tasks get the room. */
 export function WeekTotals({ days }: { days: readonly ShownDay[] }) {

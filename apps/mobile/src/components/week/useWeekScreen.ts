@@ -4,7 +4,7 @@ import { addDays, datesOfWeek, type LocalDate, weekStartOf } from "@shiftpoints/
 import { useToday } from "../../hooks/SessionContext";
 import { useCurrentDays, useWeek } from "../../hooks/useDays";
 import { useNeighbourWeeks } from "../../hooks/useNeighbourWeeks";
-import { dateOrElse } from "../common/routes";
+import { dateOrElse } from "../common/base/routes";
 import { useReturnToThisWeek } from "./useReturnToThisWeek";
 import { useStillToDo } from "./useStillToDo";
 

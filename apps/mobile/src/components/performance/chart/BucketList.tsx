@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { dotted } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
-import { Text } from "../../common/Text";
+import { Text } from "../../common/text/Text";
 import { bucketFacts, bucketName } from "./describeBuckets";
 import { canStillRise, type NamedLine, type Plot } from "./plot";
 

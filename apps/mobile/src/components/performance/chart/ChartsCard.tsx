@@ -3,8 +3,8 @@ import List from "lucide-react-native/icons/list";
 import { useMemo, useState } from "react";
 
 import { t } from "../../../strings/i18n";
-import { Banner } from "../../common/Banner";
-import { Card } from "../../common/Card";
+import { Banner } from "../../common/control/Banner";
+import { Card } from "../../common/layout/Card";
 import { CardAction } from "../CardAction";
 import { BucketList } from "./BucketList";
 import { LineChart } from "./LineChart";

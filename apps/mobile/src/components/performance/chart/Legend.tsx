@@ -3,8 +3,8 @@ import { View } from "react-native";
 
 import { t } from "../../../strings/i18n";
 import { usePalette } from "../../../theme/theme";
-import { Line, Svg } from "../../common/shapes";
-import { Text } from "../../common/Text";
+import { Line, Svg } from "../../common/base/shapes";
+import { Text } from "../../common/text/Text";
 import { type Plot, secondLineOf } from "./plot";
 
 const ENTRY = "max-w-full flex-row items-center gap-1.5";

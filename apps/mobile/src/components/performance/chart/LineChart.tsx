@@ -2,10 +2,10 @@ import type { PeriodStats } from "@shiftpoints/rules";
 import { memo, useMemo } from "react";
 import { View } from "react-native";
 
-import type { BareTextStyle } from "../../common/BareText";
-import { Scrub } from "../../common/Scrub";
-import { Heading, Text } from "../../common/Text";
-import { useTextScale } from "../../common/textScale";
+import { Scrub } from "../../common/gesture/Scrub";
+import type { BareTextStyle } from "../../common/text/BareText";
+import { Heading, Text } from "../../common/text/Text";
+import { useTextScale } from "../../common/text/textScale";
 import { describePlot } from "./describeBuckets";
 import { Legend } from "./Legend";
 import type { Plot } from "./plot";

@@ -7,10 +7,10 @@ import { AccessibilityInfo, View } from "react-native";
 
 import { dotted } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
-import { Button, IconButton } from "../../common/Button";
-import type { Glyph } from "../../common/Icon";
-import { Text } from "../../common/Text";
-import { useLargeText } from "../../common/useLargeText";
+import type { Glyph } from "../../common/base/Icon";
+import { Button, IconButton } from "../../common/control/Button";
+import { Text } from "../../common/text/Text";
+import { useLargeText } from "../../common/text/useLargeText";
 import { ViewedMember } from "../ViewedMember";
 import { bucketFacts, bucketName } from "./describeBuckets";
 import { canStillRise } from "./plot";

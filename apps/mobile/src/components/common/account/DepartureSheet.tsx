@@ -1,0 +1,90 @@
+import type { Member, UserId } from "@shiftpoints/contract";
+import { useState } from "react";
+
+import { session } from "../../../data/session/appSession";
+import {
+  type LooseEnds,
+  leaveCompany,
+  removeMember,
+  standingOf,
+} from "../../../data/writes/departure";
+import { useAtWork } from "../../../hooks/SessionContext";
+import { useWrite } from "../../../hooks/useWrite";
+import { t } from "../../../strings/i18n";
+import { personName } from "../../../strings/personName";
+import { Banner } from "../control/Banner";
+import { Button } from "../control/Button";
+import { SwitchRow } from "../form/SwitchRow";
+import { Sheet } from "../sheet/Sheet";
+import { showToast } from "../sheet/Toast";
+import { Text } from "../text/Text";
+import { DepartingTasks } from "./DepartingTasks";
+import { UnsentWorkWarning } from "./UnsentWorkWarning";
+
+type Props = {
+  /** Who is being removed. Without one, the user is leaving. */
+  removed?: Member;
+  looseEnds: LooseEnds;
+  onClose: () => void;
+};
+
+/** Asks before someone leaves or is removed, and shows what becomes of their work. */
+export function DepartureSheet({ removed, looseEnds, onClose }: Props) {
+  const atWork = useAtWork();
+  const { workspace, user, company } = atWork;
+  const { tasks, routineTaskCount, invites, members } = looseEnds;
+  const goingId = removed?.userId ?? user.id;
+  const [successorId, setSuccessorId] = useState<UserId>();
+  const [revokes, setRevokes] = useState(false);
+  const { run, isBusy, error } = useWrite();
+
+  const title = removed
+    ? t("team.member.remove.question", { name: personName(removed) })
+    : t("people.leave.question", { company: company.name });
+  const standing = members && standingOf(members, goingId);
+
+  async function depart() {
+    if (!removed) return leaveCompany(session, atWork, successorId);
+    await removeMember(workspace, removed, revokes ? invites : [], successorId);
+    onClose();
+    showToast(t("team.member.remove.done", { name: removed.displayName }));
+  }
+
+  const leaveWarning =
+    standing === "alone" ? t("people.standing.alone") : t("people.leave.warning");
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Text tone="muted">{removed ? t("team.member.remove.warning") : leaveWarning}</Text>
+      {!removed && <UnsentWorkWarning />}
+      {tasks.length > 0 && (
+        <DepartingTasks
+          tasks={tasks}
+          colleagues={members?.filter(({ active, userId }) => active && userId !== goingId) ?? []}
+          successorId={successorId}
+          onChange={setSuccessorId}
+        />
+      )}
+      {routineTaskCount > 0 && (
+        <Text variant="small" tone="muted">
+          {t("people.departure.routines", { count: routineTaskCount })}
+        </Text>
+      )}
+      {invites.length > 0 && (
+        <SwitchRow
+          label={t("people.departure.revoke", { count: invites.length })}
+          hint={t("people.departure.revokeHint")}
+          value={revokes}
+          onChange={setRevokes}
+        />
+      )}
+      <Banner message={error} />
+      <Button
+        label={t("common.confirm")}
+        isBusy={isBusy}
+        onPress={() => run(depart)}
+        className="mt-1"
+      />
+      <Button kind="secondary" label={t("common.cancel")} onPress={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,41 @@
+import { session } from "../../../data/session/appSession";
+import { useSignedIn } from "../../../hooks/SessionContext";
+import { countByKind, useDrafts, useOutbox, useSendByDate } from "../../../hooks/useOutbox";
+import { useWrite } from "../../../hooks/useWrite";
+import { t } from "../../../strings/i18n";
+import { Banner } from "../control/Banner";
+import { Button } from "../control/Button";
+import { confirm } from "../sheet/ConfirmSheet";
+
+export function SignOutButton() {
+  const { account } = useSignedIn();
+  const { waiting } = useOutbox();
+  const sendBy = useSendByDate(waiting);
+  const drafts = useDrafts();
+  const { run, error } = useWrite();
+
+  async function signOut() {
+    const titles = drafts.map(({ title }) =>
+      title === null ? t("outbox.someTask") : t("outbox.aboutTask", { title }),
+    );
+    const { completions, flags } = countByKind(waiting);
+    const warnings = [
+      completions > 0 && t("account.signOutWarning", { count: completions }),
+      flags > 0 && t("flags.unsentAtSignOut", { count: flags }),
+      sendBy && t("outbox.lastDateAtSignOut", { date: sendBy }),
+      drafts.length > 0 &&
+        t("outbox.draftsAtSignOut", { count: drafts.length, titles: titles.join(", ") }),
+    ];
+    const message = warnings.filter(Boolean).join("\n\n");
+    if (await confirm({ title: t("account.signOutQuestion"), message })) {
+      await run(() => session.signOut(account));
+    }
+  }
+
+  return (
+    <>
+      <Banner message={error} />
+      <Button kind="secondary" label={t("account.signOut")} onPress={signOut} />
+    </>
+  );
+}

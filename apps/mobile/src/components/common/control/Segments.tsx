@@ -1,0 +1,49 @@
+import { Pressable } from "react-native";
+
+import { View } from "../base/View";
+import { Text } from "../text/Text";
+import { useLargeText } from "../text/useLargeText";
+
+type Props<Value> = {
+  name: string;
+  values: readonly Value[];
+  labelOf: (value: Value) => string;
+  chosen: Value | null;
+  onChoose: (value: Value) => void;
+};
+
+/** A segmented control. */
+export function Segments<Value extends string>(props: Props<Value>) {
+  const { name, values, labelOf, chosen, onChoose } = props;
+  const isLarge = useLargeText();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={name}
+      className={`flex-row rounded-card bg-line px-0.5 ${isLarge ? "flex-wrap" : "flex-nowrap"}`}
+    >
+      {values.map((value) => (
+        <Pressable
+          key={value}
+          role="radio"
+          aria-label={labelOf(value)}
+          aria-checked={value === chosen}
+          onPress={() => onChoose(value)}
+          className={`min-h-12 shrink grow px-0.5 py-1 active:opacity-70 ${isLarge ? "basis-1/2" : "basis-auto"}`}
+        >
+          <View
+            className={`grow justify-center rounded-xl p-1 ${value === chosen ? "bg-ink" : "bg-transparent"}`}
+          >
+            <Text
+              variant="label"
+              tone={value === chosen ? "inverse" : "muted"}
+              className="text-center"
+            >
+              {labelOf(value)}
+            </Text>
+          </View>
+        </Pressable>
+      ))}
+    </View>
+  );
+}

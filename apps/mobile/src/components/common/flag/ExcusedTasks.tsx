@@ -1,0 +1,66 @@
+import type { Day, ExcusedTask, UserId } from "@shiftpoints/contract";
+import CircleSlash from "lucide-react-native/icons/circle-slash";
+
+import type { TaskToSettle } from "../../../data/writes/settleTasks";
+import { useAtWork } from "../../../hooks/SessionContext";
+import { dotted } from "../../../strings/format";
+import { t } from "../../../strings/i18n";
+import { View } from "../base/View";
+import { Banner } from "../control/Banner";
+import { Button } from "../control/Button";
+import { Chip } from "../control/Chip";
+import { Card } from "../layout/Card";
+import { Text } from "../text/Text";
+import { HandOnButton } from "./HandOnButton";
+import { useSettling } from "./useSettling";
+
+function ReopenButton({ task }: { task: TaskToSettle }) {
+  const { settle, isBusy, error } = useSettling();
+  return (
+    <>
+      <Banner message={error} />
+      <Button
+        kind="quiet"
+        label={t("flags.reopen")}
+        name={t("flags.reopenNamed", { title: task.title })}
+        isBusy={isBusy}
+        onPress={() => settle("reopen", [task])}
+        className="-mx-2 -mb-2 self-start"
+      />
+    </>
+  );
+}
+
+type Props = {
+  tasks: readonly ExcusedTask[];
+  date: Day["date"];
+  /** Absent on the user's own day. */
+  memberId?: UserId;
+};
+
+/** A day's excused tasks, each with its reason. A manager can reopen them, or hand them on. */
+export function ExcusedTasks({ tasks, date, memberId }: Props) {
+  const { user, membership } = useAtWork();
+  return (
+    <View className="gap-1.5">
+      {tasks.map(({ id, title, start, reason, handedOnAs }) => (
+        <Card key={id} role="group" aria-label={title} className="gap-1">
+          <View className="flex-row flex-wrap items-center justify-between gap-2">
+            <Text variant="strong" tone="muted" className="shrink">
+              {dotted(start, title)}
+            </Text>
+            <Chip label={t("flags.excused")} glyph={CircleSlash} />
+          </View>
+          {reason ? <Text selectable>{reason}</Text> : null}
+          {handedOnAs && <Text tone="muted">{t("flags.handedOn")}</Text>}
+          {membership.role === "manager" && !handedOnAs && (
+            <View className="flex-row flex-wrap gap-x-4 gap-y-2">
+              <ReopenButton task={{ id, title, date, assigneeId: memberId ?? user.id }} />
+              <HandOnButton id={id} title={title} />
+            </View>
+          )}
+        </Card>
+      ))}
+    </View>
+  );
+}

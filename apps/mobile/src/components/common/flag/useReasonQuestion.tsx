@@ -1,0 +1,67 @@
+import { LIMITS, reopenRequest, type UserId } from "@shiftpoints/contract";
+import type { LocalDate } from "@shiftpoints/rules";
+import { useState } from "react";
+import { useStore } from "zustand";
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { useToday } from "../../../hooks/SessionContext";
+import { useRotaDay } from "../../../hooks/useRota";
+import { t } from "../../../strings/i18n";
+import { Banner } from "../control/Banner";
+import { TextField } from "../form/TextField";
+import { confirm } from "../sheet/ConfirmSheet";
+
+const errorOf = (reason: string) => reopenRequest.safeParse({ reason }).error?.issues[0]?.message;
+
+function ReasonField({ typed }: { typed: StoreApi<string> }) {
+  const reason = useStore(typed);
+  return (
+    <TextField
+      label={t("flags.reasonLabel")}
+      hint={t("flags.reasonHint")}
+      limit={LIMITS.note.max}
+      value={reason}
+      onChangeText={(text) => typed.setState(text, true)}
+      error={errorOf(reason)}
+    />
+  );
+}
+
+type Question = {
+  title: string;
+  message: string;
+  /** Tasks that would be due today again, whose assignees may be off. */
+  reopens?: readonly { assigneeId: UserId; date: LocalDate }[];
+};
+
+/** A manager's confirmation with an optional reason, which is kept until `forget` is called. */
+export function useReasonQuestion() {
+  const today = useToday();
+  const members = useRotaDay(today);
+  const [typed] = useState(() => createStore(() => ""));
+
+  function offToday(reopens: Question["reopens"] = []) {
+    const isDueToday = (userId: UserId) =>
+      reopens.some((task) => task.assigneeId === userId && task.date <= today);
+    return members
+      .filter(({ userId, available }) => !available && isDueToday(userId))
+      .map(({ displayName: name }) => t("flags.offToday", { name }))
+      .join(" ");
+  }
+
+  return {
+    /** Gives the reason, which may be empty, or null if the manager cancelled. */
+    async ask({ title, message, reopens }: Question): Promise<string | null> {
+      const input = (
+        <>
+          <Banner tone="accent" message={offToday(reopens)} />
+          <ReasonField typed={typed} />
+        </>
+      );
+      const field = { input, isValid: () => !errorOf(typed.getState()) };
+      return (await confirm({ title, message, field })) ? typed.getState() : null;
+    },
+
+    forget: () => typed.setState("", true),
+  };
+}

@@ -1,0 +1,45 @@
+import Square from "lucide-react-native/icons/square";
+import SquareCheck from "lucide-react-native/icons/square-check";
+import type { ReactNode } from "react";
+import { Pressable } from "react-native";
+
+import { Icon } from "../base/Icon";
+import { onSpaceBar } from "../base/spaceBar";
+import { View } from "../base/View";
+import { Text } from "../text/Text";
+
+type Props = {
+  label: string;
+  detail?: string;
+  picture?: ReactNode;
+  isChecked: boolean;
+  onToggle: () => void;
+};
+
+/** One row of a list from which several are chosen. */
+export function CheckRow({ label, detail, picture, isChecked, onToggle }: Props) {
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={isChecked}
+      onPress={onToggle}
+      {...onSpaceBar(onToggle)}
+      className="min-h-14 flex-row items-center gap-3 border-b border-line py-2 active:opacity-70"
+    >
+      <Icon
+        glyph={isChecked ? SquareCheck : Square}
+        color={isChecked ? "accent-ink" : "muted"}
+        size={24}
+      />
+      {picture}
+      <View className="flex-1">
+        <Text variant="strong">{label}</Text>
+        {detail ? (
+          <Text variant="small" tone="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+    </Pressable>
+  );
+}

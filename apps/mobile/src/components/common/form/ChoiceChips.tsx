@@ -1,0 +1,48 @@
+import Check from "lucide-react-native/icons/check";
+import { Pressable } from "react-native";
+
+import { Icon } from "../base/Icon";
+import { onSpaceBar } from "../base/spaceBar";
+import { View } from "../base/View";
+import { Text } from "../text/Text";
+import { Field, type FieldProps } from "./TextField";
+
+export const choiceClass = (isChosen: boolean) =>
+  `min-h-12 max-w-full flex-row items-center gap-2 rounded-xl border px-3 py-2 active:opacity-70 ${isChosen ? "border-accent bg-accent-tint" : "border-outline bg-surface"}`;
+
+type Props = FieldProps & {
+  choices: readonly { value: string; label: string; color?: string }[];
+  value: string;
+  onChange: (value: string) => void;
+};
+
+/** One of a few choices, all in view. */
+export function ChoiceChips({ choices, value, onChange, ...field }: Props) {
+  return (
+    <Field {...field}>
+      <View role="radiogroup" aria-label={field.label} className="flex-row flex-wrap gap-2">
+        {choices.map((choice) => {
+          const isChosen = choice.value === value;
+          const choose = () => onChange(choice.value);
+          return (
+            <Pressable
+              key={choice.value}
+              role="radio"
+              aria-label={choice.label}
+              aria-checked={isChosen}
+              onPress={choose}
+              {...onSpaceBar(choose)}
+              className={choiceClass(isChosen)}
+            >
+              {choice.color ? (
+                <View className="h-4 w-4 rounded-full" style={{ backgroundColor: choice.color }} />
+              ) : null}
+              <Text className="min-w-0 shrink">{choice.label}</Text>
+              {isChosen && <Icon glyph={Check} color="accent-ink" size={18} />}
+            </Pressable>
+          );
+        })}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,105 @@
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { type LocalDate, type LocalTime, toInstant } from "@shiftpoints/rules";
+import Calendar from "lucide-react-native/icons/calendar";
+import Clock from "lucide-react-native/icons/clock";
+import { useState } from "react";
+import { Keyboard, Platform } from "react-native";
+
+import { spokenDate, yearOf } from "../../../strings/format";
+import { t } from "../../../strings/i18n";
+import { usePalette } from "../../../theme/theme";
+import { Button } from "../control/Button";
+import { Sheet } from "../sheet/Sheet";
+import { PickerField } from "./PickerField";
+import type { FieldProps } from "./TextField";
+
+export type TimeFieldProps = FieldProps & { value: LocalTime; onChange: (value: string) => void };
+export type DateFieldProps = TimeFieldProps & { min?: LocalDate; max?: LocalDate };
+
+// The pickers work on instants. Android's calendar greys out days by the phone's zone, whatever zone
+// it is given, so a date is that day's noon on the phone.
+const noonOnPhone = (date: LocalDate) => new Date(`${date}T12:00:00`);
+const dateOnPhone = (picked: Date) =>
+  toInstant(Date.UTC(picked.getFullYear(), picked.getMonth(), picked.getDate())).slice(0, 10);
+
+// In UTC every wall time exists once, wherever the phone is.
+const timeInUtc = (time: LocalTime) => new Date(`2001-01-01T${time}:00Z`);
+
+const MONDAY = 1;
+
+type Props = FieldProps & {
+  shown: string;
+  picker: {
+    mode: "date" | "time";
+    value: Date;
+    minimumDate?: Date;
+    maximumDate?: Date;
+    timeZoneName?: string;
+  };
+  onPick: (picked: Date) => void;
+};
+
+/** Android has a dialog of its own. On iOS the picker is a view, which stands in a sheet. */
+function SystemPickerField({ shown, picker, onPick, ...field }: Props) {
+  const [isOpen, setIsOpen] = useState(false);
+  const palette = usePalette();
+  const options = {
+    ...picker,
+    onValueChange: (_event: unknown, picked: Date) => onPick(picked),
+  };
+  const isDate = picker.mode === "date";
+  const close = () => setIsOpen(false);
+
+  function open() {
+    Keyboard.dismiss();
+    if (Platform.OS === "ios") setIsOpen(true);
+    else DateTimePickerAndroid.open({ ...options, is24Hour: true, firstDayOfWeek: MONDAY });
+  }
+
+  return (
+    <>
+      <PickerField {...field} shown={shown} glyph={isDate ? Calendar : Clock} onPress={open} />
+      {isOpen && (
+        <Sheet title={field.label} onClose={close}>
+          <DateTimePicker
+            {...options}
+            testID="system-picker"
+            display={isDate ? "inline" : "spinner"}
+            // Only the locale makes iOS count 24 hours and start weeks on Monday.
+            locale="en-GB"
+            accentColor={palette["accent-ink"]}
+            style={{ alignSelf: "center" }}
+          />
+          <Button label={t("common.done")} onPress={close} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export function DateField({ value, onChange, min, max, ...field }: DateFieldProps) {
+  return (
+    <SystemPickerField
+      {...field}
+      shown={`${spokenDate(value)} ${yearOf(value)}`}
+      picker={{
+        mode: "date",
+        value: noonOnPhone(value),
+        minimumDate: min ? noonOnPhone(min) : undefined,
+        maximumDate: max ? noonOnPhone(max) : undefined,
+      }}
+      onPick={(picked) => onChange(dateOnPhone(picked))}
+    />
+  );
+}
+
+export function TimeField({ value, onChange, ...field }: TimeFieldProps) {
+  return (
+    <SystemPickerField
+      {...field}
+      shown={value}
+      picker={{ mode: "time", value: timeInUtc(value), timeZoneName: "UTC" }}
+      onPick={(picked) => onChange(toInstant(picked.getTime()).slice(11, 16))}
+    />
+  );
+}

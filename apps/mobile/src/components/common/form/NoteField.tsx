@@ -1,0 +1,28 @@
+import { LIMITS, noteField, type Task } from "@shiftpoints/contract";
+
+import type { Account } from "../../../data/session/account";
+import { useNoteDraft } from "../../../hooks/useNoteDraft";
+import { t } from "../../../strings/i18n";
+import { TextField } from "./TextField";
+
+export const noteErrorOf = (note: string) => noteField.safeParse(note).error?.issues[0]?.message;
+
+export function NoteInput({ text, onChange }: { text: string; onChange: (typed: string) => void }) {
+  return (
+    <TextField
+      label={t("task.note")}
+      hint={t("task.noteHint")}
+      multiline
+      limit={LIMITS.note.max}
+      value={text}
+      onChangeText={onChange}
+      error={noteErrorOf(text)}
+    />
+  );
+}
+
+/** The note that goes with a completion or a flag. It is stored as it is typed. */
+export function NoteField({ account, task }: { account: Account; task: Task }) {
+  const draft = useNoteDraft(account, task.id);
+  return <NoteInput text={draft.text} onChange={(typed) => draft.change(task, typed)} />;
+}

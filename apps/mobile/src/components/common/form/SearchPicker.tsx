@@ -1,0 +1,147 @@
+import Check from "lucide-react-native/icons/check";
+import SearchX from "lucide-react-native/icons/search-x";
+import X from "lucide-react-native/icons/x";
+import { type ReactNode, useMemo, useState } from "react";
+import { FlatList, KeyboardAvoidingView, Modal, Pressable, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { t } from "../../../strings/i18n";
+import { CONTENT_WIDTH } from "../../../theme/theme";
+import { Icon } from "../base/Icon";
+import { useIsCovered } from "../base/useIsCovered";
+import { Button, IconButton } from "../control/Button";
+import { EmptyState } from "../control/EmptyState";
+import { Heading, Text } from "../text/Text";
+import { CheckRow } from "./CheckRow";
+import { type Option, searchIn } from "./searchOptions";
+import { TextField } from "./TextField";
+
+function OptionRow(props: {
+  option: Option;
+  picture: ReactNode;
+  isChosen: boolean;
+  onPress: () => void;
+}) {
+  const { option, picture, isChosen, onPress } = props;
+  return (
+    <Pressable
+      role="button"
+      aria-current={isChosen}
+      accessibilityState={{ selected: isChosen }}
+      onPress={onPress}
+      className={`min-h-14 flex-row items-center gap-3 border-b border-line px-4 py-2 active:bg-line ${CONTENT_WIDTH}`}
+    >
+      {picture}
+      <View className="flex-1">
+        <Text variant="strong">{option.label}</Text>
+        {option.detail ? (
+          <Text variant="small" tone="muted">
+            {option.detail}
+          </Text>
+        ) : null}
+      </View>
+      {isChosen && <Icon glyph={Check} color="accent-ink" />}
+    </Pressable>
+  );
+}
+
+type Props = {
+  title: string;
+  /** What can be typed to search. */
+  placeholder: string;
+  options: readonly Option[];
+  /** Draws what stands before an option's label. */
+  pictureOf?: (option: Option) => ReactNode;
+  /** With a list, each tap switches one option on or off, and the picker stays open. */
+  value: string | readonly string[];
+  onChange: (value: string) => void;
+  onClose: () => void;
+};
+
+/** One of a long list, on a screen of its own. Mount it to open it. */
+export function SearchPicker(props: Props) {
+  const { title, placeholder, options, pictureOf, value, onChange, onClose } = props;
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const isCovered = useIsCovered();
+  const [typed, setTyped] = useState("");
+  const search = useMemo(() => searchIn(options), [options]);
+
+  const isMultiple = typeof value !== "string";
+
+  function choose(option: Option) {
+    onChange(option.value);
+    onClose();
+  }
+
+  return (
+    <Modal
+      supportedOrientations={["portrait", "landscape"]}
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      aria-hidden={isCovered}
+      onRequestClose={onClose}
+    >
+      <View
+        className="flex-1 bg-ground"
+        style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
+      >
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          <View className={`min-h-16 flex-row items-center gap-1 pl-1 pr-4 ${CONTENT_WIDTH}`}>
+            {!isMultiple && <IconButton glyph={X} name={t("common.cancel")} onPress={onClose} />}
+            <Heading variant="title" className={isMultiple ? "flex-1 pl-3" : "flex-1"}>
+              {title}
+            </Heading>
+            {isMultiple && <Button label={t("common.done")} onPress={onClose} />}
+          </View>
+          <View className={`px-4 pb-2 ${CONTENT_WIDTH}`}>
+            <TextField
+              label={t("common.search")}
+              placeholder={placeholder}
+              inputMode="search"
+              autoComplete="off"
+              autoCorrect={false}
+              value={typed}
+              onChangeText={setTyped}
+            />
+          </View>
+          <FlatList
+            data={search(typed)}
+            extraData={value}
+            keyExtractor={(option) => option.value}
+            renderItem={({ item }) =>
+              isMultiple ? (
+                <View className={`px-4 ${CONTENT_WIDTH}`}>
+                  <CheckRow
+                    label={item.label}
+                    detail={item.detail}
+                    picture={pictureOf?.(item)}
+                    isChecked={value.includes(item.value)}
+                    onToggle={() => onChange(item.value)}
+                  />
+                </View>
+              ) : (
+                <OptionRow
+                  option={item}
+                  picture={pictureOf?.(item)}
+                  isChosen={item.value === value}
+                  onPress={() => choose(item)}
+                />
+              )
+            }
+            initialNumToRender={14}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ paddingBottom: bottom }}
+            ListEmptyComponent={
+              <EmptyState
+                glyph={SearchX}
+                title={t("common.noMatch")}
+                hint={t("common.noMatchHint")}
+              />
+            }
+          />
+        </KeyboardAvoidingView>
+      </View>
+    </Modal>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Member } from "@shiftpoints/contract";
+import { useState } from "react";
+
+import { checkTeam } from "../../../data/writes/team";
+import { useAtWork } from "../../../hooks/SessionContext";
+import { t } from "../../../strings/i18n";
+import { PickerField } from "../form/PickerField";
+import { AssigneePicker } from "./AssigneePicker";
+import { memberName } from "./describeMember";
+
+type Props = {
+  members: readonly Member[];
+  /** The day whose shifts and loads the list shows. */
+  date?: string;
+  value: string;
+  error?: string;
+  onChange: (chosenId: string) => void;
+};
+
+export function AssigneeField({ members, date, value, error, onChange }: Props) {
+  const { user, workspace } = useAtWork();
+  const [isOpen, setIsOpen] = useState(false);
+  const chosen = members.find(({ userId }) => userId === value);
+
+  function open() {
+    setIsOpen(true);
+    checkTeam(workspace);
+  }
+
+  return (
+    <>
+      <PickerField
+        label={t("team.form.assignee")}
+        shown={chosen ? memberName(chosen, user.id) : t("team.form.chooseAssignee")}
+        isEmpty={!chosen}
+        hint={chosen?.active === false ? t("team.removed") : undefined}
+        error={error}
+        onPress={open}
+      />
+      {isOpen && (
+        <AssigneePicker
+          members={members}
+          date={date}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

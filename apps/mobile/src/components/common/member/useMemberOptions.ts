@@ -1,0 +1,39 @@
+import type { Member } from "@shiftpoints/contract";
+import { useMemo } from "react";
+
+import type { MemberOnDay } from "../../../data/answers/rota";
+import { useAtWork } from "../../../hooks/SessionContext";
+import { useRotaDay } from "../../../hooks/useRota";
+import { dotted } from "../../../strings/format";
+import type { Option } from "../form/searchOptions";
+import { dutyText, loadText } from "../shift/describeRotaDay";
+import { memberName, memberRole } from "./describeMember";
+
+/** Those on shift, then those who work without shifts, then those off, then those away. */
+function rankOf(day: MemberOnDay | undefined): number {
+  if (day?.shift) return 0;
+  if (!day || day.available) return 1;
+  return day.away ? 3 : 2;
+}
+
+/** A picker's options: each member with the shift and load of a date, available people first. */
+export function useMemberOptions(date: string | undefined, members: readonly Member[]): Option[] {
+  const { user } = useAtWork();
+  const rota = useRotaDay(date);
+
+  return useMemo(() => {
+    const dayOf = new Map(rota.map((day) => [day.userId, day]));
+    return members
+      .filter((member) => member.active)
+      .sort((a, b) => rankOf(dayOf.get(a.userId)) - rankOf(dayOf.get(b.userId)))
+      .map((member): Option => {
+        const day = dayOf.get(member.userId);
+        return {
+          value: member.userId,
+          label: memberName(member, user.id),
+          detail: day ? dotted(dutyText(day), loadText(day)) : memberRole(member),
+          keywords: memberRole(member),
+        };
+      });
+  }, [members, rota, user.id]);
+}

@@ -1,0 +1,16 @@
+import type { TaskType } from "@shiftpoints/contract";
+
+import { t } from "../../../strings/i18n";
+import { ChoiceChips } from "../form/ChoiceChips";
+
+type Props = {
+  types: readonly TaskType[];
+  value: string;
+  error?: string;
+  onChange: (typeId: string) => void;
+};
+
+export function TypeField({ types, ...field }: Props) {
+  const choices = types.map(({ id, name, color }) => ({ value: id, label: name, color }));
+  return <ChoiceChips label={t("team.form.type")} choices={choices} {...field} />;
+}

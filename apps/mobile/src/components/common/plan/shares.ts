@@ -1,0 +1,49 @@
+import { LIMITS, type RotaDay, type UserId } from "@shiftpoints/contract";
+import { shareOut } from "@shiftpoints/rules";
+
+import type { RoutineValues } from "../../../data/writes/routines";
+import { t } from "../../../strings/i18n";
+import { inTurn } from "./typedTitles";
+
+export type Sharer = {
+  userId: UserId;
+  name: string;
+  plannedMin: number;
+  /** The person's day in the rota, once that is loaded. */
+  day?: RotaDay;
+};
+export type Share<Task> = { person: Sharer; tasks: Task[] };
+
+/** Each person's share, timed from `first`. Null if somebody's does not fit in the day. */
+export function timedShares<Task extends { durationMin: number }>(
+  tasks: readonly Task[],
+  people: readonly Sharer[],
+  first: { start: string; overnight: boolean },
+) {
+  const shares = shareOut(tasks, people).flatMap((share) => {
+    const timed = inTurn(share.tasks, first);
+    return timed ? { person: share.person, tasks: timed } : [];
+  });
+  return shares.length === people.length ? shares : null;
+}
+
+export const asRoutineName = (text: string) => [...text].slice(0, LIMITS.routineName.max).join("");
+
+/** A routine for each person who has a share, named after that person where there are several. */
+export const routinesOfShares = (
+  routine: Omit<RoutineValues, "assigneeIds" | "mode" | "items">,
+  shares: Share<RoutineValues["items"][number]>[],
+): RoutineValues[] =>
+  shares
+    .filter(({ tasks }) => tasks.length > 0)
+    .map(({ person, tasks }) => ({
+      ...routine,
+      name: asRoutineName(
+        shares.length > 1
+          ? t("routines.personsName", { name: routine.name, person: person.name })
+          : routine.name,
+      ),
+      assigneeIds: [person.userId],
+      mode: "first",
+      items: tasks,
+    }));

@@ -1,0 +1,46 @@
+import { assignTaskRequest } from "@shiftpoints/contract";
+import { NIGHT_ENDS, startsInTurn, titlesOfLines } from "@shiftpoints/rules";
+import * as z from "zod";
+
+import { t } from "../../../strings/i18n";
+
+const SHOWN_OF_A_BAD_TITLE = 20;
+
+/** The titles that some typed lines stand for. With an error there are none. */
+export function readTitles(lines: string, most: number): { titles: string[]; error?: string } {
+  const titles = titlesOfLines(lines, most);
+  if (!titles) return { titles: [], error: t("plan.tooManyTitles", { most }) };
+  for (const whole of titles) {
+    const problem = assignTaskRequest.shape.title.safeParse(whole).error?.issues[0]?.message;
+    if (!problem) continue;
+    const title = `${[...whole].slice(0, SHOWN_OF_A_BAD_TITLE).join("")}…`;
+    return { titles: [], error: t("plan.badTitle", { title, problem }) };
+  }
+  return { titles };
+}
+
+/** The tasks with starts that follow one another, or null if the day ends before they do. */
+export function inTurn<Task extends { durationMin: number }>(
+  tasks: readonly Task[],
+  first: { start: string; overnight: boolean },
+) {
+  const starts = startsInTurn(
+    first,
+    tasks.map((task) => task.durationMin),
+  );
+  const timed = tasks.flatMap((task, place) => {
+    const start = starts[place];
+    return start ? { ...task, start } : [];
+  });
+  return timed.length === tasks.length ? timed : null;
+}
+
+export const doesNotFit = (overnight: boolean) =>
+  t("plan.doesNotFit", { end: overnight ? NIGHT_ENDS : t("plan.midnight") });
+
+/** The rule for a field of titles, one a line. It keeps the text as typed. */
+export const titleLines = (most: number) =>
+  z.string().superRefine((lines, context) => {
+    const { titles, error } = readTitles(lines, most);
+    if (titles.length === 0) context.addIssue(error ?? t("plan.noTitles"));
+  });

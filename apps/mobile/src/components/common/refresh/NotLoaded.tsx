@@ -1,0 +1,25 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+
+import { causeOf, isOfflineError } from "../../../data/http/apiError";
+import { t } from "../../../strings/i18n";
+import { Button } from "../control/Button";
+import { EmptyState } from "../control/EmptyState";
+import { Skeleton } from "./Skeleton";
+
+type Props = { error: unknown; notDownloaded?: string; onRetry: () => void };
+
+/** What stands where there is no data: a skeleton while it is fetched, then why there is none. */
+export function NotLoaded({ error, notDownloaded = t("refresh.notDownloaded"), onRetry }: Props) {
+  if (!error) return <Skeleton />;
+  const isOffline = isOfflineError(error);
+  return (
+    <EmptyState
+      glyph={isOffline ? CloudOff : CircleAlert}
+      title={t(isOffline ? "refresh.offline" : "refresh.notLoaded")}
+      hint={`${notDownloaded} ${causeOf(error)}`}
+    >
+      <Button label={t("common.retry")} onPress={onRetry} />
+    </EmptyState>
+  );
+}

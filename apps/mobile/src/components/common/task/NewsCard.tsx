@@ -1,0 +1,111 @@
+import { type PendingAction, seenIn } from "@shiftpoints/pending-actions";
+import { changedSinceSeen } from "@shiftpoints/rules";
+import type { ReactNode } from "react";
+
+import { currentNews } from "../../../data/queue/currentNews";
+import { useSignedIn, useWorkspace } from "../../../hooks/SessionContext";
+import { useOwnDays } from "../../../hooks/useDays";
+import { describeNews } from "../../../strings/describeNews";
+import { t } from "../../../strings/i18n";
+import { View } from "../base/View";
+import { Button } from "../control/Button";
+import { Text } from "../text/Text";
+import { useCompletion } from "./useCompletion";
+import { describeAction, todayFor, WorkCard } from "./WorkCard";
+
+type Props = { action: PendingAction };
+
+const useCurrentNews = (stored: PendingAction) =>
+  currentNews(stored, useOwnDays(), useWorkspace().now());
+
+function NewsText({ action }: Props) {
+  const { headline, reasons } = describeNews(action, todayFor(action));
+  if (!headline) return null;
+  return (
+    <>
+      <Text variant="label" tone={action.refusal ? "danger" : "accent"} className="mt-1">
+        {headline}
+      </Text>
+      {reasons.length > 0 && <Text variant="small">{reasons.join(" ")}</Text>}
+    </>
+  );
+}
+
+/** "Complete again" says that the employee saw this wording, so it is shown whole. */
+function NewDescription({ action }: Props) {
+  const task = action.refusal?.kind === "changed" && action.refusal.task;
+  if (!task || !changedSinceSeen(task, seenIn(action)).includes("description")) return null;
+  return (
+    <View className="mt-1 rounded-xl bg-ground p-3">
+      <Text variant="tag" tone="muted">
+        {t("outbox.newDescription")}
+      </Text>
+      <Text variant="small">{task.description || t("outbox.noDescription")}</Text>
+    </View>
+  );
+}
+
+/** Why an action was refused or corrected, as its task now stands, and the way to redo it. */
+export function CurrentNews({
+  action: stored,
+  canOfferRepeat = true,
+}: Props & { canOfferRepeat?: boolean }) {
+  const { completeAgain } = useCompletion();
+  const { action, repeatOn, isBonusEarnedSince } = useCurrentNews(stored);
+  return (
+    <>
+      <NewsText action={action} />
+      {isBonusEarnedSince && stored.kind === "completion" && (
+        <Text variant="small">{t("outbox.bonusEarnedSince", { bonus: stored.shownBonus })}</Text>
+      )}
+      <NewDescription action={action} />
+      {repeatOn && canOfferRepeat && stored.kind === "completion" && (
+        <Button
+          label={t("outbox.completeAgain")}
+          onPress={() => completeAgain(repeatOn, stored)}
+          className="mt-2"
+        />
+      )}
+    </>
+  );
+}
+
+function NewsFrame({
+  action,
+  isTaskGone,
+  children,
+}: Props & { isTaskGone: boolean; children: ReactNode }) {
+  const { account } = useSignedIn();
+  const { id, title, refusal } = action;
+  return (
+    <WorkCard
+      title={title}
+      subtitle={describeAction(action)}
+      // An accepted note is safe on the server.
+      note={refusal && action.note}
+      taskId={isTaskGone ? undefined : action.taskId}
+      onDismiss={() => account.queue.remove(id)}
+    >
+      {children}
+    </WorkCard>
+  );
+}
+
+function NewsCardAtWork({ action }: Props) {
+  const { isTaskGone } = useCurrentNews(action);
+  return (
+    <NewsFrame action={action} isTaskGone={isTaskGone}>
+      <CurrentNews action={action} />
+    </NewsFrame>
+  );
+}
+
+/** An action that was refused, or that earned other points than its toast said. */
+export function NewsCard({ action }: Props) {
+  if (useSignedIn().status === "atWork") return <NewsCardAtWork action={action} />;
+  return (
+    <NewsFrame action={action} isTaskGone>
+      <NewsText action={action} />
+    </NewsFrame>
+  );
+}

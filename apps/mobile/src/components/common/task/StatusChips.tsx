@@ -1,0 +1,43 @@
+import { flagsOf, type UserId } from "@shiftpoints/contract";
+import type { ShownTask } from "@shiftpoints/pending-actions";
+import Check from "lucide-react-native/icons/check";
+import Circle from "lucide-react-native/icons/circle";
+import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import Flag from "lucide-react-native/icons/flag";
+import Forward from "lucide-react-native/icons/forward";
+import X from "lucide-react-native/icons/x";
+
+import { useHeldUpCount } from "../../../hooks/useOutbox";
+import { whoSaysSo } from "../../../strings/describeFlag";
+import { dotted } from "../../../strings/format";
+import { t } from "../../../strings/i18n";
+import { Chip } from "../control/Chip";
+
+const LOOKS = {
+  assigned: { tone: "muted", glyph: Circle },
+  completed: { tone: "success", glyph: Check },
+  missed: { tone: "danger", glyph: X },
+} as const;
+
+export const useIsHeldUp = ({ unsent, unsentFlag }: ShownTask): boolean =>
+  useHeldUpCount([unsent, unsentFlag].flatMap((action) => action ?? [])) > 0;
+
+export function StatusChip({ status }: Pick<ShownTask, "status">) {
+  return <Chip label={t(`task.status.${status}`)} {...LOOKS[status]} />;
+}
+
+/** What a row says of its task's flags. Empty without any. */
+export const flagsLabel = (task: ShownTask, readerId: UserId): string =>
+  dotted(...flagsOf(task).map((flag) => whoSaysSo(flag, readerId) ?? t("flags.flagged")));
+
+export function FlaggedChip({ label }: { label: string }) {
+  return <Chip label={label} tone="danger" glyph={Flag} />;
+}
+
+export function HandedOnChip() {
+  return <Chip label={t("flags.handedOn")} glyph={Forward} />;
+}
+
+export function WaitingChip() {
+  return <Chip label={t("outbox.waitingToSend")} tone="accent" glyph={CloudUpload} />;
+}

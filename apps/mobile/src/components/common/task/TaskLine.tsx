@@ -1,0 +1,142 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ShownTask } from "@shiftpoints/pending-actions";
+import { canBeCompleted, isLate, presentAt } from "@shiftpoints/rules";
+import MessageSquare from "lucide-react-native/icons/message-square";
+import TextIcon from "lucide-react-native/icons/text-align-start";
+import { memo } from "react";
+import { useStore } from "zustand";
+
+import { useWorkspace } from "../../../hooks/SessionContext";
+import { dotted } from "../../../strings/format";
+import { t } from "../../../strings/i18n";
+import { Icon } from "../base/Icon";
+import { Pressable } from "../base/Pressable";
+import { View } from "../base/View";
+import { Chip } from "../control/Chip";
+import { Card } from "../layout/Card";
+import { useIsNarrow } from "../layout/width";
+import { Text } from "../text/Text";
+import { useTextScale } from "../text/textScale";
+import { useLargeText } from "../text/useLargeText";
+import { CompleteCheck } from "./CompleteCheck";
+import {
+  FlaggedChip,
+  flagsLabel,
+  HandedOnChip,
+  StatusChip,
+  useIsHeldUp,
+  WaitingChip,
+} from "./StatusChips";
+import { TypeLabel } from "./TypeLabel";
+
+export type TaskLineProps = {
+  task: ShownTask;
+  /** The time in the margin, where that is not the task's start. */
+  time?: string;
+  /** Stands under the time: "Next", or the date in a list of several days. */
+  aside?: string;
+  /** For a list whose heading already says what its tasks' status is. */
+  hidesStatus?: boolean;
+};
+
+/** What is true of a task just now, apart from its status. */
+function useTaskFacts(task: ShownTask) {
+  const { account, marks, shownTime, zone } = useWorkspace();
+  const isOpen = useStore(shownTime, (now) => canBeCompleted(task, presentAt(now, zone)));
+  return {
+    mark: useStore(marks.store, (all) => all[task.id]),
+    isHeldUp: useIsHeldUp(task),
+    flags: flagsLabel(task, account.userId),
+    isOverdue: useStore(shownTime, (now) => isLate(task, presentAt(now, zone))),
+    canComplete: isOpen && task.assigneeId === account.userId,
+  };
+}
+
+/** A task in two lines. The row opens it, and its check completes it. */
+export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
+  const { task, time = task.start, aside, hidesStatus } = props;
+  const navigation = useNavigation();
+  const { mark, flags, isHeldUp, isOverdue, canComplete } = useTaskFacts(task);
+  const isStacked = useLargeText();
+  const besideTime = useTextScale() > 1 ? "pl-20" : "pl-16";
+
+  const markLabel = mark && t(`task.mark.${mark}`);
+  const size = [
+    t("common.minutes", { count: task.durationMin }),
+    t("common.points", { count: task.points }),
+  ];
+  const spoken = [
+    task.title,
+    aside,
+    time,
+    isOverdue && t("task.late"),
+    task.typeName,
+    ...size,
+    t(`task.status.${task.status}`),
+    task.handedOnAs && t("flags.handedOn"),
+    flags,
+    isHeldUp && t("outbox.waitingToSend"),
+    markLabel,
+    task.description && t("task.hasDescription"),
+    task.note && t("task.hasNote"),
+  ];
+
+  // One chip stands beside the title, where there is room. Any others follow the second line.
+  const hasCorner = !useIsNarrow() && !isStacked;
+  const corner = hasCorner ? `absolute top-2.5 ${canComplete ? "right-0" : "right-3"}` : "";
+  const besideLate = isOverdue ? "pr-12" : "pr-0";
+  const besideCorner = hidesStatus ? besideLate : "pr-24";
+
+  return (
+    <Card isTinted={isHeldUp} isBare className={`flex-row ${isStacked && mark ? "pt-4" : ""}`}>
+      <Pressable
+        role="button"
+        aria-label={spoken.filter(Boolean).join(", ")}
+        onPress={() => navigation.navigate("Task", { id: task.id })}
+        className={`flex-1 flex-row flex-wrap items-center gap-x-2 py-2 active:opacity-60 ${canComplete ? "pr-0" : "pr-3"} ${isStacked ? "pl-3" : besideTime}`}
+      >
+        {/* In the order in which it is spoken; the time and a chip are then moved aside. */}
+        <Text variant="strong" className={`w-full ${hasCorner ? besideCorner : "pr-0"}`}>
+          {task.title}
+        </Text>
+        <View className={`flex-col-reverse ${isStacked ? "w-full" : "absolute left-2.5 top-2"}`}>
+          {aside ? (
+            <Text variant="tag" tone="accent" className="leading-none">
+              {aside}
+            </Text>
+          ) : null}
+          <Text variant="strong">{time}</Text>
+        </View>
+        {isOverdue && (
+          <View className={hidesStatus ? corner : ""}>
+            <Chip label={t("task.late")} tone="danger" />
+          </View>
+        )}
+        <TypeLabel name={task.typeName} color={task.typeColor} />
+        <View className="shrink flex-row items-center gap-1.5">
+          <Text variant="small" tone="muted" className="shrink">
+            {dotted(...size)}
+          </Text>
+          {task.description ? <Icon glyph={TextIcon} size={14} /> : null}
+          {task.note ? <Icon glyph={MessageSquare} size={14} color="accent-ink" /> : null}
+        </View>
+        {!hidesStatus && (
+          <View className={corner}>
+            <StatusChip status={task.status} />
+          </View>
+        )}
+        {task.handedOnAs && <HandedOnChip />}
+        {flags ? <FlaggedChip label={flags} /> : null}
+        {isHeldUp && <WaitingChip />}
+      </Pressable>
+      {canComplete && <CompleteCheck task={task} />}
+      {markLabel ? (
+        <View className="pointer-events-none absolute -top-1.5 left-2 rounded-sm border border-accent bg-accent-tint px-1">
+          <Text variant="tag" tone="accent" className="leading-none">
+            {markLabel}
+          </Text>
+        </View>
+      ) : null}
+    </Card>
+  );
+});

@@ -1,0 +1,91 @@
+import { useNavigation } from "@react-navigation/native";
+import type { TaskId } from "@shiftpoints/contract";
+import { type PendingAction, timeOf } from "@shiftpoints/pending-actions";
+import { dateAt } from "@shiftpoints/rules";
+import { setStringAsync } from "expo-clipboard";
+import type { ReactNode } from "react";
+
+import { session } from "../../../data/session/appSession";
+import { useSignedIn } from "../../../hooks/SessionContext";
+import { useWrite } from "../../../hooks/useWrite";
+import { dotted, moment } from "../../../strings/format";
+import { t } from "../../../strings/i18n";
+import { View } from "../base/View";
+import { Banner } from "../control/Banner";
+import { Button } from "../control/Button";
+import { Card } from "../layout/Card";
+import { confirm } from "../sheet/ConfirmSheet";
+import { showToast } from "../sheet/Toast";
+import { Text } from "../text/Text";
+
+export const todayFor = ({ timeZone }: PendingAction) => dateAt(session.now(), timeZone);
+
+/** What the employee did, and when. */
+export function describeAction(action: PendingAction): string {
+  const when = moment(Date.parse(timeOf(action)), action.timeZone, todayFor(action));
+  if (action.kind === "completion") return t("outbox.completedAt", { when });
+  if (!action.reason) return t("flags.withdrawnAt", { when });
+  return dotted(t("flags.flaggedAt", { when }), t(`flags.reason.${action.reason}`));
+}
+
+async function copy(note: string) {
+  const isCopied = await setStringAsync(note).catch(() => false);
+  showToast(t(isCopied ? "outbox.copied" : "outbox.notCopied"));
+}
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  /** A note that is on this phone only. */
+  note: string | null;
+  /** Absent where the task is known to be gone. */
+  taskId?: TaskId;
+  isWaiting?: boolean;
+  /** Deletes it from the phone. */
+  onDismiss?: () => Promise<void>;
+  children?: ReactNode;
+};
+
+/** One entry of Unsent work, with the ways to reach its task and its note. */
+export function WorkCard({ title, subtitle, note, taskId, isWaiting, onDismiss, children }: Props) {
+  const navigation = useNavigation();
+  const { status } = useSignedIn();
+  const dismissing = useWrite();
+
+  async function dismiss(remove: () => Promise<void>) {
+    const question = {
+      title: t("outbox.dismissQuestion", { title }),
+      message: t("outbox.dismissWarning"),
+    };
+    if (!note || (await confirm(question))) await dismissing.run(remove);
+  }
+
+  return (
+    <Card role="group" aria-label={title} isTinted={isWaiting} className="gap-1">
+      <Text variant="strong">{title}</Text>
+      {subtitle ? (
+        <Text variant="small" tone="muted">
+          {subtitle}
+        </Text>
+      ) : null}
+      {note ? <Text selectable>{note}</Text> : null}
+      {children}
+      <Banner message={dismissing.error} />
+      <View className="-mx-2 -mb-2 flex-row flex-wrap">
+        {taskId && status === "atWork" ? (
+          <Button
+            kind="quiet"
+            label={t("outbox.openTask")}
+            onPress={() => navigation.navigate("Task", { id: taskId })}
+          />
+        ) : null}
+        {note ? (
+          <Button kind="quiet" label={t("outbox.copyNote")} onPress={() => copy(note)} />
+        ) : null}
+        {onDismiss && (
+          <Button kind="quiet" label={t("outbox.dismiss")} onPress={() => dismiss(onDismiss)} />
+        )}
+      </View>
+    </Card>
+  );
+}

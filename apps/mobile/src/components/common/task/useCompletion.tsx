@@ -1,0 +1,74 @@
+import type { Task } from "@shiftpoints/contract";
+import { type Completion, type Refusal, RefusedOnTheSpot } from "@shiftpoints/pending-actions";
+import { presentAt } from "@shiftpoints/rules";
+
+import { ownDaysOf } from "../../../data/answers/knownWeeks";
+import { noteToOffer } from "../../../data/queue/taps";
+import { buzzSuccess } from "../../../device/haptics";
+import { useWorkspace } from "../../../hooks/SessionContext";
+import { describeEarnings, describeRefusal } from "../../../strings/describeNews";
+import { t } from "../../../strings/i18n";
+import { NoteField, noteErrorOf } from "../form/NoteField";
+import { shieldScreen } from "../gesture/TapShield";
+import { confirm } from "../sheet/ConfirmSheet";
+import { showToast } from "../sheet/Toast";
+import { completionQuestion } from "./completionQuestion";
+
+function showRefusal(refusal: Refusal, note: string) {
+  const message =
+    refusal.kind === "outdone"
+      ? t("outbox.alreadyCompleted")
+      : t("outbox.notCompleted", { reason: describeRefusal(refusal) });
+  showToast(message, note.trim() ? t("outbox.noteKept") : undefined);
+}
+
+/**
+ * Completes a task from any screen, with the note that its field holds: stores the work, and only
+ * then says so. A screen with a place for errors passes `onNotStored`.
+ */
+export function useCompletion(onNotStored: (message: string) => void = showToast) {
+  const workspace = useWorkspace();
+
+  async function store(task: Task, note: string, repeats?: Completion) {
+    try {
+      showToast(describeEarnings(await workspace.complete(task, note, repeats)));
+    } catch (error) {
+      if (error instanceof RefusedOnTheSpot) return showRefusal(error.refusal, note);
+      return onNotStored(noteErrorOf(note) ?? t("task.notSaved"));
+    }
+    buzzSuccess();
+    workspace.sendQueue();
+  }
+
+  const noteOf = (task: Task) => noteToOffer(workspace.account, task.id);
+
+  function questionAbout(task: Task) {
+    const day = ownDaysOf(workspace.weeks.getState()).find(({ date }) => date === task.date);
+    return completionQuestion(task, day?.shift ?? null, presentAt(workspace.now(), workspace.zone));
+  }
+
+  return {
+    /** From a screen that has the note's field. */
+    async complete(task: Task) {
+      const noteError = noteErrorOf(noteOf(task));
+      if (noteError) return showToast(noteError);
+      if (await confirm(questionAbout(task))) await store(task, noteOf(task));
+    },
+
+    /** From a row of a list: the question holds the note's field. */
+    async completeWithNote(task: Task) {
+      const field = {
+        input: <NoteField account={workspace.account} task={task} />,
+        isValid: () => !noteErrorOf(noteOf(task)),
+      };
+      if (await confirm({ ...questionAbout(task), field })) await store(task, noteOf(task));
+    },
+
+    /** Sends refused work again in one tap. The screen must show how `task` has changed. */
+    completeAgain(task: Task, refused: Completion) {
+      // Its card goes, and a double tap must not land on the next one.
+      shieldScreen();
+      return store(task, noteOf(task) || (refused.note ?? ""), refused);
+    },
+  };
+}

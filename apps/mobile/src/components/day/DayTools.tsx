@@ -1,0 +1,38 @@
+import { useNavigation } from "@react-navigation/native";
+import type { Task, UserId } from "@shiftpoints/contract";
+import type { LocalDate } from "@shiftpoints/rules";
+
+import { t } from "../../strings/i18n";
+import { View } from "../common/base/View";
+import { Button } from "../common/control/Button";
+
+type Props = { date: LocalDate; memberId: UserId; tasks: readonly Task[] };
+
+/** What a manager can do with a whole day. */
+export function DayTools({ date, memberId, tasks }: Props) {
+  const navigation = useNavigation();
+  if (tasks.length === 0) return null;
+  return (
+    <View className="-mx-2 flex-row flex-wrap justify-between">
+      {tasks.some((task) => !task.completedAt) && (
+        <Button
+          kind="quiet"
+          label={t("plan.select.open")}
+          onPress={() => navigation.navigate("SelectTasks", { date, memberId })}
+        />
+      )}
+      <Button
+        kind="quiet"
+        label={t("plan.copy.open")}
+        onPress={() => navigation.navigate("CopyDay", { date, memberId })}
+      />
+      {tasks.some((task) => !task.routineId) && (
+        <Button
+          kind="quiet"
+          label={t("routines.fromDay")}
+          onPress={() => navigation.navigate("NewRoutine", { date, memberId })}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import type { DateRange } from "@shiftpoints/rules";
+import Download from "lucide-react-native/icons/download";
+
+import { fetchReportFile, type ReportFile } from "../../../data/answers/report";
+import { shareCsv } from "../../../device/files";
+import { useWorkspace } from "../../../hooks/SessionContext";
+import { useWrite } from "../../../hooks/useWrite";
+import { t } from "../../../strings/i18n";
+import { View } from "../../common/base/View";
+import { Banner } from "../../common/control/Banner";
+import { Button } from "../../common/control/Button";
+import { FooterActions } from "../../common/layout/FooterActions";
+import { useIsNarrow } from "../../common/layout/width";
+
+function FileButton({ file, range }: { file: ReportFile; range: DateRange }) {
+  const { send } = useWorkspace();
+  const { run, isBusy, error } = useWrite();
+  const isNarrow = useIsNarrow();
+  const name = `${file}-${range.from}-to-${range.to}.csv`;
+  return (
+    <View className="max-w-full shrink grow gap-2">
+      <Banner message={error} />
+      <Button
+        kind="secondary"
+        glyph={isNarrow ? undefined : Download}
+        label={t(`reports.files.${file}`)}
+        isBusy={isBusy}
+        onPress={() => run(async () => shareCsv(name, await fetchReportFile(send, file, range)))}
+      />
+    </View>
+  );
+}
+
+export function ReportFiles({ range }: { range: DateRange }) {
+  return (
+    <FooterActions>
+      <View className="flex-row flex-wrap items-end gap-2">
+        <FileButton file="team" range={range} />
+        <FileButton file="tasks" range={range} />
+      </View>
+    </FooterActions>
+  );
+}

@@ -1,0 +1,76 @@
+import { reportResource } from "../../../data/answers/report";
+import { useAtWork, useToday } from "../../../hooks/SessionContext";
+import { useResource } from "../../../hooks/useResource";
+import { dateRange, dotted, moment } from "../../../strings/format";
+import { t } from "../../../strings/i18n";
+import type { RouteProps } from "../../common/base/routes";
+import { Banner } from "../../common/control/Banner";
+import { RefreshScreen } from "../../common/refresh/RefreshScreen";
+import { Text } from "../../common/text/Text";
+import { ColumnHeadings, PersonLine } from "./PersonLine";
+import { PrintedReport } from "./PrintedReport";
+import { RangeControl } from "./RangeControl";
+import { ReportDetails } from "./ReportDetails";
+import { ReportFiles } from "./ReportFiles";
+import { TeamFigures } from "./TeamFigures";
+import { useReportRange } from "./useReportRange";
+
+/** With no date of their own, the printed dates always have their year. */
+const NO_TODAY = "0000-01-01";
+
+export function ReportsScreen(props: RouteProps<"Reports">) {
+  const { company, workspace } = useAtWork();
+  const today = useToday();
+  const choice = useReportRange(props);
+  const { range, kind } = choice;
+  const live = useResource(reportResource(range), "always");
+  const report = live.data;
+
+  const changedAsOf = (date: string) =>
+    report?.changedAt
+      ? t("reports.changed", { when: moment(Date.parse(report.changedAt), workspace.zone, date) })
+      : undefined;
+  const period = kind === "range" ? { period: "all" } : { period: kind, date: range.from };
+
+  return (
+    <RefreshScreen
+      usesWidth
+      title={t("reports.title")}
+      live={live}
+      notDownloaded={t("reports.notDownloaded")}
+      top={<RangeControl {...choice} />}
+      footer={<ReportFiles range={range} />}
+      list={{
+        rows: report?.members ?? [],
+        keyOf: (member) => member.userId,
+        draw: (member) => (
+          <PersonLine
+            member={member}
+            onPress={() =>
+              props.navigation.navigate("MemberPerformance", { memberId: member.userId, ...period })
+            }
+          />
+        ),
+      }}
+      bottom={report && <ReportDetails report={report} />}
+    >
+      {report && (
+        <>
+          <Banner tone="accent" message={changedAsOf(today)} />
+          <TeamFigures report={report} />
+          {report.total.completionRate === null && <Text tone="muted">{t("reports.empty")}</Text>}
+          <ColumnHeadings />
+          <PrintedReport
+            report={report}
+            title={dotted(company.name, dateRange(range, NO_TODAY))}
+            lines={[
+              live.fetchedAt &&
+                t("refresh.updated", { when: moment(live.fetchedAt, workspace.zone, NO_TODAY) }),
+              changedAsOf(NO_TODAY),
+            ].filter((line) => typeof line === "string")}
+          />
+        </>
+      )}
+    </RefreshScreen>
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from "@react-navigation/native";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+
+import { useToday } from "../../hooks/SessionContext";
+import { useBoard } from "../../hooks/useBoard";
+import { dotted, moment } from "../../strings/format";
+import { t } from "../../strings/i18n";
+import { Icon } from "../common/base/Icon";
+import { View } from "../common/base/View";
+import { PressableCard } from "../common/layout/Card";
+import { summarizeBoard } from "../common/task/boardSummary";
+import { Text } from "../common/text/Text";
+
+const ASK_EVERY_MS = 60_000;
+
+/** On a manager's own Week: how the team's day stands, and the way to its board. */
+export function TodayLink() {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { live, asOf, isOld } = useBoard(today, ASK_EVERY_MS);
+  const age = isOld && t("board.asOf", { when: moment(asOf.now, asOf.zone, today) });
+  return (
+    <PressableCard
+      onPress={() =>
+        navigation.navigate("Tabs", { screen: "Today", params: { date: undefined } }, { pop: true })
+      }
+      className="flex-row items-center gap-2 px-3 py-2"
+    >
+      <View className="flex-1">
+        <Text variant="strong">{t("board.teamToday")}</Text>
+        <Text variant="small" tone="muted">
+          {live.data ? dotted(summarizeBoard(live.data), age) : t("board.invitation")}
+        </Text>
+      </View>
+      <Icon glyph={ChevronRight} />
+    </PressableCard>
+  );
+}

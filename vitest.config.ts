@@ -16,10 +16,11 @@ export default defineConfig({
         test: {
           name: "e2e",
           include: ["e2e/**/*.test.ts"],
-          // Most tests start a database, which would be gone before optimising it paid off.
+          globalSetup: "apps/backend/test/postgresSetup.ts",
+          setupFiles: ["e2e/setup/eachFile.ts", "apps/backend/test/cheapPasswords.ts"],
+          isolate: false,
+          // An embedded database would be gone before optimising it paid off.
           execArgv: ["--wasm-tiering-budget=300000000"],
-          // These tests wait on real processes and a browser, which a crowded CI machine can starve.
-          retry: process.env.CI ? 1 : 0,
           testTimeout: 180_000,
           hookTimeout: 180_000,
           expect: { poll: { timeout: 30_000 } },

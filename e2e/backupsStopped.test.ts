@@ -10,7 +10,7 @@ import { openAsManager } from "./setup/steps";
 const STOPPED = /^Backups have stopped\. The last one was made on Wed 6 Jan\./;
 
 test("Team tells the manager while the server's backups fail, and no longer", async () => {
-  const { app, server, maria } = await openAsManager();
+  const { app, server, maria } = await openAsManager(undefined, {}, { embedded: true });
   // A backup first clears what an interrupted one left, and cannot clear a folder.
   const obstacle = join(server.dataDir, "backups", "daily-0.unfinished");
   const isStopped = async () => "backupsStopped" in (await server.ok(maria, "GET /team"));

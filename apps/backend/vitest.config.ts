@@ -5,7 +5,15 @@ const patience = { testTimeout: 120_000, hookTimeout: 120_000 };
 const FEATURE_TESTS = ["{feature,query,lib}/**/*.test.ts", "test/**/*.test.ts"];
 
 const onDatabase = (name: string, globalSetup: string) => ({
-  test: { ...patience, name, root, include: FEATURE_TESTS, globalSetup },
+  test: {
+    ...patience,
+    name,
+    root,
+    include: FEATURE_TESTS,
+    globalSetup,
+    isolate: false,
+    setupFiles: "test/cheapPasswords.ts",
+  },
 });
 
 /** Features run on both databases. Everything else brings its own, and runs once. */

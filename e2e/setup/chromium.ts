@@ -16,6 +16,18 @@ function findChromium() {
 export const launchChromium = () =>
   chromium.launch({
     executablePath: findChromium(),
-    // No name resolves, so neither the page nor the browser itself can leave this machine.
-    args: ["--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1", "--disable-quic"],
+    args: [
+      // No name resolves, so neither the page nor the browser itself can leave this machine.
+      "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1",
+      "--disable-quic",
+      // Otherwise it draws through an emulated graphics card.
+      "--disable-gpu",
+      "--disable-software-rasterizer",
+    ],
   });
+
+/** One for each test worker, with which it ends. It is a global so that it outlasts a test file. */
+export function sharedChromium() {
+  globalThis.workersChromium ??= launchChromium();
+  return globalThis.workersChromium;
+}

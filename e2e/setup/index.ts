@@ -1,5 +1,6 @@
 import { onTestFinished } from "vitest";
 
+import { sharedChromium } from "./chromium";
 import { launchPhone } from "./phone";
 import { launchServer } from "./server";
 
@@ -19,8 +20,8 @@ export async function startTestServer(options?: Parameters<typeof launchServer>[
 }
 
 /** Fails the test if a page throws, breaks the security policy or calls another host. */
-export async function openPhone(...args: Parameters<typeof launchPhone>) {
-  const phone = await launchPhone(...args);
+export async function openPhone(...[server, options]: Parameters<typeof launchPhone>) {
+  const phone = await launchPhone(server, { browser: await sharedChromium(), ...options });
   onTestFinished(phone.close);
   return phone;
 }

@@ -1,4 +1,4 @@
-import type { BrowserContext } from "playwright-core";
+import type { Browser, BrowserContext } from "playwright-core";
 
 import { launchChromium } from "./chromium";
 import { controlOwnRequests, runChecks, untilStarted } from "./ownRequests";
@@ -17,6 +17,8 @@ type PhoneOptions = {
   textScale?: number;
   /** Once a service worker claims an open page, Playwright may no longer see its requests. */
   serviceWorker?: boolean;
+  /** A running Chromium to open it in. Phones share no storage either way. */
+  browser?: Browser;
 };
 
 const ACTION_TIMEOUT_MS = 30_000;
@@ -53,7 +55,7 @@ async function followClock(context: BrowserContext, clock, skewMs: number) {
 /** A phone-sized touch browser of its own. Closing it throws if a page misbehaved. */
 export async function launchPhone(server, options: PhoneOptions = {}) {
   const { width = 390, height = 844, clockSkewMs = 0, textScale = 1 } = options;
-  const browser = await launchChromium();
+  const browser = options.browser ?? (await launchChromium());
   const context = await browser.newContext({
     baseURL: `${server.url}/app/`,
     viewport: { width, height },
@@ -99,7 +101,7 @@ export async function launchPhone(server, options: PhoneOptions = {}) {
     runChecks: () => runChecks(context),
     async close() {
       unfollow?.();
-      await browser.close();
+      await (options.browser ? context : browser).close();
       if (faults.length > 0)
         throw new Error(`The page misbehaved:\n${faults.splice(0).join("\n")}`);
     },

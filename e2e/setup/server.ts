@@ -5,10 +5,14 @@ import { join, resolve } from "node:path";
 import { fileURLToPath } from "node:url";
 
 import { createDemo } from "@shiftpoints/backend/demo/createDemo";
+import { type DemoOptions, seedDemo } from "@shiftpoints/backend/demo/seedDemo";
+import { connectPostgres } from "@shiftpoints/backend/infra/database/connect";
 import { readSettings } from "@shiftpoints/backend/infra/settings";
 import { startServer } from "@shiftpoints/backend/server";
+import { copyMigratedDatabase, hasSharedPostgres } from "@shiftpoints/backend/test/sharedPostgres";
 import { instantAt } from "@shiftpoints/rules";
 
+import { MIGRATIONS_DIR } from "../../infra/drizzle/migrationsDir";
 import { apiAt } from "./api";
 import { createClock } from "./clock";
 import { copyEmptyDatabase } from "./dataFolder";
@@ -26,20 +30,37 @@ type ServerOptions = {
   /** Settings as the command reads them, such as SMTP_URL or DATABASE_URL. */
   env?: Record<string, string>;
   webDir?: string;
+  /** The embedded database in `dataDir`, as in a script. Tests otherwise get PostgreSQL. */
+  embedded?: boolean;
 };
+
+async function prepareFolder(dataDir: string, demo?: DemoOptions) {
+  await (demo ? createDemo(dataDir, demo) : copyEmptyDatabase(dataDir));
+}
+
+async function preparePostgres(demo?: DemoOptions) {
+  const copy = await copyMigratedDatabase();
+  if (demo) {
+    const database = await connectPostgres(copy.url, MIGRATIONS_DIR);
+    await seedDemo(database, demo).finally(database.close);
+  }
+  return copy;
+}
 
 /** The real server in this process, with shortcuts for calling its API. */
 export async function launchServer(options: ServerOptions = {}) {
-  const { timeZone = "UTC", demo, env = {} } = options;
+  const { timeZone = "UTC", env = {}, embedded = !hasSharedPostgres() } = options;
   const webDir = options.webDir ?? WEB_DIR;
   const now = new Date(options.now ?? instantAt("2027-01-06", "09:00", timeZone)).getTime();
   const dataDir = await mkdtemp(join(tmpdir(), "shiftpoints-"));
-  if (demo) await createDemo(dataDir, { now, timeZone, days: demo.days });
-  else if (!env.DATABASE_URL) await copyEmptyDatabase(dataDir);
+  const demo = options.demo && { now, timeZone, days: options.demo.days };
+  const prepare = () => (embedded ? prepareFolder(dataDir, demo) : preparePostgres(demo));
+  const postgres = env.DATABASE_URL ? undefined : await prepare();
+  const settings = { LOG_LEVEL: "warn", DATABASE_URL: postgres?.url, ...env, DATA_DIR: dataDir };
 
   const clock = createClock(now);
   const startOn = (PORT: string) =>
-    startServer(readSettings({ LOG_LEVEL: "warn", ...env, PORT, DATA_DIR: dataDir }), {
+    startServer(readSettings({ ...settings, PORT }), {
       clock: clock.now,
       webDir,
     });
@@ -69,6 +90,7 @@ export async function launchServer(options: ServerOptions = {}) {
     },
     async close() {
       await running.stop();
+      await postgres?.drop();
       await rm(dataDir, { recursive: true });
     },
   };

@@ -67,8 +67,12 @@ export async function openApp(server, options = {}) {
 }
 
 /** A company of Maria and Ana, set up further by `prepare`, with Maria's phone on Team. */
-export async function openAsManager(prepare = async (_company) => ({}), phoneOptions = {}) {
-  const server = await startTestServer();
+export async function openAsManager(
+  prepare = async (_company) => ({}),
+  phoneOptions = {},
+  serverOptions = {},
+) {
+  const server = await startTestServer(serverOptions);
   const maria = await server.createCompany();
   const company = { server, maria, ana: await server.hire(maria) };
   const prepared = await prepare(company);

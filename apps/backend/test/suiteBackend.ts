@@ -7,23 +7,19 @@ import { afterAll, beforeEach, inject } from "vitest";
 
 import { connectPglite } from "../infra/database/connect";
 import { expectConformance } from "./conformance";
-import { createDatabase } from "./postgres";
 import { createTestBackend, START } from "./testBackend";
 
-async function copyOfTemplate() {
-  const postgres = inject("postgres");
-  if (postgres) return { databaseUrl: await createDatabase(postgres.url, postgres.template) };
-  const loadDataDir = await openAsBlob(inject("pgliteTemplate"));
-  return { database: await connectPglite(new PGlite({ loadDataDir }), MIGRATIONS_DIR) };
-}
+const loadPglite = async (file: string) =>
+  connectPglite(new PGlite({ loadDataDir: await openAsBlob(file) }), MIGRATIONS_DIR);
 
 /**
  * A backend for one test file, on the database of the project that runs it. Each test starts at
  * START with no rows, and every answer that it gets is checked against the contract.
  */
 export async function suiteBackend(options = {}) {
+  const pgliteTemplate = inject("pgliteTemplate");
   const backend = await createTestBackend({
-    ...(await copyOfTemplate()),
+    database: pgliteTemplate && (await loadPglite(pgliteTemplate)),
     onAnswer: (request, answer) => expectConformance(request, answer),
     ...options,
   });

@@ -11,6 +11,7 @@ import type { Database } from "../infra/database/database";
 import type { Mailer } from "../infra/mail/mailer";
 import type { PushDelivery } from "../infra/push/pushDelivery";
 import { createApiHelpers } from "./apiHelpers";
+import { copyMigratedDatabase, hasSharedPostgres } from "./sharedPostgres";
 
 export { type Manager, PASSWORD, type Person } from "./apiHelpers";
 
@@ -18,7 +19,7 @@ export { type Manager, PASSWORD, type Person } from "./apiHelpers";
 export const START = "2027-01-06T09:00:00.000Z";
 
 type Options = {
-  /** A PostgreSQL database to use. Without it or `database`, a new in-memory PGlite. */
+  /** A PostgreSQL database to use. Without it or `database`, a new one: in a script, a PGlite. */
   databaseUrl?: string;
   database?: Database;
   now?: string | number;
@@ -43,15 +44,19 @@ function createClock(start: string | number) {
   };
 }
 
+async function openDatabase(url?: string): Promise<Database> {
+  if (url) return connectPostgres(url, MIGRATIONS_DIR);
+  if (!hasSharedPostgres()) return connectPglite(new PGlite(), MIGRATIONS_DIR);
+  const copy = await copyMigratedDatabase();
+  const database = await connectPostgres(copy.url, MIGRATIONS_DIR);
+  return { ...database, close: () => database.close().finally(copy.drop) };
+}
+
 export type TestBackend = Awaited<ReturnType<typeof createTestBackend>>;
 
 /** The real backend with a settable clock, captured mail and logs, and shortcuts for setting up. */
 export async function createTestBackend(options: Options = {}) {
-  const database =
-    options.database ??
-    (options.databaseUrl
-      ? await connectPostgres(options.databaseUrl, MIGRATIONS_DIR)
-      : await connectPglite(new PGlite(), MIGRATIONS_DIR));
+  const database = options.database ?? (await openDatabase(options.databaseUrl));
   const clock = createClock(options.now ?? START);
   const mail = [];
   /** Every line of the log but the one for each request, which goes to `requestLog`. */

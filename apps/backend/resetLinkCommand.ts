@@ -1,7 +1,7 @@
 import { isIPv6 } from "node:net";
 
 import { PAGES, signInRequest } from "@shiftpoints/contract";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { issueResetTokenByEmail } from "./feature/account/resetLinks";
 import { createClosers } from "./infra/closers";
@@ -15,10 +15,7 @@ import { openStorage } from "./storage";
 async function tokenFromRunningServer(dataDir: string, email: string) {
   try {
     const answer = await askServer(dataDir, "reset-link", email);
-    return z
-      .string()
-      .nullable()
-      .parse(await answer.json());
+    return z.nullable(z.string()).parse(await answer.json());
   } catch (error) {
     throw new OperatorError(
       `The process using ${dataDir} gave no link (${reasonOf(error)}). If it is starting, try again.`,

@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { companySchema, joinRequest, membershipSchema } from "./company";
 import { body, instant, text, untrimmedText } from "./fields";
@@ -9,29 +9,36 @@ import { plainEmail } from "./plainEmail";
 // Any script is fine; what would split or quote an address in a mail header is not.
 const ADDRESS = /^[^\s\p{Cc}@,;:<>()[\]"\\]+@([^\s\p{Cc}@,;:<>()[\]"\\.]+\.)+[\p{L}\p{M}\p{N}-]+$/u;
 
-const typedEmail = text("E-mail", LIMITS.email).normalize("NFKC").toLowerCase();
-const email = typedEmail
-  .overwrite(plainEmail)
-  .refine(
+const typedEmail = text("E-mail", LIMITS.email).check(z.normalize("NFKC"), z.toLowerCase());
+const email = typedEmail.check(
+  z.overwrite(plainEmail),
+  z.refine(
     (value) => value.length <= 2 * LIMITS.email.max && ADDRESS.test(value),
     "Enter an e-mail address, such as name@example.com",
-  );
+  ),
+);
 const newPassword = untrimmedText("Password", LIMITS.password);
 const presentPassword = untrimmedText("Password", { ...LIMITS.password, min: 1 });
 const displayName = text("Name", LIMITS.displayName);
-const installationId = text("Installation id", LIMITS.opaqueId)
-  .optional()
-  .describe("Wrong passwords typed elsewhere never lock out an installation that has signed in.");
+const installationId = z
+  .optional(text("Installation id", LIMITS.opaqueId))
+  .check(
+    z.describe(
+      "Wrong passwords typed elsewhere never lock out an installation that has signed in.",
+    ),
+  );
 
 export const signUpRequest = body({
   email,
   password: newPassword,
   displayName,
   installationId,
-  inviteCode: joinRequest.shape.code
-    .optional()
-    .describe(
-      "With a valid one, strangers' sign-ups do not count against this one. It is not used up.",
+  inviteCode: z
+    .optional(joinRequest.shape.code)
+    .check(
+      z.describe(
+        "With a valid one, strangers' sign-ups do not count against this one. It is not used up.",
+      ),
     ),
 });
 export type SignUpRequest = z.infer<typeof signUpRequest>;
@@ -51,7 +58,7 @@ export const resetConfirmRequest = body({
   password: newPassword,
 });
 
-export const resetCheckRequest = resetConfirmRequest.pick({ token: true });
+export const resetCheckRequest = z.pick(resetConfirmRequest, { token: true });
 
 export const resetLinkSchema = z.object({ url: z.string(), token: z.string(), expiresAt: instant });
 export type ResetLink = z.infer<typeof resetLinkSchema>;
@@ -60,13 +67,14 @@ export const nameChangeRequest = body({ displayName });
 
 export const emailChangeRequest = body({ email, password: presentPassword });
 
-export const accountChangeRequest = emailChangeRequest
-  .extend(nameChangeRequest.shape)
-  .partial()
-  .refine(({ email, password }) => !email || password, {
-    path: ["password"],
-    error: "Enter your password to change your e-mail address",
-  });
+export const accountChangeRequest = z
+  .partial(z.extend(emailChangeRequest, nameChangeRequest.shape))
+  .check(
+    z.refine(({ email, password }) => !email || password, {
+      path: ["password"],
+      error: "Enter your password to change your e-mail address",
+    }),
+  );
 export type AccountChangeRequest = z.infer<typeof accountChangeRequest>;
 
 export const passwordChangeRequest = body({ password: presentPassword, newPassword });
@@ -80,22 +88,25 @@ export const userSchema = z
     id: userIdSchema,
     email: z.string(),
     displayName: z.string(),
-    photoUrl: z.string().nullable().describe("A path on this API; it needs the bearer token."),
+    photoUrl: z
+      .nullable(z.string())
+      .check(z.describe("A path on this API; it needs the bearer token.")),
     createdAt: instant,
   })
-  .meta({ id: "User" });
+  .register(z.globalRegistry, { id: "User" });
 export type User = z.infer<typeof userSchema>;
 
 export const meSchema = z.object({
   user: userSchema,
-  membership: membershipSchema.nullable().describe("The active membership, if there is one."),
-  company: companySchema.nullable(),
+  membership: z
+    .nullable(membershipSchema)
+    .check(z.describe("The active membership, if there is one.")),
+  company: z.nullable(companySchema),
   wasRemoved: z
-    .boolean()
-    .optional()
-    .describe("There is no company because a manager removed the user."),
+    .optional(z.boolean())
+    .check(z.describe("There is no company because a manager removed the user.")),
 });
 export type Me = z.infer<typeof meSchema>;
 
-export const signedInSchema = meSchema.extend({ token: z.string() });
+export const signedInSchema = z.extend(meSchema, { token: z.string() });
 export type SignedIn = z.infer<typeof signedInSchema>;

@@ -1,5 +1,5 @@
 import { isTimeZone } from "@shiftpoints/rules";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { body, count, instant, text, wholeNumber } from "./fields";
 import { companyIdSchema, membershipIdSchema, userIdSchema } from "./ids";
@@ -14,12 +14,11 @@ export const companySchema = z
     name: z.string(),
     timeZone: z.string(),
     earlierZones: z
-      .array(z.object({ timeZone: z.string(), until: instant }))
-      .default([])
-      .describe("The zones that it had before, oldest first."),
+      ._default(z.array(z.object({ timeZone: z.string(), until: instant })), [])
+      .check(z.describe("The zones that it had before, oldest first.")),
     createdAt: instant,
   })
-  .meta({ id: "Company" });
+  .register(z.globalRegistry, { id: "Company" });
 export type Company = z.infer<typeof companySchema>;
 
 export const membershipSchema = z
@@ -31,7 +30,7 @@ export const membershipSchema = z
     joinedAt: instant,
     active: z.boolean(),
   })
-  .meta({ id: "Membership" });
+  .register(z.globalRegistry, { id: "Membership" });
 export type Membership = z.infer<typeof membershipSchema>;
 
 export const joinedSchema = z.object({ company: companySchema, membership: membershipSchema });
@@ -39,19 +38,18 @@ export type Joined = z.infer<typeof joinedSchema>;
 
 export const createCompanyRequest = body({
   name: text("Company name", LIMITS.companyName),
-  timeZone: text("Time zone", LIMITS.opaqueId).refine(
-    isTimeZone,
-    "Choose an IANA time zone, such as Europe/Lisbon",
+  timeZone: text("Time zone", LIMITS.opaqueId).check(
+    z.refine(isTimeZone, "Choose an IANA time zone, such as Europe/Lisbon"),
   ),
 });
 export type CreateCompanyRequest = z.infer<typeof createCompanyRequest>;
 
-export const companyChangeRequest = createCompanyRequest.partial();
+export const companyChangeRequest = z.partial(createCompanyRequest);
 export type CompanyChangeRequest = z.infer<typeof companyChangeRequest>;
 
 export const inviteRequest = body({
-  maxUses: wholeNumber("Uses", LIMITS.inviteUses).default(LIMITS.inviteUses.default),
-  expiresInDays: wholeNumber("Days", LIMITS.inviteDays).default(LIMITS.inviteDays.default),
+  maxUses: z._default(wholeNumber("Uses", LIMITS.inviteUses), LIMITS.inviteUses.default),
+  expiresInDays: z._default(wholeNumber("Days", LIMITS.inviteDays), LIMITS.inviteDays.default),
 });
 
 export const inviteSchema = z
@@ -63,16 +61,17 @@ export const inviteSchema = z
     uses: count,
     maxUses: count,
   })
-  .meta({ id: "InviteCode" });
+  .register(z.globalRegistry, { id: "InviteCode" });
 export type InviteCode = z.infer<typeof inviteSchema>;
 
 export const invitesSchema = z.object({ invites: z.array(inviteSchema) });
 export type Invites = z.infer<typeof invitesSchema>;
 
 export const joinRequest = body({
-  code: text("Invite code", LIMITS.opaqueId)
-    .normalize("NFKC")
-    .toUpperCase()
-    .overwrite((code) => code.replace(/[\s\p{Pd}\p{Cf}]/gu, "")),
+  code: text("Invite code", LIMITS.opaqueId).check(
+    z.normalize("NFKC"),
+    z.toUpperCase(),
+    z.overwrite((code) => code.replace(/[\s\p{Pd}\p{Cf}]/gu, "")),
+  ),
 });
 export type JoinRequest = z.infer<typeof joinRequest>;

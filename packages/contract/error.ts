@@ -1,18 +1,18 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { taskSchema } from "./task";
 
 /** What a refusal about a task adds to an error, so that the caller can say what happened. */
 const taskRefusal = z.object({
   reason: z
-    .enum(["taken_away", "rewritten", "reopened", "excused", "stale", "too_late"])
-    .optional()
-    .describe("Tells apart the cases of task_changed; too_late comes with task_missed."),
+    .optional(z.enum(["taken_away", "rewritten", "reopened", "excused", "stale", "too_late"]))
+    .check(z.describe("Tells apart the cases of task_changed; too_late comes with task_missed.")),
   flagged: z
-    .literal(true)
-    .optional()
-    .describe("The refused work stands before the managers, as the caller's did_it flag."),
-  task: taskSchema.optional().describe("The task as it now is, if the caller may see it."),
+    .optional(z.literal(true))
+    .check(z.describe("The refused work stands before the managers, as the caller's did_it flag.")),
+  task: z
+    .optional(taskSchema)
+    .check(z.describe("The task as it now is, if the caller may see it.")),
 });
 export type TaskRefusal = z.infer<typeof taskRefusal>;
 
@@ -21,11 +21,11 @@ export const errorSchema = z
     error: z.object({
       code: z.string(),
       message: z.string(),
-      fields: z.record(z.string(), z.string()).optional(),
+      fields: z.optional(z.record(z.string(), z.string())),
       ...taskRefusal.shape,
     }),
   })
-  .meta({ id: "Error" });
+  .register(z.globalRegistry, { id: "Error" });
 export type ErrorBody = z.infer<typeof errorSchema>;
 
 /** On every API answer: the server's clock when the request arrived, as an ISO instant. */

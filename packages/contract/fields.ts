@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { textLength } from "./limits";
 
@@ -13,32 +13,36 @@ export const untrimmedText = (label: string, { min, max }: Bounds) =>
     .string({
       error: (issue) => `${label} ${issue.input == null ? "is required" : "must be text"}`,
     })
-    .refine(isStorable, `${label} holds a character that cannot be stored`)
-    .refine(
-      (value) => textLength(value.replace(/^\p{Cf}+$/u, "")) >= min,
-      min === 1 ? `${label} is required` : `${label} needs at least ${min} characters`,
-    )
-    .refine((value) => textLength(value) <= max, `${label} can have at most ${max} characters`)
-    .meta({ minLength: min, maxLength: max });
+    .check(
+      z.refine(isStorable, `${label} holds a character that cannot be stored`),
+      z.refine(
+        (value) => textLength(value.replace(/^\p{Cf}+$/u, "")) >= min,
+        min === 1 ? `${label} is required` : `${label} needs at least ${min} characters`,
+      ),
+      z.refine((value) => textLength(value) <= max, `${label} can have at most ${max} characters`),
+      z.meta({ minLength: min, maxLength: max }),
+    );
 
-export const text = (label: string, bounds: Bounds) => untrimmedText(label, bounds).trim();
+export const text = (label: string, bounds: Bounds) => untrimmedText(label, bounds).check(z.trim());
 
 export function wholeNumber(label: string, { min, max }: Bounds) {
   const error = `${label} must be a whole number from ${min} to ${max}`;
-  return z.int({ error }).min(min, error).max(max, error);
+  return z.int({ error }).check(z.minimum(min, error), z.maximum(max, error));
 }
 
-export const id = (error: string) => z.guid({ error }).toLowerCase();
+export const id = (error: string) => z.guid({ error }).check(z.toLowerCase());
 
 export const sentTaskId = id("The id must be a UUID").brand<"TaskId", "inout">();
 export const sentUserId = id("Choose a member").brand<"UserId", "inout">();
 
 export const localDate = z.iso
   .date({ error: "Enter a date as YYYY-MM-DD", abort: true })
-  .refine((date) => date >= "1900" && date < "3000", "Enter a date from 1900 to 2999");
+  .check(z.refine((date) => date >= "1900" && date < "3000", "Enter a date from 1900 to 2999"));
 
 const TIME_ERROR = "Enter a time as HH:mm";
-export const localTime = z.string(TIME_ERROR).regex(/^([01]\d|2[0-3]):[0-5]\d$/, TIME_ERROR);
+export const localTime = z
+  .string(TIME_ERROR)
+  .check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/, TIME_ERROR));
 
 export const instant = z.iso.datetime({ offset: true });
 
@@ -49,24 +53,28 @@ export const sentInstant = z.union(
 );
 
 /** In a query, where an empty value means none. */
-export const optionalDate = z
-  .preprocess((date) => date || undefined, localDate.optional())
-  .optional();
+export const optionalDate = z.optional(
+  z.pipe(
+    z.transform((date) => date || undefined),
+    z.optional(localDate),
+  ),
+);
 
 export const trueOrFalse = (label: string) => z.boolean(`${label} must be true or false`);
 
-export const body = <Shape extends z.ZodRawShape>(shape: Shape) =>
+export const body = <Shape extends z.core.$ZodShape>(shape: Shape) =>
   z.object(shape, "The body must be a JSON object");
 
-export const count = z.int().nonnegative();
+export const count = z.int().check(z.nonnegative());
 // Release 1.1.0 cached answers without it, and those must still be read.
 export const onTrack = z
-  .boolean()
-  .default(false)
-  .describe("The rate is down only because of open tasks that are not late yet.");
+  ._default(z.boolean(), false)
+  .check(z.describe("The rate is down only because of open tasks that are not late yet."));
 
-export const rate = z.number().min(0).max(1).nullable();
+export const rate = z.nullable(z.number().check(z.minimum(0), z.maximum(1)));
 
-export const revision = count.describe(
-  "Grows with every change to this member's tasks. Of two answers, the higher one is the newer.",
+export const revision = count.check(
+  z.describe(
+    "Grows with every change to this member's tasks. Of two answers, the higher one is the newer.",
+  ),
 );

@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { body, sentInstant, sentTaskId, sentUserId, text } from "./fields";
 import { taskIdSchema } from "./ids";
@@ -51,14 +51,16 @@ const actionId = text("The action's id", LIMITS.opaqueId);
 export const flagRequest = body({
   reason: z.enum(FLAG_REASONS, "Choose a reason"),
   note: noteField,
-  actionId: actionId.nullish(),
-  flaggedAt: sentInstant.nullish().describe("When it was made, if that was not just now."),
-  seen: seenByEmployee.nullish(),
+  actionId: z.nullish(actionId),
+  flaggedAt: z
+    .nullish(sentInstant)
+    .check(z.describe("When it was made, if that was not just now.")),
+  seen: z.nullish(seenByEmployee),
 });
 export type FlagRequest = z.infer<typeof flagRequest>;
 
 /** The assignee sends `actionId`, and a manager what her screen showed. */
-export const unflagQuery = seenByManager.extend({ actionId: actionId.optional() });
+export const unflagQuery = z.extend(seenByManager, { actionId: z.optional(actionId) });
 export type UnflagQuery = z.infer<typeof unflagQuery>;
 
 export const excuseRequest = reopenRequest;
@@ -69,23 +71,24 @@ export type SettleAction = (typeof SETTLE_ACTIONS)[number];
 
 const HOW_MANY = `Send from 1 to ${LIMITS.tasksPerRequest} tasks`;
 
-const whichFlag = body({ userId: sentUserId, reason: flagRequest.shape.reason })
-  .optional()
-  .describe("Which flag to credit or dismiss, where several stand. The first unless given.");
+const whichFlag = z
+  .optional(body({ userId: sentUserId, reason: flagRequest.shape.reason }))
+  .check(
+    z.describe("Which flag to credit or dismiss, where several stand. The first unless given."),
+  );
 
 export const settleRequest = body({
   action: z.enum(SETTLE_ACTIONS, "The action must be excuse, reopen, dismiss or credit"),
   reason: reopenRequest.shape.reason,
   tasks: z
     .array(body({ id: sentTaskId, flag: whichFlag, ...seenByManager.shape }), HOW_MANY)
-    .min(1, HOW_MANY)
-    .max(LIMITS.tasksPerRequest, HOW_MANY),
+    .check(z.minLength(1, HOW_MANY), z.maxLength(LIMITS.tasksPerRequest, HOW_MANY)),
 });
 export type SettleRequest = z.infer<typeof settleRequest>;
 export type TaskToSettle = SettleRequest["tasks"][number];
 
 export const settledSchema = z.object({
-  settled: z.array(taskIdSchema).describe("Now as the action wants them."),
-  skipped: z.array(taskIdSchema).describe("Gone, or changed since the caller saw them."),
+  settled: z.array(taskIdSchema).check(z.describe("Now as the action wants them.")),
+  skipped: z.array(taskIdSchema).check(z.describe("Gone, or changed since the caller saw them.")),
 });
 export type Settled = z.infer<typeof settledSchema>;

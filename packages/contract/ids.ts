@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 
 // Each kind of id is a type of its own, so that one cannot be passed for another.
 // At run time they are plain text.

@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { body, count, instant, localDate, localTime, text, trueOrFalse } from "./fields";
 import { taskIdSchema, userIdSchema } from "./ids";
@@ -14,12 +14,12 @@ const prefsFields = body({
   morningTime: localTime,
 });
 
-export const prefsSchema = prefsFields
-  .extend({ userId: userIdSchema })
-  .meta({ id: "NotificationPrefs" });
+export const prefsSchema = z
+  .extend(prefsFields, { userId: userIdSchema })
+  .register(z.globalRegistry, { id: "NotificationPrefs" });
 export type NotificationPrefs = z.infer<typeof prefsSchema>;
 
-export const prefsChangeRequest = prefsFields.partial();
+export const prefsChangeRequest = z.partial(prefsFields);
 export type PrefsChangeRequest = z.infer<typeof prefsChangeRequest>;
 
 const installationId = text("installationId", LIMITS.opaqueId);
@@ -33,16 +33,15 @@ export type DeviceRequest = z.infer<typeof deviceRequest>;
 
 export const pushesQuery = z.object({
   installationId,
-  after: z
-    .string()
-    .regex(/^\d{0,15}$/, "after must be the id of a push")
-    .optional(),
+  after: z.optional(z.string().check(z.regex(/^\d{0,15}$/, "after must be the id of a push"))),
 });
 
 export const pushSchema = z
   .object({
-    id: z.string().describe("A whole number as text. Later pushes have higher ones."),
-    kind: z.enum(["newTask", "completion", "weeklySummary"]).describe("Its toggle in /prefs."),
+    id: z.string().check(z.describe("A whole number as text. Later pushes have higher ones.")),
+    kind: z
+      .enum(["newTask", "completion", "weeklySummary"])
+      .check(z.describe("Its toggle in /prefs.")),
     about: z.enum([
       "newTask",
       "reopened",
@@ -54,21 +53,22 @@ export const pushSchema = z
     ]),
     title: z.string(),
     body: z.string(),
-    taskId: taskIdSchema.nullable().describe("The first of `tasks`."),
+    taskId: z.nullable(taskIdSchema).check(z.describe("The first of `tasks`.")),
     tasks: z.array(z.object({ id: taskIdSchema, title: z.string(), date: localDate })),
-    week: localDate.nullable().describe("A weekly summary's Monday."),
+    week: z.nullable(localDate).check(z.describe("A weekly summary's Monday.")),
     progress: z
-      .object({ completed: count, counted: count })
-      .nullable()
-      .describe("For a completion, how far its day has come."),
+      .nullable(z.object({ completed: count, counted: count }))
+      .check(z.describe("For a completion, how far its day has come.")),
     createdAt: instant,
   })
-  .meta({ id: "Push" });
+  .register(z.globalRegistry, { id: "Push" });
 export type Push = z.infer<typeof pushSchema>;
 
 export const pushesSchema = z.object({
   pushes: z.array(pushSchema),
-  lastPushId: z.string().describe("The `after` to send next. It also passes what was left out."),
-  isRegistered: z.boolean().describe("False until PUT /devices is sent with this token."),
+  lastPushId: z
+    .string()
+    .check(z.describe("The `after` to send next. It also passes what was left out.")),
+  isRegistered: z.boolean().check(z.describe("False until PUT /devices is sent with this token.")),
 });
 export type CollectedPushes = z.infer<typeof pushesSchema>;

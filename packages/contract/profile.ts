@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { userSchema } from "./account";
 import { count, instant, localDate, revision } from "./fields";
@@ -18,20 +18,22 @@ export const profileSchema = z
         name: z.string(),
         description: z.string(),
         rule: z.string(),
-        earnedAt: instant.nullable(),
+        earnedAt: z.nullable(instant),
       }),
     ),
-    recentTasks: z.array(taskSchema).describe("Latest completion first, then by id."),
+    recentTasks: z.array(taskSchema).check(z.describe("Latest completion first, then by id.")),
     revision,
     detailFrom: localDate,
     dayPoints: z
       .array(z.object({ date: localDate, points: count }))
-      .describe(
-        "Each day's share of the total, so that the phone can count unsent completions: days " +
-          "from detailFrom on that have points, and earlier days with a reopened task.",
+      .check(
+        z.describe(
+          "Each day's share of the total, so that the phone can count unsent completions: days " +
+            "from detailFrom on that have points, and earlier days with a reopened task.",
+        ),
       ),
   })
-  .meta({ id: "Profile" });
+  .register(z.globalRegistry, { id: "Profile" });
 export type Profile = z.infer<typeof profileSchema>;
 
 export const photoSchema = z.object({ photoUrl: z.string() });

@@ -1,22 +1,22 @@
 import { addMonths, BUCKET_UNITS } from "@shiftpoints/rules";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { count, instant, localDate, onTrack, rate } from "./fields";
 import { userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
 import { figuresByType } from "./stats";
 
-export const reportQuery = z
-  .object({ from: localDate, to: localDate })
-  .refine(({ from, to }) => from <= to, {
+export const reportQuery = z.object({ from: localDate, to: localDate }).check(
+  z.refine(({ from, to }) => from <= to, {
     path: ["to"],
     error: "The last day cannot be before the first",
-  })
-  .refine(({ from, to }) => to < addMonths(from, 12 * LIMITS.reportYears), {
+  }),
+  z.refine(({ from, to }) => to < addMonths(from, 12 * LIMITS.reportYears), {
     path: ["to"],
     error: `A report can cover at most ${LIMITS.reportYears} years`,
     when: ({ issues }) => issues.length === 0,
-  });
+  }),
+);
 
 const reportFiguresSchema = z.object({
   completed: count,
@@ -39,16 +39,18 @@ export const teamReportSchema = z
     total: reportFiguresSchema,
     members: z
       .array(
-        reportFiguresSchema.extend({
+        z.extend(reportFiguresSchema, {
           userId: userIdSchema,
           displayName: z.string(),
           email: z.string(),
-          photoUrl: z.string().nullable(),
+          photoUrl: z.nullable(z.string()),
           sharesName: z.boolean(),
           active: z.boolean(),
         }),
       )
-      .describe("The present members, and those who have left but had tasks in the range."),
+      .check(
+        z.describe("The present members, and those who have left but had tasks in the range."),
+      ),
     bucketUnit: z.enum(BUCKET_UNITS),
     series: z.array(
       z.object({
@@ -60,11 +62,15 @@ export const teamReportSchema = z
         completionRate: rate,
       }),
     ),
-    openDates: z.array(localDate).default([]).describe("The dates that have an open task."),
+    openDates: z
+      ._default(z.array(localDate), [])
+      .check(z.describe("The dates that have an open task.")),
     byType: figuresByType,
     mostMissed: byTitle,
     mostFlagged: byTitle,
-    changedAt: instant.nullable().describe("The last change to its tasks after the range ended."),
+    changedAt: z
+      .nullable(instant)
+      .check(z.describe("The last change to its tasks after the range ended.")),
   })
-  .meta({ id: "TeamReport" });
+  .register(z.globalRegistry, { id: "TeamReport" });
 export type TeamReport = z.infer<typeof teamReportSchema>;

@@ -1,5 +1,5 @@
 import { ROUTINE_MODES } from "@shiftpoints/rules";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import {
   body,
@@ -21,32 +21,37 @@ import { assignTaskRequest } from "./task";
 const hasNoRepeats = (values: unknown[]) => new Set(values).size === values.length;
 
 // One object and not a union, so that an error names the field that is wrong.
-const repeatRequest = z
-  .object(
-    {
-      weekdays: z
-        .array(wholeNumber("Weekday", { min: 1, max: 7 }), "Weekdays must be a list")
-        .min(1, "Choose at least one weekday"),
-      everyWeeks: wholeNumber("The number of weeks", LIMITS.routineEveryWeeks),
-      monthDay: wholeNumber("The day of the month", { min: 1, max: 31 }),
-    },
-    "Say when it repeats",
-  )
-  .partial()
-  .refine(
-    ({ weekdays, everyWeeks = 1, monthDay }) =>
-      monthDay === undefined ? weekdays : !weekdays && everyWeeks === 1,
-    "Choose either weekdays or a day of the month",
-  )
-  .transform(({ weekdays = [], everyWeeks = 1, monthDay }) =>
+const repeatRequest = z.pipe(
+  z
+    .partial(
+      z.object(
+        {
+          weekdays: z
+            .array(wholeNumber("Weekday", { min: 1, max: 7 }), "Weekdays must be a list")
+            .check(z.minLength(1, "Choose at least one weekday")),
+          everyWeeks: wholeNumber("The number of weeks", LIMITS.routineEveryWeeks),
+          monthDay: wholeNumber("The day of the month", { min: 1, max: 31 }),
+        },
+        "Say when it repeats",
+      ),
+    )
+    .check(
+      z.refine(
+        ({ weekdays, everyWeeks = 1, monthDay }) =>
+          monthDay === undefined ? weekdays : !weekdays && everyWeeks === 1,
+        "Choose either weekdays or a day of the month",
+      ),
+    ),
+  z.transform(({ weekdays = [], everyWeeks = 1, monthDay }) =>
     monthDay === undefined ? { weekdays: [...new Set(weekdays)].sort(), everyWeeks } : { monthDay },
-  );
+  ),
+);
 
 const { title, description, typeId, start, durationMin, points } = assignTaskRequest.shape;
 
 export const routineItemRequest = z.object(
   {
-    id: id("The id must be a UUID").optional().describe("An item without one is new."),
+    id: z.optional(id("The id must be a UUID")).check(z.describe("An item without one is new.")),
     title,
     description,
     typeId,
@@ -62,36 +67,46 @@ const routineFields = body({
   name: text("Name", LIMITS.routineName),
   assigneeIds: z
     .array(sentUserId, "Choose who does it")
-    .min(1, "Choose who does it")
-    .max(LIMITS.peoplePerRoutine, `A routine can have at most ${LIMITS.peoplePerRoutine} people`)
-    .refine(hasNoRepeats, "A person can be on the list once"),
+    .check(
+      z.minLength(1, "Choose who does it"),
+      z.maxLength(
+        LIMITS.peoplePerRoutine,
+        `A routine can have at most ${LIMITS.peoplePerRoutine} people`,
+      ),
+      z.refine(hasNoRepeats, "A person can be on the list once"),
+    ),
   mode: z.enum(ROUTINE_MODES, "The mode must be first or each"),
   repeat: repeatRequest,
   from: localDate,
-  until: localDate.nullish(),
-  overnight: trueOrFalse("Overnight").optional(),
-  paused: trueOrFalse("Paused").optional(),
-  items: z
-    .array(routineItemRequest, "Add at least one task")
-    .min(1, "Add at least one task")
-    .max(LIMITS.itemsPerRoutine, `A routine can have at most ${LIMITS.itemsPerRoutine} tasks`)
-    .refine(
+  until: z.nullish(localDate),
+  overnight: z.optional(trueOrFalse("Overnight")),
+  paused: z.optional(trueOrFalse("Paused")),
+  items: z.array(routineItemRequest, "Add at least one task").check(
+    z.minLength(1, "Add at least one task"),
+    z.maxLength(
+      LIMITS.itemsPerRoutine,
+      `A routine can have at most ${LIMITS.itemsPerRoutine} tasks`,
+    ),
+    z.refine(
       (items) => hasNoRepeats(items.flatMap((item) => item.id ?? [])),
       "Two items share an id",
     ),
+  ),
 });
 
 const routineId = id("The id must be a UUID").brand<"RoutineId", "inout">();
 
-export const routineRequest = routineFields.extend({ id: routineId.optional() });
+export const routineRequest = z.extend(routineFields, { id: z.optional(routineId) });
 export type RoutineRequest = z.infer<typeof routineRequest>;
 
 /** The `updatedAt` that the manager's screen showed. A write is refused if it has moved since. */
-export const seenRoutine = z.object({ seenUpdatedAt: sentInstant.optional() });
+export const seenRoutine = z.object({ seenUpdatedAt: z.optional(sentInstant) });
 export type SeenRoutine = z.infer<typeof seenRoutine>;
 
-export const routineChangeRequest = routineFields.partial().extend({
-  applyFrom: localDate.optional().describe("Earlier dates stay as they are. Today unless given."),
+export const routineChangeRequest = z.extend(z.partial(routineFields), {
+  applyFrom: z
+    .optional(localDate)
+    .check(z.describe("Earlier dates stay as they are. Today unless given.")),
   ...seenRoutine.shape,
 });
 export type RoutineChangeRequest = z.infer<typeof routineChangeRequest>;
@@ -99,17 +114,20 @@ export type RoutineChangeRequest = z.infer<typeof routineChangeRequest>;
 export const coverRequest = body({ date: localDate, assigneeId: sentUserId });
 export type CoverRequest = z.infer<typeof coverRequest>;
 
-export const routinePreviewRequest = routineFields
-  .pick({ assigneeIds: true, mode: true, repeat: true, from: true, until: true })
-  .extend({
-    id: routineId.optional().describe("The routine being edited, for its cover."),
-    applyFrom: localDate.optional().describe("Earlier dates are left out. Today unless given."),
-  });
+export const routinePreviewRequest = z.extend(
+  z.pick(routineFields, { assigneeIds: true, mode: true, repeat: true, from: true, until: true }),
+  {
+    id: z.optional(routineId).check(z.describe("The routine being edited, for its cover.")),
+    applyFrom: z
+      .optional(localDate)
+      .check(z.describe("Earlier dates are left out. Today unless given.")),
+  },
+);
 export type RoutinePreviewRequest = z.infer<typeof routinePreviewRequest>;
 
 const nextDates = z
   .array(z.object({ date: localDate, assigneeIds: z.array(userIdSchema) }))
-  .describe("The next seven dates with who gets each. A date with nobody is uncovered.");
+  .check(z.describe("The next seven dates with who gets each. A date with nobody is uncovered."));
 
 export const routinePreviewSchema = z.object({ nextDates });
 export type RoutinePreview = z.infer<typeof routinePreviewSchema>;
@@ -136,19 +154,21 @@ export const routineSchema = z
       z.object({ monthDay: count }),
     ]),
     from: localDate,
-    until: localDate.nullable(),
+    until: z.nullable(localDate),
     overnight: z.boolean(),
     paused: z.boolean(),
     items: z.array(routineItemSchema),
-    appliesFrom: localDate
-      .nullable()
-      .describe(
-        "Set while the last change waits for its date. Until then the routine is as before.",
+    appliesFrom: z
+      .nullable(localDate)
+      .check(
+        z.describe(
+          "Set while the last change waits for its date. Until then the routine is as before.",
+        ),
       ),
     nextDates,
     updatedAt: instant,
   })
-  .meta({ id: "Routine" });
+  .register(z.globalRegistry, { id: "Routine" });
 export type Routine = z.infer<typeof routineSchema>;
 
 export const routinesSchema = z.object({ routines: z.array(routineSchema) });
@@ -159,6 +179,8 @@ export const routineProblemSchema = z.object({
   name: z.string(),
   date: localDate,
   kind: z.enum(["uncovered", "overfull"]),
-  userId: userIdSchema.nullable().describe("With overfull: whose day has no room for the tasks."),
+  userId: z
+    .nullable(userIdSchema)
+    .check(z.describe("With overfull: whose day has no room for the tasks.")),
 });
 export type RoutineProblem = z.infer<typeof routineProblemSchema>;

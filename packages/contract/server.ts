@@ -1,8 +1,10 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 
 export const serverFactsSchema = z.object({
   takesNewCompanies: z.boolean(),
-  sendsMail: z.boolean().optional().describe("False where mail is only written to a folder."),
+  sendsMail: z
+    .optional(z.boolean())
+    .check(z.describe("False where mail is only written to a folder.")),
 });
 export type ServerFacts = z.infer<typeof serverFactsSchema>;
 

@@ -1,5 +1,5 @@
 import { BUCKET_UNITS, type DayTally, type History, PERIODS } from "@shiftpoints/rules";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { count, instant, localDate, localTime, onTrack, rate, revision } from "./fields";
 import { type TaskTypeId, taskTypeIdSchema } from "./ids";
@@ -8,9 +8,11 @@ import { figures, memberQuery } from "./week";
 
 const period = z.enum(PERIODS, "Period must be today, week, month or all");
 
-export const statsQuery = memberQuery.extend({
-  period: period.default("week"),
-  date: localDate.optional().describe("Any date of an earlier week or month, for that one."),
+export const statsQuery = z.extend(memberQuery, {
+  period: z._default(period, "week"),
+  date: z
+    .optional(localDate)
+    .check(z.describe("Any date of an earlier week or month, for that one.")),
 });
 
 const range = { from: localDate, to: localDate };
@@ -18,7 +20,7 @@ const range = { from: localDate, to: localDate };
 const series = z.array(
   z.object({
     ...range,
-    hour: count.optional(),
+    hour: z.optional(count),
     points: count,
     completed: count,
     counted: count,
@@ -41,14 +43,16 @@ export const figuresByType = z.array(
 const historySchema = z.object({
   days: z
     .array(z.tuple([localDate, count, count, count, count]))
-    .describe(
-      "date, tasks, completed, task points, bonus points. Tuples keep years of days small.",
+    .check(
+      z.describe(
+        "date, tasks, completed, task points, bonus points. Tuples keep years of days small.",
+      ),
     ),
   detailFrom: localDate,
   types: z.array(
     z.object({
       typeId: taskTypeIdSchema,
-      date: localDate.nullable(),
+      date: z.nullable(localDate),
       tasks: count,
       completed: count,
     }),
@@ -58,13 +62,15 @@ const historySchema = z.object({
       z.object({
         date: localDate,
         dueThrough: localDate,
-        overnight: z.boolean().default(false),
-        keptDeadline: instant.nullish(),
-        typeId: taskTypeIdSchema.optional(),
+        overnight: z._default(z.boolean(), false),
+        keptDeadline: z.nullish(instant),
+        typeId: z.optional(taskTypeIdSchema),
         tasks: count,
       }),
     )
-    .describe("Uncompleted tasks that stay open past their date: reopened ones, and nights'."),
+    .check(
+      z.describe("Uncompleted tasks that stay open past their date: reopened ones, and nights'."),
+    ),
   credits: z.array(
     z.object({
       date: localDate,
@@ -75,23 +81,24 @@ const historySchema = z.object({
   ),
   // Release 1.1.0 cached tallies without these two, and those must still be read.
   nightTasks: z
-    .array(z.object({ date: localDate, completedAt: instant.nullable() }))
-    .default([])
-    .describe("The overnight tasks of the days that have their credits here."),
+    ._default(z.array(z.object({ date: localDate, completedAt: z.nullable(instant) })), [])
+    .check(z.describe("The overnight tasks of the days that have their credits here.")),
   unfinished: z
-    .array(
-      z.object({
-        date: localDate,
-        dueThrough: localDate,
-        overnight: z.boolean(),
-        keptDeadline: instant.nullish(),
-        start: localTime,
-        durationMin: count,
-        completedAt: instant.nullable(),
-      }),
+    ._default(
+      z.array(
+        z.object({
+          date: localDate,
+          dueThrough: localDate,
+          overnight: z.boolean(),
+          keptDeadline: z.nullish(instant),
+          start: localTime,
+          durationMin: count,
+          completedAt: z.nullable(instant),
+        }),
+      ),
+      [],
     )
-    .default([])
-    .describe("The uncompleted tasks of yesterday and today, to tell when one is late."),
+    .check(z.describe("The uncompleted tasks of yesterday and today, to tell when one is late.")),
 });
 export type PackedHistory = z.infer<typeof historySchema>;
 
@@ -126,12 +133,12 @@ export const statsSourceSchema = z.object({
   to: localDate,
   revision,
   taskTypes: z.array(taskTypeSchema),
-  history: historySchema.describe("From the start of the previous period to today."),
+  history: historySchema.check(z.describe("From the start of the previous period to today.")),
 });
 export type StatsSource = z.infer<typeof statsSourceSchema>;
 
-export const statsSchema = statsSourceSchema
-  .extend({
+export const statsSchema = z
+  .extend(statsSourceSchema, {
     period,
     today: localDate,
     ...range,
@@ -139,16 +146,18 @@ export const statsSchema = statsSourceSchema
     missed: count,
     open: count,
     onTrack,
-    openDates: z.array(localDate).describe("The dates that have an open task."),
-    night: localDate.nullable().describe("Last night's date, while `today` gives that night."),
-    previous: z.object({ ...range, ...figures, series, asOf: localTime.nullable() }).nullable(),
-    change: z.object({ points: z.number().nullable(), completionRate: z.number().nullable() }),
+    openDates: z.array(localDate).check(z.describe("The dates that have an open task.")),
+    night: z
+      .nullable(localDate)
+      .check(z.describe("Last night's date, while `today` gives that night.")),
+    previous: z.nullable(z.object({ ...range, ...figures, series, asOf: z.nullable(localTime) })),
+    change: z.object({ points: z.nullable(z.number()), completionRate: z.nullable(z.number()) }),
     bucketUnit: z.enum(BUCKET_UNITS),
     series,
     byType: figuresByType,
     bestDays: z.array(z.object({ date: localDate, points: count })),
-    weekdayPattern: z.array(rate).length(7),
-    weekdayCounts: z.array(count).length(7),
+    weekdayPattern: z.array(rate).check(z.length(7)),
+    weekdayCounts: z.array(count).check(z.length(7)),
   })
-  .meta({ id: "Stats" });
+  .register(z.globalRegistry, { id: "Stats" });
 export type Stats = z.infer<typeof statsSchema>;

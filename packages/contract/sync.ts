@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { userSchema } from "./account";
 import { companySchema, membershipSchema } from "./company";
@@ -6,7 +6,7 @@ import { instant, revision } from "./fields";
 import { prefsSchema, pushesQuery, pushesSchema } from "./notification";
 
 /** Without `installationId` no pushes are collected. */
-export const syncQuery = pushesQuery.partial();
+export const syncQuery = z.partial(pushesQuery);
 export type SyncQuery = z.infer<typeof syncQuery>;
 
 export const syncSchema = z
@@ -15,9 +15,11 @@ export const syncSchema = z
     membership: membershipSchema,
     company: companySchema,
     revision,
-    revisedAt: instant.nullable().describe("When `revision` last rose, if that is known."),
+    revisedAt: z
+      .nullable(instant)
+      .check(z.describe("When `revision` last rose, if that is known.")),
     prefs: prefsSchema,
-    collected: pushesSchema.nullable().describe("As GET /pushes answers."),
+    collected: z.nullable(pushesSchema).check(z.describe("As GET /pushes answers.")),
   })
-  .meta({ id: "Sync" });
+  .register(z.globalRegistry, { id: "Sync" });
 export type Sync = z.infer<typeof syncSchema>;

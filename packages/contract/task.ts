@@ -1,5 +1,5 @@
 import { TASK_STATUSES } from "@shiftpoints/rules";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import {
   body,
@@ -33,15 +33,20 @@ export type FlagReason = (typeof FLAG_REASONS)[number];
 /** A member's word to the managers about a task. It changes no status and no figure. */
 export const flagSchema = z.object({
   reason: z.enum(FLAG_REASONS),
-  note: z.string().nullable().describe("Null for anyone but its writer and the managers."),
+  note: z
+    .nullable(z.string())
+    .check(z.describe("Null for anyone but its writer and the managers.")),
   at: instant,
   // Release 1.1.0 cached flags without it.
-  userId: userIdSchema.optional().describe("Who raised it. Always sent."),
-  completedAt: instant.optional().describe("With did_it: when the work was ticked, if it was."),
+  userId: z.optional(userIdSchema).check(z.describe("Who raised it. Always sent.")),
+  completedAt: z
+    .optional(instant)
+    .check(z.describe("With did_it: when the work was ticked, if it was.")),
   handOver: z
-    .object({ userName: z.string(), date: localDate })
-    .optional()
-    .describe("On work done before the task left its person: her name, and its date then."),
+    .optional(z.object({ userName: z.string(), date: localDate }))
+    .check(
+      z.describe("On work done before the task left its person: her name, and its date then."),
+    ),
 });
 export type Flag = z.infer<typeof flagSchema>;
 
@@ -61,66 +66,83 @@ export const taskSchema = z
     start: localTime,
     // Release 1.0.0 cached tasks without `overnight`, `dueAt` and `flag`, and those must still be read.
     overnight: z
-      .boolean()
-      .default(false)
-      .describe("It belongs to the night that begins on its date."),
-    dueAt: instant.optional().describe("Its deadline, from which it is missed. Always sent."),
-    keptDeadline: instant
-      .nullish()
-      .describe("Sent only where `dueAt` dates from before a change of the company's zone."),
-    routineId: routineIdSchema.nullish().describe("The routine that made it. Always sent."),
+      ._default(z.boolean(), false)
+      .check(z.describe("It belongs to the night that begins on its date.")),
+    dueAt: z
+      .optional(instant)
+      .check(z.describe("Its deadline, from which it is missed. Always sent.")),
+    keptDeadline: z
+      .nullish(instant)
+      .check(
+        z.describe("Sent only where `dueAt` dates from before a change of the company's zone."),
+      ),
+    routineId: z
+      .nullish(routineIdSchema)
+      .check(z.describe("The routine that made it. Always sent.")),
     routineItemId: z
-      .string()
-      .nullish()
-      .describe("The routine's item that it follows. Null once a manager has changed it singly."),
+      .nullish(z.string())
+      .check(
+        z.describe(
+          "The routine's item that it follows. Null once a manager has changed it singly.",
+        ),
+      ),
     durationMin: count,
     points: count,
     status: z.enum(TASK_STATUSES),
-    note: z.string().nullable(),
-    flag: flagSchema.nullable().default(null),
+    note: z.nullable(z.string()),
+    flag: z._default(z.nullable(flagSchema), null),
     moreFlags: z
-      .array(flagSchema)
-      .optional()
-      .describe("Where several stand: those after `flag`, with the assignee's own last."),
+      .optional(z.array(flagSchema))
+      .check(z.describe("Where several stand: those after `flag`, with the assignee's own last.")),
     excuse: z
-      .object({ reason: z.string().nullable() })
-      .nullish()
-      .describe("Set if it is excused, and so counts in no figure. Always sent."),
-    dueThrough: localDate.describe("Its date, or the day on which a manager last reopened it."),
-    givenAt: instant.describe("When it was given to this person for this date."),
-    reopenedAt: instant.nullable(),
+      .nullish(z.object({ reason: z.nullable(z.string()) }))
+      .check(z.describe("Set if it is excused, and so counts in no figure. Always sent.")),
+    dueThrough: localDate.check(
+      z.describe("Its date, or the day on which a manager last reopened it."),
+    ),
+    givenAt: instant.check(z.describe("When it was given to this person for this date.")),
+    reopenedAt: z.nullable(instant),
     earlierChances: z
-      .array(z.object({ from: instant, until: instant }))
-      .optional()
-      .describe("When this person could complete it before a manager's change. Absent if never."),
-    handedOnAs: taskIdSchema
-      .optional()
-      .describe("Only on a miss that stayed behind: the id of the task that was handed on."),
+      .optional(z.array(z.object({ from: instant, until: instant })))
+      .check(
+        z.describe(
+          "When this person could complete it before a manager's change. Absent if never.",
+        ),
+      ),
+    handedOnAs: z
+      .optional(taskIdSchema)
+      .check(
+        z.describe("Only on a miss that stayed behind: the id of the task that was handed on."),
+      ),
     bonusTerms: z
-      .object({
-        owedSince: instant.describe("The bonus counts the task as given then."),
-        departure: z
-          .object({ at: instant, tasks: count })
-          .optional()
-          .describe("When its assignee left with the day unfinished, and the day's tasks then."),
-      })
-      .optional()
-      .describe("Absent unless undone work has left its day."),
-    completedAt: instant.nullable(),
-    receivedAt: instant.nullable().describe("When the completion reached the server."),
+      .optional(
+        z.object({
+          owedSince: instant.check(z.describe("The bonus counts the task as given then.")),
+          departure: z
+            .optional(z.object({ at: instant, tasks: count }))
+            .check(
+              z.describe(
+                "When its assignee left with the day unfinished, and the day's tasks then.",
+              ),
+            ),
+        }),
+      )
+      .check(z.describe("Absent unless undone work has left its day.")),
+    completedAt: z.nullable(instant),
+    receivedAt: z.nullable(instant).check(z.describe("When the completion reached the server.")),
     updatedAt: instant,
   })
-  .meta({ id: "Task" });
+  .register(z.globalRegistry, { id: "Task" });
 export type Task = z.infer<typeof taskSchema>;
 
 const taskFields = body({
   assigneeId: sentUserId,
   title: text("Title", LIMITS.title),
-  description: text("Description", LIMITS.description).nullish(),
+  description: z.nullish(text("Description", LIMITS.description)),
   typeId: id("Choose a type").brand<"TaskTypeId", "inout">(),
   date: localDate,
   start: localTime,
-  overnight: trueOrFalse("Overnight").optional(),
+  overnight: z.optional(trueOrFalse("Overnight")),
   durationMin: wholeNumber("Duration", LIMITS.durationMin),
   points: wholeNumber("Points", LIMITS.points),
 });
@@ -140,52 +162,53 @@ export type DetailField = (typeof DETAIL_FIELDS)[number];
 export const EDITABLE_FIELDS = ["assigneeId", "date", ...DETAIL_FIELDS] as const;
 export type EditableField = (typeof EDITABLE_FIELDS)[number];
 
-export const assignTaskRequest = taskFields.extend({
-  id: sentTaskId.optional(),
+export const assignTaskRequest = z.extend(taskFields, {
+  id: z.optional(sentTaskId),
 });
 export type AssignTaskRequest = z.infer<typeof assignTaskRequest>;
 
 /** What the manager's screen showed. A write is refused if the task is no longer like that. */
 export const seenByManager = z.object({
-  seenStatus: z
-    .enum([...TASK_STATUSES, "excused"], "Send the task's status as it was shown")
-    .optional(),
-  seenUpdatedAt: sentInstant.optional(),
+  seenStatus: z.optional(
+    z.enum([...TASK_STATUSES, "excused"], "Send the task's status as it was shown"),
+  ),
+  seenUpdatedAt: z.optional(sentInstant),
 });
 export type SeenByManager = z.infer<typeof seenByManager>;
 
-export const taskChangeRequest = taskFields.partial().extend(seenByManager.shape);
+export const taskChangeRequest = z.extend(z.partial(taskFields), seenByManager.shape);
 export type TaskChangeRequest = z.infer<typeof taskChangeRequest>;
 
 export const reopenRequest = body({
-  reason: text("Reason", LIMITS.note).nullish(),
+  reason: z.nullish(text("Reason", LIMITS.note)),
   ...seenByManager.shape,
 });
 export type ReopenRequest = z.infer<typeof reopenRequest>;
 
 /** Trimmed; an empty note is null. */
-export const noteField = text("Note", LIMITS.note)
-  .nullish()
-  .transform((note) => note || null);
+export const noteField = z.pipe(
+  z.nullish(text("Note", LIMITS.note)),
+  z.transform((note) => note || null),
+);
 
 /** What the employee's screen showed. A completion is refused if one of these has changed. */
-export const seenByEmployee = z
-  .object(
+export const seenByEmployee = z.partial(
+  z.object(
     {
       date: localDate,
       title: z.string("The title that was shown must be text"),
       description: z.string("The description that was shown must be text"),
     },
     "Send the date, title and description that were shown",
-  )
-  .partial();
+  ),
+);
 
 export const completeRequest = body({
-  seen: seenByEmployee.nullish(),
+  seen: z.nullish(seenByEmployee),
   note: noteField,
-  completedAt: sentInstant.nullish(),
-  actionId: text("The action's id", LIMITS.opaqueId).nullish(),
-  withRevisionBefore: trueOrFalse("withRevisionBefore").nullish(),
-  sync: syncQuery.nullish().describe("Asks for `sync` and `profile` in the answer."),
+  completedAt: z.nullish(sentInstant),
+  actionId: z.nullish(text("The action's id", LIMITS.opaqueId)),
+  withRevisionBefore: z.nullish(trueOrFalse("withRevisionBefore")),
+  sync: z.nullish(syncQuery).check(z.describe("Asks for `sync` and `profile` in the answer.")),
 });
 export type CompleteRequest = z.infer<typeof completeRequest>;

@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { body, localDate, sentTaskId } from "./fields";
 import { taskIdSchema } from "./ids";
@@ -8,14 +8,14 @@ import { assignTaskRequest, seenByManager, taskSchema } from "./task";
 const MOST = LIMITS.tasksPerRequest;
 
 /** A list that is too long is cut before it is read, so that it is refused quickly. */
-const batchOf = <Item extends z.ZodType>(item: Item) =>
-  z.preprocess(
-    (list: z.input<Item>[]) => (Array.isArray(list) ? list.slice(0, MOST + 1) : list),
-    z.array(item, "Send a list").max(MOST, `Send at most ${MOST} tasks at a time`),
+const batchOf = <Item extends z.ZodMiniType>(item: Item) =>
+  z.pipe(
+    z.transform((list: z.input<Item>[]) => (Array.isArray(list) ? list.slice(0, MOST + 1) : list)),
+    z.array(item, "Send a list").check(z.maxLength(MOST, `Send at most ${MOST} tasks at a time`)),
   );
 
-const assigneeId = assignTaskRequest.shape.assigneeId.optional();
-const shownTask = seenByManager.extend({ id: sentTaskId });
+const assigneeId = z.optional(assignTaskRequest.shape.assigneeId);
+const shownTask = z.extend(seenByManager, { id: sentTaskId });
 
 export const assignBatchRequest = body({ tasks: batchOf(assignTaskRequest) });
 export const assignedBatchSchema = z.object({ tasks: z.array(taskSchema) });
@@ -26,26 +26,30 @@ const namesTasksOnce = (request: { ids?: unknown; tasks?: unknown }) =>
 const NAME_TASKS = { path: ["ids"], error: "Send either ids or tasks" };
 
 export const changeBatchRequest = body({
-  ids: batchOf(sentTaskId).optional(),
-  tasks: batchOf(shownTask.extend({ assigneeId })).optional(),
+  ids: z.optional(batchOf(sentTaskId)),
+  tasks: z.optional(batchOf(z.extend(shownTask, { assigneeId }))),
   assigneeId,
-  date: localDate.optional(),
-}).refine(namesTasksOnce, NAME_TASKS);
+  date: z.optional(localDate),
+}).check(z.refine(namesTasksOnce, NAME_TASKS));
 export type ChangeBatchRequest = z.infer<typeof changeBatchRequest>;
 
 export const deleteBatchRequest = body({
-  ids: batchOf(sentTaskId).optional(),
-  tasks: batchOf(shownTask).optional(),
-}).refine(namesTasksOnce, NAME_TASKS);
+  ids: z.optional(batchOf(sentTaskId)),
+  tasks: z.optional(batchOf(shownTask)),
+}).check(z.refine(namesTasksOnce, NAME_TASKS));
 export type DeleteBatchRequest = z.infer<typeof deleteBatchRequest>;
 
 export const changedBatchSchema = z.object({
   tasks: z.array(taskSchema),
-  skipped: z.array(taskIdSchema).describe("Completed, deleted, or no longer as they were shown."),
+  skipped: z
+    .array(taskIdSchema)
+    .check(z.describe("Completed, deleted, or no longer as they were shown.")),
 });
 export type ChangedBatch = z.infer<typeof changedBatchSchema>;
 
 export const deletedBatchSchema = z.object({
-  skipped: z.array(taskIdSchema).describe("Kept: completed, or no longer as they were shown."),
+  skipped: z
+    .array(taskIdSchema)
+    .check(z.describe("Kept: completed, or no longer as they were shown.")),
 });
 export type DeletedBatch = z.infer<typeof deletedBatchSchema>;

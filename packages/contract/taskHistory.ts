@@ -1,14 +1,14 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { count, instant, localDate, localTime } from "./fields";
 import { routineIdSchema } from "./ids";
 import { FLAG_REASONS } from "./task";
 
-const fromTo = <Value extends z.ZodType>(value: Value) => z.object({ from: value, to: value });
+const fromTo = <Value extends z.ZodMiniType>(value: Value) => z.object({ from: value, to: value });
 
 /** Only the fields that an edit changed. A member and a type are given by name. */
-const taskEditsSchema = z
-  .object({
+const taskEditsSchema = z.partial(
+  z.object({
     assignee: fromTo(z.string()),
     date: fromTo(localDate),
     title: fromTo(z.string()),
@@ -18,8 +18,8 @@ const taskEditsSchema = z
     overnight: fromTo(z.boolean()),
     durationMin: fromTo(count),
     points: fromTo(count),
-  })
-  .partial();
+  }),
+);
 export type TaskEdits = z.infer<typeof taskEditsSchema>;
 
 export const TASK_EVENT_KINDS = [
@@ -40,35 +40,41 @@ export type TaskEventKind = (typeof TASK_EVENT_KINDS)[number];
 
 export const taskEventSchema = z
   .object({
-    at: instant.describe("When the server stored it."),
+    at: instant.check(z.describe("When the server stored it.")),
     kind: z.enum(TASK_EVENT_KINDS),
-    actorName: z.string().nullable().describe("Null for a reopening that release 1.0.0 stored."),
-    note: z.string().nullable().describe("The employee's note, or the manager's reason."),
-    assigneeName: z.string().optional().describe("With assigned and credited: who got it."),
-    date: localDate.optional().describe("With assigned and credited: the date that it was for."),
-    routineId: routineIdSchema.optional().describe("Where a routine made the change."),
+    actorName: z
+      .nullable(z.string())
+      .check(z.describe("Null for a reopening that release 1.0.0 stored.")),
+    note: z.nullable(z.string()).check(z.describe("The employee's note, or the manager's reason.")),
+    assigneeName: z
+      .optional(z.string())
+      .check(z.describe("With assigned and credited: who got it.")),
+    date: z
+      .optional(localDate)
+      .check(z.describe("With assigned and credited: the date that it was for.")),
+    routineId: z.optional(routineIdSchema).check(z.describe("Where a routine made the change.")),
     handedOnTo: z
-      .object({ name: z.string(), date: localDate })
-      .optional()
-      .describe(
-        "With handed_on, which begins a miss that stayed behind: who got its task, for when.",
+      .optional(z.object({ name: z.string(), date: localDate }))
+      .check(
+        z.describe(
+          "With handed_on, which begins a miss that stayed behind: who got its task, for when.",
+        ),
       ),
-    changes: taskEditsSchema
-      .optional()
-      .describe("With edited, and with credited if the task went back."),
-    completedAt: instant
-      .optional()
-      .describe("With completed, credited and flagged: when the work was done."),
-    points: count
-      .optional()
-      .describe("With completed and credited: earned. With reopened: taken back."),
-    reason: z.enum(FLAG_REASONS).optional().describe("With flagged."),
+    changes: z
+      .optional(taskEditsSchema)
+      .check(z.describe("With edited, and with credited if the task went back.")),
+    completedAt: z
+      .optional(instant)
+      .check(z.describe("With completed, credited and flagged: when the work was done.")),
+    points: z
+      .optional(count)
+      .check(z.describe("With completed and credited: earned. With reopened: taken back.")),
+    reason: z.optional(z.enum(FLAG_REASONS)).check(z.describe("With flagged.")),
     was: z
-      .enum(["completed", "missed", "excused"])
-      .optional()
-      .describe("With reopened, where it is known."),
+      .optional(z.enum(["completed", "missed", "excused"]))
+      .check(z.describe("With reopened, where it is known.")),
   })
-  .meta({ id: "TaskEvent" });
+  .register(z.globalRegistry, { id: "TaskEvent" });
 export type TaskEvent = z.infer<typeof taskEventSchema>;
 
 /** Oldest first. */

@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { count } from "./fields";
 import { assignTaskRequest } from "./task";
@@ -18,17 +18,16 @@ export const IMPORT_COLUMNS = [
 export type ImportColumn = (typeof IMPORT_COLUMNS)[number];
 
 export const importQuery = z.object({
-  save: z.enum(["true", "false", ""], "save must be true or false").optional(),
+  save: z.optional(z.enum(["true", "false", ""], "save must be true or false")),
   dateOrder: z
-    .enum(["dayFirst", "monthFirst"], "dateOrder must be dayFirst or monthFirst")
-    .optional()
-    .describe("How to read a date such as 03/04/2027. Needed only if no row settles it."),
+    .optional(z.enum(["dayFirst", "monthFirst"], "dateOrder must be dayFirst or monthFirst"))
+    .check(z.describe("How to read a date such as 03/04/2027. Needed only if no row settles it.")),
 });
 export type ImportQuery = z.infer<typeof importQuery>;
 export type DateOrder = NonNullable<ImportQuery["dateOrder"]>;
 
 const importErrorSchema = z.object({
-  row: count.describe("As the spreadsheet numbers it."),
+  row: count.check(z.describe("As the spreadsheet numbers it.")),
   column: z.string(),
   message: z.string(),
 });
@@ -36,9 +35,13 @@ export type ImportError = z.infer<typeof importErrorSchema>;
 
 export const importedSchema = z.object({
   tasks: z
-    .array(assignTaskRequest.extend({ row: count, assigneeName: z.string(), typeName: z.string() }))
-    .describe("The new tasks. They have an `id` once they are stored."),
-  skipped: z.array(count).describe("The rows that equal a stored task, or an earlier row."),
+    .array(
+      z.extend(assignTaskRequest, { row: count, assigneeName: z.string(), typeName: z.string() }),
+    )
+    .check(z.describe("The new tasks. They have an `id` once they are stored.")),
+  skipped: z
+    .array(count)
+    .check(z.describe("The rows that equal a stored task, or an earlier row.")),
   errors: z.array(importErrorSchema),
   needsDateOrder: z.boolean(),
 });

@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { role } from "./company";
 import {
@@ -23,27 +23,32 @@ const weeklyShift = z.object(
   "A shift needs a weekday, a start and an end",
 );
 
-export const shiftSchema = weeklyShift
-  .extend({ id: z.string(), companyId: companyIdSchema, userId: userIdSchema })
-  .meta({ id: "Shift" });
+export const shiftSchema = z
+  .extend(weeklyShift, { id: z.string(), companyId: companyIdSchema, userId: userIdSchema })
+  .register(z.globalRegistry, { id: "Shift" });
 export type Shift = z.infer<typeof shiftSchema>;
 
 export const shiftsRequest = body({
   userId: sentUserId,
   shifts: z
     .array(weeklyShift, "Shifts must be a list")
-    .refine(
-      (shifts) => new Set(shifts.map((shift) => shift.weekday)).size === shifts.length,
-      "A weekday can have one shift",
+    .check(
+      z.refine(
+        (shifts) => new Set(shifts.map((shift) => shift.weekday)).size === shifts.length,
+        "A weekday can have one shift",
+      ),
     ),
-  from: localDate.optional().describe("Today unless given. It holds until the next pattern."),
-  replaceLater: trueOrFalse("Replace later")
-    .optional()
-    .describe("Drops the patterns after `from`."),
+  from: z
+    .optional(localDate)
+    .check(z.describe("Today unless given. It holds until the next pattern.")),
+  replaceLater: z
+    .optional(trueOrFalse("Replace later"))
+    .check(z.describe("Drops the patterns after `from`.")),
   seenShifts: z
-    .array(weeklyShift, "Shifts must be a list")
-    .optional()
-    .describe("What the screen showed for that date. If it has changed, nothing is stored."),
+    .optional(z.array(weeklyShift, "Shifts must be a list"))
+    .check(
+      z.describe("What the screen showed for that date. If it has changed, nothing is stored."),
+    ),
 });
 export type ShiftsRequest = z.infer<typeof shiftsRequest>;
 
@@ -51,9 +56,11 @@ export const shiftsSchema = z.object({ shifts: z.array(shiftSchema) });
 
 /** What tells one member from another. Optional, as release 1.0.0 stored members without it. */
 export const identityFields = {
-  email: z.string().optional(),
-  photoUrl: z.string().nullable().optional(),
-  sharesName: z.boolean().optional().describe("In a list: another member has the same name."),
+  email: z.optional(z.string()),
+  photoUrl: z.optional(z.nullable(z.string())),
+  sharesName: z
+    .optional(z.boolean())
+    .check(z.describe("In a list: another member has the same name.")),
 };
 
 export const memberSchema = z
@@ -63,18 +70,19 @@ export const memberSchema = z
     ...identityFields,
     role,
     active: z.boolean(),
-    hasLeft: z.boolean().optional().describe("Left by choice, so only an invite brings them back."),
+    hasLeft: z
+      .optional(z.boolean())
+      .check(z.describe("Left by choice, so only an invite brings them back.")),
     completed: count,
     counted: count,
     completionRate: rate,
     onTrack,
-    shifts: z.array(shiftSchema).describe("The pattern that holds today."),
+    shifts: z.array(shiftSchema).check(z.describe("The pattern that holds today.")),
     laterPatterns: z
-      .array(z.object({ from: localDate, shifts: z.array(weeklyShift) }))
-      .optional()
-      .describe("Patterns that begin after today, oldest first, if there are any."),
+      .optional(z.array(z.object({ from: localDate, shifts: z.array(weeklyShift) })))
+      .check(z.describe("Patterns that begin after today, oldest first, if there are any.")),
   })
-  .meta({ id: "Member" });
+  .register(z.globalRegistry, { id: "Member" });
 export type Member = z.infer<typeof memberSchema>;
 
 export const teamQuery = z.object({ start: optionalDate });
@@ -83,22 +91,28 @@ export const teamSchema = z.object({
   start: localDate,
   members: z.array(memberSchema),
   /** Present while the server's daily backup fails, with the time of the last one that it made. */
-  backupsStopped: z.object({ lastAt: instant.nullable() }).optional(),
+  backupsStopped: z.optional(z.object({ lastAt: z.nullable(instant) })),
 });
 export type Team = z.infer<typeof teamSchema>;
 
-export const memberChangeRequest = body({
-  active: trueOrFalse("Active"),
-  role,
-  handOnTo: sentUserId.describe("With a removal: who gets the tasks that would be excused."),
-  seen: z
-    .object({ active: trueOrFalse("Active"), role })
-    .describe("What the screen showed. If the member has changed since, nothing is stored."),
-}).partial();
+export const memberChangeRequest = z.partial(
+  body({
+    active: trueOrFalse("Active"),
+    role,
+    handOnTo: sentUserId.check(
+      z.describe("With a removal: who gets the tasks that would be excused."),
+    ),
+    seen: z
+      .object({ active: trueOrFalse("Active"), role })
+      .check(
+        z.describe("What the screen showed. If the member has changed since, nothing is stored."),
+      ),
+  }),
+);
 export type MemberChangeRequest = z.infer<typeof memberChangeRequest>;
 
 export const leaveQuery = z.object({
-  handOnTo: sentUserId.optional().describe("For a manager: who gets her tasks."),
+  handOnTo: z.optional(sentUserId).check(z.describe("For a manager: who gets her tasks.")),
 });
 
 export const taskTypeSchema = z
@@ -108,11 +122,10 @@ export const taskTypeSchema = z
     name: z.string(),
     color: z.string(),
     retired: z
-      .boolean()
-      .optional()
-      .describe("No longer offered for new tasks. Those that have it keep it."),
+      .optional(z.boolean())
+      .check(z.describe("No longer offered for new tasks. Those that have it keep it.")),
   })
-  .meta({ id: "TaskType" });
+  .register(z.globalRegistry, { id: "TaskType" });
 export type TaskType = z.infer<typeof taskTypeSchema>;
 
 export const taskTypesSchema = z.object({ taskTypes: z.array(taskTypeSchema) });
@@ -121,14 +134,11 @@ const COLOR_ERROR = "Enter a colour as #rrggbb";
 
 export const taskTypeRequest = body({
   name: text("Name", LIMITS.typeName),
-  color: z
-    .string(COLOR_ERROR)
-    .trim()
-    .regex(/^#([0-9a-fA-F]{3}){1,2}$/, COLOR_ERROR),
+  color: z.string(COLOR_ERROR).check(z.trim(), z.regex(/^#([0-9a-fA-F]{3}){1,2}$/, COLOR_ERROR)),
 });
 export type TaskTypeRequest = z.infer<typeof taskTypeRequest>;
 
-export const taskTypeChangeRequest = taskTypeRequest
-  .extend({ retired: trueOrFalse("Retired") })
-  .partial();
+export const taskTypeChangeRequest = z.partial(
+  z.extend(taskTypeRequest, { retired: trueOrFalse("Retired") }),
+);
 export type TaskTypeChangeRequest = z.infer<typeof taskTypeChangeRequest>;

@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { count, instant, localDate, localTime, optionalDate, rate, revision } from "./fields";
 import { idInAddress, taskIdSchema } from "./ids";
@@ -7,14 +7,14 @@ import { syncSchema } from "./sync";
 import { taskSchema } from "./task";
 
 /** A manager adds `userId` to see a member's view. */
-export const memberQuery = z.object({ userId: idInAddress<"UserId">().optional() });
-export const weekQuery = memberQuery.extend({ start: optionalDate });
+export const memberQuery = z.object({ userId: z.optional(idInAddress<"UserId">()) });
+export const weekQuery = z.extend(memberQuery, { start: optionalDate });
 
 export const figures = {
   completed: count,
   counted: count,
   completionRate: rate,
-  points: count.describe("Includes the bonus."),
+  points: count.check(z.describe("Includes the bonus.")),
   bonusPoints: count,
 };
 
@@ -23,7 +23,7 @@ const excusedTaskSchema = z.object({
   title: z.string(),
   start: localTime,
   overnight: z.boolean(),
-  reason: z.string().nullable(),
+  reason: z.nullable(z.string()),
   handedOnAs: taskSchema.shape.handedOnAs,
   updatedAt: instant,
 });
@@ -32,28 +32,36 @@ export type ExcusedTask = z.infer<typeof excusedTaskSchema>;
 export const daySchema = z
   .object({
     date: localDate,
-    shift: z.object({ start: localTime, end: localTime }).nullable(),
-    away: z.boolean().default(false).describe("Sick or on leave. Such a day has no shift."),
+    shift: z.nullable(z.object({ start: localTime, end: localTime })),
+    away: z
+      ._default(z.boolean(), false)
+      .check(z.describe("Sick or on leave. Such a day has no shift.")),
     tasks: z.array(taskSchema),
     // Release 1.0.0 cached days without it, and those must still be read.
-    excused: z.array(excusedTaskSchema).default([]).describe("Not in `tasks`, nor in any figure."),
+    excused: z
+      ._default(z.array(excusedTaskSchema), [])
+      .check(z.describe("Not in `tasks`, nor in any figure.")),
     ...figures,
     revision,
   })
-  .meta({ id: "Day" });
+  .register(z.globalRegistry, { id: "Day" });
 export type Day = z.infer<typeof daySchema>;
 
 export const weekSchema = z.object({
   start: localDate,
-  days: z.array(daySchema).length(7),
+  days: z.array(daySchema).check(z.length(7)),
   earlierDays: z
-    .array(daySchema)
-    // Release 1.0.0 cached weeks without it, and those must still be read.
-    .default([])
-    .describe(
-      "Days before `start`, oldest first, with a task whose deadline is still ahead and not " +
-        "before this week: one that was reopened, or one of Sunday's night. Until Monday " +
-        "noon also Sunday, if its shift is overnight.",
+    ._default(
+      // Release 1.0.0 cached weeks without it, and those must still be read.
+      z.array(daySchema),
+      [],
+    )
+    .check(
+      z.describe(
+        "Days before `start`, oldest first, with a task whose deadline is still ahead and not " +
+          "before this week: one that was reopened, or one of Sunday's night. Until Monday " +
+          "noon also Sunday, if its shift is overnight.",
+      ),
     ),
 });
 export type Week = z.infer<typeof weekSchema>;
@@ -61,10 +69,12 @@ export type Week = z.infer<typeof weekSchema>;
 export const completedSchema = z.object({
   task: taskSchema,
   day: daySchema,
-  revisionBefore: revision
-    .optional()
-    .describe("If asked for. Only this completion lies between it and the day's revision."),
-  sync: syncSchema.optional(),
-  profile: profileSchema.optional(),
+  revisionBefore: z
+    .optional(revision)
+    .check(
+      z.describe("If asked for. Only this completion lies between it and the day's revision."),
+    ),
+  sync: z.optional(syncSchema),
+  profile: z.optional(profileSchema),
 });
 export type Completed = z.infer<typeof completedSchema>;

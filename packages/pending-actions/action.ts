@@ -1,5 +1,5 @@
 import { companyIdSchema, FLAG_REASONS, type Task, taskIdSchema } from "@shiftpoints/contract";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 /** The server did not answer. That says nothing against the action which was being sent. */
 export const OUTAGES = [
@@ -17,40 +17,40 @@ export type Failure = z.infer<typeof failureSchema>;
 
 const everyRefusal = z.object({
   /** The server put the work before the managers, as a `did_it` flag with its time and note. */
-  isFlagged: z.boolean().optional(),
+  isFlagged: z.optional(z.boolean()),
   /** The employee has said that she ticked it by mistake. */
-  isDisowned: z.boolean().optional(),
+  isDisowned: z.optional(z.boolean()),
 });
 
 const refusalSchema = z.discriminatedUnion("kind", [
-  everyRefusal.extend({
+  z.extend(everyRefusal, {
     kind: z.literal("changed"),
     /** Absent where the server did not say. */
-    how: z.enum(["takenAway", "rewritten", "reopened", "excused"]).optional(),
+    how: z.optional(z.enum(["takenAway", "rewritten", "reopened", "excused"])),
     /** The task as it was when the server refused. */
-    task: z
-      .object({
+    task: z.optional(
+      z.object({
         date: z.iso.date(),
         title: z.string(),
         description: z.string(),
         updatedAt: z.string(),
-      })
-      .optional(),
+      }),
+    ),
   }),
   /**
    * `outdone`: the task was completed before, with another note.
    * `removed`: she was no member. It alone is not final, and is lifted if she returns.
    */
-  everyRefusal.extend({ kind: z.enum(["notDue", "missed", "outdone", "tooLate", "removed"]) }),
+  z.extend(everyRefusal, { kind: z.enum(["notDue", "missed", "outdone", "tooLate", "removed"]) }),
   /** A reason that this release has no words for, so it keeps the server's. */
-  everyRefusal.extend({ kind: z.literal("other"), serverMessage: z.string() }),
+  z.extend(everyRefusal, { kind: z.literal("other"), serverMessage: z.string() }),
 ]);
 export type Refusal = z.infer<typeof refusalSchema>;
 
 /** Where an accepted completion earned something other than its toast said. */
 const correctionSchema = z.object({
-  points: z.object({ shown: z.int(), earned: z.int() }).optional(),
-  bonus: z.object({ shown: z.int(), openTitle: z.string(), isMissed: z.boolean() }).optional(),
+  points: z.optional(z.object({ shown: z.int(), earned: z.int() })),
+  bonus: z.optional(z.object({ shown: z.int(), openTitle: z.string(), isMissed: z.boolean() })),
 });
 export type Correction = z.infer<typeof correctionSchema>;
 
@@ -59,49 +59,49 @@ const everyAction = z.object({
   id: z.string(),
   taskId: taskIdSchema,
   /** Null where versions 1 and 2 did not keep it. */
-  companyId: companyIdSchema.nullable(),
+  companyId: z.nullable(companyIdSchema),
   /** Its place in the queue. Times cannot give the order, since a clock can be put back. */
   position: z.int(),
-  note: z.string().nullable(),
+  note: z.nullable(z.string()),
 
   /** What the employee saw. It also names the work once its task has left the phone. */
   title: z.string(),
   date: z.iso.date(),
   /** Null where version 1 did not keep it. */
-  description: z.string().nullable(),
+  description: z.nullable(z.string()),
   /** The task's `updatedAt` on that screen. Null likewise. */
-  seenUpdatedAt: z.string().nullable(),
+  seenUpdatedAt: z.nullable(z.string()),
   timeZone: z.string(),
 
   /** The failed tries that count towards the back-off. */
   tries: z.int(),
   /** Epoch milliseconds on the server's clock; null until a try has failed. */
-  nextTryAt: z.number().nullable(),
-  lastError: failureSchema.nullable(),
+  nextTryAt: z.nullable(z.number()),
+  lastError: z.nullable(failureSchema),
 
   /** With either of these the action is not sent again. It waits to be read and dismissed. */
-  refusal: refusalSchema.nullable(),
-  correction: correctionSchema.nullable(),
+  refusal: z.nullable(refusalSchema),
+  correction: z.nullable(correctionSchema),
   /** The refusal or correction has had its toast. */
   wasAnnounced: z.boolean(),
 });
 
-const completionSchema = everyAction.extend({
+const completionSchema = z.extend(everyAction, {
   kind: z.literal("completion"),
   completedAt: z.iso.datetime(),
   /** The day on which it was due, from which its time to arrive is counted. */
   dueThrough: z.iso.date(),
   /** What its toast said. Null where version 1 did not keep it. */
-  shownPoints: z.int().nullable(),
+  shownPoints: z.nullable(z.int()),
   shownBonus: z.int(),
 });
 
 export type Completion = z.infer<typeof completionSchema>;
 
-const flagActionSchema = everyAction.extend({
+const flagActionSchema = z.extend(everyAction, {
   kind: z.literal("flag"),
   /** Null withdraws the task's flag. */
-  reason: z.enum(FLAG_REASONS).nullable(),
+  reason: z.nullable(z.enum(FLAG_REASONS)),
   madeAt: z.iso.datetime(),
 });
 export type FlagAction = z.infer<typeof flagActionSchema>;
@@ -114,10 +114,13 @@ export const pendingActionSchema = z.discriminatedUnion("kind", [
 export type PendingAction = z.infer<typeof pendingActionSchema>;
 
 /** Reads an action as release 1.1.0 stored it: today's form without its company. */
-export const version2Schema = z
-  .looseObject({ version: z.literal(2) })
-  .transform((stored): unknown => ({ ...stored, version: 3, companyId: null }))
-  .pipe(pendingActionSchema);
+export const version2Schema = z.pipe(
+  z.pipe(
+    z.looseObject({ version: z.literal(2) }),
+    z.transform((stored): unknown => ({ ...stored, version: 3, companyId: null })),
+  ),
+  pendingActionSchema,
+);
 
 /** When the employee did it. */
 export const timeOf = (action: PendingAction): string =>

@@ -1,5 +1,6 @@
 import { compareText } from "@shiftpoints/rules";
 import { Mutex } from "async-mutex";
+import * as z from "zod/mini";
 
 import {
   type Completion,
@@ -19,7 +20,7 @@ type QueueParts = {
   onChange: (actions: readonly PendingAction[]) => void;
 };
 
-const storedSchema = pendingActionSchema.or(version2Schema).or(version1Schema);
+const storedSchema = z.union([pendingActionSchema, version2Schema, version1Schema]);
 
 const inOrderMade = (a: PendingAction, b: PendingAction) =>
   a.position - b.position || compareText(timeOf(a), timeOf(b)) || compareText(a.id, b.id);

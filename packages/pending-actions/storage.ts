@@ -1,4 +1,4 @@
-import type * as z from "zod";
+import type * as z from "zod/mini";
 
 /** The part of AsyncStorage that we use. */
 export type KeyValueStorage = {
@@ -12,7 +12,7 @@ export type KeyValueStorage = {
 export type Exclusive = <Result>(name: string, work: () => Promise<Result>) => Promise<Result>;
 
 /** Stored JSON of the expected shape, or undefined when it is missing, corrupt or of another. */
-export function parseStored<Value>(schema: z.ZodType<Value>, json: string | null) {
+export function parseStored<Value>(schema: z.ZodMiniType<Value>, json: string | null) {
   try {
     return json === null ? undefined : schema.safeParse(JSON.parse(json)).data;
   } catch {

@@ -1,6 +1,6 @@
 import { taskIdSchema } from "@shiftpoints/contract";
 import { dateAt } from "@shiftpoints/rules";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import type { Failure, PendingAction, Refusal } from "./action";
 
@@ -17,30 +17,31 @@ const REFUSALS: Record<string, Refusal> = {
   "This task was missed. Your manager can reopen it.": { kind: "missed" },
 };
 
-const refusalSchema = z
-  .object({ kind: z.enum(["changed", "refused", "outdone"]), message: z.string() })
-  .transform(({ kind, message }): Refusal => {
+const refusalSchema = z.pipe(
+  z.object({ kind: z.enum(["changed", "refused", "outdone"]), message: z.string() }),
+  z.transform(({ kind, message }): Refusal => {
     if (kind !== "refused") return { kind };
     return REFUSALS[message] ?? { kind: "other", serverMessage: message };
-  });
+  }),
+);
 
 /** Reads an action as release 1.0.0 stored it, and gives it in today's form. */
-export const version1Schema = z
-  .object({
+export const version1Schema = z.pipe(
+  z.object({
     version: z.literal(1),
     id: z.string(),
     taskId: taskIdSchema,
-    note: z.string().nullable(),
+    note: z.nullable(z.string()),
     completedAt: z.iso.datetime(),
     tries: z.int(),
-    nextTryAt: z.number().nullable(),
-    lastError: z.string().nullable(),
-    refusal: refusalSchema.nullable(),
+    nextTryAt: z.nullable(z.number()),
+    lastError: z.nullable(z.string()),
+    refusal: z.nullable(refusalSchema),
     title: z.string(),
     date: z.iso.date(),
     timeZone: z.string(),
-  })
-  .transform(
+  }),
+  z.transform(
     (stored): PendingAction => ({
       ...stored,
       version: 3,
@@ -57,4 +58,5 @@ export const version1Schema = z
       correction: null,
       wasAnnounced: stored.refusal !== null,
     }),
-  );
+  ),
+);

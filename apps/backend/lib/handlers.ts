@@ -1,11 +1,11 @@
 import type { Route } from "@shiftpoints/contract";
-import type * as z from "zod";
+import type * as z from "zod/mini";
 
 import type { Callers } from "./caller";
 import type { Tagged } from "./tagged";
 
 type Parsed<Spec, Part extends keyof Route, Otherwise = undefined> =
-  Spec extends Record<Part, z.ZodType> ? z.output<Spec[Part]> : Otherwise;
+  Spec extends Record<Part, z.ZodMiniType> ? z.output<Spec[Part]> : Otherwise;
 
 /** Gets a request that has passed the route's guard and schemas, and gives the route's answer. */
 type Handler<Spec extends Route> = (request: {

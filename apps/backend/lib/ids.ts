@@ -1,5 +1,5 @@
 import type { RoutineId, TaskId, TaskTypeId, UserId } from "@shiftpoints/contract";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { notFound } from "./apiError";
 

@@ -1,9 +1,13 @@
 import type { HttpBindings } from "@hono/node-server";
-import type * as z from "zod";
+import { en } from "zod/locales";
+import * as z from "zod/mini";
 
 import { ApiError, invalidField } from "./apiError";
 
 export type ApiEnv = { Bindings: Partial<HttpBindings> | undefined };
+
+// For the problems that the contract has no words of its own for.
+z.config(en());
 
 const utf8 = new TextDecoder("utf-8", { fatal: true });
 
@@ -17,11 +21,11 @@ export function parseJson(bytes: Buffer): unknown {
 }
 
 /** Gives each field, named by its whole path, its first problem. With no schema, gives nothing. */
-export function validate<Schema extends z.ZodType>(
+export function validate<Schema extends z.ZodMiniType>(
   schema: Schema | undefined,
   input: unknown,
 ): z.output<Schema>;
-export function validate(schema: z.ZodType | undefined, input: unknown): unknown {
+export function validate(schema: z.ZodMiniType | undefined, input: unknown): unknown {
   const result = schema?.safeParse(input);
   if (!result?.error) return result?.data;
 

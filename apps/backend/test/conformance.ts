@@ -1,13 +1,15 @@
-import { ROUTES, SERVER_TIME_HEADER } from "@shiftpoints/contract";
+import { errorSchema, ROUTES, SERVER_TIME_HEADER, splitRouteName } from "@shiftpoints/contract";
 import { expect } from "vitest";
 import * as z from "zod";
 
 import { fixedPathsFirst } from "../lib/api";
-import { describeRoute } from "../lib/openApi";
+import { openApiDocument } from "../lib/openApi";
 import answersOfFirstRelease from "./fixtures/answers-1.0.0.json";
 
-/** The routes as the OpenAPI document has them. */
-const routes = Object.keys(ROUTES).toSorted(fixedPathsFirst).map(describeRoute);
+const routes = Object.keys(ROUTES)
+  .toSorted(fixedPathsFirst)
+  .map((name) => ({ ...ROUTES[name], ...splitRouteName(name) }));
+const { paths } = openApiDocument({ title: "Shiftpoints", version: "test" });
 
 /** What an installed 1.0.0 app can read, by route. It takes an unknown value for a lost network. */
 const firstRelease = new Map(
@@ -24,9 +26,10 @@ export function expectConformance(request: string, { status, headers, body }) {
   );
   if (!route) return;
 
-  const documented = route.responses[status];
+  const documented = paths[route.path][route.method.toLowerCase()].responses[status];
   expect(documented, `${request} answered ${status}: ${JSON.stringify(body)}`).toBeDefined();
-  const schema = documented.content?.["application/json"]?.schema;
+  const schema =
+    documented.content?.["application/json"] && (status < 300 ? route.answer : errorSchema);
   if (schema && !headers.has("content-encoding")) {
     expect(schema.parse(body)).toEqual(body);
     const oldSchema =

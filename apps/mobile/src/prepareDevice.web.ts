@@ -1,5 +1,3 @@
-import "./device/withoutEval";
-
 import { keepAppCurrent } from "./device/keepAppCurrent";
 
 if (!__DEV__) keepAppCurrent();

@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { accountDeletionRequest } from "../account";
 import { idInAddress } from "../ids";
@@ -12,7 +12,7 @@ export const departureRoutes = {
   "GET /open-tasks": {
     summary: "A member's open and planned tasks: what a removal or leaving would let go of",
     who: "member",
-    query: z.object({ userId: idInAddress<"UserId">().optional() }),
+    query: z.object({ userId: z.optional(idInAddress<"UserId">()) }),
     answer: z.object({ tasks: z.array(taskSchema) }),
     refusals: { 404: "No such member" },
   },

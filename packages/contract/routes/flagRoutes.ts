@@ -1,3 +1,5 @@
+import * as z from "zod/mini";
+
 import { excuseRequest, flagRequest, settledSchema, settleRequest, unflagQuery } from "../flag";
 import { LIMITS } from "../limits";
 import { completedSchema } from "../week";
@@ -11,7 +13,7 @@ export const flagRoutes = {
     who: "memberOrFormer",
     params: taskParams,
     body: flagRequest,
-    answer: completedSchema.pick({ task: true, day: true }),
+    answer: z.pick(completedSchema, { task: true, day: true }),
     refusals: {
       409: "task_completed, task_not_completed for a mistake, or task_changed if it is not the caller's, is excused, or is not as the caller saw it",
     },

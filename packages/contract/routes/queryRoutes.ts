@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { boardQuery, boardSchema } from "../board";
 import { localDate } from "../fields";

@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 
 type Method = "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
 
@@ -27,13 +27,13 @@ export const bytes = z.custom<Uint8Array>();
 export type Route = {
   summary: string;
   who: Audience;
-  params?: z.ZodObject;
-  query?: z.ZodObject;
-  body?: z.ZodType;
+  params?: z.ZodMiniObject;
+  query?: z.ZodMiniObject;
+  body?: z.ZodMiniType;
   bodyType?: typeof JPEG | typeof ANY_FILE;
   /** `LIMITS.jsonBodyBytes` unless given. */
   mostBodyBytes?: number;
-  answer?: z.ZodType;
+  answer?: z.ZodMiniType;
   answerType?: typeof JPEG | typeof CSV;
   /** 200 unless given. */
   status?: 201 | 202 | 204;

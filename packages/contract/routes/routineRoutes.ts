@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { idInAddress } from "../ids";
 import { LIMITS } from "../limits";

@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { crashRequest } from "../crash";
 import { serverFactsSchema } from "../server";
@@ -8,7 +8,7 @@ export const serverRoutes = {
   "GET /health": {
     summary: "Answers while the database takes writes",
     who: "anyone",
-    answer: z.object({ status: z.string(), lastBackupAgeSeconds: z.number().nullable() }),
+    answer: z.object({ status: z.string(), lastBackupAgeSeconds: z.nullable(z.number()) }),
   },
   "GET /server": {
     summary: "What this server lets a newcomer do",

@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { resetLinkSchema } from "../account";
 import { idInAddress } from "../ids";

@@ -5,7 +5,7 @@ import { join } from "node:path";
 import type { HttpBindings } from "@hono/node-server";
 import { type Handler, Hono } from "hono";
 import { bearerAuth } from "hono/bearer-auth";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { writePrivateFile } from "../files";
 import { listen } from "../web/listen";

@@ -1,6 +1,6 @@
 import { type Push, taskIdSchema } from "@shiftpoints/contract";
 import type { ReminderKind } from "@shiftpoints/rules";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 /** What a tap opens. The system stores it with the notice, so it is checked when it comes back. */
 export const targetSchema = z.discriminatedUnion("screen", [
@@ -8,7 +8,7 @@ export const targetSchema = z.discriminatedUnion("screen", [
   z.object({ screen: z.literal("Day"), date: z.string() }),
   z.object({ screen: z.literal("Week") }),
   z.object({ screen: z.literal("Today") }),
-  z.object({ screen: z.literal("Performance"), week: z.string().optional() }),
+  z.object({ screen: z.literal("Performance"), week: z.optional(z.string()) }),
 ]);
 export type Target = z.infer<typeof targetSchema>;
 

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { resetConfirmRequest } from "@shiftpoints/contract";
 import { useCallback, useEffect, useState } from "react";
+import * as z from "zod/mini";
 
 import { isRefusal } from "../../data/http/apiError";
 import { session } from "../../data/session/appSession";
@@ -10,7 +11,7 @@ import { t } from "../../strings/i18n";
 import { useApiForm } from "../common/form/useApiForm";
 import { showToast } from "../common/sheet/Toast";
 
-const passwordForm = resetConfirmRequest.pick({ password: true });
+const passwordForm = z.pick(resetConfirmRequest, { password: true });
 
 export function useNewPassword(token: string) {
   const navigation = useNavigation();

@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { Unreachable } from "../../data/http/apiError";
 import { hostOf, typedServerAddress } from "../../data/http/serverAddress";

@@ -1,6 +1,6 @@
 import { type Routine, type RoutineItem, routineRequest, type UserId } from "@shiftpoints/contract";
 import { type LocalDate, laterOf } from "@shiftpoints/rules";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { t } from "../../strings/i18n";
 import { readRepeat, type TypedRepeat, typedRepeat } from "../common/plan/typedRepeat";
@@ -9,32 +9,39 @@ import { readRepeat, type TypedRepeat, typedRepeat } from "../common/plan/typedR
 export const MODES = ["first", "each", "share"] as const;
 
 const { shape } = routineRequest;
-const typedDate = z.string().min(1, t("team.form.chooseDate")).pipe(shape.from);
+const typedDate = z.pipe(z.string().check(z.minLength(1, t("team.form.chooseDate"))), shape.from);
 
 /** The server's rules, on fields that hold what was typed. */
 export const routineFormSchema = z
   .object({
     name: shape.name,
-    assigneeIds: z.custom<UserId[]>().pipe(shape.assigneeIds),
+    assigneeIds: z.pipe(z.custom<UserId[]>(), shape.assigneeIds),
     mode: z.enum(MODES),
-    repeat: z.custom<TypedRepeat>().transform((typed, context) => {
-      const { data, error } = readRepeat(typed);
-      if (error) context.addIssue(error.message);
-      return data ?? z.NEVER;
-    }),
+    repeat: z.pipe(
+      z.custom<TypedRepeat>(),
+      z.transform((typed, context) => {
+        const { data, error } = readRepeat(typed);
+        if (error) context.issues.push({ code: "custom", message: error.message, input: typed });
+        return data ?? z.NEVER;
+      }),
+    ),
     from: typedDate,
-    until: typedDate.nullable(),
+    until: z.nullable(typedDate),
     applyFrom: typedDate,
     overnight: z.boolean(),
-    items: z.custom<RoutineItem[]>().superRefine((items, context) => {
-      const [issue] = shape.items.safeParse(items).error?.issues ?? [];
-      if (issue) context.addIssue(issue.message);
-    }),
+    items: z.custom<RoutineItem[]>().check(
+      z.superRefine((items, context) => {
+        const [issue] = shape.items.safeParse(items).error?.issues ?? [];
+        if (issue) context.addIssue(issue.message);
+      }),
+    ),
   })
-  .refine(({ from, until }) => until === null || until >= from, {
-    path: ["until"],
-    error: t("routines.form.untilBeforeFrom"),
-  });
+  .check(
+    z.refine(({ from, until }) => until === null || until >= from, {
+      path: ["until"],
+      error: t("routines.form.untilBeforeFrom"),
+    }),
+  );
 export type TypedRoutine = z.input<typeof routineFormSchema>;
 
 /** What a form can start from: a stored routine, a copy of one, or somebody's day. */

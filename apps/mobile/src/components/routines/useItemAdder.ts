@@ -1,5 +1,6 @@
 import { LIMITS, type RoutineItem, type TaskType } from "@shiftpoints/contract";
 import { startsInTurn } from "@shiftpoints/rules";
+import * as z from "zod/mini";
 
 import { offeredTypes } from "../../data/writes/taskTypes";
 import { newId } from "../../device/newId";
@@ -8,13 +9,13 @@ import { blankTask, taskFormSchema } from "../common/plan/taskFormSchema";
 import { doesNotFit, inTurn, readTitles, titleLines } from "../common/plan/typedTitles";
 
 /** The fields that a routine's item shares with a task. */
-export const itemFormSchema = taskFormSchema.omit({
+export const itemFormSchema = z.omit(taskFormSchema, {
   assigneeId: true,
   date: true,
   overnight: true,
 });
 
-const linesSchema = itemFormSchema.extend({ title: titleLines(LIMITS.itemsPerRoutine) });
+const linesSchema = z.extend(itemFormSchema, { title: titleLines(LIMITS.itemsPerRoutine) });
 
 type List = { items: RoutineItem[]; overnight: boolean; mode: string };
 

@@ -1,5 +1,5 @@
 import { QueryClient, queryOptions, replaceEqualDeep } from "@tanstack/react-query";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { release } from "../../device/release";
 import type { AnswerCache } from "../cache/answerCache";
@@ -11,20 +11,21 @@ const FRESH_FOR_MS = 30_000;
 /** A pull this soon after another is a repeated gesture, and shares its request. */
 export const SAME_PULL_MS = 2000;
 
-const answerSchema = <Data>(data: z.ZodType<Data>) =>
-  z
-    .object({
+const answerSchema = <Data>(data: z.ZodMiniType<Data>) =>
+  z.pipe(
+    // Another release passed over other fields. Its copy is shown, but no 304 or sync confirms it.
+    z.object({
       data,
-      etag: z.string().nullable(),
+      etag: z.nullable(z.string()),
       fetchedAt: z.number(),
       heardAt: z.number(),
-      servedAt: z.number().nullable().default(null),
-      release: z.string().optional(),
-    })
-    // Another release passed over other fields. Its copy is shown, but no 304 or sync confirms it.
-    .transform(({ release: storedBy, ...answer }) =>
+      servedAt: z._default(z.nullable(z.number()), null),
+      release: z.optional(z.string()),
+    }),
+    z.transform(({ release: storedBy, ...answer }) =>
       storedBy === release ? answer : { ...answer, etag: null, servedAt: null },
-    );
+    ),
+  );
 
 const answerOf = <Data>({ data, etag, serverTime }: Reply<Data>): Answer<Data> => ({
   data,

@@ -1,6 +1,6 @@
 import type { Week } from "@shiftpoints/contract";
 import { addDays, type Present } from "@shiftpoints/rules";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import type { AnswerCache } from "../cache/answerCache";
 import { createKeptValue } from "../cache/keptValue";

@@ -1,7 +1,7 @@
 import { PHOTOS_PATH } from "@shiftpoints/contract";
 import { queryOptions, skipToken } from "@tanstack/react-query";
 import { Semaphore } from "async-mutex";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import type { AnswerCache } from "../cache/answerCache";
 import type { Send } from "../http/http";
@@ -10,11 +10,15 @@ import { requestTo } from "../http/request";
 export const PHOTO_KEY = "photo";
 const storedSchema = z.object({ photoUrl: z.string(), jpegBase64: z.string() });
 
-const jpegBase64Schema = z
-  .custom<ArrayBuffer>()
-  .transform((buffer) => new Uint8Array(buffer))
-  .refine(([first, second]) => first === 0xff && second === 0xd8)
-  .transform((bytes) => btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join("")));
+const jpegBase64Schema = z.pipe(
+  z
+    .pipe(
+      z.custom<ArrayBuffer>(),
+      z.transform((buffer) => new Uint8Array(buffer)),
+    )
+    .check(z.refine(([first, second]) => first === 0xff && second === 0xd8)),
+  z.transform((bytes) => btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(""))),
+);
 
 type PhotoParts = { cache: AnswerCache; send: Send; now: () => number };
 

@@ -1,6 +1,6 @@
 import type { TeamReport } from "@shiftpoints/contract";
 import { type DateRange, MINUTE_MS } from "@shiftpoints/rules";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import type { Send } from "../http/http";
 import { requestTo } from "../http/request";

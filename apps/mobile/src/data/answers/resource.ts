@@ -1,7 +1,7 @@
 import type { Day, Sync } from "@shiftpoints/contract";
 import type { LocalDate } from "@shiftpoints/rules";
 import { replaceEqualDeep } from "@tanstack/react-query";
-import type * as z from "zod";
+import type * as z from "zod/mini";
 
 /** Something that the app reads from the server and keeps. */
 export type Resource<Data> = {
@@ -9,9 +9,9 @@ export type Resource<Data> = {
   key: string;
   path: string;
   params?: Record<string, string | undefined>;
-  schema: z.ZodType<Data>;
+  schema: z.ZodMiniType<Data>;
   /** Where storage may hold less than the server sent. */
-  storedSchema?: z.ZodType<Data>;
+  storedSchema?: z.ZodMiniType<Data>;
   /** For answers about the user's own tasks: how far they had come when it was made. */
   revisionOf?(data: Data): number;
   /** For answers that a sync can confirm: whatever must hold beside an equal revision. */

@@ -7,7 +7,7 @@ import {
   weekSchema,
 } from "@shiftpoints/contract";
 import { compareText, type LocalDate, weekStartOf } from "@shiftpoints/rules";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { requestTo } from "../http/request";
 import type { Resource } from "./resource";
@@ -15,7 +15,7 @@ import type { Resource } from "./resource";
 const OWN = "me";
 
 /** Storage may have had no room for some of its days. */
-const storedWeekSchema = weekSchema.extend({ days: z.array(daySchema) });
+const storedWeekSchema = z.extend(weekSchema, { days: z.array(daySchema) });
 
 const isWhole = (week: Week) => week.days.length === 7;
 

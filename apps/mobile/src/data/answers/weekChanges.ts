@@ -14,18 +14,18 @@ import {
   type Present,
   taskState,
 } from "@shiftpoints/rules";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { daysOf, newestDays, revisionOfWeek } from "./week";
 
-const dutySchema = daySchema.pick({ shift: true, away: true });
+const dutySchema = z.pick(daySchema, { shift: true, away: true });
 
 export const changeSchema = z.discriminatedUnion("kind", [
   z.object({ kind: z.enum(["added", "reopened"]), task: taskSchema }),
   z.object({ kind: z.enum(["changed", "moved"]), task: taskSchema, was: taskSchema }),
   // It `left` its day. Only the server can tell whether it was `removed`, or moved far away.
   z.object({ kind: z.enum(["left", "removed", "excused"]), task: taskSchema }),
-  dutySchema.extend({ kind: z.literal("shift"), date: daySchema.shape.date, was: dutySchema }),
+  z.extend(dutySchema, { kind: z.literal("shift"), date: daySchema.shape.date, was: dutySchema }),
 ]);
 export type Change = z.infer<typeof changeSchema>;
 export type TaskChange = Exclude<Change, { kind: "shift" }>;

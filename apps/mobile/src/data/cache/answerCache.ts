@@ -5,7 +5,7 @@ import {
   parseStored,
 } from "@shiftpoints/pending-actions";
 import { sumBy } from "@shiftpoints/rules";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { release } from "../../device/release";
 import { storageKeys } from "./storageKeys";
@@ -42,7 +42,7 @@ export function createAnswerCache(parts: CacheParts) {
   const { storage, exclusive, prefix, now, rankOf, onDropped, isOpen } = parts;
   const seenAt = new Map<string, number>();
 
-  async function read<Value>(key: string, schema: z.ZodType<Value>) {
+  async function read<Value>(key: string, schema: z.ZodMiniType<Value>) {
     return parseStored(schema, await storage.getItem(prefix + key).catch(() => null));
   }
 

@@ -1,6 +1,6 @@
 import type { TaskId, UserId } from "@shiftpoints/contract";
 import { type KeyValueStorage, keysUnder, parseStored } from "@shiftpoints/pending-actions";
-import * as z from "zod";
+import * as z from "zod/mini";
 import { createStore } from "zustand/vanilla";
 
 import { storageKeys } from "./storageKeys";
@@ -8,7 +8,7 @@ import { storageKeys } from "./storageKeys";
 const draftSchema = z.object({
   text: z.string(),
   /** Names the draft once its task has left the phone. Release 1.0.0 stored the bare text. */
-  title: z.string().nullable(),
+  title: z.nullable(z.string()),
 });
 export type Draft = z.infer<typeof draftSchema>;
 

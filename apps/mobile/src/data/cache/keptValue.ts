@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 import { createStore } from "zustand/vanilla";
 
 import type { AnswerCache } from "./answerCache";
@@ -7,7 +7,7 @@ import type { AnswerCache } from "./answerCache";
 export function createKeptValue<Value>(
   cache: AnswerCache,
   key: string,
-  schema: z.ZodType<Value>,
+  schema: z.ZodMiniType<Value>,
   initial: Value,
 ) {
   const store = createStore(() => initial);

@@ -1,7 +1,7 @@
 import { errorSchema, SERVER_TIME_HEADER } from "@shiftpoints/contract";
 import { parseStored } from "@shiftpoints/pending-actions";
 import axios, { type AxiosResponse } from "axios";
-import * as z from "zod";
+import * as z from "zod/mini";
 import { createStore } from "zustand/vanilla";
 
 import type { Ports } from "../../device/ports";

@@ -1,4 +1,4 @@
-import type * as z from "zod";
+import type * as z from "zod/mini";
 
 type Path = readonly PropertyKey[];
 type Holder = Record<PropertyKey, unknown>;
@@ -34,7 +34,7 @@ function passOverItems(json: unknown, paths: Path[]) {
  * Reads an answer that may come from a later release of the server. Fields and values that this
  * release does not know are passed over, for which `json` is changed. Any other misfit fails.
  */
-export function readAnswer<Data>(schema: z.ZodType<Data>, json: unknown) {
+export function readAnswer<Data>(schema: z.ZodMiniType<Data>, json: unknown) {
   const asSent = schema.safeParse(json);
   const isUnknownValue = ({ code, path }: z.core.$ZodIssue) =>
     code === "invalid_value" && path.length > 0 && valueAt(json, path) != null;

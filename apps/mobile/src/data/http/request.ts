@@ -5,7 +5,7 @@ import {
   type Routes,
   splitRouteName,
 } from "@shiftpoints/contract";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 export type Request<Data> = {
   method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
@@ -16,7 +16,7 @@ export type Request<Data> = {
   responseType?: "arraybuffer";
   /** For an answer that is known to take longer than the usual 15 seconds. */
   timeLimitMs?: number;
-  schema: z.ZodType<Data>;
+  schema: z.ZodMiniType<Data>;
   /** Makes the request conditional; a 304 gives this data back. */
   held?: { data: Data; etag: string | null };
 };
@@ -29,7 +29,7 @@ type InputOf<Spec> = {
 /** The input can be left out where the route declares none. */
 type InputArgument<Spec> = keyof InputOf<Spec> extends never ? [] : [input: InputOf<Spec>];
 
-type AnswerOf<Spec> = Spec extends { answer: z.ZodType } ? z.output<Spec["answer"]> : unknown;
+type AnswerOf<Spec> = Spec extends { answer: z.ZodMiniType } ? z.output<Spec["answer"]> : unknown;
 
 /** A request to one of the contract's routes, for `send`. */
 export function requestTo<Name extends RouteName>(

@@ -1,4 +1,4 @@
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { t } from "../../strings/i18n";
 
@@ -17,12 +17,11 @@ function parseUrl(typed: string) {
 }
 
 /** A server's origin, from its host name as people type it or from any link into it. */
-export const typedServerAddress = z
-  .string()
-  .trim()
-  .transform((typed, context) => {
+export const typedServerAddress = z.pipe(
+  z.string().check(z.trim()),
+  z.transform((typed, context) => {
     function refuse(message: string) {
-      context.addIssue(message);
+      context.issues.push({ code: "custom", message, input: typed });
       return z.NEVER;
     }
     const url = parseUrl(typed);
@@ -31,7 +30,8 @@ export const typedServerAddress = z
       return HAS_SCHEME.test(typed) ? url.origin : `http://${url.host}`;
     }
     return url.protocol === "https:" ? url.origin : refuse(t("server.needsHttps"));
-  });
+  }),
+);
 
 /** An address as it is shown. */
 export const hostOf = (address: string) => address.replace(/^https:\/\//, "");

@@ -1,6 +1,6 @@
 import { type KeyValueStorage, parseStored } from "@shiftpoints/pending-actions";
 import { MINUTE_MS } from "@shiftpoints/rules";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { storageKeys } from "../cache/storageKeys";
 
@@ -8,7 +8,7 @@ const storedSchema = z.object({
   offsetMs: z.number(),
   lastServerTime: z.number(),
   /** Added only while the phone's clock stands before the last answer. */
-  setbackMs: z.number().default(0),
+  setbackMs: z._default(z.number(), 0),
 });
 
 /** The server's time, kept as an offset from the phone's clock, which may be wrong by any amount. */

@@ -1,5 +1,5 @@
 import type { PendingAction } from "@shiftpoints/pending-actions";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import type { AnswerCache } from "../cache/answerCache";
 import { createKeptValue } from "../cache/keptValue";

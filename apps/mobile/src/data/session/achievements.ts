@@ -1,6 +1,6 @@
 import type { Profile } from "@shiftpoints/contract";
 import { layOverDays, type PendingAction } from "@shiftpoints/pending-actions";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { ownDaysOf } from "../answers/knownWeeks";
 import { profileResource } from "../answers/profile";
@@ -12,7 +12,7 @@ export type Achievement =
   | { kind: "badge"; name: string }
   | { kind: "level"; level: number };
 
-const standingSchema = z.object({ level: z.number(), badgeIds: z.array(z.string()) }).nullable();
+const standingSchema = z.nullable(z.object({ level: z.number(), badgeIds: z.array(z.string()) }));
 type Standing = NonNullable<z.infer<typeof standingSchema>>;
 
 function gainsSince(before: Standing, { level, badges }: Profile): Achievement[] {

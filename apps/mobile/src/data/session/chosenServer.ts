@@ -1,6 +1,6 @@
 import type { UserId } from "@shiftpoints/contract";
 import { parseStored } from "@shiftpoints/pending-actions";
-import * as z from "zod";
+import * as z from "zod/mini";
 import { createStore } from "zustand/vanilla";
 
 import type { Ports } from "../../device/ports";
@@ -9,7 +9,7 @@ import { forgetInstallation } from "./installation";
 
 const storedSchema = z.object({
   /** The server that the stored sign-in is for. Release 1.0.0 stored none. */
-  address: z.string().nullable(),
+  address: z.nullable(z.string()),
   /** By user id, the server at which that user first signed in on this phone. */
   firstServers: z.record(z.string(), z.string()),
 });

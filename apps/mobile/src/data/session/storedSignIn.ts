@@ -1,6 +1,6 @@
 import { type Me, meSchema, type UserId } from "@shiftpoints/contract";
 import { parseStored } from "@shiftpoints/pending-actions";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import type { Ports } from "../../device/ports";
 import { storageKeys } from "../cache/storageKeys";

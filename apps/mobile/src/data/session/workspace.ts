@@ -1,7 +1,7 @@
 import type { Company, Me } from "@shiftpoints/contract";
 import { resumeAfterRemoval } from "@shiftpoints/pending-actions";
 import { addDays, dateAt, PERIODS } from "@shiftpoints/rules";
-import * as z from "zod";
+import * as z from "zod/mini";
 import { createStore } from "zustand/vanilla";
 
 import type { Ports } from "../../device/ports";

@@ -1,12 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type DefaultValues, type FieldValues, type Path, useForm } from "react-hook-form";
-import type * as z from "zod";
+import type * as z from "zod/mini";
 
 import { useWrite } from "../../../hooks/useWrite";
 
 /** A form checked by the server's own schema. Errors go beside their fields; typed text stays. */
 export function useApiForm<Typed extends FieldValues, Valid extends FieldValues>(
-  schema: z.ZodType<Valid, Typed>,
+  schema: z.ZodMiniType<Valid, Typed>,
   defaultValues: DefaultValues<Typed>,
 ) {
   const form = useForm<Typed, unknown, Valid>({ resolver: zodResolver(schema), defaultValues });

@@ -1,27 +1,29 @@
 import { assignTaskRequest, LIMITS, type Task, typedNumber } from "@shiftpoints/contract";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { t } from "../../../strings/i18n";
 import { titleLines } from "./typedTitles";
 
 const { shape } = assignTaskRequest;
-const typedAsText = z.string().transform(typedNumber);
+const typedAsText = z.pipe(z.string(), z.transform(typedNumber));
 
 /** The server's rules, on fields that hold what was typed. */
-export const taskFormSchema = assignTaskRequest.omit({ id: true }).extend({
-  assigneeId: z.string().pipe(shape.assigneeId),
-  typeId: z.string().pipe(shape.typeId),
-  description: shape.description.unwrap().unwrap(),
-  date: z.string().min(1, t("team.form.chooseDate")).pipe(shape.date),
-  start: z.string().min(1, t("team.form.chooseTime")).pipe(shape.start),
-  overnight: shape.overnight.unwrap(),
-  durationMin: typedAsText.pipe(shape.durationMin),
-  points: typedAsText.pipe(shape.points),
+export const taskFormSchema = z.extend(z.omit(assignTaskRequest, { id: true }), {
+  assigneeId: z.pipe(z.string(), shape.assigneeId),
+  typeId: z.pipe(z.string(), shape.typeId),
+  description: shape.description.def.innerType.def.innerType,
+  date: z.pipe(z.string().check(z.minLength(1, t("team.form.chooseDate"))), shape.date),
+  start: z.pipe(z.string().check(z.minLength(1, t("team.form.chooseTime"))), shape.start),
+  overnight: shape.overnight.def.innerType,
+  durationMin: z.pipe(typedAsText, shape.durationMin),
+  points: z.pipe(typedAsText, shape.points),
 });
 export type TypedTask = z.input<typeof taskFormSchema>;
 
 /** With "Many tasks", `title` holds one title a line. */
-export const manyTasksSchema = taskFormSchema.extend({ title: titleLines(LIMITS.tasksPerRequest) });
+export const manyTasksSchema = z.extend(taskFormSchema, {
+  title: titleLines(LIMITS.tasksPerRequest),
+});
 
 /** A new task's form. These four are also what "Save and add another" keeps. */
 export const blankTask = (

@@ -1,6 +1,6 @@
 import { assignTaskRequest } from "@shiftpoints/contract";
 import { NIGHT_ENDS, startsInTurn, titlesOfLines } from "@shiftpoints/rules";
-import * as z from "zod";
+import * as z from "zod/mini";
 
 import { t } from "../../../strings/i18n";
 
@@ -40,7 +40,9 @@ export const doesNotFit = (overnight: boolean) =>
 
 /** The rule for a field of titles, one a line. It keeps the text as typed. */
 export const titleLines = (most: number) =>
-  z.string().superRefine((lines, context) => {
-    const { titles, error } = readTitles(lines, most);
-    if (titles.length === 0) context.addIssue(error ?? t("plan.noTitles"));
-  });
+  z.string().check(
+    z.superRefine((lines, context) => {
+      const { titles, error } = readTitles(lines, most);
+      if (titles.length === 0) context.addIssue(error ?? t("plan.noTitles"));
+    }),
+  );

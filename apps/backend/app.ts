@@ -24,6 +24,7 @@ import { deleteOldTakenWork } from "./ledger/takenWorkRepository";
 import { createApi } from "./lib/api";
 import { deleteExpiredAttempts } from "./lib/rateLimit";
 import type { Services } from "./lib/services";
+import { createWaiting } from "./lib/waiting";
 import { alignRoutinesOfMembers } from "./planning/alignRoutines";
 import { createReleaseWork } from "./planning/releaseWork";
 import { deletePastRoutineDates } from "./planning/routineRepository";
@@ -36,7 +37,8 @@ export function createBackend(services: Services) {
   const { db } = services.database;
   const alignRoutines = alignRoutinesOfMembers(services);
   const releaseWork = createReleaseWork(services, alignRoutines);
-  const app = createApi(services, createGuards(services), {
+  const waiting = createWaiting(services);
+  const app = createApi(services, createGuards(services), waiting, {
     ...accountHandlers(services, isValidInvite),
     ...rotaHandlers(services, alignRoutines),
     ...companyHandlers(services, keepDeadlinesOfOldZone, alignRoutines),
@@ -72,5 +74,5 @@ export function createBackend(services: Services) {
     deletePastRoutineDates: () => deletePastRoutineDates(db, services.clock()),
   };
 
-  return { app, jobs, nightlyJobs };
+  return { app, waiting, jobs, nightlyJobs };
 }

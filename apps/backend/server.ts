@@ -37,7 +37,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
       : createFolderMailer(settings.dataDir, clock);
     // Never the request's Host header: that would let a stranger choose where a reset link leads.
     const publicUrl = (): string => settings.publicUrl ?? listener.url;
-    const { app, jobs, nightlyJobs } = createBackend({
+    const { app, waiting, jobs, nightlyJobs } = createBackend({
       database,
       backupStatus,
       clock,
@@ -57,13 +57,15 @@ export async function startServer(settings: Settings, options: ServerOptions = {
 
     const chores = [...choresOf(jobs, "* * * * *"), ...choresOf(nightlyJobs, "30 2 * * *")];
     closers.add(startSchedule([...chores, ...upkeep], logger).stop);
+    closers.add(waiting.stop);
 
     return {
       url: listener.url,
       /** Where mail is written, unless it is sent. */
       mailDir: settings.smtpUrl ? null : mailFolder(settings.dataDir),
       jobs,
-      /** Lets requests and chores under way finish, then closes the database. */
+      countWaiting: waiting.count,
+      /** Ends the waits, lets requests and chores under way finish, then closes the database. */
       stop: closers.closeAll,
     };
   } catch (error) {

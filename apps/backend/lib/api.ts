@@ -18,6 +18,7 @@ import { type ApiEnv, parseJson, validate } from "./request";
 import { readBytes } from "./requestBody";
 import { answerResponse, commonHeaders, errorResponse } from "./response";
 import type { Services } from "./services";
+import { topicsOfCaller, type Waiting, type WakeOn } from "./waiting";
 
 const PREFLIGHT_HEADERS = {
   "access-control-allow-methods": "GET, POST, PUT, PATCH, DELETE",
@@ -29,8 +30,12 @@ const PREFLIGHT_HEADERS = {
 const readBody = (c: Context<ApiEnv>, { body, mostBodyBytes = LIMITS.jsonBodyBytes }: Route) =>
   body && readBytes(c, mostBodyBytes);
 
+const takesWait = ({ query }: Route) => query !== undefined && "wait" in query.shape;
+
+const neverWoken: WakeOn = () => {};
+
 type AnyHandler = (
-  request: Record<"caller" | "params" | "query" | "body" | "ifNoneMatch", unknown>,
+  request: Record<"caller" | "params" | "query" | "body" | "ifNoneMatch" | "wakeOn", unknown>,
 ) => unknown;
 
 /** The route is named as the table has it, so nothing that the caller wrote is logged. */
@@ -47,7 +52,12 @@ export const fixedPathsFirst = (a: RouteName, b: RouteName) =>
   Number(a.includes("{")) - Number(b.includes("{"));
 
 /** Serves the contract's routes with these handlers. Errors become HTTP here and only here. */
-export function createApi({ clock, logger }: Services, guards: Guards, handlers: Handlers<Routes>) {
+export function createApi(
+  { clock, logger }: Services,
+  guards: Guards,
+  waiting: Waiting,
+  handlers: Handlers<Routes>,
+) {
   const app = new Hono<ApiEnv>();
 
   function toApiError(error: unknown, route: string): ApiError {
@@ -61,7 +71,7 @@ export function createApi({ clock, logger }: Services, guards: Guards, handlers:
     return new ApiError(500, "internal_error", "Something went wrong on the server");
   }
 
-  async function respond(c: Context<ApiEnv>, route: RouteName, line: LogLine) {
+  async function respond(c: Context<ApiEnv>, route: RouteName, line: LogLine, wakeOn?: WakeOn) {
     const spec: Route = ROUTES[route];
     // `Handlers` has already matched each handler to its route's schemas.
     const handle = handlers[route] as AnyHandler;
@@ -71,8 +81,10 @@ export function createApi({ clock, logger }: Services, guards: Guards, handlers:
       const bytes = await readBody(c, spec);
       const caller = await guards[spec.who](c.req.header("authorization"));
       line.userId = caller?.userId;
+      if (wakeOn && caller && "membershipId" in caller) wakeOn(...topicsOfCaller(caller));
       const answer = await handle({
         caller,
+        wakeOn: wakeOn ?? neverWoken,
         ifNoneMatch: c.req.header("if-none-match"),
         params: validate(spec.params, spec.params && c.req.param()),
         query: validate(spec.query, spec.query && c.req.query()),
@@ -88,10 +100,15 @@ export function createApi({ clock, logger }: Services, guards: Guards, handlers:
 
   for (const route of (Object.keys(ROUTES) as RouteName[]).toSorted(fixedPathsFirst)) {
     const { method, path } = splitRouteName(route);
+    const mayWait = takesWait(ROUTES[route]);
     app.on(method, path.replace(/{(\w+)}/g, ":$1"), async (c) => {
       const startedAt = performance.now();
       const line: LogLine = { route };
-      const response = await respond(c, route, line);
+      const look = (wakeOn?: WakeOn) => respond(c, route, line, wakeOn);
+      const seconds = mayWait && Number(c.req.query("wait"));
+      const response = await (seconds
+        ? waiting.untilChanged(look, seconds, c.req.raw.signal)
+        : look());
       line.status = response.status;
       line.ms = Math.round(performance.now() - startedAt);
       logger.info(line, "request");

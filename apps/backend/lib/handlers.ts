@@ -3,6 +3,7 @@ import type * as z from "zod/mini";
 
 import type { Callers } from "./caller";
 import type { Tagged } from "./tagged";
+import type { WakeOn } from "./waiting";
 
 type Parsed<Spec, Part extends keyof Route, Otherwise = undefined> =
   Spec extends Record<Part, z.ZodMiniType> ? z.output<Spec[Part]> : Otherwise;
@@ -14,6 +15,8 @@ type Handler<Spec extends Route> = (request: {
   query: Parsed<Spec, "query">;
   body: Parsed<Spec, "body">;
   ifNoneMatch: string | undefined;
+  /** For a route that takes `wait`. Changes to the caller herself wake it in any case. */
+  wakeOn: WakeOn;
 }) => Promise<Tagged<Parsed<Spec, "answer">> | Parsed<Spec, "answer", void>>;
 
 /** One handler for each route of a table in the contract, no more and no fewer. */

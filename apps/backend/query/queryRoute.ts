@@ -19,11 +19,18 @@ export function queryHandlers({
   const presentOf = (caller: ActiveMember) => presentAt(clock(), caller.zone);
 
   return {
-    "GET /sync": ({ caller, query }) => readSync(db, caller, query, clock()),
+    "GET /sync": async ({ caller, query, wakeOn }) => {
+      wakeOn(`pushes:${caller.membershipId}`);
+      const sync = await readSync(db, caller, query, clock());
+      // Time changes nothing else in it: a push says "tomorrow", and goes stale.
+      if (sync.collected?.pushes.length) wakeOn("clock");
+      return sync;
+    },
 
-    "GET /week": ({ caller, query }) => {
+    "GET /week": ({ caller, query, wakeOn }) => {
       const present = presentOf(caller);
       const member = viewedMember(caller, query.userId);
+      wakeOn(`user:${member.userId}`, "clock");
       return readWeek(db, member, query.start ?? present.today, present, caller);
     },
 
@@ -43,7 +50,8 @@ export function queryHandlers({
       return { ...team, backupsStopped: { lastAt: lastAt === null ? null : toInstant(lastAt) } };
     },
 
-    "GET /board": ({ caller, query, ifNoneMatch }) => {
+    "GET /board": ({ caller, query, ifNoneMatch, wakeOn }) => {
+      wakeOn(`team:${caller.companyId}`, "clock");
       const present = presentOf(caller);
       const date = query.date ?? present.today;
       return readBoard(db, { companyId: caller.companyId, date, ifNoneMatch }, present);

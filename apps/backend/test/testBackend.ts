@@ -65,7 +65,7 @@ export async function createTestBackend(options: Options = {}) {
   const servers = [];
   let publicUrl = "https://shiftpoints.example.com";
 
-  const { app, jobs, nightlyJobs } = createBackend({
+  const { app, waiting, jobs, nightlyJobs } = createBackend({
     database,
     clock: clock.now,
     backupStatus: async () => ({ lastAt: null, hasStopped: false }),
@@ -82,6 +82,7 @@ export async function createTestBackend(options: Options = {}) {
 
   return {
     app,
+    waiting,
     jobs,
     nightlyJobs,
     database,
@@ -101,6 +102,7 @@ export async function createTestBackend(options: Options = {}) {
     },
 
     async close() {
+      waiting.stop();
       for (const server of servers) server.close().closeAllConnections();
       await database.close();
     },

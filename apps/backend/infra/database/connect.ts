@@ -11,6 +11,7 @@ import {
 } from "./database";
 import { migratePostgres } from "./migratePostgres";
 import type { Announce } from "./migrations";
+import { keepListening, RELAY_CHANGES, relayChanges } from "./postgresChanges";
 import {
   CONNECT_TIMEOUT_MS,
   ignoreError,
@@ -24,6 +25,7 @@ const QUERY_TIMEOUT_MS = 8_000;
 
 const SESSION_SETTINGS = [
   REUSE_PLANS,
+  RELAY_CHANGES,
   "set jit = off",
   // A process that vanishes in a transaction must not keep a member locked.
   `set idle_in_transaction_session_timeout = ${2 * QUERY_TIMEOUT_MS}`,
@@ -45,6 +47,8 @@ export async function connectPostgres(
     onConnect: (client) => client.on("error", ignoreError).query(SESSION_SETTINGS),
   });
   pool.on("error", ignoreError);
+  const relay = relayChanges(pool, url);
+  const closing = new AbortController();
 
   // Drizzle's own transactions make a new session each time, which would lose prepared statements.
   const sessions = new WeakMap<pg.PoolClient, Queryable>();
@@ -69,6 +73,11 @@ export async function connectPostgres(
         throw error;
       }
     },
-    close: () => pool.end(),
+    onChange: (listener) => void keepListening(url, listener, closing.signal),
+    async close() {
+      closing.abort();
+      await pool.end();
+      await relay.close();
+    },
   };
 }

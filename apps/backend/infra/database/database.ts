@@ -1,6 +1,8 @@
 import { DrizzleQueryError, type Placeholder, sql } from "drizzle-orm";
 import type { PgDatabase, PgQueryResultHKT } from "drizzle-orm/pg-core";
 
+import type { ChangeListener } from "./changes";
+
 /** Runs statements, inside a transaction or each on its own. */
 export type Queryable = Omit<PgDatabase<PgQueryResultHKT>, "transaction">;
 
@@ -8,6 +10,8 @@ export type Database = {
   /** Not for use inside `transaction`: the embedded database has one connection. */
   db: Queryable;
   transaction: <Result>(work: (tx: Queryable) => Promise<Result>) => Promise<Result>;
+  /** Tells of each committed change, whichever process made it, until `close`. */
+  onChange: (listener: ChangeListener) => void;
   close: () => Promise<void>;
 };
 
@@ -15,6 +19,7 @@ export type Database = {
 export const within = (tx: Queryable): Database => ({
   db: tx,
   transaction: (work) => work(tx),
+  onChange: () => {},
   close: async () => {},
 });
 

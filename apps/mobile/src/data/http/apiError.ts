@@ -40,6 +40,9 @@ export class UnreadableAnswer extends Error {
   }
 }
 
+/** Our server ended a wait early with no news, as it does when it stops. Never shown. */
+export class WaitDeclined extends Error {}
+
 /** A failure that may pass once the phone has a proper connection. */
 export const isOfflineError = (error: unknown): boolean =>
   error instanceof Unreachable && error.why !== "tokenDropped" && error.why !== "noServer";

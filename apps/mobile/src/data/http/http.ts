@@ -5,12 +5,15 @@ import * as z from "zod/mini";
 import { createStore } from "zustand/vanilla";
 
 import type { Ports } from "../../device/ports";
-import { ApiRefusal, Unreachable, UnreadableAnswer } from "./apiError";
+import { ApiRefusal, Unreachable, UnreadableAnswer, WaitDeclined } from "./apiError";
 import { readAnswer } from "./readAnswer";
 import { type Request, requestTo } from "./request";
 import type { ServerClock } from "./serverClock";
 
+/** For a request that waits, this begins when its wait ends. */
 const TIME_LIMIT_MS = 15_000;
+/** A 304 that comes this long before a wait is over is from a server that is stopping. */
+const EARLY_BY_MS = 1000;
 
 export type Reply<Data> = { data: Data; etag: string | null; serverTime: number };
 
@@ -27,6 +30,8 @@ type HttpParts = {
   clock: ServerClock;
   adapter?: Ports["adapter"];
 };
+
+const waitMsOf = ({ wait }: Request<unknown>) => (wait?.seconds ?? 0) * 1000;
 
 const headerOf = (response: AxiosResponse, name: string) => {
   const value: unknown = response.headers[name];
@@ -84,11 +89,15 @@ export function createHttp({ address, clock, adapter }: HttpParts) {
   let latestAnswered = 0;
 
   async function transmit(baseURL: string, request: Request<unknown>) {
-    const { method, path: url, params, body: data, responseType, held } = request;
+    const { method, path: url, body: data, responseType, held, wait } = request;
+    const params = { ...request.params, wait: wait?.seconds };
     const headers = { ...request.headers, "if-none-match": held?.etag ?? undefined };
     const limit = new AbortController();
     const { signal } = limit;
-    const timer = setTimeout(() => limit.abort(), request.timeLimitMs ?? TIME_LIMIT_MS);
+    const giveUp = () => limit.abort();
+    const timer = setTimeout(giveUp, waitMsOf(request) + (request.timeLimitMs ?? TIME_LIMIT_MS));
+    if (wait?.signal.aborted) giveUp();
+    wait?.signal.addEventListener("abort", giveUp);
     try {
       return await client.request({
         baseURL,
@@ -104,6 +113,7 @@ export function createHttp({ address, clock, adapter }: HttpParts) {
       throw new Unreachable(signal.aborted ? "timeout" : "noConnection");
     } finally {
       clearTimeout(timer);
+      wait?.signal.removeEventListener("abort", giveUp);
     }
   }
 
@@ -111,11 +121,14 @@ export function createHttp({ address, clock, adapter }: HttpParts) {
     const sentTo = address();
     if (sentTo === null) throw new Unreachable("noServer");
     const noteServerTime = clock.startExchange();
+    const waitEndsAt = clock.now() + waitMsOf(request);
     const response = await transmit(sentTo, request);
     // What a server that was left meanwhile says, a token above all, is not for the new one.
     if (sentTo !== address()) throw new Unreachable("noConnection");
 
     const serverTime = serverTimeOf(response);
+    const isEarly = request.wait && clock.now() < waitEndsAt - EARLY_BY_MS;
+    if (isEarly && response.status === 304) throw new WaitDeclined();
     const answer = understand(request, response);
     noteServerTime(serverTime);
     if (answer.failure) throw answer.failure;
@@ -144,8 +157,9 @@ export function createHttp({ address, clock, adapter }: HttpParts) {
       noteReached();
       return reply;
     } catch (error) {
-      if (error instanceof Unreachable) noteUnreached(request, error, place);
-      else noteReached();
+      if (!(error instanceof Unreachable)) noteReached();
+      // A proxy may cut a wait, so only a plain request can show that we are offline.
+      else if (!request.wait) noteUnreached(request, error, place);
       throw error;
     }
   }

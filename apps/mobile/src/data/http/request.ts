@@ -7,6 +7,9 @@ import {
 } from "@shiftpoints/contract";
 import * as z from "zod/mini";
 
+/** Has the server hold a request until its answer differs from the one held, at most this long. */
+export type Wait = { seconds: number; signal: AbortSignal };
+
 export type Request<Data> = {
   method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
   path: string;
@@ -19,6 +22,7 @@ export type Request<Data> = {
   schema: z.ZodMiniType<Data>;
   /** Makes the request conditional; a 304 gives this data back. */
   held?: { data: Data; etag: string | null };
+  wait?: Wait;
 };
 
 /** The `params`, `query` and `body` that a route declares. */

@@ -1,0 +1,30 @@
+// No code announces its own writes. The trigger `tell_change` does, for every row that a waiting
+// request's answer depends on. Tasks and shifts are among them through their member's revision.
+import type { CompanyId, MembershipId, UserId } from "@shiftpoints/contract";
+import type pg from "pg";
+
+/** What a committed write concerns. */
+export type Topic =
+  /** Her account, photo, sign-ins, devices, role, tasks or shifts. */
+  | `user:${UserId}`
+  | `pushes:${MembershipId}`
+  /** Any of a company's members or routines. */
+  | `team:${CompanyId}`
+  /** Its name or its zone. */
+  | `company:${CompanyId}`
+  /** Nobody was listening for a while. */
+  | "anything";
+
+export type ChangeListener = (topic: Topic) => void;
+
+export const CHANGES_CHANNEL = "shiftpoints_changes";
+
+export const topicsIn = (message = "") => message.split(" ") as Topic[];
+
+export async function listenForChanges(client: pg.Client, listener: ChangeListener) {
+  client.on("notification", ({ payload }) => {
+    for (const topic of topicsIn(payload)) listener(topic);
+  });
+  await client.query(`listen ${CHANGES_CHANNEL}`);
+  listener("anything");
+}

@@ -1,7 +1,8 @@
 import type { Completed } from "@shiftpoints/contract";
 
-import { type Completion, type Correction, isWaiting } from "./action";
+import { type Correction, isWaiting } from "./action";
 import type { SendResult } from "./drain";
+import type { Completion } from "./kinds/completion";
 import { layOverDays } from "./overlay";
 import type { Queue } from "./queue";
 

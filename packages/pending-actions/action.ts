@@ -1,4 +1,4 @@
-import { companyIdSchema, FLAG_REASONS, type Task, taskIdSchema } from "@shiftpoints/contract";
+import { companyIdSchema, type Task, taskIdSchema } from "@shiftpoints/contract";
 import * as z from "zod/mini";
 
 /** The server did not answer. That says nothing against the action which was being sent. */
@@ -54,10 +54,12 @@ const correctionSchema = z.object({
 });
 export type Correction = z.infer<typeof correctionSchema>;
 
-const everyAction = z.object({
+/** What an action of any kind stores. Each kind, in kinds/, adds its own fields. */
+export const everyAction = z.object({
   version: z.literal(3),
   id: z.string(),
-  taskId: taskIdSchema,
+  /** Null for an action that is about no task. */
+  taskId: z.nullable(taskIdSchema),
   /** Null where versions 1 and 2 did not keep it. */
   companyId: z.nullable(companyIdSchema),
   /** Its place in the queue. Times cannot give the order, since a clock can be put back. */
@@ -86,47 +88,9 @@ const everyAction = z.object({
   wasAnnounced: z.boolean(),
 });
 
-const completionSchema = z.extend(everyAction, {
-  kind: z.literal("completion"),
-  completedAt: z.iso.datetime(),
-  /** The day on which it was due, from which its time to arrive is counted. */
-  dueThrough: z.iso.date(),
-  /** What its toast said. Null where version 1 did not keep it. */
-  shownPoints: z.nullable(z.int()),
-  shownBonus: z.int(),
-});
+type AnyAction = z.infer<typeof everyAction>;
 
-export type Completion = z.infer<typeof completionSchema>;
-
-const flagActionSchema = z.extend(everyAction, {
-  kind: z.literal("flag"),
-  /** Null withdraws the task's flag. */
-  reason: z.nullable(z.enum(FLAG_REASONS)),
-  madeAt: z.iso.datetime(),
-});
-export type FlagAction = z.infer<typeof flagActionSchema>;
-
-/** The stored form. A later release must keep reading every version that was ever written. */
-export const pendingActionSchema = z.discriminatedUnion("kind", [
-  completionSchema,
-  flagActionSchema,
-]);
-export type PendingAction = z.infer<typeof pendingActionSchema>;
-
-/** Reads an action as release 1.1.0 stored it: today's form without its company. */
-export const version2Schema = z.pipe(
-  z.pipe(
-    z.looseObject({ version: z.literal(2) }),
-    z.transform((stored): unknown => ({ ...stored, version: 3, companyId: null })),
-  ),
-  pendingActionSchema,
-);
-
-/** When the employee did it. */
-export const timeOf = (action: PendingAction): string =>
-  action.kind === "completion" ? action.completedAt : action.madeAt;
-
-/** What every new action has. The queue gives it its position. */
+/** What every new action on a task has. The queue gives it its position. */
 export const newAction = (id: string, seen: Task, note: string | null, timeZone: string) => ({
   version: 3 as const,
   id,
@@ -147,18 +111,18 @@ export const newAction = (id: string, seen: Task, note: string | null, timeZone:
   wasAnnounced: false,
 });
 
-export const isWaiting = (action: PendingAction): boolean => !action.refusal && !action.correction;
-
-export const isMistakeFlag = (action: PendingAction): boolean =>
-  action.kind === "flag" && action.reason === "mistake";
-
-/** Whether this copy of a task is from after the one on which the action was made. */
-export const isNewerThanSeen = (task: Pick<Task, "updatedAt">, action: PendingAction): boolean =>
-  task.updatedAt > (action.seenUpdatedAt ?? timeOf(action));
+export const isWaiting = (action: AnyAction): boolean => !action.refusal && !action.correction;
 
 /** The server takes an action only while its task still reads like this. */
-export const seenIn = ({ date, title, description }: PendingAction) => ({
+export const seenIn = ({ date, title, description }: AnyAction) => ({
   date,
   title,
   description: description ?? undefined,
 });
+
+/** What to hold the phone's copy of a task against. */
+export function seenAgainst(task: Task, action: AnyAction) {
+  // If the answer that the employee saw could not be stored, a restart brings back older wording.
+  const isOlderCopy = task.updatedAt < (action.seenUpdatedAt ?? "");
+  return isOlderCopy ? { date: action.date } : seenIn(action);
+}

@@ -1,11 +1,5 @@
-import {
-  type Correction,
-  type Failure,
-  isWaiting,
-  OUTAGES,
-  type PendingAction,
-  type Refusal,
-} from "./action";
+import { type Correction, type Failure, isWaiting, OUTAGES, type Refusal } from "./action";
+import { kindOf, type PendingAction } from "./kinds/table";
 import type { Queue } from "./queue";
 import { isDue, retryDelayMs } from "./waiting";
 
@@ -38,6 +32,11 @@ type DrainParts = {
 
 const isOutage = (failure: Failure | null) => OUTAGES.some((outage) => outage === failure);
 
+const goesLast = (action: PendingAction) => kindOf(action).goesLast ?? false;
+
+/** The actions of one lane reach the server in the order made. Each task is a lane. */
+const laneOf = (action: PendingAction) => (goesLast(action) ? null : action.taskId) ?? action.id;
+
 /** Sends the queue in rounds, one round at a time and one action at a time. */
 export function createDrain({ queue, send, now, alone, isOpen }: DrainParts) {
   let running: Promise<void> | null = null;
@@ -45,8 +44,8 @@ export function createDrain({ queue, send, now, alone, isOpen }: DrainParts) {
   let nextRound: DrainOptions | null = null;
   /** Actions that got no answer just after another request did. The fault may be their own. */
   const unansweredAlone = new Set<string>();
-  /** The tasks whose actions ended a round by getting no answer, the latest last. */
-  let unansweredTasks: string[] = [];
+  /** The lanes whose actions ended a round by getting no answer, the latest last. */
+  let unansweredLanes: string[] = [];
 
   function mayGo(action: PendingAction, { urge, serverAnswered, outageEnded }: DrainOptions) {
     if (urge || isDue(action, now())) return true;
@@ -75,7 +74,8 @@ export function createDrain({ queue, send, now, alone, isOpen }: DrainParts) {
     queue
       .list()
       .filter(isWaiting)
-      .sort((a, b) => unansweredTasks.indexOf(a.taskId) - unansweredTasks.indexOf(b.taskId));
+      .sort((a, b) => unansweredLanes.indexOf(laneOf(a)) - unansweredLanes.indexOf(laneOf(b)))
+      .sort((a, b) => Number(goesLast(a)) - Number(goesLast(b)));
 
   async function sendRound() {
     await queue.load();
@@ -85,17 +85,18 @@ export function createDrain({ queue, send, now, alone, isOpen }: DrainParts) {
     /** Once one try gets no answer, the rest of the round fails with it, without being sent. */
     let outage: SendResult | undefined;
 
-    for (const { id, taskId } of inSendingOrder()) {
+    for (const next of inSendingOrder()) {
       if (!isOpen()) return;
-      const action = queue.list().find((held) => held.taskId === taskId && isWaiting(held));
-      // An earlier action on its task still waits, and must not be overtaken.
-      if (action?.id !== id || !mayGo(action, options)) continue;
+      const lane = laneOf(next);
+      const action = queue.list().find((held) => laneOf(held) === lane && isWaiting(held));
+      // An earlier action in its lane still waits, and must not be overtaken.
+      if (action?.id !== next.id || !mayGo(action, options)) continue;
 
       const result = outage ?? (await send(action));
       if (!outage && result.outcome === "failed" && isOutage(result.failure)) {
         outage = result;
-        unansweredTasks = [...unansweredTasks.filter((other) => other !== taskId), taskId];
-        if (options.serverAnswered) unansweredAlone.add(id);
+        unansweredLanes = [...unansweredLanes.filter((other) => other !== lane), lane];
+        if (options.serverAnswered) unansweredAlone.add(action.id);
       }
       // If this write fails the action stays as it was and is sent again, which is harmless.
       if (isOpen()) await record(action, result).catch(() => undefined);

@@ -1,9 +1,12 @@
 export * from "./acceptance";
 export * from "./action";
-export * from "./completion";
 export * from "./drain";
-export * from "./flag";
+export { type Completion, foreseeVerdict } from "./kinds/completion";
+export { type FlagAction, isMistakeFlag } from "./kinds/flag";
+export * from "./kinds/table";
 export * from "./overlay";
+export * from "./planCompletion";
+export * from "./planFlag";
 export * from "./queue";
 export * from "./refusedWork";
 export * from "./storage";

@@ -1,7 +1,5 @@
 import {
   type Day,
-  flagsAfterCompletion,
-  flagsWithOwn,
   type Profile,
   RECENT_TASKS_SHOWN,
   type StatsSource,
@@ -11,11 +9,9 @@ import {
 } from "@shiftpoints/contract";
 import {
   addDays,
-  changedSinceSeen,
   type DateRange,
   dayFigures,
   type History,
-  judgeCompletion,
   laterOf,
   latestCompletionFirst,
   levelFor,
@@ -27,48 +23,19 @@ import {
   taskStatus,
 } from "@shiftpoints/rules";
 
-import { type Completion, type FlagAction, isWaiting, type PendingAction, seenIn } from "./action";
+import { isWaiting } from "./action";
+import type { Completion } from "./kinds/completion";
+import type { FlagAction } from "./kinds/flag";
+import { kindOf, type PendingAction } from "./kinds/table";
 
 /** `unsent` is the completion that the phone holds for this task, and `unsentFlag` its flag or withdrawal. */
 export type ShownTask = Task & { unsent?: Completion; unsentFlag?: FlagAction };
 export type ShownDay = Omit<Day, "tasks"> & { tasks: ShownTask[] };
 
-/** What to hold the phone's copy of a task against. */
-function seenAgainst(task: Task, action: PendingAction) {
-  // If the answer that the employee saw could not be stored, a restart brings back older wording.
-  const isOlderCopy = task.updatedAt < (action.seenUpdatedAt ?? "");
-  return isOlderCopy ? { date: action.date } : seenIn(action);
-}
-
-/** What the server will answer, if the task is still as the phone has it. */
-export function foreseeVerdict(task: Task, action: Completion, now: number, zone: string) {
-  const seen = seenAgainst(task, action);
-  const claim = { claimedAt: Date.parse(action.completedAt), wasApplied: false, seen };
-  return judgeCompletion(task, claim, now, zone);
-}
-
-function withCompletion(task: ShownTask, action: Completion, { now, zone }: Present): ShownTask {
-  const verdict = foreseeVerdict(task, action, now, zone);
-  if (verdict.outcome !== "completed") return task;
-  const { completedAt } = verdict;
-  return { ...task, completedAt, note: action.note, ...flagsAfterCompletion(task), unsent: action };
-}
-
-function withFlag(task: ShownTask, action: FlagAction): ShownTask {
-  const { reason, note, madeAt: at } = action;
-  if (!reason) return { ...task, ...flagsWithOwn(task, null), unsentFlag: action };
-  // A completed task takes "Ticked by mistake" and no other flag.
-  if (Boolean(task.completedAt) !== (reason === "mistake")) return task;
-  if (changedSinceSeen(task, seenAgainst(task, action)).length > 0) return task;
-  const flag = { reason, note, at, userId: task.assigneeId };
-  return { ...task, ...flagsWithOwn(task, flag), unsentFlag: action };
-}
-
 function layOverTask(task: Task, actions: readonly PendingAction[], present: Present) {
   let shown: ShownTask = task;
   for (const action of actions) {
-    shown =
-      action.kind === "flag" ? withFlag(shown, action) : withCompletion(shown, action, present);
+    shown = kindOf(action).layOver?.(shown, action, present) ?? shown;
   }
   const status = taskStatus(shown, present);
   return status === shown.status ? shown : { ...shown, status };
@@ -84,7 +51,7 @@ export function layOverDays(
   now: number,
   zone: string,
 ): ShownDay[] {
-  const byTask = new Map<string, PendingAction[]>();
+  const byTask = new Map<string | null, PendingAction[]>();
   for (const action of actions.filter(isWaiting)) {
     byTask.set(action.taskId, [...(byTask.get(action.taskId) ?? []), action]);
   }

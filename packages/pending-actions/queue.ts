@@ -2,16 +2,11 @@ import { compareText } from "@shiftpoints/rules";
 import { Mutex } from "async-mutex";
 import * as z from "zod/mini";
 
-import {
-  type Completion,
-  isWaiting,
-  type PendingAction,
-  pendingActionSchema,
-  timeOf,
-  version2Schema,
-} from "./action";
+import { isWaiting } from "./action";
+import { version1Schema, version2Schema } from "./earlierVersions";
+import type { Completion } from "./kinds/completion";
+import { kindOf, type PendingAction, pendingActionSchema, timeOf } from "./kinds/table";
 import { type KeyValueStorage, keysUnder, parseStored } from "./storage";
-import { version1Schema } from "./version1";
 
 type QueueParts = {
   storage: KeyValueStorage;
@@ -38,23 +33,6 @@ type Progress = Pick<
   | "timeZone"
 >;
 
-/**
- * A refused completion is over once its task is done again, and a waiting bonus once it is shown
- * again. A refused flag is over once a later flag or completion carries its note.
- */
-function isMadeUpFor(action: PendingAction, later: PendingAction) {
-  if (action.kind === "flag") {
-    const isWithdrawal = later.kind === "flag" && !later.reason;
-    const hasItsNote = (later.note ?? "").includes(action.note ?? "");
-    return later.taskId === action.taskId && !isWithdrawal && hasItsNote;
-  }
-  if (later.kind === "flag") return false;
-  const { taskId, date, refusal, correction, shownBonus, wasAnnounced } = action;
-  // If the new toast had no bonus where the old one had, that must still be told.
-  if (refusal) return later.taskId === taskId && (wasAnnounced || later.shownBonus >= shownBonus);
-  return Boolean(correction && !correction.points) && later.date === date && later.shownBonus > 0;
-}
-
 /** One user's stored actions, in the order made. Memory changes only after storage has. */
 export function createQueue({ storage, prefix, onChange }: QueueParts) {
   let actions: readonly PendingAction[] = [];
@@ -63,7 +41,8 @@ export function createQueue({ storage, prefix, onChange }: QueueParts) {
   function publish(all: readonly PendingAction[]) {
     const outdated = all.filter(
       (action, index) =>
-        !isWaiting(action) && all.slice(index + 1).some((later) => isMadeUpFor(action, later)),
+        !isWaiting(action) &&
+        all.slice(index + 1).some((later) => kindOf(action).isMadeUpFor?.(action, later)),
     );
     // One that cannot be removed now is found again by the next load.
     for (const { id } of outdated) storage.removeItem(prefix + id).catch(() => undefined);

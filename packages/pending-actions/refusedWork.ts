@@ -1,6 +1,7 @@
 import type { CompanyId, Day } from "@shiftpoints/contract";
 
-import { type FlagAction, isMistakeFlag, isNewerThanSeen, type PendingAction } from "./action";
+import { type FlagAction, isMistakeFlag } from "./kinds/flag";
+import { isNewerThanSeen, type PendingAction } from "./kinds/table";
 import type { Queue } from "./queue";
 
 /** Whether refused work is now on the server, note and all, so that its card has no more to say. */

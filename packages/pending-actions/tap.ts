@@ -1,6 +1,8 @@
 import type { Day, Task } from "@shiftpoints/contract";
 
-import { type Completion, isNewerThanSeen, type PendingAction, type Refusal } from "./action";
+import type { Refusal } from "./action";
+import type { Completion } from "./kinds/completion";
+import { isNewerThanSeen, type PendingAction } from "./kinds/table";
 
 /** "Confirm", with all that the phone knew at that moment. */
 export type Tap = {

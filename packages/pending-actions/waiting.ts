@@ -7,7 +7,8 @@ import {
   MINUTE_MS,
 } from "@shiftpoints/rules";
 
-import { isWaiting, type PendingAction } from "./action";
+import { isWaiting } from "./action";
+import { kindOf, type PendingAction } from "./kinds/table";
 
 const RETRY_MINUTES = [1, 5];
 const LATER_RETRY_MINUTES = 30;
@@ -25,9 +26,9 @@ const WARN_AFTER_DAYS = 3;
 
 /** For work that has waited for days: the last date on which the server will still take it. */
 export function lastDateToSend(action: PendingAction, now: number): LocalDate | undefined {
-  // A flag is taken however late it comes.
-  if (action.kind === "flag") return undefined;
-  const daysWaited = daysBetween(action.dueThrough, dateAt(now, action.timeZone));
+  const from = kindOf(action).lateFrom?.(action);
+  if (!from) return undefined;
+  const daysWaited = daysBetween(from, dateAt(now, action.timeZone));
   const isOld = isWaiting(action) && daysWaited >= WARN_AFTER_DAYS;
-  return isOld ? addDays(action.dueThrough, LATE_ARRIVAL_DAYS) : undefined;
+  return isOld ? addDays(from, LATE_ARRIVAL_DAYS) : undefined;
 }

@@ -1,6 +1,6 @@
 import { toInstant } from "@shiftpoints/rules";
 
-import { describeNews } from "../../../apps/mobile/src/strings/describeNews";
+import { describeNews } from "../../../apps/mobile/src/data/queue/kinds";
 import { isCompletion, isFlagging } from "../rig/network";
 import type { Phone } from "../rig/phone";
 import type { World } from "../rig/world";

@@ -22,6 +22,7 @@ const days = fc.array(taskFacts, { maxLength: IDS.length, size: "max" }).map((fa
 });
 const actions = fc.array(
   fc.record({
+    kind: fc.constant("completion"),
     taskId: fc.constantFrom(...IDS),
     note: fc.option(fc.string()),
     completedAt: instant,

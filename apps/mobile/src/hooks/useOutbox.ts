@@ -35,11 +35,6 @@ export function useOutbox() {
   };
 }
 
-export function countByKind(actions: readonly PendingAction[]) {
-  const flags = actions.filter(({ kind }) => kind === "flag").length;
-  return { flags, completions: actions.length - flags };
-}
-
 const typedOnly = (drafts: Record<string, Draft>) =>
   Object.entries(drafts).flatMap(([taskId, draft]) =>
     draft.text.trim() ? { taskId: taskIdSchema.parse(taskId), ...draft } : [],

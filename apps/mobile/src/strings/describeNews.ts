@@ -20,9 +20,6 @@ export type News = PendingAction & {
   dayHasBonus?: boolean;
 };
 
-/** A toast has room for this many titles. */
-const TITLES_IN_TOAST = 3;
-
 export const describeFailure = (failure: Failure): string =>
   failure === "serverDeclined" || failure === "answerNotStored"
     ? t(`outbox.${failure}`)
@@ -72,20 +69,16 @@ function describeBonus({
     : [t("outbox.bonusWaits", { bonus }), t("outbox.bonusWaitsFor", { title })];
 }
 
-function describeRefusedFlag(refusal: Refusal, action: News & FlagAction, today: LocalDate) {
+export function describeFlagNews(action: News & FlagAction, today: LocalDate): string[] {
+  const { refusal } = action;
+  if (!refusal) return [];
   const why = refusal.kind === "outdone" ? t("outbox.alreadyCompleted") : describeRefusal(refusal);
   const reasons = [...reasonsFor(refusal, action, today), ...describeHerWord(refusal, action)];
   if (action.reason && !refusal.isFlagged) reasons.push(t("flags.notOnTask"));
-  return { headline: why, reasons };
+  return [why, ...reasons];
 }
 
-/** What the employee is told of an action that was refused, or earned other points than shown. */
-export function describeNews(action: News, today: LocalDate) {
-  if (action.kind === "flag") {
-    return action.refusal
-      ? describeRefusedFlag(action.refusal, action, today)
-      : { headline: "", reasons: [] };
-  }
+export function describeCompletionNews(action: News & Completion, today: LocalDate): string[] {
   const { refusal, correction, shownBonus, dayHasBonus } = action;
   const sentences: string[] = [];
   if (refusal) sentences.push(describeRefusal(refusal), ...reasonsFor(refusal, action, today));
@@ -101,37 +94,7 @@ export function describeNews(action: News, today: LocalDate) {
     sentences.push(t("outbox.pointsDiffer", { earned, shown }), t("outbox.pointsChanged"));
   }
   if (correction?.bonus) sentences.push(...describeBonus(correction.bonus));
-
-  const [headline = "", ...reasons] = sentences;
-  return { headline, reasons };
-}
-
-/** The one toast for all the news that came together. */
-export function describeNewsToast(first: News, others: readonly News[], today: LocalDate) {
-  const quoted = ({ title }: News): string => t("outbox.aboutTask", { title });
-  if (others.length === 0) {
-    const { headline, reasons } = describeNews(first, today);
-    return { headline, lines: [quoted(first), ...reasons] };
-  }
-
-  const all = [first, ...others];
-  const refused = all.filter(({ refusal }) => refusal);
-  const correctedCount = all.length - refused.length;
-  // A task may have had both a flag and a completion refused.
-  const tasks = [...new Map(refused.map((each) => [each.taskId, each])).values()];
-  const titles = tasks.slice(0, TITLES_IN_TOAST).map(quoted);
-  if (tasks.length > TITLES_IN_TOAST) titles.push("…");
-
-  const lines: string[] = [];
-  if (tasks.length > 0) {
-    lines.push(t("outbox.tasksNotAccepted", { count: tasks.length, titles: titles.join(", ") }));
-  }
-  const flaggedCount = tasks.filter(({ refusal }) => refusal?.isFlagged).length;
-  if (flaggedCount > 0) lines.push(t("outbox.managerHasWordOn", { count: flaggedCount }));
-  if (correctedCount > 0) lines.push(t("outbox.tasksCorrected", { count: correctedCount }));
-  lines.push(t("outbox.seeUnsentWork"));
-  const gravest = refused.find(({ refusal }) => refusal?.kind === "changed") ?? refused[0] ?? first;
-  return { headline: describeNews(gravest, today).headline, lines };
+  return sentences;
 }
 
 /** The toast for a completion that has just been stored. */

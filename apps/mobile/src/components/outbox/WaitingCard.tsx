@@ -6,7 +6,7 @@ import { useSignedIn } from "../../hooks/SessionContext";
 import { describeFailure } from "../../strings/describeNews";
 import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { describeAction, todayFor, WorkCard } from "../common/task/WorkCard";
+import { subtitleOf, todayFor, WorkCard } from "../common/task/WorkCard";
 import { Text } from "../common/text/Text";
 
 /** An action that has not reached the server yet. */
@@ -17,7 +17,7 @@ export function WaitingCard({ action }: { action: PendingAction }) {
   const lastDate = lastDateToSend(action, session.now());
 
   return (
-    <WorkCard title={title} subtitle={describeAction(action)} note={note} taskId={taskId} isWaiting>
+    <WorkCard title={title} subtitle={subtitleOf(action)} note={note} taskId={taskId} isWaiting>
       {lastDate ? (
         <Text variant="label" tone="danger">
           {t(lastDate >= today ? "outbox.lastDate" : "outbox.lastDatePassed", {

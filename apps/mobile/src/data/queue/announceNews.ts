@@ -8,12 +8,45 @@ import type { LocalDate } from "@shiftpoints/rules";
 import type { StoreApi } from "zustand/vanilla";
 
 import type { Subscribe } from "../../device/ports";
-import { describeNews, describeNewsToast } from "../../strings/describeNews";
+import type { News } from "../../strings/describeNews";
+import { t } from "../../strings/i18n";
 import { ownDaysOf, type WeeksStore } from "../answers/knownWeeks";
 import { currentNews } from "./currentNews";
+import { describeNews } from "./kinds";
 
 /** A request that hangs must not keep her from hearing why a task was reverted. */
 const LONGEST_WAIT_MS = 10_000;
+
+/** A toast has room for this many titles. */
+const TITLES_IN_TOAST = 3;
+
+/** The one toast for all the news that came together. */
+function describeNewsToast(first: News, others: readonly News[], today: LocalDate) {
+  const quoted = ({ title }: News): string => t("outbox.aboutTask", { title });
+  if (others.length === 0) {
+    const { headline, reasons } = describeNews(first, today);
+    return { headline, lines: [quoted(first), ...reasons] };
+  }
+
+  const all = [first, ...others];
+  const refused = all.filter(({ refusal }) => refusal);
+  const correctedCount = all.length - refused.length;
+  // A task may have had both a flag and a completion refused.
+  const tasks = [...new Map(refused.map((each) => [each.taskId ?? each.id, each])).values()];
+  const titles = tasks.slice(0, TITLES_IN_TOAST).map(quoted);
+  if (tasks.length > TITLES_IN_TOAST) titles.push("…");
+
+  const lines: string[] = [];
+  if (tasks.length > 0) {
+    lines.push(t("outbox.tasksNotAccepted", { count: tasks.length, titles: titles.join(", ") }));
+  }
+  const flaggedCount = tasks.filter(({ refusal }) => refusal?.isFlagged).length;
+  if (flaggedCount > 0) lines.push(t("outbox.managerHasWordOn", { count: flaggedCount }));
+  if (correctedCount > 0) lines.push(t("outbox.tasksCorrected", { count: correctedCount }));
+  lines.push(t("outbox.seeUnsentWork"));
+  const gravest = refused.find(({ refusal }) => refusal?.kind === "changed") ?? refused[0] ?? first;
+  return { headline: describeNews(gravest, today).headline, lines };
+}
 
 type AnnouncerParts = {
   account: { queue: Queue; actions: StoreApi<readonly PendingAction[]> };

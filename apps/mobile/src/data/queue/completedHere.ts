@@ -12,9 +12,9 @@ export function trackCompletedHere(cache: AnswerCache) {
 
   function add(actions: readonly PendingAction[]) {
     const known = store.getState();
-    const added = actions
-      .filter(({ kind, taskId }) => kind === "completion" && !known.includes(taskId))
-      .map((action) => action.taskId);
+    const added = actions.flatMap(({ kind, taskId }) =>
+      kind === "completion" && !known.includes(taskId) ? taskId : [],
+    );
     if (added.length > 0) set([...known, ...added].slice(-MOST_TASKS_KEPT));
   }
 

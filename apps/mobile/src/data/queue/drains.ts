@@ -1,14 +1,9 @@
 import type { CompanyId, UserId } from "@shiftpoints/contract";
-import {
-  createDrain,
-  type Exclusive,
-  type PendingAction,
-  resumeAfterRemoval,
-} from "@shiftpoints/pending-actions";
+import { createDrain, type Exclusive, resumeAfterRemoval } from "@shiftpoints/pending-actions";
 
 import { storageKeys } from "../cache/storageKeys";
-import { type SenderParts, sendCompletion } from "./sendCompletion";
-import { sendFlag } from "./sendFlag";
+import { sendAction } from "./kinds";
+import type { SenderParts } from "./sendCompletion";
 
 type DrainParts = SenderParts & {
   userId: UserId;
@@ -16,9 +11,6 @@ type DrainParts = SenderParts & {
   now: () => number;
   isOpen: () => boolean;
 };
-
-const sendAction = (parts: SenderParts, action: PendingAction) =>
-  action.kind === "flag" ? sendFlag(parts, action) : sendCompletion(parts, action);
 
 /** The queue's way out for a member. */
 export const drainInCompany = (companyId: CompanyId, parts: DrainParts) =>

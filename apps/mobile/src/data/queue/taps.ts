@@ -7,7 +7,7 @@ import {
 } from "@shiftpoints/contract";
 import {
   type Completion,
-  isMistakeFlag,
+  kindOf,
   type PendingAction,
   planCompletion,
   planFlag,
@@ -19,11 +19,9 @@ import type { Drafts } from "../cache/drafts";
 
 /** The note that a task's field opens with: the draft, or else that of work which did not count. */
 export function noteToOffer({ queue, drafts }: { queue: Queue; drafts: Drafts }, taskId: TaskId) {
-  const mayNotCount = (action: PendingAction) =>
-    action.refusal || (action.kind === "completion" && !action.correction);
   const unaccepted = queue
     .list()
-    .filter((action) => action.taskId === taskId && mayNotCount(action) && !isMistakeFlag(action));
+    .filter((action) => action.taskId === taskId && kindOf(action).offersItsNote?.(action));
   return drafts.read(taskId) ?? unaccepted.at(-1)?.note ?? "";
 }
 

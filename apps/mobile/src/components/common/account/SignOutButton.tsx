@@ -1,6 +1,7 @@
+import { unsentWarnings } from "../../../data/queue/kinds";
 import { session } from "../../../data/session/appSession";
 import { useSignedIn } from "../../../hooks/SessionContext";
-import { countByKind, useDrafts, useOutbox, useSendByDate } from "../../../hooks/useOutbox";
+import { useDrafts, useOutbox, useSendByDate } from "../../../hooks/useOutbox";
 import { useWrite } from "../../../hooks/useWrite";
 import { t } from "../../../strings/i18n";
 import { Banner } from "../control/Banner";
@@ -18,10 +19,8 @@ export function SignOutButton() {
     const titles = drafts.map(({ title }) =>
       title === null ? t("outbox.someTask") : t("outbox.aboutTask", { title }),
     );
-    const { completions, flags } = countByKind(waiting);
     const warnings = [
-      completions > 0 && t("account.signOutWarning", { count: completions }),
-      flags > 0 && t("flags.unsentAtSignOut", { count: flags }),
+      ...unsentWarnings(waiting, "signOut"),
       sendBy && t("outbox.lastDateAtSignOut", { date: sendBy }),
       drafts.length > 0 &&
         t("outbox.draftsAtSignOut", { count: drafts.length, titles: titles.join(", ") }),

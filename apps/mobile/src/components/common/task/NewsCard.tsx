@@ -3,15 +3,15 @@ import { changedSinceSeen } from "@shiftpoints/rules";
 import type { ReactNode } from "react";
 
 import { currentNews } from "../../../data/queue/currentNews";
+import { describeNews } from "../../../data/queue/kinds";
 import { useSignedIn, useWorkspace } from "../../../hooks/SessionContext";
 import { useOwnDays } from "../../../hooks/useDays";
-import { describeNews } from "../../../strings/describeNews";
 import { t } from "../../../strings/i18n";
 import { View } from "../base/View";
 import { Button } from "../control/Button";
 import { Text } from "../text/Text";
 import { useCompletion } from "./useCompletion";
-import { describeAction, todayFor, WorkCard } from "./WorkCard";
+import { subtitleOf, todayFor, WorkCard } from "./WorkCard";
 
 type Props = { action: PendingAction };
 
@@ -80,7 +80,7 @@ function NewsFrame({
   return (
     <WorkCard
       title={title}
-      subtitle={describeAction(action)}
+      subtitle={subtitleOf(action)}
       // An accepted note is safe on the server.
       note={refusal && action.note}
       taskId={isTaskGone ? undefined : action.taskId}

@@ -5,10 +5,11 @@ import { dateAt } from "@shiftpoints/rules";
 import { setStringAsync } from "expo-clipboard";
 import type { ReactNode } from "react";
 
+import { describeAction } from "../../../data/queue/kinds";
 import { session } from "../../../data/session/appSession";
 import { useSignedIn } from "../../../hooks/SessionContext";
 import { useWrite } from "../../../hooks/useWrite";
-import { dotted, moment } from "../../../strings/format";
+import { moment } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
 import { View } from "../base/View";
 import { Banner } from "../control/Banner";
@@ -21,12 +22,8 @@ import { Text } from "../text/Text";
 export const todayFor = ({ timeZone }: PendingAction) => dateAt(session.now(), timeZone);
 
 /** What the employee did, and when. */
-export function describeAction(action: PendingAction): string {
-  const when = moment(Date.parse(timeOf(action)), action.timeZone, todayFor(action));
-  if (action.kind === "completion") return t("outbox.completedAt", { when });
-  if (!action.reason) return t("flags.withdrawnAt", { when });
-  return dotted(t("flags.flaggedAt", { when }), t(`flags.reason.${action.reason}`));
-}
+export const subtitleOf = (action: PendingAction): string =>
+  describeAction(action, moment(Date.parse(timeOf(action)), action.timeZone, todayFor(action)));
 
 async function copy(note: string) {
   const isCopied = await setStringAsync(note).catch(() => false);
@@ -38,8 +35,8 @@ type Props = {
   subtitle?: string;
   /** A note that is on this phone only. */
   note: string | null;
-  /** Absent where the task is known to be gone. */
-  taskId?: TaskId;
+  /** Absent where there is no task, or it is known to be gone. */
+  taskId?: TaskId | null;
   isWaiting?: boolean;
   /** Deletes it from the phone. */
   onDismiss?: () => Promise<void>;

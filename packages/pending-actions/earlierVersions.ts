@@ -2,7 +2,8 @@ import { taskIdSchema } from "@shiftpoints/contract";
 import { dateAt } from "@shiftpoints/rules";
 import * as z from "zod/mini";
 
-import type { Failure, PendingAction, Refusal } from "./action";
+import type { Failure, Refusal } from "./action";
+import { type PendingAction, pendingActionSchema } from "./kinds/table";
 
 // Version 1 stored the sentences that it showed. They are known here only to find their keys.
 const FAILURES: Record<string, Failure> = {
@@ -59,4 +60,13 @@ export const version1Schema = z.pipe(
       wasAnnounced: stored.refusal !== null,
     }),
   ),
+);
+
+/** Reads an action as release 1.1.0 stored it: today's form without its company. */
+export const version2Schema = z.pipe(
+  z.pipe(
+    z.looseObject({ version: z.literal(2) }),
+    z.transform((stored): unknown => ({ ...stored, version: 3, companyId: null })),
+  ),
+  pendingActionSchema,
 );

@@ -1,8 +1,10 @@
 import type { FlagReason } from "@shiftpoints/contract";
 import { changedSinceSeen, laterOf, toInstant } from "@shiftpoints/rules";
 
-import { type FlagAction, isWaiting, newAction, type PendingAction } from "./action";
-import { waitingCompletionOf } from "./completion";
+import { isWaiting, newAction } from "./action";
+import type { FlagAction } from "./kinds/flag";
+import type { PendingAction } from "./kinds/table";
+import { waitingCompletionOf } from "./planCompletion";
 import { RefusedOnTheSpot, type Tap, tappedTask } from "./tap";
 
 /** "Can't do it", "Ticked by mistake", or with no reason "Withdraw flag". */

@@ -1,8 +1,10 @@
 import type { Task } from "@shiftpoints/contract";
 import { type CompletionVerdict, type Instant, laterOf, toInstant } from "@shiftpoints/rules";
 
-import { type Completion, isWaiting, newAction, type PendingAction, type Refusal } from "./action";
-import { foreseeVerdict, layOverDays } from "./overlay";
+import { isWaiting, newAction, type Refusal } from "./action";
+import { type Completion, foreseeVerdict } from "./kinds/completion";
+import type { PendingAction } from "./kinds/table";
+import { layOverDays } from "./overlay";
 import { RefusedOnTheSpot, type Tap, tappedTask } from "./tap";
 
 const REFUSALS: Record<Exclude<CompletionVerdict["outcome"], "completed">, Refusal> = {

@@ -1,0 +1,47 @@
+import { flagsAfterCompletion, type Task, taskIdSchema } from "@shiftpoints/contract";
+import { judgeCompletion } from "@shiftpoints/rules";
+import * as z from "zod/mini";
+
+import { everyAction, seenAgainst } from "../action";
+import type { Kind } from "./table";
+
+const schema = z.extend(everyAction, {
+  kind: z.literal("completion"),
+  taskId: taskIdSchema,
+  completedAt: z.iso.datetime(),
+  /** The day on which it was due, from which its time to arrive is counted. */
+  dueThrough: z.iso.date(),
+  /** What its toast said. Null where version 1 did not keep it. */
+  shownPoints: z.nullable(z.int()),
+  shownBonus: z.int(),
+});
+export type Completion = z.infer<typeof schema>;
+
+/** What the server will answer, if the task is still as the phone has it. */
+export function foreseeVerdict(task: Task, action: Completion, now: number, zone: string) {
+  const seen = seenAgainst(task, action);
+  const claim = { claimedAt: Date.parse(action.completedAt), wasApplied: false, seen };
+  return judgeCompletion(task, claim, now, zone);
+}
+
+export const completion: Kind<Completion> = {
+  schema,
+  timeOf: ({ completedAt }) => completedAt,
+  lateFrom: ({ dueThrough }) => dueThrough,
+  offersItsNote: ({ refusal, correction }) => Boolean(refusal) || !correction,
+
+  layOver(task, action, { now, zone }) {
+    const verdict = foreseeVerdict(task, action, now, zone);
+    if (verdict.outcome !== "completed") return task;
+    const done = { completedAt: verdict.completedAt, note: action.note, unsent: action };
+    return { ...task, ...flagsAfterCompletion(task), ...done };
+  },
+
+  // A refusal is over once its task is done again, and a waiting bonus once it is shown again.
+  isMadeUpFor({ taskId, date, refusal, correction, shownBonus, wasAnnounced }, later) {
+    if (later.kind !== "completion") return false;
+    // If the new toast had no bonus where the old one had, that must still be told.
+    if (refusal) return later.taskId === taskId && (wasAnnounced || later.shownBonus >= shownBonus);
+    return Boolean(correction && !correction.points) && later.date === date && later.shownBonus > 0;
+  },
+};

@@ -1,0 +1,40 @@
+import { FLAG_REASONS, flagsWithOwn, taskIdSchema } from "@shiftpoints/contract";
+import { changedSinceSeen } from "@shiftpoints/rules";
+import * as z from "zod/mini";
+
+import { everyAction, seenAgainst } from "../action";
+import type { Kind, PendingAction } from "./table";
+
+const schema = z.extend(everyAction, {
+  kind: z.literal("flag"),
+  taskId: taskIdSchema,
+  /** Null withdraws the task's flag. */
+  reason: z.nullable(z.enum(FLAG_REASONS)),
+  madeAt: z.iso.datetime(),
+});
+export type FlagAction = z.infer<typeof schema>;
+
+export const isMistakeFlag = (action: PendingAction): boolean =>
+  action.kind === "flag" && action.reason === "mistake";
+
+export const flag: Kind<FlagAction> = {
+  schema,
+  timeOf: ({ madeAt }) => madeAt,
+  offersItsNote: (action) => Boolean(action.refusal) && !isMistakeFlag(action),
+
+  layOver(task, action) {
+    const { reason, note, madeAt: at } = action;
+    if (!reason) return { ...task, ...flagsWithOwn(task, null), unsentFlag: action };
+    // A completed task takes "Ticked by mistake" and no other flag.
+    if (Boolean(task.completedAt) !== isMistakeFlag(action)) return task;
+    if (changedSinceSeen(task, seenAgainst(task, action)).length > 0) return task;
+    const raised = { reason, note, at, userId: task.assigneeId };
+    return { ...task, ...flagsWithOwn(task, raised), unsentFlag: action };
+  },
+
+  // A refusal is over once a later flag or completion carries its note.
+  isMadeUpFor({ taskId, note }, later) {
+    const carriesNote = later.kind === "flag" ? Boolean(later.reason) : later.kind === "completion";
+    return later.taskId === taskId && carriesNote && (later.note ?? "").includes(note ?? "");
+  },
+};

@@ -339,6 +339,28 @@ const wrappedTexts = (parent: Element) =>
     .filter((text) => text.clientHeight > 1.5 * parseFloat(getComputedStyle(text).lineHeight))
     .map((text) => text.textContent);
 
+test("no period's name is broken on a small phone, whatever the text size", async () => {
+  const { page, openPerformance } = await startWith([[TODAY, 1, 1]], { width: 320 });
+  await openPerformance();
+  const periods = page.getByRole("radiogroup");
+  const countRows = (group) => new Set([...group.children].map((each) => each.offsetTop)).size;
+
+  for (const [percent, rows] of [
+    [100, 1],
+    [115, 2],
+    [200, 2],
+  ]) {
+    await page.evaluate(
+      (size) => document.documentElement.style.setProperty("font-size", size),
+      `${percent}%`,
+    );
+    await expect.poll(() => periods.evaluate(countRows)).toBe(rows);
+    const wrapped = await periods.evaluate(wrappedTexts);
+    // At 200% a name of two words may take two lines.
+    expect(wrapped.filter((name) => percent < 200 || !name.includes(" "))).toEqual([]);
+  }
+});
+
 /** Texts of a chart that run into each other or off the screen. */
 const crowdedLabels = (chart: Element) => {
   const labels = [...chart.querySelectorAll("[dir]")].map((label) => {

@@ -5,12 +5,14 @@ import { Platform, Text } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { createStore } from "zustand/vanilla";
 
 import { DateField } from "../src/components/common/form/DateTimeFields";
 import { SwitchRow } from "../src/components/common/form/SwitchRow";
 import { Swipe } from "../src/components/common/gesture/Swipe";
 import { SlideUp } from "../src/components/common/sheet/SlideUp";
 import { holdPage } from "../src/device/holdPage";
+import { keepOverReload } from "../src/device/keepOverReload";
 import { exclusive, onOtherTabWrite } from "../src/device/tabs";
 import { press } from "./setup";
 
@@ -90,6 +92,16 @@ test("what only a browser needs does nothing, and needs no page", () => {
 
   expect(release).not.toThrow();
   expect(listener).not.toHaveBeenCalled();
+});
+
+test("a store that a browser keeps over a reload lives only in memory", () => {
+  const [before, after] = [createStore(() => null), createStore(() => null)];
+
+  keepOverReload(before, "invite");
+  before.setState({ code: "ABC" }, true);
+  keepOverReload(after, "invite");
+
+  expect([before.getState(), after.getState()]).toEqual([{ code: "ABC" }, null]);
 });
 
 test("work under one lock takes turns, also after a failure, and other locks do not wait", async () => {

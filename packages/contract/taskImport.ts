@@ -21,7 +21,7 @@ export const importQuery = z.object({
   save: z.optional(z.enum(["true", "false", ""], "save must be true or false")),
   dateOrder: z
     .optional(z.enum(["dayFirst", "monthFirst"], "dateOrder must be dayFirst or monthFirst"))
-    .check(z.describe("How to read a date such as 03/04/2027. Needed only if no row settles it.")),
+    .check(z.describe("How to read a date such as 03/04/2027. Needed only if no row decides it.")),
 });
 export type ImportQuery = z.infer<typeof importQuery>;
 export type DateOrder = NonNullable<ImportQuery["dateOrder"]>;

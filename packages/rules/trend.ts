@@ -19,7 +19,7 @@ const SMALLEST_WEEKDAY_GAP = 5;
 export type Evidence = { days: readonly DayTally[]; openDates: ReadonlySet<LocalDate> };
 
 /** The days with nothing open. A verdict goes by no other, since an open task may yet be done. */
-export const settledDays = ({ days, openDates }: Evidence, range: DateRange): DayTally[] =>
+export const closedDays = ({ days, openDates }: Evidence, range: DateRange): DayTally[] =>
   daysWithin(days, range).filter((day) => !openDates.has(day.date));
 
 type Counts = Pick<Bucket, "completed" | "counted">;
@@ -48,7 +48,7 @@ function weeklyRun(evidence: Evidence, today: LocalDate): Trend | null {
   const weeks = finishedWeeks(evidence, monday);
   const [last] = weeks;
   if (!last) return null;
-  const since = poolDays(settledDays(evidence, { from: monday, to: addDays(today, -1) }), today);
+  const since = poolDays(closedDays(evidence, { from: monday, to: addDays(today, -1) }), today);
 
   const perfect = countWhile(weeks, (week) => week.completed === week.counted);
   if (perfect >= FEWEST_WEEKS_RUNNING && since.completed === since.counted) {
@@ -87,5 +87,5 @@ function lowWeekday(days: readonly DayTally[]): Trend | null {
 export function trendOf(evidence: Evidence, stats: PeriodStats): Trend | null {
   if (stats.period === "today") return null;
   const run = stats.to === stats.today ? weeklyRun(evidence, stats.today) : null;
-  return run ?? lowWeekday(settledDays(evidence, stats));
+  return run ?? lowWeekday(closedDays(evidence, stats));
 }

@@ -1,4 +1,4 @@
-import type { Task, TaskId } from "@shiftpoints/contract";
+import type { Member, Task, TaskId } from "@shiftpoints/contract";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useEffect, useState } from "react";
 
@@ -8,16 +8,47 @@ import { useWorkspace } from "../../hooks/SessionContext";
 import { useTaskHome } from "../../hooks/useTaskHome";
 import { t } from "../../strings/i18n";
 import type { RouteProps } from "../common/base/routes";
+import { View } from "../common/base/View";
 import { Button } from "../common/control/Button";
 import { EmptyState } from "../common/control/EmptyState";
 import { Screen } from "../common/layout/Screen";
 import { type Choices, TaskChoices } from "../common/plan/TaskChoices";
 import { NotLoaded } from "../common/refresh/NotLoaded";
-import { ChangedTask } from "./ChangedTask";
-import { ScopeSheet } from "./ScopeSheet";
+import { Sheet } from "../common/sheet/Sheet";
+import { TaskSummary } from "../common/task/TaskSummary";
+import { Heading, Text } from "../common/text/Text";
 import { TaskForm } from "./TaskForm";
 import { useRoutineScope } from "./useRoutineScope";
 import { useTaskEdit } from "./useTaskEdit";
+
+/** The task as the server has it, above a form that was refused because the task had changed. */
+function ChangedTask({ task, members }: { task: Task; members: readonly Member[] }) {
+  const name = members.find(({ userId }) => userId === task.assigneeId)?.displayName;
+  return (
+    <View className="gap-2">
+      <View>
+        <Heading>{t("team.form.taskNow")}</Heading>
+        {name ? <Text tone="muted">{t("team.task.assignedTo", { name })}</Text> : null}
+      </View>
+      <TaskSummary task={task} />
+      <Heading className="mt-2">{t("team.form.yourVersion")}</Heading>
+    </View>
+  );
+}
+
+type ScopeSheetProps = { onThisDay: () => void; onFromThisDay: () => void; onCancel: () => void };
+
+/** Asks how far an edit of a routine's task reaches. */
+function ScopeSheet({ onThisDay, onFromThisDay, onCancel }: ScopeSheetProps) {
+  return (
+    <Sheet title={t("routines.scope.question")} onClose={onCancel}>
+      <Text tone="muted">{t("routines.scope.hint")}</Text>
+      <Button label={t("routines.scope.thisDay")} onPress={onThisDay} />
+      <Button kind="secondary" label={t("routines.scope.fromThisDay")} onPress={onFromThisDay} />
+      <Button kind="secondary" label={t("common.cancel")} onPress={onCancel} />
+    </Sheet>
+  );
+}
 
 const TITLE = t("team.form.editTitle");
 

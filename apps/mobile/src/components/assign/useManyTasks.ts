@@ -1,4 +1,4 @@
-import { LIMITS, type Member, type UserId } from "@shiftpoints/contract";
+import { LIMITS, type Member, type UserId, userIdSchema } from "@shiftpoints/contract";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 
@@ -32,7 +32,7 @@ export function useManyTasks(state: TaskFormState, members: readonly Member[], i
   const [assignBatch] = useState(() => createBatchAssigner(workspace));
   const [addRoutines] = useState(() => createRoutineAdder(workspace));
 
-  const chosenIds = firstId ? [firstId as UserId, ...(isMany ? otherIds : [])] : [];
+  const chosenIds = firstId ? [userIdSchema.parse(firstId), ...(isMany ? otherIds : [])] : [];
   const sharers = [...new Set(chosenIds)].map(people.sharerOf);
 
   function finish(message: string) {

@@ -11,7 +11,7 @@ import { dayAndMonth } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { dateOrElse, type RouteProps } from "../common/base/routes";
 import { Button } from "../common/control/Button";
-import { DayStepper } from "../common/control/DayStepper";
+import { DayStepper } from "../common/control/DateStepper";
 import { EmptyState } from "../common/control/EmptyState";
 import { ExcusedTasks } from "../common/flag/ExcusedTasks";
 import { MemberName } from "../common/member/MemberName";

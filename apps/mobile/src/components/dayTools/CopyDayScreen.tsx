@@ -11,7 +11,7 @@ import { t } from "../../strings/i18n";
 import { dateOrElse, type RouteProps } from "../common/base/routes";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
-import { WeekStepper } from "../common/control/WeekStepper";
+import { WeekStepper } from "../common/control/DateStepper";
 import { CheckChips } from "../common/form/CheckChips";
 import { SwitchRow } from "../common/form/SwitchRow";
 import { Screen } from "../common/layout/Screen";

@@ -10,7 +10,7 @@ import { t } from "../../strings/i18n";
 import { personName } from "../../strings/personName";
 import { dateOrElse, type RouteProps } from "../common/base/routes";
 import { View } from "../common/base/View";
-import { WeekStepper } from "../common/control/WeekStepper";
+import { WeekStepper } from "../common/control/DateStepper";
 import { useIsWide } from "../common/layout/width";
 import { RefreshScreen } from "../common/refresh/RefreshScreen";
 import { Text } from "../common/text/Text";

@@ -23,7 +23,7 @@ function ReasonChoice({ choice }: { choice: StoreApi<Choice> }) {
       error={error}
       choices={CANT_DO_REASONS.map((value) => ({ value, label: t(`flags.reason.${value}`) }))}
       value={reason}
-      onChange={(value) => choice.setState({ reason: value as FlagReason }, true)}
+      onChange={(reason) => choice.setState({ reason }, true)}
     />
   );
 }

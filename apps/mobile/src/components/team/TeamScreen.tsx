@@ -12,7 +12,7 @@ import { dotted, weekRange } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { View } from "../common/base/View";
 import { Button } from "../common/control/Button";
-import { WeekStepper } from "../common/control/WeekStepper";
+import { WeekStepper } from "../common/control/DateStepper";
 import { FooterActions } from "../common/layout/FooterActions";
 import { useIsWide } from "../common/layout/width";
 import { RefreshScreen } from "../common/refresh/RefreshScreen";

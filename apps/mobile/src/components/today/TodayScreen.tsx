@@ -10,7 +10,7 @@ import { dateOrElse, type TabRoutes } from "../common/base/routes";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
 import { Button, IconButton } from "../common/control/Button";
-import { DayStepper } from "../common/control/DayStepper";
+import { DayStepper } from "../common/control/DateStepper";
 import { EmptyState } from "../common/control/EmptyState";
 import { MoveSheet, ReassignSheet } from "../common/plan/SelectionSheets";
 import { RefreshScreen } from "../common/refresh/RefreshScreen";

@@ -1,12 +1,24 @@
 import type { UserId } from "@shiftpoints/contract";
 import { addDays, datesOfWeek, type LocalDate, weekStartOf } from "@shiftpoints/rules";
+import { useEffect, useRef } from "react";
 
 import { useToday } from "../../hooks/SessionContext";
 import { useCurrentDays, useWeek } from "../../hooks/useDays";
 import { useNeighbourWeeks } from "../../hooks/useNeighbourWeeks";
 import { dateOrElse } from "../common/base/routes";
-import { useReturnToThisWeek } from "./useReturnToThisWeek";
 import { useStillToDo } from "./useStillToDo";
+
+/**
+ * Drops the choice of a week once the calendar has reached it. Week then follows the calendar
+ * again, and is not left behind on the Monday after.
+ */
+function useReturnToThisWeek(chosen: string | undefined, thisWeek: LocalDate, drop: () => void) {
+  const thisWeekBefore = useRef(thisWeek);
+  useEffect(() => {
+    if (chosen && chosen >= thisWeekBefore.current && chosen <= thisWeek) drop();
+    thisWeekBefore.current = thisWeek;
+  });
+}
 
 export type WeekChoice = {
   memberId?: UserId;

@@ -1,8 +1,11 @@
+import type { ZodMiniType } from "zod/mini";
+
 import { newId } from "../../device/newId";
 import { isSame } from "../answers/resource";
 import { ApiRefusal } from "../http/apiError";
 
 type Records<Values, Id> = {
+  idSchema: ZodMiniType<Id>;
   /** Must make nothing new for an id that is stored already. */
   create: (records: (Values & { id: Id })[]) => Promise<unknown>;
   remove: (ids: Id[]) => Promise<unknown>;
@@ -13,22 +16,26 @@ type Records<Values, Id> = {
  * that may have got through is repeated with the same ids, or taken back if the form has changed.
  */
 export function createOnce<Values extends object, Id extends string>({
+  idSchema,
   create,
   remove,
 }: Records<Values, Id>) {
-  let unsettled: { values: Values[]; records: (Values & { id: Id })[] } | undefined;
+  let unconfirmed: { values: Values[]; records: (Values & { id: Id })[] } | undefined;
 
   async function takeBack() {
-    if (unsettled) await remove(unsettled.records.map(({ id }) => id));
-    unsettled = undefined;
+    if (unconfirmed) await remove(unconfirmed.records.map(({ id }) => id));
+    unconfirmed = undefined;
   }
 
   return async (values: Values[]) => {
-    if (!isSame(unsettled?.values, values)) await takeBack();
-    unsettled ??= { values, records: values.map((each) => ({ ...each, id: newId() as Id })) };
+    if (!isSame(unconfirmed?.values, values)) await takeBack();
+    unconfirmed ??= {
+      values,
+      records: values.map((each) => ({ ...each, id: idSchema.parse(newId()) })),
+    };
     try {
-      await create(unsettled.records);
-      unsettled = undefined;
+      await create(unconfirmed.records);
+      unconfirmed = undefined;
     } catch (error) {
       // The refusal must be told. What cannot be taken back now is at the next try.
       if (error instanceof ApiRefusal) await takeBack().catch(() => undefined);

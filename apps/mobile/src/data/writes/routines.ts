@@ -1,11 +1,12 @@
-import type {
-  Routine,
-  RoutineChangeRequest,
-  RoutineId,
-  RoutineItem,
-  RoutinePreviewRequest,
-  RoutineRequest,
-  Task,
+import {
+  type Routine,
+  type RoutineChangeRequest,
+  type RoutineId,
+  type RoutineItem,
+  type RoutinePreviewRequest,
+  type RoutineRequest,
+  routineIdSchema,
+  type Task,
 } from "@shiftpoints/contract";
 
 import { t } from "../../strings/i18n";
@@ -58,6 +59,7 @@ export async function endRoutine(workspace: Workspace, id: RoutineId, seenUpdate
 /** One form's tries at saving new routines. If one is refused, the others are taken back. */
 export const createRoutineAdder = (workspace: Workspace) =>
   createOnce<RoutineValues, RoutineId>({
+    idSchema: routineIdSchema,
     async create(routines) {
       for (const body of routines) {
         await managerWrite(workspace, requestTo("POST /routines", { body }), showRoutine);

@@ -1,4 +1,4 @@
-import type { Task, TaskId, UserId } from "@shiftpoints/contract";
+import { type Task, type TaskId, taskIdSchema, type UserId } from "@shiftpoints/contract";
 import type { LocalDate } from "@shiftpoints/rules";
 
 import { requestTo } from "../http/request";
@@ -10,6 +10,7 @@ import { seenOf, showTasks, type TaskValues } from "./taskWrites";
 /** One form's tries at assigning many tasks, all or none. */
 export const createBatchAssigner = (workspace: Workspace) =>
   createOnce<TaskValues, TaskId>({
+    idSchema: taskIdSchema,
     create(tasks) {
       const request = requestTo("POST /tasks/batch", { body: { tasks } });
       return managerWrite(workspace, request, (made, amend) => showTasks(amend, made.tasks));

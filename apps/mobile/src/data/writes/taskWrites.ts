@@ -1,4 +1,10 @@
-import type { AssignTaskRequest, SeenByManager, Task, TaskId } from "@shiftpoints/contract";
+import {
+  type AssignTaskRequest,
+  type SeenByManager,
+  type Task,
+  type TaskId,
+  taskIdSchema,
+} from "@shiftpoints/contract";
 import {
   compareTasks,
   isItsDayOver,
@@ -20,7 +26,15 @@ export type TaskValues = Omit<AssignTaskRequest, "id">;
 function missLeftBy(was: Task, task: Task | undefined, present: Present): Task[] {
   const hasMoved = task && (task.date !== was.date || task.assigneeId !== was.assigneeId);
   if (!hasMoved || was.completedAt || task.completedAt || !isItsDayOver(was, present)) return [];
-  return [{ ...was, id: newId() as TaskId, handedOnAs: was.id, dueThrough: was.date, flag: null }];
+  return [
+    {
+      ...was,
+      id: taskIdSchema.parse(newId()),
+      handedOnAs: was.id,
+      dueThrough: was.date,
+      flag: null,
+    },
+  ];
 }
 
 /** Takes `goneIds` off the days that the phone holds, and leaves each of `tasks` in its own day. */

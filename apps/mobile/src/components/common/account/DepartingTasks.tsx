@@ -8,7 +8,8 @@ import { personName } from "../../../strings/personName";
 import { View } from "../base/View";
 import { PickerField } from "../form/PickerField";
 import { SearchPicker } from "../form/SearchPicker";
-import { Face } from "../member/Face";
+import type { Option } from "../form/searchOptions";
+import { faceOfOption } from "../member/Face";
 import { Text } from "../text/Text";
 
 const MOST_LISTED = 8;
@@ -26,9 +27,8 @@ type Props = {
 export function DepartingTasks({ tasks, colleagues, successorId, onChange }: Props) {
   const today = useToday();
   const [isChoosing, setIsChoosing] = useState(false);
-  const colleagueWith = (id?: string) => colleagues.find(({ userId }) => userId === id);
-  const successor = colleagueWith(successorId);
-  const options = [
+  const successor = colleagues.find(({ userId }) => userId === successorId);
+  const options: Option<UserId | typeof NOBODY>[] = [
     { value: NOBODY, label: t("people.departure.nobody") },
     ...colleagues.map((member) => ({ value: member.userId, label: personName(member) })),
   ];
@@ -67,11 +67,8 @@ export function DepartingTasks({ tasks, colleagues, successorId, onChange }: Pro
           placeholder={t("team.form.searchAssignee")}
           options={options}
           value={successorId ?? NOBODY}
-          pictureOf={({ value }) => {
-            const colleague = colleagueWith(value);
-            return colleague && <Face person={colleague} />;
-          }}
-          onChange={(chosen) => onChange(colleagueWith(chosen)?.userId)}
+          pictureOf={faceOfOption}
+          onChange={(chosen) => onChange(chosen || undefined)}
           onClose={() => setIsChoosing(false)}
         />
       )}

@@ -1,7 +1,11 @@
+import { addDays, type LocalDate, weekStartOf } from "@shiftpoints/rules";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Undo2 from "lucide-react-native/icons/undo-2";
 
+import { useToday } from "../../../hooks/SessionContext";
+import { shortDate, weekRange } from "../../../strings/format";
+import { t } from "../../../strings/i18n";
 import { View } from "../base/View";
 import { Heading } from "../text/Text";
 import { Button, IconButton } from "./Button";
@@ -40,5 +44,41 @@ export function DateStepper({ title, isCurrent, names, onStep, onReturn }: Props
         <IconButton glyph={ChevronRight} name={names.next} onPress={() => onStep(1)} />
       </View>
     </View>
+  );
+}
+
+type DayStepperProps = { date: LocalDate; onChange: (date: LocalDate) => void };
+
+export function DayStepper({ date, onChange }: DayStepperProps) {
+  const today = useToday();
+  return (
+    <DateStepper
+      title={shortDate(date, today)}
+      isCurrent={date === today}
+      names={{ previous: t("day.previous"), next: t("day.next"), current: t("calendar.today") }}
+      onStep={(step) => onChange(addDays(date, step))}
+      onReturn={() => onChange(today)}
+    />
+  );
+}
+
+type WeekStepperProps = {
+  start: LocalDate;
+  /** Gets the chosen Monday, or none for this week, which moves on with the calendar. */
+  onChange: (start: LocalDate | undefined) => void;
+};
+
+export function WeekStepper({ start, onChange }: WeekStepperProps) {
+  const today = useToday();
+  const thisWeek = weekStartOf(today);
+  const show = (chosen: LocalDate) => onChange(chosen === thisWeek ? undefined : chosen);
+  return (
+    <DateStepper
+      title={weekRange(start, today)}
+      isCurrent={start === thisWeek}
+      names={{ previous: t("week.previous"), next: t("week.next"), current: t("week.thisWeek") }}
+      onStep={(step) => show(addDays(start, 7 * step))}
+      onReturn={() => show(thisWeek)}
+    />
   );
 }

@@ -10,14 +10,19 @@ import { Field, type FieldProps } from "./TextField";
 export const choiceClass = (isChosen: boolean) =>
   `min-h-12 max-w-full flex-row items-center gap-2 rounded-xl border px-3 py-2 active:opacity-70 ${isChosen ? "border-accent bg-accent-tint" : "border-outline bg-surface"}`;
 
-type Props = FieldProps & {
-  choices: readonly { value: string; label: string; color?: string }[];
+type Props<Value> = FieldProps & {
+  choices: readonly { value: Value; label: string; color?: string }[];
   value: string;
-  onChange: (value: string) => void;
+  onChange: (value: Value) => void;
 };
 
 /** One of a few choices, all in view. */
-export function ChoiceChips({ choices, value, onChange, ...field }: Props) {
+export function ChoiceChips<Value extends string>({
+  choices,
+  value,
+  onChange,
+  ...field
+}: Props<Value>) {
   return (
     <Field {...field}>
       <View role="radiogroup" aria-label={field.label} className="flex-row flex-wrap gap-2">

@@ -45,21 +45,21 @@ function OptionRow(props: {
   );
 }
 
-type Props = {
+type Props<Value extends string> = {
   title: string;
   /** What can be typed to search. */
   placeholder: string;
-  options: readonly Option[];
+  options: readonly Option<Value>[];
   /** Draws what stands before an option's label. */
   pictureOf?: (option: Option) => ReactNode;
   /** With a list, each tap switches one option on or off, and the picker stays open. */
   value: string | readonly string[];
-  onChange: (value: string) => void;
+  onChange: (value: Value) => void;
   onClose: () => void;
 };
 
 /** One of a long list, on a screen of its own. Mount it to open it. */
-export function SearchPicker(props: Props) {
+export function SearchPicker<Value extends string>(props: Props<Value>) {
   const { title, placeholder, options, pictureOf, value, onChange, onClose } = props;
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isCovered = useIsCovered();
@@ -68,7 +68,7 @@ export function SearchPicker(props: Props) {
 
   const isMultiple = typeof value !== "string";
 
-  function choose(option: Option) {
+  function choose(option: Option<Value>) {
     onChange(option.value);
     onClose();
   }

@@ -1,7 +1,7 @@
 import { deburr } from "es-toolkit/string";
 
-export type Option = {
-  value: string;
+export type Option<Value extends string = string> = {
+  value: Value;
   label: string;
   detail?: string;
   /** More words that find it, which are not shown. */
@@ -16,13 +16,13 @@ const plain = (text: string) =>
     .toLowerCase();
 
 /** A search for options that hold every typed word, whatever the case and accents. */
-export function searchIn(options: readonly Option[]) {
+export function searchIn<Value extends string>(options: readonly Option<Value>[]) {
   const entries = options.map((option) => ({
     option,
     label: plain(option.label),
     text: plain([option.label, option.detail, option.keywords].join(" ")),
   }));
-  return (typed: string): Option[] => {
+  return (typed: string): Option<Value>[] => {
     const words = plain(typed).split(/\s+/);
     const holdsAll = (text: string) => words.every((word) => text.includes(word));
     return entries

@@ -5,8 +5,31 @@ import { checkTeam } from "../../../data/writes/team";
 import { useAtWork } from "../../../hooks/SessionContext";
 import { t } from "../../../strings/i18n";
 import { PickerField } from "../form/PickerField";
-import { AssigneePicker } from "./AssigneePicker";
+import { SearchPicker } from "../form/SearchPicker";
 import { memberName } from "./describeMember";
+import { faceOfOption } from "./Face";
+import { useMemberOptions } from "./useMemberOptions";
+
+type AssigneePickerProps = {
+  members: readonly Member[];
+  date: string | undefined;
+  value: string;
+  onChange: (chosenId: string) => void;
+  onClose: () => void;
+};
+
+function AssigneePicker({ members, date, ...picker }: AssigneePickerProps) {
+  const options = useMemberOptions(date, members);
+  return (
+    <SearchPicker
+      title={t("team.form.assignee")}
+      placeholder={t("team.form.searchAssignee")}
+      options={options}
+      pictureOf={faceOfOption}
+      {...picker}
+    />
+  );
+}
 
 type Props = {
   members: readonly Member[];

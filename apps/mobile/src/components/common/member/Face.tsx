@@ -1,7 +1,10 @@
 import { Image } from "react-native";
 
+import { teamResource } from "../../../data/writes/team";
 import { useColleaguePhoto } from "../../../hooks/usePhoto";
+import { useResource } from "../../../hooks/useResource";
 import { View } from "../base/View";
+import type { Option } from "../form/searchOptions";
 import { Initials } from "./Initials";
 
 type Props = { person: { displayName: string; photoUrl?: string | null }; size?: number };
@@ -25,3 +28,11 @@ export function Face({ person, size = 40 }: Props) {
     </View>
   );
 }
+
+export function MemberFace({ userId, size }: { userId: string; size?: number }) {
+  const member = useResource(teamResource).data?.members.find((each) => each.userId === userId);
+  return member ? <Face person={member} size={size} /> : null;
+}
+
+/** For a picker whose options are members. */
+export const faceOfOption = ({ value }: Option) => <MemberFace userId={value} />;

@@ -6,11 +6,11 @@ import { toggled } from "../form/CheckChips";
 import { PickerField } from "../form/PickerField";
 import { SearchPicker } from "../form/SearchPicker";
 import type { Option } from "../form/searchOptions";
-import { faceOfOption } from "./MemberFace";
+import { faceOfOption } from "./Face";
 
 type Props = {
   label: string;
-  options: readonly Option[];
+  options: readonly Option<UserId>[];
   /** In the order in which they were chosen. */
   chosen: readonly { userId: UserId; name: string }[];
   error?: string;
@@ -40,7 +40,7 @@ export function PeopleField({ label, options, chosen, error, onChange }: Props) 
           options={[...options, ...gone]}
           pictureOf={faceOfOption}
           value={chosenIds}
-          onChange={(userId) => onChange(toggled(chosenIds, userId as UserId))}
+          onChange={(userId) => onChange(toggled(chosenIds, userId))}
           onClose={() => setIsOpen(false)}
         />
       )}

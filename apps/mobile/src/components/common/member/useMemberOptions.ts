@@ -1,4 +1,4 @@
-import type { Member } from "@shiftpoints/contract";
+import type { Member, UserId } from "@shiftpoints/contract";
 import { useMemo } from "react";
 
 import type { MemberOnDay } from "../../../data/answers/rota";
@@ -17,7 +17,7 @@ function rankOf(day: MemberOnDay | undefined): number {
 }
 
 /** A picker's options: each member with the shift and load of a date, available people first. */
-export function useMemberOptions(date: string | undefined, members: readonly Member[]): Option[] {
+export function useMemberOptions(date: string | undefined, members: readonly Member[]) {
   const { user } = useAtWork();
   const rota = useRotaDay(date);
 
@@ -26,7 +26,7 @@ export function useMemberOptions(date: string | undefined, members: readonly Mem
     return members
       .filter((member) => member.active)
       .sort((a, b) => rankOf(dayOf.get(a.userId)) - rankOf(dayOf.get(b.userId)))
-      .map((member): Option => {
+      .map((member): Option<UserId> => {
         const day = dayOf.get(member.userId);
         return {
           value: member.userId,

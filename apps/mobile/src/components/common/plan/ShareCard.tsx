@@ -7,7 +7,7 @@ import { t } from "../../../strings/i18n";
 import { View } from "../base/View";
 import { Button } from "../control/Button";
 import { Card } from "../layout/Card";
-import { MemberFace } from "../member/MemberFace";
+import { MemberFace } from "../member/Face";
 import { dutyText, hoursText } from "../shift/describeRotaDay";
 import { Text } from "../text/Text";
 import type { Share } from "./shares";

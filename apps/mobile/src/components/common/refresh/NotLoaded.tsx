@@ -3,9 +3,20 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 
 import { causeOf, isOfflineError } from "../../../data/http/apiError";
 import { t } from "../../../strings/i18n";
+import { View } from "../base/View";
 import { Button } from "../control/Button";
 import { EmptyState } from "../control/EmptyState";
-import { Skeleton } from "./Skeleton";
+
+/** Stands in for content only while there is nothing else to show. */
+function Skeleton() {
+  return (
+    <View accessible role="progressbar" aria-label={t("common.loading")} className="gap-3">
+      <View className="h-24 rounded-card bg-line" />
+      <View className="h-20 rounded-card bg-line opacity-70" />
+      <View className="h-20 rounded-card bg-line opacity-40" />
+    </View>
+  );
+}
 
 type Props = { error: unknown; notDownloaded?: string; onRetry: () => void };
 

@@ -1,6 +1,6 @@
-import type { Task } from "@shiftpoints/contract";
+import { flagsOf, type Task } from "@shiftpoints/contract";
 import { type Completion, type Refusal, RefusedOnTheSpot } from "@shiftpoints/pending-actions";
-import { presentAt } from "@shiftpoints/rules";
+import { hoursBeforeShift, type Present, presentAt, type ShiftHours } from "@shiftpoints/rules";
 
 import { ownDaysOf } from "../../../data/answers/knownWeeks";
 import { noteToOffer } from "../../../data/queue/taps";
@@ -12,7 +12,22 @@ import { NoteField, noteErrorOf } from "../form/NoteField";
 import { shieldScreen } from "../gesture/TapShield";
 import { confirm } from "../sheet/ConfirmSheet";
 import { showToast } from "../sheet/Toast";
-import { completionQuestion } from "./completionQuestion";
+
+/** What to ask before completing a task. At 02:00 it is easy to tap tonight's for last night's. */
+function completionQuestion(task: Task, shift: ShiftHours | null, present: Present) {
+  const hours = hoursBeforeShift(task, shift, present);
+  const warning = shift && hours !== null && t("task.beforeShift", { start: shift.start, hours });
+  const claims = flagsOf(task).map(
+    ({ handOver, userId }) =>
+      handOver &&
+      userId !== task.assigneeId &&
+      t("flags.beforeCompleting", { name: handOver.userName }),
+  );
+  return {
+    title: t("task.confirm", { title: task.title }),
+    message: [warning, ...claims, t("task.confirmHint")].filter(Boolean).join("\n\n"),
+  };
+}
 
 function showRefusal(refusal: Refusal, note: string) {
   const message =

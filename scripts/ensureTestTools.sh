@@ -6,7 +6,8 @@ set -eu
 has() { command -v "$1" >/dev/null 2>&1; }
 
 has_chromium() {
-  [ -n "${CHROMIUM_PATH:-}" ] || has chromium || has chromium-browser || has google-chrome
+  [ -n "${CHROMIUM_PATH:-}" ] || has chromium-headless-shell ||
+    has chromium || has chromium-browser || has google-chrome
 }
 
 has_postgresql() {
@@ -16,7 +17,7 @@ has_postgresql() {
 }
 
 missing() {
-  has_chromium || printf ' chromium'
+  has_chromium || printf ' chromium-headless-shell'
   has_postgresql || printf ' postgresql'
   has pgbouncer || [ -x /usr/sbin/pgbouncer ] || printf ' pgbouncer'
   has openssl || printf ' openssl'
@@ -26,10 +27,19 @@ as_root() {
   if [ "$(id -u)" = 0 ]; then "$@"; else sudo -n "$@"; fi
 }
 
-if [ -n "$(missing)" ] && has apt-get && as_root true 2>/dev/null; then
-  echo "Installing:$(missing)"
+# Any Chromium will do, but the tests are much quicker in the headless shell.
+wanted() {
+  missing
+  if [ -z "${CHROMIUM_PATH:-}" ] && has_chromium && ! has chromium-headless-shell &&
+    apt-cache show chromium-headless-shell >/dev/null 2>&1; then
+    printf ' chromium-headless-shell'
+  fi
+}
+
+if [ -n "$(wanted)" ] && has apt-get && as_root true 2>/dev/null; then
+  echo "Installing:$(wanted)"
   as_root apt-get update -qq || true
-  as_root env DEBIAN_FRONTEND=noninteractive apt-get install -y -qq --no-install-recommends $(missing) || true
+  as_root env DEBIAN_FRONTEND=noninteractive apt-get install -y -qq --no-install-recommends $(wanted) || true
 fi
 
 if [ -n "$(missing)" ]; then

@@ -3,7 +3,8 @@ import { delimiter, join } from "node:path";
 
 import { chromium } from "playwright-core";
 
-const NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell has no windows to build, which halves the cost of opening a phone.
+const NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 function findChromium() {
   const folders = (process.env.PATH ?? "").split(delimiter);

@@ -6,6 +6,7 @@ import { HOUR_MS, timeAt } from "@shiftpoints/rules";
 import { expect, test } from "vitest";
 
 import { expectAccessible, openPhone, pullDown, startTestServer } from ".";
+import { sharedChromium } from "./chromium";
 import { launchPhone } from "./phone";
 
 // The other tests trust these checks to fail, so here they are shown to, on a page made for it.
@@ -20,7 +21,7 @@ function startWithPage(body: string, options = {}) {
 test("a page error, a policy violation and another host each fail the test", async () => {
   const elsewhere = await startWithPage("");
   const server = await startWithPage('<script src="throw.js"></script><script>1</script>');
-  const phone = await launchPhone(server);
+  const phone = await launchPhone(server, { browser: await sharedChromium() });
   await phone.page.goto("");
   await phone.page.goto(`${elsewhere.url}/health`);
 

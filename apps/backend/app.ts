@@ -2,7 +2,6 @@ import { accountHandlers } from "./feature/account/accountRoute";
 import { createGuards } from "./feature/account/guards";
 import { deleteExpiredTokens } from "./feature/account/tokenRepository";
 import { batchHandlers } from "./feature/batch/batchRoute";
-import { isValidInvite } from "./feature/company/companyRepository";
 import { companyHandlers } from "./feature/company/companyRoute";
 import { departureHandlers } from "./feature/departure/departureRoute";
 import { importHandlers } from "./feature/import/importRoute";
@@ -18,33 +17,27 @@ import { serverHandlers } from "./feature/server/serverRoute";
 import { flagHandlers } from "./feature/task/flagRoute";
 import { taskHandlers } from "./feature/task/taskRoute";
 import { teamHandlers } from "./feature/team/teamRoute";
-import { keepDeadlinesOfOldZone } from "./ledger/oldZoneDeadlines";
 import { deleteStalePushes } from "./ledger/pushQueue";
 import { deleteOldTakenWork } from "./ledger/takenWorkRepository";
 import { createApi } from "./lib/api";
 import { deleteExpiredAttempts } from "./lib/rateLimit";
 import type { Services } from "./lib/services";
 import { createWaiting } from "./lib/waiting";
-import { alignRoutinesOfMembers } from "./planning/alignRoutines";
-import { createReleaseWork } from "./planning/releaseWork";
 import { deletePastRoutineDates } from "./planning/routineRepository";
 import { queryHandlers } from "./query/queryRoute";
 import { reportHandlers } from "./query/report/reportRoute";
-import { readAfterCompletion } from "./query/syncQuery";
 
 /** The whole API, wired once. Each job is safe to run every minute, from several processes. */
 export function createBackend(services: Services) {
   const { db } = services.database;
-  const alignRoutines = alignRoutinesOfMembers(services);
-  const releaseWork = createReleaseWork(services, alignRoutines);
   const waiting = createWaiting(services);
   const app = createApi(services, createGuards(services), waiting, {
-    ...accountHandlers(services, isValidInvite),
-    ...rotaHandlers(services, alignRoutines),
-    ...companyHandlers(services, keepDeadlinesOfOldZone, alignRoutines),
-    ...departureHandlers(services, releaseWork),
-    ...teamHandlers(services, releaseWork, alignRoutines),
-    ...taskHandlers(services, readAfterCompletion(services)),
+    ...accountHandlers(services),
+    ...rotaHandlers(services),
+    ...companyHandlers(services),
+    ...departureHandlers(services),
+    ...teamHandlers(services),
+    ...taskHandlers(services),
     ...flagHandlers(services),
     ...batchHandlers(services),
     ...importHandlers(services),

@@ -208,7 +208,6 @@ export const completeRequest = body({
   note: noteField,
   completedAt: z.nullish(sentInstant),
   actionId: z.nullish(text("The action's id", LIMITS.opaqueId)),
-  withRevisionBefore: z.nullish(trueOrFalse("withRevisionBefore")),
   sync: z.nullish(syncQuery).check(z.describe("Asks for `sync` and `profile` in the answer.")),
 });
 export type CompleteRequest = z.infer<typeof completeRequest>;

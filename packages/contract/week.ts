@@ -69,11 +69,9 @@ export type Week = z.infer<typeof weekSchema>;
 export const completedSchema = z.object({
   task: taskSchema,
   day: daySchema,
-  revisionBefore: z
-    .optional(revision)
-    .check(
-      z.describe("If asked for. Only this completion lies between it and the day's revision."),
-    ),
+  revisionBefore: revision.check(
+    z.describe("Only this completion lies between it and the day's revision."),
+  ),
   sync: z.optional(syncSchema),
   profile: z.optional(profileSchema),
 });

@@ -1,7 +1,7 @@
 import type { FlagReason } from "@shiftpoints/contract";
-import { changedSinceSeen, laterOf, toInstant } from "@shiftpoints/rules";
+import { type FlagRefusal, flagRefusal, laterOf, toInstant } from "@shiftpoints/rules";
 
-import { isWaiting, newAction } from "./action";
+import { isWaiting, newAction, type Refusal } from "./action";
 import type { FlagAction } from "./kinds/flag";
 import type { PendingAction } from "./kinds/table";
 import { waitingCompletionOf } from "./planCompletion";
@@ -10,16 +10,25 @@ import { RefusedOnTheSpot, type Tap, tappedTask } from "./tap";
 /** "Can't do it", "Ticked by mistake", or with no reason "Withdraw flag". */
 type FlagTap = Omit<Tap, "repeats"> & { reason: FlagReason | null };
 
-function checkCanRaise(tap: FlagTap, held: readonly PendingAction[], now: number) {
+const REFUSALS: Record<FlagRefusal, Refusal> = {
+  task_completed: { kind: "outdone" },
+  task_not_completed: { kind: "changed", how: "reopened" },
+  reopened: { kind: "changed", how: "reopened" },
+  rewritten: { kind: "changed", how: "rewritten" },
+};
+
+function checkCanRaise(
+  reason: FlagReason,
+  tap: FlagTap,
+  held: readonly PendingAction[],
+  now: number,
+) {
   const task = tappedTask(tap, held);
-  if (tap.reason === "mistake") {
-    const isTicked = task.completedAt || waitingCompletionOf(task, held, now, tap.zone);
-    if (!isTicked) throw new RefusedOnTheSpot({ kind: "changed", how: "reopened" });
-  } else if (task.completedAt) {
-    throw new RefusedOnTheSpot({ kind: "outdone" });
-  } else if (changedSinceSeen(task, tap.seen).length > 0) {
-    throw new RefusedOnTheSpot({ kind: "changed", how: "rewritten" });
-  }
+  // A waiting tick can be called a mistake. It may yet be refused, so it bars no other flag.
+  const tick = reason === "mistake" ? waitingCompletionOf(task, held, now, tap.zone) : undefined;
+  const completedAt = tick?.completedAt ?? task.completedAt;
+  const refusal = flagRefusal({ ...task, completedAt }, { reason, flaggedAt: now, seen: tap.seen });
+  if (refusal) throw new RefusedOnTheSpot(REFUSALS[refusal]);
 }
 
 /** The action for a tap. A second tap gives the first one's action. Throws RefusedOnTheSpot. */
@@ -32,6 +41,6 @@ export function planFlag(tap: FlagTap, held: readonly PendingAction[]): FlagActi
 
   // The tap came after what the screen showed, whatever the clock says.
   const madeAt = laterOf(toInstant(tap.tappedAt), seen.completedAt ?? seen.givenAt);
-  if (reason) checkCanRaise(tap, held, Date.parse(madeAt));
+  if (reason) checkCanRaise(reason, tap, held, Date.parse(madeAt));
   return { ...newAction(id, seen, note, zone), kind: "flag", reason, madeAt };
 }

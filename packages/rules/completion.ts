@@ -73,3 +73,20 @@ export function judgeCompletion(
 
   return { outcome: "completed", completedAt: toInstant(completedAt) };
 }
+
+export type FlagRefusal = "task_completed" | "task_not_completed" | "reopened" | "rewritten";
+
+/** Why the assignee cannot raise a flag, or null if she can. `flaggedAt` is in epoch milliseconds. */
+export function flagRefusal(
+  task: Job & Pick<TaskFacts, "completedAt" | "reopenedAt">,
+  flag: { reason: string; flaggedAt: number; seen?: Partial<Job> | null },
+): FlagRefusal | null {
+  if (flag.reason === "mistake") {
+    if (!task.completedAt) return "task_not_completed";
+    // A mistake is about one tick. If that has been undone, a later tick is not meant.
+    if (task.reopenedAt && flag.flaggedAt < Date.parse(task.reopenedAt)) return "reopened";
+  } else if (task.completedAt) {
+    return "task_completed";
+  }
+  return changedSinceSeen(task, flag.seen).length > 0 ? "rewritten" : null;
+}

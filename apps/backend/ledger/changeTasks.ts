@@ -5,8 +5,8 @@ import type { Author } from "../lib/caller";
 import type { Services } from "../lib/services";
 import { keepEarnedBadges } from "./badgeRepository";
 import type { Ledger, LedgerScope, TaskChange } from "./ledger";
-import { lockMembers } from "./memberRepository";
-import { planSave, type SavePlan } from "./planSave";
+import { lockMembers, readOtherManagers } from "./memberRepository";
+import { planSave, raisesFlag, type SavePlan } from "./planSave";
 import { checkLedgerSize, readLedger } from "./readLedger";
 import { writeLedger } from "./writeLedger";
 
@@ -25,7 +25,9 @@ export async function changeTasks(
 ): Promise<{ before: Ledger; after: Ledger }> {
   async function readAndDecide(db: Queryable) {
     const before = await readLedger(db, author, scope, clock);
-    return { before, ...planSave(before, decide(before), author) };
+    const changes = decide(before);
+    const managersToTell = changes.some(raisesFlag) ? await readOtherManagers(db, author) : [];
+    return { before, managersToTell, ...planSave(before, changes, author, managersToTell) };
   }
 
   async function save(db: Queryable, plan: SavePlan) {
@@ -36,16 +38,19 @@ export async function changeTasks(
 
   // Nearly always it is one member and nobody else is changing them, and two statements do.
   let plan = await readAndDecide(database.db);
-  let isSaved = plan.members.length <= 1 && (await save(database.db, plan));
+  // Whoever gets a push is locked too, so that their pushes are stored in the order of their ids.
+  const concerned = () => [...plan.members, ...plan.managersToTell];
+  let isSaved = concerned().length <= 1 && (await save(database.db, plan));
 
   // A further round is needed only if a task has gone to someone who is not locked yet.
   const userIds = new Set<UserId>();
   while (!isSaved) {
-    for (const { userId } of plan.members) userIds.add(userId);
+    for (const { userId } of concerned()) userIds.add(userId);
     isSaved = await database.transaction(async (tx) => {
       const locked = await lockMembers(tx, author.companyId, [...userIds]);
       const stored = new Map(locked.map((member) => [member.id, member]));
       const isCurrent = () =>
+        plan.managersToTell.every(({ id }) => stored.get(id)?.active) &&
         plan.members.every(
           ({ id, revision, active }) =>
             stored.get(id)?.revision === revision && stored.get(id)?.active === active,

@@ -1,9 +1,10 @@
-import type {
-  MembershipId,
-  TaskChangeRequest,
-  TaskEventKind,
-  TaskId,
-  UserId,
+import {
+  LIMITS,
+  type MembershipId,
+  type TaskChangeRequest,
+  type TaskEventKind,
+  type TaskId,
+  type UserId,
 } from "@shiftpoints/contract";
 import type { EventDetails, TypeCounts } from "@shiftpoints/infra/schema";
 import {
@@ -14,6 +15,7 @@ import {
   type TakenWork,
 } from "@shiftpoints/rules";
 
+import { invalidField } from "../lib/apiError";
 import type { PushFact } from "./pushQueue";
 import type { StoredTask } from "./taskView";
 
@@ -78,5 +80,22 @@ export function scopeOfEdits(edits: TaskEdit[], today: LocalDate): LedgerScope {
       ...edits.map(({ id, assigneeId, date }) => ({ taskId: id, assigneeId, date })),
       ...[...assigneeIds].flatMap((assigneeId) => todayThen.map((date) => ({ assigneeId, date }))),
     ],
+  };
+}
+
+export const dayIsFull = () =>
+  invalidField("date", `A member can have at most ${LIMITS.tasksPerMemberAndDay} tasks on one day`);
+
+/** The room in each member's days, as the changes decided so far leave it. Excused tasks take none. */
+export function createDayRoom(ledger: Ledger) {
+  const counts = new Map<string, number>();
+  const countOn = (day: MemberDay) => counts.get(dayKey(day)) ?? 0;
+  const take = (day: MemberDay, tasks = 1) => counts.set(dayKey(day), countOn(day) + tasks);
+  for (const task of ledger.tasks.values()) if (!task.excuse) take(task);
+
+  return {
+    fits: (day: MemberDay, tasks = 1) => countOn(day) + tasks <= LIMITS.tasksPerMemberAndDay,
+    take,
+    free: (day: MemberDay) => take(day, -1),
   };
 }

@@ -1,8 +1,7 @@
 import type { SeenByManager, TaskId, TaskTypeId, UserId } from "@shiftpoints/contract";
 import { isPastDeadline, type Present, taskStatus } from "@shiftpoints/rules";
 
-import { ApiError, invalidField, notFound } from "../lib/apiError";
-import { checkNotTooFar } from "../lib/checkNotTooFar";
+import { ApiError, checkNotTooFar, invalidField, notFound } from "../lib/apiError";
 import { MANAGER } from "./flagView";
 import type { Ledger, LedgerTask } from "./ledger";
 import type { Catalog } from "./taskRepository";

@@ -3,6 +3,7 @@ import { memberships } from "@shiftpoints/infra/schema";
 import { and, eq, type Placeholder, sql } from "drizzle-orm";
 
 import { prepared, type Queryable, type Slot } from "../infra/database/database";
+import type { Author } from "../lib/caller";
 
 export const isMember = (companyId: CompanyId | Placeholder, userId: UserId | Placeholder) =>
   and(eq(memberships.companyId, companyId), eq(memberships.userId, userId));
@@ -44,8 +45,17 @@ export async function lockAllMembers(tx: Queryable, companyId: CompanyId) {
     .for("no key update");
 }
 
+const isActiveManager = (companyId: CompanyId) =>
+  sql`company_id = ${companyId} and active and role = 'manager'`;
+
 export const countActiveManagers = (tx: Queryable, companyId: CompanyId): Promise<number> =>
-  tx.$count(memberships, sql`company_id = ${companyId} and active and role = 'manager'`);
+  tx.$count(memberships, isActiveManager(companyId));
+
+export const readOtherManagers = (db: Queryable, { companyId, userId }: Author) =>
+  db
+    .select({ id: memberships.id, userId: memberships.userId })
+    .from(memberships)
+    .where(sql`${isActiveManager(companyId)} and user_id <> ${userId}`);
 
 export async function updateMember(tx: Queryable, before: LockedMember, after: LockedMember) {
   const isRemoved = before.active && !after.active && !after.hasLeft;

@@ -16,8 +16,8 @@ import {
 
 import type { Author } from "../lib/caller";
 import { nextUpdatedAt } from "../lib/nextUpdatedAt";
-import { dayIsFull } from "./dayRoom";
 import {
+  dayIsFull,
   dayKey,
   type Ledger,
   type LedgerMember,
@@ -135,8 +135,15 @@ function addDayRows(
 const recountTypes = (totals: TypeCounts, before: DayCount, after: DayCount) =>
   addTypeCounts(addTypeCounts(totals, before.types, -1), after.types);
 
-/** Works out every row that some changes write. It knows nothing of their kinds. */
-export function planSave(ledger: Ledger, decided: TaskChange[], author: Author): SavePlan {
+export const raisesFlag = ({ event }: TaskChange) => event.kind === "flagged";
+
+/** Works out every row that some changes write. `managers` are told of each flag that is raised. */
+export function planSave(
+  ledger: Ledger,
+  decided: TaskChange[],
+  author: Author,
+  managers: { id: MembershipId }[],
+): SavePlan {
   const changes = withMissesLeftBehind(ledger, decided);
   const { now, today } = ledger.present;
   const at = toInstant(now);
@@ -160,6 +167,9 @@ export function planSave(ledger: Ledger, decided: TaskChange[], author: Author):
     const { companyId, userId: actorId } = author;
     rows.events.push({ taskId, companyId, actorId, at, kind, note, details });
     if (after && push) rows.pushes.push({ membershipId: after.membershipId, taskId, ...push });
+  }
+  for (const { taskId } of changes.filter(raisesFlag)) {
+    for (const { id } of managers) rows.pushes.push({ membershipId: id, taskId, kind: "flagged" });
   }
 
   const changedMembers = new Map<UserId, LedgerMember>();

@@ -1,12 +1,13 @@
 import type { CompanyId, Task, TaskId, TaskType, UserId } from "@shiftpoints/contract";
 import { memberships, users } from "@shiftpoints/infra/schema";
-import { addDays, compareText, type Present } from "@shiftpoints/rules";
+import { compareText, type Present } from "@shiftpoints/rules";
 import { eq, sql } from "drizzle-orm";
 
 import { onlyRow, prepared, type Queryable, type Slot } from "../infra/database/database";
 import { notFound } from "../lib/apiError";
 import type { ActiveMember, MemberKey } from "../lib/caller";
 import { jsonRows } from "../lib/sqlJson";
+import { mayStillBeDue } from "../lib/taskSql";
 import { isMember } from "./memberRepository";
 import { type StoredTask, storedTasks, toTasks } from "./taskView";
 
@@ -69,8 +70,7 @@ export async function readOpenTasks(
   { companyId, userId }: MemberKey,
   present: Present,
 ): Promise<Task[]> {
-  // Last night's tasks are open until noon.
-  const mayBeOpen = sql`t.completed_at is null and t.due_through >= ${addDays(present.today, -1)}::date`;
+  const mayBeOpen = sql`t.completed_at is null and ${mayStillBeDue(present.today)}`;
   const [member] = await db
     .select({ tasks: storedTasks(mayBeOpen) })
     .from(memberships)

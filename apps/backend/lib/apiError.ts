@@ -1,4 +1,5 @@
-import type { TaskRefusal } from "@shiftpoints/contract";
+import { LIMITS, type TaskRefusal } from "@shiftpoints/contract";
+import { addMonths, type LocalDate } from "@shiftpoints/rules";
 
 type Details = TaskRefusal & { fields?: Record<string, string>; retryAfterSeconds?: number };
 
@@ -35,3 +36,10 @@ export const managerOnly = () => new ApiError(403, "manager_only", "Only a manag
 
 export const notSignedIn = (fields?: Record<string, string>) =>
   new ApiError(401, "unauthorized", "Sign in to continue", { fields });
+
+/** Tasks, routines and the rota all reach equally far ahead. */
+export function checkNotTooFar(field: string, date: LocalDate, today: LocalDate) {
+  if (date > addMonths(today, LIMITS.monthsAhead)) {
+    throw invalidField(field, `Choose a date at most ${LIMITS.monthsAhead / 12} years ahead`);
+  }
+}

@@ -17,7 +17,6 @@ import { type Queryable, within } from "../infra/database/database";
 import { changeTasks } from "../ledger/changeTasks";
 import { lockMembers } from "../ledger/memberRepository";
 import { type Catalog, readCatalog } from "../ledger/taskRepository";
-import type { AlignRoutines } from "../lib/alignRoutines";
 import type { Author } from "../lib/caller";
 import type { Services } from "../lib/services";
 import { decideRoutineTasks, type StoredProblem } from "./decideRoutineTasks";
@@ -117,9 +116,11 @@ export async function alignFrom(planning: Planning, routines: StoredRoutine[], d
   return problems;
 }
 
-export const alignRoutinesOfMembers =
-  ({ clock }: Pick<Services, "clock">): AlignRoutines =>
-  async (tx, author, userIds) => {
-    const routines = await readRoutinesOf(tx, author.companyId, userIds);
-    await alignFrom({ tx, clock, author }, routines);
-  };
+/**
+ * After a change to who is available: the rota, or a member who goes or comes back. It aligns every
+ * date from today, since a member's first shift alters their availability on all of them.
+ */
+export async function alignRoutinesOf(planning: Planning, userIds: UserId[]) {
+  const { tx, author } = planning;
+  await alignFrom(planning, await readRoutinesOf(tx, author.companyId, userIds));
+}

@@ -6,9 +6,8 @@ import type { LocalDate } from "@shiftpoints/rules";
 import { groupBy } from "es-toolkit/array";
 import { omit } from "es-toolkit/object";
 
-import { createDayRoom } from "../ledger/dayRoom";
 import { decideAssignment, decideEdit } from "../ledger/decideManagerChanges";
-import type { Ledger, LedgerTask, TaskChange } from "../ledger/ledger";
+import { createDayRoom, type Ledger, type LedgerTask, type TaskChange } from "../ledger/ledger";
 import type { Catalog } from "../ledger/taskRepository";
 import { matchDay, type RoutineDay, type RoutineException, type Wanted } from "./matchDay";
 import { type StoredRoutine, versionOn } from "./routineVersions";

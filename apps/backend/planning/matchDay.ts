@@ -37,28 +37,28 @@ export function matchDay(day: RoutineDay, staff: Staff, zone: string): DayMatch 
 
   const { assigneeIds, isForEach } = whoGets(date, terms, routine.covers, staff);
   const openByItem = groupBy(openTasks, (task) => task.routineItemId ?? "");
-  const settledByItem = groupBy(
+  const closedByItem = groupBy(
     [...day.tasks.filter(isProtected), ...day.exceptions],
-    (settled) => settled.routineItemId ?? "",
+    (closed) => closed.routineItemId ?? "",
   );
 
   const wanted: Wanted[] = [];
   let isUncovered = false;
   for (const item of terms.items) {
     const open = openByItem[item.id] ?? [];
-    const settled = settledByItem[item.id] ?? [];
+    const closed = closedByItem[item.id] ?? [];
     const timing = { ...item, date, overnight: terms.overnight };
     const isSkipped = shouldHaveEnded(timing, Date.parse(itemOwedSince(version, item.id)), zone);
 
     for (const assigneeId of assigneeIds) {
       const own = open.find((task) => task.assigneeId === assigneeId);
-      // Where there is one list, an item is settled whoever settled it, and changes hands.
-      const isSettled = settled.some((other) => !isForEach || other.assigneeId === assigneeId);
+      // Where there is one list, an item is closed whoever closed it, and changes hands.
+      const isClosed = closed.some((other) => !isForEach || other.assigneeId === assigneeId);
       const task = own ?? (isForEach ? undefined : open[0]);
-      if (own || (!isSettled && (task || !isSkipped))) wanted.push({ item, assigneeId, task });
+      if (own || (!isClosed && (task || !isSkipped))) wanted.push({ item, assigneeId, task });
     }
 
-    const isLeftUndone = open.length > 0 || (settled.length === 0 && !isSkipped);
+    const isLeftUndone = open.length > 0 || (closed.length === 0 && !isSkipped);
     if (assigneeIds.length === 0 && isLeftUndone) isUncovered = true;
   }
 

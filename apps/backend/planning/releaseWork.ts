@@ -1,17 +1,16 @@
 import type { Task, TaskId, UserId } from "@shiftpoints/contract";
 import { dateAt, isItsDayOver, presentAt } from "@shiftpoints/rules";
 
-import type { ReleaseWork } from "../feature/team/saveMemberChange";
 import { within } from "../infra/database/database";
 import { changeTasks } from "../ledger/changeTasks";
 import { decideEdit, decideExcuse } from "../ledger/decideManagerChanges";
 import { type Ledger, scopeOfEdits, type TaskChange } from "../ledger/ledger";
 import { existingTask } from "../ledger/managerChecks";
 import { readCatalog, readOpenTasks } from "../ledger/taskRepository";
-import type { AlignRoutines } from "../lib/alignRoutines";
 import { invalidField } from "../lib/apiError";
 import type { Author } from "../lib/caller";
 import type { Services } from "../lib/services";
+import { alignRoutinesOf, type Planning } from "./alignRoutines";
 
 type Store = Pick<Services, "database" | "clock">;
 
@@ -51,12 +50,11 @@ async function handOnAll(store: Store, author: Author, tasks: Task[], assigneeId
 }
 
 /** Passes on a departed member's routines, and hands on or excuses the other tasks. */
-export const createReleaseWork =
-  ({ clock }: Services, alignRoutines: AlignRoutines): ReleaseWork =>
-  async (tx, author, userId, handOnTo) => {
-    await alignRoutines(tx, author, [userId]);
-    const { companyId, zone } = author;
-    const open = await readOpenTasks(tx, { companyId, userId }, presentAt(clock(), zone));
-    const store = { clock, database: within(tx) };
-    await (handOnTo ? handOnAll(store, author, open, handOnTo) : excuseAll(store, author, open));
-  };
+export async function releaseWork(planning: Planning, userId: UserId, handOnTo?: UserId) {
+  const { tx, clock, author } = planning;
+  await alignRoutinesOf(planning, [userId]);
+  const { companyId, zone } = author;
+  const open = await readOpenTasks(tx, { companyId, userId }, presentAt(clock(), zone));
+  const store = { clock, database: within(tx) };
+  await (handOnTo ? handOnAll(store, author, open, handOnTo) : excuseAll(store, author, open));
+}

@@ -17,6 +17,7 @@ import {
 import { and, eq, inArray, lt, lte, type SQL, sql } from "drizzle-orm";
 
 import { prepared, type Queryable, type Slot } from "../infra/database/database";
+import { countedAndExcusedTasks } from "../lib/taskSql";
 import type { StoredRoutine } from "./routineVersions";
 
 export const readRoutines = (db: Queryable, companyId: CompanyId, condition?: SQL) =>
@@ -73,7 +74,9 @@ export const readHolders = prepared("selectRoutineHolders", (db, slot: Slot<Rout
   db
     .select({ userId: memberships.userId })
     .from(memberships)
-    .where(sql`id = any(array(select member_id from tasks where ${isOfRoutineDates(slot)}))`),
+    .where(
+      sql`id = any(array(select member_id from ${countedAndExcusedTasks} where ${isOfRoutineDates(slot)}))`,
+    ),
 );
 
 export const readExceptions = prepared("selectRoutineExceptions", (db, slot: Slot<RoutineDates>) =>

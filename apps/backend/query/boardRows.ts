@@ -1,5 +1,5 @@
 import type { BoardMember, CompanyId } from "@shiftpoints/contract";
-import { companies, isCounted, isFlagged, isReopenedAfterItsDate } from "@shiftpoints/infra/schema";
+import { companies, isFlagged, isReopenedAfterItsDate } from "@shiftpoints/infra/schema";
 import type { Instant, LocalDate, Rota, TaskWithEnd } from "@shiftpoints/rules";
 import { eq, type SQL, sql } from "drizzle-orm";
 
@@ -7,7 +7,8 @@ import { prepared, type Slot } from "../infra/database/database";
 import { storedTasksWithIds } from "../ledger/taskView";
 import { memberPhotoUrl } from "../lib/identitySql";
 import { rotaBetween } from "../lib/rotaSql";
-import { isoText, jsonRows, selectList } from "../lib/sqlJson";
+import { jsonRows, selectList } from "../lib/sqlJson";
+import { countedAndExcusedTasks, countedTasks, taskWithEnd } from "../lib/taskSql";
 import { routineProblemsSql } from "../planning/routineProblems";
 
 /** What one board reads. */
@@ -64,7 +65,7 @@ export const selectBoardState = prepared("selectBoardState", (db, slot: Ahead) =
  */
 const tasksAround = (slot: Slots, condition: SQL) => {
   const days = sql`between ${slot("dayBefore")}::date and ${slot("date")}::date`;
-  const own = sql`select * from tasks where member_id = memberships.id and ${isCounted} and ${condition}`;
+  const own = sql`select * from ${countedTasks} where member_id = memberships.id and ${condition}`;
   return sql`(
     ${own} and date ${days}
     union all
@@ -91,15 +92,15 @@ const isNotDismissed = sql`
   is distinct from 'miss_dismissed'`;
 
 const missIds = (slot: Slots) => {
-  const isMissed = sql`${isUnfinished} and due_through = ${slot("missedOn")}`;
+  const wasDue = sql`${isUnfinished} and due_through = ${slot("missedOn")}`;
   // Today lists what needs a manager, which a miss that was handed on no longer does.
   const isOfInterest = sql`(handed_on_as is null or not ${slot("isToday")}::boolean)`;
-  const isListed = sql`${isMissed} and ${isOfInterest} and not ${isFlagged} and ${isNotDismissed}`;
+  const isListed = sql`${wasDue} and ${isOfInterest} and not ${isFlagged} and ${isNotDismissed}`;
   return idsOfEachMember(slot, tasksAround(slot, isListed));
 };
 
 const flaggedTasks = (slot: Slots) => sql`
-  tasks
+  ${countedAndExcusedTasks}
   where company_id = ${slot("companyId")} and ${isFlagged}
     and (${slot("isToday")}::boolean or date = ${slot("date")})`;
 
@@ -118,12 +119,12 @@ const leftWithAwayIds = (slot: Slots) => sql`
         and date between ${slot("aheadFrom")}::date and ${slot("aheadTo")}::date
       offset 0) absence,
     lateral (
-      select * from tasks where member_id = memberships.id and date = absence.date
+      select * from ${countedTasks} where member_id = memberships.id and date = absence.date
       union all
-      select * from tasks
+      select * from ${countedTasks}
       where member_id = memberships.id and ${isReopenedAfterItsDate} and due_through = absence.date
       offset 0) found
-  where ${isActiveHere(slot)} and ${isUnfinished} and ${isCounted} and not ${isFlagged}`;
+  where ${isActiveHere(slot)} and ${isUnfinished} and not ${isFlagged}`;
 
 export type MemberRow = Pick<BoardMember, "userId" | "displayName" | "email" | "photoUrl"> & {
   lastHeard: string | null;
@@ -145,9 +146,7 @@ const memberRows = (slot: Slots) => {
       where member_id = memberships.id
         and date between ${slot("dayBefore")}::date and ${slot("date")}::date`),
     unfinished: jsonRows(sql`
-      select date, due_through as "dueThrough", overnight, start, duration_min as "durationMin",
-        ${isoText("kept_deadline")} as "keptDeadline", completed_at as "completedAt"
-      from ${tasksAround(slot, isUnfinished)} own`),
+      select ${taskWithEnd} from ${tasksAround(slot, isUnfinished)} own`),
   };
   return jsonRows<MemberRow>(sql`
     select ${selectList(columns)}

@@ -1,8 +1,9 @@
-import { isCounted, isReopenedAfterItsDate } from "@shiftpoints/infra/schema";
+import { isReopenedAfterItsDate } from "@shiftpoints/infra/schema";
 import { addDays, DETAIL_DAYS, LATE_ARRIVAL_DAYS, type LocalDate } from "@shiftpoints/rules";
 import { type Placeholder, sql } from "drizzle-orm";
 
 import type { Slot } from "../infra/database/database";
+import { countedTasks } from "../lib/taskSql";
 
 /** Bounds the days that an unsent completion can still change, which answers give in detail. */
 export type RecentDays = { detailFrom: LocalDate; oldestDue: LocalDate };
@@ -14,9 +15,9 @@ export const recentDays = (today: LocalDate): RecentDays => ({
 
 /** The outer member's tasks that were reopened after their date and can still be completed. */
 export const reopenedTasks = (slot: Slot<RecentDays>) => sql`
-  (select date, due_through, overnight, type_id, kept_deadline from tasks
+  (select date, due_through, overnight, type_id, kept_deadline from ${countedTasks}
    where member_id = memberships.id and ${isReopenedAfterItsDate} and due_through >= ${slot("oldestDue")}
-     and completed_at is null and ${isCounted})`;
+     and completed_at is null)`;
 
 /** The outer member's tallies from a date on, and those of earlier days with a reopened task. */
 export const detailedTallies = (slot: Slot<RecentDays>, from: Placeholder) => sql`

@@ -5,7 +5,7 @@ import {
   type TaskTypeId,
   unpackHistory,
 } from "@shiftpoints/contract";
-import { isCounted, memberships, type TypeCounts } from "@shiftpoints/infra/schema";
+import { memberships, type TypeCounts } from "@shiftpoints/infra/schema";
 import {
   addDays,
   type Credit,
@@ -29,7 +29,7 @@ import { addTypeCounts } from "../ledger/typeCounts";
 import { notFound } from "../lib/apiError";
 import type { MemberKey } from "../lib/caller";
 import { isoText, jsonRows } from "../lib/sqlJson";
-import { unfinishedAround } from "../lib/tallySql";
+import { countedTasks, unfinishedAround } from "../lib/taskSql";
 import { detailedTallies, type RecentDays, recentDays, reopenedTasks } from "./recentDays";
 
 type TypesOfDay = { date: LocalDate; types: TypeCounts };
@@ -64,10 +64,10 @@ const selectHistory = prepared("selectHistory", (db, slot: Slot<MemberKey & Boun
         from (
           select * from ${reopenedTasks(slot)} task
           union all
-          select date, due_through, overnight, type_id, kept_deadline from tasks
+          select date, due_through, overnight, type_id, kept_deadline from ${countedTasks}
           where member_id = memberships.id and date between ${slot("to")}::date - 1 and ${slot("to")}
             and (overnight or kept_deadline is not null) and due_through = date
-            and completed_at is null and ${isCounted}) task
+            and completed_at is null) task
         where date between ${slot("from")} and ${slot("to")}
         group by 1, 2, 3, 4, 5 order by 1, 2, 3, 4, 5`),
       // Nothing is earned before its date begins, in any zone: that bound lets the index find them.
@@ -77,9 +77,9 @@ const selectHistory = prepared("selectHistory", (db, slot: Slot<MemberKey & Boun
           and ${isTimedDay(slot)}
         order by earned_at, kind, id`),
       nightTasks: jsonRows<NightTask>(sql`
-        select date, ${isoText("completed_at")} as "completedAt" from tasks
+        select date, ${isoText("completed_at")} as "completedAt" from ${countedTasks}
         where member_id = memberships.id and date between ${slot("creditsFrom")} and ${slot("to")}
-          and ${isTimedDay(slot)} and overnight and ${isCounted}
+          and ${isTimedDay(slot)} and overnight
         order by date, completed_at`),
       unfinished: unfinishedAround(slot("to")),
     })

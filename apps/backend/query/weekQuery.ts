@@ -1,5 +1,5 @@
 import type { Day, Task, Week } from "@shiftpoints/contract";
-import { isCounted, isReopenedAfterItsDate, memberships } from "@shiftpoints/infra/schema";
+import { isReopenedAfterItsDate, memberships } from "@shiftpoints/infra/schema";
 import {
   addDays,
   dateAt,
@@ -22,6 +22,7 @@ import { storedTasks, toDay } from "../ledger/taskView";
 import { notFound } from "../lib/apiError";
 import type { MemberKey } from "../lib/caller";
 import { rotaAround } from "../lib/rotaSql";
+import { countedAndExcusedTasks, countedTasks } from "../lib/taskSql";
 
 /** A task's deadline is ahead if it is due through the first date, or as a night the second. */
 type StillDue = { daysFrom: LocalDate; nightsFrom: LocalDate; now: Instant };
@@ -36,11 +37,11 @@ const scheduleFields = (dates: SQL) => ({
 const datesToRead = (slot: Slot<{ start: LocalDate } & StillDue>) => sql`array(
   select ${slot("start")}::date + later from generate_series(0, 6) later
   union all
-  select date from tasks
-  where member_id = memberships.id and date < ${slot("start")} and ${isReopenedAfterItsDate} and ${isCounted}
+  select date from ${countedTasks}
+  where member_id = memberships.id and date < ${slot("start")} and ${isReopenedAfterItsDate}
     and due_through >= ${slot("nightsFrom")} and (overnight or due_through >= ${slot("daysFrom")})
   union all
-  select date from tasks
+  select date from ${countedAndExcusedTasks}
   where member_id = memberships.id and kept_deadline > ${slot("now")}
   union all
   select ${slot("nightsFrom")}::date where ${slot("nightsFrom")}::date < ${slot("start")})`;

@@ -50,8 +50,7 @@ export type Tenure = { date: string; dueThrough: string; overnight: boolean; giv
 /** Someone's word that she did a task before it left her. The API shows it as a did_it flag. */
 export type Claim = Omit<OwnFlag, "reason"> & { userId: UserId; tenure: Tenure };
 
-// Conditions on tasks. The last two have an index each.
-export const isCounted = sql`excuse is null`;
+// Conditions on tasks. Each has an index.
 export const isExcused = sql`excuse is not null`;
 export const isFlagged = sql`(flag is not null or claims is not null)`;
 

@@ -1,5 +1,5 @@
 import { FLAG_REASONS, flagsWithOwn, taskIdSchema } from "@shiftpoints/contract";
-import { changedSinceSeen } from "@shiftpoints/rules";
+import { flagRefusal } from "@shiftpoints/rules";
 import * as z from "zod/mini";
 
 import { everyAction, seenAgainst } from "../action";
@@ -25,9 +25,8 @@ export const flag: Kind<FlagAction> = {
   layOver(task, action) {
     const { reason, note, madeAt: at } = action;
     if (!reason) return { ...task, ...flagsWithOwn(task, null), unsentFlag: action };
-    // A completed task takes "Ticked by mistake" and no other flag.
-    if (Boolean(task.completedAt) !== isMistakeFlag(action)) return task;
-    if (changedSinceSeen(task, seenAgainst(task, action)).length > 0) return task;
+    const seen = seenAgainst(task, action);
+    if (flagRefusal(task, { reason, flaggedAt: Date.parse(at), seen })) return task;
     const raised = { reason, note, at, userId: task.assigneeId };
     return { ...task, ...flagsWithOwn(task, raised), unsentFlag: action };
   },

@@ -3,17 +3,14 @@ import type { accountRoutes } from "@shiftpoints/contract";
 import type { Handlers } from "../../lib/handlers";
 import type { Services } from "../../lib/services";
 import { createAccountChangeUsecase } from "./accountChangeUsecase";
-import { createAccountUsecase, type IsValidInvite } from "./accountUsecase";
+import { createAccountUsecase } from "./accountUsecase";
 import { createResetUsecase } from "./resetUsecase";
 import { deleteToken } from "./tokenRepository";
 import { readMe } from "./userRepository";
 
-export function accountHandlers(
-  services: Services,
-  isValidInvite: IsValidInvite,
-): Handlers<typeof accountRoutes> {
+export function accountHandlers(services: Services): Handlers<typeof accountRoutes> {
   const { db } = services.database;
-  const account = createAccountUsecase(services, isValidInvite);
+  const account = createAccountUsecase(services);
   const changes = createAccountChangeUsecase(services);
   const reset = createResetUsecase(services);
 

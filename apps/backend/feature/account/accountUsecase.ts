@@ -6,6 +6,7 @@ import { ApiError } from "../../lib/apiError";
 import { EVERYONE, MINUTES_A_DAY, rateLimit } from "../../lib/rateLimit";
 import { digestOf, newSecret } from "../../lib/secrets";
 import type { Services } from "../../lib/services";
+import { isValidInvite } from "../invite/inviteRepository";
 import { DEFAULT_PREFS } from "./defaultPrefs";
 import { hashNewPassword, isPasswordOf } from "./password";
 import { insertToken } from "./tokenRepository";
@@ -27,12 +28,11 @@ async function accountWithPassword(accounts: Credentials[], password: string) {
   return undefined;
 }
 
-export type IsValidInvite = (db: Queryable, code: string, now: number) => Promise<boolean>;
-
-export function createAccountUsecase(
-  { database: { db, transaction }, clock, dailyLimits }: Services,
-  isValidInvite: IsValidInvite,
-) {
+export function createAccountUsecase({
+  database: { db, transaction },
+  clock,
+  dailyLimits,
+}: Services) {
   const daily = { most: dailyLimits.signUps, minutes: MINUTES_A_DAY };
   const signUps = rateLimit({ what: "new accounts on this server", ...daily });
   // Counted apart, so that strangers cannot keep a team out. It has a limit too, since whoever can

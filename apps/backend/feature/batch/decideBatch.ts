@@ -1,8 +1,13 @@
 import type { AssignTaskRequest, SeenByManager, TaskId } from "@shiftpoints/contract";
 
-import { createDayRoom, dayIsFull } from "../../ledger/dayRoom";
 import { decideAssignment, decideDeletion, decideEdit } from "../../ledger/decideManagerChanges";
-import type { Ledger, TaskChange, TaskEdit } from "../../ledger/ledger";
+import {
+  createDayRoom,
+  dayIsFull,
+  type Ledger,
+  type TaskChange,
+  type TaskEdit,
+} from "../../ledger/ledger";
 import { assigneeFields, checkNotExcused, existingTask } from "../../ledger/managerChecks";
 import type { Catalog } from "../../ledger/taskRepository";
 import { ApiError, invalidField } from "../../lib/apiError";

@@ -1,22 +1,17 @@
 import type { companyRoutes } from "@shiftpoints/contract";
 
-import type { AlignRoutines } from "../../lib/alignRoutines";
 import { notFound } from "../../lib/apiError";
 import type { Handlers } from "../../lib/handlers";
 import { recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
-import { listValidInvites, revokeInvite } from "./companyRepository";
-import { createCompanyUsecase, type OnZoneChange } from "./companyUsecase";
+import { listValidInvites, revokeInvite } from "../invite/inviteRepository";
+import { createCompanyUsecase } from "./companyUsecase";
 import { listTaskTypes } from "./taskTypeRepository";
 import { createTaskTypeUsecase } from "./taskTypeUsecase";
 
-export function companyHandlers(
-  services: Services,
-  onZoneChange: OnZoneChange,
-  alignRoutines: AlignRoutines,
-): Handlers<typeof companyRoutes> {
+export function companyHandlers(services: Services): Handlers<typeof companyRoutes> {
   const { db } = services.database;
-  const company = createCompanyUsecase(services, onZoneChange, alignRoutines);
+  const company = createCompanyUsecase(services);
   const types = createTaskTypeUsecase(services);
 
   return {

@@ -10,27 +10,30 @@ import {
   LIMITS,
   type UserId,
 } from "@shiftpoints/contract";
-import { DAY_MS, type Present, presentAt, toInstant } from "@shiftpoints/rules";
+import { DAY_MS, presentAt, toInstant } from "@shiftpoints/rules";
 
 import type { Queryable } from "../../infra/database/database";
 import { keepEarnedBadges } from "../../ledger/badgeRepository";
-import type { AlignRoutines } from "../../lib/alignRoutines";
+import { keepDeadlinesOfOldZone } from "../../ledger/oldZoneDeadlines";
 import { ApiError, invalidField } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import { EVERYONE, MINUTES_A_DAY, rateLimit } from "../../lib/rateLimit";
 import { raiseAllRevisions } from "../../lib/revision";
 import type { Services } from "../../lib/services";
+import { alignRoutinesOf } from "../../planning/alignRoutines";
 import { lockCaller } from "../account/userRepository";
 import {
-  activeMembershipIds,
   countValidInvites,
   findInvite,
+  insertInvite,
+  spendInvite,
+} from "../invite/inviteRepository";
+import {
+  activeMembershipIds,
   hasActiveMembership,
   insertCompany,
-  insertInvite,
   lockCompany,
   saveMembership,
-  spendInvite,
   updateCompany,
 } from "./companyRepository";
 import { insertTaskTypes } from "./taskTypeRepository";
@@ -77,16 +80,13 @@ function changedCompany(before: Company, change: CompanyChangeRequest, now: numb
   return { ...after, earlierZones: [...before.earlierZones, ended] };
 }
 
-/** Runs when a company leaves the zone of `present`, with all of its members locked. */
-export type OnZoneChange = (tx: Queryable, company: Company, present: Present) => Promise<void>;
-
 type InviteTerms = { maxUses: number; expiresInDays: number };
 
-export function createCompanyUsecase(
-  { database: { db, transaction }, clock, dailyLimits }: Services,
-  onZoneChange: OnZoneChange,
-  alignRoutines: AlignRoutines,
-) {
+export function createCompanyUsecase({
+  database: { db, transaction },
+  clock,
+  dailyLimits,
+}: Services) {
   const newCompanies = rateLimit({
     what: "new companies on this server",
     most: dailyLimits.newCompanies,
@@ -152,7 +152,7 @@ export function createCompanyUsecase(
           // Some badges go by the time of day, which the new zone reads differently.
           const members = await activeMembershipIds(tx, companyId);
           await keepEarnedBadges(tx, members, present);
-          await onZoneChange(tx, after, present);
+          await keepDeadlinesOfOldZone(tx, after, present);
         }
         return after;
       }),
@@ -176,7 +176,8 @@ export function createCompanyUsecase(
           joinedAt: toInstant(presented.now),
         });
         // Someone who comes back may still be on a routine's list.
-        await alignRoutines(tx, { companyId: company.id, zone, userId }, [userId]);
+        const author = { companyId: company.id, zone, userId };
+        await alignRoutinesOf({ tx, clock, author }, [userId]);
         return { company, membership };
       });
     },

@@ -6,14 +6,10 @@ import { managerOnly } from "../../lib/apiError";
 import { viewedMember } from "../../lib/caller";
 import type { Handlers } from "../../lib/handlers";
 import type { Services } from "../../lib/services";
-import type { ReleaseWork } from "../team/saveMemberChange";
 import { createDepartureUsecase } from "./departureUsecase";
 
-export function departureHandlers(
-  services: Services,
-  releaseWork: ReleaseWork,
-): Handlers<typeof departureRoutes> {
-  const departure = createDepartureUsecase(services, releaseWork);
+export function departureHandlers(services: Services): Handlers<typeof departureRoutes> {
+  const departure = createDepartureUsecase(services);
   const { database, clock } = services;
 
   return {

@@ -5,13 +5,15 @@ import { onlyRow, type Queryable } from "../../infra/database/database";
 import { countActiveManagers, lockAllMembers, lockMembers } from "../../ledger/memberRepository";
 import type { MemberKey } from "../../lib/caller";
 import type { Services } from "../../lib/services";
+import { releaseWork } from "../../planning/releaseWork";
 import { lockCompaniesOf, lockUser, membershipsOf } from "../account/userRepository";
 import { provePassword } from "../account/wrongPasswords";
-import { activeMembershipIds, lockCompany, revokeAllInvites } from "../company/companyRepository";
-import { lastManager, type ReleaseWork, saveMemberChange } from "../team/saveMemberChange";
+import { activeMembershipIds, lockCompany } from "../company/companyRepository";
+import { revokeAllInvites } from "../invite/inviteRepository";
+import { lastManager, saveMemberChange } from "../team/saveMemberChange";
 import { eraseUser } from "./eraseUser";
 
-export function createDepartureUsecase(services: Services, releaseWork: ReleaseWork) {
+export function createDepartureUsecase(services: Services) {
   const { database, clock, mailer } = services;
 
   async function leaveCompany(tx: Queryable, { companyId, userId }: MemberKey, handOnTo?: UserId) {
@@ -31,7 +33,7 @@ export function createDepartureUsecase(services: Services, releaseWork: ReleaseW
     }
     const gone = { ...member, active: false, hasLeft: true };
     await saveMemberChange(tx, member, gone, presentAt(clock(), zone));
-    await releaseWork(tx, { companyId, userId, zone }, userId, handOnTo);
+    await releaseWork({ tx, clock, author: { companyId, userId, zone } }, userId, handOnTo);
   }
 
   return {

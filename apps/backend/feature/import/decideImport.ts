@@ -2,9 +2,8 @@ import { randomUUID } from "node:crypto";
 
 import type { ImportError, TaskId } from "@shiftpoints/contract";
 
-import { createDayRoom, dayIsFull } from "../../ledger/dayRoom";
 import { decideAssignment } from "../../ledger/decideManagerChanges";
-import type { Ledger, TaskChange } from "../../ledger/ledger";
+import { createDayRoom, dayIsFull, type Ledger, type TaskChange } from "../../ledger/ledger";
 import type { Catalog } from "../../ledger/taskRepository";
 import { ApiError } from "../../lib/apiError";
 import { columnOf, type RowTask } from "./readRows";

@@ -1,5 +1,5 @@
 import type { Flag, TaskId } from "@shiftpoints/contract";
-import { isCounted, type RotaNews } from "@shiftpoints/infra/schema";
+import type { RotaNews } from "@shiftpoints/infra/schema";
 import type {
   DayTally,
   DeadlineFacts,
@@ -13,7 +13,7 @@ import { type SQL, sql } from "drizzle-orm";
 import { isSwitchedOn, type PushKind } from "../../ledger/pushQueue";
 import { rotaAround } from "../../lib/rotaSql";
 import { isoText, jsonRows } from "../../lib/sqlJson";
-import { talliesBetween } from "../../lib/tallySql";
+import { countedAndExcusedTasks, countedTasks, talliesBetween } from "../../lib/taskSql";
 
 export type TaskOfPush = {
   id: TaskId;
@@ -69,22 +69,22 @@ const tasksOfPush = jsonRows(sql`
     case when p.kind = 'flagged' then ${newestFlag} end as flag,
     coalesce(bonus.amount, 0) as "bonusPoints",
     tally.completed as "dayCompleted", tally.tasks as "dayCounted"
-  from tasks t
+  from ${countedAndExcusedTasks} t
   left join day_tallies tally on tally.member_id = t.member_id and tally.date = t.date
   left join point_entries bonus on bonus.member_id = t.member_id and bonus.date = t.date
     and bonus.kind = 'bonus' and bonus.earned_at >= t.given_at
   where t.id = any(p.task_ids) and t.company_id = memberships.company_id
     and case when p.kind = 'flagged' then memberships.role = 'manager'
-      else t.member_id = p.member_id and ${isCounted} end`);
+      else t.member_id = p.member_id and t.excuse is null end`);
 
 const daysOfWeek = talliesBetween(sql`p.week`, sql`p.week + 6`);
 
 const undoneInWeek = jsonRows(sql`
   select due_through as "dueThrough", overnight, ${isoText("kept_deadline")} as "keptDeadline",
     (select time_zone from companies where companies.id = memberships.company_id) as zone
-  from tasks
+  from ${countedTasks}
   where member_id = memberships.id and date between p.week and p.week + 6
-    and completed_at is null and ${isCounted}`);
+    and completed_at is null`);
 
 const datesOfNews = sql`array(
   select jsonb_array_elements_text(p.rota_news -> 'dates')::date

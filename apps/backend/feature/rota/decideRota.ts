@@ -22,8 +22,7 @@ import {
   weekdayOf,
 } from "@shiftpoints/rules";
 
-import { ApiError, invalidField, notFound } from "../../lib/apiError";
-import { checkNotTooFar } from "../../lib/checkNotTooFar";
+import { ApiError, checkNotTooFar, invalidField, notFound } from "../../lib/apiError";
 import type { RotaHolder } from "./rotaRepository";
 
 // Pure decisions about the rota. Each refuses by throwing, and then nothing is stored.

@@ -1,18 +1,14 @@
 import type { rotaRoutes } from "@shiftpoints/contract";
 import { dateAt } from "@shiftpoints/rules";
 
-import type { AlignRoutines } from "../../lib/alignRoutines";
 import type { Handlers } from "../../lib/handlers";
 import type { Services } from "../../lib/services";
 import { createRotaUsecase } from "./rotaUsecase";
 import { readRotaWeek } from "./rotaView";
 
-export function rotaHandlers(
-  services: Services,
-  alignRoutines: AlignRoutines,
-): Handlers<typeof rotaRoutes> {
+export function rotaHandlers(services: Services): Handlers<typeof rotaRoutes> {
   const { database, clock } = services;
-  const rota = createRotaUsecase(services, alignRoutines);
+  const rota = createRotaUsecase(services);
 
   return {
     "GET /rota": ({ caller, query }) =>

@@ -3,18 +3,18 @@ import { addDays, dateAt, toInstant } from "@shiftpoints/rules";
 
 import type { Queryable } from "../../infra/database/database";
 import { lockAllMembers } from "../../ledger/memberRepository";
-import type { AlignRoutines } from "../../lib/alignRoutines";
 import { notFound } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import { raiseRevisions } from "../../lib/revision";
 import type { Services } from "../../lib/services";
+import { alignRoutinesOf } from "../../planning/alignRoutines";
 import { lockCompany } from "../company/companyRepository";
 import { toShifts } from "../team/memberView";
 import { decideDays, decidePattern } from "./decideRota";
 import { foldInLaterPushes, type MemberNews, queueRotaPushes } from "./rotaPushes";
 import { deletePatternsAfter, readRotas, saveOverrides, savePattern } from "./rotaRepository";
 
-export function createRotaUsecase({ database, clock }: Services, alignRoutines: AlignRoutines) {
+export function createRotaUsecase({ database, clock }: Services) {
   /** Reads from yesterday on, since last night's shift can run into today's. */
   async function lockAndRead(tx: Queryable, { companyId, zone }: ActiveMember, userIds: UserId[]) {
     await lockCompany(tx, companyId);
@@ -30,7 +30,7 @@ export function createRotaUsecase({ database, clock }: Services, alignRoutines: 
     await raiseRevisions(tx, membershipIds, now);
     const pushes = await queueRotaPushes(tx, told, now);
     const userIds = told.map((each) => each.member.userId);
-    await alignRoutines(tx, caller, userIds);
+    await alignRoutinesOf({ tx, clock, author: caller }, userIds);
     await foldInLaterPushes(tx, pushes);
   }
 

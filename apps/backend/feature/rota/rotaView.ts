@@ -1,5 +1,5 @@
 import type { CompanyId, RotaDay, RotaWeek } from "@shiftpoints/contract";
-import { isCounted, memberships, users } from "@shiftpoints/infra/schema";
+import { memberships, users } from "@shiftpoints/infra/schema";
 import {
   addDays,
   type DateRange,
@@ -17,6 +17,7 @@ import { prepared, type Queryable, type Slot } from "../../infra/database/databa
 import { byName } from "../../lib/nameKey";
 import { hasHadShift, rotaBetween } from "../../lib/rotaSql";
 import { jsonRows } from "../../lib/sqlJson";
+import { countedTasks } from "../../lib/taskSql";
 
 const selectRota = prepared("selectRota", (db, slot: Slot<DateRange & { companyId: CompanyId }>) =>
   db
@@ -27,9 +28,8 @@ const selectRota = prepared("selectRota", (db, slot: Slot<DateRange & { companyI
       hasHadShift,
       rota: rotaBetween(slot("from"), slot("to")),
       loads: jsonRows<Pick<RotaDay, "date" | "taskCount" | "plannedMin">>(sql`
-        select date, count(*) as "taskCount", sum(duration_min) as "plannedMin" from tasks
+        select date, count(*) as "taskCount", sum(duration_min) as "plannedMin" from ${countedTasks}
         where member_id = memberships.id and date between ${slot("from")} and ${slot("to")}
-          and ${isCounted}
         group by date`),
     })
     .from(memberships)

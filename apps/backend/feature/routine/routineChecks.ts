@@ -3,8 +3,7 @@ import type { RoutineCover, RoutineTerms } from "@shiftpoints/infra/schema";
 import { isRoutineDate, type Present } from "@shiftpoints/rules";
 
 import type { Catalog } from "../../ledger/taskRepository";
-import { ApiError, invalidField, notFound } from "../../lib/apiError";
-import { checkNotTooFar } from "../../lib/checkNotTooFar";
+import { ApiError, checkNotTooFar, invalidField, notFound } from "../../lib/apiError";
 import type { StoredProblem } from "../../planning/decideRoutineTasks";
 import { type StoredRoutine, versionOn } from "../../planning/routineVersions";
 import { canCover, type Staff } from "../../planning/staff";

@@ -18,9 +18,8 @@ import { addDays, laterOf, type Present, presentAt, toInstant } from "@shiftpoin
 
 import { onlyRow, type Queryable } from "../../infra/database/database";
 import { readCatalog } from "../../ledger/taskRepository";
-import { idTaken, invalidField, notFound } from "../../lib/apiError";
+import { checkNotTooFar, idTaken, invalidField, notFound } from "../../lib/apiError";
 import type { ActiveMember, Author } from "../../lib/caller";
-import { checkNotTooFar } from "../../lib/checkNotTooFar";
 import { nextUpdatedAt } from "../../lib/nextUpdatedAt";
 import type { Services } from "../../lib/services";
 import { alignFrom, type Planning } from "../../planning/alignRoutines";

@@ -1,12 +1,10 @@
 import type { FlagRequest, TaskId, TaskToSettle, UserId } from "@shiftpoints/contract";
 import type { Claim } from "@shiftpoints/infra/schema";
-import { changedSinceSeen, type Instant, type Present, toInstant } from "@shiftpoints/rules";
+import { flagRefusal, type Instant, toInstant } from "@shiftpoints/rules";
 
 import { findFlag } from "../../ledger/flagView";
 import type { Ledger, LedgerTask, TaskChange } from "../../ledger/ledger";
 import { checkSeen, existingTask } from "../../ledger/managerChecks";
-import { toTask } from "../../ledger/taskView";
-import { ApiError } from "../../lib/apiError";
 import { excusedMeanwhile, refusalOf, takenAway } from "./employeeRefusals";
 
 export type ActionId = string | null | undefined;
@@ -30,23 +28,6 @@ export function claimsWithout(task: LedgerTask, userId: UserId | undefined) {
   return others?.length ? others : null;
 }
 
-function checkUndone(task: LedgerTask, present: Present) {
-  if (!task.completedAt) return;
-  const details = { task: toTask(task, present) };
-  throw new ApiError(409, "task_completed", "This task is completed already.", details);
-}
-
-/** A mistake is about one tick. If that has been undone, a later tick is not meant. */
-function checkStillTicked(task: LedgerTask, flaggedAt: number, present: Present) {
-  if (!task.completedAt) {
-    const details = { task: toTask(task, present) };
-    throw new ApiError(409, "task_not_completed", "This task is not completed.", details);
-  }
-  if (task.reopenedAt && flaggedAt < Date.parse(task.reopenedAt)) {
-    throw refusalOf("reopened", task, present);
-  }
-}
-
 /**
  * Replaces the assignee's earlier flag. A tap that is sent again changes nothing, even after a
  * dismissal. `completedAt` comes with a completion that arrived too late.
@@ -62,9 +43,8 @@ export function decideFlag(
   if (hasFlagAction(task, actionId)) return [];
 
   const claimedAt = flaggedAt ? Date.parse(flaggedAt) : present.now;
-  if (reason === "mistake") checkStillTicked(task, claimedAt, present);
-  else checkUndone(task, present);
-  if (changedSinceSeen(task, seen).length > 0) throw refusalOf("rewritten", task, present);
+  const refusal = flagRefusal(task, { reason, flaggedAt: claimedAt, seen });
+  if (refusal) throw refusalOf(refusal, task, present);
   if (!actionId && task.flag?.reason === reason && task.flag.note === note) return [];
 
   const canBeTrue = claimedAt >= Date.parse(task.givenAt) && claimedAt <= present.now;

@@ -1,6 +1,7 @@
 import type { FlagRequest, flagRoutes } from "@shiftpoints/contract";
 
 import { changeManyTasks, changeTasks } from "../../ledger/changeTasks";
+import { readCreditScope } from "../../ledger/creditScope";
 import { decideExcuse } from "../../ledger/decideManagerChanges";
 import { existingTask } from "../../ledger/managerChecks";
 import { notFound } from "../../lib/apiError";
@@ -8,25 +9,21 @@ import { activeMember, type Callers } from "../../lib/caller";
 import type { Handlers } from "../../lib/handlers";
 import { isId, recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
-import { readCreditScope } from "./creditScope";
 import { decideFlag, decideFlagDismissal, decideFlagWithdrawal } from "./decideFlags";
 import { decideSettling } from "./decideSettling";
 import { takenAway } from "./employeeRefusals";
 import { keepAndRefuse } from "./refusedWork";
 import { taskWithItsDay } from "./taskUsecase";
-import { tellManagersOfFlag } from "./tellManagers";
 
 export function flagHandlers(services: Services): Handlers<typeof flagRoutes> {
   async function flag(sender: Callers["memberOrFormer"], id: string, request: FlagRequest) {
     const caller = activeMember(sender);
     if (!isId(id)) throw takenAway();
     const taskId = recordId(id, "Task");
-    const whose = { taskId, userId: caller.userId };
-    const change = await changeTasks(services, caller, { taskIds: [taskId] }, (ledger) =>
-      decideFlag(ledger, whose, request),
+    const { after } = await changeTasks(services, caller, { taskIds: [taskId] }, (ledger) =>
+      decideFlag(ledger, { taskId, userId: caller.userId }, request),
     );
-    await tellManagersOfFlag(services.database, whose, change);
-    return taskWithItsDay(change.after, taskId, caller);
+    return taskWithItsDay(after, taskId, caller);
   }
 
   return {

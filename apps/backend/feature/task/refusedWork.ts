@@ -3,12 +3,11 @@ import { type Instant, toInstant, zoneAt } from "@shiftpoints/rules";
 
 import { changeTasks } from "../../ledger/changeTasks";
 import type { LedgerTask, TaskChange } from "../../ledger/ledger";
+import { readTaskPast, type TaskPast } from "../../ledger/taskPast";
 import { ApiError } from "../../lib/apiError";
 import { isId, recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
 import { type ActionId, claimOf, decideClaim, decideDisowning } from "./decideFlags";
-import { readTaskPast, type TaskPast } from "./taskPast";
-import { tellManagersOfFlag } from "./tellManagers";
 import { lostTenureAt } from "./tenures";
 
 /** What someone said about her work on a task, which may have left her before the word arrived. */
@@ -50,12 +49,11 @@ async function keepClaim(services: Services, taskId: TaskId, tap: Tap): Promise<
   const tenure = lostTenureAt(past.task, events, { userId, isMember, at }, zoneAt(at, zones));
   if (!tenure) return false;
 
-  const change = await changeClaims(services, past, userId, (task, now) => {
+  const { after } = await changeClaims(services, past, userId, (task, now) => {
     const times = tap.says === "completed" ? { at: now, completedAt: at } : { at };
     return decideClaim(task, { userId, note, tenure, ...times }, actionId);
   });
-  await tellManagersOfFlag(services.database, { taskId: target.id, userId }, change);
-  const task = change.after.tasks.get(target.id);
+  const task = after.tasks.get(target.id);
   return Boolean(task && claimOf(task, userId));
 }
 

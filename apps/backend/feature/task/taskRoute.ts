@@ -1,23 +1,16 @@
-import type { Completed, CompleteRequest, SyncQuery, taskRoutes } from "@shiftpoints/contract";
+import type { Completed, CompleteRequest, taskRoutes } from "@shiftpoints/contract";
 
 import { onlyRow } from "../../infra/database/database";
-import { type ActiveMember, activeMember, type Callers } from "../../lib/caller";
+import { activeMember, type Callers } from "../../lib/caller";
 import type { Handlers } from "../../lib/handlers";
 import { isId, recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
+import { readAfterCompletion } from "../../query/syncQuery";
 import { takenAway } from "./employeeRefusals";
 import { keepAndRefuse } from "./refusedWork";
 import { createTaskUsecase } from "./taskUsecase";
 
-type ReadAfterCompletion = (
-  caller: ActiveMember,
-  query: SyncQuery,
-) => Promise<Pick<Completed, "sync" | "profile">>;
-
-export function taskHandlers(
-  services: Services,
-  readAfterCompletion: ReadAfterCompletion,
-): Handlers<typeof taskRoutes> {
+export function taskHandlers(services: Services): Handlers<typeof taskRoutes> {
   const tasks = createTaskUsecase(services);
   const taskId = (params: { id: string }) => recordId(params.id, "Task");
 
@@ -30,7 +23,7 @@ export function taskHandlers(
     if (!isId(params.id)) throw takenAway();
     const completed = await tasks.complete(caller, taskId(params), request);
     if (!request.sync) return completed;
-    return { ...completed, ...(await readAfterCompletion(caller, request.sync)) };
+    return { ...completed, ...(await readAfterCompletion(services)(caller, request.sync)) };
   }
 
   return {

@@ -27,13 +27,11 @@ import { type Ledger, scopeOfEdits } from "../../ledger/ledger";
 import { existingTask } from "../../ledger/managerChecks";
 import { type Catalog, readCatalog, readVisibleTask } from "../../ledger/taskRepository";
 import { toDay, toTask } from "../../ledger/taskView";
-import { notFound } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import type { Services } from "../../lib/services";
 import { decideCompletion } from "./decideCompletion";
 import { refusalOf } from "./employeeRefusals";
 import { readHistory } from "./historyRepository";
-import { tellManagersOfFlag } from "./tellManagers";
 
 /** From the ledger of one task, which is its assignee's day. */
 export function taskWithItsDay(
@@ -127,17 +125,9 @@ export function createTaskUsecase(services: Pick<Services, "database" | "clock">
       );
       const stored = existingTask(after, id);
       // Work that came too late has left a flag, and is refused all the same.
-      if (!stored.completedAt) {
-        await tellManagersOfFlag(
-          database,
-          { taskId: id, userId: caller.userId },
-          { before, after },
-        );
-        throw refusalOf("too_late", stored, after.present);
-      }
-      const { task, day } = taskWithItsDay(after, id, caller);
-      if (!request.withRevisionBefore) return { task, day };
-      return { task, day, revisionBefore: onlyRow([...before.members.values()]).revision };
+      if (!stored.completedAt) throw refusalOf("too_late", stored, after.present);
+      const revisionBefore = onlyRow([...before.members.values()]).revision;
+      return { ...taskWithItsDay(after, id, caller), revisionBefore };
     },
   };
 }

@@ -22,7 +22,7 @@ import type { MemberKey } from "../../lib/caller";
 import { memberEmail, memberPhotoUrl } from "../../lib/identitySql";
 import { byName, markNamesakes } from "../../lib/nameKey";
 import { patternsFrom } from "../../lib/rotaSql";
-import { talliesBetween, unfinishedAround } from "../../lib/tallySql";
+import { talliesBetween, unfinishedAround } from "../../lib/taskSql";
 
 /** The week whose rate is asked for, and the date whose shifts are. */
 type Dates = DateRange & { today: LocalDate };

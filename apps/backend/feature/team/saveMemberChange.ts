@@ -1,4 +1,3 @@
-import type { UserId } from "@shiftpoints/contract";
 import type { Present } from "@shiftpoints/rules";
 
 import type { Queryable } from "../../infra/database/database";
@@ -6,16 +5,7 @@ import { keepEarnedBadges } from "../../ledger/badgeRepository";
 import { type LockedMember, updateMember } from "../../ledger/memberRepository";
 import { deletePushesOf } from "../../ledger/pushQueue";
 import { ApiError } from "../../lib/apiError";
-import type { Author } from "../../lib/caller";
 import { deletePasswordResetsOf } from "../account/tokenRepository";
-
-/** Lets go of the work of a member who has just gone. All the company's members must be locked. */
-export type ReleaseWork = (
-  tx: Queryable,
-  author: Author,
-  userId: UserId,
-  handOnTo?: UserId,
-) => Promise<void>;
 
 export const lastManager = () =>
   new ApiError(409, "last_manager", "A company needs at least one active manager");

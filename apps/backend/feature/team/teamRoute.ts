@@ -1,19 +1,13 @@
 import type { teamRoutes } from "@shiftpoints/contract";
 
-import type { AlignRoutines } from "../../lib/alignRoutines";
 import type { Handlers } from "../../lib/handlers";
 import { recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
 import { makeEmployeeResetLink } from "./employeeResetLink";
-import type { ReleaseWork } from "./saveMemberChange";
 import { createTeamUsecase } from "./teamUsecase";
 
-export function teamHandlers(
-  services: Services,
-  releaseWork: ReleaseWork,
-  alignRoutines: AlignRoutines,
-): Handlers<typeof teamRoutes> {
-  const team = createTeamUsecase(services, releaseWork, alignRoutines);
+export function teamHandlers(services: Services): Handlers<typeof teamRoutes> {
+  const team = createTeamUsecase(services);
 
   return {
     "PATCH /team/{userId}": ({ caller, params, body }) =>

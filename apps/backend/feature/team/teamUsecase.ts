@@ -3,20 +3,17 @@ import { presentAt } from "@shiftpoints/rules";
 
 import { onlyRow } from "../../infra/database/database";
 import { countActiveManagers, lockAllMembers, lockMembers } from "../../ledger/memberRepository";
-import type { AlignRoutines } from "../../lib/alignRoutines";
 import { ApiError, invalidField, managerOnly } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import type { Services } from "../../lib/services";
+import { alignRoutinesOf } from "../../planning/alignRoutines";
+import { releaseWork } from "../../planning/releaseWork";
 import { lockUser } from "../account/userRepository";
 import { hasActiveMembership, lockCompany } from "../company/companyRepository";
 import { readMember } from "./memberView";
-import { lastManager, type ReleaseWork, saveMemberChange } from "./saveMemberChange";
+import { lastManager, saveMemberChange } from "./saveMemberChange";
 
-export function createTeamUsecase(
-  { database: { transaction }, clock }: Services,
-  releaseWork: ReleaseWork,
-  alignRoutines: AlignRoutines,
-) {
+export function createTeamUsecase({ database: { transaction }, clock }: Services) {
   return {
     changeMember: (
       { companyId, zone, userId: callerId }: ActiveMember,
@@ -54,9 +51,9 @@ export function createTeamUsecase(
         }
         await saveMemberChange(tx, before, after, presentAt(clock(), zone));
         if ((await countActiveManagers(tx, companyId)) === 0) throw lastManager();
-        const author = { companyId, zone, userId: callerId };
-        if (before.active && !after.active) await releaseWork(tx, author, userId, handOnTo);
-        if (!before.active && after.active) await alignRoutines(tx, author, [userId]);
+        const planning = { tx, clock, author: { companyId, zone, userId: callerId } };
+        if (before.active && !after.active) await releaseWork(planning, userId, handOnTo);
+        if (!before.active && after.active) await alignRoutinesOf(planning, [userId]);
         return readMember(tx, { companyId, userId }, present);
       }),
   };

@@ -19,9 +19,12 @@ function lines(rows: Cell[][]): string {
 }
 
 /**
- * A report as CSV. Its range and when it was made are the last columns of every row, since a line
- * above the header would stop other programs from reading it.
+ * A report's range and when it was made. Every row has them, since a line above the header would
+ * stop other programs from reading the file.
  */
+export const ABOUT_COLUMNS = ["report from", "report to", "report made"] as const;
+
+/** A report as CSV. The header has `ABOUT_COLUMNS`, and the rows are given without them. */
 export async function* reportPieces(
   header: readonly string[],
   pages: AsyncIterable<Cell[][]> | Iterable<Cell[][]>,
@@ -29,6 +32,7 @@ export async function* reportPieces(
   { now, zone }: Present,
 ) {
   const about = [from, to, wallTime(now, zone)];
-  yield BYTE_ORDER_MARK + lines([[...header, "report from", "report to", "report made"]]);
-  for await (const rows of pages) yield lines(rows.map((row) => [...row, ...about]));
+  const place = header.indexOf(ABOUT_COLUMNS[0]);
+  yield BYTE_ORDER_MARK + lines([[...header]]);
+  for await (const rows of pages) yield lines(rows.map((row) => row.toSpliced(place, 0, ...about)));
 }

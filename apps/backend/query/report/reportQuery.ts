@@ -1,27 +1,27 @@
 import type { CompanyId, TaskTypeId, TeamReport, UserId } from "@shiftpoints/contract";
-import { companies, isCounted, isExcused } from "@shiftpoints/infra/schema";
+import { companies } from "@shiftpoints/infra/schema";
 import type { DateRange, DayTally, Instant, LocalDate, TaskWithEnd } from "@shiftpoints/rules";
 import { eq, sql } from "drizzle-orm";
 
 import { onlyRow, prepared, type Queryable, type Slot } from "../../infra/database/database";
 import { memberEmail, memberPhotoUrl } from "../../lib/identitySql";
 import { isoText, jsonRows } from "../../lib/sqlJson";
+import {
+  countedAndExcusedTasks,
+  countedTasks,
+  excusedTasks,
+  mayStillBeDue,
+  taskWithEnd,
+} from "../../lib/taskSql";
 
-const TITLES_SHOWN = 10;
+export const TITLES_SHOWN = 10;
 
 type Sums = Omit<DayTally, "date">;
 type Person = Pick<TeamReport["members"][number], "displayName" | "email" | "photoUrl" | "active">;
 
-/** `dayOpenFrom` and `nightOpenFrom` are the first last days whose deadline is still ahead. */
-export type ReportBounds = DateRange & {
-  companyId: CompanyId;
-  dayOpenFrom: LocalDate;
-  nightOpenFrom: LocalDate;
-  now: Instant;
-};
+type ReportBounds = DateRange & { companyId: CompanyId; today: LocalDate };
 
-/** A task that is open, or planned for tonight. */
-export type PendingTask = TaskWithEnd & { userId: UserId; typeId: TaskTypeId };
+export type UndoneTask = TaskWithEnd & { userId: UserId; typeId: TaskTypeId; title: string };
 
 const SUMS = sql`
   coalesce(sum(tasks), 0) as tasks, coalesce(sum(completed), 0) as completed,
@@ -41,12 +41,12 @@ const selectReport = prepared("selectReport", (db, slot: Slot<ReportBounds>) => 
   const undone = db.$with("undone", {}).as(sql`
     select task.*, tallies.user_id from tallies, lateral (
       select type_id, title, date, due_through, overnight, start, duration_min, kept_deadline,
-        coalesce(kept_deadline <= ${slot("now")}, due_through < case
-          when overnight then ${slot("nightOpenFrom")}::date else ${slot("dayOpenFrom")}::date end) as is_missed
-      from tasks
-      where member_id = tallies.member_id and date = tallies.date and completed_at is null and ${isCounted}
+        completed_at
+      from ${countedTasks}
+      where member_id = tallies.member_id and date = tallies.date and completed_at is null
       offset 0) task
     where tallies.completed < tallies.tasks`);
+  const recent = sql`undone where ${mayStillBeDue(slot("today"))}`;
 
   return db
     .with(tallies, undone)
@@ -54,8 +54,8 @@ const selectReport = prepared("selectReport", (db, slot: Slot<ReportBounds>) => 
       members: jsonRows<Person & Sums & { userId: UserId; excused: number }>(sql`
         select users.id as "userId", display_name as "displayName", ${memberEmail} as email, active,
           ${memberPhotoUrl} as "photoUrl", sums.*,
-          (select count(*) from tasks
-           where member_id = memberships.id and ${inRange} and ${isExcused}) as excused
+          (select count(*) from ${excusedTasks}
+           where member_id = memberships.id and ${inRange}) as excused
         from memberships
         join users on users.id = memberships.user_id
         cross join lateral (
@@ -75,17 +75,18 @@ const selectReport = prepared("selectReport", (db, slot: Slot<ReportBounds>) => 
             sum((value -> 'completed')::int) as completed
           from tallies, jsonb_each(types) group by key) sums
         join task_types on task_types.id = sums.type_id`),
-      pending: jsonRows<PendingTask>(sql`
-        select user_id as "userId", type_id as "typeId", date, due_through as "dueThrough",
-          ${isoText("kept_deadline")} as "keptDeadline",
-          overnight, start, duration_min as "durationMin", null as "completedAt"
-        from undone where not is_missed`),
-      mostMissed: jsonRows<TeamReport["mostMissed"][number]>(sql`
-        select title, count(*) from undone where is_missed
-        group by title order by 2 desc, title limit ${sql.raw(String(TITLES_SHOWN))}`),
+      recentUndone: jsonRows<UndoneTask>(sql`
+        select user_id as "userId", type_id as "typeId", title, ${taskWithEnd} from ${recent}`),
+      // Enough of them to fill the list of misses even if no recent task is missed.
+      mostUndone: jsonRows<TeamReport["mostMissed"][number]>(sql`
+        select * from (
+          select title, count(*) from undone group by title order by 2 desc, title
+          limit ${sql.raw(String(TITLES_SHOWN))} + (select count(distinct title) from ${recent})) most
+        order by title`),
       mostFlagged: jsonRows<TeamReport["mostFlagged"][number]>(sql`
         select title, count(distinct tasks.id) from task_events
-        join tasks on tasks.id = task_events.task_id and tasks.company_id = task_events.company_id
+        join ${countedAndExcusedTasks}
+          on tasks.id = task_events.task_id and tasks.company_id = task_events.company_id
         where task_events.company_id = ${slot("companyId")} and kind = 'flagged' and ${inRange}
         group by title order by 2 desc, title limit ${sql.raw(String(TITLES_SHOWN))}`),
       changedAt: sql<Instant | null>`(

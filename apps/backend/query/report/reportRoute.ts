@@ -3,7 +3,7 @@ import { type DateRange, presentAt, wholePercent } from "@shiftpoints/rules";
 
 import type { Handlers } from "../../lib/handlers";
 import type { Services } from "../../lib/services";
-import { type Cell, reportPieces } from "./csv";
+import { ABOUT_COLUMNS, type Cell, reportPieces } from "./csv";
 import { taskPages } from "./taskPages";
 import { TASK_COLUMNS } from "./taskRow";
 import { readTeamReport } from "./teamReport";
@@ -36,7 +36,8 @@ export function reportHandlers({ database, clock }: Services): Handlers<typeof r
       const rows = members.map((member) =>
         Object.values(MEMBER_COLUMNS).map((cell) => cell(member)),
       );
-      const pieces = reportPieces(Object.keys(MEMBER_COLUMNS), [rows], query, present);
+      const header = [...Object.keys(MEMBER_COLUMNS), ...ABOUT_COLUMNS];
+      const pieces = reportPieces(header, [rows], query, present);
       return { name: fileName("team", query), pieces };
     },
 

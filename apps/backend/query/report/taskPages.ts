@@ -22,6 +22,7 @@ import {
 import { lockAllMembers } from "../../ledger/memberRepository";
 import { type StoredTask, storedTasks } from "../../ledger/taskView";
 import { memberEmail } from "../../lib/identitySql";
+import { countedAndExcusedTasks } from "../../lib/taskSql";
 import { taskRow } from "./taskRow";
 
 // Work goes on between pages, so a task can move from one page to another. Each task therefore
@@ -37,7 +38,7 @@ async function readBeginning(tx: Queryable, companyId: CompanyId, range: DateRan
   // Waits for saves under way, so that every later move has a higher id.
   await lockAllMembers(tx, companyId);
   const edge = (pick: "min" | "max") => sql<LocalDate | null>`(
-    select ${sql.raw(pick)}(date)::text from tasks
+    select ${sql.raw(pick)}(date)::text from ${countedAndExcusedTasks}
     where member_id = memberships.id and date between ${range.from} and ${range.to})`;
   const members = await tx
     .select({ ...memberFields, id: memberships.id, first: edge("min"), last: edge("max") })
@@ -71,7 +72,7 @@ const selectPage = prepared("selectTaskPage", (db, slot: Slot<Page>) => {
       unmoved: storedTasks(sql`t.date ${onPage} and t.id not in (select task_id from moved)`),
       movedIds: sql<TaskId[]>`to_json(array(
         select task_id
-        from moved, lateral (select member_id, date from tasks where id = task_id offset 0) task
+        from moved, lateral (select member_id, date from ${countedAndExcusedTasks} where id = task_id offset 0) task
         where coalesce(moved.date, task.date) ${onPage}
           and coalesce(moved.user_id = memberships.user_id, task.member_id = memberships.id)))`,
     })
@@ -91,7 +92,7 @@ const readMoved = (db: Queryable, companyId: CompanyId, ids: TaskId[], { from, t
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .where(sql`memberships.company_id = ${companyId} and memberships.id in (
-      select member_id from tasks where id = any(${sql.param(ids)}::uuid[]))`);
+      select member_id from ${countedAndExcusedTasks} where id = any(${sql.param(ids)}::uuid[]))`);
 
 const byDateAndStart = (a: StoredTask, b: StoredTask) =>
   compareText(a.date, b.date) || compareTasks(a, b);

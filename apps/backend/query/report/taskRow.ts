@@ -2,8 +2,9 @@ import { IMPORT_COLUMNS } from "@shiftpoints/contract";
 import { type Present, taskState, type ZoneHistory, zoneAt } from "@shiftpoints/rules";
 
 import type { StoredTask } from "../../ledger/taskView";
-import { type Cell, wallTime } from "./csv";
+import { ABOUT_COLUMNS, type Cell, wallTime } from "./csv";
 
+/** A new column goes last, since spreadsheets refer to the others by their place. */
 export const TASK_COLUMNS = [
   ...IMPORT_COLUMNS,
   "name",
@@ -13,6 +14,7 @@ export const TASK_COLUMNS = [
   "flag",
   "flag note",
   "excused because",
+  ...ABOUT_COLUMNS,
   "handed on",
 ];
 

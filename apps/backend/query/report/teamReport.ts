@@ -10,18 +10,16 @@ import {
   datedSeries,
   deadlineOf,
   earlierOf,
-  earliestOpenDate,
   isOnTrack,
   type Present,
   sumBy,
   taskState,
-  toInstant,
 } from "@shiftpoints/rules";
 import { groupBy } from "es-toolkit/array";
 
 import type { Queryable } from "../../infra/database/database";
 import { byName, markNamesakes } from "../../lib/nameKey";
-import { type PendingTask, readReportSums } from "./reportQuery";
+import { readReportSums, TITLES_SHOWN, type UndoneTask } from "./reportQuery";
 
 type Counts = Omit<DayTally, "date"> & { open: number; inTime: number; excused: number };
 
@@ -43,7 +41,7 @@ function figuresOf(rows: readonly Counts[]): ReportFigures {
 function countedSums<Key extends "userId" | "typeId" | "date", Row extends { tasks: number }>(
   rows: readonly (Row & Record<Key, string>)[],
   key: Key,
-  pending: readonly PendingTask[],
+  pending: readonly UndoneTask[],
   present: Present,
 ) {
   const byKey = groupBy(pending, (task): string => task[key]);
@@ -55,6 +53,16 @@ function countedSums<Key extends "userId" | "typeId" | "date", Row extends { tas
   });
 }
 
+/** What is undone and not pending is missed. Equal counts keep the order that they came in. */
+function mostMissed(undone: TeamReport["mostMissed"], pending: readonly UndoneTask[]) {
+  const counts = new Map(undone.map(({ title, count }) => [title, count]));
+  for (const { title } of pending) counts.set(title, (counts.get(title) ?? 0) - 1);
+  return Array.from(counts, ([title, count]) => ({ title, count }))
+    .filter(({ count }) => count > 0)
+    .sort((a, b) => b.count - a.count)
+    .slice(0, TITLES_SHOWN);
+}
+
 /** A range's figures, from the tallies behind each member's Performance. Planned tasks do not count. */
 export async function readTeamReport(
   db: Queryable,
@@ -63,15 +71,9 @@ export async function readTeamReport(
   present: Present,
 ): Promise<TeamReport> {
   const counted = { from: range.from, to: earlierOf(range.to, present.today) };
-  const sums = await readReportSums(db, {
-    companyId,
-    ...counted,
-    dayOpenFrom: earliestOpenDate(false, present),
-    nightOpenFrom: earliestOpenDate(true, present),
-    now: toInstant(present.now),
-  });
+  const sums = await readReportSums(db, { companyId, ...counted, today: present.today });
 
-  const { pending } = sums;
+  const pending = sums.recentUndone.filter((task) => taskState(task, present) !== "missed");
   const open = pending.filter((task) => taskState(task, present) === "open");
   const listed = countedSums(sums.members, "userId", pending, present).filter(
     (member) => member.active || member.tasks + member.excused > 0,
@@ -99,7 +101,7 @@ export async function readTeamReport(
     series: datedSeries(countedSums(sums.days, "date", pending, present), counted, bucketUnit),
     openDates: [...new Set(open.map((task) => task.date))].sort(),
     byType: byType.sort((a, b) => b.counted - a.counted || compareText(a.name, b.name)),
-    mostMissed: sums.mostMissed,
+    mostMissed: mostMissed(sums.mostUndone, pending),
     mostFlagged: sums.mostFlagged,
     changedAt: sums.changedAt && Date.parse(sums.changedAt) >= endedAt ? sums.changedAt : null,
   };

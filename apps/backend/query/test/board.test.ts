@@ -97,6 +97,16 @@ test("each task that needs the manager is listed once, until it is settled", asy
   expect(await needs()).toEqual([[], ["Miss", "Left", "Left later"], ["Flagged miss"]]);
 });
 
+test("a flagged task of someone who is away is listed only as flagged", async () => {
+  const { maria, ana } = await api.team();
+  await flag(ana, await api.assign(maria, ana, { title: "Flagged" }));
+  await api.assign(maria, ana, { title: "Left" });
+  await setDay(maria, ana, "2027-01-06", { away: true });
+
+  const { flagged, leftWithAway } = await api.ok(maria, "GET /board");
+  expect([flagged, leftWithAway].map(titles)).toEqual([["Flagged"], ["Left"]]);
+});
+
 test("notes are newest first, and another company's are not among them", async () => {
   const { maria, ana } = await api.team();
   const other = await api.team();

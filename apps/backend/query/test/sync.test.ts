@@ -50,7 +50,7 @@ test("a completion can bring its push and badge, and says whether it alone moved
   const task = await api.assign(maria, ana);
   await register(ana, ana.userId);
   const { revision } = await api.ok(ana, "GET /sync");
-  const body = { withRevisionBefore: true, sync: { installationId: ana.userId } };
+  const body = { sync: { installationId: ana.userId } };
 
   const first = await api.complete(ana, task, body);
   expect([first.revisionBefore, first.sync.revision]).toEqual([revision, first.day.revision]);
@@ -60,5 +60,5 @@ test("a completion can bring its push and badge, and says whether it alone moved
   await api.assign(maria, ana, { date: "2027-01-07" });
   const repeated = await api.complete(ana, task, body);
   expect(repeated.revisionBefore).toBe(repeated.day.revision);
-  expect(Object.keys(await api.complete(ana, task))).toEqual(["task", "day"]);
+  expect(Object.keys(await api.complete(ana, task))).toEqual(["task", "day", "revisionBefore"]);
 });

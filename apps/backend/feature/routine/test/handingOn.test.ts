@@ -111,6 +111,20 @@ test("cover gives one date to someone who is not on the list, while they are not
   expect(await problems()).toMatchObject([{ date: TODAY, kind: "uncovered" }]);
 });
 
+test("a member who is removed covers no more: the date goes back to the list", async () => {
+  const { maria, ana, cleo, save, holdersOn } = await createHotel(api);
+  const { id } = await save([ana]);
+  const cover = { date: TODAY, assigneeId: cleo.userId };
+  await api.ok(maria, `POST /routines/${id}/cover`, cover);
+
+  await api.ok(maria, `PATCH /team/${cleo.userId}`, { active: false });
+
+  expect(await holdersOn(TODAY)).toEqual(["Ana"]);
+  expect(outcome(await api.call(maria, `POST /routines/${id}/cover`, cover))).toBe(
+    "400 invalid_request",
+  );
+});
+
 test("a rota change gives each person one push, however many routines it moves", async () => {
   const { ana, ben, save, rooms, setDay } = await createHotel(api);
   await setDay(ana, TODAY, { away: true });

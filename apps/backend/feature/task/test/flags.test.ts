@@ -114,6 +114,22 @@ test("every other manager gets one push, for as long as the flag stands", async 
   expect(await marias()).toEqual([]);
 });
 
+test("a flag is stored with its push or not at all, so sending it again tells the manager", async () => {
+  const { maria, ana } = await api.team();
+  const task = await api.assign(maria, ana);
+  const marias = await inboxOf(maria);
+
+  await api.rows("alter table pushes add constraint broken check (kind <> 'flagged')");
+  const sending = api.ok(ana, `POST /tasks/${task.id}/flag`, { reason: "broken", actionId: "tap" });
+  await expect(
+    sending.finally(() => api.rows("alter table pushes drop constraint broken")),
+  ).rejects.toThrow("answered 500");
+  expect(await flagOf(maria, task)).toBeNull();
+
+  await flag(ana, task, { reason: "broken", actionId: "tap" });
+  expect(await marias()).toMatchObject([{ about: "flagged" }]);
+});
+
 test("work that arrives too late is refused, and its note reaches the manager as a flag, once", async () => {
   const { maria, ana } = await api.team();
   const task = await api.assign(maria, ana);

@@ -24,6 +24,9 @@ test("a file keeps titles as text in any script, says what it is, and imports ag
   expect(body.toString()).toMatch(
     /^\uFEFFassignee,title,date,start,minutes,points,type,description,/,
   );
+  expect(body.toString()).toContain(
+    ",excused because,report from,report to,report made,handed on\r\n",
+  );
   expect(rowsOf(body).filter(({ title }) => /^[=+@-]/.test(title))).toEqual([]);
   expect(rowsOf(body)[0]).toMatchObject({
     "report to": "2027-01-10",
@@ -84,6 +87,28 @@ test("the tasks most often missed and flagged are named", async () => {
     ],
     mostFlagged: [{ title: "Lobby", count: 1 }],
   });
+});
+
+test("a task that is flagged twice counts once among the most flagged", async () => {
+  const { maria, ana } = await api.team();
+  const { id, title } = await api.assign(maria, ana);
+  for (const reason of ["no_access", "broken"])
+    await api.ok(ana, `POST /tasks/${id}/flag`, { reason });
+
+  const { mostFlagged } = await api.ok(maria, `GET /reports/team?${WEEK}`);
+  expect(mostFlagged).toEqual([{ title, count: 1 }]);
+});
+
+test("open tasks neither count among the most missed nor crowd a miss out", async () => {
+  const { maria, ana } = await api.team();
+  for (const title of ["Stairs", "Room 0"]) await api.assign(maria, ana, { title });
+  api.clock.advance(DAY_MS);
+  for (let n = 0; n < 22; n++) await api.assign(maria, ana, { title: `Room ${n % 11}` });
+
+  expect((await api.ok(maria, `GET /reports/team?${WEEK}`)).mostMissed).toEqual([
+    { title: "Room 0", count: 1 },
+    { title: "Stairs", count: 1 },
+  ]);
 });
 
 test.each(["from=2027-01-10&to=2027-01-04", "from=2020-01-01&to=2027-01-04", "from=2027-01-04"])(

@@ -3,8 +3,8 @@ import { memberships, tasks } from "@shiftpoints/infra/schema";
 import { earlierOf } from "@shiftpoints/rules";
 import { and, eq, gte, inArray } from "drizzle-orm";
 
-import type { Queryable } from "../../infra/database/database";
-import type { LedgerScope } from "../../ledger/ledger";
+import type { Queryable } from "../infra/database/database";
+import type { LedgerScope } from "./ledger";
 
 /** What crediting some tasks may change: their days, their claimants' and their misses'. */
 export async function readCreditScope(

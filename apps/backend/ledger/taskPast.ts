@@ -11,8 +11,8 @@ import {
 import type { Instant } from "@shiftpoints/rules";
 import { and, desc, eq, sql } from "drizzle-orm";
 
-import { onlyRow, type Queryable } from "../../infra/database/database";
-import type { LedgerTask } from "../../ledger/ledger";
+import { onlyRow, type Queryable } from "../infra/database/database";
+import type { LedgerTask } from "./ledger";
 
 type Dropped = NonNullable<EventDetails["dropped"]>;
 

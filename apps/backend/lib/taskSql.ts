@@ -1,0 +1,37 @@
+import { isExcused } from "@shiftpoints/infra/schema";
+import type { DayTally, LocalDate, TaskWithEnd } from "@shiftpoints/rules";
+import { type Placeholder, type SQL, sql } from "drizzle-orm";
+
+import { isoText, jsonRows } from "./sqlJson";
+
+// Only the ledger names the table of tasks. Every other query reads one of these three, and so has
+// to say whether it means excused tasks, which count in no figure. A test holds it to that.
+export const countedTasks = sql`(select * from tasks where excuse is null) tasks`;
+export const excusedTasks = sql`(select * from tasks where ${isExcused}) tasks`;
+export const countedAndExcusedTasks = sql`tasks`;
+
+/** Narrows a search to the tasks that could still be due. Which are missed, `taskState` alone says. */
+export const mayStillBeDue = (today: Placeholder | LocalDate) =>
+  sql`(due_through >= ${today}::date - 1 or kept_deadline is not null)`;
+
+/** The columns of a `TaskWithEnd`. */
+export const taskWithEnd = sql`
+  date, due_through as "dueThrough", overnight, start, duration_min as "durationMin",
+  ${isoText("kept_deadline")} as "keptDeadline", completed_at as "completedAt"`;
+
+/** For a select from `memberships`: that member's tallies in a range of dates. */
+export const talliesBetween = (from: Placeholder | SQL, to: Placeholder | SQL) =>
+  jsonRows<DayTally>(sql`
+    select date, tasks, completed, task_points as "taskPoints", bonus_points as "bonusPoints"
+    from day_tallies where member_id = memberships.id and date between ${from} and ${to}`);
+
+/**
+ * Likewise, the uncompleted tasks of today and the day before. Tallies cannot tell which of those
+ * are still planned for tonight, or late.
+ */
+export const unfinishedAround = (today: Placeholder | SQL) =>
+  jsonRows<TaskWithEnd>(sql`
+    select ${taskWithEnd} from ${countedTasks}
+    where member_id = memberships.id and date between ${today}::date - 1 and ${today}::date
+      and completed_at is null
+    order by 1, 2, 3, 4, 5`);

@@ -38,6 +38,7 @@ export const LIMITS = {
   validInvitesPerCompany: 200,
   zoneChangesPerCompany: 100,
   resetMailsPerHour: 3,
+  waitSeconds: 50,
   tokensPerUser: 50,
   devicesPerUser: 20,
 } as const;

@@ -81,7 +81,7 @@ export function createApi(
       const bytes = await readBody(c, spec);
       const caller = await guards[spec.who](c.req.header("authorization"));
       line.userId = caller?.userId;
-      if (wakeOn && caller && "membershipId" in caller) wakeOn(...topicsOfCaller(caller));
+      if (caller) wakeOn?.(...topicsOfCaller(caller));
       const answer = await handle({
         caller,
         wakeOn: wakeOn ?? neverWoken,

@@ -2,7 +2,7 @@ import { MINUTE_MS } from "@shiftpoints/rules";
 import { Semaphore } from "async-mutex";
 
 import type { Topic } from "../infra/database/changes";
-import type { ActiveMember } from "./caller";
+import type { ActiveMember, SignedInUser } from "./caller";
 import type { Services } from "./services";
 
 /**
@@ -12,10 +12,11 @@ import type { Services } from "./services";
 export type WakeOn = (...causes: (Topic | "clock")[]) => void;
 
 /** What could change who the caller is, or end her access. */
-export const topicsOfCaller = (caller: ActiveMember): Topic[] => [
-  `user:${caller.userId}`,
-  `company:${caller.companyId}`,
-];
+export const topicsOfCaller = ({
+  userId,
+  companyId,
+}: SignedInUser & Partial<ActiveMember>): Topic[] =>
+  companyId ? [`user:${userId}`, `company:${companyId}`] : [`user:${userId}`];
 
 /** A change that wakes thousands must leave most of the database's connections to taps. */
 const MOST_LOOKING_AT_ONCE = 4;

@@ -2,6 +2,7 @@ import * as z from "zod/mini";
 
 import { boardQuery, boardSchema } from "../board";
 import { localDate } from "../fields";
+import { LIMITS } from "../limits";
 import { profileSchema } from "../profile";
 import { statsQuery, statsSchema } from "../stats";
 import { syncQuery, syncSchema } from "../sync";
@@ -14,17 +15,33 @@ const OF_ANOTHER_MEMBER = {
   404: "No such member",
 };
 
+const WAIT_ERROR = `wait must be a whole number of seconds from 0 to ${LIMITS.waitSeconds}`;
+
+const wait = z
+  .optional(
+    z
+      .string()
+      .check(
+        z.refine((text) => /^\d*$/.test(text) && Number(text) <= LIMITS.waitSeconds, WAIT_ERROR),
+      ),
+  )
+  .check(
+    z.describe(
+      `Seconds, up to ${LIMITS.waitSeconds}. With If-None-Match: 200 as soon as the answer differs, else 304 after this long.`,
+    ),
+  );
+
 export const queryRoutes = {
   "GET /sync": {
     summary: "Whether anything has changed: the caller's account, revision, preferences and pushes",
     who: "member",
-    query: syncQuery,
+    query: z.extend(syncQuery, { wait }),
     answer: syncSchema,
   },
   "GET /week": {
     summary: "The week that holds a date, or this week",
     who: "member",
-    query: weekQuery,
+    query: z.extend(weekQuery, { wait }),
     answer: weekSchema,
     refusals: OF_ANOTHER_MEMBER,
   },
@@ -52,7 +69,7 @@ export const queryRoutes = {
   "GET /board": {
     summary: "One date of the whole team: what needs a manager, who is behind, and the notes",
     who: "manager",
-    query: boardQuery,
+    query: z.extend(boardQuery, { wait }),
     answer: boardSchema,
   },
   "GET /me/profile": {

@@ -12,6 +12,7 @@ import { outcome, suiteBackend } from "../../test/suiteBackend";
 const api = await suiteBackend();
 
 const PHONE = { installationId: "phone", platform: "web", pushHandle: "handle" };
+const SUNDAY_EVENING = "2027-01-10T20:00:00Z";
 const SYNC = "GET /sync?installationId=phone";
 
 const photo = () =>
@@ -40,16 +41,11 @@ test.each([
   ["her role", ({ maria, ana }) => api.ok(maria, `PATCH /team/${ana.userId}`, { role: "manager" })],
   ["the company's name", ({ maria }) => api.ok(maria, "PATCH /company", { name: "Hotel Sol" })],
   ["another user on her phone", ({ maria }) => api.ok(maria, "PUT /devices", PHONE)],
-  [
-    "a weekly summary",
-    () => {
-      api.clock.set("2027-01-10T20:00:00Z");
-      return api.jobs.queueWeeklySummaries();
-    },
-  ],
+  ["a weekly summary", () => api.jobs.queueWeeklySummaries()],
 ])("%s ends her phone's wait", async (_, change) => {
   const { maria, ana } = await api.team();
   await api.complete(ana, await api.assign(maria, ana));
+  api.clock.set(SUNDAY_EVENING);
   await api.ok(ana, "PUT /devices", PHONE);
   const sync = await beginWait(api, ana, SYNC);
 

@@ -14,6 +14,9 @@ module.exports = {
   presets: [require("nativewind/preset")],
   // In a browser, every element would otherwise be given fifty variables that few of them use.
   experimental: { optimizeUniversalDefaults: (process.env.NATIVEWIND_OS ?? "web") === "web" },
+  // Its rules for ::before and ::after have a browser style each element three times. index.html
+  // has the few resets that the app needs.
+  corePlugins: { preflight: false },
   theme: {
     colors: {
       transparent: "transparent",

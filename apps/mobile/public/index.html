@@ -26,13 +26,36 @@
         display: flex;
         height: 100%;
       }
+      * {
+        box-sizing: border-box;
+        margin: 0;
+        padding: 0;
+        border: 0 solid;
+      }
+      html {
+        font-family: system-ui, sans-serif;
+        line-height: 1.5;
+        -webkit-text-size-adjust: 100%;
+        -webkit-tap-highlight-color: transparent;
+      }
+      button,
+      input,
+      textarea {
+        color: inherit;
+        font: inherit;
+      }
       /* Cards are buttons, and browsers centre a button's text. */
       button {
+        background: none;
         text-align: start;
+        cursor: pointer;
       }
-      /* React Native's defaults, for View.web.tsx. Any class outweighs them. */
+      svg {
+        display: block;
+      }
+      /* React Native's defaults, for View.web.tsx. Any class outweighs them. It is not
+         `relative`, since a browser gives every such box a layer of its own to paint. */
       :where(.view) {
-        position: relative;
         display: flex;
         flex-direction: column;
         flex-shrink: 0;
@@ -50,13 +73,25 @@
         stroke-linecap: round;
         stroke-linejoin: round;
       }
-      /* A screen behind the one in front is neither drawn nor reached, but keeps its layout. */
-      [aria-hidden="true"] :is([role="main"], [role="navigation"]) {
-        content-visibility: hidden;
+      /* `contain` spares the browser from measuring the content to find these boxes' sizes. */
+      .scroller {
+        flex: 1 1 0;
+        contain: strict;
+        overflow: hidden auto;
       }
-      /* The tabs turn this off for those behind, and each element would be styled again. */
-      [role="main"] {
-        pointer-events: auto;
+      .scenes {
+        contain: strict;
+      }
+      .scene {
+        position: absolute;
+        inset: 0;
+        contain: strict;
+        background: var(--color-ground);
+      }
+      /* A screen behind the one in front is neither drawn nor reached, but keeps its layout. */
+      .scene[aria-hidden="true"] {
+        z-index: -1;
+        content-visibility: hidden;
       }
       /* A screen can give the printer a plain page of its own. */
       #printed {
@@ -71,6 +106,7 @@
       #printed table {
         width: 100%;
         margin-top: 16pt;
+        border-collapse: collapse;
       }
       #printed :is(th, td) {
         padding: 3pt 6pt;

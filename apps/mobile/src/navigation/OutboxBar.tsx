@@ -5,9 +5,9 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import Info from "lucide-react-native/icons/info";
 import { useContext } from "react";
-import { Pressable } from "react-native";
 
 import { Icon } from "../components/common/base/Icon";
+import { Pressable } from "../components/common/base/Pressable";
 import { View } from "../components/common/base/View";
 import { ScreenWidth } from "../components/common/layout/width";
 import { Text } from "../components/common/text/Text";

@@ -1,10 +1,11 @@
 import Bell from "lucide-react-native/icons/bell";
 import X from "lucide-react-native/icons/x";
 import { useEffect } from "react";
-import { AppState, Pressable } from "react-native";
+import { AppState } from "react-native";
 import { useStore } from "zustand";
 
 import { Icon } from "../components/common/base/Icon";
+import { Pressable } from "../components/common/base/Pressable";
 import { View } from "../components/common/base/View";
 import { IconButton } from "../components/common/control/Button";
 import { useHasToast } from "../components/common/sheet/Toast";

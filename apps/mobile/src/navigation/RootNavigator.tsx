@@ -1,7 +1,5 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useRef, useState } from "react";
-import { Platform } from "react-native";
 
 import { ChangeEmailScreen } from "../components/account/ChangeEmailScreen";
 import { ChangeNameScreen } from "../components/account/ChangeNameScreen";
@@ -14,7 +12,6 @@ import { NewPasswordScreen } from "../components/account/NewPasswordScreen";
 import { ServerScreen } from "../components/account/ServerScreen";
 import { SignInScreen } from "../components/account/SignInScreen";
 import { SignUpScreen } from "../components/account/SignUpScreen";
-import type { Routes } from "../components/common/base/routes";
 import { CrashGuard } from "../components/common/layout/CrashGuard";
 import { cancelConfirmation } from "../components/common/sheet/ConfirmSheet";
 import { DayScreen } from "../components/day/DayScreen";
@@ -29,10 +26,9 @@ import { useIsDark, usePalette } from "../theme/theme";
 import { managerScreen, useManagerScreensAhead } from "./lazyScreens";
 import { linkingFrom } from "./linking";
 import { navigationRef } from "./navigationRef";
+import { Stack } from "./navigators";
 import { Tabs } from "./Tabs";
 import { followWaitingLink } from "./waitingLink";
-
-const Stack = createNativeStackNavigator<Routes>();
 
 const AssignTaskScreen = managerScreen((screens) => screens.AssignTaskScreen);
 const CompanyScreen = managerScreen((screens) => screens.CompanyScreen);
@@ -49,12 +45,7 @@ const ReportsScreen = managerScreen((screens) => screens.ReportsScreen);
 const RotaScreen = managerScreen((screens) => screens.RotaScreen);
 const TaskTypesScreen = managerScreen((screens) => screens.TaskTypesScreen);
 
-const SCREEN_OPTIONS = {
-  headerShown: false,
-  // On the web a card takes the screens behind it out of the page, and Back must lay them out
-  // again. This leaves them in place, and index.html hides them.
-  presentation: Platform.OS === "web" ? "transparentModal" : "card",
-} as const;
+const SCREEN_OPTIONS = { headerShown: false };
 
 const HOMES = {
   starting: "SignIn",

@@ -41,7 +41,7 @@ const Tab = memo(function Tab({ name, glyph, isSelected, isRail, navigation }: T
       aria-label={label}
       aria-selected={isSelected}
       onPress={() => navigation.navigate(name)}
-      className={`min-h-14 items-center gap-0.5 active:opacity-70 ${isRail ? "px-2 py-3" : "min-w-12 grow pb-1.5"}`}
+      className={`min-h-14 items-center gap-0.5 active:opacity-70 ${isRail ? "relative px-2 py-3" : "min-w-12 grow pb-1.5"}`}
     >
       <View
         className={`${isRail ? RAIL_MARK : BAR_MARK} ${isSelected ? "bg-accent" : "bg-transparent"}`}

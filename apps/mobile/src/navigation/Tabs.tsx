@@ -1,6 +1,3 @@
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-
-import type { TabRoutes } from "../components/common/base/routes";
 import { CrashGuard } from "../components/common/layout/CrashGuard";
 import { useHasRail } from "../components/common/layout/width";
 import { PerformanceScreen } from "../components/performance/PerformanceScreen";
@@ -8,9 +5,8 @@ import { ProfileScreen } from "../components/profile/ProfileScreen";
 import { OwnWeekScreen } from "../components/week/WeekScreen";
 import { useAtWork } from "../hooks/SessionContext";
 import { managerScreen } from "./lazyScreens";
+import { Tab } from "./navigators";
 import { TabBar } from "./TabBar";
-
-const Tab = createBottomTabNavigator<TabRoutes>();
 
 const TeamScreen = managerScreen((screens) => screens.TeamScreen);
 const TodayScreen = managerScreen((screens) => screens.TodayScreen);

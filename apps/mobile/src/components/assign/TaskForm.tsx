@@ -9,6 +9,7 @@ import { Banner } from "../common/control/Banner";
 import { DateField, TimeField } from "../common/form/DateTimeFields";
 import { FormField } from "../common/form/FormField";
 import { useChosen } from "../common/form/useChosen";
+import { BelowTheFold } from "../common/layout/BelowTheFold";
 import { Screen } from "../common/layout/Screen";
 import { AssigneeField } from "../common/member/AssigneeField";
 import type { Choices } from "../common/plan/TaskChoices";
@@ -85,20 +86,22 @@ export function TaskForm(props: Props) {
         multiline
       />
       <TypeField types={offeredTypes(types, task?.typeId)} {...type} />
-      <DateField
-        label={t("team.form.date")}
-        hint={schedule.dateHint}
-        min={schedule.earliestDate}
-        max={addMonths(schedule.today, LIMITS.monthsAhead)}
-        {...date}
-        onChange={schedule.chooseDate}
-      />
-      <TimeField label={t("team.form.start")} {...start} />
-      <ScheduleWarning control={control} />
-      <OvernightField control={control} task={task} />
-      <TaskSizeFields control={control} />
-      {bottom}
-      {isStacked && actions}
+      <BelowTheFold>
+        <DateField
+          label={t("team.form.date")}
+          hint={schedule.dateHint}
+          min={schedule.earliestDate}
+          max={addMonths(schedule.today, LIMITS.monthsAhead)}
+          {...date}
+          onChange={schedule.chooseDate}
+        />
+        <TimeField label={t("team.form.start")} {...start} />
+        <ScheduleWarning control={control} />
+        <OvernightField control={control} task={task} />
+        <TaskSizeFields control={control} />
+        {bottom}
+        {isStacked && actions}
+      </BelowTheFold>
     </Screen>
   );
 }

@@ -2,11 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import type { PeriodStats } from "@shiftpoints/rules";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { use } from "react";
-import { Pressable, View } from "react-native";
 
 import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Icon } from "../common/base/Icon";
+import { Pressable } from "../common/base/Pressable";
+import { View } from "../common/base/View";
 import { Card } from "../common/layout/Card";
 import { Heading, Text } from "../common/text/Text";
 import { ViewedMember } from "./ViewedMember";

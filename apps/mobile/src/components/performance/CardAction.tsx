@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
-import { Pressable } from "react-native";
 
 import { t } from "../../strings/i18n";
 import { type Glyph, Icon } from "../common/base/Icon";
+import { Pressable } from "../common/base/Pressable";
 import { Button } from "../common/control/Button";
 import { Sheet } from "../common/sheet/Sheet";
 import { Text } from "../common/text/Text";

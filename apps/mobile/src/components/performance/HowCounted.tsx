@@ -1,9 +1,9 @@
 import { DAILY_BONUS, type PeriodStats } from "@shiftpoints/rules";
 import Info from "lucide-react-native/icons/info";
-import { View } from "react-native";
 
 import { percent } from "../../strings/format";
 import { t } from "../../strings/i18n";
+import { View } from "../common/base/View";
 import { Text } from "../common/text/Text";
 import { CardAction } from "./CardAction";
 import { describePeriod } from "./describeStats";

@@ -1,10 +1,10 @@
 import { addDays, isSteppable } from "@shiftpoints/rules";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { View } from "react-native";
 
 import type { ShownStats } from "../../hooks/usePeriodStats";
 import { t } from "../../strings/i18n";
+import { View } from "../common/base/View";
 import { IconButton } from "../common/control/Button";
 import { Heading, Text } from "../common/text/Text";
 import { describePeriod, describeRange } from "./describeStats";

@@ -1,8 +1,8 @@
 import { completionRate, mostMissedType, type PeriodStats } from "@shiftpoints/rules";
-import { View } from "react-native";
 
 import { dotted, percent } from "../../strings/format";
 import { t } from "../../strings/i18n";
+import { View } from "../common/base/View";
 import { Card } from "../common/layout/Card";
 import { TypeLabel } from "../common/task/TypeLabel";
 import { Heading, Text } from "../common/text/Text";
@@ -16,7 +16,7 @@ type TypeFigures = PeriodStats["byType"][number];
 /** A bar is as long as its type has tasks: first those done, then the missed, then the open. */
 export function TaskTypeBars({ types }: { types: readonly TypeFigures[] }) {
   const { drawings } = useDrawings();
-  const { width, onLayout } = useCardWidth();
+  const { width, measured } = useCardWidth();
   const most = Math.max(...types.map((type) => type.counted));
   const mostMissed = mostMissedType(types);
 
@@ -28,7 +28,7 @@ export function TaskTypeBars({ types }: { types: readonly TypeFigures[] }) {
           {t("performance.types.mostMissed", { name: mostMissed.name, count: mostMissed.missed })}
         </Text>
       ) : null}
-      <View className="mt-3 gap-3" onLayout={onLayout}>
+      <View className="mt-3 gap-3" {...measured}>
         {types.map(({ typeId, name, color, completed, missed, open, counted }) => (
           <View key={typeId} accessible className="gap-1.5">
             <View className="flex-row flex-wrap justify-between gap-x-3">

@@ -4,9 +4,9 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import TrendingDown from "lucide-react-native/icons/trending-down";
 import TrendingUp from "lucide-react-native/icons/trending-up";
 import { use } from "react";
-import { View } from "react-native";
 
 import { Icon } from "../common/base/Icon";
+import { View } from "../common/base/View";
 import { TINTS } from "../common/control/Chip";
 import { Text } from "../common/text/Text";
 import { describeTrend } from "./describeStats";

@@ -2,12 +2,12 @@ import type { Rate } from "@shiftpoints/rules";
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import Clock from "lucide-react-native/icons/clock";
 import Star from "lucide-react-native/icons/star";
-import { View } from "react-native";
 
 import type { ShownStats } from "../../hooks/usePeriodStats";
 import { dotted, percent, shortWeekday, weekdayName } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Icon } from "../common/base/Icon";
+import { View } from "../common/base/View";
 import { Chip } from "../common/control/Chip";
 import { Card } from "../common/layout/Card";
 import { Heading, Text } from "../common/text/Text";

@@ -60,15 +60,15 @@ export function RotaCell({ name, day, today, layout, row, onPress }: Props) {
             {isNarrow ? shortWeekday(weekday) : `${shortWeekday(weekday)} ${dayOfMonth(day.date)}`}
           </Text>
         )}
-        <View className="grow justify-center">
-          <Text
-            variant={isNarrow ? "tag" : "label"}
-            tone={day.away ? "danger" : "ink"}
-            className="text-center"
-          >
-            {shownDuty(day, layout)}
-          </Text>
-        </View>
+
+        <Text
+          variant={isNarrow ? "tag" : "label"}
+          tone={day.away ? "danger" : "ink"}
+          className="my-auto text-center"
+        >
+          {shownDuty(day, layout)}
+        </Text>
+
         {day.plannedMin > 0 && (
           <Text variant="caption" tone={day.available ? "muted" : "danger"} className="text-center">
             {minutes}

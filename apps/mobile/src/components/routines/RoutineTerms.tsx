@@ -8,6 +8,7 @@ import { DateField } from "../common/form/DateTimeFields";
 import { FormField } from "../common/form/FormField";
 import { SwitchRow } from "../common/form/SwitchRow";
 import { useChosen } from "../common/form/useChosen";
+import { BelowTheFold } from "../common/layout/BelowTheFold";
 import { PeopleField } from "../common/member/PeopleField";
 import { RepeatField } from "../common/plan/RepeatField";
 import { NextDates } from "./NextDates";
@@ -50,27 +51,29 @@ export function RoutineTerms({ editor: { control, typed, people }, stored, membe
         {...mode}
       />
       <RepeatField value={repeat.value} onChange={repeat.onChange} />
-      <DateField label={t("routines.form.from")} {...from} />
-      <SwitchRow
-        label={t("routines.form.ends")}
-        value={until.value !== null}
-        onChange={(ends) => until.onChange(ends ? "" : null)}
-      />
-      {until.value !== null && (
-        <DateField
-          label={t("routines.form.until")}
-          min={from.value}
-          {...until}
-          value={until.value}
+      <BelowTheFold>
+        <DateField label={t("routines.form.from")} {...from} />
+        <SwitchRow
+          label={t("routines.form.ends")}
+          value={until.value !== null}
+          onChange={(ends) => until.onChange(ends ? "" : null)}
         />
-      )}
-      <SwitchRow
-        label={t("task.night")}
-        hint={t("team.form.overnightHint", { time: NIGHT_ENDS })}
-        {...overnight}
-      />
-      {stored && <DateField label={t("routines.form.applyFrom")} min={today} {...applyFrom} />}
-      <NextDates typed={typed} id={stored?.id} members={members} />
+        {until.value !== null && (
+          <DateField
+            label={t("routines.form.until")}
+            min={from.value}
+            {...until}
+            value={until.value}
+          />
+        )}
+        <SwitchRow
+          label={t("task.night")}
+          hint={t("team.form.overnightHint", { time: NIGHT_ENDS })}
+          {...overnight}
+        />
+        {stored && <DateField label={t("routines.form.applyFrom")} min={today} {...applyFrom} />}
+        <NextDates typed={typed} id={stored?.id} members={members} />
+      </BelowTheFold>
     </>
   );
 }

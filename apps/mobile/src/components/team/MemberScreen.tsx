@@ -16,6 +16,7 @@ import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
 import { Chip } from "../common/control/Chip";
 import { EmptyState } from "../common/control/EmptyState";
+import { BelowTheFold } from "../common/layout/BelowTheFold";
 import { Card } from "../common/layout/Card";
 import { Screen } from "../common/layout/Screen";
 import { memberName, memberProgress, memberRole } from "../common/member/describeMember";
@@ -83,7 +84,9 @@ function MemberDetail({ member, weekStart }: Props) {
     <Screen title={t("team.member.title")} footer={footer}>
       <MemberSummary member={member} weekStart={weekStart} />
       {(member.active || editor.isEdited) && <ShiftEditor editor={editor} />}
-      <MemberAccess member={member} />
+      <BelowTheFold>
+        <MemberAccess member={member} />
+      </BelowTheFold>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
-import { View } from "react-native";
 import { encode } from "uqr";
 
 import { Path, Svg } from "../common/base/shapes";
+import { View } from "../common/base/View";
 
 const SIDE = 208;
 

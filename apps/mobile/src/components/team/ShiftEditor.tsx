@@ -8,6 +8,7 @@ import { Banner } from "../common/control/Banner";
 import { DateField, TimeField } from "../common/form/DateTimeFields";
 import { SwitchRow } from "../common/form/SwitchRow";
 import { hasBothEnds, isTime, SHIFT_ENDS } from "../common/form/typedTimes";
+import { BelowTheFold } from "../common/layout/BelowTheFold";
 import { Card } from "../common/layout/Card";
 import { describeShift } from "../common/shift/describeShift";
 import { Heading, Text } from "../common/text/Text";
@@ -71,7 +72,10 @@ function LaterPatterns({ editor }: { editor: ShiftEditing }) {
   );
 }
 
+const DAYS_IN_VIEW = 3;
+
 export function ShiftEditor({ editor }: { editor: ShiftEditing }) {
+  const rows = editor.days.map((day) => <DayRow key={day.weekday} day={day} editor={editor} />);
   return (
     <View className="gap-2">
       <View>
@@ -94,9 +98,8 @@ export function ShiftEditor({ editor }: { editor: ShiftEditing }) {
         }
       />
       <Card className="px-3 py-1">
-        {editor.days.map((day) => (
-          <DayRow key={day.weekday} day={day} editor={editor} />
-        ))}
+        {rows.slice(0, DAYS_IN_VIEW)}
+        <BelowTheFold>{rows.slice(DAYS_IN_VIEW)}</BelowTheFold>
       </Card>
       <LaterPatterns editor={editor} />
     </View>

@@ -3,14 +3,13 @@ import { type BoardMember, isolated, type RoutineProblem, type Task } from "@shi
 import { compareTasks, startDateOf } from "@shiftpoints/rules";
 import Square from "lucide-react-native/icons/square";
 import SquareCheck from "lucide-react-native/icons/square-check";
-import { Pressable } from "react-native";
 
 import { useToday } from "../../hooks/SessionContext";
 import { dotted, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { personName } from "../../strings/personName";
 import { Icon } from "../common/base/Icon";
-import { onSpaceBar } from "../common/base/spaceBar";
+import { Pressable } from "../common/base/Pressable";
 import { View } from "../common/base/View";
 import { Button } from "../common/control/Button";
 import { FlagNote } from "../common/flag/FlagNote";
@@ -58,7 +57,6 @@ export function TaskNeed({ task, member, formerName, isSelected, onToggle, onAct
           aria-checked={isSelected}
           aria-label={t("board.select", { title: subject })}
           onPress={onToggle}
-          {...onSpaceBar(onToggle)}
           className="h-12 w-12 items-center justify-center active:opacity-50"
         >
           <Icon glyph={isSelected ? SquareCheck : Square} color="ink" size={24} />

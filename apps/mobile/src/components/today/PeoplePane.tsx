@@ -1,14 +1,15 @@
 import type { LocalDate } from "@shiftpoints/rules";
-import { FlatList } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { t } from "../../strings/i18n";
 import { View } from "../common/base/View";
+import { List } from "../common/layout/List";
 import { BoardLine } from "./BoardLine";
 import { keyOfRow } from "./boardRows";
 import type { TodayState } from "./useTodayScreen";
 
 const COLUMN_WIDTH = 312;
+const MARGIN = <View className="h-2" />;
 
 /** At a desk the people stand beside what needs the manager, however much that is. */
 export function PeoplePane({ date, state }: { date: LocalDate; state: TodayState }) {
@@ -25,15 +26,14 @@ export function PeoplePane({ date, state }: { date: LocalDate; state: TodayState
         paddingRight: right,
       }}
     >
-      <FlatList
-        data={state.paneRows}
-        keyExtractor={keyOfRow}
-        renderItem={({ item }) => (
-          <View className="px-4 pb-1.5">
-            <BoardLine row={item} date={date} state={state} />
-          </View>
-        )}
-        contentContainerStyle={{ paddingVertical: 8 }}
+      <List
+        rows={state.paneRows}
+        keyOf={keyOfRow}
+        draw={(row) => <BoardLine row={row} date={date} state={state} />}
+        rowClass="px-4 pb-1.5"
+        firstRows={10}
+        header={MARGIN}
+        footer={MARGIN}
       />
     </View>
   );

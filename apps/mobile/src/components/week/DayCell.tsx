@@ -83,7 +83,7 @@ export const DayCell = memo(function DayCell({ isRow, onOpen, ...facts }: Props)
       role="button"
       {...spokenAs(describeDay(facts))}
       onPress={() => onOpen(facts.date)}
-      className={`rounded-xl border active:opacity-60 ${ground} ${isRow ? "flex-none" : "flex-1"}`}
+      className={`relative rounded-xl border active:opacity-60 ${ground} ${isRow ? "flex-none" : "flex-1"}`}
     >
       {isRow ? <AsRow {...facts} /> : <AsColumn {...facts} />}
       {(facts.marked > 0 || facts.isChanged) && (

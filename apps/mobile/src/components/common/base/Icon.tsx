@@ -1,8 +1,8 @@
 import type { LucideIcon } from "lucide-react-native";
 import { memo } from "react";
-import { View } from "react-native";
 
 import { type ColorName, usePalette } from "../../../theme/theme";
+import { View } from "./View";
 
 export type Glyph = LucideIcon;
 export type IconProps = { glyph: Glyph; color?: ColorName; size?: number };

@@ -1,17 +1,27 @@
 import type { ReactNode } from "react";
+// biome-ignore lint/style/noRestrictedImports: this is the app's one Pressable
 import { Pressable as NativePressable } from "react-native";
 
+import type { BoxStyle } from "./View";
+
 export type PressableProps = {
-  children: ReactNode;
+  children?: ReactNode;
   className: string;
-  role: "button" | "tab" | "checkbox";
+  /** "none" is for a backdrop, which only a finger or a mouse can press. */
+  role: "button" | "tab" | "checkbox" | "radio" | "switch" | "none";
   "aria-label"?: string;
   "aria-busy"?: boolean;
-  "aria-checked"?: boolean;
+  "aria-checked"?: boolean | "mixed";
   "aria-selected"?: boolean;
+  "aria-current"?: boolean;
+  /** What a phone's screen reader says after the name. */
+  accessibilityHint?: string;
+  style?: BoxStyle;
   disabled?: boolean;
   onPress?: () => void;
 };
 
-/** A control that takes a plain tap. One that needs more, such as a long press, is React Native's. */
-export const Pressable: (props: PressableProps) => ReactNode = NativePressable;
+export function Pressable({ "aria-current": isCurrent, ...props }: PressableProps) {
+  if (props.role === "none") return <NativePressable accessible={false} tabIndex={-1} {...props} />;
+  return <NativePressable aria-selected={isCurrent} {...props} />;
+}

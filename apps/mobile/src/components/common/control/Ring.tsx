@@ -23,8 +23,8 @@ export function Ring({ rate, size, isPlanned, children }: Props) {
   const length = 2 * Math.PI * radius;
 
   return (
-    <View className="items-center justify-center" style={{ width: size, height: size }}>
-      <View aria-hidden className="absolute inset-0 -rotate-90">
+    <View className="relative items-center justify-center" style={{ width: size, height: size }}>
+      <View aria-hidden className="pointer-events-none absolute inset-0 -rotate-90">
         <Svg width={size} height={size}>
           {isPlanned && (
             <Circle {...circle} stroke={outline} strokeWidth={1.5} strokeDasharray={length / 32} />

@@ -1,5 +1,6 @@
-import { Pressable, useWindowDimensions } from "react-native";
+import { useWindowDimensions } from "react-native";
 
+import { Pressable } from "../base/Pressable";
 import { View } from "../base/View";
 import { Text } from "../text/Text";
 import { useTextScale } from "../text/textScale";

@@ -1,8 +1,7 @@
 import Check from "lucide-react-native/icons/check";
-import { Pressable } from "react-native";
 
 import { Icon } from "../base/Icon";
-import { onSpaceBar } from "../base/spaceBar";
+import { Pressable } from "../base/Pressable";
 import { View } from "../base/View";
 import { Text } from "../text/Text";
 import { choiceClass } from "./ChoiceChips";
@@ -34,7 +33,6 @@ export function CheckChips<Value>({ choices, value, onChange, ...field }: Props<
               aria-label={choice.name}
               aria-checked={isChosen}
               onPress={toggle}
-              {...onSpaceBar(toggle)}
               className={choiceClass(isChosen)}
             >
               <Text>{choice.label}</Text>

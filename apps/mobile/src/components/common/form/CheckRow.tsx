@@ -1,10 +1,9 @@
 import Square from "lucide-react-native/icons/square";
 import SquareCheck from "lucide-react-native/icons/square-check";
 import type { ReactNode } from "react";
-import { Pressable } from "react-native";
 
 import { Icon } from "../base/Icon";
-import { onSpaceBar } from "../base/spaceBar";
+import { Pressable } from "../base/Pressable";
 import { View } from "../base/View";
 import { Text } from "../text/Text";
 
@@ -23,7 +22,6 @@ export function CheckRow({ label, detail, picture, isChecked, onToggle }: Props)
       role="checkbox"
       aria-checked={isChecked}
       onPress={onToggle}
-      {...onSpaceBar(onToggle)}
       className="min-h-14 flex-row items-center gap-3 border-b border-line py-2 active:opacity-70"
     >
       <Icon

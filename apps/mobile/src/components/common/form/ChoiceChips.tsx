@@ -1,8 +1,7 @@
 import Check from "lucide-react-native/icons/check";
-import { Pressable } from "react-native";
 
 import { Icon } from "../base/Icon";
-import { onSpaceBar } from "../base/spaceBar";
+import { Pressable } from "../base/Pressable";
 import { View } from "../base/View";
 import { Text } from "../text/Text";
 import { Field, type FieldProps } from "./TextField";
@@ -36,7 +35,6 @@ export function ChoiceChips<Value extends string>({
               aria-label={choice.label}
               aria-checked={isChosen}
               onPress={choose}
-              {...onSpaceBar(choose)}
               className={choiceClass(isChosen)}
             >
               {choice.color ? (

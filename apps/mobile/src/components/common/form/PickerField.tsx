@@ -1,7 +1,7 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { Pressable } from "react-native";
 
 import { type Glyph, Icon } from "../base/Icon";
+import { Pressable } from "../base/Pressable";
 import { Text } from "../text/Text";
 import { Field, type FieldProps, fieldBoxClass } from "./TextField";
 

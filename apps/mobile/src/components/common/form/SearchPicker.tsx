@@ -2,15 +2,19 @@ import Check from "lucide-react-native/icons/check";
 import SearchX from "lucide-react-native/icons/search-x";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useMemo, useState } from "react";
-import { FlatList, KeyboardAvoidingView, Modal, Pressable, View } from "react-native";
+import { Modal } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { t } from "../../../strings/i18n";
 import { CONTENT_WIDTH } from "../../../theme/theme";
 import { Icon } from "../base/Icon";
+import { Pressable } from "../base/Pressable";
 import { useIsCovered } from "../base/useIsCovered";
+import { View } from "../base/View";
 import { Button, IconButton } from "../control/Button";
 import { EmptyState } from "../control/EmptyState";
+import { List } from "../layout/List";
+import { AboveKeyboard } from "../layout/Scroll";
 import { Heading, Text } from "../text/Text";
 import { CheckRow } from "./CheckRow";
 import { type Option, searchIn } from "./searchOptions";
@@ -27,7 +31,6 @@ function OptionRow(props: {
     <Pressable
       role="button"
       aria-current={isChosen}
-      accessibilityState={{ selected: isChosen }}
       onPress={onPress}
       className={`min-h-14 flex-row items-center gap-3 border-b border-line px-4 py-2 active:bg-line ${CONTENT_WIDTH}`}
     >
@@ -66,6 +69,7 @@ export function SearchPicker<Value extends string>(props: Props<Value>) {
   const [typed, setTyped] = useState("");
   const search = useMemo(() => searchIn(options), [options]);
 
+  const found = search(typed);
   const isMultiple = typeof value !== "string";
 
   function choose(option: Option<Value>) {
@@ -86,7 +90,7 @@ export function SearchPicker<Value extends string>(props: Props<Value>) {
         className="flex-1 bg-ground"
         style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
       >
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <AboveKeyboard>
           <View className={`min-h-16 flex-row items-center gap-1 pl-1 pr-4 ${CONTENT_WIDTH}`}>
             {!isMultiple && <IconButton glyph={X} name={t("common.cancel")} onPress={onClose} />}
             <Heading variant="title" className={isMultiple ? "flex-1 pl-3" : "flex-1"}>
@@ -105,11 +109,10 @@ export function SearchPicker<Value extends string>(props: Props<Value>) {
               onChangeText={setTyped}
             />
           </View>
-          <FlatList
-            data={search(typed)}
-            extraData={value}
-            keyExtractor={(option) => option.value}
-            renderItem={({ item }) =>
+          <List
+            rows={found}
+            keyOf={(option) => option.value}
+            draw={(item) =>
               isMultiple ? (
                 <View className={`px-4 ${CONTENT_WIDTH}`}>
                   <CheckRow
@@ -129,18 +132,20 @@ export function SearchPicker<Value extends string>(props: Props<Value>) {
                 />
               )
             }
-            initialNumToRender={14}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ paddingBottom: bottom }}
-            ListEmptyComponent={
-              <EmptyState
-                glyph={SearchX}
-                title={t("common.noMatch")}
-                hint={t("common.noMatchHint")}
-              />
+            firstRows={14}
+            footer={
+              <View style={{ paddingBottom: bottom }}>
+                {found.length === 0 && (
+                  <EmptyState
+                    glyph={SearchX}
+                    title={t("common.noMatch")}
+                    hint={t("common.noMatchHint")}
+                  />
+                )}
+              </View>
             }
           />
-        </KeyboardAvoidingView>
+        </AboveKeyboard>
       </View>
     </Modal>
   );

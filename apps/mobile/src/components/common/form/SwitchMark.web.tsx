@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { View } from "../base/View";
 
 /** Drawn, since the web's Switch would be a second control inside the row. */
 export function SwitchMark({ value }: { value: boolean }) {

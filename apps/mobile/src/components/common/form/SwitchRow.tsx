@@ -1,6 +1,4 @@
-import { Pressable } from "react-native";
-
-import { onSpaceBar } from "../base/spaceBar";
+import { Pressable } from "../base/Pressable";
 import { View } from "../base/View";
 import { Text } from "../text/Text";
 import { SwitchMark } from "./SwitchMark";
@@ -17,7 +15,6 @@ export function SwitchRow({ label, hint, value, onChange }: Props) {
       aria-checked={value}
       accessibilityHint={hint}
       onPress={toggle}
-      {...onSpaceBar(toggle)}
       className="min-h-12 flex-row items-center gap-3 py-1 active:opacity-70"
     >
       <View className="flex-1">

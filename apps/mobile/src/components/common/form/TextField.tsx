@@ -1,9 +1,10 @@
 import { textLength } from "@shiftpoints/contract";
 import { type ReactNode, type Ref, useId } from "react";
-import { TextInput, type TextInputInstance, type TextInputProps, View } from "react-native";
+import { TextInput, type TextInputInstance, type TextInputProps } from "react-native";
 
 import { usePalette } from "../../../theme/theme";
 import { useAnnouncement } from "../base/useAnnouncement";
+import { View } from "../base/View";
 import { Text } from "../text/Text";
 
 export type FieldProps = { label: string; hint?: string; error?: string };

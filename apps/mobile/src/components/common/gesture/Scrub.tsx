@@ -1,4 +1,3 @@
-import { View } from "react-native";
 import {
   GestureDetector,
   GestureHandlerRootView,
@@ -7,6 +6,7 @@ import {
   useTapGesture,
 } from "react-native-gesture-handler";
 
+import { View } from "../base/View";
 import { SCRUB_SLOP_PX, type ScrubProps } from "./scrubbing";
 
 /** Takes taps and sideways drags, and leaves vertical ones to the list around it. */

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
-import { View } from "react-native";
 import { create } from "zustand";
+
+import { View } from "../base/View";
 
 const DOUBLE_TAP_MS = 350;
 

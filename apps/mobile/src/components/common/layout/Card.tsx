@@ -1,6 +1,5 @@
-import { Pressable, type PressableProps } from "react-native";
-
 import { CARD_SHADOW } from "../../../theme/theme";
+import { Pressable, type PressableProps } from "../base/Pressable";
 import { View, type ViewProps } from "../base/View";
 
 /** `isTinted` marks work that is waiting to be sent. */
@@ -20,7 +19,11 @@ export function Card({
   return <View style={CARD_SHADOW} className={`${look} ${className}`} {...props} />;
 }
 
-export function PressableCard({ isTinted, className = "", ...props }: PressableProps & Tint) {
+export function PressableCard({
+  isTinted,
+  className = "",
+  ...props
+}: Partial<PressableProps> & Tint) {
   return (
     <Pressable
       role="button"

@@ -1,13 +1,13 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import { createContext, type ReactNode, useContext } from "react";
-import { KeyboardAvoidingView, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { t } from "../../../strings/i18n";
 import { View } from "../base/View";
 import { IconButton } from "../control/Button";
 import { Text } from "../text/Text";
+import { AboveKeyboard, Scroll } from "./Scroll";
 import { ScreenWidth, useContentWidth } from "./width";
 
 /** What the app shows on every screen, whichever it is. */
@@ -39,7 +39,7 @@ export function ScreenFrame(props: ScreenProps) {
   const hasBack = !isTab && state?.routes[0]?.key !== route.key;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <AboveKeyboard>
       <View
         role="main"
         className="flex-1 bg-ground"
@@ -73,7 +73,7 @@ export function ScreenFrame(props: ScreenProps) {
           </View>
         ) : null}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
@@ -82,9 +82,9 @@ export function Screen({ children, ...frame }: ScreenProps) {
   const width = useContentWidth(frame.usesWidth);
   return (
     <ScreenFrame {...frame}>
-      <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+      <Scroll>
         <View className={`gap-4 px-4 pb-6 pt-2 ${width}`}>{children}</View>
-      </ScrollView>
+      </Scroll>
     </ScreenFrame>
   );
 }

@@ -1,10 +1,10 @@
 import { useState } from "react";
-import { Pressable } from "react-native";
 
 import type { Change } from "../../../data/answers/weekChanges";
 import { useToday, useWorkspace } from "../../../hooks/SessionContext";
 import { moment } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
+import { Pressable } from "../base/Pressable";
 import { useAnnouncement } from "../base/useAnnouncement";
 import { View } from "../base/View";
 import { Text } from "../text/Text";

@@ -1,14 +1,13 @@
-import { useNavigation } from "@react-navigation/native";
+import { chunk } from "es-toolkit/array";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
-import { type ReactElement, type ReactNode, useDeferredValue, useMemo } from "react";
-import { FlatList } from "react-native";
+import { Fragment, type ReactElement, type ReactNode } from "react";
 
 import { causeOf, Unreachable } from "../../../data/http/apiError";
 import type { Live } from "../../../hooks/useResource";
 import { t } from "../../../strings/i18n";
 import { View } from "../base/View";
 import { Button } from "../control/Button";
-import { PullControl } from "../gesture/PullControl";
+import { List } from "../layout/List";
 import { ScreenFrame, type ScreenProps } from "../layout/Screen";
 import { useContentWidth } from "../layout/width";
 import { Text } from "../text/Text";
@@ -16,6 +15,16 @@ import { useLargeText } from "../text/useLargeText";
 import { Freshness } from "./Freshness";
 import { NotLoaded } from "./NotLoaded";
 import { usePull } from "./usePull";
+
+type Rows<Row> = {
+  rows: readonly Row[];
+  keyOf: (row: Row) => string;
+  draw: (row: Row) => ReactElement;
+  /** How many rows stand side by side. */
+  columns?: number;
+  /** How many rows fill a phone's screen, where that is fewer than six. */
+  firstRows?: number;
+};
 
 type Props<Data, Row> = Pick<ScreenProps, "title" | "footer" | "usesWidth"> & {
   live: Live<Data>;
@@ -27,28 +36,35 @@ type Props<Data, Row> = Pick<ScreenProps, "title" | "footer" | "usesWidth"> & {
   /** Shown once there is data. */
   children?: ReactNode;
   /** A list of any length after the children. */
-  list?: {
-    rows: readonly Row[];
-    keyOf: (row: Row) => string;
-    draw: (row: Row) => ReactElement;
-    /** How many rows stand side by side. */
-    columns?: number;
-  };
+  list?: Rows<Row>;
   /** After the list. */
   bottom?: ReactNode;
 };
 
-const ROW_OF_COLUMNS = {
-  width: "100%",
-  maxWidth: 1440,
-  alignSelf: "center",
-  paddingHorizontal: 12,
-} as const;
+/** The list's rows as lines across the screen, of one row each or of several side by side. */
+function linesOf<Row>(list: Rows<Row> | undefined, width: string) {
+  if (!list) return { rows: [], keyOf: String, draw: () => null };
+  const { rows, keyOf, draw, columns = 1 } = list;
+  const drawCell = (row: Row) =>
+    columns > 1 ? (
+      <View key={keyOf(row)} className="px-1" style={{ width: `${100 / columns}%` }}>
+        {draw(row)}
+      </View>
+    ) : (
+      <Fragment key={keyOf(row)}>{draw(row)}</Fragment>
+    );
+  return {
+    rows: chunk(rows, columns),
+    keyOf: (line: Row[]) => line.map(keyOf).join(),
+    draw: (line: Row[]) => line.map(drawCell),
+    rowClass: `${columns > 1 ? "flex-row px-3 pb-2" : "flex-col px-4 pb-1.5"} ${width}`,
+  };
+}
 
-function Content<Data, Row>(props: Props<Data, Row>) {
+/** A screen of server data: pull to refresh, a Refresh button, how fresh it is, and why not. */
+export function RefreshScreen<Data, Row>(props: Props<Data, Row>) {
   const { title, footer, usesWidth, live, subject = live.key, top, children, list } = props;
   const width = useContentWidth(usesWidth);
-  const columns = list?.columns ?? 1;
   const isCramped = useLargeText();
   const pull = usePull(live.pull, subject);
 
@@ -68,33 +84,13 @@ function Content<Data, Row>(props: Props<Data, Row>) {
   const header = isCramped ? {} : { subtitle: freshness, action: refreshButton };
   return (
     <ScreenFrame title={title} footer={footer} usesWidth={usesWidth} {...header}>
-      <FlatList
-        key={columns}
-        numColumns={columns}
-        columnWrapperStyle={columns > 1 ? ROW_OF_COLUMNS : undefined}
-        data={hasData ? list?.rows : undefined}
-        keyExtractor={list?.keyOf}
-        renderItem={({ item }) =>
-          columns > 1 ? (
-            <View className="px-1 pb-2" style={{ width: `${100 / columns}%` }}>
-              {list?.draw(item)}
-            </View>
-          ) : (
-            <View className={`px-4 pb-1.5 ${width}`}>{list?.draw(item)}</View>
-          )
-        }
-        initialNumToRender={6}
-        keyboardShouldPersistTaps="handled"
-        tabIndex={0}
+      <List<Row[]>
+        {...linesOf(hasData ? list : undefined, width)}
+        firstRows={list?.firstRows ?? 6}
         testID="refreshable"
-        contentContainerStyle={{ flexGrow: 1, paddingBottom: 16 }}
-        refreshControl={
-          <PullControl refreshing={pull.isHeldOpen} onRefresh={pull.startByGesture} />
-        }
-        ListFooterComponent={
-          props.bottom ? <View className={`px-4 ${width}`}>{props.bottom}</View> : undefined
-        }
-        ListHeaderComponent={
+        pull={{ refreshing: pull.isHeldOpen, onRefresh: pull.startByGesture }}
+        footer={<View className={`px-4 pb-4 ${width}`}>{props.bottom}</View>}
+        header={
           <View className={`gap-3 px-4 pb-3 pt-1 ${width}`}>
             {isCramped && (
               <View className="items-start">
@@ -126,12 +122,4 @@ function Content<Data, Row>(props: Props<Data, Row>) {
       />
     </ScreenFrame>
   );
-}
-
-/** A screen of server data: pull to refresh, a Refresh button, how fresh it is, and why not. */
-export function RefreshScreen<Data, Row>(props: Props<Data, Row>) {
-  // Screens behind the one in front stay mounted. They catch up after it has been painted.
-  const deferred = useDeferredValue(props);
-  const shown = useNavigation().isFocused() ? props : deferred;
-  return useMemo(() => <Content {...shown} />, [shown]);
 }

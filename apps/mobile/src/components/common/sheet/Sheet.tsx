@@ -1,11 +1,13 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView } from "react-native";
+import { Modal } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CONTENT_WIDTH } from "../../../theme/theme";
+import { Pressable } from "../base/Pressable";
 import { useIsCovered } from "../base/useIsCovered";
 import { View } from "../base/View";
 import { TapShield } from "../gesture/TapShield";
+import { AboveKeyboard, Scroll } from "../layout/Scroll";
 import { Heading } from "../text/Text";
 import { SlideUp } from "./SlideUp";
 
@@ -30,26 +32,20 @@ export function Sheet({ title, onClose, footer, children }: Props) {
       aria-hidden={isCovered}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <View className="flex-1 justify-end bg-scrim" style={{ paddingTop: top }}>
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            className="min-h-16 flex-1"
-            onPress={onClose}
-          />
+      <AboveKeyboard>
+        <View className="relative flex-1 justify-end bg-scrim" style={{ paddingTop: top }}>
+          <Pressable role="none" className="min-h-16 flex-1" onPress={onClose} />
           <SlideUp>
             <View
               className={`${CONTENT_WIDTH} shrink rounded-t-card bg-surface`}
               style={{ paddingBottom: bottom }}
             >
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName="gap-3 p-4 pt-5"
-              >
-                <Heading>{title}</Heading>
-                {children}
-              </ScrollView>
+              <Scroll fitsContent>
+                <View className="gap-3 p-4 pt-5">
+                  <Heading>{title}</Heading>
+                  {children}
+                </View>
+              </Scroll>
               {footer ? (
                 <View className="gap-2 border-t border-line px-4 py-3">{footer}</View>
               ) : null}
@@ -57,7 +53,7 @@ export function Sheet({ title, onClose, footer, children }: Props) {
           </SlideUp>
           <TapShield />
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }

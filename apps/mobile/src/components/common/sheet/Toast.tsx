@@ -33,7 +33,7 @@ export const useHasToast = () => useToast(({ message }) => message !== undefined
 export function ToastHost() {
   const { id, message, detail } = useToast();
   // A screen reader says only what enters a status region that is already there.
-  const isRegionThere = useDeferredValue(true, false);
+  const isRegionThere = useDeferredValue(true, message ? false : undefined);
 
   return (
     <View role="status" className={`items-center px-4 ${CONTENT_WIDTH}`}>

@@ -22,8 +22,11 @@ const LOOKS = {
 export const useIsHeldUp = ({ unsent, unsentFlag }: ShownTask): boolean =>
   useHeldUpCount([unsent, unsentFlag].flatMap((action) => action ?? [])) > 0;
 
-export function StatusChip({ status }: Pick<ShownTask, "status">) {
-  return <Chip label={t(`task.status.${status}`)} {...LOOKS[status]} />;
+export function StatusChip({
+  status,
+  className,
+}: Pick<ShownTask, "status"> & { className?: string }) {
+  return <Chip label={t(`task.status.${status}`)} className={className} {...LOOKS[status]} />;
 }
 
 /** What a row says of its task's flags. Empty without any. */

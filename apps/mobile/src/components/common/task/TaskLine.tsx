@@ -88,12 +88,16 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
   const besideCorner = hidesStatus ? besideLate : "pr-24";
 
   return (
-    <Card isTinted={isHeldUp} isBare className={`flex-row ${isStacked && mark ? "pt-4" : ""}`}>
+    <Card
+      isTinted={isHeldUp}
+      isBare
+      className={`relative flex-row ${isStacked && mark ? "pt-4" : ""}`}
+    >
       <Pressable
         role="button"
         aria-label={spoken.filter(Boolean).join(", ")}
         onPress={() => navigation.navigate("Task", { id: task.id })}
-        className={`flex-1 flex-row flex-wrap items-center gap-x-2 py-2 active:opacity-60 ${canComplete ? "pr-0" : "pr-3"} ${isStacked ? "pl-3" : besideTime}`}
+        className={`relative flex-1 flex-row flex-wrap items-center gap-x-2 py-2 active:opacity-60 ${canComplete ? "pr-0" : "pr-3"} ${isStacked ? "pl-3" : besideTime}`}
       >
         {/* In the order in which it is spoken; the time and a chip are then moved aside. */}
         <Text variant="strong" className={`w-full ${hasCorner ? besideCorner : "pr-0"}`}>
@@ -108,9 +112,7 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
           <Text variant="strong">{time}</Text>
         </View>
         {isOverdue && (
-          <View className={hidesStatus ? corner : ""}>
-            <Chip label={t("task.late")} tone="danger" />
-          </View>
+          <Chip label={t("task.late")} tone="danger" className={hidesStatus ? corner : ""} />
         )}
         <TypeLabel name={task.typeName} color={task.typeColor} />
         <View className="shrink flex-row items-center gap-1.5">
@@ -120,11 +122,7 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
           {task.description ? <Icon glyph={TextIcon} size={14} /> : null}
           {task.note ? <Icon glyph={MessageSquare} size={14} color="accent-ink" /> : null}
         </View>
-        {!hidesStatus && (
-          <View className={corner}>
-            <StatusChip status={task.status} />
-          </View>
-        )}
+        {!hidesStatus && <StatusChip status={task.status} className={corner} />}
         {task.handedOnAs && <HandedOnChip />}
         {flags ? <FlaggedChip label={flags} /> : null}
         {isHeldUp && <WaitingChip />}

@@ -15,7 +15,7 @@ export function BareText(props: BareTextProps) {
   return (
     <span
       dir="auto"
-      className={`relative whitespace-pre-wrap break-words ${selectable ? "select-text" : ""} ${className}`}
+      className={`whitespace-pre-wrap break-words ${selectable ? "select-text" : ""} ${className}`}
       style={{
         ...style,
         lineHeight: style?.lineHeight && `${style.lineHeight}px`,

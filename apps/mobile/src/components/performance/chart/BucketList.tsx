@@ -1,8 +1,8 @@
 import type { PeriodStats } from "@shiftpoints/rules";
-import { View } from "react-native";
 
 import { dotted } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
+import { View } from "../../common/base/View";
 import { Text } from "../../common/text/Text";
 import { bucketFacts, bucketName } from "./describeBuckets";
 import { canStillRise, type NamedLine, type Plot } from "./plot";

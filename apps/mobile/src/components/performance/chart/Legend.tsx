@@ -1,9 +1,9 @@
 import { memo } from "react";
-import { View } from "react-native";
 
 import { t } from "../../../strings/i18n";
 import { usePalette } from "../../../theme/theme";
 import { Line, Svg } from "../../common/base/shapes";
+import { View } from "../../common/base/View";
 import { Text } from "../../common/text/Text";
 import { type Plot, secondLineOf } from "./plot";
 

@@ -1,7 +1,7 @@
 import type { PeriodStats } from "@shiftpoints/rules";
 import { memo, useMemo } from "react";
-import { View } from "react-native";
 
+import { View } from "../../common/base/View";
 import { Scrub } from "../../common/gesture/Scrub";
 import type { BareTextStyle } from "../../common/text/BareText";
 import { Heading, Text } from "../../common/text/Text";
@@ -78,14 +78,18 @@ export function LineChart({ stats, plot, height, drawings, selected, onSelect }:
   const description = useMemo(() => describePlot(stats, plot), [stats, plot]);
 
   return (
-    <View className="gap-1" onLayout={card.onLayout}>
+    <View className="gap-1" {...card.measured}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Heading>{plot.title}</Heading>
         <Legend plot={plot} />
       </View>
       <Scrub onPoint={(touched) => onSelect(indexAt(touched - gutter, count, width))}>
         <View accessible role="img" aria-label={description}>
-          <View aria-hidden style={{ height: height + (LABEL_SIZE + 4) * scale }}>
+          <View
+            aria-hidden
+            className="relative"
+            style={{ height: height + (LABEL_SIZE + 4) * scale }}
+          >
             <Axes stats={stats} plot={plot} width={width} height={height} scale={scale} />
             <View
               className="absolute border-l border-outline opacity-50"

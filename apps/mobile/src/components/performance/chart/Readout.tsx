@@ -3,11 +3,12 @@ import type { PeriodStats } from "@shiftpoints/rules";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { use } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { dotted } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
 import type { Glyph } from "../../common/base/Icon";
+import { View } from "../../common/base/View";
 import { Button, IconButton } from "../../common/control/Button";
 import { Text } from "../../common/text/Text";
 import { useLargeText } from "../../common/text/useLargeText";

@@ -1,13 +1,14 @@
-import { useState } from "react";
-import type { LayoutChangeEvent } from "react-native";
+import { useMemo, useState } from "react";
+
+import { onWidth } from "./onWidth";
 
 // The inside of a card on the narrowest phone, until the real one is measured.
 const NARROWEST = 254;
 
+/** The width of the View that is given the props in `measured`. */
 export function useCardWidth() {
   const [width, setWidth] = useState(NARROWEST);
-  // A screen behind another one measures 0 on the web.
-  const onLayout = ({ nativeEvent }: LayoutChangeEvent) =>
-    setWidth((before) => nativeEvent.layout.width || before);
-  return { width, onLayout };
+  // A box that is not displayed measures 0.
+  const measured = useMemo(() => onWidth((next) => setWidth((before) => next || before)), []);
+  return { width, measured };
 }

@@ -5,6 +5,7 @@ import { dateRange, dotted, moment } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
 import type { RouteProps } from "../../common/base/routes";
 import { Banner } from "../../common/control/Banner";
+import { BelowTheFold } from "../../common/layout/BelowTheFold";
 import { RefreshScreen } from "../../common/refresh/RefreshScreen";
 import { Text } from "../../common/text/Text";
 import { ColumnHeadings, PersonLine } from "./PersonLine";
@@ -42,6 +43,7 @@ export function ReportsScreen(props: RouteProps<"Reports">) {
       footer={<ReportFiles range={range} />}
       list={{
         rows: report?.members ?? [],
+        firstRows: 4,
         keyOf: (member) => member.userId,
         draw: (member) => (
           <PersonLine
@@ -52,7 +54,13 @@ export function ReportsScreen(props: RouteProps<"Reports">) {
           />
         ),
       }}
-      bottom={report && <ReportDetails report={report} />}
+      bottom={
+        report && (
+          <BelowTheFold>
+            <ReportDetails report={report} />
+          </BelowTheFold>
+        )
+      }
     >
       {report && (
         <>
@@ -60,15 +68,17 @@ export function ReportsScreen(props: RouteProps<"Reports">) {
           <TeamFigures report={report} />
           {report.total.completionRate === null && <Text tone="muted">{t("reports.empty")}</Text>}
           <ColumnHeadings />
-          <PrintedReport
-            report={report}
-            title={dotted(company.name, dateRange(range, NO_TODAY))}
-            lines={[
-              live.fetchedAt &&
-                t("refresh.updated", { when: moment(live.fetchedAt, workspace.zone, NO_TODAY) }),
-              changedAsOf(NO_TODAY),
-            ].filter((line) => typeof line === "string")}
-          />
+          <BelowTheFold>
+            <PrintedReport
+              report={report}
+              title={dotted(company.name, dateRange(range, NO_TODAY))}
+              lines={[
+                live.fetchedAt &&
+                  t("refresh.updated", { when: moment(live.fetchedAt, workspace.zone, NO_TODAY) }),
+                changedAsOf(NO_TODAY),
+              ].filter((line) => typeof line === "string")}
+            />
+          </BelowTheFold>
         </>
       )}
     </RefreshScreen>

@@ -1,10 +1,10 @@
 import type { TeamReport } from "@shiftpoints/contract";
 import { isUnfinished, weekdayOf } from "@shiftpoints/rules";
-import { View } from "react-native";
 
 import { useToday } from "../../../hooks/SessionContext";
 import { dateRange, percent, shortWeekday } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
+import { View } from "../../common/base/View";
 import { Card } from "../../common/layout/Card";
 import { OnTrack } from "../../common/shift/OnTrack";
 import { Text } from "../../common/text/Text";

@@ -1,2 +1,0 @@
-/** A phone's keyboard presses any control by itself. */
-export const onSpaceBar = (_press: () => void) => ({});

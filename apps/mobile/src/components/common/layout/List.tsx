@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from "react";
+import { FlatList } from "react-native";
+
+import { View } from "../base/View";
+import { PullControl } from "../gesture/PullControl";
+
+export type ListProps<Row> = {
+  rows: readonly Row[];
+  keyOf: (row: Row) => string;
+  draw: (row: Row) => ReactNode;
+  /** The classes of the box around each row. */
+  rowClass?: string;
+  /** How many rows fill a phone's screen. The first frame draws no more. */
+  firstRows: number;
+  header?: ReactElement;
+  footer?: ReactElement;
+  pull?: { refreshing: boolean; onRefresh: () => void };
+  testID?: string;
+};
+
+/** A list of any length, which mounts only the rows in and near the view. */
+export function List<Row>(props: ListProps<Row>) {
+  const { rows, keyOf, draw, rowClass, firstRows, header, footer, pull, testID } = props;
+  return (
+    <FlatList
+      data={rows}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => <View className={rowClass}>{draw(item)}</View>}
+      initialNumToRender={firstRows}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      testID={testID}
+      contentContainerStyle={{ flexGrow: 1 }}
+      refreshControl={pull && <PullControl {...pull} />}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+    />
+  );
+}

@@ -1,0 +1,7 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import type { Routes, TabRoutes } from "../components/common/base/routes";
+
+export const Stack = createNativeStackNavigator<Routes>();
+export const Tab = createBottomTabNavigator<TabRoutes>();

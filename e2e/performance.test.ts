@@ -131,7 +131,7 @@ test("a new user sees a dash and what will appear, and fetches no charts", async
     await page.getByText("No figures yet").waitFor();
   }
   await expectAccessible(page);
-  expect(await page.locator("script[src*=drawings]").count()).toBe(0);
+  expect(await hasLoadedCharts(page)).toBe(false);
 });
 
 test("offline, charts load, periods switch, a completion counts and midnight passes", async () => {
@@ -148,11 +148,12 @@ test("offline, charts load, periods switch, a completion counts and midnight pas
   await page.getByText("Waiting to send").first().waitFor();
   await page.goto("week");
   await page.getByText(/^Updated /).waitFor();
-  expect(await page.locator("script[src*=drawings]").count()).toBe(0);
+  expect(await hasLoadedCharts(page)).toBe(false);
 
   await openPerformance();
   await headline().toMatch(/67%.*4 done · 1 missed · 1 open.*90 points/s);
   await phone.rateChart.locator("path").first().waitFor({ state: "attached" });
+  expect(await hasLoadedCharts(phone.page)).toBe(true);
   await choose("Today");
   await headline().toMatch(/50%.*1 done · 0 missed · 1 open.*20 points/s);
 
@@ -256,6 +257,9 @@ test("the figures stand if the charts' code cannot be fetched, and a refresh tri
   await button("Refresh").tap();
   await rateChart.locator("path").first().waitFor({ state: "attached" });
 });
+
+const hasLoadedCharts = (page) =>
+  page.evaluate(() => document.querySelector("link[rel=modulepreload][href*=drawings]") !== null);
 
 /** How many points each line of a chart joins. A dot is a path too, but of arcs. */
 const linesOf = (chart) =>

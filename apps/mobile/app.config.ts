@@ -56,7 +56,6 @@ const config: ExpoConfig = {
   },
   extra: { backendAddress },
   web: { output: "single" },
-  experiments: { baseUrl: process.env.WEB_BASE_PATH },
   plugins: [
     "./plugins/withReleaseSigning",
     "@react-native-community/datetimepicker",

@@ -15,7 +15,7 @@ const project = (platform) => {
     transform: { ...preset.transform, "\\.[jt]sx?$": script, "\\.mjs$": script },
     // These ship untranspiled or as ES modules only.
     transformIgnorePatterns: [
-      "/node_modules/(?!\\.pnpm|(jest-)?react-native|@react-native|@?expo|@react-navigation|standard-navigation|nativewind|lucide|victory|uuid|axios)",
+      "/node_modules/(?!\\.pnpm|(jest-)?react-native|@react-native|@?expo|@react-navigation|standard-navigation|nativewind|@lucide|victory|uuid|axios)",
       "/node_modules/@react-native/babel-preset/",
     ],
     moduleNameMapper: { "\\.css$": "<rootDir>/test/setup/styles.ts" },

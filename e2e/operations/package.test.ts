@@ -68,10 +68,9 @@ test.for([
     expect(day).toMatchObject({ completionRate: 1, points: 30 });
     expect(await runCommand(["backup"], installed)).toMatchObject({ code: 0, stderr: "" });
 
-    const [, script] = (await (await fetch(server.url)).text()).match(/src="(\/app\/_expo[^"]+)"/);
+    const [, script] = (await (await fetch(server.url)).text()).match(/src="(\/app\/assets[^"]+)"/);
     const { headers } = await fetch(server.url + script, { headers: { "accept-encoding": "br" } });
     expect(headers.get("content-encoding")).toBe("br");
-    // npm leaves some names out of a package, and the fonts sit under such names.
     const built = readdirSync(join(ROOT, "dist/web"), { recursive: true });
     const fonts = built.filter((name) => name.endsWith(".ttf"));
     expect(fonts).not.toEqual([]);

@@ -1,9 +1,7 @@
 import "./theme/global.css";
 
-import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
-import { Platform } from "react-native";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
@@ -16,11 +14,11 @@ import { useAchievements } from "./navigation/Moments";
 import { RootNavigator } from "./navigation/RootNavigator";
 import { useNotifications } from "./navigation/useNotifications";
 import { useSessionSync } from "./navigation/useSessionSync";
-import { fonts } from "./theme/theme";
+import { useCanDrawText } from "./theme/fonts";
 
 export function App() {
   const state = useStore(session.state);
-  const [hasFonts, fontError] = useFonts(fonts);
+  const canDrawText = useCanDrawText();
   useEffect(() => {
     session.start();
   }, []);
@@ -29,8 +27,6 @@ export function App() {
   useSessionSync(state);
   useAchievements(state);
 
-  // A phone does not redraw text when its font arrives. A browser does, and may have to fetch it.
-  const canDrawText = hasFonts || fontError !== null || Platform.OS === "web";
   if (state.status === "starting" || !canDrawText) return null;
 
   return (

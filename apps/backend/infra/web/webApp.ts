@@ -6,7 +6,7 @@ import { secureHeaders } from "hono/secure-headers";
 import { PRIVACY_PAGE } from "./privacyPage";
 
 const BASE = "/app";
-const HASHED_FILE = /^\/app\/(_expo\/static|assets)\//;
+const HASHED_FILE = /^\/app\/assets\//;
 
 /** No address of a screen ends in an extension. */
 const namesFile = (path: string) => HASHED_FILE.test(path) || /\.\w+$/.test(path);

@@ -1,6 +1,6 @@
-import Award from "lucide-react-native/icons/award";
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import TrendingUp from "lucide-react-native/icons/trending-up";
+import Award from "@lucide/icons/icons/award";
+import CircleCheck from "@lucide/icons/icons/circle-check";
+import TrendingUp from "@lucide/icons/icons/trending-up";
 import { useEffect } from "react";
 import { create } from "zustand";
 

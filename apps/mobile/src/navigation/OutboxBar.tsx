@@ -1,9 +1,9 @@
+import ChevronRight from "@lucide/icons/icons/chevron-right";
+import CircleAlert from "@lucide/icons/icons/circle-exclamation-point";
+import CloudOff from "@lucide/icons/icons/cloud-off";
+import CloudUpload from "@lucide/icons/icons/cloud-upload";
+import Info from "@lucide/icons/icons/info";
 import { useNavigation, useRoute } from "@react-navigation/native";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
-import CircleAlert from "lucide-react-native/icons/circle-alert";
-import CloudOff from "lucide-react-native/icons/cloud-off";
-import CloudUpload from "lucide-react-native/icons/cloud-upload";
-import Info from "lucide-react-native/icons/info";
 import { useContext } from "react";
 
 import { Icon } from "../components/common/base/Icon";

@@ -1,5 +1,5 @@
-import Bell from "lucide-react-native/icons/bell";
-import X from "lucide-react-native/icons/x";
+import Bell from "@lucide/icons/icons/bell";
+import X from "@lucide/icons/icons/x";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 import { useStore } from "zustand";

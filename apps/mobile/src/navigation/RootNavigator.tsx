@@ -1,34 +1,35 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { useRef, useState } from "react";
 
-import { ChangeEmailScreen } from "../components/account/ChangeEmailScreen";
-import { ChangeNameScreen } from "../components/account/ChangeNameScreen";
-import { ChangePasswordScreen } from "../components/account/ChangePasswordScreen";
-import { CreateCompanyScreen } from "../components/account/CreateCompanyScreen";
-import { DeleteAccountScreen } from "../components/account/DeleteAccountScreen";
-import { ForgotPasswordScreen } from "../components/account/ForgotPasswordScreen";
-import { JoinScreen } from "../components/account/JoinScreen";
-import { NewPasswordScreen } from "../components/account/NewPasswordScreen";
-import { ServerScreen } from "../components/account/ServerScreen";
-import { SignInScreen } from "../components/account/SignInScreen";
-import { SignUpScreen } from "../components/account/SignUpScreen";
 import { CrashGuard } from "../components/common/layout/CrashGuard";
 import { cancelConfirmation } from "../components/common/sheet/ConfirmSheet";
 import { DayScreen } from "../components/day/DayScreen";
-import { NotificationSettingsScreen } from "../components/notifications/NotificationSettingsScreen";
 import { OutboxScreen } from "../components/outbox/OutboxScreen";
-import { MemberPerformanceScreen } from "../components/performance/PerformanceScreen";
 import { TaskScreen } from "../components/task/TaskScreen";
 import { MemberWeekScreen } from "../components/week/WeekScreen";
 import { useSession } from "../hooks/SessionContext";
 import { t } from "../strings/i18n";
 import { useIsDark, usePalette } from "../theme/theme";
-import { managerScreen, useManagerScreensAhead } from "./lazyScreens";
+import { laterScreen, managerScreen, useScreensAhead } from "./lazyScreens";
 import { linkingFrom } from "./linking";
 import { navigationRef } from "./navigationRef";
 import { Stack } from "./navigators";
 import { Tabs } from "./Tabs";
 import { followWaitingLink } from "./waitingLink";
+
+const ChangeEmailScreen = laterScreen((screens) => screens.ChangeEmailScreen);
+const ChangeNameScreen = laterScreen((screens) => screens.ChangeNameScreen);
+const ChangePasswordScreen = laterScreen((screens) => screens.ChangePasswordScreen);
+const CreateCompanyScreen = laterScreen((screens) => screens.CreateCompanyScreen);
+const DeleteAccountScreen = laterScreen((screens) => screens.DeleteAccountScreen);
+const ForgotPasswordScreen = laterScreen((screens) => screens.ForgotPasswordScreen);
+const JoinScreen = laterScreen((screens) => screens.JoinScreen);
+const NewPasswordScreen = laterScreen((screens) => screens.NewPasswordScreen);
+const ServerScreen = laterScreen((screens) => screens.ServerScreen);
+const SignInScreen = laterScreen((screens) => screens.SignInScreen);
+const SignUpScreen = laterScreen((screens) => screens.SignUpScreen);
+const NotificationSettingsScreen = laterScreen((screens) => screens.NotificationSettingsScreen);
+const MemberPerformanceScreen = laterScreen((screens) => screens.MemberPerformanceScreen);
 
 const AssignTaskScreen = managerScreen((screens) => screens.AssignTaskScreen);
 const CompanyScreen = managerScreen((screens) => screens.CompanyScreen);
@@ -66,7 +67,7 @@ export function RootNavigator() {
   const atWork = session.status === "atWork" ? session : null;
   const owner = atWork ? atWork.workspace.cachePrefix + atWork.workspace.zone : session.status;
   const shownRoute = useRef<string>(undefined);
-  useManagerScreensAhead(atWork?.membership.role === "manager");
+  useScreensAhead(atWork?.membership.role === "manager");
 
   // A question belongs to the screen that asked it, and the browser's Back can leave that.
   function followRoute() {

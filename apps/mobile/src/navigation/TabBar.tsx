@@ -1,9 +1,9 @@
+import CalendarDays from "@lucide/icons/icons/calendar-days";
+import ChartLine from "@lucide/icons/icons/chart-line";
+import CircleUser from "@lucide/icons/icons/circle-user";
+import ClipboardList from "@lucide/icons/icons/clipboard-list";
+import Users from "@lucide/icons/icons/users";
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import CalendarDays from "lucide-react-native/icons/calendar-days";
-import ChartLine from "lucide-react-native/icons/chart-line";
-import CircleUser from "lucide-react-native/icons/circle-user";
-import ClipboardList from "lucide-react-native/icons/clipboard-list";
-import Users from "lucide-react-native/icons/users";
 import { memo } from "react";
 
 import { Icon } from "../components/common/base/Icon";

@@ -1,13 +1,13 @@
 import { CrashGuard } from "../components/common/layout/CrashGuard";
 import { useHasRail } from "../components/common/layout/width";
-import { PerformanceScreen } from "../components/performance/PerformanceScreen";
-import { ProfileScreen } from "../components/profile/ProfileScreen";
 import { OwnWeekScreen } from "../components/week/WeekScreen";
 import { useAtWork } from "../hooks/SessionContext";
-import { managerScreen } from "./lazyScreens";
+import { laterScreen, managerScreen } from "./lazyScreens";
 import { Tab } from "./navigators";
 import { TabBar } from "./TabBar";
 
+const PerformanceScreen = laterScreen((screens) => screens.PerformanceScreen);
+const ProfileScreen = laterScreen((screens) => screens.ProfileScreen);
 const TeamScreen = managerScreen((screens) => screens.TeamScreen);
 const TodayScreen = managerScreen((screens) => screens.TodayScreen);
 

@@ -1,10 +1,11 @@
-import type { ComponentType } from "react";
-
-import * as screens from "./managerScreens";
+import * as laterScreens from "./laterScreens";
+import * as managerScreens from "./managerScreens";
 
 // A phone has all of its code at hand. Only the web loads these screens apart.
-export function useManagerScreensAhead(_isManager: boolean) {}
+export function useScreensAhead(_isManager: boolean) {}
 
-export const managerScreen = <Props extends object>(
-  pick: (all: typeof screens) => ComponentType<Props>,
-) => pick(screens);
+export const laterScreen = <Screen,>(pick: (all: typeof laterScreens) => Screen) =>
+  pick(laterScreens);
+
+export const managerScreen = <Screen,>(pick: (all: typeof managerScreens) => Screen) =>
+  pick(managerScreens);

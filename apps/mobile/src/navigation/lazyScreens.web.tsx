@@ -1,46 +1,53 @@
 import { type ComponentType, useEffect } from "react";
-import { create } from "zustand";
+import { createStore, useStore } from "zustand";
 
 import { Screen } from "../components/common/layout/Screen";
 import { NotLoaded } from "../components/common/refresh/NotLoaded";
 import { t } from "../strings/i18n";
 
-type Screens = typeof import("./managerScreens");
+/**
+ * Screens whose code comes after Week's. React's `lazy` would show its fallback for 300 ms even
+ * when the code has long been there.
+ */
+function screenGroup<Screens>(importScreens: () => Promise<Screens>) {
+  const store = createStore<{ screens?: Screens; error?: unknown }>(() => ({}));
 
-// Not React's `lazy`, which shows its fallback for 300 ms even when the code has long been there.
-const useLoaded = create<{ screens?: Screens; error?: unknown }>(() => ({}));
-
-async function load() {
-  try {
-    useLoaded.setState({ screens: await import("./managerScreens") });
-  } catch (error) {
-    useLoaded.setState({ error });
+  async function load() {
+    if (store.getState().screens) return;
+    try {
+      store.setState({ screens: await importScreens() });
+    } catch (error) {
+      store.setState({ error });
+    }
   }
+
+  function screen<Props extends object>(pick: (screens: Screens) => ComponentType<Props>) {
+    // biome-ignore lint/correctness/noComponentHookFactories: called once a screen, outside any component
+    return function LazyScreen(props: Props) {
+      const { screens, error } = useStore(store);
+      const Loaded = screens && pick(screens);
+      if (Loaded) return <Loaded {...props} />;
+      return (
+        <Screen title={t("common.appName")}>
+          <NotLoaded error={error} onRetry={load} />
+        </Screen>
+      );
+    };
+  }
+
+  return { load, screen };
 }
 
-/** Loads the managers' screens ahead of the first tap on one. */
-export function useManagerScreensAhead(isManager: boolean) {
+const later = screenGroup(() => import("./laterScreens"));
+const managers = screenGroup(() => import("./managerScreens"));
+
+export const laterScreen = later.screen;
+export const managerScreen = managers.screen;
+
+/** Loads the other screens once the first is drawn, ahead of any tap on one. */
+export function useScreensAhead(isManager: boolean) {
   useEffect(() => {
-    if (isManager) load();
+    later.load();
+    if (isManager) managers.load();
   }, [isManager]);
-}
-
-function Loading() {
-  const error = useLoaded((loaded) => loaded.error);
-  return (
-    <Screen title={t("common.appName")}>
-      <NotLoaded error={error} onRetry={load} />
-    </Screen>
-  );
-}
-
-/** Stands for a screen of managerScreens.ts, so that an employee's app starts without its code. */
-export function managerScreen<Props extends object>(
-  pick: (screens: Screens) => ComponentType<Props>,
-) {
-  // biome-ignore lint/correctness/noComponentHookFactories: called once a screen, outside any component
-  return function ManagerScreen(props: Props) {
-    const Loaded = useLoaded(({ screens }) => screens && pick(screens));
-    return Loaded ? <Loaded {...props} /> : <Loading />;
-  };
 }

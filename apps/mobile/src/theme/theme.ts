@@ -1,5 +1,3 @@
-import Outfit_400Regular from "@expo-google-fonts/outfit/400Regular/Outfit_400Regular.ttf";
-import Outfit_600SemiBold from "@expo-google-fonts/outfit/600SemiBold/Outfit_600SemiBold.ttf";
 import { Appearance } from "react-native";
 import { create } from "zustand";
 
@@ -14,8 +12,6 @@ Appearance.addChangeListener(({ colorScheme }) => useIsDark.setState(colorScheme
 
 /** For what cannot take a class name, such as icons and SVG. The names are those of the classes. */
 export const usePalette = () => palettes[useIsDark() ? "dark" : "light"];
-
-export const fonts = { Outfit_400Regular, Outfit_600SemiBold };
 
 export const CARD_SHADOW = { boxShadow: "0 1px 3px rgba(28, 25, 23, 0.06)" };
 

@@ -10,8 +10,8 @@ import { listen } from "../listen";
 import { createWebApp, isWebAddress } from "../webApp";
 
 const COMPRESS = fileURLToPath(new URL("../../../../../scripts/compressWeb.ts", import.meta.url));
-const SCRIPT = "_expo/static/js/web/index-0a1b.js";
-const FONT = "assets/__node_modules/.pnpm/@fonts+outfit@1/Outfit.0a1b.ttf";
+const SCRIPT = "assets/index-0a1b.js";
+const FONT = "assets/Outfit-0a1b.ttf";
 const FILES = {
   "index.html": "<title>Shiftpoints</title>",
   "sw.js": "// worker",
@@ -52,7 +52,7 @@ test("hashed files are kept for good, the rest are revalidated, a missing one is
       [SCRIPT, FONT].includes(name) ? "public, max-age=31536000, immutable" : "no-cache",
     );
   }
-  for (const name of ["_expo/static/js/web/index-gone.js", "assets/gone", "gone.js"]) {
+  for (const name of ["assets/index-gone.js", "assets/gone", "gone.js"]) {
     const missing = await get(`/app/${name}`);
     expect([missing.status, missing.headers.get("cache-control")]).toEqual([404, "no-cache"]);
   }

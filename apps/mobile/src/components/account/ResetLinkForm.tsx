@@ -1,6 +1,6 @@
+import KeyRound from "@lucide/icons/icons/key-round";
+import MailCheck from "@lucide/icons/icons/mail-check";
 import { LIMITS, resetRequest } from "@shiftpoints/contract";
-import KeyRound from "lucide-react-native/icons/key-round";
-import MailCheck from "lucide-react-native/icons/mail-check";
 import { useState } from "react";
 
 import { session } from "../../data/session/appSession";

@@ -1,5 +1,5 @@
+import SearchX from "@lucide/icons/icons/search-x";
 import type { Member, Task, TaskId } from "@shiftpoints/contract";
-import SearchX from "lucide-react-native/icons/search-x";
 import { useEffect, useState } from "react";
 
 import { weekResource } from "../../data/answers/week";

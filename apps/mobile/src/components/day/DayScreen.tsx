@@ -1,6 +1,6 @@
+import CalendarCheck from "@lucide/icons/icons/calendar-check";
 import type { Task } from "@shiftpoints/contract";
 import { earliestOpenDate, isOvernight, startDateOf, startsNextMorning } from "@shiftpoints/rules";
-import CalendarCheck from "lucide-react-native/icons/calendar-check";
 
 import { useAtWork, usePresent } from "../../hooks/SessionContext";
 import { useDay } from "../../hooks/useDays";

@@ -1,6 +1,6 @@
+import Star from "@lucide/icons/icons/star";
 import type { ShownDay } from "@shiftpoints/pending-actions";
 import { DAILY_BONUS, sumBy } from "@shiftpoints/rules";
-import Star from "lucide-react-native/icons/star";
 
 import { usePresent } from "../../hooks/SessionContext";
 import { useIsOnTrack } from "../../hooks/useIsOnTrack";

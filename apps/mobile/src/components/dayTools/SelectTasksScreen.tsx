@@ -1,5 +1,5 @@
+import ListChecks from "@lucide/icons/icons/list-checks";
 import type { Task, TaskId } from "@shiftpoints/contract";
-import ListChecks from "lucide-react-native/icons/list-checks";
 import { useState } from "react";
 
 import { deleteTasks } from "../../data/writes/taskBatches";

@@ -1,5 +1,5 @@
-import Download from "lucide-react-native/icons/download";
-import FileUp from "lucide-react-native/icons/file-up";
+import Download from "@lucide/icons/icons/download";
+import FileUp from "@lucide/icons/icons/file-up";
 
 import { t } from "../../strings/i18n";
 import { View } from "../common/base/View";

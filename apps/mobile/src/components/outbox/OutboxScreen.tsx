@@ -1,4 +1,4 @@
-import CloudCheck from "lucide-react-native/icons/cloud-check";
+import CloudCheck from "@lucide/icons/icons/cloud-check";
 import type { ReactNode } from "react";
 
 import { useSignedIn } from "../../hooks/SessionContext";

@@ -1,6 +1,6 @@
+import ChevronRight from "@lucide/icons/icons/chevron-right";
 import { useNavigation } from "@react-navigation/native";
 import type { PeriodStats } from "@shiftpoints/rules";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { use } from "react";
 
 import { shortDate } from "../../strings/format";

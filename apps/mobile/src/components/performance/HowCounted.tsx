@@ -1,5 +1,5 @@
+import Info from "@lucide/icons/icons/info";
 import { DAILY_BONUS, type PeriodStats } from "@shiftpoints/rules";
-import Info from "lucide-react-native/icons/info";
 
 import { percent } from "../../strings/format";
 import { t } from "../../strings/i18n";

@@ -1,5 +1,5 @@
-import ChartLine from "lucide-react-native/icons/chart-line";
-import Coffee from "lucide-react-native/icons/coffee";
+import ChartLine from "@lucide/icons/icons/chart-line";
+import Coffee from "@lucide/icons/icons/coffee";
 
 import type { ShownStats } from "../../hooks/usePeriodStats";
 import { t } from "../../strings/i18n";

@@ -1,6 +1,6 @@
+import ChevronLeft from "@lucide/icons/icons/chevron-left";
+import ChevronRight from "@lucide/icons/icons/chevron-right";
 import { addDays, isSteppable } from "@shiftpoints/rules";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 
 import type { ShownStats } from "../../hooks/usePeriodStats";
 import { t } from "../../strings/i18n";

@@ -1,8 +1,8 @@
+import CalendarDays from "@lucide/icons/icons/calendar-days";
+import CircleCheck from "@lucide/icons/icons/circle-check";
+import TrendingDown from "@lucide/icons/icons/trending-down";
+import TrendingUp from "@lucide/icons/icons/trending-up";
 import type { Trend } from "@shiftpoints/rules";
-import CalendarDays from "lucide-react-native/icons/calendar-days";
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import TrendingDown from "lucide-react-native/icons/trending-down";
-import TrendingUp from "lucide-react-native/icons/trending-up";
 import { use } from "react";
 
 import { Icon } from "../common/base/Icon";

@@ -1,7 +1,7 @@
+import ArrowDown from "@lucide/icons/icons/arrow-down";
+import Clock from "@lucide/icons/icons/clock";
+import Star from "@lucide/icons/icons/star";
 import type { Rate } from "@shiftpoints/rules";
-import ArrowDown from "lucide-react-native/icons/arrow-down";
-import Clock from "lucide-react-native/icons/clock";
-import Star from "lucide-react-native/icons/star";
 
 import type { ShownStats } from "../../hooks/usePeriodStats";
 import { dotted, percent, shortWeekday, weekdayName } from "../../strings/format";

@@ -1,11 +1,11 @@
+import Award from "@lucide/icons/icons/award";
+import CalendarCheck from "@lucide/icons/icons/calendar-check";
+import CircleCheck from "@lucide/icons/icons/circle-check";
+import Flame from "@lucide/icons/icons/flame";
+import Lock from "@lucide/icons/icons/lock";
+import Trophy from "@lucide/icons/icons/trophy";
 import type { Profile } from "@shiftpoints/contract";
 import { dateAt } from "@shiftpoints/rules";
-import Award from "lucide-react-native/icons/award";
-import CalendarCheck from "lucide-react-native/icons/calendar-check";
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import Flame from "lucide-react-native/icons/flame";
-import Lock from "lucide-react-native/icons/lock";
-import Trophy from "lucide-react-native/icons/trophy";
 
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { dateRange } from "../../strings/format";

@@ -1,6 +1,6 @@
+import Camera from "@lucide/icons/icons/camera";
+import Images from "@lucide/icons/icons/images";
 import type { User } from "@shiftpoints/contract";
-import Camera from "lucide-react-native/icons/camera";
-import Images from "lucide-react-native/icons/images";
 import { Image } from "react-native";
 
 import { useAtWork } from "../../hooks/SessionContext";

@@ -1,7 +1,7 @@
+import Bell from "@lucide/icons/icons/bell";
+import ChevronRight from "@lucide/icons/icons/chevron-right";
 import { useNavigation } from "@react-navigation/native";
 import { layOverProfile, type ShownTask } from "@shiftpoints/pending-actions";
-import Bell from "lucide-react-native/icons/bell";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useMemo } from "react";
 
 import { profileResource } from "../../data/answers/profile";

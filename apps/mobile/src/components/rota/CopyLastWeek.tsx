@@ -1,6 +1,6 @@
+import Copy from "@lucide/icons/icons/copy";
 import type { RotaWeek } from "@shiftpoints/contract";
 import { addDays } from "@shiftpoints/rules";
-import Copy from "lucide-react-native/icons/copy";
 
 import { changeRota, changesToCopyLastWeek } from "../../data/writes/rota";
 import { useToday, useWorkspace } from "../../hooks/SessionContext";

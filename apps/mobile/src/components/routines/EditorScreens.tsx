@@ -1,6 +1,6 @@
+import SearchX from "@lucide/icons/icons/search-x";
 import type { Routine, RoutineId, Task, UserId } from "@shiftpoints/contract";
 import { addDays, type LocalDate, laterOf } from "@shiftpoints/rules";
-import SearchX from "lucide-react-native/icons/search-x";
 import { useState } from "react";
 
 import { routinesResource } from "../../data/writes/routines";

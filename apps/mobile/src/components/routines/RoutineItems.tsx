@@ -1,6 +1,6 @@
+import Plus from "@lucide/icons/icons/plus";
+import X from "@lucide/icons/icons/x";
 import type { RoutineItem, TaskType } from "@shiftpoints/contract";
-import Plus from "lucide-react-native/icons/plus";
-import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 
 import { offeredTypes } from "../../data/writes/taskTypes";

@@ -1,6 +1,6 @@
+import Plus from "@lucide/icons/icons/plus";
+import Repeat from "@lucide/icons/icons/repeat";
 import type { Routine } from "@shiftpoints/contract";
-import Plus from "lucide-react-native/icons/plus";
-import Repeat from "lucide-react-native/icons/repeat";
 
 import { routinesResource } from "../../data/writes/routines";
 import { useResource } from "../../hooks/useResource";

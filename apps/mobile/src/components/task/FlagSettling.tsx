@@ -1,6 +1,6 @@
+import Check from "@lucide/icons/icons/check";
+import FlagOff from "@lucide/icons/icons/flag-off";
 import { canBeCredited, type Flag, flagsOf, type Task } from "@shiftpoints/contract";
-import Check from "lucide-react-native/icons/check";
-import FlagOff from "lucide-react-native/icons/flag-off";
 
 import { useAtWork, useToday } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";

@@ -1,8 +1,8 @@
+import CircleSlash from "@lucide/icons/icons/circle-slash";
+import Pencil from "@lucide/icons/icons/pencil";
+import RotateCcw from "@lucide/icons/icons/rotate-ccw";
+import Trash2 from "@lucide/icons/icons/trash";
 import type { ShownTask } from "@shiftpoints/pending-actions";
-import CircleSlash from "lucide-react-native/icons/circle-slash";
-import Pencil from "lucide-react-native/icons/pencil";
-import RotateCcw from "lucide-react-native/icons/rotate-ccw";
-import Trash2 from "lucide-react-native/icons/trash-2";
 
 import { teamResource } from "../../data/writes/team";
 import { useAtWork } from "../../hooks/SessionContext";

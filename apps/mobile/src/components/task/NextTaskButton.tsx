@@ -1,6 +1,6 @@
+import ArrowRight from "@lucide/icons/icons/arrow-right";
 import { useNavigation } from "@react-navigation/native";
 import { stillToDo } from "@shiftpoints/rules";
-import ArrowRight from "lucide-react-native/icons/arrow-right";
 
 import { usePresent } from "../../hooks/SessionContext";
 import { useCurrentDays } from "../../hooks/useDays";

@@ -1,6 +1,6 @@
+import FlagIcon from "@lucide/icons/icons/flag";
 import { flagsOf, ownFlagOf } from "@shiftpoints/contract";
 import type { ShownTask } from "@shiftpoints/pending-actions";
-import FlagIcon from "lucide-react-native/icons/flag";
 
 import { useAtWork } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";

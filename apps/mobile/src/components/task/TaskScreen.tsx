@@ -1,6 +1,6 @@
+import SearchX from "@lucide/icons/icons/search-x";
 import type { TaskId, Week } from "@shiftpoints/contract";
 import type { ShownTask } from "@shiftpoints/pending-actions";
-import SearchX from "lucide-react-native/icons/search-x";
 
 import type { WeekAddress } from "../../data/answers/week";
 import { useWeek } from "../../hooks/useDays";

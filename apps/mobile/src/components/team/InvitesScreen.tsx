@@ -1,6 +1,6 @@
+import Ticket from "@lucide/icons/icons/ticket";
+import UserPlus from "@lucide/icons/icons/user-plus";
 import type { InviteCode, Invites } from "@shiftpoints/contract";
-import Ticket from "lucide-react-native/icons/ticket";
-import UserPlus from "lucide-react-native/icons/user-plus";
 import { useState } from "react";
 
 import { invitesResource, revokeInvite } from "../../data/writes/company";

@@ -1,7 +1,7 @@
+import Check from "@lucide/icons/icons/check";
+import Copy from "@lucide/icons/icons/copy";
+import Share2 from "@lucide/icons/icons/share-2";
 import { setStringAsync } from "expo-clipboard";
-import Check from "lucide-react-native/icons/check";
-import Copy from "lucide-react-native/icons/copy";
-import Share2 from "lucide-react-native/icons/share-2";
 import { useState } from "react";
 
 import { leadsToThisDevice } from "../../data/http/serverAddress";

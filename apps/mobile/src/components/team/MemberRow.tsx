@@ -1,6 +1,6 @@
+import ChevronRight from "@lucide/icons/icons/chevron-right";
 import { useNavigation } from "@react-navigation/native";
 import type { Member } from "@shiftpoints/contract";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { memo } from "react";
 
 import { dotted, percent } from "../../strings/format";

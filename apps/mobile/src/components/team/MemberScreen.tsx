@@ -1,9 +1,9 @@
+import CalendarDays from "@lucide/icons/icons/calendar-days";
+import Plus from "@lucide/icons/icons/plus";
+import SearchX from "@lucide/icons/icons/search-x";
 import { useNavigation } from "@react-navigation/native";
 import type { Member } from "@shiftpoints/contract";
 import type { LocalDate } from "@shiftpoints/rules";
-import CalendarDays from "lucide-react-native/icons/calendar-days";
-import Plus from "lucide-react-native/icons/plus";
-import SearchX from "lucide-react-native/icons/search-x";
 
 import { checkTeam } from "../../data/writes/team";
 import { useAtWork, useToday, useWorkspace } from "../../hooks/SessionContext";

@@ -1,6 +1,6 @@
+import Pencil from "@lucide/icons/icons/pencil";
+import Plus from "@lucide/icons/icons/plus";
 import type { TaskType } from "@shiftpoints/contract";
-import Pencil from "lucide-react-native/icons/pencil";
-import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 
 import { taskTypesResource } from "../../data/writes/taskTypes";

@@ -1,7 +1,7 @@
+import Plus from "@lucide/icons/icons/plus";
 import { useNavigation } from "@react-navigation/native";
 import type { Member } from "@shiftpoints/contract";
 import { type LocalDate, weekStartOf } from "@shiftpoints/rules";
-import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 
 import { taskTypesResource } from "../../data/writes/taskTypes";

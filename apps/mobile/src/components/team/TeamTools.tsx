@@ -1,12 +1,12 @@
+import Building2 from "@lucide/icons/icons/building-complex";
+import CalendarRange from "@lucide/icons/icons/calendar-range";
+import ChartColumn from "@lucide/icons/icons/chart-column";
+import FileUp from "@lucide/icons/icons/file-up";
+import Repeat from "@lucide/icons/icons/repeat";
+import Tags from "@lucide/icons/icons/tags";
+import Ticket from "@lucide/icons/icons/ticket";
+import UserPlus from "@lucide/icons/icons/user-plus";
 import { useNavigation } from "@react-navigation/native";
-import Building2 from "lucide-react-native/icons/building-2";
-import CalendarRange from "lucide-react-native/icons/calendar-range";
-import ChartColumn from "lucide-react-native/icons/chart-column";
-import FileUp from "lucide-react-native/icons/file-up";
-import Repeat from "lucide-react-native/icons/repeat";
-import Tags from "lucide-react-native/icons/tags";
-import Ticket from "lucide-react-native/icons/ticket";
-import UserPlus from "lucide-react-native/icons/user-plus";
 
 import { t } from "../../strings/i18n";
 import { View } from "../common/base/View";

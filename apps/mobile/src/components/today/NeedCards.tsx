@@ -1,8 +1,8 @@
+import Square from "@lucide/icons/icons/square";
+import SquareCheck from "@lucide/icons/icons/square-check";
 import { useNavigation } from "@react-navigation/native";
 import { type BoardMember, isolated, type RoutineProblem, type Task } from "@shiftpoints/contract";
 import { compareTasks, startDateOf } from "@shiftpoints/rules";
-import Square from "lucide-react-native/icons/square";
-import SquareCheck from "lucide-react-native/icons/square-check";
 
 import { useToday } from "../../hooks/SessionContext";
 import { dotted, shortDate } from "../../strings/format";

@@ -1,7 +1,7 @@
+import CloudOff from "@lucide/icons/icons/cloud-off";
 import { useNavigation } from "@react-navigation/native";
 import type { BoardMember } from "@shiftpoints/contract";
 import type { LocalDate, Present, ShiftPhase } from "@shiftpoints/rules";
-import CloudOff from "lucide-react-native/icons/cloud-off";
 
 import { dotted } from "../../strings/format";
 import { t } from "../../strings/i18n";

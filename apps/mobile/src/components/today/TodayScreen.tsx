@@ -1,8 +1,8 @@
+import ClipboardList from "@lucide/icons/icons/clipboard-list";
+import X from "@lucide/icons/icons/x";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
 import { laterOf } from "@shiftpoints/rules";
-import ClipboardList from "lucide-react-native/icons/clipboard-list";
-import X from "lucide-react-native/icons/x";
 
 import { useToday } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";

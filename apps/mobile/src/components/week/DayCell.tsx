@@ -1,5 +1,5 @@
+import Moon from "@lucide/icons/icons/moon";
 import { isOvernight, type LocalDate, weekdayOf } from "@shiftpoints/rules";
-import Moon from "lucide-react-native/icons/moon";
 import { memo } from "react";
 
 import { dayOfMonth, shortWeekday } from "../../strings/format";

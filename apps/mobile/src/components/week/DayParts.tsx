@@ -1,5 +1,5 @@
+import CloudOff from "@lucide/icons/icons/cloud-off";
 import type { ShownDay } from "@shiftpoints/pending-actions";
-import CloudOff from "lucide-react-native/icons/cloud-off";
 
 import { percent } from "../../strings/format";
 import { t } from "../../strings/i18n";

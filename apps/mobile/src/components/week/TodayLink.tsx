@@ -1,5 +1,5 @@
+import ChevronRight from "@lucide/icons/icons/chevron-right";
 import { useNavigation } from "@react-navigation/native";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 
 import { useToday } from "../../hooks/SessionContext";
 import { useBoard } from "../../hooks/useBoard";

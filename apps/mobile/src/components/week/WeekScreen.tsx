@@ -1,9 +1,9 @@
+import CalendarDays from "@lucide/icons/icons/calendar-days";
+import CircleCheck from "@lucide/icons/icons/circle-check";
+import Coffee from "@lucide/icons/icons/coffee";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
 import { addDays, type LocalDate } from "@shiftpoints/rules";
-import CalendarDays from "lucide-react-native/icons/calendar-days";
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import Coffee from "lucide-react-native/icons/coffee";
 import { useCallback } from "react";
 
 import { useAtWork } from "../../hooks/SessionContext";

@@ -1,8 +1,19 @@
-import { memo } from "react";
+import { createElement, memo } from "react";
 
 import type { IconProps } from "./Icon";
 
 /** The page's own variable gives the colour, so no icon has to watch for dark mode. */
-export const Icon = memo(function Icon({ glyph: Drawing, color = "muted", size = 20 }: IconProps) {
-  return <Drawing size={size} color={`var(--color-${color})`} />;
+export const Icon = memo(function Icon({ glyph, color = "muted", size = 20 }: IconProps) {
+  return (
+    <svg
+      aria-hidden="true"
+      className="glyph"
+      viewBox="0 0 24 24"
+      width={size}
+      height={size}
+      stroke={`var(--color-${color})`}
+    >
+      {glyph.node.map(([tag, attributes]) => createElement(tag, attributes))}
+    </svg>
+  );
 });

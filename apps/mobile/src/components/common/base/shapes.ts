@@ -1,1 +1,1 @@
-export { Circle, Line, Path, Svg } from "react-native-svg";
+export { Circle, G, Line, Path, Svg } from "react-native-svg";

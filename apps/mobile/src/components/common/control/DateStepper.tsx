@@ -1,7 +1,7 @@
+import ChevronLeft from "@lucide/icons/icons/chevron-left";
+import ChevronRight from "@lucide/icons/icons/chevron-right";
+import Undo2 from "@lucide/icons/icons/undo-2";
 import { addDays, type LocalDate, weekStartOf } from "@shiftpoints/rules";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
-import Undo2 from "lucide-react-native/icons/undo-2";
 
 import { useToday } from "../../../hooks/SessionContext";
 import { shortDate, weekRange } from "../../../strings/format";

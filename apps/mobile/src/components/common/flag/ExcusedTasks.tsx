@@ -1,5 +1,5 @@
+import CircleSlash from "@lucide/icons/icons/circle-slash";
 import type { Day, ExcusedTask, UserId } from "@shiftpoints/contract";
-import CircleSlash from "lucide-react-native/icons/circle-slash";
 
 import type { TaskToSettle } from "../../../data/writes/settleTasks";
 import { useAtWork } from "../../../hooks/SessionContext";

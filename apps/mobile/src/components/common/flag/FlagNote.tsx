@@ -1,5 +1,5 @@
+import FlagIcon from "@lucide/icons/icons/flag";
 import type { Flag } from "@shiftpoints/contract";
-import FlagIcon from "lucide-react-native/icons/flag";
 
 import { useWorkspace } from "../../../hooks/SessionContext";
 import { useTimeThen } from "../../../hooks/useTimeThen";

@@ -1,7 +1,7 @@
+import Calendar from "@lucide/icons/icons/calendar";
+import Clock from "@lucide/icons/icons/clock";
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { type LocalDate, type LocalTime, toInstant } from "@shiftpoints/rules";
-import Calendar from "lucide-react-native/icons/calendar";
-import Clock from "lucide-react-native/icons/clock";
 import { useState } from "react";
 import { Keyboard, Platform } from "react-native";
 

@@ -1,6 +1,6 @@
-import Check from "lucide-react-native/icons/check";
-import SearchX from "lucide-react-native/icons/search-x";
-import X from "lucide-react-native/icons/x";
+import Check from "@lucide/icons/icons/check";
+import SearchX from "@lucide/icons/icons/search-x";
+import X from "@lucide/icons/icons/x";
 import { type ReactNode, useMemo, useState } from "react";
 import { Modal } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";

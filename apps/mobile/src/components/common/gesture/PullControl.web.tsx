@@ -1,8 +1,8 @@
-import ArrowDown from "lucide-react-native/icons/arrow-down";
+import ArrowDown from "@lucide/icons/icons/arrow-down";
 import { useState } from "react";
 import { ActivityIndicator, type RefreshControlProps } from "react-native";
 
-import { usePalette } from "../../../theme/theme";
+import { Icon } from "../base/Icon";
 import { type Drag, useTouchDrag } from "./useTouchDrag";
 
 const RESISTANCE = 0.6;
@@ -14,7 +14,6 @@ const pulledBy = ({ across, down }: Drag) =>
 
 /** react-native-web draws no RefreshControl, but hands it the list as its child. */
 export function PullControl({ refreshing, onRefresh, children }: RefreshControlProps) {
-  const { accent, outline } = usePalette();
   const [pulled, setPulled] = useState(0);
   const drag = useTouchDrag({
     mayStart: ({ currentTarget }) => (currentTarget.lastElementChild?.scrollTop ?? 0) <= 0,
@@ -33,10 +32,10 @@ export function PullControl({ refreshing, onRefresh, children }: RefreshControlP
         className="flex shrink-0 items-center justify-center overflow-hidden"
         style={{ height: pulled }}
       >
-        {refreshing && pulled > 0 && <ActivityIndicator color={accent} />}
+        {refreshing && pulled > 0 && <ActivityIndicator color="var(--color-accent)" />}
         {!refreshing && pulled > 0 && (
           <div style={{ transform: isArmed ? "rotate(180deg)" : undefined }}>
-            <ArrowDown color={isArmed ? accent : outline} />
+            <Icon glyph={ArrowDown} size={24} color={isArmed ? "accent" : "outline"} />
           </div>
         )}
       </div>

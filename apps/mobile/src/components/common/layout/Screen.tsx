@@ -1,5 +1,5 @@
+import ArrowLeft from "@lucide/icons/icons/arrow-left";
 import { useNavigation, useRoute } from "@react-navigation/native";
-import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import { createContext, type ReactNode, useContext } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 

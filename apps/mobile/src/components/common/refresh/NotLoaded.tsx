@@ -1,5 +1,5 @@
-import CircleAlert from "lucide-react-native/icons/circle-alert";
-import CloudOff from "lucide-react-native/icons/cloud-off";
+import CircleAlert from "@lucide/icons/icons/circle-exclamation-point";
+import CloudOff from "@lucide/icons/icons/cloud-off";
 
 import { causeOf, isOfflineError } from "../../../data/http/apiError";
 import { t } from "../../../strings/i18n";

@@ -1,5 +1,5 @@
+import RefreshCw from "@lucide/icons/icons/refresh-cw";
 import { chunk } from "es-toolkit/array";
-import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { Fragment, type ReactElement, type ReactNode } from "react";
 
 import { causeOf, Unreachable } from "../../../data/http/apiError";

@@ -1,5 +1,5 @@
+import Check from "@lucide/icons/icons/check";
 import type { Task } from "@shiftpoints/contract";
-import Check from "lucide-react-native/icons/check";
 
 import { t } from "../../../strings/i18n";
 import { Icon } from "../base/Icon";

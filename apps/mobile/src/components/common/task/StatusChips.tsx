@@ -1,11 +1,11 @@
+import Check from "@lucide/icons/icons/check";
+import Circle from "@lucide/icons/icons/circle";
+import CloudUpload from "@lucide/icons/icons/cloud-upload";
+import Flag from "@lucide/icons/icons/flag";
+import Forward from "@lucide/icons/icons/forward";
+import X from "@lucide/icons/icons/x";
 import { flagsOf, type UserId } from "@shiftpoints/contract";
 import type { ShownTask } from "@shiftpoints/pending-actions";
-import Check from "lucide-react-native/icons/check";
-import Circle from "lucide-react-native/icons/circle";
-import CloudUpload from "lucide-react-native/icons/cloud-upload";
-import Flag from "lucide-react-native/icons/flag";
-import Forward from "lucide-react-native/icons/forward";
-import X from "lucide-react-native/icons/x";
 
 import { useHeldUpCount } from "../../../hooks/useOutbox";
 import { whoSaysSo } from "../../../strings/describeFlag";

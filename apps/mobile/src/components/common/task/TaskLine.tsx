@@ -1,8 +1,8 @@
+import MessageSquare from "@lucide/icons/icons/message-square";
+import TextIcon from "@lucide/icons/icons/text-align-start";
 import { useNavigation } from "@react-navigation/native";
 import type { ShownTask } from "@shiftpoints/pending-actions";
 import { canBeCompleted, isLate, presentAt } from "@shiftpoints/rules";
-import MessageSquare from "lucide-react-native/icons/message-square";
-import TextIcon from "lucide-react-native/icons/text-align-start";
 import { memo } from "react";
 import { useStore } from "zustand";
 

@@ -1,6 +1,6 @@
+import Repeat from "@lucide/icons/icons/repeat";
 import type { ShownTask } from "@shiftpoints/pending-actions";
 import { startDateOf } from "@shiftpoints/rules";
-import Repeat from "lucide-react-native/icons/repeat";
 import type { ReactNode } from "react";
 
 import { usePresent } from "../../../hooks/SessionContext";

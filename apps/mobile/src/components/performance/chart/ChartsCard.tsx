@@ -1,5 +1,5 @@
+import List from "@lucide/icons/icons/list";
 import type { PeriodStats } from "@shiftpoints/rules";
-import List from "lucide-react-native/icons/list";
 import { useMemo, useState } from "react";
 
 import { t } from "../../../strings/i18n";

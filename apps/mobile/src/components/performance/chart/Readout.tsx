@@ -1,7 +1,7 @@
+import ChevronLeft from "@lucide/icons/icons/chevron-left";
+import ChevronRight from "@lucide/icons/icons/chevron-right";
 import { useNavigation } from "@react-navigation/native";
 import type { PeriodStats } from "@shiftpoints/rules";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { use } from "react";
 import { AccessibilityInfo } from "react-native";
 

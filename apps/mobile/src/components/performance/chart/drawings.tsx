@@ -1,8 +1,8 @@
 // The only file that imports the chart library. Load it through `useDrawings`, never directly.
 import { memo } from "react";
-import Svg, { G } from "react-native-svg";
 
 import { usePalette } from "../../../theme/theme";
+import { G, Svg } from "../../common/base/shapes";
 import { type Plot, STROKES, type Stroke, secondLineOf, type Values } from "./plot";
 import { VictoryBar, VictoryLine, VictoryScatter } from "./victory";
 

@@ -1,5 +1,5 @@
+import Download from "@lucide/icons/icons/download";
 import type { DateRange } from "@shiftpoints/rules";
-import Download from "lucide-react-native/icons/download";
 
 import { fetchReportFile, type ReportFile } from "../../../data/answers/report";
 import { shareCsv } from "../../../device/files";

@@ -41,3 +41,18 @@ test("an excused task is handed on from its day", async () => {
   await app.see("1 task reassigned.");
   expect((await server.ok(ben, "GET /days/2027-01-07")).tasks).toHaveLength(2);
 });
+
+test("an excused task opens with its history, from its day and from a link", async () => {
+  const { app, server, maria, ana } = await openYesterday();
+  await app.tap(/Room 105.*Excused/);
+  await app.tap("Show history");
+  await app.see("Excused by Maria");
+
+  // Its week is not on the phone.
+  const far = await server.assign(maria, ana, { title: "Attic", date: "2027-03-01" });
+  await server.ok(maria, `POST /tasks/${far.id}/excuse`, { reason: "Closed for repairs" });
+  await app.page.goto(`tasks/${far.id}`);
+  await app.see("Closed for repairs");
+  await app.tap("Show history");
+  await app.see("Excused by Maria");
+});

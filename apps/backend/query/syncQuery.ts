@@ -42,9 +42,11 @@ export async function readSync(
 }
 
 /** What a phone would ask for next after a completion, so that it needs no second request. */
-export const readAfterCompletion =
-  ({ database: { db }, clock }: Services) =>
-  async (caller: ActiveMember, query: SyncQuery) => ({
-    profile: await readProfile(db, caller, presentAt(clock(), caller.zone)),
-    sync: await readSync(db, caller, query, clock()),
-  });
+export const readAfterCompletion = async (
+  { database: { db }, clock }: Services,
+  caller: ActiveMember,
+  query: SyncQuery,
+) => ({
+  profile: await readProfile(db, caller, presentAt(clock(), caller.zone)),
+  sync: await readSync(db, caller, query, clock()),
+});

@@ -23,7 +23,7 @@ export function taskHandlers(services: Services): Handlers<typeof taskRoutes> {
     if (!isId(params.id)) throw takenAway();
     const completed = await tasks.complete(caller, taskId(params), request);
     if (!request.sync) return completed;
-    return { ...completed, ...(await readAfterCompletion(services)(caller, request.sync)) };
+    return { ...completed, ...(await readAfterCompletion(services, caller, request.sync)) };
   }
 
   return {

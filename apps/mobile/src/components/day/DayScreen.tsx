@@ -58,7 +58,12 @@ export function DayScreen({ route, navigation }: RouteProps<"Day">) {
       list={taskList(day?.tasks ?? [], (task) => ({ aside: dateIfNextMorning(task) }))}
       bottom={
         day?.excused.length ? (
-          <ExcusedTasks tasks={day.excused} date={date} memberId={memberId} />
+          <ExcusedTasks
+            tasks={day.excused}
+            date={date}
+            memberId={memberId}
+            onOpen={(id) => navigation.navigate("Task", { id })}
+          />
         ) : null
       }
       top={

@@ -1,10 +1,11 @@
 import CircleSlash from "@lucide/icons/icons/circle-slash";
-import type { Day, ExcusedTask, UserId } from "@shiftpoints/contract";
+import type { Day, ExcusedTask, TaskId, UserId } from "@shiftpoints/contract";
 
 import type { TaskToSettle } from "../../../data/writes/settleTasks";
 import { useAtWork } from "../../../hooks/SessionContext";
 import { dotted } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
+import { Pressable } from "../base/Pressable";
 import { View } from "../base/View";
 import { Banner } from "../control/Banner";
 import { Button } from "../control/Button";
@@ -31,26 +32,42 @@ function ReopenButton({ task }: { task: TaskToSettle }) {
   );
 }
 
+const HEADLINE = "flex-row flex-wrap items-center justify-between gap-2";
+
+function Headline({ text, onPress }: { text: string; onPress?: () => void }) {
+  const content = (
+    <>
+      <Text variant="strong" tone="muted" className="shrink">
+        {text}
+      </Text>
+      <Chip label={t("flags.excused")} glyph={CircleSlash} />
+    </>
+  );
+  if (!onPress) return <View className={HEADLINE}>{content}</View>;
+  return (
+    <Pressable role="button" onPress={onPress} className={`${HEADLINE} -m-3 p-3 active:opacity-70`}>
+      {content}
+    </Pressable>
+  );
+}
+
 type Props = {
   tasks: readonly ExcusedTask[];
   date: Day["date"];
   /** Absent on the user's own day. */
   memberId?: UserId;
+  /** Absent on the task's own screen. */
+  onOpen?: (id: TaskId) => void;
 };
 
 /** A day's excused tasks, each with its reason. A manager can reopen them, or hand them on. */
-export function ExcusedTasks({ tasks, date, memberId }: Props) {
+export function ExcusedTasks({ tasks, date, memberId, onOpen }: Props) {
   const { user, membership } = useAtWork();
   return (
     <View className="gap-1.5">
       {tasks.map(({ id, title, start, reason, handedOnAs }) => (
         <Card key={id} role="group" aria-label={title} className="gap-1">
-          <View className="flex-row flex-wrap items-center justify-between gap-2">
-            <Text variant="strong" tone="muted" className="shrink">
-              {dotted(start, title)}
-            </Text>
-            <Chip label={t("flags.excused")} glyph={CircleSlash} />
-          </View>
+          <Headline text={dotted(start, title)} onPress={onOpen && (() => onOpen(id))} />
           {reason ? <Text selectable>{reason}</Text> : null}
           {handedOnAs && <Text tone="muted">{t("flags.handedOn")}</Text>}
           {membership.role === "manager" && !handedOnAs && (

@@ -213,7 +213,7 @@ type Timed = Pick<
 >;
 
 /** The time in which the assignee can complete a task, as it now stands. */
-export function presentChance(task: Timed, zone: string): HeldChance {
+function presentChance(task: Timed, zone: string): HeldChance {
   const { assigneeId, date, givenAt, reopenedAt } = task;
   const from = laterOf(givenAt, reopenedAt ?? givenAt);
   return { assigneeId, date, from, until: dueAtOf(task, zone) };

@@ -12,10 +12,10 @@ export type ActionId = string | null | undefined;
 // Marked, since a refused completion lends its id to a flag, and has completed nothing.
 const marked = (actionId: ActionId) => (actionId ? [`flag:${actionId}`] : []);
 
-export const hasFlagAction = (task: LedgerTask, actionId: ActionId) =>
+const hasFlagAction = (task: LedgerTask, actionId: ActionId) =>
   marked(actionId).some((id) => task.appliedActionIds.includes(id));
 
-export const withFlagAction = (task: LedgerTask, actionId: ActionId): LedgerTask => ({
+const withFlagAction = (task: LedgerTask, actionId: ActionId): LedgerTask => ({
   ...task,
   appliedActionIds: task.appliedActionIds.concat(marked(actionId)),
 });

@@ -43,11 +43,7 @@ export function TaskNeed({ task, member, formerName, isSelected, onToggle, onAct
     task.handedOnAs && t("flags.handedOn"),
   );
 
-  function open() {
-    // An excused task is found only on its day.
-    if (task.excuse) navigation.navigate("Day", { date: task.date, memberId: task.assigneeId });
-    else navigation.navigate("Task", { id: task.id });
-  }
+  const open = () => navigation.navigate("Task", { id: task.id });
 
   return (
     <Card isBare>

@@ -12,7 +12,9 @@ function useRowsInView(keys: string[], firstRows: number) {
   const [heightByKey] = useState(() => new Map<string, number>());
   const firstSpan = { from: 0, to: firstRows };
   const [span, setSpan] = useState(firstSpan);
-  const { from, to } = span.from < keys.length ? span : firstSpan;
+  const { from, to } = span;
+  // A list that has emptied, or shrunk to end above these rows, begins again.
+  if (from >= keys.length && (from > 0 || to !== firstRows)) setSpan(firstSpan);
   const heights = () => keys.map((key) => heightByKey.get(key) ?? 0);
 
   function measure(mounted: Element[]) {
@@ -32,11 +34,11 @@ function useRowsInView(keys: string[], firstRows: number) {
 
   function follow() {
     const next = spanInView();
-    if (next.from !== span.from || next.to !== span.to) setSpan(next);
+    if (next.from !== from || next.to !== to) setSpan(next);
   }
 
   const followAfterPaint = useEffectEvent(() => {
-    const isWhole = keys.length > 0 && span.from === 0 && span.to >= keys.length;
+    const isWhole = from === 0 && to >= keys.length;
     if (!isWhole) startTransition(follow);
   });
   const windowHeight = useWindowDimensions().height;

@@ -86,15 +86,16 @@ export function TaskForm(props: Props) {
         multiline
       />
       <TypeField types={offeredTypes(types, task?.typeId)} {...type} />
+
+      <DateField
+        label={t("team.form.date")}
+        hint={schedule.dateHint}
+        min={schedule.earliestDate}
+        max={addMonths(schedule.today, LIMITS.monthsAhead)}
+        {...date}
+        onChange={schedule.chooseDate}
+      />
       <BelowTheFold>
-        <DateField
-          label={t("team.form.date")}
-          hint={schedule.dateHint}
-          min={schedule.earliestDate}
-          max={addMonths(schedule.today, LIMITS.monthsAhead)}
-          {...date}
-          onChange={schedule.chooseDate}
-        />
         <TimeField label={t("team.form.start")} {...start} />
         <ScheduleWarning control={control} />
         <OvernightField control={control} task={task} />

@@ -82,7 +82,7 @@ export function RotaScreen({ route, navigation }: RouteProps<"Rota">) {
         usesWidth
         live={live}
         notDownloaded={t("rota.notDownloaded")}
-        list={{ rows: members, keyOf, draw: drawRow, firstRows: 4 }}
+        list={{ rows: members, keyOf, draw: drawRow, firstRows: 5 }}
         top={
           <WeekStepper start={start} onChange={(next) => navigation.setParams({ start: next })} />
         }

@@ -43,7 +43,7 @@ export function ReportsScreen(props: RouteProps<"Reports">) {
       footer={<ReportFiles range={range} />}
       list={{
         rows: report?.members ?? [],
-        firstRows: 4,
+        firstRows: 5,
         keyOf: (member) => member.userId,
         draw: (member) => (
           <PersonLine

@@ -79,6 +79,10 @@ test-native: $(INSTALLED)
 test-e2e: test-tools build
 	WEB_OUT_DIR="$(CURDIR)/dist/web" $(BIN)/vitest run --project e2e
 
+.PHONY: test-hermes
+test-hermes: $(INSTALLED)
+	node apps/mobile/test/hermes/run.mjs
+
 bench: test-tools build
 	$(NODE_TS) bench/api/run.ts
 	$(NODE_TS) bench/plumbing/run.ts

@@ -1,13 +1,14 @@
 /** `101-120` or `A1 – A9`, but no part of a date, a time, a decimal or a longer chain of numbers. */
 const RANGE =
-  /(?<![\p{L}\d]|\d[-–:./,])(?<letters>\p{L}*)(?<from>\d{1,6}) ?[-–] ?(?:\k<letters>)?(?<to>\d{1,6})(?![\p{L}\d]|[-–:./,]\d)/gu;
+  /(?<![\p{L}\d]|\d[-–:./,])(\p{L}*)(\d{1,6}) ?[-–] ?\1?(\d{1,6})(?![\p{L}\d]|[-–:./,]\d)/gu;
 const QUOTED = /^["“„«](.*)["”“»]$/;
 
 function* titlesOfLine(line: string): Generator<string> {
   const [range, ...otherRanges] = line.matchAll(RANGE);
   if (!range || otherRanges.length > 0) return yield line;
 
-  const { letters = "", from = "", to = "" } = range.groups ?? {};
+  // By position, since Hermes' matchAll drops the names of groups.
+  const [, letters = "", from = "", to = ""] = range;
   const quoted = QUOTED.exec(line)?.[1];
   if (Number(from) >= Number(to)) return yield line;
   if (quoted) return yield quoted.trim();

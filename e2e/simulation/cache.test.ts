@@ -1,11 +1,13 @@
 import { addDays, DAY_MS, PERIODS } from "@shiftpoints/rules";
 import { expect, test } from "vitest";
 
-import { boardResource } from "../../apps/mobile/src/data/answers/board";
-import { reportResource } from "../../apps/mobile/src/data/answers/report";
-import { otherStatsResource } from "../../apps/mobile/src/data/answers/stats";
-import { weekResource } from "../../apps/mobile/src/data/answers/week";
+import {
+  boardResource,
+  otherStatsResource,
+  reportResource,
+} from "../../apps/mobile/src/data/browse/resources";
 import { CACHE_LIMIT_BYTES } from "../../apps/mobile/src/data/cache/answerCache";
+import { weekResource } from "../../apps/mobile/src/data/weeks/week";
 import { LOGIN_PAGE } from "./rig/network";
 import { startScene } from "./rig/scene";
 

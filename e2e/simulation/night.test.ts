@@ -9,7 +9,7 @@ import {
 import { expect, test } from "vitest";
 
 import { describeNothingOpen } from "../../apps/mobile/src/components/week/describeNothingOpen";
-import { currentDaysOf } from "../../apps/mobile/src/data/answers/knownWeeks";
+import { currentDaysOf } from "../../apps/mobile/src/data/weeks/knownWeeks";
 import { layOverDays } from "../../packages/pending-actions";
 import { startScene } from "./rig/scene";
 

@@ -5,8 +5,8 @@ import {
   describeChange,
   summarize,
 } from "../../apps/mobile/src/components/common/refresh/describeFindings";
-import { currentDaysOf } from "../../apps/mobile/src/data/answers/knownWeeks";
-import { weekResource } from "../../apps/mobile/src/data/answers/week";
+import { currentDaysOf } from "../../apps/mobile/src/data/weeks/knownWeeks";
+import { weekResource } from "../../apps/mobile/src/data/weeks/week";
 import { createPhone } from "./rig/phone";
 import { startScene } from "./rig/scene";
 
@@ -251,7 +251,7 @@ test.each([2, 5])(
       expect(await pullAndSeeDue(view)).toEqual(["1 reopened", ["Room 101"]]);
 
     // She browses to its own week, whose copy then goes stale.
-    await Promise.all([phone.workspace.answers.ensure(weekResource(task.date)), network.settle()]);
+    await Promise.all([phone.workspace.own.ensure(weekResource(task.date)), network.settle()]);
     await world.ok(world.maria, `DELETE /tasks/${task.id}`);
     for (const view of views) expect(await pullAndSeeDue(view)).toEqual(["1 removed", []]);
   },

@@ -126,7 +126,7 @@ const BREAKAGES = {
   ],
   "lets go before the cache has the answer": [
     /^Flicker/,
-    { workspace: ({ answers }) => Object.assign(answers, { amend: async () => {} }) },
+    { workspace: ({ own }) => Object.assign(own, { edit() {} }) },
   ],
   "passes to whoever signs in next": [/^Leak/, { phone: handQueueOver }],
   "does not send the date that she saw": [/^Wrong job/, leaveOutOfSeen("date")],

@@ -1,7 +1,7 @@
 import { addDays, DAY_MS, HOUR_MS, MINUTE_MS, PERIODS } from "@shiftpoints/rules";
 import { expect, test } from "vitest";
 
-import { prefsResource } from "../../apps/mobile/src/data/answers/prefs";
+import { prefsResource } from "../../apps/mobile/src/data/own/resources";
 import { saidBy, shownOn } from "./rig/agreement";
 import { startScene } from "./rig/scene";
 
@@ -71,16 +71,16 @@ test("a refusal that comes as bytes, as for a photo, does not read as being offl
 
 test("a slow read does not undo a write that overtook it", async () => {
   const { world, phone, network, ana } = await startScene();
-  const { answers } = phone.workspace;
-  const ended = answers.pull(prefsResource);
+  const { own } = phone.workspace;
+  const ended = own.pull(prefsResource);
   await world.time.pass(0);
   await network.open[0].reachServer();
   await world.time.pass(1000);
   const prefs = await world.ok(ana, "PUT /prefs", { morning: false });
-  await answers.amend(prefsResource, () => prefs, world.time.now());
+  own.take(prefsResource, { data: prefs, serverTime: world.time.now() }, own.state.getState());
   await Promise.all([ended, network.settle()]);
 
-  expect(answers.peek(prefsResource).data.morning).toBe(false);
+  expect(own.peek(prefsResource).data.morning).toBe(false);
 });
 
 test("a write made during a pull shows although the pull's answer lacks it", async () => {

@@ -1,7 +1,7 @@
 import { addDays, DAY_MS, HOUR_MS, MINUTE_MS, PERIODS, weekStartOf } from "@shiftpoints/rules";
 import { expect, test } from "vitest";
 
-import { prefsResource } from "../../apps/mobile/src/data/answers/prefs";
+import { prefsResource } from "../../apps/mobile/src/data/own/resources";
 import { createDice } from "./random/dice";
 import { saidBy, shownOn } from "./rig/agreement";
 import { isCompletion } from "./rig/network";
@@ -91,7 +91,7 @@ test("an open app learns of a change by its check, whatever the toggles", async 
 
   await world.ok(ana, "PUT /prefs", { newTask: false });
   expect(await requestsOf(scene, phone.workspace.check)).toEqual(["GET /sync", "GET /prefs"]);
-  expect(phone.workspace.answers.peek(prefsResource).data.newTask).toBe(false);
+  expect(phone.workspace.own.peek(prefsResource).data.newTask).toBe(false);
 
   await world.assign(ana);
   await requestsOf(scene, phone.workspace.check);

@@ -2,9 +2,9 @@ import { addDays, datesOfWeek } from "@shiftpoints/rules";
 import { expect, test } from "vitest";
 
 import { picture } from "../../apps/backend/test/routeTable";
-import { photoQuery } from "../../apps/mobile/src/data/answers/photo";
-import { weekResource } from "../../apps/mobile/src/data/answers/week";
+import { photoQuery } from "../../apps/mobile/src/data/browse/photo";
 import { CACHE_LIMIT_BYTES } from "../../apps/mobile/src/data/cache/answerCache";
+import { weekResource } from "../../apps/mobile/src/data/weeks/week";
 import { teamResource } from "../../apps/mobile/src/data/writes/team";
 import { startScene } from "./rig/scene";
 
@@ -85,7 +85,7 @@ test("the photo is there offline although Profile was never opened", async () =>
   });
   await restartOffline(scene);
 
-  const shown = phone.workspace.answers.client.query(photoQuery(phone.workspace, photoUrl));
+  const shown = phone.workspace.browsed.client.query(photoQuery(phone.workspace, photoUrl));
   expect(await shown).toBe(jpeg.toString("base64"));
 });
 
@@ -100,8 +100,8 @@ test.each([
   await setRole("manager");
   await scene.reopen();
   const bensWeek = weekResource(world.today(), world.ben.userId);
-  const { answers } = phone.workspace;
-  await Promise.all([answers.ensure(bensWeek), answers.ensure(teamResource), network.settle()]);
+  const { browsed } = phone.workspace;
+  await Promise.all([browsed.ensure(bensWeek), browsed.ensure(teamResource), network.settle()]);
   const stored = () => [...disk.items.values()].join();
   expect(stored()).toContain("Ben's job");
 
@@ -110,10 +110,10 @@ test.each([
   await Promise.all([phone.workspace.check(), network.settle()]);
   disk.failsToWrite = () => false;
   if (storageFails) await restartOffline(scene);
-  await phone.workspace.answers.restore(bensWeek);
+  await phone.workspace.browsed.restore(bensWeek);
 
   expect(JSON.stringify(phone.workspace.weeks.getState())).not.toContain("Ben");
-  expect(phone.workspace.answers.peek(teamResource)).toBeUndefined();
+  expect(phone.workspace.browsed.peek(teamResource)).toBeUndefined();
   expect(stored()).not.toContain("Ben");
   expect(phone.shows.task(task).title).toBe("Room 101");
 });

@@ -3,9 +3,9 @@ import { describe, expect, test } from "vitest";
 import { storageKeys } from "../../apps/mobile/src/data/cache/storageKeys";
 import { typedServerAddress } from "../../apps/mobile/src/data/http/serverAddress";
 import { signIn } from "../../apps/mobile/src/data/writes/account";
-import { phoneOfFirstRelease } from "./rig/firstRelease";
 import { isCompletion, LOGIN_PAGE } from "./rig/network";
 import { createPhone } from "./rig/phone";
+import { phoneOfRelease } from "./rig/releasedPhones";
 import { startScene } from "./rig/scene";
 
 // One backend answers at both, so the second is the worst case: a copy that knows the same people.
@@ -145,7 +145,7 @@ describe("with no address built in", () => {
 
   test("1.0.0's week opens, and its queue goes to the server that knows its owner", async () => {
     const { world, ana, task } = await startScene();
-    const phone = phoneOfFirstRelease(world, "employee", { person: ana, task });
+    const phone = phoneOfRelease("1.0.0", world, "employee", { person: ana, task });
     phone.builtInServer = null;
     await phone.restart();
     expect(phone.shows.task(task).note).toBe("Towels changed");

@@ -1,13 +1,20 @@
 import { describe, expect, test } from "vitest";
 
-import { prefsResource } from "../../apps/mobile/src/data/answers/prefs";
-import { profileResource } from "../../apps/mobile/src/data/answers/profile";
-import { statsResource } from "../../apps/mobile/src/data/answers/stats";
-import { weekResource } from "../../apps/mobile/src/data/answers/week";
+import {
+  boardResource,
+  reportResource,
+  rotaResource,
+} from "../../apps/mobile/src/data/browse/resources";
 import { requestTo } from "../../apps/mobile/src/data/http/request";
+import {
+  prefsResource,
+  profileResource,
+  statsResource,
+} from "../../apps/mobile/src/data/own/resources";
+import { weekResource } from "../../apps/mobile/src/data/weeks/week";
 import { taskTypesResource } from "../../apps/mobile/src/data/writes/taskTypes";
 import { teamResource } from "../../apps/mobile/src/data/writes/team";
-import { phoneOfFirstRelease } from "./rig/firstRelease";
+import { phoneOfRelease } from "./rig/releasedPhones";
 import { startScene } from "./rig/scene";
 
 /** Delivers the server's answer with each of its fields passed through `revive`. */
@@ -28,22 +35,23 @@ const fromLaterRelease = rewritten((key, value) => {
   return LISTED_VALUES.includes(key) ? "added_later" : value;
 });
 
-describe("after the app's upgrade from 1.0.0", () => {
-  async function openOffline(who) {
-    const { world } = await startScene();
-    const phone = phoneOfFirstRelease(world, who);
-    phone.network.isOnline = false;
-    await phone.restart();
-    return phone;
-  }
+async function openOffline(release, who) {
+  const { world } = await startScene();
+  const phone = phoneOfRelease(release, world, who);
+  phone.network.isOnline = false;
+  await phone.restart();
+  return phone;
+}
 
-  async function stored(phone, resource) {
-    await phone.workspace.answers.restore(resource);
-    return phone.workspace.answers.peek(resource)?.data;
-  }
+async function stored(home, resource) {
+  await home.restore(resource);
+  return home.peek(resource)?.data;
+}
 
+describe.each(["1.0.0", "1.1.0"])("after the app's upgrade from %s", (release) => {
   test("the employee's week, figures and waiting work open offline", async () => {
-    const phone = await openOffline("employee");
+    const phone = await openOffline(release, "employee");
+    const { own } = phone.workspace;
 
     const tasks = phone.shows.days().flatMap((day) => day.tasks);
     expect(tasks.map(({ title, status, note }) => [title, status, note])).toEqual([
@@ -54,8 +62,8 @@ describe("after the app's upgrade from 1.0.0", () => {
       ["Room 102", "assigned", null],
       ["Laundry", "assigned", null],
     ]);
-    expect(await stored(phone, prefsResource)).toMatchObject({ morningTime: "07:00" });
-    await Promise.all([stored(phone, statsResource), stored(phone, profileResource)]);
+    expect(await stored(own, prefsResource)).toMatchObject({ morningTime: "07:00" });
+    await Promise.all([stored(own, statsResource), stored(own, profileResource)]);
     expect(phone.shows.stats("all")).toMatchObject({ completed: 2, counted: 5 });
     expect(phone.shows.profile().recentTasks.map(({ title }) => title)).toEqual([
       "Room 101",
@@ -64,18 +72,18 @@ describe("after the app's upgrade from 1.0.0", () => {
   });
 
   test("the manager's team, types and a member's week open offline", async () => {
-    const phone = await openOffline("manager");
+    const { browsed } = (await openOffline(release, "manager")).workspace;
 
-    const { members } = await stored(phone, teamResource);
+    const { members } = await stored(browsed, teamResource);
     expect(members.map((member) => member.displayName)).toEqual(["Ana", "Ben", "Maria"]);
-    expect((await stored(phone, taskTypesResource)).taskTypes).toHaveLength(4);
-    const week = await stored(phone, weekResource("2027-01-06", members[0].userId));
+    expect((await stored(browsed, taskTypesResource)).taskTypes).toHaveLength(4);
+    const week = await stored(browsed, weekResource("2027-01-06", members[0].userId));
     expect(week.days.flatMap((day) => day.tasks)).toHaveLength(6);
   });
 
   test("the waiting completion arrives, with no new sign-in", async () => {
     const { world, ana, task } = await startScene();
-    const phone = phoneOfFirstRelease(world, "employee", { person: ana, task });
+    const phone = phoneOfRelease(release, world, "employee", { person: ana, task });
     phone.builtInServer = "https://tasks.example.com";
 
     await phone.restart();
@@ -83,6 +91,34 @@ describe("after the app's upgrade from 1.0.0", () => {
 
     expect(await world.ok(ana, `GET /tasks/${task.id}`)).toMatchObject({ note: "Towels changed" });
   });
+});
+
+test("1.1.0's flags, draft and marks open offline", async () => {
+  const phone = await openOffline("1.1.0", "employee");
+  const { account, marks } = phone.workspace;
+  const tasks = phone.shows.days().flatMap((day) => day.tasks);
+  const task = (title) => tasks.find((each) => each.title === title);
+
+  expect(task("Windows").flag).toMatchObject({ reason: "broken" });
+  expect(task("Stairs")).toMatchObject({
+    flag: { note: "No light" },
+    unsentFlag: { kind: "flag" },
+  });
+  expect(account.drafts.read(task("Room 102").id)).toBe("Guest asked");
+  expect(marks.store.getState()).toEqual({ [task("Laundry").id]: "changed" });
+});
+
+test("1.1.0's board, rota and report open offline", async () => {
+  const { browsed } = (await openOffline("1.1.0", "manager")).workspace;
+  const [from, to] = ["2027-01-04", "2027-01-06"];
+
+  for (const resource of [boardResource(to), rotaResource(to), reportResource({ from, to })]) {
+    const { members } = await stored(browsed, resource);
+    expect(
+      members.map((member) => member.displayName),
+      resource.key,
+    ).toContain("Ana");
+  }
 });
 
 test("what another release stored is fetched again, though nothing has changed since", async () => {

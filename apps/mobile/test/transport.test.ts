@@ -4,7 +4,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { AxiosStatic } from "axios";
 import NativeRequest from "react-native/Libraries/Network/XMLHttpRequest";
 
-import { fetchReportFile } from "../src/data/answers/report";
+import { fetchReportFile } from "../src/data/browse/resources";
 import { createHttp } from "../src/data/http/http";
 import { requestTo } from "../src/data/http/request";
 import { createServerClock } from "../src/data/http/serverClock";

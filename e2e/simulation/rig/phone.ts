@@ -1,14 +1,13 @@
 import { computeStats } from "@shiftpoints/rules";
 
-import { ownDaysOf } from "../../../apps/mobile/src/data/answers/knownWeeks";
-import { profileResource } from "../../../apps/mobile/src/data/answers/profile";
-import { statsResource } from "../../../apps/mobile/src/data/answers/stats";
-import { weekResource } from "../../../apps/mobile/src/data/answers/week";
+import { profileResource, statsResource } from "../../../apps/mobile/src/data/own/resources";
 import { announceNews } from "../../../apps/mobile/src/data/queue/announceNews";
 import { currentNews } from "../../../apps/mobile/src/data/queue/currentNews";
 import { describeNews } from "../../../apps/mobile/src/data/queue/kinds";
 import { keepInSync } from "../../../apps/mobile/src/data/session/keepInSync";
 import { createSession } from "../../../apps/mobile/src/data/session/session";
+import { ownDaysOf } from "../../../apps/mobile/src/data/weeks/knownWeeks";
+import { weekResource } from "../../../apps/mobile/src/data/weeks/week";
 import { signIn } from "../../../apps/mobile/src/data/writes/account";
 import { createNamedLocks } from "../../../apps/mobile/src/device/namedLocks";
 import { layOverDays, layOverHistory, layOverProfile } from "../../../packages/pending-actions";
@@ -19,7 +18,7 @@ import type { World } from "./world";
 
 /** What Week, Performance and Profile draw, put together as their hooks do. */
 function screensOf(workspace) {
-  const { answers, account, weeks, now, zone } = workspace;
+  const { own, account, weeks, now, zone } = workspace;
   const days = () => layOverDays(ownDaysOf(weeks.getState()), account.queue.list(), now(), zone);
   return {
     days,
@@ -34,12 +33,12 @@ function screensOf(workspace) {
       return { ...news, ...describeNews(news.action, workspace.today()) };
     },
     stats(period) {
-      const { data } = answers.peek(statsResource);
+      const { data } = own.peek(statsResource);
       const history = layOverHistory(data, days());
       return computeStats({ period, history, taskTypes: data.taskTypes, now: now(), zone });
     },
-    profile: () => layOverProfile(answers.peek(profileResource).data, days()),
-    updatedAt: () => answers.peek(weekResource(workspace.today()))?.fetchedAt,
+    profile: () => layOverProfile(own.peek(profileResource).data, days()),
+    updatedAt: () => own.peek(weekResource(workspace.today()))?.fetchedAt,
   };
 }
 
@@ -125,7 +124,7 @@ export function createPhone(world: World, { skewMs = 0, disk = createDisk(), loc
 
     /** Gives the error that the pull ends with, if any. */
     pull: (date = world.today()) =>
-      phone.workspace.pull(weekResource(date)).catch((error) => error),
+      phone.workspace.withPull(phone.workspace.weekAt(date).pull).catch((error) => error),
   };
 
   function launch() {

@@ -1,60 +1,69 @@
 import type { Day, UserId } from "@shiftpoints/contract";
-import { layOverDays, type ShownDay } from "@shiftpoints/pending-actions";
+import type { ShownDay } from "@shiftpoints/pending-actions";
 import { type LocalDate, weekStartOf } from "@shiftpoints/rules";
-import { useMemo } from "react";
-import { useStore } from "zustand";
+import { useCallback, useMemo } from "react";
 
-import { currentDaysOf, ownDaysOf } from "../data/answers/knownWeeks";
-import { weekResource } from "../data/answers/week";
+import { currentDaysOf, type KnownWeeks, ownDaysOf } from "../data/weeks/knownWeeks";
+import { watchDays } from "../data/weeks/shownDays";
+import { weekResource } from "../data/weeks/week";
 import { useNextDeadline, useToday, useWorkspace } from "./SessionContext";
-import { useResource } from "./useResource";
+import { useOwnStatus } from "./useOwn";
+import { useBrowsed } from "./useResource";
+import { useScreenStore } from "./useScreenStore";
 
-const NO_DAYS: Day[] = [];
-
-/** Days as they are shown: unsent completions laid over them, statuses as of now. */
-function useShownDays(days: readonly Day[]): ShownDay[] {
-  const { account, now, zone } = useWorkspace();
-  const actions = useStore(account.actions);
+/** Draws the caller again only when one of the picked days says something else. */
+function useShownDays(pick: (weeks: KnownWeeks) => readonly Day[]): ShownDay[] {
+  const workspace = useWorkspace();
   const deadline = useNextDeadline();
   // biome-ignore lint/correctness/useExhaustiveDependencies: statuses change at a deadline
-  return useMemo(
-    () => layOverDays(days, actions, now(), zone),
-    [days, actions, now, zone, deadline],
-  );
+  const days = useMemo(() => watchDays(workspace, pick), [workspace, pick, deadline]);
+  return useScreenStore(days);
+}
+
+/** Keeps the week that holds `date` up to date, in whichever home it has. */
+function useWeekStatus(date: LocalDate, memberId?: UserId) {
+  const { withPull, pullWeek } = useWorkspace();
+  const start = weekStartOf(date);
+  const resource = useMemo(() => weekResource(start, memberId), [start, memberId]);
+  const hers = useOwnStatus(memberId ? undefined : resource);
+  // A member works on another phone, so a copy of her week is never known to be fresh.
+  const members = useBrowsed(resource, { enabled: Boolean(memberId), refetchOnMount: "always" });
+  const { fetchedAt, error } = memberId ? members : hers;
+  const pull = () => withPull(() => pullWeek({ start, memberId }));
+  return { key: resource.key, fetchedAt, error, pull };
 }
 
 /** The week that holds `date`: the user's own, or for a manager a member's. */
 export function useWeek(date: LocalDate, memberId?: UserId) {
-  // A member works on another phone, so a copy of her week is never known to be fresh.
-  const week = useResource(weekResource(date, memberId), memberId ? "always" : true);
-  const { withPull, pullWeek } = useWorkspace();
-  const live = {
-    ...week,
-    pull: () => withPull(() => pullWeek({ start: weekStartOf(date), memberId })),
-  };
-  const days = useShownDays(live.data?.days ?? NO_DAYS);
-  return { live, days, earlierDays: useShownDays(live.data?.earlierDays ?? NO_DAYS) };
+  const status = useWeekStatus(date, memberId);
+  const { key } = status;
+  const days = useShownDays(useCallback((weeks) => weeks[key]?.days ?? [], [key]));
+  const earlierDays = useShownDays(useCallback((weeks) => weeks[key]?.earlierDays ?? [], [key]));
+  const data = status.fetchedAt === undefined ? undefined : days;
+  return { live: { ...status, data }, days, earlierDays };
 }
 
 /** One day of such a week. */
 export function useDay(date: LocalDate, memberId?: UserId) {
-  const { live, days } = useWeek(date, memberId);
-  const day = days.find((each) => each.date === date);
+  const status = useWeekStatus(date, memberId);
+  const { key } = status;
+  const [day] = useShownDays(
+    useCallback(
+      (weeks) => weeks[key]?.days.filter((each) => each.date === date) ?? [],
+      [key, date],
+    ),
+  );
   // Storage may have had room for the week, but not for this day.
-  return { day, live: day ? live : { ...live, data: undefined, fetchedAt: undefined } };
+  return { day, live: { ...status, data: day, fetchedAt: day && status.fetchedAt } };
 }
 
 /** The days in which to look for due work, whatever its date: the user's own, or a member's. */
 export function useCurrentDays(memberId?: UserId): ShownDay[] {
-  const weeks = useStore(useWorkspace().weeks);
   const today = useToday();
   return useShownDays(
-    useMemo(() => currentDaysOf(weeks, today, memberId), [weeks, today, memberId]),
+    useCallback((weeks) => currentDaysOf(weeks, today, memberId), [today, memberId]),
   );
 }
 
 /** All of the user's own days that the phone has in memory, oldest first. */
-export function useOwnDays(): ShownDay[] {
-  const weeks = useStore(useWorkspace().weeks);
-  return useShownDays(useMemo(() => ownDaysOf(weeks), [weeks]));
-}
+export const useOwnDays = () => useShownDays(ownDaysOf);

@@ -2,7 +2,7 @@ import type { TaskId } from "@shiftpoints/contract";
 import { useMemo } from "react";
 import { useStore } from "zustand";
 
-import { daysOf } from "../data/answers/week";
+import { daysOf } from "../data/weeks/week";
 import { useWorkspace } from "./SessionContext";
 
 /** An excused task with its date and member, if one of the weeks in memory holds it. */

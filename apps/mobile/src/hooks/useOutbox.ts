@@ -4,10 +4,10 @@ import { canBeCompleted, compareText, dateAt, presentAt } from "@shiftpoints/rul
 import { useStore } from "zustand";
 import { createStore } from "zustand/vanilla";
 
-import { currentDaysOf } from "../data/answers/knownWeeks";
 import type { Draft } from "../data/cache/drafts";
 import { session } from "../data/session/appSession";
 import { isHeldUp } from "../data/session/keepInSync";
+import { currentDaysOf } from "../data/weeks/knownWeeks";
 import { shortDate } from "../strings/format";
 import { useSignedIn } from "./SessionContext";
 import { useIsOffline } from "./useConnection";

@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 
-import { faceQuery, photoQuery } from "../data/answers/photo";
+import { faceQuery, photoQuery } from "../data/browse/photo";
 import { useWorkspace } from "./SessionContext";
 
 /** A photo is shown from a data address, since an image on the web cannot send the bearer token. */
@@ -9,11 +9,11 @@ const dataAddress = (jpegBase64?: string | null) =>
 
 export function useOwnPhoto(photoUrl: string | null): string | undefined {
   const workspace = useWorkspace();
-  const { data } = useQuery(photoQuery(workspace, photoUrl), workspace.answers.client);
+  const { data } = useQuery(photoQuery(workspace, photoUrl), workspace.browsed.client);
   return dataAddress(data);
 }
 
 export function useColleaguePhoto(photoUrl: string | null): string | undefined {
-  const { send, answers } = useWorkspace();
-  return dataAddress(useQuery(faceQuery(send, photoUrl), answers.client).data);
+  const { send, browsed } = useWorkspace();
+  return dataAddress(useQuery(faceQuery(send, photoUrl), browsed.client).data);
 }

@@ -2,11 +2,11 @@ import type { NotificationPrefs, PrefsChangeRequest } from "@shiftpoints/contrac
 import { Mutex } from "async-mutex";
 import { create } from "zustand";
 
-import { prefsResource } from "../data/answers/prefs";
 import { requestTo } from "../data/http/request";
+import { prefsResource } from "../data/own/resources";
 import type { Workspace } from "../data/session/workspace";
 import { useWorkspace } from "./SessionContext";
-import { useResource } from "./useResource";
+import { useOwn } from "./useOwn";
 
 type Unsaved = { workspace: Workspace; change: PrefsChangeRequest };
 
@@ -15,22 +15,20 @@ const useUnsaved = create<readonly Unsaved[]>(() => []);
 const inOrder = new Mutex();
 
 async function send({ workspace, change }: Unsaved) {
-  const { answers } = workspace;
+  const { own } = workspace;
   const { data, serverTime } = await workspace.send(requestTo("PUT /prefs", { body: change }));
-  // A read that left before the change must not land after it.
-  await answers.client.cancelQueries({ queryKey: [prefsResource.key] });
-  // If only storing fails, the change is saved and shown all the same.
-  await answers.amend(prefsResource, () => data, serverTime).catch(() => undefined);
+  // It is newer than whatever was read while it was on its way.
+  own.take(prefsResource, { data, serverTime }, own.state.getState());
 }
 
 /** When only the answer was lost, the change was made. So a failure is checked with the server. */
 async function sendAndCheck(unsaved: Unsaved) {
-  const { answers } = unsaved.workspace;
+  const { own } = unsaved.workspace;
   try {
     await send(unsaved);
   } catch (error) {
-    await answers.pull(prefsResource).catch(() => Promise.reject(error));
-    const saved: Record<string, unknown> = answers.peek(prefsResource)?.data ?? {};
+    await own.pull(prefsResource).catch(() => Promise.reject(error));
+    const saved: Record<string, unknown> = own.peek(prefsResource)?.data ?? {};
     if (Object.entries(unsaved.change).some(([name, value]) => saved[name] !== value)) throw error;
   }
 }
@@ -47,7 +45,7 @@ async function save(unsaved: Unsaved) {
 /** The saved preferences with the changes on their way laid over, so a failed one just drops out. */
 export function usePrefs() {
   const workspace = useWorkspace();
-  const live = useResource(prefsResource);
+  const live = useOwn(prefsResource);
   const unsaved = useUnsaved().filter((each) => each.workspace === workspace);
   const prefs: NotificationPrefs | undefined =
     live.data && Object.assign({}, live.data, ...unsaved.map((each) => each.change));

@@ -1,8 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-import type { Resource } from "../data/answers/resource";
-import type { Findings } from "../data/answers/weekPull";
+import type { Resource } from "../data/cache/copy";
+import type { Findings } from "../data/weeks/weekPull";
 import { useWorkspace } from "./SessionContext";
 
 /** A resource as a screen sees it. Its data stays through a refresh and after a failed one. */
@@ -16,41 +16,31 @@ export type Live<Data> = {
   pull: () => Promise<Findings>;
 };
 
-function differs<Data>(
-  { afterCompletion, revisionOf }: Resource<Data>,
-  before?: Data,
-  after?: Data,
-) {
-  if (!before || !after) return false;
-  // A copy that the phone has added to says what the server's does, but in another form.
-  return afterCompletion && revisionOf
-    ? revisionOf(before) !== revisionOf(after)
-    : before !== after;
+type Asking = { enabled?: boolean; refetchOnMount?: true | "always" };
+
+export function useBrowsed<Data>(resource: Resource<Data>, asking: Asking) {
+  const { browsed, cache } = useWorkspace();
+  const { data: copy, error } = useQuery(
+    { ...browsed.options(resource), ...asking },
+    browsed.client,
+  );
+  useEffect(() => cache.markSeen(resource.key), [cache, resource.key]);
+  return { data: copy?.data, fetchedAt: copy?.fetchedAt, error };
 }
 
-/** Shows the stored answer at once, and asks the server if that is not fresh. */
+/** Shows the stored answer at once, and asks if that is not fresh. Her own data has `useOwn`. */
 export function useResource<Data>(
-  resource: Resource<Data>,
+  resource: Resource<Data> & { agreesWithSync?: never },
   refetchOnMount: true | "always" = true,
 ): Live<Data> {
-  const { answers, cache, pull } = useWorkspace();
-  const { data: answer, error } = useQuery(
-    { ...answers.options(resource), refetchOnMount },
-    answers.client,
-  );
-  const { key } = resource;
-
-  useEffect(() => cache.markSeen(key), [cache, key]);
-
+  const { browsed, withPull } = useWorkspace();
   return {
-    key,
-    data: answer?.data,
-    fetchedAt: answer?.fetchedAt,
-    error,
+    ...useBrowsed(resource, { refetchOnMount }),
+    key: resource.key,
     async pull() {
-      const before = answers.peek(resource)?.data;
-      await pull(resource);
-      const hasChanged = differs(resource, before, answers.peek(resource)?.data);
+      const before = browsed.peek(resource)?.data;
+      await withPull(() => browsed.pull(resource));
+      const hasChanged = before !== undefined && before !== browsed.peek(resource)?.data;
       return { hasChanged, changes: [], isComplete: true };
     },
   };

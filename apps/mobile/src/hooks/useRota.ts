@@ -2,7 +2,7 @@ import { localDate } from "@shiftpoints/contract";
 import type { LocalDate } from "@shiftpoints/rules";
 import { useMemo } from "react";
 
-import { type MemberOnDay, membersOn, rotaResource } from "../data/answers/rota";
+import { type MemberOnDay, membersOn, rotaResource } from "../data/browse/resources";
 import { useToday } from "./SessionContext";
 import { useResource } from "./useResource";
 

@@ -6,7 +6,7 @@ import { useWorkspace } from "./SessionContext";
 
 /** A task's events, oldest first. They are fetched again when the task changes, and never stored. */
 export function useTaskHistory({ id, updatedAt }: Pick<Task, "id" | "updatedAt">) {
-  const { answers, send } = useWorkspace();
+  const { browsed, send } = useWorkspace();
   const { data, error, isFetching, refetch } = useQuery(
     {
       queryKey: ["history", id, updatedAt],
@@ -14,7 +14,7 @@ export function useTaskHistory({ id, updatedAt }: Pick<Task, "id" | "updatedAt">
       placeholderData: keepPreviousData,
       gcTime: 0,
     },
-    answers.client,
+    browsed.client,
   );
   return { events: data?.data.events, error, isFetching, retry: () => refetch() };
 }

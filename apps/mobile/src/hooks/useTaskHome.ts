@@ -4,14 +4,14 @@ import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useStore } from "zustand";
 
-import type { KnownWeek } from "../data/answers/knownWeeks";
-import { daysOf, type WeekAddress, weekAddressOf, weekResource } from "../data/answers/week";
 import { requestTo } from "../data/http/request";
 import type { Workspace } from "../data/session/workspace";
+import type { KnownWeek } from "../data/weeks/knownWeeks";
+import { daysOf, weekAddressOf } from "../data/weeks/week";
 import { useWorkspace } from "./SessionContext";
 
 /** The week that holds the task. One that was moved or reopened may be in two; the later state counts. */
-function findHome(weeks: Record<string, KnownWeek>, taskId: TaskId): WeekAddress | undefined {
+function findHome(weeks: Record<string, KnownWeek>, taskId: TaskId): KnownWeek | undefined {
   const holders = Object.values(weeks).flatMap((week) =>
     daysOf(week).flatMap(({ tasks, revision }) =>
       tasks.filter((task) => task.id === taskId).map((task) => ({ week, revision, task })),
@@ -23,14 +23,14 @@ function findHome(weeks: Record<string, KnownWeek>, taskId: TaskId): WeekAddress
 }
 
 /** Brings the task's week into memory: from storage if it is there, else from the server. */
-async function searchFor(taskId: TaskId, { account, answers, cache, send, weeks }: Workspace) {
+async function searchFor(taskId: TaskId, { account, weekAt, cache, send, weeks }: Workspace) {
   const stored = (await cache.keys()).flatMap((key) => weekAddressOf(key) ?? []);
-  await Promise.all(stored.map((week) => answers.restore(weekResource(week.start, week.memberId))));
+  await Promise.all(stored.map((week) => weekAt(week.start, week.memberId).restore()));
   if (findHome(weeks.getState(), taskId)) return null;
 
   const { data: task } = await send(requestTo("GET /tasks/{id}", { params: { id: taskId } }));
   const memberId = task.assigneeId === account.userId ? undefined : task.assigneeId;
-  await answers.pull(weekResource(task.date, memberId));
+  await weekAt(task.date, memberId).pull();
   return null;
 }
 
@@ -47,7 +47,7 @@ export function useTaskHome(taskId: TaskId) {
       staleTime: 0,
       gcTime: 0,
     },
-    workspace.answers.client,
+    workspace.browsed.client,
   );
   return { home, error: search.error, searchAgain: () => search.refetch() };
 }

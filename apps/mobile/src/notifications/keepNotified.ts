@@ -1,4 +1,5 @@
-import { prefsResource } from "../data/answers/prefs";
+import { prefsResource } from "../data/own/resources";
+import { copyIn } from "../data/own/store";
 import type { Workspace } from "../data/session/workspace";
 import { isInForeground, onForeground } from "../device/foreground";
 import { pushService } from "../device/pushService";
@@ -10,7 +11,7 @@ const POLL_EVERY_MS = 20_000;
 
 /** Checks for changes and pushes, and keeps the reminders planned while the app is open. */
 export function keepNotified(workspace: Workspace) {
-  const { account, answers } = workspace;
+  const { account, own } = workspace;
   const plan = () => scheduleReminders(workspace);
   const asked = askForPermissionOnce();
   const { cursor, receive } = createPushCollector(workspace, workspace.check);
@@ -28,9 +29,8 @@ export function keepNotified(workspace: Workspace) {
     workspace.weeks.subscribe(plan),
     // It moves with the date, and when the phone's clock turns out to be wrong.
     workspace.shownTime.subscribe(plan),
-    answers.client.getQueryCache().subscribe((event) => {
-      const isAnswer = event.type === "updated" && event.action.type === "success";
-      if (isAnswer && event.query.queryKey[0] === prefsResource.key) plan();
+    own.state.subscribe((state, before) => {
+      if (copyIn(state, prefsResource) !== copyIn(before, prefsResource)) plan();
     }),
     account.actions.subscribe(plan),
   ];

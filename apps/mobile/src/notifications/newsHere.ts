@@ -1,8 +1,8 @@
 import type { Push } from "@shiftpoints/contract";
 import { layOverDays } from "@shiftpoints/pending-actions";
 
-import { ownDaysOf } from "../data/answers/knownWeeks";
 import type { Workspace } from "../data/session/workspace";
+import { ownDaysOf } from "../data/weeks/knownWeeks";
 import { narrowedTo } from "./pushNotices";
 
 /** Leaves out of pushes what is no news on this phone: tasks that she has done, and work done elsewhere. */

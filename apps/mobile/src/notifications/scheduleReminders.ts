@@ -2,11 +2,11 @@ import { layOverDays } from "@shiftpoints/pending-actions";
 import { addDays, HOUR_MS, planReminders, weekStartOf } from "@shiftpoints/rules";
 import { Mutex } from "async-mutex";
 
-import { currentDaysOf } from "../data/answers/knownWeeks";
-import { prefsResource } from "../data/answers/prefs";
-import { isSame } from "../data/answers/resource";
-import { weekResource } from "../data/answers/week";
+import { isSame } from "../data/cache/copy";
+import { prefsResource } from "../data/own/resources";
 import type { Workspace } from "../data/session/workspace";
+import { currentDaysOf } from "../data/weeks/knownWeeks";
+import { weekResource } from "../data/weeks/week";
 import { pushService } from "../device/pushService";
 import type { Notice } from "../device/trayNotice";
 import { dateOfReminderId, noticeOfReminder } from "./reminderNotice";
@@ -26,15 +26,15 @@ const notBegun = new WeakMap<Workspace, Promise<void>>();
 const ledgers = new WeakMap<Workspace, Ledger>();
 
 /** Earlier days with due work, and all up to the end of next week. Storage is read first. */
-async function readFacts({ answers, account, weeks, today, now, zone }: Workspace) {
+async function readFacts({ own, account, weeks, today, now, zone }: Workspace) {
   const yesterday = addDays(today(), -1);
   const starts = new Set([yesterday, today(), addDays(today(), 7)].map(weekStartOf));
   const needed = [...starts].map((start) => weekResource(start));
-  await Promise.all([answers.restore(prefsResource), ...needed.map(answers.restore)]);
+  await Promise.all([own.restore(prefsResource), ...needed.map(own.restore)]);
   const end = addDays(weekStartOf(today()), 14);
   const held = currentDaysOf(weeks.getState(), today()).filter((day) => day.date < end);
   const days = layOverDays(held, account.queue.list(), now(), zone);
-  return { yesterday, days, prefs: answers.peek(prefsResource)?.data };
+  return { yesterday, days, prefs: own.peek(prefsResource)?.data };
 }
 
 async function reconcile(workspace: Workspace) {

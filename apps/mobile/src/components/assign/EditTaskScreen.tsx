@@ -2,9 +2,7 @@ import SearchX from "@lucide/icons/icons/search-x";
 import type { Member, Task, TaskId } from "@shiftpoints/contract";
 import { useEffect, useState } from "react";
 
-import { weekResource } from "../../data/answers/week";
 import { isRefusal } from "../../data/http/apiError";
-import { useWorkspace } from "../../hooks/SessionContext";
 import { useTaskHome } from "../../hooks/useTaskHome";
 import { t } from "../../strings/i18n";
 import type { RouteProps } from "../common/base/routes";
@@ -72,10 +70,8 @@ function TaskEdit({ opened, ...choices }: Choices & { opened: Task }) {
 
 /** The task as it was first found. The form must outlast its being moved or deleted meanwhile. */
 function useTaskAsOpened(id: TaskId) {
-  const { answers } = useWorkspace();
   const { home, ...search } = useTaskHome(id);
-  const held = home && answers.peek(weekResource(home.start, home.memberId))?.data;
-  const found = held?.days.flatMap((day) => day.tasks).find((task) => task.id === id);
+  const found = home?.days.flatMap((day) => day.tasks).find((task) => task.id === id);
   const [task, setTask] = useState(found);
   useEffect(() => setTask((first) => first ?? found), [found]);
   return { task, ...search };

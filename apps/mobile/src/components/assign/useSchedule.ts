@@ -14,7 +14,7 @@ import {
 import { useEffect, useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
 
-import { membersOn, rotaResource } from "../../data/answers/rota";
+import { membersOn, rotaResource } from "../../data/browse/resources";
 import { patternsOf } from "../../data/writes/team";
 import { usePresent, useWorkspace } from "../../hooks/SessionContext";
 import { useRotaDay } from "../../hooks/useRota";
@@ -27,12 +27,12 @@ type Place = { assigneeId: string; date: string };
 
 /** Looks up shifts in the rota as the phone holds it, and until it does in the weekly patterns. */
 export function useShiftLookup(members: readonly Member[]) {
-  const { answers } = useWorkspace();
+  const { browsed } = useWorkspace();
 
   function shiftOf({ assigneeId, date }: Place): ShiftHours | null {
     const member = members.find(({ userId }) => userId === assigneeId);
     if (!member || !isDate(date)) return null;
-    const rota = answers.peek(rotaResource(date))?.data;
+    const rota = browsed.peek(rotaResource(date))?.data;
     const day = membersOn(date, rota).find(({ userId }) => userId === assigneeId);
     return day ? day.shift : shiftOn(date, patternOn(date, patternsOf(member, date)));
   }

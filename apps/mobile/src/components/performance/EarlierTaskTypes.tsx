@@ -2,7 +2,7 @@ import type { StatsSource } from "@shiftpoints/contract";
 import type { LocalDate, Period } from "@shiftpoints/rules";
 import { use } from "react";
 
-import { otherStatsResource } from "../../data/answers/stats";
+import { otherStatsResource } from "../../data/browse/resources";
 import { usePeriodStats } from "../../hooks/usePeriodStats";
 import { useResource } from "../../hooks/useResource";
 import { t } from "../../strings/i18n";

@@ -1,8 +1,10 @@
 import type { StatsSource, UserId } from "@shiftpoints/contract";
 import { memo, use } from "react";
 
-import { otherStatsResource, statsResource } from "../../data/answers/stats";
+import { otherStatsResource } from "../../data/browse/resources";
+import { statsResource } from "../../data/own/resources";
 import { useAfterPaint } from "../../hooks/useAfterPaint";
+import { useOwn } from "../../hooks/useOwn";
 import { type ShownStats, usePeriodStats } from "../../hooks/usePeriodStats";
 import { type Live, useResource } from "../../hooks/useResource";
 import { t } from "../../strings/i18n";
@@ -77,7 +79,7 @@ function Performance({ live, memberId }: { live: Live<StatsSource>; memberId?: U
 }
 
 export function PerformanceScreen() {
-  return <Performance live={useResource(statsResource)} />;
+  return <Performance live={useOwn(statsResource)} />;
 }
 
 /** A member's Performance, for a manager. */

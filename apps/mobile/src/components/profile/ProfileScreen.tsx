@@ -4,10 +4,10 @@ import { useNavigation } from "@react-navigation/native";
 import { layOverProfile, type ShownTask } from "@shiftpoints/pending-actions";
 import { useMemo } from "react";
 
-import { profileResource } from "../../data/answers/profile";
+import { profileResource } from "../../data/own/resources";
 import { useAfterPaint } from "../../hooks/useAfterPaint";
 import { useOwnDays } from "../../hooks/useDays";
-import { useResource } from "../../hooks/useResource";
+import { useOwn } from "../../hooks/useOwn";
 import { t } from "../../strings/i18n";
 import { AccountActions } from "../common/account/AccountActions";
 import { SignOutButton } from "../common/account/SignOutButton";
@@ -52,7 +52,7 @@ function RecentTasks({ tasks }: { tasks: readonly ShownTask[] }) {
 }
 
 export function ProfileScreen() {
-  const live = useResource(profileResource);
+  const live = useOwn(profileResource);
   const days = useOwnDays();
   const profile = useMemo(() => live.data && layOverProfile(live.data, days), [live.data, days]);
   // The top of the screen does not wait for what is mostly below its edge.

@@ -3,7 +3,7 @@ import { isSameShift, type ShiftHours } from "@shiftpoints/rules";
 import { useState } from "react";
 import { ActivityIndicator } from "react-native";
 
-import type { MemberOnDay } from "../../data/answers/rota";
+import type { MemberOnDay } from "../../data/browse/resources";
 import { useToday } from "../../hooks/SessionContext";
 import { dotted, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";

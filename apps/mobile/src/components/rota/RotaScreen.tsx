@@ -2,7 +2,7 @@ import type { RotaDay, RotaMember, UserId } from "@shiftpoints/contract";
 import { type LocalDate, weekStartOf } from "@shiftpoints/rules";
 import { useState } from "react";
 
-import { membersOn } from "../../data/answers/rota";
+import { membersOn } from "../../data/browse/resources";
 import { useToday } from "../../hooks/SessionContext";
 import { usePeople } from "../../hooks/usePeople";
 import { useRota } from "../../hooks/useRota";

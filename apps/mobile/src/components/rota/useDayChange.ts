@@ -2,7 +2,7 @@ import type { RotaDayChange } from "@shiftpoints/contract";
 import { addDays, daysBetween, type LocalDate, type ShiftHours } from "@shiftpoints/rules";
 import { useState } from "react";
 
-import { type MemberOnDay, membersOn, rotaResource } from "../../data/answers/rota";
+import { type MemberOnDay, membersOn, rotaResource } from "../../data/browse/resources";
 import {
   absenceFrom,
   changeRota,
@@ -66,7 +66,7 @@ export function useDayChange(day: MemberOnDay, onDone: () => void) {
   async function setOff() {
     await save([{ ...thisDay, shift: null }]);
     // Someone whose only shift this was now works without a rota, and so is not off.
-    const saved = membersOn(date, workspace.answers.peek(rotaResource(date))?.data).find(
+    const saved = membersOn(date, workspace.browsed.peek(rotaResource(date))?.data).find(
       (member) => member.userId === userId,
     );
     await offerWhatIsLeft(date, savedAs(t(saved?.available ? "rota.noShifts" : "rota.off")));

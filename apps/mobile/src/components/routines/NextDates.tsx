@@ -51,7 +51,7 @@ export function NextDates({ typed, id, members }: Props) {
       queryFn: request ? () => previewRoutine(workspace, request) : skipToken,
       gcTime: 0,
     },
-    workspace.answers.client,
+    workspace.browsed.client,
   );
   if (!calendar) return null;
 

@@ -1,4 +1,4 @@
-import { isSame } from "../../data/answers/resource";
+import { isSame } from "../../data/cache/copy";
 
 /** `opened` is where both began, `mine` is in the form, and `theirs` was saved meanwhile. */
 type Versions<Value> = { opened: Value; mine: Value; theirs: Value };

@@ -1,8 +1,8 @@
 import SearchX from "@lucide/icons/icons/search-x";
-import type { TaskId, Week } from "@shiftpoints/contract";
+import type { TaskId } from "@shiftpoints/contract";
 import type { ShownTask } from "@shiftpoints/pending-actions";
 
-import type { WeekAddress } from "../../data/answers/week";
+import type { WeekAddress } from "../../data/weeks/week";
 import { useWeek } from "../../hooks/useDays";
 import { type ExcusedHome, useExcusedHome } from "../../hooks/useExcusedHome";
 import type { NoteDraft } from "../../hooks/useNoteDraft";
@@ -40,7 +40,7 @@ function StrandedNote({ draft }: { draft: NoteDraft }) {
   );
 }
 
-type DetailProps = { task: ShownTask; live: Live<Week>; draft: NoteDraft };
+type DetailProps = { task: ShownTask; live: Live<unknown>; draft: NoteDraft };
 
 function TaskDetail({ task, live, draft }: DetailProps) {
   const {

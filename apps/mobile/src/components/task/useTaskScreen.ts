@@ -3,8 +3,8 @@ import type { ShownTask } from "@shiftpoints/pending-actions";
 import { canBeCompleted, taskState } from "@shiftpoints/rules";
 import { useState } from "react";
 
-import type { WeekAddress } from "../../data/answers/week";
 import { isRefusal } from "../../data/http/apiError";
+import type { WeekAddress } from "../../data/weeks/week";
 import { useAtWork, usePresent } from "../../hooks/SessionContext";
 import { useWeek } from "../../hooks/useDays";
 import { useMarkOpened } from "../../hooks/useMarkOpened";

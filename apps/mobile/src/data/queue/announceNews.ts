@@ -10,7 +10,7 @@ import type { StoreApi } from "zustand/vanilla";
 import type { Subscribe } from "../../device/ports";
 import type { News } from "../../strings/describeNews";
 import { t } from "../../strings/i18n";
-import { ownDaysOf, type WeeksStore } from "../answers/knownWeeks";
+import { ownDaysOf, type WeeksStore } from "../weeks/knownWeeks";
 import { currentNews } from "./currentNews";
 import { describeNews } from "./kinds";
 

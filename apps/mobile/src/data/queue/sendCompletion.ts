@@ -6,9 +6,9 @@ import {
   seenIn,
 } from "@shiftpoints/pending-actions";
 
-import type { OwnCompletions } from "../answers/ownCompletions";
 import type { Send } from "../http/http";
 import { requestTo } from "../http/request";
+import type { OwnCompletions } from "../own/completions";
 import { resultOfError } from "./resultOfError";
 
 /** `completions` is absent for someone without a company, who has no cache. */

@@ -13,27 +13,20 @@ import { requestTo } from "../http/request";
 import { resultOfError } from "./resultOfError";
 import type { SenderParts } from "./sendCompletion";
 
-type DayHeard = { day: Day; heardAt: number };
-
-async function raise(send: Send, action: FlagAction, reason: FlagReason): Promise<DayHeard> {
+async function raise(send: Send, action: FlagAction, reason: FlagReason): Promise<Day> {
   const { id: actionId, taskId, note, madeAt: flaggedAt } = action;
   const body = { actionId, reason, note, flaggedAt, seen: seenIn(action) };
-  const { data, serverTime } = await send(
-    requestTo("POST /tasks/{id}/flag", { params: { id: taskId }, body }),
-  );
-  // The server's time in an answer is from when the request arrived, before the change.
-  return { day: data.day, heardAt: Math.max(serverTime, Date.parse(data.task.updatedAt)) };
+  const { data } = await send(requestTo("POST /tasks/{id}/flag", { params: { id: taskId }, body }));
+  return data.day;
 }
 
-async function askForDay(send: Send, { date }: FlagAction): Promise<DayHeard> {
-  const { data, serverTime } = await send(
-    requestTo("GET /days/{date}", { params: { date }, query: {} }),
-  );
-  return { day: data, heardAt: serverTime };
+async function askForDay(send: Send, { date }: FlagAction): Promise<Day> {
+  const { data } = await send(requestTo("GET /days/{date}", { params: { date }, query: {} }));
+  return data;
 }
 
 /** Its answer is empty, so the day is asked for afterwards. */
-async function withdraw(send: Send, action: FlagAction): Promise<DayHeard> {
+async function withdraw(send: Send, action: FlagAction): Promise<Day> {
   const input = { params: { id: action.taskId }, query: { actionId: action.id } };
   await send(requestTo("DELETE /tasks/{id}/flag", input)).catch((error) => {
     // A task that was deleted or reassigned has lost its flag, which is all that was asked.
@@ -42,7 +35,7 @@ async function withdraw(send: Send, action: FlagAction): Promise<DayHeard> {
   return askForDay(send, action);
 }
 
-async function reportMistake({ send, queue }: SenderParts, action: FlagAction): Promise<DayHeard> {
+async function reportMistake({ send, queue }: SenderParts, action: FlagAction): Promise<Day> {
   try {
     return await raise(send, action, "mistake");
   } catch (error) {
@@ -54,7 +47,7 @@ async function reportMistake({ send, queue }: SenderParts, action: FlagAction): 
   }
 }
 
-function transmit(parts: SenderParts, action: FlagAction): Promise<DayHeard> {
+function transmit(parts: SenderParts, action: FlagAction): Promise<Day> {
   if (isMistakeFlag(action)) return reportMistake(parts, action);
   return action.reason ? raise(parts.send, action, action.reason) : withdraw(parts.send, action);
 }
@@ -65,7 +58,7 @@ export async function sendFlag(parts: SenderParts, action: FlagAction): Promise<
   if ("outcome" in answer) return answer;
 
   try {
-    await parts.completions?.storeDay(answer.day, action, answer.heardAt);
+    await parts.completions?.storeDay(answer, action);
     return { outcome: "done" };
   } catch {
     return { outcome: "failed", failure: "answerNotStored" };

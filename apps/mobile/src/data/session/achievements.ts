@@ -2,9 +2,10 @@ import type { Profile } from "@shiftpoints/contract";
 import { layOverDays, type PendingAction } from "@shiftpoints/pending-actions";
 import * as z from "zod/mini";
 
-import { ownDaysOf } from "../answers/knownWeeks";
-import { profileResource } from "../answers/profile";
 import { createKeptValue } from "../cache/keptValue";
+import { profileResource } from "../own/resources";
+import { copyIn } from "../own/store";
+import { ownDaysOf } from "../weeks/knownWeeks";
 import type { Workspace } from "./workspace";
 
 export type Achievement =
@@ -37,13 +38,13 @@ function finishedDay(workspace: Workspace, { taskId }: PendingAction): Achieveme
  * Badges and levels wait for the server, and for the app to be opened.
  */
 export function watchAchievements(workspace: Workspace, tell: (achieved: Achievement) => void) {
-  const { account, answers, cache } = workspace;
+  const { account, own, cache } = workspace;
   const told = createKeptValue(cache, "standing", standingSchema, null);
   const loaded = told.load();
 
   async function compareProfile() {
     await loaded;
-    const profile = answers.peek(profileResource)?.data;
+    const profile = own.peek(profileResource)?.data;
     if (!profile || !workspace.isOpen()) return;
     const before = told.store.getState();
     const gains = before ? gainsSince(before, profile) : [];
@@ -55,8 +56,8 @@ export function watchAchievements(workspace: Workspace, tell: (achieved: Achieve
   }
 
   const stops = [
-    answers.client.getQueryCache().subscribe(({ type, query }) => {
-      if (type === "updated" && query.queryKey[0] === profileResource.key) compareProfile();
+    own.state.subscribe((state, before) => {
+      if (copyIn(state, profileResource) !== copyIn(before, profileResource)) compareProfile();
     }),
     account.actions.subscribe((actions, before) => {
       const added = actions.find((action) => !before.some(({ id }) => id === action.id));

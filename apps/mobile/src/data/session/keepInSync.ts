@@ -2,8 +2,8 @@ import { isWaiting, type PendingAction, timeOf, wasCredited } from "@shiftpoints
 import { dateAt, MINUTE_MS, nextDeadline, presentAt } from "@shiftpoints/rules";
 
 import type { Subscribe } from "../../device/ports";
-import { ownDaysOf } from "../answers/knownWeeks";
 import type { Http } from "../http/http";
+import { ownDaysOf } from "../weeks/knownWeeks";
 import type { Workspace } from "./workspace";
 
 /** An action that is sent within this moment never reads "Waiting to send". */

@@ -3,7 +3,6 @@ import type { DrainOptions } from "@shiftpoints/pending-actions";
 import { Mutex } from "async-mutex";
 
 import type { Ports } from "../../device/ports";
-import { meRequest } from "../answers/me";
 import { clearCaches, removeUnder } from "../cache/answerCache";
 import { storageKeys } from "../cache/storageKeys";
 import { REMOVAL_CODES, Unreachable } from "../http/apiError";
@@ -101,7 +100,7 @@ export function createSession(ports: Ports) {
 
   async function checkAccount(account: Account) {
     const { workspace } = current();
-    const { data } = await account.send(meRequest);
+    const { data } = await account.send(requestTo("GET /me"));
     await takeAnswer(account, workspace, data);
     sendWithoutCompany({ outageEnded: true });
   }
@@ -235,7 +234,7 @@ export function createSession(ports: Ports) {
         } else if (account && key.startsWith(storageKeys.drafts(account.userId))) {
           await account.drafts.load();
         } else if (workspace && key.startsWith(workspace.cachePrefix)) {
-          await workspace.answers.reread(key.slice(workspace.cachePrefix.length));
+          await workspace.reread(key.slice(workspace.cachePrefix.length));
         }
       }),
   };

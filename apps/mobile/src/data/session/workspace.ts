@@ -5,10 +5,6 @@ import * as z from "zod/mini";
 import { createStore } from "zustand/vanilla";
 
 import type { Ports } from "../../device/ports";
-import { openCopies } from "../answers/copies";
-import { ownDaysOf } from "../answers/knownWeeks";
-import { createRefresher } from "../answers/refresher";
-import { weekResource } from "../answers/week";
 import { createKeptValue } from "../cache/keptValue";
 import { storageKeys } from "../cache/storageKeys";
 import { isRefusal, Unreachable } from "../http/apiError";
@@ -17,7 +13,11 @@ import type { ServerClock } from "../http/serverClock";
 import { trackCompletedHere } from "../queue/completedHere";
 import { drainInCompany } from "../queue/drains";
 import { createTaps } from "../queue/taps";
+import { ownDaysOf } from "../weeks/knownWeeks";
+import { weekResource } from "../weeks/week";
 import type { Account } from "./account";
+import { openCopies } from "./copies";
+import { createRefresher } from "./refresher";
 
 type WorkspaceParts = {
   ports: Ports;
@@ -50,7 +50,7 @@ export function openWorkspace(parts: WorkspaceParts) {
     }
   };
 
-  const { sync, currency, completions, keepPhoto, ...copies } = openCopies({
+  const { sync, completions, ownWeeks, keepPhoto, ...copies } = openCopies({
     ports,
     cachePrefix,
     send,
@@ -60,7 +60,7 @@ export function openWorkspace(parts: WorkspaceParts) {
     isOpen,
     onAccount,
   });
-  const { cache, answers } = copies;
+  const { cache, own, browsed } = copies;
   const ownDays = () => ownDaysOf(copies.weeks.getState());
   const chosenPeriod = createKeptValue(cache, "period", z.enum(PERIODS), "week");
   const hidesFirstSteps = createKeptValue(cache, "hidesFirstSteps", z.boolean(), false);
@@ -69,14 +69,15 @@ export function openWorkspace(parts: WorkspaceParts) {
   // A task that she completes from its row is never opened, but she has seen it.
   const stopWatchingTaps = account.actions.subscribe((actions, before) => {
     const taps = actions.filter(({ id }) => !before.some((held) => held.id === id));
-    copies.markOpened(...taps.map((tap) => tap.taskId));
+    copies.markOpened(...taps.flatMap((tap) => tap.taskId ?? []));
     completedHere.add(taps);
   });
 
   const refresher = createRefresher({
-    answers,
+    own,
+    browsed,
     sync,
-    currency,
+    ownWeeks,
     completions,
     queue,
     today,
@@ -92,7 +93,7 @@ export function openWorkspace(parts: WorkspaceParts) {
   });
 
   const restoreWeeks = (dates: string[]) =>
-    Promise.all(dates.map((date) => answers.restore(weekResource(date))));
+    Promise.all(dates.map((date) => own.restore(weekResource(date))));
 
   /** Work that was queued before the company changed its zone tells its times in the new one. */
   const rezoneQueue = () =>

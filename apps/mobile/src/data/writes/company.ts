@@ -1,6 +1,6 @@
 import type { CompanyChangeRequest, Invites } from "@shiftpoints/contract";
 
-import type { Resource } from "../answers/resource";
+import type { Resource } from "../cache/copy";
 import { isRefusal } from "../http/apiError";
 import { requestTo } from "../http/request";
 import type { AtWork, Session } from "../session/session";

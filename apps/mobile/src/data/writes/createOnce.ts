@@ -1,7 +1,7 @@
 import type { ZodMiniType } from "zod/mini";
 
 import { newId } from "../../device/newId";
-import { isSame } from "../answers/resource";
+import { isSame } from "../cache/copy";
 import { ApiRefusal } from "../http/apiError";
 
 type Records<Values, Id> = {

@@ -1,18 +1,17 @@
 import type { Day, UserId } from "@shiftpoints/contract";
 import { presentAt } from "@shiftpoints/rules";
 
-import { isSame, type Resource } from "../answers/resource";
-import { weekResource } from "../answers/week";
+import { isSame, type Resource } from "../cache/copy";
 import type { Request } from "../http/request";
 import type { Workspace } from "../session/workspace";
 
 /** Ways to write what the server said at `heardAt` into the answers that the phone holds. */
-export function amendments({ account, answers, weeks, zone }: Workspace, heardAt: number) {
+export function amendments({ account, browsed, weeks, weekAt, zone }: Workspace, heardAt: number) {
   return {
     present: presentAt(heardAt, zone),
 
     resource: <Data>(resource: Resource<Data>, change: (data: Data) => Data) =>
-      answers.amend(resource, change, heardAt),
+      browsed.amend(resource, change),
 
     /** Changes days in every week in memory. `ownerId` is the user whose day it is. */
     days: (change: (day: Day, ownerId: UserId) => Day) =>
@@ -22,9 +21,7 @@ export function amendments({ account, answers, weeks, zone }: Workspace, heardAt
             held.map((day) => change(day, memberId ?? account.userId));
           const all = [...earlierDays, ...days];
           if (isSame(all, changeAll(all))) return undefined;
-          const resource = weekResource(start, memberId);
-          return answers.amend(
-            resource,
+          return weekAt(start, memberId).amend(
             (week) => ({
               ...week,
               days: changeAll(week.days),

@@ -9,16 +9,16 @@ import {
   weekStartOf,
 } from "@shiftpoints/rules";
 
-import type { Resource } from "../answers/resource";
-import { type MemberOnDay, membersOn, rotaResource } from "../answers/rota";
-import { weekResource } from "../answers/week";
+import { type MemberOnDay, membersOn, rotaResource } from "../browse/resources";
+import type { Resource } from "../cache/copy";
 import { requestTo } from "../http/request";
 import type { Workspace } from "../session/workspace";
+import { weekResource } from "../weeks/week";
 import { managerWrite } from "./managerWrite";
 
 /** By a request of its own, which the refresh after a write cannot cancel. */
-async function readNow<Data>({ send }: Workspace, { path, params, schema }: Resource<Data>) {
-  return (await send({ method: "GET", path, params, schema })).data;
+async function readNow<Data>({ send }: Workspace, resource: Resource<Data>) {
+  return (await send(resource)).data;
 }
 
 export const seenOn = ({ shift, away }: Duty): Duty => ({ shift, away });
@@ -26,7 +26,7 @@ export const seenOn = ({ shift, away }: Duty): Duty => ({ shift, away });
 /** `shownDate` is in the week on the screen, which is fetched anew before this resolves. */
 export const changeRota = (workspace: Workspace, days: RotaDayChange[], shownDate: LocalDate) =>
   managerWrite(workspace, requestTo("PUT /rota", { body: { days } }), () =>
-    workspace.answers.renew(rotaResource(shownDate)),
+    workspace.browsed.renew(rotaResource(shownDate)),
   );
 
 /** The changes that give the rest of `week` the shifts of the week before it. */

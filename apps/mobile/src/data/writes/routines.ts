@@ -10,7 +10,7 @@ import {
 } from "@shiftpoints/contract";
 
 import { t } from "../../strings/i18n";
-import type { Resource } from "../answers/resource";
+import type { Resource } from "../cache/copy";
 import { ApiRefusal, isRefusal } from "../http/apiError";
 import { requestTo } from "../http/request";
 import type { Workspace } from "../session/workspace";

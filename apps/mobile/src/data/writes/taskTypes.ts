@@ -5,7 +5,7 @@ import type {
   TaskTypeRequest,
 } from "@shiftpoints/contract";
 
-import type { Resource } from "../answers/resource";
+import type { Resource } from "../cache/copy";
 import { ApiRefusal, isRefusal } from "../http/apiError";
 import { requestTo } from "../http/request";
 import type { Workspace } from "../session/workspace";

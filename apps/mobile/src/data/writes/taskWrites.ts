@@ -14,7 +14,6 @@ import {
 } from "@shiftpoints/rules";
 
 import { newId } from "../../device/newId";
-import { weekResource } from "../answers/week";
 import { ApiRefusal, isRefusal } from "../http/apiError";
 import { type Request, requestTo } from "../http/request";
 import type { Workspace } from "../session/workspace";
@@ -50,9 +49,9 @@ export function showTasks(amend: Amend, tasks: Task[], goneIds: TaskId[] = []) {
   });
 }
 
-async function showTask({ account, answers }: Workspace, task: Task, amend: Amend) {
+async function showTask({ account, weekAt }: Workspace, task: Task, amend: Amend) {
   const memberId = task.assigneeId === account.userId ? undefined : task.assigneeId;
-  await answers.restore(weekResource(task.date, memberId));
+  await weekAt(task.date, memberId).restore();
   await showTasks(amend, [task]);
 }
 

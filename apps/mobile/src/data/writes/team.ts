@@ -8,7 +8,7 @@ import {
   type WeekdayShift,
 } from "@shiftpoints/rules";
 
-import { NEVER_FRESH, type Resource } from "../answers/resource";
+import type { Resource } from "../cache/copy";
 import { requestTo } from "../http/request";
 import type { Workspace } from "../session/workspace";
 import { type Amend, managerWrite } from "./managerWrite";
@@ -26,9 +26,9 @@ export const teamInWeekResource = (start: LocalDate): Resource<Team> => ({
 });
 
 /** People join and complete tasks at any moment, so no answer counts as fresh here. */
-export function checkTeam({ answers }: Workspace) {
+export function checkTeam({ browsed }: Workspace) {
   // A failure is shown from the resource's own error.
-  answers.client.query({ ...answers.options(teamResource), ...NEVER_FRESH }).catch(() => undefined);
+  browsed.ask(teamResource).catch(() => undefined);
 }
 
 const showMember = (amend: Amend, userId: UserId, change: Partial<Member>) =>

@@ -1,7 +1,7 @@
 import type { Member, UserId } from "@shiftpoints/contract";
 import { useMemo } from "react";
 
-import type { MemberOnDay } from "../../../data/answers/rota";
+import type { MemberOnDay } from "../../../data/browse/resources";
 import { useAtWork } from "../../../hooks/SessionContext";
 import { useRotaDay } from "../../../hooks/useRota";
 import { dotted } from "../../../strings/format";

@@ -1,4 +1,4 @@
-import { type Change, subjectOf } from "../../../data/answers/weekChanges";
+import { type Change, subjectOf } from "../../../data/weeks/weekChanges";
 import { useToday } from "../../../hooks/SessionContext";
 import { t } from "../../../strings/i18n";
 import { View } from "../base/View";

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import type { Change } from "../../../data/answers/weekChanges";
+import type { Change } from "../../../data/weeks/weekChanges";
 import { useToday, useWorkspace } from "../../../hooks/SessionContext";
 import { moment } from "../../../strings/format";
 import { t } from "../../../strings/i18n";

@@ -1,7 +1,6 @@
 import { addDays, type DateRange, type LocalDate } from "@shiftpoints/rules";
 import { useStore } from "zustand";
 
-import { weekAddressOf } from "../../../data/answers/week";
 import { useToday, useWorkspace } from "../../../hooks/SessionContext";
 import { dateRange } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
@@ -34,8 +33,8 @@ type Props = DateRange & {
 /** Says which of the user's own days in a range are not there, or will not be offline. */
 export function StorageNote({ from, to, missing = [] }: Props) {
   const today = useToday();
-  const unstored = Object.entries(useStore(useWorkspace().unstoredDates))
-    .flatMap(([key, dates]) => (weekAddressOf(key)?.memberId ? [] : dates))
+  const unstored = Object.values(useStore(useWorkspace().unstoredDates))
+    .flat()
     .filter((date) => date >= from && date <= to);
 
   const sentences = [

@@ -1,8 +1,8 @@
 import type { DetailField, Task } from "@shiftpoints/contract";
 import { addDays, daysBetween, type LocalDate, weekdayOf, weekStartOf } from "@shiftpoints/rules";
 
-import { type Change, editedFields } from "../../../data/answers/weekChanges";
-import type { Findings } from "../../../data/answers/weekPull";
+import { type Change, editedFields } from "../../../data/weeks/weekChanges";
+import type { Findings } from "../../../data/weeks/weekPull";
 import { shortDate, weekdayName } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
 import { describeDuty } from "../shift/describeShift";

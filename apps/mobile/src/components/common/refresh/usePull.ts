@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 
-import { SAME_PULL_MS } from "../../../data/answers/answers";
-import type { Findings } from "../../../data/answers/weekPull";
+import { SAME_PULL_MS } from "../../../data/http/pulls";
+import type { Findings } from "../../../data/weeks/weekPull";
 
 const SHOWN_MS = 8000;
 /** Changes stay long enough to be tapped with gloves on, or found with a screen reader. */

@@ -2,8 +2,8 @@ import { flagsOf, type Task } from "@shiftpoints/contract";
 import { type Completion, type Refusal, RefusedOnTheSpot } from "@shiftpoints/pending-actions";
 import { hoursBeforeShift, type Present, presentAt, type ShiftHours } from "@shiftpoints/rules";
 
-import { ownDaysOf } from "../../../data/answers/knownWeeks";
 import { noteToOffer } from "../../../data/queue/taps";
+import { ownDaysOf } from "../../../data/weeks/knownWeeks";
 import { buzzSuccess } from "../../../device/haptics";
 import { useWorkspace } from "../../../hooks/SessionContext";
 import { describeEarnings, describeRefusal } from "../../../strings/describeNews";

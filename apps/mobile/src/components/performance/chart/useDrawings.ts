@@ -1,6 +1,6 @@
 import { startTransition, useEffect, useState } from "react";
 
-import { useWorkspace } from "../../../hooks/SessionContext";
+import { session } from "../../../data/session/appSession";
 
 export type Drawings = typeof import("./drawings");
 
@@ -8,7 +8,6 @@ let loaded: Drawings | undefined;
 
 /** Loads the chart library at its first use. If that fails, each answer from the server retries. */
 export function useDrawings() {
-  const { answers } = useWorkspace();
   const [drawings, setDrawings] = useState(loaded);
   const [hasFailed, setHasFailed] = useState(false);
 
@@ -22,10 +21,10 @@ export function useDrawings() {
       });
     }
     load();
-    return answers.client.getQueryCache().subscribe((event) => {
-      if (event.type === "updated" && event.action.type === "success") load();
+    return session.http.connection.subscribe(({ isOffline }) => {
+      if (!isOffline) load();
     });
-  }, [answers, drawings]);
+  }, [drawings]);
 
   return { drawings, hasFailed };
 }

@@ -1,7 +1,7 @@
 import Download from "@lucide/icons/icons/download";
 import type { DateRange } from "@shiftpoints/rules";
 
-import { fetchReportFile, type ReportFile } from "../../../data/answers/report";
+import { fetchReportFile, type ReportFile } from "../../../data/browse/resources";
 import { shareCsv } from "../../../device/files";
 import { useWorkspace } from "../../../hooks/SessionContext";
 import { useWrite } from "../../../hooks/useWrite";

@@ -1,4 +1,4 @@
-import { reportResource } from "../../../data/answers/report";
+import { reportResource } from "../../../data/browse/resources";
 import { useAtWork, useToday } from "../../../hooks/SessionContext";
 import { useResource } from "../../../hooks/useResource";
 import { dateRange, dotted, moment } from "../../../strings/format";

@@ -3,10 +3,10 @@ import type { Queue } from "@shiftpoints/pending-actions";
 import { addDays, datesOfWeek, daysBetween, type LocalDate, weekStartOf } from "@shiftpoints/rules";
 import { createStore } from "zustand/vanilla";
 
-import type { AnswerCache, Entry } from "../cache/answerCache";
+import { daysOf, weekAddressOf, weekResource } from "../weeks/week";
+import type { AnswerCache, Entry } from "./answerCache";
+import type { Copy } from "./copy";
 import { cutToFit } from "./daysToStore";
-import type { Answer } from "./resource";
-import { daysOf, weekAddressOf, weekResource } from "./week";
 
 type Calendar = { today: () => LocalDate; queue: Queue };
 
@@ -33,11 +33,12 @@ export function rankInCache(key: string, { today, queue }: Calendar): number {
 
 type StoreParts = Calendar & {
   cache: AnswerCache;
-  held: <Data>(key: string) => Answer<Data> | undefined;
+  held: (key: string) => Copy<unknown> | undefined;
+  heldWeek: (start: LocalDate) => Copy<Week> | undefined;
 };
 
-/** Writes the answers in memory to storage, and knows which days found no room there. */
-export function createOfflineStore({ cache, held, ...calendar }: StoreParts) {
+/** Writes her own copies to storage, and knows which days found no room there. */
+export function createOfflineStore({ cache, held, heldWeek, ...calendar }: StoreParts) {
   /** By the key of their week. */
   const unstoredDates = createStore<Record<string, LocalDate[]>>(() => ({}));
   const lastLeftOut = new Map<string, LocalDate[]>();
@@ -50,14 +51,12 @@ export function createOfflineStore({ cache, held, ...calendar }: StoreParts) {
 
   function noteDropped(key: string) {
     const week = weekAddressOf(key);
-    if (week) noteUnstored(key, datesOfWeek(week.start));
+    if (week && !week.memberId) noteUnstored(key, datesOfWeek(week.start));
   }
 
   /** The near weeks share their room, so saving one can change which days of another are stored. */
   function nearWeeksCutToFit() {
-    const answers = nearWeekStarts(calendar).flatMap(
-      (start) => held<Week>(weekResource(start).key) ?? [],
-    );
+    const answers = nearWeekStarts(calendar).flatMap((start) => heldWeek(start) ?? []);
     const needs = {
       today: calendar.today(),
       datesWithUnsentWork: datesWithUnsentWork(calendar.queue),
@@ -70,7 +69,8 @@ export function createOfflineStore({ cache, held, ...calendar }: StoreParts) {
     return answers.map((answer, index) => {
       const data = cutWeeks[index] ?? answer.data;
       // A part of an answer must never be taken for the whole by a 304 or a sync.
-      const entry = data === answer.data ? answer : { ...answer, data, etag: null, servedAt: null };
+      const entry =
+        data === answer.data ? answer : { ...answer, data, etag: null, mustFetch: true };
       const leftOut = daysOf(answer.data).filter((day) => !daysOf(data).includes(day));
       return { key: weekResource(data.start).key, entry, leftOut: leftOut.map((day) => day.date) };
     });

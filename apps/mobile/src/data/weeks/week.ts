@@ -9,8 +9,9 @@ import {
 import { compareText, type LocalDate, weekStartOf } from "@shiftpoints/rules";
 import * as z from "zod/mini";
 
+import { isSame } from "../cache/copy";
 import { requestTo } from "../http/request";
-import type { Resource } from "./resource";
+import type { OwnResource } from "../own/store";
 
 const OWN = "me";
 
@@ -23,15 +24,15 @@ const isWhole = (week: Week) => week.days.length === 7;
 export type WeekAddress = { start: LocalDate; memberId?: UserId };
 
 /** The week that holds `date`. Days and tasks are cached only as parts of a week. */
-export function weekResource(date: LocalDate, memberId?: UserId): Resource<Week> {
+export function weekResource(date: LocalDate, memberId?: UserId): OwnResource<Week> {
   const start = weekStartOf(date);
   return {
     key: `week.${memberId ?? OWN}.${start}`,
     ...requestTo("GET /week", { query: { start, userId: memberId } }),
     storedSchema: storedWeekSchema,
-    keepNewer: withNewerDays,
-    // A sync and the phone's completions say nothing about a colleague's week.
-    ...(!memberId && { revisionOf: revisionOfWeek, agreesWithSync: isWhole, afterCompletion }),
+    revisionOf: revisionOfWeek,
+    agreesWithSync: isWhole,
+    withNewerParts: withNewerDays,
   };
 }
 
@@ -42,31 +43,19 @@ export const daysOf = (week: Week): Day[] => [...week.earlierDays, ...week.days]
 export const revisionOfWeek = ({ days }: Week) =>
   days.length > 0 ? Math.min(...days.map((day) => day.revision)) : 0;
 
-/** The week with `day` in place of its own copy of it, unless that copy is the newer. */
-export function withDay(week: Week, day: Day): Week {
+/** The week with each of `others` in place of its own copy of that day, unless that is the newer. */
+export function withDays(week: Week, others: readonly Day[]): Week {
   const replace = (held: Day) =>
-    held.date === day.date && held.revision <= day.revision ? day : held;
+    others.find(({ date, revision }) => date === held.date && revision >= held.revision) ?? held;
   return { ...week, days: week.days.map(replace), earlierDays: week.earlierDays.map(replace) };
 }
 
-function afterCompletion(week: Week, completed: Day): Week {
-  const { days, earlierDays } = withDay(week, completed);
-  const raise = (day: Day) => ({ ...day, revision: Math.max(day.revision, completed.revision) });
-  return { ...week, days: days.map(raise), earlierDays: earlierDays.map(raise) };
-}
-
-function withNewerDays(held: Week, incoming: Week): Week {
-  const isNoOlder = daysOf(held).every((day) => day.revision <= revisionOfWeek(incoming));
-  if (isNoOlder && isWhole(incoming)) return incoming;
-  // Which earlier days belong is for the later answer to say.
-  const later = revisionOfWeek(held) >= revisionOfWeek(incoming) ? held : incoming;
-  return {
-    start: incoming.start,
-    days: newestDays([...held.days, ...incoming.days]),
-    earlierDays: newestDays([...held.earlierDays, ...incoming.earlierDays]).filter(({ date }) =>
-      later.earlierDays.some((day) => day.date === date),
-    ),
-  };
+/** A completion or a flag can have put one day of an older week ahead. */
+function withNewerDays(week: Week, older: Week): Week {
+  // Which earlier days belong is for the newer week to say.
+  const { earlierDays } = withDays(week, newestDays([...older.earlierDays, ...week.earlierDays]));
+  const merged = { ...week, days: newestDays([...older.days, ...week.days]), earlierDays };
+  return isSame(week, merged) ? week : merged;
 }
 
 /** Each date once, in its copy with the highest revision, oldest first. */

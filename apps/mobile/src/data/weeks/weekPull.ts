@@ -1,11 +1,10 @@
-import type { Task, Week } from "@shiftpoints/contract";
+import type { Task } from "@shiftpoints/contract";
 import { addDays, type Present, weekStartOf } from "@shiftpoints/rules";
 
 import { isRefusal } from "../http/apiError";
 import type { Send } from "../http/http";
 import { requestTo } from "../http/request";
 import type { KnownWeeks, WeeksStore } from "./knownWeeks";
-import type { Resource } from "./resource";
 import { revisionOfWeek, type WeekAddress, weekResource } from "./week";
 import { type Change, changeBetween, changesBetween, subjectOf } from "./weekChanges";
 
@@ -28,7 +27,7 @@ type PullParts = {
   markTold: () => void;
   present: () => Present;
   send: Send;
-  pull: (resource: Resource<Week>) => Promise<unknown>;
+  pull: (week: WeekAddress) => Promise<unknown>;
 };
 
 /** Pulls a week, and the weeks around it if they turn out to be behind, and names what changed. */
@@ -71,9 +70,9 @@ export function createWeekPull({ weeks, untoldChanges, markTold, present, send, 
       [-7, 0, 7].map((days) => addDays(monday, days)),
     );
     return [...new Set(starts)]
-      .map((monday) => weekResource(monday, memberId))
-      .filter(({ key }) => {
-        const week = weeks.getState()[key];
+      .map((monday) => ({ start: monday, memberId }))
+      .filter((near) => {
+        const week = weeks.getState()[weekResource(near.start, memberId).key];
         return week && revisionOfWeek(week) !== revision;
       });
   }
@@ -86,7 +85,7 @@ export function createWeekPull({ weeks, untoldChanges, markTold, present, send, 
     pullsStarted += 1;
     const thisPull = pullsStarted;
 
-    await pull(resource);
+    await pull(address);
     const revision = revisionIn(weeks.getState());
     const others = await Promise.allSettled(weeksBehind(address, revision).map(pull));
 

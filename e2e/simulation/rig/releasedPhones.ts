@@ -1,12 +1,22 @@
-import phones from "../fixtures/phones-1.0.0.json";
+import first from "../fixtures/phones-1.0.0.json";
+import second from "../fixtures/phones-1.1.0.json";
 import { createPhone } from "./phone";
 
+/** Each was written by its release's own code, and is never edited. */
+const RELEASED = { "1.0.0": first, "1.1.0": second };
+
 /**
- * A phone with the storage and keychain that release 1.0.0 left on Wednesday 2027-01-06. The
+ * A phone with the storage and keychain that a release left on Wednesday 2027-01-06. The
  * employee has one completion waiting, of Room 101, and a draft note on Room 102.
  * With `onServer`, she and that task become this person and task of the test's world.
  */
-export function phoneOfFirstRelease(world, who: keyof typeof phones, onServer?) {
+export function phoneOfRelease(
+  release: keyof typeof RELEASED,
+  world,
+  who: "employee" | "manager",
+  onServer?,
+) {
+  const phones = RELEASED[release];
   let json = JSON.stringify(phones[who]);
   if (onServer) {
     const { userId, token } = JSON.parse(phones[who].keychain);

@@ -2,7 +2,8 @@ import type { Day, UserId, Week } from "@shiftpoints/contract";
 import type { LocalDate } from "@shiftpoints/rules";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { Answers } from "./answers";
+import type { Browsed } from "../browse/browsed";
+import type { OwnStore } from "../own/store";
 import {
   daysOf,
   newestDays,
@@ -16,20 +17,26 @@ export type KnownWeek = WeekAddress & Week;
 export type KnownWeeks = Record<string, KnownWeek>;
 export type WeeksStore = StoreApi<KnownWeeks>;
 
-/** Every week in memory, by key. */
-export function trackWeeks(answers: Answers): WeeksStore {
+/** Every week in memory, by key: her own and members'. It only follows their two homes. */
+export function trackWeeks(own: OwnStore, browsed: Browsed): WeeksStore {
   const weeks = createStore<KnownWeeks>(() => ({}));
 
-  answers.client.getQueryCache().subscribe((event) => {
-    const key = String(event.query.queryKey[0]);
-    const { [key]: before, ...others } = weeks.getState();
-    if (event.type === "removed" && before) weeks.setState(others, true);
-    if (event.type !== "updated" || event.action.type !== "success") return;
-
+  function follow(key: string) {
     const address = weekAddressOf(key);
-    const week = address && answers.peek(weekResource(address.start, address.memberId))?.data;
-    if (!week || (week.days === before?.days && week.earlierDays === before.earlierDays)) return;
-    weeks.setState({ [key]: { ...address, ...week } });
+    if (!address) return;
+    const resource = weekResource(address.start, address.memberId);
+    const week = (address.memberId ? browsed.peek(resource) : own.peek(resource))?.data;
+    const { [key]: before, ...others } = weeks.getState();
+    if (week?.days === before?.days && week?.earlierDays === before?.earlierDays) return;
+    if (week) weeks.setState({ [key]: { ...address, ...week } });
+    else weeks.setState(others, true);
+  }
+
+  own.state.subscribe(({ copies }, before) => {
+    for (const key of Object.keys(copies)) if (copies[key] !== before.copies[key]) follow(key);
+  });
+  browsed.client.getQueryCache().subscribe(({ type, query }) => {
+    if (type === "updated" || type === "removed") follow(String(query.queryKey[0]));
   });
 
   return weeks;

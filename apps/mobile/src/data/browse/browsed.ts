@@ -1,0 +1,149 @@
+import type { Role } from "@shiftpoints/contract";
+import { type Query, QueryCache, QueryClient, queryOptions } from "@tanstack/react-query";
+
+import type { AnswerCache } from "../cache/answerCache";
+import {
+  type Copy,
+  copyOf,
+  createRestorer,
+  FRESH_FOR_MS,
+  type Resource,
+  readCopy,
+} from "../cache/copy";
+import type { Send } from "../http/http";
+import { createPulls } from "../http/pulls";
+import type { Wait } from "../http/request";
+import { isAboutColleagues } from "./resources";
+
+/** Options that make a query ask. With 0, an answer would stay fresh if the phone's clock is put back. */
+const NEVER_FRESH = { staleTime: Number.NEGATIVE_INFINITY };
+
+const keyOf = ({ queryKey }: Pick<Query, "queryKey">) => String(queryKey[0]);
+
+type BrowsedParts = { send: Send; cache: AnswerCache; now: () => number };
+
+/** All that is not her own work, such as the team or a board: a query each, also kept in storage. */
+export function createBrowsed({ send, cache, now }: BrowsedParts) {
+  const pulls = createPulls(now);
+  let isManager = false;
+  const mayHold = (key: string) => isManager || !isAboutColleagues(key);
+
+  const client: QueryClient = new QueryClient({
+    // Our own requests say whether the server can be reached, so nothing waits to be "online".
+    defaultOptions: {
+      queries: { networkMode: "always", retry: false, gcTime: Infinity, staleTime: FRESH_FOR_MS },
+    },
+    queryCache: new QueryCache({
+      onSuccess: (_, query) => query.meta?.isStored && save(keyOf(query)),
+    }),
+  });
+
+  const peek = <Data>({ key }: Resource<Data>) => client.getQueryData<Copy<Data>>([key]);
+
+  /** A copy that cannot be stored is still shown. */
+  function save(key: string) {
+    function latest() {
+      const copy = client.getQueryData<Copy<unknown>>([key]);
+      return copy && mayHold(key) ? { [key]: copy } : {};
+    }
+    return cache.writeAll(latest).catch(() => undefined);
+  }
+
+  const { restore, reread } = createRestorer(async (resource: Resource<unknown>) => {
+    const stored = await readCopy(cache, resource);
+    const held = peek(resource);
+    if (!stored || !mayHold(resource.key) || (held && held.fetchedAt > stored.fetchedAt)) return;
+    client.setQueryData([resource.key], stored, { updatedAt: 0 });
+  });
+
+  async function fetchCopy<Data>(resource: Resource<Data>, wait?: Wait) {
+    await restore(resource);
+    return copyOf(await send({ ...resource, held: peek(resource), wait }));
+  }
+
+  const options = <Data>(resource: Resource<Data>) =>
+    queryOptions({
+      queryKey: [resource.key],
+      // A new try cancels a pull, but on a slow network the first answer may be the only one.
+      queryFn: () => (pulls.isRunning(resource.key) ? renew(resource) : fetchCopy(resource)),
+      meta: { isStored: true },
+    });
+
+  /** Asks now, or shares a request under way. */
+  const ask = <Data>(resource: Resource<Data>) =>
+    client.query({ ...options(resource), ...NEVER_FRESH });
+
+  /** A read that left before a change must not land after it. A pull is left to its end. */
+  const cancelReads = (queryKey?: string[]) =>
+    client.cancelQueries({ queryKey, predicate: (query) => !pulls.isRunning(keyOf(query)) });
+
+  /** Fetches by a request that nothing joins or cancels. Its failure shows on no screen. */
+  async function renew<Data>(resource: Resource<Data>, wait?: Wait) {
+    await restore(resource);
+    const before = peek(resource);
+    const copy = await fetchCopy(resource, wait);
+    const held = peek(resource);
+    if (held && held !== before && held.fetchedAt > copy.fetchedAt) return held;
+    if (mayHold(resource.key)) {
+      cancelReads([resource.key]);
+      client.setQueryData([resource.key], copy);
+      save(resource.key);
+    }
+    return copy;
+  }
+
+  return {
+    client,
+    options,
+    peek,
+    restore,
+    reread,
+    ask,
+    renew,
+
+    /** Asks unless the copy is fresh. */
+    ensure: <Data>(resource: Resource<Data>) => client.query(options(resource)),
+
+    pull: <Data>(resource: Resource<Data>) =>
+      pulls.run(resource.key, async () => {
+        // A request already under way may hang, or have left before the change that is pulled for.
+        await client.cancelQueries({ queryKey: [resource.key] });
+        await ask(resource);
+      }),
+
+    /** Waits until the answer differs. Without a sound copy to differ from, it just asks. */
+    async hear<Data>(resource: Resource<Data>, wait?: Wait) {
+      const state = client.getQueryState([resource.key]);
+      if (!wait || state?.status !== "success" || state.fetchStatus !== "idle") await ask(resource);
+      if (wait) await renew(resource, wait);
+    },
+
+    /** Shows what a write did, until the next fetch says it in full. */
+    async amend<Data>(resource: Resource<Data>, change: (data: Data) => Data) {
+      await restore(resource);
+      await cancelReads([resource.key]);
+      const held = peek(resource);
+      if (!held) return renew(resource);
+      client.setQueryData([resource.key], { ...held, data: change(held.data), etag: null });
+      await save(resource.key);
+    },
+
+    refetchStale: () =>
+      client.refetchQueries({ type: "active", stale: true }, { cancelRefetch: false }),
+
+    async refetchAll() {
+      await cancelReads();
+      await client.invalidateQueries();
+    },
+
+    /** Only a manager may hold colleagues' data. What cannot be cleared now is at the next start. */
+    setRole(role: Role) {
+      isManager = role === "manager";
+      if (isManager) return;
+      client.removeQueries({ predicate: (query) => !mayHold(keyOf(query)) });
+      cache.keepOnly(mayHold).catch(() => undefined);
+    },
+  };
+}
+
+export type Browsed = ReturnType<typeof createBrowsed>;

@@ -1,0 +1,84 @@
+import {
+  type Board,
+  type RotaDay,
+  type RotaMember,
+  type RotaWeek,
+  type StatsSource,
+  statsSourceSchema,
+  type TeamReport,
+  type UserId,
+} from "@shiftpoints/contract";
+import {
+  type DateRange,
+  type LocalDate,
+  MINUTE_MS,
+  type Period,
+  weekStartOf,
+} from "@shiftpoints/rules";
+import * as z from "zod/mini";
+
+import type { Resource } from "../cache/copy";
+import type { Send } from "../http/http";
+import { requestTo } from "../http/request";
+import { weekAddressOf } from "../weeks/week";
+import { FACE_KEY } from "./photo";
+
+/** The first parts of the keys that only a manager may hold, beside members' weeks. */
+const MANAGERS_KINDS = [
+  "board",
+  "invites",
+  "memberStats",
+  "report",
+  "rota",
+  "routines",
+  "team",
+  FACE_KEY,
+];
+
+export const isAboutColleagues = (key: string) =>
+  MANAGERS_KINDS.some((kind) => key === kind || key.startsWith(`${kind}.`)) ||
+  Boolean(weekAddressOf(key)?.memberId);
+
+/** One date of the whole team. For managers only. */
+export const boardResource = (date: LocalDate): Resource<Board> => ({
+  key: `board.${date}`,
+  ...requestTo("GET /board", { query: { date } }),
+});
+
+/** The rota of the week that holds a date. For managers only. */
+export function rotaResource(date: LocalDate): Resource<RotaWeek> {
+  const start = weekStartOf(date);
+  return { key: `rota.${start}`, ...requestTo("GET /rota", { query: { start } }) };
+}
+
+export type MemberOnDay = Omit<RotaMember, "days"> & RotaDay;
+
+export const membersOn = (date: LocalDate, week: RotaWeek | undefined): MemberOnDay[] =>
+  (week?.members ?? []).flatMap(({ days, ...member }) =>
+    days.filter((day) => day.date === date).map((day) => ({ ...member, ...day })),
+  );
+
+type Asked = { period: Period; date?: LocalDate; memberId?: UserId };
+
+/** Other tallies: of a member whom a manager looks at, or of an earlier week or month. */
+export const otherStatsResource = ({ period, date, memberId }: Asked): Resource<StatsSource> => ({
+  key: [memberId ? `memberStats.${memberId}` : "stats", period, date].filter(Boolean).join("."),
+  ...requestTo("GET /stats", { query: { period, date, userId: memberId } }),
+  schema: statsSourceSchema,
+});
+
+export const reportResource = (range: DateRange): Resource<TeamReport> => ({
+  key: `report.${range.from}.${range.to}`,
+  ...requestTo("GET /reports/team", { query: range }),
+});
+
+export type ReportFile = "team" | "tasks";
+
+export async function fetchReportFile(send: Send, file: ReportFile, range: DateRange) {
+  const { data } = await send({
+    ...requestTo(`GET /reports/${file}.csv`, { query: range }),
+    schema: z.custom<ArrayBuffer>(),
+    timeLimitMs: 10 * MINUTE_MS,
+  });
+  return new Uint8Array(data);
+}

@@ -1,0 +1,36 @@
+import {
+  type NotificationPrefs,
+  type Profile,
+  type StatsSource,
+  statsSourceSchema,
+} from "@shiftpoints/contract";
+
+import { isSame } from "../cache/copy";
+import { requestTo } from "../http/request";
+import type { OwnResource } from "./store";
+
+/**
+ * All Time's tallies. The phone computes all four periods from them, so they switch at once,
+ * agree with each other and roll over at midnight without the server.
+ */
+export const statsResource: OwnResource<StatsSource> = {
+  key: "stats",
+  ...requestTo("GET /stats", { query: { period: "all" } }),
+  schema: statsSourceSchema,
+  revisionOf: (stats) => stats.revision,
+  // The tallies end with the day on which they were fetched.
+  agreesWithSync: (stats, _, today) => stats.to === today,
+};
+
+export const profileResource: OwnResource<Profile> = {
+  key: "profile",
+  ...requestTo("GET /me/profile"),
+  revisionOf: (profile) => profile.revision,
+  agreesWithSync: (profile, sync) => isSame(profile.user, sync.user),
+};
+
+export const prefsResource: OwnResource<NotificationPrefs> = {
+  key: "prefs",
+  ...requestTo("GET /prefs"),
+  agreesWithSync: (prefs, sync) => isSame(prefs, sync.prefs),
+};

@@ -3,6 +3,8 @@ PNPM := npx --yes pnpm@12.31.0
 BIN := node_modules/.bin
 NODE_TS := node --import tsx
 
+MAKEFLAGS += --no-print-directory
+
 export EXPO_NO_TELEMETRY := 1
 
 # Folders are listed too, so that deleting a file also makes a build stale.
@@ -19,10 +21,12 @@ WITHOUT_HERMES := $(if $(filter Linux-aarch64,$(shell uname -s)-$(shell uname -m
 .DEFAULT_GOAL := help
 .DELETE_ON_ERROR:
 .PHONY: help start dev phone demo build test check test-tools test-unit test-native test-e2e bench
+.PHONY: test-without-browser test-release test-release-phone test-release-server
 
 help:
 	@echo "make start   Serve the API and the web app on this machine"
-	@echo "make test    Run every check (parts: check, test-unit, test-native, test-e2e)"
+	@echo "make test    Run the everyday checks (parts: check, test-unit, test-native, test-e2e)"
+	@echo "make test-release  Test the package, kills, full disks, the phones' bundles and Expo Go"
 	@echo "make demo    Serve a demo company with six months of history"
 	@echo "make dev     Run the backend and Expo, reloading on each change"
 	@echo "make phone   Open the backend to the local network and start Expo for a phone"
@@ -37,8 +41,10 @@ $(INSTALLED): pnpm-lock.yaml pnpm-workspace.yaml
 $(BACKEND): $(INSTALLED) package.json scripts/bundleBackend.ts $(call sources,apps/backend packages infra)
 	$(NODE_TS) scripts/bundleBackend.ts
 
-# The web build always calls the server that it came from.
+# The web build always calls the server that it came from. The folders of Jest and Expo are made
+# first, since making them later would leave the build stale.
 $(WEB): $(INSTALLED) scripts/compressWeb.ts $(call sources,apps/mobile packages)
+	@mkdir -p apps/mobile/.cache apps/mobile/.expo
 	cd apps/mobile && env -u EXPO_PUBLIC_API_URL -u WEB_OUT_DIR npm run --silent build:web
 	$(NODE_TS) scripts/compressWeb.ts apps/mobile/dist/web dist/web
 
@@ -57,7 +63,14 @@ dev: $(INSTALLED)
 phone: build
 	@exec $(NODE_TS) scripts/runWithExpo.ts phone
 
-test: test-tools check test-unit test-native test-e2e
+# Two halves run side by side. ONLY narrows a part to some files: make test-e2e ONLY=refresh
+test: test-tools $(INSTALLED)
+	@$(MAKE) -j2 test-e2e test-without-browser
+
+test-without-browser:
+	@$(MAKE) check
+	@$(MAKE) test-unit
+	@$(MAKE) test-native
 
 test-tools:
 	@sh scripts/ensureTestTools.sh
@@ -70,14 +83,24 @@ check: $(INSTALLED)
 	$(NODE_TS) scripts/checkLayers.ts
 
 test-unit: test-tools $(INSTALLED)
-	$(BIN)/vitest run --project '!e2e'
+	$(BIN)/vitest run --project packages --project scripts --project 'backend-*' $(ONLY)
 
 test-native: $(INSTALLED)
-	cd apps/mobile && npm run --silent test
-	cd apps/mobile && EXPO_OFFLINE=1 npm run --silent build:native -- $(WITHOUT_HERMES)
+	cd apps/mobile && npm run --silent test -- $(ONLY)
 
 test-e2e: test-tools build
-	WEB_OUT_DIR="$(CURDIR)/dist/web" $(BIN)/vitest run --project e2e
+	WEB_OUT_DIR="$(CURDIR)/dist/web" $(BIN)/vitest run --project e2e $(ONLY)
+
+test-release: test-tools build
+	@$(MAKE) -j2 test-release-phone test-release-server
+
+# One after the other, since a start of Metro empties the style sheets of any that is running.
+test-release-phone: test-tools build
+	cd apps/mobile && EXPO_OFFLINE=1 npm run --silent build:native -- $(WITHOUT_HERMES)
+	$(BIN)/vitest run --project release-phone $(ONLY)
+
+test-release-server: test-tools build
+	WEB_OUT_DIR="$(CURDIR)/dist/web" $(BIN)/vitest run --project release-server --project release-database $(ONLY)
 
 .PHONY: test-hermes
 test-hermes: $(INSTALLED)

@@ -1,34 +1,49 @@
 import { defineConfig } from "vitest/config";
 
-const root = import.meta.dirname;
-const patience = { testTimeout: 120_000, hookTimeout: 120_000 };
+/** A test's embedded database would be gone before optimising its WebAssembly paid off. */
+export const BRIEF_WASM = "--wasm-tiering-budget=300000000";
+
 const FEATURE_TESTS = ["{feature,query,lib}/**/*.test.ts", "test/**/*.test.ts"];
 
-const onDatabase = (name: string, globalSetup: string) => ({
+/** These repeat, with many inputs, statements that other tests run on both databases. */
+const ONE_DATABASE_IS_ENOUGH = [
+  "**/*Property.test.ts",
+  "feature/push/test/wording.test.ts",
+  "lib/test/requestLog.test.ts",
+  "test/badInput.test.ts",
+];
+
+const KILLS_AND_FULL_DISKS = "infra/database/test/embedded.test.ts";
+
+const project = (name: string, settings: object, excluded: string[] = []) => ({
   test: {
-    ...patience,
     name,
-    root,
-    include: FEATURE_TESTS,
-    globalSetup,
-    isolate: false,
-    setupFiles: "test/cheapPasswords.ts",
+    root: import.meta.dirname,
+    exclude: [...excluded, "**/node_modules/**"],
+    execArgv: [BRIEF_WASM],
+    testTimeout: 180_000,
+    hookTimeout: 180_000,
+    ...settings,
   },
+});
+
+const featuresAfter = (globalSetup: string) => ({
+  include: FEATURE_TESTS,
+  globalSetup,
+  setupFiles: "test/cheapPasswords.ts",
+  // Each file has its own backend and database, so a worker need load the code only once.
+  isolate: false,
 });
 
 /** Features run on both databases. Everything else brings its own, and runs once. */
 export const backendProjects = [
-  onDatabase("backend-pglite", "test/pgliteSetup.ts"),
-  onDatabase("backend-postgres", "test/postgresSetup.ts"),
-  {
-    test: {
-      ...patience,
-      name: "backend-infra",
-      root,
-      include: ["**/test/**/*.test.ts"],
-      exclude: [...FEATURE_TESTS, "**/node_modules/**"],
-    },
-  },
+  project("backend-pglite", featuresAfter("test/pgliteSetup.ts"), ONE_DATABASE_IS_ENOUGH),
+  project("backend-postgres", featuresAfter("test/postgresSetup.ts")),
+  project("backend-infra", { include: ["**/test/**/*.test.ts"] }, [
+    ...FEATURE_TESTS,
+    KILLS_AND_FULL_DISKS,
+  ]),
+  project("release-database", { include: [KILLS_AND_FULL_DISKS] }),
 ];
 
 export default defineConfig({ test: { projects: backendProjects } });

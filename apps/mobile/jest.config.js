@@ -3,9 +3,10 @@ process.env.TZ = "America/New_York";
 
 const project = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
-  const [babel, options] = preset.transform["\\.[jt]sx?$"];
+  const [babelJest, options] = preset.transform["\\.[jt]sx?$"];
   // Metro loads import() itself; Jest needs it turned into require().
-  const script = [babel, { ...options, plugins: ["@babel/plugin-transform-dynamic-import"] }];
+  const plugins = ["@babel/plugin-transform-dynamic-import"];
+  const script = ["<rootDir>/test/setup/compileOnce.js", { ...options, plugins, babelJest }];
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
@@ -26,8 +27,8 @@ const project = (platform) => {
 
 module.exports = {
   projects: [project("ios"), project("android")],
-  globalSetup: "<rootDir>/test/setup/compileStyles.js",
-  // Each test file runs its own backend.
+  globalSetup: "<rootDir>/test/setup/beforeRun.js",
+  // `make test` runs the browser's tests beside these.
   maxWorkers: 2,
   // The first test of a fresh clone also compiles React Native.
   testTimeout: 300_000,

@@ -51,7 +51,7 @@ test.for([
   ["just after midnight on a Monday", "Pacific/Kiritimati", "2027-01-03T10:00:30Z"],
   ["late on the Sunday that clocks change", "America/New_York", "2027-03-15T03:50:00Z"],
 ])("made %s, it still gives everyone an open task today", async ([, timeZone, now]) => {
-  const server = await startTestServer({ demo: { days: 3 }, timeZone, now });
+  const server = await startTestServer({ demo: { days: 3 }, timeZone, now, embedded: true });
   for (const person of await signInAll(server)) {
     const { counted, completed } = await server.ok(person, "GET /stats?period=today");
     expect(counted).toBeGreaterThan(completed);

@@ -1,4 +1,10 @@
-// The in-memory backend as a child process, for the phone's tests under Jest.
+// A child process for the phone's tests under Jest. Each connection gets a new backend, and calls
+// it in lines of JSON.
+import { createServer } from "node:net";
+import { createInterface } from "node:readline";
+
+import { ignoreError } from "../../apps/backend/infra/database/postgresClient";
+import startSharedPostgres from "../../apps/backend/test/postgresSetup";
 import { createTestBackend, START } from "../../apps/backend/test/testBackend";
 
 async function offerMethods() {
@@ -33,17 +39,33 @@ async function offerMethods() {
   };
 }
 
-const ready = offerMethods();
-
-process.on("message", async ({ id, method, args }) => {
-  try {
-    const result = await (await ready)(
+function serve(socket) {
+  const ready = offerMethods();
+  const call = async (method, args = []) =>
+    (await ready)(
       method,
       args.map(({ value }) => value),
     );
-    process.send({ id, result: JSON.stringify(result ?? null) });
-  } catch (error) {
-    process.send({ id, error: String(error) });
-  }
-});
-process.on("disconnect", () => process.exit());
+  const send = (answer) => socket.write(`${JSON.stringify(answer)}\n`);
+
+  const lines = createInterface(socket);
+  lines.on("line", async (line) => {
+    const { id, method, args } = JSON.parse(line);
+    try {
+      send({ id, result: (await call(method, args)) ?? null });
+    } catch (error) {
+      send({ id, error: String(error) });
+    }
+  });
+  // A test file may end with answers still on their way.
+  for (const stream of [lines, socket]) stream.on("error", () => socket.destroy());
+  socket.on("close", () => call("close").catch(ignoreError));
+}
+
+const removePostgres = await startSharedPostgres();
+for (const ending of ["disconnect", "SIGINT", "SIGTERM"]) {
+  process.on(ending, () => removePostgres().finally(() => process.exit()));
+}
+
+const server = createServer({ noDelay: true }, serve);
+server.listen(0, "127.0.0.1", () => process.send(server.address().port));

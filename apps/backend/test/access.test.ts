@@ -4,6 +4,9 @@ import { createWorld, ROUTE_TABLE } from "./routeTable";
 import { suiteBackend } from "./suiteBackend";
 
 const api = await suiteBackend();
+const world = await createWorld(api);
+const builtAt = api.clock.now();
+const restore = await api.snapshot();
 
 test("the table, the OpenAPI document and the app have the same routes", async () => {
   const { paths } = await api.ok(null, "GET /openapi.json");
@@ -23,10 +26,10 @@ const REASONS = { noCompany: "no_membership", removed: "membership_inactive" };
 test.each(Object.entries(ROUTE_TABLE))(
   "%s, by every caller",
   async (route, [statuses, request]) => {
-    const world = await createWorld(api);
+    await restore();
+    api.clock.set(builtAt);
     const [path, body] = request(world);
     const before = await api.dump();
-    const restore = await api.snapshot();
     const answered = {};
 
     for (const [kind, caller] of Object.entries(world.callers)) {

@@ -1,29 +1,31 @@
-import { fork } from "node:child_process";
-import { join } from "node:path";
+import { connect } from "node:net";
+import { createInterface } from "node:readline";
 
-// The backend cannot load inside Jest, and the apps never import each other.
-const ROOT = join(__dirname, "../../../..");
+// The backend cannot load inside Jest, and the apps never import each other. So it runs in the
+// process that beforeRun.js starts, where each test file's connection has a backend of its own.
 const waiting = new Map();
-let child = null;
+let socket = null;
 let lastId = 0;
 
 function start() {
-  const started = fork("e2e/setup/standIn.ts", { cwd: ROOT, execArgv: ["--import", "tsx"] });
-  started.on("message", ({ id, result, error }) => {
+  const opened = connect(Number(process.env.STAND_IN_PORT), "127.0.0.1").setNoDelay();
+  createInterface(opened).on("line", (line) => {
+    const { id, result, error } = JSON.parse(line);
     const { resolve, reject } = waiting.get(id);
     waiting.delete(id);
-    error ? reject(new Error(error)) : resolve(JSON.parse(result));
+    error ? reject(new Error(error)) : resolve(result);
   });
-  return started;
+  return opened;
 }
 
 export function askStandIn(method: string, ...args) {
-  child ??= start();
+  socket ??= start();
   const id = ++lastId;
-  child.send({ id, method, args: args.map((value) => ({ value })) });
+  // Wrapped, since JSON would turn an undefined argument into null.
+  socket.write(`${JSON.stringify({ id, method, args: args.map((value) => ({ value })) })}\n`);
   return new Promise((resolve, reject) => waiting.set(id, { resolve, reject }));
 }
 
 export function stopStandIn() {
-  child?.kill();
+  socket?.destroy();
 }

@@ -1,0 +1,19 @@
+const { fork } = require("node:child_process");
+const { join } = require("node:path");
+
+const compileStyles = require("./compileStyles");
+
+const ROOT = join(__dirname, "../../../..");
+
+async function startStandIn() {
+  const child = fork("e2e/setup/standIn.ts", { cwd: ROOT, execArgv: ["--import", "tsx"] });
+  process.env.STAND_IN_PORT = await new Promise((resolve, reject) => {
+    child.once("message", resolve);
+    child.once("exit", () => reject(new Error("The stand-in backend did not start.")));
+  });
+  // It ends by itself when Jest does.
+  child.unref();
+  child.channel.unref();
+}
+
+module.exports = () => Promise.all([compileStyles(), startStandIn()]);

@@ -8,7 +8,7 @@ import { openPhone, startTestServer } from "./setup";
 import { button, text } from "./setup/locators";
 import { WEB_DIR } from "./setup/server";
 
-const MOST_GZIP_BYTES = 380_000;
+const MOST_GZIP_BYTES = 310_000;
 
 /** The scripts that the page itself names. Every other is loaded after the first screen. */
 const firstScripts = () =>

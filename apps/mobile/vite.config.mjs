@@ -17,7 +17,7 @@ export default defineConfig({
     global: "globalThis",
     "process.env.EXPO_OS": '"web"',
   },
-  oxc: { jsx: { runtime: "automatic", importSource: "nativewind" } },
+  // Tailwind alone. NativeWind's JSX wrapper would bring all of react-native-web with it.
   css: { postcss: { plugins: [tailwindcss()] } },
   build: {
     // Older than Vite's default, for phones that no longer get updates.

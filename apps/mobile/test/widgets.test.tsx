@@ -1,6 +1,7 @@
 // The phone's side of the parts that have a .web sibling.
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+// biome-ignore lint/style/noRestrictedImports: this runs only as on a phone
 import { Platform, Text } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";

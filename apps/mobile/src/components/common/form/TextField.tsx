@@ -1,8 +1,9 @@
 import { textLength } from "@shiftpoints/contract";
 import { type ReactNode, type Ref, useId } from "react";
-import { TextInput, type TextInputInstance, type TextInputProps } from "react-native";
+import type { TextInputInstance, TextInputProps } from "react-native";
 
 import { usePalette } from "../../../theme/theme";
+import { TextInput } from "../base/TextInput";
 import { useAnnouncement } from "../base/useAnnouncement";
 import { View } from "../base/View";
 import { Text } from "../text/Text";

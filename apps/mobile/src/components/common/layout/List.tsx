@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
+// biome-ignore lint/style/noRestrictedImports: the web has its own twin of this file
 import { FlatList } from "react-native";
 
 import { View } from "../base/View";

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+// biome-ignore lint/style/noRestrictedImports: the web has its own twin of this file
 import { KeyboardAvoidingView, ScrollView } from "react-native";
 
 export type ScrollProps = {

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+// biome-ignore lint/style/noRestrictedImports: the web has its own twin of this file
 import { Text } from "react-native";
 
 export type BareTextStyle = Partial<Record<"fontSize" | "lineHeight" | "top" | "width", number>> & {

@@ -1,8 +1,9 @@
 import { MINUTE_MS } from "@shiftpoints/rules";
 import { useEffect } from "react";
 
+import type { OwnResource } from "../data/http/copy";
 import { statsResource } from "../data/own/resources";
-import { copyIn, type OwnResource } from "../data/own/store";
+import { copyIn } from "../data/own/store";
 import { useWorkspace } from "./SessionContext";
 import type { Live } from "./useResource";
 import { useScreenStore } from "./useScreenStore";

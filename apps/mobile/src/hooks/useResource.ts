@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-import type { Resource } from "../data/cache/copy";
+import type { Resource } from "../data/http/copy";
 import type { Findings } from "../data/weeks/weekPull";
 import { useWorkspace } from "./SessionContext";
 

@@ -2,7 +2,7 @@ import { layOverDays } from "@shiftpoints/pending-actions";
 import { addDays, HOUR_MS, planReminders, weekStartOf } from "@shiftpoints/rules";
 import { Mutex } from "async-mutex";
 
-import { isSame } from "../data/cache/copy";
+import { isSame } from "../data/http/copy";
 import { prefsResource } from "../data/own/resources";
 import type { Workspace } from "../data/session/workspace";
 import { currentDaysOf } from "../data/weeks/knownWeeks";

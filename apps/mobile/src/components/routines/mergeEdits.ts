@@ -1,4 +1,4 @@
-import { isSame } from "../../data/cache/copy";
+import { isSame } from "../../data/http/copy";
 
 /** `opened` is where both began, `mine` is in the form, and `theirs` was saved meanwhile. */
 type Versions<Value> = { opened: Value; mine: Value; theirs: Value };

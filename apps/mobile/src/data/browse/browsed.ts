@@ -9,7 +9,7 @@ import {
   FRESH_FOR_MS,
   type Resource,
   readCopy,
-} from "../cache/copy";
+} from "../http/copy";
 import type { Send } from "../http/http";
 import { createPulls } from "../http/pulls";
 import type { Wait } from "../http/request";

@@ -17,7 +17,7 @@ import {
 } from "@shiftpoints/rules";
 import * as z from "zod/mini";
 
-import type { Resource } from "../cache/copy";
+import type { Resource } from "../http/copy";
 import type { Send } from "../http/http";
 import { requestTo } from "../http/request";
 import { weekAddressOf } from "../weeks/week";

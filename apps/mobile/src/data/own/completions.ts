@@ -10,10 +10,10 @@ import {
 import { isWaiting, type Queue } from "@shiftpoints/pending-actions";
 import { type LocalDate, recountDays } from "@shiftpoints/rules";
 
+import type { OwnResource } from "../http/copy";
 import type { Reply } from "../http/http";
 import { daysOf, tasksOf, weekResource, withDays } from "../weeks/week";
 import { profileResource, statsResource } from "./resources";
-import type { OwnResource } from "./store";
 import type { SyncChannel } from "./sync";
 import type { Own } from "./updates";
 

@@ -5,9 +5,8 @@ import {
   statsSourceSchema,
 } from "@shiftpoints/contract";
 
-import { isSame } from "../cache/copy";
+import { isSame, type OwnResource } from "../http/copy";
 import { requestTo } from "../http/request";
-import type { OwnResource } from "./store";
 
 /**
  * All Time's tallies. The phone computes all four periods from them, so they switch at once,

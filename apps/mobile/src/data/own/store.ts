@@ -1,5 +1,3 @@
-import type { Sync } from "@shiftpoints/contract";
-import type { LocalDate } from "@shiftpoints/rules";
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { createStore } from "zustand/vanilla";
 
@@ -9,19 +7,9 @@ import {
   type Copy,
   copyOf,
   createRestorer,
-  type Resource,
+  type OwnResource,
   readCopy,
-} from "../cache/copy";
-
-/** One of her weeks, her tallies, her Profile or her settings. */
-export type OwnResource<Data> = Resource<Data> & {
-  /** How far her work had come when the answer was made. */
-  revisionOf?(data: Data): number;
-  /** What must hold, beside an equal revision, for a sync to confirm the copy. */
-  agreesWithSync(data: Data, sync: Sync, today: LocalDate): boolean;
-  /** For an answer whose parts have revisions of their own. */
-  withNewerParts?(data: Data, other: Data): Data;
-};
+} from "../http/copy";
 
 type OwnState = {
   /** Her revision on the server, as last heard in any answer. */

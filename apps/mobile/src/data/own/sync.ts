@@ -1,6 +1,6 @@
 import type { CollectedPushes, Me, Sync, SyncQuery } from "@shiftpoints/contract";
 
-import { FRESH_FOR_MS } from "../cache/copy";
+import { FRESH_FOR_MS } from "../http/copy";
 import type { Reply, Send } from "../http/http";
 import { requestTo, type Wait } from "../http/request";
 import type { OwnStore } from "./store";

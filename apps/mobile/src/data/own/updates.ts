@@ -1,9 +1,9 @@
 import { dateAt, weekStartOf } from "@shiftpoints/rules";
 
-import { FRESH_FOR_MS } from "../cache/copy";
+import { FRESH_FOR_MS, type OwnResource } from "../http/copy";
 import type { Send } from "../http/http";
 import { createPulls } from "../http/pulls";
-import type { OwnResource, OwnStore } from "./store";
+import type { OwnStore } from "./store";
 import type { SyncChannel } from "./sync";
 
 type UpdateParts = { sync: SyncChannel; send: Send; now: () => number; zone: string };

@@ -5,17 +5,18 @@ import { type LocalDate, presentAt } from "@shiftpoints/rules";
 import { createBrowsed } from "../browse/browsed";
 import { photoQuery } from "../browse/photo";
 import { createAnswerCache } from "../cache/answerCache";
-import { createOfflineStore, rankInCache } from "../cache/offlineStore";
 import type { Send } from "../http/http";
 import { trackOwnCompletions } from "../own/completions";
+import { createOfflineStore, rankInCache } from "../own/offlineStore";
 import { profileResource } from "../own/resources";
 import { createOwnStore, type OwnStore } from "../own/store";
 import { createSync } from "../own/sync";
 import { withUpdates } from "../own/updates";
-import { trackWeeks, weeksOf } from "../weeks/knownWeeks";
+import { weeksOf } from "../weeks/knownWeeks";
 import { trackMarks } from "../weeks/marks";
 import { type WeekAddress, weekResource } from "../weeks/week";
 import { createWeekPull } from "../weeks/weekPull";
+import { trackWeeks } from "./trackWeeks";
 
 type CopiesParts = {
   ports: { storage: KeyValueStorage; exclusive: Exclusive };

@@ -4,11 +4,11 @@ import type { LocalDate } from "@shiftpoints/rules";
 import { createStore } from "zustand/vanilla";
 
 import type { Browsed } from "../browse/browsed";
-import { nearWeekStarts } from "../cache/offlineStore";
+import type { OwnResource } from "../http/copy";
 import type { Wait } from "../http/request";
 import type { OwnCompletions } from "../own/completions";
+import { nearWeekStarts } from "../own/offlineStore";
 import { prefsResource, profileResource, statsResource } from "../own/resources";
-import type { OwnResource } from "../own/store";
 import type { SyncChannel } from "../own/sync";
 import type { Own } from "../own/updates";
 import { daysOf, weekResource } from "../weeks/week";

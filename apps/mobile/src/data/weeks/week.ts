@@ -9,9 +9,8 @@ import {
 import { compareText, type LocalDate, weekStartOf } from "@shiftpoints/rules";
 import * as z from "zod/mini";
 
-import { isSame } from "../cache/copy";
+import { isSame, type OwnResource } from "../http/copy";
 import { requestTo } from "../http/request";
-import type { OwnResource } from "../own/store";
 
 const OWN = "me";
 

@@ -1,7 +1,7 @@
 import type { CompanyChangeRequest, Invites } from "@shiftpoints/contract";
 
-import type { Resource } from "../cache/copy";
 import { isRefusal } from "../http/apiError";
+import type { Resource } from "../http/copy";
 import { requestTo } from "../http/request";
 import type { AtWork, Session } from "../session/session";
 import type { Workspace } from "../session/workspace";

@@ -1,8 +1,8 @@
 import type { ZodMiniType } from "zod/mini";
 
 import { newId } from "../../device/newId";
-import { isSame } from "../cache/copy";
 import { ApiRefusal } from "../http/apiError";
+import { isSame } from "../http/copy";
 
 type Records<Values, Id> = {
   idSchema: ZodMiniType<Id>;

@@ -1,7 +1,7 @@
 import type { Day, UserId } from "@shiftpoints/contract";
 import { presentAt } from "@shiftpoints/rules";
 
-import { isSame, type Resource } from "../cache/copy";
+import { isSame, type Resource } from "../http/copy";
 import type { Request } from "../http/request";
 import type { Workspace } from "../session/workspace";
 

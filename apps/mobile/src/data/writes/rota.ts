@@ -10,7 +10,7 @@ import {
 } from "@shiftpoints/rules";
 
 import { type MemberOnDay, membersOn, rotaResource } from "../browse/resources";
-import type { Resource } from "../cache/copy";
+import type { Resource } from "../http/copy";
 import { requestTo } from "../http/request";
 import type { Workspace } from "../session/workspace";
 import { weekResource } from "../weeks/week";

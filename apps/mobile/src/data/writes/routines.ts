@@ -10,8 +10,8 @@ import {
 } from "@shiftpoints/contract";
 
 import { t } from "../../strings/i18n";
-import type { Resource } from "../cache/copy";
 import { ApiRefusal, isRefusal } from "../http/apiError";
+import type { Resource } from "../http/copy";
 import { requestTo } from "../http/request";
 import type { Workspace } from "../session/workspace";
 import { createOnce } from "./createOnce";

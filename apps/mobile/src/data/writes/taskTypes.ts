@@ -5,8 +5,8 @@ import type {
   TaskTypeRequest,
 } from "@shiftpoints/contract";
 
-import type { Resource } from "../cache/copy";
 import { ApiRefusal, isRefusal } from "../http/apiError";
+import type { Resource } from "../http/copy";
 import { requestTo } from "../http/request";
 import type { Workspace } from "../session/workspace";
 import { type Amend, managerWrite, withItem } from "./managerWrite";

@@ -8,7 +8,7 @@ import {
   type WeekdayShift,
 } from "@shiftpoints/rules";
 
-import type { Resource } from "../cache/copy";
+import type { Resource } from "../http/copy";
 import { requestTo } from "../http/request";
 import type { Workspace } from "../session/workspace";
 import { type Amend, managerWrite } from "./managerWrite";

@@ -1,10 +1,12 @@
+import type { Sync } from "@shiftpoints/contract";
+import type { LocalDate } from "@shiftpoints/rules";
 import { replaceEqualDeep } from "@tanstack/react-query";
 import * as z from "zod/mini";
 
 import { release } from "../../device/release";
-import type { Reply } from "../http/http";
-import type { Request } from "../http/request";
-import type { AnswerCache } from "./answerCache";
+import type { AnswerCache } from "../cache/answerCache";
+import type { Reply } from "./http";
+import type { Request } from "./request";
 
 /** How long a copy is shown without asking again, unless the user pulls. */
 export const FRESH_FOR_MS = 30_000;
@@ -14,6 +16,16 @@ export type Resource<Data> = Request<Data> & {
   key: string;
   /** Where storage may hold less than the server sent. */
   storedSchema?: z.ZodMiniType<Data>;
+};
+
+/** One of her weeks, her tallies, her Profile or her settings. */
+export type OwnResource<Data> = Resource<Data> & {
+  /** How far her work had come when the answer was made. */
+  revisionOf?(data: Data): number;
+  /** What must hold, beside an equal revision, for a sync to confirm the copy. */
+  agreesWithSync(data: Data, sync: Sync, today: LocalDate): boolean;
+  /** For an answer whose parts have revisions of their own. */
+  withNewerParts?(data: Data, other: Data): Data;
 };
 
 export type Copy<Data> = {

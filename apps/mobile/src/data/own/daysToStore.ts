@@ -1,8 +1,8 @@
 import type { Day, Week } from "@shiftpoints/contract";
 import { daysBetween, type LocalDate } from "@shiftpoints/rules";
 
+import { bytesOf, ENTRY_LIMIT_BYTES } from "../cache/answerCache";
 import { daysOf } from "../weeks/week";
-import { bytesOf, ENTRY_LIMIT_BYTES } from "./answerCache";
 
 /** The rest of the cache is for Performance, Profile, the photo and the team. */
 const ROOM_FOR_DAYS_BYTES = 1_600_000;

@@ -3,9 +3,9 @@ import type { Queue } from "@shiftpoints/pending-actions";
 import { addDays, datesOfWeek, daysBetween, type LocalDate, weekStartOf } from "@shiftpoints/rules";
 import { createStore } from "zustand/vanilla";
 
+import type { AnswerCache, Entry } from "../cache/answerCache";
+import type { Copy } from "../http/copy";
 import { daysOf, weekAddressOf, weekResource } from "../weeks/week";
-import type { AnswerCache, Entry } from "./answerCache";
-import type { Copy } from "./copy";
 import { cutToFit } from "./daysToStore";
 
 type Calendar = { today: () => LocalDate; queue: Queue };

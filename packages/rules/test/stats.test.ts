@@ -10,7 +10,7 @@ import { anyWork, dayOf, statsOf } from "./sampleDays";
 const shown = (fraction) =>
   fraction === null ? null : Math.sign(fraction) * wholePercent(fraction);
 
-describe("the worked example of docs/numbers.md", () => {
+describe("the worked example of docs/manager/numbers.md", () => {
   const days = [
     dayOf("2026-12-01", 1, 2),
     dayOf("2026-12-28", 1, 1),

@@ -3,7 +3,7 @@ import type { CompanyId, UserId } from "@shiftpoints/contract";
 const ALL_CACHES = "shiftpoints.cache.";
 const ALL_LAST_PUSHES = "shiftpoints.lastPush.";
 
-/** Every key that the app writes to AsyncStorage. docs/offline.md says when each is cleared. */
+/** Every key that the app writes to AsyncStorage. docs/contributor/store.md says when they go. */
 export const storageKeys = {
   session: "shiftpoints.session",
   server: "shiftpoints.server",

@@ -21,6 +21,11 @@ test("no promise is broken in a quick set of random runs", async () => {
     "flags",
     "withdrawals",
     "excusedYetDone",
+    "mistakes",
+    "bonusesTakenBack",
+    "missesLeftBehind",
+    "handOvers",
+    "credits",
   ]) {
     expect(runs.filter(({ counts }) => counts[drawn] > 0).length, drawn).toBeGreaterThan(0);
   }
@@ -95,6 +100,60 @@ function ignoreManagersScreen(world) {
     call(person, route, body && { ...body, seenStatus: undefined, seenUpdatedAt: undefined });
 }
 
+/** Puts `instead` in the place of the manager's requests to some routes. */
+const breakRoute = (routes: RegExp, instead) => ({
+  world(world) {
+    const { call } = world;
+    world.call = (person, route, body) => {
+      const send = (sent = body) => call(person, route, sent);
+      return routes.test(route) ? instead({ world, route, body, send }) : send();
+    };
+  },
+});
+
+async function resumeWithNewItems({ world, route, body, send }) {
+  if (body.paused !== false) return send();
+  const { items } = await world.ok(world.maria, route.replace("PATCH", "GET"));
+  return send({ ...body, items: items.map((item) => ({ ...item, id: undefined })) });
+}
+
+async function excuseBeforeRemoving({ world, route, body, send }) {
+  if (body.active) return send();
+  const { tasks } = await world.ok(world.maria, `GET /open-tasks?userId=${route.split("/")[2]}`);
+  await world.ok(world.maria, "POST /tasks/settle", { action: "excuse", tasks });
+  return send();
+}
+
+async function leaveNoMiss({ world, send }) {
+  const answer = await send();
+  const misses = await world.sql(
+    `select id from tasks where company_id = '${world.maria.company.id}' and handed_on_as is not null`,
+  );
+  for (const { id } of misses) await world.ok(world.maria, `DELETE /tasks/${id}`);
+  return answer;
+}
+
+const dismissInstead = ({ body, send }) => send({ ...body, action: "dismiss" });
+
+function leaveNoFlag(world) {
+  const { serve } = world;
+  world.serve = async (path, init) => {
+    const answer = await serve(path, init);
+    if (path.endsWith("/complete") && answer.status === 409) {
+      await world.call(world.maria, `DELETE ${path.replace("/complete", "/flag")}`);
+    }
+    return answer;
+  };
+}
+
+function holdWorkOnceRemoved(phone) {
+  const { adapterFor } = phone.network;
+  phone.network.adapterFor = (isAlive) => (request) =>
+    phone.state.status === "withoutCompany" && request.url.endsWith("/complete")
+      ? Promise.reject(new Error("Not sent"))
+      : adapterFor(isAlive)(request);
+}
+
 const BREAKAGES = {
   "gives up after a failed try": [
     /^(Lost|Flicker)/,
@@ -137,6 +196,31 @@ const BREAKAGES = {
   "sends a flag without its note": [/^(Lost|Flicker): .*flag/, changeFlags({ note: null })],
   "flags a task that was rewritten": [/^Wrong job: a flag/, changeFlags({ seen: null })],
   "takes a manager's write from an old screen": [/^Stale/, { world: ignoreManagersScreen }],
+  "sends “Ticked by mistake” as another flag": [
+    /^(Lost|Flicker): .*flag/,
+    changeFlags({ reason: "did_it" }),
+  ],
+  "takes a resumed routine's work for new": [
+    /^Bonus: .* work undone/,
+    breakRoute(/^PATCH .routines/, resumeWithNewItems),
+  ],
+  "pays for what a removal excused": [
+    /^Bonus: .* departure/,
+    breakRoute(/^PATCH .team/, excuseBeforeRemoving),
+  ],
+  "hands on a miss and leaves none": [
+    /^Past: "edit" took/,
+    breakRoute(/^PATCH .tasks/, leaveNoMiss),
+  ],
+  "tells no manager of work before a hand-over": [
+    /^Dropped: .* no manager/,
+    { world: leaveNoFlag },
+  ],
+  "keeps a removed member's work on her phone": [
+    /^Dropped: .* never left/,
+    { phone: holdWorkOnceRemoved },
+  ],
+  "only ends the flag on Credit": [/^Credit/, breakRoute(/settle$/, dismissInstead)],
 };
 
 test.each(Object.entries(BREAKAGES))("a build that %s is caught", async (_, [fault, tamper]) => {

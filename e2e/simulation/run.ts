@@ -38,7 +38,7 @@ async function runAllSeeds() {
   function report({ seed, trace, counts, fault }) {
     if (values.trace) console.log(trace.join("\n"));
     if (fault) console.log(`Seed ${seed}: ${fault}`);
-    const added = { seeds: 1, failed: fault ? 1 : 0, steps: trace.length, ...counts };
+    const added = { seeds: 1, failed: fault ? 1 : 0, ...counts };
     for (const name of Object.keys(added)) totals[name] = (totals[name] ?? 0) + added[name];
     if (totals.seeds % 1000 === 0 && totals.seeds < seeds) console.log(JSON.stringify(totals));
   }

@@ -15,6 +15,8 @@ export function createEmployeeSteps({ world, phone, record, dice, signedIn }) {
     const tap = {
       person: signedIn(),
       seen,
+      onServer: record.server.tasks.find(({ id }) => id === seen.id),
+      wasMember: !record.removedIds.has(signedIn().userId),
       note,
       repeated,
       at: world.time.now(),

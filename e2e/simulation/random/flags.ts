@@ -1,21 +1,27 @@
 import assert from "node:assert/strict";
 
 import { noteToOffer } from "../../../apps/mobile/src/data/queue/taps";
-import { CANT_DO_REASONS } from "../../../packages/contract";
+import { CANT_DO_REASONS, ownFlagOf } from "../../../packages/contract";
 
 /** The employee flags tasks and withdraws flags. A tap without a reason is a withdrawal. */
 export function createFlagSteps({ phone, record, dice, signedIn }, isBeingStored) {
-  const unfinishedTasks = () =>
+  const shownTasks = () =>
     (phone.workspace ? phone.shows.days() : [])
       .flatMap((day) => day.tasks)
-      .filter((task) => task.status !== "completed" && !isBeingStored(task));
+      .filter((task) => !task.handedOnAs && !isBeingStored(task));
+
+  function press(seen, reason, note) {
+    const { workspace } = phone;
+    if (reason === "mistake") return workspace.flagMistake(seen, note);
+    return reason ? workspace.flag(seen, reason, note) : workspace.withdrawFlag(seen);
+  }
 
   function confirm(seen, reason, note) {
     const { workspace, session } = phone;
     const tap = { person: signedIn(), seen, reason, note, storedBy: session };
     record.flagTaps.push(tap);
     for (let presses = dice.pick([1, 1, 2]); presses > 0; presses--) {
-      (reason ? workspace.flag(seen, reason, note) : workspace.withdrawFlag(seen))
+      press(seen, reason, note)
         .then(
           ({ id }) => {
             if (tap.actionId && tap.actionId !== id) record.faults.push("Twice: a double tap");
@@ -28,16 +34,26 @@ export function createFlagSteps({ phone, record, dice, signedIn }, isBeingStored
     }
   }
 
+  function flagOneOf(tasks, reason: string) {
+    const task = dice.pick(tasks.filter((task) => !ownFlagOf(task)));
+    if (!task) return;
+    const offered = reason !== "mistake" && noteToOffer(phone.state.account, task.id);
+    confirm(task, reason, offered || `Flag ${record.flagTaps.length}`);
+  }
+
+  const isCompleted = ({ status }) => status === "completed";
+
   return {
-    flag() {
-      const task = dice.pick(unfinishedTasks().filter(({ flag }) => !flag));
-      if (!task) return;
-      const note = noteToOffer(phone.state.account, task.id) || `Flag ${record.flagTaps.length}`;
-      confirm(task, dice.pick(CANT_DO_REASONS), note);
-    },
+    flag: () =>
+      flagOneOf(
+        shownTasks().filter((task) => !isCompleted(task)),
+        dice.pick(CANT_DO_REASONS),
+      ),
+
+    flagMistake: () => flagOneOf(shownTasks().filter(isCompleted), "mistake"),
 
     withdraw() {
-      const task = dice.pick(unfinishedTasks().filter(({ flag }) => flag));
+      const task = dice.pick(shownTasks().filter(ownFlagOf));
       if (task) confirm(task, null, null);
     },
   };
@@ -48,7 +64,10 @@ const onSameTask = (taps, { seen }) => taps.filter((other) => other.seen.id === 
 /** Neither the employee nor a manager has done anything else that bears on this tap. */
 const mustStand = (record, tap) =>
   onSameTask(record.flagTaps, tap).at(-1) === tap &&
-  onSameTask(record.taps, tap).length === 0 &&
+  onSameTask(record.taps, tap).every(
+    (tick) => tap.reason === "mistake" && record.mustCount(tick),
+  ) &&
+  !tap.arrivedWhileRemoved &&
   record.tasks.get(tap.seen.id)?.updatedAt <= tap.seen.updatedAt;
 
 /** From its toast on, a flag or a withdrawal shows, and only to the one who made it. */
@@ -61,7 +80,7 @@ export function checkFlagsOnScreen({ phone, record }, shown) {
       continue;
     }
     const task = shown.find(({ id, date }) => id === seen.id && date === seen.date);
-    if (task && mustStand(record, tap) && (task.flag?.note ?? null) !== note) {
+    if (task && mustStand(record, tap) && (ownFlagOf(task)?.note ?? null) !== note) {
       record.faults.push(`Flicker: the flag on ${seen.title} is not as the employee left it`);
     }
   }
@@ -72,6 +91,9 @@ async function checkFlag({ world, phone, record }, tap) {
   const { seen, note, actionId } = tap;
   const [landing] = record.flagReceipts.filter((receipt) => receipt.actionId === actionId);
   const flagTaps = onSameTask(record.flagTaps, tap);
+  // Where the tick itself did not stand, there was nothing to take back.
+  if (!landing && tap.reason === "mistake" && !mustStand(record, tap)) return;
+  if (!landing && record.wasCredited(tap)) return;
   if (!landing) {
     const redone = [...flagTaps.slice(flagTaps.indexOf(tap) + 1), ...onSameTask(record.taps, tap)];
     const isKept = phone.actions.some(
@@ -98,7 +120,10 @@ export async function checkFlagsOf(parts, person) {
   for (const tap of record.flagTaps.filter((each) => each.person === person && each.actionId)) {
     if (tap.reason) await checkFlag(parts, tap);
     if (!mustStand(record, tap)) continue;
-    const { title, flag } = await world.ok(world.maria, `GET /tasks/${tap.seen.id}`);
-    assert((flag?.note ?? null) === tap.note, `Lost: the last change to the flag on ${title}`);
+    const task = await world.ok(world.maria, `GET /tasks/${tap.seen.id}`);
+    assert(
+      (ownFlagOf(task)?.note ?? null) === tap.note,
+      `Lost: the last change to the flag on ${task.title}`,
+    );
   }
 }

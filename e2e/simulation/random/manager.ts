@@ -1,30 +1,34 @@
 import assert from "node:assert/strict";
 
-import { addDays } from "@shiftpoints/rules";
+const WRITES = {
+  edit: ["PATCH", ""],
+  delete: ["DELETE", ""],
+  reopen: ["POST", "/reopen"],
+  excuse: ["POST", "/excuse"],
+  dismiss: ["DELETE", "/flag"],
+};
 
-/** What the manager does. Her screen shows each task as she last saw it, which may be long ago. */
-export function createManagerSteps({ world, record, dice, people }) {
+/** What the manager does to one task. Her screen shows each task as she last saw it, which may be long ago. */
+export function createManagerSteps({ world, record, witness, dice, people }) {
   const onHerScreen = new Map();
   let wordings = 0;
-  const call = (route: string, body?) => world.call(world.maria, route, body);
+  const { asManager, dateIn } = witness;
 
   async function assign() {
     const overnight = dice.chance(0.3);
-    const { status, body } = await call("POST /tasks", {
+    const { status, body } = await asManager({ kind: "assign" }, "POST /tasks", {
       id: world.newId(),
       assigneeId: dice.pick(people).userId,
       title: `Task ${++wordings}`,
       typeId: dice.pick(world.maria.taskTypes).id,
       // Last night's can be given until noon.
-      date: addDays(world.today(), dice.pick([overnight ? -1 : 0, 0, 0, 1])),
+      date: dateIn(dice.pick([overnight ? -1 : 0, 0, 0, 1])),
       start: dice.pick(["02:00", "09:00", "23:40"]),
       overnight,
       durationMin: 30,
       points: dice.pick([0, 5, 20, 100]),
     });
-    if (status !== 201) return;
-    record.tasks.set(body.id, body);
-    onHerScreen.set(body.id, body);
+    if (status === 201) onHerScreen.set(body.id, body);
   }
 
   /** Most often a task that the employee has tapped, since that is where the races are. */
@@ -33,25 +37,27 @@ export function createManagerSteps({ world, record, dice, people }) {
     dice.pick([...record.tasks.keys()]);
 
   async function lookAt(id: string) {
-    const { status, body } = await call(`GET /tasks/${id}`);
-    if (status === 200) onHerScreen.set(id, body);
-    return status === 200 ? body : undefined;
+    const { status, body } = await world.call(world.maria, `GET /tasks/${id}`);
+    if (status !== 200) return undefined;
+    onHerScreen.set(id, body.excuse ? { ...body, status: "excused" } : body);
+    return onHerScreen.get(id);
   }
 
-  async function write(method: string, suffix: string, change = {}, id = anyTaskId()) {
+  async function write(kind: keyof typeof WRITES, change = {}, id = anyTaskId()) {
+    const [method, suffix] = WRITES[kind];
     const seenEarlier = onHerScreen.get(id);
     const actual = id && (await lookAt(id));
-    if (!actual || (suffix === "/flag" && !actual.flag)) return;
+    if (!actual || (kind === "dismiss" && !actual.flag)) return;
 
-    const shown = dice.chance(0.35) ? seenEarlier : actual;
+    const shown = (dice.chance(0.35) && seenEarlier) || actual;
     const seen = { seenStatus: shown.status, seenUpdatedAt: shown.updatedAt };
+    const deed = { kind, ids: [id] };
     const { status, body } = await (method === "DELETE"
-      ? call(`DELETE /tasks/${id}${suffix}?${new URLSearchParams(seen)}`)
-      : call(`${method} /tasks/${id}${suffix}`, { ...change, ...seen }));
+      ? asManager(deed, `DELETE /tasks/${id}${suffix}?${new URLSearchParams(seen)}`)
+      : asManager(deed, `${method} /tasks/${id}${suffix}`, { ...change, ...seen }));
 
     const isStale = shown.status !== actual.status || shown.updatedAt !== actual.updatedAt;
     if (isStale) record.counts.staleWrites++;
-    assert(status < 500, `The server failed on a ${method} of ${actual.title}`);
     // A write that asks for what is already so may pass, as the repeat of one whose answer was lost.
     const changedNothing =
       status === 409 || (status === 200 && body.updatedAt === actual.updatedAt);
@@ -59,39 +65,36 @@ export function createManagerSteps({ world, record, dice, people }) {
       isStale ? changedNothing : body?.error?.reason !== "stale",
       `Stale: a write to ${actual.title} got ${status}, from a screen that was ${isStale ? "old" : "current"}`,
     );
-    if (status === 204 && suffix) record.noteSettling(actual, suffix === "/excuse");
-    else if (status === 204) record.tasks.delete(id);
-    if (status !== 200) return;
-    record.noteChange(actual, body);
-    onHerScreen.set(id, body);
+    if (status === 200) onHerScreen.set(id, body);
   }
 
   /** From Day, where an excused task stays. */
   async function reopenExcused() {
-    const excused = dice.pick([...record.tasks.values()].filter((task) => task.isExcused));
+    const excused = dice.pick(record.server.tasks.filter(({ status }) => status === "excused"));
     if (!excused) return;
-    const { status, body: task } = await call(`POST /tasks/${excused.id}/reopen`, {
+    const deed = { kind: "reopen", ids: [excused.id] };
+    const { status, body: task } = await asManager(deed, `POST /tasks/${excused.id}/reopen`, {
       seenStatus: "excused",
     });
     if (task.error?.code === "member_removed") return;
     assert.equal(status, 200, `The excused ${excused.title} could not be reopened`);
-    record.noteChange({ completedAt: null }, task);
     onHerScreen.set(task.id, task);
   }
 
-  const edit = (change) => write("PATCH", "", change);
+  const edit = (change) => write("edit", change);
   return {
     assign,
     look: () => lookAt(anyTaskId()),
     reassign: () => edit({ assigneeId: dice.pick(people.slice(2)).userId }),
-    move: () => edit({ date: addDays(world.today(), dice.pick([0, 0, 1, 7])) }),
-    postpone: () => edit({ date: addDays(world.today(), 1) }),
+    move: () => edit({ date: dateIn(dice.pick([0, 0, 1, 7])) }),
+    postpone: () => edit({ date: dateIn(1) }),
     rewrite: () => edit({ [dice.pick(["title", "description"])]: `Wording ${++wordings}` }),
     changePoints: () => edit({ points: dice.below(100) }),
-    remove: () => write("DELETE", ""),
-    reopen: () => write("POST", "/reopen"),
-    excuse: () => write("POST", "/excuse"),
-    dismissFlag: () => write("DELETE", "/flag", {}, dice.pick(record.flagTaps)?.seen.id),
+    remove: () => write("delete"),
+    reopen: () => write("reopen"),
+    excuse: () => write("excuse"),
+    dismissFlag: () =>
+      write("dismiss", {}, dice.pick(record.server.tasks.filter(({ flag }) => flag))?.id),
     reopenExcused,
   };
 }

@@ -67,6 +67,7 @@ async function checkKept({ world, phone, record }, tap, receipts) {
   const hasHerNote = (other) => !note || other.note === note;
   assert(
     tap.isDismissed ||
+      record.wasCredited(tap) ||
       receipts.some(({ task }) => hasHerNote(task)) ||
       phone.actions.some((kept) => kept.id === actionId && kept.refusal && kept.note === note) ||
       record.tapsAfter(tap).some(hasHerNote),
@@ -79,7 +80,7 @@ async function checkTold({ world, record }, tap, receipts) {
   const { seen, person, toast } = tap;
   const newsOf = (...taps) =>
     record.allNews().filter((text) => taps.some((each) => text.includes(`\n“${each.seen.title}”`)));
-  if (record.tapsAfter(tap).length > 0) return;
+  if (record.tapsAfter(tap).length > 0 || record.wasCredited(tap)) return;
   if (receipts.length === 0 || record.wasUndone(tap)) {
     assert(receipts.length > 0 || newsOf(tap).length > 0, `Untold: ${seen.title} was refused`);
     return;
@@ -108,6 +109,14 @@ async function checkTold({ world, record }, tap, receipts) {
   assert(day.bonusPoints > 0, `Untold: the bonus that was shown with ${seen.title} was not paid`);
 }
 
+/** Once Credit has put her work on her day, no card still calls it refused. */
+function checkCardGone({ phone, record }, tap) {
+  const card = phone.actions.find(({ id, refusal }) => id === tap.actionId && refusal);
+  if (!card || !record.wasCredited(tap)) return;
+  const isCounted = phone.shows.task(tap.seen)?.completedAt === card.completedAt;
+  assert(!isCounted, `Credit: the card of ${tap.seen.title} still says that it was refused`);
+}
+
 /** With `person` signed in and nothing left to send: each toast kept its promise. */
 export async function checkWorkOf(parts, person) {
   const { record } = parts;
@@ -116,6 +125,7 @@ export async function checkWorkOf(parts, person) {
     checkLanding(record, tap, receipts);
     await checkKept(parts, tap, receipts);
     await checkTold(parts, tap, receipts);
+    checkCardGone(parts, tap);
   }
   await checkFlagsOf(parts, person);
 }
@@ -133,6 +143,12 @@ export async function checkServer({ world, record }) {
     const wasTapped = record.taps.some(
       (tap) => tap.seen.id === id && tap.person.userId === user_id,
     );
-    assert(wasTapped || !is_done, `Leak: ${title} was completed by no tap of its assignee`);
+    const wasClaimed = record.flagTaps.some(
+      (tap) => tap.seen.id === id && tap.person.userId === user_id && record.wasCredited(tap),
+    );
+    assert(
+      wasTapped || wasClaimed || !is_done,
+      `Leak: ${title} was completed by no tap of its assignee`,
+    );
   }
 }

@@ -1,15 +1,18 @@
-import { toInstant } from "@shiftpoints/rules";
-
 import { describeNews } from "../../../apps/mobile/src/data/queue/kinds";
 import { isCompletion, isFlagging } from "../rig/network";
 import type { Phone } from "../rig/phone";
 import type { World } from "../rig/world";
+import { isOnSameDay } from "./days";
 
 /** What people did and were told, noted outside the app. The promises are checked against it. */
 export function createRecord(world: World, phone: Phone) {
   /** When each task's completion was last reopened. That stays true if the task is then deleted. */
   const undoneAt = new Map<string, string>();
+  /** The `updatedAt` that each task had when it was last taken off a day. */
+  const takenAwayAt = new Map<string, string>();
   const record = {
+    /** Ana's and Ben's days and tasks, as they were after the last write. */
+    server: { days: [], tasks: [] },
     /** Each task as its manager last left it. */
     tasks: new Map(),
     /** Each "Confirm". One that had its toast has an `actionId`. */
@@ -19,20 +22,44 @@ export function createRecord(world: World, phone: Phone) {
     /** The same for flags and withdrawals. */
     flagTaps: [],
     flagReceipts: [],
+    routines: [],
+    /** The members who are removed now, and the tasks that were open when one was. */
+    removedIds: new Set<string>(),
+    takenByRemoval: [],
+    /** Tasks that the manager deleted herself, unlike those that a routine took away. */
+    deletedIds: new Set<string>(),
+    /** Tasks with the flag that Credit settled. */
+    credited: [],
+    /** Each step, and what each write did to the tasks. */
+    trace: [] as string[],
     faults: [] as string[],
-    counts: { staleWrites: 0, excusedYetDone: 0 },
+    counts: {
+      steps: 0,
+      staleWrites: 0,
+      excusedYetDone: 0,
+      bonusesTakenBack: 0,
+      missesLeftBehind: 0,
+      handOvers: 0,
+    },
     /** The phone's clock was set, or its offset not stored, so it cannot be held to the time. */
     mayMistakeTime: false,
 
-    noteChange(before, after) {
-      if (before.completedAt) undoneAt.set(after.id, after.reopenedAt);
-      record.tasks.set(after.id, { ...after });
-    },
+    noteExchange,
 
-    /** Excusing and dismissing a flag answer with no task. */
-    noteSettling(before, isExcused: boolean) {
-      const updatedAt = toInstant(Math.max(world.time.now(), Date.parse(before.updatedAt) + 1));
-      record.tasks.set(before.id, { ...record.tasks.get(before.id), updatedAt, isExcused });
+    noteManagersChange({ before, after, deed }) {
+      for (const old of before.tasks) {
+        const task = after.tasks.find(({ id }) => id === old.id);
+        if (!task || !isOnSameDay(task, old)) takenAwayAt.set(old.id, old.updatedAt);
+        if (!task) record.tasks.delete(old.id);
+        if (!task && deed.kind === "delete") record.deletedIds.add(old.id);
+        if (old.completedAt && task && !task.completedAt) undoneAt.set(task.id, task.reopenedAt);
+      }
+      for (const task of after.tasks) {
+        const old = before.tasks.find(({ id }) => id === task.id);
+        if (old?.updatedAt === task.updatedAt) continue;
+        // Day gives only a few fields of an excused task.
+        record.tasks.set(task.id, { ...record.tasks.get(task.id), ...task });
+      }
     },
 
     noteDismissal(action) {
@@ -47,11 +74,19 @@ export function createRecord(world: World, phone: Phone) {
     /** A manager has reopened a completion of its task since the employee's screen was drawn. */
     wasUndone: ({ seen }) => undoneAt.get(seen.id) > (seen.reopenedAt ?? ""),
 
+    wasCredited: ({ seen, person, note }) =>
+      record.credited.some(
+        ({ id, flag }) =>
+          id === seen.id && flag.userId === person.userId && (!note || flag.note === note),
+      ),
+
     /** Nothing gives the server a reason to refuse it. Reopening what only looked missed is none. */
     mustCount: (tap) =>
       !record.mayMistakeTime &&
       !record.wasUndone(tap) &&
-      ["assigneeId", "givenAt", "title", "description"].every(
+      tap.seen.updatedAt > (takenAwayAt.get(tap.seen.id) ?? "") &&
+      !tap.arrivedWhileRemoved &&
+      ["title", "description"].every(
         (field) => record.tasks.get(tap.seen.id)?.[field] === tap.seen[field],
       ),
 
@@ -70,13 +105,16 @@ export function createRecord(world: World, phone: Phone) {
     return headline && [headline, `“${action.title}”`, ...reasons].join("\n");
   }
 
-  phone.network.onServed = (exchange) => {
-    const { body, headers, answer } = exchange;
+  /** A completion or a flag has reached the server. */
+  function noteExchange(exchange) {
+    const { route, body, headers, answer } = exchange;
+    const actionId = body?.actionId ?? new URLSearchParams(route.split("?")[1]).get("actionId");
+    const tap = [...record.taps, ...record.flagTaps].find((each) => each.actionId === actionId);
+    if (tap && record.removedIds.has(tap.person.userId)) tap.arrivedWhileRemoved = true;
     if (isFlagging(exchange) && answer.status === 200) {
       record.flagReceipts.push({ ...body, task: JSON.parse(answer.data).task });
     }
     if (!isCompletion(exchange)) return;
-    const tap = record.taps.find(({ actionId }) => actionId === body.actionId);
     if (tap && tap.person.userId !== world.ownerOf(headers.authorization)) {
       record.faults.push(
         `Leak: the completion of ${tap.seen.title} went out under another's token`,
@@ -84,14 +122,11 @@ export function createRecord(world: World, phone: Phone) {
     }
     if (answer.status !== 200) return;
     const { task, day } = JSON.parse(answer.data);
-    const isRepeat = record.receipts.some(
-      (earlier) => earlier.task.id === task.id && earlier.task.receivedAt === task.receivedAt,
-    );
-    const known = record.tasks.get(task.id);
-    if (known.isExcused) record.counts.excusedYetDone++;
-    known.isExcused = false;
+    const known = record.server.tasks.find(({ id }) => id === task.id);
+    const isRepeat = known?.status === "completed";
+    if (known?.status === "excused") record.counts.excusedYetDone++;
     record.receipts.push({ ...body, task, day, completedTheTask: !isRepeat, at: world.time.now() });
-  };
+  }
 
   return record;
 }

@@ -5,13 +5,16 @@ import { addDays, DAY_MS, HOUR_MS, MINUTE_MS, PERIODS, weekStartOf } from "@shif
 import { storageKeys } from "../../../apps/mobile/src/data/cache/storageKeys";
 import { isWaiting } from "../../../packages/pending-actions";
 import { saidBy, shownOn } from "../rig/agreement";
+import { takeOverIds } from "../rig/ids";
 import { createPhone } from "../rig/phone";
 import { idle } from "../rig/time";
 import { createWorld } from "../rig/world";
 import { createDice } from "./dice";
+import { createPlannerSteps } from "./planner";
 import { checkScreen, checkServer, checkWorkOf } from "./promises";
 import { createRecord } from "./record";
 import { createSteps } from "./steps";
+import { createWitness } from "./witness";
 
 const STEPS = 40;
 const ZONES = ["UTC", "America/New_York", "Asia/Kolkata", "Pacific/Auckland"];
@@ -19,14 +22,31 @@ const ZONES = ["UTC", "America/New_York", "Asia/Kolkata", "Pacific/Auckland"];
 const STARTS = ["2027-01-06T09:00Z", "2027-01-10T09:00Z", "2027-01-31T09:00Z", "2027-03-13T20:00Z"];
 const SKEWS_MS = [0, 3 * HOUR_MS, -3 * HOUR_MS, 400 * DAY_MS, -10_000 * DAY_MS];
 
+/** In the runs whose company works by routines. */
+const ROUTINE_STEPS = {
+  assign: 2,
+  addRoutine: 1,
+  editRoutine: 2,
+  pause: 4,
+  markAway: 6,
+  cover: 3,
+  deleteBatch: 1,
+};
+
 /** What the state of the phone makes likely, so that steps go to where work crosses a change. */
-function pressingSteps(phone, isClockMeddledWith: boolean) {
+function pressingSteps({ phone, record, planner }, isClockMeddledWith: boolean) {
   const { state, disk } = phone;
   const hasWaitingWork = state.account && phone.actions.some(isWaiting);
   const hasRefusal = state.account && phone.actions.some((action) => action.refusal);
+  const hasClaim = record.server.tasks.some(({ flag }) => flag?.reason === "did_it");
   return {
+    ...(record.routines.length > 0 && ROUTINE_STEPS),
+    ...(planner.absences.length > 0 && { markBack: 14 }),
+    ...(planner.pausedRoutines.length > 0 && { resume: 14 }),
+    ...(record.removedIds.size > 0 && { restoreMembers: 6, credit: 6 }),
+    ...(hasClaim && { credit: 12 }),
     ...(state.status === "signedOut" && { signIn: 100, switchNetwork: 20 }),
-    ...(state.status === "withoutCompany" && { setMembership: 30, deliverAll: 20 }),
+    ...(state.status === "withoutCompany" && { restoreMembers: 30, deliverAll: 20 }),
     ...(disk.isStalled() && { kill: 25, resumeDisk: 15 }),
     ...(hasWaitingWork && {
       rewrite: 5,
@@ -36,6 +56,7 @@ function pressingSteps(phone, isClockMeddledWith: boolean) {
       reassign: 5,
       reopen: 5,
       excuse: 4,
+      removeMember: 2,
       deadline: 6,
     }),
     ...(hasRefusal && { completeAgain: 10 }),
@@ -43,20 +64,34 @@ function pressingSteps(phone, isClockMeddledWith: boolean) {
   };
 }
 
+/** Her work must arrive although nobody restores her. */
+async function checkRemovedMembersWork({ world, phone, record }) {
+  if (!record.removedIds.has(phone.state.user?.id)) return;
+  await world.time.sleep(32 * MINUTE_MS);
+  await phone.wake();
+  await phone.network.settle();
+  const unsent = record.taps.find(
+    (tap) => tap.person.userId === phone.state.user?.id && tap.actionId && !tap.hasArrived,
+  );
+  assert(!unsent, `Dropped: ${unsent?.seen.title} never left the phone of a removed member`);
+}
+
 /** Ends all trouble. Then the queue must empty by its timers alone, and the phone equal the server. */
 async function checkEnding(parts) {
-  const { world, phone, record, dice } = parts;
+  const { world, phone, record, planner, dice } = parts;
   const { network, disk } = phone;
   disk.failsToWrite = () => false;
   disk.resume();
   network.isOnline = true;
   await network.settle();
+  await checkRemovedMembersWork(parts);
+  if (dice.chance(0.5)) await planner.credit();
 
   const isSignedIn = (person) => phone.state.user?.id === person.userId;
   for (const person of isSignedIn(world.ben) ? [world.ben, world.ana] : [world.ana, world.ben]) {
     const hasTapped = [...record.taps, ...record.flagTaps].some((tap) => tap.person === person);
     if (!isSignedIn(person) && !hasTapped) continue;
-    await world.ok(world.maria, `PATCH /team/${person.userId}`, { active: true });
+    await planner.restoreMember(person);
     // Twice, since the first request may only find that her token has expired.
     for (let tries = 0; tries < 2; tries++) {
       if (!isSignedIn(person) || !phone.workspace) {
@@ -89,10 +124,14 @@ export async function simulate(backend, seed: number, tamper = {}) {
   const world = await createWorld(backend, { now: dice.pick(STARTS), zone: dice.pick(ZONES) });
   const phone = createPhone(world, { skewMs: dice.pick(SKEWS_MS) });
   const record = createRecord(world, phone);
-  const parts = { world, phone, record, dice };
+  const witness = createWitness({ world, phone, record });
+  const people = [world.ana, world.ana, world.ana, world.ben];
+  const planner = createPlannerSteps({ world, record, witness, dice, people });
+  const parts = { world, phone, record, witness, planner, dice, people };
+  const releaseIds = takeOverIds(world.newId);
   const steps = createSteps(parts);
   const isClockMeddledWith = dice.chance(0.1);
-  const trace: string[] = [];
+  const { trace } = record;
 
   tamper.world?.(world);
   tamper.phone?.(phone);
@@ -103,23 +142,27 @@ export async function simulate(backend, seed: number, tamper = {}) {
   };
 
   async function take(name: string) {
-    trace.push(name);
+    const line = trace.push(name) - 1;
+    record.counts.steps++;
     await world.time.pass(1 + dice.below(300));
     await steps[name][1]();
     await idle();
     checkScreen(parts);
-    trace.push(`${trace.pop()} → ${phone.state.status}, ${phone.network.sent.length} requests`);
+    trace[line] += ` → ${phone.state.status}, ${phone.network.sent.length} requests`;
     assert(record.faults.length === 0, record.faults[0]);
   }
 
   try {
     await phone.restart();
-    for (let count = 3 + dice.below(6); count > 0; count--) await take("assign");
+    const hasRoutines = dice.chance(0.5);
+    if (hasRoutines) await take("addRoutine");
+    const singleTasks = hasRoutines ? dice.below(3) : 3 + dice.below(6);
+    for (let count = 0; count < singleTasks; count++) await take("assign");
     await phone.signIn(world.ana);
     assert(phone.disk.items.has(storageKeys.clock), "Clock: its offset was not stored");
 
     for (let count = 0; count < STEPS; count++) {
-      const pressing = pressingSteps(phone, isClockMeddledWith);
+      const pressing = pressingSteps(parts, isClockMeddledWith);
       const names = Object.entries(steps).flatMap(([name, [weight]]) =>
         Array(pressing[name] ?? weight).fill(name),
       );
@@ -129,8 +172,9 @@ export async function simulate(backend, seed: number, tamper = {}) {
     assert(record.faults.length === 0, record.faults[0]);
     return { seed, trace, counts: countsOf(parts) };
   } catch (error) {
-    return { seed, trace, counts: countsOf(parts), fault: error.message };
+    return { seed, trace, counts: countsOf(parts), fault: record.faults[0] ?? error.message };
   } finally {
+    releaseIds();
     world.close();
   }
 }
@@ -142,6 +186,8 @@ function countsOf({ phone, record }) {
     taps: taps.length,
     flags: record.flagTaps.filter((tap) => tap.actionId && tap.reason).length,
     withdrawals: record.flagTaps.filter((tap) => tap.actionId && !tap.reason).length,
+    mistakes: record.flagTaps.filter((tap) => tap.actionId && tap.reason === "mistake").length,
+    credits: record.credited.length,
     overnight: taps.filter((tap) => tap.seen.overnight).length,
     sentAgain: taps.filter((tap) => tap.repeated).length,
     refusals: phone.toasts.length - corrections,

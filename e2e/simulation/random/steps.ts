@@ -17,11 +17,10 @@ const isQueued = (exchange) => isCompletion(exchange) || isFlagging(exchange);
 const ignore = () => {};
 
 /** All that can happen next, each with how often it does. */
-export function createSteps({ world, phone, record, dice }) {
+export function createSteps({ world, phone, record, witness, planner, dice, people }) {
   const { network, disk } = phone;
-  const people = [world.ana, world.ana, world.ana, world.ben];
   const signedIn = () => people.find(({ userId }) => userId === phone.state.user?.id);
-  const manager = createManagerSteps({ world, record, dice, people });
+  const manager = createManagerSteps({ world, record, witness, dice, people });
   const employee = createEmployeeSteps({ world, phone, record, dice, signedIn });
   let deadlines = 0;
 
@@ -66,17 +65,13 @@ export function createSteps({ world, phone, record, dice }) {
     return sleep(Math.max(0, wakesAt - now));
   }
 
-  async function setMembership() {
-    const active = phone.state.status === "withoutCompany";
-    const { userId } = signedIn() ?? world.ana;
-    await world.ok(world.maria, `PATCH /team/${userId}`, { active });
-    // A removal excuses the member's open work.
-    const excused = await world.sql(
-      `select id from tasks where company_id = '${world.maria.company.id}' and excuse is not null`,
-    );
-    for (const task of excused.map(({ id }) => record.tasks.get(id))) {
-      if (!task.isExcused) record.noteSettling(task, true);
-    }
+  async function removeMember() {
+    await planner.removeMember(dice.pick(people));
+    await phone.wake();
+  }
+
+  async function restoreMembers() {
+    for (const person of [world.ana, world.ben]) await planner.restoreMember(person);
     await phone.wake();
   }
 
@@ -90,6 +85,7 @@ export function createSteps({ world, phone, record, dice }) {
     tapAll: [4, employee.tapAll],
     completeAgain: [1, employee.completeAgain],
     flag: [6, employee.flag],
+    flagMistake: [3, employee.flagMistake],
     withdraw: [4, employee.withdraw],
     deliver: [8, () => anyRequest()?.deliver()],
     deliverAll: [5, () => network.settle()],
@@ -121,7 +117,19 @@ export function createSteps({ world, phone, record, dice }) {
     excuse: [2, manager.excuse],
     dismissFlag: [1, manager.dismissFlag],
     reopenExcused: [2, manager.reopenExcused],
-    setMembership: [1, setMembership],
+    credit: [1, planner.credit],
+    assignBatch: [1, planner.assignBatch],
+    changeBatch: [2, planner.changeBatch],
+    deleteBatch: [0, planner.deleteBatch],
+    addRoutine: [0, planner.addRoutine],
+    editRoutine: [0, planner.editRoutine],
+    pause: [0, planner.pause],
+    resume: [0, planner.resume],
+    markAway: [0, planner.markAway],
+    markBack: [0, planner.markBack],
+    cover: [0, planner.cover],
+    removeMember: [1, removeMember],
+    restoreMembers: [0, restoreMembers],
     expireToken: [1, () => world.expireTokens(dice.pick(people))],
     signOut: [1, () => void (signedIn() && phone.signOut().catch(ignore))],
     signIn: [0, signInAnyone],

@@ -41,7 +41,7 @@ export function createNetwork(serve) {
       async reachServer() {
         if (exchange.answer) return;
         exchange.answer = await serve(path, { method, headers, body: config.data });
-        network.onServed(exchange);
+        await network.onServed(exchange);
       },
       /** Hands the app the server's answer, or another in its place. */
       async deliver(instead?) {

@@ -21,8 +21,10 @@ async function checkBonus(
   const [foreseen] = layOverDays([day], others, now, timeZone);
   const tasks = foreseen?.tasks ?? [];
 
-  const open = foreseen?.bonusPoints ? undefined : tasks.find((task) => !task.completedAt);
-  if (open) return { shown: shownBonus, openTitle: open.title, isMissed: open.status === "missed" };
+  if (!foreseen?.bonusPoints) {
+    const open = tasks.find((task) => !task.completedAt);
+    return { shown: shownBonus, openTitle: open?.title, isMissed: open?.status === "missed" };
+  }
   for (const { unsent } of tasks) if (unsent) await queue.update(unsent.id, { shownBonus });
   return undefined;
 }

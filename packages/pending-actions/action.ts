@@ -50,7 +50,10 @@ export type Refusal = z.infer<typeof refusalSchema>;
 /** Where an accepted completion earned something other than its toast said. */
 const correctionSchema = z.object({
   points: z.optional(z.object({ shown: z.int(), earned: z.int() })),
-  bonus: z.optional(z.object({ shown: z.int(), openTitle: z.string(), isMissed: z.boolean() })),
+  /** `openTitle` is absent where no task is left to do, as on a day that a departure cut short. */
+  bonus: z.optional(
+    z.object({ shown: z.int(), openTitle: z.optional(z.string()), isMissed: z.boolean() }),
+  ),
 });
 export type Correction = z.infer<typeof correctionSchema>;
 

@@ -1,5 +1,5 @@
 import { type BonusFacts, type BonusTerms, bonusEarnedAt } from "./bonus";
-import { earlierOf, type Instant, laterOf } from "./calendar";
+import { compareText, earlierOf, type Instant, laterOf } from "./calendar";
 
 // A day's bonus is worked out from the tasks that it has now, so that a phone can do it offline.
 // Those tasks therefore carry what the bonus must know of undone work that has left the day:
@@ -16,7 +16,11 @@ export type Work = BonusFacts & {
 };
 
 /** One time that undone work left a day. It is known again by any of its keys. */
-export type TakenWork = { keys: string[]; takenAt: Instant; bonusTerms: BonusTerms };
+export type TakenWork = {
+  keys: string[];
+  takenAt: Instant;
+  bonusTerms: BonusTerms & { givenAt: Instant };
+};
 
 /** What one save does to one member's day. Both lists have its excused tasks too. */
 export type DayChange = {
@@ -30,6 +34,8 @@ export type DayChange = {
   isDeparture: boolean;
 };
 
+type Followed = BonusTerms & { task: Work };
+
 /** A miss that stayed behind stands for the task that went on. */
 const workIdOf = (task: Work) => task.handedOnAs ?? task.id;
 
@@ -38,6 +44,8 @@ const keysOf = (task: Work) =>
   task.routineItemId
     ? [workIdOf(task), `${task.routineId} ${task.routineItemId}`]
     : [workIdOf(task)];
+
+const shareKey = (keys: string[], others: string[]) => keys.some((key) => others.includes(key));
 
 const counted = (tasks: readonly Work[]) => tasks.filter((task) => !task.excuse);
 
@@ -54,7 +62,7 @@ function stricterOf(a: BonusTerms, b: BonusTerms): BonusTerms {
 function termsOnArrival(task: Work, takenEarlier: readonly TakenWork[]): BonusTerms {
   const fresh = { owedSince: task.givenAt };
   const keys = keysOf(task);
-  const own = takenEarlier.filter((taken) => taken.keys.some((key) => keys.includes(key)));
+  const own = takenEarlier.filter((taken) => shareKey(taken.keys, keys));
   if (own.length === 0) return fresh;
 
   const firstTakenAt = own.map(({ takenAt }) => takenAt).reduce(earlierOf);
@@ -72,6 +80,59 @@ function termsLeftBy(leaving: Work[], { before, at, isDeparture }: DayChange) {
   return stricterOf(terms, { ...terms, departure: { at, tasks: counted(before).length } });
 }
 
+/** A completion has arrived, or was credited, from before its work left the day. */
+const wasDoneBeforeLeaving = ({ after, takenEarlier }: DayChange) =>
+  takenEarlier.some(({ keys, takenAt }) =>
+    after.some(
+      (task) => task.completedAt && task.completedAt < takenAt && shareKey(keys, keysOf(task)),
+    ),
+  );
+
+/** Such work kept the day unfinished only until it was done. This takes back what it passed on. */
+function inHindsight(followed: Followed[], { after, takenEarlier }: DayChange): Followed[] {
+  const firstComing = (keys: string[], givenAt: Instant) =>
+    takenEarlier
+      .filter((taken) => shareKey(taken.keys, keys))
+      .map(({ bonusTerms }) => bonusTerms.givenAt)
+      .reduce(earlierOf, givenAt);
+
+  const latestFirst = takenEarlier
+    .map(({ keys, takenAt, bonusTerms: { givenAt, departure } }) => {
+      const doneAt = after.find((task) => shareKey(keys, keysOf(task)))?.completedAt ?? takenAt;
+      return { from: firstComing(keys, givenAt), until: earlierOf(takenAt, doneAt), departure };
+    })
+    .sort((a, b) => compareText(b.until, a.until));
+
+  /** Since when work that has left had kept the day unfinished, without a break up to a moment. */
+  const unfinishedSince = (moment: Instant) =>
+    latestFirst.reduce(
+      (since, { from, until }) => (until < since ? since : earlierOf(since, from)),
+      moment,
+    );
+
+  const eased = followed.map(({ task, owedSince, departure }) => {
+    // Changed singly, a routine's task no longer says whether it is work that returned.
+    const isUntraceable = task.routineId && !task.routineItemId;
+    const since = isUntraceable
+      ? owedSince
+      : unfinishedSince(firstComing(keysOf(task), task.givenAt));
+    return { task, owedSince: laterOf(owedSince, since), departure };
+  });
+
+  const finishedAt = bonusEarnedAt(
+    counted(eased.map(({ task, owedSince }) => ({ ...task, bonusTerms: { owedSince } }))),
+  );
+  if (!finishedAt) return eased;
+  const departedUnfinished = latestFirst.some(
+    ({ from, until, departure }) =>
+      departure && until > finishedAt && unfinishedSince(from) <= finishedAt,
+  );
+  if (departedUnfinished) return eased;
+  return eased.map((each) =>
+    each.departure && each.departure.at > finishedAt ? { ...each, departure: undefined } : each,
+  );
+}
+
 /** The terms of each task after a change, by id (null where it needs none), and the work that left. */
 export function followWork(change: DayChange) {
   const { before, after, takenEarlier, at, hasBegun } = change;
@@ -83,19 +144,23 @@ export function followWork(change: DayChange) {
   const left = termsLeftBy(leaving, change);
 
   const taken: TakenWork[] = [];
-  if (left)
-    for (const task of leaving) taken.push({ keys: keysOf(task), takenAt: at, bonusTerms: left });
+  const take = (task: Work, takenAt: Instant, terms: BonusTerms) =>
+    taken.push({ keys: keysOf(task), takenAt, bonusTerms: { ...terms, givenAt: task.givenAt } });
+  if (left) for (const task of leaving) take(task, at, left);
   // An excused task left the figures when it was excused, and has held its own terms since.
   for (const task of before) {
     if (!task.excuse || stillThere.has(workIdOf(task))) continue;
-    taken.push({ keys: keysOf(task), takenAt: task.excuse.at, bonusTerms: termsOf(task) });
+    take(task, task.excuse.at, termsOf(task));
   }
 
   const held = new Map(before.map((task) => [workIdOf(task), termsOf(task)]));
-  const followed = after.map((task) => {
+  const passedOn = after.map((task) => {
     const own = held.get(workIdOf(task)) ?? termsOnArrival(task, hasBegun ? takenEarlier : []);
     return { task, ...(left && hasBegun ? stricterOf(own, left) : own) };
   });
+  const followed = wasDoneBeforeLeaving(change)
+    ? inHindsight(passedOn, { ...change, takenEarlier: [...takenEarlier, ...taken] })
+    : passedOn;
 
   const countOwedAt = (moment: Instant) =>
     followed.filter(({ task, owedSince }) => !task.excuse && owedSince <= moment).length;

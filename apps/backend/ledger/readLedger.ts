@@ -1,12 +1,12 @@
 import { type CompanyId, LIMITS, type MembershipId } from "@shiftpoints/contract";
 import { memberships } from "@shiftpoints/infra/schema";
 import { type LocalDate, presentAt } from "@shiftpoints/rules";
-import { type SQL, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 
 import { onlyRow, prepared, type Queryable, type Slot } from "../infra/database/database";
 import { invalidField } from "../lib/apiError";
 import { rotaAround } from "../lib/rotaSql";
-import { dayKey, type Ledger, type LedgerMember, type LedgerScope } from "./ledger";
+import { dayKey, type Ledger, type LedgerScope } from "./ledger";
 import { takenWorkOn } from "./takenWorkRepository";
 import { storedTasks } from "./taskView";
 
@@ -35,41 +35,36 @@ const wantedDays = (slot: Slot<Bounds>) => sql`(
     where user_id = named."assigneeId" and company_id = ${slot("companyId")} offset 0) assignee on true
   group by 1) wanted`;
 
-const membersDays = (name: string, takenWork: SQL<LedgerMember["takenWork"]>) =>
-  prepared(name, (db, slot: Slot<Bounds>) => {
-    const member = db
-      .select({
-        id: memberships.id,
-        userId: memberships.userId,
-        active: memberships.active,
-        revision: memberships.revision,
-        typeTotals: memberships.typeTotals,
-      })
-      .from(memberships)
-      .where(sql`id = wanted.member_id offset 0`)
-      .as("memberships");
-    return db
-      .select({
-        id: member.id,
-        userId: member.userId,
-        active: member.active,
-        revision: member.revision,
-        typeTotals: member.typeTotals,
-        dates: sql<LocalDate[]>`to_json(wanted.dates)`,
-        rota: rotaAround(sql`wanted.dates`),
-        takenWork,
-        tasks: storedTasks<{ membershipId: MembershipId; appliedActionIds: string[] }>(
-          sql`t.date = any(wanted.dates)`,
-          { membershipId: sql`t.member_id`, appliedActionIds: sql`t.applied_action_ids` },
-        ),
-      })
-      .from(wantedDays(slot))
-      .crossJoinLateral(member);
-  });
-
-// A completion brings no task to a day, so it does not pay for reading what has left.
-const selectOwnDays = membersDays("selectOwnDays", sql`'[]'::json`);
-const selectLandingDays = membersDays("selectLandingDays", takenWorkOn(sql`wanted.dates`));
+const selectMembersDays = prepared("selectMembersDays", (db, slot: Slot<Bounds>) => {
+  const member = db
+    .select({
+      id: memberships.id,
+      userId: memberships.userId,
+      active: memberships.active,
+      revision: memberships.revision,
+      typeTotals: memberships.typeTotals,
+    })
+    .from(memberships)
+    .where(sql`id = wanted.member_id offset 0`)
+    .as("memberships");
+  return db
+    .select({
+      id: member.id,
+      userId: member.userId,
+      active: member.active,
+      revision: member.revision,
+      typeTotals: member.typeTotals,
+      dates: sql<LocalDate[]>`to_json(wanted.dates)`,
+      rota: rotaAround(sql`wanted.dates`),
+      takenWork: takenWorkOn(sql`wanted.dates`),
+      tasks: storedTasks<{ membershipId: MembershipId; appliedActionIds: string[] }>(
+        sql`t.date = any(wanted.dates)`,
+        { membershipId: sql`t.member_id`, appliedActionIds: sql`t.applied_action_ids` },
+      ),
+    })
+    .from(wantedDays(slot))
+    .crossJoinLateral(member);
+});
 
 /** One statement, so each member's revision is that of the tasks. Other companies' are left out. */
 export async function readLedger(
@@ -78,8 +73,7 @@ export async function readLedger(
   scope: LedgerScope,
   clock: () => number,
 ): Promise<Ledger> {
-  const select = scope.days?.length ? selectLandingDays : selectOwnDays;
-  const found = await select(db, boundsOf(companyId, scope));
+  const found = await selectMembersDays(db, boundsOf(companyId, scope));
 
   const members: Ledger["members"] = new Map();
   const days: Ledger["days"] = new Set();

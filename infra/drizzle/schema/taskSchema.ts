@@ -134,7 +134,7 @@ export const takenWork = pgTable(
     /** What it is known by: its task, and its routine's item if it followed one. */
     keys: text("keys").array().notNull(),
     takenAt: instant("taken_at").notNull(),
-    bonusTerms: jsonb("bonus_terms").$type<BonusTerms>().notNull(),
+    bonusTerms: jsonb("bonus_terms").$type<BonusTerms & { givenAt: string }>().notNull(),
   },
   (table) => [index("taken_work_by_day").on(table.membershipId, table.date)],
 );

@@ -11,7 +11,7 @@ const ACTS = {
   give: (task, work, at) => ({
     // Odd work is a routine's, and returns as another task.
     id: work % 2 ? `task ${work} of ${at}` : `task ${work}`,
-    routineId: "routine",
+    routineId: work % 2 ? "routine" : null,
     routineItemId: work % 2 ? `item ${work}` : null,
     handedOnAs: null,
     givenAt: at,
@@ -20,6 +20,8 @@ const ACTS = {
     excuse: null,
   }),
   complete: (task, _, at) => task && { ...task, excuse: null, completedAt: task.completedAt ?? at },
+  // Done as soon as it was given, on a phone that was offline until now.
+  arriveLate: (task) => task && ACTS.complete(task, null, task.givenAt),
   undo: (task) => task && { ...task, completedAt: null },
   excuse: (task, _, at) =>
     task && !task.completedAt ? { ...task, excuse: task.excuse ?? { at } } : task,

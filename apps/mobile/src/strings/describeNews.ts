@@ -64,6 +64,7 @@ function describeBonus({
   openTitle: title,
   isMissed,
 }: NonNullable<Correction["bonus"]>) {
+  if (!title) return [t("outbox.bonusNotThere", { bonus })];
   return isMissed
     ? [t("outbox.bonusLost", { bonus }), t("outbox.bonusLostTo", { title })]
     : [t("outbox.bonusWaits", { bonus }), t("outbox.bonusWaitsFor", { title })];

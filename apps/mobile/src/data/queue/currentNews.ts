@@ -36,8 +36,8 @@ function sinceRefusal(action: PendingAction, task?: ShownTask, day?: ShownDay): 
 
 function bonusAsOf(day: ShownDay, bonus: Correction["bonus"]): Correction["bonus"] {
   const open = day.tasks.find((task) => !task.completedAt);
-  if (!bonus || !open || day.bonusPoints > 0) return undefined;
-  return { ...bonus, openTitle: open.title, isMissed: open.status === "missed" };
+  if (!bonus || day.bonusPoints > 0) return undefined;
+  return { ...bonus, openTitle: open?.title, isMissed: open?.status === "missed" };
 }
 
 type CurrentNews = {

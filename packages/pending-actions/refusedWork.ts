@@ -1,16 +1,22 @@
 import type { CompanyId, Day } from "@shiftpoints/contract";
 
 import { type FlagAction, isMistakeFlag } from "./kinds/flag";
-import { isNewerThanSeen, type PendingAction } from "./kinds/table";
+import { isNewerThanSeen, type PendingAction, timeOf } from "./kinds/table";
 import type { Queue } from "./queue";
 
 /** Whether refused work is now on the server, note and all, so that its card has no more to say. */
 export function wasCredited(action: PendingAction, days: readonly Day[]): boolean {
   const { refusal, taskId, note } = action;
   // Work that was refused as missed is credited through a flag that she raises herself.
-  if (isMistakeFlag(action) || !(refusal?.isFlagged || refusal?.kind === "missed")) return false;
+  const awaitsCredit = refusal?.isFlagged || refusal?.kind === "missed";
+  if (isMistakeFlag(action) || !refusal) return false;
   const day = days.find(({ date }) => date === action.date);
-  const task = day?.tasks.find(({ id }) => id === taskId);
+  // A routine may have made the task again under another id. Credit gives that one her time.
+  const task = day?.tasks.find(({ id, routineId, title, completedAt }) =>
+    id === taskId
+      ? awaitsCredit
+      : routineId && title === action.title && completedAt === timeOf(action),
+  );
   if (!day || !task?.completedAt || !isNewerThanSeen(task, action)) return false;
 
   const lacksBonus = action.kind === "completion" && action.shownBonus > day.bonusPoints;

@@ -10,14 +10,14 @@ import { excusedMeanwhile, refusalOf, takenAway } from "./employeeRefusals";
 export type ActionId = string | null | undefined;
 
 // Marked, since a refused completion lends its id to a flag, and has completed nothing.
-const marked = (actionId: ActionId) => (actionId ? [`flag:${actionId}`] : []);
+export const asFlagActions = (actionId: ActionId) => (actionId ? [`flag:${actionId}`] : []);
 
 const hasFlagAction = (task: LedgerTask, actionId: ActionId) =>
-  marked(actionId).some((id) => task.appliedActionIds.includes(id));
+  asFlagActions(actionId).some((id) => task.appliedActionIds.includes(id));
 
 const withFlagAction = (task: LedgerTask, actionId: ActionId): LedgerTask => ({
   ...task,
-  appliedActionIds: task.appliedActionIds.concat(marked(actionId)),
+  appliedActionIds: task.appliedActionIds.concat(asFlagActions(actionId)),
 });
 
 export const claimOf = (task: LedgerTask, userId: UserId | undefined) =>

@@ -7,7 +7,7 @@ import { readTaskPast, type TaskPast } from "../../ledger/taskPast";
 import { ApiError } from "../../lib/apiError";
 import { isId, recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
-import { type ActionId, claimOf, decideClaim, decideDisowning } from "./decideFlags";
+import { type ActionId, asFlagActions, claimOf, decideClaim, decideDisowning } from "./decideFlags";
 import { lostTenureAt } from "./tenures";
 
 /** What someone said about her work on a task, which may have left her before the word arrived. */
@@ -41,7 +41,10 @@ function changeClaims(
 async function keepClaim(services: Services, taskId: TaskId, tap: Tap): Promise<boolean> {
   const { userId, note, actionId } = tap;
   if (!tap.at || Date.parse(tap.at) > services.clock()) return false;
-  const past = await readTaskPast(services.database.db, taskId, userId);
+  const past = await readTaskPast(services.database.db, taskId, {
+    userId,
+    appliedId: asFlagActions(actionId)[0],
+  });
   if (!past) return false;
 
   const { events, isMember, zones, target } = past;
@@ -58,7 +61,10 @@ async function keepClaim(services: Services, taskId: TaskId, tap: Tap): Promise<
 }
 
 async function dropClaim(services: Services, taskId: TaskId, { userId, actionId }: Tap) {
-  const past = await readTaskPast(services.database.db, taskId, userId);
+  const past = await readTaskPast(services.database.db, taskId, {
+    userId,
+    appliedId: asFlagActions(actionId)[0],
+  });
   if (!past) return;
   await changeClaims(services, past, userId, (task) => decideDisowning(task, userId, actionId));
 }

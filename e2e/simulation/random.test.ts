@@ -120,7 +120,7 @@ async function resumeWithNewItems({ world, route, body, send }) {
 async function excuseBeforeRemoving({ world, route, body, send }) {
   if (body.active) return send();
   const { tasks } = await world.ok(world.maria, `GET /open-tasks?userId=${route.split("/")[2]}`);
-  await world.ok(world.maria, "POST /tasks/settle", { action: "excuse", tasks });
+  for (const { id } of tasks) await world.ok(world.maria, `POST /tasks/${id}/excuse`);
   return send();
 }
 
@@ -223,9 +223,24 @@ const BREAKAGES = {
   "only ends the flag on Credit": [/^Credit/, breakRoute(/settle$/, dismissInstead)],
 };
 
-test.each(Object.entries(BREAKAGES))("a build that %s is caught", async (_, [fault, tamper]) => {
+/** Where a seed is known to catch a build, the search begins there. That only saves time. */
+const FIRST_SEEDS = {
+  "passes to whoever signs in next": 17,
+  "does not send the date that she saw": 13,
+  "does not send the description that she saw": 10,
+  "says nothing of changed points": 12,
+  "takes a resumed routine's work for new": 17,
+  "hands on a miss and leaves none": 6,
+  "tells no manager of work before a hand-over": 7,
+  "keeps a removed member's work on her phone": 11,
+  "only ends the flag on Credit": 7,
+};
+
+test.each(Object.entries(BREAKAGES))("a build that %s is caught", async (name, [fault, tamper]) => {
   let run = {};
-  for (let seed = 1; seed <= 200 && !run.fault; seed++) run = await simulate(backend, seed, tamper);
+  for (let seed = FIRST_SEEDS[name] ?? 1; seed <= 200 && !run.fault; seed++) {
+    run = await simulate(backend, seed, tamper);
+  }
 
   expect(run.fault).toMatch(fault);
 });

@@ -26,7 +26,7 @@ export function createBonusCheck({ world, record }) {
       if (job.hasGone || places.includes(place)) continue;
       job.hasGone = true;
       if (deed.kind === "removeMember") record.takenByRemoval.push(job);
-      else job.endedAt = now;
+      if (!record.takenByRemoval.map(placeOf).includes(place)) job.endedAt = now;
     }
     for (const task of counted) {
       const givenAt = jobs.get(placeOf(task))?.givenAt ?? now;

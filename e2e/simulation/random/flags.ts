@@ -92,7 +92,7 @@ async function checkFlag({ world, phone, record }, tap) {
   const [landing] = record.flagReceipts.filter((receipt) => receipt.actionId === actionId);
   const flagTaps = onSameTask(record.flagTaps, tap);
   // Where the tick itself did not stand, there was nothing to take back.
-  if (!landing && tap.reason === "mistake" && !mustStand(record, tap)) return;
+  if (tap.reason === "mistake" && !landing?.task.completedAt && !mustStand(record, tap)) return;
   if (!landing && record.wasCredited(tap)) return;
   if (!landing) {
     const redone = [...flagTaps.slice(flagTaps.indexOf(tap) + 1), ...onSameTask(record.taps, tap)];
@@ -110,7 +110,10 @@ async function checkFlag({ world, phone, record }, tap) {
     `select from task_events where task_id = '${seen.id}' and kind = 'flagged' and note = '${note}'`,
   );
   assert(events.length > 0, `Lost: the note of the flag on ${seen.title}`);
-  const alike = flagTaps.filter((other) => other.note === note);
+  // A refused completion with the same note may have left a flag of its own.
+  const alike = [...flagTaps, ...onSameTask(record.taps, tap)].filter(
+    (other) => other.note === note,
+  );
   assert(events.length <= alike.length, `Twice: one tap flagged ${seen.title} two times`);
 }
 

@@ -60,7 +60,9 @@ export function createManagerSteps({ world, record, witness, dice, people }) {
     if (isStale) record.counts.staleWrites++;
     // A write that asks for what is already so may pass, as the repeat of one whose answer was lost.
     const changedNothing =
-      status === 409 || (status === 200 && body.updatedAt === actual.updatedAt);
+      status === 409 ||
+      (kind === "excuse" && actual.status === "excused") ||
+      (status === 200 && body.updatedAt === actual.updatedAt);
     assert(
       isStale ? changedNothing : body?.error?.reason !== "stale",
       `Stale: a write to ${actual.title} got ${status}, from a screen that was ${isStale ? "old" : "current"}`,
@@ -70,7 +72,9 @@ export function createManagerSteps({ world, record, witness, dice, people }) {
 
   /** From Day, where an excused task stays. */
   async function reopenExcused() {
-    const excused = dice.pick(record.server.tasks.filter(({ status }) => status === "excused"));
+    const excused = dice.pick(
+      record.server.tasks.filter(({ status, handedOnAs }) => status === "excused" && !handedOnAs),
+    );
     if (!excused) return;
     const deed = { kind: "reopen", ids: [excused.id] };
     const { status, body: task } = await asManager(deed, `POST /tasks/${excused.id}/reopen`, {

@@ -70,8 +70,8 @@ export function createPlannerSteps({ world, record, witness, dice, people }) {
     if (id) await asManager({ kind: "resume" }, `PATCH /routines/${id}`, { paused: false });
   }
 
-  async function markAway() {
-    const day = { userId: dice.pick(people).userId, date: dateIn(dice.pick([0, 0, 0, 1])) };
+  async function markAway({ userId } = dice.pick(people)) {
+    const day = { userId, date: dateIn(dice.pick([0, 0, 0, 1])) };
     absences.push(day);
     await asManager({ kind: "markAway" }, "PUT /rota", { days: [{ ...day, away: true }] });
   }

@@ -112,8 +112,14 @@ async function checkTold({ world, record }, tap, receipts) {
 /** Once Credit has put her work on her day, no card still calls it refused. */
 function checkCardGone({ phone, record }, tap) {
   const card = phone.actions.find(({ id, refusal }) => id === tap.actionId && refusal);
-  if (!card || !record.wasCredited(tap)) return;
-  const isCounted = phone.shows.task(tap.seen)?.completedAt === card.completedAt;
+  // Having called the tick a mistake, she keeps the card that says so.
+  if (!card || card.refusal.isDisowned || !record.wasCredited(tap)) return;
+  const isCounted = phone.shows
+    .day(card.date)
+    ?.tasks.some(
+      ({ id, completedAt }) =>
+        record.isSameItem(id, tap.seen.id) && completedAt === card.completedAt,
+    );
   assert(!isCounted, `Credit: the card of ${tap.seen.title} still says that it was refused`);
 }
 
@@ -143,8 +149,11 @@ export async function checkServer({ world, record }) {
     const wasTapped = record.taps.some(
       (tap) => tap.seen.id === id && tap.person.userId === user_id,
     );
-    const wasClaimed = record.flagTaps.some(
-      (tap) => tap.seen.id === id && tap.person.userId === user_id && record.wasCredited(tap),
+    const wasClaimed = [...record.taps, ...record.flagTaps].some(
+      (tap) =>
+        record.isSameItem(tap.seen.id, id) &&
+        tap.person.userId === user_id &&
+        record.wasCredited(tap),
     );
     assert(
       wasTapped || wasClaimed || !is_done,

@@ -13,6 +13,8 @@ export function createRecord(world: World, phone: Phone) {
   const record = {
     /** Ana's and Ben's days and tasks, as they were after the last write. */
     server: { days: [], tasks: [] },
+    /** The job that each task stands for. Several ids can stand for one. */
+    workById: new Map<string, string>(),
     /** Each task as its manager last left it. */
     tasks: new Map(),
     /** Each "Confirm". One that had its toast has an `actionId`. */
@@ -74,10 +76,15 @@ export function createRecord(world: World, phone: Phone) {
     /** A manager has reopened a completion of its task since the employee's screen was drawn. */
     wasUndone: ({ seen }) => undoneAt.get(seen.id) > (seen.reopenedAt ?? ""),
 
+    /** Under cover, one person's copy of a routine's item can stand for another's. */
+    isSameItem: (id: string, otherId: string) => itemOf(id) === itemOf(otherId),
+
     wasCredited: ({ seen, person, note }) =>
       record.credited.some(
         ({ id, flag }) =>
-          id === seen.id && flag.userId === person.userId && (!note || flag.note === note),
+          record.isSameItem(id, seen.id) &&
+          flag.userId === person.userId &&
+          (!note || flag.note === note),
       ),
 
     /** Nothing gives the server a reason to refuse it. Reopening what only looked missed is none. */
@@ -86,6 +93,7 @@ export function createRecord(world: World, phone: Phone) {
       !record.wasUndone(tap) &&
       tap.seen.updatedAt > (takenAwayAt.get(tap.seen.id) ?? "") &&
       !tap.arrivedWhileRemoved &&
+      !record.credited.some(({ id }) => id === tap.seen.id) &&
       ["title", "description"].every(
         (field) => record.tasks.get(tap.seen.id)?.[field] === tap.seen[field],
       ),
@@ -96,6 +104,8 @@ export function createRecord(world: World, phone: Phone) {
         .slice(record.taps.indexOf(tap) + 1)
         .filter(({ person, seen }) => person === tap.person && seen.id === tap.seen.id),
   };
+
+  const itemOf = (id: string) => record.workById.get(id).split(" for ")[0];
 
   const dismissedCards: string[] = [];
   function cardOf(action) {

@@ -30,6 +30,7 @@ const ROUTINE_STEPS = {
   pause: 4,
   markAway: 6,
   cover: 3,
+  interruptDay: 8,
   deleteBatch: 1,
 };
 
@@ -156,7 +157,7 @@ export async function simulate(backend, seed: number, tamper = {}) {
     await phone.restart();
     const hasRoutines = dice.chance(0.5);
     if (hasRoutines) await take("addRoutine");
-    const singleTasks = hasRoutines ? dice.below(3) : 3 + dice.below(6);
+    const singleTasks = hasRoutines ? dice.pick([0, 0, 2]) : 3 + dice.below(6);
     for (let count = 0; count < singleTasks; count++) await take("assign");
     await phone.signIn(world.ana);
     assert(phone.disk.items.has(storageKeys.clock), "Clock: its offset was not stored");

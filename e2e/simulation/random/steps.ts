@@ -75,6 +75,23 @@ export function createSteps({ world, phone, record, witness, planner, dice, peop
     await phone.wake();
   }
 
+  /** She does one task, and the rest is taken away and brought back. By chance alone that is rare. */
+  async function interruptDay() {
+    const person = signedIn();
+    if (!person) return;
+    employee.tap();
+    await network.settle();
+    const steps = dice.pick([
+      [planner.markAway, planner.markBack],
+      [planner.pause, planner.resume],
+      [planner.removeMember, planner.restoreMember],
+    ]);
+    for (const step of steps) {
+      await world.time.pass(1 + dice.below(300));
+      await step(person);
+    }
+  }
+
   function setClock() {
     record.mayMistakeTime = true;
     phone.skewMs += dice.pick([-3650 * DAY_MS, -HOUR_MS, HOUR_MS, DAY_MS]);
@@ -127,6 +144,7 @@ export function createSteps({ world, phone, record, witness, planner, dice, peop
     resume: [0, planner.resume],
     markAway: [0, planner.markAway],
     markBack: [0, planner.markBack],
+    interruptDay: [0, interruptDay],
     cover: [0, planner.cover],
     removeMember: [1, removeMember],
     restoreMembers: [0, restoreMembers],

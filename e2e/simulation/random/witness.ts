@@ -14,14 +14,15 @@ export function createWitness({ world, phone, record }) {
   const reader = createDayReader(world);
   const checkBonuses = createBonusCheck({ world, record });
   const checkHandOvers = createHandOverCheck({ world, record });
-  const workById = new Map<string, string>();
+  const { workById } = record;
 
   /** Names the job behind a new id. A remade routine task, or a miss left behind, is no new job. */
   function workOf(task) {
     if (task.handedOnAs) return workById.get(task.handedOnAs);
     const routine = record.routines.find(({ id }) => id === task.routineId);
     if (!routine) return task.id;
-    return [task.title, task.date, routine.mode === "each" ? task.assigneeId : "anyone"].join(" ");
+    const item = `${task.title} ${task.date}`;
+    return routine.mode === "each" ? `${item} for ${task.assigneeId}` : item;
   }
 
   function describe(task) {

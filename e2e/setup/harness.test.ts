@@ -59,22 +59,24 @@ test("a phone has its own zone, clock and text size, and follows the server's cl
   );
 });
 
-test("a 20-second check runs only when the test says so, and other timers as usual", async () => {
+test("a waiting request leaves only when the test says so, however much time passes", async () => {
   const server = await startWithPage("<p>Text</p>");
   const { page, runChecks } = await openPhone(server);
   await page.goto("");
-  const fired = await page.evaluateHandle(() => {
+  const events = await page.evaluateHandle(async () => {
     const names = [];
-    setInterval(() => names.push("check"), 20_000);
-    clearInterval(setInterval(() => names.push("stopped"), 20_000));
-    setInterval(() => names.push("hourly"), 3_600_000);
+    fetch("/sync?wait=50").then(() => names.push("waiting"));
+    await fetch("/sync").then(() => names.push("plain"));
+    setTimeout(() => names.push("time limit"), 65_000);
+    setTimeout(() => names.push("hourly"), 3_600_000);
     return names;
   });
 
   await server.clock.advance(HOUR_MS);
   await runChecks();
 
-  expect(await fired.jsonValue()).toEqual(["hourly", "check"]);
+  await page.waitForFunction((names) => names.includes("waiting"), events);
+  expect(await events.jsonValue()).toEqual(["plain", "hourly", "waiting"]);
 });
 
 test("a drag arrives as trusted touches", async () => {

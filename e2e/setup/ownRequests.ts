@@ -1,27 +1,47 @@
-// An open app asks its server by itself: as it starts, and then every 20 seconds. Either could hear
-// of a test's change before the test's next step, so a test waits for the one and sets off the other.
+// An open app asks its server by itself: as it starts, and with requests that wait for a change.
+// Either could hear of a test's change before the test's next step, so a test waits for the one and
+// sets off the other.
 import type { BrowserContext, Page } from "playwright-core";
 
-const CHECK_EVERY_MS = 20_000;
+/** After this long the app gives up on a request that waits. */
+const WAIT_LIMIT_MS = 65_000;
 /** Between one answer and the request that follows from it, the app only reads and stores. */
 const QUIET_MS = 300;
 
-/** Runs in the page. Timers of that length never fire by themselves. */
-function holdChecks(everyMs: number) {
+/** Runs in the page. A waiting request stays there, with no time limit, until it is let go. */
+function holdWaits(limitMs: number) {
+  const { fetch, setTimeout } = globalThis;
   const held = new Map();
-  const { setInterval, clearInterval } = globalThis;
-  globalThis.setInterval = (work, ms, ...args) => {
-    if (ms !== everyMs) return setInterval(work, ms, ...args);
-    const id = setInterval(() => undefined, ms);
-    held.set(id, work);
-    return id;
+  let isSyncOwed = false;
+
+  globalThis.setTimeout = (work, ms, ...args) =>
+    setTimeout(ms === limitMs ? () => undefined : work, ms, ...args);
+
+  const untilLetGo = (path, signal) =>
+    new Promise((resolve, reject) => {
+      held.set(resolve, path);
+      signal.addEventListener("abort", () => {
+        held.delete(resolve);
+        reject(signal.reason);
+      });
+    });
+
+  globalThis.fetch = async (input, options) => {
+    const url = new URL(input.url ?? input, location.href);
+    if (!url.searchParams.has("wait")) return fetch(input, options);
+    const { headers, redirect, signal } = new Request(input, options);
+    if (url.pathname === "/sync" && isSyncOwed) isSyncOwed = false;
+    else await untilLetGo(url.pathname, signal);
+    // Without its tag the server answers at once, whether or not anything has changed.
+    headers.delete("if-none-match");
+    return fetch(url, { headers, redirect, signal });
   };
-  globalThis.clearInterval = (id) => {
-    held.delete(id);
-    clearInterval(id);
-  };
+
   globalThis.runHeldChecks = () => {
-    for (const work of held.values()) work();
+    // The app may be between two waits.
+    isSyncOwed = ![...held.values()].includes("/sync") && document.visibilityState === "visible";
+    for (const letGo of held.keys()) letGo();
+    held.clear();
   };
 }
 
@@ -31,6 +51,7 @@ function watchRequests() {
   const { fetch } = globalThis;
   globalThis.traffic = traffic;
   globalThis.fetch = async (...request) => {
+    if (/[?&]wait=/.test(request[0].url ?? request[0])) return fetch(...request);
     traffic.sent++;
     try {
       const answer = await fetch(...request);
@@ -49,12 +70,12 @@ function watchRequests() {
 }
 
 /** Call it after the clock is installed, which replaces the timers too. */
-export async function controlOwnRequests(context: BrowserContext) {
-  await context.addInitScript(holdChecks, CHECK_EVERY_MS);
+export async function controlOwnRequests(context: BrowserContext, hearsAtOnce = false) {
   await context.addInitScript(watchRequests);
+  if (!hearsAtOnce) await context.addInitScript(holdWaits, WAIT_LIMIT_MS);
 }
 
-/** Has each tab make its 20-second check now. */
+/** Has each tab hear now of what has changed. */
 export const runChecks = (context: BrowserContext) =>
   Promise.all(context.pages().map((page) => page.evaluate(() => globalThis.runHeldChecks())));
 

@@ -13,6 +13,8 @@ type PhoneOptions = {
   clockSkewMs?: number;
   /** Leaves the page's clock and timers alone, for taking timings. */
   realClock?: boolean;
+  /** Hears of changes as in real use, and not only at `runChecks`. */
+  hearsAtOnce?: boolean;
   /** 2 is 200% text. */
   textScale?: number;
   /** Once a service worker claims an open page, Playwright may no longer see its requests. */
@@ -69,7 +71,7 @@ export async function launchPhone(server, options: PhoneOptions = {}) {
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const faults = await watchForFaults(context, server.url);
   const unfollow = options.realClock ? null : await followClock(context, server.clock, clockSkewMs);
-  if (!options.realClock) await controlOwnRequests(context);
+  if (!options.realClock) await controlOwnRequests(context, options.hearsAtOnce);
   if (textScale !== 1) {
     await context.addInitScript((percent) => {
       document.addEventListener("readystatechange", () => {

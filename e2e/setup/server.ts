@@ -83,6 +83,7 @@ export async function launchServer(options: ServerOptions = {}) {
       (existsSync(mailDir) ? readdirSync(mailDir) : [])
         .filter((name) => name.endsWith(".txt"))
         .map((name) => readFileSync(join(mailDir, name), "utf8")),
+    countWaiting: () => running.countWaiting(),
     stop: () => running.stop(),
     /** After `stop`: the same data at the same address. */
     async start() {

@@ -22,3 +22,12 @@ export type Ports = {
 
 /** Calls `listener` on some event, until the result is called. */
 export type Subscribe = (listener: () => void) => () => void;
+
+/** Whether the app is to hear of changes just now, and how. */
+export type Attention = {
+  isInView: () => boolean;
+  /** Whether it can spare a connection for a request that waits. */
+  mayWait: () => boolean;
+  /** Either of those may have changed, or the network, which leaves a waiting request dead. */
+  onChange: Subscribe;
+};

@@ -23,6 +23,7 @@ beforeEach(async () => {
   tray.reset();
   network.setAirplaneMode(false);
   network.log = [];
+  network.hearsAtOnce = false;
   await askStandIn("setClock");
 });
 

@@ -17,6 +17,8 @@ export const network = {
   isUp: true,
   /** Each request that was answered, as "GET /week 304". */
   log: [],
+  /** Lets requests that wait for a change through. They otherwise hang, and so hear of none. */
+  hearsAtOnce: false,
 
   /** What the system tells the app, whether or not it is true. */
   report(isConnected: boolean) {
@@ -30,6 +32,9 @@ export const network = {
   },
 
   async adapter(config) {
+    if (config.params?.wait && !network.hearsAtOnce) {
+      await new Promise((_, reject) => config.signal.addEventListener("abort", reject));
+    }
     if (!network.isUp || config.baseURL !== "https://tasks.example.com")
       throw new Error("Network Error");
     const method = config.method.toUpperCase();

@@ -50,6 +50,17 @@ test("a new task shows as soon as the wait is answered, and the app waits again"
   expect(second.headers["if-none-match"]).toBe(first.answer.headers.etag);
 });
 
+test("a week that was lost on its way after a wait is asked for again within seconds", async () => {
+  const { world, phone, network, ana, pass, lastWait } = await startHearing();
+  const task = await world.assign(ana, { title: "Mop the lobby" });
+
+  await lastWait().deliver();
+  for (const read of network.open) await read.lose();
+  await pass(5000);
+
+  expect(phone.shows.task(task).title).toBe("Mop the lobby");
+});
+
 test("her own completion costs no further read, even if the wait tells of it first", async () => {
   const { network, task, tap, pass, lastWait } = await startHearing();
   const sentBefore = network.sent.length;

@@ -33,6 +33,17 @@ test("a pull that finds nothing is answered 304", async () => {
   expect(network.log).toContain("GET /week 304");
 });
 
+test("a new task appears by itself, and the next pull still tells of it", async () => {
+  network.hearsAtOnce = true;
+  const { manager, ana } = await startAsEmployee();
+
+  await backend.assign(manager, ana, { title: "Fold towels" });
+  await screen.findByText("Fold towels");
+
+  await pull();
+  expect(await screen.findByText("1 new")).toBeOnTheScreen();
+});
+
 test("returning to the foreground refreshes", async () => {
   const { manager, ana } = await startAsEmployee();
   await backend.assign(manager, ana, { title: "Fold towels" });

@@ -1,34 +1,25 @@
-import { useFocusEffect } from "@react-navigation/native";
 import { type LocalDate, type Present, presentAt } from "@shiftpoints/rules";
-import { useCallback, useMemo } from "react";
+import { useMemo } from "react";
 import { useStore } from "zustand";
 
 import { boardResource } from "../data/browse/resources";
-import { isInForeground } from "../device/foreground";
 import { useWorkspace } from "./SessionContext";
+import { useFollowed } from "./useFollowed";
 import { useResource } from "./useResource";
 
-/** A date's board, asked for when its screen comes into view and then every `everyMs`. */
-export function useBoard(date: LocalDate, everyMs: number) {
-  const { browsed, shownTime, now, zone } = useWorkspace();
-  const live = useResource(boardResource(date));
+/** By then two waits would have confirmed it. */
+const OLD_AFTER_MS = 120_000;
 
-  useFocusEffect(
-    useCallback(() => {
-      function ask() {
-        if (!isInForeground()) return;
-        // A failure is shown from the resource's own error.
-        browsed.ask(boardResource(date)).catch(() => undefined);
-      }
-      ask();
-      const timer = setInterval(ask, everyMs);
-      return () => clearInterval(timer);
-    }, [browsed, date, everyMs]),
-  );
+/** A date's board, which follows the team's work while its screen is in view. */
+export function useBoard(date: LocalDate) {
+  const { shownTime, now, zone } = useWorkspace();
+  const resource = useMemo(() => boardResource(date), [date]);
+  const live = useResource(resource);
+  useFollowed(resource);
 
   // A copy's figures are those of its own moment, so shifts are judged at that moment too.
   const shownNow = useStore(shownTime);
   const madeAt = live.fetchedAt ?? shownNow;
   const asOf: Present = useMemo(() => presentAt(madeAt, zone), [madeAt, zone]);
-  return { live, asOf, isOld: now() - madeAt > 2 * everyMs };
+  return { live, asOf, isOld: now() - madeAt > OLD_AFTER_MS };
 }

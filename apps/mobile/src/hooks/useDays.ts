@@ -7,6 +7,7 @@ import { currentDaysOf, type KnownWeeks, ownDaysOf } from "../data/weeks/knownWe
 import { watchDays } from "../data/weeks/shownDays";
 import { weekResource } from "../data/weeks/week";
 import { useNextDeadline, useToday, useWorkspace } from "./SessionContext";
+import { useFollowed } from "./useFollowed";
 import { useOwnStatus } from "./useOwn";
 import { useBrowsed } from "./useResource";
 import { useScreenStore } from "./useScreenStore";
@@ -28,6 +29,7 @@ function useWeekStatus(date: LocalDate, memberId?: UserId) {
   const hers = useOwnStatus(memberId ? undefined : resource);
   // A member works on another phone, so a copy of her week is never known to be fresh.
   const members = useBrowsed(resource, { enabled: Boolean(memberId), refetchOnMount: "always" });
+  useFollowed(memberId && resource);
   const { fetchedAt, error } = memberId ? members : hers;
   const pull = () => withPull(() => pullWeek({ start, memberId }));
   return { key: resource.key, fetchedAt, error, pull };

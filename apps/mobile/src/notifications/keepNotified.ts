@@ -1,21 +1,20 @@
 import { prefsResource } from "../data/own/resources";
 import { copyIn } from "../data/own/store";
+import { keepHearing } from "../data/session/keepHearing";
 import type { Workspace } from "../data/session/workspace";
+import { attention } from "../device/attention";
 import { isInForeground, onForeground } from "../device/foreground";
 import { pushService } from "../device/pushService";
 import { askForPermissionOnce } from "./permission";
 import { createPushCollector } from "./pushCollector";
 import { scheduleReminders } from "./scheduleReminders";
 
-const POLL_EVERY_MS = 20_000;
-
-/** Checks for changes and pushes, and keeps the reminders planned while the app is open. */
+/** Hears of changes and pushes, and keeps the reminders planned while the app is open. */
 export function keepNotified(workspace: Workspace) {
   const { account, own } = workspace;
   const plan = () => scheduleReminders(workspace);
   const asked = askForPermissionOnce();
   const { cursor, receive } = createPushCollector(workspace, workspace.check);
-  const poll = setInterval(() => isInForeground() && workspace.check(), POLL_EVERY_MS);
 
   const stops = [
     // A hidden page could not show them, so they stay on the server.
@@ -23,6 +22,7 @@ export function keepNotified(workspace: Workspace) {
       cursor: async () => (isInForeground() ? cursor() : undefined),
       receive,
     }),
+    keepHearing(workspace.hear, attention),
     // The user may be back from allowing exact alarms.
     onForeground(plan),
     pushService.onReceive(({ kind }) => kind === "newTask" && workspace.check()),
@@ -38,7 +38,6 @@ export function keepNotified(workspace: Workspace) {
   asked.then(plan);
 
   return () => {
-    clearInterval(poll);
     for (const stop of stops) stop();
   };
 }

@@ -12,7 +12,6 @@ import { isIdle, tasksToSettle } from "../common/task/boardSummary";
 import { boardRows, type Group, shownKey } from "./boardRows";
 import type { TaskAction } from "./TaskActions";
 
-const ASK_EVERY_MS = 20_000;
 const TWO_COLUMNS_FROM = 1200;
 const NO_ROWS = { rows: [], paneRows: [] };
 
@@ -36,7 +35,7 @@ function usePaneColumns() {
 }
 
 export function useTodayScreen(date: LocalDate) {
-  const { live, asOf } = useBoard(date, ASK_EVERY_MS);
+  const { live, asOf } = useBoard(date);
   const settling = useSettling();
   const paneColumns = usePaneColumns();
   const [expanded, setExpanded] = useState<Group[]>([]);

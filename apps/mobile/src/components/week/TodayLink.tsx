@@ -11,13 +11,11 @@ import { PressableCard } from "../common/layout/Card";
 import { summarizeBoard } from "../common/task/boardSummary";
 import { Text } from "../common/text/Text";
 
-const ASK_EVERY_MS = 60_000;
-
 /** On a manager's own Week: how the team's day stands, and the way to its board. */
 export function TodayLink() {
   const navigation = useNavigation();
   const today = useToday();
-  const { live, asOf, isOld } = useBoard(today, ASK_EVERY_MS);
+  const { live, asOf, isOld } = useBoard(today);
   const age = isOld && t("board.asOf", { when: moment(asOf.now, asOf.zone, today) });
   return (
     <PressableCard

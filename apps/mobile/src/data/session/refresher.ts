@@ -77,6 +77,11 @@ export function createRefresher(parts: RefresherParts) {
     if (isAllInOrder()) return;
     await browsed.client.invalidateQueries({ refetchType: "none" });
     await catchUp();
+    // The next wait would not tell of this change again.
+    const failure = essentials()
+      .map(({ key }) => own.state.getState().errors[key])
+      .find(Boolean);
+    if (failure) throw failure;
   }
 
   /** Gives whether the server decided on any action. */

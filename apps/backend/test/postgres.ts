@@ -43,7 +43,8 @@ export async function freePort(): Promise<number> {
 
 /** Runs statements in turn on one connection, and gives the last one's rows. */
 export async function runSql(url: string, ...statements: string[]) {
-  const client = new pg.Client(url);
+  // A lost connection also fails the statement that meets it.
+  const client = new pg.Client(url).on("error", () => {});
   await client.connect();
   try {
     let rows = [];

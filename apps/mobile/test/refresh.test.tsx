@@ -3,8 +3,8 @@ import { act, screen, waitFor, within } from "@testing-library/react-native";
 import { Dimensions, RefreshControl } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
-import { backend, completeTask, network, press, restartApp, startAsEmployee } from "./setup";
-import { pull, setAppState } from "./setup/system";
+import { backend, completeTask, network, press, startApp, startAsEmployee } from "./setup";
+import { closeApp, pull, setAppState } from "./setup/system";
 import { tray } from "./setup/systemTray";
 
 test("acceptance check 3: a pull on RefreshControl lists the new task on Day", async () => {
@@ -97,8 +97,9 @@ test("opening with nothing changed takes one request, and a completion one", asy
   await startAsEmployee({});
   await waitFor(() => expect(network.log.join()).toMatch(/PUT \/devices 204.*GET \/sync 200/));
   await waitFor(() => expect(network.log).toContain("GET /me/profile 200"));
-  await restartApp();
+  await closeApp();
   network.log = [];
+  await startApp();
   await waitFor(() => expect(network.log).toContain("GET /sync 200"));
 
   await completeTask("Clean room 101");

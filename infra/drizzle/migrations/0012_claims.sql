@@ -1,4 +1,7 @@
-ALTER TYPE "public"."push_kind" ADD VALUE 'credited';--> statement-breakpoint
+ALTER TYPE "public"."push_kind" RENAME TO "earlier_push_kind";--> statement-breakpoint
+CREATE TYPE "public"."push_kind" AS ENUM('newTask', 'completion', 'weeklySummary', 'reopened', 'shiftChanged', 'flagged', 'credited');--> statement-breakpoint
+ALTER TABLE "pushes" ALTER COLUMN "kind" TYPE "public"."push_kind" USING "kind"::text::"public"."push_kind";--> statement-breakpoint
+DROP TYPE "public"."earlier_push_kind";--> statement-breakpoint
 CREATE TABLE "taken_work" (
 	"member_id" uuid NOT NULL,
 	"date" date NOT NULL,

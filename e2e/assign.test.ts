@@ -36,7 +36,7 @@ test("Assign Task names each broken limit, reads other scripts' digits and warns
   await app.fill({ Date: "2027-01-06" });
   await app.tap("Save");
 
-  await app.control("Ana, Employee, 0 of 1 done, 0%, On track").waitFor();
+  await app.control("Ana, On track: 1 to go, Employee, 0 of 1 done, 0%").waitFor();
   expect(await tasksOf(server, ana)).toMatchObject([
     {
       title: "Night round",

@@ -87,7 +87,7 @@ test("at 05:55 with the night's work done, the week is 100%, and from noon on tr
   const managers = await openApp(server);
   await managers.signIn(maria);
   await managers.control("Team", "tab").tap();
-  await managers.control(/^Ana, .*2 of 3 done, 67%, On track/).waitFor();
+  await managers.control(/^Ana, On track: 1 to go, .*2 of 3 done, 67%/).waitFor();
 });
 
 test("the form chooses Overnight from the assignee's shift on that date, and says what it means", async () => {

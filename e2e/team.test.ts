@@ -15,8 +15,8 @@ test("Team shows roles and rates, and the manager's own counts her unsent work",
     await server.assign(maria, ana, { date: "2027-01-08" });
     await server.assign(maria, maria, { title: "Count the till" });
   });
-  await app.control("Ana, Employee, 1 of 2 done, 50%, On track").waitFor();
-  await app.control("Maria (you), Manager, 0 of 1 done, 0%, On track").waitFor();
+  await app.control("Ana, On track: 1 to go, Employee, 1 of 2 done, 50%").waitFor();
+  await app.control("Maria (you), On track: 1 to go, Manager, 0 of 1 done, 0%").waitFor();
   await expectAccessible(app.page);
 
   await app.context.setOffline(true);

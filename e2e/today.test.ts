@@ -88,7 +88,8 @@ const heading = (app, name) => app.control(name, "heading");
 
 test("one tap shows who is behind and every note, and two more excuse a flagged task", async () => {
   const { server, maria, ana, others, noted } = await busyMorning();
-  const app = await openWeek(server, maria);
+  // Tall, since only the rows near the view are mounted.
+  const app = await openWeek(server, maria, { height: 2600 });
   await app.see("8 things need you · 2 people are behind");
 
   expect(await requestsOfStart(app)).toEqual(["/board", "/sync"]);
@@ -101,7 +102,7 @@ test("one tap shows who is behind and every note, and two more excuse a flagged 
   expect([people[0], people[1], people.at(-1)]).toEqual([
     "Ben Okonkwo-Vandenberghe, 3 late, 0 of 3 done, Shift 08:00–16:00, Last heard 09:12",
     "Ana Silva (ana@example.com), 1 late, 0 of 1 done, Shift 08:00–16:00, Phone in touch",
-    "Cleo, 1 task, Shift 14:00–22:00, On track",
+    "Cleo, On track, 1 task, Shift 14:00–22:00",
   ]);
   expect(await app.text(/^(Out of soap|Leak under sink!)$/).allTextContents()).toEqual([
     "Leak under sink!",

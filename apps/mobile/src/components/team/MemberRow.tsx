@@ -24,11 +24,12 @@ export const MemberRow = memo(function MemberRow(props: { member: Member; ownId:
   const name = memberName(member, ownId);
   const facts = [memberRole(member), memberProgress(member)];
   const spokenRate = member.completionRate === null ? [] : [percent(member.completionRate)];
-  const spokenTrack = member.onTrack ? [t("common.isOnTrack")] : [];
+  const toGo = member.counted - member.completed;
+  const spokenTrack = member.onTrack ? [t("common.onTrack", { count: toGo })] : [];
 
   return (
     <PressableCard
-      aria-label={[name, ...facts, ...spokenRate, ...spokenTrack].join(", ")}
+      aria-label={[name, ...spokenTrack, ...facts, ...spokenRate].join(", ")}
       onPress={() => navigation.navigate("Member", { memberId: member.userId })}
       className={`grow px-3 py-2 ${isStacked ? "flex-col" : "flex-row items-center gap-2"}`}
     >
@@ -37,7 +38,7 @@ export const MemberRow = memo(function MemberRow(props: { member: Member; ownId:
         <Text variant="strong" tone={member.active ? "ink" : "muted"}>
           {name}
         </Text>
-        {member.onTrack && <OnTrack toGo={member.counted - member.completed} />}
+        {member.onTrack && <OnTrack toGo={toGo} />}
         <Text variant="small" tone="muted">
           {dotted(...facts)}
         </Text>

@@ -37,7 +37,7 @@ export function PersonCard({ member, phase, boardDate, asOf }: Props) {
 
   return (
     <PressableCard
-      aria-label={[name, lateness, ...facts, contact?.words, onTrack].filter(Boolean).join(", ")}
+      aria-label={[name, lateness, onTrack, ...facts, contact?.words].filter(Boolean).join(", ")}
       onPress={() => navigation.navigate("Day", { date, memberId: userId })}
       className="grow flex-row items-center gap-3 px-3 py-2"
     >

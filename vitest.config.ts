@@ -32,6 +32,7 @@ export default defineConfig({
         test: {
           name: "packages",
           include: ["packages/**/*.test.ts"],
+          setupFiles: "e2e/setup/eachFile.ts",
           isolate: false,
           unstubEnvs: true,
           testTimeout: 60_000,

@@ -21,7 +21,11 @@ export async function startTestServer(options?: Parameters<typeof launchServer>[
 
 /** Fails the test if a page throws, breaks the security policy or calls another host. */
 export async function openPhone(...[server, options]: Parameters<typeof launchPhone>) {
-  const phone = await launchPhone(server, { browser: await sharedChromium(), ...options });
+  const phone = await launchPhone(server, {
+    browser: await sharedChromium(),
+    pixelRatio: 1,
+    ...options,
+  });
   onTestFinished(phone.close);
   return phone;
 }

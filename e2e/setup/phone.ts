@@ -6,6 +6,7 @@ import { controlOwnRequests, runChecks, untilStarted } from "./ownRequests";
 type PhoneOptions = {
   width?: number;
   height?: number;
+  pixelRatio?: number;
   colorScheme?: "light" | "dark";
   /** The phone's own zone; the company's by default. */
   timeZone?: string;
@@ -61,7 +62,7 @@ export async function launchPhone(server, options: PhoneOptions = {}) {
   const context = await browser.newContext({
     baseURL: `${server.url}/app/`,
     viewport: { width, height },
-    deviceScaleFactor: 2,
+    deviceScaleFactor: options.pixelRatio ?? 2,
     isMobile: true,
     hasTouch: true,
     locale: "en-GB",

@@ -45,9 +45,10 @@ test("step 2: completing again changes nothing, and the first note and time stan
   api.clock.advance(20 * DAY_MS);
 
   for (const actionId of ["one", "two"]) {
-    expect((await complete({ note: "Second", actionId }, task.id.toUpperCase())).body).toEqual(
-      first.body,
-    );
+    expect((await complete({ note: "Second", actionId }, task.id.toUpperCase())).body).toEqual({
+      ...first.body,
+      revisionBefore: first.body.day.revision,
+    });
   }
   expect(first.body.task.note).toBe("First");
   expect(await api.dump("tokens")).toEqual(stored);

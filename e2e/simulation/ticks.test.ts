@@ -29,6 +29,7 @@ test.for([
   const [actions, shownTime] = [storeOf(waiting), storeOf(Date.now())];
   const workspace = {
     account: { actions, queue: { list: actions.getState } },
+    weeks: storeOf({}),
     zone: "UTC",
     shownTime,
     now: () => Date.now(),

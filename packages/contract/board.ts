@@ -1,8 +1,9 @@
 import * as z from "zod/mini";
 
-import { count, instant, localDate, localTime, onTrack, optionalDate } from "./fields";
+import { count, instant, localDate, onTrack, optionalDate } from "./fields";
 import { userIdSchema } from "./ids";
 import { routineProblemSchema } from "./routine";
+import { dayHoursFields } from "./shifts";
 import { taskSchema } from "./task";
 import { identityFields } from "./team";
 
@@ -18,7 +19,7 @@ const boardMemberSchema = z
         "The date of the shift and figures: the board's, or yesterday while that night's shift runs.",
       ),
     ),
-    shift: z.nullable(z.object({ start: localTime, end: localTime })),
+    ...dayHoursFields,
     away: z.boolean(),
     tasks: count.check(z.describe("As `counted`, with the planned ones.")),
     completed: count,

@@ -28,6 +28,7 @@ export * from "./rota";
 export * from "./routes";
 export * from "./routine";
 export * from "./server";
+export type { WorkMove } from "./shifts";
 export * from "./stats";
 export * from "./sync";
 export * from "./task";

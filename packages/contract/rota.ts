@@ -1,17 +1,20 @@
 import * as z from "zod/mini";
 
-import { body, count, localDate, localTime, optionalDate, sentUserId, trueOrFalse } from "./fields";
+import { body, count, localDate, optionalDate, sentUserId, trueOrFalse } from "./fields";
 import { userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
-
-const hours = z.object({ start: localTime, end: localTime }, "A shift needs a start and an end");
+import { dayHoursFields, hours, movesField, previewField, shiftChecks } from "./shifts";
 
 const rotaDaySchema = z
   .object({
     date: localDate,
-    shift: z.nullable(hours).check(z.describe("Null when off or away.")),
+    ...dayHoursFields,
     away: z.boolean(),
     usualShift: z.nullable(hours).check(z.describe("What the weekly pattern gives this date.")),
+    usualShifts: z.optional(z.array(hours)).check(z.describe("The same, one by one. Always sent.")),
+    plannedShifts: z
+      .optional(z.array(hours))
+      .check(z.describe("As `shifts`, but also what lies under an absence. Always sent.")),
     overridden: z.boolean(),
     available: z.boolean(),
     taskCount: count,
@@ -38,10 +41,15 @@ const dayChange = z
       userId: sentUserId,
       date: localDate,
       shift: z.optional(z.nullable(hours)).check(z.describe("Other hours, or null for off.")),
-      away: z.optional(trueOrFalse("Away")).check(z.describe("False alone takes an absence back.")),
+      shifts: z
+        .optional(z.array(hours, "Shifts must be a list").check(...shiftChecks((day) => [day])))
+        .check(z.describe("In place of `shift`: up to three, or none for off.")),
+      away: z
+        .optional(trueOrFalse("Away"))
+        .check(z.describe("False alone takes an absence back, and restores the hours under it.")),
       usual: z.optional(trueOrFalse("Usual")).check(z.describe("True takes the override back.")),
       seen: z
-        .optional(z.object({ shift: z.nullable(hours), away: trueOrFalse("Away") }))
+        .optional(z.object({ ...dayHoursFields, away: trueOrFalse("Away") }))
         .check(
           z.describe("What the screen showed. If the day has changed since, nothing is stored."),
         ),
@@ -50,17 +58,24 @@ const dayChange = z
   )
   .check(
     z.refine(
-      ({ shift, away, usual }) => shift !== undefined || away !== undefined || usual,
+      ({ shift, shifts, away, usual }) =>
+        shift !== undefined || shifts || away !== undefined || usual,
       "Give the day a shift, away or usual",
     ),
     z.refine(
-      ({ shift, away, usual }) => (usual ? shift === undefined && !away : !(shift && away)),
+      ({ shift, shifts }) => shift === undefined || !shifts,
+      "Give the day either shift or shifts",
+    ),
+    z.refine(
+      ({ shift, shifts, away, usual }) =>
+        usual ? shift === undefined && !shifts && !away : !(away && (shift || shifts?.length)),
       "Give the day only one of shift, away and usual",
     ),
   );
 export type RotaDayChange = z.infer<typeof dayChange>;
 
 export const rotaRequest = body({
+  preview: previewField,
   days: z
     .array(dayChange, "Days must be a list")
     .check(
@@ -70,7 +85,9 @@ export const rotaRequest = body({
       ),
     ),
 });
+export type RotaRequest = z.infer<typeof rotaRequest>;
 
 export const rotaSavedSchema = z.object({
   changed: count.check(z.describe("How many of the days now have other hours or another absence.")),
+  moves: movesField,
 });

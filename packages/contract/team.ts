@@ -17,6 +17,7 @@ import {
 } from "./fields";
 import { companyIdSchema, taskTypeIdSchema, userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
+import { movesField, previewField, shiftChecks } from "./shifts";
 
 const weeklyShift = z.object(
   { weekday: wholeNumber("Weekday", { min: 1, max: 7 }), start: localTime, end: localTime },
@@ -28,16 +29,13 @@ export const shiftSchema = z
   .register(z.globalRegistry, { id: "Shift" });
 export type Shift = z.infer<typeof shiftSchema>;
 
+const byWeekday = (shifts: z.infer<typeof weeklyShift>[]) =>
+  [1, 2, 3, 4, 5, 6, 7].map((weekday) => shifts.filter((shift) => shift.weekday === weekday));
+
 export const shiftsRequest = body({
   userId: sentUserId,
-  shifts: z
-    .array(weeklyShift, "Shifts must be a list")
-    .check(
-      z.refine(
-        (shifts) => new Set(shifts.map((shift) => shift.weekday)).size === shifts.length,
-        "A weekday can have one shift",
-      ),
-    ),
+  shifts: z.array(weeklyShift, "Shifts must be a list").check(...shiftChecks(byWeekday)),
+  preview: previewField,
   from: z
     .optional(localDate)
     .check(z.describe("Today unless given. It holds until the next pattern.")),
@@ -52,7 +50,7 @@ export const shiftsRequest = body({
 });
 export type ShiftsRequest = z.infer<typeof shiftsRequest>;
 
-export const shiftsSchema = z.object({ shifts: z.array(shiftSchema) });
+export const shiftsSchema = z.object({ shifts: z.array(shiftSchema), moves: movesField });
 
 /** What tells one member from another. Optional, as release 1.0.0 stored members without it. */
 export const identityFields = {

@@ -3,6 +3,7 @@ import * as z from "zod/mini";
 import { count, instant, localDate, localTime, optionalDate, rate, revision } from "./fields";
 import { idInAddress, taskIdSchema } from "./ids";
 import { profileSchema } from "./profile";
+import { dayHoursFields } from "./shifts";
 import { syncSchema } from "./sync";
 import { taskSchema } from "./task";
 
@@ -32,7 +33,7 @@ export type ExcusedTask = z.infer<typeof excusedTaskSchema>;
 export const daySchema = z
   .object({
     date: localDate,
-    shift: z.nullable(z.object({ start: localTime, end: localTime })),
+    ...dayHoursFields,
     away: z
       ._default(z.boolean(), false)
       .check(z.describe("Sick or on leave. Such a day has no shift.")),

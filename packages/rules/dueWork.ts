@@ -11,20 +11,25 @@ import {
   timeAt,
 } from "./calendar";
 import type { Present } from "./deadline";
-import { isOvernight, type ShiftHours, shiftSpan } from "./shift";
+import { type DayHours, isOvernight, type ShiftHours, shiftSpan, shiftsOf } from "./shift";
 import { type StateFacts, startDateOf, taskState } from "./task";
 
 export type TimedTask = StateFacts & { start: LocalTime };
-export type ShiftOnDate = { date: LocalDate; shift: ShiftHours | null };
+export type ShiftOnDate = DayHours & { date: LocalDate };
 export type WorkDay<Task = TimedTask> = ShiftOnDate & { away?: boolean; tasks: readonly Task[] };
 
 /** The overnight shift that is being worked, if one is. A shift begun today ends last night's. */
 export function runningNight(days: readonly ShiftOnDate[], { now, zone, today }: Present) {
   for (const date of [today, addDays(today, -1)]) {
-    const shift = days.find((day) => day.date === date)?.shift;
+    const day = days.find((each) => each.date === date);
+    const begun = (day ? shiftsOf(day) : []).filter(
+      (each) => shiftSpan(date, each, zone).startsAt <= now,
+    );
+    const shift = begun.pop();
     if (!shift) continue;
-    const { startsAt, endsAt } = shiftSpan(date, shift, zone);
-    if (startsAt <= now) return isOvernight(shift) && now < endsAt ? { date, ...shift } : null;
+    return isOvernight(shift) && now < shiftSpan(date, shift, zone).endsAt
+      ? { date, ...shift }
+      : null;
   }
   return null;
 }

@@ -1,7 +1,8 @@
 import { instantAt, type LocalDate, type LocalTime, MINUTE_MS } from "./calendar";
 import { presentAt } from "./deadline";
 import { stillToDo, type TimedTask, type WorkDay } from "./dueWork";
-import { type ShiftHours, shiftSpan } from "./shift";
+import { shiftOfTask } from "./rota";
+import { type ShiftHours, shiftSpan, shiftsOf } from "./shift";
 import { canBeCompleted, taskState } from "./task";
 
 /** iOS keeps this many scheduled notifications and silently drops the rest. */
@@ -17,7 +18,8 @@ export type Reminder = {
   date: LocalDate;
   /** Epoch milliseconds on the server's clock. */
   at: number;
-  shift: ShiftHours | null;
+  /** In the morning all of the day's, and otherwise the one that it falls in. */
+  shifts: ShiftHours[];
   /** The tasks that will be left to do then, reopened ones too, and the dates that they are of. */
   open: number;
   openDates: LocalDate[];
@@ -35,23 +37,27 @@ type ReminderInput = {
   zone: string;
 };
 
+function isForLaterShift(task: TimedTask, day: WorkDay, shift: ShiftHours): boolean {
+  const own = task.date === day.date ? shiftOfTask(task, shiftsOf(day)) : null;
+  return own !== null && own.start > shift.start;
+}
+
 /** Every reminder that is still to come, soonest first. None counts a flagged task. */
 export function planReminders({ prefs, now, zone, ...input }: ReminderInput): Reminder[] {
   const days = input.days.map((day) => ({ ...day, tasks: day.tasks.filter((task) => !task.flag) }));
   const tasks = days.flatMap((day) => day.tasks);
 
-  function reminder(kind: ReminderKind, day: WorkDay, at: number): Reminder {
+  function reminder(kind: ReminderKind, day: WorkDay, at: number, shift?: ShiftHours): Reminder {
     const then = presentAt(at, zone);
     // The morning's is about the whole day, and so also about what is planned for tonight.
-    const open =
-      kind === "morning"
-        ? tasks.filter((task) => canBeCompleted(task, then))
-        : stillToDo(days, then);
+    const open = shift
+      ? stillToDo(days, then).filter((task) => !isForLaterShift(task, day, shift))
+      : tasks.filter((task) => canBeCompleted(task, then));
     return {
       kind,
       date: day.date,
       at,
-      shift: day.shift,
+      shifts: shift ? [shift] : shiftsOf(day),
       open: open.length,
       openDates: [...new Set(open.map((task) => task.date))],
       missed: day.tasks.filter((task) => taskState(task, then) === "missed").length,
@@ -63,18 +69,20 @@ export function planReminders({ prefs, now, zone, ...input }: ReminderInput): Re
     return day.shift || day.tasks.length > 0 || morning.open > 0 ? [morning] : [];
   }
 
-  function duringShift(day: WorkDay): Reminder[] {
-    if (!day.shift) return [];
-    const { startsAt, endsAt } = shiftSpan(day.date, day.shift, zone);
+  function duringShift(day: WorkDay, shift: ShiftHours): Reminder[] {
+    const { startsAt, endsAt } = shiftSpan(day.date, shift, zone);
     return [
-      reminder("midShift", day, (startsAt + endsAt) / 2),
-      reminder("endShift", day, endsAt - BEFORE_SHIFT_END_MS),
+      reminder("midShift", day, (startsAt + endsAt) / 2, shift),
+      reminder("endShift", day, endsAt - BEFORE_SHIFT_END_MS, shift),
     ].filter(({ open, missed }) => open + missed > 0);
   }
 
   return days
     .filter((day) => !day.away)
-    .flatMap((day) => [...inTheMorning(day), ...duringShift(day)])
+    .flatMap((day) => [
+      ...inTheMorning(day),
+      ...shiftsOf(day).flatMap((shift) => duringShift(day, shift)),
+    ])
     .filter(({ kind, at }) => prefs[kind] && at > now)
     .sort((a, b) => a.at - b.at)
     .slice(0, MOST_REMINDERS);

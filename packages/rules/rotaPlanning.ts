@@ -1,26 +1,18 @@
-import { DAY_MINUTES, type LocalTime, minutesOf } from "./calendar";
-import { type Duty, isSameShift } from "./rota";
+import type { LocalTime } from "./calendar";
+import { areSameShifts, isWithinShifts } from "./rota";
 import { shareOut } from "./sharing";
-import { isOvernight, type ShiftHours } from "./shift";
+import { type DayHours, type ShiftHours, shiftsOf } from "./shift";
 import { sumBy } from "./sum";
-import { startMinuteOf } from "./task";
 
 type Timed = { start: LocalTime; overnight: boolean; durationMin: number };
 
-/** Whether a task begins and ends within the shift of its own date. */
-export function isWithinShift(task: Timed, shift: ShiftHours): boolean {
-  const starts = startMinuteOf(task);
-  const shiftEnds = minutesOf(shift.end) + (isOvernight(shift) ? DAY_MINUTES : 0);
-  return starts >= minutesOf(shift.start) && starts + task.durationMin <= shiftEnds;
-}
-
-type Colleague = { shift: ShiftHours | null; available: boolean; plannedMin: number };
+type Colleague = DayHours & { available: boolean; plannedMin: number };
 
 /** Those at work at the task's time, or else those on any shift, or else whoever is available. */
 function bestPlaced<Person extends Colleague>(task: Timed, people: readonly Person[]): Person[] {
   const available = people.filter((person) => person.available);
   const onShift = available.filter((person) => person.shift);
-  const atThatTime = onShift.filter(({ shift }) => shift && isWithinShift(task, shift));
+  const atThatTime = onShift.filter((person) => isWithinShifts(task, shiftsOf(person)));
   return [atThatTime, onShift].find((group) => group.length > 0) ?? available;
 }
 
@@ -49,7 +41,19 @@ export function handOn<Task extends Timed, Person extends Colleague>(
   return tasks.map((task) => ({ task, taker: takers.get(task) }));
 }
 
-type PlannedDay = Duty & { usualShift: ShiftHours | null };
+type PlannedDay = DayHours & {
+  away: boolean;
+  usualShift: ShiftHours | null;
+  usualShifts?: ShiftHours[];
+  plannedShifts?: ShiftHours[];
+};
+
+export const usualShiftsOf = (day: PlannedDay): ShiftHours[] =>
+  shiftsOf({ shift: day.usualShift, shifts: day.usualShifts });
+
+/** A day's shifts, also under an absence. In what 1.1.0 cached, those are the usual ones. */
+export const plannedShiftsOf = (day: PlannedDay): ShiftHours[] =>
+  day.plannedShifts ?? (day.away ? usualShiftsOf(day) : shiftsOf(day));
 
 /**
  * What makes `day` like the same day of an earlier week, if it is not so already. An absence is
@@ -58,8 +62,8 @@ type PlannedDay = Duty & { usualShift: ShiftHours | null };
 export function copyOfDay(
   earlier: PlannedDay,
   day: PlannedDay,
-): { usual: true } | { shift: ShiftHours | null } | undefined {
-  const shift = earlier.away ? earlier.usualShift : earlier.shift;
-  if (day.away || isSameShift(shift, day.shift)) return undefined;
-  return isSameShift(shift, day.usualShift) ? { usual: true } : { shift };
+): { usual: true } | { shifts: ShiftHours[] } | undefined {
+  const shifts = plannedShiftsOf(earlier);
+  if (day.away || areSameShifts(shifts, shiftsOf(day))) return undefined;
+  return areSameShifts(shifts, usualShiftsOf(day)) ? { usual: true } : { shifts };
 }

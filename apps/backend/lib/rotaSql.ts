@@ -17,12 +17,17 @@ export const patternsFrom = (date: DateValue) =>
       where member_id = memberships.id and holds_from <= ${date}::date), ${date}::date)
     order by holds_from`);
 
+const firstShiftOn = sql`least(
+  (select min(holds_from) from shift_patterns where member_id = memberships.id and shifts <> '[]'),
+  (select min(date) from rota_days where member_id = memberships.id and shifts <> '[]'))`;
+
 /** `span` is a select of one row with `first_date` and `last_date`. */
 const rotaWithin = (span: SQL) => sql<Rota>`(
   select json_build_object(
     'patterns', ${patternsFrom(sql`span.first_date`)},
+    'firstShiftOn', ${firstShiftOn},
     'overrides', ${jsonRows(sql`
-      select date, shift, away from rota_days
+      select date, shifts, away from rota_days
       where member_id = memberships.id and date between span.first_date and span.last_date`)})
   from (${span}) span)`;
 
@@ -33,10 +38,3 @@ export const rotaBetween = (from: DateValue, to: DateValue) =>
 export const rotaAround = (dates: SQL) =>
   rotaWithin(sql`
     select min(listed) as first_date, max(listed) as last_date from unnest(${dates}) listed`);
-
-/** Whether the member has been given a shift on any date, by a pattern or singly. */
-export const hasHadShift = sql<boolean>`(
-  (select true from shift_patterns
-    where member_id = memberships.id and shifts <> '[]' limit 1) is not null
-  or (select true from rota_days
-    where member_id = memberships.id and shift is not null limit 1) is not null)`;

@@ -10,7 +10,7 @@ import {
 import { sql } from "drizzle-orm";
 
 import { prepared, type Queryable, type Slot } from "../infra/database/database";
-import { hasHadShift, rotaBetween } from "../lib/rotaSql";
+import { rotaBetween } from "../lib/rotaSql";
 
 type StaffKey = DateRange & { companyId: CompanyId; userIds: UserId[] };
 
@@ -20,7 +20,6 @@ const selectStaff = prepared("selectRoutineStaff", (db, slot: Slot<StaffKey>) =>
       userId: memberships.userId,
       displayName: sql<string>`(select display_name from users where id = memberships.user_id)`,
       active: memberships.active,
-      hasHadShift,
       rota: rotaBetween(slot("from"), slot("to")),
     })
     .from(memberships)

@@ -24,18 +24,19 @@ export const shiftPatterns = pgTable(
   (table) => [primaryKey({ columns: [table.membershipId, table.holdsFrom] })],
 );
 
-/** A date that overrides the pattern. With no shift, the member is off or away. */
+/** A date that overrides the pattern. An absence lies over its hours, and leaves them stored. */
 export const rotaDays = pgTable(
   "rota_days",
   {
     membershipId: membership(),
     date: date("date").notNull(),
-    shift: jsonb("shift").$type<Hours>(),
+    /** Empty for a day off, and null where the pattern's shifts hold. */
+    shifts: jsonb("shifts").$type<Hours[]>(),
     away: boolean("away").notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.membershipId, table.date] }),
-    index("rota_days_with_shift").on(table.membershipId).where(sql`shift is not null`),
-    check("away_has_no_shift", sql`not away or shift is null`),
+    index("rota_days_with_shift").on(table.membershipId, table.date).where(sql`shifts <> '[]'`),
+    check("overrides_something", sql`away or shifts is not null`),
   ],
 );

@@ -10,6 +10,7 @@ import {
   poolDays,
   type Rota,
   rotaOn,
+  type ShiftHours,
   startDateOf,
   sumBy,
   wholePercent,
@@ -61,11 +62,14 @@ function whenOf([first, ...others]: TaskOfPush[]) {
   return [...new Set([first.date, last.date])].map(dayText).join(" to ");
 }
 
+const hoursText = (shifts: ShiftHours[]) =>
+  shifts.map(({ start, end }) => `${start}–${end}`).join(", ");
+
 /** "Mon, Tue 09:00–17:00 · Sat 10:00–14:00" */
 function shiftsText(shifts: WeeklyShift[]) {
   const daysByHours = new Map<string, (string | undefined)[]>();
-  for (const { weekday, start, end } of shifts) {
-    const hours = `${start}–${end}`;
+  for (const weekday of new Set(shifts.map((shift) => shift.weekday))) {
+    const hours = hoursText(shifts.filter((shift) => shift.weekday === weekday));
     daysByHours.set(hours, [...(daysByHours.get(hours) ?? []), WEEKDAYS[weekday - 1]]);
   }
   return dotted(...[...daysByHours].map(([hours, days]) => `${days.join(", ")} ${hours}`));
@@ -75,9 +79,9 @@ function shiftsText(shifts: WeeklyShift[]) {
 function daysText(dates: LocalDate[], rota: Rota) {
   const runs: (DateRange & { duty: string })[] = [];
   for (const date of dates) {
-    const { shift, away } = rotaOn(date, rota);
+    const { shifts, away } = rotaOn(date, rota);
     const withoutShift = away ? "away" : "off";
-    const duty = shift ? `${shift.start}–${shift.end}` : withoutShift;
+    const duty = hoursText(shifts) || withoutShift;
     const last = runs.at(-1);
     if (last?.duty === duty && addDays(last.to, 1) === date) last.to = date;
     else runs.push({ from: date, to: date, duty });

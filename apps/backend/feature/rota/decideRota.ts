@@ -6,18 +6,23 @@ import {
 } from "@shiftpoints/contract";
 import {
   addDays,
+  areSameShifts,
+  type DayOverride,
   type Duty,
   datesOfWeek,
+  earliestFirst,
+  earliestOpenDate,
+  isAvailable,
   isSameDuty,
-  isSameShift,
   type LocalDate,
   overlapAround,
   overrideOn,
+  type Present,
   patternOn,
   type Rota,
   rotaOn,
-  shiftOn,
-  usualShiftOn,
+  shiftsOf,
+  shiftsOn,
   type WeekdayShift,
   weekdayOf,
 } from "@shiftpoints/rules";
@@ -42,8 +47,8 @@ const changedMeanwhile = ({ displayName }: RotaHolder) =>
     `Someone else has changed ${isolated(displayName)}'s shifts meanwhile`,
   );
 
-function checkDate(date: LocalDate, today: LocalDate, field: string) {
-  if (date < today) throw invalidField(field, "A past day cannot be changed");
+function checkDate(date: LocalDate, earliest: LocalDate, today: LocalDate, field: string) {
+  if (date < earliest) throw invalidField(field, "A past day cannot be changed");
   checkNotTooFar(field, date, today);
 }
 
@@ -67,11 +72,11 @@ export function decidePattern(
 ): { isChange: boolean } {
   const { from, shifts, seenShifts, replaceLater } = request;
   const { patterns, overrides } = member.rota;
-  checkDate(from, today, "from");
+  checkDate(from, today, today, "from");
 
   const firstWeek = datesOfWeek(from);
   const areSame = (a: WeekdayShift[], b: WeekdayShift[]) =>
-    firstWeek.every((date) => isSameShift(shiftOn(date, a), shiftOn(date, b)));
+    firstWeek.every((date) => areSameShifts(shiftsOn(date, a), shiftsOn(date, b)));
   const held = patternOn(from, patterns);
   const later = patterns.filter((pattern) => pattern.from > from);
   const replaced = [held, ...(replaceLater ? later.map((pattern) => pattern.shifts) : [])];
@@ -82,13 +87,13 @@ export function decidePattern(
     const place = shifts.findIndex((shift) => shift.weekday === weekdayOf(date));
     return `shifts.${place}.start`;
   };
-  const alone = { patterns: [{ from, shifts }], overrides: [] };
+  const alone = { ...member.rota, patterns: [{ from, shifts }], overrides: [] };
   for (const date of firstWeek) checkOverlap(member, alone, date, fieldOf(date));
 
   // Beyond itself, a pattern meets other shifts only at its two ends and beside an override.
   const kept = replaceLater ? [] : later;
   const earlier = patterns.filter((pattern) => pattern.from < from);
-  const after = { patterns: [...earlier, { from, shifts }, ...kept], overrides };
+  const after = { ...member.rota, patterns: [...earlier, { from, shifts }, ...kept] };
   const lastDate = kept[0] && addDays(kept[0].from, -1);
   const besideOverrides = overrides.flatMap(({ date }) => [addDays(date, -1), addDays(date, 1)]);
   for (const date of [from, lastDate ?? from, ...besideOverrides]) {
@@ -102,26 +107,36 @@ export type DecidedDay = {
   member: RotaHolder;
   date: LocalDate;
   /** Null leaves the date to the pattern. */
-  override: Duty | null;
+  override: DayOverride | null;
   /** Whether the member will see a difference. */
   isChange: boolean;
 };
 
-function overrideFor({ date, shift, away, usual }: RotaDayChange, rota: Rota): Duty | null {
+function overrideFor(change: RotaDayChange, rota: Rota): DayOverride | null {
+  const { date, shift, shifts, away, usual } = change;
   if (usual) return null;
-  if (away) return { shift: null, away: true };
-  if (shift !== undefined) return { shift, away: false };
+  const held = overrideOn(date, rota)?.shifts ?? null;
+  if (away) return { shifts: held, away: true };
+  if (shifts) return { shifts: earliestFirst(shifts), away: false };
+  if (shift !== undefined) return { shifts: shiftsOf({ shift }), away: false };
   // Only "not away" was said, which leaves other hours and a day off as they are.
-  const held = overrideOn(date, rota);
-  return held && !held.away ? { shift: held.shift, away: false } : null;
+  return held && { shifts: held, away: false };
 }
 
-/** Changes single days. Each member's rota must cover those dates and the days beside them. */
+/** A caller that names no `shifts` has seen only their first start and last end. */
+const isAsSeen = (seen: Duty, duty: Duty) =>
+  isSameDuty(seen, seen.shifts ? duty : { shift: duty.shift, away: duty.away });
+
+/**
+ * Changes single days, also last night's until its deadline. Each member's rota must cover those
+ * dates and the days beside them.
+ */
 export function decideDays(
   members: ReadonlyMap<UserId, RotaHolder>,
   changes: readonly RotaDayChange[],
-  today: LocalDate,
+  present: Present,
 ): DecidedDay[] {
+  const earliest = earliestOpenDate(true, present);
   const listed = new Set<string>();
   const rotasAfter = new Map<RotaHolder, Rota>();
 
@@ -129,7 +144,7 @@ export function decideDays(
     const { userId, date, seen } = change;
     const member = members.get(userId);
     if (!member) throw notFound("Member", `days.${place}.userId`);
-    checkDate(date, today, `days.${place}.date`);
+    checkDate(date, earliest, present.today, `days.${place}.date`);
     if (listed.has(userId + date)) {
       throw invalidField(`days.${place}.date`, "This member's day is listed twice");
     }
@@ -137,13 +152,16 @@ export function decideDays(
 
     const before = rotaOn(date, member.rota);
     const override = overrideFor(change, member.rota);
-    const duty = override ?? { shift: usualShiftOn(date, member.rota), away: false };
-    const isChange = !isSameDuty(before, duty);
-    if (isChange && seen && !isSameDuty(seen, before)) throw changedMeanwhile(member);
+    const rota = rotasAfter.get(member) ?? member.rota;
+    const others = rota.overrides.filter((other) => other.date !== date);
+    const after = { ...rota, overrides: override ? [...others, { date, ...override }] : others };
+    rotasAfter.set(member, after);
 
-    const { patterns, overrides } = rotasAfter.get(member) ?? member.rota;
-    const others = overrides.filter((other) => other.date !== date);
-    rotasAfter.set(member, { patterns, overrides: [...others, { date, ...duty }] });
+    // Before her first shift, a day off differs from any other only in that she is not available.
+    const isChange =
+      !isSameDuty(before, rotaOn(date, after)) ||
+      isAvailable(date, member) !== isAvailable(date, { ...member, rota: after });
+    if (isChange && seen && !isAsSeen(seen, before)) throw changedMeanwhile(member);
     return { member, date, override, isChange };
   });
 

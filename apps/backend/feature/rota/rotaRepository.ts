@@ -1,6 +1,6 @@
 import type { CompanyId, MembershipId, UserId } from "@shiftpoints/contract";
 import { memberships, rotaDays, shiftPatterns, users } from "@shiftpoints/infra/schema";
-import type { Duty, LocalDate, Rota, ShiftPattern } from "@shiftpoints/rules";
+import type { DayOverride, LocalDate, Rota, ShiftPattern } from "@shiftpoints/rules";
 import { and, eq, gt, inArray, sql } from "drizzle-orm";
 
 import type { Queryable } from "../../infra/database/database";
@@ -55,7 +55,7 @@ export async function deletePatternsAfter(tx: Queryable, id: MembershipId, date:
     .where(and(eq(shiftPatterns.membershipId, id), gt(shiftPatterns.holdsFrom, date)));
 }
 
-type DayToSave = { member: RotaHolder; date: LocalDate; override: Duty | null };
+type DayToSave = { member: RotaHolder; date: LocalDate; override: DayOverride | null };
 
 export async function saveOverrides(tx: Queryable, days: readonly DayToSave[]) {
   const keys = days.map(({ member, date }) => ({ id: member.id, date }));

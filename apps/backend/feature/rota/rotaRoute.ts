@@ -14,8 +14,8 @@ export function rotaHandlers(services: Services): Handlers<typeof rotaRoutes> {
     "GET /rota": ({ caller, query }) =>
       readRotaWeek(database.db, caller.companyId, query.start ?? dateAt(clock(), caller.zone)),
 
-    "PUT /rota": async ({ caller, body }) => ({ changed: await rota.setDays(caller, body.days) }),
+    "PUT /rota": ({ caller, body }) => rota.setDays(caller, body),
 
-    "PUT /shifts": async ({ caller, body }) => ({ shifts: await rota.setPattern(caller, body) }),
+    "PUT /shifts": ({ caller, body }) => rota.setPattern(caller, body),
   };
 }

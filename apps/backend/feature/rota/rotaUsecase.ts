@@ -1,5 +1,5 @@
-import type { RotaDayChange, Shift, ShiftsRequest, UserId } from "@shiftpoints/contract";
-import { addDays, dateAt, toInstant } from "@shiftpoints/rules";
+import type { RotaRequest, ShiftsRequest, UserId } from "@shiftpoints/contract";
+import { addDays, compareText, presentAt, toInstant } from "@shiftpoints/rules";
 
 import type { Queryable } from "../../infra/database/database";
 import { lockAllMembers } from "../../ledger/memberRepository";
@@ -11,17 +11,27 @@ import { alignRoutinesOf } from "../../planning/alignRoutines";
 import { lockCompany } from "../company/companyRepository";
 import { toShifts } from "../team/memberView";
 import { decideDays, decidePattern } from "./decideRota";
+import { previewMoves } from "./previewMoves";
 import { foldInLaterPushes, type MemberNews, queueRotaPushes } from "./rotaPushes";
 import { deletePatternsAfter, readRotas, saveOverrides, savePattern } from "./rotaRepository";
 
 export function createRotaUsecase({ database, clock }: Services) {
-  /** Reads from yesterday on, since last night's shift can run into today's. */
+  /** Reads from two days back: last night can be changed, and the night before can run into it. */
   async function lockAndRead(tx: Queryable, { companyId, zone }: ActiveMember, userIds: UserId[]) {
     await lockCompany(tx, companyId);
     // All of them, since one member's absence passes tasks on to colleagues.
     await lockAllMembers(tx, companyId);
-    const today = dateAt(clock(), zone);
-    return { today, members: await readRotas(tx, companyId, userIds, addDays(today, -1)) };
+    const present = presentAt(clock(), zone);
+    const from = addDays(present.today, -2);
+    const members = await readRotas(tx, companyId, userIds, from);
+
+    async function saveOrPreview(isPreview: boolean | undefined, save: () => Promise<void>) {
+      const memberIds = [...members.values()].map((member) => member.id);
+      if (isPreview) return previewMoves(tx, { memberIds, from }, save);
+      await save();
+      return undefined;
+    }
+    return { present, members, saveOrPreview };
   }
 
   async function announce(tx: Queryable, caller: ActiveMember, told: MemberNews[]) {
@@ -35,41 +45,47 @@ export function createRotaUsecase({ database, clock }: Services) {
   }
 
   return {
-    setPattern: (caller: ActiveMember, request: ShiftsRequest): Promise<Shift[]> =>
+    setPattern: (caller: ActiveMember, request: ShiftsRequest) =>
       database.transaction(async (tx) => {
         const { userId } = request;
-        const { today, members } = await lockAndRead(tx, caller, [userId]);
+        const { present, members, saveOrPreview } = await lockAndRead(tx, caller, [userId]);
         const member = members.get(userId);
         if (!member) throw notFound("Member", "userId");
 
-        const from = request.from ?? today;
-        const isAhead = from > today;
-        const { isChange } = decidePattern(member, { ...request, from }, today);
-        const shifts = request.shifts.toSorted((a, b) => a.weekday - b.weekday);
-        // Unchanged shifts on a later date are kept too: they end whatever is put before them.
-        if (isChange || isAhead) await savePattern(tx, member.id, { from, shifts });
-        if (request.replaceLater) await deletePatternsAfter(tx, member.id, from);
-        if (isChange) {
-          await announce(tx, caller, [{ member, news: { from, isAhead } }]);
-        }
-        return toShifts(member.id, { companyId: caller.companyId, userId }, shifts);
+        const from = request.from ?? present.today;
+        const isAhead = from > present.today;
+        const { isChange } = decidePattern(member, { ...request, from }, present.today);
+        const shifts = request.shifts.toSorted(
+          (a, b) => a.weekday - b.weekday || compareText(a.start, b.start),
+        );
+        const moves = await saveOrPreview(request.preview, async () => {
+          // Unchanged shifts on a later date are kept too: they end whatever is put before them.
+          if (isChange || isAhead) await savePattern(tx, member.id, { from, shifts });
+          if (request.replaceLater) await deletePatternsAfter(tx, member.id, from);
+          if (isChange) await announce(tx, caller, [{ member, news: { from, isAhead } }]);
+        });
+        return {
+          shifts: toShifts(member.id, { companyId: caller.companyId, userId }, shifts),
+          moves,
+        };
       }),
 
-    /** Gives the number of days that changed. */
-    setDays: (caller: ActiveMember, changes: RotaDayChange[]): Promise<number> =>
+    setDays: (caller: ActiveMember, { days, preview }: RotaRequest) =>
       database.transaction(async (tx) => {
-        const userIds = [...new Set(changes.map((change) => change.userId))];
-        const { today, members } = await lockAndRead(tx, caller, userIds);
-        const decided = decideDays(members, changes, today);
-        await saveOverrides(tx, decided);
+        const userIds = [...new Set(days.map((day) => day.userId))];
+        const { present, members, saveOrPreview } = await lockAndRead(tx, caller, userIds);
+        const decided = decideDays(members, days, present);
 
         const changed = decided.filter((day) => day.isChange);
         const told = [...members.values()].flatMap((member) => {
           const dates = changed.filter((day) => day.member === member).map((day) => day.date);
           return dates.length > 0 ? { member, news: { dates: dates.sort() } } : [];
         });
-        if (told.length > 0) await announce(tx, caller, told);
-        return changed.length;
+        const moves = await saveOrPreview(preview, async () => {
+          await saveOverrides(tx, decided);
+          if (told.length > 0) await announce(tx, caller, told);
+        });
+        return { changed: changed.length, moves };
       }),
   };
 }

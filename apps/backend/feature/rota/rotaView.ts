@@ -7,15 +7,17 @@ import {
   isAvailable,
   type LocalDate,
   overrideOn,
+  plannedShiftsOn,
   rotaOn,
-  usualShiftOn,
+  toDayHours,
+  usualShiftsOn,
   weekStartOf,
 } from "@shiftpoints/rules";
 import { and, eq, sql } from "drizzle-orm";
 
 import { prepared, type Queryable, type Slot } from "../../infra/database/database";
 import { byName } from "../../lib/nameKey";
-import { hasHadShift, rotaBetween } from "../../lib/rotaSql";
+import { rotaBetween } from "../../lib/rotaSql";
 import { jsonRows } from "../../lib/sqlJson";
 import { countedTasks } from "../../lib/taskSql";
 
@@ -25,7 +27,6 @@ const selectRota = prepared("selectRota", (db, slot: Slot<DateRange & { companyI
       userId: memberships.userId,
       displayName: users.displayName,
       active: memberships.active,
-      hasHadShift,
       rota: rotaBetween(slot("from"), slot("to")),
       loads: jsonRows<Pick<RotaDay, "date" | "taskCount" | "plannedMin">>(sql`
         select date, count(*) as "taskCount", sum(duration_min) as "plannedMin" from ${countedTasks}
@@ -41,10 +42,13 @@ type RotaRow = Awaited<ReturnType<typeof selectRota>>[number];
 
 function toRotaDay(member: RotaRow, date: LocalDate): RotaDay {
   const load = member.loads.find((each) => each.date === date);
+  const usual = toDayHours(usualShiftsOn(date, member.rota));
   return {
     date,
     ...rotaOn(date, member.rota),
-    usualShift: usualShiftOn(date, member.rota),
+    usualShift: usual.shift,
+    usualShifts: usual.shifts,
+    plannedShifts: plannedShiftsOn(date, member.rota),
     overridden: overrideOn(date, member.rota) !== undefined,
     available: isAvailable(date, member),
     taskCount: load?.taskCount ?? 0,

@@ -58,8 +58,9 @@ export const toShifts = (
   key: MemberKey,
   shifts: WeeklyShift[],
 ): Shift[] =>
-  shifts.map(({ weekday, start, end }) => ({
-    id: `${membershipId}-${weekday}`,
+  shifts.map(({ weekday, start, end }, place) => ({
+    // A weekday's first shift keeps its id when its hours change.
+    id: `${membershipId}-${weekday}${shifts[place - 1]?.weekday === weekday ? `-${start}` : ""}`,
     companyId: key.companyId,
     userId: key.userId,
     weekday,

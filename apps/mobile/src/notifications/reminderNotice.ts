@@ -5,19 +5,19 @@ import { dotted } from "../strings/format";
 import { t } from "../strings/i18n";
 
 /** One that may come late must not say "in 30 minutes". */
-function titleOf({ kind, shift }: Reminder, isExact: boolean) {
+function titleOf({ kind, shifts: [shift] }: Reminder, isExact: boolean) {
   if (kind === "endShift" && shift && !isExact) return t("notifications.shiftEndsAt", shift);
   return t(`notifications.reminder.${kind}`);
 }
 
 export function noticeOfReminder(reminder: Reminder, isExact: boolean): Notice {
-  const { kind, date, at, shift, open, openDates, missed } = reminder;
+  const { kind, date, at, shifts, open, openDates, missed } = reminder;
   return {
     id: `${date}.${kind}.${at}`,
     kind,
     title: titleOf(reminder, isExact),
     body: dotted(
-      kind === "morning" && shift && t("notifications.shift", shift),
+      ...(kind === "morning" ? shifts.map((shift) => t("notifications.shift", shift)) : []),
       open > 0 && t("notifications.open", { count: open }),
       missed > 0 && t("notifications.missed", { count: missed }),
       open + missed === 0 && t("notifications.noneOpen"),

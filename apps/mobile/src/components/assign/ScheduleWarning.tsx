@@ -1,5 +1,5 @@
 import { typedNumber } from "@shiftpoints/contract";
-import { isWithinShift } from "@shiftpoints/rules";
+import { isWithinShifts, shiftsOf } from "@shiftpoints/rules";
 import { useWatch } from "react-hook-form";
 
 import { useToday } from "../../hooks/SessionContext";
@@ -8,6 +8,7 @@ import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/control/Banner";
 import { isTime } from "../common/form/typedTimes";
+import { hoursText } from "../common/shift/describeRotaDay";
 import type { TaskFormState } from "./useTaskForm";
 
 /** Says so if the assignee is away, off or not on shift at that time. The task can still be saved. */
@@ -25,8 +26,8 @@ export function ScheduleWarning({ control }: { control: TaskFormState["control"]
     if (!day.available) return t(day.away ? "rota.warning.away" : "rota.warning.off", facts);
     if (!day.shift || !isTime(start)) return undefined;
     const task = { start, overnight, durationMin: typedNumber(duration) || 0 };
-    if (isWithinShift(task, day.shift)) return undefined;
-    return t("rota.warning.outside", { name: facts.name, ...day.shift });
+    if (isWithinShifts(task, shiftsOf(day))) return undefined;
+    return t("rota.warning.outside", { name: facts.name, hours: hoursText(shiftsOf(day)) });
   }
 
   return <Banner tone="accent" message={warning()} />;

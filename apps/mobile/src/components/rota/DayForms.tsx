@@ -27,7 +27,7 @@ export function HoursForm({ first, change }: { first: ShiftHours; change: DayCha
         label={t("rota.day.saveHours")}
         isBusy={change.isBusy}
         isDisabled={!hasBothEnds(hours)}
-        onPress={() => change.setHours(hours)}
+        onPress={() => change.setHours([hours])}
       />
     </>
   );

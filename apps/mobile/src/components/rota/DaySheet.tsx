@@ -1,5 +1,5 @@
 import type { RotaWeek } from "@shiftpoints/contract";
-import { isSameShift, type ShiftHours } from "@shiftpoints/rules";
+import { areSameShifts, type ShiftHours, shiftsOf, usualShiftsOf } from "@shiftpoints/rules";
 import { useState } from "react";
 import { ActivityIndicator } from "react-native";
 
@@ -21,15 +21,15 @@ import { useDayChange } from "./useDayChange";
 const HOURS_OFFERED = 4;
 
 /** The hours that the team works most often in that week, most common first. */
-function commonHours({ members }: RotaWeek): ShiftHours[] {
-  const counted = new Map<string, { shift: ShiftHours; times: number }>();
+function commonHours({ members }: RotaWeek): ShiftHours[][] {
+  const counted = new Map<string, { shifts: ShiftHours[]; times: number }>();
   for (const day of members.flatMap((member) => member.days)) {
-    const shift = day.shift ?? day.usualShift;
-    if (!shift) continue;
-    const key = hoursText(shift);
-    counted.set(key, { shift, times: (counted.get(key)?.times ?? 0) + 1 });
+    const shifts = day.shift ? shiftsOf(day) : usualShiftsOf(day);
+    if (shifts.length === 0) continue;
+    const key = hoursText(shifts);
+    counted.set(key, { shifts, times: (counted.get(key)?.times ?? 0) + 1 });
   }
-  return [...counted.values()].sort((a, b) => b.times - a.times).map(({ shift }) => shift);
+  return [...counted.values()].sort((a, b) => b.times - a.times).map(({ shifts }) => shifts);
 }
 
 const Choice = (props: { label: string; onPress: () => void }) => (
@@ -53,18 +53,18 @@ export function DaySheet({ day, name, week, onShowTasks, onClose }: Props) {
     return <LeftTasks name={name} left={change.left} change={change} onClose={onClose} />;
 
   const offered = commonHours(week)
-    .filter((shift) => !isSameShift(shift, day.shift))
+    .filter((shifts) => !areSameShifts(shifts, shiftsOf(day)))
     .slice(0, HOURS_OFFERED);
-  const usual = day.usualShift ? hoursText(day.usualShift) : t("rota.day.noShift");
+  const usual = hoursText(usualShiftsOf(day)) || t("rota.day.noShift");
 
   const choices = (
     <>
       <View className="flex-row flex-wrap gap-2">
-        {offered.map((shift) => (
+        {offered.map((shifts) => (
           <Choice
-            key={hoursText(shift)}
-            label={hoursText(shift)}
-            onPress={() => change.setHours(shift)}
+            key={hoursText(shifts)}
+            label={hoursText(shifts)}
+            onPress={() => change.setHours(shifts)}
           />
         ))}
         <Choice label={t("rota.day.otherHours")} onPress={() => setForm("hours")} />

@@ -1,12 +1,12 @@
 import type { RotaDay } from "@shiftpoints/contract";
-import { type LocalDate, weekdayOf } from "@shiftpoints/rules";
+import { type LocalDate, shiftsOf, weekdayOf } from "@shiftpoints/rules";
 
 import { dayOfMonth, shortWeekday, spokenDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Pressable } from "../common/base/Pressable";
 import { spokenAs } from "../common/base/spokenAs";
 import { View } from "../common/base/View";
-import { dutyText, hoursText, loadText } from "../common/shift/describeRotaDay";
+import { dutyText, hoursText, loadText, stackedHoursText } from "../common/shift/describeRotaDay";
 import { Text } from "../common/text/Text";
 import { arrowKeysAt } from "./arrowKeys";
 
@@ -15,7 +15,7 @@ export type Layout = "columns" | "table" | "lines";
 
 function shownDuty(day: RotaDay, layout: Layout) {
   if (day.shift) {
-    return layout === "columns" ? `${day.shift.start}\n${day.shift.end}` : hoursText(day.shift);
+    return layout === "columns" ? stackedHoursText(shiftsOf(day)) : hoursText(shiftsOf(day));
   }
   return day.available ? t("common.noRate") : dutyText(day);
 }

@@ -58,9 +58,9 @@ export function useDayChange(day: MemberOnDay, onDone: () => void) {
     else finish(otherwise);
   }
 
-  async function setHours(shift: ShiftHours) {
-    await save([{ ...thisDay, shift }]);
-    finish(savedAs(hoursText(shift)));
+  async function setHours(shifts: ShiftHours[]) {
+    await save([{ ...thisDay, shifts }]);
+    finish(savedAs(hoursText(shifts)));
   }
 
   async function setOff() {
@@ -104,7 +104,7 @@ export function useDayChange(day: MemberOnDay, onDone: () => void) {
     error,
     /** The tasks that are still with someone who is off or away, once they have been looked up. */
     left,
-    setHours: (shift: ShiftHours) => run(() => setHours(shift)),
+    setHours: (shifts: ShiftHours[]) => run(() => setHours(shifts)),
     setOff: () => run(setOff),
     setAwayUntil: (to: LocalDate) => run(() => setAwayUntil(to)),
     setUsual: () => run(setUsual),

@@ -10,7 +10,7 @@ import { SwitchRow } from "../common/form/SwitchRow";
 import { hasBothEnds, isTime, SHIFT_ENDS } from "../common/form/typedTimes";
 import { BelowTheFold } from "../common/layout/BelowTheFold";
 import { Card } from "../common/layout/Card";
-import { describeShift } from "../common/shift/describeShift";
+import { describeShifts } from "../common/shift/describeShift";
 import { Heading, Text } from "../common/text/Text";
 import { useLargeText } from "../common/text/useLargeText";
 import type { ShiftDay, ShiftEditing } from "./useShiftEditor";
@@ -25,7 +25,7 @@ function DayRow({ day, editor }: { day: ShiftDay; editor: ShiftEditing }) {
     <View className={`gap-1 border-line py-2 ${day.weekday === 1 ? "border-t-0" : "border-t"}`}>
       <SwitchRow
         label={weekday}
-        hint={isIncomplete ? t("common.noRate") : describeShift(hours)}
+        hint={isIncomplete ? t("common.noRate") : describeShifts(hours ? [hours] : [])}
         value={day.isWorking}
         onChange={(isWorking) => editor.setWorking(day, isWorking)}
       />

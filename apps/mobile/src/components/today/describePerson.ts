@@ -1,9 +1,9 @@
 import type { BoardMember } from "@shiftpoints/contract";
-import { MINUTE_MS, type Present, type ShiftPhase } from "@shiftpoints/rules";
+import { MINUTE_MS, type Present, type ShiftPhase, shiftsOf } from "@shiftpoints/rules";
 
 import { dotted, moment } from "../../strings/format";
 import { t } from "../../strings/i18n";
-import { describeShift } from "../common/shift/describeShift";
+import { describeShifts } from "../common/shift/describeShift";
 
 /** A copy's `lastSeenAt` may be five minutes behind, so a shorter silence would prove nothing. */
 const IN_TOUCH_MS = 10 * MINUTE_MS;
@@ -22,9 +22,11 @@ export function describeProgress(
   );
 }
 
-export function describeHours({ date, shift }: BoardMember, boardDate: string): string {
-  if (!shift) return t("board.person.noShift");
-  return date < boardDate ? t("board.person.sinceYesterday", { ...shift }) : describeShift(shift);
+export function describeHours({ date, shift, shifts }: BoardMember, boardDate: string): string {
+  const all = shiftsOf({ shift, shifts });
+  const last = all.at(-1);
+  if (!last) return t("board.person.noShift");
+  return date < boardDate ? t("board.person.sinceYesterday", { ...last }) : describeShifts(all);
 }
 
 /** A silent phone may be in a basement, with work on it that the board cannot know of. */

@@ -1,5 +1,5 @@
 import Moon from "@lucide/icons/icons/moon";
-import { isOvernight, type LocalDate, weekdayOf } from "@shiftpoints/rules";
+import { isOvernight, type LocalDate, shiftsOf, weekdayOf } from "@shiftpoints/rules";
 import { memo } from "react";
 
 import { dayOfMonth, shortWeekday } from "../../strings/format";
@@ -8,6 +8,7 @@ import { Icon } from "../common/base/Icon";
 import { Pressable } from "../common/base/Pressable";
 import { spokenAs } from "../common/base/spokenAs";
 import { View } from "../common/base/View";
+import { stackedHoursText } from "../common/shift/describeRotaDay";
 import { describeDuty } from "../common/shift/describeShift";
 import { Text } from "../common/text/Text";
 import { useTextScale } from "../common/text/textScale";
@@ -34,7 +35,7 @@ function AsColumn({ date, today, day }: DayFacts) {
       <View className="min-h-8 grow items-center justify-center">
         {day && (
           <Text variant="caption" tone="muted" className="text-center">
-            {shift ? `${shift.start}\n${shift.end}` : t(day.away ? "rota.away" : "day.off")}
+            {shift ? stackedHoursText(shiftsOf(day)) : t(day.away ? "rota.away" : "day.off")}
           </Text>
         )}
         {shift && isOvernight(shift) && (

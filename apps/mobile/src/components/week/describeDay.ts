@@ -1,5 +1,5 @@
 import type { ShownDay } from "@shiftpoints/pending-actions";
-import { isOvernight, type LocalDate } from "@shiftpoints/rules";
+import { isOvernight, type LocalDate, shiftsOf } from "@shiftpoints/rules";
 
 import { percent, spokenDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
@@ -15,10 +15,11 @@ export type DayFacts = {
   isChanged: boolean;
 };
 
-function spokenShift({ shift, away }: ShownDay) {
-  if (!shift) return t(away ? "rota.away" : "day.dayOff");
-  const { start, end } = shift;
-  return t(isOvernight(shift) ? "day.spokenOvernightShift" : "day.spokenShift", { start, end });
+function spokenShift(day: ShownDay) {
+  if (!day.shift) return t(day.away ? "rota.away" : "day.dayOff");
+  return shiftsOf(day)
+    .map((shift) => t(isOvernight(shift) ? "day.spokenOvernightShift" : "day.spokenShift", shift))
+    .join(". ");
 }
 
 function spokenProgress({ tasks, completed, counted, completionRate }: ShownDay) {

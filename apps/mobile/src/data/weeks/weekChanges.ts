@@ -18,7 +18,7 @@ import * as z from "zod/mini";
 
 import { daysOf, newestDays, revisionOfWeek } from "./week";
 
-const dutySchema = z.pick(daySchema, { shift: true, away: true });
+const dutySchema = z.pick(daySchema, { shift: true, shifts: true, away: true });
 
 export const changeSchema = z.discriminatedUnion("kind", [
   z.object({ kind: z.enum(["added", "reopened"]), task: taskSchema }),
@@ -52,7 +52,7 @@ export function changeBetween(was: Task, task: Task): TaskChange | undefined {
   return editedFields(was, task).length > 0 ? { kind: "changed", task, was } : undefined;
 }
 
-const dutyOf = ({ shift, away }: Day) => ({ shift, away });
+const dutyOf = ({ shift, shifts, away }: Day) => ({ shift, shifts, away });
 const dayOn = (date: LocalDate, days: Day[]) => days.find((day) => day.date === date);
 
 /**

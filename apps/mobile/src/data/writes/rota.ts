@@ -21,7 +21,7 @@ async function readNow<Data>({ send }: Workspace, resource: Resource<Data>) {
   return (await send(resource)).data;
 }
 
-export const seenOn = ({ shift, away }: Duty): Duty => ({ shift, away });
+export const seenOn = ({ shift, shifts, away }: Duty): Duty => ({ shift, shifts, away });
 
 /** `shownDate` is in the week on the screen, which is fetched anew before this resolves. */
 export const changeRota = (workspace: Workspace, days: RotaDayChange[], shownDate: LocalDate) =>

@@ -1,10 +1,12 @@
 import type { Day, Member, MemberChangeRequest, Team, UserId } from "@shiftpoints/contract";
 import {
-  isSameShift,
+  areSameShifts,
   type LocalDate,
   patternOn,
   type ShiftPattern,
-  shiftOn,
+  shiftsOf,
+  shiftsOn,
+  toDayHours,
   type WeekdayShift,
 } from "@shiftpoints/rules";
 
@@ -70,8 +72,8 @@ export function saveShifts(
   const withNewShift = (day: Day) =>
     day.date >= from &&
     !day.away &&
-    isSameShift(day.shift, shiftOn(day.date, patternOn(day.date, before)))
-      ? { ...day, shift: shiftOn(day.date, patternOn(day.date, after)) }
+    areSameShifts(shiftsOf(day), shiftsOn(day.date, patternOn(day.date, before)))
+      ? { ...day, ...toDayHours(shiftsOn(day.date, patternOn(day.date, after))) }
       : day;
 
   return managerWrite(workspace, requestTo("PUT /shifts", { body }), ({ shifts }, amend) =>

@@ -4,6 +4,7 @@ export const rota = {
   off: "Off",
   away: "Away",
   noShifts: "No shifts set",
+  shifts: "Shifts {{hours}}",
   noTasks: "No tasks",
   planned: "{{count}} min planned",
   shortMinutes: "{{count}}m",
@@ -64,6 +65,6 @@ export const rota = {
   warning: {
     away: "{{name}} is away on {{date}}.",
     off: "{{name}} is off on {{date}}.",
-    outside: "This is outside {{name}}'s shift, {{start}}–{{end}}.",
+    outside: "This is outside {{name}}'s shift, {{hours}}.",
   },
 };

@@ -1,4 +1,4 @@
-import { isWithinShift, type LocalDate, sumBy } from "@shiftpoints/rules";
+import { isWithinShifts, type LocalDate, shiftsOf, sumBy } from "@shiftpoints/rules";
 import { useState } from "react";
 
 import { useToday } from "../../../hooks/SessionContext";
@@ -31,8 +31,12 @@ function warningOf({ person: { day }, tasks, overnight = false }: Props, today: 
   const date = shortDate(day.date, today);
   if (!available) return dotted(date, dutyText(day));
   if (!shift) return undefined;
-  const count = tasks.filter((task) => !isWithinShift({ overnight, ...task }, shift)).length;
-  return count > 0 ? t("plan.outsideShift", { count, date, hours: hoursText(shift) }) : undefined;
+  const count = tasks.filter(
+    (task) => !isWithinShifts({ overnight, ...task }, shiftsOf(day)),
+  ).length;
+  return count > 0
+    ? t("plan.outsideShift", { count, date, hours: hoursText(shiftsOf(day)) })
+    : undefined;
 }
 
 /** What one person would get. */

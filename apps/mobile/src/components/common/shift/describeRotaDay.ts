@@ -1,20 +1,22 @@
 import type { RotaDay } from "@shiftpoints/contract";
-import type { ShiftHours } from "@shiftpoints/rules";
+import { type ShiftHours, shiftsOf } from "@shiftpoints/rules";
 
 import { dotted } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
 
-export const hoursText = ({ start, end }: ShiftHours): string => `${start}–${end}`;
+/** "10:00–14:00, 17:00–22:00" */
+export const hoursText = (shifts: readonly ShiftHours[]): string =>
+  shifts.map(({ start, end }) => `${start}–${end}`).join(", ");
+
+/** The same for a narrow column: one time a line, and a dot between two shifts. */
+export const stackedHoursText = (shifts: readonly ShiftHours[]): string =>
+  shifts.map(({ start, end }) => `${start}\n${end}`).join("\n·\n");
 
 /** "09:00–17:00", "Away", "Off", or for someone who works without a rota "No shifts set". */
-export function dutyText({
-  shift,
-  away,
-  available,
-}: Pick<RotaDay, "shift" | "away" | "available">) {
-  if (shift) return hoursText(shift);
-  if (away) return t("rota.away");
-  return t(available ? "rota.noShifts" : "rota.off");
+export function dutyText(day: Pick<RotaDay, "shift" | "shifts" | "away" | "available">) {
+  if (day.shift) return hoursText(shiftsOf(day));
+  if (day.away) return t("rota.away");
+  return t(day.available ? "rota.noShifts" : "rota.off");
 }
 
 export const loadText = ({ taskCount, plannedMin }: RotaDay): string =>

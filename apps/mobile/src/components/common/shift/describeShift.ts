@@ -1,12 +1,15 @@
-import { type Duty, isOvernight, type ShiftHours } from "@shiftpoints/rules";
+import { type Duty, isOvernight, type ShiftHours, shiftsOf } from "@shiftpoints/rules";
 
 import { t } from "../../../strings/i18n";
+import { hoursText } from "./describeRotaDay";
 
-export function describeShift(shift: ShiftHours | null): string {
+export function describeShifts(shifts: readonly ShiftHours[]): string {
+  const [shift] = shifts;
   if (!shift) return t("day.dayOff");
+  if (shifts.length > 1) return t("rota.shifts", { hours: hoursText(shifts) });
   const { start, end } = shift;
   return t(isOvernight(shift) ? "day.overnightShift" : "day.shift", { start, end });
 }
 
-export const describeDuty = ({ shift, away }: Duty): string =>
-  away ? t("rota.away") : describeShift(shift);
+export const describeDuty = (duty: Duty): string =>
+  duty.away ? t("rota.away") : describeShifts(shiftsOf(duty));

@@ -1,6 +1,13 @@
 import { flagsOf, type Task } from "@shiftpoints/contract";
 import { type Completion, type Refusal, RefusedOnTheSpot } from "@shiftpoints/pending-actions";
-import { hoursBeforeShift, type Present, presentAt, type ShiftHours } from "@shiftpoints/rules";
+import {
+  hoursBeforeShift,
+  type Present,
+  presentAt,
+  type ShiftHours,
+  shiftOfTask,
+  shiftsOf,
+} from "@shiftpoints/rules";
 
 import { noteToOffer } from "../../../data/queue/taps";
 import { ownDaysOf } from "../../../data/weeks/knownWeeks";
@@ -59,7 +66,8 @@ export function useCompletion(onNotStored: (message: string) => void = showToast
 
   function questionAbout(task: Task) {
     const day = ownDaysOf(workspace.weeks.getState()).find(({ date }) => date === task.date);
-    return completionQuestion(task, day?.shift ?? null, presentAt(workspace.now(), workspace.zone));
+    const shift = day ? shiftOfTask(task, shiftsOf(day)) : null;
+    return completionQuestion(task, shift, presentAt(workspace.now(), workspace.zone));
   }
 
   return {

@@ -30,6 +30,7 @@ export const LIMITS = {
   itemsPerRoutine: 200,
   peoplePerRoutine: 100,
   waitingChangesPerRoutine: 10,
+  daysPerCover: 366,
   /** Items times people, where each person does the list. */
   tasksPerRoutineAndDay: 1000,
   monthsAhead: 24,

@@ -63,6 +63,11 @@ export const routineItemRequest = z.object(
 );
 export type RoutineItemRequest = z.infer<typeof routineItemRequest>;
 
+const itemChange = z.extend(z.partial(routineItemRequest), { id: id("The id must be a UUID") });
+export type RoutineItemChange = z.infer<typeof itemChange>;
+
+const TOO_MANY_ITEMS = `A routine can have at most ${LIMITS.itemsPerRoutine} tasks`;
+
 const routineFields = body({
   name: text("Name", LIMITS.routineName),
   assigneeIds: z
@@ -83,10 +88,7 @@ const routineFields = body({
   paused: z.optional(trueOrFalse("Paused")),
   items: z.array(routineItemRequest, "Add at least one task").check(
     z.minLength(1, "Add at least one task"),
-    z.maxLength(
-      LIMITS.itemsPerRoutine,
-      `A routine can have at most ${LIMITS.itemsPerRoutine} tasks`,
-    ),
+    z.maxLength(LIMITS.itemsPerRoutine, TOO_MANY_ITEMS),
     z.refine(
       (items) => hasNoRepeats(items.flatMap((item) => item.id ?? [])),
       "Two items share an id",
@@ -107,17 +109,52 @@ export const routineChangeRequest = z.extend(z.partial(routineFields), {
   applyFrom: z
     .optional(localDate)
     .check(z.describe("Earlier dates stay as they are. Today unless given.")),
+  itemChanges: z
+    .optional(
+      z.array(itemChange, "The changes must be a list").check(
+        z.maxLength(LIMITS.itemsPerRoutine, `At most ${LIMITS.itemsPerRoutine} items can change`),
+        z.refine((changes) => hasNoRepeats(changes.map((one) => one.id)), "Two items share an id"),
+      ),
+    )
+    .check(z.describe("Sets only these fields of these items, also in each change that waits.")),
   ...seenRoutine.shape,
 });
 export type RoutineChangeRequest = z.infer<typeof routineChangeRequest>;
 
-export const coverRequest = body({ date: localDate, assigneeId: sentUserId });
+export const coverRequest = body({
+  date: localDate,
+  until: z.nullish(localDate).check(z.describe("The last date, for a cover of several.")),
+  assigneeId: sentUserId,
+  forUserId: z.nullish(sentUserId).check(z.describe("The person on the list who is missing.")),
+});
 export type CoverRequest = z.infer<typeof coverRequest>;
+
+export const coverToTakeBack = z.object({
+  date: localDate,
+  until: z.optional(localDate),
+  assigneeId: z.optional(sentUserId).check(z.describe("Only the cover by this member.")),
+  forUserId: z.optional(sentUserId).check(z.describe("Only the cover for this member.")),
+});
+export type CoverToTakeBack = z.infer<typeof coverToTakeBack>;
+
+const routineLeaveSchema = z.object({ userId: userIdSchema, until: localDate });
+export type RoutineLeave = z.infer<typeof routineLeaveSchema>;
+export const routineLeavesSchema = z.object({ leaves: z.array(routineLeaveSchema) });
+
+const timedItem = z.pick(routineItemRequest, { id: true, start: true, durationMin: true });
 
 export const routinePreviewRequest = z.extend(
   z.pick(routineFields, { assigneeIds: true, mode: true, repeat: true, from: true, until: true }),
   {
     id: z.optional(routineId).check(z.describe("The routine being edited, for its cover.")),
+    overnight: routineFields.shape.overnight,
+    items: z
+      .optional(
+        z
+          .array(timedItem, "The items must be a list")
+          .check(z.maxLength(LIMITS.itemsPerRoutine, TOO_MANY_ITEMS)),
+      )
+      .check(z.describe("Their times decide who gets a date, and whether today makes any task.")),
     applyFrom: z
       .optional(localDate)
       .check(z.describe("Earlier dates are left out. Today unless given.")),
@@ -166,6 +203,18 @@ export const routineSchema = z
         ),
       ),
     nextDates,
+    covers: z
+      ._default(
+        z.array(
+          z.object({
+            date: localDate,
+            assigneeId: userIdSchema,
+            forUserId: z.nullable(userIdSchema),
+          }),
+        ),
+        [],
+      )
+      .check(z.describe("The covers that are in force, by date.")),
     updatedAt: instant,
   })
   .register(z.globalRegistry, { id: "Routine" });

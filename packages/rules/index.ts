@@ -16,6 +16,7 @@ export * from "./reminders";
 export * from "./rota";
 export * from "./rotaPlanning";
 export * from "./routine";
+export * from "./routineSeats";
 export * from "./series";
 export * from "./sharing";
 export * from "./shift";

@@ -1,13 +1,20 @@
 import { isDeepStrictEqual } from "node:util";
 
-import type { UserId } from "@shiftpoints/contract";
+import type { RoutineItemChange, UserId } from "@shiftpoints/contract";
 import type {
   RoutineCover,
   RoutineTerms,
   RoutineVersion,
   routines,
 } from "@shiftpoints/infra/schema";
-import { isRoutineDate, type LocalDate, type Present, toInstant } from "@shiftpoints/rules";
+import {
+  earlierOf,
+  earliestOpenDate,
+  isRoutineDate,
+  type LocalDate,
+  type Present,
+  toInstant,
+} from "@shiftpoints/rules";
 
 export type StoredRoutine = typeof routines.$inferSelect;
 type Versions = StoredRoutine["versions"];
@@ -16,6 +23,13 @@ export const versionOn = (versions: Versions, date: LocalDate): RoutineVersion =
   versions.findLast(({ holdsFrom }) => holdsFrom <= date) ?? versions[0];
 
 export const latestVersion = (versions: Versions): RoutineVersion => versions.at(-1) ?? versions[0];
+
+/** The first date that can still be changed: yesterday until noon, if the routine had a night then. */
+export function firstOpenDate(versions: Versions, present: Present): LocalDate {
+  const lastNight = earliestOpenDate(true, present);
+  const { holdsFrom, terms } = versionOn(versions, lastNight);
+  return terms.overnight && holdsFrom <= lastNight ? lastNight : present.today;
+}
 
 /** Everyone who is on a routine's list in any version, or covers one of its dates. */
 export const peopleOf = (routine: {
@@ -26,52 +40,71 @@ export const peopleOf = (routine: {
   ...routine.covers.map(({ userId }) => userId),
 ];
 
+export type OwedSince = Pick<RoutineVersion, "savedAt" | "itemsAddedAt">;
+
 /** A task of this item that should have ended by then is not made. */
-export const itemOwedSince = ({ itemsAddedAt, savedAt }: RoutineVersion, itemId: string) =>
+export const itemOwedSince = ({ itemsAddedAt, savedAt }: OwedSince, itemId: string) =>
   itemsAddedAt?.[itemId] ?? savedAt;
 
 /**
- * A version with other terms. What it owed today it still owes, late or not, also after a pause of
- * today. A new item, or a routine that owed nothing today, begins now.
+ * Since when a version owes these items, if it is given them now. What it owed on the running day
+ * or night it still owes, late or not, also after a pause in it. All else begins now.
  */
-function withTerms(held: RoutineVersion, terms: RoutineTerms, present: Present): RoutineVersion {
-  if (isDeepStrictEqual(terms, held.terms)) return held;
-  const { today } = present;
+export function owedAfterChange(
+  held: RoutineVersion,
+  items: { id: string }[],
+  holdsFrom: LocalDate,
+  present: Present,
+): OwedSince {
   const now = toInstant(present.now);
-  const pausedOn = held.terms.paused ? held.pausedOn : today;
-  const version = { holdsFrom: held.holdsFrom, terms, ...(terms.paused && { pausedOn }) };
-
-  const wasRunningToday = pausedOn === today && isRoutineDate(held.terms, today);
-  if (!wasRunningToday) return { ...version, savedAt: now };
+  const day = earlierOf(holdsFrom, present.today);
+  const wasPausedBefore = held.terms.paused && (held.pausedOn ?? "") < day;
+  if (wasPausedBefore || !isRoutineDate(held.terms, day)) return { savedAt: now };
 
   const heldIds = new Set(held.terms.items.map(({ id }) => id));
-  const added = terms.items
+  const added = items
     .map(({ id }) => [id, heldIds.has(id) ? itemOwedSince(held, id) : now])
     .filter(([, since]) => since !== held.savedAt);
-  return { ...version, savedAt: held.savedAt, itemsAddedAt: Object.fromEntries(added) };
+  return { savedAt: held.savedAt, itemsAddedAt: Object.fromEntries(added) };
+}
+
+type TermsChange = Partial<RoutineTerms> & { itemChanges?: RoutineItemChange[] };
+
+function changeTerms(held: RoutineTerms, { itemChanges = [], ...fields }: TermsChange) {
+  const terms = { ...held, ...fields };
+  const changeOf = (itemId: string) => itemChanges.find(({ id }) => id === itemId);
+  const items = terms.items.map((item) => {
+    const changed = { ...item, ...changeOf(item.id) };
+    return { ...changed, description: changed.description ?? "" };
+  });
+  return { ...terms, items };
 }
 
 /**
- * Sets some terms on every date from `applyFrom`, which is today or later. A change that was
+ * Sets some terms on every date from `applyFrom`, which is an open date. A change that was
  * waiting for a later date keeps its other terms. Versions that no longer hold are dropped.
  */
 export function changeVersions(
   versions: Versions,
-  change: Partial<RoutineTerms>,
+  change: TermsChange,
   applyFrom: LocalDate,
   present: Present,
 ): Versions {
-  const { today } = present;
   function versionFrom(holdsFrom: LocalDate): RoutineVersion {
     const held = versionOn(versions, holdsFrom);
-    const terms = holdsFrom < applyFrom ? held.terms : { ...held.terms, ...change };
-    return { ...withTerms(held, terms, present), holdsFrom };
+    const terms = holdsFrom < applyFrom ? held.terms : changeTerms(held.terms, change);
+    if (isDeepStrictEqual(terms, held.terms)) return { ...held, holdsFrom };
+
+    const pausedOn = held.terms.paused ? held.pausedOn : present.today;
+    const owed = owedAfterChange(held, terms.items, holdsFrom, present);
+    return { holdsFrom, terms, ...owed, ...(terms.paused && { pausedOn }) };
   }
 
+  const first = firstOpenDate(versions, present);
   const laterDates = [applyFrom, ...versions.map(({ holdsFrom }) => holdsFrom)]
-    .filter((date) => date > today)
+    .filter((date) => date > first)
     .sort();
-  const changed: Versions = [versionFrom(today)];
+  const changed: Versions = [versionFrom(first)];
   for (const version of laterDates.map(versionFrom)) {
     if (!isDeepStrictEqual(version.terms, latestVersion(changed).terms)) changed.push(version);
   }

@@ -2,10 +2,15 @@ import type { CompanyId, UserId } from "@shiftpoints/contract";
 import { memberships, type RoutineCover, type RoutineTerms } from "@shiftpoints/infra/schema";
 import {
   type DateRange,
+  isAtWork,
   isAvailable,
   type LocalDate,
+  type LocalTime,
+  overrideOn,
   rotaOn,
   routineAssignees,
+  routineSeats,
+  type Seat,
 } from "@shiftpoints/rules";
 import { sql } from "drizzle-orm";
 
@@ -38,6 +43,56 @@ export async function readStaff(db: Queryable, key: StaffKey): Promise<Staff> {
 export function canCover(staff: Staff, { userId, date }: RoutineCover): boolean {
   const member = staff.get(userId);
   return member?.active === true && !rotaOn(date, member.rota).away;
+}
+
+export function isThere(staff: Staff, userId: UserId, date: LocalDate): boolean {
+  const member = staff.get(userId);
+  return member !== undefined && isAvailable(date, member);
+}
+
+export function isAway(staff: Staff, userId: UserId, date: LocalDate): boolean {
+  const member = staff.get(userId);
+  return member !== undefined && rotaOn(date, member.rota).away;
+}
+
+/** A member as she would be on a date with no absence or removal. */
+function unhindered(staff: Staff, userId: UserId, date: LocalDate) {
+  const member = staff.get(userId);
+  if (!member) return undefined;
+  const shifts = overrideOn(date, member.rota)?.shifts;
+  const overrides = shifts ? [{ date, shifts, away: false }] : [];
+  return { ...member, active: true, rota: { ...member.rota, overrides } };
+}
+
+export function wouldBeThere(staff: Staff, userId: UserId, date: LocalDate): boolean {
+  const member = unhindered(staff, userId, date);
+  return member !== undefined && isAvailable(date, member);
+}
+
+type SeatedDay = {
+  date: LocalDate;
+  terms: Pick<RoutineTerms, "mode" | "assigneeIds" | "overnight">;
+  covers: RoutineCover[];
+};
+
+/** Who should have each copy of an item on a date. Without an item, hours make no difference. */
+export function seatsOf(
+  { date, terms, covers }: SeatedDay,
+  item: { start: LocalTime } | undefined,
+  staff: Staff,
+): Seat<UserId>[] {
+  const given = covers.filter((cover) => cover.date === date && canCover(staff, cover));
+  return routineSeats(terms, given, {
+    isAvailable: (userId) => isThere(staff, userId, date),
+    isInHerHours(userId) {
+      const member = unhindered(staff, userId, date);
+      if (!item || !member) return false;
+      const isCovered = given.some(({ forUserId }) => forUserId === userId);
+      // A day off has no hours, so her cover takes her place at any time.
+      if (!isAvailable(date, member)) return isCovered;
+      return isAtWork({ date, start: item.start, overnight: terms.overnight }, member);
+    },
+  });
 }
 
 /** Who gets a date, and whether each of them gets a list of their own. */

@@ -180,6 +180,14 @@ export const ROUTE_TABLE = {
       { date: "2027-01-15", assigneeId: w.manager.userId },
     ],
   ],
+  "DELETE /routines/{id}/cover": [
+    managers(204, 404),
+    (w) => [`/routines/${w.routine.id}/cover?date=2027-01-15`],
+  ],
+  "GET /routines/{id}/leaves": [
+    managers(200, 404),
+    (w) => [`/routines/${w.routine.id}/leaves?date=2027-01-15`],
+  ],
   "GET /sync": [members(200, 200, 200, 200), () => ["/sync?installationId=phone&after=0"]],
   "GET /week": [ownOrManagers, (w) => [`/week?start=2027-01-04&userId=${w.employee.userId}`]],
   "GET /days/{date}": [ownOrManagers, (w) => [`/days/2027-01-06?userId=${w.employee.userId}`]],

@@ -23,8 +23,13 @@ export type RoutineVersion = {
   terms: RoutineTerms;
 };
 
-/** One date's list, which a manager gave to this member. */
-export type RoutineCover = { date: string; userId: UserId };
+/** One date's list, which a manager gave to this member. The rules' `Cover` explains the fields. */
+export type RoutineCover = {
+  date: string;
+  userId: UserId;
+  forUserId?: UserId | null;
+  yieldsTo?: UserId[];
+};
 
 /** A company's routines, their problems and their tasks change only while its row is locked. */
 export const routines = pgTable(

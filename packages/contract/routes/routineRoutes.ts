@@ -1,10 +1,13 @@
 import * as z from "zod/mini";
 
+import { localDate } from "../fields";
 import { idInAddress } from "../ids";
 import { LIMITS } from "../limits";
 import {
   coverRequest,
+  coverToTakeBack,
   routineChangeRequest,
+  routineLeavesSchema,
   routinePreviewRequest,
   routinePreviewSchema,
   routineRequest,
@@ -65,11 +68,27 @@ export const routineRoutes = {
     refusals: { ...NO_ROUTINE, ...CHANGED },
   },
   "POST /routines/{id}/cover": {
-    summary: "Give one date's list to a member",
+    summary: "Give a member the list of someone who is missing, on one date or several",
     who: "manager",
     params: routineParams,
     body: coverRequest,
     answer: routineSchema,
     refusals: { 404: "No such routine or member" },
+  },
+  "DELETE /routines/{id}/cover": {
+    summary: "Take cover back. Its open tasks return to the routine's own people",
+    who: "manager",
+    params: routineParams,
+    query: coverToTakeBack,
+    status: 204,
+    refusals: NO_ROUTINE,
+  },
+  "GET /routines/{id}/leaves": {
+    summary: "Who on the list is away on a date and has no cover, and until when",
+    who: "manager",
+    params: routineParams,
+    query: z.object({ date: localDate }),
+    answer: routineLeavesSchema,
+    refusals: NO_ROUTINE,
   },
 } satisfies RouteTable;

@@ -1,12 +1,18 @@
-import { isolated, LIMITS, type SeenRoutine, type UserId } from "@shiftpoints/contract";
-import type { RoutineCover, RoutineTerms } from "@shiftpoints/infra/schema";
-import { isRoutineDate, type Present } from "@shiftpoints/rules";
+import {
+  isolated,
+  LIMITS,
+  type RoutineItemChange,
+  type SeenRoutine,
+  type UserId,
+} from "@shiftpoints/contract";
+import type { RoutineTerms } from "@shiftpoints/infra/schema";
+import type { Present } from "@shiftpoints/rules";
 
 import type { Catalog } from "../../ledger/taskRepository";
 import { ApiError, checkNotTooFar, invalidField, notFound } from "../../lib/apiError";
 import type { StoredProblem } from "../../planning/decideRoutineTasks";
-import { type StoredRoutine, versionOn } from "../../planning/routineVersions";
-import { canCover, type Staff } from "../../planning/staff";
+import type { StoredRoutine } from "../../planning/routineVersions";
+import type { Staff } from "../../planning/staff";
 
 export const tasksPerDay = ({ items, mode, assigneeIds }: RoutineTerms) =>
   items.length * (mode === "each" ? assigneeIds.length : 1);
@@ -15,6 +21,12 @@ export function checkSeenRoutine({ updatedAt }: StoredRoutine, { seenUpdatedAt }
   if (seenUpdatedAt && Date.parse(seenUpdatedAt) !== Date.parse(updatedAt)) {
     throw new ApiError(409, "routine_changed", "This routine has changed since you last saw it.");
   }
+}
+
+export function checkItemsExist({ items }: RoutineTerms, changes: RoutineItemChange[] = []) {
+  if (changes.every(({ id }) => items.some((item) => item.id === id))) return;
+  const message = "This task is no longer in its routine. Save it for this day only.";
+  throw new ApiError(409, "routine_changed", message);
 }
 
 export function checkDates(
@@ -27,7 +39,7 @@ export function checkDates(
 }
 
 /** A removed member may stay on a list, in case they are restored, but cannot be put on one. */
-function checkMember(field: string, userId: UserId, staff: Staff, wasListed = false) {
+export function checkMember(field: string, userId: UserId, staff: Staff, wasListed = false) {
   const member = staff.get(userId);
   if (!member) throw notFound("Member", field);
   if (!member.active && !wasListed) {
@@ -39,7 +51,8 @@ type Known = { present: Present; staff: Staff; catalog: Catalog; listedBefore: U
 
 export function checkVersions({ versions }: StoredRoutine, known: Known) {
   const { present, staff, catalog, listedBefore } = known;
-  if (versions.length - 1 > LIMITS.waitingChangesPerRoutine) {
+  const waiting = versions.filter(({ holdsFrom }) => holdsFrom > present.today);
+  if (waiting.length > LIMITS.waitingChangesPerRoutine) {
     const most = LIMITS.waitingChangesPerRoutine;
     throw invalidField("applyFrom", `At most ${most} changes can wait for their dates`);
   }
@@ -69,21 +82,4 @@ export function checkRoom(field: string, problems: StoredProblem[], staff: Staff
   const name = isolated(staff.get(overfull.userId)?.displayName ?? "");
   const most = LIMITS.tasksPerMemberAndDay;
   throw invalidField(field, `${name} would have more than ${most} tasks on ${overfull.date}`);
-}
-
-export function checkCover(
-  routine: StoredRoutine,
-  cover: RoutineCover,
-  staff: Staff,
-  present: Present,
-) {
-  const { date, userId } = cover;
-  checkMember("assigneeId", userId, staff);
-  if (date < present.today) throw invalidField("date", "Choose today or a later date");
-  checkNotTooFar("date", date, present.today);
-  const { terms } = versionOn(routine.versions, date);
-  if (terms.paused || !isRoutineDate(terms, date)) {
-    throw invalidField("date", "This routine does not run on that date");
-  }
-  if (!canCover(staff, cover)) throw invalidField("assigneeId", "This member is away on that date");
 }

@@ -26,5 +26,12 @@ export function routineHandlers(services: Services): Handlers<typeof routineRout
 
     "POST /routines/{id}/cover": ({ caller, params, body }) =>
       routines.cover(caller, routineId(params), body),
+
+    "DELETE /routines/{id}/cover": ({ caller, params, query }) =>
+      routines.uncover(caller, routineId(params), query),
+
+    "GET /routines/{id}/leaves": async ({ caller, params, query }) => ({
+      leaves: await routines.leaves(caller, routineId(params), query.date),
+    }),
   };
 }

@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from "node:util";
 
 import {
   type CoverRequest,
+  type CoverToTakeBack,
   LIMITS,
   type Routine,
   type RoutineChangeRequest,
@@ -14,7 +15,15 @@ import {
   type RoutineRequest,
   type SeenRoutine,
 } from "@shiftpoints/contract";
-import { addDays, laterOf, type Present, presentAt, toInstant } from "@shiftpoints/rules";
+import {
+  addDays,
+  earliestOpenDate,
+  type LocalDate,
+  laterOf,
+  type Present,
+  presentAt,
+  toInstant,
+} from "@shiftpoints/rules";
 
 import { onlyRow, type Queryable } from "../../infra/database/database";
 import { readCatalog } from "../../ledger/taskRepository";
@@ -31,12 +40,27 @@ import {
   readRoutines,
   updateRoutines,
 } from "../../planning/routineRepository";
-import { changeVersions, peopleOf, type StoredRoutine } from "../../planning/routineVersions";
+import {
+  changeVersions,
+  firstOpenDate,
+  owedAfterChange,
+  peopleOf,
+  type StoredRoutine,
+  versionOn,
+} from "../../planning/routineVersions";
 import { readStaff } from "../../planning/staff";
 import { lockCompany } from "../company/companyRepository";
 import {
-  checkCover,
+  addCover,
+  checkCoverDates,
+  lastCoverDate,
+  takeBackCover,
+  uncoveredLeaves,
+} from "./decideCover";
+import {
   checkDates,
+  checkItemsExist,
+  checkMember,
   checkRoom,
   checkSeenRoutine,
   checkVersions,
@@ -76,7 +100,7 @@ export function createRoutineUsecase({ database, clock }: Services) {
   const presentOf = ({ zone }: ActiveMember) => presentAt(clock(), zone);
 
   const view = (caller: ActiveMember, routines: StoredRoutine[]) =>
-    viewRoutines(db, caller.companyId, routines, presentOf(caller).today);
+    viewRoutines(db, caller.companyId, routines, presentOf(caller));
 
   /** A routine and its tasks are stored together or not at all. */
   async function save(
@@ -99,15 +123,20 @@ export function createRoutineUsecase({ database, clock }: Services) {
     async preview(caller: ActiveMember, request: RoutinePreviewRequest): Promise<RoutinePreview> {
       const { companyId } = caller;
       const present = presentOf(caller);
-      const { id, until = null, applyFrom = present.today, ...fields } = request;
-      const terms = { ...fields, until, paused: false };
+      const { id, until = null, overnight = false, applyFrom: asked, ...fields } = request;
+      const applyFrom = laterOf(asked ?? present.today, present.today);
+      const items = (request.items ?? []).map((item) => ({ id: randomUUID(), ...item }));
+      const terms = { ...fields, until, overnight, items, paused: false };
       checkDates(terms, present);
       checkNotTooFar("applyFrom", applyFrom, present.today);
 
       const stored = id && (await findRoutine(db, companyId, id));
-      const versions = [{ holdsFrom: applyFrom, terms }];
+      const owed = stored
+        ? owedAfterChange(versionOn(stored.versions, applyFrom), items, applyFrom, present)
+        : { savedAt: toInstant(present.now) };
+      const versions = [{ holdsFrom: applyFrom, terms, ...owed }];
       const schedule = { versions, covers: stored?.covers ?? [] };
-      return { nextDates: onlyRow(await readNextDates(db, companyId, [schedule], present.today)) };
+      return { nextDates: await readNextDates(db, companyId, schedule, present) };
     },
 
     create: (caller: ActiveMember, request: RoutineRequest) =>
@@ -125,20 +154,23 @@ export function createRoutineUsecase({ database, clock }: Services) {
         const now = toInstant(present.now);
         const defaults = { until: null, overnight: false, paused: false };
         const terms = { ...defaults, ...fields, items: items.map(toItem) };
+        // It reaches back into the running night only if that is named as its first date.
+        const earliest = earliestOpenDate(terms.overnight, present);
+        const holdsFrom = terms.from === earliest ? earliest : present.today;
         const routine: StoredRoutine = {
           id,
           companyId,
           name,
-          versions: [{ holdsFrom: present.today, savedAt: now, terms }],
+          versions: [{ holdsFrom, savedAt: now, terms }],
           covers: [],
           savedBy: caller.userId,
           updatedAt: now,
-          madeThrough: addDays(present.today, -1),
+          madeThrough: addDays(holdsFrom, -1),
           extendAt: now,
         };
         const staff = await checkRoutine(planning, present, routine);
         if (!(await insertRoutine(tx, routine))) throw idTaken();
-        checkRoom("items", await alignFrom(planning, [routine]), staff);
+        checkRoom("items", await alignFrom(planning, [routine], holdsFrom), staff);
         return routine;
       }),
 
@@ -147,7 +179,10 @@ export function createRoutineUsecase({ database, clock }: Services) {
         const before = await existingRoutine(planning.tx, caller, id);
         checkSeenRoutine(before, request);
         const { name = before.name, items, applyFrom, seenUpdatedAt: _, ...fields } = request;
-        const from = laterOf(applyFrom ?? present.today, present.today);
+        // As day tasks, last night's would be missed at once.
+        const earliest =
+          fields.overnight === false ? present.today : firstOpenDate(before.versions, present);
+        const from = laterOf(applyFrom ?? present.today, earliest);
         checkNotTooFar("applyFrom", from, present.today);
 
         const terms = items ? { ...fields, items: items.map(toItem) } : fields;
@@ -158,6 +193,7 @@ export function createRoutineUsecase({ database, clock }: Services) {
           updatedAt: nextUpdatedAt(before, present.now),
         };
         const routine = { ...before, ...changed };
+        checkItemsExist(versionOn(routine.versions, from).terms, request.itemChanges);
         const staff = await checkRoutine(planning, present, routine, before);
         await updateRoutines(planning.tx, [id], changed);
 
@@ -179,21 +215,50 @@ export function createRoutineUsecase({ database, clock }: Services) {
       });
     },
 
-    cover: (caller: ActiveMember, id: RoutineId, { date, assigneeId: userId }: CoverRequest) =>
+    cover: (caller: ActiveMember, id: RoutineId, request: CoverRequest) =>
       save(caller, async (planning, present) => {
         const { tx } = planning;
-        const { companyId } = caller;
+        const { date, until, assigneeId } = request;
         const before = await existingRoutine(tx, caller, id);
-        const staff = await readStaff(tx, { companyId, userIds: [userId], from: date, to: date });
-        checkCover(before, { date, userId }, staff, present);
+        checkCoverDates(before, request, present);
+        const staff = await readStaff(tx, {
+          companyId: caller.companyId,
+          userIds: [assigneeId, ...peopleOf(before)],
+          from: date,
+          to: until ?? date,
+        });
+        checkMember("assigneeId", assigneeId, staff);
 
-        const others = before.covers.filter((c) => c.date !== date && c.date >= present.today);
-        const routine = { ...before, covers: [...others, { date, userId }] };
-        await updateRoutines(tx, [id], { covers: routine.covers });
+        const { covers, dates } = addCover(before, request, staff, present);
+        const routine = { ...before, covers };
+        await updateRoutines(tx, [id], { covers });
         const problems = await alignFrom(planning, [routine], date);
-        const onThatDate = problems.filter((problem) => problem.date === date);
-        checkRoom("assigneeId", onThatDate, staff);
+        const his = problems.filter((one) => one.userId === assigneeId && dates.includes(one.date));
+        checkRoom("assigneeId", his, staff);
         return routine;
       }),
+
+    async uncover(caller: ActiveMember, id: RoutineId, which: CoverToTakeBack): Promise<void> {
+      await save(caller, async (planning, present) => {
+        const before = await existingRoutine(planning.tx, caller, id);
+        const routine = { ...before, covers: takeBackCover(before, which, present) };
+        await updateRoutines(planning.tx, [id], { covers: routine.covers });
+        const from = laterOf(which.date, firstOpenDate(routine.versions, present));
+        await alignFrom(planning, [routine], from);
+        return routine;
+      });
+    },
+
+    async leaves(caller: ActiveMember, id: RoutineId, date: LocalDate) {
+      const routine = await existingRoutine(db, caller, id);
+      checkCoverDates(routine, { date }, presentOf(caller));
+      const staff = await readStaff(db, {
+        companyId: caller.companyId,
+        userIds: peopleOf(routine),
+        from: date,
+        to: lastCoverDate(date),
+      });
+      return uncoveredLeaves(routine, date, staff);
+    },
   };
 }

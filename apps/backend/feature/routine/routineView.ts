@@ -1,51 +1,113 @@
-import type { CompanyId, Routine } from "@shiftpoints/contract";
+import type { CompanyId, Routine, RoutineItem, UserId } from "@shiftpoints/contract";
 import type { RoutineCover, RoutineTerms } from "@shiftpoints/infra/schema";
-import { type LocalDate, laterOf, nextRoutineDates } from "@shiftpoints/rules";
+import {
+  addDays,
+  compareText,
+  isRoutineDate,
+  type LocalDate,
+  laterOf,
+  nextRoutineDates,
+  type Present,
+  shouldHaveEnded,
+} from "@shiftpoints/rules";
+import { uniq, uniqBy } from "es-toolkit/array";
 
 import type { Queryable } from "../../infra/database/database";
-import { latestVersion, peopleOf, type StoredRoutine } from "../../planning/routineVersions";
-import { readStaff, whoGets } from "../../planning/staff";
+import {
+  firstOpenDate,
+  itemOwedSince,
+  latestVersion,
+  type OwedSince,
+  peopleOf,
+  type StoredRoutine,
+  versionOn,
+} from "../../planning/routineVersions";
+import { readStaff, type Staff, seatsOf } from "../../planning/staff";
 
 const NEXT_DATES = 7;
 
+type TimedItem = Pick<RoutineItem, "id" | "start" | "durationMin">;
+type Terms = Omit<RoutineTerms, "items"> & { items: TimedItem[] };
+
 /** As much of a routine, stored or not, as says when it falls and who does it. */
 type Schedule = {
-  versions: { holdsFrom: LocalDate; terms: Omit<RoutineTerms, "items" | "overnight"> }[];
+  versions: (OwedSince & { holdsFrom: LocalDate; terms: Terms })[];
   covers: RoutineCover[];
 };
 
-function comingDates({ versions }: Schedule, today: LocalDate) {
-  const dates = versions.flatMap(({ holdsFrom, terms }, at) => {
+type Day = { date: LocalDate; terms: Terms; covers: RoutineCover[] };
+
+/** The next dates, each with the items that it makes. A draft with no items yet has all its dates. */
+function comingDays({ versions, covers }: Schedule, { today, zone }: Present): Day[] {
+  const days = versions.flatMap((version, at) => {
+    const { holdsFrom, terms } = version;
     if (terms.paused) return [];
     const next = versions[at + 1];
-    return nextRoutineDates(terms, laterOf(holdsFrom, today), NEXT_DATES)
+    const itemsOn = (date: LocalDate) =>
+      terms.items.filter((item) => {
+        const task = { ...item, date, overnight: terms.overnight };
+        const since = Date.parse(itemOwedSince(version, item.id));
+        return date > today || !shouldHaveEnded(task, since, zone);
+      });
+
+    return nextRoutineDates(terms, laterOf(holdsFrom, today), NEXT_DATES + 1)
       .filter((date) => !next || date < next.holdsFrom)
-      .map((date) => ({ date, terms }));
+      .map((date) => ({ date, covers, terms: { ...terms, items: itemsOn(date) } }))
+      .filter((day) => day.terms.items.length > 0 || terms.items.length === 0);
   });
-  return dates.slice(0, NEXT_DATES);
+  return days.slice(0, NEXT_DATES);
 }
 
-/** For each schedule, its next dates with who gets each. */
+/** The seats of all of a day's items. Only an item's start tells them apart. */
+function seatsOn(day: Day, staff: Staff) {
+  const { items, mode } = day.terms;
+  if (mode === "each" || items.length === 0) return seatsOf(day, undefined, staff);
+  return uniqBy(items, ({ start }) => start).flatMap((item) => seatsOf(day, item, staff));
+}
+
+const whoGets = (day: Day, staff: Staff): UserId[] =>
+  uniq(seatsOn(day, staff).flatMap(({ candidates }) => candidates.slice(0, 1)));
+
+const withAssignees = (days: Day[], staff: Staff): Routine["nextDates"] =>
+  days.map((day) => ({ date: day.date, assigneeIds: whoGets(day, staff) }));
+
+/** Those that give someone tasks. One that has yielded stays stored, in case she is missing again. */
+function coversInForce(routine: StoredRoutine, staff: Staff, present: Present): Routine["covers"] {
+  const first = firstOpenDate(routine.versions, present);
+  return routine.covers
+    .filter((cover) => {
+      const { date } = cover;
+      const { terms } = versionOn(routine.versions, date);
+      if (date < first || terms.paused || !isRoutineDate(terms, date)) return false;
+      return seatsOn({ date, terms, covers: [cover] }, staff).some(({ coverId }) => coverId);
+    })
+    .map(({ date, userId, forUserId = null }) => ({ date, assigneeId: userId, forUserId }))
+    .sort((a, b) => compareText(a.date, b.date));
+}
+
+/** The people of some schedules, with their rota from last night through these days and all covers. */
+function readPeople(
+  db: Queryable,
+  companyId: CompanyId,
+  { schedules, days }: { schedules: Schedule[]; days: Day[] },
+  { today }: Present,
+) {
+  const dated = [...days, ...schedules.flatMap(({ covers }) => covers)];
+  const to = dated.map(({ date }) => date).reduce(laterOf, today);
+  const userIds = schedules.flatMap(peopleOf);
+  return readStaff(db, { companyId, userIds, from: addDays(today, -1), to });
+}
+
+/** A schedule's next dates, with who gets each. */
 export async function readNextDates(
   db: Queryable,
   companyId: CompanyId,
-  schedules: Schedule[],
-  today: LocalDate,
-): Promise<Routine["nextDates"][]> {
-  const coming = schedules.map((schedule) => ({
-    ...schedule,
-    dates: comingDates(schedule, today),
-  }));
-  const userIds = schedules.flatMap(peopleOf);
-  const to = coming.flatMap(({ dates }) => dates.at(-1)?.date ?? []).reduce(laterOf, today);
-  const staff = await readStaff(db, { companyId, userIds, from: today, to });
-
-  return coming.map(({ dates, covers }) =>
-    dates.map(({ date, terms }) => ({
-      date,
-      assigneeIds: whoGets(date, terms, covers, staff).assigneeIds,
-    })),
-  );
+  schedule: Schedule,
+  present: Present,
+): Promise<Routine["nextDates"]> {
+  const days = comingDays(schedule, present);
+  const staff = await readPeople(db, companyId, { schedules: [schedule], days }, present);
+  return withAssignees(days, staff);
 }
 
 /** A routine shows the terms that were saved last, also while they wait for their date. */
@@ -53,12 +115,22 @@ export async function viewRoutines(
   db: Queryable,
   companyId: CompanyId,
   routines: StoredRoutine[],
-  today: LocalDate,
+  present: Present,
 ): Promise<Routine[]> {
-  const nextDates = await readNextDates(db, companyId, routines, today);
-  return routines.map(({ id, name, versions, updatedAt }, at) => {
+  const coming = routines.map((routine) => comingDays(routine, present));
+  const shown = { schedules: routines, days: coming.flat() };
+  const staff = await readPeople(db, companyId, shown, present);
+  return routines.map((routine, at) => {
+    const { id, name, versions, updatedAt } = routine;
     const { terms, holdsFrom } = latestVersion(versions);
-    const appliesFrom = holdsFrom > today ? holdsFrom : null;
-    return { id, name, ...terms, appliesFrom, nextDates: nextDates[at] ?? [], updatedAt };
+    return {
+      id,
+      name,
+      ...terms,
+      appliesFrom: holdsFrom > present.today ? holdsFrom : null,
+      nextDates: withAssignees(coming[at] ?? [], staff),
+      covers: coversInForce(routine, staff, present),
+      updatedAt,
+    };
   });
 }

@@ -3,7 +3,11 @@ import { expect, test } from "vitest";
 
 import { hashNewPassword } from "../../apps/backend/feature/account/password";
 import { PASSWORD } from "../../apps/backend/test/testBackend";
-import { deleteAccount, joinCompany } from "../../apps/mobile/src/data/writes/account";
+import {
+  createPasswordChange,
+  deleteAccount,
+  joinCompany,
+} from "../../apps/mobile/src/data/writes/account";
 import { isCompletion } from "./rig/network";
 import { refusalOf, startScene } from "./rig/scene";
 
@@ -173,10 +177,48 @@ test("an open phone follows the company's new zone, and the work that it had que
   expect([phone.actions, await pointsOf(ana)]).toEqual([[], 30]);
 });
 
-test("a deleted account leaves nothing on the phone, unsent work included", async () => {
-  const { world, phone, network, disk, ana, task } = await startScene();
+async function startWithPassword() {
+  const scene = await startScene();
+  const { world, ana } = scene;
   const hash = await world.time.outside(() => hashNewPassword(PASSWORD));
   await world.sql(`update users set password_hash = '${hash}' where id = '${ana.userId}'`);
+  return scene;
+}
+
+const DELETED = { status: "signedOut", hasExpired: false, wasDeleted: true };
+
+const loseAnswerOf = (network, write) =>
+  Promise.all([expect(write).rejects.toThrow(), network.settle((each) => each.loseAnswer())]);
+
+test.each(["a new password", "yet another one"])(
+  "a password change whose answer was lost is tried again with “%s”, and works",
+  async (newPassword) => {
+    const { world, phone, network, ana } = await startWithPassword();
+    const change = createPasswordChange(phone.state.account);
+    await loseAnswerOf(network, change({ password: PASSWORD, newPassword: "a new password" }));
+
+    await Promise.all([change({ password: PASSWORD, newPassword }), network.settle()]);
+
+    const proof = await world.call(ana, "POST /me/password", {
+      password: newPassword,
+      newPassword,
+    });
+    expect(proof.status).toBe(204);
+  },
+);
+
+test("a deletion whose answer was lost is confirmed, also after a restart", async () => {
+  const { phone, network, disk, ana, reopen } = await startWithPassword();
+  const { session, state } = phone;
+  await loseAnswerOf(network, deleteAccount(session, state.account, { password: PASSWORD }));
+
+  await reopen();
+
+  expect([phone.state, keysOf(disk, ana)]).toEqual([DELETED, []]);
+});
+
+test("a deleted account leaves nothing on the phone, unsent work included", async () => {
+  const { phone, network, disk, ana, task } = await startWithPassword();
   const { session, state } = phone;
   await state.workspace.complete(task, "Never sent");
 
@@ -185,6 +227,6 @@ test("a deleted account leaves nothing on the phone, unsent work included", asyn
     network.settle(),
   ]);
 
-  expect(phone.state).toEqual({ status: "signedOut", hasExpired: false });
+  expect(phone.state).toEqual(DELETED);
   expect(keysOf(disk, ana)).toEqual([]);
 });

@@ -67,11 +67,17 @@ export type InviteCode = z.infer<typeof inviteSchema>;
 export const invitesSchema = z.object({ invites: z.array(inviteSchema) });
 export type Invites = z.infer<typeof invitesSchema>;
 
+/** People paste the invite's link, or the whole message that held it. */
+const codeIn = (typed: string) => /\/join\/([a-z0-9]+)/i.exec(typed)?.[1] ?? typed;
+
 export const joinRequest = body({
-  code: text("Invite code", LIMITS.opaqueId).check(
+  code: text("Invite code", LIMITS.pastedInvite).check(
     z.normalize("NFKC"),
+    z.overwrite(codeIn),
     z.toUpperCase(),
     z.overwrite((code) => code.replace(/[\s\p{Pd}\p{Cf}]/gu, "")),
   ),
 });
 export type JoinRequest = z.infer<typeof joinRequest>;
+
+export const invitedToSchema = z.object({ companyName: z.string() });

@@ -19,6 +19,8 @@ export const LIMITS = {
   description: { min: 0, max: 1000 },
   note: { min: 0, max: 500 },
   opaqueId: { min: 1, max: 256 },
+  /** An invite code, or the link or message that holds it. */
+  pastedInvite: { min: 1, max: 500 },
   durationMin: { min: 5, max: 480 },
   points: { min: 0, max: 100 },
   inviteUses: { min: 1, max: 10_000, default: 50 },

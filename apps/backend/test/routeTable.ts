@@ -99,6 +99,11 @@ export const ROUTE_TABLE = {
   "POST /companies": [withoutCompany, () => ["/companies", { name: "Demo", timeZone: "UTC" }]],
   "POST /invites": [managers(201), () => ["/invites", { maxUses: 5, expiresInDays: 2 }]],
   "POST /join": [withoutCompany, (w) => ["/join", { code: w.code }]],
+  "POST /join/check": [anyone(200), (w) => ["/join/check", { code: w.code }]],
+  "POST /auth/deletion/check": [
+    anyone(200),
+    (w) => ["/auth/deletion/check", { userId: w.employee.userId }],
+  ],
   "GET /board": [managers(200), () => ["/board?date=2027-01-06"]],
   "GET /task-types": [members(200, 200, 200, 200), () => ["/task-types"]],
   "POST /task-types": [managers(201), () => ["/task-types", type]],

@@ -4,6 +4,7 @@ import {
   companyChangeRequest,
   companySchema,
   createCompanyRequest,
+  invitedToSchema,
   inviteRequest,
   inviteSchema,
   invitesSchema,
@@ -69,6 +70,13 @@ export const companyRoutes = {
       410: "The code has expired, is used up, or is older than the caller's removal",
       429: "Too many wrong codes",
     },
+  },
+  "POST /join/check": {
+    summary: "The company that a valid invite code leads to. The code is not used up",
+    who: "anyone",
+    body: joinRequest,
+    answer: invitedToSchema,
+    refusals: { 404: "The code is not valid", 429: "The server has had too many wrong codes" },
   },
   "GET /task-types": {
     summary: "The company's task types",

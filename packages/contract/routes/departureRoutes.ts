@@ -1,6 +1,7 @@
 import * as z from "zod/mini";
 
 import { accountDeletionRequest } from "../account";
+import { body, sentUserId } from "../fields";
 import { idInAddress } from "../ids";
 import { taskSchema } from "../task";
 import { leaveQuery } from "../team";
@@ -29,5 +30,11 @@ export const departureRoutes = {
     body: accountDeletionRequest,
     status: 204,
     refusals: { ...LAST_MANAGER, 429: "Too many wrong passwords" },
+  },
+  "POST /auth/deletion/check": {
+    summary: "Whether an account was deleted, for a caller whose token has ended",
+    who: "anyone",
+    body: body({ userId: sentUserId }),
+    answer: z.object({ deleted: z.boolean() }),
   },
 } satisfies RouteTable;

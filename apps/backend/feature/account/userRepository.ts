@@ -1,6 +1,6 @@
 import { type Me, PHOTOS_PATH, plainEmail, type UserId } from "@shiftpoints/contract";
 import { companies, memberships, storedPlainEmail, users } from "@shiftpoints/infra/schema";
-import { and, desc, eq, isNull, sql } from "drizzle-orm";
+import { and, desc, eq, isNotNull, isNull, sql } from "drizzle-orm";
 
 import { onlyRow, prepared, type Queryable, type Slot } from "../../infra/database/database";
 import { notSignedIn } from "../../lib/apiError";
@@ -77,6 +77,9 @@ export const findAccounts = (db: Queryable, email: string) =>
 
 export const readCredentials = (db: Queryable, userId: UserId) =>
   db.select(credentials).from(users).where(eq(users.id, userId)).then(onlyRow);
+
+export const isDeleted = async (db: Queryable, userId: UserId) =>
+  (await db.$count(users, and(eq(users.id, userId), isNotNull(users.deletedAt)))) > 0;
 
 /** Puts changes to one user's password, tokens and memberships in a row. */
 export const lockUser = (tx: Queryable, userId: UserId) =>

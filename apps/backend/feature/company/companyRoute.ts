@@ -31,6 +31,8 @@ export function companyHandlers(services: Services): Handlers<typeof companyRout
 
     "POST /join": ({ caller, body }) => company.join(caller.userId, body.code),
 
+    "POST /join/check": ({ body }) => company.checkInvite(body.code),
+
     "GET /task-types": async ({ caller }) => ({ taskTypes: await listTaskTypes(db, caller) }),
 
     "POST /task-types": ({ caller, body }) => types.add(caller.companyId, body),

@@ -25,6 +25,7 @@ import { lockCaller } from "../account/userRepository";
 import {
   countValidInvites,
   findInvite,
+  findInvitingCompany,
   insertInvite,
   spendInvite,
 } from "../invite/inviteRepository";
@@ -55,6 +56,8 @@ const newCode = () =>
   );
 
 const wrongCodes = rateLimit({ what: "wrong codes", most: 10, minutes: 15 });
+// A check needs no account, so all share one count. Filling it keeps nobody from joining.
+const wrongChecks = rateLimit({ what: "wrong codes on this server", most: 100, minutes: 15 });
 
 function codeNotValid(status: 404 | 410) {
   const message = "Code not valid";
@@ -156,6 +159,15 @@ export function createCompanyUsecase({
         }
         return after;
       }),
+
+    async checkInvite(code: string) {
+      const now = clock();
+      const found = await wrongChecks.guess(db, EVERYONE, now, () =>
+        findInvitingCompany(db, code, now),
+      );
+      if (!found) throw codeNotValid(404);
+      return found;
+    },
 
     async join(userId: UserId, code: string): Promise<Joined> {
       const presented = { code, userId, now: clock() };

@@ -6,6 +6,7 @@ import { managerOnly } from "../../lib/apiError";
 import { viewedMember } from "../../lib/caller";
 import type { Handlers } from "../../lib/handlers";
 import type { Services } from "../../lib/services";
+import { isDeleted } from "../account/userRepository";
 import { createDepartureUsecase } from "./departureUsecase";
 
 export function departureHandlers(services: Services): Handlers<typeof departureRoutes> {
@@ -24,5 +25,9 @@ export function departureHandlers(services: Services): Handlers<typeof departure
     },
 
     "DELETE /me": ({ caller, body }) => departure.deleteAccount(caller.userId, body.password),
+
+    "POST /auth/deletion/check": async ({ body }) => ({
+      deleted: await isDeleted(database.db, body.userId),
+    }),
   };
 }

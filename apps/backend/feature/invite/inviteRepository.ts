@@ -35,6 +35,15 @@ export const countValidInvites = (db: Queryable, companyId: CompanyId, now: numb
 export const isValidInvite = async (db: Queryable, code: string, now: number) =>
   (await db.$count(inviteCodes, and(eq(inviteCodes.code, code), isValidAt(now)))) > 0;
 
+export async function findInvitingCompany(db: Queryable, code: string, now: number) {
+  const [found] = await db
+    .select({ companyName: companies.name })
+    .from(inviteCodes)
+    .innerJoin(companies, eq(companies.id, inviteCodes.companyId))
+    .where(and(eq(inviteCodes.code, code), isValidAt(now)));
+  return found;
+}
+
 export const listValidInvites = (db: Queryable, companyId: CompanyId, now: number) =>
   db
     .select(inviteFields)

@@ -1,9 +1,10 @@
 import type { CompanyId, TaskEvent, TaskId, UserId } from "@shiftpoints/contract";
-import { taskEvents, taskTypes, users } from "@shiftpoints/infra/schema";
-import { and, eq, sql } from "drizzle-orm";
+import { memberships, taskEvents, taskTypes, users } from "@shiftpoints/infra/schema";
+import { and, eq, isNull, sql } from "drizzle-orm";
 
 import { prepared, type Queryable, type Slot } from "../../infra/database/database";
 import type { ActiveMember } from "../../lib/caller";
+import { markNamesakes } from "../../lib/nameKey";
 
 type TaskKey = { companyId: CompanyId; id: TaskId };
 
@@ -26,6 +27,15 @@ const selectNames = prepared("selectNames", (db, slot: Slot<{ ids: string[] }>) 
       db.select({ id: sql<string>`id`, name: taskTypes.name }).from(taskTypes).where(isNamed),
     );
 });
+
+async function readNamesakes(db: Queryable, companyId: CompanyId) {
+  const members = await db
+    .select({ id: users.id, displayName: users.displayName, email: users.email })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(and(eq(memberships.companyId, companyId), isNull(users.deletedAt)));
+  return markNamesakes(members).filter(({ sharesName }) => sharesName);
+}
 
 type StoredEvent = typeof taskEvents.$inferSelect;
 
@@ -75,5 +85,8 @@ export async function readHistory(
   const events = role === "manager" ? stored : withOwnNotesOnly(stored, userId);
   const named = await selectNames(db, { ids: [...new Set(events.flatMap(idsIn))] });
   const names = new Map(named.map((row) => [row.id, row.name]));
+  // Only a manager may see colleagues' addresses.
+  const namesakes = role === "manager" ? await readNamesakes(db, companyId) : [];
+  for (const person of namesakes) names.set(person.id, `${person.displayName} (${person.email})`);
   return events.map((event) => toEvent(event, names));
 }

@@ -1,6 +1,7 @@
 import { passwordChangeRequest } from "@shiftpoints/contract";
+import { useState } from "react";
 
-import { changePassword } from "../../data/writes/account";
+import { createPasswordChange } from "../../data/writes/account";
 import { useSignedIn } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/control/Banner";
@@ -20,8 +21,9 @@ export function ChangePasswordScreen() {
     newPassword: "",
   });
   const { leaveSaved } = useLeaveGuard(form.formState.isDirty);
+  const [changePassword] = useState(() => createPasswordChange(account));
   const submit = submitWith(async (values) => {
-    await changePassword(account, values);
+    await changePassword(values);
     showToast(t("people.password.done"));
     leaveSaved();
   });

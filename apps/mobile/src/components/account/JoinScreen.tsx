@@ -6,6 +6,7 @@ import { joinCompany } from "../../data/writes/account";
 import { useSignedIn } from "../../hooks/SessionContext";
 import { useOutbox } from "../../hooks/useOutbox";
 import { useServerFacts } from "../../hooks/useServerFacts";
+import { useWrite } from "../../hooks/useWrite";
 import { t } from "../../strings/i18n";
 import { AccountActions } from "../common/account/AccountActions";
 import type { RouteProps } from "../common/base/routes";
@@ -14,15 +15,32 @@ import { Button } from "../common/control/Button";
 import { FormField } from "../common/form/FormField";
 import { useApiForm } from "../common/form/useApiForm";
 import { Screen } from "../common/layout/Screen";
-import { dropInvite, useHeldInvite } from "./heldInvite";
+import { showToast } from "../common/sheet/Toast";
+import { dropInvite, holdInvite, useHeldInvite } from "./heldInvite";
+import { InviteNotice } from "./InviteNotice";
 
 function RemovalNotice() {
   const flagged = useOutbox().refused.filter(({ refusal }) => refusal?.isFlagged);
   const count = new Set(flagged.map(({ taskId }) => taskId)).size;
+  const { account } = useSignedIn();
+  const { run, isBusy, error } = useWrite();
+
+  async function checkAgain() {
+    await session.checkAccount(account);
+    if (session.state.getState().status === "withoutCompany") showToast(t("account.notRestored"));
+  }
+
   return (
     <>
       <Banner tone="accent" message={t("account.removed")} />
       {count > 0 && <Banner tone="accent" message={t("outbox.managerHasWordOn", { count })} />}
+      <Banner message={error} />
+      <Button
+        kind="secondary"
+        label={t("account.checkAgain")}
+        isBusy={isBusy}
+        onPress={() => run(checkAgain)}
+      />
     </>
   );
 }
@@ -34,16 +52,24 @@ export function JoinScreen({ navigation }: RouteProps<"Join">) {
   const submit = submitWith((values) => joinCompany(session, state, values));
 
   const invite = useHeldInvite();
+  const heldCode = invite?.code;
   useEffect(() => {
-    if (!invite) return;
-    dropInvite();
-    form.setValue("code", invite.code);
-    if (invite.isAccepted) submit();
+    if (heldCode) form.setValue("code", heldCode);
+  }, [heldCode, form]);
+  useEffect(() => {
+    if (!invite?.isAccepted) return;
+    holdInvite({ ...invite, isAccepted: false });
+    submit();
   });
+  useEffect(
+    () => session.state.subscribe(({ status }) => status !== "withoutCompany" && dropInvite()),
+    [],
+  );
 
   return (
     <Screen title={t("account.joinTitle")}>
       {state.status === "withoutCompany" && state.wasRemoved && <RemovalNotice />}
+      <InviteNotice />
       <FormField
         control={control}
         name="code"

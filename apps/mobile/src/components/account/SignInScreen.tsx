@@ -41,6 +41,9 @@ export function SignInScreen({ navigation }: RouteProps<"SignIn">) {
       {state.status === "signedOut" && state.hasExpired && (
         <Banner tone="accent" message={t("account.expired")} />
       )}
+      {state.status === "signedOut" && state.wasDeleted && (
+        <Banner tone="accent" message={t("account.deleted")} />
+      )}
       <FormField
         control={control}
         name="email"

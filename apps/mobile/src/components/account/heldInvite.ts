@@ -8,7 +8,7 @@ type HeldInvite = {
   isAccepted: boolean;
 };
 
-/** The code of an invite link, until Join takes it. */
+/** The code of an invite link, until its user has a company or signs out. */
 export const useHeldInvite = create<HeldInvite | null>(() => null);
 keepOverReload(useHeldInvite, "shiftpoints.heldInvite");
 

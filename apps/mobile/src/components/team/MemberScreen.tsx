@@ -44,6 +44,11 @@ function MemberSummary({ member, weekStart }: Props) {
         <View className="shrink grow items-start gap-1">
           <Chip label={memberRole(member)} tone={member.active ? "muted" : "danger"} />
           <Heading className="max-w-full">{memberName(member, user.id)}</Heading>
+          {member.email ? (
+            <Text variant="small" tone="muted" selectable className="max-w-full">
+              {member.email}
+            </Text>
+          ) : null}
           {member.onTrack && <OnTrack toGo={member.counted - member.completed} />}
           <Text variant="small" tone="muted">
             {dotted(week, memberProgress(member))}

@@ -7,6 +7,7 @@ import { useServerLink } from "../../hooks/useConnection";
 import { useWrite } from "../../hooks/useWrite";
 import { moment } from "../../strings/format";
 import { t } from "../../strings/i18n";
+import { personName } from "../../strings/personName";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
 import { Sheet } from "../common/sheet/Sheet";
@@ -43,7 +44,7 @@ export function ResetLinkButton({ member }: { member: Member }) {
       />
       {reset && (
         <ResetLinkSheet
-          name={member.displayName}
+          name={personName(member)}
           reset={reset}
           onClose={() => setReset(undefined)}
         />

@@ -1,10 +1,15 @@
-import { LIMITS, type TaskType, taskTypeRequest } from "@shiftpoints/contract";
+import {
+  LIMITS,
+  type TaskType,
+  type TaskTypeRequest,
+  taskTypeRequest,
+} from "@shiftpoints/contract";
+import { pickBy } from "es-toolkit/object";
 import { useState } from "react";
 import { useController } from "react-hook-form";
 
 import { changeTaskType, createTypeAdder } from "../../data/writes/taskTypes";
 import { useWorkspace } from "../../hooks/SessionContext";
-import { useWrite } from "../../hooks/useWrite";
 import { t } from "../../strings/i18n";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
@@ -49,24 +54,28 @@ type Props = {
 
 export function TaskTypeForm({ type, types, onClose }: Props) {
   const workspace = useWorkspace();
-  const { form, control, submitWith, isBusy, error } = useApiForm(taskTypeRequest, {
-    name: type?.name ?? "",
-    color: type?.color ?? unusedColor(types),
-  });
+  const [opened] = useState({ name: type?.name ?? "", color: type?.color ?? unusedColor(types) });
+  const { form, control, submitWith, isBusy, error } = useApiForm(taskTypeRequest, opened);
   const { field: color } = useController({ control, name: "color" });
   useLeaveGuard(form.formState.isDirty);
   const [add] = useState(() => createTypeAdder(workspace));
-  const retiring = useWrite();
+
+  /** Only what was edited here, so that another manager's change to the rest stays. */
+  const editsIn = (values: TaskTypeRequest) =>
+    pickBy(values, (value, field) => value !== opened[field]);
 
   const save = submitWith(async (values) => {
-    await (type ? changeTaskType(workspace, type.id, values) : add(values));
-    showToast(t("team.types.saved", { name: values.name }));
+    const { name } = type
+      ? await changeTaskType(workspace, type.id, editsIn(values))
+      : await add(values).then(() => values);
+    showToast(t("team.types.saved", { name }));
     onClose();
   });
 
-  const toggleRetired = ({ id, name, retired }: TaskType) =>
-    retiring.run(async () => {
-      await changeTaskType(workspace, id, { retired: !retired });
+  const toggleRetired = ({ id, retired }: TaskType) =>
+    submitWith(async (values) => {
+      const change = { ...editsIn(values), retired: !retired };
+      const { name } = await changeTaskType(workspace, id, change);
       showToast(t(retired ? "team.types.wasBroughtBack" : "team.types.wasRetired", { name }));
       onClose();
     });
@@ -87,7 +96,7 @@ export function TaskTypeForm({ type, types, onClose }: Props) {
         value={color.value}
         onChange={color.onChange}
       />
-      <Banner message={error ?? retiring.error} />
+      <Banner message={error} />
       <View className="mt-1 flex-row flex-wrap gap-2">
         <Button kind="secondary" label={t("common.cancel")} onPress={onClose} className="grow" />
         <Button label={t("common.save")} isBusy={isBusy} onPress={save} className="grow" />
@@ -96,8 +105,8 @@ export function TaskTypeForm({ type, types, onClose }: Props) {
         <Button
           kind="quiet"
           label={t(type.retired ? "team.types.bringBack" : "team.types.retire")}
-          isBusy={retiring.isBusy}
-          onPress={() => toggleRetired(type)}
+          isDisabled={isBusy}
+          onPress={toggleRetired(type)}
         />
       )}
     </Card>

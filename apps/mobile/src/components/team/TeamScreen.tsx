@@ -2,7 +2,7 @@ import Plus from "@lucide/icons/icons/plus";
 import { useNavigation } from "@react-navigation/native";
 import type { Member } from "@shiftpoints/contract";
 import { type LocalDate, weekStartOf } from "@shiftpoints/rules";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 
 import { taskTypesResource } from "../../data/writes/taskTypes";
 import { useAtWork, useToday } from "../../hooks/SessionContext";
@@ -24,6 +24,9 @@ import { TeamTools } from "./TeamTools";
 
 const keyOf = (member: Member) => member.userId;
 
+/** Deleted accounts all read "Former member", so each is listed only in the weeks of its work. */
+const isListed = ({ active, email, counted }: Member) => active || email !== "" || counted > 0;
+
 export function TeamScreen() {
   const navigation = useNavigation();
   const { user, company } = useAtWork();
@@ -35,6 +38,7 @@ export function TeamScreen() {
   // Loaded here, so that Assign Task opens without waiting.
   useResource(taskTypesResource);
 
+  const rows = useMemo(() => members.filter(isListed), [members]);
   const count = members.filter((member) => member.active).length;
 
   return (
@@ -44,7 +48,7 @@ export function TeamScreen() {
       live={live}
       notDownloaded={t("team.notDownloaded")}
       list={{
-        rows: members,
+        rows,
         keyOf,
         columns: isWide ? 3 : 1,
         draw: (member) => <MemberRow member={member} ownId={user.id} />,

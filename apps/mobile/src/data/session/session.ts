@@ -119,12 +119,33 @@ export function createSession(ports: Ports) {
     await clearLeftovers();
   }
 
+  /** Clears a deleted account from the phone, with the unsent work that nobody can now send. */
+  const forgetDeleted = (userId: UserId) =>
+    changes.runExclusive(async () => {
+      // Another request may have met the ended token first, and taken it for expired.
+      const { account } = current();
+      if (!account || account.userId === userId) {
+        await end({ hasExpired: false });
+        state.setState({ status: "signedOut", hasExpired: false, wasDeleted: true }, true);
+      }
+      await removeUnder(storage, server.queuePrefix(userId));
+      await removeUnder(storage, storageKeys.drafts(userId));
+      await storage.removeItem(storageKeys.lastPush(userId));
+    });
+
+  /** A token also ends with its account: deleted on another phone, or here with the answer lost. */
+  async function forgetIfDeleted(userId: UserId) {
+    const { data } = await http.send(requestTo("POST /auth/deletion/check", { body: { userId } }));
+    if (data.deleted) await forgetDeleted(userId);
+  }
+
   async function expire(refusedToken?: string) {
     const me = await stored.readMe();
     const token = me && (await stored.readToken(me.user.id));
     // Another tab may have signed in meanwhile, and that sign-in is not this tab's to end.
-    if (me && token && token !== refusedToken) await enter(newAccount(me, token), me);
-    else await end({ hasExpired: true });
+    if (me && token && token !== refusedToken) return enter(newAccount(me, token), me);
+    await end({ hasExpired: true });
+    if (me) forgetIfDeleted(me.user.id).catch(ignore);
   }
 
   async function followStorage() {
@@ -210,19 +231,7 @@ export function createSession(ports: Ports) {
         http.send({ ...requestTo("POST /auth/sign-out"), headers }).catch(ignore);
       }),
 
-    /** Clears a deleted account from the phone, with the unsent work that nobody can now send. */
-    forgetDeleted: (userId: UserId) =>
-      changes.runExclusive(async () => {
-        // Another request may have met the ended token first, and taken it for expired.
-        const { account } = current();
-        if (!account || account.userId === userId) {
-          await end({ hasExpired: false });
-          state.setState({ status: "signedOut", hasExpired: false }, true);
-        }
-        await removeUnder(storage, server.queuePrefix(userId));
-        await removeUnder(storage, storageKeys.drafts(userId));
-        await storage.removeItem(storageKeys.lastPush(userId));
-      }),
+    forgetDeleted,
 
     /** Follows a write that another browser tab made, in the order made. */
     followOtherTab: (key: string) =>

@@ -17,7 +17,7 @@ export type AtWork = {
 
 export type SessionState =
   | { status: "starting" }
-  | { status: "signedOut"; hasExpired: boolean }
+  | { status: "signedOut"; hasExpired: boolean; wasDeleted?: true }
   | { status: "withoutCompany"; user: User; account: Account; wasRemoved: boolean }
   | AtWork;
 

@@ -18,6 +18,8 @@ import type { Session } from "../session/session";
 
 const ignore = () => undefined;
 
+const mayHaveWorked = (error: unknown) => !(error instanceof ApiRefusal) || error.status >= 500;
+
 async function enterBy(session: Session, request: Request<SignedIn>) {
   const { data } = await session.http.send(request);
   await session.signInWith(data);
@@ -42,7 +44,7 @@ export function createSignUp(session: Session) {
       const body = await fromThisPhone(session, { displayName, ...credentials });
       await enterBy(session, requestTo("POST /auth/sign-up", { body }));
     } catch (error) {
-      mayHaveAccount ||= !(error instanceof ApiRefusal) || error.status >= 500;
+      mayHaveAccount ||= mayHaveWorked(error);
       if (!mayHaveAccount || !isRefusal(error, 409)) throw error;
       await signIn(session, credentials).catch((refusal) => {
         throw isRefusal(refusal, 401) ? error : refusal;
@@ -68,6 +70,11 @@ async function enterCompany(session: Session, caller: Caller, request: Request<J
 
 export const joinCompany = (session: Session, caller: Caller, body: JoinRequest) =>
   enterCompany(session, caller, requestTo("POST /join", { body }));
+
+export async function readInvitingCompany({ http }: Session, code: string) {
+  const { data } = await http.send(requestTo("POST /join/check", { body: { code } }));
+  return data.companyName;
+}
 
 export const createCompany = (session: Session, caller: Caller, body: CreateCompanyRequest) =>
   enterCompany(session, caller, requestTo("POST /companies", { body }));
@@ -99,8 +106,33 @@ export async function changeAccount(
   if (state.status === "atWork") state.workspace.refetchAll();
 }
 
-export const changePassword = (account: Account, body: PasswordChangeRequest) =>
-  account.send(requestTo("POST /me/password", { body }));
+/** One form's tries at a new password. One that went unanswered may have ended the old password. */
+export function createPasswordChange(account: Account) {
+  const unanswered = new Set<string>();
+
+  async function send(body: PasswordChangeRequest) {
+    try {
+      await account.send(requestTo("POST /me/password", { body }));
+    } catch (error) {
+      if (mayHaveWorked(error)) unanswered.add(body.newPassword);
+      throw error;
+    }
+  }
+
+  return async ({ password: typed, newPassword }: PasswordChangeRequest) => {
+    let refusal: unknown;
+    for (const password of [typed, ...unanswered]) {
+      try {
+        return await send({ password, newPassword });
+      } catch (error) {
+        if (!isRefusal(error, 400) || error.code !== "wrong_password") throw error;
+        refusal = error;
+      }
+    }
+    unanswered.clear();
+    throw refusal;
+  };
+}
 
 export async function deleteAccount(
   session: Session,

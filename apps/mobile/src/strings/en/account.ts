@@ -9,6 +9,7 @@ export const account = {
   createAccount: "Create an account",
   forgotPassword: "Forgot password?",
   expired: "Your session has ended. Work that was not sent is kept, and goes out when you sign in.",
+  deleted: "Your account was deleted.",
   joinTitle: "Join your company",
   joinHint: "Your manager gives you an 8-character code.",
   inviteCode: "Invite code",
@@ -42,6 +43,8 @@ export const account = {
   linkIncomplete: "This link is incomplete. Open it again, or ask for a new one.",
   passwordChanged: "Password changed. Sign in with the new one.",
   removed: "A manager removed you from the company, so its data was cleared from this phone.",
+  checkAgain: "Check again",
+  notRestored: "No manager has restored you yet.",
   roleChanged: {
     manager: "You are now a manager, and have the tabs Today and Team.",
     employee: "You are now an employee, so Today and Team are closed to you.",

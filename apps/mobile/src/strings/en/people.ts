@@ -3,8 +3,12 @@ export const people = {
   save: "Save",
   privacy: "Privacy",
   openInBrowser: "Open this address in a browser.",
-  invited:
-    "You are invited to a company, with the code {{code}}. Sign up, or sign in if you have an account, and you join it.",
+  invited: {
+    to: "You are invited to {{company}}.",
+    withCode: "You are invited to a company, with the code {{code}}.",
+    howToJoin: "Sign up, or sign in if you have an account, and you join it.",
+    notValid: "This invite is not valid any more. Ask your manager for a new one.",
+  },
   alreadyMember:
     "You already belong to {{company}}. To use another invite, first leave it in Profile.",
   unsentWork_one:

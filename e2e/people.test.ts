@@ -26,7 +26,7 @@ test("an invite link leads through sign-up into the company, until it is revoked
   await ana.tap("Sign in");
   await ana.control("Forgot password?").waitFor();
   await ana.tap("Sign up");
-  await ana.see(/^You are invited/);
+  await ana.see(/^You are invited to Hotel Demo/);
   await ana.fill({ Name: "Ana", "E-mail": "ana@example.com", Password: "correct horse" });
   const signUp = ana.page.waitForRequest("**/auth/sign-up");
   await ana.tap("Sign up");
@@ -42,6 +42,9 @@ test("an invite link leads through sign-up into the company, until it is revoked
   await expectAccessible(maria.page);
   await maria.tap(/^Revoke /, "Confirm");
   await maria.see(/^No code is valid now/);
+  const ben = await openApp(server);
+  await ben.page.goto(link);
+  await ben.see(/^This invite is not valid any more/);
   await maria.tap("New invite code", "Done");
   await maria.see(/^Used 0 of 50 times/);
 
@@ -94,7 +97,7 @@ test("a new hire leaves the company that she made, mends her account, joins, and
   await app.fill({ Password: "a new password" });
   await expectAccessible(app.page);
   await app.tap("Delete account", "Confirm");
-  await app.control("Sign in").waitFor();
+  await app.see("Your account was deleted.");
 
   const { members } = await server.ok(maria, "GET /team");
   expect(members.map(({ displayName }) => displayName)).toEqual(["Maria", "Former member"]);
@@ -141,7 +144,7 @@ test("removing a member hands on her tasks and revokes the codes; the zone is th
   await app.page.setViewportSize({ width: 320, height: 640 });
   await app.tap("Back", /^Ana, /, "Remove from company");
   await app.see("Fri 8 Jan · 09:00 · Clean room 101");
-  await app.tap("Hand on to: Nobody", "Maria");
+  await app.tap("Hand on to: Nobody", /^Maria \(you\)/);
   await app.control("Revoke the invite code", "switch").tap();
   await app.tap("Confirm");
   await app.see("Ana was removed.");
@@ -182,4 +185,23 @@ test("leaving and deleting warn of a completion and a flag that have not been se
   await app.see(warning);
   await app.tap("Cancel", "Delete account");
   await app.see(warning);
+});
+
+test("a task type keeps a name given meanwhile or typed before Retire; a reset link tells namesakes apart", async () => {
+  const { server, maria, app } = await openAsManager();
+  await server.hire(maria, "Ana", "other.ana@example.com");
+  const [{ id }] = maria.taskTypes;
+  await app.page.goto("task-types");
+  await app.tap("Edit General");
+  await server.ok(maria, `PATCH /task-types/${id}`, { name: "Odd jobs" });
+  await app.control("Pink", "radio").tap();
+  await app.tap("Save", "Edit Odd jobs");
+  await app.fill({ Name: "Old jobs" });
+  await app.tap("Retire this type");
+  await app.control("Edit Old jobs, retired").waitFor();
+  expect((await server.ok(maria, "GET /task-types")).taskTypes[0].color).toBe("#db2777");
+
+  await app.page.goto("team");
+  await app.tap(/^Ana \(other/, "Reset password");
+  await app.see("Reset link for Ana (other.ana@example.com)");
 });

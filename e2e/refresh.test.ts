@@ -253,7 +253,6 @@ test("a removed member is told why, and the company's data leaves the phone", as
 
   await server.ok(manager, `PATCH /team/${ana.userId}`, { active: true });
   await server.clock.advance(MINUTE_MS);
-  // The removal excused her task, and it stays so.
   await button(page, /^Today, /).tap();
   await text(page, /Clean room 101/).waitFor();
 });

@@ -37,6 +37,17 @@ export type BoardMember = z.infer<typeof boardMemberSchema>;
 const tasks = z.array(taskSchema);
 const routineDates = z.array(routineProblemSchema);
 
+const departureSchema = z
+  .object({
+    userId: userIdSchema,
+    displayName: z.string(),
+    hasLeft: z.boolean().check(z.describe("By her own act, and not by a removal.")),
+    at: instant,
+    tasks: tasks.check(z.describe("By date, and no more than one request can settle.")),
+  })
+  .register(z.globalRegistry, { id: "Departure" });
+export type Departure = z.infer<typeof departureSchema>;
+
 export const boardSchema = z.object({
   date: localDate,
   members: z.array(boardMemberSchema).check(z.describe("The active ones, by name.")),
@@ -59,6 +70,13 @@ export const boardSchema = z.object({
   leftWithAway: tasks.check(
     z.describe("Due while the assignee is away. Today's board looks 14 days ahead."),
   ),
+  departures: z
+    ._default(z.array(departureSchema), [])
+    .check(
+      z.describe(
+        "On today's board: what a member's going excused, until it is handed on or dismissed. Flagged tasks are in `flagged`.",
+      ),
+    ),
   missed: tasks.check(z.describe("Those of a past date, and on today's board yesterday's.")),
 });
 export type Board = z.infer<typeof boardSchema>;

@@ -70,6 +70,13 @@ export const taskEventSchema = z
       .optional(count)
       .check(z.describe("With completed and credited: earned. With reopened: taken back.")),
     reason: z.optional(z.enum(FLAG_REASONS)).check(z.describe("With flagged.")),
+    departure: z
+      .optional(z.enum(["returned", "dismissed"]))
+      .check(
+        z.describe(
+          "Of a task that a departure excused. With reopened: its assignee returned. With miss_dismissed: it stays excused.",
+        ),
+      ),
     was: z
       .optional(z.enum(["completed", "missed", "excused"]))
       .check(z.describe("With reopened, where it is known.")),

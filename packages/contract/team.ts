@@ -98,7 +98,12 @@ export const memberChangeRequest = z.partial(
     active: trueOrFalse("Active"),
     role,
     handOnTo: sentUserId.check(
-      z.describe("With a removal: who gets the tasks that would be excused."),
+      z.describe(
+        "With a removal: who gets the tasks that would be excused, and her `soleRoutines`.",
+      ),
+    ),
+    revokeInvites: trueOrFalse("Revoke invites").check(
+      z.describe("True revokes all of the company's invite codes, in the same save."),
     ),
     seen: z
       .object({ active: trueOrFalse("Active"), role })

@@ -9,7 +9,7 @@ import type { ActiveMember, MemberKey } from "../lib/caller";
 import { jsonRows } from "../lib/sqlJson";
 import { mayStillBeDue } from "../lib/taskSql";
 import { isMember } from "./memberRepository";
-import { type StoredTask, storedTasks, toTasks } from "./taskView";
+import { isExcusedByDeparture, type StoredTask, storedTasks, toTasks } from "./taskView";
 
 const selectTask = prepared("selectTask", (db, slot: Slot<{ id: TaskId }>) =>
   db
@@ -79,4 +79,14 @@ export async function readOpenTasks(
   return toTasks(member.tasks, present)
     .filter((task) => task.status === "assigned")
     .sort((a, b) => compareText(a.date, b.date));
+}
+
+/** The tasks that a member's going excused, and that nobody has taken. */
+export async function readReleasedTasks(db: Queryable, { companyId, userId }: MemberKey) {
+  const member = await db
+    .select({ tasks: storedTasks(isExcusedByDeparture) })
+    .from(memberships)
+    .where(isMember(companyId, userId))
+    .then(onlyRow);
+  return member.tasks;
 }

@@ -86,6 +86,9 @@ export const storedTasks = <More = unknown>(condition: SQL, more?: Record<keyof 
     join task_types type on type.id = t.type_id
     where t.member_id = memberships.id and ${condition}`);
 
+/** A condition for `storedTasks`. Its first half lets it use the index of excused tasks. */
+export const isExcusedByDeparture = sql`t.excuse is not null and t.excuse ? 'departure'`;
+
 /** The tasks whose ids a select gives, of whichever members. */
 export const storedTasksWithIds = (ids: SQL) =>
   jsonRows<StoredTask>(sql`

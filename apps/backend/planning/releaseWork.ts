@@ -1,60 +1,67 @@
-import type { Task, TaskId, UserId } from "@shiftpoints/contract";
-import { dateAt, isItsDayOver, presentAt } from "@shiftpoints/rules";
+import type { TaskId, UserId } from "@shiftpoints/contract";
+import { isPastDeadline, presentAt } from "@shiftpoints/rules";
 
 import { within } from "../infra/database/database";
 import { changeTasks } from "../ledger/changeTasks";
-import { decideEdit, decideExcuse } from "../ledger/decideManagerChanges";
-import { type Ledger, scopeOfEdits, type TaskChange } from "../ledger/ledger";
-import { existingTask } from "../ledger/managerChecks";
-import { readCatalog, readOpenTasks } from "../ledger/taskRepository";
+import { decideRelease, decideReturn } from "../ledger/decideDeparture";
+import { decideEdit } from "../ledger/decideManagerChanges";
+import { scopeOfEdits } from "../ledger/ledger";
+import { lockMembers } from "../ledger/memberRepository";
+import { readCatalog, readOpenTasks, readReleasedTasks } from "../ledger/taskRepository";
 import { invalidField } from "../lib/apiError";
-import type { Author } from "../lib/caller";
-import type { Services } from "../lib/services";
 import { alignRoutinesOf, type Planning } from "./alignRoutines";
+import { handOnSoleRoutines } from "./soleRoutines";
 
-type Store = Pick<Services, "database" | "clock">;
+const storeOf = ({ tx, clock }: Planning) => ({ clock, database: within(tx) });
 
-const REASON = "No longer in the company";
+const idsOf = (tasks: { id: TaskId }[]) => tasks.map(({ id }) => id);
 
-/**
- * Excuses a task, so that it does not turn missed. Its flag stays, since no manager has settled it.
- * A past day's reopened task is left alone, since excusing it would change that day's figures.
- */
-function decideRelease(ledger: Ledger, id: TaskId): TaskChange[] {
-  const before = existingTask(ledger, id);
-  if (isItsDayOver(before, ledger.present)) return [];
-  return decideExcuse(ledger, id, { reason: REASON }).map((change) => ({
-    ...change,
-    task: change.task && { ...change.task, flag: before.flag },
-  }));
-}
-
-async function excuseAll(store: Store, author: Author, tasks: Task[]) {
-  const taskIds = tasks.map(({ id }) => id);
-  await changeTasks(store, author, { taskIds }, (ledger) =>
-    taskIds.flatMap((id) => decideRelease(ledger, id)),
+/** Passes a departed member's routines down their lists, and excuses her other tasks. */
+export async function releaseWork(
+  planning: Planning,
+  { userId, hasLeft }: { userId: UserId; hasLeft: boolean },
+) {
+  const { tx, clock, author } = planning;
+  const { companyId, zone } = author;
+  await alignRoutinesOf(planning, [userId]);
+  const taskIds = idsOf(await readOpenTasks(tx, { companyId, userId }, presentAt(clock(), zone)));
+  await changeTasks(storeOf(planning), author, { taskIds }, (ledger) =>
+    taskIds.flatMap((id) => decideRelease(ledger, id, hasLeft)),
   );
 }
 
-async function handOnAll(store: Store, author: Author, tasks: Task[], assigneeId: UserId) {
-  if (tasks.length === 0) return;
-  const edits = tasks.map(({ id }) => ({ id, assigneeId }));
-  const scope = scopeOfEdits(edits, dateAt(store.clock(), author.zone));
-  const catalog = await readCatalog(store.database.db, author);
-  await changeTasks(store, author, scope, (ledger) => {
-    if (!ledger.members.get(assigneeId)?.active) {
-      throw invalidField("handOnTo", "Choose someone who stays in the company");
-    }
-    return tasks.flatMap(({ id }) => decideEdit(ledger, catalog, id, { assigneeId }));
-  });
+/**
+ * In place of `releaseWork`: gives one colleague all that no routine's list takes. If she had gone
+ * already, as by another manager's removal, that includes what is still due of her excused work.
+ */
+export async function handOnWork(planning: Planning, userId: UserId, assigneeId: UserId) {
+  const { tx, clock, author } = planning;
+  const { companyId, zone } = author;
+  const [successor] = await lockMembers(tx, companyId, [assigneeId]);
+  if (!successor?.active) throw invalidField("handOnTo", "Choose someone who stays in the company");
+  await handOnSoleRoutines(planning, userId, assigneeId);
+  await alignRoutinesOf(planning, [userId, assigneeId]);
+
+  const present = presentAt(clock(), zone);
+  const open = await readOpenTasks(tx, { companyId, userId }, present);
+  const released = await readReleasedTasks(tx, { companyId, userId });
+  const taskIds = idsOf([...open, ...released.filter((task) => !isPastDeadline(task, present))]);
+  const scope = scopeOfEdits(
+    taskIds.map((id) => ({ id, assigneeId })),
+    present.today,
+  );
+  const catalog = await readCatalog(tx, author);
+  await changeTasks(storeOf(planning), author, scope, (ledger) =>
+    taskIds.flatMap((id) => decideEdit(ledger, catalog, id, { assigneeId })),
+  );
 }
 
-/** Passes on a departed member's routines, and hands on or excuses the other tasks. */
-export async function releaseWork(planning: Planning, userId: UserId, handOnTo?: UserId) {
-  const { tx, clock, author } = planning;
+/** Gives a member who is back what her going excused, and her places in routines. */
+export async function returnWork(planning: Planning, userId: UserId) {
+  const { tx, author } = planning;
+  const taskIds = idsOf(await readReleasedTasks(tx, { companyId: author.companyId, userId }));
+  await changeTasks(storeOf(planning), author, { taskIds }, (ledger) =>
+    decideReturn(ledger, taskIds),
+  );
   await alignRoutinesOf(planning, [userId]);
-  const { companyId, zone } = author;
-  const open = await readOpenTasks(tx, { companyId, userId }, presentAt(clock(), zone));
-  const store = { clock, database: within(tx) };
-  await (handOnTo ? handOnAll(store, author, open, handOnTo) : excuseAll(store, author, open));
 }

@@ -28,6 +28,7 @@ import { MANAGER } from "../ledger/flagView";
 import { toTask, toTasks } from "../ledger/taskView";
 import { byName, markNamesakes } from "../lib/nameKey";
 import { Tagged, tagsIn } from "../lib/tagged";
+import { toDepartures } from "./boardDepartures";
 import { type BoardScope, type MemberRow, selectBoardRows, selectBoardState } from "./boardRows";
 
 /** Today's board looks ahead and behind. That of another date is about that date alone. */
@@ -95,6 +96,7 @@ async function buildBoard(db: Queryable, scope: BoardScope, present: Present) {
     notes: toTasks(rows.notes, present, MANAGER).sort(latestCompletionFirst),
     uncovered: rows.problems.filter(({ kind }) => kind === "uncovered"),
     overfull: rows.problems.filter(({ kind }) => kind === "overfull"),
+    departures: toDepartures(rows.departures, present),
     leftWithAway: toTasks(rows.leftWithAway, present).sort(byDayAndPerson),
     missed: toTasks(rows.perhapsMissed, present)
       .filter(({ status }) => status === "missed")

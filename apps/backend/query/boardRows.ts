@@ -10,6 +10,7 @@ import { rotaBetween } from "../lib/rotaSql";
 import { jsonRows, selectList } from "../lib/sqlJson";
 import { countedAndExcusedTasks, countedTasks, taskWithEnd } from "../lib/taskSql";
 import { routineProblemsSql } from "../planning/routineProblems";
+import { departureRows } from "./boardDepartures";
 
 /** What one board reads. */
 export type BoardScope = {
@@ -163,6 +164,7 @@ export const selectBoardRows = prepared("selectBoardRows", (db, slot: Slots) =>
       formerMembers: formerMembers(slot),
       notes: storedTasksWithIds(noteIds(slot)),
       perhapsMissed: storedTasksWithIds(missIds(slot)),
+      departures: departureRows(slot),
       leftWithAway: storedTasksWithIds(leftWithAwayIds(slot)),
       problems: routineProblems(slot),
     })

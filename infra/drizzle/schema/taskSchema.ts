@@ -37,7 +37,12 @@ export type HeldChance = { assigneeId: UserId; date: string; from: string; until
 export const isReopenedAfterItsDate = sql`due_through > date`;
 
 /** A manager took the task out of every figure. Its row stays, so that it can be reopened. */
-export type Excuse = { reason: string | null; at: string };
+export type Excuse = {
+  reason: string | null;
+  at: string;
+  /** Set if its assignee's going excused it. It is on Today until it is handed on or dismissed. */
+  departure?: { hasLeft: boolean; isDismissed?: true };
+};
 
 type BonusTerms = NonNullable<Task["bonusTerms"]>;
 

@@ -2,7 +2,7 @@ import * as z from "zod/mini";
 
 import { accountDeletionRequest } from "../account";
 import { body, sentUserId } from "../fields";
-import { idInAddress } from "../ids";
+import { idInAddress, routineIdSchema } from "../ids";
 import { taskSchema } from "../task";
 import { leaveQuery } from "../team";
 import type { RouteTable } from "./route";
@@ -14,7 +14,12 @@ export const departureRoutes = {
     summary: "A member's open and planned tasks: what a removal or leaving would let go of",
     who: "member",
     query: z.object({ userId: z.optional(idInAddress<"UserId">()) }),
-    answer: z.object({ tasks: z.array(taskSchema) }),
+    answer: z.object({
+      tasks: z.array(taskSchema),
+      soleRoutines: z
+        ._default(z.array(z.object({ id: routineIdSchema, name: z.string() })), [])
+        .check(z.describe("For a manager: the routines that list no other active member.")),
+    }),
     refusals: { 404: "No such member" },
   },
   "POST /me/leave": {

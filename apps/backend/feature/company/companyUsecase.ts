@@ -14,14 +14,15 @@ import { DAY_MS, presentAt, toInstant } from "@shiftpoints/rules";
 
 import type { Queryable } from "../../infra/database/database";
 import { keepEarnedBadges } from "../../ledger/badgeRepository";
+import { lockAllMembers } from "../../ledger/memberRepository";
 import { keepDeadlinesOfOldZone } from "../../ledger/oldZoneDeadlines";
 import { ApiError, invalidField } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import { EVERYONE, MINUTES_A_DAY, rateLimit } from "../../lib/rateLimit";
 import { raiseAllRevisions } from "../../lib/revision";
 import type { Services } from "../../lib/services";
-import { alignRoutinesOf } from "../../planning/alignRoutines";
-import { lockCaller } from "../account/userRepository";
+import { returnWork } from "../../planning/releaseWork";
+import { lockCaller, membershipsOf } from "../account/userRepository";
 import {
   countValidInvites,
   findInvite,
@@ -181,15 +182,19 @@ export function createCompanyUsecase({
         const { timeZone: zone } = await lockCompany(tx, company.id);
         await lockUserWithoutCompany(tx, userId);
         if (!(await spendInvite(tx, presented))) throw codeNotValid(410);
+        const isReturning = (await membershipsOf(tx, userId)).some(
+          ({ companyId }) => companyId === company.id,
+        );
+        // Her routines may take their work back from any colleague.
+        if (isReturning) await lockAllMembers(tx, company.id);
         const membership = await saveMembership(tx, {
           companyId: company.id,
           userId,
           role: "employee",
           joinedAt: toInstant(presented.now),
         });
-        // Someone who comes back may still be on a routine's list.
         const author = { companyId: company.id, zone, userId };
-        await alignRoutinesOf({ tx, clock, author }, [userId]);
+        if (isReturning) await returnWork({ tx, clock, author }, userId);
         return { company, membership };
       });
     },

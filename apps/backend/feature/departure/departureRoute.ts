@@ -6,6 +6,7 @@ import { managerOnly } from "../../lib/apiError";
 import { viewedMember } from "../../lib/caller";
 import type { Handlers } from "../../lib/handlers";
 import type { Services } from "../../lib/services";
+import { readSoleRoutines } from "../../planning/soleRoutines";
 import { isDeleted } from "../account/userRepository";
 import { createDepartureUsecase } from "./departureUsecase";
 
@@ -16,7 +17,11 @@ export function departureHandlers(services: Services): Handlers<typeof departure
   return {
     "GET /open-tasks": async ({ caller, query }) => {
       const member = viewedMember(caller, query.userId);
-      return { tasks: await readOpenTasks(database.db, member, presentAt(clock(), caller.zone)) };
+      const present = presentAt(clock(), caller.zone);
+      const tasks = await readOpenTasks(database.db, member, present);
+      const sole =
+        caller.role === "manager" ? await readSoleRoutines(database.db, member, present) : [];
+      return { tasks, soleRoutines: sole.map(({ routine: { id, name } }) => ({ id, name })) };
     },
 
     "POST /me/leave": ({ caller, query: { handOnTo } }) => {

@@ -5,7 +5,7 @@ import { onlyRow, type Queryable } from "../../infra/database/database";
 import { countActiveManagers, lockAllMembers, lockMembers } from "../../ledger/memberRepository";
 import type { MemberKey } from "../../lib/caller";
 import type { Services } from "../../lib/services";
-import { releaseWork } from "../../planning/releaseWork";
+import { handOnWork, releaseWork } from "../../planning/releaseWork";
 import { lockCompaniesOf, lockUser, membershipsOf } from "../account/userRepository";
 import { provePassword } from "../account/wrongPasswords";
 import { activeMembershipIds, lockCompany } from "../company/companyRepository";
@@ -33,7 +33,8 @@ export function createDepartureUsecase(services: Services) {
     }
     const gone = { ...member, active: false, hasLeft: true };
     await saveMemberChange(tx, member, gone, presentAt(clock(), zone));
-    await releaseWork({ tx, clock, author: { companyId, userId, zone } }, userId, handOnTo);
+    const planning = { tx, clock, author: { companyId, userId, zone } };
+    await (handOnTo ? handOnWork(planning, userId, handOnTo) : releaseWork(planning, gone));
   }
 
   return {

@@ -6,6 +6,7 @@ import type {
   TaskToSettle,
 } from "@shiftpoints/contract";
 
+import { decideLeftExcused } from "../../ledger/decideDeparture";
 import { decideExcuse, decideReopening } from "../../ledger/decideManagerChanges";
 import type { Ledger, TaskChange } from "../../ledger/ledger";
 import { checkSeen, existingTask, shownStatus } from "../../ledger/managerChecks";
@@ -15,13 +16,15 @@ import { decideFlagDismissal } from "./decideFlags";
 
 type Asked = Omit<TaskToSettle, "id"> & Pick<SettleRequest, "reason">;
 
-/** Dismisses a task's flag, or else its miss, which then leaves the board and still counts. */
+/** Dismisses a task's flag, or else takes its miss or its departure off the board. No figure changes. */
 function decideDismissal(ledger: Ledger, taskId: TaskId, asked: Asked): TaskChange[] {
   const task = existingTask(ledger, taskId);
-  if (asked.flag || task.flag || task.claims || shownStatus(task, ledger.present) !== "missed") {
+  const isOnBoard = task.excuse?.departure || shownStatus(task, ledger.present) === "missed";
+  if (asked.flag || task.flag || task.claims || !isOnBoard) {
     return decideFlagDismissal(ledger, taskId, asked);
   }
   checkSeen(task, asked, ledger.present);
+  if (task.excuse) return decideLeftExcused(task);
   return [{ taskId, task, event: { kind: "miss_dismissed" } }];
 }
 

@@ -40,6 +40,7 @@ function stretchesOf(task: Held, events: PastEvent[], zone: string): Stretch[] {
     }
     if (overnight) current.overnight = overnight.to;
     if (kind === "excused" || details.dropped) begin(at, { isExcused: true });
+    if (details.departure === "returned") begin(at, {});
     if (details.was) begin(at, { dueThrough: laterOf(current.date, dateAt(Date.parse(at), zone)) });
     // Undoing her completion asks for the work again, whatever she had ticked before.
     if (details.was === "completed") {

@@ -6,10 +6,10 @@ import { countActiveManagers, lockAllMembers, lockMembers } from "../../ledger/m
 import { ApiError, invalidField, managerOnly } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import type { Services } from "../../lib/services";
-import { alignRoutinesOf } from "../../planning/alignRoutines";
-import { releaseWork } from "../../planning/releaseWork";
+import { handOnWork, releaseWork, returnWork } from "../../planning/releaseWork";
 import { lockUser } from "../account/userRepository";
 import { hasActiveMembership, lockCompany } from "../company/companyRepository";
+import { revokeAllInvites } from "../invite/inviteRepository";
 import { readMember } from "./memberView";
 import { lastManager, saveMemberChange } from "./saveMemberChange";
 
@@ -18,7 +18,7 @@ export function createTeamUsecase({ database: { transaction }, clock }: Services
     changeMember: (
       { companyId, zone, userId: callerId }: ActiveMember,
       userId: UserId,
-      { seen, handOnTo, ...change }: MemberChangeRequest,
+      { seen, handOnTo, revokeInvites, ...change }: MemberChangeRequest,
     ): Promise<Member> =>
       transaction(async (tx) => {
         const present = presentAt(clock(), zone);
@@ -52,8 +52,10 @@ export function createTeamUsecase({ database: { transaction }, clock }: Services
         await saveMemberChange(tx, before, after, presentAt(clock(), zone));
         if ((await countActiveManagers(tx, companyId)) === 0) throw lastManager();
         const planning = { tx, clock, author: { companyId, zone, userId: callerId } };
-        if (before.active && !after.active) await releaseWork(planning, userId, handOnTo);
-        if (!before.active && after.active) await alignRoutinesOf(planning, [userId]);
+        if (handOnTo) await handOnWork(planning, userId, handOnTo);
+        else if (before.active && !after.active) await releaseWork(planning, after);
+        else if (!before.active && after.active) await returnWork(planning, userId);
+        if (revokeInvites) await revokeAllInvites(tx, companyId);
         return readMember(tx, { companyId, userId }, present);
       }),
   };

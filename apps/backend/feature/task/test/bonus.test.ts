@@ -133,15 +133,14 @@ test("a day that never was at 100% gets no bonus when older work leaves it", asy
   await expectBonus(0);
 });
 
-test("what a departure excuses brings no bonus, nor does her return; finishing further work does", async () => {
-  await oneOfTwoDone();
+test("what a departure excuses brings no bonus, nor does her return; finishing it does", async () => {
+  const open = await oneOfTwoDone();
   await setActive(false);
   await expectBonus(0);
   at("12:00");
   await setActive(true);
-  const added = await api.assign(maria, ana);
   await expectBonus(0);
-  await api.complete(ana, added);
+  await api.complete(ana, open);
   await expectBonus(10);
 });
 

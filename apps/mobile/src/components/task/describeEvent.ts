@@ -89,7 +89,9 @@ function detailsOf(
 
 /** One event of a task's history, in words. */
 export const describeEvent = (event: TaskEvent, present: Present, timeThen: TimeThen) => ({
-  headline: t(`history.kind.${event.kind}`, { name: event.actorName ?? t("history.aManager") }),
+  headline: t(`history.kind.${event.departure ?? event.kind}`, {
+    name: event.actorName ?? t("history.aManager"),
+  }),
   when: timeThen(event.at),
   details: detailsOf(event, present, timeThen).filter(Boolean).join("\n"),
 });

@@ -5,6 +5,7 @@ import { View } from "../common/base/View";
 import { Button } from "../common/control/Button";
 import { Heading, Text } from "../common/text/Text";
 import type { BoardRow } from "./boardRows";
+import { DepartureCard } from "./DepartureCard";
 import { CreditAll, RoutineNeed, TaskNeed } from "./NeedCards";
 import { NoteCard } from "./NoteCard";
 import { PersonCard } from "./PersonCard";
@@ -67,6 +68,8 @@ export function BoardLine({ row, date, state }: Props) {
           onAct={state.act}
         />
       );
+    case "departure":
+      return <DepartureCard departure={row.departure} state={state} />;
     case "routine":
       return (
         <RoutineNeed

@@ -2,6 +2,7 @@ import {
   type Board,
   type BoardMember,
   canBeCredited,
+  type Departure,
   type RoutineProblem,
   type Task,
 } from "@shiftpoints/contract";
@@ -18,7 +19,8 @@ import { chunk, groupBy } from "es-toolkit/array";
 /** A long list of needs must not push the people off the screen. */
 const SHOWN_AT_FIRST = 3;
 
-type NeedGroup = "flagged" | "routines" | "leftWithAway" | "missedYesterday" | "missed";
+type NeedGroup =
+  "flagged" | "departures" | "routines" | "leftWithAway" | "missedYesterday" | "missed";
 export type Group = NeedGroup | ShiftPhase | "notes";
 
 export type BoardRow = { key: string } & (
@@ -26,6 +28,7 @@ export type BoardRow = { key: string } & (
   | { kind: "more"; group: Group; count: number; isExpanded: boolean }
   | { kind: "creditAll"; name: string; tasks: Task[] }
   | { kind: "task"; task: Task }
+  | { kind: "departure"; departure: Departure }
   | { kind: "routine"; problem: RoutineProblem }
   | { kind: "people"; people: BoardMember[]; phase: ShiftPhase; columns: number }
   | { kind: "note"; task: Task }
@@ -74,8 +77,12 @@ function needRows(board: Board, asOf: Present, expanded: readonly Group[]): Boar
   const routines = [...board.uncovered, ...board.overfull]
     .sort((a, b) => compareText(a.date, b.date))
     .map((problem): BoardRow => ({ kind: "routine", key: problemKey(problem), problem }));
+  const departures = board.departures.map(
+    (departure): BoardRow => ({ kind: "departure", key: `gone ${departure.userId}`, departure }),
+  );
   return [
     ...taskSection("flagged", board.flagged),
+    ...section("departures", departures),
     ...section("routines", routines),
     ...taskSection("leftWithAway", board.leftWithAway),
     ...taskSection(board.date === asOf.today ? "missedYesterday" : "missed", board.missed),

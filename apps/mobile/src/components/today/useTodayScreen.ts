@@ -26,6 +26,9 @@ function without(board: Board, settled: ReadonlySet<string>): Board {
     flagged: unsettled(board.flagged),
     leftWithAway: unsettled(board.leftWithAway),
     missed: unsettled(board.missed),
+    departures: board.departures
+      .map((departure) => ({ ...departure, tasks: unsettled(departure.tasks) }))
+      .filter(({ tasks }) => tasks.length > 0),
   };
 }
 

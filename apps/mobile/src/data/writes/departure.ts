@@ -1,9 +1,9 @@
-import type { InviteCode, Member, Task, UserId } from "@shiftpoints/contract";
+import type { InviteCode, Member, MemberChangeRequest, Task, UserId } from "@shiftpoints/contract";
+import type { LocalDate } from "@shiftpoints/rules";
 
 import { requestTo } from "../http/request";
 import type { AtWork, Session } from "../session/session";
 import type { Workspace } from "../session/workspace";
-import { revokeInvite } from "./company";
 import { changeMember } from "./team";
 
 /** Whether this member is the company's last manager, and if so whether anybody else is left. */
@@ -17,7 +17,11 @@ export function standingOf(members: readonly Member[], userId: UserId) {
 export type LooseEnds = {
   /** Open and planned, but for those that a routine passes down its own list. */
   tasks: Task[];
+  /** The tasks of those routines that list someone else too. */
   routineTaskCount: number;
+  soleRoutineNames: string[];
+  /** The dates on which a successor would have work of hers, in order. */
+  dates: LocalDate[];
   /** The codes with which a removed person could return under another address. */
   invites: InviteCode[];
   /** The whole team. Null for an employee, who may not see it. */
@@ -35,25 +39,26 @@ export async function readLooseEnds(
     membership.role === "manager" ? send(requestTo("GET /team", { query: {} })) : undefined,
   ]);
   const tasks = open.data.tasks.filter((task) => !task.routineItemId);
-  const routineTaskCount = open.data.tasks.length - tasks.length;
+  const { soleRoutines } = open.data;
+  const forSuccessor = open.data.tasks.filter(
+    (task) => !task.routineItemId || soleRoutines.some(({ id }) => id === task.routineId),
+  );
   return {
     tasks,
-    routineTaskCount,
+    routineTaskCount: open.data.tasks.length - forSuccessor.length,
+    soleRoutineNames: soleRoutines.map(({ name }) => name),
+    dates: [...new Set(forSuccessor.map((task) => task.dueThrough))].sort(),
     invites: valid?.data.invites ?? [],
     members: team?.data.members ?? null,
   };
 }
 
-/** The codes go first, so that a failure leaves the member there to be removed again. */
-export async function removeMember(
+export function removeMember(
   workspace: Workspace,
-  member: Member,
-  revoked: InviteCode[],
-  handOnTo?: UserId,
+  { userId, role, active }: Member,
+  choices: Pick<MemberChangeRequest, "handOnTo" | "revokeInvites">,
 ) {
-  for (const { code } of revoked) await revokeInvite(workspace, code);
-  const seen = { role: member.role, active: member.active };
-  await changeMember(workspace, member.userId, { active: false, handOnTo, seen });
+  return changeMember(workspace, userId, { active: false, ...choices, seen: { role, active } });
 }
 
 export async function leaveCompany(

@@ -21,6 +21,7 @@ export const board = {
   named: "{{action}}: {{subject}}",
   groups: {
     flagged: "Flags",
+    departures: "Departures",
     routines: "Uncovered routines",
     leftWithAway: "Left with someone who is away",
     missedYesterday: "Missed yesterday",

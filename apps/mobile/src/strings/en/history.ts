@@ -15,6 +15,8 @@ export const history = {
     miss_dismissed: "Left as missed by {{name}}",
     handed_on: "Handed on by {{name}}",
     excused: "Excused by {{name}}",
+    returned: "Given back on returning to the company",
+    dismissed: "Left excused by {{name}}",
     credited: "Credited by {{name}}",
   },
   aManager: "a manager",

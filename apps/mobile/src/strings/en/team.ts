@@ -58,7 +58,7 @@ export const team = {
       action: "Restore to company",
       question: "Restore {{name}} to the company?",
       warning:
-        "They get their role, past work and points back. Tasks that were excused or handed on stay so.",
+        "They get their role, past work and points back, and the tasks that are still due and were not handed on.",
       done: "{{name}} was restored.",
     },
   },

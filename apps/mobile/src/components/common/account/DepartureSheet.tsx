@@ -1,4 +1,4 @@
-import type { Member, UserId } from "@shiftpoints/contract";
+import { isolated, type Member, type UserId } from "@shiftpoints/contract";
 import { useState } from "react";
 
 import { session } from "../../../data/session/appSession";
@@ -19,6 +19,7 @@ import { Sheet } from "../sheet/Sheet";
 import { showToast } from "../sheet/Toast";
 import { Text } from "../text/Text";
 import { DepartingTasks } from "./DepartingTasks";
+import { SuccessorField } from "./SuccessorField";
 import { UnsentWorkWarning } from "./UnsentWorkWarning";
 
 type Props = {
@@ -32,7 +33,7 @@ type Props = {
 export function DepartureSheet({ removed, looseEnds, onClose }: Props) {
   const atWork = useAtWork();
   const { workspace, user, company } = atWork;
-  const { tasks, routineTaskCount, invites, members } = looseEnds;
+  const { tasks, routineTaskCount, soleRoutineNames, dates, invites, members } = looseEnds;
   const goingId = removed?.userId ?? user.id;
   const [successorId, setSuccessorId] = useState<UserId>();
   const [revokes, setRevokes] = useState(false);
@@ -41,11 +42,12 @@ export function DepartureSheet({ removed, looseEnds, onClose }: Props) {
   const title = removed
     ? t("team.member.remove.question", { name: personName(removed) })
     : t("people.leave.question", { company: company.name });
+  const colleagues = members?.filter(({ active, userId }) => active && userId !== goingId) ?? [];
   const standing = members && standingOf(members, goingId);
 
   async function depart() {
     if (!removed) return leaveCompany(session, atWork, successorId);
-    await removeMember(workspace, removed, revokes ? invites : [], successorId);
+    await removeMember(workspace, removed, { handOnTo: successorId, revokeInvites: revokes });
     onClose();
     showToast(t("team.member.remove.done", { name: removed.displayName }));
   }
@@ -58,11 +60,30 @@ export function DepartureSheet({ removed, looseEnds, onClose }: Props) {
       {!removed && <UnsentWorkWarning />}
       {tasks.length > 0 && (
         <DepartingTasks
+          heading={t("people.departure.tasks", { count: tasks.length })}
           tasks={tasks}
-          colleagues={members?.filter(({ active, userId }) => active && userId !== goingId) ?? []}
-          successorId={successorId}
+        />
+      )}
+      {soleRoutineNames.length > 0 && (
+        <Text>
+          {t(successorId ? "people.departure.soleHandedOn" : "people.departure.sole", {
+            count: soleRoutineNames.length,
+            names: soleRoutineNames.map(isolated).join(", "),
+          })}
+        </Text>
+      )}
+      {tasks.length + soleRoutineNames.length > 0 && colleagues.length > 0 && (
+        <SuccessorField
+          colleagues={colleagues}
+          dates={dates}
+          value={successorId}
           onChange={setSuccessorId}
         />
+      )}
+      {tasks.length > 0 && !successorId && (
+        <Text variant="small" tone="muted">
+          {t("people.departure.excused")}
+        </Text>
       )}
       {routineTaskCount > 0 && (
         <Text variant="small" tone="muted">

@@ -10,7 +10,10 @@ export const tasksToSettle = (board: Board): Task[] => [
 ];
 
 const countNeeds = (board: Board): number =>
-  tasksToSettle(board).length + board.uncovered.length + board.overfull.length;
+  tasksToSettle(board).length +
+  board.uncovered.length +
+  board.overfull.length +
+  board.departures.length;
 
 export const isIdle = (board: Board): boolean =>
   countNeeds(board) + board.notes.length === 0 &&

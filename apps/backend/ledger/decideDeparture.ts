@@ -1,0 +1,54 @@
+import type { TaskId } from "@shiftpoints/contract";
+import {
+  isItsDayOver,
+  isPastDeadline,
+  type Present,
+  presentAt,
+  taskState,
+  toInstant,
+} from "@shiftpoints/rules";
+
+import { createDayRoom, type Ledger, type LedgerTask, type TaskChange } from "./ledger";
+import { existingTask } from "./managerChecks";
+
+const REASON = "No longer in the company";
+
+/**
+ * Excuses a task, so that it does not turn missed. Its flag stays, since no manager has settled it.
+ * A past day's reopened task is left alone, since excusing it would change that day's figures.
+ */
+export function decideRelease(ledger: Ledger, taskId: TaskId, hasLeft: boolean): TaskChange[] {
+  const before = existingTask(ledger, taskId);
+  if (isItsDayOver(before, ledger.present)) return [];
+  const excuse = { reason: REASON, at: toInstant(ledger.present.now), departure: { hasLeft } };
+  return [{ taskId, task: { ...before, excuse }, event: { kind: "excused", note: REASON } }];
+}
+
+/** What was open when she left by her own act returns as missed, so that leaving mends no rate. */
+function returnsWithHer(task: LedgerTask, present: Present) {
+  if (!task.excuse?.departure) return false;
+  if (!isPastDeadline(task, present)) return true;
+  const then = presentAt(Date.parse(task.excuse.at), present.zone);
+  return task.excuse.departure.hasLeft && taskState(task, then) === "open";
+}
+
+/** Takes a departure's excuses back. Unlike a reopening, it gives no task more time. */
+export function decideReturn(ledger: Ledger, taskIds: TaskId[]): TaskChange[] {
+  const room = createDayRoom(ledger);
+  return taskIds.flatMap((taskId): TaskChange[] => {
+    const before = existingTask(ledger, taskId);
+    if (!returnsWithHer(before, ledger.present) || !room.fits(before)) return [];
+    room.take(before);
+    const task = { ...before, excuse: null };
+    return [{ taskId, task, event: { kind: "reopened", details: { departure: "returned" } } }];
+  });
+}
+
+/** Takes a task that a departure excused off Today. It stays excused. */
+export function decideLeftExcused(before: LedgerTask): TaskChange[] {
+  const { id: taskId, excuse } = before;
+  if (!excuse?.departure || excuse.departure.isDismissed) return [];
+  const departure = { ...excuse.departure, isDismissed: true as const };
+  const task = { ...before, excuse: { ...excuse, departure } };
+  return [{ taskId, task, event: { kind: "miss_dismissed", details: { departure: "dismissed" } } }];
+}

@@ -1,0 +1,53 @@
+import type { UserId } from "@shiftpoints/contract";
+import type { RoutineVersion } from "@shiftpoints/infra/schema";
+import { earliestOpenDate, type Present, presentAt } from "@shiftpoints/rules";
+
+import type { Queryable } from "../infra/database/database";
+import type { MemberKey } from "../lib/caller";
+import { nextUpdatedAt } from "../lib/nextUpdatedAt";
+import type { Planning } from "./alignRoutines";
+import { readRoutinesOf, updateRoutines } from "./routineRepository";
+import { peopleOf } from "./routineVersions";
+import { readStaff } from "./staff";
+
+/** The routines that would have nobody without her, each with the versions in which that is so. */
+export async function readSoleRoutines(
+  db: Queryable,
+  { companyId, userId }: MemberKey,
+  present: Present,
+) {
+  const { today } = present;
+  const routines = await readRoutinesOf(db, companyId, [userId]);
+  const userIds = routines.flatMap(peopleOf);
+  const staff = await readStaff(db, { companyId, userIds, from: today, to: today });
+
+  function isHersAlone({ terms: { assigneeIds, until, overnight } }: RoutineVersion) {
+    const hasEnded = until !== null && until < earliestOpenDate(overnight, present);
+    const hasOthers = assigneeIds.some((id) => id !== userId && staff.get(id)?.active);
+    return assigneeIds.includes(userId) && !hasOthers && !hasEnded;
+  }
+
+  return routines
+    .map((routine) => ({ routine, soleVersions: routine.versions.filter(isHersAlone) }))
+    .filter(({ soleVersions }) => soleVersions.length > 0);
+}
+
+/** Puts a colleague in her place on those routines' lists. The caller then aligns their tasks. */
+export async function handOnSoleRoutines(planning: Planning, userId: UserId, successorId: UserId) {
+  const { tx, clock, author } = planning;
+  const present = presentAt(clock(), author.zone);
+  const sole = await readSoleRoutines(tx, { companyId: author.companyId, userId }, present);
+
+  for (const { routine, soleVersions } of sole) {
+    function handedOn(version: RoutineVersion): RoutineVersion {
+      if (!soleVersions.includes(version)) return version;
+      const assigneeIds = version.terms.assigneeIds.map((id) => (id === userId ? successorId : id));
+      return { ...version, terms: { ...version.terms, assigneeIds } };
+    }
+    const [first, ...later] = routine.versions;
+    await updateRoutines(tx, [routine.id], {
+      versions: [handedOn(first), ...later.map(handedOn)],
+      updatedAt: nextUpdatedAt(routine, present.now),
+    });
+  }
+}

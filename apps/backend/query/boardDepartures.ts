@@ -1,0 +1,44 @@
+import { type CompanyId, type Departure, LIMITS } from "@shiftpoints/contract";
+import { compareTasks, compareText, type LocalDate, type Present } from "@shiftpoints/rules";
+import { sql } from "drizzle-orm";
+
+import type { Slot } from "../infra/database/database";
+import { MANAGER } from "../ledger/flagView";
+import { isExcusedByDeparture, type StoredTask, storedTasks, toTask } from "../ledger/taskView";
+import { byName } from "../lib/nameKey";
+import { jsonRows } from "../lib/sqlJson";
+
+/** How far back it looks for those who are members now, who may have years of excused tasks. */
+const DAYS_FOR_A_MEMBER = sql.raw("30");
+
+type DepartureRow = Pick<Departure, "userId" | "displayName"> & { tasks: StoredTask[] };
+
+export function departureRows(
+  slot: Slot<{ companyId: CompanyId; date: LocalDate; isToday: boolean }>,
+) {
+  const since = sql`
+    case when memberships.active then ${slot("date")}::date - ${DAYS_FOR_A_MEMBER} else '-infinity' end`;
+  const isUnsettled = sql`
+    ${isExcusedByDeparture} and t.date >= ${since} and t.excuse #> '{departure,isDismissed}' is null
+      and t.flag is null and t.claims is null`;
+  return jsonRows<DepartureRow>(sql`
+    select memberships.user_id as "userId", ${storedTasks(isUnsettled)} as tasks,
+      (select display_name from users where id = memberships.user_id) as "displayName"
+    from memberships
+    where ${slot("isToday")}::boolean and memberships.company_id = ${slot("companyId")}`);
+}
+
+function toDeparture({ tasks, ...member }: DepartureRow, present: Present): Departure[] {
+  const [latest] = tasks
+    .flatMap(({ excuse }) => excuse ?? [])
+    .sort((a, b) => compareText(b.at, a.at));
+  if (!latest?.departure) return [];
+  const listed = tasks
+    .toSorted((a, b) => compareText(a.date, b.date) || compareTasks(a, b))
+    .slice(0, LIMITS.tasksPerRequest)
+    .map((task) => toTask(task, present, MANAGER));
+  return [{ ...member, hasLeft: latest.departure.hasLeft, at: latest.at, tasks: listed }];
+}
+
+export const toDepartures = (rows: DepartureRow[], present: Present): Departure[] =>
+  rows.flatMap((row) => toDeparture(row, present)).sort(byName);

@@ -69,6 +69,24 @@ test("20 rooms are shared among 3 people in at most 12 taps, and once if an answ
   const [ana, ben, cleo] = await Promise.all(staff.map((person) => titlesOf(person)));
   expect([ana.length, ben.length, cleo.length]).toEqual([5, 8, 8]);
   expect(ben.slice(0, 2)).toEqual(["09:00 Room 105", "09:30 Room 106"]);
+
+  // The next list is for the same crew, and follows the first.
+  await app.tap("Assign task");
+  await app.control("Many tasks", "switch").tap();
+  await app.tap("As last time: Ana, Ben, Cleo");
+  await type(TITLES, "Room 301, 304, 307");
+  await app.tap("Preview", "Save 3 tasks");
+  await app.see("For Ana, Ben, Cleo");
+  await app.see("3 tasks assigned.");
+  const days = await Promise.all(staff.map((person) => titlesOf(person)));
+  expect(days.map((day) => day.at(-1))).toEqual([
+    "11:00 Room 301",
+    "13:00 Room 304",
+    "13:00 Room 307",
+  ]);
+  await app.tap("Undo");
+  await app.see("Undone for 3 tasks.");
+  expect(await titlesOf(staff[1])).toEqual(ben);
 });
 
 test("100 repeating tasks for 10 people take at most 120 taps once, and then none", async () => {
@@ -124,8 +142,8 @@ test("a repeating task says so, and is edited for one day or from that day on", 
   ]);
 });
 
-test("a day is copied, and its tasks are reassigned, moved and deleted together", async () => {
-  const { app, server, ana, staff, tasks, check, choosePeople, titlesOf } = await openHotel(
+test("a day is copied once, and its tasks are reassigned, moved, deleted and brought back", async () => {
+  const { app, server, maria, ana, staff, tasks, check, choosePeople, titlesOf } = await openHotel(
     2,
     async ({ server, maria, ana }) => {
       const tasks = [];
@@ -145,6 +163,13 @@ test("a day is copied, and its tasks are reassigned, moved and deleted together"
   await app.context.setOffline(false);
   await app.tap("Copy");
   await app.see("Copied to 2 dates.");
+  await app.tap("Copy day");
+  await check("Saturday");
+  await app.tap("Copy");
+  await app.see(/^4 tasks are on Sat 9 Jan already, and were skipped: Room 10, Room 11/);
+  await check("Sunday");
+  await app.tap("Copy");
+  await app.see("Copied to 1 date.");
   expect(await titlesOf(ana, "2027-01-09")).toEqual(await titlesOf(ana));
 
   await app.tap("Select tasks");
@@ -159,13 +184,27 @@ test("a day is copied, and its tasks are reassigned, moved and deleted together"
 
   await app.tap("Select tasks");
   await check("Room 12");
-  await app.tap("Move", "Confirm");
+  await server.ok(maria, "PUT /rota", {
+    days: [{ userId: ana.userId, date: TOMORROW, shift: null }],
+  });
+  await app.tap("Move");
+  await app.see("Ana is off on Thu 7 Jan.");
+  await app.tap("Confirm");
   await app.see("1 task moved.");
   expect(await titlesOf(ana, TOMORROW)).toEqual(["12:00 Room 12"]);
 
   await app.tap("Select tasks", "Select all", "Delete", "Confirm");
   await app.see("1 task deleted.");
   expect(await titlesOf(ana)).toEqual(["10:00 Room 10"]);
+
+  await app.see("From Ana");
+  await expectAccessible(app.page);
+  await app.loseNextAnswer("POST", /batch\/undo$/);
+  await app.tap("Undo");
+  await app.see("Undo wasn't confirmed. Try again.");
+  await app.tap("Undo");
+  await app.see("Undone for 1 task.");
+  await app.see("Room 13");
 });
 
 test("a routine made from a day survives a second manager, and is paused, copied and ended", async () => {

@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 
-import { body, localDate, sentTaskId } from "./fields";
+import { body, localDate, sentTaskId, trueOrFalse } from "./fields";
 import { taskIdSchema } from "./ids";
 import { LIMITS } from "./limits";
 import { assignTaskRequest, seenByManager, taskSchema } from "./task";
@@ -17,8 +17,20 @@ const batchOf = <Item extends z.ZodMiniType>(item: Item) =>
 const assigneeId = z.optional(assignTaskRequest.shape.assigneeId);
 const shownTask = z.extend(seenByManager, { id: sentTaskId });
 
-export const assignBatchRequest = body({ tasks: batchOf(assignTaskRequest) });
-export const assignedBatchSchema = z.object({ tasks: z.array(taskSchema) });
+export const assignBatchRequest = body({
+  tasks: batchOf(assignTaskRequest),
+  skipExisting: z
+    .optional(trueOrFalse("Skip existing"))
+    .check(z.describe("Leaves out a task whose person has one of that title, date and start.")),
+});
+
+export const assignedBatchSchema = z.object({
+  tasks: z.array(taskSchema),
+  existing: z
+    .optional(z.array(taskSchema))
+    .check(z.describe("With `skipExisting`: those that were there already.")),
+});
+export type AssignedBatch = z.infer<typeof assignedBatchSchema>;
 
 /** Tasks are named by `ids`, or by `tasks` where there is more to say of each. */
 const namesTasksOnce = (request: { ids?: unknown; tasks?: unknown }) =>
@@ -38,6 +50,10 @@ export const deleteBatchRequest = body({
   tasks: z.optional(batchOf(shownTask)),
 }).check(z.refine(namesTasksOnce, NAME_TASKS));
 export type DeleteBatchRequest = z.infer<typeof deleteBatchRequest>;
+
+export const undoBatchRequest = body(deleteBatchRequest.shape).check(
+  z.refine(namesTasksOnce, NAME_TASKS),
+);
 
 export const changedBatchSchema = z.object({
   tasks: z.array(taskSchema),

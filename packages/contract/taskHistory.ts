@@ -28,6 +28,7 @@ export const TASK_EVENT_KINDS = [
   "completed",
   "reopened",
   "deleted",
+  "restored",
   "flagged",
   "flag_withdrawn",
   "flag_dismissed",
@@ -62,7 +63,7 @@ export const taskEventSchema = z
       ),
     changes: z
       .optional(taskEditsSchema)
-      .check(z.describe("With edited, and with credited if the task went back.")),
+      .check(z.describe("With edited, and with credited or restored if the task went back.")),
     completedAt: z
       .optional(instant)
       .check(z.describe("With completed, credited and flagged: when the work was done.")),

@@ -6,13 +6,23 @@ const timeOfMinutes = (minutes: number): LocalTime =>
     .map((part) => String(part).padStart(2, "0"))
     .join(":");
 
-/** Starts that follow one another. One that would fall after the day's or night's end is null. */
+export type TimedWork = { start: LocalTime; overnight: boolean; durationMin: number };
+
+/**
+ * Starts that follow one another, and overlap none of the work that is `held` on that date.
+ * One that would fall after the day's or night's end is null.
+ */
 export function startsInTurn(
   first: { start: LocalTime; overnight: boolean },
   durationsMin: readonly number[],
+  held: readonly TimedWork[] = [],
 ): (LocalTime | null)[] {
+  const busy = held
+    .map((task) => ({ from: startMinuteOf(task), to: startMinuteOf(task) + task.durationMin }))
+    .sort((a, b) => a.from - b.from);
   let next = startMinuteOf(first);
   return durationsMin.map((duration) => {
+    for (const { from, to } of busy) if (from < next + duration && next < to) next = to;
     const start = next < deadlineMinuteOf(first) ? timeOfMinutes(next) : null;
     next += duration;
     return start;

@@ -29,12 +29,16 @@ export function checkNotHandedOn(task: LedgerTask) {
   }
 }
 
-/** Refuses a write from a screen that no longer shows the task as it is. */
-export function checkSeen(task: LedgerTask, seen: SeenByManager, present: Present) {
+export function isAsSeen(task: LedgerTask, seen: SeenByManager, present: Present) {
   const { seenStatus, seenUpdatedAt } = seen;
   const hasOtherStatus = seenStatus && seenStatus !== shownStatus(task, present);
   const wasUpdated = seenUpdatedAt && Date.parse(seenUpdatedAt) !== Date.parse(task.updatedAt);
-  if (hasOtherStatus || wasUpdated) {
+  return !hasOtherStatus && !wasUpdated;
+}
+
+/** Refuses a write from a screen that no longer shows the task as it is. */
+export function checkSeen(task: LedgerTask, seen: SeenByManager, present: Present) {
+  if (!isAsSeen(task, seen, present)) {
     checkNotExcused(task);
     const message = "This task has changed since you last saw it.";
     throw new ApiError(409, "task_changed", message, {

@@ -155,7 +155,8 @@ export function planSave(
     const before = ledger.tasks.get(taskId);
     if (tasks.get(taskId) !== before) throw new Error("One save changes a task twice");
     const after = task && { ...task, updatedAt: nextUpdatedAt(before, now) };
-    if (before && after && getsNewDeadline(before, after, ledger.present))
+    const isUndo = event.kind === "restored";
+    if (before && after && !isUndo && getsNewDeadline(before, after, ledger.present))
       after.keptDeadline = null;
     const exception = before && routineExceptionOf(before, event);
     if (exception) rows.routineExceptions.push(exception);

@@ -30,7 +30,7 @@ export function upsertRows(table: Table, rows: Placeholder, condition: SQL, uniq
 export function deleteRows<Target extends Table>(
   table: Target,
   keys: (keyof Target["$inferSelect"] & string)[],
-  rows: Placeholder,
+  rows: Placeholder | SQL,
   condition: SQL,
 ): SQL {
   const { source, columnsOf } = givenRows(table, rows, keys);

@@ -27,6 +27,7 @@ test("another company's ids in a body change nothing and show nothing", async ()
     ["PATCH /tasks/batch", { ids: [id], assigneeId: ana.userId }, "200"],
     ["PATCH /tasks/batch", { tasks: [{ id: ownTask.id, assigneeId }] }, "404 not_found"],
     ["POST /tasks/batch/delete", { ids: [id] }, "200"],
+    ["POST /tasks/batch/undo", { ids: [id] }, "200"],
     ["POST /tasks/settle", { action: "excuse", tasks: [{ id }] }, "200"],
     ["PUT /rota", { days: [{ userId: assigneeId, date: TODAY, away: true }] }, "404 not_found"],
     ["POST /routines", ours.routineFor([theirs.ana]), "404 not_found"],

@@ -132,6 +132,7 @@ export const ROUTE_TABLE = {
     (w) => ["/tasks/batch", { ids: [w.task.id], assigneeId: w.manager.userId, date: w.task.date }],
   ],
   "POST /tasks/batch/delete": [managers(200), (w) => ["/tasks/batch/delete", { ids: [w.task.id] }]],
+  "POST /tasks/batch/undo": [managers(200), (w) => ["/tasks/batch/undo", { ids: [w.task.id] }]],
   "GET /tasks/{id}": [members(200, 404, 200, 404), (w) => [`/tasks/${w.task.id}`]],
   "GET /tasks/{id}/history": [members(200, 404, 200, 404), (w) => [`/tasks/${w.task.id}/history`]],
   "PATCH /tasks/{id}": [

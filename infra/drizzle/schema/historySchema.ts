@@ -25,6 +25,8 @@ export type EventDetails = {
   date?: string;
   routineId?: RoutineId;
   edits?: StoredEdits;
+  /** With a batch's edit or deletion: the task as it was, for Undo. */
+  before?: Editable;
   handedOnTo?: { assigneeId: UserId; date: string };
   completedAt?: string;
   points?: number;

@@ -6,6 +6,7 @@ import {
   changedBatchSchema,
   deleteBatchRequest,
   deletedBatchSchema,
+  undoBatchRequest,
 } from "../taskBatch";
 import type { RouteTable } from "./route";
 
@@ -32,5 +33,11 @@ export const batchRoutes = {
     summary: "Delete many tasks, skipping those that changed meanwhile",
     body: deleteBatchRequest,
     answer: deletedBatchSchema,
+  },
+  "POST /tasks/batch/undo": {
+    ...BULK,
+    summary: "Take back your own batch's reassigning, moving or deleting of tasks unchanged since",
+    body: undoBatchRequest,
+    answer: changedBatchSchema,
   },
 } satisfies RouteTable;

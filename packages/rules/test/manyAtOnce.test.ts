@@ -13,6 +13,12 @@ test.each([
   ["Floor 2 room 1-2", ["Floor 2 room 1", "Floor 2 room 2"]],
   ['"Rooms 1-5"', ["Rooms 1-5"]],
   ["“Rooms 1-5”", ["Rooms 1-5"]],
+  ["Room 301, 304, 307", ["Room 301", "Room 304", "Room 307"]],
+  ["Room 301,304,307", ["Room 301", "Room 304", "Room 307"]],
+  ["Room 301, 304-305 beds", ["Room 301 beds", "Room 304 beds", "Room 305 beds"]],
+  ["Table 8-9, 12b", ["Table 8", "Table 9", "Table 12b"]],
+  ["A1、B3", ["A1", "B3"]],
+  ['"Room 301, 304"', ["Room 301, 304"]],
 ])("%j is spread out", (text, titles) => {
   expect(titlesOfLines(text, 100)).toEqual(titles);
 });
@@ -24,6 +30,13 @@ test.each([
   "Bar 9-11am",
   "Bags 1.5-2",
   "Room 120-101",
+  "Room 301, 2 beds",
+  "Floor 2, 3 rooms",
+  "Room 12, 10:30",
+  "Audit May 6, 2027",
+  "Dilute to 1,5",
+  "Float of 12,500",
+  "Fold 100,000 napkins",
   "Floors 1-2, rooms 3-4",
   "-5° freezer",
   '"A" and "B"',
@@ -68,6 +81,35 @@ test("each task starts when those before it have ended", () => {
       expect(starts.map((start) => start && minutesOf(start))).toEqual(
         wanted.map((minutes) => (minutes < 1440 ? minutes : null)),
       );
+    }),
+    RUNS,
+  );
+});
+
+test("new tasks follow those that a person has, and use a gap only if they fit in it", () => {
+  const at = (start, durationMin, overnight = false) => ({ start, durationMin, overnight });
+  const held = [at("11:45", 15), at("09:00", 60), at("10:00", 60), at("16:00", 30)];
+  expect(startsInTurn(at("09:00", 0), [30, 30, 30], held)).toEqual(["11:00", "12:00", "12:30"]);
+  const night = [at("23:00", 90, true), at("00:30", 30, true)];
+  expect(startsInTurn(at("23:00", 0, true), [30], night)).toEqual(["01:00"]);
+});
+
+test("no new task overlaps one that is held", () => {
+  const hour = fc.integer({ min: 10, max: 23 });
+  const work = fc.record({
+    start: hour.map((h) => `${h}:00`),
+    overnight: fc.constant(false),
+    durationMin: duration,
+  });
+  fc.assert(
+    fc.property(fc.array(duration), fc.array(work), (durations, held) => {
+      const starts = startsInTurn({ start: "09:00", overnight: false }, durations, held);
+      const overlaps = (start, length) => (task) =>
+        minutesOf(start) < minutesOf(task.start) + task.durationMin &&
+        minutesOf(task.start) < minutesOf(start) + length;
+      expect(
+        starts.filter((start, place) => start && held.some(overlaps(start, durations[place]))),
+      ).toEqual([]);
     }),
     RUNS,
   );

@@ -8,7 +8,8 @@ import { readCatalog } from "../../ledger/taskRepository";
 import type { Handlers } from "../../lib/handlers";
 import type { Services } from "../../lib/services";
 import { createTaskUsecase, taskIn } from "../task/taskUsecase";
-import { decideAssignments, decideDeletions, decideEdits } from "./decideBatch";
+import { decideAssignments, decideDeletions, decideEdits, withoutExisting } from "./decideBatch";
+import { undoBatch } from "./undoBatch";
 
 type NamedTask = NonNullable<ChangeBatchRequest["tasks"]>[number];
 
@@ -20,12 +21,25 @@ function namedTasks({ ids = [], tasks }: Pick<ChangeBatchRequest, "ids" | "tasks
 
 export function batchHandlers(services: Services): Handlers<typeof batchRoutes> {
   const { database, clock } = services;
-  const { assign } = createTaskUsecase(services);
+  const { assignWith } = createTaskUsecase(services);
 
   return {
-    "POST /tasks/batch": async ({ caller, body }) => ({
-      tasks: await assign(caller, body.tasks, decideAssignments),
-    }),
+    "POST /tasks/batch": async ({ caller, body }) => {
+      const { after, wanted, existingIds } = await assignWith(
+        caller,
+        body.tasks,
+        (ledger, catalog, proposed) => {
+          const sorted = body.skipExisting
+            ? withoutExisting(ledger, proposed)
+            : { wanted: proposed, existingIds: undefined };
+          return { ...sorted, changes: decideAssignments(ledger, catalog, sorted.wanted) };
+        },
+      );
+      return {
+        tasks: wanted.map(({ id }) => taskIn(after, id)),
+        existing: existingIds?.map((id) => taskIn(after, id)),
+      };
+    },
 
     "PATCH /tasks/batch": async ({ caller, body }) => {
       const { ids, tasks, ...forAll } = body;
@@ -48,5 +62,7 @@ export function batchHandlers(services: Services): Handlers<typeof batchRoutes> 
       );
       return { skipped };
     },
+
+    "POST /tasks/batch/undo": ({ caller, body }) => undoBatch(services, caller, namedTasks(body)),
   };
 }

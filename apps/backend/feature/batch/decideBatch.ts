@@ -1,9 +1,11 @@
 import type { AssignTaskRequest, SeenByManager, TaskId } from "@shiftpoints/contract";
+import { groupBy } from "es-toolkit/array";
 
 import { decideAssignment, decideDeletion, decideEdit } from "../../ledger/decideManagerChanges";
 import {
   createDayRoom,
   dayIsFull,
+  dayKey,
   type Ledger,
   type TaskChange,
   type TaskEdit,
@@ -11,17 +13,39 @@ import {
 import { assigneeFields, checkNotExcused, existingTask } from "../../ledger/managerChecks";
 import type { Catalog } from "../../ledger/taskRepository";
 import { ApiError, invalidField } from "../../lib/apiError";
+import { undoable } from "./decideUndo";
+
+type Proposed = AssignTaskRequest & { id: TaskId };
+
+const likenessOf = (task: Pick<Proposed, "assigneeId" | "date" | "start" | "title">) =>
+  dayKey(task) + task.start + task.title.toLowerCase();
+
+/** Sets apart what is there already. One stored task stands for one request, so twins stay twins. */
+export function withoutExisting(ledger: Ledger, requests: Proposed[]) {
+  const ownIds = new Set(requests.map(({ id }) => id));
+  const others = [...ledger.tasks.values()].filter((task) => !ownIds.has(task.id) && !task.excuse);
+  const alike = groupBy(others, likenessOf);
+
+  const wanted: Proposed[] = [];
+  const existingIds: TaskId[] = [];
+  for (const request of requests) {
+    const existing = !ledger.tasks.has(request.id) && alike[likenessOf(request)]?.pop();
+    if (existing) existingIds.push(existing.id);
+    else wanted.push(request);
+  }
+  return { wanted, existingIds };
+}
 
 /** Refuses with every task's fault, each under its whole path, and the status of the first. */
 export function decideAssignments(
   ledger: Ledger,
   catalog: Catalog,
-  requests: (AssignTaskRequest & { id: TaskId })[],
+  requests: Proposed[],
 ): TaskChange[] {
   const room = createDayRoom(ledger);
   const ids = new Set<TaskId>();
 
-  function decideOne(request: (typeof requests)[number]) {
+  function decideOne(request: Proposed) {
     if (ids.has(request.id)) throw invalidField("id", "Another task in this batch has this id");
     ids.add(request.id);
     const changes = decideAssignment(ledger, catalog, request);
@@ -67,7 +91,7 @@ function decideEach<Item extends { id: TaskId }>(
       decided.skipped.push(item.id);
     }
   }
-  return decided;
+  return { ...decided, changes: decided.changes.map((change) => undoable(ledger, change)) };
 }
 
 export function decideEdits(ledger: Ledger, catalog: Catalog, edits: TaskEdit[]): Decided {

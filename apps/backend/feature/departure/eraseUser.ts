@@ -38,6 +38,10 @@ async function eraseNotes(tx: Queryable, userId: UserId) {
   await tx.execute(sql`
     update tasks set excuse = excuse || '{"reason": null}' from ${written}
     where written.task_id = tasks.id and written.note = excuse ->> 'reason'`);
+  // The copy of a task that is kept for Undo has its notes too.
+  await tx.execute(sql`
+    update task_events set details = details - 'before'
+    where task_id in (select task_id from ${written}) and details ? 'before'`);
   await tx.execute(sql`delete from pushes where member_id in (${ownMemberships})`);
   await tx.execute(sql`
     update pushes set reason = null from ${written}

@@ -23,7 +23,7 @@ import {
   decideReopening,
 } from "../../ledger/decideManagerChanges";
 import { MANAGER, type Reader } from "../../ledger/flagView";
-import { type Ledger, scopeOfEdits } from "../../ledger/ledger";
+import { type Ledger, scopeOfEdits, type TaskChange } from "../../ledger/ledger";
 import { existingTask } from "../../ledger/managerChecks";
 import { type Catalog, readCatalog, readVisibleTask } from "../../ledger/taskRepository";
 import { toDay, toTask } from "../../ledger/taskView";
@@ -49,11 +49,11 @@ export function taskWithItsDay(
 export const taskIn = (ledger: Ledger, id: TaskId) =>
   toTask(existingTask(ledger, id), ledger.present, MANAGER);
 
-const decideEachAssignment = (
+type DecideAssignments<Decision> = (
   ledger: Ledger,
   catalog: Catalog,
   requests: (AssignTaskRequest & { id: TaskId })[],
-) => requests.flatMap((request) => decideAssignment(ledger, catalog, request));
+) => Decision;
 
 export function createTaskUsecase(services: Pick<Services, "database" | "clock">) {
   const { database, clock } = services;
@@ -65,11 +65,11 @@ export function createTaskUsecase(services: Pick<Services, "database" | "clock">
   }
 
   /** Any number of tasks for any number of members, all or nothing. */
-  async function assign(
+  async function assignWith<Decision extends { changes: TaskChange[] }>(
     caller: ActiveMember,
     requests: AssignTaskRequest[],
-    decide = decideEachAssignment,
-  ): Promise<Task[]> {
+    decide: DecideAssignments<Decision>,
+  ): Promise<Decision & { after: Ledger }> {
     const proposed = requests.map((request) => ({
       ...request,
       id: request.id ?? (randomUUID() as TaskId),
@@ -77,20 +77,27 @@ export function createTaskUsecase(services: Pick<Services, "database" | "clock">
     const scope = { taskIds: requests.flatMap(({ id }) => id ?? []), days: requests };
     const catalog = await readCatalog(db, caller, scope.taskIds);
     try {
-      const { after } = await changeManyTasks(services, caller, scope, (ledger) => ({
-        changes: decide(ledger, catalog, proposed),
-      }));
-      return proposed.map(({ id }) => taskIn(after, id));
+      return await changeManyTasks(services, caller, scope, (ledger) =>
+        decide(ledger, catalog, proposed),
+      );
     } catch (error) {
       // The same id was stored for someone else at this very moment. The next read finds it.
-      if (brokenConstraint(error) === "tasks_pkey") return assign(caller, requests, decide);
+      if (brokenConstraint(error) === "tasks_pkey") return assignWith(caller, requests, decide);
       throw error;
     }
   }
 
   return {
     read,
-    assign,
+    assignWith,
+
+    async assign(caller: ActiveMember, requests: AssignTaskRequest[]): Promise<Task[]> {
+      const { ids, after } = await assignWith(caller, requests, (ledger, catalog, proposed) => ({
+        ids: proposed.map(({ id }) => id),
+        changes: proposed.flatMap((request) => decideAssignment(ledger, catalog, request)),
+      }));
+      return ids.map((id) => taskIn(after, id));
+    },
 
     async history(caller: ActiveMember, id: TaskId): Promise<TaskHistory> {
       await readVisibleTask(db, caller, id);

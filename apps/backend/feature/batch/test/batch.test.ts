@@ -144,3 +144,21 @@ test("deleting many keeps completed work and another company's tasks", async () 
   expect(answer).toEqual({ skipped: [ids[0]] });
   expect(idsOf(await tasksOf(ana))).toEqual([ids[0]]);
 });
+
+test("a day that is copied twice, or by two managers at once, is there once, twins included", async () => {
+  const [there] = await assignAll(rooms(1));
+  const day = () => [...rooms(3), ...rooms(1)].map((task) => ({ ...task, id: randomUUID() }));
+  const copy = (tasks) => api.ok(maria, "POST /tasks/batch", { tasks, skipExisting: true });
+
+  const sent = [day(), day()];
+  const answers = await Promise.all(sent.map(copy));
+  const counts = answers.map(({ tasks, existing }) => [tasks.length, existing.length]);
+  expect(counts.sort()).toEqual([
+    [0, 4],
+    [3, 1],
+  ]);
+
+  const first = answers.findIndex(({ tasks }) => tasks.length > 0);
+  expect(await copy(sent[first])).toEqual({ tasks: answers[first].tasks, existing: [there] });
+  expect(await tasksOf(ana)).toHaveLength(4);
+});

@@ -89,7 +89,12 @@ function Assignment(props: Props) {
       }
       buttons={
         isMany || many.repeat ? (
-          <Button label={t("plan.check")} onPress={many.preview} className="grow" />
+          <Button
+            label={t("plan.check")}
+            isBusy={state.isBusy}
+            onPress={many.preview}
+            className="grow"
+          />
         ) : (
           <>
             <Button

@@ -1,11 +1,15 @@
+import type { UserId } from "@shiftpoints/contract";
+
 import { useToday } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
 import { dateOrElse } from "../common/base/routes";
+import { Button } from "../common/control/Button";
 import { FormField } from "../common/form/FormField";
 import { SwitchRow } from "../common/form/SwitchRow";
 import { useChosen } from "../common/form/useChosen";
 import { PeopleField } from "../common/member/PeopleField";
 import { RepeatField } from "../common/plan/RepeatField";
+import { firstFew } from "../common/plan/tellOutcome";
 import { typedRepeat } from "../common/plan/typedRepeat";
 import type { ManyTasks } from "./useManyTasks";
 import type { TaskFormState } from "./useTaskForm";
@@ -19,6 +23,13 @@ type Props = {
 /** What stands in place of Assignee and Title. */
 export function ManyTasksFields({ control, many, chooseAssignee }: Props) {
   const { error } = useChosen(control, "assigneeId");
+  const { lastCrew } = many;
+
+  function choose([firstId, ...otherIds]: UserId[]) {
+    chooseAssignee(firstId ?? "");
+    many.setOtherIds(otherIds);
+  }
+
   return (
     <>
       <PeopleField
@@ -26,11 +37,15 @@ export function ManyTasksFields({ control, many, chooseAssignee }: Props) {
         options={many.options}
         chosen={many.sharers}
         error={error && t("plan.noPeople")}
-        onChange={([firstId, ...otherIds]) => {
-          chooseAssignee(firstId ?? "");
-          many.setOtherIds(otherIds);
-        }}
+        onChange={choose}
       />
+      {many.sharers.length === 0 && lastCrew.length > 0 && (
+        <Button
+          kind="secondary"
+          label={t("plan.lastCrew", { names: firstFew(lastCrew.map(({ name }) => name)) })}
+          onPress={() => choose(lastCrew.map(({ userId }) => userId))}
+        />
+      )}
       <FormField
         control={control}
         name="title"

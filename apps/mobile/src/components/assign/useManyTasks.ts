@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useWatch } from "react-hook-form";
 
 import { createRoutineAdder, type RoutineValues } from "../../data/writes/routines";
-import { createBatchAssigner } from "../../data/writes/taskBatches";
+import { createBatchAssigner, readTasksOn } from "../../data/writes/taskBatches";
 import type { TaskValues } from "../../data/writes/taskWrites";
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { shortDate } from "../../strings/format";
@@ -11,10 +11,12 @@ import { t } from "../../strings/i18n";
 import type { Proposal } from "../common/plan/PreviewSheet";
 import { proposeRoutines } from "../common/plan/proposeRoutines";
 import { timedShares } from "../common/plan/shares";
+import { tellWithUndo } from "../common/plan/tellOutcome";
 import { readRepeat, type TypedRepeat } from "../common/plan/typedRepeat";
 import { doesNotFit, readTitles } from "../common/plan/typedTitles";
 import { usePeopleOn } from "../common/plan/usePeopleOn";
 import { showToast } from "../common/sheet/Toast";
+import { useLastCrew } from "./useLastCrew";
 import type { TaskFormState } from "./useTaskForm";
 
 /**
@@ -31,22 +33,39 @@ export function useManyTasks(state: TaskFormState, members: readonly Member[], i
   const [proposal, setProposal] = useState<Proposal>();
   const [assignBatch] = useState(() => createBatchAssigner(workspace));
   const [addRoutines] = useState(() => createRoutineAdder(workspace));
+  const lastCrew = useLastCrew();
 
   const chosenIds = firstId ? [userIdSchema.parse(firstId), ...(isMany ? otherIds : [])] : [];
-  const sharers = [...new Set(chosenIds)].map(people.sharerOf);
+  const sharerIds = [...new Set(chosenIds)];
+  const sharers = sharerIds.map(people.sharerOf);
+  const canBeChosen = (userId: UserId) => people.options.some(({ value }) => value === userId);
 
-  function finish(message: string) {
+  function finish() {
     setProposal(undefined);
-    showToast(message);
+    if (isMany) lastCrew.remember(sharerIds);
     state.leaveSaved();
   }
 
   async function create(routines: RoutineValues[]) {
     await addRoutines(routines);
-    finish(t("routines.saved", { count: routines.length }));
+    showToast(t("routines.saved", { count: routines.length }));
+    finish();
   }
 
-  function propose({
+  async function assign(tasks: TaskValues[]) {
+    tellWithUndo(t("plan.assigned", { count: tasks.length }), await assignBatch(tasks));
+    finish();
+  }
+
+  /** The tasks that the new ones must follow. Undefined if they cannot be loaded. */
+  async function readHeld(date: string) {
+    if (!isMany) return [];
+    const held = await readTasksOn(workspace, date, sharerIds).catch(() => undefined);
+    // A routine's times must not depend on what happens only on its first date.
+    return repeat ? held?.filter((task) => task.routineId) : held;
+  }
+
+  async function propose({
     assigneeId: _,
     title: lines,
     date,
@@ -55,16 +74,17 @@ export function useManyTasks(state: TaskFormState, members: readonly Member[], i
   }: TaskValues) {
     const titles = isMany ? readTitles(lines, LIMITS.tasksPerRequest).titles : [lines];
     const untimed = titles.map((title) => ({ ...fields, title }));
-    const shares = timedShares(untimed, sharers, { start: fields.start, overnight });
+    const held = await readHeld(date);
+    const shares = timedShares(untimed, sharers, { start: fields.start, overnight }, held);
     if (!shares) return state.form.setError("start", { message: doesNotFit(overnight) });
-    const note = sharers.length > 1 ? people.note : undefined;
+    const sharingNote = sharers.length > 1 ? people.note : undefined;
+    const note = held ? sharingNote : t("plan.loadsUnknown");
 
     if (!repeat) {
       const tasks = shares.flatMap((share) =>
         share.tasks.map((task) => ({ ...task, assigneeId: share.person.userId, date, overnight })),
       );
-      const save = () =>
-        assignBatch(tasks).then(() => finish(t("plan.assigned", { count: tasks.length })));
+      const save = () => assign(tasks);
       const saveLabel = t("plan.save", { count: tasks.length });
       return setProposal({
         when: shortDate(date, today),
@@ -88,12 +108,13 @@ export function useManyTasks(state: TaskFormState, members: readonly Member[], i
     chosenDate,
     options: people.options,
     sharers,
+    lastCrew: lastCrew.ids.filter(canBeChosen).map(people.sharerOf),
     setOtherIds,
     repeat,
     setRepeat,
     proposal,
     closeProposal: () => setProposal(undefined),
-    preview: state.submitWith(async (values) => propose(values)),
+    preview: state.submitWith(propose),
   };
 }
 

@@ -16,13 +16,22 @@ import { CheckChips } from "../common/form/CheckChips";
 import { SwitchRow } from "../common/form/SwitchRow";
 import { Screen } from "../common/layout/Screen";
 import { MemberName } from "../common/member/MemberName";
+import { firstFew, tellWithUndo } from "../common/plan/tellOutcome";
 import { NotLoaded } from "../common/refresh/NotLoaded";
-import { showToast } from "../common/sheet/Toast";
 import { Heading } from "../common/text/Text";
 
 function copyOf(task: Task, date: LocalDate) {
   const { assigneeId, title, description, typeId, start, overnight, durationMin, points } = task;
   return { assigneeId, title, description, typeId, date, start, overnight, durationMin, points };
+}
+
+function describeExisting(tasks: Task[], today: LocalDate) {
+  const each = (word: (task: Task) => string) => firstFew([...new Set(tasks.map(word))]);
+  return t("plan.copy.existing", {
+    count: tasks.length,
+    dates: each((task) => shortDate(task.date, today)),
+    titles: each((task) => task.title),
+  });
 }
 
 type Props = { date: LocalDate; memberId: UserId; tasks: readonly Task[]; onDone: () => void };
@@ -35,7 +44,8 @@ function CopyForm({ date, memberId, tasks, onDone }: Props) {
   const [dates, setDates] = useState<LocalDate[]>([]);
   const singleTasks = tasks.filter((task) => !task.routineId);
   const [withRoutines, setWithRoutines] = useState(singleTasks.length === 0);
-  const [assignBatch] = useState(() => createBatchAssigner(workspace));
+  const [assignBatch] = useState(() => createBatchAssigner(workspace, { skipExisting: true }));
+  const [nothingNew, setNothingNew] = useState<string>();
   const { run, isBusy, error } = useWrite();
 
   const copied = withRoutines ? tasks : singleTasks;
@@ -44,8 +54,17 @@ function CopyForm({ date, memberId, tasks, onDone }: Props) {
   const chosen = dates.map((each) => shortDate(each, today)).join(", ");
 
   async function copy() {
-    await assignBatch(dates.flatMap((to) => copied.map((task) => copyOf(task, to))));
-    showToast(t("plan.copy.done", { count: dates.length }));
+    setNothingNew(undefined);
+    const outcome = await assignBatch(
+      dates.flatMap((to) => copied.map((task) => copyOf(task, to))),
+    );
+    const { existing } = outcome;
+    const notes = existing.length > 0 ? [describeExisting(existing, today)] : [];
+    if (outcome.count === 0) return setNothingNew(notes[0]);
+
+    const gotSome = (to: LocalDate) =>
+      existing.filter((task) => task.date === to).length < copied.length;
+    tellWithUndo(t("plan.copy.done", { count: dates.filter(gotSome).length }), outcome, notes);
     onDone();
   }
 
@@ -74,6 +93,7 @@ function CopyForm({ date, memberId, tasks, onDone }: Props) {
           onChange={setWithRoutines}
         />
       )}
+      <Banner tone="accent" message={nothingNew} />
       <Banner message={error} />
       <Button
         label={t("plan.copy.save")}

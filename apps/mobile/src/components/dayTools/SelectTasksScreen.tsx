@@ -49,7 +49,7 @@ export function SelectTasksScreen({ route, navigation }: RouteProps<"SelectTasks
     const title = t("plan.select.deleteQuestion", { count });
     if (!(await confirm({ title, message: t("plan.select.deleteWarning") }))) return;
     await deleting.run(async () => {
-      tellOutcome("deleted", selected, await deleteTasks(workspace, selected));
+      tellOutcome("deleted", await deleteTasks(workspace, selected));
       finish();
     });
   }

@@ -95,7 +95,7 @@ export function useDayChange(day: MemberOnDay, onDone: () => void) {
     const given = (left ?? []).flatMap(({ task, taker }) =>
       taker ? { task, assigneeId: taker.userId } : [],
     );
-    tellOutcome("handedOn", given, await changeTasks(workspace, given));
+    tellOutcome("handedOn", await changeTasks(workspace, given));
     close();
   }
 

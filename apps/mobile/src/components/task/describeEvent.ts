@@ -51,6 +51,7 @@ function detailsOf(
     case "assigned":
       return [givenTo];
     case "edited":
+    case "restored":
       return describeEdits(event.changes ?? {}, present);
     case "completed":
       return [

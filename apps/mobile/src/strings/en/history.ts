@@ -9,6 +9,7 @@ export const history = {
     completed: "Completed by {{name}}",
     reopened: "Reopened by {{name}}",
     deleted: "Deleted by {{name}}",
+    restored: "Undone by {{name}}",
     flagged: "Flagged by {{name}}",
     flag_withdrawn: "Flag withdrawn by {{name}}",
     flag_dismissed: "Flag dismissed by {{name}}",

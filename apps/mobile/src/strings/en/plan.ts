@@ -2,7 +2,8 @@
 export const plan = {
   many: "Many tasks",
   titles: "Titles, one a line",
-  titlesHint: "Room 101-120 makes 20 tasks. Put a line in quotes to keep it as one.",
+  titlesHint:
+    "Room 101-120 makes 20 tasks, and Room 301, 304 two. Put a line in quotes to keep it as one.",
   noTitles: "Type at least one title",
   tooManyTitles: "At most {{most}} tasks at a time",
   badTitle: "“{{title}}”: {{problem}}",
@@ -22,6 +23,18 @@ export const plan = {
   save_other: "Save {{count}} tasks",
   assigned_one: "{{count}} task assigned.",
   assigned_other: "{{count}} tasks assigned.",
+  lastCrew: "As last time: {{names}}",
+  andMore: "{{first}} and {{more}} more",
+  whose: { from: "From {{names}}", to: "For {{names}}" },
+
+  undo: {
+    action: "Undo",
+    running: "Undoing…",
+    done_one: "Undone for {{count}} task.",
+    done_other: "Undone for {{count}} tasks.",
+    nothing: "Nothing was undone.",
+    failed: "Undo wasn't confirmed. Try again.",
+  },
 
   copy: {
     open: "Copy day",
@@ -34,6 +47,8 @@ export const plan = {
     withRoutinesHint: "A routine makes its own tasks, so a copy may double them.",
     tooMany: "At most {{most}} tasks at a time. Choose fewer dates.",
     save: "Copy",
+    existing_one: "{{count}} task is on {{dates}} already, and was skipped: {{titles}}.",
+    existing_other: "{{count}} tasks are on {{dates}} already, and were skipped: {{titles}}.",
     done_one: "Copied to {{count}} date.",
     done_other: "Copied to {{count}} dates.",
   },
@@ -56,7 +71,7 @@ export const plan = {
     delete: "Delete",
     deleteQuestion_one: "Delete {{count}} task?",
     deleteQuestion_other: "Delete {{count}} tasks?",
-    deleteWarning: "They no longer count in any completion rate. This can't be undone.",
+    deleteWarning: "They no longer count in any completion rate.",
     reassigned_one: "{{count}} task reassigned.",
     reassigned_other: "{{count}} tasks reassigned.",
     handedOn_one: "{{count}} task was handed on.",

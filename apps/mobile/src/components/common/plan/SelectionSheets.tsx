@@ -4,8 +4,10 @@ import { useState } from "react";
 
 import { changeTasks } from "../../../data/writes/taskBatches";
 import { usePresent, useToday, useWorkspace } from "../../../hooks/SessionContext";
+import { useRotaDay } from "../../../hooks/useRota";
 import { useTeam } from "../../../hooks/useTeam";
 import { useWrite } from "../../../hooks/useWrite";
+import { shortDate } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
 import { Banner } from "../control/Banner";
 import { Button } from "../control/Button";
@@ -57,7 +59,7 @@ export function ReassignSheet({ tasks, onDone, onClose }: Props) {
   const leavesMisses = tasks.some((task) => !task.excuse && isItsDayOver(task, present));
 
   async function send() {
-    tellOutcome("reassigned", tasks, await changeTasks(workspace, given));
+    tellOutcome("reassigned", await changeTasks(workspace, given));
     onDone();
   }
 
@@ -85,10 +87,15 @@ export function MoveSheet({ tasks, onDone, onClose }: Props) {
   const workspace = useWorkspace();
   const today = useToday();
   const [to, setTo] = useState(laterOf(addDays(tasks[0]?.date ?? today, 1), today));
+  const warnings = useRotaDay(to)
+    .filter((day) => !day.available && tasks.some((task) => task.assigneeId === day.userId))
+    .map(({ away, displayName: name, date }) =>
+      t(away ? "rota.warning.away" : "rota.warning.off", { name, date: shortDate(date, today) }),
+    );
 
   async function send() {
     const shown = tasks.map((task) => ({ task }));
-    tellOutcome("moved", tasks, await changeTasks(workspace, shown, { date: to }));
+    tellOutcome("moved", await changeTasks(workspace, shown, { date: to }));
     onDone();
   }
 
@@ -101,6 +108,7 @@ export function MoveSheet({ tasks, onDone, onClose }: Props) {
         value={to}
         onChange={setTo}
       />
+      <Banner tone="accent" message={warnings.join("\n") || undefined} />
       <SendButtons
         canSend={isDate(to) && tasks.some((task) => task.date !== to)}
         send={send}

@@ -1,5 +1,5 @@
 import { LIMITS, type RotaDay, type UserId } from "@shiftpoints/contract";
-import { shareOut } from "@shiftpoints/rules";
+import { shareOut, type TimedWork } from "@shiftpoints/rules";
 
 import type { RoutineValues } from "../../../data/writes/routines";
 import { t } from "../../../strings/i18n";
@@ -14,14 +14,16 @@ export type Sharer = {
 };
 export type Share<Task> = { person: Sharer; tasks: Task[] };
 
-/** Each person's share, timed from `first`. Null if somebody's does not fit in the day. */
+/** Each person's share, timed from `first` around her `held` tasks. Null if one does not fit. */
 export function timedShares<Task extends { durationMin: number }>(
   tasks: readonly Task[],
   people: readonly Sharer[],
   first: { start: string; overnight: boolean },
+  held: readonly (TimedWork & { assigneeId: UserId })[] = [],
 ) {
   const shares = shareOut(tasks, people).flatMap((share) => {
-    const timed = inTurn(share.tasks, first);
+    const own = held.filter((task) => task.assigneeId === share.person.userId);
+    const timed = inTurn(share.tasks, first, own);
     return timed ? { person: share.person, tasks: timed } : [];
   });
   return shares.length === people.length ? shares : null;

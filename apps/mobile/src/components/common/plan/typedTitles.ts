@@ -1,5 +1,5 @@
 import { assignTaskRequest } from "@shiftpoints/contract";
-import { NIGHT_ENDS, startsInTurn, titlesOfLines } from "@shiftpoints/rules";
+import { NIGHT_ENDS, startsInTurn, type TimedWork, titlesOfLines } from "@shiftpoints/rules";
 import * as z from "zod/mini";
 
 import { t } from "../../../strings/i18n";
@@ -23,10 +23,12 @@ export function readTitles(lines: string, most: number): { titles: string[]; err
 export function inTurn<Task extends { durationMin: number }>(
   tasks: readonly Task[],
   first: { start: string; overnight: boolean },
+  held: readonly TimedWork[] = [],
 ) {
   const starts = startsInTurn(
     first,
     tasks.map((task) => task.durationMin),
+    held,
   );
   const timed = tasks.flatMap((task, place) => {
     const start = starts[place];

@@ -1,0 +1,63 @@
+import type { ChangedBatch, SeenByManager, TaskId } from "@shiftpoints/contract";
+import { partition, uniq } from "es-toolkit/array";
+
+import { within } from "../../infra/database/database";
+import { changeManyTasks } from "../../ledger/changeTasks";
+import type { LedgerTask } from "../../ledger/ledger";
+import { lockAllMembers } from "../../ledger/memberRepository";
+import { readLedger } from "../../ledger/readLedger";
+import type { ActiveMember } from "../../lib/caller";
+import type { Services } from "../../lib/services";
+import { alignRoutinesOf, type Planning } from "../../planning/alignRoutines";
+import { lockCompany } from "../company/companyRepository";
+import { taskIn } from "../task/taskUsecase";
+import { type BatchStep, decideUndo } from "./decideUndo";
+import { deleteExceptionsOf, readOwnLastEvents } from "./undoRepository";
+
+/** The routine or the rota may have changed while these tasks did not follow them. */
+async function followRoutinesAgain(planning: Planning, restored: LedgerTask[]) {
+  const tasks = restored.filter((task) => task.routineItemId);
+  if (tasks.length === 0) return;
+  await deleteExceptionsOf(planning.tx, tasks);
+  await alignRoutinesOf(planning, uniq(tasks.map((task) => task.assigneeId)));
+}
+
+/** Takes back the caller's own batch change, for each task to which nothing has happened since. */
+export function undoBatch(
+  { database, clock }: Pick<Services, "database" | "clock">,
+  caller: ActiveMember,
+  named: (SeenByManager & { id: TaskId })[],
+): Promise<ChangedBatch> {
+  const taskIds = named.map(({ id }) => id);
+  return database.transaction(async (tx) => {
+    // Locked first, so that no change falls between reading the histories and the tasks.
+    const { timeZone } = await lockCompany(tx, caller.companyId);
+    await lockAllMembers(tx, caller.companyId);
+    const author = { ...caller, zone: timeZone };
+
+    const lastEvents = await readOwnLastEvents(tx, author, taskIds);
+    const steps = named.flatMap((shown): BatchStep[] => {
+      const event = lastEvents.get(shown.id);
+      return event?.details.before
+        ? [{ ...shown, at: event.at, before: event.details.before }]
+        : [];
+    });
+    const days = steps.map(({ before: { assigneeId, date } }) => ({ assigneeId, date }));
+    const { changes } = await changeManyTasks(
+      { database: within(tx), clock },
+      author,
+      { taskIds, days },
+      (ledger) => ({ changes: decideUndo(ledger, steps) }),
+    );
+    const restored = changes.flatMap(({ task }) => task ?? []);
+    await followRoutinesAgain({ tx, clock, author }, restored);
+
+    const after = await readLedger(tx, author, { taskIds }, clock);
+    const restoredIds = new Set(restored.map(({ id }) => id));
+    // An undo whose answer was lost is sent again, and finds its own event.
+    const isRestored = (id: TaskId) =>
+      restoredIds.has(id) || lastEvents.get(id)?.kind === "restored";
+    const [back, skipped] = partition(taskIds, (id) => isRestored(id) && after.tasks.has(id));
+    return { tasks: back.map((id) => taskIn(after, id)), skipped };
+  });
+}

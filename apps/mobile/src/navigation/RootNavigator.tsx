@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { useRef, useState } from "react";
 
+import { View } from "../components/common/base/View";
 import { CrashGuard } from "../components/common/layout/CrashGuard";
 import { cancelConfirmation } from "../components/common/sheet/ConfirmSheet";
 import { DayScreen } from "../components/day/DayScreen";
@@ -14,6 +15,7 @@ import { laterScreen, managerScreen, useScreensAhead } from "./lazyScreens";
 import { linkingFrom } from "./linking";
 import { navigationRef } from "./navigationRef";
 import { Stack } from "./navigators";
+import { markRail, Rail } from "./Rail";
 import { Tabs } from "./Tabs";
 import { followWaitingLink } from "./waitingLink";
 
@@ -74,6 +76,7 @@ export function RootNavigator() {
     const key = navigationRef.getCurrentRoute()?.key;
     if (key !== shownRoute.current) cancelConfirmation();
     shownRoute.current = key;
+    markRail();
     followWaitingLink();
   }
 
@@ -87,6 +90,12 @@ export function RootNavigator() {
       documentTitle={{ formatter: () => t("common.appName") }}
     >
       <Stack.Navigator
+        layout={({ children }) => (
+          <View className="flex-1 flex-row">
+            {atWork && <Rail isManager={atWork.membership.role === "manager"} />}
+            <View className="min-w-0 flex-1">{children}</View>
+          </View>
+        )}
         screenOptions={SCREEN_OPTIONS}
         screenLayout={({ route, children }) => (
           <CrashGuard screen={route.name}>{children}</CrashGuard>

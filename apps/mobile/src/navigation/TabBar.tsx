@@ -6,15 +6,16 @@ import Users from "@lucide/icons/icons/users";
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { memo } from "react";
 
-import { Icon } from "../components/common/base/Icon";
+import { type Glyph, Icon } from "../components/common/base/Icon";
 import { Pressable } from "../components/common/base/Pressable";
+import type { TabRoutes } from "../components/common/base/routes";
 import { View } from "../components/common/base/View";
 import { Text } from "../components/common/text/Text";
 import { useTextScale } from "../components/common/text/textScale";
 import { t } from "../strings/i18n";
 import { CONTENT_WIDTH } from "../theme/theme";
 
-const TABS = [
+export const TABS = [
   { name: "Week", glyph: CalendarDays },
   { name: "Today", glyph: ClipboardList },
   { name: "Performance", glyph: ChartLine },
@@ -29,10 +30,18 @@ const MOST_LABEL_SCALE = 1.25;
 const BAR_MARK = "mb-1 h-1 w-8 rounded-b-sm";
 const RAIL_MARK = "absolute left-0 top-4 h-8 w-1 rounded-r-sm";
 
-type TabProps = (typeof TABS)[number] &
-  Pick<BottomTabBarProps, "navigation"> & { isSelected: boolean; isRail: boolean };
+export type Destination = keyof TabRoutes | "Rota" | "Routines" | "Reports";
 
-const Tab = memo(function Tab({ name, glyph, isSelected, isRail, navigation }: TabProps) {
+type TabProps = {
+  name: Destination;
+  glyph: Glyph;
+  isSelected: boolean;
+  isRail?: boolean;
+  onOpen: (name: Destination) => void;
+};
+
+export const TabButton = memo(function TabButton(props: TabProps) {
+  const { name, glyph, isSelected, isRail, onOpen } = props;
   const fontSize = LABEL_SIZE * Math.min(useTextScale(), MOST_LABEL_SCALE);
   const label = t(`common.tabs.${name}`);
   return (
@@ -40,7 +49,7 @@ const Tab = memo(function Tab({ name, glyph, isSelected, isRail, navigation }: T
       role="tab"
       aria-label={label}
       aria-selected={isSelected}
-      onPress={() => navigation.navigate(name)}
+      onPress={() => onOpen(name)}
       className={`min-h-14 items-center gap-0.5 active:opacity-70 ${isRail ? "relative px-2 py-3" : "min-w-12 grow pb-1.5"}`}
     >
       <View
@@ -59,36 +68,23 @@ const Tab = memo(function Tab({ name, glyph, isSelected, isRail, navigation }: T
   );
 });
 
-/** Along the bottom, or as a rail down the left. */
-export function TabBar({
-  state,
-  navigation,
-  insets,
-  isRail,
-}: BottomTabBarProps & { isRail: boolean }) {
+/** Along the bottom of a window that is too narrow for the rail. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const selected = state.routes[state.index]?.name;
   return (
     <View
       role="navigation"
       testID="tabs"
-      className={`border-line bg-surface ${isRail ? "border-r" : "border-t"}`}
-      style={
-        isRail
-          ? { paddingTop: insets.top, paddingLeft: insets.left }
-          : { paddingBottom: insets.bottom }
-      }
+      className="border-t border-line bg-surface"
+      style={{ paddingBottom: insets.bottom }}
     >
-      <View
-        role="tablist"
-        className={isRail ? "min-w-24 flex-col pt-2" : `flex-row ${CONTENT_WIDTH}`}
-      >
+      <View role="tablist" className={`flex-row ${CONTENT_WIDTH}`}>
         {TABS.filter(({ name }) => state.routeNames.includes(name)).map((tab) => (
-          <Tab
+          <TabButton
             key={tab.name}
             {...tab}
             isSelected={tab.name === selected}
-            isRail={isRail}
-            navigation={navigation}
+            onOpen={navigation.navigate}
           />
         ))}
       </View>

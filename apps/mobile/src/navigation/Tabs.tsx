@@ -18,11 +18,11 @@ export function Tabs() {
   return (
     <Tab.Navigator
       initialRouteName={opensOnTeam ? "Team" : "Week"}
-      tabBar={(props) => <TabBar {...props} isRail={hasRail} />}
+      tabBar={(props) => (hasRail ? null : <TabBar {...props} />)}
       screenLayout={({ route, children }) => (
         <CrashGuard screen={route.name}>{children}</CrashGuard>
       )}
-      screenOptions={{ headerShown: false, tabBarPosition: hasRail ? "left" : "bottom" }}
+      screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Week" component={OwnWeekScreen} />
       {isManager && <Tab.Screen name="Today" component={TodayScreen} />}

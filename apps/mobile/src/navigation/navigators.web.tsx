@@ -52,16 +52,14 @@ type TabsProps = {
 function TabNavigator({ tabBar, ...props }: TabsProps) {
   const { state, descriptors, navigation, render } = useNavigationBuilder(TabRouter, props);
   const bar = tabBar({ state, navigation, insets: useSafeAreaInsets() });
-  const isRail = props.screenOptions.tabBarPosition === "left";
   return render(
-    <View className={`flex-1 ${isRail ? "flex-row" : "flex-col"}`}>
-      {isRail && bar}
+    <View className="flex-1">
       <View className="scenes flex-1">
         {state.routes.map(({ key }, index) => (
           <Scene key={key} isLazy descriptor={descriptors[key]} isCovered={index !== state.index} />
         ))}
       </View>
-      {!isRail && bar}
+      {bar}
     </View>,
   );
 }

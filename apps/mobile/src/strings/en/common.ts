@@ -27,6 +27,9 @@ export const common = {
     Today: "Today",
     Performance: "Performance",
     Team: "Team",
+    Rota: "Rota",
+    Routines: "Routines",
+    Reports: "Reports",
     Profile: "Profile",
   },
 } as const;

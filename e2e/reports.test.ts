@@ -18,6 +18,8 @@ async function lastWeek({ server, maria, ana }) {
 test("last week's points are a file in four taps, and a row opens that person's Performance", async () => {
   // The first tap has opened Team.
   const { app } = await openAsManager(lastWeek, { width: 320, colorScheme: "dark" });
+  // Reports is the last of its tools, and is in view without scrolling.
+  expect((await app.control("Reports").boundingBox()).y).toBeLessThan(300);
   await app.tap("Reports", "Previous week");
   const [file] = await Promise.all([app.page.waitForEvent("download"), app.tap("Team CSV")]);
 
@@ -43,12 +45,15 @@ test("at a desk any range can be typed, the report prints whole, and Team steps 
   await app.control("Any range", "radio").press("Enter");
   await app.fill({ From: "2027-02-01" });
   await app.see("The last day cannot be before the first");
+  for (const file of ["Team CSV", "Tasks CSV"]) {
+    expect(await app.control(file).isDisabled()).toBe(true);
+  }
   await app.fill({ From: "2026-12-01" });
   await app.see("1 done · 1 missed · 1 excused");
   await expectAccessible(app.page);
 
   await app.page.emulateMedia({ media: "print" });
   expect(await app.page.locator("body").innerText()).toMatch(
-    /^Hotel Demo · 1 Dec – 17 Jan 2027\n.*Ana\t1\t1\t0\t1\t20\t0\t50%.*Stairs\t1\s*$/s,
+    /^Hotel Demo · 1 Dec – 17 Jan 2027\n.*Ana\t1\t1\t0\t1\t20\t0\t20\t50%.*Stairs\t1\s*$/s,
   );
 });

@@ -1,6 +1,7 @@
-import { IMPORT_COLUMNS } from "@shiftpoints/contract";
+import { type Flag, flagsOf, IMPORT_COLUMNS } from "@shiftpoints/contract";
 import { type Present, taskState, type ZoneHistory, zoneAt } from "@shiftpoints/rules";
 
+import { MANAGER, toFlags } from "../../ledger/flagView";
 import type { StoredTask } from "../../ledger/taskView";
 import { ABOUT_COLUMNS, type Cell, wallTime } from "./csv";
 
@@ -16,6 +17,7 @@ export const TASK_COLUMNS = [
   "excused because",
   ...ABOUT_COLUMNS,
   "handed on",
+  "flagged by",
 ];
 
 export function taskRow(
@@ -24,6 +26,9 @@ export function taskRow(
   present: Present,
   zones: ZoneHistory,
 ): Cell[] {
+  const flags = flagsOf(toFlags(task, MANAGER));
+  const linePerFlag = (textOf: (flag: Flag) => string | null) =>
+    flags.some(textOf) ? flags.map(textOf).join("\n") : null;
   return [
     member.email,
     task.title,
@@ -38,9 +43,10 @@ export function taskRow(
     task.excuse ? "excused" : taskState(task, present),
     task.completedAt && wallTime(Date.parse(task.completedAt), zoneAt(task.completedAt, zones)),
     task.note,
-    task.flag?.reason ?? null,
-    task.flag?.note ?? null,
+    linePerFlag((flag) => flag.reason),
+    linePerFlag((flag) => flag.note),
     task.excuse?.reason ?? null,
     task.handedOnAs && "yes",
+    linePerFlag((flag) => flag.handOver?.userName ?? member.name),
   ];
 }

@@ -25,7 +25,7 @@ test("a file keeps titles as text in any script, says what it is, and imports ag
     /^\uFEFFassignee,title,date,start,minutes,points,type,description,/,
   );
   expect(body.toString()).toContain(
-    ",excused because,report from,report to,report made,handed on\r\n",
+    ",excused because,report from,report to,report made,handed on,flagged by\r\n",
   );
   expect(rowsOf(body).filter(({ title }) => /^[=+@-]/.test(title))).toEqual([]);
   expect(rowsOf(body)[0]).toMatchObject({
@@ -244,4 +244,23 @@ test("the board, the report and both files equal a naive count and each member's
     endOnFailure: true,
   });
   expect(seen.size).toBe(5);
+});
+
+test("the tasks file has a line for each flag, also one from before a hand-over", async () => {
+  const { maria, ana } = await api.team();
+  const ben = await api.hire(maria, "Ben");
+  const { id, givenAt } = await api.assign(maria, ana);
+  api.clock.advance(HOUR_MS);
+  await api.ok(maria, `PATCH /tasks/${id}`, { assigneeId: ben.userId });
+  await api.call(ana, `POST /tasks/${id}/complete`, { completedAt: givenAt, note: "All done" });
+  await api.ok(ben, `POST /tasks/${id}/flag`, { reason: "no_access", note: "Locked" });
+
+  expect(rowsOf(await api.ok(maria, `GET /reports/tasks.csv?${WEEK}`))).toMatchObject([
+    {
+      name: "Ben",
+      flag: "did_it\nno_access",
+      "flag note": "All done\nLocked",
+      "flagged by": "Ana\nBen",
+    },
+  ]);
 });

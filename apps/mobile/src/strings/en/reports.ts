@@ -21,6 +21,7 @@ export const reports = {
     excused: "Excused",
     taskPoints: "Task points",
     bonusPoints: "Bonus",
+    totalPoints: "Total points",
     completionRate: "Rate",
   },
   mostMissed: "Most often missed",

@@ -21,9 +21,9 @@ import {
 export function ColumnHeadings() {
   if (!useIsWide()) return null;
   return (
-    <View aria-hidden className="-mb-2 flex-row justify-end gap-3 px-3">
+    <View aria-hidden className="-mb-2 flex-row justify-end px-3">
       {COLUMNS.map((column) => (
-        <Text key={column} variant="label" tone="muted" className="w-24 text-right">
+        <Text key={column} variant="label" tone="muted" className="w-20 text-right">
           {t(`reports.columns.${column}`)}
         </Text>
       ))}
@@ -60,11 +60,13 @@ export function PersonLine({ member, onPress }: { member: ReportMember; onPress:
           )}
         </View>
         {isWide ? (
-          COLUMNS.map((column) => (
-            <Text key={column} className="w-24 text-right">
-              {cellOf(member, column)}
-            </Text>
-          ))
+          <View className="flex-row">
+            {COLUMNS.map((column) => (
+              <Text key={column} className="w-20 text-right">
+                {cellOf(member, column)}
+              </Text>
+            ))}
+          </View>
         ) : (
           <Text variant="strong">{rate}</Text>
         )}

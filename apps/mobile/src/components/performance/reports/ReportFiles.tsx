@@ -12,7 +12,9 @@ import { Button } from "../../common/control/Button";
 import { FooterActions } from "../../common/layout/FooterActions";
 import { useIsNarrow } from "../../common/layout/width";
 
-function FileButton({ file, range }: { file: ReportFile; range: DateRange }) {
+type Props = { range: DateRange; isDisabled: boolean };
+
+function FileButton({ file, range, isDisabled }: Props & { file: ReportFile }) {
   const { send } = useWorkspace();
   const { run, isBusy, error } = useWrite();
   const isNarrow = useIsNarrow();
@@ -25,18 +27,19 @@ function FileButton({ file, range }: { file: ReportFile; range: DateRange }) {
         glyph={isNarrow ? undefined : Download}
         label={t(`reports.files.${file}`)}
         isBusy={isBusy}
+        isDisabled={isDisabled}
         onPress={() => run(async () => shareCsv(name, await fetchReportFile(send, file, range)))}
       />
     </View>
   );
 }
 
-export function ReportFiles({ range }: { range: DateRange }) {
+export function ReportFiles(props: Props) {
   return (
     <FooterActions>
       <View className="flex-row flex-wrap items-end gap-2">
-        <FileButton file="team" range={range} />
-        <FileButton file="tasks" range={range} />
+        <FileButton file="team" {...props} />
+        <FileButton file="tasks" {...props} />
       </View>
     </FooterActions>
   );

@@ -25,7 +25,9 @@ export function ReportsScreen(props: RouteProps<"Reports">) {
   const choice = useReportRange(props);
   const { range, kind } = choice;
   const live = useResource(reportResource(range), "always");
-  const report = live.data;
+  // `range` is then the last valid one, which is not what the fields say.
+  const isInvalid = Boolean(choice.typedError);
+  const report = isInvalid ? undefined : live.data;
 
   const changedAsOf = (date: string) =>
     report?.changedAt
@@ -40,7 +42,7 @@ export function ReportsScreen(props: RouteProps<"Reports">) {
       live={live}
       notDownloaded={t("reports.notDownloaded")}
       top={<RangeControl {...choice} />}
-      footer={<ReportFiles range={range} />}
+      footer={<ReportFiles range={range} isDisabled={isInvalid} />}
       list={{
         rows: report?.members ?? [],
         firstRows: 5,

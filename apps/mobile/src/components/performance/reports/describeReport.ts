@@ -14,11 +14,14 @@ export const COLUMNS = [
   "excused",
   "taskPoints",
   "bonusPoints",
+  "totalPoints",
   "completionRate",
 ] as const;
 
-export const cellOf = (figures: ReportFigures, column: (typeof COLUMNS)[number]): string =>
-  column === "completionRate" ? percent(figures[column]) : String(figures[column]);
+export function cellOf(figures: ReportFigures, column: (typeof COLUMNS)[number]): string {
+  if (column === "totalPoints") return String(figures.taskPoints + figures.bonusPoints);
+  return column === "completionRate" ? percent(figures[column]) : String(figures[column]);
+}
 
 export const nameOf = (member: ReportMember): string =>
   dotted(personName(member), !member.active && t("reports.hasLeft"));

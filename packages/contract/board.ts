@@ -64,6 +64,9 @@ export const boardSchema = z.object({
     .check(
       z.describe("The assignees of `flagged` who are no longer among `members`. Always sent."),
     ),
+  formerMembersWork: z
+    .optional(z.object({ tasks: count, completed: count }))
+    .check(z.describe("The date's tasks of those who are no longer among `members`. Always sent.")),
   notes: tasks.check(z.describe("Completed tasks with a note, newest first.")),
   uncovered: routineDates.check(z.describe("Today's board looks 14 days ahead.")),
   overfull: routineDates.check(z.describe("As `uncovered`, where a member's day had no room.")),

@@ -12,6 +12,7 @@ import {
   seenByManager,
   type Task,
 } from "./task";
+import { meanwhileSchema } from "./taskHistory";
 
 type Flagged = Pick<Task, "flag" | "moreFlags">;
 
@@ -90,5 +91,6 @@ export type TaskToSettle = SettleRequest["tasks"][number];
 export const settledSchema = z.object({
   settled: z.array(taskIdSchema).check(z.describe("Now as the action wants them.")),
   skipped: z.array(taskIdSchema).check(z.describe("Gone, or changed since the caller saw them.")),
+  meanwhile: meanwhileSchema,
 });
 export type Settled = z.infer<typeof settledSchema>;

@@ -19,6 +19,7 @@ const rotaDaySchema = z
     available: z.boolean(),
     taskCount: count,
     plannedMin: count.check(z.describe("The minutes of that day's tasks, done or not.")),
+    remainingMin: z.optional(count).check(z.describe("Those not done yet. Always sent.")),
   })
   .register(z.globalRegistry, { id: "RotaDay" });
 export type RotaDay = z.infer<typeof rotaDaySchema>;

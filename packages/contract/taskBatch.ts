@@ -4,6 +4,7 @@ import { body, localDate, sentTaskId, trueOrFalse } from "./fields";
 import { taskIdSchema } from "./ids";
 import { LIMITS } from "./limits";
 import { assignTaskRequest, seenByManager, taskSchema } from "./task";
+import { meanwhileSchema } from "./taskHistory";
 
 const MOST = LIMITS.tasksPerRequest;
 
@@ -60,6 +61,7 @@ export const changedBatchSchema = z.object({
   skipped: z
     .array(taskIdSchema)
     .check(z.describe("Completed, deleted, or no longer as they were shown.")),
+  meanwhile: meanwhileSchema,
 });
 export type ChangedBatch = z.infer<typeof changedBatchSchema>;
 
@@ -67,5 +69,6 @@ export const deletedBatchSchema = z.object({
   skipped: z
     .array(taskIdSchema)
     .check(z.describe("Kept: completed, or no longer as they were shown.")),
+  meanwhile: meanwhileSchema,
 });
 export type DeletedBatch = z.infer<typeof deletedBatchSchema>;

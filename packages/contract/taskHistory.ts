@@ -1,7 +1,7 @@
 import * as z from "zod/mini";
 
 import { count, instant, localDate, localTime } from "./fields";
-import { routineIdSchema } from "./ids";
+import { routineIdSchema, taskIdSchema } from "./ids";
 import { FLAG_REASONS } from "./task";
 
 const fromTo = <Value extends z.ZodMiniType>(value: Value) => z.object({ from: value, to: value });
@@ -71,6 +71,9 @@ export const taskEventSchema = z
       .optional(count)
       .check(z.describe("With completed and credited: earned. With reopened: taken back.")),
     reason: z.optional(z.enum(FLAG_REASONS)).check(z.describe("With flagged.")),
+    flaggedAt: z
+      .optional(instant)
+      .check(z.describe("With flagged: the flag's own time. Release 1.1.0 did not keep it.")),
     departure: z
       .optional(z.enum(["returned", "dismissed"]))
       .check(
@@ -84,6 +87,11 @@ export const taskEventSchema = z
   })
   .register(z.globalRegistry, { id: "TaskEvent" });
 export type TaskEvent = z.infer<typeof taskEventSchema>;
+
+export const meanwhileSchema = z
+  .optional(z.array(z.object({ taskId: taskIdSchema, event: taskEventSchema })))
+  .check(z.describe("If any task was skipped: the latest change to each such task."));
+export type Meanwhile = z.infer<typeof meanwhileSchema>;
 
 /** Oldest first. */
 export const taskHistorySchema = z.object({ events: z.array(taskEventSchema) });

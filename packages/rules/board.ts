@@ -43,6 +43,13 @@ export function shiftPhasesAt({ now, zone, today }: Present) {
   };
 }
 
+/** Only someone who is at work can catch up. The work of someone who is away is listed by itself. */
+export function countPeopleWithLateWork(members: readonly Progress[], present: Present) {
+  const phases = members.filter(({ late, away }) => late > 0 && !away).map(shiftPhasesAt(present));
+  const behind = phases.filter((phase) => phase === "working").length;
+  return { behind, leftUndone: phases.length - behind };
+}
+
 const shareLeft = ({ tasks, completed }: Progress) => (tasks === 0 ? 0 : 1 - completed / tasks);
 
 /** By late tasks, and then by the share of the day's work that is left. */

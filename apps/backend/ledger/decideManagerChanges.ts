@@ -100,6 +100,11 @@ export function editsBetween(before: LedgerTask, after: LedgerTask): StoredEdits
   );
 }
 
+function wasReassignedAfter({ givenAt, chances, assigneeId }: LedgerTask, at?: string | null) {
+  const last = chances?.at(-1);
+  return at && last && last.assigneeId !== assigneeId && Date.parse(givenAt) > Date.parse(at);
+}
+
 /**
  * Edits, moves or reassigns a task. An excused one can only be handed on, and then counts again.
  * The ledger must hold today, where a past day's task may land.
@@ -119,7 +124,10 @@ export function decideEdit(
 
   // An edit whose answer was lost is sent again, and finds the task as it wants it.
   const isAsWanted = EDITABLE_FIELDS.every((field) => task[field] === before[field]);
-  if (isAsWanted && !before.completedAt) return [];
+  // Reassigning a miss moves it too, which is not the move that was asked for.
+  const isOthersMove =
+    fields.date && !fields.assigneeId && wasReassignedAfter(before, seenUpdatedAt);
+  if (isAsWanted && !isOthersMove && !before.completedAt) return [];
   checkSeen(before, { seenStatus, seenUpdatedAt }, present);
   checkNotCompleted(before, present);
   checkNotHandedOn(before);
@@ -198,11 +206,12 @@ export function decideReopening(
 export function decideExcuse(ledger: Ledger, taskId: TaskId, request: ExcuseRequest): TaskChange[] {
   const { present } = ledger;
   const before = existingTask(ledger, taskId);
+  const reason = request.reason || null;
+  // An excuse whose answer was lost is sent again, with the same reason.
+  if (before.excuse?.reason !== reason) checkSeen(before, request, present);
   if (before.excuse) return [];
-  checkSeen(before, request, present);
   checkNotCompleted(before, present);
 
-  const reason = request.reason || null;
   const task = { ...before, flag: null, excuse: { reason, at: toInstant(present.now) } };
   return [{ taskId, task, event: { kind: "excused", note: reason } }];
 }

@@ -47,7 +47,7 @@ function scopeOf(companyId: CompanyId, date: LocalDate, { today }: Present) {
 }
 
 const shiftsOf = (row: MemberRow, { dayBefore, date }: BoardScope) =>
-  [dayBefore, date].map((day) => ({ date: day, shift: rotaOn(day, row.rota).shift }));
+  [dayBefore, date].map((day) => ({ date: day, ...rotaOn(day, row.rota) }));
 
 function toBoardMember(row: MemberRow, scope: BoardScope, present: Present): BoardMember {
   const shifts = shiftsOf(row, scope);
@@ -93,6 +93,7 @@ async function buildBoard(db: Queryable, scope: BoardScope, present: Present) {
     members: markNamesakes(members),
     flagged: rows.flagged.map((task) => toTask(task, present, MANAGER)).sort(newestFlagFirst),
     formerMembers: rows.formerMembers,
+    formerMembersWork: rows.formerMembersWork,
     notes: toTasks(rows.notes, present, MANAGER).sort(latestCompletionFirst),
     uncovered: rows.problems.filter(({ kind }) => kind === "uncovered"),
     overfull: rows.problems.filter(({ kind }) => kind === "overfull"),
@@ -104,7 +105,7 @@ async function buildBoard(db: Queryable, scope: BoardScope, present: Present) {
   };
   const holdsUntil = boardHoldsUntil(
     rows.members.flatMap((row) => row.unfinished),
-    rows.members.flatMap((row) => shiftsOf(row, scope).flatMap(({ shift }) => shift ?? [])),
+    rows.members.flatMap((row) => shiftsOf(row, scope).flatMap(({ shifts }) => shifts)),
     present,
   );
   return { board, holdsUntil };

@@ -111,6 +111,13 @@ const formerMembers = (slot: Slots) =>
     from ${membersWithUsers}
     where memberships.id = any(array(select member_id from ${flaggedTasks(slot)})) and not active`);
 
+const formerMembersWork = (slot: Slots) => sql<{ tasks: number; completed: number }>`(
+  select json_build_object('tasks', coalesce(sum(tasks), 0), 'completed', coalesce(sum(completed), 0))
+  from memberships, lateral (
+    select tasks, completed from day_tallies
+    where member_id = memberships.id and date = ${slot("date")}::date offset 0) tally
+  where memberships.company_id = ${slot("companyId")} and not memberships.active)`;
+
 const leftWithAwayIds = (slot: Slots) => sql`
   select found.id
   from memberships,
@@ -162,6 +169,7 @@ export const selectBoardRows = prepared("selectBoardRows", (db, slot: Slots) =>
       members: memberRows(slot),
       flagged: storedTasksWithIds(sql`select id from ${flaggedTasks(slot)}`),
       formerMembers: formerMembers(slot),
+      formerMembersWork: formerMembersWork(slot),
       notes: storedTasksWithIds(noteIds(slot)),
       perhapsMissed: storedTasksWithIds(missIds(slot)),
       departures: departureRows(slot),

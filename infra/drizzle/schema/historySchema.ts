@@ -31,6 +31,7 @@ export type EventDetails = {
   completedAt?: string;
   points?: number;
   reason?: FlagReason;
+  flaggedAt?: string;
   /** With a routine's deletion of a task that was due: the task, in case it turns out to be done. */
   dropped?: Editable;
   departure?: "returned" | "dismissed";

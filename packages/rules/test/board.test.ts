@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { mostBehindFirst, presentAt, shiftPhasesAt } from "..";
+import { countPeopleWithLateWork, mostBehindFirst, presentAt, shiftPhasesAt } from "..";
 
 const idle = { shift: null, away: false, tasks: 0, completed: 0, late: 0, openFromBefore: 0 };
 const day = { start: "09:00", end: "17:00" };
@@ -29,4 +29,18 @@ test("late work counts before the share that is left", () => {
     idle,
   ];
   expect(inOrder.toReversed().sort(mostBehindFirst)).toEqual(inOrder);
+});
+
+test.each([
+  ["16:59", { behind: 2, leftUndone: 0 }],
+  ["17:00", { behind: 1, leftUndone: 1 }],
+])("at %s, only those who are still at work are behind", (time, counts) => {
+  const members = [
+    { shift: day, late: 2 },
+    { shift: { start: "14:00", end: "22:00" }, late: 1 },
+    { shift: day, completed: 2 },
+    { away: true, late: 1 },
+  ].map((fields) => ({ ...idle, date: "2027-01-06", tasks: 2, ...fields }));
+  const present = presentAt(Date.parse(`2027-01-06T${time}:00Z`), "UTC");
+  expect(countPeopleWithLateWork(members, present)).toEqual(counts);
 });

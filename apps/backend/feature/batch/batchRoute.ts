@@ -7,6 +7,7 @@ import { scopeOfEdits } from "../../ledger/ledger";
 import { readCatalog } from "../../ledger/taskRepository";
 import type { Handlers } from "../../lib/handlers";
 import type { Services } from "../../lib/services";
+import { readLatestEvents } from "../task/historyRepository";
 import { createTaskUsecase, taskIn } from "../task/taskUsecase";
 import { decideAssignments, decideDeletions, decideEdits, withoutExisting } from "./decideBatch";
 import { undoBatch } from "./undoBatch";
@@ -51,7 +52,8 @@ export function batchHandlers(services: Services): Handlers<typeof batchRoutes> 
         decideEdits(ledger, catalog, edits),
       );
       const changed = difference(scope.taskIds, skipped);
-      return { tasks: changed.map((id) => taskIn(after, id)), skipped };
+      const meanwhile = await readLatestEvents(database.db, caller, skipped);
+      return { tasks: changed.map((id) => taskIn(after, id)), skipped, meanwhile };
     },
 
     "POST /tasks/batch/delete": async ({ caller, body }) => {
@@ -60,7 +62,7 @@ export function batchHandlers(services: Services): Handlers<typeof batchRoutes> 
       const { skipped } = await changeManyTasks(services, caller, scope, (ledger) =>
         decideDeletions(ledger, shown),
       );
-      return { skipped };
+      return { skipped, meanwhile: await readLatestEvents(database.db, caller, skipped) };
     },
 
     "POST /tasks/batch/undo": ({ caller, body }) => undoBatch(services, caller, namedTasks(body)),

@@ -28,8 +28,10 @@ const selectRota = prepared("selectRota", (db, slot: Slot<DateRange & { companyI
       displayName: users.displayName,
       active: memberships.active,
       rota: rotaBetween(slot("from"), slot("to")),
-      loads: jsonRows<Pick<RotaDay, "date" | "taskCount" | "plannedMin">>(sql`
-        select date, count(*) as "taskCount", sum(duration_min) as "plannedMin" from ${countedTasks}
+      loads: jsonRows<Pick<RotaDay, "date" | "taskCount" | "plannedMin" | "remainingMin">>(sql`
+        select date, count(*) as "taskCount", sum(duration_min) as "plannedMin",
+          coalesce(sum(duration_min) filter (where completed_at is null), 0) as "remainingMin"
+        from ${countedTasks}
         where member_id = memberships.id and date between ${slot("from")} and ${slot("to")}
         group by date`),
     })
@@ -53,6 +55,7 @@ function toRotaDay(member: RotaRow, date: LocalDate): RotaDay {
     available: isAvailable(date, member),
     taskCount: load?.taskCount ?? 0,
     plannedMin: load?.plannedMin ?? 0,
+    remainingMin: load?.remainingMin ?? 0,
   };
 }
 

@@ -28,9 +28,8 @@ export function decideCredit(
 ): TaskChange[] {
   const { present } = ledger;
   const before = existingTask(ledger, taskId);
-  // A credit whose answer was lost is sent again.
-  if (before.completedAt && before.assigneeId === chosen?.userId) return [];
   checkSeen(before, seen, present);
+  if (before.completedAt && before.assigneeId === chosen?.userId) return [];
   const flag = findFlag(before, chosen ?? { reason: "did_it" });
   if (!flag || !canBeCredited(before, flag, present.today)) throw nothingToCredit();
 

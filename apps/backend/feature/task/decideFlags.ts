@@ -5,6 +5,7 @@ import { flagRefusal, type Instant, toInstant } from "@shiftpoints/rules";
 import { findFlag } from "../../ledger/flagView";
 import type { Ledger, LedgerTask, TaskChange } from "../../ledger/ledger";
 import { checkSeen, existingTask } from "../../ledger/managerChecks";
+import { ApiError } from "../../lib/apiError";
 import { excusedMeanwhile, refusalOf, takenAway } from "./employeeRefusals";
 
 export type ActionId = string | null | undefined;
@@ -49,7 +50,8 @@ export function decideFlag(
 
   const canBeTrue = claimedAt >= Date.parse(task.givenAt) && claimedAt <= present.now;
   const flag = { reason, note, at: toInstant(canBeTrue ? claimedAt : present.now), completedAt };
-  const event = { kind: "flagged", note, details: { reason, completedAt } } as const;
+  const details = { reason, completedAt, flaggedAt: flag.at };
+  const event = { kind: "flagged", note, details } as const;
   return [{ taskId, task: { ...withFlagAction(task, actionId), flag }, event }];
 }
 
@@ -67,9 +69,10 @@ export function decideFlagDismissal(
   { flag: chosen, ...seen }: Omit<TaskToSettle, "id">,
 ): TaskChange[] {
   const task = existingTask(ledger, taskId);
-  const flag = findFlag(task, chosen);
-  if (!flag) return [];
   checkSeen(task, seen, ledger.present);
+  const flag = findFlag(task, chosen);
+  if (!flag && chosen) throw new ApiError(409, "task_changed", "This flag is no longer there.");
+  if (!flag) return [];
   const left = flag.handOver ? { claims: claimsWithout(task, flag.userId) } : { flag: null };
   return [{ taskId, task: { ...task, ...left }, event: { kind: "flag_dismissed" } }];
 }
@@ -87,7 +90,8 @@ export function decideClaim(task: LedgerTask, claim: Claim, actionId: ActionId):
   if (wasCounted || isRepeated) return [];
 
   const claims = [...(claimsWithout(task, userId) ?? []), claim];
-  const event = { kind: "flagged", note, details: { reason: "did_it", completedAt } } as const;
+  const details = { reason: "did_it", completedAt, flaggedAt: claim.at } as const;
+  const event = { kind: "flagged", note, details } as const;
   return [{ taskId: task.id, task: { ...withFlagAction(task, actionId), claims }, event }];
 }
 

@@ -2,12 +2,14 @@ import type {
   SettleAction,
   Settled,
   SettleRequest,
+  TaskEvent,
   TaskId,
   TaskToSettle,
 } from "@shiftpoints/contract";
 
 import { decideLeftExcused } from "../../ledger/decideDeparture";
 import { decideExcuse, decideReopening } from "../../ledger/decideManagerChanges";
+import { findFlag } from "../../ledger/flagView";
 import type { Ledger, TaskChange } from "../../ledger/ledger";
 import { checkSeen, existingTask, shownStatus } from "../../ledger/managerChecks";
 import { ApiError } from "../../lib/apiError";
@@ -50,4 +52,28 @@ export function decideSettling(ledger: Ledger, { action, reason, tasks }: Settle
     }
   }
   return { changes, outcome };
+}
+
+/** Whether a task's latest change did just what is asked, as when an answer was lost. */
+export function isAlreadyDone(
+  { tasks, present }: Ledger,
+  { id, flag, action, reason }: TaskToSettle & Omit<SettleRequest, "tasks">,
+  latest: TaskEvent,
+): boolean {
+  const task = tasks.get(id);
+  if (!task) return false;
+  const hasSameReason = latest.note === (reason || null);
+  switch (action) {
+    case "excuse":
+      return latest.kind === "excused" && hasSameReason;
+    case "reopen":
+      return (
+        latest.kind === "reopened" && hasSameReason && shownStatus(task, present) === "assigned"
+      );
+    case "credit":
+      return latest.kind === "credited" && (!flag || flag.userId === task.assigneeId);
+    case "dismiss":
+      if (!flag && shownStatus(task, present) === "missed") return latest.kind === "miss_dismissed";
+      return latest.kind === "flag_dismissed" && !findFlag(task, flag);
+  }
 }

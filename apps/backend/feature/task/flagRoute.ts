@@ -1,18 +1,19 @@
 import type { FlagRequest, flagRoutes } from "@shiftpoints/contract";
 
 import { changeManyTasks, changeTasks } from "../../ledger/changeTasks";
-import { readCreditScope } from "../../ledger/creditScope";
 import { decideExcuse } from "../../ledger/decideManagerChanges";
-import { existingTask } from "../../ledger/managerChecks";
+import { findFlag } from "../../ledger/flagView";
+import { checkSeen, existingTask } from "../../ledger/managerChecks";
 import { notFound } from "../../lib/apiError";
 import { activeMember, type Callers } from "../../lib/caller";
 import type { Handlers } from "../../lib/handlers";
 import { isId, recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
 import { decideFlag, decideFlagDismissal, decideFlagWithdrawal } from "./decideFlags";
-import { decideSettling } from "./decideSettling";
 import { takenAway } from "./employeeRefusals";
+import { readLatestEvents } from "./historyRepository";
 import { keepAndRefuse } from "./refusedWork";
+import { settleTasks } from "./settleTasks";
 import { taskWithItsDay } from "./taskUsecase";
 
 export function flagHandlers(services: Services): Handlers<typeof flagRoutes> {
@@ -37,16 +38,23 @@ export function flagHandlers(services: Services): Handlers<typeof flagRoutes> {
 
     "DELETE /tasks/{id}/flag": async ({ caller, params, query }) => {
       const taskId = recordId(params.id, "Task");
-      await changeTasks(services, caller, { taskIds: [taskId] }, (ledger) => {
+      // A manager's queued withdrawal must not dismiss somebody else's flag.
+      const mayDismiss = caller.role === "manager" && !query.actionId;
+      const scope = { taskIds: [taskId] };
+      const { changes, after } = await changeManyTasks(services, caller, scope, (ledger) => {
         const task = existingTask(ledger, taskId);
-        // A manager's queued withdrawal must not dismiss somebody else's flag.
-        const mayDismiss = caller.role === "manager" && !query.actionId;
         if (task.assigneeId === caller.userId && (task.flag || !mayDismiss)) {
-          return decideFlagWithdrawal(task, query.actionId);
+          return { changes: decideFlagWithdrawal(task, query.actionId) };
         }
         if (!mayDismiss) throw notFound("Task");
-        return decideFlagDismissal(ledger, taskId, query);
+        return { changes: findFlag(task) ? decideFlagDismissal(ledger, taskId, query) : [] };
       });
+      if (changes.length > 0 || !mayDismiss) return;
+
+      // The flag was gone. That is as she wants it only if it went by a dismissal.
+      const latest = await readLatestEvents(services.database.db, caller, [taskId]);
+      if (latest?.[0]?.event.kind === "flag_dismissed") return;
+      checkSeen(existingTask(after, taskId), query, after.present);
     },
 
     "POST /tasks/{id}/excuse": async ({ caller, params, body }) => {
@@ -56,16 +64,6 @@ export function flagHandlers(services: Services): Handlers<typeof flagRoutes> {
       );
     },
 
-    "POST /tasks/settle": async ({ caller, body }) => {
-      const taskIds = body.tasks.map(({ id }) => id);
-      const scope =
-        body.action === "credit"
-          ? await readCreditScope(services.database.db, caller.companyId, taskIds)
-          : { taskIds };
-      const { outcome } = await changeManyTasks(services, caller, scope, (ledger) =>
-        decideSettling(ledger, body),
-      );
-      return outcome;
-    },
+    "POST /tasks/settle": ({ caller, body }) => settleTasks(services, caller, body),
   };
 }

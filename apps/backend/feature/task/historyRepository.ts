@@ -1,6 +1,6 @@
 import type { CompanyId, TaskEvent, TaskId, UserId } from "@shiftpoints/contract";
 import { memberships, taskEvents, taskTypes, users } from "@shiftpoints/infra/schema";
-import { and, eq, isNull, sql } from "drizzle-orm";
+import { and, desc, eq, inArray, isNull, sql } from "drizzle-orm";
 
 import { prepared, type Queryable, type Slot } from "../../infra/database/database";
 import type { ActiveMember } from "../../lib/caller";
@@ -47,6 +47,19 @@ function idsIn({
   return [actorId, assigneeId, handedOnTo?.assigneeId, ...edited].flatMap((id) => id ?? []);
 }
 
+async function readNames(
+  db: Queryable,
+  { companyId, role }: Pick<ActiveMember, "companyId" | "role">,
+  events: StoredEvent[],
+) {
+  const named = await selectNames(db, { ids: [...new Set(events.flatMap(idsIn))] });
+  const names = new Map(named.map((row) => [row.id, row.name]));
+  // Only a manager may see colleagues' addresses.
+  const namesakes = role === "manager" ? await readNamesakes(db, companyId) : [];
+  for (const person of namesakes) names.set(person.id, `${person.displayName} (${person.email})`);
+  return names;
+}
+
 function toEvent({ at, kind, actorId, note, details }: StoredEvent, names: Map<string, string>) {
   const nameOf = (personOrType: string) => names.get(personOrType) ?? "";
   const byName = (edit?: { from: string; to: string }) =>
@@ -83,10 +96,18 @@ export async function readHistory(
 ): Promise<TaskEvent[]> {
   const stored = await selectEvents(db, { companyId, id });
   const events = role === "manager" ? stored : withOwnNotesOnly(stored, userId);
-  const named = await selectNames(db, { ids: [...new Set(events.flatMap(idsIn))] });
-  const names = new Map(named.map((row) => [row.id, row.name]));
-  // Only a manager may see colleagues' addresses.
-  const namesakes = role === "manager" ? await readNamesakes(db, companyId) : [];
-  for (const person of namesakes) names.set(person.id, `${person.displayName} (${person.email})`);
+  const names = await readNames(db, { companyId, role }, events);
   return events.map((event) => toEvent(event, names));
+}
+
+/** The latest event of each task, a deleted one's too. It holds notes, so it is for managers. */
+export async function readLatestEvents(db: Queryable, caller: ActiveMember, ids: TaskId[]) {
+  if (ids.length === 0) return undefined;
+  const events = await db
+    .selectDistinctOn([taskEvents.taskId])
+    .from(taskEvents)
+    .where(and(inArray(taskEvents.taskId, ids), eq(taskEvents.companyId, caller.companyId)))
+    .orderBy(taskEvents.taskId, desc(taskEvents.id));
+  const names = await readNames(db, caller, events);
+  return events.map((event) => ({ taskId: event.taskId, event: toEvent(event, names) }));
 }

@@ -245,3 +245,11 @@ test("work that was done in time still counts after its miss was dismissed", asy
   const { day } = await api.complete(ana, task, { completedAt: "2027-01-06T15:00:00Z" });
   expect(day).toMatchObject({ completed: 1, counted: 1 });
 });
+
+test("the work of someone who has deleted her account is still on its day's board", async () => {
+  const { maria, ana } = await api.team();
+  await api.complete(ana, await api.assign(maria, ana));
+  expect((await api.ok(maria, "GET /board")).formerMembersWork).toEqual({ tasks: 0, completed: 0 });
+  await api.ok(ana, "DELETE /me", { password: ana.password });
+  expect((await api.ok(maria, "GET /board")).formerMembersWork).toEqual({ tasks: 1, completed: 1 });
+});

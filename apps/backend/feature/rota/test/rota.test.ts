@@ -72,6 +72,12 @@ describe("a weekly pattern", () => {
 });
 
 describe("a single day", () => {
+  test("says how many of its minutes are still to do", async () => {
+    await api.complete(ana, await api.assign(maria, ana, { durationMin: 45 }));
+    await api.assign(maria, ana);
+    expect((await rowOf(ana)).days[2]).toMatchObject({ plannedMin: 75, remainingMin: 30 });
+  });
+
   test("can have other hours, be off or be away, and be taken back", async () => {
     await setPattern(on(DAY));
     await api.assign(maria, ana, { date: "2027-01-07", durationMin: 45 });

@@ -125,6 +125,7 @@ test("several tasks are settled together, what changed meanwhile is skipped, and
   expect(await settle("excuse", [...seen, seen[0]])).toEqual({
     settled: ids.slice(0, 3),
     skipped: [ids[3]],
+    meanwhile: [{ taskId: ids[3], event: expect.objectContaining({ kind: "completed" }) }],
   });
   expect((await firstDay(ana)).excused).toHaveLength(2);
 

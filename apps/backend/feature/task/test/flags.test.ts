@@ -148,3 +148,14 @@ test("work that arrives too late is refused, and its note reaches the manager as
   expect(await kindsOf(maria, task)).toEqual(["assigned", "flagged"]);
   expect(await marias()).toMatchObject([{ about: "flagged" }]);
 });
+
+test("a flag that waited on the phone has its own time in the history too", async () => {
+  const { maria, ana } = await api.team();
+  const { id } = await api.assign(maria, ana);
+  const flaggedAt = "2027-01-06T09:30:00.000Z";
+  api.clock.set("2027-01-06T12:00:00Z");
+  const { task } = await api.ok(ana, `POST /tasks/${id}/flag`, { reason: "other", flaggedAt });
+
+  const { events } = await api.ok(maria, `GET /tasks/${id}/history`);
+  expect([task.flag.at, events.at(-1).flaggedAt]).toEqual([flaggedAt, flaggedAt]);
+});

@@ -81,7 +81,7 @@ function TaskDetail({ task, live, draft }: DetailProps) {
       ) : (
         draft.text !== task.note && <StrandedNote draft={draft} />
       )}
-      <RaiseFlag task={task} />
+      <RaiseFlag key={task.id} task={task} />
       {isManager && <ManagerActions task={task} />}
       <TaskHistory task={task} />
     </RefreshScreen>

@@ -71,7 +71,7 @@ function detailsOf(
     case "flagged":
       return [
         event.reason && t(`flags.reason.${event.reason}`),
-        doneAt,
+        doneAt || (completedAt && t("flags.tickedAt", { when: timeThen(completedAt) })),
         note ? t("history.note", { note }) : undefined,
       ];
     case "handed_on": {
@@ -93,6 +93,6 @@ export const describeEvent = (event: TaskEvent, present: Present, timeThen: Time
   headline: t(`history.kind.${event.departure ?? event.kind}`, {
     name: event.actorName ?? t("history.aManager"),
   }),
-  when: timeThen(event.at),
+  when: timeThen(event.flaggedAt ?? event.at),
   details: detailsOf(event, present, timeThen).filter(Boolean).join("\n"),
 });

@@ -55,6 +55,8 @@ export function useFlagging(task: Task) {
     } catch (cause) {
       return setError(whyNotStored(cause));
     }
+    choice.setState({}, true);
+    mistakeNote.setState("", true);
     showToast(toast);
     workspace.sendQueue();
   }

@@ -59,6 +59,7 @@ export function useManagerActions(task: Task) {
         deadline,
       });
       const reason = await question.ask({
+        subject: `reopen ${id}`,
         title: t("team.task.reopenQuestion", { title }),
         message,
         reopens: [task],

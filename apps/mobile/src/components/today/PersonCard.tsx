@@ -17,7 +17,7 @@ import { describeContact, describeHours, describeProgress } from "./describePers
 
 type Props = { member: BoardMember; phase: ShiftPhase; boardDate: LocalDate; asOf: Present };
 
-/** How far a member is with the day. It opens that day. */
+/** How far a member is with the day. It opens that day, or the week if older work is open. */
 export function PersonCard({ member, phase, boardDate, asOf }: Props) {
   const navigation = useNavigation();
   const isCramped = useLargeText();
@@ -25,7 +25,9 @@ export function PersonCard({ member, phase, boardDate, asOf }: Props) {
   const isAtWork = phase !== "off" && phase !== "away";
 
   const name = personName(member);
-  const lateness = late > 0 && t("board.person.late", { count: late });
+  const lateness =
+    late > 0 &&
+    t(phase === "over" ? "board.person.leftUndone" : "board.person.late", { count: late });
   const onTrack = member.onTrack && !member.away && t("common.isOnTrack");
   const facts = [
     (isAtWork || member.tasks > 0) && describeProgress(member, phase),
@@ -35,10 +37,16 @@ export function PersonCard({ member, phase, boardDate, asOf }: Props) {
   const isDueNow = boardDate === asOf.today && (phase === "working" || late > 0);
   const contact = isAtWork && isDueNow ? describeContact(member, asOf) : undefined;
 
+  function open() {
+    // Week lists all that is still to do, whatever its date.
+    if (openFromBefore > 0) navigation.navigate("MemberWeek", { memberId: userId });
+    else navigation.navigate("Day", { date, memberId: userId });
+  }
+
   return (
     <PressableCard
       aria-label={[name, lateness, onTrack, ...facts, contact?.words].filter(Boolean).join(", ")}
-      onPress={() => navigation.navigate("Day", { date, memberId: userId })}
+      onPress={open}
       className="grow flex-row items-center gap-3 px-3 py-2"
     >
       {!isCramped && <Face person={member} />}

@@ -89,9 +89,14 @@ export function TodayScreen({ route, navigation }: BottomTabScreenProps<TabRoute
       >
         {board && !isIdle(board) && (
           <Text tone="muted" className="-my-2 text-center">
-            {summarizeBoard(board)}
+            {summarizeBoard(board, state.asOf)}
           </Text>
         )}
+        {board?.formerMembersWork?.tasks ? (
+          <Text tone="muted" className="text-center">
+            {t("board.formerMembersWork", board.formerMembersWork)}
+          </Text>
+        ) : null}
         {board && isIdle(board) && (
           <EmptyState glyph={ClipboardList} title={t("board.empty")} hint={t("board.emptyHint")}>
             <Button

@@ -27,7 +27,7 @@ export function TodayLink() {
       <View className="flex-1">
         <Text variant="strong">{t("board.teamToday")}</Text>
         <Text variant="small" tone="muted">
-          {live.data ? dotted(summarizeBoard(live.data), age) : t("board.invitation")}
+          {live.data ? dotted(summarizeBoard(live.data, asOf), age) : t("board.invitation")}
         </Text>
       </View>
       <Icon glyph={ChevronRight} />

@@ -1,5 +1,6 @@
 import {
   type AssignedBatch,
+  type Meanwhile,
   type Member,
   type Task,
   type TaskId,
@@ -20,6 +21,7 @@ export type BatchOutcome = {
   /** How many it changed. */
   count: number;
   skipped: TaskId[];
+  meanwhile?: Meanwhile;
   /** Who lost tasks, and who has the changed ones now. */
   from: Member[];
   to: Member[];
@@ -108,6 +110,7 @@ export async function changeTasks(
   return {
     count: changed.length,
     skipped: answer.skipped,
+    meanwhile: answer.meanwhile,
     from: await assigneesOf(workspace, taken),
     to: await assigneesOf(workspace, changed),
     undo: () => restoreTasks(workspace, seen),
@@ -119,7 +122,7 @@ export async function deleteTasks(workspace: Workspace, shown: Task[]): Promise<
   const tasks = shown.map((task) => ({ id: task.id, ...seenOf(task, workspace) }));
   const request = requestTo("POST /tasks/batch/delete", { body: { tasks } });
   const allBut = (kept: TaskId[]) => shown.filter(({ id }) => !kept.includes(id));
-  const { skipped } = await managerWrite(workspace, request, (answer, amend) => {
+  const { skipped, meanwhile } = await managerWrite(workspace, request, (answer, amend) => {
     const goneIds = allBut(answer.skipped).map(({ id }) => id);
     return showTasks(amend, [], goneIds);
   });
@@ -129,6 +132,7 @@ export async function deleteTasks(workspace: Workspace, shown: Task[]): Promise<
   return {
     count: gone.length,
     skipped,
+    meanwhile,
     from: await assigneesOf(workspace, gone),
     to: [],
     undo: () => restoreTasks(workspace, named),

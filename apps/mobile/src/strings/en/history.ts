@@ -21,6 +21,8 @@ export const history = {
     credited: "Credited by {{name}}",
   },
   aManager: "a manager",
+  reassignedBy: "Given to {{to}} by {{name}}",
+  movedBy: "Moved to {{to}} by {{name}}",
   givenTo: "To {{name}}, for {{date}}",
   change: "{{field}}: from {{from}} to {{to}}",
   field: {

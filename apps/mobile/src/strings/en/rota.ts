@@ -7,6 +7,7 @@ export const rota = {
   shifts: "Shifts {{hours}}",
   noTasks: "No tasks",
   planned: "{{count}} min planned",
+  remaining: "{{count}} min left",
   shortMinutes: "{{count}}m",
   legend: "Under the hours are the minutes of planned work. A dashed edge marks a changed day.",
   noShiftsHint: "Tap a day to give it hours. A usual week is set on Team, by opening the member.",

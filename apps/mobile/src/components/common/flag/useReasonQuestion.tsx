@@ -1,6 +1,6 @@
 import { LIMITS, reopenRequest, type UserId } from "@shiftpoints/contract";
 import type { LocalDate } from "@shiftpoints/rules";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useStore } from "zustand";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
@@ -28,17 +28,20 @@ function ReasonField({ typed }: { typed: StoreApi<string> }) {
 }
 
 type Question = {
+  /** Names the action and its tasks. What was typed for another subject is not offered. */
+  subject: string;
   title: string;
   message: string;
   /** Tasks that would be due today again, whose assignees may be off. */
   reopens?: readonly { assigneeId: UserId; date: LocalDate }[];
 };
 
-/** A manager's confirmation with an optional reason, which is kept until `forget` is called. */
+/** A manager's confirmation with an optional reason, kept for a second try until `forget` is called. */
 export function useReasonQuestion() {
   const today = useToday();
   const members = useRotaDay(today);
   const [typed] = useState(() => createStore(() => ""));
+  const typedFor = useRef<string>(undefined);
 
   function offToday(reopens: Question["reopens"] = []) {
     const isDueToday = (userId: UserId) =>
@@ -51,7 +54,9 @@ export function useReasonQuestion() {
 
   return {
     /** Gives the reason, which may be empty, or null if the manager cancelled. */
-    async ask({ title, message, reopens }: Question): Promise<string | null> {
+    async ask({ subject, title, message, reopens }: Question): Promise<string | null> {
+      if (subject !== typedFor.current) typed.setState("", true);
+      typedFor.current = subject;
       const input = (
         <>
           <Banner tone="accent" message={offToday(reopens)} />

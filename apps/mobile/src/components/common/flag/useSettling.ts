@@ -3,6 +3,7 @@ import type { SettleAction } from "@shiftpoints/contract";
 import { settleTasks, type TaskToSettle } from "../../../data/writes/settleTasks";
 import { useWorkspace } from "../../../hooks/SessionContext";
 import { useWrite } from "../../../hooks/useWrite";
+import { describeMeanwhile } from "../../../strings/describeMeanwhile";
 import { t } from "../../../strings/i18n";
 import { showToast } from "../sheet/Toast";
 import { useReasonQuestion } from "./useReasonQuestion";
@@ -21,6 +22,7 @@ export function useSettling() {
     const about = { count: tasks.length, title: tasks[0]?.title ?? "" };
     const effect = action === "reopen" && tasks.some(isCompleted) ? "undo" : action;
     return question.ask({
+      subject: [action, ...tasks.map(({ id, assigneeId }) => `${id} ${assigneeId}`)].join(),
       title: t(`flags.ask.${action}`, about),
       message: t(`flags.effect.${effect}`, about),
       reopens: action === "reopen" ? tasks : [],
@@ -34,13 +36,15 @@ export function useSettling() {
 
     let isAnswered = false;
     await run(async () => {
-      const { settled, skipped } = await settleTasks(workspace, action, tasks, reason);
+      const { settled, skipped, meanwhile } = await settleTasks(workspace, action, tasks, reason);
       isAnswered = true;
-      const left = skipped.length > 0 ? t("flags.skipped", { count: skipped.length }) : undefined;
-      if (left && settled.length === 0) return showToast(left);
+      const left = t("flags.skipped", { count: skipped.length });
+      const why = describeMeanwhile(meanwhile);
+      if (settled.length === 0) return showToast(left, why);
       question.forget();
       const done = action === "dismiss" && !tasks.every(hasFlag) ? "dismissMiss" : action;
-      showToast(t(`flags.done.${done}`, { count: settled.length }), left);
+      const detail = skipped.length > 0 ? [left, ...why] : [];
+      showToast(t(`flags.done.${done}`, { count: settled.length }), detail);
     });
     return isAnswered;
   }

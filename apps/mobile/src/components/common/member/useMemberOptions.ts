@@ -6,7 +6,7 @@ import { useAtWork } from "../../../hooks/SessionContext";
 import { useRotaDay } from "../../../hooks/useRota";
 import { dotted } from "../../../strings/format";
 import type { Option } from "../form/searchOptions";
-import { dutyText, loadText } from "../shift/describeRotaDay";
+import { dutyText, remainingText } from "../shift/describeRotaDay";
 import { memberName, memberRole } from "./describeMember";
 
 /** Those on shift, then those who work without shifts, then those off, then those away. */
@@ -31,7 +31,7 @@ export function useMemberOptions(date: string | undefined, members: readonly Mem
         return {
           value: member.userId,
           label: memberName(member, user.id),
-          detail: day ? dotted(dutyText(day), loadText(day)) : memberRole(member),
+          detail: day ? dotted(dutyText(day), remainingText(day)) : memberRole(member),
           keywords: memberRole(member),
         };
       });

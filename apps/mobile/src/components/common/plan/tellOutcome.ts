@@ -2,6 +2,7 @@ import type { Member } from "@shiftpoints/contract";
 
 import { causeOf } from "../../../data/http/apiError";
 import type { BatchOutcome } from "../../../data/writes/taskBatches";
+import { describeMeanwhile } from "../../../strings/describeMeanwhile";
 import { t } from "../../../strings/i18n";
 import { personName } from "../../../strings/personName";
 import { showToast } from "../sheet/Toast";
@@ -42,7 +43,12 @@ const undoAction = (outcome: BatchOutcome) => ({
 
 /** Says what a change to many tasks did and whose they are, and offers Undo. */
 export function tellWithUndo(message: string, outcome: BatchOutcome, notes: string[] = []) {
-  const lines = [...whose(outcome), ...skippedLines(outcome.skipped.length), ...notes];
+  const lines = [
+    ...whose(outcome),
+    ...skippedLines(outcome.skipped.length),
+    ...describeMeanwhile(outcome.meanwhile),
+    ...notes,
+  ];
   showToast(message, lines, outcome.count > 0 ? undoAction(outcome) : undefined);
 }
 

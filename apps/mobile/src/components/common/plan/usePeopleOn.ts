@@ -6,7 +6,7 @@ import { personName } from "../../../strings/personName";
 import { useMemberOptions } from "../member/useMemberOptions";
 import type { Sharer } from "./shares";
 
-/** The people to choose from for a date, and what each of them has planned on it. */
+/** The people to choose from for a date, and what each of them has still to do on it. */
 export function usePeopleOn(date: string, members: readonly Member[]) {
   const rota = useRotaDay(date);
   const options = useMemberOptions(date, members);
@@ -17,7 +17,7 @@ export function usePeopleOn(date: string, members: readonly Member[]) {
     return {
       userId,
       name: member ? personName(member) : t("team.removed"),
-      plannedMin: day?.plannedMin ?? 0,
+      plannedMin: day?.remainingMin ?? day?.plannedMin ?? 0,
       day,
     };
   }

@@ -23,3 +23,13 @@ export const loadText = ({ taskCount, plannedMin }: RotaDay): string =>
   taskCount === 0
     ? t("rota.noTasks")
     : dotted(t("common.tasks", { count: taskCount }), t("rota.planned", { count: plannedMin }));
+
+/** For choosing who gets more work, where only what is not done yet matters. */
+export function remainingText(day: RotaDay): string {
+  const { taskCount, plannedMin, remainingMin = plannedMin } = day;
+  if (remainingMin === plannedMin) return loadText(day);
+  return dotted(
+    t("common.tasks", { count: taskCount }),
+    t("rota.remaining", { count: remainingMin }),
+  );
+}

@@ -1,0 +1,39 @@
+import type { Settled, SettleRequest } from "@shiftpoints/contract";
+import { difference, partition } from "es-toolkit/array";
+
+import { changeManyTasks } from "../../ledger/changeTasks";
+import { readCreditScope } from "../../ledger/creditScope";
+import type { ActiveMember } from "../../lib/caller";
+import type { Services } from "../../lib/services";
+import { decideSettling, isAlreadyDone } from "./decideSettling";
+import { readLatestEvents } from "./historyRepository";
+
+/** Settles the tasks that are as the manager saw them, and says what became of the others. */
+export async function settleTasks(
+  services: Services,
+  caller: ActiveMember,
+  request: SettleRequest,
+): Promise<Settled> {
+  const { db } = services.database;
+  const { action, reason, tasks } = request;
+  const taskIds = tasks.map(({ id }) => id);
+  const scope =
+    action === "credit" ? await readCreditScope(db, caller.companyId, taskIds) : { taskIds };
+  const { outcome, after } = await changeManyTasks(services, caller, scope, (ledger) =>
+    decideSettling(ledger, request),
+  );
+
+  // A flag is gone however it was settled, so only the history tells a retry from a conflict.
+  const latest = await readLatestEvents(db, caller, outcome.skipped);
+  if (!latest) return outcome;
+  const flags = new Map(tasks.map(({ id, flag }) => [id, flag]));
+  const [repeats, others] = partition(latest, ({ taskId: id, event }) =>
+    isAlreadyDone(after, { id, flag: flags.get(id), action, reason }, event),
+  );
+  const repeatedIds = repeats.map(({ taskId }) => taskId);
+  return {
+    settled: [...outcome.settled, ...repeatedIds],
+    skipped: difference(outcome.skipped, repeatedIds),
+    meanwhile: others.length > 0 ? others : undefined,
+  };
+}

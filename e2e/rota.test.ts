@@ -78,12 +78,13 @@ test("next week is last week's with 2 changes, in at most 12 taps, on a narrow p
   });
   await setDay(cy, THIS_WEEK[4], { shift: null });
   await setDay(ana, THIS_WEEK[3], { away: true });
+  await setDay(cy, "2027-01-13", { shift: LATE });
 
   await openRota(app);
   await app.tap("Next week");
   await app.control(/^Ana, Monday 11 January/).waitFor();
   await app.tap("Copy last week");
-  await app.see(/^2 days change\./);
+  await app.see(/^3 days change\..*set singly:\sCy, Wed 13 Jan: 14:00–22:00$/s);
   await app.tap("Confirm", /^Ana, Tuesday 12 January/, "14:00–22:00");
   await app.tap(/^Bea, Sunday 17 January/, "Off");
   const sunday = app.control(/^Bea, Sunday 17 January: Off, changed from the usual/);
@@ -118,7 +119,7 @@ test("at a desk: arrow keys, a range of leave, an overlap and a second manager's
   expect(await awayDays()).toEqual(["08", "09", "10", "11", "12"]);
   await expectAccessible(app.page);
   await app.tap(/^Bea, Sunday 10 January: Away/, "Back from this day on");
-  await app.see("Bea, 10–12 Jan: as usual");
+  await app.see("Bea, 10–12 Jan: no longer away");
   expect(await awayDays()).toEqual(["08", "09"]);
 
   await app.tap(/^Dan, Friday 8 January/, "Other hours");
@@ -192,4 +193,76 @@ test("the preview of many tasks warns of each person who is not at work for them
   await app.see("1 is outside the shift of Wed 6 Jan, 07:00–15:00.");
   await app.see("Wed 6 Jan · Away");
   await app.see("3 are outside the shift of Wed 6 Jan, 22:00–06:00.");
+});
+
+test("a split day is set in the rota and in the editor, and is on her Week and Day", async () => {
+  const { server, ana, app } = await openHotel({ width: 320 });
+  await openRota(app);
+  await app.tap(/^Ana, Thursday 7 January/, "Other hours", "Add a shift");
+  await app.fill({ Start: "10:00", End: "14:00", "Start 2": "13:00", "End 2": "22:00" });
+  await app.see("A day's shifts can't overlap.");
+  await expectAccessible(app.page);
+  await app.page.screenshot({ path: "/tmp/rota_1.png" });
+  await app.fill({ "Start 2": "17:00" });
+  await app.tap("Save hours", /^Ana, Thursday 7 January: 10:00–14:00, 17:00–22:00/, "Away");
+  await app.tap(/^Ana, Thursday 7 January: Away/, "Back this day: 10:00–14:00, 17:00–22:00");
+  await app.see("Ana, Thu 7 Jan: no longer away");
+  await app.page.screenshot({ path: "/tmp/rota_2.png" });
+
+  await app.tap("Back", /^Ana, Employee/, "Add a shift on Friday");
+  await app.fill({ "Friday start 2": "18:00", "Friday end 2": "20:00" });
+  await app.page.screenshot({ path: "/tmp/rota_3.png" });
+  await app.tap("Save shifts");
+  await app.see("Shifts saved.");
+
+  const hers = await openApp(server);
+  await hers.signIn(ana);
+  await hers.control(/^Friday 8 January\. Shift 07:00 to 15:00\. Shift 18:00 to 20:00/).waitFor();
+  await hers.page.screenshot({ path: "/tmp/rota_4.png" });
+  await hers.tap(/^Thursday 7 January/);
+  await hers.see("Shifts 10:00–14:00, 17:00–22:00");
+});
+
+test("leave and a first shift say what routine work they move, before they are saved", async () => {
+  const { server, maria, ana, bea, app, rotaOf } = await openHotel({ colorScheme: "dark" });
+  const item = {
+    title: "Check",
+    typeId: maria.taskTypes[0].id,
+    start: "09:00",
+    durationMin: 30,
+    points: 10,
+  };
+  for (const [name, people] of Object.entries({
+    Linen: [ana],
+    Lobby: [ana, bea],
+    Post: [maria, bea],
+  })) {
+    await server.ok(maria, "POST /routines", {
+      name,
+      assigneeIds: people.map(({ userId }) => userId),
+      mode: "first",
+      repeat: { weekdays: [1, 2, 3, 4, 5, 6, 7] },
+      from: THIS_WEEK[2],
+      items: [item],
+    });
+  }
+  await openRota(app);
+  await app.tap(/^Ana, Thursday 7 January/, "Away for longer");
+  await app.fill({ "Last day away": "2027-01-20" });
+  await app.tap("Mark away");
+  await app.see("This takes 28 routine tasks from Ana");
+  await app.see("Linen · 7–20 Jan · 14 tasks have nobody");
+  await app.see("Lobby · 7–20 Jan · 14 tasks go to Bea");
+  await expectAccessible(app.page);
+  await app.page.screenshot({ path: "/tmp/rota_5.png" });
+  expect((await rotaOf(THIS_WEEK[0]))[0].days[3].away).toBe(false);
+  await app.tap("Confirm");
+  await app.see("Ana, 7–20 Jan: Away");
+
+  await app.tap(/^Maria.*, Friday 8 January/);
+  await app.see("With a first shift, Maria is off on every day without one from Fri 8 Jan on.");
+  await app.tap("07:00–15:00");
+  await app.see("Post · 9–20 Jan · 12 tasks go to Bea");
+  await app.tap("Confirm");
+  await app.control(/^Maria.*, Saturday 9 January: Off/).waitFor();
 });

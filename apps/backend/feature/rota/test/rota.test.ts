@@ -112,16 +112,40 @@ describe("a single day", () => {
     expect(day.shift).toEqual(SHORT);
   });
 
-  test("leaves someone who has never had a shift available unless away", async () => {
-    await setDays({ date: "2027-01-07", away: true });
-    const available = async () => (await rowOf(ana)).days.slice(2, 5).map((day) => day.available);
-    expect(await available()).toEqual([true, false, true]);
-    await setDays({ date: "2027-01-08", shift: DAY });
-    expect(await available()).toEqual([false, false, true]);
+  test("leaves her available before her first shift, unless away or off", async () => {
+    await setDays({ date: "2027-01-07", away: true }, { date: "2027-01-08", shift: null });
+    const available = async () => (await rowOf(ana)).days.slice(2).map((day) => day.available);
+    expect(await available()).toEqual([true, false, false, true, true]);
+    await setDays({ date: "2027-01-09", shift: DAY });
+    expect(await available()).toEqual([true, false, false, true, false]);
+  });
+
+  test("has its swapped hours, or is off, again when leave over it is taken back", async () => {
+    const dates = ["2027-01-07", "2027-01-08", "2027-01-09"];
+    await setPattern(on(DAY));
+    await setDays({ date: dates[1], shift: SHORT }, { date: dates[2], shift: null });
+
+    await setDays(...dates.map((date) => ({ date, away: true })));
+    expect((await rowOf(ana)).days[4]).toMatchObject({ shifts: [], plannedShifts: [SHORT] });
+    await setDays(...dates.map((date) => ({ date, away: false })));
+    expect(await shiftsOn(...dates)).toEqual([DAY, SHORT, null]);
+  });
+
+  test("can be last night's until noon", async () => {
+    await setPattern(on(NIGHT));
+    api.clock.set("2027-01-07T11:59:00Z");
+    expect((await setDays({ date: "2027-01-06", away: true })).body).toEqual({ changed: 1 });
+    api.clock.set("2027-01-07T12:00:00Z");
+    expect((await setDays({ date: "2027-01-06", away: false })).status).toBe(400);
   });
 
   test.each([
-    [{ date: "2027-01-05", away: true }, "days.1.date"],
+    [{ date: "2027-01-04", away: true }, "days.1.date"],
+    [{ date: "2027-01-08", shifts: [DAY, SHORT] }, "days.1.shifts"],
+    [{ date: "2027-01-08", shifts: [EARLY, NIGHT] }, "days.1.shifts"],
+    [{ date: "2027-01-08", shifts: [DAY, null] }, "days.1.shifts.1"],
+    [{ date: "2027-01-08", shifts: [DAY], shift: DAY }, "days.1"],
+    [{ date: "2027-01-08", shifts: [DAY], away: true }, "days.1"],
     [{ date: "2029-02-01", away: true }, "days.1.date"],
     [{ date: "2027-01-07", shift: null }, "days.1.date"],
     [{ date: "2027-01-08" }, "days.1"],
@@ -132,6 +156,53 @@ describe("a single day", () => {
     const { status, body } = await setDays({ date: "2027-01-07", away: true }, bad);
     expect([status, ...Object.keys(body.error.fields)]).toEqual([400, field]);
     expect(await api.rows("select * from rota_days")).toEqual([]);
+  });
+});
+
+describe("a split day", () => {
+  const LUNCH = { start: "10:00", end: "14:00" };
+  const DINNER = { start: "17:00", end: "22:00" };
+  const BOTH = { shift: { start: "10:00", end: "22:00" }, shifts: [LUNCH, DINNER] };
+
+  test("has both shifts on Week, the rota, the board and in pushes", async () => {
+    await api.ok(ana, "PUT /devices", {
+      installationId: "phone",
+      platform: "web",
+      pushHandle: "x",
+    });
+    const { body } = await setPattern([...on(DINNER, [2, 3]), ...on(LUNCH, [2, 3])]);
+    await setDays({ date: "2027-01-07", shifts: [DINNER, LUNCH] });
+
+    expect(new Set(body.shifts.map(({ id }) => id)).size).toBe(4);
+    expect((await api.ok(ana, "GET /week")).days.slice(2, 4)).toMatchObject([BOTH, BOTH]);
+    expect((await rowOf(ana)).days.slice(2, 4)).toMatchObject([BOTH, BOTH]);
+    expect((await api.ok(maria, "GET /board")).members[0]).toMatchObject(BOTH);
+    const { pushes } = await api.ok(ana, "GET /pushes?installationId=phone");
+    expect(pushes.map((push) => push.body)).toEqual([
+      "Tue, Wed 10:00–14:00, 17:00–22:00",
+      "Thu 7 Jan 10:00–14:00, 17:00–22:00",
+    ]);
+  });
+
+  test("has three shifts at most", async () => {
+    const four = [10, 11, 12, 13].map((hour) => ({
+      weekday: 1,
+      start: `${hour}:00`,
+      end: `${hour + 1}:00`,
+    }));
+    expect((await setPattern(four)).body.error.fields).toEqual({
+      shifts: "A day can have up to 3 shifts",
+    });
+    expect(outcome(await setPattern(four.slice(1)))).toBe("200");
+  });
+
+  test("is changed meanwhile if its break is new, but not to a caller that knows no breaks", async () => {
+    const date = "2027-01-07";
+    await setDays({ date, shifts: BOTH.shifts });
+    const seen = { shift: BOTH.shift, away: false };
+    const stale = await setDays({ date, away: true, seen: { ...seen, shifts: [BOTH.shift] } });
+    expect(outcome(stale)).toBe("409 rota_changed");
+    expect(outcome(await setDays({ date, away: true, seen }))).toBe("200");
   });
 });
 

@@ -1,22 +1,45 @@
 import Copy from "@lucide/icons/icons/copy";
-import type { RotaWeek } from "@shiftpoints/contract";
+import type { RotaDayChange, RotaWeek } from "@shiftpoints/contract";
 import { addDays } from "@shiftpoints/rules";
 
+import { membersOn } from "../../data/browse/resources";
 import { changeRota, changesToCopyLastWeek } from "../../data/writes/rota";
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
+import { usePeople } from "../../hooks/usePeople";
 import { useWrite } from "../../hooks/useWrite";
-import { weekRange } from "../../strings/format";
+import { shortDate, weekRange } from "../../strings/format";
 import { t } from "../../strings/i18n";
+import { personName } from "../../strings/personName";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
 import { confirm } from "../common/sheet/ConfirmSheet";
 import { showToast } from "../common/sheet/Toast";
+import { dutyText } from "../common/shift/describeRotaDay";
 
 export function CopyLastWeek({ week }: { week: RotaWeek }) {
   const workspace = useWorkspace();
   const today = useToday();
   const { run, isBusy, error } = useWrite();
+  const personOf = usePeople();
+
+  /** Names the days among some changes that a manager had set singly, with what they hold now. */
+  function overwrittenText(changes: RotaDayChange[]) {
+    const lines = changes
+      .flatMap(({ userId, date }) =>
+        membersOn(date, week).filter((day) => day.userId === userId && day.overridden),
+      )
+      .map((day) =>
+        t("rota.cell", {
+          name: personName(personOf(day)),
+          date: shortDate(day.date, today),
+          duty: dutyText(day),
+        }),
+      );
+    return (
+      lines.length > 0 && [t("rota.copy.overwrites", { count: lines.length }), ...lines].join("\n")
+    );
+  }
 
   async function copy() {
     const changes = await changesToCopyLastWeek(workspace, week, today);
@@ -26,7 +49,9 @@ export function CopyLastWeek({ week }: { week: RotaWeek }) {
         from: weekRange(addDays(week.start, -7), today),
         to: weekRange(week.start, today),
       }),
-      message: t("rota.copy.warning", { count: changes.length }),
+      message: [t("rota.copy.warning", { count: changes.length }), overwrittenText(changes)]
+        .filter(Boolean)
+        .join("\n\n"),
     });
     if (!isConfirmed) return;
     await changeRota(workspace, changes, week.start);

@@ -4,30 +4,23 @@ import { useState } from "react";
 import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { Button } from "../common/control/Button";
-import { DateField, TimeField } from "../common/form/DateTimeFields";
-import { hasBothEnds, isDate, isTime, SHIFT_ENDS } from "../common/form/typedTimes";
+import { DateField } from "../common/form/DateTimeFields";
+import { hasBothEnds, isDate } from "../common/form/typedTimes";
+import { ShiftFields, shiftsError } from "../common/shift/ShiftFields";
 import type { DayChanging } from "./useDayChange";
 
 const LONGEST_ABSENCE_MONTHS = 12;
 
-export function HoursForm({ first, change }: { first: ShiftHours; change: DayChanging }) {
-  const [hours, setHours] = useState(first);
+export function HoursForm({ first, change }: { first: ShiftHours[]; change: DayChanging }) {
+  const [shifts, setShifts] = useState(first);
   return (
     <>
-      {SHIFT_ENDS.map((end) => (
-        <TimeField
-          key={end}
-          label={t(`rota.day.${end}`)}
-          value={hours[end]}
-          error={isTime(hours[end]) ? undefined : t("team.form.chooseTime")}
-          onChange={(time) => setHours({ ...hours, [end]: time })}
-        />
-      ))}
+      <ShiftFields shifts={shifts} onChange={setShifts} showsGaps />
       <Button
         label={t("rota.day.saveHours")}
         isBusy={change.isBusy}
-        isDisabled={!hasBothEnds(hours)}
-        onPress={() => change.setHours([hours])}
+        isDisabled={!shifts.every(hasBothEnds) || shiftsError(shifts) !== undefined}
+        onPress={() => change.setHours(shifts)}
       />
     </>
   );

@@ -1,10 +1,18 @@
 import type { RotaWeek } from "@shiftpoints/contract";
-import { areSameShifts, type ShiftHours, shiftsOf, usualShiftsOf } from "@shiftpoints/rules";
+import {
+  addDays,
+  areSameShifts,
+  plannedShiftsOf,
+  runningNight,
+  type ShiftHours,
+  shiftsOf,
+  usualShiftsOf,
+} from "@shiftpoints/rules";
 import { useState } from "react";
 import { ActivityIndicator } from "react-native";
 
-import type { MemberOnDay } from "../../data/browse/resources";
-import { useToday } from "../../hooks/SessionContext";
+import { type MemberOnDay, membersOn } from "../../data/browse/resources";
+import { usePresent } from "../../hooks/SessionContext";
 import { dotted, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { View } from "../common/base/View";
@@ -16,6 +24,7 @@ import { dutyText, hoursText, loadText } from "../common/shift/describeRotaDay";
 import { Text } from "../common/text/Text";
 import { AbsenceForm, HoursForm } from "./DayForms";
 import { LeftTasks } from "./LeftTasks";
+import { MovesSheet } from "./MovesSheet";
 import { useDayChange } from "./useDayChange";
 
 const HOURS_OFFERED = 4;
@@ -46,12 +55,24 @@ type Props = {
 
 /** Changes one member's day. The usual choices save with one tap. */
 export function DaySheet({ day, name, week, onShowTasks, onClose }: Props) {
-  const today = useToday();
+  const present = usePresent();
+  const { today } = present;
+  // At 02:00 a manager reaches for today, but the shift that is running is yesterday's.
+  const yesterday = membersOn(addDays(today, -1), week).filter(
+    ({ userId }) => userId === day.userId,
+  );
+  const night = (day.date === today && runningNight(yesterday, present)) || undefined;
   const change = useDayChange(day, onClose);
   const [form, setForm] = useState<"hours" | "absence">();
   if (change.left)
     return <LeftTasks name={name} left={change.left} change={change} onClose={onClose} />;
+  if (change.proposal)
+    return <MovesSheet name={name} proposal={change.proposal} change={change} onClose={onClose} />;
 
+  const planned = plannedShiftsOf(day);
+  const firstHours = [planned, usualShiftsOf(day)].find((shifts) => shifts.length > 0) ?? [
+    OFFICE_HOURS,
+  ];
   const offered = commonHours(week)
     .filter((shifts) => !areSameShifts(shifts, shiftsOf(day)))
     .slice(0, HOURS_OFFERED);
@@ -70,13 +91,17 @@ export function DaySheet({ day, name, week, onShowTasks, onClose }: Props) {
         <Choice label={t("rota.day.otherHours")} onPress={() => setForm("hours")} />
       </View>
       <View className="flex-row flex-wrap gap-2">
-        {day.shift && <Choice label={t("rota.off")} onPress={change.setOff} />}
-        {!day.away && (
-          <Choice label={t("rota.away")} onPress={() => change.setAwayUntil(day.date)} />
-        )}
+        {day.available && <Choice label={t("rota.off")} onPress={change.setOff} />}
+        {!day.away && <Choice label={t("rota.away")} onPress={change.setAway} />}
         <Choice label={t("rota.day.awayLonger")} onPress={() => setForm("absence")} />
       </View>
-      {day.overridden && (
+      {day.away && (
+        <Choice
+          label={t("rota.day.backThisDay", { duty: hoursText(planned) || t("rota.day.noShift") })}
+          onPress={change.setBack}
+        />
+      )}
+      {day.overridden && !day.away && (
         <Choice label={t("rota.day.usual", { duty: usual })} onPress={change.setUsual} />
       )}
       {day.away && <Choice label={t("rota.day.backFromHere")} onPress={change.endAbsence} />}
@@ -96,10 +121,20 @@ export function DaySheet({ day, name, week, onShowTasks, onClose }: Props) {
         {change.isBusy && <ActivityIndicator aria-label={t("rota.day.saving")} />}
       </View>
       <Banner message={change.error} />
-      {form === undefined && choices}
-      {form === "hours" && (
-        <HoursForm first={day.shift ?? day.usualShift ?? OFFICE_HOURS} change={change} />
+      <Banner
+        tone="accent"
+        message={
+          night &&
+          t("rota.day.lastNightRuns", { end: night.end, date: shortDate(night.date, today) })
+        }
+      />
+      {form !== "absence" && change.firstShiftNote && (
+        <Text variant="small" tone="muted">
+          {change.firstShiftNote}
+        </Text>
       )}
+      {form === undefined && choices}
+      {form === "hours" && <HoursForm first={firstHours} change={change} />}
       {form === "absence" && <AbsenceForm from={day.date} change={change} />}
       <Button kind="quiet" label={t("common.cancel")} onPress={onClose} />
     </Sheet>

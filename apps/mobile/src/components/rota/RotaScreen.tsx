@@ -1,9 +1,9 @@
 import type { RotaDay, RotaMember, UserId } from "@shiftpoints/contract";
-import { type LocalDate, weekStartOf } from "@shiftpoints/rules";
+import { earliestOpenDate, type LocalDate, weekStartOf } from "@shiftpoints/rules";
 import { useState } from "react";
 
 import { membersOn } from "../../data/browse/resources";
-import { useToday } from "../../hooks/SessionContext";
+import { usePresent } from "../../hooks/SessionContext";
 import { usePeople } from "../../hooks/usePeople";
 import { useRota } from "../../hooks/useRota";
 import { t } from "../../strings/i18n";
@@ -33,7 +33,9 @@ const keyOf = (member: RotaMember) => member.userId;
 
 /** A week's grid of people and days. */
 export function RotaScreen({ route, navigation }: RouteProps<"Rota">) {
-  const today = useToday();
+  const present = usePresent();
+  const { today } = present;
+  const firstOpenDate = earliestOpenDate(true, present);
   const start = weekStartOf(dateOrElse(route.params?.start, today));
   const isPast = start < weekStartOf(today);
   const live = useRota(start);
@@ -41,6 +43,7 @@ export function RotaScreen({ route, navigation }: RouteProps<"Rota">) {
   const members = week?.members ?? [];
   const hasShifts = members.some(({ days }) => days.some((day) => day.shift));
   const guidance = hasShifts ? "rota.legend" : "rota.noShiftsHint";
+  const pastGuidance = start < weekStartOf(firstOpenDate) ? "rota.pastWeek" : "rota.onlyLastNight";
   const personOf = usePeople();
   const layout = useLayout();
   const [opened, setOpened] = useState<{ userId: UserId; date: LocalDate }>();
@@ -53,7 +56,7 @@ export function RotaScreen({ route, navigation }: RouteProps<"Rota">) {
   }
 
   function open({ userId }: RotaMember, { date }: RotaDay) {
-    if (date < today) showTasks(userId, date);
+    if (date < firstOpenDate) showTasks(userId, date);
     else setOpened({ userId, date });
   }
 
@@ -90,7 +93,7 @@ export function RotaScreen({ route, navigation }: RouteProps<"Rota">) {
         <View className={layout === "table" ? "flex-row items-center gap-4" : "flex-col gap-3"}>
           {week && !isPast && <CopyLastWeek key={start} week={week} />}
           <Text variant="small" tone="muted" className="shrink">
-            {t(isPast ? "rota.pastWeek" : guidance)}
+            {t(isPast ? pastGuidance : guidance)}
           </Text>
         </View>
         {layout === "table" && <RotaHeader start={start} today={today} />}

@@ -1,19 +1,26 @@
-import type { RotaDayChange } from "@shiftpoints/contract";
-import { addDays, daysBetween, type LocalDate, type ShiftHours } from "@shiftpoints/rules";
+import type { RotaDayChange, WorkMove } from "@shiftpoints/contract";
+import {
+  addDays,
+  daysBetween,
+  earliestFirst,
+  type LocalDate,
+  type ShiftHours,
+} from "@shiftpoints/rules";
 import { useState } from "react";
 
-import { type MemberOnDay, membersOn, rotaResource } from "../../data/browse/resources";
+import type { MemberOnDay } from "../../data/browse/resources";
 import {
   absenceFrom,
   changeRota,
   type LeftTask,
+  previewDays,
   seenOn,
   tasksLeftWith,
 } from "../../data/writes/rota";
 import { changeTasks } from "../../data/writes/taskBatches";
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { useWrite } from "../../hooks/useWrite";
-import { dateRange } from "../../strings/format";
+import { dateRange, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { shieldScreen } from "../common/gesture/TapShield";
 import { tellOutcome } from "../common/plan/tellOutcome";
@@ -22,21 +29,34 @@ import { hoursText } from "../common/shift/describeRotaDay";
 
 type DayChange = Omit<RotaDayChange, "userId">;
 
+/** A change that moves routine work, and so waits for the manager's word. */
+export type Proposal = { cause: string; moves: WorkMove[]; carryOut: () => Promise<void> };
+
 /** What the sheet of one member's day can do. `onDone` closes it. */
 export function useDayChange(day: MemberOnDay, onDone: () => void) {
   const workspace = useWorkspace();
   const today = useToday();
   const { run, isBusy, error } = useWrite();
   const [left, setLeft] = useState<LeftTask[]>();
+  const [proposal, setProposal] = useState<Proposal>();
   const { userId, date, displayName: name } = day;
   const thisDay = { date, seen: seenOn(day) };
 
-  const save = (changes: DayChange[]) =>
-    changeRota(
-      workspace,
-      changes.map((change) => ({ userId, ...change })),
-      date,
-    );
+  const firstShiftNote = t("rota.firstShift", { name, date: shortDate(date, today) });
+
+  const forHer = (changes: DayChange[]) => changes.map((change) => ({ userId, ...change }));
+  const save = (changes: DayChange[]) => changeRota(workspace, forHer(changes), date);
+
+  /** Saves at once if no routine work would move. */
+  async function propose(changes: DayChange[], cause: string, onSaved: () => unknown) {
+    async function carryOut() {
+      await save(changes);
+      await onSaved();
+    }
+    const moves = await previewDays(workspace, forHer(changes));
+    if (moves.length > 0) setProposal({ cause, moves, carryOut });
+    else await carryOut();
+  }
 
   function close() {
     shieldScreen();
@@ -59,25 +79,37 @@ export function useDayChange(day: MemberOnDay, onDone: () => void) {
   }
 
   async function setHours(shifts: ShiftHours[]) {
-    await save([{ ...thisDay, shifts }]);
-    finish(savedAs(hoursText(shifts)));
+    const changes = [{ ...thisDay, shifts }];
+    const onSaved = () => finish(savedAs(hoursText(earliestFirst(shifts))));
+    const mayBeFirstShift = !day.shift && !day.usualShift;
+    if (mayBeFirstShift) return propose(changes, firstShiftNote, onSaved);
+    await save(changes);
+    onSaved();
   }
 
   async function setOff() {
     await save([{ ...thisDay, shift: null }]);
-    // Someone whose only shift this was now works without a rota, and so is not off.
-    const saved = membersOn(date, workspace.browsed.peek(rotaResource(date))?.data).find(
-      (member) => member.userId === userId,
-    );
-    await offerWhatIsLeft(date, savedAs(t(saved?.available ? "rota.noShifts" : "rota.off")));
+    await offerWhatIsLeft(date, savedAs(t("rota.off")));
   }
 
   async function setAwayUntil(to: LocalDate) {
     const laterDays = Array.from({ length: daysBetween(date, to) }, (_, later) => ({
       date: addDays(date, later + 1),
     }));
-    await save([thisDay, ...laterDays].map((each) => ({ ...each, away: true })));
-    await offerWhatIsLeft(to, savedAs(t("rota.away"), to));
+    const changes = [thisDay, ...laterDays].map((each) => ({ ...each, away: true }));
+    const absence = savedAs(t("rota.away"), to);
+    await propose(changes, absence, () => offerWhatIsLeft(to, absence));
+  }
+
+  /** A sick call is no matter of choice, so nothing is asked. */
+  async function setAway() {
+    await save([{ ...thisDay, away: true }]);
+    await offerWhatIsLeft(date, savedAs(t("rota.away")));
+  }
+
+  async function setBack() {
+    await save([{ ...thisDay, away: false }]);
+    finish(savedAs(t("rota.day.notAway")));
   }
 
   async function setUsual() {
@@ -88,7 +120,7 @@ export function useDayChange(day: MemberOnDay, onDone: () => void) {
   async function endAbsence() {
     const dates = await absenceFrom(workspace, userId, date);
     await save(dates.map((each) => ({ date: each, away: false })));
-    finish(savedAs(t("rota.day.asUsual"), dates.at(-1)));
+    finish(savedAs(t("rota.day.notAway"), dates.at(-1)));
   }
 
   async function share() {
@@ -105,6 +137,12 @@ export function useDayChange(day: MemberOnDay, onDone: () => void) {
     /** The tasks that are still with someone who is off or away, once they have been looked up. */
     left,
     setHours: (shifts: ShiftHours[]) => run(() => setHours(shifts)),
+    proposal,
+    accept: () => run(async () => proposal?.carryOut()),
+    /** For someone who works without shifts so far. */
+    firstShiftNote: day.available && !day.shift ? firstShiftNote : undefined,
+    setAway: () => run(setAway),
+    setBack: () => run(setBack),
     setOff: () => run(setOff),
     setAwayUntil: (to: LocalDate) => run(() => setAwayUntil(to)),
     setUsual: () => run(setUsual),

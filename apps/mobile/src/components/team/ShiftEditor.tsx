@@ -5,45 +5,36 @@ import { dotted, shortDate, shortWeekday, weekdayName } from "../../strings/form
 import { t } from "../../strings/i18n";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
-import { DateField, TimeField } from "../common/form/DateTimeFields";
+import { DateField } from "../common/form/DateTimeFields";
 import { SwitchRow } from "../common/form/SwitchRow";
-import { hasBothEnds, isTime, SHIFT_ENDS } from "../common/form/typedTimes";
+import { hasBothEnds } from "../common/form/typedTimes";
 import { BelowTheFold } from "../common/layout/BelowTheFold";
 import { Card } from "../common/layout/Card";
 import { describeShifts } from "../common/shift/describeShift";
+import { ShiftFields } from "../common/shift/ShiftFields";
 import { Heading, Text } from "../common/text/Text";
-import { useLargeText } from "../common/text/useLargeText";
 import type { ShiftDay, ShiftEditing } from "./useShiftEditor";
 
 function DayRow({ day, editor }: { day: ShiftDay; editor: ShiftEditing }) {
-  const isStacked = useLargeText();
   const weekday = weekdayName(day.weekday);
-  const hours = (day.isWorking && day.hours) || null;
-  const isIncomplete = hours && !hasBothEnds(hours);
+  const hours = (day.isWorking && day.hours) || [];
+  const isIncomplete = !hours.every(hasBothEnds);
 
   return (
     <View className={`gap-1 border-line py-2 ${day.weekday === 1 ? "border-t-0" : "border-t"}`}>
       <SwitchRow
         label={weekday}
-        hint={isIncomplete ? t("common.noRate") : describeShifts(hours ? [hours] : [])}
+        hint={isIncomplete ? t("common.noRate") : describeShifts(hours)}
         value={day.isWorking}
         onChange={(isWorking) => editor.setWorking(day, isWorking)}
       />
-      {hours && (
-        <View className={`gap-2 pb-2 ${isStacked ? "flex-col" : "flex-row"}`}>
-          {SHIFT_ENDS.map((end) => (
-            <View key={end} className={isStacked ? "flex-none" : "flex-1"}>
-              <TimeField
-                label={t(`team.shifts.${end}`, { weekday })}
-                value={hours[end]}
-                error={
-                  editor.showsGaps && !isTime(hours[end]) ? t("team.form.chooseTime") : undefined
-                }
-                onChange={(time) => editor.setHours(day.weekday, { ...hours, [end]: time })}
-              />
-            </View>
-          ))}
-        </View>
+      {hours.length > 0 && (
+        <ShiftFields
+          shifts={hours}
+          weekday={weekday}
+          showsGaps={editor.showsGaps}
+          onChange={(shifts) => editor.setHours(day.weekday, shifts)}
+        />
       )}
     </View>
   );
@@ -101,6 +92,7 @@ export function ShiftEditor({ editor }: { editor: ShiftEditing }) {
         {rows.slice(0, DAYS_IN_VIEW)}
         <BelowTheFold>{rows.slice(DAYS_IN_VIEW)}</BelowTheFold>
       </Card>
+      <Banner tone="accent" message={editor.firstShiftNote} />
       <LaterPatterns editor={editor} />
     </View>
   );

@@ -1,24 +1,40 @@
 import type { Member } from "@shiftpoints/contract";
-import { patternOn, type ShiftHours, type ShiftPattern } from "@shiftpoints/rules";
+import {
+  earliestFirst,
+  patternOn,
+  type ShiftHours,
+  type ShiftPattern,
+  type WeekdayShift,
+} from "@shiftpoints/rules";
 import { useState } from "react";
 
 import { ApiRefusal } from "../../data/http/apiError";
+import { previewShifts } from "../../data/writes/rota";
 import { patternsOf, saveShifts } from "../../data/writes/team";
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { useWrite } from "../../hooks/useWrite";
+import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { ALL_WEEKDAYS, hasBothEnds, isDate, OFFICE_HOURS } from "../common/form/typedTimes";
 import { useLeaveGuard } from "../common/form/useLeaveGuard";
+import { confirm } from "../common/sheet/ConfirmSheet";
 import { showToast } from "../common/sheet/Toast";
+import { movesTitle, moveText } from "../common/shift/describeMoves";
+import { shiftsError } from "../common/shift/ShiftFields";
 
 /** A day that is switched off keeps its hours, in case it is switched on again. */
-type DayEdit = { isWorking: boolean; hours?: ShiftHours };
+type DayEdit = { isWorking: boolean; hours?: ShiftHours[] };
 export type ShiftDay = DayEdit & { weekday: number };
 
 const shiftsOf = (days: ShiftDay[]) =>
   days.flatMap(({ weekday, isWorking, hours }) =>
-    isWorking && hours ? { weekday, ...hours } : [],
+    isWorking && hours ? hours.map((shift) => ({ weekday, ...shift })) : [],
   );
+
+function hoursOn(weekday: number | undefined, shifts: WeekdayShift[]): ShiftHours[] | undefined {
+  const found = shifts.filter((shift) => shift.weekday === weekday);
+  return found.length > 0 ? earliestFirst(found) : undefined;
+}
 
 /** The member's week from a chosen date, with the manager's unsaved edits laid over it. */
 export function useShiftEditor(member: Member) {
@@ -40,8 +56,8 @@ export function useShiftEditor(member: Member) {
   const laterPatterns = patterns.filter((pattern) => pattern.from > from);
 
   const saved = ALL_WEEKDAYS.map((weekday): ShiftDay => {
-    const shift = savedShifts.find((each) => each.weekday === weekday);
-    return { weekday, isWorking: !!shift, hours: shift && { start: shift.start, end: shift.end } };
+    const hours = hoursOn(weekday, savedShifts);
+    return { weekday, isWorking: hours !== undefined, hours };
   });
   const days = saved.map((day) => ({ ...day, ...edits[day.weekday] }));
   const shifts = shiftsOf(days);
@@ -53,7 +69,26 @@ export function useShiftEditor(member: Member) {
     setEdits((held) => ({ ...held, [weekday]: day }));
   }
 
+  const firstShiftNote =
+    savedShifts.length === 0 && shifts.length > 0
+      ? t("rota.firstShift", { name: member.displayName, date: shortDate(from, today) })
+      : undefined;
+
+  /** First shifts make her other days days off, which may take routine work from her. */
+  async function confirmMoves() {
+    const moves = await previewShifts(workspace, {
+      userId: member.userId,
+      from,
+      shifts,
+      replaceLater,
+    });
+    if (moves.length === 0) return true;
+    const lines = [firstShiftNote, ...moves.map((move) => moveText(move, today))];
+    return confirm({ title: movesTitle(member.displayName, moves), message: lines.join("\n\n") });
+  }
+
   async function send() {
+    if (firstShiftNote && !(await confirmMoves())) return;
     const seenShifts = patternOn(from, seenPatterns ?? patterns);
     try {
       await saveShifts(workspace, member, { from, shifts, replaceLater }, { today, seenShifts });
@@ -75,7 +110,10 @@ export function useShiftEditor(member: Member) {
 
   // The field at fault may be scrolled out of view, so the footer says it too.
   const fromError = isFromValid ? undefined : t("rota.pattern.notPast");
-  const fault = isComplete ? fromError : t("team.shifts.incomplete");
+  const dayError = days
+    .map(({ isWorking, hours }) => isWorking && hours && shiftsError(hours))
+    .find(Boolean);
+  const fault = isComplete ? dayError || fromError : t("team.shifts.incomplete");
 
   return {
     days,
@@ -86,6 +124,7 @@ export function useShiftEditor(member: Member) {
       onChange: setTypedFrom,
     },
     laterPatterns,
+    firstShiftNote,
     replaceLater: { value: replaceLater, onChange: setReplaceLater },
     /** What another manager saved while this one was editing. */
     overtakenBy: wasOvertaken ? savedShifts : undefined,
@@ -93,13 +132,13 @@ export function useShiftEditor(member: Member) {
     isBusy,
     showsGaps: wasTried,
     error: wasTried && fault ? fault : error,
-    setHours: (weekday: number, hours: ShiftHours) => edit(weekday, { isWorking: true, hours }),
+    setHours: (weekday: number, hours: ShiftHours[]) => edit(weekday, { isWorking: true, hours }),
 
     /** A new working day starts with the hours of the one before it. */
     setWorking({ weekday, hours }: ShiftDay, isWorking: boolean) {
       const before = shifts.filter((shift) => shift.weekday < weekday).pop();
-      const { start, end } = hours ?? before ?? shifts[0] ?? OFFICE_HOURS;
-      edit(weekday, { isWorking, hours: { start, end } });
+      const like = hoursOn((before ?? shifts[0])?.weekday, shifts);
+      edit(weekday, { isWorking, hours: hours ?? like ?? [OFFICE_HOURS] });
     },
 
     save() {

@@ -1,11 +1,21 @@
-import type { RotaDay, RotaDayChange, RotaWeek, Task, UserId } from "@shiftpoints/contract";
+import type {
+  RotaDay,
+  RotaDayChange,
+  RotaWeek,
+  ShiftsRequest,
+  Task,
+  UserId,
+  WorkMove,
+} from "@shiftpoints/contract";
 import {
   addDays,
+  areShiftsOver,
   copyOfDay,
   type DateRange,
   type Duty,
   handOn,
   type LocalDate,
+  presentAt,
   weekStartOf,
 } from "@shiftpoints/rules";
 
@@ -28,6 +38,23 @@ export const changeRota = (workspace: Workspace, days: RotaDayChange[], shownDat
   managerWrite(workspace, requestTo("PUT /rota", { body: { days } }), () =>
     workspace.browsed.renew(rotaResource(shownDate)),
   );
+
+/** What routine work a change of days would move. Nothing is stored. */
+export async function previewDays({ send }: Workspace, days: RotaDayChange[]): Promise<WorkMove[]> {
+  // A stale screen is left for the save to find, which then fetches the rota anew.
+  const unseen = days.map((day) => ({ ...day, seen: undefined }));
+  const { data } = await send(requestTo("PUT /rota", { body: { days: unseen, preview: true } }));
+  return data.moves ?? [];
+}
+
+/** The same for weekly shifts. */
+export async function previewShifts(
+  { send }: Workspace,
+  pattern: ShiftsRequest,
+): Promise<WorkMove[]> {
+  const { data } = await send(requestTo("PUT /shifts", { body: { ...pattern, preview: true } }));
+  return data.moves ?? [];
+}
 
 /** The changes that give the rest of `week` the shifts of the week before it. */
 export async function changesToCopyLastWeek(
@@ -76,6 +103,7 @@ export async function tasksLeftWith(
   { from, to }: DateRange,
 ): Promise<LeftTask[]> {
   const left: LeftTask[] = [];
+  const present = presentAt(workspace.now(), workspace.zone);
   for (let start = weekStartOf(from); start <= to; start = addDays(start, 7)) {
     const [rota, week] = await Promise.all([
       readNow(workspace, rotaResource(start)),
@@ -84,7 +112,9 @@ export async function tasksLeftWith(
     for (const { date, tasks } of week.days) {
       if (date < from || date > to) continue;
       const open = tasks.filter((task) => task.status === "assigned");
-      const colleagues = membersOn(date, rota).filter((member) => member.userId !== userId);
+      const colleagues = membersOn(date, rota).filter(
+        (member) => member.userId !== userId && !areShiftsOver(date, member, present),
+      );
       left.push(...handOn(open, colleagues));
     }
   }

@@ -14,8 +14,34 @@ export const rota = {
   changed: "changed from the usual",
   cell: "{{name}}, {{date}}: {{duty}}",
   pastWeek: "That week is over, so it can't be changed.",
+  onlyLastNight: "That week is over. Only Sunday can be changed, until noon.",
+  firstShift: "With a first shift, {{name}} is off on every day without one from {{date}} on.",
+
+  fields: {
+    add: "Add a shift",
+    remove: "Remove shift {{number}}",
+    numbered: "{{label}} {{number}}",
+    onDay: "{{label}} on {{weekday}}",
+    tooMany: "A day can have up to three shifts.",
+    overlap: "A day's shifts can't overlap.",
+    tooLong: "A day's shifts must lie within 24 hours.",
+  },
+
+  moves: {
+    title_one: "This takes {{count}} routine task from {{name}}",
+    title_other: "This takes {{count}} routine tasks from {{name}}",
+    goTo_one: "{{count}} task goes to {{name}}",
+    goTo_other: "{{count}} tasks go to {{name}}",
+    toNobody_one: "{{count}} task has nobody",
+    toNobody_other: "{{count}} tasks have nobody",
+    later: "Tasks are made two weeks ahead. Later ones follow the rota too.",
+    cover: "A routine that has nobody waits on Today, where one cover takes all its dates.",
+  },
 
   day: {
+    notAway: "no longer away",
+    backThisDay: "Back this day: {{duty}}",
+    lastNightRuns: "Last night's shift runs until {{end}}. To change it, open {{date}}.",
     asUsual: "as usual",
     noShift: "no shift",
     saving: "Saving",
@@ -38,6 +64,8 @@ export const rota = {
     question: "Copy the shifts of {{from}} to {{to}}?",
     warning_one: "{{count}} day changes. Past days and absences stay as they are.",
     warning_other: "{{count}} days change. Past days and absences stay as they are.",
+    overwrites_one: "It overwrites this day, which was set singly:",
+    overwrites_other: "It overwrites these {{count}} days, which were set singly:",
     same: "This week already has last week's shifts.",
     done: "Last week's shifts were copied.",
   },

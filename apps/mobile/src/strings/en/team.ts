@@ -70,7 +70,7 @@ export const team = {
     end: "{{weekday}} end",
     save: "Save shifts",
     saved: "Shifts saved.",
-    incomplete: "Enter a start and an end for each working day.",
+    incomplete: "Enter a start and an end for each shift.",
   },
 
   types: {

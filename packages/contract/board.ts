@@ -48,6 +48,13 @@ const departureSchema = z
   .register(z.globalRegistry, { id: "Departure" });
 export type Departure = z.infer<typeof departureSchema>;
 
+const uncoveredSchema = z.extend(routineProblemSchema, {
+  tasks: z
+    // Release 1.1.0 cached boards without it.
+    ._default(z.array(z.extend(taskSchema, { assigneeId: z.null() })), [])
+    .check(z.describe("The tasks that wait. One board lists the earliest 1,000 in all.")),
+});
+
 export const boardSchema = z.object({
   date: localDate,
   members: z.array(boardMemberSchema).check(z.describe("The active ones, by name.")),
@@ -68,7 +75,7 @@ export const boardSchema = z.object({
     .optional(z.object({ tasks: count, completed: count }))
     .check(z.describe("The date's tasks of those who are no longer among `members`. Always sent.")),
   notes: tasks.check(z.describe("Completed tasks with a note, newest first.")),
-  uncovered: routineDates.check(z.describe("Today's board looks 14 days ahead.")),
+  uncovered: z.array(uncoveredSchema).check(z.describe("Today's board looks 14 days ahead.")),
   overfull: routineDates.check(z.describe("As `uncovered`, where a member's day had no room.")),
   leftWithAway: tasks.check(
     z.describe("Due while the assignee is away. Today's board looks 14 days ahead."),

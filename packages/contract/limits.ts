@@ -35,6 +35,8 @@ export const LIMITS = {
   daysPerCover: 366,
   /** Items times people, where each person does the list. */
   tasksPerRoutineAndDay: 1000,
+  /** The unassigned tasks that one board lists. Their dates are all listed. */
+  uncoveredTasksOnBoard: 1000,
   monthsAhead: 24,
   reportYears: 5,
   taskTypesPerCompany: 100,

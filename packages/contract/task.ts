@@ -55,6 +55,9 @@ export const taskSchema = z
     id: taskIdSchema,
     companyId: companyIdSchema,
     assigneeId: userIdSchema,
+    unassigned: z
+      .optional(z.literal(true))
+      .check(z.describe("It is on nobody's day. `assigneeId` is then whom it was last meant for.")),
     assignerId: userIdSchema,
     assignerName: z.string(),
     title: z.string(),

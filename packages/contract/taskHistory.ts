@@ -36,6 +36,7 @@ export const TASK_EVENT_KINDS = [
   "excused",
   "handed_on",
   "credited",
+  "unassigned",
 ] as const;
 export type TaskEventKind = (typeof TASK_EVENT_KINDS)[number];
 
@@ -63,7 +64,7 @@ export const taskEventSchema = z
       ),
     changes: z
       .optional(taskEditsSchema)
-      .check(z.describe("With edited, and with credited or restored if the task went back.")),
+      .check(z.describe("With edited, and with any other event that changed these fields.")),
     completedAt: z
       .optional(instant)
       .check(z.describe("With completed, credited and flagged: when the work was done.")),

@@ -55,15 +55,6 @@ export function nextRoutineDates(
   return dates;
 }
 
-/** Who gets one of a routine's dates. With nobody, the date is uncovered. */
-export function routineAssignees<Id>(
-  { mode, assigneeIds }: { mode: RoutineMode; assigneeIds: readonly Id[] },
-  isAvailable: (userId: Id) => boolean,
-): Id[] {
-  const available = assigneeIds.filter(isAvailable);
-  return mode === "first" ? available.slice(0, 1) : available;
-}
-
 type Timed = { date: LocalDate; start: LocalTime; overnight: boolean; durationMin: number };
 
 /** Whether a task should have been over at a moment. A routine begun then does not make it. */

@@ -11,13 +11,11 @@ export type Work = BonusFacts & {
   id: string;
   excuse: { at: Instant } | null;
   handedOnAs: string | null;
-  routineId: string | null;
-  routineItemId: string | null;
 };
 
-/** One time that undone work left a day. It is known again by any of its keys. */
+/** One time that undone work left a day. */
 export type TakenWork = {
-  keys: string[];
+  taskId: string;
   takenAt: Instant;
   bonusTerms: BonusTerms & { givenAt: Instant };
 };
@@ -39,14 +37,6 @@ type Followed = BonusTerms & { task: Work };
 /** A miss that stayed behind stands for the task that went on. */
 const workIdOf = (task: Work) => task.handedOnAs ?? task.id;
 
-/** A routine's work can return as another task. */
-const keysOf = (task: Work) =>
-  task.routineItemId
-    ? [workIdOf(task), `${task.routineId} ${task.routineItemId}`]
-    : [workIdOf(task)];
-
-const shareKey = (keys: string[], others: string[]) => keys.some((key) => others.includes(key));
-
 const counted = (tasks: readonly Work[]) => tasks.filter((task) => !task.excuse);
 
 const termsOf = (task: Work): BonusTerms => task.bonusTerms ?? { owedSince: task.givenAt };
@@ -61,8 +51,7 @@ function stricterOf(a: BonusTerms, b: BonusTerms): BonusTerms {
 /** New work starts afresh. Work that returns gets the terms that it would have, had it stayed. */
 function termsOnArrival(task: Work, takenEarlier: readonly TakenWork[]): BonusTerms {
   const fresh = { owedSince: task.givenAt };
-  const keys = keysOf(task);
-  const own = takenEarlier.filter((taken) => shareKey(taken.keys, keys));
+  const own = takenEarlier.filter((taken) => taken.taskId === workIdOf(task));
   if (own.length === 0) return fresh;
 
   const firstTakenAt = own.map(({ takenAt }) => takenAt).reduce(earlierOf);
@@ -82,24 +71,24 @@ function termsLeftBy(leaving: Work[], { before, at, isDeparture }: DayChange) {
 
 /** A completion has arrived, or was credited, from before its work left the day. */
 const wasDoneBeforeLeaving = ({ after, takenEarlier }: DayChange) =>
-  takenEarlier.some(({ keys, takenAt }) =>
+  takenEarlier.some(({ taskId, takenAt }) =>
     after.some(
-      (task) => task.completedAt && task.completedAt < takenAt && shareKey(keys, keysOf(task)),
+      (task) => task.completedAt && task.completedAt < takenAt && workIdOf(task) === taskId,
     ),
   );
 
 /** Such work kept the day unfinished only until it was done. This takes back what it passed on. */
 function inHindsight(followed: Followed[], { after, takenEarlier }: DayChange): Followed[] {
-  const firstComing = (keys: string[], givenAt: Instant) =>
+  const firstComing = (taskId: string, givenAt: Instant) =>
     takenEarlier
-      .filter((taken) => shareKey(taken.keys, keys))
+      .filter((taken) => taken.taskId === taskId)
       .map(({ bonusTerms }) => bonusTerms.givenAt)
       .reduce(earlierOf, givenAt);
 
   const latestFirst = takenEarlier
-    .map(({ keys, takenAt, bonusTerms: { givenAt, departure } }) => {
-      const doneAt = after.find((task) => shareKey(keys, keysOf(task)))?.completedAt ?? takenAt;
-      return { from: firstComing(keys, givenAt), until: earlierOf(takenAt, doneAt), departure };
+    .map(({ taskId, takenAt, bonusTerms: { givenAt, departure } }) => {
+      const doneAt = after.find((task) => workIdOf(task) === taskId)?.completedAt ?? takenAt;
+      return { from: firstComing(taskId, givenAt), until: earlierOf(takenAt, doneAt), departure };
     })
     .sort((a, b) => compareText(b.until, a.until));
 
@@ -111,11 +100,7 @@ function inHindsight(followed: Followed[], { after, takenEarlier }: DayChange): 
     );
 
   const eased = followed.map(({ task, owedSince, departure }) => {
-    // Changed singly, a routine's task no longer says whether it is work that returned.
-    const isUntraceable = task.routineId && !task.routineItemId;
-    const since = isUntraceable
-      ? owedSince
-      : unfinishedSince(firstComing(keysOf(task), task.givenAt));
+    const since = unfinishedSince(firstComing(workIdOf(task), task.givenAt));
     return { task, owedSince: laterOf(owedSince, since), departure };
   });
 
@@ -145,7 +130,11 @@ export function followWork(change: DayChange) {
 
   const taken: TakenWork[] = [];
   const take = (task: Work, takenAt: Instant, terms: BonusTerms) =>
-    taken.push({ keys: keysOf(task), takenAt, bonusTerms: { ...terms, givenAt: task.givenAt } });
+    taken.push({
+      taskId: workIdOf(task),
+      takenAt,
+      bonusTerms: { ...terms, givenAt: task.givenAt },
+    });
   if (left) for (const task of leaving) take(task, at, left);
   // An excused task left the figures when it was excused, and has held its own terms since.
   for (const task of before) {

@@ -25,9 +25,13 @@ import {
   checkNotCompleted,
   checkNotExcused,
   checkNotHandedOn,
+  checkNotRemoved,
+  checkNotWithdrawn,
   checkSeen,
   existingTask,
   isAssigneeGone,
+  memberFields,
+  nobodyHasIt,
   shownStatus,
   typeFields,
 } from "./managerChecks";
@@ -37,19 +41,13 @@ import type { StoredTask } from "./taskView";
 const NOT_DONE = { note: null, completedAt: null, receivedAt: null };
 const ASSIGNEE_IS_GONE = "This task's assignee is no longer in the company.";
 
-/** No change if the id is stored already, so an assignment is safe to repeat. */
-export function decideAssignment(
-  ledger: Ledger,
-  catalog: Catalog,
-  request: AssignTaskRequest & { id: TaskId },
-): TaskChange[] {
-  const { id, assigneeId, date, overnight = false } = request;
-  if (ledger.tasks.has(id)) return [];
-  if (catalog.foreignTaskIds.includes(id)) throw idTaken();
-  checkDate({ dueThrough: date, overnight }, ledger.present);
+type Assignment = AssignTaskRequest & { id: TaskId };
 
+/** A task as it begins, with no check of whether its member can be given it. */
+export function newTask(ledger: Ledger, catalog: Catalog, request: Assignment): LedgerTask {
+  const { id, assigneeId, date, overnight = false } = request;
   const now = toInstant(ledger.present.now);
-  const task: LedgerTask = {
+  return {
     id,
     companyId: catalog.companyId,
     title: request.title,
@@ -73,11 +71,29 @@ export function decideAssignment(
     bonusTerms: null,
     routineId: null,
     routineItemId: null,
+    listOwnerId: null,
+    heldUntil: null,
+    unassigned: null,
     appliedActionIds: [],
     ...NOT_DONE,
-    ...assigneeFields(ledger, catalog, assigneeId),
+    ...memberFields(ledger, catalog, assigneeId),
     ...typeFields(catalog, request.typeId),
   };
+}
+
+/** No change if the id is stored already, so an assignment is safe to repeat. */
+export function decideAssignment(
+  ledger: Ledger,
+  catalog: Catalog,
+  request: Assignment,
+): TaskChange[] {
+  const { id, assigneeId, date, overnight = false } = request;
+  if (ledger.tasks.has(id)) return [];
+  if (catalog.foreignTaskIds.includes(id)) throw idTaken();
+  checkDate({ dueThrough: date, overnight }, ledger.present);
+  checkNotRemoved(ledger, assigneeId);
+
+  const task = newTask(ledger, catalog, request);
   const event = { kind: "assigned", details: { assigneeId, date } } as const;
   return [{ taskId: id, task, event, push: { kind: "newTask" } }];
 }
@@ -105,6 +121,26 @@ function wasReassignedAfter({ givenAt, chances, assigneeId }: LedgerTask, at?: s
   return at && last && last.assigneeId !== assigneeId && Date.parse(givenAt) > Date.parse(at);
 }
 
+/** Puts an unassigned task on someone's day, as `wanted` has it. It leaves no miss behind. */
+export function decideGiving(ledger: Ledger, catalog: Catalog, wanted: LedgerTask): TaskChange[] {
+  const { present } = ledger;
+  const { id: taskId, assigneeId, date } = wanted;
+  const before = existingTask(ledger, taskId);
+  const task: LedgerTask = {
+    ...wanted,
+    ...assigneeFields(ledger, catalog, assigneeId),
+    ...typeFields(catalog, wanted.typeId),
+    unassigned: null,
+    excuse: null,
+    dueThrough: date,
+    givenAt: toInstant(present.now),
+    chances: before.heldUntil ? withPresentChance(before, present) : before.chances,
+  };
+  checkDate(task, present);
+  const details = { assigneeId, date, edits: editsBetween(before, task) };
+  return [{ taskId, task, event: { kind: "assigned", details }, push: { kind: "newTask" } }];
+}
+
 /**
  * Edits, moves or reassigns a task. An excused one can only be handed on, and then counts again.
  * The ledger must hold today, where a past day's task may land.
@@ -119,6 +155,13 @@ export function decideEdit(
   const before = existingTask(ledger, taskId);
   const description = fields.description === undefined ? before.description : fields.description;
   const task = { ...before, ...fields, description: description ?? "" };
+  if (before.unassigned) {
+    checkNotWithdrawn(before);
+    if (!fields.assigneeId) throw nobodyHasIt();
+    checkSeen(before, { seenStatus, seenUpdatedAt }, present);
+    const date = fields.date ?? (isItsDayOver(task, present) ? present.today : task.date);
+    return decideGiving(ledger, catalog, { ...task, date });
+  }
   const isReassigned = task.assigneeId !== before.assigneeId;
   if (!isReassigned && task.date === before.date) checkNotExcused(before);
 
@@ -174,6 +217,8 @@ export function decideReopening(
   checkSeen(before, request, present);
   checkNotHandedOn(before);
 
+  if (before.unassigned) throw nobodyHasIt();
+
   const was = shownStatus(before, present);
   const reason = request.reason || null;
   const push = { kind: "reopened", reason } as const;
@@ -211,6 +256,7 @@ export function decideExcuse(ledger: Ledger, taskId: TaskId, request: ExcuseRequ
   if (before.excuse?.reason !== reason) checkSeen(before, request, present);
   if (before.excuse) return [];
   checkNotCompleted(before, present);
+  checkNotWithdrawn(before);
 
   const task = { ...before, flag: null, excuse: { reason, at: toInstant(present.now) } };
   return [{ taskId, task, event: { kind: "excused", note: reason } }];

@@ -33,7 +33,7 @@ export type LedgerMember = {
   /** Covers this member's days in the ledger. */
   rota: Rota;
   typeTotals: TypeCounts;
-  /** What has left those days. Read only for a scope with `days`, since nothing else can return. */
+  /** What has left those days. */
   takenWork: (TakenWork & { date: LocalDate })[];
 };
 
@@ -52,7 +52,7 @@ export type Ledger = {
   members: Map<UserId, LedgerMember>;
   /** Each as its `dayKey`. */
   days: Set<string>;
-  /** Every task on those days, excused ones too. */
+  /** Every task on those days, excused ones too, and the unassigned ones that the scope names. */
   tasks: Map<TaskId, LedgerTask>;
   present: Present;
 };
@@ -91,7 +91,7 @@ export function createDayRoom(ledger: Ledger) {
   const counts = new Map<string, number>();
   const countOn = (day: MemberDay) => counts.get(dayKey(day)) ?? 0;
   const take = (day: MemberDay, tasks = 1) => counts.set(dayKey(day), countOn(day) + tasks);
-  for (const task of ledger.tasks.values()) if (!task.excuse) take(task);
+  for (const task of ledger.tasks.values()) if (!task.excuse && !task.unassigned) take(task);
 
   return {
     fits: (day: MemberDay, tasks = 1) => countOn(day) + tasks <= LIMITS.tasksPerMemberAndDay,

@@ -62,22 +62,26 @@ export function lateChangesOf({ tasks, present }: Ledger, changes: TaskChange[])
     const task = tasks.get(change.taskId);
     if (!task || changesNoFigure(change)) continue;
     // A credit can bring a task to a past day.
-    for (const { membershipId, date, overnight } of [task, change.task ?? task]) {
-      if (!isPastDeadline({ dueThrough: date, overnight }, present)) continue;
+    for (const { membershipId, date, overnight, unassigned } of [task, change.task ?? task]) {
+      if (unassigned || !isPastDeadline({ dueThrough: date, overnight }, present)) continue;
       days.set(membershipId + date, { membershipId, date, changedAt: toInstant(present.now) });
     }
   }
   return [...days.values()];
 }
 
-const OVERRULING_KINDS: TaskEventKind[] = ["edited", "excused", "deleted"];
+export const listOwnerOf = (task: Pick<LedgerTask, "listOwnerId" | "assigneeId">) =>
+  task.listOwnerId ?? task.assigneeId;
+
+const OVERRULING_KINDS: TaskEventKind[] = ["assigned", "edited", "excused", "deleted"];
 
 /**
- * A manager who edits, moves, excuses or deletes a routine's task overrules the routine. This is
+ * A manager who gives, edits, moves, excuses or deletes a routine's task overrules the routine. This is
  * what the routine must then remember, so that it neither undoes that nor makes the task again.
  */
 export function routineExceptionOf(task: LedgerTask, { kind, details }: TaskChange["event"]) {
-  const { routineId, routineItemId, date, assigneeId } = task;
+  const { routineId, routineItemId, date } = task;
+  const assigneeId = listOwnerOf(task);
   const isOverruled = OVERRULING_KINDS.includes(kind) && !details?.routineId;
   return routineId && routineItemId && isOverruled
     ? { routineId, routineItemId, date, assigneeId }

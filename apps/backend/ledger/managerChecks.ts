@@ -1,11 +1,11 @@
 import type { SeenByManager, TaskId, TaskTypeId, UserId } from "@shiftpoints/contract";
-import { isPastDeadline, type Present, taskStatus } from "@shiftpoints/rules";
+import { isPastDeadline, type Present } from "@shiftpoints/rules";
 
 import { ApiError, checkNotTooFar, invalidField, notFound } from "../lib/apiError";
 import { MANAGER } from "./flagView";
 import type { Ledger, LedgerTask } from "./ledger";
 import type { Catalog } from "./taskRepository";
-import { toTask } from "./taskView";
+import { statusOf, toTask } from "./taskView";
 
 export function existingTask({ tasks }: Ledger, id: TaskId): LedgerTask {
   const task = tasks.get(id);
@@ -14,13 +14,25 @@ export function existingTask({ tasks }: Ledger, id: TaskId): LedgerTask {
 }
 
 export const shownStatus = (task: LedgerTask, present: Present) =>
-  task.excuse ? ("excused" as const) : taskStatus(task, present);
+  task.excuse ? ("excused" as const) : statusOf(task, present);
 
 export function checkNotExcused(task: LedgerTask) {
   if (task.excuse) {
     throw new ApiError(409, "task_changed", "This task was excused.", { reason: "excused" });
   }
 }
+
+export function checkNotWithdrawn(task: LedgerTask) {
+  if (task.unassigned === "withdrawn") {
+    const message = "This task's routine no longer asks for it.";
+    throw new ApiError(409, "task_changed", message, { reason: "taken_away" });
+  }
+}
+
+export const nobodyHasIt = () =>
+  new ApiError(409, "task_changed", "Nobody has this task now. Give it to someone first.", {
+    reason: "taken_away",
+  });
 
 export function checkNotHandedOn(task: LedgerTask) {
   if (task.handedOnAs) {
@@ -66,16 +78,27 @@ export const isAssigneeGone = ({ members }: Ledger, { assigneeId }: LedgerTask) 
   !members.get(assigneeId)?.active;
 
 /** The fields of a task that say who has it and who gave it. */
-export function assigneeFields({ members }: Ledger, { manager }: Catalog, assigneeId: UserId) {
+export function memberFields({ members }: Ledger, { manager }: Catalog, assigneeId: UserId) {
   const member = members.get(assigneeId);
   if (!member) throw notFound("Member", "assigneeId");
-  if (!member.active) throw invalidField("assigneeId", "This member was removed from the company");
   return {
     assigneeId,
     membershipId: member.id,
     assignerId: manager.userId,
     assignerName: manager.name,
   };
+}
+
+export function checkNotRemoved({ members }: Ledger, assigneeId: UserId) {
+  if (members.get(assigneeId)?.active === false) {
+    throw invalidField("assigneeId", "This member was removed from the company");
+  }
+}
+
+/** `memberFields` for someone who is being given the task. */
+export function assigneeFields(ledger: Ledger, catalog: Catalog, assigneeId: UserId) {
+  checkNotRemoved(ledger, assigneeId);
+  return memberFields(ledger, catalog, assigneeId);
 }
 
 export function typeFields({ types }: Catalog, typeId: TaskTypeId) {

@@ -54,6 +54,9 @@ function addTaskRows(rows: LedgerRows, before: LedgerTask | undefined, after: Le
   }
 }
 
+const onSomeDay = (tasks: Ledger["tasks"]) =>
+  [...tasks.values()].filter((task) => !task.unassigned);
+
 /** The days that hold a changed task, before or after, each with all of its tasks. */
 function changedDays(changes: TaskChange[], before: Ledger["tasks"], after: Ledger["tasks"]) {
   const days = new Map<string, Day>();
@@ -61,8 +64,8 @@ function changedDays(changes: TaskChange[], before: Ledger["tasks"], after: Ledg
     if (!task) continue;
     days.set(dayKey(task), { assigneeId: task.assigneeId, date: task.date, before: [], after: [] });
   }
-  for (const task of before.values()) days.get(dayKey(task))?.before.push(task);
-  for (const task of after.values()) days.get(dayKey(task))?.after.push(task);
+  for (const task of onSomeDay(before)) days.get(dayKey(task))?.before.push(task);
+  for (const task of onSomeDay(after)) days.get(dayKey(task))?.after.push(task);
   return days.values();
 }
 

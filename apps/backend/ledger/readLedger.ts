@@ -8,7 +8,7 @@ import { invalidField } from "../lib/apiError";
 import { rotaAround } from "../lib/rotaSql";
 import { dayKey, type Ledger, type LedgerScope } from "./ledger";
 import { takenWorkOn } from "./takenWorkRepository";
-import { storedTasks } from "./taskView";
+import { filedTasks } from "./taskView";
 
 /** `days` is JSON. */
 type Bounds = { companyId: CompanyId; days: string };
@@ -25,7 +25,8 @@ function boundsOf(companyId: CompanyId, { taskIds, days = [] }: LedgerScope): Bo
 const wantedDays = (slot: Slot<Bounds>) => sql`(
   select
     coalesce(assignee.id, task.member_id) as member_id,
-    array_remove(array_agg(distinct coalesce(named.date, task.date)), null) as dates
+    array_remove(array_agg(distinct coalesce(named.date, task.date)), null) as dates,
+    array_agg(named."taskId") as task_ids
   from jsonb_to_recordset(${slot("days")}::jsonb) as named("taskId" uuid, "assigneeId" uuid, date date)
   left join lateral (
     select member_id, date from tasks
@@ -34,6 +35,10 @@ const wantedDays = (slot: Slot<Bounds>) => sql`(
     select id from memberships
     where user_id = named."assigneeId" and company_id = ${slot("companyId")} offset 0) assignee on true
   group by 1) wanted`;
+
+/** Of the task `t`. An unassigned one is on no day, so it is read only if the scope names it. */
+const isWanted = sql`
+  t.date = any(wanted.dates) and (t.unassigned is null or t.id = any(wanted.task_ids))`;
 
 const selectMembersDays = prepared("selectMembersDays", (db, slot: Slot<Bounds>) => {
   const member = db
@@ -57,10 +62,10 @@ const selectMembersDays = prepared("selectMembersDays", (db, slot: Slot<Bounds>)
       dates: sql<LocalDate[]>`to_json(wanted.dates)`,
       rota: rotaAround(sql`wanted.dates`),
       takenWork: takenWorkOn(sql`wanted.dates`),
-      tasks: storedTasks<{ membershipId: MembershipId; appliedActionIds: string[] }>(
-        sql`t.date = any(wanted.dates)`,
-        { membershipId: sql`t.member_id`, appliedActionIds: sql`t.applied_action_ids` },
-      ),
+      tasks: filedTasks<{ membershipId: MembershipId; appliedActionIds: string[] }>(isWanted, {
+        membershipId: sql`t.member_id`,
+        appliedActionIds: sql`t.applied_action_ids`,
+      }),
     })
     .from(wantedDays(slot))
     .crossJoinLateral(member);
@@ -92,7 +97,7 @@ const MOST_TASKS = LIMITS.tasksOnDaysOfRequest;
 const countTasks = prepared("countLedgerTasks", (db, slot: Slot<Bounds>) =>
   db.select({ count: sql<number>`count(*)::int` }).from(sql`(
     select from ${wantedDays(slot)}, lateral (
-      select from tasks where member_id = wanted.member_id and date = any(wanted.dates) offset 0) task
+      select from tasks t where member_id = wanted.member_id and ${isWanted} offset 0) task
     limit ${sql.raw(String(MOST_TASKS + 1))}) counted`),
 );
 

@@ -9,7 +9,7 @@ import type { LedgerMember } from "./ledger";
 /** What has left the outer `memberships` row's days on some dates. */
 export const takenWorkOn = (dates: SQL) =>
   jsonRows<LedgerMember["takenWork"][number]>(sql`
-    select date, keys, ${isoText("taken_at")} as "takenAt", bonus_terms as "bonusTerms"
+    select date, task_id as "taskId", ${isoText("taken_at")} as "takenAt", bonus_terms as "bonusTerms"
     from taken_work where member_id = memberships.id and date = any(${dates})`);
 
 /** Only Credit returns work to a past day. This leaves it time to arrive, and a manager as long again. */

@@ -9,11 +9,17 @@ import type { ActiveMember, MemberKey } from "../lib/caller";
 import { jsonRows } from "../lib/sqlJson";
 import { mayStillBeDue } from "../lib/taskSql";
 import { isMember } from "./memberRepository";
-import { isExcusedByDeparture, type StoredTask, storedTasks, toTasks } from "./taskView";
+import {
+  filedTasks,
+  isExcusedByDeparture,
+  type StoredTask,
+  storedTasks,
+  toTasks,
+} from "./taskView";
 
 const selectTask = prepared("selectTask", (db, slot: Slot<{ id: TaskId }>) =>
   db
-    .select({ tasks: storedTasks(sql`t.id = ${slot("id")}`) })
+    .select({ tasks: filedTasks(sql`t.id = ${slot("id")}`) })
     .from(memberships)
     .where(sql`memberships.id = (select member_id from tasks where id = ${slot("id")})`),
 );
@@ -27,7 +33,9 @@ export async function readVisibleTask(
   const [found] = await selectTask(db, { id });
   const task = found?.tasks[0];
   if (task?.companyId !== caller.companyId) throw notFound("Task");
-  if (caller.role !== "manager" && task.assigneeId !== caller.userId) throw notFound("Task");
+  const isOwn = task.assigneeId === caller.userId && !task.unassigned;
+  if (caller.role !== "manager" && !isOwn) throw notFound("Task");
+  if (task.unassigned === "withdrawn" && !task.claims) throw notFound("Task");
   return task;
 }
 

@@ -1,5 +1,5 @@
-import type { Day, ExcusedTask, RoutineId, Task, TaskId } from "@shiftpoints/contract";
-import type { Excuse, HeldChance } from "@shiftpoints/infra/schema";
+import type { Day, ExcusedTask, RoutineId, Task, TaskId, UserId } from "@shiftpoints/contract";
+import type { Excuse, HeldChance, HeldUntil, Unassigned } from "@shiftpoints/infra/schema";
 import {
   type BonusTerms,
   compareTasks,
@@ -21,6 +21,7 @@ import { claimantNames, type Reader, type StoredFlags, toFlags } from "./flagVie
 export type StoredTask = Omit<
   Task,
   | "status"
+  | "unassigned"
   | "dueAt"
   | "keptDeadline"
   | "earlierChances"
@@ -33,10 +34,13 @@ export type StoredTask = Omit<
   | "bonusTerms"
 > &
   StoredFlags & {
+    unassigned: Unassigned | null;
     keptDeadline: Instant | null;
     chances: HeldChance[] | null;
     routineId: RoutineId | null;
     routineItemId: string | null;
+    listOwnerId: UserId | null;
+    heldUntil: HeldUntil | null;
     excuse: Excuse | null;
     handedOnAs: TaskId | null;
     bonusTerms: BonusTerms | null;
@@ -46,6 +50,7 @@ const STORED_TASK: Record<keyof StoredTask, SQL> = {
   id: sql`t.id`,
   companyId: sql`t.company_id`,
   assigneeId: sql`memberships.user_id`,
+  unassigned: sql`t.unassigned`,
   assignerId: sql`t.assigner_id`,
   assignerName: sql`assigner.display_name`,
   title: sql`t.title`,
@@ -58,6 +63,8 @@ const STORED_TASK: Record<keyof StoredTask, SQL> = {
   overnight: sql`t.overnight`,
   routineId: sql`t.routine_id`,
   routineItemId: sql`t.routine_item_id`,
+  listOwnerId: sql`t.list_owner_id`,
+  heldUntil: sql`t.held_until`,
   durationMin: sql`t.duration_min`,
   points: sql`t.points`,
   note: sql`t.note`,
@@ -77,8 +84,8 @@ const STORED_TASK: Record<keyof StoredTask, SQL> = {
   updatedAt: isoText("t.updated_at"),
 };
 
-/** The tasks `t` that meet a condition, excused ones too, all of them the outer `memberships` row's. */
-export const storedTasks = <More = unknown>(condition: SQL, more?: Record<keyof More, SQL>) =>
+/** The tasks `t` that meet a condition and are filed under the outer `memberships` row. */
+export const filedTasks = <More = unknown>(condition: SQL, more?: Record<keyof More, SQL>) =>
   jsonRows<StoredTask & More>(sql`
     select ${selectList({ ...STORED_TASK, ...more })}
     from tasks t
@@ -88,6 +95,10 @@ export const storedTasks = <More = unknown>(condition: SQL, more?: Record<keyof 
 
 /** A condition for `storedTasks`. Its first half lets it use the index of excused tasks. */
 export const isExcusedByDeparture = sql`t.excuse is not null and t.excuse ? 'departure'`;
+
+/** Those of them that are on her days: excused ones too, but no unassigned one. */
+export const storedTasks = (condition: SQL) =>
+  filedTasks(sql`t.unassigned is null and ${condition}`);
 
 /** The tasks whose ids a select gives, of whichever members. */
 export const storedTasksWithIds = (ids: SQL) =>
@@ -104,10 +115,15 @@ function chancesOfAssignee({ chances, assigneeId, date }: StoredTask): Task["ear
   return own?.length ? own.map(({ from, until }) => ({ from, until })) : undefined;
 }
 
+/** Nobody misses a task that nobody has. */
+export const statusOf = (task: StoredTask, present: Present) =>
+  task.unassigned ? "assigned" : taskStatus(task, present);
+
 export const toTask = (stored: StoredTask, present: Present, reader?: Reader): Task => ({
   id: stored.id,
   companyId: stored.companyId,
   assigneeId: stored.assigneeId,
+  unassigned: stored.unassigned ? true : undefined,
   assignerId: stored.assignerId,
   assignerName: stored.assignerName,
   title: stored.title,
@@ -124,7 +140,7 @@ export const toTask = (stored: StoredTask, present: Present, reader?: Reader): T
   routineItemId: stored.routineItemId,
   durationMin: stored.durationMin,
   points: stored.points,
-  status: taskStatus(stored, present),
+  status: statusOf(stored, present),
   note: stored.note,
   ...toFlags(stored, reader),
   excuse: stored.excuse && { reason: stored.excuse.reason },

@@ -1,14 +1,16 @@
-import { isExcused } from "@shiftpoints/infra/schema";
+import { isExcused, isUncovered } from "@shiftpoints/infra/schema";
 import type { DayTally, LocalDate, TaskWithEnd } from "@shiftpoints/rules";
 import { type Placeholder, type SQL, sql } from "drizzle-orm";
 
 import { isoText, jsonRows } from "./sqlJson";
 
-// Only the ledger names the table of tasks. Every other query reads one of these three, and so has
-// to say whether it means excused tasks, which count in no figure. A test holds it to that.
-export const countedTasks = sql`(select * from tasks where excuse is null) tasks`;
-export const excusedTasks = sql`(select * from tasks where ${isExcused}) tasks`;
-export const countedAndExcusedTasks = sql`tasks`;
+// Only the ledger names the table of tasks. Every other query reads one of these, and so has to say
+// whether it means excused or unassigned tasks, which count in no figure. A test holds it to that.
+export const countedTasks = sql`(select * from tasks where excuse is null and unassigned is null) tasks`;
+export const excusedTasks = sql`(select * from tasks where ${isExcused} and unassigned is null) tasks`;
+export const countedAndExcusedTasks = sql`(select * from tasks where unassigned is null) tasks`;
+export const uncoveredTasks = sql`(select * from tasks where ${isUncovered} and excuse is null) tasks`;
+export const allTasks = sql`tasks`;
 
 /** Narrows a search to the tasks that could still be due. Which are missed, `taskState` alone says. */
 export const mayStillBeDue = (today: Placeholder | LocalDate) =>

@@ -1,9 +1,10 @@
-import type { UserId } from "@shiftpoints/contract";
+import type { MembershipId, TaskId, UserId } from "@shiftpoints/contract";
 import {
   addDays,
   type DateRange,
   daysBetween,
   earlierOf,
+  earliestOpenDate,
   type LocalDate,
   laterOf,
   nextMidnight,
@@ -12,16 +13,32 @@ import {
   ROUTINE_DAYS_AHEAD,
   toInstant,
 } from "@shiftpoints/rules";
+import { chunk, uniq } from "es-toolkit/array";
 
 import { type Queryable, within } from "../infra/database/database";
 import { changeTasks } from "../ledger/changeTasks";
 import { lockMembers } from "../ledger/memberRepository";
+import { queuePushes } from "../ledger/pushQueue";
 import { type Catalog, readCatalog } from "../ledger/taskRepository";
 import type { Author } from "../lib/caller";
 import type { Services } from "../lib/services";
-import { decideRoutineTasks, type StoredProblem } from "./decideRoutineTasks";
+import { type Step, stepsOf } from "./alignSteps";
+import {
+  type DayToDecide,
+  type Decided,
+  decideRoutineTasks,
+  type StoredProblem,
+  scopeOfMoves,
+} from "./decideRoutineTasks";
+import { matchDays } from "./matchDay";
 import { replaceProblems } from "./routineProblems";
-import { readExceptions, readHolders, readRoutinesOf, updateRoutines } from "./routineRepository";
+import {
+  readExceptions,
+  readHolders,
+  readRoutinesOf,
+  readRoutineTasks,
+  updateRoutines,
+} from "./routineRepository";
 import { peopleOf, type StoredRoutine } from "./routineVersions";
 import { readStaff } from "./staff";
 
@@ -38,53 +55,92 @@ export const lastDateAhead = ({ today }: Present) => addDays(today, ROUTINE_DAYS
 export const firstUnmadeDate = ({ madeThrough }: StoredRoutine, { today }: Present) =>
   laterOf(addDays(madeThrough, 1), today);
 
-async function withCatalogs({ tx, author: { companyId } }: Planning, routines: StoredRoutine[]) {
+const lastDateOf = (routines: StoredRoutine[], present: Present) =>
+  routines.map(({ madeThrough }) => madeThrough).reduce(laterOf, lastDateAhead(present));
+
+export const datesIn = ({ from, to }: DateRange) =>
+  Array.from({ length: daysBetween(from, to) + 1 }, (_, day) => addDays(from, day));
+
+/** Saves one step, without its pushes. Only the days on which something changes are read whole. */
+async function alignStep({ tx, clock, author }: Planning, step: Step): Promise<Decided> {
+  const { companyId, zone } = author;
+  const { routines, dates } = step;
+  const key = { routineIds: routines.map(({ id }) => id), dates };
+  const range = { from: dates.reduce(earlierOf), to: dates.reduce(laterOf) };
+  const stored = {
+    staff: await readStaff(tx, { companyId, userIds: routines.flatMap(peopleOf), ...range }),
+    tasks: await readRoutineTasks(tx, key),
+    exceptions: await readExceptions(tx, key),
+  };
+
   const catalogs = new Map<UserId, Catalog>();
-  const found = [];
-  for (const routine of routines) {
-    const userId = routine.savedBy;
+  const days: DayToDecide[] = [];
+  for (const day of matchDays(step, stored, presentAt(clock(), zone))) {
+    const userId = day.routine.savedBy;
     const catalog = catalogs.get(userId) ?? (await readCatalog(tx, { companyId, userId }));
     catalogs.set(userId, catalog);
-    found.push({ routine, catalog });
+    days.push({ ...day, catalog });
   }
-  return found;
+
+  let decided: Decided = { changes: [], problems: [] };
+  if (days.length > 0) {
+    await changeTasks({ database: within(tx), clock }, author, scopeOfMoves(days), (ledger) => {
+      decided = decideRoutineTasks(ledger, days);
+      return decided.changes.map((change) => ({ ...change, push: undefined }));
+    });
+  }
+  await replaceProblems(tx, key, decided.problems);
+  return decided;
+}
+
+const MEMBERS_TOLD_AT_ONCE = 10;
+
+async function tellOfNewTasks({ tx, clock }: Planning, given: Map<MembershipId, TaskId[]>) {
+  for (const members of chunk([...given], MEMBERS_TOLD_AT_ONCE)) {
+    const facts = members.flatMap(([membershipId, taskIds]) =>
+      taskIds.map((taskId) => ({ membershipId, taskId, kind: "newTask" as const })),
+    );
+    await queuePushes(tx, facts, toInstant(clock()));
+  }
 }
 
 /**
- * Makes, edits, hands over and removes tasks until they are what the routines want on a range of
- * dates. It is one save, so each person gets one push at most. It gives the dates that fell short.
+ * Makes, edits, hands over and sets aside tasks until they are what the routines want on some
+ * dates. It goes in steps, so that no statement is long and few tasks are in memory, yet each
+ * person gets one push at most. It gives the dates on which someone's day had no room.
  */
 export async function alignDates(
   planning: Planning,
   routines: StoredRoutine[],
-  range: DateRange,
+  dates: LocalDate[],
   { isSilent }: { isSilent: boolean },
 ): Promise<StoredProblem[]> {
-  const { tx, clock, author } = planning;
-  const { companyId } = author;
-  const routineIds = routines.map(({ id }) => id);
-  const holders = await readHolders(tx, { routineIds, ...range });
-  const userIds = [...new Set([...routines.flatMap(peopleOf), ...holders.map((h) => h.userId)])];
+  if (routines.length === 0 || dates.length === 0) return [];
+  const { tx, author } = planning;
+  const holders = await readHolders(tx, { routineIds: routines.map(({ id }) => id), dates });
+  const userIds = uniq([...routines.flatMap(peopleOf), ...holders.map(({ userId }) => userId)]);
+  // Locked first, so that no single edit falls between matching the tasks and saving them.
+  await lockMembers(tx, author.companyId, userIds);
 
-  // Locked first, so that no single edit falls between reading the exceptions and the tasks.
-  await lockMembers(tx, companyId, userIds);
-  const length = daysBetween(range.from, range.to) + 1;
-  const facts = {
-    routines: await withCatalogs(planning, routines),
-    dates: Array.from({ length }, (_, day) => addDays(range.from, day)),
-    staff: await readStaff(tx, { companyId, userIds, ...range }),
-    exceptions: await readExceptions(tx, { routineIds, ...range }),
-  };
+  const given = new Map<MembershipId, TaskId[]>();
+  async function align(some: StoredRoutine[]) {
+    const found: StoredProblem[] = [];
+    for (const step of stepsOf(some, dates)) {
+      const { changes, problems } = await alignStep(planning, step);
+      found.push(...problems);
+      for (const { task, push } of changes) {
+        if (!task || !push) continue;
+        if (!given.has(task.membershipId)) given.set(task.membershipId, []);
+        given.get(task.membershipId)?.push(task.id);
+      }
+    }
+    return found;
+  }
 
-  let problems: StoredProblem[] = [];
-  const days = userIds.flatMap((assigneeId) => facts.dates.map((date) => ({ assigneeId, date })));
-  const scope = { taskIds: [], days };
-  await changeTasks({ database: within(tx), clock }, author, scope, (ledger) => {
-    const decided = decideRoutineTasks(ledger, facts);
-    problems = decided.problems;
-    return decided.changes.map((change) => (isSilent ? { ...change, push: undefined } : change));
-  });
-  await replaceProblems(tx, routineIds, range, problems);
+  // A later step may make the room that an earlier one lacked.
+  const lackedRoom = new Set((await align(routines)).map(({ routineId }) => routineId));
+  const problems = await align(routines.filter(({ id }) => lackedRoom.has(id)));
+  if (!isSilent) await tellOfNewTasks(planning, given);
   return problems;
 }
 
@@ -107,20 +163,27 @@ export async function alignFrom(planning: Planning, routines: StoredRoutine[], d
   // Dates that the extension has not reached yet are made now, so that none is passed over.
   const from = routines
     .map((routine) => firstUnmadeDate(routine, present))
-    .reduce(earlierOf, laterOf(date ?? present.today, present.today));
-  const to = routines.map(({ madeThrough }) => madeThrough).reduce(laterOf, lastDateAhead(present));
+    .reduce(earlierOf, laterOf(date ?? present.today, earliestOpenDate(true, present)));
+  const to = lastDateOf(routines, present);
   if (routines.length === 0 || from > to) return [];
 
-  const problems = await alignDates(planning, routines, { from, to }, { isSilent: false });
+  const problems = await alignDates(planning, routines, datesIn({ from, to }), { isSilent: false });
   await noteMadeThrough(planning.tx, routines, to, present);
   return problems;
 }
 
 /**
- * After a change to who is available: the rota, or a member who goes or comes back. It aligns every
- * date from today, since a member's first shift alters their availability on all of them.
+ * After a change to who is available: the rota, or a member who goes or comes back. Without `dates`
+ * it aligns every date, from last night if that is still running.
  */
-export async function alignRoutinesOf(planning: Planning, userIds: UserId[]) {
-  const { tx, author } = planning;
-  await alignFrom(planning, await readRoutinesOf(tx, author.companyId, userIds));
+export async function alignRoutinesOf(planning: Planning, userIds: UserId[], dates?: LocalDate[]) {
+  const { tx, clock, author } = planning;
+  const present = presentAt(clock(), author.zone);
+  const routines = await readRoutinesOf(tx, author.companyId, userIds);
+  const from = earliestOpenDate(true, present);
+  if (!dates) return alignFrom(planning, routines, from);
+
+  const to = lastDateOf(routines, present);
+  const withTasks = uniq(dates).filter((date) => from <= date && date <= to);
+  return alignDates(planning, routines, withTasks.sort(), { isSilent: false });
 }

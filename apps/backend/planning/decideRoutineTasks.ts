@@ -1,30 +1,44 @@
 import { randomUUID } from "node:crypto";
 
 import type { RoutineId, TaskId } from "@shiftpoints/contract";
-import type { routineProblems } from "@shiftpoints/infra/schema";
-import type { LocalDate } from "@shiftpoints/rules";
-import { groupBy } from "es-toolkit/array";
-import { omit } from "es-toolkit/object";
+import type { routineProblems, Unassigned } from "@shiftpoints/infra/schema";
+import { toInstant } from "@shiftpoints/rules";
+import { partition } from "es-toolkit/array";
 
-import { decideAssignment, decideEdit } from "../ledger/decideManagerChanges";
-import { createDayRoom, type Ledger, type LedgerTask, type TaskChange } from "../ledger/ledger";
+import {
+  decideAssignment,
+  decideDeletion,
+  decideEdit,
+  decideGiving,
+  editsBetween,
+  newTask,
+} from "../ledger/decideManagerChanges";
+import {
+  createDayRoom,
+  type Ledger,
+  type LedgerScope,
+  type LedgerTask,
+  type TaskChange,
+} from "../ledger/ledger";
+import { existingTask, typeFields } from "../ledger/managerChecks";
 import type { Catalog } from "../ledger/taskRepository";
-import { matchDay, type RoutineDay, type RoutineException, type Wanted } from "./matchDay";
-import { type StoredRoutine, versionOn } from "./routineVersions";
-import type { Staff } from "./staff";
+import { canStillChange, type DayMatch } from "./matchDay";
+import type { Wanted } from "./matchItem";
 
 export type StoredProblem = typeof routineProblems.$inferSelect;
 
-export type RoutineFacts = {
-  /** Each with a catalog in the name of the manager who saved it. */
-  routines: { routine: StoredRoutine; catalog: Catalog }[];
-  dates: LocalDate[];
-  staff: Staff;
-  exceptions: RoutineException[];
-};
+/** With a catalog in the name of the manager who saved the routine. */
+export type DayToDecide = DayMatch & { catalog: Catalog };
 
-const routineDayKey = (of: { routineId: RoutineId | null; date: LocalDate }) =>
-  `${of.routineId} ${of.date}`;
+export type Decided = { changes: TaskChange[]; problems: StoredProblem[] };
+
+export const scopeOfMoves = (days: DayMatch[]): LedgerScope => ({
+  taskIds: days.flatMap(({ wanted, withdrawn, deleted }) => [
+    ...wanted.flatMap(({ task }) => task?.id ?? []),
+    ...[...withdrawn, ...deleted].map(({ id }) => id),
+  ]),
+  days: days.flatMap(({ wanted, date }) => wanted.map(({ assigneeId }) => ({ assigneeId, date }))),
+});
 
 /** Marks a change as the routine's own. Any other would take the task out of the routine. */
 const byRoutine = (routineId: RoutineId, change: TaskChange): TaskChange => ({
@@ -32,81 +46,93 @@ const byRoutine = (routineId: RoutineId, change: TaskChange): TaskChange => ({
   event: { ...change.event, details: { ...change.event.details, routineId } },
 });
 
-/** Edits or hands over the task that stands for an item, or makes one. */
-function decideWanted(ledger: Ledger, catalog: Catalog, day: RoutineDay, wanted: Wanted) {
-  const { routine, date } = day;
-  const { id: routineItemId, ...itemFields } = wanted.item;
-  const { overnight } = versionOn(routine.versions, date).terms;
-  const fields = { ...itemFields, overnight, assigneeId: wanted.assigneeId };
-  if (wanted.task) return decideEdit(ledger, catalog, wanted.task.id, fields);
+const withFields = (changes: TaskChange[], fields: Partial<LedgerTask>) =>
+  changes.map((change) => ({ ...change, task: change.task && { ...change.task, ...fields } }));
 
-  const request = { ...fields, date, id: randomUUID() as TaskId };
-  return decideAssignment(ledger, catalog, request).map((change) => ({
-    ...change,
-    task: change.task && { ...change.task, routineId: routine.id, routineItemId },
-  }));
+/** A task's `heldUntil`, once it is taken from whoever has it now. */
+const heldUntilNow = ({ present }: Ledger, task: LedgerTask) =>
+  task.unassigned
+    ? task.heldUntil
+    : { ...task.heldUntil, [task.assigneeId]: toInstant(present.now) };
+
+/** Takes a task off its assignee's day, or keeps it or makes it with nobody, as `wanted` has it. */
+function decideWaiting(ledger: Ledger, wanted: LedgerTask, why: Unassigned): TaskChange[] {
+  const before = ledger.tasks.get(wanted.id);
+  const heldUntil = before ? heldUntilNow(ledger, before) : null;
+  const task = { ...wanted, heldUntil, unassigned: why };
+  const kind = before?.unassigned === why ? "edited" : "unassigned";
+  const details = before && { edits: editsBetween(before, task) };
+  return [{ taskId: task.id, task, event: { kind, details } }];
 }
 
-/** A task that someone says she did waits for a manager. Her word may also be on its way still. */
-function decideDrop(task: LedgerTask, today: LocalDate): TaskChange[] {
-  if (task.claims) return [];
-  const withoutNames = omit(task, ["assignerName", "typeName", "typeColor", "claimantNames"]);
-  const details = task.date <= today ? { dropped: withoutNames } : {};
-  return [{ taskId: task.id, task: null, event: { kind: "deleted", details } }];
+function decideNew(ledger: Ledger, { routine, date, catalog }: DayToDecide, wanted: Wanted) {
+  const { fields, assigneeId, routineItemId, listOwnerId, waits } = wanted;
+  const request = { ...fields, assigneeId, date, id: randomUUID() as TaskId };
+  const origin = { routineId: routine.id, routineItemId, listOwnerId };
+  return waits
+    ? decideWaiting(ledger, { ...newTask(ledger, catalog, request), ...origin }, waits)
+    : withFields(decideAssignment(ledger, catalog, request), origin);
 }
 
-const isNewToAssignee = ({ task, assigneeId }: Wanted) => task?.assigneeId !== assigneeId;
+function decideWanted(ledger: Ledger, day: DayToDecide, wanted: Wanted): TaskChange[] {
+  if (!wanted.task) return decideNew(ledger, day, wanted);
+  const { catalog } = day;
+  const { fields, assigneeId, listOwnerId, waits } = wanted;
+  const before = existingTask(ledger, wanted.task.id);
+  const task = { ...before, ...fields, ...typeFields(catalog, fields.typeId), listOwnerId };
+  if (waits) return decideWaiting(ledger, task, waits);
+  if (before.unassigned) return decideGiving(ledger, catalog, { ...task, assigneeId });
 
-/** The changes that bring some routines' tasks in line, and the dates where that cannot be done. */
-export function decideRoutineTasks(ledger: Ledger, facts: RoutineFacts) {
-  const { today, zone } = ledger.present;
-  const following = [...ledger.tasks.values()].filter((task) => task.routineItemId);
-  const tasksByDay = groupBy(following, routineDayKey);
-  const exceptionsByDay = groupBy(facts.exceptions, routineDayKey);
-  // Midnight may have passed since the dates were chosen.
-  const dates = facts.dates.filter((date) => date >= today);
+  const changes = decideEdit(ledger, catalog, before.id, { ...fields, assigneeId });
+  const heldUntil =
+    assigneeId === before.assigneeId ? before.heldUntil : heldUntilNow(ledger, before);
+  return withFields(changes, { listOwnerId, heldUntil });
+}
 
-  const matches = facts.routines.flatMap(({ routine, catalog }) =>
-    dates.map((date) => {
-      const key = routineDayKey({ routineId: routine.id, date });
-      const tasks = tasksByDay[key] ?? [];
-      const day = { routine, date, tasks, exceptions: exceptionsByDay[key] ?? [] };
-      return { day, catalog, ...matchDay(day, facts.staff, zone) };
-    }),
-  );
+const needsRoom = ({ task, assigneeId, waits }: Wanted) =>
+  !waits && (task?.assigneeId !== assigneeId || task.unassigned !== null);
+
+/** The changes that bring some routines' tasks in line, and the dates that have no room for them. */
+export function decideRoutineTasks(ledger: Ledger, matched: DayToDecide[]): Decided {
+  // A deadline may have passed since they were matched.
+  const days = matched.filter((day) => canStillChange(day, ledger.present));
 
   // What leaves a day makes room first, so two people can swap long lists.
   const room = createDayRoom(ledger);
-  for (const { wanted, unwanted } of matches) {
-    const handedOver = wanted.filter(isNewToAssignee).flatMap(({ task }) => task ?? []);
-    for (const task of [...unwanted, ...handedOver]) room.free(task);
+  for (const { wanted, withdrawn, deleted } of days) {
+    const moving = wanted.filter((one) => one.waits || needsRoom(one));
+    for (const task of [...withdrawn, ...deleted, ...moving.flatMap((one) => one.task ?? [])]) {
+      if (!task.unassigned) room.free(task);
+    }
   }
 
-  const changes: TaskChange[] = [];
-  const problems: StoredProblem[] = [];
-  for (const { day, catalog, wanted, unwanted, isUncovered } of matches) {
+  const decided: Decided = { changes: [], problems: [] };
+  for (const day of days) {
     const { date } = day;
     const routineId = day.routine.id;
-    const remove = (task?: LedgerTask) => (task ? decideDrop(task, today) : []);
-    const dayChanges = unwanted.flatMap(remove);
-    if (isUncovered) problems.push({ routineId, date, kind: "uncovered", userId: null });
+    const [arriving, settled] = partition(day.wanted, needsRoom);
 
-    for (const userId of new Set(wanted.map(({ assigneeId }) => assigneeId))) {
-      const list = wanted.filter(({ assigneeId }) => assigneeId === userId);
-      const added = list.filter(isNewToAssignee).length;
+    for (const userId of new Set(arriving.map(({ assigneeId }) => assigneeId))) {
+      const list = arriving.filter(({ assigneeId }) => assigneeId === userId);
       const memberDay = { assigneeId: userId, date };
-      const hasRoom = added === 0 || room.fits(memberDay, added);
-      if (hasRoom) room.take(memberDay, added);
-      else problems.push({ routineId, date, kind: "overfull", userId });
-
-      for (const one of list) {
-        const isRefused = !hasRoom && isNewToAssignee(one);
-        dayChanges.push(
-          ...(isRefused ? remove(one.task) : decideWanted(ledger, catalog, day, one)),
-        );
+      if (room.fits(memberDay, list.length)) {
+        room.take(memberDay, list.length);
+        settled.push(...list);
+      } else {
+        decided.problems.push({ routineId, date, kind: "overfull", userId });
+        const made = list.filter(({ task }) => task && task.unassigned !== "noRoom");
+        settled.push(...made.map((one) => ({ ...one, waits: "noRoom" as const })));
       }
     }
-    for (const change of dayChanges) changes.push(byRoutine(routineId, change));
+
+    const changes = [
+      ...day.deleted.flatMap(({ id }) => decideDeletion(ledger, id, {})),
+      ...day.withdrawn.flatMap(({ id }) =>
+        decideWaiting(ledger, existingTask(ledger, id), "withdrawn"),
+      ),
+      ...settled.flatMap((one) => decideWanted(ledger, day, one)),
+    ];
+    decided.changes.push(...changes.map((change) => byRoutine(routineId, change)));
   }
-  return { changes, problems };
+  return decided;
 }

@@ -1,67 +1,104 @@
-import type { RoutineItem, UserId } from "@shiftpoints/contract";
+import { DETAIL_FIELDS, type RoutineId } from "@shiftpoints/contract";
 import type { routineExceptions } from "@shiftpoints/infra/schema";
-import { isRoutineDate, type LocalDate, shouldHaveEnded } from "@shiftpoints/rules";
-import { groupBy } from "es-toolkit/array";
+import {
+  isItsDayOver,
+  isRoutineDate,
+  type LocalDate,
+  type Present,
+  shouldHaveEnded,
+} from "@shiftpoints/rules";
+import { groupBy, partition } from "es-toolkit/array";
 
-import type { LedgerTask } from "../ledger/ledger";
-import { itemOwedSince, type StoredRoutine, versionOn } from "./routineVersions";
-import { type Staff, whoGets } from "./staff";
+import { listOwnerOf } from "../ledger/ledgerRows";
+import type { StoredTask } from "../ledger/taskView";
+import type { Step } from "./alignSteps";
+import { matchItem, type Wanted } from "./matchItem";
+import { firstOpenDate, itemOwedSince, type StoredRoutine, versionOn } from "./routineVersions";
+import type { Staff } from "./staff";
 
-export type RoutineException = typeof routineExceptions.$inferSelect;
-
-/** One date of one routine, as it is stored. */
-export type RoutineDay = {
-  routine: StoredRoutine;
-  date: LocalDate;
-  /** The tasks that still follow one of its items. */
-  tasks: LedgerTask[];
-  exceptions: RoutineException[];
+type Stored = {
+  staff: Staff;
+  /** The tasks that still follow one of a routine's items. */
+  tasks: StoredTask[];
+  exceptions: (typeof routineExceptions.$inferSelect)[];
 };
 
-/** An item that someone is to do, with the stored task that will stand for it, if there is one. */
-export type Wanted = { item: RoutineItem; assigneeId: UserId; task?: LedgerTask };
+type RoutineDay = { routine: StoredRoutine; date: LocalDate };
 
-export type DayMatch = { wanted: Wanted[]; unwanted: LedgerTask[]; isUncovered: boolean };
+/** Where one date of one routine differs from what is stored. */
+export type DayMatch = RoutineDay & {
+  wanted: Wanted[];
+  withdrawn: StoredTask[];
+  /** A later date's tasks of an item that is gone. Nobody can have done them. */
+  deleted: StoredTask[];
+};
 
-const isProtected = (task: LedgerTask) => Boolean(task.completedAt || task.flag || task.excuse);
+export const routineDayKey = (of: { routineId?: RoutineId | null; date: LocalDate }) =>
+  `${of.routineId} ${of.date}`;
 
-/** Holds what a routine wants on one date, today or later, against the tasks that it has there. */
-export function matchDay(day: RoutineDay, staff: Staff, zone: string): DayMatch {
-  const { routine, date } = day;
+export const canStillChange = ({ routine, date }: RoutineDay, present: Present) =>
+  date >= firstOpenDate(routine.versions, present);
+
+const isProtected = (task: StoredTask, present: Present) =>
+  Boolean(task.completedAt || task.flag || task.excuse) || isItsDayOver(task, present);
+
+function isAsWanted({ task, fields, assigneeId, listOwnerId, waits }: Wanted) {
+  if (!task || DETAIL_FIELDS.some((field) => task[field] !== fields[field])) return false;
+  if (listOwnerOf(task) !== (listOwnerId ?? assigneeId)) return false;
+  return task.assigneeId === assigneeId && task.unassigned === waits;
+}
+
+function matchDay({ routine, date }: RoutineDay, stored: Stored, present: Present): DayMatch {
   const version = versionOn(routine.versions, date);
   const { terms } = version;
-  const openTasks = day.tasks.filter((task) => !isProtected(task));
-  if (terms.paused || !isRoutineDate(terms, date)) {
-    return { wanted: [], unwanted: openTasks, isUncovered: false };
-  }
+  const items = !terms.paused && isRoutineDate(terms, date) ? terms.items : [];
+  const day = { date, terms, covers: routine.covers, staff: stored.staff };
 
-  const { assigneeIds, isForEach } = whoGets(date, terms, routine.covers, staff);
-  const openByItem = groupBy(openTasks, (task) => task.routineItemId ?? "");
-  const closedByItem = groupBy(
-    [...day.tasks.filter(isProtected), ...day.exceptions],
-    (closed) => closed.routineItemId ?? "",
-  );
+  const [closed, open] = partition(stored.tasks, (task) => isProtected(task, present));
+  const itemOf = (of: { routineItemId: string | null }) => of.routineItemId ?? "";
+  const openByItem = groupBy(open, itemOf);
+  const closedByItem = groupBy(closed, itemOf);
+  const exceptionsByItem = groupBy(stored.exceptions, itemOf);
 
-  const wanted: Wanted[] = [];
-  let isUncovered = false;
-  for (const item of terms.items) {
-    const open = openByItem[item.id] ?? [];
-    const closed = closedByItem[item.id] ?? [];
+  const wanted = items.flatMap((item) => {
     const timing = { ...item, date, overnight: terms.overnight };
-    const isSkipped = shouldHaveEnded(timing, Date.parse(itemOwedSince(version, item.id)), zone);
-
-    for (const assigneeId of assigneeIds) {
-      const own = open.find((task) => task.assigneeId === assigneeId);
-      // Where there is one list, an item is closed whoever closed it, and changes hands.
-      const isClosed = closed.some((other) => !isForEach || other.assigneeId === assigneeId);
-      const task = own ?? (isForEach ? undefined : open[0]);
-      if (own || (!isClosed && (task || !isSkipped))) wanted.push({ item, assigneeId, task });
-    }
-
-    const isLeftUndone = open.length > 0 || (closed.length === 0 && !isSkipped);
-    if (assigneeIds.length === 0 && isLeftUndone) isUncovered = true;
-  }
+    const copies = {
+      open: openByItem[item.id] ?? [],
+      closedFor: [
+        ...(closedByItem[item.id] ?? []).map(listOwnerOf),
+        ...(exceptionsByItem[item.id] ?? []).map(({ assigneeId }) => assigneeId),
+      ],
+      isSkipped: shouldHaveEnded(timing, Date.parse(itemOwedSince(version, item.id)), present.zone),
+    };
+    return matchItem(day, item, copies, present);
+  });
 
   const kept = new Set(wanted.map(({ task }) => task));
-  return { wanted, unwanted: openTasks.filter((task) => !kept.has(task)), isUncovered };
+  const itemIds = new Set(terms.items.map(({ id }) => id));
+  const [deleted, withdrawn] = partition(
+    open.filter((task) => !kept.has(task)),
+    (task) => date > present.today && !itemIds.has(itemOf(task)),
+  );
+  return {
+    routine,
+    date,
+    wanted: wanted.filter((one) => !isAsWanted(one)),
+    deleted,
+    withdrawn: withdrawn.filter((task) => task.unassigned !== "withdrawn"),
+  };
+}
+
+/** Holds what some routines want against the tasks that they have, and gives the days that differ. */
+export function matchDays({ routines, dates }: Step, stored: Stored, present: Present): DayMatch[] {
+  const tasks = groupBy(stored.tasks, routineDayKey);
+  const exceptions = groupBy(stored.exceptions, routineDayKey);
+  return routines
+    .flatMap((routine) => dates.map((date) => ({ routine, date })))
+    .filter((day) => canStillChange(day, present))
+    .map((day) => {
+      const key = routineDayKey({ routineId: day.routine.id, date: day.date });
+      const ofDay = { ...stored, tasks: tasks[key] ?? [], exceptions: exceptions[key] ?? [] };
+      return matchDay(day, ofDay, present);
+    })
+    .filter((day) => day.wanted.length + day.withdrawn.length + day.deleted.length > 0);
 }

@@ -1,32 +1,54 @@
-import type { CompanyId, RoutineId, RoutineProblem } from "@shiftpoints/contract";
+import { type CompanyId, LIMITS, type RoutineProblem } from "@shiftpoints/contract";
 import { routineProblems } from "@shiftpoints/infra/schema";
-import type { DateRange, LocalDate } from "@shiftpoints/rules";
-import { and, between, inArray, type Placeholder, type SQL, sql } from "drizzle-orm";
+import type { LocalDate } from "@shiftpoints/rules";
+import { and, inArray, type Placeholder, sql } from "drizzle-orm";
 
 import type { Queryable } from "../infra/database/database";
 import { jsonRows } from "../lib/sqlJson";
 import { insertRows } from "../lib/sqlRows";
+import { uncoveredTasks } from "../lib/taskSql";
+import type { RoutineDates } from "./routineRepository";
 
-type Bound = LocalDate | Placeholder | SQL;
+type Bound = LocalDate | Placeholder;
 
-/** A subquery: the dates in a range for which a company's routines could not make their tasks. */
-export const routineProblemsSql = (companyId: CompanyId | Placeholder, from: Bound, to: Bound) =>
+/** A company's dates. Nights count from `nightsFrom`, since last night may still be running. */
+type Dates = { companyId: CompanyId | Placeholder; from: Bound; nightsFrom: Bound; to: Bound };
+
+const uncoveredOn = ({ companyId, from, nightsFrom, to }: Dates) => sql`
+  ${uncoveredTasks}
+  where company_id = ${companyId} and date between ${nightsFrom}::date and ${to}::date
+    and (overnight or date >= ${from}::date)`;
+
+export const uncoveredTaskIds = (dates: Dates) => sql`
+  select id from ${uncoveredOn(dates)}
+  order by date, routine_id, id limit ${sql.raw(String(LIMITS.uncoveredTasksOnBoard))}`;
+
+/** A subquery: the dates on which some of a routine's work is with nobody. */
+export const routineProblemsSql = (dates: Dates) =>
   jsonRows<RoutineProblem>(sql`
     select r.id as "routineId", r.name, p.date, p.kind, p.user_id as "userId"
-    from routines r join routine_problems p on p.routine_id = r.id
-    where r.company_id = ${companyId} and p.date between ${from}::date and ${to}::date
+    from routines r join (
+      select routine_id, date, kind, user_id from routine_problems
+      where routine_id in (select id from routines where company_id = ${dates.companyId})
+        and date between ${dates.from}::date and ${dates.to}::date
+      union
+      select routine_id, date, 'uncovered', null from ${uncoveredOn(dates)}
+    ) p on p.routine_id = r.id
     order by p.date, r.name, r.id, p.user_id`);
+
+/** Differs whenever those dates could, for a reason other than a change to a task. */
+export const routineProblemsState = (companyId: Placeholder) => sql<string | null>`(
+  select sum(hashtextextended(concat_ws('|', r.id, r.name, p.date, p.kind, p.user_id), 0))::text
+  from routines r left join routine_problems p on p.routine_id = r.id
+  where r.company_id = ${companyId})`;
 
 export async function replaceProblems(
   tx: Queryable,
-  routineIds: RoutineId[],
-  { from, to }: DateRange,
+  { routineIds, dates }: RoutineDates,
   problems: (typeof routineProblems.$inferSelect)[],
 ) {
   const { routineId, date } = routineProblems;
-  await tx
-    .delete(routineProblems)
-    .where(and(inArray(routineId, routineIds), between(date, from, to)));
+  await tx.delete(routineProblems).where(and(inArray(routineId, routineIds), inArray(date, dates)));
   if (problems.length > 0) {
     await tx.execute(insertRows(routineProblems, sql`${JSON.stringify(problems)}`, sql`true`));
   }

@@ -6,18 +6,12 @@ import {
   routineProblems,
   routines,
 } from "@shiftpoints/infra/schema";
-import {
-  addDays,
-  type DateRange,
-  dateAt,
-  type Instant,
-  type LocalDate,
-  toInstant,
-} from "@shiftpoints/rules";
+import { addDays, dateAt, type Instant, type LocalDate, toInstant } from "@shiftpoints/rules";
 import { and, eq, inArray, lt, lte, type SQL, sql } from "drizzle-orm";
 
-import { prepared, type Queryable, type Slot } from "../infra/database/database";
-import { countedAndExcusedTasks } from "../lib/taskSql";
+import { onlyRow, prepared, type Queryable, type Slot } from "../infra/database/database";
+import { storedTasksWithIds } from "../ledger/taskView";
+import { allTasks } from "../lib/taskSql";
 import type { StoredRoutine } from "./routineVersions";
 
 export const readRoutines = (db: Queryable, companyId: CompanyId, condition?: SQL) =>
@@ -63,11 +57,23 @@ export async function deleteRoutine(tx: Queryable, id: RoutineId) {
   await tx.delete(routines).where(eq(routines.id, id));
 }
 
-type RoutineDates = DateRange & { routineIds: RoutineId[] };
+export type RoutineDates = { routineIds: RoutineId[]; dates: LocalDate[] };
 
 const isOfRoutineDates = (slot: Slot<RoutineDates>) => sql`
-  routine_id = any(${slot("routineIds")}::uuid[])
-    and date between ${slot("from")}::date and ${slot("to")}::date`;
+  routine_id = any(${slot("routineIds")}::uuid[]) and date = any(${slot("dates")}::date[])`;
+
+const selectFollowing = prepared("selectRoutineTasks", (db, slot: Slot<RoutineDates>) =>
+  db
+    .select({
+      tasks: storedTasksWithIds(sql`
+        select id from ${allTasks} where ${isOfRoutineDates(slot)} and routine_item_id is not null`),
+    })
+    .from(sql`(select) once`),
+);
+
+/** The tasks that still follow one of these routines' items, unassigned ones too. */
+export const readRoutineTasks = async (db: Queryable, key: RoutineDates) =>
+  onlyRow(await selectFollowing(db, key)).tasks;
 
 /** Who has a task of these routines. A completed or flagged one stays with someone taken off the list. */
 export const readHolders = prepared("selectRoutineHolders", (db, slot: Slot<RoutineDates>) =>
@@ -75,7 +81,7 @@ export const readHolders = prepared("selectRoutineHolders", (db, slot: Slot<Rout
     .select({ userId: memberships.userId })
     .from(memberships)
     .where(
-      sql`id = any(array(select member_id from ${countedAndExcusedTasks} where ${isOfRoutineDates(slot)}))`,
+      sql`id = any(array(select distinct member_id from ${allTasks} where ${isOfRoutineDates(slot)}))`,
     ),
 );
 

@@ -8,7 +8,6 @@ import {
   type LocalTime,
   overrideOn,
   rotaOn,
-  routineAssignees,
   routineSeats,
   type Seat,
 } from "@shiftpoints/rules";
@@ -93,21 +92,4 @@ export function seatsOf(
       return isAtWork({ date, start: item.start, overnight: terms.overnight }, member);
     },
   });
-}
-
-/** Who gets a date, and whether each of them gets a list of their own. */
-export function whoGets(
-  date: LocalDate,
-  terms: Pick<RoutineTerms, "mode" | "assigneeIds">,
-  covers: RoutineCover[],
-  staff: Staff,
-): { assigneeIds: UserId[]; isForEach: boolean } {
-  const cover = covers.find((given) => given.date === date);
-  if (cover && canCover(staff, cover)) return { assigneeIds: [cover.userId], isForEach: false };
-
-  const assigneeIds = routineAssignees(terms, (userId) => {
-    const member = staff.get(userId);
-    return member !== undefined && isAvailable(date, member);
-  });
-  return { assigneeIds, isForEach: terms.mode === "each" };
 }

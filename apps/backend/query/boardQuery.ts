@@ -8,6 +8,7 @@ import {
   compareText,
   countInTime,
   countPlannedTonight,
+  earliestOpenDate,
   instantAt,
   isLate,
   isOnTrack,
@@ -22,17 +23,20 @@ import {
   taskState,
   toInstant,
 } from "@shiftpoints/rules";
+import { groupBy } from "es-toolkit/array";
 
 import { onlyRow, type Queryable } from "../infra/database/database";
 import { MANAGER } from "../ledger/flagView";
 import { toTask, toTasks } from "../ledger/taskView";
 import { byName, markNamesakes } from "../lib/nameKey";
 import { Tagged, tagsIn } from "../lib/tagged";
+import { routineDayKey } from "../planning/matchDay";
 import { toDepartures } from "./boardDepartures";
 import { type BoardScope, type MemberRow, selectBoardRows, selectBoardState } from "./boardRows";
 
 /** Today's board looks ahead and behind. That of another date is about that date alone. */
-function scopeOf(companyId: CompanyId, date: LocalDate, { today }: Present) {
+function scopeOf(companyId: CompanyId, date: LocalDate, present: Present) {
+  const { today } = present;
   const isToday = date === today;
   const dayBefore = addDays(date, -1);
   return {
@@ -42,6 +46,7 @@ function scopeOf(companyId: CompanyId, date: LocalDate, { today }: Present) {
     isToday,
     missedOn: isToday ? dayBefore : date,
     aheadFrom: laterOf(date, today),
+    nightsFrom: isToday ? earliestOpenDate(true, present) : laterOf(date, today),
     aheadTo: isToday ? addDays(date, ROUTINE_DAYS_AHEAD) : date,
   };
 }
@@ -88,6 +93,13 @@ async function buildBoard(db: Queryable, scope: BoardScope, present: Present) {
   const byDayAndPerson = (a: Task, b: Task) =>
     compareText(a.dueThrough, b.dueThrough) || placeOf(a) - placeOf(b) || compareTasks(a, b);
 
+  const waiting = groupBy(
+    toTasks(rows.uncovered, present, MANAGER)
+      .sort(compareTasks)
+      .map((task) => ({ ...task, assigneeId: null })),
+    routineDayKey,
+  );
+
   const board: Board = {
     date: scope.date,
     members: markNamesakes(members),
@@ -95,7 +107,9 @@ async function buildBoard(db: Queryable, scope: BoardScope, present: Present) {
     formerMembers: rows.formerMembers,
     formerMembersWork: rows.formerMembersWork,
     notes: toTasks(rows.notes, present, MANAGER).sort(latestCompletionFirst),
-    uncovered: rows.problems.filter(({ kind }) => kind === "uncovered"),
+    uncovered: rows.problems
+      .filter(({ kind }) => kind === "uncovered")
+      .map((problem) => ({ ...problem, tasks: waiting[routineDayKey(problem)] ?? [] })),
     overfull: rows.problems.filter(({ kind }) => kind === "overfull"),
     departures: toDepartures(rows.departures, present),
     leftWithAway: toTasks(rows.leftWithAway, present).sort(byDayAndPerson),

@@ -8,8 +8,12 @@ import { storedTasksWithIds } from "../ledger/taskView";
 import { memberPhotoUrl } from "../lib/identitySql";
 import { rotaBetween } from "../lib/rotaSql";
 import { jsonRows, selectList } from "../lib/sqlJson";
-import { countedAndExcusedTasks, countedTasks, taskWithEnd } from "../lib/taskSql";
-import { routineProblemsSql } from "../planning/routineProblems";
+import { allTasks, countedTasks, taskWithEnd } from "../lib/taskSql";
+import {
+  routineProblemsSql,
+  routineProblemsState,
+  uncoveredTaskIds,
+} from "../planning/routineProblems";
 import { departureRows } from "./boardDepartures";
 
 /** What one board reads. */
@@ -26,6 +30,8 @@ export type BoardScope = {
   /** The dates in which it looks for trouble to come. There are none on a past board. */
   aheadFrom: LocalDate;
   aheadTo: LocalDate;
+  /** As `aheadFrom`, but on today's board yesterday until that night is over. */
+  nightsFrom: LocalDate;
 };
 type Slots = Slot<BoardScope>;
 
@@ -35,29 +41,33 @@ const membersWithUsers = sql`
 
 const lastHeard = sql`(select max(used_at) from tokens where tokens.user_id = memberships.user_id)`;
 
-type Ahead = Slot<Pick<BoardScope, "companyId" | "aheadFrom" | "aheadTo">>;
-
-const routineProblems = (slot: Ahead) =>
-  routineProblemsSql(slot("companyId"), slot("aheadFrom"), slot("aheadTo"));
+const datesAhead = (slot: Slots) => ({
+  companyId: slot("companyId"),
+  from: slot("aheadFrom"),
+  nightsFrom: slot("nightsFrom"),
+  to: slot("aheadTo"),
+});
 
 /** An open app is heard from every minute, and that alone must not make every board a new one. */
 const HEARD_STEP = sql.raw("interval '5 minutes'");
 
 /** Differs whenever anything stored that a board shows does. It reads no task. */
-export const selectBoardState = prepared("selectBoardState", (db, slot: Ahead) =>
-  db
-    .select({
-      members: sql<string>`(
+export const selectBoardState = prepared(
+  "selectBoardState",
+  (db, slot: Slot<{ companyId: CompanyId }>) =>
+    db
+      .select({
+        members: sql<string>`(
         select sum(hashtextextended(concat_ws('|',
           memberships.id, revision, revised_at, active, users.display_name, users.email,
           (select id from photos where photos.user_id = memberships.user_id),
           date_bin(${HEARD_STEP}, ${lastHeard}, 'epoch')), 0))::text
         from ${membersWithUsers}
         where memberships.company_id = ${slot("companyId")})`,
-      problems: routineProblems(slot),
-    })
-    .from(companies)
-    .where(eq(companies.id, slot("companyId"))),
+        problems: routineProblemsState(slot("companyId")),
+      })
+      .from(companies)
+      .where(eq(companies.id, slot("companyId"))),
 );
 
 /**
@@ -101,7 +111,7 @@ const missIds = (slot: Slots) => {
 };
 
 const flaggedTasks = (slot: Slots) => sql`
-  ${countedAndExcusedTasks}
+  ${allTasks}
   where company_id = ${slot("companyId")} and ${isFlagged}
     and (${slot("isToday")}::boolean or date = ${slot("date")})`;
 
@@ -174,7 +184,8 @@ export const selectBoardRows = prepared("selectBoardRows", (db, slot: Slots) =>
       perhapsMissed: storedTasksWithIds(missIds(slot)),
       departures: departureRows(slot),
       leftWithAway: storedTasksWithIds(leftWithAwayIds(slot)),
-      problems: routineProblems(slot),
+      problems: routineProblemsSql(datesAhead(slot)),
+      uncovered: storedTasksWithIds(uncoveredTaskIds(datesAhead(slot))),
     })
     .from(companies)
     .where(eq(companies.id, slot("companyId"))),

@@ -16,7 +16,7 @@ export function createWitness({ world, phone, record }) {
   const checkHandOvers = createHandOverCheck({ world, record });
   const { workById } = record;
 
-  /** Names the job behind a new id. A remade routine task, or a miss left behind, is no new job. */
+  /** Names the job behind a new id. A miss left behind is no new job. */
   function workOf(task) {
     if (task.handedOnAs) return workById.get(task.handedOnAs);
     const routine = record.routines.find(({ id }) => id === task.routineId);

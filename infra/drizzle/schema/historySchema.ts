@@ -32,8 +32,6 @@ export type EventDetails = {
   points?: number;
   reason?: FlagReason;
   flaggedAt?: string;
-  /** With a routine's deletion of a task that was due: the task, in case it turns out to be done. */
-  dropped?: Editable;
   departure?: "returned" | "dismissed";
   was?: "completed" | "missed" | "excused";
 };

@@ -76,7 +76,10 @@ export const routineExceptions = pgTable(
   (table) => [index("routine_exceptions_by_date").on(table.routineId, table.date)],
 );
 
-/** The dates for which a routine could not make its tasks. */
+/**
+ * The dates for which a routine could not make its tasks. Only release 1.1.0 stored uncovered ones,
+ * which are now known by their unassigned tasks.
+ */
 export const routineProblems = pgTable(
   "routine_problems",
   {

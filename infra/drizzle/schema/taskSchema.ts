@@ -55,7 +55,20 @@ export type Tenure = { date: string; dueThrough: string; overnight: boolean; giv
 /** Someone's word that she did a task before it left her. The API shows it as a did_it flag. */
 export type Claim = Omit<OwnFlag, "reason"> & { userId: UserId; tenure: Tenure };
 
+/**
+ * Why a task is on nobody's day, and counts against nobody:
+ * - uncovered: nobody is available, and it is on the managers' Today;
+ * - noRoom: the day of the person who should have it is full;
+ * - spare: it is a missing person's copy of a list that the others still do;
+ * - withdrawn: its routine no longer asks for it. It looks deleted, but can return.
+ */
+export type Unassigned = "uncovered" | "noRoom" | "spare" | "withdrawn";
+
+/** When a routine last took a task from each person who has had it. */
+export type HeldUntil = Partial<Record<UserId, string>>;
+
 // Conditions on tasks. Each has an index.
+export const isUncovered = sql`unassigned = 'uncovered'`;
 export const isExcused = sql`excuse is not null`;
 export const isFlagged = sql`(flag is not null or claims is not null)`;
 
@@ -65,7 +78,12 @@ export const tasks = pgTable(
   {
     id: uuid("id").$type<TaskId>().primaryKey(),
     companyId: uuid("company_id").$type<CompanyId>().notNull(),
+    /**
+     * An unassigned task stays filed under a member: its last assignee, if it had one. Her revision
+     * guards it as it does any task, so of two changes at once only one is saved.
+     */
     membershipId: uuid("member_id").$type<MembershipId>().notNull(),
+    unassigned: text("unassigned").$type<Unassigned>(),
     assignerId: uuid("assigner_id")
       .$type<UserId>()
       .notNull()
@@ -91,6 +109,9 @@ export const tasks = pgTable(
     routineId: uuid("routine_id").$type<RoutineId>(),
     /** The routine's item that it follows. Null once a manager has changed it singly. */
     routineItemId: uuid("routine_item_id"),
+    /** Where each person does the routine's list: whose copy it is. Null means its assignee's. */
+    listOwnerId: uuid("list_owner_id").$type<UserId>(),
+    heldUntil: jsonb("held_until").$type<HeldUntil>(),
     /** Every tap that ever completed, flagged or unflagged this task. A reopening leaves them. */
     appliedActionIds: text("applied_action_ids").array().notNull().default([]),
     /** Null if it was never moved, reassigned or reopened, or since a completion was undone. */
@@ -121,6 +142,8 @@ export const tasks = pgTable(
       .where(sql`kept_deadline is not null`),
     index("tasks_flagged").on(table.companyId).where(isFlagged),
     index("tasks_excused").on(table.membershipId, table.date).where(isExcused),
+    index("tasks_uncovered").on(table.companyId, table.date).where(isUncovered),
+    check("completed_by_someone", sql`num_nonnulls(completed_at, unassigned) <= 1`),
     check("completed_or_excused", sql`num_nonnulls(completed_at, excuse) <= 1`),
     index("tasks_by_routine").on(table.routineId, table.date).where(sql`routine_id is not null`),
     check("due_no_earlier_than_date", sql`due_through >= date`),
@@ -136,8 +159,7 @@ export const takenWork = pgTable(
       .notNull()
       .references(() => memberships.id),
     date: date("date").notNull(),
-    /** What it is known by: its task, and its routine's item if it followed one. */
-    keys: text("keys").array().notNull(),
+    taskId: uuid("task_id").notNull(),
     takenAt: instant("taken_at").notNull(),
     bonusTerms: jsonb("bonus_terms").$type<BonusTerms & { givenAt: string }>().notNull(),
   },

@@ -13,7 +13,7 @@ import { type SQL, sql } from "drizzle-orm";
 import { isSwitchedOn, type PushKind } from "../../ledger/pushQueue";
 import { rotaAround } from "../../lib/rotaSql";
 import { isoText, jsonRows } from "../../lib/sqlJson";
-import { countedAndExcusedTasks, countedTasks, talliesBetween } from "../../lib/taskSql";
+import { allTasks, countedTasks, talliesBetween } from "../../lib/taskSql";
 
 export type TaskOfPush = {
   id: TaskId;
@@ -69,13 +69,13 @@ const tasksOfPush = jsonRows(sql`
     case when p.kind = 'flagged' then ${newestFlag} end as flag,
     coalesce(bonus.amount, 0) as "bonusPoints",
     tally.completed as "dayCompleted", tally.tasks as "dayCounted"
-  from ${countedAndExcusedTasks} t
+  from ${allTasks} t
   left join day_tallies tally on tally.member_id = t.member_id and tally.date = t.date
   left join point_entries bonus on bonus.member_id = t.member_id and bonus.date = t.date
     and bonus.kind = 'bonus' and bonus.earned_at >= t.given_at
   where t.id = any(p.task_ids) and t.company_id = memberships.company_id
     and case when p.kind = 'flagged' then memberships.role = 'manager'
-      else t.member_id = p.member_id and t.excuse is null end`);
+      else t.member_id = p.member_id and t.excuse is null and t.unassigned is null end`);
 
 const daysOfWeek = talliesBetween(sql`p.week`, sql`p.week + 6`);
 

@@ -1,5 +1,13 @@
 import type { RotaRequest, ShiftsRequest, UserId } from "@shiftpoints/contract";
-import { addDays, compareText, presentAt, toInstant } from "@shiftpoints/rules";
+import {
+  addDays,
+  compareText,
+  earlierOf,
+  type LocalDate,
+  type Present,
+  presentAt,
+  toInstant,
+} from "@shiftpoints/rules";
 
 import type { Queryable } from "../../infra/database/database";
 import { lockAllMembers } from "../../ledger/memberRepository";
@@ -7,13 +15,23 @@ import { notFound } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import { raiseRevisions } from "../../lib/revision";
 import type { Services } from "../../lib/services";
-import { alignRoutinesOf } from "../../planning/alignRoutines";
+import { alignRoutinesOf, datesIn, lastDateAhead } from "../../planning/alignRoutines";
 import { lockCompany } from "../company/companyRepository";
 import { toShifts } from "../team/memberView";
 import { decideDays, decidePattern } from "./decideRota";
 import { previewMoves } from "./previewMoves";
 import { foldInLaterPushes, type MemberNews, queueRotaPushes } from "./rotaPushes";
 import { deletePatternsAfter, readRotas, saveOverrides, savePattern } from "./rotaRepository";
+
+/** The dates on which a change may alter who is available. */
+function datesAffected({ member, news }: MemberNews, present: Present): LocalDate[] {
+  const datesFrom = (from: LocalDate) => datesIn({ from, to: lastDateAhead(present) });
+  if ("from" in news) return datesFrom(news.from);
+  // A first shift, given or taken back, decides whether her other days are off from then on.
+  const { firstShiftOn } = member.rota;
+  const earliest = news.dates.reduce(earlierOf);
+  return firstShiftOn && firstShiftOn < earliest ? news.dates : datesFrom(earliest);
+}
 
 export function createRotaUsecase({ database, clock }: Services) {
   /** Reads from two days back: last night can be changed, and the night before can run into it. */
@@ -40,7 +58,9 @@ export function createRotaUsecase({ database, clock }: Services) {
     await raiseRevisions(tx, membershipIds, now);
     const pushes = await queueRotaPushes(tx, told, now);
     const userIds = told.map((each) => each.member.userId);
-    await alignRoutinesOf({ tx, clock, author: caller }, userIds);
+    const present = presentAt(clock(), caller.zone);
+    const dates = told.flatMap((each) => datesAffected(each, present));
+    await alignRoutinesOf({ tx, clock, author: caller }, userIds, dates);
     await foldInLaterPushes(tx, pushes);
   }
 

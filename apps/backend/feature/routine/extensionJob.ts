@@ -7,13 +7,14 @@ import { describeError } from "../../infra/database/describeError";
 import type { Services } from "../../lib/services";
 import {
   alignDates,
+  datesIn,
   firstUnmadeDate,
   lastDateAhead,
   noteMadeThrough,
 } from "../../planning/alignRoutines";
+import { largestDayOf } from "../../planning/alignSteps";
 import { findRoutine, readDueRoutines } from "../../planning/routineRepository";
 import { lockCompany } from "../company/companyRepository";
-import { tasksPerDay } from "./routineChecks";
 
 /** One step makes about this many tasks at most, or one date of a routine that is larger. */
 const TASKS_PER_STEP = 200;
@@ -32,13 +33,12 @@ const extendOneStep = ({ database, clock }: Services, { id, companyId, zone }: D
     const routine = await findRoutine(tx, companyId, id);
     if (!routine || Date.parse(routine.extendAt) > present.now) return false;
 
-    const largestDay = Math.max(...routine.versions.map(({ terms }) => tasksPerDay(terms)));
     const from = firstUnmadeDate(routine, present);
-    const days = Math.ceil(TASKS_PER_STEP / largestDay);
+    const days = Math.ceil(TASKS_PER_STEP / largestDayOf(routine));
     const to = earlierOf(addDays(from, days - 1), lastDateAhead(present));
 
     const planning = { tx, clock, author: { companyId, zone, userId: routine.savedBy } };
-    if (from <= to) await alignDates(planning, [routine], { from, to }, { isSilent: true });
+    await alignDates(planning, [routine], datesIn({ from, to }), { isSilent: true });
     await noteMadeThrough(tx, [routine], laterOf(to, routine.madeThrough), present);
     return to < lastDateAhead(present);
   });

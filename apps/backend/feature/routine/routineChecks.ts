@@ -10,12 +10,10 @@ import type { Present } from "@shiftpoints/rules";
 
 import type { Catalog } from "../../ledger/taskRepository";
 import { ApiError, checkNotTooFar, invalidField, notFound } from "../../lib/apiError";
+import { tasksPerDay } from "../../planning/alignSteps";
 import type { StoredProblem } from "../../planning/decideRoutineTasks";
 import type { StoredRoutine } from "../../planning/routineVersions";
 import type { Staff } from "../../planning/staff";
-
-export const tasksPerDay = ({ items, mode, assigneeIds }: RoutineTerms) =>
-  items.length * (mode === "each" ? assigneeIds.length : 1);
 
 export function checkSeenRoutine({ updatedAt }: StoredRoutine, { seenUpdatedAt }: SeenRoutine) {
   if (seenUpdatedAt && Date.parse(seenUpdatedAt) !== Date.parse(updatedAt)) {

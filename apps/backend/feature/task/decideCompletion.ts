@@ -1,10 +1,17 @@
 import type { CompleteRequest, TaskId, UserId } from "@shiftpoints/contract";
-import { judgeCompletion, toInstant } from "@shiftpoints/rules";
+import { type CompletionVerdict, judgeCompletion, toInstant } from "@shiftpoints/rules";
 
-import type { Ledger, TaskChange } from "../../ledger/ledger";
+import type { Ledger, LedgerTask, TaskChange } from "../../ledger/ledger";
 import { toTask } from "../../ledger/taskView";
 import { claimsWithout, decideFlag } from "./decideFlags";
 import { refusalOf, takenAway } from "./employeeRefusals";
+
+/** Her tap lands if it came while the task was hers, and the routine still asks for the work. */
+function landsWhileUnassigned(task: LedgerTask, verdict: CompletionVerdict) {
+  const heldUntil = task.heldUntil?.[task.assigneeId];
+  if (!heldUntil || task.unassigned === "withdrawn") return false;
+  return verdict.outcome === "completed" && verdict.completedAt <= heldUntil;
+}
 
 /**
  * No change if the task is already completed, so a completion is safe to repeat. Work done in time
@@ -27,6 +34,9 @@ export function decideCompletion(
     seen,
   };
   const verdict = judgeCompletion(shown, claim, now, zone);
+  if (task.unassigned && !(claimed && landsWhileUnassigned(task, verdict))) {
+    throw takenAway();
+  }
   if (verdict.outcome === "already_completed") return [];
   if (verdict.outcome === "too_late" && !task.excuse) {
     const work = { note, actionId, completedAt: toInstant(claim.claimedAt) };
@@ -36,7 +46,13 @@ export function decideCompletion(
 
   const { completedAt } = verdict;
   const appliedActionIds = task.appliedActionIds.concat(actionId ?? []);
-  const done = { note, completedAt, receivedAt: toInstant(now), appliedActionIds };
+  const done = {
+    note,
+    completedAt,
+    receivedAt: toInstant(now),
+    appliedActionIds,
+    unassigned: null,
+  };
   return [
     {
       taskId,

@@ -52,6 +52,7 @@ export function decideCredit(
     flag: null,
     claims: claimsWithout(before, assigneeId),
     excuse: null,
+    unassigned: null,
   };
   const edits = editsBetween(before, task);
   const details = { assigneeId, date, completedAt, points: task.points, edits };

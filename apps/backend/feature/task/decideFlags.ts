@@ -39,7 +39,7 @@ export function decideFlag(
   { reason, note, actionId, flaggedAt, seen, completedAt }: FlagRequest & { completedAt?: Instant },
 ): TaskChange[] {
   const task = tasks.get(taskId);
-  if (task?.assigneeId !== userId) throw takenAway();
+  if (task?.assigneeId !== userId || task.unassigned) throw takenAway();
   if (task.excuse) throw excusedMeanwhile();
   if (hasFlagAction(task, actionId)) return [];
 

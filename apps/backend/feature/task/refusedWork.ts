@@ -7,7 +7,7 @@ import { readTaskPast, type TaskPast } from "../../ledger/taskPast";
 import { ApiError } from "../../lib/apiError";
 import { isId, recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
-import { type ActionId, asFlagActions, claimOf, decideClaim, decideDisowning } from "./decideFlags";
+import { type ActionId, claimOf, decideClaim, decideDisowning } from "./decideFlags";
 import { lostTenureAt } from "./tenures";
 
 /** What someone said about her work on a task, which may have left her before the word arrived. */
@@ -22,17 +22,15 @@ type Tap = {
   at: string | null | undefined;
 };
 
-/** Changes the task that takes her word, which a dropped one does by coming back. */
 function changeClaims(
   services: Services,
-  { target, zones }: TaskPast,
+  { task: { id, companyId }, zones }: TaskPast,
   userId: UserId,
   decide: (task: LedgerTask, now: Instant) => TaskChange[],
 ) {
-  const { id, companyId, comesBackAs } = target;
-  const scope = { taskIds: [id], days: comesBackAs && [comesBackAs] };
+  const scope = { taskIds: [id] };
   return changeTasks(services, { companyId, userId, zone: zones.timeZone }, scope, (ledger) => {
-    const task = ledger.tasks.get(id) ?? comesBackAs;
+    const task = ledger.tasks.get(id);
     return task ? decide(task, toInstant(ledger.present.now)) : [];
   });
 }
@@ -41,13 +39,10 @@ function changeClaims(
 async function keepClaim(services: Services, taskId: TaskId, tap: Tap): Promise<boolean> {
   const { userId, note, actionId } = tap;
   if (!tap.at || Date.parse(tap.at) > services.clock()) return false;
-  const past = await readTaskPast(services.database.db, taskId, {
-    userId,
-    appliedId: asFlagActions(actionId)[0],
-  });
+  const past = await readTaskPast(services.database.db, taskId, userId);
   if (!past) return false;
 
-  const { events, isMember, zones, target } = past;
+  const { events, isMember, zones } = past;
   const at = toInstant(Date.parse(tap.at));
   const tenure = lostTenureAt(past.task, events, { userId, isMember, at }, zoneAt(at, zones));
   if (!tenure) return false;
@@ -56,15 +51,12 @@ async function keepClaim(services: Services, taskId: TaskId, tap: Tap): Promise<
     const times = tap.says === "completed" ? { at: now, completedAt: at } : { at };
     return decideClaim(task, { userId, note, tenure, ...times }, actionId);
   });
-  const task = after.tasks.get(target.id);
+  const task = after.tasks.get(taskId);
   return Boolean(task && claimOf(task, userId));
 }
 
 async function dropClaim(services: Services, taskId: TaskId, { userId, actionId }: Tap) {
-  const past = await readTaskPast(services.database.db, taskId, {
-    userId,
-    appliedId: asFlagActions(actionId)[0],
-  });
+  const past = await readTaskPast(services.database.db, taskId, userId);
   if (!past) return;
   await changeClaims(services, past, userId, (task) => decideDisowning(task, userId, actionId));
 }

@@ -7,7 +7,15 @@ export type PastEvent = Pick<typeof taskEvents.$inferSelect, "at" | "kind" | "de
 type Held = Tenure & { assigneeId: UserId };
 
 /** A time in which a task had one assignee and one deadline. Both of its ends belong to it. */
-type Stretch = Held & { from: Instant; to?: Instant; isExcused?: boolean; isHandedOver?: boolean };
+type Stretch = Held & {
+  from: Instant;
+  to?: Instant;
+  isExcused?: boolean;
+  isUnassigned: boolean;
+  isHandedOver?: boolean;
+};
+
+const GIVING_KINDS: PastEvent["kind"][] = ["assigned", "completed", "credited"];
 
 function asFirstGiven(task: Held, events: PastEvent[]): Stretch {
   const edits = events.flatMap(({ details }) => details.edits ?? []);
@@ -20,6 +28,7 @@ function asFirstGiven(task: Held, events: PastEvent[]): Stretch {
     dueThrough: date,
     givenAt,
     from: givenAt,
+    isUnassigned: events[0]?.kind === "unassigned",
   };
 }
 
@@ -33,14 +42,21 @@ function stretchesOf(task: Held, events: PastEvent[], zone: string): Stretch[] {
 
   for (const { at, kind, details } of events) {
     const { assigneeId, date, overnight } = details.edits ?? {};
-    if (assigneeId || date || details.dropped) {
+    const isUnassigned = kind === "unassigned";
+    const isBack = current.isUnassigned && GIVING_KINDS.includes(kind);
+    if (assigneeId || date || isUnassigned || isBack) {
       const newDate = date && { date: date.to, dueThrough: date.to };
-      begin(at, { assigneeId: assigneeId?.to ?? current.assigneeId, givenAt: at, ...newDate });
+      begin(at, {
+        assigneeId: assigneeId?.to ?? current.assigneeId,
+        givenAt: at,
+        isUnassigned,
+        ...newDate,
+      });
       for (const stretch of ended) stretch.isHandedOver = true;
     }
     if (overnight) current.overnight = overnight.to;
-    if (kind === "excused" || details.dropped) begin(at, { isExcused: true });
     if (details.departure === "returned") begin(at, {});
+    if (kind === "excused") begin(at, { isExcused: true });
     if (details.was) begin(at, { dueThrough: laterOf(current.date, dateAt(Date.parse(at), zone)) });
     // Undoing her completion asks for the work again, whatever she had ticked before.
     if (details.was === "completed") {
@@ -52,7 +68,7 @@ function stretchesOf(task: Held, events: PastEvent[], zone: string): Stretch[] {
 
 /**
  * How a task stood at someone's tap, if it was then hers and due, and has left her since: for
- * another person or date, by its routine's dropping it, or with her own going. `events` is its
+ * another person or date, for nobody, or with her own going. `events` is its
  * history, oldest first.
  */
 export function lostTenureAt(
@@ -66,11 +82,11 @@ export function lostTenureAt(
     assigneeId === tap.userId && from <= tap.at && tap.at <= to;
   const wasDue = (held: Stretch) =>
     held.date <= dateAt(then.now, zone) && !isPastDeadline(held, then);
-  // A departure excuses or drops what it does not hand over, so a tap on such a task came after it.
+  // A departure excuses what it does not hand over, so a tap on such a task came after it.
   const isLost = (held: Stretch) => (tap.isMember ? held.isHandedOver : !held.isExcused);
 
   const found = stretchesOf(task, events, zone).find(
-    (held) => wasHers(held) && wasDue(held) && isLost(held),
+    (held) => !held.isUnassigned && wasHers(held) && wasDue(held) && isLost(held),
   );
   if (!found) return null;
   const { date, dueThrough, overnight, givenAt } = found;

@@ -89,9 +89,11 @@ test("with nothing due it opens no transaction", async () => {
 });
 
 test("what a routine noted about a date is cleared two days after it", async () => {
-  const { maria, ana, save, setDay, tasksOn } = await createHotel(api);
+  const { maria, ana, save, tasksOn } = await createHotel(api);
   await save([ana]);
-  for (const date of ["2027-01-07", "2027-01-09"]) await setDay(ana, date, { away: true });
+  await api.rows(`
+    insert into routine_problems (routine_id, date, kind)
+    select id, unnest('{2027-01-07,2027-01-09}'::date[]), 'overfull' from routines`);
   for (const date of [TODAY, "2027-01-08"]) {
     await api.ok(maria, `DELETE /tasks/${(await tasksOn(date))[0].id}`);
   }

@@ -33,12 +33,13 @@ export async function createHotel(api, company = {}) {
     ...fields,
   });
 
-  /** Every stored task, by date, assignee and title. */
+  /** Every task that is on someone's day, by date, assignee and title. */
   const tasks = () =>
     api.rows(`
       select t.id, t.date::text, u.display_name as who, t.title, t.start, t.points,
         t.completed_at is not null as "isDone", t.excuse is not null as "isExcused"
       from tasks t join memberships m on m.id = t.member_id join users u on u.id = m.user_id
+      where t.unassigned is null
       order by t.date, who, t.title`);
 
   const tasksOn = async (date: string) => (await tasks()).filter((task) => task.date === date);
@@ -55,12 +56,22 @@ export async function createHotel(api, company = {}) {
     tasksOn,
     /** Who has each of a date's tasks. */
     holdersOn: async (date: string) => (await tasksOn(date)).map(({ who }) => who),
+    /** The unassigned tasks that Today lists for a date. */
+    waitingOn: async (date: string) =>
+      (await api.ok(maria, "GET /board")).uncovered
+        .filter((problem) => problem.date === date)
+        .flatMap((problem) => problem.tasks),
     save: (people, fields = {}) => api.ok(maria, "POST /routines", routineFor(people, fields)),
     change: ({ id }, fields) => api.ok(maria, `PATCH /routines/${id}`, fields),
     setDay: ({ userId }, date: string, fields) =>
       api.ok(maria, "PUT /rota", { days: [{ userId, date, ...fields }] }),
     problems: async () => {
-      const found = routineProblemsSql(maria.company.id, today(), addDays(today(), 14));
+      const found = routineProblemsSql({
+        companyId: maria.company.id,
+        from: today(),
+        nightsFrom: today(),
+        to: addDays(today(), 14),
+      });
       return (await api.database.db.execute(sql`select ${found} as found`)).rows[0].found;
     },
   };

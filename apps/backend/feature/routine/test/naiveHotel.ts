@@ -7,6 +7,8 @@ const weekOf = (day: number) => Math.floor((day + 2) / 7);
 /** Every item starts at this hour, by its number, and lasts 30 minutes. */
 export const hourOfItem = (item: number) => 6 + 4 * item;
 
+const SHIFTS_END = 16;
+
 export function createNaiveHotel(firstTerms, startHour: number) {
   const clock = { day: 0, hour: startHour };
   /** The routine's terms for each day, and since when it owes each item. */
@@ -16,17 +18,37 @@ export function createNaiveHotel(firstTerms, startHour: number) {
     pausedOn: -1,
   }));
   const absences = new Map<string, "away" | "off">();
-  const covers = new Map<number, number>();
-  /** `slot` is where the routine last put a task. A deleted one stays here, as a record. */
+  /** By the covered person and day. */
+  const covers = new Map<string, { person: number; yields: boolean }>();
+  /**
+   * `slot` is where the routine last put a task, and `waits` why it is with nobody. A deleted one
+   * stays here, as a record.
+   */
   const tasks = [];
   let madeThrough = -1;
-  let serial = 0;
 
-  function peopleOn(day: number, terms) {
-    const cover = covers.get(day);
-    if (cover !== undefined && absences.get(`${cover} ${day}`) !== "away") return [[cover], false];
-    const present = terms.people.filter((person) => !absences.has(`${person} ${day}`));
-    return terms.mode === "each" ? [present, true] : [present.slice(0, 1), false];
+  const absenceOf = (person: number, day: number) => absences.get(`${person} ${day}`);
+  const isAfterHours = (day: number) => day === clock.day && clock.hour >= SHIFTS_END;
+
+  function coverFor(person: number, day: number) {
+    const cover = covers.get(`${person} ${day}`);
+    if (!cover || absenceOf(cover.person, day) === "away") return undefined;
+    return cover.yields && !absenceOf(person, day) ? undefined : cover.person;
+  }
+
+  function takerAmong(people: number[], day: number, copies) {
+    for (const person of people) {
+      if (coverFor(person, day) !== undefined) return coverFor(person, day);
+      const isHers = (task) =>
+        (task.person === person && task.wasHeld) || task.heldAfterHours.includes(person);
+      if (!absenceOf(person, day) && (!isAfterHours(day) || copies.some(isHers))) return person;
+    }
+  }
+
+  function put(task, person: number, waits: string | null) {
+    if (task.wasHeld && !task.waits && isAfterHours(task.day))
+      task.heldAfterHours.push(task.person);
+    Object.assign(task, { person, waits, wasHeld: task.wasHeld || !waits });
   }
 
   const hasDay = ({ weekdays, everyWeeks }, day: number) =>
@@ -39,26 +61,44 @@ export function createNaiveHotel(firstTerms, startHour: number) {
     const fixed = here.filter((task) => task.isDone || task.isOverruled || task.isFlagged);
     const loose = here.filter((task) => !fixed.includes(task));
     const isWanted = runsOn(day) && terms.items.includes(item);
-    const [people, isForEach] = isWanted ? peopleOn(day, terms) : [[], false];
     const hadEnded = begun[item].day === day && begun[item].hour > hourOfItem(item);
+    const isForEach = terms.mode === "each";
+    const groups = isForEach ? terms.people.map((person) => [person]) : [terms.people];
+    const lists = (isWanted ? groups : []).map((people) => {
+      const isOnIt = ({ slot }) => !isForEach || slot.owner === people[0];
+      const copies = loose.filter(isOnIt);
+      return {
+        people,
+        copies,
+        isClosed: fixed.some(isOnIt),
+        taker: takerAmong(people, day, copies),
+      };
+    });
+    const nobodyDoesIt = fixed.length === 0 && lists.every(({ taker }) => taker === undefined);
 
-    for (const person of people) {
-      let task = loose.find((held) => held.person === person);
-      if (!task) {
-        if (fixed.some(({ slot }) => !isForEach || slot.person === person)) continue;
-        if (!isForEach) task = loose[0];
-        // Where several people's tasks become one, any of them may be the one that stays.
-        if (task) task.standsFor = loose.map((held) => held.serial);
-        if (!task && hadEnded) continue;
-      }
+    for (const { people, copies, isClosed, taker } of lists) {
+      // Where several people's tasks become one, this says which stays.
+      const rank = (t) => [t.waits === "withdrawn", t.person !== taker, !!t.waits, t.id].join();
+      let task = copies.sort((a, b) => (rank(a) < rank(b) ? -1 : 1))[0];
+      if (isClosed && !(task && task.person === taker && !task.waits)) continue;
+      if (hadEnded && (!task || task.waits === "withdrawn")) continue;
+      if (!task && taker === undefined && !nobodyDoesIt) continue;
+
       if (task) loose.splice(loose.indexOf(task), 1);
       else {
-        task = { serial: serial++, day, item };
+        task = { day, item, person: people[0], heldAfterHours: [] };
         tasks.push(task);
       }
-      Object.assign(task, { person, points: terms.points, slot: { day, item, person } });
+      const isOwed = nobodyDoesIt || people.some((person) => !absenceOf(person, day));
+      if (taker === undefined) put(task, task.person, isOwed ? "uncovered" : "spare");
+      else put(task, taker, null);
+      const owner = isForEach ? people[0] : task.person;
+      Object.assign(task, { points: terms.points, slot: { day, item, owner } });
     }
-    for (const task of loose) tasks.splice(tasks.indexOf(task), 1);
+    for (const task of loose) {
+      if (day > clock.day && !terms.items.includes(item)) tasks.splice(tasks.indexOf(task), 1);
+      else put(task, task.person, "withdrawn");
+    }
   }
 
   function align(from: number) {
@@ -92,8 +132,11 @@ export function createNaiveHotel(firstTerms, startHour: number) {
     setAbsence(person: number, day: number, absence: "away" | "off" | null) {
       if (absence) absences.set(`${person} ${day}`, absence);
       else absences.delete(`${person} ${day}`);
+      if (day <= madeThrough) for (const item of [0, 1, 2]) alignItem(day, item);
     },
-    setCover: (day: number, person: number) => covers.set(day, person),
+    peopleOn: (day: number) => calendar[day].terms.people,
+    setCover: (day: number, covered: number, person: number) =>
+      covers.set(`${covered} ${day}`, { person, yields: !!absenceOf(covered, day) }),
     align,
   };
 }

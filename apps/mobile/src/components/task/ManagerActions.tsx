@@ -33,7 +33,8 @@ export function ManagerActions({ task }: { task: ShownTask }) {
     <View className="gap-2">
       <View>
         <Heading>{t("team.task.heading")}</Heading>
-        {assignee && (
+        {task.unassigned && <Text tone="muted">{t("board.unassigned")}</Text>}
+        {assignee && !task.unassigned && (
           <Text tone="muted">
             {t("team.task.assignedTo", { name: memberName(assignee, user.id) })}
           </Text>
@@ -64,7 +65,7 @@ export function ManagerActions({ task }: { task: ShownTask }) {
           onPress={() => settling.settle("excuse", [task])}
         />
       )}
-      {task.status !== "completed" && !task.handedOnAs && (
+      {task.status !== "completed" && !task.handedOnAs && !task.unassigned && (
         <Button kind="secondary" glyph={Pencil} label={t("team.task.edit")} onPress={edit} />
       )}
       <Banner message={deleting.error} />

@@ -36,7 +36,7 @@ export function TaskFlags({ task }: { task: ShownTask }) {
 
 /** For the assignee: "Can't do it", or once the task is completed "Ticked by mistake". */
 export function RaiseFlag({ task }: { task: ShownTask }) {
-  const isAssignee = useAtWork().user.id === task.assigneeId;
+  const isAssignee = useAtWork().user.id === task.assigneeId && !task.unassigned;
   const { error, raise, reportMistake } = useFlagging(task);
   if (!isAssignee || ownFlagOf(task) || task.handedOnAs) return null;
   return (

@@ -83,6 +83,7 @@ function detailsOf(
     case "flag_withdrawn":
     case "flag_dismissed":
     case "miss_dismissed":
+    case "unassigned":
     case "deleted":
       return [];
   }

@@ -41,7 +41,7 @@ export function useTaskDetail(task: ShownTask) {
 
   // Tonight's task is in no rate until noon, but it can be done before.
   const state = canBeCompleted(task, present) ? "open" : taskState(task, present);
-  const isAssignee = task.assigneeId === user.id;
+  const isAssignee = task.assigneeId === user.id && !task.unassigned;
   const [wasOpenAtFirst] = useState(state === "open");
   return {
     account,

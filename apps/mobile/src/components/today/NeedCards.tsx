@@ -36,7 +36,9 @@ export function TaskNeed({ task, member, formerName, isSelected, onToggle, onAct
   const name = task.flag?.handOver?.userName ?? (member ? personName(member) : formerName);
   const subject = [task.title, name].filter(Boolean).join(", ");
   const fact = dotted(
-    formerName && t("board.formerMember", { name: formerName }),
+    task.unassigned
+      ? t("board.unassigned")
+      : formerName && t("board.formerMember", { name: formerName }),
     when,
     task.completedAt && t("board.completed"),
     task.excuse && t("flags.excused"),
@@ -63,7 +65,7 @@ export function TaskNeed({ task, member, formerName, isSelected, onToggle, onAct
           className="min-w-0 flex-1 py-1.5 pr-3 active:opacity-70"
         >
           <Text variant="strong">{task.title}</Text>
-          <Byline member={member} fact={fact} />
+          <Byline member={task.unassigned ? undefined : member} fact={fact} />
         </Pressable>
       </View>
       {task.flag && (
@@ -108,18 +110,19 @@ export function CreditAll({ name, tasks, onAct }: CreditProps) {
 }
 
 type RoutineProps = {
-  problem: RoutineProblem;
+  problem: RoutineProblem & { tasks?: Pick<Task, "title">[] };
   member: BoardMember | undefined;
   onCover: () => void;
 };
 
-/** A date on which a routine made no tasks. `member` is the one whose day had no room. */
+/** A date on which a routine's work is with nobody. `member` is the one whose day had no room. */
 export function RoutineNeed({ problem, member, onCover }: RoutineProps) {
   const navigation = useNavigation();
   const date = shortDate(problem.date, useToday());
   const why = member
     ? t("board.routine.overfull", { name: personName(member) })
     : t("board.routine.uncovered");
+  const titles = new Set(problem.tasks?.map(({ title }) => isolated(title)));
   const subject = `${problem.name}, ${date}`;
   const named = (action: string) =>
     ({ kind: "quiet", label: action, name: t("board.named", { action, subject }) }) as const;
@@ -130,6 +133,11 @@ export function RoutineNeed({ problem, member, onCover }: RoutineProps) {
         <Text variant="small" tone="muted">
           {dotted(date, why)}
         </Text>
+        {titles.size > 0 && (
+          <Text variant="small" numberOfLines={3}>
+            {t("board.routine.waiting", { titles: [...titles].join(", ") })}
+          </Text>
+        )}
       </View>
       <Button {...named(t("board.actions.cover"))} onPress={onCover} />
       <Button

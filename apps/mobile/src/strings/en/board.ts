@@ -54,7 +54,9 @@ export const board = {
     dismiss: "Dismiss",
     cover: "Cover",
   },
+  unassigned: "Nobody has it",
   routine: {
+    waiting: "Waiting: {{titles}}",
     uncovered: "Nobody available",
     overfull: "No room in {{name}}'s day",
     question: "Who does “{{name}}” on {{date}}?",

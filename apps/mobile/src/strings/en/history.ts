@@ -18,6 +18,7 @@ export const history = {
     excused: "Excused by {{name}}",
     returned: "Given back on returning to the company",
     dismissed: "Left excused by {{name}}",
+    unassigned: "Left with nobody by its routine",
     credited: "Credited by {{name}}",
   },
   aManager: "a manager",

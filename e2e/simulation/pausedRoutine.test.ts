@@ -6,7 +6,7 @@ import { startScene } from "./rig/scene";
 test.each([
   ["heard", (exchange) => exchange.deliver()],
   ["did not hear", (exchange) => exchange.loseAnswer()],
-])("Credit settles work on a remade routine task, whose refusal she %s", async (_, handle) => {
+])("Credit settles work on a paused routine's task, whose refusal she %s", async (_, handle) => {
   const { world, phone, network, ana, pointsOf } = await startScene({ taskCount: 0 });
   const manage = (route, body?) => world.ok(world.maria, route, body);
   const pull = () => Promise.all([phone.pull(), network.settle()]);

@@ -1,0 +1,90 @@
+import type { DetailField, RoutineItem, UserId } from "@shiftpoints/contract";
+import type { RoutineCover, RoutineTerms, Unassigned } from "@shiftpoints/infra/schema";
+import { hasShiftEnded, type LocalDate, type Present } from "@shiftpoints/rules";
+import { sortBy } from "es-toolkit/array";
+
+import { listOwnerOf } from "../ledger/ledgerRows";
+import type { StoredTask } from "../ledger/taskView";
+import { type Staff, seatsOf } from "./staff";
+
+/** One copy of an item as it should be, with the stored task that stands for it, if there is one. */
+export type Wanted = {
+  routineItemId: string;
+  fields: Pick<StoredTask, DetailField>;
+  listOwnerId: UserId | null;
+  /** Who has it, or if it waits, whom it is filed under. */
+  assigneeId: UserId;
+  waits?: Unassigned;
+  task?: StoredTask;
+};
+
+type Day = { date: LocalDate; terms: RoutineTerms; covers: RoutineCover[]; staff: Staff };
+
+/** What is stored of one item on one date. */
+type Copies = {
+  /** The tasks that the routine may still change. */
+  open: StoredTask[];
+  /** Whose copies are done, flagged, or changed singly by a manager. */
+  closedFor: UserId[];
+  /** The item is new, and should have ended by the time that it was added. */
+  isSkipped: boolean;
+};
+
+const isWithdrawn = (task: StoredTask) => task.unassigned === "withdrawn";
+
+/**
+ * Nobody is handed a miss after she has gone home, unless she has the task, had it last, or still
+ * had it when her shift ended.
+ */
+function mayTake({ date, staff }: Day, userId: UserId, tasks: StoredTask[], present: Present) {
+  const member = staff.get(userId);
+  if (!member) return false;
+  if (!hasShiftEnded(date, member, present)) return true;
+  return tasks.some((task) => {
+    const heldUntil = task.heldUntil?.[userId];
+    if (task.assigneeId === userId) return !task.unassigned || heldUntil;
+    return heldUntil && hasShiftEnded(date, member, { ...present, now: Date.parse(heldUntil) });
+  });
+}
+
+/** Where there is one list, every copy is that list's, whoever had it. */
+const isOfList = (ownerId: UserId | null, copyOwnerId: UserId) =>
+  ownerId === null || ownerId === copyOwnerId;
+
+/** There are several only after a change between "first" and "each". */
+const nearestTo = (userId: UserId | null, tasks: StoredTask[]) =>
+  sortBy(tasks, [
+    (task) => Number(isWithdrawn(task)),
+    (task) => Number(task.assigneeId !== userId),
+    (task) => Number(task.unassigned !== null),
+    "id",
+  ])[0];
+
+/** The copies of one item that a routine wants on one date, and who should have each. */
+export function matchItem(day: Day, item: RoutineItem, copies: Copies, present: Present): Wanted[] {
+  const { open, closedFor, isSkipped } = copies;
+  const { id: routineItemId, ...itemFields } = item;
+  const fields = { ...itemFields, overnight: day.terms.overnight };
+
+  const seats = seatsOf(day, item, day.staff).map((seat) => {
+    const tasks = open.filter((task) => isOfList(seat.ownerId, listOwnerOf(task)));
+    const taker = seat.coverId ?? seat.candidates.find((id) => mayTake(day, id, tasks, present));
+    return { ...seat, tasks, assigneeId: taker ?? null };
+  });
+  const isUncovered = closedFor.length === 0 && seats.every((seat) => !seat.assigneeId);
+
+  return seats.flatMap(({ ownerId, candidates, tasks, assigneeId }): Wanted | [] => {
+    const task = nearestTo(assigneeId, tasks);
+    const staysPut = task?.assigneeId === assigneeId && !task.unassigned;
+    if (closedFor.some((id) => isOfList(ownerId, id)) && !staysPut) return [];
+    if (isSkipped && (!task || isWithdrawn(task))) return [];
+
+    const copy = { routineItemId, fields, listOwnerId: ownerId, task };
+    if (assigneeId) return { ...copy, assigneeId };
+    const filedUnder = task?.assigneeId ?? ownerId ?? day.terms.assigneeIds[0];
+    if (!filedUnder || !(task || isUncovered)) return [];
+    // Someone who is back from an absence, but too late to take her copy, still leaves it to do.
+    const isOwed = isUncovered || candidates.length > 0;
+    return { ...copy, assigneeId: filedUnder, waits: isOwed ? "uncovered" : "spare" };
+  });
+}

@@ -61,6 +61,58 @@ test("a week that was lost on its way after a wait is asked for again within sec
   expect(phone.shows.task(task).title).toBe("Mop the lobby");
 });
 
+test("a week that was lost as the app woke is asked for again within seconds", async () => {
+  const { world, phone, network, ana, attention, pass } = await startHearing();
+  const task = await world.assign(ana, { title: "Mop the lobby" });
+
+  await phone.wake();
+  attention.change();
+  await network.open.find(({ route }) => route === "GET /sync").deliver();
+  for (const read of network.open.filter((each) => !isWait(each))) await read.lose();
+  await pass(5000);
+
+  expect(phone.shows.task(task)?.title).toBe("Mop the lobby");
+});
+
+test("a completion's late answer does not bring back a role that a wait took away", async () => {
+  const { world, phone, ana, task, tap, pass, lastWait } = await startHearing();
+  async function hearRole(role) {
+    await world.ok(world.maria, `PATCH /team/${ana.userId}`, { role });
+    await lastWait().deliver();
+    expect(phone.state.membership.role).toBe(role);
+  }
+  await hearRole("manager");
+  await pass(1000);
+  const completion = await tap(task);
+  await completion.reachServer();
+  await world.time.pass(1000);
+  await hearRole("employee");
+
+  await completion.deliver();
+
+  expect(phone.state.membership.role).toBe("employee");
+});
+
+test.each([
+  ["drops", () => undefined],
+  ["rewrites", (etag) => etag.replace(/"$/, '-gzip"')],
+])("behind a proxy that %s ETags, it asks at a poll's pace and still hears", async (_, alter) => {
+  const { world, phone, network, ana } = await startScene();
+  network.onServed = ({ answer: { headers } }) => {
+    headers.etag &&= alter(headers.etag);
+  };
+  await Promise.all([phone.workspace.check(), network.settle()]);
+  onTestFinished(keepHearing(phone.workspace.hear, ALWAYS));
+  await network.settle();
+
+  await world.time.pass(40_000, network.settle);
+  const task = await world.assign(ana, { title: "Mop the lobby" });
+  await world.time.pass(20_000, network.settle);
+
+  expect(network.sent.filter(isWait).length).toBeLessThan(20);
+  expect(phone.shows.task(task).title).toBe("Mop the lobby");
+});
+
 test("her own completion costs no further read, even if the wait tells of it first", async () => {
   const { network, task, tap, pass, lastWait } = await startHearing();
   const sentBefore = network.sent.length;

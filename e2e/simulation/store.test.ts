@@ -132,3 +132,17 @@ test("a slow pull of the team does not undo a write that overtook it", async () 
 
   expect(roleShown()).toBe("manager");
 });
+
+test("a slow pull of the team does not undo a write whose own read was lost", async () => {
+  const { ana, workspace, network, read, slowPull, roleShown } = await startManagerWithSlowPull();
+  await read.deliver();
+  const late = await slowPull();
+  const onlyWrites = (each) => (each.route.startsWith("GET") ? each.lose() : each.deliver());
+  await Promise.all([
+    changeMember(workspace, ana.userId, { role: "manager" }),
+    network.settle(onlyWrites, [late]),
+  ]);
+  await late.deliver();
+
+  expect(roleShown()).toBe("manager");
+});

@@ -8,13 +8,13 @@ import { useWorkspace } from "./SessionContext";
 
 /** While its screen is in view, hears at once when colleagues' work changes. Memoise `resource`. */
 export function useFollowed(resource: Resource<unknown> | undefined) {
-  const { hearOf } = useWorkspace();
+  const { browsed } = useWorkspace();
   useFocusEffect(
     useCallback(() => {
       if (!resource) return;
       // The copy may be old, and a wait would not confirm it before its end.
-      if (attention.isInView()) hearOf(resource).catch(() => undefined);
-      return keepHearing((wait) => hearOf(resource, wait), attention);
-    }, [hearOf, resource]),
+      if (attention.isInView()) browsed.hear(resource).catch(() => undefined);
+      return keepHearing((wait) => browsed.hear(resource, wait), attention);
+    }, [browsed, resource]),
   );
 }

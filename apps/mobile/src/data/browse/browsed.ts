@@ -83,7 +83,8 @@ export function createBrowsed({ send, cache, now }: BrowsedParts) {
     const before = peek(resource);
     const copy = await fetchCopy(resource, wait);
     const held = peek(resource);
-    if (held && held !== before && held.fetchedAt > copy.fetchedAt) return held;
+    // A write or a later answer has overtaken it.
+    if (held && held !== before && (held.mustFetch || held.fetchedAt > copy.fetchedAt)) return held;
     if (mayHold(resource.key)) {
       cancelReads([resource.key]);
       client.setQueryData([resource.key], copy);
@@ -124,7 +125,8 @@ export function createBrowsed({ send, cache, now }: BrowsedParts) {
       await cancelReads([resource.key]);
       const held = peek(resource);
       if (!held) return renew(resource);
-      client.setQueryData([resource.key], { ...held, data: change(held.data), etag: null });
+      const amended = { ...held, data: change(held.data), etag: null, mustFetch: true };
+      client.setQueryData([resource.key], amended);
       await save(resource.key);
     },
 

@@ -40,7 +40,7 @@ export class UnreadableAnswer extends Error {
   }
 }
 
-/** Our server ended a wait early with no news, as it does when it stops. Never shown. */
+/** A wait ended early with no news, as when our server stops. Never shown. */
 export class WaitDeclined extends Error {}
 
 /** A failure that may pass once the phone has a proper connection. */

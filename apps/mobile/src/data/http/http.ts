@@ -12,7 +12,7 @@ import type { ServerClock } from "./serverClock";
 
 /** For a request that waits, this begins when its wait ends. */
 const TIME_LIMIT_MS = 15_000;
-/** A 304 that comes this long before a wait is over is from a server that is stopping. */
+/** A wait that ends this long before its time, with no news, was declined. */
 const EARLY_BY_MS = 1000;
 
 export type Reply<Data> = { data: Data; etag: string | null; serverTime: number };
@@ -37,6 +37,12 @@ const headerOf = (response: AxiosResponse, name: string) => {
   const value: unknown = response.headers[name];
   return typeof value === "string" ? value : null;
 };
+
+/** Behind a proxy that drops or rewrites ETags, the server answers every wait at once with 200. */
+function hasNoNews({ held }: Request<unknown>, response: AxiosResponse) {
+  const etag = headerOf(response, "etag");
+  return response.status === 304 || (response.status === 200 && (!etag || etag === held?.etag));
+}
 
 /** A proxy says that the server is down. 511 is a network that asks for a sign-in. */
 const isGatewayError = (status: number) => status >= 500 && status !== 511;
@@ -128,7 +134,7 @@ export function createHttp({ address, clock, adapter }: HttpParts) {
 
     const serverTime = serverTimeOf(response);
     const isEarly = request.wait && clock.now() < waitEndsAt - EARLY_BY_MS;
-    if (isEarly && response.status === 304) throw new WaitDeclined();
+    if (isEarly && hasNoNews(request, response)) throw new WaitDeclined();
     const answer = understand(request, response);
     noteServerTime(serverTime);
     if (answer.failure) throw answer.failure;

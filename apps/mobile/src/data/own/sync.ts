@@ -28,7 +28,9 @@ export function createSync({ store, send, now, onAccount }: SyncParts) {
   const query = async (): Promise<SyncQuery> =>
     (await collectors[0]?.cursor().catch(() => undefined)) ?? {};
 
-  async function take(reply: Reply<Sync>) {
+  /** The later answer wins. So does any that was asked for with the latest in hand, as `before`. */
+  async function take(reply: Reply<Sync>, before?: Reply<Sync>) {
+    if (latest && latest !== before && latest.serverTime > reply.serverTime) return;
     latest = reply;
     const { user, membership, company, collected } = reply.data;
     await onAccount({ user, membership, company });
@@ -41,8 +43,7 @@ export function createSync({ store, send, now, onAccount }: SyncParts) {
     const [before, whenAsked] = [latest, store.state.getState()];
     const reply = await send({ ...request, wait, held: wait && before });
     store.noteRevision(reply.data.revision, whenAsked);
-    const isOvertaken = latest && latest !== before && latest.serverTime > reply.serverTime;
-    if (!isOvertaken) await take(reply);
+    await take(reply, before);
   }
 
   /** Callers that overlap share one request. */
@@ -60,16 +61,14 @@ export function createSync({ store, send, now, onAccount }: SyncParts) {
     take,
     askNow,
     latest: () => latest,
+    isAnswered: () => Boolean(latest) && !asking,
 
     async askUnlessFresh() {
       if (!latest || Math.abs(now() - latest.serverTime) >= FRESH_FOR_MS) await askNow();
     },
 
     /** Nobody shares a request that waits. */
-    async waitForChange(wait: Wait) {
-      if (asking || !latest) await askNow();
-      await ask(wait);
-    },
+    waitForChange: (wait: Wait) => ask(wait),
 
     /** Neither the last answer nor a request under way will do from now on. */
     expire() {

@@ -84,7 +84,6 @@ export function openCopies(parts: CopiesParts) {
     unstoredDates: offline.unstoredDates,
     completions: trackOwnCompletions({ own, sync, queue, ownWeeks }),
     pullWeek: createWeekPull({ weeks, untoldChanges, markTold, present, send, pull }),
-    hearOf: browsed.hear,
     setRole: browsed.setRole,
 
     /** Takes in what another tab has stored under `key`. */
@@ -97,3 +96,5 @@ export function openCopies(parts: CopiesParts) {
     },
   };
 }
+
+export type Copies = ReturnType<typeof openCopies>;

@@ -1,28 +1,18 @@
-import type { Week } from "@shiftpoints/contract";
 import { type DrainOptions, isWaiting, type Queue } from "@shiftpoints/pending-actions";
 import type { LocalDate } from "@shiftpoints/rules";
 import { createStore } from "zustand/vanilla";
 
-import type { Browsed } from "../browse/browsed";
 import type { OwnResource } from "../http/copy";
 import type { Wait } from "../http/request";
-import type { OwnCompletions } from "../own/completions";
 import { nearWeekStarts } from "../own/offlineStore";
 import { prefsResource, profileResource, statsResource } from "../own/resources";
-import type { SyncChannel } from "../own/sync";
-import type { Own } from "../own/updates";
 import { daysOf, weekResource } from "../weeks/week";
+import type { Copies } from "./copies";
 
-type RefresherParts = {
-  own: Own;
-  browsed: Browsed;
-  sync: SyncChannel;
-  completions: OwnCompletions;
+type RefresherParts = Copies & {
   queue: Queue;
   drain: (options?: DrainOptions) => Promise<void>;
   today: () => LocalDate;
-  ownWeeks: () => Week[];
-  keepPhoto: () => Promise<unknown>;
 };
 
 /** Decides what is fetched when. None of its promises rejects but those of a pull and of `hear`. */
@@ -66,11 +56,16 @@ export function createRefresher(parts: RefresherParts) {
     await Promise.all([updateOwn(), browsed.refetchAll()]);
   }
 
-  const isAllInOrder = () =>
-    essentials().every((each) => own.isCurrent(each) && !own.state.getState().errors[each.key]);
+  const failureOf = ({ key }: OwnResource<unknown>) => own.state.getState().errors[key];
+  const isAllInOrder = () => essentials().every((each) => own.isCurrent(each) && !failureOf(each));
 
   /** Asks whether anything has changed, or waits until it has, and only then does any more. */
   async function hear(wait?: Wait) {
+    if (wait && !sync.isAnswered()) {
+      await sync.askNow();
+      // The wait will not tell again of what that sync found, so it must have been fetched.
+      await Promise.all(essentials().map(own.ensure));
+    }
     await (wait ? sync.waitForChange(wait) : sync.askNow());
     await Promise.all(essentials().map(own.restore));
     if (!isAllInOrder()) await own.whenSent();
@@ -78,9 +73,7 @@ export function createRefresher(parts: RefresherParts) {
     await browsed.client.invalidateQueries({ refetchType: "none" });
     await catchUp();
     // The next wait would not tell of this change again.
-    const failure = essentials()
-      .map(({ key }) => own.state.getState().errors[key])
-      .find(Boolean);
+    const failure = essentials().map(failureOf).find(Boolean);
     if (failure) throw failure;
   }
 

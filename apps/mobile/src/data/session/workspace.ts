@@ -50,7 +50,7 @@ export function openWorkspace(parts: WorkspaceParts) {
     }
   };
 
-  const { sync, completions, ownWeeks, keepPhoto, ...copies } = openCopies({
+  const copies = openCopies({
     ports,
     cachePrefix,
     send,
@@ -60,7 +60,7 @@ export function openWorkspace(parts: WorkspaceParts) {
     isOpen,
     onAccount,
   });
-  const { cache, own, browsed } = copies;
+  const { cache, own, sync, completions } = copies;
   const ownDays = () => ownDaysOf(copies.weeks.getState());
   const chosenPeriod = createKeptValue(cache, "period", z.enum(PERIODS), "week");
   const hidesFirstSteps = createKeptValue(cache, "hidesFirstSteps", z.boolean(), false);
@@ -74,14 +74,9 @@ export function openWorkspace(parts: WorkspaceParts) {
   });
 
   const refresher = createRefresher({
-    own,
-    browsed,
-    sync,
-    ownWeeks,
-    completions,
+    ...copies,
     queue,
     today,
-    keepPhoto,
     drain: drainInCompany(company.id, {
       ...account,
       send,

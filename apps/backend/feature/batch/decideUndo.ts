@@ -34,19 +34,24 @@ function undoStep(ledger: Ledger, step: BatchStep, miss: LedgerTask | undefined)
   // A deleted miss stays deleted, since its work may have been credited meanwhile.
   if (isStale || task.handedOnAs) return [];
 
-  const makesAMiss = isPastDeadline(task, present) && !isPastDeadline(task, then);
+  const counts = !task.excuse && !task.unassigned;
+  const makesAMiss = counts && isPastDeadline(task, present) && !isPastDeadline(task, then);
   const hidesAMiss = current && isItsDayOver(current, present);
-  const isDue = !task.excuse && !isPastDeadline(task, present);
+  const isDue = counts && !isPastDeadline(task, present);
   if (makesAMiss || hidesAMiss || (isDue && isAssigneeGone(ledger, task))) return [];
 
   const changesHands = current && current.assigneeId !== task.assigneeId;
+  const details = {
+    edits: current && editsBetween(current, task),
+    waitsAgain: task.unassigned ? true : undefined,
+  };
   const restoring: TaskChange = {
     taskId: task.id,
     task,
-    event: { kind: "restored", details: current && { edits: editsBetween(current, task) } },
+    event: { kind: "restored", details },
     push: isDue && changesHands ? { kind: "newTask" } : undefined,
   };
-  const leftAMiss = current && !task.excuse && isItsDayOver(task, then);
+  const leftAMiss = current && counts && isItsDayOver(task, then);
   if (!leftAMiss) return [restoring];
   // Excusing or deleting that miss was a change too.
   if (!miss || miss.excuse) return [];

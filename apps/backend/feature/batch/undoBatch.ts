@@ -57,7 +57,10 @@ export function undoBatch(
     // An undo whose answer was lost is sent again, and finds its own event.
     const isRestored = (id: TaskId) =>
       restoredIds.has(id) || lastEvents.get(id)?.kind === "restored";
-    const [back, skipped] = partition(taskIds, (id) => isRestored(id) && after.tasks.has(id));
+    // Its routine may no longer ask for it.
+    const isThere = (id: TaskId) =>
+      after.tasks.has(id) && after.tasks.get(id)?.unassigned !== "withdrawn";
+    const [back, skipped] = partition(taskIds, (id) => isRestored(id) && isThere(id));
     return { tasks: back.map((id) => taskIn(after, id)), skipped };
   });
 }

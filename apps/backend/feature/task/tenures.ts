@@ -42,7 +42,7 @@ function stretchesOf(task: Held, events: PastEvent[], zone: string): Stretch[] {
 
   for (const { at, kind, details } of events) {
     const { assigneeId, date, overnight } = details.edits ?? {};
-    const isUnassigned = kind === "unassigned";
+    const isUnassigned = kind === "unassigned" || details.waitsAgain === true;
     const isBack = current.isUnassigned && GIVING_KINDS.includes(kind);
     if (assigneeId || date || isUnassigned || isBack) {
       const newDate = date && { date: date.to, dueThrough: date.to };

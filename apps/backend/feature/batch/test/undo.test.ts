@@ -146,3 +146,23 @@ test("a task whose miss was excused since stays handed on", async () => {
   await api.ok(maria, "POST /tasks/settle", { action: "excuse", tasks: [{ id: miss.id }] });
   expect((await undo(ids)).skipped).toEqual(ids);
 });
+
+test.each([0, 1])("an unassigned task that was given after %i days waits again", async (days) => {
+  await addRoutine();
+  const ids = idsOf(await tasksOf(ana));
+  await api.ok(maria, "PUT /rota", { days: [{ userId: ana.userId, date: TODAY, away: true }] });
+  api.clock.advance(days * DAY_MS);
+  const before = await record();
+  await give(ids);
+  expect((await undo(ids)).tasks).toMatchObject([{ unassigned: true }]);
+  expect(await record()).toEqual(before);
+});
+
+test("a task is not said to be back if its routine was paused meanwhile", async () => {
+  await addRoutine();
+  const [{ id, routineId }] = await tasksOf(ana);
+  await remove([id]);
+  await api.ok(maria, `PATCH /routines/${routineId}`, { paused: true });
+  expect(await undo([id])).toEqual({ tasks: [], skipped: [id] });
+  expect(await tasksOf(ana)).toEqual([]);
+});

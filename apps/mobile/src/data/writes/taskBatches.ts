@@ -33,7 +33,7 @@ async function assigneesOf({ browsed }: Workspace, tasks: Task[]) {
   // The change is made, and must be told even without names.
   const team =
     browsed.peek(teamResource) ?? (await browsed.renew(teamResource).catch(() => undefined));
-  const ids = new Set(tasks.map((task) => task.assigneeId));
+  const ids = new Set(tasks.filter((task) => !task.unassigned).map((task) => task.assigneeId));
   return team?.data.members.filter(({ userId }) => ids.has(userId)) ?? [];
 }
 
@@ -73,7 +73,7 @@ function restoreTasks(workspace: Workspace, tasks: { id: TaskId; seenUpdatedAt?:
       handedOnAs && dates.get(handedOnAs) === date;
     await showTasks(
       amend,
-      restored.filter((task) => !task.excuse),
+      restored.filter((task) => !task.excuse && !task.unassigned),
       [...dates.keys()],
     );
     await amend.days((day) => ({

@@ -141,7 +141,7 @@ test("deleting many keeps completed work and another company's tasks", async () 
 
   await api.complete(ana, tasks[0]);
   const answer = await api.ok(maria, "POST /tasks/batch/delete", { ids: [...ids, ...ids] });
-  expect(answer).toEqual({ skipped: [ids[0]] });
+  expect(answer).toMatchObject({ skipped: [ids[0]], meanwhile: [{ taskId: ids[0] }] });
   expect(idsOf(await tasksOf(ana))).toEqual([ids[0]]);
 });
 

@@ -1,6 +1,6 @@
 import type { Task } from "@shiftpoints/contract";
 import { ownFlagOf } from "@shiftpoints/contract";
-import { taskStatus } from "@shiftpoints/rules";
+import { earliestOpenDate, taskStatus } from "@shiftpoints/rules";
 import { useState } from "react";
 
 import { changeFromThisDay } from "../../data/writes/routines";
@@ -27,13 +27,12 @@ export function useRoutineScope(
   const workspace = useWorkspace();
   const present = usePresent();
   const [isAsking, setIsAsking] = useState(false);
-  const { routineId } = task;
+  const { routineId, routineItemId, date } = task;
   const followsRoutine =
-    task.routineItemId &&
     !ownFlagOf(task) &&
-    task.date >= present.today &&
+    date >= earliestOpenDate(task.overnight, present) &&
     taskStatus(task, present) === "assigned";
-  if (!routineId || !followsRoutine) return { save: saveThisDay };
+  if (!routineId || !routineItemId || !followsRoutine) return { save: saveThisDay };
 
   const save = state.form.handleSubmit((values) => {
     const changes = changedFields(task, values);
@@ -45,7 +44,7 @@ export function useRoutineScope(
   const saveFromThisDay = state.submitWith(async (values) => {
     await changeFromThisDay(
       workspace,
-      { ...task, routineId },
+      { routineId, routineItemId, date },
       Object.fromEntries(changedFields(task, values)),
     );
     showToast(t("routines.saved", { count: 1 }));

@@ -28,22 +28,28 @@ function calendarOf({ repeat: typed, from, until }: TypedRoutine) {
 
 type Props = { typed: TypedRoutine; id?: RoutineId; members: readonly Member[] };
 
-/** The rule in words and its next dates. Only the server knows who would get each. */
+/** The rule in words and its next dates. Only the server knows who gets each, and if today has tasks. */
 export function NextDates({ typed, id, members }: Props) {
   const workspace = useWorkspace();
   const today = useToday();
-  const { assigneeIds, mode } = typed;
+  const { assigneeIds, mode, overnight } = typed;
   const calendar = calendarOf(typed);
   const applyFrom = laterOf(dateOrElse(typed.applyFrom, today), today);
-  const dates = calendar ? nextRoutineDates(calendar, applyFrom, SHOWN_DATES) : [];
+  const datesByRule = calendar ? nextRoutineDates(calendar, applyFrom, SHOWN_DATES) : [];
 
-  const canAsk = calendar && dates.length > 0 && assigneeIds.length > 0;
+  const canAsk = calendar && datesByRule.length > 0 && assigneeIds.length > 0;
   const request = canAsk && {
     ...calendar,
     id,
     applyFrom,
     assigneeIds,
     mode: mode === "share" ? "each" : mode,
+    overnight,
+    // Tasks that are shared out have no times yet.
+    items:
+      mode === "share"
+        ? []
+        : typed.items.map(({ id, start, durationMin }) => ({ id, start, durationMin })),
   };
   const { data: answered, error } = useQuery(
     {
@@ -54,6 +60,7 @@ export function NextDates({ typed, id, members }: Props) {
     workspace.browsed.client,
   );
   if (!calendar) return null;
+  const dates = answered?.map(({ date }) => date) ?? datesByRule;
 
   return (
     <Card role="group" aria-label={t("routines.form.nextDates")} className="gap-1.5">
@@ -72,7 +79,7 @@ export function NextDates({ typed, id, members }: Props) {
           </View>
         );
       })}
-      {dates[0] === today && (
+      {datesByRule[0] === today && (
         <Text variant="small" tone="muted">
           {t("routines.skipsEnded")}
         </Text>

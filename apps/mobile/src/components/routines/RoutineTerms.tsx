@@ -1,7 +1,8 @@
 import { LIMITS, type Member, type Routine } from "@shiftpoints/contract";
-import { NIGHT_ENDS } from "@shiftpoints/rules";
+import { earliestOpenDate, NIGHT_ENDS } from "@shiftpoints/rules";
 
-import { useToday } from "../../hooks/SessionContext";
+import { usePresent } from "../../hooks/SessionContext";
+import { shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { ChoiceChips } from "../common/form/ChoiceChips";
 import { DateField } from "../common/form/DateTimeFields";
@@ -13,13 +14,14 @@ import { PeopleField } from "../common/member/PeopleField";
 import { RepeatField } from "../common/plan/RepeatField";
 import { NextDates } from "./NextDates";
 import { MODES } from "./routineForm";
+import { useNightWorkers } from "./useNightWorkers";
 import type { RoutineEditorState } from "./useRoutineEditor";
 
 type Props = { editor: RoutineEditorState; stored?: Routine; members: readonly Member[] };
 
 /** A routine's name, people and dates. */
 export function RoutineTerms({ editor: { control, typed, people }, stored, members }: Props) {
-  const today = useToday();
+  const present = usePresent();
   const assignees = useChosen(control, "assigneeIds");
   const mode = useChosen(control, "mode");
   const repeat = useChosen(control, "repeat");
@@ -27,6 +29,8 @@ export function RoutineTerms({ editor: { control, typed, people }, stored, membe
   const until = useChosen(control, "until");
   const applyFrom = useChosen(control, "applyFrom");
   const overnight = useChosen(control, "overnight");
+  const nights = useNightWorkers(overnight, members, people.sharerOf);
+  const waitsFor = stored?.appliesFrom && shortDate(stored.appliesFrom, present.today);
   const modes = MODES.filter((each) => each !== "share" || !stored);
 
   return (
@@ -42,7 +46,10 @@ export function RoutineTerms({ editor: { control, typed, people }, stored, membe
         options={people.options}
         chosen={assignees.value.map(people.sharerOf)}
         error={assignees.error}
-        onChange={assignees.onChange}
+        onChange={(userIds) => {
+          assignees.onChange(userIds);
+          nights.follow(userIds);
+        }}
       />
       <ChoiceChips
         label={t("routines.form.mode")}
@@ -69,9 +76,17 @@ export function RoutineTerms({ editor: { control, typed, people }, stored, membe
         <SwitchRow
           label={t("task.night")}
           hint={t("team.form.overnightHint", { time: NIGHT_ENDS })}
-          {...overnight}
+          value={overnight.value}
+          onChange={nights.setByHand}
         />
-        {stored && <DateField label={t("routines.form.applyFrom")} min={today} {...applyFrom} />}
+        {stored && (
+          <DateField
+            label={t("routines.form.applyFrom")}
+            hint={waitsFor ? t("routines.form.waitingHint", { date: waitsFor }) : undefined}
+            min={earliestOpenDate(stored.overnight && overnight.value, present)}
+            {...applyFrom}
+          />
+        )}
         <NextDates typed={typed} id={stored?.id} members={members} />
       </BelowTheFold>
     </>

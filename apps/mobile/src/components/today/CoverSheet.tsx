@@ -1,47 +1,98 @@
-import type { RoutineProblem } from "@shiftpoints/contract";
+import type { RoutineLeave, RoutineProblem } from "@shiftpoints/contract";
+import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 
-import { coverRoutine } from "../../data/writes/cover";
+import { coverRoutine, readLeaves } from "../../data/writes/cover";
 import { teamResource } from "../../data/writes/team";
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { useResource } from "../../hooks/useResource";
 import { useWrite } from "../../hooks/useWrite";
-import { shortDate } from "../../strings/format";
+import { dateRange, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
+import { personName } from "../../strings/personName";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
+import { ChoiceChips } from "../common/form/ChoiceChips";
+import { SwitchRow } from "../common/form/SwitchRow";
 import { AssigneeField } from "../common/member/AssigneeField";
 import { Sheet } from "../common/sheet/Sheet";
 import { showToast } from "../common/sheet/Toast";
 
-/** Gives one date of a routine to someone. */
-export function CoverSheet({ problem, onClose }: { problem: RoutineProblem; onClose: () => void }) {
+/** The leaves behind a problem. One may reach past the dates that the board knows. */
+function useLeaves({ routineId, date, kind }: RoutineProblem): RoutineLeave[] {
   const workspace = useWorkspace();
+  const { data } = useQuery(
+    {
+      queryKey: ["routineLeaves", routineId, date],
+      queryFn: () => readLeaves(workspace, routineId, date),
+      enabled: kind === "uncovered",
+      gcTime: 0,
+    },
+    workspace.browsed.client,
+  );
+  return data ?? [];
+}
+
+/** Gives a routine's list to someone, for one date or for a whole leave. */
+export function CoverSheet({ problem, onClose }: { problem: RoutineProblem; onClose: () => void }) {
+  const { routineId, name, date } = problem;
+  const workspace = useWorkspace();
+  const today = useToday();
   const members = useResource(teamResource).data?.members ?? [];
+  const leaves = useLeaves(problem);
   const { run, isBusy, error } = useWrite();
   const [chosenId, setChosenId] = useState("");
+  const [missingId, setMissingId] = useState("");
+  const [isWholeLeave, setIsWholeLeave] = useState(true);
   const [wasTried, setWasTried] = useState(false);
   const chosen = members.find(({ userId }) => userId === chosenId);
-  const date = shortDate(problem.date, useToday());
+  const leave = leaves.find(({ userId }) => userId === missingId) ?? leaves[0];
+  const until = leave && isWholeLeave ? leave.until : date;
+
+  function nameOf({ userId }: RoutineLeave) {
+    const member = members.find((each) => each.userId === userId);
+    return member ? personName(member) : t("team.removed");
+  }
 
   function cover() {
     if (!chosen) return setWasTried(true);
+    const assigneeId = chosen.userId;
+    const request = { date, until, assigneeId, forUserId: leave?.userId ?? problem.userId };
     run(async () => {
-      await coverRoutine(workspace, problem, chosen.userId);
-      showToast(t("board.routine.covered"));
+      const { covers } = await coverRoutine(workspace, routineId, request);
+      const his = covers.filter((one) => one.assigneeId === assigneeId).map((one) => one.date);
+      const count = new Set(his.filter((day) => day >= date && day <= until)).size;
+      showToast(until > date ? t("routines.cover.given", { count }) : t("board.routine.covered"));
       onClose();
     });
   }
 
+  const dates = until > date ? dateRange({ from: date, to: until }, today) : shortDate(date, today);
   return (
-    <Sheet title={t("board.routine.question", { name: problem.name, date })} onClose={onClose}>
+    <Sheet title={t("board.routine.question", { name, date: dates })} onClose={onClose}>
+      {leave && leaves.length > 1 && (
+        <ChoiceChips
+          label={t("routines.cover.inPlaceOf")}
+          choices={leaves.map((each) => ({ value: each.userId, label: nameOf(each) }))}
+          value={leave.userId}
+          onChange={setMissingId}
+        />
+      )}
       <AssigneeField
         members={members}
-        date={problem.date}
+        date={date}
         value={chosenId}
         error={wasTried && !chosen ? t("team.form.chooseAssignee") : undefined}
         onChange={setChosenId}
       />
+      {leave && leave.until > date && (
+        <SwitchRow
+          label={t("routines.cover.wholeLeave", { name: nameOf(leave) })}
+          hint={t("routines.cover.wholeLeaveHint", { date: shortDate(leave.until, today) })}
+          value={isWholeLeave}
+          onChange={setIsWholeLeave}
+        />
+      )}
       <Banner message={error} />
       <Button label={t("common.confirm")} isBusy={isBusy} onPress={cover} />
       <Button kind="secondary" label={t("common.cancel")} onPress={onClose} />

@@ -6,11 +6,10 @@ import {
   type RoutinePreviewRequest,
   type RoutineRequest,
   routineIdSchema,
-  type Task,
 } from "@shiftpoints/contract";
+import type { LocalDate } from "@shiftpoints/rules";
 
-import { t } from "../../strings/i18n";
-import { ApiRefusal, isRefusal } from "../http/apiError";
+import { isRefusal } from "../http/apiError";
 import type { Resource } from "../http/copy";
 import { requestTo } from "../http/request";
 import type { Workspace } from "../session/workspace";
@@ -70,18 +69,13 @@ export const createRoutineAdder = (workspace: Workspace) =>
     },
   });
 
-/** Changes the item that a routine's task follows, from the task's date on. */
-export async function changeFromThisDay(
+/** Changes some fields of the item that a task follows, from the task's date on. */
+export function changeFromThisDay(
   workspace: Workspace,
-  task: Task & { routineId: RoutineId },
+  task: { routineId: RoutineId; routineItemId: string; date: LocalDate },
   change: Partial<RoutineItem>,
 ) {
-  const routine = await readRoutine(workspace, task.routineId);
-  const isFollowed = (item: RoutineItem) => item.id === task.routineItemId;
-  if (!routine.items.some(isFollowed)) {
-    const error = { code: "routine_changed", message: t("routines.scope.itemGone") };
-    throw new ApiRefusal(409, { error });
-  }
-  const items = routine.items.map((item) => (isFollowed(item) ? { ...item, ...change } : item));
-  await changeRoutine(workspace, routine, { items, applyFrom: task.date });
+  const body = { itemChanges: [{ ...change, id: task.routineItemId }], applyFrom: task.date };
+  const request = requestTo("PATCH /routines/{id}", { params: { id: task.routineId }, body });
+  return managerWrite(workspace, request, showRoutine);
 }

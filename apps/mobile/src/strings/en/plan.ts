@@ -123,6 +123,21 @@ export const routines = {
   didEnd: "Routine ended.",
   personsName: "{{name}}, {{person}}",
 
+  cover: {
+    inPlaceOf: "In place of",
+    wholeLeave: "All of {{name}}'s leave",
+    wholeLeaveHint: "Until {{date}}, on the days when the person you choose is at work.",
+    given_one: "Covered on {{count}} date.",
+    given_other: "Covered on {{count}} dates.",
+    by: "{{name}} covers, {{dates}}",
+    byFor: "{{name}} covers for {{missing}}, {{dates}}",
+    takeBack: "Take back",
+    takeBackQuestion: "Take this cover back?",
+    takeBackWarning:
+      "{{cover}}. Its open tasks go back to the routine's people, or wait on Today if nobody is available.",
+    takenBack: "Cover taken back.",
+  },
+
   repeat: {
     switch: "Repeat",
     switchHint: "Saves a routine that begins on the date above.",
@@ -154,7 +169,7 @@ export const routines = {
     mode: "Who does it",
     modes: { first: "First available", each: "Each of them", share: "Share it out" },
     modeHints: {
-      first: "The first on the list who is at work gets all the tasks.",
+      first: "Each task goes to the first on the list who is at work when it starts.",
       each: "Everyone on the list who is at work gets all the tasks.",
       share: "The tasks are divided by their minutes. Each person gets a routine of their own.",
     },
@@ -163,6 +178,7 @@ export const routines = {
     until: "Last date",
     untilBeforeFrom: "The last date can't be before the first",
     applyFrom: "Changes apply from",
+    waitingHint: "This form shows the change of {{date}}. An earlier date brings it forward.",
     nextDates: "Next dates",
     noDates: "This rule gives no more dates.",
     whoUnknown: "Who gets each date could not be loaded. {{cause}}",
@@ -181,6 +197,5 @@ export const routines = {
     thisDay: "This day only",
     fromThisDay: "From this day on",
     hint: "“From this day on” changes the routine, for everyone who does it.",
-    itemGone: "This task is no longer in its routine. Save it for this day only.",
   },
 } as const;

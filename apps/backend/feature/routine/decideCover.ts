@@ -5,24 +5,16 @@ import {
   type RoutineLeave,
 } from "@shiftpoints/contract";
 import type { RoutineCover, RoutineTerms } from "@shiftpoints/infra/schema";
-import {
-  addDays,
-  daysBetween,
-  isRoutineDate,
-  type LocalDate,
-  type Present,
-} from "@shiftpoints/rules";
+import { addDays, isRoutineDate, type LocalDate, type Present } from "@shiftpoints/rules";
 import { takeWhile } from "es-toolkit/array";
 
 import { checkNotTooFar, invalidField } from "../../lib/apiError";
+import { datesIn } from "../../planning/alignRoutines";
 import { firstOpenDate, type StoredRoutine, versionOn } from "../../planning/routineVersions";
 import { canCover, isAway, isThere, type Staff, wouldBeThere } from "../../planning/staff";
 
 type CoverDates = Pick<CoverRequest, "date" | "until">;
 type Day = { date: LocalDate; terms: RoutineTerms };
-
-const datesThrough = (from: LocalDate, to: LocalDate) =>
-  Array.from({ length: daysBetween(from, to) + 1 }, (_, day) => addDays(from, day));
 
 export const lastCoverDate = (date: LocalDate) => addDays(date, LIMITS.daysPerCover - 1);
 
@@ -53,7 +45,7 @@ function narrow(days: Day[], test: (day: Day) => boolean, field: string, refusal
 
 function daysToCover({ versions }: StoredRoutine, request: CoverRequest, staff: Staff): Day[] {
   const { assigneeId: userId, forUserId } = request;
-  const asked = datesThrough(request.date, request.until ?? request.date);
+  const asked = datesIn({ from: request.date, to: request.until ?? request.date });
   const running = narrow(
     asked.map((date) => ({ date, terms: versionOn(versions, date).terms })),
     ({ date, terms }) => !terms.paused && isRoutineDate(terms, date),
@@ -136,7 +128,7 @@ export function uncoveredLeaves(
   staff: Staff,
 ): RoutineLeave[] {
   const given = covers.filter((cover) => cover.date === date && canCover(staff, cover));
-  const dates = datesThrough(date, lastCoverDate(date));
+  const dates = datesIn({ from: date, to: lastCoverDate(date) });
   return versionOn(versions, date)
     .terms.assigneeIds.filter((id) => isAway(staff, id, date) && wouldBeThere(staff, id, date))
     .filter((id) => !given.some(({ forUserId }) => forUserId === id))

@@ -202,23 +202,19 @@ test("a split day is set in the rota and in the editor, and is on her Week and D
   await app.fill({ Start: "10:00", End: "14:00", "Start 2": "13:00", "End 2": "22:00" });
   await app.see("A day's shifts can't overlap.");
   await expectAccessible(app.page);
-  await app.page.screenshot({ path: "/tmp/rota_1.png" });
   await app.fill({ "Start 2": "17:00" });
   await app.tap("Save hours", /^Ana, Thursday 7 January: 10:00–14:00, 17:00–22:00/, "Away");
   await app.tap(/^Ana, Thursday 7 January: Away/, "Back this day: 10:00–14:00, 17:00–22:00");
-  await app.see("Ana, Thu 7 Jan: no longer away");
-  await app.page.screenshot({ path: "/tmp/rota_2.png" });
+  await app.see("Ana, 7 Jan: no longer away");
 
   await app.tap("Back", /^Ana, Employee/, "Add a shift on Friday");
   await app.fill({ "Friday start 2": "18:00", "Friday end 2": "20:00" });
-  await app.page.screenshot({ path: "/tmp/rota_3.png" });
   await app.tap("Save shifts");
   await app.see("Shifts saved.");
 
   const hers = await openApp(server);
   await hers.signIn(ana);
   await hers.control(/^Friday 8 January\. Shift 07:00 to 15:00\. Shift 18:00 to 20:00/).waitFor();
-  await hers.page.screenshot({ path: "/tmp/rota_4.png" });
   await hers.tap(/^Thursday 7 January/);
   await hers.see("Shifts 10:00–14:00, 17:00–22:00");
 });
@@ -254,7 +250,6 @@ test("leave and a first shift say what routine work they move, before they are s
   await app.see("Linen · 7–20 Jan · 14 tasks have nobody");
   await app.see("Lobby · 7–20 Jan · 14 tasks go to Bea");
   await expectAccessible(app.page);
-  await app.page.screenshot({ path: "/tmp/rota_5.png" });
   expect((await rotaOf(THIS_WEEK[0]))[0].days[3].away).toBe(false);
   await app.tap("Confirm");
   await app.see("Ana, 7–20 Jan: Away");
@@ -265,4 +260,15 @@ test("leave and a first shift say what routine work they move, before they are s
   await app.see("Post · 9–20 Jan · 12 tasks go to Bea");
   await app.tap("Confirm");
   await app.control(/^Maria.*, Saturday 9 January: Off/).waitFor();
+});
+
+test("at 02:00 today's sheet points to last night, which can still be changed", async () => {
+  const { server, app } = await openHotel();
+  await server.clock.set("2027-01-07T02:00:00Z");
+  await app.page.goto("rota");
+
+  await app.tap(/^Dan, Thursday 7 January/);
+  await app.see("Last night's shift runs until 06:00. To change it, open Wed 6 Jan.");
+  await app.tap("Cancel", /^Dan, Wednesday 6 January/, "Away");
+  await app.control(/^Dan, Wednesday 6 January: Away/).waitFor();
 });

@@ -199,11 +199,8 @@ test.each(["a new password", "yet another one"])(
 
     await Promise.all([change({ password: PASSWORD, newPassword }), network.settle()]);
 
-    const proof = await world.call(ana, "POST /me/password", {
-      password: newPassword,
-      newPassword,
-    });
-    expect(proof.status).toBe(204);
+    const signIn = { email: ana.email, password: newPassword };
+    expect((await world.call(null, "POST /auth/sign-in", signIn)).status).toBe(200);
   },
 );
 

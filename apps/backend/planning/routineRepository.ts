@@ -11,7 +11,7 @@ import { and, eq, inArray, lt, lte, type SQL, sql } from "drizzle-orm";
 
 import { onlyRow, prepared, type Queryable, type Slot } from "../infra/database/database";
 import { storedTasksWithIds } from "../ledger/taskView";
-import { allTasks } from "../lib/taskSql";
+import { allTasks, countedAndExcusedTasks, uncoveredTasks } from "../lib/taskSql";
 import type { StoredRoutine } from "./routineVersions";
 
 export const readRoutines = (db: Queryable, companyId: CompanyId, condition?: SQL) =>
@@ -83,6 +83,20 @@ export const readHolders = prepared("selectRoutineHolders", (db, slot: Slot<Rout
     .where(
       sql`id = any(array(select distinct member_id from ${allTasks} where ${isOfRoutineDates(slot)}))`,
     ),
+);
+
+/** For each routine that has tasks on these dates, who has them. Null stands for any on Today. */
+export const readTakers = prepared("selectRoutineTakers", (db, slot: Slot<RoutineDates>) =>
+  db
+    .select({
+      routineId: sql<RoutineId>`routine_id`,
+      userId: sql<UserId | null>`(select user_id from memberships where id = taken.member_id)`,
+    })
+    .from(sql`(
+      select routine_id, member_id from ${countedAndExcusedTasks} where ${isOfRoutineDates(slot)}
+      union
+      select routine_id, null from ${uncoveredTasks} where ${isOfRoutineDates(slot)}) taken`)
+    .orderBy(sql`member_id`),
 );
 
 export const readExceptions = prepared("selectRoutineExceptions", (db, slot: Slot<RoutineDates>) =>

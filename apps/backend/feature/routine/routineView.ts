@@ -10,9 +10,10 @@ import {
   type Present,
   shouldHaveEnded,
 } from "@shiftpoints/rules";
-import { uniq, uniqBy } from "es-toolkit/array";
+import { groupBy, intersection, union, uniq, uniqBy } from "es-toolkit/array";
 
 import type { Queryable } from "../../infra/database/database";
+import { readTakers } from "../../planning/routineRepository";
 import {
   firstOpenDate,
   itemOwedSince,
@@ -55,7 +56,8 @@ function comingDays({ versions, covers }: Schedule, { today, zone }: Present): D
       .map((date) => ({ date, covers, terms: { ...terms, items: itemsOn(date) } }))
       .filter((day) => day.terms.items.length > 0 || terms.items.length === 0);
   });
-  return days.slice(0, NEXT_DATES);
+  // One to spare, in case today turns out to have no tasks.
+  return days.slice(0, NEXT_DATES + 1);
 }
 
 /** The seats of all of a day's items. Only an item's start tells them apart. */
@@ -70,6 +72,20 @@ const whoGets = (day: Day, staff: Staff): UserId[] =>
 
 const withAssignees = (days: Day[], staff: Staff): Routine["nextDates"] =>
   days.map((day) => ({ date: day.date, assigneeIds: whoGets(day, staff) }));
+
+/** Today goes by its stored tasks: who has one also depends on the hour, and on single changes. */
+function withTodayAsStored(
+  dates: Routine["nextDates"],
+  takers: (UserId | null)[],
+  today: LocalDate,
+) {
+  const actual = takers.filter((userId) => userId !== null);
+  return dates.flatMap(({ date, assigneeIds }) => {
+    if (date !== today) return { date, assigneeIds };
+    if (takers.length === 0) return [];
+    return { date, assigneeIds: union(intersection(assigneeIds, actual), actual) };
+  });
+}
 
 /** Those that give someone tasks. One that has yielded stays stored, in case she is missing again. */
 function coversInForce(routine: StoredRoutine, staff: Staff, present: Present): Routine["covers"] {
@@ -107,7 +123,7 @@ export async function readNextDates(
 ): Promise<Routine["nextDates"]> {
   const days = comingDays(schedule, present);
   const staff = await readPeople(db, companyId, { schedules: [schedule], days }, present);
-  return withAssignees(days, staff);
+  return withAssignees(days, staff).slice(0, NEXT_DATES);
 }
 
 /** A routine shows the terms that were saved last, also while they wait for their date. */
@@ -120,15 +136,22 @@ export async function viewRoutines(
   const coming = routines.map((routine) => comingDays(routine, present));
   const shown = { schedules: routines, days: coming.flat() };
   const staff = await readPeople(db, companyId, shown, present);
+  const { today } = present;
+  const ofToday = { routineIds: routines.map(({ id }) => id), dates: [today] };
+  const takers = groupBy(await readTakers(db, ofToday), ({ routineId }) => routineId);
+
   return routines.map((routine, at) => {
     const { id, name, versions, updatedAt } = routine;
     const { terms, holdsFrom } = latestVersion(versions);
+    const planned = withAssignees(coming[at] ?? [], staff);
+    const takerIds = (takers[id] ?? []).map(({ userId }) => userId);
+    const dates = withTodayAsStored(planned, takerIds, today);
     return {
       id,
       name,
       ...terms,
-      appliesFrom: holdsFrom > present.today ? holdsFrom : null,
-      nextDates: withAssignees(coming[at] ?? [], staff),
+      appliesFrom: holdsFrom > today ? holdsFrom : null,
+      nextDates: dates.slice(0, NEXT_DATES),
       covers: coversInForce(routine, staff, present),
       updatedAt,
     };

@@ -219,3 +219,12 @@ test("today is not a next date if it makes nothing, but is while its task is mer
   api.clock.set(`${TODAY}T18:00:00Z`);
   expect((await preview(running))[0].date).toBe(TODAY);
 });
+
+test("today names nobody if its task waits, since she had gone home", async () => {
+  const { ana, save, rooms, setWeek } = await openHotel();
+  await setWeek(ana, "09:00", "17:00");
+  api.clock.set(`${TODAY}T18:00:00Z`);
+  const { nextDates } = await save([ana], { items: rooms(1, { start: "22:30" }) });
+  expect(await dayOf(ana)).toEqual([]);
+  expect(nextDates[0]).toEqual({ date: TODAY, assigneeIds: [] });
+});

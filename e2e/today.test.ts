@@ -110,6 +110,7 @@ test("one tap shows who is behind and every note, and two more excuse a flagged 
   ]);
   await app.control(/^Ben /).locator("img").waitFor({ state: "attached" });
 
+  await app.see(/^Waiting: .*Skim/);
   await app.see("Do not disturb");
   await app.tap(/^Excuse: Room 204/, "Confirm");
   await app.see("7 things need you · 1 person is behind");

@@ -1,4 +1,5 @@
 export * from "./accountSchema";
+export * from "./backupSchema";
 export * from "./companySchema";
 export * from "./historySchema";
 export * from "./pushSchema";

@@ -78,7 +78,9 @@ test("each table wakes by a trigger, or is known to need none", async () => {
   ];
   const readByNoWaitingRequest = [
     "attempts",
+    "daily_backup",
     "invite_codes",
+    "last_restore",
     "password_resets",
     "routine_exceptions",
     "taken_work",

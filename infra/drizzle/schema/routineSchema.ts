@@ -1,4 +1,5 @@
 import type { CompanyId, Routine, RoutineId, UserId } from "@shiftpoints/contract";
+import { sql } from "drizzle-orm";
 import { date, index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import { users } from "./accountSchema";
@@ -31,6 +32,9 @@ export type RoutineCover = {
   yieldsTo?: UserId[];
 };
 
+/** A condition on routines, which has an index. */
+export const isUnaligned = sql`unaligned_dates <> '[]'`;
+
 /** A company's routines, their problems and their tasks change only while its row is locked. */
 export const routines = pgTable(
   "routines",
@@ -54,10 +58,13 @@ export const routines = pgTable(
     madeThrough: date("made_through").notNull(),
     /** When the next date's tasks are due to be made. */
     extendAt: instant("extend_at").notNull(),
+    /** The dates whose tasks have yet to follow a change that was too large for one transaction. */
+    unalignedDates: jsonb("unaligned_dates").$type<string[]>().notNull().default([]),
   },
   (table) => [
     index("routines_by_company").on(table.companyId),
     index("routines_by_extension").on(table.extendAt),
+    index("routines_unaligned").on(table.companyId).where(isUnaligned),
   ],
 );
 

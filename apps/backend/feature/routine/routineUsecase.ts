@@ -167,6 +167,7 @@ export function createRoutineUsecase({ database, clock }: Services) {
           updatedAt: now,
           madeThrough: addDays(holdsFrom, -1),
           extendAt: now,
+          unalignedDates: [],
         };
         const staff = await checkRoutine(planning, present, routine);
         if (!(await insertRoutine(tx, routine))) throw idTaken();

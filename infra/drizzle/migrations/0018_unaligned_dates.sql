@@ -1,0 +1,2 @@
+ALTER TABLE "routines" ADD COLUMN "unaligned_dates" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
+CREATE INDEX "routines_unaligned" ON "routines" USING btree ("company_id") WHERE unaligned_dates <> '[]';

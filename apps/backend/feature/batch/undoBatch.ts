@@ -10,9 +10,10 @@ import type { ActiveMember } from "../../lib/caller";
 import type { Services } from "../../lib/services";
 import { alignRoutinesOf, type Planning } from "../../planning/alignRoutines";
 import { lockCompany } from "../company/companyRepository";
+import { selectLatestEvents } from "../task/historyRepository";
 import { taskIn } from "../task/taskUsecase";
 import { type BatchStep, decideUndo } from "./decideUndo";
-import { deleteExceptionsOf, readOwnLastEvents } from "./undoRepository";
+import { deleteExceptionsOf } from "./undoRepository";
 
 /** The routine or the rota may have changed while these tasks did not follow them. */
 async function followRoutinesAgain(planning: Planning, restored: LedgerTask[]) {
@@ -35,7 +36,9 @@ export function undoBatch(
     await lockAllMembers(tx, caller.companyId);
     const author = { ...caller, zone: timeZone };
 
-    const lastEvents = await readOwnLastEvents(tx, author, taskIds);
+    const latest = await selectLatestEvents(tx, { companyId: caller.companyId, ids: taskIds });
+    const own = latest.filter(({ actorId }) => actorId === caller.userId);
+    const lastEvents = new Map(own.map((event) => [event.taskId, event]));
     const steps = named.flatMap((shown): BatchStep[] => {
       const event = lastEvents.get(shown.id);
       return event?.details.before

@@ -1,6 +1,6 @@
 import type { CompanyId, TaskEvent, TaskId, UserId } from "@shiftpoints/contract";
 import { memberships, taskEvents, taskTypes, users } from "@shiftpoints/infra/schema";
-import { and, desc, eq, inArray, isNull, sql } from "drizzle-orm";
+import { and, desc, eq, isNull, sql } from "drizzle-orm";
 
 import { prepared, type Queryable, type Slot } from "../../infra/database/database";
 import type { ActiveMember } from "../../lib/caller";
@@ -14,6 +14,17 @@ const selectEvents = prepared("selectTaskEvents", (db, slot: Slot<TaskKey>) =>
     .from(taskEvents)
     .where(and(eq(taskEvents.taskId, slot("id")), eq(taskEvents.companyId, slot("companyId"))))
     .orderBy(taskEvents.id),
+);
+
+/** The latest event of each task, as it is stored. */
+export const selectLatestEvents = prepared(
+  "selectLatestEvents",
+  (db, slot: Slot<{ companyId: CompanyId; ids: TaskId[] }>) =>
+    db
+      .selectDistinctOn([taskEvents.taskId])
+      .from(taskEvents)
+      .where(sql`task_id = any(${slot("ids")}::uuid[]) and company_id = ${slot("companyId")}`)
+      .orderBy(taskEvents.taskId, desc(taskEvents.id)),
 );
 
 /** Of people and of types. */
@@ -103,11 +114,7 @@ export async function readHistory(
 /** The latest event of each task, a deleted one's too. It holds notes, so it is for managers. */
 export async function readLatestEvents(db: Queryable, caller: ActiveMember, ids: TaskId[]) {
   if (ids.length === 0) return undefined;
-  const events = await db
-    .selectDistinctOn([taskEvents.taskId])
-    .from(taskEvents)
-    .where(and(inArray(taskEvents.taskId, ids), eq(taskEvents.companyId, caller.companyId)))
-    .orderBy(taskEvents.taskId, desc(taskEvents.id));
+  const events = await selectLatestEvents(db, { companyId: caller.companyId, ids });
   const names = await readNames(db, caller, events);
   return events.map((event) => ({ taskId: event.taskId, event: toEvent(event, names) }));
 }

@@ -166,3 +166,17 @@ test("a task is not said to be back if its routine was paused meanwhile", async 
   expect(await undo([id])).toEqual({ tasks: [], skipped: [id] });
   expect(await tasksOf(ana)).toEqual([]);
 });
+
+test("another manager's later change stops an undo, and is the one that a stale batch is told of", async () => {
+  await api.ok(maria, `PATCH /team/${ben.userId}`, { role: "manager" });
+  const [theirs, hers] = (await give(idsOf(await assignRooms(2)))).tasks;
+  await api.ok(ben, "PATCH /tasks/batch", { ids: [theirs.id], date: FRIDAY });
+
+  expect(await undo(idsOf([theirs, hers]))).toMatchObject({
+    tasks: [{ id: hers.id }],
+    skipped: [theirs.id],
+  });
+  const tasks = [{ id: theirs.id, seenUpdatedAt: theirs.updatedAt }];
+  const { meanwhile } = await api.ok(maria, "POST /tasks/batch/delete", { tasks });
+  expect(meanwhile).toMatchObject([{ taskId: theirs.id, event: { actorName: "Ben" } }]);
+});

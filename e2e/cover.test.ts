@@ -45,6 +45,37 @@ test("one cover takes a whole leave, and is taken back from the routine's card",
   expect(await bensFriday()).toEqual([]);
 });
 
+test("one person's list is covered from the routine's card, from a chosen date", async () => {
+  const { app, server, ben } = await openAsManager(async ({ server, maria, ana }) => {
+    const { userId } = ana;
+    const typeId = maria.taskTypes[0].id;
+    await server.ok(maria, "POST /routines", {
+      name: "Pool",
+      assigneeIds: [userId, maria.userId],
+      mode: "each",
+      repeat: { weekdays: EVERY_DAY },
+      from: "2027-01-06",
+      items: [{ title: "Skim", typeId, start: "10:00", durationMin: 30, points: 5 }],
+    });
+    const leave = ["2027-01-07", "2027-01-08", "2027-01-09"];
+    await server.ok(maria, "PUT /rota", {
+      days: leave.map((date) => ({ userId, date, away: true })),
+    });
+    return { ben: await server.hire(maria, "Ben") };
+  });
+
+  await app.tap("Routines", /^Cover: Pool, .*Ana.* is away on 3 /);
+  await app.page.getByRole("dialog").getByText("Fri 8 Jan").tap();
+  await app.see("Who does “Pool” on 8–9 Jan?");
+  await app.tap(/^Assignee: /);
+  await app.page.getByRole("dialog").getByRole("button", { name: /^Ben / }).press("Enter");
+  await expectAccessible(app.page);
+  await app.tap("Confirm");
+  await app.see("Ben covers for Ana, 8–9 Jan");
+  await app.see("Ana is away on Thu 7 Jan");
+  expect((await server.ok(ben, "GET /days/2027-01-08")).tasks).toMatchObject([{ title: "Skim" }]);
+});
+
 test("the routine editor follows a night worker, and leaves out a today that makes nothing", async () => {
   const { app } = await openAsManager(async ({ server, maria, ana }) => {
     const shifts = EVERY_DAY.map((weekday) => ({ weekday, start: "22:00", end: "06:00" }));

@@ -215,6 +215,9 @@ export const routineSchema = z
         [],
       )
       .check(z.describe("The covers that are in force, by date.")),
+    absences: z
+      ._default(z.array(z.object({ userId: userIdSchema, dates: z.array(localDate) })), [])
+      .check(z.describe("With each: who is away with no cover, on which of the next seven dates.")),
     updatedAt: instant,
   })
   .register(z.globalRegistry, { id: "Routine" });

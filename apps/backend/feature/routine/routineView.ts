@@ -24,6 +24,7 @@ import {
   versionOn,
 } from "../../planning/routineVersions";
 import { readStaff, type Staff, seatsOf } from "../../planning/staff";
+import { uncoveredAbsences } from "./routineAbsences";
 
 const NEXT_DATES = 7;
 
@@ -153,6 +154,7 @@ export async function viewRoutines(
       appliesFrom: holdsFrom > today ? holdsFrom : null,
       nextDates: dates.slice(0, NEXT_DATES),
       covers: coversInForce(routine, staff, present),
+      absences: uncoveredAbsences(routine, planned.slice(0, NEXT_DATES), staff),
       updatedAt,
     };
   });

@@ -228,3 +228,25 @@ test("today names nobody if its task waits, since she had gone home", async () =
   expect(await dayOf(ana)).toEqual([]);
   expect(nextDates[0]).toEqual({ date: TODAY, assigneeIds: [] });
 });
+
+test("an each routine names who is away until her list is covered, and Today stays quiet", async () => {
+  const { maria, ana, ben, cleo, save, cover, setAway, setWeek, problems } = await openHotel();
+  await setWeek(ana, "09:00", "17:00", [1, 2, 3, 4, 5]);
+  const routine = await save([ana, ben], { mode: "each" });
+  const passesOn = await save([ana, maria], { mode: "first" });
+  const absencesOf = async ({ id }) => (await api.ok(maria, `GET /routines/${id}`)).absences;
+  expect(await absencesOf(routine)).toEqual([]);
+
+  const [friday, saturday] = ["2027-01-08", "2027-01-09"];
+  await setAway(ana, [TOMORROW, friday, saturday]);
+  expect(await absencesOf(routine)).toEqual([{ userId: ana.userId, dates: [TOMORROW, friday] }]);
+  expect([await absencesOf(passesOn), await problems()]).toEqual([[], []]);
+
+  await cover(routine, cleo, { date: friday, forUserId: ana.userId });
+  expect(await countsOf([ana, ben, cleo], friday)).toEqual([0, 1, 1]);
+  expect(await absencesOf(routine)).toEqual([{ userId: ana.userId, dates: [TOMORROW] }]);
+
+  await setAway(ana, [TOMORROW], false);
+  await setAway(cleo, [friday]);
+  expect(await absencesOf(routine)).toEqual([{ userId: ana.userId, dates: [friday] }]);
+});

@@ -11,6 +11,7 @@ import { Button } from "../common/control/Button";
 import { Card } from "../common/layout/Card";
 import { confirm } from "../common/sheet/ConfirmSheet";
 import { showToast } from "../common/sheet/Toast";
+import { RoutineAbsence } from "./RoutineAbsence";
 import { RoutineCovers } from "./RoutineCovers";
 import { RoutineSummary } from "./RoutineSummary";
 
@@ -66,6 +67,14 @@ export function RoutineCard({
   return (
     <Card className="grow justify-between pb-1">
       <RoutineSummary routine={routine} members={members} />
+      {routine.absences.map((absence) => (
+        <RoutineAbsence
+          key={absence.userId}
+          routine={routine}
+          absence={absence}
+          members={members}
+        />
+      ))}
       {routine.covers.length > 0 && <RoutineCovers routine={routine} members={members} />}
       <Banner message={error} />
       <View className="-mx-2 flex-row flex-wrap">

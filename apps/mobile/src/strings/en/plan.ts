@@ -124,6 +124,10 @@ export const routines = {
   personsName: "{{name}}, {{person}}",
 
   cover: {
+    away_one: "{{name}} is away on {{date}}",
+    away_other: "{{name}} is away on {{count}} of the next dates, from {{date}}",
+    firstDate: "First date",
+    needless: "This list no longer needs cover on that date.",
     inPlaceOf: "In place of",
     wholeLeave: "All of {{name}}'s leave",
     wholeLeaveHint: "Until {{date}}, on the days when the person you choose is at work.",

@@ -1,50 +1,62 @@
 import type { RoutineLeave, RoutineProblem } from "@shiftpoints/contract";
+import type { LocalDate } from "@shiftpoints/rules";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 
-import { coverRoutine, readLeaves } from "../../data/writes/cover";
-import { teamResource } from "../../data/writes/team";
-import { useToday, useWorkspace } from "../../hooks/SessionContext";
-import { useResource } from "../../hooks/useResource";
-import { useWrite } from "../../hooks/useWrite";
-import { dateRange, shortDate } from "../../strings/format";
-import { t } from "../../strings/i18n";
-import { personName } from "../../strings/personName";
-import { Banner } from "../common/control/Banner";
-import { Button } from "../common/control/Button";
-import { ChoiceChips } from "../common/form/ChoiceChips";
-import { SwitchRow } from "../common/form/SwitchRow";
-import { AssigneeField } from "../common/member/AssigneeField";
-import { Sheet } from "../common/sheet/Sheet";
-import { showToast } from "../common/sheet/Toast";
+import { coverRoutine, readLeaves } from "../../../data/writes/cover";
+import { teamResource } from "../../../data/writes/team";
+import { useToday, useWorkspace } from "../../../hooks/SessionContext";
+import { useResource } from "../../../hooks/useResource";
+import { useWrite } from "../../../hooks/useWrite";
+import { dateRange, shortDate } from "../../../strings/format";
+import { t } from "../../../strings/i18n";
+import { personName } from "../../../strings/personName";
+import { Banner } from "../control/Banner";
+import { Button } from "../control/Button";
+import { ChoiceChips } from "../form/ChoiceChips";
+import { SwitchRow } from "../form/SwitchRow";
+import { AssigneeField } from "../member/AssigneeField";
+import { Sheet } from "../sheet/Sheet";
+import { showToast } from "../sheet/Toast";
 
-/** The leaves behind a problem. One may reach past the dates that the board knows. */
-function useLeaves({ routineId, date, kind }: RoutineProblem): RoutineLeave[] {
+/** The leaves behind a problem, once they are known. One may reach past the dates that the board knows. */
+function useLeaves({ routineId, date, kind, userId }: RoutineProblem): RoutineLeave[] | undefined {
   const workspace = useWorkspace();
   const { data } = useQuery(
     {
-      queryKey: ["routineLeaves", routineId, date],
+      queryKey: ["routineLeaves", routineId, date, kind],
       queryFn: () => readLeaves(workspace, routineId, date),
       enabled: kind === "uncovered",
       gcTime: 0,
     },
     workspace.browsed.client,
   );
-  return data ?? [];
+  return data?.filter((leave) => !userId || leave.userId === userId);
 }
 
+type Props = {
+  /** With a `userId`, only that person's list is covered. */
+  problem: RoutineProblem;
+  /** The dates on which the cover may begin, if there is a choice. */
+  offeredDates?: LocalDate[];
+  onClose: () => void;
+};
+
 /** Gives a routine's list to someone, for one date or for a whole leave. */
-export function CoverSheet({ problem, onClose }: { problem: RoutineProblem; onClose: () => void }) {
-  const { routineId, name, date } = problem;
+export function CoverSheet({ problem, offeredDates = [], onClose }: Props) {
+  const { routineId, name } = problem;
   const workspace = useWorkspace();
   const today = useToday();
   const members = useResource(teamResource).data?.members ?? [];
-  const leaves = useLeaves(problem);
+  const [date, setDate] = useState(problem.date);
+  const knownLeaves = useLeaves({ ...problem, date });
+  const leaves = knownLeaves ?? [];
   const { run, isBusy, error } = useWrite();
   const [chosenId, setChosenId] = useState("");
   const [missingId, setMissingId] = useState("");
   const [isWholeLeave, setIsWholeLeave] = useState(true);
   const [wasTried, setWasTried] = useState(false);
+  const isNeedless = !isBusy && problem.userId !== null && knownLeaves?.length === 0;
   const chosen = members.find(({ userId }) => userId === chosenId);
   const leave = leaves.find(({ userId }) => userId === missingId) ?? leaves[0];
   const until = leave && isWholeLeave ? leave.until : date;
@@ -70,6 +82,14 @@ export function CoverSheet({ problem, onClose }: { problem: RoutineProblem; onCl
   const dates = until > date ? dateRange({ from: date, to: until }, today) : shortDate(date, today);
   return (
     <Sheet title={t("board.routine.question", { name, date: dates })} onClose={onClose}>
+      {offeredDates.length > 1 && (
+        <ChoiceChips
+          label={t("routines.cover.firstDate")}
+          choices={offeredDates.map((each) => ({ value: each, label: shortDate(each, today) }))}
+          value={date}
+          onChange={setDate}
+        />
+      )}
       {leave && leaves.length > 1 && (
         <ChoiceChips
           label={t("routines.cover.inPlaceOf")}
@@ -93,8 +113,8 @@ export function CoverSheet({ problem, onClose }: { problem: RoutineProblem; onCl
           onChange={setIsWholeLeave}
         />
       )}
-      <Banner message={error} />
-      <Button label={t("common.confirm")} isBusy={isBusy} onPress={cover} />
+      <Banner message={isNeedless ? t("routines.cover.needless") : error} />
+      {!isNeedless && <Button label={t("common.confirm")} isBusy={isBusy} onPress={cover} />}
       <Button kind="secondary" label={t("common.cancel")} onPress={onClose} />
     </Sheet>
   );

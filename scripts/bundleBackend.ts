@@ -2,12 +2,14 @@ import { build } from "esbuild";
 
 import { dependencies } from "../package.json";
 
-// Bundles the command and its database's thread. What the package depends on holds native code or
+// Bundles the command and what it runs beside it. What the package depends on holds native code or
 // WebAssembly that it finds beside itself, so it stays outside.
 await build({
   entryPoints: {
     cli: "apps/backend/cli.ts",
     startThread: "apps/backend/infra/database/insideThread.ts",
+    startReader: "apps/backend/feature/import/insideReader.ts",
+    watchReader: "apps/backend/feature/import/reader/watchReader.js",
   },
   outdir: "dist/backend",
   bundle: true,

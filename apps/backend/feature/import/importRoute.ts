@@ -9,8 +9,8 @@ import { ApiError } from "../../lib/apiError";
 import type { Handlers } from "../../lib/handlers";
 import type { Services } from "../../lib/services";
 import { decideImport } from "./decideImport";
-import { readRows } from "./readRows";
-import { readTable } from "./readTable";
+import { createReaderPool } from "./reader/readerPool";
+import type { FileToRead, TasksRead } from "./readTasks";
 
 const readPeople = (db: Queryable, companyId: CompanyId) =>
   db
@@ -34,13 +34,20 @@ function refuseIfAny(errors: ImportError[]) {
 
 export function importHandlers(services: Services): Handlers<typeof importRoutes> {
   const { db } = services.database;
+  const readInTurn = createReaderPool<FileToRead, TasksRead>({
+    program: new URL("startReader.js", import.meta.url),
+    mostSeconds: 10,
+    mostMegabytes: 200,
+  });
 
   return {
     "POST /tasks/import": async ({ caller, query, body }) => {
-      const rows = await readTable(body);
+      const { types } = await readCatalog(db, caller);
+      const named = { types, people: await readPeople(db, caller.companyId) };
+      const { dateOrder } = query;
+      const read = await readInTurn(caller.companyId, { file: body, named, dateOrder });
+      // A type may have been retired while the file waited.
       const catalog = await readCatalog(db, caller);
-      const people = await readPeople(db, caller.companyId);
-      const read = readRows(rows, { people, types: catalog.types }, query.dateOrder);
       const isPreview = query.save !== "true";
 
       const scope = { taskIds: [], days: read.tasks };

@@ -14,7 +14,7 @@ import { provenDateOrder, readDate, readTime, readWholeNumber, readYesOrNo } fro
 import type { TableRow } from "./readTable";
 
 export type Person = { userId: UserId; email: string; displayName: string; active: boolean };
-type Named = { people: Person[]; types: Pick<TaskType, "id" | "name">[] };
+export type Named = { people: Person[]; types: Pick<TaskType, "id" | "name">[] };
 export type RowTask = Imported["tasks"][number];
 
 const COLUMN_OF_FIELD: Record<string, ImportColumn> = {

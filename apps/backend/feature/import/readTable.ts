@@ -2,6 +2,7 @@ import { isUtf8 } from "node:buffer";
 
 import { legacyHookDecode } from "@exodus/bytes/encoding.js";
 import { IMPORT_COLUMNS, type ImportColumn, LIMITS } from "@shiftpoints/contract";
+import { sum, sumBy } from "es-toolkit/math";
 import Papa from "papaparse";
 
 import { invalidField } from "../../lib/apiError";
@@ -16,11 +17,24 @@ const OPTIONAL_COLUMNS: ImportColumn[] = ["description", "overnight"];
 const DELIMITERS = [",", ";", "\t", "|"];
 /** How far down the header may stand, under a title. */
 const HEADER_ROWS = 30;
+const MOST_MILLION_CHARACTERS = 16;
 
 const refusal = (message: string) => invalidField("body", message);
 
-const isHeader = (cells: string[]) =>
-  IMPORT_COLUMNS.filter((column) => cells.some((cell) => nameKey(cell) === column)).length >= 3;
+function isHeader(cells: string[]) {
+  const names = new Set(cells.map(nameKey));
+  return IMPORT_COLUMNS.filter((column) => names.has(column)).length >= 3;
+}
+
+/** A workbook's cells can all point at one long text, so a small file can hold gigabytes. */
+function checkAmountOfText(lines: string[][]) {
+  const lengths = lines.map((line) => sumBy(line, (cell) => cell.length));
+  if (sum(lengths) <= MOST_MILLION_CHARACTERS * 1_000_000) return;
+  const row = lengths.indexOf(lengths.reduce((a, b) => Math.max(a, b))) + 1;
+  throw refusal(
+    `A file can hold at most ${MOST_MILLION_CHARACTERS} million characters. Its longest row is row ${row}`,
+  );
+}
 
 function readText(file: Uint8Array): string[][] {
   // A byte-order mark wins. Without one, Excel on Windows writes its own encoding.
@@ -52,6 +66,7 @@ function checkHeader(header: string[]) {
 export async function readTable(file: Uint8Array): Promise<TableRow[]> {
   const isZip = Buffer.from(file.subarray(0, 4)).toString("latin1") === "PK\x03\x04";
   const lines = isZip ? await readWorkbook(file) : readText(file);
+  checkAmountOfText(lines);
 
   const headerAt = lines.slice(0, HEADER_ROWS).findIndex(isHeader);
   const header = lines[headerAt]?.map(nameKey);

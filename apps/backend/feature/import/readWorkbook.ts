@@ -59,8 +59,8 @@ export async function readWorkbook(file: Uint8Array): Promise<string[][]> {
   try {
     const parts = unpack(file);
     Object.values(parts).forEach(checkExtent);
-    // The reader gets only what was checked.
-    const rows = await readSheet(Buffer.from(zipSync(parts, { level: 0 })));
+    // The reader gets only what was checked. Trimming would go through a shared text once a cell.
+    const rows = await readSheet(Buffer.from(zipSync(parts, { level: 0 })), { trim: false });
     return rows.map((row) => row.map(textOf));
   } catch (error) {
     if (error instanceof ApiError) throw error;

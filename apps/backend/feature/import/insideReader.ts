@@ -1,0 +1,4 @@
+import { answerJobs } from "./reader/answerJobs";
+import { readTasks } from "./readTasks";
+
+await answerJobs(readTasks);

@@ -4,6 +4,7 @@ import type { Queryable } from "../infra/database/database";
 import type { Author } from "../lib/caller";
 import type { Services } from "../lib/services";
 import { keepEarnedBadges } from "./badgeRepository";
+import { refuseNotesOfErasedAuthor } from "./erasedAuthor";
 import type { Ledger, LedgerScope, TaskChange } from "./ledger";
 import { lockMembers, readOtherManagers } from "./memberRepository";
 import { planSave, raisesFlag, type SavePlan } from "./planSave";
@@ -27,7 +28,9 @@ export async function changeTasks(
     const before = await readLedger(db, author, scope, clock);
     const changes = decide(before);
     const managersToTell = changes.some(raisesFlag) ? await readOtherManagers(db, author) : [];
-    return { before, managersToTell, ...planSave(before, changes, author, managersToTell) };
+    const plan = planSave(before, changes, author, managersToTell);
+    await refuseNotesOfErasedAuthor(db, author, plan);
+    return { before, managersToTell, ...plan };
   }
 
   async function save(db: Queryable, plan: SavePlan) {

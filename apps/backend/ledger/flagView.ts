@@ -2,6 +2,8 @@ import { type Flag, flagFields, flagsOf, type Role, type UserId } from "@shiftpo
 import type { Claim, OwnFlag } from "@shiftpoints/infra/schema";
 import { sql } from "drizzle-orm";
 
+import { nameInCompany } from "../lib/identitySql";
+
 export type StoredFlags = {
   assigneeId: UserId;
   flag: OwnFlag | null;
@@ -16,8 +18,8 @@ export const MANAGER: Reader = { role: "manager" };
 
 /** Of the task `t`. Names are not stored with a claim, so they follow a renaming or an erasure. */
 export const claimantNames = sql`case when t.claims is not null then (
-  select jsonb_object_agg(id, display_name) from users
-  where id = any(array(select (jsonb_array_elements(t.claims) ->> 'userId')::uuid))) end`;
+  select jsonb_object_agg(claimant.id, ${nameInCompany("claimant.id", "t.company_id")})
+  from (select (jsonb_array_elements(t.claims) ->> 'userId')::uuid as id) claimant) end`;
 
 export function toFlags(task: StoredFlags, reader?: Reader) {
   const flags = (task.claims ?? []).map(({ tenure, ...claim }): Flag => {

@@ -57,6 +57,14 @@ export const readOtherManagers = (db: Queryable, { companyId, userId }: Author) 
     .from(memberships)
     .where(sql`${isActiveManager(companyId)} and user_id <> ${userId}`);
 
+/** With these set, the company reads the account's own name and address. */
+export const NO_FORMER_IDENTITY = { formerName: null, formerEmail: null };
+
+const IDENTITY_AT_DEPARTURE = {
+  formerName: sql`(select display_name from users where users.id = memberships.user_id)`,
+  formerEmail: sql`(select email from users where users.id = memberships.user_id)`,
+};
+
 export async function updateMember(tx: Queryable, before: LockedMember, after: LockedMember) {
   const isRemoved = before.active && !after.active && !after.hasLeft;
   const newestInvite = sql`(select coalesce(max(serial), 0) from invite_codes)`;
@@ -67,6 +75,9 @@ export async function updateMember(tx: Queryable, before: LockedMember, after: L
       active: after.active,
       hasLeft: after.hasLeft,
       barredThroughInvite: isRemoved ? newestInvite : undefined,
+      wasManager: before.role === "manager" ? true : undefined,
+      ...(after.active && NO_FORMER_IDENTITY),
+      ...(before.active && !after.active && IDENTITY_AT_DEPARTURE),
     })
     .where(eq(memberships.id, before.id));
 }

@@ -14,6 +14,7 @@ import {
 } from "@shiftpoints/rules";
 import { type SQL, sql } from "drizzle-orm";
 
+import { nameInCompany } from "../lib/identitySql";
 import { isoText, jsonRows, selectList } from "../lib/sqlJson";
 import { claimantNames, type Reader, type StoredFlags, toFlags } from "./flagView";
 
@@ -52,7 +53,7 @@ const STORED_TASK: Record<keyof StoredTask, SQL> = {
   assigneeId: sql`memberships.user_id`,
   unassigned: sql`t.unassigned`,
   assignerId: sql`t.assigner_id`,
-  assignerName: sql`assigner.display_name`,
+  assignerName: nameInCompany("t.assigner_id", "t.company_id"),
   title: sql`t.title`,
   description: sql`t.description`,
   typeId: sql`t.type_id`,
@@ -89,7 +90,6 @@ export const filedTasks = <More = unknown>(condition: SQL, more?: Record<keyof M
   jsonRows<StoredTask & More>(sql`
     select ${selectList({ ...STORED_TASK, ...more })}
     from tasks t
-    join users assigner on assigner.id = t.assigner_id
     join task_types type on type.id = t.type_id
     where t.member_id = memberships.id and ${condition}`);
 
@@ -106,7 +106,6 @@ export const storedTasksWithIds = (ids: SQL) =>
     select ${selectList(STORED_TASK)}
     from tasks t
     join memberships on memberships.id = t.member_id
-    join users assigner on assigner.id = t.assigner_id
     join task_types type on type.id = t.type_id
     where t.id = any(array(${ids}))`);
 

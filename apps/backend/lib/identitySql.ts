@@ -6,5 +6,18 @@ export const memberPhotoUrl = sql<string | null>`(
   select ${PHOTOS_PATH}::text || p.id from photos p
   where p.user_id = memberships.user_id and memberships.active)`;
 
-/** For a select that joins `users`. A deleted account has no address, though its column is filled. */
-export const memberEmail = sql<string>`case when users.deleted_at is null then users.email else '' end`;
+// A company reads a former member's name and address as they were when she went.
+
+/** For a select that joins `memberships` and `users`. */
+export const memberName = sql<string>`coalesce(memberships.former_name, users.display_name)`;
+
+/** Likewise. A deleted account has no address, though its column is filled. */
+export const memberEmail = sql<string>`case when users.deleted_at is null
+  then coalesce(memberships.former_email, users.email) else '' end`;
+
+/** `memberName` for any select. Both arguments are qualified columns, never a request's values. */
+export const nameInCompany = (userColumn: string, companyColumn: string) => sql<string>`(
+  select coalesce(
+    named.former_name, (select display_name from users where users.id = named.user_id))
+  from memberships named
+  where named.user_id = ${sql.raw(userColumn)} and named.company_id = ${sql.raw(companyColumn)})`;

@@ -14,6 +14,7 @@ import {
 import { sql } from "drizzle-orm";
 
 import { prepared, type Queryable, type Slot } from "../infra/database/database";
+import { nameInCompany } from "../lib/identitySql";
 import { rotaBetween } from "../lib/rotaSql";
 
 type StaffKey = DateRange & { companyId: CompanyId; userIds: UserId[] };
@@ -22,7 +23,7 @@ const selectStaff = prepared("selectRoutineStaff", (db, slot: Slot<StaffKey>) =>
   db
     .select({
       userId: memberships.userId,
-      displayName: sql<string>`(select display_name from users where id = memberships.user_id)`,
+      displayName: nameInCompany("memberships.user_id", "memberships.company_id"),
       active: memberships.active,
       rota: rotaBetween(slot("from"), slot("to")),
     })

@@ -5,6 +5,7 @@ import { sql } from "drizzle-orm";
 import type { Slot } from "../infra/database/database";
 import { MANAGER } from "../ledger/flagView";
 import { isExcusedByDeparture, type StoredTask, storedTasks, toTask } from "../ledger/taskView";
+import { nameInCompany } from "../lib/identitySql";
 import { byName } from "../lib/nameKey";
 import { jsonRows } from "../lib/sqlJson";
 
@@ -23,7 +24,7 @@ export function departureRows(
       and t.flag is null and t.claims is null`;
   return jsonRows<DepartureRow>(sql`
     select memberships.user_id as "userId", ${storedTasks(isUnsettled)} as tasks,
-      (select display_name from users where id = memberships.user_id) as "displayName"
+      ${nameInCompany("memberships.user_id", "memberships.company_id")} as "displayName"
     from memberships
     where ${slot("isToday")}::boolean and memberships.company_id = ${slot("companyId")}`);
 }

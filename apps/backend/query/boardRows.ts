@@ -5,7 +5,7 @@ import { eq, type SQL, sql } from "drizzle-orm";
 
 import { prepared, type Slot } from "../infra/database/database";
 import { storedTasksWithIds } from "../ledger/taskView";
-import { memberPhotoUrl } from "../lib/identitySql";
+import { memberEmail, memberName, memberPhotoUrl } from "../lib/identitySql";
 import { rotaBetween } from "../lib/rotaSql";
 import { jsonRows, selectList } from "../lib/sqlJson";
 import { allTasks, countedTasks, taskWithEnd } from "../lib/taskSql";
@@ -59,7 +59,7 @@ export const selectBoardState = prepared(
       .select({
         members: sql<string>`(
         select sum(hashtextextended(concat_ws('|',
-          memberships.id, revision, revised_at, active, users.display_name, users.email,
+          memberships.id, revision, revised_at, active, ${memberName}, ${memberEmail},
           (select id from photos where photos.user_id = memberships.user_id),
           date_bin(${HEARD_STEP}, ${lastHeard}, 'epoch')), 0))::text
         from ${membersWithUsers}
@@ -117,7 +117,7 @@ const flaggedTasks = (slot: Slots) => sql`
 
 const formerMembers = (slot: Slots) =>
   jsonRows<Pick<BoardMember, "userId" | "displayName">>(sql`
-    select users.id as "userId", users.display_name as "displayName"
+    select users.id as "userId", ${memberName} as "displayName"
     from ${membersWithUsers}
     where memberships.id = any(array(select member_id from ${flaggedTasks(slot)})) and not active`);
 

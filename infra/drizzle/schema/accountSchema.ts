@@ -1,4 +1,4 @@
-import { INVISIBLE_MARKS, type UserId } from "@shiftpoints/contract";
+import { type CompanyId, INVISIBLE_MARKS, type UserId } from "@shiftpoints/contract";
 import { sql } from "drizzle-orm";
 import { bigint, index, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 
@@ -13,6 +13,9 @@ export type StoredPrefs = {
   weeklySummary: boolean;
   morningTime: string;
 };
+
+/** That a manager made a reset link for a user, and on which of their company's dates. */
+type LinkNotice = { companyId: CompanyId; makerId: UserId; date: string };
 
 /** A user's address without the invisible marks that release 1.0.0 stored. It has an index. */
 export const storedPlainEmail = sql.raw(`regexp_replace(email, '${INVISIBLE_MARKS}', '', 'g')`);
@@ -30,6 +33,8 @@ export const users = pgTable(
     knownInstallations: text("known_installations").array().notNull().default([]),
     /** The newest push that any of this user's phones has collected. */
     lastCollectedPush: bigint("last_collected_push", { mode: "number" }).notNull().default(0),
+    /** What a sign-in tells this user. It holds each manager's latest link, oldest first. */
+    linkNotices: jsonb("link_notices").$type<LinkNotice[]>().notNull().default([]),
     /** A deleted account's row stays, emptied, since a company's figures refer to it. */
     deletedAt: instant("deleted_at"),
   },

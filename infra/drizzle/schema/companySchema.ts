@@ -50,6 +50,11 @@ export const memberships = pgTable(
     active: boolean("active").notNull().default(true),
     /** The member ended it, not a manager. No manager can then restore it. */
     hasLeft: boolean("has_left").notNull().default(false),
+    /** While the membership is ended: the user's name and address as they were when it ended. */
+    formerName: text("former_name"),
+    formerEmail: text("former_email"),
+    /** The member was a manager before some change of role or access. */
+    wasManager: boolean("was_manager").notNull().default(false),
     joinedAt: instant("joined_at").notNull(),
     /** The newest invite when this member was last removed. Only a later one lets them back. */
     barredThroughInvite: integer("barred_through_invite").notNull().default(0),

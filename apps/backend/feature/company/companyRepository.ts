@@ -4,6 +4,7 @@ import type { Instant } from "@shiftpoints/rules";
 import { and, eq } from "drizzle-orm";
 
 import { onlyRow, type Queryable } from "../../infra/database/database";
+import { NO_FORMER_IDENTITY } from "../../ledger/memberRepository";
 import { membershipFields } from "../account/userRepository";
 
 export const insertCompany = (tx: Queryable, company: typeof companies.$inferInsert) =>
@@ -41,7 +42,7 @@ export const saveMembership = (
     .values(membership)
     .onConflictDoUpdate({
       target: [memberships.userId, memberships.companyId],
-      set: { active: true, hasLeft: false, role: membership.role },
+      set: { active: true, hasLeft: false, role: membership.role, ...NO_FORMER_IDENTITY },
     })
     .returning(membershipFields)
     .then(onlyRow);

@@ -4,6 +4,7 @@ import type { Instant } from "@shiftpoints/rules";
 import { and, eq, isNotNull, sql } from "drizzle-orm";
 
 import type { Queryable } from "../../infra/database/database";
+import { NO_FORMER_IDENTITY } from "../../ledger/memberRepository";
 import { raiseColleaguesRevisions } from "../account/accountChangeUsecase";
 import { DEFAULT_PREFS } from "../account/defaultPrefs";
 import { forgetAttempts } from "../account/resetLinks";
@@ -56,7 +57,10 @@ export async function eraseUser(tx: Queryable, user: Credentials, now: Instant) 
   // First, since it also locks the members whose tasks are about to change.
   await raiseColleaguesRevisions(tx, user.id, now);
   await eraseNotes(tx, user.id);
-  await tx.update(memberships).set({ hasLeft: true }).where(eq(memberships.userId, user.id));
+  await tx
+    .update(memberships)
+    .set({ hasLeft: true, ...NO_FORMER_IDENTITY })
+    .where(eq(memberships.userId, user.id));
   await tx.delete(photos).where(eq(photos.userId, user.id));
   await tx.delete(userBadges).where(eq(userBadges.userId, user.id));
   // Devices go with their tokens.
@@ -69,6 +73,7 @@ export async function eraseUser(tx: Queryable, user: Credentials, now: Instant) 
     passwordHash: "",
     prefs: DEFAULT_PREFS,
     knownInstallations: [],
+    linkNotices: [],
     deletedAt: now,
   });
 }

@@ -7,6 +7,7 @@ import { changeManyTasks } from "../../ledger/changeTasks";
 import { readCatalog } from "../../ledger/taskRepository";
 import { ApiError } from "../../lib/apiError";
 import type { Handlers } from "../../lib/handlers";
+import { memberEmail, memberName } from "../../lib/identitySql";
 import type { Services } from "../../lib/services";
 import { decideImport } from "./decideImport";
 import { createReaderPool } from "./reader/readerPool";
@@ -16,8 +17,8 @@ const readPeople = (db: Queryable, companyId: CompanyId) =>
   db
     .select({
       userId: users.id,
-      email: users.email,
-      displayName: users.displayName,
+      email: memberEmail,
+      displayName: memberName,
       active: memberships.active,
     })
     .from(memberships)

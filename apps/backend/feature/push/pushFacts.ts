@@ -11,6 +11,7 @@ import type {
 import { type SQL, sql } from "drizzle-orm";
 
 import { isSwitchedOn, type PushKind } from "../../ledger/pushQueue";
+import { nameInCompany } from "../../lib/identitySql";
 import { rotaAround } from "../../lib/rotaSql";
 import { isoText, jsonRows } from "../../lib/sqlJson";
 import { allTasks, countedTasks, talliesBetween } from "../../lib/taskSql";
@@ -53,14 +54,13 @@ export type PushFacts = {
 
 /** Of the task `t`: its assignee's flag, or a former assignee's claim. */
 const newestFlag = sql`(
-  select raised.flag || jsonb_build_object('by', author.display_name)
+  select raised.flag || jsonb_build_object('by', ${nameInCompany("raised.user_id", "t.company_id")})
   from (
     select t.flag, held.user_id from memberships held
     where held.id = t.member_id and t.flag is not null
     union all
     select claim || '{"reason": "did_it", "isHandedOver": true}', (claim ->> 'userId')::uuid
     from jsonb_array_elements(t.claims) claim) raised
-  join users author on author.id = raised.user_id
   order by raised.flag ->> 'at' desc limit 1)`;
 
 const tasksOfPush = jsonRows(sql`

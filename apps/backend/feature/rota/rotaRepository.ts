@@ -4,6 +4,7 @@ import type { DayOverride, LocalDate, Rota, ShiftPattern } from "@shiftpoints/ru
 import { and, eq, gt, inArray, sql } from "drizzle-orm";
 
 import type { Queryable } from "../../infra/database/database";
+import { memberName } from "../../lib/identitySql";
 import { rotaBetween } from "../../lib/rotaSql";
 
 export type RotaHolder = {
@@ -25,7 +26,7 @@ export async function readRotas(
     .select({
       id: memberships.id,
       userId: memberships.userId,
-      displayName: users.displayName,
+      displayName: memberName,
       active: memberships.active,
       rota: rotaBetween(from, sql`'infinity'`),
     })

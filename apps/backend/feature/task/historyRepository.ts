@@ -4,6 +4,7 @@ import { and, desc, eq, isNull, sql } from "drizzle-orm";
 
 import { prepared, type Queryable, type Slot } from "../../infra/database/database";
 import type { ActiveMember } from "../../lib/caller";
+import { memberEmail, memberName } from "../../lib/identitySql";
 import { markNamesakes } from "../../lib/nameKey";
 
 type TaskKey = { companyId: CompanyId; id: TaskId };
@@ -27,21 +28,27 @@ export const selectLatestEvents = prepared(
       .orderBy(taskEvents.taskId, desc(taskEvents.id)),
 );
 
+type NamesKey = { companyId: CompanyId; ids: string[] };
+
 /** Of people and of types. */
-const selectNames = prepared("selectNames", (db, slot: Slot<{ ids: string[] }>) => {
-  const isNamed = sql`id = any(${slot("ids")}::uuid[])`;
+const selectNames = prepared("selectNames", (db, slot: Slot<NamesKey>) => {
+  const named = sql`any(${slot("ids")}::uuid[])`;
   return db
-    .select({ id: sql<string>`id`, name: users.displayName })
-    .from(users)
-    .where(isNamed)
+    .select({ id: sql<string>`users.id`, name: memberName })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(sql`user_id = ${named} and company_id = ${slot("companyId")}`)
     .unionAll(
-      db.select({ id: sql<string>`id`, name: taskTypes.name }).from(taskTypes).where(isNamed),
+      db
+        .select({ id: sql<string>`id`, name: taskTypes.name })
+        .from(taskTypes)
+        .where(sql`id = ${named}`),
     );
 });
 
 async function readNamesakes(db: Queryable, companyId: CompanyId) {
   const members = await db
-    .select({ id: users.id, displayName: users.displayName, email: users.email })
+    .select({ id: users.id, displayName: memberName, email: memberEmail })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .where(and(eq(memberships.companyId, companyId), isNull(users.deletedAt)));
@@ -63,7 +70,7 @@ async function readNames(
   { companyId, role }: Pick<ActiveMember, "companyId" | "role">,
   events: StoredEvent[],
 ) {
-  const named = await selectNames(db, { ids: [...new Set(events.flatMap(idsIn))] });
+  const named = await selectNames(db, { companyId, ids: [...new Set(events.flatMap(idsIn))] });
   const names = new Map(named.map((row) => [row.id, row.name]));
   // Only a manager may see colleagues' addresses.
   const namesakes = role === "manager" ? await readNamesakes(db, companyId) : [];

@@ -19,7 +19,7 @@ import { prepared, type Queryable, type Slot } from "../../infra/database/databa
 import { isMember } from "../../ledger/memberRepository";
 import { notFound } from "../../lib/apiError";
 import type { MemberKey } from "../../lib/caller";
-import { memberEmail, memberPhotoUrl } from "../../lib/identitySql";
+import { memberEmail, memberName, memberPhotoUrl } from "../../lib/identitySql";
 import { byName, markNamesakes } from "../../lib/nameKey";
 import { patternsFrom } from "../../lib/rotaSql";
 import { talliesBetween, unfinishedAround } from "../../lib/taskSql";
@@ -32,7 +32,7 @@ const membersWithWeek = (db: Queryable, slot: Slot<Dates>) =>
     .select({
       membershipId: memberships.id,
       userId: memberships.userId,
-      displayName: users.displayName,
+      displayName: memberName,
       email: memberEmail,
       photoUrl: memberPhotoUrl,
       role: memberships.role,

@@ -4,7 +4,7 @@ import type { DateRange, DayTally, Instant, LocalDate, TaskWithEnd } from "@shif
 import { eq, sql } from "drizzle-orm";
 
 import { onlyRow, prepared, type Queryable, type Slot } from "../../infra/database/database";
-import { memberEmail, memberPhotoUrl } from "../../lib/identitySql";
+import { memberEmail, memberName, memberPhotoUrl } from "../../lib/identitySql";
 import { isoText, jsonRows } from "../../lib/sqlJson";
 import {
   countedAndExcusedTasks,
@@ -52,7 +52,7 @@ const selectReport = prepared("selectReport", (db, slot: Slot<ReportBounds>) => 
     .with(tallies, undone)
     .select({
       members: jsonRows<Person & Sums & { userId: UserId; excused: number }>(sql`
-        select users.id as "userId", display_name as "displayName", ${memberEmail} as email, active,
+        select users.id as "userId", ${memberName} as "displayName", ${memberEmail} as email, active,
           ${memberPhotoUrl} as "photoUrl", sums.*,
           (select count(*) from ${excusedTasks}
            where member_id = memberships.id and ${inRange}) as excused

@@ -21,7 +21,7 @@ import {
 } from "../../infra/database/database";
 import { lockAllMembers } from "../../ledger/memberRepository";
 import { type StoredTask, storedTasks } from "../../ledger/taskView";
-import { memberEmail } from "../../lib/identitySql";
+import { memberEmail, memberName } from "../../lib/identitySql";
 import { countedAndExcusedTasks } from "../../lib/taskSql";
 import { taskRow } from "./taskRow";
 
@@ -31,7 +31,7 @@ import { taskRow } from "./taskRow";
 /** A page is one member's month: short enough for completions to go on between pages. */
 const DAYS_A_PAGE = 31;
 
-const memberFields = { email: memberEmail, name: users.displayName };
+const memberFields = { email: memberEmail, name: memberName };
 
 /** Each member's first and last date with a task, and the latest move, as of one moment. */
 async function readBeginning(tx: Queryable, companyId: CompanyId, range: DateRange) {
@@ -45,7 +45,7 @@ async function readBeginning(tx: Queryable, companyId: CompanyId, range: DateRan
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .where(eq(memberships.companyId, companyId))
-    .orderBy(asc(users.displayName), asc(users.id));
+    .orderBy(asc(memberName), asc(users.id));
   const moves = await tx
     .select({ lastId: max(taskEvents.id) })
     .from(taskEvents)

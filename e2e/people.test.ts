@@ -205,3 +205,23 @@ test("a task type keeps a name given meanwhile or typed before Retire; a reset l
   await app.tap(/^Ana \(other/, "Reset password");
   await app.see("Reset link for Ana (other.ana@example.com)");
 });
+
+test("an invite's page offers the installed app its code and its server", async () => {
+  const server = await startTestServer();
+  const { code } = await server.ok(await server.createCompany(), "POST /invites");
+  const ana = await openApp(server);
+  await ana.page.goto(`join/${code}`);
+  await ana.see(/^You are invited to Hotel Demo/);
+  await ana.page.evaluate(() =>
+    navigation.addEventListener("navigate", (event) => {
+      event.preventDefault();
+      window.leftFor = event.destination.url;
+    }),
+  );
+
+  await ana.tap("Open in the app");
+
+  await expect
+    .poll(() => ana.page.evaluate(() => window.leftFor))
+    .toBe(`shiftpoints://join/${code}?server=${encodeURIComponent(server.url)}`);
+});

@@ -13,6 +13,7 @@ import { Frame } from "./navigation/Frame";
 import { useAchievements } from "./navigation/Moments";
 import { RootNavigator } from "./navigation/RootNavigator";
 import { useNotifications } from "./navigation/useNotifications";
+import { usePhotoRecovery } from "./navigation/usePhotoRecovery";
 import { useSessionSync } from "./navigation/useSessionSync";
 import { useCanDrawText } from "./theme/fonts";
 
@@ -26,6 +27,7 @@ export function App() {
   useNotifications(state);
   useSessionSync(state);
   useAchievements(state);
+  usePhotoRecovery();
 
   if (state.status === "starting" || !canDrawText) return null;
 

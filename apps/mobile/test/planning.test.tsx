@@ -9,18 +9,6 @@ import { backend, network, press, signIn, startApp, type } from "./setup";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => undefined) }));
-jest.mock("expo-file-system", () => {
-  const disk = new Map();
-  class File {
-    constructor(...parts) {
-      this.uri = parts.join("/");
-      this.size = disk.get(this.uri)?.length ?? 0;
-    }
-    write = async (content) => disk.set(this.uri, Buffer.from(content));
-    arrayBuffer = async () => Uint8Array.from(disk.get(this.uri)).buffer;
-  }
-  return { disk, File, Paths: { cache: "cache" } };
-});
 
 const TITLES = "Titles, one a line";
 const AS_CSV = { mimeType: "text/csv", UTI: "public.comma-separated-values-text" };

@@ -4,11 +4,13 @@ import * as ImagePicker from "expo-image-picker";
 import { openSettings } from "expo-linking";
 
 import { backend, completeTask, network, press, restartApp, startAsEmployee } from "./setup";
+import { ONE_PIXEL_JPEG } from "./setup/picture";
 
 jest.mock("expo-image-picker", () => ({
   CameraType: { front: "front" },
   requestCameraPermissionsAsync: jest.fn(),
   requestMediaLibraryPermissionsAsync: jest.fn(),
+  getPendingResultAsync: async () => null,
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
@@ -16,9 +18,6 @@ jest.mock("expo-image-manipulator", () => ({
   SaveFormat: { JPEG: "jpeg" },
   ImageManipulator: { manipulate: jest.fn() },
 }));
-
-const ONE_PIXEL_JPEG =
-  "/9j/2wBDAAYEBQYFBAYGBQYHBwYIChAKCgkJChQODwwQFxQYGBcUFhYaHSUfGhsjHBYWICwgIyYnKSopGR8tMC0oMCUoKSj/2wBDAQcHBwoIChMKChMoGhYaKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCj/wAARCAABAAEDASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAf/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFQEBAQAAAAAAAAAAAAAAAAAABgj/xAAUEQEAAAAAAAAAAAAAAAAAAAAA/9oADAMBAAIRAxEAPwCdABykX//Z";
 
 const LAUNCHERS = {
   "Take photo": ImagePicker.launchCameraAsync,

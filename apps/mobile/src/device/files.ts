@@ -2,6 +2,11 @@ import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
+import { downloadTo } from "./downloadTo";
+import type { Ports } from "./ports";
+
+const AS_CSV = { mimeType: "text/csv", UTI: "public.comma-separated-values-text" };
+
 /** Its bytes are read only when asked for, so that too large a file never is. */
 export type PickedFile = { name: string; size: number; read: () => Promise<ArrayBuffer> };
 
@@ -16,5 +21,20 @@ export async function pickFile(): Promise<PickedFile | undefined> {
 export async function shareCsv(name: string, content: string | Uint8Array) {
   const file = new File(Paths.cache, name);
   await file.write(content);
-  await shareAsync(file.uri, { mimeType: "text/csv", UTI: "public.comma-separated-values-text" });
+  await shareAsync(file.uri, AS_CSV);
+}
+
+/** Asks the server for a file, through `adapter` if one is given. */
+export type FetchFile = (adapter?: Ports["adapter"]) => Promise<Uint8Array<ArrayBuffer>>;
+
+/** Hands the share sheet a CSV file from the server, which may be too large for the app's memory. */
+export async function shareFetchedCsv(name: string, fetchFile: FetchFile) {
+  const file = new File(Paths.cache, name);
+  try {
+    await fetchFile(downloadTo(file));
+  } catch (failure) {
+    if (file.exists) await file.delete();
+    throw failure;
+  }
+  await shareAsync(file.uri, AS_CSV);
 }

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
 
-import type { PickedFile } from "./files";
+import type { FetchFile, PickedFile } from "./files";
 
 export async function pickFile(): Promise<PickedFile | undefined> {
   const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
@@ -13,3 +13,6 @@ export async function shareCsv(name: string, content: string | Uint8Array<ArrayB
   Object.assign(document.createElement("a"), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), 60_000);
 }
+
+export const shareFetchedCsv = async (name: string, fetchFile: FetchFile) =>
+  shareCsv(name, await fetchFile());

@@ -2,7 +2,10 @@ import type { Notice, Target } from "./trayNotice";
 
 export type PermissionState = "granted" | "denied" | "undetermined";
 
-/** Android may deliver a reminder an hour late unless the user allows exact alarms. */
+/**
+ * Whether Android's "exact alarms" are allowed. Without them a reminder may be an hour late. With
+ * them, some makers' battery savers still hold it back for minutes.
+ */
 export type ReminderTiming = "exact" | "exactIfAllowed" | "inexact";
 
 /** Where notices appear: the system's own tray on phones, the page on the web. */

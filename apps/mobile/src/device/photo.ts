@@ -11,7 +11,8 @@ import { Platform } from "react-native";
 import { mayUseCamera } from "./cameraAccess";
 
 export type PhotoSource = "camera" | "gallery";
-type Picked = { outcome: "picked"; jpegBase64: string } | { outcome: "denied" | "cancelled" };
+export type Picked =
+  { outcome: "picked"; jpegBase64: string } | { outcome: "denied" | "cancelled" };
 
 const SIZE = { width: LIMITS.photoSide, height: LIMITS.photoSide };
 // At this quality even pure noise takes under half of the 1 MB allowed.
@@ -47,6 +48,11 @@ async function toSquareJpeg(uri: string): Promise<string> {
   return saved.base64;
 }
 
+/** Rejects if `uri` is not a picture. */
+export async function photoFrom(uri: string): Promise<Picked> {
+  return { outcome: "picked", jpegBase64: await toSquareJpeg(uri) };
+}
+
 /** Lets the user take or choose a picture. Rejects if there is no camera, or it is not a picture. */
 export async function pickPhoto(source: PhotoSource): Promise<Picked> {
   // The gallery needs no permission: the system's picker hands over only the picture chosen.
@@ -59,5 +65,5 @@ export async function pickPhoto(source: PhotoSource): Promise<Picked> {
   if (!result) return { outcome: "denied" };
   const picture = result.assets?.[0];
   if (!picture) return { outcome: "cancelled" };
-  return { outcome: "picked", jpegBase64: await toSquareJpeg(picture.uri) };
+  return photoFrom(picture.uri);
 }

@@ -1,15 +1,33 @@
 import type { LinkingOptions } from "@react-navigation/native";
-import { createURL, getLinkingURL } from "expo-linking";
-import { Platform } from "react-native";
+import { clearInitialURL, createURL, getLinkingURL } from "expo-linking";
+import { Linking, Platform } from "react-native";
 
+import { acceptedLink } from "../components/account/acceptedLink";
 import type { Routes } from "../components/common/base/routes";
-import { stateOrWait } from "./waitingLink";
+import { followAtNewServer, stateOrWait } from "./waitingLink";
+
+// Expo keeps the latest link for as long as the process lives. Unless it is cleared, it is followed
+// again each time that Android makes the app's screen anew.
+function takeStartingLink() {
+  const url = getLinkingURL();
+  clearInitialURL();
+  return url;
+}
+
+function onLink(follow: (url: string) => void) {
+  const opened = Linking.addEventListener("url", ({ url }) => {
+    clearInitialURL();
+    follow(url);
+  });
+  return () => opened.remove();
+}
 
 /** Links are under `/app/` on the web and `shiftpoints://` on phones. `home` is where Back leads. */
 export const linkingFrom = (home: keyof Routes): LinkingOptions<Routes> => ({
   prefixes: ["shiftpoints://", createURL("/")],
   // By default the link that started the app is dropped if a slow phone takes 150 ms to name it.
-  getInitialURL: getLinkingURL,
+  getInitialURL: takeStartingLink,
+  subscribe: onLink,
   getStateFromPath: stateOrWait,
   config: {
     path: Platform.OS === "web" ? "app" : undefined,
@@ -57,3 +75,7 @@ export const linkingFrom = (home: keyof Routes): LinkingOptions<Routes> => ({
     },
   },
 });
+
+acceptedLink.subscribe(
+  (link) => link && followAtNewServer(link.path, linkingFrom("SignIn").config),
+);

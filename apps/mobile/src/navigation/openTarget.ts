@@ -12,11 +12,13 @@ function navigateTo(target: Target) {
   }
 }
 
-/** A tap may have started the app, and then comes before there is anything to navigate. */
-export function openTarget(target: Target) {
-  if (navigationRef.isReady()) return navigateTo(target);
+/** What started the app comes before there is anything to navigate. */
+export function whenNavigable(navigate: () => void) {
+  if (navigationRef.isReady()) return navigate();
   const stop = navigationRef.addListener("ready", () => {
     stop();
-    navigateTo(target);
+    navigate();
   });
 }
+
+export const openTarget = (target: Target) => whenNavigable(() => navigateTo(target));

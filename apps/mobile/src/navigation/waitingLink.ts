@@ -8,7 +8,9 @@ import { session } from "../data/session/appSession";
 import { keepOverReload } from "../device/keepOverReload";
 import { t } from "../strings/i18n";
 import { navigationRef } from "./navigationRef";
+import { askAboutServer, namesOtherServer } from "./otherServer";
 
+type Link = Parameters<typeof getStateFromPath<Routes>>;
 type LinkState = NonNullable<ReturnType<typeof getStateFromPath>>;
 type LinkedScreen = LinkState["routes"][number];
 
@@ -41,10 +43,9 @@ function declineInviteAtWork() {
 }
 
 /** The screens for a link. What cannot be shown before signing in is kept for `followWaitingLink`. */
-export function stateOrWait(
-  ...link: Parameters<typeof getStateFromPath<Routes>>
-): LinkState | undefined {
-  const state = getStateFromPath(...link);
+export function stateOrWait(...[path, config]: Link): LinkState | undefined {
+  if (namesOtherServer(path)) return askAboutServer(path, config?.initialRouteName);
+  const state = getStateFromPath(path, config);
   const screen = state?.routes.at(-1);
   if (!screen) return state;
   const { status } = session.state.getState();
@@ -70,9 +71,20 @@ export function followWaitingLink() {
   if (!screen || !home) return;
 
   const canOpen = routeNames.includes(screen.name);
-  if (canOpen || routeNames.includes("Tabs")) waiting.setState(null, true);
+  // Just after a session has ended, its screens are still there.
+  const isAtWork = routeNames.includes("Tabs") && session.state.getState().status === "atWork";
+  if (canOpen || isAtWork) waiting.setState(null, true);
   if (!canOpen) return;
   navigationRef.resetRoot({
     routes: screen.name === home.name ? [screen] : [{ name: home.name }, screen],
   });
+}
+
+/** Follows a link to the server that was just connected to. What waited for the old one is dropped. */
+export function followAtNewServer(...link: Link) {
+  dropInvite();
+  waiting.setState(null, true);
+  const entrance = stateOrWait(...link)?.routes.at(-1);
+  if (entrance && !waiting.getState()) waiting.setState(entrance, true);
+  followWaitingLink();
 }

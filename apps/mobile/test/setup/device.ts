@@ -16,9 +16,12 @@ jest.mock("expo-constants", () => ({
   expoConfig: { extra: { backendAddress: "https://tasks.example.com" } },
 }));
 jest.mock("expo-crypto", () => ({ getRandomBytes: require("node:crypto").randomBytes }));
+jest.mock("expo-file-system", () => require("./fileSystem").expoFileSystem);
+jest.mock("expo-file-system/legacy", () => require("./fileSystem").downloads);
 jest.mock("expo-notifications", () => require("./systemTray").expoNotifications);
 jest.mock("expo-linking", () => ({
   createURL: (path) => `shiftpoints://${path}`,
+  clearInitialURL: jest.fn(),
   getLinkingURL: jest.fn(() => null),
   openSettings: jest.fn(async () => undefined),
 }));

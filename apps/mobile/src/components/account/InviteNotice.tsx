@@ -1,3 +1,4 @@
+import { PAGES } from "@shiftpoints/contract";
 import { useEffect, useState } from "react";
 
 import { isRefusal } from "../../data/http/apiError";
@@ -7,6 +8,7 @@ import { useSession } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
 import { Banner } from "../common/control/Banner";
 import { useHeldInvite } from "./heldInvite";
+import { OpenInApp } from "./OpenInApp";
 
 /** Without an answer the invite is taken at its word, and joining tells whether it works. */
 function CheckedInvite({ code }: { code: string }) {
@@ -24,7 +26,12 @@ function CheckedInvite({ code }: { code: string }) {
     ? t("people.invited.to", { company })
     : t("people.invited.withCode", { code });
   const message = isSignedOut ? `${invited} ${t("people.invited.howToJoin")}` : invited;
-  return <Banner tone="accent" message={message} />;
+  return (
+    <>
+      <Banner tone="accent" message={message} />
+      <OpenInApp page={PAGES.join(encodeURIComponent(code))} />
+    </>
+  );
 }
 
 export function InviteNotice() {

@@ -1,4 +1,8 @@
+import { type RouteProp, useRoute } from "@react-navigation/native";
+
+import { hostOf } from "../../data/http/serverAddress";
 import { t } from "../../strings/i18n";
+import type { LinkElsewhere, Routes } from "../common/base/routes";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
 import { FormField } from "../common/form/FormField";
@@ -6,13 +10,14 @@ import { Screen } from "../common/layout/Screen";
 import { Text } from "../common/text/Text";
 import { useServerForm } from "./useServerForm";
 
-/** Asks for the company's server, in a build that has no address of its own. */
-export function ServerScreen() {
-  const { control, submit, isBusy, error, isSignedIn } = useServerForm();
+function ServerForm({ link }: { link?: LinkElsewhere }) {
+  const { control, submit, isBusy, error, isSignedIn } = useServerForm(link);
 
   return (
     <Screen title={t("server.title")}>
-      <Text tone="muted">{t("server.hint")}</Text>
+      <Text tone="muted">
+        {link ? t("server.link.asks", { host: hostOf(link.address) }) : t("server.hint")}
+      </Text>
       {isSignedIn && <Banner tone="accent" message={t("server.signsOut")} />}
       <FormField
         control={control}
@@ -29,4 +34,11 @@ export function ServerScreen() {
       <Button label={t("server.connect")} isBusy={isBusy} onPress={submit} />
     </Screen>
   );
+}
+
+/** Asks for the company's server, in a build that has no address of its own. */
+export function ServerScreen() {
+  const route = useRoute<RouteProp<Routes, "Server"> | RouteProp<Routes, "SignIn">>();
+  const link = route.name === "Server" ? route.params : undefined;
+  return <ServerForm key={link?.path} link={link} />;
 }

@@ -4,19 +4,28 @@ import * as z from "zod/mini";
 import { Unreachable } from "../../data/http/apiError";
 import { hostOf, typedServerAddress } from "../../data/http/serverAddress";
 import { session } from "../../data/session/appSession";
+import { systemRefuses } from "../../device/plainHttp";
 import { useSession } from "../../hooks/SessionContext";
 import { useServerAddress } from "../../hooks/useConnection";
 import { t } from "../../strings/i18n";
+import type { LinkElsewhere } from "../common/base/routes";
 import { useApiForm } from "../common/form/useApiForm";
+import { acceptedLink } from "./acceptedLink";
 
 const serverForm = z.object({ address: typedServerAddress });
 
-export function useServerForm() {
+function faultAt(address: string, { why }: Unreachable) {
+  if (why === "foreignAnswer") return "notOurs";
+  return systemRefuses(address) ? "plainHttpRefused" : "notReached";
+}
+
+export function useServerForm(link?: LinkElsewhere) {
   const navigation = useNavigation();
   const { name: shownOn } = useRoute();
   const isSignedIn = "account" in useSession();
+  const present = useServerAddress();
   const { form, control, submitWith, isBusy, error } = useApiForm(serverForm, {
-    address: hostOf(useServerAddress() ?? ""),
+    address: hostOf(link?.address ?? present ?? ""),
   });
 
   const submit = submitWith(async ({ address }) => {
@@ -24,11 +33,13 @@ export function useServerForm() {
       await session.changeServer(address);
     } catch (failure) {
       if (!(failure instanceof Unreachable)) throw failure;
-      const fault = failure.why === "foreignAnswer" ? "notOurs" : "notReached";
+      const fault = faultAt(address, failure);
       return form.setError("address", { message: t(`server.${fault}`, { host: hostOf(address) }) });
     }
     // Where it stood in for Sign-in, or the session has ended, the screen goes by itself.
     if (shownOn === "Server" && !isSignedIn) navigation.goBack();
+    // A link's code or token goes to no server but its own.
+    if (address === link?.address) acceptedLink.setState(link, true);
   });
 
   return { control, submit, isBusy, error, isSignedIn };

@@ -1,11 +1,12 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 
 import { savePhoto } from "../../data/writes/photo";
-import { type PhotoSource, pickPhoto } from "../../device/photo";
+import { type PhotoSource, type Picked, photoFrom, pickPhoto } from "../../device/photo";
 import { useWorkspace } from "../../hooks/SessionContext";
 import { useWrite } from "../../hooks/useWrite";
 import { t } from "../../strings/i18n";
 import { showToast } from "../common/sheet/Toast";
+import { useRecoveredPicture } from "./recoveredPicture";
 
 type Attempt = { source: PhotoSource } & (
   | { outcome: "denied" | "cancelled" | "failed" }
@@ -23,15 +24,22 @@ export function usePhotoChange() {
       if (workspace.isOpen()) showToast(t("profile.photoSaved"));
     });
 
-  async function change(source: PhotoSource) {
+  async function save(source: PhotoSource, picking: Promise<Picked>) {
     setAttempt(undefined);
-    const picked = await pickPhoto(source).catch(() => ({ outcome: "failed" }) as const);
+    const picked = await picking.catch(() => ({ outcome: "failed" }) as const);
     setAttempt({ source, ...picked });
     if (picked.outcome === "picked") await upload(picked.jpegBase64);
   }
 
+  const recovered = useRecoveredPicture();
+  useEffect(() => {
+    if (!recovered) return;
+    useRecoveredPicture.setState(null, true);
+    if (recovered.pickedBy === workspace.account.userId) save("gallery", photoFrom(recovered.uri));
+  });
+
   return {
-    change,
+    change: (source: PhotoSource) => save(source, pickPhoto(source)),
     isBusy,
     savingFrom: isBusy ? attempt?.source : undefined,
     denial: attempt?.outcome === "denied" ? t("profile.cameraDenied") : undefined,

@@ -17,6 +17,7 @@ import {
 } from "@shiftpoints/rules";
 import * as z from "zod/mini";
 
+import type { Ports } from "../../device/ports";
 import type { Resource } from "../http/copy";
 import type { Send } from "../http/http";
 import { requestTo } from "../http/request";
@@ -74,11 +75,17 @@ export const reportResource = (range: DateRange): Resource<TeamReport> => ({
 
 export type ReportFile = "team" | "tasks";
 
-export async function fetchReportFile(send: Send, file: ReportFile, range: DateRange) {
+export async function fetchReportFile(
+  send: Send,
+  file: ReportFile,
+  range: DateRange,
+  adapter?: Ports["adapter"],
+) {
   const { data } = await send({
     ...requestTo(`GET /reports/${file}.csv`, { query: range }),
     schema: z.custom<ArrayBuffer>(),
     timeLimitMs: 10 * MINUTE_MS,
+    adapter,
   });
   return new Uint8Array(data);
 }

@@ -106,6 +106,7 @@ export function createHttp({ address, clock, adapter }: HttpParts) {
     wait?.signal.addEventListener("abort", giveUp);
     try {
       return await client.request({
+        adapter: request.adapter,
         baseURL,
         method,
         url,

@@ -7,6 +7,8 @@ import {
 } from "@shiftpoints/contract";
 import * as z from "zod/mini";
 
+import type { Ports } from "../../device/ports";
+
 /** Has the server hold a request until its answer differs from the one held, at most this long. */
 export type Wait = { seconds: number; signal: AbortSignal };
 
@@ -17,6 +19,8 @@ export type Request<Data> = {
   body?: unknown;
   headers?: Record<string, string>;
   responseType?: "arraybuffer";
+  /** Carries this request in place of the usual one, as to save its answer in a file. */
+  adapter?: Ports["adapter"];
   /** For an answer that is known to take longer than the usual 15 seconds. */
   timeLimitMs?: number;
   schema: z.ZodMiniType<Data>;

@@ -14,8 +14,11 @@ export type TabRoutes = {
   Profile: undefined;
 };
 
+/** A link into the app that is for another server than the present one. */
+export type LinkElsewhere = { address: string; path: string };
+
 export type Routes = {
-  Server: undefined;
+  Server: LinkElsewhere | undefined;
   SignIn: undefined;
   SignUp: undefined;
   ForgotPassword: undefined;

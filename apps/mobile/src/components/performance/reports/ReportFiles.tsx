@@ -2,7 +2,7 @@ import Download from "@lucide/icons/icons/download";
 import type { DateRange } from "@shiftpoints/rules";
 
 import { fetchReportFile, type ReportFile } from "../../../data/browse/resources";
-import { shareCsv } from "../../../device/files";
+import { shareFetchedCsv } from "../../../device/files";
 import { useWorkspace } from "../../../hooks/SessionContext";
 import { useWrite } from "../../../hooks/useWrite";
 import { t } from "../../../strings/i18n";
@@ -19,6 +19,8 @@ function FileButton({ file, range, isDisabled }: Props & { file: ReportFile }) {
   const { run, isBusy, error } = useWrite();
   const isNarrow = useIsNarrow();
   const name = `${file}-${range.from}-to-${range.to}.csv`;
+  const share = () =>
+    shareFetchedCsv(name, (adapter) => fetchReportFile(send, file, range, adapter));
   return (
     <View className="max-w-full shrink grow gap-2">
       <Banner message={error} />
@@ -28,7 +30,7 @@ function FileButton({ file, range, isDisabled }: Props & { file: ReportFile }) {
         label={t(`reports.files.${file}`)}
         isBusy={isBusy}
         isDisabled={isDisabled}
-        onPress={() => run(async () => shareCsv(name, await fetchReportFile(send, file, range)))}
+        onPress={() => run(share)}
       />
     </View>
   );

@@ -1,0 +1,36 @@
+// Stands in for expo-file-system, as its source shows it.
+import { network } from "./network";
+
+const disk = new Map();
+
+class File {
+  constructor(...parts) {
+    this.uri = parts.join("/");
+    this.size = disk.get(this.uri)?.length ?? 0;
+  }
+  get exists() {
+    return disk.has(this.uri);
+  }
+  delete = () => disk.delete(this.uri);
+  write = async (content) => disk.set(this.uri, Buffer.from(content));
+  arrayBuffer = async () => Uint8Array.from(disk.get(this.uri)).buffer;
+}
+
+export const expoFileSystem = { disk, File, Paths: { cache: "cache" } };
+
+/** Saves the body whatever the status, and does not put the headers' names in lower case. */
+async function download(address, uri, headers) {
+  const [, baseURL, url] = address.match(/^(\w+:\/\/[^/]+)(.*)$/);
+  const request = { baseURL, url, method: "get", responseType: "arraybuffer" };
+  const answer = await network.adapter({ ...request, headers: { toJSON: () => headers } });
+  disk.set(uri, Buffer.from(answer.data));
+  const named = Object.entries(answer.headers).map(([name, value]) => [name.toUpperCase(), value]);
+  return { uri, status: answer.status, headers: Object.fromEntries(named) };
+}
+
+export const downloads = {
+  FileSystemSessionType: { BACKGROUND: 0, FOREGROUND: 1 },
+  createDownloadResumable: jest.fn((address, uri, { headers }) => ({
+    downloadAsync: () => download(address, uri, headers),
+  })),
+};

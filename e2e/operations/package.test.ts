@@ -68,6 +68,13 @@ test.for([
     expect(day).toMatchObject({ completionRate: 1, points: 30 });
     expect(await runCommand(["backup"], installed)).toMatchObject({ code: 0, stderr: "" });
 
+    const preview = await fetch(`${server.url}/tasks/import`, {
+      method: "POST",
+      headers: { authorization: `Bearer ${manager.token}` },
+      body: "assignee,title,date,start,minutes,points,type",
+    });
+    expect(await preview.json()).toMatchObject({ tasks: [], errors: [] });
+
     const [, script] = (await (await fetch(server.url)).text()).match(/src="(\/app\/assets[^"]+)"/);
     const { headers } = await fetch(server.url + script, { headers: { "accept-encoding": "br" } });
     expect(headers.get("content-encoding")).toBe("br");

@@ -128,6 +128,9 @@ test("without mail a manager shows a reset link, and a link opened signed out ou
   await phone.fill({ "E-mail": ana.email, Password: "a new password" });
   await phone.tap("Sign in");
   await phone.control("Mark complete").waitFor();
+  await phone.see(/^Maria made a link for resetting your password on 6 Jan\./);
+  await phone.tap("Got it");
+  await phone.control("Got it").waitFor({ state: "hidden" });
   await phone.tap("Back");
   await phone.control("Week", "tab").waitFor();
   await phone.page.goto("profile");

@@ -32,7 +32,7 @@ Settings, from the environment or else from the file SETTINGS_FILE (${DEFAULT_SE
   PUBLIC_URL                      The address that people use, for links in mail
   SMTP_URL                        A mail server; without one, mail is written to DATA_DIR/mail
   MAIL_FROM                       The sender of mail; by default no-reply at PUBLIC_URL's host
-  DAILY_SIGN_UPS       1000       The most new accounts in any 24 hours, and as many by invite
+  DAILY_SIGN_UPS       1000       The most new accounts in any 24 hours, and as many by each company's invites
   DAILY_NEW_COMPANIES  100        The same for companies; 0 closes new ones
   LOG_LEVEL            info       debug, info, warn, error or silent`;
 

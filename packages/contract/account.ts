@@ -1,7 +1,7 @@
 import * as z from "zod/mini";
 
 import { companySchema, joinRequest, membershipSchema } from "./company";
-import { body, instant, text, untrimmedText } from "./fields";
+import { body, instant, localDate, text, untrimmedText } from "./fields";
 import { userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
 import { plainEmail } from "./plainEmail";
@@ -108,5 +108,10 @@ export const meSchema = z.object({
 });
 export type Me = z.infer<typeof meSchema>;
 
-export const signedInSchema = z.extend(meSchema, { token: z.string() });
+export const signedInSchema = z.extend(meSchema, {
+  token: z.string(),
+  resetLinksMade: z
+    .optional(z.array(z.object({ madeBy: z.string(), date: localDate })))
+    .check(z.describe("The managers who lately made a reset link for this user. Tell the user.")),
+});
 export type SignedIn = z.infer<typeof signedInSchema>;

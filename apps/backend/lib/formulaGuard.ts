@@ -1,8 +1,15 @@
 // A spreadsheet runs a cell that begins like a formula. An apostrophe before it keeps it text.
-// Text that already begins with apostrophes gets one more, so that it comes back as it was.
+// One that splits the file at another separator than ours ignores our quotation marks too, so a
+// cell can begin after any separator or line break within the text.
 
-export const guardFormula = (text: string): string =>
-  /^'*[=+\-@\t\r]/.test(text) ? `'${text}` : text;
+const CELL_START = String.raw`(?:^|[,;|\t\r\n])`;
+/** A reader may drop spaces and quotation marks. Apostrophes get one more, to come back unchanged. */
+const PADDING = String.raw`(?:['"]|[^\S\t\r\n])*`;
+const FORMULA_SIGN = "[-=+@]";
 
-export const unguardFormula = (cell: string): string =>
-  /^'+[=+\-@\t\r]/.test(cell) ? cell.slice(1) : cell;
+const UNGUARDED = new RegExp(`(${CELL_START}${PADDING})(${FORMULA_SIGN})`, "g");
+const GUARDED = new RegExp(`(${CELL_START}${PADDING})'(${FORMULA_SIGN})`, "g");
+
+export const guardFormula = (text: string): string => text.replace(UNGUARDED, "$1'$2");
+
+export const unguardFormula = (cell: string): string => cell.replace(GUARDED, "$1$2");

@@ -49,6 +49,34 @@ test("strangers who use up the day's accounts do not keep out someone with a val
   expect([countOf(answers, "201"), countOf(answers, "429 too_many_tries")]).toEqual([6, 2]);
 });
 
+const signUpInvited = ({ code }, name) =>
+  api.call(null, "POST /auth/sign-up", {
+    email: `${name}@example.com`,
+    password: PASSWORD,
+    displayName: "Ana",
+    inviteCode: code,
+  });
+
+test("a stranger's own invites do not use up another company's accounts", async () => {
+  const managers = await times(2, () => api.createCompany());
+  const [ours, his] = await Promise.all(managers.map((each) => api.ok(each, "POST /invites")));
+
+  const answers = await times(7, (_, at) => signUpInvited(his, at));
+
+  expect(countOf(answers, "429 too_many_tries")).toBe(1);
+  expect(outcome(await signUpInvited(ours, "ana"))).toBe("201");
+});
+
+test("a stranger who got hold of one code does not use up the company's other codes", async () => {
+  const maria = await api.createCompany();
+  const leaked = await api.ok(maria, "POST /invites", { maxUses: 2 });
+
+  const answers = await times(8, (_, at) => signUpInvited(leaked, at));
+
+  expect(countOf(answers, "429 too_many_tries")).toBe(1);
+  expect(outcome(await signUpInvited(await api.ok(maria, "POST /invites"), "ana"))).toBe("201");
+});
+
 test("the server takes so many companies a day, and people still join those that it has", async () => {
   const [maria] = await times(2, () => api.createCompany());
   const refused = await api.call(await api.signUp(), "POST /companies", company);

@@ -27,7 +27,7 @@ export const teamRoutes = {
     answer: resetLinkSchema,
     refusals: {
       ...NO_MEMBER,
-      403: "manager_only, or reset_not_allowed: a manager, removed, or once in another company",
+      403: "manager_only, or reset_not_allowed: ever a manager, removed, or once in another company",
     },
   },
 } satisfies RouteTable;

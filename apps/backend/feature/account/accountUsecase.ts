@@ -6,8 +6,9 @@ import { ApiError } from "../../lib/apiError";
 import { EVERYONE, MINUTES_A_DAY, rateLimit } from "../../lib/rateLimit";
 import { digestOf, newSecret } from "../../lib/secrets";
 import type { Services } from "../../lib/services";
-import { isValidInvite } from "../invite/inviteRepository";
+import { findValidInvite } from "../invite/inviteRepository";
 import { DEFAULT_PREFS } from "./defaultPrefs";
+import { tellLinkNotices } from "./linkNotices";
 import { hashNewPassword, isPasswordOf } from "./password";
 import { insertToken } from "./tokenRepository";
 import { type Credentials, findAccounts, insertUser, lockUser, readMe } from "./userRepository";
@@ -35,9 +36,19 @@ export function createAccountUsecase({
 }: Services) {
   const daily = { most: dailyLimits.signUps, minutes: MINUTES_A_DAY };
   const signUps = rateLimit({ what: "new accounts on this server", ...daily });
-  // Counted apart, so that strangers cannot keep a team out. It has a limit too, since whoever can
-  // make a company can make an invite.
-  const invitedSignUps = rateLimit({ what: "new accounts by invite on this server", ...daily });
+  // Counted by company, so that no stranger can keep a team out, not even with invites of his own.
+  const invitedSignUps = rateLimit({ what: "new accounts by this company's invites", ...daily });
+
+  async function countSignUp(tx: Queryable, inviteCode: string | undefined, now: number) {
+    const invite = inviteCode && (await findValidInvite(tx, inviteCode, now));
+    if (invite) {
+      // A code that got into the wrong hands uses up only its own share.
+      const share = rateLimit({ ...daily, what: "new accounts by a code", most: invite.maxUses });
+      const isWithinShare = await share.tryOnce(tx, invite.code, now);
+      if (isWithinShare) return invitedSignUps.spend(tx, invite.companyId, now);
+    }
+    return signUps.spend(tx, EVERYONE, now);
+  }
 
   async function issueToken(
     tx: Queryable,
@@ -62,8 +73,7 @@ export function createAccountUsecase({
       if (!inviteCode) await signUps.check(db, EVERYONE, clock());
       const passwordHash = await hashNewPassword(password);
       return transaction(async (tx) => {
-        const isInvited = inviteCode && (await isValidInvite(tx, inviteCode, clock()));
-        await (isInvited ? invitedSignUps : signUps).spend(tx, EVERYONE, clock());
+        await countSignUp(tx, inviteCode, clock());
         if ((await findAccounts(tx, email)).length > 0) throw emailTaken();
         const createdAt = toInstant(clock());
         const user = { email, passwordHash, displayName, prefs: DEFAULT_PREFS, createdAt };
@@ -86,7 +96,8 @@ export function createAccountUsecase({
         // A reset may have ended this password while it was being checked.
         const { passwordHash } = await lockUser(tx, user.id);
         if (passwordHash !== user.passwordHash) throw wrongCredentials();
-        return issueToken(tx, user.id, installationId);
+        const resetLinksMade = await tellLinkNotices(tx, user.id, clock());
+        return { ...(await issueToken(tx, user.id, installationId)), resetLinksMade };
       });
     },
   };

@@ -32,8 +32,13 @@ const isValidAt = (now: number) =>
 export const countValidInvites = (db: Queryable, companyId: CompanyId, now: number) =>
   db.$count(inviteCodes, and(eq(inviteCodes.companyId, companyId), isValidAt(now)));
 
-export const isValidInvite = async (db: Queryable, code: string, now: number) =>
-  (await db.$count(inviteCodes, and(eq(inviteCodes.code, code), isValidAt(now)))) > 0;
+export async function findValidInvite(db: Queryable, code: string, now: number) {
+  const [invite] = await db
+    .select(inviteFields)
+    .from(inviteCodes)
+    .where(and(eq(inviteCodes.code, code), isValidAt(now)));
+  return invite;
+}
 
 export async function findInvitingCompany(db: Queryable, code: string, now: number) {
   const [found] = await db

@@ -36,7 +36,8 @@ that they chose.</p>
 
 <h2>Changing and deleting</h2>
 <p>In <a href="/app/profile">Profile, under Account</a>, you can change your name, e-mail address
-and password, leave your company, and delete your account.</p>
+and password, leave your company, and delete your account. A company that you are no longer in
+keeps your name and address as they were when you went.</p>
 <p>Deleting removes your name, e-mail address, photo, notes, phones and sign-ins at once. The
 company keeps its tasks, shifts and figures under “Former member”, with what its managers wrote.
 Backups made earlier hold your data until whoever runs the server removes them.</p>

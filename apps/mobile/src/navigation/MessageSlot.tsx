@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { Platform } from "react-native";
 
 import { ToastHost } from "../components/common/sheet/Toast";
+import { LinkMadeSheet } from "./LinkMadeSheet";
 import { MomentHost } from "./Moments";
 import { PageNoticeHost } from "./PageNoticeHost";
 
@@ -10,6 +11,7 @@ export function MessageSlot() {
   if (!useIsFocused()) return null;
   return (
     <>
+      <LinkMadeSheet />
       <MomentHost />
       <ToastHost />
       {Platform.OS === "web" && <PageNoticeHost />}

@@ -161,6 +161,55 @@ describe("a manager's reset link", () => {
     },
   );
 
+  test("is not made for a demoted founder, also after she has left and come back", async () => {
+    const { maria, ana } = await api.team();
+    await api.ok(maria, `PATCH /team/${ana.userId}`, { role: "manager" });
+    await api.ok(ana, `PATCH /team/${maria.userId}`, { role: "employee" });
+    expect(outcome(await askFor(ana, maria))).toBe("403 reset_not_allowed");
+
+    await api.ok(maria, "POST /me/leave");
+    await api.ok(maria, "POST /join", await api.ok(ana, "POST /invites"));
+    expect(outcome(await askFor(ana, maria))).toBe("403 reset_not_allowed");
+  });
+
+  test("is not made for a removed manager whom an invite brought back as an employee", async () => {
+    const { maria, ana } = await api.team();
+    await api.ok(maria, `PATCH /team/${ana.userId}`, { role: "manager" });
+    await api.ok(ana, `PATCH /team/${maria.userId}`, { active: false });
+    await api.ok(maria, "POST /join", await api.ok(ana, "POST /invites"));
+
+    expect(outcome(await askFor(ana, maria))).toBe("403 reset_not_allowed");
+  });
+
+  test("is made for someone who once made a company by mistake", async () => {
+    const [maria, ana] = [await api.createCompany(), await api.createCompany({ manager: "Ana" })];
+    await api.ok(ana, "POST /me/leave");
+    await api.ok(ana, "POST /join", await api.ok(maria, "POST /invites"));
+
+    expect(await statusOfLink((await askFor(maria, ana)).body.token)).toBe(204);
+  });
+
+  test("is told of in one mail, which does not hold it", async () => {
+    const { maria, ana } = await api.team();
+    const { token } = (await askFor(maria, ana)).body;
+    await askFor(maria, ana);
+
+    expect(api.mail).toMatchObject([{ to: ana.email, text: expect.stringContaining("Maria") }]);
+    expect(api.mail[0].text).not.toContain(token);
+  });
+
+  test("is told of at every sign-in until one after 30 days, so its user cannot hide it", async () => {
+    const { maria, ana } = await api.team();
+    const { token } = (await askFor(maria, ana)).body;
+    await api.ok(null, "POST /auth/reset/confirm", { token, password: "a new password" });
+    const told = async () => (await signIn(ana.email, "a new password")).body.resetLinksMade;
+    const notices = [{ madeBy: "Maria", date: "2027-01-06" }];
+
+    expect([await told(), await told()]).toEqual([notices, notices]);
+    api.clock.set("2027-03-01T09:00:00Z");
+    expect([await told(), await told()]).toEqual([notices, undefined]);
+  });
+
   test("does not follow her to another company, whose manager gets none", async () => {
     const { maria, ana } = await api.team();
     const other = await api.createCompany();

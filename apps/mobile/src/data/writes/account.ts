@@ -14,6 +14,7 @@ import type {
 import { ApiRefusal, isRefusal } from "../http/apiError";
 import { type Request, requestTo } from "../http/request";
 import type { Account } from "../session/account";
+import { linkNotices } from "../session/linkNotices";
 import type { Session } from "../session/session";
 
 const ignore = () => undefined;
@@ -22,7 +23,9 @@ const mayHaveWorked = (error: unknown) => !(error instanceof ApiRefusal) || erro
 
 async function enterBy(session: Session, request: Request<SignedIn>) {
   const { data } = await session.http.send(request);
-  await session.signInWith(data);
+  const { resetLinksMade = [], ...signedIn } = data;
+  linkNotices.setState({ userId: data.user.id, resetLinksMade });
+  await session.signInWith(signedIn);
 }
 
 /** Lets the server know this phone again, so that others' wrong passwords cannot lock it out. */

@@ -33,7 +33,11 @@ export const account = {
     "If {{email}} has an account, it is sent a link that works once, within an hour. An address gets at most {{most}} links an hour; past that, use one of those. If none arrives, ask a manager.",
   askManager: "Ask a manager",
   askManagerHint:
-    "This server sends no mail. A manager can show you a link or QR code for choosing a new password. If you are a manager, ask whoever runs your Shiftpoints server.",
+    "This server sends no mail. A manager can show you a link or QR code for choosing a new password. If you are or were a manager, ask whoever runs your Shiftpoints server.",
+  linkMadeTitle: "A reset link was made for you",
+  linkMade: "{{name}} made a link for resetting your password on {{date}}.",
+  linkMadeAdvice: "If you did not ask for it, change your password under Profile.",
+  linkMadeSeen: "Got it",
   checkingLink: "Checking the link…",
   notArrived: "No mail? Try again",
   backToSignIn: "Back to sign-in",

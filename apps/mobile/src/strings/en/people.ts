@@ -97,7 +97,7 @@ export const people = {
     action: "Reset password",
     title: "Reset link for {{name}}",
     terms:
-      "Show or send it only to {{name}}: it opens their account. It works once, until {{when}}.",
+      "Show or send it only to {{name}}: it opens their account. It works once, until {{when}}. They are told that you made it.",
     message: "Choose a new Shiftpoints password at {{link}} before {{when}}.",
   },
 

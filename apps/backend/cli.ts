@@ -5,13 +5,13 @@ import { parseArgs } from "node:util";
 import { version } from "../../package.json";
 import { backUp } from "./infra/backup/backUp";
 import { backupFolder } from "./infra/backup/dailyBackup";
-import { restore } from "./infra/backup/restore";
 import { runCommand } from "./infra/command";
 import { stampOf } from "./infra/files";
 import { OperatorError } from "./infra/operatorError";
-import { placeOfData, readSettings, type Settings } from "./infra/settings";
+import { readSettings, type Settings } from "./infra/settings";
 import { DEFAULT_SETTINGS_FILE, withSettingsFile } from "./infra/settingsFile";
 import { resetLinkCommand } from "./resetLinkCommand";
+import { restoreCommand } from "./restoreCommand";
 import { serve } from "./serve";
 
 const HELP = `Usage: shiftpoints [command]
@@ -27,13 +27,14 @@ Commands:
 Settings, from the environment or else from the file SETTINGS_FILE (${DEFAULT_SETTINGS_FILE}):
   PORT                 3000
   HOST                 127.0.0.1
-  DATA_DIR             ./data     The embedded database, its backups and unsent mail
+  DATA_DIR             ./data     The embedded database, backups and unsent mail
   DATABASE_URL                    A PostgreSQL server, in place of the embedded database
   PUBLIC_URL                      The address that people use, for links in mail
   SMTP_URL                        A mail server; without one, mail is written to DATA_DIR/mail
   MAIL_FROM                       The sender of mail; by default no-reply at PUBLIC_URL's host
   DAILY_SIGN_UPS       1000       The most new accounts in any 24 hours, and as many by each company's invites
   DAILY_NEW_COMPANIES  100        The same for companies; 0 closes new ones
+  DAILY_BACKUP         on         Set it to off if you back the database up yourself
   LOG_LEVEL            info       debug, info, warn, error or silent`;
 
 async function backUpCommand(settings: Settings, named?: string) {
@@ -42,12 +43,6 @@ async function backUpCommand(settings: Settings, named?: string) {
   );
   await backUp(file, settings);
   console.log(`Backed up to ${file}`);
-}
-
-async function restoreCommand(settings: Settings, file: string, force: boolean) {
-  const setAside = await restore(resolve(file), settings, { force });
-  const kept = setAside ? `. The earlier data is kept as ${setAside}` : "";
-  console.log(`Restored ${file} into ${placeOfData(settings)}${kept}`);
 }
 
 await runCommand(async () => {

@@ -57,7 +57,9 @@ const EMPLOYEE_VIEWS = [
   "/task-types",
 ];
 
-/** What their screens would show. Revisions are left out: a restore moves them on. */
+const CHANGED_BY_A_RESTORE = ["revision", "restored"];
+
+/** What their screens would show, apart from what a restore changes. */
 export async function whatTheySee(api, { manager, employee }) {
   const views = await Promise.all([
     ...EMPLOYEE_VIEWS.map((path) => api.ok(employee, `GET ${path}`)),
@@ -65,6 +67,8 @@ export async function whatTheySee(api, { manager, employee }) {
     api.ok(manager, "GET /team"),
   ]);
   const photo = await api.ok(manager, `GET ${views[0].user.photoUrl}`);
-  const json = JSON.stringify(views, (key, value) => (key === "revision" ? undefined : value));
+  const json = JSON.stringify(views, (key, value) =>
+    CHANGED_BY_A_RESTORE.includes(key) ? undefined : value,
+  );
   return { views: JSON.parse(json), photo: photo.toString("base64") };
 }

@@ -56,7 +56,15 @@ export async function launchServer(options: ServerOptions = {}) {
   const demo = options.demo && { now, timeZone, days: options.demo.days };
   const prepare = () => (embedded ? prepareFolder(dataDir, demo) : preparePostgres(demo));
   const postgres = env.DATABASE_URL ? undefined : await prepare();
-  const settings = { LOG_LEVEL: "warn", DATABASE_URL: postgres?.url, ...env, DATA_DIR: dataDir };
+  // Most tests run on PostgreSQL, and need no backup at each start.
+  const DAILY_BACKUP = embedded ? "on" : "off";
+  const settings = {
+    LOG_LEVEL: "warn",
+    DAILY_BACKUP,
+    DATABASE_URL: postgres?.url,
+    ...env,
+    DATA_DIR: dataDir,
+  };
 
   const clock = createClock(now);
   const startOn = (PORT: string) =>

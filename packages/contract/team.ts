@@ -90,6 +90,9 @@ export const teamSchema = z.object({
   members: z.array(memberSchema),
   /** Present while the server's daily backup fails, with the time of the last one that it made. */
   backupsStopped: z.optional(z.object({ lastAt: z.nullable(instant) })),
+  restored: z
+    .optional(z.object({ at: instant, backTo: instant }))
+    .check(z.describe("For a week after a restore: when it was, and the moment of its backup.")),
 });
 export type Team = z.infer<typeof teamSchema>;
 

@@ -48,6 +48,7 @@ const environment = z.object({
     .optional(),
   DAILY_SIGN_UPS: wholeNumber(1).default(DEFAULT_DAILY_LIMITS.signUps),
   DAILY_NEW_COMPANIES: wholeNumber(0).default(DEFAULT_DAILY_LIMITS.newCompanies),
+  DAILY_BACKUP: z.stringbool("must be on or off").default(true),
   LOG_LEVEL: z
     .string()
     .toLowerCase()
@@ -80,6 +81,7 @@ export function readSettings(variables: Record<string, string | undefined>) {
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM ?? `Shiftpoints <no-reply@${publicHost}>`,
     dailyLimits: { signUps: data.DAILY_SIGN_UPS, newCompanies: data.DAILY_NEW_COMPANIES },
+    backsUpDaily: data.DAILY_BACKUP,
     logLevel: data.LOG_LEVEL,
   };
 }

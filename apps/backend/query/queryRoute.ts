@@ -1,6 +1,7 @@
 import type { queryRoutes } from "@shiftpoints/contract";
 import { presentAt, toInstant } from "@shiftpoints/rules";
 
+import { readRecentRestore } from "../feature/restore/recentRestore";
 import { readTeam } from "../feature/team/memberView";
 import { type ActiveMember, viewedMember } from "../lib/caller";
 import type { Handlers } from "../lib/handlers";
@@ -46,8 +47,12 @@ export function queryHandlers({
       const present = presentOf(caller);
       const team = await readTeam(db, caller.companyId, query.start ?? present.today, present);
       const { hasStopped, lastAt } = await backupStatus();
-      if (!hasStopped) return team;
-      return { ...team, backupsStopped: { lastAt: lastAt === null ? null : toInstant(lastAt) } };
+      const stopped = { lastAt: lastAt === null ? null : toInstant(lastAt) };
+      return {
+        ...team,
+        backupsStopped: hasStopped ? stopped : undefined,
+        restored: await readRecentRestore(db, caller.companyId, present.now),
+      };
     },
 
     "GET /board": ({ caller, query, ifNoneMatch, wakeOn }) => {

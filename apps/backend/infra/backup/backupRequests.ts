@@ -9,6 +9,7 @@ import { OperatorError, reasonOf } from "../operatorError";
 import { requireRoomForBackup } from "./backupRoom";
 import { dump } from "./dump";
 import { saveBackup } from "./format";
+import { holdByTriggers } from "./holdByTriggers";
 
 /** The running server's side of the backup command. */
 export const answerBackup =
@@ -20,7 +21,7 @@ export const answerBackup =
       return context.text(reasonOf(error), 500);
     }
     // A failure from here on breaks the connection, and the command then keeps no file.
-    const sql = Readable.from(dump(session), { objectMode: false });
+    const sql = Readable.from(dump(session, holdByTriggers), { objectMode: false });
     await pipeline(sql, context.env.outgoing).catch(() => {});
     return RESPONSE_ALREADY_SENT;
   };

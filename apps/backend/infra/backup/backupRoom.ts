@@ -3,8 +3,8 @@ import { inMegabytes, spareRoom } from "../diskRoom";
 import { OperatorError } from "../operatorError";
 
 /**
- * While a backup is written, the embedded database keeps a copy of its rows in its own folder. With
- * the compressed file that is under this many times its tables' size, indexes aside.
+ * The compressed file, with the rows that change while it is written, takes under this many times
+ * the tables' size, indexes aside. Photos come closest, since they do not compress.
  */
 const ROOM_PER_TABLE_BYTE = 1.5;
 

@@ -9,6 +9,7 @@ import { makePrivateFolder, UNFINISHED_SUFFIX } from "../files";
 import { serverZone } from "../serverZone";
 import { requireRoomForBackup } from "./backupRoom";
 import { dumpTo } from "./dump";
+import { holdByTriggers } from "./holdByTriggers";
 
 const DAYS_KEPT = 7;
 /** A backup's day begins at this hour of the server's zone, when few people are working. */
@@ -40,10 +41,16 @@ export async function newestBackupAt(dataDir: string) {
   return times.length > 0 ? Math.max(...times) : null;
 }
 
+export const backupDayAt = (now: number) => dateAt(now - QUIET_HOUR * HOUR_MS, serverZone());
+
 /** Makes today's backup if it is missing. Old ones go only once a new one is safely written. */
-export async function backUpIfDue(dataDir: string, session: SqlSession, now: number) {
+export async function backUpIfDue(
+  dataDir: string,
+  now: number,
+  write: (file: string) => Promise<void>,
+) {
   const folder = backupFolder(dataDir);
-  const today = `daily-${dateAt(now - QUIET_HOUR * HOUR_MS, serverZone())}.sql.gz`;
+  const today = `daily-${backupDayAt(now)}.sql.gz`;
   if (existsSync(join(folder, today))) return;
 
   await makePrivateFolder(folder);
@@ -51,8 +58,7 @@ export async function backUpIfDue(dataDir: string, session: SqlSession, now: num
   const abandoned = earlier.filter((n) => n.startsWith("daily-") && n.endsWith(UNFINISHED_SUFFIX));
   for (const name of abandoned) await rm(join(folder, name));
 
-  await requireRoomForBackup(dataDir, session);
-  await dumpTo(join(folder, today), session);
+  await write(join(folder, today));
   // Dated by the moment that it holds.
   await utimes(join(folder, today), new Date(now), new Date(now));
 
@@ -60,13 +66,16 @@ export async function backUpIfDue(dataDir: string, session: SqlSession, now: num
   for (const name of surplus) await rm(join(folder, name));
 }
 
-/** The daily backup, which remembers whether it worked. */
+/** The embedded database's daily backup, which remembers whether it worked. */
 export function createDailyBackup(dataDir: string, session: SqlSession) {
   let hasStopped = false;
   return {
     async runIfDue(now: number) {
       try {
-        await backUpIfDue(dataDir, session, now);
+        await backUpIfDue(dataDir, now, async (file) => {
+          await requireRoomForBackup(dataDir, session);
+          await dumpTo(file, session, holdByTriggers, now);
+        });
         hasStopped = false;
       } catch (error) {
         hasStopped = true;

@@ -1,48 +1,51 @@
+import { toInstant } from "@shiftpoints/rules";
+
 import { JOURNAL } from "../database/migrations";
 import type { RunSql, SqlSession } from "../database/sqlSession";
-import { literal, saveBackup, writeStatements } from "./format";
-import { type TableCopy, takeSnapshot } from "./snapshot";
+import { literal, MOMENT_SETTING, saveBackup, writeStatements } from "./format";
+import { type HeldRows, type HoldRows, type Table, takeSnapshot } from "./snapshot";
 
-const ROWS_PER_INSERT = 200;
+const ROWS_PER_INSERT = 500;
 /** A photo is as large as a thousand other rows. */
 const FILES_PER_INSERT = 2;
 
 const CREATE_JOURNAL = `CREATE TABLE ${JOURNAL} (id serial PRIMARY KEY, hash text NOT NULL, created_at bigint)`;
 
-async function* contentsOf(run: RunSql, copy: TableCopy) {
-  const { table, names, cursor, sequences, holdsFiles } = copy;
+async function* contentsOf(run: RunSql, held: HeldRows, table: Table) {
+  const { name, columns, sequences, holdsFiles } = table;
   // A migration may have put rows of its own there.
-  yield `DELETE FROM ${table}`;
-  const fetchRows = () =>
-    run(`FETCH ${holdsFiles ? FILES_PER_INSERT : ROWS_PER_INSERT} FROM ${cursor}`);
-  for (let rows = await fetchRows(); rows.length > 0; rows = await fetchRows()) {
+  yield `DELETE FROM ${name}`;
+  for await (const rows of held.read(run, table, holdsFiles ? FILES_PER_INSERT : ROWS_PER_INSERT)) {
     const values = rows.map((row) => `(${row.map(literal)})`).join(",\n");
-    yield `INSERT INTO ${table} (${names}) OVERRIDING SYSTEM VALUE VALUES\n${values}`;
+    yield `INSERT INTO ${name} (${columns}) OVERRIDING SYSTEM VALUE VALUES\n${values}`;
   }
   for (const sequence of sequences) {
     const [position = []] = await run(`SELECT last_value, is_called FROM ${sequence}`);
     yield `SELECT setval(${[sequence, ...position].map(literal)})`;
   }
-  yield `ANALYZE ${table}`;
+  yield `ANALYZE ${name}`;
 }
 
-async function* statementsOf({ run, transact }: SqlSession) {
-  const { schema, copies } = await transact(takeSnapshot);
+async function* statementsOf({ run, transact }: SqlSession, hold: HoldRows, now: number) {
+  const { schema, tables, held } = await transact((inside) => takeSnapshot(inside, hold));
   try {
+    yield `SET LOCAL ${MOMENT_SETTING} = ${literal(toInstant(now))}`;
     yield* ["SET LOCAL client_encoding = UTF8", "CREATE SCHEMA drizzle", CREATE_JOURNAL, ...schema];
     // Without their foreign keys, tables and rows load in any order, however they refer to each other.
-    const keys = copies.flatMap((copy) => copy.foreignKeys);
+    const keys = tables.flatMap((table) => table.foreignKeys);
     yield* keys.map((key) => `ALTER TABLE ${key.table} DROP CONSTRAINT ${key.name}`);
-    for (const copy of copies) yield* contentsOf(run, copy);
+    for (const table of tables) yield* contentsOf(run, held, table);
     yield* keys.map(
       (key) => `ALTER TABLE ${key.table} ADD CONSTRAINT ${key.name} ${key.definition}`,
     );
   } finally {
-    for (const { cursor } of copies) await run(`CLOSE ${cursor}`);
+    await held.release(run);
   }
 }
 
 /** The whole database as of one moment, as the text of a backup, a few rows at a time. */
-export const dump = (session: SqlSession) => writeStatements(statementsOf(session));
+export const dump = (session: SqlSession, hold: HoldRows, now = Date.now()) =>
+  writeStatements(statementsOf(session, hold, now));
 
-export const dumpTo = (file: string, session: SqlSession) => saveBackup(file, dump(session));
+export const dumpTo = (file: string, session: SqlSession, hold: HoldRows, now?: number) =>
+  saveBackup(file, dump(session, hold, now));

@@ -13,6 +13,9 @@ const BREAK = "--> statement-breakpoint";
 const OPENING = `${TITLE}\nBEGIN;`;
 const ENDING = "COMMIT;";
 
+/** The setting in which a backup names the moment that it holds. Those of 1.1.0 and before do not. */
+export const MOMENT_SETTING = "shiftpoints.backup_moment";
+
 const GZIP_SIGNATURE = Buffer.from([0x1f, 0x8b]);
 
 /** A pipeline's failure also reaches whoever reads its last stream. */

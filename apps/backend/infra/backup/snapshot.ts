@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import { MIGRATIONS_DIR } from "@shiftpoints/infra/migrations";
 import { readMigrationFiles } from "drizzle-orm/migrator";
 
@@ -35,39 +33,45 @@ async function foreignKeysOf(run: RunSql, table: string) {
   return keys.map(([name, definition]) => ({ table, name, definition }));
 }
 
-/**
- * A held cursor is a copy that outlives its transaction. The embedded database has one connection,
- * so requests wait only while the copies are taken, not while they are written out.
- */
-async function copyTable(run: RunSql, table: string) {
+async function describeTable(run: RunSql, name: string) {
+  const [[oid, pages] = []] = await run(`
+    SELECT id::oid, pg_relation_size(id) / current_setting('block_size')::int
+    FROM to_regclass(${literal(name)}) id`);
   const columns = await run(`
-    SELECT quote_ident(attname), pg_get_serial_sequence(${literal(table)}, attname), atttypid::regtype
+    SELECT quote_ident(attname), pg_get_serial_sequence(${literal(name)}, attname), atttypid::regtype
     FROM pg_attribute
-    WHERE attrelid = ${literal(table)}::regclass AND attnum > 0 AND NOT attisdropped
-      AND attgenerated = '' ORDER BY attnum`);
-  const names = columns.map(([name]) => name);
-  const cursor = `"${randomUUID()}"`;
-  await run(`DECLARE ${cursor} NO SCROLL CURSOR WITH HOLD FOR SELECT ${names} FROM ${table}`);
+    WHERE attrelid = ${oid} AND attnum > 0 AND NOT attisdropped AND attgenerated = ''
+    ORDER BY attnum`);
   return {
-    table,
-    names,
-    cursor,
+    name,
+    oid: String(oid),
+    pages: Number(pages),
+    columns: columns.map(([column]) => column),
     sequences: columns.flatMap(([, sequence]) => sequence ?? []),
     holdsFiles: columns.some(([, , type]) => type === "bytea"),
-    foreignKeys: await foreignKeysOf(run, table),
+    foreignKeys: await foreignKeysOf(run, name),
   };
 }
 
-export type TableCopy = Awaited<ReturnType<typeof copyTable>>;
+export type Table = Awaited<ReturnType<typeof describeTable>>;
 
-/** Call it in a transaction. Close each copy's cursor when it has been read. */
-export async function takeSnapshot(run: RunSql) {
-  // Not LOCAL: the rows become text later, as they are fetched.
+/** The tables' rows as they were at one moment, until they are released. */
+export type HeldRows = {
+  read(run: RunSql, table: Table, most: number): AsyncIterable<(string | null)[][]>;
+  release(run: RunSql): Promise<void>;
+};
+
+/** Each database has its own way to hold rows beyond the transaction that sees them. */
+export type HoldRows = (runInTransaction: RunSql, tables: Table[]) => Promise<HeldRows>;
+
+/** Call it in a transaction. */
+export async function takeSnapshot(run: RunSql, hold: HoldRows) {
+  // Not LOCAL: the rows become text later, as they are read.
   await run("SET DateStyle = ISO");
   const schema = await schemaOf(run);
-  const copies: TableCopy[] = [];
-  for (const table of [JOURNAL, ...(await tablesOf(run, schema))]) {
-    copies.push(await copyTable(run, table));
+  const tables: Table[] = [];
+  for (const name of [JOURNAL, ...(await tablesOf(run, schema))]) {
+    tables.push(await describeTable(run, name));
   }
-  return { schema, copies };
+  return { schema, tables, held: await hold(run, tables) };
 }

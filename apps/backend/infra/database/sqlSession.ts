@@ -14,7 +14,7 @@ export type SqlSession = {
 
 const AS_TEXT = { rowMode: "array", types: { getTypeParser: () => String } };
 
-const runOver =
+export const runOver =
   (send: SendQuery): RunSql =>
   async (text) =>
     (await send({ text, ...AS_TEXT })).rows;

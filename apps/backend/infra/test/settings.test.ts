@@ -12,6 +12,7 @@ test("with nothing set, the server stays on this machine", () => {
     namesDatabase: false,
     mailFrom: "Shiftpoints <no-reply@localhost>",
     dailyLimits: { signUps: 1000, newCompanies: 100 },
+    backsUpDaily: true,
     logLevel: "info",
   });
 });
@@ -21,6 +22,7 @@ test("values are read as people type them", () => {
     PORT: " 8080 ",
     HOST: "::1",
     PUBLIC_URL: "https://Tasks.Example.com/",
+    DAILY_BACKUP: "Off",
     LOG_LEVEL: "WARN",
   });
   expect(settings).toMatchObject({
@@ -28,6 +30,7 @@ test("values are read as people type them", () => {
     host: "::1",
     publicUrl: "https://tasks.example.com",
     mailFrom: "Shiftpoints <no-reply@tasks.example.com>",
+    backsUpDaily: false,
     logLevel: "warn",
   });
 });
@@ -44,6 +47,7 @@ test.each([
   ["PUBLIC_URL", "https://tasks.test/shiftpoints"],
   ["SMTP_URL", "ana:s3cret@mail.test"],
   ["MAIL_FROM", "ana@mail.test\nBcc: ben@mail.test"],
+  ["DAILY_BACKUP", "weekly"],
   ["LOG_LEVEL", "loud"],
 ])("a bad %s is named on one line, without its value: %s", (name, value) => {
   const read = () => readSettings({ [name]: value });

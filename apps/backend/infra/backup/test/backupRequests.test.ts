@@ -47,5 +47,7 @@ test("a failure part of the way through leaves no file either", async () => {
   const target = tempFolder();
   await expect(requestBackup(join(target, "a.sql.gz"), dataDir)).rejects.toThrow("gave no backup");
   expect(readdirSync(target)).toEqual([]);
-  expect(await session.run("SELECT name FROM pg_cursors")).toEqual([]);
+  expect(
+    await session.run("SELECT nspname FROM pg_namespace WHERE nspname LIKE 'backup%'"),
+  ).toEqual([]);
 });

@@ -9,11 +9,12 @@ import { afterAll, expect, test } from "vitest";
 
 import { connectPglite } from "../../database/connect";
 import { tempFolder } from "../../test/tempFolder";
-import { backUpIfDue, backupFolder, createDailyBackup } from "../dailyBackup";
+import { backupFolder, createDailyBackup } from "../dailyBackup";
 
 const pglite = new PGlite();
 const { session, close } = await connectPglite(pglite, MIGRATIONS_DIR);
 afterAll(close);
+const backUpIfDue = (dataDir, from, now) => createDailyBackup(dataDir, from).runIfDue(now);
 const noon = new Date(2027, 0, 6, 12).getTime();
 const daily = (...days) =>
   days.map((day) => `daily-2027-01-${String(day).padStart(2, "0")}.sql.gz`);
@@ -57,7 +58,9 @@ test("a backup that fails leaves no file and costs no earlier one", async () => 
 
   await expect(backUpIfDue(dataDir, failingLate, noon + 7 * DAY_MS)).rejects.toThrow("division");
   expect(readdirSync(backupFolder(dataDir))).toEqual(daily(6, 7, 8, 9, 10, 11, 12));
-  expect(await session.run("SELECT name FROM pg_cursors")).toEqual([]);
+  expect(
+    await session.run("SELECT nspname FROM pg_namespace WHERE nspname LIKE 'backup%'"),
+  ).toEqual([]);
 });
 
 test("backups count as stopped from a failed try until the next that works", async () => {

@@ -9,8 +9,9 @@ import { expect, onTestFinished, test, vi } from "vitest";
 import { seedDemo } from "../../../demo/seedDemo";
 import { connectPglite } from "../../database/connect";
 import { tempFolder } from "../../test/tempFolder";
-import { dumpTo } from "../dump";
+import { dump, dumpTo } from "../dump";
 import { readStatements } from "../format";
+import { holdByTriggers, releaseAbandonedHolds } from "../holdByTriggers";
 
 vi.mock("drizzle-orm/migrator", { spy: true });
 
@@ -72,13 +73,55 @@ test("every row and counter comes back as it was at one moment, whatever text it
   const file = join(tempFolder(), "backup.sql.gz");
   const before = await everyRow(source);
   // Work goes on while the file is written, and none of it gets in.
-  const busy = (sql) =>
-    source.exec("UPDATE memberships SET revision = revision + 1").then(() => session.run(sql));
-  await dumpTo(file, { ...session, run: busy });
+  const someTasks = "SELECT id FROM tasks ORDER BY random() LIMIT 9";
+  const work = [
+    `UPDATE tasks SET note = 'later' WHERE id IN (${someTasks})`,
+    `DELETE FROM task_events WHERE task_id IN (${someTasks})`,
+    // So that later rows take the places of earlier ones.
+    "VACUUM tasks, task_events, tokens, memberships",
+    "INSERT INTO tokens SELECT random(), id, now() FROM users",
+    "BEGIN; DELETE FROM day_tallies; ROLLBACK",
+    "UPDATE memberships SET revision = revision + 1; DELETE FROM tokens WHERE random() < 0.5",
+  ];
+  await source.exec("SELECT setseed(0.7)");
+  let step = 0;
+  const busy = (sql) => source.exec(work[step++ % work.length]).then(() => session.run(sql));
+  await dumpTo(file, { ...session, run: busy }, holdByTriggers);
   const copy = emptyDatabase();
   for await (const statement of readStatements(file)) await copy.exec(statement);
 
   expect(await everyRow(copy)).toEqual(before);
+});
+
+test("a backup begins without reading a row, scans no table whole, and is cleared after a kill", async () => {
+  const { session } = await connectPglite(emptyDatabase(), MIGRATIONS_DIR);
+  await session.run("INSERT INTO attempts SELECT n, '{}', now() FROM generate_series(1, 20000) n");
+  const plans = [];
+  const watched = {
+    transact: (work) =>
+      session.transact(async (run) => {
+        const rowsRead = () => run("SELECT pg_stat_get_xact_tuples_returned('attempts'::regclass)");
+        const before = await rowsRead();
+        const result = await work(run);
+        expect(await rowsRead()).toEqual(before);
+        // A held cursor reads its rows at the commit.
+        expect(await run("SELECT name FROM pg_cursors WHERE is_holdable")).toEqual([]);
+        return result;
+      }),
+    async run(sql) {
+      if (sql.includes('"attempts"')) plans.push(String(await session.run(`EXPLAIN ${sql}`)));
+      return session.run(sql);
+    },
+  };
+
+  const statements = dump(watched, holdByTriggers);
+  while (plans.length < 5) expect((await statements.next()).done).toBe(false);
+  for (const plan of plans) expect(plan).toContain("Tid Range Scan on attempts");
+
+  const triggers = () => session.run("SELECT FROM pg_trigger WHERE tgname LIKE 'backup%'");
+  expect(await triggers()).not.toEqual([]);
+  await releaseAbandonedHolds(session.run);
+  expect(await triggers()).toEqual([]);
 });
 
 test("a database from a newer release is refused rather than saved in part", async () => {
@@ -88,8 +131,8 @@ test("a database from a newer release is refused rather than saved in part", asy
     "INSERT INTO drizzle.__drizzle_migrations (hash, created_at) VALUES ('', 9e15)",
   );
 
-  const dump = dumpTo(join(tempFolder(), "backup.sql"), session);
-  await expect(dump).rejects.toThrow("newer release");
+  const saved = dumpTo(join(tempFolder(), "backup.sql"), session, holdByTriggers);
+  await expect(saved).rejects.toThrow("newer release");
 });
 
 test("a later migration's tables are covered unasked, with their own rows and a circle of keys", async () => {
@@ -109,7 +152,7 @@ test("a later migration's tables are covered unasked, with their own rows and a 
   readMigrationFiles.mockReturnValueOnce([...released, { folderMillis: 9e15, sql: later }]);
 
   const file = join(tempFolder(), "backup.sql");
-  await dumpTo(file, session);
+  await dumpTo(file, session, holdByTriggers);
   const copy = emptyDatabase();
   for await (const statement of readStatements(file)) await copy.exec(statement);
 

@@ -20,6 +20,7 @@ import { Heading, Text } from "../common/text/Text";
 import { BackupsStopped } from "./BackupsStopped";
 import { FirstSteps } from "./FirstSteps";
 import { MemberRow } from "./MemberRow";
+import { RestoredNotice } from "./RestoredNotice";
 import { TeamTools } from "./TeamTools";
 
 const keyOf = (member: Member) => member.userId;
@@ -72,6 +73,7 @@ export function TeamScreen() {
       }
     >
       <BackupsStopped stopped={live.data?.backupsStopped} />
+      <RestoredNotice restored={live.data?.restored} />
       {!isWide && <FirstSteps members={members} />}
       <View className="mt-1">
         <Heading>{company.name}</Heading>

@@ -12,6 +12,8 @@ export const team = {
   assign: "Assign task",
 
   backups: {
+    restored:
+      "A backup was restored, so the data went back to {{backTo}}. Anything saved between then and {{at}} must be entered again.",
     stopped:
       "Backups have stopped. The last one was made on {{date}}. Tell whoever runs your Shiftpoints server.",
     neverMade:

@@ -1,0 +1,69 @@
+import type { Role } from "@shiftpoints/contract";
+import { companies, users } from "@shiftpoints/infra/schema";
+import { presentAt, toInstant } from "@shiftpoints/rules";
+import { and, eq, isNull, sql } from "drizzle-orm";
+
+import type { Access } from "../../infra/backup/replacedAccess";
+import type { Queryable } from "../../infra/database/database";
+import { lockMembers } from "../../ledger/memberRepository";
+import { releaseWork } from "../../planning/releaseWork";
+import { DEFAULT_PREFS } from "../account/defaultPrefs";
+import { insertUser, lockUser } from "../account/userRepository";
+import { hasActiveMembership, lockCompany, saveMembership } from "../company/companyRepository";
+import { eraseUser } from "../departure/eraseUser";
+import { saveMemberChange } from "../team/saveMemberChange";
+
+const hasAccount = async (tx: Queryable, { id }: Access["users"][number]) =>
+  (await tx.$count(users, and(eq(users.id, id), isNull(users.deletedAt)))) > 0;
+
+/** Removals, departures and changes of role happen again, with all that follows from them. */
+export async function keepMemberChanges(tx: Queryable, replaced: Access, now: number) {
+  for (const later of replaced.memberships) {
+    const { company_id: companyId, user_id: userId, active } = later;
+    const role: Role = later.role === "manager" ? "manager" : "employee";
+    const [before] = await lockMembers(tx, companyId, [userId]);
+    if (!before?.active || (active && role === before.role)) continue;
+
+    const { timeZone: zone } = await lockCompany(tx, companyId);
+    const after = { ...before, role, active, hasLeft: later.has_left };
+    await saveMemberChange(tx, before, after, presentAt(now, zone));
+    const planning = { tx, clock: () => now, author: { companyId, userId, zone } };
+    if (!active) await releaseWork(planning, after);
+  }
+}
+
+export async function eraseDeletedUsers(tx: Queryable, replaced: Access, now: number) {
+  for (const user of replaced.users) {
+    if (user.deleted_at && (await hasAccount(tx, user))) {
+      await eraseUser(tx, await lockUser(tx, user.id), toInstant(now));
+    }
+  }
+}
+
+/** A company whose managers all joined after the backup would otherwise be left with none. */
+export async function admitLaterManagers(tx: Queryable, replaced: Access, now: number) {
+  const unmanaged = await tx
+    .select({ id: companies.id })
+    .from(companies)
+    .where(sql`id not in (select company_id from memberships where active and role = 'manager')`);
+  const unmanagedIds = new Set(unmanaged.map(({ id }) => id));
+  const managers = replaced.memberships.filter(
+    ({ active, role, company_id }) => active && role === "manager" && unmanagedIds.has(company_id),
+  );
+
+  for (const { company_id: companyId, user_id: userId } of managers) {
+    const user = replaced.users.find(({ id }) => id === userId);
+    if (!user) continue;
+    await insertUser(tx, {
+      id: userId,
+      email: user.email,
+      passwordHash: user.password_hash,
+      displayName: user.display_name,
+      prefs: DEFAULT_PREFS,
+      createdAt: toInstant(now),
+    });
+    if ((await hasAccount(tx, user)) && !(await hasActiveMembership(tx, userId))) {
+      await saveMembership(tx, { companyId, userId, role: "manager", joinedAt: toInstant(now) });
+    }
+  }
+}

@@ -6,7 +6,7 @@ import { BRIEF_WASM, backendProjects } from "./apps/backend/vitest.config.ts";
 
 const RELEASE_PHONE = "e2e/phone/*.test.ts";
 const RELEASE_SERVER =
-  "e2e/operations/{backup,crash,demo,fullDisk,largeBackup,package,postgresStart,strangers}.test.ts";
+  "e2e/operations/{backup,crash,demo,fullDisk,largeBackup,package,postgresStart,storage,strangers}.test.ts";
 
 const endToEnd = (name: string, include: string, excluded: string[] = []) => ({
   test: {

@@ -1,5 +1,5 @@
 import { existsSync } from "node:fs";
-import { readdir, rm, stat, utimes } from "node:fs/promises";
+import { readdir, rename, rm, stat, utimes } from "node:fs/promises";
 import { join } from "node:path";
 
 import { dateAt, HOUR_MS } from "@shiftpoints/rules";
@@ -18,6 +18,7 @@ const QUIET_HOUR = 3;
 /** Release 1.0.0 did not compress its backups. */
 const DAILY_NAME = /^daily-[\d-]+\.sql(\.gz)?$/;
 const BACKUP_NAME = /\.sql(\.gz)?$/;
+const MISDATED = "misdated-";
 
 export type BackupStatus = {
   /** When the newest backup in the data folder was written, in epoch milliseconds. */
@@ -34,7 +35,7 @@ export async function newestBackupAt(dataDir: string) {
   const names = await readdir(folder).catch(() => []);
   const files = await Promise.all(
     names
-      .filter((name) => BACKUP_NAME.test(name))
+      .filter((name) => BACKUP_NAME.test(name) && !name.startsWith(MISDATED))
       .map((name) => stat(join(folder, name)).catch(() => null)),
   );
   const times = files.flatMap((file) => (file ? Math.round(file.mtimeMs) : []));
@@ -42,6 +43,17 @@ export async function newestBackupAt(dataDir: string) {
 }
 
 export const backupDayAt = (now: number) => dateAt(now - QUIET_HOUR * HOUR_MS, serverZone());
+
+/**
+ * A backup made while the clock was ahead would pass for the newest, and later for its day's own.
+ * It is not deleted, since it may be the clock of this moment that is wrong.
+ */
+async function setMisdatedAside(folder: string, today: string) {
+  const names = await readdir(folder);
+  for (const name of names.filter((name) => DAILY_NAME.test(name) && name > today)) {
+    await rename(join(folder, name), join(folder, MISDATED + name));
+  }
+}
 
 /** Makes today's backup if it is missing. Old ones go only once a new one is safely written. */
 export async function backUpIfDue(
@@ -51,9 +63,10 @@ export async function backUpIfDue(
 ) {
   const folder = backupFolder(dataDir);
   const today = `daily-${backupDayAt(now)}.sql.gz`;
+  await makePrivateFolder(folder);
+  await setMisdatedAside(folder, today);
   if (existsSync(join(folder, today))) return;
 
-  await makePrivateFolder(folder);
   const earlier = (await readdir(folder)).sort();
   const abandoned = earlier.filter((n) => n.startsWith("daily-") && n.endsWith(UNFINISHED_SUFFIX));
   for (const name of abandoned) await rm(join(folder, name));

@@ -25,7 +25,9 @@ export function createSharedDailyBackup(dataDir: string, url: string, db: Querya
           const hasTurn = await session.run(`SELECT WHERE pg_try_advisory_lock(${BACKUP_LOCK})`);
           if (hasTurn.length === 0 || (await isMade())) return;
           await backUpIfDue(dataDir, now, (file) => dumpTo(file, session, holdByCursors, now));
-          await saveState({ day, madeAt: toInstant(now), hasStopped: false });
+          // After a restore, the day's file can be there from earlier.
+          const madeAt = toInstant(Math.min(now, (await newestBackupAt(dataDir)) ?? now));
+          await saveState({ day, madeAt, hasStopped: false });
         });
       } catch (error) {
         if (!(await isMade())) await saveState({ hasStopped: true });

@@ -63,6 +63,16 @@ test("a backup that fails leaves no file and costs no earlier one", async () => 
   ).toEqual([]);
 });
 
+test("a backup made while the clock was ahead is neither the newest nor that day's own", async () => {
+  const dataDir = tempFolder();
+  const backup = createDailyBackup(dataDir, session);
+  for (const now of [noon, noon + 25 * DAY_MS, noon + HOUR_MS]) await backup.runIfDue(now);
+  expect((await backup.status()).lastAt).toBe(noon);
+
+  await backup.runIfDue(noon + 25 * DAY_MS);
+  expect(readdirSync(backupFolder(dataDir))).toEqual([...daily(6, 31), `misdated-${daily(31)}`]);
+});
+
 test("backups count as stopped from a failed try until the next that works", async () => {
   let failure: Error | undefined;
   const run = (sql) => (failure ? Promise.reject(failure) : session.run(sql));

@@ -12,6 +12,7 @@ import { pushHandlers } from "./feature/push/pushRoute";
 import { queueWeeklySummaries } from "./feature/push/weeklySummaryJob";
 import { rotaHandlers } from "./feature/rota/rotaRoute";
 import { extendRoutines } from "./feature/routine/extensionJob";
+import { finishAllAligning } from "./feature/routine/finishAligning";
 import { routineHandlers } from "./feature/routine/routineRoute";
 import { serverHandlers } from "./feature/server/serverRoute";
 import { flagHandlers } from "./feature/task/flagRoute";
@@ -26,12 +27,13 @@ import { createWaiting } from "./lib/waiting";
 import { deletePastRoutineDates } from "./planning/routineRepository";
 import { queryHandlers } from "./query/queryRoute";
 import { reportHandlers } from "./query/report/reportRoute";
+import { takingTurns } from "./takingTurns";
 
 /** The whole API, wired once. Each job is safe to run every minute, from several processes. */
 export function createBackend(services: Services) {
   const { db } = services.database;
   const waiting = createWaiting(services);
-  const app = createApi(services, createGuards(services), waiting, {
+  const handlers = takingTurns(services, {
     ...accountHandlers(services),
     ...rotaHandlers(services),
     ...companyHandlers(services),
@@ -48,10 +50,12 @@ export function createBackend(services: Services) {
     ...pushHandlers(services),
     ...serverHandlers(services),
   });
+  const app = createApi(services, createGuards(services), waiting, handlers);
 
   const jobs = {
     queueWeeklySummaries: () => queueWeeklySummaries(services),
     extendRoutines: () => extendRoutines(services),
+    finishAligning: () => finishAllAligning(services),
     deliverPushes: () => deliverPushes(services),
     async clearExpired() {
       const now = services.clock();

@@ -29,6 +29,10 @@ export const LIMITS = {
   routineName: { min: 1, max: 80 },
   routineEveryWeeks: { min: 1, max: 8 },
   routinesPerCompany: 1000,
+  /** Their lists, waiting changes and covers together, as JSON. */
+  routineBytesPerCompany: 4 * 1024 * 1024,
+  /** Changes to one company's rota, routines and team that a process has in hand. */
+  planningRequestsAtOnce: 32,
   itemsPerRoutine: 200,
   peoplePerRoutine: 100,
   waitingChangesPerRoutine: 10,

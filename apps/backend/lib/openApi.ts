@@ -8,6 +8,8 @@ import {
 } from "@shiftpoints/contract";
 import * as z from "zod/mini";
 
+import { PLANNING_ROUTES } from "./heavyRoutes";
+
 const BEARER = "bearer";
 
 const NO_TOKEN = { 401: "No valid token" };
@@ -20,12 +22,13 @@ const GUARD_REFUSALS: Record<Audience, Record<number, string>> = {
 };
 
 /** Every status with which a route can refuse, and what it means there. */
-function refusalsOf(spec: Route) {
+function refusalsOf(name: RouteName, spec: Route) {
   const { who, params, query, body } = spec;
   return {
     ...((params || query || body) && { 400: "The request is malformed or breaks a limit" }),
     ...GUARD_REFUSALS[who],
     ...(body && { 413: "The body is too large" }),
+    ...(PLANNING_ROUTES.includes(name) && { 429: "Too many of the company's changes are waiting" }),
     ...spec.refusals,
     503: "The database is unreachable; safe to retry",
   };
@@ -64,9 +67,10 @@ export function openApiDocument(info: { title: string; version: string }): Recor
       : { "application/json": fieldsOf(z.object({ schema })).fields };
   const refusalContent = contentOf(errorSchema);
 
-  function operationOf(method: string, spec: Route) {
+  function operationOf(name: RouteName, method: string) {
+    const spec: Route = ROUTES[name];
     const { summary, who, params, query, body, answer, status = 200 } = spec;
-    const refusals = Object.entries(refusalsOf(spec)).map(([refusal, description]) => [
+    const refusals = Object.entries(refusalsOf(name, spec)).map(([refusal, description]) => [
       refusal,
       { description, content: refusalContent },
     ]);
@@ -89,7 +93,7 @@ export function openApiDocument(info: { title: string; version: string }): Recor
   const paths: Record<string, object> = {};
   for (const name of Object.keys(ROUTES) as RouteName[]) {
     const { method, path } = splitRouteName(name);
-    paths[path] = { ...paths[path], [method.toLowerCase()]: operationOf(method, ROUTES[name]) };
+    paths[path] = { ...paths[path], [method.toLowerCase()]: operationOf(name, method) };
   }
 
   const securitySchemes = { [BEARER]: { type: "http", scheme: "bearer" } };

@@ -1,4 +1,4 @@
-import type { MembershipId, TaskId, UserId } from "@shiftpoints/contract";
+import type { UserId } from "@shiftpoints/contract";
 import {
   addDays,
   type DateRange,
@@ -13,34 +13,30 @@ import {
   ROUTINE_DAYS_AHEAD,
   toInstant,
 } from "@shiftpoints/rules";
-import { chunk, uniq } from "es-toolkit/array";
+import { difference } from "es-toolkit/array";
 
 import { type Queryable, within } from "../infra/database/database";
 import { changeTasks } from "../ledger/changeTasks";
-import { lockMembers } from "../ledger/memberRepository";
-import { queuePushes } from "../ledger/pushQueue";
-import { type Catalog, readCatalog } from "../ledger/taskRepository";
 import type { Author } from "../lib/caller";
 import type { Services } from "../lib/services";
-import { type Step, stepsOf } from "./alignSteps";
+import { fitted, keyOf, type Step, stepsOf } from "./alignSteps";
 import {
-  type DayToDecide,
   type Decided,
   decideRoutineTasks,
   type StoredProblem,
   scopeOfMoves,
 } from "./decideRoutineTasks";
-import { matchDays } from "./matchDay";
+import { lockPeopleOf, matchStep, readStaffOf } from "./matchStep";
+import { type Given, noteGiven, tellOfNewTasks } from "./newTaskPushes";
 import { replaceProblems } from "./routineProblems";
 import {
-  readExceptions,
-  readHolders,
+  addUnalignedDates,
+  latestExtension,
+  readDatesWithTasks,
   readRoutinesOf,
-  readRoutineTasks,
   updateRoutines,
 } from "./routineRepository";
-import { peopleOf, type StoredRoutine } from "./routineVersions";
-import { readStaff } from "./staff";
+import type { StoredRoutine } from "./routineVersions";
 
 /** A transaction that has locked the author's company. */
 export type Planning = {
@@ -51,36 +47,25 @@ export type Planning = {
 
 export const lastDateAhead = ({ today }: Present) => addDays(today, ROUTINE_DAYS_AHEAD);
 
-/** A date that passed while the server was off gets no tasks. */
-export const firstUnmadeDate = ({ madeThrough }: StoredRoutine, { today }: Present) =>
-  laterOf(addDays(madeThrough, 1), today);
+/** It was last extended by a clock that ran ahead, and so may have passed over some dates. */
+export const wasMadeAhead = ({ extendAt }: StoredRoutine, { now }: Present) =>
+  Date.parse(extendAt) > latestExtension(now);
 
-const lastDateOf = (routines: StoredRoutine[], present: Present) =>
-  routines.map(({ madeThrough }) => madeThrough).reduce(laterOf, lastDateAhead(present));
+/** A date that passed while the server was off gets no tasks. */
+export const firstUnmadeDate = (routine: StoredRoutine, present: Present) =>
+  wasMadeAhead(routine, present)
+    ? present.today
+    : laterOf(addDays(routine.madeThrough, 1), present.today);
 
 export const datesIn = ({ from, to }: DateRange) =>
   Array.from({ length: daysBetween(from, to) + 1 }, (_, day) => addDays(from, day));
 
 /** Saves one step, without its pushes. Only the days on which something changes are read whole. */
-async function alignStep({ tx, clock, author }: Planning, step: Step): Promise<Decided> {
+export async function alignStep({ tx, clock, author }: Planning, step: Step): Promise<Decided> {
   const { companyId, zone } = author;
-  const { routines, dates } = step;
-  const key = { routineIds: routines.map(({ id }) => id), dates };
-  const range = { from: dates.reduce(earlierOf), to: dates.reduce(laterOf) };
-  const stored = {
-    staff: await readStaff(tx, { companyId, userIds: routines.flatMap(peopleOf), ...range }),
-    tasks: await readRoutineTasks(tx, key),
-    exceptions: await readExceptions(tx, key),
-  };
-
-  const catalogs = new Map<UserId, Catalog>();
-  const days: DayToDecide[] = [];
-  for (const day of matchDays(step, stored, presentAt(clock(), zone))) {
-    const userId = day.routine.savedBy;
-    const catalog = catalogs.get(userId) ?? (await readCatalog(tx, { companyId, userId }));
-    catalogs.set(userId, catalog);
-    days.push({ ...day, catalog });
-  }
+  await lockPeopleOf(tx, companyId, step);
+  const staff = await readStaffOf(tx, companyId, step);
+  const days = await matchStep(tx, step, staff, presentAt(clock(), zone));
 
   let decided: Decided = { changes: [], problems: [] };
   if (days.length > 0) {
@@ -89,25 +74,14 @@ async function alignStep({ tx, clock, author }: Planning, step: Step): Promise<D
       return decided.changes.map((change) => ({ ...change, push: undefined }));
     });
   }
-  await replaceProblems(tx, key, decided.problems);
+  await replaceProblems(tx, keyOf(step), decided.problems);
   return decided;
 }
 
-const MEMBERS_TOLD_AT_ONCE = 10;
-
-async function tellOfNewTasks({ tx, clock }: Planning, given: Map<MembershipId, TaskId[]>) {
-  for (const members of chunk([...given], MEMBERS_TOLD_AT_ONCE)) {
-    const facts = members.flatMap(([membershipId, taskIds]) =>
-      taskIds.map((taskId) => ({ membershipId, taskId, kind: "newTask" as const })),
-    );
-    await queuePushes(tx, facts, toInstant(clock()));
-  }
-}
-
 /**
- * Makes, edits, hands over and sets aside tasks until they are what the routines want on some
- * dates. It goes in steps, so that no statement is long and few tasks are in memory, yet each
- * person gets one push at most. It gives the dates on which someone's day had no room.
+ * Makes, edits, hands over and sets aside tasks until they are what the routines want, on as many
+ * of the first dates as fit into one step. The others are noted for `finishAligning`, since a long
+ * transaction would hold up every company. It gives the aligned dates on which a day had no room.
  */
 export async function alignDates(
   planning: Planning,
@@ -116,31 +90,17 @@ export async function alignDates(
   { isSilent }: { isSilent: boolean },
 ): Promise<StoredProblem[]> {
   if (routines.length === 0 || dates.length === 0) return [];
-  const { tx, author } = planning;
-  const holders = await readHolders(tx, { routineIds: routines.map(({ id }) => id), dates });
-  const userIds = uniq([...routines.flatMap(peopleOf), ...holders.map(({ userId }) => userId)]);
-  // Locked first, so that no single edit falls between matching the tasks and saving them.
-  await lockMembers(tx, author.companyId, userIds);
+  const { tx, clock, author } = planning;
+  const { value: first } = await fitted(tx, stepsOf(routines, dates)).next();
+  const step = first?.routines.length === routines.length ? first : undefined;
+  const later = difference(dates, step?.dates ?? []);
+  if (later.length > 0) await addUnalignedDates(tx, keyOf({ routines, dates: later }));
+  if (!step) return [];
 
-  const given = new Map<MembershipId, TaskId[]>();
-  async function align(some: StoredRoutine[]) {
-    const found: StoredProblem[] = [];
-    for (const step of stepsOf(some, dates)) {
-      const { changes, problems } = await alignStep(planning, step);
-      found.push(...problems);
-      for (const { task, push } of changes) {
-        if (!task || !push) continue;
-        if (!given.has(task.membershipId)) given.set(task.membershipId, []);
-        given.get(task.membershipId)?.push(task.id);
-      }
-    }
-    return found;
-  }
-
-  // A later step may make the room that an earlier one lacked.
-  const lackedRoom = new Set((await align(routines)).map(({ routineId }) => routineId));
-  const problems = await align(routines.filter(({ id }) => lackedRoom.has(id)));
-  if (!isSilent) await tellOfNewTasks(planning, given);
+  const { changes, problems } = await alignStep(planning, step);
+  const given: Given = new Map();
+  if (!isSilent) noteGiven(given, changes);
+  await tellOfNewTasks(tx, author.companyId, given, clock());
   return problems;
 }
 
@@ -157,33 +117,54 @@ export function noteMadeThrough(
   return updateRoutines(tx, ids, { madeThrough, extendAt });
 }
 
+/** From last night through 14 days ahead, and any later date that another zone or clock made. */
+async function readOpenDates(tx: Queryable, routines: StoredRoutine[], present: Present) {
+  const to = lastDateAhead(present);
+  const later = await readDatesWithTasks(tx, routines, addDays(to, 1));
+  return [...datesIn({ from: earliestOpenDate(true, present), to }), ...later];
+}
+
 /** After a manager's change: brings routines in line from a date, today unless given. */
 export async function alignFrom(planning: Planning, routines: StoredRoutine[], date?: LocalDate) {
-  const present = presentAt(planning.clock(), planning.author.zone);
+  if (routines.length === 0) return [];
+  const { tx, clock, author } = planning;
+  const present = presentAt(clock(), author.zone);
   // Dates that the extension has not reached yet are made now, so that none is passed over.
   const from = routines
     .map((routine) => firstUnmadeDate(routine, present))
-    .reduce(earlierOf, laterOf(date ?? present.today, earliestOpenDate(true, present)));
-  const to = lastDateOf(routines, present);
-  if (routines.length === 0 || from > to) return [];
+    .reduce(earlierOf, date ?? present.today);
+  const dates = (await readOpenDates(tx, routines, present)).filter((open) => open >= from);
+  if (dates.length === 0) return [];
 
-  const problems = await alignDates(planning, routines, datesIn({ from, to }), { isSilent: false });
-  await noteMadeThrough(planning.tx, routines, to, present);
+  const problems = await alignDates(planning, routines, dates, { isSilent: false });
+  await noteMadeThrough(tx, routines, lastDateAhead(present), present);
   return problems;
 }
 
-/**
- * After a change to who is available: the rota, or a member who goes or comes back. Without `dates`
- * it aligns every date, from last night if that is still running.
- */
-export async function alignRoutinesOf(planning: Planning, userIds: UserId[], dates?: LocalDate[]) {
-  const { tx, clock, author } = planning;
-  const present = presentAt(clock(), author.zone);
-  const routines = await readRoutinesOf(tx, author.companyId, userIds);
-  const from = earliestOpenDate(true, present);
-  if (!dates) return alignFrom(planning, routines, from);
+export type DateTest = (date: LocalDate) => boolean;
 
-  const to = lastDateOf(routines, present);
-  const withTasks = uniq(dates).filter((date) => from <= date && date <= to);
-  return alignDates(planning, routines, withTasks.sort(), { isSilent: false });
+/** Some members' routines, and those of their open dates that a change concerns. */
+export async function readConcerned(planning: Planning, userIds: UserId[], isConcerned: DateTest) {
+  const { tx, clock, author } = planning;
+  const routines = await readRoutinesOf(tx, author.companyId, userIds);
+  const dates = await readOpenDates(tx, routines, presentAt(clock(), author.zone));
+  return { routines, dates: dates.filter(isConcerned) };
+}
+
+/**
+ * After a change to who is available: the rota, or a member who goes or comes back. Without
+ * `isConcerned` it aligns every date, from last night if that is still running.
+ */
+export async function alignRoutinesOf(
+  planning: Planning,
+  userIds: UserId[],
+  isConcerned?: DateTest,
+) {
+  const { tx, clock, author } = planning;
+  if (isConcerned) {
+    const { routines, dates } = await readConcerned(planning, userIds, isConcerned);
+    return alignDates(planning, routines, dates, { isSilent: false });
+  }
+  const routines = await readRoutinesOf(tx, author.companyId, userIds);
+  return alignFrom(planning, routines, earliestOpenDate(true, presentAt(clock(), author.zone)));
 }

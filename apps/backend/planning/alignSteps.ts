@@ -1,10 +1,12 @@
 import type { RoutineTerms } from "@shiftpoints/infra/schema";
-import type { LocalDate } from "@shiftpoints/rules";
+import { type LocalDate, sumBy } from "@shiftpoints/rules";
 import { chunk, uniq } from "es-toolkit/array";
 
+import type { Queryable } from "../infra/database/database";
+import { hasMoreTasksThan, type RoutineDates } from "./routineRepository";
 import { peopleOf, type StoredRoutine } from "./routineVersions";
 
-/** Some routines on some dates, few enough to be read and saved at once. */
+/** Some routines on some dates, few enough to be read and saved in one short transaction. */
 export type Step = { routines: StoredRoutine[]; dates: LocalDate[] };
 
 /** In tasks. One date of the largest routine is one step. */
@@ -13,27 +15,48 @@ const STEP_SIZE = 1000;
 /** A changed day is read whole, so each person weighs as much as several tasks. */
 const SIZE_OF_PERSON = 10;
 
+export const keyOf = ({ routines, dates }: Step): RoutineDates => ({
+  routineIds: routines.map(({ id }) => id),
+  dates,
+});
+
 export const tasksPerDay = ({ items, mode, assigneeIds }: RoutineTerms) =>
   items.length * (mode === "each" ? assigneeIds.length : 1);
 
-export const largestDayOf = ({ versions }: StoredRoutine) =>
+const largestDayOf = ({ versions }: StoredRoutine) =>
   Math.max(...versions.map(({ terms }) => tasksPerDay(terms)));
 
-/** Every routine on every date, once. */
+/** What one date of some routines weighs. */
+export const sizeOfDate = (routines: StoredRoutine[]) =>
+  Math.max(sumBy(routines, largestDayOf), uniq(routines.flatMap(peopleOf)).length * SIZE_OF_PERSON);
+
+/** Every routine on every date, once, going by what the routines want. */
 export function stepsOf(routines: StoredRoutine[], dates: LocalDate[]): Step[] {
-  const groups: { routines: StoredRoutine[]; size: number }[] = [];
+  const groups: StoredRoutine[][] = [];
   for (const routine of routines) {
-    const size = Math.max(largestDayOf(routine), uniq(peopleOf(routine)).length * SIZE_OF_PERSON);
     const last = groups.at(-1);
-    if (last && last.size + size <= STEP_SIZE) {
-      last.routines.push(routine);
-      last.size += size;
-    } else {
-      groups.push({ routines: [routine], size });
-    }
+    if (last && sizeOfDate([...last, routine]) <= STEP_SIZE) last.push(routine);
+    else groups.push([routine]);
   }
   return groups.flatMap((group) => {
-    const datesAtOnce = Math.max(1, Math.floor(STEP_SIZE / group.size));
-    return chunk(dates, datesAtOnce).map((some) => ({ routines: group.routines, dates: some }));
+    const datesAtOnce = Math.max(1, Math.floor(STEP_SIZE / sizeOfDate(group)));
+    return chunk(dates, datesAtOnce).map((some) => ({ routines: group, dates: some }));
   });
+}
+
+const inHalves = <Item>(items: Item[]) => chunk(items, Math.ceil(items.length / 2));
+
+const halvesOf = ({ routines, dates }: Step): Step[] =>
+  dates.length > 1
+    ? inHalves(dates).map((some) => ({ routines, dates: some }))
+    : inHalves(routines).map((some) => ({ routines: some, dates }));
+
+/** Splits the steps that hold more than their routines want, as after a routine was cut down. */
+export async function* fitted(db: Queryable, steps: Step[]): AsyncGenerator<Step, undefined> {
+  for (const step of steps) {
+    const halves = halvesOf(step);
+    const isTooLarge = halves.length > 1 && (await hasMoreTasksThan(db, keyOf(step), STEP_SIZE));
+    if (isTooLarge) yield* fitted(db, halves);
+    else yield step;
+  }
 }

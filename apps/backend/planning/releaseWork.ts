@@ -10,22 +10,32 @@ import { lockMembers } from "../ledger/memberRepository";
 import { readCatalog, readOpenTasks, readReleasedTasks } from "../ledger/taskRepository";
 import { invalidField } from "../lib/apiError";
 import { alignRoutinesOf, type Planning } from "./alignRoutines";
+import { readUnalignedRoutines } from "./routineRepository";
 import { handOnSoleRoutines } from "./soleRoutines";
 
 const storeOf = ({ tx, clock }: Planning) => ({ clock, database: within(tx) });
 
 const idsOf = (tasks: { id: TaskId }[]) => tasks.map(({ id }) => id);
 
+/** Her open tasks, but for those that their routines have yet to pass on. A flagged one stays hers. */
+async function readTasksLeft({ tx, clock, author }: Planning, userId: UserId) {
+  const { companyId, zone } = author;
+  const open = await readOpenTasks(tx, { companyId, userId }, presentAt(clock(), zone));
+  const routines = await readUnalignedRoutines(tx, companyId);
+  return open.filter(({ routineId, routineItemId, flag, date }) => {
+    const routine = routines.find(({ id }) => id === routineId);
+    return !routineItemId || flag || !routine?.unalignedDates.includes(date);
+  });
+}
+
 /** Passes a departed member's routines down their lists, and excuses her other tasks. */
 export async function releaseWork(
   planning: Planning,
   { userId, hasLeft }: { userId: UserId; hasLeft: boolean },
 ) {
-  const { tx, clock, author } = planning;
-  const { companyId, zone } = author;
   await alignRoutinesOf(planning, [userId]);
-  const taskIds = idsOf(await readOpenTasks(tx, { companyId, userId }, presentAt(clock(), zone)));
-  await changeTasks(storeOf(planning), author, { taskIds }, (ledger) =>
+  const taskIds = idsOf(await readTasksLeft(planning, userId));
+  await changeTasks(storeOf(planning), planning.author, { taskIds }, (ledger) =>
     taskIds.flatMap((id) => decideRelease(ledger, id, hasLeft)),
   );
 }
@@ -43,7 +53,7 @@ export async function handOnWork(planning: Planning, userId: UserId, assigneeId:
   await alignRoutinesOf(planning, [userId, assigneeId]);
 
   const present = presentAt(clock(), zone);
-  const open = await readOpenTasks(tx, { companyId, userId }, present);
+  const open = await readTasksLeft(planning, userId);
   const released = await readReleasedTasks(tx, { companyId, userId });
   const taskIds = idsOf([...open, ...released.filter((task) => !isPastDeadline(task, present))]);
   const scope = scopeOfEdits(

@@ -1,13 +1,21 @@
 import type { CompanyId, RoutineId, UserId } from "@shiftpoints/contract";
 import {
   companies,
+  isUnaligned,
   memberships,
   routineExceptions,
   routineProblems,
   routines,
 } from "@shiftpoints/infra/schema";
-import { addDays, dateAt, type Instant, type LocalDate, toInstant } from "@shiftpoints/rules";
-import { and, eq, inArray, lt, lte, type SQL, sql } from "drizzle-orm";
+import {
+  addDays,
+  dateAt,
+  HOUR_MS,
+  type Instant,
+  type LocalDate,
+  toInstant,
+} from "@shiftpoints/rules";
+import { and, eq, inArray, lt, type SQL, sql } from "drizzle-orm";
 
 import { onlyRow, prepared, type Queryable, type Slot } from "../infra/database/database";
 import { storedTasksWithIds } from "../ledger/taskView";
@@ -26,6 +34,9 @@ export async function findRoutine(db: Queryable, companyId: CompanyId, id: Routi
   return routine;
 }
 
+export const readRoutinesWithIds = (db: Queryable, companyId: CompanyId, ids: RoutineId[]) =>
+  readRoutines(db, companyId, inArray(routines.id, ids));
+
 /** The routines that list any of these members, or that one of them covers. */
 export const readRoutinesOf = (db: Queryable, companyId: CompanyId, userIds: UserId[]) =>
   readRoutines(
@@ -37,6 +48,16 @@ export const readRoutinesOf = (db: Queryable, companyId: CompanyId, userIds: Use
 
 export const countRoutines = (db: Queryable, companyId: CompanyId): Promise<number> =>
   db.$count(routines, eq(routines.companyId, companyId));
+
+/** How much there is to read of a company's routines. */
+export async function countRoutineBytes(db: Queryable, companyId: CompanyId): Promise<number> {
+  const bytes = sql`coalesce(sum(octet_length(versions::text) + octet_length(covers::text)), 0)`;
+  const sums = await db
+    .select({ bytes: bytes.mapWith(Number) })
+    .from(routines)
+    .where(eq(routines.companyId, companyId));
+  return onlyRow(sums).bytes;
+}
 
 /** False if the id is taken. */
 export async function insertRoutine(tx: Queryable, routine: StoredRoutine): Promise<boolean> {
@@ -57,7 +78,29 @@ export async function deleteRoutine(tx: Queryable, id: RoutineId) {
   await tx.delete(routines).where(eq(routines.id, id));
 }
 
+export async function deleteRoutineIfAligned(tx: Queryable, id: RoutineId) {
+  await tx.delete(routines).where(sql`id = ${id} and not ${isUnaligned}`);
+}
+
 export type RoutineDates = { routineIds: RoutineId[]; dates: LocalDate[] };
+
+export async function addUnalignedDates(tx: Queryable, { routineIds, dates }: RoutineDates) {
+  const unalignedDates = sql`(
+    select jsonb_agg(distinct date order by date)
+    from jsonb_array_elements(unaligned_dates || ${JSON.stringify(dates)}::jsonb) date)`;
+  await tx.update(routines).set({ unalignedDates }).where(inArray(routines.id, routineIds));
+}
+
+export async function removeUnalignedDates(tx: Queryable, { routineIds, dates }: RoutineDates) {
+  const unalignedDates = sql`unaligned_dates - ${sql.param(dates)}::text[]`;
+  await tx.update(routines).set({ unalignedDates }).where(inArray(routines.id, routineIds));
+}
+
+export const readUnalignedRoutines = (db: Queryable, companyId: CompanyId) =>
+  readRoutines(db, companyId, isUnaligned);
+
+export const readUnalignedCompanies = (db: Queryable) =>
+  db.selectDistinct({ companyId: routines.companyId }).from(routines).where(isUnaligned);
 
 const isOfRoutineDates = (slot: Slot<RoutineDates>) => sql`
   routine_id = any(${slot("routineIds")}::uuid[]) and date = any(${slot("dates")}::date[])`;
@@ -74,6 +117,28 @@ const selectFollowing = prepared("selectRoutineTasks", (db, slot: Slot<RoutineDa
 /** The tasks that still follow one of these routines' items, unassigned ones too. */
 export const readRoutineTasks = async (db: Queryable, key: RoutineDates) =>
   onlyRow(await selectFollowing(db, key)).tasks;
+
+/** Counts no further than it must. */
+export async function hasMoreTasksThan(db: Queryable, key: RoutineDates, most: number) {
+  return (await selectTaskAfter(db, { ...key, most })).length > 0;
+}
+
+const selectTaskAfter = prepared(
+  "selectRoutineTaskAfter",
+  (db, slot: Slot<RoutineDates & { most: number }>) =>
+    db.select({ found: sql`true` }).from(sql`(
+    select from ${allTasks} where ${isOfRoutineDates(slot)}
+    order by routine_id, date offset ${slot("most")} limit 1) beyond`),
+);
+
+/** The dates from `from` on which some task follows one of these routines, in order. */
+export async function readDatesWithTasks(db: Queryable, some: StoredRoutine[], from: LocalDate) {
+  const ids = sql.param(some.map(({ id }) => id));
+  const found = await db.select({ date: sql<LocalDate>`date::text` }).from(sql`(
+    select distinct date from ${allTasks}
+    where routine_id = any(${ids}::uuid[]) and date >= ${from} and routine_item_id is not null) made`);
+  return found.map(({ date }) => date).sort();
+}
 
 /** Who has a task of these routines. A completed or flagged one stays with someone taken off the list. */
 export const readHolders = prepared("selectRoutineHolders", (db, slot: Slot<RoutineDates>) =>
@@ -103,21 +168,29 @@ export const readExceptions = prepared("selectRoutineExceptions", (db, slot: Slo
   db.select().from(routineExceptions).where(isOfRoutineDates(slot)),
 );
 
-/** No routine or board reads these rows once their date is past. Two days back is past in every zone. */
+/**
+ * No board reads a problem once its date is past, and two days back is past in every zone. The
+ * exceptions stay: cleared by a clock that ran ahead, they would let deleted tasks be made again.
+ */
 export async function deletePastRoutineDates(db: Queryable, now: number) {
   const past: LocalDate = addDays(dateAt(now, "UTC"), -2);
-  await db.delete(routineExceptions).where(lt(routineExceptions.date, past));
   await db.delete(routineProblems).where(lt(routineProblems.date, past));
 }
 
-const selectDue = prepared("selectDueRoutines", (db, slot: Slot<{ now: Instant }>) =>
-  db
-    .select({ id: routines.id, companyId: routines.companyId, zone: companies.timeZone })
-    .from(routines)
-    .innerJoin(companies, eq(companies.id, routines.companyId))
-    .where(lte(routines.extendAt, slot("now")))
-    .orderBy(routines.madeThrough, routines.id),
+/** An extension is due at the next midnight at the latest, and no day has more than 26 hours. */
+export const latestExtension = (now: number) => now + 26 * HOUR_MS;
+
+const selectDue = prepared(
+  "selectDueRoutines",
+  (db, slot: Slot<{ now: Instant; latest: Instant }>) =>
+    db
+      .select({ id: routines.id, companyId: routines.companyId, zone: companies.timeZone })
+      .from(routines)
+      .innerJoin(companies, eq(companies.id, routines.companyId))
+      .where(sql`extend_at <= ${slot("now")} or extend_at > ${slot("latest")}`)
+      .orderBy(routines.madeThrough, routines.id),
 );
 
+/** Also those that were extended by a clock that ran ahead. */
 export const readDueRoutines = (db: Queryable, now: number) =>
-  selectDue(db, { now: toInstant(now) });
+  selectDue(db, { now: toInstant(now), latest: toInstant(latestExtension(now)) });

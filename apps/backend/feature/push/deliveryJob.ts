@@ -19,14 +19,18 @@ const RETRY_AFTER_MS = 5 * MINUTE_MS;
 
 type PushKey = { membershipId: MembershipId; id: number };
 
-/** Moving their next try ahead keeps other processes off them, and retries them after a crash. */
+/**
+ * Moving their next try ahead keeps other processes off them, and retries them after a crash.
+ * A try that is much further off was set by a clock that ran ahead.
+ */
 const claimDuePushes = (db: Queryable, now: number): Promise<PushKey[]> =>
   db
     .update(pushes)
     .set({ deliverAt: toInstant(now + RETRY_AFTER_MS) })
     .where(sql`(member_id, id) in (
       select member_id, id from pushes
-      where deliver_at <= ${toInstant(now)} and created_at > ${oldestFreshPush(now)}
+      where (deliver_at <= ${toInstant(now)} or deliver_at > ${toInstant(now + 2 * RETRY_AFTER_MS)})
+        and created_at > ${oldestFreshPush(now)}
       order by id limit ${BATCH_SIZE} for update skip locked)`)
     .returning({ membershipId: pushes.membershipId, id: pushes.id });
 

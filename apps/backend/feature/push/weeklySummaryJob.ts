@@ -26,7 +26,10 @@ function weekDueIn(zone: string, now: number): DueWeek | null {
   return now >= dueAt && now < dueAt + DAY_MS ? { zone, monday, dueAt } : null;
 }
 
-/** Marks members as summarized, which also locks them. One who is busy waits for the next run. */
+/**
+ * Marks members as summarized, which also locks them. One who is busy waits for the next run.
+ * A later week's mark was left by a clock that ran ahead, and so does not count.
+ */
 const claimMembers = (tx: Queryable, { zone, monday, dueAt }: DueWeek) =>
   tx
     .update(memberships)
@@ -34,7 +37,7 @@ const claimMembers = (tx: Queryable, { zone, monday, dueAt }: DueWeek) =>
     .where(sql`id in (
       select m.id from memberships m join companies c on c.id = m.company_id
       where c.time_zone = ${zone} and m.active and m.joined_at <= ${toInstant(dueAt)}
-        and (m.summarized_week is null or m.summarized_week < ${monday})
+        and m.summarized_week is distinct from ${monday}
       limit ${BATCH_SIZE} for no key update of m skip locked)`)
     .returning({ membershipId: memberships.id });
 

@@ -1,53 +1,84 @@
-import type { MembershipId, WorkMove } from "@shiftpoints/contract";
-import type { LocalDate } from "@shiftpoints/rules";
-import { sql } from "drizzle-orm";
+import type { UserId, WorkMove } from "@shiftpoints/contract";
+import { earlierOf, laterOf, presentAt } from "@shiftpoints/rules";
+import { sortBy } from "es-toolkit/array";
 
-import { onlyRow, type Queryable } from "../../infra/database/database";
-import { jsonRows } from "../../lib/sqlJson";
-import { countedTasks } from "../../lib/taskSql";
+import type { Queryable } from "../../infra/database/database";
+import { readLedger } from "../../ledger/readLedger";
+import type { Author } from "../../lib/caller";
+import type { Services } from "../../lib/services";
+import { inSlice } from "../../lib/slices";
+import { type DateTest, type Planning, readConcerned } from "../../planning/alignRoutines";
+import { fitted, type Step, stepsOf } from "../../planning/alignSteps";
+import { decideRoutineTasks, scopeOfMoves } from "../../planning/decideRoutineTasks";
+import { lockPeopleOf, matchStep, readStaffOf } from "../../planning/matchStep";
+import type { Staff } from "../../planning/staff";
 
-type HeldTask = { id: string; member_id: MembershipId; routine_id: string; date: LocalDate };
+/** The members whose rota would change, what would be aligned, and everyone's rota as it would be. */
+type Trial = { author: Author; userIds: UserId[]; steps: Step[]; staff: Staff };
 
-async function readRows<Row>(tx: Queryable, select: Parameters<typeof jsonRows>[0]) {
-  return onlyRow(await tx.select({ rows: jsonRows<Row>(select) }).from(sql`(select 1) one`)).rows;
+/** For a transaction that has changed these members' rota, and will take that back. */
+export async function readTrial(
+  planning: Planning,
+  userIds: UserId[],
+  isConcerned: DateTest,
+): Promise<Trial> {
+  const { tx, author } = planning;
+  const concerned = await readConcerned(planning, userIds, isConcerned);
+  const steps = stepsOf(concerned.routines, concerned.dates);
+  const staff = steps.length > 0 ? await readStaffOf(tx, author.companyId, concerned) : new Map();
+  return { author, userIds, steps, staff };
+}
+
+/** One move for each task that the members would lose. */
+async function movesIn(tx: Queryable, clock: Services["clock"], trial: Trial, step: Step) {
+  const { author, userIds, staff } = trial;
+  await lockPeopleOf(tx, author.companyId, step);
+  const days = await matchStep(tx, step, staff, presentAt(clock(), author.zone));
+  const ledger = await readLedger(tx, author, scopeOfMoves(days), clock);
+
+  return decideRoutineTasks(ledger, days).changes.flatMap(({ taskId, task }): WorkMove | [] => {
+    const before = ledger.tasks.get(taskId);
+    const routine = step.routines.find(({ id }) => id === before?.routineId);
+    if (!before || !routine || before.unassigned || !userIds.includes(before.assigneeId)) return [];
+    const holder = task && !task.unassigned ? staff.get(task.assigneeId) : undefined;
+    if (holder?.userId === before.assigneeId) return [];
+    return {
+      routineId: routine.id,
+      routineName: routine.name,
+      taker: holder ? { userId: holder.userId, displayName: holder.displayName } : null,
+      count: 1,
+      from: before.date,
+      to: before.date,
+    };
+  });
 }
 
 /**
- * Says which routine tasks a change would take from some members, and who would get them. It makes
- * the change and takes it back, so that a preview cannot differ from the real thing.
+ * Says which routine tasks a change would take from some members, and who would get them. It
+ * decides each step just as a save would, and stores none.
  */
 export async function previewMoves(
-  tx: Queryable,
-  { memberIds, from }: { memberIds: MembershipId[]; from: LocalDate },
-  change: () => Promise<void>,
+  { database, clock }: Services,
+  trial: Trial,
 ): Promise<WorkMove[]> {
-  const held = await readRows<HeldTask>(
-    tx,
-    sql`
-    select id, member_id, routine_id, date from ${countedTasks}
-    where member_id = any(${sql.param(memberIds)}::uuid[]) and date >= ${from}::date
-      and routine_id is not null and completed_at is null`,
+  const sums = new Map<string, WorkMove>();
+  for await (const step of fitted(database.db, trial.steps)) {
+    const moves = await inSlice(() =>
+      database.transaction((tx) => movesIn(tx, clock, trial, step)),
+    );
+    for (const move of moves) {
+      const key = `${move.routineId} ${move.taker?.userId}`;
+      const sum = sums.get(key) ?? { ...move, count: 0 };
+      sums.set(key, {
+        ...sum,
+        count: sum.count + move.count,
+        from: earlierOf(sum.from, move.from),
+        to: laterOf(sum.to, move.to),
+      });
+    }
+  }
+  return sortBy(
+    [...sums.values()],
+    ["routineName", "routineId", "from", ({ taker }) => taker?.userId ?? ""],
   );
-
-  await tx.execute(sql`savepoint preview`);
-  await change();
-  const moves = await readRows<WorkMove>(
-    tx,
-    sql`
-    select routines.id as "routineId", routines.name as "routineName", count(*) as count,
-      min(was.date) as "from", max(was.date) as "to",
-      case when users.id is not null
-        then json_build_object('userId', users.id, 'displayName', users.display_name) end as taker
-    from jsonb_to_recordset(${JSON.stringify(held)}::jsonb)
-      as was(id uuid, member_id uuid, routine_id uuid, date date)
-    join routines on routines.id = was.routine_id
-    left join lateral (select member_id from ${countedTasks} where id = was.id) holder on true
-    left join memberships on memberships.id = holder.member_id
-    left join users on users.id = memberships.user_id
-    where holder.member_id is distinct from was.member_id
-    group by routines.id, users.id
-    order by routines.name, routines.id, min(was.date), users.id`,
-  );
-  await tx.execute(sql`rollback to savepoint preview`);
-  return moves;
 }

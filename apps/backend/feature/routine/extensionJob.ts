@@ -1,6 +1,7 @@
 import { setTimeout } from "node:timers/promises";
 
-import { addDays, earlierOf, laterOf, presentAt } from "@shiftpoints/rules";
+import { addDays, earlierOf, laterOf, type Present, presentAt } from "@shiftpoints/rules";
+import { difference } from "es-toolkit/array";
 
 import { isUnreachable } from "../../infra/database/database";
 import { describeError } from "../../infra/database/describeError";
@@ -11,9 +12,12 @@ import {
   firstUnmadeDate,
   lastDateAhead,
   noteMadeThrough,
+  type Planning,
+  wasMadeAhead,
 } from "../../planning/alignRoutines";
-import { largestDayOf } from "../../planning/alignSteps";
-import { findRoutine, readDueRoutines } from "../../planning/routineRepository";
+import { sizeOfDate } from "../../planning/alignSteps";
+import { findRoutine, readDatesWithTasks, readDueRoutines } from "../../planning/routineRepository";
+import type { StoredRoutine } from "../../planning/routineVersions";
 import { lockCompany } from "../company/companyRepository";
 
 /** One step makes about this many tasks at most, or one date of a routine that is larger. */
@@ -24,6 +28,14 @@ const REST_PER_WORK = 3;
 
 type DueRoutine = Awaited<ReturnType<typeof readDueRoutines>>[number];
 
+/** It leaves the dates that have tasks alone, in case it is now that the clock is wrong. */
+async function makePassedOverDates(planning: Planning, routine: StoredRoutine, present: Present) {
+  const ahead = { from: present.today, to: lastDateAhead(present) };
+  const made = await readDatesWithTasks(planning.tx, [routine], ahead.from);
+  await alignDates(planning, [routine], difference(datesIn(ahead), made), { isSilent: true });
+  await noteMadeThrough(planning.tx, [routine], ahead.to, present);
+}
+
 /** Makes a routine's next dates, and says whether more are due. */
 const extendOneStep = ({ database, clock }: Services, { id, companyId, zone }: DueRoutine) =>
   database.transaction(async (tx) => {
@@ -31,13 +43,18 @@ const extendOneStep = ({ database, clock }: Services, { id, companyId, zone }: D
     const present = presentAt(clock(), zone);
     // Another process, or a manager's change, may have got here first.
     const routine = await findRoutine(tx, companyId, id);
-    if (!routine || Date.parse(routine.extendAt) > present.now) return false;
+    if (!routine) return false;
+    const planning = { tx, clock, author: { companyId, zone, userId: routine.savedBy } };
+    if (wasMadeAhead(routine, present)) {
+      await makePassedOverDates(planning, routine, present);
+      return false;
+    }
+    if (Date.parse(routine.extendAt) > present.now) return false;
 
     const from = firstUnmadeDate(routine, present);
-    const days = Math.ceil(TASKS_PER_STEP / largestDayOf(routine));
+    const days = Math.ceil(TASKS_PER_STEP / sizeOfDate([routine]));
     const to = earlierOf(addDays(from, days - 1), lastDateAhead(present));
 
-    const planning = { tx, clock, author: { companyId, zone, userId: routine.savedBy } };
     await alignDates(planning, [routine], datesIn({ from, to }), { isSilent: true });
     await noteMadeThrough(tx, [routine], laterOf(to, routine.madeThrough), present);
     return to < lastDateAhead(present);

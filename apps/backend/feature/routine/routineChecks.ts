@@ -1,4 +1,5 @@
 import {
+  type CompanyId,
   isolated,
   LIMITS,
   type RoutineItemChange,
@@ -7,11 +8,14 @@ import {
 } from "@shiftpoints/contract";
 import type { RoutineTerms } from "@shiftpoints/infra/schema";
 import type { Present } from "@shiftpoints/rules";
+import { uniq } from "es-toolkit/array";
 
+import type { Queryable } from "../../infra/database/database";
 import type { Catalog } from "../../ledger/taskRepository";
 import { ApiError, checkNotTooFar, invalidField, notFound } from "../../lib/apiError";
 import { tasksPerDay } from "../../planning/alignSteps";
 import type { StoredProblem } from "../../planning/decideRoutineTasks";
+import { countRoutineBytes } from "../../planning/routineRepository";
 import type { StoredRoutine } from "../../planning/routineVersions";
 import type { Staff } from "../../planning/staff";
 
@@ -71,6 +75,24 @@ export function checkVersions({ versions }: StoredRoutine, known: Known) {
       throw invalidField("items", `A routine can make at most ${most} tasks a day in all`);
     }
   }
+}
+
+/** Last night keeps its own. */
+const VERSIONS_OF_A_PAUSE = 2;
+
+const lengthOfLists = ({ versions }: StoredRoutine) =>
+  uniq(versions.map(({ terms }) => JSON.stringify([terms.items, terms.assigneeIds]))).join().length;
+
+/** A pause or a new name is no growth, so a company that is past the limit can still make those. */
+export const hasGrown = (before: StoredRoutine, after: StoredRoutine) =>
+  lengthOfLists(after) > lengthOfLists(before) ||
+  after.versions.length > Math.max(before.versions.length, VERSIONS_OF_A_PAUSE);
+
+/** Routines are read whole, and all at once. Call it once a routine that may have grown is stored. */
+export async function checkSizeOfRoutines(tx: Queryable, companyId: CompanyId, field: string) {
+  if ((await countRoutineBytes(tx, companyId)) <= LIMITS.routineBytesPerCompany) return;
+  const most = `${LIMITS.routineBytesPerCompany / 2 ** 20} MB`;
+  throw invalidField(field, `A company's routines can hold at most ${most}. Shorten or end some.`);
 }
 
 /** A manager who is saving is told at once. Otherwise such a date goes to the board. */

@@ -35,6 +35,7 @@ import { alignFrom, type Planning } from "../../planning/alignRoutines";
 import {
   countRoutines,
   deleteRoutine,
+  deleteRoutineIfAligned,
   findRoutine,
   insertRoutine,
   readRoutines,
@@ -57,13 +58,16 @@ import {
   takeBackCover,
   uncoveredLeaves,
 } from "./decideCover";
+import { finishAligning, tryToFinishAligning } from "./finishAligning";
 import {
   checkDates,
   checkItemsExist,
   checkMember,
   checkRoom,
   checkSeenRoutine,
+  checkSizeOfRoutines,
   checkVersions,
+  hasGrown,
 } from "./routineChecks";
 import { readNextDates, viewRoutines } from "./routineView";
 
@@ -95,22 +99,26 @@ async function checkRoutine(
   return staff;
 }
 
-export function createRoutineUsecase({ database, clock }: Services) {
+export function createRoutineUsecase(services: Services) {
+  const { database, clock } = services;
   const { db } = database;
   const presentOf = ({ zone }: ActiveMember) => presentAt(clock(), zone);
 
   const view = (caller: ActiveMember, routines: StoredRoutine[]) =>
     viewRoutines(db, caller.companyId, routines, presentOf(caller));
 
-  /** A routine and its tasks are stored together or not at all. */
-  async function save(
-    caller: ActiveMember,
-    work: (planning: Planning, present: Present) => Promise<StoredRoutine>,
-  ): Promise<Routine> {
-    const routine = await database.transaction(async (tx) => {
+  type Work = (planning: Planning, present: Present) => Promise<StoredRoutine>;
+
+  const store = (caller: ActiveMember, work: Work) =>
+    database.transaction(async (tx) => {
       await lockCompany(tx, caller.companyId);
       return work({ tx, clock, author: caller }, presentOf(caller));
     });
+
+  async function save(caller: ActiveMember, work: Work): Promise<Routine> {
+    const routine = await store(caller, work);
+    // The answer says who has today's tasks.
+    await tryToFinishAligning(services, caller);
     return onlyRow(await view(caller, [routine]));
   }
 
@@ -171,6 +179,7 @@ export function createRoutineUsecase({ database, clock }: Services) {
         };
         const staff = await checkRoutine(planning, present, routine);
         if (!(await insertRoutine(tx, routine))) throw idTaken();
+        await checkSizeOfRoutines(tx, companyId, "items");
         checkRoom("items", await alignFrom(planning, [routine], holdsFrom), staff);
         return routine;
       }),
@@ -197,6 +206,8 @@ export function createRoutineUsecase({ database, clock }: Services) {
         checkItemsExist(versionOn(routine.versions, from).terms, request.itemChanges);
         const staff = await checkRoutine(planning, present, routine, before);
         await updateRoutines(planning.tx, [id], changed);
+        if (hasGrown(before, routine))
+          await checkSizeOfRoutines(planning.tx, caller.companyId, "items");
 
         const problems = await alignFrom(planning, [routine], from);
         // A date that had no room before is no reason to refuse a new name.
@@ -205,13 +216,24 @@ export function createRoutineUsecase({ database, clock }: Services) {
         return routine;
       }),
 
+    /** It is paused first, and goes only once its tasks have, so a crash leaves none behind. */
     async end(caller: ActiveMember, id: RoutineId, seen: SeenRoutine): Promise<void> {
-      await save(caller, async (planning, present) => {
+      const { updatedAt } = await store(caller, async (planning, present) => {
         const routine = await existingRoutine(planning.tx, caller, id);
         checkSeenRoutine(routine, seen);
         const versions = changeVersions(routine.versions, { paused: true }, present.today, present);
+        await updateRoutines(planning.tx, [id], { versions });
         await alignFrom(planning, [{ ...routine, versions }]);
-        await deleteRoutine(planning.tx, id);
+        await deleteRoutineIfAligned(planning.tx, id);
+        return routine;
+      });
+      if (!(await findRoutine(db, caller.companyId, id))) return;
+
+      await finishAligning(services, caller);
+      await store(caller, async ({ tx }) => {
+        const routine = await existingRoutine(tx, caller, id);
+        checkSeenRoutine(routine, { seenUpdatedAt: updatedAt });
+        await deleteRoutine(tx, id);
         return routine;
       });
     },
@@ -233,6 +255,7 @@ export function createRoutineUsecase({ database, clock }: Services) {
         const { covers, dates } = addCover(before, request, staff, present);
         const routine = { ...before, covers };
         await updateRoutines(tx, [id], { covers });
+        await checkSizeOfRoutines(tx, caller.companyId, "date");
         const problems = await alignFrom(planning, [routine], date);
         const his = problems.filter((one) => one.userId === assigneeId && dates.includes(one.date));
         checkRoom("assigneeId", his, staff);
@@ -240,7 +263,7 @@ export function createRoutineUsecase({ database, clock }: Services) {
       }),
 
     async uncover(caller: ActiveMember, id: RoutineId, which: CoverToTakeBack): Promise<void> {
-      await save(caller, async (planning, present) => {
+      await store(caller, async (planning, present) => {
         const before = await existingRoutine(planning.tx, caller, id);
         const routine = { ...before, covers: takeBackCover(before, which, present) };
         await updateRoutines(planning.tx, [id], { covers: routine.covers });

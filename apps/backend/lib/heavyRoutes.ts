@@ -1,0 +1,31 @@
+import type { RouteName } from "@shiftpoints/contract";
+
+// The routes whose work grows with the company. Each is for members only.
+
+/** Writes that routines' tasks follow. */
+export const PLANNING_ROUTES: RouteName[] = [
+  "PUT /rota",
+  "PUT /shifts",
+  "POST /routines",
+  "PATCH /routines/{id}",
+  "DELETE /routines/{id}",
+  "POST /routines/{id}/cover",
+  "DELETE /routines/{id}/cover",
+  "PATCH /team/{userId}",
+  "POST /me/leave",
+  "POST /tasks/batch/undo",
+];
+
+export const WHOLE_COMPANY_READS: RouteName[] = [
+  "GET /board",
+  "GET /team",
+  "GET /rota",
+  "GET /open-tasks",
+  "GET /routines",
+  "GET /routines/{id}",
+  "GET /routines/{id}/leaves",
+  "POST /routines/preview",
+];
+
+/** The file of tasks is not among them: it is read only as it is sent, a slice at a time. */
+export const REPORT_ROUTES: RouteName[] = ["GET /reports/team", "GET /reports/team.csv"];

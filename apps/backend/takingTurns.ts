@@ -1,0 +1,37 @@
+import { LIMITS, type RouteName, type Routes } from "@shiftpoints/contract";
+
+import { tryToFinishAligning } from "./feature/routine/finishAligning";
+import type { ActiveMember } from "./lib/caller";
+import type { Handlers } from "./lib/handlers";
+import { PLANNING_ROUTES, REPORT_ROUTES, WHOLE_COMPANY_READS } from "./lib/heavyRoutes";
+import type { Services } from "./lib/services";
+import { createTurns } from "./lib/turns";
+
+type MembersHandler = (request: { caller: ActiveMember }) => Promise<unknown>;
+
+/** Makes a company's heavy requests wait for each other, so that other companies need not. */
+export function takingTurns(services: Services, handlers: Handlers<Routes>): Handlers<Routes> {
+  const inWritingTurn = createTurns(LIMITS.planningRequestsAtOnce);
+  const inReadingTurn = createTurns();
+  const handlerOf = (route: RouteName) => handlers[route] as MembersHandler;
+  const queued: Record<string, MembersHandler> = {};
+
+  for (const route of PLANNING_ROUTES) {
+    queued[route] = (request) =>
+      inWritingTurn(request.caller.companyId, async () => {
+        const answer = await handlerOf(route)(request);
+        await tryToFinishAligning(services, request.caller);
+        return answer;
+      });
+  }
+  for (const route of WHOLE_COMPANY_READS) {
+    queued[route] = (request) =>
+      inReadingTurn(`${route} ${request.caller.companyId}`, () => handlerOf(route)(request));
+  }
+  // A report can take seconds, so not even a colleague waits for it.
+  for (const route of REPORT_ROUTES) {
+    queued[route] = (request) =>
+      inReadingTurn(request.caller.userId, () => handlerOf(route)(request));
+  }
+  return { ...handlers, ...queued };
+}

@@ -20,6 +20,8 @@ const inWords = (minutes: number) =>
 export function rateLimit({ what, most, minutes }: Limit) {
   const windowMs = minutes * MINUTE_MS;
   const keyOf = (subject: string) => digestOf(`${what}:${subject}`);
+  /** A later one was stamped by a clock that ran ahead, and would count until then. */
+  const latestTry = (now: number) => now + windowMs;
 
   function tooMany(waitMs: number) {
     const window = minutes === MINUTES_A_DAY ? "a day" : `in ${minutes} minutes`;
@@ -34,13 +36,15 @@ export function rateLimit({ what, most, minutes }: Limit) {
       .select()
       .from(attempts)
       .where(eq(attempts.key, keyOf(subject)));
-    const decisive = row?.times.toSorted((a, b) => b - a)[most - 1];
+    const times = row?.times.filter((time) => time <= latestTry(now));
+    const decisive = times?.sort((a, b) => b - a)[most - 1];
     return decisive === undefined ? 0 : decisive + windowMs - now;
   }
 
   /** Whether the subject is still within the limit; if so, and `counts`, this try is added. */
   async function tryOnce(db: Queryable, subject: string, now: number, counts = true) {
-    const recent = sql`array(select t from unnest(${attempts.times}) t where t > ${now - windowMs})`;
+    const recent = sql`array(
+      select t from unnest(${attempts.times}) t where t > ${now - windowMs} and t <= ${latestTry(now)})`;
     const expiresAt = toInstant(now + windowMs);
     const allowed = await db
       .insert(attempts)

@@ -20,7 +20,8 @@ async function followRoutinesAgain(planning: Planning, restored: LedgerTask[]) {
   const tasks = restored.filter((task) => task.routineItemId);
   if (tasks.length === 0) return;
   await deleteExceptionsOf(planning.tx, tasks);
-  await alignRoutinesOf(planning, uniq(tasks.map((task) => task.assigneeId)));
+  const userIds = uniq(tasks.map((task) => task.assigneeId));
+  await alignRoutinesOf(planning, userIds, (date) => tasks.some((task) => task.date === date));
 }
 
 /** Takes back the caller's own batch change, for each task to which nothing has happened since. */

@@ -6,6 +6,7 @@ import { and, eq, gt, inArray, sql } from "drizzle-orm";
 import type { Queryable } from "../../infra/database/database";
 import { memberName } from "../../lib/identitySql";
 import { rotaBetween } from "../../lib/rotaSql";
+import { insertRows } from "../../lib/sqlRows";
 
 export type RotaHolder = {
   id: MembershipId;
@@ -66,5 +67,5 @@ export async function saveOverrides(tx: Queryable, days: readonly DayToSave[]) {
   const rows = days.flatMap(({ member, date, override }) =>
     override ? { membershipId: member.id, date, ...override } : [],
   );
-  if (rows.length > 0) await tx.insert(rotaDays).values(rows);
+  await tx.execute(insertRows(rotaDays, sql`${JSON.stringify(rows)}`, sql`true`));
 }

@@ -1,3 +1,5 @@
+import { setImmediate } from "node:timers/promises";
+
 import type { CompanyId, Routine, RoutineItem, UserId } from "@shiftpoints/contract";
 import type { RoutineCover, RoutineTerms } from "@shiftpoints/infra/schema";
 import {
@@ -141,13 +143,16 @@ export async function viewRoutines(
   const ofToday = { routineIds: routines.map(({ id }) => id), dates: [today] };
   const takers = groupBy(await readTakers(db, ofToday), ({ routineId }) => routineId);
 
-  return routines.map((routine, at) => {
+  const views: Routine[] = [];
+  for (const [at, routine] of routines.entries()) {
+    // Seating a long list takes a while, so other requests are served in between.
+    await setImmediate();
     const { id, name, versions, updatedAt } = routine;
     const { terms, holdsFrom } = latestVersion(versions);
     const planned = withAssignees(coming[at] ?? [], staff);
     const takerIds = (takers[id] ?? []).map(({ userId }) => userId);
     const dates = withTodayAsStored(planned, takerIds, today);
-    return {
+    views.push({
       id,
       name,
       ...terms,
@@ -156,6 +161,7 @@ export async function viewRoutines(
       covers: coversInForce(routine, staff, present),
       absences: uncoveredAbsences(routine, planned.slice(0, NEXT_DATES), staff),
       updatedAt,
-    };
-  });
+    });
+  }
+  return views;
 }

@@ -1,4 +1,10 @@
-import type { CompanyId, TaskTypeId, TeamReport, UserId } from "@shiftpoints/contract";
+import type {
+  CompanyId,
+  MembershipId,
+  TaskTypeId,
+  TeamReport,
+  UserId,
+} from "@shiftpoints/contract";
 import { companies } from "@shiftpoints/infra/schema";
 import type { DateRange, DayTally, Instant, LocalDate, TaskWithEnd } from "@shiftpoints/rules";
 import { eq, sql } from "drizzle-orm";
@@ -19,7 +25,7 @@ export const TITLES_SHOWN = 10;
 type Sums = Omit<DayTally, "date">;
 type Person = Pick<TeamReport["members"][number], "displayName" | "email" | "photoUrl" | "active">;
 
-type ReportBounds = DateRange & { companyId: CompanyId; today: LocalDate };
+export type ReportBounds = DateRange & { companyId: CompanyId; today: LocalDate };
 
 export type UndoneTask = TaskWithEnd & { userId: UserId; typeId: TaskTypeId; title: string };
 
@@ -27,12 +33,36 @@ const SUMS = sql`
   coalesce(sum(tasks), 0) as tasks, coalesce(sum(completed), 0) as completed,
   coalesce(sum(task_points), 0) as "taskPoints", coalesce(sum(bonus_points), 0) as "bonusPoints"`;
 
-const selectReport = prepared("selectReport", (db, slot: Slot<ReportBounds>) => {
+const selectOutline = prepared("selectReportOutline", (db, slot: Slot<ReportBounds>) => {
+  const inRange = sql`date between ${slot("from")} and ${slot("to")}`;
+  return db
+    .select({
+      members: jsonRows<{ id: MembershipId; revision: number }>(sql`
+        select id, revision from memberships where company_id = ${slot("companyId")} order by id`),
+      mostFlagged: jsonRows<TeamReport["mostFlagged"][number]>(sql`
+        select title, count(distinct tasks.id) from task_events
+        join ${countedAndExcusedTasks}
+          on tasks.id = task_events.task_id and tasks.company_id = task_events.company_id
+        where task_events.company_id = ${slot("companyId")} and kind = 'flagged' and ${inRange}
+        group by title order by 2 desc, title limit ${sql.raw(String(TITLES_SHOWN))}`),
+    })
+    .from(companies)
+    .where(eq(companies.id, slot("companyId")));
+});
+
+/** Whom a report must read, and what it says of the company as a whole. */
+export const readOutline = (db: Queryable, bounds: ReportBounds) =>
+  selectOutline(db, bounds).then(onlyRow);
+
+type PartBounds = ReportBounds & { memberIds: MembershipId[] };
+
+const selectPart = prepared("selectReportPart", (db, slot: Slot<PartBounds>) => {
+  const isOfPart = sql`memberships.id = any(${slot("memberIds")}::uuid[])`;
   const inRange = sql`date between ${slot("from")} and ${slot("to")}`;
   const ofEachMember = (table: string) => sql`
     memberships, lateral (
       select * from ${sql.raw(table)} where member_id = memberships.id and ${inRange} offset 0) each
-    where memberships.company_id = ${slot("companyId")}`;
+    where ${isOfPart}`;
 
   const tallies = db
     .$with("tallies", {})
@@ -60,8 +90,8 @@ const selectReport = prepared("selectReport", (db, slot: Slot<ReportBounds>) => 
         join users on users.id = memberships.user_id
         cross join lateral (
           select ${SUMS} from day_tallies where member_id = memberships.id and ${inRange}) sums
-        where memberships.company_id = ${slot("companyId")}`),
-      days: jsonRows<DayTally>(sql`select date, ${SUMS} from tallies group by date order by date`),
+        where ${isOfPart}`),
+      days: jsonRows<DayTally>(sql`select date, ${SUMS} from tallies group by date`),
       types: jsonRows<{
         typeId: TaskTypeId;
         name: string;
@@ -77,18 +107,8 @@ const selectReport = prepared("selectReport", (db, slot: Slot<ReportBounds>) => 
         join task_types on task_types.id = sums.type_id`),
       recentUndone: jsonRows<UndoneTask>(sql`
         select user_id as "userId", type_id as "typeId", title, ${taskWithEnd} from ${recent}`),
-      // Enough of them to fill the list of misses even if no recent task is missed.
-      mostUndone: jsonRows<TeamReport["mostMissed"][number]>(sql`
-        select * from (
-          select title, count(*) from undone group by title order by 2 desc, title
-          limit ${sql.raw(String(TITLES_SHOWN))} + (select count(distinct title) from ${recent})) most
-        order by title`),
-      mostFlagged: jsonRows<TeamReport["mostFlagged"][number]>(sql`
-        select title, count(distinct tasks.id) from task_events
-        join ${countedAndExcusedTasks}
-          on tasks.id = task_events.task_id and tasks.company_id = task_events.company_id
-        where task_events.company_id = ${slot("companyId")} and kind = 'flagged' and ${inRange}
-        group by title order by 2 desc, title limit ${sql.raw(String(TITLES_SHOWN))}`),
+      undone: jsonRows<TeamReport["mostMissed"][number]>(sql`
+        select title, count(*) from undone group by title`),
       changedAt: sql<Instant | null>`(
         select ${isoText("max(each.changed_at)")} from ${ofEachMember("late_changes")})`,
     })
@@ -96,6 +116,5 @@ const selectReport = prepared("selectReport", (db, slot: Slot<ReportBounds>) => 
     .where(eq(companies.id, slot("companyId")));
 });
 
-/** The sums behind a report, from one statement so that they agree with each other. */
-export const readReportSums = (db: Queryable, bounds: ReportBounds) =>
-  selectReport(db, bounds).then(onlyRow);
+/** Some members' sums, from one statement so that they agree with each other. */
+export const readPart = (db: Queryable, bounds: PartBounds) => selectPart(db, bounds).then(onlyRow);

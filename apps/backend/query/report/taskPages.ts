@@ -22,6 +22,7 @@ import {
 import { lockAllMembers } from "../../ledger/memberRepository";
 import { type StoredTask, storedTasks } from "../../ledger/taskView";
 import { memberEmail, memberName } from "../../lib/identitySql";
+import { inSlice } from "../../lib/slices";
 import { countedAndExcusedTasks } from "../../lib/taskSql";
 import { taskRow } from "./taskRow";
 
@@ -107,13 +108,17 @@ export async function* taskPages(
   const company = await readCompany(db, companyId);
   const rowsOf = (member: { email: string; name: string }, tasks: StoredTask[]) =>
     tasks.sort(byDateAndStart).map((task) => taskRow(task, member, present, company));
-  const { members, lastMoveId } = await transaction((tx) => readBeginning(tx, companyId, range));
+  const { members, lastMoveId } = await inSlice(() =>
+    transaction((tx) => readBeginning(tx, companyId, range)),
+  );
 
   for (const { id, first, last, ...member } of members) {
     if (!first || !last) continue;
     for (let from = first; from <= last; from = addDays(from, DAYS_A_PAGE)) {
       const to = earlierOf(addDays(from, DAYS_A_PAGE - 1), last);
-      const page = onlyRow(await selectPage(db, { companyId, id, from, to, lastMoveId }));
+      const page = onlyRow(
+        await inSlice(() => selectPage(db, { companyId, id, from, to, lastMoveId })),
+      );
       yield rowsOf(member, page.unmoved);
 
       if (page.movedIds.length === 0) continue;

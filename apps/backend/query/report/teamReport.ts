@@ -19,7 +19,8 @@ import { groupBy } from "es-toolkit/array";
 
 import type { Queryable } from "../../infra/database/database";
 import { byName, markNamesakes } from "../../lib/nameKey";
-import { readReportSums, TITLES_SHOWN, type UndoneTask } from "./reportQuery";
+import { TITLES_SHOWN, type UndoneTask } from "./reportQuery";
+import { readReportSums } from "./reportSums";
 
 type Counts = Omit<DayTally, "date"> & { open: number; inTime: number; excused: number };
 
@@ -101,7 +102,7 @@ export async function readTeamReport(
     series: datedSeries(countedSums(sums.days, "date", pending, present), counted, bucketUnit),
     openDates: [...new Set(open.map((task) => task.date))].sort(),
     byType: byType.sort((a, b) => b.counted - a.counted || compareText(a.name, b.name)),
-    mostMissed: mostMissed(sums.mostUndone, pending),
+    mostMissed: mostMissed(sums.undone, pending),
     mostFlagged: sums.mostFlagged,
     changedAt: sums.changedAt && Date.parse(sums.changedAt) >= endedAt ? sums.changedAt : null,
   };

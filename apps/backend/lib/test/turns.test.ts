@@ -1,0 +1,39 @@
+import { expect, test } from "vitest";
+
+import { inSlice } from "../slices";
+import { createTurns } from "../turns";
+
+test("work waits only for its own key, and past the limit is refused until there is room", async () => {
+  const inTurn = createTurns(2);
+  const done = [];
+  let fail;
+  const held = new Promise((_, reject) => {
+    fail = reject;
+  });
+  const first = inTurn("hotel", () => held);
+  const second = inTurn("hotel", async () => done.push("hotel"));
+
+  await expect(inTurn("hotel", async () => {})).rejects.toMatchObject({ status: 429 });
+  await inTurn("café", async () => done.push("café"));
+  expect(done).toEqual(["café"]);
+
+  fail(new Error("lost"));
+  await expect(first).rejects.toThrow("lost");
+  await Promise.all([second, inTurn("hotel", async () => done.push("again"))]);
+  expect(done).toEqual(["café", "hotel", "again"]);
+});
+
+test("two long pieces of work alternate, one slice at a time", async () => {
+  const log = [];
+  async function work(name) {
+    for (const _ of [1, 2]) {
+      await inSlice(async () => {
+        log.push(name);
+        await new Promise(setImmediate);
+        log.push(name);
+      });
+    }
+  }
+  await Promise.all([work("a"), work("b")]);
+  expect(log.join("")).toBe("aabbaabb");
+});

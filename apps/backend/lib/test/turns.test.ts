@@ -6,7 +6,7 @@ import { createTurns } from "../turns";
 test("work waits only for its own key, and past the limit is refused until there is room", async () => {
   const inTurn = createTurns(2);
   const done = [];
-  let fail;
+  let fail: (error: Error) => void;
   const held = new Promise((_, reject) => {
     fail = reject;
   });

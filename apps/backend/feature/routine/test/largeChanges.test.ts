@@ -100,7 +100,7 @@ test("a change of the rota aligns only its own dates", async () => {
 test("a company's changes wait outside the database, only so many, and another company's go on", async () => {
   const { maria, ana } = await api.team();
   const other = await api.team();
-  let goOn;
+  let goOn: (value?: unknown) => void;
   const held = new Promise((resolve) => {
     goOn = resolve;
   });

@@ -144,9 +144,9 @@ test("a list with no room on the next person's day keeps its ids", async () => {
   expect(await tasks()).toEqual(before);
 });
 
-test("a save that takes several steps still gives one push", async () => {
+test("a save that takes three steps gives one push for the first, and one for the rest", async () => {
   const { ana, save, rooms } = await createHotel(api);
-  await save([ana], { items: rooms(70) });
-  const pushes = await api.rows("select cardinality(task_ids) as tasks from pushes");
-  expect(pushes).toEqual([{ tasks: 70 * 15 }]);
+  await save([ana], { items: rooms(130) });
+  const pushes = await api.rows("select cardinality(task_ids) as tasks from pushes order by id");
+  expect(pushes).toEqual([{ tasks: 130 * 7 }, { tasks: 130 * 8 }]);
 });

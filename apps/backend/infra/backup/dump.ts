@@ -26,8 +26,9 @@ async function* contentsOf(run: RunSql, held: HeldRows, table: Table) {
   yield `ANALYZE ${name}`;
 }
 
-async function* statementsOf({ run, transact }: SqlSession, hold: HoldRows, now: number) {
-  const { schema, tables, held } = await transact((inside) => takeSnapshot(inside, hold));
+async function* statementsOf(session: SqlSession, hold: HoldRows, now: number) {
+  const { run } = session;
+  const { schema, tables, held } = await takeSnapshot(session, hold);
   try {
     yield `SET LOCAL ${MOMENT_SETTING} = ${literal(toInstant(now))}`;
     yield* ["SET LOCAL client_encoding = UTF8", "CREATE SCHEMA drizzle", CREATE_JOURNAL, ...schema];

@@ -42,15 +42,19 @@ function selectAsItWas(schema: string, { oid, name, columns }: Table, firstPage:
 
 export const holdByTriggers: HoldRows = async (runInTransaction, tables) => {
   const schema = `"${PREFIX}${randomUUID()}"`;
-  for (const statement of createNotes(schema)) await runInTransaction(statement);
-  for (const { name } of tables) {
-    await runInTransaction(`
-      CREATE TRIGGER ${schema} AFTER INSERT OR UPDATE OR DELETE ON ${name}
-      FOR EACH ROW EXECUTE FUNCTION ${schema}.note()`);
-  }
+  const triggers = tables.map(
+    ({ name }) => `CREATE TRIGGER ${schema} AFTER INSERT OR UPDATE OR DELETE ON ${name}
+      FOR EACH ROW EXECUTE FUNCTION ${schema}.note()`,
+  );
+  await runInTransaction([...createNotes(schema), ...triggers].join(";"));
   return {
     async *read(run, table, most) {
-      for (let page = 0; page < table.pages; page += PAGES_PER_READ) {
+      // A vacuum may have cut off pages whose rows are noted.
+      const [[pages] = []] = await run(`
+        SELECT greatest(
+          pg_relation_size(${table.oid}) / current_setting('block_size')::int,
+          (SELECT (max(place)::text::point)[0] + 1 FROM ${schema}.notes WHERE source = ${table.oid}))`);
+      for (let page = 0; page < Number(pages); page += PAGES_PER_READ) {
         const select = selectAsItWas(schema, table, page);
         for (let offset = 0; ; offset += most) {
           const rows = await run(`${select} LIMIT ${most} OFFSET ${offset}`);

@@ -2,17 +2,17 @@ import { MIGRATIONS_DIR } from "@shiftpoints/infra/migrations";
 import { readMigrationFiles } from "drizzle-orm/migrator";
 
 import { JOURNAL } from "../database/migrations";
-import type { RunSql } from "../database/sqlSession";
+import type { RunSql, SqlSession } from "../database/sqlSession";
 import { OperatorError } from "../operatorError";
 import { literal } from "./format";
 
 /** The schema is the migrations' own SQL, which loads into every PostgreSQL that we run on. */
-async function schemaOf(run: RunSql) {
+async function migrationsOf(run: RunSql) {
   const [[exists] = []] = await run(`SELECT to_regclass('${JOURNAL}')`);
   if (!exists) throw new OperatorError("The database holds no Shiftpoints data to back up.");
   const known = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIR });
   const applied = await run(`SELECT created_at FROM ${JOURNAL} ORDER BY id`);
-  return applied.flatMap(([createdAt]) => {
+  return applied.map(([createdAt]) => {
     const migration = known.find(({ folderMillis }) => String(folderMillis) === createdAt);
     if (!migration) throw new OperatorError("The database is from a newer release of Shiftpoints.");
     return migration.sql;
@@ -34,9 +34,7 @@ async function foreignKeysOf(run: RunSql, table: string) {
 }
 
 async function describeTable(run: RunSql, name: string) {
-  const [[oid, pages] = []] = await run(`
-    SELECT id::oid, pg_relation_size(id) / current_setting('block_size')::int
-    FROM to_regclass(${literal(name)}) id`);
+  const [[oid] = []] = await run(`SELECT ${literal(name)}::regclass::oid`);
   const columns = await run(`
     SELECT quote_ident(attname), pg_get_serial_sequence(${literal(name)}, attname), atttypid::regtype
     FROM pg_attribute
@@ -45,7 +43,6 @@ async function describeTable(run: RunSql, name: string) {
   return {
     name,
     oid: String(oid),
-    pages: Number(pages),
     columns: columns.map(([column]) => column),
     sequences: columns.flatMap(([, sequence]) => sequence ?? []),
     holdsFiles: columns.some(([, , type]) => type === "bytea"),
@@ -64,14 +61,21 @@ export type HeldRows = {
 /** Each database has its own way to hold rows beyond the transaction that sees them. */
 export type HoldRows = (runInTransaction: RunSql, tables: Table[]) => Promise<HeldRows>;
 
-/** Call it in a transaction. */
-export async function takeSnapshot(run: RunSql, hold: HoldRows) {
+/** Requests to the embedded database wait for the transaction, so all that can is done before it. */
+export async function takeSnapshot({ run, transact }: SqlSession, hold: HoldRows) {
   // Not LOCAL: the rows become text later, as they are read.
   await run("SET DateStyle = ISO");
-  const schema = await schemaOf(run);
+  const migrations = await migrationsOf(run);
+  const schema = migrations.flat();
   const tables: Table[] = [];
   for (const name of [JOURNAL, ...(await tablesOf(run, schema))]) {
     tables.push(await describeTable(run, name));
   }
-  return { schema, tables, held: await hold(run, tables) };
+  const held = await transact(async (runInTransaction) => {
+    if ((await runInTransaction(`SELECT FROM ${JOURNAL}`)).length !== migrations.length) {
+      throw new OperatorError("The database was upgraded as the backup began. Try again.");
+    }
+    return hold(runInTransaction, tables);
+  });
+  return { schema, tables, held };
 }

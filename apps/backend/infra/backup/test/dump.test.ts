@@ -77,16 +77,27 @@ test("every row and counter comes back as it was at one moment, whatever text it
   const work = [
     `UPDATE tasks SET note = 'later' WHERE id IN (${someTasks})`,
     `DELETE FROM task_events WHERE task_id IN (${someTasks})`,
-    // So that later rows take the places of earlier ones.
-    "VACUUM tasks, task_events, tokens, memberships",
+    "DELETE FROM point_entries",
+    // So that tables shrink, and later rows take the places of earlier ones.
+    "VACUUM point_entries, tasks, task_events, tokens, memberships",
     "INSERT INTO tokens SELECT random(), id, now() FROM users",
     "BEGIN; DELETE FROM day_tallies; ROLLBACK",
     "UPDATE memberships SET revision = revision + 1; DELETE FROM tokens WHERE random() < 0.5",
   ];
   await source.exec("SELECT setseed(0.7)");
   let step = 0;
-  const busy = (sql) => source.exec(work[step++ % work.length]).then(() => session.run(sql));
-  await dumpTo(file, { ...session, run: busy }, holdByTriggers);
+  let hasBegun = false;
+  const busy = {
+    transact: (inside) =>
+      session.transact(inside).finally(() => {
+        hasBegun = true;
+      }),
+    async run(sql) {
+      if (hasBegun) await source.exec(work[step++ % work.length]);
+      return session.run(sql);
+    },
+  };
+  await dumpTo(file, busy, holdByTriggers);
   const copy = emptyDatabase();
   for await (const statement of readStatements(file)) await copy.exec(statement);
 
@@ -109,7 +120,8 @@ test("a backup begins without reading a row, scans no table whole, and is cleare
         return result;
       }),
     async run(sql) {
-      if (sql.includes('"attempts"')) plans.push(String(await session.run(`EXPLAIN ${sql}`)));
+      if (sql.includes('FROM public."attempts"'))
+        plans.push(String(await session.run(`EXPLAIN ${sql}`)));
       return session.run(sql);
     },
   };

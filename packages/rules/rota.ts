@@ -34,6 +34,9 @@ export type Rota = {
   firstShiftOn: LocalDate | null;
 };
 
+/** As much of a rota as gives a date's hours. */
+export type RotaHours = Pick<Rota, "patterns" | "overrides">;
+
 type Worker = { active: boolean; rota: Rota };
 type Start = { start: LocalTime; overnight: boolean };
 
@@ -41,19 +44,20 @@ export const patternOn = (date: LocalDate, patterns: readonly ShiftPattern[]): W
   patterns.filter((pattern) => pattern.from <= date).pop()?.shifts ?? [];
 
 /** The shifts that the pattern gives a date, whatever overrides it. */
-export const usualShiftsOn = (date: LocalDate, rota: Rota): ShiftHours[] =>
+export const usualShiftsOn = (date: LocalDate, rota: RotaHours): ShiftHours[] =>
   shiftsOn(date, patternOn(date, rota.patterns));
 
-export const overrideOn = (date: LocalDate, rota: Rota): RotaOverride | undefined =>
+export const overrideOn = (date: LocalDate, rota: RotaHours): RotaOverride | undefined =>
   rota.overrides.find((override) => override.date === date);
 
 /** The shifts that she has on a date, or would have if she were not away. */
-export const plannedShiftsOn = (date: LocalDate, rota: Rota): ShiftHours[] =>
+export const plannedShiftsOn = (date: LocalDate, rota: RotaHours): ShiftHours[] =>
   overrideOn(date, rota)?.shifts ?? usualShiftsOn(date, rota);
 
-export function rotaOn(date: LocalDate, rota: Rota): Required<Duty> {
+export function rotaOn(date: LocalDate, rota: RotaHours): Required<Duty> {
   const away = overrideOn(date, rota)?.away ?? false;
-  return { ...toDayHours(away ? [] : plannedShiftsOn(date, rota)), away };
+  const { shift, shifts } = toDayHours(away ? [] : plannedShiftsOn(date, rota));
+  return { shift, shifts, away };
 }
 
 /** Before her first shift, a member is available unless away or off. So a rota is optional. */

@@ -11,7 +11,7 @@ import {
   addDays,
   type LocalDate,
   type Present,
-  type Rota,
+  type RotaHours,
   type TakenWork,
 } from "@shiftpoints/rules";
 
@@ -31,7 +31,7 @@ export type LedgerMember = {
   active: boolean;
   revision: number;
   /** Covers this member's days in the ledger. */
-  rota: Rota;
+  rota: RotaHours;
   typeTotals: TypeCounts;
   /** What has left those days. */
   takenWork: (TakenWork & { date: LocalDate })[];

@@ -1,14 +1,16 @@
-import { type CompanyId, LIMITS, type MembershipId } from "@shiftpoints/contract";
-import { memberships } from "@shiftpoints/infra/schema";
+import { type CompanyId, LIMITS, type MembershipId, type UserId } from "@shiftpoints/contract";
+import type { TypeCounts } from "@shiftpoints/infra/schema";
 import { type LocalDate, presentAt } from "@shiftpoints/rules";
 import { sql } from "drizzle-orm";
 
 import { onlyRow, prepared, type Queryable, type Slot } from "../infra/database/database";
 import { invalidField } from "../lib/apiError";
 import { rotaAround } from "../lib/rotaSql";
-import { dayKey, type Ledger, type LedgerScope } from "./ledger";
+import { askedPlace, readTogether } from "../lib/together";
+import { dayKey, type Ledger, type LedgerScope, type LedgerTask } from "./ledger";
+import { taskPacking } from "./packedTasks";
 import { takenWorkOn } from "./takenWorkRepository";
-import { filedTasks } from "./taskView";
+import { filedUnderMember, STORED_TASK } from "./taskView";
 
 /** `days` is JSON. */
 type Bounds = { companyId: CompanyId; days: string };
@@ -40,36 +42,54 @@ const wantedDays = (slot: Slot<Bounds>) => sql`(
 const isWanted = sql`
   t.date = any(wanted.dates) and (t.unassigned is null or t.id = any(wanted.task_ids))`;
 
-const selectMembersDays = prepared("selectMembersDays", (db, slot: Slot<Bounds>) => {
-  const member = db
-    .select({
-      id: memberships.id,
-      userId: memberships.userId,
-      active: memberships.active,
-      revision: memberships.revision,
-      typeTotals: memberships.typeTotals,
-    })
-    .from(memberships)
-    .where(sql`id = wanted.member_id offset 0`)
-    .as("memberships");
-  return db
-    .select({
-      id: member.id,
-      userId: member.userId,
-      active: member.active,
-      revision: member.revision,
-      typeTotals: member.typeTotals,
-      dates: sql<LocalDate[]>`to_json(wanted.dates)`,
-      rota: rotaAround(sql`wanted.dates`),
-      takenWork: takenWorkOn(sql`wanted.dates`),
-      tasks: filedTasks<{ membershipId: MembershipId; appliedActionIds: string[] }>(isWanted, {
-        membershipId: sql`t.member_id`,
-        appliedActionIds: sql`t.applied_action_ids`,
-      }),
-    })
-    .from(wantedDays(slot))
-    .crossJoinLateral(member);
+const ledgerTasks = taskPacking<LedgerTask>({
+  ...STORED_TASK,
+  membershipId: sql`t.member_id`,
+  appliedActionIds: sql`t.applied_action_ids`,
 });
+
+const wantedMember = sql`
+  lateral (select * from memberships where id = wanted.member_id offset 0) memberships`;
+
+/** For a select from `wanted` and `wantedMember`. */
+const memberWithDays = {
+  member: {
+    id: sql<MembershipId>`memberships.id`,
+    userId: sql<UserId>`memberships.user_id`,
+    active: sql<boolean>`memberships.active`,
+    revision: sql`memberships.revision`.mapWith(Number),
+    typeTotals: sql<TypeCounts>`memberships.type_totals`,
+    rota: rotaAround(sql`wanted.dates`),
+    takenWork: takenWorkOn(sql`wanted.dates`),
+  },
+  dates: sql<LocalDate[]>`to_json(wanted.dates)`,
+  tasks: ledgerTasks.field(filedUnderMember(isWanted)),
+};
+
+const selectMembersDays = prepared("selectMembersDays", (db, slot: Slot<Bounds>) =>
+  db.select(memberWithDays).from(sql`${wantedDays(slot)}, ${wantedMember}`),
+);
+
+const selectDayOfTask = readTogether(
+  "selectDaysOfTasks",
+  { companyId: "uuid", taskId: "uuid" },
+  (db, asked) =>
+    db.select({ place: askedPlace, ...memberWithDays }).from(sql`
+      ${asked}, lateral (
+        select member_id, array[date] as dates, array[id] as task_ids from tasks
+        where id = asked."taskId" and company_id = asked."companyId" offset 0) wanted,
+      ${wantedMember}`),
+);
+
+/** Nearly every scope is one task, as a completion's is, and many of those come at once. */
+async function readMembersDays(db: Queryable, companyId: CompanyId, scope: LedgerScope) {
+  const [taskId] = scope.taskIds;
+  if (!taskId || scope.taskIds.length > 1 || scope.days?.length) {
+    return selectMembersDays(db, boundsOf(companyId, scope));
+  }
+  const found = await selectDayOfTask(db, { companyId, taskId });
+  return found ? [found] : [];
+}
 
 /** One statement, so each member's revision is that of the tasks. Other companies' are left out. */
 export async function readLedger(
@@ -78,12 +98,12 @@ export async function readLedger(
   scope: LedgerScope,
   clock: () => number,
 ): Promise<Ledger> {
-  const found = await selectMembersDays(db, boundsOf(companyId, scope));
+  const found = await readMembersDays(db, companyId, scope);
 
   const members: Ledger["members"] = new Map();
   const days: Ledger["days"] = new Set();
   const tasks: Ledger["tasks"] = new Map();
-  for (const { tasks: held, dates, ...member } of found) {
+  for (const { member, dates, tasks: held } of found) {
     members.set(member.userId, member);
     for (const date of dates) days.add(dayKey({ assigneeId: member.userId, date }));
     for (const task of held) tasks.set(task.id, task);

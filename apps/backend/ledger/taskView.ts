@@ -8,15 +8,14 @@ import {
   type Instant,
   type LocalDate,
   type Present,
-  type Rota,
+  type RotaHours,
   rotaOn,
   taskStatus,
 } from "@shiftpoints/rules";
 import { type SQL, sql } from "drizzle-orm";
 
-import { nameInCompany } from "../lib/identitySql";
-import { isoText, jsonRows, selectList } from "../lib/sqlJson";
 import { claimantNames, type Reader, type StoredFlags, toFlags } from "./flagView";
+import { type TaskColumns, taskPacking } from "./packedTasks";
 
 /** A task with the names that it is shown with, and without what depends on the time of reading. */
 export type StoredTask = Omit<
@@ -47,18 +46,15 @@ export type StoredTask = Omit<
     bonusTerms: BonusTerms | null;
   };
 
-const STORED_TASK: Record<keyof StoredTask, SQL> = {
+export const STORED_TASK: TaskColumns<StoredTask> = {
   id: sql`t.id`,
   companyId: sql`t.company_id`,
   assigneeId: sql`memberships.user_id`,
   unassigned: sql`t.unassigned`,
   assignerId: sql`t.assigner_id`,
-  assignerName: nameInCompany("t.assigner_id", "t.company_id"),
   title: sql`t.title`,
   description: sql`t.description`,
   typeId: sql`t.type_id`,
-  typeName: sql`type.name`,
-  typeColor: sql`type.color`,
   date: sql`t.date`,
   start: sql`t.start`,
   overnight: sql`t.overnight`,
@@ -76,38 +72,38 @@ const STORED_TASK: Record<keyof StoredTask, SQL> = {
   handedOnAs: sql`t.handed_on_as`,
   bonusTerms: sql`t.bonus_terms`,
   dueThrough: sql`t.due_through`,
-  keptDeadline: isoText("t.kept_deadline"),
-  givenAt: isoText("t.given_at"),
-  reopenedAt: isoText("t.reopened_at"),
+  keptDeadline: { instant: sql`t.kept_deadline` },
+  givenAt: { instant: sql`t.given_at` },
+  reopenedAt: { instant: sql`t.reopened_at` },
   chances: sql`t.chances`,
-  completedAt: isoText("t.completed_at"),
-  receivedAt: isoText("t.received_at"),
-  updatedAt: isoText("t.updated_at"),
+  completedAt: { instant: sql`t.completed_at` },
+  receivedAt: { instant: sql`t.received_at` },
+  updatedAt: { instant: sql`t.updated_at` },
 };
 
-/** The tasks `t` that meet a condition and are filed under the outer `memberships` row. */
-export const filedTasks = <More = unknown>(condition: SQL, more?: Record<keyof More, SQL>) =>
-  jsonRows<StoredTask & More>(sql`
-    select ${selectList({ ...STORED_TASK, ...more })}
-    from tasks t
-    join task_types type on type.id = t.type_id
-    where t.member_id = memberships.id and ${condition}`);
+export const storedTaskPacking = taskPacking<StoredTask>(STORED_TASK);
 
-/** A condition for `storedTasks`. Its first half lets it use the index of excused tasks. */
-export const isExcusedByDeparture = sql`t.excuse is not null and t.excuse ? 'departure'`;
+/** The tasks `t` that meet a condition and are filed under the outer `memberships` row. */
+export const filedUnderMember = (condition: SQL) =>
+  sql`tasks t where t.member_id = memberships.id and ${condition}`;
 
 /** Those of them that are on her days: excused ones too, but no unassigned one. */
-export const storedTasks = (condition: SQL) =>
-  filedTasks(sql`t.unassigned is null and ${condition}`);
+export const onMembersDays = (condition: SQL) =>
+  filedUnderMember(sql`t.unassigned is null and ${condition}`);
 
-/** The tasks whose ids a select gives, of whichever members. */
+/** A condition for these. Its first half lets it use the index of excused tasks. */
+export const isExcusedByDeparture = sql`t.excuse is not null and t.excuse ? 'departure'`;
+
+// Each of the next three is a whole field of a select, and cannot stand within other SQL.
+
+export const filedTasks = (condition: SQL) => storedTaskPacking.field(filedUnderMember(condition));
+
+export const storedTasks = (condition: SQL) => storedTaskPacking.field(onMembersDays(condition));
+
+/** The tasks whose ids a select gives, of whichever members of one company. */
 export const storedTasksWithIds = (ids: SQL) =>
-  jsonRows<StoredTask>(sql`
-    select ${selectList(STORED_TASK)}
-    from tasks t
-    join memberships on memberships.id = t.member_id
-    join task_types type on type.id = t.type_id
-    where t.id = any(array(${ids}))`);
+  storedTaskPacking.field(sql`
+    tasks t join memberships on memberships.id = t.member_id where t.id = any(array(${ids}))`);
 
 function chancesOfAssignee({ chances, assigneeId, date }: StoredTask): Task["earlierChances"] {
   const own = chances?.filter((held) => held.assigneeId === assigneeId && held.date === date);
@@ -118,41 +114,46 @@ function chancesOfAssignee({ chances, assigneeId, date }: StoredTask): Task["ear
 export const statusOf = (task: StoredTask, present: Present) =>
   task.unassigned ? "assigned" : taskStatus(task, present);
 
-export const toTask = (stored: StoredTask, present: Present, reader?: Reader): Task => ({
-  id: stored.id,
-  companyId: stored.companyId,
-  assigneeId: stored.assigneeId,
-  unassigned: stored.unassigned ? true : undefined,
-  assignerId: stored.assignerId,
-  assignerName: stored.assignerName,
-  title: stored.title,
-  description: stored.description,
-  typeId: stored.typeId,
-  typeName: stored.typeName,
-  typeColor: stored.typeColor,
-  date: stored.date,
-  start: stored.start,
-  overnight: stored.overnight,
-  dueAt: dueAtOf(stored, present.zone),
-  keptDeadline: stored.keptDeadline ?? undefined,
-  routineId: stored.routineId,
-  routineItemId: stored.routineItemId,
-  durationMin: stored.durationMin,
-  points: stored.points,
-  status: statusOf(stored, present),
-  note: stored.note,
-  ...toFlags(stored, reader),
-  excuse: stored.excuse && { reason: stored.excuse.reason },
-  dueThrough: stored.dueThrough,
-  givenAt: stored.givenAt,
-  reopenedAt: stored.reopenedAt,
-  earlierChances: chancesOfAssignee(stored),
-  handedOnAs: stored.handedOnAs ?? undefined,
-  bonusTerms: stored.bonusTerms ?? undefined,
-  completedAt: stored.completedAt,
-  receivedAt: stored.receivedAt,
-  updatedAt: stored.updatedAt,
-});
+/** Every field is named: after a spread, V8 would add the rest one by one. */
+export function toTask(stored: StoredTask, present: Present, reader?: Reader): Task {
+  const { flag, moreFlags } = toFlags(stored, reader);
+  return {
+    id: stored.id,
+    companyId: stored.companyId,
+    assigneeId: stored.assigneeId,
+    unassigned: stored.unassigned ? true : undefined,
+    assignerId: stored.assignerId,
+    assignerName: stored.assignerName,
+    title: stored.title,
+    description: stored.description,
+    typeId: stored.typeId,
+    typeName: stored.typeName,
+    typeColor: stored.typeColor,
+    date: stored.date,
+    start: stored.start,
+    overnight: stored.overnight,
+    dueAt: dueAtOf(stored, present.zone),
+    keptDeadline: stored.keptDeadline ?? undefined,
+    routineId: stored.routineId,
+    routineItemId: stored.routineItemId,
+    durationMin: stored.durationMin,
+    points: stored.points,
+    status: statusOf(stored, present),
+    note: stored.note,
+    flag,
+    moreFlags,
+    excuse: stored.excuse && { reason: stored.excuse.reason },
+    dueThrough: stored.dueThrough,
+    givenAt: stored.givenAt,
+    reopenedAt: stored.reopenedAt,
+    earlierChances: chancesOfAssignee(stored),
+    handedOnAs: stored.handedOnAs ?? undefined,
+    bonusTerms: stored.bonusTerms ?? undefined,
+    completedAt: stored.completedAt,
+    receivedAt: stored.receivedAt,
+    updatedAt: stored.updatedAt,
+  };
+}
 
 /** Leaves out the excused ones, which no answer has among its tasks. */
 export const toTasks = (stored: StoredTask[], present: Present, reader?: Reader): Task[] =>
@@ -173,7 +174,7 @@ const toExcusedTasks = (stored: StoredTask[]): ExcusedTask[] =>
       : [],
   );
 
-type Schedule = { revision: number; rota: Rota; tasks: StoredTask[] };
+type Schedule = { revision: number; rota: RotaHours; tasks: StoredTask[] };
 
 export function toDay(schedule: Schedule, date: LocalDate, present: Present, reader?: Reader): Day {
   const stored = schedule.tasks.filter((task) => task.date === date).sort(compareTasks);

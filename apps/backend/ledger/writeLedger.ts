@@ -12,9 +12,10 @@ import {
 import { toInstant } from "@shiftpoints/rules";
 import { type Placeholder, type SQL, sql } from "drizzle-orm";
 
-import { prepared, type Queryable, type Slot } from "../infra/database/database";
+import { isUnreachable, prepared, type Queryable, type Slot } from "../infra/database/database";
 import { raisedRevision } from "../lib/revision";
 import { deleteRows, insertRows, upsertRows } from "../lib/sqlRows";
+import { together } from "../lib/together";
 import type { LedgerRows } from "./ledgerRows";
 import type { SavePlan } from "./planSave";
 import { insertPushesSql, pushFactRows } from "./pushQueue";
@@ -51,17 +52,30 @@ const STEPS: Record<StepName, (rows: Placeholder, now: Placeholder) => SQL> = {
 };
 const STEP_NAMES = Object.keys(STEPS) as StepName[];
 
-const statementWith = (name: string, steps: StepName[]) =>
+/** Which of the listed members a statement claims, of those that are as they were read. */
+const CLAIMS = {
+  // The planner takes a list for ten ids, and for those it may read the whole table.
+  one: (ids: SQL, isAsRead: SQL) => sql`id = ${ids}[1] and ${isAsRead}`,
+  each: (ids: SQL, isAsRead: SQL) => sql`id = any(${ids}) and ${isAsRead}`,
+  // It waits for no lock, so one company's member never holds up another's.
+  allOrNone: (ids: SQL, isAsRead: SQL) => sql`
+    id = any(${ids}) and cardinality(${ids}) = (
+      select count(*) from (select distinct unnest(${ids})) listed(member_id), lateral (
+        select from memberships where id = listed.member_id and ${isAsRead}
+        for no key update skip locked) free)`,
+};
+type Claim = keyof typeof CLAIMS;
+
+const statementWith = (name: string, claim: Claim, steps: StepName[]) =>
   prepared(name, (db, slot: Slot<Values>) => {
     const member = sql`${slot("members")}::jsonb -> id::text`;
+    const isAsRead = sql`
+      revision = (${member} -> 'revision')::bigint and active = (${member} -> 'active')::boolean`;
     const claimed = db.$with("claimed").as(
       db
         .update(memberships)
         .set({ ...raisedRevision(slot("now")), typeTotals: sql`${member} -> 'typeTotals'` })
-        .where(sql`
-          id = any(${slot("membershipIds")}::uuid[])
-            and revision = (${member} -> 'revision')::bigint
-            and active = (${member} -> 'active')::boolean`)
+        .where(CLAIMS[claim](sql`(${slot("membershipIds")}::uuid[])`, isAsRead))
         .returning({ id: memberships.id }),
     );
     const writes = steps.map((step) => db.$with(step, {}).as(STEPS[step](slot(step), slot("now"))));
@@ -74,19 +88,17 @@ const statementWith = (name: string, steps: StepName[]) =>
 // A step costs its set-up even with no rows, so each mix of steps has a statement of its own.
 const statements = new Map<string, ReturnType<typeof statementWith>>();
 
-function statementFor(steps: StepName[]) {
-  const name = `writeLedger ${steps.map((step) => STEP_NAMES.indexOf(step))}`;
-  const statement = statements.get(name) ?? statementWith(name, steps);
+function statementFor(claim: Claim, steps: StepName[]) {
+  const name = `writeLedger ${claim} ${steps.map((step) => STEP_NAMES.indexOf(step))}`;
+  const statement = statements.get(name) ?? statementWith(name, claim, steps);
   statements.set(name, statement);
   return statement;
 }
 
-/**
- * Writes a plan in one statement. False if a member was changed since the ledger was read.
- * For one member nothing is then written; several members must therefore be locked beforehand.
- */
-export async function writeLedger(db: Queryable, { members, rows, after }: SavePlan) {
-  const steps = STEP_NAMES.filter((step) => rows[step].length > 0);
+/** One statement. False unless it claimed every member. */
+async function writePlans(db: Queryable, claim: Claim, plans: readonly SavePlan[]) {
+  const members = plans.flatMap((plan) => plan.members);
+  const steps = STEP_NAMES.filter((step) => plans.some(({ rows }) => rows[step].length > 0));
   const claims = members.map(({ id, revision, active, typeTotals }) => [
     id,
     { revision, active, typeTotals },
@@ -94,10 +106,38 @@ export async function writeLedger(db: Queryable, { members, rows, after }: SaveP
   const values: Values = {
     membershipIds: members.map(({ id }) => id),
     members: JSON.stringify(Object.fromEntries(claims)),
-    now: toInstant(after.present.now),
+    now: toInstant(Math.max(...plans.map(({ after }) => after.present.now))),
   };
-  for (const step of steps) values[step] = JSON.stringify(rows[step]);
+  for (const step of steps) {
+    values[step] = JSON.stringify(plans.flatMap<unknown>(({ rows }) => rows[step]));
+  }
 
-  const claimed = await statementFor(steps)(db, values);
+  const claimed = await statementFor(claim, steps)(db, values);
   return claimed.length === members.length;
+}
+
+/**
+ * Most of a small write's cost is its set-up and its commit, so completions that are ready at the
+ * same moment share them. False if nothing was written, and each must go alone.
+ */
+const writeTogether = together(async (db, plans: readonly SavePlan[]) => {
+  if (plans.length === 1) return [false];
+  const isWritten = await writePlans(db, "allOrNone", plans).catch((error) => {
+    if (isUnreachable(error)) throw error;
+    return false;
+  });
+  return plans.map(() => isWritten);
+});
+
+const isOneCompletion = ({ rows: { events } }: SavePlan) =>
+  events.length === 1 && events[0]?.kind === "completed";
+
+/**
+ * Writes a plan in one statement. False if a member was changed since the ledger was read.
+ * For one member nothing is then written; several members must therefore be locked beforehand.
+ */
+export async function writeLedger(db: Queryable, plan: SavePlan) {
+  if (plan.members.length > 1) return writePlans(db, "each", [plan]);
+  if (isOneCompletion(plan) && (await writeTogether(db, plan))) return true;
+  return writePlans(db, "one", [plan]);
 }

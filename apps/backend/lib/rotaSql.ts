@@ -1,4 +1,4 @@
-import type { LocalDate, Rota, ShiftPattern } from "@shiftpoints/rules";
+import type { LocalDate, Rota, RotaHours, ShiftPattern } from "@shiftpoints/rules";
 import { type Placeholder, type SQL, sql } from "drizzle-orm";
 
 import { jsonRows } from "./sqlJson";
@@ -21,20 +21,16 @@ const firstShiftOn = sql`least(
   (select min(holds_from) from shift_patterns where member_id = memberships.id and shifts <> '[]'),
   (select min(date) from rota_days where member_id = memberships.id and shifts <> '[]'))`;
 
-/** `span` is a select of one row with `first_date` and `last_date`. */
-const rotaWithin = (span: SQL) => sql<Rota>`(
-  select json_build_object(
-    'patterns', ${patternsFrom(sql`span.first_date`)},
-    'firstShiftOn', ${firstShiftOn},
-    'overrides', ${jsonRows(sql`
-      select date, shifts, away from rota_days
-      where member_id = memberships.id and date between span.first_date and span.last_date`)})
-  from (${span}) span)`;
+const patternsAndOverrides = (from: DateValue, to: DateValue) => sql`
+  'patterns', ${patternsFrom(from)},
+  'overrides', ${jsonRows(sql`
+    select date, shifts, away from rota_days
+    where member_id = memberships.id and date between ${from}::date and ${to}::date`)}`;
 
 export const rotaBetween = (from: DateValue, to: DateValue) =>
-  rotaWithin(sql`select ${from}::date as first_date, ${to}::date as last_date`);
+  sql<Rota>`json_build_object(${patternsAndOverrides(from, to)}, 'firstShiftOn', ${firstShiftOn})`;
 
 /** From the first to the last of an array of dates. */
-export const rotaAround = (dates: SQL) =>
-  rotaWithin(sql`
-    select min(listed) as first_date, max(listed) as last_date from unnest(${dates}) listed`);
+export const rotaAround = (dates: SQL) => sql<RotaHours>`(
+  select json_build_object(${patternsAndOverrides(sql`span.first_date`, sql`span.last_date`)})
+  from (select min(listed) as first_date, max(listed) as last_date from unnest(${dates}) listed) span)`;

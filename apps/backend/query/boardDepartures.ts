@@ -4,7 +4,8 @@ import { sql } from "drizzle-orm";
 
 import type { Slot } from "../infra/database/database";
 import { MANAGER } from "../ledger/flagView";
-import { isExcusedByDeparture, type StoredTask, storedTasks, toTask } from "../ledger/taskView";
+import type { PackedTasks } from "../ledger/packedTasks";
+import { isExcusedByDeparture, onMembersDays, storedTaskPacking, toTask } from "../ledger/taskView";
 import { nameInCompany } from "../lib/identitySql";
 import { byName } from "../lib/nameKey";
 import { jsonRows } from "../lib/sqlJson";
@@ -12,7 +13,7 @@ import { jsonRows } from "../lib/sqlJson";
 /** How far back it looks for those who are members now, who may have years of excused tasks. */
 const DAYS_FOR_A_MEMBER = sql.raw("30");
 
-type DepartureRow = Pick<Departure, "userId" | "displayName"> & { tasks: StoredTask[] };
+type DepartureRow = Pick<Departure, "userId" | "displayName"> & { packed: PackedTasks };
 
 export function departureRows(
   slot: Slot<{ companyId: CompanyId; date: LocalDate; isToday: boolean }>,
@@ -23,13 +24,14 @@ export function departureRows(
     ${isExcusedByDeparture} and t.date >= ${since} and t.excuse #> '{departure,isDismissed}' is null
       and t.flag is null and t.claims is null`;
   return jsonRows<DepartureRow>(sql`
-    select memberships.user_id as "userId", ${storedTasks(isUnsettled)} as tasks,
+    select memberships.user_id as "userId", ${storedTaskPacking.pack(onMembersDays(isUnsettled))} as packed,
       ${nameInCompany("memberships.user_id", "memberships.company_id")} as "displayName"
     from memberships
     where ${slot("isToday")}::boolean and memberships.company_id = ${slot("companyId")}`);
 }
 
-function toDeparture({ tasks, ...member }: DepartureRow, present: Present): Departure[] {
+function toDeparture({ packed, ...member }: DepartureRow, present: Present): Departure[] {
+  const tasks = storedTaskPacking.unpack(packed);
   const [latest] = tasks
     .flatMap(({ excuse }) => excuse ?? [])
     .sort((a, b) => compareText(b.at, a.at));

@@ -5,7 +5,6 @@ import {
   dateAt,
   datesOfWeek,
   earliestOpenDate,
-  type Instant,
   isOvernight,
   type LocalDate,
   laterOf,
@@ -23,36 +22,43 @@ import { notFound } from "../lib/apiError";
 import type { MemberKey } from "../lib/caller";
 import { rotaAround } from "../lib/rotaSql";
 import { countedAndExcusedTasks, countedTasks } from "../lib/taskSql";
-
-/** A task's deadline is ahead if it is due through the first date, or as a night the second. */
-type StillDue = { daysFrom: LocalDate; nightsFrom: LocalDate; now: Instant };
+import { askedPlace, readTogether } from "../lib/together";
 
 const scheduleFields = (dates: SQL) => ({
-  revision: memberships.revision,
+  revision: sql`memberships.revision`.mapWith(Number),
   rota: rotaAround(dates),
   tasks: storedTasks(sql`t.date = any(${dates})`),
 });
 
-/** A list of dates, and not an OR of conditions, so that each part is found by its own index. */
-const datesToRead = (slot: Slot<{ start: LocalDate } & StillDue>) => sql`array(
-  select ${slot("start")}::date + later from generate_series(0, 6) later
-  union all
+/**
+ * The dates asked for, and earlier ones with a deadline ahead: that of a task due through
+ * `daysFrom`, of a night due through `nightsFrom`, or a kept one. A list of dates, and not an OR of
+ * conditions, so that each part is found by its own index.
+ */
+const datesToRead = sql`asked.dates || array(
   select date from ${countedTasks}
-  where member_id = memberships.id and date < ${slot("start")} and ${isReopenedAfterItsDate}
-    and due_through >= ${slot("nightsFrom")} and (overnight or due_through >= ${slot("daysFrom")})
+  where member_id = memberships.id and date < asked.start and ${isReopenedAfterItsDate}
+    and due_through >= asked."nightsFrom" and (overnight or due_through >= asked."daysFrom")
   union all
   select date from ${countedAndExcusedTasks}
-  where member_id = memberships.id and kept_deadline > ${slot("now")}
-  union all
-  select ${slot("nightsFrom")}::date where ${slot("nightsFrom")}::date < ${slot("start")})`;
+  where member_id = memberships.id and kept_deadline > asked.now)`;
 
-const selectWeek = prepared(
-  "selectWeek",
-  (db, slot: Slot<MemberKey & { start: LocalDate } & StillDue>) =>
-    db
-      .select(scheduleFields(datesToRead(slot)))
-      .from(memberships)
-      .where(isMember(slot("companyId"), slot("userId"))),
+const selectWeek = readTogether(
+  "selectWeeks",
+  {
+    companyId: "uuid",
+    userId: "uuid",
+    start: "date",
+    dates: "date[]",
+    daysFrom: "date",
+    nightsFrom: "date",
+    now: "timestamptz",
+  },
+  (db, asked) =>
+    db.select({ place: askedPlace, ...scheduleFields(sql`memberships.dates`) }).from(sql`
+      ${asked}, lateral (
+        select id, user_id, revision, ${datesToRead} as dates from memberships
+        where user_id = asked."userId" and company_id = asked."companyId" offset 0) memberships`),
 );
 
 const selectDay = prepared("selectDay", (db, slot: Slot<MemberKey & { date: LocalDate }>) =>
@@ -62,15 +68,10 @@ const selectDay = prepared("selectDay", (db, slot: Slot<MemberKey & { date: Loca
     .where(isMember(slot("companyId"), slot("userId"))),
 );
 
-function toSchedule([row]: Awaited<ReturnType<typeof selectDay>>) {
-  if (!row) throw notFound("Member");
-  return row;
-}
-
 /** The week that holds a date, and the earlier days whose work can still be done in it. */
 export async function readWeek(
   db: Queryable,
-  member: MemberKey,
+  { companyId, userId }: MemberKey,
   date: LocalDate,
   present: Present,
   reader: Reader,
@@ -79,12 +80,23 @@ export async function readWeek(
   const daysFrom = laterOf(present.today, start);
   const nightsFrom = laterOf(earliestOpenDate(true, present), addDays(start, -1));
   const now = toInstant(present.now);
-  const rows = await selectWeek(db, { start, daysFrom, nightsFrom, now, ...member });
-  const schedule = toSchedule(rows);
+  const week = datesOfWeek(start);
+  const lastNight = nightsFrom < start ? [nightsFrom] : [];
+  const dates = [...lastNight, ...week];
+  const schedule = await selectWeek(db, {
+    companyId,
+    userId,
+    start,
+    dates,
+    daysFrom,
+    nightsFrom,
+    now,
+  });
+  if (!schedule) throw notFound("Member");
 
   const dayOn = (day: LocalDate) => toDay(schedule, day, present, reader);
   const earlierDates = schedule.tasks.filter((task) => task.date < start).map((task) => task.date);
-  if (nightsFrom < start) earlierDates.push(nightsFrom);
+  earlierDates.push(...lastNight);
   const isKeptOpen = ({ keptDeadline }: Task) =>
     keptDeadline && dateAt(Date.parse(keptDeadline), present.zone) >= daysFrom;
   // A night shift is still being worked on Monday, even if none of Sunday's tasks is of the night.
@@ -93,7 +105,7 @@ export async function readWeek(
     tasks.some((task) => task.overnight || task.dueThrough >= daysFrom || isKeptOpen(task));
   return {
     start,
-    days: datesOfWeek(start).map(dayOn),
+    days: week.map(dayOn),
     earlierDays: [...new Set(earlierDates)].sort().map(dayOn).filter(lastsIntoWeek),
   };
 }
@@ -105,6 +117,7 @@ export async function readDay(
   present: Present,
   reader: Reader,
 ): Promise<Day> {
-  const schedule = toSchedule(await selectDay(db, { date, ...member }));
+  const [schedule] = await selectDay(db, { date, ...member });
+  if (!schedule) throw notFound("Member");
   return toDay(schedule, date, present, reader);
 }

@@ -6,7 +6,7 @@ import type {
   Instant,
   LocalDate,
   LocalTime,
-  Rota,
+  RotaHours,
 } from "@shiftpoints/rules";
 import { type SQL, sql } from "drizzle-orm";
 
@@ -49,7 +49,7 @@ export type PushFacts = {
   undone: (DeadlineFacts & { zone: string })[];
   rotaNews: RotaNews | null;
   /** Covers the dates of `rotaNews`. */
-  rota: Rota | null;
+  rota: RotaHours | null;
 };
 
 /** Of the task `t`: its assignee's flag, or a former assignee's claim. */

@@ -8,7 +8,7 @@ import {
   type LocalDate,
   patternOn,
   poolDays,
-  type Rota,
+  type RotaHours,
   rotaOn,
   type ShiftHours,
   startDateOf,
@@ -76,7 +76,7 @@ function shiftsText(shifts: WeeklyShift[]) {
 }
 
 /** "Thu 7 Jan to Sat 9 Jan away · Mon 11 Jan 10:00–14:00" */
-function daysText(dates: LocalDate[], rota: Rota) {
+function daysText(dates: LocalDate[], rota: RotaHours) {
   const runs: (DateRange & { duty: string })[] = [];
   for (const date of dates) {
     const { shifts, away } = rotaOn(date, rota);

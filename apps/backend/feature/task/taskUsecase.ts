@@ -39,9 +39,9 @@ export function taskWithItsDay(
   id: TaskId,
   reader: Reader,
 ): { task: Task; day: Day } {
-  const member = onlyRow([...ledger.members.values()]);
+  const { revision, rota } = onlyRow([...ledger.members.values()]);
   const task = toTask(existingTask(ledger, id), ledger.present, reader);
-  const schedule = { ...member, tasks: [...ledger.tasks.values()] };
+  const schedule = { revision, rota, tasks: [...ledger.tasks.values()] };
   return { task, day: toDay(schedule, task.date, ledger.present, reader) };
 }
 
@@ -134,7 +134,8 @@ export function createTaskUsecase(services: Pick<Services, "database" | "clock">
       // Work that came too late has left a flag, and is refused all the same.
       if (!stored.completedAt) throw refusalOf("too_late", stored, after.present);
       const revisionBefore = onlyRow([...before.members.values()]).revision;
-      return { ...taskWithItsDay(after, id, caller), revisionBefore };
+      const { task, day } = taskWithItsDay(after, id, caller);
+      return { task, day, revisionBefore };
     },
   };
 }

@@ -31,10 +31,12 @@ export type Slot<Values> = (name: keyof Values & string) => Placeholder;
 
 type Prepared<Result> = { execute: (values: Record<string, unknown>) => Promise<Result> };
 
+export type Preparable<Result> = { prepare: (name: string) => Prepared<Result> };
+
 /** A statement that is built, parsed and planned once per connection. */
 export function prepared<Values extends Record<string, unknown>, Result>(
   name: string,
-  build: (db: Queryable, slot: Slot<Values>) => { prepare: (name: string) => Prepared<Result> },
+  build: (db: Queryable, slot: Slot<Values>) => Preparable<Result>,
 ) {
   const statements = new WeakMap<Queryable, Prepared<Result>>();
   return (db: Queryable, values: Values): Promise<Result> => {

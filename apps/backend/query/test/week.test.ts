@@ -89,3 +89,44 @@ test("Sunday's night comes with the next week, beforehand and until Monday noon"
   api.clock.set("2027-01-11T12:00:00Z");
   expect(await nextWeek()).toEqual([]);
 });
+
+test("requests that come at once each get their own answer, and nothing of another company", async () => {
+  const people = [];
+  for (const name of ["Ana", "Bo", "Cy"]) {
+    const person = await api.createCompany({ manager: name });
+    people.push({ ...person, task: await api.assign(person, person, { title: name }) });
+  }
+  const [ana, bo, cy] = people;
+  const askerAndOwner = [
+    [ana, ana],
+    [ana, bo],
+    [bo, bo],
+    [cy, ana],
+    [cy, cy],
+    [ana, ana],
+  ];
+  const askAll = (route) =>
+    Promise.all(askerAndOwner.map(([asker, owner]) => api.call(asker, route(owner))));
+  const named = (day) => day?.tasks.map((task) => `${task.title} by ${task.assignerName}`).join();
+  const expected = ["Ana by Ana", undefined, "Bo by Bo", undefined, "Cy by Cy", "Ana by Ana"];
+
+  const weeks = await askAll(({ userId }) => `GET /week?userId=${userId}`);
+  const completions = await askAll(({ task }) => `POST /tasks/${task.id}/complete`);
+
+  expect(weeks.map(({ status }) => status)).toEqual([200, 404, 200, 404, 200, 200]);
+  expect(weeks.map(({ body }) => named(body.days?.[2]))).toEqual(expected);
+  expect(completions.map(({ body }) => named(body.day))).toEqual(expected);
+});
+
+test.each(["000", "100", "120", "003"])(
+  "a task given at .%s is read as it was saved",
+  async (ms) => {
+    const maria = await api.createCompany();
+    api.clock.set(`2027-01-06T13:00:00.${ms}Z`);
+    const task = await api.assign(maria, maria, { title: 'a "b" \\ ñ 🧹', description: "" });
+
+    const [read] = (await api.ok(maria, "GET /week")).days[2].tasks;
+
+    expect(read).toEqual({ ...task, givenAt: `2027-01-06T13:00:00.${ms}Z` });
+  },
+);

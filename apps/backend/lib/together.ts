@@ -1,0 +1,54 @@
+import DataLoader from "dataloader";
+import { type SQL, sql } from "drizzle-orm";
+
+import { type Preparable, prepared, type Queryable, type Slot } from "../infra/database/database";
+
+/** Few, so that the server can answer some requests while the database reads for the next. */
+const MOST_TOGETHER = 4;
+
+/**
+ * Hands the calls that are made at the same moment to `runAll`, which gives a result for each.
+ * No call waits for others to come, and nothing is cached.
+ */
+export function together<Item, Result>(
+  runAll: (db: Queryable, items: readonly Item[]) => Promise<Result[]>,
+) {
+  const options = { cache: false, maxBatchSize: MOST_TOGETHER };
+  const loaders = new WeakMap<Queryable, DataLoader<Item, Result>>();
+  return (db: Queryable, item: Item): Promise<Result> => {
+    const loader =
+      loaders.get(db) ?? new DataLoader<Item, Result>((items) => runAll(db, items), options);
+    loaders.set(db, loader);
+    return loader.load(item);
+  };
+}
+
+/** A field for the select of `readTogether`: which of the requests a row answers. */
+export const askedPlace = sql<number>`asked.place`;
+
+/**
+ * A small read of one row or none. Requests that come to it at the same moment share a statement,
+ * and so the cost of setting it up.
+ *
+ * `build` selects from `asked`, a table with a row for each request and columns of these SQL types.
+ * Values must be valid for their types, or the statement fails for all who share it.
+ */
+export function readTogether<Column extends string, Row extends { place: number }>(
+  name: string,
+  columnTypes: Record<Column, string>,
+  build: (db: Queryable, asked: SQL) => Preparable<Row[]>,
+) {
+  type Asked = Record<Column, string | string[]>;
+
+  const columns = Object.entries(columnTypes).map(([column, type]) => `"${column}" ${type}`);
+  const shape = sql.raw(`asked(place int, ${columns.join(", ")})`);
+  const select = prepared(name, (db, slot: Slot<{ asked: string }>) =>
+    build(db, sql`jsonb_to_recordset(${slot("asked")}::jsonb) as ${shape}`),
+  );
+
+  return together(async (db, requests: readonly Asked[]) => {
+    const asked = JSON.stringify(requests.map((request, place) => ({ place, ...request })));
+    const rows = await select(db, { asked });
+    return requests.map((_, place) => rows.find((row) => row.place === place));
+  });
+}

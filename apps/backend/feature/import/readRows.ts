@@ -11,7 +11,7 @@ import {
 
 import { nameKey } from "../../lib/nameKey";
 import { provenDateOrder, readDate, readTime, readWholeNumber, readYesOrNo } from "./cellValues";
-import type { TableRow } from "./readTable";
+import type { TableRow } from "./tableRows";
 
 export type Person = { userId: UserId; email: string; displayName: string; active: boolean };
 export type Named = { people: Person[]; types: Pick<TaskType, "id" | "name">[] };

@@ -1,69 +1,64 @@
-import { strFromU8, Unzip, UnzipInflate, zipSync } from "fflate";
-import { readSheet } from "read-excel-file/node";
+import { read, type WorkBook } from "@e965/xlsx";
+import { zipSync } from "fflate";
 
 import { ApiError, invalidField } from "../../lib/apiError";
+import { hasHeader } from "./hasHeader";
+import { readSheet } from "./readSheet";
+import type { Table } from "./table";
+import { unpackXml } from "./unpackXml";
+import { unreadable } from "./unreadable";
 
-const MOST_UNPACKED_MB = 16;
-const MOST_PARTS = 1000;
-/** Small enough that one step cannot unpack far past the limit. */
-const STEP_BYTES = 4096;
+/** SheetJS reads which tab of an xlsx file was in view, but its types leave that out. */
+type Workbook = WorkBook & { Workbook?: { WBView?: { activeTab?: number }[] } };
 
-/** Counts what really comes out, since a zip can lie about its sizes. */
-function unpack(zip: Uint8Array): Record<string, Uint8Array> {
-  const parts = new Map<string, Uint8Array[]>();
-  let size = 0;
-  const unzip = new Unzip((part) => {
-    if (!/\.(xml|rels)$/.test(part.name)) return;
-    const chunks: Uint8Array[] = [];
-    parts.set(part.name, chunks);
-    part.ondata = (error, chunk) => {
-      if (error) throw error;
-      size += chunk.length;
-      chunks.push(chunk);
-    };
-    part.start();
-  });
-  unzip.register(UnzipInflate);
+const ZIP_SIGNATURE = "504b0304";
+const XLS_SIGNATURE = "d0cf11e0";
+const signatureOf = (file: Uint8Array) => Buffer.from(file.subarray(0, 4)).toString("hex");
 
-  for (let at = 0; at < zip.length; at += STEP_BYTES) {
-    unzip.push(zip.subarray(at, at + STEP_BYTES), at + STEP_BYTES >= zip.length);
-    if (size > MOST_UNPACKED_MB * 1024 * 1024 || parts.size > MOST_PARTS) {
-      throw invalidField("body", `The workbook can unpack to at most ${MOST_UNPACKED_MB} MB`);
-    }
-  }
-  return Object.fromEntries([...parts].map(([name, chunks]) => [name, Buffer.concat(chunks)]));
+export const isWorkbook = (file: Uint8Array): boolean =>
+  [ZIP_SIGNATURE, XLS_SIGNATURE].includes(signatureOf(file));
+
+/** Packs a zip anew, so that SheetJS gets only what was measured. */
+function measured(zip: Uint8Array): Uint8Array {
+  const parts = unpackXml(zip);
+  // SheetJS would read it, but without knowing which of its rows and sheets are hidden.
+  if (parts["content.xml"]) throw unreadable.openDocument();
+  return zipSync(parts, { level: 0 });
 }
 
-/** The address of a row or a cell that lies beyond AZ9999. */
-const FAR_ADDRESS = /<(\w+:)?(row|c)\s([^<>]*?\s)?r\s*=\s*["'](?!A?[A-Z]?\d{1,4}["'])/;
-
-/** The reader fills in every cell up to the farthest, so one stray cell could take gigabytes. */
-function checkExtent(part: Uint8Array) {
-  const xml = strFromU8(part, true);
-  if (xml.includes("sheetData") && FAR_ADDRESS.test(xml)) {
-    const advice = "Copy the tasks to a new workbook, or save them as CSV.";
-    throw invalidField("body", `The workbook has cells beyond AZ9999. ${advice}`);
-  }
-}
-
-/** A date or time cell has no zone. The reader puts it in UTC's fields, whatever the server's. */
-function textOf(value: unknown): string {
-  if (!(value instanceof Date)) return String(value ?? "");
-  const toTheMinute = new Date(Math.round(value.getTime() / 60_000) * 60_000).toISOString();
-  const isTimeAlone = toTheMinute < "1905";
-  return toTheMinute.slice(isTimeAlone ? 11 : 0, 16);
-}
-
-/** The cells of an xlsx file's first sheet, as text. */
-export async function readWorkbook(file: Uint8Array): Promise<string[][]> {
+function openWorkbook(file: Uint8Array): Workbook {
   try {
-    const parts = unpack(file);
-    Object.values(parts).forEach(checkExtent);
-    // The reader gets only what was checked. Trimming would go through a shared text once a cell.
-    const rows = await readSheet(Buffer.from(zipSync(parts, { level: 0 })), { trim: false });
-    return rows.map((row) => row.map(textOf));
+    return read(Buffer.from(signatureOf(file) === ZIP_SIGNATURE ? measured(file) : file), {
+      cellDates: true,
+      // Hidden rows come only with the styles.
+      cellStyles: true,
+      cellFormula: false,
+      cellHTML: false,
+    });
   } catch (error) {
-    if (error instanceof ApiError) throw error;
-    throw invalidField("body", "The file could not be read. Save it as xlsx or CSV.");
+    throw error instanceof ApiError ? error : unreadable.damaged();
   }
+}
+
+/** The chosen sheet, or the one that was in view. If that has no header, the first that has one. */
+export function readWorkbook(file: Uint8Array, chosenSheet?: string): Table {
+  const { SheetNames: names, Sheets: contents, Workbook: settings } = openWorkbook(file);
+  const sheets = names.filter((_, at) => !settings?.Sheets?.[at]?.Hidden);
+
+  function tableOf(sheet = ""): Table {
+    const content = contents[sheet];
+    if (!content) throw unreadable.damaged();
+    return { ...readSheet(content), sheets, sheet, encoding: null };
+  }
+
+  if (chosenSheet) {
+    if (sheets.includes(chosenSheet)) return tableOf(chosenSheet);
+    throw invalidField("sheet", "The workbook shows no sheet of this name");
+  }
+
+  const activeName = names[settings?.WBView?.[0]?.activeTab ?? 0];
+  const inView = tableOf(sheets.find((name) => name === activeName) ?? sheets[0]);
+  if (hasHeader(inView.lines)) return inView;
+  const withHeader = sheets.find((name) => contents[name] && hasHeader(tableOf(name).lines));
+  return withHeader ? tableOf(withHeader) : inView;
 }

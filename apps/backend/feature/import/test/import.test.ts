@@ -164,13 +164,10 @@ test("what is past a limit, or is no table, is refused in words", async () => {
   const parts = unzipSync(await workbook());
   const sheet = "xl/worksheets/sheet1.xml";
   const withSheet = (xml) => zipSync({ ...parts, [sheet]: strToU8(xml) });
-  const farCell =
-    '<worksheet><sheetData><row r="9"><c t="n" r="XFD9"><v>1</v></c></row></sheetData></worksheet>';
   const rows = (count) => Array.from({ length: count }, (_, at) => ROW.replace("Café", `R${at}`));
 
   for (const [file, words] of [
     [withSheet(" ".repeat(40_000_000)), "at most 16 MB"],
-    [withSheet(farCell), "beyond AZ9999"],
     [(await workbook()).subarray(0, 500), "could not be read"],
     [csv(...rows(2001)), "at most 2000 tasks"],
     [csv(...rows(201)), "Row 202, date: A member can have at most 200"],

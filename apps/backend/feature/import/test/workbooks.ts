@@ -1,3 +1,4 @@
+import { utils, write } from "@e965/xlsx";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import writeWorkbook from "write-excel-file/node";
 
@@ -9,4 +10,25 @@ export async function sharedStringWorkbook(text = "x".repeat(2 ** 20), rowCount 
   const parts = unzipSync(await writeWorkbook([header, ...rows]).toBuffer());
   const strings = strFromU8(parts["xl/sharedStrings.xml"]).replace("SHARED", text);
   return zipSync({ ...parts, "xl/sharedStrings.xml": strToU8(strings) });
+}
+
+/** `more` holds SheetJS's settings of a sheet, such as "!rows" and "!merges". */
+export const sheetOf = (rows, more = {}) => ({ ...utils.aoa_to_sheet(rows), ...more });
+
+export function workbookOf(
+  sheets,
+  { hidden = [] as string[], date1904 = false, writing = {} } = {},
+) {
+  const SheetNames = Object.keys(sheets);
+  const Sheets = SheetNames.map((name) => ({ Hidden: hidden.includes(name) ? 1 : 0 }) as const);
+  const book = { SheetNames, Sheets: sheets, Workbook: { Sheets, WBProps: { date1904 } } };
+  return write(book, { type: "buffer", bookSST: true, ...writing });
+}
+
+/** Changes one XML part of a workbook, for what the writer cannot write. */
+export function edited(workbook, part: string, from: string | RegExp, to: string) {
+  const parts = unzipSync(workbook);
+  const xml = strFromU8(parts[part]);
+  if (xml.replace(from, to) === xml) throw new Error(`${part} has no ${from}`);
+  return zipSync({ ...parts, [part]: strToU8(xml.replace(from, to)) });
 }

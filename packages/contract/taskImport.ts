@@ -17,11 +17,24 @@ export const IMPORT_COLUMNS = [
 ] as const;
 export type ImportColumn = (typeof IMPORT_COLUMNS)[number];
 
+/** An optional text for each column, with a name such as `titleColumn` or `pointsValue`. */
+function textPerColumn<Ending extends string>(ending: Ending, meaning: string) {
+  const text = z.optional(z.string()).check(z.describe(meaning));
+  const fields = IMPORT_COLUMNS.map((column) => [column + ending, text]);
+  return Object.fromEntries(fields) as Record<`${ImportColumn}${Ending}`, typeof text>;
+}
+
 export const importQuery = z.object({
   save: z.optional(z.enum(["true", "false", ""], "save must be true or false")),
   dateOrder: z
     .optional(z.enum(["dayFirst", "monthFirst"], "dateOrder must be dayFirst or monthFirst"))
     .check(z.describe("How to read a date such as 03/04/2027. Needed only if no row decides it.")),
+  sheet: z.optional(z.string()).check(z.describe("One of `sheets`, in place of the one in view.")),
+  encoding: z
+    .optional(z.string())
+    .check(z.describe("How to read text that is not Unicode, such as `windows-1250`.")),
+  ...textPerColumn("Column", "The heading that this column has in the file. Empty for none."),
+  ...textPerColumn("Value", "One value for all rows, where the file lacks this column."),
 });
 export type ImportQuery = z.infer<typeof importQuery>;
 export type DateOrder = NonNullable<ImportQuery["dateOrder"]>;
@@ -32,6 +45,9 @@ const importErrorSchema = z.object({
   message: z.string(),
 });
 export type ImportError = z.infer<typeof importErrorSchema>;
+
+const name = z._default(z.nullable(z.string()), null);
+const names = z._default(z.array(z.string()), []);
 
 export const importedSchema = z.object({
   tasks: z
@@ -44,5 +60,15 @@ export const importedSchema = z.object({
     .check(z.describe("The rows that equal a stored task, or an earlier row.")),
   errors: z.array(importErrorSchema),
   needsDateOrder: z.boolean(),
+  sheets: names.check(z.describe("A workbook's visible sheets.")),
+  sheet: name.check(z.describe("The sheet that was read. Null for text.")),
+  encoding: name.check(z.describe("How text was read, such as `utf-8`. Null for a workbook.")),
+  hiddenRows: z._default(count, 0).check(z.describe("How many rows were left out as hidden.")),
+  totalRows: z._default(z.array(count), []).check(z.describe("The rows left out as totals.")),
+  headings: names.check(z.describe("All of the file's headings.")),
+  ignoredColumns: names.check(z.describe("The headings of the columns that were not read.")),
+  missingColumns: z
+    ._default(z.array(z.enum(IMPORT_COLUMNS)), [])
+    .check(z.describe("The required columns that have neither a heading nor a value.")),
 });
 export type Imported = z.infer<typeof importedSchema>;

@@ -1,64 +1,30 @@
-import { type DateOrder, withPlainDigits } from "@shiftpoints/contract";
-import type { LocalDate, LocalTime } from "@shiftpoints/rules";
-import { DateTime } from "luxon";
+import { withPlainDigits } from "@shiftpoints/contract";
+import type { LocalTime } from "@shiftpoints/rules";
+import { deburr } from "es-toolkit/string";
+import parseDuration from "parse-duration";
 
 import { nameKey } from "../../lib/nameKey";
+import type { Cell } from "./table";
 
 // Each reader takes a cell as people and spreadsheets write it, and gives null for anything else.
 
-const plain = (cell: string) => nameKey(withPlainDigits(cell));
+/** Longer than any name, address or value. */
+const MOST_CHARACTERS_READ = 400;
 
-function readAs(text: string, formats: string[]): DateTime<true> | null {
-  for (const format of formats) {
-    const read = DateTime.fromFormat(text, format, { zone: "utc", locale: "en-US" });
-    if (read.isValid) return read;
-  }
-  return null;
-}
+/** Without case, accents or spare spaces. */
+export const plain = (cell: string) =>
+  deburr(nameKey(withPlainDigits(cell.trim().slice(0, MOST_CHARACTERS_READ))));
 
-/** A date cell may carry a time of day, and a weekday before it. */
-const dateTextOf = (cell: string) =>
-  plain(cell)
-    .replace(/[t ]\d{1,2}:\d\d(:\d\d)?( ?[ap]m)?$/, "")
-    .replace(/^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /, "");
+/** Short enough to be shown. */
+export const shortened = (cell: string) => [...cell.slice(0, 120)].slice(0, 60).join("");
 
-const dateOf = (year: string, month: string, day: string): LocalDate | null =>
-  DateTime.utc(Number(year.padStart(4, "20")), Number(month), Number(day)).toISODate();
+const TIME = /^(\d\d?)(?:[:.,h]?(\d\d)(?::00(?:\.0+)?)?)? ?(?:([ap])\.? ?m\.?|h)?$/;
 
-const YEAR_FIRST = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)$/;
-const YEAR_LAST = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|\d\d)$/;
-const WITH_MONTH_NAME = ["d MMM yyyy", "d MMMM yyyy", "MMM d yyyy", "MMMM d yyyy", "d MMM yy"];
-
-/** What a date cell says in each order. The two differ only for a date such as 03/04/2027. */
-export function readDate(cell: string): Record<DateOrder, LocalDate | null> {
-  const text = dateTextOf(cell);
-  const [, first, separator, second, lastYear] = text.match(YEAR_LAST) ?? [];
-  if (first && second && lastYear) {
-    const dayFirst = dateOf(lastYear, second, first);
-    // Nobody writes the month first with dots.
-    return { dayFirst, monthFirst: separator === "." ? dayFirst : dateOf(lastYear, first, second) };
-  }
-  const [, year, month, day] = text.match(YEAR_FIRST) ?? [];
-  const date =
-    year && month && day
-      ? dateOf(year, month, day)
-      : (readAs(text.replace(/[-,. ]+/g, " "), WITH_MONTH_NAME)?.toISODate() ?? null);
-  return { dayFirst: date, monthFirst: date };
-}
-
-/** The order that the file's own dates prove, if they prove one and not the other. */
-export function provenDateOrder(dates: ReturnType<typeof readDate>[]): DateOrder | undefined {
-  const isDayFirst = dates.some((date) => date.dayFirst && !date.monthFirst);
-  const isMonthFirst = dates.some((date) => date.monthFirst && !date.dayFirst);
-  if (isDayFirst === isMonthFirst) return undefined;
-  return isDayFirst ? "dayFirst" : "monthFirst";
-}
-
-const TIME = /^(\d\d?)(?:[:.h]?(\d\d)(?::00)?)? ?(?:([ap])\.? ?m\.?|h)?$/;
-
-export function readTime(cell: string): LocalTime | null {
+export function readTime({ text, number }: Cell): LocalTime | null {
+  // The number 0.25 could be 00:25, or 06:00 that has lost its format.
+  if (number && number < 1) return null;
   const [, hours, minutes = "00", half] =
-    plain(cell)
+    plain(text)
       .replace(/^[\d-]{10}[t ]/, "")
       .match(TIME) ?? [];
   let hour = Number(hours);
@@ -67,13 +33,35 @@ export function readTime(cell: string): LocalTime | null {
   return hour < 24 && minutes < "60" ? `${String(hour).padStart(2, "0")}:${minutes}` : null;
 }
 
-/** "30", "30.00" or "30 min". Three zeros could be thousands, and are refused. */
+/** A formula's result may be a hair off. */
+function asWhole(value: number | null): number | null {
+  return value !== null && Math.abs(value - Math.round(value)) < 1e-6 ? Math.round(value) : null;
+}
+
+/** "30", "30.00", "3.00E+01" or "30 pts". Three decimals could be thousands, and are refused. */
 export function readWholeNumber(cell: string): number | null {
-  const digits = plain(cell).match(/^\+?(\d+)([.,]00?)? ?(min|mins|minutes|pts|points)?$/)?.[1];
-  return digits ? Number(digits) : null;
+  if (/^\d(\.\d+)?e\+0\d$/.test(plain(cell))) return asWhole(Number(plain(cell)));
+  const [, whole, decimals = "0"] =
+    plain(cell).match(/^\+?(\d+)(?:[.,](\d+))? ?(?:pts|points|puntos)?$/) ?? [];
+  return whole && decimals.length !== 3 ? asWhole(Number(`${whole}.${decimals}`)) : null;
+}
+
+// The library passes over what it does not know, and would add up "20-30 min". It gets only these.
+const CLOCK_DURATION = /^(\d\d?:[0-5]\d)(:00)?( ?h)?$/;
+const WORDED_DURATION =
+  /^\+?(\d+([.,]\d\d?)? ?(h|hrs?|hours?|horas?) ?)?(\d+([.,]00?)? ?(m|mins?|minut[eo]s?)?)?\.?$/;
+
+/** "30", "30m", "1h30", "1,5 horas" or "0:30". */
+export function readMinutes(cell: string): number | null {
+  const text = plain(cell);
+  const [, clock] = text.match(CLOCK_DURATION) ?? [];
+  if (clock) return asWhole(parseDuration(`${clock} h`, "m"));
+  if (!WORDED_DURATION.test(text)) return readWholeNumber(text);
+  const inItsSpelling = text.replaceAll(",", ".").replace(/([hm])[a-z]+/g, "$1");
+  return asWhole(parseDuration(inItsSpelling, "m"));
 }
 
 export function readYesOrNo(cell: string): boolean | null {
-  if (["yes", "y", "true", "1", "x"].includes(plain(cell))) return true;
-  return ["no", "n", "false", "0", ""].includes(plain(cell)) ? false : null;
+  if (["yes", "y", "true", "1", "x", "si", "verdadero"].includes(plain(cell))) return true;
+  return ["no", "n", "false", "0", "", "falso"].includes(plain(cell)) ? false : null;
 }

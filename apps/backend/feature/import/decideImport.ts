@@ -6,17 +6,18 @@ import { decideAssignment } from "../../ledger/decideManagerChanges";
 import { createDayRoom, dayIsFull, type Ledger, type TaskChange } from "../../ledger/ledger";
 import type { Catalog } from "../../ledger/taskRepository";
 import { ApiError } from "../../lib/apiError";
+import { newRowsOf, type TaskVersion } from "./knownRows";
 import { columnOf, type RowTask } from "./readRows";
 
-type Alike = Pick<RowTask, "assigneeId" | "date" | "start" | "title">;
-
-const sameTaskKey = (task: Alike) =>
-  task.assigneeId + task.date + task.start + task.title.normalize();
-
 /** Assigns each row's task, unless it is there already, so a file can be sent twice. */
-export function decideImport(ledger: Ledger, catalog: Catalog, rowTasks: RowTask[]) {
+export function decideImport(
+  ledger: Ledger,
+  catalog: Catalog,
+  rowTasks: RowTask[],
+  formerVersions: TaskVersion[],
+) {
   // Excused ones too, so that they do not come back with the file.
-  const known = new Set([...ledger.tasks.values()].map(sameTaskKey));
+  const newRows = new Set(newRowsOf(rowTasks, [...ledger.tasks.values(), ...formerVersions]));
   const room = createDayRoom(ledger);
 
   const changes: TaskChange[] = [];
@@ -26,7 +27,7 @@ export function decideImport(ledger: Ledger, catalog: Catalog, rowTasks: RowTask
 
   for (const rowTask of rowTasks) {
     const { row } = rowTask;
-    if (known.has(sameTaskKey(rowTask))) {
+    if (!newRows.has(rowTask)) {
       skipped.push(row);
     } else {
       try {
@@ -34,7 +35,6 @@ export function decideImport(ledger: Ledger, catalog: Catalog, rowTasks: RowTask
         const task = { ...rowTask, id: randomUUID() as TaskId };
         changes.push(...decideAssignment(ledger, catalog, task));
         tasks.push(task);
-        known.add(sameTaskKey(task));
         room.take(task);
       } catch (error) {
         if (!(error instanceof ApiError)) throw error;

@@ -1,5 +1,6 @@
 import type { CompanyId, ImportError, importRoutes } from "@shiftpoints/contract";
 import { memberships, users } from "@shiftpoints/infra/schema";
+import { presentAt } from "@shiftpoints/rules";
 import { eq } from "drizzle-orm";
 
 import type { Queryable } from "../../infra/database/database";
@@ -10,6 +11,7 @@ import type { Handlers } from "../../lib/handlers";
 import { memberEmail, memberName } from "../../lib/identitySql";
 import type { Services } from "../../lib/services";
 import { decideImport } from "./decideImport";
+import { readFormerVersions } from "./formerVersions";
 import { createReaderPool } from "./reader/readerPool";
 import type { FileToRead, TasksRead } from "./readTasks";
 
@@ -44,11 +46,12 @@ export function importHandlers(services: Services): Handlers<typeof importRoutes
   return {
     "POST /tasks/import": async ({ caller, query, body }) => {
       const { types } = await readCatalog(db, caller);
-      const named = { types, people: await readPeople(db, caller.companyId) };
-      const { dateOrder } = query;
-      const read = await readInTurn(caller.companyId, { file: body, named, dateOrder });
+      const { today } = presentAt(services.clock(), caller.zone);
+      const named = { types, today, people: await readPeople(db, caller.companyId) };
+      const read = await readInTurn(caller.companyId, { file: body, named, query });
       // A type may have been retired while the file waited.
       const catalog = await readCatalog(db, caller);
+      const formerVersions = await readFormerVersions(db, caller.companyId, read.tasks);
       const isPreview = query.save !== "true";
 
       const scope = { taskIds: [], days: read.tasks };
@@ -57,7 +60,7 @@ export function importHandlers(services: Services): Handlers<typeof importRoutes
         caller,
         scope,
         (ledger) => {
-          const decided = decideImport(ledger, catalog, read.tasks);
+          const decided = decideImport(ledger, catalog, read.tasks, formerVersions);
           const errors = [...read.errors, ...decided.errors].sort((a, b) => a.row - b.row);
           if (!isPreview) refuseIfAny(errors);
           return { ...decided, errors, changes: isPreview ? [] : decided.changes };
@@ -67,7 +70,7 @@ export function importHandlers(services: Services): Handlers<typeof importRoutes
         tasks: isPreview ? tasks.map((task) => ({ ...task, id: undefined })) : tasks,
         skipped,
         errors,
-        needsDateOrder: read.needsDateOrder,
+        ...read.about,
       };
     },
   };

@@ -8,13 +8,22 @@ import {
   type TaskType,
   type UserId,
 } from "@shiftpoints/contract";
+import type { LocalDate } from "@shiftpoints/rules";
 
 import { nameKey } from "../../lib/nameKey";
-import { provenDateOrder, readDate, readTime, readWholeNumber, readYesOrNo } from "./cellValues";
+import { provenDateOrder, readDate } from "./cellDates";
+import {
+  plain,
+  readMinutes,
+  readTime,
+  readWholeNumber,
+  readYesOrNo,
+  shortened,
+} from "./cellValues";
 import type { TableRow } from "./tableRows";
 
 export type Person = { userId: UserId; email: string; displayName: string; active: boolean };
-export type Named = { people: Person[]; types: Pick<TaskType, "id" | "name">[] };
+export type Named = { people: Person[]; types: Pick<TaskType, "id" | "name">[]; today: LocalDate };
 export type RowTask = Imported["tasks"][number];
 
 const COLUMN_OF_FIELD: Record<string, ImportColumn> = {
@@ -26,10 +35,10 @@ const COLUMN_OF_FIELD: Record<string, ImportColumn> = {
 export const columnOf = (field: string): string => COLUMN_OF_FIELD[field] ?? field;
 
 /** Who each address and name fits. A removed member's name fits only if no present one has it. */
-function peopleByName(people: Person[]): Map<string, Person[]> {
+function peopleByName(people: Person[], keyOf: (name: string) => string): Map<string, Person[]> {
   const fitting = new Map<string, Person[]>();
   for (const person of people.toSorted((a, b) => Number(b.active) - Number(a.active))) {
-    for (const key of new Set([person.email, person.displayName].map(nameKey))) {
+    for (const key of new Set([person.email, person.displayName].map(keyOf))) {
       const others = fitting.get(key) ?? [];
       if (person.active || !others[0]?.active) fitting.set(key, [...others, person]);
     }
@@ -37,13 +46,22 @@ function peopleByName(people: Person[]): Map<string, Person[]> {
   return fitting;
 }
 
-const quoted = (cell: string) => `"${isolated([...cell].slice(0, 60).join(""))}"`;
+/** Without accents, or the full stop that a phone's keyboard adds. */
+const looseName = (name: string) => plain(name).replace(/\.$/, "");
+
+const quoted = (cell: string) => `"${isolated(shortened(cell))}"`;
 
 /** Makes a task of each row that has no error. It knows nothing of the tasks that are stored. */
-export function readRows(rows: TableRow[], { people, types }: Named, chosenOrder?: DateOrder) {
-  const fitting = peopleByName(people);
+export function readRows(
+  rows: TableRow[],
+  { people, types, today }: Named,
+  chosenOrder?: DateOrder,
+) {
+  const fitting = peopleByName(people, nameKey);
+  const looselyFitting = peopleByName(people, looseName);
   const typesByName = new Map(types.toReversed().map((type) => [nameKey(type.name), type]));
-  const order = chosenOrder ?? provenDateOrder(rows.map(({ cells }) => readDate(cells.date)));
+  const order =
+    chosenOrder ?? provenDateOrder(rows.map(({ cells }) => readDate(cells.date.text, today)));
   const tasks: RowTask[] = [];
   const errors: ImportError[] = [];
   let needsDateOrder = false;
@@ -51,43 +69,42 @@ export function readRows(rows: TableRow[], { people, types }: Named, chosenOrder
   for (const { row, cells } of rows) {
     const faults = new Map<string, string>();
 
-    const [person, namesake] = fitting.get(nameKey(cells.assignee)) ?? [];
-    if (!person)
-      faults.set("assignee", `No member has the name or address ${quoted(cells.assignee)}`);
+    const name = cells.assignee.text;
+    const [person, namesake] =
+      fitting.get(nameKey(name)) ?? looselyFitting.get(looseName(name)) ?? [];
+    if (!person) faults.set("assignee", `No member has the name or address ${quoted(name)}`);
     if (namesake) {
-      faults.set(
-        "assignee",
-        `Two members are called ${quoted(cells.assignee)}. Use the e-mail address`,
-      );
+      faults.set("assignee", `Two members are called ${quoted(name)}. Use the e-mail address`);
     }
 
-    const type = typesByName.get(nameKey(cells.type));
-    if (!type) faults.set("type", `There is no task type ${quoted(cells.type)}`);
+    const type = typesByName.get(nameKey(cells.type.text));
+    if (!type) faults.set("type", `There is no task type ${quoted(cells.type.text)}`);
 
-    const dates = readDate(cells.date);
+    const dates = readDate(cells.date.text, today);
     const date = order ? dates[order] : (dates.dayFirst ?? dates.monthFirst);
-    if (!date) faults.set("date", `${quoted(cells.date)} is not a date. Write it as YYYY-MM-DD`);
+    if (!date)
+      faults.set("date", `${quoted(cells.date.text)} is not a date. Write it as YYYY-MM-DD`);
     else if (!order && dates.monthFirst && date !== dates.monthFirst) {
       needsDateOrder = true;
-      faults.set("date", `${quoted(cells.date)} could be ${date} or ${dates.monthFirst}`);
+      faults.set("date", `${quoted(cells.date.text)} could be ${date} or ${dates.monthFirst}`);
     }
 
     const start = readTime(cells.start);
-    if (!start) faults.set("start", `${quoted(cells.start)} is not a time. Write it as 09:30`);
+    if (!start) faults.set("start", `${quoted(cells.start.text)} is not a time. Write it as 09:30`);
 
-    const overnight = readYesOrNo(cells.overnight);
+    const overnight = readYesOrNo(cells.overnight.text);
     if (overnight === null) faults.set("overnight", "Write yes or no");
 
     const { data, error } = assignTaskRequest.safeParse({
       assigneeId: person?.userId,
       typeId: type?.id,
-      title: cells.title,
-      description: cells.description,
+      title: cells.title.text,
+      description: cells.description.text,
       date,
       start,
       overnight,
-      durationMin: readWholeNumber(cells.minutes),
-      points: readWholeNumber(cells.points),
+      durationMin: readMinutes(cells.minutes.text),
+      points: readWholeNumber(cells.points.text),
     });
     for (const { path, message } of error?.issues ?? []) {
       const column = columnOf(String(path[0]));

@@ -1,51 +1,137 @@
-import { IMPORT_COLUMNS, type ImportColumn, LIMITS } from "@shiftpoints/contract";
+import {
+  IMPORT_COLUMNS,
+  type ImportColumn,
+  type ImportError,
+  type ImportQuery,
+  LIMITS,
+} from "@shiftpoints/contract";
+import { uniq } from "es-toolkit/array";
 
 import { invalidField } from "../../lib/apiError";
 import { unguardFormula } from "../../lib/formulaGuard";
-import { nameKey } from "../../lib/nameKey";
-import { isHeader } from "./headings";
-import type { Line } from "./table";
+import { plain, shortened } from "./cellValues";
+import { isHeader, placeColumns } from "./headings";
+import type { Cell, Line } from "./table";
 
 /** `row` is the number that a spreadsheet shows. */
-export type TableRow = { row: number; cells: Record<ImportColumn, string> };
-const OPTIONAL_COLUMNS: ImportColumn[] = ["description", "overnight"];
-const refusal = (message: string) => invalidField("body", message);
+export type TableRow = { row: number; cells: Record<ImportColumn, Cell> };
 
-function checkHeader(header: string[]) {
-  for (const column of IMPORT_COLUMNS) {
-    const count = header.filter((name) => name === column).length;
-    if (count > 1) throw refusal(`The header has the column "${column}" more than once`);
-    if (count === 0 && !OPTIONAL_COLUMNS.includes(column)) {
-      throw refusal(`The header has no column "${column}"`);
-    }
-  }
+/** A header and the lines under it. */
+type Section = { header: Line; body: Line[] };
+
+const OPTIONAL_COLUMNS: ImportColumn[] = ["description", "overnight"];
+/** How far down the header may stand, under a title. */
+const HEADER_ROWS = 30;
+const MOST_HEADINGS_TOLD = 200;
+const TOTAL = /^(grand |sub ?)?(total|totals|totales|sum|suma)\b:?/;
+
+const refusal = (message: string) => invalidField("body", message);
+const textsOf = (line: Line) => line.cells.map((cell) => cell.text.trim());
+const filledOf = (line: Line) => textsOf(line).filter(Boolean);
+const inAnyOrder = (line: Line) => filledOf(line).map(plain).sort().join("\n");
+
+/** With too few known headings, it is the widest line of words, for the manager to pick from. */
+function findHeader(lines: Line[]): Line {
+  const top = lines.slice(0, HEADER_ROWS);
+  const [widest] = top
+    .filter(
+      (line) => filledOf(line).length >= 3 && !filledOf(line).some((text) => /^\d/.test(text)),
+    )
+    .sort((a, b) => filledOf(b).length - filledOf(a).length);
+  const header = top.find((line) => isHeader(textsOf(line))) ?? widest;
+  if (header) return header;
+  const columns = IMPORT_COLUMNS.slice(0, -1).join(", ");
+  throw refusal(`Send a CSV, TSV or xlsx file with a header row that names: ${columns}`);
 }
 
-/** The rows under the header of a CSV, TSV or xlsx file. Empty rows and other columns are left out. */
-export function rowsUnderHeader(table: Line[]): TableRow[] {
-  const lines = table.map(({ cells }) => cells.map((cell) => cell.text));
+/** A rule of dashes, or a line of units such as "(min)" and "hh:mm". */
+const isDecoration = (line: Line) =>
+  filledOf(line).every((text) =>
+    /^([^\p{L}\p{N}]*|\(\D*\)|[ymdh:/.-]+|min|pts)$/u.test(plain(text)),
+  );
 
-  const headerAt = lines.findIndex(isHeader);
-  const header = lines[headerAt]?.map(nameKey);
-  if (!header) {
-    const columns = IMPORT_COLUMNS.slice(0, -1).join(", ");
-    throw refusal(`Send a CSV, TSV or xlsx file with a header row that names: ${columns}`);
+function sectionsOf(lines: Line[]): Section[] {
+  const first = findHeader(lines);
+  const firstHeadings = inAnyOrder(first);
+  const sections: Section[] = [];
+  for (const line of lines.slice(lines.indexOf(first))) {
+    const beginsSection = isHeader(textsOf(line)) || inAnyOrder(line) === firstHeadings;
+    if (beginsSection) sections.push({ header: line, body: [] });
+    else if (!isDecoration(line)) sections.at(-1)?.body.push(line);
   }
-  checkHeader(header);
+  return sections;
+}
+
+/** "Total clean" with its start forgotten is a task with an error, and must not pass for a sum. */
+function isTotal(line: Line, places: Map<ImportColumn, number>, isLast: boolean): boolean {
+  const texts = textsOf(line).map(plain);
+  const filled = texts.filter(Boolean);
+  const hasFigure = (column: ImportColumn) => /\d/.test(texts[places.get(column) ?? -1] ?? "");
+  if (hasFigure("start")) return false;
+
+  const saysOnlyTotal = filled.some((text) => text.replace(TOTAL, "") === "");
+  const beginsWithTotal = TOTAL.test(filled[0] ?? "") && !hasFigure("date");
+  const hasOnlySums = filled.length === Number(hasFigure("minutes")) + Number(hasFigure("points"));
+  return saysOnlyTotal || beginsWithTotal || (isLast && hasOnlySums);
+}
+
+function rowOf(line: Line, places: Map<ImportColumn, number>, query: ImportQuery): TableRow {
+  const cells = IMPORT_COLUMNS.map((column) => {
+    const place = places.get(column);
+    if (place === undefined) return [column, { text: query[`${column}Value`] ?? "" }];
+    const cell = line.cells[place];
+    return [column, { ...cell, text: unguardFormula(cell?.text.trim() ?? "") }];
+  });
+  return { row: line.row, cells: Object.fromEntries(cells) };
+}
+
+/** Reads each line as the nearest header above it says, and tells what it left out. */
+export function rowsUnderHeader(lines: Line[], query: ImportQuery) {
+  const tooMany = () => refusal(`A file can have at most ${LIMITS.tasksPerRequest} tasks`);
+  // At worst each task has a header and a total of its own.
+  if (lines.length > HEADER_ROWS + 3 * LIMITS.tasksPerRequest) throw tooMany();
 
   const rows: TableRow[] = [];
-  for (const [index, line] of lines.entries()) {
-    if (index <= headerAt || line.every((cell) => !cell.trim()) || isHeader(line)) continue;
-    if (rows.length === LIMITS.tasksPerRequest) {
-      throw refusal(`A file can have at most ${LIMITS.tasksPerRequest} tasks`);
+  const totalRows: number[] = [];
+  const errors: (ImportError & { column: ImportColumn })[] = [];
+  const headings = new Set<string>();
+  const ignored = new Set<string>();
+
+  for (const { header, body } of sectionsOf(lines)) {
+    const names = textsOf(header).map((text, place) => shortened(text) || `#${place + 1}`);
+    const places = placeColumns(names, query);
+    for (const [place, name] of names.entries()) {
+      const isFilled = (line: Line) => line.cells[place]?.text.trim();
+      if (!isFilled(header) && !body.some(isFilled)) continue;
+      headings.add(name);
+      if (![...places.values()].includes(place)) ignored.add(name);
     }
-    // An unquoted delimiter has cut a cell in two, and moved or lost what follows it.
-    if (line.slice(header.length).some((cell) => cell.trim())) {
-      throw refusal(`Row ${table[index]?.row ?? 0} has more cells than the header`);
+
+    const missing = IMPORT_COLUMNS.filter((column) => {
+      const isNeeded = !OPTIONAL_COLUMNS.includes(column) || query[`${column}Column`];
+      return isNeeded && !places.has(column) && !query[`${column}Value`];
+    });
+    for (const column of missing) {
+      errors.push({ row: header.row, column, message: `The header has no column "${column}"` });
     }
-    const cellIn = (column: string) => unguardFormula(line[header.indexOf(column)]?.trim() ?? "");
-    const cells = Object.fromEntries(IMPORT_COLUMNS.map((column) => [column, cellIn(column)]));
-    rows.push({ row: table[index]?.row ?? 0, cells: cells as TableRow["cells"] });
+    if (missing.length > 0) continue;
+
+    for (const line of body) {
+      // An unquoted delimiter has cut a cell in two, and moved or lost what follows it.
+      if (textsOf(line).slice(names.length).some(Boolean)) {
+        throw refusal(`Row ${line.row} has more cells than the header`);
+      }
+      if (isTotal(line, places, line === body.at(-1))) totalRows.push(line.row);
+      else rows.push(rowOf(line, places, query));
+    }
   }
-  return rows;
+  if (rows.length > LIMITS.tasksPerRequest) throw tooMany();
+
+  const layout = {
+    headings: [...headings].slice(0, MOST_HEADINGS_TOLD),
+    ignoredColumns: [...ignored].slice(0, MOST_HEADINGS_TOLD),
+    missingColumns: uniq(errors.map(({ column }) => column)),
+    totalRows,
+  };
+  return { rows, errors, layout };
 }

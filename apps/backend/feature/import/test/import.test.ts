@@ -173,7 +173,7 @@ test("what is past a limit, or is no table, is refused in words", async () => {
     [csv(...rows(201)), "Row 202, date: A member can have at most 200"],
     [csv('Ana,"Lobby,2027-01-07'), "Row 2 has a quotation mark"],
     [csv(`${ROW}wet, slippery`), "Row 2 has more cells"],
-    [HEADER.replace("points", "pts"), 'no column "points"'],
+    [HEADER.replace("points", "worth"), 'no column "points"'],
     ["", "header row"],
   ]) {
     const { status, body } = await send(file, "save=true");

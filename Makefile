@@ -111,5 +111,6 @@ bench: test-tools build
 	$(NODE_TS) bench/api/run.ts
 	$(NODE_TS) bench/stalls/run.ts
 	$(NODE_TS) bench/plumbing/run.ts
+	$(NODE_TS) bench/import/run.ts
 	$(NODE_TS) bench/hearing/run.ts
 	$(NODE_TS) bench/screens/run.ts

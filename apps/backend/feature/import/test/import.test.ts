@@ -6,7 +6,7 @@ import writeWorkbook from "write-excel-file/node";
 import { guardFormula, unguardFormula } from "../../../lib/formulaGuard";
 import { outcome, suiteBackend } from "../../../test/suiteBackend";
 import type { Manager, Person } from "../../../test/testBackend";
-import { sharedStringWorkbook } from "./workbooks";
+import { sharedStringWorkbook, sheetOf, workbookOf } from "./workbooks";
 
 const api = await suiteBackend();
 
@@ -197,4 +197,25 @@ test("a huge cell is an error at its row, and does not come back", async () => {
   const read = await preview(await sharedStringWorkbook("x".repeat(2 ** 20), 1));
   expect(read.errors).toMatchObject([{ row: 2, column: "description" }]);
   expect(JSON.stringify(read).length).toBeLessThan(500);
+});
+
+test("the answer names the sheet or the encoding, and the query chooses another", async () => {
+  const day = (title) =>
+    sheetOf(
+      [HEADER, ROW, ROW.replace("Café", title)].map((row) => row.split(",")),
+      { "!rows": [{}, { hidden: true }] },
+    );
+  const week = workbookOf({ Mon: day("Lobby"), Tue: day("Pool") });
+  const polish = Buffer.from(csv(ROW.replace("Café", "\xa3azienka")), "latin1");
+
+  expect(await preview(week)).toMatchObject({
+    sheets: ["Mon", "Tue"],
+    sheet: "Mon",
+    hiddenRows: 1,
+    encoding: null,
+  });
+  expect(await preview(polish)).toMatchObject({ sheets: [], encoding: "windows-1252" });
+  await send(week, "sheet=Tue&save=true");
+  await send(polish, "encoding=windows-1250&save=true");
+  expect((await storedTitles()).sort()).toEqual(["Pool", "Łazienka"]);
 });

@@ -21,6 +21,11 @@ test("last week's points are a file in four taps, and a row opens that person's 
   // Reports is the last of its tools, and is in view without scrolling.
   expect((await app.control("Reports").boundingBox()).y).toBeLessThan(300);
   await app.tap("Reports", "Previous week");
+  const [book] = await Promise.all([app.page.waitForEvent("download"), app.tap("Team xlsx")]);
+  expect(book.suggestedFilename()).toBe("team-2027-01-04-to-2027-01-10.xlsx");
+  expect(readFileSync(await book.path(), "latin1")).toMatch(/^PK.*xl\/workbook\.xml/s);
+
+  await app.control("CSV", "radio").tap();
   const [file] = await Promise.all([app.page.waitForEvent("download"), app.tap("Team CSV")]);
 
   expect(file.suggestedFilename()).toBe("team-2027-01-04-to-2027-01-10.csv");
@@ -45,7 +50,7 @@ test("at a desk any range can be typed, the report prints whole, and Team steps 
   await app.control("Any range", "radio").press("Enter");
   await app.fill({ From: "2027-02-01" });
   await app.see("The last day cannot be before the first");
-  for (const file of ["Team CSV", "Tasks CSV"]) {
+  for (const file of ["Team xlsx", "Tasks xlsx"]) {
     expect(await app.control(file).isDisabled()).toBe(true);
   }
   await app.fill({ From: "2026-12-01" });

@@ -28,4 +28,8 @@ export const WHOLE_COMPANY_READS: RouteName[] = [
 ];
 
 /** The file of tasks is not among them: it is read only as it is sent, a slice at a time. */
-export const REPORT_ROUTES: RouteName[] = ["GET /reports/team", "GET /reports/team.csv"];
+export const REPORT_ROUTES: RouteName[] = [
+  "GET /reports/team",
+  "GET /reports/team.csv",
+  "GET /reports/team.xlsx",
+];

@@ -4,10 +4,11 @@ import { gzipSync } from "node:zlib";
 
 import {
   CSV,
-  type CsvFile,
   type ErrorBody,
   type Route,
   SERVER_TIME_HEADER,
+  type StreamedFile,
+  XLSX,
 } from "@shiftpoints/contract";
 import { toInstant } from "@shiftpoints/rules";
 import type { Context } from "hono";
@@ -55,8 +56,7 @@ function jsonResponse(c: Context, value: unknown, status: number, headers: Heade
 }
 
 /** Each piece is made when the one before has gone out. A failure breaks the connection. */
-function fileResponse({ name, pieces }: CsvFile, headers: HeaderValues) {
-  headers["content-type"] = CSV;
+function fileResponse({ name, pieces }: StreamedFile, headers: HeaderValues) {
   headers["content-disposition"] = `attachment; filename="${name}"`;
   const body = Readable.toWeb(Readable.from(pieces, { objectMode: false }));
   return new Response(body as ReadableStream, { headers });
@@ -71,7 +71,10 @@ export function answerResponse(c: Context, route: Route, answer: unknown, header
     return jsonResponse(c, answer.answer, status, headers);
   }
   if (!route.answer) return new Response(null, { status, headers });
-  if (route.answerType === CSV) return fileResponse(answer as CsvFile, headers);
+  if (route.answerType === CSV || route.answerType === XLSX) {
+    headers["content-type"] = route.answerType;
+    return fileResponse(answer as StreamedFile, headers);
+  }
   if (route.answerType && answer instanceof Uint8Array) {
     headers["content-type"] = route.answerType;
     return new Response(new Uint8Array(answer), { status, headers });

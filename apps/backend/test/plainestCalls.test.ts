@@ -111,8 +111,8 @@ test("a routine follows the rota, and shows on the board and in reports", async 
     report.members[0],
     "userId displayName email completed missed open excused taskPoints bonusPoints completionRate",
   );
-  for (const file of ["team", "tasks"])
-    await answer(200, maria, `GET /reports/${file}.csv?${range}`);
+  for (const file of ["team.csv", "tasks.csv", "team.xlsx", "tasks.xlsx"])
+    await answer(200, maria, `GET /reports/${file}?${range}`);
   await answer(204, maria, `DELETE /routines/${id}`);
 });
 

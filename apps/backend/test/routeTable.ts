@@ -222,6 +222,14 @@ export const ROUTE_TABLE = {
     managers(200),
     () => ["/reports/tasks.csv?from=2027-01-04&to=2027-01-10"],
   ],
+  "GET /reports/team.xlsx": [
+    managers(200),
+    () => ["/reports/team.xlsx?from=2027-01-04&to=2027-01-10"],
+  ],
+  "GET /reports/tasks.xlsx": [
+    managers(200),
+    () => ["/reports/tasks.xlsx?from=2027-01-04&to=2027-01-10"],
+  ],
   "GET /health": [anyone(200), () => ["/health"]],
   "POST /crashes": [users(204), () => ["/crashes", CRASH]],
   "GET /openapi.json": [anyone(200), () => ["/openapi.json"]],

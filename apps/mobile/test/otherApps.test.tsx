@@ -164,6 +164,7 @@ test("an export is downloaded to a file and shared, but never a login page or a 
   await press("Team", "tab");
   await press("Reports");
   await screen.findByText("Task types");
+  await press("CSV", "radio");
 
   network.adapter = async () => ({ status: 200, headers: {}, data: "<html>" });
   await press("Tasks CSV");

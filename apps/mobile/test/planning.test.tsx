@@ -11,6 +11,10 @@ jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => undefined) }));
 
 const TITLES = "Titles, one a line";
+const AS_XLSX = {
+  mimeType: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+  UTI: "org.openxmlformats.spreadsheetml.sheet",
+};
 const AS_CSV = { mimeType: "text/csv", UTI: "public.comma-separated-values-text" };
 
 async function openTeam(manager) {
@@ -117,6 +121,10 @@ test("a report and a sample go to the share sheet, and a picked file is imported
 
   await press("Reports");
   await screen.findByText("Task types");
+  await press("Tasks xlsx");
+  const workbook = "cache/tasks-2027-01-04-to-2027-01-10.xlsx";
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(workbook, AS_XLSX));
+  await press("CSV", "radio");
   await press("Tasks CSV");
   const report = "cache/tasks-2027-01-04-to-2027-01-10.csv";
   await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(report, AS_CSV));

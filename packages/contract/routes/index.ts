@@ -49,11 +49,12 @@ export * from "./rotaRoutes";
 export {
   type Audience,
   CSV,
-  type CsvFile,
   JPEG,
   type Route,
   type RouteTable,
+  type StreamedFile,
   splitRouteName,
+  XLSX,
 } from "./route";
 export * from "./routineRoutes";
 export * from "./serverRoutes";

@@ -1,7 +1,13 @@
 import { reportQuery, teamReportSchema } from "../report";
-import { CSV, csvFile, type RouteTable } from "./route";
+import { CSV, type RouteTable, streamedFile, XLSX } from "./route";
 
-const asFile = { who: "manager", query: reportQuery, answer: csvFile, answerType: CSV } as const;
+const asCsv = {
+  who: "manager",
+  query: reportQuery,
+  answer: streamedFile,
+  answerType: CSV,
+} as const;
+const asXlsx = { ...asCsv, answerType: XLSX } as const;
 
 export const reportRoutes = {
   "GET /reports/team": {
@@ -10,9 +16,11 @@ export const reportRoutes = {
     query: reportQuery,
     answer: teamReportSchema,
   },
-  "GET /reports/team.csv": { summary: "The same, with one row a member", ...asFile },
+  "GET /reports/team.csv": { summary: "The same, with one row a member", ...asCsv },
   "GET /reports/tasks.csv": {
     summary: "One row a task, with the import's columns first",
-    ...asFile,
+    ...asCsv,
   },
+  "GET /reports/team.xlsx": { summary: "The team's file as a workbook", ...asXlsx },
+  "GET /reports/tasks.xlsx": { summary: "The tasks' file as a workbook", ...asXlsx },
 } satisfies RouteTable;

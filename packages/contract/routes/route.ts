@@ -14,12 +14,13 @@ export const JPEG = "image/jpeg";
 /** Marks a body that is a file's bytes, in any format. */
 export const ANY_FILE = "application/octet-stream";
 
-/** Marks an answer that is a spreadsheet, sent piece by piece. */
+/** These mark an answer that is a spreadsheet, sent piece by piece. */
 export const CSV = "text/csv; charset=utf-8";
+export const XLSX = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
 
-/** What a handler gives for it. A caller gets the bytes. */
-export type CsvFile = { name: string; pieces: AsyncIterable<string> };
-export const csvFile = z.custom<CsvFile>();
+/** What a handler gives for one. A caller gets the bytes. */
+export type StreamedFile = { name: string; pieces: AsyncIterable<string | Uint8Array> };
+export const streamedFile = z.custom<StreamedFile>();
 
 /** The schema of a body or an answer that is bytes. */
 export const bytes = z.custom<Uint8Array>();
@@ -34,7 +35,7 @@ export type Route = {
   /** `LIMITS.jsonBodyBytes` unless given. */
   mostBodyBytes?: number;
   answer?: z.ZodMiniType;
-  answerType?: typeof JPEG | typeof CSV;
+  answerType?: typeof JPEG | typeof CSV | typeof XLSX;
   /** 200 unless given. */
   status?: 201 | 202 | 204;
   /** What this route's own refusals mean, by status. */

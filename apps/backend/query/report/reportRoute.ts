@@ -1,12 +1,14 @@
-import type { reportRoutes, TeamReport } from "@shiftpoints/contract";
-import { type DateRange, presentAt, wholePercent } from "@shiftpoints/rules";
+import type { CompanyId, reportRoutes, TeamReport } from "@shiftpoints/contract";
+import { type DateRange, type Present, presentAt, wholePercent } from "@shiftpoints/rules";
 
 import type { Handlers } from "../../lib/handlers";
 import type { Services } from "../../lib/services";
-import { ABOUT_COLUMNS, type Cell, reportPieces } from "./csv";
+import { csvPieces } from "./csv";
+import { ABOUT_COLUMNS, type Cell, reportTable } from "./reportTable";
 import { taskPages } from "./taskPages";
 import { TASK_COLUMNS } from "./taskRow";
 import { readTeamReport } from "./teamReport";
+import { xlsxPieces } from "./xlsx";
 
 const MEMBER_COLUMNS: Record<string, (member: TeamReport["members"][number]) => Cell> = {
   name: (member) => member.displayName,
@@ -22,32 +24,40 @@ const MEMBER_COLUMNS: Record<string, (member: TeamReport["members"][number]) => 
   member: (member) => (member.active ? "yes" : "left"),
 };
 
-const fileName = (what: string, { from, to }: DateRange) => `${what}-${from}-to-${to}.csv`;
+const WRITERS = { csv: csvPieces, xlsx: xlsxPieces };
+
+type Asked = { caller: { companyId: CompanyId; zone: string }; query: DateRange };
 
 export function reportHandlers({ database, clock }: Services): Handlers<typeof reportRoutes> {
   const { db } = database;
-  return {
-    "GET /reports/team": ({ caller, query }) =>
-      readTeamReport(db, caller.companyId, query, presentAt(clock(), caller.zone)),
 
-    "GET /reports/team.csv": async ({ caller, query }) => {
-      const present = presentAt(clock(), caller.zone);
-      const { members } = await readTeamReport(db, caller.companyId, query, present);
+  const tables = {
+    async team(companyId: CompanyId, range: DateRange, present: Present) {
+      const { members } = await readTeamReport(db, companyId, range, present);
       const rows = members.map((member) =>
         Object.values(MEMBER_COLUMNS).map((cell) => cell(member)),
       );
       const header = [...Object.keys(MEMBER_COLUMNS), ...ABOUT_COLUMNS];
-      const pieces = reportPieces(header, [rows], query, present);
-      return { name: fileName("team", query), pieces };
+      return reportTable(header, [rows], range, present);
     },
+    tasks: (companyId: CompanyId, range: DateRange, present: Present) =>
+      reportTable(TASK_COLUMNS, taskPages(database, companyId, range, present), range, present),
+  };
 
-    "GET /reports/tasks.csv": async ({ caller, query }) => {
-      const present = presentAt(clock(), caller.zone);
-      const pages = taskPages(database, caller.companyId, query, present);
-      return {
-        name: fileName("tasks", query),
-        pieces: reportPieces(TASK_COLUMNS, pages, query, present),
-      };
-    },
+  const fileOf =
+    (what: keyof typeof tables, format: keyof typeof WRITERS) =>
+    async ({ caller, query }: Asked) => {
+      const table = await tables[what](caller.companyId, query, presentAt(clock(), caller.zone));
+      const name = `${what}-${query.from}-to-${query.to}.${format}`;
+      return { name, pieces: WRITERS[format](table, what) };
+    };
+
+  return {
+    "GET /reports/team": ({ caller, query }) =>
+      readTeamReport(db, caller.companyId, query, presentAt(clock(), caller.zone)),
+    "GET /reports/team.csv": fileOf("team", "csv"),
+    "GET /reports/team.xlsx": fileOf("team", "xlsx"),
+    "GET /reports/tasks.csv": fileOf("tasks", "csv"),
+    "GET /reports/tasks.xlsx": fileOf("tasks", "xlsx"),
   };
 }

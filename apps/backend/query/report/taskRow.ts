@@ -3,7 +3,7 @@ import { type Present, taskState, type ZoneHistory, zoneAt } from "@shiftpoints/
 
 import { MANAGER, toFlags } from "../../ledger/flagView";
 import type { StoredTask } from "../../ledger/taskView";
-import { ABOUT_COLUMNS, type Cell, wallTime } from "./csv";
+import { ABOUT_COLUMNS, type Cell, wallTime } from "./reportTable";
 
 /** A new column goes last, since spreadsheets refer to the others by their place. */
 export const TASK_COLUMNS = [

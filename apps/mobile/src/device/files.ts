@@ -1,3 +1,4 @@
+import { XLSX } from "@shiftpoints/contract";
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
@@ -6,6 +7,7 @@ import { downloadTo } from "./downloadTo";
 import type { Ports } from "./ports";
 
 const AS_CSV = { mimeType: "text/csv", UTI: "public.comma-separated-values-text" };
+const AS_XLSX = { mimeType: XLSX, UTI: "org.openxmlformats.spreadsheetml.sheet" };
 
 /** Its bytes are read only when asked for, so that too large a file never is. */
 export type PickedFile = { name: string; size: number; read: () => Promise<ArrayBuffer> };
@@ -27,8 +29,8 @@ export async function shareCsv(name: string, content: string | Uint8Array) {
 /** Asks the server for a file, through `adapter` if one is given. */
 export type FetchFile = (adapter?: Ports["adapter"]) => Promise<Uint8Array<ArrayBuffer>>;
 
-/** Hands the share sheet a CSV file from the server, which may be too large for the app's memory. */
-export async function shareFetchedCsv(name: string, fetchFile: FetchFile) {
+/** Hands the share sheet a spreadsheet from the server, which may be too large for the app's memory. */
+export async function shareFetchedFile(name: string, fetchFile: FetchFile) {
   const file = new File(Paths.cache, name);
   try {
     await fetchFile(downloadTo(file));
@@ -36,5 +38,5 @@ export async function shareFetchedCsv(name: string, fetchFile: FetchFile) {
     if (file.exists) await file.delete();
     throw failure;
   }
-  await shareAsync(file.uri, AS_CSV);
+  await shareAsync(file.uri, name.endsWith(".xlsx") ? AS_XLSX : AS_CSV);
 }

@@ -1,3 +1,4 @@
+import { XLSX } from "@shiftpoints/contract";
 import { getDocumentAsync } from "expo-document-picker";
 
 import type { FetchFile, PickedFile } from "./files";
@@ -8,11 +9,14 @@ export async function pickFile(): Promise<PickedFile | undefined> {
 }
 
 /** A browser has no share sheet to rely on, and downloads the file. */
-export async function shareCsv(name: string, content: string | Uint8Array<ArrayBuffer>) {
-  const href = URL.createObjectURL(new Blob([content], { type: "text/csv" }));
+function download(name: string, content: string | Uint8Array<ArrayBuffer>) {
+  const type = name.endsWith(".xlsx") ? XLSX : "text/csv";
+  const href = URL.createObjectURL(new Blob([content], { type }));
   Object.assign(document.createElement("a"), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), 60_000);
 }
 
-export const shareFetchedCsv = async (name: string, fetchFile: FetchFile) =>
-  shareCsv(name, await fetchFile());
+export const shareCsv = async (name: string, content: string) => download(name, content);
+
+export const shareFetchedFile = async (name: string, fetchFile: FetchFile) =>
+  download(name, await fetchFile());

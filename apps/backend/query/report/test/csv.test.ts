@@ -4,14 +4,16 @@ import Papa from "papaparse";
 import { expect, test } from "vitest";
 
 import { unguardFormula } from "../../../lib/formulaGuard";
-import { ABOUT_COLUMNS, reportPieces } from "../csv";
+import { csvPieces } from "../csv";
+import { ABOUT_COLUMNS, reportTable } from "../reportTable";
 
 const RANGE = { from: "2027-01-01", to: "2027-01-31" };
 
 /** The line of a report whose first two cells both hold this text. */
 async function lineWith(text: string) {
   const header = ["name", "title", ...ABOUT_COLUMNS];
-  const pieces = reportPieces(header, [[[text, text]]], RANGE, presentAt(Date.UTC(2027, 0), "UTC"));
+  const table = reportTable(header, [[[text, text]]], RANGE, presentAt(Date.UTC(2027, 0), "UTC"));
+  const pieces = csvPieces(table);
   await pieces.next();
   return (await pieces.next()).value;
 }

@@ -1,4 +1,5 @@
 import type { DateOrder, Imported } from "@shiftpoints/contract";
+import type { ReactNode } from "react";
 
 import { useToday } from "../../hooks/SessionContext";
 import { dotted, shortDate } from "../../strings/format";
@@ -12,12 +13,36 @@ import { Heading, Text } from "../common/text/Text";
 const ROWS_SHOWN = 100;
 const DATE_ORDERS = ["dayFirst", "monthFirst"] as const;
 
-type Props = { name: string; found: Imported; onDateOrder: (order: DateOrder) => void };
+function summaryOf({ tasks, skipped, errors, missingColumns }: Imported) {
+  if (missingColumns.length > 0) {
+    const names = missingColumns.map((column) => t(`taskImport.columns.${column}`)).join(", ");
+    return t("taskImport.missing", { count: missingColumns.length, names });
+  }
+  if (errors.length > 0) return t("taskImport.errors", { count: errors.length });
+  return dotted(
+    t("taskImport.newTasks", { count: tasks.length }),
+    skipped.length > 0 && t("taskImport.skipped", { count: skipped.length }),
+  );
+}
+
+type Props = {
+  name: string;
+  found: Imported;
+  onDateOrder: (order: DateOrder) => void;
+  /** The choices of how the file is read. */
+  children: ReactNode;
+};
 
 /** What an import would do: its errors if it has any, and otherwise its tasks. */
-export function ImportPreview({ name, found, onDateOrder }: Props) {
+export function ImportPreview({ name, found, onDateOrder, children }: Props) {
   const today = useToday();
-  const { tasks, skipped, errors, needsDateOrder } = found;
+  const { tasks, needsDateOrder, hiddenRows, totalRows } = found;
+  // The summary names the missing columns, which are then the only errors.
+  const errors = found.missingColumns.length > 0 ? [] : found.errors;
+  const leftOut = dotted(
+    hiddenRows > 0 && t("taskImport.hiddenRows", { count: hiddenRows }),
+    totalRows.length > 0 && t("taskImport.totalRows", { count: totalRows.length }),
+  );
   const hasErrors = errors.length > 0;
   const lines = hasErrors
     ? errors.map(({ row, column, message }) => ({
@@ -41,14 +66,13 @@ export function ImportPreview({ name, found, onDateOrder }: Props) {
   return (
     <Card className="gap-2">
       <Heading>{name}</Heading>
-      <Text role="status">
-        {hasErrors
-          ? t("taskImport.errors", { count: errors.length })
-          : dotted(
-              t("taskImport.newTasks", { count: tasks.length }),
-              skipped.length > 0 && t("taskImport.skipped", { count: skipped.length }),
-            )}
-      </Text>
+      <Text role="status">{summaryOf(found)}</Text>
+      {leftOut !== "" && (
+        <Text variant="small" tone="muted">
+          {leftOut}
+        </Text>
+      )}
+      {children}
       {needsDateOrder && (
         <Banner tone="accent" message={t("taskImport.whichOrder")}>
           {DATE_ORDERS.map((order) => (

@@ -8,19 +8,24 @@ import { Button } from "../common/control/Button";
 import { TextField } from "../common/form/TextField";
 import { Screen } from "../common/layout/Screen";
 import { Text } from "../common/text/Text";
+import { ColumnChoices } from "./ColumnChoices";
+import { FileChoices } from "./FileChoices";
 import { ImportPreview } from "./ImportPreview";
 import { useImport } from "./useImport";
 
 export function ImportScreen() {
-  const { pasted, preview, isBusy, error, ...actions } = useImport();
-  const count = preview && preview.found.errors.length === 0 ? preview.found.tasks.length : 0;
+  const { pasted, preview, choices, isOutdated, isBusy, error, ...actions } = useImport();
+  const count = !isOutdated && preview?.found.errors.length === 0 ? preview.found.tasks.length : 0;
   const canCheck = !preview && pasted.trim() !== "";
 
-  const footer = (error || count > 0 || canCheck) && (
+  const footer = (error || count > 0 || canCheck || isOutdated) && (
     <>
       <Banner message={error} />
       {canCheck && (
         <Button label={t("taskImport.check")} isBusy={isBusy} onPress={actions.checkPasted} />
+      )}
+      {isOutdated && (
+        <Button label={t("taskImport.check")} isBusy={isBusy} onPress={() => actions.choose({})} />
       )}
       {count > 0 && (
         <Button label={t("taskImport.save", { count })} isBusy={isBusy} onPress={actions.save} />
@@ -62,8 +67,16 @@ export function ImportScreen() {
         <ImportPreview
           name={preview.name}
           found={preview.found}
-          onDateOrder={actions.chooseDateOrder}
-        />
+          onDateOrder={(dateOrder) => actions.choose({ dateOrder })}
+        >
+          <FileChoices found={preview.found} choices={choices} onChoose={actions.choose} />
+          <ColumnChoices
+            found={preview.found}
+            choices={choices}
+            onChoose={actions.choose}
+            onType={actions.type}
+          />
+        </ImportPreview>
       )}
     </Screen>
   );

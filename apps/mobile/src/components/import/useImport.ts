@@ -1,8 +1,14 @@
-import { type DateOrder, IMPORT_COLUMNS, type Imported, LIMITS } from "@shiftpoints/contract";
+import { IMPORT_COLUMNS, type Imported, LIMITS } from "@shiftpoints/contract";
 import { addDays } from "@shiftpoints/rules";
+import { isEqual } from "es-toolkit/predicate";
 import { useState } from "react";
 
-import { type ImportSource, previewImport, saveImport } from "../../data/writes/taskImport";
+import {
+  type ImportChoices,
+  type ImportSource,
+  previewImport,
+  saveImport,
+} from "../../data/writes/taskImport";
 import { offeredTypes, taskTypesResource } from "../../data/writes/taskTypes";
 import { pickFile, shareCsv } from "../../device/files";
 import { useAtWork } from "../../hooks/SessionContext";
@@ -11,6 +17,7 @@ import { useWrite } from "../../hooks/useWrite";
 import { t } from "../../strings/i18n";
 import { useLeaveGuard } from "../common/form/useLeaveGuard";
 import { showToast } from "../common/sheet/Toast";
+import { changedChoices } from "./changedChoices";
 
 type Preview = ImportSource & { name: string; found: Imported };
 
@@ -25,6 +32,7 @@ export function useImport() {
   const [checked, setChecked] = useState<Preview & { whilePasted: string }>();
   // Typing outdates a preview, also one that is still on its way.
   const preview = checked?.whilePasted === pasted ? checked : undefined;
+  const [choices, setChoices] = useState<ImportChoices>({});
   const [fileError, setFileError] = useState<string>();
   useLeaveGuard(pasted.trim() !== "");
 
@@ -40,13 +48,17 @@ export function useImport() {
 
   async function checkNew(name: string, size: number, read: () => Promise<ArrayBuffer>) {
     setChecked(undefined);
+    setChoices({});
     if (size > LIMITS.bulkBodyBytes) setFileError(t("taskImport.tooLarge"));
-    else await run(async () => check(name, { bytes: await read() }));
+    else await run(async () => check(name, { bytes: await read(), choices: {} }));
   }
 
   return {
     pasted,
     preview,
+    choices,
+    /** Only what the preview shows can be saved, so a later choice needs another. */
+    isOutdated: preview !== undefined && !isEqual(preview.choices, choices),
     isBusy: write.isBusy,
     error: fileError ?? write.error,
 
@@ -65,8 +77,13 @@ export function useImport() {
       return checkNew(t("taskImport.pastedName"), buffer.byteLength, async () => buffer);
     },
 
-    chooseDateOrder: (dateOrder: DateOrder) =>
-      preview && run(() => check(preview.name, { bytes: preview.bytes, dateOrder })),
+    type: (change: ImportChoices) => setChoices(changedChoices(choices, change)),
+
+    choose(change: ImportChoices) {
+      const chosen = changedChoices(choices, change);
+      setChoices(chosen);
+      return preview && run(() => check(preview.name, { bytes: preview.bytes, choices: chosen }));
+    },
 
     save: () =>
       preview &&

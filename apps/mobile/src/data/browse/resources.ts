@@ -74,15 +74,16 @@ export const reportResource = (range: DateRange): Resource<TeamReport> => ({
 });
 
 export type ReportFile = "team" | "tasks";
+export type ReportFormat = "xlsx" | "csv";
 
 export async function fetchReportFile(
   send: Send,
-  file: ReportFile,
+  file: `${ReportFile}.${ReportFormat}`,
   range: DateRange,
   adapter?: Ports["adapter"],
 ) {
   const { data } = await send({
-    ...requestTo(`GET /reports/${file}.csv`, { query: range }),
+    ...requestTo(`GET /reports/${file}`, { query: range }),
     schema: z.custom<ArrayBuffer>(),
     timeLimitMs: 10 * MINUTE_MS,
     adapter,

@@ -1,13 +1,15 @@
-import type { DateOrder } from "@shiftpoints/contract";
+import type { ImportQuery } from "@shiftpoints/contract";
 
 import { requestTo } from "../http/request";
 import type { Workspace } from "../session/workspace";
 import { managerWrite } from "./managerWrite";
 
-export type ImportSource = { bytes: ArrayBuffer; dateOrder?: DateOrder };
+/** How a file is to be read, where it does not say so itself. */
+export type ImportChoices = Omit<ImportQuery, "save">;
+export type ImportSource = { bytes: ArrayBuffer; choices: ImportChoices };
 
-const requestFor = ({ bytes, dateOrder }: ImportSource, save: "true" | "false") => ({
-  ...requestTo("POST /tasks/import", { query: { save, dateOrder }, body: new Uint8Array() }),
+const requestFor = ({ bytes, choices }: ImportSource, save: "true" | "false") => ({
+  ...requestTo("POST /tasks/import", { query: { ...choices, save }, body: new Uint8Array() }),
   // axios sends a buffer as it is, on phones too.
   body: bytes,
 });

@@ -26,5 +26,10 @@ export const reports = {
   },
   mostMissed: "Most often missed",
   mostFlagged: "Most often flagged",
-  files: { team: "Team CSV", tasks: "Tasks CSV" },
+  format: "File format",
+  formats: { xlsx: "Excel", csv: "CSV" },
+  files: {
+    xlsx: { team: "Team xlsx", tasks: "Tasks xlsx" },
+    csv: { team: "Team CSV", tasks: "Tasks CSV" },
+  },
 } as const;

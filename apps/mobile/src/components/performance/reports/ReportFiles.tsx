@@ -1,33 +1,42 @@
 import Download from "@lucide/icons/icons/download";
 import type { DateRange } from "@shiftpoints/rules";
+import { useState } from "react";
 
-import { fetchReportFile, type ReportFile } from "../../../data/browse/resources";
-import { shareFetchedCsv } from "../../../device/files";
+import {
+  fetchReportFile,
+  type ReportFile,
+  type ReportFormat,
+} from "../../../data/browse/resources";
+import { shareFetchedFile } from "../../../device/files";
 import { useWorkspace } from "../../../hooks/SessionContext";
 import { useWrite } from "../../../hooks/useWrite";
 import { t } from "../../../strings/i18n";
 import { View } from "../../common/base/View";
 import { Banner } from "../../common/control/Banner";
 import { Button } from "../../common/control/Button";
+import { Segments } from "../../common/control/Segments";
 import { FooterActions } from "../../common/layout/FooterActions";
 import { useIsNarrow } from "../../common/layout/width";
 
+const FORMATS = ["xlsx", "csv"] as const;
+
 type Props = { range: DateRange; isDisabled: boolean };
 
-function FileButton({ file, range, isDisabled }: Props & { file: ReportFile }) {
+function FileButton(props: Props & { file: ReportFile; format: ReportFormat }) {
+  const { file, format, range, isDisabled } = props;
   const { send } = useWorkspace();
   const { run, isBusy, error } = useWrite();
   const isNarrow = useIsNarrow();
-  const name = `${file}-${range.from}-to-${range.to}.csv`;
+  const name = `${file}-${range.from}-to-${range.to}.${format}`;
   const share = () =>
-    shareFetchedCsv(name, (adapter) => fetchReportFile(send, file, range, adapter));
+    shareFetchedFile(name, (adapter) => fetchReportFile(send, `${file}.${format}`, range, adapter));
   return (
     <View className="max-w-full shrink grow gap-2">
       <Banner message={error} />
       <Button
         kind="secondary"
         glyph={isNarrow ? undefined : Download}
-        label={t(`reports.files.${file}`)}
+        label={t(`reports.files.${format}.${file}`)}
         isBusy={isBusy}
         isDisabled={isDisabled}
         onPress={() => run(share)}
@@ -37,11 +46,19 @@ function FileButton({ file, range, isDisabled }: Props & { file: ReportFile }) {
 }
 
 export function ReportFiles(props: Props) {
+  const [format, setFormat] = useState<ReportFormat>("xlsx");
   return (
     <FooterActions>
+      <Segments
+        name={t("reports.format")}
+        values={FORMATS}
+        labelOf={(each) => t(`reports.formats.${each}`)}
+        chosen={format}
+        onChoose={setFormat}
+      />
       <View className="flex-row flex-wrap items-end gap-2">
-        <FileButton file="team" {...props} />
-        <FileButton file="tasks" {...props} />
+        <FileButton file="team" format={format} {...props} />
+        <FileButton file="tasks" format={format} {...props} />
       </View>
     </FooterActions>
   );

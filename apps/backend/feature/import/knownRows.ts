@@ -48,14 +48,21 @@ export function newRowsOf<Row extends Alike>(allRows: Row[], allVersions: TaskVe
       return equals.length === 0;
     });
   }
-  dropEqualRows(asWritten, asWritten);
-  dropEqualRows(asInRow, afterSpreadsheet);
 
-  // A description that was reworded in the file makes no second task.
-  const inSlot = groupBy(allVersions, (task) => slotKey(task, afterSpreadsheet));
-  return rows.filter((row) => {
-    const reworded = inSlot[slotKey(row, asInRow)]?.find(isFree);
-    if (reworded) foundIds.add(reworded.id);
-    return !reworded;
-  });
+  /** A description that was reworded in the file makes no second task. */
+  function dropRewordedRows(spellRow: Spelling, spellStored: Spelling) {
+    const inSlot = groupBy(allVersions, (task) => slotKey(task, spellStored));
+    rows = rows.filter((row) => {
+      const reworded = inSlot[slotKey(row, spellRow)]?.find(isFree);
+      if (reworded) foundIds.add(reworded.id);
+      return !reworded;
+    });
+  }
+
+  dropEqualRows(asWritten, asWritten);
+  dropEqualRows(loosely, loosely);
+  dropEqualRows(asInRow, afterSpreadsheet);
+  dropRewordedRows(loosely, loosely);
+  dropRewordedRows(asInRow, afterSpreadsheet);
+  return rows;
 }

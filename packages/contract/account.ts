@@ -3,6 +3,7 @@ import * as z from "zod/mini";
 import { companySchema, joinRequest, membershipSchema } from "./company";
 import { body, instant, localDate, text, untrimmedText } from "./fields";
 import { userIdSchema } from "./ids";
+import { LANGUAGES } from "./language";
 import { LIMITS } from "./limits";
 import { plainEmail } from "./plainEmail";
 
@@ -20,6 +21,7 @@ const email = typedEmail.check(
 const newPassword = untrimmedText("Password", LIMITS.password);
 const presentPassword = untrimmedText("Password", { ...LIMITS.password, min: 1 });
 const displayName = text("Name", LIMITS.displayName);
+export const languageField = z.enum(LANGUAGES);
 const installationId = z
   .optional(text("Installation id", LIMITS.opaqueId))
   .check(
@@ -32,6 +34,7 @@ export const signUpRequest = body({
   email,
   password: newPassword,
   displayName,
+  language: z.optional(languageField).check(z.describe("English unless given.")),
   installationId,
   inviteCode: z
     .optional(joinRequest.shape.code)
@@ -68,7 +71,7 @@ export const nameChangeRequest = body({ displayName });
 export const emailChangeRequest = body({ email, password: presentPassword });
 
 export const accountChangeRequest = z
-  .partial(z.extend(emailChangeRequest, nameChangeRequest.shape))
+  .partial(z.extend(emailChangeRequest, { displayName, language: languageField }))
   .check(
     z.refine(({ email, password }) => !email || password, {
       path: ["password"],
@@ -88,6 +91,10 @@ export const userSchema = z
     id: userIdSchema,
     email: z.string(),
     displayName: z.string(),
+    // Release 1.1.0 stored users on the phone without it, and a newer server may know more.
+    language: z
+      .catch(z.enum(LANGUAGES), "en")
+      .check(z.describe("That of the user's pushes and mails.")),
     photoUrl: z
       .nullable(z.string())
       .check(z.describe("A path on this API; it needs the bearer token.")),

@@ -19,6 +19,7 @@ export {
   userIdSchema,
 } from "./ids";
 export * from "./isolated";
+export * from "./language";
 export * from "./limits";
 export * from "./notification";
 export * from "./plainEmail";

@@ -27,6 +27,7 @@ export const users = pgTable(
     email: text("email").notNull().unique(),
     passwordHash: text("password_hash").notNull(),
     displayName: text("display_name").notNull(),
+    language: text("language").$type<Language>().notNull().default("en"),
     prefs: jsonb("prefs").$type<StoredPrefs>().notNull(),
     createdAt: instant("created_at").notNull(),
     /** The installations on which this user last signed in, newest first. */

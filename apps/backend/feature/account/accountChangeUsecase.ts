@@ -51,7 +51,7 @@ export function createAccountChangeUsecase({
   return {
     async change(
       userId: UserId,
-      { displayName, email, password = "" }: AccountChangeRequest,
+      { displayName, language, email, password = "" }: AccountChangeRequest,
     ): Promise<Me> {
       const lockProvenUser = email ? await provePassword(db, userId, password, clock()) : undefined;
       const before = await transaction(async (tx) => {
@@ -61,7 +61,7 @@ export function createAccountChangeUsecase({
         // user's name, and such a save has locked its members already.
         if (email || displayName) await raiseColleaguesRevisions(tx, userId, toInstant(clock()));
         if (email && email !== user.email) await changeEmail(tx, user, email);
-        if (displayName) await updateUser(tx, userId, { displayName });
+        if (displayName || language) await updateUser(tx, userId, { displayName, language });
         return user;
       });
       if (email && email !== before.email) await mailer.folder?.discardMailTo(before.email);

@@ -66,6 +66,7 @@ export function createAccountUsecase({
       email,
       password,
       displayName,
+      language,
       installationId,
       inviteCode,
     }: SignUpRequest): Promise<SignedIn> {
@@ -76,7 +77,14 @@ export function createAccountUsecase({
         await countSignUp(tx, inviteCode, clock());
         if ((await findAccounts(tx, email)).length > 0) throw emailTaken();
         const createdAt = toInstant(clock());
-        const user = { email, passwordHash, displayName, prefs: DEFAULT_PREFS, createdAt };
+        const user = {
+          email,
+          passwordHash,
+          displayName,
+          language,
+          prefs: DEFAULT_PREFS,
+          createdAt,
+        };
         const userId = await insertUser(tx, user);
         if (!userId) throw emailTaken();
         return issueToken(tx, userId, installationId);

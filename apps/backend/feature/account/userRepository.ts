@@ -10,6 +10,7 @@ export const userFields = {
   id: users.id,
   email: users.email,
   displayName: users.displayName,
+  language: users.language,
   photoUrl: sql<
     string | null
   >`(select ${PHOTOS_PATH}::text || p.id from photos p where p.user_id = users.id)`,
@@ -57,6 +58,7 @@ export async function insertUser(db: Queryable, user: typeof users.$inferInsert)
 const credentials = {
   id: users.id,
   email: users.email,
+  language: users.language,
   passwordHash: users.passwordHash,
   knownInstallations: users.knownInstallations,
   deletedAt: users.deletedAt,

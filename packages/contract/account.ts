@@ -66,6 +66,25 @@ export const resetCheckRequest = z.pick(resetConfirmRequest, { token: true });
 export const resetLinkSchema = z.object({ url: z.string(), token: z.string(), expiresAt: instant });
 export type ResetLink = z.infer<typeof resetLinkSchema>;
 
+export const signInLinkSchema = z.extend(resetLinkSchema, {
+  language: z.string().check(z.describe("Its owner's, for the words beside the link.")),
+});
+export type SignInLink = z.infer<typeof signInLinkSchema>;
+
+export const linkSignInRequest = z.extend(resetCheckRequest, { installationId });
+export type LinkSignInRequest = z.infer<typeof linkSignInRequest>;
+
+export const linkOwnerSchema = z.object({
+  userId: userIdSchema,
+  displayName: z.string(),
+  companyName: z.string(),
+  language: z.string(),
+  clearsCredentials: z
+    .boolean()
+    .check(z.describe("The account has an address or a password, which using the link removes.")),
+});
+export type LinkOwner = z.infer<typeof linkOwnerSchema>;
+
 export const nameChangeRequest = body({ displayName });
 
 export const emailChangeRequest = body({ email, password: presentPassword });
@@ -89,7 +108,7 @@ export type AccountDeletionRequest = z.infer<typeof accountDeletionRequest>;
 export const userSchema = z
   .object({
     id: userIdSchema,
-    email: z.string(),
+    email: z.nullable(z.string()).check(z.describe("Null for someone added by name alone.")),
     displayName: z.string(),
     // Release 1.1.0 stored users on the phone without it, and a newer server may know more.
     language: z
@@ -115,10 +134,13 @@ export const meSchema = z.object({
 });
 export type Me = z.infer<typeof meSchema>;
 
+const linksMade = z.optional(z.array(z.object({ madeBy: z.string(), date: localDate })));
+
 export const signedInSchema = z.extend(meSchema, {
   token: z.string(),
-  resetLinksMade: z
-    .optional(z.array(z.object({ madeBy: z.string(), date: localDate })))
-    .check(z.describe("The managers who lately made a reset link for this user. Tell the user.")),
+  resetLinksMade: linksMade.check(
+    z.describe("The managers who lately made a reset link for this user. Tell the user."),
+  ),
+  signInLinksMade: linksMade.check(z.describe("Likewise for sign-in links.")),
 });
 export type SignedIn = z.infer<typeof signedInSchema>;

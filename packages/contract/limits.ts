@@ -46,6 +46,8 @@ export const LIMITS = {
   taskTypesPerCompany: 100,
   validInvitesPerCompany: 200,
   zoneChangesPerCompany: 100,
+  peoplePerRequest: 100,
+  signInLinkDays: 7,
   resetMailsPerHour: 3,
   waitSeconds: 50,
   tokensPerUser: 50,

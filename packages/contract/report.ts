@@ -42,7 +42,7 @@ export const teamReportSchema = z
         z.extend(reportFiguresSchema, {
           userId: userIdSchema,
           displayName: z.string(),
-          email: z.string(),
+          email: z.nullable(z.string()),
           photoUrl: z.nullable(z.string()),
           sharesName: z.boolean(),
           active: z.boolean(),

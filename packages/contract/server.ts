@@ -12,5 +12,6 @@ export type ServerFacts = z.infer<typeof serverFactsSchema>;
 export const PAGES = {
   privacy: "/privacy",
   join: (code: string) => `/app/join/${code}`,
+  signInLink: (token: string) => `/app/link?token=${token}`,
   reset: (token: string) => `/app/reset?token=${token}`,
 };

@@ -54,12 +54,16 @@ export const shiftsSchema = z.object({ shifts: z.array(shiftSchema), moves: move
 
 /** What tells one member from another. Optional, as release 1.0.0 stored members without it. */
 export const identityFields = {
-  email: z.optional(z.string()),
+  email: z.optional(z.nullable(z.string())),
   photoUrl: z.optional(z.nullable(z.string())),
   sharesName: z
     .optional(z.boolean())
     .check(z.describe("In a list: another member has the same name.")),
 };
+
+/** Tells namesakes apart: the address, or without one the end of the id, such as "#3f9a". */
+export const memberMark = ({ userId, email }: { userId: string; email?: string | null }) =>
+  email || `#${userId.slice(-4)}`;
 
 export const memberSchema = z
   .object({
@@ -70,7 +74,19 @@ export const memberSchema = z
     active: z.boolean(),
     hasLeft: z
       .optional(z.boolean())
-      .check(z.describe("Left by choice, so only an invite brings them back.")),
+      .check(z.describe("Left by choice. Without `canGetLink`, only an invite brings them back.")),
+    canGetLink: z
+      .optional(z.boolean())
+      .check(z.describe("Added by name, and never a manager or in another company.")),
+    awaitsSignIn: z
+      .optional(z.boolean())
+      .check(z.describe("Added by name, and has not signed in yet.")),
+    lacksCredentials: z
+      .optional(z.boolean())
+      .check(z.describe("Has no address or no password, so cannot become a manager yet.")),
+    lastSignInLink: z
+      .optional(z.object({ madeBy: z.string(), at: instant }))
+      .check(z.describe("Who made the newest sign-in link, and when.")),
     completed: count,
     counted: count,
     completionRate: rate,

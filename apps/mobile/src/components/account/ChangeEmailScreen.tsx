@@ -16,7 +16,7 @@ import { emailInput, passwordInput } from "./credentialInputs";
 export function ChangeEmailScreen() {
   const { account, user } = useSignedIn();
   const { form, control, submitWith, isBusy, error } = useApiForm(emailChangeRequest, {
-    email: user.email,
+    email: user.email ?? "",
     password: "",
   });
   const { leaveSaved } = useLeaveGuard(form.formState.isDirty);

@@ -33,7 +33,9 @@ export function DeleteAccountScreen() {
   });
 
   const submit = submitWith(async (values) => {
-    const title = t("people.deletion.question", { email: state.user.email });
+    const title = t("people.deletion.question", {
+      email: state.user.email ?? state.user.displayName,
+    });
     if (!(await confirm({ title, message: t("people.deletion.final") }))) return;
     await deleteAccount(session, state.account, values);
   });

@@ -55,6 +55,6 @@ export function useNewPassword(token: string) {
     }
   });
 
-  const signedInAs = "user" in state ? state.user.email : undefined;
+  const signedInAs = "user" in state ? (state.user.email ?? state.user.displayName) : undefined;
   return { control, submit, isBusy, error, isChecked, linkFault, signedInAs, toSignIn };
 }

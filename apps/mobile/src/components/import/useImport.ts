@@ -98,7 +98,7 @@ export function useImport() {
       const tomorrow = addDays(workspace.today(), 1);
       const title = t("taskImport.sampleTitle");
       const row = [
-        user.email,
+        user.email ?? user.displayName,
         title,
         tomorrow,
         "09:00",

@@ -23,7 +23,7 @@ export function AccountActions() {
     <View className="mt-2 gap-2">
       <Heading>{t("people.account")}</Heading>
       <Text variant="small" tone="muted">
-        {t("account.signedInAs", { email: user.email })}
+        {t("account.signedInAs", { email: user.email ?? user.displayName })}
       </Text>
       <View className="-mx-2 flex-row flex-wrap">
         {CHANGES.map(({ screen, label }) => (

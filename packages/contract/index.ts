@@ -1,3 +1,5 @@
+export { isolated } from "@shiftpoints/i18n";
+
 export * from "./account";
 export * from "./board";
 export * from "./company";
@@ -18,7 +20,6 @@ export {
   type UserId,
   userIdSchema,
 } from "./ids";
-export * from "./isolated";
 export * from "./language";
 export * from "./limits";
 export * from "./notification";

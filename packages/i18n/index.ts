@@ -1,0 +1,3 @@
+export * from "./isolated";
+export * from "./languages";
+export * from "./translator";

@@ -1,0 +1,5 @@
+export const en = {
+  name: "English",
+  app: () => import("./app"),
+  server: () => import("./server"),
+};

@@ -1,0 +1,4 @@
+export * from "../shared";
+export * from "./mail";
+export * from "./push";
+export * from "./refusal";

@@ -1,0 +1,5 @@
+export const es = {
+  name: "Español",
+  app: () => import("./app"),
+  server: () => import("./server"),
+};

@@ -50,6 +50,8 @@ export const memberships = pgTable(
     active: boolean("active").notNull().default(true),
     /** The member ended it, not a manager. No manager can then restore it. */
     hasLeft: boolean("has_left").notNull().default(false),
+    /** When the member last went, if that was by her own act. It stays after her return. */
+    leftAt: instant("left_at"),
     /** While the membership is ended: the user's name and address as they were when it ended. */
     formerName: text("former_name"),
     formerEmail: text("former_email"),

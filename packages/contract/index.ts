@@ -39,4 +39,5 @@ export * from "./taskHistory";
 export * from "./taskImport";
 export * from "./team";
 export * from "./typedNumber";
+export * from "./typedTime";
 export * from "./week";

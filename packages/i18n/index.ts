@@ -1,3 +1,4 @@
+export * from "./formats";
 export * from "./isolated";
 export * from "./languages";
 export * from "./translator";

@@ -1,4 +1,4 @@
-import { withPlainDigits } from "@shiftpoints/contract";
+import { typedTime, withPlainDigits } from "@shiftpoints/contract";
 import type { LocalTime } from "@shiftpoints/rules";
 import { deburr } from "es-toolkit/string";
 import parseDuration from "parse-duration";
@@ -18,19 +18,10 @@ export const plain = (cell: string) =>
 /** Short enough to be shown. */
 export const shortened = (cell: string) => [...cell.slice(0, 120)].slice(0, 60).join("");
 
-const TIME = /^(\d\d?)(?:[:.,h]?(\d\d)(?::00(?:\.0+)?)?)? ?(?:([ap])\.? ?m\.?|h)?$/;
-
 export function readTime({ text, number }: Cell): LocalTime | null {
   // The number 0.25 could be 00:25, or 06:00 that has lost its format.
   if (number && number < 1) return null;
-  const [, hours, minutes = "00", half] =
-    plain(text)
-      .replace(/^[\d-]{10}[t ]/, "")
-      .match(TIME) ?? [];
-  let hour = Number(hours);
-  if (half && (hour < 1 || hour > 12)) return null;
-  if (half) hour = (hour % 12) + (half === "p" ? 12 : 0);
-  return hour < 24 && minutes < "60" ? `${String(hour).padStart(2, "0")}:${minutes}` : null;
+  return typedTime(plain(text).replace(/^[\d-]{10}[t ]/, ""));
 }
 
 /** A formula's result may be a hair off. */

@@ -21,3 +21,10 @@ Intl.DateTimeFormat.prototype.formatToParts = function (date) {
   const types = ["month", "day", "year", "hour", "minute", "second"];
   return types.map((type, index) => ({ type, value: values[index] }));
 };
+
+// This too is a stub on Linux, where 9105 comes out as "9105.000000". Phones use the system's.
+Intl.NumberFormat = class {
+  constructor(locale) {
+    this.format = (whole) => String(whole).replace(/\B(?=(\d{3})+$)/g, GROUP_MARKS[locale]);
+  }
+};

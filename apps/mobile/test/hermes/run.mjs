@@ -14,6 +14,14 @@ const APP = join(HERE, "../..");
 const PACKAGES = join(APP, "../../packages");
 const OUT = join(APP, "dist/hermes");
 
+/** What stands between thousands, in the locales whose numbers the tests read. */
+const GROUP_MARKS = Object.fromEntries(
+  ["en-GB", "en-US", "es-419", "es-CO", "es-MX"].map((tag) => [
+    tag,
+    (10_000).toLocaleString(tag)[2],
+  ]),
+);
+
 if (!process.env.HERMES) {
   console.error("Set HERMES to a Hermes VM, of the version that the app's hermesc has.");
   process.exit(1);
@@ -36,7 +44,10 @@ async function bundle(tests) {
       resolveDir: HERE,
     },
     alias: { vitest: join(HERE, "vitest.js") },
-    define: { TIME_ZONES: JSON.stringify(Intl.supportedValuesOf("timeZone")) },
+    define: {
+      TIME_ZONES: JSON.stringify(Intl.supportedValuesOf("timeZone")),
+      GROUP_MARKS: JSON.stringify(GROUP_MARKS),
+    },
     bundle: true,
     // A test file is imported only for its effects, whatever its package says of those.
     ignoreAnnotations: true,

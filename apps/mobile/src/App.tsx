@@ -15,10 +15,13 @@ import { RootNavigator } from "./navigation/RootNavigator";
 import { useNotifications } from "./navigation/useNotifications";
 import { usePhotoRecovery } from "./navigation/usePhotoRecovery";
 import { useSessionSync } from "./navigation/useSessionSync";
+import { wording } from "./strings/i18n";
+import { WordsContext } from "./strings/useT";
 import { useCanDrawText } from "./theme/fonts";
 
 export function App() {
   const state = useStore(session.state);
+  const { t } = useStore(wording);
   const canDrawText = useCanDrawText();
   useEffect(() => {
     session.start();
@@ -34,12 +37,14 @@ export function App() {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <SessionContext value={state}>
-        <StatusBar />
-        <Frame>
-          <RootNavigator />
-        </Frame>
-        <ScreenShield />
-        <ConfirmHost />
+        <WordsContext value={t}>
+          <StatusBar />
+          <Frame>
+            <RootNavigator />
+          </Frame>
+          <ScreenShield />
+          <ConfirmHost />
+        </WordsContext>
       </SessionContext>
     </SafeAreaProvider>
   );

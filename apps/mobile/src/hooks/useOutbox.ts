@@ -9,6 +9,7 @@ import { session } from "../data/session/appSession";
 import { isHeldUp } from "../data/session/keepInSync";
 import { currentDaysOf } from "../data/weeks/knownWeeks";
 import { shortDate } from "../strings/format";
+import { useT } from "../strings/useT";
 import { useSignedIn } from "./SessionContext";
 import { useIsOffline } from "./useConnection";
 
@@ -68,6 +69,7 @@ function useStrandedDraftCount(): number {
 
 /** For work that has waited for days: the first date, still ahead, by which some must be sent. */
 export function useSendByDate(waiting: readonly PendingAction[]): string | undefined {
+  useT();
   return useStore(useShownTime(), () => {
     const now = session.now();
     const limits = waiting.flatMap((action) => {

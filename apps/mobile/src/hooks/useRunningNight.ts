@@ -3,11 +3,12 @@ import { presentAt, runningNight } from "@shiftpoints/rules";
 import { useStore } from "zustand";
 
 import { shortDate } from "../strings/format";
-import { t } from "../strings/i18n";
+import { useT } from "../strings/useT";
 import { useNextDeadline, useWorkspace } from "./SessionContext";
 
 /** The overnight shift that is being worked, if one is, and what the figures of today do not say of it. */
 export function useRunningNight(days: readonly ShownDay[]) {
+  const t = useT();
   const { now, shownTime, zone } = useWorkspace();
   // These two draw the screen again at a deadline, and when a night shift begins or ends.
   useNextDeadline();

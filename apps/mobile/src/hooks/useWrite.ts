@@ -2,6 +2,7 @@ import { useRef, useState } from "react";
 
 import { ApiRefusal, causeOf, isOfflineError } from "../data/http/apiError";
 import { t } from "../strings/i18n";
+import { useT } from "../strings/useT";
 
 /** What to tell the user when a write that needs the server has failed. */
 const writeErrorOf = (error: unknown): string =>
@@ -14,6 +15,7 @@ type WriteOptions = {
 
 /** Runs writes that do not go through the queue, one at a time. They need the network and say so. */
 export function useWrite({ onFieldErrors }: WriteOptions = {}) {
+  useT();
   const [state, setState] = useState<{ isBusy: boolean; error?: string }>({ isBusy: false });
   const isRunning = useRef(false);
 

@@ -6,12 +6,13 @@ import { Text } from "../components/common/text/Text";
 import { linkNotices } from "../data/session/linkNotices";
 import { useSession } from "../hooks/SessionContext";
 import { dayAndMonth } from "../strings/format";
-import { t } from "../strings/i18n";
+import { useT } from "../strings/useT";
 
 const close = () => linkNotices.setState({ resetLinksMade: [] });
 
 /** Tells someone who has just signed in which managers made a reset link for her. */
 export function LinkMadeSheet() {
+  const t = useT();
   const session = useSession();
   const { userId, resetLinksMade } = useStore(linkNotices);
   const isHers = "user" in session && session.user.id === userId;

@@ -12,6 +12,7 @@ import { Text } from "../components/common/text/Text";
 import { type Achievement, watchAchievements } from "../data/session/achievements";
 import type { SessionState } from "../data/session/session";
 import { t } from "../strings/i18n";
+import { useT } from "../strings/useT";
 import { CONTENT_WIDTH } from "../theme/theme";
 
 const SHOWN_MS = 3000;
@@ -43,6 +44,7 @@ function describe(achieved: Achievement): string {
 
 /** Gives each achievement a brief moment, one after the other. */
 export function MomentHost() {
+  useT();
   const achieved = useMoments(([first]) => first);
   const words = achieved && describe(achieved);
   useAnnouncement(words);

@@ -8,10 +8,11 @@ import { ScreenWidth } from "../components/common/layout/width";
 import { useLargeText } from "../components/common/text/useLargeText";
 import { openLoginPage } from "../device/loginPage";
 import { useObstacle, useServerAddress } from "../hooks/useConnection";
-import { t } from "../strings/i18n";
+import { useT } from "../strings/useT";
 
 /** Names on every screen what stands between the app and its server, and offers the way past. */
 export function ObstacleBanner() {
+  const t = useT();
   const width = useContext(ScreenWidth);
   const navigation = useNavigation();
   const { name } = useRoute();

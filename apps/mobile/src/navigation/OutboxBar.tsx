@@ -14,9 +14,10 @@ import { Text } from "../components/common/text/Text";
 import { useSession } from "../hooks/SessionContext";
 import { useOutboxSummary } from "../hooks/useOutbox";
 import { dotted } from "../strings/format";
-import { t } from "../strings/i18n";
+import { useT } from "../strings/useT";
 
 function Bar() {
+  const t = useT();
   const width = useContext(ScreenWidth);
   const navigation = useNavigation();
   const { isOffline, heldUp, sendBy, refused, corrected, strandedDrafts } = useOutboxSummary();

@@ -13,7 +13,7 @@ import { Text } from "../components/common/text/Text";
 import { useLargeText } from "../components/common/text/useLargeText";
 import { dismissPageNotice, pageNotices, tappedNotice } from "../device/pageNotices";
 import type { Notice } from "../device/trayNotice";
-import { t } from "../strings/i18n";
+import { useT } from "../strings/useT";
 import { CONTENT_WIDTH } from "../theme/theme";
 
 const SHOWN_MS = 5000;
@@ -26,6 +26,7 @@ function open(notice: Notice) {
 
 /** Pushes and reminders on the web, one at a time. They wait while a toast is shown. */
 export function PageNoticeHost() {
+  const t = useT();
   const waiting = useStore(pageNotices);
   const [notice, next] = useHasToast() ? [] : waiting;
   const isCramped = useLargeText();

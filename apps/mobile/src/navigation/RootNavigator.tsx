@@ -9,7 +9,7 @@ import { OutboxScreen } from "../components/outbox/OutboxScreen";
 import { TaskScreen } from "../components/task/TaskScreen";
 import { MemberWeekScreen } from "../components/week/WeekScreen";
 import { useSession } from "../hooks/SessionContext";
-import { t } from "../strings/i18n";
+import { useT } from "../strings/useT";
 import { useIsDark, usePalette } from "../theme/theme";
 import { laterScreen, managerScreen, useScreensAhead } from "./lazyScreens";
 import { linkingFrom } from "./linking";
@@ -64,6 +64,7 @@ function useNavigationTheme() {
 
 /** The screens that the session allows. A change of user, company or zone starts from a clean stack. */
 export function RootNavigator() {
+  const t = useT();
   const session = useSession();
   const [linking] = useState(() => linkingFrom(HOMES[session.status]));
   const atWork = session.status === "atWork" ? session : null;

@@ -12,7 +12,7 @@ import type { TabRoutes } from "../components/common/base/routes";
 import { View } from "../components/common/base/View";
 import { Text } from "../components/common/text/Text";
 import { useTextScale } from "../components/common/text/textScale";
-import { t } from "../strings/i18n";
+import { useT } from "../strings/useT";
 import { CONTENT_WIDTH } from "../theme/theme";
 
 export const TABS = [
@@ -41,6 +41,7 @@ type TabProps = {
 };
 
 export const TabButton = memo(function TabButton(props: TabProps) {
+  const t = useT();
   const { name, glyph, isSelected, isRail, onOpen } = props;
   const fontSize = LABEL_SIZE * Math.min(useTextScale(), MOST_LABEL_SCALE);
   const label = t(`common.tabs.${name}`);

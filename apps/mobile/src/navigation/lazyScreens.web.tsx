@@ -4,6 +4,7 @@ import { createStore, useStore } from "zustand";
 import { Screen } from "../components/common/layout/Screen";
 import { NotLoaded } from "../components/common/refresh/NotLoaded";
 import { t } from "../strings/i18n";
+import { useT } from "../strings/useT";
 
 /**
  * Screens whose code comes after Week's. React's `lazy` would show its fallback for 300 ms even
@@ -46,6 +47,7 @@ export const managerScreen = managers.screen;
 
 /** Loads the other screens once the first is drawn, ahead of any tap on one. */
 export function useScreensAhead(isManager: boolean) {
+  useT();
   useEffect(() => {
     later.load();
     if (isManager) managers.load();

@@ -5,11 +5,13 @@ import type { SessionState } from "../data/session/session";
 import { pushService } from "../device/pushService";
 import { keepNotified } from "../notifications/keepNotified";
 import { clearNotices } from "../notifications/scheduleReminders";
+import { useT } from "../strings/useT";
 import { openTarget } from "./openTarget";
 
 const workspaceOf = (state: SessionState) => (state.status === "atWork" ? state.workspace : null);
 
 export function useNotifications(state: SessionState) {
+  useT();
   const workspace = workspaceOf(state);
 
   // Not an effect's cleanup: that also runs when Android closes the screen, and reminders must stay.

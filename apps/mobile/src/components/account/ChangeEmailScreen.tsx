@@ -3,7 +3,7 @@ import { emailChangeRequest } from "@shiftpoints/contract";
 import { session } from "../../data/session/appSession";
 import { changeAccount } from "../../data/writes/account";
 import { useSignedIn } from "../../hooks/SessionContext";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
 import { FormField } from "../common/form/FormField";
@@ -14,6 +14,7 @@ import { showToast } from "../common/sheet/Toast";
 import { emailInput, passwordInput } from "./credentialInputs";
 
 export function ChangeEmailScreen() {
+  const t = useT();
   const { account, user } = useSignedIn();
   const { form, control, submitWith, isBusy, error } = useApiForm(emailChangeRequest, {
     email: user.email ?? "",
@@ -31,12 +32,12 @@ export function ChangeEmailScreen() {
       <FormField
         control={control}
         name="email"
-        {...emailInput}
+        {...emailInput()}
         hint={t("people.email.hint")}
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus("password")}
       />
-      <FormField control={control} name="password" {...passwordInput} onSubmitEditing={submit} />
+      <FormField control={control} name="password" {...passwordInput()} onSubmitEditing={submit} />
       <Banner message={error} />
       <Button label={t("people.save")} isBusy={isBusy} onPress={submit} />
     </Screen>

@@ -3,7 +3,7 @@ import { nameChangeRequest } from "@shiftpoints/contract";
 import { session } from "../../data/session/appSession";
 import { changeAccount } from "../../data/writes/account";
 import { useSignedIn } from "../../hooks/SessionContext";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
 import { FormField } from "../common/form/FormField";
@@ -14,6 +14,7 @@ import { showToast } from "../common/sheet/Toast";
 import { nameInput } from "./credentialInputs";
 
 export function ChangeNameScreen() {
+  const t = useT();
   const { account, user } = useSignedIn();
   const { form, control, submitWith, isBusy, error } = useApiForm(nameChangeRequest, {
     displayName: user.displayName,
@@ -30,7 +31,7 @@ export function ChangeNameScreen() {
       <FormField
         control={control}
         name="displayName"
-        {...nameInput}
+        {...nameInput()}
         enterKeyHint="done"
         onSubmitEditing={submit}
       />

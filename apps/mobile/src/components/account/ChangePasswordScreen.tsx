@@ -3,7 +3,7 @@ import { useState } from "react";
 
 import { createPasswordChange } from "../../data/writes/account";
 import { useSignedIn } from "../../hooks/SessionContext";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
 import { FormField } from "../common/form/FormField";
@@ -15,6 +15,7 @@ import { Text } from "../common/text/Text";
 import { newPasswordInput, passwordInput } from "./credentialInputs";
 
 export function ChangePasswordScreen() {
+  const t = useT();
   const { account } = useSignedIn();
   const { form, control, submitWith, isBusy, error } = useApiForm(passwordChangeRequest, {
     password: "",
@@ -34,7 +35,7 @@ export function ChangePasswordScreen() {
       <FormField
         control={control}
         name="password"
-        {...passwordInput}
+        {...passwordInput()}
         label={t("people.password.current")}
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus("newPassword")}
@@ -42,7 +43,7 @@ export function ChangePasswordScreen() {
       <FormField
         control={control}
         name="newPassword"
-        {...newPasswordInput}
+        {...newPasswordInput()}
         label={t("account.newPassword")}
         onSubmitEditing={submit}
       />

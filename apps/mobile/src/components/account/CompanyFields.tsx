@@ -1,11 +1,12 @@
 import type { CreateCompanyRequest } from "@shiftpoints/contract";
 import { type Control, useController } from "react-hook-form";
 
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { FormField } from "../common/form/FormField";
 import { TimeZoneField } from "./TimeZoneField";
 
 export function CompanyFields({ control }: { control: Control<CreateCompanyRequest> }) {
+  const t = useT();
   const zone = useController({ control, name: "timeZone" });
   return (
     <>

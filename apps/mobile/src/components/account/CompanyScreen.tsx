@@ -4,7 +4,7 @@ import { useState } from "react";
 import { session } from "../../data/session/appSession";
 import { changeCompany } from "../../data/writes/company";
 import { useAtWork } from "../../hooks/SessionContext";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
 import { useApiForm } from "../common/form/useApiForm";
@@ -16,6 +16,7 @@ import { CompanyFields } from "./CompanyFields";
 import { zoneLabel } from "./timeZones";
 
 export function CompanyScreen() {
+  const t = useT();
   const atWork = useAtWork();
   const [{ name, timeZone }] = useState(atWork.company);
   const { form, control, submitWith, isBusy, error } = useApiForm(createCompanyRequest, {

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { session } from "../../data/session/appSession";
 import { createCompany } from "../../data/writes/account";
 import { useSignedIn } from "../../hooks/SessionContext";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
 import { useApiForm } from "../common/form/useApiForm";
@@ -15,6 +15,7 @@ import { CompanyFields } from "./CompanyFields";
 import { phoneZone } from "./timeZones";
 
 export function CreateCompanyScreen() {
+  const t = useT();
   const state = useSignedIn();
   const [timeZone] = useState(phoneZone);
   const { form, control, submitWith, isBusy, error } = useApiForm(createCompanyRequest, {

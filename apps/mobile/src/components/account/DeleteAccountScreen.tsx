@@ -6,7 +6,7 @@ import { standingOf } from "../../data/writes/departure";
 import { teamResource } from "../../data/writes/team";
 import { useAtWork, useSignedIn } from "../../hooks/SessionContext";
 import { useResource } from "../../hooks/useResource";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { UnsentWorkWarning } from "../common/account/UnsentWorkWarning";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
@@ -19,6 +19,7 @@ import { passwordInput } from "./credentialInputs";
 
 /** The server refuses the last manager of a team. This says so before the password is typed. */
 function ManagerWarning() {
+  const t = useT();
   const { user } = useAtWork();
   const team = useResource(teamResource, "always").data;
   const standing = team && standingOf(team.members, user.id);
@@ -26,6 +27,7 @@ function ManagerWarning() {
 }
 
 export function DeleteAccountScreen() {
+  const t = useT();
   const state = useSignedIn();
   const role = state.status === "atWork" ? state.membership.role : undefined;
   const { control, submitWith, isBusy, error } = useApiForm(accountDeletionRequest, {
@@ -46,7 +48,7 @@ export function DeleteAccountScreen() {
       <Text tone="muted">{t(role ? "people.deletion.leaves" : "people.deletion.kept")}</Text>
       {role === "manager" && <ManagerWarning />}
       <UnsentWorkWarning />
-      <FormField control={control} name="password" {...passwordInput} onSubmitEditing={submit} />
+      <FormField control={control} name="password" {...passwordInput()} onSubmitEditing={submit} />
       <Banner message={error} />
       <Button kind="danger" label={t("people.deletion.title")} isBusy={isBusy} onPress={submit} />
     </Screen>

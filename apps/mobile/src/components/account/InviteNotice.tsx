@@ -5,13 +5,14 @@ import { isRefusal } from "../../data/http/apiError";
 import { session } from "../../data/session/appSession";
 import { readInvitingCompany } from "../../data/writes/account";
 import { useSession } from "../../hooks/SessionContext";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Banner } from "../common/control/Banner";
 import { useHeldInvite } from "./heldInvite";
 import { OpenInApp } from "./OpenInApp";
 
 /** Without an answer the invite is taken at its word, and joining tells whether it works. */
 function CheckedInvite({ code }: { code: string }) {
+  const t = useT();
   const isSignedOut = useSession().status === "signedOut";
   const [company, setCompany] = useState<string>();
   const [isRefused, setIsRefused] = useState(false);

@@ -7,7 +7,7 @@ import { useSignedIn } from "../../hooks/SessionContext";
 import { useOutbox } from "../../hooks/useOutbox";
 import { useServerFacts } from "../../hooks/useServerFacts";
 import { useWrite } from "../../hooks/useWrite";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { AccountActions } from "../common/account/AccountActions";
 import type { RouteProps } from "../common/base/routes";
 import { Banner } from "../common/control/Banner";
@@ -20,6 +20,7 @@ import { dropInvite, holdInvite, useHeldInvite } from "./heldInvite";
 import { InviteNotice } from "./InviteNotice";
 
 function RemovalNotice() {
+  const t = useT();
   const flagged = useOutbox().refused.filter(({ refusal }) => refusal?.isFlagged);
   const count = new Set(flagged.map(({ taskId }) => taskId)).size;
   const { account } = useSignedIn();
@@ -46,6 +47,7 @@ function RemovalNotice() {
 }
 
 export function JoinScreen({ navigation }: RouteProps<"Join">) {
+  const t = useT();
   const state = useSignedIn();
   const server = useServerFacts();
   const { form, control, submitWith, isBusy, error } = useApiForm(joinRequest, { code: "" });

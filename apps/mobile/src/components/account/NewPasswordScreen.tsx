@@ -1,4 +1,4 @@
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import type { RouteProps } from "../common/base/routes";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
@@ -10,6 +10,7 @@ import { ResetLinkForm } from "./ResetLinkForm";
 import { useNewPassword } from "./useNewPassword";
 
 function NewPassword({ token }: { token: string }) {
+  const t = useT();
   const { control, submit, isBusy, error, isChecked, linkFault, signedInAs, toSignIn } =
     useNewPassword(token);
   if (!isChecked) {
@@ -31,7 +32,7 @@ function NewPassword({ token }: { token: string }) {
           <FormField
             control={control}
             name="password"
-            {...newPasswordInput}
+            {...newPasswordInput()}
             label={t("account.newPassword")}
             onSubmitEditing={submit}
           />

@@ -1,11 +1,12 @@
 import { openInInstalledApp } from "../../device/installedApp";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Button } from "../common/control/Button";
 import { Text } from "../common/text/Text";
 
 /** In a phone's browser: the way to the same one of `PAGES` in the installed app. */
 export function OpenInApp({ page }: { page: string }) {
+  const t = useT();
   if (!openInInstalledApp) return null;
   return (
     <View className="gap-1">

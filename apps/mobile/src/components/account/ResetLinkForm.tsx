@@ -6,7 +6,7 @@ import { useState } from "react";
 import { session } from "../../data/session/appSession";
 import { askForResetLink } from "../../data/writes/account";
 import { useServerFacts } from "../../hooks/useServerFacts";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { useAnnouncement } from "../common/base/useAnnouncement";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
@@ -20,6 +20,7 @@ import { emailInput } from "./credentialInputs";
  * link is needed, until one is sent.
  */
 export function ResetLinkForm({ notice }: { notice?: string }) {
+  const t = useT();
   const { control, submitWith, isBusy, error } = useApiForm(resetRequest, { email: "" });
   const server = useServerFacts();
   const [sentTo, setSentTo] = useState<string>();
@@ -58,7 +59,7 @@ export function ResetLinkForm({ notice }: { notice?: string }) {
       <FormField
         control={control}
         name="email"
-        {...emailInput}
+        {...emailInput()}
         hint={t("account.resetHint")}
         enterKeyHint="send"
         onSubmitEditing={submit}

@@ -1,7 +1,7 @@
 import { type RouteProp, useRoute } from "@react-navigation/native";
 
 import { hostOf } from "../../data/http/serverAddress";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import type { LinkElsewhere, Routes } from "../common/base/routes";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
@@ -11,6 +11,7 @@ import { Text } from "../common/text/Text";
 import { useServerForm } from "./useServerForm";
 
 function ServerForm({ link }: { link?: LinkElsewhere }) {
+  const t = useT();
   const { control, submit, isBusy, error, isSignedIn } = useServerForm(link);
 
   return (

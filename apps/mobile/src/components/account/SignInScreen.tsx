@@ -5,7 +5,7 @@ import { session } from "../../data/session/appSession";
 import { signIn } from "../../data/writes/account";
 import { useSession } from "../../hooks/SessionContext";
 import { useServerAddress } from "../../hooks/useConnection";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import type { RouteProps } from "../common/base/routes";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
@@ -20,6 +20,7 @@ import { Mark } from "./Mark";
 import { ServerScreen } from "./ServerScreen";
 
 export function SignInScreen({ navigation }: RouteProps<"SignIn">) {
+  const t = useT();
   const state = useSession();
   const address = useServerAddress();
   const { form, control, submitWith, isBusy, error } = useApiForm(signInRequest, {
@@ -47,11 +48,11 @@ export function SignInScreen({ navigation }: RouteProps<"SignIn">) {
       <FormField
         control={control}
         name="email"
-        {...emailInput}
+        {...emailInput()}
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus("password")}
       />
-      <FormField control={control} name="password" {...passwordInput} onSubmitEditing={submit} />
+      <FormField control={control} name="password" {...passwordInput()} onSubmitEditing={submit} />
       <Banner message={error} />
       <Button label={t("account.signIn")} isBusy={isBusy} onPress={submit} />
       <Button

@@ -3,7 +3,7 @@ import { useState } from "react";
 
 import { session } from "../../data/session/appSession";
 import { createSignUp } from "../../data/writes/account";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { PrivacyLink } from "../common/account/PrivacyLink";
 import type { RouteProps } from "../common/base/routes";
 import { Banner } from "../common/control/Banner";
@@ -16,6 +16,7 @@ import { useHeldInvite } from "./heldInvite";
 import { InviteNotice } from "./InviteNotice";
 
 export function SignUpScreen({ navigation }: RouteProps<"SignUp">) {
+  const t = useT();
   const { form, control, submitWith, isBusy, error } = useApiForm(signUpRequest, {
     displayName: "",
     email: "",
@@ -31,18 +32,23 @@ export function SignUpScreen({ navigation }: RouteProps<"SignUp">) {
       <FormField
         control={control}
         name="displayName"
-        {...nameInput}
+        {...nameInput()}
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus("email")}
       />
       <FormField
         control={control}
         name="email"
-        {...emailInput}
+        {...emailInput()}
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus("password")}
       />
-      <FormField control={control} name="password" {...newPasswordInput} onSubmitEditing={submit} />
+      <FormField
+        control={control}
+        name="password"
+        {...newPasswordInput()}
+        onSubmitEditing={submit}
+      />
       <Banner message={error} />
       <Button label={t("account.signUp")} isBusy={isBusy} onPress={submit} />
       {/* An invite link opens this screen first, also for someone who has an account. */}

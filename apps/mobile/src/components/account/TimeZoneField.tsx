@@ -2,7 +2,7 @@ import { isTimeZone, timeAt } from "@shiftpoints/rules";
 import { useState } from "react";
 
 import { session } from "../../data/session/appSession";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { PickerField } from "../common/form/PickerField";
 import { SearchPicker } from "../common/form/SearchPicker";
 import type { Option } from "../common/form/searchOptions";
@@ -11,6 +11,7 @@ import { loadZoneOptions, zoneLabel } from "./timeZones";
 type Props = { value: string; error?: string; onChange: (zone: string) => void };
 
 export function TimeZoneField({ value, error, onChange }: Props) {
+  const t = useT();
   const [list, setList] = useState<{ options?: Option[]; error?: string }>({});
   const open = () =>
     loadZoneOptions().then(

@@ -7,7 +7,7 @@ import { session } from "../../data/session/appSession";
 import { systemRefuses } from "../../device/plainHttp";
 import { useSession } from "../../hooks/SessionContext";
 import { useServerAddress } from "../../hooks/useConnection";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import type { LinkElsewhere } from "../common/base/routes";
 import { useApiForm } from "../common/form/useApiForm";
 import { acceptedLink } from "./acceptedLink";
@@ -20,6 +20,7 @@ function faultAt(address: string, { why }: Unreachable) {
 }
 
 export function useServerForm(link?: LinkElsewhere) {
+  const t = useT();
   const navigation = useNavigation();
   const { name: shownOn } = useRoute();
   const isSignedIn = "account" in useSession();

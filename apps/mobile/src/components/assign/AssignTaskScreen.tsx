@@ -6,7 +6,7 @@ import { offeredTypes } from "../../data/writes/taskTypes";
 import { assignTask, type TaskValues } from "../../data/writes/taskWrites";
 import { newId } from "../../device/newId";
 import { usePresent, useWorkspace } from "../../hooks/SessionContext";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { dateOrElse, type RouteProps, type Routes } from "../common/base/routes";
 import { Button } from "../common/control/Button";
 import { SwitchRow } from "../common/form/SwitchRow";
@@ -26,6 +26,7 @@ type Props = Choices & { preset: Routes["AssignTask"] };
 const newTaskId = () => taskIdSchema.parse(newId());
 
 function useAssignment({ members, types, preset }: Props, isMany: boolean) {
+  const t = useT();
   const workspace = useWorkspace();
   const present = usePresent();
   const { worksOvernight } = useShiftLookup(members);
@@ -62,6 +63,7 @@ function useAssignment({ members, types, preset }: Props, isMany: boolean) {
 }
 
 function Assignment(props: Props) {
+  const t = useT();
   const [isMany, setIsMany] = useState(false);
   const { state, isAddingAnother, save, saveAndAdd } = useAssignment(props, isMany);
   const many = useManyTasks(state, props.members, isMany);
@@ -118,6 +120,7 @@ function Assignment(props: Props) {
 }
 
 export function AssignTaskScreen({ route }: RouteProps<"AssignTask">) {
+  const t = useT();
   return (
     <TaskChoices title={t("team.assign")}>
       {(choices) => <Assignment {...choices} preset={route.params} />}

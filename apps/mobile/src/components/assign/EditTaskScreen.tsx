@@ -4,7 +4,7 @@ import { useEffect, useState } from "react";
 
 import { isRefusal } from "../../data/http/apiError";
 import { useTaskHome } from "../../hooks/useTaskHome";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import type { RouteProps } from "../common/base/routes";
 import { View } from "../common/base/View";
 import { Button } from "../common/control/Button";
@@ -21,6 +21,7 @@ import { useTaskEdit } from "./useTaskEdit";
 
 /** The task as the server has it, above a form that was refused because the task had changed. */
 function ChangedTask({ task, members }: { task: Task; members: readonly Member[] }) {
+  const t = useT();
   const name = members.find(({ userId }) => userId === task.assigneeId)?.displayName;
   return (
     <View className="gap-2">
@@ -38,6 +39,7 @@ type ScopeSheetProps = { onThisDay: () => void; onFromThisDay: () => void; onCan
 
 /** Asks how far an edit of a routine's task reaches. */
 function ScopeSheet({ onThisDay, onFromThisDay, onCancel }: ScopeSheetProps) {
+  const t = useT();
   return (
     <Sheet title={t("routines.scope.question")} onClose={onCancel}>
       <Text tone="muted">{t("routines.scope.hint")}</Text>
@@ -48,14 +50,13 @@ function ScopeSheet({ onThisDay, onFromThisDay, onCancel }: ScopeSheetProps) {
   );
 }
 
-const TITLE = t("team.form.editTitle");
-
 function TaskEdit({ opened, ...choices }: Choices & { opened: Task }) {
+  const t = useT();
   const { state, task, changedTask, save: saveThisDay } = useTaskEdit(opened);
   const { save, question } = useRoutineScope(state, task, saveThisDay);
   return (
     <TaskForm
-      title={TITLE}
+      title={t("team.form.editTitle")}
       state={state}
       task={task}
       top={changedTask && <ChangedTask task={changedTask} members={choices.members} />}
@@ -78,16 +79,17 @@ function useTaskAsOpened(id: TaskId) {
 }
 
 function EditTask({ id }: { id: TaskId }) {
+  const t = useT();
   const { task, error, searchAgain } = useTaskAsOpened(id);
   if (task) {
     return (
-      <TaskChoices title={TITLE}>
+      <TaskChoices title={t("team.form.editTitle")}>
         {(choices) => <TaskEdit opened={task} {...choices} />}
       </TaskChoices>
     );
   }
   return (
-    <Screen title={TITLE}>
+    <Screen title={t("team.form.editTitle")}>
       {isRefusal(error, 404) ? (
         <EmptyState glyph={SearchX} title={t("task.gone")} />
       ) : (

@@ -1,7 +1,7 @@
 import type { UserId } from "@shiftpoints/contract";
 
 import { useToday } from "../../hooks/SessionContext";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { dateOrElse } from "../common/base/routes";
 import { Button } from "../common/control/Button";
 import { FormField } from "../common/form/FormField";
@@ -22,6 +22,7 @@ type Props = {
 
 /** What stands in place of Assignee and Title. */
 export function ManyTasksFields({ control, many, chooseAssignee }: Props) {
+  const t = useT();
   const { error } = useChosen(control, "assigneeId");
   const { lastCrew } = many;
 
@@ -58,6 +59,7 @@ export function ManyTasksFields({ control, many, chooseAssignee }: Props) {
 }
 
 export function RepeatChoice({ many: { repeat, setRepeat, chosenDate } }: { many: ManyTasks }) {
+  const t = useT();
   const today = useToday();
   return (
     <>

@@ -4,7 +4,7 @@ import { useController, useWatch } from "react-hook-form";
 
 import { usePresent } from "../../hooks/SessionContext";
 import { deadlineInWords, shortDate } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Banner } from "../common/control/Banner";
 import { SwitchRow } from "../common/form/SwitchRow";
 import { isDate, isTime } from "../common/form/typedTimes";
@@ -14,6 +14,7 @@ type Props = { control: TaskFormState["control"]; task?: Task };
 
 /** The "Overnight" switch, with what it makes of the date and time that were entered. */
 export function OvernightField({ control, task }: Props) {
+  const t = useT();
   const present = usePresent();
   const { today } = present;
   const { field } = useController({ control, name: "overnight" });

@@ -5,7 +5,7 @@ import { useWatch } from "react-hook-form";
 import { useToday } from "../../hooks/SessionContext";
 import { useRotaDay } from "../../hooks/useRota";
 import { shortDate } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Banner } from "../common/control/Banner";
 import { isTime } from "../common/form/typedTimes";
 import { hoursText } from "../common/shift/describeRotaDay";
@@ -13,6 +13,7 @@ import type { TaskFormState } from "./useTaskForm";
 
 /** Says so if the assignee is away, off or not on shift at that time. The task can still be saved. */
 export function ScheduleWarning({ control }: { control: TaskFormState["control"] }) {
+  const t = useT();
   const today = useToday();
   const [assigneeId, date, start, duration, overnight] = useWatch({
     control,

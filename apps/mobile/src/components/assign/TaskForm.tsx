@@ -3,7 +3,7 @@ import { addMonths } from "@shiftpoints/rules";
 import type { ReactNode } from "react";
 
 import { offeredTypes } from "../../data/writes/taskTypes";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
 import { DateField, TimeField } from "../common/form/DateTimeFields";
@@ -38,6 +38,7 @@ type Props = Choices & {
 
 /** The form of Assign Task and Edit Task. */
 export function TaskForm(props: Props) {
+  const t = useT();
   const { title, state, members, types, task, top, bottom, many, buttons } = props;
   const { control, error } = state;
   const schedule = useSchedule(state, members, task);

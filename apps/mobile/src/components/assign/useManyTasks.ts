@@ -7,7 +7,7 @@ import { createBatchAssigner, readTasksOn } from "../../data/writes/taskBatches"
 import type { TaskValues } from "../../data/writes/taskWrites";
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { shortDate } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import type { Proposal } from "../common/plan/PreviewSheet";
 import { proposeRoutines } from "../common/plan/proposeRoutines";
 import { timedShares } from "../common/plan/shares";
@@ -24,6 +24,7 @@ import type { TaskFormState } from "./useTaskForm";
  * form's `title` holds the lines, and its assignee is the first of those who share them.
  */
 export function useManyTasks(state: TaskFormState, members: readonly Member[], isMany: boolean) {
+  const t = useT();
   const workspace = useWorkspace();
   const today = useToday();
   const [firstId, chosenDate] = useWatch({ control: state.control, name: ["assigneeId", "date"] });

@@ -6,7 +6,7 @@ import { useState } from "react";
 import { changeFromThisDay } from "../../data/writes/routines";
 import type { TaskValues } from "../../data/writes/taskWrites";
 import { usePresent, useWorkspace } from "../../hooks/SessionContext";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { showToast } from "../common/sheet/Toast";
 import type { TaskFormState } from "./useTaskForm";
 
@@ -24,6 +24,7 @@ export function useRoutineScope(
   task: Task,
   saveThisDay: () => Promise<void>,
 ) {
+  const t = useT();
   const workspace = useWorkspace();
   const present = usePresent();
   const [isAsking, setIsAsking] = useState(false);

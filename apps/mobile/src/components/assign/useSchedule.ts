@@ -19,7 +19,7 @@ import { patternsOf } from "../../data/writes/team";
 import { usePresent, useWorkspace } from "../../hooks/SessionContext";
 import { useRotaDay } from "../../hooks/useRota";
 import { shortDate } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { isDate } from "../common/form/typedTimes";
 import type { TaskFormState } from "./useTaskForm";
 
@@ -51,6 +51,7 @@ export function useSchedule(
   members: readonly Member[],
   task?: Task,
 ) {
+  const t = useT();
   const present = usePresent();
   const { today } = present;
   const [assigneeId, date, overnight] = useWatch({

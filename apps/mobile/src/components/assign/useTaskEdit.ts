@@ -3,13 +3,14 @@ import { useState } from "react";
 
 import { createTaskEdit } from "../../data/writes/taskWrites";
 import { useWorkspace } from "../../hooks/SessionContext";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { type TypedTask, typedTask } from "../common/plan/taskFormSchema";
 import { showToast } from "../common/sheet/Toast";
 import { useTaskForm } from "./useTaskForm";
 
 /** Edit Task's form. If the task has changed since it was opened, the form starts from the new one. */
 export function useTaskEdit(opened: Task) {
+  const t = useT();
   const workspace = useWorkspace();
   const state = useTaskForm(typedTask(opened));
   const [edit] = useState(() => createTaskEdit(workspace, opened));

@@ -1,12 +1,13 @@
 import { useEffect } from "react";
 
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { useApiForm } from "../common/form/useApiForm";
 import { useLeaveGuard } from "../common/form/useLeaveGuard";
 import { type TypedTask, taskFormSchema } from "../common/plan/taskFormSchema";
 import { hideToast } from "../common/sheet/Toast";
 
 export function useTaskForm(initial: TypedTask, schema = taskFormSchema) {
+  const t = useT();
   const { form, error, ...rest } = useApiForm(schema, initial);
   const { isDirty, errors } = form.formState;
   const { leaveSaved } = useLeaveGuard(isDirty);

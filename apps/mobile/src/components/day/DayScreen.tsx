@@ -8,7 +8,7 @@ import { useIsFormerMember } from "../../hooks/useIsFormerMember";
 import { useMarkOpened } from "../../hooks/useMarkOpened";
 import { useNeighbourWeeks } from "../../hooks/useNeighbourWeeks";
 import { dayAndMonth } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { dateOrElse, type RouteProps } from "../common/base/routes";
 import { Button } from "../common/control/Button";
 import { DayStepper } from "../common/control/DateStepper";
@@ -25,6 +25,7 @@ const dateIfNextMorning = (task: Task) =>
   startsNextMorning(task) ? dayAndMonth(startDateOf(task)) : undefined;
 
 export function DayScreen({ route, navigation }: RouteProps<"Day">) {
+  const t = useT();
   const { user, membership } = useAtWork();
   const present = usePresent();
   const { today } = present;

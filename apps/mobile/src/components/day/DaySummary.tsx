@@ -6,6 +6,7 @@ import { usePresent } from "../../hooks/SessionContext";
 import { useIsOnTrack } from "../../hooks/useIsOnTrack";
 import { deadlineInWords, dotted, percent } from "../../strings/format";
 import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Icon } from "../common/base/Icon";
 import { View } from "../common/base/View";
 import { Ring } from "../common/control/Ring";
@@ -45,6 +46,7 @@ function describeProgress({ tasks, completed, counted }: ShownDay) {
 }
 
 export function DaySummary({ day }: { day: ShownDay }) {
+  const t = useT();
   const present = usePresent();
   const workLeft = describeWorkLeft(day);
   const nightTask = day.tasks.find((task) => task.overnight && task.status === "assigned");

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { Task, UserId } from "@shiftpoints/contract";
 import type { LocalDate } from "@shiftpoints/rules";
 
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Button } from "../common/control/Button";
 
@@ -10,6 +10,7 @@ type Props = { date: LocalDate; memberId: UserId; tasks: readonly Task[] };
 
 /** What a manager can do with a whole day. */
 export function DayTools({ date, memberId, tasks }: Props) {
+  const t = useT();
   const navigation = useNavigation();
   if (tasks.length === 0) return null;
   return (

@@ -8,6 +8,7 @@ import { useManagedDay } from "../../hooks/useManagedDay";
 import { useWrite } from "../../hooks/useWrite";
 import { shortDate, spokenDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { dateOrElse, type RouteProps } from "../common/base/routes";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
@@ -37,6 +38,7 @@ function describeExisting(tasks: Task[], today: LocalDate) {
 type Props = { date: LocalDate; memberId: UserId; tasks: readonly Task[]; onDone: () => void };
 
 function CopyForm({ date, memberId, tasks, onDone }: Props) {
+  const t = useT();
   const workspace = useWorkspace();
   const today = useToday();
   const thisWeek = weekStartOf(today);
@@ -106,6 +108,7 @@ function CopyForm({ date, memberId, tasks, onDone }: Props) {
 }
 
 export function CopyDayScreen({ route, navigation }: RouteProps<"CopyDay">) {
+  const t = useT();
   const { refetchAll } = useWorkspace();
   const { memberId } = route.params;
   const date = dateOrElse(route.params.date, useToday());

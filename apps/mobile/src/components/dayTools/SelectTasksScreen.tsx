@@ -7,7 +7,7 @@ import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { useManagedDay } from "../../hooks/useManagedDay";
 import { useWrite } from "../../hooks/useWrite";
 import { dotted, shortDate } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { dateOrElse, type RouteProps } from "../common/base/routes";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
@@ -25,6 +25,7 @@ import { Text } from "../common/text/Text";
 const SHEETS = { reassign: ReassignSheet, move: MoveSheet };
 
 export function SelectTasksScreen({ route, navigation }: RouteProps<"SelectTasks">) {
+  const t = useT();
   const workspace = useWorkspace();
   const today = useToday();
   const { memberId } = route.params;

@@ -2,7 +2,7 @@ import { IMPORT_COLUMNS, type Imported } from "@shiftpoints/contract";
 import { useState } from "react";
 
 import type { ImportChoices } from "../../data/writes/taskImport";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Button } from "../common/control/Button";
 import { TextField } from "../common/form/TextField";
 import { Text } from "../common/text/Text";
@@ -19,6 +19,7 @@ type Props = {
 
 /** Names the columns that are not read, asks what they hold, and takes a value for a missing one. */
 export function ColumnChoices({ found, choices, onChoose, onType }: Props) {
+  const t = useT();
   const { headings, ignoredColumns, missingColumns } = found;
   const [isAskedFor, setIsAskedFor] = useState(false);
 

@@ -1,7 +1,7 @@
 import type { Imported } from "@shiftpoints/contract";
 
 import type { ImportChoices } from "../../data/writes/taskImport";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { OptionField } from "./OptionField";
 
 const ENCODINGS = [
@@ -28,6 +28,7 @@ type Props = {
 
 /** A workbook's sheet, or the encoding of text that is not Unicode. */
 export function FileChoices({ found, choices, onChoose }: Props) {
+  const t = useT();
   const { sheets } = found;
   // A choice shows even if it was refused, so that it can be taken back.
   const { sheet = found.sheet, encoding = found.encoding } = choices;

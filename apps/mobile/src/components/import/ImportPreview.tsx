@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useToday } from "../../hooks/SessionContext";
 import { dotted, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
@@ -35,6 +36,7 @@ type Props = {
 
 /** What an import would do: its errors if it has any, and otherwise its tasks. */
 export function ImportPreview({ name, found, onDateOrder, children }: Props) {
+  const t = useT();
   const today = useToday();
   const { tasks, needsDateOrder, hiddenRows, totalRows } = found;
   // The summary names the missing columns, which are then the only errors.

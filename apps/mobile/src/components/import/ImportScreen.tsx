@@ -1,7 +1,7 @@
 import Download from "@lucide/icons/icons/download";
 import FileUp from "@lucide/icons/icons/file-up";
 
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
@@ -14,6 +14,7 @@ import { ImportPreview } from "./ImportPreview";
 import { useImport } from "./useImport";
 
 export function ImportScreen() {
+  const t = useT();
   const { pasted, preview, choices, isOutdated, isBusy, error, ...actions } = useImport();
   const count = !isOutdated && preview?.found.errors.length === 0 ? preview.found.tasks.length : 0;
   const canCheck = !preview && pasted.trim() !== "";

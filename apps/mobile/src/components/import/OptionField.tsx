@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { PickerField } from "../common/form/PickerField";
 import { SearchPicker } from "../common/form/SearchPicker";
 import type { Option } from "../common/form/searchOptions";
@@ -15,6 +15,7 @@ type Props = {
 
 /** Names one choice, and opens the list of the others. */
 export function OptionField({ label, hint, ...choice }: Props) {
+  const t = useT();
   const [isOpen, setIsOpen] = useState(false);
   const shown = choice.options.find(({ value }) => value === choice.value)?.label ?? choice.value;
   return (

@@ -14,7 +14,7 @@ import { pickFile, shareCsv } from "../../device/files";
 import { useAtWork } from "../../hooks/SessionContext";
 import { useResource } from "../../hooks/useResource";
 import { useWrite } from "../../hooks/useWrite";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { useLeaveGuard } from "../common/form/useLeaveGuard";
 import { showToast } from "../common/sheet/Toast";
 import { changedChoices } from "./changedChoices";
@@ -25,6 +25,7 @@ const quoted = (cell: string) => `"${cell.replaceAll('"', '""')}"`;
 
 /** Reads a file or pasted cells, shows what they would do, and only then stores it. */
 export function useImport() {
+  const t = useT();
   const { user, workspace } = useAtWork();
   const types = useResource(taskTypesResource).data?.taskTypes;
   const write = useWrite();

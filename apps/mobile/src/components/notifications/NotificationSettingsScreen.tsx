@@ -2,7 +2,7 @@ import { localTime } from "@shiftpoints/contract";
 import type { LocalTime } from "@shiftpoints/rules";
 import { useState } from "react";
 
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
 import { TimeField } from "../common/form/DateTimeFields";
@@ -16,6 +16,7 @@ import { useLargeText } from "../common/text/useLargeText";
 import { type Setting, useNotificationSettings } from "./useNotificationSettings";
 
 function MorningTime({ time, onChange }: { time: LocalTime; onChange: (time: LocalTime) => void }) {
+  const t = useT();
   // A browser reports a half-typed time too. It stays in the field and is not saved.
   const [unfinished, setUnfinished] = useState<string>();
   return (
@@ -34,6 +35,7 @@ function MorningTime({ time, onChange }: { time: LocalTime; onChange: (time: Loc
 }
 
 export function NotificationSettingsScreen() {
+  const t = useT();
   const { prefs, change, isBlocked, mayBeLate, allowExactTiming, error, retry } =
     useNotificationSettings();
   // In large text the long word would break in the middle.

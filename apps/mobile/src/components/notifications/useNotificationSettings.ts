@@ -6,7 +6,7 @@ import { onForeground } from "../../device/foreground";
 import { pushService } from "../../device/pushService";
 import { useWorkspace } from "../../hooks/SessionContext";
 import { usePrefs } from "../../hooks/usePrefs";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { openSettings } from "../common/permission/systemSettings";
 import { showToast } from "../common/sheet/Toast";
 
@@ -26,6 +26,7 @@ function useSystemAnswer<Answer>(ask: () => Promise<Answer>) {
 const allowExactTiming = () => pushService.requestExactTiming().catch(openSettings);
 
 export function useNotificationSettings() {
+  const t = useT();
   const { isOpen } = useWorkspace();
   const { live, prefs, save } = usePrefs();
   const permission = useSystemAnswer(pushService.permissionState);

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useSignedIn } from "../../hooks/SessionContext";
 import { useDrafts, useOutbox } from "../../hooks/useOutbox";
 import { useWrite } from "../../hooks/useWrite";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Button } from "../common/control/Button";
 import { EmptyState } from "../common/control/EmptyState";
@@ -41,6 +41,7 @@ function Section({
 
 /** All that is on this phone and not on the server, and what the server said to it. */
 export function OutboxScreen() {
+  const t = useT();
   const state = useSignedIn();
   const { waiting, refused, corrected } = useOutbox();
   const drafts = useDrafts();

@@ -5,12 +5,13 @@ import { session } from "../../data/session/appSession";
 import { useSignedIn } from "../../hooks/SessionContext";
 import { describeFailure } from "../../strings/describeNews";
 import { shortDate } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { subtitleOf, todayFor, WorkCard } from "../common/task/WorkCard";
 import { Text } from "../common/text/Text";
 
 /** An action that has not reached the server yet. */
 export function WaitingCard({ action }: { action: PendingAction }) {
+  const t = useT();
   const { status } = useSignedIn();
   const { title, note, taskId, lastError, nextTryAt, timeZone } = action;
   const today = todayFor(action);

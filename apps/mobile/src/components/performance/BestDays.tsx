@@ -4,7 +4,7 @@ import type { PeriodStats } from "@shiftpoints/rules";
 import { use } from "react";
 
 import { shortDate } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Icon } from "../common/base/Icon";
 import { Pressable } from "../common/base/Pressable";
 import { View } from "../common/base/View";
@@ -13,6 +13,7 @@ import { Heading, Text } from "../common/text/Text";
 import { ViewedMember } from "./ViewedMember";
 
 export function BestDays({ stats }: { stats: PeriodStats }) {
+  const t = useT();
   const navigation = useNavigation();
   const memberId = use(ViewedMember);
   return (

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { type Glyph, Icon } from "../common/base/Icon";
 import { Pressable } from "../common/base/Pressable";
 import { Button } from "../common/control/Button";
@@ -11,6 +11,7 @@ type Props = { glyph: Glyph; label: string; title?: string; children: ReactNode 
 
 /** The last row of a card. It opens its children in a sheet. */
 export function CardAction({ glyph, label, title = label, children }: Props) {
+  const t = useT();
   const [isOpen, setIsOpen] = useState(false);
   const close = () => setIsOpen(false);
   return (

@@ -5,7 +5,7 @@ import { use } from "react";
 import { otherStatsResource } from "../../data/browse/resources";
 import { usePeriodStats } from "../../hooks/usePeriodStats";
 import { useResource } from "../../hooks/useResource";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Card } from "../common/layout/Card";
 import { NotLoaded } from "../common/refresh/NotLoaded";
 import { Heading } from "../common/text/Text";
@@ -21,6 +21,7 @@ function Bars({ source, period, date }: Props & { source: StatsSource }) {
 
 /** The task types of a week or month that is too old for the phone to hold them. */
 export function EarlierTaskTypes({ period, date }: Props) {
+  const t = useT();
   const memberId = use(ViewedMember);
   const live = useResource(otherStatsResource({ period, date, memberId }), "always");
   if (live.data) return <Bars source={live.data} period={period} date={date} />;

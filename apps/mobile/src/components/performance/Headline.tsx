@@ -2,7 +2,7 @@ import type { PeriodStats } from "@shiftpoints/rules";
 
 import type { ShownStats } from "../../hooks/usePeriodStats";
 import { percent } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Card } from "../common/layout/Card";
 import { Text } from "../common/text/Text";
@@ -13,6 +13,7 @@ import { PeriodHeading } from "./PeriodHeading";
 const TONES = { good: "success", bad: "danger", neutral: "muted" } as const;
 
 function ChangeLine({ stats, of }: { stats: PeriodStats; of: keyof PeriodStats["change"] }) {
+  useT();
   const change = describeChange(stats, of);
   if (!change) return null;
   // As a picture with a name, so that a screen reader says "Up" and not the triangle.
@@ -44,6 +45,7 @@ function ShareBar({ completed, missed, open }: PeriodStats) {
 const FIGURE_ROW = "flex-row flex-wrap items-baseline gap-x-2";
 
 export function Headline({ stats }: { stats: ShownStats }) {
+  const t = useT();
   const { completed, missed, open, counted, points, bonusPoints } = stats;
   return (
     <Card testID="headline" className="gap-3">

@@ -2,7 +2,7 @@ import Info from "@lucide/icons/icons/info";
 import { DAILY_BONUS, type PeriodStats } from "@shiftpoints/rules";
 
 import { percent } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Text } from "../common/text/Text";
 import { CardAction } from "./CardAction";
@@ -10,6 +10,7 @@ import { describePeriod } from "./describeStats";
 
 /** Explains the rate with the member's own numbers. */
 export function HowCounted({ stats }: { stats: PeriodStats }) {
+  const t = useT();
   const { completed, counted, completionRate } = stats;
   return (
     <CardAction glyph={Info} label={t("performance.how.title")}>

@@ -2,13 +2,14 @@ import ChartLine from "@lucide/icons/icons/chart-line";
 import Coffee from "@lucide/icons/icons/coffee";
 
 import type { ShownStats } from "../../hooks/usePeriodStats";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Button } from "../common/control/Button";
 import { EmptyState } from "../common/control/EmptyState";
 import { useShownPeriod } from "./useShownPeriod";
 
 /** Stands for the charts and lists of a period in which no task counts. */
 export function NoFigures({ stats }: { stats: ShownStats }) {
+  const t = useT();
   const { choose } = useShownPeriod();
   const { period, firstDate, to, today } = stats;
   if (!firstDate || period === "all") {

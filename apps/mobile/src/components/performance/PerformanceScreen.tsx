@@ -7,7 +7,7 @@ import { useAfterPaint } from "../../hooks/useAfterPaint";
 import { useOwn } from "../../hooks/useOwn";
 import { type ShownStats, usePeriodStats } from "../../hooks/usePeriodStats";
 import { type Live, useResource } from "../../hooks/useResource";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import type { RouteProps } from "../common/base/routes";
 import { MemberName } from "../common/member/MemberName";
 import { RefreshScreen } from "../common/refresh/RefreshScreen";
@@ -59,6 +59,7 @@ function Figures({ source }: { source: StatsSource }) {
 }
 
 function Performance({ live, memberId }: { live: Live<StatsSource>; memberId?: UserId }) {
+  const t = useT();
   return (
     <ViewedMember value={memberId}>
       <RefreshScreen

@@ -3,7 +3,7 @@ import ChevronRight from "@lucide/icons/icons/chevron-right";
 import { addDays, isSteppable } from "@shiftpoints/rules";
 
 import type { ShownStats } from "../../hooks/usePeriodStats";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { IconButton } from "../common/control/Button";
 import { Heading, Text } from "../common/text/Text";
@@ -12,6 +12,7 @@ import { useShownPeriod } from "./useShownPeriod";
 
 /** Names the period. A week or a month has arrows, which go as far back as there are tasks. */
 export function PeriodHeading({ stats }: { stats: ShownStats }) {
+  const t = useT();
   const { stepTo } = useShownPeriod();
   const { period, from, to, today, firstDate = today } = stats;
   return (

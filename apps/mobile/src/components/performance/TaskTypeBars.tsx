@@ -1,7 +1,7 @@
 import { completionRate, mostMissedType, type PeriodStats } from "@shiftpoints/rules";
 
 import { dotted, percent } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Card } from "../common/layout/Card";
 import { TypeLabel } from "../common/task/TypeLabel";
@@ -15,6 +15,7 @@ type TypeFigures = PeriodStats["byType"][number];
 
 /** A bar is as long as its type has tasks: first those done, then the missed, then the open. */
 export function TaskTypeBars({ types }: { types: readonly TypeFigures[] }) {
+  const t = useT();
   const { drawings } = useDrawings();
   const { width, measured } = useCardWidth();
   const most = Math.max(...types.map((type) => type.counted));

@@ -5,6 +5,7 @@ import TrendingUp from "@lucide/icons/icons/trending-up";
 import type { Trend } from "@shiftpoints/rules";
 import { use } from "react";
 
+import { useT } from "../../strings/useT";
 import { Icon } from "../common/base/Icon";
 import { View } from "../common/base/View";
 import { TINTS } from "../common/control/Chip";
@@ -20,6 +21,7 @@ const LOOKS = {
 };
 
 export function TrendNote({ trend }: { trend: Trend }) {
+  useT();
   const { glyph, box, color } = LOOKS[trend.kind];
   return (
     <View

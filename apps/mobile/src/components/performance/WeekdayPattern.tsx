@@ -6,6 +6,7 @@ import type { Rate } from "@shiftpoints/rules";
 import type { ShownStats } from "../../hooks/usePeriodStats";
 import { dotted, percent, shortWeekday, weekdayName } from "../../strings/format";
 import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Icon } from "../common/base/Icon";
 import { View } from "../common/base/View";
 import { Chip } from "../common/control/Chip";
@@ -34,6 +35,7 @@ function describeWeekday({ weekday, rate, count, mark }: Weekday): string {
 }
 
 function WeekdayColumn(day: Weekday) {
+  useT();
   const { weekday, rate, count, mark } = day;
   const look = mark && MARKS[mark];
   return (
@@ -64,6 +66,7 @@ function WeekdayColumn(day: Weekday) {
 
 /** The same weekday as a row, for large text. */
 function WeekdayRow(day: Weekday) {
+  const t = useT();
   const { weekday, rate, count } = day;
   return (
     <View accessible role="img" aria-label={describeWeekday(day)} className="py-1">
@@ -79,6 +82,7 @@ function WeekdayRow(day: Weekday) {
 }
 
 export function WeekdayPattern({ stats }: { stats: ShownStats }) {
+  const t = useT();
   const asRows = useLargeText();
   const Day = asRows ? WeekdayRow : WeekdayColumn;
   const weekdays = stats.weekdayPattern.map((rate, index) => ({

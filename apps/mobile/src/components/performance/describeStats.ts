@@ -87,8 +87,6 @@ export function describeChange(stats: PeriodStats, of: keyof PeriodStats["change
   };
 }
 
-const NUMBERS = t("performance.trend.numbers", { returnObjects: true });
-
 export function describeTrend(trend: Trend, isOwn: boolean): string {
   if (trend.kind === "lowWeekday") {
     const { weekday, rate, weeks } = trend;
@@ -98,7 +96,7 @@ export function describeTrend(trend: Trend, isOwn: boolean): string {
       weeks,
     });
   }
-  const weeks = NUMBERS[trend.weeks] ?? trend.weeks;
+  const weeks = t("performance.trend.numbers", { returnObjects: true })[trend.weeks] ?? trend.weeks;
   if (trend.kind === "perfect") return t("performance.trend.perfect", { weeks });
   const ends = { from: percent(trend.from), to: percent(trend.to) };
   return t(`performance.trend.${trend.kind}`, { weeks, ...ends });

@@ -9,7 +9,7 @@ import { dateAt } from "@shiftpoints/rules";
 
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { dateRange } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { type Glyph, Icon } from "../common/base/Icon";
 import { View } from "../common/base/View";
 import { Heading, Text } from "../common/text/Text";
@@ -23,6 +23,7 @@ const GLYPHS: Record<string, Glyph> = {
 };
 
 function BadgeTile({ badge }: { badge: Profile["badges"][number] }) {
+  const t = useT();
   const { id, name, description, rule, earnedAt } = badge;
   const { zone } = useWorkspace();
   const today = useToday();
@@ -61,6 +62,7 @@ function BadgeTile({ badge }: { badge: Profile["badges"][number] }) {
 }
 
 export function BadgeGrid({ badges }: Pick<Profile, "badges">) {
+  const t = useT();
   const earned = badges.filter((badge) => badge.earnedAt).length;
   return (
     <View className="mt-2 gap-2">

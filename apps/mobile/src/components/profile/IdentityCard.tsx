@@ -5,8 +5,8 @@ import { Image } from "react-native";
 
 import { useAtWork } from "../../hooks/SessionContext";
 import { useOwnPhoto } from "../../hooks/usePhoto";
-import { t } from "../../strings/i18n";
 import { initialsOf } from "../../strings/initials";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
@@ -25,6 +25,7 @@ const PORTRAIT = { width: 80, height: 80 };
 const INITIALS = { fontSize: 28, lineHeight: 36 };
 
 function Portrait({ user }: { user: User }) {
+  const t = useT();
   const uri = useOwnPhoto(user.photoUrl);
   return (
     <View
@@ -48,6 +49,7 @@ function Portrait({ user }: { user: User }) {
 }
 
 export function IdentityCard({ user }: { user: User }) {
+  const t = useT();
   const { company } = useAtWork();
   const isStacked = useLargeText();
   const photo = usePhotoChange();

@@ -1,13 +1,14 @@
 import type { Profile } from "@shiftpoints/contract";
 import { POINTS_PER_LEVEL } from "@shiftpoints/rules";
 
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Card } from "../common/layout/Card";
 import { Text } from "../common/text/Text";
 import { useLargeText } from "../common/text/useLargeText";
 
 export function LevelCard({ profile }: { profile: Profile }) {
+  const t = useT();
   const { totalPoints, level, levelProgress } = profile;
   const levelName = t("profile.level", { level });
   const pointsLeft = t("common.points", { count: POINTS_PER_LEVEL - levelProgress });

@@ -8,7 +8,7 @@ import { profileResource } from "../../data/own/resources";
 import { useAfterPaint } from "../../hooks/useAfterPaint";
 import { useOwnDays } from "../../hooks/useDays";
 import { useOwn } from "../../hooks/useOwn";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { AccountActions } from "../common/account/AccountActions";
 import { SignOutButton } from "../common/account/SignOutButton";
 import { Icon } from "../common/base/Icon";
@@ -23,6 +23,7 @@ import { LevelCard } from "./LevelCard";
 import { RecentTask } from "./RecentTask";
 
 function SettingsLink() {
+  const t = useT();
   const navigation = useNavigation();
   return (
     <PressableCard
@@ -40,6 +41,7 @@ function SettingsLink() {
 }
 
 function RecentTasks({ tasks }: { tasks: readonly ShownTask[] }) {
+  const t = useT();
   return (
     <View className="my-2 gap-2">
       <Heading>{t("profile.recent")}</Heading>
@@ -52,6 +54,7 @@ function RecentTasks({ tasks }: { tasks: readonly ShownTask[] }) {
 }
 
 export function ProfileScreen() {
+  const t = useT();
   const live = useOwn(profileResource);
   const days = useOwnDays();
   const profile = useMemo(() => live.data && layOverProfile(live.data, days), [live.data, days]);

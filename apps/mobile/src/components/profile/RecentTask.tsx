@@ -3,10 +3,12 @@ import { dateAt, timeAt, zoneAt } from "@shiftpoints/rules";
 
 import { useAtWork } from "../../hooks/SessionContext";
 import { dayAndMonth } from "../../strings/format";
+import { useT } from "../../strings/useT";
 import { TaskLine } from "../common/task/TaskLine";
 
 /** A completed task, under the time at which it was done. */
 export function RecentTask({ task }: { task: ShownTask }) {
+  useT();
   const { company } = useAtWork();
   if (!task.completedAt) return null;
   const doneAt = Date.parse(task.completedAt);

@@ -4,7 +4,7 @@ import { savePhoto } from "../../data/writes/photo";
 import { type PhotoSource, type Picked, photoFrom, pickPhoto } from "../../device/photo";
 import { useWorkspace } from "../../hooks/SessionContext";
 import { useWrite } from "../../hooks/useWrite";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { showToast } from "../common/sheet/Toast";
 import { useRecoveredPicture } from "./recoveredPicture";
 
@@ -14,6 +14,7 @@ type Attempt = { source: PhotoSource } & (
 );
 
 export function usePhotoChange() {
+  const t = useT();
   const workspace = useWorkspace();
   const [attempt, setAttempt] = useState<Attempt>();
   const { run, isBusy, error } = useWrite();

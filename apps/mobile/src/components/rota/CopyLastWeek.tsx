@@ -8,8 +8,8 @@ import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { usePeople } from "../../hooks/usePeople";
 import { useWrite } from "../../hooks/useWrite";
 import { shortDate, weekRange } from "../../strings/format";
-import { t } from "../../strings/i18n";
 import { personName } from "../../strings/personName";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
@@ -18,6 +18,7 @@ import { showToast } from "../common/sheet/Toast";
 import { dutyText } from "../common/shift/describeRotaDay";
 
 export function CopyLastWeek({ week }: { week: RotaWeek }) {
+  const t = useT();
   const workspace = useWorkspace();
   const today = useToday();
   const { run, isBusy, error } = useWrite();

@@ -2,7 +2,7 @@ import { addMonths, type LocalDate, type ShiftHours } from "@shiftpoints/rules";
 import { useState } from "react";
 
 import { shortDate } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Button } from "../common/control/Button";
 import { DateField } from "../common/form/DateTimeFields";
 import { hasBothEnds, isDate } from "../common/form/typedTimes";
@@ -12,6 +12,7 @@ import type { DayChanging } from "./useDayChange";
 const LONGEST_ABSENCE_MONTHS = 12;
 
 export function HoursForm({ first, change }: { first: ShiftHours[]; change: DayChanging }) {
+  const t = useT();
   const [shifts, setShifts] = useState(first);
   return (
     <>
@@ -27,6 +28,7 @@ export function HoursForm({ first, change }: { first: ShiftHours[]; change: DayC
 }
 
 export function AbsenceForm({ from, change }: { from: LocalDate; change: DayChanging }) {
+  const t = useT();
   const [until, setUntil] = useState(from);
   const latest = addMonths(from, LONGEST_ABSENCE_MONTHS);
   const isValid = isDate(until) && until >= from && until <= latest;

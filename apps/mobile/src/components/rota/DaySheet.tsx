@@ -14,7 +14,7 @@ import { ActivityIndicator } from "react-native";
 import { type MemberOnDay, membersOn } from "../../data/browse/resources";
 import { usePresent } from "../../hooks/SessionContext";
 import { dotted, shortDate } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
@@ -55,6 +55,7 @@ type Props = {
 
 /** Changes one member's day. The usual choices save with one tap. */
 export function DaySheet({ day, name, week, onShowTasks, onClose }: Props) {
+  const t = useT();
   const present = usePresent();
   const { today } = present;
   // At 02:00 a manager reaches for today, but the shift that is running is yesterday's.

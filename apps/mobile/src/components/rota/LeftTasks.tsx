@@ -2,8 +2,8 @@ import type { LeftTask } from "../../data/writes/rota";
 import { useToday } from "../../hooks/SessionContext";
 import { usePeople } from "../../hooks/usePeople";
 import { dotted, shortDate } from "../../strings/format";
-import { t } from "../../strings/i18n";
 import { personName } from "../../strings/personName";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
@@ -16,6 +16,7 @@ type Props = { name: string; left: LeftTask[]; change: DayChanging; onClose: () 
 
 /** What is still with someone who is off or away, and who would get each task. */
 export function LeftTasks({ name, left, change, onClose }: Props) {
+  const t = useT();
   const today = useToday();
   const personOf = usePeople();
 

@@ -1,5 +1,5 @@
 import { useToday } from "../../hooks/SessionContext";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
 import { Sheet } from "../common/sheet/Sheet";
@@ -11,6 +11,7 @@ type Props = { name: string; proposal: Proposal; change: DayChanging; onClose: (
 
 /** Says what routine work a change moves, before it is saved. */
 export function MovesSheet({ name, proposal: { cause, moves }, change, onClose }: Props) {
+  const t = useT();
   const today = useToday();
   return (
     <Sheet title={movesTitle(name, moves)} onClose={onClose}>

@@ -3,6 +3,7 @@ import { type LocalDate, shiftsOf, weekdayOf } from "@shiftpoints/rules";
 
 import { dayOfMonth, shortWeekday, spokenDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Pressable } from "../common/base/Pressable";
 import { spokenAs } from "../common/base/spokenAs";
 import { View } from "../common/base/View";
@@ -36,6 +37,7 @@ type Props = {
 };
 
 export function RotaCell({ name, day, today, layout, row, onPress }: Props) {
+  const t = useT();
   const weekday = weekdayOf(day.date);
   const isToday = day.date === today;
   const isNarrow = layout === "columns";

@@ -3,6 +3,7 @@ import { datesOfWeek, type LocalDate } from "@shiftpoints/rules";
 
 import { shortDate } from "../../strings/format";
 import { personName } from "../../strings/personName";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { useIsNarrow } from "../common/layout/width";
 import { Face } from "../common/member/Face";
@@ -13,6 +14,7 @@ const NAME_COLUMN = { width: 200 };
 
 /** The dates above the table. In the other layouts each cell names its own day. */
 export function RotaHeader({ start, today }: { start: LocalDate; today: LocalDate }) {
+  useT();
   return (
     <View aria-hidden className="-mb-2 flex-row gap-1">
       <View style={NAME_COLUMN} />
@@ -40,6 +42,7 @@ type Props = {
 };
 
 export function RotaRow({ member, person, onOpen, ...cell }: Props) {
+  useT();
   const name = personName(person);
   const isTable = cell.layout === "table";
   // Seven cells then need the gutters, to stay large enough for a thumb.

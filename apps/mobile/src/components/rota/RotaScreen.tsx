@@ -6,8 +6,8 @@ import { membersOn } from "../../data/browse/resources";
 import { usePresent } from "../../hooks/SessionContext";
 import { usePeople } from "../../hooks/usePeople";
 import { useRota } from "../../hooks/useRota";
-import { t } from "../../strings/i18n";
 import { personName } from "../../strings/personName";
+import { useT } from "../../strings/useT";
 import { dateOrElse, type RouteProps } from "../common/base/routes";
 import { View } from "../common/base/View";
 import { WeekStepper } from "../common/control/DateStepper";
@@ -33,6 +33,7 @@ const keyOf = (member: RotaMember) => member.userId;
 
 /** A week's grid of people and days. */
 export function RotaScreen({ route, navigation }: RouteProps<"Rota">) {
+  const t = useT();
   const present = usePresent();
   const { today } = present;
   const firstOpenDate = earliestOpenDate(true, present);

@@ -21,7 +21,7 @@ import { changeTasks } from "../../data/writes/taskBatches";
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { useWrite } from "../../hooks/useWrite";
 import { dateRange, shortDate } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { shieldScreen } from "../common/gesture/TapShield";
 import { tellOutcome } from "../common/plan/tellOutcome";
 import { showToast } from "../common/sheet/Toast";
@@ -34,6 +34,7 @@ export type Proposal = { cause: string; moves: WorkMove[]; carryOut: () => Promi
 
 /** What the sheet of one member's day can do. `onDone` closes it. */
 export function useDayChange(day: MemberOnDay, onDone: () => void) {
+  const t = useT();
   const workspace = useWorkspace();
   const today = useToday();
   const { run, isBusy, error } = useWrite();

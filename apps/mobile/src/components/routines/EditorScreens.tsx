@@ -8,7 +8,7 @@ import { newId } from "../../device/newId";
 import { useToday } from "../../hooks/SessionContext";
 import { useManagedDay } from "../../hooks/useManagedDay";
 import { type Live, useResource } from "../../hooks/useResource";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { dateOrElse, type RouteProps } from "../common/base/routes";
 import { EmptyState } from "../common/control/EmptyState";
 import { Screen } from "../common/layout/Screen";
@@ -22,6 +22,7 @@ type Start = { draft: RoutineDraft; stored?: Routine };
 
 /** Opens the editor once `start` is known. The form must outlast whatever changes after that. */
 function EditorFrom(props: { title: string; start?: Start; source?: Live<unknown> }) {
+  const t = useT();
   const { title, source } = props;
   const [start, setStart] = useState(props.start);
   if (!start && props.start) setStart(props.start);
@@ -50,6 +51,7 @@ function useRoutine(id: RoutineId) {
 }
 
 export function EditRoutineScreen({ route }: RouteProps<"EditRoutine">) {
+  const t = useT();
   const { source, routine } = useRoutine(route.params.id);
   const start = routine && { draft: routine, stored: routine };
   return (
@@ -63,6 +65,7 @@ export function EditRoutineScreen({ route }: RouteProps<"EditRoutine">) {
 }
 
 function CopyOfRoutine({ id }: { id: RoutineId }) {
+  const t = useT();
   const { source, routine } = useRoutine(id);
   const draft = routine && {
     ...routine,
@@ -78,6 +81,7 @@ function itemOf({ title, description, typeId, start, durationMin, points }: Task
 
 /** It begins after that day and leaves out what routines made, so that nothing is doubled. */
 function RoutineFromDay({ date, memberId }: { date: LocalDate; memberId: UserId }) {
+  const t = useT();
   const today = useToday();
   const { live, day } = useManagedDay(date, memberId);
   const tasks = day?.tasks.filter((task) => !task.routineId);
@@ -91,6 +95,7 @@ function RoutineFromDay({ date, memberId }: { date: LocalDate; memberId: UserId 
 }
 
 export function NewRoutineScreen({ route }: RouteProps<"NewRoutine">) {
+  const t = useT();
   const today = useToday();
   const { copyOf, memberId, date } = route.params ?? {};
   if (copyOf) return <CopyOfRoutine id={copyOf} />;

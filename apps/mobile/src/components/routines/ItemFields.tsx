@@ -1,6 +1,6 @@
 import { LIMITS, type TaskType } from "@shiftpoints/contract";
 
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { TimeField } from "../common/form/DateTimeFields";
 import { FormField } from "../common/form/FormField";
 import { useChosen } from "../common/form/useChosen";
@@ -12,6 +12,7 @@ type Props = { control: ItemAdder["control"]; types: readonly TaskType[] };
 
 /** All that a routine's item has beside its title. */
 export function ItemFields({ control, types }: Props) {
+  const t = useT();
   return (
     <>
       <FormField

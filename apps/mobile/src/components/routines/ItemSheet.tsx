@@ -1,7 +1,7 @@
 import { LIMITS, type RoutineItem, type TaskType } from "@shiftpoints/contract";
 
 import { offeredTypes } from "../../data/writes/taskTypes";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Button } from "../common/control/Button";
 import { FormField } from "../common/form/FormField";
 import { useApiForm } from "../common/form/useApiForm";
@@ -18,6 +18,7 @@ type Props = {
 
 /** Edits one item in the form. A tap beside the sheet keeps what was typed, as Done does. */
 export function ItemSheet({ item, types, onDone, onCancel }: Props) {
+  const t = useT();
   const typed = { ...item, durationMin: String(item.durationMin), points: String(item.points) };
   const { control, submitWith } = useApiForm(itemFormSchema, typed);
   const done = submitWith(async (values) => onDone({ ...values, id: item.id }));

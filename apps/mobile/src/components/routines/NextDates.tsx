@@ -6,7 +6,7 @@ import { causeOf } from "../../data/http/apiError";
 import { previewRoutine } from "../../data/writes/routines";
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { shortDate } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { dateOrElse } from "../common/base/routes";
 import { View } from "../common/base/View";
 import { isDate } from "../common/form/typedTimes";
@@ -30,6 +30,7 @@ type Props = { typed: TypedRoutine; id?: RoutineId; members: readonly Member[] }
 
 /** The rule in words and its next dates. Only the server knows who gets each, and if today has tasks. */
 export function NextDates({ typed, id, members }: Props) {
+  const t = useT();
   const workspace = useWorkspace();
   const today = useToday();
   const { assigneeIds, mode, overnight } = typed;

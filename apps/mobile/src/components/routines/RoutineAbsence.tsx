@@ -3,7 +3,7 @@ import { useState } from "react";
 
 import { useToday } from "../../hooks/SessionContext";
 import { shortDate } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Button } from "../common/control/Button";
 import { CoverSheet } from "../common/plan/CoverSheet";
@@ -14,6 +14,7 @@ type Props = { routine: Routine; absence: Routine["absences"][number]; members: 
 
 /** Someone whose own list nobody does while she is away, with a way to cover it. */
 export function RoutineAbsence({ routine, absence: { userId, dates }, members }: Props) {
+  const t = useT();
   const today = useToday();
   const [isCovering, setIsCovering] = useState(false);
   const [date] = dates;

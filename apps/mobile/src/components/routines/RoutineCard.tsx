@@ -4,7 +4,7 @@ import type { Member, Routine } from "@shiftpoints/contract";
 import { changeRoutine, endRoutine } from "../../data/writes/routines";
 import { useWorkspace } from "../../hooks/SessionContext";
 import { useWrite } from "../../hooks/useWrite";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
@@ -17,6 +17,7 @@ import { RoutineSummary } from "./RoutineSummary";
 
 /** Each action is about the routine as it was shown at the tap. */
 function useRoutineActions(routine: Routine) {
+  const t = useT();
   const { id, name, paused, updatedAt } = routine;
   const navigation = useNavigation();
   const workspace = useWorkspace();
@@ -63,6 +64,7 @@ export function RoutineCard({
   routine: Routine;
   members: readonly Member[];
 }) {
+  const t = useT();
   const { actions, error } = useRoutineActions(routine);
   return (
     <Card className="grow justify-between pb-1">

@@ -5,7 +5,7 @@ import { takeBackCover } from "../../data/writes/cover";
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { useWrite } from "../../hooks/useWrite";
 import { dateRange } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
@@ -37,6 +37,7 @@ type Props = { routine: Routine; members: readonly Member[] };
 
 /** Who covers a routine and when, each with a way to take it back. */
 export function RoutineCovers({ routine, members }: Props) {
+  const t = useT();
   const workspace = useWorkspace();
   const today = useToday();
   const { run, error } = useWrite();

@@ -2,7 +2,7 @@ import type { Routine } from "@shiftpoints/contract";
 
 import { useAfterPaint } from "../../hooks/useAfterPaint";
 import { dotted } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
@@ -22,6 +22,7 @@ import { type EditorProps, useRoutineEditor } from "./useRoutineEditor";
 
 /** The routine as the server has it, above a form that was refused because it had changed. */
 function ChangedRoutine({ routine, members, types }: Choices & { routine: Routine }) {
+  const t = useT();
   const lines = routine.items.map((item) =>
     dotted(item.start, item.title, describeItem(item, types)),
   );
@@ -38,6 +39,7 @@ function ChangedRoutine({ routine, members, types }: Choices & { routine: Routin
 }
 
 export function RoutineEditor({ title, ...props }: EditorProps & { title: string }) {
+  const t = useT();
   const { stored, members, types } = props;
   const editor = useRoutineEditor(props);
   const { changedRoutine, proposal } = editor;

@@ -5,7 +5,7 @@ import { useState } from "react";
 
 import { offeredTypes } from "../../data/writes/taskTypes";
 import { dotted } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Pressable } from "../common/base/Pressable";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
@@ -22,6 +22,7 @@ import type { RoutineEditorState } from "./useRoutineEditor";
 type RowProps = { item: RoutineItem; detail: string; onEdit: () => void; onRemove: () => void };
 
 function ItemRow({ item, detail, onEdit, onRemove }: RowProps) {
+  const t = useT();
   return (
     <Card isBare className="flex-row items-center">
       <Pressable
@@ -47,6 +48,7 @@ type Props = { editor: RoutineEditorState; types: readonly TaskType[] };
 
 /** A routine's tasks, and the form that adds many of them at once. */
 export function RoutineItems({ editor: { control, adder }, types }: Props) {
+  const t = useT();
   const { value: items, onChange, error } = useChosen(control, "items");
   const [edited, setEdited] = useState<RoutineItem>();
 

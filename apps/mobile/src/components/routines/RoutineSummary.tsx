@@ -3,7 +3,7 @@ import { sumBy } from "@shiftpoints/rules";
 
 import { useToday } from "../../hooks/SessionContext";
 import { dotted, shortDate } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Chip } from "../common/control/Chip";
 import { describeRule } from "../common/plan/describeRule";
@@ -18,6 +18,7 @@ export function RoutineSummary({
   routine: Routine;
   members: readonly Member[];
 }) {
+  const t = useT();
   const today = useToday();
   const { name, items, paused, appliesFrom, nextDates } = routine;
   const next = nextDates.find(({ assigneeIds }) => assigneeIds.length > 0);

@@ -3,7 +3,7 @@ import { earliestOpenDate, NIGHT_ENDS } from "@shiftpoints/rules";
 
 import { usePresent } from "../../hooks/SessionContext";
 import { shortDate } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { ChoiceChips } from "../common/form/ChoiceChips";
 import { DateField } from "../common/form/DateTimeFields";
 import { FormField } from "../common/form/FormField";
@@ -21,6 +21,7 @@ type Props = { editor: RoutineEditorState; stored?: Routine; members: readonly M
 
 /** A routine's name, people and dates. */
 export function RoutineTerms({ editor: { control, typed, people }, stored, members }: Props) {
+  const t = useT();
   const present = usePresent();
   const assignees = useChosen(control, "assigneeIds");
   const mode = useChosen(control, "mode");

@@ -5,7 +5,7 @@ import type { Routine } from "@shiftpoints/contract";
 import { routinesResource } from "../../data/writes/routines";
 import { useResource } from "../../hooks/useResource";
 import { useTeam } from "../../hooks/useTeam";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import type { RouteProps } from "../common/base/routes";
 import { Button } from "../common/control/Button";
 import { EmptyState } from "../common/control/EmptyState";
@@ -15,6 +15,7 @@ import { RefreshScreen } from "../common/refresh/RefreshScreen";
 import { RoutineCard } from "./RoutineCard";
 
 export function RoutinesScreen({ navigation }: RouteProps<"Routines">) {
+  const t = useT();
   const live = useResource(routinesResource, "always");
   const { members } = useTeam();
   const routines = live.data?.routines ?? [];

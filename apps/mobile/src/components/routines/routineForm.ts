@@ -9,7 +9,10 @@ import { readRepeat, type TypedRepeat, typedRepeat } from "../common/plan/typedR
 export const MODES = ["first", "each", "share"] as const;
 
 const { shape } = routineRequest;
-const typedDate = z.pipe(z.string().check(z.minLength(1, t("team.form.chooseDate"))), shape.from);
+const typedDate = z.pipe(
+  z.string().check(z.minLength(1, { error: () => t("team.form.chooseDate") })),
+  shape.from,
+);
 
 /** The server's rules, on fields that hold what was typed. */
 export const routineFormSchema = z
@@ -39,7 +42,7 @@ export const routineFormSchema = z
   .check(
     z.refine(({ from, until }) => until === null || until >= from, {
       path: ["until"],
-      error: t("routines.form.untilBeforeFrom"),
+      error: () => t("routines.form.untilBeforeFrom"),
     }),
   );
 export type TypedRoutine = z.input<typeof routineFormSchema>;

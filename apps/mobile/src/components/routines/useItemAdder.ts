@@ -4,6 +4,7 @@ import * as z from "zod/mini";
 
 import { offeredTypes } from "../../data/writes/taskTypes";
 import { newId } from "../../device/newId";
+import { useT } from "../../strings/useT";
 import { useApiForm } from "../common/form/useApiForm";
 import { blankTask, taskFormSchema } from "../common/plan/taskFormSchema";
 import { doesNotFit, inTurn, readTitles, titleLines } from "../common/plan/typedTitles";
@@ -31,6 +32,7 @@ export function useItemAdder(
   listNow: () => List,
   setItems: (items: RoutineItem[]) => void,
 ) {
+  useT();
   const typeId = offeredTypes(types)[0]?.id ?? "";
   const blank = blankTask({ assigneeId: "", date: "", overnight: false, typeId });
   const { form } = useApiForm(linesSchema, {

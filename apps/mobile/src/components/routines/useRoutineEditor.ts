@@ -10,7 +10,7 @@ import {
   readRoutine,
 } from "../../data/writes/routines";
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { useApiForm } from "../common/form/useApiForm";
 import { useLeaveGuard } from "../common/form/useLeaveGuard";
 import type { Proposal } from "../common/plan/PreviewSheet";
@@ -28,6 +28,7 @@ import { useItemAdder } from "./useItemAdder";
 export type EditorProps = Choices & { draft: RoutineDraft; stored?: Routine };
 
 export function useRoutineEditor({ draft, stored, members, types }: EditorProps) {
+  const t = useT();
   const workspace = useWorkspace();
   const today = useToday();
   const state = useApiForm(routineFormSchema, typedRoutine(draft, today));

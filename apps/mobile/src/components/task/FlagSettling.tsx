@@ -3,13 +3,14 @@ import FlagOff from "@lucide/icons/icons/flag-off";
 import { canBeCredited, type Flag, flagsOf, type Task } from "@shiftpoints/contract";
 
 import { useAtWork, useToday } from "../../hooks/SessionContext";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
 import { useSettling } from "../common/flag/useSettling";
 import { Text } from "../common/text/Text";
 
 function FlagButtons({ task, flag }: { task: Task; flag: Flag }) {
+  const t = useT();
   const { user } = useAtWork();
   const today = useToday();
   const { settle, isBusy, error } = useSettling();

@@ -7,7 +7,7 @@ import type { ShownTask } from "@shiftpoints/pending-actions";
 import { teamResource } from "../../data/writes/team";
 import { useAtWork } from "../../hooks/SessionContext";
 import { useResource } from "../../hooks/useResource";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
@@ -19,6 +19,7 @@ import { useManagerActions } from "./useManagerActions";
 
 /** What a manager can do to a task in its present state. */
 export function ManagerActions({ task }: { task: ShownTask }) {
+  const t = useT();
   const { user } = useAtWork();
   const members = useResource(teamResource).data?.members;
   const assignee = members?.find(({ userId }) => userId === task.assigneeId);

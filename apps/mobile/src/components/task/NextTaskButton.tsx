@@ -4,12 +4,13 @@ import { stillToDo } from "@shiftpoints/rules";
 
 import { usePresent } from "../../hooks/SessionContext";
 import { useCurrentDays } from "../../hooks/useDays";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import type { RouteProps } from "../common/base/routes";
 import { Button } from "../common/control/Button";
 
 /** Leads on to the task that Week would mark as next, if there is one. */
 export function NextTaskButton() {
+  const t = useT();
   const navigation = useNavigation<RouteProps<"Task">["navigation"]>();
   const next = stillToDo(useCurrentDays(), usePresent()).find(({ flag }) => !flag);
   if (!next) return null;

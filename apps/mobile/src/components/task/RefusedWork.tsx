@@ -1,13 +1,14 @@
 import type { TaskId } from "@shiftpoints/contract";
 
 import { useOutbox } from "../../hooks/useOutbox";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Card } from "../common/layout/Card";
 import { CurrentNews } from "../common/task/NewsCard";
 import { Text } from "../common/text/Text";
 
 /** Says why the employee's completion or flag of this task was not accepted. */
 export function RefusedWork({ taskId, canComplete }: { taskId: TaskId; canComplete: boolean }) {
+  const t = useT();
   const refused = useOutbox().refused.find((action) => action.taskId === taskId);
   if (!refused) return null;
   return (

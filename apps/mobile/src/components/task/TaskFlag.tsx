@@ -3,7 +3,7 @@ import { flagsOf, ownFlagOf } from "@shiftpoints/contract";
 import type { ShownTask } from "@shiftpoints/pending-actions";
 
 import { useAtWork } from "../../hooks/SessionContext";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
 import { FlagNote } from "../common/flag/FlagNote";
@@ -13,6 +13,7 @@ import { useFlagging } from "./useFlagging";
 
 /** On Task Detail: the task's flags, and for its assignee the way to withdraw her own. */
 export function TaskFlags({ task }: { task: ShownTask }) {
+  const t = useT();
   const { user } = useAtWork();
   const isAssignee = user.id === task.assigneeId;
   const { error, withdraw } = useFlagging(task);
@@ -36,6 +37,7 @@ export function TaskFlags({ task }: { task: ShownTask }) {
 
 /** For the assignee: "Can't do it", or once the task is completed "Ticked by mistake". */
 export function RaiseFlag({ task }: { task: ShownTask }) {
+  const t = useT();
   const isAssignee = useAtWork().user.id === task.assigneeId && !task.unassigned;
   const { error, raise, reportMistake } = useFlagging(task);
   if (!isAssignee || ownFlagOf(task) || task.handedOnAs) return null;

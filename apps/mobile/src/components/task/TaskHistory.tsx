@@ -5,7 +5,7 @@ import { causeOf } from "../../data/http/apiError";
 import { usePresent } from "../../hooks/SessionContext";
 import { useTaskHistory } from "../../hooks/useTaskHistory";
 import { useTimeThen } from "../../hooks/useTimeThen";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Button } from "../common/control/Button";
 import { Card } from "../common/layout/Card";
@@ -15,6 +15,7 @@ import { describeEvent } from "./describeEvent";
 type Props = { task: Pick<Task, "id" | "updatedAt"> & Partial<Pick<Task, "reopenedAt">> };
 
 function EventLines({ event }: { event: TaskEvent }) {
+  useT();
   const { headline, when, details } = describeEvent(event, usePresent(), useTimeThen());
   return (
     <View role="listitem">
@@ -32,6 +33,7 @@ function EventLines({ event }: { event: TaskEvent }) {
 }
 
 function Events({ task }: Props) {
+  const t = useT();
   const { events, error, isFetching, retry } = useTaskHistory(task);
   return (
     <View className="gap-2">
@@ -65,6 +67,7 @@ function Events({ task }: Props) {
 
 /** It costs a request, so it waits for a tap, unless a reopening may have cleared a note. */
 export function TaskHistory({ task }: Props) {
+  const t = useT();
   const [isAskedFor, setIsAskedFor] = useState(false);
   if (isAskedFor || task.reopenedAt) return <Events task={task} />;
   return <Button kind="quiet" label={t("history.show")} onPress={() => setIsAskedFor(true)} />;

@@ -5,13 +5,14 @@ import type { ReactElement } from "react";
 import { useAtWork, usePresent } from "../../hooks/SessionContext";
 import { useTimeThen } from "../../hooks/useTimeThen";
 import { deadlineInWords } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Banner } from "../common/control/Banner";
 import { Card } from "../common/layout/Card";
 import { useIsHeldUp } from "../common/task/StatusChips";
 import { Text } from "../common/text/Text";
 
 function Completion({ task }: { task: ShownTask }) {
+  const t = useT();
   const { membership } = useAtWork();
   const isHeldUp = useIsHeldUp(task);
   const when = useTimeThen();
@@ -39,6 +40,7 @@ function Completion({ task }: { task: ShownTask }) {
 
 /** What became of a task, and so why it can or cannot be completed. */
 export function TaskOutcome({ task, state }: { task: ShownTask; state: TaskState }): ReactElement {
+  const t = useT();
   const deadline = deadlineInWords(task, usePresent());
   switch (state) {
     case "planned":

@@ -8,7 +8,7 @@ import { type ExcusedHome, useExcusedHome } from "../../hooks/useExcusedHome";
 import type { NoteDraft } from "../../hooks/useNoteDraft";
 import type { Live } from "../../hooks/useResource";
 import { shortDate } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import type { RouteProps } from "../common/base/routes";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
@@ -31,6 +31,7 @@ import { useShownTask, useTaskDetail, useTaskScreen } from "./useTaskScreen";
 
 /** A note that can no longer be sent can still be read and copied. */
 function StrandedNote({ draft }: { draft: NoteDraft }) {
+  const t = useT();
   if (!draft.text.trim()) return null;
   return (
     <Card className="gap-1">
@@ -43,6 +44,7 @@ function StrandedNote({ draft }: { draft: NoteDraft }) {
 type DetailProps = { task: ShownTask; live: Live<unknown>; draft: NoteDraft };
 
 function TaskDetail({ task, live, draft }: DetailProps) {
+  const t = useT();
   const {
     account,
     wasJustCompleted,
@@ -94,6 +96,7 @@ function TaskInWeek({ id, home, draft }: { id: TaskId; home: WeekAddress; draft:
 }
 
 function ExcusedDetail({ task, date, memberId, draft }: ExcusedHome & { draft: NoteDraft }) {
+  const t = useT();
   const { live } = useWeek(date, memberId);
   return (
     <RefreshScreen title={t("task.title")} live={live} subject={task.id}>
@@ -106,6 +109,7 @@ function ExcusedDetail({ task, date, memberId, draft }: ExcusedHome & { draft: N
 }
 
 function TaskById({ id }: { id: TaskId }) {
+  const t = useT();
   const { home, error, isGone, searchAgain, draft } = useTaskScreen(id);
   const excused = useExcusedHome(id);
   if (home) return <TaskInWeek id={id} home={home} draft={draft} />;

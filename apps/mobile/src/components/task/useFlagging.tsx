@@ -8,6 +8,7 @@ import { noteToOffer } from "../../data/queue/taps";
 import { useWorkspace } from "../../hooks/SessionContext";
 import { describeRefusal } from "../../strings/describeNews";
 import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { ChoiceChips } from "../common/form/ChoiceChips";
 import { NoteField, NoteInput, noteErrorOf } from "../common/form/NoteField";
 import { confirm } from "../common/sheet/ConfirmSheet";
@@ -16,6 +17,7 @@ import { showToast } from "../common/sheet/Toast";
 type Choice = { reason?: FlagReason; error?: string };
 
 function ReasonChoice({ choice }: { choice: StoreApi<Choice> }) {
+  const t = useT();
   const { reason = "", error } = useStore(choice);
   return (
     <ChoiceChips
@@ -41,6 +43,7 @@ function whyNotStored(error: unknown): string {
 
 /** Flags a task or withdraws its flag: asks, stores the action, and only then says so. */
 export function useFlagging(task: Task) {
+  const t = useT();
   const workspace = useWorkspace();
   const { account } = workspace;
   const [error, setError] = useState<string>();

@@ -7,13 +7,14 @@ import { deleteTask, reopenTask } from "../../data/writes/taskWrites";
 import { useWorkspace } from "../../hooks/SessionContext";
 import { useWrite } from "../../hooks/useWrite";
 import { deadlineInWords } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { useReasonQuestion } from "../common/flag/useReasonQuestion";
 import { confirm } from "../common/sheet/ConfirmSheet";
 import { showToast } from "../common/sheet/Toast";
 
 /** Each action is about the task as it was shown at the tap, whatever arrives during the question. */
 export function useManagerActions(task: Task) {
+  const t = useT();
   const { id, title, overnight } = task;
   const navigation = useNavigation();
   const workspace = useWorkspace();

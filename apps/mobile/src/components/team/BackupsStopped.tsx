@@ -3,11 +3,12 @@ import { dateAt } from "@shiftpoints/rules";
 
 import { useAtWork, useToday } from "../../hooks/SessionContext";
 import { shortDate } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Banner } from "../common/control/Banner";
 
 /** Nobody reads a small company's server log, so its managers are told here. */
 export function BackupsStopped({ stopped }: { stopped: Team["backupsStopped"] }) {
+  const t = useT();
   const { company } = useAtWork();
   const today = useToday();
   if (!stopped) return null;

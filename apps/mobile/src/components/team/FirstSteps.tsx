@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import { routinesResource } from "../../data/writes/routines";
 import { useWorkspace } from "../../hooks/SessionContext";
 import { useResource } from "../../hooks/useResource";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Button } from "../common/control/Button";
 import { Card } from "../common/layout/Card";
@@ -12,6 +12,7 @@ import { Heading, Text } from "../common/text/Text";
 
 /** What a company has yet to do to get going. Each step goes once it is done, or all on Hide. */
 export function FirstSteps({ members }: { members: readonly Member[] }) {
+  const t = useT();
   const { hidesFirstSteps } = useWorkspace();
   const isHidden = useStore(hidesFirstSteps.store);
   const routines = useResource(routinesResource).data?.routines;

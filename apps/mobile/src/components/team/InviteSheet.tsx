@@ -3,7 +3,7 @@ import { type InviteCode, PAGES } from "@shiftpoints/contract";
 import { useAtWork, useToday } from "../../hooks/SessionContext";
 import { useServerLink } from "../../hooks/useConnection";
 import { moment } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Button } from "../common/control/Button";
 import { Sheet } from "../common/sheet/Sheet";
@@ -12,6 +12,7 @@ import { useLargeText } from "../common/text/useLargeText";
 import { LinkToPassOn } from "./LinkToPassOn";
 
 export function InviteSheet({ invite, onClose }: { invite: InviteCode; onClose: () => void }) {
+  const t = useT();
   const { company } = useAtWork();
   const { code, uses, maxUses } = invite;
   const link = useServerLink(PAGES.join(code));

@@ -8,7 +8,7 @@ import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { type Live, useResource } from "../../hooks/useResource";
 import { useWrite } from "../../hooks/useWrite";
 import { moment } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
@@ -22,6 +22,7 @@ import { InviteSheet } from "./InviteSheet";
 import { useNewInvite } from "./useNewInvite";
 
 function InviteRow({ invite }: { invite: InviteCode }) {
+  const t = useT();
   const workspace = useWorkspace();
   const { run, isBusy, error } = useWrite();
   const [isShown, setIsShown] = useState(false);
@@ -67,6 +68,7 @@ function InviteRow({ invite }: { invite: InviteCode }) {
 }
 
 function InviteList({ live }: { live: Live<Invites> }) {
+  const t = useT();
   if (!live.data) {
     return (
       <NotLoaded
@@ -91,6 +93,7 @@ function InviteList({ live }: { live: Live<Invites> }) {
 
 /** The codes with which someone can still join. */
 export function InvitesScreen() {
+  const t = useT();
   const live = useResource(invitesResource, "always");
   const { invite, isBusy, error, create, close } = useNewInvite();
   const footer = (

@@ -6,7 +6,7 @@ import { useState } from "react";
 
 import { leadsToThisDevice } from "../../data/http/serverAddress";
 import { shareText } from "../../device/share";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { useAnnouncement } from "../common/base/useAnnouncement";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
@@ -24,6 +24,7 @@ type Props = {
 
 /** A link as a QR code and as text, with ways to copy and share it. */
 export function LinkToPassOn({ link, message, code }: Props) {
+  const t = useT();
   // A toast would lie under the sheet, so the button says it.
   const [copied, setCopied] = useState<string>();
   const [hasFailed, setHasFailed] = useState(false);

@@ -6,7 +6,7 @@ import { standingOf } from "../../data/writes/departure";
 import { changeMember } from "../../data/writes/team";
 import { useAtWork } from "../../hooks/SessionContext";
 import { useWrite } from "../../hooks/useWrite";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { DepartureButton } from "../common/account/DepartureButton";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
@@ -25,6 +25,7 @@ const CHANGES = {
 type Change = keyof typeof CHANGES;
 
 function ChangeButton({ member, change }: { member: Member; change: Change }) {
+  const t = useT();
   const { user, workspace } = useAtWork();
   const { run, isBusy, error } = useWrite();
 
@@ -73,6 +74,7 @@ function ActiveMemberActions({ member }: { member: Member }) {
 }
 
 export function MemberAccess({ member }: { member: Member }) {
+  const t = useT();
   return (
     <View className="gap-2">
       <Heading>{t("team.member.access")}</Heading>

@@ -4,7 +4,7 @@ import type { Member } from "@shiftpoints/contract";
 import { memo } from "react";
 
 import { dotted, percent } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Icon } from "../common/base/Icon";
 import { View } from "../common/base/View";
 import { PressableCard } from "../common/layout/Card";
@@ -17,6 +17,7 @@ import { useLargeText } from "../common/text/useLargeText";
 import { MemberRate } from "./MemberRate";
 
 export const MemberRow = memo(function MemberRow(props: { member: Member; ownId: string }) {
+  const t = useT();
   const { member, ownId } = props;
   const navigation = useNavigation();
   const isStacked = useLargeText();

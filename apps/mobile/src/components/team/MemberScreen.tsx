@@ -9,7 +9,7 @@ import { checkTeam } from "../../data/writes/team";
 import { useAtWork, useToday, useWorkspace } from "../../hooks/SessionContext";
 import { useTeam } from "../../hooks/useTeam";
 import { dotted, weekRange } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import type { RouteProps } from "../common/base/routes";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
@@ -33,6 +33,7 @@ import { useShiftEditor } from "./useShiftEditor";
 type Props = { member: Member; weekStart: LocalDate };
 
 function MemberSummary({ member, weekStart }: Props) {
+  const t = useT();
   const navigation = useNavigation();
   const { user } = useAtWork();
   const isStacked = useLargeText();
@@ -78,6 +79,7 @@ function MemberSummary({ member, weekStart }: Props) {
 }
 
 function MemberDetail({ member, weekStart }: Props) {
+  const t = useT();
   const editor = useShiftEditor(member);
   const footer = editor.isEdited && (
     <>
@@ -97,6 +99,7 @@ function MemberDetail({ member, weekStart }: Props) {
 }
 
 export function MemberScreen({ route }: RouteProps<"Member">) {
+  const t = useT();
   const workspace = useWorkspace();
   const { live, members } = useTeam();
   const member = members.find(({ userId }) => userId === route.params.memberId);

@@ -6,8 +6,8 @@ import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { useServerLink } from "../../hooks/useConnection";
 import { useWrite } from "../../hooks/useWrite";
 import { moment } from "../../strings/format";
-import { t } from "../../strings/i18n";
 import { personName } from "../../strings/personName";
+import { useT } from "../../strings/useT";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
 import { Sheet } from "../common/sheet/Sheet";
@@ -17,6 +17,7 @@ import { LinkToPassOn } from "./LinkToPassOn";
 type SheetProps = { name: string; reset: ResetLink; onClose: () => void };
 
 function ResetLinkSheet({ name, reset, onClose }: SheetProps) {
+  const t = useT();
   const link = useServerLink(PAGES.reset(reset.token));
   const when = moment(Date.parse(reset.expiresAt), useWorkspace().zone, useToday());
   return (
@@ -30,6 +31,7 @@ function ResetLinkSheet({ name, reset, onClose }: SheetProps) {
 
 /** For an employee who has forgotten their password. */
 export function ResetLinkButton({ member }: { member: Member }) {
+  const t = useT();
   const workspace = useWorkspace();
   const { run, isBusy, error } = useWrite();
   const [reset, setReset] = useState<ResetLink>();

@@ -3,11 +3,12 @@ import type { Instant } from "@shiftpoints/rules";
 
 import { useAtWork, useToday } from "../../hooks/SessionContext";
 import { moment } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Banner } from "../common/control/Banner";
 
 /** Only managers know what was entered in the hours that a restore took away. */
 export function RestoredNotice({ restored }: { restored: Team["restored"] }) {
+  const t = useT();
   const { company } = useAtWork();
   const today = useToday();
   if (!restored) return null;

@@ -3,6 +3,7 @@ import { addMonths, type WeekdayShift } from "@shiftpoints/rules";
 
 import { dotted, shortDate, shortWeekday, weekdayName } from "../../strings/format";
 import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
 import { DateField } from "../common/form/DateTimeFields";
@@ -16,6 +17,7 @@ import { Heading, Text } from "../common/text/Text";
 import type { ShiftDay, ShiftEditing } from "./useShiftEditor";
 
 function DayRow({ day, editor }: { day: ShiftDay; editor: ShiftEditing }) {
+  const t = useT();
   const weekday = weekdayName(day.weekday);
   const hours = (day.isWorking && day.hours) || [];
   const isIncomplete = !hours.every(hasBothEnds);
@@ -46,6 +48,7 @@ const patternText = (shifts: WeekdayShift[]) =>
   t("rota.pattern.none");
 
 function LaterPatterns({ editor }: { editor: ShiftEditing }) {
+  const t = useT();
   if (editor.laterPatterns.length === 0) return null;
   return (
     <Card className="gap-2">
@@ -66,6 +69,7 @@ function LaterPatterns({ editor }: { editor: ShiftEditing }) {
 const DAYS_IN_VIEW = 3;
 
 export function ShiftEditor({ editor }: { editor: ShiftEditing }) {
+  const t = useT();
   const rows = editor.days.map((day) => <DayRow key={day.weekday} day={day} editor={editor} />);
   return (
     <View className="gap-2">

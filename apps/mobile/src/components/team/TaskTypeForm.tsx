@@ -11,6 +11,7 @@ import { useController } from "react-hook-form";
 import { changeTaskType, createTypeAdder } from "../../data/writes/taskTypes";
 import { useWorkspace } from "../../hooks/SessionContext";
 import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
@@ -53,6 +54,7 @@ type Props = {
 };
 
 export function TaskTypeForm({ type, types, onClose }: Props) {
+  const t = useT();
   const workspace = useWorkspace();
   const [opened] = useState({ name: type?.name ?? "", color: type?.color ?? unusedColor(types) });
   const { form, control, submitWith, isBusy, error } = useApiForm(taskTypeRequest, opened);

@@ -6,7 +6,7 @@ import { useState } from "react";
 import { taskTypesResource } from "../../data/writes/taskTypes";
 import { useWorkspace } from "../../hooks/SessionContext";
 import { useResource } from "../../hooks/useResource";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Icon } from "../common/base/Icon";
 import { View } from "../common/base/View";
 import { Button } from "../common/control/Button";
@@ -19,6 +19,7 @@ import { TaskTypeForm } from "./TaskTypeForm";
 
 /** A type, or without one the button that adds another. Each opens into its form. */
 function TypeRow({ type, types }: { type?: TaskType; types: readonly TaskType[] }) {
+  const t = useT();
   const [isOpen, setIsOpen] = useState(false);
   const open = () => setIsOpen(true);
   if (isOpen) return <TaskTypeForm type={type} types={types} onClose={() => setIsOpen(false)} />;
@@ -42,6 +43,7 @@ function TypeRow({ type, types }: { type?: TaskType; types: readonly TaskType[] 
 }
 
 export function TaskTypesScreen() {
+  const t = useT();
   const { refetchAll } = useWorkspace();
   const { data, error } = useResource(taskTypesResource);
   return (

@@ -9,7 +9,7 @@ import { useAtWork, useToday } from "../../hooks/SessionContext";
 import { useResource } from "../../hooks/useResource";
 import { useTeam } from "../../hooks/useTeam";
 import { dotted, weekRange } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Button } from "../common/control/Button";
 import { WeekStepper } from "../common/control/DateStepper";
@@ -29,6 +29,7 @@ const keyOf = (member: Member) => member.userId;
 const isListed = ({ active, email, counted }: Member) => active || email !== "" || counted > 0;
 
 export function TeamScreen() {
+  const t = useT();
   const navigation = useNavigation();
   const { user, company } = useAtWork();
   const isWide = useIsWide();

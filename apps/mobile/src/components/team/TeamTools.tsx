@@ -8,7 +8,7 @@ import Ticket from "@lucide/icons/icons/ticket";
 import UserPlus from "@lucide/icons/icons/user-plus";
 import { useNavigation } from "@react-navigation/native";
 
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
 import { InviteSheet } from "./InviteSheet";
@@ -27,6 +27,7 @@ const LINKS = [
 
 /** The way from Team to the manager's other screens. */
 export function TeamTools() {
+  const t = useT();
   const navigation = useNavigation();
   const { invite, isBusy, error, create, close } = useNewInvite();
 

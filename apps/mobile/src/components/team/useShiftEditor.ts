@@ -14,7 +14,7 @@ import { patternsOf, saveShifts } from "../../data/writes/team";
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { useWrite } from "../../hooks/useWrite";
 import { shortDate } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { ALL_WEEKDAYS, hasBothEnds, isDate, OFFICE_HOURS } from "../common/form/typedTimes";
 import { useLeaveGuard } from "../common/form/useLeaveGuard";
 import { confirm } from "../common/sheet/ConfirmSheet";
@@ -38,6 +38,7 @@ function hoursOn(weekday: number | undefined, shifts: WeekdayShift[]): ShiftHour
 
 /** The member's week from a chosen date, with the manager's unsaved edits laid over it. */
 export function useShiftEditor(member: Member) {
+  const t = useT();
   const workspace = useWorkspace();
   const { run, isBusy, error } = useWrite();
   const [edits, setEdits] = useState<Record<number, DayEdit>>({});

@@ -1,6 +1,6 @@
 import type { LocalDate } from "@shiftpoints/rules";
 
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Button } from "../common/control/Button";
 import { Heading, Text } from "../common/text/Text";
@@ -14,6 +14,7 @@ import type { TodayState } from "./useTodayScreen";
 type HeadingProps = { row: BoardRow & { kind: "heading" }; state: TodayState };
 
 function GroupHeading({ row: { group, count, selectable = [] }, state }: HeadingProps) {
+  const t = useT();
   const title = t(`board.groups.${group}`);
   const areAllSelected = selectable.every(state.isSelected);
   const action = t(areAllSelected ? "board.selectNone" : "board.selectAll");
@@ -38,6 +39,7 @@ type Props = { row: BoardRow; date: LocalDate; state: TodayState };
 
 /** Draws one row of the board's list. */
 export function BoardLine({ row, date, state }: Props) {
+  const t = useT();
   const { asOf, memberOf } = state;
   switch (row.kind) {
     case "heading":

@@ -6,8 +6,8 @@ import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { usePeople } from "../../hooks/usePeople";
 import { useWrite } from "../../hooks/useWrite";
 import { shortDate } from "../../strings/format";
-import { t } from "../../strings/i18n";
 import { personName } from "../../strings/personName";
+import { useT } from "../../strings/useT";
 import { DepartingTasks } from "../common/account/DepartingTasks";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
@@ -21,6 +21,7 @@ type Props = { departure: Departure; state: TodayState };
 
 /** Someone who has gone, with the work that was excused for it. */
 export function DepartureCard({ departure, state }: Props) {
+  const t = useT();
   const { tasks, hasLeft, at } = departure;
   const workspace = useWorkspace();
   const { run, isBusy, error } = useWrite();

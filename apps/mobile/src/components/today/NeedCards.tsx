@@ -6,8 +6,8 @@ import { compareTasks, startDateOf } from "@shiftpoints/rules";
 
 import { useToday } from "../../hooks/SessionContext";
 import { dotted, shortDate } from "../../strings/format";
-import { t } from "../../strings/i18n";
 import { personName } from "../../strings/personName";
+import { useT } from "../../strings/useT";
 import { Icon } from "../common/base/Icon";
 import { Pressable } from "../common/base/Pressable";
 import { View } from "../common/base/View";
@@ -30,6 +30,7 @@ type TaskProps = {
 
 /** A task that needs the manager, with the ways to settle it. */
 export function TaskNeed({ task, member, formerName, isSelected, onToggle, onAct }: TaskProps) {
+  const t = useT();
   const navigation = useNavigation();
   const when = `${shortDate(startDateOf(task), useToday())}, ${task.start}`;
   // The buttons are about the flag, and so about whoever raised it.
@@ -89,6 +90,7 @@ type CreditProps = Pick<TaskProps, "onAct"> & { name: string; tasks: Task[] };
 
 /** Credits all that one person says she did. It names the tasks, since their cards may be folded. */
 export function CreditAll({ name, tasks, onAct }: CreditProps) {
+  const t = useT();
   const count = tasks.length;
   const action = t("board.creditAll", { count });
   const titles = [...tasks].sort(compareTasks).map(({ title }) => isolated(title));
@@ -117,6 +119,7 @@ type RoutineProps = {
 
 /** A date on which a routine's work is with nobody. `member` is the one whose day had no room. */
 export function RoutineNeed({ problem, member, onCover }: RoutineProps) {
+  const t = useT();
   const navigation = useNavigation();
   const date = shortDate(problem.date, useToday());
   const why = member

@@ -1,7 +1,7 @@
 import type { LocalDate } from "@shiftpoints/rules";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { List } from "../common/layout/List";
 import { BoardLine } from "./BoardLine";
@@ -13,6 +13,7 @@ const MARGIN = <View className="h-2" />;
 
 /** At a desk the people stand beside what needs the manager, however much that is. */
 export function PeoplePane({ date, state }: { date: LocalDate; state: TodayState }) {
+  const t = useT();
   const { top, right } = useSafeAreaInsets();
   if (state.paneRows.length === 0) return null;
   return (

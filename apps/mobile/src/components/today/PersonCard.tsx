@@ -4,8 +4,8 @@ import type { BoardMember } from "@shiftpoints/contract";
 import type { LocalDate, Present, ShiftPhase } from "@shiftpoints/rules";
 
 import { dotted } from "../../strings/format";
-import { t } from "../../strings/i18n";
 import { personName } from "../../strings/personName";
+import { useT } from "../../strings/useT";
 import { Icon } from "../common/base/Icon";
 import { View } from "../common/base/View";
 import { Chip } from "../common/control/Chip";
@@ -19,6 +19,7 @@ type Props = { member: BoardMember; phase: ShiftPhase; boardDate: LocalDate; asO
 
 /** How far a member is with the day. It opens that day, or the week if older work is open. */
 export function PersonCard({ member, phase, boardDate, asOf }: Props) {
+  const t = useT();
   const navigation = useNavigation();
   const isCramped = useLargeText();
   const { userId, date, late, openFromBefore } = member;

@@ -2,7 +2,7 @@ import { canBeCredited, type Task } from "@shiftpoints/contract";
 import type { LocalDate } from "@shiftpoints/rules";
 
 import { useToday } from "../../hooks/SessionContext";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Pressable } from "../common/base/Pressable";
 import { View } from "../common/base/View";
 import { Text } from "../common/text/Text";
@@ -33,6 +33,7 @@ type Props = {
 
 /** The ways to settle tasks that fit every one of them. */
 export function TaskActions({ tasks, subject, onAct }: Props) {
+  const t = useT();
   const today = useToday();
   const offered = (Object.keys(ACTIONS) as TaskAction[]).filter((action) =>
     tasks.every((task) => ACTIONS[action](task, today)),

@@ -5,7 +5,7 @@ import { useNavigation } from "@react-navigation/native";
 import { laterOf } from "@shiftpoints/rules";
 
 import { useToday } from "../../hooks/SessionContext";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { dateOrElse, type TabRoutes } from "../common/base/routes";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
@@ -24,6 +24,7 @@ import { TaskActions } from "./TaskActions";
 import { type TodayState, useTodayScreen } from "./useTodayScreen";
 
 function SelectionBar({ state: { selected, select, act } }: { state: TodayState }) {
+  const t = useT();
   const subject = t("board.selected", { count: selected.length });
   return (
     <View className="-mx-2 -my-2 flex-row flex-wrap items-center justify-between">
@@ -56,6 +57,7 @@ function OpenSheet({ state: { sheet, closeSheet, markSettled } }: { state: Today
 
 /** The manager's board: what needs settling, who is behind, and the day's notes. */
 export function TodayScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, "Today">) {
+  const t = useT();
   const { navigate } = useNavigation();
   const today = useToday();
   const date = dateOrElse(route.params?.date, today);

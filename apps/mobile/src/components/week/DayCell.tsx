@@ -3,7 +3,7 @@ import { isOvernight, type LocalDate, shiftsOf, weekdayOf } from "@shiftpoints/r
 import { memo } from "react";
 
 import { dayOfMonth, shortWeekday } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Icon } from "../common/base/Icon";
 import { Pressable } from "../common/base/Pressable";
 import { spokenAs } from "../common/base/spokenAs";
@@ -18,6 +18,7 @@ import { type DayFacts, describeDay } from "./describeDay";
 const RING_SIZE = 42;
 
 function AsColumn({ date, today, day }: DayFacts) {
+  const t = useT();
   const isToday = date === today;
   const shift = day?.shift;
   return (
@@ -56,6 +57,7 @@ function AsColumn({ date, today, day }: DayFacts) {
 }
 
 function AsRow({ date, today, day }: DayFacts) {
+  const t = useT();
   return (
     <View aria-hidden className="flex-row items-center gap-2 p-2">
       <View className="flex-1 items-start">
@@ -75,6 +77,7 @@ type Props = DayFacts & { isRow: boolean; onOpen: (date: LocalDate) => void };
 
 /** One of the week's seven columns, or with large text one of its rows. */
 export const DayCell = memo(function DayCell({ isRow, onOpen, ...facts }: Props) {
+  useT();
   const ground =
     facts.date === facts.today
       ? "border-accent bg-accent-tint"

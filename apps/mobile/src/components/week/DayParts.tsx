@@ -2,13 +2,14 @@ import CloudOff from "@lucide/icons/icons/cloud-off";
 import type { ShownDay } from "@shiftpoints/pending-actions";
 
 import { percent } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Icon } from "../common/base/Icon";
 import { Ring } from "../common/control/Ring";
 import { Text } from "../common/text/Text";
 
 /** A ring for a day that counts, a dashed one for a planned day, a bare dash for one without tasks. */
 export function DayRing({ day, size }: { day: ShownDay | undefined; size: number }) {
+  useT();
   const rate = day?.completionRate ?? null;
   return (
     <Ring rate={rate} size={size} isPlanned={rate === null && Boolean(day?.tasks.length)}>
@@ -25,6 +26,7 @@ export function DayRing({ day, size }: { day: ShownDay | undefined; size: number
 
 /** The bonus that a day has earned, or how many tasks a day to come has. */
 export function DayYield({ day }: { day: ShownDay | undefined }) {
+  const t = useT();
   if (day?.bonusPoints) {
     return (
       <Text variant="tag" tone="success">

@@ -4,7 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useToday } from "../../hooks/SessionContext";
 import { useBoard } from "../../hooks/useBoard";
 import { dotted, moment } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Icon } from "../common/base/Icon";
 import { View } from "../common/base/View";
 import { PressableCard } from "../common/layout/Card";
@@ -13,6 +13,7 @@ import { Text } from "../common/text/Text";
 
 /** On a manager's own Week: how the team's day stands, and the way to its board. */
 export function TodayLink() {
+  const t = useT();
   const navigation = useNavigation();
   const today = useToday();
   const { live, asOf, isOld } = useBoard(today);

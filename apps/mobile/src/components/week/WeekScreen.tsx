@@ -7,7 +7,7 @@ import { addDays, type LocalDate } from "@shiftpoints/rules";
 import { useCallback } from "react";
 
 import { useAtWork } from "../../hooks/SessionContext";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import type { RouteProps, TabRoutes } from "../common/base/routes";
 import { View } from "../common/base/View";
 import { WeekStepper } from "../common/control/DateStepper";
@@ -24,6 +24,7 @@ import { WeekStrip } from "./WeekStrip";
 import { WeekTotals } from "./WeekTotals";
 
 function ToDoHeading({ tasks, span, nothingOpen, progress }: StillToDo) {
+  const t = useT();
   if (tasks.length > 0) {
     return (
       <View className="-mb-1">
@@ -41,6 +42,7 @@ function ToDoHeading({ tasks, span, nothingOpen, progress }: StillToDo) {
 }
 
 function WeekView(choice: WeekChoice) {
+  const t = useT();
   const { memberId, onChoose } = choice;
   const navigation = useNavigation();
   const isManager = useAtWork().membership.role === "manager";

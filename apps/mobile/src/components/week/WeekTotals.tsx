@@ -3,13 +3,14 @@ import { sumBy, sumFigures } from "@shiftpoints/rules";
 
 import { useIsOnTrack } from "../../hooks/useIsOnTrack";
 import { percent } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { OnTrack } from "../common/shift/OnTrack";
 import { Text } from "../common/text/Text";
 
 /** The week in one line under the strip, so that the tasks get the room. */
 export function WeekTotals({ days }: { days: readonly ShownDay[] }) {
+  const t = useT();
   const { completed, counted, completionRate, points, bonusPoints } = sumFigures(days);
   const planned = sumBy(days, (day) => day.tasks.length) - counted;
   const isOnTrack = useIsOnTrack(days);

@@ -3,11 +3,12 @@ import { startDateOf, stillToDo } from "@shiftpoints/rules";
 
 import { useRunningNight } from "../../hooks/useRunningNight";
 import { dayAndMonth } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { describeNothingOpen } from "./describeNothingOpen";
 
 /** The list under the week: what is open today, or in the overnight shift that is being worked. */
 export function useStillToDo(days: readonly ShownDay[]) {
+  const t = useT();
   const { present, night, progress } = useRunningNight(days);
   const workDate = night?.date ?? present.today;
   const workDay = days.find((day) => day.date === workDate && day.tasks.length > 0);

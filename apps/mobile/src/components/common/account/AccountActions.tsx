@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { useSignedIn } from "../../../hooks/SessionContext";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { View } from "../base/View";
 import { Button } from "../control/Button";
 import { Heading, Text } from "../text/Text";
@@ -17,6 +17,7 @@ const CHANGES = [
 
 /** All that a user can do to their own account, with a company or without. */
 export function AccountActions() {
+  const t = useT();
   const navigation = useNavigation();
   const { status, user } = useSignedIn();
   return (

@@ -2,7 +2,7 @@ import type { Task } from "@shiftpoints/contract";
 
 import { useToday } from "../../../hooks/SessionContext";
 import { dotted, shortDate } from "../../../strings/format";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { View } from "../base/View";
 import { Text } from "../text/Text";
 
@@ -10,6 +10,7 @@ const MOST_LISTED = 8;
 
 /** The first tasks of someone who is going, or has gone. */
 export function DepartingTasks({ heading, tasks }: { heading: string; tasks: Task[] }) {
+  const t = useT();
   const today = useToday();
   return (
     <View className="gap-1">

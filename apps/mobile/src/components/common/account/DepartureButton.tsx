@@ -4,13 +4,14 @@ import { useState } from "react";
 import { type LooseEnds, readLooseEnds, standingOf } from "../../../data/writes/departure";
 import { useAtWork } from "../../../hooks/SessionContext";
 import { useWrite } from "../../../hooks/useWrite";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { Banner } from "../control/Banner";
 import { Button } from "../control/Button";
 import { DepartureSheet } from "./DepartureSheet";
 
 /** Removes a colleague, or without one leaves the company. The last manager is told at once. */
 export function DepartureButton({ removed }: { removed?: Member }) {
+  const t = useT();
   const atWork = useAtWork();
   const { run, isBusy, error } = useWrite();
   const [looseEnds, setLooseEnds] = useState<LooseEnds>();

@@ -10,8 +10,8 @@ import {
 } from "../../../data/writes/departure";
 import { useAtWork } from "../../../hooks/SessionContext";
 import { useWrite } from "../../../hooks/useWrite";
-import { t } from "../../../strings/i18n";
 import { personName } from "../../../strings/personName";
+import { useT } from "../../../strings/useT";
 import { Banner } from "../control/Banner";
 import { Button } from "../control/Button";
 import { SwitchRow } from "../form/SwitchRow";
@@ -31,6 +31,7 @@ type Props = {
 
 /** Asks before someone leaves or is removed, and shows what becomes of their work. */
 export function DepartureSheet({ removed, looseEnds, onClose }: Props) {
+  const t = useT();
   const atWork = useAtWork();
   const { workspace, user, company } = atWork;
   const { tasks, routineTaskCount, soleRoutineNames, dates, invites, members } = looseEnds;

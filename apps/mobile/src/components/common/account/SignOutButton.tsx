@@ -3,12 +3,13 @@ import { session } from "../../../data/session/appSession";
 import { useSignedIn } from "../../../hooks/SessionContext";
 import { useDrafts, useOutbox, useSendByDate } from "../../../hooks/useOutbox";
 import { useWrite } from "../../../hooks/useWrite";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { Banner } from "../control/Banner";
 import { Button } from "../control/Button";
 import { confirm } from "../sheet/ConfirmSheet";
 
 export function SignOutButton() {
+  const t = useT();
   const { account } = useSignedIn();
   const { waiting } = useOutbox();
   const sendBy = useSendByDate(waiting);

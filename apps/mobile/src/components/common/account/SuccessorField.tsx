@@ -6,8 +6,8 @@ import { useState } from "react";
 import { useToday } from "../../../hooks/SessionContext";
 import { useRota } from "../../../hooks/useRota";
 import { shortDate } from "../../../strings/format";
-import { t } from "../../../strings/i18n";
 import { personName } from "../../../strings/personName";
+import { useT } from "../../../strings/useT";
 import { Banner } from "../control/Banner";
 import { PickerField } from "../form/PickerField";
 import { SearchPicker } from "../form/SearchPicker";
@@ -21,6 +21,7 @@ type WeekProps = { successor: Member; weekStart: LocalDate; dates: LocalDate[] }
 
 /** Names those of one week's dates on which the successor does not work. */
 function AbsenceWarning({ successor, weekStart, dates }: WeekProps) {
+  const t = useT();
   const today = useToday();
   const week = useRota(weekStart).data?.members.find(({ userId }) => userId === successor.userId);
   const absent = week?.days.filter(({ date, available }) => !available && dates.includes(date));
@@ -42,6 +43,7 @@ type Props = {
 
 /** Who is to have the work of someone who is going. For managers only. */
 export function SuccessorField({ colleagues, dates, value, onChange }: Props) {
+  const t = useT();
   const today = useToday();
   const [isChoosing, setIsChoosing] = useState(false);
   const successor = colleagues.find(({ userId }) => userId === value);

@@ -5,7 +5,7 @@ import { addDays, type LocalDate, weekStartOf } from "@shiftpoints/rules";
 
 import { useToday } from "../../../hooks/SessionContext";
 import { shortDate, weekRange } from "../../../strings/format";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { View } from "../base/View";
 import { Heading } from "../text/Text";
 import { Button, IconButton } from "./Button";
@@ -50,6 +50,7 @@ export function DateStepper({ title, isCurrent, names, onStep, onReturn }: Props
 type DayStepperProps = { date: LocalDate; onChange: (date: LocalDate) => void };
 
 export function DayStepper({ date, onChange }: DayStepperProps) {
+  const t = useT();
   const today = useToday();
   return (
     <DateStepper
@@ -69,6 +70,7 @@ type WeekStepperProps = {
 };
 
 export function WeekStepper({ start, onChange }: WeekStepperProps) {
+  const t = useT();
   const today = useToday();
   const thisWeek = weekStartOf(today);
   const show = (chosen: LocalDate) => onChange(chosen === thisWeek ? undefined : chosen);

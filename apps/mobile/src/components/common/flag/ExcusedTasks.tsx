@@ -4,7 +4,7 @@ import type { Day, ExcusedTask, TaskId, UserId } from "@shiftpoints/contract";
 import type { TaskToSettle } from "../../../data/writes/settleTasks";
 import { useAtWork } from "../../../hooks/SessionContext";
 import { dotted } from "../../../strings/format";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { Pressable } from "../base/Pressable";
 import { View } from "../base/View";
 import { Banner } from "../control/Banner";
@@ -16,6 +16,7 @@ import { HandOnButton } from "./HandOnButton";
 import { useSettling } from "./useSettling";
 
 function ReopenButton({ task }: { task: TaskToSettle }) {
+  const t = useT();
   const { settle, isBusy, error } = useSettling();
   return (
     <>
@@ -35,6 +36,7 @@ function ReopenButton({ task }: { task: TaskToSettle }) {
 const HEADLINE = "flex-row flex-wrap items-center justify-between gap-2";
 
 function Headline({ text, onPress }: { text: string; onPress?: () => void }) {
+  const t = useT();
   const content = (
     <>
       <Text variant="strong" tone="muted" className="shrink">
@@ -62,6 +64,7 @@ type Props = {
 
 /** A day's excused tasks, each with its reason. A manager can reopen them, or hand them on. */
 export function ExcusedTasks({ tasks, date, memberId, onOpen }: Props) {
+  const t = useT();
   const { user, membership } = useAtWork();
   return (
     <View className="gap-1.5">

@@ -4,13 +4,14 @@ import type { Flag } from "@shiftpoints/contract";
 import { useWorkspace } from "../../../hooks/SessionContext";
 import { useTimeThen } from "../../../hooks/useTimeThen";
 import { whoSaysSo } from "../../../strings/describeFlag";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { Icon } from "../base/Icon";
 import { View } from "../base/View";
 import { Text } from "../text/Text";
 
 /** A flag's reason, note and time. */
 export function FlagNote({ flag }: { flag: Flag | null }) {
+  const t = useT();
   const { account } = useWorkspace();
   const timeThen = useTimeThen();
   if (!flag) return null;

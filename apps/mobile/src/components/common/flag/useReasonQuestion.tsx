@@ -6,7 +6,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { useToday } from "../../../hooks/SessionContext";
 import { useRotaDay } from "../../../hooks/useRota";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { Banner } from "../control/Banner";
 import { TextField } from "../form/TextField";
 import { confirm } from "../sheet/ConfirmSheet";
@@ -14,6 +14,7 @@ import { confirm } from "../sheet/ConfirmSheet";
 const errorOf = (reason: string) => reopenRequest.safeParse({ reason }).error?.issues[0]?.message;
 
 function ReasonField({ typed }: { typed: StoreApi<string> }) {
+  const t = useT();
   const reason = useStore(typed);
   return (
     <TextField
@@ -38,6 +39,7 @@ type Question = {
 
 /** A manager's confirmation with an optional reason, kept for a second try until `forget` is called. */
 export function useReasonQuestion() {
+  const t = useT();
   const today = useToday();
   const members = useRotaDay(today);
   const [typed] = useState(() => createStore(() => ""));

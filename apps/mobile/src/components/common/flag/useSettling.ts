@@ -4,7 +4,7 @@ import { settleTasks, type TaskToSettle } from "../../../data/writes/settleTasks
 import { useWorkspace } from "../../../hooks/SessionContext";
 import { useWrite } from "../../../hooks/useWrite";
 import { describeMeanwhile } from "../../../strings/describeMeanwhile";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { showToast } from "../sheet/Toast";
 import { useReasonQuestion } from "./useReasonQuestion";
 
@@ -13,6 +13,7 @@ const isCompleted = (task: TaskToSettle) => "status" in task && task.status === 
 
 /** Excuses, reopens, credits or dismisses tasks: asks for any reason, and then says what was done. */
 export function useSettling() {
+  const t = useT();
   const workspace = useWorkspace();
   const question = useReasonQuestion();
   const { run, isBusy, error } = useWrite();

@@ -6,7 +6,7 @@ import { useState } from "react";
 import { Keyboard, Platform } from "react-native";
 
 import { spokenDate, yearOf } from "../../../strings/format";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { usePalette } from "../../../theme/theme";
 import { Button } from "../control/Button";
 import { Sheet } from "../sheet/Sheet";
@@ -41,6 +41,7 @@ type Props = FieldProps & {
 
 /** Android has a dialog of its own. On iOS the picker is a view, which stands in a sheet. */
 function SystemPickerField({ shown, picker, onPick, ...field }: Props) {
+  const t = useT();
   const [isOpen, setIsOpen] = useState(false);
   const palette = usePalette();
   const options = {
@@ -78,6 +79,7 @@ function SystemPickerField({ shown, picker, onPick, ...field }: Props) {
 }
 
 export function DateField({ value, onChange, min, max, ...field }: DateFieldProps) {
+  useT();
   return (
     <SystemPickerField
       {...field}

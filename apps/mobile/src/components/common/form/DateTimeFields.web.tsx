@@ -2,6 +2,7 @@ import { localDate } from "@shiftpoints/contract";
 import { useId } from "react";
 
 import { spokenDate } from "../../../strings/format";
+import { useT } from "../../../strings/useT";
 import type { DateFieldProps, TimeFieldProps } from "./DateTimeFields";
 import { Field, fieldBoxClass } from "./TextField";
 
@@ -27,6 +28,7 @@ function BrowserField(props: DateFieldProps & { type: "date" | "time" }) {
 
 /** Browsers write 01/06 for either of two days, so the hint says which. */
 export function DateField({ hint, ...props }: DateFieldProps) {
+  useT();
   const inWords = localDate.safeParse(props.value).success ? spokenDate(props.value) : undefined;
   return <BrowserField type="date" hint={hint ?? inWords} {...props} />;
 }

@@ -2,12 +2,13 @@ import { LIMITS, noteField, type Task } from "@shiftpoints/contract";
 
 import type { Account } from "../../../data/session/account";
 import { useNoteDraft } from "../../../hooks/useNoteDraft";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { TextField } from "./TextField";
 
 export const noteErrorOf = (note: string) => noteField.safeParse(note).error?.issues[0]?.message;
 
 export function NoteInput({ text, onChange }: { text: string; onChange: (typed: string) => void }) {
+  const t = useT();
   return (
     <TextField
       label={t("task.note")}

@@ -5,7 +5,7 @@ import { type ReactNode, useMemo, useState } from "react";
 import { Modal } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { CONTENT_WIDTH } from "../../../theme/theme";
 import { Icon } from "../base/Icon";
 import { Pressable } from "../base/Pressable";
@@ -63,6 +63,7 @@ type Props<Value extends string> = {
 
 /** One of a long list, on a screen of its own. Mount it to open it. */
 export function SearchPicker<Value extends string>(props: Props<Value>) {
+  const t = useT();
   const { title, placeholder, options, pictureOf, value, onChange, onClose } = props;
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isCovered = useIsCovered();

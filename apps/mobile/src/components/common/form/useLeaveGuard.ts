@@ -2,11 +2,12 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 
 import { holdPage } from "../../../device/holdPage";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { confirm } from "../sheet/ConfirmSheet";
 
 /** Asks before unsaved input is left behind. `leaveSaved` goes back, once, without asking. */
 export function useLeaveGuard(hasUnsavedInput: boolean) {
+  const t = useT();
   const navigation = useNavigation();
   const [isSaved, setIsSaved] = useState(false);
   const isGuarded = hasUnsavedInput && !isSaved;

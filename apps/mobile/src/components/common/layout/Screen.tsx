@@ -3,7 +3,7 @@ import { useNavigation, useRoute } from "@react-navigation/native";
 import { createContext, type ReactNode, useContext } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { View } from "../base/View";
 import { IconButton } from "../control/Button";
 import { Text } from "../text/Text";
@@ -28,6 +28,7 @@ export type ScreenProps = {
 
 /** The header, the bar for unsent work and the safe areas, around content that scrolls itself. */
 export function ScreenFrame(props: ScreenProps) {
+  const t = useT();
   const { title, subtitle, action, footer, usesWidth, children } = props;
   const width = useContentWidth(usesWidth);
   const navigation = useNavigation();

@@ -3,7 +3,7 @@ import { useState } from "react";
 
 import { checkTeam } from "../../../data/writes/team";
 import { useAtWork } from "../../../hooks/SessionContext";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { PickerField } from "../form/PickerField";
 import { SearchPicker } from "../form/SearchPicker";
 import { memberName } from "./describeMember";
@@ -19,6 +19,7 @@ type AssigneePickerProps = {
 };
 
 function AssigneePicker({ members, date, ...picker }: AssigneePickerProps) {
+  const t = useT();
   const options = useMemberOptions(date, members);
   return (
     <SearchPicker
@@ -41,6 +42,7 @@ type Props = {
 };
 
 export function AssigneeField({ members, date, value, error, onChange }: Props) {
+  const t = useT();
   const { user, workspace } = useAtWork();
   const [isOpen, setIsOpen] = useState(false);
   const chosen = members.find(({ userId }) => userId === value);

@@ -1,7 +1,7 @@
 import type { UserId } from "@shiftpoints/contract";
 import { useState } from "react";
 
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { toggled } from "../form/CheckChips";
 import { PickerField } from "../form/PickerField";
 import { SearchPicker } from "../form/SearchPicker";
@@ -18,6 +18,7 @@ type Props = {
 };
 
 export function PeopleField({ label, options, chosen, error, onChange }: Props) {
+  const t = useT();
   const [isOpen, setIsOpen] = useState(false);
   const chosenIds = chosen.map(({ userId }) => userId);
   // Someone who has left since being chosen must stay in the list, to be taken off it.

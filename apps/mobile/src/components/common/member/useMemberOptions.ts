@@ -1,10 +1,10 @@
 import type { Member, UserId } from "@shiftpoints/contract";
-import { useMemo } from "react";
 
 import type { MemberOnDay } from "../../../data/browse/resources";
 import { useAtWork } from "../../../hooks/SessionContext";
 import { useRotaDay } from "../../../hooks/useRota";
 import { dotted } from "../../../strings/format";
+import { useWorded } from "../../../strings/useT";
 import type { Option } from "../form/searchOptions";
 import { dutyText, remainingText } from "../shift/describeRotaDay";
 import { memberName, memberRole } from "./describeMember";
@@ -21,7 +21,7 @@ export function useMemberOptions(date: string | undefined, members: readonly Mem
   const { user } = useAtWork();
   const rota = useRotaDay(date);
 
-  return useMemo(() => {
+  return useWorded(() => {
     const dayOf = new Map(rota.map((day) => [day.userId, day]));
     return members
       .filter((member) => member.active)

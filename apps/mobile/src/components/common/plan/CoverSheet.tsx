@@ -9,8 +9,8 @@ import { useToday, useWorkspace } from "../../../hooks/SessionContext";
 import { useResource } from "../../../hooks/useResource";
 import { useWrite } from "../../../hooks/useWrite";
 import { dateRange, shortDate } from "../../../strings/format";
-import { t } from "../../../strings/i18n";
 import { personName } from "../../../strings/personName";
+import { useT } from "../../../strings/useT";
 import { Banner } from "../control/Banner";
 import { Button } from "../control/Button";
 import { ChoiceChips } from "../form/ChoiceChips";
@@ -44,6 +44,7 @@ type Props = {
 
 /** Gives a routine's list to someone, for one date or for a whole leave. */
 export function CoverSheet({ problem, offeredDates = [], onClose }: Props) {
+  const t = useT();
   const { routineId, name } = problem;
   const workspace = useWorkspace();
   const today = useToday();

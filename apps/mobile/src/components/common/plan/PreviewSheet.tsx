@@ -1,5 +1,5 @@
 import { useWrite } from "../../../hooks/useWrite";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { Banner } from "../control/Banner";
 import { Button } from "../control/Button";
 import { Sheet } from "../sheet/Sheet";
@@ -19,6 +19,7 @@ export type Proposal = {
 
 /** Who would get what, before anything is saved. */
 export function PreviewSheet({ proposal, onClose }: { proposal: Proposal; onClose: () => void }) {
+  const t = useT();
   const { when, note, shares, overnight, saveLabel, save } = proposal;
   const { run, isBusy, error } = useWrite();
   const footer = (

@@ -2,6 +2,7 @@ import { LIMITS } from "@shiftpoints/contract";
 
 import { shortWeekday, weekdayName } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { CheckChips } from "../form/CheckChips";
 import { ChoiceChips } from "../form/ChoiceChips";
 import { TextField } from "../form/TextField";
@@ -23,6 +24,7 @@ type Props = { value: TypedRepeat; onChange: (value: TypedRepeat) => void };
 
 /** A routine's rule for its dates. */
 export function RepeatField({ value, onChange }: Props) {
+  const t = useT();
   const issues = readRepeat(value).error?.issues;
   const errorOf = (part: string) => issues?.find(({ path }) => path[0] === part)?.message;
   const number = value.kind === "weekly" ? "everyWeeks" : "monthDay";

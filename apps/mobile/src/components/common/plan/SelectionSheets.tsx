@@ -8,7 +8,7 @@ import { useRotaDay } from "../../../hooks/useRota";
 import { useTeam } from "../../../hooks/useTeam";
 import { useWrite } from "../../../hooks/useWrite";
 import { shortDate } from "../../../strings/format";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { Banner } from "../control/Banner";
 import { Button } from "../control/Button";
 import { DateField } from "../form/DateTimeFields";
@@ -31,6 +31,7 @@ function SendButtons(props: {
   send: () => Promise<unknown>;
   onClose: () => void;
 }) {
+  const t = useT();
   const { run, isBusy, error } = useWrite();
   return (
     <>
@@ -48,6 +49,7 @@ function SendButtons(props: {
 
 /** Gives the tasks to one person, or shares them among several. Their times stay. */
 export function ReassignSheet({ tasks, onDone, onClose }: Props) {
+  const t = useT();
   const workspace = useWorkspace();
   const present = usePresent();
   const people = usePeopleOn(laterOf(tasks[0]?.date ?? "", present.today), useTeam().members);
@@ -84,6 +86,7 @@ export function ReassignSheet({ tasks, onDone, onClose }: Props) {
 }
 
 export function MoveSheet({ tasks, onDone, onClose }: Props) {
+  const t = useT();
   const workspace = useWorkspace();
   const today = useToday();
   const [to, setTo] = useState(laterOf(addDays(tasks[0]?.date ?? today, 1), today));

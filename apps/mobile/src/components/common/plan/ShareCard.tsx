@@ -4,6 +4,7 @@ import { useState } from "react";
 import { useToday } from "../../../hooks/SessionContext";
 import { dotted, shortDate } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { View } from "../base/View";
 import { Button } from "../control/Button";
 import { Card } from "../layout/Card";
@@ -41,6 +42,7 @@ function warningOf({ person: { day }, tasks, overnight = false }: Props, today: 
 
 /** What one person would get. */
 export function ShareCard(share: Props) {
+  const t = useT();
   const { person, tasks } = share;
   const warning = warningOf(share, useToday());
   const [showsAll, setShowsAll] = useState(false);

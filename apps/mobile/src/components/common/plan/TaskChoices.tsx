@@ -5,7 +5,7 @@ import { taskTypesResource } from "../../../data/writes/taskTypes";
 import { useWorkspace } from "../../../hooks/SessionContext";
 import { useResource } from "../../../hooks/useResource";
 import { useTeam } from "../../../hooks/useTeam";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { Screen } from "../layout/Screen";
 import { NotLoaded } from "../refresh/NotLoaded";
 
@@ -13,6 +13,7 @@ export type Choices = { members: readonly Member[]; types: readonly TaskType[] }
 
 /** Draws a task's form once the members and types to choose from are there. */
 export function TaskChoices(props: { title: string; children: (choices: Choices) => ReactNode }) {
+  const t = useT();
   const { refetchAll } = useWorkspace();
   const { live: team, members } = useTeam();
   const types = useResource(taskTypesResource);

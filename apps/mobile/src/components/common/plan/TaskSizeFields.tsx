@@ -1,14 +1,14 @@
 import { LIMITS } from "@shiftpoints/contract";
 import type { Control, FieldValues, Path } from "react-hook-form";
 
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { View } from "../base/View";
 import { FormField } from "../form/FormField";
 import { useLargeText } from "../text/useLargeText";
 
 const NUMBERS = [
-  { name: "durationMin", label: t("team.form.duration") },
-  { name: "points", label: t("team.form.points") },
+  { name: "durationMin", label: "team.form.duration" },
+  { name: "points", label: "team.form.points" },
 ] as const;
 
 type Sized = FieldValues & { durationMin: string; points: string };
@@ -17,6 +17,7 @@ type Sized = FieldValues & { durationMin: string; points: string };
 export function TaskSizeFields<Typed extends Sized, Valid>(props: {
   control: Control<Typed, unknown, Valid>;
 }) {
+  const t = useT();
   const isStacked = useLargeText();
   return (
     <View className={`gap-4 ${isStacked ? "flex-col" : "flex-row"}`}>
@@ -25,7 +26,7 @@ export function TaskSizeFields<Typed extends Sized, Valid>(props: {
           <FormField
             control={props.control}
             name={name as Path<Typed>}
-            label={label}
+            label={t(label)}
             hint={t("team.form.range", LIMITS[name])}
             inputMode="numeric"
             selectTextOnFocus

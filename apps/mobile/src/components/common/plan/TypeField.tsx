@@ -1,6 +1,6 @@
 import type { TaskType } from "@shiftpoints/contract";
 
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { ChoiceChips } from "../form/ChoiceChips";
 
 type Props = {
@@ -11,6 +11,7 @@ type Props = {
 };
 
 export function TypeField({ types, ...field }: Props) {
+  const t = useT();
   const choices = types.map(({ id, name, color }) => ({ value: id, label: name, color }));
   return <ChoiceChips label={t("team.form.type")} choices={choices} {...field} />;
 }

@@ -1,13 +1,14 @@
 import type { Member, UserId } from "@shiftpoints/contract";
 
 import { useRotaDay } from "../../../hooks/useRota";
-import { t } from "../../../strings/i18n";
 import { personName } from "../../../strings/personName";
+import { useT } from "../../../strings/useT";
 import { useMemberOptions } from "../member/useMemberOptions";
 import type { Sharer } from "./shares";
 
 /** The people to choose from for a date, and what each of them has still to do on it. */
 export function usePeopleOn(date: string, members: readonly Member[]) {
+  const t = useT();
   const rota = useRotaDay(date);
   const options = useMemberOptions(date, members);
 

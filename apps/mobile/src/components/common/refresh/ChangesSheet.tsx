@@ -1,6 +1,6 @@
 import { type Change, subjectOf } from "../../../data/weeks/weekChanges";
 import { useToday } from "../../../hooks/SessionContext";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { View } from "../base/View";
 import { Button } from "../control/Button";
 import { Sheet } from "../sheet/Sheet";
@@ -9,6 +9,7 @@ import { describeChange } from "./describeFindings";
 
 /** Names each change that a pull found. */
 export function ChangesSheet({ changes, onClose }: { changes: Change[]; onClose: () => void }) {
+  const t = useT();
   const today = useToday();
   return (
     <Sheet title={t("refresh.changesTitle")} onClose={onClose}>

@@ -3,7 +3,7 @@ import { useState } from "react";
 import type { Change } from "../../../data/weeks/weekChanges";
 import { useToday, useWorkspace } from "../../../hooks/SessionContext";
 import { moment } from "../../../strings/format";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { Pressable } from "../base/Pressable";
 import { useAnnouncement } from "../base/useAnnouncement";
 import { View } from "../base/View";
@@ -14,6 +14,7 @@ import type { Pull } from "./usePull";
 
 /** How fresh a screen is, and what the last pull found. A tap on that names each change. */
 export function Freshness({ fetchedAt, pull }: { fetchedAt: number | undefined; pull: Pull }) {
+  const t = useT();
   const { zone } = useWorkspace();
   const today = useToday();
   const [opened, setOpened] = useState<Change[] | null>(null);

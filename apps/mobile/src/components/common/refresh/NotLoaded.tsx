@@ -3,12 +3,14 @@ import CloudOff from "@lucide/icons/icons/cloud-off";
 
 import { causeOf, isOfflineError } from "../../../data/http/apiError";
 import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { View } from "../base/View";
 import { Button } from "../control/Button";
 import { EmptyState } from "../control/EmptyState";
 
 /** Stands in for content only while there is nothing else to show. */
 function Skeleton() {
+  const t = useT();
   return (
     <View accessible role="progressbar" aria-label={t("common.loading")} className="gap-3">
       <View className="h-24 rounded-card bg-line" />
@@ -22,6 +24,7 @@ type Props = { error: unknown; notDownloaded?: string; onRetry: () => void };
 
 /** What stands where there is no data: a skeleton while it is fetched, then why there is none. */
 export function NotLoaded({ error, notDownloaded = t("refresh.notDownloaded"), onRetry }: Props) {
+  const t = useT();
   if (!error) return <Skeleton />;
   const isOffline = isOfflineError(error);
   return (

@@ -4,7 +4,7 @@ import { Fragment, type ReactElement, type ReactNode } from "react";
 
 import { causeOf, Unreachable } from "../../../data/http/apiError";
 import type { Live } from "../../../hooks/useResource";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { View } from "../base/View";
 import { Button } from "../control/Button";
 import { List } from "../layout/List";
@@ -63,6 +63,7 @@ function linesOf<Row>(list: Rows<Row> | undefined, width: string) {
 
 /** A screen of server data: pull to refresh, a Refresh button, how fresh it is, and why not. */
 export function RefreshScreen<Data, Row>(props: Props<Data, Row>) {
+  const t = useT();
   const { title, footer, usesWidth, live, subject = live.key, top, children, list } = props;
   const width = useContentWidth(usesWidth);
   const isCramped = useLargeText();

@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 
 import { useToday, useWorkspace } from "../../../hooks/SessionContext";
 import { dateRange } from "../../../strings/format";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { Banner } from "../control/Banner";
 
 /** "4 Jan, 9–17 Jan" */
@@ -19,6 +19,7 @@ function datesInWords(dates: readonly LocalDate[], today: LocalDate) {
 
 /** Says which days are missing from the figures on a screen. */
 export function MissingDaysNote({ dates }: { dates: readonly LocalDate[] }) {
+  const t = useT();
   const today = useToday();
   if (dates.length === 0) return null;
   const message = t("refresh.notOnPhone", { dates: datesInWords(dates, today) });
@@ -32,6 +33,7 @@ type Props = DateRange & {
 
 /** Says which of the user's own days in a range are not there, or will not be offline. */
 export function StorageNote({ from, to, missing = [] }: Props) {
+  const t = useT();
   const today = useToday();
   const unstored = Object.values(useStore(useWorkspace().unstoredDates))
     .flat()

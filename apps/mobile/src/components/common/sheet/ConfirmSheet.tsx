@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Keyboard } from "react-native";
 import { create } from "zustand";
 
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { Button } from "../control/Button";
 import { shieldScreen } from "../gesture/TapShield";
 import { Text } from "../text/Text";
@@ -37,6 +37,7 @@ export function confirm(question: Question): Promise<boolean> {
 }
 
 export function ConfirmHost() {
+  const t = useT();
   const asked = useAsked();
   if (!asked) return null;
   return (

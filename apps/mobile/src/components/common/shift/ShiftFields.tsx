@@ -10,6 +10,7 @@ import {
 } from "@shiftpoints/rules";
 
 import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { View } from "../base/View";
 import { Banner } from "../control/Banner";
 import { Button } from "../control/Button";
@@ -42,6 +43,7 @@ type Props = {
 
 /** The start and end of each of a day's shifts, of which there is at least one. */
 export function ShiftFields({ shifts, onChange, weekday, showsGaps }: Props) {
+  const t = useT();
   const isStacked = useLargeText();
   const numbered = shifts.map((hours, place) => ({ hours, number: place + 1 }));
   const onDay = (label: string) => (weekday ? t("rota.fields.onDay", { label, weekday }) : label);

@@ -1,7 +1,7 @@
 import Check from "@lucide/icons/icons/check";
 import type { Task } from "@shiftpoints/contract";
 
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { Icon } from "../base/Icon";
 import { Pressable } from "../base/Pressable";
 import { View } from "../base/View";
@@ -9,6 +9,7 @@ import { useCompletion } from "./useCompletion";
 
 /** Opens the confirmation straight from a list. It is as tall as its row, for a gloved thumb. */
 export function CompleteCheck({ task }: { task: Task }) {
+  const t = useT();
   const { completeWithNote } = useCompletion();
   return (
     <Pressable

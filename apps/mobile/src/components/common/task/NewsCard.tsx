@@ -6,7 +6,7 @@ import { currentNews } from "../../../data/queue/currentNews";
 import { describeNews } from "../../../data/queue/kinds";
 import { useSignedIn, useWorkspace } from "../../../hooks/SessionContext";
 import { useOwnDays } from "../../../hooks/useDays";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { View } from "../base/View";
 import { Button } from "../control/Button";
 import { Text } from "../text/Text";
@@ -19,6 +19,7 @@ const useCurrentNews = (stored: PendingAction) =>
   currentNews(stored, useOwnDays(), useWorkspace().now());
 
 function NewsText({ action }: Props) {
+  useT();
   const { headline, reasons } = describeNews(action, todayFor(action));
   if (!headline) return null;
   return (
@@ -33,6 +34,7 @@ function NewsText({ action }: Props) {
 
 /** "Complete again" says that the employee saw this wording, so it is shown whole. */
 function NewDescription({ action }: Props) {
+  const t = useT();
   const task = action.refusal?.kind === "changed" && action.refusal.task;
   if (!task || !changedSinceSeen(task, seenIn(action)).includes("description")) return null;
   return (
@@ -50,6 +52,7 @@ export function CurrentNews({
   action: stored,
   canOfferRepeat = true,
 }: Props & { canOfferRepeat?: boolean }) {
+  const t = useT();
   const { completeAgain } = useCompletion();
   const { action, repeatOn, isBonusEarnedSince } = useCurrentNews(stored);
   return (
@@ -75,6 +78,7 @@ function NewsFrame({
   isTaskGone,
   children,
 }: Props & { isTaskGone: boolean; children: ReactNode }) {
+  useT();
   const { account } = useSignedIn();
   const { id, title, refusal } = action;
   return (

@@ -11,6 +11,7 @@ import { useHeldUpCount } from "../../../hooks/useOutbox";
 import { whoSaysSo } from "../../../strings/describeFlag";
 import { dotted } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { Chip } from "../control/Chip";
 
 const LOOKS = {
@@ -26,6 +27,7 @@ export function StatusChip({
   status,
   className,
 }: Pick<ShownTask, "status"> & { className?: string }) {
+  const t = useT();
   return <Chip label={t(`task.status.${status}`)} className={className} {...LOOKS[status]} />;
 }
 
@@ -38,9 +40,11 @@ export function FlaggedChip({ label }: { label: string }) {
 }
 
 export function HandedOnChip() {
+  const t = useT();
   return <Chip label={t("flags.handedOn")} glyph={Forward} />;
 }
 
 export function WaitingChip() {
+  const t = useT();
   return <Chip label={t("outbox.waitingToSend")} tone="accent" glyph={CloudUpload} />;
 }

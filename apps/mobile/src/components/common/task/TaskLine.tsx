@@ -8,7 +8,7 @@ import { useStore } from "zustand";
 
 import { useWorkspace } from "../../../hooks/SessionContext";
 import { dotted } from "../../../strings/format";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { Icon } from "../base/Icon";
 import { Pressable } from "../base/Pressable";
 import { View } from "../base/View";
@@ -41,6 +41,7 @@ export type TaskLineProps = {
 
 /** What is true of a task just now, apart from its status. */
 function useTaskFacts(task: ShownTask) {
+  useT();
   const { account, marks, shownTime, zone } = useWorkspace();
   const isOpen = useStore(shownTime, (now) => canBeCompleted(task, presentAt(now, zone)));
   return {
@@ -54,6 +55,7 @@ function useTaskFacts(task: ShownTask) {
 
 /** A task in two lines. The row opens it, and its check completes it. */
 export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
+  const t = useT();
   const { task, time = task.start, aside, hidesStatus } = props;
   const navigation = useNavigation();
   const { mark, flags, isHeldUp, isOverdue, canComplete } = useTaskFacts(task);

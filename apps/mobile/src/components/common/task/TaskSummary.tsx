@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 
 import { usePresent } from "../../../hooks/SessionContext";
 import { deadlineInWords, shortDate } from "../../../strings/format";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { View } from "../base/View";
 import { Chip } from "../control/Chip";
 import { Card } from "../layout/Card";
@@ -27,6 +27,7 @@ function Fact({ label, children }: { label: string; children: ReactNode }) {
 
 /** Everything that the manager wrote down for a task. */
 export function TaskSummary({ task }: { task: ShownTask }) {
+  const t = useT();
   const present = usePresent();
   const { today } = present;
   const isHeldUp = useIsHeldUp(task);

@@ -11,6 +11,7 @@ import { useSignedIn } from "../../../hooks/SessionContext";
 import { useWrite } from "../../../hooks/useWrite";
 import { moment } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { View } from "../base/View";
 import { Banner } from "../control/Banner";
 import { Button } from "../control/Button";
@@ -45,6 +46,7 @@ type Props = {
 
 /** One entry of Unsent work, with the ways to reach its task and its note. */
 export function WorkCard({ title, subtitle, note, taskId, isWaiting, onDismiss, children }: Props) {
+  const t = useT();
   const navigation = useNavigation();
   const { status } = useSignedIn();
   const dismissing = useWrite();

@@ -15,6 +15,7 @@ import { buzzSuccess } from "../../../device/haptics";
 import { useWorkspace } from "../../../hooks/SessionContext";
 import { describeEarnings, describeRefusal } from "../../../strings/describeNews";
 import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { NoteField, noteErrorOf } from "../form/NoteField";
 import { shieldScreen } from "../gesture/TapShield";
 import { confirm } from "../sheet/ConfirmSheet";
@@ -49,6 +50,7 @@ function showRefusal(refusal: Refusal, note: string) {
  * then says so. A screen with a place for errors passes `onNotStored`.
  */
 export function useCompletion(onNotStored: (message: string) => void = showToast) {
+  const t = useT();
   const workspace = useWorkspace();
 
   async function store(task: Task, note: string, repeats?: Completion) {

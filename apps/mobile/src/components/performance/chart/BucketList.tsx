@@ -1,7 +1,7 @@
 import type { PeriodStats } from "@shiftpoints/rules";
 
 import { dotted } from "../../../strings/format";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { View } from "../../common/base/View";
 import { Text } from "../../common/text/Text";
 import { bucketFacts, bucketName } from "./describeBuckets";
@@ -11,6 +11,7 @@ type Props = { stats: PeriodStats; rate: Plot; points: Plot };
 
 /** Both charts as text, latest first, with the lines that they are compared with. */
 export function BucketList({ stats, rate, points }: Props) {
+  const t = useT();
   function comparisonsAt(index: number) {
     const valueOn = (line: NamedLine | null) => line?.values[index] ?? null;
     const describe = (line: NamedLine | null) =>

@@ -1,8 +1,8 @@
 import List from "@lucide/icons/icons/list";
 import type { PeriodStats } from "@shiftpoints/rules";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 
-import { t } from "../../../strings/i18n";
+import { useT, useWorded } from "../../../strings/useT";
 import { Banner } from "../../common/control/Banner";
 import { Card } from "../../common/layout/Card";
 import { CardAction } from "../CardAction";
@@ -27,10 +27,11 @@ function useSelection({ period, from, bucketUnit, series }: PeriodStats) {
 
 /** The rate and the points over one time axis, with one selection. */
 export function ChartsCard({ stats }: { stats: PeriodStats }) {
+  const t = useT();
   const { drawings, hasFailed } = useDrawings();
   const selection = useSelection(stats);
-  const rate = useMemo(() => ratePlot(stats), [stats]);
-  const points = useMemo(() => pointsPlot(stats), [stats]);
+  const rate = useWorded(() => ratePlot(stats), [stats]);
+  const points = useWorded(() => pointsPlot(stats), [stats]);
 
   return (
     <Card className="gap-4">

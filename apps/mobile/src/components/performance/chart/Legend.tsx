@@ -1,6 +1,6 @@
 import { memo } from "react";
 
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { usePalette } from "../../../theme/theme";
 import { Line, Svg } from "../../common/base/shapes";
 import { View } from "../../common/base/View";
@@ -11,6 +11,7 @@ const ENTRY = "max-w-full flex-row items-center gap-1.5";
 
 /** Names what is drawn beside the chart's own line. */
 export const Legend = memo(function Legend({ plot }: { plot: Plot }) {
+  const t = useT();
   const palette = usePalette();
   const second = secondLineOf(plot);
   return (

@@ -1,6 +1,7 @@
 import type { PeriodStats } from "@shiftpoints/rules";
-import { memo, useMemo } from "react";
+import { memo } from "react";
 
+import { useT, useWorded } from "../../../strings/useT";
 import { View } from "../../common/base/View";
 import { Scrub } from "../../common/gesture/Scrub";
 import type { BareTextStyle } from "../../common/text/BareText";
@@ -26,6 +27,7 @@ type Frame = { stats: PeriodStats; plot: Plot; width: number; height: number; sc
 const levelOf = (share: number, height: number) => INSET + (1 - share) * (height - 2 * INSET);
 
 const Axes = memo(function Axes({ stats, plot, width, height, scale }: Frame) {
+  useT();
   const gutter = GUTTER * scale;
   const lineHeight = (LABEL_SIZE + 4) * scale;
   const label = (text: string, place: BareTextStyle) => (
@@ -67,6 +69,7 @@ type Props = Pick<Frame, "stats" | "plot" | "height"> & {
 
 /** The marker moves over the drawing, so that a drag never draws the lines again. */
 export function LineChart({ stats, plot, height, drawings, selected, onSelect }: Props) {
+  useT();
   const card = useCardWidth();
   const scale = Math.min(useTextScale(), MOST_LABEL_SCALE);
   const gutter = GUTTER * scale;
@@ -75,7 +78,7 @@ export function LineChart({ stats, plot, height, drawings, selected, onSelect }:
   const x = gutter + centreOf(selected, count, width);
   const value = plot.values[selected] ?? null;
   const isUnfinished = plot.unfinished[selected] !== null;
-  const description = useMemo(() => describePlot(stats, plot), [stats, plot]);
+  const description = useWorded(() => describePlot(stats, plot), [stats, plot]);
 
   return (
     <View className="gap-1" {...card.measured}>

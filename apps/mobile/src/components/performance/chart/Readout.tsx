@@ -6,7 +6,7 @@ import { use } from "react";
 import { AccessibilityInfo } from "react-native";
 
 import { dotted } from "../../../strings/format";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import type { Glyph } from "../../common/base/Icon";
 import { View } from "../../common/base/View";
 import { Button, IconButton } from "../../common/control/Button";
@@ -20,6 +20,7 @@ type Props = { stats: PeriodStats; selected: number; onSelect: (index: number) =
 
 /** The selected bucket in words, with arrows that do what a finger on the chart does. */
 export function Readout({ stats, selected, onSelect }: Props) {
+  const t = useT();
   const navigation = useNavigation();
   const memberId = use(ViewedMember);
   const isLarge = useLargeText();

@@ -1,5 +1,5 @@
 import { percent } from "../../../strings/format";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { Pressable } from "../../common/base/Pressable";
 import { spokenAs } from "../../common/base/spokenAs";
 import { View } from "../../common/base/View";
@@ -19,6 +19,7 @@ import {
 
 /** The headings over the wide rows. Each row says them again to a screen reader. */
 export function ColumnHeadings() {
+  const t = useT();
   if (!useIsWide()) return null;
   return (
     <View aria-hidden className="-mb-2 flex-row justify-end px-3">
@@ -33,6 +34,7 @@ export function ColumnHeadings() {
 
 /** One person's figures: a row of the table at a desk, and three lines on a phone. */
 export function PersonLine({ member, onPress }: { member: ReportMember; onPress: () => void }) {
+  const t = useT();
   const isWide = useIsWide();
   const isStacked = useLargeText();
   const rate = percent(member.completionRate);

@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { createPortal } from "react-dom";
 
 import { dotted } from "../../../strings/format";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { COLUMNS, cellOf, nameOf } from "./describeReport";
 import type { PrintedReportProps } from "./PrintedReport";
 import { TITLE_LISTS } from "./ReportDetails";
@@ -34,6 +34,7 @@ function Table({ headings, rows }: { headings: string[]; rows: (string | number)
 
 /** What the browser prints in place of the screen, whose list holds only the rows in view. */
 export function PrintedReport({ report, title, lines }: PrintedReportProps) {
+  const t = useT();
   if (!useIsFocused()) return null;
   const { members, total, byType } = report;
   const headingsOf = (...columns: (typeof COLUMNS)[number][]) =>

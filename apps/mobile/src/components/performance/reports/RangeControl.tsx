@@ -1,6 +1,6 @@
 import { useToday } from "../../../hooks/SessionContext";
 import { dateRange } from "../../../strings/format";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { View } from "../../common/base/View";
 import { DateStepper } from "../../common/control/DateStepper";
 import { Segments } from "../../common/control/Segments";
@@ -15,6 +15,7 @@ export function RangeControl({
   holdsToday,
   ...change
 }: ReportRange) {
+  const t = useT();
   const today = useToday();
   return (
     <View className="w-full max-w-content gap-2 self-center">

@@ -1,6 +1,6 @@
 import type { TeamReport } from "@shiftpoints/contract";
 
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { View } from "../../common/base/View";
 import { Card } from "../../common/layout/Card";
 import { useIsWide } from "../../common/layout/width";
@@ -11,6 +11,7 @@ export const TITLE_LISTS = ["mostMissed", "mostFlagged"] as const;
 
 /** The work by type, and the tasks that most often go wrong. */
 export function ReportDetails({ report }: { report: TeamReport }) {
+  const t = useT();
   const isWide = useIsWide();
   const column = isWide ? "flex-1" : "flex-none";
   return (

@@ -10,7 +10,7 @@ import {
 import { shareFetchedFile } from "../../../device/files";
 import { useWorkspace } from "../../../hooks/SessionContext";
 import { useWrite } from "../../../hooks/useWrite";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { View } from "../../common/base/View";
 import { Banner } from "../../common/control/Banner";
 import { Button } from "../../common/control/Button";
@@ -23,6 +23,7 @@ const FORMATS = ["xlsx", "csv"] as const;
 type Props = { range: DateRange; isDisabled: boolean };
 
 function FileButton(props: Props & { file: ReportFile; format: ReportFormat }) {
+  const t = useT();
   const { file, format, range, isDisabled } = props;
   const { send } = useWorkspace();
   const { run, isBusy, error } = useWrite();
@@ -46,6 +47,7 @@ function FileButton(props: Props & { file: ReportFile; format: ReportFormat }) {
 }
 
 export function ReportFiles(props: Props) {
+  const t = useT();
   const [format, setFormat] = useState<ReportFormat>("xlsx");
   return (
     <FooterActions>

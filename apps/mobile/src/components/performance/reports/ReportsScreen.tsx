@@ -2,7 +2,7 @@ import { reportResource } from "../../../data/browse/resources";
 import { useAtWork, useToday } from "../../../hooks/SessionContext";
 import { useResource } from "../../../hooks/useResource";
 import { dateRange, dotted, moment } from "../../../strings/format";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import type { RouteProps } from "../../common/base/routes";
 import { Banner } from "../../common/control/Banner";
 import { BelowTheFold } from "../../common/layout/BelowTheFold";
@@ -20,6 +20,7 @@ import { useReportRange } from "./useReportRange";
 const NO_TODAY = "0000-01-01";
 
 export function ReportsScreen(props: RouteProps<"Reports">) {
+  const t = useT();
   const { company, workspace } = useAtWork();
   const today = useToday();
   const choice = useReportRange(props);

@@ -3,7 +3,7 @@ import { isUnfinished, weekdayOf } from "@shiftpoints/rules";
 
 import { useToday } from "../../../hooks/SessionContext";
 import { dateRange, percent, shortWeekday } from "../../../strings/format";
-import { t } from "../../../strings/i18n";
+import { useT } from "../../../strings/useT";
 import { View } from "../../common/base/View";
 import { Card } from "../../common/layout/Card";
 import { OnTrack } from "../../common/shift/OnTrack";
@@ -25,6 +25,7 @@ const ColumnLabel = ({ children }: { children: string }) => (
 
 /** The rate of each day, week or month as a column, which is pale while it can still rise. */
 function Trend({ report }: { report: TeamReport }) {
+  const t = useT();
   const { series } = report;
   const today = useToday();
   const [first, last] = [series[0], series.at(-1)];
@@ -70,6 +71,7 @@ function Trend({ report }: { report: TeamReport }) {
 }
 
 export function TeamFigures({ report }: { report: TeamReport }) {
+  const t = useT();
   const { total } = report;
   return (
     <Card className="flex-row flex-wrap items-center gap-x-8 gap-y-3">

@@ -67,18 +67,20 @@ export const resetLinkSchema = z.object({ url: z.string(), token: z.string(), ex
 export type ResetLink = z.infer<typeof resetLinkSchema>;
 
 export const signInLinkSchema = z.extend(resetLinkSchema, {
-  language: z.string().check(z.describe("Its owner's, for the words beside the link.")),
+  language: languageField.check(z.describe("Its owner's, for the words beside the link.")),
 });
 export type SignInLink = z.infer<typeof signInLinkSchema>;
 
-export const linkSignInRequest = z.extend(resetCheckRequest, { installationId });
+export const linkCheckRequest = body({ token: text("Token", LIMITS.opaqueId) });
+
+export const linkSignInRequest = z.extend(linkCheckRequest, { installationId });
 export type LinkSignInRequest = z.infer<typeof linkSignInRequest>;
 
 export const linkOwnerSchema = z.object({
   userId: userIdSchema,
   displayName: z.string(),
   companyName: z.string(),
-  language: z.string(),
+  language: languageField,
   clearsCredentials: z
     .boolean()
     .check(z.describe("The account has an address or a password, which using the link removes.")),
@@ -89,21 +91,23 @@ export const nameChangeRequest = body({ displayName });
 
 export const emailChangeRequest = body({ email, password: presentPassword });
 
-export const accountChangeRequest = z
-  .partial(z.extend(emailChangeRequest, { displayName, language: languageField }))
-  .check(
-    z.refine(({ email, password }) => !email || password, {
-      path: ["password"],
-      error: "Enter your password to change your e-mail address",
-    }),
-  );
+export const accountChangeRequest = z.partial(
+  z.extend(emailChangeRequest, { displayName, language: languageField }),
+);
 export type AccountChangeRequest = z.infer<typeof accountChangeRequest>;
 
+/** What `PATCH /me` asks of the password of someone who has none yet. */
+export const firstPasswordRequest = body({ password: newPassword });
+
 export const passwordChangeRequest = body({ password: presentPassword, newPassword });
-export type PasswordChangeRequest = z.infer<typeof passwordChangeRequest>;
+/** As the server takes it: someone who has no password sends none. */
+export const passwordChangeBody = z.partial(passwordChangeRequest, { password: true });
+export type PasswordChangeRequest = z.infer<typeof passwordChangeBody>;
 
 export const accountDeletionRequest = body({ password: presentPassword });
-export type AccountDeletionRequest = z.infer<typeof accountDeletionRequest>;
+/** As the server takes it: someone who has no password sends none. */
+export const accountDeletionBody = z.partial(accountDeletionRequest);
+export type AccountDeletionRequest = z.infer<typeof accountDeletionBody>;
 
 export const userSchema = z
   .object({

@@ -1,9 +1,11 @@
 import * as z from "zod/mini";
 
+import { languageField, nameChangeRequest, userSchema } from "./account";
 import { role } from "./company";
 import {
   body,
   count,
+  id,
   instant,
   localDate,
   localTime,
@@ -75,6 +77,7 @@ export const memberSchema = z
     hasLeft: z
       .optional(z.boolean())
       .check(z.describe("Left by choice. Without `canGetLink`, only an invite brings them back.")),
+    language: z.optional(userSchema.shape.language),
     canGetLink: z
       .optional(z.boolean())
       .check(z.describe("Added by name, and never a manager or in another company.")),
@@ -111,6 +114,22 @@ export const teamSchema = z.object({
     .check(z.describe("For a week after a restore: when it was, and the moment of its backup.")),
 });
 export type Team = z.infer<typeof teamSchema>;
+
+export const newMemberRequest = z.extend(nameChangeRequest, {
+  id: z
+    .optional(id("The id must be a UUID").brand<"UserId", "inout">())
+    .check(z.describe("Becomes the `userId`. With it, the call is safe to repeat.")),
+  language: z.optional(languageField).check(z.describe("English unless given.")),
+});
+export type NewMemberRequest = z.infer<typeof newMemberRequest>;
+
+const PEOPLE_ERROR = `Add from 1 to ${LIMITS.peoplePerRequest} people at a time`;
+
+export const newMembersRequest = body({
+  people: z
+    .array(newMemberRequest, PEOPLE_ERROR)
+    .check(z.minLength(1, PEOPLE_ERROR), z.maxLength(LIMITS.peoplePerRequest, PEOPLE_ERROR)),
+});
 
 export const memberChangeRequest = z.partial(
   body({

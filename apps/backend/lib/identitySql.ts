@@ -12,8 +12,10 @@ export const memberPhotoUrl = sql<string | null>`(
 export const memberName = sql<string>`coalesce(memberships.former_name, users.display_name)`;
 
 /** Likewise. A deleted account has no address, though its column is filled. */
-export const memberEmail = sql<string>`case when users.deleted_at is null
-  then coalesce(memberships.former_email, users.email) else '' end`;
+export const memberEmail = sql<string | null>`case
+  when users.deleted_at is not null then ''
+  when memberships.former_name is not null then memberships.former_email
+  else users.email end`;
 
 /** `memberName` for any select. Both arguments are qualified columns, never a request's values. */
 export const nameInCompany = (userColumn: string, companyColumn: string) => sql<string>`(

@@ -1,3 +1,4 @@
+import { memberMark } from "@shiftpoints/contract";
 import { compareText } from "@shiftpoints/rules";
 
 /** Names that differ only in case, spacing, invisible marks or an accent's encoding read as one. */
@@ -20,6 +21,10 @@ export function markNamesakes<Person extends { displayName: string }>(people: Pe
 const compareNames = new Intl.Collator("en").compare;
 
 type Named = { displayName: string; userId: string };
+
+/** Such as "Ana (ana@example.com)" or "Ana (#3f9a)": a name that no namesake has. */
+export const markedName = (person: Named & { email: string | null }) =>
+  `${person.displayName} (${memberMark(person)})`;
 
 /** The order of every list of people. */
 export const byName = (a: Named, b: Named) =>

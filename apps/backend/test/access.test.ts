@@ -21,6 +21,7 @@ test("the table, the OpenAPI document and the app have the same routes", async (
   expect(served.sort()).toEqual(documented);
 });
 
+const SIGN_INS = ["POST /auth/sign-in", "POST /auth/link"];
 const REASONS = { noCompany: "no_membership", removed: "membership_inactive" };
 
 test.each(Object.entries(ROUTE_TABLE))(
@@ -40,7 +41,7 @@ test.each(Object.entries(ROUTE_TABLE))(
         expect(answer.body.error.code).toBe(REASONS[kind] ?? "manager_only");
       if (answer.status >= 400) {
         expect(await api.dump("attempts")).toEqual(before.filter((row) => !/^attempts/.test(row)));
-      } else if (kind === "otherManager" && route !== "POST /auth/sign-in") {
+      } else if (kind === "otherManager" && !SIGN_INS.includes(route)) {
         expect(JSON.stringify(answer.body)).not.toContain(world.manager.company.id);
         expect(JSON.stringify(answer.body)).not.toContain(world.employee.userId);
       }

@@ -38,7 +38,22 @@ export async function createWorld(api) {
   const routine = await api.ok(manager, "POST /routines", monthlyRoutine(manager, employee));
   await api.ok(null, "POST /auth/reset", { email: employee.email });
   const resetToken = api.mail.at(-1).text.match(/token=(\S+)/)[1];
-  return { api, callers, employee, manager, jpeg, photoUrl, code, task, routine, resetToken };
+  const added = await api.ok(manager, "POST /team", { displayName: "Rosa" });
+  const link = await api.ok(manager, `POST /team/${added.userId}/sign-in-link`);
+  return {
+    api,
+    callers,
+    added,
+    link,
+    employee,
+    manager,
+    jpeg,
+    photoUrl,
+    code,
+    task,
+    routine,
+    resetToken,
+  };
 }
 
 // Statuses for: nobody, noCompany, removed, employee, colleague, manager, otherManager.
@@ -70,6 +85,11 @@ export const ROUTE_TABLE = {
     anyone(200),
     (w) => ["/auth/sign-in", { email: w.employee.email, password: PASSWORD }],
   ],
+  "POST /auth/link": [
+    anyone(200),
+    (w) => ["/auth/link", { token: w.link.token, installationId: "phone" }],
+  ],
+  "POST /auth/link/check": [anyone(200), (w) => ["/auth/link/check", { token: w.link.token }]],
   "POST /auth/sign-out": [users(204), () => ["/auth/sign-out"]],
   "POST /auth/reset": [anyone(202), (w) => ["/auth/reset", { email: w.employee.email }]],
   "POST /auth/reset/confirm": [
@@ -95,6 +115,15 @@ export const ROUTE_TABLE = {
     managers(201, 404),
     (w) => [`/team/${w.employee.userId}/reset-link`],
   ],
+  "POST /team/{userId}/sign-in-link": [
+    managers(201, 404),
+    (w) => [`/team/${w.added.userId}/sign-in-link`],
+  ],
+  "POST /team": [
+    managers(201),
+    () => ["/team", { id: crypto.randomUUID(), displayName: "Luz", language: "es" }],
+  ],
+  "POST /team/batch": [managers(201), () => ["/team/batch", { people: [{ displayName: "Luz" }] }]],
   "GET /me": [users(200), () => ["/me"]],
   "POST /companies": [withoutCompany, () => ["/companies", { name: "Demo", timeZone: "UTC" }]],
   "POST /invites": [managers(201), () => ["/invites", { maxUses: 5, expiresInDays: 2 }]],

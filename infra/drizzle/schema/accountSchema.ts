@@ -14,8 +14,10 @@ export type StoredPrefs = {
   morningTime: string;
 };
 
-/** That a manager made a reset link for a user, and on which of their company's dates. */
-type LinkNotice = { companyId: CompanyId; makerId: UserId; date: string };
+export type LinkKind = "reset" | "signIn";
+
+/** That a manager made a link for a user, and on which of their company's dates. */
+type LinkNotice = { companyId: CompanyId; makerId: UserId; date: string; kind: LinkKind };
 
 /** A user's address without the invisible marks that release 1.0.0 stored. It has an index. */
 export const storedPlainEmail = sql.raw(`regexp_replace(email, '${INVISIBLE_MARKS}', '', 'g')`);
@@ -24,8 +26,9 @@ export const users = pgTable(
   "users",
   {
     id: uuid("id").$type<UserId>().primaryKey().defaultRandom(),
-    email: text("email").notNull().unique(),
-    passwordHash: text("password_hash").notNull(),
+    /** Someone who was added by name has neither of these two, until she sets them. */
+    email: text("email").unique(),
+    passwordHash: text("password_hash"),
     displayName: text("display_name").notNull(),
     language: text("language").$type<Language>().notNull().default("en"),
     prefs: jsonb("prefs").$type<StoredPrefs>().notNull(),
@@ -57,6 +60,13 @@ export const tokens = pgTable(
 export const passwordResets = pgTable("password_resets", {
   hash: text("hash").primaryKey(),
   userId: owner(),
+  expiresAt: instant("expires_at").notNull(),
+});
+
+/** A user has one at most. Unlike a reset link, it outlasts a change of password or address. */
+export const signInLinks = pgTable("sign_in_links", {
+  hash: text("hash").primaryKey(),
+  userId: owner().unique(),
   expiresAt: instant("expires_at").notNull(),
 });
 

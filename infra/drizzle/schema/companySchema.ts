@@ -48,7 +48,7 @@ export const memberships = pgTable(
       .references(() => users.id),
     role: memberRole("role").notNull(),
     active: boolean("active").notNull().default(true),
-    /** The member ended it, not a manager. No manager can then restore it. */
+    /** The member ended it, not a manager. */
     hasLeft: boolean("has_left").notNull().default(false),
     /** When the member last went, if that was by her own act. It stays after her return. */
     leftAt: instant("left_at"),
@@ -57,6 +57,12 @@ export const memberships = pgTable(
     formerEmail: text("former_email"),
     /** The member was a manager before some change of role or access. */
     wasManager: boolean("was_manager").notNull().default(false),
+    /** A manager of this company made the account. */
+    addedByName: boolean("added_by_name").notNull().default(false),
+    awaitsSignIn: boolean("awaits_sign_in").notNull().default(false),
+    /** Who made this member's newest sign-in link, and when. */
+    linkMadeBy: uuid("link_made_by").$type<UserId>(),
+    linkMadeAt: instant("link_made_at"),
     joinedAt: instant("joined_at").notNull(),
     /** The newest invite when this member was last removed. Only a later one lets them back. */
     barredThroughInvite: integer("barred_through_invite").notNull().default(0),

@@ -1,7 +1,10 @@
 import {
   accountChangeRequest,
+  linkCheckRequest,
+  linkOwnerSchema,
+  linkSignInRequest,
   meSchema,
-  passwordChangeRequest,
+  passwordChangeBody,
   resetCheckRequest,
   resetConfirmRequest,
   resetRequest,
@@ -26,6 +29,18 @@ export const accountRoutes = {
     body: signInRequest,
     answer: signedInSchema,
     refusals: { 401: "Wrong e-mail or password", 429: "Too many wrong passwords" },
+  },
+  "POST /auth/link": {
+    summary: "Sign in by a link. It ends the user's other tokens, and any address and password",
+    who: "anyone",
+    body: linkSignInRequest,
+    answer: signedInSchema,
+  },
+  "POST /auth/link/check": {
+    summary: "Ask whom a sign-in link would sign in, without using it",
+    who: "anyone",
+    body: linkCheckRequest,
+    answer: linkOwnerSchema,
   },
   "POST /auth/sign-out": {
     summary: "End this token and its device's registration",
@@ -65,7 +80,7 @@ export const accountRoutes = {
   "POST /me/password": {
     summary: "Change the password, and end the caller's other tokens",
     who: "user",
-    body: passwordChangeRequest,
+    body: passwordChangeBody,
     status: 204,
     refusals: { 429: "Too many wrong passwords" },
   },

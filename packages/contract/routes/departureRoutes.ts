@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 
-import { accountDeletionRequest } from "../account";
+import { accountDeletionBody } from "../account";
 import { body, sentUserId } from "../fields";
 import { idInAddress, routineIdSchema } from "../ids";
 import { taskSchema } from "../task";
@@ -32,7 +32,7 @@ export const departureRoutes = {
   "DELETE /me": {
     summary: "Leave the company and delete the account. The company keeps the figures",
     who: "user",
-    body: accountDeletionRequest,
+    body: accountDeletionBody,
     status: 204,
     refusals: { ...LAST_MANAGER, 429: "Too many wrong passwords" },
   },

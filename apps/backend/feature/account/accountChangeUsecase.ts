@@ -1,13 +1,15 @@
-import type {
-  AccountChangeRequest,
-  Me,
-  PasswordChangeRequest,
-  UserId,
+import {
+  type AccountChangeRequest,
+  firstPasswordRequest,
+  type Me,
+  type PasswordChangeRequest,
+  type UserId,
 } from "@shiftpoints/contract";
 import { type Instant, toInstant } from "@shiftpoints/rules";
 
 import { brokenConstraint, type Queryable } from "../../infra/database/database";
 import type { SignedInUser } from "../../lib/caller";
+import { validate } from "../../lib/request";
 import { raiseAllRevisions } from "../../lib/revision";
 import type { Services } from "../../lib/services";
 import { emailTaken } from "./accountUsecase";
@@ -20,6 +22,7 @@ import {
   lockCaller,
   lockCompaniesOf,
   membershipsOf,
+  readCredentials,
   readMe,
   updateUser,
 } from "./userRepository";
@@ -43,6 +46,14 @@ async function changeEmail(tx: Queryable, user: Credentials, email: string) {
   await deletePasswordResetsOf(tx, user.id);
 }
 
+/** Someone without a password chooses one by sending it with her address. */
+async function hashIfFirstPassword(db: Queryable, userId: UserId, password: string) {
+  const { passwordHash } = await readCredentials(db, userId);
+  if (passwordHash !== null) return undefined;
+  validate(firstPasswordRequest, { password });
+  return hashNewPassword(password);
+}
+
 export function createAccountChangeUsecase({
   database: { db, transaction },
   clock,
@@ -50,10 +61,12 @@ export function createAccountChangeUsecase({
 }: Services) {
   return {
     async change(
-      userId: UserId,
-      { displayName, language, email, password = "" }: AccountChangeRequest,
+      caller: SignedInUser,
+      { displayName, language, email, password }: AccountChangeRequest,
     ): Promise<Me> {
-      const lockProvenUser = email ? await provePassword(db, userId, password, clock()) : undefined;
+      const { userId } = caller;
+      const lockProvenUser = email ? await provePassword(db, caller, password, clock()) : undefined;
+      const passwordHash = email && password && (await hashIfFirstPassword(db, userId, password));
       const before = await transaction(async (tx) => {
         await lockCompaniesOf(tx, userId);
         const user = await (lockProvenUser?.(tx) ?? lockCaller(tx, userId));
@@ -61,15 +74,19 @@ export function createAccountChangeUsecase({
         // user's name, and such a save has locked its members already.
         if (email || displayName) await raiseColleaguesRevisions(tx, userId, toInstant(clock()));
         if (email && email !== user.email) await changeEmail(tx, user, email);
+        if (passwordHash) await updateUser(tx, userId, { passwordHash });
         if (displayName || language) await updateUser(tx, userId, { displayName, language });
         return user;
       });
-      if (email && email !== before.email) await mailer.folder?.discardMailTo(before.email);
+      if (email && before.email && email !== before.email) {
+        await mailer.folder?.discardMailTo(before.email);
+      }
       return readMe(db, userId);
     },
 
-    async changePassword({ userId, tokenHash }: SignedInUser, request: PasswordChangeRequest) {
-      const lockProvenUser = await provePassword(db, userId, request.password, clock());
+    async changePassword(caller: SignedInUser, request: PasswordChangeRequest) {
+      const { userId, tokenHash } = caller;
+      const lockProvenUser = await provePassword(db, caller, request.password, clock());
       const passwordHash = await hashNewPassword(request.newPassword, "newPassword");
       await transaction(async (tx) => {
         const user = await lockProvenUser(tx);

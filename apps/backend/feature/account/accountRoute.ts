@@ -4,6 +4,7 @@ import type { Handlers } from "../../lib/handlers";
 import type { Services } from "../../lib/services";
 import { createAccountChangeUsecase } from "./accountChangeUsecase";
 import { createAccountUsecase } from "./accountUsecase";
+import { ownerOfLink, signInByLink } from "./linkSignIn";
 import { createResetUsecase } from "./resetUsecase";
 import { deleteToken } from "./tokenRepository";
 import { readMe } from "./userRepository";
@@ -19,6 +20,10 @@ export function accountHandlers(services: Services): Handlers<typeof accountRout
 
     "POST /auth/sign-in": ({ body }) => account.signIn(body),
 
+    "POST /auth/link": ({ body }) => signInByLink(services, body),
+
+    "POST /auth/link/check": ({ body }) => ownerOfLink(db, body.token, services.clock()),
+
     "POST /auth/sign-out": ({ caller }) => deleteToken(db, caller.tokenHash),
 
     "POST /auth/reset": ({ body }) => reset.request(body.email),
@@ -29,7 +34,7 @@ export function accountHandlers(services: Services): Handlers<typeof accountRout
 
     "GET /me": ({ caller }) => readMe(db, caller.userId),
 
-    "PATCH /me": ({ caller, body }) => changes.change(caller.userId, body),
+    "PATCH /me": ({ caller, body }) => changes.change(caller, body),
 
     "POST /me/password": ({ caller, body }) => changes.changePassword(caller, body),
   };

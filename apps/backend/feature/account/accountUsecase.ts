@@ -1,18 +1,16 @@
-import type { SignedIn, SignInRequest, SignUpRequest, UserId } from "@shiftpoints/contract";
+import type { SignedIn, SignInRequest, SignUpRequest } from "@shiftpoints/contract";
 import { toInstant } from "@shiftpoints/rules";
 
 import type { Queryable } from "../../infra/database/database";
 import { ApiError } from "../../lib/apiError";
 import { EVERYONE, MINUTES_A_DAY, rateLimit } from "../../lib/rateLimit";
-import { digestOf, newSecret } from "../../lib/secrets";
 import type { Services } from "../../lib/services";
 import { findValidInvite } from "../invite/inviteRepository";
 import { DEFAULT_PREFS } from "./defaultPrefs";
-import { tellLinkNotices } from "./linkNotices";
+import { issueToken } from "./issueToken";
 import { hashNewPassword, isPasswordOf } from "./password";
-import { insertToken } from "./tokenRepository";
-import { type Credentials, findAccounts, insertUser, lockUser, readMe } from "./userRepository";
-import { guesserOf, rememberInstallation, wrongPasswords } from "./wrongPasswords";
+import { type Credentials, findAccounts, insertUser, lockUser } from "./userRepository";
+import { guesserOf, wrongPasswords } from "./wrongPasswords";
 
 const wrongCredentials = () => new ApiError(401, "wrong_credentials", "Wrong e-mail or password");
 
@@ -50,17 +48,6 @@ export function createAccountUsecase({
     return signUps.spend(tx, EVERYONE, now);
   }
 
-  async function issueToken(
-    tx: Queryable,
-    userId: UserId,
-    installationId?: string,
-  ): Promise<SignedIn> {
-    if (installationId) await rememberInstallation(tx, userId, installationId);
-    const token = newSecret();
-    await insertToken(tx, { hash: digestOf(token), userId, usedAt: toInstant(clock()) });
-    return { token, ...(await readMe(tx, userId)) };
-  }
-
   return {
     async signUp({
       email,
@@ -87,7 +74,7 @@ export function createAccountUsecase({
         };
         const userId = await insertUser(tx, user);
         if (!userId) throw emailTaken();
-        return issueToken(tx, userId, installationId);
+        return issueToken(tx, userId, installationId, clock());
       });
     },
 
@@ -104,8 +91,7 @@ export function createAccountUsecase({
         // A reset may have ended this password while it was being checked.
         const { passwordHash } = await lockUser(tx, user.id);
         if (passwordHash !== user.passwordHash) throw wrongCredentials();
-        const resetLinksMade = await tellLinkNotices(tx, user.id, clock());
-        return { ...(await issueToken(tx, user.id, installationId)), resetLinksMade };
+        return issueToken(tx, user.id, installationId, clock());
       });
     },
   };

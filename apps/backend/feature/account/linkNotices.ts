@@ -1,5 +1,5 @@
 import type { SignedIn, UserId } from "@shiftpoints/contract";
-import { memberships, users } from "@shiftpoints/infra/schema";
+import { type LinkKind, memberships, users } from "@shiftpoints/infra/schema";
 import { addDays, dateAt } from "@shiftpoints/rules";
 import { eq } from "drizzle-orm";
 
@@ -26,32 +26,45 @@ async function readName(tx: Queryable, { companyId, userId }: MemberKey) {
   return onlyRow(rows).name;
 }
 
-/** Notes who made a reset link for a user, who must be locked. Gives the maker's name. */
-export async function addLinkNotice(tx: Queryable, userId: UserId, maker: Author, now: number) {
-  const others = (await readNotices(tx, userId)).filter(({ makerId }) => makerId !== maker.userId);
+/** Notes who made a link for a user, who must be locked. Gives the maker's name. */
+export async function addLinkNotice(
+  tx: Queryable,
+  userId: UserId,
+  maker: Author,
+  now: number,
+  kind: LinkKind,
+) {
+  const others = (await readNotices(tx, userId)).filter(
+    (notice) => notice.makerId !== maker.userId || notice.kind !== kind,
+  );
   const notice = {
     companyId: maker.companyId,
     makerId: maker.userId,
     date: dateAt(now, maker.zone),
+    kind,
   };
   await updateUser(tx, userId, { linkNotices: [...others, notice] });
   return readName(tx, maker);
 }
+
+type LinksMade = Pick<SignedIn, "resetLinksMade" | "signInLinksMade">;
 
 /** What a sign-in tells a locked user. An old notice is told this last time. */
 export async function tellLinkNotices(
   tx: Queryable,
   userId: UserId,
   now: number,
-): Promise<SignedIn["resetLinksMade"]> {
+): Promise<LinksMade> {
   const notices = await readNotices(tx, userId);
-  if (notices.length === 0) return undefined;
+  if (notices.length === 0) return {};
 
   const oldestKept = addDays(dateAt(now, "UTC"), -DAYS_TO_REPEAT);
   await updateUser(tx, userId, { linkNotices: notices.filter(({ date }) => date >= oldestKept) });
-  const told = [];
-  for (const { companyId, makerId, date } of notices) {
-    told.push({ madeBy: await readName(tx, { companyId, userId: makerId }), date });
+  const told: LinksMade = {};
+  for (const { companyId, makerId, date, kind } of notices) {
+    const field = kind === "signIn" ? "signInLinksMade" : "resetLinksMade";
+    const madeBy = await readName(tx, { companyId, userId: makerId });
+    told[field] = [...(told[field] ?? []), { madeBy, date }];
   }
   return told;
 }

@@ -18,5 +18,5 @@ export async function hashNewPassword(password: string, field = "password"): Pro
 }
 
 /** Takes as long without an account as with one. */
-export const isPasswordOf = (passwordHash: string | undefined, password: string) =>
+export const isPasswordOf = (passwordHash: string | null | undefined, password: string) =>
   passwordHash ? verify(passwordHash, asTyped(password)) : hashPassword(password).then(() => false);

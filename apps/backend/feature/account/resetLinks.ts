@@ -34,5 +34,5 @@ export async function issueResetTokenByEmail(db: Queryable, email: string, now: 
 /** Clears the counts of wrong passwords and reset mails that are kept under a user's address. */
 export async function forgetAttempts(tx: Queryable, user: Credentials) {
   await forgetWrongPasswords(tx, user);
-  await resetMails.forget(tx, plainEmail(user.email));
+  if (user.email) await resetMails.forget(tx, plainEmail(user.email));
 }

@@ -1,5 +1,11 @@
 import { LIMITS, type UserId } from "@shiftpoints/contract";
-import { companies, memberships, passwordResets, tokens } from "@shiftpoints/infra/schema";
+import {
+  companies,
+  memberships,
+  passwordResets,
+  signInLinks,
+  tokens,
+} from "@shiftpoints/infra/schema";
 import { DAY_MS, type Instant, toInstant } from "@shiftpoints/rules";
 import DataLoader from "dataloader";
 import { and, desc, eq, gt, inArray, lte, ne, sql } from "drizzle-orm";
@@ -81,6 +87,9 @@ export async function insertToken(db: Queryable, token: typeof tokens.$inferInse
   await db.insert(tokens).values(token);
 }
 
+export const hasToken = async (db: Queryable, hash: string) =>
+  (await db.$count(tokens, eq(tokens.hash, hash))) > 0;
+
 export async function deleteToken(db: Queryable, hash: string) {
   await db.delete(tokens).where(eq(tokens.hash, hash));
 }
@@ -122,4 +131,5 @@ export async function deleteTokensOf(tx: Queryable, userId: UserId, keptHash = "
 export async function deleteExpiredTokens(db: Queryable, now: number) {
   await db.delete(tokens).where(lte(tokens.usedAt, oldestLiveUse(now)));
   await db.delete(passwordResets).where(lte(passwordResets.expiresAt, toInstant(now)));
+  await db.delete(signInLinks).where(lte(signInLinks.expiresAt, toInstant(now)));
 }

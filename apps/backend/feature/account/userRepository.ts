@@ -66,6 +66,10 @@ const credentials = {
 
 export type Credentials = Awaited<ReturnType<typeof lockUser>>;
 
+/** A manager needs both, since nobody can make her a sign-in link. */
+export const hasCredentials = ({ email, passwordHash }: Credentials) =>
+  Boolean(email && passwordHash);
+
 /**
  * The accounts whose address looks like this one, the exact match first. There is at most one,
  * but for those that release 1.0.0 opened under addresses that differ only in invisible marks.

@@ -3,10 +3,12 @@ import { users } from "@shiftpoints/infra/schema";
 import { eq, sql } from "drizzle-orm";
 
 import type { Queryable } from "../../infra/database/database";
-import { ApiError } from "../../lib/apiError";
+import { ApiError, invalidField, notSignedIn } from "../../lib/apiError";
+import type { SignedInUser } from "../../lib/caller";
 import { rateLimit } from "../../lib/rateLimit";
 import { isPasswordOf } from "./password";
-import { lockCaller, readCredentials } from "./userRepository";
+import { hasToken } from "./tokenRepository";
+import { type Credentials, lockCaller, readCredentials } from "./userRepository";
 
 export const wrongPasswords = rateLimit({ what: "wrong passwords", most: 10, minutes: 15 });
 
@@ -34,25 +36,40 @@ function wrongPassword() {
 /**
  * Checks a signed-in user's password, counting a wrong one. The check is slow, so it is made before
  * a transaction. The result locks the user in one, and refuses if the password has changed since.
+ * For someone who has no password, her sign-in stands in.
  */
-export async function provePassword(db: Queryable, userId: UserId, password: string, now: number) {
+export async function provePassword(
+  db: Queryable,
+  { userId, tokenHash }: SignedInUser,
+  password: string | undefined,
+  now: number,
+) {
   const { passwordHash } = await readCredentials(db, userId);
-  const isRight = await wrongPasswords.guess(db, signedInGuesser(userId), now, () =>
-    isPasswordOf(passwordHash, password),
-  );
-  if (!isRight) throw wrongPassword();
+  if (passwordHash !== null) {
+    if (password === undefined) throw invalidField("password", "Password is required");
+    const isRight = await wrongPasswords.guess(db, signedInGuesser(userId), now, () =>
+      isPasswordOf(passwordHash, password),
+    );
+    if (!isRight) throw wrongPassword();
+  }
 
   return async function lockProvenUser(tx: Queryable) {
     const user = await lockCaller(tx, userId);
+    // A new link may just have ended this sign-in, which may be a stranger's.
+    if (passwordHash === null && !(await hasToken(tx, tokenHash))) throw notSignedIn();
     if (user.passwordHash !== passwordHash) throw wrongPassword();
     return user;
   };
 }
 
-export async function forgetWrongPasswords(tx: Queryable, user: Guessed & { id: UserId }) {
-  await wrongPasswords.forget(tx, signedInGuesser(user.id));
-  for (const installationId of [undefined, ...user.knownInstallations]) {
-    await wrongPasswords.forget(tx, guesserOf(user, installationId));
+export async function forgetWrongPasswords(
+  tx: Queryable,
+  { id, email, knownInstallations }: Credentials,
+) {
+  await wrongPasswords.forget(tx, signedInGuesser(id));
+  if (!email) return;
+  for (const installationId of [undefined, ...knownInstallations]) {
+    await wrongPasswords.forget(tx, guesserOf({ email, knownInstallations }, installationId));
   }
 }
 

@@ -22,7 +22,7 @@ import { EVERYONE, MINUTES_A_DAY, rateLimit } from "../../lib/rateLimit";
 import { raiseAllRevisions } from "../../lib/revision";
 import type { Services } from "../../lib/services";
 import { returnWork } from "../../planning/releaseWork";
-import { lockCaller, membershipsOf } from "../account/userRepository";
+import { hasCredentials, lockCaller, membershipsOf } from "../account/userRepository";
 import {
   countValidInvites,
   findInvite,
@@ -65,11 +65,15 @@ function codeNotValid(status: 404 | 410) {
   return new ApiError(status, "code_not_valid", message, { fields: { code: message } });
 }
 
+const credentialsNeeded = () =>
+  new ApiError(409, "credentials_needed", "Add an e-mail address and a password first.");
+
 async function lockUserWithoutCompany(tx: Queryable, userId: UserId) {
-  await lockCaller(tx, userId);
+  const user = await lockCaller(tx, userId);
   if (await hasActiveMembership(tx, userId)) {
     throw new ApiError(409, "already_member", "You already belong to a company");
   }
+  return user;
 }
 
 function changedCompany(before: Company, change: CompanyChangeRequest, now: number): Company {
@@ -130,7 +134,8 @@ export function createCompanyUsecase({
             "This server takes no new companies. Ask your manager for an invite code.";
           throw new ApiError(403, "companies_closed", message);
         }
-        await lockUserWithoutCompany(tx, userId);
+        const user = await lockUserWithoutCompany(tx, userId);
+        if (!hasCredentials(user)) throw credentialsNeeded();
         await newCompanies.spend(tx, EVERYONE, clock());
         const joinedAt = toInstant(clock());
         const company = await insertCompany(tx, { ...request, createdAt: joinedAt });

@@ -29,7 +29,7 @@ export function departureHandlers(services: Services): Handlers<typeof departure
       return departure.leave(caller, handOnTo);
     },
 
-    "DELETE /me": ({ caller, body }) => departure.deleteAccount(caller.userId, body.password),
+    "DELETE /me": ({ caller, body }) => departure.deleteAccount(caller, body.password),
 
     "POST /auth/deletion/check": async ({ body }) => ({
       deleted: await isDeleted(database.db, body.userId),

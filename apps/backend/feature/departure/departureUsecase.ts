@@ -3,7 +3,7 @@ import { presentAt, toInstant } from "@shiftpoints/rules";
 
 import { onlyRow, type Queryable } from "../../infra/database/database";
 import { countActiveManagers, lockAllMembers, lockMembers } from "../../ledger/memberRepository";
-import type { MemberKey } from "../../lib/caller";
+import type { MemberKey, SignedInUser } from "../../lib/caller";
 import type { Services } from "../../lib/services";
 import { handOnWork, releaseWork } from "../../planning/releaseWork";
 import { lockCompaniesOf, lockUser, membershipsOf } from "../account/userRepository";
@@ -41,8 +41,9 @@ export function createDepartureUsecase(services: Services) {
     leave: (caller: MemberKey, handOnTo?: UserId) =>
       database.transaction((tx) => leaveCompany(tx, caller, handOnTo)),
 
-    async deleteAccount(userId: UserId, password: string) {
-      const lockProvenUser = await provePassword(database.db, userId, password, clock());
+    async deleteAccount(caller: SignedInUser, password?: string) {
+      const { userId } = caller;
+      const lockProvenUser = await provePassword(database.db, caller, password, clock());
       const { email } = await database.transaction(async (tx) => {
         await lockCompaniesOf(tx, userId);
         const user = await lockProvenUser(tx);
@@ -51,7 +52,7 @@ export function createDepartureUsecase(services: Services) {
         await eraseUser(tx, user, toInstant(clock()));
         return user;
       });
-      await mailer.folder?.discardMailTo(email);
+      if (email) await mailer.folder?.discardMailTo(email);
     },
   };
 }

@@ -8,6 +8,7 @@ import { NO_FORMER_IDENTITY } from "../../ledger/memberRepository";
 import { raiseColleaguesRevisions } from "../account/accountChangeUsecase";
 import { DEFAULT_PREFS } from "../account/defaultPrefs";
 import { forgetAttempts } from "../account/resetLinks";
+import { deleteSignInLinkOf } from "../account/signInLinkRepository";
 import { deleteTokensOf } from "../account/tokenRepository";
 import { type Credentials, updateUser } from "../account/userRepository";
 
@@ -59,12 +60,13 @@ export async function eraseUser(tx: Queryable, user: Credentials, now: Instant) 
   await eraseNotes(tx, user.id);
   await tx
     .update(memberships)
-    .set({ hasLeft: true, ...NO_FORMER_IDENTITY })
+    .set({ hasLeft: true, addedByName: false, awaitsSignIn: false, ...NO_FORMER_IDENTITY })
     .where(eq(memberships.userId, user.id));
   await tx.delete(photos).where(eq(photos.userId, user.id));
   await tx.delete(userBadges).where(eq(userBadges.userId, user.id));
   // Devices go with their tokens.
   await deleteTokensOf(tx, user.id);
+  await deleteSignInLinkOf(tx, user.id);
   await forgetAttempts(tx, user);
   await updateUser(tx, user.id, {
     displayName: FORMER_MEMBER,

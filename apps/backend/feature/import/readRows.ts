@@ -10,7 +10,7 @@ import {
 } from "@shiftpoints/contract";
 import type { LocalDate } from "@shiftpoints/rules";
 
-import { nameKey } from "../../lib/nameKey";
+import { markedName, nameKey } from "../../lib/nameKey";
 import { provenDateOrder, readDate } from "./cellDates";
 import {
   plain,
@@ -22,7 +22,7 @@ import {
 } from "./cellValues";
 import type { TableRow } from "./tableRows";
 
-export type Person = { userId: UserId; email: string; displayName: string; active: boolean };
+export type Person = { userId: UserId; email: string | null; displayName: string; active: boolean };
 export type Named = { people: Person[]; types: Pick<TaskType, "id" | "name">[]; today: LocalDate };
 export type RowTask = Imported["tasks"][number];
 
@@ -34,11 +34,17 @@ const COLUMN_OF_FIELD: Record<string, ImportColumn> = {
 
 export const columnOf = (field: string): string => COLUMN_OF_FIELD[field] ?? field;
 
+/** The marked name that an export gave her still fits once she has an address. */
+const namesOf = (person: Person) =>
+  [person.email, person.displayName, markedName({ ...person, email: null })].filter(
+    (name) => name !== null,
+  );
+
 /** Who each address and name fits. A removed member's name fits only if no present one has it. */
 function peopleByName(people: Person[], keyOf: (name: string) => string): Map<string, Person[]> {
   const fitting = new Map<string, Person[]>();
   for (const person of people.toSorted((a, b) => Number(b.active) - Number(a.active))) {
-    for (const key of new Set([person.email, person.displayName].map(keyOf))) {
+    for (const key of new Set(namesOf(person).map(keyOf))) {
       const others = fitting.get(key) ?? [];
       if (person.active || !others[0]?.active) fitting.set(key, [...others, person]);
     }
@@ -73,7 +79,13 @@ export function readRows(
     const [person, namesake] =
       fitting.get(nameKey(name)) ?? looselyFitting.get(looseName(name)) ?? [];
     if (!person) faults.set("assignee", `No member has the name or address ${quoted(name)}`);
-    if (namesake) {
+    const withoutAddress = namesake && [person, namesake].find((one) => one?.email === null);
+    if (withoutAddress) {
+      faults.set(
+        "assignee",
+        `Two members are called ${quoted(name)}. Use the e-mail address or the mark from Team, as in ${quoted(markedName(withoutAddress))}`,
+      );
+    } else if (namesake) {
       faults.set("assignee", `Two members are called ${quoted(name)}. Use the e-mail address`);
     }
 

@@ -1,4 +1,4 @@
-import { inviteCodes, passwordResets, tokens } from "@shiftpoints/infra/schema";
+import { inviteCodes, passwordResets, signInLinks, tokens } from "@shiftpoints/infra/schema";
 import { sql } from "drizzle-orm";
 
 import type { Access } from "../../infra/backup/replacedAccess";
@@ -15,8 +15,9 @@ export async function keepCredentials(tx: Queryable, replaced: Access) {
     "id uuid, email text, password_hash text, known_installations text[]",
   );
   const isSame = sql`later.id = users.id and users.deleted_at is null`;
-  const takesAddress = sql`${isSame} and later.email <> users.email and later.email not in (
-    select email from users where id not in (select id from ${accounts}))`;
+  const takesAddress = sql`${isSame} and later.email is distinct from users.email and not exists (
+    select from users holder
+    where holder.email = later.email and holder.id not in (select id from ${accounts}))`;
   // In two steps, since an address may have passed from one account to another.
   await tx.execute(sql`update users set email = users.id from ${accounts} where ${takesAddress}`);
   await tx.execute(
@@ -28,13 +29,14 @@ export async function keepCredentials(tx: Queryable, replaced: Access) {
     from ${accounts} where ${isSame}`);
 }
 
-/** Sign-ins, reset links and invite codes. The replaced database speaks only for those it knew. */
+/** Sign-ins, links and invite codes. The replaced database speaks only for those it knew. */
 export async function endSecrets(tx: Queryable, replaced: Access) {
   const hasEnded = (live: object[]) => sql`
     user_id in (select id from ${later(replaced.users, "id uuid")})
     and hash not in (select hash from ${later(live, "hash text")})`;
   await tx.delete(tokens).where(hasEnded(replaced.tokens));
   await tx.delete(passwordResets).where(hasEnded(replaced.resetLinks));
+  await tx.delete(signInLinks).where(hasEnded(replaced.signInLinks));
 
   const invites = later(replaced.invites, "code text, uses int");
   await tx.delete(inviteCodes).where(sql`
@@ -47,5 +49,5 @@ export async function endSecrets(tx: Queryable, replaced: Access) {
 
 /** For when nobody can tell which had ended. */
 export async function endAllSecrets(tx: Queryable) {
-  for (const table of [tokens, passwordResets, inviteCodes]) await tx.delete(table);
+  for (const table of [tokens, passwordResets, signInLinks, inviteCodes]) await tx.delete(table);
 }

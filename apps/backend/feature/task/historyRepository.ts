@@ -5,7 +5,7 @@ import { and, desc, eq, isNull, sql } from "drizzle-orm";
 import { prepared, type Queryable, type Slot } from "../../infra/database/database";
 import type { ActiveMember } from "../../lib/caller";
 import { memberEmail, memberName } from "../../lib/identitySql";
-import { markNamesakes } from "../../lib/nameKey";
+import { markedName, markNamesakes } from "../../lib/nameKey";
 
 type TaskKey = { companyId: CompanyId; id: TaskId };
 
@@ -48,7 +48,7 @@ const selectNames = prepared("selectNames", (db, slot: Slot<NamesKey>) => {
 
 async function readNamesakes(db: Queryable, companyId: CompanyId) {
   const members = await db
-    .select({ id: users.id, displayName: memberName, email: memberEmail })
+    .select({ userId: users.id, displayName: memberName, email: memberEmail })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
     .where(and(eq(memberships.companyId, companyId), isNull(users.deletedAt)));
@@ -74,7 +74,7 @@ async function readNames(
   const names = new Map(named.map((row) => [row.id, row.name]));
   // Only a manager may see colleagues' addresses.
   const namesakes = role === "manager" ? await readNamesakes(db, companyId) : [];
-  for (const person of namesakes) names.set(person.id, `${person.displayName} (${person.email})`);
+  for (const person of namesakes) names.set(person.userId, markedName(person));
   return names;
 }
 

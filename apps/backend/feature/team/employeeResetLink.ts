@@ -1,6 +1,5 @@
 import { PAGES, type ResetLink, type UserId } from "@shiftpoints/contract";
 import { memberships } from "@shiftpoints/infra/schema";
-import { sql } from "drizzle-orm";
 
 import type { Queryable } from "../../infra/database/database";
 import { describeError } from "../../infra/database/describeError";
@@ -10,11 +9,12 @@ import type { ActiveMember, MemberKey } from "../../lib/caller";
 import { rateLimit } from "../../lib/rateLimit";
 import type { Services } from "../../lib/services";
 import { addLinkNotice } from "../account/linkNotices";
+import { wasInAnotherCompany } from "../account/managedAccounts";
 import { issueResetToken } from "../account/resetLinks";
 import { lockUser } from "../account/userRepository";
 
 /** By manager and employee, so that making links cannot flood a mailbox. */
-const noticeMails = rateLimit({ what: "mails about a link", most: 1, minutes: 60 });
+export const noticeMails = rateLimit({ what: "mails about a link", most: 1, minutes: 60 });
 
 const notAllowed = (reason: string) =>
   new ApiError(
@@ -22,12 +22,6 @@ const notAllowed = (reason: string) =>
     "reset_not_allowed",
     `${reason} Whoever runs your Shiftpoints server can make them a link.`,
   );
-
-/** A company that never had anyone else, as one made by mistake, closed when she left it. */
-const wasInAnotherCompany = sql<boolean>`exists (
-  select from memberships other
-  join memberships colleague on colleague.company_id = other.company_id and colleague.id <> other.id
-  where other.user_id = memberships.user_id and other.id <> memberships.id)`;
 
 /** The link opens the whole account, so a manager gets one only where that holds nothing else. */
 async function checkMayBeReset(tx: Queryable, { companyId, userId }: MemberKey) {
@@ -71,10 +65,16 @@ export async function makeEmployeeResetLink(
     await checkMayBeReset(tx, member);
     const { email } = await lockUser(tx, userId);
     await checkMayBeReset(tx, member);
+    if (!email)
+      throw new ApiError(
+        403,
+        "reset_not_allowed",
+        "This person has no e-mail address. Make a sign-in link.",
+      );
     return {
       email,
       link: await issueResetToken(tx, userId, now),
-      makerName: await addLinkNotice(tx, userId, maker, now),
+      makerName: await addLinkNotice(tx, userId, maker, now, "reset"),
       isMailed: !mailer.folder && (await noticeMails.tryOnce(tx, maker.userId + userId, now)),
     };
   });

@@ -1,4 +1,4 @@
-import type { CompanyId, Member, MembershipId, Shift, Team } from "@shiftpoints/contract";
+import type { CompanyId, Member, MembershipId, Shift, Team, UserId } from "@shiftpoints/contract";
 import { memberships, users, type WeeklyShift } from "@shiftpoints/infra/schema";
 import {
   addDays,
@@ -13,16 +13,16 @@ import {
   poolDays,
   weekStartOf,
 } from "@shiftpoints/rules";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 
 import { prepared, type Queryable, type Slot } from "../../infra/database/database";
-import { isMember } from "../../ledger/memberRepository";
 import { notFound } from "../../lib/apiError";
 import type { MemberKey } from "../../lib/caller";
-import { memberEmail, memberName, memberPhotoUrl } from "../../lib/identitySql";
+import { memberEmail, memberName, memberPhotoUrl, nameInCompany } from "../../lib/identitySql";
 import { byName, markNamesakes } from "../../lib/nameKey";
 import { patternsFrom } from "../../lib/rotaSql";
 import { talliesBetween, unfinishedAround } from "../../lib/taskSql";
+import { canGetLink } from "../account/managedAccounts";
 
 /** The week whose rate is asked for, and the date whose shifts are. */
 type Dates = DateRange & { today: LocalDate };
@@ -38,6 +38,12 @@ const membersWithWeek = (db: Queryable, slot: Slot<Dates>) =>
       role: memberships.role,
       active: memberships.active,
       hasLeft: memberships.hasLeft,
+      language: users.language,
+      canGetLink,
+      awaitsSignIn: memberships.awaitsSignIn,
+      lacksCredentials: sql<boolean>`users.email is null or users.password_hash is null`,
+      linkMadeBy: nameInCompany("memberships.link_made_by", "memberships.company_id"),
+      linkMadeAt: memberships.linkMadeAt,
       patterns: patternsFrom(slot("today")),
       days: talliesBetween(slot("from"), slot("to")),
       unfinished: unfinishedAround(slot("today")),
@@ -49,8 +55,12 @@ const selectTeam = prepared("selectTeam", (db, slot: Slot<Dates & { companyId: C
   membersWithWeek(db, slot).where(eq(memberships.companyId, slot("companyId"))),
 );
 
-const selectMember = prepared("selectMember", (db, slot: Slot<Dates & MemberKey>) =>
-  membersWithWeek(db, slot).where(isMember(slot("companyId"), slot("userId"))),
+const selectMembers = prepared(
+  "selectNamedMembers",
+  (db, slot: Slot<Dates & { companyId: CompanyId; userIds: UserId[] }>) =>
+    membersWithWeek(db, slot).where(
+      sql`memberships.company_id = ${slot("companyId")} and users.id = any(${slot("userIds")}::uuid[])`,
+    ),
 );
 
 export const toShifts = (
@@ -85,6 +95,11 @@ function toMember(companyId: CompanyId, row: MemberRow, week: DateRange, present
     role,
     active,
     hasLeft: row.hasLeft,
+    language: active ? row.language : undefined,
+    canGetLink: row.canGetLink,
+    awaitsSignIn: row.awaitsSignIn,
+    lacksCredentials: row.lacksCredentials,
+    lastSignInLink: row.linkMadeAt ? { madeBy: row.linkMadeBy, at: row.linkMadeAt } : undefined,
     completed,
     counted,
     completionRate,
@@ -113,10 +128,22 @@ export async function readTeam(
   return { start: days.from, members };
 }
 
-export async function readMember(db: Queryable, key: MemberKey, present: Present): Promise<Member> {
+/** In the order of `userIds`. */
+export async function readMembers(
+  db: Queryable,
+  companyId: CompanyId,
+  userIds: UserId[],
+  present: Present,
+): Promise<Member[]> {
   const { today } = present;
   const week = weekOf(today);
-  const [row] = await selectMember(db, { ...key, today, ...week });
-  if (!row) throw notFound("Member");
-  return toMember(key.companyId, row, week, present);
+  const rows = await selectMembers(db, { companyId, userIds, today, ...week });
+  rows.sort((a, b) => userIds.indexOf(a.userId) - userIds.indexOf(b.userId));
+  return rows.map((row) => toMember(companyId, row, week, present));
+}
+
+export async function readMember(db: Queryable, key: MemberKey, present: Present): Promise<Member> {
+  const [member] = await readMembers(db, key.companyId, [key.userId], present);
+  if (!member) throw notFound("Member");
+  return member;
 }

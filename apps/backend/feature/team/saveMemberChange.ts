@@ -5,6 +5,7 @@ import { keepEarnedBadges } from "../../ledger/badgeRepository";
 import { type LockedMember, updateMember } from "../../ledger/memberRepository";
 import { deletePushesOf } from "../../ledger/pushQueue";
 import { ApiError } from "../../lib/apiError";
+import { deleteSignInLinkOf } from "../account/signInLinkRepository";
 import { deletePasswordResetsOf } from "../account/tokenRepository";
 
 export const lastManager = () =>
@@ -25,5 +26,6 @@ export async function saveMemberChange(
   if (before.active && (!after.active || before.role !== after.role)) {
     await deletePasswordResetsOf(tx, before.userId);
   }
+  if (before.role !== after.role) await deleteSignInLinkOf(tx, before.userId);
   await updateMember(tx, before, after);
 }

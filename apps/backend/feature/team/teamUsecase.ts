@@ -7,7 +7,7 @@ import { ApiError, invalidField, managerOnly } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import type { Services } from "../../lib/services";
 import { handOnWork, releaseWork, returnWork } from "../../planning/releaseWork";
-import { lockUser } from "../account/userRepository";
+import { hasCredentials, lockUser } from "../account/userRepository";
 import { hasActiveMembership, lockCompany } from "../company/companyRepository";
 import { revokeAllInvites } from "../invite/inviteRepository";
 import { readMember } from "./memberView";
@@ -28,10 +28,10 @@ export function createTeamUsecase({ database: { transaction }, clock }: Services
         if (!caller.active || caller.role !== "manager") throw managerOnly();
         await readMember(tx, { companyId, userId }, present);
         // The user before the member, as joining does.
-        await lockUser(tx, userId);
+        const user = await lockUser(tx, userId);
         await lockAllMembers(tx, companyId);
         const before = onlyRow(await lockMembers(tx, companyId, [userId]));
-        const after = { ...before, ...change };
+        const after = { ...before, ...change, hasLeft: before.hasLeft && !change.active };
         if (handOnTo && after.active) throw invalidField("handOnTo", "Send it only with a removal");
 
         const differsFromStored = ({ role, active }: Pick<Member, "role" | "active">) =>
@@ -47,7 +47,21 @@ export function createTeamUsecase({ database: { transaction }, clock }: Services
           throw new ApiError(409, "already_member", "This person now belongs to another company");
         }
         if (after.active && before.hasLeft) {
-          throw new ApiError(409, "has_left", "This person left. Only an invite brings them back.");
+          const { canGetLink } = await readMember(tx, { companyId, userId }, present);
+          if (!canGetLink) {
+            throw new ApiError(
+              409,
+              "has_left",
+              "This person left. Only an invite brings them back.",
+            );
+          }
+        }
+        if (after.role === "manager" && before.role !== "manager" && !hasCredentials(user)) {
+          throw new ApiError(
+            409,
+            "credentials_needed",
+            "This person must first add an e-mail address and a password, in Profile.",
+          );
         }
         await saveMemberChange(tx, before, after, presentAt(clock(), zone));
         if ((await countActiveManagers(tx, companyId)) === 0) throw lastManager();

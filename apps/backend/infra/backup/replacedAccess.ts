@@ -8,8 +8,8 @@ import type { RunSql } from "../database/sqlSession";
 // The replaced database may be of any release, so a column that 1.0.0 lacked has a default.
 const user = z.object({
   id: userIdSchema,
-  email: z.string(),
-  password_hash: z.string(),
+  email: z.string().nullable(),
+  password_hash: z.string().nullable(),
   display_name: z.string(),
   known_installations: z.array(z.string()).default([]),
   deleted_at: z.string().nullable().default(null),
@@ -43,6 +43,7 @@ async function readAccess(run: RunSql) {
     memberships: await rowsOf("memberships", membership),
     tokens: await rowsOf("tokens", secret),
     resetLinks: await rowsOf("password_resets", secret),
+    signInLinks: await rowsOf("sign_in_links", secret),
     invites: await rowsOf("invite_codes", invite),
     lastRestore: (await rowsOf("last_restore", restore)).at(0),
   };

@@ -1,4 +1,4 @@
-import type { CompanyId, MembershipId, TaskId } from "@shiftpoints/contract";
+import type { CompanyId, MembershipId, TaskId, UserId } from "@shiftpoints/contract";
 import { isMove, memberships, taskEvents, users } from "@shiftpoints/infra/schema";
 import {
   addDays,
@@ -22,6 +22,7 @@ import {
 import { lockAllMembers } from "../../ledger/memberRepository";
 import { type StoredTask, storedTasks } from "../../ledger/taskView";
 import { memberEmail, memberName } from "../../lib/identitySql";
+import { markedName, markNamesakes } from "../../lib/nameKey";
 import { inSlice } from "../../lib/slices";
 import { countedAndExcusedTasks } from "../../lib/taskSql";
 import { taskRow } from "./taskRow";
@@ -32,7 +33,15 @@ import { taskRow } from "./taskRow";
 /** A page is one member's month: short enough for completions to go on between pages. */
 const DAYS_A_PAGE = 31;
 
-const memberFields = { email: memberEmail, name: memberName };
+const memberFields = { userId: users.id, email: memberEmail, displayName: memberName };
+
+type Holder = { userId: UserId; email: string | null; displayName: string };
+
+/** What an import will know her by. */
+function assigneeCell(member: Holder, namesakes: Holder[]) {
+  const sharesName = namesakes.some(({ userId }) => userId === member.userId);
+  return member.email ?? (sharesName ? markedName(member) : member.displayName);
+}
 
 /** Each member's first and last date with a task, and the latest move, as of one moment. */
 async function readBeginning(tx: Queryable, companyId: CompanyId, range: DateRange) {
@@ -106,11 +115,15 @@ export async function* taskPages(
   present: Present,
 ) {
   const company = await readCompany(db, companyId);
-  const rowsOf = (member: { email: string; name: string }, tasks: StoredTask[]) =>
-    tasks.sort(byDateAndStart).map((task) => taskRow(task, member, present, company));
   const { members, lastMoveId } = await inSlice(() =>
     transaction((tx) => readBeginning(tx, companyId, range)),
   );
+  const namesakes = markNamesakes(members).filter(({ sharesName }) => sharesName);
+
+  function rowsOf(holder: Holder, tasks: StoredTask[]) {
+    const member = { assignee: assigneeCell(holder, namesakes), name: holder.displayName };
+    return tasks.sort(byDateAndStart).map((task) => taskRow(task, member, present, company));
+  }
 
   for (const { id, first, last, ...member } of members) {
     if (!first || !last) continue;

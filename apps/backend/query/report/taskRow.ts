@@ -22,7 +22,7 @@ export const TASK_COLUMNS = [
 
 export function taskRow(
   task: StoredTask,
-  member: { email: string; name: string },
+  member: { assignee: string; name: string },
   present: Present,
   zones: ZoneHistory,
 ): Cell[] {
@@ -30,7 +30,7 @@ export function taskRow(
   const linePerFlag = (textOf: (flag: Flag) => string | null) =>
     flags.some(textOf) ? flags.map(textOf).join("\n") : null;
   return [
-    member.email,
+    member.assignee,
     task.title,
     task.date,
     task.start,

@@ -83,6 +83,7 @@ test("each table wakes by a trigger, or is known to need none", async () => {
     "last_restore",
     "password_resets",
     "routine_exceptions",
+    "sign_in_links",
     "taken_work",
     "user_badges",
   ];

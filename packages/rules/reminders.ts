@@ -7,6 +7,8 @@ import { canBeCompleted, taskState } from "./task";
 
 /** iOS keeps this many scheduled notifications and silently drops the rest. */
 export const MOST_REMINDERS = 64;
+/** On Sunday. */
+export const WEEKLY_SUMMARY_TIME: LocalTime = "18:00";
 const BEFORE_SHIFT_END_MS = 30 * MINUTE_MS;
 
 export type ReminderKind = "morning" | "midShift" | "endShift";

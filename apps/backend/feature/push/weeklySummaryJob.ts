@@ -6,6 +6,7 @@ import {
   instantAt,
   type LocalDate,
   toInstant,
+  WEEKLY_SUMMARY_TIME,
   weekStartOf,
 } from "@shiftpoints/rules";
 import { sql } from "drizzle-orm";
@@ -22,7 +23,7 @@ type DueWeek = { zone: string; monday: LocalDate; dueAt: number };
 function weekDueIn(zone: string, now: number): DueWeek | null {
   const monday = weekStartOf(addDays(dateAt(now, zone), -1));
   const sunday = addDays(monday, 6);
-  const dueAt = instantAt(sunday, "18:00", zone);
+  const dueAt = instantAt(sunday, WEEKLY_SUMMARY_TIME, zone);
   return now >= dueAt && now < dueAt + DAY_MS ? { zone, monday, dueAt } : null;
 }
 

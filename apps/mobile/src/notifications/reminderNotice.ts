@@ -1,12 +1,13 @@
 import type { Reminder } from "@shiftpoints/rules";
 
 import type { Notice } from "../device/trayNotice";
-import { dotted } from "../strings/format";
+import { clockHours, dotted } from "../strings/format";
 import { t } from "../strings/i18n";
 
 /** One that may come late must not say "in 30 minutes". */
 function titleOf({ kind, shifts: [shift] }: Reminder, isExact: boolean) {
-  if (kind === "endShift" && shift && !isExact) return t("notifications.shiftEndsAt", shift);
+  if (kind === "endShift" && shift && !isExact)
+    return t("notifications.shiftEndsAt", clockHours(shift));
   return t(`notifications.reminder.${kind}`);
 }
 
@@ -17,7 +18,9 @@ export function noticeOfReminder(reminder: Reminder, isExact: boolean): Notice {
     kind,
     title: titleOf(reminder, isExact),
     body: dotted(
-      ...(kind === "morning" ? shifts.map((shift) => t("notifications.shift", shift)) : []),
+      ...(kind === "morning"
+        ? shifts.map((shift) => t("notifications.shift", clockHours(shift)))
+        : []),
       open > 0 && t("notifications.open", { count: open }),
       missed > 0 && t("notifications.missed", { count: missed }),
       open + missed === 0 && t("notifications.noneOpen"),

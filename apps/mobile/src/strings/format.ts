@@ -4,57 +4,57 @@ import {
   type DateRange,
   type DeadlineFacts,
   dateAt,
-  daysBetween,
   deadlineOf,
   type LocalDate,
+  type LocalTime,
   type Present,
   type Rate,
+  type ShiftHours,
   timeAt,
-  weekdayOf,
   wholePercent,
 } from "@shiftpoints/rules";
 
-import { t } from "./i18n";
+import { t, wording } from "./i18n";
 
-// Names come from our own strings: Intl on Hermes is not dependable for them.
-const WEEKDAYS = t("calendar.weekdays", { returnObjects: true });
-const MONTHS = t("calendar.months", { returnObjects: true });
+// Read at each call, so that these follow a change of language, region or clock.
+const formats = () => wording.getState().formats;
+
+export const shownClock = () => formats().clock;
+/** "14:00" or "2:00 PM". No time is shown without it. */
+export const clockTime = (time: LocalTime) => formats().time(time);
+/** "14:00" or "2 PM" */
+export const clockHour = (time: LocalTime) => formats().hour(time);
+/** A shift as the values of a sentence. */
+export const clockHours = ({ start, end }: ShiftHours) => ({
+  start: clockTime(start),
+  end: clockTime(end),
+});
+
+/** "9,105", for a number that stands alone. `t` does the same for those in a sentence. */
+export const figure = (value: number) => formats().number(value);
+/** "Ana, Ben and Cleo" */
+export const listed = (words: readonly string[]) => formats().list(words);
 
 /** Monday is 1. */
-export const weekdayName = (weekday: number): string => WEEKDAYS[weekday - 1] ?? "";
-export const shortWeekday = (weekday: number): string => weekdayName(weekday).slice(0, 3);
+export const weekdayName = (weekday: number) => formats().weekdayName(weekday);
+export const shortWeekday = (weekday: number) => formats().shortWeekday(weekday);
 
-export const monthName = (date: LocalDate): string => MONTHS[Number(date.slice(5, 7)) - 1] ?? "";
-export const shortMonth = (date: LocalDate): string => monthName(date).slice(0, 3);
+export const monthName = (date: LocalDate) => formats().monthName(date);
+export const shortMonth = (date: LocalDate) => formats().shortMonth(date);
+export const monthAndYear = (date: LocalDate) => formats().monthAndYear(date);
 export const dayOfMonth = (date: LocalDate): number => Number(date.slice(8));
 export const yearOf = (date: LocalDate): string => date.slice(0, 4);
 
 /** "8 Jan" */
-export const dayAndMonth = (date: LocalDate): string => `${dayOfMonth(date)} ${shortMonth(date)}`;
-
-const yearUnlessCurrent = (date: LocalDate, today: LocalDate) =>
-  yearOf(date) === yearOf(today) ? "" : ` ${yearOf(date)}`;
-
+export const dayAndMonth = (date: LocalDate) => formats().dayAndMonth(date);
 /** "Fri 8 Jan", with the year when it is not today's. */
-export const shortDate = (date: LocalDate, today: LocalDate): string =>
-  `${shortWeekday(weekdayOf(date))} ${dayAndMonth(date)}${yearUnlessCurrent(date, today)}`;
-
+export const shortDate = (date: LocalDate, today: LocalDate) => formats().shortDate(date, today);
 /** "Friday 8 January" */
-export const spokenDate = (date: LocalDate): string =>
-  `${weekdayName(weekdayOf(date))} ${dayOfMonth(date)} ${monthName(date)}`;
-
+export const spokenDate = (date: LocalDate) => formats().spokenDate(date);
+/** "Friday 8 January 2027" */
+export const fullDate = (date: LocalDate) => formats().fullDate(date);
 /** "4–10 Jan" or "28 Dec – 3 Jan", with the year when it ends in another than today's. */
-export function dateRange({ from, to }: DateRange, today: LocalDate): string {
-  const end = dayAndMonth(to) + yearUnlessCurrent(to, today);
-  if (from === to) return end;
-  // Over half a year, the first date's year no longer goes without saying.
-  if (yearOf(from) !== yearOf(to) && daysBetween(from, to) > 182) {
-    return `${dayAndMonth(from)} ${yearOf(from)} – ${dayAndMonth(to)} ${yearOf(to)}`;
-  }
-  return from.slice(0, 7) === to.slice(0, 7)
-    ? `${dayOfMonth(from)}–${end}`
-    : `${dayAndMonth(from)} – ${end}`;
-}
+export const dateRange = (range: DateRange, today: LocalDate) => formats().dateRange(range, today);
 
 export const weekRange = (start: LocalDate, today: LocalDate): string =>
   dateRange({ from: start, to: addDays(start, 6) }, today);
@@ -62,7 +62,8 @@ export const weekRange = (start: LocalDate, today: LocalDate): string =>
 /** "09:41" in the company's zone, with the date when it is not today's. */
 export function moment(ms: number, zone: string, today: LocalDate): string {
   const date = dateAt(ms, zone);
-  return date === today ? timeAt(ms, zone) : `${timeAt(ms, zone)}, ${shortDate(date, today)}`;
+  const time = clockTime(timeAt(ms, zone));
+  return date === today ? time : `${time}, ${shortDate(date, today)}`;
 }
 
 /** Follows "due by": "the end of Fri 8 Jan", or for a night "12:00 on Sat 9 Jan". */
@@ -70,7 +71,7 @@ export function deadlineInWords(task: DeadlineFacts, { zone, today }: Present): 
   const deadline = deadlineOf(task, zone);
   const date = shortDate(dateAt(deadline, zone), today);
   return task.overnight || task.keptDeadline
-    ? t("task.deadline.night", { time: timeAt(deadline, zone), date })
+    ? t("task.deadline.night", { time: clockTime(timeAt(deadline, zone)), date })
     : t("task.deadline.day", { date: shortDate(task.dueThrough, today) });
 }
 
@@ -81,3 +82,6 @@ export const percent = (rate: Rate): string =>
 /** Joins the parts that are there with a middle dot. */
 export const dotted = (...parts: (string | false | null | undefined)[]): string =>
   parts.flatMap((part) => (part ? isolated(part) : [])).join(" · ");
+
+/** For a weekday or a month as a heading: Spanish writes them small inside a sentence. */
+export const capitalized = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);

@@ -1,19 +1,23 @@
 import {
   createTranslator,
   DEFAULT_LANGUAGE,
+  formatsFor,
   type Language,
   LOCALES,
+  type Reader,
   type Translate,
 } from "@shiftpoints/i18n";
 import { createStore } from "zustand/vanilla";
 
 import { wordsAtStart } from "./wordsAtStart";
 
-/** The language that is shown. Its `t` is a new function whenever texts may read differently. */
-export const wording = createStore<{ language: Language; t: Translate }>(() => ({
-  language: DEFAULT_LANGUAGE,
-  t: createTranslator(DEFAULT_LANGUAGE, wordsAtStart),
-}));
+function wordingOf({ language, region, clock }: Reader, words: object) {
+  const formats = formatsFor({ language, region, clock });
+  return { language, region, clock, words, formats, t: createTranslator(language, words, formats) };
+}
+
+/** The language and formats shown. Its `t` is a new function whenever texts may read differently. */
+export const wording = createStore(() => wordingOf({ language: DEFAULT_LANGUAGE }, wordsAtStart));
 
 export const currentLanguage = (): Language => wording.getState().language;
 
@@ -25,9 +29,12 @@ export const loadTranslator = async (language: Language): Promise<Translate> =>
   createTranslator(language, await LOCALES[language].app());
 
 export async function showLanguage(language: Language) {
-  wording.setState({ language, t: await loadTranslator(language) });
+  const words = await LOCALES[language].app();
+  wording.setState((shown) => wordingOf({ ...shown, language }, words));
 }
 
-/** Has every text worded again in the same language, as after a change of formats. */
-export const repaintWords = () =>
-  wording.setState((shown) => ({ t: shown.t.bind(null) as Translate }));
+export function showFormats({ region, clock }: Omit<Reader, "language">) {
+  const shown = wording.getState();
+  if (shown.region === region && shown.clock === clock) return;
+  wording.setState(wordingOf({ ...shown, region, clock }, shown.words));
+}

@@ -2,6 +2,7 @@ import { isTimeZone, timeAt } from "@shiftpoints/rules";
 import { useState } from "react";
 
 import { session } from "../../data/session/appSession";
+import { clockTime } from "../../strings/format";
 import { useT } from "../../strings/useT";
 import { PickerField } from "../common/form/PickerField";
 import { SearchPicker } from "../common/form/SearchPicker";
@@ -27,7 +28,7 @@ export function TimeZoneField({ value, error, onChange }: Props) {
         isEmpty={!value}
         hint={
           isTimeZone(value)
-            ? t("account.timeZoneHint", { time: timeAt(session.now(), value) })
+            ? t("account.timeZoneHint", { time: clockTime(timeAt(session.now(), value)) })
             : undefined
         }
         error={list.error ?? error}

@@ -3,7 +3,7 @@ import { NIGHT_ENDS, runsPastDeadline, startDateOf } from "@shiftpoints/rules";
 import { useController, useWatch } from "react-hook-form";
 
 import { usePresent } from "../../hooks/SessionContext";
-import { deadlineInWords, shortDate } from "../../strings/format";
+import { clockTime, deadlineInWords, shortDate } from "../../strings/format";
 import { useT } from "../../strings/useT";
 import { Banner } from "../common/control/Banner";
 import { SwitchRow } from "../common/form/SwitchRow";
@@ -24,7 +24,7 @@ export function OvernightField({ control, task }: Props) {
 
   function explain() {
     if (!overnight || !hasStart || !isDate(date)) {
-      return t("team.form.overnightHint", { time: NIGHT_ENDS });
+      return t("team.form.overnightHint", { time: clockTime(NIGHT_ENDS) });
     }
     const dueThrough = task?.date === date ? task.dueThrough : date;
     return t("team.form.overnightChosen", {
@@ -38,7 +38,7 @@ export function OvernightField({ control, task }: Props) {
   const isLate =
     hasStart && runsPastDeadline({ start, overnight, durationMin: typedNumber(duration) });
   const warning = overnight
-    ? t("team.form.pastNight", { time: NIGHT_ENDS })
+    ? t("team.form.pastNight", { time: clockTime(NIGHT_ENDS) })
     : t("team.form.pastMidnight");
   return (
     <>

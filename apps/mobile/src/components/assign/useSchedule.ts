@@ -18,7 +18,7 @@ import { membersOn, rotaResource } from "../../data/browse/resources";
 import { patternsOf } from "../../data/writes/team";
 import { usePresent, useWorkspace } from "../../hooks/SessionContext";
 import { useRotaDay } from "../../hooks/useRota";
-import { shortDate } from "../../strings/format";
+import { clockTime, shortDate } from "../../strings/format";
 import { useT } from "../../strings/useT";
 import { isDate } from "../common/form/typedTimes";
 import type { TaskFormState } from "./useTaskForm";
@@ -114,7 +114,10 @@ export function useSchedule(
     if (isOfPastDay && task.date !== date) return t("team.form.missStays");
     const night = runningNight([{ date: yesterday, shift: shiftOf(lastNight) }], present);
     if (!night || date !== today) return undefined;
-    return t("team.form.lastNightRuns", { end: night.end, date: shortDate(yesterday, today) });
+    return t("team.form.lastNightRuns", {
+      end: clockTime(night.end),
+      date: shortDate(yesterday, today),
+    });
   }
 
   const earliest = earliestOpenDate(overnight || worksOvernight(lastNight), present);

@@ -6,7 +6,7 @@ import { deleteTasks } from "../../data/writes/taskBatches";
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { useManagedDay } from "../../hooks/useManagedDay";
 import { useWrite } from "../../hooks/useWrite";
-import { dotted, shortDate } from "../../strings/format";
+import { clockTime, dotted, shortDate } from "../../strings/format";
 import { useT } from "../../strings/useT";
 import { dateOrElse, type RouteProps } from "../common/base/routes";
 import { View } from "../common/base/View";
@@ -85,7 +85,7 @@ export function SelectTasksScreen({ route, navigation }: RouteProps<"SelectTasks
     <CheckRow
       label={task.title}
       detail={dotted(
-        task.start,
+        clockTime(task.start),
         t("common.minutes", { count: task.durationMin }),
         t(`task.status.${task.status}`),
       )}

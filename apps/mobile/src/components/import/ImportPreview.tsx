@@ -2,7 +2,7 @@ import type { DateOrder, Imported } from "@shiftpoints/contract";
 import type { ReactNode } from "react";
 
 import { useToday } from "../../hooks/SessionContext";
-import { dotted, shortDate } from "../../strings/format";
+import { clockTime, dotted, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
@@ -49,7 +49,7 @@ export function ImportPreview({ name, found, onDateOrder, children }: Props) {
   const lines = hasErrors
     ? errors.map(({ row, column, message }) => ({
         key: `${row} ${column}`,
-        title: t("taskImport.place", { row, column }),
+        title: t("taskImport.place", { row: String(row), column }),
         detail: message,
       }))
     : tasks.map((task) => ({
@@ -57,7 +57,7 @@ export function ImportPreview({ name, found, onDateOrder, children }: Props) {
         title: task.title,
         detail: dotted(
           task.assigneeName,
-          `${shortDate(task.date, today)}, ${task.start}`,
+          `${shortDate(task.date, today)}, ${clockTime(task.start)}`,
           task.overnight && t("task.night"),
           task.typeName,
           t("common.minutes", { count: task.durationMin }),

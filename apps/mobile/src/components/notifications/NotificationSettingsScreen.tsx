@@ -1,7 +1,8 @@
 import { localTime } from "@shiftpoints/contract";
-import type { LocalTime } from "@shiftpoints/rules";
+import { type LocalTime, WEEKLY_SUMMARY_TIME } from "@shiftpoints/rules";
 import { useState } from "react";
 
+import { clockTime } from "../../strings/format";
 import { useT } from "../../strings/useT";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
@@ -23,7 +24,11 @@ function MorningTime({ time, onChange }: { time: LocalTime; onChange: (time: Loc
     <TimeField
       label={t("notifications.setting.morningTime")}
       hint={t("notifications.hint.morningTime")}
-      error={unfinished === undefined ? undefined : t("notifications.timeUnfinished", { time })}
+      error={
+        unfinished === undefined
+          ? undefined
+          : t("notifications.timeUnfinished", { time: clockTime(time) })
+      }
       value={unfinished ?? time}
       onChange={(typed) => {
         const isWhole = localTime.safeParse(typed).success;
@@ -44,7 +49,7 @@ export function NotificationSettingsScreen() {
   const toggle = (name: Exclude<Setting, "morningTime">) => (
     <SwitchRow
       label={t(`notifications.setting.${name}`)}
-      hint={t(`notifications.hint.${name}`)}
+      hint={t(`notifications.hint.${name}`, { time: clockTime(WEEKLY_SUMMARY_TIME) })}
       value={prefs?.[name] === true}
       onChange={(isOn) => change(name, isOn)}
     />

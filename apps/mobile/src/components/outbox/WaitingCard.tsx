@@ -4,7 +4,7 @@ import { timeAt } from "@shiftpoints/rules";
 import { session } from "../../data/session/appSession";
 import { useSignedIn } from "../../hooks/SessionContext";
 import { describeFailure } from "../../strings/describeNews";
-import { shortDate } from "../../strings/format";
+import { clockTime, shortDate } from "../../strings/format";
 import { useT } from "../../strings/useT";
 import { subtitleOf, todayFor, WorkCard } from "../common/task/WorkCard";
 import { Text } from "../common/text/Text";
@@ -33,7 +33,7 @@ export function WaitingCard({ action }: { action: PendingAction }) {
       ) : null}
       {nextTryAt !== null && status === "atWork" && (
         <Text variant="label" tone="accent">
-          {t("outbox.nextTry", { time: timeAt(nextTryAt, timeZone) })}
+          {t("outbox.nextTry", { time: clockTime(timeAt(nextTryAt, timeZone)) })}
         </Text>
       )}
     </WorkCard>

@@ -1,7 +1,7 @@
 import Info from "@lucide/icons/icons/info";
-import { DAILY_BONUS, type PeriodStats } from "@shiftpoints/rules";
+import { DAILY_BONUS, NIGHT_ENDS, type PeriodStats } from "@shiftpoints/rules";
 
-import { percent } from "../../strings/format";
+import { clockTime, percent } from "../../strings/format";
 import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Text } from "../common/text/Text";
@@ -25,7 +25,7 @@ export function HowCounted({ stats }: { stats: PeriodStats }) {
           </Text>
         </View>
       )}
-      <Text>{t("performance.how.open")}</Text>
+      <Text>{t("performance.how.open", { time: clockTime(NIGHT_ENDS) })}</Text>
       <Text>{t("performance.how.points", { bonus: DAILY_BONUS })}</Text>
       <Text>{t("performance.how.change")}</Text>
       <Text>{t("performance.how.verdicts")}</Text>

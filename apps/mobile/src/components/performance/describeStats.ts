@@ -1,6 +1,7 @@
 import {
   addDays,
   type DateRange,
+  NIGHT_ENDS,
   type PeriodStats,
   periodRange,
   shownRateChange,
@@ -10,6 +11,8 @@ import {
 } from "@shiftpoints/rules";
 
 import {
+  capitalized,
+  clockTime,
   dateRange,
   monthName,
   percent,
@@ -23,13 +26,13 @@ import { t } from "../../strings/i18n";
 export function describePeriod({ period, from, to, today, night }: PeriodStats): string {
   if (night) return t("common.nightOf", { date: shortDate(night, today) });
   if (to === today) return t(`performance.soFar.${period}`);
-  if (period === "month") return monthName(from);
+  if (period === "month") return capitalized(monthName(from));
   const isLastWeek = addDays(to, 1) === periodRange("week", today).from;
   return t(isLastWeek ? "performance.ended.lastWeek" : "performance.ended.earlierWeek");
 }
 
 export function describeRange({ period, from, to, today, night }: PeriodStats): string {
-  if (night) return t("performance.nightUntilNoon");
+  if (night) return t("performance.nightUntilNoon", { time: clockTime(NIGHT_ENDS) });
   if (from === to) return shortDate(to, today);
   if (period === "all") return t("performance.since", { date: shortDate(from, today) });
   return dateRange({ from, to }, today);

@@ -1,6 +1,7 @@
 import type { Profile } from "@shiftpoints/contract";
 import { POINTS_PER_LEVEL } from "@shiftpoints/rules";
 
+import { figure } from "../../strings/format";
 import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Card } from "../common/layout/Card";
@@ -18,7 +19,7 @@ export function LevelCard({ profile }: { profile: Profile }) {
         <Text variant="label" tone="muted">
           {t("profile.totalPoints")}
         </Text>
-        <Text variant={useLargeText() ? "title" : "display"}>{String(totalPoints)}</Text>
+        <Text variant={useLargeText() ? "title" : "display"}>{figure(totalPoints)}</Text>
       </View>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text variant="strong">{levelName}</Text>

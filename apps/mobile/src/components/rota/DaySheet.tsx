@@ -13,7 +13,7 @@ import { ActivityIndicator } from "react-native";
 
 import { type MemberOnDay, membersOn } from "../../data/browse/resources";
 import { usePresent } from "../../hooks/SessionContext";
-import { dotted, shortDate } from "../../strings/format";
+import { clockTime, dotted, shortDate } from "../../strings/format";
 import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
@@ -126,7 +126,10 @@ export function DaySheet({ day, name, week, onShowTasks, onClose }: Props) {
         tone="accent"
         message={
           night &&
-          t("rota.day.lastNightRuns", { end: night.end, date: shortDate(night.date, today) })
+          t("rota.day.lastNightRuns", {
+            end: clockTime(night.end),
+            date: shortDate(night.date, today),
+          })
         }
       />
       {form !== "absence" && change.firstShiftNote && (

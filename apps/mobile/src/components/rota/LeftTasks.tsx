@@ -1,7 +1,7 @@
 import type { LeftTask } from "../../data/writes/rota";
 import { useToday } from "../../hooks/SessionContext";
 import { usePeople } from "../../hooks/usePeople";
-import { dotted, shortDate } from "../../strings/format";
+import { clockTime, dotted, shortDate } from "../../strings/format";
 import { personName } from "../../strings/personName";
 import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
@@ -37,7 +37,7 @@ export function LeftTasks({ name, left, change, onClose }: Props) {
             <View className="flex-1">
               <Text variant="strong">{task.title}</Text>
               <Text variant="small" tone="muted">
-                {dotted(shortDate(task.date, today), task.start, fate)}
+                {dotted(shortDate(task.date, today), clockTime(task.start), fate)}
               </Text>
             </View>
             {person && <Face person={person} size={32} />}

@@ -1,7 +1,7 @@
 import type { Routine } from "@shiftpoints/contract";
 
 import { useAfterPaint } from "../../hooks/useAfterPaint";
-import { dotted } from "../../strings/format";
+import { clockTime, dotted } from "../../strings/format";
 import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
@@ -24,7 +24,7 @@ import { type EditorProps, useRoutineEditor } from "./useRoutineEditor";
 function ChangedRoutine({ routine, members, types }: Choices & { routine: Routine }) {
   const t = useT();
   const lines = routine.items.map((item) =>
-    dotted(item.start, item.title, describeItem(item, types)),
+    dotted(clockTime(item.start), item.title, describeItem(item, types)),
   );
   return (
     <View className="gap-2">

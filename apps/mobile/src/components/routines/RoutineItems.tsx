@@ -4,7 +4,7 @@ import type { RoutineItem, TaskType } from "@shiftpoints/contract";
 import { useState } from "react";
 
 import { offeredTypes } from "../../data/writes/taskTypes";
-import { dotted } from "../../strings/format";
+import { clockTime, dotted } from "../../strings/format";
 import { useT } from "../../strings/useT";
 import { Pressable } from "../common/base/Pressable";
 import { View } from "../common/base/View";
@@ -30,7 +30,7 @@ function ItemRow({ item, detail, onEdit, onRemove }: RowProps) {
         onPress={onEdit}
         className="min-h-12 flex-1 py-2 pl-3 active:opacity-70"
       >
-        <Text variant="strong">{dotted(item.start, item.title)}</Text>
+        <Text variant="strong">{dotted(clockTime(item.start), item.title)}</Text>
         <Text variant="small" tone="muted">
           {detail}
         </Text>

@@ -2,7 +2,7 @@ import { LIMITS, type Member, type Routine } from "@shiftpoints/contract";
 import { earliestOpenDate, NIGHT_ENDS } from "@shiftpoints/rules";
 
 import { usePresent } from "../../hooks/SessionContext";
-import { shortDate } from "../../strings/format";
+import { clockTime, shortDate } from "../../strings/format";
 import { useT } from "../../strings/useT";
 import { ChoiceChips } from "../common/form/ChoiceChips";
 import { DateField } from "../common/form/DateTimeFields";
@@ -76,7 +76,7 @@ export function RoutineTerms({ editor: { control, typed, people }, stored, membe
         )}
         <SwitchRow
           label={t("task.night")}
-          hint={t("team.form.overnightHint", { time: NIGHT_ENDS })}
+          hint={t("team.form.overnightHint", { time: clockTime(NIGHT_ENDS) })}
           value={overnight.value}
           onChange={nights.setByHand}
         />

@@ -1,9 +1,8 @@
 import type { Member, Routine, RoutineItem, TaskType, UserId } from "@shiftpoints/contract";
 
-import { dotted } from "../../strings/format";
+import { dotted, listed } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { personName } from "../../strings/personName";
-import { listed } from "../common/plan/describeRule";
 
 export function namesOf(userIds: readonly UserId[], members: readonly Member[]): string {
   const names = userIds.map((userId) => {

@@ -1,7 +1,7 @@
 import type { TaskEdits, TaskEvent } from "@shiftpoints/contract";
 import { type Instant, type Present, wasSentLater } from "@shiftpoints/rules";
 
-import { shortDate } from "../../strings/format";
+import { clockTime, figure, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 
 type FromTo<Value> = { from: Value; to: Value } | undefined;
@@ -25,10 +25,10 @@ function describeEdits(edits: TaskEdits, { today }: Present) {
     line("title", edits.title, quoted),
     line("description", edits.description, quoted),
     line("type", edits.type, String),
-    line("start", edits.start, String),
+    line("start", edits.start, clockTime),
     line("overnight", edits.overnight, (isOn) => t(isOn ? "history.on" : "history.off")),
     line("durationMin", edits.durationMin, (count) => t("common.minutes", { count })),
-    line("points", edits.points, String),
+    line("points", edits.points, figure),
   ];
 }
 

@@ -1,7 +1,7 @@
 import { LIMITS } from "@shiftpoints/contract";
 import { addMonths, type WeekdayShift } from "@shiftpoints/rules";
 
-import { dotted, shortDate, shortWeekday, weekdayName } from "../../strings/format";
+import { capitalized, dotted, shortDate, shortWeekday, weekdayName } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
@@ -11,6 +11,7 @@ import { SwitchRow } from "../common/form/SwitchRow";
 import { hasBothEnds } from "../common/form/typedTimes";
 import { BelowTheFold } from "../common/layout/BelowTheFold";
 import { Card } from "../common/layout/Card";
+import { hoursText } from "../common/shift/describeRotaDay";
 import { describeShifts } from "../common/shift/describeShift";
 import { ShiftFields } from "../common/shift/ShiftFields";
 import { Heading, Text } from "../common/text/Text";
@@ -25,7 +26,7 @@ function DayRow({ day, editor }: { day: ShiftDay; editor: ShiftEditing }) {
   return (
     <View className={`gap-1 border-line py-2 ${day.weekday === 1 ? "border-t-0" : "border-t"}`}>
       <SwitchRow
-        label={weekday}
+        label={capitalized(weekday)}
         hint={isIncomplete ? t("common.noRate") : describeShifts(hours)}
         value={day.isWorking}
         onChange={(isWorking) => editor.setWorking(day, isWorking)}
@@ -44,7 +45,7 @@ function DayRow({ day, editor }: { day: ShiftDay; editor: ShiftEditing }) {
 
 /** "Mon 09:00–17:00 · Tue 10:00–14:00" */
 const patternText = (shifts: WeekdayShift[]) =>
-  dotted(...shifts.map(({ weekday, start, end }) => `${shortWeekday(weekday)} ${start}–${end}`)) ||
+  dotted(...shifts.map((shift) => `${shortWeekday(shift.weekday)} ${hoursText([shift])}`)) ||
   t("rota.pattern.none");
 
 function LaterPatterns({ editor }: { editor: ShiftEditing }) {

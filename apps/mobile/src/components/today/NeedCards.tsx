@@ -5,7 +5,7 @@ import { type BoardMember, isolated, type RoutineProblem, type Task } from "@shi
 import { compareTasks, startDateOf } from "@shiftpoints/rules";
 
 import { useToday } from "../../hooks/SessionContext";
-import { dotted, shortDate } from "../../strings/format";
+import { clockTime, dotted, shortDate } from "../../strings/format";
 import { personName } from "../../strings/personName";
 import { useT } from "../../strings/useT";
 import { Icon } from "../common/base/Icon";
@@ -32,7 +32,7 @@ type TaskProps = {
 export function TaskNeed({ task, member, formerName, isSelected, onToggle, onAct }: TaskProps) {
   const t = useT();
   const navigation = useNavigation();
-  const when = `${shortDate(startDateOf(task), useToday())}, ${task.start}`;
+  const when = `${shortDate(startDateOf(task), useToday())}, ${clockTime(task.start)}`;
   // The buttons are about the flag, and so about whoever raised it.
   const name = task.flag?.handOver?.userName ?? (member ? personName(member) : formerName);
   const subject = [task.title, name].filter(Boolean).join(", ");

@@ -1,7 +1,7 @@
 import type { BoardMember } from "@shiftpoints/contract";
 import { MINUTE_MS, type Present, type ShiftPhase, shiftsOf } from "@shiftpoints/rules";
 
-import { dotted, moment } from "../../strings/format";
+import { clockHours, dotted, moment } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { describeShifts } from "../common/shift/describeShift";
 
@@ -26,7 +26,9 @@ export function describeHours({ date, shift, shifts }: BoardMember, boardDate: s
   const all = shiftsOf({ shift, shifts });
   const last = all.at(-1);
   if (!last) return t("board.person.noShift");
-  return date < boardDate ? t("board.person.sinceYesterday", { ...last }) : describeShifts(all);
+  return date < boardDate
+    ? t("board.person.sinceYesterday", clockHours(last))
+    : describeShifts(all);
 }
 
 /** A silent phone may be in a basement, with work on it that the board cannot know of. */

@@ -1,7 +1,7 @@
 import type { ShownDay } from "@shiftpoints/pending-actions";
 import { isOvernight, type LocalDate, shiftsOf } from "@shiftpoints/rules";
 
-import { percent, spokenDate } from "../../strings/format";
+import { clockHours, percent, spokenDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 
 export type DayFacts = {
@@ -15,11 +15,11 @@ export type DayFacts = {
   isChanged: boolean;
 };
 
-function spokenShift(day: ShownDay) {
+function spokenShifts(day: ShownDay) {
   if (!day.shift) return t(day.away ? "rota.away" : "day.dayOff");
-  return shiftsOf(day)
-    .map((shift) => t(isOvernight(shift) ? "day.spokenOvernightShift" : "day.spokenShift", shift))
-    .join(". ");
+  return shiftsOf(day).map((shift) =>
+    t(isOvernight(shift) ? "day.spokenOvernightShift" : "day.spokenShift", clockHours(shift)),
+  );
 }
 
 function spokenProgress({ tasks, completed, counted, completionRate }: ShownDay) {
@@ -32,11 +32,15 @@ function spokenProgress({ tasks, completed, counted, completionRate }: ShownDay)
 export function describeDay({ date, today, day, marked, isChanged }: DayFacts): string {
   const sentences = [
     date === today ? `${t("calendar.today")}, ${spokenDate(date)}` : spokenDate(date),
-    day ? spokenShift(day) : t("refresh.neverUpdated"),
+    day ? spokenShifts(day) : t("refresh.neverUpdated"),
     day && spokenProgress(day),
     day?.bonusPoints && t("day.spokenBonus", { count: day.bonusPoints }),
     marked > 0 && t("day.spokenMarked", { count: marked }),
     isChanged && t("task.mark.changed"),
   ];
-  return `${sentences.filter(Boolean).join(". ")}.`;
+  // One that ends in "p.m." has its stop.
+  return sentences
+    .flat()
+    .flatMap((sentence) => (sentence ? sentence.replace(/\.?$/, ".") : []))
+    .join(" ");
 }

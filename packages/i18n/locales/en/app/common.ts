@@ -22,6 +22,7 @@ export const common = {
   tasks_one: "{{count}} task",
   tasks_other: "{{count}} tasks",
   minutes: "{{count}} min",
+  timeExample: "Type a time such as {{example}}",
   tabs: {
     Week: "Week",
     Today: "Today",
@@ -35,21 +36,6 @@ export const common = {
 } as const;
 
 export const calendar = {
-  weekdays: ["Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday"],
-  months: [
-    "January",
-    "February",
-    "March",
-    "April",
-    "May",
-    "June",
-    "July",
-    "August",
-    "September",
-    "October",
-    "November",
-    "December",
-  ],
   today: "Today",
 } as const;
 

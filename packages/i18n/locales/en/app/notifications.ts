@@ -21,7 +21,7 @@ export const notifications = {
     endShift: "30 minutes before the end, if tasks remain",
     completion: "When a completed task has been counted",
     newTask: "When a task is assigned or reopened, or your shifts change",
-    weeklySummary: "Your points, on Sunday at 18:00",
+    weeklySummary: "Your points, on Sunday at {{time}}",
   },
   timeUnfinished: "Enter the hour and the minutes. Until then it stays at {{time}}.",
   notSaved: "“{{setting}}” wasn't saved. {{cause}}",

@@ -14,7 +14,7 @@ export const performance = {
     next: { week: "Next week", month: "Next month" },
   },
   since: "Since {{date}}",
-  nightUntilNoon: "Shown here until 12:00",
+  nightUntilNoon: "Shown here until {{time}}",
   rate: "Completion rate",
   rateSoFar: "Completion rate so far",
   points: "Points",
@@ -52,7 +52,7 @@ export const performance = {
     title: "How this is counted",
     rate: "The completion rate is the tasks completed, out of all the tasks of the period through today.",
     sum: "{{completed}} ÷ {{counted}} = {{rate}}",
-    open: "Today's open tasks already count, so the rate climbs as they are finished. A night's tasks count from 12:00 before it. Tasks planned for later days don't count yet, and a day without tasks changes nothing.",
+    open: "Today's open tasks already count, so the rate climbs as they are finished. A night's tasks count from {{time}} before it. Tasks planned for later days don't count yet, and a day without tasks changes nothing.",
     points:
       "A task earns its points when it is completed. Completing every task of a day adds a {{bonus}}-point bonus.",
     change:

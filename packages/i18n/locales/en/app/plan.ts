@@ -158,7 +158,6 @@ export const routines = {
     weekly: "Every {{days}}",
     everyWeeks: "Every {{count}} weeks on {{days}}",
     span: "{{first}} to {{last}}",
-    and: "{{others}} and {{last}}",
     monthly: "Monthly on day {{day}}",
     monthlyOrLast: "Monthly on day {{day}}, or the last day of a shorter month",
     from: "{{rule}}, from {{date}}",

@@ -12,6 +12,7 @@ export const profile = {
   openSettings: "Open settings",
   browserSettings: "Tap the icon beside this page's address to change its permissions.",
   totalPoints: "Total points",
+  clock: { label: "Clock", phone: "Same as phone", h12: "12-hour", h23: "24-hour" },
   level: "Level {{level}}",
   progress: "{{progress}} / {{size}}",
   toNextLevel: "{{points}} to level {{level}}",

@@ -5,7 +5,8 @@ import { type LocalDate, type LocalTime, toInstant } from "@shiftpoints/rules";
 import { useState } from "react";
 import { Keyboard, Platform } from "react-native";
 
-import { spokenDate, yearOf } from "../../../strings/format";
+import { clockTime, fullDate, shownClock } from "../../../strings/format";
+import { currentLanguage } from "../../../strings/i18n";
 import { useT } from "../../../strings/useT";
 import { usePalette } from "../../../theme/theme";
 import { Button } from "../control/Button";
@@ -49,12 +50,13 @@ function SystemPickerField({ shown, picker, onPick, ...field }: Props) {
     onValueChange: (_event: unknown, picked: Date) => onPick(picked),
   };
   const isDate = picker.mode === "date";
+  const is24Hour = shownClock() === "h23";
   const close = () => setIsOpen(false);
 
   function open() {
     Keyboard.dismiss();
     if (Platform.OS === "ios") setIsOpen(true);
-    else DateTimePickerAndroid.open({ ...options, is24Hour: true, firstDayOfWeek: MONDAY });
+    else DateTimePickerAndroid.open({ ...options, is24Hour, firstDayOfWeek: MONDAY });
   }
 
   return (
@@ -66,8 +68,8 @@ function SystemPickerField({ shown, picker, onPick, ...field }: Props) {
             {...options}
             testID="system-picker"
             display={isDate ? "inline" : "spinner"}
-            // Only the locale makes iOS count 24 hours and start weeks on Monday.
-            locale="en-GB"
+            // Only a region makes iOS start weeks on Monday, and count 24 hours or 12.
+            locale={`${currentLanguage()}-${isDate || is24Hour ? "GB" : "US"}`}
             accentColor={palette["accent-ink"]}
             style={{ alignSelf: "center" }}
           />
@@ -83,7 +85,7 @@ export function DateField({ value, onChange, min, max, ...field }: DateFieldProp
   return (
     <SystemPickerField
       {...field}
-      shown={`${spokenDate(value)} ${yearOf(value)}`}
+      shown={fullDate(value)}
       picker={{
         mode: "date",
         value: noonOnPhone(value),
@@ -99,7 +101,7 @@ export function TimeField({ value, onChange, ...field }: TimeFieldProps) {
   return (
     <SystemPickerField
       {...field}
-      shown={value}
+      shown={clockTime(value)}
       picker={{ mode: "time", value: timeInUtc(value), timeZoneName: "UTC" }}
       onPick={(picked) => onChange(toInstant(picked.getTime()).slice(11, 16))}
     />

@@ -1,24 +1,28 @@
-import { localDate } from "@shiftpoints/contract";
-import { useId } from "react";
+import { typedTime, withPlainDigits } from "@shiftpoints/contract";
+import { useId, useState } from "react";
 
-import { spokenDate } from "../../../strings/format";
+import { clockTime, shownClock, spokenDate } from "../../../strings/format";
 import { useT } from "../../../strings/useT";
 import type { DateFieldProps, TimeFieldProps } from "./DateTimeFields";
-import { Field, fieldBoxClass } from "./TextField";
+import { Field, fieldBoxClass, TextField } from "./TextField";
+import { isDate, isTime } from "./typedTimes";
 
-/** While a part of the value is missing, the browser reports "". */
-function BrowserField(props: DateFieldProps & { type: "date" | "time" }) {
-  const { label, hint, error, onChange, ...input } = props;
+/** While a part of the date is missing, the browser reports "". */
+export function DateField({ label, hint, error, onChange, ...input }: DateFieldProps) {
+  useT();
   const noteId = useId();
+  // Browsers write 01/06 for either of two days, so the hint says which.
+  const note = hint ?? (isDate(input.value) ? spokenDate(input.value) : undefined);
   return (
-    <Field label={label} hint={hint} error={error} noteId={noteId}>
+    <Field label={label} hint={note} error={error} noteId={noteId}>
       <input
         {...input}
+        type="date"
         aria-label={label}
         aria-invalid={Boolean(error)}
-        aria-describedby={error || hint ? noteId : undefined}
+        aria-describedby={error || note ? noteId : undefined}
         onChange={(event) => onChange(event.target.value)}
-        // The browser's own icon brings its margin, and "PM" needs the room.
+        // The browser's own icon brings its margin.
         style={{ paddingRight: 4 }}
         className={`w-full min-w-0 appearance-none font-regular text-base text-ink ${fieldBoxClass(error)}`}
       />
@@ -26,11 +30,40 @@ function BrowserField(props: DateFieldProps & { type: "date" | "time" }) {
   );
 }
 
-/** Browsers write 01/06 for either of two days, so the hint says which. */
-export function DateField({ hint, ...props }: DateFieldProps) {
-  useT();
-  const inWords = localDate.safeParse(props.value).success ? spokenDate(props.value) : undefined;
-  return <BrowserField type="date" hint={hint ?? inWords} {...props} />;
-}
+/** From someone who reads a 12-hour clock, a bare "5:00" could be either. "05:00" and "17:00" cannot. */
+const lacksHalfOfDay = (text: string) =>
+  shownClock() === "h12" && /^[1-9](\D?\d\d)?$/.test(withPlainDigits(text));
 
-export const TimeField = (props: TimeFieldProps) => <BrowserField type="time" {...props} />;
+/**
+ * Takes a time on either clock, and reports "" while its text is none. The browser's own time
+ * field would keep to the browser's clock, whichever the user has chosen.
+ */
+export function TimeField({ value, onChange, error, ...field }: TimeFieldProps) {
+  const t = useT();
+  const [typed, setTyped] = useState<{ text: string; value: string }>();
+  const tidy = isTime(value) ? clockTime(value) : "";
+  // What was typed gives way when the form sets another value.
+  const text = typed?.value === value ? typed.text : tidy;
+  const isUnreadable = text !== "" && tidy === "";
+  const example = clockTime("14:30");
+
+  function type(next: string) {
+    const time = lacksHalfOfDay(next) ? "" : (typedTime(next) ?? "");
+    setTyped({ text: next, value: time });
+    if (time !== value) onChange(time);
+  }
+
+  return (
+    <TextField
+      {...field}
+      value={text}
+      error={error && isUnreadable ? t("common.timeExample", { example }) : error}
+      onChangeText={type}
+      onBlur={() => !isUnreadable && setTyped(undefined)}
+      selectTextOnFocus
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+    />
+  );
+}

@@ -2,7 +2,7 @@ import { isWithinShifts, type LocalDate, shiftsOf, sumBy } from "@shiftpoints/ru
 import { useState } from "react";
 
 import { useToday } from "../../../hooks/SessionContext";
-import { dotted, shortDate } from "../../../strings/format";
+import { clockTime, dotted, shortDate } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
 import { useT } from "../../../strings/useT";
 import { View } from "../base/View";
@@ -69,7 +69,7 @@ export function ShareCard(share: Props) {
       </Text>
       {shown.length > 0 && (
         <Text variant="small">
-          {shown.map((task) => dotted(task.start, task.title)).join("\n")}
+          {shown.map((task) => dotted(clockTime(task.start), task.title)).join("\n")}
         </Text>
       )}
       {shown.length < tasks.length && (

@@ -1,16 +1,9 @@
 import type { LocalDate, Repeat, RoutineCalendar } from "@shiftpoints/rules";
 
-import { shortDate, weekdayName } from "../../../strings/format";
+import { listed, shortDate, weekdayName } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
 
 const SHORTEST_MONTH = 28;
-
-/** "Ana, Ben and Cleo". Hermes has no Intl.ListFormat. */
-export function listed(words: readonly string[]): string {
-  const last = words.at(-1) ?? "";
-  if (words.length < 2) return last;
-  return t("routines.rule.and", { others: words.slice(0, -1).join(", "), last });
-}
 
 function describeWeekdays(weekdays: readonly number[]): string {
   const [first, last] = [Math.min(...weekdays), Math.max(...weekdays)];

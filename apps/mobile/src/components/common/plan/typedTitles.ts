@@ -2,6 +2,7 @@ import { assignTaskRequest } from "@shiftpoints/contract";
 import { NIGHT_ENDS, startsInTurn, type TimedWork, titlesOfLines } from "@shiftpoints/rules";
 import * as z from "zod/mini";
 
+import { clockTime } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
 
 const SHOWN_OF_A_BAD_TITLE = 20;
@@ -38,7 +39,7 @@ export function inTurn<Task extends { durationMin: number }>(
 }
 
 export const doesNotFit = (overnight: boolean) =>
-  t("plan.doesNotFit", { end: overnight ? NIGHT_ENDS : t("plan.midnight") });
+  t("plan.doesNotFit", { end: overnight ? clockTime(NIGHT_ENDS) : t("plan.midnight") });
 
 /** The rule for a field of titles, one a line. It keeps the text as typed. */
 export const titleLines = (most: number) =>

@@ -3,7 +3,7 @@ import { addDays, daysBetween, type LocalDate, weekdayOf, weekStartOf } from "@s
 
 import { type Change, editedFields } from "../../../data/weeks/weekChanges";
 import type { Findings } from "../../../data/weeks/weekPull";
-import { shortDate, weekdayName } from "../../../strings/format";
+import { clockTime, shortDate, weekdayName } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
 import { describeDuty } from "../shift/describeShift";
 
@@ -62,6 +62,9 @@ function describeEdit(field: DetailField, was: Task, task: Task): string {
   if (field === "overnight") {
     return t(task.overnight ? "refresh.edit.overnight" : "refresh.edit.notOvernight");
   }
+  if (field === "start") {
+    return t("refresh.edit.start", { from: clockTime(was.start), to: clockTime(task.start) });
+  }
   const shown = field === "typeId" ? "typeName" : field;
   return t(`refresh.edit.${field}`, { from: was[shown], to: task[shown] });
 }
@@ -78,6 +81,6 @@ export function describeChange(change: Change, today: LocalDate) {
   const edits = editedFields(was, task).map((field) => describeEdit(field, was, task));
   return {
     title: task.title,
-    lines: [t(`refresh.change.${kind}`, { date, from, start: task.start }), ...edits],
+    lines: [t(`refresh.change.${kind}`, { date, from, start: clockTime(task.start) }), ...edits],
   };
 }

@@ -1,16 +1,20 @@
 import type { RotaDay } from "@shiftpoints/contract";
-import { type ShiftHours, shiftsOf } from "@shiftpoints/rules";
+import { type LocalTime, type ShiftHours, shiftsOf } from "@shiftpoints/rules";
 
-import { dotted } from "../../../strings/format";
+import { clockHour, clockTime, dotted } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
 
 /** "10:00–14:00, 17:00–22:00" */
 export const hoursText = (shifts: readonly ShiftHours[]): string =>
-  shifts.map(({ start, end }) => `${start}–${end}`).join(", ");
+  shifts.map(({ start, end }) => `${clockTime(start)}–${clockTime(end)}`).join(", ");
 
-/** The same for a narrow column: one time a line, and a dot between two shifts. */
+/** A seventh of a small phone has room for "9 AM", but "9:30 AM" needs two lines. */
+const narrowTime = (time: LocalTime) =>
+  time.endsWith(":00") ? clockHour(time).replace(/\s/, " ") : clockTime(time).replace(/\s/, "\n");
+
+/** The hours for a narrow column: one time a line, and a dot between two shifts. */
 export const stackedHoursText = (shifts: readonly ShiftHours[]): string =>
-  shifts.map(({ start, end }) => `${start}\n${end}`).join("\n·\n");
+  shifts.map(({ start, end }) => `${narrowTime(start)}\n${narrowTime(end)}`).join("\n·\n");
 
 /** "09:00–17:00", "Away", "Off", or for someone who works without a rota "No shifts set". */
 export function dutyText(day: Pick<RotaDay, "shift" | "shifts" | "away" | "available">) {

@@ -1,5 +1,6 @@
 import { type Duty, isOvernight, type ShiftHours, shiftsOf } from "@shiftpoints/rules";
 
+import { clockHours } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
 import { hoursText } from "./describeRotaDay";
 
@@ -7,8 +8,7 @@ export function describeShifts(shifts: readonly ShiftHours[]): string {
   const [shift] = shifts;
   if (!shift) return t("day.dayOff");
   if (shifts.length > 1) return t("rota.shifts", { hours: hoursText(shifts) });
-  const { start, end } = shift;
-  return t(isOvernight(shift) ? "day.overnightShift" : "day.shift", { start, end });
+  return t(isOvernight(shift) ? "day.overnightShift" : "day.shift", clockHours(shift));
 }
 
 export const describeDuty = (duty: Duty): string =>

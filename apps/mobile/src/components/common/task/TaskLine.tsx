@@ -7,7 +7,7 @@ import { memo } from "react";
 import { useStore } from "zustand";
 
 import { useWorkspace } from "../../../hooks/SessionContext";
-import { dotted } from "../../../strings/format";
+import { clockTime, dotted } from "../../../strings/format";
 import { useT } from "../../../strings/useT";
 import { Icon } from "../base/Icon";
 import { Pressable } from "../base/Pressable";
@@ -61,6 +61,9 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
   const { mark, flags, isHeldUp, isOverdue, canComplete } = useTaskFacts(task);
   const isStacked = useLargeText();
   const besideTime = useTextScale() > 1 ? "pl-20" : "pl-16";
+  // The margin has no room for "PM" beside the digits, and must be tall enough for it below them.
+  const [digits, halfOfDay] = clockTime(time).split(/\s/);
+  const height = halfOfDay && aside?.includes("\n") ? "min-h-20" : "min-h-0";
 
   const markLabel = mark && t(`task.mark.${mark}`);
   const size = [
@@ -70,7 +73,7 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
   const spoken = [
     task.title,
     aside,
-    time,
+    clockTime(time),
     isOverdue && t("task.late"),
     task.typeName,
     ...size,
@@ -99,7 +102,7 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
         role="button"
         aria-label={spoken.filter(Boolean).join(", ")}
         onPress={() => navigation.navigate("Task", { id: task.id })}
-        className={`relative flex-1 flex-row flex-wrap items-center gap-x-2 py-2 active:opacity-60 ${canComplete ? "pr-0" : "pr-3"} ${isStacked ? "pl-3" : besideTime}`}
+        className={`relative flex-1 flex-row flex-wrap items-center gap-x-2 py-2 active:opacity-60 ${height} ${canComplete ? "pr-0" : "pr-3"} ${isStacked ? "pl-3" : besideTime}`}
       >
         {/* In the order in which it is spoken; the time and a chip are then moved aside. */}
         <Text variant="strong" className={`w-full ${hasCorner ? besideCorner : "pr-0"}`}>
@@ -111,7 +114,16 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
               {aside}
             </Text>
           ) : null}
-          <Text variant="strong">{time}</Text>
+          {halfOfDay ? (
+            <View>
+              <Text variant="strong">{digits}</Text>
+              <Text variant="caption" tone="muted" className="-mt-1.5">
+                {halfOfDay}
+              </Text>
+            </View>
+          ) : (
+            <Text variant="strong">{digits}</Text>
+          )}
         </View>
         {isOverdue && (
           <Chip label={t("task.late")} tone="danger" className={hidesStatus ? corner : ""} />

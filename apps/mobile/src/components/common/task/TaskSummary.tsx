@@ -4,7 +4,7 @@ import { startDateOf } from "@shiftpoints/rules";
 import type { ReactNode } from "react";
 
 import { usePresent } from "../../../hooks/SessionContext";
-import { deadlineInWords, shortDate } from "../../../strings/format";
+import { clockTime, deadlineInWords, shortDate } from "../../../strings/format";
 import { useT } from "../../../strings/useT";
 import { View } from "../base/View";
 import { Chip } from "../control/Chip";
@@ -46,7 +46,9 @@ export function TaskSummary({ task }: { task: ShownTask }) {
           {task.description}
         </Text>
       ) : null}
-      <Fact label={t("task.start")}>{`${shortDate(startDateOf(task), today)}, ${task.start}`}</Fact>
+      <Fact
+        label={t("task.start")}
+      >{`${shortDate(startDateOf(task), today)}, ${clockTime(task.start)}`}</Fact>
       {task.overnight && (
         <>
           <Fact label={t("task.night")}>

@@ -1,7 +1,14 @@
 import type { Bucket, PeriodStats } from "@shiftpoints/rules";
 import { maxBy, minBy } from "es-toolkit/array";
 
-import { dateRange, dotted, percent, shortDate, shortMonth, yearOf } from "../../../strings/format";
+import {
+  clockTime,
+  dateRange,
+  dotted,
+  monthAndYear,
+  percent,
+  shortDate,
+} from "../../../strings/format";
 import { t } from "../../../strings/i18n";
 import type { Plot, Values } from "./plot";
 import { endOfHour } from "./timeAxis";
@@ -11,11 +18,11 @@ export function bucketName({ bucketUnit, series, today }: PeriodStats, bucket: B
   if (bucket.hour !== undefined) {
     return bucket === series.at(-1)
       ? t("performance.chart.now")
-      : t("performance.chart.by", { time: endOfHour(bucket.hour) });
+      : t("performance.chart.by", { time: clockTime(endOfHour(bucket.hour)) });
   }
   if (bucketUnit === "day") return shortDate(bucket.from, today);
   if (bucketUnit === "week") return dateRange(bucket, today);
-  return `${shortMonth(bucket.from)} ${yearOf(bucket.from)}`;
+  return monthAndYear(bucket.from);
 }
 
 /** "67% · 2 of 3 done · 40 points" */

@@ -6,7 +6,7 @@ import {
   type Rate,
 } from "@shiftpoints/rules";
 
-import { percent } from "../../../strings/format";
+import { figure, percent } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
 import type { ColorName } from "../../../theme/theme";
 
@@ -119,7 +119,7 @@ export function pointsPlot(stats: PeriodStats): Plot {
     formatTick: (points) =>
       top >= 10_000 && points > 0
         ? t("performance.chart.thousands", { count: points / 1000 })
-        : String(points),
+        : figure(points),
     previous: previousLine(stats, "points"),
     average: null,
     overall: null,

@@ -1,6 +1,6 @@
 import { type Bucket, type PeriodStats, weekdayOf } from "@shiftpoints/rules";
 
-import { dayAndMonth, shortMonth, shortWeekday, yearOf } from "../../../strings/format";
+import { clockHour, dayAndMonth, shortMonth, shortWeekday, yearOf } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
 
 type Timeline = Pick<PeriodStats, "period" | "bucketUnit" | "series">;
@@ -44,7 +44,8 @@ const LABELLINGS: Record<Timeline["bucketUnit"], Labelling> = {
     room: 44,
     steps: [1, 2, 3, 4, 6],
     ordinal: ({ hour = 0 }) => hour + 1,
-    label: ({ hour = 0 }, isLast) => (isLast ? t("performance.chart.now") : endOfHour(hour)),
+    label: ({ hour = 0 }, isLast) =>
+      isLast ? t("performance.chart.now") : clockHour(endOfHour(hour)),
   },
   day: byDate,
   week: byDate,

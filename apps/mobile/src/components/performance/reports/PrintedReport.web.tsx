@@ -1,13 +1,13 @@
 import { useIsFocused } from "@react-navigation/native";
 import { createPortal } from "react-dom";
 
-import { dotted } from "../../../strings/format";
+import { dotted, figure } from "../../../strings/format";
 import { useT } from "../../../strings/useT";
 import { COLUMNS, cellOf, nameOf } from "./describeReport";
 import type { PrintedReportProps } from "./PrintedReport";
 import { TITLE_LISTS } from "./ReportDetails";
 
-function Table({ headings, rows }: { headings: string[]; rows: (string | number)[][] }) {
+function Table({ headings, rows }: { headings: string[]; rows: string[][] }) {
   if (rows.length === 0) return null;
   return (
     <table>
@@ -60,13 +60,16 @@ export function PrintedReport({ report, title, lines }: PrintedReportProps) {
       />
       <Table
         headings={[t("performance.types.title"), ...headingsOf("completed", "missed", "open")]}
-        rows={byType.map(({ name, completed, missed, open }) => [name, completed, missed, open])}
+        rows={byType.map(({ name, completed, missed, open }) => [
+          name,
+          ...[completed, missed, open].map(figure),
+        ])}
       />
       {TITLE_LISTS.map((list) => (
         <Table
           key={list}
           headings={[t(`reports.${list}`), t("reports.times")]}
-          rows={report[list].map((each) => [each.title, each.count])}
+          rows={report[list].map((each) => [each.title, figure(each.count)])}
         />
       ))}
     </article>,

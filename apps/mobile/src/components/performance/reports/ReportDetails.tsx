@@ -1,5 +1,6 @@
 import type { TeamReport } from "@shiftpoints/contract";
 
+import { figure } from "../../../strings/format";
 import { useT } from "../../../strings/useT";
 import { View } from "../../common/base/View";
 import { Card } from "../../common/layout/Card";
@@ -27,7 +28,7 @@ export function ReportDetails({ report }: { report: TeamReport }) {
           {report[list].map(({ title, count }) => (
             <View key={title} accessible className="flex-row justify-between gap-3">
               <Text className="min-w-0 shrink">{title}</Text>
-              <Text variant="strong">{count}</Text>
+              <Text variant="strong">{figure(count)}</Text>
             </View>
           ))}
         </Card>

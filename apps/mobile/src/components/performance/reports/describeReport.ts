@@ -1,6 +1,6 @@
 import type { ReportFigures, TeamReport } from "@shiftpoints/contract";
 
-import { dotted, percent } from "../../../strings/format";
+import { dotted, figure, percent } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
 import { personName } from "../../../strings/personName";
 
@@ -19,8 +19,8 @@ export const COLUMNS = [
 ] as const;
 
 export function cellOf(figures: ReportFigures, column: (typeof COLUMNS)[number]): string {
-  if (column === "totalPoints") return String(figures.taskPoints + figures.bonusPoints);
-  return column === "completionRate" ? percent(figures[column]) : String(figures[column]);
+  if (column === "totalPoints") return figure(figures.taskPoints + figures.bonusPoints);
+  return column === "completionRate" ? percent(figures[column]) : figure(figures[column]);
 }
 
 export const nameOf = (member: ReportMember): string =>

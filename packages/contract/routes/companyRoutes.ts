@@ -28,8 +28,8 @@ export const companyRoutes = {
     status: 201,
     answer: joinedSchema,
     refusals: {
-      ...ALREADY_MEMBER,
       403: "companies_closed",
+      409: "already_member, or credentials_needed: the caller lacks an address or a password",
       429: "The server has had its day's new companies",
     },
   },

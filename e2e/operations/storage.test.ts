@@ -122,6 +122,36 @@ test.for(DATABASES)(
   },
 );
 
+test("a restore brings back neither an ended sign-in link nor the stranger whom one shut out", async () => {
+  const { env } = await onSharedPostgres();
+  const before = await open(env);
+  const maria = await before.createCompany();
+  const people = [..."ABCD"].map((displayName) => ({ displayName }));
+  const { members } = await before.ok(maria, "POST /team/batch", { people });
+  const [robbed, replaced, settled] = members;
+  const linkFor = ({ userId }) => before.ok(maria, `POST /team/${userId}/sign-in-link`);
+  const use = (link) => before.ok(null, "POST /auth/link", link);
+  const his = { email: "stranger@example.com", password: PASSWORD };
+  const hers = { email: "settled@example.com", password: PASSWORD };
+  const stranger = await use(await linkFor(robbed));
+  await before.ok(stranger, "PATCH /me", his);
+  const links = await Promise.all(members.map(linkFor));
+  const file = await backupOf(env);
+
+  await use(links[0]);
+  await linkFor(replaced);
+  await before.ok(await use(links[2]), "PATCH /me", hers);
+  await before.close();
+
+  const after = await restoreAnHourLater(file, env);
+  const statuses = await Promise.all(links.map((link) => after.status(null, "POST /auth/link", link)));
+  expect(statuses).toEqual([400, 400, 400, 200]);
+  expect(await after.status(stranger, "GET /me")).toBe(401);
+  expect(await after.signIn(his)).toBe(401);
+  expect((await after.ok(maria, "GET /team")).members[0].email).toBeNull();
+  expect((await after.ok(null, "POST /auth/sign-in", hers)).user.id).toBe(settled.userId);
+});
+
 test("a company whose only manager joined after the backup still has her", async () => {
   const { env } = await onSharedPostgres();
   const before = await open(env);

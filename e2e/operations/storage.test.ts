@@ -144,7 +144,9 @@ test("a restore brings back neither an ended sign-in link nor the stranger whom 
   await before.close();
 
   const after = await restoreAnHourLater(file, env);
-  const statuses = await Promise.all(links.map((link) => after.status(null, "POST /auth/link", link)));
+  const statuses = await Promise.all(
+    links.map((link) => after.status(null, "POST /auth/link", link)),
+  );
   expect(statuses).toEqual([400, 400, 400, 200]);
   expect(await after.status(stranger, "GET /me")).toBe(401);
   expect(await after.signIn(his)).toBe(401);

@@ -21,7 +21,8 @@ const tryMakingLink = (id = userId) => tried(maria, `POST /team/${id}/sign-in-li
 const tryLink = ({ token }) => tried(null, "POST /auth/link", { token });
 const signIn = async () => api.ok(null, "POST /auth/link", await makeLink());
 const change = (body) => tried(maria, `PATCH /team/${userId}`, body);
-const onTeam = async () => (await api.ok(maria, "GET /team")).members.find((member) => member.userId === userId);
+const onTeam = async () =>
+  (await api.ok(maria, "GET /team")).members.find((member) => member.userId === userId);
 
 /** A backend on which something else happens after a request's first checks, and before its save. */
 function overtakenBy(happen) {
@@ -32,8 +33,18 @@ function overtakenBy(happen) {
 describe("a sign-in link", () => {
   test("can be looked at freely, and signs her in once", async () => {
     const link = await makeLink();
-    expect(link).toMatchObject({ url: `https://shiftpoints.example.com/app/link?token=${link.token}`, expiresAt: "2027-01-13T09:00:00.000Z", language: "es" });
-    expect(await api.ok(null, "POST /auth/link/check", link)).toEqual({ userId, displayName: "Rosa", companyName: "Hotel Demo", language: "es", clearsCredentials: false });
+    expect(link).toMatchObject({
+      url: `https://shiftpoints.example.com/app/link?token=${link.token}`,
+      expiresAt: "2027-01-13T09:00:00.000Z",
+      language: "es",
+    });
+    expect(await api.ok(null, "POST /auth/link/check", link)).toEqual({
+      userId,
+      displayName: "Rosa",
+      companyName: "Hotel Demo",
+      language: "es",
+      clearsCredentials: false,
+    });
     expect(await onTeam()).toMatchObject({ awaitsSignIn: true });
 
     const rosa = await api.ok(null, "POST /auth/link", link);
@@ -80,8 +91,14 @@ describe("a sign-in link", () => {
     await makeLink();
 
     expect((await onTeam()).lastSignInLink).toEqual({ madeBy: "Maria", at: START });
-    expect(api.mail).toMatchObject([{ to: CREDENTIALS.email, text: expect.stringContaining("Maria") }]);
-    const { signInLinksMade, resetLinksMade } = await api.ok(null, "POST /auth/sign-in", CREDENTIALS);
+    expect(api.mail).toMatchObject([
+      { to: CREDENTIALS.email, text: expect.stringContaining("Maria") },
+    ]);
+    const { signInLinksMade, resetLinksMade } = await api.ok(
+      null,
+      "POST /auth/sign-in",
+      CREDENTIALS,
+    );
     expect(signInLinksMade).toEqual([{ madeBy: "Maria", date: "2027-01-06" }]);
     expect(resetLinksMade).toBeUndefined();
   });
@@ -89,7 +106,11 @@ describe("a sign-in link", () => {
   test("shuts out a stranger who scanned her slip, whatever he set up", async () => {
     const stranger = await signIn();
     await api.ok(stranger, "PATCH /me", CREDENTIALS);
-    await api.ok(stranger, "PUT /devices", { installationId: "his", platform: "web", pushHandle: "h" });
+    await api.ok(stranger, "PUT /devices", {
+      installationId: "his",
+      platform: "web",
+      pushHandle: "h",
+    });
     const link = await makeLink();
     const newPassword = "three other words";
     await api.ok(stranger, "POST /me/password", { password: PASSWORD, newPassword });
@@ -100,7 +121,9 @@ describe("a sign-in link", () => {
     expect((await api.ok(null, "POST /auth/link", link)).user.email).toBeNull();
 
     expect(await tried(stranger, "GET /me")).toBe("401 unauthorized");
-    expect(await tried(null, "POST /auth/sign-in", { ...CREDENTIALS, password: newPassword })).toBe("401 wrong_credentials");
+    expect(await tried(null, "POST /auth/sign-in", { ...CREDENTIALS, password: newPassword })).toBe(
+      "401 wrong_credentials",
+    );
     expect(await tried(null, "POST /auth/reset/check", { token })).toBe(ENDED);
     expect(await api.rows("select from devices")).toEqual([]);
   });
@@ -191,15 +214,22 @@ describe("someone without a password", () => {
       const { body } = await api.call(rosa, "PATCH /me", { ...CREDENTIALS, password });
       expect(body.error.fields).toHaveProperty("password");
     }
-    expect(await tried(rosa, "PATCH /me", { email: maria.email, password: "three other words" })).toBe("409 email_taken");
+    expect(
+      await tried(rosa, "PATCH /me", { email: maria.email, password: "three other words" }),
+    ).toBe("409 email_taken");
 
     await api.ok(rosa, "PATCH /me", CREDENTIALS);
     await api.ok(rosa, "PATCH /me", CREDENTIALS);
 
     expect(await tried(null, "POST /auth/sign-in", CREDENTIALS)).toBe("200");
-    expect(await tried(rosa, "PATCH /me", { ...CREDENTIALS, password: "three other words" })).toBe("400 wrong_password");
+    expect(await tried(rosa, "PATCH /me", { ...CREDENTIALS, password: "three other words" })).toBe(
+      "400 wrong_password",
+    );
     for (const route of ["PATCH /me", "POST /me/password", "DELETE /me"]) {
-      const { body } = await api.call(rosa, route, { email: "new@example.com", newPassword: PASSWORD });
+      const { body } = await api.call(rosa, route, {
+        email: "new@example.com",
+        newPassword: PASSWORD,
+      });
       expect(body.error.fields, route).toHaveProperty("password");
     }
   });
@@ -208,7 +238,9 @@ describe("someone without a password", () => {
     const rosa = await signIn();
     expect(await tried(maria, `POST /team/${userId}/reset-link`)).toBe("403 reset_not_allowed");
     await api.ok(rosa, "POST /me/leave");
-    expect(await tried(rosa, "POST /companies", { name: "Inn", timeZone: "UTC" })).toBe("409 credentials_needed");
+    expect(await tried(rosa, "POST /companies", { name: "Inn", timeZone: "UTC" })).toBe(
+      "409 credentials_needed",
+    );
     await change({ active: true });
     expect(await change({ role: "manager" })).toBe("409 credentials_needed");
 

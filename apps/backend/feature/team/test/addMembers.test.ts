@@ -13,16 +13,37 @@ beforeEach(async () => {
   maria = await api.createCompany();
 });
 
-const named = (...names) => ({ people: names.map((displayName) => ({ id: randomUUID(), displayName })) });
-const teamNames = async () => (await api.ok(maria, "GET /team")).members.map(({ displayName }) => displayName);
+const named = (...names) => ({
+  people: names.map((displayName) => ({ id: randomUUID(), displayName })),
+});
+const teamNames = async () =>
+  (await api.ok(maria, "GET /team")).members.map(({ displayName }) => displayName);
 
 test("someone added by name can be planned for at once, and is listed without an address", async () => {
   const rosa = await api.ok(maria, "POST /team", { displayName: " Rosa ", language: "es" });
   const { userId } = rosa;
-  expect(rosa).toMatchObject({ displayName: "Rosa", email: null, language: "es", role: "employee", awaitsSignIn: true, canGetLink: true, lacksCredentials: true });
+  expect(rosa).toMatchObject({
+    displayName: "Rosa",
+    email: null,
+    language: "es",
+    role: "employee",
+    awaitsSignIn: true,
+    canGetLink: true,
+    lacksCredentials: true,
+  });
 
-  await api.ok(maria, "PUT /shifts", { userId, shifts: [{ weekday: 3, start: "08:00", end: "16:00" }] });
-  await api.ok(maria, "POST /routines", { name: "Floor 1", assigneeIds: [userId], mode: "first", repeat: { weekdays: [3] }, from: "2027-01-06", items: [api.taskFor(maria, rosa)] });
+  await api.ok(maria, "PUT /shifts", {
+    userId,
+    shifts: [{ weekday: 3, start: "08:00", end: "16:00" }],
+  });
+  await api.ok(maria, "POST /routines", {
+    name: "Floor 1",
+    assigneeIds: [userId],
+    mode: "first",
+    repeat: { weekdays: [3] },
+    from: "2027-01-06",
+    items: [api.taskFor(maria, rosa)],
+  });
 
   expect((await api.ok(maria, `GET /days/2027-01-06?userId=${userId}`)).tasks).toHaveLength(1);
   for (const path of ["/team", "/board", `/reports/team?${TODAY}`]) {
@@ -66,8 +87,12 @@ test("a list with a bad name, a taken id or too many people adds nobody", async 
 });
 
 test("each company adds only so many a day, and a repeat does not count", async () => {
-  const strict = await createTestBackend({ database: api.database, dailyLimits: { signUps: 3, newCompanies: 1 } });
-  const add = async (body, manager = maria) => outcome(await strict.call(manager, "POST /team/batch", body));
+  const strict = await createTestBackend({
+    database: api.database,
+    dailyLimits: { signUps: 3, newCompanies: 1 },
+  });
+  const add = async (body, manager = maria) =>
+    outcome(await strict.call(manager, "POST /team/batch", body));
   const two = named("Ana", "Ben");
 
   expect([await add(two), await add(two)]).toEqual(["201", "201"]);
@@ -84,18 +109,25 @@ test("nobody is added to a company that has just closed", async () => {
   }
   const slow = await createTestBackend({ database: { ...api.database, transaction } });
 
-  expect(outcome(await slow.call(maria, "POST /team", { displayName: "Rosa" }))).toBe("403 manager_only");
+  expect(outcome(await slow.call(maria, "POST /team", { displayName: "Rosa" }))).toBe(
+    "403 manager_only",
+  );
   expect(await api.rows("select from memberships where active")).toEqual([]);
 });
 
 test.each(["csv", "xlsx"])("the %s export imports back to the right namesakes", async (format) => {
   const withId = (end) => ({ id: `00000000-0000-4000-8000-00000000${end}`, displayName: "Ana" });
-  const { members } = await api.ok(maria, "POST /team/batch", { people: [withId("3f9a"), withId("77b0"), { displayName: "=Rosa" }] });
+  const { members } = await api.ok(maria, "POST /team/batch", {
+    people: [withId("3f9a"), withId("77b0"), { displayName: "=Rosa" }],
+  });
   const people = [...members, await api.hire(maria, "Ana")];
   const ids = [];
-  for (const person of people) ids.push((await api.assign(maria, person, { title: person.userId })).id);
+  for (const person of people)
+    ids.push((await api.assign(maria, person, { title: person.userId })).id);
   const file = await api.ok(maria, `GET /reports/tasks.${format}?${TODAY}`);
-  expect(JSON.stringify(await api.ok(maria, `GET /tasks/${ids[0]}/history`))).toContain("Ana (#3f9a)");
+  expect(JSON.stringify(await api.ok(maria, `GET /tasks/${ids[0]}/history`))).toContain(
+    "Ana (#3f9a)",
+  );
   expect(await api.ok(maria, "POST /tasks/import", file)).toMatchObject({ tasks: [], errors: [] });
 
   await api.ok(maria, "POST /tasks/batch/delete", { ids });
@@ -108,6 +140,9 @@ test.each(["csv", "xlsx"])("the %s export imports back to the right namesakes", 
   expect(tasks).toHaveLength(4);
   for (const { title, assigneeId } of tasks) expect(assigneeId).toBe(title);
 
-  const byNameAlone = "assignee,title,date,start,minutes,points,type\nAna,Hall,2027-01-06,9:00,30,5,General";
-  expect((await api.ok(maria, "POST /tasks/import", byNameAlone)).errors).toMatchObject([{ column: "assignee" }]);
+  const byNameAlone =
+    "assignee,title,date,start,minutes,points,type\nAna,Hall,2027-01-06,9:00,30,5,General";
+  expect((await api.ok(maria, "POST /tasks/import", byNameAlone)).errors).toMatchObject([
+    { column: "assignee" },
+  ]);
 });

@@ -1,4 +1,4 @@
-import { type CompanyId, INVISIBLE_MARKS, type UserId } from "@shiftpoints/contract";
+import { type CompanyId, INVISIBLE_MARKS, type Language, type UserId } from "@shiftpoints/contract";
 import { sql } from "drizzle-orm";
 import { bigint, index, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 

@@ -40,6 +40,7 @@ test("Today shows who left, and a removal warns of a successor who is away", asy
     .poll(async () => (await server.ok(maria, `GET /tasks/${task.id}`)).assigneeId)
     .toBe(ben.userId);
   await app.text(/^Departures/).waitFor({ state: "hidden" });
+  await app.text(/^Cleo left on/).waitFor();
 
   await app.openTab("Team");
   await app.control(/^Cleo, Left/).waitFor();

@@ -87,6 +87,13 @@ export const boardSchema = z.object({
         "On today's board: what a member's going excused, until it is handed on or dismissed. Flagged tasks are in `flagged`.",
       ),
     ),
+  recentlyLeft: z
+    .optional(z.array(z.pick(departureSchema, { userId: true, displayName: true, at: true })))
+    .check(
+      z.describe(
+        "Who left by her own act on this date or the two before, and is not back. Always sent.",
+      ),
+    ),
   missed: tasks.check(z.describe("Those of a past date, and on today's board yesterday's.")),
 });
 export type Board = z.infer<typeof boardSchema>;

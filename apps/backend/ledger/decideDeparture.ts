@@ -1,5 +1,6 @@
 import type { TaskId } from "@shiftpoints/contract";
 import {
+  type Instant,
   isItsDayOver,
   isPastDeadline,
   type Present,
@@ -25,21 +26,31 @@ export function decideRelease(ledger: Ledger, taskId: TaskId, hasLeft: boolean):
 }
 
 /** What was open when she left by her own act returns as missed, so that leaving mends no rate. */
-function returnsWithHer(task: LedgerTask, present: Present) {
-  if (!task.excuse?.departure) return false;
-  if (!isPastDeadline(task, present)) return true;
-  const then = presentAt(Date.parse(task.excuse.at), present.zone);
-  return task.excuse.departure.hasLeft && taskState(task, then) === "open";
+function returnsWithHer(task: LedgerTask, leftAt: Instant | null, present: Present) {
+  const { excuse, unassigned } = task;
+  const isStillDue = !isPastDeadline(task, present);
+  const wasOpenAt = (at: Instant) =>
+    taskState(task, presentAt(Date.parse(at), present.zone)) === "open";
+  if (excuse?.departure) return isStillDue || (excuse.departure.hasLeft && wasOpenAt(excuse.at));
+
+  // While an unassigned task is still due, its routine says who gets it.
+  if (excuse || !unassigned || unassigned === "withdrawn" || isStillDue) return false;
+  const heldUntil = task.heldUntil?.[task.assigneeId];
+  return Boolean(leftAt && heldUntil && heldUntil >= leftAt && wasOpenAt(leftAt));
 }
 
-/** Takes a departure's excuses back. Unlike a reopening, it gives no task more time. */
-export function decideReturn(ledger: Ledger, taskIds: TaskId[]): TaskChange[] {
+/** Gives back what a departure took. Unlike a reopening, it gives no task more time. */
+export function decideReturn(
+  ledger: Ledger,
+  taskIds: TaskId[],
+  leftAt: Instant | null,
+): TaskChange[] {
   const room = createDayRoom(ledger);
   return taskIds.flatMap((taskId): TaskChange[] => {
     const before = existingTask(ledger, taskId);
-    if (!returnsWithHer(before, ledger.present) || !room.fits(before)) return [];
+    if (!returnsWithHer(before, leftAt, ledger.present) || !room.fits(before)) return [];
     room.take(before);
-    const task = { ...before, excuse: null };
+    const task = { ...before, excuse: null, unassigned: null };
     return [{ taskId, task, event: { kind: "reopened", details: { departure: "returned" } } }];
   });
 }

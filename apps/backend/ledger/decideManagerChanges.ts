@@ -247,18 +247,22 @@ export function decideReopening(
   return [{ taskId, task, event, push }];
 }
 
-/** No change if the task is excused already. Its deadline stays, for work that is on its way. */
+/**
+ * No change if a manager has excused the task already. A departure's excuse is replaced, since that
+ * one ends with her return. The deadline stays, for work that is on its way.
+ */
 export function decideExcuse(ledger: Ledger, taskId: TaskId, request: ExcuseRequest): TaskChange[] {
   const { present } = ledger;
   const before = existingTask(ledger, taskId);
   const reason = request.reason || null;
   // An excuse whose answer was lost is sent again, with the same reason.
   if (before.excuse?.reason !== reason) checkSeen(before, request, present);
-  if (before.excuse) return [];
+  if (before.excuse && !before.excuse.departure) return [];
   checkNotCompleted(before, present);
   checkNotWithdrawn(before);
 
-  const task = { ...before, flag: null, excuse: { reason, at: toInstant(present.now) } };
+  const at = before.excuse?.at ?? toInstant(present.now);
+  const task = { ...before, flag: null, excuse: { reason, at } };
   return [{ taskId, task, event: { kind: "excused", note: reason } }];
 }
 

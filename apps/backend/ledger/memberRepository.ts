@@ -1,9 +1,10 @@
 import type { CompanyId, UserId } from "@shiftpoints/contract";
 import { memberships } from "@shiftpoints/infra/schema";
+import type { Instant } from "@shiftpoints/rules";
 import { and, eq, type Placeholder, sql } from "drizzle-orm";
 
-import { prepared, type Queryable, type Slot } from "../infra/database/database";
-import type { Author } from "../lib/caller";
+import { onlyRow, prepared, type Queryable, type Slot } from "../infra/database/database";
+import type { Author, MemberKey } from "../lib/caller";
 
 export const isMember = (companyId: CompanyId | Placeholder, userId: UserId | Placeholder) =>
   and(eq(memberships.companyId, companyId), eq(memberships.userId, userId));
@@ -65,7 +66,20 @@ const IDENTITY_AT_DEPARTURE = {
   formerEmail: sql`(select email from users where users.id = memberships.user_id)`,
 };
 
-export async function updateMember(tx: Queryable, before: LockedMember, after: LockedMember) {
+/** When a member last went, if that was by her own act. */
+export async function readLeftAt(db: Queryable, { companyId, userId }: MemberKey) {
+  const { leftAt } = memberships;
+  const found = await db.select({ leftAt }).from(memberships).where(isMember(companyId, userId));
+  return onlyRow(found).leftAt;
+}
+
+export async function updateMember(
+  tx: Queryable,
+  before: LockedMember,
+  after: LockedMember,
+  now: Instant,
+) {
+  const departure = { ...IDENTITY_AT_DEPARTURE, leftAt: after.hasLeft ? now : null };
   const isRemoved = before.active && !after.active && !after.hasLeft;
   const newestInvite = sql`(select coalesce(max(serial), 0) from invite_codes)`;
   await tx
@@ -77,7 +91,7 @@ export async function updateMember(tx: Queryable, before: LockedMember, after: L
       barredThroughInvite: isRemoved ? newestInvite : undefined,
       wasManager: before.role === "manager" ? true : undefined,
       ...(after.active && NO_FORMER_IDENTITY),
-      ...(before.active && !after.active && IDENTITY_AT_DEPARTURE),
+      ...(before.active && !after.active && departure),
     })
     .where(eq(memberships.id, before.id));
 }

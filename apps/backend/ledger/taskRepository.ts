@@ -1,6 +1,6 @@
 import type { CompanyId, Task, TaskId, TaskType, UserId } from "@shiftpoints/contract";
 import { memberships, users } from "@shiftpoints/infra/schema";
-import { compareText, type Present } from "@shiftpoints/rules";
+import { compareText, type LocalDate, type Present } from "@shiftpoints/rules";
 import { eq, sql } from "drizzle-orm";
 
 import { onlyRow, prepared, type Queryable, type Slot } from "../infra/database/database";
@@ -93,6 +93,21 @@ export async function readOpenTasks(
 export async function readReleasedTasks(db: Queryable, { companyId, userId }: MemberKey) {
   const member = await db
     .select({ tasks: storedTasks(isExcusedByDeparture) })
+    .from(memberships)
+    .where(isMember(companyId, userId))
+    .then(onlyRow);
+  return member.tasks;
+}
+
+/** The unassigned tasks that are filed under a member, of a date and the night before it. */
+export async function readUnassignedAround(
+  db: Queryable,
+  { companyId, userId }: MemberKey,
+  date: LocalDate,
+) {
+  const isWanted = sql`t.unassigned is not null and t.date between ${date}::date - 1 and ${date}::date`;
+  const member = await db
+    .select({ tasks: filedTasks(isWanted) })
     .from(memberships)
     .where(isMember(companyId, userId))
     .then(onlyRow);

@@ -1,11 +1,11 @@
 import type { DetailField, RoutineItem, UserId } from "@shiftpoints/contract";
 import type { RoutineCover, RoutineTerms, Unassigned } from "@shiftpoints/infra/schema";
-import { hasShiftEnded, type LocalDate, type Present } from "@shiftpoints/rules";
+import type { LocalDate, Present } from "@shiftpoints/rules";
 import { sortBy } from "es-toolkit/array";
 
 import { listOwnerOf } from "../ledger/ledgerRows";
 import type { StoredTask } from "../ledger/taskView";
-import { type Staff, seatsOf } from "./staff";
+import { hasGoneHome, type Staff, seatsOf } from "./staff";
 
 /** One copy of an item as it should be, with the stored task that stands for it, if there is one. */
 export type Wanted = {
@@ -33,17 +33,23 @@ type Copies = {
 const isWithdrawn = (task: StoredTask) => task.unassigned === "withdrawn";
 
 /**
- * Nobody is handed a miss after she has gone home, unless she has the task, had it last, or still
- * had it when her shift ended.
+ * Nobody is handed a miss after she has gone home, unless a manager has called her in, or she has
+ * the task, had it last, or still had it when her shift ended.
  */
-function mayTake({ date, staff }: Day, userId: UserId, tasks: StoredTask[], present: Present) {
-  const member = staff.get(userId);
-  if (!member) return false;
-  if (!hasShiftEnded(date, member, present)) return true;
+function mayTake(
+  { date, staff, covers }: Day,
+  userId: UserId,
+  tasks: StoredTask[],
+  present: Present,
+) {
+  const wasGoneAt = (now: number) => hasGoneHome(staff, userId, date, { ...present, now });
+  if (!wasGoneAt(present.now)) return true;
+  if (covers.some((one) => one.isCalledIn && one.userId === userId && one.date === date))
+    return true;
   return tasks.some((task) => {
     const heldUntil = task.heldUntil?.[userId];
     if (task.assigneeId === userId) return !task.unassigned || heldUntil;
-    return heldUntil && hasShiftEnded(date, member, { ...present, now: Date.parse(heldUntil) });
+    return heldUntil && wasGoneAt(Date.parse(heldUntil));
   });
 }
 
@@ -68,7 +74,7 @@ export function matchItem(day: Day, item: RoutineItem, copies: Copies, present: 
 
   const seats = seatsOf(day, item, day.staff).map((seat) => {
     const tasks = open.filter((task) => isOfList(seat.ownerId, listOwnerOf(task)));
-    const taker = seat.coverId ?? seat.candidates.find((id) => mayTake(day, id, tasks, present));
+    const taker = seat.candidates.find((id) => mayTake(day, id, tasks, present));
     return { ...seat, tasks, assigneeId: taker ?? null };
   });
   const isUncovered = closedFor.length === 0 && seats.every((seat) => !seat.assigneeId);

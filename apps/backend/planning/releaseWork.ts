@@ -1,13 +1,18 @@
 import type { TaskId, UserId } from "@shiftpoints/contract";
-import { isPastDeadline, presentAt } from "@shiftpoints/rules";
+import { dateAt, isPastDeadline, presentAt } from "@shiftpoints/rules";
 
 import { within } from "../infra/database/database";
 import { changeTasks } from "../ledger/changeTasks";
 import { decideRelease, decideReturn } from "../ledger/decideDeparture";
 import { decideEdit } from "../ledger/decideManagerChanges";
 import { scopeOfEdits } from "../ledger/ledger";
-import { lockMembers } from "../ledger/memberRepository";
-import { readCatalog, readOpenTasks, readReleasedTasks } from "../ledger/taskRepository";
+import { lockMembers, readLeftAt } from "../ledger/memberRepository";
+import {
+  readCatalog,
+  readOpenTasks,
+  readReleasedTasks,
+  readUnassignedAround,
+} from "../ledger/taskRepository";
 import { invalidField } from "../lib/apiError";
 import { alignRoutinesOf, type Planning } from "./alignRoutines";
 import { readUnalignedRoutines } from "./routineRepository";
@@ -66,12 +71,18 @@ export async function handOnWork(planning: Planning, userId: UserId, assigneeId:
   );
 }
 
-/** Gives a member who is back what her going excused, and her places in routines. */
+/** Gives a member who is back what her going took, and her places in routines. */
 export async function returnWork(planning: Planning, userId: UserId) {
   const { tx, author } = planning;
-  const taskIds = idsOf(await readReleasedTasks(tx, { companyId: author.companyId, userId }));
+  const member = { companyId: author.companyId, userId };
+  const leftAt = await readLeftAt(tx, member);
+  const excused = await readReleasedTasks(tx, member);
+  const unassigned = leftAt
+    ? await readUnassignedAround(tx, member, dateAt(Date.parse(leftAt), author.zone))
+    : [];
+  const taskIds = idsOf([...excused, ...unassigned]);
   await changeTasks(storeOf(planning), author, { taskIds }, (ledger) =>
-    decideReturn(ledger, taskIds),
+    decideReturn(ledger, taskIds, leftAt),
   );
   await alignRoutinesOf(planning, [userId]);
 }

@@ -2,11 +2,13 @@ import type { CompanyId, UserId } from "@shiftpoints/contract";
 import { memberships, type RoutineCover, type RoutineTerms } from "@shiftpoints/infra/schema";
 import {
   type DateRange,
+  hasShiftEnded,
   isAtWork,
   isAvailable,
   type LocalDate,
   type LocalTime,
   overrideOn,
+  type Present,
   rotaOn,
   routineSeats,
   type Seat,
@@ -53,6 +55,11 @@ export function isThere(staff: Staff, userId: UserId, date: LocalDate): boolean 
 export function isAway(staff: Staff, userId: UserId, date: LocalDate): boolean {
   const member = staff.get(userId);
   return member !== undefined && rotaOn(date, member.rota).away;
+}
+
+export function hasGoneHome(staff: Staff, userId: UserId, date: LocalDate, present: Present) {
+  const member = staff.get(userId);
+  return member !== undefined && hasShiftEnded(date, member, present);
 }
 
 /** A member as she would be on a date with no absence or removal. */

@@ -1,5 +1,11 @@
 import { type CompanyId, type Departure, LIMITS } from "@shiftpoints/contract";
-import { compareTasks, compareText, type LocalDate, type Present } from "@shiftpoints/rules";
+import {
+  compareTasks,
+  compareText,
+  type Instant,
+  type LocalDate,
+  type Present,
+} from "@shiftpoints/rules";
 import { sql } from "drizzle-orm";
 
 import type { Slot } from "../infra/database/database";
@@ -8,7 +14,7 @@ import type { PackedTasks } from "../ledger/packedTasks";
 import { isExcusedByDeparture, onMembersDays, storedTaskPacking, toTask } from "../ledger/taskView";
 import { nameInCompany } from "../lib/identitySql";
 import { byName } from "../lib/nameKey";
-import { jsonRows } from "../lib/sqlJson";
+import { isoText, jsonRows } from "../lib/sqlJson";
 
 /** How far back it looks for those who are members now, who may have years of excused tasks. */
 const DAYS_FOR_A_MEMBER = sql.raw("30");
@@ -29,6 +35,18 @@ export function departureRows(
     from memberships
     where ${slot("isToday")}::boolean and memberships.company_id = ${slot("companyId")}`);
 }
+
+/** Her going may have excused nothing, and a manager must still hear of it, also after a weekend. */
+export const recentlyLeft = (
+  slot: Slot<{ companyId: CompanyId; beginsAt: Instant; endsAt: Instant }>,
+) =>
+  jsonRows<Pick<Departure, "userId" | "displayName" | "at">>(sql`
+    select user_id as "userId", ${isoText("left_at")} as at,
+      ${nameInCompany("memberships.user_id", "memberships.company_id")} as "displayName"
+    from memberships
+    where company_id = ${slot("companyId")} and not active and left_at < ${slot("endsAt")}
+      and left_at >= ${slot("beginsAt")}::timestamptz - interval '48 hours'
+    order by left_at, user_id`);
 
 function toDeparture({ packed, ...member }: DepartureRow, present: Present): Departure[] {
   const tasks = storedTaskPacking.unpack(packed);

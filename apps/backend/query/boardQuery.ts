@@ -112,6 +112,7 @@ async function buildBoard(db: Queryable, scope: BoardScope, present: Present) {
       .map((problem) => ({ ...problem, tasks: waiting[routineDayKey(problem)] ?? [] })),
     overfull: rows.problems.filter(({ kind }) => kind === "overfull"),
     departures: toDepartures(rows.departures, present),
+    recentlyLeft: rows.recentlyLeft,
     leftWithAway: toTasks(rows.leftWithAway, present).sort(byDayAndPerson),
     missed: toTasks(rows.perhapsMissed, present)
       .filter(({ status }) => status === "missed")

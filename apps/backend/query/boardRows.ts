@@ -14,7 +14,7 @@ import {
   routineProblemsState,
   uncoveredTaskIds,
 } from "../planning/routineProblems";
-import { departureRows } from "./boardDepartures";
+import { departureRows, recentlyLeft } from "./boardDepartures";
 
 /** What one board reads. */
 export type BoardScope = {
@@ -97,9 +97,11 @@ const noteIds = (slot: Slots) => {
   return idsOfEachMember(slot, tasksAround(slot, isListed));
 };
 
-/** A miss that a manager has dismissed is listed again only if its task changes after that. */
+/** A miss that a manager has dismissed is listed again only after a change that was not undone. */
 const isNotDismissed = sql`
-  (select kind from task_events where task_id = tasks.id order by id desc limit 1)
+  (select kind from (
+    select id, kind, lead(kind) over (order by id) as next from task_events where task_id = tasks.id) history
+  where kind <> 'restored' and next is distinct from 'restored' order by id desc limit 1)
   is distinct from 'miss_dismissed'`;
 
 const missIds = (slot: Slots) => {
@@ -183,6 +185,7 @@ export const selectBoardRows = prepared("selectBoardRows", (db, slot: Slots) =>
       notes: storedTasksWithIds(noteIds(slot)),
       perhapsMissed: storedTasksWithIds(missIds(slot)),
       departures: departureRows(slot),
+      recentlyLeft: recentlyLeft(slot),
       leftWithAway: storedTasksWithIds(leftWithAwayIds(slot)),
       problems: routineProblemsSql(datesAhead(slot)),
       uncovered: storedTasksWithIds(uncoveredTaskIds(datesAhead(slot))),

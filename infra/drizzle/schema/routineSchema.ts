@@ -30,6 +30,8 @@ export type RoutineCover = {
   userId: UserId;
   forUserId?: UserId | null;
   yieldsTo?: UserId[];
+  /** A manager chose him for this date although his shift had ended. */
+  isCalledIn?: true;
 };
 
 /** A condition on routines, which has an index. */

@@ -8,7 +8,8 @@ import { lockAllMembers } from "../../ledger/memberRepository";
 import { readLedger } from "../../ledger/readLedger";
 import type { ActiveMember } from "../../lib/caller";
 import type { Services } from "../../lib/services";
-import { alignRoutinesOf, type Planning } from "../../planning/alignRoutines";
+import { alignDates, type Planning } from "../../planning/alignRoutines";
+import { readRoutinesWithIds } from "../../planning/routineRepository";
 import { lockCompany } from "../company/companyRepository";
 import { selectLatestEvents } from "../task/historyRepository";
 import { taskIn } from "../task/taskUsecase";
@@ -20,8 +21,10 @@ async function followRoutinesAgain(planning: Planning, restored: LedgerTask[]) {
   const tasks = restored.filter((task) => task.routineItemId);
   if (tasks.length === 0) return;
   await deleteExceptionsOf(planning.tx, tasks);
-  const userIds = uniq(tasks.map((task) => task.assigneeId));
-  await alignRoutinesOf(planning, userIds, (date) => tasks.some((task) => task.date === date));
+  const routineIds = uniq(tasks.flatMap((task) => task.routineId ?? []));
+  const routines = await readRoutinesWithIds(planning.tx, planning.author.companyId, routineIds);
+  const dates = uniq(tasks.map((task) => task.date)).sort();
+  await alignDates(planning, routines, dates, { isSilent: false });
 }
 
 /** Takes back the caller's own batch change, for each task to which nothing has happened since. */

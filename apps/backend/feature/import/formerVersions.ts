@@ -6,21 +6,25 @@ import { uniqBy } from "es-toolkit/array";
 import { onlyRow, type Queryable } from "../../infra/database/database";
 import { dayKey, type MemberDay } from "../../ledger/ledger";
 import { jsonRows } from "../../lib/sqlJson";
-import { countedAndExcusedTasks } from "../../lib/taskSql";
+import { allTasks } from "../../lib/taskSql";
 import type { TaskVersion } from "./knownRows";
 
-type EditedTask = TaskVersion & { newestFirst: StoredEdits[] };
+type EditedTask = TaskVersion & { isUnassigned: boolean; newestFirst: StoredEdits[] | null };
 
-function versionsOf({ newestFirst, ...task }: EditedTask): TaskVersion[] {
+function versionsOf({ isUnassigned, newestFirst, ...task }: EditedTask): TaskVersion[] {
   let version = task;
-  return newestFirst.map((edits) => {
+  const earlier = (newestFirst ?? []).map((edits) => {
     const before = Object.entries(edits).map(([field, edit]) => [field, edit?.from]);
     version = { ...version, ...Object.fromEntries(before) };
     return version;
   });
+  return isUnassigned ? [task, ...earlier] : earlier;
 }
 
-/** How tasks stood before each edit, for those that are on these days or may have left them. */
+/**
+ * How tasks stood before each edit, and before they became unassigned, for those that are on these
+ * days or may have left them.
+ */
 export async function readFormerVersions(db: Queryable, companyId: CompanyId, rows: MemberDay[]) {
   const days = uniqBy(rows, dayKey);
   const dates = sql`${sql.param(days.map((day) => day.date))}::text[]`;
@@ -28,9 +32,9 @@ export async function readFormerVersions(db: Queryable, companyId: CompanyId, ro
   const onTheDays = sql`
     select tasks.id from unnest(${userIds}, ${dates}::date[]) as wanted(user_id, date)
     join memberships on memberships.user_id = wanted.user_id and memberships.company_id = ${companyId}
-    join ${countedAndExcusedTasks} on tasks.member_id = memberships.id and tasks.date = wanted.date`;
+    join ${allTasks} on tasks.member_id = memberships.id and tasks.date = wanted.date`;
   const moved = sql`
-    select tasks.id from task_events join ${countedAndExcusedTasks} on tasks.id = task_id
+    select tasks.id from task_events join ${allTasks} on tasks.id = task_id
     where task_events.company_id = ${companyId} and ${isMove}
       and coalesce(details #>> '{edits,date,from}', tasks.date::text) = any(${dates})`;
 
@@ -38,13 +42,14 @@ export async function readFormerVersions(db: Queryable, companyId: CompanyId, ro
     .select({
       edited: jsonRows<EditedTask>(sql`
         select tasks.id, user_id as "assigneeId", date, start, overnight, title, description,
-          history.edits as "newestFirst"
-        from ${countedAndExcusedTasks}
+          unassigned is not null as "isUnassigned", history.edits as "newestFirst"
+        from ${allTasks}
         join memberships on memberships.id = tasks.member_id
         cross join lateral (
           select jsonb_agg(details -> 'edits' order by task_events.id desc) as edits
           from task_events where task_id = tasks.id and details ? 'edits') history
-        where tasks.id in (${onTheDays} union ${moved}) and history.edits is not null`),
+        where tasks.id in (${onTheDays} union ${moved}) and unassigned is distinct from 'withdrawn'
+          and (history.edits is not null or unassigned is not null)`),
     })
     .from(companies)
     .where(eq(companies.id, companyId));

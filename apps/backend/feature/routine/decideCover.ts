@@ -11,7 +11,14 @@ import { takeWhile } from "es-toolkit/array";
 import { checkNotTooFar, invalidField } from "../../lib/apiError";
 import { datesIn } from "../../planning/alignRoutines";
 import { firstOpenDate, type StoredRoutine, versionOn } from "../../planning/routineVersions";
-import { canCover, isAway, isThere, type Staff, wouldBeThere } from "../../planning/staff";
+import {
+  canCover,
+  hasGoneHome,
+  isAway,
+  isThere,
+  type Staff,
+  wouldBeThere,
+} from "../../planning/staff";
 
 type CoverDates = Pick<CoverRequest, "date" | "until">;
 type Day = { date: LocalDate; terms: RoutineTerms };
@@ -43,7 +50,12 @@ function narrow(days: Day[], test: (day: Day) => boolean, field: string, refusal
   return left;
 }
 
-function daysToCover({ versions }: StoredRoutine, request: CoverRequest, staff: Staff): Day[] {
+function daysToCover(
+  { versions }: StoredRoutine,
+  request: CoverRequest,
+  staff: Staff,
+  present: Present,
+): Day[] {
   const { assigneeId: userId, forUserId } = request;
   const asked = datesIn({ from: request.date, to: request.until ?? request.date });
   const running = narrow(
@@ -65,8 +77,9 @@ function daysToCover({ versions }: StoredRoutine, request: CoverRequest, staff: 
     "This member is away on that date",
   );
 
+  const ahead = possible.filter(({ date }) => !hasGoneHome(staff, userId, date, present));
   // A long cover takes none of his days off but the date that was named, and makes no work on hers.
-  const fitting = possible.filter(
+  const fitting = ahead.filter(
     ({ date }) =>
       date === request.date ||
       (isThere(staff, userId, date) && (!forUserId || wouldBeThere(staff, forUserId, date))),
@@ -81,7 +94,7 @@ export function addCover(
   staff: Staff,
   present: Present,
 ) {
-  const days = daysToCover(routine, request, staff);
+  const days = daysToCover(routine, request, staff, present);
   const onLeave = new Set(
     [...staff.keys()].filter((userId) => days.some(({ date }) => isAway(staff, userId, date))),
   );
@@ -91,7 +104,8 @@ export function addCover(
     const mostMissed = missing.find((id) => onLeave.has(id)) ?? missing[0] ?? null;
     const forUserId = request.forUserId ?? (terms.mode === "each" ? mostMissed : null);
     const yieldsTo = missing.filter((id) => !forUserId || id === forUserId);
-    return { date, userId: request.assigneeId, forUserId, yieldsTo };
+    const cover = { date, userId: request.assigneeId, forUserId, yieldsTo };
+    return hasGoneHome(staff, cover.userId, date, present) ? { ...cover, isCalledIn: true } : cover;
   }
   const added = new Map(days.map((day) => [day.date, coverOn(day)]));
 

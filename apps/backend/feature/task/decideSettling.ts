@@ -73,7 +73,8 @@ export function isAlreadyDone(
     case "credit":
       return latest.kind === "credited" && (!flag || flag.userId === task.assigneeId);
     case "dismiss":
-      if (!flag && shownStatus(task, present) === "missed") return latest.kind === "miss_dismissed";
+      if (latest.kind === "miss_dismissed") return !flag;
+      if (!flag && shownStatus(task, present) === "missed") return false;
       return latest.kind === "flag_dismissed" && !findFlag(task, flag);
   }
 }

@@ -43,7 +43,8 @@ function stretchesOf(task: Held, events: PastEvent[], zone: string): Stretch[] {
   for (const { at, kind, details } of events) {
     const { assigneeId, date, overnight } = details.edits ?? {};
     const isUnassigned = kind === "unassigned" || details.waitsAgain === true;
-    const isBack = current.isUnassigned && GIVING_KINDS.includes(kind);
+    const hasReturned = details.departure === "returned";
+    const isBack = current.isUnassigned && (hasReturned || GIVING_KINDS.includes(kind));
     if (assigneeId || date || isUnassigned || isBack) {
       const newDate = date && { date: date.to, dueThrough: date.to };
       begin(at, {
@@ -55,7 +56,7 @@ function stretchesOf(task: Held, events: PastEvent[], zone: string): Stretch[] {
       for (const stretch of ended) stretch.isHandedOver = true;
     }
     if (overnight) current.overnight = overnight.to;
-    if (details.departure === "returned") begin(at, {});
+    if (hasReturned) begin(at, {});
     if (kind === "excused") begin(at, { isExcused: true });
     if (details.was) begin(at, { dueThrough: laterOf(current.date, dateAt(Date.parse(at), zone)) });
     // Undoing her completion asks for the work again, whatever she had ticked before.

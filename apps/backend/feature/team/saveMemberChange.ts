@@ -1,4 +1,4 @@
-import type { Present } from "@shiftpoints/rules";
+import { type Present, toInstant } from "@shiftpoints/rules";
 
 import type { Queryable } from "../../infra/database/database";
 import { keepEarnedBadges } from "../../ledger/badgeRepository";
@@ -27,5 +27,5 @@ export async function saveMemberChange(
     await deletePasswordResetsOf(tx, before.userId);
   }
   if (before.role !== after.role) await deleteSignInLinkOf(tx, before.userId);
-  await updateMember(tx, before, after);
+  await updateMember(tx, before, after, toInstant(present.now));
 }

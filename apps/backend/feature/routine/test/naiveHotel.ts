@@ -19,7 +19,7 @@ export function createNaiveHotel(firstTerms, startHour: number) {
   }));
   const absences = new Map<string, "away" | "off">();
   /** By the covered person and day. */
-  const covers = new Map<string, { person: number; yields: boolean }>();
+  const covers = new Map<string, { person: number; yields: boolean; calledInOn?: number }>();
   /**
    * `slot` is where the routine last put a task, and `waits` why it is with nobody. A deleted one
    * stays here, as a record.
@@ -29,6 +29,7 @@ export function createNaiveHotel(firstTerms, startHour: number) {
 
   const absenceOf = (person: number, day: number) => absences.get(`${person} ${day}`);
   const isAfterHours = (day: number) => day === clock.day && clock.hour >= SHIFTS_END;
+  const hasGoneHome = (person: number, day: number) => isAfterHours(day) && !absenceOf(person, day);
 
   function coverFor(person: number, day: number) {
     const cover = covers.get(`${person} ${day}`);
@@ -37,11 +38,15 @@ export function createNaiveHotel(firstTerms, startHour: number) {
   }
 
   function takerAmong(people: number[], day: number, copies) {
-    for (const person of people) {
-      if (coverFor(person, day) !== undefined) return coverFor(person, day);
+    for (const listed of people) {
+      const person = coverFor(listed, day) ?? (absenceOf(listed, day) ? undefined : listed);
+      if (person === undefined) continue;
+      const isCalledIn = [...covers.values()].some(
+        (cover) => cover.person === person && cover.calledInOn === day,
+      );
       const isHers = (task) =>
         (task.person === person && task.wasHeld) || task.heldAfterHours.includes(person);
-      if (!absenceOf(person, day) && (!isAfterHours(day) || copies.some(isHers))) return person;
+      if (!hasGoneHome(person, day) || isCalledIn || copies.some(isHers)) return person;
     }
   }
 
@@ -136,7 +141,11 @@ export function createNaiveHotel(firstTerms, startHour: number) {
     },
     peopleOn: (day: number) => calendar[day].terms.people,
     setCover: (day: number, covered: number, person: number) =>
-      covers.set(`${covered} ${day}`, { person, yields: !!absenceOf(covered, day) }),
+      covers.set(`${covered} ${day}`, {
+        person,
+        yields: !!absenceOf(covered, day),
+        calledInOn: hasGoneHome(person, day) ? day : undefined,
+      }),
     align,
   };
 }

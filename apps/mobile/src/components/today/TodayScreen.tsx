@@ -20,6 +20,7 @@ import { Text } from "../common/text/Text";
 import { BoardLine } from "./BoardLine";
 import { keyOfRow } from "./boardRows";
 import { PeoplePane } from "./PeoplePane";
+import { RecentlyLeft } from "./RecentlyLeft";
 import { TaskActions } from "./TaskActions";
 import { type TodayState, useTodayScreen } from "./useTodayScreen";
 
@@ -99,6 +100,7 @@ export function TodayScreen({ route, navigation }: BottomTabScreenProps<TabRoute
             {t("board.formerMembersWork", board.formerMembersWork)}
           </Text>
         ) : null}
+        {board && <RecentlyLeft board={board} />}
         {board && isIdle(board) && (
           <EmptyState glyph={ClipboardList} title={t("board.empty")} hint={t("board.emptyHint")}>
             <Button

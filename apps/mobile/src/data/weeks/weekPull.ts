@@ -45,7 +45,8 @@ export function createWeekPull({ weeks, untoldChanges, markTold, present, send, 
   async function trace(was: Task): Promise<Change | undefined> {
     try {
       const { data: task } = await send(requestTo("GET /tasks/{id}", { params: { id: was.id } }));
-      if (task.excuse || task.assigneeId !== was.assigneeId) return { kind: "removed", task: was };
+      const isHers = task.assigneeId === was.assigneeId && !task.unassigned;
+      if (task.excuse || !isHers) return { kind: "removed", task: was };
       // An earlier day also leaves the week when she finishes it on another phone.
       if (task.completedAt) return undefined;
       return changeBetween(was, task) ?? { kind: "left", task: was };

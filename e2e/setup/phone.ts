@@ -4,6 +4,8 @@ import { launchChromium } from "./chromium";
 import { controlOwnRequests, runChecks, untilStarted } from "./ownRequests";
 
 type PhoneOptions = {
+  /** The language and region, which also give the clock. */
+  locale?: string;
   width?: number;
   height?: number;
   pixelRatio?: number;
@@ -65,7 +67,7 @@ export async function launchPhone(server, options: PhoneOptions = {}) {
     deviceScaleFactor: options.pixelRatio ?? 2,
     isMobile: true,
     hasTouch: true,
-    locale: "en-GB",
+    locale: options.locale ?? "en-GB",
     colorScheme: options.colorScheme ?? "light",
     timezoneId: options.timeZone ?? server.timeZone,
   });

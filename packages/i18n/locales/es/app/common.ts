@@ -23,6 +23,7 @@ export const common = {
   tasks_one: "{{count}} tarea",
   tasks_other: "{{count}} tareas",
   minutes: "{{count}} min",
+  timeExample: "Escribe una hora como {{example}}",
   tabs: {
     Week: "Semana",
     Today: "Hoy",
@@ -36,21 +37,6 @@ export const common = {
 } as const;
 
 export const calendar = {
-  weekdays: ["lunes", "martes", "miércoles", "jueves", "viernes", "sábado", "domingo"],
-  months: [
-    "enero",
-    "febrero",
-    "marzo",
-    "abril",
-    "mayo",
-    "junio",
-    "julio",
-    "agosto",
-    "septiembre",
-    "octubre",
-    "noviembre",
-    "diciembre",
-  ],
   today: "Hoy",
 } as const;
 

@@ -21,7 +21,7 @@ export const notifications = {
     endShift: "30 minutos antes de salir, si quedan tareas",
     completion: "Cuando ya se contó una tarea completada",
     newTask: "Cuando te asignan o reabren una tarea, o cambian tus turnos",
-    weeklySummary: "Tus puntos, el domingo a las 18:00",
+    weeklySummary: "Tus puntos, el domingo a las {{time}}",
   },
   timeUnfinished: "Escribe la hora y los minutos. Mientras tanto no cambia ({{time}}).",
   notSaved: "No se guardó “{{setting}}”. {{cause}}",

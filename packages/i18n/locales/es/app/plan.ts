@@ -160,7 +160,6 @@ export const routines = {
     weekly: "Cada {{days}}",
     everyWeeks: "Cada {{count}} semanas: {{days}}",
     span: "{{first}} a {{last}}",
-    and: "{{others}} y {{last}}",
     monthly: "El día {{day}} de cada mes",
     monthlyOrLast: "El día {{day}} de cada mes, o el último si el mes es más corto",
     from: "{{rule}}, desde el {{date}}",

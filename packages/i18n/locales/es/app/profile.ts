@@ -12,6 +12,7 @@ export const profile = {
   openSettings: "Abrir ajustes",
   browserSettings: "Toca el ícono junto a la dirección de esta página para cambiar sus permisos.",
   totalPoints: "Puntos totales",
+  clock: { label: "Formato de hora", phone: "Como el teléfono", h12: "12 horas", h23: "24 horas" },
   level: "Nivel {{level}}",
   progress: "{{progress}} / {{size}}",
   toNextLevel: "{{points}} para el nivel {{level}}",

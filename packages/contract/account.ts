@@ -1,6 +1,7 @@
 import * as z from "zod/mini";
 
 import { companySchema, joinRequest, membershipSchema } from "./company";
+import { fault } from "./fault";
 import { body, instant, localDate, text, untrimmedText } from "./fields";
 import { userIdSchema } from "./ids";
 import { LANGUAGES } from "./language";
@@ -10,20 +11,23 @@ import { plainEmail } from "./plainEmail";
 // Any script is fine; what would split or quote an address in a mail header is not.
 const ADDRESS = /^[^\s\p{Cc}@,;:<>()[\]"\\]+@([^\s\p{Cc}@,;:<>()[\]"\\.]+\.)+[\p{L}\p{M}\p{N}-]+$/u;
 
-const typedEmail = text("E-mail", LIMITS.email).check(z.normalize("NFKC"), z.toLowerCase());
+const typedEmail = text("email", LIMITS.email).check(z.normalize("NFKC"), z.toLowerCase());
 const email = typedEmail.check(
   z.overwrite(plainEmail),
   z.refine(
     (value) => value.length <= 2 * LIMITS.email.max && ADDRESS.test(value),
-    "Enter an e-mail address, such as name@example.com",
+    fault("validation.email"),
   ),
 );
-const newPassword = untrimmedText("Password", LIMITS.password);
-const presentPassword = untrimmedText("Password", { ...LIMITS.password, min: 1 });
-const displayName = text("Name", LIMITS.displayName);
-export const languageField = z.enum(LANGUAGES);
+const newPassword = untrimmedText("password", LIMITS.password);
+const presentPassword = untrimmedText("password", { ...LIMITS.password, min: 1 });
+const displayName = text("name", LIMITS.displayName);
+export const languageField = z.enum(
+  LANGUAGES,
+  fault("validation.language", { languages: LANGUAGES.join(", ") }),
+);
 const installationId = z
-  .optional(text("Installation id", LIMITS.opaqueId))
+  .optional(text("installation", LIMITS.opaqueId))
   .check(
     z.describe(
       "Wrong passwords typed elsewhere never lock out an installation that has signed in.",
@@ -57,7 +61,7 @@ export type SignInRequest = z.infer<typeof signInRequest>;
 export const resetRequest = body({ email });
 
 export const resetConfirmRequest = body({
-  token: text("Reset token", LIMITS.opaqueId),
+  token: text("resetToken", LIMITS.opaqueId),
   password: newPassword,
 });
 
@@ -71,7 +75,7 @@ export const signInLinkSchema = z.extend(resetLinkSchema, {
 });
 export type SignInLink = z.infer<typeof signInLinkSchema>;
 
-export const linkCheckRequest = body({ token: text("Token", LIMITS.opaqueId) });
+export const linkCheckRequest = body({ token: text("token", LIMITS.opaqueId) });
 
 export const linkSignInRequest = z.extend(linkCheckRequest, { installationId });
 export type LinkSignInRequest = z.infer<typeof linkSignInRequest>;
@@ -108,6 +112,9 @@ export const accountDeletionRequest = body({ password: presentPassword });
 /** As the server takes it: someone who has no password sends none. */
 export const accountDeletionBody = z.partial(accountDeletionRequest);
 export type AccountDeletionRequest = z.infer<typeof accountDeletionBody>;
+
+/** A deleted account has no name. Answers give this in its place, whatever the reader's language. */
+export const FORMER_MEMBER = "Former member";
 
 export const userSchema = z
   .object({

@@ -1,11 +1,12 @@
 import { isTimeZone } from "@shiftpoints/rules";
 import * as z from "zod/mini";
 
+import { fault } from "./fault";
 import { body, count, instant, text, wholeNumber } from "./fields";
 import { companyIdSchema, membershipIdSchema, userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
 
-export const role = z.enum(["employee", "manager"], "Role must be employee or manager");
+export const role = z.enum(["employee", "manager"], fault("validation.role"));
 export type Role = z.infer<typeof role>;
 
 export const companySchema = z
@@ -37,9 +38,9 @@ export const joinedSchema = z.object({ company: companySchema, membership: membe
 export type Joined = z.infer<typeof joinedSchema>;
 
 export const createCompanyRequest = body({
-  name: text("Company name", LIMITS.companyName),
-  timeZone: text("Time zone", LIMITS.opaqueId).check(
-    z.refine(isTimeZone, "Choose an IANA time zone, such as Europe/Lisbon"),
+  name: text("companyName", LIMITS.companyName),
+  timeZone: text("timeZone", LIMITS.opaqueId).check(
+    z.refine(isTimeZone, fault("validation.timeZone")),
   ),
 });
 export type CreateCompanyRequest = z.infer<typeof createCompanyRequest>;
@@ -48,8 +49,8 @@ export const companyChangeRequest = z.partial(createCompanyRequest);
 export type CompanyChangeRequest = z.infer<typeof companyChangeRequest>;
 
 export const inviteRequest = body({
-  maxUses: z._default(wholeNumber("Uses", LIMITS.inviteUses), LIMITS.inviteUses.default),
-  expiresInDays: z._default(wholeNumber("Days", LIMITS.inviteDays), LIMITS.inviteDays.default),
+  maxUses: z._default(wholeNumber("uses", LIMITS.inviteUses), LIMITS.inviteUses.default),
+  expiresInDays: z._default(wholeNumber("days", LIMITS.inviteDays), LIMITS.inviteDays.default),
 });
 
 export const inviteSchema = z
@@ -71,7 +72,7 @@ export type Invites = z.infer<typeof invitesSchema>;
 const codeIn = (typed: string) => /\/join\/([a-z0-9]+)/i.exec(typed)?.[1] ?? typed;
 
 export const joinRequest = body({
-  code: text("Invite code", LIMITS.pastedInvite).check(
+  code: text("inviteCode", LIMITS.pastedInvite).check(
     z.normalize("NFKC"),
     z.overwrite(codeIn),
     z.toUpperCase(),

@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 
+import { fault } from "./fault";
 import { body, count } from "./fields";
 
 export const CRASH_FRAMES = 15;
@@ -7,7 +8,7 @@ export const CRASH_FRAMES = 15;
 /** A name from the app's code. It cannot hold a sentence, an address or a query. */
 export const codeName = z
   .string()
-  .check(z.regex(/^[\w$.+-]{1,100}$/, "Send a name from the app's code"));
+  .check(z.regex(/^[\w$.+-]{1,100}$/, fault("validation.codeName")));
 
 /** There is no message, because an error's message can quote what a user typed. */
 export const crashRequest = body({
@@ -24,6 +25,6 @@ export const crashRequest = body({
         column: z.optional(count),
       }),
     )
-    .check(z.maxLength(CRASH_FRAMES, `Send at most ${CRASH_FRAMES} frames`)),
+    .check(z.maxLength(CRASH_FRAMES, fault("validation.frames", { most: CRASH_FRAMES }))),
 });
 export type CrashRequest = z.infer<typeof crashRequest>;

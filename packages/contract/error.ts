@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 
+import { phraseSchema } from "./fault";
 import { taskSchema } from "./task";
 
 /** What a refusal about a task adds to an error, so that the caller can say what happened. */
@@ -20,8 +21,18 @@ export const errorSchema = z
   .object({
     error: z.object({
       code: z.string(),
-      message: z.string(),
+      message: z.string().check(z.describe("In the language of Accept-Language, or in English.")),
       fields: z.optional(z.record(z.string(), z.string())),
+      phrases: z
+        .optional(z.array(phraseSchema))
+        .check(
+          z.describe(
+            "The sentences of `message`, for the app to word again. Their codes may change.",
+          ),
+        ),
+      fieldPhrases: z
+        .optional(z.record(z.string(), phraseSchema))
+        .check(z.describe("The same for `fields`.")),
       ...taskRefusal.shape,
     }),
   })

@@ -1,5 +1,7 @@
+import type { FieldName } from "@shiftpoints/i18n";
 import * as z from "zod/mini";
 
+import { fault } from "./fault";
 import { textLength } from "./limits";
 
 type Bounds = { min: number; max: number };
@@ -8,38 +10,42 @@ type Bounds = { min: number; max: number };
 const isStorable = (text: string) => !text.includes("\0") && !/\p{Surrogate}/u.test(text);
 
 /** Text as typed, measured without its outer spaces. */
-export const untrimmedText = (label: string, { min, max }: Bounds) =>
+export const untrimmedText = (field: FieldName, { min, max }: Bounds) =>
   z
     .string({
-      error: (issue) => `${label} ${issue.input == null ? "is required" : "must be text"}`,
+      error: ({ input }) =>
+        fault(input == null ? "validation.required" : "validation.notText", { field }),
     })
     .check(
-      z.refine(isStorable, `${label} holds a character that cannot be stored`),
+      z.refine(isStorable, fault("validation.notStorable", { field })),
       z.refine(
         (value) => textLength(value.replace(/^\p{Cf}+$/u, "")) >= min,
-        min === 1 ? `${label} is required` : `${label} needs at least ${min} characters`,
+        min === 1
+          ? fault("validation.required", { field })
+          : fault("validation.tooShort", { field, min }),
       ),
-      z.refine((value) => textLength(value) <= max, `${label} can have at most ${max} characters`),
+      z.refine((value) => textLength(value) <= max, fault("validation.tooLong", { field, max })),
       z.meta({ minLength: min, maxLength: max }),
     );
 
-export const text = (label: string, bounds: Bounds) => untrimmedText(label, bounds).check(z.trim());
+export const text = (field: FieldName, bounds: Bounds) =>
+  untrimmedText(field, bounds).check(z.trim());
 
-export function wholeNumber(label: string, { min, max }: Bounds) {
-  const error = `${label} must be a whole number from ${min} to ${max}`;
+export function wholeNumber(field: FieldName, { min, max }: Bounds) {
+  const error = fault("validation.wholeNumber", { field, min, max });
   return z.int({ error }).check(z.minimum(min, error), z.maximum(max, error));
 }
 
 export const id = (error: string) => z.guid({ error }).check(z.toLowerCase());
 
-export const sentTaskId = id("The id must be a UUID").brand<"TaskId", "inout">();
-export const sentUserId = id("Choose a member").brand<"UserId", "inout">();
+export const sentTaskId = id(fault("validation.uuid")).brand<"TaskId", "inout">();
+export const sentUserId = id(fault("validation.member")).brand<"UserId", "inout">();
 
 export const localDate = z.iso
-  .date({ error: "Enter a date as YYYY-MM-DD", abort: true })
-  .check(z.refine((date) => date >= "1900" && date < "3000", "Enter a date from 1900 to 2999"));
+  .date({ error: fault("validation.date"), abort: true })
+  .check(z.refine((date) => date >= "1900" && date < "3000", fault("validation.dateRange")));
 
-const TIME_ERROR = "Enter a time as HH:mm";
+const TIME_ERROR = fault("validation.time");
 export const localTime = z
   .string(TIME_ERROR)
   .check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/, TIME_ERROR));
@@ -49,7 +55,7 @@ export const instant = z.iso.datetime({ offset: true });
 /** From a caller, who may leave the seconds out. */
 export const sentInstant = z.union(
   [instant, z.iso.datetime({ offset: true, precision: -1 })],
-  "Enter an ISO 8601 time with an offset, such as 2027-01-06T09:30:00Z",
+  fault("validation.instant"),
 );
 
 /** In a query, where an empty value means none. */
@@ -60,10 +66,11 @@ export const optionalDate = z.optional(
   ),
 );
 
-export const trueOrFalse = (label: string) => z.boolean(`${label} must be true or false`);
+export const trueOrFalse = (field: FieldName) =>
+  z.boolean(fault("validation.trueOrFalse", { field }));
 
 export const body = <Shape extends z.core.$ZodShape>(shape: Shape) =>
-  z.object(shape, "The body must be a JSON object");
+  z.object(shape, fault("validation.body"));
 
 export const count = z.int().check(z.nonnegative());
 // Release 1.1.0 cached answers without it, and those must still be read.

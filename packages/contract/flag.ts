@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 
+import { fault } from "./fault";
 import { body, sentInstant, sentTaskId, sentUserId, text } from "./fields";
 import { taskIdSchema } from "./ids";
 import { LIMITS } from "./limits";
@@ -47,10 +48,10 @@ export const canBeCredited = (
   today: string,
 ) => flag.reason === "did_it" && !task.completedAt && (flag.handOver ?? task).date <= today;
 
-const actionId = text("The action's id", LIMITS.opaqueId);
+const actionId = text("actionId", LIMITS.opaqueId);
 
 export const flagRequest = body({
-  reason: z.enum(FLAG_REASONS, "Choose a reason"),
+  reason: z.enum(FLAG_REASONS, fault("validation.reason")),
   note: noteField,
   actionId: z.nullish(actionId),
   flaggedAt: z
@@ -70,7 +71,7 @@ export type ExcuseRequest = z.infer<typeof excuseRequest>;
 export const SETTLE_ACTIONS = ["excuse", "reopen", "dismiss", "credit"] as const;
 export type SettleAction = (typeof SETTLE_ACTIONS)[number];
 
-const HOW_MANY = `Send from 1 to ${LIMITS.tasksPerRequest} tasks`;
+const HOW_MANY = fault("validation.taskCount", { most: LIMITS.tasksPerRequest });
 
 const whichFlag = z
   .optional(body({ userId: sentUserId, reason: flagRequest.shape.reason }))
@@ -79,7 +80,7 @@ const whichFlag = z
   );
 
 export const settleRequest = body({
-  action: z.enum(SETTLE_ACTIONS, "The action must be excuse, reopen, dismiss or credit"),
+  action: z.enum(SETTLE_ACTIONS, fault("validation.settleAction")),
   reason: reopenRequest.shape.reason,
   tasks: z
     .array(body({ id: sentTaskId, flag: whichFlag, ...seenByManager.shape }), HOW_MANY)

@@ -5,6 +5,7 @@ export * from "./board";
 export * from "./company";
 export * from "./crash";
 export * from "./error";
+export { phraseOfFault, phraseSchema } from "./fault";
 export { localDate, localTime } from "./fields";
 export * from "./flag";
 export {

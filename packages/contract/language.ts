@@ -1,2 +1,1 @@
-export const LANGUAGES = ["en", "es"] as const;
-export type Language = (typeof LANGUAGES)[number];
+export { LANGUAGES, type Language } from "@shiftpoints/i18n";

@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 
+import { fault } from "./fault";
 import { body, count, instant, localDate, localTime, text, trueOrFalse } from "./fields";
 import { taskIdSchema, userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
@@ -26,14 +27,14 @@ const installationId = text("installationId", LIMITS.opaqueId);
 
 export const deviceRequest = body({
   installationId,
-  platform: z.enum(["ios", "android", "web"], "Platform must be ios, android or web"),
+  platform: z.enum(["ios", "android", "web"], fault("validation.platform")),
   pushHandle: text("pushHandle", { min: 1, max: 4096 }),
 });
 export type DeviceRequest = z.infer<typeof deviceRequest>;
 
 export const pushesQuery = z.object({
   installationId,
-  after: z.optional(z.string().check(z.regex(/^\d{0,15}$/, "after must be the id of a push"))),
+  after: z.optional(z.string().check(z.regex(/^\d{0,15}$/, fault("validation.afterPush")))),
 });
 
 export const pushSchema = z

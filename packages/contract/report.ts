@@ -1,6 +1,8 @@
 import { addMonths, BUCKET_UNITS } from "@shiftpoints/rules";
 import * as z from "zod/mini";
 
+import { languageField } from "./account";
+import { fault } from "./fault";
 import { count, instant, localDate, onTrack, rate } from "./fields";
 import { userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
@@ -9,14 +11,21 @@ import { figuresByType } from "./stats";
 export const reportQuery = z.object({ from: localDate, to: localDate }).check(
   z.refine(({ from, to }) => from <= to, {
     path: ["to"],
-    error: "The last day cannot be before the first",
+    error: fault("validation.lastDayFirst"),
   }),
   z.refine(({ from, to }) => to < addMonths(from, 12 * LIMITS.reportYears), {
     path: ["to"],
-    error: `A report can cover at most ${LIMITS.reportYears} years`,
+    error: fault("validation.reportYears", { most: LIMITS.reportYears }),
     when: ({ issues }) => issues.length === 0,
   }),
 );
+
+export const exportQuery = z.safeExtend(reportQuery, {
+  language: z
+    .optional(languageField)
+    .check(z.describe("Of the headings and the words such as `yes`. English unless given.")),
+});
+export type ExportQuery = z.infer<typeof exportQuery>;
 
 const reportFiguresSchema = z.object({
   completed: count,

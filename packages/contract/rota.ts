@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 
+import { fault } from "./fault";
 import { body, count, localDate, optionalDate, sentUserId, trueOrFalse } from "./fields";
 import { userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
@@ -43,34 +44,36 @@ const dayChange = z
       date: localDate,
       shift: z.optional(z.nullable(hours)).check(z.describe("Other hours, or null for off.")),
       shifts: z
-        .optional(z.array(hours, "Shifts must be a list").check(...shiftChecks((day) => [day])))
+        .optional(
+          z.array(hours, fault("validation.shiftList")).check(...shiftChecks((day) => [day])),
+        )
         .check(z.describe("In place of `shift`: up to three, or none for off.")),
       away: z
-        .optional(trueOrFalse("Away"))
+        .optional(trueOrFalse("away"))
         .check(z.describe("False alone takes an absence back, and restores the hours under it.")),
-      usual: z.optional(trueOrFalse("Usual")).check(z.describe("True takes the override back.")),
+      usual: z.optional(trueOrFalse("usual")).check(z.describe("True takes the override back.")),
       seen: z
-        .optional(z.object({ ...dayHoursFields, away: trueOrFalse("Away") }))
+        .optional(z.object({ ...dayHoursFields, away: trueOrFalse("away") }))
         .check(
           z.describe("What the screen showed. If the day has changed since, nothing is stored."),
         ),
     },
-    "A day needs a member and a date",
+    fault("validation.rotaDay"),
   )
   .check(
     z.refine(
       ({ shift, shifts, away, usual }) =>
         shift !== undefined || shifts || away !== undefined || usual,
-      "Give the day a shift, away or usual",
+      fault("validation.dayWithoutChange"),
     ),
     z.refine(
       ({ shift, shifts }) => shift === undefined || !shifts,
-      "Give the day either shift or shifts",
+      fault("validation.shiftAndShifts"),
     ),
     z.refine(
       ({ shift, shifts, away, usual }) =>
         usual ? shift === undefined && !shifts && !away : !(away && (shift || shifts?.length)),
-      "Give the day only one of shift, away and usual",
+      fault("validation.dayWithTwoChanges"),
     ),
   );
 export type RotaDayChange = z.infer<typeof dayChange>;
@@ -78,11 +81,11 @@ export type RotaDayChange = z.infer<typeof dayChange>;
 export const rotaRequest = body({
   preview: previewField,
   days: z
-    .array(dayChange, "Days must be a list")
+    .array(dayChange, fault("validation.dayList"))
     .check(
       z.maxLength(
         LIMITS.rotaDaysPerRequest,
-        `Change at most ${LIMITS.rotaDaysPerRequest} days at a time`,
+        fault("validation.tooManyDays", { most: LIMITS.rotaDaysPerRequest }),
       ),
     ),
 });

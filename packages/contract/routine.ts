@@ -1,6 +1,7 @@
 import { ROUTINE_MODES } from "@shiftpoints/rules";
 import * as z from "zod/mini";
 
+import { fault } from "./fault";
 import {
   body,
   count,
@@ -27,19 +28,19 @@ const repeatRequest = z.pipe(
       z.object(
         {
           weekdays: z
-            .array(wholeNumber("Weekday", { min: 1, max: 7 }), "Weekdays must be a list")
-            .check(z.minLength(1, "Choose at least one weekday")),
-          everyWeeks: wholeNumber("The number of weeks", LIMITS.routineEveryWeeks),
-          monthDay: wholeNumber("The day of the month", { min: 1, max: 31 }),
+            .array(wholeNumber("weekday", { min: 1, max: 7 }), fault("validation.weekdayList"))
+            .check(z.minLength(1, fault("validation.noWeekday"))),
+          everyWeeks: wholeNumber("everyWeeks", LIMITS.routineEveryWeeks),
+          monthDay: wholeNumber("monthDay", { min: 1, max: 31 }),
         },
-        "Say when it repeats",
+        fault("validation.repeat"),
       ),
     )
     .check(
       z.refine(
         ({ weekdays, everyWeeks = 1, monthDay }) =>
           monthDay === undefined ? weekdays : !weekdays && everyWeeks === 1,
-        "Choose either weekdays or a day of the month",
+        fault("validation.weekdaysOrMonthDay"),
       ),
     ),
   z.transform(({ weekdays = [], everyWeeks = 1, monthDay }) =>
@@ -51,7 +52,7 @@ const { title, description, typeId, start, durationMin, points } = assignTaskReq
 
 export const routineItemRequest = z.object(
   {
-    id: z.optional(id("The id must be a UUID")).check(z.describe("An item without one is new.")),
+    id: z.optional(id(fault("validation.uuid"))).check(z.describe("An item without one is new.")),
     title,
     description,
     typeId,
@@ -59,44 +60,44 @@ export const routineItemRequest = z.object(
     durationMin,
     points,
   },
-  "An item must be a JSON object",
+  fault("validation.item"),
 );
 export type RoutineItemRequest = z.infer<typeof routineItemRequest>;
 
-const itemChange = z.extend(z.partial(routineItemRequest), { id: id("The id must be a UUID") });
+const itemChange = z.extend(z.partial(routineItemRequest), { id: id(fault("validation.uuid")) });
 export type RoutineItemChange = z.infer<typeof itemChange>;
 
-const TOO_MANY_ITEMS = `A routine can have at most ${LIMITS.itemsPerRoutine} tasks`;
+const TOO_MANY_ITEMS = fault("validation.tooManyItems", { most: LIMITS.itemsPerRoutine });
 
 const routineFields = body({
-  name: text("Name", LIMITS.routineName),
+  name: text("name", LIMITS.routineName),
   assigneeIds: z
-    .array(sentUserId, "Choose who does it")
+    .array(sentUserId, fault("validation.noAssignee"))
     .check(
-      z.minLength(1, "Choose who does it"),
+      z.minLength(1, fault("validation.noAssignee")),
       z.maxLength(
         LIMITS.peoplePerRoutine,
-        `A routine can have at most ${LIMITS.peoplePerRoutine} people`,
+        fault("validation.tooManyAssignees", { most: LIMITS.peoplePerRoutine }),
       ),
-      z.refine(hasNoRepeats, "A person can be on the list once"),
+      z.refine(hasNoRepeats, fault("validation.assigneeTwice")),
     ),
-  mode: z.enum(ROUTINE_MODES, "The mode must be first or each"),
+  mode: z.enum(ROUTINE_MODES, fault("validation.routineMode")),
   repeat: repeatRequest,
   from: localDate,
   until: z.nullish(localDate),
-  overnight: z.optional(trueOrFalse("Overnight")),
-  paused: z.optional(trueOrFalse("Paused")),
-  items: z.array(routineItemRequest, "Add at least one task").check(
-    z.minLength(1, "Add at least one task"),
+  overnight: z.optional(trueOrFalse("overnight")),
+  paused: z.optional(trueOrFalse("paused")),
+  items: z.array(routineItemRequest, fault("validation.noItems")).check(
+    z.minLength(1, fault("validation.noItems")),
     z.maxLength(LIMITS.itemsPerRoutine, TOO_MANY_ITEMS),
     z.refine(
       (items) => hasNoRepeats(items.flatMap((item) => item.id ?? [])),
-      "Two items share an id",
+      fault("validation.itemIdTwice"),
     ),
   ),
 });
 
-const routineId = id("The id must be a UUID").brand<"RoutineId", "inout">();
+const routineId = id(fault("validation.uuid")).brand<"RoutineId", "inout">();
 
 export const routineRequest = z.extend(routineFields, { id: z.optional(routineId) });
 export type RoutineRequest = z.infer<typeof routineRequest>;
@@ -111,9 +112,15 @@ export const routineChangeRequest = z.extend(z.partial(routineFields), {
     .check(z.describe("Earlier dates stay as they are. Today unless given.")),
   itemChanges: z
     .optional(
-      z.array(itemChange, "The changes must be a list").check(
-        z.maxLength(LIMITS.itemsPerRoutine, `At most ${LIMITS.itemsPerRoutine} items can change`),
-        z.refine((changes) => hasNoRepeats(changes.map((one) => one.id)), "Two items share an id"),
+      z.array(itemChange, fault("validation.changeList")).check(
+        z.maxLength(
+          LIMITS.itemsPerRoutine,
+          fault("validation.tooManyChanges", { most: LIMITS.itemsPerRoutine }),
+        ),
+        z.refine(
+          (changes) => hasNoRepeats(changes.map((one) => one.id)),
+          fault("validation.itemIdTwice"),
+        ),
       ),
     )
     .check(z.describe("Sets only these fields of these items, also in each change that waits.")),
@@ -151,7 +158,7 @@ export const routinePreviewRequest = z.extend(
     items: z
       .optional(
         z
-          .array(timedItem, "The items must be a list")
+          .array(timedItem, fault("validation.itemList"))
           .check(z.maxLength(LIMITS.itemsPerRoutine, TOO_MANY_ITEMS)),
       )
       .check(z.describe("Their times decide who gets a date, and whether today makes any task.")),

@@ -6,13 +6,11 @@ import {
 } from "@shiftpoints/rules";
 import * as z from "zod/mini";
 
+import { fault } from "./fault";
 import { count, localDate, localTime, trueOrFalse } from "./fields";
 import { routineIdSchema, userIdSchema } from "./ids";
 
-export const hours = z.object(
-  { start: localTime, end: localTime },
-  "A shift needs a start and an end",
-);
+export const hours = z.object({ start: localTime, end: localTime }, fault("validation.shift"));
 
 /** A day's hours in an answer. Release 1.1.0 cached no `shifts`, so read them with `shiftsOf`. */
 export const dayHoursFields = {
@@ -23,9 +21,9 @@ export const dayHoursFields = {
 };
 
 const FAULT_MESSAGES: Record<ShiftsFault, string> = {
-  tooMany: `A day can have up to ${MOST_SHIFTS_A_DAY} shifts`,
-  overlap: "A day's shifts cannot overlap",
-  tooLong: "A day's shifts must lie within 24 hours",
+  tooMany: fault("validation.tooManyShifts", { most: MOST_SHIFTS_A_DAY }),
+  overlap: fault("validation.shiftsOverlap"),
+  tooLong: fault("validation.shiftsTooLong"),
 };
 
 /** Checks on a list of shifts, which `byDay` parts into each day's. */
@@ -38,7 +36,7 @@ export const shiftChecks = <Shift extends ShiftHours>(byDay: (shifts: Shift[]) =
   );
 
 export const previewField = z
-  .optional(trueOrFalse("Preview"))
+  .optional(trueOrFalse("preview"))
   .check(z.describe("True stores nothing, and answers with `moves`."));
 
 const workMoveSchema = z

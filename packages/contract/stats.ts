@@ -1,12 +1,13 @@
 import { BUCKET_UNITS, type DayTally, type History, PERIODS } from "@shiftpoints/rules";
 import * as z from "zod/mini";
 
+import { fault } from "./fault";
 import { count, instant, localDate, localTime, onTrack, rate, revision } from "./fields";
 import { type TaskTypeId, taskTypeIdSchema } from "./ids";
 import { taskTypeSchema } from "./team";
 import { figures, memberQuery } from "./week";
 
-const period = z.enum(PERIODS, "Period must be today, week, month or all");
+const period = z.enum(PERIODS, fault("validation.period"));
 
 export const statsQuery = z.extend(memberQuery, {
   period: z._default(period, "week"),

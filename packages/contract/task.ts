@@ -1,6 +1,7 @@
 import { TASK_STATUSES } from "@shiftpoints/rules";
 import * as z from "zod/mini";
 
+import { fault } from "./fault";
 import {
   body,
   count,
@@ -50,6 +51,13 @@ export const flagSchema = z.object({
 });
 export type Flag = z.infer<typeof flagSchema>;
 
+export const excuseFields = {
+  reason: z.nullable(z.string()),
+  byDeparture: z
+    .optional(z.boolean())
+    .check(z.describe("Its assignee's going excused it, so it has no reason.")),
+};
+
 export const taskSchema = z
   .object({
     id: taskIdSchema,
@@ -98,7 +106,7 @@ export const taskSchema = z
       .optional(z.array(flagSchema))
       .check(z.describe("Where several stand: those after `flag`, with the assignee's own last.")),
     excuse: z
-      .nullish(z.object({ reason: z.nullable(z.string()) }))
+      .nullish(z.object(excuseFields))
       .check(z.describe("Set if it is excused, and so counts in no figure. Always sent.")),
     dueThrough: localDate.check(
       z.describe("Its date, or the day on which a manager last reopened it."),
@@ -140,14 +148,14 @@ export type Task = z.infer<typeof taskSchema>;
 
 const taskFields = body({
   assigneeId: sentUserId,
-  title: text("Title", LIMITS.title),
-  description: z.nullish(text("Description", LIMITS.description)),
-  typeId: id("Choose a type").brand<"TaskTypeId", "inout">(),
+  title: text("title", LIMITS.title),
+  description: z.nullish(text("description", LIMITS.description)),
+  typeId: id(fault("validation.type")).brand<"TaskTypeId", "inout">(),
   date: localDate,
   start: localTime,
-  overnight: z.optional(trueOrFalse("Overnight")),
-  durationMin: wholeNumber("Duration", LIMITS.durationMin),
-  points: wholeNumber("Points", LIMITS.points),
+  overnight: z.optional(trueOrFalse("overnight")),
+  durationMin: wholeNumber("duration", LIMITS.durationMin),
+  points: wholeNumber("points", LIMITS.points),
 });
 
 /** What a manager can edit in a task that stays with its person on its date. */
@@ -172,9 +180,7 @@ export type AssignTaskRequest = z.infer<typeof assignTaskRequest>;
 
 /** What the manager's screen showed. A write is refused if the task is no longer like that. */
 export const seenByManager = z.object({
-  seenStatus: z.optional(
-    z.enum([...TASK_STATUSES, "excused"], "Send the task's status as it was shown"),
-  ),
+  seenStatus: z.optional(z.enum([...TASK_STATUSES, "excused"], fault("validation.seenStatus"))),
   seenUpdatedAt: z.optional(sentInstant),
 });
 export type SeenByManager = z.infer<typeof seenByManager>;
@@ -183,14 +189,14 @@ export const taskChangeRequest = z.extend(z.partial(taskFields), seenByManager.s
 export type TaskChangeRequest = z.infer<typeof taskChangeRequest>;
 
 export const reopenRequest = body({
-  reason: z.nullish(text("Reason", LIMITS.note)),
+  reason: z.nullish(text("reason", LIMITS.note)),
   ...seenByManager.shape,
 });
 export type ReopenRequest = z.infer<typeof reopenRequest>;
 
 /** Trimmed; an empty note is null. */
 export const noteField = z.pipe(
-  z.nullish(text("Note", LIMITS.note)),
+  z.nullish(text("note", LIMITS.note)),
   z.transform((note) => note || null),
 );
 
@@ -199,10 +205,10 @@ export const seenByEmployee = z.partial(
   z.object(
     {
       date: localDate,
-      title: z.string("The title that was shown must be text"),
-      description: z.string("The description that was shown must be text"),
+      title: z.string(fault("validation.seenTitle")),
+      description: z.string(fault("validation.seenDescription")),
     },
-    "Send the date, title and description that were shown",
+    fault("validation.seenTask"),
   ),
 );
 
@@ -210,7 +216,7 @@ export const completeRequest = body({
   seen: z.nullish(seenByEmployee),
   note: noteField,
   completedAt: z.nullish(sentInstant),
-  actionId: z.nullish(text("The action's id", LIMITS.opaqueId)),
+  actionId: z.nullish(text("actionId", LIMITS.opaqueId)),
   sync: z.nullish(syncQuery).check(z.describe("Asks for `sync` and `profile` in the answer.")),
 });
 export type CompleteRequest = z.infer<typeof completeRequest>;

@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 
+import { fault } from "./fault";
 import { body, localDate, sentTaskId, trueOrFalse } from "./fields";
 import { taskIdSchema } from "./ids";
 import { LIMITS } from "./limits";
@@ -12,7 +13,9 @@ const MOST = LIMITS.tasksPerRequest;
 const batchOf = <Item extends z.ZodMiniType>(item: Item) =>
   z.pipe(
     z.transform((list: z.input<Item>[]) => (Array.isArray(list) ? list.slice(0, MOST + 1) : list)),
-    z.array(item, "Send a list").check(z.maxLength(MOST, `Send at most ${MOST} tasks at a time`)),
+    z
+      .array(item, fault("validation.list"))
+      .check(z.maxLength(MOST, fault("validation.tooManyTasks", { most: MOST }))),
   );
 
 const assigneeId = z.optional(assignTaskRequest.shape.assigneeId);
@@ -21,7 +24,7 @@ const shownTask = z.extend(seenByManager, { id: sentTaskId });
 export const assignBatchRequest = body({
   tasks: batchOf(assignTaskRequest),
   skipExisting: z
-    .optional(trueOrFalse("Skip existing"))
+    .optional(trueOrFalse("skipExisting"))
     .check(z.describe("Leaves out a task whose person has one of that title, date and start.")),
 });
 
@@ -36,7 +39,7 @@ export type AssignedBatch = z.infer<typeof assignedBatchSchema>;
 /** Tasks are named by `ids`, or by `tasks` where there is more to say of each. */
 const namesTasksOnce = (request: { ids?: unknown; tasks?: unknown }) =>
   Boolean(request.ids) !== Boolean(request.tasks);
-const NAME_TASKS = { path: ["ids"], error: "Send either ids or tasks" };
+const NAME_TASKS = { path: ["ids"], error: fault("validation.idsOrTasks") };
 
 export const changeBatchRequest = body({
   ids: z.optional(batchOf(sentTaskId)),

@@ -76,10 +76,10 @@ export const taskEventSchema = z
       .optional(instant)
       .check(z.describe("With flagged: the flag's own time. Release 1.1.0 did not keep it.")),
     departure: z
-      .optional(z.enum(["returned", "dismissed"]))
+      .optional(z.enum(["excused", "returned", "dismissed"]))
       .check(
         z.describe(
-          "Of a task that a departure excused. With reopened: its assignee returned. With miss_dismissed: it stays excused.",
+          "Of a task that a departure excused, at that event and later. With reopened: its assignee returned. With miss_dismissed: it stays excused.",
         ),
       ),
     was: z

@@ -1,5 +1,7 @@
+import type { Phrase } from "@shiftpoints/i18n";
 import * as z from "zod/mini";
 
+import { fault, phraseSchema } from "./fault";
 import { count } from "./fields";
 import { assignTaskRequest } from "./task";
 
@@ -25,9 +27,9 @@ function textPerColumn<Ending extends string>(ending: Ending, meaning: string) {
 }
 
 export const importQuery = z.object({
-  save: z.optional(z.enum(["true", "false", ""], "save must be true or false")),
+  save: z.optional(z.enum(["true", "false", ""], fault("validation.save"))),
   dateOrder: z
-    .optional(z.enum(["dayFirst", "monthFirst"], "dateOrder must be dayFirst or monthFirst"))
+    .optional(z.enum(["dayFirst", "monthFirst"], fault("validation.dateOrder")))
     .check(z.describe("How to read a date such as 03/04/2027. Needed only if no row decides it.")),
   sheet: z.optional(z.string()).check(z.describe("One of `sheets`, in place of the one in view.")),
   encoding: z
@@ -43,8 +45,11 @@ const importErrorSchema = z.object({
   row: count.check(z.describe("As the spreadsheet numbers it.")),
   column: z.string(),
   message: z.string(),
+  phrase: z.optional(phraseSchema).check(z.describe("The code and values of `message`.")),
 });
-export type ImportError = z.infer<typeof importErrorSchema>;
+
+/** An error of a row, before it is worded. */
+export type ImportError = { row: number; column: string; phrase: Phrase };
 
 const name = z._default(z.nullable(z.string()), null);
 const names = z._default(z.array(z.string()), []);

@@ -2,6 +2,7 @@ import * as z from "zod/mini";
 
 import { languageField, nameChangeRequest, userSchema } from "./account";
 import { role } from "./company";
+import { fault } from "./fault";
 import {
   body,
   count,
@@ -22,8 +23,8 @@ import { LIMITS } from "./limits";
 import { movesField, previewField, shiftChecks } from "./shifts";
 
 const weeklyShift = z.object(
-  { weekday: wholeNumber("Weekday", { min: 1, max: 7 }), start: localTime, end: localTime },
-  "A shift needs a weekday, a start and an end",
+  { weekday: wholeNumber("weekday", { min: 1, max: 7 }), start: localTime, end: localTime },
+  fault("validation.weeklyShift"),
 );
 
 export const shiftSchema = z
@@ -36,16 +37,16 @@ const byWeekday = (shifts: z.infer<typeof weeklyShift>[]) =>
 
 export const shiftsRequest = body({
   userId: sentUserId,
-  shifts: z.array(weeklyShift, "Shifts must be a list").check(...shiftChecks(byWeekday)),
+  shifts: z.array(weeklyShift, fault("validation.shiftList")).check(...shiftChecks(byWeekday)),
   preview: previewField,
   from: z
     .optional(localDate)
     .check(z.describe("Today unless given. It holds until the next pattern.")),
   replaceLater: z
-    .optional(trueOrFalse("Replace later"))
+    .optional(trueOrFalse("replaceLater"))
     .check(z.describe("Drops the patterns after `from`.")),
   seenShifts: z
-    .optional(z.array(weeklyShift, "Shifts must be a list"))
+    .optional(z.array(weeklyShift, fault("validation.shiftList")))
     .check(
       z.describe("What the screen showed for that date. If it has changed, nothing is stored."),
     ),
@@ -117,13 +118,13 @@ export type Team = z.infer<typeof teamSchema>;
 
 export const newMemberRequest = z.extend(nameChangeRequest, {
   id: z
-    .optional(id("The id must be a UUID").brand<"UserId", "inout">())
+    .optional(id(fault("validation.uuid")).brand<"UserId", "inout">())
     .check(z.describe("Becomes the `userId`. With it, the call is safe to repeat.")),
   language: z.optional(languageField).check(z.describe("English unless given.")),
 });
 export type NewMemberRequest = z.infer<typeof newMemberRequest>;
 
-const PEOPLE_ERROR = `Add from 1 to ${LIMITS.peoplePerRequest} people at a time`;
+const PEOPLE_ERROR = fault("validation.peopleCount", { most: LIMITS.peoplePerRequest });
 
 export const newMembersRequest = body({
   people: z
@@ -133,18 +134,18 @@ export const newMembersRequest = body({
 
 export const memberChangeRequest = z.partial(
   body({
-    active: trueOrFalse("Active"),
+    active: trueOrFalse("active"),
     role,
     handOnTo: sentUserId.check(
       z.describe(
         "With a removal: who gets the tasks that would be excused, and her `soleRoutines`.",
       ),
     ),
-    revokeInvites: trueOrFalse("Revoke invites").check(
+    revokeInvites: trueOrFalse("revokeInvites").check(
       z.describe("True revokes all of the company's invite codes, in the same save."),
     ),
     seen: z
-      .object({ active: trueOrFalse("Active"), role })
+      .object({ active: trueOrFalse("active"), role })
       .check(
         z.describe("What the screen showed. If the member has changed since, nothing is stored."),
       ),
@@ -171,15 +172,15 @@ export type TaskType = z.infer<typeof taskTypeSchema>;
 
 export const taskTypesSchema = z.object({ taskTypes: z.array(taskTypeSchema) });
 
-const COLOR_ERROR = "Enter a colour as #rrggbb";
+const COLOR_ERROR = fault("validation.color");
 
 export const taskTypeRequest = body({
-  name: text("Name", LIMITS.typeName),
+  name: text("name", LIMITS.typeName),
   color: z.string(COLOR_ERROR).check(z.trim(), z.regex(/^#([0-9a-fA-F]{3}){1,2}$/, COLOR_ERROR)),
 });
 export type TaskTypeRequest = z.infer<typeof taskTypeRequest>;
 
 export const taskTypeChangeRequest = z.partial(
-  z.extend(taskTypeRequest, { retired: trueOrFalse("Retired") }),
+  z.extend(taskTypeRequest, { retired: trueOrFalse("retired") }),
 );
 export type TaskTypeChangeRequest = z.infer<typeof taskTypeChangeRequest>;

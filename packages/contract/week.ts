@@ -5,7 +5,7 @@ import { idInAddress, taskIdSchema } from "./ids";
 import { profileSchema } from "./profile";
 import { dayHoursFields } from "./shifts";
 import { syncSchema } from "./sync";
-import { taskSchema } from "./task";
+import { excuseFields, taskSchema } from "./task";
 
 /** A manager adds `userId` to see a member's view. */
 export const memberQuery = z.object({ userId: z.optional(idInAddress<"UserId">()) });
@@ -24,7 +24,7 @@ const excusedTaskSchema = z.object({
   title: z.string(),
   start: localTime,
   overnight: z.boolean(),
-  reason: z.nullable(z.string()),
+  ...excuseFields,
   handedOnAs: taskSchema.shape.handedOnAs,
   updatedAt: instant,
 });

@@ -1,4 +1,4 @@
-import { companyIdSchema, type Task, taskIdSchema } from "@shiftpoints/contract";
+import { companyIdSchema, phraseSchema, type Task, taskIdSchema } from "@shiftpoints/contract";
 import * as z from "zod/mini";
 
 /** The server did not answer. That says nothing against the action which was being sent. */
@@ -42,8 +42,12 @@ const refusalSchema = z.discriminatedUnion("kind", [
    * `removed`: she was no member. It alone is not final, and is lifted if she returns.
    */
   z.extend(everyRefusal, { kind: z.enum(["notDue", "missed", "outdone", "tooLate", "removed"]) }),
-  /** A reason that this release has no words for, so it keeps the server's. */
-  z.extend(everyRefusal, { kind: z.literal("other"), serverMessage: z.string() }),
+  /** Any other reason. The server's words serve where the app has none for `phrases`. */
+  z.extend(everyRefusal, {
+    kind: z.literal("other"),
+    serverMessage: z.string(),
+    phrases: z.optional(z.array(phraseSchema)),
+  }),
 ]);
 export type Refusal = z.infer<typeof refusalSchema>;
 

@@ -70,11 +70,16 @@ function fullWeekEndedAt({ days, today, zone }: BadgeFacts): Instant | null {
   return null;
 }
 
+export const BADGE_IDS = [
+  "first_task",
+  "streak_5",
+  "week_100pct",
+  "points_500",
+  "points_2000",
+] as const;
+
 export type Badge = {
-  id: string;
-  name: string;
-  description: string;
-  rule: string;
+  id: (typeof BADGE_IDS)[number];
   /** The list in `BadgeFacts` that decides it. */
   reads: "days" | "credits";
   /** When these facts first met the rule, if they do. Keeping a badge is the caller's job. */
@@ -84,42 +89,27 @@ export type Badge = {
 export const BADGES: readonly Badge[] = [
   {
     id: "first_task",
-    name: "First task",
-    description: "Your first completed task.",
-    rule: "Complete a task.",
     reads: "credits",
     // Every completion has a credit, even one of 0 points.
     earnedAt: (facts) => pointsReachedAt(facts, 0),
   },
   {
     id: "streak_5",
-    name: "Five in a row",
-    description: "Five working days in a row with everything done.",
-    rule: "Complete every task on five working days in a row.",
     reads: "days",
     earnedAt: (facts) => streakReachedAt(facts, 5),
   },
   {
     id: "week_100pct",
-    name: "Perfect week",
-    description: "A whole week at 100%.",
-    rule: "End a week with all of its tasks completed.",
     reads: "days",
     earnedAt: fullWeekEndedAt,
   },
   {
     id: "points_500",
-    name: "500 points",
-    description: "500 points earned in all.",
-    rule: "Earn 500 points.",
     reads: "credits",
     earnedAt: (facts) => pointsReachedAt(facts, 500),
   },
   {
     id: "points_2000",
-    name: "2,000 points",
-    description: "2,000 points earned in all.",
-    rule: "Earn 2,000 points.",
     reads: "credits",
     earnedAt: (facts) => pointsReachedAt(facts, 2000),
   },

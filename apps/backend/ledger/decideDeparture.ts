@@ -12,8 +12,6 @@ import {
 import { createDayRoom, type Ledger, type LedgerTask, type TaskChange } from "./ledger";
 import { existingTask } from "./managerChecks";
 
-const REASON = "No longer in the company";
-
 /**
  * Excuses a task, so that it does not turn missed. Its flag stays, since no manager has settled it.
  * A past day's reopened task is left alone, since excusing it would change that day's figures.
@@ -21,8 +19,14 @@ const REASON = "No longer in the company";
 export function decideRelease(ledger: Ledger, taskId: TaskId, hasLeft: boolean): TaskChange[] {
   const before = existingTask(ledger, taskId);
   if (isItsDayOver(before, ledger.present)) return [];
-  const excuse = { reason: REASON, at: toInstant(ledger.present.now), departure: { hasLeft } };
-  return [{ taskId, task: { ...before, excuse }, event: { kind: "excused", note: REASON } }];
+  const excuse = { reason: null, at: toInstant(ledger.present.now), departure: { hasLeft } };
+  return [
+    {
+      taskId,
+      task: { ...before, excuse },
+      event: { kind: "excused", details: { departure: "excused" } },
+    },
+  ];
 }
 
 /** What was open when she left by her own act returns as missed, so that leaving mends no rate. */

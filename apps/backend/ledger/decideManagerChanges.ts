@@ -39,7 +39,6 @@ import type { Catalog } from "./taskRepository";
 import type { StoredTask } from "./taskView";
 
 const NOT_DONE = { note: null, completedAt: null, receivedAt: null };
-const ASSIGNEE_IS_GONE = "This task's assignee is no longer in the company.";
 
 type Assignment = AssignTaskRequest & { id: TaskId };
 
@@ -185,7 +184,7 @@ export function decideEdit(
   if (isReassigned) Object.assign(task, assigneeFields(ledger, catalog, task.assigneeId));
   const getsNewTime = isMoved || (wasMissed && taskStatus(task, present) !== "missed");
   if (getsNewTime && isAssigneeGone(ledger, task)) {
-    throw invalidField("assigneeId", `${ASSIGNEE_IS_GONE} Choose who gets it.`);
+    throw invalidField("assigneeId", "refusal.needsNewAssignee");
   }
   if (isMoved || isReassigned) {
     task.givenAt = toInstant(present.now);
@@ -229,7 +228,7 @@ export function decideReopening(
   }
   // A completion that was not true can always be undone, and the work then given to another.
   if (!before.completedAt && isAssigneeGone(ledger, before)) {
-    throw new ApiError(409, "member_removed", `${ASSIGNEE_IS_GONE} It cannot be reopened.`);
+    throw new ApiError(409, "member_removed", "refusal.cannotReopen");
   }
 
   const task = {
@@ -256,8 +255,9 @@ export function decideExcuse(ledger: Ledger, taskId: TaskId, request: ExcuseRequ
   const before = existingTask(ledger, taskId);
   const reason = request.reason || null;
   // An excuse whose answer was lost is sent again, with the same reason.
-  if (before.excuse?.reason !== reason) checkSeen(before, request, present);
-  if (before.excuse && !before.excuse.departure) return [];
+  const byManager = before.excuse?.departure ? null : before.excuse;
+  if (byManager?.reason !== reason) checkSeen(before, request, present);
+  if (byManager) return [];
   checkNotCompleted(before, present);
   checkNotWithdrawn(before);
 

@@ -6,6 +6,7 @@ import {
   type TaskId,
   type UserId,
 } from "@shiftpoints/contract";
+import { phrase } from "@shiftpoints/i18n";
 import type { EventDetails, TypeCounts } from "@shiftpoints/infra/schema";
 import {
   addDays,
@@ -84,7 +85,7 @@ export function scopeOfEdits(edits: TaskEdit[], today: LocalDate): LedgerScope {
 }
 
 export const dayIsFull = () =>
-  invalidField("date", `A member can have at most ${LIMITS.tasksPerMemberAndDay} tasks on one day`);
+  invalidField("date", phrase("refusal.dayIsFull", { most: LIMITS.tasksPerMemberAndDay }));
 
 /** The room in each member's days, as the changes decided so far leave it. Excused tasks take none. */
 export function createDayRoom(ledger: Ledger) {

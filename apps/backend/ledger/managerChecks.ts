@@ -18,25 +18,25 @@ export const shownStatus = (task: LedgerTask, present: Present) =>
 
 export function checkNotExcused(task: LedgerTask) {
   if (task.excuse) {
-    throw new ApiError(409, "task_changed", "This task was excused.", { reason: "excused" });
+    throw new ApiError(409, "task_changed", "refusal.excused", { reason: "excused" });
   }
 }
 
 export function checkNotWithdrawn(task: LedgerTask) {
   if (task.unassigned === "withdrawn") {
-    const message = "This task's routine no longer asks for it.";
+    const message = "refusal.withdrawn";
     throw new ApiError(409, "task_changed", message, { reason: "taken_away" });
   }
 }
 
 export const nobodyHasIt = () =>
-  new ApiError(409, "task_changed", "Nobody has this task now. Give it to someone first.", {
+  new ApiError(409, "task_changed", "refusal.unassigned", {
     reason: "taken_away",
   });
 
 export function checkNotHandedOn(task: LedgerTask) {
   if (task.handedOnAs) {
-    const message = "This task was handed on. Its miss can only be excused or deleted.";
+    const message = "refusal.handedOn";
     throw new ApiError(409, "task_changed", message, { reason: "taken_away" });
   }
 }
@@ -52,7 +52,7 @@ export function isAsSeen(task: LedgerTask, seen: SeenByManager, present: Present
 export function checkSeen(task: LedgerTask, seen: SeenByManager, present: Present) {
   if (!isAsSeen(task, seen, present)) {
     checkNotExcused(task);
-    const message = "This task has changed since you last saw it.";
+    const message = "refusal.taskChanged";
     throw new ApiError(409, "task_changed", message, {
       reason: "stale",
       task: toTask(task, present, MANAGER),
@@ -62,14 +62,14 @@ export function checkSeen(task: LedgerTask, seen: SeenByManager, present: Presen
 
 export function checkNotCompleted(task: LedgerTask, present: Present) {
   if (task.completedAt) {
-    const message = "This task is completed. Reopen it first.";
+    const message = "refusal.reopenFirst";
     throw new ApiError(409, "task_completed", message, { task: toTask(task, present, MANAGER) });
   }
 }
 
 /** Nobody is handed a miss: a task is given or moved only while its deadline lies ahead. */
 export function checkDate(task: Pick<LedgerTask, "dueThrough" | "overnight">, present: Present) {
-  if (isPastDeadline(task, present)) throw invalidField("date", "Choose today or a later date");
+  if (isPastDeadline(task, present)) throw invalidField("date", "refusal.pastDate");
   checkNotTooFar("date", task.dueThrough, present.today);
 }
 
@@ -91,7 +91,7 @@ export function memberFields({ members }: Ledger, { manager }: Catalog, assignee
 
 export function checkNotRemoved({ members }: Ledger, assigneeId: UserId) {
   if (members.get(assigneeId)?.active === false) {
-    throw invalidField("assigneeId", "This member was removed from the company");
+    throw invalidField("assigneeId", "refusal.memberRemoved");
   }
 }
 

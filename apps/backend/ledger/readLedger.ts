@@ -1,4 +1,5 @@
 import { type CompanyId, LIMITS, type MembershipId, type UserId } from "@shiftpoints/contract";
+import { phrase } from "@shiftpoints/i18n";
 import type { TypeCounts } from "@shiftpoints/infra/schema";
 import { type LocalDate, presentAt } from "@shiftpoints/rules";
 import { sql } from "drizzle-orm";
@@ -128,7 +129,6 @@ export async function checkLedgerSize(db: Queryable, companyId: CompanyId, scope
 
   const { count } = onlyRow(await countTasks(db, boundsOf(companyId, scope)));
   if (count > MOST_TASKS) {
-    const problem = `The days that this changes hold more than ${MOST_TASKS} tasks`;
-    throw invalidField("body", `${problem}. Send fewer at a time.`);
+    throw invalidField("body", phrase("refusal.tooManyTasksRead", { most: MOST_TASKS }));
   }
 }

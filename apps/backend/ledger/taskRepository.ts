@@ -6,6 +6,7 @@ import { eq, sql } from "drizzle-orm";
 import { onlyRow, prepared, type Queryable, type Slot } from "../infra/database/database";
 import { notFound } from "../lib/apiError";
 import type { ActiveMember, MemberKey } from "../lib/caller";
+import { userName } from "../lib/identitySql";
 import { jsonRows } from "../lib/sqlJson";
 import { mayStillBeDue } from "../lib/taskSql";
 import { isMember } from "./memberRepository";
@@ -53,7 +54,7 @@ type CatalogKey = { companyId: CompanyId; userId: UserId; proposedIds: TaskId[] 
 const selectCatalog = prepared("selectCatalog", (db, slot: Slot<CatalogKey>) =>
   db
     .select({
-      manager: { userId: users.id, name: users.displayName },
+      manager: { userId: users.id, name: userName },
       types: jsonRows<Catalog["types"][number]>(sql`
         select id, name, color from task_types where company_id = ${slot("companyId")}`),
       foreignTaskIds: sql<TaskId[]>`to_json(array(

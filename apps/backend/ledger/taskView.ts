@@ -142,7 +142,7 @@ export function toTask(stored: StoredTask, present: Present, reader?: Reader): T
     note: stored.note,
     flag,
     moreFlags,
-    excuse: stored.excuse && { reason: stored.excuse.reason },
+    excuse: stored.excuse && toExcuse(stored.excuse),
     dueThrough: stored.dueThrough,
     givenAt: stored.givenAt,
     reopenedAt: stored.reopenedAt,
@@ -159,6 +159,10 @@ export function toTask(stored: StoredTask, present: Present, reader?: Reader): T
 export const toTasks = (stored: StoredTask[], present: Present, reader?: Reader): Task[] =>
   stored.filter((task) => !task.excuse).map((task) => toTask(task, present, reader));
 
+function toExcuse({ reason, departure }: Excuse) {
+  return departure ? { reason, byDeparture: true } : { reason };
+}
+
 const toExcusedTasks = (stored: StoredTask[]): ExcusedTask[] =>
   stored.flatMap(({ id, title, start, overnight, excuse, handedOnAs, updatedAt }) =>
     excuse
@@ -167,7 +171,7 @@ const toExcusedTasks = (stored: StoredTask[]): ExcusedTask[] =>
           title,
           start,
           overnight,
-          reason: excuse.reason,
+          ...toExcuse(excuse),
           handedOnAs: handedOnAs ?? undefined,
           updatedAt,
         }

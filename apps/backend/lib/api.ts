@@ -11,6 +11,7 @@ import { type Context, Hono } from "hono";
 
 import { isUnreachable } from "../infra/database/database";
 import { describeError } from "../infra/database/describeError";
+import { acceptedLanguage } from "../infra/web/acceptedLanguage";
 import { ApiError, notFound } from "./apiError";
 import type { Guards } from "./caller";
 import type { Handlers } from "./handlers";
@@ -35,7 +36,10 @@ const takesWait = ({ query }: Route) => query !== undefined && "wait" in query.s
 const neverWoken: WakeOn = () => {};
 
 type AnyHandler = (
-  request: Record<"caller" | "params" | "query" | "body" | "ifNoneMatch" | "wakeOn", unknown>,
+  request: Record<
+    "caller" | "params" | "query" | "body" | "ifNoneMatch" | "language" | "wakeOn",
+    unknown
+  >,
 ) => unknown;
 
 /** The route is named as the table has it, so nothing that the caller wrote is logged. */
@@ -64,11 +68,11 @@ export function createApi(
     if (error instanceof ApiError) return error;
     if (isUnreachable(error)) {
       logger.warn({ route, error: describeError(error) }, "The database is unreachable");
-      const message = "The server cannot reach its database. Try again in a moment.";
+      const message = "refusal.noDatabase";
       return new ApiError(503, "unavailable", message, { retryAfterSeconds: 5 });
     }
     logger.error({ route, error: describeError(error) }, "A request failed");
-    return new ApiError(500, "internal_error", "Something went wrong on the server");
+    return new ApiError(500, "internal_error", "refusal.internal");
   }
 
   async function respond(c: Context<ApiEnv>, route: RouteName, line: LogLine, wakeOn?: WakeOn) {
@@ -86,6 +90,7 @@ export function createApi(
         caller,
         wakeOn: wakeOn ?? neverWoken,
         ifNoneMatch: c.req.header("if-none-match"),
+        language: () => acceptedLanguage(c),
         params: validate(spec.params, spec.params && c.req.param()),
         query: validate(spec.query, spec.query && c.req.query()),
         body: validate(spec.body, bytes && !spec.bodyType ? parseJson(bytes) : bytes),

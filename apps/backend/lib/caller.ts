@@ -16,7 +16,7 @@ type FormerMember = SignedInUser & { isFormer: true };
 
 export function activeMember(caller: ActiveMember | FormerMember): ActiveMember {
   if ("isFormer" in caller) {
-    throw new ApiError(403, "membership_inactive", "You are no longer a member of this company");
+    throw new ApiError(403, "membership_inactive", "refusal.membershipEnded");
   }
   return caller;
 }

@@ -1,4 +1,5 @@
 import type { Route } from "@shiftpoints/contract";
+import type { Language } from "@shiftpoints/i18n";
 import type * as z from "zod/mini";
 
 import type { Callers } from "./caller";
@@ -15,6 +16,8 @@ type Handler<Spec extends Route> = (request: {
   query: Parsed<Spec, "query">;
   body: Parsed<Spec, "body">;
   ifNoneMatch: string | undefined;
+  /** By Accept-Language, which is read only for the few answers that hold sentences. */
+  language: () => Language;
   /** For a route that takes `wait`. Changes to the caller herself wake it in any case. */
   wakeOn: WakeOn;
 }) => Promise<Tagged<Parsed<Spec, "answer">> | Parsed<Spec, "answer", void>>;

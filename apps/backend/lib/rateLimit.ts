@@ -1,3 +1,4 @@
+import { type LimitName, phrase } from "@shiftpoints/i18n";
 import { attempts } from "@shiftpoints/infra/schema";
 import { MINUTE_MS, toInstant } from "@shiftpoints/rules";
 import { eq, lte, sql } from "drizzle-orm";
@@ -6,15 +7,17 @@ import type { Queryable } from "../infra/database/database";
 import { ApiError } from "./apiError";
 import { digestOf } from "./secrets";
 
-type Limit = { what: string; most: number; minutes: number };
+type Limit = { what: LimitName; most: number; minutes: number };
 
 export const MINUTES_A_DAY = 24 * 60;
 
 /** The subject of a limit that holds for the server as a whole. */
 export const EVERYONE = "everyone";
 
-const inWords = (minutes: number) =>
-  minutes > 90 ? `${Math.ceil(minutes / 60)} hours` : `${Math.ceil(minutes)} min`;
+const tryAgainIn = (minutes: number) =>
+  minutes > 90
+    ? phrase("refusal.tryInHours", { hours: Math.ceil(minutes / 60) })
+    : phrase("refusal.tryInMinutes", { minutes: Math.ceil(minutes) });
 
 /** A sliding window per subject, kept in the database so that it holds across processes. */
 export function rateLimit({ what, most, minutes }: Limit) {
@@ -24,11 +27,10 @@ export function rateLimit({ what, most, minutes }: Limit) {
   const latestTry = (now: number) => now + windowMs;
 
   function tooMany(waitMs: number) {
-    const window = minutes === MINUTES_A_DAY ? "a day" : `in ${minutes} minutes`;
-    const wait = inWords(waitMs / MINUTE_MS);
-    const message = `Too many ${what}: the limit is ${most} ${window}. Try again in ${wait}.`;
+    const limit = phrase(`tooMany.${what}`, { most, minutes });
+    const wait = tryAgainIn(waitMs / MINUTE_MS);
     const retryAfterSeconds = Math.ceil(waitMs / 1000);
-    return new ApiError(429, "too_many_tries", message, { retryAfterSeconds });
+    return new ApiError(429, "too_many_tries", [limit, wait], { retryAfterSeconds });
   }
 
   async function waitMsFor(db: Queryable, subject: string, now: number): Promise<number> {

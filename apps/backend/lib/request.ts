@@ -1,8 +1,11 @@
 import type { HttpBindings } from "@hono/node-server";
+import type { Phrase } from "@shiftpoints/i18n";
+import { memoize } from "es-toolkit/function";
 import { en } from "zod/locales";
 import * as z from "zod/mini";
 
 import { ApiError, invalidField } from "./apiError";
+import { phraseOfIssue } from "./wording";
 
 export type ApiEnv = { Bindings: Partial<HttpBindings> | undefined };
 
@@ -16,7 +19,7 @@ export function parseJson(bytes: Buffer): unknown {
   try {
     return JSON.parse(utf8.decode(bytes).trim() || "{}");
   } catch {
-    throw invalidField("body", "The body must be JSON in UTF-8");
+    throw invalidField("body", "refusal.notJson");
   }
 }
 
@@ -29,8 +32,11 @@ export function validate(schema: z.ZodMiniType | undefined, input: unknown): unk
   const result = schema?.safeParse(input);
   if (!result?.error) return result?.data;
 
-  const fields: Record<string, string> = {};
-  for (const { path, message } of result.error.issues) fields[path.join(".") || "body"] ??= message;
-  const messages = [...new Set(Object.values(fields))];
-  throw new ApiError(400, "invalid_request", messages.join(". "), { fields });
+  const phraseOf = memoize(phraseOfIssue);
+  const fields: Record<string, Phrase> = {};
+  for (const { path, message } of result.error.issues) {
+    fields[path.join(".") || "body"] ??= phraseOf(message);
+  }
+  const [first = "validation.body", ...others] = new Set(Object.values(fields));
+  throw new ApiError(400, "invalid_request", [first, ...others], { fields });
 }

@@ -1,3 +1,4 @@
+import { phrase } from "@shiftpoints/i18n";
 import type { Context } from "hono";
 
 import { ApiError, invalidField, tooBusy } from "./apiError";
@@ -18,7 +19,7 @@ let sharedBytesInUse = 0;
  */
 export async function readBytes(c: Context<ApiEnv>, maxBytes: number): Promise<Buffer> {
   const tooLarge = () =>
-    new ApiError(413, "too_large", `The body can be at most ${maxBytes / 1024} KB`);
+    new ApiError(413, "too_large", phrase("refusal.bodyTooLarge", { most: maxBytes / 1024 }));
   if (Number(c.req.header("content-length")) > maxBytes) throw tooLarge();
 
   // Node's own stream takes half the CPU of the web stream that wraps it (bench/plumbing).
@@ -36,12 +37,11 @@ export async function readBytes(c: Context<ApiEnv>, maxBytes: number): Promise<B
       if (needed <= 0) continue;
       sharedBytesInUse += needed - borrowed;
       borrowed = needed;
-      if (sharedBytesInUse > SHARED_BYTES)
-        throw tooBusy("The server is busy. Try again in a moment.");
+      if (sharedBytesInUse > SHARED_BYTES) throw tooBusy("refusal.busy");
     }
     return Buffer.concat(chunks);
   } catch (error) {
-    throw error instanceof ApiError ? error : invalidField("body", "The body was cut short");
+    throw error instanceof ApiError ? error : invalidField("body", "refusal.bodyCutShort");
   } finally {
     sharedBytesInUse -= borrowed;
   }

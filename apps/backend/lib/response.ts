@@ -10,12 +10,17 @@ import {
   type StreamedFile,
   XLSX,
 } from "@shiftpoints/contract";
+import type { Phrase } from "@shiftpoints/i18n";
 import { toInstant } from "@shiftpoints/rules";
+import { memoize } from "es-toolkit/function";
+import { mapValues } from "es-toolkit/object";
 import type { Context } from "hono";
 import { accepts } from "hono/accepts";
 
-import type { ApiError } from "./apiError";
+import { acceptedLanguage } from "../infra/web/acceptedLanguage";
+import { type ApiError, asPhrase } from "./apiError";
 import { Tagged } from "./tagged";
+import { sayIn } from "./wording";
 
 // Hono's cors, etag and compress middleware take 2 to 3 times the CPU of this (bench/plumbing).
 
@@ -83,9 +88,19 @@ export function answerResponse(c: Context, route: Route, answer: unknown, header
 }
 
 export function errorResponse(c: Context, error: ApiError, headers: HeaderValues) {
-  const { retryAfterSeconds, ...details } = error.details;
+  const { retryAfterSeconds, fields, ...details } = error.details;
   if (retryAfterSeconds) headers["retry-after"] = String(retryAfterSeconds);
   if (error.status === 401) headers["www-authenticate"] = "Bearer";
-  const body: ErrorBody = { error: { code: error.code, message: error.message, ...details } };
+
+  const { code, phrases } = error;
+  const language = acceptedLanguage(c);
+  // A large request can have one fault in thousands of fields.
+  const word = memoize((phrase: Phrase) => sayIn(language, [phrase]));
+  const fieldPhrases = fields && mapValues(fields, asPhrase);
+  const worded = {
+    message: sayIn(language, phrases),
+    fields: fieldPhrases && mapValues(fieldPhrases, (each) => word(each)),
+  };
+  const body: ErrorBody = { error: { code, ...worded, phrases, fieldPhrases, ...details } };
   return jsonResponse(c, body, error.status, headers);
 }

@@ -9,7 +9,7 @@ export function createTurns(mostInHand = Infinity) {
   return async function inTurn<Result>(key: string, work: () => Promise<Result>): Promise<Result> {
     const queue = queues.get(key) ?? { mutex: new Mutex(), inHand: 0 };
     if (queue.inHand >= mostInHand) {
-      throw tooBusy("Earlier changes are still being saved. Try again in a moment.");
+      throw tooBusy("refusal.busySaving");
     }
     queues.set(key, queue);
     queue.inHand += 1;

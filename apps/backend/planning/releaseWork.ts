@@ -53,7 +53,7 @@ export async function handOnWork(planning: Planning, userId: UserId, assigneeId:
   const { tx, clock, author } = planning;
   const { companyId, zone } = author;
   const [successor] = await lockMembers(tx, companyId, [assigneeId]);
-  if (!successor?.active) throw invalidField("handOnTo", "Choose someone who stays in the company");
+  if (!successor?.active) throw invalidField("handOnTo", "refusal.successorGone");
   await handOnSoleRoutines(planning, userId, assigneeId);
   await alignRoutinesOf(planning, [userId, assigneeId]);
 

@@ -1,4 +1,5 @@
 import { type MembershipId, type Profile, RECENT_TASKS_SHOWN } from "@shiftpoints/contract";
+import { translatorFor } from "@shiftpoints/i18n/server";
 import { memberships, users } from "@shiftpoints/infra/schema";
 import {
   BADGES,
@@ -53,15 +54,22 @@ export async function readProfile(
   const recent = recentDays(today);
   const row = onlyRow(await selectProfile(db, { membershipId, ...recent }));
   const earned = [...row.kept, ...newBadges(row, present)];
+  const t = translatorFor(row.user.language);
   const totalPoints = pointsOf(row.total);
 
   return {
     user: row.user,
     totalPoints,
     ...levelFor(totalPoints),
-    badges: BADGES.map(({ id, name, description, rule }) => {
+    badges: BADGES.map(({ id }) => {
       const earnedAt = earned.find((badge) => badge.badgeId === id)?.earnedAt ?? null;
-      return { id, name, description, rule, earnedAt };
+      return {
+        id,
+        name: t(`badge.${id}.name`),
+        description: t(`badge.${id}.description`),
+        rule: t(`badge.${id}.rule`),
+        earnedAt,
+      };
     }),
     recentTasks: toTasks(row.recentTasks, present).sort(latestCompletionFirst),
     revision: row.revision,

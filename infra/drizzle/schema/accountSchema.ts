@@ -29,6 +29,7 @@ export const users = pgTable(
     /** Someone who was added by name has neither of these two, until she sets them. */
     email: text("email").unique(),
     passwordHash: text("password_hash"),
+    /** Empty once the account is deleted. */
     displayName: text("display_name").notNull(),
     language: text("language").$type<Language>().notNull().default("en"),
     prefs: jsonb("prefs").$type<StoredPrefs>().notNull(),

@@ -34,7 +34,7 @@ export type EventDetails = {
   points?: number;
   reason?: FlagReason;
   flaggedAt?: string;
-  departure?: "returned" | "dismissed";
+  departure?: "excused" | "returned" | "dismissed";
   was?: "completed" | "missed" | "excused";
 };
 

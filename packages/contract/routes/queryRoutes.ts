@@ -1,6 +1,7 @@
 import * as z from "zod/mini";
 
 import { boardQuery, boardSchema } from "../board";
+import { fault } from "../fault";
 import { localDate } from "../fields";
 import { LIMITS } from "../limits";
 import { profileSchema } from "../profile";
@@ -15,7 +16,7 @@ const OF_ANOTHER_MEMBER = {
   404: "No such member",
 };
 
-const WAIT_ERROR = `wait must be a whole number of seconds from 0 to ${LIMITS.waitSeconds}`;
+const WAIT_ERROR = fault("validation.wait", { most: LIMITS.waitSeconds });
 
 const wait = z
   .optional(

@@ -1,9 +1,9 @@
-import { reportQuery, teamReportSchema } from "../report";
+import { exportQuery, reportQuery, teamReportSchema } from "../report";
 import { CSV, type RouteTable, streamedFile, XLSX } from "./route";
 
 const asCsv = {
   who: "manager",
-  query: reportQuery,
+  query: exportQuery,
   answer: streamedFile,
   answerType: CSV,
 } as const;

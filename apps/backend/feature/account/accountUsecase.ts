@@ -12,10 +12,10 @@ import { hashNewPassword, isPasswordOf } from "./password";
 import { type Credentials, findAccounts, insertUser, lockUser } from "./userRepository";
 import { guesserOf, wrongPasswords } from "./wrongPasswords";
 
-const wrongCredentials = () => new ApiError(401, "wrong_credentials", "Wrong e-mail or password");
+const wrongCredentials = () => new ApiError(401, "wrong_credentials", "refusal.wrongCredentials");
 
 export function emailTaken() {
-  const message = "This e-mail already has an account";
+  const message = "refusal.emailTaken";
   return new ApiError(409, "email_taken", message, { fields: { email: message } });
 }
 
@@ -33,15 +33,15 @@ export function createAccountUsecase({
   dailyLimits,
 }: Services) {
   const daily = { most: dailyLimits.signUps, minutes: MINUTES_A_DAY };
-  const signUps = rateLimit({ what: "new accounts on this server", ...daily });
+  const signUps = rateLimit({ what: "signUps", ...daily });
   // Counted by company, so that no stranger can keep a team out, not even with invites of his own.
-  const invitedSignUps = rateLimit({ what: "new accounts by this company's invites", ...daily });
+  const invitedSignUps = rateLimit({ what: "invitedSignUps", ...daily });
 
   async function countSignUp(tx: Queryable, inviteCode: string | undefined, now: number) {
     const invite = inviteCode && (await findValidInvite(tx, inviteCode, now));
     if (invite) {
       // A code that got into the wrong hands uses up only its own share.
-      const share = rateLimit({ ...daily, what: "new accounts by a code", most: invite.maxUses });
+      const share = rateLimit({ ...daily, what: "signUpsByCode", most: invite.maxUses });
       const isWithinShare = await share.tryOnce(tx, invite.code, now);
       if (isWithinShare) return invitedSignUps.spend(tx, invite.companyId, now);
     }

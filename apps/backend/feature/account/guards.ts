@@ -10,7 +10,7 @@ import { createTokenFinder, touchToken } from "./tokenRepository";
 const TOUCH_EVERY_MS = 60_000;
 
 /** Lets a caller that did send its token know that a proxy dropped or replaced the header. */
-const noToken = () => notSignedIn({ authorization: "No bearer token reached the server" });
+const noToken = () => notSignedIn({ authorization: "refusal.noToken" });
 
 export function createGuards({ database: { db }, clock }: Services): Guards {
   const findOwner = createTokenFinder(db, clock);
@@ -35,7 +35,7 @@ export function createGuards({ database: { db }, clock }: Services): Guards {
   ): Promise<Callers["memberOrFormer"]> {
     const { userId, tokenHash, membership, zone } = await identify(authorization);
     if (!membership || !zone) {
-      throw new ApiError(403, "no_membership", "Join or create a company first");
+      throw new ApiError(403, "no_membership", "refusal.noMembership");
     }
     if (!membership.active) return { userId, tokenHash, isFormer: true };
     const { id: membershipId, companyId, role } = membership;

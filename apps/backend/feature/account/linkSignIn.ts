@@ -14,7 +14,7 @@ import { type Credentials, lockCompaniesOf, lockUser, updateUser } from "./userR
 export async function ownerOfLink(db: Queryable, token: string, now: number) {
   const owner = await findLinkOwner(db, token, now);
   if (owner) return owner;
-  throw invalidField("token", "This link no longer works. Ask your manager for a new one.");
+  throw invalidField("token", "refusal.signInLinkEnded");
 }
 
 /** A stranger may have scanned her last slip, so no way in that he could have set up stays. */

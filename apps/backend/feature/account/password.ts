@@ -12,7 +12,7 @@ const hashPassword = (password: string): Promise<string> => hash(asTyped(passwor
 export async function hashNewPassword(password: string, field = "password"): Promise<string> {
   const { dictionary } = await import("@zxcvbn-ts/language-common");
   if (dictionary["passwords-common"].includes(asTyped(password).trim().toLowerCase())) {
-    throw invalidField(field, "This password is too common. Choose another, such as three words");
+    throw invalidField(field, "refusal.commonPassword");
   }
   return hashPassword(password);
 }

@@ -12,7 +12,7 @@ const LINK_LIFE_MS = HOUR_MS;
 
 // As long as a link lasts, so whoever meets the limit still holds a link that works.
 export const resetMails = rateLimit({
-  what: "reset mails",
+  what: "resetMails",
   most: LIMITS.resetMailsPerHour,
   minutes: 60,
 });

@@ -1,4 +1,6 @@
 import { PAGES } from "@shiftpoints/contract";
+import type { Language } from "@shiftpoints/i18n";
+import { translatorFor } from "@shiftpoints/i18n/server";
 
 import type { Queryable } from "../../infra/database/database";
 import { describeError } from "../../infra/database/describeError";
@@ -10,19 +12,22 @@ import { forgetAttempts, issueResetToken, resetMails } from "./resetLinks";
 import { deletePasswordReset, deleteTokensOf, findPasswordReset } from "./tokenRepository";
 import { findAccounts, lockUser, updateUser } from "./userRepository";
 
+type Link = { token: string; language: Language };
+
 export function createResetUsecase({ database, clock, mailer, logger, publicUrl }: Services) {
   const logFailure = (error: unknown) =>
     logger.error({ error: describeError(error) }, "A reset mail could not be sent");
 
   /** A mail that could not be sent leaves no link, and does not count towards the limit. */
-  async function mailLink(to: string, token: string, askedAt: number) {
+  async function mailLink(to: string, { token, language }: Link, askedAt: number) {
+    const t = translatorFor(language);
     const text = [
-      "Open this link to choose a new Shiftpoints password. It works once, within an hour.",
+      t("mail.reset.open"),
       publicUrl() + PAGES.reset(token),
-      "If you did not ask for it, ignore this mail. Your password stays as it is.",
+      t("mail.reset.notYou"),
     ].join("\n\n");
     try {
-      await mailer.send({ to, subject: "Reset your Shiftpoints password", text });
+      await mailer.send({ to, subject: t("mail.reset.subject"), text });
     } catch (error) {
       logFailure(error);
       await resetMails.refund(database.db, to, askedAt);
@@ -33,20 +38,20 @@ export function createResetUsecase({ database, clock, mailer, logger, publicUrl 
   async function ownerOf(db: Queryable, token: string) {
     const owner = await findPasswordReset(db, digestOf(token), clock());
     if (owner) return owner.userId;
-    throw invalidField("token", "This link has expired or was already used. Ask for a new one.");
+    throw invalidField("token", "refusal.resetLinkEnded");
   }
 
   return {
     /** Known and unknown addresses run the same statements, and the mail leaves after the answer. */
     async request(email: string): Promise<void> {
       const now = clock();
-      const token = await database.transaction(async (tx) => {
+      const link = await database.transaction(async (tx) => {
         if (!(await resetMails.tryOnce(tx, email, now))) return null;
         const [account] = await findAccounts(tx, email);
         const issued = await issueResetToken(tx, account?.id, now);
-        return account ? issued.token : null;
+        return account ? { token: issued.token, language: account.language } : null;
       });
-      if (token) setImmediate(() => mailLink(email, token, now).catch(logFailure));
+      if (link) setImmediate(() => mailLink(email, link, now).catch(logFailure));
     },
 
     async check(token: string): Promise<void> {

@@ -1,4 +1,5 @@
 import { LIMITS, plainEmail, type UserId } from "@shiftpoints/contract";
+import { phrase } from "@shiftpoints/i18n";
 import { users } from "@shiftpoints/infra/schema";
 import { eq, sql } from "drizzle-orm";
 
@@ -10,7 +11,7 @@ import { isPasswordOf } from "./password";
 import { hasToken } from "./tokenRepository";
 import { type Credentials, lockCaller, readCredentials } from "./userRepository";
 
-export const wrongPasswords = rateLimit({ what: "wrong passwords", most: 10, minutes: 15 });
+export const wrongPasswords = rateLimit({ what: "wrongPasswords", most: 10, minutes: 15 });
 
 type Guessed = { email: string; knownInstallations: string[] };
 
@@ -28,7 +29,7 @@ export const guesserOf = ({ email, knownInstallations }: Guessed, installationId
 const signedInGuesser = (userId: UserId) => `signed in as ${userId}`;
 
 function wrongPassword() {
-  const message = "Wrong password";
+  const message = "refusal.wrongPassword";
   // Not 401, which tells an app that its token has ended.
   return new ApiError(400, "wrong_password", message, { fields: { password: message } });
 }
@@ -46,7 +47,8 @@ export async function provePassword(
 ) {
   const { passwordHash } = await readCredentials(db, userId);
   if (passwordHash !== null) {
-    if (password === undefined) throw invalidField("password", "Password is required");
+    if (password === undefined)
+      throw invalidField("password", phrase("validation.required", { field: "password" }));
     const isRight = await wrongPasswords.guess(db, signedInGuesser(userId), now, () =>
       isPasswordOf(passwordHash, password),
     );

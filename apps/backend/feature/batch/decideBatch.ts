@@ -12,7 +12,7 @@ import {
 } from "../../ledger/ledger";
 import { assigneeFields, checkNotExcused, existingTask } from "../../ledger/managerChecks";
 import type { Catalog } from "../../ledger/taskRepository";
-import { ApiError, invalidField } from "../../lib/apiError";
+import { ApiError, invalidField, type Said } from "../../lib/apiError";
 import { undoable } from "./decideUndo";
 
 type Proposed = AssignTaskRequest & { id: TaskId };
@@ -46,7 +46,7 @@ export function decideAssignments(
   const ids = new Set<TaskId>();
 
   function decideOne(request: Proposed) {
-    if (ids.has(request.id)) throw invalidField("id", "Another task in this batch has this id");
+    if (ids.has(request.id)) throw invalidField("id", "refusal.idTwice");
     ids.add(request.id);
     const changes = decideAssignment(ledger, catalog, request);
     // A task that was sent before has its room already.
@@ -56,7 +56,7 @@ export function decideAssignments(
     return changes;
   }
 
-  const fields: Record<string, string> = {};
+  const fields: Record<string, Said> = {};
   let refusal: ApiError | undefined;
   const changes = requests.flatMap((request, place) => {
     try {
@@ -64,12 +64,12 @@ export function decideAssignments(
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       const [field = "id"] = Object.keys(error.details.fields ?? {});
-      fields[`tasks.${place}.${field}`] = error.message;
+      fields[`tasks.${place}.${field}`] = error.phrases[0];
       refusal ??= error;
       return [];
     }
   });
-  if (refusal) throw new ApiError(refusal.status, refusal.code, refusal.message, { fields });
+  if (refusal) throw new ApiError(refusal.status, refusal.code, refusal.phrases, { fields });
   return changes;
 }
 

@@ -24,7 +24,7 @@ export function companyHandlers(services: Services): Handlers<typeof companyRout
     }),
 
     "DELETE /invites/{code}": async ({ caller, params }) => {
-      if (!(await revokeInvite(db, caller.companyId, params.code))) throw notFound("Invite code");
+      if (!(await revokeInvite(db, caller.companyId, params.code))) throw notFound("Invite");
     },
 
     "POST /invites": ({ caller, body }) => company.invite(caller, body),

@@ -10,6 +10,8 @@ import {
   LIMITS,
   type UserId,
 } from "@shiftpoints/contract";
+import { phrase, type Translate } from "@shiftpoints/i18n";
+import { translatorFor } from "@shiftpoints/i18n/server";
 import { DAY_MS, presentAt, toInstant } from "@shiftpoints/rules";
 
 import type { Queryable } from "../../infra/database/database";
@@ -40,11 +42,11 @@ import {
 } from "./companyRepository";
 import { insertTaskTypes } from "./taskTypeRepository";
 
-const STARTER_TYPES = [
-  { name: "General", color: "#57534e" },
-  { name: "Cleaning", color: "#0369a1" },
-  { name: "Maintenance", color: "#b45309" },
-  { name: "Service", color: "#047857" },
+const starterTypes = (t: Translate) => [
+  { name: t("starterType.general"), color: "#57534e" },
+  { name: t("starterType.cleaning"), color: "#0369a1" },
+  { name: t("starterType.maintenance"), color: "#b45309" },
+  { name: t("starterType.service"), color: "#047857" },
 ];
 
 // Of each set of look-alikes (0 O, 1 I L, 2 Z, 5 S, 6 G, 8 B, U V) at most one is here.
@@ -56,22 +58,21 @@ const newCode = () =>
     "",
   );
 
-const wrongCodes = rateLimit({ what: "wrong codes", most: 10, minutes: 15 });
+const wrongCodes = rateLimit({ what: "wrongCodes", most: 10, minutes: 15 });
 // A check needs no account, so all share one count. Filling it keeps nobody from joining.
-const wrongChecks = rateLimit({ what: "wrong codes on this server", most: 100, minutes: 15 });
+const wrongChecks = rateLimit({ what: "wrongChecks", most: 100, minutes: 15 });
 
 function codeNotValid(status: 404 | 410) {
-  const message = "Code not valid";
+  const message = "refusal.codeNotValid";
   return new ApiError(status, "code_not_valid", message, { fields: { code: message } });
 }
 
-const credentialsNeeded = () =>
-  new ApiError(409, "credentials_needed", "Add an e-mail address and a password first.");
+const credentialsNeeded = () => new ApiError(409, "credentials_needed", "refusal.addCredentials");
 
 async function lockUserWithoutCompany(tx: Queryable, userId: UserId) {
   const user = await lockCaller(tx, userId);
   if (await hasActiveMembership(tx, userId)) {
-    throw new ApiError(409, "already_member", "You already belong to a company");
+    throw new ApiError(409, "already_member", "refusal.alreadyMember");
   }
   return user;
 }
@@ -82,7 +83,7 @@ function changedCompany(before: Company, change: CompanyChangeRequest, now: numb
 
   const most = LIMITS.zoneChangesPerCompany;
   if (before.earlierZones.length >= most) {
-    throw invalidField("timeZone", `A company can change its time zone at most ${most} times`);
+    throw invalidField("timeZone", phrase("refusal.tooManyZoneChanges", { most }));
   }
   const ended = { timeZone: before.timeZone, until: toInstant(now) };
   return { ...after, earlierZones: [...before.earlierZones, ended] };
@@ -96,7 +97,7 @@ export function createCompanyUsecase({
   dailyLimits,
 }: Services) {
   const newCompanies = rateLimit({
-    what: "new companies on this server",
+    what: "newCompanies",
     most: dailyLimits.newCompanies,
     minutes: MINUTES_A_DAY,
   });
@@ -122,7 +123,7 @@ export function createCompanyUsecase({
         await lockCompany(tx, caller.companyId);
         const most = LIMITS.validInvitesPerCompany;
         if ((await countValidInvites(tx, caller.companyId, clock())) >= most) {
-          throw invalidField("body", `A company can have at most ${most} valid invite codes`);
+          throw invalidField("body", phrase("refusal.tooManyInvites", { most }));
         }
         return insertNewCode(tx, caller, terms);
       }),
@@ -130,8 +131,7 @@ export function createCompanyUsecase({
     create: (userId: UserId, request: CreateCompanyRequest): Promise<Joined> =>
       transaction(async (tx) => {
         if (dailyLimits.newCompanies === 0) {
-          const message =
-            "This server takes no new companies. Ask your manager for an invite code.";
+          const message = "refusal.companiesClosed";
           throw new ApiError(403, "companies_closed", message);
         }
         const user = await lockUserWithoutCompany(tx, userId);
@@ -140,7 +140,7 @@ export function createCompanyUsecase({
         const joinedAt = toInstant(clock());
         const company = await insertCompany(tx, { ...request, createdAt: joinedAt });
         const companyId = company.id;
-        await insertTaskTypes(tx, companyId, STARTER_TYPES);
+        await insertTaskTypes(tx, companyId, starterTypes(translatorFor(user.language)));
         const membership = await saveMembership(tx, {
           companyId,
           userId,

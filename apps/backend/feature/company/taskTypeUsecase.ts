@@ -6,6 +6,7 @@ import {
   type TaskTypeId,
   type TaskTypeRequest,
 } from "@shiftpoints/contract";
+import { phrase } from "@shiftpoints/i18n";
 import { toInstant } from "@shiftpoints/rules";
 
 import { onlyRow, type Queryable } from "../../infra/database/database";
@@ -20,9 +21,7 @@ import { insertTaskTypes, listTaskTypes, updateTaskType } from "./taskTypeReposi
 function checkNameIsFree(types: TaskType[], name: string) {
   const namesake = types.find((type) => nameKey(type.name) === nameKey(name));
   if (namesake) {
-    const message = namesake.retired
-      ? "A retired type has this name. You can bring that one back"
-      : "There is already a type with this name";
+    const message = namesake.retired ? "refusal.retiredTypeHasName" : "refusal.typeHasName";
     throw new ApiError(409, "name_taken", message, { fields: { name: message } });
   }
 }
@@ -41,7 +40,7 @@ export function createTaskTypeUsecase({ database: { transaction }, clock }: Serv
         if (types.length >= LIMITS.taskTypesPerCompany) {
           throw invalidField(
             "name",
-            `A company can have at most ${LIMITS.taskTypesPerCompany} task types`,
+            phrase("refusal.tooManyTypes", { most: LIMITS.taskTypesPerCompany }),
           );
         }
         return onlyRow(await insertTaskTypes(tx, companyId, [request]));
@@ -56,7 +55,7 @@ export function createTaskTypeUsecase({ database: { transaction }, clock }: Serv
         const after = { ...before, ...change };
         if (nameKey(after.name) !== nameKey(before.name)) checkNameIsFree(types, after.name);
         if (after.retired && types.every((type) => type.retired || type.id === id)) {
-          throw invalidField("retired", "The last type in use cannot be retired");
+          throw invalidField("retired", "refusal.lastType");
         }
         // Every task shows its type's name and colour.
         await raiseAllRevisions(tx, companyId, toInstant(clock()));

@@ -1,4 +1,5 @@
 import type { UserId } from "@shiftpoints/contract";
+import { DEFAULT_LANGUAGE } from "@shiftpoints/i18n";
 import { memberships, photos, taskEvents, userBadges } from "@shiftpoints/infra/schema";
 import type { Instant } from "@shiftpoints/rules";
 import { and, eq, isNotNull, sql } from "drizzle-orm";
@@ -11,8 +12,6 @@ import { forgetAttempts } from "../account/resetLinks";
 import { deleteSignInLinkOf } from "../account/signInLinkRepository";
 import { deleteTokensOf } from "../account/tokenRepository";
 import { type Credentials, updateUser } from "../account/userRepository";
-
-const FORMER_MEMBER = "Former member";
 
 /** An employee's notes and a manager's reasons. The history says who wrote each. */
 async function eraseNotes(tx: Queryable, userId: UserId) {
@@ -69,7 +68,8 @@ export async function eraseUser(tx: Queryable, user: Credentials, now: Instant) 
   await deleteSignInLinkOf(tx, user.id);
   await forgetAttempts(tx, user);
   await updateUser(tx, user.id, {
-    displayName: FORMER_MEMBER,
+    displayName: "",
+    language: DEFAULT_LANGUAGE,
     // The column must be unique, and an id is nobody's address.
     email: user.id,
     passwordHash: "",

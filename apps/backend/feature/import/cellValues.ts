@@ -1,4 +1,6 @@
 import { typedTime, withPlainDigits } from "@shiftpoints/contract";
+import { LANGUAGES } from "@shiftpoints/i18n";
+import { translatorFor } from "@shiftpoints/i18n/server";
 import type { LocalTime } from "@shiftpoints/rules";
 import { deburr } from "es-toolkit/string";
 import parseDuration from "parse-duration";
@@ -52,7 +54,12 @@ export function readMinutes(cell: string): number | null {
   return asWhole(parseDuration(inItsSpelling, "m"));
 }
 
+const asExported = (word: "yes" | "no") =>
+  LANGUAGES.map((language) => plain(translatorFor(language)(`exported.${word}`)));
+const YES = [...asExported("yes"), "y", "true", "1", "x", "verdadero"];
+const NO = [...asExported("no"), "n", "false", "0", "", "falso"];
+
 export function readYesOrNo(cell: string): boolean | null {
-  if (["yes", "y", "true", "1", "x", "si", "verdadero"].includes(plain(cell))) return true;
-  return ["no", "n", "false", "0", "", "falso"].includes(plain(cell)) ? false : null;
+  if (YES.includes(plain(cell))) return true;
+  return NO.includes(plain(cell)) ? false : null;
 }

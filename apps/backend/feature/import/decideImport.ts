@@ -39,7 +39,7 @@ export function decideImport(
       } catch (error) {
         if (!(error instanceof ApiError)) throw error;
         const [field = ""] = Object.keys(error.details.fields ?? {});
-        errors.push({ row, column: columnOf(field), message: error.message });
+        errors.push({ row, column: columnOf(field), phrase: error.phrases[0] });
       }
     }
   }

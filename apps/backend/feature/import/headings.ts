@@ -1,4 +1,7 @@
 import { IMPORT_COLUMNS, type ImportColumn, type ImportQuery } from "@shiftpoints/contract";
+import { LANGUAGES, phrase } from "@shiftpoints/i18n";
+import { translatorFor } from "@shiftpoints/i18n/server";
+import { memoize } from "es-toolkit/function";
 
 import { invalidField } from "../../lib/apiError";
 import { nameKey } from "../../lib/nameKey";
@@ -20,14 +23,18 @@ const HEADINGS: Record<ImportColumn, { en: string[]; es: string[] }> = {
   overnight: { en: ["overnight"], es: ["nocturna", "nocturno"] },
 };
 
-const namesOf = (column: ImportColumn) => Object.values(HEADINGS[column]).flat();
-
 /** "Overnight?" is "overnight". Of units only minutes are dropped: others would change the values. */
 const wordsOf = (heading: string) =>
   plain(heading)
     .replace(/\(min\w*\)/, "")
     .replace(/[^\p{L}\p{N}#]+/gu, " ")
     .trim();
+
+/** Our own exports' headings come first, so that a file in any language can be sent back. */
+const namesOf = memoize((column: ImportColumn) => [
+  ...LANGUAGES.map((language) => wordsOf(translatorFor(language)(`exported.heading.${column}`))),
+  ...Object.values(HEADINGS[column]).flat(),
+]);
 
 export function isHeader(texts: string[]): boolean {
   const words = new Set(texts.map(wordsOf));
@@ -52,7 +59,7 @@ export function placeColumns(headings: string[], query: ImportQuery): Map<Import
   const places = new Map<ImportColumn, number>();
   for (const column of IMPORT_COLUMNS) {
     const [found, twin] = bestFor(column);
-    if (twin) throw invalidField("body", `The header has the column "${column}" more than once`);
+    if (twin) throw invalidField("body", phrase("importFault.columnTwice", { column }));
     if (found) places.set(column, found.place);
   }
   return places;

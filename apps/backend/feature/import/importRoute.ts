@@ -10,6 +10,7 @@ import { ApiError } from "../../lib/apiError";
 import type { Handlers } from "../../lib/handlers";
 import { memberEmail, memberName } from "../../lib/identitySql";
 import type { Services } from "../../lib/services";
+import { sayIn } from "../../lib/wording";
 import { decideImport } from "./decideImport";
 import { readFormerVersions } from "./formerVersions";
 import { createReaderPool } from "./reader/readerPool";
@@ -30,8 +31,9 @@ const readPeople = (db: Queryable, companyId: CompanyId) =>
 function refuseIfAny(errors: ImportError[]) {
   const [first] = errors;
   if (!first) return;
-  const fields = errors.map(({ row, column, message }) => [`rows.${row}.${column}`, message]);
-  const message = `Nothing was imported. Row ${first.row}, ${first.column}: ${first.message}`;
+  const fields = errors.map(({ row, column, phrase }) => [`rows.${row}.${column}`, phrase]);
+  const { phrase: cause, ...place } = first;
+  const message = { code: "importFault.nothingImported", values: place, cause };
   throw new ApiError(400, "invalid_request", message, { fields: Object.fromEntries(fields) });
 }
 
@@ -44,7 +46,7 @@ export function importHandlers(services: Services): Handlers<typeof importRoutes
   });
 
   return {
-    "POST /tasks/import": async ({ caller, query, body }) => {
+    "POST /tasks/import": async ({ caller, query, body, language }) => {
       const { types } = await readCatalog(db, caller);
       const { today } = presentAt(services.clock(), caller.zone);
       const named = { types, today, people: await readPeople(db, caller.companyId) };
@@ -66,10 +68,11 @@ export function importHandlers(services: Services): Handlers<typeof importRoutes
           return { ...decided, errors, changes: isPreview ? [] : decided.changes };
         },
       );
+      const reader = language();
       return {
         tasks: isPreview ? tasks.map((task) => ({ ...task, id: undefined })) : tasks,
         skipped,
-        errors,
+        errors: errors.map((error) => ({ ...error, message: sayIn(reader, [error.phrase]) })),
         ...read.about,
       };
     },

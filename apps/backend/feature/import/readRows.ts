@@ -4,13 +4,14 @@ import {
   type ImportColumn,
   type ImportError,
   type Imported,
-  isolated,
   type TaskType,
   type UserId,
 } from "@shiftpoints/contract";
+import { type Phrase, phrase } from "@shiftpoints/i18n";
 import type { LocalDate } from "@shiftpoints/rules";
 
 import { markedName, nameKey } from "../../lib/nameKey";
+import { phraseOfIssue } from "../../lib/wording";
 import { provenDateOrder, readDate } from "./cellDates";
 import {
   plain,
@@ -55,8 +56,6 @@ function peopleByName(people: Person[], keyOf: (name: string) => string): Map<st
 /** Without accents, or the full stop that a phone's keyboard adds. */
 const looseName = (name: string) => plain(name).replace(/\.$/, "");
 
-const quoted = (cell: string) => `"${isolated(shortened(cell))}"`;
-
 /** Makes a task of each row that has no error. It knows nothing of the tasks that are stored. */
 export function readRows(
   rows: TableRow[],
@@ -73,39 +72,51 @@ export function readRows(
   let needsDateOrder = false;
 
   for (const { row, cells } of rows) {
-    const faults = new Map<string, string>();
+    const faults = new Map<string, Phrase>();
 
     const name = cells.assignee.text;
     const [person, namesake] =
       fitting.get(nameKey(name)) ?? looselyFitting.get(looseName(name)) ?? [];
-    if (!person) faults.set("assignee", `No member has the name or address ${quoted(name)}`);
+    if (!person) faults.set("assignee", phrase("importFault.noMember", { cell: shortened(name) }));
     const withoutAddress = namesake && [person, namesake].find((one) => one?.email === null);
     if (withoutAddress) {
       faults.set(
         "assignee",
-        `Two members are called ${quoted(name)}. Use the e-mail address or the mark from Team, as in ${quoted(markedName(withoutAddress))}`,
+        phrase("importFault.markedNamesakes", {
+          cell: shortened(name),
+          example: markedName(withoutAddress),
+        }),
       );
     } else if (namesake) {
-      faults.set("assignee", `Two members are called ${quoted(name)}. Use the e-mail address`);
+      faults.set("assignee", phrase("importFault.namesakes", { cell: shortened(name) }));
     }
 
     const type = typesByName.get(nameKey(cells.type.text));
-    if (!type) faults.set("type", `There is no task type ${quoted(cells.type.text)}`);
+    if (!type)
+      faults.set("type", phrase("importFault.noType", { cell: shortened(cells.type.text) }));
 
     const dates = readDate(cells.date.text, today);
     const date = order ? dates[order] : (dates.dayFirst ?? dates.monthFirst);
     if (!date)
-      faults.set("date", `${quoted(cells.date.text)} is not a date. Write it as YYYY-MM-DD`);
+      faults.set("date", phrase("importFault.notADate", { cell: shortened(cells.date.text) }));
     else if (!order && dates.monthFirst && date !== dates.monthFirst) {
       needsDateOrder = true;
-      faults.set("date", `${quoted(cells.date.text)} could be ${date} or ${dates.monthFirst}`);
+      faults.set(
+        "date",
+        phrase("importFault.twoDates", {
+          cell: shortened(cells.date.text),
+          dayFirst: date,
+          monthFirst: dates.monthFirst,
+        }),
+      );
     }
 
     const start = readTime(cells.start);
-    if (!start) faults.set("start", `${quoted(cells.start.text)} is not a time. Write it as 09:30`);
+    if (!start)
+      faults.set("start", phrase("importFault.notATime", { cell: shortened(cells.start.text) }));
 
     const overnight = readYesOrNo(cells.overnight.text);
-    if (overnight === null) faults.set("overnight", "Write yes or no");
+    if (overnight === null) faults.set("overnight", phrase("importFault.yesOrNo"));
 
     const { data, error } = assignTaskRequest.safeParse({
       assigneeId: person?.userId,
@@ -120,10 +131,10 @@ export function readRows(
     });
     for (const { path, message } of error?.issues ?? []) {
       const column = columnOf(String(path[0]));
-      if (!faults.has(column)) faults.set(column, message);
+      if (!faults.has(column)) faults.set(column, phraseOfIssue(message));
     }
 
-    for (const [column, message] of faults) errors.push({ row, column, message });
+    for (const [column, fault] of faults) errors.push({ row, column, phrase: fault });
     if (faults.size === 0 && data && person && type) {
       tasks.push({ ...data, row, assigneeName: person.displayName, typeName: type.name });
     }

@@ -63,7 +63,7 @@ function checkNoRowsSwallowed(lines: Line[], source: string) {
 /** The cells of a CSV or TSV file, or of pasted text. */
 export function readText(file: Uint8Array, chosenEncoding?: string): Table {
   const assumed = normalizeEncoding(chosenEncoding || (isUtf8(file) ? "utf-8" : "windows-1252"));
-  if (!assumed) throw invalidField("encoding", "Name an encoding such as windows-1250");
+  if (!assumed) throw invalidField("encoding", "importFault.encoding");
   const text = legacyHookDecode(file, assumed).replace(/\r\n?/g, "\n");
 
   const lines = linesOf(text);

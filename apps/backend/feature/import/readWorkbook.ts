@@ -53,7 +53,7 @@ export function readWorkbook(file: Uint8Array, chosenSheet?: string): Table {
 
   if (chosenSheet) {
     if (sheets.includes(chosenSheet)) return tableOf(chosenSheet);
-    throw invalidField("sheet", "The workbook shows no sheet of this name");
+    throw invalidField("sheet", "importFault.noSheet");
   }
 
   const activeName = names[settings?.WBView?.[0]?.activeTab ?? 0];

@@ -5,9 +5,10 @@ import {
   type ImportQuery,
   LIMITS,
 } from "@shiftpoints/contract";
+import { phrase } from "@shiftpoints/i18n";
 import { uniq } from "es-toolkit/array";
 
-import { invalidField } from "../../lib/apiError";
+import { invalidField, type Said } from "../../lib/apiError";
 import { unguardFormula } from "../../lib/formulaGuard";
 import { plain, shortened } from "./cellValues";
 import { isHeader, placeColumns } from "./headings";
@@ -25,7 +26,7 @@ const HEADER_ROWS = 30;
 const MOST_HEADINGS_TOLD = 200;
 const TOTAL = /^(grand |sub ?)?(total|totals|totales|sum|suma)\b:?/;
 
-const refusal = (message: string) => invalidField("body", message);
+const refusal = (message: Said) => invalidField("body", message);
 const textsOf = (line: Line) => line.cells.map((cell) => cell.text.trim());
 const filledOf = (line: Line) => textsOf(line).filter(Boolean);
 const inAnyOrder = (line: Line) => filledOf(line).map(plain).sort().join("\n");
@@ -40,8 +41,7 @@ function findHeader(lines: Line[]): Line {
     .sort((a, b) => filledOf(b).length - filledOf(a).length);
   const header = top.find((line) => isHeader(textsOf(line))) ?? widest;
   if (header) return header;
-  const columns = IMPORT_COLUMNS.slice(0, -1).join(", ");
-  throw refusal(`Send a CSV, TSV or xlsx file with a header row that names: ${columns}`);
+  throw refusal("importFault.noHeader");
 }
 
 /** A rule of dashes, or a line of units such as "(min)" and "hh:mm". */
@@ -87,7 +87,8 @@ function rowOf(line: Line, places: Map<ImportColumn, number>, query: ImportQuery
 
 /** Reads each line as the nearest header above it says, and tells what it left out. */
 export function rowsUnderHeader(lines: Line[], query: ImportQuery) {
-  const tooMany = () => refusal(`A file can have at most ${LIMITS.tasksPerRequest} tasks`);
+  const tooMany = () =>
+    refusal(phrase("importFault.tooManyTasks", { most: LIMITS.tasksPerRequest }));
   // At worst each task has a header and a total of its own.
   if (lines.length > HEADER_ROWS + 3 * LIMITS.tasksPerRequest) throw tooMany();
 
@@ -112,14 +113,14 @@ export function rowsUnderHeader(lines: Line[], query: ImportQuery) {
       return isNeeded && !places.has(column) && !query[`${column}Value`];
     });
     for (const column of missing) {
-      errors.push({ row: header.row, column, message: `The header has no column "${column}"` });
+      errors.push({ row: header.row, column, phrase: phrase("importFault.noColumn", { column }) });
     }
     if (missing.length > 0) continue;
 
     for (const line of body) {
       // An unquoted delimiter has cut a cell in two, and moved or lost what follows it.
       if (textsOf(line).slice(names.length).some(Boolean)) {
-        throw refusal(`Row ${line.row} has more cells than the header`);
+        throw refusal(phrase("importFault.spareCells", { row: line.row }));
       }
       if (isTotal(line, places, line === body.at(-1))) totalRows.push(line.row);
       else rows.push(rowOf(line, places, query));

@@ -17,7 +17,7 @@ export function createPhotoTurns() {
   return async function inTurn<Result>(userId: UserId, decode: () => Promise<Result>) {
     const own = inHand.filter((each) => each === userId);
     if (inHand.length >= MOST_IN_HAND || own.length >= MOST_IN_HAND_FOR_ONE_USER) {
-      throw tooBusy("The server is busy with other photos. Try again in a moment.");
+      throw tooBusy("refusal.busyWithPhotos");
     }
     inHand.push(userId);
     try {

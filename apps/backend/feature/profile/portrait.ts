@@ -1,11 +1,12 @@
 import { LIMITS } from "@shiftpoints/contract";
+import { phrase } from "@shiftpoints/i18n";
 
 import { invalidField } from "../../lib/apiError";
 
 const MOST_MEGAPIXELS = 16;
 const DECODERS = ["Jpeg", "Png", "Webp"].map((format) => `VipsForeignLoad${format}Buffer`);
 
-const notAPicture = () => invalidField("photo", "The photo must be a JPEG, PNG or WebP picture");
+const notAPicture = () => invalidField("photo", "refusal.notAPicture");
 
 /** Loaded on first use, because it costs memory. No other decoder, such as SVG's, sees an upload. */
 async function loadSharp() {
@@ -28,7 +29,7 @@ export async function toPortrait(upload: Uint8Array): Promise<Uint8Array> {
   const header = await picture.metadata().catch(() => null);
   if (!header) throw notAPicture();
   if (header.width * header.height > MOST_MEGAPIXELS * 1e6) {
-    throw invalidField("photo", `The photo can have at most ${MOST_MEGAPIXELS} megapixels`);
+    throw invalidField("photo", phrase("refusal.photoTooLarge", { most: MOST_MEGAPIXELS }));
   }
 
   return picture

@@ -1,4 +1,5 @@
 import type { Flag, TaskId } from "@shiftpoints/contract";
+import type { Language } from "@shiftpoints/i18n";
 import type { RotaNews } from "@shiftpoints/infra/schema";
 import type {
   DayTally,
@@ -37,6 +38,8 @@ export type TaskOfPush = {
 export type PushFacts = {
   id: string;
   kind: PushKind;
+  /** Its reader's, as it is now. */
+  language: Language;
   createdAt: Instant;
   reason: string | null;
   week: LocalDate | null;
@@ -99,7 +102,7 @@ const rotaOfNews = sql`case when p.rota_news is not null then ${rotaAround(dates
 export const pushFactsSql = (condition: SQL) =>
   jsonRows<PushFacts>(sql`
     select p.id::text, p.kind, ${isoText("p.created_at")} as "createdAt", p.reason, p.week,
-      ${isSwitchedOn(sql`p.kind`)} as "isSwitchedOn",
+      ${isSwitchedOn(sql`p.kind`)} as "isSwitchedOn", users.language,
       ${tasksOfPush} as tasks, ${daysOfWeek} as days, ${undoneInWeek} as undone,
       p.rota_news as "rotaNews", ${rotaOfNews} as rota
     from pushes p where p.member_id = memberships.id and ${condition}

@@ -1,4 +1,11 @@
-import { type FlagReason, isolated } from "@shiftpoints/contract";
+import {
+  type Formats,
+  formatsFor,
+  isolated,
+  type Language,
+  type Translate,
+} from "@shiftpoints/i18n";
+import { translatorFor } from "@shiftpoints/i18n/server";
 import type { WeeklyShift } from "@shiftpoints/infra/schema";
 import {
   addDays,
@@ -15,6 +22,7 @@ import {
   sumBy,
   wholePercent,
 } from "@shiftpoints/rules";
+import { memoize } from "es-toolkit/function";
 
 import type { PushKind } from "../../ledger/pushQueue";
 import type { PushFacts, TaskOfPush } from "./pushFacts";
@@ -23,146 +31,155 @@ type Words = { title: string; body: string };
 
 const TITLES_SHOWN = 3;
 const RUNS_SHOWN = 4;
-const WEEKDAYS = ["Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun"];
 
-const FLAG_REASON_TEXTS: Record<FlagReason, string> = {
-  no_access: "No access",
-  no_supplies: "No supplies",
-  broken: "Something is broken",
-  did_it: "Did it but could not tick it",
-  other: "Other",
-  mistake: "Ticked by mistake",
-};
+type Reader = { t: Translate; formats: Formats };
 
-const dayFormat = new Intl.DateTimeFormat("en-GB", {
-  weekday: "short",
-  day: "numeric",
-  month: "short",
-  timeZone: "UTC",
-});
+const readerOf = memoize(
+  (language: Language): Reader => ({
+    t: translatorFor(language),
+    formats: formatsFor({ language }),
+  }),
+);
 
-// A date, never "today": the push may be read on another day.
-const dayText = (date: LocalDate) => dayFormat.format(new Date(date));
-const pointsText = (points: number) => `${points} ${points === 1 ? "point" : "points"}`;
-const pointsOf = (tasks: TaskOfPush[]) => pointsText(sumBy(tasks, (task) => task.points));
+const pointsOf = (tasks: TaskOfPush[]) => sumBy(tasks, (task) => task.points);
 const quoted = (text: string | null) => text && `“${isolated(text)}”`;
 const dotted = (...parts: (string | null)[]) => parts.filter(Boolean).join(" · ");
 
-function titlesOf(tasks: TaskOfPush[]) {
+/** Dates, never "today": the push may be read on another day. */
+function datesText({ t, formats }: Reader, { from, to }: DateRange): string {
+  if (from === to) return formats.shortDate(from);
+  return t("push.dateRange", { from: formats.shortDate(from), to: formats.shortDate(to) });
+}
+
+function titlesOf({ t }: Reader, tasks: TaskOfPush[]): string {
   const named = tasks.slice(0, TITLES_SHOWN).map((task) => isolated(task.title));
+  const titles = named.join(", ");
   const more = tasks.length - named.length;
-  return named.join(", ") + (more > 0 ? ` and ${more} more` : "");
+  if (more === 0) return titles;
+  // Each title is isolated already.
+  return t("push.titlesAndMore", { titles, more, interpolation: { escapeValue: false } });
 }
 
 /** One task's day and time, or the days that several lie between. */
-function whenOf([first, ...others]: TaskOfPush[]) {
+function whenOf(reader: Reader, [first, ...others]: TaskOfPush[]) {
   if (!first) return null;
   const last = others.at(-1);
-  if (!last) return `${dayText(startDateOf(first))}, ${first.start}`;
-  return [...new Set([first.date, last.date])].map(dayText).join(" to ");
+  if (last) return datesText(reader, { from: first.date, to: last.date });
+  return `${reader.formats.shortDate(startDateOf(first))}, ${first.start}`;
 }
 
 const hoursText = (shifts: ShiftHours[]) =>
   shifts.map(({ start, end }) => `${start}–${end}`).join(", ");
 
 /** "Mon, Tue 09:00–17:00 · Sat 10:00–14:00" */
-function shiftsText(shifts: WeeklyShift[]) {
-  const daysByHours = new Map<string, (string | undefined)[]>();
+function shiftsText({ formats }: Reader, shifts: WeeklyShift[]) {
+  const daysByHours = new Map<string, string[]>();
   for (const weekday of new Set(shifts.map((shift) => shift.weekday))) {
     const hours = hoursText(shifts.filter((shift) => shift.weekday === weekday));
-    daysByHours.set(hours, [...(daysByHours.get(hours) ?? []), WEEKDAYS[weekday - 1]]);
+    const day = formats.shortWeekday(weekday);
+    daysByHours.set(hours, [...(daysByHours.get(hours) ?? []), day]);
   }
   return dotted(...[...daysByHours].map(([hours, days]) => `${days.join(", ")} ${hours}`));
 }
 
 /** "Thu 7 Jan to Sat 9 Jan away · Mon 11 Jan 10:00–14:00" */
-function daysText(dates: LocalDate[], rota: RotaHours) {
-  const runs: (DateRange & { duty: string })[] = [];
+function daysText(reader: Reader, dates: LocalDate[], rota: RotaHours) {
+  const { t } = reader;
+  const runs: (DateRange & { hours: string; away: boolean })[] = [];
   for (const date of dates) {
     const { shifts, away } = rotaOn(date, rota);
-    const withoutShift = away ? "away" : "off";
-    const duty = hoursText(shifts) || withoutShift;
+    const hours = hoursText(shifts);
     const last = runs.at(-1);
-    if (last?.duty === duty && addDays(last.to, 1) === date) last.to = date;
-    else runs.push({ from: date, to: date, duty });
+    if (last?.hours === hours && last.away === away && addDays(last.to, 1) === date) last.to = date;
+    else runs.push({ from: date, to: date, hours, away });
   }
-  const named = runs
-    .slice(0, RUNS_SHOWN)
-    .map(({ from, to, duty }) => `${[...new Set([from, to])].map(dayText).join(" to ")} ${duty}`);
-  return dotted(...named, runs.length > RUNS_SHOWN ? "and more" : null);
+  const named = runs.slice(0, RUNS_SHOWN).map((run) => {
+    const days = datesText(reader, run);
+    return run.hours ? `${days} ${run.hours}` : t(run.away ? "push.away" : "push.off", { days });
+  });
+  return dotted(...named, runs.length > RUNS_SHOWN ? t("push.andMore") : null);
 }
 
-function rotaText({ rotaNews, rota }: PushFacts) {
+function rotaText(reader: Reader, { rotaNews, rota }: PushFacts): string | null {
+  const { t, formats } = reader;
   if (!rotaNews || !rota) return null;
-  if ("dates" in rotaNews) return daysText(rotaNews.dates, rota);
-  const shifts = shiftsText(patternOn(rotaNews.from, rota.patterns));
-  if (rotaNews.isAhead) return `From ${dayText(rotaNews.from)}: ${shifts || "no shifts"}`;
-  return shifts || "You have no shifts now";
+  if ("dates" in rotaNews) return daysText(reader, rotaNews.dates, rota);
+  const shifts = shiftsText(reader, patternOn(rotaNews.from, rota.patterns));
+  if (!rotaNews.isAhead) return shifts || t("push.noShifts");
+  const date = formats.shortDate(rotaNews.from);
+  return shifts ? t("push.shiftsFrom", { date, shifts }) : t("push.noShiftsFrom", { date });
 }
 
-const newTasksText = (tasks: TaskOfPush[]) =>
-  tasks.length === 1 ? "New task" : `${tasks.length} new tasks`;
-
-function earnedBy(tasks: TaskOfPush[]) {
+function earnedBy({ t }: Reader, tasks: TaskOfPush[]): string {
+  const count = pointsOf(tasks);
   const bonus = sumBy(tasks, (task) => task.bonusPoints);
-  return `+${pointsOf(tasks)}${bonus > 0 ? ` and a ${bonus}-point bonus` : ""}`;
+  return bonus > 0 ? t("push.earnedWithBonus", { count, bonus }) : t("push.earned", { count });
 }
 
 /** A week with an open task has no percent yet. */
-function workText({ completed, counted, completionRate }: Figures, open: number): string {
-  if (completionRate === null) return "no tasks";
-  const done = `${completed} of ${counted} done`;
-  return open > 0 ? `${done}, ${open} to go` : `${done} (${wholePercent(completionRate)}%)`;
+function workText({ t }: Reader, figures: Figures, open: number): string {
+  const { completed, counted, completionRate } = figures;
+  if (completionRate === null) return t("push.noTasks");
+  if (open > 0) return t("push.weekSoFar", { completed, counted, open });
+  return t("push.weekDone", { completed, counted, percent: wholePercent(completionRate) });
 }
 
-const WORDS: Record<PushKind, (push: PushFacts, now: number) => Words> = {
-  newTask: ({ tasks }) => ({
-    title: newTasksText(tasks),
-    body: dotted(titlesOf(tasks), whenOf(tasks), pointsOf(tasks)),
+const WORDS: Record<PushKind, (reader: Reader, push: PushFacts, now: number) => Words> = {
+  newTask: (reader, { tasks }) => ({
+    title: reader.t("push.newTasks", { count: tasks.length }),
+    body: dotted(
+      titlesOf(reader, tasks),
+      whenOf(reader, tasks),
+      reader.t("push.points", { count: pointsOf(tasks) }),
+    ),
   }),
 
-  reopened: ({ tasks, reason }) => ({
-    title: tasks.length === 1 ? "Task reopened" : `${tasks.length} tasks reopened`,
-    body: dotted(titlesOf(tasks), whenOf(tasks), quoted(reason)),
+  reopened: (reader, { tasks, reason }) => ({
+    title: reader.t("push.reopened", { count: tasks.length }),
+    body: dotted(titlesOf(reader, tasks), whenOf(reader, tasks), quoted(reason)),
   }),
 
-  shiftChanged: (push) => ({
-    title: "Your shifts changed",
-    body: dotted(rotaText(push), push.tasks.length > 0 ? newTasksText(push.tasks) : null),
-  }),
-
-  flagged({ tasks }) {
-    const flag = tasks[0]?.flag;
-    if (!flag) throw new Error("A push about a flag was worded without one");
-    const reason = flag.isHandedOver
-      ? "Did it before the hand-over"
-      : FLAG_REASON_TEXTS[flag.reason];
+  shiftChanged(reader, push) {
+    const count = push.tasks.length;
     return {
-      title: `${isolated(flag.by)} flagged a task`,
-      body: dotted(titlesOf(tasks), reason, quoted(flag.note)),
+      title: reader.t("push.shiftsChanged"),
+      body: dotted(rotaText(reader, push), count > 0 ? reader.t("push.newTasks", { count }) : null),
     };
   },
 
-  credited: ({ tasks }) => ({
-    title: tasks.length === 1 ? "Task credited to you" : `${tasks.length} tasks credited to you`,
-    body: dotted(titlesOf(tasks), earnedBy(tasks)),
+  flagged(reader, { tasks }) {
+    const { t } = reader;
+    const flag = tasks[0]?.flag;
+    if (!flag) throw new Error("A push about a flag was worded without one");
+    const reason = t(flag.isHandedOver ? "push.beforeHandOver" : `push.flagReason.${flag.reason}`);
+    return {
+      title: t("push.flagged", { name: flag.by }),
+      body: dotted(titlesOf(reader, tasks), reason, quoted(flag.note)),
+    };
+  },
+
+  credited: (reader, { tasks }) => ({
+    title: reader.t("push.credited", { count: tasks.length }),
+    body: dotted(titlesOf(reader, tasks), earnedBy(reader, tasks)),
   }),
 
-  completion: ({ tasks }) => ({
-    title: tasks.length === 1 ? "Task completed" : `${tasks.length} tasks completed`,
-    body: dotted(titlesOf(tasks), earnedBy(tasks)),
+  completion: (reader, { tasks }) => ({
+    title: reader.t("push.completed", { count: tasks.length }),
+    body: dotted(titlesOf(reader, tasks), earnedBy(reader, tasks)),
   }),
 
-  weeklySummary({ week, days, undone }, now) {
+  weeklySummary(reader, { week, days, undone }, now) {
+    const { t } = reader;
     if (!week) throw new Error("A weekly summary was stored without its week");
     const figures = poolDays(days, addDays(week, 6));
     const open = undone.filter((task) => !isPastDeadline(task, { now, zone: task.zone })).length;
     return {
-      title: "Your week",
-      body: dotted(pointsText(figures.points), workText(figures, open)),
+      title: t("push.yourWeek"),
+      body: dotted(t("push.points", { count: figures.points }), workText(reader, figures, open)),
     };
   },
 };
 
-/** A push's title and body, for whoever collects it and for a vendor. */
-export const wordsOf = (push: PushFacts, now: number): Words => WORDS[push.kind](push, now);
+/** A push's title and body in its reader's language, for her phone and for a vendor. */
+export const wordsOf = (push: PushFacts, now: number): Words =>
+  WORDS[push.kind](readerOf(push.language), push, now);

@@ -1,9 +1,5 @@
-import {
-  isolated,
-  type RotaDayChange,
-  type ShiftsRequest,
-  type UserId,
-} from "@shiftpoints/contract";
+import type { RotaDayChange, ShiftsRequest, UserId } from "@shiftpoints/contract";
+import { phrase } from "@shiftpoints/i18n";
 import {
   addDays,
   areSameShifts,
@@ -32,35 +28,22 @@ import type { RotaHolder } from "./rotaRepository";
 
 // Pure decisions about the rota. Each refuses by throwing, and then nothing is stored.
 
-const dayFormat = new Intl.DateTimeFormat("en-GB", {
-  weekday: "long",
-  day: "numeric",
-  month: "long",
-  timeZone: "UTC",
-});
-const dayText = (date: LocalDate) => dayFormat.format(new Date(date));
-
 const changedMeanwhile = ({ displayName }: RotaHolder) =>
-  new ApiError(
-    409,
-    "rota_changed",
-    `Someone else has changed ${isolated(displayName)}'s shifts meanwhile`,
-  );
+  new ApiError(409, "rota_changed", phrase("refusal.rotaChanged", { name: displayName }));
 
 function checkDate(date: LocalDate, earliest: LocalDate, today: LocalDate, field: string) {
-  if (date < earliest) throw invalidField(field, "A past day cannot be changed");
+  if (date < earliest) throw invalidField(field, "refusal.pastDay");
   checkNotTooFar(field, date, today);
 }
 
 function checkOverlap({ displayName }: RotaHolder, rota: Rota, date: LocalDate, field: string) {
   const night = overlapAround(date, rota);
   if (!night) return;
-  const ends = rotaOn(night, rota).shift?.end;
-  const begins = rotaOn(addDays(night, 1), rota).shift?.start;
+  const ends = rotaOn(night, rota).shift?.end ?? "";
+  const begins = rotaOn(addDays(night, 1), rota).shift?.start ?? "";
   throw invalidField(
     field,
-    `${isolated(displayName)}'s shift on ${dayText(night)} ends at ${ends} the next day, ` +
-      `after the next one begins at ${begins}`,
+    phrase("refusal.nightOverlaps", { name: displayName, day: night, ends, begins }),
   );
 }
 
@@ -146,7 +129,7 @@ export function decideDays(
     if (!member) throw notFound("Member", `days.${place}.userId`);
     checkDate(date, earliest, present.today, `days.${place}.date`);
     if (listed.has(userId + date)) {
-      throw invalidField(`days.${place}.date`, "This member's day is listed twice");
+      throw invalidField(`days.${place}.date`, "refusal.dayTwice");
     }
     listed.add(userId + date);
 

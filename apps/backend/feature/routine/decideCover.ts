@@ -4,11 +4,12 @@ import {
   LIMITS,
   type RoutineLeave,
 } from "@shiftpoints/contract";
+import { phrase } from "@shiftpoints/i18n";
 import type { RoutineCover, RoutineTerms } from "@shiftpoints/infra/schema";
 import { addDays, isRoutineDate, type LocalDate, type Present } from "@shiftpoints/rules";
 import { takeWhile } from "es-toolkit/array";
 
-import { checkNotTooFar, invalidField } from "../../lib/apiError";
+import { checkNotTooFar, invalidField, type Said } from "../../lib/apiError";
 import { datesIn } from "../../planning/alignRoutines";
 import { firstOpenDate, type StoredRoutine, versionOn } from "../../planning/routineVersions";
 import {
@@ -27,7 +28,7 @@ export const lastCoverDate = (date: LocalDate) => addDays(date, LIMITS.daysPerCo
 
 function checkOpen({ versions }: StoredRoutine, date: LocalDate, present: Present) {
   if (date < firstOpenDate(versions, present)) {
-    throw invalidField("date", "Choose today or a later date");
+    throw invalidField("date", "refusal.pastDate");
   }
 }
 
@@ -36,15 +37,15 @@ export function checkCoverDates(routine: StoredRoutine, dates: CoverDates, prese
   checkOpen(routine, date, present);
   checkNotTooFar("date", date, present.today);
   if (!until) return;
-  if (until < date) throw invalidField("until", "The last date cannot be before the first");
+  if (until < date) throw invalidField("until", "refusal.lastDateFirst");
   if (until > lastCoverDate(date)) {
-    throw invalidField("until", `One cover can last at most ${LIMITS.daysPerCover} days`);
+    throw invalidField("until", phrase("refusal.coverTooLong", { most: LIMITS.daysPerCover }));
   }
   checkNotTooFar("until", until, present.today);
 }
 
 /** The days that pass a test. With none, the request is refused. */
-function narrow(days: Day[], test: (day: Day) => boolean, field: string, refusal: string) {
+function narrow(days: Day[], test: (day: Day) => boolean, field: string, refusal: Said) {
   const left = days.filter(test);
   if (left.length === 0) throw invalidField(field, refusal);
   return left;
@@ -62,19 +63,19 @@ function daysToCover(
     asked.map((date) => ({ date, terms: versionOn(versions, date).terms })),
     ({ date, terms }) => !terms.paused && isRoutineDate(terms, date),
     "date",
-    "This routine does not run on that date",
+    "refusal.notRoutineDate",
   );
   const listed = narrow(
     running,
     ({ terms }) => !forUserId || terms.assigneeIds.includes(forUserId),
     "forUserId",
-    "This member is not on the routine's list",
+    "refusal.notOnList",
   );
   const possible = narrow(
     listed,
     ({ date }) => canCover(staff, { userId, date }),
     "assigneeId",
-    "This member is away on that date",
+    "refusal.memberAway",
   );
 
   const ahead = possible.filter(({ date }) => !hasGoneHome(staff, userId, date, present));
@@ -125,7 +126,7 @@ export function addCover(
 /** The routine's covers without some. Taking back what is not there changes nothing. */
 export function takeBackCover(routine: StoredRoutine, which: CoverToTakeBack, present: Present) {
   const { date, until = date, assigneeId, forUserId } = which;
-  if (until < date) throw invalidField("until", "The last date cannot be before the first");
+  if (until < date) throw invalidField("until", "refusal.lastDateFirst");
   checkOpen(routine, until, present);
   const isMeant = (cover: RoutineCover) =>
     cover.date >= date &&

@@ -1,11 +1,11 @@
 import {
   type CompanyId,
-  isolated,
   LIMITS,
   type RoutineItemChange,
   type SeenRoutine,
   type UserId,
 } from "@shiftpoints/contract";
+import { phrase } from "@shiftpoints/i18n";
 import type { RoutineTerms } from "@shiftpoints/infra/schema";
 import type { Present } from "@shiftpoints/rules";
 import { uniq } from "es-toolkit/array";
@@ -21,13 +21,13 @@ import type { Staff } from "../../planning/staff";
 
 export function checkSeenRoutine({ updatedAt }: StoredRoutine, { seenUpdatedAt }: SeenRoutine) {
   if (seenUpdatedAt && Date.parse(seenUpdatedAt) !== Date.parse(updatedAt)) {
-    throw new ApiError(409, "routine_changed", "This routine has changed since you last saw it.");
+    throw new ApiError(409, "routine_changed", "refusal.routineChanged");
   }
 }
 
 export function checkItemsExist({ items }: RoutineTerms, changes: RoutineItemChange[] = []) {
   if (changes.every(({ id }) => items.some((item) => item.id === id))) return;
-  const message = "This task is no longer in its routine. Save it for this day only.";
+  const message = "refusal.notInRoutine";
   throw new ApiError(409, "routine_changed", message);
 }
 
@@ -36,8 +36,7 @@ export function checkDates(
   present: Present,
 ) {
   checkNotTooFar("from", from, present.today);
-  if (until && until < from)
-    throw invalidField("until", "The last date cannot be before the first");
+  if (until && until < from) throw invalidField("until", "refusal.lastDateFirst");
 }
 
 /** A removed member may stay on a list, in case they are restored, but cannot be put on one. */
@@ -45,7 +44,7 @@ export function checkMember(field: string, userId: UserId, staff: Staff, wasList
   const member = staff.get(userId);
   if (!member) throw notFound("Member", field);
   if (!member.active && !wasListed) {
-    throw invalidField(field, "This member was removed from the company");
+    throw invalidField(field, "refusal.memberRemoved");
   }
 }
 
@@ -56,7 +55,7 @@ export function checkVersions({ versions }: StoredRoutine, known: Known) {
   const waiting = versions.filter(({ holdsFrom }) => holdsFrom > present.today);
   if (waiting.length > LIMITS.waitingChangesPerRoutine) {
     const most = LIMITS.waitingChangesPerRoutine;
-    throw invalidField("applyFrom", `At most ${most} changes can wait for their dates`);
+    throw invalidField("applyFrom", phrase("refusal.tooManyWaitingChanges", { most }));
   }
 
   // The newest first, since it is the one that the manager sees.
@@ -72,7 +71,7 @@ export function checkVersions({ versions }: StoredRoutine, known: Known) {
     }
     if (tasksPerDay(terms) > LIMITS.tasksPerRoutineAndDay) {
       const most = LIMITS.tasksPerRoutineAndDay;
-      throw invalidField("items", `A routine can make at most ${most} tasks a day in all`);
+      throw invalidField("items", phrase("refusal.tooManyRoutineTasks", { most }));
     }
   }
 }
@@ -91,15 +90,18 @@ export const hasGrown = (before: StoredRoutine, after: StoredRoutine) =>
 /** Routines are read whole, and all at once. Call it once a routine that may have grown is stored. */
 export async function checkSizeOfRoutines(tx: Queryable, companyId: CompanyId, field: string) {
   if ((await countRoutineBytes(tx, companyId)) <= LIMITS.routineBytesPerCompany) return;
-  const most = `${LIMITS.routineBytesPerCompany / 2 ** 20} MB`;
-  throw invalidField(field, `A company's routines can hold at most ${most}. Shorten or end some.`);
+  const most = LIMITS.routineBytesPerCompany / 2 ** 20;
+  throw invalidField(field, phrase("refusal.routinesTooLarge", { most }));
 }
 
 /** A manager who is saving is told at once. Otherwise such a date goes to the board. */
 export function checkRoom(field: string, problems: StoredProblem[], staff: Staff) {
   const overfull = problems.find(({ kind }) => kind === "overfull");
   if (!overfull?.userId) return;
-  const name = isolated(staff.get(overfull.userId)?.displayName ?? "");
+  const name = staff.get(overfull.userId)?.displayName ?? "";
   const most = LIMITS.tasksPerMemberAndDay;
-  throw invalidField(field, `${name} would have more than ${most} tasks on ${overfull.date}`);
+  throw invalidField(
+    field,
+    phrase("refusal.routineOverfills", { name, most, date: overfull.date }),
+  );
 }

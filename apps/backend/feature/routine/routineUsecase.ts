@@ -15,6 +15,7 @@ import {
   type RoutineRequest,
   type SeenRoutine,
 } from "@shiftpoints/contract";
+import { phrase } from "@shiftpoints/i18n";
 import {
   addDays,
   earliestOpenDate,
@@ -156,7 +157,7 @@ export function createRoutineUsecase(services: Services) {
         if (sentBefore) return sentBefore;
         if ((await countRoutines(tx, companyId)) >= LIMITS.routinesPerCompany) {
           const most = LIMITS.routinesPerCompany;
-          throw invalidField("name", `A company can have at most ${most} routines`);
+          throw invalidField("name", phrase("refusal.tooManyRoutines", { most }));
         }
 
         const now = toInstant(present.now);

@@ -7,7 +7,7 @@ import { rateLimit } from "../../lib/rateLimit";
 import type { Services } from "../../lib/services";
 import { createWriteCheck } from "./writeCheck";
 
-const crashReports = rateLimit({ what: "crash reports", most: 10, minutes: 60 });
+const crashReports = rateLimit({ what: "crashReports", most: 10, minutes: 60 });
 
 export function serverHandlers(services: Services): Handlers<typeof serverRoutes> {
   const { database, backupStatus, clock, logger, dailyLimits, mailer } = services;

@@ -8,8 +8,7 @@ import { checkSeen, existingTask, isAssigneeGone } from "../../ledger/managerChe
 import { ApiError } from "../../lib/apiError";
 import { claimOf, claimsWithout } from "./decideFlags";
 
-const nothingToCredit = () =>
-  new ApiError(409, "task_changed", "This task has no work that can be credited.");
+const nothingToCredit = () => new ApiError(409, "task_changed", "refusal.nothingToCredit");
 
 /** Nobody missed a task that was done. A miss from before the credited date is still true. */
 const deleteMissesOf = (credited: LedgerTask, { tasks }: Ledger): TaskChange[] =>

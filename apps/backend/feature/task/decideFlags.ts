@@ -71,7 +71,7 @@ export function decideFlagDismissal(
   const task = existingTask(ledger, taskId);
   checkSeen(task, seen, ledger.present);
   const flag = findFlag(task, chosen);
-  if (!flag && chosen) throw new ApiError(409, "task_changed", "This flag is no longer there.");
+  if (!flag && chosen) throw new ApiError(409, "task_changed", "refusal.flagGone");
   if (!flag) return [];
   const left = flag.handOver ? { claims: claimsWithout(task, flag.userId) } : { flag: null };
   return [{ taskId, task: { ...task, ...left }, event: { kind: "flag_dismissed" } }];

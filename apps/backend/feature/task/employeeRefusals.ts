@@ -1,4 +1,5 @@
 import { ownFlagOf, type TaskRefusal } from "@shiftpoints/contract";
+import { phrase } from "@shiftpoints/i18n";
 import {
   type CompletionRefusal,
   type FlagRefusal,
@@ -11,25 +12,24 @@ import { toTask } from "../../ledger/taskView";
 import { ApiError } from "../../lib/apiError";
 
 const taskChanged = (refusal: TaskRefusal) =>
-  new ApiError(409, "task_changed", "Task changed by your manager.", refusal);
+  new ApiError(409, "task_changed", "refusal.changedByManager", refusal);
 
 /** Also for an id that names no task, which must look like one that was deleted. */
 export const takenAway = () => taskChanged({ reason: "taken_away" });
 
 export const excusedMeanwhile = () => taskChanged({ reason: "excused" });
 
-const TOO_LATE = `This work arrived too late to count: over ${LATE_ARRIVAL_DAYS} days after it was due. Your manager can reopen the task.`;
+const TOO_LATE = phrase("refusal.tooLate", { days: LATE_ARRIVAL_DAYS });
 
 const REFUSALS: Record<CompletionRefusal | FlagRefusal, (task: TaskRefusal["task"]) => ApiError> = {
   reopened: (task) => taskChanged({ reason: "reopened", task }),
   rewritten: (task) => taskChanged({ reason: "rewritten", task }),
-  task_not_due: (task) => new ApiError(422, "task_not_due", "This task is not due yet.", { task }),
-  task_missed: (task) =>
-    new ApiError(422, "task_missed", "This task was missed. Your manager can reopen it.", { task }),
+  task_not_due: (task) => new ApiError(422, "task_not_due", "refusal.notDue", { task }),
+  task_missed: (task) => new ApiError(422, "task_missed", "refusal.missed", { task }),
   task_completed: (task) =>
-    new ApiError(409, "task_completed", "This task is completed already.", { task }),
+    new ApiError(409, "task_completed", "refusal.completedAlready", { task }),
   task_not_completed: (task) =>
-    new ApiError(409, "task_not_completed", "This task is not completed.", { task }),
+    new ApiError(409, "task_not_completed", "refusal.notCompleted", { task }),
   too_late(task) {
     const flagged = (task && ownFlagOf(task)?.reason === "did_it") || undefined;
     return new ApiError(422, "task_missed", TOO_LATE, { reason: "too_late", flagged, task });

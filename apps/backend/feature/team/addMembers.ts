@@ -69,7 +69,7 @@ export function addMembers(
 ): Promise<Member[]> {
   const { companyId } = caller;
   const additions = rateLimit({
-    what: "people added to this company",
+    what: "addedPeople",
     most: dailyLimits.signUps,
     minutes: MINUTES_A_DAY,
   });

@@ -1,10 +1,12 @@
 import { PAGES, type ResetLink, type UserId } from "@shiftpoints/contract";
+import type { Language } from "@shiftpoints/i18n";
+import { translatorFor } from "@shiftpoints/i18n/server";
 import { memberships } from "@shiftpoints/infra/schema";
 
 import type { Queryable } from "../../infra/database/database";
 import { describeError } from "../../infra/database/describeError";
 import { isMember } from "../../ledger/memberRepository";
-import { ApiError, notFound } from "../../lib/apiError";
+import { ApiError, notFound, type Said } from "../../lib/apiError";
 import type { ActiveMember, MemberKey } from "../../lib/caller";
 import { rateLimit } from "../../lib/rateLimit";
 import type { Services } from "../../lib/services";
@@ -14,14 +16,10 @@ import { issueResetToken } from "../account/resetLinks";
 import { lockUser } from "../account/userRepository";
 
 /** By manager and employee, so that making links cannot flood a mailbox. */
-export const noticeMails = rateLimit({ what: "mails about a link", most: 1, minutes: 60 });
+export const noticeMails = rateLimit({ what: "noticeMails", most: 1, minutes: 60 });
 
-const notAllowed = (reason: string) =>
-  new ApiError(
-    403,
-    "reset_not_allowed",
-    `${reason} Whoever runs your Shiftpoints server can make them a link.`,
-  );
+const notAllowed = (reason: Said) =>
+  new ApiError(403, "reset_not_allowed", [reason, "refusal.askOperator"]);
 
 /** The link opens the whole account, so a manager gets one only where that holds nothing else. */
 async function checkMayBeReset(tx: Queryable, { companyId, userId }: MemberKey) {
@@ -31,21 +29,26 @@ async function checkMayBeReset(tx: Queryable, { companyId, userId }: MemberKey) 
     .from(memberships)
     .where(isMember(companyId, userId));
   if (!member) throw notFound("Member");
-  if (!member.active) throw notAllowed("This person is no longer in the company.");
-  if (member.role === "manager") throw notAllowed("A manager's password can't be reset from here.");
-  if (member.wasManager) throw notAllowed("This person has been a manager.");
+  if (!member.active) throw notAllowed("refusal.personGone");
+  if (member.role === "manager") throw notAllowed("refusal.isManager");
+  if (member.wasManager) throw notAllowed("refusal.wasManager");
   if (member.wasInAnotherCompany) {
-    throw notAllowed("This person has also belonged to another company.");
+    throw notAllowed("refusal.wasElsewhere");
   }
 }
 
-function mailNotice({ mailer, logger }: Services, to: string, makerName: string) {
-  const text = [
-    `Your manager ${makerName} made a link for choosing a new Shiftpoints password for you. It works once, within an hour.`,
-    "If you did not ask for it, change your password, which ends the link. If your password no longer works, use “Forgot password?”.",
-  ].join("\n\n");
+function mailNotice(
+  { mailer, logger }: Services,
+  to: string,
+  language: Language,
+  makerName: string,
+) {
+  const t = translatorFor(language);
+  const text = [t("mail.resetNotice.made", { name: makerName }), t("mail.resetNotice.notYou")].join(
+    "\n\n",
+  );
   mailer
-    .send({ to, subject: "A manager made a link to reset your Shiftpoints password", text })
+    .send({ to, subject: t("mail.resetNotice.subject"), text })
     .catch((error) =>
       logger.error({ error: describeError(error) }, "A mail about a link could not be sent"),
     );
@@ -60,25 +63,21 @@ export async function makeEmployeeResetLink(
   const member = { companyId: maker.companyId, userId };
   const now = clock();
 
-  const { link, email, makerName, isMailed } = await database.transaction(async (tx) => {
+  const { link, email, language, makerName, isMailed } = await database.transaction(async (tx) => {
     // Once so that no stranger's row is locked, and again under the lock.
     await checkMayBeReset(tx, member);
-    const { email } = await lockUser(tx, userId);
+    const { email, language } = await lockUser(tx, userId);
     await checkMayBeReset(tx, member);
-    if (!email)
-      throw new ApiError(
-        403,
-        "reset_not_allowed",
-        "This person has no e-mail address. Make a sign-in link.",
-      );
+    if (!email) throw new ApiError(403, "reset_not_allowed", "refusal.lacksEmail");
     return {
       email,
+      language,
       link: await issueResetToken(tx, userId, now),
       makerName: await addLinkNotice(tx, userId, maker, now, "reset"),
       isMailed: !mailer.folder && (await noticeMails.tryOnce(tx, maker.userId + userId, now)),
     };
   });
   // Not awaited: a slow mail server must not hold up the link.
-  if (isMailed) mailNotice(services, email, makerName);
+  if (isMailed) mailNotice(services, email, language, makerName);
   return { url: publicUrl() + PAGES.reset(link.token), ...link };
 }

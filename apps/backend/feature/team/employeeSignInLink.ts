@@ -1,10 +1,12 @@
 import { LIMITS, PAGES, type SignInLink, type UserId } from "@shiftpoints/contract";
+import type { Language } from "@shiftpoints/i18n";
+import { translatorFor } from "@shiftpoints/i18n/server";
 import { memberships } from "@shiftpoints/infra/schema";
 
 import type { Queryable } from "../../infra/database/database";
 import { describeError } from "../../infra/database/describeError";
 import { isMember } from "../../ledger/memberRepository";
-import { ApiError, notFound } from "../../lib/apiError";
+import { ApiError, notFound, type Said } from "../../lib/apiError";
 import type { ActiveMember, MemberKey } from "../../lib/caller";
 import type { Services } from "../../lib/services";
 import { addLinkNotice } from "../account/linkNotices";
@@ -13,7 +15,7 @@ import { issueSignInLink } from "../account/signInLinkRepository";
 import { lockUser } from "../account/userRepository";
 import { noticeMails } from "./employeeResetLink";
 
-const notAllowed = (reason: string) => new ApiError(403, "link_not_allowed", reason);
+const notAllowed = (reason: Said) => new ApiError(403, "link_not_allowed", reason);
 
 async function checkMayGetLink(tx: Queryable, { companyId, userId }: MemberKey) {
   const [member] = await tx
@@ -21,21 +23,25 @@ async function checkMayGetLink(tx: Queryable, { companyId, userId }: MemberKey) 
     .from(memberships)
     .where(isMember(companyId, userId));
   if (!member) throw notFound("Member");
-  if (!member.active) throw notAllowed("This person is no longer in the company.");
+  if (!member.active) throw notAllowed("refusal.noLinkOnceGone");
   if (!member.canGetLink) {
-    throw notAllowed(
-      "Sign-in links are only for people who were added by name, and have never been a manager or in another company.",
-    );
+    throw notAllowed("refusal.linkNotAllowed");
   }
 }
 
-function mailNotice({ mailer, logger }: Services, to: string, makerName: string) {
+function mailNotice(
+  { mailer, logger }: Services,
+  to: string,
+  language: Language,
+  makerName: string,
+) {
+  const t = translatorFor(language);
   const text = [
-    `Your manager ${makerName} made a link that signs in to your Shiftpoints account. It works once, within ${LIMITS.signInLinkDays} days.`,
-    "Using it removes your e-mail address and password, and signs out your other phones. If you did not ask for it, talk to your manager.",
+    t("mail.signInNotice.made", { name: makerName, days: LIMITS.signInLinkDays }),
+    t("mail.signInNotice.notYou"),
   ].join("\n\n");
   mailer
-    .send({ to, subject: "A manager made a link to sign in to your Shiftpoints account", text })
+    .send({ to, subject: t("mail.signInNotice.subject"), text })
     .catch((error) =>
       logger.error({ error: describeError(error) }, "A mail about a link could not be sent"),
     );
@@ -64,6 +70,6 @@ export async function makeEmployeeSignInLink(
     };
   });
   // Not awaited: a slow mail server must not hold up the link.
-  if (isMailed && user.email) mailNotice(services, user.email, makerName);
+  if (isMailed && user.email) mailNotice(services, user.email, user.language, makerName);
   return { url: publicUrl() + PAGES.signInLink(link.token), ...link, language: user.language };
 }

@@ -8,8 +8,7 @@ import { ApiError } from "../../lib/apiError";
 import { deleteSignInLinkOf } from "../account/signInLinkRepository";
 import { deletePasswordResetsOf } from "../account/tokenRepository";
 
-export const lastManager = () =>
-  new ApiError(409, "last_manager", "A company needs at least one active manager");
+export const lastManager = () => new ApiError(409, "last_manager", "refusal.lastManager");
 
 /** Stores a change of role or access. The company, the user and the member must be locked. */
 export async function saveMemberChange(

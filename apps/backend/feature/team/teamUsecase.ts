@@ -32,36 +32,24 @@ export function createTeamUsecase({ database: { transaction }, clock }: Services
         await lockAllMembers(tx, companyId);
         const before = onlyRow(await lockMembers(tx, companyId, [userId]));
         const after = { ...before, ...change, hasLeft: before.hasLeft && !change.active };
-        if (handOnTo && after.active) throw invalidField("handOnTo", "Send it only with a removal");
+        if (handOnTo && after.active) throw invalidField("handOnTo", "refusal.onlyWithRemoval");
 
         const differsFromStored = ({ role, active }: Pick<Member, "role" | "active">) =>
           role !== before.role || active !== before.active;
         if (seen && differsFromStored(seen) && differsFromStored(after)) {
-          throw new ApiError(
-            409,
-            "member_changed",
-            "Someone else has changed this member meanwhile",
-          );
+          throw new ApiError(409, "member_changed", "refusal.memberChanged");
         }
         if (after.active && !before.active && (await hasActiveMembership(tx, userId))) {
-          throw new ApiError(409, "already_member", "This person now belongs to another company");
+          throw new ApiError(409, "already_member", "refusal.nowElsewhere");
         }
         if (after.active && before.hasLeft) {
           const { canGetLink } = await readMember(tx, { companyId, userId }, present);
           if (!canGetLink) {
-            throw new ApiError(
-              409,
-              "has_left",
-              "This person left. Only an invite brings them back.",
-            );
+            throw new ApiError(409, "has_left", "refusal.hasLeft");
           }
         }
         if (after.role === "manager" && before.role !== "manager" && !hasCredentials(user)) {
-          throw new ApiError(
-            409,
-            "credentials_needed",
-            "This person must first add an e-mail address and a password, in Profile.",
-          );
+          throw new ApiError(409, "credentials_needed", "refusal.lacksCredentials");
         }
         await saveMemberChange(tx, before, after, presentAt(clock(), zone));
         if ((await countActiveManagers(tx, companyId)) === 0) throw lastManager();

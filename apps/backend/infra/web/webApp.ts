@@ -1,9 +1,11 @@
 import { serveStatic } from "@hono/node-server/serve-static";
 import { PAGES } from "@shiftpoints/contract";
+import { isLanguage } from "@shiftpoints/i18n";
 import { Hono, type MiddlewareHandler } from "hono";
 import { secureHeaders } from "hono/secure-headers";
 
-import { PRIVACY_PAGE } from "./privacyPage";
+import { acceptedLanguage } from "./acceptedLanguage";
+import { privacyPage } from "./privacyPage";
 
 const BASE = "/app";
 const HASHED_FILE = /^\/app\/assets\//;
@@ -45,7 +47,12 @@ export function createWebApp(webDir: string) {
   const page = serveStatic({ ...files, path: "index.html" });
   return new Hono()
     .on("GET", ["/", BASE], (context) => context.redirect(`${BASE}/`))
-    .get(PAGES.privacy, guardHeaders, cacheHeaders, (context) => context.html(PRIVACY_PAGE))
+    .get(PAGES.privacy, guardHeaders, (context) => {
+      // The app's language need not be the browser's.
+      const asked = context.req.query("language");
+      const page = privacyPage(isLanguage(asked) ? asked : acceptedLanguage(context));
+      return context.html(page, 200, { "Cache-Control": "no-cache", Vary: "Accept-Language" });
+    })
     .get(
       `${BASE}/*`,
       guardHeaders,

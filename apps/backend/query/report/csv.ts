@@ -13,7 +13,7 @@ function lines(rows: Cell[][]): string {
   return rows.length > 0 ? `${Papa.unparse(guarded)}\r\n` : "";
 }
 
-export async function* csvPieces({ header, pages }: ReportTable) {
-  yield BYTE_ORDER_MARK + lines([[...header]]);
+export async function* csvPieces({ header, headings, pages }: ReportTable) {
+  yield BYTE_ORDER_MARK + lines([headings ?? [...header]]);
   for await (const rows of pages) yield lines(rows);
 }

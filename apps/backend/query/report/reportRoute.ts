@@ -1,17 +1,19 @@
-import type { CompanyId, reportRoutes, TeamReport } from "@shiftpoints/contract";
+import type { CompanyId, ExportQuery, reportRoutes, TeamReport } from "@shiftpoints/contract";
+import { DEFAULT_LANGUAGE, type Translate } from "@shiftpoints/i18n";
+import { translatorFor } from "@shiftpoints/i18n/server";
 import { type DateRange, type Present, presentAt, wholePercent } from "@shiftpoints/rules";
 
 import type { Handlers } from "../../lib/handlers";
 import type { Services } from "../../lib/services";
 import { csvPieces } from "./csv";
-import { ABOUT_COLUMNS, type Cell, reportTable } from "./reportTable";
+import { ABOUT_COLUMNS, type Cell, nameCell, reportTable } from "./reportTable";
 import { taskPages } from "./taskPages";
 import { TASK_COLUMNS } from "./taskRow";
 import { readTeamReport } from "./teamReport";
 import { xlsxPieces } from "./xlsx";
 
-const MEMBER_COLUMNS: Record<string, (member: TeamReport["members"][number]) => Cell> = {
-  name: (member) => member.displayName,
+const MEMBER_CELLS = {
+  name: (member, t) => nameCell(member.displayName, t),
   email: (member) => member.email,
   completed: (member) => member.completed,
   missed: (member) => member.missed,
@@ -21,35 +23,42 @@ const MEMBER_COLUMNS: Record<string, (member: TeamReport["members"][number]) => 
   "bonus points": (member) => member.bonusPoints,
   "total points": (member) => member.taskPoints + member.bonusPoints,
   "completion rate %": ({ completionRate }) => completionRate && wholePercent(completionRate),
-  member: (member) => (member.active ? "yes" : "left"),
+  member: (member, t) => t(member.active ? "exported.yes" : "exported.left"),
+} satisfies Record<string, (member: TeamReport["members"][number], t: Translate) => Cell>;
+
+const COLUMNS = {
+  team: [...(Object.keys(MEMBER_CELLS) as (keyof typeof MEMBER_CELLS)[]), ...ABOUT_COLUMNS],
+  tasks: TASK_COLUMNS,
 };
 
 const WRITERS = { csv: csvPieces, xlsx: xlsxPieces };
 
-type Asked = { caller: { companyId: CompanyId; zone: string }; query: DateRange };
+type Asked = { caller: { companyId: CompanyId; zone: string }; query: ExportQuery };
 
 export function reportHandlers({ database, clock }: Services): Handlers<typeof reportRoutes> {
   const { db } = database;
 
   const tables = {
-    async team(companyId: CompanyId, range: DateRange, present: Present) {
+    async team(companyId: CompanyId, range: DateRange, present: Present, t: Translate) {
       const { members } = await readTeamReport(db, companyId, range, present);
       const rows = members.map((member) =>
-        Object.values(MEMBER_COLUMNS).map((cell) => cell(member)),
+        Object.values(MEMBER_CELLS).map((cell) => cell(member, t)),
       );
-      const header = [...Object.keys(MEMBER_COLUMNS), ...ABOUT_COLUMNS];
-      return reportTable(header, [rows], range, present);
+      return reportTable(COLUMNS.team, [rows], range, present);
     },
-    tasks: (companyId: CompanyId, range: DateRange, present: Present) =>
-      reportTable(TASK_COLUMNS, taskPages(database, companyId, range, present), range, present),
+    tasks: (companyId: CompanyId, range: DateRange, present: Present, t: Translate) =>
+      reportTable(TASK_COLUMNS, taskPages(database, companyId, range, present, t), range, present),
   };
 
   const fileOf =
     (what: keyof typeof tables, format: keyof typeof WRITERS) =>
     async ({ caller, query }: Asked) => {
-      const table = await tables[what](caller.companyId, query, presentAt(clock(), caller.zone));
+      const { language = DEFAULT_LANGUAGE, ...range } = query;
+      const t = translatorFor(language);
+      const table = await tables[what](caller.companyId, range, presentAt(clock(), caller.zone), t);
+      const headings = COLUMNS[what].map((column) => t(`exported.heading.${column}`));
       const name = `${what}-${query.from}-to-${query.to}.${format}`;
-      return { name, pieces: WRITERS[format](table, what) };
+      return { name, pieces: WRITERS[format]({ ...table, headings }, t(`exported.sheet.${what}`)) };
     };
 
   return {

@@ -1,10 +1,20 @@
+import { FORMER_MEMBER } from "@shiftpoints/contract";
+import type { Translate } from "@shiftpoints/i18n";
 import { type DateRange, dateAt, type Present, timeAt } from "@shiftpoints/rules";
 
 export type Cell = string | number | null;
 type Pages = AsyncIterable<Cell[][]> | Iterable<Cell[][]>;
 
 /** A report's cells, a few rows at a time, before they are written in any format. */
-export type ReportTable = { header: readonly string[]; pages: Pages };
+export type ReportTable = {
+  header: readonly string[];
+  /** What the file calls the columns of `header`, if not by those names. */
+  headings?: string[];
+  pages: Pages;
+};
+
+export const nameCell = (name: string, t: Translate): string =>
+  name === FORMER_MEMBER ? t("departed.name") : name;
 
 /** "2027-01-06 09:30", by the company's clock. */
 export const wallTime = (ms: number, zone: string) => `${dateAt(ms, zone)} ${timeAt(ms, zone)}`;

@@ -1,4 +1,5 @@
 import type { CompanyId, MembershipId, TaskId, UserId } from "@shiftpoints/contract";
+import type { Translate } from "@shiftpoints/i18n";
 import { isMove, memberships, taskEvents, users } from "@shiftpoints/infra/schema";
 import {
   addDays,
@@ -113,6 +114,7 @@ export async function* taskPages(
   companyId: CompanyId,
   range: DateRange,
   present: Present,
+  t: Translate,
 ) {
   const company = await readCompany(db, companyId);
   const { members, lastMoveId } = await inSlice(() =>
@@ -122,7 +124,7 @@ export async function* taskPages(
 
   function rowsOf(holder: Holder, tasks: StoredTask[]) {
     const member = { assignee: assigneeCell(holder, namesakes), name: holder.displayName };
-    return tasks.sort(byDateAndStart).map((task) => taskRow(task, member, present, company));
+    return tasks.sort(byDateAndStart).map((task) => taskRow(task, member, present, company, t));
   }
 
   for (const { id, first, last, ...member } of members) {

@@ -1,9 +1,10 @@
 import { type Flag, flagsOf, IMPORT_COLUMNS } from "@shiftpoints/contract";
+import type { Translate } from "@shiftpoints/i18n";
 import { type Present, taskState, type ZoneHistory, zoneAt } from "@shiftpoints/rules";
 
 import { MANAGER, toFlags } from "../../ledger/flagView";
 import type { StoredTask } from "../../ledger/taskView";
-import { ABOUT_COLUMNS, type Cell, wallTime } from "./reportTable";
+import { ABOUT_COLUMNS, type Cell, nameCell, wallTime } from "./reportTable";
 
 /** A new column goes last, since spreadsheets refer to the others by their place. */
 export const TASK_COLUMNS = [
@@ -18,13 +19,14 @@ export const TASK_COLUMNS = [
   ...ABOUT_COLUMNS,
   "handed on",
   "flagged by",
-];
+] as const;
 
 export function taskRow(
   task: StoredTask,
   member: { assignee: string; name: string },
   present: Present,
   zones: ZoneHistory,
+  t: Translate,
 ): Cell[] {
   const flags = flagsOf(toFlags(task, MANAGER));
   const linePerFlag = (textOf: (flag: Flag) => string | null) =>
@@ -38,15 +40,15 @@ export function taskRow(
     task.points,
     task.typeName,
     task.description,
-    task.overnight ? "yes" : "no",
-    member.name,
-    task.excuse ? "excused" : taskState(task, present),
+    t(task.overnight ? "exported.yes" : "exported.no"),
+    nameCell(member.name, t),
+    t(`exported.status.${task.excuse ? "excused" : taskState(task, present)}`),
     task.completedAt && wallTime(Date.parse(task.completedAt), zoneAt(task.completedAt, zones)),
     task.note,
-    linePerFlag((flag) => flag.reason),
+    linePerFlag((flag) => t(`exported.flag.${flag.reason}`)),
     linePerFlag((flag) => flag.note),
-    task.excuse?.reason ?? null,
-    task.handedOnAs && "yes",
-    linePerFlag((flag) => flag.handOver?.userName ?? member.name),
+    task.excuse?.departure ? t("departed.excuse") : (task.excuse?.reason ?? null),
+    task.handedOnAs && t("exported.yes"),
+    linePerFlag((flag) => nameCell(flag.handOver?.userName ?? member.name, t)),
   ];
 }

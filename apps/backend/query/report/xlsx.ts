@@ -31,7 +31,7 @@ const KIND_OF_COLUMN: Record<string, Kind> = {
 };
 
 /** A workbook of one sheet. Its text cells are never formulas, so they need no guard. */
-export function xlsxPieces({ header, pages }: ReportTable, sheetName: string) {
+export function xlsxPieces({ header, headings, pages }: ReportTable, sheetName: string) {
   const kinds = header.map((column) => KIND_OF_COLUMN[column] ?? TEXT);
   const valuesOf = (row: Cell[]) =>
     kinds.map(({ toValue }, at) => {
@@ -44,7 +44,11 @@ export function xlsxPieces({ header, pages }: ReportTable, sheetName: string) {
   }
   return writeXlsxStream(rows(), {
     name: sheetName,
-    columns: kinds.map(({ numFmt, width }, at) => ({ header: header[at], numFmt, width })),
+    columns: kinds.map(({ numFmt, width }, at) => ({
+      header: (headings ?? header)[at],
+      numFmt,
+      width,
+    })),
     freezePane: { rows: 1 },
   });
 }

@@ -3,12 +3,13 @@ import { uniq } from "es-toolkit/array";
 
 import { dayAndMonth } from "./format";
 import { t } from "./i18n";
+import { shownName } from "./serverWords";
 
 /** What fits in a toast. */
 const MOST_LINES = 3;
 
 function describeChange({ kind, departure, actorName, changes }: TaskEvent): string {
-  const name = actorName ?? t("history.aManager");
+  const name = shownName(actorName ?? t("history.aManager"));
   if (kind === "edited" && changes?.assignee) {
     return t("history.reassignedBy", { name, to: changes.assignee.to });
   }

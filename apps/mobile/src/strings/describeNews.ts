@@ -11,6 +11,7 @@ import { changedSinceSeen, LATE_ARRIVAL_DAYS, type LocalDate } from "@shiftpoint
 
 import { shortDate } from "./format";
 import { t } from "./i18n";
+import { describePhrases } from "./serverWords";
 
 /** A refused or corrected action, with what the phone has learned since. */
 export type News = PendingAction & {
@@ -26,7 +27,9 @@ export const describeFailure = (failure: Failure): string =>
     : t(`errors.${failure}`);
 
 export const describeRefusal = (refusal: Refusal): string =>
-  refusal.kind === "other" ? refusal.serverMessage : t(`outbox.refusal.${refusal.kind}`);
+  refusal.kind === "other"
+    ? (describePhrases(refusal.phrases) ?? refusal.serverMessage)
+    : t(`outbox.refusal.${refusal.kind}`);
 
 function reasonsFor(refusal: Refusal, action: News, today: LocalDate): string[] {
   const { since } = action;

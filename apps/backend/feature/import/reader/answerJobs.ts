@@ -5,7 +5,7 @@ import { ApiError } from "../../../lib/apiError";
 
 type Outcome<Result> =
   | { result: Result }
-  | { refusal: Pick<ApiError, "status" | "code" | "message" | "details"> }
+  | { refusal: Pick<ApiError, "status" | "code" | "phrases" | "details"> }
   | { fault: unknown };
 
 /** A reader is spent when it still holds memory that would count against the next file. */
@@ -14,8 +14,8 @@ export type Answer<Result> = Outcome<Result> & { isSpent: boolean };
 /** An error loses its class and its fields on the way to another process. */
 function failure(error: unknown): Outcome<never> {
   if (!(error instanceof ApiError)) return { fault: error };
-  const { status, code, message, details } = error;
-  return { refusal: { status, code, message, details } };
+  const { status, code, phrases, details } = error;
+  return { refusal: { status, code, phrases, details } };
 }
 
 /** The inside of a process that `openReader` started. */

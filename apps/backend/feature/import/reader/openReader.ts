@@ -19,11 +19,8 @@ export type Reader<Job, Result> = {
   close: () => void;
 };
 
-const takesTooMuch = (what: string) =>
-  invalidField(
-    "body",
-    `The file takes too much ${what} to read. Copy the tasks to a new file, and send that.`,
-  );
+const takesTooMuch = (what: "Time" | "Memory") =>
+  invalidField("body", `importFault.tooMuch${what}`);
 
 /**
  * Starts a process that reads files. A thread would not do: its limits leave out buffers, and one
@@ -53,7 +50,7 @@ export async function openReader<Job extends object, Result>({
     // Its own watch kills it, and V8 aborts when the heap is full.
     const isOutOfMemory = signal === "SIGKILL" || signal === "SIGABRT";
     close(
-      isOutOfMemory ? takesTooMuch("memory") : new Error(`A reader ended: ${signal ?? status}`),
+      isOutOfMemory ? takesTooMuch("Memory") : new Error(`A reader ended: ${signal ?? status}`),
     );
   });
 
@@ -67,13 +64,13 @@ export async function openReader<Job extends object, Result>({
 
   async function read(job: Job) {
     child.send(job);
-    const deadline = setTimeout(() => close(takesTooMuch("time")), mostSeconds * 1000);
+    const deadline = setTimeout(() => close(takesTooMuch("Time")), mostSeconds * 1000);
     const answer: Answer<Result> = await nextMessage().finally(() => clearTimeout(deadline));
     if (answer.isSpent) close();
     if ("result" in answer) return answer.result;
     if ("fault" in answer) throw answer.fault;
-    const { status, code, message, details } = answer.refusal;
-    throw new ApiError(status, code, message, details);
+    const { status, code, phrases, details } = answer.refusal;
+    throw new ApiError(status, code, phrases, details);
   }
 
   await nextMessage();

@@ -36,7 +36,7 @@ export function createReaderPool<Job extends object, Result>(settings: ReaderSet
   return async function readInTurn(companyId: CompanyId, job: Job): Promise<Result> {
     const own = [...inHand].filter((each) => each.companyId === companyId);
     if (inHand.size >= MOST_IN_HAND || own.length >= MOST_IN_HAND_FOR_ONE_COMPANY) {
-      throw tooBusy("The server is busy with other files. Try again in a moment.");
+      throw tooBusy("refusal.busyWithFiles");
     }
     const ticket = { companyId, companyTurn: own[0]?.companyTurn ?? new Mutex() };
     inHand.add(ticket);

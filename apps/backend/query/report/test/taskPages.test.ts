@@ -1,3 +1,4 @@
+import { translatorFor } from "@shiftpoints/i18n/server";
 import { presentAt } from "@shiftpoints/rules";
 import fc from "fast-check";
 import { expect, test } from "vitest";
@@ -32,7 +33,13 @@ test("tasks that are moved and reassigned between the pages of an export are eac
   const property = fc.asyncProperty(movesAfterEachPage, async (rounds) => {
     const listed = [];
     const waiting = rounds.values();
-    for await (const rows of taskPages(api.database, maria.company.id, RANGE, present)) {
+    for await (const rows of taskPages(
+      api.database,
+      maria.company.id,
+      RANGE,
+      present,
+      translatorFor("en"),
+    )) {
       for (const [email, title, date] of rows) {
         listed.push(title);
         const task = await api.ok(maria, `GET /tasks/${tasks[titles.indexOf(title)].id}`);

@@ -1,6 +1,7 @@
 import type { CreateCompanyRequest } from "@shiftpoints/contract";
 import { type Control, useController } from "react-hook-form";
 
+import { describeFault } from "../../strings/serverWords";
 import { useT } from "../../strings/useT";
 import { FormField } from "../common/form/FormField";
 import { TimeZoneField } from "./TimeZoneField";
@@ -20,7 +21,7 @@ export function CompanyFields({ control }: { control: Control<CreateCompanyReque
       />
       <TimeZoneField
         value={zone.field.value}
-        error={zone.fieldState.error?.message}
+        error={describeFault(zone.fieldState.error?.message)}
         onChange={zone.field.onChange}
       />
     </>

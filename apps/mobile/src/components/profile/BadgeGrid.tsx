@@ -9,6 +9,7 @@ import { dateAt } from "@shiftpoints/rules";
 
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { dateRange } from "../../strings/format";
+import { describeBadge } from "../../strings/serverWords";
 import { useT } from "../../strings/useT";
 import { type Glyph, Icon } from "../common/base/Icon";
 import { View } from "../common/base/View";
@@ -24,7 +25,7 @@ const GLYPHS: Record<string, Glyph> = {
 
 function BadgeTile({ badge }: { badge: Profile["badges"][number] }) {
   const t = useT();
-  const { id, name, description, rule, earnedAt } = badge;
+  const { id, name, description, rule, earnedAt } = describeBadge(badge);
   const { zone } = useWorkspace();
   const today = useToday();
   const earnedOn = earnedAt && dateAt(Date.parse(earnedAt), zone);

@@ -3,6 +3,7 @@ import FlagOff from "@lucide/icons/icons/flag-off";
 import { canBeCredited, type Flag, flagsOf, type Task } from "@shiftpoints/contract";
 
 import { useAtWork, useToday } from "../../hooks/SessionContext";
+import { shownName } from "../../strings/serverWords";
 import { useT } from "../../strings/useT";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
@@ -14,7 +15,7 @@ function FlagButtons({ task, flag }: { task: Task; flag: Flag }) {
   const { user } = useAtWork();
   const today = useToday();
   const { settle, isBusy, error } = useSettling();
-  const name = flag.handOver?.userName;
+  const name = flag.handOver && shownName(flag.handOver.userName);
   const canWithdraw = !flag.handOver && task.assigneeId === user.id;
   return (
     <>

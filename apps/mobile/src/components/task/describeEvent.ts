@@ -3,6 +3,7 @@ import { type Instant, type Present, wasSentLater } from "@shiftpoints/rules";
 
 import { clockTime, figure, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
+import { shownName } from "../../strings/serverWords";
 
 type FromTo<Value> = { from: Value; to: Value } | undefined;
 
@@ -20,7 +21,7 @@ function describeEdits(edits: TaskEdits, { today }: Present) {
     });
   const quoted = (text: string) => (text ? t("history.quoted", { text }) : t("history.empty"));
   return [
-    line("assignee", edits.assignee, String),
+    line("assignee", edits.assignee, shownName),
     line("date", edits.date, (date) => shortDate(date, today)),
     line("title", edits.title, quoted),
     line("description", edits.description, quoted),
@@ -42,7 +43,8 @@ function detailsOf(
   const { at, assigneeName: name, date, completedAt, note } = event;
   const { today } = present;
   const points = event.points ? t("common.points", { count: event.points }) : undefined;
-  const givenTo = name && date && t("history.givenTo", { name, date: shortDate(date, today) });
+  const givenTo =
+    name && date && t("history.givenTo", { name: shownName(name), date: shortDate(date, today) });
   const doneAt =
     completedAt &&
     wasSentLater({ completedAt, receivedAt: at }) &&
@@ -76,9 +78,12 @@ function detailsOf(
       ];
     case "handed_on": {
       const to = event.handedOnTo;
-      return [to && t("history.givenTo", { name: to.name, date: shortDate(to.date, today) })];
+      return [
+        to && t("history.givenTo", { name: shownName(to.name), date: shortDate(to.date, today) }),
+      ];
     }
     case "excused":
+      if (event.departure) return [t("history.reason", { note: t("departed.excuse") })];
       return [note ? t("history.reason", { note }) : undefined];
     case "flag_withdrawn":
     case "flag_dismissed":
@@ -92,7 +97,7 @@ function detailsOf(
 /** One event of a task's history, in words. */
 export const describeEvent = (event: TaskEvent, present: Present, timeThen: TimeThen) => ({
   headline: t(`history.kind.${event.departure ?? event.kind}`, {
-    name: event.actorName ?? t("history.aManager"),
+    name: shownName(event.actorName ?? t("history.aManager")),
   }),
   when: timeThen(event.flaggedAt ?? event.at),
   details: detailsOf(event, present, timeThen).filter(Boolean).join("\n"),

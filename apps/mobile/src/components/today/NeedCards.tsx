@@ -7,6 +7,7 @@ import { compareTasks, startDateOf } from "@shiftpoints/rules";
 import { useToday } from "../../hooks/SessionContext";
 import { clockTime, dotted, shortDate } from "../../strings/format";
 import { personName } from "../../strings/personName";
+import { shownName } from "../../strings/serverWords";
 import { useT } from "../../strings/useT";
 import { Icon } from "../common/base/Icon";
 import { Pressable } from "../common/base/Pressable";
@@ -34,12 +35,13 @@ export function TaskNeed({ task, member, formerName, isSelected, onToggle, onAct
   const navigation = useNavigation();
   const when = `${shortDate(startDateOf(task), useToday())}, ${clockTime(task.start)}`;
   // The buttons are about the flag, and so about whoever raised it.
-  const name = task.flag?.handOver?.userName ?? (member ? personName(member) : formerName);
+  const claimant = task.flag?.handOver && shownName(task.flag.handOver.userName);
+  const name = claimant ?? (member ? personName(member) : formerName);
   const subject = [task.title, name].filter(Boolean).join(", ");
   const fact = dotted(
     task.unassigned
       ? t("board.unassigned")
-      : formerName && t("board.formerMember", { name: formerName }),
+      : formerName && t("board.formerMember", { name: shownName(formerName) }),
     when,
     task.completedAt && t("board.completed"),
     task.excuse && t("flags.excused"),

@@ -16,6 +16,8 @@ import {
 } from "@shiftpoints/rules";
 import { chunk, groupBy } from "es-toolkit/array";
 
+import { shownName } from "../../strings/serverWords";
+
 /** A long list of needs must not push the people off the screen. */
 const SHOWN_AT_FIRST = 3;
 
@@ -51,7 +53,7 @@ function creditAllRows(board: Board, { today }: Present): BoardRow[] {
     .filter(([, tasks]) => tasks.length > 1)
     .map(([userId, tasks]) => {
       const person = people.find((one) => one.userId === userId);
-      const name = person?.displayName ?? tasks[0]?.flag?.handOver?.userName ?? "";
+      const name = shownName(person?.displayName ?? tasks[0]?.flag?.handOver?.userName ?? "");
       return { kind: "creditAll", key: `credit ${userId}`, name, tasks };
     });
 }

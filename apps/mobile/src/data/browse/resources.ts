@@ -18,6 +18,7 @@ import {
 import * as z from "zod/mini";
 
 import type { Ports } from "../../device/ports";
+import { currentLanguage } from "../../strings/i18n";
 import type { Resource } from "../http/copy";
 import type { Send } from "../http/http";
 import { requestTo } from "../http/request";
@@ -83,7 +84,7 @@ export async function fetchReportFile(
   adapter?: Ports["adapter"],
 ) {
   const { data } = await send({
-    ...requestTo(`GET /reports/${file}`, { query: range }),
+    ...requestTo(`GET /reports/${file}`, { query: { ...range, language: currentLanguage() } }),
     schema: z.custom<ArrayBuffer>(),
     timeLimitMs: 10 * MINUTE_MS,
     adapter,

@@ -8,6 +8,7 @@ export class ApiRefusal extends Error {
   readonly status: number;
   readonly code: string;
   readonly fields: Record<string, string>;
+  readonly phrases: ErrorBody["error"]["phrases"];
   readonly reason: TaskRefusal["reason"];
   readonly task: TaskRefusal["task"];
   readonly flagged: TaskRefusal["flagged"];
@@ -17,6 +18,7 @@ export class ApiRefusal extends Error {
     this.status = status;
     this.code = error.code;
     this.fields = error.fields ?? {};
+    this.phrases = error.phrases;
     this.reason = error.reason;
     this.task = error.task;
     this.flagged = error.flagged;

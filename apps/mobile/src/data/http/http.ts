@@ -5,6 +5,7 @@ import * as z from "zod/mini";
 import { createStore } from "zustand/vanilla";
 
 import type { Ports } from "../../device/ports";
+import { currentLanguage } from "../../strings/i18n";
 import { ApiRefusal, Unreachable, UnreadableAnswer, WaitDeclined } from "./apiError";
 import { readAnswer } from "./readAnswer";
 import { type Request, requestTo } from "./request";
@@ -97,7 +98,11 @@ export function createHttp({ address, clock, adapter }: HttpParts) {
   async function transmit(baseURL: string, request: Request<unknown>) {
     const { method, path: url, body: data, responseType, held, wait } = request;
     const params = { ...request.params, wait: wait?.seconds };
-    const headers = { ...request.headers, "if-none-match": held?.etag ?? undefined };
+    const headers = {
+      ...request.headers,
+      "accept-language": currentLanguage(),
+      "if-none-match": held?.etag ?? undefined,
+    };
     const limit = new AbortController();
     const { signal } = limit;
     const giveUp = () => limit.abort();

@@ -12,13 +12,13 @@ const CHANGES = {
   excused: "excused",
 } as const;
 
-function refusalIn({ status, code, reason, task, message }: ApiRefusal): Refusal {
+function refusalIn({ status, code, reason, task, message, phrases }: ApiRefusal): Refusal {
   if (reason === "too_late") return { kind: "tooLate" };
   if (REMOVAL_CODES.includes(code)) return { kind: "removed" };
   if (code === "task_completed") return { kind: "outdone" };
   if (code === "task_missed") return { kind: "missed" };
   if (code === "task_not_due") return { kind: "notDue" };
-  if (status !== 409) return { kind: "other", serverMessage: message };
+  if (status !== 409) return { kind: "other", serverMessage: message, phrases };
   return {
     kind: "changed",
     how: reason && reason !== "stale" ? CHANGES[reason] : undefined,

@@ -2,6 +2,7 @@ import type { Profile } from "@shiftpoints/contract";
 import { layOverDays, type PendingAction } from "@shiftpoints/pending-actions";
 import * as z from "zod/mini";
 
+import { describeBadge } from "../../strings/serverWords";
 import { createKeptValue } from "../cache/keptValue";
 import { profileResource } from "../own/resources";
 import { copyIn } from "../own/store";
@@ -19,7 +20,7 @@ type Standing = NonNullable<z.infer<typeof standingSchema>>;
 function gainsSince(before: Standing, { level, badges }: Profile): Achievement[] {
   const gains: Achievement[] = badges
     .filter(({ id, earnedAt }) => earnedAt && !before.badgeIds.includes(id))
-    .map(({ name }) => ({ kind: "badge", name }));
+    .map((badge) => ({ kind: "badge", name: describeBadge(badge).name }));
   return level > before.level ? [...gains, { kind: "level", level }] : gains;
 }
 

@@ -1,1 +1,5 @@
+export * from "./badge";
+export * from "./departed";
+export * from "./field";
+export * from "./notFound";
 export * from "./validation";

@@ -68,10 +68,11 @@ export function ExcusedTasks({ tasks, date, memberId, onOpen }: Props) {
   const { user, membership } = useAtWork();
   return (
     <View className="gap-1.5">
-      {tasks.map(({ id, title, start, reason, handedOnAs }) => (
+      {tasks.map(({ id, title, start, reason, byDeparture, handedOnAs }) => (
         <Card key={id} role="group" aria-label={title} className="gap-1">
           <Headline text={dotted(start, title)} onPress={onOpen && (() => onOpen(id))} />
           {reason ? <Text selectable>{reason}</Text> : null}
+          {byDeparture && <Text>{t("departed.excuse")}</Text>}
           {handedOnAs && <Text tone="muted">{t("flags.handedOn")}</Text>}
           {membership.role === "manager" && !handedOnAs && (
             <View className="flex-row flex-wrap gap-x-4 gap-y-2">

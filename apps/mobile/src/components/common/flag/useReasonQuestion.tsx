@@ -6,12 +6,14 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { useToday } from "../../../hooks/SessionContext";
 import { useRotaDay } from "../../../hooks/useRota";
+import { describeFault } from "../../../strings/serverWords";
 import { useT } from "../../../strings/useT";
 import { Banner } from "../control/Banner";
 import { TextField } from "../form/TextField";
 import { confirm } from "../sheet/ConfirmSheet";
 
-const errorOf = (reason: string) => reopenRequest.safeParse({ reason }).error?.issues[0]?.message;
+const errorOf = (reason: string) =>
+  describeFault(reopenRequest.safeParse({ reason }).error?.issues[0]?.message);
 
 function ReasonField({ typed }: { typed: StoreApi<string> }) {
   const t = useT();

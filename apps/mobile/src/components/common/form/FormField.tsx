@@ -1,5 +1,6 @@
 import { type Control, type FieldValues, type Path, useController } from "react-hook-form";
 
+import { describeFault } from "../../../strings/serverWords";
 import { TextField, type TextFieldProps } from "./TextField";
 
 type Props<Typed extends FieldValues, Valid> = TextFieldProps & {
@@ -17,7 +18,7 @@ export function FormField<Typed extends FieldValues, Valid>(props: Props<Typed, 
       value={field.value}
       onChangeText={field.onChange}
       onBlur={field.onBlur}
-      error={fieldState.error?.message}
+      error={describeFault(fieldState.error?.message)}
       {...textField}
     />
   );

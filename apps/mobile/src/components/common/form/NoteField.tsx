@@ -2,10 +2,12 @@ import { LIMITS, noteField, type Task } from "@shiftpoints/contract";
 
 import type { Account } from "../../../data/session/account";
 import { useNoteDraft } from "../../../hooks/useNoteDraft";
+import { describeFault } from "../../../strings/serverWords";
 import { useT } from "../../../strings/useT";
 import { TextField } from "./TextField";
 
-export const noteErrorOf = (note: string) => noteField.safeParse(note).error?.issues[0]?.message;
+export const noteErrorOf = (note: string) =>
+  describeFault(noteField.safeParse(note).error?.issues[0]?.message);
 
 export function NoteInput({ text, onChange }: { text: string; onChange: (typed: string) => void }) {
   const t = useT();

@@ -2,6 +2,7 @@ import { LIMITS } from "@shiftpoints/contract";
 
 import { shortWeekday, weekdayName } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
+import { describeFault } from "../../../strings/serverWords";
 import { useT } from "../../../strings/useT";
 import { CheckChips } from "../form/CheckChips";
 import { ChoiceChips } from "../form/ChoiceChips";
@@ -26,7 +27,8 @@ type Props = { value: TypedRepeat; onChange: (value: TypedRepeat) => void };
 export function RepeatField({ value, onChange }: Props) {
   const t = useT();
   const issues = readRepeat(value).error?.issues;
-  const errorOf = (part: string) => issues?.find(({ path }) => path[0] === part)?.message;
+  const errorOf = (part: string) =>
+    describeFault(issues?.find(({ path }) => path[0] === part)?.message);
   const number = value.kind === "weekly" ? "everyWeeks" : "monthDay";
   return (
     <>

@@ -4,6 +4,7 @@ import * as z from "zod/mini";
 
 import { clockTime } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
+import { describeFault } from "../../../strings/serverWords";
 
 const SHOWN_OF_A_BAD_TITLE = 20;
 
@@ -12,7 +13,9 @@ export function readTitles(lines: string, most: number): { titles: string[]; err
   const titles = titlesOfLines(lines, most);
   if (!titles) return { titles: [], error: t("plan.tooManyTitles", { most }) };
   for (const whole of titles) {
-    const problem = assignTaskRequest.shape.title.safeParse(whole).error?.issues[0]?.message;
+    const problem = describeFault(
+      assignTaskRequest.shape.title.safeParse(whole).error?.issues[0]?.message,
+    );
     if (!problem) continue;
     const title = `${[...whole].slice(0, SHOWN_OF_A_BAD_TITLE).join("")}…`;
     return { titles: [], error: t("plan.badTitle", { title, problem }) };

@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 
 import { usePresent } from "../../../hooks/SessionContext";
 import { clockTime, deadlineInWords, shortDate } from "../../../strings/format";
+import { shownName } from "../../../strings/serverWords";
 import { useT } from "../../../strings/useT";
 import { View } from "../base/View";
 import { Chip } from "../control/Chip";
@@ -59,7 +60,7 @@ export function TaskSummary({ task }: { task: ShownTask }) {
       )}
       <Fact label={t("task.duration")}>{t("common.minutes", { count: task.durationMin })}</Fact>
       <Fact label={t("task.points")}>{t("common.points", { count: task.points })}</Fact>
-      <Fact label={t("task.assigner")}>{task.assignerName}</Fact>
+      <Fact label={t("task.assigner")}>{shownName(task.assignerName)}</Fact>
     </Card>
   );
 }

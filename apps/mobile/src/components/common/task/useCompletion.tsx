@@ -15,6 +15,7 @@ import { buzzSuccess } from "../../../device/haptics";
 import { useWorkspace } from "../../../hooks/SessionContext";
 import { describeEarnings, describeRefusal } from "../../../strings/describeNews";
 import { t } from "../../../strings/i18n";
+import { shownName } from "../../../strings/serverWords";
 import { useT } from "../../../strings/useT";
 import { NoteField, noteErrorOf } from "../form/NoteField";
 import { shieldScreen } from "../gesture/TapShield";
@@ -29,7 +30,7 @@ function completionQuestion(task: Task, shift: ShiftHours | null, present: Prese
     ({ handOver, userId }) =>
       handOver &&
       userId !== task.assigneeId &&
-      t("flags.beforeCompleting", { name: handOver.userName }),
+      t("flags.beforeCompleting", { name: shownName(handOver.userName) }),
   );
   return {
     title: t("task.confirm", { title: task.title }),

@@ -10,6 +10,7 @@ import {
 import { useState } from "react";
 
 import { useToday } from "../../../hooks/SessionContext";
+import { describeFault } from "../../../strings/serverWords";
 import type { RouteProps } from "../../common/base/routes";
 
 export const RANGE_KINDS = ["week", "month", "range"] as const;
@@ -36,7 +37,7 @@ export function useReportRange({ route, navigation }: RouteProps<"Reports">) {
     range,
     kind,
     typed: typed ?? range,
-    typedError: typed && reportQuery.safeParse(typed).error?.issues[0]?.message,
+    typedError: typed && describeFault(reportQuery.safeParse(typed).error?.issues[0]?.message),
     holdsToday: range.from <= today && today <= range.to,
 
     choose(chosen: RangeKind) {

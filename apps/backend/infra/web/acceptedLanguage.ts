@@ -1,0 +1,15 @@
+import { DEFAULT_LANGUAGE, LANGUAGES, type Language, pickLanguage } from "@shiftpoints/i18n";
+import type { Context } from "hono";
+import { accepts } from "hono/accepts";
+
+/** Our best match for a request's Accept-Language, whatever the region: es-MX gets Spanish. */
+export const acceptedLanguage = (context: Context) =>
+  accepts(context, {
+    header: "Accept-Language",
+    supports: LANGUAGES,
+    default: DEFAULT_LANGUAGE,
+    match(accepted) {
+      const bestFirst = accepted.filter(({ q }) => q > 0).sort((a, b) => b.q - a.q);
+      return pickLanguage(bestFirst.map(({ type }) => type));
+    },
+  }) as Language;

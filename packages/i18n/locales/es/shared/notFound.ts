@@ -1,0 +1,9 @@
+export const notFound = {
+  Address: "No se encontró la dirección",
+  Invite: "No se encontró el código de invitación",
+  Member: "No se encontró a la persona",
+  Photo: "No se encontró la foto",
+  Routine: "No se encontró la rutina",
+  Task: "No se encontró la tarea",
+  Type: "No se encontró el tipo",
+} as const;

@@ -4,6 +4,7 @@ import { disk } from "expo-file-system";
 import { createDownloadResumable } from "expo-file-system/legacy";
 import { getPendingResultAsync } from "expo-image-picker";
 import { clearInitialURL, getLinkingURL } from "expo-linking";
+import { printAsync } from "expo-print";
 import { keychain } from "expo-secure-store";
 import { shareAsync } from "expo-sharing";
 import { Linking, Platform } from "react-native";
@@ -22,6 +23,7 @@ import {
 } from "./setup";
 import { runningSession } from "./setup/appProcess";
 
+jest.mock("expo-print", () => ({ printAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => undefined) }));
 jest.mock("expo-image-picker", () => ({
   CameraType: {},
@@ -87,6 +89,39 @@ test("an invite leads a new installation to its server and into the company", as
   await press("Sign up");
 
   expect(await screen.findByText("No tasks this week.")).toBeOnTheScreen();
+});
+
+test("a sign-in code gives a new installation its server, and one tap leads to Week", async () => {
+  devicePorts.baseUrl = null;
+  const maria = await backend.createCompany();
+  const { userId } = await backend.ok(maria, "POST /team", { displayName: "Rosa" });
+  const { token } = await backend.ok(maria, `POST /team/${userId}/sign-in-link`);
+  latestLink = `${linkTo("link", HOME)}&token=${token}`;
+  await startApp();
+
+  await press("Connect");
+  await press("Sign in as Rosa");
+
+  expect(await screen.findByText("No tasks this week.")).toBeOnTheScreen();
+});
+
+test("slips go to the system's printer, and a second try prints the same codes", async () => {
+  await startApp();
+  await signIn(await backend.createCompany());
+  await press("Team", "tab");
+  await press("Add people");
+  await type("Names (Español)", "Rosa");
+  await press("Add 1 person");
+
+  printAsync.mockRejectedValueOnce({ code: "ERR_PRINT_INCOMPLETE" }).mockResolvedValue(undefined);
+  await press("Print 1 slip");
+  await screen.findByText(/^Last code: .*, by Maria$/);
+  await press("Print 1 slip");
+
+  await waitFor(() => expect(printAsync).toHaveBeenCalledTimes(2));
+  const [[first], [second]] = printAsync.mock.calls;
+  expect(first.html).toContain("Escanea este código");
+  expect(second).toEqual(first);
 });
 
 test("a link for another server asks first, and takes neither token nor work there", async () => {

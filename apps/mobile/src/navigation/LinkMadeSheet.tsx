@@ -8,23 +8,34 @@ import { useSession } from "../hooks/SessionContext";
 import { dayAndMonth } from "../strings/format";
 import { useT } from "../strings/useT";
 
-const close = () => linkNotices.setState({ resetLinksMade: [] });
+const close = () => linkNotices.setState({}, true);
 
-/** Tells someone who has just signed in which managers made a reset link for her. */
+/** Tells someone who has just signed in which managers made a link into her account. */
 export function LinkMadeSheet() {
   const t = useT();
   const session = useSession();
-  const { userId, resetLinksMade } = useStore(linkNotices);
+  const { userId, resetLinksMade = [], signInLinksMade = [] } = useStore(linkNotices);
   const isHers = "user" in session && session.user.id === userId;
-  if (!isHers || resetLinksMade.length === 0) return null;
+  if (!isHers || resetLinksMade.length + signInLinksMade.length === 0) return null;
 
-  const facts = resetLinksMade.map(({ madeBy, date }) =>
-    t("account.linkMade", { name: madeBy, date: dayAndMonth(date) }),
-  );
+  const facts = [
+    ...resetLinksMade.map(({ madeBy, date }) =>
+      t("account.linkMade", { name: madeBy, date: dayAndMonth(date) }),
+    ),
+    ...signInLinksMade.map(({ madeBy, date }) =>
+      t("slips.account.codeMade", { name: madeBy, date: dayAndMonth(date) }),
+    ),
+  ];
+  const isAboutPassword = resetLinksMade.length > 0 && session.user.email !== null;
   return (
-    <Sheet title={t("account.linkMadeTitle")} onClose={close}>
+    <Sheet
+      title={t(isAboutPassword ? "account.linkMadeTitle" : "slips.account.codeMadeTitle")}
+      onClose={close}
+    >
       <Text>{facts.join(" ")}</Text>
-      <Text tone="muted">{t("account.linkMadeAdvice")}</Text>
+      <Text tone="muted">
+        {t(isAboutPassword ? "account.linkMadeAdvice" : "slips.account.codeMadeAdvice")}
+      </Text>
       <Button label={t("account.linkMadeSeen")} onPress={close} />
     </Sheet>
   );

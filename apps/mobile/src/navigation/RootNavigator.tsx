@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { useRef, useState } from "react";
 
+import { HOMES } from "../components/common/base/routes";
 import { View } from "../components/common/base/View";
 import { CrashGuard } from "../components/common/layout/CrashGuard";
 import { cancelConfirmation } from "../components/common/sheet/ConfirmSheet";
@@ -28,11 +29,13 @@ const ForgotPasswordScreen = laterScreen((screens) => screens.ForgotPasswordScre
 const JoinScreen = laterScreen((screens) => screens.JoinScreen);
 const NewPasswordScreen = laterScreen((screens) => screens.NewPasswordScreen);
 const ServerScreen = laterScreen((screens) => screens.ServerScreen);
+const SignInLinkScreen = laterScreen((screens) => screens.SignInLinkScreen);
 const SignInScreen = laterScreen((screens) => screens.SignInScreen);
 const SignUpScreen = laterScreen((screens) => screens.SignUpScreen);
 const NotificationSettingsScreen = laterScreen((screens) => screens.NotificationSettingsScreen);
 const MemberPerformanceScreen = laterScreen((screens) => screens.MemberPerformanceScreen);
 
+const AddPeopleScreen = managerScreen((screens) => screens.AddPeopleScreen);
 const AssignTaskScreen = managerScreen((screens) => screens.AssignTaskScreen);
 const CompanyScreen = managerScreen((screens) => screens.CompanyScreen);
 const InvitesScreen = managerScreen((screens) => screens.InvitesScreen);
@@ -46,16 +49,10 @@ const ImportScreen = managerScreen((screens) => screens.ImportScreen);
 const MemberScreen = managerScreen((screens) => screens.MemberScreen);
 const ReportsScreen = managerScreen((screens) => screens.ReportsScreen);
 const RotaScreen = managerScreen((screens) => screens.RotaScreen);
+const SlipsScreen = managerScreen((screens) => screens.SlipsScreen);
 const TaskTypesScreen = managerScreen((screens) => screens.TaskTypesScreen);
 
 const SCREEN_OPTIONS = { headerShown: false };
-
-const HOMES = {
-  starting: "SignIn",
-  signedOut: "SignIn",
-  withoutCompany: "Join",
-  atWork: "Tabs",
-} as const;
 
 function useNavigationTheme() {
   const base = useIsDark() ? DarkTheme : DefaultTheme;
@@ -132,6 +129,8 @@ export function RootNavigator() {
               <Stack.Screen name="EditTask" component={EditTaskScreen} />
               <Stack.Screen name="Company" component={CompanyScreen} />
               <Stack.Screen name="Invites" component={InvitesScreen} />
+              <Stack.Screen name="AddPeople" component={AddPeopleScreen} />
+              <Stack.Screen name="Slips" component={SlipsScreen} />
               <Stack.Screen name="TaskTypes" component={TaskTypesScreen} />
               <Stack.Screen name="Import" component={ImportScreen} />
               <Stack.Screen name="SelectTasks" component={SelectTasksScreen} />
@@ -155,8 +154,9 @@ export function RootNavigator() {
           )}
           <Stack.Screen name="Server" component={ServerScreen} />
         </Stack.Group>
-        {/* Outside the group, so that a reset link survives finding its session expired. */}
+        {/* Outside the group, so that a link survives finding its session expired. */}
         <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
+        <Stack.Screen name="SignInLink" component={SignInLinkScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -10,6 +10,7 @@ export { ForgotPasswordScreen } from "../components/account/ForgotPasswordScreen
 export { JoinScreen } from "../components/account/JoinScreen";
 export { NewPasswordScreen } from "../components/account/NewPasswordScreen";
 export { ServerScreen } from "../components/account/ServerScreen";
+export { SignInLinkScreen } from "../components/account/SignInLinkScreen";
 export { SignInScreen } from "../components/account/SignInScreen";
 export { SignUpScreen } from "../components/account/SignUpScreen";
 export { NotificationSettingsScreen } from "../components/notifications/NotificationSettingsScreen";

@@ -37,6 +37,7 @@ export const linkingFrom = (home: keyof Routes): LinkingOptions<Routes> => ({
       SignUp: "sign-up",
       ForgotPassword: "forgot-password",
       NewPassword: "reset",
+      SignInLink: "link",
       Join: "join/:code?",
       ChangeName: "account/name",
       ChangeEmail: "account/email",
@@ -44,6 +45,8 @@ export const linkingFrom = (home: keyof Routes): LinkingOptions<Routes> => ({
       DeleteAccount: "account/delete",
       Company: "company",
       Invites: "invites",
+      AddPeople: "add-people",
+      Slips: "sign-in-codes",
       CreateCompany: "create-company",
       Tabs: {
         screens: {

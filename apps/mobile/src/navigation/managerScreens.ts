@@ -12,6 +12,8 @@ export { EditRoutineScreen, NewRoutineScreen } from "../components/routines/Edit
 export { RoutinesScreen } from "../components/routines/RoutinesScreen";
 export { InvitesScreen } from "../components/team/InvitesScreen";
 export { MemberScreen } from "../components/team/MemberScreen";
+export { AddPeopleScreen } from "../components/team/slips/AddPeopleScreen";
+export { SlipsScreen } from "../components/team/slips/SlipsScreen";
 export { TaskTypesScreen } from "../components/team/TaskTypesScreen";
 export { TeamScreen } from "../components/team/TeamScreen";
 export { TodayScreen } from "../components/today/TodayScreen";

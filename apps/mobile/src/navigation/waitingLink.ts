@@ -21,6 +21,7 @@ const ENTRANCES: string[] = [
   "SignUp",
   "ForgotPassword",
   "NewPassword",
+  "SignInLink",
   "Join",
 ] satisfies (keyof Routes)[];
 

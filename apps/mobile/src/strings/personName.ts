@@ -1,10 +1,12 @@
-import type { Member } from "@shiftpoints/contract";
+import { type Member, memberMark } from "@shiftpoints/contract";
 
 import { t } from "./i18n";
 import { shownName } from "./serverWords";
 
-type Named = Pick<Member, "displayName" | "email" | "sharesName">;
+type Named = Pick<Member, "userId" | "displayName" | "email" | "sharesName">;
 
-/** A member's name, with the e-mail address if a colleague has the same name. */
-export const personName = ({ displayName, email, sharesName }: Named): string =>
-  sharesName && email ? t("team.namesake", { name: displayName, email }) : shownName(displayName);
+/** A member's name, with what tells her from a namesake. A deleted account's address is empty. */
+export const personName = (person: Named): string =>
+  person.sharesName && person.email !== ""
+    ? t("team.namesake", { name: person.displayName, email: memberMark(person) })
+    : shownName(person.displayName);

@@ -1,4 +1,5 @@
 import { emailChangeRequest } from "@shiftpoints/contract";
+import { useState } from "react";
 
 import { session } from "../../data/session/appSession";
 import { changeAccount } from "../../data/writes/account";
@@ -11,11 +12,14 @@ import { useApiForm } from "../common/form/useApiForm";
 import { useLeaveGuard } from "../common/form/useLeaveGuard";
 import { Screen } from "../common/layout/Screen";
 import { showToast } from "../common/sheet/Toast";
-import { emailInput, passwordInput } from "./credentialInputs";
+import { Text } from "../common/text/Text";
+import { emailInput, newPasswordInput, passwordInput } from "./credentialInputs";
 
+/** Someone who was added by name sets her first address here, and a password with it. */
 export function ChangeEmailScreen() {
   const t = useT();
   const { account, user } = useSignedIn();
+  const [isFirst] = useState(user.email === null);
   const { form, control, submitWith, isBusy, error } = useApiForm(emailChangeRequest, {
     email: user.email ?? "",
     password: "",
@@ -23,12 +27,13 @@ export function ChangeEmailScreen() {
   const { leaveSaved } = useLeaveGuard(form.formState.isDirty);
   const submit = submitWith(async (values) => {
     await changeAccount(session, account, values);
-    showToast(t("people.email.done"));
+    showToast(t(isFirst ? "slips.account.added" : "people.email.done"));
     leaveSaved();
   });
 
   return (
-    <Screen title={t("people.email.title")}>
+    <Screen title={t(isFirst ? "slips.account.add" : "people.email.title")}>
+      {isFirst && <Text tone="muted">{t("slips.account.addHint")}</Text>}
       <FormField
         control={control}
         name="email"
@@ -37,7 +42,12 @@ export function ChangeEmailScreen() {
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus("password")}
       />
-      <FormField control={control} name="password" {...passwordInput()} onSubmitEditing={submit} />
+      <FormField
+        control={control}
+        name="password"
+        {...(isFirst ? newPasswordInput() : passwordInput())}
+        onSubmitEditing={submit}
+      />
       <Banner message={error} />
       <Button label={t("people.save")} isBusy={isBusy} onPress={submit} />
     </Screen>

@@ -30,8 +30,9 @@ export function DeleteAccountScreen() {
   const t = useT();
   const state = useSignedIn();
   const role = state.status === "atWork" ? state.membership.role : undefined;
+  const hasPassword = state.user.email !== null;
   const { control, submitWith, isBusy, error } = useApiForm(accountDeletionRequest, {
-    password: "",
+    password: hasPassword ? "" : undefined,
   });
 
   const submit = submitWith(async (values) => {
@@ -48,7 +49,14 @@ export function DeleteAccountScreen() {
       <Text tone="muted">{t(role ? "people.deletion.leaves" : "people.deletion.kept")}</Text>
       {role === "manager" && <ManagerWarning />}
       <UnsentWorkWarning />
-      <FormField control={control} name="password" {...passwordInput()} onSubmitEditing={submit} />
+      {hasPassword && (
+        <FormField
+          control={control}
+          name="password"
+          {...passwordInput()}
+          onSubmitEditing={submit}
+        />
+      )}
       <Banner message={error} />
       <Button kind="danger" label={t("people.deletion.title")} isBusy={isBusy} onPress={submit} />
     </Screen>

@@ -71,6 +71,9 @@ export function JoinScreen({ navigation }: RouteProps<"Join">) {
   return (
     <Screen title={t("account.joinTitle")}>
       {state.status === "withoutCompany" && state.wasRemoved && <RemovalNotice />}
+      {state.user.email === null && (
+        <Banner tone="accent" message={t("slips.account.beforeJoining")} />
+      )}
       <InviteNotice />
       <FormField
         control={control}

@@ -40,7 +40,10 @@ export function SignInScreen({ navigation }: RouteProps<"SignIn">) {
       </View>
       <InviteNotice />
       {state.status === "signedOut" && state.hasExpired && (
-        <Banner tone="accent" message={t("account.expired")} />
+        <Banner
+          tone="accent"
+          message={t(state.needsCode ? "slips.account.ended" : "account.expired")}
+        />
       )}
       {state.status === "signedOut" && state.wasDeleted && (
         <Banner tone="accent" message={t("account.deleted")} />
@@ -64,6 +67,11 @@ export function SignInScreen({ navigation }: RouteProps<"SignIn">) {
         kind="quiet"
         label={t("account.forgotPassword")}
         onPress={() => navigation.navigate("ForgotPassword")}
+      />
+      <Button
+        kind="quiet"
+        label={t("slips.link.entrance")}
+        onPress={() => navigation.navigate("SignInLink")}
       />
       {session.server.canBeChanged && (
         <View className="items-center border-t border-line pt-4">

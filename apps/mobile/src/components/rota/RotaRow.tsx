@@ -34,7 +34,7 @@ export function RotaHeader({ start, today }: { start: LocalDate; today: LocalDat
 
 type Props = {
   member: RotaMember;
-  person: Pick<Member, "displayName" | "email" | "photoUrl" | "sharesName">;
+  person: Pick<Member, "userId" | "displayName" | "email" | "photoUrl" | "sharesName">;
   row: number;
   today: LocalDate;
   layout: Layout;

@@ -16,6 +16,7 @@ import { confirm } from "../common/sheet/ConfirmSheet";
 import { showToast } from "../common/sheet/Toast";
 import { Heading, Text } from "../common/text/Text";
 import { ResetLinkButton } from "./ResetLinkButton";
+import { SignInCodeButton } from "./slips/SignInCodeButton";
 
 const CHANGES = {
   promote: { role: "manager" },
@@ -29,18 +30,25 @@ function ChangeButton({ member, change }: { member: Member; change: Change }) {
   const { user, workspace } = useAtWork();
   const { run, isBusy, error } = useWrite();
 
-  const [isRefused, setIsRefused] = useState(false);
+  const [refusal, setRefusal] = useState<string>();
 
-  /** Asks the server, since another manager may just have been made. */
-  async function isLastManager() {
+  /** Asks the server, since a manager or an address may just have been added. */
+  async function findRefusal() {
+    if (change === "restore" || (change === "promote" && !member.lacksCredentials))
+      return undefined;
     const { data } = await workspace.send(requestTo("GET /team", { query: {} }));
-    return standingOf(data.members, member.userId) !== undefined;
+    if (change === "demote") {
+      return standingOf(data.members, member.userId) && t("people.standing.lastManager");
+    }
+    const present = data.members.find(({ userId }) => userId === member.userId);
+    if (!present?.lacksCredentials) return undefined;
+    return t("slips.code.needsCredentials", { name: member.displayName });
   }
 
   async function ask() {
-    const mustStay = change === "demote" && (await isLastManager());
-    setIsRefused(mustStay);
-    if (mustStay) return;
+    const found = await findRefusal();
+    setRefusal(found);
+    if (found) return;
     const title = t(`team.member.${change}.question`, { name: memberName(member, user.id) });
     if (!(await confirm({ title, message: t(`team.member.${change}.warning`) }))) return;
     const seen = { role: member.role, active: member.active };
@@ -50,7 +58,7 @@ function ChangeButton({ member, change }: { member: Member; change: Change }) {
 
   return (
     <>
-      <Banner message={error ?? (isRefused ? t("people.standing.lastManager") : undefined)} />
+      <Banner message={error ?? refusal} />
       <Button
         kind="secondary"
         label={t(`team.member.${change}.action`)}
@@ -66,7 +74,8 @@ function ActiveMemberActions({ member }: { member: Member }) {
   const isEmployee = member.role === "employee";
   return (
     <>
-      {isEmployee && <ResetLinkButton member={member} />}
+      {member.canGetLink && <SignInCodeButton member={member} />}
+      {isEmployee && member.email !== null && <ResetLinkButton member={member} />}
       <ChangeButton member={member} change={isEmployee ? "promote" : "demote"} />
       <DepartureButton removed={member.userId === user.id ? undefined : member} />
     </>
@@ -75,12 +84,13 @@ function ActiveMemberActions({ member }: { member: Member }) {
 
 export function MemberAccess({ member }: { member: Member }) {
   const t = useT();
+  const needsInvite = member.hasLeft && !member.canGetLink;
   return (
     <View className="gap-2">
       <Heading>{t("team.member.access")}</Heading>
       {member.active && <ActiveMemberActions member={member} />}
-      {member.hasLeft && <Text tone="muted">{t("people.leave.cannotRestore")}</Text>}
-      {!member.active && !member.hasLeft && <ChangeButton member={member} change="restore" />}
+      {needsInvite && <Text tone="muted">{t("people.leave.cannotRestore")}</Text>}
+      {!member.active && !needsInvite && <ChangeButton member={member} change="restore" />}
     </View>
   );
 }

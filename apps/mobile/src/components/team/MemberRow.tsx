@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { Member } from "@shiftpoints/contract";
 import { memo } from "react";
 
+import { awaitsSignIn } from "../../data/writes/newMembers";
 import { dotted, percent } from "../../strings/format";
 import { useT } from "../../strings/useT";
 import { Icon } from "../common/base/Icon";
@@ -24,6 +25,7 @@ export const MemberRow = memo(function MemberRow(props: { member: Member; ownId:
   const isNarrow = useIsNarrow();
   const name = memberName(member, ownId);
   const facts = [memberRole(member), memberProgress(member)];
+  if (awaitsSignIn(member)) facts.push(t("slips.list.notSignedIn"));
   const spokenRate = member.completionRate === null ? [] : [percent(member.completionRate)];
   const toGo = member.counted - member.completed;
   const spokenTrack = member.onTrack ? [t("common.onTrack", { count: toGo })] : [];

@@ -1,9 +1,11 @@
 import Plus from "@lucide/icons/icons/plus";
+import QrCode from "@lucide/icons/icons/qr-code";
 import { useNavigation } from "@react-navigation/native";
 import type { Member } from "@shiftpoints/contract";
 import { type LocalDate, weekStartOf } from "@shiftpoints/rules";
 import { useMemo, useState } from "react";
 
+import { awaitsSignIn } from "../../data/writes/newMembers";
 import { taskTypesResource } from "../../data/writes/taskTypes";
 import { useAtWork, useToday } from "../../hooks/SessionContext";
 import { useResource } from "../../hooks/useResource";
@@ -42,6 +44,7 @@ export function TeamScreen() {
 
   const rows = useMemo(() => members.filter(isListed), [members]);
   const count = members.filter((member) => member.active).length;
+  const notSignedIn = members.filter(awaitsSignIn).length;
 
   return (
     <RefreshScreen
@@ -77,7 +80,16 @@ export function TeamScreen() {
       <RestoredNotice restored={live.data?.restored} />
       {!isWide && <FirstSteps members={members} />}
       <View className="mt-1">
-        <Heading>{company.name}</Heading>
+        <View className="flex-row flex-wrap items-center justify-between">
+          <Heading className="max-w-full">{company.name}</Heading>
+          <Button
+            kind="quiet"
+            glyph={Plus}
+            label={t("slips.add.title")}
+            onPress={() => navigation.navigate("AddPeople")}
+            className="-my-2 max-w-full"
+          />
+        </View>
         <Text variant="small" tone="muted">
           {dotted(
             t("team.members", { count }),
@@ -85,6 +97,14 @@ export function TeamScreen() {
           )}
         </Text>
       </View>
+      {notSignedIn > 0 && (
+        <Button
+          kind="secondary"
+          glyph={QrCode}
+          label={t("slips.list.waiting", { count: notSignedIn })}
+          onPress={() => navigation.navigate("Slips")}
+        />
+      )}
     </RefreshScreen>
   );
 }

@@ -119,6 +119,13 @@ export function createSession(ports: Ports) {
     await clearLeftovers();
   }
 
+  function endAtServer(account: Account) {
+    const token = account.close();
+    if (!token) return;
+    const headers = { authorization: `Bearer ${token}` };
+    http.send({ ...requestTo("POST /auth/sign-out"), headers }).catch(ignore);
+  }
+
   /** Clears a deleted account from the phone, with the unsent work that nobody can now send. */
   const forgetDeleted = (userId: UserId) =>
     changes.runExclusive(async () => {
@@ -194,12 +201,15 @@ export function createSession(ports: Ports) {
       return starting;
     },
 
+    /** Whoever was signed in is signed out, and her queue and drafts stay. */
     signInWith({ token, ...me }: SignedIn) {
       const givenBy = server.address.getState();
       return changes.runExclusive(async () => {
         if (givenBy !== server.address.getState()) throw new Unreachable("noConnection");
         await stored.write(me, token);
         await server.noteSignIn(me.user.id);
+        const { account: replaced } = current();
+        if (replaced) endAtServer(replaced);
         await enter(newAccount(me, token), me);
         await clearOtherCaches();
       });
@@ -225,10 +235,7 @@ export function createSession(ports: Ports) {
       changeFor(account, async () => {
         await removeUnder(storage, storageKeys.drafts(account.userId));
         await end({ hasExpired: false });
-        const token = account.close();
-        if (!token) return;
-        const headers = { authorization: `Bearer ${token}` };
-        http.send({ ...requestTo("POST /auth/sign-out"), headers }).catch(ignore);
+        endAtServer(account);
       }),
 
     forgetDeleted,

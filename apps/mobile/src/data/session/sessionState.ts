@@ -17,7 +17,7 @@ export type AtWork = {
 
 export type SessionState =
   | { status: "starting" }
-  | { status: "signedOut"; hasExpired: boolean; wasDeleted?: true }
+  | { status: "signedOut"; hasExpired: boolean; wasDeleted?: true; needsCode?: true }
   | { status: "withoutCompany"; user: User; account: Account; wasRemoved: boolean }
   | AtWork;
 
@@ -59,8 +59,10 @@ export function createSessionState(openWorkspace: OpenWorkspace) {
 
   function leave({ hasExpired }: { hasExpired: boolean }) {
     if (state.getState().status === "signedOut") return;
-    current().account?.close();
-    state.setState({ status: "signedOut", hasExpired }, true);
+    const { account, user } = current();
+    account?.close();
+    const needsCode = user?.email === null;
+    state.setState({ status: "signedOut", hasExpired, ...(needsCode && { needsCode }) }, true);
   }
 
   return { state, current, enter, leave };

@@ -21,11 +21,15 @@ const ignore = () => undefined;
 
 const mayHaveWorked = (error: unknown) => !(error instanceof ApiRefusal) || error.status >= 500;
 
+async function enterWith(session: Session, data: SignedIn) {
+  const { resetLinksMade, signInLinksMade, ...signedIn } = data;
+  linkNotices.setState({ userId: data.user.id, resetLinksMade, signInLinksMade });
+  await session.signInWith(signedIn);
+}
+
 async function enterBy(session: Session, request: Request<SignedIn>) {
   const { data } = await session.http.send(request);
-  const { resetLinksMade = [], ...signedIn } = data;
-  linkNotices.setState({ userId: data.user.id, resetLinksMade });
-  await session.signInWith(signedIn);
+  await enterWith(session, data);
 }
 
 /** Lets the server know this phone again, so that others' wrong passwords cannot lock it out. */
@@ -37,6 +41,20 @@ const fromThisPhone = async <Body>(session: Session, body: Body) => ({
 export async function signIn(session: Session, credentials: SignInRequest) {
   const body = await fromThisPhone(session, credentials);
   await enterBy(session, requestTo("POST /auth/sign-in", { body }));
+}
+
+export async function readLinkOwner({ http }: Session, token: string) {
+  const { data } = await http.send(requestTo("POST /auth/link/check", { body: { token } }));
+  return data;
+}
+
+/** Gives who made the link. If she has had others too, `linkNotices` tells of them all instead. */
+export async function signInByLink(session: Session, token: string) {
+  const body = await fromThisPhone(session, { token });
+  const { data } = await session.http.send(requestTo("POST /auth/link", { body }));
+  const [made, another] = data.signInLinksMade ?? [];
+  await enterWith(session, another ? data : { ...data, signInLinksMade: [] });
+  return another ? undefined : made;
 }
 
 /** One form's tries at signing up. If one went unanswered, the taken address may be her own. */

@@ -14,6 +14,7 @@ export * from "./refresh";
 export * from "./reports";
 export * from "./rota";
 export * from "./server";
+export * from "./slips";
 export * from "./taskImport";
 export * from "./team";
 export * from "./work";

@@ -128,7 +128,7 @@ export const people = {
     title: "Next steps",
     hide: "Hide",
     hideNamed: "Hide next steps",
-    invite: "Nobody else has joined yet. Make an invite code and pass it to your team.",
+    invite: "Nobody else has joined yet. Add people by name, or pass an invite code to your team.",
     shifts: "Set shifts: open a member, and choose their working days.",
     routine: "Make a routine: a list of tasks that repeats by itself.",
   },

@@ -130,7 +130,8 @@ export const people = {
     title: "Próximos pasos",
     hide: "Ocultar",
     hideNamed: "Ocultar próximos pasos",
-    invite: "Aún no se une nadie más. Crea un código de invitación y dáselo a tu equipo.",
+    invite:
+      "Aún no se une nadie más. Agrega personas por su nombre o dale un código de invitación a tu equipo.",
     shifts: "Define los turnos: toca a una persona y elige sus días de trabajo.",
     routine: "Crea una rutina: una lista de tareas que se repite sola.",
   },

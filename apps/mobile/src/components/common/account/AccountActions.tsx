@@ -15,11 +15,17 @@ const CHANGES = [
   { screen: "ChangePassword", label: "people.password.title" },
 ] as const;
 
+const CHANGES_WITHOUT_EMAIL = [
+  { screen: "ChangeName", label: "people.name.title" },
+  { screen: "ChangeEmail", label: "slips.account.add" },
+] as const;
+
 /** All that a user can do to their own account, with a company or without. */
 export function AccountActions() {
   const t = useT();
   const navigation = useNavigation();
   const { status, user } = useSignedIn();
+  const changes = user.email === null ? CHANGES_WITHOUT_EMAIL : CHANGES;
   return (
     <View className="mt-2 gap-2">
       <Heading>{t("people.account")}</Heading>
@@ -27,7 +33,7 @@ export function AccountActions() {
         {t("account.signedInAs", { email: user.email ?? user.displayName })}
       </Text>
       <View className="-mx-2 flex-row flex-wrap">
-        {CHANGES.map(({ screen, label }) => (
+        {changes.map(({ screen, label }) => (
           <Button
             key={screen}
             kind="quiet"

@@ -53,8 +53,8 @@ export function DepartureSheet({ removed, looseEnds, onClose }: Props) {
     showToast(t("team.member.remove.done", { name: removed.displayName }));
   }
 
-  const leaveWarning =
-    standing === "alone" ? t("people.standing.alone") : t("people.leave.warning");
+  const wayBack = t(user.email === null ? "slips.account.leaveWarning" : "people.leave.warning");
+  const leaveWarning = standing === "alone" ? t("people.standing.alone") : wayBack;
   return (
     <Sheet title={title} onClose={onClose}>
       <Text tone="muted">{removed ? t("team.member.remove.warning") : leaveWarning}</Text>

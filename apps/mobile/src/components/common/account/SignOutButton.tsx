@@ -10,7 +10,7 @@ import { confirm } from "../sheet/ConfirmSheet";
 
 export function SignOutButton() {
   const t = useT();
-  const { account } = useSignedIn();
+  const { account, user } = useSignedIn();
   const { waiting } = useOutbox();
   const sendBy = useSendByDate(waiting);
   const drafts = useDrafts();
@@ -21,6 +21,7 @@ export function SignOutButton() {
       title === null ? t("outbox.someTask") : t("outbox.aboutTask", { title }),
     );
     const warnings = [
+      user.email === null && t("slips.account.signOutWarning"),
       ...unsentWarnings(waiting, "signOut"),
       sendBy && t("outbox.lastDateAtSignOut", { date: sendBy }),
       drafts.length > 0 &&

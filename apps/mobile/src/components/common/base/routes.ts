@@ -23,6 +23,7 @@ export type Routes = {
   SignUp: undefined;
   ForgotPassword: undefined;
   NewPassword: { token?: string } | undefined;
+  SignInLink: { token?: string } | undefined;
   /** A link's code is taken off it on the way, and held for Join. */
   Join: { code?: string } | undefined;
   ChangeName: undefined;
@@ -31,6 +32,8 @@ export type Routes = {
   DeleteAccount: undefined;
   Company: undefined;
   Invites: undefined;
+  AddPeople: undefined;
+  Slips: undefined;
   CreateCompany: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Day: { date: string; memberId?: UserId };
@@ -55,6 +58,14 @@ export type Routes = {
   /** Without `start` it is this week. */
   Rota: { start?: string } | undefined;
 };
+
+/** The first screen, by the session's status. */
+export const HOMES = {
+  starting: "SignIn",
+  signedOut: "SignIn",
+  withoutCompany: "Join",
+  atWork: "Tabs",
+} as const;
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 

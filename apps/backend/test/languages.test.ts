@@ -104,7 +104,7 @@ test("someone who signs up in Spanish gets Spanish task types and badges", async
   await api.ok(luz, "POST /companies", { name: "Hotel Sol", timeZone: "UTC" });
 
   expect((await api.ok(luz, "GET /task-types")).taskTypes[1].name).toBe("Limpieza");
-  expect((await api.ok(luz, "GET /profile")).badges[0].name).toBe("Primera tarea");
+  expect((await api.ok(luz, "GET /me/profile")).badges[0].name).toBe("Primera tarea");
   expect((await api.call(luz, "PATCH /me", { language: "xx" })).status).toBe(400);
 });
 

@@ -93,9 +93,8 @@ export function describeCompletionNews(action: News & Completion, today: LocalDa
     );
   }
   if (correction?.points) {
-    const earned = t("common.points", { count: correction.points.earned });
-    const { shown } = correction.points;
-    sentences.push(t("outbox.pointsDiffer", { earned, shown }), t("outbox.pointsChanged"));
+    const { earned, shown } = correction.points;
+    sentences.push(t("outbox.pointsDiffer", { count: earned, shown }), t("outbox.pointsChanged"));
   }
   if (correction?.bonus) sentences.push(...describeBonus(correction.bonus));
   return sentences;
@@ -104,6 +103,6 @@ export function describeCompletionNews(action: News & Completion, today: LocalDa
 /** The toast for a completion that has just been stored. */
 export function describeEarnings({ shownPoints, shownBonus: bonus }: Completion): string {
   if (shownPoints === null) return t("outbox.waitingToSend");
-  const points = t("common.points", { count: shownPoints });
-  return bonus > 0 ? t("task.earnedWithBonus", { points, bonus }) : t("task.earned", { points });
+  const count = shownPoints;
+  return bonus > 0 ? t("task.earnedWithBonus", { count, bonus }) : t("task.earned", { count });
 }

@@ -66,13 +66,13 @@ export function moment(ms: number, zone: string, today: LocalDate): string {
   return date === today ? time : `${time}, ${shortDate(date, today)}`;
 }
 
-/** Follows "due by": "the end of Fri 8 Jan", or for a night "12:00 on Sat 9 Jan". */
-export function deadlineInWords(task: DeadlineFacts, { zone, today }: Present): string {
+/** A deadline as the values of a sentence. `form` picks the sentence; a night's is always `atTime`. */
+export function shownDeadline(task: DeadlineFacts, { zone, today }: Present) {
   const deadline = deadlineOf(task, zone);
-  const date = shortDate(dateAt(deadline, zone), today);
+  const time = clockTime(timeAt(deadline, zone));
   return task.overnight || task.keptDeadline
-    ? t("task.deadline.night", { time: clockTime(timeAt(deadline, zone)), date })
-    : t("task.deadline.day", { date: shortDate(task.dueThrough, today) });
+    ? { form: "atTime" as const, time, date: shortDate(dateAt(deadline, zone), today) }
+    : { form: "endOfDay" as const, time, date: shortDate(task.dueThrough, today) };
 }
 
 /** "75%", or "—" when no task counts. */

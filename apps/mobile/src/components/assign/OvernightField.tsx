@@ -3,7 +3,7 @@ import { NIGHT_ENDS, runsPastDeadline, startDateOf } from "@shiftpoints/rules";
 import { useController, useWatch } from "react-hook-form";
 
 import { usePresent } from "../../hooks/SessionContext";
-import { clockTime, deadlineInWords, shortDate } from "../../strings/format";
+import { clockTime, shortDate, shownDeadline } from "../../strings/format";
 import { useT } from "../../strings/useT";
 import { Banner } from "../common/control/Banner";
 import { SwitchRow } from "../common/form/SwitchRow";
@@ -29,9 +29,9 @@ export function OvernightField({ control, task }: Props) {
     const dueThrough = task?.date === date ? task.dueThrough : date;
     return t("team.form.overnightChosen", {
       startDate: shortDate(startDateOf({ date, start, overnight }), today),
-      start,
-      date: shortDate(date, today),
-      deadline: deadlineInWords({ dueThrough, overnight }, present),
+      start: clockTime(start),
+      countsOn: shortDate(date, today),
+      ...shownDeadline({ dueThrough, overnight }, present),
     });
   }
 

@@ -4,7 +4,7 @@ import { DAILY_BONUS, sumBy } from "@shiftpoints/rules";
 
 import { usePresent } from "../../hooks/SessionContext";
 import { useIsOnTrack } from "../../hooks/useIsOnTrack";
-import { deadlineInWords, dotted, percent } from "../../strings/format";
+import { dotted, percent, shownDeadline } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { useT } from "../../strings/useT";
 import { Icon } from "../common/base/Icon";
@@ -78,9 +78,7 @@ export function DaySummary({ day }: { day: ShownDay }) {
         <View className="gap-1 border-t border-line pt-3">
           {workLeft ? <Text variant="small">{workLeft}</Text> : null}
           {nightTask && (
-            <Text variant="small">
-              {t("day.dueBy", { deadline: deadlineInWords(nightTask, present) })}
-            </Text>
+            <Text variant="small">{t("day.dueBy", shownDeadline(nightTask, present))}</Text>
           )}
           <View className="flex-row items-center gap-1.5">
             <Icon glyph={Star} size={16} color={hasBonus ? "success" : "accent-ink"} />

@@ -23,13 +23,11 @@ const MARKS = {
 
 type Weekday = { weekday: number; rate: Rate; count: number; mark?: keyof typeof MARKS };
 
-const daysBehind = (count: number) => t("performance.weekdays.days", { count });
-
 function describeWeekday({ weekday, rate, count, mark }: Weekday): string {
   const name = { weekday: weekdayName(weekday) };
   if (rate === null) return t("performance.weekdays.spokenNone", name);
   return dotted(
-    t("performance.weekdays.spoken", { ...name, rate: percent(rate), days: daysBehind(count) }),
+    t("performance.weekdays.spoken", { ...name, rate: percent(rate), count }),
     mark && t(`performance.weekdays.${mark}`),
   );
 }
@@ -75,7 +73,7 @@ function WeekdayRow(day: Weekday) {
         <Text variant="strong">{percent(rate)}</Text>
       </View>
       <Text variant="caption" tone="muted">
-        {count > 0 ? daysBehind(count) : t("day.noTasks")}
+        {count > 0 ? t("performance.weekdays.days", { count }) : t("day.noTasks")}
       </Text>
     </View>
   );

@@ -38,13 +38,14 @@ export function describeRange({ period, from, to, today, night }: PeriodStats): 
   return dateRange({ from, to }, today);
 }
 
-/** The days that a period is compared with: "yesterday", "Mon–Wed last week" or "1–6 Dec". */
-function describeBase({ period, to, today, night }: PeriodStats, base: DateRange): string {
-  if (night) return t("performance.change.nightBefore");
-  if (period === "today") return t("performance.change.yesterday");
-  if (period === "month" || to < today) return dateRange(base, today);
+/** The days that a period is compared with. `kind` picks the sentence that names them. */
+function baseOf({ period, to, today, night }: PeriodStats, base: DateRange) {
+  const days = dateRange(base, today);
+  if (night) return { kind: "nightBefore", days } as const;
+  if (period === "today") return { kind: "yesterday", days } as const;
+  if (period === "month" || to < today) return { kind: "dates", days } as const;
   const ends = new Set([base.from, base.to].map((date) => shortWeekday(weekdayOf(date))));
-  return t("performance.change.lastWeek", { days: [...ends].join("–") });
+  return { kind: "lastWeek", days: [...ends].join("–") } as const;
 }
 
 type Change = {
@@ -59,12 +60,12 @@ type Change = {
 export function describeChange(stats: PeriodStats, of: keyof PeriodStats["change"]): Change | null {
   const { previous, period } = stats;
   if (!previous || period === "all" || stats.counted === 0) return null;
-  const named = describeBase(stats, previous);
+  const { kind, days } = baseOf(stats, previous);
   const value = of === "points" ? previous.points : percent(previous.completionRate);
   const was = previous.asOf
     ? t(`performance.change.wasByNow.${stats.night ? "night" : period}`, { value })
-    : t("performance.change.was", { value, base: named });
-  const base = previous.counted === 0 ? t("performance.change.hadNoTasks", { base: named }) : was;
+    : t(`performance.change.was.${kind}`, { value, days });
+  const base = previous.counted === 0 ? t(`performance.change.hadNoTasks.${kind}`, { days }) : was;
 
   // No points against no points has no percent, but it is level all the same.
   const isLevel = previous.counted > 0 && previous.points === stats.points;
@@ -76,17 +77,15 @@ export function describeChange(stats: PeriodStats, of: keyof PeriodStats["change
     const spoken = `${t("performance.change.spokenNone")}, ${base}`;
     return { tone: "neutral", amount: t("common.noRate"), rest: ` ${base}`, spoken };
   }
-  const moved = change > 0 ? "up" : "down";
+  const down = stats.onTrack ? "downSoFar" : "down";
+  const moved = change > 0 ? "up" : down;
   const direction = change === 0 ? "level" : moved;
   const size = percent(change);
-  const isForNow = stats.onTrack && direction === "down";
-  const worded = (words: string) =>
-    isForNow ? t("performance.change.soFar", { change: words }) : words;
   return {
     tone: toneOfChange(change, stats),
-    amount: worded(t(`performance.change.${direction}`, { size })),
+    amount: t(`performance.change.${direction}`, { size }),
     rest: ` · ${base}`,
-    spoken: `${worded(t(`performance.change.spoken.${direction}`, { size }))}, ${base}`,
+    spoken: `${t(`performance.change.spoken.${direction}`, { size })}, ${base}`,
   };
 }
 

@@ -12,7 +12,7 @@ export function LevelCard({ profile }: { profile: Profile }) {
   const t = useT();
   const { totalPoints, level, levelProgress } = profile;
   const levelName = t("profile.level", { level });
-  const pointsLeft = t("common.points", { count: POINTS_PER_LEVEL - levelProgress });
+  const pointsLeft = POINTS_PER_LEVEL - levelProgress;
   return (
     <Card className="gap-2">
       <View accessible>
@@ -42,7 +42,7 @@ export function LevelCard({ profile }: { profile: Profile }) {
         />
       </View>
       <Text variant="small" tone="muted">
-        {t("profile.toNextLevel", { points: pointsLeft, level: level + 1 })}
+        {t("profile.toNextLevel", { count: pointsLeft, level: level + 1 })}
       </Text>
     </Card>
   );

@@ -15,6 +15,11 @@ import { RoutineAbsence } from "./RoutineAbsence";
 import { RoutineCovers } from "./RoutineCovers";
 import { RoutineSummary } from "./RoutineSummary";
 
+type RoutineAction = {
+  action: "edit" | "duplicate" | "pause" | "resume" | "end";
+  onPress: () => void;
+};
+
 /** Each action is about the routine as it was shown at the tap. */
 function useRoutineActions(routine: Routine) {
   const t = useT();
@@ -43,16 +48,14 @@ function useRoutineActions(routine: Routine) {
     await write(() => endRoutine(workspace, id, updatedAt), t("routines.didEnd"));
   }
 
-  const actions = [
-    { label: t("routines.edit"), onPress: () => navigation.navigate("EditRoutine", { id }) },
+  const actions: RoutineAction[] = [
+    { action: "edit", onPress: () => navigation.navigate("EditRoutine", { id }) },
     {
-      label: t("routines.duplicate"),
+      action: "duplicate",
       onPress: () => navigation.navigate("NewRoutine", { copyOf: id }),
     },
-    paused
-      ? { label: t("routines.resume"), onPress: resume }
-      : { label: t("routines.pause"), onPress: pause },
-    { label: t("routines.end"), onPress: end },
+    paused ? { action: "resume", onPress: resume } : { action: "pause", onPress: pause },
+    { action: "end", onPress: end },
   ];
   return { actions, error };
 }
@@ -80,12 +83,12 @@ export function RoutineCard({
       {routine.covers.length > 0 && <RoutineCovers routine={routine} members={members} />}
       <Banner message={error} />
       <View className="-mx-2 flex-row flex-wrap">
-        {actions.map(({ label, onPress }) => (
+        {actions.map(({ action, onPress }) => (
           <Button
-            key={label}
+            key={action}
             kind="quiet"
-            label={label}
-            name={t("routines.named", { action: label, name: routine.name })}
+            label={t(`routines.actions.${action}`)}
+            name={t(`routines.named.${action}`, { name: routine.name })}
             onPress={onPress}
             className="min-w-12 grow"
           />

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 
 import { useAtWork, usePresent } from "../../hooks/SessionContext";
 import { useTimeThen } from "../../hooks/useTimeThen";
-import { deadlineInWords } from "../../strings/format";
+import { shownDeadline } from "../../strings/format";
 import { useT } from "../../strings/useT";
 import { Banner } from "../common/control/Banner";
 import { Card } from "../common/layout/Card";
@@ -41,19 +41,19 @@ function Completion({ task }: { task: ShownTask }) {
 /** What became of a task, and so why it can or cannot be completed. */
 export function TaskOutcome({ task, state }: { task: ShownTask; state: TaskState }): ReactElement {
   const t = useT();
-  const deadline = deadlineInWords(task, usePresent());
+  const deadline = shownDeadline(task, usePresent());
   switch (state) {
     case "planned":
       return <Text tone="muted">{t("task.notDue")}</Text>;
     case "open": {
       // A move or a reassignment since then makes the reopening old news.
       const isReopened = task.reopenedAt !== null && task.reopenedAt >= task.givenAt;
-      const message = isReopened ? t("task.reopened", { deadline }) : undefined;
+      const message = isReopened ? t(`task.reopened.${deadline.form}`, deadline) : undefined;
       return <Banner tone="accent" message={message} />;
     }
     case "missed":
       if (task.handedOnAs) return <Banner message={t("flags.handedOnHint")} />;
-      return <Banner message={t("task.missed", { deadline })} />;
+      return <Banner message={t(`task.missed.${deadline.form}`, deadline)} />;
     case "completed":
       return <Completion task={task} />;
   }

@@ -42,7 +42,7 @@ function detailsOf(
 ): (string | false | undefined)[] {
   const { at, assigneeName: name, date, completedAt, note } = event;
   const { today } = present;
-  const points = event.points ? t("common.points", { count: event.points }) : undefined;
+  const count = event.points ?? 0;
   const givenTo =
     name && date && t("history.givenTo", { name: shownName(name), date: shortDate(date, today) });
   const doneAt =
@@ -58,16 +58,16 @@ function detailsOf(
     case "completed":
       return [
         doneAt,
-        points && t("history.earned", { points }),
+        count > 0 && t("history.earned", { count }),
         note ? t("history.note", { note }) : undefined,
       ];
     case "credited":
-      return [givenTo, doneAt, points && t("history.earned", { points })];
+      return [givenTo, doneAt, count > 0 && t("history.earned", { count })];
     case "reopened":
       return [
         event.was === "missed" && t("history.wasMissed"),
         event.was === "excused" && t("history.wasExcused"),
-        points && t("history.takenBack", { points }),
+        count > 0 && t("history.takenBack", { count }),
         note ? t("history.reason", { note }) : undefined,
       ];
     case "flagged":

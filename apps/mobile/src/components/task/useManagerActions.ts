@@ -6,7 +6,7 @@ import { useState } from "react";
 import { deleteTask, reopenTask } from "../../data/writes/taskWrites";
 import { useWorkspace } from "../../hooks/SessionContext";
 import { useWrite } from "../../hooks/useWrite";
-import { deadlineInWords } from "../../strings/format";
+import { shownDeadline } from "../../strings/format";
 import { useT } from "../../strings/useT";
 import { useReasonQuestion } from "../common/flag/useReasonQuestion";
 import { confirm } from "../common/sheet/ConfirmSheet";
@@ -25,8 +25,8 @@ export function useManagerActions(task: Task) {
 
   function refuse(action: "notReopened" | "notDeleted", latest: Task) {
     const isNewlyCompleted = latest.completedAt && latest.completedAt !== task.completedAt;
-    const why = t(isNewlyCompleted ? "team.task.completedMeanwhile" : "team.task.changedMeanwhile");
-    const message = t(`team.task.${action}`, { why });
+    const why = isNewlyCompleted ? "completed" : "changed";
+    const message = t(`team.task.${action}.${why}`);
     // A task that has moved may be loaded afresh, and this part of the screen with it.
     const hasMoved = latest.date !== task.date || latest.assigneeId !== task.assigneeId;
     if (hasMoved) showToast(message);
@@ -52,13 +52,13 @@ export function useManagerActions(task: Task) {
     async reopen() {
       setRefusal(undefined);
       const present = presentAt(workspace.now(), workspace.zone);
-      const deadline = deadlineInWords(
+      const deadline = shownDeadline(
         { dueThrough: laterOf(task.date, present.today), overnight },
         present,
       );
-      const message = t(task.completedAt ? "team.task.reopenCompleted" : "team.task.reopenMissed", {
-        deadline,
-      });
+      const message = task.completedAt
+        ? t(`team.task.reopenCompleted.${deadline.form}`, deadline)
+        : t(`team.task.reopenMissed.${deadline.form}`, deadline);
       const reason = await question.ask({
         subject: `reopen ${id}`,
         title: t("team.task.reopenQuestion", { title }),

@@ -146,7 +146,7 @@ export function RoutineNeed({ problem, member, onCover }: RoutineProps) {
       </View>
       <Button {...named(t("board.actions.cover"))} onPress={onCover} />
       <Button
-        {...named(t("routines.edit"))}
+        {...named(t("routines.actions.edit"))}
         onPress={() => navigation.navigate("EditRoutine", { id: problem.routineId })}
       />
     </Card>

@@ -19,6 +19,7 @@ export const refresh = {
     changed: "{{count}} changed",
     moved: "{{count}} moved",
     movedTo: "{{count}} moved to {{day}}",
+    movedToToday: "{{count}} moved to today",
     excused: "{{count}} excused",
     removed: "{{count}} removed",
     left: "{{count}} moved or removed",
@@ -26,7 +27,7 @@ export const refresh = {
     shift_other: "shifts changed",
   },
   movedTo: "Moved to {{day}}",
-  today: "today",
+  movedToToday: "Moved to today",
   showChanges: "{{summary}}. Show what changed",
   changesTitle: "What changed",
   change: {

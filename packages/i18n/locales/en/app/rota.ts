@@ -20,8 +20,16 @@ export const rota = {
   fields: {
     add: "Add a shift",
     remove: "Remove shift {{number}}",
-    numbered: "{{label}} {{number}}",
-    onDay: "{{label}} on {{weekday}}",
+    addOn: "Add a shift on {{weekday}}",
+    removeOn: "Remove shift {{number}} on {{weekday}}",
+    numbered: {
+      start: "Start {{number}}",
+      end: "End {{number}}",
+    },
+    numberedOn: {
+      start: "{{weekday}} start {{number}}",
+      end: "{{weekday}} end {{number}}",
+    },
     tooMany: "A day can have up to three shifts.",
     overlap: "A day's shifts can't overlap.",
     tooLong: "A day's shifts must lie within 24 hours.",

@@ -127,7 +127,7 @@ export const team = {
     lastNightRuns: "Last night's shift runs until {{end}}. For that shift, choose {{date}}.",
     overnightHint: "For night work: it can be completed until {{time}} on the next day.",
     overnightChosen:
-      "Starts {{startDate}}, {{start}}. It counts on {{date}} and is due by {{deadline}}.",
+      "Starts {{startDate}}, {{start}}. It counts on {{countsOn}} and is due by {{time}} on {{date}}.",
     pastNight:
       "This task would run past {{time}}. It counts as missed unless it is completed before then.",
     stale:
@@ -152,14 +152,25 @@ export const team = {
     deleted: "Task deleted.",
     reopen: "Reopen task",
     reopenQuestion: "Reopen “{{title}}”?",
-    reopenCompleted:
-      "Its points are taken back, and its note stays only in its history. It is due again by {{deadline}}.",
-    reopenMissed: "It can be completed again until {{deadline}}.",
+    reopenCompleted: {
+      endOfDay:
+        "Its points are taken back, and its note stays only in its history. It is due again by the end of {{date}}.",
+      atTime:
+        "Its points are taken back, and its note stays only in its history. It is due again by {{time}} on {{date}}.",
+    },
+    reopenMissed: {
+      endOfDay: "It can be completed again until the end of {{date}}.",
+      atTime: "It can be completed again until {{time}} on {{date}}.",
+    },
     reopened: "Task reopened.",
-    notReopened: "Not reopened: {{why}}",
-    notDeleted: "Not deleted: {{why}}",
-    completedMeanwhile: "this task has been completed meanwhile.",
-    changedMeanwhile: "this task has changed meanwhile. Check it, then try again.",
+    notReopened: {
+      completed: "Not reopened: this task has been completed meanwhile.",
+      changed: "Not reopened: this task has changed meanwhile. Check it, then try again.",
+    },
+    notDeleted: {
+      completed: "Not deleted: this task has been completed meanwhile.",
+      changed: "Not deleted: this task has changed meanwhile. Check it, then try again.",
+    },
     unsent: "It can be reopened once its completion has been sent.",
   },
 } as const;

@@ -23,8 +23,16 @@ export const rota = {
   fields: {
     add: "Agregar un turno",
     remove: "Quitar turno {{number}}",
-    numbered: "{{label}} {{number}}",
-    onDay: "{{label}} el {{weekday}}",
+    addOn: "Agregar un turno el {{weekday}}",
+    removeOn: "Quitar turno {{number}} del {{weekday}}",
+    numbered: {
+      start: "Inicio {{number}}",
+      end: "Fin {{number}}",
+    },
+    numberedOn: {
+      start: "Inicio {{number}}, {{weekday}}",
+      end: "Fin {{number}}, {{weekday}}",
+    },
     tooMany: "Un día puede tener hasta tres turnos.",
     overlap: "Los turnos de un día no pueden cruzarse.",
     tooLong: "Los turnos de un día deben caber en 24 horas.",

@@ -131,7 +131,7 @@ export const team = {
     overnightHint:
       "Para trabajo de noche: se puede completar hasta las {{time}} del día siguiente.",
     overnightChosen:
-      "Empieza el {{startDate}} ({{start}}). Cuenta para el {{date}} y vence {{deadline}}.",
+      "Empieza el {{startDate}} ({{start}}). Cuenta para el {{countsOn}} y vence el {{date}} ({{time}}).",
     pastNight: "Esta tarea pasaría de las {{time}} y cuenta como vencida si no se completa antes.",
     stale:
       "No se guardó: esta tarea cambió. Revísala arriba y guarda de nuevo. Lo que escribiste sigue aquí.",
@@ -154,14 +154,25 @@ export const team = {
     deleted: "Tarea eliminada.",
     reopen: "Reabrir tarea",
     reopenQuestion: "¿Reabrir “{{title}}”?",
-    reopenCompleted:
-      "Se descuentan sus puntos y su nota queda solo en el historial. Ahora vence {{deadline}}.",
-    reopenMissed: "Se puede completar de nuevo hasta {{deadline}}.",
+    reopenCompleted: {
+      endOfDay:
+        "Se descuentan sus puntos y su nota queda solo en el historial. Ahora vence el {{date}} al final del día.",
+      atTime:
+        "Se descuentan sus puntos y su nota queda solo en el historial. Ahora vence el {{date}} ({{time}}).",
+    },
+    reopenMissed: {
+      endOfDay: "Se puede completar de nuevo. Ahora vence el {{date}} al final del día.",
+      atTime: "Se puede completar de nuevo. Ahora vence el {{date}} ({{time}}).",
+    },
     reopened: "Tarea reabierta.",
-    notReopened: "No se reabrió: {{why}}",
-    notDeleted: "No se eliminó: {{why}}",
-    completedMeanwhile: "esta tarea se completó mientras tanto.",
-    changedMeanwhile: "esta tarea cambió mientras tanto. Revísala e inténtalo de nuevo.",
+    notReopened: {
+      completed: "No se reabrió: esta tarea se completó mientras tanto.",
+      changed: "No se reabrió: esta tarea cambió mientras tanto. Revísala e inténtalo de nuevo.",
+    },
+    notDeleted: {
+      completed: "No se eliminó: esta tarea se completó mientras tanto.",
+      changed: "No se eliminó: esta tarea cambió mientras tanto. Revísala e inténtalo de nuevo.",
+    },
     unsent: "Se podrá reabrir cuando se haya enviado como completada.",
   },
 } as const;

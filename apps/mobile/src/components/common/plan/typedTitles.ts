@@ -42,7 +42,7 @@ export function inTurn<Task extends { durationMin: number }>(
 }
 
 export const doesNotFit = (overnight: boolean) =>
-  t("plan.doesNotFit", { end: overnight ? clockTime(NIGHT_ENDS) : t("plan.midnight") });
+  overnight ? t("plan.doesNotFit.night", { end: clockTime(NIGHT_ENDS) }) : t("plan.doesNotFit.day");
 
 /** The rule for a field of titles, one a line. It keeps the text as typed. */
 export const titleLines = (most: number) =>

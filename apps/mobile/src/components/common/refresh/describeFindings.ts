@@ -3,7 +3,7 @@ import { addDays, daysBetween, type LocalDate, weekdayOf, weekStartOf } from "@s
 
 import { type Change, editedFields } from "../../../data/weeks/weekChanges";
 import type { Findings } from "../../../data/weeks/weekPull";
-import { clockTime, shortDate, weekdayName } from "../../../strings/format";
+import { capitalized, clockTime, shortDate, weekdayName } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
 import { describeDuty } from "../shift/describeShift";
 
@@ -23,7 +23,6 @@ const dateOf = (change: Change) => (change.kind === "shift" ? change.date : chan
 /** A weekday's name is clear only within the next six days. */
 function dayInWords(date: LocalDate, today: LocalDate) {
   const daysAhead = daysBetween(today, date);
-  if (daysAhead === 0) return t("refresh.today");
   return daysAhead > 0 && daysAhead < 7 ? weekdayName(weekdayOf(date)) : shortDate(date, today);
 }
 
@@ -35,6 +34,7 @@ function countInWords(kind: Change["kind"], dates: LocalDate[], today: LocalDate
     return t("refresh.count.addedNextWeek", { count });
   }
   if (kind === "moved" && dates.every((date) => date === first)) {
+    if (first === today) return t("refresh.count.movedToToday", { count });
     return t("refresh.count.movedTo", { count, day: dayInWords(first, today) });
   }
   // A weekly shift changes in every week that is held, which is still one change.
@@ -46,13 +46,14 @@ function countInWords(kind: Change["kind"], dates: LocalDate[], today: LocalDate
 export function summarize({ changes, hasChanged, isComplete }: Findings, today: LocalDate): string {
   const [only] = changes;
   if (changes.length === 1 && only?.kind === "moved" && isComplete) {
+    if (only.task.date === today) return t("refresh.movedToToday");
     return t("refresh.movedTo", { day: dayInWords(only.task.date, today) });
   }
   const counts = KINDS_IN_ORDER.flatMap((kind) => {
     const dates = changes.filter((change) => change.kind === kind).map(dateOf);
     return dates.length > 0 ? countInWords(kind, dates, today) : [];
   }).join(", ");
-  const line = counts.charAt(0).toUpperCase() + counts.slice(1);
+  const line = capitalized(counts);
 
   if (!isComplete) return [line, t("refresh.partlyLoaded")].filter(Boolean).join(". ");
   return line || t(hasChanged ? "refresh.changesLoaded" : "refresh.upToDate");

@@ -46,12 +46,13 @@ export function ShiftFields({ shifts, onChange, weekday, showsGaps }: Props) {
   const t = useT();
   const isStacked = useLargeText();
   const numbered = shifts.map((hours, place) => ({ hours, number: place + 1 }));
-  const onDay = (label: string) => (weekday ? t("rota.fields.onDay", { label, weekday }) : label);
-  const removeLabel = t("rota.fields.remove", { number: shifts.length });
+  const last = { number: shifts.length };
 
   function labelOf(end: keyof ShiftHours, number: number) {
-    const label = weekday ? t(`team.shifts.${end}`, { weekday }) : t(`rota.day.${end}`);
-    return number === 1 ? label : t("rota.fields.numbered", { label, number });
+    if (number === 1) return weekday ? t(`team.shifts.${end}`, { weekday }) : t(`rota.day.${end}`);
+    return weekday
+      ? t(`rota.fields.numberedOn.${end}`, { weekday, number })
+      : t(`rota.fields.numbered.${end}`, { number });
   }
 
   const setTime = (number: number, end: keyof ShiftHours, time: string) =>
@@ -83,15 +84,15 @@ export function ShiftFields({ shifts, onChange, weekday, showsGaps }: Props) {
           <Button
             kind="quiet"
             label={t("rota.fields.add")}
-            name={onDay(t("rota.fields.add"))}
+            name={weekday && t("rota.fields.addOn", { weekday })}
             onPress={() => onChange([...shifts, ...shifts.slice(-1).map(suggestedAfter)])}
           />
         )}
         {shifts.length > 1 && (
           <Button
             kind="quiet"
-            label={removeLabel}
-            name={onDay(removeLabel)}
+            label={t("rota.fields.remove", last)}
+            name={weekday && t("rota.fields.removeOn", { ...last, weekday })}
             onPress={() => onChange(shifts.slice(0, -1))}
           />
         )}

@@ -4,7 +4,7 @@ import { startDateOf } from "@shiftpoints/rules";
 import type { ReactNode } from "react";
 
 import { usePresent } from "../../../hooks/SessionContext";
-import { clockTime, deadlineInWords, shortDate } from "../../../strings/format";
+import { clockTime, shortDate, shownDeadline } from "../../../strings/format";
 import { shownName } from "../../../strings/serverWords";
 import { useT } from "../../../strings/useT";
 import { View } from "../base/View";
@@ -55,7 +55,7 @@ export function TaskSummary({ task }: { task: ShownTask }) {
           <Fact label={t("task.night")}>
             {t("task.nightOf", { date: shortDate(task.date, today) })}
           </Fact>
-          <Fact label={t("task.due")}>{deadlineInWords(task, present)}</Fact>
+          <Fact label={t("task.due")}>{t("task.dueAt", shownDeadline(task, present))}</Fact>
         </>
       )}
       <Fact label={t("task.duration")}>{t("common.minutes", { count: task.durationMin })}</Fact>

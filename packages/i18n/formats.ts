@@ -6,10 +6,22 @@ export type Clock = (typeof CLOCKS)[number];
 
 export type Reader = {
   language: Language;
-  /** Such as "MX". Without one, as on the server, the language's own `region` holds. */
+  /** Such as "MX". Without one, the language's own `region` holds. */
   region?: string | null;
   clock?: Clock;
 };
+
+/** What a phone is set to, apart from its language. */
+export type Habits = Omit<Reader, "language">;
+
+/** A language tag that also tells the region and the clock: "es-MX-u-hc-h12". */
+export const tagOf = ({ language, region, clock }: Reader): string =>
+  [language, region, clock && `u-hc-${clock}`].filter(Boolean).join("-");
+
+export function habitsOf(tag: string): Habits {
+  const region = tag.match(/^[a-z]{2,3}-([a-z]{2}|\d{3})(-|$)/i)?.[1]?.toUpperCase();
+  return { region, clock: CLOCKS.find((clock) => tag.toLowerCase().includes(`-hc-${clock}`)) };
+}
 
 const DAY_MS = 86_400_000;
 
@@ -136,6 +148,8 @@ export function formatsFor({ language, region, clock = "h23" }: Reader): Formats
   const id = `${language} ${region} ${clock}`;
   const formats =
     made.get(id) ?? createFormats(language, region || LOCALES[language].region, clock);
+  // On the server, callers name the regions.
+  if (made.size >= 100) made.clear();
   made.set(id, formats);
   return formats;
 }

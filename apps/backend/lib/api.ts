@@ -11,7 +11,7 @@ import { type Context, Hono } from "hono";
 
 import { isUnreachable } from "../infra/database/database";
 import { describeError } from "../infra/database/describeError";
-import { acceptedLanguage } from "../infra/web/acceptedLanguage";
+import { acceptedHabits, acceptedLanguage } from "../infra/web/acceptedLanguage";
 import { ApiError, notFound } from "./apiError";
 import type { Guards } from "./caller";
 import type { Handlers } from "./handlers";
@@ -37,7 +37,7 @@ const neverWoken: WakeOn = () => {};
 
 type AnyHandler = (
   request: Record<
-    "caller" | "params" | "query" | "body" | "ifNoneMatch" | "language" | "wakeOn",
+    "caller" | "params" | "query" | "body" | "ifNoneMatch" | "language" | "habits" | "wakeOn",
     unknown
   >,
 ) => unknown;
@@ -91,6 +91,7 @@ export function createApi(
         wakeOn: wakeOn ?? neverWoken,
         ifNoneMatch: c.req.header("if-none-match"),
         language: () => acceptedLanguage(c),
+        habits: () => acceptedHabits(c),
         params: validate(spec.params, spec.params && c.req.param()),
         query: validate(spec.query, spec.query && c.req.query()),
         body: validate(spec.body, bytes && !spec.bodyType ? parseJson(bytes) : bytes),

@@ -1,5 +1,5 @@
 import type { Route } from "@shiftpoints/contract";
-import type { Language } from "@shiftpoints/i18n";
+import type { Habits, Language } from "@shiftpoints/i18n";
 import type * as z from "zod/mini";
 
 import type { Callers } from "./caller";
@@ -18,6 +18,7 @@ type Handler<Spec extends Route> = (request: {
   ifNoneMatch: string | undefined;
   /** By Accept-Language, which is read only for the few answers that hold sentences. */
   language: () => Language;
+  habits: () => Habits;
   /** For a route that takes `wait`. Changes to the caller herself wake it in any case. */
   wakeOn: WakeOn;
 }) => Promise<Tagged<Parsed<Spec, "answer">> | Parsed<Spec, "answer", void>>;

@@ -17,7 +17,7 @@ import { mapValues } from "es-toolkit/object";
 import type { Context } from "hono";
 import { accepts } from "hono/accepts";
 
-import { acceptedLanguage } from "../infra/web/acceptedLanguage";
+import { acceptedHabits, acceptedLanguage } from "../infra/web/acceptedLanguage";
 import { type ApiError, asPhrase } from "./apiError";
 import { Tagged } from "./tagged";
 import { sayIn } from "./wording";
@@ -94,11 +94,12 @@ export function errorResponse(c: Context, error: ApiError, headers: HeaderValues
 
   const { code, phrases } = error;
   const language = acceptedLanguage(c);
+  const habits = acceptedHabits(c);
   // A large request can have one fault in thousands of fields.
-  const word = memoize((phrase: Phrase) => sayIn(language, [phrase]));
+  const word = memoize((phrase: Phrase) => sayIn(language, [phrase], habits));
   const fieldPhrases = fields && mapValues(fields, asPhrase);
   const worded = {
-    message: sayIn(language, phrases),
+    message: sayIn(language, phrases, habits),
     fields: fieldPhrases && mapValues(fieldPhrases, (each) => word(each)),
   };
   const body: ErrorBody = { error: { code, ...worded, phrases, fieldPhrases, ...details } };

@@ -1,17 +1,31 @@
 import { phraseOfFault } from "@shiftpoints/contract";
-import { formatsFor, type Language, type Phrase, phrase, say } from "@shiftpoints/i18n";
+import {
+  type Formats,
+  formatsFor,
+  type Habits,
+  type Language,
+  type Phrase,
+  phrase,
+  say,
+} from "@shiftpoints/i18n";
 import { translatorFor } from "@shiftpoints/i18n/server";
 
-/** A value named `day` is a date, which is spelled out for the reader. */
-function withDaySpelled(language: Language, said: Phrase): Phrase {
-  if (!said.values?.day) return said;
-  const day = formatsFor({ language }).spokenDate(String(said.values.day));
-  return { ...said, values: { ...said.values, day } };
+/** The values that hold a date or a time, by name, and how each is written for the reader. */
+const FORMAT_OF = { day: "spokenDate", begins: "time", ends: "time" } as const;
+
+function formatted(said: Phrase, formats: Formats): Phrase {
+  const values = { ...said.values };
+  for (const [name, format] of Object.entries(FORMAT_OF)) {
+    if (values[name]) values[name] = formats[format](String(values[name]));
+  }
+  return { ...said, values };
 }
 
 /** Whole sentences, one after another. All but the last come without their full stop. */
-export const sayIn = (language: Language, phrases: Phrase[]): string =>
-  phrases.map((each) => say(translatorFor(language), withDaySpelled(language, each))).join(". ");
+export function sayIn(language: Language, phrases: Phrase[], habits?: Habits): string {
+  const formats = formatsFor({ language, ...habits });
+  return phrases.map((each) => say(translatorFor(language), formatted(each, formats))).join(". ");
+}
 
 /** What a schema found wrong. Where the contract names no fault, Zod's English is passed on. */
 export const phraseOfIssue = (message: string): Phrase =>

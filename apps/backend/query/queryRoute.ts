@@ -20,9 +20,9 @@ export function queryHandlers({
   const presentOf = (caller: ActiveMember) => presentAt(clock(), caller.zone);
 
   return {
-    "GET /sync": async ({ caller, query, wakeOn }) => {
+    "GET /sync": async ({ caller, query, wakeOn, habits }) => {
       wakeOn(`pushes:${caller.membershipId}`);
-      const sync = await readSync(db, caller, query, clock());
+      const sync = await readSync(db, caller, query, clock(), habits());
       // Time changes nothing else in it: a push says "tomorrow", and goes stale.
       if (sync.collected?.pushes.length) wakeOn("clock");
       return sync;

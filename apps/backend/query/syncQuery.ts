@@ -1,4 +1,5 @@
 import type { MembershipId, Sync, SyncQuery } from "@shiftpoints/contract";
+import type { Habits } from "@shiftpoints/i18n";
 import { companies, memberships, users } from "@shiftpoints/infra/schema";
 import { presentAt } from "@shiftpoints/rules";
 import { eq } from "drizzle-orm";
@@ -32,10 +33,11 @@ export async function readSync(
   { membershipId, userId, tokenHash }: ActiveMember,
   { installationId, after }: SyncQuery,
   now: number,
+  habits: Habits,
 ): Promise<Sync> {
   // Pushes first, so that the revision covers every change that one of them tells of.
   const collected = installationId
-    ? await collectPushes(db, { userId, tokenHash, installationId, after }, now)
+    ? await collectPushes(db, { userId, tokenHash, installationId, after }, now, habits)
     : null;
   const state = onlyRow(await selectState(db, { membershipId }));
   return { ...state, prefs: { userId, ...state.prefs }, collected };
@@ -46,7 +48,8 @@ export const readAfterCompletion = async (
   { database: { db }, clock }: Services,
   caller: ActiveMember,
   query: SyncQuery,
+  habits: Habits,
 ) => ({
   profile: await readProfile(db, caller, presentAt(clock(), caller.zone)),
-  sync: await readSync(db, caller, query, clock()),
+  sync: await readSync(db, caller, query, clock(), habits),
 });

@@ -98,6 +98,36 @@ test("a push and a mail follow their reader, not whoever caused them", async () 
   ]);
 });
 
+describe("the region and the clock in Accept-Language", () => {
+  const AMERICAN = { "accept-language": "en-US-u-hc-h12" };
+
+  test("shape a collected push, and any other header leaves it as it was", async () => {
+    const joe = await api.hire(maria, "Joe");
+    await api.ok(joe, "PUT /devices", { installationId: "j", platform: "web", pushHandle: "j" });
+    await api.assign(maria, joe, { date: "2027-01-07", start: "14:00" });
+    const bodyFor = async (headers) =>
+      (await api.call(joe, "GET /sync?installationId=j", undefined, headers)).body.collected
+        .pushes[0].body;
+
+    expect(await bodyFor(AMERICAN)).toBe("Clean room 101 · Thu, Jan 7, 2:00\u00a0PM · 20 points");
+    for (const header of ["", "*", "en", "en-U$-u-hc-h99", "en-12"]) {
+      expect(await bodyFor({ "accept-language": header })).toContain("Thu 7 Jan, 14:00");
+    }
+  });
+
+  test("shape an error's date and times", async () => {
+    const { userId } = await api.hire(maria, "Kim");
+    const days = [
+      { userId, date: "2027-01-07", shift: { start: "22:00", end: "08:00" } },
+      { userId, date: "2027-01-08", shift: { start: "00:00", end: "12:00" } },
+    ];
+
+    const { body } = await api.call(maria, "PUT /rota", { days }, AMERICAN);
+
+    expect(body.error.message).toMatch(/Thursday, January 7 ends at 8:00\sAM .* 12:00\sAM$/);
+  });
+});
+
 test("someone who signs up in Spanish gets Spanish task types and badges", async () => {
   const account = { email: "luz@example.com", password: PASSWORD, displayName: "Luz" };
   const luz = await api.ok(null, "POST /auth/sign-up", { ...account, language: "es" });

@@ -1,4 +1,5 @@
 import type { Push } from "@shiftpoints/contract";
+import type { Habits } from "@shiftpoints/i18n";
 import { compareTasks, compareText } from "@shiftpoints/rules";
 
 import { type PushKind, TOGGLE_OF } from "../../ledger/pushQueue";
@@ -21,7 +22,7 @@ function subjectOf({ week, rotaNews }: PushFacts) {
   return rotaNews.isAhead ? `pattern ${rotaNews.from}` : "pattern";
 }
 
-function toPush(facts: PushFacts, now: number): Push {
+function toPush(facts: PushFacts, now: number, habits?: Habits): Push {
   const { id, kind, week, createdAt } = facts;
   const [first] = facts.tasks;
   const hasProgress = first && kind === "completion";
@@ -29,7 +30,7 @@ function toPush(facts: PushFacts, now: number): Push {
     id,
     kind: TOGGLE_OF[kind],
     about: kind,
-    ...wordsOf(facts, now),
+    ...wordsOf(facts, now, habits),
     taskId: first?.id ?? null,
     tasks: facts.tasks.map((task) => ({ id: task.id, title: task.title, date: task.date })),
     week,
@@ -42,7 +43,7 @@ function toPush(facts: PushFacts, now: number): Push {
  * Words a member's pushes, given oldest first. It leaves out what is switched off, what is no
  * longer true, and what a later one of them says again.
  */
-export function currentPushes(stored: readonly PushFacts[], now: number): Push[] {
+export function currentPushes(stored: readonly PushFacts[], now: number, habits?: Habits): Push[] {
   const told = new Set<string>();
   function isUntold(...news: (string | null)[]) {
     const key = news.join();
@@ -69,5 +70,5 @@ export function currentPushes(stored: readonly PushFacts[], now: number): Push[]
   return newestFirst
     .flatMap(current)
     .reverse()
-    .map((facts) => toPush(facts, now));
+    .map((facts) => toPush(facts, now, habits));
 }

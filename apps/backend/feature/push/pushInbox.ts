@@ -1,4 +1,5 @@
 import type { CollectedPushes, UserId } from "@shiftpoints/contract";
+import type { Habits } from "@shiftpoints/i18n";
 import { devices, memberships, tokens, users } from "@shiftpoints/infra/schema";
 import type { Instant } from "@shiftpoints/rules";
 import { and, eq, gt, lt, sql } from "drizzle-orm";
@@ -48,6 +49,7 @@ export async function collectPushes(
   db: Queryable,
   { userId, tokenHash, installationId, after: given }: Reader,
   now: number,
+  habits: Habits,
 ): Promise<CollectedPushes> {
   const after = given || "0";
   const limits = { madeAfter: oldestFreshPush(now), usedAfter: oldestLiveUse(now) };
@@ -60,6 +62,6 @@ export async function collectPushes(
   if (isRegistered && newestId && Number(newestId) > inbox.lastCollected) {
     await noteCollected(db, userId, Number(newestId));
   }
-  const pushes = currentPushes(inbox.waiting, now);
+  const pushes = currentPushes(inbox.waiting, now, habits);
   return { pushes, lastPushId: newestId ?? after, isRegistered };
 }

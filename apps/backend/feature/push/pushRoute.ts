@@ -14,7 +14,12 @@ export function pushHandlers({ database: { db }, clock }: Services): Handlers<ty
 
     "PUT /devices": ({ caller, body }) => saveDevice(db, caller.tokenHash, body, clock()),
 
-    "GET /pushes": ({ caller, query }) =>
-      collectPushes(db, { ...query, userId: caller.userId, tokenHash: caller.tokenHash }, clock()),
+    "GET /pushes": ({ caller, query, habits }) =>
+      collectPushes(
+        db,
+        { ...query, userId: caller.userId, tokenHash: caller.tokenHash },
+        clock(),
+        habits(),
+      ),
   };
 }

@@ -1,10 +1,4 @@
-import {
-  type Formats,
-  formatsFor,
-  isolated,
-  type Language,
-  type Translate,
-} from "@shiftpoints/i18n";
+import { type Formats, formatsFor, type Habits, isolated, type Translate } from "@shiftpoints/i18n";
 import { translatorFor } from "@shiftpoints/i18n/server";
 import type { WeeklyShift } from "@shiftpoints/infra/schema";
 import {
@@ -22,7 +16,6 @@ import {
   sumBy,
   wholePercent,
 } from "@shiftpoints/rules";
-import { memoize } from "es-toolkit/function";
 
 import type { PushKind } from "../../ledger/pushQueue";
 import type { PushFacts, TaskOfPush } from "./pushFacts";
@@ -33,13 +26,6 @@ const TITLES_SHOWN = 3;
 const RUNS_SHOWN = 4;
 
 type Reader = { t: Translate; formats: Formats };
-
-const readerOf = memoize(
-  (language: Language): Reader => ({
-    t: translatorFor(language),
-    formats: formatsFor({ language }),
-  }),
-);
 
 const pointsOf = (tasks: TaskOfPush[]) => sumBy(tasks, (task) => task.points);
 const quoted = (text: string | null) => text && `“${isolated(text)}”`;
@@ -65,17 +51,20 @@ function whenOf(reader: Reader, [first, ...others]: TaskOfPush[]) {
   if (!first) return null;
   const last = others.at(-1);
   if (last) return datesText(reader, { from: first.date, to: last.date });
-  return `${reader.formats.shortDate(startDateOf(first))}, ${first.start}`;
+  return `${reader.formats.shortDate(startDateOf(first))}, ${reader.formats.time(first.start)}`;
 }
 
-const hoursText = (shifts: ShiftHours[]) =>
-  shifts.map(({ start, end }) => `${start}–${end}`).join(", ");
+const hoursText = ({ time }: Formats, shifts: ShiftHours[]) =>
+  shifts.map(({ start, end }) => `${time(start)}–${time(end)}`).join(", ");
 
 /** "Mon, Tue 09:00–17:00 · Sat 10:00–14:00" */
 function shiftsText({ formats }: Reader, shifts: WeeklyShift[]) {
   const daysByHours = new Map<string, string[]>();
   for (const weekday of new Set(shifts.map((shift) => shift.weekday))) {
-    const hours = hoursText(shifts.filter((shift) => shift.weekday === weekday));
+    const hours = hoursText(
+      formats,
+      shifts.filter((shift) => shift.weekday === weekday),
+    );
     const day = formats.shortWeekday(weekday);
     daysByHours.set(hours, [...(daysByHours.get(hours) ?? []), day]);
   }
@@ -88,7 +77,7 @@ function daysText(reader: Reader, dates: LocalDate[], rota: RotaHours) {
   const runs: (DateRange & { hours: string; away: boolean })[] = [];
   for (const date of dates) {
     const { shifts, away } = rotaOn(date, rota);
-    const hours = hoursText(shifts);
+    const hours = hoursText(reader.formats, shifts);
     const last = runs.at(-1);
     if (last?.hours === hours && last.away === away && addDays(last.to, 1) === date) last.to = date;
     else runs.push({ from: date, to: date, hours, away });
@@ -181,5 +170,8 @@ const WORDS: Record<PushKind, (reader: Reader, push: PushFacts, now: number) => 
 };
 
 /** A push's title and body in its reader's language, for her phone and for a vendor. */
-export const wordsOf = (push: PushFacts, now: number): Words =>
-  WORDS[push.kind](readerOf(push.language), push, now);
+export function wordsOf(push: PushFacts, now: number, habits?: Habits): Words {
+  const { kind, language } = push;
+  const reader = { t: translatorFor(language), formats: formatsFor({ language, ...habits }) };
+  return WORDS[kind](reader, push, now);
+}

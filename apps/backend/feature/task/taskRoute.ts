@@ -1,4 +1,5 @@
 import type { Completed, CompleteRequest, taskRoutes } from "@shiftpoints/contract";
+import type { Habits } from "@shiftpoints/i18n";
 
 import { onlyRow } from "../../infra/database/database";
 import { activeMember, type Callers } from "../../lib/caller";
@@ -18,12 +19,16 @@ export function taskHandlers(services: Services): Handlers<typeof taskRoutes> {
     sender: Callers["memberOrFormer"],
     params: { id: string },
     request: CompleteRequest,
+    habits: Habits,
   ): Promise<Completed> {
     const caller = activeMember(sender);
     if (!isId(params.id)) throw takenAway();
     const completed = await tasks.complete(caller, taskId(params), request);
     if (!request.sync) return completed;
-    return { ...completed, ...(await readAfterCompletion(services, caller, request.sync)) };
+    return {
+      ...completed,
+      ...(await readAfterCompletion(services, caller, request.sync, habits)),
+    };
   }
 
   return {
@@ -41,8 +46,8 @@ export function taskHandlers(services: Services): Handlers<typeof taskRoutes> {
     "POST /tasks/{id}/reopen": ({ caller, params, body }) =>
       tasks.reopen(caller, taskId(params), body),
 
-    "POST /tasks/{id}/complete": ({ caller, params, body }) =>
-      complete(caller, params, body).catch((error) => {
+    "POST /tasks/{id}/complete": ({ caller, params, body, habits }) =>
+      complete(caller, params, body, habits()).catch((error) => {
         const { completedAt: at, actionId, note } = body;
         const tap = { userId: caller.userId, taskId: params.id, at, actionId, note };
         return keepAndRefuse(services, { ...tap, says: "completed" }, error);

@@ -1,4 +1,10 @@
-import { DEFAULT_LANGUAGE, LANGUAGES, type Language, pickLanguage } from "@shiftpoints/i18n";
+import {
+  DEFAULT_LANGUAGE,
+  habitsOf,
+  LANGUAGES,
+  type Language,
+  pickLanguage,
+} from "@shiftpoints/i18n";
 import type { Context } from "hono";
 import { accepts } from "hono/accepts";
 
@@ -13,3 +19,7 @@ export const acceptedLanguage = (context: Context) =>
       return pickLanguage(bestFirst.map(({ type }) => type));
     },
   }) as Language;
+
+/** The region and the clock of its first tag. */
+export const acceptedHabits = (context: Context) =>
+  habitsOf(context.req.header("accept-language")?.split(/[,;\s]/, 1)[0] ?? "");

@@ -2,10 +2,12 @@ import {
   createTranslator,
   DEFAULT_LANGUAGE,
   formatsFor,
+  type Habits,
   type Language,
   LOCALES,
   type Reader,
   type Translate,
+  tagOf,
 } from "@shiftpoints/i18n";
 import { createStore } from "zustand/vanilla";
 
@@ -21,6 +23,9 @@ export const wording = createStore(() => wordingOf({ language: DEFAULT_LANGUAGE 
 
 export const currentLanguage = (): Language => wording.getState().language;
 
+/** Tells the server how to word an error or a push. */
+export const currentTag = () => tagOf(wording.getState());
+
 /** For code outside React. A component or a hook takes its own from `useT`, to be drawn again. */
 export const t = ((key: never, values: never) => wording.getState().t(key, values)) as Translate;
 
@@ -33,7 +38,7 @@ export async function showLanguage(language: Language) {
   wording.setState((shown) => wordingOf({ ...shown, language }, words));
 }
 
-export function showFormats({ region, clock }: Omit<Reader, "language">) {
+export function showFormats({ region, clock }: Habits) {
   const shown = wording.getState();
   if (shown.region === region && shown.clock === clock) return;
   wording.setState(wordingOf({ ...shown, region, clock }, shown.words));

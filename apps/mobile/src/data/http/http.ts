@@ -5,7 +5,7 @@ import * as z from "zod/mini";
 import { createStore } from "zustand/vanilla";
 
 import type { Ports } from "../../device/ports";
-import { currentLanguage } from "../../strings/i18n";
+import { currentTag } from "../../strings/i18n";
 import { ApiRefusal, Unreachable, UnreadableAnswer, WaitDeclined } from "./apiError";
 import { readAnswer } from "./readAnswer";
 import { type Request, requestTo } from "./request";
@@ -100,7 +100,7 @@ export function createHttp({ address, clock, adapter }: HttpParts) {
     const params = { ...request.params, wait: wait?.seconds };
     const headers = {
       ...request.headers,
-      "accept-language": currentLanguage(),
+      "accept-language": currentTag(),
       "if-none-match": held?.etag ?? undefined,
     };
     const limit = new AbortController();

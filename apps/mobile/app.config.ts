@@ -34,9 +34,6 @@ const config: ExpoConfig = {
     bundleIdentifier: identifier,
     buildNumber: String(buildNumber),
     supportsTablet: true,
-    infoPlist: {
-      NSLocalNetworkUsageDescription: "Shiftpoints reaches your company's server on this network.",
-    },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -57,6 +54,7 @@ const config: ExpoConfig = {
   extra: { backendAddress },
   web: { output: "single" },
   plugins: [
+    "./plugins/withLanguages",
     "./plugins/withReleaseSigning",
     "@react-native-community/datetimepicker",
     "expo-background-task",
@@ -70,11 +68,7 @@ const config: ExpoConfig = {
     ],
     [
       "expo-image-picker",
-      {
-        cameraPermission: "Shiftpoints uses the camera to take your profile photo.",
-        photosPermission: "Shiftpoints opens your photos so that you can choose a profile photo.",
-        microphonePermission: false,
-      },
+{ microphonePermission: false },
     ],
     [
       "expo-splash-screen",

@@ -8,6 +8,7 @@ import { useStore } from "zustand";
 import { ScreenShield } from "./components/common/gesture/TapShield";
 import { ConfirmHost } from "./components/common/sheet/ConfirmSheet";
 import { session } from "./data/session/appSession";
+import { declareLanguage } from "./device/pageLanguage";
 import { SessionContext } from "./hooks/SessionContext";
 import { Frame } from "./navigation/Frame";
 import { useAchievements } from "./navigation/Moments";
@@ -21,11 +22,12 @@ import { useCanDrawText } from "./theme/fonts";
 
 export function App() {
   const state = useStore(session.state);
-  const { t } = useStore(wording);
+  const { language, t } = useStore(wording);
   const canDrawText = useCanDrawText();
   useEffect(() => {
     session.start();
   }, []);
+  useEffect(() => declareLanguage(language), [language]);
   // In this order, so that the first sync already asks for pushes.
   useNotifications(state);
   useSessionSync(state);

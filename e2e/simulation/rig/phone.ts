@@ -135,6 +135,7 @@ export function createPhone(world: World, { skewMs = 0, disk = createDisk(), loc
       adapter: network.adapterFor(isAlive),
       exclusive: locks ?? createNamedLocks(),
       deviceNow: () => world.time.now() + phone.skewMs,
+      languageTags: () => phone.languageTags,
       newId: world.newId,
     });
     const run = { session, isAlive: true, wakeListeners: new Set() };

@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { getLocales } from "expo-localization";
 
 import { backendAddress } from "./backendAddress";
 import { httpAdapter } from "./httpAdapter";
@@ -14,5 +15,6 @@ export const devicePorts: Ports = {
   tokenStore,
   exclusive,
   deviceNow: () => Date.now(),
+  languageTags: () => getLocales().map((locale) => locale.languageTag),
   newId,
 };

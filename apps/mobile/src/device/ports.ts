@@ -16,6 +16,8 @@ export type Ports = {
   tokenStore: TokenStore;
   exclusive: Exclusive;
   deviceNow: () => number;
+  /** The phone's languages, the preferred one first, as tags such as "es-MX". */
+  languageTags: () => string[];
   newId: () => string;
   adapter?: AxiosRequestConfig["adapter"];
 };

@@ -5,6 +5,7 @@ import type { Workspace } from "../data/session/workspace";
 import { attention } from "../device/attention";
 import { isInForeground, onForeground } from "../device/foreground";
 import { pushService } from "../device/pushService";
+import { wording } from "../strings/i18n";
 import { askForPermissionOnce } from "./permission";
 import { createPushCollector } from "./pushCollector";
 import { scheduleReminders } from "./scheduleReminders";
@@ -33,6 +34,7 @@ export function keepNotified(workspace: Workspace) {
       if (copyIn(state, prefsResource) !== copyIn(before, prefsResource)) plan();
     }),
     account.actions.subscribe(plan),
+    wording.subscribe(plan),
   ];
 
   asked.then(plan);

@@ -6,6 +6,7 @@ import { signIn } from "../../data/writes/account";
 import { useSession } from "../../hooks/SessionContext";
 import { useServerAddress } from "../../hooks/useConnection";
 import { useT } from "../../strings/useT";
+import { LanguageField } from "../common/account/LanguageField";
 import type { RouteProps } from "../common/base/routes";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
@@ -38,6 +39,7 @@ export function SignInScreen({ navigation }: RouteProps<"SignIn">) {
           {t("account.tagline")}
         </Text>
       </View>
+      <LanguageField />
       <InviteNotice />
       {state.status === "signedOut" && state.hasExpired && (
         <Banner

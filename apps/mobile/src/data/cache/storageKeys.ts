@@ -7,6 +7,7 @@ const ALL_LAST_PUSHES = "shiftpoints.lastPush.";
 export const storageKeys = {
   session: "shiftpoints.session",
   server: "shiftpoints.server",
+  language: "shiftpoints.language",
   crash: "shiftpoints.crash",
   clock: "shiftpoints.clock",
   installation: "shiftpoints.installation",

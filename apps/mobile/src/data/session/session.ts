@@ -11,6 +11,7 @@ import { requestTo } from "../http/request";
 import { createServerClock } from "../http/serverClock";
 import { drainWithoutCompany } from "../queue/drains";
 import { type Account, openAccount } from "./account";
+import { createChosenLanguage } from "./chosenLanguage";
 import { createChosenServer } from "./chosenServer";
 import { createCrashReports } from "./crashReports";
 import { readInstallationId } from "./installation";
@@ -46,6 +47,10 @@ export function createSession(ports: Ports) {
     });
     return workspace;
   });
+
+  const language = createChosenLanguage(ports, current);
+  state.subscribe(language.followUser);
+  http.connection.subscribe(({ isOffline }) => isOffline || language.send());
 
   const crashes = createCrashReports(storage, () => current().account);
   state.subscribe((next, before) => {
@@ -138,6 +143,7 @@ export function createSession(ports: Ports) {
       await removeUnder(storage, server.queuePrefix(userId));
       await removeUnder(storage, storageKeys.drafts(userId));
       await storage.removeItem(storageKeys.lastPush(userId));
+      await language.forget(userId);
     });
 
   /** A token also ends with its account: deleted on another phone, or here with the answer lost. */
@@ -166,6 +172,7 @@ export function createSession(ports: Ports) {
   async function open() {
     await clock.load().catch(ignore);
     try {
+      await language.load();
       await server.load();
       // A token goes only to the address that gave it.
       if (server.hasMoved() && (await stored.readMe())) await end({ hasExpired: true });
@@ -186,6 +193,7 @@ export function createSession(ports: Ports) {
     now: clock.now,
     http,
     server,
+    language,
     reportCrash: crashes.report,
     checkAccount,
 
@@ -245,6 +253,7 @@ export function createSession(ports: Ports) {
       changes.runExclusive(async () => {
         const { account, workspace } = current();
         if (key === storageKeys.session) await followStorage();
+        else if (key === storageKeys.language) await language.load();
         else if (account && key.startsWith(server.queuePrefix(account.userId))) {
           await account.queue.load();
         } else if (account && key.startsWith(storageKeys.drafts(account.userId))) {

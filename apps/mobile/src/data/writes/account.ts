@@ -11,6 +11,7 @@ import type {
   User,
 } from "@shiftpoints/contract";
 
+import { currentLanguage } from "../../strings/i18n";
 import { ApiRefusal, isRefusal } from "../http/apiError";
 import { type Request, requestTo } from "../http/request";
 import type { Account } from "../session/account";
@@ -62,7 +63,8 @@ export function createSignUp(session: Session) {
   let mayHaveAccount = false;
   return async ({ displayName, ...credentials }: SignUpRequest) => {
     try {
-      const body = await fromThisPhone(session, { displayName, ...credentials });
+      const language = currentLanguage();
+      const body = await fromThisPhone(session, { displayName, language, ...credentials });
       await enterBy(session, requestTo("POST /auth/sign-up", { body }));
     } catch (error) {
       mayHaveAccount ||= mayHaveWorked(error);

@@ -18,3 +18,4 @@ export * from "./slips";
 export * from "./taskImport";
 export * from "./team";
 export * from "./work";
+export * from "./language";

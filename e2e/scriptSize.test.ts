@@ -1,21 +1,29 @@
-import { readFileSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { gzipSync } from "node:zlib";
 
 import { expect, test } from "vitest";
 
+import { LANGUAGES } from "../packages/i18n";
 import { openPhone, startTestServer } from "./setup";
 import { button, text } from "./setup/locators";
 import { WEB_DIR } from "./setup/server";
 
 const MOST_GZIP_BYTES = 310_000;
 
-/** The scripts that the page itself names. Every other is loaded after the first screen. */
-const firstScripts = () =>
-  readFileSync(join(WEB_DIR, "index.html"), "utf8").match(/assets\/[^"]+\.js(?=")/g);
+const wordsIn = (language) =>
+  readdirSync(join(WEB_DIR, "assets")).find((name) => name.match(`^words-${language}-.*js$`));
 
-test("the script before Week keeps to its budget", () => {
-  const sizes = firstScripts().map((name) => gzipSync(readFileSync(join(WEB_DIR, name))).length);
+/** The scripts that the page itself names, and the reader's words. Every other is loaded later. */
+const firstScripts = (language = "en") => [
+  ...readFileSync(join(WEB_DIR, "index.html"), "utf8").match(/assets\/[^"]+\.js(?=")/g),
+  `assets/${wordsIn(language)}`,
+];
+
+test.each(LANGUAGES)("the script before Week keeps to its budget, in %s", (language) => {
+  const sizes = firstScripts(language).map(
+    (name) => gzipSync(readFileSync(join(WEB_DIR, name))).length,
+  );
   expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(MOST_GZIP_BYTES);
 });
 

@@ -66,10 +66,7 @@ const config: ExpoConfig = {
       // Every notification is local, so iOS needs no push entitlement.
       { icon: "./assets/notification.png", color: light.accent, enableRemoteNotifications: false },
     ],
-    [
-      "expo-image-picker",
-{ microphonePermission: false },
-    ],
+    ["expo-image-picker", { microphonePermission: false }],
     [
       "expo-splash-screen",
       {

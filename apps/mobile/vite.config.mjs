@@ -3,6 +3,12 @@ import { defineConfig } from "vite";
 
 const EXTENSIONS = [".tsx", ".ts", ".mjs", ".js"];
 
+/** A language's script is named after it, where each would be called "app". */
+function chunkFileNames({ facadeModuleId }) {
+  const language = facadeModuleId?.match(/i18n\/locales\/(\w+)\//)?.[1];
+  return `assets/${language ? `words-${language}` : "[name]"}-[hash].js`;
+}
+
 // For the released web app only. Unlike Metro, Vite drops unused exports and splits by need.
 export default defineConfig({
   base: "/app/",
@@ -28,7 +34,7 @@ export default defineConfig({
     chunkSizeWarningLimit: Number.POSITIVE_INFINITY,
     rolldownOptions: {
       input: "index.ts",
-      output: { hashCharacters: "hex" },
+      output: { hashCharacters: "hex", chunkFileNames },
       // Libraries made for Metro ship JSX in .js files, and import types as if they were values.
       moduleTypes: { ".js": "jsx" },
       shimMissingExports: true,

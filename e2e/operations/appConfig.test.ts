@@ -24,7 +24,7 @@ async function expoConfig(settings) {
 }
 
 test("the phone app's config is complete for a real build", async () => {
-  const { name, icon, extra, ios, android, _internal } = await expoConfig(RELEASE);
+  const { name, icon, extra, ios, android, locales, _internal } = await expoConfig(RELEASE);
 
   expect([name, ios.bundleIdentifier, android.package]).toEqual([
     "Shiftpoints",
@@ -41,6 +41,8 @@ test("the phone app's config is complete for a real build", async () => {
     UIBackgroundModes: expect.arrayContaining(["processing"]),
     UILaunchStoryboardName: "SplashScreen",
   });
+  expect(ios.infoPlist.CFBundleLocalizations).toEqual(expect.arrayContaining(["en", "es"]));
+  expect(locales.es.ios.NSCameraUsageDescription).toContain("foto de perfil");
   expect(ios.infoPlist.NSMicrophoneUsageDescription).toBeUndefined();
   expect(ios.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain("shiftpoints");
   expect(JSON.stringify(_internal.modResults.android.manifest)).toContain(

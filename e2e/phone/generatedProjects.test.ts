@@ -86,6 +86,7 @@ test("iOS has a scene manifest, no entitlement, and reasons only for what the ap
     "NSLocalNetworkUsageDescription",
     "NSPhotoLibraryUsageDescription",
   ]);
+  expect(await read("ios/Shiftpoints/Supporting/es.lproj/InfoPlist.strings")).toContain("cámara");
   expect(info).not.toContain("remote-notification");
   expect(await read("ios/Shiftpoints/Shiftpoints.entitlements")).not.toContain("<key>");
 });

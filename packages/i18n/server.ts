@@ -1,9 +1,11 @@
-import { LANGUAGES, type Language, LOCALES } from "./languages";
+import { LANGUAGES, type Language } from "./languages";
 import { createTranslator, type Translate } from "./translator";
 
 const translators = {} as Record<Language, Translate>;
 for (const language of LANGUAGES) {
-  translators[language] = createTranslator(language, await LOCALES[language].server());
+  // Named only here, so that the app's bundles do not carry these words.
+  const words = await import(`./locales/${language}/server/index.ts`);
+  translators[language] = createTranslator(language, words);
 }
 
 /** The server holds every language, since each answer, push and mail follows its own reader. */

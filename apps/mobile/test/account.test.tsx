@@ -3,7 +3,10 @@ import { getLinkingURL } from "expo-linking";
 
 import { backend, press, restartApp, signIn, startApp, type } from "./setup";
 
-jest.mock("expo-localization", () => ({ getCalendars: () => [{ timeZone: null }] }));
+jest.mock("expo-localization", () => ({
+  getLocales: () => [{ languageTag: "en-GB" }],
+  getCalendars: () => [{ timeZone: null }],
+}));
 
 test("on a phone without a named zone, Create Company asks for one and finds it by city", async () => {
   const maria = await backend.signUp("Maria");

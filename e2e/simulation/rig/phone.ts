@@ -58,6 +58,7 @@ export function createPhone(world: World, { skewMs = 0, disk = createDisk(), loc
     toasts: [],
     /** The same toasts, each with all its lines. */
     toastTexts: [],
+    languageTags: ["en-GB"],
     isInForeground: true,
     onWorkspace: (_workspace) => {},
 

@@ -13,13 +13,23 @@ import { createStore } from "zustand/vanilla";
 
 import { wordsAtStart } from "./wordsAtStart";
 
+const held = { ...wordsAtStart };
+
+/** On the web this fetches the language's script, and so can fail. */
+async function wordsOf(language: Language) {
+  held[language] ??= await LOCALES[language].app();
+  return held[language];
+}
+
 function wordingOf({ language, region, clock }: Reader, words: object) {
   const formats = formatsFor({ language, region, clock });
   return { language, region, clock, words, formats, t: createTranslator(language, words, formats) };
 }
 
 /** The language and formats shown. Its `t` is a new function whenever texts may read differently. */
-export const wording = createStore(() => wordingOf({ language: DEFAULT_LANGUAGE }, wordsAtStart));
+export const wording = createStore(() =>
+  wordingOf({ language: DEFAULT_LANGUAGE }, held[DEFAULT_LANGUAGE] ?? {}),
+);
 
 export const currentLanguage = (): Language => wording.getState().language;
 
@@ -29,12 +39,12 @@ export const currentTag = () => tagOf(wording.getState());
 /** For code outside React. A component or a hook takes its own from `useT`, to be drawn again. */
 export const t = ((key: never, values: never) => wording.getState().t(key, values)) as Translate;
 
-/** On the web this fetches the language's script, and so can fail. */
+/** For texts that someone else is to read. */
 export const loadTranslator = async (language: Language): Promise<Translate> =>
-  createTranslator(language, await LOCALES[language].app());
+  createTranslator(language, await wordsOf(language));
 
 export async function showLanguage(language: Language) {
-  const words = await LOCALES[language].app();
+  const words = await wordsOf(language);
   wording.setState((shown) => wordingOf({ ...shown, language }, words));
 }
 

@@ -1,4 +1,5 @@
-import * as english from "@shiftpoints/i18n/english";
+import type { Language } from "@shiftpoints/i18n";
+import * as en from "@shiftpoints/i18n/english";
 
-/** Until the reader's language is known. A phone's bundle holds every language anyway. */
-export const wordsAtStart: object = english;
+/** What is there before the session starts. A phone's bundle holds every language anyway. */
+export const wordsAtStart: Partial<Record<Language, object>> = { en };

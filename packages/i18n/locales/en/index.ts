@@ -5,5 +5,4 @@ export const en = {
   /** Ends a list. */
   and: (others: string, last: string) => `${others} and ${last}`,
   app: () => import("./app"),
-  server: () => import("./server"),
 };

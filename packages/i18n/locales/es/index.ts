@@ -5,5 +5,4 @@ export const es = {
   and: (others: string, last: string) =>
     `${others} ${/^h?[ií](?![aeouáéó])/i.test(last) ? "e" : "y"} ${last}`,
   app: () => import("./app"),
-  server: () => import("./server"),
 };

@@ -2,6 +2,7 @@ import { type RouteProp, useRoute } from "@react-navigation/native";
 
 import { hostOf } from "../../data/http/serverAddress";
 import { useT } from "../../strings/useT";
+import { LanguageField } from "../common/account/LanguageField";
 import type { LinkElsewhere, Routes } from "../common/base/routes";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
@@ -16,6 +17,7 @@ function ServerForm({ link }: { link?: LinkElsewhere }) {
 
   return (
     <Screen title={t("server.title")}>
+      {!isSignedIn && <LanguageField />}
       <Text tone="muted">
         {link ? t("server.link.asks", { host: hostOf(link.address) }) : t("server.hint")}
       </Text>

@@ -10,10 +10,11 @@ import { useOwnDays } from "../../hooks/useDays";
 import { useOwn } from "../../hooks/useOwn";
 import { useT } from "../../strings/useT";
 import { AccountActions } from "../common/account/AccountActions";
+import { LanguageField } from "../common/account/LanguageField";
 import { SignOutButton } from "../common/account/SignOutButton";
 import { Icon } from "../common/base/Icon";
 import { View } from "../common/base/View";
-import { PressableCard } from "../common/layout/Card";
+import { Card, PressableCard } from "../common/layout/Card";
 import { RefreshScreen } from "../common/refresh/RefreshScreen";
 import { Heading, Text } from "../common/text/Text";
 import { useLargeText } from "../common/text/useLargeText";
@@ -73,6 +74,9 @@ export function ProfileScreen() {
           <IdentityCard user={profile.user} />
           <LevelCard profile={profile} />
           <SettingsLink />
+          <Card className="gap-4">
+            <LanguageField />
+          </Card>
           {isPainted && (
             <>
               <BadgeGrid badges={profile.badges} />

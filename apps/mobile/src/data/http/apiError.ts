@@ -56,7 +56,9 @@ export const isRefusal = (error: unknown, status: number): error is ApiRefusal =
 export const REMOVAL_CODES = ["membership_inactive", "no_membership"];
 
 /** The cause of a failure, in a line that can be shown. */
-export const causeOf = (error: unknown): string =>
-  error instanceof ApiRefusal || error instanceof Unreachable || error instanceof UnreadableAnswer
-    ? error.message
-    : t("errors.unknown");
+export function causeOf(error: unknown): string {
+  if (error instanceof ApiRefusal) return error.message;
+  // Worded now, since the language may have changed since the failure.
+  if (error instanceof Unreachable) return t(`errors.${error.why}`);
+  return t(error instanceof UnreadableAnswer ? "errors.needsUpdate" : "errors.unknown");
+}

@@ -1,8 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect } from "react";
 import { type DefaultValues, type FieldValues, type Path, useForm } from "react-hook-form";
 import type * as z from "zod/mini";
 
 import { useWrite } from "../../../hooks/useWrite";
+import { wording } from "../../../strings/i18n";
 
 /** A form checked by the server's own schema. Errors go beside their fields; typed text stays. */
 export function useApiForm<Typed extends FieldValues, Valid extends FieldValues>(
@@ -19,6 +21,16 @@ export function useApiForm<Typed extends FieldValues, Valid extends FieldValues>
       return names.length > 0;
     },
   });
+
+  useEffect(
+    () =>
+      // Checking a field again words its error in the new language.
+      wording.subscribe(() => {
+        const names = Object.keys(form.getValues()) as Path<Typed>[];
+        form.trigger(names.filter((name) => form.getFieldState(name).invalid));
+      }),
+    [form],
+  );
 
   /** The handler for a button that sends the valid form with `write`. */
   const submitWith = (write: (values: Valid) => Promise<unknown>) => () =>

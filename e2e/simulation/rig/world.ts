@@ -37,7 +37,7 @@ export async function createWorld(backend: TestBackend, { now = START, zone = "U
       const email = `${randomUUID()}@example.com`;
       const userId = await insertUser(db, {
         email,
-        passwordHash: "",
+        passwordHash: "never checked",
         displayName,
         prefs: DEFAULT_PREFS,
         createdAt: toInstant(time.now()),

@@ -38,7 +38,7 @@ function remembered<Value>(format: (value: Value) => string) {
 }
 
 /** Values are the company's wall dates and times already, so they pass through UTC unchanged. */
-function wallFormat(locale: string, options: Intl.DateTimeFormatOptions) {
+function wallFormat(locale: string | undefined, options: Intl.DateTimeFormatOptions) {
   let format: Intl.DateTimeFormat | undefined;
   return (date: string, time: string) => {
     format ??= new Intl.DateTimeFormat(locale, {
@@ -155,7 +155,7 @@ export function formatsFor({ language, region, clock = "h23" }: Reader): Formats
 }
 
 /** The clock that is usual for a tag such as "fr-CA", for a device that tells of no setting. */
-export function usualClockOf(tag: string): Clock {
+export function usualClockOf(tag: string | undefined): Clock {
   const afternoon = (hourCycle?: Clock) =>
     wallFormat(tag, { hour: "numeric", minute: "2-digit", hourCycle })("2001-01-01", "13:00");
   return afternoon() === afternoon("h12") ? "h12" : "h23";

@@ -8,6 +8,7 @@ import { useStore } from "zustand";
 import { ScreenShield } from "./components/common/gesture/TapShield";
 import { ConfirmHost } from "./components/common/sheet/ConfirmSheet";
 import { session } from "./data/session/appSession";
+import { onForeground } from "./device/foreground";
 import { declareLanguage } from "./device/pageLanguage";
 import { SessionContext } from "./hooks/SessionContext";
 import { Frame } from "./navigation/Frame";
@@ -28,6 +29,7 @@ export function App() {
     session.start();
   }, []);
   useEffect(() => declareLanguage(language), [language]);
+  useEffect(() => onForeground(session.formats.followPhone), []);
   // In this order, so that the first sync already asks for pushes.
   useNotifications(state);
   useSessionSync(state);

@@ -2,13 +2,10 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { getLinkingURL } from "expo-linking";
 
 import { backend, press, restartApp, signIn, startApp, type } from "./setup";
-
-jest.mock("expo-localization", () => ({
-  getLocales: () => [{ languageTag: "en-GB" }],
-  getCalendars: () => [{ timeZone: null }],
-}));
+import { phoneSettings } from "./setup/phoneSettings";
 
 test("on a phone without a named zone, Create Company asks for one and finds it by city", async () => {
+  phoneSettings.timeZone = null;
   const maria = await backend.signUp("Maria");
   await startApp();
   await signIn(maria);

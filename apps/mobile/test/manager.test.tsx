@@ -10,10 +10,6 @@ import { Platform, Share } from "react-native";
 import { backend, network, press, signIn, startApp, type } from "./setup";
 
 const PHONE_ZONE = "America/New_York";
-jest.mock("expo-localization", () => ({
-  getLocales: () => [{ languageTag: "en-GB" }],
-  getCalendars: () => [{ timeZone: "America/New_York" }],
-}));
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 
 /**

@@ -10,6 +10,7 @@ import { navigationRef } from "../src/navigation/navigationRef";
 import { scheduleReminders } from "../src/notifications/scheduleReminders";
 import { backend, completeTask, network, press, restartApp, signIn, startApp } from "./setup";
 import { killSession, runningSession } from "./setup/appProcess";
+import { phoneSettings } from "./setup/phoneSettings";
 import { closeApp, runBackgroundTask, setAppState } from "./setup/system";
 import { tray } from "./setup/systemTray";
 
@@ -103,6 +104,24 @@ test("acceptance check 8: Notification preferences", async () => {
   await openSettingsScreen();
   await press("Morning reminder", "switch");
   await expectScheduled(...THURSDAYS);
+});
+
+test("waiting reminders follow the phone's clock, and then the one chosen in Profile", async () => {
+  await startShift([THURSDAY]);
+  const expectMorning = (hours) =>
+    waitFor(() => {
+      const bodies = [...tray.scheduled.values()].map(({ content }) => content.body);
+      expect(bodies).toContain(`Shift ${hours} · 1 task to do`);
+    });
+  await expectMorning("09:00–17:00");
+
+  Object.assign(phoneSettings, { regionCode: "US", uses24hourClock: false });
+  await comeBackToApp();
+  await expectMorning("9:00\u00a0AM–5:00\u00a0PM");
+
+  await press("Profile", "tab");
+  await press("24-hour", "radio");
+  await expectMorning("09:00–17:00");
 });
 
 test("a push emitted through the service is shown, and brings the new task", async () => {

@@ -137,6 +137,7 @@ export function createPhone(world: World, { skewMs = 0, disk = createDisk(), loc
       exclusive: locks ?? createNamedLocks(),
       deviceNow: () => world.time.now() + phone.skewMs,
       languageTags: () => phone.languageTags,
+      phoneFormats: () => ({ region: "GB", clock: "h23" }),
       newId: world.newId,
     });
     const run = { session, isAlive: true, wakeListeners: new Set() };

@@ -4,6 +4,7 @@ import { getLocales } from "expo-localization";
 import { backendAddress } from "./backendAddress";
 import { httpAdapter } from "./httpAdapter";
 import { newId } from "./newId";
+import { phoneFormats } from "./phoneFormats";
 import type { Ports } from "./ports";
 import { exclusive } from "./tabs";
 import { tokenStore } from "./tokenStore";
@@ -16,5 +17,6 @@ export const devicePorts: Ports = {
   exclusive,
   deviceNow: () => Date.now(),
   languageTags: () => getLocales().map((locale) => locale.languageTag),
+  phoneFormats,
   newId,
 };

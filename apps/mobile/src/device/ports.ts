@@ -1,3 +1,4 @@
+import type { Habits } from "@shiftpoints/i18n";
 import type { Exclusive, KeyValueStorage } from "@shiftpoints/pending-actions";
 import type { AxiosRequestConfig } from "axios";
 
@@ -18,6 +19,8 @@ export type Ports = {
   deviceNow: () => number;
   /** The phone's languages, the preferred one first, as tags such as "es-MX". */
   languageTags: () => string[];
+  /** The region and the clock that the phone is set to. */
+  phoneFormats: () => Habits;
   newId: () => string;
   adapter?: AxiosRequestConfig["adapter"];
 };

@@ -18,6 +18,7 @@ jest.mock("expo-constants", () => ({
 jest.mock("expo-crypto", () => ({ getRandomBytes: require("node:crypto").randomBytes }));
 jest.mock("expo-file-system", () => require("./fileSystem").expoFileSystem);
 jest.mock("expo-file-system/legacy", () => require("./fileSystem").downloads);
+jest.mock("expo-localization", () => require("./phoneSettings").expoLocalization);
 jest.mock("expo-notifications", () => require("./systemTray").expoNotifications);
 jest.mock("expo-linking", () => ({
   createURL: (path) => `shiftpoints://${path}`,

@@ -4,6 +4,7 @@ import { keychain } from "expo-secure-store";
 
 import { killSession } from "./appProcess";
 import { network } from "./network";
+import { resetPhoneSettings } from "./phoneSettings";
 import { askStandIn, stopStandIn } from "./standInProcess";
 import { tray } from "./systemTray";
 
@@ -21,6 +22,7 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   keychain.clear();
   tray.reset();
+  resetPhoneSettings();
   network.setAirplaneMode(false);
   network.log = [];
   network.hearsAtOnce = false;

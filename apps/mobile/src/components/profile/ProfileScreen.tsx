@@ -19,6 +19,7 @@ import { RefreshScreen } from "../common/refresh/RefreshScreen";
 import { Heading, Text } from "../common/text/Text";
 import { useLargeText } from "../common/text/useLargeText";
 import { BadgeGrid } from "./BadgeGrid";
+import { ClockField } from "./ClockField";
 import { IdentityCard } from "./IdentityCard";
 import { LevelCard } from "./LevelCard";
 import { RecentTask } from "./RecentTask";
@@ -76,6 +77,7 @@ export function ProfileScreen() {
           <SettingsLink />
           <Card className="gap-4">
             <LanguageField />
+            <ClockField />
           </Card>
           {isPainted && (
             <>

@@ -10,6 +10,7 @@ export const storageKeys = {
   language: "shiftpoints.language",
   crash: "shiftpoints.crash",
   clock: "shiftpoints.clock",
+  clockChoice: "shiftpoints.clockChoice",
   installation: "shiftpoints.installation",
   askedToNotify: "shiftpoints.askedToNotify",
   allCaches: ALL_CACHES,

@@ -11,6 +11,7 @@ import { requestTo } from "../http/request";
 import { createServerClock } from "../http/serverClock";
 import { drainWithoutCompany } from "../queue/drains";
 import { type Account, openAccount } from "./account";
+import { createChosenFormats } from "./chosenFormats";
 import { createChosenLanguage } from "./chosenLanguage";
 import { createChosenServer } from "./chosenServer";
 import { createCrashReports } from "./crashReports";
@@ -48,6 +49,7 @@ export function createSession(ports: Ports) {
     return workspace;
   });
 
+  const formats = createChosenFormats(ports);
   const language = createChosenLanguage(ports, current);
   state.subscribe(language.followUser);
   http.connection.subscribe(({ isOffline }) => isOffline || language.send());
@@ -171,6 +173,7 @@ export function createSession(ports: Ports) {
 
   async function open() {
     await clock.load().catch(ignore);
+    await formats.load().catch(ignore);
     try {
       await language.load();
       await server.load();
@@ -194,6 +197,7 @@ export function createSession(ports: Ports) {
     http,
     server,
     language,
+    formats,
     reportCrash: crashes.report,
     checkAccount,
 
@@ -254,6 +258,7 @@ export function createSession(ports: Ports) {
         const { account, workspace } = current();
         if (key === storageKeys.session) await followStorage();
         else if (key === storageKeys.language) await language.load();
+        else if (key === storageKeys.clockChoice) await formats.load();
         else if (account && key.startsWith(server.queuePrefix(account.userId))) {
           await account.queue.load();
         } else if (account && key.startsWith(storageKeys.drafts(account.userId))) {

@@ -14,7 +14,7 @@ export const performance = {
     next: { week: "Semana siguiente", month: "Mes siguiente" },
   },
   since: "Desde el {{date}}",
-  nightUntilNoon: "Se muestra aquí hasta el mediodía",
+  nightUntilNoon: "Se muestra aquí hasta las {{time}}",
   rate: "Cumplimiento",
   rateSoFar: "Cumplimiento hasta ahora",
   points: "Puntos",
@@ -64,7 +64,7 @@ export const performance = {
     title: "Cómo se calcula",
     rate: "El cumplimiento son las tareas completadas, de entre todas las tareas del periodo hasta hoy.",
     sum: "{{completed}} ÷ {{counted}} = {{rate}}",
-    open: "Las tareas pendientes de hoy ya cuentan, así que el cumplimiento sube al terminarlas. Las de una noche cuentan desde el mediodía anterior. Las planeadas para otros días aún no cuentan, y un día sin tareas no cambia nada.",
+    open: "Las tareas pendientes de hoy ya cuentan, así que el cumplimiento sube al terminarlas. Las de una noche cuentan desde el mediodía anterior ({{time}}). Las planeadas para otros días aún no cuentan, y un día sin tareas no cambia nada.",
     points:
       "Una tarea da sus puntos al completarla. Completar todas las tareas de un día da un bono de {{bonus}} puntos.",
     change:

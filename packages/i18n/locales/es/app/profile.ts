@@ -12,7 +12,7 @@ export const profile = {
   openSettings: "Abrir ajustes",
   browserSettings: "Toca el ícono junto a la dirección de esta página para cambiar sus permisos.",
   totalPoints: "Puntos totales",
-  clock: { label: "Formato de hora", phone: "Como el teléfono", h12: "12 horas", h23: "24 horas" },
+  clock: { label: "Reloj", phone: "Como el teléfono", h12: "12 horas", h23: "24 horas" },
   level: "Nivel {{level}}",
   progress: "{{progress}} / {{size}}",
   toNextLevel_one: "Falta {{count}} punto para el nivel {{level}}",

@@ -1,7 +1,7 @@
 import type { Task } from "@shiftpoints/contract";
 
 import { useToday } from "../../../hooks/SessionContext";
-import { dotted, shortDate } from "../../../strings/format";
+import { clockTime, dotted, shortDate } from "../../../strings/format";
 import { useT } from "../../../strings/useT";
 import { View } from "../base/View";
 import { Text } from "../text/Text";
@@ -17,7 +17,7 @@ export function DepartingTasks({ heading, tasks }: { heading: string; tasks: Tas
       <Text variant="strong">{heading}</Text>
       {tasks.slice(0, MOST_LISTED).map(({ id, date, start, title }) => (
         <Text key={id} variant="small" numberOfLines={2}>
-          {dotted(shortDate(date, today), start, title)}
+          {dotted(shortDate(date, today), clockTime(start), title)}
         </Text>
       ))}
       {tasks.length > MOST_LISTED && (

@@ -60,7 +60,6 @@ export function TimeField({ value, onChange, error, ...field }: TimeFieldProps) 
       error={error && isUnreadable ? t("common.timeExample", { example }) : error}
       onChangeText={type}
       onBlur={() => !isUnreadable && setTyped(undefined)}
-      selectTextOnFocus
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}

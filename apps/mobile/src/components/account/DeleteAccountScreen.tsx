@@ -1,4 +1,4 @@
-import { accountDeletionRequest } from "@shiftpoints/contract";
+import { accountDeletionBody } from "@shiftpoints/contract";
 
 import { session } from "../../data/session/appSession";
 import { deleteAccount } from "../../data/writes/account";
@@ -31,7 +31,7 @@ export function DeleteAccountScreen() {
   const state = useSignedIn();
   const role = state.status === "atWork" ? state.membership.role : undefined;
   const hasPassword = state.user.email !== null;
-  const { control, submitWith, isBusy, error } = useApiForm(accountDeletionRequest, {
+  const { control, submitWith, isBusy, error } = useApiForm(accountDeletionBody, {
     password: hasPassword ? "" : undefined,
   });
 

@@ -92,7 +92,7 @@ test("Day lists 200 tasks by start time and says what is left", async () => {
   const { page } = await openAsEmployee({ tasks });
   await button(page, /^Today, /).tap();
 
-  await text(page, "Left: 200 tasks · 6000 min · 4000 points").waitFor();
+  await text(page, "Left: 200 tasks · 6,000 min · 4,000 points").waitFor();
   await text(page, "200 more tasks for the 10-point bonus").waitFor();
   expect((await text(page, /^Room \d+$/).allTextContents()).slice(0, 3)).toEqual([
     "Room 0",

@@ -46,7 +46,9 @@ function wallFormat(locale: string | undefined, options: Intl.DateTimeFormatOpti
       timeZone: "UTC",
       calendar: "gregory",
     });
-    return format.format(Date.parse(`${date}T${time}:00Z`));
+    const ms = Date.parse(`${date}T${time}:00Z`);
+    // A form may hold a half-typed value, at which Intl would throw.
+    return Number.isNaN(ms) ? "" : format.format(ms);
   };
 }
 

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { formatsFor, usualClockOf } from "../formats";
+import { formatsFor, habitsOf, tagOf, usualClockOf } from "../formats";
 import { createTranslator } from "../translator";
 
 const TODAY = "2027-01-06";
@@ -67,6 +67,18 @@ test.each([
   ["2026-01-07", "2027-01-06", "7 Jan 2026 – 6 Jan 2027", "Jan 7, 2026 – Jan 6, 2027"],
 ])("the range from %s to %s", (from, to, ...shown) => {
   expect([british, american].map((each) => each.dateRange({ from, to }, TODAY))).toEqual(shown);
+});
+
+test("a date or time that is still being typed shows as nothing", () => {
+  expect([american.shortDate("", TODAY), american.time("")]).toEqual(["", ""]);
+});
+
+test("a language tag carries the region and the clock to the server", () => {
+  for (const region of ["MX", "419", undefined]) {
+    for (const clock of ["h12", "h23", undefined]) {
+      expect(habitsOf(tagOf({ language: "es", region, clock }))).toEqual({ region, clock });
+    }
+  }
 });
 
 test("a list ends in its language's word for and", () => {

@@ -5,7 +5,7 @@ const RELOAD_RETRY_MS = 5000;
 const holdsTypedText = () =>
   [
     ...document.querySelectorAll<HTMLInputElement>(
-      "input:not([type=checkbox], [type=time]), textarea",
+      "input:not([type=checkbox], [data-holds=time]), textarea",
     ),
   ].some((field) => field.value !== "");
 

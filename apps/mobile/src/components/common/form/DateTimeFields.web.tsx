@@ -30,6 +30,9 @@ export function DateField({ label, hint, error, onChange, ...input }: DateFieldP
   );
 }
 
+/** Tells `keepAppCurrent` that the field, which is never empty, holds no typed text. */
+const HOLDS_TIME = { dataSet: { holds: "time" } };
+
 /** From someone who reads a 12-hour clock, a bare "5:00" could be either. "05:00" and "17:00" cannot. */
 const lacksHalfOfDay = (text: string) =>
   shownClock() === "h12" && /^[1-9](\D?\d\d)?$/.test(withPlainDigits(text));
@@ -56,6 +59,7 @@ export function TimeField({ value, onChange, error, ...field }: TimeFieldProps) 
   return (
     <TextField
       {...field}
+      {...HOLDS_TIME}
       value={text}
       error={error && isUnreadable ? t("common.timeExample", { example }) : error}
       onChangeText={type}

@@ -168,6 +168,25 @@ export const readExceptions = prepared("selectRoutineExceptions", (db, slot: Slo
   db.select().from(routineExceptions).where(isOfRoutineDates(slot)),
 );
 
+type ListKey = { routineId: RoutineId; ownerId: UserId; from: LocalDate; before?: LocalDate };
+
+/**
+ * Makes one person's list of an "each" routine another's, with what is done or overruled of it.
+ * No task changes hands by this. The company's members must be locked.
+ */
+export async function passList(tx: Queryable, list: ListKey, successorId: UserId) {
+  const { routineId, ownerId, from, before = "infinity" } = list;
+  const inRange = sql`routine_id = ${routineId} and date >= ${from} and date < ${before}`;
+  await tx.execute(sql`
+    update ${allTasks} set list_owner_id = ${successorId}
+    where ${inRange} and ${ownerId} = coalesce(
+      list_owner_id, (select user_id from memberships where id = tasks.member_id))`);
+  await tx
+    .update(routineExceptions)
+    .set({ assigneeId: successorId })
+    .where(and(inRange, eq(routineExceptions.assigneeId, ownerId)));
+}
+
 /**
  * No board reads a problem once its date is past, and two days back is past in every zone. The
  * exceptions stay: cleared by a clock that ran ahead, they would let deleted tasks be made again.

@@ -1,13 +1,13 @@
 import type { UserId } from "@shiftpoints/contract";
 import type { RoutineVersion } from "@shiftpoints/infra/schema";
-import { earliestOpenDate, type Present, presentAt } from "@shiftpoints/rules";
+import { earliestOpenDate, laterOf, type Present, presentAt } from "@shiftpoints/rules";
 
 import type { Queryable } from "../infra/database/database";
 import type { MemberKey } from "../lib/caller";
 import { nextUpdatedAt } from "../lib/nextUpdatedAt";
 import type { Planning } from "./alignRoutines";
-import { readRoutinesOf, updateRoutines } from "./routineRepository";
-import { peopleOf } from "./routineVersions";
+import { passList, readRoutinesOf, updateRoutines } from "./routineRepository";
+import { firstOpenDate, peopleOf } from "./routineVersions";
 import { readStaff } from "./staff";
 
 /** The routines that would have nobody without her, each with the versions in which that is so. */
@@ -49,5 +49,13 @@ export async function handOnSoleRoutines(planning: Planning, userId: UserId, suc
       versions: [handedOn(first), ...later.map(handedOn)],
       updatedAt: nextUpdatedAt(routine, present.now),
     });
+
+    // On a list of his own he would get again what she has done, or a manager has taken out.
+    for (const [at, version] of routine.versions.entries()) {
+      if (!soleVersions.includes(version) || version.terms.mode !== "each") continue;
+      const from = laterOf(version.holdsFrom, firstOpenDate(routine.versions, present));
+      const before = routine.versions[at + 1]?.holdsFrom;
+      await passList(tx, { routineId: routine.id, ownerId: userId, from, before }, successorId);
+    }
   }
 }

@@ -136,6 +136,28 @@ describe("handing on", () => {
     },
   );
 
+  test.each([
+    ["first", false],
+    ["each", false],
+    ["each", true],
+  ])("gives him only what is left of her routine (%s, gone already: %s)", async (mode, isGone) => {
+    await hotel.save([ana], { mode, items: hotel.rooms(4) });
+    const [done, deleted, edited, open] = await hotel.tasksOn(TODAY);
+    await api.complete(ana, await read(done));
+    await api.ok(maria, `DELETE /tasks/${deleted.id}`);
+    await api.ok(maria, `PATCH /tasks/${edited.id}`, { points: 20 });
+    if (isGone) await leave();
+
+    await remove({ handOnTo: ben.userId });
+
+    expect(await hotel.tasksOn(TODAY)).toMatchObject([
+      { id: done.id, who: "Ana" },
+      { id: edited.id, who: "Ben" },
+      { id: open.id, who: "Ben" },
+    ]);
+    expect(await hotel.holdersOn("2027-01-07")).toEqual(Array(4).fill("Ben"));
+  });
+
   test("changes no task, routine or invite if the removal is refused", async () => {
     await api.assign(maria, ana);
     await api.assign(maria, maria);

@@ -70,6 +70,9 @@ export const importedSchema = z.object({
   encoding: name.check(z.describe("How text was read, such as `utf-8`. Null for a workbook.")),
   hiddenRows: z._default(count, 0).check(z.describe("How many rows were left out as hidden.")),
   totalRows: z._default(z.array(count), []).check(z.describe("The rows left out as totals.")),
+  ignoredRows: z
+    ._default(z.array(count), [])
+    .check(z.describe("The rows left out as a title above the header, as dashes or as units.")),
   headings: names.check(z.describe("All of the file's headings.")),
   ignoredColumns: names.check(z.describe("The headings of the columns that were not read.")),
   missingColumns: z

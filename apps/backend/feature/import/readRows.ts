@@ -118,6 +118,11 @@ export function readRows(
     const overnight = readYesOrNo(cells.overnight.text);
     if (overnight === null) faults.set("overnight", phrase("importFault.yesOrNo"));
 
+    for (const [column, { text, isError }] of Object.entries(cells)) {
+      if (isError)
+        faults.set(column, phrase("importFault.failedFormula", { cell: shortened(text) }));
+    }
+
     const { data, error } = assignTaskRequest.safeParse({
       assigneeId: person?.userId,
       typeId: type?.id,

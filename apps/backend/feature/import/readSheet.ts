@@ -1,4 +1,5 @@
 import { type CellObject, type Range, utils, type WorkSheet } from "@e965/xlsx";
+import { DAY_MS } from "@shiftpoints/rules";
 import { maxBy, partition, uniq } from "es-toolkit/array";
 import { sumBy } from "es-toolkit/math";
 import { Duration } from "luxon";
@@ -18,19 +19,27 @@ const EMPTY: Cell = { text: "" };
 const ZERO_DAYS = ["1904-01-01", "1899-12-31", "1899-12-30"].map(Date.parse);
 const FIRST_REAL_DAY = Date.parse("1905-01-01");
 
+/** As `[h]:mm`, which goes on past 24 hours. */
+const ELAPSED_FORMAT = /\[[hms]+\]/i;
+
 /** A date or time cell has no zone. SheetJS puts it in UTC's fields. */
-function textOfDate(date: Date): string {
+function textOfDate(date: Date, format: string): string {
   const instant = Math.round(date.getTime() / MINUTE_MS) * MINUTE_MS;
   if (instant >= FIRST_REAL_DAY) {
     return new Date(instant).toISOString().slice(0, 16).replace("T00:00", "");
   }
   const zeroDay = ZERO_DAYS.find((day) => day <= instant);
   // A spreadsheet shows a date that cannot be as ####, too.
-  return zeroDay ? Duration.fromMillis(instant - zeroDay).toFormat("hh:mm") : "####";
+  if (!zeroDay) return "####";
+  const length = instant - zeroDay;
+  // A formula's 23:00 plus two hours holds 25 hours, and shows 01:00.
+  const isAfterMidnight = Math.floor(length / DAY_MS) === 1 && !ELAPSED_FORMAT.test(format);
+  return Duration.fromMillis(isAfterMidnight ? length - DAY_MS : length).toFormat("hh:mm");
 }
 
 function cellOf({ t: type, v: value, w: shown, z: format }: CellObject): Cell {
-  if (value instanceof Date) return { text: textOfDate(value) };
+  if (value instanceof Date) return { text: textOfDate(value, String(format)) };
+  if (type === "e") return { text: shown ?? "#N/A", isError: true };
   if (typeof value === "string") return { text: value };
   if (type !== "n" || typeof value !== "number") return { text: shown ?? "" };
   // Without a format of its own, a long number would be shown cut short, as 1.23457E+11.

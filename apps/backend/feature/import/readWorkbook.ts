@@ -7,6 +7,7 @@ import { readSheet } from "./readSheet";
 import type { Table } from "./table";
 import { unpackXml } from "./unpackXml";
 import { unreadable } from "./unreadable";
+import { xlsTabInView } from "./xlsTabInView";
 
 /** SheetJS reads which tab of an xlsx file was in view, but its types leave that out. */
 type Workbook = WorkBook & { Workbook?: { WBView?: { activeTab?: number }[] } };
@@ -56,7 +57,8 @@ export function readWorkbook(file: Uint8Array, chosenSheet?: string): Table {
     throw invalidField("sheet", "importFault.noSheet");
   }
 
-  const activeName = names[settings?.WBView?.[0]?.activeTab ?? 0];
+  const isXls = signatureOf(file) === XLS_SIGNATURE;
+  const activeName = names[isXls ? xlsTabInView(file) : (settings?.WBView?.[0]?.activeTab ?? 0)];
   const inView = tableOf(sheets.find((name) => name === activeName) ?? sheets[0]);
   if (hasHeader(inView.lines)) return inView;
   const withHeader = sheets.find((name) => contents[name] && hasHeader(tableOf(name).lines));

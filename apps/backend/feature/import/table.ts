@@ -3,6 +3,8 @@ export type Cell = {
   text: string;
   /** What a workbook's number cell holds, which can be more exact than what it shows. */
   number?: number;
+  /** A workbook's formula that failed, and shows a code such as #N/A. */
+  isError?: true;
 };
 
 /** A row that is neither empty nor hidden. `row` is the number that a spreadsheet shows. */

@@ -11,24 +11,27 @@ import { uniq } from "es-toolkit/array";
 import { invalidField, type Said } from "../../lib/apiError";
 import { unguardFormula } from "../../lib/formulaGuard";
 import { plain, shortened } from "./cellValues";
+import { HEADER_ROWS } from "./hasHeader";
 import { isHeader, placeColumns } from "./headings";
 import type { Cell, Line } from "./table";
 
 /** `row` is the number that a spreadsheet shows. */
 export type TableRow = { row: number; cells: Record<ImportColumn, Cell> };
 
-/** A header and the lines under it. */
-type Section = { header: Line; body: Line[] };
+/** A header and the lines under it. Only the first has any above it. */
+type Section = { above: Line[]; header: Line; body: Line[] };
+
+type Places = Map<ImportColumn, number>;
 
 const OPTIONAL_COLUMNS: ImportColumn[] = ["description", "overnight"];
-/** How far down the header may stand, under a title. */
-const HEADER_ROWS = 30;
+const FIGURE_COLUMNS: ImportColumn[] = ["date", "start", "minutes", "points"];
 const MOST_HEADINGS_TOLD = 200;
 const TOTAL = /^(grand |sub ?)?(total|totals|totales|sum|suma)\b:?/;
 
 const refusal = (message: Said) => invalidField("body", message);
 const textsOf = (line: Line) => line.cells.map((cell) => cell.text.trim());
 const filledOf = (line: Line) => textsOf(line).filter(Boolean);
+const textIn = (line: Line, place = -1) => plain(line.cells[place]?.text ?? "");
 const inAnyOrder = (line: Line) => filledOf(line).map(plain).sort().join("\n");
 
 /** With too few known headings, it is the widest line of words, for the manager to pick from. */
@@ -56,26 +59,41 @@ function sectionsOf(lines: Line[]): Section[] {
   const sections: Section[] = [];
   for (const line of lines.slice(lines.indexOf(first))) {
     const beginsSection = isHeader(textsOf(line)) || inAnyOrder(line) === firstHeadings;
-    if (beginsSection) sections.push({ header: line, body: [] });
-    else if (!isDecoration(line)) sections.at(-1)?.body.push(line);
+    const above = line === first ? lines.slice(0, lines.indexOf(first)) : [];
+    if (beginsSection) sections.push({ above, header: line, body: [] });
+    else sections.at(-1)?.body.push(line);
   }
   return sections;
 }
 
+/** Sorting a whole sheet puts some of its tasks above the header, where a title would stand. */
+function looksLikeTask(line: Line, places: Places): boolean {
+  const columns = FIGURE_COLUMNS.filter((column) => places.has(column));
+  const withFigure = columns.filter((column) => /\d/.test(textIn(line, places.get(column))));
+  return withFigure.length >= Math.max(2, columns.length - 1);
+}
+
 /** "Total clean" with its start forgotten is a task with an error, and must not pass for a sum. */
-function isTotal(line: Line, places: Map<ImportColumn, number>, isLast: boolean): boolean {
-  const texts = textsOf(line).map(plain);
-  const filled = texts.filter(Boolean);
-  const hasFigure = (column: ImportColumn) => /\d/.test(texts[places.get(column) ?? -1] ?? "");
+function isTotal(line: Line, places: Places, isLast: boolean): boolean {
+  const filled = filledOf(line).map(plain);
+  const hasFigure = (column: ImportColumn) => /\d/.test(textIn(line, places.get(column)));
   if (hasFigure("start")) return false;
 
-  const saysOnlyTotal = filled.some((text) => text.replace(TOTAL, "") === "");
+  // In a file with one start for all rows, only this tells the tasks of a Suma from sums.
+  const isTotalWord = (text: string) => text.replace(TOTAL, "") === "";
+  const isWhole = [...places].every(
+    ([column, place]) => OPTIONAL_COLUMNS.includes(column) || textIn(line, place),
+  );
+  const title = textIn(line, places.get("title"));
+  if (!places.has("start") && isWhole && !isTotalWord(title)) return false;
+
+  const saysOnlyTotal = filled.some(isTotalWord);
   const beginsWithTotal = TOTAL.test(filled[0] ?? "") && !hasFigure("date");
   const hasOnlySums = filled.length === Number(hasFigure("minutes")) + Number(hasFigure("points"));
   return saysOnlyTotal || beginsWithTotal || (isLast && hasOnlySums);
 }
 
-function rowOf(line: Line, places: Map<ImportColumn, number>, query: ImportQuery): TableRow {
+function rowOf(line: Line, places: Places, query: ImportQuery): TableRow {
   const cells = IMPORT_COLUMNS.map((column) => {
     const place = places.get(column);
     if (place === undefined) return [column, { text: query[`${column}Value`] ?? "" }];
@@ -94,11 +112,12 @@ export function rowsUnderHeader(lines: Line[], query: ImportQuery) {
 
   const rows: TableRow[] = [];
   const totalRows: number[] = [];
+  const ignoredRows: number[] = [];
   const errors: (ImportError & { column: ImportColumn })[] = [];
   const headings = new Set<string>();
   const ignored = new Set<string>();
 
-  for (const { header, body } of sectionsOf(lines)) {
+  for (const { above, header, body } of sectionsOf(lines)) {
     const names = textsOf(header).map((text, place) => shortened(text) || `#${place + 1}`);
     const places = placeColumns(names, query);
     for (const [place, name] of names.entries()) {
@@ -117,7 +136,11 @@ export function rowsUnderHeader(lines: Line[], query: ImportQuery) {
     }
     if (missing.length > 0) continue;
 
-    for (const line of body) {
+    for (const line of [...above, ...body]) {
+      if (above.includes(line) ? !looksLikeTask(line, places) : isDecoration(line)) {
+        ignoredRows.push(line.row);
+        continue;
+      }
       // An unquoted delimiter has cut a cell in two, and moved or lost what follows it.
       if (textsOf(line).slice(names.length).some(Boolean)) {
         throw refusal(phrase("importFault.spareCells", { row: line.row }));
@@ -133,6 +156,7 @@ export function rowsUnderHeader(lines: Line[], query: ImportQuery) {
     ignoredColumns: [...ignored].slice(0, MOST_HEADINGS_TOLD),
     missingColumns: uniq(errors.map(({ column }) => column)),
     totalRows,
+    ignoredRows,
   };
   return { rows, errors, layout };
 }

@@ -1,7 +1,6 @@
 import fc from "fast-check";
 import { strToU8, unzipSync, zipSync } from "fflate";
 import { beforeEach, expect, test } from "vitest";
-import writeWorkbook from "write-excel-file/node";
 
 import { guardFormula, unguardFormula } from "../../../lib/formulaGuard";
 import { outcome, suiteBackend } from "../../../test/suiteBackend";
@@ -141,34 +140,44 @@ test("a title that looks like a formula comes back as it was", async () => {
 });
 
 const workbook = () =>
-  writeWorkbook([
-    ["Week 1"],
-    HEADER.split(","),
-    [
-      "Ana",
-      "Café",
-      { value: new Date("2027-01-07T00:00:00Z"), format: "dd/mm/yyyy" },
-      { value: 9 / 24, format: "h:mm" },
-      30,
-      20,
-      "Cleaning",
-    ],
-  ]).toBuffer();
+  workbookOf({
+    Plan: sheetOf([
+      ["Week 1"],
+      HEADER.split(","),
+      [
+        "Ana",
+        "Café",
+        { t: "n", v: 46394, z: "dd/mm/yyyy" },
+        { t: "n", v: 9 / 24, z: "h:mm" },
+        30,
+        20,
+        "Cleaning",
+      ],
+    ]),
+  });
 
 test("an xlsx file's date and time cells are read as they show", async () => {
-  const read = await preview(await workbook());
+  const read = await preview(workbook());
   expect(read).toMatchObject({ tasks: [{ ...CAFE, row: 3 }], errors: [] });
 });
 
+test("a formula that failed is an error, and no title", async () => {
+  const row = ROW.split(",").map((text) => (text === "Café" ? { t: "e", v: 0x2a } : text));
+  expect(await preview(workbookOf({ Plan: sheetOf([HEADER.split(","), row]) }))).toMatchObject({
+    tasks: [],
+    errors: [{ row: 2, column: "title", message: expect.stringContaining("#N/A") }],
+  });
+});
+
 test("what is past a limit, or is no table, is refused in words", async () => {
-  const parts = unzipSync(await workbook());
+  const parts = unzipSync(workbook());
   const sheet = "xl/worksheets/sheet1.xml";
   const withSheet = (xml) => zipSync({ ...parts, [sheet]: strToU8(xml) });
   const rows = (count) => Array.from({ length: count }, (_, at) => ROW.replace("Café", `R${at}`));
 
   for (const [file, words] of [
     [withSheet(" ".repeat(40_000_000)), "at most 16 MB"],
-    [(await workbook()).subarray(0, 500), "could not be read"],
+    [workbook().subarray(0, 500), "could not be read"],
     [csv(...rows(2001)), "at most 2000 tasks"],
     [csv(...rows(201)), "Row 202, date: A member can have at most 200"],
     [csv('Ana,"Lobby,2027-01-07'), "Row 2 has a quotation mark"],
@@ -185,7 +194,7 @@ test("what is past a limit, or is no table, is refused in words", async () => {
 
 test("2,000 rows that share one string of a megabyte are refused for their size", async () => {
   for (const letter of ["x", " "]) {
-    const { status, body } = await send(await sharedStringWorkbook(letter.repeat(2 ** 20)));
+    const { status, body } = await send(sharedStringWorkbook(letter.repeat(2 ** 20)));
     expect([status, body.error.fields]).toEqual([
       400,
       { body: "A file can hold at most 16 million characters. Its longest row is row 2" },
@@ -194,7 +203,7 @@ test("2,000 rows that share one string of a megabyte are refused for their size"
 });
 
 test("a huge cell is an error at its row, and does not come back", async () => {
-  const read = await preview(await sharedStringWorkbook("x".repeat(2 ** 20), 1));
+  const read = await preview(sharedStringWorkbook("x".repeat(2 ** 20), 1));
   expect(read.errors).toMatchObject([{ row: 2, column: "description" }]);
   expect(JSON.stringify(read).length).toBeLessThan(500);
 });

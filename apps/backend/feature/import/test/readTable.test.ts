@@ -2,10 +2,9 @@ import { utils } from "@e965/xlsx";
 import fc from "fast-check";
 import Papa from "papaparse";
 import { describe, expect, test } from "vitest";
-import writeWorkbook from "write-excel-file/node";
 
 import { readTable } from "../readTable";
-import { edited, sheetOf, workbookOf } from "./workbooks";
+import { edited, editedXls, sheetOf, workbookOf } from "./workbooks";
 
 const HEADER = ["assignee", "title", "date"];
 const FIRST_SHEET = "xl/worksheets/sheet1.xml";
@@ -48,6 +47,22 @@ describe("a workbook", () => {
     expect([titlesOf(table), table.hiddenRows]).toEqual([["3 Lobby", "6 Pool"], 2]);
   });
 
+  test("saved as xls gives the sheet that was in view too", () => {
+    const file = workbookOf(days(), { hidden: ["Old"], writing: { bookType: "xls" } });
+    const windowUpToItsTab = /(3d001200.{20})0000/;
+    expect(readTable(editedXls(file, windowUpToItsTab, "$10200")).sheet).toBe("Sáb & Dom");
+  });
+
+  test("saved as xls leaves out its hidden rows too", () => {
+    const sheet = sheetOf([HEADER, ["Ben", "Attic"], ["Ana", "Lobby"]]);
+    const file = workbookOf({ Plan: sheet }, { writing: { bookType: "xls" } });
+    const dimensions = /00020e00.{28}/;
+    const secondRowHidden = "08021000010000000200ff000000000020010f00";
+    const table = readTable(editedXls(file, dimensions, `$&${secondRowHidden}`));
+
+    expect([titlesOf(table), table.hiddenRows]).toEqual([["3 Lobby"], 1]);
+  });
+
   describe.each(["xlsx", "xls"])("saved as %s", (bookType) => {
     const saved = (sheet, options = {}) =>
       readTable(workbookOf({ Plan: sheet }, { ...options, writing: { bookType } }));
@@ -60,6 +75,8 @@ describe("a workbook", () => {
       [0.0208333, "h:mm", { text: "00:30" }],
       [1.5 / 24, "[mm]", { text: "01:30" }],
       [25 / 24, "[h]:mm", { text: "25:00" }],
+      [25 / 24, "hh:mm", { text: "01:00" }],
+      [1, "h:mm", { text: "00:00" }],
       [46394, "d-mmm", { text: "2027-01-07" }],
       [46394.375, "m/d/yy h:mm", { text: "2027-01-07T09:00" }],
       [9.3, "0.00", { text: "9.30", number: 9.3 }],
@@ -119,9 +136,10 @@ describe("a workbook", () => {
     expect(textsOf(readTable(file))).toEqual([[text]]);
   });
 
-  test("takes no notice of coloured empty cells, however far away or on whichever sheet", async () => {
-    const row = [...HEADER, ...Array(50).fill(null), { backgroundColor: "#ffff00" }];
-    expect(textsOf(readTable(await writeWorkbook([row]).toBuffer()))).toEqual([HEADER]);
+  test("takes no notice of coloured empty cells, however far away or on whichever sheet", () => {
+    const headerOnly = workbookOf({ Plan: sheetOf([HEADER]) });
+    const wide = edited(headerOnly, FIRST_SHEET, "</row>", '<c r="BB1" s="0"/></row>');
+    expect(textsOf(readTable(wide))).toEqual([HEADER]);
 
     const lastCell = '<row r="1048576"><c r="XFD1048576" s="0"/></row></sheetData>';
     for (const part of [FIRST_SHEET, "xl/worksheets/sheet2.xml"]) {

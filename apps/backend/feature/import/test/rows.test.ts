@@ -31,14 +31,34 @@ test.each([
   });
 });
 
-test("rules and a line of units are no tasks", async () => {
+test("rules and a line of units are no tasks, and are named", async () => {
   const file = csv(
     ",,yyyy-mm-dd,hh:mm,(min),,,",
     "---,---",
     row("Hall").replace("Ana", "Ana."),
     "```",
   );
-  expect(await preview(file)).toMatchObject({ tasks: [HALL], errors: [] });
+  expect(await preview(file)).toMatchObject({ tasks: [HALL], errors: [], ignoredRows: [2, 3, 5] });
+});
+
+test("tasks that were sorted above the header are read, and a title there is named", async () => {
+  const file = ["Week 2,,4 Jan,10 Jan", row("Hall"), csv(row("Bar"))].join("\n");
+  expect(await preview(file)).toMatchObject({
+    tasks: [HALL, { title: "Bar" }],
+    errors: [],
+    ignoredRows: [1],
+  });
+});
+
+test("with one start for all rows, the tasks of a Suma are no totals", async () => {
+  await api.hire(maria, "Suma");
+  const file = "title,assignee,minutes\nHall,Suma,30\nTotal clean,Ana,30\nTotal,Ana,30\nTotal,,60";
+  const values = "dateValue=7-Jan&startValue=9:00&pointsValue=20&typeValue=General";
+  expect(await preview(file, values)).toMatchObject({
+    tasks: [HALL, { title: "Total clean" }],
+    errors: [],
+    totalRows: [4, 5],
+  });
 });
 
 test("rows under a second header are read as it says", async () => {

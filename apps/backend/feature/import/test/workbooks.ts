@@ -1,13 +1,12 @@
-import { utils, write } from "@e965/xlsx";
+import { CFB, utils, write } from "@e965/xlsx";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
-import writeWorkbook from "write-excel-file/node";
 
 /** A small workbook whose rows all take their description from one shared string. */
-export async function sharedStringWorkbook(text = "x".repeat(2 ** 20), rowCount = 2000) {
+export function sharedStringWorkbook(text = "x".repeat(2 ** 20), rowCount = 2000) {
   const header = "assignee,title,date,start,minutes,points,type,description".split(",");
   const row = "Ana,Lobby,2027-01-07,09:00,30,20,Cleaning,SHARED".split(",");
   const rows = Array.from({ length: rowCount }, () => row);
-  const parts = unzipSync(await writeWorkbook([header, ...rows]).toBuffer());
+  const parts = unzipSync(workbookOf({ Plan: sheetOf([header, ...rows]) }));
   const strings = strFromU8(parts["xl/sharedStrings.xml"]).replace("SHARED", text);
   return zipSync({ ...parts, "xl/sharedStrings.xml": strToU8(strings) });
 }
@@ -31,4 +30,14 @@ export function edited(workbook, part: string, from: string | RegExp, to: string
   const xml = strFromU8(parts[part]);
   if (xml.replace(from, to) === xml) throw new Error(`${part} has no ${from}`);
   return zipSync({ ...parts, [part]: strToU8(xml.replace(from, to)) });
+}
+
+/** Likewise for the records of an xls file, written in hexadecimal. */
+export function editedXls(workbook, from: RegExp, to: string) {
+  const container = CFB.read(workbook, { type: "buffer" });
+  const stream = CFB.find(container, "/Workbook");
+  const records = Buffer.from(stream.content).toString("hex");
+  if (!from.test(records)) throw new Error(`The workbook has no ${from}`);
+  CFB.utils.cfb_add(container, "/Workbook", Buffer.from(records.replace(from, to), "hex"));
+  return CFB.write(container, { type: "buffer" });
 }

@@ -12,7 +12,11 @@ import { Card } from "../common/layout/Card";
 import { Heading, Text } from "../common/text/Text";
 
 const ROWS_SHOWN = 100;
+const ROWS_NAMED = 30;
 const DATE_ORDERS = ["dayFirst", "monthFirst"] as const;
+
+const listOf = (rows: number[]) =>
+  rows.slice(0, ROWS_NAMED).join(", ") + (rows.length > ROWS_NAMED ? "…" : "");
 
 function summaryOf({ tasks, skipped, errors, missingColumns }: Imported) {
   if (missingColumns.length > 0) {
@@ -38,12 +42,14 @@ type Props = {
 export function ImportPreview({ name, found, onDateOrder, children }: Props) {
   const t = useT();
   const today = useToday();
-  const { tasks, needsDateOrder, hiddenRows, totalRows } = found;
+  const { tasks, needsDateOrder, hiddenRows, totalRows, ignoredRows } = found;
   // The summary names the missing columns, which are then the only errors.
   const errors = found.missingColumns.length > 0 ? [] : found.errors;
   const leftOut = dotted(
     hiddenRows > 0 && t("taskImport.hiddenRows", { count: hiddenRows }),
     totalRows.length > 0 && t("taskImport.totalRows", { count: totalRows.length }),
+    ignoredRows.length > 0 &&
+      t("taskImport.ignoredRows", { count: ignoredRows.length, rows: listOf(ignoredRows) }),
   );
   const hasErrors = errors.length > 0;
   const lines = hasErrors

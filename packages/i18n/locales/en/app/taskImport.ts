@@ -36,6 +36,8 @@ export const taskImport = {
   hiddenRows_other: "{{count}} hidden rows left out",
   totalRows_one: "{{count}} row of totals left out",
   totalRows_other: "{{count}} rows of totals left out",
+  ignoredRows_one: "Row {{rows}} left out as not a task",
+  ignoredRows_other: "Rows {{rows}} left out as not tasks",
   ignored_one: "Ignored column: {{names}}",
   ignored_other: "Ignored columns: {{names}}",
   match: "Match columns",

@@ -11,6 +11,7 @@ export const importFault = {
   namesakes: 'Two members are called "{{cell}}". Use the e-mail address',
   markedNamesakes:
     'Two members are called "{{cell}}". Use the e-mail address or the mark from Team, as in "{{example}}"',
+  failedFormula: 'The formula here gives the error "{{cell}}"',
   noType: 'There is no task type "{{cell}}"',
   notADate: '"{{cell}}" is not a date. Write it as YYYY-MM-DD',
   twoDates: '"{{cell}}" could be {{dayFirst}} or {{monthFirst}}',

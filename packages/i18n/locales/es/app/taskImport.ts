@@ -36,6 +36,8 @@ export const taskImport = {
   hiddenRows_other: "Se omitieron {{count}} filas ocultas",
   totalRows_one: "Se omitió {{count}} fila de totales",
   totalRows_other: "Se omitieron {{count}} filas de totales",
+  ignoredRows_one: "Se omitió la fila {{rows}}, que no es una tarea",
+  ignoredRows_other: "Se omitieron las filas {{rows}}, que no son tareas",
   ignored_one: "Columna ignorada: {{names}}",
   ignored_other: "Columnas ignoradas: {{names}}",
   match: "Relacionar columnas",

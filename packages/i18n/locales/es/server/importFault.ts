@@ -10,6 +10,7 @@ export const importFault = {
   namesakes: "Dos personas se llaman “{{cell}}”. Usa el correo",
   markedNamesakes:
     "Dos personas se llaman “{{cell}}”. Usa el correo o la marca que aparece en Equipo, como en “{{example}}”",
+  failedFormula: "La fórmula de esta celda da el error “{{cell}}”",
   noType: "No existe el tipo de tarea “{{cell}}”",
   notADate: "“{{cell}}” no es una fecha. Escríbela como AAAA-MM-DD",
   twoDates: "“{{cell}}” puede ser {{dayFirst}} o {{monthFirst}}",

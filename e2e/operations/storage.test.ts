@@ -92,6 +92,9 @@ test.for(DATABASES)(
 
     await before.ok(signedOut, "POST /auth/sign-out");
     await changePassword(before, changed);
+    for (const role of ["manager", "employee"]) {
+      await before.ok(maria, `PATCH /team/${changed.userId}`, { role });
+    }
     await before.ok(moved, "PATCH /me", { email: "moved@example.com", password: PASSWORD });
     await before.ok(maria, `PATCH /team/${removed.userId}`, { active: false });
     await before.ok(deleted, "DELETE /me", { password: PASSWORD });
@@ -114,6 +117,9 @@ test.for(DATABASES)(
     );
     expect(await after.ok(maria, "GET /invites")).toEqual(invites);
     expect((await after.ok(maria, `GET /tasks/${task.id}`)).excuse).toBeTruthy();
+    const { events } = await after.ok(maria, `GET /tasks/${task.id}/history`);
+    expect(events.at(-1)).toMatchObject({ kind: "excused", actorName: null });
+    expect(await after.status(maria, `POST /team/${changed.userId}/reset-link`)).toBe(403);
 
     const restored = { backTo: START, at: toInstant(Date.now()) };
     expect(await after.ok(maria, "GET /team")).toMatchObject({ members, restored });

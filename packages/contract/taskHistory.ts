@@ -46,7 +46,11 @@ export const taskEventSchema = z
     kind: z.enum(TASK_EVENT_KINDS),
     actorName: z
       .nullable(z.string())
-      .check(z.describe("Null for a reopening that release 1.0.0 stored.")),
+      .check(
+        z.describe(
+          "Null for a reopening that release 1.0.0 stored, and where a restore repeated a removal.",
+        ),
+      ),
     note: z.nullable(z.string()).check(z.describe("The employee's note, or the manager's reason.")),
     assigneeName: z
       .optional(z.string())

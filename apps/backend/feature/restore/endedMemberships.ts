@@ -1,7 +1,7 @@
-import type { Role } from "@shiftpoints/contract";
-import { companies, users } from "@shiftpoints/infra/schema";
+import type { Role, UserId } from "@shiftpoints/contract";
+import { companies, memberships, taskEvents, users } from "@shiftpoints/infra/schema";
 import { presentAt, toInstant } from "@shiftpoints/rules";
-import { and, eq, isNull, sql } from "drizzle-orm";
+import { and, eq, inArray, isNull, sql } from "drizzle-orm";
 
 import type { Access } from "../../infra/backup/replacedAccess";
 import type { Queryable } from "../../infra/database/database";
@@ -16,12 +16,25 @@ import { saveMemberChange } from "../team/saveMemberChange";
 const hasAccount = async (tx: Queryable, { id }: Access["users"][number]) =>
   (await tx.$count(users, and(eq(users.id, id), isNull(users.deletedAt)))) > 0;
 
+/** Who removed them is not known, and a history calls an event without an actor "a manager's". */
+async function clearActors(tx: Queryable, removedIds: UserId[], now: number) {
+  await tx
+    .update(taskEvents)
+    .set({ actorId: null })
+    .where(and(inArray(taskEvents.actorId, removedIds), eq(taskEvents.at, toInstant(now))));
+}
+
 /** Removals, departures and changes of role happen again, with all that follows from them. */
 export async function keepMemberChanges(tx: Queryable, replaced: Access, now: number) {
+  const removedIds: UserId[] = [];
   for (const later of replaced.memberships) {
     const { company_id: companyId, user_id: userId, active } = later;
     const role: Role = later.role === "manager" ? "manager" : "employee";
     const [before] = await lockMembers(tx, companyId, [userId]);
+    // Also for someone who was promoted and demoted since, and so has the role that she had.
+    if (before && later.was_manager) {
+      await tx.update(memberships).set({ wasManager: true }).where(eq(memberships.id, before.id));
+    }
     if (!before?.active || (active && role === before.role)) continue;
 
     const { timeZone: zone } = await lockCompany(tx, companyId);
@@ -29,7 +42,9 @@ export async function keepMemberChanges(tx: Queryable, replaced: Access, now: nu
     await saveMemberChange(tx, before, after, presentAt(now, zone));
     const planning = { tx, clock: () => now, author: { companyId, userId, zone } };
     if (!active) await releaseWork(planning, after);
+    if (!active && !after.hasLeft) removedIds.push(userId);
   }
+  await clearActors(tx, removedIds, now);
 }
 
 export async function eraseDeletedUsers(tx: Queryable, replaced: Access, now: number) {

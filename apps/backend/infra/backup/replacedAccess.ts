@@ -20,6 +20,7 @@ const membership = z.object({
   role: z.string(),
   active: z.boolean(),
   has_left: z.boolean().default(false),
+  was_manager: z.boolean().default(false),
   revision: z.number(),
 });
 const secret = z.object({ hash: z.string() });

@@ -14,7 +14,7 @@ import { engineInThread } from "./infra/database/databaseThread";
 import { lockDataFolder } from "./infra/database/embeddedLock";
 import { type Announce, LaterReleaseError } from "./infra/database/migrations";
 import { unusablePostgres } from "./infra/database/postgresClient";
-import { checkpoint, vacuum } from "./infra/database/upkeep";
+import { checkpoint, planWithIndexes, vacuum } from "./infra/database/upkeep";
 import type { Chore } from "./infra/schedule/schedule";
 import type { Settings } from "./infra/settings";
 
@@ -29,6 +29,7 @@ async function openInFolder(dataDir: string, { clock, closers, announce }: Surro
   const { session } = database;
   await releaseAbandonedHolds(session.run);
   await database.migrate(MIGRATIONS_DIR, announce);
+  await planWithIndexes(session);
   const commands = await answerCommands(dataDir, {
     backup: answerBackup(dataDir, session),
     "reset-link": async (context) =>

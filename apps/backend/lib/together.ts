@@ -4,20 +4,37 @@ import { type SQL, sql } from "drizzle-orm";
 import { type Preparable, prepared, type Queryable, type Slot } from "../infra/database/database";
 
 /** Few, so that the server can answer some requests while the database reads for the next. */
-const MOST_TOGETHER = 4;
+const MOST_TOGETHER = 8;
+const GATHER_MS = 2;
+
+function createLoader<Item, Result>(
+  runAll: (items: readonly Item[]) => Promise<Result[]>,
+  maxBatchSize: number,
+) {
+  let underWay = 0;
+  function run(items: readonly Item[]) {
+    underWay++;
+    return runAll(items).finally(() => underWay--);
+  }
+  return new DataLoader(run, {
+    cache: false,
+    maxBatchSize,
+    batchScheduleFn: (send) => (underWay > 0 ? setTimeout(send, GATHER_MS) : setImmediate(send)),
+  });
+}
 
 /**
  * Hands the calls that are made at the same moment to `runAll`, which gives a result for each.
- * No call waits for others to come, and nothing is cached.
+ * A call waits for others to come only while earlier ones are under way. Nothing is cached.
  */
 export function together<Item, Result>(
   runAll: (db: Queryable, items: readonly Item[]) => Promise<Result[]>,
+  most = MOST_TOGETHER,
 ) {
-  const options = { cache: false, maxBatchSize: MOST_TOGETHER };
   const loaders = new WeakMap<Queryable, DataLoader<Item, Result>>();
   return (db: Queryable, item: Item): Promise<Result> => {
     const loader =
-      loaders.get(db) ?? new DataLoader<Item, Result>((items) => runAll(db, items), options);
+      loaders.get(db) ?? createLoader<Item, Result>((items) => runAll(db, items), most);
     loaders.set(db, loader);
     return loader.load(item);
   };

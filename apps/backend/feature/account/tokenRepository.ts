@@ -7,12 +7,13 @@ import {
   tokens,
 } from "@shiftpoints/infra/schema";
 import { DAY_MS, type Instant, toInstant } from "@shiftpoints/rules";
-import DataLoader from "dataloader";
 import { and, desc, eq, gt, inArray, lte, ne, sql } from "drizzle-orm";
 
 import { prepared, type Queryable, type Slot } from "../../infra/database/database";
+import { together } from "../../lib/together";
 
 const TOKEN_LIFE_MS = 30 * DAY_MS;
+const MOST_TOKENS_TOGETHER = 100;
 
 /** A token that was last used at this moment or earlier has expired. */
 export const oldestLiveUse = (now: number): Instant => toInstant(now - TOKEN_LIFE_MS);
@@ -55,17 +56,15 @@ const selectTokenOwners = prepared(
 );
 
 /**
- * Finds a live token's owner by its hash. Requests that arrive in one turn of the event loop share
+ * Finds a live token's owner by its hash. Requests that arrive at the same moment share
  * a round trip. Nothing is cached, so a sign-out or a removal holds from the next request.
  */
 export function createTokenFinder(db: Queryable, clock: () => number) {
-  async function findOwners(hashes: readonly string[]) {
+  const findOwner = together(async (_, hashes: readonly string[]) => {
     const owners = await selectTokenOwners(db, { hashes, usedAfter: oldestLiveUse(clock()) });
     return hashes.map((hash) => owners.find((owner) => owner.tokenHash === hash));
-  }
-  const options = { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate };
-  const loader = new DataLoader(findOwners, options);
-  return (hash: string) => loader.load(hash);
+  }, MOST_TOKENS_TOGETHER);
+  return (hash: string) => findOwner(db, hash);
 }
 
 export const touchToken = prepared("touchToken", (db, slot: Slot<{ hash: string; now: Instant }>) =>

@@ -1,4 +1,4 @@
-import { expect, test } from "vitest";
+import { expect, inject, test } from "vitest";
 
 import { outcome, suiteBackend } from "../../../test/suiteBackend";
 
@@ -55,3 +55,25 @@ test("one that the database refuses fails alone", async ({ onTestFinished }) => 
 
   expect(await storedPoints(people)).toEqual([15, 0, 17]);
 });
+
+// The embedded database has one connection, so there no statement ever meets a lock.
+test.skipIf(inject("pgliteTemplate"))(
+  "a locked member holds up only her own, which is saved once she is free",
+  async () => {
+    const people = await peopleWith([5], [6], [7]);
+    const [locked] = people;
+
+    const { waiting } = await api.database.transaction(async (tx) => {
+      await tx.execute(`select from memberships where user_id = '${locked.userId}' for update`);
+      const [waiting, ...free] = people.map((person) => completeAllAtOnce([person]));
+
+      expect(await Promise.all(free)).toEqual([["200"], ["200"]]);
+      expect(await storedPoints(people)).toEqual([0, 16, 17]);
+      return { waiting };
+    });
+
+    expect(await waiting).toEqual(["200"]);
+    expect(await storedPoints(people)).toEqual([15, 16, 17]);
+    expect(await api.rows("select from task_events where kind = 'completed'")).toHaveLength(3);
+  },
+);

@@ -10,9 +10,7 @@ import {
   type StreamedFile,
   XLSX,
 } from "@shiftpoints/contract";
-import type { Phrase } from "@shiftpoints/i18n";
 import { toInstant } from "@shiftpoints/rules";
-import { memoize } from "es-toolkit/function";
 import { mapValues } from "es-toolkit/object";
 import type { Context } from "hono";
 import { accepts } from "hono/accepts";
@@ -95,12 +93,10 @@ export function errorResponse(c: Context, error: ApiError, headers: HeaderValues
   const { code, phrases } = error;
   const language = acceptedLanguage(c);
   const habits = acceptedHabits(c);
-  // A large request can have one fault in thousands of fields.
-  const word = memoize((phrase: Phrase) => sayIn(language, [phrase], habits));
   const fieldPhrases = fields && mapValues(fields, asPhrase);
   const worded = {
     message: sayIn(language, phrases, habits),
-    fields: fieldPhrases && mapValues(fieldPhrases, (each) => word(each)),
+    fields: fieldPhrases && mapValues(fieldPhrases, (each) => sayIn(language, [each], habits)),
   };
   const body: ErrorBody = { error: { code, ...worded, phrases, fieldPhrases, ...details } };
   return jsonResponse(c, body, error.status, headers);

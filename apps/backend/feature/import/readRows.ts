@@ -118,7 +118,9 @@ export function readRows(
     const overnight = readYesOrNo(cells.overnight.text);
     if (overnight === null) faults.set("overnight", phrase("importFault.yesOrNo"));
 
-    for (const [column, { text, isError }] of Object.entries(cells)) {
+    for (const [column, { text, isError, mayHaveLostText }] of Object.entries(cells)) {
+      if (mayHaveLostText && column !== "points")
+        faults.set(column, phrase("importFault.lostResult"));
       if (isError)
         faults.set(column, phrase("importFault.failedFormula", { cell: shortened(text) }));
     }

@@ -37,11 +37,12 @@ function textOfDate(date: Date, format: string): string {
   return Duration.fromMillis(isAfterMidnight ? length - DAY_MS : length).toFormat("hh:mm");
 }
 
-function cellOf({ t: type, v: value, w: shown, z: format }: CellObject): Cell {
+function cellOf({ t: type, v: value, w: shown, z: format, f: formula }: CellObject): Cell {
   if (value instanceof Date) return { text: textOfDate(value, String(format)) };
   if (type === "e") return { text: shown ?? "#N/A", isError: true };
   if (typeof value === "string") return { text: value };
   if (type !== "n" || typeof value !== "number") return { text: shown ?? "" };
+  if (formula && value === 0) return { text: "0", number: 0, mayHaveLostText: true };
   // Without a format of its own, a long number would be shown cut short, as 1.23457E+11.
   const isPlainInteger = format === "General" && Number.isInteger(value);
   return { text: isPlainInteger || !shown ? String(value) : shown, number: value };

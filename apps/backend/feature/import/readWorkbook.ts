@@ -15,6 +15,7 @@ type Workbook = WorkBook & { Workbook?: { WBView?: { activeTab?: number }[] } };
 const ZIP_SIGNATURE = "504b0304";
 const XLS_SIGNATURE = "d0cf11e0";
 const signatureOf = (file: Uint8Array) => Buffer.from(file.subarray(0, 4)).toString("hex");
+const isXls = (file: Uint8Array) => signatureOf(file) === XLS_SIGNATURE;
 
 export const isWorkbook = (file: Uint8Array): boolean =>
   [ZIP_SIGNATURE, XLS_SIGNATURE].includes(signatureOf(file));
@@ -33,7 +34,7 @@ function openWorkbook(file: Uint8Array): Workbook {
       cellDates: true,
       // Hidden rows come only with the styles.
       cellStyles: true,
-      cellFormula: false,
+      cellFormula: isXls(file),
       cellHTML: false,
     });
   } catch (error) {
@@ -57,8 +58,8 @@ export function readWorkbook(file: Uint8Array, chosenSheet?: string): Table {
     throw invalidField("sheet", "importFault.noSheet");
   }
 
-  const isXls = signatureOf(file) === XLS_SIGNATURE;
-  const activeName = names[isXls ? xlsTabInView(file) : (settings?.WBView?.[0]?.activeTab ?? 0)];
+  const activeName =
+    names[isXls(file) ? xlsTabInView(file) : (settings?.WBView?.[0]?.activeTab ?? 0)];
   const inView = tableOf(sheets.find((name) => name === activeName) ?? sheets[0]);
   if (hasHeader(inView.lines)) return inView;
   const withHeader = sheets.find((name) => contents[name] && hasHeader(tableOf(name).lines));

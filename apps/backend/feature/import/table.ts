@@ -5,6 +5,8 @@ export type Cell = {
   number?: number;
   /** A workbook's formula that failed, and shows a code such as #N/A. */
   isError?: true;
+  /** An xls formula that holds 0, which LibreOffice also stores in place of any text. */
+  mayHaveLostText?: true;
 };
 
 /** A row that is neither empty nor hidden. `row` is the number that a spreadsheet shows. */

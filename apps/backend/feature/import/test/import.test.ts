@@ -5,7 +5,7 @@ import { beforeEach, expect, test } from "vitest";
 import { guardFormula, unguardFormula } from "../../../lib/formulaGuard";
 import { outcome, suiteBackend } from "../../../test/suiteBackend";
 import type { Manager, Person } from "../../../test/testBackend";
-import { sharedStringWorkbook, sheetOf, workbookOf } from "./workbooks";
+import { editedXls, sharedStringWorkbook, sheetOf, workbookOf } from "./workbooks";
 
 const api = await suiteBackend();
 
@@ -166,6 +166,20 @@ test("a formula that failed is an error, and no title", async () => {
   expect(await preview(workbookOf({ Plan: sheetOf([HEADER.split(","), row]) }))).toMatchObject({
     tasks: [],
     errors: [{ row: 2, column: "title", message: expect.stringContaining("#N/A") }],
+  });
+});
+
+test("an xls formula whose text was stored as 0 is an error, and no title", async () => {
+  const row = ROW.split(",").map((text) => (text === "Café" ? null : text));
+  const file = workbookOf(
+    { Plan: sheetOf([HEADER.split(","), row]) },
+    { writing: { bookType: "xls" } },
+  );
+  const dimensions = /00020e00.{28}/;
+  const formulaInB2 = `06001a0001000100${"00".repeat(16)}040017010041`;
+  expect(await preview(editedXls(file, dimensions, `$&${formulaInB2}`))).toMatchObject({
+    tasks: [],
+    errors: [{ row: 2, column: "title", message: expect.stringContaining("as xlsx") }],
   });
 });
 

@@ -12,6 +12,7 @@ export const importFault = {
   markedNamesakes:
     'Two members are called "{{cell}}". Use the e-mail address or the mark from Team, as in "{{example}}"',
   failedFormula: 'The formula here gives the error "{{cell}}"',
+  lostResult: "An xls file can lose this formula's result. Save the workbook as xlsx",
   noType: 'There is no task type "{{cell}}"',
   notADate: '"{{cell}}" is not a date. Write it as YYYY-MM-DD',
   twoDates: '"{{cell}}" could be {{dayFirst}} or {{monthFirst}}',

@@ -11,6 +11,7 @@ export const importFault = {
   markedNamesakes:
     "Dos personas se llaman “{{cell}}”. Usa el correo o la marca que aparece en Equipo, como en “{{example}}”",
   failedFormula: "La fórmula de esta celda da el error “{{cell}}”",
+  lostResult: "Un archivo xls puede perder el resultado de esta fórmula. Guarda el libro como xlsx",
   noType: "No existe el tipo de tarea “{{cell}}”",
   notADate: "“{{cell}}” no es una fecha. Escríbela como AAAA-MM-DD",
   twoDates: "“{{cell}}” puede ser {{dayFirst}} o {{monthFirst}}",

@@ -1,6 +1,6 @@
 import { accountHandlers } from "./feature/account/accountRoute";
 import { createGuards } from "./feature/account/guards";
-import { deleteExpiredTokens } from "./feature/account/tokenRepository";
+import { deleteExpiredResetLinks } from "./feature/account/resetLinks";
 import { batchHandlers } from "./feature/batch/batchRoute";
 import { companyHandlers } from "./feature/company/companyRoute";
 import { departureHandlers } from "./feature/departure/departureRoute";
@@ -59,7 +59,7 @@ export function createBackend(services: Services) {
     deliverPushes: () => deliverPushes(services),
     async clearExpired() {
       const now = services.clock();
-      await deleteExpiredTokens(db, now);
+      await deleteExpiredResetLinks(db, now);
       await deleteExpiredAttempts(db, now);
       await deleteStalePushes(db, now);
     },

@@ -74,3 +74,15 @@ test("a push made ahead is delivered now, and wrong passwords typed ahead lock n
   expect(delivered).toMatchObject([{ kind: "newTask" }]);
   expect(outcome(await signIn(PASSWORD))).toBe("200");
 });
+
+test("a clock that was a year ahead has ended no sign-in and no printed link", async () => {
+  const { maria, ana } = await api.team();
+  const { members } = await api.ok(maria, "POST /team/batch", {
+    people: [{ displayName: "Rosa" }],
+  });
+  const link = await api.ok(maria, `POST /team/${members[0].userId}/sign-in-link`);
+  await whileAhead(365, api.jobs.clearExpired);
+
+  expect(outcome(await api.call(ana, "GET /week"))).toBe("200");
+  expect(outcome(await api.call(null, "POST /auth/link", link))).toBe("200");
+});

@@ -1,5 +1,7 @@
 import { LIMITS, plainEmail, type UserId } from "@shiftpoints/contract";
+import { passwordResets } from "@shiftpoints/infra/schema";
 import { HOUR_MS, toInstant } from "@shiftpoints/rules";
+import { lte } from "drizzle-orm";
 
 import type { Queryable } from "../../infra/database/database";
 import { rateLimit } from "../../lib/rateLimit";
@@ -29,6 +31,14 @@ export async function issueResetToken(db: Queryable, userId: UserId | undefined,
 export async function issueResetTokenByEmail(db: Queryable, email: string, now: number) {
   const [account] = await findAccounts(db, email);
   return account ? (await issueResetToken(db, account.id, now)).token : null;
+}
+
+/**
+ * Expired sign-ins and sign-in links are not deleted so, since a clock that ran ahead would end
+ * them all for good. A user can have only a few of either.
+ */
+export async function deleteExpiredResetLinks(db: Queryable, now: number) {
+  await db.delete(passwordResets).where(lte(passwordResets.expiresAt, toInstant(now)));
 }
 
 /** Clears the counts of wrong passwords and reset mails that are kept under a user's address. */

@@ -1,13 +1,7 @@
 import { LIMITS, type UserId } from "@shiftpoints/contract";
-import {
-  companies,
-  memberships,
-  passwordResets,
-  signInLinks,
-  tokens,
-} from "@shiftpoints/infra/schema";
+import { companies, memberships, passwordResets, tokens } from "@shiftpoints/infra/schema";
 import { DAY_MS, type Instant, toInstant } from "@shiftpoints/rules";
-import { and, desc, eq, gt, inArray, lte, ne, sql } from "drizzle-orm";
+import { and, desc, eq, gt, inArray, ne, sql } from "drizzle-orm";
 
 import { prepared, type Queryable, type Slot } from "../../infra/database/database";
 import { together } from "../../lib/together";
@@ -125,10 +119,4 @@ export async function findPasswordReset(db: Queryable, hash: string, now: number
 export async function deleteTokensOf(tx: Queryable, userId: UserId, keptHash = "") {
   await deletePasswordResetsOf(tx, userId);
   await tx.delete(tokens).where(and(eq(tokens.userId, userId), ne(tokens.hash, keptHash)));
-}
-
-export async function deleteExpiredTokens(db: Queryable, now: number) {
-  await db.delete(tokens).where(lte(tokens.usedAt, oldestLiveUse(now)));
-  await db.delete(passwordResets).where(lte(passwordResets.expiresAt, toInstant(now)));
-  await db.delete(signInLinks).where(lte(signInLinks.expiresAt, toInstant(now)));
 }

@@ -10,7 +10,7 @@ import { readLinkOwner, signInByLink } from "../../data/writes/account";
 import { useSession } from "../../hooks/SessionContext";
 import { useWrite } from "../../hooks/useWrite";
 import { dayAndMonth } from "../../strings/format";
-import { showLanguage, t } from "../../strings/i18n";
+import { t } from "../../strings/i18n";
 import { HOMES } from "../common/base/routes";
 import { confirm } from "../common/sheet/ConfirmSheet";
 import { showToast } from "../common/sheet/Toast";
@@ -52,7 +52,7 @@ export function useSignInLink(token: string) {
     const found = await readLinkOwner(session, token);
     // A colleague who is signed in keeps her own language.
     const isPhoneFree = session.state.getState().status === "signedOut";
-    if (isPhoneFree) await showLanguage(pickLanguage([found.language]));
+    if (isPhoneFree) await session.language.choose(pickLanguage([found.language]));
     setOwner(found);
   }
 

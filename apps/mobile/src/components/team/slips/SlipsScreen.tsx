@@ -2,9 +2,11 @@ import Printer from "@lucide/icons/icons/printer";
 import UserCheck from "@lucide/icons/icons/user-check";
 import type { Member } from "@shiftpoints/contract";
 
+import { leadsToThisDevice } from "../../../data/http/serverAddress";
 import { awaitsSignIn } from "../../../data/writes/newMembers";
 import { checkTeam } from "../../../data/writes/team";
 import { useWorkspace } from "../../../hooks/SessionContext";
+import { useServerLink } from "../../../hooks/useConnection";
 import { useTeam } from "../../../hooks/useTeam";
 import { personName } from "../../../strings/personName";
 import { useT } from "../../../strings/useT";
@@ -24,6 +26,7 @@ function SlipList({ people }: { people: Member[] }) {
   const t = useT();
   const list = useSlipList(people);
   const lastCodeOf = useLastCode();
+  const isOnlyHere = leadsToThisDevice(useServerLink("/"));
   const footer = (
     <>
       <Banner message={list.error} />
@@ -39,6 +42,7 @@ function SlipList({ people }: { people: Member[] }) {
   return (
     <Screen title={t("slips.list.title")} footer={footer}>
       <Text tone="muted">{t("slips.list.hint")}</Text>
+      {isOnlyHere && <Banner tone="accent" message={t("people.link.onlyHere")} />}
       <View>
         {people.map((member) => (
           <View key={member.userId} className="flex-row">

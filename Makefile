@@ -81,6 +81,7 @@ check: $(INSTALLED)
 	$(BIN)/tsc -p apps/mobile
 	$(BIN)/knip
 	$(NODE_TS) scripts/checkLayers.ts
+	$(NODE_TS) scripts/checkWords.ts
 	$(BIN)/remark --frail --quiet --no-stdout *.md docs
 
 test-unit: test-tools $(INSTALLED)

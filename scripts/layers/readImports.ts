@@ -7,7 +7,7 @@ import type { Import } from "./layers";
 
 const SKIPPED_FOLDERS = ["node_modules", "test"];
 
-function sourceFiles(root: string, folder: string): string[] {
+export function sourceFiles(root: string, folder: string): string[] {
   return readdirSync(join(root, folder), { withFileTypes: true }).flatMap((entry) => {
     const path = join(folder, entry.name);
     if (!entry.isDirectory()) return /\.tsx?$/.test(path) ? path : [];

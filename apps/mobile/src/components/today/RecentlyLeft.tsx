@@ -4,11 +4,12 @@ import { differenceBy } from "es-toolkit/array";
 
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { shortDate } from "../../strings/format";
-import { t } from "../../strings/i18n";
+import { useT } from "../../strings/useT";
 import { Text } from "../common/text/Text";
 
 /** Names those who have just left, unless a card under Departures does. */
 export function RecentlyLeft({ board: { recentlyLeft = [], departures } }: { board: Board }) {
+  const t = useT();
   const { zone } = useWorkspace();
   const today = useToday();
   const withoutCard = differenceBy(recentlyLeft, departures, ({ userId }) => userId);

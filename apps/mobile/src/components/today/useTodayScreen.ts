@@ -5,6 +5,7 @@ import { useMemo, useState } from "react";
 import { useWindowDimensions } from "react-native";
 
 import { useBoard } from "../../hooks/useBoard";
+import { useWorded } from "../../strings/useT";
 import { useSettling } from "../common/flag/useSettling";
 import { shieldScreen } from "../common/gesture/TapShield";
 import { useIsWide } from "../common/layout/width";
@@ -51,7 +52,7 @@ export function useTodayScreen(date: LocalDate) {
     () => (live.data && settled?.on === live.data ? without(live.data, settled.keys) : live.data),
     [live.data, settled],
   );
-  const { rows, paneRows } = useMemo(
+  const { rows, paneRows } = useWorded(
     () => (board && !isIdle(board) ? boardRows(board, asOf, { paneColumns, expanded }) : NO_ROWS),
     [board, asOf, paneColumns, expanded],
   );

@@ -98,6 +98,7 @@ export function DateField({ value, onChange, min, max, ...field }: DateFieldProp
 }
 
 export function TimeField({ value, onChange, ...field }: TimeFieldProps) {
+  useT();
   return (
     <SystemPickerField
       {...field}

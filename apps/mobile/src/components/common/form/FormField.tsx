@@ -1,6 +1,7 @@
 import { type Control, type FieldValues, type Path, useController } from "react-hook-form";
 
 import { describeFault } from "../../../strings/serverWords";
+import { useT } from "../../../strings/useT";
 import { TextField, type TextFieldProps } from "./TextField";
 
 type Props<Typed extends FieldValues, Valid> = TextFieldProps & {
@@ -10,6 +11,7 @@ type Props<Typed extends FieldValues, Valid> = TextFieldProps & {
 
 /** A text field of a `useApiForm` form. */
 export function FormField<Typed extends FieldValues, Valid>(props: Props<Typed, Valid>) {
+  useT();
   const { control, name, ...textField } = props;
   const { field, fieldState } = useController({ control, name });
   return (

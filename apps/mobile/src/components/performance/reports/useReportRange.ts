@@ -11,6 +11,7 @@ import { useState } from "react";
 
 import { useToday } from "../../../hooks/SessionContext";
 import { describeFault } from "../../../strings/serverWords";
+import { useT } from "../../../strings/useT";
 import type { RouteProps } from "../../common/base/routes";
 
 export const RANGE_KINDS = ["week", "month", "range"] as const;
@@ -26,6 +27,7 @@ const isWhole = (kind: keyof typeof AROUND, { from, to }: DateRange) =>
 
 /** The range in the address: a week, a month, or any dates that the manager types. */
 export function useReportRange({ route, navigation }: RouteProps<"Reports">) {
+  useT();
   const today = useToday();
   const range = reportQuery.safeParse(route.params).data ?? AROUND.week(today);
   /** What the two date fields hold, which may not be a range yet. */

@@ -28,7 +28,7 @@ async function leftInEnglish(page, sameInBoth: RegExp) {
   return [...kept].filter((words) => /\p{L}{3}/u.test(words.replace(sameInBoth, "")));
 }
 
-const TYPED = /English|Español|Ana|Maria|Hotel Demo|Room|Cleaning|min|\S+@\S+/g;
+const TYPED = /English|Español|Ana|Maria|Hotel Demo|Room|General|min|\S+@\S+/g;
 
 test("Sign-in fetches one language, and changes it with what was typed kept", async () => {
   const server = await startTestServer();
@@ -40,7 +40,7 @@ test("Sign-in fetches one language, and changes it with what was typed kept", as
   await button(page, "Sign in").tap();
   await page
     .getByRole("alert")
-    .filter({ hasText: /e-mail/i })
+    .filter({ hasText: /password/i })
     .waitFor();
   expect(fetched).toEqual(["words-en"]);
 
@@ -54,7 +54,7 @@ test("Sign-in fetches one language, and changes it with what was typed kept", as
   expect(await page.getByLabel("Correo", { exact: true }).inputValue()).toBe("ana@");
   await page
     .getByRole("alert")
-    .filter({ hasText: /correo/i })
+    .filter({ hasText: /contraseña/i })
     .waitFor();
   await expect.poll(() => pageLanguage(page)).toBe("es");
 

@@ -56,7 +56,7 @@ test("a key is used if it is named, or fits a pattern with a value that the code
 
 test.each([
   "<Text>Save</Text>",
-  '<Text>{isDone ? "done" : t("day.open")}</Text>',
+  '() => <Text>{isDone ? "done" : t("day.open")}</Text>',
   "<Text>{`${count} points`}</Text>",
   '<>{count + " points"}</>',
   '<Button label="Save" />',

@@ -19,7 +19,6 @@ export const validation = {
   instant: "Enter an ISO 8601 time with an offset, such as 2027-01-06T09:30:00Z",
   body: "The body must be a JSON object",
   email: "Enter an e-mail address, such as name@example.com",
-  passwordForEmail: "Enter your password to change your e-mail address",
   language: "The language must be one of: {{languages}}",
   role: "Role must be employee or manager",
   timeZone: "Choose an IANA time zone, such as Europe/Lisbon",

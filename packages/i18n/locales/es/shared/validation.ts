@@ -18,7 +18,6 @@ export const validation = {
   instant: "Escribe una hora ISO 8601 con zona, como 2027-01-06T09:30:00Z",
   body: "El cuerpo debe ser un objeto JSON",
   email: "Escribe un correo, como nombre@example.com",
-  passwordForEmail: "Escribe tu contraseña para cambiar tu correo",
   language: "El idioma debe ser uno de estos: {{languages}}",
   role: "El rol debe ser employee o manager",
   timeZone: "Elige una zona horaria IANA, como America/Mexico_City",

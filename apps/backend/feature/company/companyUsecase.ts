@@ -185,11 +185,13 @@ export function createCompanyUsecase({
 
       return transaction(async (tx) => {
         const { timeZone: zone } = await lockCompany(tx, company.id);
-        await lockUserWithoutCompany(tx, userId);
+        const user = await lockUserWithoutCompany(tx, userId);
         if (!(await spendInvite(tx, presented))) throw codeNotValid(410);
         const isReturning = (await membershipsOf(tx, userId)).some(
           ({ companyId }) => companyId === company.id,
         );
+        // No manager of a second company could make her a sign-in link.
+        if (!isReturning && !hasCredentials(user)) throw credentialsNeeded();
         // Her routines may take their work back from any colleague.
         if (isReturning) await lockAllMembers(tx, company.id);
         const membership = await saveMembership(tx, {

@@ -11,7 +11,7 @@ import { excusedMeanwhile, refusalOf, takenAway } from "./employeeRefusals";
 export type ActionId = string | null | undefined;
 
 // Marked, since a refused completion lends its id to a flag, and has completed nothing.
-export const asFlagActions = (actionId: ActionId) => (actionId ? [`flag:${actionId}`] : []);
+const asFlagActions = (actionId: ActionId) => (actionId ? [`flag:${actionId}`] : []);
 
 const hasFlagAction = (task: LedgerTask, actionId: ActionId) =>
   asFlagActions(actionId).some((id) => task.appliedActionIds.includes(id));

@@ -163,7 +163,13 @@ describe("a sign-in link", () => {
     const rosa = await signIn();
     const link = await makeLink();
     await api.ok(rosa, "POST /me/leave");
-    await api.ok(rosa, "POST /join", await api.ok(other, "POST /invites"));
+    const invite = await api.ok(other, "POST /invites");
+    expect(await tried(rosa, "POST /join", invite)).toBe("409 credentials_needed");
+    await api.ok(rosa, "PATCH /me", {
+      email: "rosa.moves@example.com",
+      password: "a long password",
+    });
+    await api.ok(rosa, "POST /join", invite);
 
     expect(await tryLink(link)).toBe(ENDED);
     expect(await tried(other, `POST /team/${userId}/sign-in-link`)).toBe("403 link_not_allowed");

@@ -10,7 +10,7 @@ export const storedKeys = (page, part: string) =>
   page.evaluate((wanted) => Object.keys(localStorage).filter((key) => key.includes(wanted)), part);
 
 /** Waits until the app's files and the answers for the basement are on the phone. */
-async function untilReadyForBasement(page) {
+export async function untilReadyForBasement(page) {
   await expect.poll(() => page.evaluate(() => !!navigator.serviceWorker.controller)).toBe(true);
   for (const [part, count] of Object.entries({ ".week.me.": 3, ".stats": 1, ".profile": 1 })) {
     await expect.poll(async () => (await storedKeys(page, part)).length).toBe(count);

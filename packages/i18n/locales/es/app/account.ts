@@ -21,7 +21,7 @@ export const account = {
   timeZone: "Zona horaria",
   timeZoneHint: "Cada día empieza y termina según esta zona. Hora allá: {{time}}",
   chooseZone: "Elige una zona horaria",
-  searchZone: "Ciudad, país o región",
+  searchZone: "Ciudad, país o región, en inglés",
   phoneZone: "La zona horaria de este teléfono",
   utc: "Tiempo universal coordinado",
   zonesNotLoaded:

@@ -104,7 +104,7 @@ export const people = {
   },
 
   invites: {
-    title: "Invitaciones",
+    title: "Códigos vigentes",
     notDownloaded: "Los códigos de invitación aún no se han descargado.",
     none: "No hay códigos válidos",
     noneHint: "Crea uno y dáselo a quienes deban unirse.",

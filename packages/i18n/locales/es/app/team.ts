@@ -21,7 +21,7 @@ export const team = {
   },
 
   invite: {
-    create: "Nuevo código",
+    create: "Nueva invitación",
     title: "Código de invitación",
     terms_one: "Sirve para {{count}} persona. Vence: {{when}}",
     terms_other: "Sirve para {{count}} personas. Vence: {{when}}",

@@ -8,7 +8,7 @@ export const week = {
     "Aquí aparecen las tareas que te da tu gerente. Desliza hacia abajo para ver si hay nuevas.",
   emptyHintManager: "Aquí aparecen las tareas asignadas desde Equipo.",
   notDownloaded: "Esta semana aún no se ha descargado.",
-  done: "Hechas: {{completed}} de {{counted}}",
+  done: "Hechas: {{completed}}\u00a0de\u00a0{{counted}}",
   planned_one: "{{count}} planeada",
   planned_other: "{{count}} planeadas",
   withBonus: "con {{count}} de bono",

@@ -52,6 +52,9 @@ const isActiveManager = (companyId: CompanyId) =>
 export const countActiveManagers = (tx: Queryable, companyId: CompanyId): Promise<number> =>
   tx.$count(memberships, isActiveManager(companyId));
 
+export const isManager = async (db: Queryable, { companyId, userId }: MemberKey) =>
+  (await db.$count(memberships, sql`${isActiveManager(companyId)} and user_id = ${userId}`)) > 0;
+
 export const readOtherManagers = (db: Queryable, { companyId, userId }: Author) =>
   db
     .select({ id: memberships.id, userId: memberships.userId })

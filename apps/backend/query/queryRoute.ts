@@ -23,7 +23,7 @@ export function queryHandlers({
     "GET /sync": async ({ caller, query, wakeOn, habits }) => {
       wakeOn(`pushes:${caller.membershipId}`);
       const sync = await readSync(db, caller, query, clock(), habits());
-      // Time changes nothing else in it: a push says "tomorrow", and goes stale.
+      // Time changes nothing else in it: a push grows too old, or a summary's open task is missed.
       if (sync.collected?.pushes.length) wakeOn("clock");
       return sync;
     },

@@ -4,7 +4,9 @@ import type { Instant } from "@shiftpoints/rules";
 import { and, eq } from "drizzle-orm";
 
 import { onlyRow, type Queryable } from "../../infra/database/database";
-import { NO_FORMER_IDENTITY } from "../../ledger/memberRepository";
+import { isManager, NO_FORMER_IDENTITY } from "../../ledger/memberRepository";
+import { managerOnly } from "../../lib/apiError";
+import type { MemberKey } from "../../lib/caller";
 import { membershipFields } from "../account/userRepository";
 
 export const insertCompany = (tx: Queryable, company: typeof companies.$inferInsert) =>
@@ -16,6 +18,12 @@ export const readCompany = (db: Queryable, companyId: CompanyId) =>
 /** Puts changes to one company's settings, roles, types and invites in a row. */
 export const lockCompany = (tx: Queryable, companyId: CompanyId) =>
   tx.select().from(companies).where(eq(companies.id, companyId)).for("no key update").then(onlyRow);
+
+/** The change that held the lock before this one may have taken the caller's role or access. */
+export async function lockCompanyAsManager(tx: Queryable, caller: MemberKey) {
+  await lockCompany(tx, caller.companyId);
+  if (!(await isManager(tx, caller))) throw managerOnly();
+}
 
 export async function updateCompany(tx: Queryable, { id, name, timeZone, earlierZones }: Company) {
   await tx.update(companies).set({ name, timeZone, earlierZones }).where(eq(companies.id, id));

@@ -37,6 +37,7 @@ import {
   hasActiveMembership,
   insertCompany,
   lockCompany,
+  lockCompanyAsManager,
   saveMembership,
   updateCompany,
 } from "./companyRepository";
@@ -120,7 +121,7 @@ export function createCompanyUsecase({
   return {
     invite: (caller: ActiveMember, terms: InviteTerms) =>
       transaction(async (tx) => {
-        await lockCompany(tx, caller.companyId);
+        await lockCompanyAsManager(tx, caller);
         const most = LIMITS.validInvitesPerCompany;
         if ((await countValidInvites(tx, caller.companyId, clock())) >= most) {
           throw invalidField("body", phrase("refusal.tooManyInvites", { most }));

@@ -1,5 +1,5 @@
 import { type CellObject, type Range, utils, type WorkSheet } from "@e965/xlsx";
-import { DAY_MS } from "@shiftpoints/rules";
+import { DAY_MS, MINUTE_MS } from "@shiftpoints/rules";
 import { maxBy, partition, uniq } from "es-toolkit/array";
 import { sumBy } from "es-toolkit/math";
 import { Duration } from "luxon";
@@ -12,7 +12,6 @@ type Row = { index: number; cells: Map<number, Cell> };
 
 const MOST_MILLION_CHARACTERS = 16;
 const MOST_MILLION_CELLS = 2;
-const MINUTE_MS = 60_000;
 const EMPTY: Cell = { text: "" };
 
 /** A time or a duration is stored as the time since one of these days. The latest is first. */

@@ -6,13 +6,13 @@ import { presentAt, toInstant } from "@shiftpoints/rules";
 import { and, eq, inArray } from "drizzle-orm";
 
 import type { Queryable } from "../../infra/database/database";
-import { idTaken, managerOnly } from "../../lib/apiError";
+import { idTaken } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import { MINUTES_A_DAY, rateLimit } from "../../lib/rateLimit";
 import type { Services } from "../../lib/services";
 import { DEFAULT_PREFS } from "../account/defaultPrefs";
-import { lockCompany } from "../company/companyRepository";
-import { readMember, readMembers } from "./memberView";
+import { lockCompanyAsManager } from "../company/companyRepository";
+import { readMembers } from "./memberView";
 
 const withId = (person: NewMemberRequest) => ({
   ...person,
@@ -77,10 +77,7 @@ export function addMembers(
 
   return database.transaction(async (tx) => {
     const present = presentAt(clock(), caller.zone);
-    await lockCompany(tx, companyId);
-    // She may just have closed the company, which would then have members and no manager.
-    const { active, role } = await readMember(tx, caller, present);
-    if (!active || role !== "manager") throw managerOnly();
+    await lockCompanyAsManager(tx, caller);
 
     const newPeople = await notYetAdded(tx, caller, people);
     for (const _person of newPeople) await additions.spend(tx, companyId, present.now);

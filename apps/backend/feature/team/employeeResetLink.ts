@@ -4,19 +4,16 @@ import { translatorFor } from "@shiftpoints/i18n/server";
 import { memberships } from "@shiftpoints/infra/schema";
 
 import type { Queryable } from "../../infra/database/database";
-import { describeError } from "../../infra/database/describeError";
 import { isMember } from "../../ledger/memberRepository";
 import { ApiError, notFound, type Said } from "../../lib/apiError";
 import type { ActiveMember, MemberKey } from "../../lib/caller";
-import { rateLimit } from "../../lib/rateLimit";
 import type { Services } from "../../lib/services";
 import { addLinkNotice } from "../account/linkNotices";
 import { wasInAnotherCompany } from "../account/managedAccounts";
 import { issueResetToken } from "../account/resetLinks";
 import { lockUser } from "../account/userRepository";
-
-/** By manager and employee, so that making links cannot flood a mailbox. */
-export const noticeMails = rateLimit({ what: "noticeMails", most: 1, minutes: 60 });
+import { lockCompanyAsManager } from "../company/companyRepository";
+import { mailNotice, noticeMails } from "./linkNoticeMail";
 
 const notAllowed = (reason: Said) =>
   new ApiError(403, "reset_not_allowed", [reason, "refusal.askOperator"]);
@@ -37,21 +34,12 @@ async function checkMayBeReset(tx: Queryable, { companyId, userId }: MemberKey) 
   }
 }
 
-function mailNotice(
-  { mailer, logger }: Services,
-  to: string,
-  language: Language,
-  makerName: string,
-) {
+function noticeIn(language: Language, name: string) {
   const t = translatorFor(language);
-  const text = [t("mail.resetNotice.made", { name: makerName }), t("mail.resetNotice.notYou")].join(
-    "\n\n",
-  );
-  mailer
-    .send({ to, subject: t("mail.resetNotice.subject"), text })
-    .catch((error) =>
-      logger.error({ error: describeError(error) }, "A mail about a link could not be sent"),
-    );
+  return {
+    subject: t("mail.resetNotice.subject"),
+    paragraphs: [t("mail.resetNotice.made", { name }), t("mail.resetNotice.notYou")],
+  };
 }
 
 export async function makeEmployeeResetLink(
@@ -64,6 +52,7 @@ export async function makeEmployeeResetLink(
   const now = clock();
 
   const { link, email, language, makerName, isMailed } = await database.transaction(async (tx) => {
+    await lockCompanyAsManager(tx, maker);
     // Once so that no stranger's row is locked, and again under the lock.
     await checkMayBeReset(tx, member);
     const { email, language } = await lockUser(tx, userId);
@@ -77,7 +66,6 @@ export async function makeEmployeeResetLink(
       isMailed: !mailer.folder && (await noticeMails.tryOnce(tx, maker.userId + userId, now)),
     };
   });
-  // Not awaited: a slow mail server must not hold up the link.
-  if (isMailed) mailNotice(services, email, language, makerName);
+  if (isMailed) mailNotice(services, email, noticeIn(language, makerName));
   return { url: publicUrl() + PAGES.reset(link.token), ...link };
 }

@@ -4,7 +4,6 @@ import { translatorFor } from "@shiftpoints/i18n/server";
 import { memberships } from "@shiftpoints/infra/schema";
 
 import type { Queryable } from "../../infra/database/database";
-import { describeError } from "../../infra/database/describeError";
 import { isMember } from "../../ledger/memberRepository";
 import { ApiError, notFound, type Said } from "../../lib/apiError";
 import type { ActiveMember, MemberKey } from "../../lib/caller";
@@ -13,7 +12,8 @@ import { addLinkNotice } from "../account/linkNotices";
 import { canGetLink } from "../account/managedAccounts";
 import { issueSignInLink } from "../account/signInLinkRepository";
 import { lockUser } from "../account/userRepository";
-import { noticeMails } from "./employeeResetLink";
+import { lockCompanyAsManager } from "../company/companyRepository";
+import { mailNotice, noticeMails } from "./linkNoticeMail";
 
 const notAllowed = (reason: Said) => new ApiError(403, "link_not_allowed", reason);
 
@@ -29,22 +29,15 @@ async function checkMayGetLink(tx: Queryable, { companyId, userId }: MemberKey) 
   }
 }
 
-function mailNotice(
-  { mailer, logger }: Services,
-  to: string,
-  language: Language,
-  makerName: string,
-) {
+function noticeIn(language: Language, name: string) {
   const t = translatorFor(language);
-  const text = [
-    t("mail.signInNotice.made", { name: makerName, days: LIMITS.signInLinkDays }),
-    t("mail.signInNotice.notYou"),
-  ].join("\n\n");
-  mailer
-    .send({ to, subject: t("mail.signInNotice.subject"), text })
-    .catch((error) =>
-      logger.error({ error: describeError(error) }, "A mail about a link could not be sent"),
-    );
+  return {
+    subject: t("mail.signInNotice.subject"),
+    paragraphs: [
+      t("mail.signInNotice.made", { name, days: LIMITS.signInLinkDays }),
+      t("mail.signInNotice.notYou"),
+    ],
+  };
 }
 
 export async function makeEmployeeSignInLink(
@@ -57,6 +50,7 @@ export async function makeEmployeeSignInLink(
   const now = clock();
 
   const { user, link, makerName, isMailed } = await database.transaction(async (tx) => {
+    await lockCompanyAsManager(tx, maker);
     // Once so that no stranger's row is locked, and again under the lock.
     await checkMayGetLink(tx, member);
     const user = await lockUser(tx, userId);
@@ -69,7 +63,6 @@ export async function makeEmployeeSignInLink(
       isMailed: canMail && (await noticeMails.tryOnce(tx, `signIn ${maker.userId}${userId}`, now)),
     };
   });
-  // Not awaited: a slow mail server must not hold up the link.
-  if (isMailed && user.email) mailNotice(services, user.email, user.language, makerName);
+  if (isMailed && user.email) mailNotice(services, user.email, noticeIn(user.language, makerName));
   return { url: publicUrl() + PAGES.signInLink(link.token), ...link, language: user.language };
 }

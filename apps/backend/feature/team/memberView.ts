@@ -98,7 +98,7 @@ function toMember(companyId: CompanyId, row: MemberRow, week: DateRange, present
     language: active ? row.language : undefined,
     canGetLink: row.canGetLink,
     awaitsSignIn: row.awaitsSignIn,
-    lacksCredentials: row.lacksCredentials,
+    lacksCredentials: active ? row.lacksCredentials : undefined,
     lastSignInLink: row.linkMadeAt ? { madeBy: row.linkMadeBy, at: row.linkMadeAt } : undefined,
     completed,
     counted,

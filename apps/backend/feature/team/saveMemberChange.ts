@@ -7,10 +7,11 @@ import { deletePushesOf } from "../../ledger/pushQueue";
 import { ApiError } from "../../lib/apiError";
 import { deleteSignInLinkOf } from "../account/signInLinkRepository";
 import { deletePasswordResetsOf } from "../account/tokenRepository";
+import { endLinksMadeBy } from "./endLinksMadeBy";
 
 export const lastManager = () => new ApiError(409, "last_manager", "refusal.lastManager");
 
-/** Stores a change of role or access. The company, the user and the member must be locked. */
+/** Stores a change of role or access. The company, the user and the members must be locked. */
 export async function saveMemberChange(
   tx: Queryable,
   before: LockedMember,
@@ -24,6 +25,7 @@ export async function saveMemberChange(
   // A link that a manager made for an employee must not open what the account becomes.
   if (before.active && (!after.active || before.role !== after.role)) {
     await deletePasswordResetsOf(tx, before.userId);
+    if (before.role === "manager") await endLinksMadeBy(tx, before);
   }
   if (before.role !== after.role) await deleteSignInLinkOf(tx, before.userId);
   await updateMember(tx, before, after, toInstant(present.now));

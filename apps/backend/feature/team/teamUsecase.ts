@@ -3,12 +3,12 @@ import { presentAt } from "@shiftpoints/rules";
 
 import { onlyRow } from "../../infra/database/database";
 import { countActiveManagers, lockAllMembers, lockMembers } from "../../ledger/memberRepository";
-import { ApiError, invalidField, managerOnly } from "../../lib/apiError";
+import { ApiError, invalidField } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import type { Services } from "../../lib/services";
 import { handOnWork, releaseWork, returnWork } from "../../planning/releaseWork";
 import { hasCredentials, lockUser } from "../account/userRepository";
-import { hasActiveMembership, lockCompany } from "../company/companyRepository";
+import { hasActiveMembership, lockCompanyAsManager } from "../company/companyRepository";
 import { revokeAllInvites } from "../invite/inviteRepository";
 import { readMember } from "./memberView";
 import { lastManager, saveMemberChange } from "./saveMemberChange";
@@ -22,10 +22,7 @@ export function createTeamUsecase({ database: { transaction }, clock }: Services
     ): Promise<Member> =>
       transaction(async (tx) => {
         const present = presentAt(clock(), zone);
-        await lockCompany(tx, companyId);
-        // The change that held the lock before this one may have taken the caller's own role.
-        const caller = await readMember(tx, { companyId, userId: callerId }, present);
-        if (!caller.active || caller.role !== "manager") throw managerOnly();
+        await lockCompanyAsManager(tx, { companyId, userId: callerId });
         await readMember(tx, { companyId, userId }, present);
         // The user before the member, as joining does.
         const user = await lockUser(tx, userId);

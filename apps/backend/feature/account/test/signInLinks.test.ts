@@ -136,6 +136,47 @@ describe("a sign-in link", () => {
     expect(await tryLink(link)).toBe("200");
   });
 
+  describe.each([
+    ["is removed", (ben) => api.ok(maria, `PATCH /team/${ben.userId}`, { active: false })],
+    ["is demoted", (ben) => api.ok(maria, `PATCH /team/${ben.userId}`, { role: "employee" })],
+    ["leaves", (ben) => api.ok(ben, "POST /me/leave")],
+  ])("whose maker %s", (_, stopManaging) => {
+    async function secondManager() {
+      const ben = await api.hire(maria);
+      await api.ok(maria, `PATCH /team/${ben.userId}`, { role: "manager" });
+      return ben;
+    }
+
+    test("ends, as his reset links do, and other managers' links stay", async () => {
+      const ben = await secondManager();
+      const [ana, cleo] = [await api.hire(maria), await api.hire(maria)];
+      const luz = await api.ok(maria, "POST /team", { displayName: "Luz" });
+      const his = await api.ok(ben, `POST /team/${userId}/sign-in-link`);
+      const hisReset = await api.ok(ben, `POST /team/${ana.userId}/reset-link`);
+      const hers = await api.ok(maria, `POST /team/${luz.userId}/sign-in-link`);
+      const herReset = await api.ok(maria, `POST /team/${cleo.userId}/reset-link`);
+
+      await stopManaging(ben);
+
+      expect(await tryLink(his)).toBe(ENDED);
+      expect(await tried(null, "POST /auth/reset/check", hisReset)).toBe(ENDED);
+      expect((await onTeam()).lastSignInLink).toBeUndefined();
+      expect(await tryLink(hers)).toBe("200");
+      await api.ok(null, "POST /auth/reset/check", herReset);
+    });
+
+    test("is not made if that comes first, and neither is a reset link or an invite", async () => {
+      const ana = await api.hire(maria);
+      const paths = [`/team/${userId}/sign-in-link`, `/team/${ana.userId}/reset-link`, "/invites"];
+      for (const path of paths) {
+        const ben = await secondManager();
+        const slow = await overtakenBy(() => stopManaging(ben));
+
+        expect(outcome(await slow.call(ben, `POST ${path}`)), path).toBe("403 manager_only");
+      }
+    });
+  });
+
   test("brings her back to her tasks after she left", async () => {
     const task = await api.assign(maria, { userId });
     await api.ok(await signIn(), "POST /me/leave");
@@ -259,9 +300,11 @@ describe("someone without a password", () => {
   test("keeps from the company an address that she adds after she went", async () => {
     const rosa = await signIn();
     await change({ active: false });
+    const asSheWent = await onTeam();
     await api.ok(rosa, "PATCH /me", CREDENTIALS);
 
     expect((await onTeam()).email).toBeNull();
+    expect(await onTeam()).toEqual(asSheWent);
   });
 
   test("deletes her account by her sign-in alone, and nobody brings it back", async () => {

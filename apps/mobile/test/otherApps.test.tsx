@@ -105,6 +105,23 @@ test("a sign-in code gives a new installation its server, and one tap leads to W
   expect(await screen.findByText("No tasks this week.")).toBeOnTheScreen();
 });
 
+test("a code's maker who has deleted his account is named in her language", async () => {
+  const maria = await backend.createCompany();
+  const leaver = await backend.hire(maria);
+  await backend.ok(maria, `PATCH /team/${leaver.userId}`, { role: "manager" });
+  const { userId } = await backend.ok(maria, "POST /team", { displayName: "Rosa", language: "es" });
+  await backend.ok(leaver, `POST /team/${userId}/sign-in-link`);
+  await backend.ok(leaver, "DELETE /me", { password: leaver.password });
+  const { token } = await backend.ok(maria, `POST /team/${userId}/sign-in-link`);
+  latestLink = `${linkTo("link", HOME)}&token=${token}`;
+  await startApp();
+
+  await press("Entrar como Rosa");
+  await screen.findByRole("tab", { name: "Semana" });
+
+  expect(await screen.findByText(/Exintegrante creó un código/)).toBeOnTheScreen();
+});
+
 test("slips go to the system's printer, and a second try prints the same codes", async () => {
   await startApp();
   await signIn(await backend.createCompany());
@@ -122,6 +139,9 @@ test("slips go to the system's printer, and a second try prints the same codes",
   const [[first], [second]] = printAsync.mock.calls;
   expect(first.html).toContain("Escanea este código");
   expect(second).toEqual(first);
+
+  await press(/^Rosa/, "checkbox");
+  expect(screen.getByRole("button", { name: "Print slips" })).toBeDisabled();
 });
 
 test("a link for another server asks first, and takes neither token nor work there", async () => {
@@ -214,6 +234,14 @@ test("an export is downloaded to a file and shared, but never a login page or a 
   await press("Tasks CSV");
   await waitFor(() => expect(refusal).not.toBe(""));
   await screen.findByText(refusal);
+
+  createDownloadResumable.mockReturnValueOnce({
+    downloadAsync: () =>
+      Promise.reject(new Error("write failed: ENOSPC (No space left on device)")),
+  });
+  await press("Tasks CSV");
+  await screen.findByText(/^This phone has no room for the file/);
+  expect(runningSession().http.connection.getState().isOffline).toBe(false);
   expect(shareAsync).not.toHaveBeenCalled();
   expect(disk.size).toBe(0);
 

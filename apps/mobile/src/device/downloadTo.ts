@@ -3,6 +3,13 @@ import { mapKeys, mapValues } from "es-toolkit/object";
 import type { File } from "expo-file-system";
 import { createDownloadResumable, FileSystemSessionType } from "expo-file-system/legacy";
 
+import { NoRoomForFile } from "./NoRoomForFile";
+
+/** Expo gives a full disk the code of a lost connection. Only the system's own words differ. */
+function tellFullDisk(error: Error): never {
+  throw /ENOSPC|No space left/.test(error.message) ? new NoRoomForFile() : error;
+}
+
 /**
  * Has the system write an answer straight into `file`. Only a refusal is read back into memory.
  * `File.downloadFileAsync` would not do: it gives no headers, which tell our answer from a login
@@ -17,7 +24,7 @@ export const downloadTo =
       sessionType: FileSystemSessionType.FOREGROUND,
     });
     config.signal?.addEventListener?.("abort", () => download.cancelAsync());
-    const answer = await download.downloadAsync();
+    const answer = await download.downloadAsync().catch(tellFullDisk);
     if (!answer) throw new Error("The download was cancelled");
     return {
       config,

@@ -6,6 +6,7 @@ import { Text } from "../components/common/text/Text";
 import { linkNotices } from "../data/session/linkNotices";
 import { useSession } from "../hooks/SessionContext";
 import { dayAndMonth } from "../strings/format";
+import { shownName } from "../strings/serverWords";
 import { useT } from "../strings/useT";
 
 const close = () => linkNotices.setState({}, true);
@@ -20,10 +21,10 @@ export function LinkMadeSheet() {
 
   const facts = [
     ...resetLinksMade.map(({ madeBy, date }) =>
-      t("account.linkMade", { name: madeBy, date: dayAndMonth(date) }),
+      t("account.linkMade", { name: shownName(madeBy), date: dayAndMonth(date) }),
     ),
     ...signInLinksMade.map(({ madeBy, date }) =>
-      t("slips.account.codeMade", { name: madeBy, date: dayAndMonth(date) }),
+      t("slips.account.codeMade", { name: shownName(madeBy), date: dayAndMonth(date) }),
     ),
   ];
   const isAboutPassword = resetLinksMade.length > 0 && session.user.email !== null;

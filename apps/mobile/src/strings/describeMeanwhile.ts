@@ -11,7 +11,7 @@ const MOST_LINES = 3;
 function describeChange({ kind, departure, actorName, changes }: TaskEvent): string {
   const name = shownName(actorName ?? t("history.aManager"));
   if (kind === "edited" && changes?.assignee) {
-    return t("history.reassignedBy", { name, to: changes.assignee.to });
+    return t("history.reassignedBy", { name, to: shownName(changes.assignee.to) });
   }
   if (kind === "edited" && changes?.date) {
     return t("history.movedBy", { name, to: dayAndMonth(changes.date.to) });

@@ -11,6 +11,7 @@ import { useSession } from "../../hooks/SessionContext";
 import { useWrite } from "../../hooks/useWrite";
 import { dayAndMonth } from "../../strings/format";
 import { t } from "../../strings/i18n";
+import { shownName } from "../../strings/serverWords";
 import { HOMES } from "../common/base/routes";
 import { confirm } from "../common/sheet/ConfirmSheet";
 import { showToast } from "../common/sheet/Toast";
@@ -59,8 +60,10 @@ export function useSignInLink(token: string) {
   async function signIn() {
     if (!owner || !(await mayTakePhone(owner))) return;
     const made = await signInByLink(session, token);
-    if (made)
-      showToast(t("slips.account.codeMade", { name: made.madeBy, date: dayAndMonth(made.date) }));
+    if (made) {
+      const name = shownName(made.madeBy);
+      showToast(t("slips.account.codeMade", { name, date: dayAndMonth(made.date) }));
+    }
     setOutcome("signedIn");
   }
 

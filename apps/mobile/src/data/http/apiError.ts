@@ -1,6 +1,7 @@
 import type { ErrorBody, TaskRefusal } from "@shiftpoints/contract";
 import type { Outage } from "@shiftpoints/pending-actions";
 
+import { NoRoomForFile } from "../../device/NoRoomForFile";
 import { t } from "../../strings/i18n";
 
 /** Our server answered, and said no. */
@@ -60,5 +61,6 @@ export function causeOf(error: unknown): string {
   if (error instanceof ApiRefusal) return error.message;
   // Worded now, since the language may have changed since the failure.
   if (error instanceof Unreachable) return t(`errors.${error.why}`);
+  if (error instanceof NoRoomForFile) return t("errors.noRoomForFile");
   return t(error instanceof UnreadableAnswer ? "errors.needsUpdate" : "errors.unknown");
 }

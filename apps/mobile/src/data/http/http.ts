@@ -4,6 +4,7 @@ import axios, { type AxiosResponse } from "axios";
 import * as z from "zod/mini";
 import { createStore } from "zustand/vanilla";
 
+import { NoRoomForFile } from "../../device/NoRoomForFile";
 import type { Ports } from "../../device/ports";
 import { currentTag } from "../../strings/i18n";
 import { ApiRefusal, Unreachable, UnreadableAnswer, WaitDeclined } from "./apiError";
@@ -121,7 +122,8 @@ export function createHttp({ address, clock, adapter }: HttpParts) {
         responseType,
         signal,
       });
-    } catch {
+    } catch (error) {
+      if (error instanceof NoRoomForFile) throw error;
       throw new Unreachable(signal.aborted ? "timeout" : "noConnection");
     } finally {
       clearTimeout(timer);

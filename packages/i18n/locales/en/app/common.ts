@@ -47,6 +47,7 @@ export const errors = {
   noServer: "The app doesn't have your company's server address yet.",
   needsUpdate: "The app needs updating: it can't read the server's answer.",
   keychain: "The phone's secure storage couldn't be read.",
+  noRoomForFile: "This phone has no room for the file. Free some space and try again.",
   unknown: "Something went wrong on this phone.",
   needsConnection: "This needs a connection. {{cause}} Try again when you are online.",
   crashed: "This screen couldn't be shown",

@@ -28,6 +28,7 @@ export const slips = {
     showFor: "Code for {{name}}",
     print_one: "Print {{count}} slip",
     print_other: "Print {{count}} slips",
+    printNone: "Print slips",
     none: "Everyone has signed in",
     noneHint: "If someone needs a new code, open them on Team.",
   },
@@ -84,7 +85,7 @@ export const slips = {
     addHint: "With these you can sign in on any phone, without a code.",
     added: "E-mail and password added.",
     beforeJoining:
-      "A manager can bring you back to your company. Before you join another, add an e-mail and a password below: nobody there can make you a sign-in code.",
+      "A manager can bring you back to your company. For any other company, you must first add an e-mail and a password below.",
     leaveWarning:
       "Your access ends at once. The company keeps your past work. To come back, ask a manager.",
   },

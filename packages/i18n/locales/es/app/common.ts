@@ -48,6 +48,8 @@ export const errors = {
   noServer: "La app aún no tiene la dirección del servidor de tu empresa.",
   needsUpdate: "Hay que actualizar la app: no puede leer la respuesta del servidor.",
   keychain: "No se pudo leer el almacenamiento seguro del teléfono.",
+  noRoomForFile:
+    "Este teléfono no tiene espacio para el archivo. Libera espacio e inténtalo de nuevo.",
   unknown: "Algo salió mal en este teléfono.",
   needsConnection:
     "Para esto necesitas conexión. {{cause}} Inténtalo de nuevo cuando tengas internet.",

@@ -27,6 +27,7 @@ export const slips = {
     showFor: "Código para {{name}}",
     print_one: "Imprimir {{count}} papeleta",
     print_other: "Imprimir {{count}} papeletas",
+    printNone: "Imprimir papeletas",
     none: "Todo el equipo ya inició sesión",
     noneHint: "Si alguien necesita un código nuevo, toca su nombre en Equipo.",
   },
@@ -84,7 +85,7 @@ export const slips = {
     addHint: "Así podrás iniciar sesión en cualquier teléfono, sin código.",
     added: "Se agregaron el correo y la contraseña.",
     beforeJoining:
-      "Tu gerente puede reincorporarte a tu empresa. Antes de unirte a otra, agrega abajo un correo y una contraseña: allí nadie podrá crearte un código de acceso.",
+      "Tu gerente puede reincorporarte a tu empresa. Para cualquier otra empresa, primero debes agregar abajo un correo y una contraseña.",
     leaveWarning:
       "Tu acceso termina de inmediato. La empresa conserva tu trabajo anterior. Para volver, habla con tu gerente.",
   },

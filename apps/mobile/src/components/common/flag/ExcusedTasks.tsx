@@ -3,7 +3,7 @@ import type { Day, ExcusedTask, TaskId, UserId } from "@shiftpoints/contract";
 
 import type { TaskToSettle } from "../../../data/writes/settleTasks";
 import { useAtWork } from "../../../hooks/SessionContext";
-import { dotted } from "../../../strings/format";
+import { clockTime, dotted } from "../../../strings/format";
 import { useT } from "../../../strings/useT";
 import { Pressable } from "../base/Pressable";
 import { View } from "../base/View";
@@ -70,7 +70,7 @@ export function ExcusedTasks({ tasks, date, memberId, onOpen }: Props) {
     <View className="gap-1.5">
       {tasks.map(({ id, title, start, reason, byDeparture, handedOnAs }) => (
         <Card key={id} role="group" aria-label={title} className="gap-1">
-          <Headline text={dotted(start, title)} onPress={onOpen && (() => onOpen(id))} />
+          <Headline text={dotted(clockTime(start), title)} onPress={onOpen && (() => onOpen(id))} />
           {reason ? <Text selectable>{reason}</Text> : null}
           {byDeparture && <Text>{t("departed.excuse")}</Text>}
           {handedOnAs && <Text tone="muted">{t("flags.handedOn")}</Text>}

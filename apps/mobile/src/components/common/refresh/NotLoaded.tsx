@@ -2,7 +2,6 @@ import CircleAlert from "@lucide/icons/icons/circle-exclamation-point";
 import CloudOff from "@lucide/icons/icons/cloud-off";
 
 import { causeOf, isOfflineError } from "../../../data/http/apiError";
-import { t } from "../../../strings/i18n";
 import { useT } from "../../../strings/useT";
 import { View } from "../base/View";
 import { Button } from "../control/Button";
@@ -23,7 +22,7 @@ function Skeleton() {
 type Props = { error: unknown; notDownloaded?: string; onRetry: () => void };
 
 /** What stands where there is no data: a skeleton while it is fetched, then why there is none. */
-export function NotLoaded({ error, notDownloaded = t("refresh.notDownloaded"), onRetry }: Props) {
+export function NotLoaded({ error, notDownloaded, onRetry }: Props) {
   const t = useT();
   if (!error) return <Skeleton />;
   const isOffline = isOfflineError(error);
@@ -31,7 +30,7 @@ export function NotLoaded({ error, notDownloaded = t("refresh.notDownloaded"), o
     <EmptyState
       glyph={isOffline ? CloudOff : CircleAlert}
       title={t(isOffline ? "refresh.offline" : "refresh.notLoaded")}
-      hint={`${notDownloaded} ${causeOf(error)}`}
+      hint={`${notDownloaded ?? t("refresh.notDownloaded")} ${causeOf(error)}`}
     >
       <Button label={t("common.retry")} onPress={onRetry} />
     </EmptyState>

@@ -14,6 +14,7 @@ import { ownDaysOf } from "../../../data/weeks/knownWeeks";
 import { buzzSuccess } from "../../../device/haptics";
 import { useWorkspace } from "../../../hooks/SessionContext";
 import { describeEarnings, describeRefusal } from "../../../strings/describeNews";
+import { clockTime } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
 import { shownName } from "../../../strings/serverWords";
 import { useT } from "../../../strings/useT";
@@ -25,7 +26,8 @@ import { showToast } from "../sheet/Toast";
 /** What to ask before completing a task. At 02:00 it is easy to tap tonight's for last night's. */
 function completionQuestion(task: Task, shift: ShiftHours | null, present: Present) {
   const hours = hoursBeforeShift(task, shift, present);
-  const warning = shift && hours !== null && t("task.beforeShift", { start: shift.start, hours });
+  const warning =
+    shift && hours !== null && t("task.beforeShift", { start: clockTime(shift.start), hours });
   const claims = flagsOf(task).map(
     ({ handOver, userId }) =>
       handOver &&

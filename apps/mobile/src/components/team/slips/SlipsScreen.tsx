@@ -32,7 +32,9 @@ function SlipList({ people }: { people: Member[] }) {
       <Banner message={list.error} />
       <Button
         glyph={Printer}
-        label={t("slips.list.print", { count: list.count })}
+        label={
+          list.count > 0 ? t("slips.list.print", { count: list.count }) : t("slips.list.printNone")
+        }
         isBusy={list.isBusy}
         isDisabled={list.count === 0}
         onPress={list.printChosen}

@@ -2,6 +2,7 @@ import type { Member } from "@shiftpoints/contract";
 
 import { useToday, useWorkspace } from "../../../hooks/SessionContext";
 import { moment } from "../../../strings/format";
+import { shownName } from "../../../strings/serverWords";
 import { useT } from "../../../strings/useT";
 
 /** Says who made a member's newest sign-in code, and when. */
@@ -11,5 +12,8 @@ export function useLastCode() {
   const today = useToday();
   return ({ lastSignInLink: last }: Member) =>
     last &&
-    t("slips.list.lastCode", { name: last.madeBy, when: moment(Date.parse(last.at), zone, today) });
+    t("slips.list.lastCode", {
+      name: shownName(last.madeBy),
+      when: moment(Date.parse(last.at), zone, today),
+    });
 }

@@ -8,6 +8,7 @@ import {
 import { type Instant, toInstant } from "@shiftpoints/rules";
 
 import { brokenConstraint, type Queryable } from "../../infra/database/database";
+import { invalidField } from "../../lib/apiError";
 import type { SignedInUser } from "../../lib/caller";
 import { validate } from "../../lib/request";
 import { raiseAllRevisions } from "../../lib/revision";
@@ -65,6 +66,9 @@ export function createAccountChangeUsecase({
       { displayName, language, email, password }: AccountChangeRequest,
     ): Promise<Me> {
       const { userId } = caller;
+      if (password && !email && (await readCredentials(db, userId)).passwordHash === null) {
+        throw invalidField("email", "refusal.addCredentials");
+      }
       const lockProvenUser = email ? await provePassword(db, caller, password, clock()) : undefined;
       const passwordHash = email && password && (await hashIfFirstPassword(db, userId, password));
       const before = await transaction(async (tx) => {

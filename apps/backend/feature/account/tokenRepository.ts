@@ -1,7 +1,7 @@
 import { LIMITS, type UserId } from "@shiftpoints/contract";
-import { companies, memberships, passwordResets, tokens } from "@shiftpoints/infra/schema";
+import { companies, memberships, passwordResets, tokens, users } from "@shiftpoints/infra/schema";
 import { DAY_MS, type Instant, toInstant } from "@shiftpoints/rules";
-import { and, desc, eq, gt, inArray, ne, sql } from "drizzle-orm";
+import { and, desc, eq, gt, inArray, isNotNull, ne, sql } from "drizzle-orm";
 
 import { prepared, type Queryable, type Slot } from "../../infra/database/database";
 import { together } from "../../lib/together";
@@ -111,6 +111,8 @@ export async function findPasswordReset(db: Queryable, hash: string, now: number
   const [owner] = await db
     .select({ userId: passwordResets.userId })
     .from(passwordResets)
+    // One that was asked for just as a sign-in link cleared her address opens nothing.
+    .innerJoin(users, and(eq(users.id, passwordResets.userId), isNotNull(users.email)))
     .where(and(eq(passwordResets.hash, hash), gt(passwordResets.expiresAt, toInstant(now))));
   return owner;
 }

@@ -199,6 +199,21 @@ describe("a sign-in link", () => {
     }
   });
 
+  test("leaves no way in by a reset link of the address that it cleared", async () => {
+    const stranger = await signIn();
+    const password = "a long password";
+    expect(await tried(stranger, "PATCH /me", { password })).toBe("400 invalid_request");
+    await api.ok(stranger, "PATCH /me", { email: "racing.stranger@example.com", password });
+    const { url } = await api.ok(maria, `POST /team/${userId}/reset-link`);
+
+    // As if the reset link had been stored a moment after her sign-in deleted the others.
+    await api.rows(`update users set email = null, password_hash = null where id = '${userId}'`);
+
+    const reset = { token: new URL(url).searchParams.get("token"), password };
+    expect(reset.token).toBeTruthy();
+    expect(await tried(null, "POST /auth/reset/confirm", reset)).toBe("400 invalid_request");
+  });
+
   test("opens nothing once she has been in another company", async () => {
     const other = await api.createCompany();
     const rosa = await signIn();

@@ -36,6 +36,7 @@ const storedPushes = fc
       id: String(index + 1),
       kind,
       tasks: kind === "shiftChanged" ? [] : tasks,
+      language: "en",
       isSwitchedOn: true,
       week: null,
       reason: null,

@@ -1,8 +1,7 @@
+import { phraseOfFault, ROUTES } from "@shiftpoints/contract";
 import { LANGUAGES, say } from "@shiftpoints/i18n";
 import { translatorFor } from "@shiftpoints/i18n/server";
 import { expect, test } from "vitest";
-
-import { phraseOfFault, ROUTES } from "../index";
 
 const requests = Object.values(ROUTES)
   .flatMap((route) => [route.body, route.query])

@@ -41,19 +41,25 @@ test("Credit brings the bonus that she had earned before new work came", async (
   expect(await pointsOf(ana)).toBe(30);
 });
 
-test("she is told when a departure has cost her the bonus that she was shown", async () => {
-  const { world, phone, network, task, ana, pointsOf } = await startScene();
-  await phone.setOnline(false);
-  await world.assign(ana, { title: "Lobby" });
-  await world.time.sleep(MINUTE_MS);
-  await phone.complete(task);
-  await world.time.sleep(MINUTE_MS);
-  for (const active of [false, true]) {
-    await world.ok(world.maria, `PATCH /team/${ana.userId}`, { active });
-  }
-  await phone.setOnline(true);
-  await network.settle();
+test.each([
+  ["returns with her", false, "The 10-point bonus now waits."],
+  ["is deleted meanwhile", true, "You don't have the 10-point bonus that you were shown."],
+])(
+  "she is told when a departure cost her a shown bonus, and its work %s",
+  async (_, isDeleted, toast) => {
+    const { world, phone, network, task, ana, pointsOf } = await startScene();
+    await phone.setOnline(false);
+    const lobby = await world.assign(ana, { title: "Lobby" });
+    await world.time.sleep(MINUTE_MS);
+    await phone.complete(task);
+    await world.time.sleep(MINUTE_MS);
+    await world.ok(world.maria, `PATCH /team/${ana.userId}`, { active: false });
+    if (isDeleted) await world.ok(world.maria, `DELETE /tasks/${lobby.id}`);
+    await world.ok(world.maria, `PATCH /team/${ana.userId}`, { active: true });
+    await phone.setOnline(true);
+    await network.settle();
 
-  expect(await pointsOf(ana)).toBe(20);
-  expect(phone.toasts).toEqual(["You don't have the 10-point bonus that you were shown."]);
-});
+    expect(await pointsOf(ana)).toBe(20);
+    expect(phone.toasts).toEqual([toast]);
+  },
+);

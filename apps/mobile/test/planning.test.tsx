@@ -106,12 +106,13 @@ test("a sick call needs the network, and then hands the day's tasks to a colleag
   const { days } = await backend.ok(bea, "GET /week");
   expect(days[2].tasks).toMatchObject([{ id: task.id }]);
 
-  // Maria has no other shift, so without this one she is available every day.
+  // Maria has no other shift, so without this one she is available on every other day.
   await press(/^Maria, Friday 8 January/);
   await press("09:00–17:00");
   await press(/^Maria, Friday 8 January: 09:00–17:00/);
   await press("Off");
-  await screen.findByText(/Maria.*: No shifts set$/);
+  await screen.findByText(/Maria.*: Off$/);
+  await screen.findByLabelText(/^Maria, Saturday 9 January: No shifts set/);
 });
 
 test("a report and a sample go to the share sheet, and a picked file is imported", async () => {

@@ -56,7 +56,7 @@ test("JSON, a 304, an empty body and bytes in both directions reach the server a
   expect(held.data.days[2].tasks).toMatchObject([{ title: "Café 房", note: "Fertig ✓" }]);
   expect((await send({ ...week, held })).data).toBe(held.data);
 
-  const file = await fetchReportFile(send, "tasks", { from: "2027-01-06", to: "2027-01-06" });
+  const file = await fetchReportFile(send, "tasks.csv", { from: "2027-01-06", to: "2027-01-06" });
   const bytes = new TextEncoder().encode(Buffer.from(file).toString().replace("-06", "-07")).buffer;
   const found = await previewImport({ send }, { bytes });
   expect(found.tasks).toMatchObject([{ title: "Café 房", date: "2027-01-07" }]);

@@ -37,6 +37,8 @@ const oneFullStop: PostProcessorModule = {
   process: (sentence) => sentence.replace(/(\u00a0[ap]\.m\.)\./g, "$1"),
 };
 
+const MOST_SENTENCES_KEPT = 2000;
+
 export function createTranslator(
   language: Language,
   words: object,
@@ -58,11 +60,11 @@ export function createTranslator(
     i18n.t([key, `${key}_other`] as never, values as never);
   const said = new Map<string, unknown>();
 
-  /** Keeps the sentences that take no value or only a count: every row of a list asks for several. */
-  function remembering(key: never, values?: { count?: number }) {
-    const isPlain = Object.keys(values ?? {}).every((name) => name === "count");
-    if (!isPlain) return say(key, values);
-    const id = `${key} ${values?.count}`;
+  /** i18next is slow, and each row of a list asks for several sentences whenever it is drawn. */
+  function remembering(key: never, values?: object) {
+    // A server runs for months.
+    if (said.size >= MOST_SENTENCES_KEPT) said.clear();
+    const id = `${key} ${JSON.stringify(values)}`;
     if (!said.has(id)) said.set(id, say(key, values));
     return said.get(id);
   }

@@ -14,6 +14,9 @@ import { scheduleReminders } from "./scheduleReminders";
 export function keepNotified(workspace: Workspace) {
   const { account, own } = workspace;
   const plan = () => scheduleReminders(workspace);
+  // A tap's result is painted first. In the background no frame comes.
+  const planAfterPaint = () =>
+    isInForeground() ? requestAnimationFrame(() => setTimeout(plan)) : plan();
   const asked = askForPermissionOnce();
   const { cursor, receive } = createPushCollector(workspace, workspace.check);
 
@@ -33,7 +36,7 @@ export function keepNotified(workspace: Workspace) {
     own.state.subscribe((state, before) => {
       if (copyIn(state, prefsResource) !== copyIn(before, prefsResource)) plan();
     }),
-    account.actions.subscribe(plan),
+    account.actions.subscribe(planAfterPaint),
     wording.subscribe(plan),
   ];
 

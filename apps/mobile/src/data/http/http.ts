@@ -83,6 +83,8 @@ export function createHttp({ address, clock, adapter }: HttpParts) {
   const client = axios.create({
     adapter,
     validateStatus: null,
+    // We have no cookies, and looking for one holds up the page at every request.
+    withXSRFToken: false,
     // A browser that followed a proxy's redirect to its login would report a lost connection.
     fetchOptions: { redirect: "manual" },
   });

@@ -146,6 +146,7 @@ export async function checkServer({ world, record }) {
     where m.company_id = '${world.maria.company.id}'`);
   for (const { id, title, points, user_id, is_done, entries, paid } of credits) {
     assert.deepEqual([entries, paid], is_done ? [1, points] : [0, null], `Twice: ${title}`);
+    if (!is_done) continue;
     const wasTapped = record.taps.some(
       (tap) => tap.seen.id === id && tap.person.userId === user_id,
     );
@@ -155,9 +156,6 @@ export async function checkServer({ world, record }) {
         tap.person.userId === user_id &&
         record.wasCredited(tap),
     );
-    assert(
-      wasTapped || wasClaimed || !is_done,
-      `Leak: ${title} was completed by no tap of its assignee`,
-    );
+    assert(wasTapped || wasClaimed, `Leak: ${title} was completed by no tap of its assignee`);
   }
 }

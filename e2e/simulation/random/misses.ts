@@ -24,7 +24,8 @@ export function checkMisses({ world, record }, { before, after, deed }) {
       case "complete":
         return isNamed && isHers;
       case "credit":
-        return before.tasks.some(({ id, work }) => deed.ids.includes(id) && work === task.work);
+        // The credited task may have been on nobody's day, as after a pause or a removal.
+        return deed.ids.some((id) => record.workById.get(id) === task.work);
       case "removeMember":
         // It excuses what is open, and so a reopened task too.
         return isHers && isUndone(task) && !isMiss(task);

@@ -65,6 +65,37 @@ test("work done before a hand-over is before her manager, and its cards go with 
   expect(phone.shows.profile().totalPoints).toBe(await pointsOf(ana));
 });
 
+/** Her phone has heard of the credit, but cannot store the day that shows it. */
+async function creditedOnFullCache() {
+  const scene = await threeRoomsDone();
+  await scene.handOver();
+  await scene.reconnect();
+  await scene.credit();
+  const { cachePrefix } = scene.phone.workspace;
+  scene.disk.failsToWrite = (key) => key.startsWith(cachePrefix);
+  await scene.reconnect();
+  expect(scene.phone.shows.day().completed).toBe(3);
+  return scene;
+}
+
+test("credited work keeps its cards through a restart, if its day was not stored", async () => {
+  const { phone } = await creditedOnFullCache();
+  await phone.setOnline(false);
+  await phone.restart();
+
+  expect([phone.actions.length, phone.shows.day().completed]).toEqual([3, 0]);
+});
+
+test("the cards of credited work go by themselves once its day can be stored", async () => {
+  const { world, phone, disk } = await creditedOnFullCache();
+  await phone.setOnline(false);
+  disk.failsToWrite = () => false;
+  await world.time.pass(2 * MINUTE_MS);
+  await phone.restart();
+
+  expect([phone.actions.length, phone.shows.day().completed]).toEqual([0, 3]);
+});
+
 test("a tap after the hand-over is not said to be before her manager", async () => {
   const { world, phone, tasks, handOver, reconnect } = await threeRoomsDone();
   await handOver();

@@ -1,9 +1,9 @@
-import { isWaiting, type PendingAction, timeOf, wasCredited } from "@shiftpoints/pending-actions";
+import { isWaiting, type PendingAction, timeOf } from "@shiftpoints/pending-actions";
 import { dateAt, MINUTE_MS, nextDeadline, presentAt } from "@shiftpoints/rules";
 
 import type { Subscribe } from "../../device/ports";
 import type { Http } from "../http/http";
-import { ownDaysOf } from "../weeks/knownWeeks";
+import { createCreditedCardRemover } from "./creditedCards";
 import type { Workspace } from "./workspace";
 
 /** An action that is sent within this moment never reads "Waiting to send". */
@@ -14,22 +14,13 @@ const graceEndOf = (action: PendingAction) => Date.parse(timeOf(action)) + SENDI
 export const isHeldUp = (action: PendingAction, now: number): boolean =>
   isWaiting(action) && (action.tries > 0 || now >= graceEndOf(action));
 
-/** A card of refused work goes once a manager has credited that work. */
-function dropCredited({ account: { queue }, weeks }: Workspace) {
-  const refused = queue.list().filter(({ refusal }) => refusal);
-  if (refused.length === 0) return;
-  const days = ownDaysOf(weeks.getState());
-  // Its removal changes the queue, which brings the next one's turn.
-  const credited = refused.find((action) => wasCredited(action, days));
-  if (credited) queue.remove(credited.id).catch(() => undefined);
-}
-
 /**
  * Runs a workspace while the app is open: moves the time on the screens, retries the queue, and
  * refreshes at the start, at the company's midnight and whenever one of `wakers` fires.
  */
 export function keepInSync(workspace: Workspace, { connection }: Http, wakers: Subscribe[]) {
   const { account, zone, shownTime } = workspace;
+  const removeCreditedCards = createCreditedCardRemover(workspace);
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function scheduleTick() {
@@ -57,6 +48,7 @@ export function keepInSync(workspace: Workspace, { connection }: Http, wakers: S
   }
 
   function tick() {
+    removeCreditedCards();
     if (showTime()) return workspace.refresh();
     if (account.queue.list().some(isWaiting)) workspace.sendQueue();
     // The system says nothing when a server that was down is back.
@@ -71,8 +63,8 @@ export function keepInSync(workspace: Workspace, { connection }: Http, wakers: S
   const stops = [
     ...wakers.map((subscribe) => subscribe(wake)),
     account.actions.subscribe(scheduleTick),
-    account.actions.subscribe(() => dropCredited(workspace)),
-    workspace.weeks.subscribe(() => dropCredited(workspace)),
+    account.actions.subscribe(removeCreditedCards),
+    workspace.weeks.subscribe(removeCreditedCards),
     connection.subscribe((current, before) => {
       const outageEnded = current.comebacks > before.comebacks;
       if (before.isOffline && !current.isOffline) {
@@ -87,7 +79,7 @@ export function keepInSync(workspace: Workspace, { connection }: Http, wakers: S
   ];
 
   showTime();
-  dropCredited(workspace);
+  removeCreditedCards();
   workspace.restoreRecentWeeks();
   workspace.sendQueue({ urge: true });
   workspace.catchUp();

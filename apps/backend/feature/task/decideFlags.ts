@@ -10,15 +10,17 @@ import { excusedMeanwhile, refusalOf, takenAway } from "./employeeRefusals";
 
 export type ActionId = string | null | undefined;
 
-// Marked, since a refused completion lends its id to a flag, and has completed nothing.
-const asFlagActions = (actionId: ActionId) => (actionId ? [`flag:${actionId}`] : []);
+// Marked by what the tap did: a refused one lends its id to a flag or a claim, but has not landed.
+type Effect = "flag" | "claim";
 
-const hasFlagAction = (task: LedgerTask, actionId: ActionId) =>
-  asFlagActions(actionId).some((id) => task.appliedActionIds.includes(id));
+const marked = (effect: Effect, actionId: ActionId) => (actionId ? [`${effect}:${actionId}`] : []);
 
-const withFlagAction = (task: LedgerTask, actionId: ActionId): LedgerTask => ({
+const hasAction = (task: LedgerTask, effect: Effect, actionId: ActionId) =>
+  marked(effect, actionId).some((id) => task.appliedActionIds.includes(id));
+
+const withAction = (task: LedgerTask, effect: Effect, actionId: ActionId): LedgerTask => ({
   ...task,
-  appliedActionIds: task.appliedActionIds.concat(asFlagActions(actionId)),
+  appliedActionIds: task.appliedActionIds.concat(marked(effect, actionId)),
 });
 
 export const claimOf = (task: LedgerTask, userId: UserId | undefined) =>
@@ -41,24 +43,26 @@ export function decideFlag(
   const task = tasks.get(taskId);
   if (task?.assigneeId !== userId || task.unassigned) throw takenAway();
   if (task.excuse) throw excusedMeanwhile();
-  if (hasFlagAction(task, actionId)) return [];
+  if (hasAction(task, "flag", actionId)) return [];
 
   const claimedAt = flaggedAt ? Date.parse(flaggedAt) : present.now;
   const refusal = flagRefusal(task, { reason, flaggedAt: claimedAt, seen });
   if (refusal) throw refusalOf(refusal, task, present);
+  // The task is hers again, and the managers have had this tap as a claim.
+  if (hasAction(task, "claim", actionId)) return [];
   if (!actionId && task.flag?.reason === reason && task.flag.note === note) return [];
 
   const canBeTrue = claimedAt >= Date.parse(task.givenAt) && claimedAt <= present.now;
   const flag = { reason, note, at: toInstant(canBeTrue ? claimedAt : present.now), completedAt };
   const details = { reason, completedAt, flaggedAt: flag.at };
   const event = { kind: "flagged", note, details } as const;
-  return [{ taskId, task: { ...withFlagAction(task, actionId), flag }, event }];
+  return [{ taskId, task: { ...withAction(task, "flag", actionId), flag }, event }];
 }
 
 /** The assignee takes her flag back. A tap that is sent again leaves a later flag alone. */
 export function decideFlagWithdrawal(task: LedgerTask, actionId: ActionId): TaskChange[] {
-  if (!task.flag || hasFlagAction(task, actionId)) return [];
-  const unflagged = { ...withFlagAction(task, actionId), flag: null };
+  if (!task.flag || hasAction(task, "flag", actionId)) return [];
+  const unflagged = { ...withAction(task, "flag", actionId), flag: null };
   return [{ taskId: task.id, task: unflagged, event: { kind: "flag_withdrawn" } }];
 }
 
@@ -85,14 +89,14 @@ export function decideClaim(task: LedgerTask, claim: Claim, actionId: ActionId):
     (task.completedAt !== null && task.assigneeId === userId);
   const earlier = claimOf(task, userId);
   const isRepeated = actionId
-    ? hasFlagAction(task, actionId)
+    ? hasAction(task, "claim", actionId) || hasAction(task, "flag", actionId)
     : earlier?.note === note && earlier.completedAt === completedAt;
   if (wasCounted || isRepeated) return [];
 
   const claims = [...(claimsWithout(task, userId) ?? []), claim];
   const details = { reason: "did_it", completedAt, flaggedAt: claim.at } as const;
   const event = { kind: "flagged", note, details } as const;
-  return [{ taskId: task.id, task: { ...withFlagAction(task, actionId), claims }, event }];
+  return [{ taskId: task.id, task: { ...withAction(task, "claim", actionId), claims }, event }];
 }
 
 /** She says that her tick was a mistake, so no manager is to credit it. */
@@ -101,7 +105,7 @@ export function decideDisowning(
   userId: UserId,
   actionId: ActionId,
 ): TaskChange[] {
-  if (!claimOf(task, userId) || hasFlagAction(task, actionId)) return [];
-  const disowned = { ...withFlagAction(task, actionId), claims: claimsWithout(task, userId) };
+  if (!claimOf(task, userId) || hasAction(task, "flag", actionId)) return [];
+  const disowned = { ...withAction(task, "flag", actionId), claims: claimsWithout(task, userId) };
   return [{ taskId: task.id, task: disowned, event: { kind: "flag_withdrawn" } }];
 }

@@ -37,6 +37,10 @@ export function createHandOverCheck({ world, record }) {
     tap.hasArrived = true;
     if (answer.status === 200 || record.mayMistakeTime || record.wasUndone(tap)) return;
     if (!wasHersAndDue(tap, body.completedAt) || !wasHandedOver(tap, before)) return;
+    // A task has one flag in her name, so her later tap on it takes the place of her earlier one.
+    claims = claims.filter(
+      ({ id, assigneeId }) => id !== tap.seen.id || assigneeId !== tap.person.userId,
+    );
     claims.push({ ...tap.onServer, note: tap.note, completedAt: body.completedAt });
     record.counts.handOvers++;
   }

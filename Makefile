@@ -65,7 +65,12 @@ phone: build
 
 # Two halves run side by side. ONLY narrows a part to some files: make test-e2e ONLY=refresh
 test: test-tools $(INSTALLED)
-	@$(MAKE) -j2 test-e2e test-without-browser
+	@$(MAKE) -j2 test-with-browser test-without-browser
+
+# Neither half has prerequisites, or make may not start it until the other has ended.
+.PHONY: test-with-browser
+test-with-browser:
+	@$(MAKE) test-e2e
 
 test-without-browser:
 	@$(MAKE) check

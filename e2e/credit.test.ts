@@ -28,6 +28,12 @@ test("Ana does three rooms offline and goes home sick, and one tap credits all t
   const rooms = (await shift.dayOf(ana)).tasks.slice(0, 3);
   await page.reload();
   await text(page, "Room 101").waitFor();
+  // A week is shown before it is stored, and each completion below begins with a reload.
+  const isStored = (id) =>
+    Object.keys(localStorage).some(
+      (key) => key.includes(".week.") && localStorage[key].includes(id),
+    );
+  await expect.poll(() => page.evaluate(isStored, rooms[0].id)).toBe(true);
 
   await shift.goOffline();
   for (const room of rooms) await completeTask(page, room, NOTE);

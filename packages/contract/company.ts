@@ -17,6 +17,9 @@ export const companySchema = z
     earlierZones: z
       ._default(z.array(z.object({ timeZone: z.string(), until: instant })), [])
       .check(z.describe("The zones that it had before, oldest first.")),
+    keepPhotosDays: z
+      .nullish(count)
+      .check(z.describe("How long the photos of tasks and problems are kept. Null is for good.")),
     createdAt: instant,
   })
   .register(z.globalRegistry, { id: "Company" });

@@ -36,9 +36,12 @@ export function wholeNumber(field: FieldName, { min, max }: Bounds) {
   return z.int({ error }).check(z.minimum(min, error), z.maximum(max, error));
 }
 
+export const hasNoRepeats = (values: unknown[]) => new Set(values).size === values.length;
+
 export const id = (error: string) => z.guid({ error }).check(z.toLowerCase());
 
 export const sentTaskId = id(fault("validation.uuid")).brand<"TaskId", "inout">();
+export const sentProblemId = id(fault("validation.uuid")).brand<"ProblemId", "inout">();
 export const sentUserId = id(fault("validation.member")).brand<"UserId", "inout">();
 
 export const localDate = z.iso

@@ -22,9 +22,13 @@ export type TaskTypeId = z.infer<typeof taskTypeIdSchema>;
 export const routineIdSchema = z.string().brand<"RoutineId">();
 export type RoutineId = z.infer<typeof routineIdSchema>;
 
+export const problemIdSchema = z.string().brand<"ProblemId">();
+export type ProblemId = z.infer<typeof problemIdSchema>;
+
+type KindInAddress = "UserId" | "TaskId" | "TaskTypeId" | "RoutineId" | "ProblemId";
+
 /**
  * An id in a path or query. The app must give one of the right kind. The server takes any text,
  * so that a malformed id is "not found" like any other unknown one.
  */
-export const idInAddress = <Kind extends "UserId" | "TaskId" | "TaskTypeId" | "RoutineId">() =>
-  z.string().brand<Kind, "in">();
+export const idInAddress = <Kind extends KindInAddress>() => z.string().brand<Kind, "in">();

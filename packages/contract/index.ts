@@ -12,6 +12,8 @@ export {
   type CompanyId,
   companyIdSchema,
   type MembershipId,
+  type ProblemId,
+  problemIdSchema,
   type RoutineId,
   routineIdSchema,
   type TaskId,
@@ -25,7 +27,9 @@ export * from "./language";
 export * from "./limits";
 export * from "./notification";
 export * from "./plainEmail";
+export * from "./problem";
 export * from "./profile";
+export * from "./proof";
 export * from "./report";
 export * from "./rota";
 export * from "./routes";

@@ -10,6 +10,15 @@ export const LIMITS = {
   /** A whole week of 500 members, and some more. */
   rotaDaysPerRequest: 4000,
   photoSide: 512,
+  /** A task's or a problem's photo, as it is stored: its longer side, and its size. */
+  taskPhotoSide: 1600,
+  taskPhotoBytes: 500_000,
+  photosPerProblem: 5,
+  stepsPerTask: 30,
+  stepId: { min: 1, max: 64 },
+  stepLabel: { min: 1, max: 120 },
+  stepUnit: { min: 0, max: 16 },
+  reading: { min: -1_000_000_000, max: 1_000_000_000 },
   email: { min: 1, max: 254 },
   password: { min: 8, max: 256 },
   displayName: { min: 1, max: 60 },

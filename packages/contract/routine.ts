@@ -5,6 +5,7 @@ import { fault } from "./fault";
 import {
   body,
   count,
+  hasNoRepeats,
   id,
   instant,
   localDate,
@@ -17,9 +18,8 @@ import {
 } from "./fields";
 import { routineIdSchema, taskTypeIdSchema, userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
-import { assignTaskRequest } from "./task";
-
-const hasNoRepeats = (values: unknown[]) => new Set(values).size === values.length;
+import { askedProofFields } from "./proof";
+import { assignTaskRequest, taskSchema } from "./task";
 
 // One object and not a union, so that an error names the field that is wrong.
 const repeatRequest = z.pipe(
@@ -59,6 +59,7 @@ export const routineItemRequest = z.object(
     start,
     durationMin,
     points,
+    ...askedProofFields,
   },
   fault("validation.item"),
 );
@@ -184,6 +185,7 @@ const routineItemSchema = z.object({
   start: localTime,
   durationMin: count,
   points: count,
+  ...z.pick(taskSchema, { steps: true, notBefore: true, needsCheck: true }).shape,
 });
 export type RoutineItem = z.infer<typeof routineItemSchema>;
 

@@ -10,6 +10,7 @@ import {
   localDate,
   localTime,
   sentInstant,
+  sentProblemId,
   sentTaskId,
   sentUserId,
   text,
@@ -18,12 +19,22 @@ import {
 } from "./fields";
 import {
   companyIdSchema,
+  problemIdSchema,
   routineIdSchema,
   taskIdSchema,
   taskTypeIdSchema,
   userIdSchema,
 } from "./ids";
 import { LIMITS } from "./limits";
+import {
+  askedProofFields,
+  checkSchema,
+  proofFields,
+  seenSteps,
+  sentResults,
+  stepResultSchema,
+  stepSchema,
+} from "./proof";
 import { syncQuery } from "./sync";
 
 /** What "Can't do it" offers. */
@@ -48,6 +59,7 @@ export const flagSchema = z.object({
     .check(
       z.describe("On work done before the task left its person: her name, and its date then."),
     ),
+  ...proofFields,
 });
 export type Flag = z.infer<typeof flagSchema>;
 
@@ -139,6 +151,28 @@ export const taskSchema = z
         }),
       )
       .check(z.describe("Absent unless undone work has left its day.")),
+    steps: z
+      .optional(z.array(stepSchema))
+      .check(
+        z.describe(
+          "This and the next four are left out of a task that asks for nothing but the tap.",
+        ),
+      ),
+    notBefore: z
+      .optional(z.boolean())
+      .check(z.describe("It cannot be completed before its start.")),
+    needsCheck: z
+      .optional(z.boolean())
+      .check(z.describe("Once completed, it waits for a manager's Pass or Send back.")),
+    results: z
+      .optional(z.array(stepResultSchema))
+      .check(z.describe("Empty until it is completed, and if it was credited without answers.")),
+    check: z
+      .nullish(checkSchema)
+      .check(z.describe("The Pass of its completion, or the Send back that reopened it.")),
+    problemId: z
+      .optional(problemIdSchema)
+      .check(z.describe("Only on a task that was made from a problem.")),
     completedAt: z.nullable(instant),
     receivedAt: z.nullable(instant).check(z.describe("When the completion reached the server.")),
     updatedAt: instant,
@@ -156,6 +190,7 @@ const taskFields = body({
   overnight: z.optional(trueOrFalse("overnight")),
   durationMin: wholeNumber("duration", LIMITS.durationMin),
   points: wholeNumber("points", LIMITS.points),
+  ...askedProofFields,
 });
 
 /** What a manager can edit in a task that stays with its person on its date. */
@@ -167,6 +202,9 @@ export const DETAIL_FIELDS = [
   "overnight",
   "durationMin",
   "points",
+  "steps",
+  "notBefore",
+  "needsCheck",
 ] as const;
 export type DetailField = (typeof DETAIL_FIELDS)[number];
 
@@ -175,6 +213,7 @@ export type EditableField = (typeof EDITABLE_FIELDS)[number];
 
 export const assignTaskRequest = z.extend(taskFields, {
   id: z.optional(sentTaskId),
+  problemId: z.nullish(sentProblemId).check(z.describe("Completing the task closes this problem.")),
 });
 export type AssignTaskRequest = z.infer<typeof assignTaskRequest>;
 
@@ -200,6 +239,13 @@ export const noteField = z.pipe(
   z.transform((note) => note || null),
 );
 
+export const checkRequest = body({
+  passed: trueOrFalse("passed"),
+  note: noteField,
+  ...seenByManager.shape,
+});
+export type CheckRequest = z.infer<typeof checkRequest>;
+
 /** What the employee's screen showed. A completion is refused if one of these has changed. */
 export const seenByEmployee = z.partial(
   z.object(
@@ -207,6 +253,7 @@ export const seenByEmployee = z.partial(
       date: localDate,
       title: z.string(fault("validation.seenTitle")),
       description: z.string(fault("validation.seenDescription")),
+      steps: seenSteps,
     },
     fault("validation.seenTask"),
   ),
@@ -215,6 +262,7 @@ export const seenByEmployee = z.partial(
 export const completeRequest = body({
   seen: z.nullish(seenByEmployee),
   note: noteField,
+  results: z.nullish(sentResults),
   completedAt: z.nullish(sentInstant),
   actionId: z.nullish(text("actionId", LIMITS.opaqueId)),
   sync: z.nullish(syncQuery).check(z.describe("Asks for `sync` and `profile` in the answer.")),

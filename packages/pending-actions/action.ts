@@ -41,7 +41,9 @@ const refusalSchema = z.discriminatedUnion("kind", [
    * `outdone`: the task was completed before, with another note.
    * `removed`: she was no member. It alone is not final, and is lifted if she returns.
    */
-  z.extend(everyRefusal, { kind: z.enum(["notDue", "missed", "outdone", "tooLate", "removed"]) }),
+  z.extend(everyRefusal, {
+    kind: z.enum(["notDue", "missed", "outdone", "tooLate", "removed", "proofMissing"]),
+  }),
   /** Any other reason. The server's words serve where the app has none for `phrases`. */
   z.extend(everyRefusal, {
     kind: z.literal("other"),

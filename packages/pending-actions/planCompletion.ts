@@ -13,6 +13,7 @@ const REFUSALS: Record<Exclude<CompletionVerdict["outcome"], "completed">, Refus
   reopened: { kind: "changed", how: "reopened" },
   task_not_due: { kind: "notDue" },
   task_missed: { kind: "missed" },
+  proof_missing: { kind: "proofMissing" },
   too_late: { kind: "tooLate" },
 };
 

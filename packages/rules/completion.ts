@@ -1,23 +1,27 @@
 import { dateAt, daysBetween, type Instant, toInstant } from "./calendar";
 import { isPastDeadline } from "./deadline";
-import type { TaskFacts } from "./task";
+import { areSameSteps, missingProof, type Step, type StepResult } from "./proof";
+import { isBeforeItsStart, type StartFacts, type TaskFacts } from "./task";
 
 /** How many days after it was due a completion made in time may still arrive. */
 export const LATE_ARRIVAL_DAYS = 14;
 
 /** The fields that make a task the job that it is. Its points, start, duration and type do not. */
-const JOB_FIELDS = ["date", "title", "description"] as const;
+const JOB_FIELDS = ["date", "title", "description", "steps"] as const;
 export type JobField = (typeof JOB_FIELDS)[number];
-type Job = Record<JobField, string>;
+type Job = { date: string; title: string; description: string; steps?: Step[] | null };
+
+const differsIn = (field: JobField, task: Job, seen: Partial<Job>) =>
+  field === "steps" ? !areSameSteps(seen.steps, task.steps) : seen[field] !== task[field];
 
 /** The fields that are no longer as the employee saw them. One that was not sent is not checked. */
 export const changedSinceSeen = (task: Job, seen: Partial<Job> | null | undefined): JobField[] =>
-  JOB_FIELDS.filter((field) => seen?.[field] !== undefined && seen[field] !== task[field]);
+  JOB_FIELDS.filter((field) => seen?.[field] !== undefined && differsIn(field, task, seen));
 
 /** A time in which the assignee could complete a task, up to the deadline that it then had. */
 export type Chance = { from: Instant; until: Instant };
 
-type JudgedTask = TaskFacts & Job & { earlierChances?: readonly Chance[] };
+type JudgedTask = TaskFacts & Job & StartFacts & { earlierChances?: readonly Chance[] };
 
 export type CompletionClaim = {
   /** When the employee says that the work was finished, in epoch milliseconds. */
@@ -26,10 +30,12 @@ export type CompletionClaim = {
   wasApplied: boolean;
   /** What the employee's screen showed. */
   seen?: Partial<Job> | null;
+  results?: StepResult[];
+  note?: string | null;
 };
 
 export type CompletionRefusal =
-  "reopened" | "rewritten" | "task_not_due" | "task_missed" | "too_late";
+  "reopened" | "rewritten" | "task_not_due" | "task_missed" | "proof_missing" | "too_late";
 
 export type CompletionVerdict =
   | { outcome: "completed"; completedAt: Instant }
@@ -38,7 +44,7 @@ export type CompletionVerdict =
 /** Decides a completion of one of the caller's own tasks. The order of the steps matters. */
 export function judgeCompletion(
   task: JudgedTask,
-  { claimedAt, wasApplied, seen }: CompletionClaim,
+  { claimedAt, wasApplied, seen, results = [], note = null }: CompletionClaim,
   now: number,
   zone: string,
 ): CompletionVerdict {
@@ -65,11 +71,13 @@ export function judgeCompletion(
 
   const canBeTrue = wasInTimeThen || (isOnItsDateOrLater && claimedAt >= Date.parse(task.givenAt));
   const completedAt = canBeTrue ? claimedAt : now;
+  if (isBeforeItsStart(task, completedAt, zone)) return { outcome: "task_not_due" };
 
   // The deadline may since have moved before it, as by a change of the company's time zone.
   const isInTime = wasInTimeThen || !isPastDeadline(task, { now: completedAt, zone });
   if (!isInTime) return { outcome: "task_missed" };
   if (daysBetween(task.dueThrough, today) > LATE_ARRIVAL_DAYS) return { outcome: "too_late" };
+  if (missingProof({ steps: task.steps ?? [], results }, note)) return { outcome: "proof_missing" };
 
   return { outcome: "completed", completedAt: toInstant(completedAt) };
 }

@@ -11,6 +11,7 @@ export * from "./level";
 export * from "./movingAverage";
 export * from "./onTrack";
 export * from "./period";
+export * from "./proof";
 export * from "./rate";
 export * from "./reminders";
 export * from "./rota";

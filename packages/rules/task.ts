@@ -3,6 +3,7 @@ import {
   compareText,
   DAY_MINUTES,
   type Instant,
+  instantAt,
   type LocalDate,
   type LocalTime,
   minutesOf,
@@ -77,6 +78,12 @@ export const startsNextMorning = ({ start, overnight }: Start): boolean =>
 /** The calendar date of a task's start, which in a night's morning is not the task's own. */
 export const startDateOf = (task: Start & { date: LocalDate }): LocalDate =>
   startsNextMorning(task) ? addDays(task.date, 1) : task.date;
+
+export type StartFacts = Start & { date: LocalDate; notBefore?: boolean };
+
+/** Whether a task that must wait for its start would be completed too early at this moment. */
+export const isBeforeItsStart = (task: StartFacts, at: number, zone: string): boolean =>
+  task.notBefore === true && at < instantAt(startDateOf(task), task.start, zone);
 
 type Scheduled = Start & { id: string; title: string; givenAt: Instant };
 

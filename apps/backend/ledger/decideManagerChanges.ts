@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from "node:util";
+
 import {
   type AssignTaskRequest,
   EDITABLE_FIELDS,
@@ -18,6 +20,7 @@ import {
 } from "@shiftpoints/rules";
 
 import { ApiError, idTaken, invalidField } from "../lib/apiError";
+import { askedProof } from "./askedProof";
 import type { Ledger, LedgerTask, TaskChange } from "./ledger";
 import {
   assigneeFields,
@@ -38,7 +41,7 @@ import {
 import type { Catalog } from "./taskRepository";
 import type { StoredTask } from "./taskView";
 
-const NOT_DONE = { note: null, completedAt: null, receivedAt: null };
+const NOT_DONE = { note: null, results: null, check: null, completedAt: null, receivedAt: null };
 
 type Assignment = AssignTaskRequest & { id: TaskId };
 
@@ -74,6 +77,9 @@ export function newTask(ledger: Ledger, catalog: Catalog, request: Assignment): 
     heldUntil: null,
     unassigned: null,
     appliedActionIds: [],
+    problemId: request.problemId ?? null,
+    checkerName: null,
+    ...askedProof(request),
     ...NOT_DONE,
     ...memberFields(ledger, catalog, assigneeId),
     ...typeFields(catalog, request.typeId),
@@ -109,7 +115,7 @@ function withPresentChance(task: LedgerTask, { zone }: Present): HeldChance[] {
 }
 
 export function editsBetween(before: LedgerTask, after: LedgerTask): StoredEdits {
-  const edited = EDITABLE_FIELDS.filter((field) => before[field] !== after[field]);
+  const edited = EDITABLE_FIELDS.filter((field) => !isDeepStrictEqual(before[field], after[field]));
   return Object.fromEntries(
     edited.map((field) => [field, { from: before[field], to: after[field] }]),
   );
@@ -153,7 +159,8 @@ export function decideEdit(
   const { present } = ledger;
   const before = existingTask(ledger, taskId);
   const description = fields.description === undefined ? before.description : fields.description;
-  const task = { ...before, ...fields, description: description ?? "" };
+  const edited = { ...before, ...fields, description: description ?? "" };
+  const task = { ...edited, ...askedProof(edited) };
   if (before.unassigned) {
     checkNotWithdrawn(before);
     if (!fields.assigneeId) throw nobodyHasIt();
@@ -165,7 +172,7 @@ export function decideEdit(
   if (!isReassigned && task.date === before.date) checkNotExcused(before);
 
   // An edit whose answer was lost is sent again, and finds the task as it wants it.
-  const isAsWanted = EDITABLE_FIELDS.every((field) => task[field] === before[field]);
+  const isAsWanted = Object.keys(editsBetween(before, task)).length === 0;
   // Reassigning a miss moves it too, which is not the move that was asked for.
   const isOthersMove =
     fields.date && !fields.assigneeId && wasReassignedAfter(before, seenUpdatedAt);

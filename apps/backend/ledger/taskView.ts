@@ -16,6 +16,7 @@ import { type SQL, sql } from "drizzle-orm";
 
 import { claimantNames, type Reader, type StoredFlags, toFlags } from "./flagView";
 import { type TaskColumns, taskPacking } from "./packedTasks";
+import { STORED_PROOF, type StoredProof, toProof } from "./proofView";
 
 /** A task with the names that it is shown with, and without what depends on the time of reading. */
 export type StoredTask = Omit<
@@ -32,8 +33,10 @@ export type StoredTask = Omit<
   | "excuse"
   | "handedOnAs"
   | "bonusTerms"
+  | keyof StoredProof
 > &
-  StoredFlags & {
+  StoredFlags &
+  StoredProof & {
     unassigned: Unassigned | null;
     keptDeadline: Instant | null;
     chances: HeldChance[] | null;
@@ -79,6 +82,7 @@ export const STORED_TASK: TaskColumns<StoredTask> = {
   completedAt: { instant: sql`t.completed_at` },
   receivedAt: { instant: sql`t.received_at` },
   updatedAt: { instant: sql`t.updated_at` },
+  ...STORED_PROOF,
 };
 
 export const storedTaskPacking = taskPacking<StoredTask>(STORED_TASK);
@@ -117,7 +121,7 @@ export const statusOf = (task: StoredTask, present: Present) =>
 /** Every field is named: after a spread, V8 would add the rest one by one. */
 export function toTask(stored: StoredTask, present: Present, reader?: Reader): Task {
   const { flag, moreFlags } = toFlags(stored, reader);
-  return {
+  const task: Task = {
     id: stored.id,
     companyId: stored.companyId,
     assigneeId: stored.assigneeId,
@@ -153,6 +157,7 @@ export function toTask(stored: StoredTask, present: Present, reader?: Reader): T
     receivedAt: stored.receivedAt,
     updatedAt: stored.updatedAt,
   };
+  return Object.assign(task, toProof(stored));
 }
 
 /** Leaves out the excused ones, which no answer has among its tasks. */

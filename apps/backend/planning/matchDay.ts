@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from "node:util";
+
 import { DETAIL_FIELDS, type RoutineId } from "@shiftpoints/contract";
 import type { routineExceptions } from "@shiftpoints/infra/schema";
 import {
@@ -43,7 +45,8 @@ const isProtected = (task: StoredTask, present: Present) =>
   Boolean(task.completedAt || task.flag || task.excuse) || isItsDayOver(task, present);
 
 function isAsWanted({ task, fields, assigneeId, listOwnerId, waits }: Wanted) {
-  if (!task || DETAIL_FIELDS.some((field) => task[field] !== fields[field])) return false;
+  if (!task) return false;
+  if (DETAIL_FIELDS.some((field) => !isDeepStrictEqual(task[field], fields[field]))) return false;
   if (listOwnerOf(task) !== (listOwnerId ?? assigneeId)) return false;
   return task.assigneeId === assigneeId && task.unassigned === waits;
 }

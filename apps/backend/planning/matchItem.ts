@@ -3,6 +3,7 @@ import type { RoutineCover, RoutineTerms, Unassigned } from "@shiftpoints/infra/
 import type { LocalDate, Present } from "@shiftpoints/rules";
 import { sortBy } from "es-toolkit/array";
 
+import { askedProof } from "../ledger/askedProof";
 import { listOwnerOf } from "../ledger/ledgerRows";
 import type { StoredTask } from "../ledger/taskView";
 import { hasGoneHome, type Staff, seatsOf } from "./staff";
@@ -70,7 +71,7 @@ const nearestTo = (userId: UserId | null, tasks: StoredTask[]) =>
 export function matchItem(day: Day, item: RoutineItem, copies: Copies, present: Present): Wanted[] {
   const { open, closedFor, isSkipped } = copies;
   const { id: routineItemId, ...itemFields } = item;
-  const fields = { ...itemFields, overnight: day.terms.overnight };
+  const fields = { ...itemFields, ...askedProof(item), overnight: day.terms.overnight };
 
   const seats = seatsOf(day, item, day.staff).map((seat) => {
     const tasks = open.filter((task) => isOfList(seat.ownerId, listOwnerOf(task)));

@@ -1,6 +1,11 @@
 import { isDeepStrictEqual } from "node:util";
 
-import type { RoutineItemChange, UserId } from "@shiftpoints/contract";
+import type {
+  RoutineItem,
+  RoutineItemChange,
+  RoutineItemRequest,
+  UserId,
+} from "@shiftpoints/contract";
 import type {
   RoutineCover,
   RoutineTerms,
@@ -15,6 +20,9 @@ import {
   type Present,
   toInstant,
 } from "@shiftpoints/rules";
+import { omit } from "es-toolkit/object";
+
+import { askedProof } from "../ledger/askedProof";
 
 export type StoredRoutine = typeof routines.$inferSelect;
 type Versions = StoredRoutine["versions"];
@@ -68,15 +76,24 @@ export function owedAfterChange(
   return { savedAt: held.savedAt, itemsAddedAt: Object.fromEntries(added) };
 }
 
+/** What an item does not ask for is left out, as release 1.1.0 stored it, so that equal items compare equal. */
+export function storedItem(request: RoutineItemRequest & { id: string }): RoutineItem {
+  const { steps, notBefore, needsCheck } = askedProof(request);
+  return {
+    ...omit(request, ["steps", "notBefore", "needsCheck"]),
+    description: request.description ?? "",
+    ...(steps && { steps }),
+    ...(notBefore && { notBefore }),
+    ...(needsCheck && { needsCheck }),
+  };
+}
+
 type TermsChange = Partial<RoutineTerms> & { itemChanges?: RoutineItemChange[] };
 
 function changeTerms(held: RoutineTerms, { itemChanges = [], ...fields }: TermsChange) {
   const terms = { ...held, ...fields };
   const changeOf = (itemId: string) => itemChanges.find(({ id }) => id === itemId);
-  const items = terms.items.map((item) => {
-    const changed = { ...item, ...changeOf(item.id) };
-    return { ...changed, description: changed.description ?? "" };
-  });
+  const items = terms.items.map((item) => storedItem({ ...item, ...changeOf(item.id) }));
   return { ...terms, items };
 }
 

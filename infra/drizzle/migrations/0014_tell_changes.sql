@@ -9,7 +9,6 @@ BEGIN
     WHEN 'memberships' THEN topics := 'user:' || NEW.user_id || ' team:' || NEW.company_id;
     WHEN 'pushes' THEN topics := 'pushes:' || NEW.member_id;
     WHEN 'companies' THEN topics := 'company:' || NEW.id;
-    WHEN 'routines' THEN topics := 'team:' || coalesce(NEW.company_id, OLD.company_id);
     WHEN 'routine_problems' THEN
       SELECT 'team:' || company_id INTO topics
       FROM routines WHERE id = coalesce(NEW.routine_id, OLD.routine_id);
@@ -18,6 +17,7 @@ BEGIN
       FROM tokens WHERE hash IN (NEW.token_hash, OLD.token_hash);
     WHEN 'users' THEN person := NEW.id;
     WHEN 'photos', 'tokens' THEN person := coalesce(NEW.user_id, OLD.user_id);
+    ELSE topics := 'team:' || coalesce(NEW.company_id, OLD.company_id);
   END CASE;
 
   IF person IS NOT NULL THEN

@@ -23,6 +23,8 @@ export const companies = pgTable("companies", {
   name: text("name").notNull(),
   timeZone: text("time_zone").notNull(),
   earlierZones: jsonb("earlier_zones").$type<Company["earlierZones"]>().notNull().default([]),
+  /** Null keeps the photos of tasks and problems for good. */
+  keepPhotosDays: integer("keep_photos_days"),
   createdAt: instant("created_at").notNull(),
 });
 

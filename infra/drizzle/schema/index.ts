@@ -2,6 +2,7 @@ export * from "./accountSchema";
 export * from "./backupSchema";
 export * from "./companySchema";
 export * from "./historySchema";
+export * from "./proofSchema";
 export * from "./pushSchema";
 export * from "./rotaSchema";
 export * from "./routineSchema";

@@ -42,6 +42,9 @@ export const pushKind = pgEnum("push_kind", [
   "shiftChanged",
   "flagged",
   "credited",
+  "problem",
+  "problemClosed",
+  "toCheck",
 ]);
 
 /** What a push about shifts is to tell: the pattern that holds from a date, or some single days. */
@@ -61,6 +64,7 @@ export const pushes = pgTable(
     id: bigint("id", { mode: "number" }).notNull().generatedAlwaysAsIdentity(),
     kind: pushKind("kind").notNull(),
     taskIds: uuid("task_ids").array().notNull().default([]),
+    problemIds: uuid("problem_ids").array(),
     /** What the manager wrote on reopening. */
     reason: text("reason"),
     /** The Monday of the week that a summary is about. */

@@ -1,7 +1,9 @@
 import type {
+  Check,
   CompanyId,
   Flag,
   MembershipId,
+  ProblemId,
   RoutineId,
   Task,
   TaskId,
@@ -67,7 +69,11 @@ export type Unassigned = "uncovered" | "noRoom" | "spare" | "withdrawn";
 /** When a routine last took a task from each person who has had it. */
 export type HeldUntil = Partial<Record<UserId, string>>;
 
+/** The checker's name is looked up when the task is read. */
+export type StoredCheck = Omit<Check, "userName">;
+
 // Conditions on tasks. Each has an index.
+export const isUnchecked = sql`(needs_check and last_check is null)`;
 export const isUncovered = sql`unassigned = 'uncovered'`;
 export const isExcused = sql`excuse is not null`;
 export const isFlagged = sql`(flag is not null or claims is not null)`;
@@ -123,6 +129,16 @@ export const tasks = pgTable(
     /** On a miss that stayed behind: the task that went on, which may since have been deleted. */
     handedOnAs: uuid("handed_on_as").$type<TaskId>(),
     bonusTerms: jsonb("bonus_terms").$type<BonusTerms>(),
+    /** Null if it has none. */
+    steps: jsonb("steps").$type<NonNullable<Task["steps"]>>(),
+    notBefore: boolean("not_before").notNull().default(false),
+    needsCheck: boolean("needs_check").notNull().default(false),
+    /** The answers to `steps` while it is completed. Null if there are none. */
+    results: jsonb("results").$type<NonNullable<Task["results"]>>(),
+    /** A Pass of its completion, or the Send back that reopened it. The next completion clears it. */
+    check: jsonb("last_check").$type<StoredCheck>(),
+    /** The problem that it was made from, and that its completion closes. */
+    problemId: uuid("problem_id").$type<ProblemId>(),
   },
   (table) => [
     foreignKey({
@@ -143,6 +159,8 @@ export const tasks = pgTable(
     index("tasks_flagged").on(table.companyId).where(isFlagged),
     index("tasks_excused").on(table.membershipId, table.date).where(isExcused),
     index("tasks_uncovered").on(table.companyId, table.date).where(isUncovered),
+    index("tasks_unchecked").on(table.companyId, table.date).where(isUnchecked),
+    index("tasks_by_problem").on(table.problemId).where(sql`problem_id is not null`),
     check("completed_by_someone", sql`num_nonnulls(completed_at, unassigned) <= 1`),
     check("completed_or_excused", sql`num_nonnulls(completed_at, excuse) <= 1`),
     index("tasks_by_routine").on(table.routineId, table.date).where(sql`routine_id is not null`),

@@ -76,7 +76,7 @@ export const taskRoutes = {
     answer: completedSchema,
     refusals: {
       409: "The task is not the caller's, is not as the caller saw it, or was reopened since this tap",
-      422: "task_missed or task_not_due",
+      422: "task_missed, task_not_due or proof_missing",
     },
   },
 } satisfies RouteTable;

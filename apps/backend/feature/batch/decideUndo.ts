@@ -8,7 +8,13 @@ import { dayKey, type Ledger, type LedgerTask, type TaskChange } from "../../led
 import { existingTask, isAsSeen, isAssigneeGone } from "../../ledger/managerChecks";
 
 /** A task's names are looked up when it is read, so neither a history nor a save needs them. */
-const NO_NAMES = { assignerName: "", typeName: "", typeColor: "", claimantNames: null };
+const NO_NAMES = {
+  assignerName: "",
+  typeName: "",
+  typeColor: "",
+  claimantNames: null,
+  checkerName: null,
+};
 const NAMES = Object.keys(NO_NAMES) as (keyof typeof NO_NAMES)[];
 
 /** Keeps the task as it was in the change's event, from where Undo takes it. */

@@ -48,6 +48,7 @@ import {
   owedAfterChange,
   peopleOf,
   type StoredRoutine,
+  storedItem,
   versionOn,
 } from "../../planning/routineVersions";
 import { readStaff } from "../../planning/staff";
@@ -72,11 +73,8 @@ import {
 } from "./routineChecks";
 import { readNextDates, viewRoutines } from "./routineView";
 
-const toItem = ({ id, description, ...fields }: RoutineItemRequest): RoutineItem => ({
-  ...fields,
-  id: id ?? randomUUID(),
-  description: description ?? "",
-});
+const toItem = (request: RoutineItemRequest): RoutineItem =>
+  storedItem({ ...request, id: request.id ?? randomUUID() });
 
 async function existingRoutine(db: Queryable, { companyId }: Author, id: RoutineId) {
   const routine = await findRoutine(db, companyId, id);

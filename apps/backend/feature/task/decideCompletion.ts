@@ -1,5 +1,5 @@
 import type { CompleteRequest, TaskId, UserId } from "@shiftpoints/contract";
-import { type CompletionVerdict, judgeCompletion, toInstant } from "@shiftpoints/rules";
+import { type CompletionVerdict, judgeCompletion, proofOf, toInstant } from "@shiftpoints/rules";
 
 import type { Ledger, LedgerTask, TaskChange } from "../../ledger/ledger";
 import { toTask } from "../../ledger/taskView";
@@ -20,7 +20,7 @@ function landsWhileUnassigned(task: LedgerTask, verdict: CompletionVerdict) {
 export function decideCompletion(
   ledger: Ledger,
   { taskId, userId }: { taskId: TaskId; userId: UserId },
-  { actionId, note, seen, completedAt: claimed }: CompleteRequest,
+  { actionId, note, results: sent, seen, completedAt: claimed }: CompleteRequest,
 ): TaskChange[] {
   const { tasks, present } = ledger;
   const task = tasks.get(taskId);
@@ -28,10 +28,13 @@ export function decideCompletion(
 
   const { now, zone } = present;
   const shown = toTask(task, present);
+  const { results } = proofOf(task.steps ?? [], sent ?? []);
   const claim = {
     claimedAt: claimed ? Date.parse(claimed) : now,
     wasApplied: task.appliedActionIds.some((applied) => applied === actionId),
     seen,
+    results,
+    note,
   };
   const verdict = judgeCompletion(shown, claim, now, zone);
   if (task.unassigned && !(claimed && landsWhileUnassigned(task, verdict))) {
@@ -48,6 +51,8 @@ export function decideCompletion(
   const appliedActionIds = task.appliedActionIds.concat(actionId ?? []);
   const done = {
     note,
+    results: task.steps && results,
+    check: null,
     completedAt,
     receivedAt: toInstant(now),
     appliedActionIds,

@@ -26,6 +26,7 @@ const REFUSALS: Record<CompletionRefusal | FlagRefusal, (task: TaskRefusal["task
   rewritten: (task) => taskChanged({ reason: "rewritten", task }),
   task_not_due: (task) => new ApiError(422, "task_not_due", "refusal.notDue", { task }),
   task_missed: (task) => new ApiError(422, "task_missed", "refusal.missed", { task }),
+  proof_missing: (task) => new ApiError(422, "proof_missing", "refusal.proofMissing", { task }),
   task_completed: (task) =>
     new ApiError(409, "task_completed", "refusal.completedAlready", { task }),
   task_not_completed: (task) =>

@@ -51,6 +51,7 @@ function reasonsFor(refusal: Refusal, action: News, today: LocalDate): string[] 
     date: t("outbox.movedTo", { date: shortDate(task.date, today) }),
     title: t("outbox.retitled", { title: task.title }),
     description: t("outbox.redescribed"),
+    steps: t("outbox.newSteps"),
   };
   return [...reasons, ...changedSinceSeen(task, seenIn(action)).map((field) => changes[field])];
 }

@@ -21,7 +21,7 @@ export function ItemSheet({ item, types, onDone, onCancel }: Props) {
   const t = useT();
   const typed = { ...item, durationMin: String(item.durationMin), points: String(item.points) };
   const { control, submitWith } = useApiForm(itemFormSchema, typed);
-  const done = submitWith(async (values) => onDone({ ...values, id: item.id }));
+  const done = submitWith(async (values) => onDone({ ...item, ...values }));
   return (
     <Sheet title={t("routines.form.editTask")} onClose={done}>
       <FormField

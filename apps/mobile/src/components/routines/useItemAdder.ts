@@ -14,6 +14,8 @@ export const itemFormSchema = z.omit(taskFormSchema, {
   assigneeId: true,
   date: true,
   overnight: true,
+  problemId: true,
+  steps: true,
 });
 
 const linesSchema = z.extend(itemFormSchema, { title: titleLines(LIMITS.itemsPerRoutine) });

@@ -8,6 +8,7 @@ import {
   type Week,
 } from "@shiftpoints/contract";
 import {
+  areSameSteps,
   compareText,
   isSameDuty,
   type LocalDate,
@@ -36,8 +37,14 @@ export const isGone = ({ kind }: Change) => ["left", "removed", "excused"].inclu
 export const subjectOf = (change: Change) =>
   change.kind === "shift" ? change.date : change.task.id;
 
+/** A task leaves out what it does not ask for. */
+const isEdited = (field: DetailField, was: Task, task: Task) =>
+  field === "steps"
+    ? !areSameSteps(was.steps, task.steps)
+    : (was[field] ?? false) !== (task[field] ?? false);
+
 export const editedFields = (was: Task, task: Task): DetailField[] =>
-  DETAIL_FIELDS.filter((field) => was[field] !== task[field]);
+  DETAIL_FIELDS.filter((field) => isEdited(field, was, task));
 
 /** A task that was moved may still be in an old copy of another week. The later state counts. */
 function tasksById(days: readonly Day[]) {

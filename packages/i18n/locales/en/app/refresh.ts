@@ -49,5 +49,10 @@ export const refresh = {
     notOvernight: "No longer part of the night shift",
     durationMin: "{{to}} min, was {{from}}",
     points: "Points: {{to}}, was {{from}}",
+    steps: "Its steps have changed",
+    notBefore: "Cannot be completed before its start",
+    anyTime: "Can now be completed before its start",
+    needsCheck: "Will be checked",
+    needsNoCheck: "Will no longer be checked",
   },
 } as const;

@@ -92,4 +92,5 @@ export const refusal = {
   nowElsewhere: "This person now belongs to another company",
   hasLeft: "This person left. Only an invite brings them back.",
   successorGone: "Choose someone who stays in the company",
+  proofMissing: "Answer every step, and add a note to a reading that is out of range",
 } as const;

@@ -39,4 +39,12 @@ export const field = {
   weeklySummary: "weeklySummary",
   installationId: "installationId",
   pushHandle: "pushHandle",
+  stepId: "The step's id",
+  label: "The step's name",
+  unit: "Unit",
+  done: "Done",
+  notBefore: "Not before its start",
+  needsCheck: "Needs a check",
+  text: "The text",
+  passed: "Passed",
 } as const;

@@ -59,5 +59,10 @@ export const refresh = {
     notOvernight: "Ya no es del turno de noche",
     durationMin: "{{to}} min, antes {{from}}",
     points: "Puntos: {{to}}, antes {{from}}",
+    steps: "Sus pasos cambiaron",
+    notBefore: "No se puede completar antes de su hora",
+    anyTime: "Ya se puede completar antes de su hora",
+    needsCheck: "Se va a revisar",
+    needsNoCheck: "Ya no se va a revisar",
   },
 } as const;

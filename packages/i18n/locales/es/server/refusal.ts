@@ -93,4 +93,5 @@ export const refusal = {
   nowElsewhere: "Esta persona ahora pertenece a otra empresa",
   hasLeft: "Esta persona se fue. Solo puede volver con una invitación.",
   successorGone: "Elige a alguien que siga en la empresa",
+  proofMissing: "Responde todos los pasos y agrega una nota si una lectura está fuera de rango",
 } as const;

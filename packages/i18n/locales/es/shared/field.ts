@@ -38,4 +38,12 @@ export const field = {
   weeklySummary: "weeklySummary",
   installationId: "installationId",
   pushHandle: "pushHandle",
+  stepId: "Id del paso",
+  label: "Nombre del paso",
+  unit: "Unidad",
+  done: "Hecho",
+  notBefore: "No antes de su hora",
+  needsCheck: "Necesita revisión",
+  text: "Texto",
+  passed: "Aprobada",
 } as const;

@@ -63,6 +63,13 @@ function describeEdit(field: DetailField, was: Task, task: Task): string {
   if (field === "overnight") {
     return t(task.overnight ? "refresh.edit.overnight" : "refresh.edit.notOvernight");
   }
+  if (field === "notBefore") {
+    return t(task.notBefore ? "refresh.edit.notBefore" : "refresh.edit.anyTime");
+  }
+  if (field === "needsCheck") {
+    return t(task.needsCheck ? "refresh.edit.needsCheck" : "refresh.edit.needsNoCheck");
+  }
+  if (field === "steps") return t("refresh.edit.steps");
   if (field === "start") {
     return t("refresh.edit.start", { from: clockTime(was.start), to: clockTime(task.start) });
   }

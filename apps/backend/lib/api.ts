@@ -83,7 +83,8 @@ export function createApi(
     try {
       // The caller is judged once the body is in, so a slow body cannot outlast a removal.
       const bytes = await readBody(c, spec);
-      const caller = await guards[spec.who](c.req.header("authorization"));
+      const admit = () => guards[spec.who](c.req.header("authorization"));
+      const caller = await admit();
       line.userId = caller?.userId;
       if (caller) wakeOn?.(...topicsOfCaller(caller));
       const answer = await handle({
@@ -96,7 +97,10 @@ export function createApi(
         query: validate(spec.query, spec.query && c.req.query()),
         body: validate(spec.body, bytes && !spec.bodyType ? parseJson(bytes) : bytes),
       });
-      return answerResponse(c, spec, answer, headers);
+      const response = await answerResponse(c, spec, answer, headers);
+      // What ends her wait may be the end of her access, saved while the answer was read.
+      if (wakeOn && response.ok) await admit();
+      return response;
     } catch (error) {
       const refusal = toApiError(error, route);
       line.code = refusal.code;

@@ -20,3 +20,16 @@ export function typedNumber(text: string): number {
   const digits = withPlainDigits(text);
   return /^\d+$/.test(digits) ? Number(digits) : Number.NaN;
 }
+
+/**
+ * A reading as people type it: "-18", "−18", "3,5" or "٣٫٥". Null for a blank, and NaN for what is
+ * no number. A comma or a point is always the decimal mark.
+ */
+export function typedReading(text: string): number | null {
+  const plain = withPlainDigits(text)
+    .replace(/^[\p{Pd}−]\s*/u, "-")
+    .replace(/[,٫，．]/, ".");
+  if (plain === "") return null;
+  // Adding 0 makes 0 of -0.
+  return /^[-+]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) + 0 : Number.NaN;
+}

@@ -17,6 +17,7 @@ import { routineHandlers } from "./feature/routine/routineRoute";
 import { serverHandlers } from "./feature/server/serverRoute";
 import { flagHandlers } from "./feature/task/flagRoute";
 import { taskHandlers } from "./feature/task/taskRoute";
+import { taskPhotoHandlers } from "./feature/taskPhoto/taskPhotoRoute";
 import { teamHandlers } from "./feature/team/teamRoute";
 import { deleteStalePushes } from "./ledger/pushQueue";
 import { deleteOldTakenWork } from "./ledger/takenWorkRepository";
@@ -47,6 +48,7 @@ export function createBackend(services: Services) {
     ...queryHandlers(services),
     ...reportHandlers(services),
     ...photoHandlers(services),
+    ...taskPhotoHandlers(services),
     ...pushHandlers(services),
     ...serverHandlers(services),
   });

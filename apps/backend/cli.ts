@@ -27,7 +27,9 @@ Commands:
 Settings, from the environment or else from the file SETTINGS_FILE (${DEFAULT_SETTINGS_FILE}):
   PORT                 3000
   HOST                 127.0.0.1
-  DATA_DIR             ./data     The embedded database, backups and unsent mail
+  DATA_DIR             ./data     The embedded database, photos, backups and unsent mail
+  PHOTO_DIR                       The photos of tasks and problems; by default DATA_DIR/photos
+  PHOTO_QUOTA_MB       5000       What one company's photos may take
   DATABASE_URL                    A PostgreSQL server, in place of the embedded database
   PUBLIC_URL                      The address that people use, for links in mail
   SMTP_URL                        A mail server; without one, mail is written to DATA_DIR/mail

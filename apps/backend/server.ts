@@ -45,6 +45,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
       logger,
       publicUrl,
       dailyLimits: settings.dailyLimits,
+      photos: settings.photos,
     });
     const web = createWebApp(webDir);
 

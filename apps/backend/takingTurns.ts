@@ -11,7 +11,10 @@ type MembersHandler = (request: { caller: ActiveMember }) => Promise<unknown>;
 
 /** Makes a company's heavy requests wait for each other, so that other companies need not. */
 export function takingTurns(services: Services, handlers: Handlers<Routes>): Handlers<Routes> {
-  const inWritingTurn = createTurns(LIMITS.planningRequestsAtOnce);
+  const inWritingTurn = createTurns({
+    mostInHandForOneKey: LIMITS.planningRequestsAtOnce,
+    busy: "refusal.busySaving",
+  });
   const inReadingTurn = createTurns();
   const handlerOf = (route: RouteName) => handlers[route] as MembersHandler;
   const queued: Record<string, MembersHandler> = {};

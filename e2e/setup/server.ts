@@ -7,7 +7,7 @@ import { fileURLToPath } from "node:url";
 import { createDemo } from "@shiftpoints/backend/demo/createDemo";
 import { type DemoOptions, seedDemo } from "@shiftpoints/backend/demo/seedDemo";
 import { connectPostgres } from "@shiftpoints/backend/infra/database/connect";
-import { readSettings } from "@shiftpoints/backend/infra/settings";
+import { readSettings, usualPhotoFolder } from "@shiftpoints/backend/infra/settings";
 import { startServer } from "@shiftpoints/backend/server";
 import { copyMigratedDatabase, hasSharedPostgres } from "@shiftpoints/backend/test/sharedPostgres";
 import { instantAt } from "@shiftpoints/rules";
@@ -38,11 +38,11 @@ async function prepareFolder(dataDir: string, demo?: DemoOptions) {
   await (demo ? createDemo(dataDir, demo) : copyEmptyDatabase(dataDir));
 }
 
-async function preparePostgres(demo?: DemoOptions) {
+async function preparePostgres(dataDir: string, demo?: DemoOptions) {
   const copy = await copyMigratedDatabase();
   if (demo) {
     const database = await connectPostgres(copy.url, MIGRATIONS_DIR);
-    await seedDemo(database, demo).finally(database.close);
+    await seedDemo(database, usualPhotoFolder(dataDir), demo).finally(database.close);
   }
   return copy;
 }
@@ -54,7 +54,7 @@ export async function launchServer(options: ServerOptions = {}) {
   const now = new Date(options.now ?? instantAt("2027-01-06", "09:00", timeZone)).getTime();
   const dataDir = await mkdtemp(join(tmpdir(), "shiftpoints-"));
   const demo = options.demo && { now, timeZone, days: options.demo.days };
-  const prepare = () => (embedded ? prepareFolder(dataDir, demo) : preparePostgres(demo));
+  const prepare = () => (embedded ? prepareFolder(dataDir, demo) : preparePostgres(dataDir, demo));
   const postgres = env.DATABASE_URL ? undefined : await prepare();
   // Most tests run on PostgreSQL, and need no backup at each start.
   const DAILY_BACKUP = embedded ? "on" : "off";

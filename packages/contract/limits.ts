@@ -13,6 +13,16 @@ export const LIMITS = {
   /** A task's or a problem's photo, as it is stored: its longer side, and its size. */
   taskPhotoSide: 1600,
   taskPhotoBytes: 500_000,
+  smallTaskPhotoSide: 320,
+  /** The same photo as it is sent, which may be straight from a camera. */
+  sentTaskPhotoBytes: 10 * 1024 * 1024,
+  taskPhotoArrivalSeconds: 120,
+  /** One person's photos that no work names yet, and how long those are kept. */
+  unusedPhotosPerUser: 500,
+  unusedPhotoDays: 30,
+  /** The photos that one person's work can name in 24 hours without their having arrived. */
+  photosToComePerDay: 5000,
+  keepPhotosDays: { min: 7, max: 3650 },
   photosPerProblem: 5,
   stepsPerTask: 30,
   stepId: { min: 1, max: 64 },

@@ -13,6 +13,14 @@ export async function flush(path: string) {
   await handle.sync().finally(() => handle.close());
 }
 
+/** Makes a folder, with any that it lies in, so that a power cut does not undo them. */
+export async function makeFolderDurably(path: string) {
+  const outermost = await makePrivateFolder(path);
+  if (!outermost) return;
+  for (let made = path; made !== dirname(outermost); made = dirname(made))
+    await flush(dirname(made));
+}
+
 export async function renameDurably(from: string, to: string) {
   await rename(from, to);
   await flush(dirname(to));
@@ -32,3 +40,10 @@ export async function writePrivateFile(path: string, content: Parameters<typeof 
 
 /** An instant that any file system takes in a name, such as 20270106T090000Z. */
 export const stampOf = (ms: number) => new Date(ms).toISOString().replace(/[-:]|\.\d+/g, "");
+
+export const hasErrorCode = (error: unknown, ...codes: string[]) =>
+  error instanceof Error && "code" in error && codes.includes(String(error.code));
+
+/** Null if the file or folder is not there. */
+export const unlessMissing = <Result>(reading: Promise<Result>) =>
+  reading.catch((error) => (hasErrorCode(error, "ENOENT") ? null : Promise.reject(error)));

@@ -1,4 +1,4 @@
-import { resolve } from "node:path";
+import { join, resolve } from "node:path";
 
 import * as z from "zod";
 
@@ -8,15 +8,17 @@ const LOG_LEVELS = ["debug", "info", "warn", "error", "silent"] as const;
 
 export const DEFAULT_DAILY_LIMITS = { signUps: 1000, newCompanies: 100 };
 
+export const DEFAULT_PHOTO_QUOTA_BYTES = 5e9;
+
 const PORT_ERROR = "must be a whole number from 0 to 65535";
 const PUBLIC_URL_ERROR = "must be an address without a path, such as https://tasks.example.com";
 
 const urlWith = (protocol: RegExp, error: string) =>
   z.string().refine((url) => protocol.test(url) && URL.canParse(url), { error, abort: true });
 
-const wholeNumber = (least: number) => {
-  const error = `must be a whole number from ${least} to 100000`;
-  const inRange = z.number(error).min(least, error).max(100_000, error);
+const wholeNumber = (least: number, most = 100_000) => {
+  const error = `must be a whole number from ${least} to ${most}`;
+  const inRange = z.number(error).min(least, error).max(most, error);
   return z.string().regex(/^\d+$/, error).transform(Number).pipe(inRange);
 };
 
@@ -31,6 +33,8 @@ const environment = z.object({
     .union([z.ipv6(), z.hostname()], "must be a host name or an IP address, such as 127.0.0.1")
     .default("127.0.0.1"),
   DATA_DIR: z.string().optional(),
+  PHOTO_DIR: z.string().optional(),
+  PHOTO_QUOTA_MB: wholeNumber(1, 100_000_000).default(DEFAULT_PHOTO_QUOTA_BYTES / 1e6),
   DATABASE_URL: urlWith(
     /^postgres(ql)?:\/\//,
     "must look like postgres://user:password@host:5432/database",
@@ -56,6 +60,8 @@ const environment = z.object({
     .default("info"),
 });
 
+export const usualPhotoFolder = (dataDir: string) => join(dataDir, "photos");
+
 export type Settings = ReturnType<typeof readSettings>;
 
 /** An empty variable counts as unset. Errors never repeat a value: some hold passwords. */
@@ -70,10 +76,15 @@ export function readSettings(variables: Record<string, string | undefined>) {
     throw new OperatorError(`${faults.join("; ")}.`);
   }
   const publicHost = data.PUBLIC_URL ? new URL(data.PUBLIC_URL).hostname : "localhost";
+  const dataDir = resolve(data.DATA_DIR ?? "data");
   return {
     port: data.PORT,
     host: data.HOST,
-    dataDir: resolve(data.DATA_DIR ?? "data"),
+    dataDir,
+    photos: {
+      folder: resolve(data.PHOTO_DIR ?? usualPhotoFolder(dataDir)),
+      quotaBytes: data.PHOTO_QUOTA_MB * 1e6,
+    },
     databaseUrl: data.DATABASE_URL,
     /** False where the database is ./data only because nothing was set. */
     namesDatabase: Boolean(data.DATA_DIR ?? data.DATABASE_URL),

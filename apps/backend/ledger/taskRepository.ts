@@ -26,17 +26,23 @@ const selectTask = prepared("selectTask", (db, slot: Slot<{ id: TaskId }>) =>
 );
 
 /** A task that the caller may see: their own, or any of the company's for a manager. */
-export async function readVisibleTask(
+export async function findVisibleTask(
   db: Queryable,
   caller: ActiveMember,
   id: TaskId,
-): Promise<StoredTask> {
+): Promise<StoredTask | null> {
   const [found] = await selectTask(db, { id });
   const task = found?.tasks[0];
-  if (task?.companyId !== caller.companyId) throw notFound("Task");
+  if (task?.companyId !== caller.companyId) return null;
   const isOwn = task.assigneeId === caller.userId && !task.unassigned;
-  if (caller.role !== "manager" && !isOwn) throw notFound("Task");
-  if (task.unassigned === "withdrawn" && !task.claims) throw notFound("Task");
+  if (caller.role !== "manager" && !isOwn) return null;
+  if (task.unassigned === "withdrawn" && !task.claims) return null;
+  return task;
+}
+
+export async function readVisibleTask(db: Queryable, caller: ActiveMember, id: TaskId) {
+  const task = await findVisibleTask(db, caller, id);
+  if (!task) throw notFound("Task");
   return task;
 }
 

@@ -5,6 +5,7 @@ import {
   type RouteName,
   type Routes,
   splitRouteName,
+  streamedBytes,
   type UserId,
 } from "@shiftpoints/contract";
 import { type Context, Hono } from "hono";
@@ -16,7 +17,7 @@ import { ApiError, notFound } from "./apiError";
 import type { Guards } from "./caller";
 import type { Handlers } from "./handlers";
 import { type ApiEnv, parseJson, validate } from "./request";
-import { readBytes } from "./requestBody";
+import { readBytes, readPieces, skipRestOfBody } from "./requestBody";
 import { answerResponse, commonHeaders, errorResponse } from "./response";
 import type { Services } from "./services";
 import { topicsOfCaller, type Waiting, type WakeOn } from "./waiting";
@@ -28,8 +29,11 @@ const PREFLIGHT_HEADERS = {
   "access-control-max-age": "86400",
 };
 
-const readBody = (c: Context<ApiEnv>, { body, mostBodyBytes = LIMITS.jsonBodyBytes }: Route) =>
-  body && readBytes(c, mostBodyBytes);
+/** The caller of a streamed body is judged before it, and again at its end. */
+async function* streamBody(c: Context<ApiEnv>, mostBytes: number, admit: () => Promise<unknown>) {
+  yield* readPieces(c, mostBytes);
+  await admit();
+}
 
 const takesWait = ({ query }: Route) => query !== undefined && "wait" in query.shape;
 
@@ -80,9 +84,11 @@ export function createApi(
     // `Handlers` has already matched each handler to its route's schemas.
     const handle = handlers[route] as AnyHandler;
     const headers = commonHeaders(clock());
+    const { mostBodyBytes = LIMITS.jsonBodyBytes } = spec;
+    const isStreamed = spec.body === streamedBytes;
     try {
       // The caller is judged once the body is in, so a slow body cannot outlast a removal.
-      const bytes = await readBody(c, spec);
+      const bytes = spec.body && !isStreamed ? await readBytes(c, mostBodyBytes) : undefined;
       const admit = () => guards[spec.who](c.req.header("authorization"));
       const caller = await admit();
       line.userId = caller?.userId;
@@ -95,7 +101,9 @@ export function createApi(
         habits: () => acceptedHabits(c),
         params: validate(spec.params, spec.params && c.req.param()),
         query: validate(spec.query, spec.query && c.req.query()),
-        body: validate(spec.body, bytes && !spec.bodyType ? parseJson(bytes) : bytes),
+        body: isStreamed
+          ? streamBody(c, mostBodyBytes, admit)
+          : validate(spec.body, bytes && !spec.bodyType ? parseJson(bytes) : bytes),
       });
       const response = await answerResponse(c, spec, answer, headers);
       // What ends her wait may be the end of her access, saved while the answer was read.
@@ -105,6 +113,8 @@ export function createApi(
       const refusal = toApiError(error, route);
       line.code = refusal.code;
       return errorResponse(c, refusal, headers);
+    } finally {
+      if (isStreamed) await skipRestOfBody(c, mostBodyBytes);
     }
   }
 

@@ -11,7 +11,7 @@ export const asPhrase = (said: Said): Phrase => (typeof said === "string" ? { co
 
 type Details = TaskRefusal & { fields?: Record<string, Said>; retryAfterSeconds?: number };
 
-type Status = 400 | 401 | 403 | 404 | 409 | 410 | 413 | 422 | 429 | 500 | 503;
+type Status = 400 | 401 | 403 | 404 | 409 | 410 | 413 | 422 | 429 | 500 | 503 | 507;
 
 /** A refusal that can be thrown anywhere. It is worded only when its reader's language is known. */
 export class ApiError extends Error {

@@ -14,10 +14,11 @@ export type ActiveMember = SignedInUser & {
 
 type FormerMember = SignedInUser & { isFormer: true };
 
+export const membershipEnded = () =>
+  new ApiError(403, "membership_inactive", "refusal.membershipEnded");
+
 export function activeMember(caller: ActiveMember | FormerMember): ActiveMember {
-  if ("isFormer" in caller) {
-    throw new ApiError(403, "membership_inactive", "refusal.membershipEnded");
-  }
+  if ("isFormer" in caller) throw membershipEnded();
   return caller;
 }
 

@@ -1,3 +1,6 @@
+import { Readable } from "node:stream";
+import { finished } from "node:stream/promises";
+
 import { phrase } from "@shiftpoints/i18n";
 import type { Context } from "hono";
 
@@ -13,24 +16,31 @@ const LEAST_CHUNK_BYTES = 128;
 
 let sharedBytesInUse = 0;
 
+const tooLarge = (maxBytes: number) =>
+  new ApiError(413, "too_large", phrase("refusal.bodyTooLarge", { most: maxBytes / 1024 }));
+
+const cutShort = () => invalidField("body", "refusal.bodyCutShort");
+
+/** Refuses a body whose declared length is too large. */
+function openBody(c: Context<ApiEnv>, maxBytes: number) {
+  if (Number(c.req.header("content-length")) > maxBytes) throw tooLarge(maxBytes);
+  // Node's own stream takes half the CPU of the web stream that wraps it (bench/plumbing).
+  return c.env?.incoming?.iterator({ destroyOnReturn: false }) ?? c.req.raw.body ?? [];
+}
+
 /**
  * Refuses a body by its declared length, as soon as it grows past the limit, or when half-sent
  * bodies have used up their memory. Hono's bodyLimit knows nothing of other requests.
  */
 export async function readBytes(c: Context<ApiEnv>, maxBytes: number): Promise<Buffer> {
-  const tooLarge = () =>
-    new ApiError(413, "too_large", phrase("refusal.bodyTooLarge", { most: maxBytes / 1024 }));
-  if (Number(c.req.header("content-length")) > maxBytes) throw tooLarge();
-
-  // Node's own stream takes half the CPU of the web stream that wraps it (bench/plumbing).
-  const source = c.env?.incoming?.iterator({ destroyOnReturn: false }) ?? c.req.raw.body ?? [];
+  const source = openBody(c, maxBytes);
   const chunks: Uint8Array[] = [];
   let size = 0;
   let borrowed = 0;
   try {
     for await (const chunk of source) {
       size += chunk.length;
-      if (size > maxBytes) throw tooLarge();
+      if (size > maxBytes) throw tooLarge(maxBytes);
       chunks.push(chunk);
 
       const needed = Math.max(size, chunks.length * LEAST_CHUNK_BYTES) - ALWAYS_READ_BYTES;
@@ -41,8 +51,31 @@ export async function readBytes(c: Context<ApiEnv>, maxBytes: number): Promise<B
     }
     return Buffer.concat(chunks);
   } catch (error) {
-    throw error instanceof ApiError ? error : invalidField("body", "refusal.bodyCutShort");
+    throw error instanceof ApiError ? error : cutShort();
   } finally {
     sharedBytesInUse -= borrowed;
   }
+}
+
+/** A body piece by piece, each read from the network only when it is asked for. */
+export async function* readPieces(
+  c: Context<ApiEnv>,
+  maxBytes: number,
+): AsyncGenerator<Uint8Array> {
+  let size = 0;
+  try {
+    for await (const piece of openBody(c, maxBytes)) {
+      size += piece.length;
+      if (size > maxBytes) throw tooLarge(maxBytes);
+      yield piece;
+    }
+  } catch (error) {
+    throw error instanceof ApiError ? error : cutShort();
+  }
+}
+
+/** A phone that is answered while it still sends sees a broken connection, and not the answer. */
+export async function skipRestOfBody(c: Context<ApiEnv>, maxBytes: number) {
+  if (c.env?.incoming?.complete !== false) return;
+  await finished(Readable.from(readPieces(c, maxBytes)).resume()).catch(() => {});
 }

@@ -17,6 +17,7 @@ import { accepts } from "hono/accepts";
 
 import { acceptedHabits, acceptedLanguage } from "../infra/web/acceptedLanguage";
 import { type ApiError, asPhrase } from "./apiError";
+import { StoredFile } from "./storedFile";
 import { Tagged } from "./tagged";
 import { sayIn } from "./wording";
 
@@ -59,10 +60,22 @@ function jsonResponse(c: Context, value: unknown, status: number, headers: Heade
 }
 
 /** Each piece is made when the one before has gone out. A failure breaks the connection. */
-function fileResponse({ name, pieces }: StreamedFile, headers: HeaderValues) {
-  headers["content-disposition"] = `attachment; filename="${name}"`;
+function streamedResponse(pieces: StreamedFile["pieces"], headers: HeaderValues) {
   const body = Readable.toWeb(Readable.from(pieces, { objectMode: false }));
   return new Response(body as ReadableStream, { headers });
+}
+
+function fileResponse({ name, pieces }: StreamedFile, headers: HeaderValues) {
+  headers["content-disposition"] = `attachment; filename="${name}"`;
+  return streamedResponse(pieces, headers);
+}
+
+function storedFileResponse({ size, pieces }: StoredFile, headers: HeaderValues) {
+  headers["content-length"] = String(size);
+  headers["cache-control"] = "private, max-age=86400, immutable";
+  // Whoever signs in next in the same browser has to ask again.
+  headers.vary = "authorization";
+  return streamedResponse(pieces, headers);
 }
 
 /** A handler's answer in the form that its route declares: nothing, bytes or JSON. */
@@ -77,6 +90,10 @@ export function answerResponse(c: Context, route: Route, answer: unknown, header
   if (route.answerType === CSV || route.answerType === XLSX) {
     headers["content-type"] = route.answerType;
     return fileResponse(answer as StreamedFile, headers);
+  }
+  if (route.answerType && answer instanceof StoredFile) {
+    headers["content-type"] = route.answerType;
+    return storedFileResponse(answer, headers);
   }
   if (route.answerType && answer instanceof Uint8Array) {
     headers["content-type"] = route.answerType;

@@ -16,5 +16,7 @@ export type Services = {
   publicUrl: () => string;
   /** How many accounts and companies anyone may make in 24 hours, all together. */
   dailyLimits: { signUps: number; newCompanies: number };
+  /** Where the photos of tasks and problems are, and what one company's may take. */
+  photos: { folder: string; quotaBytes: number };
   pushDelivery?: PushDelivery;
 };

@@ -33,6 +33,8 @@ export async function createWorld(api) {
   };
   const jpeg = await picture().jpeg().toBuffer();
   const { photoUrl } = await api.ok(employee, "PUT /me/photo", jpeg);
+  const taskPhotoPath = `/task-photos/${crypto.randomUUID()}`;
+  await api.ok(employee, `PUT ${taskPhotoPath}`, jpeg);
   const { code } = await api.ok(manager, "POST /invites");
   const task = await api.assign(manager, employee);
   const routine = await api.ok(manager, "POST /routines", monthlyRoutine(manager, employee));
@@ -49,6 +51,7 @@ export async function createWorld(api) {
     manager,
     jpeg,
     photoUrl,
+    taskPhotoPath,
     code,
     task,
     routine,
@@ -230,6 +233,11 @@ export const ROUTE_TABLE = {
   "GET /me/profile": [members(200, 200, 200, 200), () => ["/me/profile"]],
   "PUT /me/photo": [users(200), (w) => ["/me/photo", w.jpeg]],
   "GET /photos/{id}": [[401, 404, 404, 200, 200, 200, 404], (w) => [w.photoUrl]],
+  "PUT /task-photos/{id}": [
+    members(204, 204, 204, 204),
+    (w) => [`/task-photos/${crypto.randomUUID()}`, w.jpeg],
+  ],
+  "GET /task-photos/{id}": [members(200, 404, 404, 404), (w) => [`${w.taskPhotoPath}?size=small`]],
   "GET /prefs": [users(200), () => ["/prefs"]],
   "PUT /prefs": [users(200), () => ["/prefs", { morning: false, morningTime: "06:30" }]],
   "PUT /devices": [

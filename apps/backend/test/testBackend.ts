@@ -1,4 +1,8 @@
+import { randomUUID } from "node:crypto";
 import { once } from "node:events";
+import { rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 
 import { PGlite } from "@electric-sql/pglite";
 import { serve } from "@hono/node-server";
@@ -10,6 +14,7 @@ import { connectPglite, connectPostgres } from "../infra/database/connect";
 import type { Database } from "../infra/database/database";
 import type { Mailer } from "../infra/mail/mailer";
 import type { PushDelivery } from "../infra/push/pushDelivery";
+import { DEFAULT_PHOTO_QUOTA_BYTES } from "../infra/settings";
 import { createApiHelpers } from "./apiHelpers";
 import { copyMigratedDatabase, hasSharedPostgres } from "./sharedPostgres";
 
@@ -26,6 +31,7 @@ type Options = {
   mailer?: Mailer;
   dailyLimits?: { signUps: number; newCompanies: number };
   pushDelivery?: PushDelivery;
+  photos?: { folder?: string; quotaBytes?: number };
   /** Sees every answer to `call` and the shortcuts. */
   onAnswer?: (route: string, answer: object) => void;
 };
@@ -64,9 +70,17 @@ export async function createTestBackend(options: Options = {}) {
   const requestLog: string[] = [];
   const servers = [];
   let publicUrl = "https://shiftpoints.example.com";
+  // The first photo makes it.
+  const ownPhotoFolder = join(tmpdir(), `shiftpoints-photos-${randomUUID()}`);
+  const photos = {
+    folder: ownPhotoFolder,
+    quotaBytes: DEFAULT_PHOTO_QUOTA_BYTES,
+    ...options.photos,
+  };
 
   const { app, waiting, jobs, nightlyJobs } = createBackend({
     database,
+    photos,
     clock: clock.now,
     backupStatus: async () => ({ lastAt: null, hasStopped: false }),
     mailer: options.mailer ?? { send: async (message) => void mail.push(message) },
@@ -86,6 +100,7 @@ export async function createTestBackend(options: Options = {}) {
     jobs,
     nightlyJobs,
     database,
+    photos,
     clock,
     mail,
     logs,
@@ -105,6 +120,7 @@ export async function createTestBackend(options: Options = {}) {
       waiting.stop();
       for (const server of servers) server.close().closeAllConnections();
       await database.close();
+      await rm(ownPhotoFolder, { recursive: true, force: true });
     },
   };
 }

@@ -20,6 +20,11 @@ CREATE TABLE "problems" (
 	"closed_by_task" uuid
 );
 --> statement-breakpoint
+CREATE TABLE "task_photo_totals" (
+	"company_id" uuid PRIMARY KEY NOT NULL,
+	"bytes" bigint NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "task_photo_uses" (
 	"photo_id" uuid NOT NULL,
 	"subject_id" uuid NOT NULL,
@@ -49,7 +54,8 @@ CREATE INDEX "problems_by_company" ON "problems" USING btree ("company_id","repo
 CREATE INDEX "problems_open" ON "problems" USING btree ("company_id") WHERE closed_at is null;--> statement-breakpoint
 CREATE INDEX "problems_by_reporter" ON "problems" USING btree ("reporter_id","reported_at");--> statement-breakpoint
 CREATE INDEX "task_photos_by_company" ON "task_photos" USING btree ("company_id","created_at");--> statement-breakpoint
-CREATE INDEX "task_photos_by_taker" ON "task_photos" USING btree ("taker_id");--> statement-breakpoint
+CREATE INDEX "task_photos_by_taker" ON "task_photos" USING btree ("taker_id","created_at");--> statement-breakpoint
+CREATE INDEX "task_photos_to_delete" ON "task_photos" USING btree ("company_id") WHERE (removed_at is not null and bytes > 0);--> statement-breakpoint
 CREATE INDEX "tasks_unchecked" ON "tasks" USING btree ("company_id","date") WHERE (needs_check and last_check is null);--> statement-breakpoint
 CREATE INDEX "tasks_by_problem" ON "tasks" USING btree ("problem_id") WHERE problem_id is not null;--> statement-breakpoint
 CREATE TRIGGER tell_change AFTER INSERT OR UPDATE OR DELETE ON problems

@@ -1,8 +1,20 @@
 import type { CompanyId, Problem, ProblemId, TaskId, UserId } from "@shiftpoints/contract";
 import { sql } from "drizzle-orm";
-import { index, integer, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import {
+  bigint,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 
 import { instant } from "./columns";
+
+/** A condition on photos, which has an index. */
+export const hasFilesToDelete = sql`(removed_at is not null and bytes > 0)`;
 
 /** A photo of a task or a problem. Its row can come before its file, to hold the id for its taker. */
 export const taskPhotos = pgTable(
@@ -11,7 +23,7 @@ export const taskPhotos = pgTable(
     id: uuid("id").primaryKey(),
     companyId: uuid("company_id").$type<CompanyId>().notNull(),
     takerId: uuid("taker_id").$type<UserId>().notNull(),
-    /** What its files take on disk. 0 while there are none. */
+    /** What its files take. Set before they are written, and 0 again once they are deleted. */
     bytes: integer("bytes").notNull().default(0),
     createdAt: instant("created_at").notNull(),
     /** Null while the photo is still to come. */
@@ -20,9 +32,16 @@ export const taskPhotos = pgTable(
   },
   (table) => [
     index("task_photos_by_company").on(table.companyId, table.createdAt),
-    index("task_photos_by_taker").on(table.takerId),
+    index("task_photos_by_taker").on(table.takerId, table.createdAt),
+    index("task_photos_to_delete").on(table.companyId).where(hasFilesToDelete),
   ],
 );
+
+/** The sum of `task_photos.bytes`, for each company that has ever had a photo. */
+export const taskPhotoTotals = pgTable("task_photo_totals", {
+  companyId: uuid("company_id").$type<CompanyId>().primaryKey(),
+  bytes: bigint("bytes", { mode: "number" }).notNull(),
+});
 
 /** What a photo was given for. Whoever may see that may see the photo. */
 export const taskPhotoUses = pgTable(

@@ -11,6 +11,7 @@ import { reportRoutes } from "./reportRoutes";
 import { rotaRoutes } from "./rotaRoutes";
 import { routineRoutes } from "./routineRoutes";
 import { serverRoutes } from "./serverRoutes";
+import { taskPhotoRoutes } from "./taskPhotoRoutes";
 import { taskRoutes } from "./taskRoutes";
 import { teamRoutes } from "./teamRoutes";
 
@@ -29,6 +30,7 @@ export const ROUTES = {
   ...queryRoutes,
   ...reportRoutes,
   ...photoRoutes,
+  ...taskPhotoRoutes,
   ...pushRoutes,
   ...serverRoutes,
 };
@@ -54,9 +56,11 @@ export {
   type RouteTable,
   type StreamedFile,
   splitRouteName,
+  streamedBytes,
   XLSX,
 } from "./route";
 export * from "./routineRoutes";
 export * from "./serverRoutes";
+export * from "./taskPhotoRoutes";
 export * from "./taskRoutes";
 export * from "./teamRoutes";

@@ -25,6 +25,9 @@ export const streamedFile = z.custom<StreamedFile>();
 /** The schema of a body or an answer that is bytes. */
 export const bytes = z.custom<Uint8Array>();
 
+/** Bytes that the handler gets piece by piece. Nothing is read until it asks. */
+export const streamedBytes = z.unknown() as z.ZodMiniType<AsyncIterable<Uint8Array>, Uint8Array>;
+
 export type Route = {
   summary: string;
   who: Audience;

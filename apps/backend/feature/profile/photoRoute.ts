@@ -1,22 +1,22 @@
-import type { photoRoutes } from "@shiftpoints/contract";
+import { LIMITS, type photoRoutes } from "@shiftpoints/contract";
 
 import { notFound } from "../../lib/apiError";
 import type { Handlers } from "../../lib/handlers";
 import { recordId } from "../../lib/ids";
+import { inDecodingTurn, toJpeg } from "../../lib/pictures";
 import type { Services } from "../../lib/services";
 import { lockCaller } from "../account/userRepository";
 import { findPhoto, savePhoto } from "./photoRepository";
-import { createPhotoTurns } from "./photoTurns";
-import { toPortrait } from "./portrait";
+
+const toPortrait = (upload: Uint8Array) =>
+  toJpeg(upload, { width: LIMITS.photoSide, height: LIMITS.photoSide, fit: "cover" }, 85);
 
 export function photoHandlers({
   database: { db, transaction },
 }: Services): Handlers<typeof photoRoutes> {
-  const inTurn = createPhotoTurns();
-
   return {
     "PUT /me/photo": async ({ caller: { userId }, body }) => {
-      const jpeg = await inTurn(userId, () => toPortrait(body));
+      const jpeg = await inDecodingTurn(userId, () => toPortrait(body));
       return transaction(async (tx) => {
         // The account may have been deleted while the photo waited for its turn.
         await lockCaller(tx, userId);

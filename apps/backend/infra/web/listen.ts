@@ -1,8 +1,9 @@
 import { once } from "node:events";
-import { createServer } from "node:http";
+import { createServer, type IncomingMessage } from "node:http";
 import { isIPv6 } from "node:net";
 
 import { getRequestListener } from "@hono/node-server";
+import { LIMITS, TASK_PHOTOS_PATH } from "@shiftpoints/contract";
 
 import { OperatorError, reasonOf } from "../operatorError";
 
@@ -19,7 +20,7 @@ const ARRIVAL_MS = 15_000;
 const TIMEOUTS = {
   keepAliveTimeout: KEEP_ALIVE_MS,
   headersTimeout: ARRIVAL_MS,
-  requestTimeout: ARRIVAL_MS,
+  requestTimeout: LIMITS.taskPhotoArrivalSeconds * 1000,
   connectionsCheckingInterval: 1000,
 };
 
@@ -36,8 +37,19 @@ function explain(error: unknown, host: string, port: number) {
   );
 }
 
+/** Node has one limit for all bodies, which must let a photo through a weak signal. */
+function limitArrival(request: IncomingMessage) {
+  const { headers, method, url, socket } = request;
+  if (!headers["content-length"] && !headers["transfer-encoding"]) return;
+  if (method === "PUT" && url?.startsWith(TASK_PHOTOS_PATH)) return;
+  const deadline = setTimeout(() => {
+    if (!request.complete) socket.destroy();
+  }, ARRIVAL_MS).unref();
+  request.once("close", () => clearTimeout(deadline));
+}
+
 export async function listen(handler: Handler, host: string, port: number) {
-  const server = createServer(TIMEOUTS, getRequestListener(handler));
+  const server = createServer(TIMEOUTS, getRequestListener(handler)).on("request", limitArrival);
   await once(server.listen({ port, host, backlog: BACKLOG }), "listening").catch((error) => {
     throw explain(error, host, port);
   });

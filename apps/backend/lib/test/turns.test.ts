@@ -4,7 +4,7 @@ import { inSlice } from "../slices";
 import { createTurns } from "../turns";
 
 test("work waits only for its own key, and past the limit is refused until there is room", async () => {
-  const inTurn = createTurns(2);
+  const inTurn = createTurns({ mostInHandForOneKey: 2 });
   const done = [];
   let fail: (error: Error) => void;
   const held = new Promise((_, reject) => {
@@ -21,6 +21,23 @@ test("work waits only for its own key, and past the limit is refused until there
   await expect(first).rejects.toThrow("lost");
   await Promise.all([second, inTurn("hotel", async () => done.push("again"))]);
   expect(done).toEqual(["café", "hotel", "again"]);
+});
+
+test("where one runs at a time, keys alternate, and only so much is in hand", async () => {
+  const inTurn = createTurns({ mostRunning: 1, mostInHand: 4 });
+  const log = [];
+  const work = (key) =>
+    inTurn(key, async () => {
+      log.push(key);
+      await new Promise(setImmediate);
+      log.push(key);
+    });
+  const taken = ["a", "a", "a", "b"].map(work);
+
+  await expect(work("c")).rejects.toMatchObject({ status: 429 });
+  await Promise.all(taken);
+  await work("c");
+  expect(log.join("")).toBe("aabbaaaacc");
 });
 
 test("two long pieces of work alternate, one slice at a time", async () => {

@@ -1,20 +1,20 @@
 import type { CompanyId } from "@shiftpoints/contract";
-import { Mutex, Semaphore } from "async-mutex";
 
-import { tooBusy } from "../../../lib/apiError";
+import { createTurns } from "../../../lib/turns";
 import { openReader, type Reader, type ReaderSettings } from "./openReader";
 
-const MOST_READERS = 2;
-const MOST_IN_HAND = 48;
-const MOST_IN_HAND_FOR_ONE_COMPANY = 4;
 /** Long enough for the save that follows a preview. */
 const REST_MS = 30_000;
 
 /** Reads a few files at once, and only one of a company, so that it cannot take every reader. */
 export function createReaderPool<Job extends object, Result>(settings: ReaderSettings) {
-  const places = new Semaphore(MOST_READERS);
+  const inTurn = createTurns({
+    mostRunning: 2,
+    mostInHand: 48,
+    mostInHandForOneKey: 4,
+    busy: "refusal.busyWithFiles",
+  });
   const resting: { reader: Reader<Job, Result>; closing: NodeJS.Timeout }[] = [];
-  const inHand = new Set<{ companyId: CompanyId; companyTurn: Mutex }>();
 
   async function takeReader() {
     const last = resting.pop();
@@ -33,17 +33,5 @@ export function createReaderPool<Job extends object, Result>(settings: ReaderSet
     }
   }
 
-  return async function readInTurn(companyId: CompanyId, job: Job): Promise<Result> {
-    const own = [...inHand].filter((each) => each.companyId === companyId);
-    if (inHand.size >= MOST_IN_HAND || own.length >= MOST_IN_HAND_FOR_ONE_COMPANY) {
-      throw tooBusy("refusal.busyWithFiles");
-    }
-    const ticket = { companyId, companyTurn: own[0]?.companyTurn ?? new Mutex() };
-    inHand.add(ticket);
-    try {
-      return await ticket.companyTurn.runExclusive(() => places.runExclusive(() => read(job)));
-    } finally {
-      inHand.delete(ticket);
-    }
-  };
+  return (companyId: CompanyId, job: Job): Promise<Result> => inTurn(companyId, () => read(job));
 }

@@ -59,7 +59,7 @@ test("every row and counter comes back as it was at one moment, whatever text it
   const source = emptyDatabase();
   const demo = { now: Date.parse("2027-01-06T12:00:00Z"), timeZone: "UTC", days: 20 };
   const { session, ...database } = await connectPglite(source, MIGRATIONS_DIR);
-  await seedDemo(database, demo);
+  await seedDemo(database, tempFolder(), demo);
   const { rows: tasks } = await source.query("SELECT id FROM tasks");
   expect(tasks.length).toBeGreaterThan(200);
   const texts = fc.sample(anyText, { seed: 7, numRuns: tasks.length });

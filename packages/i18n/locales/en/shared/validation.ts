@@ -78,6 +78,7 @@ export const validation = {
   stepIdTwice: "Two steps have the same id",
   result: "An answer needs its step's id",
   answeredTwice: "A step is answered twice",
+  photoSize: "The size must be full or small",
   tooManyPhotos: "A problem can have at most {{most}} photos",
   wordsOrPhoto: "Say what is wrong, or take a photo",
 } as const;

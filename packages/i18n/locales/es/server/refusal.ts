@@ -33,8 +33,16 @@ export const refusal = {
   typeHasName: "Ya hay un tipo con este nombre",
   tooManyTypes: "Una empresa puede tener hasta {{most}} tipos de tarea",
   lastType: "No se puede retirar el último tipo en uso",
-  notAPicture: "La foto debe ser una imagen JPEG, PNG o WebP",
+  notAPicture: "La foto debe ser una imagen JPEG, PNG, WebP o GIF",
   photoTooLarge: "La foto puede tener hasta {{most}} megapíxeles",
+  photoToCome: "Esta foto todavía no ha llegado.",
+  photoRemoved: "Esta foto se eliminó.",
+  photoNotYours: "Usa una foto que hayas tomado tú.",
+  photoQuotaFull: "Tu empresa ya no tiene espacio para fotos. Avísale a tu gerente.",
+  diskFull: "El servidor ya no tiene espacio para fotos. Avísale a tu gerente.",
+  tooManyUnusedPhotos:
+    "Puedes tener como máximo {{most}} fotos que no sean de ninguna tarea ni problema.",
+  tooManyPhotosToCome: "Faltan por llegar demasiadas fotos tuyas. Envía esas primero.",
   rotaChanged: "Alguien más cambió los turnos de {{name}} mientras tanto",
   pastDay: "No se puede cambiar un día pasado",
   nightOverlaps:

@@ -77,6 +77,7 @@ export const validation = {
   stepIdTwice: "Dos pasos tienen el mismo id",
   result: "Una respuesta necesita el id de su paso",
   answeredTwice: "Un paso tiene dos respuestas",
+  photoSize: "El tamaño debe ser full o small",
   tooManyPhotos: "Un problema puede tener como máximo {{most}} fotos",
   wordsOrPhoto: "Di qué pasa o toma una foto",
 } as const;

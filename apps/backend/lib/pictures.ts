@@ -1,12 +1,24 @@
-import { LIMITS } from "@shiftpoints/contract";
 import { phrase } from "@shiftpoints/i18n";
+import type { ResizeOptions } from "sharp";
 
-import { invalidField } from "../../lib/apiError";
+import { invalidField } from "./apiError";
+import { createTurns } from "./turns";
 
 const MOST_MEGAPIXELS = 16;
-const DECODERS = ["Jpeg", "Png", "Webp"].map((format) => `VipsForeignLoad${format}Buffer`);
+const DECODERS = ["Jpeg", "Png", "Webp", "Nsgif"].map((format) => `VipsForeignLoad${format}Buffer`);
 
 const notAPicture = () => invalidField("photo", "refusal.notAPicture");
+
+/**
+ * Lets a process decode one photo at a time, since a small file can unpack to 100 MB, and decoding
+ * uses the threads that also check passwords. The key is the sender's id.
+ */
+export const inDecodingTurn = createTurns({
+  mostRunning: 1,
+  mostInHand: 32,
+  mostInHandForOneKey: 2,
+  busy: "refusal.busyWithPhotos",
+});
 
 /** Loaded on first use, because it costs memory. No other decoder, such as SVG's, sees an upload. */
 async function loadSharp() {
@@ -19,8 +31,12 @@ async function loadSharp() {
 
 let sharpLoaded: ReturnType<typeof loadSharp> | undefined;
 
-/** An upright, square JPEG made from the pixels alone, so no location or other metadata is kept. */
-export async function toPortrait(upload: Uint8Array): Promise<Uint8Array> {
+/** An upright JPEG made from the pixels alone, so no location or other metadata is kept. */
+export async function toJpeg(
+  upload: Uint8Array,
+  size: ResizeOptions,
+  quality: number,
+): Promise<Uint8Array> {
   if (upload.length === 0) throw notAPicture();
   sharpLoaded ??= loadSharp();
   const sharp = await sharpLoaded;
@@ -34,9 +50,9 @@ export async function toPortrait(upload: Uint8Array): Promise<Uint8Array> {
 
   return picture
     .autoOrient()
-    .resize(LIMITS.photoSide, LIMITS.photoSide)
+    .resize(size)
     .flatten({ background: "white" })
-    .jpeg({ quality: 85 })
+    .jpeg({ quality })
     .toBuffer()
     .catch(() => Promise.reject(notAPicture()));
 }

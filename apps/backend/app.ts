@@ -5,6 +5,7 @@ import { batchHandlers } from "./feature/batch/batchRoute";
 import { companyHandlers } from "./feature/company/companyRoute";
 import { departureHandlers } from "./feature/departure/departureRoute";
 import { importHandlers } from "./feature/import/importRoute";
+import { problemHandlers } from "./feature/problem/problemRoute";
 import { keepRecentBadges } from "./feature/profile/badgeJob";
 import { photoHandlers } from "./feature/profile/photoRoute";
 import { deliverPushes } from "./feature/push/deliveryJob";
@@ -42,6 +43,7 @@ export function createBackend(services: Services) {
     ...teamHandlers(services),
     ...taskHandlers(services),
     ...flagHandlers(services),
+    ...problemHandlers(services),
     ...batchHandlers(services),
     ...importHandlers(services),
     ...routineHandlers(services),

@@ -2,6 +2,7 @@ import * as z from "zod/mini";
 
 import { count, instant, localDate, onTrack, optionalDate } from "./fields";
 import { userIdSchema } from "./ids";
+import { problemSchema } from "./problem";
 import { routineProblemSchema } from "./routine";
 import { dayHoursFields } from "./shifts";
 import { taskSchema } from "./task";
@@ -58,6 +59,11 @@ const uncoveredSchema = z.extend(routineProblemSchema, {
 export const boardSchema = z.object({
   date: localDate,
   members: z.array(boardMemberSchema).check(z.describe("The active ones, by name.")),
+  // Release 1.1.0 cached boards without these two.
+  problems: z
+    ._default(z.array(problemSchema), [])
+    .check(z.describe("The newest 200 that are open now, whatever the board's date.")),
+  openProblems: z._default(count, 0).check(z.describe("How many are open in all.")),
   flagged: tasks.check(
     z.describe(
       "Newest first, excused tasks and former members' too. Today's board has those of every date.",

@@ -1,6 +1,7 @@
 import * as z from "zod/mini";
 
 import { phraseSchema } from "./fault";
+import { problemIdSchema } from "./ids";
 import { taskSchema } from "./task";
 
 /** What a refusal about a task adds to an error, so that the caller can say what happened. */
@@ -11,6 +12,11 @@ const taskRefusal = z.object({
   flagged: z
     .optional(z.literal(true))
     .check(z.describe("The refused work stands before the managers, as the caller's did_it flag.")),
+  problemId: z
+    .optional(problemIdSchema)
+    .check(
+      z.describe("What the refused call said was wrong has reached the managers, as this problem."),
+    ),
   task: z
     .optional(taskSchema)
     .check(z.describe("The task as it now is, if the caller may see it.")),

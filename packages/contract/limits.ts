@@ -24,6 +24,11 @@ export const LIMITS = {
   photosToComePerDay: 5000,
   keepPhotosDays: { min: 7, max: 3650 },
   photosPerProblem: 5,
+  problemsPerAnswer: 200,
+  /** New ones from one member: far more than a phone gathers offline. */
+  problemsPerHour: 200,
+  /** Those that a former member made before she went, and that arrive afterwards. */
+  problemsAfterGoing: 30,
   stepsPerTask: 30,
   stepId: { min: 1, max: 64 },
   stepLabel: { min: 1, max: 120 },

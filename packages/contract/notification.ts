@@ -2,7 +2,7 @@ import * as z from "zod/mini";
 
 import { fault } from "./fault";
 import { body, count, instant, localDate, localTime, text, trueOrFalse } from "./fields";
-import { taskIdSchema, userIdSchema } from "./ids";
+import { problemIdSchema, taskIdSchema, userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
 
 const prefsFields = body({
@@ -49,6 +49,8 @@ export const pushSchema = z
       "shiftChanged",
       "flagged",
       "credited",
+      "problem",
+      "problemClosed",
       "completion",
       "weeklySummary",
     ]),
@@ -56,6 +58,9 @@ export const pushSchema = z
     body: z.string(),
     taskId: z.nullable(taskIdSchema).check(z.describe("The first of `tasks`.")),
     tasks: z.array(z.object({ id: taskIdSchema, title: z.string(), date: localDate })),
+    problemIds: z
+      .optional(z.array(problemIdSchema))
+      .check(z.describe("Only in a push about problems, which has no `tasks`.")),
     week: z.nullable(localDate).check(z.describe("A weekly summary's Monday.")),
     progress: z
       .nullable(z.object({ completed: count, counted: count }))

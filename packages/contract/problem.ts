@@ -1,13 +1,36 @@
+import { TASK_STATUSES } from "@shiftpoints/rules";
 import * as z from "zod/mini";
 
 import { fault } from "./fault";
-import { body, instant, sentInstant, sentProblemId, sentTaskId, text } from "./fields";
+import {
+  body,
+  id,
+  instant,
+  localDate,
+  localTime,
+  sentInstant,
+  sentProblemId,
+  sentTaskId,
+  text,
+} from "./fields";
 import { problemIdSchema, taskIdSchema, userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
 import { sentPhotoId, stepSchema } from "./proof";
 import { noteField } from "./task";
 
 export const PROBLEM_KINDS = ["reported", "broken", "reading"] as const;
+
+const repairSchema = z.union([
+  z.object({
+    status: z.enum([...TASK_STATUSES, "excused"]),
+    assigneeId: userIdSchema,
+    assigneeName: z.string(),
+    date: localDate,
+    start: localTime,
+    overnight: z.boolean(),
+  }),
+  z.object({ status: z.literal("deleted") }),
+]);
 
 export const problemSchema = z
   .object({
@@ -25,18 +48,33 @@ export const problemSchema = z
     reportedAt: instant,
     taskId: z.nullable(taskIdSchema).check(z.describe("The task at which it was found.")),
     taskTitle: z.nullable(z.string()).check(z.describe("That task's title at the time.")),
-    repairTaskId: z.nullable(taskIdSchema).check(z.describe("The latest task made from it.")),
+    repairTaskId: z
+      .nullable(taskIdSchema)
+      .check(z.describe("The task made from it, if the caller may see that.")),
+    repair: z
+      .optional(repairSchema)
+      .check(
+        z.describe("How that task stands. Of several, a completed one, or else the one due last."),
+      ),
     closedAt: z.nullable(instant),
-    closedByName: z.nullable(z.string()),
+    closedByName: z.nullable(z.string()).check(z.describe("The manager who closed it.")),
     closingNote: z.nullable(z.string()),
     wasRepaired: z.boolean().check(z.describe("It was closed by the completion of its task.")),
   })
   .register(z.globalRegistry, { id: "Problem" });
 export type Problem = z.infer<typeof problemSchema>;
 
+const NEXT_PAGE = /^((open|closed)_\d{1,13}_[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12})?$/;
+
+export const problemsQuery = z.object({
+  after: z.optional(z.string().check(z.regex(NEXT_PAGE, fault("validation.afterPage")))),
+});
+
 export const problemsSchema = z.object({
   problems: z.array(problemSchema).check(z.describe("The open ones first, and then the newest.")),
+  next: z.optional(z.string()).check(z.describe("If there are more: the `after` that gives them.")),
 });
+export type Problems = z.infer<typeof problemsSchema>;
 
 const TOO_MANY_PHOTOS = fault("validation.tooManyPhotos", { most: LIMITS.photosPerProblem });
 
@@ -49,6 +87,12 @@ export const problemRequest = body({
       .check(z.maxLength(LIMITS.photosPerProblem, TOO_MANY_PHOTOS)),
   ),
   taskId: z.nullish(sentTaskId),
+  taskTitle: z
+    .nullish(text("title", LIMITS.title))
+    .check(z.describe("As her screen showed it, in case the task was renamed since.")),
+  companyId: z
+    .nullish(id(fault("validation.uuid")).brand<"CompanyId", "inout">())
+    .check(z.describe("Where it was made, in case she has changed companies since.")),
   reportedAt: z
     .nullish(sentInstant)
     .check(z.describe("When it was made, if that was not just now.")),

@@ -6,8 +6,10 @@ import type { Services } from "../lib/services";
 import { keepEarnedBadges } from "./badgeRepository";
 import { refuseNotesOfErasedAuthor } from "./erasedAuthor";
 import type { Ledger, LedgerScope, TaskChange } from "./ledger";
-import { lockMembers, readOtherManagers } from "./memberRepository";
-import { planSave, raisesFlag, type SavePlan } from "./planSave";
+import { lockMembers } from "./memberRepository";
+import { addressNews, newsOf } from "./news";
+import { planProblems } from "./planProblems";
+import { planSave, type SavePlan } from "./planSave";
 import { checkLedgerSize, readLedger } from "./readLedger";
 import { writeLedger } from "./writeLedger";
 
@@ -27,10 +29,11 @@ export async function changeTasks(
   async function readAndDecide(db: Queryable) {
     const before = await readLedger(db, author, scope, clock);
     const changes = decide(before);
-    const managersToTell = changes.some(raisesFlag) ? await readOtherManagers(db, author) : [];
-    const plan = planSave(before, changes, author, managersToTell);
+    const problems = await planProblems(db, author, before, changes);
+    const told = await addressNews(db, author, [...newsOf(changes), ...problems.news]);
+    const plan = planSave(before, changes, author, { pushes: told, problems: problems.rows });
     await refuseNotesOfErasedAuthor(db, author, plan);
-    return { before, managersToTell, ...plan };
+    return { before, told, ...plan };
   }
 
   async function save(db: Queryable, plan: SavePlan) {
@@ -41,25 +44,30 @@ export async function changeTasks(
 
   // Nearly always it is one member and nobody else is changing them, and two statements do.
   let plan = await readAndDecide(database.db);
+  // No revision tells that a problem has changed, so it is read again once its reporter is locked.
+  const reporterIds = () => plan.rows.problems.map(({ reporterId }) => reporterId);
   // Whoever gets a push is locked too, so that their pushes are stored in the order of their ids.
-  const concerned = () => [...plan.members, ...plan.managersToTell];
-  let isSaved = concerned().length <= 1 && (await save(database.db, plan));
+  const concerned = () => [...plan.members, ...plan.told];
+  const needsLocks = concerned().length > 1 || reporterIds().length > 0;
+  let isSaved = !needsLocks && (await save(database.db, plan));
 
   // A further round is needed only if a task has gone to someone who is not locked yet.
   const userIds = new Set<UserId>();
   while (!isSaved) {
     for (const { userId } of concerned()) userIds.add(userId);
+    for (const userId of reporterIds()) userIds.add(userId);
     isSaved = await database.transaction(async (tx) => {
       const locked = await lockMembers(tx, author.companyId, [...userIds]);
       const stored = new Map(locked.map((member) => [member.id, member]));
       const isCurrent = () =>
-        plan.managersToTell.every(({ id }) => stored.get(id)?.active) &&
+        reporterIds().every((userId) => userIds.has(userId)) &&
+        plan.told.every(({ membershipId }) => stored.get(membershipId)?.active) &&
         plan.members.every(
           ({ id, revision, active }) =>
             stored.get(id)?.revision === revision && stored.get(id)?.active === active,
         );
 
-      if (!isCurrent()) plan = await readAndDecide(tx);
+      if (!isCurrent() || reporterIds().length > 0) plan = await readAndDecide(tx);
       if (!isCurrent()) return false;
       if (!(await save(tx, plan))) throw new Error("A member changed while locked");
       return true;

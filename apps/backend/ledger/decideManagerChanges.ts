@@ -19,7 +19,7 @@ import {
   toInstant,
 } from "@shiftpoints/rules";
 
-import { ApiError, idTaken, invalidField } from "../lib/apiError";
+import { ApiError, idTaken, invalidField, notFound } from "../lib/apiError";
 import { askedProof } from "./askedProof";
 import type { Ledger, LedgerTask, TaskChange } from "./ledger";
 import {
@@ -92,11 +92,12 @@ export function decideAssignment(
   catalog: Catalog,
   request: Assignment,
 ): TaskChange[] {
-  const { id, assigneeId, date, overnight = false } = request;
+  const { id, assigneeId, date, overnight = false, problemId } = request;
   if (ledger.tasks.has(id)) return [];
   if (catalog.foreignTaskIds.includes(id)) throw idTaken();
   checkDate({ dueThrough: date, overnight }, ledger.present);
   checkNotRemoved(ledger, assigneeId);
+  if (problemId && !catalog.problemIds.includes(problemId)) throw notFound("Problem", "problemId");
 
   const task = newTask(ledger, catalog, request);
   const event = { kind: "assigned", details: { assigneeId, date } } as const;
@@ -209,7 +210,8 @@ export function decideDeletion(ledger: Ledger, taskId: TaskId, seen: SeenByManag
   const task = existingTask(ledger, taskId);
   checkSeen(task, seen, ledger.present);
   checkNotCompleted(task, ledger.present);
-  return [{ taskId, task: null, event: { kind: "deleted" } }];
+  const details = { deleted: { title: task.title, steps: task.steps } };
+  return [{ taskId, task: null, event: { kind: "deleted", details } }];
 }
 
 /** Gives a completed, missed or excused task the deadline that it would have if it were dated today. */

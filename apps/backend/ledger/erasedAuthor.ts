@@ -6,6 +6,11 @@ import { notSignedIn } from "../lib/apiError";
 import type { Author } from "../lib/caller";
 import type { SavePlan } from "./planSave";
 
+export async function refuseErasedAuthor(db: Queryable, { userId }: Pick<Author, "userId">) {
+  const isErased = and(eq(users.id, userId), isNotNull(users.deletedAt));
+  if ((await db.$count(users, isErased)) > 0) throw notSignedIn();
+}
+
 /**
  * Refuses a note or reason whose request was let in just before its author's account was deleted.
  * No lock is needed: a deletion that comes after this check raises every revision in the company,
@@ -14,6 +19,5 @@ import type { SavePlan } from "./planSave";
 export async function refuseNotesOfErasedAuthor(db: Queryable, { userId }: Author, plan: SavePlan) {
   if (plan.after.members.get(userId)?.active) return;
   if (!plan.rows.events.some((event) => event.note)) return;
-  const isErased = and(eq(users.id, userId), isNotNull(users.deletedAt));
-  if ((await db.$count(users, isErased)) > 0) throw notSignedIn();
+  await refuseErasedAuthor(db, { userId });
 }

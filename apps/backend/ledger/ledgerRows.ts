@@ -4,6 +4,7 @@ import type {
   lateChanges,
   pointEntries,
   routineExceptions,
+  StoredProblem,
   takenWork,
   taskEvents,
   tasks,
@@ -31,6 +32,7 @@ export type LedgerRows = {
   lateChanges: (typeof lateChanges.$inferSelect)[];
   events: Omit<typeof taskEvents.$inferSelect, "id">[];
   pushes: PushFact[];
+  problems: StoredProblem[];
   routineExceptions: (typeof routineExceptions.$inferSelect)[];
 };
 
@@ -48,6 +50,7 @@ export const noRows = (): LedgerRows => ({
   lateChanges: [],
   events: [],
   pushes: [],
+  problems: [],
   routineExceptions: [],
 });
 

@@ -4,7 +4,7 @@ import type { Instant } from "@shiftpoints/rules";
 import { and, eq, type Placeholder, sql } from "drizzle-orm";
 
 import { onlyRow, prepared, type Queryable, type Slot } from "../infra/database/database";
-import type { Author, MemberKey } from "../lib/caller";
+import type { MemberKey } from "../lib/caller";
 
 export const isMember = (companyId: CompanyId | Placeholder, userId: UserId | Placeholder) =>
   and(eq(memberships.companyId, companyId), eq(memberships.userId, userId));
@@ -55,12 +55,6 @@ export const countActiveManagers = (tx: Queryable, companyId: CompanyId): Promis
 export const isManager = async (db: Queryable, { companyId, userId }: MemberKey) =>
   (await db.$count(memberships, sql`${isActiveManager(companyId)} and user_id = ${userId}`)) > 0;
 
-export const readOtherManagers = (db: Queryable, { companyId, userId }: Author) =>
-  db
-    .select({ id: memberships.id, userId: memberships.userId })
-    .from(memberships)
-    .where(sql`${isActiveManager(companyId)} and user_id <> ${userId}`);
-
 /** With these set, the company reads the account's own name and address. */
 export const NO_FORMER_IDENTITY = { formerName: null, formerEmail: null };
 
@@ -82,7 +76,7 @@ export async function updateMember(
   after: LockedMember,
   now: Instant,
 ) {
-  const departure = { ...IDENTITY_AT_DEPARTURE, leftAt: after.hasLeft ? now : null };
+  const departure = { ...IDENTITY_AT_DEPARTURE, endedAt: now, leftAt: after.hasLeft ? now : null };
   const isRemoved = before.active && !after.active && !after.hasLeft;
   const newestInvite = sql`(select coalesce(max(serial), 0) from invite_codes)`;
   await tx

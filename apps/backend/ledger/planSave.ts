@@ -138,19 +138,19 @@ function addDayRows(
 const recountTypes = (totals: TypeCounts, before: DayCount, after: DayCount) =>
   addTypeCounts(addTypeCounts(totals, before.types, -1), after.types);
 
-export const raisesFlag = ({ event }: TaskChange) => event.kind === "flagged";
-
-/** Works out every row that some changes write. `managers` are told of each flag that is raised. */
+/** Works out every row that some changes write. `beyondDays` has those that no day gives. */
 export function planSave(
   ledger: Ledger,
   decided: TaskChange[],
   author: Author,
-  managers: { id: MembershipId }[],
+  beyondDays: Pick<LedgerRows, "pushes" | "problems">,
 ): SavePlan {
   const changes = withMissesLeftBehind(ledger, decided);
   const { now, today } = ledger.present;
   const at = toInstant(now);
   const rows = noRows();
+  rows.pushes = [...beyondDays.pushes];
+  rows.problems = beyondDays.problems;
   rows.lateChanges = lateChangesOf(ledger, changes);
 
   const tasks = new Map(ledger.tasks);
@@ -171,9 +171,6 @@ export function planSave(
     const { companyId, userId: actorId } = author;
     rows.events.push({ taskId, companyId, actorId, at, kind, note, details });
     if (after && push) rows.pushes.push({ membershipId: after.membershipId, taskId, ...push });
-  }
-  for (const { taskId } of changes.filter(raisesFlag)) {
-    for (const { id } of managers) rows.pushes.push({ membershipId: id, taskId, kind: "flagged" });
   }
 
   const changedMembers = new Map<UserId, LedgerMember>();

@@ -1,4 +1,4 @@
-import type { MembershipId, Push, TaskId } from "@shiftpoints/contract";
+import type { MembershipId, ProblemId, Push, TaskId } from "@shiftpoints/contract";
 import { pushes } from "@shiftpoints/infra/schema";
 import { DAY_MS, type Instant, type LocalDate, toInstant } from "@shiftpoints/rules";
 import { eq, lte, type Placeholder, type SQL, sql } from "drizzle-orm";
@@ -14,6 +14,8 @@ export const TOGGLE_OF: Record<PushKind, Push["kind"]> = {
   shiftChanged: "newTask",
   flagged: "newTask",
   credited: "newTask",
+  problem: "newTask",
+  problemClosed: "newTask",
   completion: "completion",
   weeklySummary: "weeklySummary",
 };
@@ -34,21 +36,24 @@ export type PushFact = {
   membershipId: MembershipId;
   kind: PushKind;
   taskId?: TaskId;
+  problemId?: ProblemId;
   reason?: string | null;
 };
 
 /**
  * Queues one push for each member and kind among `facts`, a select with the columns `member_id`,
- * `kind`, `task_id` and `reason`. What happens while a toggle is off is never queued, so switching
- * it on replays nothing. The members must be locked, or a reader's `after` could skip a push.
+ * `kind`, `task_id`, `problem_id` and `reason`. What happens while a toggle is off is never queued,
+ * so switching it on replays nothing. The members must be locked, or a reader's `after` could skip
+ * a push.
  */
 export const insertPushesSql = (
   facts: SQL,
   createdAt: Placeholder | SQL,
   week: Placeholder | null = null,
 ) => sql`
-  insert into pushes (member_id, kind, task_ids, reason, week, created_at, deliver_at)
+  insert into pushes (member_id, kind, task_ids, problem_ids, reason, week, created_at, deliver_at)
   select fact.member_id, fact.kind::push_kind, array_remove(array_agg(fact.task_id), null),
+    array_agg(fact.problem_id) filter (where fact.problem_id is not null),
     min(fact.reason), ${week}::date, ${createdAt}::timestamptz, ${createdAt}::timestamptz
   from (${facts}) fact
   where (
@@ -60,9 +65,9 @@ export const insertPushesSql = (
 
 /** A JSON list of `PushFact`, as the select that `insertPushesSql` takes. */
 export const pushFactRows = (facts: Placeholder) => sql`
-  select "membershipId" as member_id, kind, "taskId" as task_id, reason
+  select "membershipId" as member_id, kind, "taskId" as task_id, "problemId" as problem_id, reason
   from jsonb_to_recordset(${facts}::jsonb)
-    as given("membershipId" uuid, kind text, "taskId" uuid, reason text)`;
+    as given("membershipId" uuid, kind text, "taskId" uuid, "problemId" uuid, reason text)`;
 
 type Queued = { facts: string; createdAt: Instant; week: LocalDate | null };
 

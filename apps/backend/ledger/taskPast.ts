@@ -4,7 +4,7 @@ import { and, eq } from "drizzle-orm";
 
 import type { Queryable } from "../infra/database/database";
 
-async function readTask(db: Queryable, id: TaskId) {
+export async function readTask(db: Queryable, id: TaskId) {
   const [found] = await db
     .select({ task: tasks, assigneeId: memberships.userId })
     .from(tasks)

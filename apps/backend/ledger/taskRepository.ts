@@ -1,4 +1,4 @@
-import type { CompanyId, Task, TaskId, TaskType, UserId } from "@shiftpoints/contract";
+import type { CompanyId, ProblemId, Task, TaskId, TaskType, UserId } from "@shiftpoints/contract";
 import { memberships, users } from "@shiftpoints/infra/schema";
 import { compareText, type LocalDate, type Present } from "@shiftpoints/rules";
 import { eq, sql } from "drizzle-orm";
@@ -53,9 +53,16 @@ export type Catalog = {
   types: Omit<TaskType, "companyId">[];
   /** Those of the proposed ids that another company's tasks have. */
   foreignTaskIds: TaskId[];
+  /** Those of the named problems that are this company's. */
+  problemIds: ProblemId[];
 };
 
-type CatalogKey = { companyId: CompanyId; userId: UserId; proposedIds: TaskId[] };
+type CatalogKey = {
+  companyId: CompanyId;
+  userId: UserId;
+  proposedIds: TaskId[];
+  problemIds: ProblemId[];
+};
 
 const selectCatalog = prepared("selectCatalog", (db, slot: Slot<CatalogKey>) =>
   db
@@ -66,6 +73,9 @@ const selectCatalog = prepared("selectCatalog", (db, slot: Slot<CatalogKey>) =>
       foreignTaskIds: sql<TaskId[]>`to_json(array(
         select id from tasks
         where id = any(${slot("proposedIds")}::uuid[]) and company_id <> ${slot("companyId")}))`,
+      problemIds: sql<ProblemId[]>`to_json(array(
+        select id from problems
+        where id = any(${slot("problemIds")}::uuid[]) and company_id = ${slot("companyId")}))`,
     })
     .from(users)
     .where(eq(users.id, slot("userId"))),
@@ -75,8 +85,10 @@ export async function readCatalog(
   db: Queryable,
   { companyId, userId }: Pick<ActiveMember, "companyId" | "userId">,
   proposedIds: TaskId[] = [],
+  problemIds: ProblemId[] = [],
 ): Promise<Catalog> {
-  return { companyId, ...onlyRow(await selectCatalog(db, { companyId, userId, proposedIds })) };
+  const found = await selectCatalog(db, { companyId, userId, proposedIds, problemIds });
+  return { companyId, ...onlyRow(found) };
 }
 
 /** A member's open and planned tasks, by date. */

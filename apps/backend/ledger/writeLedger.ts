@@ -4,6 +4,7 @@ import {
   lateChanges,
   memberships,
   pointEntries,
+  problems,
   routineExceptions,
   takenWork,
   taskEvents,
@@ -48,6 +49,7 @@ const STEPS: Record<StepName, (rows: Placeholder, now: Placeholder) => SQL> = {
   lateChanges: (rows) => upsertRows(lateChanges, rows, isClaimed, sql`(member_id, date)`),
   events: (rows) => insertRows(taskEvents, rows, isClaimed),
   routineExceptions: (rows) => insertRows(routineExceptions, rows, isClaimed),
+  problems: (rows) => upsertRows(problems, rows, isClaimed, sql`(id)`),
   pushes: (rows, now) => insertPushesSql(sql`${pushFactRows(rows)} where ${isClaimed}`, now),
 };
 const STEP_NAMES = Object.keys(STEPS) as StepName[];

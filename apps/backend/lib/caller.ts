@@ -1,4 +1,11 @@
-import type { Audience, CompanyId, MembershipId, Role, UserId } from "@shiftpoints/contract";
+import type {
+  Audience,
+  CompanyId,
+  MembershipId,
+  Role,
+  TaskRefusal,
+  UserId,
+} from "@shiftpoints/contract";
 
 import { ApiError, managerOnly } from "./apiError";
 import { recordId } from "./ids";
@@ -14,8 +21,8 @@ export type ActiveMember = SignedInUser & {
 
 type FormerMember = SignedInUser & { isFormer: true };
 
-export const membershipEnded = () =>
-  new ApiError(403, "membership_inactive", "refusal.membershipEnded");
+export const membershipEnded = (details?: TaskRefusal) =>
+  new ApiError(403, "membership_inactive", "refusal.membershipEnded", details);
 
 export function activeMember(caller: ActiveMember | FormerMember): ActiveMember {
   if ("isFormer" in caller) throw membershipEnded();

@@ -25,6 +25,7 @@ import {
 } from "@shiftpoints/rules";
 import { groupBy } from "es-toolkit/array";
 
+import { toProblem } from "../feature/problem/problemView";
 import { onlyRow, type Queryable } from "../infra/database/database";
 import { MANAGER } from "../ledger/flagView";
 import { toTask, toTasks } from "../ledger/taskView";
@@ -103,14 +104,16 @@ async function buildBoard(db: Queryable, scope: BoardScope, present: Present) {
   const board: Board = {
     date: scope.date,
     members: markNamesakes(members),
+    problems: rows.problems.map((row) => toProblem(row, present, MANAGER)),
+    openProblems: rows.openProblems,
     flagged: rows.flagged.map((task) => toTask(task, present, MANAGER)).sort(newestFlagFirst),
     formerMembers: rows.formerMembers,
     formerMembersWork: rows.formerMembersWork,
     notes: toTasks(rows.notes, present, MANAGER).sort(latestCompletionFirst),
-    uncovered: rows.problems
+    uncovered: rows.routineProblems
       .filter(({ kind }) => kind === "uncovered")
       .map((problem) => ({ ...problem, tasks: waiting[routineDayKey(problem)] ?? [] })),
-    overfull: rows.problems.filter(({ kind }) => kind === "overfull"),
+    overfull: rows.routineProblems.filter(({ kind }) => kind === "overfull"),
     departures: toDepartures(rows.departures, present),
     recentlyLeft: rows.recentlyLeft,
     leftWithAway: toTasks(rows.leftWithAway, present).sort(byDayAndPerson),

@@ -3,6 +3,7 @@ import { companies, isFlagged, isReopenedAfterItsDate } from "@shiftpoints/infra
 import type { Instant, LocalDate, Rota, TaskWithEnd } from "@shiftpoints/rules";
 import { eq, type SQL, sql } from "drizzle-orm";
 
+import { openProblemsSql } from "../feature/problem/problemLists";
 import { prepared, type Slot } from "../infra/database/database";
 import { storedTasksWithIds } from "../ledger/taskView";
 import { memberEmail, memberName, memberPhotoUrl } from "../lib/identitySql";
@@ -64,7 +65,8 @@ export const selectBoardState = prepared(
           date_bin(${HEARD_STEP}, ${lastHeard}, 'epoch')), 0))::text
         from ${membersWithUsers}
         where memberships.company_id = ${slot("companyId")})`,
-        problems: routineProblemsState(slot("companyId")),
+        routineProblems: routineProblemsState(slot("companyId")),
+        problems: openProblemsSql(slot("companyId")).state,
       })
       .from(companies)
       .where(eq(companies.id, slot("companyId"))),
@@ -187,7 +189,9 @@ export const selectBoardRows = prepared("selectBoardRows", (db, slot: Slots) =>
       departures: departureRows(slot),
       recentlyLeft: recentlyLeft(slot),
       leftWithAway: storedTasksWithIds(leftWithAwayIds(slot)),
-      problems: routineProblemsSql(datesAhead(slot)),
+      problems: openProblemsSql(slot("companyId")).rows,
+      openProblems: openProblemsSql(slot("companyId")).count,
+      routineProblems: routineProblemsSql(datesAhead(slot)),
       uncovered: storedTasksWithIds(uncoveredTaskIds(datesAhead(slot))),
     })
     .from(companies)

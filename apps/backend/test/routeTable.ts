@@ -37,6 +37,7 @@ export async function createWorld(api) {
   await api.ok(employee, `PUT ${taskPhotoPath}`, jpeg);
   const { code } = await api.ok(manager, "POST /invites");
   const task = await api.assign(manager, employee);
+  const problem = await api.ok(employee, "POST /problems", { text: "The tap leaks" });
   const routine = await api.ok(manager, "POST /routines", monthlyRoutine(manager, employee));
   await api.ok(null, "POST /auth/reset", { email: employee.email });
   const resetToken = api.mail.at(-1).text.match(/token=(\S+)/)[1];
@@ -54,6 +55,7 @@ export async function createWorld(api) {
     taskPhotoPath,
     code,
     task,
+    problem,
     routine,
     resetToken,
   };
@@ -192,6 +194,26 @@ export const ROUTE_TABLE = {
   "POST /tasks/settle": [
     managers(200),
     (w) => ["/tasks/settle", { action: "excuse", reason: "Sick", tasks: [{ id: w.task.id }] }],
+  ],
+  "POST /problems": [
+    members(201, 201, 201, 201),
+    (w) => [
+      "/problems",
+      {
+        id: crypto.randomUUID(),
+        text: "The lamp is out",
+        photoIds: [],
+        taskId: w.task.id,
+        taskTitle: null,
+        companyId: null,
+        reportedAt: null,
+      },
+    ],
+  ],
+  "GET /problems": [members(200, 200, 200, 200), () => ["/problems?after="]],
+  "POST /problems/{id}/close": [
+    managers(204, 404),
+    (w) => [`/problems/${w.problem.id}/close`, { note: "Tightened" }],
   ],
   "POST /routines": [
     managers(201, 404),

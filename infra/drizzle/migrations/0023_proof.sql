@@ -12,12 +12,15 @@ CREATE TABLE "problems" (
 	"readings" jsonb NOT NULL,
 	"task_id" uuid,
 	"task_title" text,
+	"action_ids" text[] DEFAULT '{}' NOT NULL,
+	"times_undone" integer DEFAULT 0 NOT NULL,
 	"reported_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"closed_at" timestamp (3) with time zone,
 	"closed_by" uuid,
 	"closing_note" text,
-	"closed_by_task" uuid
+	"closed_by_task" uuid,
+	"repair_was_deleted" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "task_photo_totals" (
@@ -42,6 +45,7 @@ CREATE TABLE "task_photos" (
 );
 --> statement-breakpoint
 ALTER TABLE "companies" ADD COLUMN "keep_photos_days" integer;--> statement-breakpoint
+ALTER TABLE "memberships" ADD COLUMN "ended_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "pushes" ADD COLUMN "problem_ids" uuid[];--> statement-breakpoint
 ALTER TABLE "tasks" ADD COLUMN "steps" jsonb;--> statement-breakpoint
 ALTER TABLE "tasks" ADD COLUMN "not_before" boolean DEFAULT false NOT NULL;--> statement-breakpoint
@@ -51,7 +55,7 @@ ALTER TABLE "tasks" ADD COLUMN "last_check" jsonb;--> statement-breakpoint
 ALTER TABLE "tasks" ADD COLUMN "problem_id" uuid;--> statement-breakpoint
 ALTER TABLE "task_photo_uses" ADD CONSTRAINT "task_photo_uses_photo_id_task_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."task_photos"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "problems_by_company" ON "problems" USING btree ("company_id","reported_at");--> statement-breakpoint
-CREATE INDEX "problems_open" ON "problems" USING btree ("company_id") WHERE closed_at is null;--> statement-breakpoint
+CREATE INDEX "problems_open" ON "problems" USING btree ("company_id","reported_at") WHERE closed_at is null;--> statement-breakpoint
 CREATE INDEX "problems_by_reporter" ON "problems" USING btree ("reporter_id","reported_at");--> statement-breakpoint
 CREATE INDEX "task_photos_by_company" ON "task_photos" USING btree ("company_id","created_at");--> statement-breakpoint
 CREATE INDEX "task_photos_by_taker" ON "task_photos" USING btree ("taker_id","created_at");--> statement-breakpoint

@@ -54,6 +54,8 @@ export const memberships = pgTable(
     hasLeft: boolean("has_left").notNull().default(false),
     /** When the member last went, if that was by her own act. It stays after her return. */
     leftAt: instant("left_at"),
+    /** When the membership last ended, by whoever's act. */
+    endedAt: instant("ended_at"),
     /** While the membership is ended: the user's name and address as they were when it ended. */
     formerName: text("former_name"),
     formerEmail: text("former_email"),

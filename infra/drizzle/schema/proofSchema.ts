@@ -2,6 +2,7 @@ import type { CompanyId, Problem, ProblemId, TaskId, UserId } from "@shiftpoints
 import { sql } from "drizzle-orm";
 import {
   bigint,
+  boolean,
   index,
   integer,
   jsonb,
@@ -71,17 +72,25 @@ export const problems = pgTable(
     readings: jsonb("readings").$type<Problem["readings"]>().notNull(),
     taskId: uuid("task_id").$type<TaskId>(),
     taskTitle: text("task_title"),
+    /** The taps on that task that told of it. */
+    actionIds: text("action_ids").array().notNull().default([]),
+    /** How many completions of that task had been undone when it arrived. */
+    timesUndone: integer("times_undone").notNull().default(0),
     reportedAt: instant("reported_at").notNull(),
     updatedAt: instant("updated_at").notNull(),
     closedAt: instant("closed_at"),
+    /** The manager who closed it, after which nothing opens it again. */
     closedBy: uuid("closed_by").$type<UserId>(),
     closingNote: text("closing_note"),
     /** The task whose completion closed it. Reopening that task opens it again. */
     closedByTask: uuid("closed_by_task").$type<TaskId>(),
+    repairWasDeleted: boolean("repair_was_deleted").notNull().default(false),
   },
   (table) => [
     index("problems_by_company").on(table.companyId, table.reportedAt),
-    index("problems_open").on(table.companyId).where(isOpenProblem),
+    index("problems_open").on(table.companyId, table.reportedAt).where(isOpenProblem),
     index("problems_by_reporter").on(table.reporterId, table.reportedAt),
   ],
 );
+
+export type StoredProblem = typeof problems.$inferSelect;

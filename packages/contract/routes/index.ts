@@ -5,6 +5,7 @@ import { departureRoutes } from "./departureRoutes";
 import { flagRoutes } from "./flagRoutes";
 import { importRoutes } from "./importRoutes";
 import { photoRoutes } from "./photoRoutes";
+import { problemRoutes } from "./problemRoutes";
 import { pushRoutes } from "./pushRoutes";
 import { queryRoutes } from "./queryRoutes";
 import { reportRoutes } from "./reportRoutes";
@@ -24,6 +25,7 @@ export const ROUTES = {
   ...rotaRoutes,
   ...taskRoutes,
   ...flagRoutes,
+  ...problemRoutes,
   ...batchRoutes,
   ...importRoutes,
   ...routineRoutes,
@@ -44,6 +46,7 @@ export * from "./departureRoutes";
 export * from "./flagRoutes";
 export * from "./importRoutes";
 export * from "./photoRoutes";
+export * from "./problemRoutes";
 export * from "./pushRoutes";
 export * from "./queryRoutes";
 export * from "./reportRoutes";

@@ -12,6 +12,7 @@ import { forgetAttempts } from "../account/resetLinks";
 import { deleteSignInLinkOf } from "../account/signInLinkRepository";
 import { deleteTokensOf } from "../account/tokenRepository";
 import { type Credentials, updateUser } from "../account/userRepository";
+import { eraseProblemWords } from "../problem/problemRepository";
 
 /** An employee's notes and a manager's reasons. The history says who wrote each. */
 async function eraseNotes(tx: Queryable, userId: UserId) {
@@ -57,6 +58,7 @@ export async function eraseUser(tx: Queryable, user: Credentials, now: Instant) 
   // First, since it also locks the members whose tasks are about to change.
   await raiseColleaguesRevisions(tx, user.id, now);
   await eraseNotes(tx, user.id);
+  await eraseProblemWords(tx, user.id);
   await tx
     .update(memberships)
     .set({ hasLeft: true, addedByName: false, awaitsSignIn: false, ...NO_FORMER_IDENTITY })

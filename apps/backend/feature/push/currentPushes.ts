@@ -3,7 +3,7 @@ import type { Habits } from "@shiftpoints/i18n";
 import { compareTasks, compareText } from "@shiftpoints/rules";
 
 import { type PushKind, TOGGLE_OF } from "../../ledger/pushQueue";
-import type { PushFacts, TaskOfPush } from "./pushFacts";
+import type { ProblemOfPush, PushFacts, TaskOfPush } from "./pushFacts";
 import { wordsOf } from "./pushTexts";
 
 /** For the kinds that are about tasks: whether the news still holds for one of them. */
@@ -14,6 +14,10 @@ const STILL_HOLDS: Partial<Record<PushKind, (task: TaskOfPush) => boolean>> = {
   credited: (task) => task.isCompleted,
   completion: (task) => task.isCompleted,
 };
+
+/** Likewise for problems. One whose flag went before its push was read is told by itself. */
+const stillHoldsForProblem = (kind: PushKind, { isClosed, isFlagStanding }: ProblemOfPush) =>
+  kind === "problemClosed" ? isClosed : !isClosed && !isFlagStanding;
 
 /** Of two pushes about the same week, days or pattern, the later one says all that there is. */
 function subjectOf({ week, rotaNews }: PushFacts) {
@@ -33,6 +37,7 @@ function toPush(facts: PushFacts, now: number, habits?: Habits): Push {
     ...wordsOf(facts, now, habits),
     taskId: first?.id ?? null,
     tasks: facts.tasks.map((task) => ({ id: task.id, title: task.title, date: task.date })),
+    problemIds: facts.problems?.map((problem) => problem.id),
     week,
     progress: hasProgress ? { completed: first.dayCompleted, counted: first.dayCounted } : null,
     createdAt,
@@ -54,6 +59,12 @@ export function currentPushes(stored: readonly PushFacts[], now: number, habits?
 
   function current(push: PushFacts): PushFacts[] {
     const { kind } = push;
+    if (push.problems) {
+      const problems = push.problems.filter(
+        (problem) => stillHoldsForProblem(kind, problem) && isUntold(kind, problem.id),
+      );
+      return problems.length > 0 ? [{ ...push, problems }] : [];
+    }
     const stillHolds = STILL_HOLDS[kind];
     if (!stillHolds) return isUntold(kind, subjectOf(push)) ? [push] : [];
     const tasks = push.tasks

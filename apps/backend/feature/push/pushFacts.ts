@@ -1,4 +1,4 @@
-import type { Flag, TaskId } from "@shiftpoints/contract";
+import type { Flag, Problem, TaskId } from "@shiftpoints/contract";
 import type { Language } from "@shiftpoints/i18n";
 import type { RotaNews } from "@shiftpoints/infra/schema";
 import type {
@@ -34,6 +34,16 @@ export type TaskOfPush = {
   dayCounted: number;
 };
 
+export type ProblemOfPush = Pick<
+  Problem,
+  "id" | "kind" | "text" | "readings" | "reporterName" | "taskTitle" | "closingNote" | "wasRepaired"
+> & {
+  photos: number;
+  isClosed: boolean;
+  /** The flag that opened it still stands, and has a push of its own. */
+  isFlagStanding: boolean;
+};
+
 /** A stored push beside the present state of what it is about. */
 export type PushFacts = {
   id: string;
@@ -46,6 +56,8 @@ export type PushFacts = {
   isSwitchedOn: boolean;
   /** Those of its tasks that still count and are the member's, or for a flag are the manager's to see. */
   tasks: TaskOfPush[];
+  /** Those of its problems that are still the member's to see. Null in any other push. */
+  problems: ProblemOfPush[] | null;
   /** The days of `week`. */
   days: DayTally[];
   /** The uncompleted tasks of `week`. */
@@ -80,6 +92,22 @@ const tasksOfPush = jsonRows(sql`
     and case when p.kind = 'flagged' then memberships.role = 'manager'
       else t.member_id = p.member_id and t.excuse is null and t.unassigned is null end`);
 
+const isFlagStanding = sql`problems.kind = 'broken' and exists (
+  select from ${allTasks} t join memberships held on held.id = t.member_id
+  where t.id = problems.task_id and held.user_id = problems.reporter_id
+    and t.flag ->> 'reason' = 'broken' and coalesce(t.flag ->> 'note', '') = problems.text)`;
+
+const problemsOfPush = jsonRows(sql`
+  select problems.id, problems.kind, problems.text, readings, task_title as "taskTitle",
+    ${nameInCompany("problems.reporter_id", "problems.company_id")} as "reporterName",
+    jsonb_array_length(photo_ids) as photos, closing_note as "closingNote",
+    closed_at is not null as "isClosed", closed_by_task is not null as "wasRepaired",
+    ${isFlagStanding} as "isFlagStanding"
+  from problems
+  where problems.id = any(p.problem_ids)
+    and (memberships.role = 'manager' or reporter_id = memberships.user_id)
+  order by reported_at, problems.id`);
+
 const daysOfWeek = talliesBetween(sql`p.week`, sql`p.week + 6`);
 
 const undoneInWeek = jsonRows(sql`
@@ -104,6 +132,7 @@ export const pushFactsSql = (condition: SQL) =>
     select p.id::text, p.kind, ${isoText("p.created_at")} as "createdAt", p.reason, p.week,
       ${isSwitchedOn(sql`p.kind`)} as "isSwitchedOn", users.language,
       ${tasksOfPush} as tasks, ${daysOfWeek} as days, ${undoneInWeek} as undone,
+      case when p.problem_ids is not null then ${problemsOfPush} end as problems,
       p.rota_news as "rotaNews", ${rotaOfNews} as rota
     from pushes p where p.member_id = memberships.id and ${condition}
     order by p.id`);

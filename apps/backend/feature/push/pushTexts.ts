@@ -1,3 +1,4 @@
+import { FORMER_MEMBER } from "@shiftpoints/contract";
 import { type Formats, formatsFor, type Habits, isolated, type Translate } from "@shiftpoints/i18n";
 import { translatorFor } from "@shiftpoints/i18n/server";
 import type { WeeklyShift } from "@shiftpoints/infra/schema";
@@ -9,6 +10,7 @@ import {
   type LocalDate,
   patternOn,
   poolDays,
+  type Reading,
   type RotaHours,
   rotaOn,
   type ShiftHours,
@@ -18,12 +20,13 @@ import {
 } from "@shiftpoints/rules";
 
 import type { PushKind } from "../../ledger/pushQueue";
-import type { PushFacts, TaskOfPush } from "./pushFacts";
+import type { ProblemOfPush, PushFacts, TaskOfPush } from "./pushFacts";
 
 type Words = { title: string; body: string };
 
 const TITLES_SHOWN = 3;
 const RUNS_SHOWN = 4;
+const READINGS_SHOWN = 3;
 
 type Reader = { t: Translate; formats: Formats };
 
@@ -113,6 +116,32 @@ function workText({ t }: Reader, figures: Figures, open: number): string {
   return t("push.weekDone", { completed, counted, percent: wholePercent(completionRate) });
 }
 
+/** "Walk-in fridge: 55 °F" */
+function readingText({ t, formats }: Reader, { step, value }: Reading) {
+  const reading = [formats.number(value), step.unit].filter(Boolean).join(" ");
+  return t("push.reading", { label: step.label, reading });
+}
+
+/** Where it is and what is wrong. One without words still says what it has. */
+function problemText(reader: Reader, problem: ProblemOfPush) {
+  const { t } = reader;
+  const { kind, text, readings, photos, taskTitle } = problem;
+  return dotted(
+    taskTitle && isolated(taskTitle),
+    kind === "broken" ? t("push.flagReason.broken") : null,
+    ...readings.slice(0, READINGS_SHOWN).map((reading) => readingText(reader, reading)),
+    readings.length > READINGS_SHOWN ? t("push.andMore") : null,
+    quoted(text),
+    photos > 0 ? t("push.photos", { count: photos }) : null,
+  );
+}
+
+function problemsOf({ problems }: PushFacts): [ProblemOfPush, ...ProblemOfPush[]] {
+  const [first, ...others] = problems ?? [];
+  if (!first) throw new Error("A push about a problem was worded without one");
+  return [first, ...others];
+}
+
 const WORDS: Record<PushKind, (reader: Reader, push: PushFacts, now: number) => Words> = {
   newTask: (reader, { tasks }) => ({
     title: reader.t("push.newTasks", { count: tasks.length }),
@@ -144,6 +173,29 @@ const WORDS: Record<PushKind, (reader: Reader, push: PushFacts, now: number) => 
     return {
       title: t("push.flagged", { name: flag.by }),
       body: dotted(titlesOf(reader, tasks), reason, quoted(flag.note)),
+    };
+  },
+
+  problem(reader, push) {
+    const { t } = reader;
+    const [problem] = problemsOf(push);
+    const name = problem.reporterName === FORMER_MEMBER ? t("departed.name") : problem.reporterName;
+    return { title: t("push.problem", { name }), body: problemText(reader, problem) };
+  },
+
+  problemClosed(reader, push) {
+    const { t } = reader;
+    const problems = problemsOf(push);
+    const [first] = problems;
+    const count = problems.length;
+    const areFixed = problems.every(({ wasRepaired }) => wasRepaired);
+    return {
+      title: t(areFixed ? "push.problemFixed" : "push.problemClosed", { count }),
+      body: dotted(
+        problemText(reader, first),
+        first.closingNote && t("push.closingNote", { note: first.closingNote }),
+        count > 1 ? t("push.andMore") : null,
+      ),
     };
   },
 

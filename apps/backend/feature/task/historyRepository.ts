@@ -83,7 +83,15 @@ function toEvent({ at, kind, actorId, note, details }: StoredEvent, names: Map<s
   const byName = (edit?: { from: string; to: string }) =>
     edit && { from: nameOf(edit.from), to: nameOf(edit.to) };
 
-  const { assigneeId, handedOnTo, edits, before: _before, waitsAgain: _waits, ...facts } = details;
+  const {
+    assigneeId,
+    handedOnTo,
+    edits,
+    before: _before,
+    deleted: _deleted,
+    waitsAgain: _waits,
+    ...facts
+  } = details;
   const actorName = actorId && nameOf(actorId);
   const event: TaskEvent = { at, kind, actorName, note, ...facts };
   if (assigneeId) event.assigneeName = nameOf(assigneeId);

@@ -75,7 +75,8 @@ export function createTaskUsecase(services: Pick<Services, "database" | "clock">
       id: request.id ?? (randomUUID() as TaskId),
     }));
     const scope = { taskIds: requests.flatMap(({ id }) => id ?? []), days: requests };
-    const catalog = await readCatalog(db, caller, scope.taskIds);
+    const problemIds = requests.flatMap(({ problemId }) => problemId ?? []);
+    const catalog = await readCatalog(db, caller, scope.taskIds, problemIds);
     try {
       return await changeManyTasks(services, caller, scope, (ledger) =>
         decide(ledger, catalog, proposed),

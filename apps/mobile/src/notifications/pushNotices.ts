@@ -8,8 +8,11 @@ import { t } from "../strings/i18n";
 
 const LINES_SHOWN = 3;
 
+/** News of others' work, which a manager settles on Today. */
+const isForToday = ({ about }: Push) => about === "flagged" || about === "problem";
+
 function targetOf(pushes: Push[], newest: Push): Target {
-  if (newest.about === "flagged") return { screen: "Today" };
+  if (isForToday(newest)) return { screen: "Today" };
   if (newest.week) return { screen: "Performance", week: newest.week };
   const [task, ...others] = pushes.flatMap((push) => push.tasks);
   if (!task || pushes.some((push) => push.tasks.length === 0)) return { screen: "Week" };
@@ -23,7 +26,7 @@ const countsOf = (pushes: Push[]) =>
   pushSchema.shape.about.options
     .flatMap((about) => {
       const ofSubject = pushes.filter((push) => push.about === about);
-      const count = sumBy(ofSubject, (push) => push.tasks.length || 1);
+      const count = sumBy(ofSubject, (push) => push.tasks.length || push.problemIds?.length || 1);
       return count > 0 ? t(`notifications.count.${about}`, { count }) : [];
     })
     .join(", ");
@@ -62,12 +65,15 @@ function noticeOf(pushes: Push[], newest: Push): Notice {
   return { id: `push.${newest.id}`, kind, title, body, target };
 }
 
-/** Flags are news of others' work, so they stand apart from the toggle that they share. */
-const groupOf = ({ kind, about }: Push) => (about === "flagged" ? about : kind);
+/** What opens a screen of its own stands apart from the toggle that it shares. */
+function groupOf(push: Push) {
+  if (isForToday(push)) return "today";
+  return push.about === "problemClosed" ? push.about : push.kind;
+}
 
 /** Pushes that arrive together, oldest first, become one notice for each group among them. */
 export const noticesOfPushes = (pushes: readonly Push[]): Notice[] =>
-  [...pushSchema.shape.kind.options, "flagged"].flatMap((group) => {
+  [...pushSchema.shape.kind.options, "today", "problemClosed"].flatMap((group) => {
     const ofGroup = pushes.filter((push) => groupOf(push) === group);
     const newest = ofGroup.at(-1);
     return newest ? noticeOf(ofGroup, newest) : [];

@@ -63,6 +63,7 @@ export const refusal = {
   idTwice: "Another task in this batch has this id",
   nothingToCredit: "This task has no work that can be credited.",
   flagGone: "This flag is no longer there.",
+  problemClosed: "Another manager has already closed this problem.",
   changedByManager: "Task changed by your manager.",
   tooLate:
     "This work arrived too late to count: over {{days}} days after it was due. Your manager can reopen the task.",

@@ -8,6 +8,7 @@ export const tooMany = {
   resetMails: "Too many reset mails: the limit is {{most}} in {{minutes}} minutes",
   noticeMails: "Too many mails about a link: the limit is {{most}} in {{minutes}} minutes",
   wrongPasswords: "Too many wrong passwords: the limit is {{most}} in {{minutes}} minutes",
+  problems: "Too many problems reported: the limit is {{most}} in {{minutes}} minutes",
   wrongCodes: "Too many wrong codes: the limit is {{most}} in {{minutes}} minutes",
   wrongChecks: "Too many wrong codes on this server: the limit is {{most}} in {{minutes}} minutes",
   crashReports: "Too many crash reports: the limit is {{most}} in {{minutes}} minutes",

@@ -4,6 +4,7 @@ export const notFound = {
   Invite: "Invite code not found",
   Member: "Member not found",
   Photo: "Photo not found",
+  Problem: "Problem not found",
   Routine: "Routine not found",
   Task: "Task not found",
   Type: "Type not found",

@@ -27,6 +27,7 @@ export const validation = {
   taskCount: "Send from 1 to {{most}} tasks",
   settleAction: "The action must be excuse, reopen, dismiss or credit",
   platform: "Platform must be ios, android or web",
+  afterPage: "after must be the next of an earlier answer",
   afterPush: "after must be the id of a push",
   wait: "wait must be a whole number of seconds from 0 to {{most}}",
   lastDayFirst: "The last day cannot be before the first",

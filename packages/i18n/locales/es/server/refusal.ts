@@ -66,6 +66,7 @@ export const refusal = {
   idTwice: "Otra tarea de este envío tiene este id",
   nothingToCredit: "Esta tarea no tiene trabajo que se pueda acreditar.",
   flagGone: "Este aviso ya no existe.",
+  problemClosed: "Otro gerente ya cerró este problema.",
   changedByManager: "Tu gerente cambió la tarea.",
   tooLate:
     "Este trabajo llegó muy tarde para contar: más de {{days}} días después de vencer. Tu gerente puede reabrir la tarea.",

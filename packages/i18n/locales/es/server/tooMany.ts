@@ -11,6 +11,7 @@ export const tooMany = {
     "Demasiados correos sobre un enlace: el límite es de {{most}} en {{minutes}} minutos",
   wrongPasswords:
     "Demasiadas contraseñas incorrectas: el límite es de {{most}} en {{minutes}} minutos",
+  problems: "Demasiados problemas reportados: el límite es de {{most}} en {{minutes}} minutos",
   wrongCodes: "Demasiados códigos incorrectos: el límite es de {{most}} en {{minutes}} minutos",
   wrongChecks:
     "Demasiados códigos incorrectos en este servidor: el límite es de {{most}} en {{minutes}} minutos",

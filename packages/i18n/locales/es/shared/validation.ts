@@ -26,6 +26,7 @@ export const validation = {
   taskCount: "Envía de 1 a {{most}} tareas",
   settleAction: "La acción debe ser excuse, reopen, dismiss o credit",
   platform: "La plataforma debe ser ios, android o web",
+  afterPage: "after debe ser el next de una respuesta anterior",
   afterPush: "after debe ser el id de una notificación",
   wait: "wait debe ser un número entero de segundos, de 0 a {{most}}",
   lastDayFirst: "El último día no puede ser anterior al primero",

@@ -1,0 +1,23 @@
+import type { problemRoutes } from "@shiftpoints/contract";
+import { presentAt } from "@shiftpoints/rules";
+
+import type { Handlers } from "../../lib/handlers";
+import { recordId } from "../../lib/ids";
+import type { Services } from "../../lib/services";
+import { readProblems } from "./problemLists";
+import { createProblemUsecase } from "./problemUsecase";
+
+export function problemHandlers(services: Services): Handlers<typeof problemRoutes> {
+  const { database, clock } = services;
+  const problems = createProblemUsecase(services);
+
+  return {
+    "POST /problems": ({ caller, body }) => problems.report(caller, body),
+
+    "GET /problems": ({ caller, query }) =>
+      readProblems(database.db, caller, query.after, presentAt(clock(), caller.zone)),
+
+    "POST /problems/{id}/close": ({ caller, params, body }) =>
+      problems.close(caller, recordId(params.id, "Problem"), body.note),
+  };
+}

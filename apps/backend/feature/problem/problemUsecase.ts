@@ -1,0 +1,89 @@
+import type { ProblemId, ProblemRequest } from "@shiftpoints/contract";
+import { presentAt, toInstant } from "@shiftpoints/rules";
+import { uniq } from "es-toolkit/array";
+
+import { newProblem } from "../../ledger/findings";
+import { ApiError, idTaken, notFound } from "../../lib/apiError";
+import { type ActiveMember, type Callers, membershipEnded } from "../../lib/caller";
+import type { Services } from "../../lib/services";
+import { readKnownTask } from "./knownTask";
+import { readProblem } from "./problemLists";
+import { findProblem, insertProblem, lockForProblem, updateProblem } from "./problemRepository";
+import { admitNewProblem, type Reporter, readReporter, timeOfReport } from "./reporter";
+
+export function createProblemUsecase({ database, clock }: Pick<Services, "database" | "clock">) {
+  const { db } = database;
+
+  /** Gives the problem's id, unless she has gone and it cannot be taken from her any more. */
+  const store = (reporter: Reporter, request: ProblemRequest) =>
+    database.transaction(async (tx) => {
+      const { userId, companyId } = reporter;
+      const tell = await lockForProblem(tx, reporter, userId, { to: "managers", kind: "problem" });
+      const stored = request.id && (await findProblem(tx, request.id));
+      if (stored) {
+        if (stored.reporterId !== userId || stored.companyId !== companyId) throw idTaken();
+        return stored.id;
+      }
+
+      const now = clock();
+      const reportedAt = timeOfReport(reporter, request.reportedAt, now);
+      if (!reportedAt || !(await admitNewProblem(tx, reporter, now))) return undefined;
+
+      const { taskId = null, taskTitle = null } = request;
+      const told = { text: request.text ?? "", taskId, taskTitle, reportedAt };
+      const fresh = newProblem(reporter, { kind: "reported", ...told }, toInstant(now));
+      const photoIds = uniq(request.photoIds ?? []);
+      const problem = { ...fresh, id: request.id ?? fresh.id, photoIds };
+      await insertProblem(tx, problem);
+      await tell(problem);
+      return problem.id;
+    });
+
+  return {
+    /** A task that she could never see is left out, just as an id that names none. */
+    async report(caller: Callers["memberOrFormer"], request: ProblemRequest) {
+      const { userId } = caller;
+      const member = "isFormer" in caller ? undefined : caller;
+      const managesId = member?.role === "manager" ? member.companyId : undefined;
+      const known =
+        request.taskId && (await readKnownTask(db, request.taskId, { userId, managesId }));
+      const reporter = await readReporter(db, userId, request.companyId ?? known?.companyId);
+      if (!reporter) throw notFound("Member", "companyId");
+
+      const task = known?.companyId === reporter.companyId ? known : undefined;
+      const place = { taskId: task?.id, taskTitle: request.taskTitle ?? task?.title };
+      const problemId = await store(reporter, { ...request, ...place });
+
+      if (member && member.companyId !== reporter.companyId) {
+        throw new ApiError(409, "member_removed", "refusal.membershipEnded", { problemId });
+      }
+      if (!member || !problemId) throw membershipEnded({ problemId });
+      return readProblem(db, member, problemId, presentAt(clock(), member.zone));
+    },
+
+    /** One that its repair closed is closed for good by this. Her own later note replaces her first. */
+    async close(caller: ActiveMember, id: ProblemId, note: string | null) {
+      const found = await findProblem(db, id);
+      if (found?.companyId !== caller.companyId) throw notFound("Problem");
+      const { reporterId } = found;
+
+      await database.transaction(async (tx) => {
+        const news = { to: reporterId, kind: "problemClosed" } as const;
+        const tell = await lockForProblem(tx, caller, reporterId, news);
+        const before = await findProblem(tx, id);
+        if (!before) throw notFound("Problem");
+        if (before.closedBy && before.closedBy !== caller.userId) {
+          throw new ApiError(409, "problem_closed", "refusal.problemClosed");
+        }
+        const hasNewNote = note !== null && note !== before.closingNote;
+        if (before.closedBy && !hasNewNote) return;
+
+        const now = toInstant(clock());
+        const closing = { closedAt: before.closedAt ?? now, closedBy: caller.userId };
+        const after = { ...before, ...closing, closingNote: note, updatedAt: now };
+        await updateProblem(tx, after);
+        if (!before.closedAt || hasNewNote) await tell(after);
+      });
+    },
+  };
+}

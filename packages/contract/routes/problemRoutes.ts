@@ -1,0 +1,39 @@
+import * as z from "zod/mini";
+
+import { idInAddress } from "../ids";
+import {
+  closeProblemRequest,
+  problemRequest,
+  problemSchema,
+  problemsQuery,
+  problemsSchema,
+} from "../problem";
+import type { RouteTable } from "./route";
+
+export const problemRoutes = {
+  "POST /problems": {
+    summary: "Tell the managers of a problem. With an id it is safe to repeat",
+    who: "memberOrFormer",
+    body: problemRequest,
+    answer: problemSchema,
+    status: 201,
+    refusals: {
+      409: "id_taken, or member_removed if it is for a company that the caller has left for another",
+      429: "too_many_tries",
+    },
+  },
+  "GET /problems": {
+    summary: "The company's problems, or for an employee her own",
+    who: "member",
+    query: problemsQuery,
+    answer: problemsSchema,
+  },
+  "POST /problems/{id}/close": {
+    summary: "Close a problem for good, and tell its reporter. Safe to repeat",
+    who: "manager",
+    params: z.object({ id: idInAddress<"ProblemId">() }),
+    body: closeProblemRequest,
+    status: 204,
+    refusals: { 404: "No such problem", 409: "problem_closed if another manager has closed it" },
+  },
+} satisfies RouteTable;

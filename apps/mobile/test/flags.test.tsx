@@ -30,7 +30,7 @@ test("a task is flagged offline, reaches the manager, and is shown as excused", 
   await backend.ok(manager, `POST ${route}/excuse`, { reason: "The guest stayed in" });
   await press("Refresh");
   expect(await screen.findByText("The guest stayed in")).toBeOnTheScreen();
-  expect(screen.queryByRole("button", { name: "Mark complete" })).toBeNull();
+  await waitFor(() => expect(screen.queryByRole("button", { name: "Mark complete" })).toBeNull());
 });
 
 test("a tick is called a mistake offline, while the completion itself still waits", async () => {

@@ -430,6 +430,6 @@ test("a preference whose answer was lost shows as the server has it", async () =
   await expectScheduled(...THURSDAYS);
   losing.mockRestore();
   expect(await backend.ok(ana, "GET /prefs")).toMatchObject({ morning: false });
-  expect(screen.getByRole("switch", { name: "Morning reminder" })).not.toBeChecked();
+  await screen.findByRole("switch", { name: "Morning reminder", checked: false });
   expect(screen.queryByText(/wasn't saved/)).toBeNull();
 });

@@ -47,7 +47,7 @@ test("a keychain error at start leaves her signed in, and the next try works", a
 
   await restartApp();
   await screen.findByText(/secure storage couldn't be read/);
-  expect(screen.getByText("Clean room 101")).toBeOnTheScreen();
+  expect(await screen.findByText("Clean room 101")).toBeOnTheScreen();
 
   getItemAsync.mockImplementation(read);
   await backend.assign(manager, ana, { title: "Fold towels" });

@@ -141,7 +141,7 @@ test("slips go to the system's printer, and a second try prints the same codes",
   expect(second).toEqual(first);
 
   await press(/^Rosa/, "checkbox");
-  expect(screen.getByRole("button", { name: "Print slips" })).toBeDisabled();
+  expect(await screen.findByRole("button", { name: "Print slips" })).toBeDisabled();
 });
 
 test("a link for another server asks first, and takes neither token nor work there", async () => {

@@ -1,16 +1,23 @@
 import { addDays, bucketUnitOf, splitRange } from "@shiftpoints/rules";
-import { act, screen, waitFor, within } from "@testing-library/react-native";
+import { screen, waitFor, within } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
-import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { timeTicks } from "../src/components/performance/chart/timeAxis";
-import { backend, completeTask, network, press, restartApp, startAsEmployee } from "./setup";
+import {
+  backend,
+  completeTask,
+  gesture,
+  network,
+  press,
+  restartApp,
+  startAsEmployee,
+} from "./setup";
 
 // Compiling the chart library takes long on a fresh clone, and must not count against a wait.
 beforeAll(() => import("../src/components/performance/chart/drawings"));
 
 const headline = async () => within(await screen.findByTestId("headline"));
-const readout = () => within(screen.getByTestId("readout"));
+const readout = async (text) => within(await screen.findByTestId("readout")).findByText(text);
 
 /** Three done and one missed, on Monday and Tuesday of this week. */
 async function startWithAWeek() {
@@ -44,11 +51,11 @@ test("acceptance check 7: Performance views", async () => {
 test("a drag and a tap on a chart choose a day, which then opens", async () => {
   await startWithAWeek();
   const drag = [{ state: State.BEGAN }, { state: State.ACTIVE, x: 150 }, { x: 400 }];
-  await act(() => fireGestureHandler(getByGestureTestId("scrub"), drag));
-  expect(readout().getByText("No tasks")).toBeOnTheScreen();
+  await gesture("scrub", drag);
+  expect(await readout("No tasks")).toBeOnTheScreen();
 
-  await act(() => fireGestureHandler(getByGestureTestId("scrub-tap"), [{ x: 50 }]));
-  expect(readout().getByText("100% · 2 of 2 done · 50 points")).toBeOnTheScreen();
+  await gesture("scrub-tap", [{ x: 50 }]);
+  expect(await readout("100% · 2 of 2 done · 50 points")).toBeOnTheScreen();
   await press("Open day");
   expect(await screen.findByText("10-point bonus earned")).toBeOnTheScreen();
 });

@@ -65,7 +65,7 @@ test("acceptance check 9: Photo", async () => {
   launch.mockResolvedValue({ canceled: true, assets: null });
   await press("Take photo");
   await waitFor(() => expect(launch).toHaveBeenCalled());
-  expect(screen.queryByText(explanation)).toBeNull();
+  await waitFor(() => expect(screen.queryByText(explanation)).toBeNull());
 });
 
 test("someone who refuses every permission can still choose a photo from the gallery", async () => {

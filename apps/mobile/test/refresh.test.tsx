@@ -1,9 +1,8 @@
 import { configure } from "@react-native-community/netinfo";
 import { act, screen, waitFor, within } from "@testing-library/react-native";
 import { Dimensions, RefreshControl } from "react-native";
-import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
-import { backend, completeTask, network, press, startApp, startAsEmployee } from "./setup";
+import { backend, completeTask, gesture, network, press, startApp, startAsEmployee } from "./setup";
 import { closeApp, pull, setAppState } from "./setup/system";
 import { tray } from "./setup/systemTray";
 
@@ -17,7 +16,9 @@ test("acceptance check 3: a pull on RefreshControl lists the new task on Day", a
 
   await screen.findByText("1 new");
   expect(
-    screen.getByRole("button", { name: /^Fold towels, .*30 min, 20 points, Assigned, New$/ }),
+    await screen.findByRole("button", {
+      name: /^Fold towels, .*30 min, 20 points, Assigned, New$/,
+    }),
   ).toBeOnTheScreen();
   expect(RefreshControl.latestRef.props.refreshing).toBe(false);
 });
@@ -68,8 +69,7 @@ test("the phone reports no internet, but the company's server answers", async ()
 
 test("a swipe moves a week, and one tap comes back", async () => {
   await startAsEmployee();
-  const swipe = (translationX) =>
-    act(() => fireGestureHandler(getByGestureTestId("swipe"), [{ translationX, translationY: 5 }]));
+  const swipe = (translationX) => gesture("swipe", [{ translationX, translationY: 5 }]);
 
   await swipe(-30);
   expect(screen.getByText("4–10 Jan")).toBeOnTheScreen();

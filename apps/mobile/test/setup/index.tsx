@@ -1,4 +1,5 @@
-import { fireEvent, render, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { App } from "../../src/App";
 import { killSession } from "./appProcess";
@@ -33,6 +34,11 @@ export const press = async (name: string | RegExp, role = "button") =>
 
 export const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
+
+export async function gesture(testId: string, events) {
+  const handler = await waitFor(() => getByGestureTestId(testId));
+  await act(() => fireGestureHandler(handler, events));
+}
 
 export async function signIn({ email, password }) {
   await type("E-mail", email);

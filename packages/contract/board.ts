@@ -28,6 +28,9 @@ const boardMemberSchema = z
     onTrack,
     late: count.check(z.describe("The date's open tasks whose start plus duration has passed.")),
     openFromBefore: count.check(z.describe("On today's board: open tasks of earlier dates.")),
+    mostTicksInAMinute: z
+      ._default(count, 0)
+      .check(z.describe("The most of the date's tasks that were completed within one minute.")),
     lastSeenAt: z
       .nullable(instant)
       .check(z.describe("The member's last request, to a minute. Null if signed in nowhere.")),
@@ -75,11 +78,23 @@ export const boardSchema = z.object({
       z.array(z.pick(boardMemberSchema, { userId: true, displayName: true })),
     )
     .check(
-      z.describe("The assignees of `flagged` who are no longer among `members`. Always sent."),
+      z.describe(
+        "The assignees of `flagged` and `toCheck` who are no longer among `members`. Always sent.",
+      ),
     ),
   formerMembersWork: z
     .optional(z.object({ tasks: count, completed: count }))
     .check(z.describe("The date's tasks of those who are no longer among `members`. Always sent.")),
+  toCheck: z
+    ._default(tasks, [])
+    .check(
+      z.describe(
+        "Completed tasks that wait for a check: the latest 500, oldest first. Today's board has those of every date.",
+      ),
+    ),
+  checkerIds: z
+    ._default(z.array(userIdSchema), [])
+    .check(z.describe("Who can check. One of them checks her own work only if there is no other.")),
   notes: tasks.check(z.describe("Completed tasks with a note, newest first.")),
   uncovered: z.array(uncoveredSchema).check(z.describe("Today's board looks 14 days ahead.")),
   overfull: routineDates.check(z.describe("As `uncovered`, where a member's day had no room.")),

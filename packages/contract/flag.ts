@@ -4,6 +4,7 @@ import { fault } from "./fault";
 import { body, sentInstant, sentTaskId, sentUserId, text } from "./fields";
 import { taskIdSchema } from "./ids";
 import { LIMITS } from "./limits";
+import { sentResults } from "./proof";
 import {
   FLAG_REASONS,
   type Flag,
@@ -53,6 +54,7 @@ const actionId = text("actionId", LIMITS.opaqueId);
 export const flagRequest = body({
   reason: z.enum(FLAG_REASONS, fault("validation.reason")),
   note: noteField,
+  results: z.nullish(sentResults).check(z.describe("With did_it: the answers, for a credit.")),
   actionId: z.nullish(actionId),
   flaggedAt: z
     .nullish(sentInstant)
@@ -68,7 +70,14 @@ export type UnflagQuery = z.infer<typeof unflagQuery>;
 export const excuseRequest = reopenRequest;
 export type ExcuseRequest = z.infer<typeof excuseRequest>;
 
-export const SETTLE_ACTIONS = ["excuse", "reopen", "dismiss", "credit"] as const;
+export const SETTLE_ACTIONS = [
+  "excuse",
+  "reopen",
+  "dismiss",
+  "credit",
+  "pass",
+  "sendBack",
+] as const;
 export type SettleAction = (typeof SETTLE_ACTIONS)[number];
 
 const HOW_MANY = fault("validation.taskCount", { most: LIMITS.tasksPerRequest });

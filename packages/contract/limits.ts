@@ -65,6 +65,7 @@ export const LIMITS = {
   tasksPerRoutineAndDay: 1000,
   /** The unassigned tasks that one board lists. Their dates are all listed. */
   uncoveredTasksOnBoard: 1000,
+  tasksToCheckOnBoard: 500,
   monthsAhead: 24,
   reportYears: 5,
   taskTypesPerCompany: 100,

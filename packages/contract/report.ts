@@ -32,6 +32,9 @@ const reportFiguresSchema = z.object({
   missed: count,
   open: count,
   excused: count,
+  sentBack: z
+    ._default(count, 0)
+    .check(z.describe("The tasks that a check sent back, each once, whatever became of them.")),
   taskPoints: count,
   bonusPoints: count,
   completionRate: rate,

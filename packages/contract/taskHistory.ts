@@ -2,6 +2,7 @@ import * as z from "zod/mini";
 
 import { count, instant, localDate, localTime } from "./fields";
 import { routineIdSchema, taskIdSchema } from "./ids";
+import { proofFields, stepSchema } from "./proof";
 import { FLAG_REASONS } from "./task";
 
 const fromTo = <Value extends z.ZodMiniType>(value: Value) => z.object({ from: value, to: value });
@@ -18,6 +19,9 @@ const taskEditsSchema = z.partial(
     overnight: fromTo(z.boolean()),
     durationMin: fromTo(count),
     points: fromTo(count),
+    steps: fromTo(z.array(stepSchema)),
+    notBefore: fromTo(z.boolean()),
+    needsCheck: fromTo(z.boolean()),
   }),
 );
 export type TaskEdits = z.infer<typeof taskEditsSchema>;
@@ -37,6 +41,7 @@ export const TASK_EVENT_KINDS = [
   "handed_on",
   "credited",
   "unassigned",
+  "passed",
 ] as const;
 export type TaskEventKind = (typeof TASK_EVENT_KINDS)[number];
 
@@ -54,10 +59,12 @@ export const taskEventSchema = z
     note: z.nullable(z.string()).check(z.describe("The employee's note, or the manager's reason.")),
     assigneeName: z
       .optional(z.string())
-      .check(z.describe("With assigned and credited: who got it.")),
+      .check(
+        z.describe("With assigned and credited: who got it. With a check: whose work it was."),
+      ),
     date: z
       .optional(localDate)
-      .check(z.describe("With assigned and credited: the date that it was for.")),
+      .check(z.describe("With assigned, credited and a check: the date that it was for.")),
     routineId: z.optional(routineIdSchema).check(z.describe("Where a routine made the change.")),
     handedOnTo: z
       .optional(z.object({ name: z.string(), date: localDate }))
@@ -71,7 +78,7 @@ export const taskEventSchema = z
       .check(z.describe("With edited, and with any other event that changed these fields.")),
     completedAt: z
       .optional(instant)
-      .check(z.describe("With completed, credited and flagged: when the work was done.")),
+      .check(z.describe("With completed, credited, flagged and a check: when the work was done.")),
     points: z
       .optional(count)
       .check(z.describe("With completed and credited: earned. With reopened: taken back.")),
@@ -89,6 +96,8 @@ export const taskEventSchema = z
     was: z
       .optional(z.enum(["completed", "missed", "excused"]))
       .check(z.describe("With reopened, where it is known.")),
+    sentBack: z.optional(z.literal(true)).check(z.describe("With reopened: a check did it.")),
+    ...proofFields,
   })
   .register(z.globalRegistry, { id: "TaskEvent" });
 export type TaskEvent = z.infer<typeof taskEventSchema>;

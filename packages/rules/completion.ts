@@ -1,6 +1,13 @@
 import { dateAt, daysBetween, type Instant, toInstant } from "./calendar";
 import { isPastDeadline } from "./deadline";
-import { areSameSteps, missingProof, type Step, type StepResult } from "./proof";
+import {
+  answersOtherSteps,
+  areSameSteps,
+  missingProof,
+  proofOf,
+  type SentResult,
+  type Step,
+} from "./proof";
 import { isBeforeItsStart, type StartFacts, type TaskFacts } from "./task";
 
 /** How many days after it was due a completion made in time may still arrive. */
@@ -14,9 +21,22 @@ type Job = { date: string; title: string; description: string; steps?: Step[] | 
 const differsIn = (field: JobField, task: Job, seen: Partial<Job>) =>
   field === "steps" ? !areSameSteps(seen.steps, task.steps) : seen[field] !== task[field];
 
-/** The fields that are no longer as the employee saw them. One that was not sent is not checked. */
-export const changedSinceSeen = (task: Job, seen: Partial<Job> | null | undefined): JobField[] =>
-  JOB_FIELDS.filter((field) => seen?.[field] !== undefined && differsIn(field, task, seen));
+/**
+ * The fields that are no longer as the employee saw them. One that was not sent is not checked,
+ * but her answers can still show that she saw other steps.
+ */
+export function changedSinceSeen(
+  task: Job,
+  seen: Partial<Job> | null | undefined,
+  results: readonly SentResult[] = [],
+): JobField[] {
+  if (!seen) return [];
+  return JOB_FIELDS.filter((field) =>
+    seen[field] === undefined
+      ? field === "steps" && answersOtherSteps(task.steps ?? [], results)
+      : differsIn(field, task, seen),
+  );
+}
 
 /** A time in which the assignee could complete a task, up to the deadline that it then had. */
 export type Chance = { from: Instant; until: Instant };
@@ -30,8 +50,10 @@ export type CompletionClaim = {
   wasApplied: boolean;
   /** What the employee's screen showed. */
   seen?: Partial<Job> | null;
-  results?: StepResult[];
+  results?: readonly SentResult[];
   note?: string | null;
+  /** The company's zone at the tap, if it has changed since. */
+  zoneThen?: string;
 };
 
 export type CompletionRefusal =
@@ -44,14 +66,14 @@ export type CompletionVerdict =
 /** Decides a completion of one of the caller's own tasks. The order of the steps matters. */
 export function judgeCompletion(
   task: JudgedTask,
-  { claimedAt, wasApplied, seen, results = [], note = null }: CompletionClaim,
+  { claimedAt, wasApplied, seen, results = [], note = null, zoneThen }: CompletionClaim,
   now: number,
   zone: string,
 ): CompletionVerdict {
   if (task.completedAt) return { outcome: "already_completed" };
   if (wasApplied) return { outcome: "reopened" };
 
-  const changed = changedSinceSeen(task, seen);
+  const changed = changedSinceSeen(task, seen, results);
   if (changed.includes("date")) return { outcome: "rewritten" };
 
   const isOnItsDateOrLater = claimedAt <= now && dateAt(claimedAt, zone) >= task.date;
@@ -71,13 +93,15 @@ export function judgeCompletion(
 
   const canBeTrue = wasInTimeThen || (isOnItsDateOrLater && claimedAt >= Date.parse(task.givenAt));
   const completedAt = canBeTrue ? claimedAt : now;
-  if (isBeforeItsStart(task, completedAt, zone)) return { outcome: "task_not_due" };
+  const zones = canBeTrue && zoneThen ? [zone, zoneThen] : [zone];
+  const isEarly = zones.every((each) => isBeforeItsStart(task, completedAt, each));
+  if (isEarly) return { outcome: "task_not_due" };
 
   // The deadline may since have moved before it, as by a change of the company's time zone.
   const isInTime = wasInTimeThen || !isPastDeadline(task, { now: completedAt, zone });
   if (!isInTime) return { outcome: "task_missed" };
   if (daysBetween(task.dueThrough, today) > LATE_ARRIVAL_DAYS) return { outcome: "too_late" };
-  if (missingProof({ steps: task.steps ?? [], results }, note)) return { outcome: "proof_missing" };
+  if (missingProof(proofOf(task.steps ?? [], results), note)) return { outcome: "proof_missing" };
 
   return { outcome: "completed", completedAt: toInstant(completedAt) };
 }
@@ -87,7 +111,7 @@ export type FlagRefusal = "task_completed" | "task_not_completed" | "reopened" |
 /** Why the assignee cannot raise a flag, or null if she can. `flaggedAt` is in epoch milliseconds. */
 export function flagRefusal(
   task: Job & Pick<TaskFacts, "completedAt" | "reopenedAt">,
-  flag: { reason: string; flaggedAt: number; seen?: Partial<Job> | null },
+  flag: { reason: string; flaggedAt: number } & Pick<CompletionClaim, "seen" | "results">,
 ): FlagRefusal | null {
   if (flag.reason === "mistake") {
     if (!task.completedAt) return "task_not_completed";
@@ -96,5 +120,5 @@ export function flagRefusal(
   } else if (task.completedAt) {
     return "task_completed";
   }
-  return changedSinceSeen(task, flag.seen).length > 0 ? "rewritten" : null;
+  return changedSinceSeen(task, flag.seen, flag.results).length > 0 ? "rewritten" : null;
 }

@@ -2,6 +2,7 @@ export * from "./badges";
 export * from "./board";
 export * from "./bonus";
 export * from "./calendar";
+export * from "./checking";
 export * from "./completion";
 export * from "./day";
 export * from "./deadline";

@@ -14,7 +14,7 @@ export type Step = {
 export type StepResult = { stepId: string; done?: true; value?: number; photoId?: string };
 
 /** As a caller may send it: `done: false` and a null value are no answers. */
-type SentResult = {
+export type SentResult = {
   stepId: string;
   done?: boolean | null;
   value?: number | null;
@@ -38,6 +38,10 @@ export const proofOf = (steps: Step[], sent: readonly SentResult[]): Proof => ({
   steps,
   results: steps.flatMap((step) => answerTo(step, sent) ?? []),
 });
+
+/** Whether an answer names a step that is not among these, as from a screen that showed others. */
+export const answersOtherSteps = (steps: readonly Step[], sent: readonly SentResult[]): boolean =>
+  sent.some(({ stepId }) => !steps.some(({ id }) => id === stepId));
 
 export const unansweredSteps = ({ steps, results }: Proof): Step[] =>
   steps.filter((step) => !answerTo(step, results));

@@ -8,6 +8,7 @@ import {
   type SeenByManager,
   type TaskChangeRequest,
   type TaskId,
+  type UserId,
 } from "@shiftpoints/contract";
 import type { HeldChance, StoredEdits } from "@shiftpoints/infra/schema";
 import {
@@ -127,6 +128,10 @@ function wasReassignedAfter({ givenAt, chances, assigneeId }: LedgerTask, at?: s
   return at && last && last.assigneeId !== assigneeId && Date.parse(givenAt) > Date.parse(at);
 }
 
+/** A Send back is about one person's work, and its note is for her alone. */
+const checkFor = (assigneeId: UserId, before: LedgerTask) =>
+  assigneeId === before.assigneeId ? before.check : null;
+
 /** Puts an unassigned task on someone's day, as `wanted` has it. It leaves no miss behind. */
 export function decideGiving(ledger: Ledger, catalog: Catalog, wanted: LedgerTask): TaskChange[] {
   const { present } = ledger;
@@ -138,6 +143,7 @@ export function decideGiving(ledger: Ledger, catalog: Catalog, wanted: LedgerTas
     ...typeFields(catalog, wanted.typeId),
     unassigned: null,
     excuse: null,
+    check: checkFor(assigneeId, before),
     dueThrough: date,
     givenAt: toInstant(present.now),
     chances: before.heldUntil ? withPresentChance(before, present) : before.chances,
@@ -198,6 +204,7 @@ export function decideEdit(
     task.givenAt = toInstant(present.now);
     task.flag = null;
     task.excuse = null;
+    task.check = checkFor(task.assigneeId, before);
     task.chances = withPresentChance(before, present);
   }
   Object.assign(task, typeFields(catalog, task.typeId));
@@ -243,6 +250,7 @@ export function decideReopening(
   const task = {
     ...before,
     ...NOT_DONE,
+    check: was === "completed" ? null : before.check,
     flag: null,
     excuse: null,
     dueThrough: laterOf(before.date, present.today),

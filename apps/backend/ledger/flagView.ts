@@ -22,10 +22,11 @@ export const claimantNames = sql`case when t.claims is not null then (
   from (select (jsonb_array_elements(t.claims) ->> 'userId')::uuid as id) claimant) end`;
 
 export function toFlags(task: StoredFlags, reader?: Reader) {
-  const flags = (task.claims ?? []).map(({ tenure, ...claim }): Flag => {
-    const mayReadNote = reader?.role === "manager" || claim.userId === task.assigneeId;
+  const flags = (task.claims ?? []).map(({ tenure, note, steps, results, ...claim }): Flag => {
+    const mayRead = reader?.role === "manager" || claim.userId === task.assigneeId;
+    const written = mayRead ? { note, steps, results } : { note: null };
     const handOver = { userName: task.claimantNames?.[claim.userId] ?? "", date: tenure.date };
-    return { ...claim, reason: "did_it", note: mayReadNote ? claim.note : null, handOver };
+    return { ...claim, reason: "did_it", ...written, handOver };
   });
   if (task.flag) flags.push({ ...task.flag, userId: task.assigneeId });
   return flagFields(flags);

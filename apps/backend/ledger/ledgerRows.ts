@@ -54,9 +54,9 @@ export const noRows = (): LedgerRows => ({
   routineExceptions: [],
 });
 
-/** A flag or a dismissal changes no figure. */
+/** A flag, a dismissal or a Pass changes no figure. */
 const changesNoFigure = ({ event }: TaskChange) =>
-  event.kind.startsWith("flag") || event.kind === "miss_dismissed";
+  event.kind.startsWith("flag") || event.kind === "miss_dismissed" || event.kind === "passed";
 
 /** The days that these changes alter after they were over. A night is over at the next noon. */
 export function lateChangesOf({ tasks, present }: Ledger, changes: TaskChange[]) {

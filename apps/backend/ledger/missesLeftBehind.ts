@@ -24,6 +24,7 @@ function missLeftBy(before: LedgerTask, after: LedgerTask, present: Present): Ta
     flag: null,
     claims: null,
     claimantNames: null,
+    check: null,
     chances: null,
     routineItemId: null,
     appliedActionIds: [],

@@ -15,6 +15,17 @@ export type StoredProof = {
   problemId: ProblemId | null;
 };
 
+/** A task that asks only for the tap, as all did in release 1.1.0. */
+export const NO_PROOF: StoredProof = {
+  steps: null,
+  notBefore: false,
+  needsCheck: false,
+  results: null,
+  check: null,
+  checkerName: null,
+  problemId: null,
+};
+
 /** Of the task `t`. */
 export const STORED_PROOF = {
   steps: sql`t.steps`,

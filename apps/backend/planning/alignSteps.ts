@@ -15,16 +15,26 @@ const STEP_SIZE = 1000;
 /** A changed day is read whole, so each person weighs as much as several tasks. */
 const SIZE_OF_PERSON = 10;
 
+/** Each check, reading or photo that a task asks for makes its row this much longer. */
+const SIZE_OF_TASK_STEP = 0.125;
+
 export const keyOf = ({ routines, dates }: Step): RoutineDates => ({
   routineIds: routines.map(({ id }) => id),
   dates,
 });
 
-export const tasksPerDay = ({ items, mode, assigneeIds }: RoutineTerms) =>
-  items.length * (mode === "each" ? assigneeIds.length : 1);
+const listsPerDay = ({ mode, assigneeIds }: RoutineTerms) =>
+  mode === "each" ? assigneeIds.length : 1;
+
+export const tasksPerDay = (terms: RoutineTerms) => terms.items.length * listsPerDay(terms);
+
+function sizeOfDay(terms: RoutineTerms) {
+  const taskSteps = sumBy(terms.items, ({ steps = [] }) => steps.length) * listsPerDay(terms);
+  return tasksPerDay(terms) + taskSteps * SIZE_OF_TASK_STEP;
+}
 
 const largestDayOf = ({ versions }: StoredRoutine) =>
-  Math.max(...versions.map(({ terms }) => tasksPerDay(terms)));
+  Math.max(...versions.map(({ terms }) => sizeOfDay(terms)));
 
 /** What one date of some routines weighs. */
 export const sizeOfDate = (routines: StoredRoutine[]) =>

@@ -16,6 +16,7 @@ import {
   type LocalDate,
   laterOf,
   latestCompletionFirst,
+  mostTicksInAMinute,
   type Present,
   ROUTINE_DAYS_AHEAD,
   rotaOn,
@@ -61,7 +62,11 @@ function toBoardMember(row: MemberRow, scope: BoardScope, present: Present): Boa
   const night =
     scope.isToday && lastNight && isOvernight(lastNight) && runningNight(shifts, present);
   const date = night ? night.date : scope.date;
-  const { tasks = 0, completed = 0 } = row.tallies.find((tally) => tally.date === date) ?? {};
+  const {
+    tasks = 0,
+    completed = 0,
+    ticks = [],
+  } = row.tallies.find((tally) => tally.date === date) ?? {};
   const earlier = scope.isToday ? row.unfinished.filter((task) => task.date < date) : [];
   const unfinished = row.unfinished.filter((task) => task.date === date);
   const counted = date <= present.today ? tasks - countPlannedTonight(unfinished, present) : 0;
@@ -79,6 +84,7 @@ function toBoardMember(row: MemberRow, scope: BoardScope, present: Present): Boa
     onTrack: !isBehind && isOnTrack({ completed, counted }, countInTime(unfinished, present)),
     late: unfinished.filter((task) => isLate(task, present)).length,
     openFromBefore: earlier.filter((task) => taskState(task, present) === "open").length,
+    mostTicksInAMinute: mostTicksInAMinute(ticks),
     lastSeenAt: row.lastHeard && toInstant(Date.parse(row.lastHeard)),
   };
 }
@@ -109,6 +115,8 @@ async function buildBoard(db: Queryable, scope: BoardScope, present: Present) {
     flagged: rows.flagged.map((task) => toTask(task, present, MANAGER)).sort(newestFlagFirst),
     formerMembers: rows.formerMembers,
     formerMembersWork: rows.formerMembersWork,
+    toCheck: toTasks(rows.toCheck, present, MANAGER).sort(latestCompletionFirst).reverse(),
+    checkerIds: rows.checkerIds,
     notes: toTasks(rows.notes, present, MANAGER).sort(latestCompletionFirst),
     uncovered: rows.routineProblems
       .filter(({ kind }) => kind === "uncovered")

@@ -1,4 +1,4 @@
-import type { BoardMember, CompanyId } from "@shiftpoints/contract";
+import { type BoardMember, type CompanyId, LIMITS } from "@shiftpoints/contract";
 import { companies, isFlagged, isReopenedAfterItsDate } from "@shiftpoints/infra/schema";
 import type { Instant, LocalDate, Rota, TaskWithEnd } from "@shiftpoints/rules";
 import { eq, type SQL, sql } from "drizzle-orm";
@@ -6,6 +6,7 @@ import { eq, type SQL, sql } from "drizzle-orm";
 import { openProblemsSql } from "../feature/problem/problemLists";
 import { prepared, type Slot } from "../infra/database/database";
 import { storedTasksWithIds } from "../ledger/taskView";
+import { checkerIdsOf, waitsForCheck } from "../lib/checkSql";
 import { memberEmail, memberName, memberPhotoUrl } from "../lib/identitySql";
 import { rotaBetween } from "../lib/rotaSql";
 import { jsonRows, selectList } from "../lib/sqlJson";
@@ -60,7 +61,7 @@ export const selectBoardState = prepared(
       .select({
         members: sql<string>`(
         select sum(hashtextextended(concat_ws('|',
-          memberships.id, revision, revised_at, active, ${memberName}, ${memberEmail},
+          memberships.id, revision, revised_at, active, role, ${memberName}, ${memberEmail},
           (select id from photos where photos.user_id = memberships.user_id),
           date_bin(${HEARD_STEP}, ${lastHeard}, 'epoch')), 0))::text
         from ${membersWithUsers}
@@ -119,11 +120,19 @@ const flaggedTasks = (slot: Slots) => sql`
   where company_id = ${slot("companyId")} and ${isFlagged}
     and (${slot("isToday")}::boolean or date = ${slot("date")})`;
 
+const tasksToCheck = (slot: Slots) => sql`(
+  select id, member_id from ${countedTasks}
+  where company_id = ${slot("companyId")} and ${waitsForCheck}
+    and (${slot("isToday")}::boolean or date = ${slot("date")})
+  order by date desc, completed_at desc, id
+  limit ${sql.raw(String(LIMITS.tasksToCheckOnBoard))}) waiting`;
+
 const formerMembers = (slot: Slots) =>
   jsonRows<Pick<BoardMember, "userId" | "displayName">>(sql`
     select users.id as "userId", ${memberName} as "displayName"
     from ${membersWithUsers}
-    where memberships.id = any(array(select member_id from ${flaggedTasks(slot)})) and not active`);
+    where not active and memberships.id = any(array(
+      select member_id from ${flaggedTasks(slot)} union select member_id from ${tasksToCheck(slot)}))`);
 
 const formerMembersWork = (slot: Slots) => sql<{ tasks: number; completed: number }>`(
   select json_build_object('tasks', coalesce(sum(tasks), 0), 'completed', coalesce(sum(completed), 0))
@@ -151,7 +160,7 @@ const leftWithAwayIds = (slot: Slots) => sql`
 export type MemberRow = Pick<BoardMember, "userId" | "displayName" | "email" | "photoUrl"> & {
   lastHeard: string | null;
   rota: Rota;
-  tallies: { date: LocalDate; tasks: number; completed: number }[];
+  tallies: { date: LocalDate; tasks: number; completed: number; ticks: Instant[] }[];
   unfinished: TaskWithEnd[];
 };
 
@@ -164,7 +173,10 @@ const memberRows = (slot: Slots) => {
     lastHeard,
     rota: rotaBetween(slot("dayBefore"), slot("date")),
     tallies: jsonRows(sql`
-      select date, tasks, completed from day_tallies
+      select date, tasks, completed, array(
+        select completed_at from ${countedTasks}
+        where member_id = memberships.id and date = day_tallies.date and completed_at is not null) as ticks
+      from day_tallies
       where member_id = memberships.id
         and date between ${slot("dayBefore")}::date and ${slot("date")}::date`),
     unfinished: jsonRows(sql`
@@ -184,6 +196,8 @@ export const selectBoardRows = prepared("selectBoardRows", (db, slot: Slots) =>
       flagged: storedTasksWithIds(sql`select id from ${flaggedTasks(slot)}`),
       formerMembers: formerMembers(slot),
       formerMembersWork: formerMembersWork(slot),
+      toCheck: storedTasksWithIds(sql`select id from ${tasksToCheck(slot)}`),
+      checkerIds: checkerIdsOf(slot("companyId")),
       notes: storedTasksWithIds(noteIds(slot)),
       perhapsMissed: storedTasksWithIds(missIds(slot)),
       departures: departureRows(slot),

@@ -38,6 +38,8 @@ export async function createWorld(api) {
   const { code } = await api.ok(manager, "POST /invites");
   const task = await api.assign(manager, employee);
   const problem = await api.ok(employee, "POST /problems", { text: "The tap leaks" });
+  const toCheck = await api.assign(manager, employee, { needsCheck: true });
+  await api.complete(employee, toCheck);
   const routine = await api.ok(manager, "POST /routines", monthlyRoutine(manager, employee));
   await api.ok(null, "POST /auth/reset", { email: employee.email });
   const resetToken = api.mail.at(-1).text.match(/token=(\S+)/)[1];
@@ -56,6 +58,7 @@ export async function createWorld(api) {
     code,
     task,
     problem,
+    toCheck,
     routine,
     resetToken,
   };
@@ -175,6 +178,10 @@ export const ROUTE_TABLE = {
   ],
   "DELETE /tasks/{id}": [managers(204, 404), (w) => [`/tasks/${w.task.id}`]],
   "POST /tasks/{id}/reopen": [managers(200, 404), (w) => [`/tasks/${w.task.id}/reopen`]],
+  "POST /tasks/{id}/check": [
+    managers(200, 404),
+    (w) => [`/tasks/${w.toCheck.id}/check`, { passed: false, note: "The mirror" }],
+  ],
   "POST /tasks/{id}/complete": [
     members(200, 409, 409, 409),
     (w) => [

@@ -60,6 +60,7 @@ CREATE INDEX "problems_by_reporter" ON "problems" USING btree ("reporter_id","re
 CREATE INDEX "task_photos_by_company" ON "task_photos" USING btree ("company_id","created_at");--> statement-breakpoint
 CREATE INDEX "task_photos_by_taker" ON "task_photos" USING btree ("taker_id","created_at");--> statement-breakpoint
 CREATE INDEX "task_photos_to_delete" ON "task_photos" USING btree ("company_id") WHERE (removed_at is not null and bytes > 0);--> statement-breakpoint
+CREATE INDEX "task_events_checks" ON "task_events" USING btree ("company_id","kind",(details ->> 'date')) WHERE (kind = 'passed' or details ? 'sentBack');--> statement-breakpoint
 CREATE INDEX "tasks_unchecked" ON "tasks" USING btree ("company_id","date") WHERE (needs_check and last_check is null);--> statement-breakpoint
 CREATE INDEX "tasks_by_problem" ON "tasks" USING btree ("problem_id") WHERE problem_id is not null;--> statement-breakpoint
 CREATE TRIGGER tell_change AFTER INSERT OR UPDATE OR DELETE ON problems

@@ -3,6 +3,7 @@ import type {
   EditableField,
   FlagReason,
   RoutineId,
+  TaskEvent,
   TaskEventKind,
   TaskId,
   UserId,
@@ -38,10 +39,18 @@ export type EventDetails = {
   flaggedAt?: string;
   departure?: "excused" | "returned" | "dismissed";
   was?: "completed" | "missed" | "excused";
+  sentBack?: true;
+  steps?: TaskEvent["steps"];
+  results?: TaskEvent["results"];
 };
 
 /** A condition on events, which has an index: the task got another assignee or date. */
 export const isMove = sql`details -> 'edits' ?| array['assigneeId', 'date']`;
+
+/** Likewise: a Pass, or a reopening by Send back. The index goes by company, kind and `checkedDate`. */
+export const isCheck = sql`(kind = 'passed' or details ? 'sentBack')`;
+/** As text: the date that the checked work was for. */
+export const checkedDate = sql`(details ->> 'date')`;
 
 /**
  * Every change to a task, in the order of `id`. Rows are only added, and outlive a deleted task,
@@ -64,5 +73,6 @@ export const taskEvents = pgTable(
     primaryKey({ columns: [table.taskId, table.id] }),
     index("task_events_flagged").on(table.companyId).where(sql`kind = 'flagged'`),
     index("task_events_moves").on(table.companyId, table.id).where(isMove),
+    index("task_events_checks").on(table.companyId, table.kind, checkedDate).where(isCheck),
   ],
 );

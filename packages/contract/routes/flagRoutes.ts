@@ -38,7 +38,8 @@ export const flagRoutes = {
     },
   },
   "POST /tasks/settle": {
-    summary: "Excuse, reopen or credit several tasks, or dismiss their flags or misses",
+    summary:
+      "Excuse, reopen, credit, pass or send back several tasks, or dismiss their flags or misses",
     who: "manager",
     body: settleRequest,
     mostBodyBytes: LIMITS.bulkBodyBytes,

@@ -3,6 +3,7 @@ import * as z from "zod/mini";
 import { idInAddress } from "../ids";
 import {
   assignTaskRequest,
+  checkRequest,
   completeRequest,
   reopenRequest,
   seenByManager,
@@ -66,6 +67,18 @@ export const taskRoutes = {
     refusals: {
       ...NO_TASK,
       409: "member_removed, or task_changed if it is not as the caller saw it",
+    },
+  },
+  "POST /tasks/{id}/check": {
+    summary: "Pass completed work that needs a check, or send it back. Safe to repeat",
+    who: "manager",
+    params: taskParams,
+    body: checkRequest,
+    answer: taskSchema,
+    refusals: {
+      ...NO_TASK,
+      403: "Not a manager, or own_work while somebody else could check it",
+      409: "task_not_completed, no_check_needed, task_disowned, or task_changed if it is not as the caller saw it",
     },
   },
   "POST /tasks/{id}/complete": {

@@ -6,6 +6,7 @@ import { omit } from "es-toolkit/object";
 import { editsBetween } from "../../ledger/decideManagerChanges";
 import { dayKey, type Ledger, type LedgerTask, type TaskChange } from "../../ledger/ledger";
 import { existingTask, isAsSeen, isAssigneeGone } from "../../ledger/managerChecks";
+import { NO_PROOF } from "../../ledger/proofView";
 
 /** A task's names are looked up when it is read, so neither a history nor a save needs them. */
 const NO_NAMES = {
@@ -33,7 +34,7 @@ export type BatchStep = SeenByManager & {
 function undoStep(ledger: Ledger, step: BatchStep, miss: LedgerTask | undefined): TaskChange[] {
   const { present } = ledger;
   const then = presentAt(Date.parse(step.at), present.zone);
-  const task: LedgerTask = { ...step.before, ...NO_NAMES };
+  const task: LedgerTask = { ...NO_PROOF, ...step.before, ...NO_NAMES };
   const current = ledger.tasks.get(step.id);
 
   const isStale = current ? !isAsSeen(current, step, present) : Boolean(step.seenUpdatedAt);

@@ -46,7 +46,7 @@ export async function readFormerVersions(db: Queryable, companyId: CompanyId, ro
         from ${allTasks}
         join memberships on memberships.id = tasks.member_id
         cross join lateral (
-          select jsonb_agg(details -> 'edits' order by task_events.id desc) as edits
+          select jsonb_agg((details -> 'edits') - 'steps' order by task_events.id desc) as edits
           from task_events where task_id = tasks.id and details ? 'edits') history
         where tasks.id in (${onTheDays} union ${moved}) and unassigned is distinct from 'withdrawn'
           and (history.edits is not null or unassigned is not null)`),

@@ -1,10 +1,11 @@
 import type { CompleteRequest, TaskId, UserId } from "@shiftpoints/contract";
-import { type CompletionVerdict, judgeCompletion, proofOf, toInstant } from "@shiftpoints/rules";
+import { type CompletionVerdict, judgeCompletion, toInstant } from "@shiftpoints/rules";
 
 import type { Ledger, LedgerTask, TaskChange } from "../../ledger/ledger";
 import { toTask } from "../../ledger/taskView";
 import { claimsWithout, decideFlag } from "./decideFlags";
 import { refusalOf, takenAway } from "./employeeRefusals";
+import { keptProof } from "./proofOfTap";
 
 /** Her tap lands if it came while the task was hers, and the routine still asks for the work. */
 function landsWhileUnassigned(task: LedgerTask, verdict: CompletionVerdict) {
@@ -19,8 +20,8 @@ function landsWhileUnassigned(task: LedgerTask, verdict: CompletionVerdict) {
  */
 export function decideCompletion(
   ledger: Ledger,
-  { taskId, userId }: { taskId: TaskId; userId: UserId },
-  { actionId, note, results: sent, seen, completedAt: claimed }: CompleteRequest,
+  { taskId, userId, zoneThen }: { taskId: TaskId; userId: UserId; zoneThen?: string },
+  { actionId, note, results, seen, completedAt: claimed }: CompleteRequest,
 ): TaskChange[] {
   const { tasks, present } = ledger;
   const task = tasks.get(taskId);
@@ -28,13 +29,13 @@ export function decideCompletion(
 
   const { now, zone } = present;
   const shown = toTask(task, present);
-  const { results } = proofOf(task.steps ?? [], sent ?? []);
   const claim = {
     claimedAt: claimed ? Date.parse(claimed) : now,
     wasApplied: task.appliedActionIds.some((applied) => applied === actionId),
     seen,
-    results,
+    results: results ?? [],
     note,
+    zoneThen,
   };
   const verdict = judgeCompletion(shown, claim, now, zone);
   if (task.unassigned && !(claimed && landsWhileUnassigned(task, verdict))) {
@@ -42,16 +43,17 @@ export function decideCompletion(
   }
   if (verdict.outcome === "already_completed") return [];
   if (verdict.outcome === "too_late" && !task.excuse) {
-    const work = { note, actionId, completedAt: toInstant(claim.claimedAt) };
+    const work = { note, results, actionId, completedAt: toInstant(claim.claimedAt) };
     return decideFlag(ledger, { taskId, userId }, { reason: "did_it", ...work });
   }
   if (verdict.outcome !== "completed") throw refusalOf(verdict.outcome, task, present);
 
   const { completedAt } = verdict;
   const appliedActionIds = task.appliedActionIds.concat(actionId ?? []);
+  const proof = keptProof(task.steps, results);
   const done = {
     note,
-    results: task.steps && results,
+    results: proof?.results ?? null,
     check: null,
     completedAt,
     receivedAt: toInstant(now),
@@ -62,7 +64,7 @@ export function decideCompletion(
     {
       taskId,
       task: { ...task, ...done, flag: null, claims: claimsWithout(task, userId), excuse: null },
-      event: { kind: "completed", note, details: { completedAt, points: task.points } },
+      event: { kind: "completed", note, details: { completedAt, points: task.points, ...proof } },
       push: { kind: "completion" },
     },
   ];

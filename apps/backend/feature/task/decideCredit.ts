@@ -18,7 +18,7 @@ const deleteMissesOf = (credited: LedgerTask, { tasks }: Ledger): TaskChange[] =
 
 /**
  * Completes a task for the person whose did_it flag it has, on the date when it was hers and at
- * her time. The ledger must hold what `readCreditScope` names.
+ * her time. Her answers bring the steps that she saw. The ledger must hold what `readCreditScope` names.
  */
 export function decideCredit(
   ledger: Ledger,
@@ -39,13 +39,16 @@ export function decideCredit(
   // The flag came after the scope was read, so the manager has not seen it.
   if (!member || !ledger.days.has(dayKey({ assigneeId, date }))) throw nothingToCredit();
 
-  const completedAt = flag.completedAt ?? flag.at;
+  const { steps, results, completedAt = flag.at } = flag;
   const task: LedgerTask = {
     ...before,
     ...claim?.tenure,
     assigneeId,
     membershipId: member.id,
     note: flag.note,
+    steps: steps ?? before.steps,
+    results: results ?? null,
+    check: null,
     completedAt,
     receivedAt: toInstant(present.now),
     flag: null,
@@ -54,7 +57,7 @@ export function decideCredit(
     unassigned: null,
   };
   const edits = editsBetween(before, task);
-  const details = { assigneeId, date, completedAt, points: task.points, edits };
+  const details = { assigneeId, date, completedAt, points: task.points, edits, steps, results };
   const push = isAssigneeGone(ledger, task) ? undefined : ({ kind: "credited" } as const);
   return [
     { taskId, task, event: { kind: "credited", details }, push },

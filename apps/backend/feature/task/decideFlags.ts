@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from "node:util";
+
 import type { FlagRequest, TaskId, TaskToSettle, UserId } from "@shiftpoints/contract";
 import type { Claim } from "@shiftpoints/infra/schema";
 import { flagRefusal, type Instant, toInstant } from "@shiftpoints/rules";
@@ -7,6 +9,7 @@ import type { Ledger, LedgerTask, TaskChange } from "../../ledger/ledger";
 import { checkSeen, existingTask } from "../../ledger/managerChecks";
 import { ApiError } from "../../lib/apiError";
 import { excusedMeanwhile, refusalOf, takenAway } from "./employeeRefusals";
+import { keptProof } from "./proofOfTap";
 
 export type ActionId = string | null | undefined;
 
@@ -38,23 +41,31 @@ export function claimsWithout(task: LedgerTask, userId: UserId | undefined) {
 export function decideFlag(
   { tasks, present }: Ledger,
   { taskId, userId }: { taskId: TaskId; userId: UserId },
-  { reason, note, actionId, flaggedAt, seen, completedAt }: FlagRequest & { completedAt?: Instant },
+  request: FlagRequest & { completedAt?: Instant },
 ): TaskChange[] {
+  const { reason, note, actionId, flaggedAt, seen, completedAt } = request;
+  const results = (reason === "did_it" && request.results) || [];
   const task = tasks.get(taskId);
   if (task?.assigneeId !== userId || task.unassigned) throw takenAway();
   if (task.excuse) throw excusedMeanwhile();
   if (hasAction(task, "flag", actionId)) return [];
 
   const claimedAt = flaggedAt ? Date.parse(flaggedAt) : present.now;
-  const refusal = flagRefusal(task, { reason, flaggedAt: claimedAt, seen });
+  const refusal = flagRefusal(task, { reason, flaggedAt: claimedAt, seen, results });
   if (refusal) throw refusalOf(refusal, task, present);
   // The task is hers again, and the managers have had this tap as a claim.
   if (hasAction(task, "claim", actionId)) return [];
-  if (!actionId && task.flag?.reason === reason && task.flag.note === note) return [];
+  const proof = keptProof(task.steps, results);
+  const saysTheSame =
+    task.flag?.reason === reason &&
+    task.flag.note === note &&
+    isDeepStrictEqual(task.flag.results, proof?.results);
+  if (!actionId && saysTheSame) return [];
 
   const canBeTrue = claimedAt >= Date.parse(task.givenAt) && claimedAt <= present.now;
-  const flag = { reason, note, at: toInstant(canBeTrue ? claimedAt : present.now), completedAt };
-  const details = { reason, completedAt, flaggedAt: flag.at };
+  const at = toInstant(canBeTrue ? claimedAt : present.now);
+  const flag = { reason, note, at, completedAt, ...proof };
+  const details = { reason, completedAt, flaggedAt: at, ...proof };
   const event = { kind: "flagged", note, details } as const;
   return [{ taskId, task: { ...withAction(task, "flag", actionId), flag }, event }];
 }
@@ -83,7 +94,7 @@ export function decideFlagDismissal(
 
 /** It can stand on a task in any state. A tap sent again changes nothing, even after a dismissal. */
 export function decideClaim(task: LedgerTask, claim: Claim, actionId: ActionId): TaskChange[] {
-  const { userId, note, completedAt } = claim;
+  const { userId, note, completedAt, steps, results } = claim;
   const wasCounted =
     task.appliedActionIds.some((applied) => applied === actionId) ||
     (task.completedAt !== null && task.assigneeId === userId);
@@ -94,7 +105,7 @@ export function decideClaim(task: LedgerTask, claim: Claim, actionId: ActionId):
   if (wasCounted || isRepeated) return [];
 
   const claims = [...(claimsWithout(task, userId) ?? []), claim];
-  const details = { reason: "did_it", completedAt, flaggedAt: claim.at } as const;
+  const details = { reason: "did_it", completedAt, flaggedAt: claim.at, steps, results } as const;
   const event = { kind: "flagged", note, details } as const;
   return [{ taskId: task.id, task: { ...withAction(task, "claim", actionId), claims }, event }];
 }

@@ -13,6 +13,7 @@ import { findFlag } from "../../ledger/flagView";
 import type { Ledger, TaskChange } from "../../ledger/ledger";
 import { checkSeen, existingTask, shownStatus } from "../../ledger/managerChecks";
 import { ApiError } from "../../lib/apiError";
+import { type Checker, decideCheck } from "./decideCheck";
 import { decideCredit } from "./decideCredit";
 import { decideFlagDismissal } from "./decideFlags";
 
@@ -30,21 +31,34 @@ function decideDismissal(ledger: Ledger, taskId: TaskId, asked: Asked): TaskChan
   return [{ taskId, task, event: { kind: "miss_dismissed" } }];
 }
 
-const DECIDE: Record<SettleAction, typeof decideDismissal> = {
+type Decide = (ledger: Ledger, taskId: TaskId, asked: Asked, checker: Checker) => TaskChange[];
+
+const checking =
+  (passed: boolean): Decide =>
+  (ledger, taskId, { reason, ...seen }, checker) =>
+    decideCheck(ledger, taskId, { passed, note: reason || null, ...seen }, checker);
+
+const DECIDE: Record<SettleAction, Decide> = {
   excuse: decideExcuse,
   reopen: decideReopening,
   dismiss: decideDismissal,
   credit: decideCredit,
+  pass: checking(true),
+  sendBack: checking(false),
 };
 
 /** Does one thing to several tasks. One that would be refused on its own is skipped. */
-export function decideSettling(ledger: Ledger, { action, reason, tasks }: SettleRequest) {
+export function decideSettling(
+  ledger: Ledger,
+  { action, reason, tasks }: SettleRequest,
+  checker: Checker,
+) {
   const changes: TaskChange[] = [];
   const outcome: Settled = { settled: [], skipped: [] };
 
   for (const [id, seen] of new Map(tasks.map(({ id, ...seen }) => [id, seen]))) {
     try {
-      changes.push(...DECIDE[action](ledger, id, { reason, ...seen }));
+      changes.push(...DECIDE[action](ledger, id, { reason, ...seen }, checker));
       outcome.settled.push(id);
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
@@ -76,5 +90,9 @@ export function isAlreadyDone(
       if (latest.kind === "miss_dismissed") return !flag;
       if (!flag && shownStatus(task, present) === "missed") return false;
       return latest.kind === "flag_dismissed" && !findFlag(task, flag);
+    // A task keeps its check, so a repeated one was never skipped.
+    case "pass":
+    case "sendBack":
+      return false;
   }
 }

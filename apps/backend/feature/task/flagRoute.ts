@@ -30,9 +30,9 @@ export function flagHandlers(services: Services): Handlers<typeof flagRoutes> {
   return {
     "POST /tasks/{id}/flag": ({ caller, params, body }) =>
       flag(caller, params.id, body).catch((error) => {
-        const { reason: says, flaggedAt: at, actionId, note } = body;
+        const { reason: says, flaggedAt: at, ...written } = body;
         if (says !== "did_it" && says !== "mistake") throw error;
-        const tap = { userId: caller.userId, taskId: params.id, says, at, actionId, note };
+        const tap = { userId: caller.userId, taskId: params.id, says, at, ...written };
         return keepAndRefuse(services, tap, error);
       }),
 

@@ -97,8 +97,9 @@ function toEvent({ at, kind, actorId, note, details }: StoredEvent, names: Map<s
   if (assigneeId) event.assigneeName = nameOf(assigneeId);
   if (handedOnTo) event.handedOnTo = { name: nameOf(handedOnTo.assigneeId), date: handedOnTo.date };
   if (edits) {
-    const { assigneeId: assignee, typeId: type, ...values } = edits;
+    const { assigneeId: assignee, typeId: type, steps, ...values } = edits;
     event.changes = { assignee: byName(assignee), type: byName(type), ...values };
+    if (steps) event.changes.steps = { from: steps.from ?? [], to: steps.to ?? [] };
   }
   return event;
 }
@@ -114,6 +115,13 @@ function withOwnNotesOnly(events: StoredEvent[], readerId: UserId): StoredEvent[
   });
 }
 
+/** Likewise for answers. A credit's are those of the person who was credited. */
+function withOwnAnswersOnly(event: StoredEvent, readerId: UserId): StoredEvent {
+  const { steps: _steps, results: _results, ...details } = event.details;
+  const answererId = event.kind === "credited" ? details.assigneeId : event.actorId;
+  return answererId === readerId ? event : { ...event, details };
+}
+
 /** Oldest first. An event stores ids, so it shows people and types by the names that they have now. */
 export async function readHistory(
   db: Queryable,
@@ -121,7 +129,10 @@ export async function readHistory(
   id: TaskId,
 ): Promise<TaskEvent[]> {
   const stored = await selectEvents(db, { companyId, id });
-  const events = role === "manager" ? stored : withOwnNotesOnly(stored, userId);
+  const events =
+    role === "manager"
+      ? stored
+      : withOwnNotesOnly(stored, userId).map((event) => withOwnAnswersOnly(event, userId));
   const names = await readNames(db, { companyId, role }, events);
   return events.map((event) => toEvent(event, names));
 }

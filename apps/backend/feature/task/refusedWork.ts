@@ -8,14 +8,15 @@ import { ApiError } from "../../lib/apiError";
 import { isId, recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
 import { type ActionId, claimOf, decideClaim, decideDisowning } from "./decideFlags";
+import { proofOfTap, type SentProof } from "./proofOfTap";
 import { lostTenureAt } from "./tenures";
 
 /** What someone said about her work on a task, which may have left her before the word arrived. */
-type Tap = {
+type Tap = SentProof & {
   userId: UserId;
   /** As the request's path has it. */
   taskId: string;
-  actionId: ActionId;
+  actionId?: ActionId;
   note: string | null;
   says: "completed" | "did_it" | "mistake";
   /** Not given for a tap that was made just now. */
@@ -47,9 +48,10 @@ async function keepClaim(services: Services, taskId: TaskId, tap: Tap): Promise<
   const tenure = lostTenureAt(past.task, events, { userId, isMember, at }, zoneAt(at, zones));
   if (!tenure) return false;
 
+  const proof = proofOfTap(past, tap, at);
   const { after } = await changeClaims(services, past, userId, (task, now) => {
     const times = tap.says === "completed" ? { at: now, completedAt: at } : { at };
-    return decideClaim(task, { userId, note, tenure, ...times }, actionId);
+    return decideClaim(task, { userId, note, tenure, ...times, ...proof }, actionId);
   });
   const task = after.tasks.get(taskId);
   return Boolean(task && claimOf(task, userId));

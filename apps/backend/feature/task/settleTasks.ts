@@ -5,6 +5,7 @@ import { changeManyTasks } from "../../ledger/changeTasks";
 import { readCreditScope } from "../../ledger/creditScope";
 import type { ActiveMember } from "../../lib/caller";
 import type { Services } from "../../lib/services";
+import { readChecker } from "./checkTask";
 import { decideSettling, isAlreadyDone } from "./decideSettling";
 import { readLatestEvents } from "./historyRepository";
 
@@ -19,8 +20,9 @@ export async function settleTasks(
   const taskIds = tasks.map(({ id }) => id);
   const scope =
     action === "credit" ? await readCreditScope(db, caller.companyId, taskIds) : { taskIds };
+  const checker = await readChecker(db, caller);
   const { outcome, after } = await changeManyTasks(services, caller, scope, (ledger) =>
-    decideSettling(ledger, request),
+    decideSettling(ledger, request, checker),
   );
 
   // A flag is gone however it was settled, so only the history tells a retry from a conflict.

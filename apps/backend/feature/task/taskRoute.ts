@@ -7,6 +7,7 @@ import type { Handlers } from "../../lib/handlers";
 import { isId, recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
 import { readAfterCompletion } from "../../query/syncQuery";
+import { checkTask } from "./checkTask";
 import { takenAway } from "./employeeRefusals";
 import { keepAndRefuse } from "./refusedWork";
 import { createTaskUsecase } from "./taskUsecase";
@@ -46,10 +47,13 @@ export function taskHandlers(services: Services): Handlers<typeof taskRoutes> {
     "POST /tasks/{id}/reopen": ({ caller, params, body }) =>
       tasks.reopen(caller, taskId(params), body),
 
+    "POST /tasks/{id}/check": ({ caller, params, body }) =>
+      checkTask(services, caller, taskId(params), body),
+
     "POST /tasks/{id}/complete": ({ caller, params, body, habits }) =>
       complete(caller, params, body, habits()).catch((error) => {
-        const { completedAt: at, actionId, note } = body;
-        const tap = { userId: caller.userId, taskId: params.id, at, actionId, note };
+        const { completedAt: at, actionId, note, seen, results } = body;
+        const tap = { userId: caller.userId, taskId: params.id, at, actionId, note, seen, results };
         return keepAndRefuse(services, { ...tap, says: "completed" }, error);
       }),
   };

@@ -12,7 +12,7 @@ import type {
   TaskHistory,
   TaskId,
 } from "@shiftpoints/contract";
-import { dateAt, presentAt } from "@shiftpoints/rules";
+import { dateAt, presentAt, toInstant, zoneAt } from "@shiftpoints/rules";
 
 import { brokenConstraint, onlyRow } from "../../infra/database/database";
 import { changeManyTasks, changeTasks } from "../../ledger/changeTasks";
@@ -27,8 +27,10 @@ import { type Ledger, scopeOfEdits, type TaskChange } from "../../ledger/ledger"
 import { existingTask } from "../../ledger/managerChecks";
 import { type Catalog, readCatalog, readVisibleTask } from "../../ledger/taskRepository";
 import { toDay, toTask } from "../../ledger/taskView";
+import { ApiError } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import type { Services } from "../../lib/services";
+import { readCompany } from "../company/companyRepository";
 import { decideCompletion } from "./decideCompletion";
 import { refusalOf } from "./employeeRefusals";
 import { readHistory } from "./historyRepository";
@@ -88,6 +90,22 @@ export function createTaskUsecase(services: Pick<Services, "database" | "clock">
     }
   }
 
+  async function saveCompletion(caller: ActiveMember, taskId: TaskId, request: CompleteRequest) {
+    const save = (zoneThen?: string) =>
+      changeTasks(services, caller, { taskIds: [taskId] }, (ledger) =>
+        decideCompletion(ledger, { taskId, userId: caller.userId, zoneThen }, request),
+      );
+    try {
+      return await save();
+    } catch (error) {
+      const isEarly = error instanceof ApiError && error.code === "task_not_due";
+      if (!isEarly || !request.completedAt) throw error;
+      // Its start may have come in the zone that the company had at the tap.
+      const tappedAt = toInstant(Date.parse(request.completedAt));
+      return save(zoneAt(tappedAt, await readCompany(db, caller.companyId)));
+    }
+  }
+
   return {
     read,
     assignWith,
@@ -128,9 +146,7 @@ export function createTaskUsecase(services: Pick<Services, "database" | "clock">
     },
 
     async complete(caller: ActiveMember, id: TaskId, request: CompleteRequest): Promise<Completed> {
-      const { before, after } = await changeTasks(services, caller, { taskIds: [id] }, (ledger) =>
-        decideCompletion(ledger, { taskId: id, userId: caller.userId }, request),
-      );
+      const { before, after } = await saveCompletion(caller, id, request);
       const stored = existingTask(after, id);
       // Work that came too late has left a flag, and is refused all the same.
       if (!stored.completedAt) throw refusalOf("too_late", stored, after.present);

@@ -1,6 +1,13 @@
 import type { UserId } from "@shiftpoints/contract";
 import type { Tenure, taskEvents } from "@shiftpoints/infra/schema";
-import { dateAt, type Instant, isPastDeadline, laterOf } from "@shiftpoints/rules";
+import {
+  dateAt,
+  type Instant,
+  isBeforeItsStart,
+  isPastDeadline,
+  type LocalTime,
+  laterOf,
+} from "@shiftpoints/rules";
 
 export type PastEvent = Pick<typeof taskEvents.$inferSelect, "at" | "kind" | "details">;
 
@@ -67,13 +74,27 @@ function stretchesOf(task: Held, events: PastEvent[], zone: string): Stretch[] {
   return [...ended, current];
 }
 
+/** Oldest first, so the first that names a field says what that field was at the moment. */
+export const editsAfter = (events: PastEvent[], moment: Instant) =>
+  events.flatMap(({ at, details }) => (at > moment && details.edits) || []);
+
+type Start = { start: LocalTime; notBefore: boolean };
+
+function startAt(task: Start, events: PastEvent[], moment: Instant): Start {
+  const edits = editsAfter(events, moment);
+  return {
+    start: edits.find((edit) => edit.start)?.start?.from ?? task.start,
+    notBefore: edits.find((edit) => edit.notBefore)?.notBefore?.from ?? task.notBefore,
+  };
+}
+
 /**
  * How a task stood at someone's tap, if it was then hers and due, and has left her since: for
  * another person or date, for nobody, or with her own going. `events` is its
  * history, oldest first.
  */
 export function lostTenureAt(
-  task: Held,
+  task: Held & Start,
   events: PastEvent[],
   tap: { userId: UserId; isMember: boolean; at: Instant },
   zone: string,
@@ -81,8 +102,11 @@ export function lostTenureAt(
   const then = { now: Date.parse(tap.at), zone };
   const wasHers = ({ assigneeId, from, to = tap.at }: Stretch) =>
     assigneeId === tap.userId && from <= tap.at && tap.at <= to;
+  const start = startAt(task, events, tap.at);
   const wasDue = (held: Stretch) =>
-    held.date <= dateAt(then.now, zone) && !isPastDeadline(held, then);
+    held.date <= dateAt(then.now, zone) &&
+    !isBeforeItsStart({ ...held, ...start }, then.now, zone) &&
+    !isPastDeadline(held, then);
   // A departure excuses what it does not hand over, so a tap on such a task came after it.
   const isLost = (held: Stretch) => (tap.isMember ? held.isHandedOver : !held.isExcused);
 

@@ -5,7 +5,7 @@ import type {
   TeamReport,
   UserId,
 } from "@shiftpoints/contract";
-import { companies } from "@shiftpoints/infra/schema";
+import { checkedDate, companies, isCheck } from "@shiftpoints/infra/schema";
 import type { DateRange, DayTally, Instant, LocalDate, TaskWithEnd } from "@shiftpoints/rules";
 import { eq, sql } from "drizzle-orm";
 
@@ -45,6 +45,11 @@ const selectOutline = prepared("selectReportOutline", (db, slot: Slot<ReportBoun
           on tasks.id = task_events.task_id and tasks.company_id = task_events.company_id
         where task_events.company_id = ${slot("companyId")} and kind = 'flagged' and ${inRange}
         group by title order by 2 desc, title limit ${sql.raw(String(TITLES_SHOWN))}`),
+      sentBack: jsonRows<{ userId: UserId; count: number }>(sql`
+        select details ->> 'assigneeId' as "userId", count(distinct task_id) from task_events
+        where company_id = ${slot("companyId")} and ${isCheck} and kind = 'reopened'
+          and ${checkedDate} between ${slot("from")}::text and ${slot("to")}::text
+        group by 1`),
     })
     .from(companies)
     .where(eq(companies.id, slot("companyId")));

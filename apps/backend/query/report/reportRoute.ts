@@ -12,6 +12,8 @@ import { TASK_COLUMNS } from "./taskRow";
 import { readTeamReport } from "./teamReport";
 import { xlsxPieces } from "./xlsx";
 
+type MemberCells = Record<string, (member: TeamReport["members"][number], t: Translate) => Cell>;
+
 const MEMBER_CELLS = {
   name: (member, t) => nameCell(member.displayName, t),
   email: (member) => member.email,
@@ -24,10 +26,16 @@ const MEMBER_CELLS = {
   "total points": (member) => member.taskPoints + member.bonusPoints,
   "completion rate %": ({ completionRate }) => completionRate && wholePercent(completionRate),
   member: (member, t) => t(member.active ? "exported.yes" : "exported.left"),
-} satisfies Record<string, (member: TeamReport["members"][number], t: Translate) => Cell>;
+} satisfies MemberCells;
+
+/** A new column goes last, since spreadsheets refer to the others by their place. */
+const LAST_CELLS = { "sent back": (member) => member.sentBack } satisfies MemberCells;
+
+const columnsOf = <Cells extends MemberCells>(cells: Cells) =>
+  Object.keys(cells) as (keyof Cells)[];
 
 const COLUMNS = {
-  team: [...(Object.keys(MEMBER_CELLS) as (keyof typeof MEMBER_CELLS)[]), ...ABOUT_COLUMNS],
+  team: [...columnsOf(MEMBER_CELLS), ...ABOUT_COLUMNS, ...columnsOf(LAST_CELLS)],
   tasks: TASK_COLUMNS,
 };
 
@@ -42,7 +50,7 @@ export function reportHandlers({ database, clock }: Services): Handlers<typeof r
     async team(companyId: CompanyId, range: DateRange, present: Present, t: Translate) {
       const { members } = await readTeamReport(db, companyId, range, present);
       const rows = members.map((member) =>
-        Object.values(MEMBER_CELLS).map((cell) => cell(member, t)),
+        Object.values({ ...MEMBER_CELLS, ...LAST_CELLS }).map((cell) => cell(member, t)),
       );
       return reportTable(COLUMNS.team, [rows], range, present);
     },

@@ -1,4 +1,3 @@
-import type { TeamReport } from "@shiftpoints/contract";
 import { compareText, daysBetween } from "@shiftpoints/rules";
 import { chunk } from "es-toolkit/array";
 
@@ -29,7 +28,7 @@ function added<Field extends string, Row extends Record<Field, number>>(
   return [...sums.values()].sort((a, b) => compareText(keyOf(a), keyOf(b)));
 }
 
-function joined(parts: Part[], mostFlagged: TeamReport["mostFlagged"]) {
+function joined(parts: Part[]) {
   const days = parts.flatMap((part) => part.days);
   const types = parts.flatMap((part) => part.types);
   const undone = parts.flatMap((part) => part.undone);
@@ -41,7 +40,6 @@ function joined(parts: Part[], mostFlagged: TeamReport["mostFlagged"]) {
     recentUndone: parts.flatMap((part) => part.recentUndone),
     undone: added(undone, ({ title }) => title, ["count"]),
     changedAt: changes.sort().at(-1) ?? null,
-    mostFlagged,
   };
 }
 
@@ -56,7 +54,7 @@ export async function readReportSums(db: Queryable, bounds: ReportBounds) {
   const known = new Map<string, Part>();
 
   for (let round = 1; ; round++) {
-    const { members, mostFlagged } = await readOutline(db, bounds);
+    const { members, ...ofCompany } = await readOutline(db, bounds);
     const knownBefore = known.size;
     const parts: Part[] = [];
     for (const some of chunk(members, membersAPart)) {
@@ -67,6 +65,6 @@ export async function readReportSums(db: Queryable, bounds: ReportBounds) {
       parts.push(part);
     }
     const isOfOneMoment = parts.length === 1 || known.size === knownBefore;
-    if (isOfOneMoment || round === MOST_ROUNDS) return joined(parts, mostFlagged);
+    if (isOfOneMoment || round === MOST_ROUNDS) return { ...joined(parts), ...ofCompany };
   }
 }

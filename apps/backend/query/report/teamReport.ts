@@ -22,7 +22,7 @@ import { byName, markNamesakes } from "../../lib/nameKey";
 import { TITLES_SHOWN, type UndoneTask } from "./reportQuery";
 import { readReportSums } from "./reportSums";
 
-type Counts = Omit<DayTally, "date"> & { open: number; inTime: number; excused: number };
+type Counts = Omit<DayTally, "date"> & Record<"open" | "inTime" | "excused" | "sentBack", number>;
 
 function figuresOf(rows: readonly Counts[]): ReportFigures {
   const sum = (field: keyof Counts) => sumBy(rows, (row) => row[field]);
@@ -31,6 +31,7 @@ function figuresOf(rows: readonly Counts[]): ReportFigures {
     missed: sum("tasks") - sum("completed") - sum("open"),
     open: sum("open"),
     excused: sum("excused"),
+    sentBack: sum("sentBack"),
     taskPoints: sum("taskPoints"),
     bonusPoints: sum("bonusPoints"),
     completionRate: completionRate(sum("completed"), sum("tasks")),
@@ -76,9 +77,10 @@ export async function readTeamReport(
 
   const pending = sums.recentUndone.filter((task) => taskState(task, present) !== "missed");
   const open = pending.filter((task) => taskState(task, present) === "open");
-  const listed = countedSums(sums.members, "userId", pending, present).filter(
-    (member) => member.active || member.tasks + member.excused > 0,
-  );
+  const sentBack = new Map(sums.sentBack.map(({ userId, count }) => [userId, count]));
+  const listed = countedSums(sums.members, "userId", pending, present)
+    .map((member) => ({ ...member, sentBack: sentBack.get(member.userId) ?? 0 }))
+    .filter((member) => member.active || member.tasks + member.excused + member.sentBack > 0);
   const members = markNamesakes(listed).map((member) => {
     const { userId, displayName, email, photoUrl, sharesName, active } = member;
     return { userId, displayName, email, photoUrl, sharesName, active, ...figuresOf([member]) };

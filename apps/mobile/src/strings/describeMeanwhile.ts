@@ -8,15 +8,24 @@ import { shownName } from "./serverWords";
 /** What fits in a toast. */
 const MOST_LINES = 3;
 
-function describeChange({ kind, departure, actorName, changes }: TaskEvent): string {
-  const name = shownName(actorName ?? t("history.aManager"));
+const actorOf = ({ actorName }: TaskEvent) => shownName(actorName ?? t("history.aManager"));
+
+/** "Excused by Maria" */
+export function headlineOf(event: TaskEvent): string {
+  const what = event.sentBack ? "sentBack" : (event.departure ?? event.kind);
+  return t(`history.kind.${what}`, { name: actorOf(event) });
+}
+
+function describeChange(event: TaskEvent): string {
+  const { kind, changes } = event;
+  const name = actorOf(event);
   if (kind === "edited" && changes?.assignee) {
     return t("history.reassignedBy", { name, to: shownName(changes.assignee.to) });
   }
   if (kind === "edited" && changes?.date) {
     return t("history.movedBy", { name, to: dayAndMonth(changes.date.to) });
   }
-  return t(`history.kind.${departure ?? kind}`, { name });
+  return headlineOf(event);
 }
 
 /** What was done to the tasks that a write skipped, a line each: "Excused by Maria". */

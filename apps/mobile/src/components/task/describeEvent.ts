@@ -1,6 +1,7 @@
 import type { TaskEdits, TaskEvent } from "@shiftpoints/contract";
 import { type Instant, type Present, wasSentLater } from "@shiftpoints/rules";
 
+import { headlineOf } from "../../strings/describeMeanwhile";
 import { clockTime, figure, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { shownName } from "../../strings/serverWords";
@@ -9,7 +10,7 @@ type FromTo<Value> = { from: Value; to: Value } | undefined;
 
 function describeEdits(edits: TaskEdits, { today }: Present) {
   const line = <Value>(
-    field: keyof TaskEdits,
+    field: Exclude<keyof TaskEdits, "steps">,
     edit: FromTo<Value>,
     word: (value: Value) => string,
   ) =>
@@ -20,6 +21,7 @@ function describeEdits(edits: TaskEdits, { today }: Present) {
       to: word(edit.to),
     });
   const quoted = (text: string) => (text ? t("history.quoted", { text }) : t("history.empty"));
+  const onOrOff = (isOn: boolean) => t(isOn ? "history.on" : "history.off");
   return [
     line("assignee", edits.assignee, shownName),
     line("date", edits.date, (date) => shortDate(date, today)),
@@ -27,9 +29,12 @@ function describeEdits(edits: TaskEdits, { today }: Present) {
     line("description", edits.description, quoted),
     line("type", edits.type, String),
     line("start", edits.start, clockTime),
-    line("overnight", edits.overnight, (isOn) => t(isOn ? "history.on" : "history.off")),
+    line("overnight", edits.overnight, onOrOff),
     line("durationMin", edits.durationMin, (count) => t("common.minutes", { count })),
     line("points", edits.points, figure),
+    edits.steps && t("history.stepsChanged"),
+    line("notBefore", edits.notBefore, onOrOff),
+    line("needsCheck", edits.needsCheck, onOrOff),
   ];
 }
 
@@ -85,6 +90,8 @@ function detailsOf(
     case "excused":
       if (event.departure) return [t("history.reason", { note: t("departed.excuse") })];
       return [note ? t("history.reason", { note }) : undefined];
+    case "passed":
+      return [note ? t("history.note", { note }) : undefined];
     case "flag_withdrawn":
     case "flag_dismissed":
     case "miss_dismissed":
@@ -96,9 +103,7 @@ function detailsOf(
 
 /** One event of a task's history, in words. */
 export const describeEvent = (event: TaskEvent, present: Present, timeThen: TimeThen) => ({
-  headline: t(`history.kind.${event.departure ?? event.kind}`, {
-    name: shownName(event.actorName ?? t("history.aManager")),
-  }),
+  headline: headlineOf(event),
   when: timeThen(event.flaggedAt ?? event.at),
   details: detailsOf(event, present, timeThen).filter(Boolean).join("\n"),
 });

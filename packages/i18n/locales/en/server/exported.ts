@@ -54,5 +54,6 @@ export const exported = {
     "total points": "total points",
     "completion rate %": "completion rate %",
     member: "member",
+    "sent back": "sent back",
   },
 } as const;

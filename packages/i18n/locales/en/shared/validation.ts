@@ -25,7 +25,7 @@ export const validation = {
   codeName: "Send a name from the app's code",
   frames: "Send at most {{most}} frames",
   taskCount: "Send from 1 to {{most}} tasks",
-  settleAction: "The action must be excuse, reopen, dismiss or credit",
+  settleAction: "The action must be excuse, reopen, dismiss, credit, pass or sendBack",
   platform: "Platform must be ios, android or web",
   afterPage: "after must be the next of an earlier answer",
   afterPush: "after must be the id of a push",

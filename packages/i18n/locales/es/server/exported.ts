@@ -53,5 +53,6 @@ export const exported = {
     "total points": "puntos en total",
     "completion rate %": "cumplimiento %",
     member: "en el equipo",
+    "sent back": "devueltas",
   },
 } as const;

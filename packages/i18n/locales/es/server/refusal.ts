@@ -65,6 +65,10 @@ export const refusal = {
   tooManyRoutines: "Una empresa puede tener hasta {{most}} rutinas",
   idTwice: "Otra tarea de este envío tiene este id",
   nothingToCredit: "Esta tarea no tiene trabajo que se pueda acreditar.",
+  ownWork: "Otro gerente tiene que revisar tu propio trabajo.",
+  noCheckNeeded: "Esta tarea no necesita revisión.",
+  disowned:
+    "Hay un aviso de que esta tarea se marcó por error. Reábrela o descarta primero el aviso.",
   flagGone: "Este aviso ya no existe.",
   problemClosed: "Otro gerente ya cerró este problema.",
   changedByManager: "Tu gerente cambió la tarea.",

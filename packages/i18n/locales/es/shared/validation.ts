@@ -24,7 +24,7 @@ export const validation = {
   codeName: "Envía un nombre del código de la app",
   frames: "Envía como máximo {{most}} líneas de la pila",
   taskCount: "Envía de 1 a {{most}} tareas",
-  settleAction: "La acción debe ser excuse, reopen, dismiss o credit",
+  settleAction: "La acción debe ser excuse, reopen, dismiss, credit, pass o sendBack",
   platform: "La plataforma debe ser ios, android o web",
   afterPage: "after debe ser el next de una respuesta anterior",
   afterPush: "after debe ser el id de una notificación",

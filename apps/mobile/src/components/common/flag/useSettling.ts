@@ -8,6 +8,8 @@ import { useT } from "../../../strings/useT";
 import { showToast } from "../sheet/Toast";
 import { useReasonQuestion } from "./useReasonQuestion";
 
+type Action = Exclude<SettleAction, "pass" | "sendBack">;
+
 const hasFlag = (task: TaskToSettle) => "flag" in task && task.flag !== null;
 const isCompleted = (task: TaskToSettle) => "status" in task && task.status === "completed";
 
@@ -18,7 +20,7 @@ export function useSettling() {
   const question = useReasonQuestion();
   const { run, isBusy, error } = useWrite();
 
-  function askReason(action: SettleAction, tasks: readonly TaskToSettle[]) {
+  function askReason(action: Action, tasks: readonly TaskToSettle[]) {
     if (action === "dismiss" || action === "credit") return "";
     const about = { count: tasks.length, title: tasks[0]?.title ?? "" };
     const effect = action === "reopen" && tasks.some(isCompleted) ? "undo" : action;
@@ -31,7 +33,7 @@ export function useSettling() {
   }
 
   /** Gives whether the server has answered. */
-  async function settle(action: SettleAction, tasks: readonly TaskToSettle[]): Promise<boolean> {
+  async function settle(action: Action, tasks: readonly TaskToSettle[]): Promise<boolean> {
     const reason = await askReason(action, tasks);
     if (reason === null) return false;
 

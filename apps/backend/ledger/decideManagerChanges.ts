@@ -217,7 +217,9 @@ export function decideDeletion(ledger: Ledger, taskId: TaskId, seen: SeenByManag
   const task = existingTask(ledger, taskId);
   checkSeen(task, seen, ledger.present);
   checkNotCompleted(task, ledger.present);
-  const details = { deleted: { title: task.title, steps: task.steps } };
+  // A routine deletes planned tasks by the thousand, and nobody has answered their steps.
+  const steps = task.date <= ledger.present.today ? task.steps : null;
+  const details = { deleted: { title: task.title, steps } };
   return [{ taskId, task: null, event: { kind: "deleted", details } }];
 }
 

@@ -38,12 +38,17 @@ export const newProblem = (reporter: MemberKey, told: Told, now: Instant): Store
 /** A repeat follows its original closely, so the newest are enough. */
 const MOST_COMPARED = 100;
 
-const readEarlierProblems = (db: Queryable, { userId }: MemberKey, { taskId, kind }: Finding) =>
+const readEarlierProblems = (db: Queryable, reporter: MemberKey, { taskId, kind }: Finding) =>
   db
     .select()
     .from(problems)
     .where(
-      and(eq(problems.reporterId, userId), eq(problems.taskId, taskId), eq(problems.kind, kind)),
+      and(
+        eq(problems.reporterId, reporter.userId),
+        eq(problems.companyId, reporter.companyId),
+        eq(problems.taskId, taskId),
+        eq(problems.kind, kind),
+      ),
     )
     .orderBy(desc(problems.reportedAt))
     .limit(MOST_COMPARED);

@@ -28,7 +28,7 @@ export type EventDetails = {
   edits?: StoredEdits;
   /** With a batch's edit or deletion: the task as it was, for Undo. */
   before?: Editable;
-  /** With a manager's deletion: what the task asked, for a problem that is still on its way. */
+  /** With deleted: what the task asked, for a problem that is still on its way. */
   deleted?: Pick<Editable, "title" | "steps">;
   /** With restored: the task is unassigned once more. */
   waitsAgain?: boolean;

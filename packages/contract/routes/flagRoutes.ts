@@ -16,6 +16,7 @@ export const flagRoutes = {
     answer: z.pick(completedSchema, { task: true, day: true }),
     refusals: {
       409: "task_completed, task_not_completed for a mistake, or task_changed if it is not the caller's, is excused, or is not as the caller saw it",
+      429: "Too many problems, or photos still to come",
     },
   },
   "DELETE /tasks/{id}/flag": {

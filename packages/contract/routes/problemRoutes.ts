@@ -18,8 +18,10 @@ export const problemRoutes = {
     answer: problemSchema,
     status: 201,
     refusals: {
+      404: "The caller was never in that company",
       409: "id_taken, or member_removed if it is for a company that the caller has left for another",
-      429: "too_many_tries",
+      422: "proof_missing if a photo is somebody else's",
+      429: "Too many problems, or photos still to come",
     },
   },
   "GET /problems": {

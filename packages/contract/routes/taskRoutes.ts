@@ -90,6 +90,7 @@ export const taskRoutes = {
     refusals: {
       409: "The task is not the caller's, is not as the caller saw it, or was reopened since this tap",
       422: "task_missed, task_not_due or proof_missing",
+      429: "Too many problems, or photos still to come",
     },
   },
 } satisfies RouteTable;

@@ -2,27 +2,33 @@ import type { CompanyId, TaskId, UserId } from "@shiftpoints/contract";
 import { taskEvents } from "@shiftpoints/infra/schema";
 import type { Step } from "@shiftpoints/rules";
 import { eq } from "drizzle-orm";
+import { uniqBy } from "es-toolkit/array";
 
 import type { Queryable } from "../../infra/database/database";
 import { readTask } from "../../ledger/taskPast";
 
 type StoredEvent = typeof taskEvents.$inferSelect;
 
-type KnownTask = { id: TaskId; companyId: CompanyId; title: string | null; steps: Step[] };
+type KnownTask = {
+  id: TaskId;
+  companyId: CompanyId;
+  title: string | null;
+  /** With those that were dropped before then, which an answer may still be on its way to. */
+  steps: Step[];
+};
 
-/** What has happened to a task since it was last hers. Null if it never was. */
-function eventsSinceHeld(events: StoredEvent[], userId: UserId) {
+/** How many of a task's events had happened when it was last hers. 0 if it never was. */
+function countSeenEvents(events: StoredEvent[], userId: UserId) {
   let holderId: UserId | undefined;
-  let since: StoredEvent[] | null = null;
-  for (const event of events) {
-    const { assigneeId, edits, waitsAgain } = event.details;
-    const isNobodys = event.kind === "unassigned" || event.kind === "deleted" || waitsAgain;
+  const holders = events.map(({ kind, details: { assigneeId, edits, waitsAgain } }) => {
+    const isNobodys = kind === "unassigned" || waitsAgain;
     holderId = isNobodys ? undefined : (assigneeId ?? edits?.assigneeId?.to ?? holderId);
-    if (holderId === userId) since = [];
-    else since?.push(event);
-  }
-  return since;
+    return holderId;
+  });
+  return holders.lastIndexOf(userId) + 1;
 }
+
+const editsIn = (events: StoredEvent[]) => events.flatMap(({ details }) => details.edits ?? []);
 
 /**
  * A task as someone could last read it, also after it has left her or was deleted. Null if she
@@ -34,10 +40,6 @@ export async function readKnownTask(
   { userId, managesId }: { userId: UserId; managesId?: CompanyId },
 ): Promise<KnownTask | null> {
   const task = await readTask(db, id);
-  if (task && (task.companyId === managesId || (task.assigneeId === userId && !task.unassigned))) {
-    return { id, companyId: task.companyId, title: task.title, steps: task.steps ?? [] };
-  }
-
   // Read second, so that it holds every change that the task shows.
   const events = await db
     .select()
@@ -45,12 +47,21 @@ export async function readKnownTask(
     .where(eq(taskEvents.taskId, id))
     .orderBy(taskEvents.id);
   const last = events.at(-1);
-  const since = eventsSinceHeld(events, userId);
-  if (!last || !since) return null;
+  const companyId = (task ?? last)?.companyId;
+  if (!companyId) return null;
 
-  const latest = task ?? last.details.deleted;
-  const edits = since.flatMap(({ details }) => details.edits ?? []);
-  const { from: title } = edits.find((edit) => edit.title)?.title ?? { from: latest?.title };
-  const { from: steps } = edits.find((edit) => edit.steps)?.steps ?? { from: latest?.steps };
-  return { id, companyId: last.companyId, title: title ?? null, steps: steps ?? [] };
+  // Another company can use the id of a deleted task again.
+  const history = events.filter((event) => event.companyId === companyId);
+  const isHers = task?.assigneeId === userId && !task.unassigned;
+  const seen =
+    isHers || companyId === managesId ? history.length : countSeenEvents(history, userId);
+  if (seen === 0 && !isHers) return null;
+
+  const latest = task ?? last?.details.deleted;
+  const unseen = editsIn(history.slice(seen));
+  const { from: title } = unseen.find((edit) => edit.title)?.title ?? { from: latest?.title };
+  const { from: steps } = unseen.find((edit) => edit.steps)?.steps ?? { from: latest?.steps };
+  const earlier = editsIn(history.slice(0, seen)).map((edit) => edit.steps?.from);
+  const everyStep = [steps, ...earlier.reverse()].flatMap((list) => list ?? []);
+  return { id, companyId, title: title ?? null, steps: uniqBy(everyStep, (step) => step.id) };
 }

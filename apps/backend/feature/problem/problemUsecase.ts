@@ -1,42 +1,48 @@
-import type { ProblemId, ProblemRequest } from "@shiftpoints/contract";
+import { randomUUID } from "node:crypto";
+
+import type { ProblemId, ProblemRequest, TaskRefusal } from "@shiftpoints/contract";
 import { presentAt, toInstant } from "@shiftpoints/rules";
 import { uniq } from "es-toolkit/array";
 
 import { newProblem } from "../../ledger/findings";
-import { ApiError, idTaken, notFound } from "../../lib/apiError";
+import { ApiError, notFound } from "../../lib/apiError";
 import { type ActiveMember, type Callers, membershipEnded } from "../../lib/caller";
 import type { Services } from "../../lib/services";
+import { holdPhotos } from "../taskPhoto/holdPhotos";
 import { readKnownTask } from "./knownTask";
 import { readProblem } from "./problemLists";
 import { findProblem, insertProblem, lockForProblem, updateProblem } from "./problemRepository";
 import { admitNewProblem, type Reporter, readReporter, timeOfReport } from "./reporter";
 
+/** Not `membershipEnded`, which her phone would take to be about her present company. */
+const nowElsewhere = (details?: TaskRefusal) =>
+  new ApiError(409, "member_removed", "refusal.membershipEnded", details);
+
 export function createProblemUsecase({ database, clock }: Pick<Services, "database" | "clock">) {
   const { db } = database;
 
-  /** Gives the problem's id, unless she has gone and it cannot be taken from her any more. */
-  const store = (reporter: Reporter, request: ProblemRequest) =>
+  /** `hasGone` is thrown if she is no member, and it cannot be taken from her any more. */
+  const store = (reporter: Reporter, request: ProblemRequest, hasGone: () => ApiError) =>
     database.transaction(async (tx) => {
       const { userId, companyId } = reporter;
+      const { id = randomUUID() as ProblemId, taskId = null, taskTitle = null } = request;
+      const photoIds = uniq(request.photoIds ?? []);
+      await holdPhotos(tx, reporter, { subjectId: id, photoIds }, clock());
       const tell = await lockForProblem(tx, reporter, userId, { to: "managers", kind: "problem" });
-      const stored = request.id && (await findProblem(tx, request.id));
-      if (stored) {
-        if (stored.reporterId !== userId || stored.companyId !== companyId) throw idTaken();
-        return stored.id;
-      }
+
+      const stored = await findProblem(tx, id);
+      if (stored?.reporterId === userId && stored.companyId === companyId) return id;
 
       const now = clock();
       const reportedAt = timeOfReport(reporter, request.reportedAt, now);
-      if (!reportedAt || !(await admitNewProblem(tx, reporter, now))) return undefined;
+      if (!reportedAt || !(await admitNewProblem(tx, reporter, now))) throw hasGone();
 
-      const { taskId = null, taskTitle = null } = request;
       const told = { text: request.text ?? "", taskId, taskTitle, reportedAt };
       const fresh = newProblem(reporter, { kind: "reported", ...told }, toInstant(now));
-      const photoIds = uniq(request.photoIds ?? []);
-      const problem = { ...fresh, id: request.id ?? fresh.id, photoIds };
+      const problem = { ...fresh, id, photoIds };
       await insertProblem(tx, problem);
       await tell(problem);
-      return problem.id;
+      return id;
     });
 
   return {
@@ -52,12 +58,11 @@ export function createProblemUsecase({ database, clock }: Pick<Services, "databa
 
       const task = known?.companyId === reporter.companyId ? known : undefined;
       const place = { taskId: task?.id, taskTitle: request.taskTitle ?? task?.title };
-      const problemId = await store(reporter, { ...request, ...place });
+      const hasGone =
+        member && member.companyId !== reporter.companyId ? nowElsewhere : membershipEnded;
+      const problemId = await store(reporter, { ...request, ...place }, hasGone);
 
-      if (member && member.companyId !== reporter.companyId) {
-        throw new ApiError(409, "member_removed", "refusal.membershipEnded", { problemId });
-      }
-      if (!member || !problemId) throw membershipEnded({ problemId });
+      if (member?.companyId !== reporter.companyId) throw hasGone({ problemId });
       return readProblem(db, member, problemId, presentAt(clock(), member.zone));
     },
 

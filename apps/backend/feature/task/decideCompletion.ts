@@ -3,6 +3,7 @@ import { type CompletionVerdict, judgeCompletion, toInstant } from "@shiftpoints
 
 import type { Ledger, LedgerTask, TaskChange } from "../../ledger/ledger";
 import { toTask } from "../../ledger/taskView";
+import { findingOf } from "../problem/tapFindings";
 import { claimsWithout, decideFlag } from "./decideFlags";
 import { refusalOf, takenAway } from "./employeeRefusals";
 import { keptProof } from "./proofOfTap";
@@ -66,6 +67,8 @@ export function decideCompletion(
       task: { ...task, ...done, flag: null, claims: claimsWithout(task, userId), excuse: null },
       event: { kind: "completed", note, details: { completedAt, points: task.points, ...proof } },
       push: { kind: "completion" },
+      finding:
+        proof && findingOf(task, { says: "completed", note, results, actionId }, completedAt),
     },
   ];
 }

@@ -8,6 +8,7 @@ import { findFlag } from "../../ledger/flagView";
 import type { Ledger, LedgerTask, TaskChange } from "../../ledger/ledger";
 import { checkSeen, existingTask } from "../../ledger/managerChecks";
 import { ApiError } from "../../lib/apiError";
+import { findingOf } from "../problem/tapFindings";
 import { excusedMeanwhile, refusalOf, takenAway } from "./employeeRefusals";
 import { keptProof } from "./proofOfTap";
 
@@ -67,7 +68,8 @@ export function decideFlag(
   const flag = { reason, note, at, completedAt, ...proof };
   const details = { reason, completedAt, flaggedAt: at, ...proof };
   const event = { kind: "flagged", note, details } as const;
-  return [{ taskId, task: { ...withAction(task, "flag", actionId), flag }, event }];
+  const finding = findingOf(task, { says: reason, note, results, actionId }, completedAt ?? at);
+  return [{ taskId, task: { ...withAction(task, "flag", actionId), flag }, event, finding }];
 }
 
 /** The assignee takes her flag back. A tap that is sent again leaves a later flag alone. */

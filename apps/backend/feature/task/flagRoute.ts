@@ -9,6 +9,8 @@ import { activeMember, type Callers } from "../../lib/caller";
 import type { Handlers } from "../../lib/handlers";
 import { isId, recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
+import { NEW_PROBLEMS } from "../problem/reporter";
+import { mayOpenProblem } from "../problem/tapFindings";
 import { decideFlag, decideFlagDismissal, decideFlagWithdrawal } from "./decideFlags";
 import { takenAway } from "./employeeRefusals";
 import { readLatestEvents } from "./historyRepository";
@@ -21,6 +23,10 @@ export function flagHandlers(services: Services): Handlers<typeof flagRoutes> {
     const caller = activeMember(sender);
     if (!isId(id)) throw takenAway();
     const taskId = recordId(id, "Task");
+    // A task is completed once, but it can be flagged any number of times.
+    if (mayOpenProblem({ ...request, says: request.reason })) {
+      await NEW_PROBLEMS.spend(services.database.db, caller.userId, services.clock());
+    }
     const { after } = await changeTasks(services, caller, { taskIds: [taskId] }, (ledger) =>
       decideFlag(ledger, { taskId, userId: caller.userId }, request),
     );
@@ -31,7 +37,7 @@ export function flagHandlers(services: Services): Handlers<typeof flagRoutes> {
     "POST /tasks/{id}/flag": ({ caller, params, body }) =>
       flag(caller, params.id, body).catch((error) => {
         const { reason: says, flaggedAt: at, ...written } = body;
-        if (says !== "did_it" && says !== "mistake") throw error;
+        if (says !== "did_it" && says !== "mistake" && says !== "broken") throw error;
         const tap = { userId: caller.userId, taskId: params.id, says, at, ...written };
         return keepAndRefuse(services, tap, error);
       }),

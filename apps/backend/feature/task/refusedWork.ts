@@ -7,6 +7,7 @@ import { readTaskPast, type TaskPast } from "../../ledger/taskPast";
 import { ApiError } from "../../lib/apiError";
 import { isId, recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
+import { keepFinding } from "../problem/tapFindings";
 import { type ActionId, claimOf, decideClaim, decideDisowning } from "./decideFlags";
 import { proofOfTap, type SentProof } from "./proofOfTap";
 import { lostTenureAt } from "./tenures";
@@ -18,7 +19,7 @@ type Tap = SentProof & {
   taskId: string;
   actionId?: ActionId;
   note: string | null;
-  says: "completed" | "did_it" | "mistake";
+  says: "completed" | "did_it" | "mistake" | "broken";
   /** Not given for a tap that was made just now. */
   at: string | null | undefined;
 };
@@ -65,12 +66,17 @@ async function dropClaim(services: Services, taskId: TaskId, { userId, actionId 
 
 /**
  * Throws a tap's error again. Work that was done before the task left her is first put before the
- * managers, and the refusal then says so.
+ * managers, as is what she found wrong there, and the refusal then says so.
  */
 export async function keepAndRefuse(services: Services, tap: Tap, error: unknown): Promise<never> {
   if (!(error instanceof ApiError) || !isId(tap.taskId)) throw error;
   const taskId = recordId(tap.taskId, "Task");
   if (tap.says === "mistake") await dropClaim(services, taskId, tap);
-  else if (await keepClaim(services, taskId, tap)) error.details.flagged = true;
+  else if (tap.says !== "broken" && (await keepClaim(services, taskId, tap))) {
+    error.details.flagged = true;
+  }
+  // She is about to send that one again, with what it lacked.
+  if (error.code === "proof_missing") throw error;
+  error.details.problemId = await keepFinding(services, taskId, tap);
   throw error;
 }

@@ -31,6 +31,7 @@ import { ApiError } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import type { Services } from "../../lib/services";
 import { readCompany } from "../company/companyRepository";
+import { keepFinding } from "../problem/tapFindings";
 import { decideCompletion } from "./decideCompletion";
 import { refusalOf } from "./employeeRefusals";
 import { readHistory } from "./historyRepository";
@@ -150,6 +151,16 @@ export function createTaskUsecase(services: Pick<Services, "database" | "clock">
       const stored = existingTask(after, id);
       // Work that came too late has left a flag, and is refused all the same.
       if (!stored.completedAt) throw refusalOf("too_late", stored, after.present);
+      // The first completion stays, but this one may have found what that one did not.
+      if (request.results && existingTask(before, id).completedAt) {
+        const at = request.completedAt ?? stored.completedAt;
+        await keepFinding(services, id, {
+          ...request,
+          says: "completed",
+          userId: caller.userId,
+          at,
+        });
+      }
       const revisionBefore = onlyRow([...before.members.values()]).revision;
       const { task, day } = taskWithItsDay(after, id, caller);
       return { task, day, revisionBefore };

@@ -70,6 +70,12 @@ test("every row and counter comes back as it was at one moment, whatever text it
     ]);
   }
 
+  await source.exec(`
+    INSERT INTO problems (id, company_id, reporter_id, kind, text, photo_ids, readings, action_ids, reported_at, updated_at)
+    SELECT gen_random_uuid(), company_id, assigner_id, 'reading', note, '[]', jsonb_build_array(note),
+      applied_action_ids, given_at, given_at
+    FROM tasks`);
+
   const file = join(tempFolder(), "backup.sql.gz");
   const before = await everyRow(source);
   // Work goes on while the file is written, and none of it gets in.

@@ -1,0 +1,81 @@
+import {
+  type CompleteRequest,
+  type FlagReason,
+  type ProblemId,
+  problemRequest,
+  type TaskId,
+  type UserId,
+} from "@shiftpoints/contract";
+import { badReadings, type Instant, proofOf, type Step, toInstant } from "@shiftpoints/rules";
+
+import { type Finding, problemOfFinding } from "../../ledger/findings";
+import type { Services } from "../../lib/services";
+import { readKnownTask } from "./knownTask";
+import { insertProblem, lockForProblem, updateProblem } from "./problemRepository";
+import { admitNewProblem, readReporter, timeOfReport } from "./reporter";
+
+/** A completion or a flag. */
+type Tap = Pick<CompleteRequest, "actionId" | "note" | "results"> & {
+  says: "completed" | FlagReason;
+};
+
+const hasReadings = ({ says, results }: Tap) =>
+  (says === "completed" || says === "did_it") && results?.some(({ value }) => value != null);
+
+export const mayOpenProblem = (tap: Tap) => tap.says === "broken" || hasReadings(tap);
+
+/** What a tap says is wrong at a task, if anything. */
+export function findingOf(
+  task: { id: TaskId; title: string | null; steps: Step[] | null },
+  tap: Tap,
+  at: Instant,
+): Finding | undefined {
+  const { says, actionId, note, results } = tap;
+  const readings = hasReadings(tap) ? badReadings(proofOf(task.steps ?? [], results ?? [])) : [];
+  if (says !== "broken" && readings.length === 0) return undefined;
+  return {
+    kind: says === "broken" ? "broken" : "reading",
+    text: note ?? "",
+    readings,
+    taskId: task.id,
+    taskTitle: task.title,
+    reportedAt: at,
+    actionId,
+  };
+}
+
+/**
+ * Opens the problem of a tap that did not land: the fridge is warm whatever became of the task. It
+ * goes by what her screen showed. A task that was never hers gives none.
+ */
+export async function keepFinding(
+  { database, clock }: Pick<Services, "database" | "clock">,
+  taskId: TaskId,
+  tap: Tap & Pick<CompleteRequest, "seen"> & { userId: UserId; at: string | null | undefined },
+): Promise<ProblemId | undefined> {
+  const { userId, seen } = tap;
+  if (!mayOpenProblem(tap)) return undefined;
+  const known = await readKnownTask(database.db, taskId, { userId });
+  const reporter = known && (await readReporter(database.db, userId, known.companyId));
+  const at = reporter && timeOfReport(reporter, tap.at, clock());
+  if (!at) return undefined;
+
+  // `seen.title` is only ever compared elsewhere, so nothing has checked that it can be stored.
+  const title = problemRequest.shape.taskTitle.safeParse(seen?.title).data ?? known.title;
+  const finding = findingOf({ id: taskId, title, steps: seen?.steps ?? known.steps }, tap, at);
+  if (!finding) return undefined;
+
+  return database.transaction(async (tx) => {
+    const tell = await lockForProblem(tx, reporter, userId, { to: "managers", kind: "problem" });
+    const now = clock();
+    const { problem, isNew } = await problemOfFinding(tx, reporter, finding, toInstant(now));
+    if (isNew) {
+      if (!(await admitNewProblem(tx, reporter, now))) return undefined;
+      await insertProblem(tx, problem);
+      await tell(problem);
+    } else {
+      await updateProblem(tx, problem);
+    }
+    return problem.id;
+  });
+}

@@ -10,6 +10,7 @@ import { View } from "../common/base/View";
 import { Button } from "../common/control/Button";
 import { EmptyState } from "../common/control/EmptyState";
 import { Screen } from "../common/layout/Screen";
+import { describeProof } from "../common/plan/describeProof";
 import { type Choices, TaskChoices } from "../common/plan/TaskChoices";
 import { NotLoaded } from "../common/refresh/NotLoaded";
 import { Sheet } from "../common/sheet/Sheet";
@@ -23,6 +24,8 @@ import { useTaskEdit } from "./useTaskEdit";
 function ChangedTask({ task, members }: { task: Task; members: readonly Member[] }) {
   const t = useT();
   const name = members.find(({ userId }) => userId === task.assigneeId)?.displayName;
+  const proof = describeProof(task);
+  const stepNames = task.steps?.map(({ label }) => label) ?? [];
   return (
     <View className="gap-2">
       <View>
@@ -30,6 +33,7 @@ function ChangedTask({ task, members }: { task: Task; members: readonly Member[]
         {name ? <Text tone="muted">{t("team.task.assignedTo", { name })}</Text> : null}
       </View>
       <TaskSummary task={task} />
+      {proof ? <Text variant="small">{[proof, ...stepNames].join("\n")}</Text> : null}
       <Heading className="mt-2">{t("team.form.yourVersion")}</Heading>
     </View>
   );

@@ -12,12 +12,14 @@ import { useChosen } from "../common/form/useChosen";
 import { BelowTheFold } from "../common/layout/BelowTheFold";
 import { Screen } from "../common/layout/Screen";
 import { AssigneeField } from "../common/member/AssigneeField";
+import { ProofField } from "../common/plan/ProofField";
 import type { Choices } from "../common/plan/TaskChoices";
 import { TaskSizeFields } from "../common/plan/TaskSizeFields";
 import { TypeField } from "../common/plan/TypeField";
 import { useLargeText } from "../common/text/useLargeText";
 import { ManyTasksFields } from "./ManyTasksFields";
 import { OvernightField } from "./OvernightField";
+import { RewriteNotice } from "./RewriteNotice";
 import { ScheduleWarning } from "./ScheduleWarning";
 import type { ManyTasks } from "./useManyTasks";
 import { useSchedule } from "./useSchedule";
@@ -101,6 +103,8 @@ export function TaskForm(props: Props) {
         <ScheduleWarning control={control} />
         <OvernightField control={control} task={task} />
         <TaskSizeFields control={control} />
+        <ProofField control={control} />
+        {task && <RewriteNotice control={control} task={task} />}
         {bottom}
         {isStacked && actions}
       </BelowTheFold>

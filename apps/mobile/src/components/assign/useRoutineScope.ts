@@ -4,16 +4,11 @@ import { earliestOpenDate, taskStatus } from "@shiftpoints/rules";
 import { useState } from "react";
 
 import { changeFromThisDay } from "../../data/writes/routines";
-import type { TaskValues } from "../../data/writes/taskWrites";
+import { changesTo, detailsOf } from "../../data/writes/taskDetails";
 import { usePresent, useWorkspace } from "../../hooks/SessionContext";
 import { useT } from "../../strings/useT";
 import { showToast } from "../common/sheet/Toast";
 import type { TaskFormState } from "./useTaskForm";
-
-const ITEM_FIELDS = ["title", "description", "typeId", "start", "durationMin", "points"];
-
-const changedFields = (task: Record<string, unknown>, values: TaskValues) =>
-  Object.entries(values).filter(([field, value]) => task[field] !== value);
 
 /**
  * Puts a question before `saveThisDay` where the edit could hold for the task's routine too. A new
@@ -36,18 +31,13 @@ export function useRoutineScope(
   if (!routineId || !routineItemId || !followsRoutine) return { save: saveThisDay };
 
   const save = state.form.handleSubmit((values) => {
-    const changes = changedFields(task, values);
-    const suitsRoutine =
-      changes.length > 0 && changes.every(([field]) => ITEM_FIELDS.includes(field));
+    const changed = Object.keys(changesTo(task, values));
+    const suitsRoutine = changed.length > 0 && changed.every((field) => field in detailsOf(task));
     return suitsRoutine ? setIsAsking(true) : saveThisDay();
   });
 
   const saveFromThisDay = state.submitWith(async (values) => {
-    await changeFromThisDay(
-      workspace,
-      { routineId, routineItemId, date },
-      Object.fromEntries(changedFields(task, values)),
-    );
+    await changeFromThisDay(workspace, { routineId, routineItemId, date }, changesTo(task, values));
     showToast(t("routines.saved", { count: 1 }));
     state.leaveSaved();
   });

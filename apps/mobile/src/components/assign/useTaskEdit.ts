@@ -1,6 +1,7 @@
 import type { Task } from "@shiftpoints/contract";
 import { useState } from "react";
 
+import { isSame } from "../../data/http/copy";
 import { createTaskEdit } from "../../data/writes/taskWrites";
 import { useWorkspace } from "../../hooks/SessionContext";
 import { useT } from "../../strings/useT";
@@ -23,7 +24,7 @@ export function useTaskEdit(opened: Task) {
     const typed = state.form.getValues();
     state.form.reset(typedTask(newer));
     for (const field of Object.keys(before) as (keyof TypedTask)[]) {
-      if (typed[field] !== before[field] || edit.hasSent(field)) {
+      if (!isSame(typed[field], before[field]) || edit.hasSent(field)) {
         state.form.setValue(field, typed[field], { shouldDirty: true });
       }
     }

@@ -3,6 +3,7 @@ import { addDays, datesOfWeek, type LocalDate, laterOf, weekStartOf } from "@shi
 import { useState } from "react";
 
 import { createBatchAssigner } from "../../data/writes/taskBatches";
+import { detailsOf } from "../../data/writes/taskDetails";
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { useManagedDay } from "../../hooks/useManagedDay";
 import { useWrite } from "../../hooks/useWrite";
@@ -22,8 +23,7 @@ import { NotLoaded } from "../common/refresh/NotLoaded";
 import { Heading } from "../common/text/Text";
 
 function copyOf(task: Task, date: LocalDate) {
-  const { assigneeId, title, description, typeId, start, overnight, durationMin, points } = task;
-  return { assigneeId, title, description, typeId, date, start, overnight, durationMin, points };
+  return { ...detailsOf(task), assigneeId: task.assigneeId, overnight: task.overnight, date };
 }
 
 function describeExisting(tasks: Task[], today: LocalDate) {

@@ -1,9 +1,10 @@
 import SearchX from "@lucide/icons/icons/search-x";
-import type { Routine, RoutineId, Task, UserId } from "@shiftpoints/contract";
+import type { Routine, RoutineId, RoutineItem, Task, UserId } from "@shiftpoints/contract";
 import { addDays, type LocalDate, laterOf } from "@shiftpoints/rules";
 import { useState } from "react";
 
 import { routinesResource } from "../../data/writes/routines";
+import { detailsOf } from "../../data/writes/taskDetails";
 import { newId } from "../../device/newId";
 import { useToday } from "../../hooks/SessionContext";
 import { useManagedDay } from "../../hooks/useManagedDay";
@@ -64,19 +65,17 @@ export function EditRoutineScreen({ route }: RouteProps<"EditRoutine">) {
   );
 }
 
+const newItemLike = (source: Task | RoutineItem) => ({ ...detailsOf(source), id: newId() });
+
 function CopyOfRoutine({ id }: { id: RoutineId }) {
   const t = useT();
   const { source, routine } = useRoutine(id);
   const draft = routine && {
     ...routine,
     name: asRoutineName(t("routines.copyName", { name: routine.name })),
-    items: routine.items.map((item) => ({ ...item, id: newId() })),
+    items: routine.items.map(newItemLike),
   };
   return <EditorFrom title={t("routines.create")} start={draft && { draft }} source={source} />;
-}
-
-function itemOf({ title, description, typeId, start, durationMin, points }: Task) {
-  return { id: newId(), title, description, typeId, start, durationMin, points };
 }
 
 /** It begins after that day and leaves out what routines made, so that nothing is doubled. */
@@ -89,7 +88,7 @@ function RoutineFromDay({ date, memberId }: { date: LocalDate; memberId: UserId 
     assigneeIds: [memberId],
     from: laterOf(addDays(date, 1), today),
     overnight: tasks.some((task) => task.overnight),
-    items: tasks.map(itemOf),
+    items: tasks.map(newItemLike),
   };
   return <EditorFrom title={t("routines.create")} start={draft && { draft }} source={live} />;
 }

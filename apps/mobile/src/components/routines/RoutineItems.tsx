@@ -1,8 +1,9 @@
 import Plus from "@lucide/icons/icons/plus";
 import X from "@lucide/icons/icons/x";
-import type { RoutineItem, TaskType } from "@shiftpoints/contract";
+import type { TaskType } from "@shiftpoints/contract";
 import { useState } from "react";
 
+import type { AskedProof } from "../../data/writes/taskDetails";
 import { offeredTypes } from "../../data/writes/taskTypes";
 import { clockTime, dotted } from "../../strings/format";
 import { useT } from "../../strings/useT";
@@ -13,13 +14,17 @@ import { Button, IconButton } from "../common/control/Button";
 import { FormField } from "../common/form/FormField";
 import { useChosen } from "../common/form/useChosen";
 import { Card } from "../common/layout/Card";
+import { confirm } from "../common/sheet/ConfirmSheet";
+import { showToast } from "../common/sheet/Toast";
 import { Heading, Text } from "../common/text/Text";
 import { describeItem } from "./describeRoutine";
 import { ItemFields } from "./ItemFields";
 import { ItemSheet } from "./ItemSheet";
+import { questionBeforeReplacing, withProof } from "./proofForAll";
+import type { DraftItem } from "./routineForm";
 import type { RoutineEditorState } from "./useRoutineEditor";
 
-type RowProps = { item: RoutineItem; detail: string; onEdit: () => void; onRemove: () => void };
+type RowProps = { item: DraftItem; detail: string; onEdit: () => void; onRemove: () => void };
 
 function ItemRow({ item, detail, onEdit, onRemove }: RowProps) {
   const t = useT();
@@ -50,11 +55,25 @@ type Props = { editor: RoutineEditorState; types: readonly TaskType[] };
 export function RoutineItems({ editor: { control, adder }, types }: Props) {
   const t = useT();
   const { value: items, onChange, error } = useChosen(control, "items");
-  const [edited, setEdited] = useState<RoutineItem>();
+  const [edited, setEdited] = useState<DraftItem>();
 
-  function replace(changed: RoutineItem) {
-    onChange(items.map((item) => (item.id === changed.id ? changed : item)));
+  function giveToAll(list: DraftItem[], asked: AskedProof) {
+    onChange(withProof(list, asked));
+    showToast(t("stepEditor.all.done", { count: list.length }));
+  }
+
+  function replace(changed: DraftItem, forAll?: AskedProof) {
+    const list = items.map((item) => (item.id === changed.id ? changed : item));
+    if (forAll) giveToAll(list, forAll);
+    else onChange(list);
     setEdited(undefined);
+  }
+
+  async function giveFromAdder(asked: AskedProof) {
+    const question = questionBeforeReplacing(items, asked);
+    if (question && !(await confirm(question))) return;
+    giveToAll(items, asked);
+    adder.markProofUsed();
   }
 
   return (
@@ -82,7 +101,11 @@ export function RoutineItems({ editor: { control, adder }, types }: Props) {
         hint={t("plan.titlesHint")}
         multiline
       />
-      <ItemFields control={adder.control} types={offeredTypes(types)} />
+      <ItemFields
+        control={adder.control}
+        types={offeredTypes(types)}
+        forAll={{ count: items.length, give: giveFromAdder }}
+      />
       <Button
         kind="secondary"
         glyph={Plus}
@@ -96,6 +119,7 @@ export function RoutineItems({ editor: { control, adder }, types }: Props) {
       {edited && (
         <ItemSheet
           item={edited}
+          others={items.filter(({ id }) => id !== edited.id)}
           types={types}
           onDone={replace}
           onCancel={() => setEdited(undefined)}

@@ -3,6 +3,8 @@ import type { Member, Routine, RoutineItem, TaskType, UserId } from "@shiftpoint
 import { dotted, listed } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { personName } from "../../strings/personName";
+import { describeProof } from "../common/plan/describeProof";
+import type { DraftItem } from "./routineForm";
 
 export function namesOf(userIds: readonly UserId[], members: readonly Member[]): string {
   const names = userIds.map((userId) => {
@@ -17,9 +19,10 @@ export function describePeople({ mode, assigneeIds }: Routine, members: readonly
   return assigneeIds.length > 1 ? t(`routines.rule.${mode}`, { people }) : people;
 }
 
-export const describeItem = (item: RoutineItem, types: readonly TaskType[]): string =>
+export const describeItem = (item: RoutineItem | DraftItem, types: readonly TaskType[]): string =>
   dotted(
     types.find(({ id }) => id === item.typeId)?.name,
     t("common.minutes", { count: item.durationMin }),
     t("common.points", { count: item.points }),
+    describeProof(item),
   );

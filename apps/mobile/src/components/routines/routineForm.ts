@@ -2,11 +2,15 @@ import { type Routine, type RoutineItem, routineRequest, type UserId } from "@sh
 import { type LocalDate, laterOf } from "@shiftpoints/rules";
 import * as z from "zod/mini";
 
+import { type Details, detailsOf } from "../../data/writes/taskDetails";
 import { t } from "../../strings/i18n";
 import { readRepeat, type TypedRepeat, typedRepeat } from "../common/plan/typedRepeat";
 
 /** "share" is not stored: it makes a routine for each person. */
 export const MODES = ["first", "each", "share"] as const;
+
+/** An item in the form. Its new steps get their ids when it is saved. */
+export type DraftItem = Details & { id: string };
 
 const { shape } = routineRequest;
 const typedDate = z.pipe(
@@ -32,7 +36,7 @@ export const routineFormSchema = z
     until: z.nullable(typedDate),
     applyFrom: typedDate,
     overnight: z.boolean(),
-    items: z.custom<RoutineItem[]>().check(
+    items: z.custom<DraftItem[]>().check(
       z.superRefine((items, context) => {
         const [issue] = shape.items.safeParse(items).error?.issues ?? [];
         if (issue) context.addIssue(issue.message);
@@ -48,7 +52,7 @@ export const routineFormSchema = z
 export type TypedRoutine = z.input<typeof routineFormSchema>;
 
 /** What a form can start from: a stored routine, a copy of one, or somebody's day. */
-export type RoutineDraft = Partial<Routine>;
+export type RoutineDraft = Partial<Omit<Routine, "items"> & { items: (RoutineItem | DraftItem)[] }>;
 
 export function typedRoutine(draft: RoutineDraft, today: LocalDate): TypedRoutine {
   const { from = today } = draft;
@@ -62,6 +66,6 @@ export function typedRoutine(draft: RoutineDraft, today: LocalDate): TypedRoutin
     // The form shows a change that is still waiting, and must not bring it forward unasked.
     applyFrom: laterOf(draft.appliesFrom ?? today, today),
     overnight: draft.overnight ?? false,
-    items: draft.items ?? [],
+    items: (draft.items ?? []).map((item) => ({ ...detailsOf(item), id: item.id })),
   };
 }

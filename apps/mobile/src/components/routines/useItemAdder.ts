@@ -1,13 +1,17 @@
-import { LIMITS, type RoutineItem, type TaskType } from "@shiftpoints/contract";
+import { LIMITS, type TaskType } from "@shiftpoints/contract";
 import { startsInTurn } from "@shiftpoints/rules";
+import { useState } from "react";
 import * as z from "zod/mini";
 
+import { isSame } from "../../data/http/copy";
 import { offeredTypes } from "../../data/writes/taskTypes";
 import { newId } from "../../device/newId";
 import { useT } from "../../strings/useT";
 import { useApiForm } from "../common/form/useApiForm";
 import { blankTask, taskFormSchema } from "../common/plan/taskFormSchema";
+import { readSteps } from "../common/plan/typedSteps";
 import { doesNotFit, inTurn, readTitles, titleLines } from "../common/plan/typedTitles";
+import type { DraftItem } from "./routineForm";
 
 /** The fields that a routine's item shares with a task. */
 export const itemFormSchema = z.omit(taskFormSchema, {
@@ -15,12 +19,11 @@ export const itemFormSchema = z.omit(taskFormSchema, {
   date: true,
   overnight: true,
   problemId: true,
-  steps: true,
 });
 
 const linesSchema = z.extend(itemFormSchema, { title: titleLines(LIMITS.itemsPerRoutine) });
 
-type List = { items: RoutineItem[]; overnight: boolean; mode: string };
+type List = { items: DraftItem[]; overnight: boolean; mode: string };
 
 function startAfter({ items, overnight, mode }: List) {
   if (mode === "share") return items[0]?.start;
@@ -32,7 +35,7 @@ function startAfter({ items, overnight, mode }: List) {
 export function useItemAdder(
   types: readonly TaskType[],
   listNow: () => List,
-  setItems: (items: RoutineItem[]) => void,
+  setItems: (items: DraftItem[]) => void,
 ) {
   useT();
   const typeId = offeredTypes(types)[0]?.id ?? "";
@@ -41,7 +44,12 @@ export function useItemAdder(
     ...blank,
     start: startAfter(listNow()) ?? blank.start,
   });
-  const lines = form.watch("title");
+  const [lines, steps, ...switches] = form.watch(["title", "steps", "notBefore", "needsCheck"]);
+  const proof = { steps: readSteps(steps), switches };
+  // The steps and switches stay in the form for the next titles, once some tasks have them.
+  const [usedProof, setUsedProof] = useState(proof);
+  const markProofUsed = () => setUsedProof(proof);
+  const asksForProof = proof.steps.length > 0 || switches.includes(true);
 
   /** Says whether the lines were added. If not, their fields say why. */
   async function add() {
@@ -59,6 +67,7 @@ export function useItemAdder(
 
       const items = [...held, ...added];
       setItems(items);
+      markProofUsed();
       isAdded = true;
     })();
     if (isAdded)
@@ -69,6 +78,8 @@ export function useItemAdder(
   return {
     control: form.control,
     hasLines: lines.trim() !== "",
+    hasUnusedProof: asksForProof && !isSame(proof, usedProof),
+    markProofUsed,
     hasFaults: Object.keys(form.formState.errors).length > 0,
     count: readTitles(lines, LIMITS.itemsPerRoutine).titles.length,
     add,

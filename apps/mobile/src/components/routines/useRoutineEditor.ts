@@ -19,6 +19,7 @@ import { timedShares } from "../common/plan/shares";
 import type { Choices } from "../common/plan/TaskChoices";
 import { doesNotFit } from "../common/plan/typedTitles";
 import { usePeopleOn } from "../common/plan/usePeopleOn";
+import { confirm } from "../common/sheet/ConfirmSheet";
 import { showToast } from "../common/sheet/Toast";
 import { mergeEdits } from "./mergeEdits";
 import { type RoutineDraft, routineFormSchema, typedRoutine } from "./routineForm";
@@ -41,7 +42,9 @@ export function useRoutineEditor({ draft, stored, members, types }: EditorProps)
   const [addRoutines] = useState(() => createRoutineAdder(workspace));
   const [changedRoutine, setChangedRoutine] = useState<Routine>();
   const [proposal, setProposal] = useState<Proposal>();
-  const { leaveSaved } = useLeaveGuard(form.formState.isDirty || adder.hasLines);
+  const { leaveSaved } = useLeaveGuard(
+    form.formState.isDirty || adder.hasLines || adder.hasUnusedProof,
+  );
 
   function finish(count: number) {
     setProposal(undefined);
@@ -82,6 +85,16 @@ export function useRoutineEditor({ draft, stored, members, types }: EditorProps)
     await (seen ? change(seen, { ...values, mode, applyFrom }) : create([{ ...values, mode }]));
   });
 
+  /** Titles that were typed but not yet added are saved too. Steps that no task has cannot be. */
+  async function takeInAdder() {
+    if (adder.hasLines) return adder.add();
+    if (!adder.hasUnusedProof || typed.items.length === 0) return true;
+    return confirm({
+      title: t("stepEditor.unusedQuestion"),
+      message: t("stepEditor.unusedWarning"),
+    });
+  }
+
   // The field at fault may be scrolled out of view.
   const hasFaults =
     Object.keys(form.formState.errors).length > 0 || (adder.hasLines && adder.hasFaults);
@@ -97,9 +110,8 @@ export function useRoutineEditor({ draft, stored, members, types }: EditorProps)
     proposal,
     closeProposal: () => setProposal(undefined),
 
-    /** Titles that were typed but not yet added are saved too. */
     async save() {
-      if (!adder.hasLines || (await adder.add())) await submit();
+      if (await takeInAdder()) await submit();
     },
   };
 }

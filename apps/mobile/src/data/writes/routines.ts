@@ -2,7 +2,7 @@ import {
   type Routine,
   type RoutineChangeRequest,
   type RoutineId,
-  type RoutineItem,
+  type RoutineItemChange,
   type RoutinePreviewRequest,
   type RoutineRequest,
   routineIdSchema,
@@ -73,7 +73,7 @@ export const createRoutineAdder = (workspace: Workspace) =>
 export function changeFromThisDay(
   workspace: Workspace,
   task: { routineId: RoutineId; routineItemId: string; date: LocalDate },
-  change: Partial<RoutineItem>,
+  change: Omit<RoutineItemChange, "id">,
 ) {
   const body = { itemChanges: [{ ...change, id: task.routineItemId }], applyFrom: task.date };
   const request = requestTo("PATCH /routines/{id}", { params: { id: task.routineId }, body });

@@ -18,6 +18,7 @@ import { ApiRefusal, isRefusal } from "../http/apiError";
 import { type Request, requestTo } from "../http/request";
 import type { Workspace } from "../session/workspace";
 import { type Amend, amendments, managerWrite } from "./managerWrite";
+import { alreadyHas, changesTo } from "./taskDetails";
 
 export type TaskValues = Omit<AssignTaskRequest, "id">;
 
@@ -88,16 +89,12 @@ async function writeUnlessChanged(workspace: Workspace, request: Request<Task>):
   }
 }
 
-const differences = (task: Record<string, unknown>, values: TaskValues) =>
-  Object.entries(values).filter(([field, value]) => task[field] !== value);
-
 /** Every try with one `id` ends in one task, with the values of the last. */
 export async function assignTask(workspace: Workspace, id: TaskId, values: TaskValues) {
   const task = await writeTask(workspace, requestTo("POST /tasks", { body: { ...values, id } }));
-  const change = differences(task, values);
-  if (change.length === 0) return task;
+  if (alreadyHas(task, values)) return task;
   // An earlier try got through unanswered, and the form was edited since.
-  const body = { ...Object.fromEntries(change), ...seenOf(task, workspace) };
+  const body = { ...changesTo(task, values), ...seenOf(task, workspace) };
   return writeTask(workspace, requestTo("PATCH /tasks/{id}", { params: { id }, body }));
 }
 
@@ -111,7 +108,7 @@ export function createTaskEdit(workspace: Workspace, opened: Task) {
   let seen = opened;
 
   async function send(values: TaskValues) {
-    for (const [field] of differences(seen, values)) sentFields.add(field);
+    for (const field of Object.keys(changesTo(seen, values))) sentFields.add(field);
     const change = Object.entries(values).filter(([field]) => sentFields.has(field));
     const body = { ...Object.fromEntries(change), ...seenOf(seen, workspace) };
     const request = requestTo("PATCH /tasks/{id}", { params: { id: seen.id }, body });
@@ -124,7 +121,7 @@ export function createTaskEdit(workspace: Workspace, opened: Task) {
   }
 
   const isLeftByOwnTry = (task: Task) =>
-    !task.completedAt && unansweredTries.some((tried) => differences(task, tried).length === 0);
+    !task.completedAt && unansweredTries.some((tried) => alreadyHas(task, tried));
 
   return {
     hasSent: (field: string) => sentFields.has(field),

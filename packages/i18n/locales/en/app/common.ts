@@ -23,6 +23,8 @@ export const common = {
   tasks_other: "{{count}} tasks",
   minutes: "{{count}} min",
   timeExample: "Type a time such as {{example}}",
+  changeSign: "Plus or minus: {{label}}",
+  readAs: "This is read as {{number}}. Type thousands without a separator.",
   tabs: {
     Week: "Week",
     Today: "Today",

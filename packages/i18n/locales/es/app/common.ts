@@ -24,6 +24,8 @@ export const common = {
   tasks_other: "{{count}} tareas",
   minutes: "{{count}} min",
   timeExample: "Escribe una hora como {{example}}",
+  changeSign: "Cambiar el signo: {{label}}",
+  readAs: "Esto se lee como {{number}}. Escribe los miles sin separador.",
   tabs: {
     Week: "Semana",
     Today: "Hoy",

@@ -16,6 +16,7 @@ export * from "./reports";
 export * from "./rota";
 export * from "./server";
 export * from "./slips";
+export * from "./stepEditor";
 export * from "./taskImport";
 export * from "./team";
 export * from "./work";

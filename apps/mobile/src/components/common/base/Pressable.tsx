@@ -12,6 +12,7 @@ export type PressableProps = {
   "aria-label"?: string;
   "aria-busy"?: boolean;
   "aria-checked"?: boolean | "mixed";
+  "aria-expanded"?: boolean;
   "aria-selected"?: boolean;
   "aria-current"?: boolean;
   /** What a phone's screen reader says after the name. */

@@ -1,7 +1,9 @@
 import { assignTaskRequest, LIMITS, type Task, typedNumber } from "@shiftpoints/contract";
 import * as z from "zod/mini";
 
+import { type AskedProof, type Details, detailsOf } from "../../../data/writes/taskDetails";
 import { t } from "../../../strings/i18n";
+import { typedSteps, typedStepsSchema } from "./typedSteps";
 import { titleLines } from "./typedTitles";
 
 const { shape } = assignTaskRequest;
@@ -23,6 +25,9 @@ export const taskFormSchema = z.extend(z.omit(assignTaskRequest, { id: true }), 
   overnight: shape.overnight.def.innerType,
   durationMin: z.pipe(typedAsText, shape.durationMin),
   points: z.pipe(typedAsText, shape.points),
+  steps: typedStepsSchema,
+  notBefore: shape.notBefore.def.innerType,
+  needsCheck: shape.needsCheck.def.innerType,
 });
 export type TypedTask = z.input<typeof taskFormSchema>;
 
@@ -31,14 +36,17 @@ export const manyTasksSchema = z.extend(taskFormSchema, {
   title: titleLines(LIMITS.tasksPerRequest),
 });
 
-/** A new task's form. These four are also what "Save and add another" keeps. */
-export const blankTask = (
-  kept: Pick<TypedTask, "assigneeId" | "date" | "overnight" | "typeId">,
-): TypedTask => ({
+type Kept = Pick<TypedTask, "assigneeId" | "date" | "overnight" | "typeId"> & Partial<AskedProof>;
+
+/** A new task's form. `kept` is also what "Save and add another" keeps. */
+export const blankTask = (kept: Kept): TypedTask => ({
   assigneeId: kept.assigneeId,
   date: kept.date,
   overnight: kept.overnight,
   typeId: kept.typeId,
+  steps: typedSteps(kept.steps ?? []),
+  notBefore: kept.notBefore ?? false,
+  needsCheck: kept.needsCheck ?? false,
   title: "",
   description: "",
   start: "09:00",
@@ -46,11 +54,14 @@ export const blankTask = (
   points: "10",
 });
 
+export const typedDetails = (details: Details) => ({
+  ...details,
+  durationMin: String(details.durationMin),
+  points: String(details.points),
+  steps: typedSteps(details.steps),
+});
+
 export const typedTask = (task: Task): TypedTask => ({
   ...blankTask(task),
-  title: task.title,
-  description: task.description,
-  start: task.start,
-  durationMin: String(task.durationMin),
-  points: String(task.points),
+  ...typedDetails(detailsOf(task)),
 });

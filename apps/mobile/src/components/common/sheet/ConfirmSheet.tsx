@@ -36,16 +36,38 @@ export function confirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => useAsked.setState({ ...question, resolve }, true));
 }
 
-export function ConfirmHost() {
+type ConfirmationProps = {
+  message?: string;
+  children?: ReactNode;
+  onConfirm: () => void;
+  onCancel: () => void;
+};
+
+/** What stands under a question's title. */
+export function Confirmation({ message, children, onConfirm, onCancel }: ConfirmationProps) {
   const t = useT();
+  return (
+    <>
+      {message ? <Text tone="muted">{message}</Text> : null}
+      {children}
+      <Button label={t("common.confirm")} onPress={onConfirm} className="mt-1" />
+      <Button kind="secondary" label={t("common.cancel")} onPress={onCancel} />
+    </>
+  );
+}
+
+export function ConfirmHost() {
   const asked = useAsked();
   if (!asked) return null;
   return (
     <Sheet title={asked.title} onClose={cancelConfirmation}>
-      {asked.message ? <Text tone="muted">{asked.message}</Text> : null}
-      {asked.field?.input}
-      <Button label={t("common.confirm")} onPress={() => answer(true)} className="mt-1" />
-      <Button kind="secondary" label={t("common.cancel")} onPress={cancelConfirmation} />
+      <Confirmation
+        message={asked.message}
+        onConfirm={() => answer(true)}
+        onCancel={cancelConfirmation}
+      >
+        {asked.field?.input}
+      </Confirmation>
     </Sheet>
   );
 }

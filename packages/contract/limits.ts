@@ -63,6 +63,8 @@ export const LIMITS = {
   daysPerCover: 366,
   /** Items times people, where each person does the list. */
   tasksPerRoutineAndDay: 1000,
+  /** The steps of those tasks together. One date of a routine is saved in one transaction. */
+  stepsPerRoutineAndDay: 10_000,
   /** The unassigned tasks that one board lists. Their dates are all listed. */
   uncoveredTasksOnBoard: 1000,
   tasksToCheckOnBoard: 500,

@@ -51,6 +51,7 @@ export const pushSchema = z
       "credited",
       "problem",
       "problemClosed",
+      "toCheck",
       "completion",
       "weeklySummary",
     ]),

@@ -4,6 +4,7 @@ import type { Queryable } from "../infra/database/database";
 import type { Author } from "../lib/caller";
 import type { Services } from "../lib/services";
 import { keepEarnedBadges } from "./badgeRepository";
+import { isAboutChecks, withoutRepeatedChecks } from "./checkPushes";
 import { refuseNotesOfErasedAuthor } from "./erasedAuthor";
 import type { Ledger, LedgerScope, TaskChange } from "./ledger";
 import { lockMembers } from "./memberRepository";
@@ -30,7 +31,8 @@ export async function changeTasks(
     const before = await readLedger(db, author, scope, clock);
     const changes = decide(before);
     const problems = await planProblems(db, author, before, changes);
-    const told = await addressNews(db, author, [...newsOf(changes), ...problems.news]);
+    const news = await addressNews(db, author, [...newsOf(changes), ...problems.news]);
+    const told = await withoutRepeatedChecks(db, news, before.present.now);
     const plan = planSave(before, changes, author, { pushes: told, problems: problems.rows });
     await refuseNotesOfErasedAuthor(db, author, plan);
     return { before, told, ...plan };
@@ -67,7 +69,9 @@ export async function changeTasks(
             stored.get(id)?.revision === revision && stored.get(id)?.active === active,
         );
 
-      if (!isCurrent() || reporterIds().length > 0) plan = await readAndDecide(tx);
+      // No revision tells that a manager has just been pushed about other work to check.
+      const mayBeOutdated = reporterIds().length > 0 || plan.told.some(isAboutChecks);
+      if (!isCurrent() || mayBeOutdated) plan = await readAndDecide(tx);
       if (!isCurrent()) return false;
       if (!(await save(tx, plan))) throw new Error("A member changed while locked");
       return true;

@@ -18,7 +18,7 @@ import {
 
 import { invalidField } from "../lib/apiError";
 import type { Finding } from "./findings";
-import type { PushFact, PushKind } from "./pushQueue";
+import type { PushFact } from "./pushQueue";
 import type { StoredTask } from "./taskView";
 
 export type LedgerTask = StoredTask & {
@@ -67,8 +67,6 @@ export type TaskChange = {
   event: { kind: TaskEventKind; note?: string | null; details?: EventDetails };
   /** What its assignee is to be told. */
   push?: Pick<PushFact, "kind" | "reason">;
-  /** What the other managers are to be told. They hear of a flag in any case. */
-  tellManagers?: PushKind;
   /** What its author found wrong, which opens a problem. */
   finding?: Finding;
 };

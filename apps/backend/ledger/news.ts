@@ -14,9 +14,10 @@ export type News = Omit<PushFact, "membershipId"> & { to: "managers" | UserId };
 export type AddressedNews = PushFact & { userId: UserId };
 
 export const newsOf = (changes: TaskChange[]): News[] =>
-  changes.flatMap(({ taskId, event, tellManagers }) => {
-    const kind = event.kind === "flagged" ? "flagged" : tellManagers;
-    return kind ? { to: "managers", kind, taskId } : [];
+  changes.flatMap(({ taskId, task, event }) => {
+    if (event.kind === "flagged") return { to: "managers", kind: "flagged", taskId };
+    const completes = event.kind === "completed" || event.kind === "credited";
+    return completes && task?.needsCheck ? { to: "managers", kind: "toCheck", taskId } : [];
   });
 
 /** The one place that decides who is told. Its author never is, nor anyone who has gone. */

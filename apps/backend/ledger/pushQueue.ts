@@ -16,6 +16,7 @@ export const TOGGLE_OF: Record<PushKind, Push["kind"]> = {
   credited: "newTask",
   problem: "newTask",
   problemClosed: "newTask",
+  toCheck: "newTask",
   completion: "completion",
   weeklySummary: "weeklySummary",
 };

@@ -28,10 +28,11 @@ const listsPerDay = ({ mode, assigneeIds }: RoutineTerms) =>
 
 export const tasksPerDay = (terms: RoutineTerms) => terms.items.length * listsPerDay(terms);
 
-function sizeOfDay(terms: RoutineTerms) {
-  const taskSteps = sumBy(terms.items, ({ steps = [] }) => steps.length) * listsPerDay(terms);
-  return tasksPerDay(terms) + taskSteps * SIZE_OF_TASK_STEP;
-}
+export const taskStepsPerDay = (terms: RoutineTerms) =>
+  sumBy(terms.items, ({ steps = [] }) => steps.length) * listsPerDay(terms);
+
+const sizeOfDay = (terms: RoutineTerms) =>
+  tasksPerDay(terms) + taskStepsPerDay(terms) * SIZE_OF_TASK_STEP;
 
 const largestDayOf = ({ versions }: StoredRoutine) =>
   Math.max(...versions.map(({ terms }) => sizeOfDay(terms)));

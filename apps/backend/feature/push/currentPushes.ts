@@ -13,6 +13,7 @@ const STILL_HOLDS: Partial<Record<PushKind, (task: TaskOfPush) => boolean>> = {
   flagged: (task) => task.flag !== null,
   credited: (task) => task.isCompleted,
   completion: (task) => task.isCompleted,
+  toCheck: () => true,
 };
 
 /** Likewise for problems. One whose flag went before its push was read is told by itself. */

@@ -11,6 +11,7 @@ import type {
 } from "@shiftpoints/rules";
 import { type SQL, sql } from "drizzle-orm";
 
+import { idsToCheckOfPush } from "../../ledger/checkPushes";
 import { isSwitchedOn, type PushKind } from "../../ledger/pushQueue";
 import { nameInCompany } from "../../lib/identitySql";
 import { rotaAround } from "../../lib/rotaSql";
@@ -26,6 +27,7 @@ export type TaskOfPush = {
   givenAt: Instant;
   points: number;
   isCompleted: boolean;
+  isSentBack: boolean;
   /** Only in a push about a flag. */
   flag: (Flag & { by: string; isHandedOver?: true }) | null;
   /** The day's bonus, unless that was earned before this task was given. */
@@ -54,7 +56,7 @@ export type PushFacts = {
   reason: string | null;
   week: LocalDate | null;
   isSwitchedOn: boolean;
-  /** Those of its tasks that still count and are the member's, or for a flag are the manager's to see. */
+  /** Those of its tasks that still count and are the member's, or for a flag or a check are the manager's. */
   tasks: TaskOfPush[];
   /** Those of its problems that are still the member's to see. Null in any other push. */
   problems: ProblemOfPush[] | null;
@@ -78,9 +80,17 @@ const newestFlag = sql`(
     from jsonb_array_elements(t.claims) claim) raised
   order by raised.flag ->> 'at' desc limit 1)`;
 
+/** A push about work to check names the oldest of it. One more shows that there is more. */
+export const TITLES_TO_CHECK = 3;
+
+const taskIdsOfPush = sql`case when p.kind = 'toCheck'
+  then array(${idsToCheckOfPush} order by received_at, id limit ${sql.raw(String(TITLES_TO_CHECK + 1))})
+  else p.task_ids end`;
+
 const tasksOfPush = jsonRows(sql`
   select t.id, t.title, t.date, t.start, t.overnight, t.points,
     ${isoText("t.given_at")} as "givenAt", t.completed_at is not null as "isCompleted",
+    t.last_check is not null and t.completed_at is null as "isSentBack",
     case when p.kind = 'flagged' then ${newestFlag} end as flag,
     coalesce(bonus.amount, 0) as "bonusPoints",
     tally.completed as "dayCompleted", tally.tasks as "dayCounted"
@@ -88,8 +98,8 @@ const tasksOfPush = jsonRows(sql`
   left join day_tallies tally on tally.member_id = t.member_id and tally.date = t.date
   left join point_entries bonus on bonus.member_id = t.member_id and bonus.date = t.date
     and bonus.kind = 'bonus' and bonus.earned_at >= t.given_at
-  where t.id = any(p.task_ids) and t.company_id = memberships.company_id
-    and case when p.kind = 'flagged' then memberships.role = 'manager'
+  where t.id = any(${taskIdsOfPush}) and t.company_id = memberships.company_id
+    and case when p.kind in ('flagged', 'toCheck') then memberships.role = 'manager'
       else t.member_id = p.member_id and t.excuse is null and t.unassigned is null end`);
 
 const isFlagStanding = sql`problems.kind = 'broken' and exists (

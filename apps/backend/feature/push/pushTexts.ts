@@ -20,7 +20,7 @@ import {
 } from "@shiftpoints/rules";
 
 import type { PushKind } from "../../ledger/pushQueue";
-import type { ProblemOfPush, PushFacts, TaskOfPush } from "./pushFacts";
+import { type ProblemOfPush, type PushFacts, type TaskOfPush, TITLES_TO_CHECK } from "./pushFacts";
 
 type Words = { title: string; body: string };
 
@@ -152,9 +152,20 @@ const WORDS: Record<PushKind, (reader: Reader, push: PushFacts, now: number) => 
     ),
   }),
 
-  reopened: (reader, { tasks, reason }) => ({
-    title: reader.t("push.reopened", { count: tasks.length }),
-    body: dotted(titlesOf(reader, tasks), whenOf(reader, tasks), quoted(reason)),
+  reopened(reader, { tasks, reason }) {
+    const areSentBack = tasks.every((task) => task.isSentBack);
+    return {
+      title: reader.t(areSentBack ? "push.sentBack" : "push.reopened", { count: tasks.length }),
+      body: dotted(titlesOf(reader, tasks), whenOf(reader, tasks), quoted(reason)),
+    };
+  },
+
+  toCheck: (reader, { tasks }) => ({
+    title: reader.t("push.toCheck"),
+    body: dotted(
+      titlesOf(reader, tasks.slice(0, TITLES_TO_CHECK)),
+      tasks.length > TITLES_TO_CHECK ? reader.t("push.andMore") : null,
+    ),
   }),
 
   shiftChanged(reader, push) {

@@ -13,7 +13,7 @@ import { uniq } from "es-toolkit/array";
 import type { Queryable } from "../../infra/database/database";
 import type { Catalog } from "../../ledger/taskRepository";
 import { ApiError, checkNotTooFar, invalidField, notFound } from "../../lib/apiError";
-import { tasksPerDay } from "../../planning/alignSteps";
+import { taskStepsPerDay, tasksPerDay } from "../../planning/alignSteps";
 import type { StoredProblem } from "../../planning/decideRoutineTasks";
 import { countRoutineBytes } from "../../planning/routineRepository";
 import type { StoredRoutine } from "../../planning/routineVersions";
@@ -72,6 +72,10 @@ export function checkVersions({ versions }: StoredRoutine, known: Known) {
     if (tasksPerDay(terms) > LIMITS.tasksPerRoutineAndDay) {
       const most = LIMITS.tasksPerRoutineAndDay;
       throw invalidField("items", phrase("refusal.tooManyRoutineTasks", { most }));
+    }
+    if (taskStepsPerDay(terms) > LIMITS.stepsPerRoutineAndDay) {
+      const most = LIMITS.stepsPerRoutineAndDay;
+      throw invalidField("items", phrase("refusal.tooManyRoutineSteps", { most }));
     }
   }
 }

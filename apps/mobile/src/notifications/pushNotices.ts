@@ -9,7 +9,7 @@ import { t } from "../strings/i18n";
 const LINES_SHOWN = 3;
 
 /** News of others' work, which a manager settles on Today. */
-const isForToday = ({ about }: Push) => about === "flagged" || about === "problem";
+const isForToday = ({ about }: Push) => ["flagged", "problem", "toCheck"].includes(about);
 
 function targetOf(pushes: Push[], newest: Push): Target {
   if (isForToday(newest)) return { screen: "Today" };

@@ -171,11 +171,15 @@ describe("a routine's steps", () => {
     ]);
   });
 
-  test("the longest list with the most steps can be saved, and sent back as it was answered", async () => {
-    const { ana, save, change, rooms } = await createKitchen(api);
+  test("the longest list with the most steps fits in a request, but is too much for two to do each day", async () => {
+    const { maria, ana, ben, save, change, rooms } = await createKitchen(api);
     const steps = Array(30).fill({ ...FRIDGE, id: undefined, label: "x".repeat(120) });
-    const routine = await save([ana], { items: rooms(200, { steps }), until: TODAY });
+    const routine = await save([ana], { items: rooms(200, { steps }), paused: true });
     expect((await change(routine, { items: routine.items })).items[199].steps).toHaveLength(30);
+
+    const both = { mode: "each", assigneeIds: [ana.userId, ben.userId] };
+    const { body } = await api.call(maria, `PATCH /routines/${routine.id}`, both);
+    expect(body.error.fields.items).toMatch(/at most 10,?000 steps/);
   });
 });
 

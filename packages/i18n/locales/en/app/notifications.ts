@@ -52,6 +52,8 @@ export const notifications = {
     problem_other: "{{count}} problems reported",
     problemClosed_one: "{{count}} problem closed",
     problemClosed_other: "{{count}} problems closed",
+    toCheck_one: "work to check",
+    toCheck_other: "work to check",
     shiftChanged_one: "your shifts changed",
     shiftChanged_other: "your shifts changed",
     completion_one: "{{count}} task completed",

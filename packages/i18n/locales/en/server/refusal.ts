@@ -56,6 +56,8 @@ export const refusal = {
   notInRoutine: "This task is no longer in its routine. Save it for this day only.",
   memberRemoved: "This member was removed from the company",
   tooManyWaitingChanges: "At most {{most}} changes can wait for their dates",
+  tooManyRoutineSteps:
+    "The tasks that a routine makes in a day can have at most {{most}} steps in all. Split it in two.",
   tooManyRoutineTasks: "A routine can make at most {{most}} tasks a day in all",
   routinesTooLarge: "A company's routines can hold at most {{most}} MB. Shorten or end some.",
   routineOverfills: "{{name}} would have more than {{most}} tasks on {{date}}",

@@ -56,6 +56,8 @@ export const notifications = {
     problem_other: "{{count}} problemas reportados",
     problemClosed_one: "{{count}} problema cerrado",
     problemClosed_other: "{{count}} problemas cerrados",
+    toCheck_one: "trabajo por revisar",
+    toCheck_other: "trabajo por revisar",
     shiftChanged_one: "tus turnos cambiaron",
     shiftChanged_other: "tus turnos cambiaron",
     completion_one: "{{count}} tarea completada",

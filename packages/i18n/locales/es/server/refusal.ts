@@ -58,6 +58,8 @@ export const refusal = {
   notInRoutine: "Esta tarea ya no está en su rutina. Guárdala solo para este día.",
   memberRemoved: "Esta persona ya no está en la empresa",
   tooManyWaitingChanges: "Puede haber hasta {{most}} cambios en espera de su fecha",
+  tooManyRoutineSteps:
+    "Las tareas que una rutina crea en un día pueden tener hasta {{most}} pasos en total. Divídela en dos.",
   tooManyRoutineTasks: "Una rutina puede crear hasta {{most}} tareas al día en total",
   routinesTooLarge:
     "Las rutinas de una empresa pueden ocupar hasta {{most}} MB. Acorta o termina algunas.",

@@ -1,7 +1,8 @@
 import { mkdirSync, rmdirSync } from "node:fs";
 import { join } from "node:path";
 
-import { dumpTo } from "@shiftpoints/backend/infra/backup/dump";
+import { dump } from "@shiftpoints/backend/infra/backup/dump";
+import { saveBackup } from "@shiftpoints/backend/infra/backup/format";
 import { holdByCursors } from "@shiftpoints/backend/infra/backup/holdByCursors";
 import { withPostgres } from "@shiftpoints/backend/infra/backup/session";
 import { copyMigratedDatabase } from "@shiftpoints/backend/test/sharedPostgres";
@@ -43,7 +44,7 @@ test("after a restore, Team says to which time the data went back", async () => 
   const { app, server } = await openAsManager(undefined, {}, { env });
   const file = join(server.dataDir, "backup.sql");
   const madeAt = Date.parse("2027-01-05T03:00:00Z");
-  await withPostgres(url, (session) => dumpTo(file, session, holdByCursors, madeAt));
+  await withPostgres(url, (session) => saveBackup(file, dump(session, holdByCursors, madeAt)));
 
   await server.stop();
   await restoreAt(server.clock.now(), file, env);

@@ -18,6 +18,7 @@ import { routineHandlers } from "./feature/routine/routineRoute";
 import { serverHandlers } from "./feature/server/serverRoute";
 import { flagHandlers } from "./feature/task/flagRoute";
 import { taskHandlers } from "./feature/task/taskRoute";
+import { deleteRemovedPhotos, removeExpiredPhotos } from "./feature/taskPhoto/removePhotos";
 import { taskPhotoHandlers } from "./feature/taskPhoto/taskPhotoRoute";
 import { teamHandlers } from "./feature/team/teamRoute";
 import { deleteStalePushes } from "./ledger/pushQueue";
@@ -61,6 +62,7 @@ export function createBackend(services: Services) {
     extendRoutines: () => extendRoutines(services),
     finishAligning: () => finishAllAligning(services),
     deliverPushes: () => deliverPushes(services),
+    deleteRemovedPhotos: () => deleteRemovedPhotos(services),
     async clearExpired() {
       const now = services.clock();
       await deleteExpiredResetLinks(db, now);
@@ -71,6 +73,7 @@ export function createBackend(services: Services) {
 
   const nightlyJobs = {
     keepRecentBadges: () => keepRecentBadges(services),
+    removeExpiredPhotos: () => removeExpiredPhotos(services),
     deleteOldTakenWork: () => deleteOldTakenWork(db, services.clock()),
     deletePastRoutineDates: () => deletePastRoutineDates(db, services.clock()),
   };

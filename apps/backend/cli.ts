@@ -4,6 +4,7 @@ import { parseArgs } from "node:util";
 
 import { version } from "../../package.json";
 import { backUp } from "./infra/backup/backUp";
+import { missingFromBackup, photosBeside } from "./infra/backup/backupPhotos";
 import { backupFolder } from "./infra/backup/dailyBackup";
 import { runCommand } from "./infra/command";
 import { stampOf } from "./infra/files";
@@ -19,8 +20,9 @@ const HELP = `Usage: shiftpoints [command]
 Commands:
   serve                   Serve the API and the web app (the default)
   backup [FILE]           Write the database to a file of SQL, also while it is served
-                          (by default under DATA_DIR/backups). A name ending in .gz compresses
-  restore FILE [--force]  Load a backup. --force sets an existing database aside first
+                          (by default under DATA_DIR/backups). A name ending in .gz compresses.
+                          Photos are copied to the folder backup-photos beside it
+  restore FILE [--force]  Load a backup and its photos. --force sets an existing database aside first
   reset-link EMAIL        Print a one-hour link for choosing a new password, also while serving
   --help, --version
 
@@ -43,8 +45,12 @@ async function backUpCommand(settings: Settings, named?: string) {
   const file = resolve(
     named ?? join(backupFolder(settings.dataDir), `manual-${stampOf(Date.now())}.sql.gz`),
   );
-  await backUp(file, settings);
+  const photos = await backUp(file, settings);
   console.log(`Backed up to ${file}`);
+  if (photos.named > photos.missing) {
+    console.log(`Its photos are in ${photosBeside(file)}. Keep that folder beside it.`);
+  }
+  if (photos.missing > 0) console.error(missingFromBackup(photos, settings.photos.folder));
 }
 
 await runCommand(async () => {

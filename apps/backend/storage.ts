@@ -1,8 +1,14 @@
 import { MIGRATIONS_DIR } from "@shiftpoints/infra/migrations";
 
 import { issueResetTokenByEmail } from "./feature/account/resetLinks";
+import { missingFromBackup, saveWithPhotos } from "./infra/backup/backupPhotos";
 import { answerBackup } from "./infra/backup/backupRequests";
-import { type BackupStatus, createDailyBackup, newestBackupAt } from "./infra/backup/dailyBackup";
+import {
+  type BackupStatus,
+  createDailyBackup,
+  newestBackupAt,
+  type SaveBackup,
+} from "./infra/backup/dailyBackup";
 import { releaseAbandonedHolds } from "./infra/backup/holdByTriggers";
 import { createSharedDailyBackup } from "./infra/backup/sharedDailyBackup";
 import type { Closers } from "./infra/closers";
@@ -21,7 +27,11 @@ import type { Settings } from "./infra/settings";
 type Storage = { database: Database; upkeep: Chore[]; backupStatus: () => Promise<BackupStatus> };
 type Surroundings = { clock: () => number; closers: Closers; announce: Announce };
 
-async function openInFolder(dataDir: string, { clock, closers, announce }: Surroundings) {
+async function openInFolder(
+  dataDir: string,
+  save: SaveBackup,
+  { clock, closers, announce }: Surroundings,
+) {
   const lock = await lockDataFolder(dataDir);
   closers.add(lock.release);
   const database = await connectEngine(await engineInThread(dataDir));
@@ -41,26 +51,35 @@ async function openInFolder(dataDir: string, { clock, closers, announce }: Surro
     { name: "vacuum", when: "30 * * * *", run: () => vacuum(session) },
     { name: "checkpoint", when: "* * * * *", run: () => checkpoint(session) },
   ];
-  return { database, upkeep, daily: createDailyBackup(dataDir, session) };
+  return { database, upkeep, daily: createDailyBackup(dataDir, session, save) };
 }
 
-async function openOnServer(url: string, dataDir: string, { closers, announce }: Surroundings) {
+async function openOnServer(
+  url: string,
+  dataDir: string,
+  save: SaveBackup,
+  { closers, announce }: Surroundings,
+) {
   const database = await connectPostgres(url, MIGRATIONS_DIR, announce).catch((error) => {
     throw error instanceof LaterReleaseError ? error : unusablePostgres(url, error);
   });
   closers.add(() => database.close());
   // A PostgreSQL server vacuums and checkpoints by itself.
-  return { database, upkeep: [], daily: createSharedDailyBackup(dataDir, url, database.db) };
+  return { database, upkeep: [], daily: createSharedDailyBackup(dataDir, url, database.db, save) };
 }
 
 /** The migrated database that the settings name, and the chores that keep it healthy. */
 export async function openStorage(
-  { databaseUrl, dataDir, backsUpDaily }: Settings,
+  { databaseUrl, dataDir, backsUpDaily, photos }: Settings,
   surroundings: Surroundings,
 ): Promise<Storage> {
+  const save: SaveBackup = async (file, sql) => {
+    const count = await saveWithPhotos(file, sql, photos.folder);
+    if (count.missing > 0) surroundings.announce(missingFromBackup(count, photos.folder));
+  };
   const { database, upkeep, daily } = databaseUrl
-    ? await openOnServer(databaseUrl, dataDir, surroundings)
-    : await openInFolder(dataDir, surroundings);
+    ? await openOnServer(databaseUrl, dataDir, save, surroundings)
+    : await openInFolder(dataDir, save, surroundings);
   if (!backsUpDaily) {
     // The operator's backups may be made by tools that we cannot see.
     const backupStatus = async () => ({ lastAt: await newestBackupAt(dataDir), hasStopped: false });

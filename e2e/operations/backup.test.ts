@@ -1,8 +1,16 @@
 import { execFileSync } from "node:child_process";
-import { readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
+import { cpSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { gunzipSync, gzipSync } from "node:zlib";
 
+import {
+  answering,
+  filesIn,
+  filesOf,
+  JPEG,
+  PHOTO_STEP,
+  workWithPhoto,
+} from "@shiftpoints/backend/feature/taskPhoto/test/photoKit";
 import { tempFolder } from "@shiftpoints/backend/infra/test/tempFolder";
 import { runSql } from "@shiftpoints/backend/test/postgres";
 import { expect, test, vi } from "vitest";
@@ -131,4 +139,81 @@ test("backing up a place without data is an error, not an empty backup", async (
     refusedWith("There is no database"),
   );
   expect([...readdirSync(env.DATA_DIR), ...readdirSync(join(file, ".."))]).toEqual([]);
+});
+
+test.for(DATABASES)(
+  "on $database, photos are backed up once, and open on another machine",
+  async ({ prepare }) => {
+    const env = { ...(await prepare()).env, PHOTO_DIR: tempFolder() };
+    const server = await serveCommand({ env });
+    const maria = await server.createCompany();
+    const ana = await server.hire(maria);
+    const vault = tempFolder();
+    const backUpAs = (name) => runCommand(["backup", join(vault, name)], { env });
+
+    const first = await workWithPhoto(server, maria, ana);
+    expect((await backUpAs("monday.sql")).stdout).toContain(`photos are in ${vault}/backup-photos`);
+    const copy = join(vault, "backup-photos", maria.company.id, ana.userId, `${first.id}.jpg`);
+    const { ctimeMs } = statSync(copy);
+    const second = await workWithPhoto(server, maria, ana);
+    expect(await backUpAs("tuesday.sql.gz")).toMatchObject(succeeded);
+    expect(filesIn(join(vault, "backup-photos"))).toEqual(filesOf(first.id, second.id));
+    expect(statSync(copy)).toMatchObject({ ctimeMs, mode: 0o100600 });
+
+    // The file alone restores, and says what it lacks.
+    const { env: elsewhere } = await onPostgres();
+    const fetched = join(elsewhere.DATA_DIR, "tuesday.sql.gz");
+    cpSync(join(vault, "tuesday.sql.gz"), fetched);
+    expect(await runCommand(["restore", fetched], { env: elsewhere })).toMatchObject({
+      code: 0,
+      stderr: expect.stringContaining("2 of the backup's 2 photos are missing"),
+    });
+    cpSync(vault, elsewhere.DATA_DIR, { recursive: true });
+    expect(await runCommand(["restore", fetched, "--force"], { env: elsewhere })).toMatchObject(
+      succeeded,
+    );
+    const restored = await serveCommand({ env: elsewhere });
+    for (const path of [first.id, second.id, `${second.id}?size=small`]) {
+      const route = `GET /task-photos/${path}`;
+      expect(await restored.ok(maria, route)).toEqual(await server.ok(maria, route));
+    }
+    expect((await restored.ok(maria, "GET /team")).photos).toEqual(
+      (await server.ok(maria, "GET /team")).photos,
+    );
+
+    const misled = await runCommand(["backup"], { env: { ...env, PHOTO_DIR: "" } });
+    expect(misled.stderr).toMatch(/The backup lacks \d of its 2 photos/);
+  },
+);
+
+test("a restore keeps photos that came later, and a deleted account's photos leave with the last backup", async () => {
+  const { env } = await onPostgres();
+  const [live, copies] = ["photos", "backups/backup-photos"].map((path) =>
+    join(env.DATA_DIR, path),
+  );
+  const server = await serveCommand({ env: { ...env, DAILY_BACKUP: "off" } });
+  const maria = await server.createCompany();
+  const [ana, ben] = [await server.hire(maria), await server.hire(maria, "Ben")];
+  const anas = await workWithPhoto(server, maria, ana);
+  const late = crypto.randomUUID();
+  await server.complete(ben, await server.assign(maria, ben, PHOTO_STEP), answering(late));
+  const file = join(env.DATA_DIR, "backups", "before-upgrade");
+  expect(await runCommand(["backup", file], { env })).toMatchObject(succeeded);
+
+  await server.ok(ben, `PUT /task-photos/${late}`, JPEG);
+  await server.ok(ana, "DELETE /me", { password: ana.password });
+  await server.kill("SIGTERM");
+  expect(await runCommand(["restore", file, "--force"], { env })).toMatchObject(succeeded);
+
+  // Just before a full minute, when removed photos are deleted.
+  const nextDay = await serveCommand({ env, now: "2027-01-07T09:00:52Z" });
+  const statusOf = async (id) => (await nextDay.call(maria, `GET /task-photos/${id}`)).status;
+  expect([await statusOf(late), await statusOf(anas.id)]).toEqual([200, 410]);
+  await expect.poll(() => filesIn(live), { timeout: 90_000 }).toEqual(filesOf(late));
+  await nextDay.kill("SIGTERM");
+  expect(filesIn(copies)).toEqual(filesOf(anas.id, late));
+
+  rmSync(file);
+  await serveCommand({ env, now: "2027-01-08T09:00:00Z" });
+  await expect.poll(() => filesIn(copies)).toEqual(filesOf(late));
 });

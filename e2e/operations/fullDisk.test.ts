@@ -2,11 +2,20 @@ import { readdirSync } from "node:fs";
 import { join } from "node:path";
 import { setTimeout } from "node:timers/promises";
 
+import {
+  answering,
+  filesIn,
+  filesOf,
+  JPEG,
+  PHOTO_STEP,
+  workWithPhoto,
+} from "@shiftpoints/backend/feature/taskPhoto/test/photoKit";
 import { tempFolder } from "@shiftpoints/backend/infra/test/tempFolder";
 import { expect, test } from "vitest";
 
 import { copyEmptyDatabase } from "../setup/dataFolder";
 import { expectRefusal, runCommand, serveCommand } from "./command";
+import { onPostgres } from "./databases";
 import { smallDisk } from "./smallDisk";
 
 const BACKUP = join(import.meta.dirname, "fixtures/1.0.0/backup.sql");
@@ -102,4 +111,28 @@ test("a backup to a disk without room fails with one line and keeps no file", as
   await expectRefusal(["backup", join(target.folder, "a.sql.gz")], env, "no space left");
   expect(readdirSync(target.folder)).toEqual(["filler"]);
   expect(await runCommand(["backup"], { env })).toMatchObject({ code: 0 });
+});
+
+test("without room for photos, work is saved, managers are told, and the photo is taken later", async (context) => {
+  const disk = smallDisk(100, context);
+  const env = { ...(await onPostgres()).env, PHOTO_DIR: join(disk.folder, "photos") };
+  const server = await serveCommand({ env });
+  const maria = await server.createCompany();
+  const first = await workWithPhoto(server, maria, maria);
+
+  disk.fill(90);
+  const id = crypto.randomUUID();
+  await server.complete(maria, await server.assign(maria, maria, PHOTO_STEP), answering(id));
+  const send = () => server.call(maria, `PUT /task-photos/${id}`, JPEG);
+  expect(await send()).toMatchObject({ status: 507, body: { error: { code: "disk_full" } } });
+  expect((await server.ok(maria, "GET /team")).photos.warning).toBe("disk_full");
+  await expectRefusal(
+    ["backup", join(disk.folder, "a.sql")],
+    env,
+    "no room for the backup's photos",
+  );
+
+  disk.makeRoom();
+  expect((await send()).status).toBe(204);
+  expect(filesIn(disk.folder)).toEqual(filesOf(first.id, id));
 });

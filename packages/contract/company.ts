@@ -48,7 +48,27 @@ export const createCompanyRequest = body({
 });
 export type CreateCompanyRequest = z.infer<typeof createCompanyRequest>;
 
-export const companyChangeRequest = z.partial(createCompanyRequest);
+const keepDays = wholeNumber("days", LIMITS.keepPhotosDays);
+
+export const oldPhotosQuery = z.object({
+  days: z.pipe(
+    z.pipe(
+      z.string(fault("validation.wholeNumber", { field: "days", ...LIMITS.keepPhotosDays })),
+      z.transform(Number),
+    ),
+    keepDays,
+  ),
+});
+
+export const oldPhotosSchema = z.object({ photos: count, bytes: count });
+
+export const companyChangeRequest = z.partial(
+  z.extend(createCompanyRequest, {
+    keepPhotosDays: z
+      .nullable(keepDays)
+      .check(z.describe("Older photos are deleted each night. Null keeps them for good.")),
+  }),
+);
 export type CompanyChangeRequest = z.infer<typeof companyChangeRequest>;
 
 export const inviteRequest = body({

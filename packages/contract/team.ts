@@ -113,6 +113,15 @@ export const teamSchema = z.object({
   restored: z
     .optional(z.object({ at: instant, backTo: instant }))
     .check(z.describe("For a week after a restore: when it was, and the moment of its backup.")),
+  photos: z
+    .optional(
+      z.object({
+        usedBytes: count,
+        quotaBytes: count,
+        warning: z.nullable(z.enum(["nearly_full", "full", "disk_full"])),
+      }),
+    )
+    .check(z.describe("Once the company has had a photo of a task or a problem.")),
 });
 export type Team = z.infer<typeof teamSchema>;
 

@@ -26,12 +26,20 @@ export async function renameDurably(from: string, to: string) {
   await flush(dirname(to));
 }
 
+/** Gets the whole file under another name. If it throws, the file never appears. */
+export type BeforeAppearing = (draft: string) => Promise<void>;
+
 /** The file appears whole or not at all, and only its owner can read it. */
-export async function writePrivateFile(path: string, content: Parameters<typeof writeFile>[1]) {
+export async function writePrivateFile(
+  path: string,
+  content: Parameters<typeof writeFile>[1],
+  beforeAppearing?: BeforeAppearing,
+) {
   const draft = `${path}.${randomUUID()}${UNFINISHED_SUFFIX}`;
   try {
     await writeFile(draft, content, { mode: PRIVATE_FILE });
     await flush(draft);
+    await beforeAppearing?.(draft);
     await renameDurably(draft, path);
   } finally {
     await rm(draft, { force: true });

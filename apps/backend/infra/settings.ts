@@ -1,4 +1,4 @@
-import { join, resolve } from "node:path";
+import { basename, join, resolve } from "node:path";
 
 import * as z from "zod";
 
@@ -9,6 +9,9 @@ const LOG_LEVELS = ["debug", "info", "warn", "error", "silent"] as const;
 export const DEFAULT_DAILY_LIMITS = { signUps: 1000, newCompanies: 100 };
 
 export const DEFAULT_PHOTO_QUOTA_BYTES = 5e9;
+
+/** The folder beside a backup that holds its photos. Those that no backup names are deleted from it. */
+export const BACKUP_PHOTOS = "backup-photos";
 
 const PORT_ERROR = "must be a whole number from 0 to 65535";
 const PUBLIC_URL_ERROR = "must be an address without a path, such as https://tasks.example.com";
@@ -33,7 +36,13 @@ const environment = z.object({
     .union([z.ipv6(), z.hostname()], "must be a host name or an IP address, such as 127.0.0.1")
     .default("127.0.0.1"),
   DATA_DIR: z.string().optional(),
-  PHOTO_DIR: z.string().optional(),
+  PHOTO_DIR: z
+    .string()
+    .refine(
+      (path) => basename(path) !== BACKUP_PHOTOS,
+      "must not be the backups' own folder of photos",
+    )
+    .optional(),
   PHOTO_QUOTA_MB: wholeNumber(1, 100_000_000).default(DEFAULT_PHOTO_QUOTA_BYTES / 1e6),
   DATABASE_URL: urlWith(
     /^postgres(ql)?:\/\//,

@@ -20,6 +20,7 @@ export const WHOLE_COMPANY_READS: RouteName[] = [
   "GET /board",
   "GET /team",
   "GET /rota",
+  "GET /company/old-photos",
   "GET /open-tasks",
   "GET /routines",
   "GET /routines/{id}",

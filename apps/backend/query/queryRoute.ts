@@ -2,6 +2,7 @@ import type { queryRoutes } from "@shiftpoints/contract";
 import { presentAt, toInstant } from "@shiftpoints/rules";
 
 import { readRecentRestore } from "../feature/restore/recentRestore";
+import { readPhotoRoom } from "../feature/taskPhoto/photoRoom";
 import { readTeam } from "../feature/team/memberView";
 import { type ActiveMember, viewedMember } from "../lib/caller";
 import type { Handlers } from "../lib/handlers";
@@ -16,6 +17,7 @@ export function queryHandlers({
   database: { db },
   clock,
   backupStatus,
+  photos,
 }: Services): Handlers<typeof queryRoutes> {
   const presentOf = (caller: ActiveMember) => presentAt(clock(), caller.zone);
 
@@ -52,6 +54,7 @@ export function queryHandlers({
         ...team,
         backupsStopped: hasStopped ? stopped : undefined,
         restored: await readRecentRestore(db, caller.companyId, present.now),
+        photos: await readPhotoRoom(db, caller.companyId, photos),
       };
     },
 

@@ -116,7 +116,10 @@ export const ROUTE_TABLE = {
   "GET /open-tasks": [ownOrManagers, (w) => [`/open-tasks?userId=${w.employee.userId}`]],
   "POST /me/leave": [members(204, 204, 409, 204), () => ["/me/leave"]],
   "DELETE /me": [[401, 204, 204, 204, 204, 409, 204], () => ["/me", { password: PASSWORD }]],
-  "PATCH /company": [managers(200), () => ["/company", { name: "Inn", timeZone: "Asia/Tokyo" }]],
+  "PATCH /company": [
+    managers(200),
+    () => ["/company", { name: "Inn", timeZone: "Asia/Tokyo", keepPhotosDays: 90 }],
+  ],
   "GET /invites": [managers(200), () => ["/invites"]],
   "DELETE /invites/{code}": [managers(204, 404), (w) => [`/invites/${w.code}`]],
   "POST /team/{userId}/reset-link": [
@@ -267,6 +270,7 @@ export const ROUTE_TABLE = {
     (w) => [`/task-photos/${crypto.randomUUID()}`, w.jpeg],
   ],
   "GET /task-photos/{id}": [members(200, 404, 404, 404), (w) => [`${w.taskPhotoPath}?size=small`]],
+  "GET /company/old-photos": [managers(200), () => ["/company/old-photos?days=30"]],
   "GET /prefs": [users(200), () => ["/prefs"]],
   "PUT /prefs": [users(200), () => ["/prefs", { morning: false, morningTime: "06:30" }]],
   "PUT /devices": [

@@ -34,7 +34,8 @@ export const companyRoutes = {
     },
   },
   "PATCH /company": {
-    summary: "Change the company's name or time zone. Dates and times stay as written",
+    summary:
+      "Change the company's name, time zone or how long it keeps photos. Dates and times stay as written",
     who: "manager",
     body: companyChangeRequest,
     answer: companySchema,

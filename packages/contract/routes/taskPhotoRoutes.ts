@@ -1,5 +1,6 @@
 import * as z from "zod/mini";
 
+import { oldPhotosQuery, oldPhotosSchema } from "../company";
 import { fault } from "../fault";
 import { LIMITS } from "../limits";
 import { sentPhotoId } from "../proof";
@@ -30,5 +31,11 @@ export const taskPhotoRoutes = {
     answer: bytes,
     answerType: JPEG,
     refusals: { 404: "No such photo, or photo_to_come", 410: "photo_removed" },
+  },
+  "GET /company/old-photos": {
+    summary: "What would be deleted if the company kept its photos for this many days",
+    who: "manager",
+    query: oldPhotosQuery,
+    answer: oldPhotosSchema,
   },
 } satisfies RouteTable;

@@ -25,8 +25,12 @@ export async function lockCompanyAsManager(tx: Queryable, caller: MemberKey) {
   if (!(await isManager(tx, caller))) throw managerOnly();
 }
 
-export async function updateCompany(tx: Queryable, { id, name, timeZone, earlierZones }: Company) {
-  await tx.update(companies).set({ name, timeZone, earlierZones }).where(eq(companies.id, id));
+export async function updateCompany(tx: Queryable, company: Company) {
+  const { id, name, timeZone, earlierZones, keepPhotosDays } = company;
+  await tx
+    .update(companies)
+    .set({ name, timeZone, earlierZones, keepPhotosDays })
+    .where(eq(companies.id, id));
 }
 
 export async function activeMembershipIds(db: Queryable, companyId: CompanyId) {

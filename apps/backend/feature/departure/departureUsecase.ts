@@ -1,5 +1,7 @@
 import type { UserId } from "@shiftpoints/contract";
+import { taskPhotos } from "@shiftpoints/infra/schema";
 import { presentAt, toInstant } from "@shiftpoints/rules";
+import { eq } from "drizzle-orm";
 
 import { onlyRow, type Queryable } from "../../infra/database/database";
 import { countActiveManagers, lockAllMembers, lockMembers } from "../../ledger/memberRepository";
@@ -10,6 +12,7 @@ import { lockCompaniesOf, lockUser, membershipsOf } from "../account/userReposit
 import { provePassword } from "../account/wrongPasswords";
 import { activeMembershipIds, lockCompany } from "../company/companyRepository";
 import { revokeAllInvites } from "../invite/inviteRepository";
+import { beginDeletingPhotos, markPhotosRemoved } from "../taskPhoto/removePhotos";
 import { lastManager, saveMemberChange } from "../team/saveMemberChange";
 import { eraseUser } from "./eraseUser";
 
@@ -30,6 +33,7 @@ export function createDepartureUsecase(services: Services) {
       // Before counting, so that nobody joins a company that is closing. A refusal undoes it.
       await revokeAllInvites(tx, companyId);
       if ((await activeMembershipIds(tx, companyId)).length > 1) throw lastManager();
+      await markPhotosRemoved(tx, eq(taskPhotos.companyId, companyId), toInstant(clock()));
     }
     const gone = { ...member, active: false, hasLeft: true };
     await saveMemberChange(tx, member, gone, presentAt(clock(), zone));
@@ -38,8 +42,10 @@ export function createDepartureUsecase(services: Services) {
   }
 
   return {
-    leave: (caller: MemberKey, handOnTo?: UserId) =>
-      database.transaction((tx) => leaveCompany(tx, caller, handOnTo)),
+    async leave(caller: MemberKey, handOnTo?: UserId) {
+      await database.transaction((tx) => leaveCompany(tx, caller, handOnTo));
+      await beginDeletingPhotos(services);
+    },
 
     async deleteAccount(caller: SignedInUser, password?: string) {
       const { userId } = caller;
@@ -52,6 +58,7 @@ export function createDepartureUsecase(services: Services) {
         await eraseUser(tx, user, toInstant(clock()));
         return user;
       });
+      await beginDeletingPhotos(services);
       if (email) await mailer.folder?.discardMailTo(email);
     },
   };

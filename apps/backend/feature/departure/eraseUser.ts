@@ -1,6 +1,6 @@
 import type { UserId } from "@shiftpoints/contract";
 import { DEFAULT_LANGUAGE } from "@shiftpoints/i18n";
-import { memberships, photos, taskEvents, userBadges } from "@shiftpoints/infra/schema";
+import { memberships, photos, taskEvents, taskPhotos, userBadges } from "@shiftpoints/infra/schema";
 import type { Instant } from "@shiftpoints/rules";
 import { and, eq, sql } from "drizzle-orm";
 
@@ -13,6 +13,7 @@ import { deleteSignInLinkOf } from "../account/signInLinkRepository";
 import { deleteTokensOf } from "../account/tokenRepository";
 import { type Credentials, updateUser } from "../account/userRepository";
 import { eraseProblemWords } from "../problem/problemRepository";
+import { markPhotosRemoved } from "../taskPhoto/removePhotos";
 
 /** The keys under which a flag or an event keeps answers. */
 const ANSWERS = sql`array['steps', 'results']`;
@@ -76,6 +77,7 @@ export async function eraseUser(tx: Queryable, user: Credentials, now: Instant) 
     .set({ hasLeft: true, addedByName: false, awaitsSignIn: false, ...NO_FORMER_IDENTITY })
     .where(eq(memberships.userId, user.id));
   await tx.delete(photos).where(eq(photos.userId, user.id));
+  await markPhotosRemoved(tx, eq(taskPhotos.takerId, user.id), now);
   await tx.delete(userBadges).where(eq(userBadges.userId, user.id));
   // Devices go with their tokens.
   await deleteTokensOf(tx, user.id);

@@ -33,7 +33,7 @@ async function readRows(db: Queryable, { companyId }: ActiveMember, chosen: SQL)
 }
 
 /** The one place that decides whose problems a member reads. */
-const isVisibleTo = ({ companyId, userId, role }: ActiveMember) =>
+export const isVisibleTo = ({ companyId, userId, role }: ActiveMember) =>
   role === "manager"
     ? sql`company_id = ${companyId}`
     : sql`company_id = ${companyId} and reporter_id = ${userId}`;

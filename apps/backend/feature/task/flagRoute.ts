@@ -11,6 +11,7 @@ import { isId, recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
 import { NEW_PROBLEMS } from "../problem/reporter";
 import { mayOpenProblem } from "../problem/tapFindings";
+import { withOwnPhotos } from "../taskPhoto/withOwnPhotos";
 import { decideFlag, decideFlagDismissal, decideFlagWithdrawal } from "./decideFlags";
 import { takenAway } from "./employeeRefusals";
 import { readLatestEvents } from "./historyRepository";
@@ -35,12 +36,14 @@ export function flagHandlers(services: Services): Handlers<typeof flagRoutes> {
 
   return {
     "POST /tasks/{id}/flag": ({ caller, params, body }) =>
-      flag(caller, params.id, body).catch((error) => {
-        const { reason: says, flaggedAt: at, ...written } = body;
-        if (says !== "did_it" && says !== "mistake" && says !== "broken") throw error;
-        const tap = { userId: caller.userId, taskId: params.id, says, at, ...written };
-        return keepAndRefuse(services, tap, error);
-      }),
+      withOwnPhotos(services, { userId: caller.userId, taskId: params.id }, body, (request) =>
+        flag(caller, params.id, request).catch((error) => {
+          const { reason: says, flaggedAt: at, ...written } = request;
+          if (says !== "did_it" && says !== "mistake" && says !== "broken") throw error;
+          const tap = { userId: caller.userId, taskId: params.id, says, at, ...written };
+          return keepAndRefuse(services, tap, error);
+        }),
+      ),
 
     "DELETE /tasks/{id}/flag": async ({ caller, params, query }) => {
       const taskId = recordId(params.id, "Task");

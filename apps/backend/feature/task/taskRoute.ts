@@ -7,6 +7,7 @@ import type { Handlers } from "../../lib/handlers";
 import { isId, recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
 import { readAfterCompletion } from "../../query/syncQuery";
+import { withOwnPhotos } from "../taskPhoto/withOwnPhotos";
 import { checkTask } from "./checkTask";
 import { takenAway } from "./employeeRefusals";
 import { keepAndRefuse } from "./refusedWork";
@@ -51,10 +52,20 @@ export function taskHandlers(services: Services): Handlers<typeof taskRoutes> {
       checkTask(services, caller, taskId(params), body),
 
     "POST /tasks/{id}/complete": ({ caller, params, body, habits }) =>
-      complete(caller, params, body, habits()).catch((error) => {
-        const { completedAt: at, actionId, note, seen, results } = body;
-        const tap = { userId: caller.userId, taskId: params.id, at, actionId, note, seen, results };
-        return keepAndRefuse(services, { ...tap, says: "completed" }, error);
-      }),
+      withOwnPhotos(services, { userId: caller.userId, taskId: params.id }, body, (request) =>
+        complete(caller, params, request, habits()).catch((error) => {
+          const { completedAt: at, actionId, note, seen, results } = request;
+          const tap = {
+            userId: caller.userId,
+            taskId: params.id,
+            at,
+            actionId,
+            note,
+            seen,
+            results,
+          };
+          return keepAndRefuse(services, { ...tap, says: "completed" }, error);
+        }),
+      ),
   };
 }

@@ -1,14 +1,15 @@
 import type { ProblemId, TaskId } from "@shiftpoints/contract";
 import { problems } from "@shiftpoints/infra/schema";
-import { eq } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 
 import type { Queryable } from "../../infra/database/database";
 import { findVisibleTask } from "../../ledger/taskRepository";
 import type { ActiveMember } from "../../lib/caller";
+import { isVisibleTo } from "../problem/problemLists";
 import type { TaskPhoto } from "./taskPhotoRepository";
 
 const maySeeProblem = async (db: Queryable, caller: ActiveMember, id: ProblemId) =>
-  caller.role === "manager" && (await db.$count(problems, eq(problems.id, id))) > 0;
+  (await db.$count(problems, and(eq(problems.id, id), isVisibleTo(caller)))) > 0;
 
 /** Its taker may, and whoever may see a task or a problem that it was given for. */
 export async function maySeePhoto(db: Queryable, caller: ActiveMember, photo: TaskPhoto) {

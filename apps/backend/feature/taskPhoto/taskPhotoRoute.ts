@@ -8,6 +8,7 @@ import type { Services } from "../../lib/services";
 import { StoredFile } from "../../lib/storedFile";
 import { maySeePhoto } from "./maySeePhoto";
 import { createPhotoReceiver } from "./receivePhoto";
+import { countOldPhotos } from "./removePhotos";
 import { findTaskPhoto } from "./taskPhotoRepository";
 
 export function taskPhotoHandlers(services: Services): Handlers<typeof taskPhotoRoutes> {
@@ -32,5 +33,8 @@ export function taskPhotoHandlers(services: Services): Handlers<typeof taskPhoto
       logger.error({ photoId: photo.id }, "A photo's file is missing");
       throw notFound("Photo");
     },
+
+    "GET /company/old-photos": ({ caller, query }) =>
+      countOldPhotos(db, caller.companyId, query.days, services.clock()),
   };
 }

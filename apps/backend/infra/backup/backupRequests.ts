@@ -8,7 +8,6 @@ import type { SqlSession } from "../database/sqlSession";
 import { OperatorError, reasonOf } from "../operatorError";
 import { requireRoomForBackup } from "./backupRoom";
 import { dump } from "./dump";
-import { saveBackup } from "./format";
 import { holdByTriggers } from "./holdByTriggers";
 
 /** The running server's side of the backup command. */
@@ -26,7 +25,8 @@ export const answerBackup =
     return RESPONSE_ALREADY_SENT;
   };
 
-async function* dumpOfServer(dataDir: string) {
+/** The command's side. */
+export async function* dumpOfServer(dataDir: string) {
   try {
     const { body } = await askServer(dataDir, "backup");
     if (!body) throw new Error("an empty answer");
@@ -37,7 +37,3 @@ async function* dumpOfServer(dataDir: string) {
     );
   }
 }
-
-/** The command's side. */
-export const requestBackup = (file: string, dataDir: string) =>
-  saveBackup(file, dumpOfServer(dataDir));

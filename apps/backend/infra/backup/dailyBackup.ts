@@ -7,8 +7,10 @@ import { dateAt, HOUR_MS } from "@shiftpoints/rules";
 import type { SqlSession } from "../database/sqlSession";
 import { makePrivateFolder, UNFINISHED_SUFFIX } from "../files";
 import { serverZone } from "../serverZone";
+import { pruneBackupPhotos } from "./backupPhotos";
 import { requireRoomForBackup } from "./backupRoom";
-import { dumpTo } from "./dump";
+import { dump } from "./dump";
+import type { BackupText } from "./format";
 import { holdByTriggers } from "./holdByTriggers";
 
 const DAYS_KEPT = 7;
@@ -26,6 +28,8 @@ export type BackupStatus = {
   /** The daily backup's latest try failed. */
   hasStopped: boolean;
 };
+
+export type SaveBackup = (file: string, sql: BackupText) => Promise<void>;
 
 export const backupFolder = (dataDir: string) => join(dataDir, "backups");
 
@@ -77,17 +81,18 @@ export async function backUpIfDue(
 
   const surplus = earlier.filter((name) => DAILY_NAME.test(name)).slice(0, 1 - DAYS_KEPT);
   for (const name of surplus) await rm(join(folder, name));
+  await pruneBackupPhotos(folder, now);
 }
 
 /** The embedded database's daily backup, which remembers whether it worked. */
-export function createDailyBackup(dataDir: string, session: SqlSession) {
+export function createDailyBackup(dataDir: string, session: SqlSession, save: SaveBackup) {
   let hasStopped = false;
   return {
     async runIfDue(now: number) {
       try {
         await backUpIfDue(dataDir, now, async (file) => {
           await requireRoomForBackup(dataDir, session);
-          await dumpTo(file, session, holdByTriggers, now);
+          await save(file, dump(session, holdByTriggers, now));
         });
         hasStopped = false;
       } catch (error) {

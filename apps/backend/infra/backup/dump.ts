@@ -1,8 +1,10 @@
 import { toInstant } from "@shiftpoints/rules";
+import { partition } from "es-toolkit/array";
 
 import { JOURNAL } from "../database/migrations";
 import type { RunSql, SqlSession } from "../database/sqlSession";
-import { literal, MOMENT_SETTING, saveBackup, writeStatements } from "./format";
+import { literal, MOMENT_SETTING, writeStatements } from "./format";
+import { namePhotos, PHOTO_TABLE } from "./photoNames";
 import { type HeldRows, type HoldRows, type Table, takeSnapshot } from "./snapshot";
 
 const ROWS_PER_INSERT = 500;
@@ -17,7 +19,8 @@ async function* contentsOf(run: RunSql, held: HeldRows, table: Table) {
   yield `DELETE FROM ${name}`;
   for await (const rows of held.read(run, table, holdsFiles ? FILES_PER_INSERT : ROWS_PER_INSERT)) {
     const values = rows.map((row) => `(${row.map(literal)})`).join(",\n");
-    yield `INSERT INTO ${name} (${columns}) OVERRIDING SYSTEM VALUE VALUES\n${values}`;
+    const comments = name === PHOTO_TABLE ? namePhotos(table, rows) : "";
+    yield `${comments}INSERT INTO ${name} (${columns}) OVERRIDING SYSTEM VALUE VALUES\n${values}`;
   }
   for (const sequence of sequences) {
     const [position = []] = await run(`SELECT last_value, is_called FROM ${sequence}`);
@@ -35,7 +38,8 @@ async function* statementsOf(session: SqlSession, hold: HoldRows, now: number) {
     // Without their foreign keys, tables and rows load in any order, however they refer to each other.
     const keys = tables.flatMap((table) => table.foreignKeys);
     yield* keys.map((key) => `ALTER TABLE ${key.table} DROP CONSTRAINT ${key.name}`);
-    for (const table of tables) yield* contentsOf(run, held, table);
+    const photosFirst = partition(tables, ({ name }) => name === PHOTO_TABLE).flat();
+    for (const table of photosFirst) yield* contentsOf(run, held, table);
     yield* keys.map(
       (key) => `ALTER TABLE ${key.table} ADD CONSTRAINT ${key.name} ${key.definition}`,
     );
@@ -47,6 +51,3 @@ async function* statementsOf(session: SqlSession, hold: HoldRows, now: number) {
 /** The whole database as of one moment, as the text of a backup, a few rows at a time. */
 export const dump = (session: SqlSession, hold: HoldRows, now = Date.now()) =>
   writeStatements(statementsOf(session, hold, now));
-
-export const dumpTo = (file: string, session: SqlSession, hold: HoldRows, now?: number) =>
-  saveBackup(file, dump(session, hold, now));

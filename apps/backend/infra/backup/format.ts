@@ -3,7 +3,7 @@ import { pipeline, Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
 import { constants, createGunzip, createGzip } from "node:zlib";
 
-import { writePrivateFile } from "../files";
+import { type BeforeAppearing, writePrivateFile } from "../files";
 import { OperatorError, reasonOf } from "../operatorError";
 
 // A backup is plain SQL that psql loads as it is, gzipped or not. Comments frame its statements, so
@@ -40,12 +40,14 @@ export function literal(text: string | null): string {
   return escaped === text ? `'${text}'` : `E'${escaped}'`;
 }
 
+export type BackupText = AsyncIterable<string | Uint8Array>;
+
 /** Compresses if the file's name ends in .gz. */
-export async function saveBackup(file: string, sql: AsyncIterable<string | Uint8Array>) {
-  if (!file.endsWith(".gz")) return writePrivateFile(file, sql);
+export async function saveBackup(file: string, sql: BackupText, beforeAppearing?: BeforeAppearing) {
+  if (!file.endsWith(".gz")) return writePrivateFile(file, sql, beforeAppearing);
   const source = Readable.from(sql, { objectMode: false });
   const gzip = createGzip({ level: constants.Z_BEST_SPEED, chunkSize: 2 ** 18 });
-  await writePrivateFile(file, pipeline(source, gzip, leftToTheReader));
+  await writePrivateFile(file, pipeline(source, gzip, leftToTheReader), beforeAppearing);
 }
 
 /** The file's text, whatever its name says, with Unix line ends and no byte-order mark. */

@@ -12,6 +12,7 @@ import { stampOf } from "../files";
 import { OperatorError, reasonOf } from "../operatorError";
 import type { Settings } from "../settings";
 import { DEFAULT_SETTINGS_FILE } from "../settingsFile";
+import { photosBeside, planCopying } from "./backupPhotos";
 import { MOMENT_SETTING, readStatements, requireBackup } from "./format";
 import { type Replaced, readReplaced, readReplacedEmbedded } from "./replacedAccess";
 import { withPostgres } from "./session";
@@ -113,7 +114,17 @@ export async function restore(settings: Settings, request: RestoreRequest) {
         `Set DATA_DIR or DATABASE_URL as the server has them, in ${DEFAULT_SETTINGS_FILE} or the environment.`,
     );
   }
-  return settings.databaseUrl
-    ? withPostgres(settings.databaseUrl, (session, db) => restorePostgres(session, db, request))
-    : restoreEmbedded(settings.dataDir, request);
+  const copyPhotos = await planCopying(file, photosBeside(file), settings.photos.folder);
+  const restored = settings.databaseUrl
+    ? await withPostgres(settings.databaseUrl, (session, db) =>
+        restorePostgres(session, db, request),
+      )
+    : await restoreEmbedded(settings.dataDir, request);
+  // Only now, so that a restore that is refused brings no deleted photo back to the disk.
+  const photos = await copyPhotos().catch((error) => {
+    throw new OperatorError(
+      `The data was restored, but not all of its photos: ${reasonOf(error)}. Put that right, and restore again with --force.`,
+    );
+  });
+  return { ...restored, photos };
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { createReadStream } from "node:fs";
-import { readdir, rename, rm, stat, writeFile } from "node:fs/promises";
+import { constants, copyFile, readdir, rename, rm, stat, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { buffer } from "node:stream/consumers";
 
@@ -17,18 +17,21 @@ export type PhotoSize = (typeof PHOTO_SIZES)[number];
 /** Photos stop this long before the database would, so that work is still saved. */
 const ROOM_LEFT_FOR_WORK = 64 * 2 ** 20;
 const PIECE_BYTES = 64 * 1024;
+const LEADING_ID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
 
 const draftFolder = (folder: string) => join(folder, "arriving");
 
 const takersFolder = (folder: string, { companyId, takerId }: PhotoKey) =>
   join(folder, companyId, takerId);
 
-export const photoFile = (folder: string, photo: PhotoKey, size: PhotoSize) =>
+const photoFile = (folder: string, photo: PhotoKey, size: PhotoSize) =>
   join(takersFolder(folder, photo), size === "small" ? `${photo.id}.small.jpg` : `${photo.id}.jpg`);
+
+export const roomForPhotos = (folder: string) => spareRoom(folder) - ROOM_LEFT_FOR_WORK;
 
 export async function hasRoomForPhotos(folder: string) {
   await makeFolderDurably(folder);
-  return spareRoom(folder) > ROOM_LEFT_FOR_WORK;
+  return roomForPhotos(folder) > 0;
 }
 
 /** The files of a photo on its way in: as it was sent, and in each size. */
@@ -82,4 +85,35 @@ export async function openPhoto(folder: string, photo: PhotoKey, size: PhotoSize
 
 export async function deletePhotoFiles(folder: string, photo: PhotoKey) {
   for (const size of PHOTO_SIZES) await rm(photoFile(folder, photo, size), { force: true });
+}
+
+/** What both sizes take together. Null unless both are there. */
+export async function bytesOfPhoto(folder: string, photo: PhotoKey) {
+  const [small, full] = await Promise.all(
+    PHOTO_SIZES.map((size) => unlessMissing(stat(photoFile(folder, photo, size)))),
+  );
+  return small && full ? small.size + full.size : null;
+}
+
+export const copyPhoto = (from: string, to: string, photo: PhotoKey) =>
+  withDrafts(to, async (drafts) => {
+    for (const size of PHOTO_SIZES) {
+      await copyFile(photoFile(from, photo, size), drafts[size], constants.COPYFILE_FICLONE);
+      await flush(drafts[size]);
+    }
+    await keepDrafts(to, drafts, photo);
+  });
+
+async function idsIn(...path: string[]) {
+  const names = (await unlessMissing(readdir(join(...path)))) ?? [];
+  return [...new Set(names.flatMap((name) => name.match(LEADING_ID)?.[0] ?? []))];
+}
+
+/** The photos that have a file in the folder, one taker's at a time. */
+export async function* listPhotos(folder: string): AsyncGenerator<PhotoKey[]> {
+  for (const companyId of await idsIn(folder)) {
+    for (const takerId of await idsIn(folder, companyId)) {
+      yield (await idsIn(folder, companyId, takerId)).map((id) => ({ companyId, takerId, id }));
+    }
+  }
 }

@@ -9,6 +9,7 @@ test("with nothing set, the server stays on this machine", () => {
     port: 3000,
     host: "127.0.0.1",
     dataDir: resolve("data"),
+    photos: { folder: resolve("data/photos"), quotaBytes: 5e9 },
     namesDatabase: false,
     mailFrom: "Shiftpoints <no-reply@localhost>",
     dailyLimits: { signUps: 1000, newCompanies: 100 },
@@ -48,6 +49,8 @@ test.each([
   ["SMTP_URL", "ana:s3cret@mail.test"],
   ["MAIL_FROM", "ana@mail.test\nBcc: ben@mail.test"],
   ["DAILY_BACKUP", "weekly"],
+  ["PHOTO_QUOTA_MB", "5 GB"],
+  ["PHOTO_DIR", "/var/lib/shiftpoints/backups/backup-photos/"],
   ["LOG_LEVEL", "loud"],
 ])("a bad %s is named on one line, without its value: %s", (name, value) => {
   const read = () => readSettings({ [name]: value });

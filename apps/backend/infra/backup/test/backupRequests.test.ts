@@ -8,7 +8,8 @@ import { expect, onTestFinished, test, vi } from "vitest";
 import { answerCommands } from "../../commands/commandPort";
 import { connectPglite } from "../../database/connect";
 import { tempFolder } from "../../test/tempFolder";
-import { answerBackup, requestBackup } from "../backupRequests";
+import { answerBackup, dumpOfServer } from "../backupRequests";
+import { saveBackup } from "../format";
 
 const answerBackupRequests = (dataDir, session) =>
   answerCommands(dataDir, { backup: answerBackup(dataDir, session) });
@@ -33,7 +34,9 @@ test("it listens on loopback and does nothing without the key", async () => {
 test("the server's failure reaches the command, which writes no file", async () => {
   const { dataDir } = await failingServer();
   const target = tempFolder();
-  await expect(requestBackup(join(target, "a.sql"), dataDir)).rejects.toThrow("no space left");
+  await expect(saveBackup(join(target, "a.sql"), dumpOfServer(dataDir))).rejects.toThrow(
+    "no space left",
+  );
   expect(readdirSync(target)).toEqual([]);
 });
 
@@ -45,7 +48,9 @@ test("a failure part of the way through leaves no file either", async () => {
   onTestFinished((await answerBackupRequests(dataDir, { ...session, run })).close);
 
   const target = tempFolder();
-  await expect(requestBackup(join(target, "a.sql.gz"), dataDir)).rejects.toThrow("gave no backup");
+  await expect(saveBackup(join(target, "a.sql.gz"), dumpOfServer(dataDir))).rejects.toThrow(
+    "gave no backup",
+  );
   expect(readdirSync(target)).toEqual([]);
   expect(
     await session.run("SELECT nspname FROM pg_namespace WHERE nspname LIKE 'backup%'"),

@@ -10,11 +10,13 @@ import { afterAll, expect, test } from "vitest";
 import { connectPglite } from "../../database/connect";
 import { tempFolder } from "../../test/tempFolder";
 import { backupFolder, createDailyBackup } from "../dailyBackup";
+import { saveBackup } from "../format";
 
 const pglite = new PGlite();
 const { session, close } = await connectPglite(pglite, MIGRATIONS_DIR);
 afterAll(close);
-const backUpIfDue = (dataDir, from, now) => createDailyBackup(dataDir, from).runIfDue(now);
+const backUpIfDue = (dataDir, from, now) =>
+  createDailyBackup(dataDir, from, saveBackup).runIfDue(now);
 const noon = new Date(2027, 0, 6, 12).getTime();
 const daily = (...days) =>
   days.map((day) => `daily-2027-01-${String(day).padStart(2, "0")}.sql.gz`);
@@ -65,7 +67,7 @@ test("a backup that fails leaves no file and costs no earlier one", async () => 
 
 test("a backup made while the clock was ahead is neither the newest nor that day's own", async () => {
   const dataDir = tempFolder();
-  const backup = createDailyBackup(dataDir, session);
+  const backup = createDailyBackup(dataDir, session, saveBackup);
   for (const now of [noon, noon + 25 * DAY_MS, noon + HOUR_MS]) await backup.runIfDue(now);
   expect((await backup.status()).lastAt).toBe(noon);
 
@@ -76,7 +78,7 @@ test("a backup made while the clock was ahead is neither the newest nor that day
 test("backups count as stopped from a failed try until the next that works", async () => {
   let failure: Error | undefined;
   const run = (sql) => (failure ? Promise.reject(failure) : session.run(sql));
-  const backup = createDailyBackup(tempFolder(), { ...session, run });
+  const backup = createDailyBackup(tempFolder(), { ...session, run }, saveBackup);
   expect(await backup.status()).toEqual({ lastAt: null, hasStopped: false });
   await backup.runIfDue(noon);
 

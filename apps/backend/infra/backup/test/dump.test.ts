@@ -9,8 +9,8 @@ import { expect, onTestFinished, test, vi } from "vitest";
 import { seedDemo } from "../../../demo/seedDemo";
 import { connectPglite } from "../../database/connect";
 import { tempFolder } from "../../test/tempFolder";
-import { dump, dumpTo } from "../dump";
-import { readStatements } from "../format";
+import { dump } from "../dump";
+import { readStatements, saveBackup } from "../format";
 import { holdByTriggers, releaseAbandonedHolds } from "../holdByTriggers";
 
 vi.mock("drizzle-orm/migrator", { spy: true });
@@ -103,7 +103,7 @@ test("every row and counter comes back as it was at one moment, whatever text it
       return session.run(sql);
     },
   };
-  await dumpTo(file, busy, holdByTriggers);
+  await saveBackup(file, dump(busy, holdByTriggers));
   const copy = emptyDatabase();
   for await (const statement of readStatements(file)) await copy.exec(statement);
 
@@ -149,7 +149,7 @@ test("a database from a newer release is refused rather than saved in part", asy
     "INSERT INTO drizzle.__drizzle_migrations (hash, created_at) VALUES ('', 9e15)",
   );
 
-  const saved = dumpTo(join(tempFolder(), "backup.sql"), session, holdByTriggers);
+  const saved = saveBackup(join(tempFolder(), "backup.sql"), dump(session, holdByTriggers));
   await expect(saved).rejects.toThrow("newer release");
 });
 
@@ -170,7 +170,7 @@ test("a later migration's tables are covered unasked, with their own rows and a 
   readMigrationFiles.mockReturnValueOnce([...released, { folderMillis: 9e15, sql: later }]);
 
   const file = join(tempFolder(), "backup.sql");
-  await dumpTo(file, session, holdByTriggers);
+  await saveBackup(file, dump(session, holdByTriggers));
   const copy = emptyDatabase();
   for await (const statement of readStatements(file)) await copy.exec(statement);
 

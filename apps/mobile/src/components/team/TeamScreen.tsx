@@ -22,6 +22,7 @@ import { Heading, Text } from "../common/text/Text";
 import { BackupsStopped } from "./BackupsStopped";
 import { FirstSteps } from "./FirstSteps";
 import { MemberRow } from "./MemberRow";
+import { PhotoRoomWarning } from "./PhotoRoomWarning";
 import { RestoredNotice } from "./RestoredNotice";
 import { TeamTools } from "./TeamTools";
 
@@ -78,6 +79,7 @@ export function TeamScreen() {
     >
       <BackupsStopped stopped={live.data?.backupsStopped} />
       <RestoredNotice restored={live.data?.restored} />
+      <PhotoRoomWarning photos={live.data?.photos} />
       {!isWide && <FirstSteps members={members} />}
       <View className="mt-1">
         <View className="flex-row flex-wrap items-center justify-between">

@@ -33,3 +33,8 @@ export async function changeCompany(session: Session, atWork: AtWork, body: Comp
   const { data: company } = await workspace.send(requestTo("PATCH /company", { body }));
   await session.update(account, { user, membership, company });
 }
+
+export async function countOldPhotos(workspace: Workspace, days: number) {
+  const request = requestTo("GET /company/old-photos", { query: { days: String(days) } });
+  return (await workspace.send(request)).data;
+}

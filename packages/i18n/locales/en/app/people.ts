@@ -34,7 +34,7 @@ export const people = {
   deletion: {
     title: "Delete account",
     removed:
-      "This removes your name, e-mail address, photo and notes, and signs you out everywhere.",
+      "This removes your name, e-mail address, photos, answers and notes, and signs you out everywhere.",
     kept: "A company that you worked for keeps its figures, under “Former member”.",
     leaves:
       "You leave the company, and your open and planned tasks are excused or passed on by their routines. The company keeps its figures, under “Former member”.",
@@ -54,7 +54,7 @@ export const people = {
   standing: {
     lastManager: "A company needs at least one active manager. Make someone else a manager first.",
     alone:
-      "You are the only member, so the company closes for good when you go, and its invite codes stop working.",
+      "You are the only member, so the company closes for good when you go. Its invite codes stop working, and any photos of its tasks are deleted.",
   },
 
   departure: {

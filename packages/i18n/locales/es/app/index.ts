@@ -9,6 +9,7 @@ export * from "./notifications";
 export * from "./outbox";
 export * from "./people";
 export * from "./performance";
+export * from "./photoRoom";
 export * from "./plan";
 export * from "./profile";
 export * from "./refresh";

@@ -34,7 +34,7 @@ export const people = {
   deletion: {
     title: "Eliminar cuenta",
     removed:
-      "Se borran tu nombre, tu correo, tu foto y tus notas, y se cierran todas tus sesiones.",
+      "Se borran tu nombre, tu correo, tus fotos, tus respuestas y tus notas, y se cierran todas tus sesiones.",
     kept: "Las empresas donde trabajaste conservan sus resultados, sin tu nombre.",
     leaves:
       "Sales de la empresa. Tus tareas pendientes y planeadas se justifican, o sus rutinas las pasan a otra persona. La empresa conserva sus resultados, sin tu nombre.",
@@ -55,7 +55,7 @@ export const people = {
     lastManager:
       "Una empresa no puede quedarse sin gerente. Primero nombra gerente a otra persona.",
     alone:
-      "No hay nadie más en la empresa. Si te vas, se cierra para siempre y sus códigos de invitación dejan de servir.",
+      "No hay nadie más en la empresa. Si te vas, se cierra para siempre, sus códigos de invitación dejan de servir y se eliminan las fotos de sus tareas.",
   },
 
   departure: {

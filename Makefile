@@ -116,6 +116,7 @@ test-hermes: $(INSTALLED)
 bench: test-tools build
 	$(NODE_TS) bench/api/run.ts
 	$(NODE_TS) bench/stalls/run.ts
+	$(NODE_TS) bench/photos/run.ts
 	$(NODE_TS) bench/plumbing/run.ts
 	$(NODE_TS) bench/import/run.ts
 	$(NODE_TS) bench/hearing/run.ts

@@ -5,6 +5,7 @@ import { eq, type Placeholder, type SQL, sql } from "drizzle-orm";
 
 import { onlyRow, type Queryable } from "../../infra/database/database";
 import type { ActiveMember } from "../../lib/caller";
+import { isProblemVisibleTo } from "../../lib/visibleProblems";
 import { type ProblemRow, problemRows, toProblem } from "./problemView";
 
 const PAGE = LIMITS.problemsPerAnswer;
@@ -32,19 +33,13 @@ async function readRows(db: Queryable, { companyId }: ActiveMember, chosen: SQL)
   return rows;
 }
 
-/** The one place that decides whose problems a member reads. */
-export const isVisibleTo = ({ companyId, userId, role }: ActiveMember) =>
-  role === "manager"
-    ? sql`company_id = ${companyId}`
-    : sql`company_id = ${companyId} and reporter_id = ${userId}`;
-
 export async function readProblem(
   db: Queryable,
   caller: ActiveMember,
   id: ProblemId,
   present: Present,
 ) {
-  const chosen = sql`select * from problems where id = ${id} and ${isVisibleTo(caller)}`;
+  const chosen = sql`select * from problems where id = ${id} and ${isProblemVisibleTo(caller)}`;
   return toProblem(onlyRow(await readRows(db, caller, chosen)), present, caller);
 }
 
@@ -69,7 +64,8 @@ export async function readProblems(
   present: Present,
 ): Promise<Problems> {
   const { open, closed } = remainingAfter(cursor);
-  const pageOf = (condition: SQL) => newest(sql`${isVisibleTo(caller)} and ${condition}`, PAGE + 1);
+  const pageOf = (condition: SQL) =>
+    newest(sql`${isProblemVisibleTo(caller)} and ${condition}`, PAGE + 1);
   const chosen = sql`
     ${pageOf(sql`${isOpenProblem} and ${open}`)}
     union all ${pageOf(sql`not ${isOpenProblem} and ${closed}`)}`;

@@ -5,11 +5,11 @@ import { and, eq } from "drizzle-orm";
 import type { Queryable } from "../../infra/database/database";
 import { findVisibleTask } from "../../ledger/taskRepository";
 import type { ActiveMember } from "../../lib/caller";
-import { isVisibleTo } from "../problem/problemLists";
+import { isProblemVisibleTo } from "../../lib/visibleProblems";
 import type { TaskPhoto } from "./taskPhotoRepository";
 
 const maySeeProblem = async (db: Queryable, caller: ActiveMember, id: ProblemId) =>
-  (await db.$count(problems, and(eq(problems.id, id), isVisibleTo(caller)))) > 0;
+  (await db.$count(problems, and(eq(problems.id, id), isProblemVisibleTo(caller)))) > 0;
 
 /** Its taker may, and whoever may see a task or a problem that it was given for. */
 export async function maySeePhoto(db: Queryable, caller: ActiveMember, photo: TaskPhoto) {

@@ -163,6 +163,7 @@ test("only so many ids a day can be held for photos that do not come", async () 
   await api.rows(`insert into task_photos (id, company_id, taker_id, created_at)
     select gen_random_uuid(), '${maria.company.id}', '${ana.userId}', '${START}'
     from generate_series(1, ${LIMITS.photosToComePerDay})`);
+  await api.rows("insert into task_photo_uses select id, gen_random_uuid() from task_photos");
   const tap = answering(randomUUID());
   expect(outcome(await complete(ana, task, tap))).toBe("429 too_many_tries");
 

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getLocales } from "expo-localization";
 
+import { afterPaint } from "./afterPaint";
 import { backendAddress } from "./backendAddress";
 import { httpAdapter } from "./httpAdapter";
 import { newId } from "./newId";
@@ -19,4 +20,5 @@ export const devicePorts: Ports = {
   languageTags: () => getLocales().map((locale) => locale.languageTag),
   phoneFormats,
   newId,
+  afterPaint,
 };

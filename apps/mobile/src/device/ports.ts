@@ -22,6 +22,8 @@ export type Ports = {
   /** The region and the clock that the phone is set to. */
   phoneFormats: () => Habits;
   newId: () => string;
+  /** Absent where nothing is drawn. */
+  afterPaint?: () => Promise<void>;
   adapter?: AxiosRequestConfig["adapter"];
 };
 

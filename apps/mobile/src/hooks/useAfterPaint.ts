@@ -1,5 +1,7 @@
 import { startTransition, useEffect, useState } from "react";
 
+import { afterPaint } from "../device/afterPaint";
+
 /**
  * Follows `value` a frame behind, and is undefined in the first frame. `useDeferredValue` would
  * start its work before that frame.
@@ -7,8 +9,7 @@ import { startTransition, useEffect, useState } from "react";
 export function useAfterPaint<Value>(value: Value): Value | undefined {
   const [shown, setShown] = useState<Value>();
   useEffect(() => {
-    const frame = requestAnimationFrame(() => startTransition(() => setShown(value)));
-    return () => cancelAnimationFrame(frame);
+    afterPaint().then(() => startTransition(() => setShown(value)));
   }, [value]);
   return shown;
 }

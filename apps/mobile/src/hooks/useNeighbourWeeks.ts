@@ -2,20 +2,16 @@ import type { UserId } from "@shiftpoints/contract";
 import { addDays, type LocalDate, weekStartOf } from "@shiftpoints/rules";
 import { useEffect } from "react";
 
+import { afterPaint } from "../device/afterPaint";
 import { useWorkspace } from "./SessionContext";
-import { useAfterPaint } from "./useAfterPaint";
 
 /** Loads the weeks on either side of the one shown, so that an arrow never waits. */
 export function useNeighbourWeeks(date: LocalDate, memberId?: UserId) {
   const { weekAt } = useWorkspace();
-  const start = useAfterPaint(weekStartOf(date));
+  const start = weekStartOf(date);
   useEffect(() => {
-    if (!start) return;
-    for (const days of [-7, 7]) {
-      // A week that fails here says so when it is opened.
-      weekAt(addDays(start, days), memberId)
-        .ensure()
-        .catch(() => undefined);
-    }
+    const load = (days: number) => weekAt(addDays(start, days), memberId).ensure();
+    // A week that fails here says so when it is opened.
+    afterPaint().then(() => Promise.allSettled([load(-7), load(7)]));
   }, [weekAt, start, memberId]);
 }

@@ -5,13 +5,15 @@ import type { BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
 import {
   createNavigatorFactory,
   StackRouter,
+  TabActions,
   TabRouter,
   useNavigationBuilder,
 } from "@react-navigation/native";
-import { memo, type ReactNode, useState } from "react";
+import { memo, type ReactNode, useCallback, useState } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { View } from "../components/common/base/View";
+import { useShownFirst } from "../hooks/useShownFirst";
 
 type SceneProps = {
   descriptor: { render: () => ReactNode } | undefined;
@@ -51,12 +53,33 @@ type TabsProps = {
 
 function TabNavigator({ tabBar, ...props }: TabsProps) {
   const { state, descriptors, navigation, render } = useNavigationBuilder(TabRouter, props);
-  const bar = tabBar({ state, navigation, insets: useSafeAreaInsets() });
+  const jumpTo = useCallback(
+    (name: string) => navigation.dispatch(TabActions.jumpTo(name)),
+    [navigation],
+  );
+  const [shown, show] = useShownFirst(state.routes[state.index]?.name ?? "", jumpTo);
+
+  const navigate = useCallback(
+    (name: string) => {
+      // The jump drops a tab's chosen week or period, which must not show for a frame.
+      const { params = {} } =
+        navigation.getState().routes.find((route) => route.name === name) ?? {};
+      if (Object.values(params).some(Boolean)) jumpTo(name);
+      else show(name);
+    },
+    [navigation, jumpTo, show],
+  );
+
+  const bar = tabBar({
+    state: { ...state, index: state.routes.findIndex(({ name }) => name === shown) },
+    navigation: { navigate },
+    insets: useSafeAreaInsets(),
+  });
   return render(
     <View className="flex-1">
       <View className="scenes flex-1">
-        {state.routes.map(({ key }, index) => (
-          <Scene key={key} isLazy descriptor={descriptors[key]} isCovered={index !== state.index} />
+        {state.routes.map(({ key, name }) => (
+          <Scene key={key} isLazy descriptor={descriptors[key]} isCovered={name !== shown} />
         ))}
       </View>
       {bar}

@@ -2,6 +2,7 @@ import { prefsResource } from "../data/own/resources";
 import { copyIn } from "../data/own/store";
 import { keepHearing } from "../data/session/keepHearing";
 import type { Workspace } from "../data/session/workspace";
+import { afterPaint } from "../device/afterPaint";
 import { attention } from "../device/attention";
 import { isInForeground, onForeground } from "../device/foreground";
 import { pushService } from "../device/pushService";
@@ -14,9 +15,6 @@ import { scheduleReminders } from "./scheduleReminders";
 export function keepNotified(workspace: Workspace) {
   const { account, own } = workspace;
   const plan = () => scheduleReminders(workspace);
-  // A tap's result is painted first. In the background no frame comes.
-  const planAfterPaint = () =>
-    isInForeground() ? requestAnimationFrame(() => setTimeout(plan)) : plan();
   const asked = askForPermissionOnce();
   const { cursor, receive } = createPushCollector(workspace, workspace.check);
 
@@ -36,7 +34,8 @@ export function keepNotified(workspace: Workspace) {
     own.state.subscribe((state, before) => {
       if (copyIn(state, prefsResource) !== copyIn(before, prefsResource)) plan();
     }),
-    account.actions.subscribe(planAfterPaint),
+    // A tap's result is painted first.
+    account.actions.subscribe(() => afterPaint().then(plan)),
     wording.subscribe(plan),
   ];
 

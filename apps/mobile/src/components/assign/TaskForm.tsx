@@ -98,11 +98,11 @@ export function TaskForm(props: Props) {
         {...date}
         onChange={schedule.chooseDate}
       />
+      <TimeField label={t("team.form.start")} {...start} />
+      <ScheduleWarning control={control} />
+      <OvernightField control={control} task={task} />
+      <TaskSizeFields control={control} />
       <BelowTheFold>
-        <TimeField label={t("team.form.start")} {...start} />
-        <ScheduleWarning control={control} />
-        <OvernightField control={control} task={task} />
-        <TaskSizeFields control={control} />
         <ProofField control={control} />
         {task && <RewriteNotice control={control} task={task} />}
         {bottom}

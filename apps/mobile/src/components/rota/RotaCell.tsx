@@ -6,7 +6,6 @@ import { t } from "../../strings/i18n";
 import { useT } from "../../strings/useT";
 import { Pressable } from "../common/base/Pressable";
 import { spokenAs } from "../common/base/spokenAs";
-import { View } from "../common/base/View";
 import { dutyText, hoursText, loadText, stackedHoursText } from "../common/shift/describeRotaDay";
 import { Text } from "../common/text/Text";
 import { arrowKeysAt } from "./arrowKeys";
@@ -54,29 +53,33 @@ export function RotaCell({ name, day, today, layout, row, onPress }: Props) {
       {...spokenAs(spoken.filter(Boolean).join(", "))}
       {...arrowKeysAt(row, weekday)}
       onPress={onPress}
-      className={`min-h-12 rounded-lg border active:opacity-60 ${groundOf(day)} ${layout === "lines" ? "flex-none" : "flex-1"}`}
+      className={`min-h-12 items-center rounded-lg border py-1 active:opacity-60 ${groundOf(day)} ${layout === "lines" ? "flex-none" : "flex-1"}`}
     >
-      <View aria-hidden className="grow items-center py-1">
-        {layout !== "table" && (
-          <Text variant={isToday ? "tag" : "caption"} tone={isToday ? "accent" : "muted"}>
-            {isNarrow ? shortWeekday(weekday) : `${shortWeekday(weekday)} ${dayOfMonth(day.date)}`}
-          </Text>
-        )}
-
-        <Text
-          variant={isNarrow ? "tag" : "label"}
-          tone={day.away ? "danger" : "ink"}
-          className="my-auto text-center"
-        >
-          {shownDuty(day, layout)}
+      {layout !== "table" && (
+        <Text aria-hidden variant={isToday ? "tag" : "caption"} tone={isToday ? "accent" : "muted"}>
+          {isNarrow ? shortWeekday(weekday) : `${shortWeekday(weekday)} ${dayOfMonth(day.date)}`}
         </Text>
+      )}
 
-        {day.plannedMin > 0 && (
-          <Text variant="caption" tone={day.available ? "muted" : "danger"} className="text-center">
-            {minutes}
-          </Text>
-        )}
-      </View>
+      <Text
+        aria-hidden
+        variant={isNarrow ? "tag" : "label"}
+        tone={day.away ? "danger" : "ink"}
+        className="my-auto text-center"
+      >
+        {shownDuty(day, layout)}
+      </Text>
+
+      {day.plannedMin > 0 && (
+        <Text
+          aria-hidden
+          variant="caption"
+          tone={day.available ? "muted" : "danger"}
+          className="text-center"
+        >
+          {minutes}
+        </Text>
+      )}
     </Pressable>
   );
 }

@@ -65,8 +65,12 @@ export function RotaScreen({ route, navigation }: RouteProps<"Rota">) {
     const row = members.indexOf(member);
     const repeatsDates = layout === "table" && row > 0 && row % ROWS_UNDER_THE_DATES === 0;
     return (
-      <View className="gap-3">
-        {repeatsDates && <RotaHeader start={start} today={today} />}
+      <>
+        {repeatsDates && (
+          <View className="pb-3">
+            <RotaHeader start={start} today={today} />
+          </View>
+        )}
         <RotaRow
           member={member}
           person={personOf(member)}
@@ -75,7 +79,7 @@ export function RotaScreen({ route, navigation }: RouteProps<"Rota">) {
           layout={layout}
           onOpen={(day) => open(member, day)}
         />
-      </View>
+      </>
     );
   }
 

@@ -7,6 +7,7 @@ import { addDays, type LocalDate } from "@shiftpoints/rules";
 import { useCallback } from "react";
 
 import { useAtWork } from "../../hooks/SessionContext";
+import { useShownFirst } from "../../hooks/useShownFirst";
 import { useT } from "../../strings/useT";
 import type { RouteProps, TabRoutes } from "../common/base/routes";
 import { View } from "../common/base/View";
@@ -41,12 +42,16 @@ function ToDoHeading({ tasks, span, nothingOpen, progress }: StillToDo) {
   return <EmptyState glyph={isAllDone ? CircleCheck : Coffee} title={title} hint={progress} />;
 }
 
-function WeekView(choice: WeekChoice) {
+function WeekView({ memberId, ...address }: WeekChoice) {
   const t = useT();
-  const { memberId, onChoose } = choice;
+  const [chosen, onChoose] = useShownFirst(address.start, address.onChoose);
   const navigation = useNavigation();
   const isManager = useAtWork().membership.role === "manager";
-  const { start, isThisWeek, live, days, missingDates, toDo, step } = useWeekScreen(choice);
+  const { start, isThisWeek, live, days, missingDates, toDo, step } = useWeekScreen({
+    memberId,
+    start: chosen,
+    onChoose,
+  });
 
   const openDay = useCallback(
     (date: LocalDate) => navigation.navigate("Day", { date, memberId }),

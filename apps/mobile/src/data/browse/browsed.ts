@@ -1,6 +1,7 @@
 import type { Role } from "@shiftpoints/contract";
 import { type Query, QueryCache, QueryClient, queryOptions } from "@tanstack/react-query";
 
+import type { Ports } from "../../device/ports";
 import type { AnswerCache } from "../cache/answerCache";
 import {
   type Copy,
@@ -20,10 +21,14 @@ const NEVER_FRESH = { staleTime: Number.NEGATIVE_INFINITY };
 
 const keyOf = ({ queryKey }: Pick<Query, "queryKey">) => String(queryKey[0]);
 
-type BrowsedParts = { send: Send; cache: AnswerCache; now: () => number };
+type BrowsedParts = Pick<Ports, "afterPaint"> & {
+  send: Send;
+  cache: AnswerCache;
+  now: () => number;
+};
 
 /** All that is not her own work, such as the team or a board: a query each, also kept in storage. */
-export function createBrowsed({ send, cache, now }: BrowsedParts) {
+export function createBrowsed({ send, cache, now, afterPaint }: BrowsedParts) {
   const pulls = createPulls(now);
   let isManager = false;
   const mayHold = (key: string) => isManager || !isAboutColleagues(key);
@@ -61,11 +66,17 @@ export function createBrowsed({ send, cache, now }: BrowsedParts) {
     return copyOf(await send({ ...resource, held: peek(resource), wait }));
   }
 
+  /** A screen that has a copy is painted with it first. */
+  async function fetchQuietly<Data>(resource: Resource<Data>) {
+    if (peek(resource)) await afterPaint?.();
+    return fetchCopy(resource);
+  }
+
   const options = <Data>(resource: Resource<Data>) =>
     queryOptions({
       queryKey: [resource.key],
       // A new try cancels a pull, but on a slow network the first answer may be the only one.
-      queryFn: () => (pulls.isRunning(resource.key) ? renew(resource) : fetchCopy(resource)),
+      queryFn: () => (pulls.isRunning(resource.key) ? renew(resource) : fetchQuietly(resource)),
       meta: { isStored: true },
     });
 

@@ -1,7 +1,8 @@
 import type { Me, UserId, Week } from "@shiftpoints/contract";
-import type { Exclusive, KeyValueStorage, Queue } from "@shiftpoints/pending-actions";
+import type { Queue } from "@shiftpoints/pending-actions";
 import { type LocalDate, presentAt } from "@shiftpoints/rules";
 
+import type { Ports } from "../../device/ports";
 import { createBrowsed } from "../browse/browsed";
 import { photoQuery } from "../browse/photo";
 import { createAnswerCache } from "../cache/answerCache";
@@ -19,7 +20,7 @@ import { createWeekPull } from "../weeks/weekPull";
 import { trackWeeks } from "./trackWeeks";
 
 type CopiesParts = {
-  ports: { storage: KeyValueStorage; exclusive: Exclusive };
+  ports: Pick<Ports, "storage" | "exclusive" | "afterPaint">;
   cachePrefix: string;
   send: Send;
   queue: Queue;
@@ -52,7 +53,7 @@ export function openCopies(parts: CopiesParts) {
   const store: OwnStore = createOwnStore(cache, offline.save);
   const sync = createSync({ store, send, now, onAccount });
   const own = withUpdates(store, { sync, send, now, zone });
-  const browsed = createBrowsed({ send, cache, now });
+  const browsed = createBrowsed({ send, cache, now, afterPaint: ports.afterPaint });
 
   /** A week in whichever home it has: her own in the store, a member's in the query cache. */
   function weekAt(date: LocalDate, memberId?: UserId) {

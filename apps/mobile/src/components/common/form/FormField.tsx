@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { type Control, type FieldValues, type Path, useController } from "react-hook-form";
 
 import { describeFault } from "../../../strings/serverWords";
@@ -9,8 +10,7 @@ type Props<Typed extends FieldValues, Valid> = TextFieldProps & {
   name: Path<Typed>;
 };
 
-/** A text field of a `useApiForm` form. */
-export function FormField<Typed extends FieldValues, Valid>(props: Props<Typed, Valid>) {
+function ControlledField<Typed extends FieldValues, Valid>(props: Props<Typed, Valid>) {
   useT();
   const { control, name, ...textField } = props;
   const { field, fieldState } = useController({ control, name });
@@ -25,3 +25,6 @@ export function FormField<Typed extends FieldValues, Valid>(props: Props<Typed, 
     />
   );
 }
+
+/** A text field of a `useApiForm` form. Such a form is drawn twice as it opens, and this once. */
+export const FormField = memo(ControlledField) as typeof ControlledField;

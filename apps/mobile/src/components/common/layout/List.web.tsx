@@ -2,6 +2,7 @@ import { mean, sum } from "es-toolkit/math";
 import { startTransition, useEffect, useEffectEvent, useRef, useState } from "react";
 import { useWindowDimensions } from "react-native";
 
+import { afterPaint } from "../../../device/afterPaint";
 import { PullControl } from "../gesture/PullControl";
 import type { ListProps } from "./List";
 import { rowsToMount } from "./rowsToMount";
@@ -44,8 +45,7 @@ function useRowsInView(keys: string[], firstRows: number) {
   const windowHeight = useWindowDimensions().height;
   // biome-ignore lint/correctness/useExhaustiveDependencies: each of them brings other rows into view
   useEffect(() => {
-    const frame = requestAnimationFrame(() => followAfterPaint());
-    return () => cancelAnimationFrame(frame);
+    afterPaint().then(() => followAfterPaint());
   }, [keys.length, windowHeight, span]);
 
   const all = heights();

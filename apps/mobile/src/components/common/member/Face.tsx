@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { Image } from "react-native";
 
 import { teamResource } from "../../../data/writes/team";
@@ -9,21 +10,28 @@ import { Initials } from "./Initials";
 
 type Props = { person: { displayName: string; photoUrl?: string | null }; size?: number };
 
+/** Shows its children until the photo is there. */
+function Photo({ url, size, children }: { url: string; size: number; children: ReactNode }) {
+  const uri = useColleaguePhoto(url);
+  return uri ? <Image source={{ uri }} style={{ width: size, height: size }} /> : children;
+}
+
 /** A member's photo or initials. It stands beside the name, so screen readers pass over it. */
 export function Face({ person, size = 40 }: Props) {
-  const uri = useColleaguePhoto(person.photoUrl ?? null);
-  const box = { width: size, height: size };
+  const initials = <Initials name={person.displayName} fontSize={size * 0.38} />;
   return (
     <View
       aria-hidden
       testID="face"
       className="items-center justify-center overflow-hidden rounded-full bg-accent-tint"
-      style={box}
+      style={{ width: size, height: size }}
     >
-      {uri ? (
-        <Image source={{ uri }} style={box} />
+      {person.photoUrl ? (
+        <Photo url={person.photoUrl} size={size}>
+          {initials}
+        </Photo>
       ) : (
-        <Initials name={person.displayName} fontSize={size * 0.38} />
+        initials
       )}
     </View>
   );

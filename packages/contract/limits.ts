@@ -16,7 +16,7 @@ export const LIMITS = {
   smallTaskPhotoSide: 320,
   /** The same photo as it is sent, which may be straight from a camera. */
   sentTaskPhotoBytes: 10 * 1024 * 1024,
-  taskPhotoArrivalSeconds: 120,
+  taskPhotoArrivalSeconds: 300,
   /** One person's photos that no work names yet, and how long those are kept. */
   unusedPhotosPerUser: 500,
   unusedPhotoDays: 30,

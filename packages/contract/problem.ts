@@ -1,4 +1,4 @@
-import { TASK_STATUSES } from "@shiftpoints/rules";
+import { isOutOfRange, TASK_STATUSES } from "@shiftpoints/rules";
 import * as z from "zod/mini";
 
 import { fault } from "./fault";
@@ -15,7 +15,7 @@ import {
 } from "./fields";
 import { problemIdSchema, taskIdSchema, userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
-import { sentPhotoId, stepSchema } from "./proof";
+import { sentPhotoId, sentReadings, stepSchema } from "./proof";
 import { noteField } from "./task";
 
 export const PROBLEM_KINDS = ["reported", "broken", "reading"] as const;
@@ -68,6 +68,7 @@ const NEXT_PAGE = /^((open|closed)_\d{1,13}_[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{1
 
 export const problemsQuery = z.object({
   after: z.optional(z.string().check(z.regex(NEXT_PAGE, fault("validation.afterPage")))),
+  mine: z.optional(z.string()).check(z.describe("With `true`, a manager too gets only her own.")),
 });
 
 export const problemsSchema = z.object({
@@ -86,6 +87,12 @@ export const problemRequest = body({
       .array(sentPhotoId, fault("validation.list"))
       .check(z.maxLength(LIMITS.photosPerProblem, TOO_MANY_PHOTOS)),
   ),
+  readings: z
+    .pipe(
+      z.nullish(sentReadings),
+      z.transform((sent) => sent?.filter(({ step, value }) => isOutOfRange(step, value))),
+    )
+    .check(z.describe("From a task that could not be completed. Those out of range are kept.")),
   taskId: z.nullish(sentTaskId),
   taskTitle: z
     .nullish(text("title", LIMITS.title))
@@ -97,10 +104,13 @@ export const problemRequest = body({
     .nullish(sentInstant)
     .check(z.describe("When it was made, if that was not just now.")),
 }).check(
-  z.refine((problem) => Boolean(problem.text || problem.photoIds?.length), {
-    path: ["text"],
-    error: fault("validation.wordsOrPhoto"),
-  }),
+  z.refine(
+    (problem) => Boolean(problem.text || problem.photoIds?.length || problem.readings?.length),
+    {
+      path: ["text"],
+      error: fault("validation.wordsOrPhoto"),
+    },
+  ),
 );
 export type ProblemRequest = z.infer<typeof problemRequest>;
 

@@ -100,14 +100,18 @@ export const askedProofFields = {
   needsCheck: z.optional(trueOrFalse("needsCheck")),
 };
 
+const seenStep = z.extend(sentStep, {
+  id: stepId,
+  unit: z.optional(text("unit", LIMITS.stepUnit)),
+  min: z.optional(readingField),
+  max: z.optional(readingField),
+});
+
 /** The steps that the employee's screen showed. */
-export const seenSteps = listOfSteps(
-  z.extend(sentStep, {
-    id: stepId,
-    unit: z.optional(text("unit", LIMITS.stepUnit)),
-    min: z.optional(readingField),
-    max: z.optional(readingField),
-  }),
+export const seenSteps = listOfSteps(seenStep);
+
+export const sentReadings = listOfSteps(
+  z.object({ step: seenStep, value: readingField }, fault("validation.result")),
 );
 
 export const sentResults = listOfSteps(

@@ -1,6 +1,7 @@
 import type { Completed } from "@shiftpoints/contract";
 
 import { type Correction, isWaiting } from "./action";
+import { includesResults } from "./answers";
 import type { SendResult } from "./drain";
 import type { Completion } from "./kinds/completion";
 import { layOverDays } from "./overlay";
@@ -41,7 +42,9 @@ export async function reviewAcceptance(
   const points = shown === null || shown === earned ? undefined : { shown, earned };
   const bonus = await checkBonus(queue, action, answer, now);
   const correction = points || bonus ? { points, bonus } : undefined;
-  // Another phone was first, and its note stands. This one must not vanish unseen.
-  const refusal = note && note !== answer.task.note ? { kind: "outdone" as const } : undefined;
+  // Another phone was first, and its note and answers stand. These must not vanish unseen.
+  const isOutdone =
+    (note && note !== answer.task.note) || !includesResults(answer.task.results, action.results);
+  const refusal = isOutdone ? { kind: "outdone" as const } : undefined;
   return refusal || correction ? { outcome: "news", refusal, correction } : { outcome: "done" };
 }

@@ -1,4 +1,10 @@
-import { companyIdSchema, phraseSchema, type Task, taskIdSchema } from "@shiftpoints/contract";
+import {
+  companyIdSchema,
+  phraseSchema,
+  stepSchema,
+  type Task,
+  taskIdSchema,
+} from "@shiftpoints/contract";
 import * as z from "zod/mini";
 
 /** The server did not answer. That says nothing against the action which was being sent. */
@@ -12,7 +18,17 @@ export const OUTAGES = [
 ] as const;
 export type Outage = (typeof OUTAGES)[number];
 
-const failureSchema = z.enum([...OUTAGES, "serverDeclined", "answerNotStored", "needsUpdate"]);
+/** The server has no room for this photo, and so none for the next. */
+export const SHORTAGES = ["photoQuotaFull", "serverDiskFull"] as const;
+
+const failureSchema = z.enum([
+  ...OUTAGES,
+  ...SHORTAGES,
+  "serverDeclined",
+  "answerNotStored",
+  "fileUnreadable",
+  "needsUpdate",
+]);
 export type Failure = z.infer<typeof failureSchema>;
 
 const everyRefusal = z.object({
@@ -20,6 +36,8 @@ const everyRefusal = z.object({
   isFlagged: z.optional(z.boolean()),
   /** The employee has said that she ticked it by mistake. */
   isDisowned: z.optional(z.boolean()),
+  /** Its bad reading, or what it calls broken, reached the managers all the same. */
+  hasOpenedProblem: z.optional(z.boolean()),
 });
 
 const refusalSchema = z.discriminatedUnion("kind", [
@@ -33,6 +51,7 @@ const refusalSchema = z.discriminatedUnion("kind", [
         date: z.iso.date(),
         title: z.string(),
         description: z.string(),
+        steps: z.optional(z.array(stepSchema)),
         updatedAt: z.string(),
       }),
     ),
@@ -40,10 +59,16 @@ const refusalSchema = z.discriminatedUnion("kind", [
   /**
    * `outdone`: the task was completed before, with another note.
    * `removed`: she was no member. It alone is not final, and is lifted if she returns.
+   * `fileLost`: a photo's file is gone from the phone, and the server does not have it.
    */
   z.extend(everyRefusal, {
-    kind: z.enum(["notDue", "missed", "outdone", "tooLate", "removed", "proofMissing"]),
+    kind: z.enum(["notDue", "missed", "outdone", "tooLate", "removed", "fileLost"]),
   }),
+  z.extend(everyRefusal, {
+    kind: z.literal("proofMissing"),
+    lacksOnlyNote: z.optional(z.boolean()),
+  }),
+  z.extend(everyRefusal, { kind: z.literal("tooEarly"), start: z.string() }),
   /** Any other reason. The server's words serve where the app has none for `phrases`. */
   z.extend(everyRefusal, {
     kind: z.literal("other"),
@@ -82,6 +107,8 @@ export const everyAction = z.object({
   description: z.nullable(z.string()),
   /** The task's `updatedAt` on that screen. Null likewise. */
   seenUpdatedAt: z.nullable(z.string()),
+  /** Absent where she saw none, as with every action of versions 1 and 2. */
+  steps: z.optional(z.array(stepSchema)),
   timeZone: z.string(),
 
   /** The failed tries that count towards the back-off. */
@@ -99,18 +126,20 @@ export const everyAction = z.object({
 
 type AnyAction = z.infer<typeof everyAction>;
 
-/** What every new action on a task has. The queue gives it its position. */
-export const newAction = (id: string, seen: Task, note: string | null, timeZone: string) => ({
+type Place = Pick<AnyAction, "companyId" | "title" | "date" | "timeZone">;
+
+/** What every new action has. The queue gives it its position. */
+export const newActionWithoutTask = (id: string, { companyId, title, date, timeZone }: Place) => ({
   version: 3 as const,
   id,
-  taskId: seen.id,
-  companyId: seen.companyId,
+  taskId: null,
+  companyId,
   position: 0,
-  note,
-  title: seen.title,
-  date: seen.date,
-  description: seen.description,
-  seenUpdatedAt: seen.updatedAt,
+  note: null,
+  title,
+  date,
+  description: null,
+  seenUpdatedAt: null,
   timeZone,
   tries: 0,
   nextTryAt: null,
@@ -120,18 +149,29 @@ export const newAction = (id: string, seen: Task, note: string | null, timeZone:
   wasAnnounced: false,
 });
 
+export const newAction = (id: string, seen: Task, note: string | null, timeZone: string) => ({
+  ...newActionWithoutTask(id, { ...seen, timeZone }),
+  taskId: seen.id,
+  note,
+  description: seen.description,
+  seenUpdatedAt: seen.updatedAt,
+  steps: seen.steps,
+});
+
 export const isWaiting = (action: AnyAction): boolean => !action.refusal && !action.correction;
 
 /** The server takes an action only while its task still reads like this. */
-export const seenIn = ({ date, title, description }: AnyAction) => ({
+export const seenIn = ({ date, title, description, steps = [] }: AnyAction) => ({
   date,
   title,
   description: description ?? undefined,
+  steps,
 });
 
+/** If the answer that the employee saw could not be stored, a restart brings back an older copy. */
+export const isOlderThanSeen = (task: Task, action: AnyAction): boolean =>
+  task.updatedAt < (action.seenUpdatedAt ?? "");
+
 /** What to hold the phone's copy of a task against. */
-export function seenAgainst(task: Task, action: AnyAction) {
-  // If the answer that the employee saw could not be stored, a restart brings back older wording.
-  const isOlderCopy = task.updatedAt < (action.seenUpdatedAt ?? "");
-  return isOlderCopy ? { date: action.date } : seenIn(action);
-}
+export const seenAgainst = (task: Task, action: AnyAction) =>
+  isOlderThanSeen(task, action) ? { date: action.date } : seenIn(action);

@@ -1,5 +1,12 @@
-import { type Correction, type Failure, isWaiting, OUTAGES, type Refusal } from "./action";
-import { kindOf, type PendingAction } from "./kinds/table";
+import {
+  type Correction,
+  type Failure,
+  isWaiting,
+  OUTAGES,
+  type Refusal,
+  SHORTAGES,
+} from "./action";
+import { kindOf, type PendingAction, photoIdsIn } from "./kinds/table";
 import type { Queue } from "./queue";
 import { isDue, retryDelayMs } from "./waiting";
 
@@ -28,17 +35,23 @@ type DrainParts = {
   alone: (work: () => Promise<void>) => Promise<void>;
   /** False once the user has signed out: what is left waits for the next sign-in. */
   isOpen: () => boolean;
+  /** With this it sends only the kinds that go last, and without it only the others. */
+  takesLast?: boolean;
 };
 
 const isOutage = (failure: Failure | null) => OUTAGES.some((outage) => outage === failure);
 
+/** The next action would fail in the same way. */
+const endsRound = (failure: Failure) =>
+  isOutage(failure) || SHORTAGES.some((shortage) => shortage === failure);
+
 const goesLast = (action: PendingAction) => kindOf(action).goesLast ?? false;
 
 /** The actions of one lane reach the server in the order made. Each task is a lane. */
-const laneOf = (action: PendingAction) => (goesLast(action) ? null : action.taskId) ?? action.id;
+const laneOf = (action: PendingAction) => action.taskId ?? action.id;
 
 /** Sends the queue in rounds, one round at a time and one action at a time. */
-export function createDrain({ queue, send, now, alone, isOpen }: DrainParts) {
+export function createDrain({ queue, send, now, alone, isOpen, takesLast = false }: DrainParts) {
   let running: Promise<void> | null = null;
   /** What was asked for since the present round began. */
   let nextRound: DrainOptions | null = null;
@@ -60,6 +73,10 @@ export function createDrain({ queue, send, now, alone, isOpen }: DrainParts) {
     return { lastError, tries, nextTryAt: now() + retryDelayMs(tries) };
   }
 
+  /** A photo follows the work that names it, since only that tells the server what it is for. */
+  const awaitsItsWork = ({ id }: PendingAction) =>
+    queue.list().some((work) => work.id !== id && isWaiting(work) && photoIdsIn(work).includes(id));
+
   function record(action: PendingAction, result: SendResult) {
     if (result.outcome === "done") return queue.remove(action.id);
     if (result.outcome === "failed") {
@@ -73,9 +90,8 @@ export function createDrain({ queue, send, now, alone, isOpen }: DrainParts) {
   const inSendingOrder = () =>
     queue
       .list()
-      .filter(isWaiting)
-      .sort((a, b) => unansweredLanes.indexOf(laneOf(a)) - unansweredLanes.indexOf(laneOf(b)))
-      .sort((a, b) => Number(goesLast(a)) - Number(goesLast(b)));
+      .filter((action) => isWaiting(action) && goesLast(action) === takesLast)
+      .sort((a, b) => unansweredLanes.indexOf(laneOf(a)) - unansweredLanes.indexOf(laneOf(b)));
 
   async function sendRound() {
     await queue.load();
@@ -84,6 +100,7 @@ export function createDrain({ queue, send, now, alone, isOpen }: DrainParts) {
     if (options.outageEnded) unansweredAlone.clear();
     /** Once one try gets no answer, the rest of the round fails with it, without being sent. */
     let outage: SendResult | undefined;
+    let hasSentAny = false;
 
     for (const next of inSendingOrder()) {
       if (!isOpen()) return;
@@ -91,15 +108,19 @@ export function createDrain({ queue, send, now, alone, isOpen }: DrainParts) {
       const action = queue.list().find((held) => laneOf(held) === lane && isWaiting(held));
       // An earlier action in its lane still waits, and must not be overtaken.
       if (action?.id !== next.id || !mayGo(action, options)) continue;
+      if (takesLast && awaitsItsWork(action)) continue;
 
       const result = outage ?? (await send(action));
-      if (!outage && result.outcome === "failed" && isOutage(result.failure)) {
+      if (!outage && result.outcome === "failed" && endsRound(result.failure)) {
         outage = result;
         unansweredLanes = [...unansweredLanes.filter((other) => other !== lane), lane];
         if (options.serverAnswered) unansweredAlone.add(action.id);
       }
+      hasSentAny ||= result.outcome === "done";
+      // On a signal that lets a few photos through at a time, the rest must not wait ever longer.
+      const tried = takesLast && hasSentAny ? { ...action, tries: 0, nextTryAt: null } : action;
       // If this write fails the action stays as it was and is sent again, which is harmless.
-      if (isOpen()) await record(action, result).catch(() => undefined);
+      if (isOpen()) await record(tried, result).catch(() => undefined);
     }
   }
 

@@ -1,12 +1,16 @@
 export * from "./acceptance";
 export * from "./action";
+export { includesResults, isSameOccurrence, resultsThatStand } from "./answers";
 export * from "./drain";
 export { type Completion, foreseeVerdict } from "./kinds/completion";
 export { type FlagAction, isMistakeFlag } from "./kinds/flag";
+export type { PhotoAction } from "./kinds/photo";
+export type { ProblemAction } from "./kinds/problem";
 export * from "./kinds/table";
 export * from "./overlay";
 export * from "./planCompletion";
 export * from "./planFlag";
+export * from "./problems";
 export * from "./queue";
 export * from "./refusedWork";
 export * from "./storage";

@@ -2,27 +2,40 @@ import type { Task } from "@shiftpoints/contract";
 import { type CompletionVerdict, type Instant, laterOf, toInstant } from "@shiftpoints/rules";
 
 import { isWaiting, newAction, type Refusal } from "./action";
+import { answersFor, resultsThatStand } from "./answers";
 import { type Completion, foreseeVerdict } from "./kinds/completion";
 import type { PendingAction } from "./kinds/table";
 import { layOverDays } from "./overlay";
 import { RefusedOnTheSpot, type Tap, tappedTask } from "./tap";
 
-const REFUSALS: Record<Exclude<CompletionVerdict["outcome"], "completed">, Refusal> = {
+/** A task that must wait for its start is too early also on its own day. */
+export const notDueRefusal = (task: Task | undefined): Refusal =>
+  task?.notBefore ? { kind: "tooEarly", start: task.start } : { kind: "notDue" };
+
+type Refused = Exclude<CompletionVerdict["outcome"], "completed">;
+
+const refusalsOf = (
+  task: Task,
+  { steps = [], results = [] }: Completion,
+): Record<Refused, Refusal> => ({
   already_completed: { kind: "outdone" },
   rewritten: { kind: "changed", how: "rewritten" },
   reopened: { kind: "changed", how: "reopened" },
-  task_not_due: { kind: "notDue" },
+  task_not_due: notDueRefusal(task),
   task_missed: { kind: "missed" },
-  proof_missing: { kind: "proofMissing" },
+  proof_missing: { kind: "proofMissing", lacksOnlyNote: results.length === steps.length },
   too_late: { kind: "tooLate" },
-};
+});
 
-function completionOf({ id, seen, note, zone }: Tap, completedAt: Instant): Completion {
+function completionOf(tap: Tap, completedAt: Instant): Completion {
+  const { id, seen, note, zone, repeats } = tap;
   return {
     ...newAction(id, seen, note, zone),
+    ...answersFor(seen, repeats ? resultsThatStand(repeats, seen) : tap.results),
     kind: "completion",
     completedAt,
     dueThrough: seen.dueThrough,
+    zoneThen: seen.notBefore ? zone : undefined,
     shownPoints: null,
     shownBonus: 0,
   };
@@ -70,7 +83,7 @@ export function planCompletion(tap: Tap, held: readonly PendingAction[]): Comple
 
   const action = withOwnTime(tap, task) ?? completionOf(tap, tappedAt);
   const { outcome } = foreseeVerdict(task, action, now, zone);
-  if (outcome !== "completed") throw new RefusedOnTheSpot(REFUSALS[outcome]);
+  if (outcome !== "completed") throw new RefusedOnTheSpot(refusalsOf(task, action)[outcome]);
 
   const bonusWith = (actions: readonly PendingAction[]) =>
     layOverDays(tap.day ? [tap.day] : [], actions, now, zone)[0]?.bonusPoints ?? 0;
@@ -85,7 +98,7 @@ export function canRepeat(refused: Completion, task: Task, now: number): boolean
     id: "",
     seen: task,
     day: undefined,
-    note: null,
+    note: refused.note,
     tappedAt: now,
     zone,
     repeats: refused,

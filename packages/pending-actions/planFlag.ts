@@ -2,6 +2,7 @@ import type { FlagReason } from "@shiftpoints/contract";
 import { type FlagRefusal, flagRefusal, laterOf, toInstant } from "@shiftpoints/rules";
 
 import { isWaiting, newAction, type Refusal } from "./action";
+import { answersFor } from "./answers";
 import type { FlagAction } from "./kinds/flag";
 import type { PendingAction } from "./kinds/table";
 import { waitingCompletionOf } from "./planCompletion";
@@ -42,5 +43,7 @@ export function planFlag(tap: FlagTap, held: readonly PendingAction[]): FlagActi
   // The tap came after what the screen showed, whatever the clock says.
   const madeAt = laterOf(toInstant(tap.tappedAt), seen.completedAt ?? seen.givenAt);
   if (reason) checkCanRaise(reason, tap, held, Date.parse(madeAt));
-  return { ...newAction(id, seen, note, zone), kind: "flag", reason, madeAt };
+  // A credit gives the task these answers.
+  const answers = reason === "did_it" && answersFor(seen, tap.results);
+  return { ...newAction(id, seen, note, zone), ...answers, kind: "flag", reason, madeAt };
 }

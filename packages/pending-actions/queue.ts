@@ -6,6 +6,7 @@ import { isWaiting } from "./action";
 import { version1Schema, version2Schema } from "./earlierVersions";
 import type { Completion } from "./kinds/completion";
 import { kindOf, type PendingAction, pendingActionSchema, timeOf } from "./kinds/table";
+import { planPhotos } from "./planPhotos";
 import { type KeyValueStorage, keysUnder, parseStored } from "./storage";
 
 type QueueParts = {
@@ -53,6 +54,20 @@ export function createQueue({ storage, prefix, onChange }: QueueParts) {
   const write = (action: PendingAction) =>
     storage.setItem(prefix + action.id, JSON.stringify(action));
 
+  /** If one cannot be written, none stays. */
+  async function writeInOrder(added: readonly PendingAction[]) {
+    const written: PendingAction[] = [];
+    try {
+      for (const action of added) {
+        await write(action);
+        written.push(action);
+      }
+    } catch (error) {
+      await Promise.allSettled(written.map(({ id }) => storage.removeItem(prefix + id)));
+      throw error;
+    }
+  }
+
   return {
     list: () => actions,
 
@@ -73,9 +88,15 @@ export function createQueue({ storage, prefix, onChange }: QueueParts) {
       inTurn.runExclusive(async () => {
         const planned = plan(actions);
         if (actions.includes(planned)) return planned;
-        const action = { ...planned, position: (actions.at(-1)?.position ?? 0) + 1 };
-        await write(action);
-        publish([...actions, action]);
+        const next = (actions.at(-1)?.position ?? 0) + 1;
+        const photos = planPhotos(planned, actions).map((photo, index) => ({
+          ...photo,
+          position: next + index,
+        }));
+        const action = { ...planned, position: next + photos.length };
+        // The photos first, so that no kill leaves work whose photos would never be sent.
+        await writeInOrder([...photos, action]);
+        publish([...actions, ...photos, action]);
         return action;
       }),
 

@@ -1,5 +1,6 @@
 import type { CompanyId, Day } from "@shiftpoints/contract";
 
+import { includesResults } from "./answers";
 import { type FlagAction, isMistakeFlag } from "./kinds/flag";
 import { isNewerThanSeen, type PendingAction, timeOf } from "./kinds/table";
 import type { Queue } from "./queue";
@@ -9,7 +10,7 @@ export function wasCredited(action: PendingAction, days: readonly Day[]): boolea
   const { refusal, taskId, note } = action;
   // Work that was refused as missed is credited through a flag that she raises herself.
   const awaitsCredit = refusal?.isFlagged || refusal?.kind === "missed";
-  if (isMistakeFlag(action) || !refusal) return false;
+  if (isMistakeFlag(action) || !refusal || !taskId) return false;
   const day = days.find(({ date }) => date === action.date);
   // A routine may have made the task again under another id. Credit gives that one her time.
   const task = day?.tasks.find(({ id, routineId, title, completedAt }) =>
@@ -18,6 +19,7 @@ export function wasCredited(action: PendingAction, days: readonly Day[]): boolea
       : routineId && title === action.title && completedAt === timeOf(action),
   );
   if (!day || !task?.completedAt || !isNewerThanSeen(task, action)) return false;
+  if ("results" in action && !includesResults(task.results, action.results)) return false;
 
   const lacksBonus = action.kind === "completion" && action.shownBonus > day.bonusPoints;
   return (!note || note === task.note) && (action.wasAnnounced || !lacksBonus);

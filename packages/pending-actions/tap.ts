@@ -1,4 +1,5 @@
 import type { Day, Task } from "@shiftpoints/contract";
+import type { StepResult } from "@shiftpoints/rules";
 
 import type { Refusal } from "./action";
 import type { Completion } from "./kinds/completion";
@@ -12,9 +13,10 @@ export type Tap = {
   /** Its day as the server last gave it. A refresh may have come while the question was open. */
   day: Day | undefined;
   note: string | null;
+  results?: StepResult[];
   tappedAt: number;
   zone: string;
-  /** A refused completion that this one sends again. */
+  /** A refused completion that this one sends again, with its own answers. */
   repeats?: Completion;
 };
 

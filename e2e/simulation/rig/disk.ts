@@ -1,9 +1,13 @@
 const never = () => new Promise(() => {});
 
-/** A phone's storage and keychain. They outlive the app, and can fail or stall between two writes. */
+/** A phone's storage, files and keychain. They outlive the app, and can fail or stall at any write. */
 export function createDisk() {
   const disk = {
     items: new Map<string, string>(),
+    /** The photos, by id. To `failsToWrite` and `failsToRead` their keys are `file:<id>`. */
+    files: new Map<string, Uint8Array>(),
+    /** Past this many, a file is left half written. */
+    roomForFiles: Number.POSITIVE_INFINITY,
     secret: null as string | null,
     isKeychainLocked: false,
     failsToWrite: (_key: string) => false,
@@ -44,6 +48,18 @@ export function createDisk() {
         getAllKeys: () => read("", () => [...disk.items.keys()]),
         setItem: (key, value) => write(key, () => disk.items.set(key, value)),
         removeItem: (key) => write(key, () => disk.items.delete(key)),
+      },
+      photoFiles: {
+        read: (id) => read(`file:${id}`, () => disk.files.get(id)),
+        addressOf: (id) =>
+          read(`file:${id}`, () => (disk.files.has(id) ? `file:${id}` : undefined)),
+        remove: (id) => write(`file:${id}`, () => disk.files.delete(id)),
+        // Two writes, so that a kill can leave half a file.
+        async write(id, jpeg) {
+          await write(`file:${id}`, () => disk.files.set(id, jpeg.slice(0, jpeg.length / 2)));
+          if (disk.files.size > disk.roomForFiles) throw new Error("No space left on device");
+          await write(`file:${id}`, () => disk.files.set(id, jpeg));
+        },
       },
       tokenStore: {
         read: () =>

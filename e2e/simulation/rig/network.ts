@@ -8,6 +8,10 @@ export const isCompletion = ({ route }) => route.endsWith("/complete");
 
 export const isFlagging = ({ route }) => /\/flag(\?|$)/.test(route);
 
+export const isUpload = ({ route }) => route.startsWith("PUT /task-photos/");
+
+export const isReport = ({ route }) => route === "POST /problems";
+
 /** A network on which nothing moves by itself: each request waits to be passed on, held or lost. */
 export function createNetwork(serve) {
   const network = {
@@ -35,8 +39,9 @@ export function createNetwork(serve) {
       route: `${method} ${path}`,
       server: config.baseURL,
       headers,
-      body: config.data && JSON.parse(config.data),
+      body: typeof config.data === "string" ? JSON.parse(config.data) : config.data,
       answer: null,
+      isGivenUp: () => config.signal.aborted,
       /** The server acts on it. Its answer is still on the way. */
       async reachServer() {
         if (exchange.answer) return;

@@ -1,6 +1,13 @@
 import { computeStats } from "@shiftpoints/rules";
 
+import { ownProblemsResource } from "../../../apps/mobile/src/data/browse/resources";
 import { profileResource, statsResource } from "../../../apps/mobile/src/data/own/resources";
+import { answersToOffer, writeAnswer } from "../../../apps/mobile/src/data/proof/answers";
+import {
+  changeProblemDraft,
+  readProblemDraft,
+} from "../../../apps/mobile/src/data/proof/problemDraft";
+import { subjectOfProblem, subjectOfStep } from "../../../apps/mobile/src/data/proof/proofDrafts";
 import { announceNews } from "../../../apps/mobile/src/data/queue/announceNews";
 import { currentNews } from "../../../apps/mobile/src/data/queue/currentNews";
 import { describeNews } from "../../../apps/mobile/src/data/queue/kinds";
@@ -9,15 +16,26 @@ import { createSession } from "../../../apps/mobile/src/data/session/session";
 import { ownDaysOf } from "../../../apps/mobile/src/data/weeks/knownWeeks";
 import { weekResource } from "../../../apps/mobile/src/data/weeks/week";
 import { signIn } from "../../../apps/mobile/src/data/writes/account";
+import { fromBase64 } from "../../../apps/mobile/src/device/jpeg";
 import { createNamedLocks } from "../../../apps/mobile/src/device/namedLocks";
-import { layOverDays, layOverHistory, layOverProfile } from "../../../packages/pending-actions";
+import { ONE_PIXEL_JPEG } from "../../../apps/mobile/test/setup/picture";
+import {
+  layOverDays,
+  layOverHistory,
+  layOverProblems,
+  layOverProfile,
+} from "../../../packages/pending-actions";
 import { createDisk } from "./disk";
 import { createNetwork } from "./network";
 import { idle } from "./time";
 import type { World } from "./world";
 
+export const PICTURE = fromBase64(ONE_PIXEL_JPEG);
+
+const openCamera = async () => ({ outcome: "taken", jpeg: PICTURE });
+
 /** What Week, Performance and Profile draw, put together as their hooks do. */
-function screensOf(workspace) {
+function screensOf({ workspace, user }) {
   const { own, account, weeks, now, zone } = workspace;
   const days = () => layOverDays(ownDaysOf(weeks.getState()), account.queue.list(), now(), zone);
   return {
@@ -27,6 +45,14 @@ function screensOf(workspace) {
       days()
         .flatMap((day) => day.tasks)
         .find((task) => task.id === id),
+    /** What the fields of a task's steps hold. */
+    answers: (task) => answersToOffer(account, task),
+    problemDraft: (task?) => readProblemDraft(account, subjectOfProblem(task)),
+    async problems() {
+      await workspace.browsed.restore(ownProblemsResource);
+      const fetched = workspace.browsed.peek(ownProblemsResource)?.data.problems ?? [];
+      return layOverProblems(fetched, account.queue.list(), user);
+    },
     /** Its card under Unsent work. */
     card(stored) {
       const news = currentNews(stored, days(), now());
@@ -75,7 +101,7 @@ export function createPhone(world: World, { skewMs = 0, disk = createDisk(), loc
       return phone.state.account.queue.list();
     },
     get shows() {
-      return screensOf(phone.workspace);
+      return screensOf(phone.state);
     },
 
     /** Kills the app if it runs, and opens it. No request has been answered when this resolves. */
@@ -121,6 +147,26 @@ export function createPhone(world: World, { skewMs = 0, disk = createDisk(), loc
       const action = await workspace.complete(task, note, repeats);
       workspace.sendQueue();
       return action;
+    },
+
+    /** `given` is `{ done }` or `{ typed }`, or nothing to clear the step. */
+    answer: (task, step, given = {}) => writeAnswer(phone.state.account, task, { step, ...given }),
+
+    /** For a step, or without one for the problem at `task`, if any. Gives the outcome. */
+    takePhoto: (task?, step?, open = openCamera) =>
+      phone.state.account.camera.take(
+        step ? subjectOfStep(task, step) : subjectOfProblem(task),
+        open,
+      ),
+
+    typeProblem: (text: string, task?) =>
+      changeProblemDraft(phone.state.account, subjectOfProblem(task), { text }),
+
+    /** Sends the problem's draft. Resolves when the toast would show. */
+    async reportProblem(task?) {
+      const { workspace } = phone;
+      await workspace.reportProblem(subjectOfProblem(task));
+      workspace.sendQueue();
     },
 
     /** Gives the error that the pull ends with, if any. */

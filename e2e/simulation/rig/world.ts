@@ -94,7 +94,10 @@ export async function createWorld(backend: TestBackend, { now = START, zone = "U
           ? signIn(init)
           : backend.app.request(path, init));
         const headers = Object.fromEntries(response.headers);
-        return { status: response.status, headers, data: await response.text() };
+        // A request for a photo gets its refusal as bytes too.
+        const isPhoto = init.method === "GET" && path.startsWith("/task-photos/");
+        const data = await (isPhoto ? response.arrayBuffer() : response.text());
+        return { status: response.status, headers, data };
       }),
 
     close: time.stop,

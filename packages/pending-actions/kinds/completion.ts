@@ -1,8 +1,9 @@
 import { flagsAfterCompletion, type Task, taskIdSchema } from "@shiftpoints/contract";
-import { judgeCompletion } from "@shiftpoints/rules";
+import { judgeCompletion, photoIdsOf } from "@shiftpoints/rules";
 import * as z from "zod/mini";
 
-import { everyAction, seenAgainst } from "../action";
+import { everyAction, isOlderThanSeen, seenAgainst } from "../action";
+import { answerFields } from "../answers";
 import type { Kind } from "./table";
 
 const schema = z.extend(everyAction, {
@@ -14,14 +15,25 @@ const schema = z.extend(everyAction, {
   /** What its toast said. Null where version 1 did not keep it. */
   shownPoints: z.nullable(z.int()),
   shownBonus: z.int(),
+  /** The company's zone at the tap, for a task that had to wait for its start. */
+  zoneThen: z.optional(z.string()),
+  ...answerFields,
 });
 export type Completion = z.infer<typeof schema>;
+
+/** An older copy must not ask for other proof than her screen did. */
+const askingAsSeen = (task: Task, action: Completion): Task =>
+  task.steps && isOlderThanSeen(task, action)
+    ? { ...task, steps: action.steps, notBefore: false }
+    : task;
 
 /** What the server will answer, if the task is still as the phone has it. */
 export function foreseeVerdict(task: Task, action: Completion, now: number, zone: string) {
   const seen = seenAgainst(task, action);
-  const claim = { claimedAt: Date.parse(action.completedAt), wasApplied: false, seen };
-  return judgeCompletion(task, claim, now, zone);
+  const { completedAt, results, note, zoneThen } = action;
+  const claimedAt = Date.parse(completedAt);
+  const claim = { claimedAt, wasApplied: false, seen, results, note, zoneThen };
+  return judgeCompletion(askingAsSeen(task, action), claim, now, zone);
 }
 
 export const completion: Kind<Completion> = {
@@ -29,12 +41,19 @@ export const completion: Kind<Completion> = {
   timeOf: ({ completedAt }) => completedAt,
   lateFrom: ({ dueThrough }) => dueThrough,
   offersItsNote: ({ refusal, correction }) => Boolean(refusal) || !correction,
+  photoIdsOf: ({ results = [] }) => photoIdsOf(results),
 
   layOver(task, action, { now, zone }) {
     const verdict = foreseeVerdict(task, action, now, zone);
     if (verdict.outcome !== "completed") return task;
     const done = { completedAt: verdict.completedAt, note: action.note, unsent: action };
-    return { ...task, ...flagsAfterCompletion(task), ...done };
+    // A task that asks only for the tap has none of these fields.
+    const proof = task.steps && {
+      steps: action.steps ?? [],
+      results: action.results ?? [],
+      check: null,
+    };
+    return { ...task, ...flagsAfterCompletion(task), ...done, ...proof };
   },
 
   // A refusal is over once its task is done again, and a waiting bonus once it is shown again.

@@ -5,6 +5,8 @@ import * as z from "zod/mini";
 import type { ShownTask } from "../overlay";
 import { type Completion, completion } from "./completion";
 import { type FlagAction, flag } from "./flag";
+import { type PhotoAction, photo } from "./photo";
+import { type ProblemAction, problem } from "./problem";
 
 /** What the queue, the drain and the overlay ask of a kind. The app adds its request and words. */
 export type Kind<Action> = {
@@ -19,15 +21,27 @@ export type Kind<Action> = {
   offersItsNote?: (action: Action) => boolean;
   /** The date from which its days to arrive are counted. Without this, it is never too late. */
   lateFrom?: (action: Action) => LocalDate;
-  /** It is sent after the other kinds, and later actions on its task may overtake it. */
+  /** The photos that it names. Each gets an action of its own, and keeps its file meanwhile. */
+  photoIdsOf?: (action: Action) => string[];
+  /** It is sent by a drain of its own, and has no task, so that no other kind waits for it. */
   goesLast?: true;
 };
 
-export type ActionOfKind = { completion: Completion; flag: FlagAction };
+export type ActionOfKind = {
+  completion: Completion;
+  flag: FlagAction;
+  problem: ProblemAction;
+  photo: PhotoAction;
+};
 export type KindName = keyof ActionOfKind;
 export type PendingAction = ActionOfKind[KindName];
 
-export const KINDS: { [Name in KindName]: Kind<ActionOfKind[Name]> } = { completion, flag };
+export const KINDS: { [Name in KindName]: Kind<ActionOfKind[Name]> } = {
+  completion,
+  flag,
+  problem,
+  photo,
+};
 
 export const kindOf = <Name extends KindName>(action: { kind: Name }): Kind<ActionOfKind[Name]> =>
   KINDS[action.kind];
@@ -38,6 +52,9 @@ export const pendingActionSchema = z.lazy(() =>
 );
 
 export const timeOf = (action: PendingAction): Instant => kindOf(action).timeOf(action);
+
+export const photoIdsIn = (action: PendingAction): string[] =>
+  kindOf(action).photoIdsOf?.(action) ?? [];
 
 /** Whether this copy of a task is from after the one on which the action was made. */
 export const isNewerThanSeen = (task: Pick<Task, "updatedAt">, action: PendingAction): boolean =>

@@ -28,15 +28,16 @@ test("actions without a task do not wait for each other", async () => {
   expect(idsOf(await send())).toEqual(["first", "second"]);
 });
 
-test("a kind that goes last follows later work on its task, also after an outage", async () => {
-  const { queue, complete, server, send } = openQueue();
-  await add(queue, "upload", "upload", "t");
+test("a kind that goes last holds up no later work, also after an outage", async () => {
+  const { queue, complete, server, send, sendLast } = openQueue();
+  await add(queue, "upload", "upload", null);
   const { id } = await complete(taskOf("t"));
   server.answer = () => ({ outcome: "failed", failure: "timeout" });
   expect(idsOf(await send())).toEqual([id]);
 
   server.answer = declined;
-  expect(idsOf(await send({ urge: true }))).toEqual([id, "upload"]);
+  expect(idsOf(await send({ urge: true }))).toEqual([id]);
+  expect(idsOf(await sendLast())).toEqual(["upload"]);
 });
 
 test("a row that says no more changes no task, ends no refusal and is never late", async () => {

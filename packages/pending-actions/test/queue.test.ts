@@ -19,7 +19,7 @@ test("a queue stored by the first release is opened and sent", async () => {
     ["a2", "t2", "水龙头漏水 🚰", "2027-01-06T09:10:00.000Z"],
   ]);
   expect(sent[1]).toMatchObject({ kind: "completion", tries: 2, lastError: "noConnection" });
-  expect(seenIn(sent[0])).toEqual({ date: "2027-01-06", title: "Room 101" });
+  expect(seenIn(sent[0])).toEqual({ date: "2027-01-06", title: "Room 101", steps: [] });
   expect(queue.list()).toMatchObject([
     { title: "Room 103", note: "Lamp broken", refusal: { kind: "changed" }, wasAnnounced: true },
   ]);
@@ -54,7 +54,7 @@ test("work refused for her removal is sent again in its own company, unless she 
   const { queue, send } = openQueue(thirdForm);
   await queue.load();
   await resumeAfterRemoval(queue, "another company");
-  expect(await send()).toMatchObject([{ id: "c4" }]);
+  expect(await send()).toMatchObject([{ id: "c4" }, { id: "c7" }]);
 
   await resumeAfterRemoval(queue, "company");
   expect(await send()).toMatchObject([{ id: "c1" }]);

@@ -44,7 +44,7 @@ export function openQueue(stored = {}) {
   const clock = { now: NOW };
   const server = { answer: (_action) => ({ outcome: "done" }) };
   const sent = [];
-  const drain = createDrain({
+  const parts = {
     queue,
     async send(action) {
       sent.push(action);
@@ -53,7 +53,12 @@ export function openQueue(stored = {}) {
     now: () => clock.now,
     alone: (work) => work(),
     isOpen: () => true,
-  });
+  };
+  /** Drains, and gives the actions that were sent. */
+  const senderOf = (drain) => async (options?) => {
+    await drain(options);
+    return sent.splice(0);
+  };
   let ids = 0;
 
   return {
@@ -67,10 +72,7 @@ export function openQueue(stored = {}) {
       return queue.add((held) => planCompletion(tap, held));
     },
 
-    /** Drains, and gives the actions that were sent. */
-    async send(options?) {
-      await drain(options);
-      return sent.splice(0);
-    },
+    send: senderOf(createDrain(parts)),
+    sendLast: senderOf(createDrain({ ...parts, takesLast: true })),
   };
 }

@@ -14,8 +14,10 @@ export function problemHandlers(services: Services): Handlers<typeof problemRout
   return {
     "POST /problems": ({ caller, body }) => problems.report(caller, body),
 
-    "GET /problems": ({ caller, query }) =>
-      readProblems(database.db, caller, query.after, presentAt(clock(), caller.zone)),
+    "GET /problems": ({ caller, query }) => {
+      const reader = query.mine === "true" ? { ...caller, role: "employee" as const } : caller;
+      return readProblems(database.db, reader, query.after, presentAt(clock(), caller.zone));
+    },
 
     "POST /problems/{id}/close": ({ caller, params, body }) =>
       problems.close(caller, recordId(params.id, "Problem"), body.note),

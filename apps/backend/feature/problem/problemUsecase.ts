@@ -4,7 +4,7 @@ import type { ProblemId, ProblemRequest, TaskRefusal } from "@shiftpoints/contra
 import { presentAt, toInstant } from "@shiftpoints/rules";
 import { uniq } from "es-toolkit/array";
 
-import { newProblem } from "../../ledger/findings";
+import { newProblem, problemOfFinding } from "../../ledger/findings";
 import { ApiError, notFound } from "../../lib/apiError";
 import { type ActiveMember, type Callers, membershipEnded } from "../../lib/caller";
 import type { Services } from "../../lib/services";
@@ -37,8 +37,17 @@ export function createProblemUsecase({ database, clock }: Pick<Services, "databa
       const reportedAt = timeOfReport(reporter, request.reportedAt, now);
       if (!reportedAt || !(await admitNewProblem(tx, reporter, now))) throw hasGone();
 
-      const told = { text: request.text ?? "", taskId, taskTitle, reportedAt };
-      const fresh = newProblem(reporter, { kind: "reported", ...told }, toInstant(now));
+      const readings = request.readings ?? [];
+      const kind = readings.length > 0 ? "reading" : "reported";
+      const told = { kind, text: request.text ?? "", taskId, taskTitle, reportedAt } as const;
+      let fresh = { ...newProblem(reporter, told, toInstant(now)), readings };
+      if (taskId && readings.length > 0) {
+        // A completion may bring the same readings, before this or after it.
+        const finding = { ...told, taskId, readings, actionId: id };
+        const found = await problemOfFinding(tx, reporter, finding, toInstant(now));
+        if (found.isNew) fresh = found.problem;
+        else if (photoIds.length === 0) return found.problem.id;
+      }
       const problem = { ...fresh, id, photoIds };
       await insertProblem(tx, problem);
       await tell(problem);

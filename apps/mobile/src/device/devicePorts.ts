@@ -6,6 +6,7 @@ import { backendAddress } from "./backendAddress";
 import { httpAdapter } from "./httpAdapter";
 import { newId } from "./newId";
 import { phoneFormats } from "./phoneFormats";
+import { photoFiles } from "./photoFiles";
 import type { Ports } from "./ports";
 import { exclusive } from "./tabs";
 import { tokenStore } from "./tokenStore";
@@ -15,6 +16,7 @@ export const devicePorts: Ports = {
   adapter: httpAdapter,
   storage: AsyncStorage,
   tokenStore,
+  photoFiles,
   exclusive,
   deviceNow: () => Date.now(),
   languageTags: () => getLocales().map((locale) => locale.languageTag),

@@ -1,18 +1,11 @@
 import { LIMITS } from "@shiftpoints/contract";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
-import {
-  CameraType,
-  type ImagePickerOptions,
-  launchCameraAsync,
-  launchImageLibraryAsync,
-} from "expo-image-picker";
+import { CameraType, type ImagePickerOptions } from "expo-image-picker";
 import { Platform } from "react-native";
 
-import { mayUseCamera } from "./cameraAccess";
+import { type NotPicked, openPicker, type PhotoSource } from "./picker";
 
-export type PhotoSource = "camera" | "gallery";
-export type Picked =
-  { outcome: "picked"; jpegBase64: string } | { outcome: "denied" | "cancelled" };
+export type Picked = { outcome: "picked"; jpegBase64: string } | NotPicked;
 
 const SIZE = { width: LIMITS.photoSide, height: LIMITS.photoSide };
 // At this quality even pure noise takes under half of the 1 MB allowed.
@@ -55,15 +48,6 @@ export async function photoFrom(uri: string): Promise<Picked> {
 
 /** Lets the user take or choose a picture. Rejects if there is no camera, or it is not a picture. */
 export async function pickPhoto(source: PhotoSource): Promise<Picked> {
-  // The gallery needs no permission: the system's picker hands over only the picture chosen.
-  if (source === "camera" && !(await mayUseCamera())) return { outcome: "denied" };
-  const launch = source === "camera" ? launchCameraAsync : launchImageLibraryAsync;
-  const result = await launch(PICKER).catch((error) => {
-    // Up to Android 9 the camera also asks, by itself, for leave to store its picture.
-    if (error?.code !== "ERR_USER_REJECTED_PERMISSIONS") throw error;
-  });
-  if (!result) return { outcome: "denied" };
-  const picture = result.assets?.[0];
-  if (!picture) return { outcome: "cancelled" };
-  return photoFrom(picture.uri);
+  const picked = await openPicker(source, PICKER);
+  return picked.outcome === "picked" ? photoFrom(picked.uri) : picked;
 }

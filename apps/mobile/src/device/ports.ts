@@ -2,11 +2,22 @@ import type { Habits } from "@shiftpoints/i18n";
 import type { Exclusive, KeyValueStorage } from "@shiftpoints/pending-actions";
 import type { AxiosRequestConfig } from "axios";
 
+import type { Jpeg } from "./jpeg";
+
 /** Holds one secret. Reading may throw, as while the phone is locked. */
 export type TokenStore = {
   read(): Promise<string | null>;
   write(secret: string): Promise<void>;
   clear(): Promise<void>;
+};
+
+/** The photos that wait on the phone, by id. A missing file gives undefined, and a failure throws. */
+export type PhotoFiles = {
+  write(id: string, jpeg: Jpeg): Promise<void>;
+  read(id: string): Promise<Jpeg | undefined>;
+  /** Where an image can load it from. */
+  addressOf(id: string): Promise<string | undefined>;
+  remove(id: string): Promise<void>;
 };
 
 /** All that the app's core needs from the device, so that it also runs under test. */
@@ -15,6 +26,7 @@ export type Ports = {
   baseUrl: string | null;
   storage: KeyValueStorage;
   tokenStore: TokenStore;
+  photoFiles: PhotoFiles;
   exclusive: Exclusive;
   deviceNow: () => number;
   /** The phone's languages, the preferred one first, as tags such as "es-MX". */

@@ -12,6 +12,7 @@ import { shortDate } from "../strings/format";
 import { useT } from "../strings/useT";
 import { useSignedIn } from "./SessionContext";
 import { useIsOffline } from "./useConnection";
+import { unfinishedIn } from "./useProofDrafts";
 
 // Without a company nothing is being sent, so whatever waits is held up.
 const endOfTime = createStore(() => Number.POSITIVE_INFINITY);
@@ -27,11 +28,17 @@ export function useHeldUpCount(actions: readonly PendingAction[]): number {
   return useStore(useShownTime(), (now) => actions.filter((each) => isHeldUp(each, now)).length);
 }
 
+/** Photos are listed and counted apart from the work that they belong to. `waiting` has both. */
 export function useOutbox() {
   const actions = useStore(useSignedIn().account.actions);
+  const work = actions.filter(({ kind }) => kind !== "photo");
+  const photos = actions.filter(({ kind }) => kind === "photo");
   return {
     waiting: actions.filter(isWaiting),
-    refused: actions.filter((action) => action.refusal),
+    waitingWork: work.filter(isWaiting),
+    waitingPhotos: photos.filter(isWaiting),
+    refused: work.filter((action) => action.refusal),
+    refusedPhotos: photos.filter((action) => action.refusal),
     corrected: actions.filter((action) => action.correction && !action.refusal),
   };
 }
@@ -43,17 +50,11 @@ const typedOnly = (drafts: Record<string, Draft>) =>
 
 export const useDrafts = () => typedOnly(useStore(useSignedIn().account.drafts.byTask));
 
-/** How many half-typed notes are on tasks that can no longer be completed. */
-function useStrandedDraftCount(): number {
+/** How many of these tasks, whose ids are joined by commas, can no longer be completed. */
+function useStrandedCount(taskIds: string): number {
   const state = useSignedIn();
   const workspace = state.status === "atWork" ? state.workspace : undefined;
   const weeks = useStore(workspace?.weeks ?? noWeeks);
-  // Only the ids, so that typing does not draw the bar again.
-  const taskIds = useStore(state.account.drafts.byTask, (drafts) =>
-    typedOnly(drafts)
-      .map(({ taskId }) => taskId)
-      .join(),
-  );
 
   return useStore(useShownTime(), (now) => {
     if (!taskIds) return 0;
@@ -82,13 +83,28 @@ export function useSendByDate(waiting: readonly PendingAction[]): string | undef
 }
 
 export function useOutboxSummary() {
-  const { waiting, refused, corrected } = useOutbox();
+  const { drafts, proofDrafts } = useSignedIn().account;
+  const { waiting, waitingWork, waitingPhotos, refused, refusedPhotos, corrected } = useOutbox();
+  // Only the ids, so that typing does not draw the bar again.
+  const tasksWithNotes = useStore(drafts.byTask, (all) =>
+    typedOnly(all)
+      .map(({ taskId }) => taskId)
+      .join(),
+  );
+  const tasksWithAnswers = useStore(proofDrafts.byKey, (all) =>
+    unfinishedIn(all)
+      .tasks.map(({ task }) => task.id)
+      .join(),
+  );
   return {
     isOffline: useIsOffline(),
-    heldUp: useHeldUpCount(waiting),
+    heldUp: useHeldUpCount(waitingWork),
+    heldUpPhotos: useHeldUpCount(waitingPhotos),
     sendBy: useSendByDate(waiting),
     refused: refused.length,
+    refusedPhotos: refusedPhotos.length,
     corrected: corrected.length,
-    strandedDrafts: useStrandedDraftCount(),
+    strandedDrafts: useStrandedCount(tasksWithNotes),
+    strandedAnswers: useStrandedCount(tasksWithAnswers),
   };
 }

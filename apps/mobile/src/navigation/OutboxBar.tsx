@@ -20,19 +20,24 @@ function Bar() {
   const t = useT();
   const width = useContext(ScreenWidth);
   const navigation = useNavigation();
-  const { isOffline, heldUp, sendBy, refused, corrected, strandedDrafts } = useOutboxSummary();
+  const { isOffline, heldUp, sendBy, refused, corrected, strandedDrafts, ...proof } =
+    useOutboxSummary();
+  const { heldUpPhotos, refusedPhotos, strandedAnswers } = proof;
   const summary = dotted(
     isOffline && t("outbox.offline"),
     heldUp > 0 && t("outbox.waiting", { count: heldUp }),
     sendBy && t("outbox.sendBy", { date: sendBy }),
+    heldUpPhotos > 0 && t("unsent.photosWaiting", { count: heldUpPhotos }),
     refused > 0 && t("outbox.notAccepted", { count: refused }),
+    refusedPhotos > 0 && t("unsent.photosNotSent", { count: refusedPhotos }),
     corrected > 0 && t("outbox.corrected", { count: corrected }),
     strandedDrafts > 0 && t("outbox.strandedNotes", { count: strandedDrafts }),
+    strandedAnswers > 0 && t("unsent.strandedAnswers", { count: strandedAnswers }),
   );
   if (!summary) return null;
 
-  const isUrgent = refused > 0 || sendBy !== undefined;
-  const onlineGlyph = heldUp > 0 ? CloudUpload : Info;
+  const isUrgent = refused + refusedPhotos > 0 || sendBy !== undefined;
+  const onlineGlyph = heldUp + heldUpPhotos > 0 ? CloudUpload : Info;
   const calmGlyph = isOffline ? CloudOff : onlineGlyph;
   return (
     <View className={`${width} px-4 pb-2`}>

@@ -45,11 +45,15 @@ const managers = screenGroup(() => import("./managerScreens"));
 export const laterScreen = later.screen;
 export const managerScreen = managers.screen;
 
+/** Without a service worker, a photo could otherwise not be taken once the signal has gone. */
+const loadPhotoCode = () =>
+  Promise.allSettled([import("../device/taskPhoto"), import("idb-keyval")]);
+
 /** Loads the other screens once the first is drawn, ahead of any tap on one. */
 export function useScreensAhead(isManager: boolean) {
   useT();
   useEffect(() => {
-    later.load();
+    later.load().then(loadPhotoCode);
     if (isManager) managers.load();
   }, [isManager]);
 }

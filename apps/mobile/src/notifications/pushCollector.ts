@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { type CollectedPushes, deviceRequest } from "@shiftpoints/contract";
 import { Platform } from "react-native";
 
+import { ownProblemsResource } from "../data/browse/resources";
 import { storageKeys } from "../data/cache/storageKeys";
 import { requestTo } from "../data/http/request";
 import { readInstallationId } from "../data/session/installation";
@@ -52,8 +53,13 @@ export function createPushCollector(workspace: Workspace, checkAgain: () => Prom
 
   async function receive(collected: CollectedPushes) {
     if (!collected.isRegistered) return register();
+    // So that her list agrees with the notice, also if she next opens it without signal.
+    const isHerProblemClosed = collected.pushes.some(({ about }) => about === "problemClosed");
+    const listing =
+      isHerProblemClosed && workspace.browsed.renew(ownProblemsResource).catch(() => undefined);
     await whenPermissionAnswered();
     await exclusive(key, () => show(collected));
+    await listing;
   }
 
   async function cursor() {

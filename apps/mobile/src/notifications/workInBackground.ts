@@ -15,6 +15,8 @@ async function refreshAndNotify(workspace: Workspace) {
   // The system may stop the app once this ends. Registering checks again, which adds to the list.
   for (const received of receiving) await received;
   stop();
+  // Last, since the time that the system grants may run out among them.
+  await workspace.sendPhotos();
 }
 
 /** What the app does in the moments that the system grants it while closed. */

@@ -9,7 +9,7 @@ import {
 } from "@shiftpoints/pending-actions";
 import { changedSinceSeen, LATE_ARRIVAL_DAYS, type LocalDate } from "@shiftpoints/rules";
 
-import { shortDate } from "./format";
+import { clockTime, shortDate } from "./format";
 import { t } from "./i18n";
 import { describePhrases } from "./serverWords";
 
@@ -21,15 +21,25 @@ export type News = PendingAction & {
   dayHasBonus?: boolean;
 };
 
-export const describeFailure = (failure: Failure): string =>
-  failure === "serverDeclined" || failure === "answerNotStored"
-    ? t(`outbox.${failure}`)
-    : t(`errors.${failure}`);
+export function describeFailure(failure: Failure): string {
+  switch (failure) {
+    case "serverDeclined":
+    case "answerNotStored":
+    case "fileUnreadable":
+    case "photoQuotaFull":
+    case "serverDiskFull":
+      return t(`outbox.${failure}`);
+    default:
+      return t(`errors.${failure}`);
+  }
+}
 
-export const describeRefusal = (refusal: Refusal): string =>
-  refusal.kind === "other"
-    ? (describePhrases(refusal.phrases) ?? refusal.serverMessage)
-    : t(`outbox.refusal.${refusal.kind}`);
+export function describeRefusal(refusal: Refusal): string {
+  if (refusal.kind === "other") return describePhrases(refusal.phrases) ?? refusal.serverMessage;
+  if (refusal.kind === "tooEarly") return t("outbox.tooEarly", { time: clockTime(refusal.start) });
+  if (refusal.kind === "proofMissing" && refusal.lacksOnlyNote) return t("outbox.noteMissing");
+  return t(`outbox.refusal.${refusal.kind}`);
+}
 
 function reasonsFor(refusal: Refusal, action: News, today: LocalDate): string[] {
   const { since } = action;
@@ -74,20 +84,33 @@ function describeBonus({
     : [t("outbox.bonusWaits", { bonus }), t("outbox.bonusWaitsFor", { title })];
 }
 
+/** For a problem or a photo. `consequence` says that the managers do not have it. */
+export function describeNewsWithoutTask({ refusal }: News, consequence: string): string[] {
+  if (!refusal) return [];
+  return refusal.kind === "removed"
+    ? [t("unsent.removed"), consequence, t("outbox.removedHint")]
+    : [describeRefusal(refusal), consequence];
+}
+
 export function describeFlagNews(action: News & FlagAction, today: LocalDate): string[] {
   const { refusal } = action;
   if (!refusal) return [];
   const why = refusal.kind === "outdone" ? t("outbox.alreadyCompleted") : describeRefusal(refusal);
   const reasons = [...reasonsFor(refusal, action, today), ...describeHerWord(refusal, action)];
-  if (action.reason && !refusal.isFlagged) reasons.push(t("flags.notOnTask"));
+  if (refusal.hasOpenedProblem) reasons.push(t("unsent.openedProblem"));
+  else if (action.reason && !refusal.isFlagged) reasons.push(t("flags.notOnTask"));
   return [why, ...reasons];
 }
 
 export function describeCompletionNews(action: News & Completion, today: LocalDate): string[] {
   const { refusal, correction, shownBonus, dayHasBonus } = action;
   const sentences: string[] = [];
-  if (refusal) sentences.push(describeRefusal(refusal), ...reasonsFor(refusal, action, today));
-  if (refusal) sentences.push(...describeHerWord(refusal, action));
+  if (refusal) {
+    const isOutdoneWithAnswers = refusal.kind === "outdone" && action.results;
+    sentences.push(isOutdoneWithAnswers ? t("unsent.answersOutdone") : describeRefusal(refusal));
+    sentences.push(...reasonsFor(refusal, action, today), ...describeHerWord(refusal, action));
+    if (refusal.hasOpenedProblem) sentences.push(t("unsent.readingOpenedProblem"));
+  }
   if (refusal && refusal.kind !== "outdone" && shownBonus > 0 && dayHasBonus !== undefined) {
     sentences.push(
       t(dayHasBonus ? "outbox.bonusAnyway" : "outbox.bonusNotThere", { bonus: shownBonus }),

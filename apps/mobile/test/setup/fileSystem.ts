@@ -3,20 +3,38 @@ import { network } from "./network";
 
 const disk = new Map();
 
-class File {
+const folders = new Set(["cache", "documents"]);
+
+class Directory {
   constructor(...parts) {
     this.uri = parts.join("/");
+  }
+  create = () => folders.add(this.uri);
+}
+
+class File {
+  constructor(...parts) {
+    this.uri = parts.map((part) => part.uri ?? part).join("/");
     this.size = disk.get(this.uri)?.length ?? 0;
   }
   get exists() {
     return disk.has(this.uri);
   }
   delete = () => disk.delete(this.uri);
-  write = async (content) => disk.set(this.uri, Buffer.from(content));
+  async write(content) {
+    if (!folders.has(this.uri.replace(/\/[^/]*$/, ""))) throw new Error("No such folder");
+    disk.set(this.uri, Buffer.from(content));
+  }
+  bytes = async () => Uint8Array.from(disk.get(this.uri));
   arrayBuffer = async () => Uint8Array.from(disk.get(this.uri)).buffer;
 }
 
-export const expoFileSystem = { disk, File, Paths: { cache: "cache" } };
+export const expoFileSystem = {
+  disk,
+  Directory,
+  File,
+  Paths: { cache: "cache", document: "documents" },
+};
 
 /** Saves the body whatever the status, and does not put the headers' names in lower case. */
 async function download(address, uri, headers) {

@@ -1,8 +1,9 @@
 import CloudCheck from "@lucide/icons/icons/cloud-check";
-import type { ReactNode } from "react";
+import { Children, type ReactNode } from "react";
 
 import { useSignedIn } from "../../hooks/SessionContext";
 import { useDrafts, useOutbox } from "../../hooks/useOutbox";
+import { useProofDrafts } from "../../hooks/useProofDrafts";
 import { useWrite } from "../../hooks/useWrite";
 import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
@@ -12,18 +13,12 @@ import { Screen } from "../common/layout/Screen";
 import { NewsCard } from "../common/task/NewsCard";
 import { WorkCard } from "../common/task/WorkCard";
 import { Heading, Text } from "../common/text/Text";
+import { RefusedPhotos, WaitingPhotos } from "./PhotoCards";
+import { AnswersDraftCard, ProblemDraftCard } from "./ProofDraftCards";
 import { WaitingCard } from "./WaitingCard";
 
-function Section({
-  title,
-  hint,
-  children,
-}: {
-  title: string;
-  hint?: string;
-  children: ReactNode[];
-}) {
-  if (children.length === 0) return null;
+function Section({ title, hint, children }: { title: string; hint?: string; children: ReactNode }) {
+  if (Children.toArray(children).length === 0) return null;
   return (
     <>
       <View>
@@ -43,8 +38,12 @@ function Section({
 export function OutboxScreen() {
   const t = useT();
   const state = useSignedIn();
-  const { waiting, refused, corrected } = useOutbox();
+  const { waiting, waitingWork, waitingPhotos, refused, refusedPhotos, corrected } = useOutbox();
   const drafts = useDrafts();
+  const { tasks, problems } = useProofDrafts();
+  const isEmpty = [waiting, refused, refusedPhotos, corrected, drafts, tasks, problems].every(
+    (list) => list.length === 0,
+  );
   const sending = useWrite();
 
   const sendNow = state.status === "atWork" && waiting.length > 0 && (
@@ -61,6 +60,7 @@ export function OutboxScreen() {
         {refused.map((action) => (
           <NewsCard key={action.id} action={action} />
         ))}
+        {refusedPhotos.length > 0 && <RefusedPhotos photos={refusedPhotos} />}
       </Section>
       <Section title={t("outbox.correctedTitle")}>
         {corrected.map((action) => (
@@ -68,9 +68,10 @@ export function OutboxScreen() {
         ))}
       </Section>
       <Section title={t("outbox.waitingToSend")} hint={t("outbox.waitingHint")}>
-        {waiting.map((action) => (
+        {waitingWork.map((action) => (
           <WaitingCard key={action.id} action={action} />
         ))}
+        {waitingPhotos.length > 0 && <WaitingPhotos photos={waitingPhotos} />}
       </Section>
       <Section title={t("outbox.draftsTitle")} hint={t("outbox.draftsHint")}>
         {drafts.map(({ taskId, title, text }) => (
@@ -83,8 +84,16 @@ export function OutboxScreen() {
           />
         ))}
       </Section>
+      <Section title={t("unsent.draftsTitle")} hint={t("unsent.draftsHint")}>
+        {tasks.map((halfDone) => (
+          <AnswersDraftCard key={halfDone.task.id} {...halfDone} />
+        ))}
+        {problems.map((draft) => (
+          <ProblemDraftCard key={draft.task?.id ?? ""} draft={draft} />
+        ))}
+      </Section>
 
-      {[waiting, refused, corrected, drafts].every((list) => list.length === 0) && (
+      {isEmpty && (
         <EmptyState glyph={CloudCheck} title={t("outbox.empty")} hint={t("outbox.emptyHint")} />
       )}
     </Screen>

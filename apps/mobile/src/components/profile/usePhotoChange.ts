@@ -1,7 +1,8 @@
 import { useEffect, useState } from "react";
 
 import { savePhoto } from "../../data/writes/photo";
-import { type PhotoSource, type Picked, photoFrom, pickPhoto } from "../../device/photo";
+import { type Picked, photoFrom, pickPhoto } from "../../device/photo";
+import type { PhotoSource } from "../../device/picker";
 import { useWorkspace } from "../../hooks/SessionContext";
 import { useWrite } from "../../hooks/useWrite";
 import { useT } from "../../strings/useT";
@@ -40,7 +41,10 @@ export function usePhotoChange() {
   });
 
   return {
-    change: (source: PhotoSource) => save(source, pickPhoto(source)),
+    async change(source: PhotoSource) {
+      await workspace.account.camera.noteUseForProfile();
+      await save(source, pickPhoto(source));
+    },
     isBusy,
     savingFrom: isBusy ? attempt?.source : undefined,
     denial: attempt?.outcome === "denied" ? t("profile.cameraDenied") : undefined,

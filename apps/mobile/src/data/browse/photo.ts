@@ -3,6 +3,7 @@ import { queryOptions, skipToken } from "@tanstack/react-query";
 import { Semaphore } from "async-mutex";
 import * as z from "zod/mini";
 
+import { toBase64 } from "../../device/jpeg";
 import type { AnswerCache } from "../cache/answerCache";
 import type { Send } from "../http/http";
 import { requestTo } from "../http/request";
@@ -10,14 +11,14 @@ import { requestTo } from "../http/request";
 export const PHOTO_KEY = "photo";
 const storedSchema = z.object({ photoUrl: z.string(), jpegBase64: z.string() });
 
-const jpegBase64Schema = z.pipe(
+export const jpegBase64Schema = z.pipe(
   z
     .pipe(
       z.custom<ArrayBuffer>(),
       z.transform((buffer) => new Uint8Array(buffer)),
     )
     .check(z.refine(([first, second]) => first === 0xff && second === 0xd8)),
-  z.transform((bytes) => btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(""))),
+  z.transform(toBase64),
 );
 
 type PhotoParts = { cache: AnswerCache; send: Send; now: () => number };
@@ -51,6 +52,7 @@ export const photoQuery = (parts: PhotoParts, photoUrl: string | null) =>
     staleTime: Infinity,
   });
 
+export const TASK_PHOTO_KEY = "taskPhoto";
 export const FACE_KEY = "face";
 const FACE_KEPT_MS = 10 * 60_000;
 // A browser opens six connections, and a long list of faces must not hold up anything else.

@@ -23,7 +23,7 @@ import type { Resource } from "../http/copy";
 import type { Send } from "../http/http";
 import { requestTo } from "../http/request";
 import { weekAddressOf } from "../weeks/week";
-import { FACE_KEY } from "./photo";
+import { FACE_KEY, TASK_PHOTO_KEY } from "./photo";
 
 /** The first parts of the keys that only a manager may hold, beside members' weeks. */
 const MANAGERS_KINDS = [
@@ -35,11 +35,19 @@ const MANAGERS_KINDS = [
   "routines",
   "team",
   FACE_KEY,
+  // An employee fetches her own again.
+  TASK_PHOTO_KEY,
 ];
 
 export const isAboutColleagues = (key: string) =>
   MANAGERS_KINDS.some((kind) => key === kind || key.startsWith(`${kind}.`)) ||
   Boolean(weekAddressOf(key)?.memberId);
+
+/** The problems that the user reported herself. */
+export const ownProblemsResource = {
+  key: "ownProblems",
+  ...requestTo("GET /problems", { query: { mine: "true" } }),
+};
 
 /** One date of the whole team. For managers only. */
 export const boardResource = (date: LocalDate): Resource<Board> => ({

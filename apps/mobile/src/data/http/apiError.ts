@@ -13,6 +13,7 @@ export class ApiRefusal extends Error {
   readonly reason: TaskRefusal["reason"];
   readonly task: TaskRefusal["task"];
   readonly flagged: TaskRefusal["flagged"];
+  readonly problemId: ErrorBody["error"]["problemId"];
 
   constructor(status: number, { error }: ErrorBody) {
     super(error.message);
@@ -23,6 +24,7 @@ export class ApiRefusal extends Error {
     this.reason = error.reason;
     this.task = error.task;
     this.flagged = error.flagged;
+    this.problemId = error.problemId;
   }
 }
 

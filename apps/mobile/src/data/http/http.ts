@@ -1,4 +1,4 @@
-import { errorSchema, SERVER_TIME_HEADER } from "@shiftpoints/contract";
+import { errorSchema, LIMITS, SERVER_TIME_HEADER } from "@shiftpoints/contract";
 import { parseStored } from "@shiftpoints/pending-actions";
 import axios, { type AxiosResponse } from "axios";
 import * as z from "zod/mini";
@@ -10,6 +10,7 @@ import { currentTag } from "../../strings/i18n";
 import { ApiRefusal, Unreachable, UnreadableAnswer, WaitDeclined } from "./apiError";
 import { readAnswer } from "./readAnswer";
 import { type Request, requestTo } from "./request";
+import { createRightOfWay } from "./rightOfWay";
 import type { ServerClock } from "./serverClock";
 
 /** For a request that waits, this begins when its wait ends. */
@@ -34,6 +35,14 @@ type HttpParts = {
 };
 
 const waitMsOf = ({ wait }: Request<unknown>) => (wait?.seconds ?? 0) * 1000;
+
+function timeLimitOf(request: Request<unknown>) {
+  const onTheWayMs = request.isPhoto ? LIMITS.taskPhotoArrivalSeconds * 1000 : 0;
+  return onTheWayMs + waitMsOf(request) + (request.timeLimitMs ?? TIME_LIMIT_MS);
+}
+
+/** A proxy may cut a wait, and a photo may be too much for a weak signal. */
+const isPlain = ({ wait, isPhoto }: Request<unknown>) => !wait && !isPhoto;
 
 const headerOf = (response: AxiosResponse, name: string) => {
   const value: unknown = response.headers[name];
@@ -93,6 +102,7 @@ export function createHttp({ address, clock, adapter }: HttpParts) {
     obstacle: null,
     comebacks: 0,
   }));
+  const rightOfWay = createRightOfWay();
   let hasReadFailed = false;
   let requestsSent = 0;
   /** The place, in the order of sending, of the latest request that succeeded. */
@@ -109,9 +119,10 @@ export function createHttp({ address, clock, adapter }: HttpParts) {
     const limit = new AbortController();
     const { signal } = limit;
     const giveUp = () => limit.abort();
-    const timer = setTimeout(giveUp, waitMsOf(request) + (request.timeLimitMs ?? TIME_LIMIT_MS));
-    if (wait?.signal.aborted) giveUp();
-    wait?.signal.addEventListener("abort", giveUp);
+    const timer = setTimeout(giveUp, timeLimitOf(request));
+    const callersSignal = wait?.signal ?? request.signal;
+    if (callersSignal?.aborted) giveUp();
+    callersSignal?.addEventListener("abort", giveUp);
     try {
       return await client.request({
         adapter: request.adapter,
@@ -129,7 +140,7 @@ export function createHttp({ address, clock, adapter }: HttpParts) {
       throw new Unreachable(signal.aborted ? "timeout" : "noConnection");
     } finally {
       clearTimeout(timer);
-      wait?.signal.removeEventListener("abort", giveUp);
+      callersSignal?.removeEventListener("abort", giveUp);
     }
   }
 
@@ -167,15 +178,17 @@ export function createHttp({ address, clock, adapter }: HttpParts) {
 
   async function send<Data>(request: Request<Data>): Promise<Reply<Data>> {
     const place = ++requestsSent;
+    const answered = exchange(request);
+    if (isPlain(request)) rightOfWay.goFirst(answered);
     try {
-      const reply = await exchange(request);
+      const reply = await answered;
       latestAnswered = Math.max(latestAnswered, place);
       noteReached();
       return reply;
     } catch (error) {
       if (!(error instanceof Unreachable)) noteReached();
-      // A proxy may cut a wait, so only a plain request can show that we are offline.
-      else if (!request.wait) noteUnreached(request, error, place);
+      // Only a plain request can show that we are offline.
+      else if (isPlain(request)) noteUnreached(request, error, place);
       throw error;
     }
   }
@@ -183,6 +196,7 @@ export function createHttp({ address, clock, adapter }: HttpParts) {
   return {
     send,
     connection,
+    rightOfWay,
 
     /** Throws unless a Shiftpoints server answers at `candidate`. No token goes with the request. */
     async checkServer(candidate: string) {

@@ -23,6 +23,10 @@ export type Request<Data> = {
   adapter?: Ports["adapter"];
   /** For an answer that is known to take longer than the usual 15 seconds. */
   timeLimitMs?: number;
+  /** A photo may take minutes on a link that works, so its failure does not mean "offline". */
+  isPhoto?: true;
+  /** Breaks it off. */
+  signal?: AbortSignal;
   schema: z.ZodMiniType<Data>;
   /** Makes the request conditional; a 304 gives this data back. */
   held?: { data: Data; etag: string | null };

@@ -96,7 +96,7 @@ export function trackOwnCompletions({ own, sync, queue, ownWeeks }: CompletionPa
 
     /** For a completion's request. The last that waits asks for its push and any badge too. */
     async extrasToAskFor() {
-      const isLast = queue.list().filter(isWaiting).length <= 1;
+      const isLast = queue.list().filter((each) => each.taskId && isWaiting(each)).length <= 1;
       return { sync: isLast ? await sync.query() : undefined };
     },
 

@@ -10,7 +10,8 @@ import { cutToFit } from "./daysToStore";
 
 type Calendar = { today: () => LocalDate; queue: Queue };
 
-const datesWithUnsentWork = (queue: Queue) => queue.list().map((action) => action.date);
+export const datesWithUnsentWork = (queue: Queue) =>
+  queue.list().flatMap(({ taskId, date }) => (taskId ? date : []));
 
 /** The Mondays of the weeks that must work offline: this, last, next, and any with unsent work. */
 export function nearWeekStarts({ today, queue }: Calendar): LocalDate[] {

@@ -12,7 +12,7 @@ import type { News } from "../../strings/describeNews";
 import { t } from "../../strings/i18n";
 import { ownDaysOf, type WeeksStore } from "../weeks/knownWeeks";
 import { currentNews } from "./currentNews";
-import { describeNews } from "./kinds";
+import { countRefusedWithoutTask, describeNews, titleOf } from "./kinds";
 
 /** A request that hangs must not keep her from hearing why a task was reverted. */
 const LONGEST_WAIT_MS = 10_000;
@@ -22,7 +22,7 @@ const TITLES_IN_TOAST = 3;
 
 /** The one toast for all the news that came together. */
 function describeNewsToast(first: News, others: readonly News[], today: LocalDate) {
-  const quoted = ({ title }: News): string => t("outbox.aboutTask", { title });
+  const quoted = (news: News): string => t("outbox.aboutTask", { title: titleOf(news) });
   if (others.length === 0) {
     const { headline, reasons } = describeNews(first, today);
     return { headline, lines: [quoted(first), ...reasons] };
@@ -32,7 +32,8 @@ function describeNewsToast(first: News, others: readonly News[], today: LocalDat
   const refused = all.filter(({ refusal }) => refusal);
   const correctedCount = all.length - refused.length;
   // A task may have had both a flag and a completion refused.
-  const tasks = [...new Map(refused.map((each) => [each.taskId ?? each.id, each])).values()];
+  const onTasks = refused.filter(({ taskId }) => taskId);
+  const tasks = [...new Map(onTasks.map((each) => [each.taskId, each])).values()];
   const titles = tasks.slice(0, TITLES_IN_TOAST).map(quoted);
   if (tasks.length > TITLES_IN_TOAST) titles.push("…");
 
@@ -43,7 +44,7 @@ function describeNewsToast(first: News, others: readonly News[], today: LocalDat
   const flaggedCount = tasks.filter(({ refusal }) => refusal?.isFlagged).length;
   if (flaggedCount > 0) lines.push(t("outbox.managerHasWordOn", { count: flaggedCount }));
   if (correctedCount > 0) lines.push(t("outbox.tasksCorrected", { count: correctedCount }));
-  lines.push(t("outbox.seeUnsentWork"));
+  lines.push(...countRefusedWithoutTask(refused), t("outbox.seeUnsentWork"));
   const gravest = refused.find(({ refusal }) => refusal?.kind === "changed") ?? refused[0] ?? first;
   return { headline: describeNews(gravest, today).headline, lines };
 }

@@ -1,5 +1,14 @@
 import type { CompanyId, UserId } from "@shiftpoints/contract";
-import { createDrain, type Exclusive, resumeAfterRemoval } from "@shiftpoints/pending-actions";
+import {
+  createDrain,
+  type DrainOptions,
+  type Exclusive,
+  isWaiting,
+  type PendingAction,
+  resumeAfterRemoval,
+  type SendResult,
+} from "@shiftpoints/pending-actions";
+import { createStore } from "zustand/vanilla";
 
 import { storageKeys } from "../cache/storageKeys";
 import { sendAction } from "./kinds";
@@ -12,29 +21,62 @@ type DrainParts = SenderParts & {
   isOpen: () => boolean;
 };
 
-/** The queue's way out for a member. */
-export const drainInCompany = (companyId: CompanyId, parts: DrainParts) =>
-  createDrain({
+/** Photos have a drain and a lock of their own, so that no other work waits for one, in any tab. */
+function createDrains(
+  parts: DrainParts,
+  send: (action: PendingAction) => Promise<SendResult>,
+  beforeRound?: () => Promise<unknown>,
+) {
+  const { queue, exclusive, rightOfWay } = parts;
+  const lock = storageKeys.queue(parts.userId);
+  const isSendingPhoto = createStore(() => false);
+
+  const work = createDrain({
     ...parts,
-
-    async send(action) {
-      const result = await sendAction(parts, action);
-      // The session is about to leave the company. Until it has, her work goes on showing as done.
-      const isRemoved = result.outcome === "news" && result.refusal?.kind === "removed";
-      return isRemoved ? { outcome: "failed", failure: "serverDeclined" } : result;
-    },
-
-    alone: (work) =>
-      parts.exclusive(storageKeys.queue(parts.userId), async () => {
-        await resumeAfterRemoval(parts.queue, companyId);
-        await work();
+    send,
+    alone: (round) =>
+      exclusive(lock, async () => {
+        await beforeRound?.();
+        await round();
       }),
   });
+  const photos = createDrain({
+    ...parts,
+    takesLast: true,
+    send(action) {
+      isSendingPhoto.setState(true, true);
+      return send(action);
+    },
+    alone: (round) =>
+      exclusive(`${lock}photos`, round).finally(() => isSendingPhoto.setState(false, true)),
+  });
+
+  return {
+    isSendingPhoto,
+    drain: (options?: DrainOptions) => rightOfWay.goFirst(work(options)),
+
+    /** May take many minutes. Never rejects. */
+    async sendPhotos(options?: DrainOptions) {
+      const isAnyWaiting = queue.list().some((each) => each.kind === "photo" && isWaiting(each));
+      if (isAnyWaiting) await photos(options).catch(() => undefined);
+    },
+  };
+}
+
+export type Drains = ReturnType<typeof createDrains>;
+
+/** The queue's ways out for a member. */
+export function drainsInCompany(companyId: CompanyId, parts: DrainParts) {
+  async function send(action: PendingAction): Promise<SendResult> {
+    const result = await sendAction(parts, action);
+    const isRemoved = result.outcome === "news" && result.refusal?.kind === "removed";
+    // The session is about to leave the company. Until it has, her work goes on showing as done.
+    const isLeaving = isRemoved && (action.companyId ?? companyId) === companyId;
+    return isLeaving ? { outcome: "failed", failure: "serverDeclined" } : result;
+  }
+  return createDrains(parts, send, () => resumeAfterRemoval(parts.queue, companyId));
+}
 
 /** The same for a former member. The server refuses her work, but puts it before the managers. */
-export const drainWithoutCompany = (parts: DrainParts) =>
-  createDrain({
-    ...parts,
-    send: (action) => sendAction(parts, action),
-    alone: (work) => parts.exclusive(storageKeys.queue(parts.userId), work),
-  });
+export const drainsWithoutCompany = (parts: DrainParts) =>
+  createDrains(parts, (action) => sendAction(parts, action));

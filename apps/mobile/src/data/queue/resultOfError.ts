@@ -1,4 +1,9 @@
-import type { Refusal, SendResult } from "@shiftpoints/pending-actions";
+import {
+  type Failure,
+  notDueRefusal,
+  type Refusal,
+  type SendResult,
+} from "@shiftpoints/pending-actions";
 
 import { ApiRefusal, REMOVAL_CODES, Unreachable, UnreadableAnswer } from "../http/apiError";
 
@@ -12,13 +17,20 @@ const CHANGES = {
   excused: "excused",
 } as const;
 
+const SHORTAGES: Record<string, Failure> = {
+  photo_quota_full: "photoQuotaFull",
+  disk_full: "serverDiskFull",
+};
+
 function refusalIn({ status, code, reason, task, message, phrases }: ApiRefusal): Refusal {
   if (reason === "too_late") return { kind: "tooLate" };
-  if (REMOVAL_CODES.includes(code)) return { kind: "removed" };
+  if (REMOVAL_CODES.includes(code) || code === "member_removed") return { kind: "removed" };
   if (code === "task_completed") return { kind: "outdone" };
   if (code === "task_missed") return { kind: "missed" };
-  if (code === "task_not_due") return { kind: "notDue" };
-  if (status !== 409) return { kind: "other", serverMessage: message, phrases };
+  if (code === "task_not_due") return notDueRefusal(task);
+  if (code === "proof_missing" && task) return { kind: "proofMissing" };
+  if (status !== 409 || code === "id_taken")
+    return { kind: "other", serverMessage: message, phrases };
   return {
     kind: "changed",
     how: reason && reason !== "stale" ? CHANGES[reason] : undefined,
@@ -26,6 +38,7 @@ function refusalIn({ status, code, reason, task, message, phrases }: ApiRefusal)
       date: task.date,
       title: task.title,
       description: task.description,
+      steps: task.steps,
       updatedAt: task.updatedAt,
     },
   };
@@ -38,7 +51,10 @@ const isFinal = ({ status, code }: ApiRefusal) =>
 export function resultOfError(error: unknown): SendResult {
   if (error instanceof Unreachable) return { outcome: "failed", failure: error.why };
   if (error instanceof UnreadableAnswer) return { outcome: "failed", failure: "needsUpdate" };
-  return error instanceof ApiRefusal && isFinal(error)
-    ? { outcome: "news", refusal: { ...refusalIn(error), isFlagged: error.flagged } }
-    : { outcome: "failed", failure: "serverDeclined" };
+  if (!(error instanceof ApiRefusal)) return { outcome: "failed", failure: "serverDeclined" };
+  if (!isFinal(error)) {
+    return { outcome: "failed", failure: SHORTAGES[error.code] ?? "serverDeclined" };
+  }
+  const leftBehind = { isFlagged: error.flagged, hasOpenedProblem: error.problemId && true };
+  return { outcome: "news", refusal: { ...refusalIn(error), ...leftBehind } };
 }

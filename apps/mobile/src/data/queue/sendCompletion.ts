@@ -6,23 +6,33 @@ import {
   seenIn,
 } from "@shiftpoints/pending-actions";
 
+import type { Browsed } from "../browse/browsed";
 import type { Send } from "../http/http";
 import { requestTo } from "../http/request";
+import type { RightOfWay } from "../http/rightOfWay";
 import type { OwnCompletions } from "../own/completions";
+import type { KeptPhotos } from "../proof/keptPhotos";
 import { resultOfError } from "./resultOfError";
 
-/** `completions` is absent for someone without a company, who has no cache. */
-export type SenderParts = { send: Send; queue: Queue; completions?: OwnCompletions };
+/** `completions` and `browsed` are absent for someone without a company, who has no cache. */
+export type SenderParts = {
+  send: Send;
+  queue: Queue;
+  photos: KeptPhotos;
+  rightOfWay: RightOfWay;
+  completions?: OwnCompletions;
+  browsed?: Browsed;
+};
 
 /** Sends one completion. It is done only once the day that includes it is in the cache. */
 export async function sendCompletion(parts: SenderParts, action: Completion): Promise<SendResult> {
-  const { id, taskId, note, completedAt, date } = action;
+  const { id, taskId, note, results, completedAt, date } = action;
   const extras = await parts.completions?.extrasToAskFor();
   const reply = await parts
     .send(
       requestTo("POST /tasks/{id}/complete", {
         params: { id: taskId },
-        body: { actionId: id, note, completedAt, seen: seenIn(action), ...extras },
+        body: { actionId: id, note, results, completedAt, seen: seenIn(action), ...extras },
       }),
     )
     .catch(resultOfError);

@@ -14,8 +14,8 @@ import { resultOfError } from "./resultOfError";
 import type { SenderParts } from "./sendCompletion";
 
 async function raise(send: Send, action: FlagAction, reason: FlagReason): Promise<Day> {
-  const { id: actionId, taskId, note, madeAt: flaggedAt } = action;
-  const body = { actionId, reason, note, flaggedAt, seen: seenIn(action) };
+  const { id: actionId, taskId, note, results, madeAt: flaggedAt } = action;
+  const body = { actionId, reason, note, results, flaggedAt, seen: seenIn(action) };
   const { data } = await send(requestTo("POST /tasks/{id}/flag", { params: { id: taskId }, body }));
   return data.day;
 }

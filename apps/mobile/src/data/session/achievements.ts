@@ -61,8 +61,10 @@ export function watchAchievements(workspace: Workspace, tell: (achieved: Achieve
       if (copyIn(state, profileResource) !== copyIn(before, profileResource)) compareProfile();
     }),
     account.actions.subscribe((actions, before) => {
-      const added = actions.find((action) => !before.some(({ id }) => id === action.id));
-      const finished = added?.kind === "completion" && finishedDay(workspace, added);
+      const added = actions.find(
+        (action) => action.kind === "completion" && !before.some(({ id }) => id === action.id),
+      );
+      const finished = added && finishedDay(workspace, added);
       if (finished) tell(finished);
     }),
   ];

@@ -6,14 +6,15 @@ import type { OwnResource } from "../http/copy";
 import type { Wait } from "../http/request";
 import { nearWeekStarts } from "../own/offlineStore";
 import { prefsResource, profileResource, statsResource } from "../own/resources";
+import type { Drains } from "../queue/drains";
 import { daysOf, weekResource } from "../weeks/week";
 import type { Copies } from "./copies";
 
-type RefresherParts = Copies & {
-  queue: Queue;
-  drain: (options?: DrainOptions) => Promise<void>;
-  today: () => LocalDate;
-};
+type RefresherParts = Copies &
+  Drains & {
+    queue: Queue;
+    today: () => LocalDate;
+  };
 
 /** Decides what is fetched when. None of its promises rejects but those of a pull and of `hear`. */
 export function createRefresher(parts: RefresherParts) {
@@ -77,9 +78,10 @@ export function createRefresher(parts: RefresherParts) {
     if (failure) throw failure;
   }
 
-  /** Gives whether the server decided on any action. */
+  /** Gives whether the server decided on any action about a task. */
   async function sendAndFetchRefused(options?: DrainOptions) {
-    const waitingIds = () => queue.list().flatMap((each) => (isWaiting(each) ? each.id : []));
+    const waitingIds = () =>
+      queue.list().flatMap((each) => (each.taskId && isWaiting(each) ? each.id : []));
     const decided = new Set(waitingIds());
     own.noteSending(drain(options));
     await own.whenSent();
@@ -91,13 +93,17 @@ export function createRefresher(parts: RefresherParts) {
     return decided.size > 0;
   }
 
-  /** Sends the queue, and then fetches what the server's answers have put out of date. */
+  /**
+   * Sends the queue, and then fetches what the server's answers have put out of date. The photos
+   * follow, and this does not wait for them.
+   */
   async function sendQueue(options?: DrainOptions) {
     sendingsUnderWay.setState((count) => count + 1);
     const wasAnyDecided = await sendAndFetchRefused(options).finally(() =>
       sendingsUnderWay.setState((count) => count - 1),
     );
     if (wasAnyDecided) await catchUp();
+    parts.sendPhotos(options);
   }
 
   return {

@@ -9,7 +9,8 @@ import { REMOVAL_CODES, Unreachable } from "../http/apiError";
 import { createHttp } from "../http/http";
 import { requestTo } from "../http/request";
 import { createServerClock } from "../http/serverClock";
-import { drainWithoutCompany } from "../queue/drains";
+import { createKeptPhotos } from "../proof/keptPhotos";
+import { drainsWithoutCompany } from "../queue/drains";
 import { type Account, openAccount } from "./account";
 import { createChosenFormats } from "./chosenFormats";
 import { createChosenLanguage } from "./chosenLanguage";
@@ -34,6 +35,7 @@ export function createSession(ports: Ports) {
   const server = createChosenServer(ports);
   const http = createHttp({ address: server.address.getState, adapter: ports.adapter, clock });
   const stored = createStoredSignIn(ports);
+  const photos = createKeptPhotos(ports);
   const changes = new Mutex();
   let starting: Promise<boolean> | undefined;
 
@@ -65,14 +67,16 @@ export function createSession(ports: Ports) {
     const shown = state.getState();
     if (shown.status !== "withoutCompany") return;
     const isOpen = () => state.getState() === shown && shown.account.isOpen();
-    const drain = drainWithoutCompany({ ...shown.account, isOpen, exclusive, now: clock.now });
-    await drain(options).catch(ignore);
+    const drains = drainsWithoutCompany({ ...shown.account, isOpen, exclusive, now: clock.now });
+    await drains.drain(options).catch(ignore);
+    await drains.sendPhotos(options);
   }
 
   function newAccount({ user }: Me, token?: string) {
     const account: Account = openAccount({
       ports,
       http,
+      photos,
       userId: user.id,
       queuePrefix: server.queuePrefix(user.id),
       token,
@@ -133,6 +137,13 @@ export function createSession(ports: Ports) {
     http.send({ ...requestTo("POST /auth/sign-out"), headers }).catch(ignore);
   }
 
+  async function removeDrafts(userId: UserId) {
+    await removeUnder(storage, storageKeys.drafts(userId));
+    await removeUnder(storage, storageKeys.proofDrafts(userId));
+    await removeUnder(storage, storageKeys.camera);
+    photos.removeUnnamed();
+  }
+
   /** Clears a deleted account from the phone, with the unsent work that nobody can now send. */
   const forgetDeleted = (userId: UserId) =>
     changes.runExclusive(async () => {
@@ -143,7 +154,7 @@ export function createSession(ports: Ports) {
         state.setState({ status: "signedOut", hasExpired: false, wasDeleted: true }, true);
       }
       await removeUnder(storage, server.queuePrefix(userId));
-      await removeUnder(storage, storageKeys.drafts(userId));
+      await removeDrafts(userId);
       await storage.removeItem(storageKeys.lastPush(userId));
       await language.forget(userId);
     });
@@ -182,6 +193,7 @@ export function createSession(ports: Ports) {
       await followStorage();
       // A kill during a sign-out can leave the token or part of a cache behind.
       if (!current().account) await clearLeftovers();
+      photos.removeUnnamed();
       return true;
     } catch {
       // Storage cannot be read, as before an iPhone's first unlock. The next start tries again.
@@ -245,7 +257,7 @@ export function createSession(ports: Ports) {
     /** Works offline. The token is then only forgotten, and expires on the server unused. */
     signOut: (account: Account) =>
       changeFor(account, async () => {
-        await removeUnder(storage, storageKeys.drafts(account.userId));
+        await removeDrafts(account.userId);
         await end({ hasExpired: false });
         endAtServer(account);
       }),
@@ -263,6 +275,8 @@ export function createSession(ports: Ports) {
           await account.queue.load();
         } else if (account && key.startsWith(storageKeys.drafts(account.userId))) {
           await account.drafts.load();
+        } else if (account && key.startsWith(storageKeys.proofDrafts(account.userId))) {
+          await account.proofDrafts.load();
         } else if (workspace && key.startsWith(workspace.cachePrefix)) {
           await workspace.reread(key.slice(workspace.cachePrefix.length));
         }

@@ -42,8 +42,7 @@ export function createSessionState(openWorkspace: OpenWorkspace) {
     if (!kept) before.workspace?.close();
     if (!isSameAccount) {
       before.account?.close();
-      // Every drain loads the queue again, so a read that fails here loses nothing.
-      await Promise.allSettled([account.queue.load(), account.drafts.load()]);
+      await account.load();
     }
 
     if (!membership || !company) {

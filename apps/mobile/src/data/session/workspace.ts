@@ -10,8 +10,9 @@ import { storageKeys } from "../cache/storageKeys";
 import { isRefusal, Unreachable } from "../http/apiError";
 import type { Send } from "../http/http";
 import type { ServerClock } from "../http/serverClock";
+import { datesWithUnsentWork } from "../own/offlineStore";
 import { trackCompletedHere } from "../queue/completedHere";
-import { drainInCompany } from "../queue/drains";
+import { drainsInCompany } from "../queue/drains";
 import { createTaps } from "../queue/taps";
 import { ownDaysOf } from "../weeks/knownWeeks";
 import { weekResource } from "../weeks/week";
@@ -73,19 +74,16 @@ export function openWorkspace(parts: WorkspaceParts) {
     completedHere.add(taps);
   });
 
-  const refresher = createRefresher({
-    ...copies,
-    queue,
-    today,
-    drain: drainInCompany(company.id, {
-      ...account,
-      send,
-      completions,
-      isOpen,
-      now: clock.now,
-      exclusive: ports.exclusive,
-    }),
+  const drains = drainsInCompany(company.id, {
+    ...account,
+    send,
+    completions,
+    browsed: copies.browsed,
+    isOpen,
+    now: clock.now,
+    exclusive: ports.exclusive,
   });
+  const refresher = createRefresher({ ...copies, ...drains, queue, today });
 
   const restoreWeeks = (dates: string[]) =>
     Promise.all(dates.map((date) => own.restore(weekResource(date))));
@@ -110,10 +108,12 @@ export function openWorkspace(parts: WorkspaceParts) {
     cachePrefix,
     ...copies,
     ...refresher,
+    sendPhotos: drains.sendPhotos,
+    isSendingPhoto: drains.isSendingPhoto,
     chosenPeriod,
     hidesFirstSteps,
     completedHere,
-    ...createTaps({ ...account, ownDays, now: clock.now, newId: ports.newId, zone }),
+    ...createTaps({ ...account, companyId: company.id, ownDays, now: clock.now, zone }),
     collectPushesWith: sync.collectPushesWith,
     isOpen,
 
@@ -128,7 +128,7 @@ export function openWorkspace(parts: WorkspaceParts) {
         rezoneQueue(),
         resumeAfterRemoval(queue, company.id),
       ]);
-      await restoreWeeks([today(), ...queue.list().map((action) => action.date)]);
+      await restoreWeeks([today(), ...datesWithUnsentWork(queue)]);
     },
 
     /** Reads the other weeks that can hold a completion which Performance or Profile lacks. */

@@ -1,3 +1,4 @@
+import { fromBase64 } from "../../device/jpeg";
 import { PHOTO_KEY, storePhoto } from "../browse/photo";
 import { requestTo } from "../http/request";
 import { profileResource } from "../own/resources";
@@ -6,9 +7,7 @@ import type { Workspace } from "../session/workspace";
 export async function savePhoto(workspace: Workspace, jpegBase64: string) {
   const { own, browsed } = workspace;
   const { data, serverTime } = await workspace.send(
-    requestTo("PUT /me/photo", {
-      body: Uint8Array.from(atob(jpegBase64), (letter) => letter.charCodeAt(0)),
-    }),
+    requestTo("PUT /me/photo", { body: fromBase64(jpegBase64) }),
   );
   browsed.client.setQueryData([PHOTO_KEY, data.photoUrl], jpegBase64);
   await storePhoto(workspace, { ...data, jpegBase64 });

@@ -20,4 +20,5 @@ export * from "./slips";
 export * from "./stepEditor";
 export * from "./taskImport";
 export * from "./team";
+export * from "./unsentProof";
 export * from "./work";

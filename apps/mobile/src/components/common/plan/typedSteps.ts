@@ -1,6 +1,7 @@
 import {
   askedProofFields,
   LIMITS,
+  readingAsTyped,
   type StepRequest,
   stepRequest,
   typedReading,
@@ -22,8 +23,8 @@ export type TypedProof = Omit<AskedProof, "steps"> & { steps: TypedStep[] };
 const textsOf = ({ label, unit, min, max }: StepRequest): Texts => ({
   label,
   unit: unit ?? "",
-  min: String(min ?? ""),
-  max: String(max ?? ""),
+  min: min == null ? "" : readingAsTyped(min),
+  max: max == null ? "" : readingAsTyped(max),
 });
 
 export const typedSteps = (steps: StepRequest[]): TypedStep[] =>

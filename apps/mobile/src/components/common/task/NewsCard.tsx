@@ -2,14 +2,16 @@ import { type PendingAction, seenIn } from "@shiftpoints/pending-actions";
 import { changedSinceSeen } from "@shiftpoints/rules";
 import type { ReactNode } from "react";
 
+import { answersIn } from "../../../data/proof/answers";
 import { currentNews } from "../../../data/queue/currentNews";
-import { describeNews } from "../../../data/queue/kinds";
+import { describeNews, titleOf } from "../../../data/queue/kinds";
 import { useSignedIn, useWorkspace } from "../../../hooks/SessionContext";
 import { useOwnDays } from "../../../hooks/useDays";
 import { useT } from "../../../strings/useT";
 import { View } from "../base/View";
 import { Button } from "../control/Button";
 import { Text } from "../text/Text";
+import { UnsentAnswers } from "./UnsentAnswers";
 import { useCompletion } from "./useCompletion";
 import { subtitleOf, todayFor, WorkCard } from "./WorkCard";
 
@@ -78,18 +80,21 @@ function NewsFrame({
   isTaskGone,
   children,
 }: Props & { isTaskGone: boolean; children: ReactNode }) {
-  useT();
+  const t = useT();
   const { account } = useSignedIn();
-  const { id, title, refusal } = action;
+  const { id, refusal } = action;
+  // What was accepted is safe on the server.
+  const answers = refusal ? answersIn(action) : [];
   return (
     <WorkCard
-      title={title}
+      title={titleOf(action)}
       subtitle={subtitleOf(action)}
-      // An accepted note is safe on the server.
       note={refusal && action.note}
       taskId={isTaskGone ? undefined : action.taskId}
       onDismiss={() => account.queue.remove(id)}
+      dismissWarning={answers.length > 0 ? t("unsent.dismissAnswers") : undefined}
     >
+      <UnsentAnswers answers={answers} />
       {children}
     </WorkCard>
   );

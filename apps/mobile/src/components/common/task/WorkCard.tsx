@@ -41,11 +41,14 @@ type Props = {
   isWaiting?: boolean;
   /** Deletes it from the phone. */
   onDismiss?: () => Promise<void>;
+  /** What dismissing would lose, where that is more than the note. */
+  dismissWarning?: string;
   children?: ReactNode;
 };
 
 /** One entry of Unsent work, with the ways to reach its task and its note. */
-export function WorkCard({ title, subtitle, note, taskId, isWaiting, onDismiss, children }: Props) {
+export function WorkCard(props: Props) {
+  const { title, subtitle, note, taskId, isWaiting, onDismiss, dismissWarning, children } = props;
   const t = useT();
   const navigation = useNavigation();
   const { status } = useSignedIn();
@@ -54,9 +57,10 @@ export function WorkCard({ title, subtitle, note, taskId, isWaiting, onDismiss, 
   async function dismiss(remove: () => Promise<void>) {
     const question = {
       title: t("outbox.dismissQuestion", { title }),
-      message: t("outbox.dismissWarning"),
+      message: dismissWarning ?? t("outbox.dismissWarning"),
     };
-    if (!note || (await confirm(question))) await dismissing.run(remove);
+    const losesNothing = !note && !dismissWarning;
+    if (losesNothing || (await confirm(question))) await dismissing.run(remove);
   }
 
   return (

@@ -1,5 +1,5 @@
 import { flagsOf, type Task } from "@shiftpoints/contract";
-import { type Completion, type Refusal, RefusedOnTheSpot } from "@shiftpoints/pending-actions";
+import { type Completion, RefusedOnTheSpot } from "@shiftpoints/pending-actions";
 import {
   hoursBeforeShift,
   type Present,
@@ -9,7 +9,8 @@ import {
   shiftsOf,
 } from "@shiftpoints/rules";
 
-import { noteToOffer } from "../../../data/queue/taps";
+import { answersToOffer, isBlank } from "../../../data/proof/answers";
+import { noteToOffer, RefusedWithReading } from "../../../data/queue/taps";
 import { ownDaysOf } from "../../../data/weeks/knownWeeks";
 import { buzzSuccess } from "../../../device/haptics";
 import { useWorkspace } from "../../../hooks/SessionContext";
@@ -40,12 +41,17 @@ function completionQuestion(task: Task, shift: ShiftHours | null, present: Prese
   };
 }
 
-function showRefusal(refusal: Refusal, note: string) {
+function showRefusal(error: RefusedOnTheSpot, note: string, hasAnswers: boolean) {
+  const { refusal } = error;
   const message =
     refusal.kind === "outdone"
       ? t("outbox.alreadyCompleted")
       : t("outbox.notCompleted", { reason: describeRefusal(refusal) });
-  showToast(message, note.trim() ? t("outbox.noteKept") : undefined);
+  const details = [
+    hasAnswers ? t("unsent.answersKept") : note.trim() && t("outbox.noteKept"),
+    error instanceof RefusedWithReading && t("unsent.readingWillBeReported"),
+  ];
+  showToast(message, details.filter(Boolean).join("\n") || undefined);
 }
 
 /**
@@ -60,7 +66,9 @@ export function useCompletion(onNotStored: (message: string) => void = showToast
     try {
       showToast(describeEarnings(await workspace.complete(task, note, repeats)));
     } catch (error) {
-      if (error instanceof RefusedOnTheSpot) return showRefusal(error.refusal, note);
+      if (error instanceof RefusedWithReading) workspace.sendQueue();
+      const hasAnswers = !answersToOffer(workspace.account, task).every(isBlank);
+      if (error instanceof RefusedOnTheSpot) return showRefusal(error, note, hasAnswers);
       return onNotStored(noteErrorOf(note) ?? t("task.notSaved"));
     }
     buzzSuccess();

@@ -1,0 +1,66 @@
+import { isAmbiguousReading, LIMITS, type Task, typedReading } from "@shiftpoints/contract";
+import { isOutOfRange, missingProof, type Step } from "@shiftpoints/rules";
+import { useStore } from "zustand";
+
+import {
+  type Answer,
+  answersToOffer,
+  resultOf,
+  resultsOf,
+  writeAnswer,
+} from "../data/proof/answers";
+import { subjectOfStep } from "../data/proof/proofDrafts";
+import { t } from "../strings/i18n";
+import { useT } from "../strings/useT";
+import { useSignedIn } from "./SessionContext";
+import { useCamera } from "./useCamera";
+import { useNoteDraft } from "./useNoteDraft";
+
+function whyNoReading(typed: string): string {
+  if (isAmbiguousReading(typed)) return t("answers.ambiguous", { typed: typed.trim() });
+  const isNumber = !Number.isNaN(typedReading(typed));
+  return isNumber ? t("validation.reading", LIMITS.reading) : t("answers.notANumber");
+}
+
+function judged(answer: Answer) {
+  const { step, done = false, typed = "", photoId } = answer;
+  const result = resultOf(answer);
+  const value = result?.value;
+  return {
+    step,
+    done,
+    typed,
+    photoId,
+    value,
+    isAnswered: result !== undefined,
+    isOutOfRange: value !== undefined && isOutOfRange(step, value),
+    /** Why what she typed is no reading. */
+    error: typed.trim() && !result ? whyNoReading(typed) : undefined,
+  };
+}
+
+export type ShownAnswer = ReturnType<typeof judged>;
+
+/** The answers to an open task's steps. Every change is stored, and completing takes them along. */
+export function useAnswers(task: Task) {
+  useT();
+  const { account } = useSignedIn();
+  useStore(account.proofDrafts.byKey);
+  useStore(account.actions);
+  const note = useNoteDraft(account, task.id).text.trim();
+  const { take, ...camera } = useCamera();
+
+  const offered = answersToOffer(account, task);
+  const answers: ShownAnswer[] = offered.map(judged);
+  return {
+    answers,
+    /** What a completion would still lack. */
+    missing: missingProof({ steps: task.steps ?? [], results: resultsOf(offered) }, note),
+    setDone: (step: Step, done: boolean) => writeAnswer(account, task, { step, done }),
+    setTyped: (step: Step, typed: string) => writeAnswer(account, task, { step, typed }),
+    /** A new photo replaces the step's earlier one. */
+    takePhoto: (step: Step) => take(subjectOfStep(task, step)),
+    removePhoto: (step: Step) => writeAnswer(account, task, { step }),
+    camera,
+  };
+}

@@ -1,5 +1,4 @@
 import { sql } from "drizzle-orm";
-import { drizzle } from "drizzle-orm/node-postgres";
 import pg from "pg";
 
 import {
@@ -9,6 +8,7 @@ import {
   type Queryable,
   REUSE_PLANS,
 } from "./database";
+import { drizzleOver } from "./drizzleOver";
 import { migratePostgres } from "./migratePostgres";
 import type { Announce } from "./migrations";
 import { keepListening, RELAY_CHANGES, relayChanges } from "./postgresChanges";
@@ -54,12 +54,12 @@ export async function connectPostgres(
   const sessions = new WeakMap<pg.PoolClient, Queryable>();
 
   return {
-    db: drizzle(pool),
+    db: drizzleOver(pool),
     async transaction(work) {
       const client = await pool.connect().catch((cause: Error) => {
         throw new NoConnectionError(cause.message);
       });
-      const tx = sessions.get(client) ?? drizzle(client);
+      const tx = sessions.get(client) ?? drizzleOver(client);
       sessions.set(client, tx);
       try {
         await tx.execute(sql`begin`);

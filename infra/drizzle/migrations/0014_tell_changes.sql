@@ -6,8 +6,9 @@ DECLARE
   topics text;
 BEGIN
   CASE TG_TABLE_NAME
-    WHEN 'memberships' THEN topics := 'user:' || NEW.user_id || ' team:' || NEW.company_id;
-    WHEN 'pushes' THEN topics := 'pushes:' || NEW.member_id;
+    WHEN 'memberships' THEN
+      SELECT string_agg('user:' || user_id || ' team:' || company_id, ' ') INTO topics FROM written;
+    WHEN 'pushes' THEN SELECT string_agg('pushes:' || member_id, ' ') INTO topics FROM written;
     WHEN 'companies' THEN topics := 'company:' || NEW.id;
     WHEN 'routine_problems' THEN
       SELECT 'team:' || company_id INTO topics
@@ -30,15 +31,19 @@ BEGIN
   ELSIF current_setting('shiftpoints.relays_changes', true) = 'on' THEN
     RAISE INFO USING ERRCODE = 'SP001', MESSAGE = topics;
   ELSE
-    PERFORM pg_notify('shiftpoints_changes', topics);
+    -- One by one, since a notification holds only 8,000 bytes.
+    PERFORM pg_notify('shiftpoints_changes', string_to_table(topics, ' '));
   END IF;
   RETURN NULL;
 END
 $$;--> statement-breakpoint
-CREATE TRIGGER tell_change AFTER INSERT OR UPDATE ON memberships
-  FOR EACH ROW EXECUTE FUNCTION tell_change();--> statement-breakpoint
-CREATE TRIGGER tell_change AFTER INSERT ON pushes
-  FOR EACH ROW EXECUTE FUNCTION tell_change();--> statement-breakpoint
+-- Every completion writes these two tables, so they tell once for a whole statement.
+CREATE TRIGGER tell_new_member AFTER INSERT ON memberships REFERENCING NEW TABLE AS written
+  FOR EACH STATEMENT EXECUTE FUNCTION tell_change();--> statement-breakpoint
+CREATE TRIGGER tell_change AFTER UPDATE ON memberships REFERENCING NEW TABLE AS written
+  FOR EACH STATEMENT EXECUTE FUNCTION tell_change();--> statement-breakpoint
+CREATE TRIGGER tell_change AFTER INSERT ON pushes REFERENCING NEW TABLE AS written
+  FOR EACH STATEMENT EXECUTE FUNCTION tell_change();--> statement-breakpoint
 CREATE TRIGGER tell_change AFTER UPDATE ON companies
   FOR EACH ROW EXECUTE FUNCTION tell_change();--> statement-breakpoint
 CREATE TRIGGER tell_change AFTER UPDATE OR DELETE ON routines

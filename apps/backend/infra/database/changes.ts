@@ -19,12 +19,8 @@ export type ChangeListener = (topic: Topic) => void;
 
 export const CHANGES_CHANNEL = "shiftpoints_changes";
 
-export const topicsIn = (message = "") => message.split(" ") as Topic[];
-
 export async function listenForChanges(client: pg.Client, listener: ChangeListener) {
-  client.on("notification", ({ payload }) => {
-    for (const topic of topicsIn(payload)) listener(topic);
-  });
+  client.on("notification", ({ payload }) => listener(payload as Topic));
   await client.query(`listen ${CHANGES_CHANNEL}`);
   listener("anything");
 }

@@ -2,13 +2,7 @@ import { setInterval as every, setTimeout as sleep } from "node:timers/promises"
 
 import pg from "pg";
 
-import {
-  CHANGES_CHANNEL,
-  type ChangeListener,
-  listenForChanges,
-  type Topic,
-  topicsIn,
-} from "./changes";
+import { CHANGES_CHANNEL, type ChangeListener, listenForChanges, type Topic } from "./changes";
 import { CONNECT_TIMEOUT_MS, ignoreError, openClient, verifyingUrl } from "./postgresClient";
 
 /** Has the trigger tell this connection of a change, in a notice with that code, and not NOTIFY. */
@@ -59,8 +53,8 @@ export function relayChanges(pool: pg.Pool, url: string) {
   pool.on("connect", (client) => {
     const topics: Topic[] = [];
     uncommitted.set(client, topics);
-    client.on("notice", ({ code, message }) => {
-      if (code === CHANGE_NOTICE) topics.push(...topicsIn(message));
+    client.on("notice", ({ code, message = "" }) => {
+      if (code === CHANGE_NOTICE) topics.push(...(message.split(" ") as Topic[]));
     });
   });
 

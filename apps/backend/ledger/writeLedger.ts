@@ -17,6 +17,7 @@ import { isUnreachable, prepared, type Queryable, type Slot } from "../infra/dat
 import { raisedRevision } from "../lib/revision";
 import { deleteRows, insertRows, upsertRows } from "../lib/sqlRows";
 import { together } from "../lib/together";
+import type { LedgerMember } from "./ledger";
 import type { LedgerRows } from "./ledgerRows";
 import type { SavePlan } from "./planSave";
 import { insertPushesSql, pushFactRows } from "./pushQueue";
@@ -24,8 +25,9 @@ import { insertPushesSql, pushFactRows } from "./pushQueue";
 type StepName = keyof LedgerRows;
 type Values = Partial<Record<StepName, string>> & {
   membershipIds: MembershipId[];
-  /** JSON, by member id. */
-  members: string;
+  /** Both are JSON, by member id. They are apart because a slot is sent again for each use. */
+  asRead: string;
+  typeTotals: string;
   now: string;
 };
 
@@ -70,13 +72,12 @@ type Claim = keyof typeof CLAIMS;
 
 const statementWith = (name: string, claim: Claim, steps: StepName[]) =>
   prepared(name, (db, slot: Slot<Values>) => {
-    const member = sql`${slot("members")}::jsonb -> id::text`;
-    const isAsRead = sql`
-      revision = (${member} -> 'revision')::bigint and active = (${member} -> 'active')::boolean`;
+    const isAsRead = sql`${slot("asRead")}::jsonb -> id::text = jsonb_build_array(revision, active)`;
+    const typeTotals = sql`${slot("typeTotals")}::jsonb -> id::text`;
     const claimed = db.$with("claimed").as(
       db
         .update(memberships)
-        .set({ ...raisedRevision(slot("now")), typeTotals: sql`${member} -> 'typeTotals'` })
+        .set({ ...raisedRevision(slot("now")), typeTotals })
         .where(CLAIMS[claim](sql`(${slot("membershipIds")}::uuid[])`, isAsRead))
         .returning({ id: memberships.id }),
     );
@@ -101,13 +102,12 @@ function statementFor(claim: Claim, steps: StepName[]) {
 async function writePlans(db: Queryable, claim: Claim, plans: readonly SavePlan[]) {
   const members = plans.flatMap((plan) => plan.members);
   const steps = STEP_NAMES.filter((step) => plans.some(({ rows }) => rows[step].length > 0));
-  const claims = members.map(({ id, revision, active, typeTotals }) => [
-    id,
-    { revision, active, typeTotals },
-  ]);
+  const byMember = (pick: (member: LedgerMember) => unknown) =>
+    JSON.stringify(Object.fromEntries(members.map((member) => [member.id, pick(member)])));
   const values: Values = {
     membershipIds: members.map(({ id }) => id),
-    members: JSON.stringify(Object.fromEntries(claims)),
+    asRead: byMember(({ revision, active }) => [revision, active]),
+    typeTotals: byMember(({ typeTotals }) => typeTotals),
     now: toInstant(Math.max(...plans.map(({ after }) => after.present.now))),
   };
   for (const step of steps) {

@@ -4,8 +4,9 @@ import { type SQL, sql } from "drizzle-orm";
 import { type Preparable, prepared, type Queryable, type Slot } from "../infra/database/database";
 
 /** Few, so that the server can answer some requests while the database reads for the next. */
-const MOST_TOGETHER = 8;
-const GATHER_MS = 2;
+const MOST_TOGETHER = 6;
+/** The longest that a call waits for that many. */
+const GATHER_MS = 4;
 
 function createLoader<Item, Result>(
   runAll: (items: readonly Item[]) => Promise<Result[]>,
@@ -16,11 +17,28 @@ function createLoader<Item, Result>(
     underWay++;
     return runAll(items).finally(() => underWay--);
   }
-  return new DataLoader(run, {
+
+  let gathering: { calls: number; sendEarly?: () => void };
+  function beginGathering(send: () => void) {
+    gathering = { calls: 0 };
+    if (underWay === 0) return void setImmediate(send);
+    const timer = setTimeout(send, GATHER_MS);
+    gathering.sendEarly = () => {
+      clearTimeout(timer);
+      setImmediate(send);
+    };
+  }
+
+  const loader = new DataLoader(run, {
     cache: false,
     maxBatchSize,
-    batchScheduleFn: (send) => (underWay > 0 ? setTimeout(send, GATHER_MS) : setImmediate(send)),
+    batchScheduleFn: beginGathering,
   });
+  return (item: Item) => {
+    const result = loader.load(item);
+    if (++gathering.calls === MOST_TOGETHER) gathering.sendEarly?.();
+    return result;
+  };
 }
 
 /**
@@ -31,12 +49,11 @@ export function together<Item, Result>(
   runAll: (db: Queryable, items: readonly Item[]) => Promise<Result[]>,
   most = MOST_TOGETHER,
 ) {
-  const loaders = new WeakMap<Queryable, DataLoader<Item, Result>>();
+  const loaders = new WeakMap<Queryable, (item: Item) => Promise<Result>>();
   return (db: Queryable, item: Item): Promise<Result> => {
-    const loader =
-      loaders.get(db) ?? createLoader<Item, Result>((items) => runAll(db, items), most);
-    loaders.set(db, loader);
-    return loader.load(item);
+    const load = loaders.get(db) ?? createLoader<Item, Result>((items) => runAll(db, items), most);
+    loaders.set(db, load);
+    return load(item);
   };
 }
 

@@ -85,6 +85,7 @@ test("each table wakes by a trigger, or is known to need none", async () => {
     "routine_exceptions",
     "sign_in_links",
     "taken_work",
+    "task_photo_totals",
     "task_photo_uses",
     "task_photos",
     "user_badges",

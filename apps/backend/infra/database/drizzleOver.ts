@@ -14,7 +14,10 @@ export function drizzleOver(
   send: SendQuery = (config, values) => client.query(config, values),
 ) {
   const query: SendQuery = async (config, values) => {
-    const { rows, fields, rowCount, command, oid } = await send(config, values);
+    const result = await send(config, values);
+    // Several statements in one text give a list of results.
+    if (Array.isArray(result)) return result;
+    const { rows, fields, rowCount, command, oid } = result;
     return { rows: rows.splice(0), fields, rowCount, command, oid };
   };
   // `query` is all that Drizzle asks of a client outside its own transactions.

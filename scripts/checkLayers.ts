@@ -12,6 +12,7 @@ const APPS: Record<string, Layers> = {
     { apart: ["components/*"] },
     common("flag"),
     common("plan", "account"),
+    common("proof"),
     common("task"),
     common("member", "refresh"),
     common("shift"),

@@ -72,10 +72,10 @@ function twelveHourFormat(locale: string, minute?: "2-digit") {
   );
 }
 
-function numberFormat(locale: string) {
+function numberFormat(locale: string, options?: Intl.NumberFormatOptions) {
   let format: Intl.NumberFormat | undefined;
   return remembered((value: number) => {
-    format ??= new Intl.NumberFormat(locale);
+    format ??= new Intl.NumberFormat(locale, options);
     return format.format(value).replace(/\s/g, "\u00a0");
   });
 }
@@ -103,6 +103,8 @@ function createFormats(language: Language, region: string, clock: Clock) {
     hour: clock === "h12" ? twelveHourFormat(locale) : asGiven,
     /** "9,105" */
     number: numberFormat(locale),
+    /** `number` rounds to three decimals, which could put a reading on the wrong side of its limit. */
+    exactNumber: numberFormat(locale, { maximumSignificantDigits: 15 }),
 
     /** Monday is 1, as it was in January 2001. */
     weekdayName: (weekday: number) => longWeekday(`2001-01-0${weekday}`),

@@ -32,6 +32,7 @@ export const clockHours = ({ start, end }: ShiftHours) => ({
 
 /** "9,105", for a number that stands alone. `t` does the same for those in a sentence. */
 export const figure = (value: number) => formats().number(value);
+export const exactFigure = (value: number) => formats().exactNumber(value);
 /** "Ana, Ben and Cleo" */
 export const listed = (words: readonly string[]) => formats().list(words);
 

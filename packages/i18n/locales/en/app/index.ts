@@ -12,6 +12,7 @@ export * from "./performance";
 export * from "./photoRoom";
 export * from "./plan";
 export * from "./profile";
+export * from "./proof";
 export * from "./refresh";
 export * from "./reports";
 export * from "./rota";

@@ -1,0 +1,36 @@
+export const proof = {
+  none: "Sin evidencia",
+  noneHint_one: "No hay respuesta a su paso.",
+  noneHint_other: "No hay respuestas a sus {{count}} pasos.",
+  ticked: "Marcado",
+  tickedList_one: "{{count}} paso marcado: {{labels}}",
+  tickedList_other: "{{count}} pasos marcados: {{labels}}",
+  unanswered: "Sin respuesta",
+  reading: "{{label}}: {{value}}",
+  range: {
+    between: "de {{min}} a {{max}}",
+    atLeast: "{{min}} o más",
+    atMost: "{{max}} o menos",
+  },
+  inRange: "Rango: {{range}}",
+  tooHigh: "Valor muy alto. Debe ser {{range}}.",
+  tooLow: "Valor muy bajo. Debe ser {{range}}.",
+  withBadReading_one: "{{count}} de ellas tiene una lectura fuera de rango.",
+  withBadReading_other: "{{count}} de ellas tienen una lectura fuera de rango.",
+  withGaps_one: "{{count}} de ellas tiene pasos sin respuesta.",
+  withGaps_other: "{{count}} de ellas tienen pasos sin respuesta.",
+  enlarge: "Ampliar foto: {{label}}",
+  previousPhoto: "Foto anterior",
+  nextPhoto: "Foto siguiente",
+} as const;
+
+export const problem = {
+  foundAt: "Se encontró en: {{title}}",
+  photo: "Foto {{number}}",
+  noWords: "No tiene descripción.",
+  reportedBy: "Reportado por {{name}}: {{when}}",
+  fixed: "Arreglado: {{when}}",
+  closedBy: "Cerrado por {{name}}: {{when}}",
+  whatWasReported: "Lo que se reportó",
+  notLoaded: "No se pudo cargar el reporte. {{cause}}",
+} as const;

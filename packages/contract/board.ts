@@ -62,11 +62,12 @@ const uncoveredSchema = z.extend(routineProblemSchema, {
 export const boardSchema = z.object({
   date: localDate,
   members: z.array(boardMemberSchema).check(z.describe("The active ones, by name.")),
-  // Release 1.1.0 cached boards without these two.
+  // Release 1.1.0 cached boards without these three.
   problems: z
     ._default(z.array(problemSchema), [])
     .check(z.describe("The newest 200 that are open now, whatever the board's date.")),
   openProblems: z._default(count, 0).check(z.describe("How many are open in all.")),
+  hasProblems: z._default(z.boolean(), false).check(z.describe("Any at all, open or closed.")),
   flagged: tasks.check(
     z.describe(
       "Newest first, excused tasks and former members' too. Today's board has those of every date.",

@@ -64,6 +64,9 @@ export const problemSchema = z
   .register(z.globalRegistry, { id: "Problem" });
 export type Problem = z.infer<typeof problemSchema>;
 
+/** Somebody has an open task for it, so it needs nothing of a manager just now. */
+export const isInRepair = ({ repair }: Problem): boolean => repair?.status === "assigned";
+
 const NEXT_PAGE = /^((open|closed)_\d{1,13}_[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12})?$/;
 
 export const problemsQuery = z.object({

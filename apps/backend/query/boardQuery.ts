@@ -112,6 +112,7 @@ async function buildBoard(db: Queryable, scope: BoardScope, present: Present) {
     members: markNamesakes(members),
     problems: rows.problems.map((row) => toProblem(row, present, MANAGER)),
     openProblems: rows.openProblems,
+    hasProblems: rows.hasProblems,
     flagged: rows.flagged.map((task) => toTask(task, present, MANAGER)).sort(newestFlagFirst),
     formerMembers: rows.formerMembers,
     formerMembersWork: rows.formerMembersWork,

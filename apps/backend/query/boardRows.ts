@@ -205,6 +205,7 @@ export const selectBoardRows = prepared("selectBoardRows", (db, slot: Slots) =>
       leftWithAway: storedTasksWithIds(leftWithAwayIds(slot)),
       problems: openProblemsSql(slot("companyId")).rows,
       openProblems: openProblemsSql(slot("companyId")).count,
+      hasProblems: openProblemsSql(slot("companyId")).hasAny,
       routineProblems: routineProblemsSql(datesAhead(slot)),
       uncovered: storedTasksWithIds(uncoveredTaskIds(datesAhead(slot))),
     })

@@ -221,6 +221,7 @@ export const ROUTE_TABLE = {
     ],
   ],
   "GET /problems": [members(200, 200, 200, 200), () => ["/problems?after="]],
+  "GET /problems/{id}": [members(200, 404, 200, 404), (w) => [`/problems/${w.problem.id}`]],
   "POST /problems/{id}/close": [
     managers(204, 404),
     (w) => [`/problems/${w.problem.id}/close`, { note: "Tightened" }],

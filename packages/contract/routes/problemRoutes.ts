@@ -10,6 +10,8 @@ import {
 } from "../problem";
 import type { RouteTable } from "./route";
 
+const params = z.object({ id: idInAddress<"ProblemId">() });
+
 export const problemRoutes = {
   "POST /problems": {
     summary: "Tell the managers of a problem. With an id it is safe to repeat",
@@ -30,10 +32,17 @@ export const problemRoutes = {
     query: problemsQuery,
     answer: problemsSchema,
   },
+  "GET /problems/{id}": {
+    summary: "One problem, for a manager, its reporter, or whoever has a task made from it",
+    who: "member",
+    params,
+    answer: problemSchema,
+    refusals: { 404: "No such problem that the caller may see" },
+  },
   "POST /problems/{id}/close": {
     summary: "Close a problem for good, and tell its reporter. Safe to repeat",
     who: "manager",
-    params: z.object({ id: idInAddress<"ProblemId">() }),
+    params,
     body: closeProblemRequest,
     status: 204,
     refusals: { 404: "No such problem", 409: "problem_closed if another manager has closed it" },

@@ -4,8 +4,9 @@ import { type Present, toInstant } from "@shiftpoints/rules";
 import { eq, type Placeholder, type SQL, sql } from "drizzle-orm";
 
 import { onlyRow, type Queryable } from "../../infra/database/database";
+import { notFound } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
-import { isProblemVisibleTo } from "../../lib/visibleProblems";
+import { isProblemListedFor, isProblemVisibleTo } from "../../lib/visibleProblems";
 import { type ProblemRow, problemRows, toProblem } from "./problemView";
 
 const PAGE = LIMITS.problemsPerAnswer;
@@ -14,14 +15,16 @@ const newest = (condition: SQL, most: number) => sql`(
   select * from problems where ${condition}
   order by reported_at desc, id desc limit ${sql.raw(String(most))})`;
 
-/** For the board. `state` differs whenever anything stored of the other two does. */
+/** For the board. `state` differs whenever anything stored of the others does. */
 export function openProblemsSql(companyId: Placeholder) {
   const isOpenHere = sql`company_id = ${companyId} and ${isOpenProblem}`;
   const listed = newest(isOpenHere, PAGE);
   const count = sql<number>`(select count(*)::int from problems where ${isOpenHere})`;
+  const hasAny = sql<boolean>`exists (select from problems where company_id = ${companyId})`;
   const state = sql<string>`(
-    select concat_ws('|', ${count}, sum(hashtextextended(listed::text, 0))) from ${listed} listed)`;
-  return { rows: problemRows(listed), count, state };
+    select concat_ws('|', ${count}, ${hasAny}, sum(hashtextextended(listed::text, 0)))
+    from ${listed} listed)`;
+  return { rows: problemRows(listed), count, hasAny, state };
 }
 
 async function readRows(db: Queryable, { companyId }: ActiveMember, chosen: SQL) {
@@ -40,7 +43,9 @@ export async function readProblem(
   present: Present,
 ) {
   const chosen = sql`select * from problems where id = ${id} and ${isProblemVisibleTo(caller)}`;
-  return toProblem(onlyRow(await readRows(db, caller, chosen)), present, caller);
+  const [row] = await readRows(db, caller, chosen);
+  if (!row) throw notFound("Problem");
+  return toProblem(row, present, caller);
 }
 
 /** It names a place in the order and no row, so closing that problem loses none behind it. */
@@ -65,7 +70,7 @@ export async function readProblems(
 ): Promise<Problems> {
   const { open, closed } = remainingAfter(cursor);
   const pageOf = (condition: SQL) =>
-    newest(sql`${isProblemVisibleTo(caller)} and ${condition}`, PAGE + 1);
+    newest(sql`${isProblemListedFor(caller)} and ${condition}`, PAGE + 1);
   const chosen = sql`
     ${pageOf(sql`${isOpenProblem} and ${open}`)}
     union all ${pageOf(sql`not ${isOpenProblem} and ${closed}`)}`;

@@ -4,7 +4,7 @@ import { presentAt } from "@shiftpoints/rules";
 import type { Handlers } from "../../lib/handlers";
 import { recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
-import { readProblems } from "./problemLists";
+import { readProblem, readProblems } from "./problemLists";
 import { createProblemUsecase } from "./problemUsecase";
 
 export function problemHandlers(services: Services): Handlers<typeof problemRoutes> {
@@ -21,5 +21,13 @@ export function problemHandlers(services: Services): Handlers<typeof problemRout
 
     "POST /problems/{id}/close": ({ caller, params, body }) =>
       problems.close(caller, recordId(params.id, "Problem"), body.note),
+
+    "GET /problems/{id}": ({ caller, params }) =>
+      readProblem(
+        database.db,
+        caller,
+        recordId(params.id, "Problem"),
+        presentAt(clock(), caller.zone),
+      ),
   };
 }

@@ -62,7 +62,10 @@ type Reader = Pick<ActiveMember, "role"> & { userId?: UserId };
 
 /** An employee learns nothing of a repair that is not her own task. */
 export function toProblem(row: ProblemRow, present: Present, reader: Reader): Problem {
-  const { repair, repairWasDeleted, ...problem } = row;
+  const { repair, repairWasDeleted, ...whole } = row;
+  // Whoever only repairs it reads the report, but not what a manager wrote to its reporter.
+  const readsAll = reader.role === "manager" || row.reporterId === reader.userId;
+  const problem = readsAll ? whole : { ...whole, taskId: null, closingNote: null };
   const maySeeRepair = reader.role === "manager" || repair?.assigneeId === reader.userId;
   if (!maySeeRepair) return { ...problem, repairTaskId: null };
   if (!repair) {

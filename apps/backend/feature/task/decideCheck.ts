@@ -28,8 +28,9 @@ export function decideCheck(
     new ApiError(409, code, message, { task: toTask(before, present, MANAGER) });
 
   if (!mayCheck(userId, before, checkerIds)) throw new ApiError(403, "own_work", "refusal.ownWork");
-  // A check whose answer was lost is sent again, with the same note.
-  if (before.check?.passed === passed && before.check.note === note) return [];
+  // A check whose answer was lost is sent again, with the same note. Another manager's is no repeat.
+  const { check } = before;
+  if (check?.userId === userId && check.passed === passed && check.note === note) return [];
   checkSeen(before, seen, present);
   if (!completedAt) throw conflict("task_not_completed", "refusal.notCompleted");
   if (!before.needsCheck) throw conflict("no_check_needed", "refusal.noCheckNeeded");
@@ -49,7 +50,7 @@ export function decideCheck(
     }));
   }
 
-  if (before.check) return [];
+  if (check) return [];
   if (before.flag?.reason === "mistake") throw conflict("task_disowned", "refusal.disowned");
   const event = { kind: "passed", note, details: work } as const;
   return [{ taskId, task: { ...before, ...checked }, event }];

@@ -57,7 +57,9 @@ export function decideCredit(
     unassigned: null,
   };
   const edits = editsBetween(before, task);
-  const details = { assigneeId, date, completedAt, points: task.points, edits, steps, results };
+  // Steps without results are how the history knows that it was credited with no proof.
+  const proof = { steps: task.steps ?? undefined, results };
+  const details = { assigneeId, date, completedAt, points: task.points, edits, ...proof };
   const push = isAssigneeGone(ledger, task) ? undefined : ({ kind: "credited" } as const);
   return [
     { taskId, task, event: { kind: "credited", details }, push },

@@ -6,6 +6,7 @@ import { beforeEach, expect, test } from "vitest";
 
 import { tagOf } from "../../../test/beginWait";
 import { outcome, suiteBackend } from "../../../test/suiteBackend";
+import { JPEG } from "../../taskPhoto/test/photoKit";
 import { crewOf } from "./crew";
 
 const api = await suiteBackend();
@@ -40,6 +41,44 @@ test("a leak goes from report to repair, and its reporter is told", async () => 
   expect(await pushes(ana)).toMatchObject([
     { title: "Se arregló un problema que reportaste", problemIds: [problem.id], tasks: [] },
   ]);
+});
+
+test("whoever has the repair reads the report and its photos, while the task is hers", async () => {
+  const { maria, ana, ben } = crew;
+  const cleo = await api.hire(maria, "Cleo");
+  const photoId = randomUUID();
+  const leak = await report({ photoIds: [photoId], taskId: (await api.assign(maria, ana)).id });
+  await api.ok(ana, `PUT /task-photos/${photoId}`, JPEG);
+  const statusesFor = async (person) => [
+    (await api.call(person, `GET /problems/${leak.id}`)).status,
+    (await api.call(person, `GET /task-photos/${photoId}`)).status,
+  ];
+  expect(await statusesFor(ben)).toEqual([404, 404]);
+
+  const task = await assignRepair(ben, leak);
+  await close(leak, { note: "Thank you, Ana" });
+  expect(await statusesFor(ben)).toEqual([200, 200]);
+  expect(await api.ok(ben, `GET /problems/${leak.id}`)).toMatchObject({
+    text: "The sink leaks",
+    reporterName: "Ana",
+    taskId: null,
+    closingNote: null,
+  });
+  expect((await api.ok(ana, `GET /problems/${leak.id}`)).closingNote).toBe("Thank you, Ana");
+  expect(outcome(await api.call(ben, `GET /problems/${problem.id}`))).toBe("404 not_found");
+  expect(await problems(ben)).toEqual([]);
+
+  await api.ok(maria, `PATCH /tasks/${task.id}`, { assigneeId: cleo.userId });
+  expect([...(await statusesFor(ben)), ...(await statusesFor(cleo))]).toEqual([404, 404, 200, 200]);
+});
+
+test("a board hears of a company's first problem, even if that came and went unseen", async () => {
+  const owner = await api.createCompany();
+  expect((await api.ok(owner, "GET /board")).hasProblems).toBe(false);
+  const tag = await tagOf(api, owner, "GET /board");
+  await close(await report({}, owner), {}, owner);
+  const { body } = await api.call(owner, "GET /board", undefined, tag);
+  expect(body).toMatchObject({ problems: [], hasProblems: true });
 });
 
 test("another company's problem, or none, cannot be given a task", async () => {

@@ -121,6 +121,19 @@ test("of two managers who judge the same room at once, one is told", async () =>
   expect(verdicts.map(outcome).sort()).toEqual(["200", "409 task_changed"]);
 });
 
+test.each([PASS, SEND_BACK])(
+  "a colleague's same verdict is not taken for her own",
+  async (verdict) => {
+    const { maria, ben, doneRoom, promote } = await createFloor();
+    await promote(ben);
+    const task = await doneRoom();
+    const request = { ...verdict, seenUpdatedAt: task.updatedAt };
+    await check(maria, task, request);
+    expect(outcome(await check(ben, task, request))).toBe("409 task_changed");
+    expect(outcome(await check(maria, task, request))).toBe("200");
+  },
+);
+
 test("nobody checks her own work while somebody else could, and the board says who could", async () => {
   const { maria, ben, doneRoom, promote, settle } = await createFloor();
   const [alone, own, anas] = [await doneRoom(maria), await doneRoom(maria), await doneRoom()];

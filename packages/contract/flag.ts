@@ -49,6 +49,12 @@ export const canBeCredited = (
   today: string,
 ) => flag.reason === "did_it" && !task.completedAt && (flag.handOver ?? task).date <= today;
 
+/** The steps and answers that a task would have if this flag were credited. */
+export const proofOfFlag = (task: Pick<Task, "steps">, flag: Flag) => ({
+  steps: flag.steps ?? task.steps,
+  results: flag.results,
+});
+
 const actionId = text("actionId", LIMITS.opaqueId);
 
 export const flagRequest = body({

@@ -10,6 +10,7 @@ export * from "./dueWork";
 export * from "./history";
 export * from "./level";
 export * from "./movingAverage";
+export * from "./nextSlot";
 export * from "./onTrack";
 export * from "./period";
 export * from "./proof";

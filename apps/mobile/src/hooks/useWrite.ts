@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 
 import { ApiRefusal, causeOf, isOfflineError } from "../data/http/apiError";
 import { currentLanguage, t } from "../strings/i18n";
@@ -19,15 +19,15 @@ type WriteOptions = {
 export function useWrite({ onFieldErrors }: WriteOptions = {}) {
   useT();
   const [state, setState] = useState<State>({ isBusy: false });
-  const isRunning = useRef(false);
+  const [running] = useState(() => new Set<string>());
 
-  async function run(write: () => Promise<unknown>) {
-    if (isRunning.current) return;
-    isRunning.current = true;
+  /** Writes with different subjects, such as two rows of a list, do not wait for each other. */
+  async function run(write: () => Promise<unknown>, subject = "") {
+    if (running.has(subject)) return;
+    running.add(subject);
     setState({ isBusy: true });
     try {
       await write();
-      setState({ isBusy: false });
     } catch (error) {
       const isShown = error instanceof ApiRefusal && onFieldErrors?.(error.fields);
       setState({
@@ -36,7 +36,9 @@ export function useWrite({ onFieldErrors }: WriteOptions = {}) {
         language: currentLanguage(),
       });
     } finally {
-      isRunning.current = false;
+      running.delete(subject);
+      const isBusy = running.size > 0;
+      setState((before) => ({ ...before, isBusy }));
     }
   }
 

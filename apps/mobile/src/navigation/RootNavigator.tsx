@@ -36,6 +36,7 @@ const NotificationSettingsScreen = laterScreen((screens) => screens.Notification
 const MemberPerformanceScreen = laterScreen((screens) => screens.MemberPerformanceScreen);
 
 const AddPeopleScreen = managerScreen((screens) => screens.AddPeopleScreen);
+const AllProblemsScreen = managerScreen((screens) => screens.AllProblemsScreen);
 const AssignTaskScreen = managerScreen((screens) => screens.AssignTaskScreen);
 const CompanyScreen = managerScreen((screens) => screens.CompanyScreen);
 const InvitesScreen = managerScreen((screens) => screens.InvitesScreen);
@@ -126,6 +127,7 @@ export function RootNavigator() {
               <Stack.Screen name="MemberWeek" component={MemberWeekScreen} />
               <Stack.Screen name="Member" component={MemberScreen} />
               <Stack.Screen name="AssignTask" component={AssignTaskScreen} />
+              <Stack.Screen name="AllProblems" component={AllProblemsScreen} />
               <Stack.Screen name="EditTask" component={EditTaskScreen} />
               <Stack.Screen name="Company" component={CompanyScreen} />
               <Stack.Screen name="Invites" component={InvitesScreen} />

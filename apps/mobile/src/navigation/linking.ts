@@ -64,6 +64,7 @@ export const linkingFrom = (home: keyof Routes): LinkingOptions<Routes> => ({
       MemberWeek: "team/:memberId/week/:start?",
       Member: "team/:memberId",
       AssignTask: "assign",
+      AllProblems: "all-problems",
       EditTask: "tasks/:id/edit",
       Import: "import",
       SelectTasks: "team/:memberId/days/:date/select",

@@ -16,4 +16,5 @@ export { AddPeopleScreen } from "../components/team/slips/AddPeopleScreen";
 export { SlipsScreen } from "../components/team/slips/SlipsScreen";
 export { TaskTypesScreen } from "../components/team/TaskTypesScreen";
 export { TeamScreen } from "../components/team/TeamScreen";
+export { AllProblemsScreen } from "../components/today/problems/AllProblemsScreen";
 export { TodayScreen } from "../components/today/TodayScreen";

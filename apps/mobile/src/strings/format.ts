@@ -10,6 +10,8 @@ import {
   type Present,
   type Rate,
   type ShiftHours,
+  type Slot,
+  startDateOf,
   timeAt,
   wholePercent,
 } from "@shiftpoints/rules";
@@ -66,6 +68,10 @@ export function moment(ms: number, zone: string, today: LocalDate): string {
   const time = clockTime(timeAt(ms, zone));
   return date === today ? time : `${time}, ${shortDate(date, today)}`;
 }
+
+/** When a task starts: "Wed 6 Jan, 10:05". A night's morning has the next day's date. */
+export const shownStart = (task: Slot, today: LocalDate): string =>
+  `${shortDate(startDateOf(task), today)}, ${clockTime(task.start)}`;
 
 /** A deadline as the values of a sentence. `form` picks the sentence; a night's is always `atTime`. */
 export function shownDeadline(task: DeadlineFacts, { zone, today }: Present) {

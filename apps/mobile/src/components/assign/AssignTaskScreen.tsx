@@ -1,33 +1,27 @@
-import { taskIdSchema } from "@shiftpoints/contract";
 import { earliestOpenDate } from "@shiftpoints/rules";
 import { useState } from "react";
 
 import { offeredTypes } from "../../data/writes/taskTypes";
-import { assignTask, type TaskValues } from "../../data/writes/taskWrites";
-import { newId } from "../../device/newId";
-import { usePresent, useWorkspace } from "../../hooks/SessionContext";
+import type { TaskValues } from "../../data/writes/taskWrites";
+import { usePresent } from "../../hooks/SessionContext";
 import { useT } from "../../strings/useT";
 import { dateOrElse, type RouteProps, type Routes } from "../common/base/routes";
 import { Button } from "../common/control/Button";
 import { SwitchRow } from "../common/form/SwitchRow";
-import { shieldScreen } from "../common/gesture/TapShield";
 import { PreviewSheet } from "../common/plan/PreviewSheet";
 import { type Choices, TaskChoices } from "../common/plan/TaskChoices";
 import { blankTask, manyTasksSchema, taskFormSchema } from "../common/plan/taskFormSchema";
-import { showToast } from "../common/sheet/Toast";
 import { RepeatChoice } from "./ManyTasksFields";
+import { RepairForm } from "./RepairForm";
 import { TaskForm } from "./TaskForm";
+import { useAssigning } from "./useAssigning";
 import { useManyTasks } from "./useManyTasks";
 import { useShiftLookup } from "./useSchedule";
 import { useTaskForm } from "./useTaskForm";
 
 type Props = Choices & { preset: Routes["AssignTask"] };
 
-const newTaskId = () => taskIdSchema.parse(newId());
-
 function useAssignment({ members, types, preset }: Props, isMany: boolean) {
-  const t = useT();
-  const workspace = useWorkspace();
   const present = usePresent();
   const { worksOvernight } = useShiftLookup(members);
   const assigneeId = preset?.assigneeId ?? "";
@@ -42,19 +36,14 @@ function useAssignment({ members, types, preset }: Props, isMany: boolean) {
     }),
     isMany ? manyTasksSchema : taskFormSchema,
   );
-  // The id stays through every try, so that the server makes one task of them.
-  const [id, setId] = useState(newTaskId);
+  const assign = useAssigning(members);
   const [isAddingAnother, setIsAddingAnother] = useState(false);
 
   const saveThen = (addsAnother: boolean) =>
     state.submitWith(async (values: TaskValues) => {
       setIsAddingAnother(addsAnother);
-      const task = await assignTask(workspace, id, values);
-      const name = members.find(({ userId }) => userId === task.assigneeId)?.displayName;
-      showToast(name ? t("team.form.assigned", { title: task.title, name }) : t("team.form.saved"));
-      shieldScreen();
+      const task = await assign(values);
       if (!addsAnother) return state.leaveSaved();
-      setId(newTaskId());
       state.form.setFocus("title");
       state.form.reset(blankTask(task));
     });
@@ -121,9 +110,16 @@ function Assignment(props: Props) {
 
 export function AssignTaskScreen({ route }: RouteProps<"AssignTask">) {
   const t = useT();
+  const { problemId, assigneeId } = route.params ?? {};
   return (
     <TaskChoices title={t("team.assign")}>
-      {(choices) => <Assignment {...choices} preset={route.params} />}
+      {(choices) =>
+        problemId ? (
+          <RepairForm {...choices} problemId={problemId} assigneeId={assigneeId} />
+        ) : (
+          <Assignment {...choices} preset={route.params} />
+        )
+      }
     </TaskChoices>
   );
 }

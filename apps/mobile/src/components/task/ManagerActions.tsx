@@ -15,6 +15,7 @@ import { useSettling } from "../common/flag/useSettling";
 import { memberName } from "../common/member/describeMember";
 import { Heading, Text } from "../common/text/Text";
 import { FlagSettling } from "./FlagSettling";
+import { TaskChecking } from "./TaskChecking";
 import { useManagerActions } from "./useManagerActions";
 
 /** What a manager can do to a task in its present state. */
@@ -43,6 +44,9 @@ export function ManagerActions({ task }: { task: ShownTask }) {
       </View>
       <Banner message={refusal} />
       {task.unsent && <Text tone="muted">{t("team.task.unsent")}</Text>}
+      {members && task.needsCheck && task.completedAt && !task.unsent && (
+        <TaskChecking task={task} members={members} />
+      )}
       <FlagSettling task={task} />
       {canReopen && (
         <>

@@ -22,7 +22,7 @@ export function TaskFlags({ task }: { task: ShownTask }) {
       <Banner message={error} />
       {flagsOf(task).map((flag) => (
         <Card key={flag.handOver ? flag.userId : "own"} className="gap-2">
-          <FlagNote flag={flag} />
+          <FlagNote task={task} flag={flag} />
           {isAssignee && !flag.handOver && (
             <Button kind="secondary" label={t("flags.withdraw")} onPress={withdraw} />
           )}

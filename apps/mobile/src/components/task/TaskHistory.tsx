@@ -9,6 +9,7 @@ import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Button } from "../common/control/Button";
 import { Card } from "../common/layout/Card";
+import { ProofView } from "../common/proof/ProofView";
 import { Heading, Text } from "../common/text/Text";
 import { describeEvent } from "./describeEvent";
 
@@ -28,6 +29,11 @@ function EventLines({ event }: { event: TaskEvent }) {
           {details}
         </Text>
       ) : null}
+      {event.steps && (
+        <View className="mt-1.5">
+          <ProofView proof={event} />
+        </View>
+      )}
     </View>
   );
 }

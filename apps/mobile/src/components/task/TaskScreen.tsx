@@ -24,6 +24,7 @@ import { Text } from "../common/text/Text";
 import { ManagerActions } from "./ManagerActions";
 import { NextTaskButton } from "./NextTaskButton";
 import { RefusedWork } from "./RefusedWork";
+import { ReportedProblem } from "./ReportedProblem";
 import { RaiseFlag, TaskFlags } from "./TaskFlag";
 import { TaskHistory } from "./TaskHistory";
 import { TaskOutcome } from "./TaskOutcome";
@@ -74,6 +75,7 @@ function TaskDetail({ task, live, draft }: DetailProps) {
   return (
     <RefreshScreen title={t("task.title")} footer={footer} live={live} subject={task.id}>
       <TaskSummary task={task} />
+      {task.problemId && <ReportedProblem id={task.problemId} />}
       {task.flag && <TaskFlags task={task} />}
       <TaskOutcome task={task} state={state} />
       {wasJustCompleted && <NextTaskButton />}

@@ -5,6 +5,7 @@ import { headlineOf } from "../../strings/describeMeanwhile";
 import { clockTime, figure, shortDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { shownName } from "../../strings/serverWords";
+import { describeStepChanges } from "./describeStepChanges";
 
 type FromTo<Value> = { from: Value; to: Value } | undefined;
 
@@ -32,7 +33,7 @@ function describeEdits(edits: TaskEdits, { today }: Present) {
     line("overnight", edits.overnight, onOrOff),
     line("durationMin", edits.durationMin, (count) => t("common.minutes", { count })),
     line("points", edits.points, figure),
-    edits.steps && t("history.stepsChanged"),
+    ...(edits.steps ? describeStepChanges(edits.steps) : []),
     line("notBefore", edits.notBefore, onOrOff),
     line("needsCheck", edits.needsCheck, onOrOff),
   ];
@@ -54,6 +55,12 @@ function detailsOf(
     completedAt &&
     wasSentLater({ completedAt, receivedAt: at }) &&
     t("history.doneAt", { when: timeThen(completedAt) });
+  const checkDetails = [
+    name &&
+      completedAt &&
+      t("history.workOf", { name: shownName(name), when: timeThen(completedAt) }),
+    note ? t("history.note", { note }) : undefined,
+  ];
   switch (event.kind) {
     case "assigned":
       return [givenTo];
@@ -69,6 +76,7 @@ function detailsOf(
     case "credited":
       return [givenTo, doneAt, count > 0 && t("history.earned", { count })];
     case "reopened":
+      if (event.sentBack) return [...checkDetails, count > 0 && t("history.takenBack", { count })];
       return [
         event.was === "missed" && t("history.wasMissed"),
         event.was === "excused" && t("history.wasExcused"),
@@ -91,7 +99,7 @@ function detailsOf(
       if (event.departure) return [t("history.reason", { note: t("departed.excuse") })];
       return [note ? t("history.reason", { note }) : undefined];
     case "passed":
-      return [note ? t("history.note", { note }) : undefined];
+      return checkDetails;
     case "flag_withdrawn":
     case "flag_dismissed":
     case "miss_dismissed":

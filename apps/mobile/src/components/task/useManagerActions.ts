@@ -59,8 +59,9 @@ export function useManagerActions(task: Task) {
       const message = task.completedAt
         ? t(`team.task.reopenCompleted.${deadline.form}`, deadline)
         : t(`team.task.reopenMissed.${deadline.form}`, deadline);
+      const subject = `reopen ${id}`;
       const reason = await question.ask({
-        subject: `reopen ${id}`,
+        subject,
         title: t("team.task.reopenQuestion", { title }),
         message,
         reopens: [task],
@@ -69,7 +70,7 @@ export function useManagerActions(task: Task) {
       await reopening.run(async () => {
         const { isStale, task: latest } = await reopenTask(workspace, task, reason);
         if (isStale) return refuse("notReopened", latest);
-        question.forget();
+        question.forget(subject);
         showToast(t("team.task.reopened"));
       });
     },

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { LocalDate } from "@shiftpoints/rules";
 
 import { useT } from "../../strings/useT";
@@ -5,11 +6,21 @@ import { View } from "../common/base/View";
 import { Button } from "../common/control/Button";
 import { Heading, Text } from "../common/text/Text";
 import type { BoardRow } from "./boardRows";
+import { CheckCard } from "./CheckCard";
 import { DepartureCard } from "./DepartureCard";
 import { CreditAll, RoutineNeed, TaskNeed } from "./NeedCards";
 import { NoteCard } from "./NoteCard";
 import { PersonCard } from "./PersonCard";
+import { ProblemCard } from "./problems/ProblemCard";
 import type { TodayState } from "./useTodayScreen";
+
+export function AllProblemsLink() {
+  const t = useT();
+  const { navigate } = useNavigation();
+  return (
+    <Button kind="quiet" label={t("repairs.all.title")} onPress={() => navigate("AllProblems")} />
+  );
+}
 
 type HeadingProps = { row: BoardRow & { kind: "heading" }; state: TodayState };
 
@@ -23,6 +34,7 @@ function GroupHeading({ row: { group, count, selectable = [] }, state }: Heading
       <Heading variant="strong" className="max-w-full">
         {t("board.heading", { title, count })}
       </Heading>
+      {group === "problems" && <AllProblemsLink />}
       {selectable.length > 1 && (
         <Button
           kind="quiet"
@@ -57,6 +69,16 @@ export function BoardLine({ row, date, state }: Props) {
         />
       );
     }
+    case "problem":
+      return (
+        <ProblemCard
+          problem={row.problem}
+          reporter={memberOf(row.problem.reporterId)}
+          actions={state.problemActions}
+        />
+      );
+    case "check":
+      return <CheckCard task={row.task} state={state} />;
     case "creditAll":
       return <CreditAll name={row.name} tasks={row.tasks} onAct={state.act} />;
     case "task":

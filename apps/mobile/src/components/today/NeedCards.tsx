@@ -1,23 +1,26 @@
-import Square from "@lucide/icons/icons/square";
-import SquareCheck from "@lucide/icons/icons/square-check";
 import { useNavigation } from "@react-navigation/native";
-import { type BoardMember, isolated, type RoutineProblem, type Task } from "@shiftpoints/contract";
-import { compareTasks, startDateOf } from "@shiftpoints/rules";
+import {
+  type BoardMember,
+  isolated,
+  proofOfFlag,
+  type RoutineProblem,
+  type Task,
+} from "@shiftpoints/contract";
+import { compareTasks } from "@shiftpoints/rules";
 
 import { useToday } from "../../hooks/SessionContext";
-import { clockTime, dotted, shortDate } from "../../strings/format";
+import { dotted, shortDate, shownStart } from "../../strings/format";
 import { personName } from "../../strings/personName";
 import { shownName } from "../../strings/serverWords";
 import { useT } from "../../strings/useT";
-import { Icon } from "../common/base/Icon";
-import { Pressable } from "../common/base/Pressable";
 import { View } from "../common/base/View";
 import { Button } from "../common/control/Button";
 import { FlagNote } from "../common/flag/FlagNote";
 import { Card } from "../common/layout/Card";
+import { describeDoubts } from "../common/proof/describeDoubts";
 import { Text } from "../common/text/Text";
-import { Byline } from "./Byline";
 import { type TaskAction, TaskActions } from "./TaskActions";
+import { TaskHeader } from "./TaskHeader";
 
 type TaskProps = {
   task: Task;
@@ -32,8 +35,7 @@ type TaskProps = {
 /** A task that needs the manager, with the ways to settle it. */
 export function TaskNeed({ task, member, formerName, isSelected, onToggle, onAct }: TaskProps) {
   const t = useT();
-  const navigation = useNavigation();
-  const when = `${shortDate(startDateOf(task), useToday())}, ${clockTime(task.start)}`;
+  const when = shownStart(task, useToday());
   // The buttons are about the flag, and so about whoever raised it.
   const claimant = task.flag?.handOver && shownName(task.flag.handOver.userName);
   const name = claimant ?? (member ? personName(member) : formerName);
@@ -48,32 +50,17 @@ export function TaskNeed({ task, member, formerName, isSelected, onToggle, onAct
     task.handedOnAs && t("flags.handedOn"),
   );
 
-  const open = () => navigation.navigate("Task", { id: task.id });
-
   return (
     <Card isBare>
-      <View className="flex-row items-center">
-        <Pressable
-          role="checkbox"
-          aria-checked={isSelected}
-          aria-label={t("board.select", { title: subject })}
-          onPress={onToggle}
-          className="h-12 w-12 items-center justify-center active:opacity-50"
-        >
-          <Icon glyph={isSelected ? SquareCheck : Square} color="ink" size={24} />
-        </Pressable>
-        <Pressable
-          role="button"
-          onPress={open}
-          className="min-w-0 flex-1 py-1.5 pr-3 active:opacity-70"
-        >
-          <Text variant="strong">{task.title}</Text>
-          <Byline member={task.unassigned ? undefined : member} fact={fact} />
-        </Pressable>
-      </View>
+      <TaskHeader
+        task={task}
+        member={task.unassigned ? undefined : member}
+        fact={fact}
+        choice={{ subject, isSelected, onToggle }}
+      />
       {task.flag && (
         <View className="px-3">
-          <FlagNote flag={task.flag} />
+          <FlagNote task={task} flag={task.flag} />
         </View>
       )}
       <View className="px-1">
@@ -81,7 +68,7 @@ export function TaskNeed({ task, member, formerName, isSelected, onToggle, onAct
       </View>
       {task.moreFlags?.map((flag) => (
         <View key={`${flag.userId} ${flag.at}`} className="px-3 pb-3">
-          <FlagNote flag={flag} />
+          <FlagNote task={task} flag={flag} />
         </View>
       ))}
     </Card>
@@ -96,6 +83,7 @@ export function CreditAll({ name, tasks, onAct }: CreditProps) {
   const count = tasks.length;
   const action = t("board.creditAll", { count });
   const titles = [...tasks].sort(compareTasks).map(({ title }) => isolated(title));
+  const proofs = tasks.flatMap((task) => (task.flag ? proofOfFlag(task, task.flag) : []));
   return (
     <Card className="gap-2">
       <View>
@@ -103,6 +91,11 @@ export function CreditAll({ name, tasks, onAct }: CreditProps) {
         <Text variant="small" tone="muted">
           {titles.join(", ")}
         </Text>
+        {describeDoubts(proofs).map((doubt) => (
+          <Text key={doubt} variant="label" tone="accent">
+            {doubt}
+          </Text>
+        ))}
       </View>
       <Button
         label={action}

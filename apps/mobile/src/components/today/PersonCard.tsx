@@ -1,7 +1,12 @@
 import CloudOff from "@lucide/icons/icons/cloud-off";
 import { useNavigation } from "@react-navigation/native";
 import type { BoardMember } from "@shiftpoints/contract";
-import type { LocalDate, Present, ShiftPhase } from "@shiftpoints/rules";
+import {
+  type LocalDate,
+  MANY_TICKS_IN_A_MINUTE,
+  type Present,
+  type ShiftPhase,
+} from "@shiftpoints/rules";
 
 import { dotted } from "../../strings/format";
 import { personName } from "../../strings/personName";
@@ -22,7 +27,7 @@ export function PersonCard({ member, phase, boardDate, asOf }: Props) {
   const t = useT();
   const navigation = useNavigation();
   const isCramped = useLargeText();
-  const { userId, date, late, openFromBefore } = member;
+  const { userId, date, late, openFromBefore, mostTicksInAMinute: ticks } = member;
   const isAtWork = phase !== "off" && phase !== "away";
 
   const name = personName(member);
@@ -34,6 +39,7 @@ export function PersonCard({ member, phase, boardDate, asOf }: Props) {
     (isAtWork || member.tasks > 0) && describeProgress(member, phase),
     isAtWork && describeHours(member, boardDate),
     openFromBefore > 0 && t("board.person.openFromBefore", { count: openFromBefore }),
+    ticks >= MANY_TICKS_IN_A_MINUTE && t("board.person.manyTicks", { count: ticks }),
   ];
   const isDueNow = boardDate === asOf.today && (phase === "working" || late > 0);
   const contact = isAtWork && isDueNow ? describeContact(member, asOf) : undefined;

@@ -4,7 +4,7 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
 import { laterOf } from "@shiftpoints/rules";
 
-import { useToday } from "../../hooks/SessionContext";
+import { useToday, useWorkspace } from "../../hooks/SessionContext";
 import { useT } from "../../strings/useT";
 import { dateOrElse, type TabRoutes } from "../common/base/routes";
 import { View } from "../common/base/View";
@@ -14,17 +14,19 @@ import { DayStepper } from "../common/control/DateStepper";
 import { EmptyState } from "../common/control/EmptyState";
 import { CoverSheet } from "../common/plan/CoverSheet";
 import { MoveSheet, ReassignSheet } from "../common/plan/SelectionSheets";
+import { CheckButtons } from "../common/proof/CheckButtons";
 import { RefreshScreen } from "../common/refresh/RefreshScreen";
 import { isIdle, summarizeBoard } from "../common/task/boardSummary";
 import { Text } from "../common/text/Text";
-import { BoardLine } from "./BoardLine";
+import { AllProblemsLink, BoardLine } from "./BoardLine";
 import { keyOfRow } from "./boardRows";
 import { PeoplePane } from "./PeoplePane";
+import { RepairerPicker } from "./problems/RepairerPicker";
 import { RecentlyLeft } from "./RecentlyLeft";
 import { TaskActions } from "./TaskActions";
 import { type TodayState, useTodayScreen } from "./useTodayScreen";
 
-function SelectionBar({ state: { selected, select, act } }: { state: TodayState }) {
+function SelectionBar({ state: { selected, select, canCheck, act } }: { state: TodayState }) {
   const t = useT();
   const subject = t("board.selected", { count: selected.length });
   return (
@@ -39,7 +41,13 @@ function SelectionBar({ state: { selected, select, act } }: { state: TodayState 
           {subject}
         </Text>
       </View>
-      <TaskActions tasks={selected} subject={subject} onAct={act} />
+      {selected.every(canCheck) ? (
+        <View className="max-w-full grow p-2">
+          <CheckButtons subject={subject} onCheck={(verdict) => act(verdict, selected)} />
+        </View>
+      ) : (
+        <TaskActions tasks={selected} subject={subject} onAct={act} />
+      )}
     </View>
   );
 }
@@ -61,16 +69,18 @@ export function TodayScreen({ route, navigation }: BottomTabScreenProps<TabRoute
   const t = useT();
   const { navigate } = useNavigation();
   const today = useToday();
+  const { userId } = useWorkspace().account;
   const date = dateOrElse(route.params?.date, today);
   const state = useTodayScreen(date);
-  const { live, board, rows, selected, error } = state;
+  const { live, board, rows, selected, error, problemActions } = state;
   // Without a date it is today's, and moves on at midnight.
   const show = (next: string) => navigation.setParams({ date: next === today ? undefined : next });
 
   // The row that failed may be far down the list, so the error stays in view.
-  const footer = (selected.length > 0 || error) && (
+  const footer = (selected.length > 0 || error || problemActions.error) && (
     <>
       <Banner message={error} />
+      <Banner message={problemActions.error} />
       {selected.length > 0 && <SelectionBar state={state} />}
     </>
   );
@@ -89,10 +99,11 @@ export function TodayScreen({ route, navigation }: BottomTabScreenProps<TabRoute
           draw: (row) => <BoardLine row={row} date={date} state={state} />,
         }}
         top={<DayStepper date={date} onChange={show} />}
+        bottom={board?.hasProblems && board.problems.length === 0 && <AllProblemsLink />}
       >
         {board && !isIdle(board) && (
           <Text tone="muted" className="-my-2 text-center">
-            {summarizeBoard(board, state.asOf)}
+            {summarizeBoard(board, userId, state.asOf)}
           </Text>
         )}
         {board?.formerMembersWork?.tasks ? (
@@ -112,6 +123,7 @@ export function TodayScreen({ route, navigation }: BottomTabScreenProps<TabRoute
       </RefreshScreen>
       <PeoplePane date={date} state={state} />
       <OpenSheet state={state} />
+      <RepairerPicker actions={problemActions} />
     </View>
   );
 }

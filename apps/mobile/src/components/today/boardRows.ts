@@ -3,8 +3,11 @@ import {
   type BoardMember,
   canBeCredited,
   type Departure,
+  isInRepair,
+  type Problem,
   type RoutineProblem,
   type Task,
+  type UserId,
 } from "@shiftpoints/contract";
 import {
   compareText,
@@ -14,22 +17,32 @@ import {
   type ShiftPhase,
   shiftPhasesAt,
 } from "@shiftpoints/rules";
-import { chunk, groupBy } from "es-toolkit/array";
+import { chunk, difference, groupBy, partition } from "es-toolkit/array";
 
 import { shownName } from "../../strings/serverWords";
+import { tasksToCheck } from "../common/task/boardSummary";
 
 /** A long list of needs must not push the people off the screen. */
 const SHOWN_AT_FIRST = 3;
 
 type NeedGroup =
-  "flagged" | "departures" | "routines" | "leftWithAway" | "missedYesterday" | "missed";
+  | "problems"
+  | "toCheck"
+  | "flagged"
+  | "departures"
+  | "routines"
+  | "leftWithAway"
+  | "missedYesterday"
+  | "missed";
 export type Group = NeedGroup | ShiftPhase | "notes";
 
 export type BoardRow = { key: string } & (
   | { kind: "heading"; group: Group; count: number; selectable?: Task[] }
   | { kind: "more"; group: Group; count: number; isExpanded: boolean }
   | { kind: "creditAll"; name: string; tasks: Task[] }
+  | { kind: "problem"; problem: Problem }
   | { kind: "task"; task: Task }
+  | { kind: "check"; task: Task }
   | { kind: "departure"; departure: Departure }
   | { kind: "routine"; problem: RoutineProblem }
   | { kind: "people"; people: BoardMember[]; phase: ShiftPhase; columns: number }
@@ -37,10 +50,13 @@ export type BoardRow = { key: string } & (
   | { kind: "noNotes" }
 );
 
+/** `paneColumns` is how many people stand side by side in their pane. With 0 there is no pane. */
+type Layout = { paneColumns: number; expanded: readonly Group[]; readerId: UserId };
+
 /** Names a task as it is shown. Once it has changed, it is another row. */
 export const shownKey = (task: Task) => `${task.id} ${task.updatedAt} ${task.flag?.at}`;
 
-const problemKey = ({ routineId, date, userId }: RoutineProblem) =>
+const routineKey = ({ routineId, date, userId }: RoutineProblem) =>
   `${routineId} ${date} ${userId}`;
 
 /** One row for each person who says that she did several tasks. */
@@ -58,11 +74,13 @@ function creditAllRows(board: Board, { today }: Present): BoardRow[] {
     });
 }
 
-function needRows(board: Board, asOf: Present, expanded: readonly Group[]): BoardRow[] {
+function needRows(board: Board, asOf: Present, { expanded, readerId }: Layout): BoardRow[] {
   function section(group: NeedGroup, rows: BoardRow[], selectable?: Task[]): BoardRow[] {
     const count = rows.length;
     if (count === 0) return [];
-    const heading: BoardRow = { kind: "heading", key: group, group, count, selectable };
+    // The board lists only the newest problems.
+    const inAll = group === "problems" ? board.openProblems : count;
+    const heading: BoardRow = { kind: "heading", key: group, group, count: inAll, selectable };
     const top = [heading, ...(group === "flagged" ? creditAllRows(board, asOf) : [])];
     // The button takes the room of a row, so it never stands for just one.
     if (count <= SHOWN_AT_FIRST + 1) return [...top, ...rows];
@@ -78,16 +96,27 @@ function needRows(board: Board, asOf: Present, expanded: readonly Group[]): Boar
 
   const routines = [...board.uncovered, ...board.overfull]
     .sort((a, b) => compareText(a.date, b.date))
-    .map((problem): BoardRow => ({ kind: "routine", key: problemKey(problem), problem }));
+    .map((problem): BoardRow => ({ kind: "routine", key: routineKey(problem), problem }));
   const departures = board.departures.map(
     (departure): BoardRow => ({ kind: "departure", key: `gone ${departure.userId}`, departure }),
   );
+  const [inRepair, unattended] = partition(board.problems, isInRepair);
+  const problems = [...unattended, ...inRepair].map(
+    (problem): BoardRow => ({ kind: "problem", key: problem.id, problem }),
+  );
+  const checkable = tasksToCheck(board, readerId);
+  const checks = [...checkable, ...difference(board.toCheck, checkable)].map(
+    (task): BoardRow => ({ kind: "check", key: `check ${task.id}`, task }),
+  );
   return [
+    ...section("problems", problems),
     ...taskSection("flagged", board.flagged),
     ...section("departures", departures),
     ...section("routines", routines),
     ...taskSection("leftWithAway", board.leftWithAway),
     ...taskSection(board.date === asOf.today ? "missedYesterday" : "missed", board.missed),
+    // Last, because unfolded it would bury the others.
+    ...section("toCheck", checks, checkable),
   ];
 }
 
@@ -129,12 +158,10 @@ function noteRows({ date, notes }: Board, asOf: Present): BoardRow[] {
 const ABSENT: ShiftPhase[] = ["away", "off"];
 const AT_WORK = SHIFT_PHASES.filter((phase) => !ABSENT.includes(phase));
 
-/** `paneColumns` is how many people stand side by side in their pane. With 0 there is no pane. */
-type Layout = { paneColumns: number; expanded: readonly Group[] };
-
 /** The screen as lists, so that 500 members cost no more to draw than 12. */
-export function boardRows(board: Board, asOf: Present, { paneColumns, expanded }: Layout) {
-  const needs = needRows(board, asOf, expanded);
+export function boardRows(board: Board, asOf: Present, layout: Layout) {
+  const { paneColumns } = layout;
+  const needs = needRows(board, asOf, layout);
   const notes = noteRows(board, asOf);
   const atWork = peopleRows(board, asOf, paneColumns || 1, AT_WORK);
   const absent = peopleRows(board, asOf, paneColumns || 1, ABSENT);

@@ -1,16 +1,21 @@
-import type { Board, RoutineProblem, Task, UserId } from "@shiftpoints/contract";
-import type { LocalDate } from "@shiftpoints/rules";
-import { xor } from "es-toolkit/array";
+import type { Board, RoutineProblem, SettleAction, Task, UserId } from "@shiftpoints/contract";
+import { type LocalDate, mayCheck } from "@shiftpoints/rules";
+import { uniqBy, xor } from "es-toolkit/array";
 import { useMemo, useState } from "react";
 import { useWindowDimensions } from "react-native";
 
+import { boardResource } from "../../data/browse/resources";
+import { useWorkspace } from "../../hooks/SessionContext";
 import { useBoard } from "../../hooks/useBoard";
+import { personName } from "../../strings/personName";
+import { shownName } from "../../strings/serverWords";
 import { useWorded } from "../../strings/useT";
 import { useSettling } from "../common/flag/useSettling";
 import { shieldScreen } from "../common/gesture/TapShield";
 import { useIsWide } from "../common/layout/width";
-import { isIdle, tasksToSettle } from "../common/task/boardSummary";
+import { isIdle, tasksToCheck, tasksToSettle } from "../common/task/boardSummary";
 import { boardRows, type Group, shownKey } from "./boardRows";
+import { useProblemActions } from "./problems/useProblemActions";
 import type { TaskAction } from "./TaskActions";
 
 const TWO_COLUMNS_FROM = 1200;
@@ -27,6 +32,7 @@ function without(board: Board, settled: ReadonlySet<string>): Board {
     flagged: unsettled(board.flagged),
     leftWithAway: unsettled(board.leftWithAway),
     missed: unsettled(board.missed),
+    toCheck: unsettled(board.toCheck),
     departures: board.departures
       .map((departure) => ({ ...departure, tasks: unsettled(departure.tasks) }))
       .filter(({ tasks }) => tasks.length > 0),
@@ -40,7 +46,10 @@ function usePaneColumns() {
 
 export function useTodayScreen(date: LocalDate) {
   const { live, asOf } = useBoard(date);
-  const settling = useSettling();
+  const { account, browsed } = useWorkspace();
+  const readerId = account.userId;
+  const settling = useSettling(nameOf);
+  const problemActions = useProblemActions();
   const paneColumns = usePaneColumns();
   const [expanded, setExpanded] = useState<Group[]>([]);
   const [sheet, setSheet] = useState<OpenSheet>();
@@ -53,27 +62,45 @@ export function useTodayScreen(date: LocalDate) {
     [live.data, settled],
   );
   const { rows, paneRows } = useWorded(
-    () => (board && !isIdle(board) ? boardRows(board, asOf, { paneColumns, expanded }) : NO_ROWS),
-    [board, asOf, paneColumns, expanded],
+    () =>
+      board && !isIdle(board)
+        ? boardRows(board, asOf, { paneColumns, expanded, readerId })
+        : NO_ROWS,
+    [board, asOf, paneColumns, expanded, readerId],
   );
   const members = useMemo(
     () => new Map(board?.members.map((member) => [member.userId, member])),
     [board?.members],
   );
   const isSelected = (task: Task) => selectedKeys.has(shownKey(task));
+  // A completed task can wait for a check while somebody else's flag stands on it.
+  const listedTasks = board ? [...tasksToSettle(board), ...tasksToCheck(board, readerId)] : [];
+  const formerNameOf = (userId: UserId) =>
+    board?.formerMembers?.find((one) => one.userId === userId)?.displayName;
+
+  function nameOf(userId: UserId): string {
+    const member = members.get(userId);
+    return member ? personName(member) : shownName(formerNameOf(userId) ?? "");
+  }
 
   function select(tasks: Task[], isOn: boolean) {
-    const keys = new Set(selectedKeys);
-    for (const task of tasks) {
-      if (isOn) keys.add(shownKey(task));
-      else keys.delete(shownKey(task));
-    }
-    setSelectedKeys(keys);
+    setSelectedKeys((before) => {
+      const keys = new Set(before);
+      for (const task of tasks) {
+        if (isOn) keys.add(shownKey(task));
+        else keys.delete(shownKey(task));
+      }
+      return keys;
+    });
   }
 
   function markSettled(tasks: Task[]) {
-    const earlier = settled && settled.on === live.data ? settled.keys : [];
-    setSettled({ on: live.data, keys: new Set([...earlier, ...tasks.map(shownKey)]) });
+    // Since the tap, other rows may have been settled, and another board may have come.
+    const on = browsed.peek(boardResource(date))?.data;
+    setSettled((before) => {
+      const earlier = before && before.on === on ? before.keys : [];
+      return { on, keys: new Set([...earlier, ...tasks.map(shownKey)]) };
+    });
     select(tasks, false);
     // The next row now lies under the finger.
     shieldScreen();
@@ -88,11 +115,16 @@ export function useTodayScreen(date: LocalDate) {
     paneColumns,
     error: settling.error,
     memberOf: (userId: UserId | null) => (userId ? members.get(userId) : undefined),
-    formerNameOf: (userId: UserId) =>
-      board?.formerMembers?.find((one) => one.userId === userId)?.displayName,
+    formerNameOf,
+    nameOf,
+    problemActions,
+    canCheck: (task: Task) =>
+      board !== undefined &&
+      mayCheck(readerId, task, board.checkerIds) &&
+      board.toCheck.some(({ id }) => id === task.id),
     toggleExpanded: (group: Group) => setExpanded(xor(expanded, [group])),
 
-    selected: board ? tasksToSettle(board).filter(isSelected) : [],
+    selected: uniqBy(listedTasks.filter(isSelected), ({ id }) => id),
     isSelected,
     select,
 
@@ -101,7 +133,7 @@ export function useTodayScreen(date: LocalDate) {
     cover: (problem: RoutineProblem) => setSheet({ kind: "cover", problem }),
     markSettled,
 
-    async act(action: TaskAction, tasks: Task[]) {
+    async act(action: TaskAction | SettleAction, tasks: Task[]) {
       if (action === "reassign" || action === "move") setSheet({ kind: action, tasks });
       else if (await settling.settle(action, tasks)) markSettled(tasks);
     },

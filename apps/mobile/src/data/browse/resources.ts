@@ -1,5 +1,9 @@
 import {
   type Board,
+  type Problem,
+  type ProblemId,
+  type Problems,
+  type Role,
   type RotaDay,
   type RotaMember,
   type RotaWeek,
@@ -30,6 +34,7 @@ const MANAGERS_KINDS = [
   "board",
   "invites",
   "memberStats",
+  "problems",
   "report",
   "rota",
   "routines",
@@ -99,3 +104,15 @@ export async function fetchReportFile(
   });
   return new Uint8Array(data);
 }
+
+/** A page of the company's problems. For managers only. */
+export const allProblemsResource = (after = ""): Resource<Problems> => ({
+  key: `problems.after.${after}`,
+  ...requestTo("GET /problems", { query: { after } }),
+});
+
+/** An employee can read one that she is to repair. A manager's copies must go with her role. */
+export const problemResource = (id: ProblemId, role: Role): Resource<Problem> => ({
+  key: `${role === "manager" ? "problems" : "toRepair"}.${id}`,
+  ...requestTo("GET /problems/{id}", { params: { id } }),
+});

@@ -35,8 +35,9 @@ function flagsLeft(task: Task, action: SettleAction, { flag: settled }: Asked) {
   return flagFields(flagsOf(task).filter(isOther));
 }
 
-/** What the answer alone tells of a day. A reopened or credited task comes with the next fetch. */
+/** What the answer alone tells of a day. A reopened, credited or checked task comes with the next fetch. */
 function settledDay(day: Day, action: SettleAction, settled: Asked[], reason: string | null): Day {
+  if (action === "pass" || action === "sendBack") return day;
   const isSettled = (task: Task) => settled.some(({ id }) => id === task.id);
   if (action !== "excuse") {
     const tasks = day.tasks.map((task) => {
@@ -60,7 +61,7 @@ function settledDay(day: Day, action: SettleAction, settled: Asked[], reason: st
   return { ...day, tasks, excused: [...day.excused, ...excused] };
 }
 
-/** Excuses, reopens or credits tasks, or dismisses their flags. Any that has changed is skipped. */
+/** Excuses, reopens, credits or checks tasks, or dismisses their flags. Any that has changed is skipped. */
 export function settleTasks(
   workspace: Workspace,
   action: SettleAction,

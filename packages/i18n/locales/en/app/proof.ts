@@ -1,5 +1,6 @@
 /** Answers and problems, as they are read afterwards. */
 export const proof = {
+  title: "Steps",
   none: "No proof",
   noneHint_one: "There is no answer to its step.",
   noneHint_other: "There are no answers to its {{count}} steps.",

@@ -1,6 +1,7 @@
 export * from "../shared";
 export * from "./account";
 export * from "./board";
+export * from "./checks";
 export * from "./common";
 export * from "./flags";
 export * from "./history";
@@ -14,6 +15,7 @@ export * from "./plan";
 export * from "./profile";
 export * from "./proof";
 export * from "./refresh";
+export * from "./repairs";
 export * from "./reports";
 export * from "./rota";
 export * from "./server";

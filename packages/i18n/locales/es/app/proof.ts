@@ -1,4 +1,5 @@
 export const proof = {
+  title: "Pasos",
   none: "Sin evidencia",
   noneHint_one: "No hay respuesta a su paso.",
   noneHint_other: "No hay respuestas a sus {{count}} pasos.",

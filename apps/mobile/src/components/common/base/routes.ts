@@ -1,6 +1,12 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import { localDate, type RoutineId, type TaskId, type UserId } from "@shiftpoints/contract";
+import {
+  localDate,
+  type ProblemId,
+  type RoutineId,
+  type TaskId,
+  type UserId,
+} from "@shiftpoints/contract";
 import type { LocalDate } from "@shiftpoints/rules";
 
 export type TabRoutes = {
@@ -42,7 +48,10 @@ export type Routes = {
   NotificationSettings: undefined;
   MemberWeek: { memberId: UserId; start?: string };
   Member: { memberId: UserId };
-  AssignTask: { assigneeId?: UserId; date?: string } | undefined;
+  /** With `problemId` it starts as that problem's repair. */
+  AssignTask: { assigneeId?: UserId; date?: string; problemId?: ProblemId } | undefined;
+  /** `after` names a later page. */
+  AllProblems: { after?: string } | undefined;
   EditTask: { id: TaskId };
   /** Without a range it is this week. */
   Reports: { from?: string; to?: string } | undefined;

@@ -12,20 +12,26 @@ import { Banner } from "../control/Banner";
 import { TextField } from "../form/TextField";
 import { confirm } from "../sheet/ConfirmSheet";
 
-const errorOf = (reason: string) =>
-  describeFault(reopenRequest.safeParse({ reason }).error?.issues[0]?.message);
+/** With `ifBlank`, something must be typed. */
+type FieldWords = { label: string; hint: string; ifBlank?: string };
+type Typed = { reason: string; wasTried: boolean };
 
-function ReasonField({ typed }: { typed: StoreApi<string> }) {
-  const t = useT();
-  const reason = useStore(typed);
+function errorOf({ reason, wasTried }: Typed, { ifBlank }: FieldWords) {
+  if (wasTried && !reason.trim()) return ifBlank;
+  return describeFault(reopenRequest.safeParse({ reason }).error?.issues[0]?.message);
+}
+
+function ReasonField({ typed, words }: { typed: StoreApi<Typed>; words: FieldWords }) {
+  useT();
+  const state = useStore(typed);
   return (
     <TextField
-      label={t("flags.reasonLabel")}
-      hint={t("flags.reasonHint")}
+      label={words.label}
+      hint={words.hint}
       limit={LIMITS.note.max}
-      value={reason}
-      onChangeText={(text) => typed.setState(text, true)}
-      error={errorOf(reason)}
+      value={state.reason}
+      onChangeText={(reason) => typed.setState({ reason })}
+      error={errorOf(state, words)}
     />
   );
 }
@@ -37,14 +43,16 @@ type Question = {
   message: string;
   /** Tasks that would be due today again, whose assignees may be off. */
   reopens?: readonly { assigneeId: UserId; date: LocalDate }[];
+  /** In place of an optional "Reason". */
+  words?: FieldWords;
 };
 
-/** A manager's confirmation with an optional reason, kept for a second try until `forget` is called. */
+/** A manager's confirmation with a reason, kept for a second try until `forget` is called. */
 export function useReasonQuestion() {
   const t = useT();
   const today = useToday();
   const members = useRotaDay(today);
-  const [typed] = useState(() => createStore(() => ""));
+  const [typed] = useState(() => createStore<Typed>(() => ({ reason: "", wasTried: false })));
   const typedFor = useRef<string>(undefined);
 
   function offToday(reopens: Question["reopens"] = []) {
@@ -58,19 +66,29 @@ export function useReasonQuestion() {
 
   return {
     /** Gives the reason, which may be empty, or null if the manager cancelled. */
-    async ask({ subject, title, message, reopens }: Question): Promise<string | null> {
-      if (subject !== typedFor.current) typed.setState("", true);
+    async ask(question: Question): Promise<string | null> {
+      const { subject, title, message, reopens } = question;
+      const { words = { label: t("flags.reasonLabel"), hint: t("flags.reasonHint") } } = question;
+      if (subject !== typedFor.current) typed.setState({ reason: "" });
+      typed.setState({ wasTried: false });
       typedFor.current = subject;
       const input = (
         <>
           <Banner tone="accent" message={offToday(reopens)} />
-          <ReasonField typed={typed} />
+          <ReasonField typed={typed} words={words} />
         </>
       );
-      const field = { input, isValid: () => !errorOf(typed.getState()) };
-      return (await confirm({ title, message, field })) ? typed.getState() : null;
+      function isValid() {
+        typed.setState({ wasTried: true });
+        return !errorOf(typed.getState(), words);
+      }
+      const isConfirmed = await confirm({ title, message, field: { input, isValid } });
+      return isConfirmed ? typed.getState().reason : null;
     },
 
-    forget: () => typed.setState("", true),
+    /** By now she may be typing about another subject, and that stays. */
+    forget(subject: string) {
+      if (subject === typedFor.current) typed.setState({ reason: "" });
+    },
   };
 }

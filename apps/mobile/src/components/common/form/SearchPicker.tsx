@@ -1,7 +1,7 @@
 import Check from "@lucide/icons/icons/check";
 import SearchX from "@lucide/icons/icons/search-x";
 import X from "@lucide/icons/icons/x";
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { Modal } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -59,6 +59,10 @@ type Props<Value extends string> = {
   value: string | readonly string[];
   onChange: (value: Value) => void;
   onClose: () => void;
+  /** Stands above the options, and scrolls with them. */
+  header?: ReactElement;
+  /** Stands in their place until they are known. */
+  notLoaded?: ReactNode;
 };
 
 /** One of a long list, on a screen of its own. Mount it to open it. */
@@ -134,9 +138,11 @@ export function SearchPicker<Value extends string>(props: Props<Value>) {
               )
             }
             firstRows={14}
+            header={props.header}
             footer={
               <View style={{ paddingBottom: bottom }}>
-                {found.length === 0 && (
+                {props.notLoaded}
+                {found.length === 0 && !props.notLoaded && (
                   <EmptyState
                     glyph={SearchX}
                     title={t("common.noMatch")}

@@ -36,6 +36,8 @@ export const manyTasksSchema = z.extend(taskFormSchema, {
   title: titleLines(LIMITS.tasksPerRequest),
 });
 
+export const USUAL_SIZE = { durationMin: 30, points: 10 };
+
 type Kept = Pick<TypedTask, "assigneeId" | "date" | "overnight" | "typeId"> & Partial<AskedProof>;
 
 /** A new task's form. `kept` is also what "Save and add another" keeps. */
@@ -50,8 +52,8 @@ export const blankTask = (kept: Kept): TypedTask => ({
   title: "",
   description: "",
   start: "09:00",
-  durationMin: "30",
-  points: "10",
+  durationMin: String(USUAL_SIZE.durationMin),
+  points: String(USUAL_SIZE.points),
 });
 
 export const typedDetails = (details: Details) => ({

@@ -1,10 +1,9 @@
 import Repeat from "@lucide/icons/icons/repeat";
 import type { ShownTask } from "@shiftpoints/pending-actions";
-import { startDateOf } from "@shiftpoints/rules";
 import type { ReactNode } from "react";
 
 import { usePresent } from "../../../hooks/SessionContext";
-import { clockTime, shortDate, shownDeadline } from "../../../strings/format";
+import { shortDate, shownDeadline, shownStart } from "../../../strings/format";
 import { shownName } from "../../../strings/serverWords";
 import { useT } from "../../../strings/useT";
 import { View } from "../base/View";
@@ -47,9 +46,7 @@ export function TaskSummary({ task }: { task: ShownTask }) {
           {task.description}
         </Text>
       ) : null}
-      <Fact
-        label={t("task.start")}
-      >{`${shortDate(startDateOf(task), today)}, ${clockTime(task.start)}`}</Fact>
+      <Fact label={t("task.start")}>{shownStart(task, today)}</Fact>
       {task.overnight && (
         <>
           <Fact label={t("task.night")}>

@@ -1,5 +1,5 @@
-import type { Board, Task } from "@shiftpoints/contract";
-import { countPeopleWithLateWork, type Present, sumBy } from "@shiftpoints/rules";
+import { type Board, isInRepair, type Task, type UserId } from "@shiftpoints/contract";
+import { countPeopleWithLateWork, mayCheck, type Present, sumBy } from "@shiftpoints/rules";
 
 import { dotted } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
@@ -10,20 +10,32 @@ export const tasksToSettle = (board: Board): Task[] => [
   ...board.missed,
 ];
 
-const countNeeds = (board: Board): number =>
+/** Without her own work, while another manager could check that. */
+export const tasksToCheck = (board: Board, readerId: UserId): Task[] =>
+  board.toCheck.filter((task) => mayCheck(readerId, task, board.checkerIds));
+
+const countInRepair = (board: Board) => board.problems.filter(isInRepair).length;
+
+/** What any manager could settle, beside problems and checks. */
+const countUnsettled = (board: Board): number =>
   tasksToSettle(board).length +
   board.uncovered.length +
   board.overfull.length +
   board.departures.length;
 
+const countNeeds = (board: Board, readerId: UserId): number =>
+  countUnsettled(board) +
+  tasksToCheck(board, readerId).length +
+  (board.openProblems - countInRepair(board));
+
 export const isIdle = (board: Board): boolean =>
-  countNeeds(board) + board.notes.length === 0 &&
+  countUnsettled(board) + board.toCheck.length + board.openProblems + board.notes.length === 0 &&
   !board.formerMembersWork?.tasks &&
   board.members.every((one) => !one.shift && !one.away && one.tasks + one.openFromBefore === 0);
 
 /** "4 things need you · 2 people are behind" */
-export function summarizeBoard(board: Board, asOf: Present): string {
-  const needs = countNeeds(board);
+export function summarizeBoard(board: Board, readerId: UserId, asOf: Present): string {
+  const needs = countNeeds(board, readerId);
   const { behind, leftUndone } = countPeopleWithLateWork(board.members, asOf);
   if (needs + behind + leftUndone > 0) {
     return dotted(
@@ -32,7 +44,13 @@ export function summarizeBoard(board: Board, asOf: Present): string {
       leftUndone > 0 && t("board.leftUndone", { count: leftUndone }),
     );
   }
+  const inRepair = countInRepair(board);
   const fromBefore = sumBy(board.members, (member) => member.openFromBefore);
-  if (fromBefore > 0) return t("board.openFromBefore", { count: fromBefore });
+  if (inRepair + fromBefore > 0) {
+    return dotted(
+      inRepair > 0 && t("board.inRepair", { count: inRepair }),
+      fromBefore > 0 && t("board.openFromBefore", { count: fromBefore }),
+    );
+  }
   return t(board.date === asOf.today ? "board.allClear" : "board.dayIsClear");
 }

@@ -1,0 +1,59 @@
+import type { UserId } from "@shiftpoints/contract";
+import {
+  addDays,
+  compareText,
+  nextSlot,
+  presentAt,
+  type Slot,
+  startDateOf,
+} from "@shiftpoints/rules";
+import { useMemo } from "react";
+
+import { taskTypesResource } from "../../../data/writes/taskTypes";
+import { teamResource } from "../../../data/writes/team";
+import { useToday, useWorkspace } from "../../../hooks/SessionContext";
+import { useResource } from "../../../hooks/useResource";
+import { useRota } from "../../../hooks/useRota";
+import { USUAL_SIZE } from "../../common/plan/taskFormSchema";
+
+const DAYS_AHEAD = 6;
+
+/** Sorts as text. Someone without a slot comes last. */
+const orderOf = (slot: Slot | undefined) => (slot ? startDateOf(slot) + slot.start : "never");
+
+/** Who could be given a repair and for when, the soonest first. Undefined until all is loaded. */
+export function useRepairers() {
+  const { now, zone, refetchAll } = useWorkspace();
+  const today = useToday();
+  const yesterday = addDays(today, -1);
+  const team = useResource(teamResource, "always");
+  const types = useResource(taskTypesResource);
+  // From last night to the last day ahead, the dates always lie in these two weeks.
+  const firstWeek = useRota(yesterday);
+  const secondWeek = useRota(addDays(today, DAYS_AHEAD));
+
+  const loaded = useMemo(() => {
+    if (!team.data || !types.data || !firstWeek.data || !secondWeek.data) return undefined;
+    const rota = [...firstWeek.data.members, ...secondWeek.data.members];
+    const daysOf = (userId: UserId) =>
+      rota.filter((member) => member.userId === userId).flatMap((member) => member.days);
+    const slotOf = (userId: UserId) =>
+      nextSlot(
+        daysOf(userId).filter(({ date }) => date >= yesterday),
+        USUAL_SIZE.durationMin,
+        presentAt(now(), zone),
+      );
+
+    const people = team.data.members
+      .filter((member) => member.active)
+      .map((member) => {
+        const slot = slotOf(member.userId);
+        return { member, slot, day: daysOf(member.userId).find(({ date }) => date === slot?.date) };
+      })
+      .sort((a, b) => compareText(orderOf(a.slot), orderOf(b.slot)));
+    return { people, slotOf, types: types.data.taskTypes };
+  }, [team.data, types.data, firstWeek.data, secondWeek.data, yesterday, now, zone]);
+
+  const missing = [team, types, firstWeek, secondWeek].find(({ data, error }) => !data && error);
+  return { loaded, error: missing?.error, retry: refetchAll };
+}

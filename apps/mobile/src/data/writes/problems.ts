@@ -1,0 +1,46 @@
+import {
+  isInRepair,
+  type Problem,
+  type ProblemId,
+  type Task,
+  taskIdSchema,
+} from "@shiftpoints/contract";
+
+import { newId } from "../../device/newId";
+import { boardResource } from "../browse/resources";
+import { requestTo } from "../http/request";
+import type { Workspace } from "../session/workspace";
+import { managerWrite } from "./managerWrite";
+import { assignTask, type TaskValues } from "./taskWrites";
+
+export const closeProblem = (workspace: Workspace, id: ProblemId, note: string) =>
+  managerWrite(
+    workspace,
+    requestTo("POST /problems/{id}/close", { params: { id }, body: { note } }),
+    (_, amend) =>
+      amend.resource(boardResource(amend.present.today), (board) => {
+        const problems = board.problems.filter((problem) => problem.id !== id);
+        const closed = board.problems.length - problems.length;
+        return { ...board, problems, openProblems: board.openProblems - closed };
+      }),
+  );
+
+/**
+ * Makes a task of a problem, unless that has been closed or given to someone since the screen showed
+ * it: by another manager, or by an earlier try whose answer was lost.
+ */
+export async function assignRepair(
+  workspace: Workspace,
+  id: ProblemId,
+  values: TaskValues,
+): Promise<{ task: Task } | { meanwhile: Problem }> {
+  const { data: problem } = await workspace.send(
+    requestTo("GET /problems/{id}", { params: { id } }),
+  );
+  if (problem.closedAt || isInRepair(problem)) {
+    workspace.refetchAll();
+    return { meanwhile: problem };
+  }
+  const taskId = taskIdSchema.parse(newId());
+  return { task: await assignTask(workspace, taskId, { ...values, problemId: id }) };
+}

@@ -1,0 +1,16 @@
+export const checks = {
+  pass: "Aprobar",
+  sendBack: "Devolver",
+  waiting: "Está esperando la revisión de gerencia.",
+  ownWork: "Otro gerente tiene que revisar tu propio trabajo.",
+  passedBy: "Aprobada por {{name}}: {{when}}",
+  sentBackBy: "Devuelta por {{name}}: {{when}}",
+  dueAgain: {
+    endOfDay: "Hay que hacerla de nuevo antes de que termine el {{date}}.",
+    atTime: "Hay que hacerla de nuevo. Plazo: {{date}}, {{time}}.",
+  },
+  noteHint: "La lee quien hizo la tarea.",
+  noteNeeded: "Escribe qué hay que corregir.",
+  share: "{{name}} ({{count}})",
+  doneBy: "Trabajo de {{names}}.",
+} as const;

@@ -3,7 +3,7 @@ import * as z from "zod/mini";
 
 import { fault } from "./fault";
 import { body, count, instant, text, wholeNumber } from "./fields";
-import { companyIdSchema, membershipIdSchema, userIdSchema } from "./ids";
+import { companyIdSchema, groupIdSchema, membershipIdSchema, userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
 
 export const role = z.enum(["employee", "manager"], fault("validation.role"));
@@ -33,6 +33,11 @@ export const membershipSchema = z
     role,
     joinedAt: instant,
     active: z.boolean(),
+    // Release 1.1.0 stored memberships on the phone without these two.
+    groupIds: z
+      ._default(z.array(groupIdSchema), [])
+      .check(z.describe("The groups that she is in.")),
+    leadGroupIds: z._default(z.array(groupIdSchema), []).check(z.describe("Those that she leads.")),
   })
   .register(z.globalRegistry, { id: "Membership" });
 export type Membership = z.infer<typeof membershipSchema>;

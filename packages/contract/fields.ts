@@ -42,6 +42,7 @@ export const id = (error: string) => z.guid({ error }).check(z.toLowerCase());
 
 export const sentTaskId = id(fault("validation.uuid")).brand<"TaskId", "inout">();
 export const sentProblemId = id(fault("validation.uuid")).brand<"ProblemId", "inout">();
+export const sentGroupId = id(fault("validation.group")).brand<"GroupId", "inout">();
 export const sentUserId = id(fault("validation.member")).brand<"UserId", "inout">();
 
 export const localDate = z.iso

@@ -25,7 +25,10 @@ export type RoutineId = z.infer<typeof routineIdSchema>;
 export const problemIdSchema = z.string().brand<"ProblemId">();
 export type ProblemId = z.infer<typeof problemIdSchema>;
 
-type KindInAddress = "UserId" | "TaskId" | "TaskTypeId" | "RoutineId" | "ProblemId";
+export const groupIdSchema = z.string().brand<"GroupId">();
+export type GroupId = z.infer<typeof groupIdSchema>;
+
+type KindInAddress = "GroupId" | "UserId" | "TaskId" | "TaskTypeId" | "RoutineId" | "ProblemId";
 
 /**
  * An id in a path or query. The app must give one of the right kind. The server takes any text,

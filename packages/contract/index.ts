@@ -8,9 +8,12 @@ export * from "./error";
 export { phraseOfFault, phraseSchema } from "./fault";
 export { localDate, localTime } from "./fields";
 export * from "./flag";
+export * from "./group";
 export {
   type CompanyId,
   companyIdSchema,
+  type GroupId,
+  groupIdSchema,
   type MembershipId,
   type ProblemId,
   problemIdSchema,

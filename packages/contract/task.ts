@@ -19,6 +19,7 @@ import {
 } from "./fields";
 import {
   companyIdSchema,
+  groupIdSchema,
   problemIdSchema,
   routineIdSchema,
   taskIdSchema,
@@ -109,6 +110,7 @@ export const taskSchema = z
           "The routine's item that it follows. Null once a manager has changed it singly.",
         ),
       ),
+    groupId: z.nullish(groupIdSchema).check(z.describe("Null if it belongs to no group.")),
     durationMin: count,
     points: count,
     status: z.enum(TASK_STATUSES),

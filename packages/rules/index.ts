@@ -20,6 +20,7 @@ export * from "./rota";
 export * from "./rotaPlanning";
 export * from "./routine";
 export * from "./routineSeats";
+export * from "./scope";
 export * from "./series";
 export * from "./sharing";
 export * from "./shift";

@@ -6,7 +6,7 @@ import type { Services } from "../lib/services";
 import { keepEarnedBadges } from "./badgeRepository";
 import { isAboutChecks, withoutRepeatedChecks } from "./checkPushes";
 import { refuseNotesOfErasedAuthor } from "./erasedAuthor";
-import type { Ledger, LedgerScope, TaskChange } from "./ledger";
+import type { Ledger, LedgerExtent, TaskChange } from "./ledger";
 import { lockMembers } from "./memberRepository";
 import { addressNews, newsOf } from "./news";
 import { planProblems } from "./planProblems";
@@ -24,11 +24,11 @@ type Decide = (ledger: Ledger) => TaskChange[];
 export async function changeTasks(
   { database, clock }: Pick<Services, "database" | "clock">,
   author: Author,
-  scope: LedgerScope,
+  extent: LedgerExtent,
   decide: Decide,
 ): Promise<{ before: Ledger; after: Ledger }> {
   async function readAndDecide(db: Queryable) {
-    const before = await readLedger(db, author, scope, clock);
+    const before = await readLedger(db, author, extent, clock);
     const changes = decide(before);
     const problems = await planProblems(db, author, before, changes);
     const news = await addressNews(db, author, [...newsOf(changes), ...problems.news]);
@@ -87,12 +87,12 @@ export async function changeTasks(
 export async function changeManyTasks<Decision extends { changes: TaskChange[] }>(
   services: Pick<Services, "database" | "clock">,
   author: Author,
-  scope: LedgerScope,
+  extent: LedgerExtent,
   decide: (ledger: Ledger) => Decision,
 ): Promise<Decision & { after: Ledger }> {
-  await checkLedgerSize(services.database.db, author.companyId, scope);
+  await checkLedgerSize(services.database.db, author.companyId, extent);
   let decision!: Decision;
-  const { after } = await changeTasks(services, author, scope, (ledger) => {
+  const { after } = await changeTasks(services, author, extent, (ledger) => {
     decision = decide(ledger);
     return decision.changes;
   });

@@ -72,6 +72,7 @@ export function newTask(ledger: Ledger, catalog: Catalog, request: Assignment): 
     excuse: null,
     handedOnAs: null,
     bonusTerms: null,
+    groupId: null,
     routineId: null,
     routineItemId: null,
     listOwnerId: null,

@@ -22,6 +22,7 @@ export const newProblem = (reporter: MemberKey, told: Told, now: Instant): Store
   id: randomUUID() as ProblemId,
   companyId: reporter.companyId,
   reporterId: reporter.userId,
+  groupId: null,
   ...told,
   photoIds: [],
   readings: [],

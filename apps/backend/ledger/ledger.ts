@@ -1,4 +1,5 @@
 import {
+  type GroupId,
   LIMITS,
   type MembershipId,
   type TaskChangeRequest,
@@ -31,6 +32,7 @@ export type LedgerMember = {
   id: MembershipId;
   userId: UserId;
   active: boolean;
+  groupIds: GroupId[];
   revision: number;
   /** Covers this member's days in the ledger. */
   rota: RotaHours;
@@ -47,14 +49,14 @@ export const dayKey = ({ assigneeId, date }: MemberDay) => assigneeId + date;
 type Landing = Partial<MemberDay> & { taskId: TaskId };
 
 /** What to read: the days that these tasks are on, and some other days. */
-export type LedgerScope = { taskIds: TaskId[]; days?: (MemberDay | Landing)[] };
+export type LedgerExtent = { taskIds: TaskId[]; days?: (MemberDay | Landing)[] };
 
 /** The whole days that a change concerns, as they were stored at one moment. */
 export type Ledger = {
   members: Map<UserId, LedgerMember>;
   /** Each as its `dayKey`. */
   days: Set<string>;
-  /** Every task on those days, excused ones too, and the unassigned ones that the scope names. */
+  /** Every task on those days, excused ones too, and the unassigned ones that the extent names. */
   tasks: Map<TaskId, LedgerTask>;
   present: Present;
 };
@@ -74,7 +76,7 @@ export type TaskChange = {
 export type TaskEdit = TaskChangeRequest & { id: TaskId };
 
 /** The days that some edited tasks are on, and those that they may land on. */
-export function scopeOfEdits(edits: TaskEdit[], today: LocalDate): LedgerScope {
+export function extentOfEdits(edits: TaskEdit[], today: LocalDate): LedgerExtent {
   // A past day's task that is reassigned moves to today, and midnight may pass while this runs.
   const todayThen = [today, addDays(today, 1)];
   const assigneeIds = new Set(edits.flatMap(({ assigneeId }) => assigneeId ?? []));

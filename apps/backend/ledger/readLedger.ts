@@ -1,4 +1,10 @@
-import { type CompanyId, LIMITS, type MembershipId, type UserId } from "@shiftpoints/contract";
+import {
+  type CompanyId,
+  type GroupId,
+  LIMITS,
+  type MembershipId,
+  type UserId,
+} from "@shiftpoints/contract";
 import { phrase } from "@shiftpoints/i18n";
 import type { TypeCounts } from "@shiftpoints/infra/schema";
 import { type LocalDate, presentAt } from "@shiftpoints/rules";
@@ -8,7 +14,7 @@ import { onlyRow, prepared, type Queryable, type Slot } from "../infra/database/
 import { invalidField } from "../lib/apiError";
 import { rotaAround } from "../lib/rotaSql";
 import { askedPlace, readTogether } from "../lib/together";
-import { dayKey, type Ledger, type LedgerScope, type LedgerTask } from "./ledger";
+import { dayKey, type Ledger, type LedgerExtent, type LedgerTask } from "./ledger";
 import { taskPacking } from "./packedTasks";
 import { takenWorkOn } from "./takenWorkRepository";
 import { filedUnderMember, STORED_TASK } from "./taskView";
@@ -16,13 +22,13 @@ import { filedUnderMember, STORED_TASK } from "./taskView";
 /** `days` is JSON. */
 type Bounds = { companyId: CompanyId; days: string };
 
-function boundsOf(companyId: CompanyId, { taskIds, days = [] }: LedgerScope): Bounds {
+function boundsOf(companyId: CompanyId, { taskIds, days = [] }: LedgerExtent): Bounds {
   const named = [...taskIds.map((taskId) => ({ taskId })), ...days];
   return { companyId, days: JSON.stringify(named, ["taskId", "assigneeId", "date"]) };
 }
 
 /**
- * A table `wanted` with one row for each member of the company whom a scope concerns, and that
+ * A table `wanted` with one row for each member of the company whom an extent concerns, and that
  * member's own `dates`. `offset 0` keeps the planner to the indexes.
  */
 const wantedDays = (slot: Slot<Bounds>) => sql`(
@@ -39,7 +45,7 @@ const wantedDays = (slot: Slot<Bounds>) => sql`(
     where user_id = named."assigneeId" and company_id = ${slot("companyId")} offset 0) assignee on true
   group by 1) wanted`;
 
-/** Of the task `t`. An unassigned one is on no day, so it is read only if the scope names it. */
+/** Of the task `t`. An unassigned one is on no day, so it is read only if the extent names it. */
 const isWanted = sql`
   t.date = any(wanted.dates) and (t.unassigned is null or t.id = any(wanted.task_ids))`;
 
@@ -58,6 +64,7 @@ const memberWithDays = {
     id: sql<MembershipId>`memberships.id`,
     userId: sql<UserId>`memberships.user_id`,
     active: sql<boolean>`memberships.active`,
+    groupIds: sql<GroupId[]>`to_json(memberships.group_ids)`,
     revision: sql`memberships.revision`.mapWith(Number),
     typeTotals: sql<TypeCounts>`memberships.type_totals`,
     rota: rotaAround(sql`wanted.dates`),
@@ -82,11 +89,11 @@ const selectDayOfTask = readTogether(
       ${wantedMember}`),
 );
 
-/** Nearly every scope is one task, as a completion's is, and many of those come at once. */
-async function readMembersDays(db: Queryable, companyId: CompanyId, scope: LedgerScope) {
-  const [taskId] = scope.taskIds;
-  if (!taskId || scope.taskIds.length > 1 || scope.days?.length) {
-    return selectMembersDays(db, boundsOf(companyId, scope));
+/** Nearly every extent is one task, as a completion's is, and many of those come at once. */
+async function readMembersDays(db: Queryable, companyId: CompanyId, extent: LedgerExtent) {
+  const [taskId] = extent.taskIds;
+  if (!taskId || extent.taskIds.length > 1 || extent.days?.length) {
+    return selectMembersDays(db, boundsOf(companyId, extent));
   }
   const found = await selectDayOfTask(db, { companyId, taskId });
   return found ? [found] : [];
@@ -96,10 +103,10 @@ async function readMembersDays(db: Queryable, companyId: CompanyId, scope: Ledge
 export async function readLedger(
   db: Queryable,
   { companyId, zone }: { companyId: CompanyId; zone: string },
-  scope: LedgerScope,
+  extent: LedgerExtent,
   clock: () => number,
 ): Promise<Ledger> {
-  const found = await readMembersDays(db, companyId, scope);
+  const found = await readMembersDays(db, companyId, extent);
 
   const members: Ledger["members"] = new Map();
   const days: Ledger["days"] = new Set();
@@ -122,12 +129,12 @@ const countTasks = prepared("countLedgerTasks", (db, slot: Slot<Bounds>) =>
     limit ${sql.raw(String(MOST_TASKS + 1))}) counted`),
 );
 
-/** Refuses a scope whose days hold too many tasks to be read at once. */
-export async function checkLedgerSize(db: Queryable, companyId: CompanyId, scope: LedgerScope) {
-  const mostDays = scope.taskIds.length + (scope.days?.length ?? 0);
+/** Refuses an extent whose days hold too many tasks to be read at once. */
+export async function checkLedgerSize(db: Queryable, companyId: CompanyId, extent: LedgerExtent) {
+  const mostDays = extent.taskIds.length + (extent.days?.length ?? 0);
   if (mostDays * LIMITS.tasksPerMemberAndDay <= MOST_TASKS) return;
 
-  const { count } = onlyRow(await countTasks(db, boundsOf(companyId, scope)));
+  const { count } = onlyRow(await countTasks(db, boundsOf(companyId, extent)));
   if (count > MOST_TASKS) {
     throw invalidField("body", phrase("refusal.tooManyTasksRead", { most: MOST_TASKS }));
   }

@@ -1,4 +1,12 @@
-import type { Day, ExcusedTask, RoutineId, Task, TaskId, UserId } from "@shiftpoints/contract";
+import type {
+  Day,
+  ExcusedTask,
+  GroupId,
+  RoutineId,
+  Task,
+  TaskId,
+  UserId,
+} from "@shiftpoints/contract";
 import type { Excuse, HeldChance, HeldUntil, Unassigned } from "@shiftpoints/infra/schema";
 import {
   type BonusTerms,
@@ -26,6 +34,7 @@ export type StoredTask = Omit<
   | "dueAt"
   | "keptDeadline"
   | "earlierChances"
+  | "groupId"
   | "routineId"
   | "routineItemId"
   | "flag"
@@ -40,6 +49,7 @@ export type StoredTask = Omit<
     unassigned: Unassigned | null;
     keptDeadline: Instant | null;
     chances: HeldChance[] | null;
+    groupId: GroupId | null;
     routineId: RoutineId | null;
     routineItemId: string | null;
     listOwnerId: UserId | null;
@@ -61,6 +71,7 @@ export const STORED_TASK: TaskColumns<StoredTask> = {
   date: sql`t.date`,
   start: sql`t.start`,
   overnight: sql`t.overnight`,
+  groupId: sql`t.group_id`,
   routineId: sql`t.routine_id`,
   routineItemId: sql`t.routine_item_id`,
   listOwnerId: sql`t.list_owner_id`,
@@ -138,6 +149,7 @@ export function toTask(stored: StoredTask, present: Present, reader?: Reader): T
     overnight: stored.overnight,
     dueAt: dueAtOf(stored, present.zone),
     keptDeadline: stored.keptDeadline ?? undefined,
+    groupId: stored.groupId,
     routineId: stored.routineId,
     routineItemId: stored.routineItemId,
     durationMin: stored.durationMin,

@@ -9,6 +9,7 @@ import type {
 
 import { ApiError, managerOnly } from "./apiError";
 import { recordId } from "./ids";
+import type { Scope } from "./scope";
 
 export type SignedInUser = { userId: UserId; tokenHash: string };
 
@@ -17,6 +18,7 @@ export type ActiveMember = SignedInUser & {
   companyId: CompanyId;
   role: Role;
   zone: string;
+  scope: Scope;
 };
 
 type FormerMember = SignedInUser & { isFormer: true };
@@ -35,6 +37,7 @@ export type Callers = {
   user: SignedInUser;
   memberOrFormer: ActiveMember | FormerMember;
   member: ActiveMember;
+  managerOrLead: ActiveMember;
   manager: ActiveMember;
 };
 

@@ -18,6 +18,7 @@ const GUARD_REFUSALS: Record<Audience, Record<number, string>> = {
   user: NO_TOKEN,
   memberOrFormer: { ...NO_TOKEN, 403: "no_membership or membership_inactive" },
   member: { ...NO_TOKEN, 403: "no_membership or membership_inactive" },
+  managerOrLead: { ...NO_TOKEN, 403: "no_membership, membership_inactive or manager_only" },
   manager: { ...NO_TOKEN, 403: "no_membership, membership_inactive or manager_only" },
 };
 

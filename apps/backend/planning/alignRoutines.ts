@@ -23,8 +23,8 @@ import { fitted, keyOf, type Step, stepsOf } from "./alignSteps";
 import {
   type Decided,
   decideRoutineTasks,
+  extentOfMoves,
   type StoredProblem,
-  scopeOfMoves,
 } from "./decideRoutineTasks";
 import { lockPeopleOf, matchStep, readStaffOf } from "./matchStep";
 import { type Given, noteGiven, tellOfNewTasks } from "./newTaskPushes";
@@ -69,7 +69,7 @@ export async function alignStep({ tx, clock, author }: Planning, step: Step): Pr
 
   let decided: Decided = { changes: [], problems: [] };
   if (days.length > 0) {
-    await changeTasks({ database: within(tx), clock }, author, scopeOfMoves(days), (ledger) => {
+    await changeTasks({ database: within(tx), clock }, author, extentOfMoves(days), (ledger) => {
       decided = decideRoutineTasks(ledger, days);
       return decided.changes.map((change) => ({ ...change, push: undefined }));
     });

@@ -16,7 +16,7 @@ import {
 import {
   createDayRoom,
   type Ledger,
-  type LedgerScope,
+  type LedgerExtent,
   type LedgerTask,
   type TaskChange,
 } from "../ledger/ledger";
@@ -32,7 +32,7 @@ export type DayToDecide = DayMatch & { catalog: Catalog };
 
 export type Decided = { changes: TaskChange[]; problems: StoredProblem[] };
 
-export const scopeOfMoves = (days: DayMatch[]): LedgerScope => ({
+export const extentOfMoves = (days: DayMatch[]): LedgerExtent => ({
   taskIds: days.flatMap(({ wanted, withdrawn, deleted }) => [
     ...wanted.flatMap(({ task }) => task?.id ?? []),
     ...[...withdrawn, ...deleted].map(({ id }) => id),

@@ -5,7 +5,7 @@ import { within } from "../infra/database/database";
 import { changeTasks } from "../ledger/changeTasks";
 import { decideRelease, decideReturn } from "../ledger/decideDeparture";
 import { decideEdit } from "../ledger/decideManagerChanges";
-import { scopeOfEdits } from "../ledger/ledger";
+import { extentOfEdits } from "../ledger/ledger";
 import { lockMembers, readLeftAt } from "../ledger/memberRepository";
 import {
   readCatalog,
@@ -61,12 +61,12 @@ export async function handOnWork(planning: Planning, userId: UserId, assigneeId:
   const open = await readTasksLeft(planning, userId);
   const released = await readReleasedTasks(tx, { companyId, userId });
   const taskIds = idsOf([...open, ...released.filter((task) => !isPastDeadline(task, present))]);
-  const scope = scopeOfEdits(
+  const extent = extentOfEdits(
     taskIds.map((id) => ({ id, assigneeId })),
     present.today,
   );
   const catalog = await readCatalog(tx, author);
-  await changeTasks(storeOf(planning), author, scope, (ledger) =>
+  await changeTasks(storeOf(planning), author, extent, (ledger) =>
     taskIds.flatMap((id) => decideEdit(ledger, catalog, id, { assigneeId })),
   );
 }

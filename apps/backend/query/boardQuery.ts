@@ -34,10 +34,10 @@ import { byName, markNamesakes } from "../lib/nameKey";
 import { Tagged, tagsIn } from "../lib/tagged";
 import { routineDayKey } from "../planning/matchDay";
 import { toDepartures } from "./boardDepartures";
-import { type BoardScope, type MemberRow, selectBoardRows, selectBoardState } from "./boardRows";
+import { type BoardExtent, type MemberRow, selectBoardRows, selectBoardState } from "./boardRows";
 
 /** Today's board looks ahead and behind. That of another date is about that date alone. */
-function scopeOf(companyId: CompanyId, date: LocalDate, present: Present) {
+function extentOf(companyId: CompanyId, date: LocalDate, present: Present) {
   const { today } = present;
   const isToday = date === today;
   const dayBefore = addDays(date, -1);
@@ -53,21 +53,21 @@ function scopeOf(companyId: CompanyId, date: LocalDate, present: Present) {
   };
 }
 
-const shiftsOf = (row: MemberRow, { dayBefore, date }: BoardScope) =>
+const shiftsOf = (row: MemberRow, { dayBefore, date }: BoardExtent) =>
   [dayBefore, date].map((day) => ({ date: day, ...rotaOn(day, row.rota) }));
 
-function toBoardMember(row: MemberRow, scope: BoardScope, present: Present): BoardMember {
-  const shifts = shiftsOf(row, scope);
+function toBoardMember(row: MemberRow, extent: BoardExtent, present: Present): BoardMember {
+  const shifts = shiftsOf(row, extent);
   const lastNight = shifts[0]?.shift;
   const night =
-    scope.isToday && lastNight && isOvernight(lastNight) && runningNight(shifts, present);
-  const date = night ? night.date : scope.date;
+    extent.isToday && lastNight && isOvernight(lastNight) && runningNight(shifts, present);
+  const date = night ? night.date : extent.date;
   const {
     tasks = 0,
     completed = 0,
     ticks = [],
   } = row.tallies.find((tally) => tally.date === date) ?? {};
-  const earlier = scope.isToday ? row.unfinished.filter((task) => task.date < date) : [];
+  const earlier = extent.isToday ? row.unfinished.filter((task) => task.date < date) : [];
   const unfinished = row.unfinished.filter((task) => task.date === date);
   const counted = date <= present.today ? tasks - countPlannedTonight(unfinished, present) : 0;
   const isBehind = earlier.some((task) => isLate(task, present));
@@ -92,9 +92,9 @@ function toBoardMember(row: MemberRow, scope: BoardScope, present: Present): Boa
 const newestFlagFirst = (a: Task, b: Task) =>
   compareText(b.flag?.at ?? "", a.flag?.at ?? "") || compareText(a.id, b.id);
 
-async function buildBoard(db: Queryable, scope: BoardScope, present: Present) {
-  const rows = onlyRow(await selectBoardRows(db, scope));
-  const members = rows.members.map((row) => toBoardMember(row, scope, present)).sort(byName);
+async function buildBoard(db: Queryable, extent: BoardExtent, present: Present) {
+  const rows = onlyRow(await selectBoardRows(db, extent));
+  const members = rows.members.map((row) => toBoardMember(row, extent, present)).sort(byName);
   const places = new Map(members.map(({ userId }, place) => [userId, place]));
   const placeOf = (task: Task) => places.get(task.assigneeId) ?? 0;
   const byDayAndPerson = (a: Task, b: Task) =>
@@ -108,7 +108,7 @@ async function buildBoard(db: Queryable, scope: BoardScope, present: Present) {
   );
 
   const board: Board = {
-    date: scope.date,
+    date: extent.date,
     members: markNamesakes(members),
     problems: rows.problems.map((row) => toProblem(row, present, MANAGER)),
     openProblems: rows.openProblems,
@@ -132,7 +132,7 @@ async function buildBoard(db: Queryable, scope: BoardScope, present: Present) {
   };
   const holdsUntil = boardHoldsUntil(
     rows.members.flatMap((row) => row.unfinished),
-    rows.members.flatMap((row) => shiftsOf(row, scope).flatMap(({ shifts }) => shifts)),
+    rows.members.flatMap((row) => shiftsOf(row, extent).flatMap(({ shifts }) => shifts)),
     present,
   );
   return { board, holdsUntil };
@@ -148,7 +148,7 @@ export async function readBoard(
   present: Present,
 ): Promise<Tagged<Board>> {
   const { companyId, date } = request;
-  const dates = scopeOf(companyId, date, present);
+  const dates = extentOf(companyId, date, present);
   // Read before the board, so that a board is never older than its tag.
   const state = await selectBoardState(db, dates);
   const digest = hash("sha1", JSON.stringify([dates, present.zone, state]), "base64url");
@@ -159,7 +159,7 @@ export async function readBoard(
   if (current) return new Tagged(current);
 
   const midnightOf = (day: LocalDate) => toInstant(instantAt(day, "00:00", present.zone));
-  const scope = { ...dates, beginsAt: midnightOf(date), endsAt: midnightOf(addDays(date, 1)) };
-  const { board, holdsUntil } = await buildBoard(db, scope, present);
+  const extent = { ...dates, beginsAt: midnightOf(date), endsAt: midnightOf(addDays(date, 1)) };
+  const { board, holdsUntil } = await buildBoard(db, extent, present);
   return new Tagged(`${digest}.${holdsUntil}`, board);
 }

@@ -19,7 +19,7 @@ import {
 import { departureRows, recentlyLeft } from "./boardDepartures";
 
 /** What one board reads. */
-export type BoardScope = {
+export type BoardExtent = {
   companyId: CompanyId;
   date: LocalDate;
   dayBefore: LocalDate;
@@ -35,7 +35,7 @@ export type BoardScope = {
   /** As `aheadFrom`, but on today's board yesterday until that night is over. */
   nightsFrom: LocalDate;
 };
-type Slots = Slot<BoardScope>;
+type Slots = Slot<BoardExtent>;
 
 /** `offset 0` keeps the planner to one member at a time, and so to the indexes. */
 const membersWithUsers = sql`

@@ -1,10 +1,18 @@
-import type { Company, CompanyId, MembershipId, TaskTypeId, UserId } from "@shiftpoints/contract";
+import type {
+  Company,
+  CompanyId,
+  GroupId,
+  MembershipId,
+  TaskTypeId,
+  UserId,
+} from "@shiftpoints/contract";
 import { sql } from "drizzle-orm";
 import {
   bigint,
   boolean,
   check,
   date,
+  index,
   integer,
   jsonb,
   pgEnum,
@@ -34,6 +42,20 @@ const company = () =>
     .notNull()
     .references(() => companies.id);
 
+/** A site, a department or a client. Its people and leads are listed in their memberships. */
+export const groups = pgTable(
+  "groups",
+  {
+    id: uuid("id").$type<GroupId>().primaryKey(),
+    companyId: company(),
+    name: text("name").notNull(),
+    updatedAt: instant("updated_at").notNull(),
+    /** Its row stays, so that its past work keeps its name. */
+    deletedAt: instant("deleted_at"),
+  },
+  (table) => [index("groups_by_company").on(table.companyId)],
+);
+
 export const memberRole = pgEnum("member_role", ["employee", "manager"]);
 
 /** How many tasks there are of each type, by the type's id. */
@@ -50,6 +72,9 @@ export const memberships = pgTable(
       .references(() => users.id),
     role: memberRole("role").notNull(),
     active: boolean("active").notNull().default(true),
+    /** These two change only while the company is locked. */
+    groupIds: uuid("group_ids").array().$type<GroupId[]>().notNull().default([]),
+    leadGroupIds: uuid("lead_group_ids").array().$type<GroupId[]>().notNull().default([]),
     /** The member ended it, not a manager. */
     hasLeft: boolean("has_left").notNull().default(false),
     /** When the member last went, if that was by her own act. It stays after her return. */
@@ -83,6 +108,9 @@ export const memberships = pgTable(
     unique("one_membership_per_company").on(table.userId, table.companyId),
     unique("memberships_by_company").on(table.companyId, table.id),
     uniqueIndex("one_active_membership").on(table.userId).where(sql`active`),
+    index("memberships_by_group").using("gin", table.groupIds).with({ fastupdate: false }),
+    index("memberships_by_led_group").using("gin", table.leadGroupIds).with({ fastupdate: false }),
+    index("memberships_of_managers").on(table.companyId).where(sql`role = 'manager'`),
   ],
 );
 
@@ -99,6 +127,8 @@ export const inviteCodes = pgTable(
     expiresAt: instant("expires_at").notNull(),
     uses: integer("uses").notNull().default(0),
     maxUses: integer("max_uses").notNull(),
+    /** The group that it puts newcomers in. */
+    groupId: uuid("group_id").$type<GroupId>(),
   },
   () => [check("uses_within_limit", sql`uses <= max_uses`)],
 );

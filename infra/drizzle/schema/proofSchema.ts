@@ -1,4 +1,4 @@
-import type { CompanyId, Problem, ProblemId, TaskId, UserId } from "@shiftpoints/contract";
+import type { CompanyId, GroupId, Problem, ProblemId, TaskId, UserId } from "@shiftpoints/contract";
 import { sql } from "drizzle-orm";
 import {
   bigint,
@@ -66,6 +66,7 @@ export const problems = pgTable(
     id: uuid("id").$type<ProblemId>().primaryKey(),
     companyId: uuid("company_id").$type<CompanyId>().notNull(),
     reporterId: uuid("reporter_id").$type<UserId>().notNull(),
+    groupId: uuid("group_id").$type<GroupId>(),
     kind: text("kind").$type<Problem["kind"]>().notNull(),
     text: text("text").notNull(),
     photoIds: jsonb("photo_ids").$type<string[]>().notNull(),

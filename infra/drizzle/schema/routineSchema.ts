@@ -1,4 +1,4 @@
-import type { CompanyId, Routine, RoutineId, UserId } from "@shiftpoints/contract";
+import type { CompanyId, GroupId, Routine, RoutineId, UserId } from "@shiftpoints/contract";
 import { sql } from "drizzle-orm";
 import { date, index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
@@ -47,6 +47,7 @@ export const routines = pgTable(
       .notNull()
       .references(() => companies.id),
     name: text("name").notNull(),
+    groupId: uuid("group_id").$type<GroupId>(),
     /** Oldest first, and never empty. */
     versions: jsonb("versions").$type<[RoutineVersion, ...RoutineVersion[]]>().notNull(),
     covers: jsonb("covers").$type<RoutineCover[]>().notNull(),

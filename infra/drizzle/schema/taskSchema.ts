@@ -2,6 +2,7 @@ import type {
   Check,
   CompanyId,
   Flag,
+  GroupId,
   MembershipId,
   ProblemId,
   RoutineId,
@@ -111,6 +112,7 @@ export const tasks = pgTable(
     title: text("title").notNull(),
     description: text("description").notNull(),
     note: text("note"),
+    groupId: uuid("group_id").$type<GroupId>(),
     /** The routine that made it, which may have ended since. */
     routineId: uuid("routine_id").$type<RoutineId>(),
     /** The routine's item that it follows. Null once a manager has changed it singly. */
@@ -161,6 +163,7 @@ export const tasks = pgTable(
     index("tasks_uncovered").on(table.companyId, table.date).where(isUncovered),
     index("tasks_unchecked").on(table.companyId, table.date).where(isUnchecked),
     index("tasks_by_problem").on(table.problemId).where(sql`problem_id is not null`),
+    index("tasks_by_group").on(table.groupId, table.date).where(sql`group_id is not null`),
     check("completed_by_someone", sql`num_nonnulls(completed_at, unassigned) <= 1`),
     check("completed_or_excused", sql`num_nonnulls(completed_at, excuse) <= 1`),
     index("tasks_by_routine").on(table.routineId, table.date).where(sql`routine_id is not null`),

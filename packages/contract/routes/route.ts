@@ -5,8 +5,10 @@ type Method = "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
 /**
  * A user has a token, a member also an active membership, and a manager that role in it. With
  * `memberOrFormer` it is the handler that refuses a former member, so that it can keep her work.
+ * A lead is an employee who leads a group, and gets only what lies within her groups.
  */
-export type Audience = "anyone" | "user" | "memberOrFormer" | "member" | "manager";
+export type Audience =
+  "anyone" | "user" | "memberOrFormer" | "member" | "managerOrLead" | "manager";
 
 /** Marks a body or an answer that is a picture's bytes and not JSON. */
 export const JPEG = "image/jpeg";

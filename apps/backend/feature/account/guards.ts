@@ -1,4 +1,4 @@
-import { toInstant } from "@shiftpoints/rules";
+import { isInCharge, toInstant } from "@shiftpoints/rules";
 
 import { ApiError, managerOnly, notSignedIn } from "../../lib/apiError";
 import { activeMember, type Callers, type Guards } from "../../lib/caller";
@@ -38,8 +38,9 @@ export function createGuards({ database: { db }, clock }: Services): Guards {
       throw new ApiError(403, "no_membership", "refusal.noMembership");
     }
     if (!membership.active) return { userId, tokenHash, isFormer: true };
-    const { id: membershipId, companyId, role } = membership;
-    return { userId, tokenHash, membershipId, companyId, role, zone };
+    const { id: membershipId, companyId, role, leadGroupIds } = membership;
+    const scope = { companyId, userId, role, leadGroupIds };
+    return { userId, tokenHash, membershipId, companyId, role, zone, scope };
   }
 
   return {
@@ -47,6 +48,11 @@ export function createGuards({ database: { db }, clock }: Services): Guards {
     user: identify,
     memberOrFormer: admitMemberOrFormer,
     member: (authorization) => admitMemberOrFormer(authorization).then(activeMember),
+    async managerOrLead(authorization) {
+      const caller = activeMember(await admitMemberOrFormer(authorization));
+      if (!isInCharge(caller.scope)) throw managerOnly();
+      return caller;
+    },
     async manager(authorization) {
       const caller = activeMember(await admitMemberOrFormer(authorization));
       if (caller.role !== "manager") throw managerOnly();

@@ -21,6 +21,7 @@ const selectTokenOwners = prepared(
         id: memberships.id,
         companyId: memberships.companyId,
         role: memberships.role,
+        leadGroupIds: memberships.leadGroupIds,
         active: memberships.active,
         zone: companies.timeZone,
       })
@@ -39,6 +40,7 @@ const selectTokenOwners = prepared(
           id: membership.id,
           companyId: membership.companyId,
           role: membership.role,
+          leadGroupIds: membership.leadGroupIds,
           active: membership.active,
         },
         zone: membership.zone,

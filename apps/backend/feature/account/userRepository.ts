@@ -24,6 +24,8 @@ export const membershipFields = {
   role: memberships.role,
   joinedAt: memberships.joinedAt,
   active: memberships.active,
+  groupIds: memberships.groupIds,
+  leadGroupIds: memberships.leadGroupIds,
 };
 
 const selectMe = prepared("selectMe", (db, slot: Slot<{ userId: UserId }>) =>

@@ -3,7 +3,7 @@ import { dateAt } from "@shiftpoints/rules";
 import { difference } from "es-toolkit/array";
 
 import { changeManyTasks } from "../../ledger/changeTasks";
-import { scopeOfEdits } from "../../ledger/ledger";
+import { extentOfEdits } from "../../ledger/ledger";
 import { readCatalog } from "../../ledger/taskRepository";
 import type { Handlers } from "../../lib/handlers";
 import type { Services } from "../../lib/services";
@@ -45,21 +45,21 @@ export function batchHandlers(services: Services): Handlers<typeof batchRoutes> 
     "PATCH /tasks/batch": async ({ caller, body }) => {
       const { ids, tasks, ...forAll } = body;
       const edits = namedTasks({ ids, tasks }).map((task) => ({ ...forAll, ...task }));
-      const scope = scopeOfEdits(edits, dateAt(clock(), caller.zone));
+      const extent = extentOfEdits(edits, dateAt(clock(), caller.zone));
       const catalog = await readCatalog(database.db, caller);
 
-      const { after, skipped } = await changeManyTasks(services, caller, scope, (ledger) =>
+      const { after, skipped } = await changeManyTasks(services, caller, extent, (ledger) =>
         decideEdits(ledger, catalog, edits),
       );
-      const changed = difference(scope.taskIds, skipped);
+      const changed = difference(extent.taskIds, skipped);
       const meanwhile = await readLatestEvents(database.db, caller, skipped);
       return { tasks: changed.map((id) => taskIn(after, id)), skipped, meanwhile };
     },
 
     "POST /tasks/batch/delete": async ({ caller, body }) => {
       const shown = namedTasks(body);
-      const scope = { taskIds: shown.map(({ id }) => id) };
-      const { skipped } = await changeManyTasks(services, caller, scope, (ledger) =>
+      const extent = { taskIds: shown.map(({ id }) => id) };
+      const { skipped } = await changeManyTasks(services, caller, extent, (ledger) =>
         decideDeletions(ledger, shown),
       );
       return { skipped, meanwhile: await readLatestEvents(database.db, caller, skipped) };

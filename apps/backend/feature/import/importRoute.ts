@@ -56,11 +56,11 @@ export function importHandlers(services: Services): Handlers<typeof importRoutes
       const formerVersions = await readFormerVersions(db, caller.companyId, read.tasks);
       const isPreview = query.save !== "true";
 
-      const scope = { taskIds: [], days: read.tasks };
+      const extent = { taskIds: [], days: read.tasks };
       const { tasks, skipped, errors } = await changeManyTasks(
         services,
         caller,
-        scope,
+        extent,
         (ledger) => {
           const decided = decideImport(ledger, catalog, read.tasks, formerVersions);
           const errors = [...read.errors, ...decided.errors].sort((a, b) => a.row - b.row);

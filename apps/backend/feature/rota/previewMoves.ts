@@ -9,7 +9,7 @@ import type { Services } from "../../lib/services";
 import { inSlice } from "../../lib/slices";
 import { type DateTest, type Planning, readConcerned } from "../../planning/alignRoutines";
 import { fitted, type Step, stepsOf } from "../../planning/alignSteps";
-import { decideRoutineTasks, scopeOfMoves } from "../../planning/decideRoutineTasks";
+import { decideRoutineTasks, extentOfMoves } from "../../planning/decideRoutineTasks";
 import { lockPeopleOf, matchStep, readStaffOf } from "../../planning/matchStep";
 import type { Staff } from "../../planning/staff";
 
@@ -34,7 +34,7 @@ async function movesIn(tx: Queryable, clock: Services["clock"], trial: Trial, st
   const { author, userIds, staff } = trial;
   await lockPeopleOf(tx, author.companyId, step);
   const days = await matchStep(tx, step, staff, presentAt(clock(), author.zone));
-  const ledger = await readLedger(tx, author, scopeOfMoves(days), clock);
+  const ledger = await readLedger(tx, author, extentOfMoves(days), clock);
 
   return decideRoutineTasks(ledger, days).changes.flatMap(({ taskId, task }): WorkMove | [] => {
     const before = ledger.tasks.get(taskId);

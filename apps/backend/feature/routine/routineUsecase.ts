@@ -168,6 +168,7 @@ export function createRoutineUsecase(services: Services) {
           id,
           companyId,
           name,
+          groupId: null,
           versions: [{ holdsFrom, savedAt: now, terms }],
           covers: [],
           savedBy: caller.userId,

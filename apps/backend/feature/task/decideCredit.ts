@@ -18,7 +18,7 @@ const deleteMissesOf = (credited: LedgerTask, { tasks }: Ledger): TaskChange[] =
 
 /**
  * Completes a task for the person whose did_it flag it has, on the date when it was hers and at
- * her time. Her answers bring the steps that she saw. The ledger must hold what `readCreditScope` names.
+ * her time. Her answers bring the steps that she saw. The ledger must hold what `readCreditExtent` names.
  */
 export function decideCredit(
   ledger: Ledger,
@@ -36,7 +36,7 @@ export function decideCredit(
   const assigneeId = claim?.userId ?? before.assigneeId;
   const date = claim?.tenure.date ?? before.date;
   const member = ledger.members.get(assigneeId);
-  // The flag came after the scope was read, so the manager has not seen it.
+  // The flag came after the extent was read, so the manager has not seen it.
   if (!member || !ledger.days.has(dayKey({ assigneeId, date }))) throw nothingToCredit();
 
   const { steps, results, completedAt = flag.at } = flag;

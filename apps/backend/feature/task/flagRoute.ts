@@ -49,8 +49,8 @@ export function flagHandlers(services: Services): Handlers<typeof flagRoutes> {
       const taskId = recordId(params.id, "Task");
       // A manager's queued withdrawal must not dismiss somebody else's flag.
       const mayDismiss = caller.role === "manager" && !query.actionId;
-      const scope = { taskIds: [taskId] };
-      const { changes, after } = await changeManyTasks(services, caller, scope, (ledger) => {
+      const extent = { taskIds: [taskId] };
+      const { changes, after } = await changeManyTasks(services, caller, extent, (ledger) => {
         const task = existingTask(ledger, taskId);
         if (task.assigneeId === caller.userId && (task.flag || !mayDismiss)) {
           return { changes: decideFlagWithdrawal(task, query.actionId) };

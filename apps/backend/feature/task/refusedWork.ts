@@ -30,8 +30,8 @@ function changeClaims(
   userId: UserId,
   decide: (task: LedgerTask, now: Instant) => TaskChange[],
 ) {
-  const scope = { taskIds: [id] };
-  return changeTasks(services, { companyId, userId, zone: zones.timeZone }, scope, (ledger) => {
+  const extent = { taskIds: [id] };
+  return changeTasks(services, { companyId, userId, zone: zones.timeZone }, extent, (ledger) => {
     const task = ledger.tasks.get(id);
     return task ? decide(task, toInstant(ledger.present.now)) : [];
   });

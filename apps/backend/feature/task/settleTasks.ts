@@ -2,7 +2,7 @@ import type { Settled, SettleRequest } from "@shiftpoints/contract";
 import { difference, partition } from "es-toolkit/array";
 
 import { changeManyTasks } from "../../ledger/changeTasks";
-import { readCreditScope } from "../../ledger/creditScope";
+import { readCreditExtent } from "../../ledger/creditExtent";
 import type { ActiveMember } from "../../lib/caller";
 import type { Services } from "../../lib/services";
 import { readChecker } from "./checkTask";
@@ -18,10 +18,10 @@ export async function settleTasks(
   const { db } = services.database;
   const { action, reason, tasks } = request;
   const taskIds = tasks.map(({ id }) => id);
-  const scope =
-    action === "credit" ? await readCreditScope(db, caller.companyId, taskIds) : { taskIds };
+  const extent =
+    action === "credit" ? await readCreditExtent(db, caller.companyId, taskIds) : { taskIds };
   const checker = await readChecker(db, caller);
-  const { outcome, after } = await changeManyTasks(services, caller, scope, (ledger) =>
+  const { outcome, after } = await changeManyTasks(services, caller, extent, (ledger) =>
     decideSettling(ledger, request, checker),
   );
 

@@ -23,7 +23,7 @@ import {
   decideReopening,
 } from "../../ledger/decideManagerChanges";
 import { MANAGER, type Reader } from "../../ledger/flagView";
-import { type Ledger, scopeOfEdits, type TaskChange } from "../../ledger/ledger";
+import { extentOfEdits, type Ledger, type TaskChange } from "../../ledger/ledger";
 import { existingTask } from "../../ledger/managerChecks";
 import { type Catalog, readCatalog, readVisibleTask } from "../../ledger/taskRepository";
 import { toDay, toTask } from "../../ledger/taskView";
@@ -77,11 +77,11 @@ export function createTaskUsecase(services: Pick<Services, "database" | "clock">
       ...request,
       id: request.id ?? (randomUUID() as TaskId),
     }));
-    const scope = { taskIds: requests.flatMap(({ id }) => id ?? []), days: requests };
+    const extent = { taskIds: requests.flatMap(({ id }) => id ?? []), days: requests };
     const problemIds = requests.flatMap(({ problemId }) => problemId ?? []);
-    const catalog = await readCatalog(db, caller, scope.taskIds, problemIds);
+    const catalog = await readCatalog(db, caller, extent.taskIds, problemIds);
     try {
-      return await changeManyTasks(services, caller, scope, (ledger) =>
+      return await changeManyTasks(services, caller, extent, (ledger) =>
         decide(ledger, catalog, proposed),
       );
     } catch (error) {
@@ -125,9 +125,9 @@ export function createTaskUsecase(services: Pick<Services, "database" | "clock">
     },
 
     async edit(caller: ActiveMember, id: TaskId, request: TaskChangeRequest): Promise<Task> {
-      const scope = scopeOfEdits([{ ...request, id }], dateAt(clock(), caller.zone));
+      const extent = extentOfEdits([{ ...request, id }], dateAt(clock(), caller.zone));
       const catalog = await readCatalog(db, caller);
-      const { after } = await changeTasks(services, caller, scope, (ledger) =>
+      const { after } = await changeTasks(services, caller, extent, (ledger) =>
         decideEdit(ledger, catalog, id, request),
       );
       return taskIn(after, id);

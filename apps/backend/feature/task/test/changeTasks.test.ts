@@ -5,7 +5,7 @@ import { beforeEach, expect, test } from "vitest";
 
 import { changeTasks } from "../../../ledger/changeTasks";
 import { decideDeletion, decideEdit, decideReopening } from "../../../ledger/decideManagerChanges";
-import { scopeOfEdits } from "../../../ledger/ledger";
+import { extentOfEdits } from "../../../ledger/ledger";
 import { readLedger } from "../../../ledger/readLedger";
 import { readCatalog } from "../../../ledger/taskRepository";
 import type { ActiveMember } from "../../../lib/caller";
@@ -171,8 +171,8 @@ test("a ledger has the days concerned, and not every named member on every named
   );
   const tasks = await usecase.assign(author, grid);
   const idOf = (title) => tasks.find((task) => task.title === title).id;
-  async function titlesRead(scope) {
-    const ledger = await readLedger(api.database.db, author, scope, api.clock.now);
+  async function titlesRead(extent) {
+    const ledger = await readLedger(api.database.db, author, extent, api.clock.now);
     return [...ledger.tasks.values()].map(({ title }) => title).sort();
   }
 
@@ -185,7 +185,7 @@ test("a ledger has the days concerned, and not every named member on every named
     { id: idOf("Ana 0"), assigneeId: ben.userId },
     { id: idOf("Maria 1"), date: dateOf(2) },
   ];
-  expect(await titlesRead(scopeOfEdits(edits, TODAY))).toEqual([
+  expect(await titlesRead(extentOfEdits(edits, TODAY))).toEqual([
     "Ana 0",
     "Ben 0",
     "Maria 1",

@@ -1,6 +1,7 @@
 /** By the kind of record. */
 export const notFound = {
   Address: "Address not found",
+  Group: "Group not found",
   Invite: "Invite code not found",
   Member: "Member not found",
   Photo: "Photo not found",

@@ -82,4 +82,6 @@ export const validation = {
   photoSize: "The size must be full or small",
   tooManyPhotos: "A problem can have at most {{most}} photos",
   wordsOrPhoto: "Say what is wrong, or take a photo",
+  group: "Choose a group",
+  tooManyInGroup: "Choose at most {{most}} people",
 } as const;

@@ -1,5 +1,6 @@
 export const notFound = {
   Address: "No se encontró la dirección",
+  Group: "No se encontró el grupo",
   Invite: "No se encontró el código de invitación",
   Member: "No se encontró a la persona",
   Photo: "No se encontró la foto",

@@ -81,4 +81,6 @@ export const validation = {
   photoSize: "El tamaño debe ser full o small",
   tooManyPhotos: "Un problema puede tener como máximo {{most}} fotos",
   wordsOrPhoto: "Di qué pasa o toma una foto",
+  group: "Elige un grupo",
+  tooManyInGroup: "Elige como máximo {{most}} personas",
 } as const;

@@ -4,14 +4,14 @@ import { earlierOf } from "@shiftpoints/rules";
 import { and, eq, gte, inArray } from "drizzle-orm";
 
 import type { Queryable } from "../infra/database/database";
-import type { LedgerScope } from "./ledger";
+import type { LedgerExtent } from "./ledger";
 
 /** What crediting some tasks may change: their days, their claimants' and their misses'. */
-export async function readCreditScope(
+export async function readCreditExtent(
   db: Queryable,
   companyId: CompanyId,
   taskIds: TaskId[],
-): Promise<LedgerScope> {
+): Promise<LedgerExtent> {
   const claimed = await db
     .select({ claims: tasks.claims })
     .from(tasks)

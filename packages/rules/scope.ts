@@ -1,0 +1,34 @@
+/** A member as far as groups go. */
+export type Standing = { userId: string; role: string; leadGroupIds: readonly string[] };
+
+/** A task as far as groups go. An unassigned one has no `person`. */
+export type GroupedWork = {
+  groupId?: string | null;
+  person?: { userId: string; groupIds: readonly string[] };
+};
+
+/** Whether she has the manager's screens, for the whole company or for her groups. */
+export const isInCharge = ({ role, leadGroupIds }: Omit<Standing, "userId">): boolean =>
+  role === "manager" || leadGroupIds.length > 0;
+
+export const overseesGroup = (standing: Standing, groupId: string | null | undefined): boolean =>
+  standing.role === "manager" || standing.leadGroupIds.some((id) => id === groupId);
+
+/** Whether she reads this person's days and figures. */
+export const overseesPerson = (standing: Standing, person: { groupIds: readonly string[] }) =>
+  standing.role === "manager" || person.groupIds.some((id) => overseesGroup(standing, id));
+
+/** A lead oversees what belongs to her groups, and her people's tasks that belong to none. */
+export function overseesWork(standing: Standing, { groupId, person }: GroupedWork): boolean {
+  if (groupId || !person) return overseesGroup(standing, groupId);
+  return overseesPerson(standing, person);
+}
+
+/** Nothing that a lead does as a lead may change her own tasks or figures. */
+export const mayChangeWork = (standing: Standing, work: GroupedWork): boolean =>
+  standing.role === "manager" ||
+  (overseesWork(standing, work) && work.person?.userId !== standing.userId);
+
+/** The group of new work that names none: its person's, if she has just one. */
+export const soleGroupOf = <Id>(groupIds: readonly Id[]): Id | null =>
+  groupIds.length === 1 ? (groupIds[0] ?? null) : null;

@@ -74,6 +74,9 @@ export const LIMITS = {
   groupsPerCompany: 500,
   peoplePerGroup: 1000,
   leadsPerGroup: 50,
+  tasksPerLog: 20_000,
+  /** Those of completed tasks, in the page for printing. */
+  photosPerLog: 5000,
   taskTypesPerCompany: 100,
   validInvitesPerCompany: 200,
   zoneChangesPerCompany: 100,

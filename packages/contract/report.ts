@@ -3,7 +3,7 @@ import * as z from "zod/mini";
 
 import { languageField } from "./account";
 import { fault } from "./fault";
-import { count, instant, localDate, onTrack, rate } from "./fields";
+import { count, id, instant, localDate, onTrack, rate } from "./fields";
 import { userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
 import { figuresByType } from "./stats";
@@ -26,6 +26,17 @@ export const exportQuery = z.safeExtend(reportQuery, {
     .check(z.describe("Of the headings and the words such as `yes`. English unless given.")),
 });
 export type ExportQuery = z.infer<typeof exportQuery>;
+
+export const logQuery = z.safeExtend(reportQuery, {
+  language: z.optional(languageField).check(z.describe("By `Accept-Language` unless given.")),
+  typeId: z
+    .optional(id(fault("validation.type")).brand<"TaskTypeId", "inout">())
+    .check(z.describe("Only the tasks of this type.")),
+  withSteps: z
+    .optional(z.enum(["true", "false"]))
+    .check(z.describe("With `true`, only the tasks that have steps.")),
+});
+export type LogQuery = z.infer<typeof logQuery>;
 
 const reportFiguresSchema = z.object({
   completed: count,

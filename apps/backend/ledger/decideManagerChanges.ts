@@ -220,7 +220,8 @@ export function decideDeletion(ledger: Ledger, taskId: TaskId, seen: SeenByManag
   checkNotCompleted(task, ledger.present);
   // A routine deletes planned tasks by the thousand, and nobody has answered their steps.
   const steps = task.date <= ledger.present.today ? task.steps : null;
-  const details = { deleted: { title: task.title, steps } };
+  const { title, typeId, date, start, overnight } = task;
+  const details = { deleted: { title, steps, typeId, date, start, overnight } };
   return [{ taskId, task: null, event: { kind: "deleted", details } }];
 }
 

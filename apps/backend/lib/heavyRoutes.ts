@@ -28,9 +28,14 @@ export const WHOLE_COMPANY_READS: RouteName[] = [
   "POST /routines/preview",
 ];
 
-/** The file of tasks is not among them: it is read only as it is sent, a slice at a time. */
+/**
+ * The file of tasks is not among them: it is read only as it is sent, a slice at a time. So is a
+ * log, whose turn is for listing its tasks.
+ */
 export const REPORT_ROUTES: RouteName[] = [
   "GET /reports/team",
   "GET /reports/team.csv",
   "GET /reports/team.xlsx",
+  "GET /reports/log.xlsx",
+  "GET /reports/log.html",
 ];

@@ -5,6 +5,7 @@ import { gzipSync } from "node:zlib";
 import {
   CSV,
   type ErrorBody,
+  HTML,
   type Route,
   SERVER_TIME_HEADER,
   type StreamedFile,
@@ -87,7 +88,7 @@ export function answerResponse(c: Context, route: Route, answer: unknown, header
     return jsonResponse(c, answer.answer, status, headers);
   }
   if (!route.answer) return new Response(null, { status, headers });
-  if (route.answerType === CSV || route.answerType === XLSX) {
+  if (route.answerType === CSV || route.answerType === XLSX || route.answerType === HTML) {
     headers["content-type"] = route.answerType;
     return fileResponse(answer as StreamedFile, headers);
   }

@@ -111,7 +111,7 @@ test("a routine follows the rota, and shows on the board and in reports", async 
     report.members[0],
     "userId displayName email completed missed open excused taskPoints bonusPoints completionRate",
   );
-  for (const file of ["team.csv", "tasks.csv", "team.xlsx", "tasks.xlsx"])
+  for (const file of ["team.csv", "tasks.csv", "team.xlsx", "tasks.xlsx", "log.xlsx", "log.html"])
     await answer(200, maria, `GET /reports/${file}?${range}`);
   await answer(204, maria, `DELETE /routines/${id}`);
 });

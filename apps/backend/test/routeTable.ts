@@ -301,6 +301,14 @@ export const ROUTE_TABLE = {
     managers(200),
     () => ["/reports/tasks.xlsx?from=2027-01-04&to=2027-01-10"],
   ],
+  "GET /reports/log.xlsx": [
+    managers(200),
+    () => ["/reports/log.xlsx?from=2027-01-04&to=2027-01-10"],
+  ],
+  "GET /reports/log.html": [
+    managers(200),
+    () => ["/reports/log.html?from=2027-01-04&to=2027-01-10"],
+  ],
   "GET /health": [anyone(200), () => ["/health"]],
   "POST /crashes": [users(204), () => ["/crashes", CRASH]],
   "GET /openapi.json": [anyone(200), () => ["/openapi.json"]],

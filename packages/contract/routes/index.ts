@@ -54,6 +54,7 @@ export * from "./rotaRoutes";
 export {
   type Audience,
   CSV,
+  HTML,
   JPEG,
   type Route,
   type RouteTable,

@@ -1,5 +1,5 @@
-import { exportQuery, reportQuery, teamReportSchema } from "../report";
-import { CSV, type RouteTable, streamedFile, XLSX } from "./route";
+import { exportQuery, logQuery, reportQuery, teamReportSchema } from "../report";
+import { CSV, HTML, type RouteTable, streamedFile, XLSX } from "./route";
 
 const asCsv = {
   who: "manager",
@@ -8,6 +8,11 @@ const asCsv = {
   answerType: CSV,
 } as const;
 const asXlsx = { ...asCsv, answerType: XLSX } as const;
+const asLog = {
+  ...asXlsx,
+  query: logQuery,
+  refusals: { 404: "The company has no such type", 422: "log_too_large" },
+} as const;
 
 export const reportRoutes = {
   "GET /reports/team": {
@@ -23,4 +28,13 @@ export const reportRoutes = {
   },
   "GET /reports/team.xlsx": { summary: "The team's file as a workbook", ...asXlsx },
   "GET /reports/tasks.xlsx": { summary: "The tasks' file as a workbook", ...asXlsx },
+  "GET /reports/log.xlsx": {
+    summary: "The log for an inspector or a client, with one row a step",
+    ...asLog,
+  },
+  "GET /reports/log.html": {
+    summary: "The log as a page for printing, with its photos inside",
+    ...asLog,
+    answerType: HTML,
+  },
 } satisfies RouteTable;

@@ -16,8 +16,9 @@ export const JPEG = "image/jpeg";
 /** Marks a body that is a file's bytes, in any format. */
 export const ANY_FILE = "application/octet-stream";
 
-/** These mark an answer that is a spreadsheet, sent piece by piece. */
+/** These mark an answer that is a file to keep, sent piece by piece. */
 export const CSV = "text/csv; charset=utf-8";
+export const HTML = "text/html; charset=utf-8";
 export const XLSX = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
 
 /** What a handler gives for one. A caller gets the bytes. */
@@ -40,7 +41,7 @@ export type Route = {
   /** `LIMITS.jsonBodyBytes` unless given. */
   mostBodyBytes?: number;
   answer?: z.ZodMiniType;
-  answerType?: typeof JPEG | typeof CSV | typeof XLSX;
+  answerType?: typeof JPEG | typeof CSV | typeof XLSX | typeof HTML;
   /** 200 unless given. */
   status?: 201 | 202 | 204;
   /** What this route's own refusals mean, by status. */

@@ -118,7 +118,7 @@ function workText({ t }: Reader, figures: Figures, open: number): string {
 
 /** "Walk-in fridge: 55 °F" */
 function readingText({ t, formats }: Reader, { step, value }: Reading) {
-  const reading = [formats.number(value), step.unit].filter(Boolean).join(" ");
+  const reading = [formats.exactNumber(value), step.unit].filter(Boolean).join(" ");
   return t("push.reading", { label: step.label, reading });
 }
 

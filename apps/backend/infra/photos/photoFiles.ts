@@ -1,6 +1,15 @@
 import { randomUUID } from "node:crypto";
 import { createReadStream } from "node:fs";
-import { constants, copyFile, readdir, rename, rm, stat, writeFile } from "node:fs/promises";
+import {
+  constants,
+  copyFile,
+  readdir,
+  readFile,
+  rename,
+  rm,
+  stat,
+  writeFile,
+} from "node:fs/promises";
 import { join } from "node:path";
 import { buffer } from "node:stream/consumers";
 
@@ -82,6 +91,10 @@ export async function openPhoto(folder: string, photo: PhotoKey, size: PhotoSize
   const found = await unlessMissing(stat(file));
   return found && { bytes: found.size, pieces: piecesOf(file, found.size) };
 }
+
+/** The small picture, whole. Null if its file is not there. */
+export const readSmallPhoto = (folder: string, photo: PhotoKey) =>
+  unlessMissing(readFile(photoFile(folder, photo, "small")));
 
 export async function deletePhotoFiles(folder: string, photo: PhotoKey) {
   for (const size of PHOTO_SIZES) await rm(photoFile(folder, photo, size), { force: true });

@@ -1,11 +1,21 @@
-import type { CompanyId, ExportQuery, reportRoutes, TeamReport } from "@shiftpoints/contract";
-import { DEFAULT_LANGUAGE, type Translate } from "@shiftpoints/i18n";
+import type {
+  CompanyId,
+  ExportQuery,
+  LogQuery,
+  reportRoutes,
+  TeamReport,
+} from "@shiftpoints/contract";
+import { DEFAULT_LANGUAGE, formatsFor, type Language, type Translate } from "@shiftpoints/i18n";
 import { translatorFor } from "@shiftpoints/i18n/server";
 import { type DateRange, type Present, presentAt, wholePercent } from "@shiftpoints/rules";
 
+import { readSmallPhoto } from "../../infra/photos/photoFiles";
 import type { Handlers } from "../../lib/handlers";
 import type { Services } from "../../lib/services";
 import { csvPieces } from "./csv";
+import { logHtmlPieces } from "./log/logHtml";
+import { logTable } from "./log/logTable";
+import { readLog } from "./log/readLog";
 import { ABOUT_COLUMNS, type Cell, nameCell, reportTable } from "./reportTable";
 import { taskPages } from "./taskPages";
 import { TASK_COLUMNS } from "./taskRow";
@@ -42,8 +52,16 @@ const COLUMNS = {
 const WRITERS = { csv: csvPieces, xlsx: xlsxPieces };
 
 type Asked = { caller: { companyId: CompanyId; zone: string }; query: ExportQuery };
+type AskedLog = Pick<Asked, "caller"> & { query: LogQuery; language: () => Language };
 
-export function reportHandlers({ database, clock }: Services): Handlers<typeof reportRoutes> {
+const fileName = (what: string, { from, to }: DateRange, format: string) =>
+  `${what}-${from}-to-${to}.${format}`;
+
+export function reportHandlers({
+  database,
+  clock,
+  photos,
+}: Services): Handlers<typeof reportRoutes> {
   const { db } = database;
 
   const tables = {
@@ -65,9 +83,25 @@ export function reportHandlers({ database, clock }: Services): Handlers<typeof r
       const t = translatorFor(language);
       const table = await tables[what](caller.companyId, range, presentAt(clock(), caller.zone), t);
       const headings = COLUMNS[what].map((column) => t(`exported.heading.${column}`));
-      const name = `${what}-${query.from}-to-${query.to}.${format}`;
+      const name = fileName(what, query, format);
       return { name, pieces: WRITERS[format]({ ...table, headings }, t(`exported.sheet.${what}`)) };
     };
+
+  async function openLog(
+    { caller: { companyId, zone }, query, language: accepted }: AskedLog,
+    format: "html" | "xlsx",
+  ) {
+    const { from, to, typeId, withSteps, language = accepted() } = query;
+    const t = translatorFor(language);
+    const asked = { typeId, onlyWithSteps: withSteps === "true", holdsPhotos: format === "html" };
+    const log = await readLog(
+      database,
+      { companyId, from, to, ...asked },
+      presentAt(clock(), zone),
+      t,
+    );
+    return { log, language, t, name: fileName("log", query, format) };
+  }
 
   return {
     "GET /reports/team": ({ caller, query }) =>
@@ -76,5 +110,21 @@ export function reportHandlers({ database, clock }: Services): Handlers<typeof r
     "GET /reports/team.xlsx": fileOf("team", "xlsx"),
     "GET /reports/tasks.csv": fileOf("tasks", "csv"),
     "GET /reports/tasks.xlsx": fileOf("tasks", "xlsx"),
+
+    "GET /reports/log.xlsx": async (request) => {
+      const { log, t, name } = await openLog(request, "xlsx");
+      return { name, pieces: xlsxPieces(logTable(log, t), t("exported.sheet.log")) };
+    },
+
+    "GET /reports/log.html": async (request) => {
+      const { log, language, t, name } = await openLog(request, "html");
+      const pieces = logHtmlPieces(log, {
+        language,
+        t,
+        formats: formatsFor({ language, ...request.habits() }),
+        readPicture: (photo) => readSmallPhoto(photos.folder, photo),
+      });
+      return { name, pieces };
+    },
   };
 }

@@ -45,7 +45,7 @@ function assigneeCell(member: Holder, namesakes: Holder[]) {
 }
 
 /** Each member's first and last date with a task, and the latest move, as of one moment. */
-async function readBeginning(tx: Queryable, companyId: CompanyId, range: DateRange) {
+export async function readBeginning(tx: Queryable, companyId: CompanyId, range: DateRange) {
   // Waits for saves under way, so that every later move has a higher id.
   await lockAllMembers(tx, companyId);
   const edge = (pick: "min" | "max") => sql<LocalDate | null>`(

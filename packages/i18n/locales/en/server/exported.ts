@@ -6,6 +6,7 @@ export const exported = {
   sheet: {
     team: "team",
     tasks: "tasks",
+    log: "log",
   },
   status: {
     completed: "completed",
@@ -55,5 +56,18 @@ export const exported = {
     "completion rate %": "completion rate %",
     member: "member",
     "sent back": "sent back",
+    "done at": "done at",
+    step: "step",
+    answer: "answer",
+    reading: "reading",
+    unit: "unit",
+    lowest: "lowest",
+    highest: "highest",
+    "passed by": "passed by",
+    "passed at": "passed at",
+    "sent back by": "sent back by",
+    "sent back at": "sent back at",
+    "time zone": "time zone",
+    company: "company",
   },
 } as const;

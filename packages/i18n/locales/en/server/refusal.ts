@@ -15,6 +15,10 @@ export const refusal = {
   managerOnly: "Only a manager can do this",
   notSignedIn: "Sign in to continue",
   noToken: "No bearer token reached the server",
+  logOfTooManyTasks:
+    "A log can hold {{most}} tasks. Choose fewer days, one type, or only tasks with steps",
+  logOfTooManyPhotos:
+    "A log for printing can hold {{most}} photos. Choose fewer days or one type, or take the xlsx file",
   tooFarAhead: "Choose a date at most {{most}} years ahead",
   wrongCredentials: "Wrong e-mail or password",
   wrongPassword: "Wrong password",

@@ -5,6 +5,7 @@ export const exported = {
   sheet: {
     team: "equipo",
     tasks: "tareas",
+    log: "registro",
   },
   status: {
     completed: "completada",
@@ -54,5 +55,18 @@ export const exported = {
     "completion rate %": "cumplimiento %",
     member: "en el equipo",
     "sent back": "devueltas",
+    "done at": "hecha el",
+    step: "paso",
+    answer: "respuesta",
+    reading: "lectura",
+    unit: "unidad",
+    lowest: "mínimo",
+    highest: "máximo",
+    "passed by": "aprobada por",
+    "passed at": "aprobada el",
+    "sent back by": "devuelta por",
+    "sent back at": "devuelta el",
+    "time zone": "zona horaria",
+    company: "empresa",
   },
 } as const;

@@ -1,6 +1,7 @@
 export * from "../shared";
 export * from "./exported";
 export * from "./importFault";
+export * from "./log";
 export * from "./mail";
 export * from "./privacy";
 export * from "./push";

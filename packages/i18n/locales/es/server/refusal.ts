@@ -15,6 +15,10 @@ export const refusal = {
   managerOnly: "Solo un gerente puede hacer esto",
   notSignedIn: "Inicia sesión para continuar",
   noToken: "El token de sesión no llegó al servidor",
+  logOfTooManyTasks:
+    "Un registro puede tener hasta {{most}} tareas. Elige menos días, un solo tipo o solo las tareas con pasos",
+  logOfTooManyPhotos:
+    "Un registro para imprimir puede tener hasta {{most}} fotos. Elige menos días o un solo tipo, o usa el archivo xlsx",
   tooFarAhead: "Elige una fecha dentro de los próximos {{most}} años",
   wrongCredentials: "Correo o contraseña incorrectos",
   wrongPassword: "Contraseña incorrecta",

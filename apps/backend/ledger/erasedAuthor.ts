@@ -12,12 +12,12 @@ export async function refuseErasedAuthor(db: Queryable, { userId }: Pick<Author,
 }
 
 /**
- * Refuses a note, reason or answer that was let in just before its author's account was deleted.
+ * Refuses a note or reason that was let in just before its author's account was deleted.
  * No lock is needed: a deletion that comes after this check raises every revision in the company,
  * so it either finds the note saved and erases it, or has the plan made and checked again.
  */
 export async function refuseNotesOfErasedAuthor(db: Queryable, { userId }: Author, plan: SavePlan) {
   if (plan.after.members.get(userId)?.active) return;
-  if (!plan.rows.events.some((event) => event.note || event.details.results)) return;
+  if (!plan.rows.events.some((event) => event.note)) return;
   await refuseErasedAuthor(db, { userId });
 }

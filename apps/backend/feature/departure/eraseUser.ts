@@ -2,7 +2,7 @@ import type { UserId } from "@shiftpoints/contract";
 import { DEFAULT_LANGUAGE } from "@shiftpoints/i18n";
 import { memberships, photos, taskEvents, taskPhotos, userBadges } from "@shiftpoints/infra/schema";
 import type { Instant } from "@shiftpoints/rules";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, isNotNull, sql } from "drizzle-orm";
 
 import type { Queryable } from "../../infra/database/database";
 import { NO_FORMER_IDENTITY } from "../../ledger/memberRepository";
@@ -15,30 +15,26 @@ import { type Credentials, updateUser } from "../account/userRepository";
 import { eraseProblemWords } from "../problem/problemRepository";
 import { markPhotosRemoved } from "../taskPhoto/removePhotos";
 
-/** The keys under which a flag or an event keeps answers. */
-const ANSWERS = sql`array['steps', 'results']`;
-
-/** An employee's notes and answers, and a manager's reasons and check notes. The history says who wrote each. */
+/** An employee's notes, and a manager's reasons and check notes. The history says who wrote each. */
 async function eraseNotes(tx: Queryable, userId: UserId) {
   const ownMemberships = sql`select id from memberships where user_id = ${userId}`;
   // No index leads from a user to their events, so the history is searched only once.
   const events = await tx
     .select({ task_id: taskEvents.taskId, id: taskEvents.id, note: taskEvents.note })
     .from(taskEvents)
-    .where(and(eq(taskEvents.actorId, userId), sql`(note is not null or details ? 'results')`));
+    .where(and(eq(taskEvents.actorId, userId), isNotNull(taskEvents.note)));
   const written = sql`
     jsonb_to_recordset(${JSON.stringify(events)}::jsonb) as written(task_id uuid, id bigint, note text)`;
 
   await tx.execute(sql`
-    update tasks set note = null, results = null
-    where member_id in (${ownMemberships}) and (note is not null or results is not null)`);
+    update tasks set note = null where member_id in (${ownMemberships}) and note is not null`);
   await tx.execute(sql`
-    update tasks set flag = (flag - ${ANSWERS}) || '{"note": null}'
+    update tasks set flag = flag || '{"note": null}'
     where member_id in (${ownMemberships}) and flag is not null`);
   await tx.execute(sql`
     update tasks set claims = (
       select jsonb_agg(
-        case when claim ->> 'userId' = ${userId} then (claim - ${ANSWERS}) || '{"note": null}'
+        case when claim ->> 'userId' = ${userId} then claim || '{"note": null}'
           else claim end
         order by place)
       from jsonb_array_elements(claims) with ordinality as held(claim, place))
@@ -49,10 +45,6 @@ async function eraseNotes(tx: Queryable, userId: UserId) {
   await tx.execute(sql`
     update tasks set last_check = last_check || '{"note": null}'
     where id in (select task_id from ${written}) and last_check ->> 'userId' = ${userId}`);
-  await tx.execute(sql`
-    update task_events set details = details - ${ANSWERS}
-    where task_id in (select task_id from ${written}) and details ? 'results'
-      and ${userId} = case kind when 'credited' then details ->> 'assigneeId' else actor_id::text end`);
   // The copy of a task that is kept for Undo has its notes too.
   await tx.execute(sql`
     update task_events set details = details - 'before'
@@ -66,7 +58,10 @@ async function eraseNotes(tx: Queryable, userId: UserId) {
     where written.task_id = task_events.task_id and written.id = task_events.id`);
 }
 
-/** Removes all that tells who a user was. Tasks, points and tallies stay, so no total changes. */
+/**
+ * Removes all that tells who a user was. Tasks, points and tallies stay, so no total changes. So do
+ * her ticks and readings, which are the company's record.
+ */
 export async function eraseUser(tx: Queryable, user: Credentials, now: Instant) {
   // First, since it also locks the members whose tasks are about to change.
   await raiseColleaguesRevisions(tx, user.id, now);

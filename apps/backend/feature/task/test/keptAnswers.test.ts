@@ -9,7 +9,7 @@ const api = await suiteBackend();
 
 const READING = 36.125;
 const PROOF = { steps: STEPS, results: answers(READING) };
-const SENT = { seen: { steps: STEPS }, results: PROOF.results };
+const SENT = { seen: { steps: STEPS }, results: PROOF.results, note: "Ask my sister" };
 
 test.each([
   ["it arrives too late", () => api.clock.advance(16 * DAY_MS)],
@@ -107,13 +107,18 @@ test("a colleague reads none of her answers, on the task or in its history", asy
   expect(await eventsOf(task, "flagged")).toMatchObject([PROOF, PROOF]);
 });
 
-test("deleting her account erases her answers, and nobody else's", async () => {
+test("deleting her account leaves her ticks and readings wherever they are, and erases their note", async () => {
   const { ana, task, read, eventsOf } = await answersEverywhere();
-  const rowsWithReading = async () => (await api.dump()).filter((row) => row.includes(READING));
-  expect((await rowsWithReading()).length).toBeGreaterThan(9);
+  const rowsWith = async (text) => (await api.dump()).filter((row) => row.includes(text));
+  const before = await rowsWith(READING);
+  expect(before.length).toBeGreaterThan(9);
+  expect((await rowsWith(SENT.note)).length).toBeGreaterThan(9);
   await api.ok(ana, "DELETE /me", { password: PASSWORD });
 
-  expect(await rowsWithReading()).toEqual([]);
+  expect(await rowsWith(SENT.note)).toEqual([]);
+  // All but the copy of the deleted task that was kept for Undo.
+  expect(await rowsWith(READING)).toHaveLength(before.length - 1);
+  expect((await eventsOf(task, "completed"))[0]).toMatchObject({ ...PROOF, note: null });
   expect((await read(task)).results).toEqual(answers(40));
   expect((await eventsOf(task, "completed")).at(-1).results).toEqual(answers(40));
 });

@@ -8,7 +8,7 @@ import sharp from "sharp";
 import { expect, test } from "vitest";
 
 import { answers, FRIDGE, STEPS } from "../../../feature/task/test/kitchen";
-import { picture } from "../../../test/routeTable";
+import { JPEG } from "../../../feature/taskPhoto/test/photoKit";
 import { outcome, suiteBackend } from "../../../test/suiteBackend";
 import { createLogKitchen, textOf, WEEK } from "./logKit";
 
@@ -122,8 +122,7 @@ test("the page holds the small picture, and tells of one that is to come, remove
   const results = steps.map(({ id }) => ({ stepId: id, photoId: randomUUID() }));
   await api.complete(ana, await api.assign(maria, ana, { steps }), { results });
   const [bed, bath] = results.map(({ photoId }) => photoId);
-  const jpeg = await picture(640, 480).jpeg().toBuffer();
-  for (const id of [bed, bath]) await api.ok(ana, `PUT /task-photos/${id}`, jpeg);
+  for (const id of [bed, bath]) await api.ok(ana, `PUT /task-photos/${id}`, JPEG);
   await api.rows(`update task_photos set removed_at = created_at where id = '${bath}'`);
 
   const sources = [...(await page()).matchAll(/(?:src|href)="([^"]*)"/g)].map(([, each]) => each);
@@ -140,6 +139,22 @@ test("the page holds the small picture, and tells of one that is to come, remove
   expect((await printed())[0]).toContain(
     "Bed: Photo not found Bath: Photo removed Desk: Photo still to come",
   );
+});
+
+test("a deleted account leaves her readings and ticks, but no name, note or photo", async () => {
+  const { maria, ana, printed } = await createLogKitchen(api);
+  const steps = [...STEPS, { id: "dial", kind: "photo", label: "Dial" }];
+  const photoId = randomUUID();
+  const results = [...answers(55), { stepId: "dial", photoId }];
+  await api.complete(ana, await api.assign(maria, ana, { steps }), { results, note: "Mine" });
+  await api.ok(ana, `PUT /task-photos/${photoId}`, JPEG);
+  await api.ok(ana, "DELETE /me", { password: ana.password });
+
+  expect(await printed()).toEqual([
+    expect.stringMatching(
+      /Done Former member .* Fridge: 55 °F .* Out of range Door shut: Yes Dial: Photo removed$/,
+    ),
+  ]);
 });
 
 test("it can be narrowed to a type and to tasks with steps, and is of one company", async () => {

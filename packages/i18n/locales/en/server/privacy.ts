@@ -29,5 +29,5 @@ export const privacy = {
   changing:
     'In <a href="/app/profile">Profile, under Account</a>, you can change your name, e-mail address and password, leave your company, and delete your account. A company that you are no longer in keeps your name and address as they were when you went.',
   deleting:
-    "Deleting removes your name, e-mail address, all your photos, notes, answers to steps, words in problems, phones and sign-ins at once. The company keeps its tasks, problems, shifts and figures under “Former member”, with what its managers wrote. Backups made earlier hold your data until whoever runs the server removes them.",
+    "Deleting removes your name, e-mail address, all your photos, notes, words in problems, phones and sign-ins at once. The company keeps its tasks, the steps that you ticked, your readings, and its problems, shifts and figures under “Former member”, with what its managers wrote. Backups made earlier hold your data until whoever runs the server removes them.",
 } as const;

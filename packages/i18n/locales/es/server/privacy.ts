@@ -29,5 +29,5 @@ export const privacy = {
   changing:
     'En <a href="/app/profile">Perfil, en Cuenta</a>, puedes cambiar tu nombre, correo y contraseña, salir de tu empresa y eliminar tu cuenta. Una empresa en la que ya no estás conserva tu nombre y tu correo como estaban cuando te fuiste.',
   deleting:
-    "Al eliminar la cuenta se borran de inmediato tu nombre, correo, todas tus fotos, notas, respuestas a los pasos, textos de problemas, teléfonos y sesiones. La empresa conserva sus tareas, problemas, turnos y cifras bajo “Exintegrante”, con lo que escribieron sus gerentes. Los respaldos anteriores contienen tus datos hasta que los borre quien administra el servidor.",
+    "Al eliminar la cuenta se borran de inmediato tu nombre, correo, todas tus fotos, notas, textos de problemas, teléfonos y sesiones. La empresa conserva sus tareas, los pasos que marcaste, tus lecturas y sus problemas, turnos y cifras bajo “Exintegrante”, con lo que escribieron sus gerentes. Los respaldos anteriores contienen tus datos hasta que los borre quien administra el servidor.",
 } as const;

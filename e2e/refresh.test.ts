@@ -96,7 +96,7 @@ test("when the server hangs the spinner ends at 15 s, and data and Updated stay"
   await text(page, "Refreshing…").waitFor();
   await server.clock.advance(15_000);
 
-  await text(page, "Couldn't refresh. The server didn't answer within 15 seconds.").waitFor();
+  await text(page, "Couldn't refresh. The server didn't answer in time.").waitFor();
   expect(await text(page, "Refreshing…").count()).toBe(0);
   expect(await text(page, /^Updated /).textContent()).toBe(updated);
   expect(await text(page, "Clean room 101").count()).toBe(1);

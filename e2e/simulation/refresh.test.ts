@@ -40,7 +40,7 @@ test("a hanging server ends the pull at 15 s, and the data keeps its time", asyn
   const ended = phone.pull();
   await world.time.pass(15_000);
 
-  expect((await ended).message).toBe("The server didn't answer within 15 seconds.");
+  expect((await ended).message).toBe("The server didn't answer in time.");
   expect([phone.shows.updatedAt(), phone.shows.task(task).id]).toEqual([fetchedAt, task.id]);
 });
 

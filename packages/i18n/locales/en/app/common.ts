@@ -43,7 +43,7 @@ export const calendar = {
 
 export const errors = {
   noConnection: "The server can't be reached.",
-  timeout: "The server didn't answer within 15 seconds.",
+  timeout: "The server didn't answer in time.",
   foreignAnswer: "Something other than the server answered. This network may need a sign-in.",
   tokenDropped: "A proxy in front of the server drops the Authorization header.",
   noServer: "The app doesn't have your company's server address yet.",

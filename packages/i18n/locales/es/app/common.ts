@@ -44,7 +44,7 @@ export const calendar = {
 
 export const errors = {
   noConnection: "No hay conexión con el servidor.",
-  timeout: "El servidor no respondió en 15 segundos.",
+  timeout: "El servidor no respondió a tiempo.",
   foreignAnswer: "Respondió algo que no es el servidor. Quizá esta red pide iniciar sesión.",
   tokenDropped: "Un proxy delante del servidor quita el encabezado Authorization.",
   noServer: "La app aún no tiene la dirección del servidor de tu empresa.",

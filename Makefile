@@ -117,6 +117,7 @@ bench: test-tools build
 	$(NODE_TS) bench/api/run.ts
 	$(NODE_TS) bench/stalls/run.ts
 	$(NODE_TS) bench/photos/run.ts
+	$(NODE_TS) bench/photos/log.ts
 	$(NODE_TS) bench/plumbing/run.ts
 	$(NODE_TS) bench/import/run.ts
 	$(NODE_TS) bench/hearing/run.ts

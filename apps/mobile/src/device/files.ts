@@ -8,6 +8,7 @@ import type { Ports } from "./ports";
 
 const AS_CSV = { mimeType: "text/csv", UTI: "public.comma-separated-values-text" };
 const AS_XLSX = { mimeType: XLSX, UTI: "org.openxmlformats.spreadsheetml.sheet" };
+const AS_HTML = { mimeType: "text/html", UTI: "public.html" };
 
 /** Its bytes are read only when asked for, so that too large a file never is. */
 export type PickedFile = { name: string; size: number; read: () => Promise<ArrayBuffer> };
@@ -29,8 +30,8 @@ export async function shareCsv(name: string, content: string | Uint8Array) {
 /** Asks the server for a file, through `adapter` if one is given. */
 export type FetchFile = (adapter?: Ports["adapter"]) => Promise<Uint8Array<ArrayBuffer>>;
 
-/** Hands the share sheet a spreadsheet from the server, which may be too large for the app's memory. */
-export async function shareFetchedFile(name: string, fetchFile: FetchFile) {
+/** Saves a file from the server, which may be too large for the app's memory. */
+export async function saveFetchedFile(name: string, fetchFile: FetchFile) {
   const file = new File(Paths.cache, name);
   try {
     await fetchFile(downloadTo(file));
@@ -38,5 +39,13 @@ export async function shareFetchedFile(name: string, fetchFile: FetchFile) {
     if (file.exists) await file.delete();
     throw failure;
   }
-  await shareAsync(file.uri, name.endsWith(".xlsx") ? AS_XLSX : AS_CSV);
+  return file;
 }
+
+export function shareFile({ uri }: File) {
+  if (uri.endsWith(".html")) return shareAsync(uri, AS_HTML);
+  return shareAsync(uri, uri.endsWith(".xlsx") ? AS_XLSX : AS_CSV);
+}
+
+export const shareFetchedFile = async (name: string, fetchFile: FetchFile) =>
+  shareFile(await saveFetchedFile(name, fetchFile));

@@ -8,10 +8,14 @@ export async function pickFile(): Promise<PickedFile | undefined> {
   return file && { name: file.name, size: file.size, read: () => file.arrayBuffer() };
 }
 
+function typeOf(name: string) {
+  if (name.endsWith(".html")) return "text/html";
+  return name.endsWith(".xlsx") ? XLSX : "text/csv";
+}
+
 /** A browser has no share sheet to rely on, and downloads the file. */
 function download(name: string, content: string | Uint8Array<ArrayBuffer>) {
-  const type = name.endsWith(".xlsx") ? XLSX : "text/csv";
-  const href = URL.createObjectURL(new Blob([content], { type }));
+  const href = URL.createObjectURL(new Blob([content], { type: typeOf(name) }));
   Object.assign(document.createElement("a"), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), 60_000);
 }

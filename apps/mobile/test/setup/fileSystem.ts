@@ -15,7 +15,9 @@ class Directory {
 class File {
   constructor(...parts) {
     this.uri = parts.map((part) => part.uri ?? part).join("/");
-    this.size = disk.get(this.uri)?.length ?? 0;
+  }
+  get size() {
+    return disk.get(this.uri)?.length ?? 0;
   }
   get exists() {
     return disk.has(this.uri);
@@ -25,6 +27,7 @@ class File {
     if (!folders.has(this.uri.replace(/\/[^/]*$/, ""))) throw new Error("No such folder");
     disk.set(this.uri, Buffer.from(content));
   }
+  text = async () => String(disk.get(this.uri));
   bytes = async () => Uint8Array.from(disk.get(this.uri));
   arrayBuffer = async () => Uint8Array.from(disk.get(this.uri)).buffer;
 }

@@ -1,5 +1,6 @@
 import {
   type Board,
+  type LogQuery,
   type Problem,
   type ProblemId,
   type Problems,
@@ -92,12 +93,12 @@ export type ReportFormat = "xlsx" | "csv";
 
 export async function fetchReportFile(
   send: Send,
-  file: `${ReportFile}.${ReportFormat}`,
-  range: DateRange,
+  file: `${ReportFile}.${ReportFormat}` | `log.${"html" | "xlsx"}`,
+  query: DateRange | LogQuery,
   adapter?: Ports["adapter"],
 ) {
   const { data } = await send({
-    ...requestTo(`GET /reports/${file}`, { query: { ...range, language: currentLanguage() } }),
+    ...requestTo(`GET /reports/${file}`, { query: { ...query, language: currentLanguage() } }),
     schema: z.custom<ArrayBuffer>(),
     timeLimitMs: 10 * MINUTE_MS,
     adapter,

@@ -10,6 +10,7 @@ export const reports = {
   trend: "Completion rate over time. {{rates}}",
   done: "{{count}} done",
   excused: "{{count}} excused",
+  sentBack: "{{count}} sent back",
   hasLeft: "has left",
   people: "People",
   total: "Total",
@@ -31,5 +32,16 @@ export const reports = {
   files: {
     xlsx: { team: "Team xlsx", tasks: "Tasks xlsx" },
     csv: { team: "Team CSV", tasks: "Tasks CSV" },
+  },
+  log: {
+    open: "Log for an inspector or a client",
+    title: "Log",
+    hint: "It has no descriptions or points. Its only notes are those on readings out of range.",
+    type: "Type",
+    allTypes: "All",
+    onlyWithSteps: "Only tasks with steps",
+    print: "Print",
+    html: "Log html",
+    xlsx: "Log xlsx",
   },
 } as const;

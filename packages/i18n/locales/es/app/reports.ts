@@ -12,6 +12,8 @@ export const reports = {
   done_other: "{{count}} hechas",
   excused_one: "{{count}} justificada",
   excused_other: "{{count}} justificadas",
+  sentBack_one: "{{count}} devuelta",
+  sentBack_other: "{{count}} devueltas",
   hasLeft: "ya no está",
   people: "Personas",
   total: "Total",
@@ -33,5 +35,16 @@ export const reports = {
   files: {
     xlsx: { team: "Equipo xlsx", tasks: "Tareas xlsx" },
     csv: { team: "Equipo CSV", tasks: "Tareas CSV" },
+  },
+  log: {
+    open: "Registro para un inspector o un cliente",
+    title: "Registro",
+    hint: "No tiene descripciones ni puntos. Sus únicas notas son las de lecturas fuera de rango.",
+    type: "Tipo",
+    allTypes: "Todos",
+    onlyWithSteps: "Solo tareas con pasos",
+    print: "Imprimir",
+    html: "Registro html",
+    xlsx: "Registro xlsx",
   },
 } as const;

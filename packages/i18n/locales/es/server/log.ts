@@ -6,7 +6,7 @@ export const log = {
   times: "Cada trabajo lleva la hora en que la persona lo registró. Zona horaria: {{zone}}.",
   made: "Creado el {{when}}",
   column: {
-    due: "Programada",
+    due: "Prevista",
     task: "Tarea",
     outcome: "Estado, quién y cuándo",
     steps: "Registro",

@@ -12,6 +12,7 @@ import {
   COLUMNS,
   cellOf,
   describePoints,
+  describeSentBack,
   describeTasks,
   nameOf,
   type ReportMember,
@@ -39,6 +40,9 @@ export function PersonLine({ member, onPress }: { member: ReportMember; onPress:
   const isStacked = useLargeText();
   const rate = percent(member.completionRate);
   const onTrack = member.onTrack ? [t("common.isOnTrack")] : [];
+  const details = isWide
+    ? describeSentBack(member)
+    : `${describeTasks(member)}\n${describePoints(member)}`;
   return (
     <Pressable
       role="button"
@@ -55,9 +59,9 @@ export function PersonLine({ member, onPress }: { member: ReportMember; onPress:
         <View className={isStacked ? "flex-none" : "flex-1"}>
           <Text variant="strong">{nameOf(member)}</Text>
           {member.onTrack && <OnTrack toGo={member.open} />}
-          {!isWide && (
+          {details && (
             <Text variant="small" tone="muted">
-              {`${describeTasks(member)}\n${describePoints(member)}`}
+              {details}
             </Text>
           )}
         </View>

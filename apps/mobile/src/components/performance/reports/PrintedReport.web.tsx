@@ -3,7 +3,7 @@ import { createPortal } from "react-dom";
 
 import { dotted, figure } from "../../../strings/format";
 import { useT } from "../../../strings/useT";
-import { COLUMNS, cellOf, nameOf } from "./describeReport";
+import { COLUMNS, cellOf, describeSentBack, nameOf } from "./describeReport";
 import type { PrintedReportProps } from "./PrintedReport";
 import { TITLE_LISTS } from "./ReportDetails";
 
@@ -54,8 +54,11 @@ export function PrintedReport({ report, title, lines }: PrintedReportProps) {
       <Table
         headings={[t("reports.people"), ...headingsOf(...COLUMNS)]}
         rows={[
-          ...members.map((member) => [nameOf(member), ...cellsOf(member)]),
-          [t("reports.total"), ...cellsOf(total)],
+          ...members.map((member) => [
+            dotted(nameOf(member), describeSentBack(member)),
+            ...cellsOf(member),
+          ]),
+          [dotted(t("reports.total"), describeSentBack(total)), ...cellsOf(total)],
         ]}
       />
       <Table

@@ -1,13 +1,17 @@
+import { useState } from "react";
+
 import { reportResource } from "../../../data/browse/resources";
 import { useAtWork, useToday } from "../../../hooks/SessionContext";
 import { useResource } from "../../../hooks/useResource";
 import { dateRange, dotted, moment } from "../../../strings/format";
 import { useT } from "../../../strings/useT";
 import type { RouteProps } from "../../common/base/routes";
+import { View } from "../../common/base/View";
 import { Banner } from "../../common/control/Banner";
 import { BelowTheFold } from "../../common/layout/BelowTheFold";
 import { RefreshScreen } from "../../common/refresh/RefreshScreen";
 import { Text } from "../../common/text/Text";
+import { LogCard, type LogChoice } from "./LogCard";
 import { ColumnHeadings, PersonLine } from "./PersonLine";
 import { PrintedReport } from "./PrintedReport";
 import { RangeControl } from "./RangeControl";
@@ -25,6 +29,8 @@ export function ReportsScreen(props: RouteProps<"Reports">) {
   const today = useToday();
   const choice = useReportRange(props);
   const { range, kind } = choice;
+  // Kept here, since the card goes while another range loads.
+  const [logChoice, setLogChoice] = useState<LogChoice>();
   const live = useResource(reportResource(range), "always");
   // `range` is then the last valid one, which is not what the fields say.
   const isInvalid = Boolean(choice.typedError);
@@ -60,7 +66,10 @@ export function ReportsScreen(props: RouteProps<"Reports">) {
       bottom={
         report && (
           <BelowTheFold>
-            <ReportDetails report={report} />
+            <View className="gap-3">
+              <LogCard range={range} choice={logChoice} onChoose={setLogChoice} />
+              <ReportDetails report={report} />
+            </View>
           </BelowTheFold>
         )
       }

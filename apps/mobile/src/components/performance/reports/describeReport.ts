@@ -26,13 +26,24 @@ export function cellOf(figures: ReportFigures, column: (typeof COLUMNS)[number])
 export const nameOf = (member: ReportMember): string =>
   dotted(personName(member), !member.active && t("reports.hasLeft"));
 
+/** It has no column, since most companies check no work. */
+export const describeSentBack = ({ sentBack }: Pick<ReportFigures, "sentBack">) =>
+  sentBack > 0 && t("reports.sentBack", { count: sentBack });
+
 /** "12 done · 1 missed · 2 excused" */
-export const describeTasks = ({ completed, missed, open, excused }: ReportFigures): string =>
+export const describeTasks = ({
+  completed,
+  missed,
+  open,
+  excused,
+  sentBack,
+}: ReportFigures): string =>
   dotted(
     t("reports.done", { count: completed }),
     t("performance.types.missed", { count: missed }),
     open > 0 && t("performance.types.open", { count: open }),
     excused > 0 && t("reports.excused", { count: excused }),
+    describeSentBack({ sentBack }),
   );
 
 export const describePoints = ({ taskPoints, bonusPoints }: ReportFigures): string =>

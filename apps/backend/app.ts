@@ -4,6 +4,7 @@ import { deleteExpiredResetLinks } from "./feature/account/resetLinks";
 import { batchHandlers } from "./feature/batch/batchRoute";
 import { companyHandlers } from "./feature/company/companyRoute";
 import { departureHandlers } from "./feature/departure/departureRoute";
+import { groupHandlers } from "./feature/group/groupRoute";
 import { importHandlers } from "./feature/import/importRoute";
 import { problemHandlers } from "./feature/problem/problemRoute";
 import { keepRecentBadges } from "./feature/profile/badgeJob";
@@ -42,6 +43,7 @@ export function createBackend(services: Services) {
     ...companyHandlers(services),
     ...departureHandlers(services),
     ...teamHandlers(services),
+    ...groupHandlers(services),
     ...taskHandlers(services),
     ...flagHandlers(services),
     ...problemHandlers(services),

@@ -3,6 +3,7 @@ import * as z from "zod/mini";
 
 import { fault } from "./fault";
 import { body, count, instant, text, wholeNumber } from "./fields";
+import { newcomersGroup } from "./group";
 import { companyIdSchema, groupIdSchema, membershipIdSchema, userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
 
@@ -79,7 +80,9 @@ export type CompanyChangeRequest = z.infer<typeof companyChangeRequest>;
 export const inviteRequest = body({
   maxUses: z._default(wholeNumber("uses", LIMITS.inviteUses), LIMITS.inviteUses.default),
   expiresInDays: z._default(wholeNumber("days", LIMITS.inviteDays), LIMITS.inviteDays.default),
+  groupId: newcomersGroup,
 });
+export type InviteRequest = z.infer<typeof inviteRequest>;
 
 export const inviteSchema = z
   .object({
@@ -89,6 +92,7 @@ export const inviteSchema = z
     expiresAt: instant,
     uses: count,
     maxUses: count,
+    groupId: z.nullish(groupIdSchema).check(z.describe("Null also once its group is deleted.")),
   })
   .register(z.globalRegistry, { id: "InviteCode" });
 export type InviteCode = z.infer<typeof inviteSchema>;

@@ -16,9 +16,17 @@ export const groupSchema = z
   .register(z.globalRegistry, { id: "Group" });
 export type Group = z.infer<typeof groupSchema>;
 
+export const groupsQuery = z.object({
+  deleted: z.optional(z.string()).check(z.describe("With `true`, a manager gets `deleted` too.")),
+});
+
 export const groupsSchema = z.object({
   groups: z.array(groupSchema).check(z.describe("By name.")),
+  deleted: z
+    .optional(z.array(z.object({ id: groupIdSchema, name: z.string() })))
+    .check(z.describe("The deleted groups that have tasks, the last deleted first.")),
 });
+export type Groups = z.infer<typeof groupsSchema>;
 
 const people = (most: number) =>
   z
@@ -44,6 +52,10 @@ export const groupChangeRequest = z.extend(z.partial(groupFields), {
     ),
 });
 export type GroupChangeRequest = z.infer<typeof groupChangeRequest>;
+
+export const newcomersGroup = z
+  .nullish(sentGroupId)
+  .check(z.describe("The group that newcomers are put in."));
 
 /** In place of a group's id: the people and the work that belong to no group. */
 export const NO_GROUP = "none";

@@ -18,7 +18,8 @@ import {
   trueOrFalse,
   wholeNumber,
 } from "./fields";
-import { companyIdSchema, taskTypeIdSchema, userIdSchema } from "./ids";
+import { newcomersGroup } from "./group";
+import { companyIdSchema, groupIdSchema, taskTypeIdSchema, userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
 import { movesField, previewField, shiftChecks } from "./shifts";
 
@@ -75,6 +76,10 @@ export const memberSchema = z
     ...identityFields,
     role,
     active: z.boolean(),
+    groupIds: z
+      ._default(z.array(groupIdSchema), [])
+      .check(z.describe("The groups that she is in, or would return to.")),
+    leadGroupIds: z._default(z.array(groupIdSchema), []).check(z.describe("Those that she leads.")),
     hasLeft: z
       .optional(z.boolean())
       .check(z.describe("Left by choice. Without `canGetLink`, only an invite brings them back.")),
@@ -130,6 +135,7 @@ export const newMemberRequest = z.extend(nameChangeRequest, {
     .optional(id(fault("validation.uuid")).brand<"UserId", "inout">())
     .check(z.describe("Becomes the `userId`. With it, the call is safe to repeat.")),
   language: z.optional(languageField).check(z.describe("English unless given.")),
+  groupId: newcomersGroup,
 });
 export type NewMemberRequest = z.infer<typeof newMemberRequest>;
 
@@ -139,6 +145,7 @@ export const newMembersRequest = body({
   people: z
     .array(newMemberRequest, PEOPLE_ERROR)
     .check(z.minLength(1, PEOPLE_ERROR), z.maxLength(LIMITS.peoplePerRequest, PEOPLE_ERROR)),
+  groupId: newcomersGroup,
 });
 
 export const memberChangeRequest = z.partial(

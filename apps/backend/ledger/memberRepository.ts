@@ -76,7 +76,13 @@ export async function updateMember(
   after: LockedMember,
   now: Instant,
 ) {
-  const departure = { ...IDENTITY_AT_DEPARTURE, endedAt: now, leftAt: after.hasLeft ? now : null };
+  const departure = {
+    ...IDENTITY_AT_DEPARTURE,
+    endedAt: now,
+    leftAt: after.hasLeft ? now : null,
+    // She keeps her groups for a return, but only a manager makes her a lead again.
+    leadGroupIds: [],
+  };
   const isRemoved = before.active && !after.active && !after.hasLeft;
   const newestInvite = sql`(select coalesce(max(serial), 0) from invite_codes)`;
   await tx

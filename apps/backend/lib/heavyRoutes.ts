@@ -12,6 +12,8 @@ export const PLANNING_ROUTES: RouteName[] = [
   "POST /routines/{id}/cover",
   "DELETE /routines/{id}/cover",
   "PATCH /team/{userId}",
+  "PATCH /groups/{id}",
+  "DELETE /groups/{id}",
   "POST /me/leave",
   "POST /tasks/batch/undo",
 ];
@@ -19,6 +21,7 @@ export const PLANNING_ROUTES: RouteName[] = [
 export const WHOLE_COMPANY_READS: RouteName[] = [
   "GET /board",
   "GET /team",
+  "GET /groups",
   "GET /rota",
   "GET /company/old-photos",
   "GET /open-tasks",

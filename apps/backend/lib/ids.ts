@@ -1,4 +1,11 @@
-import type { ProblemId, RoutineId, TaskId, TaskTypeId, UserId } from "@shiftpoints/contract";
+import type {
+  GroupId,
+  ProblemId,
+  RoutineId,
+  TaskId,
+  TaskTypeId,
+  UserId,
+} from "@shiftpoints/contract";
 import * as z from "zod/mini";
 
 import { notFound } from "./apiError";
@@ -8,6 +15,7 @@ export const isId = (text: string): boolean => z.regexes.guid.test(text);
 /** By what a refusal calls the record. A request names a member by their user's id. */
 type Ids = {
   Member: UserId;
+  Group: GroupId;
   Task: TaskId;
   Type: TaskTypeId;
   Routine: RoutineId;

@@ -18,7 +18,7 @@ export function markNamesakes<Person extends { displayName: string }>(people: Pe
   return keyed.map(({ person, key }) => ({ ...person, sharesName: uses.get(key) !== 1 }));
 }
 
-const compareNames = new Intl.Collator("en").compare;
+export const compareNames = new Intl.Collator("en").compare;
 
 type Named = { displayName: string; userId: string };
 

@@ -45,8 +45,10 @@ export async function createWorld(api) {
   const resetToken = api.mail.at(-1).text.match(/token=(\S+)/)[1];
   const added = await api.ok(manager, "POST /team", { displayName: "Rosa" });
   const link = await api.ok(manager, `POST /team/${added.userId}/sign-in-link`);
+  const group = await api.ok(manager, "POST /groups", { name: "Annex" });
   return {
     api,
+    group,
     callers,
     added,
     link,
@@ -81,6 +83,7 @@ export const CRASH = {
 };
 
 const type = { name: "Laundry", color: "#123456" };
+const peopleOfGroup = (w) => ({ memberIds: [w.employee.userId], leadIds: [w.added.userId] });
 const shifts = [{ weekday: 1, start: "09:00", end: "17:00" }];
 
 /** For each route: who gets what, and a valid request as its path and body. */
@@ -135,6 +138,19 @@ export const ROUTE_TABLE = {
     () => ["/team", { id: crypto.randomUUID(), displayName: "Luz", language: "es" }],
   ],
   "POST /team/batch": [managers(201), () => ["/team/batch", { people: [{ displayName: "Luz" }] }]],
+  "GET /groups": [managers(200), () => ["/groups"]],
+  "POST /groups": [
+    managers(201, 404),
+    (w) => ["/groups", { id: crypto.randomUUID(), name: "Spa", ...peopleOfGroup(w) }],
+  ],
+  "PATCH /groups/{id}": [
+    managers(200, 404),
+    (w) => [
+      `/groups/${w.group.id}`,
+      { name: "Spa", ...peopleOfGroup(w), seenUpdatedAt: w.group.updatedAt },
+    ],
+  ],
+  "DELETE /groups/{id}": [managers(204, 404), (w) => [`/groups/${w.group.id}`]],
   "GET /me": [users(200), () => ["/me"]],
   "POST /companies": [withoutCompany, () => ["/companies", { name: "Demo", timeZone: "UTC" }]],
   "POST /invites": [managers(201), () => ["/invites", { maxUses: 5, expiresInDays: 2 }]],

@@ -17,4 +17,6 @@ CREATE INDEX "groups_by_company" ON "groups" USING btree ("company_id");--> stat
 CREATE INDEX "memberships_by_group" ON "memberships" USING gin ("group_ids") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "memberships_by_led_group" ON "memberships" USING gin ("lead_group_ids") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "memberships_of_managers" ON "memberships" USING btree ("company_id") WHERE role = 'manager';--> statement-breakpoint
-CREATE INDEX "tasks_by_group" ON "tasks" USING btree ("group_id","date") WHERE group_id is not null;
+CREATE INDEX "tasks_by_group" ON "tasks" USING btree ("group_id","date") WHERE group_id is not null;--> statement-breakpoint
+CREATE TRIGGER tell_change AFTER INSERT OR UPDATE ON groups
+  FOR EACH ROW EXECUTE FUNCTION tell_change();

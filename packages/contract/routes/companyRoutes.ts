@@ -58,6 +58,7 @@ export const companyRoutes = {
     body: inviteRequest,
     status: 201,
     answer: inviteSchema,
+    refusals: { 404: "No such group" },
   },
   "POST /join": {
     summary: "Join a company as an employee",

@@ -3,6 +3,7 @@ import { batchRoutes } from "./batchRoutes";
 import { companyRoutes } from "./companyRoutes";
 import { departureRoutes } from "./departureRoutes";
 import { flagRoutes } from "./flagRoutes";
+import { groupRoutes } from "./groupRoutes";
 import { importRoutes } from "./importRoutes";
 import { photoRoutes } from "./photoRoutes";
 import { problemRoutes } from "./problemRoutes";
@@ -22,6 +23,7 @@ export const ROUTES = {
   ...companyRoutes,
   ...departureRoutes,
   ...teamRoutes,
+  ...groupRoutes,
   ...rotaRoutes,
   ...taskRoutes,
   ...flagRoutes,
@@ -44,6 +46,7 @@ export * from "./batchRoutes";
 export * from "./companyRoutes";
 export * from "./departureRoutes";
 export * from "./flagRoutes";
+export * from "./groupRoutes";
 export * from "./importRoutes";
 export * from "./photoRoutes";
 export * from "./problemRoutes";

@@ -6,7 +6,11 @@ import { memberChangeRequest, memberSchema, newMemberRequest, newMembersRequest 
 import type { RouteTable } from "./route";
 
 const NO_MEMBER = { 404: "No such member" };
-const NOT_ADDED = { 409: "id_taken", 429: "The company has added its day's people" };
+const NOT_ADDED = {
+  404: "No such group",
+  409: "id_taken",
+  429: "The company has added its day's people",
+};
 
 export const teamRoutes = {
   "POST /team": {

@@ -1,4 +1,4 @@
-import type { Company, CompanyId, Role, UserId } from "@shiftpoints/contract";
+import type { Company, CompanyId, MembershipId, Role, UserId } from "@shiftpoints/contract";
 import { companies, memberships } from "@shiftpoints/infra/schema";
 import type { Instant } from "@shiftpoints/rules";
 import { and, eq } from "drizzle-orm";
@@ -15,7 +15,7 @@ export const insertCompany = (tx: Queryable, company: typeof companies.$inferIns
 export const readCompany = (db: Queryable, companyId: CompanyId) =>
   db.select().from(companies).where(eq(companies.id, companyId)).then(onlyRow);
 
-/** Puts changes to one company's settings, roles, types and invites in a row. */
+/** Puts changes to one company's settings, roles, groups, types and invites in a row. */
 export const lockCompany = (tx: Queryable, companyId: CompanyId) =>
   tx.select().from(companies).where(eq(companies.id, companyId)).for("no key update").then(onlyRow);
 
@@ -43,6 +43,9 @@ export async function hasActiveMembership(db: Queryable, userId: UserId): Promis
   const isActive = and(eq(memberships.userId, userId), eq(memberships.active, true));
   return (await db.$count(memberships, isActive)) > 0;
 }
+
+export const readMembership = (db: Queryable, id: MembershipId) =>
+  db.select(membershipFields).from(memberships).where(eq(memberships.id, id)).then(onlyRow);
 
 /** Someone who comes back gets their old row, and with it their tasks and points. */
 export const saveMembership = (

@@ -6,6 +6,7 @@ import {
   type CompanyId,
   type CreateCompanyRequest,
   type InviteCode,
+  type InviteRequest,
   type Joined,
   LIMITS,
   type UserId,
@@ -18,13 +19,15 @@ import type { Queryable } from "../../infra/database/database";
 import { keepEarnedBadges } from "../../ledger/badgeRepository";
 import { lockAllMembers } from "../../ledger/memberRepository";
 import { keepDeadlinesOfOldZone } from "../../ledger/oldZoneDeadlines";
-import { ApiError, invalidField } from "../../lib/apiError";
+import { ApiError, invalidField, notFound } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import { EVERYONE, MINUTES_A_DAY, rateLimit } from "../../lib/rateLimit";
 import { raiseAllRevisions } from "../../lib/revision";
 import type { Services } from "../../lib/services";
 import { returnWork } from "../../planning/releaseWork";
 import { hasCredentials, lockCaller, membershipsOf } from "../account/userRepository";
+import { findGroup, outdateGroupsOf } from "../group/groupRepository";
+import { placeInvited } from "../group/newcomers";
 import {
   countValidInvites,
   findInvite,
@@ -38,6 +41,7 @@ import {
   insertCompany,
   lockCompany,
   lockCompanyAsManager,
+  readMembership,
   saveMembership,
   updateCompany,
 } from "./companyRepository";
@@ -90,8 +94,6 @@ function changedCompany(before: Company, change: CompanyChangeRequest, now: numb
   return { ...after, earlierZones: [...before.earlierZones, ended] };
 }
 
-type InviteTerms = { maxUses: number; expiresInDays: number };
-
 export function createCompanyUsecase({
   database: { db, transaction },
   clock,
@@ -106,7 +108,7 @@ export function createCompanyUsecase({
   async function insertNewCode(
     tx: Queryable,
     caller: ActiveMember,
-    terms: InviteTerms,
+    terms: InviteRequest,
   ): Promise<InviteCode> {
     const inserted = await insertInvite(tx, {
       code: newCode(),
@@ -114,17 +116,21 @@ export function createCompanyUsecase({
       createdBy: caller.userId,
       expiresAt: toInstant(clock() + terms.expiresInDays * DAY_MS),
       maxUses: terms.maxUses,
+      groupId: terms.groupId,
     });
     return inserted ?? insertNewCode(tx, caller, terms);
   }
 
   return {
-    invite: (caller: ActiveMember, terms: InviteTerms) =>
+    invite: (caller: ActiveMember, terms: InviteRequest) =>
       transaction(async (tx) => {
         await lockCompanyAsManager(tx, caller);
         const most = LIMITS.validInvitesPerCompany;
         if ((await countValidInvites(tx, caller.companyId, clock())) >= most) {
           throw invalidField("body", phrase("refusal.tooManyInvites", { most }));
+        }
+        if (terms.groupId && !(await findGroup(tx, caller.companyId, terms.groupId))) {
+          throw notFound("Group", "groupId");
         }
         return insertNewCode(tx, caller, terms);
       }),
@@ -187,7 +193,8 @@ export function createCompanyUsecase({
       return transaction(async (tx) => {
         const { timeZone: zone } = await lockCompany(tx, company.id);
         const user = await lockUserWithoutCompany(tx, userId);
-        if (!(await spendInvite(tx, presented))) throw codeNotValid(410);
+        const invite = await spendInvite(tx, presented);
+        if (!invite) throw codeNotValid(410);
         const isReturning = (await membershipsOf(tx, userId)).some(
           ({ companyId }) => companyId === company.id,
         );
@@ -195,15 +202,19 @@ export function createCompanyUsecase({
         if (!isReturning && !hasCredentials(user)) throw credentialsNeeded();
         // Her routines may take their work back from any colleague.
         if (isReturning) await lockAllMembers(tx, company.id);
-        const membership = await saveMembership(tx, {
+        const { id } = await saveMembership(tx, {
           companyId: company.id,
           userId,
           role: "employee",
           joinedAt: toInstant(presented.now),
         });
-        const author = { companyId: company.id, zone, userId };
-        if (isReturning) await returnWork({ tx, clock, author }, userId);
-        return { company, membership };
+        const planning = { tx, clock, author: { companyId: company.id, zone, userId } };
+        if (isReturning) {
+          await outdateGroupsOf(tx, id, toInstant(clock()));
+          await returnWork(planning, userId);
+        }
+        if (invite.groupId) await placeInvited(planning, invite.groupId);
+        return { company, membership: await readMembership(tx, id) };
       });
     },
   };

@@ -1,4 +1,4 @@
-import type { CompanyId, UserId } from "@shiftpoints/contract";
+import type { CompanyId, GroupId, UserId } from "@shiftpoints/contract";
 import { companies, inviteCodes } from "@shiftpoints/infra/schema";
 import { toInstant } from "@shiftpoints/rules";
 import { and, desc, eq, gt, lt, sql } from "drizzle-orm";
@@ -12,6 +12,7 @@ const inviteFields = {
   expiresAt: inviteCodes.expiresAt,
   uses: inviteCodes.uses,
   maxUses: inviteCodes.maxUses,
+  groupId: inviteCodes.groupId,
 };
 
 /** Gives nothing if the code is taken. */
@@ -66,6 +67,14 @@ export async function revokeAllInvites(tx: Queryable, companyId: CompanyId) {
   await tx.delete(inviteCodes).where(eq(inviteCodes.companyId, companyId));
 }
 
+/** They still let people into the company. */
+export async function dropGroupOfInvites(tx: Queryable, companyId: CompanyId, groupId: GroupId) {
+  await tx
+    .update(inviteCodes)
+    .set({ groupId: null })
+    .where(and(eq(inviteCodes.companyId, companyId), eq(inviteCodes.groupId, groupId)));
+}
+
 const admits = ({ userId, now }: Presented) =>
   and(
     isValidAt(now),
@@ -85,12 +94,12 @@ export async function findInvite(db: Queryable, presented: Presented) {
   return invite;
 }
 
-/** False if others took its last uses in the meantime. */
-export async function spendInvite(tx: Queryable, presented: Presented): Promise<boolean> {
-  const spent = await tx
+/** Gives nothing if others took its last uses in the meantime. */
+export async function spendInvite(tx: Queryable, presented: Presented) {
+  const [spent] = await tx
     .update(inviteCodes)
     .set({ uses: sql`${inviteCodes.uses} + 1` })
     .where(and(eq(inviteCodes.code, presented.code), admits(presented)))
-    .returning({ code: inviteCodes.code });
-  return spent.length > 0;
+    .returning(inviteFields);
+  return spent;
 }

@@ -47,6 +47,21 @@ export async function keepMemberChanges(tx: Queryable, replaced: Access, now: nu
   await clearActors(tx, removedIds, now);
 }
 
+/** Someone who had stopped leading a group does not get to read its people again. */
+export async function endLeadings(tx: Queryable, replaced: Access) {
+  const leads = await tx.select().from(memberships).where(sql`lead_group_ids <> '{}'`);
+  for (const { id, companyId, userId, leadGroupIds } of leads) {
+    const stillLed = replaced.memberships.find(
+      (later) => later.company_id === companyId && later.user_id === userId,
+    )?.lead_group_ids;
+    if (!stillLed) continue;
+    await tx
+      .update(memberships)
+      .set({ leadGroupIds: leadGroupIds.filter((groupId) => stillLed.includes(groupId)) })
+      .where(eq(memberships.id, id));
+  }
+}
+
 export async function eraseDeletedUsers(tx: Queryable, replaced: Access, now: number) {
   for (const user of replaced.users) {
     if (user.deleted_at && (await hasAccount(tx, user))) {

@@ -5,7 +5,12 @@ import type { Access } from "../../infra/backup/replacedAccess";
 import type { Loaded } from "../../infra/backup/restore";
 import type { Queryable } from "../../infra/database/database";
 import { endAllSecrets, endSecrets, keepCredentials } from "./endedCredentials";
-import { admitLaterManagers, eraseDeletedUsers, keepMemberChanges } from "./endedMemberships";
+import {
+  admitLaterManagers,
+  endLeadings,
+  eraseDeletedUsers,
+  keepMemberChanges,
+} from "./endedMemberships";
 
 /**
  * Whether the backup went on from where the replaced database stood still, as on moving back from
@@ -32,6 +37,7 @@ export async function keepEndings({ tx, replaced, backTo, now }: Loaded) {
   } else if (replaced?.users.length && !(await isBehindBackup(tx, replaced, backTo))) {
     // Before the addresses, so that a company does not learn a leaver's new one.
     await keepMemberChanges(tx, replaced, now);
+    await endLeadings(tx, replaced);
     await eraseDeletedUsers(tx, replaced, now);
     await keepCredentials(tx, replaced);
     await endSecrets(tx, replaced);

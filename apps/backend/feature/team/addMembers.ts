@@ -12,6 +12,8 @@ import { MINUTES_A_DAY, rateLimit } from "../../lib/rateLimit";
 import type { Services } from "../../lib/services";
 import { DEFAULT_PREFS } from "../account/defaultPrefs";
 import { lockCompanyAsManager } from "../company/companyRepository";
+import { placeAdded } from "../group/newcomers";
+import { tryToFinishAligning } from "../routine/finishAligning";
 import { readMembers } from "./memberView";
 
 const withId = (person: NewMemberRequest) => ({
@@ -62,12 +64,13 @@ async function insertEmployees(
 }
 
 /** Adds all of the people as employees, or none. Gives them in the order of the request. */
-export function addMembers(
-  { database, clock, dailyLimits }: Services,
+export async function addMembers(
+  services: Services,
   caller: ActiveMember,
   requested: NewMemberRequest[],
 ): Promise<Member[]> {
-  const { companyId } = caller;
+  const { database, clock, dailyLimits } = services;
+  const { companyId, userId, zone } = caller;
   const additions = rateLimit({
     what: "addedPeople",
     most: dailyLimits.signUps,
@@ -75,14 +78,17 @@ export function addMembers(
   });
   const people = requested.map(withId);
 
-  return database.transaction(async (tx) => {
-    const present = presentAt(clock(), caller.zone);
+  const members = await database.transaction(async (tx) => {
+    const present = presentAt(clock(), zone);
     await lockCompanyAsManager(tx, caller);
 
     const newPeople = await notYetAdded(tx, caller, people);
     for (const _person of newPeople) await additions.spend(tx, companyId, present.now);
     if (newPeople.length > 0) await insertEmployees(tx, caller, newPeople, present.now);
+    await placeAdded({ tx, clock, author: { companyId, userId, zone } }, newPeople);
     const userIds = people.map(({ id }) => id);
     return readMembers(tx, companyId, userIds, present);
   });
+  if (people.some(({ groupId }) => groupId)) await tryToFinishAligning(services, caller);
+  return members;
 }

@@ -7,6 +7,7 @@ import { deletePushesOf } from "../../ledger/pushQueue";
 import { ApiError } from "../../lib/apiError";
 import { deleteSignInLinkOf } from "../account/signInLinkRepository";
 import { deletePasswordResetsOf } from "../account/tokenRepository";
+import { outdateGroupsOf } from "../group/groupRepository";
 import { endLinksMadeBy } from "./endLinksMadeBy";
 
 export const lastManager = () => new ApiError(409, "last_manager", "refusal.lastManager");
@@ -28,5 +29,7 @@ export async function saveMemberChange(
     if (before.role === "manager") await endLinksMadeBy(tx, before);
   }
   if (before.role !== after.role) await deleteSignInLinkOf(tx, before.userId);
-  await updateMember(tx, before, after, toInstant(present.now));
+  const now = toInstant(present.now);
+  if (before.active !== after.active) await outdateGroupsOf(tx, before.id, now);
+  await updateMember(tx, before, after, now);
 }

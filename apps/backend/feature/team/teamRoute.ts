@@ -15,9 +15,10 @@ export function teamHandlers(services: Services): Handlers<typeof teamRoutes> {
   return {
     "POST /team": ({ caller, body }) => addMembers(services, caller, [body]).then(onlyRow),
 
-    "POST /team/batch": async ({ caller, body }) => ({
-      members: await addMembers(services, caller, body.people),
-    }),
+    "POST /team/batch": async ({ caller, body }) => {
+      const people = body.people.map((person) => ({ groupId: body.groupId, ...person }));
+      return { members: await addMembers(services, caller, people) };
+    },
 
     "PATCH /team/{userId}": ({ caller, params, body }) =>
       team.changeMember(caller, recordId(params.userId, "Member"), body),

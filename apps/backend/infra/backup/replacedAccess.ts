@@ -21,6 +21,8 @@ const membership = z.object({
   active: z.boolean(),
   has_left: z.boolean().default(false),
   was_manager: z.boolean().default(false),
+  /** Absent if it knew no groups, and so ended no leading. */
+  lead_group_ids: z.array(z.string()).optional(),
   revision: z.number(),
 });
 const secret = z.object({ hash: z.string() });

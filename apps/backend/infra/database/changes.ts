@@ -8,7 +8,7 @@ export type Topic =
   /** Her account, photo, sign-ins, devices, role, tasks or shifts. */
   | `user:${UserId}`
   | `pushes:${MembershipId}`
-  /** Any of a company's members or routines. */
+  /** Any of a company's members, groups or routines. */
   | `team:${CompanyId}`
   /** Its name or its zone. */
   | `company:${CompanyId}`

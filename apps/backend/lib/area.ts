@@ -1,0 +1,140 @@
+// The SQL forms of `rules/scope.ts`. A test holds the two to the same answers.
+import { type CompanyId, type GroupId, NO_GROUP } from "@shiftpoints/contract";
+import { groups } from "@shiftpoints/infra/schema";
+import { and, eq, type Placeholder, type SQL, sql } from "drizzle-orm";
+
+import { type Preparable, prepared, type Queryable, type Slot } from "../infra/database/database";
+import { notFound } from "./apiError";
+import { recordId } from "./ids";
+import type { Scope } from "./scope";
+
+/**
+ * The part of a company that a query reads:
+ * - company: all of it;
+ * - led: all that a lead oversees, which for any other employee is nothing;
+ * - group: the one group that was asked for;
+ * - ungrouped: the people and the work that belong to no group.
+ */
+export type Area = {
+  kind: "company" | "led" | "group" | "ungrouped";
+  companyId: CompanyId;
+  /** Empty unless the kind is `led` or `group`. They are always this company's. */
+  groupIds: GroupId[];
+};
+
+export const wholeCompany = (companyId: CompanyId): Area => ({
+  kind: "company",
+  companyId,
+  groupIds: [],
+});
+
+/** All that a caller oversees. */
+export const areaOf = ({ companyId, role, leadGroupIds }: Scope): Area =>
+  role === "manager" ? wholeCompany(companyId) : { kind: "led", companyId, groupIds: leadGroupIds };
+
+/** Narrows that by a query's `groupId`. A manager can also ask for a group that was deleted. */
+export async function readArea(db: Queryable, scope: Scope, asked?: string): Promise<Area> {
+  if (!asked) return areaOf(scope);
+  const { companyId } = scope;
+  const isManager = scope.role === "manager";
+  if (asked === NO_GROUP && isManager) return { kind: "ungrouped", companyId, groupIds: [] };
+
+  const groupId = recordId(asked, "Group");
+  const isHers = isManager
+    ? (await db.$count(groups, and(eq(groups.id, groupId), eq(groups.companyId, companyId)))) > 0
+    : scope.leadGroupIds.includes(groupId);
+  if (!isHers) throw notFound("Group");
+  return { kind: "group", companyId, groupIds: [groupId] };
+}
+
+/** Conditions, each on the table that it is named for. Each keeps to the company by itself. */
+export type AreaSql = {
+  /**
+   * Former members too. Put no `company_id =` beside it: the planner could then walk through the
+   * whole company to find one group's people.
+   */
+  hasMember: SQL;
+  /** `overseesWork`: its groups' tasks, and its people's that belong to none. */
+  hasTask: SQL;
+  /** For reports, where a group that was asked for has strictly its own, so that all add up. */
+  countsTask: SQL;
+  /** Its groups' problems, and its people's that belong to none. */
+  hasProblem: SQL;
+  hasRoutine: SQL;
+};
+
+function conditions(
+  kind: Area["kind"],
+  companyId: CompanyId | Placeholder,
+  groupIds: SQL,
+): AreaSql {
+  const ofCompany = (table: string) => sql`${sql.raw(table)}.company_id = ${companyId}`;
+
+  if (kind === "company") {
+    return {
+      hasMember: ofCompany("memberships"),
+      hasTask: ofCompany("tasks"),
+      countsTask: ofCompany("tasks"),
+      hasProblem: ofCompany("problems"),
+      hasRoutine: ofCompany("routines"),
+    };
+  }
+
+  if (kind === "ungrouped") {
+    const ofNoGroup = (table: string) =>
+      sql`(${ofCompany(table)} and ${sql.raw(table)}.group_id is null)`;
+    return {
+      hasMember: sql`(${ofCompany("memberships")} and cardinality(memberships.group_ids) = 0)`,
+      hasTask: ofNoGroup("tasks"),
+      countsTask: ofNoGroup("tasks"),
+      hasProblem: ofNoGroup("problems"),
+      hasRoutine: ofNoGroup("routines"),
+    };
+  }
+
+  const ofGroups = (table: string) => sql`${sql.raw(table)}.group_id = any(${groupIds})`;
+  // As an array, the people are looked up once for a statement, and only if a row needs them.
+  const anyPerson = (column: string) => sql`any(array(
+    select person.${sql.raw(column)} from memberships person where person.group_ids && ${groupIds}))`;
+  const hasTask = sql`(${ofCompany("tasks")} and (${ofGroups("tasks")} is true or (
+    tasks.group_id is null and tasks.unassigned is null and tasks.member_id = ${anyPerson("id")})))`;
+  return {
+    hasMember: sql`memberships.group_ids && ${groupIds}`,
+    hasTask,
+    countsTask: kind === "group" ? ofGroups("tasks") : hasTask,
+    hasProblem: sql`(${ofCompany("problems")} and (${ofGroups("problems")} is true or (
+      problems.group_id is null and problems.reporter_id = ${anyPerson("user_id")})))`,
+    hasRoutine: sql`(${ofCompany("routines")} and ${ofGroups("routines")})`,
+  };
+}
+
+/** For a statement that is not prepared. */
+export const areaSql = ({ kind, companyId, groupIds }: Area): AreaSql =>
+  conditions(kind, companyId, sql`${sql.param(groupIds)}::uuid[]`);
+
+/**
+ * As `prepared`, for a statement that is run with an `area` beside its other values. Plans are
+ * reused whatever the values, so each kind of area gets a statement of its own.
+ */
+export function preparedForArea<Values extends Record<string, unknown>, Result>(
+  name: string,
+  build: (db: Queryable, slot: Slot<Values>, area: AreaSql) => Preparable<Result>,
+) {
+  const companyId = sql.placeholder("areaCompanyId");
+  const groupIds = sql`${sql.placeholder("areaGroupIds")}::uuid[]`;
+  const statementFor = (kind: Area["kind"]) =>
+    prepared(`${name}_${kind}`, (db, slot: Slot<Values>) =>
+      build(db, slot, conditions(kind, companyId, groupIds)),
+    );
+  const statements = {
+    company: statementFor("company"),
+    led: statementFor("led"),
+    group: statementFor("group"),
+    ungrouped: statementFor("ungrouped"),
+  };
+  return (db: Queryable, values: Values & { area: Area }): Promise<Result> => {
+    const { area } = values;
+    const run = statements[area.kind];
+    return run(db, { ...values, areaCompanyId: area.companyId, areaGroupIds: area.groupIds });
+  };
+}

@@ -10,13 +10,14 @@ import {
   instant,
   localDate,
   localTime,
+  sentGroupId,
   sentInstant,
   sentUserId,
   text,
   trueOrFalse,
   wholeNumber,
 } from "./fields";
-import { routineIdSchema, taskTypeIdSchema, userIdSchema } from "./ids";
+import { groupIdSchema, routineIdSchema, taskTypeIdSchema, userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
 import { askedProofFields } from "./proof";
 import { assignTaskRequest, taskSchema } from "./task";
@@ -70,18 +71,25 @@ export type RoutineItemChange = z.infer<typeof itemChange>;
 
 const TOO_MANY_ITEMS = fault("validation.tooManyItems", { most: LIMITS.itemsPerRoutine });
 
+const people = z
+  .array(sentUserId, fault("validation.noAssignee"))
+  .check(
+    z.maxLength(
+      LIMITS.peoplePerRoutine,
+      fault("validation.tooManyAssignees", { most: LIMITS.peoplePerRoutine }),
+    ),
+    z.refine(hasNoRepeats, fault("validation.assigneeTwice")),
+  );
+
+/** The `assigneeIds` of a routine that does not take its people from a group. */
+export const namedPeople = people.check(z.minLength(1, fault("validation.noAssignee")));
+
 const routineFields = body({
   name: text("name", LIMITS.routineName),
-  assigneeIds: z
-    .array(sentUserId, fault("validation.noAssignee"))
-    .check(
-      z.minLength(1, fault("validation.noAssignee")),
-      z.maxLength(
-        LIMITS.peoplePerRoutine,
-        fault("validation.tooManyAssignees", { most: LIMITS.peoplePerRoutine }),
-      ),
-      z.refine(hasNoRepeats, fault("validation.assigneeTwice")),
-    ),
+  groupId: z
+    .nullish(sentGroupId)
+    .check(z.describe("Left out of a new routine: its people's, if they have just that one.")),
+  assigneeIds: z.optional(people).check(z.describe("With none, its people are its group's.")),
   mode: z.enum(ROUTINE_MODES, fault("validation.routineMode")),
   repeat: repeatRequest,
   from: localDate,
@@ -155,6 +163,7 @@ export const routinePreviewRequest = z.extend(
   z.pick(routineFields, { assigneeIds: true, mode: true, repeat: true, from: true, until: true }),
   {
     id: z.optional(routineId).check(z.describe("The routine being edited, for its cover.")),
+    groupId: routineFields.shape.groupId,
     overnight: routineFields.shape.overnight,
     items: z
       .optional(
@@ -193,7 +202,14 @@ export const routineSchema = z
   .object({
     id: routineIdSchema,
     name: z.string(),
-    assigneeIds: z.array(userIdSchema),
+    groupId: z._default(z.nullable(groupIdSchema), null),
+    assigneeIds: z.array(userIdSchema).check(z.describe("Empty if its people are its group's.")),
+    peopleIds: z
+      .optional(z.array(userIdSchema))
+      .check(z.describe("Who is on its list now, in order, named or not. Always sent.")),
+    leftOut: z
+      ._default(count, 0)
+      .check(z.describe("How many of its group's people the limits keep off the list.")),
     mode: z.enum(ROUTINE_MODES),
     repeat: z.union([
       z.object({ weekdays: z.array(count), everyWeeks: count }),

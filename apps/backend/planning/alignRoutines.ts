@@ -141,6 +141,12 @@ export async function alignFrom(planning: Planning, routines: StoredRoutine[], d
   return problems;
 }
 
+/** Leaves every open date of some routines to `finishAligning`. */
+export async function alignLater({ tx, clock, author }: Planning, routines: StoredRoutine[]) {
+  const dates = await readOpenDates(tx, routines, presentAt(clock(), author.zone));
+  await addUnalignedDates(tx, keyOf({ routines, dates }));
+}
+
 export type DateTest = (date: LocalDate) => boolean;
 
 /** Some members' routines, and those of their open dates that a change concerns. */

@@ -3,6 +3,7 @@ import { type LocalDate, sumBy } from "@shiftpoints/rules";
 import { chunk, uniq } from "es-toolkit/array";
 
 import type { Queryable } from "../infra/database/database";
+import { withList } from "./routineList";
 import { hasMoreTasksThan, type RoutineDates } from "./routineRepository";
 import { peopleOf, type StoredRoutine } from "./routineVersions";
 
@@ -24,7 +25,7 @@ export const keyOf = ({ routines, dates }: Step): RoutineDates => ({
 });
 
 const listsPerDay = ({ mode, assigneeIds }: RoutineTerms) =>
-  mode === "each" ? assigneeIds.length : 1;
+  mode === "each" ? Math.max(assigneeIds.length, 1) : 1;
 
 export const tasksPerDay = (terms: RoutineTerms) => terms.items.length * listsPerDay(terms);
 
@@ -34,8 +35,8 @@ export const taskStepsPerDay = (terms: RoutineTerms) =>
 const sizeOfDay = (terms: RoutineTerms) =>
   tasksPerDay(terms) + taskStepsPerDay(terms) * SIZE_OF_TASK_STEP;
 
-const largestDayOf = ({ versions }: StoredRoutine) =>
-  Math.max(...versions.map(({ terms }) => sizeOfDay(terms)));
+const largestDayOf = (routine: StoredRoutine) =>
+  Math.max(...routine.versions.map(({ terms }) => sizeOfDay(withList(routine, terms))));
 
 /** What one date of some routines weighs. */
 export const sizeOfDate = (routines: StoredRoutine[]) =>

@@ -15,6 +15,7 @@ import { listOwnerOf } from "../ledger/ledgerRows";
 import type { StoredTask } from "../ledger/taskView";
 import type { Step } from "./alignSteps";
 import { matchItem, type Wanted } from "./matchItem";
+import { followsGroup, withList } from "./routineList";
 import { firstOpenDate, itemOwedSince, type StoredRoutine, versionOn } from "./routineVersions";
 import type { Staff } from "./staff";
 
@@ -53,9 +54,11 @@ function isAsWanted({ task, fields, assigneeId, listOwnerId, waits }: Wanted) {
 
 function matchDay({ routine, date }: RoutineDay, stored: Stored, present: Present): DayMatch {
   const version = versionOn(routine.versions, date);
-  const { terms } = version;
+  const terms = withList(routine, version.terms);
   const items = !terms.paused && isRoutineDate(terms, date) ? terms.items : [];
-  const day = { date, terms, covers: routine.covers, staff: stored.staff };
+  const isForGroup = followsGroup(version.terms);
+  const { covers, savedBy } = routine;
+  const day = { date, terms, isForGroup, covers, savedBy, staff: stored.staff };
 
   const [closed, open] = partition(stored.tasks, (task) => isProtected(task, present));
   const itemOf = (of: { routineItemId: string | null }) => of.routineItemId ?? "";

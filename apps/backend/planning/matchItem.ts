@@ -1,12 +1,12 @@
 import type { DetailField, RoutineItem, UserId } from "@shiftpoints/contract";
 import type { RoutineCover, RoutineTerms, Unassigned } from "@shiftpoints/infra/schema";
-import type { LocalDate, Present } from "@shiftpoints/rules";
-import { sortBy } from "es-toolkit/array";
+import type { LocalDate, Present, Seat } from "@shiftpoints/rules";
+import { sortBy, uniq } from "es-toolkit/array";
 
 import { askedProof } from "../ledger/askedProof";
 import { listOwnerOf } from "../ledger/ledgerRows";
 import type { StoredTask } from "../ledger/taskView";
-import { hasGoneHome, type Staff, seatsOf } from "./staff";
+import { hasGoneHome, joinedAfter, type Staff, seatsOf } from "./staff";
 
 /** One copy of an item as it should be, with the stored task that stands for it, if there is one. */
 export type Wanted = {
@@ -19,7 +19,15 @@ export type Wanted = {
   task?: StoredTask;
 };
 
-type Day = { date: LocalDate; terms: RoutineTerms; covers: RoutineCover[]; staff: Staff };
+type Day = {
+  date: LocalDate;
+  terms: RoutineTerms;
+  /** The people in `terms` are a group's, and may be none. */
+  isForGroup: boolean;
+  covers: RoutineCover[];
+  savedBy: UserId;
+  staff: Staff;
+};
 
 /** What is stored of one item on one date. */
 type Copies = {
@@ -38,13 +46,15 @@ const isWithdrawn = (task: StoredTask) => task.unassigned === "withdrawn";
  * the task, had it last, or still had it when her shift ended.
  */
 function mayTake(
-  { date, staff, covers }: Day,
+  { date, staff, covers, isForGroup }: Day,
   userId: UserId,
   tasks: StoredTask[],
   present: Present,
 ) {
   const wasGoneAt = (now: number) => hasGoneHome(staff, userId, date, { ...present, now });
-  if (!wasGoneAt(present.now)) return true;
+  // This morning's newcomer has no shifts yet, so nothing else says that she missed last night.
+  const cameLater = isForGroup && date < present.today && joinedAfter(staff, userId, date, present);
+  if (!wasGoneAt(present.now) && !cameLater) return true;
   if (covers.some((one) => one.isCalledIn && one.userId === userId && one.date === date))
     return true;
   return tasks.some((task) => {
@@ -67,20 +77,46 @@ const nearestTo = (userId: UserId | null, tasks: StoredTask[]) =>
     "id",
   ])[0];
 
+/** It was made while its group had no people, and nobody has had it since. */
+const isNobodys = (task: StoredTask) => task.unassigned && !task.heldUntil && !task.listOwnerId;
+
+/** Seats that keep the copies of those who have left a group, or one if the list has no other. */
+function vacantSeats(listed: Seat<UserId>[], open: StoredTask[]): Seat<UserId>[] {
+  const owned = open.filter((task) => !isWithdrawn(task) && !isNobodys(task));
+  const leaverIds = uniq(owned.map(listOwnerOf)).filter(
+    (userId) => !listed.some(({ ownerId }) => isOfList(ownerId, userId)),
+  );
+  const ownerIds = listed.length + leaverIds.length > 0 ? leaverIds : [null];
+  return ownerIds.map((ownerId) => ({ ownerId, candidates: [] }));
+}
+
+/** An item's seats on a date, each with the open tasks that may stand for its copy. */
+function seatsWithTasks(day: Day, item: RoutineItem, open: StoredTask[]) {
+  const listed = seatsOf(day, item, day.staff);
+  const seats = day.isForGroup ? [...listed, ...vacantSeats(listed, open)] : listed;
+  return seats.map((seat, place) => ({
+    ...seat,
+    /** Its owner has left the group, and the list is now owed by others. */
+    isSurplus: listed.length > 0 && place >= listed.length,
+    tasks: open.filter((task) =>
+      day.isForGroup && isNobodys(task) ? place === 0 : isOfList(seat.ownerId, listOwnerOf(task)),
+    ),
+  }));
+}
+
 /** The copies of one item that a routine wants on one date, and who should have each. */
 export function matchItem(day: Day, item: RoutineItem, copies: Copies, present: Present): Wanted[] {
   const { open, closedFor, isSkipped } = copies;
   const { id: routineItemId, ...itemFields } = item;
   const fields = { ...itemFields, ...askedProof(item), overnight: day.terms.overnight };
 
-  const seats = seatsOf(day, item, day.staff).map((seat) => {
-    const tasks = open.filter((task) => isOfList(seat.ownerId, listOwnerOf(task)));
-    const taker = seat.candidates.find((id) => mayTake(day, id, tasks, present));
-    return { ...seat, tasks, assigneeId: taker ?? null };
+  const seats = seatsWithTasks(day, item, open).map((seat) => {
+    const taker = seat.candidates.find((id) => mayTake(day, id, seat.tasks, present));
+    return { ...seat, assigneeId: taker ?? null };
   });
   const isUncovered = closedFor.length === 0 && seats.every((seat) => !seat.assigneeId);
 
-  return seats.flatMap(({ ownerId, candidates, tasks, assigneeId }): Wanted | [] => {
+  return seats.flatMap(({ ownerId, candidates, tasks, assigneeId, isSurplus }): Wanted | [] => {
     const task = nearestTo(assigneeId, tasks);
     const staysPut = task?.assigneeId === assigneeId && !task.unassigned;
     if (closedFor.some((id) => isOfList(ownerId, id)) && !staysPut) return [];
@@ -88,10 +124,10 @@ export function matchItem(day: Day, item: RoutineItem, copies: Copies, present: 
 
     const copy = { routineItemId, fields, listOwnerId: ownerId, task };
     if (assigneeId) return { ...copy, assigneeId };
-    const filedUnder = task?.assigneeId ?? ownerId ?? day.terms.assigneeIds[0];
-    if (!filedUnder || !(task || isUncovered)) return [];
+    if (!task && !isUncovered) return [];
+    const filedUnder = task?.assigneeId ?? ownerId ?? day.terms.assigneeIds[0] ?? day.savedBy;
     // Someone who is back from an absence, but too late to take her copy, still leaves it to do.
-    const isOwed = isUncovered || candidates.length > 0;
+    const isOwed = (isUncovered && !isSurplus) || candidates.length > 0;
     return { ...copy, assigneeId: filedUnder, waits: isOwed ? "uncovered" : "spare" };
   });
 }

@@ -1,6 +1,7 @@
-import type { CompanyId, RoutineId, UserId } from "@shiftpoints/contract";
+import type { CompanyId, GroupId, RoutineId, UserId } from "@shiftpoints/contract";
 import {
   companies,
+  groups,
   isUnaligned,
   memberships,
   routineExceptions,
@@ -16,18 +17,52 @@ import {
   toInstant,
 } from "@shiftpoints/rules";
 import { and, eq, inArray, lt, type SQL, sql } from "drizzle-orm";
+import { uniq } from "es-toolkit/array";
+import { omit } from "es-toolkit/object";
 
 import { onlyRow, prepared, type Queryable, type Slot } from "../infra/database/database";
 import { storedTasksWithIds } from "../ledger/taskView";
 import { allTasks, countedAndExcusedTasks, uncoveredTasks } from "../lib/taskSql";
+import { followsGroup } from "./routineList";
 import type { StoredRoutine } from "./routineVersions";
 
-export const readRoutines = (db: Queryable, companyId: CompanyId, condition?: SQL) =>
-  db
+const selectGroupPeople = prepared(
+  "selectGroupPeople",
+  (db, slot: Slot<{ companyId: CompanyId; groupIds: GroupId[] }>) =>
+    db
+      .select({
+        id: groups.id,
+        userIds: sql<UserId[]>`to_json(array(
+          select user_id from memberships where group_ids @> array[groups.id] and active
+          order by joined_at, user_id))`,
+      })
+      .from(groups)
+      .where(sql`id = any(${slot("groupIds")}::uuid[]) and company_id = ${slot("companyId")}`),
+);
+
+/** Each group's present people, the longest in the company first. */
+export async function readGroupPeople(db: Queryable, companyId: CompanyId, groupIds: GroupId[]) {
+  const found = groupIds.length > 0 ? await selectGroupPeople(db, { companyId, groupIds }) : [];
+  return new Map<GroupId | null, UserId[]>(found.map(({ id, userIds }) => [id, userIds]));
+}
+
+export async function readRoutines(
+  db: Queryable,
+  companyId: CompanyId,
+  condition?: SQL,
+): Promise<StoredRoutine[]> {
+  const rows = await db
     .select()
     .from(routines)
     .where(and(eq(routines.companyId, companyId), condition))
     .orderBy(sql`lower(name)`, routines.id);
+  const following = rows.filter(({ versions }) =>
+    versions.some(({ terms }) => followsGroup(terms)),
+  );
+  const groupIds = uniq(following.flatMap(({ groupId }) => groupId ?? []));
+  const people = await readGroupPeople(db, companyId, groupIds);
+  return rows.map((row) => ({ ...row, groupPeople: people.get(row.groupId) ?? [] }));
+}
 
 export async function findRoutine(db: Queryable, companyId: CompanyId, id: RoutineId) {
   const [routine] = await readRoutines(db, companyId, eq(routines.id, id));
@@ -37,13 +72,39 @@ export async function findRoutine(db: Queryable, companyId: CompanyId, id: Routi
 export const readRoutinesWithIds = (db: Queryable, companyId: CompanyId, ids: RoutineId[]) =>
   readRoutines(db, companyId, inArray(routines.id, ids));
 
-/** The routines that list any of these members, or that one of them covers. */
-export const readRoutinesOf = (db: Queryable, companyId: CompanyId, userIds: UserId[]) =>
+export const readRoutinesOfGroup = (db: Queryable, companyId: CompanyId, groupId: GroupId) =>
+  readRoutines(db, companyId, eq(routines.groupId, groupId));
+
+const namesAnyOf = (userIds: UserId[]) => sql`
+  jsonb_path_query_array(versions, '$[*].terms.assigneeIds[*]')
+    || jsonb_path_query_array(versions, '$[*].terms.standInId')
+    || jsonb_path_query_array(covers, '$[*].userId') ?| ${sql.param(userIds)}::text[]`;
+
+const namesNobody = sql`jsonb_path_exists(versions, '$[*].terms ? (@.assigneeIds.size() == 0)')`;
+
+/** The routines that name any of these members, or take their people from a group of theirs. */
+export function readRoutinesOf(db: Queryable, companyId: CompanyId, userIds: UserId[]) {
+  const isOfTheirGroups = sql`group_id in (
+    select unnest(group_ids) from memberships
+    where user_id = any(${sql.param(userIds)}::uuid[]) and company_id = ${companyId})`;
+  return readRoutines(
+    db,
+    companyId,
+    sql`(${namesAnyOf(userIds)} or ${isOfTheirGroups} and ${namesNobody})`,
+  );
+}
+
+/** The routines whose tasks depend on whether these members are in these groups. */
+export const readRoutinesThatFollow = (
+  db: Queryable,
+  companyId: CompanyId,
+  { groupIds, userIds }: { groupIds: GroupId[]; userIds: UserId[] },
+) =>
   readRoutines(
     db,
     companyId,
-    sql`jsonb_path_query_array(versions, '$[*].terms.assigneeIds[*]')
-      || jsonb_path_query_array(covers, '$[*].userId') ?| ${sql.param(userIds)}::text[]`,
+    sql`(group_id = any(${sql.param(groupIds)}::uuid[]) and ${namesNobody}
+      or group_id is null and ${namesAnyOf(userIds)})`,
   );
 
 export const countRoutines = (db: Queryable, companyId: CompanyId): Promise<number> =>
@@ -64,13 +125,17 @@ export async function insertRoutine(tx: Queryable, routine: StoredRoutine): Prom
   const { id } = routines;
   const inserted = await tx
     .insert(routines)
-    .values(routine)
+    .values(omit(routine, ["groupPeople"]))
     .onConflictDoNothing()
     .returning({ id });
   return inserted.length > 0;
 }
 
-export async function updateRoutines(tx: Queryable, ids: RoutineId[], set: Partial<StoredRoutine>) {
+export async function updateRoutines(
+  tx: Queryable,
+  ids: RoutineId[],
+  set: Partial<typeof routines.$inferSelect>,
+) {
   await tx.update(routines).set(set).where(inArray(routines.id, ids));
 }
 

@@ -23,12 +23,21 @@ import {
 import { omit } from "es-toolkit/object";
 
 import { askedProof } from "../ledger/askedProof";
+import { followsGroup, type GroupPeople, type ListTerms, listOf, withList } from "./routineList";
 
-export type StoredRoutine = typeof routines.$inferSelect;
+export type StoredRoutine = typeof routines.$inferSelect & GroupPeople;
 type Versions = StoredRoutine["versions"];
 
 export const versionOn = (versions: Versions, date: LocalDate): RoutineVersion =>
   versions.findLast(({ holdsFrom }) => holdsFrom <= date) ?? versions[0];
+
+/** A routine's terms on a date. Their `assigneeIds` are everyone on its list, named or not. */
+export const termsOn = (routine: StoredRoutine, date: LocalDate): RoutineTerms =>
+  withList(routine, versionOn(routine.versions, date).terms);
+
+export function mapTerms(versions: Versions, change: (terms: RoutineTerms) => RoutineTerms) {
+  return versions.map((version) => ({ ...version, terms: change(version.terms) })) as Versions;
+}
 
 export const latestVersion = (versions: Versions): RoutineVersion => versions.at(-1) ?? versions[0];
 
@@ -40,11 +49,10 @@ export function firstOpenDate(versions: Versions, present: Present): LocalDate {
 }
 
 /** Everyone who is on a routine's list in any version, or covers one of its dates. */
-export const peopleOf = (routine: {
-  versions: { terms: Pick<RoutineTerms, "assigneeIds"> }[];
-  covers: RoutineCover[];
-}): UserId[] => [
-  ...routine.versions.flatMap(({ terms }) => terms.assigneeIds),
+export const peopleOf = (
+  routine: GroupPeople & { versions: { terms: ListTerms }[]; covers: RoutineCover[] },
+): UserId[] => [
+  ...routine.versions.flatMap(({ terms }) => listOf(routine, terms)),
   ...routine.covers.map(({ userId }) => userId),
 ];
 
@@ -126,4 +134,19 @@ export function changeVersions(
     if (!isDeepStrictEqual(version.terms, latestVersion(changed).terms)) changed.push(version);
   }
   return changed;
+}
+
+/** For a routine that leaves its group: the dates before the change keep that group's people, by name. */
+export function keepPeopleBefore(date: LocalDate, routine: StoredRoutine): Versions {
+  const { versions } = routine;
+  const isEarlier = ({ holdsFrom }: RoutineVersion) => holdsFrom < date;
+  if (!versions.some((version) => isEarlier(version) && followsGroup(version.terms)))
+    return versions;
+  return [
+    ...versions
+      .filter(isEarlier)
+      .map((held) => ({ ...held, terms: withList(routine, held.terms) })),
+    { ...versionOn(versions, date), holdsFrom: date },
+    ...versions.filter(({ holdsFrom }) => holdsFrom > date),
+  ] as Versions;
 }

@@ -1,11 +1,12 @@
 import type { UserId } from "@shiftpoints/contract";
-import type { RoutineVersion } from "@shiftpoints/infra/schema";
+import type { RoutineTerms, RoutineVersion } from "@shiftpoints/infra/schema";
 import { earliestOpenDate, laterOf, type Present, presentAt } from "@shiftpoints/rules";
 
 import type { Queryable } from "../infra/database/database";
 import type { MemberKey } from "../lib/caller";
 import { nextUpdatedAt } from "../lib/nextUpdatedAt";
 import type { Planning } from "./alignRoutines";
+import { followsGroup, withList } from "./routineList";
 import { passList, readRoutinesOf, updateRoutines } from "./routineRepository";
 import { firstOpenDate, peopleOf } from "./routineVersions";
 import { readStaff } from "./staff";
@@ -21,14 +22,17 @@ export async function readSoleRoutines(
   const userIds = routines.flatMap(peopleOf);
   const staff = await readStaff(db, { companyId, userIds, from: today, to: today });
 
-  function isHersAlone({ terms: { assigneeIds, until, overnight } }: RoutineVersion) {
+  function isHersAlone({ assigneeIds, until, overnight }: RoutineTerms) {
     const hasEnded = until !== null && until < earliestOpenDate(overnight, present);
     const hasOthers = assigneeIds.some((id) => id !== userId && staff.get(id)?.active);
     return assigneeIds.includes(userId) && !hasOthers && !hasEnded;
   }
 
   return routines
-    .map((routine) => ({ routine, soleVersions: routine.versions.filter(isHersAlone) }))
+    .map((routine) => ({
+      routine,
+      soleVersions: routine.versions.filter(({ terms }) => isHersAlone(withList(routine, terms))),
+    }))
     .filter(({ soleVersions }) => soleVersions.length > 0);
 }
 
@@ -41,8 +45,11 @@ export async function handOnSoleRoutines(planning: Planning, userId: UserId, suc
   for (const { routine, soleVersions } of sole) {
     function handedOn(version: RoutineVersion): RoutineVersion {
       if (!soleVersions.includes(version)) return version;
-      const assigneeIds = version.terms.assigneeIds.map((id) => (id === userId ? successorId : id));
-      return { ...version, terms: { ...version.terms, assigneeIds } };
+      const { terms } = version;
+      // Naming him would stop the routine from following its group.
+      if (followsGroup(terms)) return { ...version, terms: { ...terms, standInId: successorId } };
+      const assigneeIds = terms.assigneeIds.map((id) => (id === userId ? successorId : id));
+      return { ...version, terms: { ...terms, assigneeIds } };
     }
     const [first, ...later] = routine.versions;
     await updateRoutines(tx, [routine.id], {

@@ -2,6 +2,7 @@ import type { CompanyId, UserId } from "@shiftpoints/contract";
 import { memberships, type RoutineCover, type RoutineTerms } from "@shiftpoints/infra/schema";
 import {
   type DateRange,
+  dateAt,
   hasShiftEnded,
   isAtWork,
   isAvailable,
@@ -27,6 +28,8 @@ const selectStaff = prepared("selectRoutineStaff", (db, slot: Slot<StaffKey>) =>
       userId: memberships.userId,
       displayName: nameInCompany("memberships.user_id", "memberships.company_id"),
       active: memberships.active,
+      groupIds: memberships.groupIds,
+      joinedAt: memberships.joinedAt,
       rota: rotaBetween(slot("from"), slot("to")),
     })
     .from(memberships)
@@ -60,6 +63,11 @@ export function isAway(staff: Staff, userId: UserId, date: LocalDate): boolean {
 export function hasGoneHome(staff: Staff, userId: UserId, date: LocalDate, present: Present) {
   const member = staff.get(userId);
   return member !== undefined && hasShiftEnded(date, member, present);
+}
+
+export function joinedAfter(staff: Staff, userId: UserId, date: LocalDate, { zone }: Present) {
+  const member = staff.get(userId);
+  return member !== undefined && dateAt(Date.parse(member.joinedAt), zone) > date;
 }
 
 /** A member as she would be on a date with no absence or removal. */

@@ -10,7 +10,10 @@ import { companies } from "./companySchema";
 export type RoutineTerms = Pick<
   Routine,
   "assigneeIds" | "mode" | "repeat" | "from" | "until" | "overnight" | "paused" | "items"
->;
+> & {
+  /** Who was handed the work of its group's last person. He has it while the group is empty. */
+  standInId?: UserId;
+};
 
 /** A routine's terms from one date until the next version's. */
 export type RoutineVersion = {

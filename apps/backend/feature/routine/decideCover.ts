@@ -11,7 +11,7 @@ import { takeWhile } from "es-toolkit/array";
 
 import { checkNotTooFar, invalidField, type Said } from "../../lib/apiError";
 import { datesIn } from "../../planning/alignRoutines";
-import { firstOpenDate, type StoredRoutine, versionOn } from "../../planning/routineVersions";
+import { firstOpenDate, type StoredRoutine, termsOn } from "../../planning/routineVersions";
 import {
   canCover,
   hasGoneHome,
@@ -52,7 +52,7 @@ function narrow(days: Day[], test: (day: Day) => boolean, field: string, refusal
 }
 
 function daysToCover(
-  { versions }: StoredRoutine,
+  routine: StoredRoutine,
   request: CoverRequest,
   staff: Staff,
   present: Present,
@@ -60,7 +60,7 @@ function daysToCover(
   const { assigneeId: userId, forUserId } = request;
   const asked = datesIn({ from: request.date, to: request.until ?? request.date });
   const running = narrow(
-    asked.map((date) => ({ date, terms: versionOn(versions, date).terms })),
+    asked.map((date) => ({ date, terms: termsOn(routine, date) })),
     ({ date, terms }) => !terms.paused && isRoutineDate(terms, date),
     "date",
     "refusal.notRoutineDate",
@@ -114,7 +114,7 @@ export function addCover(
     const next = added.get(date);
     if (!next) return false;
     if (forUserId === undefined || forUserId === next.forUserId) return true;
-    const hasOneList = versionOn(routine.versions, date).terms.mode === "first";
+    const hasOneList = termsOn(routine, date).mode === "first";
     return hasOneList && (forUserId === null || next.forUserId === null);
   }
 
@@ -138,14 +138,14 @@ export function takeBackCover(routine: StoredRoutine, which: CoverToTakeBack, pr
 
 /** Who on the list is away on a date and has no cover, and until when. A leave spans her days off. */
 export function uncoveredLeaves(
-  { versions, covers }: StoredRoutine,
+  routine: StoredRoutine,
   date: LocalDate,
   staff: Staff,
 ): RoutineLeave[] {
-  const given = covers.filter((cover) => cover.date === date && canCover(staff, cover));
+  const given = routine.covers.filter((cover) => cover.date === date && canCover(staff, cover));
   const dates = datesIn({ from: date, to: lastCoverDate(date) });
-  return versionOn(versions, date)
-    .terms.assigneeIds.filter((id) => isAway(staff, id, date) && wouldBeThere(staff, id, date))
+  return termsOn(routine, date)
+    .assigneeIds.filter((id) => isAway(staff, id, date) && wouldBeThere(staff, id, date))
     .filter((id) => !given.some(({ forUserId }) => forUserId === id))
     .map((userId) => {
       const missed = takeWhile(dates, (day) => !isThere(staff, userId, day));

@@ -2,18 +2,19 @@ import type { Routine, UserId } from "@shiftpoints/contract";
 import type { LocalDate } from "@shiftpoints/rules";
 import { difference } from "es-toolkit/array";
 
-import { type StoredRoutine, versionOn } from "../../planning/routineVersions";
+import { type StoredRoutine, termsOn } from "../../planning/routineVersions";
 import { isAway, type Staff, seatsOf, wouldBeThere } from "../../planning/staff";
 
 /** Whose own list nobody does on some of the planned dates, because she is away. */
 export function uncoveredAbsences(
-  { versions, covers }: StoredRoutine,
+  routine: StoredRoutine,
   planned: Routine["nextDates"],
   staff: Staff,
 ): Routine["absences"] {
+  const { covers } = routine;
   const datesOf = new Map<UserId, LocalDate[]>();
   for (const { date, assigneeIds: takerIds } of planned) {
-    const { terms } = versionOn(versions, date);
+    const terms = termsOn(routine, date);
     if (terms.mode !== "each") continue;
     const awayIds = difference(terms.assigneeIds, takerIds).filter(
       (userId) => isAway(staff, userId, date) && wouldBeThere(staff, userId, date),

@@ -15,6 +15,7 @@ import type { Catalog } from "../../ledger/taskRepository";
 import { ApiError, checkNotTooFar, invalidField, notFound } from "../../lib/apiError";
 import { taskStepsPerDay, tasksPerDay } from "../../planning/alignSteps";
 import type { StoredProblem } from "../../planning/decideRoutineTasks";
+import { countLeftOut, followsGroup } from "../../planning/routineList";
 import { countRoutineBytes } from "../../planning/routineRepository";
 import type { StoredRoutine } from "../../planning/routineVersions";
 import type { Staff } from "../../planning/staff";
@@ -78,6 +79,29 @@ export function checkVersions({ versions }: StoredRoutine, known: Known) {
       throw invalidField("items", phrase("refusal.tooManyRoutineSteps", { most }));
     }
   }
+}
+
+/** A routine that was left with nobody when its empty group was deleted can still be paused. */
+export function checkHasPeople(routine: StoredRoutine, before?: StoredRoutine) {
+  const hasNobody = ({ groupId, versions }: StoredRoutine) =>
+    !groupId && versions.some(({ terms }) => followsGroup(terms));
+  if (hasNobody(routine) && !(before && hasNobody(before))) throw nobodyNamed();
+}
+
+export const nobodyNamed = () => invalidField("assigneeIds", "validation.noAssignee");
+
+const mostLeftOut = (routine: StoredRoutine) =>
+  Math.max(...routine.versions.map(({ terms }) => countLeftOut(routine, terms)));
+
+/** A routine that its group has outgrown can still be changed, if that leaves no more people out. */
+export function checkGroupFits(routine: StoredRoutine, before?: StoredRoutine) {
+  const leftOut = mostLeftOut(routine);
+  if (leftOut <= (before ? mostLeftOut(before) : 0)) return;
+  const people = routine.groupPeople.length;
+  throw invalidField(
+    "groupId",
+    phrase("refusal.groupTooLarge", { people, most: people - leftOut }),
+  );
 }
 
 /** Last night keeps its own. */

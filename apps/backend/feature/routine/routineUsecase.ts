@@ -45,6 +45,7 @@ import {
 import {
   changeVersions,
   firstOpenDate,
+  keepPeopleBefore,
   owedAfterChange,
   peopleOf,
   type StoredRoutine,
@@ -63,6 +64,8 @@ import {
 import { finishAligning, tryToFinishAligning } from "./finishAligning";
 import {
   checkDates,
+  checkGroupFits,
+  checkHasPeople,
   checkItemsExist,
   checkMember,
   checkRoom,
@@ -70,7 +73,9 @@ import {
   checkSizeOfRoutines,
   checkVersions,
   hasGrown,
+  nobodyNamed,
 } from "./routineChecks";
+import { defaultGroupOf, readRoutineGroup } from "./routineGroup";
 import { readNextDates, viewRoutines } from "./routineView";
 
 const toItem = (request: RoutineItemRequest): RoutineItem =>
@@ -94,6 +99,8 @@ async function checkRoutine(
   const userIds = peopleOf(routine);
   const staff = await readStaff(tx, { companyId, userIds, from: today, to: today });
   const catalog = await readCatalog(tx, author);
+  checkHasPeople(routine, before);
+  checkGroupFits(routine, before);
   checkVersions(routine, { present, staff, catalog, listedBefore: before ? peopleOf(before) : [] });
   return staff;
 }
@@ -130,10 +137,11 @@ export function createRoutineUsecase(services: Services) {
     async preview(caller: ActiveMember, request: RoutinePreviewRequest): Promise<RoutinePreview> {
       const { companyId } = caller;
       const present = presentOf(caller);
-      const { id, until = null, overnight = false, applyFrom: asked, ...fields } = request;
+      const { id, groupId, applyFrom: asked, ...fields } = request;
+      const { assigneeIds = [], until = null, overnight = false } = fields;
       const applyFrom = laterOf(asked ?? present.today, present.today);
       const items = (request.items ?? []).map((item) => ({ id: randomUUID(), ...item }));
-      const terms = { ...fields, until, overnight, items, paused: false };
+      const terms = { ...fields, assigneeIds, until, overnight, items, paused: false };
       checkDates(terms, present);
       checkNotTooFar("applyFrom", applyFrom, present.today);
 
@@ -142,7 +150,9 @@ export function createRoutineUsecase(services: Services) {
         ? owedAfterChange(versionOn(stored.versions, applyFrom), items, applyFrom, present)
         : { savedAt: toInstant(present.now) };
       const versions = [{ holdsFrom: applyFrom, terms, ...owed }];
-      const schedule = { versions, covers: stored?.covers ?? [] };
+      const group = await readRoutineGroup(db, caller, groupId ?? null);
+      if (!group.groupId && assigneeIds.length === 0) throw nobodyNamed();
+      const schedule = { ...group, versions, covers: stored?.covers ?? [] };
       return { nextDates: await readNextDates(db, companyId, schedule, present) };
     },
 
@@ -150,7 +160,7 @@ export function createRoutineUsecase(services: Services) {
       save(caller, async (planning, present) => {
         const { tx } = planning;
         const { companyId } = caller;
-        const { id = randomUUID() as RoutineId, name, items, ...fields } = request;
+        const { id = randomUUID() as RoutineId, name, groupId: asked, items, ...fields } = request;
         const sentBefore = await findRoutine(tx, companyId, id);
         if (sentBefore) return sentBefore;
         if ((await countRoutines(tx, companyId)) >= LIMITS.routinesPerCompany) {
@@ -159,16 +169,18 @@ export function createRoutineUsecase(services: Services) {
         }
 
         const now = toInstant(present.now);
-        const defaults = { until: null, overnight: false, paused: false };
+        const defaults = { assigneeIds: [], until: null, overnight: false, paused: false };
         const terms = { ...defaults, ...fields, items: items.map(toItem) };
         // It reaches back into the running night only if that is named as its first date.
         const earliest = earliestOpenDate(terms.overnight, present);
         const holdsFrom = terms.from === earliest ? earliest : present.today;
+        const groupId =
+          asked === undefined ? await defaultGroupOf(tx, caller, terms.assigneeIds) : asked;
         const routine: StoredRoutine = {
           id,
           companyId,
           name,
-          groupId: null,
+          ...(await readRoutineGroup(tx, caller, groupId)),
           versions: [{ holdsFrom, savedAt: now, terms }],
           covers: [],
           savedBy: caller.userId,
@@ -188,7 +200,8 @@ export function createRoutineUsecase(services: Services) {
       save(caller, async (planning, present) => {
         const before = await existingRoutine(planning.tx, caller, id);
         checkSeenRoutine(before, request);
-        const { name = before.name, items, applyFrom, seenUpdatedAt: _, ...fields } = request;
+        const { name = before.name, groupId = before.groupId, ...others } = request;
+        const { items, applyFrom, seenUpdatedAt: _, ...fields } = others;
         // As day tasks, last night's would be missed at once.
         const earliest =
           fields.overnight === false ? present.today : firstOpenDate(before.versions, present);
@@ -196,20 +209,28 @@ export function createRoutineUsecase(services: Services) {
         checkNotTooFar("applyFrom", from, present.today);
 
         const terms = items ? { ...fields, items: items.map(toItem) } : fields;
+        const versions = changeVersions(before.versions, terms, from, present);
+        const isRegrouped = groupId !== before.groupId;
         const changed = {
           name,
-          versions: changeVersions(before.versions, terms, from, present),
+          groupId,
+          versions: isRegrouped ? keepPeopleBefore(from, { ...before, versions }) : versions,
           savedBy: caller.userId,
           updatedAt: nextUpdatedAt(before, present.now),
         };
-        const routine = { ...before, ...changed };
+        const group = await readRoutineGroup(planning.tx, caller, groupId);
+        const routine = { ...before, ...changed, ...group };
         checkItemsExist(versionOn(routine.versions, from).terms, request.itemChanges);
         const staff = await checkRoutine(planning, present, routine, before);
         await updateRoutines(planning.tx, [id], changed);
         if (hasGrown(before, routine))
           await checkSizeOfRoutines(planning.tx, caller.companyId, "items");
 
-        const problems = await alignFrom(planning, [routine], from);
+        const problems = await alignFrom(
+          planning,
+          [routine],
+          isRegrouped ? firstOpenDate(versions, present) : from,
+        );
         // A date that had no room before is no reason to refuse a new name.
         const unchanged = changeVersions(before.versions, {}, from, present);
         if (!isDeepStrictEqual(routine.versions, unchanged)) checkRoom("items", problems, staff);

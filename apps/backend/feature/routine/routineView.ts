@@ -13,8 +13,10 @@ import {
   shouldHaveEnded,
 } from "@shiftpoints/rules";
 import { groupBy, intersection, union, uniq, uniqBy } from "es-toolkit/array";
+import { omit } from "es-toolkit/object";
 
 import type { Queryable } from "../../infra/database/database";
+import { countLeftOut, type GroupPeople, listOf, withList } from "../../planning/routineList";
 import { readTakers } from "../../planning/routineRepository";
 import {
   firstOpenDate,
@@ -23,7 +25,7 @@ import {
   type OwedSince,
   peopleOf,
   type StoredRoutine,
-  versionOn,
+  termsOn,
 } from "../../planning/routineVersions";
 import { readStaff, type Staff, seatsOf } from "../../planning/staff";
 import { uncoveredAbsences } from "./routineAbsences";
@@ -34,7 +36,7 @@ type TimedItem = Pick<RoutineItem, "id" | "start" | "durationMin">;
 type Terms = Omit<RoutineTerms, "items"> & { items: TimedItem[] };
 
 /** As much of a routine, stored or not, as says when it falls and who does it. */
-type Schedule = {
+type Schedule = GroupPeople & {
   versions: (OwedSince & { holdsFrom: LocalDate; terms: Terms })[];
   covers: RoutineCover[];
 };
@@ -42,9 +44,10 @@ type Schedule = {
 type Day = { date: LocalDate; terms: Terms; covers: RoutineCover[] };
 
 /** The next dates, each with the items that it makes. A draft with no items yet has all its dates. */
-function comingDays({ versions, covers }: Schedule, { today, zone }: Present): Day[] {
+function comingDays(schedule: Schedule, { today, zone }: Present): Day[] {
+  const { versions, covers } = schedule;
   const days = versions.flatMap((version, at) => {
-    const { holdsFrom, terms } = version;
+    const terms = withList(schedule, version.terms);
     if (terms.paused) return [];
     const next = versions[at + 1];
     const itemsOn = (date: LocalDate) =>
@@ -54,7 +57,7 @@ function comingDays({ versions, covers }: Schedule, { today, zone }: Present): D
         return date > today || !shouldHaveEnded(task, since, zone);
       });
 
-    return nextRoutineDates(terms, laterOf(holdsFrom, today), NEXT_DATES + 1)
+    return nextRoutineDates(terms, laterOf(version.holdsFrom, today), NEXT_DATES + 1)
       .filter((date) => !next || date < next.holdsFrom)
       .map((date) => ({ date, covers, terms: { ...terms, items: itemsOn(date) } }))
       .filter((day) => day.terms.items.length > 0 || terms.items.length === 0);
@@ -96,7 +99,7 @@ function coversInForce(routine: StoredRoutine, staff: Staff, present: Present): 
   return routine.covers
     .filter((cover) => {
       const { date } = cover;
-      const { terms } = versionOn(routine.versions, date);
+      const terms = termsOn(routine, date);
       if (date < first || terms.paused || !isRoutineDate(terms, date)) return false;
       return seatsOn({ date, terms, covers: [cover] }, staff).some(({ coverId }) => coverId);
     })
@@ -147,7 +150,7 @@ export async function viewRoutines(
   for (const [at, routine] of routines.entries()) {
     // Seating a long list takes a while, so other requests are served in between.
     await setImmediate();
-    const { id, name, versions, updatedAt } = routine;
+    const { id, name, groupId, versions, updatedAt } = routine;
     const { terms, holdsFrom } = latestVersion(versions);
     const planned = withAssignees(coming[at] ?? [], staff);
     const takerIds = (takers[id] ?? []).map(({ userId }) => userId);
@@ -155,7 +158,10 @@ export async function viewRoutines(
     views.push({
       id,
       name,
-      ...terms,
+      groupId,
+      ...omit(terms, ["standInId"]),
+      peopleIds: listOf(routine, terms),
+      leftOut: countLeftOut(routine, terms),
       appliesFrom: holdsFrom > today ? holdsFrom : null,
       nextDates: dates.slice(0, NEXT_DATES),
       covers: coversInForce(routine, staff, present),

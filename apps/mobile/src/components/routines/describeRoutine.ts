@@ -14,9 +14,10 @@ export function namesOf(userIds: readonly UserId[], members: readonly Member[]):
   return listed(names) || t("routines.uncovered");
 }
 
-export function describePeople({ mode, assigneeIds }: Routine, members: readonly Member[]): string {
-  const people = namesOf(assigneeIds, members);
-  return assigneeIds.length > 1 ? t(`routines.rule.${mode}`, { people }) : people;
+export function describePeople(routine: Routine, members: readonly Member[]): string {
+  const { mode, peopleIds = routine.assigneeIds } = routine;
+  const people = namesOf(peopleIds, members);
+  return peopleIds.length > 1 ? t(`routines.rule.${mode}`, { people }) : people;
 }
 
 export const describeItem = (item: RoutineItem | DraftItem, types: readonly TaskType[]): string =>

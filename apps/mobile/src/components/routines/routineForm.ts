@@ -1,4 +1,10 @@
-import { type Routine, type RoutineItem, routineRequest, type UserId } from "@shiftpoints/contract";
+import {
+  namedPeople,
+  type Routine,
+  type RoutineItem,
+  routineRequest,
+  type UserId,
+} from "@shiftpoints/contract";
 import { type LocalDate, laterOf } from "@shiftpoints/rules";
 import * as z from "zod/mini";
 
@@ -22,7 +28,7 @@ const typedDate = z.pipe(
 export const routineFormSchema = z
   .object({
     name: shape.name,
-    assigneeIds: z.pipe(z.custom<UserId[]>(), shape.assigneeIds),
+    assigneeIds: z.pipe(z.custom<UserId[]>(), namedPeople),
     mode: z.enum(MODES),
     repeat: z.pipe(
       z.custom<TypedRepeat>(),

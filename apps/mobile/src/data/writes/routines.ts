@@ -16,7 +16,7 @@ import type { Workspace } from "../session/workspace";
 import { createOnce } from "./createOnce";
 import { type Amend, managerWrite, withItem } from "./managerWrite";
 
-export type RoutineValues = Omit<RoutineRequest, "id">;
+export type RoutineValues = Omit<RoutineRequest, "id"> & Pick<Routine, "assigneeIds">;
 
 export const routinesResource: Resource<{ routines: Routine[] }> = {
   key: "routines",

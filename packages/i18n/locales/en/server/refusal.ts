@@ -67,6 +67,8 @@ export const refusal = {
   tooManyRoutineSteps:
     "The tasks that a routine makes in a day can have at most {{most}} steps in all. Split it in two.",
   tooManyRoutineTasks: "A routine can make at most {{most}} tasks a day in all",
+  groupTooLarge:
+    "This group has {{people}} people, and this routine has room for {{most}}. Name its people, or split it.",
   routinesTooLarge: "A company's routines can hold at most {{most}} MB. Shorten or end some.",
   routineOverfills: "{{name}} would have more than {{most}} tasks on {{date}}",
   tooManyRoutines: "A company can have at most {{most}} routines",

@@ -69,6 +69,8 @@ export const refusal = {
   tooManyRoutineSteps:
     "Las tareas que una rutina crea en un día pueden tener hasta {{most}} pasos en total. Divídela en dos.",
   tooManyRoutineTasks: "Una rutina puede crear hasta {{most}} tareas al día en total",
+  groupTooLarge:
+    "Este grupo tiene {{people}} personas y en esta rutina caben {{most}}. Elige a las personas o divídela.",
   routinesTooLarge:
     "Las rutinas de una empresa pueden ocupar hasta {{most}} MB. Acorta o termina algunas.",
   routineOverfills: "{{name}} tendría más de {{most}} tareas el {{date}}",

@@ -44,8 +44,11 @@ const EditTaskScreen = managerScreen((screens) => screens.EditTaskScreen);
 const SelectTasksScreen = managerScreen((screens) => screens.SelectTasksScreen);
 const CopyDayScreen = managerScreen((screens) => screens.CopyDayScreen);
 const RoutinesScreen = managerScreen((screens) => screens.RoutinesScreen);
+const NewGroupScreen = managerScreen((screens) => screens.NewGroupScreen);
 const NewRoutineScreen = managerScreen((screens) => screens.NewRoutineScreen);
+const EditGroupScreen = managerScreen((screens) => screens.EditGroupScreen);
 const EditRoutineScreen = managerScreen((screens) => screens.EditRoutineScreen);
+const GroupsScreen = managerScreen((screens) => screens.GroupsScreen);
 const ImportScreen = managerScreen((screens) => screens.ImportScreen);
 const MemberScreen = managerScreen((screens) => screens.MemberScreen);
 const ReportsScreen = managerScreen((screens) => screens.ReportsScreen);
@@ -134,6 +137,9 @@ export function RootNavigator() {
               <Stack.Screen name="AddPeople" component={AddPeopleScreen} />
               <Stack.Screen name="Slips" component={SlipsScreen} />
               <Stack.Screen name="TaskTypes" component={TaskTypesScreen} />
+              <Stack.Screen name="Groups" component={GroupsScreen} />
+              <Stack.Screen name="NewGroup" component={NewGroupScreen} />
+              <Stack.Screen name="EditGroup" component={EditGroupScreen} />
               <Stack.Screen name="Import" component={ImportScreen} />
               <Stack.Screen name="SelectTasks" component={SelectTasksScreen} />
               <Stack.Screen name="CopyDay" component={CopyDayScreen} />

@@ -76,6 +76,9 @@ export const linkingFrom = (home: keyof Routes): LinkingOptions<Routes> => ({
       Reports: "reports",
       MemberPerformance: "team/:memberId/performance",
       TaskTypes: "task-types",
+      Groups: "groups",
+      NewGroup: "groups/new",
+      EditGroup: "groups/:id",
     },
   },
 });

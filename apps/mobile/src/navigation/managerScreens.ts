@@ -10,6 +10,8 @@ export { ReportsScreen } from "../components/performance/reports/ReportsScreen";
 export { RotaScreen } from "../components/rota/RotaScreen";
 export { EditRoutineScreen, NewRoutineScreen } from "../components/routines/EditorScreens";
 export { RoutinesScreen } from "../components/routines/RoutinesScreen";
+export { EditGroupScreen, NewGroupScreen } from "../components/team/groups/GroupScreens";
+export { GroupsScreen } from "../components/team/groups/GroupsScreen";
 export { InvitesScreen } from "../components/team/InvitesScreen";
 export { MemberScreen } from "../components/team/MemberScreen";
 export { AddPeopleScreen } from "../components/team/slips/AddPeopleScreen";

@@ -2,6 +2,7 @@ import { type InviteCode, PAGES } from "@shiftpoints/contract";
 
 import { useAtWork, useToday } from "../../hooks/SessionContext";
 import { useServerLink } from "../../hooks/useConnection";
+import { useGroups } from "../../hooks/useGroups";
 import { moment } from "../../strings/format";
 import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
@@ -10,6 +11,12 @@ import { Sheet } from "../common/sheet/Sheet";
 import { Text } from "../common/text/Text";
 import { useLargeText } from "../common/text/useLargeText";
 import { LinkToPassOn } from "./LinkToPassOn";
+
+export function InvitedInto({ invite }: { invite: InviteCode }) {
+  const t = useT();
+  const group = useGroups().groups.find(({ id }) => id === invite.groupId);
+  return group ? <Text>{t("groups.invitedInto", { name: group.name })}</Text> : null;
+}
 
 export function InviteSheet({ invite, onClose }: { invite: InviteCode; onClose: () => void }) {
   const t = useT();
@@ -27,6 +34,7 @@ export function InviteSheet({ invite, onClose }: { invite: InviteCode; onClose: 
         </Text>
       </View>
       <Text tone="muted">{t("team.invite.terms", { when, count: maxUses - uses })}</Text>
+      <InvitedInto invite={invite} />
       <LinkToPassOn link={link} message={message} code={code} />
       <Button kind="secondary" label={t("common.done")} onPress={onClose} />
     </Sheet>

@@ -18,7 +18,7 @@ import { Screen } from "../common/layout/Screen";
 import { NotLoaded } from "../common/refresh/NotLoaded";
 import { confirm } from "../common/sheet/ConfirmSheet";
 import { Text } from "../common/text/Text";
-import { InviteSheet } from "./InviteSheet";
+import { InvitedInto, InviteSheet } from "./InviteSheet";
 import { useNewInvite } from "./useNewInvite";
 
 function InviteRow({ invite }: { invite: InviteCode }) {
@@ -44,6 +44,7 @@ function InviteRow({ invite }: { invite: InviteCode }) {
       <Text variant="small" tone="muted">
         {t("people.invites.state", { uses, maxUses, when })}
       </Text>
+      <InvitedInto invite={invite} />
       <Banner message={error} />
       <View className="flex-row flex-wrap gap-2">
         <Button
@@ -95,7 +96,7 @@ function InviteList({ live }: { live: Live<Invites> }) {
 export function InvitesScreen() {
   const t = useT();
   const live = useResource(invitesResource, "always");
-  const { invite, isBusy, error, create, close } = useNewInvite();
+  const { isBusy, error, create, sheet } = useNewInvite();
   const footer = (
     <>
       <Banner message={error} />
@@ -105,7 +106,7 @@ export function InvitesScreen() {
   return (
     <Screen title={t("people.invites.title")} footer={footer}>
       <InviteList live={live} />
-      {invite && <InviteSheet invite={invite} onClose={close} />}
+      {sheet}
     </Screen>
   );
 }

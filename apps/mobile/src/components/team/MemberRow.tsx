@@ -1,6 +1,6 @@
 import ChevronRight from "@lucide/icons/icons/chevron-right";
 import { useNavigation } from "@react-navigation/native";
-import type { Member } from "@shiftpoints/contract";
+import type { Group, Member } from "@shiftpoints/contract";
 import { memo } from "react";
 
 import { awaitsSignIn } from "../../data/writes/newMembers";
@@ -10,29 +10,37 @@ import { Icon } from "../common/base/Icon";
 import { View } from "../common/base/View";
 import { PressableCard } from "../common/layout/Card";
 import { useIsNarrow } from "../common/layout/width";
-import { memberName, memberProgress, memberRole } from "../common/member/describeMember";
+import {
+  memberGroups,
+  memberName,
+  memberProgress,
+  memberRole,
+} from "../common/member/describeMember";
 import { Face } from "../common/member/Face";
 import { OnTrack } from "../common/shift/OnTrack";
 import { Text } from "../common/text/Text";
 import { useLargeText } from "../common/text/useLargeText";
 import { MemberRate } from "./MemberRate";
 
-export const MemberRow = memo(function MemberRow(props: { member: Member; ownId: string }) {
+type Props = { member: Member; groups: readonly Group[]; ownId: string };
+
+export const MemberRow = memo(function MemberRow({ member, groups, ownId }: Props) {
   const t = useT();
-  const { member, ownId } = props;
   const navigation = useNavigation();
   const isStacked = useLargeText();
   const isNarrow = useIsNarrow();
   const name = memberName(member, ownId);
   const facts = [memberRole(member), memberProgress(member)];
   if (awaitsSignIn(member)) facts.push(t("slips.list.notSignedIn"));
+  const groupLine = memberGroups(member, groups);
+  const spokenGroups = groupLine ? [groupLine] : [];
   const spokenRate = member.completionRate === null ? [] : [percent(member.completionRate)];
   const toGo = member.counted - member.completed;
   const spokenTrack = member.onTrack ? [t("common.onTrack", { count: toGo })] : [];
 
   return (
     <PressableCard
-      aria-label={[name, ...spokenTrack, ...facts, ...spokenRate].join(", ")}
+      aria-label={[name, ...spokenTrack, ...facts, ...spokenRate, ...spokenGroups].join(", ")}
       onPress={() => navigation.navigate("Member", { memberId: member.userId })}
       className={`grow px-3 py-2 ${isStacked ? "flex-col" : "flex-row items-center gap-2"}`}
     >
@@ -45,6 +53,7 @@ export const MemberRow = memo(function MemberRow(props: { member: Member; ownId:
         <Text variant="small" tone="muted">
           {dotted(...facts)}
         </Text>
+        {groupLine ? <Text variant="small">{groupLine}</Text> : null}
       </View>
       <MemberRate rate={member.completionRate} />
       {!isStacked && !isNarrow && <Icon glyph={ChevronRight} />}

@@ -7,6 +7,7 @@ import type { LocalDate } from "@shiftpoints/rules";
 
 import { checkTeam } from "../../data/writes/team";
 import { useAtWork, useToday, useWorkspace } from "../../hooks/SessionContext";
+import { useGroups } from "../../hooks/useGroups";
 import { useTeam } from "../../hooks/useTeam";
 import { dotted, weekRange } from "../../strings/format";
 import { useT } from "../../strings/useT";
@@ -19,7 +20,12 @@ import { EmptyState } from "../common/control/EmptyState";
 import { BelowTheFold } from "../common/layout/BelowTheFold";
 import { Card } from "../common/layout/Card";
 import { Screen } from "../common/layout/Screen";
-import { memberName, memberProgress, memberRole } from "../common/member/describeMember";
+import {
+  memberGroups,
+  memberName,
+  memberProgress,
+  memberRole,
+} from "../common/member/describeMember";
 import { Face } from "../common/member/Face";
 import { NotLoaded } from "../common/refresh/NotLoaded";
 import { OnTrack } from "../common/shift/OnTrack";
@@ -38,6 +44,7 @@ function MemberSummary({ member, weekStart }: Props) {
   const { user } = useAtWork();
   const isStacked = useLargeText();
   const week = weekRange(weekStart, useToday());
+  const groupLine = memberGroups(member, useGroups().groups);
   return (
     <Card className="gap-3">
       <View className={isStacked ? "flex-col gap-1" : "flex-row items-center gap-3"}>
@@ -48,6 +55,11 @@ function MemberSummary({ member, weekStart }: Props) {
           {member.email ? (
             <Text variant="small" tone="muted" selectable className="max-w-full">
               {member.email}
+            </Text>
+          ) : null}
+          {groupLine ? (
+            <Text variant="small" className="max-w-full">
+              {groupLine}
             </Text>
           ) : null}
           {member.onTrack && <OnTrack toGo={member.counted - member.completed} />}

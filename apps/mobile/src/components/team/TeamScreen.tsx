@@ -8,6 +8,7 @@ import { useMemo, useState } from "react";
 import { awaitsSignIn } from "../../data/writes/newMembers";
 import { taskTypesResource } from "../../data/writes/taskTypes";
 import { useAtWork, useToday } from "../../hooks/SessionContext";
+import { useGroups } from "../../hooks/useGroups";
 import { useResource } from "../../hooks/useResource";
 import { useTeam } from "../../hooks/useTeam";
 import { dotted, weekRange } from "../../strings/format";
@@ -40,6 +41,7 @@ export function TeamScreen() {
   const [chosenWeek, setChosenWeek] = useState<LocalDate>();
   const start = chosenWeek ?? weekStartOf(today);
   const { live, members } = useTeam(chosenWeek);
+  const { groups } = useGroups();
   // Loaded here, so that Assign Task opens without waiting.
   useResource(taskTypesResource);
 
@@ -57,7 +59,7 @@ export function TeamScreen() {
         rows,
         keyOf,
         columns: isWide ? 3 : 1,
-        draw: (member) => <MemberRow member={member} ownId={user.id} />,
+        draw: (member) => <MemberRow member={member} groups={groups} ownId={user.id} />,
       }}
       top={
         <>

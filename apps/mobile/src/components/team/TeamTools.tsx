@@ -2,6 +2,7 @@ import Building2 from "@lucide/icons/icons/building-complex";
 import CalendarRange from "@lucide/icons/icons/calendar-range";
 import ChartColumn from "@lucide/icons/icons/chart-column";
 import FileUp from "@lucide/icons/icons/file-up";
+import Network from "@lucide/icons/icons/network";
 import Repeat from "@lucide/icons/icons/repeat";
 import Tags from "@lucide/icons/icons/tags";
 import Ticket from "@lucide/icons/icons/ticket";
@@ -11,12 +12,12 @@ import { useNavigation } from "@react-navigation/native";
 import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
-import { InviteSheet } from "./InviteSheet";
 import { ToolTile } from "./ToolTile";
 import { useNewInvite } from "./useNewInvite";
 
 const LINKS = [
   { screen: "Invites", glyph: Ticket, label: "people.invites.title" },
+  { screen: "Groups", glyph: Network, label: "groups.title" },
   { screen: "TaskTypes", glyph: Tags, label: "team.types.title" },
   { screen: "Company", glyph: Building2, label: "people.company.title" },
   { screen: "Rota", glyph: CalendarRange, label: "rota.title" },
@@ -29,7 +30,7 @@ const LINKS = [
 export function TeamTools() {
   const t = useT();
   const navigation = useNavigation();
-  const { invite, isBusy, error, create, close } = useNewInvite();
+  const { isBusy, error, create, sheet } = useNewInvite();
 
   return (
     <>
@@ -50,7 +51,7 @@ export function TeamTools() {
         ))}
       </View>
       <Banner message={error} />
-      {invite && <InviteSheet invite={invite} onClose={close} />}
+      {sheet}
     </>
   );
 }

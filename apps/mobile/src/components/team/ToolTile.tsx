@@ -1,15 +1,16 @@
 import { type Glyph, Icon } from "../common/base/Icon";
 import { Pressable } from "../common/base/Pressable";
-import { useIsWide } from "../common/layout/width";
+import { useIsNarrow, useIsWide } from "../common/layout/width";
 import { Text } from "../common/text/Text";
 import { useLargeText } from "../common/text/useLargeText";
 
 type Props = { glyph: Glyph; label: string; isBusy?: boolean; onPress: () => void };
 
-/** Four fit in a row on a phone, so that the members are in view under them. */
+/** Five fit in a row on most phones, so that the members are in view under them. */
 export function ToolTile({ glyph, label, isBusy, onPress }: Props) {
-  const narrowShare = useLargeText() ? "basis-full" : "basis-1/5";
-  const share = useIsWide() ? "basis-0" : narrowShare;
+  const shareOfRow = useIsNarrow() ? "basis-1/4" : "basis-1/6";
+  const phoneShare = useLargeText() ? "basis-full" : shareOfRow;
+  const share = useIsWide() ? "basis-0" : phoneShare;
   return (
     <Pressable
       role="button"

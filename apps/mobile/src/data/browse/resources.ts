@@ -33,6 +33,7 @@ import { FACE_KEY, TASK_PHOTO_KEY } from "./photo";
 /** The first parts of the keys that only a manager may hold, beside members' weeks. */
 const MANAGERS_KINDS = [
   "board",
+  "groups",
   "invites",
   "memberStats",
   "problems",

@@ -1,4 +1,4 @@
-import type { CompanyChangeRequest, Invites } from "@shiftpoints/contract";
+import type { CompanyChangeRequest, GroupId, Invites } from "@shiftpoints/contract";
 
 import { isRefusal } from "../http/apiError";
 import type { Resource } from "../http/copy";
@@ -9,8 +9,8 @@ import { managerWrite } from "./managerWrite";
 
 export const invitesResource: Resource<Invites> = { key: "invites", ...requestTo("GET /invites") };
 
-export const createInvite = (workspace: Workspace) =>
-  managerWrite(workspace, requestTo("POST /invites", { body: {} }), (invite, amend) =>
+export const createInvite = (workspace: Workspace, groupId: GroupId | null) =>
+  managerWrite(workspace, requestTo("POST /invites", { body: { groupId } }), (invite, amend) =>
     amend.resource(invitesResource, ({ invites }) => ({
       invites: [invite, ...invites.filter(({ code }) => code !== invite.code)],
     })),

@@ -1,4 +1,4 @@
-import { type Member, type UserId, userIdSchema } from "@shiftpoints/contract";
+import { type GroupId, type Member, type UserId, userIdSchema } from "@shiftpoints/contract";
 import type { Language } from "@shiftpoints/i18n";
 import { unionBy } from "es-toolkit/array";
 
@@ -26,12 +26,15 @@ export function createMemberIds() {
     });
 }
 
-export const addMembers = (workspace: Workspace, people: NewMember[]) =>
-  managerWrite(workspace, requestTo("POST /team/batch", { body: { people } }), (added, amend) =>
-    amend.resource(teamResource, (team) => ({
-      ...team,
-      members: unionBy(team.members, added.members, ({ userId }) => userId),
-    })),
+export const addMembers = (workspace: Workspace, people: NewMember[], groupId: GroupId | null) =>
+  managerWrite(
+    workspace,
+    requestTo("POST /team/batch", { body: { people, groupId } }),
+    (added, amend) =>
+      amend.resource(teamResource, (team) => ({
+        ...team,
+        members: unionBy(team.members, added.members, ({ userId }) => userId),
+      })),
   );
 
 export const awaitsSignIn = (member: Member) => member.active && member.awaitsSignIn === true;

@@ -8,6 +8,8 @@ export const common = {
   search: "Search",
   noMatch: "Nothing matches",
   noMatchHint: "Check the spelling, or try fewer words.",
+  tickAll: "Tick all {{count}}",
+  untickAll: "Untick all {{count}}",
   discardQuestion: "Leave without saving?",
   discardWarning: "What you entered here will be lost.",
   retry: "Retry",

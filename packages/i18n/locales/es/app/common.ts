@@ -8,6 +8,8 @@ export const common = {
   search: "Buscar",
   noMatch: "Sin resultados",
   noMatchHint: "Revisa lo que escribiste o usa menos palabras.",
+  tickAll: "Marcar todo ({{count}})",
+  untickAll: "Desmarcar todo ({{count}})",
   discardQuestion: "¿Salir sin guardar?",
   discardWarning: "Se perderá lo que escribiste aquí.",
   retry: "Reintentar",

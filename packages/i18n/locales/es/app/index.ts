@@ -4,6 +4,7 @@ export * from "./board";
 export * from "./checks";
 export * from "./common";
 export * from "./flags";
+export * from "./groups";
 export * from "./history";
 export * from "./language";
 export * from "./notifications";

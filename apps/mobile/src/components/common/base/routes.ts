@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import {
+  type GroupId,
   localDate,
   type ProblemId,
   type RoutineId,
@@ -57,6 +58,9 @@ export type Routes = {
   Reports: { from?: string; to?: string } | undefined;
   MemberPerformance: { memberId: UserId; period?: string; date?: string };
   TaskTypes: undefined;
+  Groups: undefined;
+  NewGroup: undefined;
+  EditGroup: { id: GroupId };
   Import: undefined;
   SelectTasks: { date: string; memberId: UserId };
   CopyDay: { date: string; memberId: UserId };

@@ -1,6 +1,7 @@
 import Check from "@lucide/icons/icons/check";
 import SearchX from "@lucide/icons/icons/search-x";
 import X from "@lucide/icons/icons/x";
+import { isSubset } from "es-toolkit/array";
 import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { Modal } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -48,6 +49,25 @@ function OptionRow(props: {
   );
 }
 
+function TickAll<Value extends string>(props: {
+  values: Value[];
+  ticked: readonly string[];
+  onChange: (values: Value[], isOn: boolean) => void;
+}) {
+  const t = useT();
+  const { values, ticked, onChange } = props;
+  const areAllOn = isSubset(ticked, values);
+  return (
+    <View className={`items-end px-2 ${CONTENT_WIDTH}`}>
+      <Button
+        kind="quiet"
+        label={t(areAllOn ? "common.untickAll" : "common.tickAll", { count: values.length })}
+        onPress={() => onChange(values, !areAllOn)}
+      />
+    </View>
+  );
+}
+
 type Props<Value extends string> = {
   title: string;
   /** What can be typed to search. */
@@ -58,6 +78,8 @@ type Props<Value extends string> = {
   /** With a list, each tap switches one option on or off, and the picker stays open. */
   value: string | readonly string[];
   onChange: (value: Value) => void;
+  /** With a list: offers to switch at once all the options that the search has found. */
+  onChangeAll?: (values: Value[], isOn: boolean) => void;
   onClose: () => void;
   /** Stands above the options, and scrolls with them. */
   header?: ReactElement;
@@ -114,6 +136,13 @@ export function SearchPicker<Value extends string>(props: Props<Value>) {
               onChangeText={setTyped}
             />
           </View>
+          {isMultiple && props.onChangeAll && found.length > 1 && (
+            <TickAll
+              values={found.map((option) => option.value)}
+              ticked={value}
+              onChange={props.onChangeAll}
+            />
+          )}
           <List
             rows={found}
             keyOf={(option) => option.value}

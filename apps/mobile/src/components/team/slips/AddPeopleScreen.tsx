@@ -8,13 +8,14 @@ import { Button } from "../../common/control/Button";
 import { TextField } from "../../common/form/TextField";
 import { useLeaveGuard } from "../../common/form/useLeaveGuard";
 import { Screen } from "../../common/layout/Screen";
+import { GroupField } from "../../common/member/GroupField";
 import { Text } from "../../common/text/Text";
 import { useAddPeople } from "./useAddPeople";
 
 /** Adds employees by name alone, and leads on to their sign-in codes. */
 export function AddPeopleScreen({ navigation }: RouteProps<"AddPeople">) {
   const t = useT();
-  const { count, fieldOf, save, isBusy, isSaved, error } = useAddPeople();
+  const { count, fieldOf, group, save, isBusy, isSaved, error } = useAddPeople();
   useLeaveGuard(count > 0 && !isSaved);
   useEffect(() => {
     if (isSaved) navigation.replace("Slips");
@@ -33,6 +34,7 @@ export function AddPeopleScreen({ navigation }: RouteProps<"AddPeople">) {
   return (
     <Screen title={t("slips.add.title")} footer={footer}>
       <Text tone="muted">{t("slips.add.hint")}</Text>
+      <GroupField {...group} />
       {LANGUAGES.map((language) => (
         <TextField
           key={language}

@@ -1,9 +1,10 @@
-import { LIMITS, textLength } from "@shiftpoints/contract";
+import { type GroupId, LIMITS, textLength } from "@shiftpoints/contract";
 import { isolated, LANGUAGES, type Language } from "@shiftpoints/i18n";
 import { useState } from "react";
 
 import { addMembers, createMemberIds } from "../../../data/writes/newMembers";
 import { useWorkspace } from "../../../hooks/SessionContext";
+import { useGroups } from "../../../hooks/useGroups";
 import { useTeam } from "../../../hooks/useTeam";
 import { useWrite } from "../../../hooks/useWrite";
 import { useT } from "../../../strings/useT";
@@ -18,6 +19,9 @@ export function useAddPeople() {
   const { run, isBusy, error } = useWrite();
   const [withIds] = useState(createMemberIds);
   const [typed, setTyped] = useState<Partial<Record<Language, string>>>({});
+  const [chosenGroupId, setGroupId] = useState<GroupId | null>(null);
+  // Another manager may have deleted it since.
+  const groupId = useGroups().groups.find(({ id }) => id === chosenGroupId)?.id ?? null;
   const [wasTried, setWasTried] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
 
@@ -56,7 +60,7 @@ export function useAddPeople() {
       message: t("slips.add.namesakeWarning", { names: repeated.map(isolated).join(", ") }),
     };
     if (repeated.length > 0 && !(await confirm(question))) return;
-    await addMembers(workspace, added);
+    await addMembers(workspace, added, groupId);
     showToast(t("slips.add.done", { count: added.length }));
     setIsSaved(true);
   }
@@ -64,6 +68,7 @@ export function useAddPeople() {
   return {
     count: people.length,
     fieldOf,
+    group: { value: groupId, onChange: setGroupId },
     save: () => run(save),
     isBusy,
     isSaved,

@@ -9,6 +9,7 @@ import {
   instant,
   localDate,
   localTime,
+  sentGroupId,
   sentInstant,
   sentProblemId,
   sentTaskId,
@@ -193,9 +194,14 @@ const taskFields = body({
   durationMin: wholeNumber("duration", LIMITS.durationMin),
   points: wholeNumber("points", LIMITS.points),
   ...askedProofFields,
+  groupId: z
+    .nullish(sentGroupId)
+    .check(
+      z.describe("Null for none. A new task without it gets its person's, if she has just one."),
+    ),
 });
 
-/** What a manager can edit in a task that stays with its person on its date. */
+/** What a task asks for, apart from who has it, on which date and for which group. */
 export const DETAIL_FIELDS = [
   "title",
   "description",
@@ -210,7 +216,7 @@ export const DETAIL_FIELDS = [
 ] as const;
 export type DetailField = (typeof DETAIL_FIELDS)[number];
 
-export const EDITABLE_FIELDS = ["assigneeId", "date", ...DETAIL_FIELDS] as const;
+export const EDITABLE_FIELDS = ["assigneeId", "date", "groupId", ...DETAIL_FIELDS] as const;
 export type EditableField = (typeof EDITABLE_FIELDS)[number];
 
 export const assignTaskRequest = z.extend(taskFields, {

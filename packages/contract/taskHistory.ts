@@ -7,7 +7,7 @@ import { FLAG_REASONS } from "./task";
 
 const fromTo = <Value extends z.ZodMiniType>(value: Value) => z.object({ from: value, to: value });
 
-/** Only the fields that an edit changed. A member and a type are given by name. */
+/** Only the fields that an edit changed. A member, a type and a group are given by name. */
 const taskEditsSchema = z.partial(
   z.object({
     assignee: fromTo(z.string()),
@@ -15,6 +15,11 @@ const taskEditsSchema = z.partial(
     title: fromTo(z.string()),
     description: fromTo(z.string()),
     type: fromTo(z.string()),
+    group: fromTo(z.nullable(z.string())).check(
+      z.describe(
+        "Null for none, and empty for a group that the reader neither oversees nor is in.",
+      ),
+    ),
     start: fromTo(localTime),
     overnight: fromTo(z.boolean()),
     durationMin: fromTo(count),

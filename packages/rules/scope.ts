@@ -5,6 +5,8 @@ export type Standing = { userId: string; role: string; leadGroupIds: readonly st
 export type GroupedWork = {
   groupId?: string | null;
   person?: { userId: string; groupIds: readonly string[] };
+  /** Those who say that they did it before it left them. */
+  claimantIds?: readonly string[];
 };
 
 /** Whether she has the manager's screens, for the whole company or for her groups. */
@@ -24,10 +26,17 @@ export function overseesWork(standing: Standing, { groupId, person }: GroupedWor
   return overseesPerson(standing, person);
 }
 
+/** She also reads whatever else is on her people's days. */
+export const readsWork = (standing: Standing, work: GroupedWork): boolean =>
+  overseesWork(standing, work) || (!!work.person && overseesPerson(standing, work.person));
+
+/** It is on her day, or a credit could put it there. */
+export const isOwnWork = ({ userId }: Pick<Standing, "userId">, work: GroupedWork): boolean =>
+  work.person?.userId === userId || (work.claimantIds ?? []).includes(userId);
+
 /** Nothing that a lead does as a lead may change her own tasks or figures. */
 export const mayChangeWork = (standing: Standing, work: GroupedWork): boolean =>
-  standing.role === "manager" ||
-  (overseesWork(standing, work) && work.person?.userId !== standing.userId);
+  standing.role === "manager" || (overseesWork(standing, work) && !isOwnWork(standing, work));
 
 /** The group of new work that names none: its person's, if she has just one. */
 export const soleGroupOf = <Id>(groupIds: readonly Id[]): Id | null =>

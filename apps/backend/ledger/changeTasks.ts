@@ -1,12 +1,13 @@
 import type { UserId } from "@shiftpoints/contract";
 
 import type { Queryable } from "../infra/database/database";
-import type { Author } from "../lib/caller";
+import type { ScopedAuthor } from "../lib/caller";
 import type { Services } from "../lib/services";
 import { keepEarnedBadges } from "./badgeRepository";
 import { isAboutChecks, withoutRepeatedChecks } from "./checkPushes";
 import { refuseNotesOfErasedAuthor } from "./erasedAuthor";
 import type { Ledger, LedgerExtent, TaskChange } from "./ledger";
+import { checkWithinScope, ledgerWithin } from "./ledgerScope";
 import { lockMembers } from "./memberRepository";
 import { addressNews, newsOf } from "./news";
 import { planProblems } from "./planProblems";
@@ -19,17 +20,19 @@ type Decide = (ledger: Ledger) => TaskChange[];
 
 /**
  * The one way for a task to change: read the days concerned, decide, and save any number of
- * changes with all that follows from them, all or nothing.
+ * changes with all that follows from them, all or nothing. Unless the author is a manager, her
+ * decision is shown only her scope, and so are the ledgers that come back.
  */
 export async function changeTasks(
   { database, clock }: Pick<Services, "database" | "clock">,
-  author: Author,
+  author: ScopedAuthor,
   extent: LedgerExtent,
   decide: Decide,
 ): Promise<{ before: Ledger; after: Ledger }> {
   async function readAndDecide(db: Queryable) {
     const before = await readLedger(db, author, extent, clock);
-    const changes = decide(before);
+    const changes = decide(ledgerWithin(author.scope, before));
+    checkWithinScope(author.scope, before, changes);
     const problems = await planProblems(db, author, before, changes);
     const news = await addressNews(db, author, [...newsOf(changes), ...problems.news]);
     const told = await withoutRepeatedChecks(db, news, before.present.now);
@@ -77,7 +80,8 @@ export async function changeTasks(
       return true;
     });
   }
-  return { before: plan.before, after: plan.after };
+  const { scope } = author;
+  return { before: ledgerWithin(scope, plan.before), after: ledgerWithin(scope, plan.after) };
 }
 
 /**
@@ -86,7 +90,7 @@ export async function changeTasks(
  */
 export async function changeManyTasks<Decision extends { changes: TaskChange[] }>(
   services: Pick<Services, "database" | "clock">,
-  author: Author,
+  author: ScopedAuthor,
   extent: LedgerExtent,
   decide: (ledger: Ledger) => Decision,
 ): Promise<Decision & { after: Ledger }> {

@@ -26,6 +26,7 @@ import type { Ledger, LedgerTask, TaskChange } from "./ledger";
 import {
   assigneeFields,
   checkDate,
+  checkGroup,
   checkNotCompleted,
   checkNotExcused,
   checkNotHandedOn,
@@ -33,6 +34,7 @@ import {
   checkNotWithdrawn,
   checkSeen,
   existingTask,
+  groupOfNewTask,
   isAssigneeGone,
   memberFields,
   nobodyHasIt,
@@ -72,7 +74,7 @@ export function newTask(ledger: Ledger, catalog: Catalog, request: Assignment): 
     excuse: null,
     handedOnAs: null,
     bonusTerms: null,
-    groupId: null,
+    groupId: groupOfNewTask(ledger, catalog, request),
     routineId: null,
     routineItemId: null,
     listOwnerId: null,
@@ -96,10 +98,12 @@ export function decideAssignment(
 ): TaskChange[] {
   const { id, assigneeId, date, overnight = false, problemId } = request;
   if (ledger.tasks.has(id)) return [];
-  if (catalog.foreignTaskIds.includes(id)) throw idTaken();
+  if (catalog.takenIds.includes(id)) throw idTaken();
   checkDate({ dueThrough: date, overnight }, ledger.present);
   checkNotRemoved(ledger, assigneeId);
-  if (problemId && !catalog.problemIds.includes(problemId)) throw notFound("Problem", "problemId");
+  if (problemId && !catalog.problems.some((problem) => problem.id === problemId)) {
+    throw notFound("Problem", "problemId");
+  }
 
   const task = newTask(ledger, catalog, request);
   const event = { kind: "assigned", details: { assigneeId, date } } as const;
@@ -167,7 +171,10 @@ export function decideEdit(
   const { present } = ledger;
   const before = existingTask(ledger, taskId);
   const description = fields.description === undefined ? before.description : fields.description;
-  const edited = { ...before, ...fields, description: description ?? "" };
+  const { groupId = before.groupId } = fields;
+  // A deleted group's task can still be edited, and keeps that group.
+  if (groupId !== before.groupId) checkGroup(catalog, groupId);
+  const edited = { ...before, ...fields, groupId, description: description ?? "" };
   const task = { ...edited, ...askedProof(edited) };
   if (before.unassigned) {
     checkNotWithdrawn(before);
@@ -220,8 +227,8 @@ export function decideDeletion(ledger: Ledger, taskId: TaskId, seen: SeenByManag
   checkNotCompleted(task, ledger.present);
   // A routine deletes planned tasks by the thousand, and nobody has answered their steps.
   const steps = task.date <= ledger.present.today ? task.steps : null;
-  const { title, typeId, date, start, overnight } = task;
-  const details = { deleted: { title, steps, typeId, date, start, overnight } };
+  const { title, typeId, date, start, overnight, groupId } = task;
+  const details = { deleted: { title, steps, typeId, date, start, overnight, groupId } };
   return [{ taskId, task: null, event: { kind: "deleted", details } }];
 }
 

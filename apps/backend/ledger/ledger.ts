@@ -18,6 +18,7 @@ import {
 } from "@shiftpoints/rules";
 
 import { invalidField } from "../lib/apiError";
+import type { Scope } from "../lib/scope";
 import type { Finding } from "./findings";
 import type { PushFact } from "./pushQueue";
 import type { StoredTask } from "./taskView";
@@ -51,6 +52,8 @@ type Landing = Partial<MemberDay> & { taskId: TaskId };
 /** What to read: the days that these tasks are on, and some other days. */
 export type LedgerExtent = { taskIds: TaskId[]; days?: (MemberDay | Landing)[] };
 
+type Holder = Pick<LedgerMember, "id" | "active" | "groupIds">;
+
 /** The whole days that a change concerns, as they were stored at one moment. */
 export type Ledger = {
   members: Map<UserId, LedgerMember>;
@@ -59,7 +62,19 @@ export type Ledger = {
   /** Every task on those days, excused ones too, and the unassigned ones that the extent names. */
   tasks: Map<TaskId, LedgerTask>;
   present: Present;
+  /** Set where a lead decides. `members` and `tasks` then lack all that is outside her scope. */
+  lead?: {
+    scope: Scope;
+    /** She can give them no work, but they may hold or claim a task of her groups. */
+    outsiders: Map<UserId, Holder>;
+    /** Her own tasks outside her groups. */
+    ownTaskIds: Set<TaskId>;
+  };
 };
+
+/** Someone whom a task names already. Whoever is to be given work is looked up in `members`. */
+export const holderIn = ({ members, lead }: Ledger, userId: UserId): Holder | undefined =>
+  members.get(userId) ?? lead?.outsiders.get(userId);
 
 /** One decision about one task. Points, tallies, revisions and `updatedAt` follow from it. */
 export type TaskChange = {

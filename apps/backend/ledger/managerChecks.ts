@@ -1,15 +1,22 @@
-import type { SeenByManager, TaskId, TaskTypeId, UserId } from "@shiftpoints/contract";
-import { isPastDeadline, type Present } from "@shiftpoints/rules";
+import type {
+  AssignTaskRequest,
+  GroupId,
+  SeenByManager,
+  TaskId,
+  TaskTypeId,
+  UserId,
+} from "@shiftpoints/contract";
+import { isPastDeadline, type Present, soleGroupOf } from "@shiftpoints/rules";
 
-import { ApiError, checkNotTooFar, invalidField, notFound } from "../lib/apiError";
+import { ApiError, checkNotTooFar, invalidField, notFound, ownWork } from "../lib/apiError";
 import { MANAGER } from "./flagView";
-import type { Ledger, LedgerTask } from "./ledger";
+import { holderIn, type Ledger, type LedgerTask } from "./ledger";
 import type { Catalog } from "./taskRepository";
 import { statusOf, toTask } from "./taskView";
 
-export function existingTask({ tasks }: Ledger, id: TaskId): LedgerTask {
+export function existingTask({ tasks, lead }: Ledger, id: TaskId): LedgerTask {
   const task = tasks.get(id);
-  if (!task) throw notFound("Task");
+  if (!task) throw lead?.ownTaskIds.has(id) ? ownWork() : notFound("Task");
   return task;
 }
 
@@ -74,11 +81,13 @@ export function checkDate(task: Pick<LedgerTask, "dueThrough" | "overnight">, pr
 }
 
 /** Nobody who has left, or was removed, is given open work. */
-export const isAssigneeGone = ({ members }: Ledger, { assigneeId }: LedgerTask) =>
-  !members.get(assigneeId)?.active;
+export const isAssigneeGone = (ledger: Ledger, { assigneeId }: LedgerTask) =>
+  !holderIn(ledger, assigneeId)?.active;
 
 /** The fields of a task that say who has it and who gave it. */
-export function memberFields({ members }: Ledger, { manager }: Catalog, assigneeId: UserId) {
+export function memberFields({ members, lead }: Ledger, { manager }: Catalog, assigneeId: UserId) {
+  // The save would refuse it too, but could not say which task of a batch or row of a file it is.
+  if (assigneeId === lead?.scope.userId) throw ownWork("assigneeId");
   const member = members.get(assigneeId);
   if (!member) throw notFound("Member", "assigneeId");
   return {
@@ -105,4 +114,25 @@ export function typeFields({ types }: Catalog, typeId: TaskTypeId) {
   const type = types.find(({ id }) => id === typeId);
   if (!type) throw notFound("Type", "typeId");
   return { typeId, typeName: type.name, typeColor: type.color };
+}
+
+export function checkGroup({ groupIds }: Catalog, groupId: GroupId | null) {
+  if (groupId && !groupIds.includes(groupId)) throw notFound("Group", "groupId");
+}
+
+type Grouped = Pick<AssignTaskRequest, "assigneeId" | "groupId" | "problemId">;
+
+/**
+ * The group that a request names. Without one: its problem's, or else the only one of its person's
+ * groups that the author could have named.
+ */
+export function groupOfNewTask({ members }: Ledger, catalog: Catalog, request: Grouped) {
+  if (request.groupId !== undefined) {
+    checkGroup(catalog, request.groupId);
+    return request.groupId;
+  }
+  const couldBeNamed = (id: GroupId) => catalog.groupIds.includes(id);
+  const ofProblem = catalog.problems.find(({ id }) => id === request.problemId)?.groupId;
+  if (ofProblem && couldBeNamed(ofProblem)) return ofProblem;
+  return soleGroupOf(members.get(request.assigneeId)?.groupIds.filter(couldBeNamed) ?? []);
 }

@@ -37,16 +37,33 @@ function missLeftBy(before: LedgerTask, after: LedgerTask, present: Present): Ta
   };
 }
 
+/** Nobody missed a task that is credited. A miss from before the credited date is still true. */
+export function missesEndedBy({ tasks }: Ledger, { task, event }: TaskChange): LedgerTask[] {
+  if (!task || event.kind !== "credited") return [];
+  return [...tasks.values()].filter(
+    (miss) => miss.handedOnAs === task.id && miss.date >= task.date,
+  );
+}
+
+const deletionOf = ({ id }: LedgerTask): TaskChange => ({
+  taskId: id,
+  task: null,
+  event: { kind: "deleted" },
+});
+
 /**
  * A miss stays a miss: an edit that takes a task off a day that is over leaves a copy of it there.
  * Every save passes through this, so no way of moving a task has to think of it.
  */
-export function withMissesLeftBehind({ tasks, present }: Ledger, changes: TaskChange[]) {
+export function withMissesLeftBehind(ledger: Ledger, changes: TaskChange[]) {
+  const { tasks, present } = ledger;
   return changes.flatMap((change) => {
     const { task: after, event } = change;
     const before = tasks.get(change.taskId);
     if (!before) return change;
     if (!KINDS_FOR_A_MISS.includes(event.kind)) checkNotHandedOn(before);
+    if (event.kind === "credited")
+      return [change, ...missesEndedBy(ledger, change).map(deletionOf)];
 
     const isHandedOn = event.kind === "edited" && after && dayKey(after) !== dayKey(before);
     return isHandedOn && !before.excuse && isItsDayOver(before, present)

@@ -51,6 +51,12 @@ export const idTaken = () => new ApiError(409, "id_taken", "refusal.idTaken");
 
 export const managerOnly = () => new ApiError(403, "manager_only", "refusal.managerOnly");
 
+/** For a lead's change that would alter her own tasks, shifts or figures. */
+export function ownWork(field?: string): ApiError {
+  const message = "refusal.leadsOwnWork";
+  return new ApiError(403, "own_work", message, field ? { fields: { [field]: message } } : {});
+}
+
 export const notSignedIn = (fields?: Record<string, Said>) =>
   new ApiError(401, "unauthorized", "refusal.notSignedIn", { fields });
 

@@ -52,6 +52,20 @@ export type MemberKey = { companyId: CompanyId; userId: UserId };
 /** Who makes a change, as the tasks' history will say, and their company's time zone. */
 export type Author = MemberKey & { zone: string };
 
+/** An author with her scope, as a caller is. `notOverseeing` says what null means. */
+export type ScopedAuthor = Author & { scope: Scope | null };
+
+/**
+ * For a change that is no act of overseeing, and so has no scope to obey: someone's own completion
+ * or flag, or what the server does by itself, such as following a routine.
+ */
+export const notOverseeing = ({ companyId, userId, zone }: Author): ScopedAuthor => ({
+  companyId,
+  userId,
+  zone,
+  scope: null,
+});
+
 /** Whose work is asked for: the caller's own, or any member's if the caller is a manager. */
 export function viewedMember(caller: ActiveMember, askedId: string | undefined): MemberKey {
   const { companyId } = caller;

@@ -18,7 +18,10 @@ const GUARD_REFUSALS: Record<Audience, Record<number, string>> = {
   user: NO_TOKEN,
   memberOrFormer: { ...NO_TOKEN, 403: "no_membership or membership_inactive" },
   member: { ...NO_TOKEN, 403: "no_membership or membership_inactive" },
-  managerOrLead: { ...NO_TOKEN, 403: "no_membership, membership_inactive or manager_only" },
+  managerOrLead: {
+    ...NO_TOKEN,
+    403: "no_membership, membership_inactive, manager_only, or own_work for a lead",
+  },
   manager: { ...NO_TOKEN, 403: "no_membership, membership_inactive or manager_only" },
 };
 

@@ -17,7 +17,7 @@ import { difference } from "es-toolkit/array";
 
 import { type Queryable, within } from "../infra/database/database";
 import { changeTasks } from "../ledger/changeTasks";
-import type { Author } from "../lib/caller";
+import { type Author, notOverseeing } from "../lib/caller";
 import type { Services } from "../lib/services";
 import { fitted, keyOf, type Step, stepsOf } from "./alignSteps";
 import {
@@ -69,7 +69,9 @@ export async function alignStep({ tx, clock, author }: Planning, step: Step): Pr
 
   let decided: Decided = { changes: [], problems: [] };
   if (days.length > 0) {
-    await changeTasks({ database: within(tx), clock }, author, extentOfMoves(days), (ledger) => {
+    // What a routine does is its own act. Whether she may set it going is judged before this.
+    const store = { database: within(tx), clock };
+    await changeTasks(store, notOverseeing(author), extentOfMoves(days), (ledger) => {
       decided = decideRoutineTasks(ledger, days);
       return decided.changes.map((change) => ({ ...change, push: undefined }));
     });

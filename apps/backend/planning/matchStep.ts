@@ -36,7 +36,8 @@ export async function matchStep(db: Queryable, step: Step, staff: Staff, present
   const days: DayToDecide[] = [];
   for (const day of matchDays(step, { staff, tasks, exceptions }, present)) {
     const { companyId, savedBy: userId } = day.routine;
-    const catalog = catalogs.get(userId) ?? (await readCatalog(db, { companyId, userId }));
+    const catalog =
+      catalogs.get(userId) ?? (await readCatalog(db, { companyId, userId, scope: null }));
     catalogs.set(userId, catalog);
     days.push({ ...day, catalog });
   }

@@ -14,6 +14,7 @@ import {
   readUnassignedAround,
 } from "../ledger/taskRepository";
 import { invalidField } from "../lib/apiError";
+import { notOverseeing } from "../lib/caller";
 import { alignRoutinesOf, type Planning } from "./alignRoutines";
 import { readUnalignedRoutines } from "./routineRepository";
 import { handOnSoleRoutines } from "./soleRoutines";
@@ -40,7 +41,7 @@ export async function releaseWork(
 ) {
   await alignRoutinesOf(planning, [userId]);
   const taskIds = idsOf(await readTasksLeft(planning, userId));
-  await changeTasks(storeOf(planning), planning.author, { taskIds }, (ledger) =>
+  await changeTasks(storeOf(planning), notOverseeing(planning.author), { taskIds }, (ledger) =>
     taskIds.flatMap((id) => decideRelease(ledger, id, hasLeft)),
   );
 }
@@ -65,8 +66,8 @@ export async function handOnWork(planning: Planning, userId: UserId, assigneeId:
     taskIds.map((id) => ({ id, assigneeId })),
     present.today,
   );
-  const catalog = await readCatalog(tx, author);
-  await changeTasks(storeOf(planning), author, extent, (ledger) =>
+  const catalog = await readCatalog(tx, notOverseeing(author));
+  await changeTasks(storeOf(planning), notOverseeing(author), extent, (ledger) =>
     taskIds.flatMap((id) => decideEdit(ledger, catalog, id, { assigneeId })),
   );
 }
@@ -81,7 +82,7 @@ export async function returnWork(planning: Planning, userId: UserId) {
     ? await readUnassignedAround(tx, member, dateAt(Date.parse(leftAt), author.zone))
     : [];
   const taskIds = idsOf([...excused, ...unassigned]);
-  await changeTasks(storeOf(planning), author, { taskIds }, (ledger) =>
+  await changeTasks(storeOf(planning), notOverseeing(author), { taskIds }, (ledger) =>
     decideReturn(ledger, taskIds, leftAt),
   );
   await alignRoutinesOf(planning, [userId]);

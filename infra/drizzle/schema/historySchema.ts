@@ -29,7 +29,10 @@ export type EventDetails = {
   /** With a batch's edit or deletion: the task as it was, for Undo. */
   before?: Editable;
   /** With deleted: what the task asked, for the log, and for a problem that is still on its way. */
-  deleted?: Pick<Editable, "title" | "steps" | "typeId" | "date" | "start" | "overnight">;
+  deleted?: Pick<
+    Editable,
+    "title" | "steps" | "typeId" | "date" | "start" | "overnight" | "groupId"
+  >;
   /** With restored: the task is unassigned once more. */
   waitsAgain?: boolean;
   handedOnTo?: { assigneeId: UserId; date: string };

@@ -10,7 +10,7 @@ import {
 } from "../taskBatch";
 import type { RouteTable } from "./route";
 
-const BULK = { who: "manager", mostBodyBytes: LIMITS.bulkBodyBytes } as const;
+const BULK = { who: "managerOrLead", mostBodyBytes: LIMITS.bulkBodyBytes } as const;
 
 export const batchRoutes = {
   "POST /tasks/batch": {
@@ -19,7 +19,7 @@ export const batchRoutes = {
     body: assignBatchRequest,
     status: 201,
     answer: assignedBatchSchema,
-    refusals: { 404: "No such member or type", 409: "An id is another company's" },
+    refusals: { 404: "No such member, type, group or problem", 409: "id_taken" },
   },
   "PATCH /tasks/batch": {
     ...BULK,

@@ -20,7 +20,7 @@ export const flagRoutes = {
     },
   },
   "DELETE /tasks/{id}/flag": {
-    summary: "Withdraw the flag on one's own task, or as a manager dismiss another's",
+    summary: "Withdraw the flag on one's own task, or as a manager or a lead dismiss another's",
     who: "member",
     params: taskParams,
     query: unflagQuery,
@@ -29,7 +29,7 @@ export const flagRoutes = {
   },
   "POST /tasks/{id}/excuse": {
     summary: "Take a task out of every figure, and keep it on its day",
-    who: "manager",
+    who: "managerOrLead",
     params: taskParams,
     body: excuseRequest,
     status: 204,
@@ -41,7 +41,7 @@ export const flagRoutes = {
   "POST /tasks/settle": {
     summary:
       "Excuse, reopen, credit, pass or send back several tasks, or dismiss their flags or misses",
-    who: "manager",
+    who: "managerOrLead",
     body: settleRequest,
     mostBodyBytes: LIMITS.bulkBodyBytes,
     answer: settledSchema,

@@ -22,14 +22,14 @@ const COMPLETED = { 409: "task_completed, or task_changed if it is not as the ca
 export const taskRoutes = {
   "POST /tasks": {
     summary: "Assign a task. The same id sent again makes no second one",
-    who: "manager",
+    who: "managerOrLead",
     body: assignTaskRequest,
     status: 201,
     answer: taskSchema,
-    refusals: { 404: "No such member or type", 409: "The id is another company's" },
+    refusals: { 404: "No such member, type, group or problem", 409: "id_taken" },
   },
   "GET /tasks/{id}": {
-    summary: "One of the caller's tasks, or any of the company's for a manager",
+    summary: "One of the caller's tasks, or one that she reads as a manager or a lead",
     who: "member",
     params: taskParams,
     answer: taskSchema,
@@ -44,15 +44,15 @@ export const taskRoutes = {
   },
   "PATCH /tasks/{id}": {
     summary: "Edit, move or reassign a task",
-    who: "manager",
+    who: "managerOrLead",
     params: taskParams,
     body: taskChangeRequest,
     answer: taskSchema,
-    refusals: { 404: "No such task, member or type", ...COMPLETED },
+    refusals: { 404: "No such task, member, type or group", ...COMPLETED },
   },
   "DELETE /tasks/{id}": {
     summary: "Delete a task",
-    who: "manager",
+    who: "managerOrLead",
     params: taskParams,
     query: seenByManager,
     status: 204,
@@ -60,7 +60,7 @@ export const taskRoutes = {
   },
   "POST /tasks/{id}/reopen": {
     summary: "Open a completed, missed or excused task again, with the deadline of one dated today",
-    who: "manager",
+    who: "managerOrLead",
     params: taskParams,
     body: reopenRequest,
     answer: taskSchema,
@@ -71,13 +71,13 @@ export const taskRoutes = {
   },
   "POST /tasks/{id}/check": {
     summary: "Pass completed work that needs a check, or send it back. Safe to repeat",
-    who: "manager",
+    who: "managerOrLead",
     params: taskParams,
     body: checkRequest,
     answer: taskSchema,
     refusals: {
       ...NO_TASK,
-      403: "Not a manager, or own_work while somebody else could check it",
+      403: "manager_only, or own_work for a lead and while somebody else could check it",
       409: "task_not_completed, no_check_needed, task_disowned, or task_changed if it is not as the caller saw it",
     },
   },

@@ -52,17 +52,17 @@ export function batchHandlers(services: Services): Handlers<typeof batchRoutes> 
         decideEdits(ledger, catalog, edits),
       );
       const changed = difference(extent.taskIds, skipped);
-      const meanwhile = await readLatestEvents(database.db, caller, skipped);
+      const meanwhile = await readLatestEvents(database.db, caller, after, skipped);
       return { tasks: changed.map((id) => taskIn(after, id)), skipped, meanwhile };
     },
 
     "POST /tasks/batch/delete": async ({ caller, body }) => {
       const shown = namedTasks(body);
       const extent = { taskIds: shown.map(({ id }) => id) };
-      const { skipped } = await changeManyTasks(services, caller, extent, (ledger) =>
+      const { after, skipped } = await changeManyTasks(services, caller, extent, (ledger) =>
         decideDeletions(ledger, shown),
       );
-      return { skipped, meanwhile: await readLatestEvents(database.db, caller, skipped) };
+      return { skipped, meanwhile: await readLatestEvents(database.db, caller, after, skipped) };
     },
 
     "POST /tasks/batch/undo": ({ caller, body }) => undoBatch(services, caller, namedTasks(body)),

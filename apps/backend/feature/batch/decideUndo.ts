@@ -1,10 +1,17 @@
 import type { SeenByManager, TaskId } from "@shiftpoints/contract";
 import type { EventDetails } from "@shiftpoints/infra/schema";
-import { type Instant, isItsDayOver, isPastDeadline, presentAt } from "@shiftpoints/rules";
+import {
+  type Instant,
+  isItsDayOver,
+  isPastDeadline,
+  overseesWork,
+  presentAt,
+} from "@shiftpoints/rules";
 import { omit } from "es-toolkit/object";
 
 import { editsBetween } from "../../ledger/decideManagerChanges";
 import { dayKey, type Ledger, type LedgerTask, type TaskChange } from "../../ledger/ledger";
+import { workOf } from "../../ledger/ledgerScope";
 import { existingTask, isAsSeen, isAssigneeGone } from "../../ledger/managerChecks";
 import { NO_PROOF } from "../../ledger/proofView";
 
@@ -18,6 +25,9 @@ const NO_NAMES = {
 };
 const NAMES = Object.keys(NO_NAMES) as (keyof typeof NO_NAMES)[];
 
+/** What a task that was kept for Undo before an upgrade may lack. */
+const LATER_FIELDS = { ...NO_PROOF, groupId: null };
+
 /** Keeps the task as it was in the change's event, from where Undo takes it. */
 export function undoable(ledger: Ledger, change: TaskChange): TaskChange {
   const before = omit(existingTask(ledger, change.taskId), NAMES);
@@ -28,14 +38,19 @@ export function undoable(ledger: Ledger, change: TaskChange): TaskChange {
 export type BatchStep = SeenByManager & {
   id: TaskId;
   at: Instant;
+  isDeletion: boolean;
   before: NonNullable<EventDetails["before"]>;
 };
 
 function undoStep(ledger: Ledger, step: BatchStep, miss: LedgerTask | undefined): TaskChange[] {
   const { present } = ledger;
   const then = presentAt(Date.parse(step.at), present.zone);
-  const task: LedgerTask = { ...NO_PROOF, ...step.before, ...NO_NAMES };
+  const task: LedgerTask = { ...LATER_FIELDS, ...step.before, ...NO_NAMES };
   const current = ledger.tasks.get(step.id);
+
+  // A lead's groups, or who is in them, may have changed since her batch.
+  if (!current && !step.isDeletion) return [];
+  if (ledger.lead && !overseesWork(ledger.lead.scope, workOf(ledger, task))) return [];
 
   const isStale = current ? !isAsSeen(current, step, present) : Boolean(step.seenUpdatedAt);
   // A deleted miss stays deleted, since its work may have been credited meanwhile.

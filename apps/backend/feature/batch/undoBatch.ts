@@ -1,11 +1,14 @@
 import type { ChangedBatch, SeenByManager, TaskId } from "@shiftpoints/contract";
+import { mayChangeWork } from "@shiftpoints/rules";
 import { partition, uniq } from "es-toolkit/array";
 
 import { within } from "../../infra/database/database";
 import { changeManyTasks } from "../../ledger/changeTasks";
 import type { LedgerTask } from "../../ledger/ledger";
+import { ledgerWithin, workOf } from "../../ledger/ledgerScope";
 import { lockAllMembers } from "../../ledger/memberRepository";
 import { readLedger } from "../../ledger/readLedger";
+import { ownWork } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import type { Services } from "../../lib/services";
 import { alignDates, type Planning } from "../../planning/alignRoutines";
@@ -45,8 +48,9 @@ export function undoBatch(
     const lastEvents = new Map(own.map((event) => [event.taskId, event]));
     const steps = named.flatMap((shown): BatchStep[] => {
       const event = lastEvents.get(shown.id);
-      return event?.details.before
-        ? [{ ...shown, at: event.at, before: event.details.before }]
+      const before = event?.details.before;
+      return before
+        ? [{ ...shown, at: event.at, isDeletion: event.kind === "deleted", before }]
         : [];
     });
     const days = steps.map(({ before: { assigneeId, date } }) => ({ assigneeId, date }));
@@ -59,7 +63,11 @@ export function undoBatch(
     const restored = changes.flatMap(({ task }) => task ?? []);
     await followRoutinesAgain({ tx, clock, author }, restored);
 
-    const after = await readLedger(tx, author, { taskIds }, clock);
+    const after = ledgerWithin(caller.scope, await readLedger(tx, author, { taskIds }, clock));
+    // Its routine may have passed a task on to the lead herself.
+    for (const task of restored.flatMap(({ id }) => after.tasks.get(id) ?? [])) {
+      if (!mayChangeWork(caller.scope, workOf(after, task))) throw ownWork();
+    }
     const restoredIds = new Set(restored.map(({ id }) => id));
     // An undo whose answer was lost is sent again, and finds its own event.
     const isRestored = (id: TaskId) =>

@@ -98,7 +98,7 @@ async function checkRoutine(
   const { today } = present;
   const userIds = peopleOf(routine);
   const staff = await readStaff(tx, { companyId, userIds, from: today, to: today });
-  const catalog = await readCatalog(tx, author);
+  const catalog = await readCatalog(tx, { ...author, scope: null });
   checkHasPeople(routine, before);
   checkGroupFits(routine, before);
   checkVersions(routine, { present, staff, catalog, listedBefore: before ? peopleOf(before) : [] });

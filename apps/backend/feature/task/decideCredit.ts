@@ -3,18 +3,18 @@ import { toInstant } from "@shiftpoints/rules";
 
 import { editsBetween } from "../../ledger/decideManagerChanges";
 import { findFlag } from "../../ledger/flagView";
-import { dayKey, type Ledger, type LedgerTask, type TaskChange } from "../../ledger/ledger";
+import {
+  dayKey,
+  holderIn,
+  type Ledger,
+  type LedgerTask,
+  type TaskChange,
+} from "../../ledger/ledger";
 import { checkSeen, existingTask, isAssigneeGone } from "../../ledger/managerChecks";
 import { ApiError } from "../../lib/apiError";
 import { claimOf, claimsWithout } from "./decideFlags";
 
 const nothingToCredit = () => new ApiError(409, "task_changed", "refusal.nothingToCredit");
-
-/** Nobody missed a task that was done. A miss from before the credited date is still true. */
-const deleteMissesOf = (credited: LedgerTask, { tasks }: Ledger): TaskChange[] =>
-  [...tasks.values()]
-    .filter((miss) => miss.handedOnAs === credited.id && miss.date >= credited.date)
-    .map(({ id }) => ({ taskId: id, task: null, event: { kind: "deleted" } }));
 
 /**
  * Completes a task for the person whose did_it flag it has, on the date when it was hers and at
@@ -35,7 +35,7 @@ export function decideCredit(
   const claim = flag.handOver && claimOf(before, flag.userId);
   const assigneeId = claim?.userId ?? before.assigneeId;
   const date = claim?.tenure.date ?? before.date;
-  const member = ledger.members.get(assigneeId);
+  const member = holderIn(ledger, assigneeId);
   // The flag came after the extent was read, so the manager has not seen it.
   if (!member || !ledger.days.has(dayKey({ assigneeId, date }))) throw nothingToCredit();
 
@@ -61,8 +61,5 @@ export function decideCredit(
   const proof = { steps: task.steps ?? undefined, results };
   const details = { assigneeId, date, completedAt, points: task.points, edits, ...proof };
   const push = isAssigneeGone(ledger, task) ? undefined : ({ kind: "credited" } as const);
-  return [
-    { taskId, task, event: { kind: "credited", details }, push },
-    ...deleteMissesOf(task, ledger),
-  ];
+  return [{ taskId, task, event: { kind: "credited", details }, push }];
 }

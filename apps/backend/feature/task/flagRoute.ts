@@ -1,11 +1,12 @@
-import type { FlagRequest, flagRoutes } from "@shiftpoints/contract";
+import type { FlagRequest, flagRoutes, SeenByManager, TaskId } from "@shiftpoints/contract";
+import { isInCharge } from "@shiftpoints/rules";
 
 import { changeManyTasks, changeTasks } from "../../ledger/changeTasks";
 import { decideExcuse } from "../../ledger/decideManagerChanges";
 import { findFlag } from "../../ledger/flagView";
 import { checkSeen, existingTask } from "../../ledger/managerChecks";
 import { notFound } from "../../lib/apiError";
-import { activeMember, type Callers } from "../../lib/caller";
+import { type ActiveMember, activeMember, type Callers, notOverseeing } from "../../lib/caller";
 import type { Handlers } from "../../lib/handlers";
 import { isId, recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
@@ -28,10 +29,27 @@ export function flagHandlers(services: Services): Handlers<typeof flagRoutes> {
     if (mayOpenProblem({ ...request, says: request.reason })) {
       await NEW_PROBLEMS.spend(services.database.db, caller.userId, services.clock());
     }
-    const { after } = await changeTasks(services, caller, { taskIds: [taskId] }, (ledger) =>
-      decideFlag(ledger, { taskId, userId: caller.userId }, request),
+    const { after } = await changeTasks(
+      services,
+      notOverseeing(caller),
+      { taskIds: [taskId] },
+      (ledger) => decideFlag(ledger, { taskId, userId: caller.userId }, request),
     );
     return taskWithItsDay(after, taskId, caller);
+  }
+
+  async function dismissFlag(caller: ActiveMember, taskId: TaskId, seen: SeenByManager) {
+    const extent = { taskIds: [taskId] };
+    const { changes, after } = await changeManyTasks(services, caller, extent, (ledger) => {
+      const hasFlag = findFlag(existingTask(ledger, taskId));
+      return { changes: hasFlag ? decideFlagDismissal(ledger, taskId, seen) : [] };
+    });
+    if (changes.length > 0) return;
+
+    // The flag was gone. That is as she wants it only if it went by a dismissal.
+    const latest = await readLatestEvents(services.database.db, caller, after, [taskId]);
+    if (latest?.[0]?.event.kind === "flag_dismissed") return;
+    checkSeen(existingTask(after, taskId), seen, after.present);
   }
 
   return {
@@ -48,22 +66,21 @@ export function flagHandlers(services: Services): Handlers<typeof flagRoutes> {
     "DELETE /tasks/{id}/flag": async ({ caller, params, query }) => {
       const taskId = recordId(params.id, "Task");
       // A manager's queued withdrawal must not dismiss somebody else's flag.
-      const mayDismiss = caller.role === "manager" && !query.actionId;
+      const mayDismiss = isInCharge(caller.scope) && !query.actionId;
       const extent = { taskIds: [taskId] };
-      const { changes, after } = await changeManyTasks(services, caller, extent, (ledger) => {
-        const task = existingTask(ledger, taskId);
-        if (task.assigneeId === caller.userId && (task.flag || !mayDismiss)) {
-          return { changes: decideFlagWithdrawal(task, query.actionId) };
-        }
-        if (!mayDismiss) throw notFound("Task");
-        return { changes: findFlag(task) ? decideFlagDismissal(ledger, taskId, query) : [] };
-      });
-      if (changes.length > 0 || !mayDismiss) return;
-
-      // The flag was gone. That is as she wants it only if it went by a dismissal.
-      const latest = await readLatestEvents(services.database.db, caller, [taskId]);
-      if (latest?.[0]?.event.kind === "flag_dismissed") return;
-      checkSeen(existingTask(after, taskId), query, after.present);
+      const { isHers } = await changeManyTasks(
+        services,
+        notOverseeing(caller),
+        extent,
+        (ledger) => {
+          const task = existingTask(ledger, taskId);
+          const isHers = task.assigneeId === caller.userId && (task.flag !== null || !mayDismiss);
+          return { isHers, changes: isHers ? decideFlagWithdrawal(task, query.actionId) : [] };
+        },
+      );
+      if (isHers) return;
+      if (!mayDismiss) throw notFound("Task");
+      await dismissFlag(caller, taskId, query);
     },
 
     "POST /tasks/{id}/excuse": async ({ caller, params, body }) => {

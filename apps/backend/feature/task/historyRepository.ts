@@ -1,11 +1,23 @@
-import type { CompanyId, TaskEvent, TaskId, UserId } from "@shiftpoints/contract";
-import { memberships, taskEvents, taskTypes, users } from "@shiftpoints/infra/schema";
+import type {
+  CompanyId,
+  GroupId,
+  MembershipId,
+  TaskEvent,
+  TaskId,
+  UserId,
+} from "@shiftpoints/contract";
+import { groups, memberships, taskEvents, taskTypes, users } from "@shiftpoints/infra/schema";
+import { isInCharge, overseesGroup } from "@shiftpoints/rules";
 import { and, desc, eq, isNull, sql } from "drizzle-orm";
 
 import { prepared, type Queryable, type Slot } from "../../infra/database/database";
+import type { Reader } from "../../ledger/flagView";
+import type { Ledger } from "../../ledger/ledger";
+import { areaOf, areaSql } from "../../lib/area";
 import type { ActiveMember } from "../../lib/caller";
 import { memberEmail, memberName } from "../../lib/identitySql";
 import { markedName, markNamesakes } from "../../lib/nameKey";
+import type { Scope } from "../../lib/scope";
 
 type TaskKey = { companyId: CompanyId; id: TaskId };
 
@@ -28,9 +40,9 @@ export const selectLatestEvents = prepared(
       .orderBy(taskEvents.taskId, desc(taskEvents.id)),
 );
 
-type NamesKey = { companyId: CompanyId; ids: string[] };
+type NamesKey = { companyId: CompanyId; membershipId: MembershipId; ids: string[] };
 
-/** Of people and of types. */
+/** Of people, of types, and of the groups that the reader oversees or is in. */
 const selectNames = prepared("selectNames", (db, slot: Slot<NamesKey>) => {
   const named = sql`any(${slot("ids")}::uuid[])`;
   return db
@@ -43,15 +55,25 @@ const selectNames = prepared("selectNames", (db, slot: Slot<NamesKey>) => {
         .select({ id: sql<string>`id`, name: taskTypes.name })
         .from(taskTypes)
         .where(sql`id = ${named}`),
+    )
+    .unionAll(
+      db
+        .select({ id: sql<string>`id`, name: groups.name })
+        .from(groups)
+        .where(sql`id = ${named} and exists (
+          select from memberships reader where reader.id = ${slot("membershipId")}
+            and (role = 'manager' or groups.id = any(group_ids || lead_group_ids)))`),
     );
 });
 
-async function readNamesakes(db: Queryable, companyId: CompanyId) {
+/** Their marks hold addresses, so they are looked for only among the people whom she oversees. */
+async function readNamesakes(db: Queryable, scope: Scope) {
+  if (!isInCharge(scope)) return [];
   const members = await db
     .select({ userId: users.id, displayName: memberName, email: memberEmail })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
-    .where(and(eq(memberships.companyId, companyId), isNull(users.deletedAt)));
+    .where(and(areaSql(areaOf(scope)).hasMember, isNull(users.deletedAt)));
   return markNamesakes(members).filter(({ sharesName }) => sharesName);
 }
 
@@ -61,20 +83,22 @@ function idsIn({
   actorId,
   details: { assigneeId, handedOnTo, edits = {} },
 }: StoredEvent): string[] {
-  const edited = [edits.assigneeId, edits.typeId].flatMap((edit) => [edit?.from, edit?.to]);
+  const edited = [edits.assigneeId, edits.typeId, edits.groupId].flatMap((edit) => [
+    edit?.from,
+    edit?.to,
+  ]);
   return [actorId, assigneeId, handedOnTo?.assigneeId, ...edited].flatMap((id) => id ?? []);
 }
 
 async function readNames(
   db: Queryable,
-  { companyId, role }: Pick<ActiveMember, "companyId" | "role">,
+  { companyId, membershipId, scope }: ActiveMember,
   events: StoredEvent[],
 ) {
-  const named = await selectNames(db, { companyId, ids: [...new Set(events.flatMap(idsIn))] });
+  const ids = [...new Set(events.flatMap(idsIn))];
+  const named = await selectNames(db, { companyId, membershipId, ids });
   const names = new Map(named.map((row) => [row.id, row.name]));
-  // Only a manager may see colleagues' addresses.
-  const namesakes = role === "manager" ? await readNamesakes(db, companyId) : [];
-  for (const person of namesakes) names.set(person.userId, markedName(person));
+  for (const person of await readNamesakes(db, scope)) names.set(person.userId, markedName(person));
   return names;
 }
 
@@ -82,6 +106,7 @@ function toEvent({ at, kind, actorId, note, details }: StoredEvent, names: Map<s
   const nameOf = (personOrType: string) => names.get(personOrType) ?? "";
   const byName = (edit?: { from: string; to: string }) =>
     edit && { from: nameOf(edit.from), to: nameOf(edit.to) };
+  const groupName = (id: GroupId | null) => id && nameOf(id);
 
   const {
     assigneeId,
@@ -97,8 +122,9 @@ function toEvent({ at, kind, actorId, note, details }: StoredEvent, names: Map<s
   if (assigneeId) event.assigneeName = nameOf(assigneeId);
   if (handedOnTo) event.handedOnTo = { name: nameOf(handedOnTo.assigneeId), date: handedOnTo.date };
   if (edits) {
-    const { assigneeId: assignee, typeId: type, steps, ...values } = edits;
+    const { assigneeId: assignee, typeId: type, groupId: group, steps, ...values } = edits;
     event.changes = { assignee: byName(assignee), type: byName(type), ...values };
+    if (group) event.changes.group = { from: groupName(group.from), to: groupName(group.to) };
     if (steps) event.changes.steps = { from: steps.from ?? [], to: steps.to ?? [] };
   }
   return event;
@@ -125,22 +151,33 @@ function withOwnAnswersOnly(event: StoredEvent, readerId: UserId): StoredEvent {
 /** Oldest first. An event stores ids, so it shows people and types by the names that they have now. */
 export async function readHistory(
   db: Queryable,
-  { companyId, userId, role }: ActiveMember,
+  caller: ActiveMember,
   id: TaskId,
+  reader: Reader,
 ): Promise<TaskEvent[]> {
+  const { companyId, userId } = caller;
   const stored = await selectEvents(db, { companyId, id });
   const events =
-    role === "manager"
+    reader.role === "manager"
       ? stored
       : withOwnNotesOnly(stored, userId).map((event) => withOwnAnswersOnly(event, userId));
-  const names = await readNames(db, { companyId, role }, events);
+  const names = await readNames(db, caller, events);
   return events.map((event) => toEvent(event, names));
 }
 
-/** The latest event of each task, a deleted one's too. It holds notes, so it is for managers. */
-export async function readLatestEvents(db: Queryable, caller: ActiveMember, ids: TaskId[]) {
+/** The latest event of each task that the caller's ledger shows, or that was deleted in her scope. */
+export async function readLatestEvents(
+  db: Queryable,
+  caller: ActiveMember,
+  ledger: Ledger,
+  ids: TaskId[],
+) {
   if (ids.length === 0) return undefined;
-  const events = await selectLatestEvents(db, { companyId: caller.companyId, ids });
+  const latest = await selectLatestEvents(db, { companyId: caller.companyId, ids });
+  const events = latest.filter(
+    ({ taskId, details }) =>
+      ledger.tasks.has(taskId) || overseesGroup(caller.scope, details.deleted?.groupId),
+  );
   const names = await readNames(db, caller, events);
   return events.map((event) => ({ taskId: event.taskId, event: toEvent(event, names) }));
 }

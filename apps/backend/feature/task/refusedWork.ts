@@ -5,6 +5,7 @@ import { changeTasks } from "../../ledger/changeTasks";
 import type { LedgerTask, TaskChange } from "../../ledger/ledger";
 import { readTaskPast, type TaskPast } from "../../ledger/taskPast";
 import { ApiError } from "../../lib/apiError";
+import { notOverseeing } from "../../lib/caller";
 import { isId, recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
 import { keepFinding } from "../problem/tapFindings";
@@ -30,8 +31,8 @@ function changeClaims(
   userId: UserId,
   decide: (task: LedgerTask, now: Instant) => TaskChange[],
 ) {
-  const extent = { taskIds: [id] };
-  return changeTasks(services, { companyId, userId, zone: zones.timeZone }, extent, (ledger) => {
+  const author = notOverseeing({ companyId, userId, zone: zones.timeZone });
+  return changeTasks(services, author, { taskIds: [id] }, (ledger) => {
     const task = ledger.tasks.get(id);
     return task ? decide(task, toInstant(ledger.present.now)) : [];
   });

@@ -26,7 +26,7 @@ export async function settleTasks(
   );
 
   // A flag is gone however it was settled, so only the history tells a retry from a conflict.
-  const latest = await readLatestEvents(db, caller, outcome.skipped);
+  const latest = await readLatestEvents(db, caller, after, outcome.skipped);
   if (!latest) return outcome;
   const flags = new Map(tasks.map(({ id, flag }) => [id, flag]));
   const [repeats, others] = partition(latest, ({ taskId: id, event }) =>

@@ -28,7 +28,7 @@ import { existingTask } from "../../ledger/managerChecks";
 import { type Catalog, readCatalog, readVisibleTask } from "../../ledger/taskRepository";
 import { toDay, toTask } from "../../ledger/taskView";
 import { ApiError } from "../../lib/apiError";
-import type { ActiveMember } from "../../lib/caller";
+import { type ActiveMember, notOverseeing } from "../../lib/caller";
 import type { Services } from "../../lib/services";
 import { readCompany } from "../company/companyRepository";
 import { keepFinding } from "../problem/tapFindings";
@@ -63,8 +63,8 @@ export function createTaskUsecase(services: Pick<Services, "database" | "clock">
   const { db } = database;
 
   async function read(caller: ActiveMember, id: TaskId): Promise<Task> {
-    const task = await readVisibleTask(db, caller, id);
-    return toTask(task, presentAt(clock(), caller.zone), caller);
+    const { task, reader } = await readVisibleTask(db, caller, id);
+    return toTask(task, presentAt(clock(), caller.zone), reader);
   }
 
   /** Any number of tasks for any number of members, all or nothing. */
@@ -93,7 +93,7 @@ export function createTaskUsecase(services: Pick<Services, "database" | "clock">
 
   async function saveCompletion(caller: ActiveMember, taskId: TaskId, request: CompleteRequest) {
     const save = (zoneThen?: string) =>
-      changeTasks(services, caller, { taskIds: [taskId] }, (ledger) =>
+      changeTasks(services, notOverseeing(caller), { taskIds: [taskId] }, (ledger) =>
         decideCompletion(ledger, { taskId, userId: caller.userId, zoneThen }, request),
       );
     try {
@@ -120,8 +120,8 @@ export function createTaskUsecase(services: Pick<Services, "database" | "clock">
     },
 
     async history(caller: ActiveMember, id: TaskId): Promise<TaskHistory> {
-      await readVisibleTask(db, caller, id);
-      return { events: await readHistory(db, caller, id) };
+      const { reader } = await readVisibleTask(db, caller, id);
+      return { events: await readHistory(db, caller, id, reader) };
     },
 
     async edit(caller: ActiveMember, id: TaskId, request: TaskChangeRequest): Promise<Task> {

@@ -8,7 +8,7 @@ import { decideDeletion, decideEdit, decideReopening } from "../../../ledger/dec
 import { extentOfEdits } from "../../../ledger/ledger";
 import { readLedger } from "../../../ledger/readLedger";
 import { readCatalog } from "../../../ledger/taskRepository";
-import type { ActiveMember } from "../../../lib/caller";
+import { notOverseeing, type ScopedAuthor } from "../../../lib/caller";
 import { outcome, suiteBackend } from "../../../test/suiteBackend";
 import type { Manager, Person } from "../../../test/testBackend";
 import { decideCompletion } from "../decideCompletion";
@@ -21,12 +21,12 @@ const TODAY = "2027-01-06";
 let maria: Manager;
 let ana: Person;
 let ben: Person;
-let author: Pick<ActiveMember, "companyId" | "userId" | "zone">;
+let author: ScopedAuthor;
 
 beforeEach(async () => {
   ({ maria, ana } = await api.team());
   ben = await api.hire(maria, "Ben");
-  author = { companyId: maria.company.id, userId: maria.userId, zone: "UTC" };
+  author = notOverseeing({ companyId: maria.company.id, userId: maria.userId, zone: "UTC" });
 });
 
 const several = (count, make) => Array.from({ length: count }, (_, n) => make(n));

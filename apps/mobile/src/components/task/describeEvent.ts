@@ -22,6 +22,8 @@ function describeEdits(edits: TaskEdits, { today }: Present) {
       to: word(edit.to),
     });
   const quoted = (text: string) => (text ? t("history.quoted", { text }) : t("history.empty"));
+  const groupName = (name: string | null) =>
+    name || t(name === null ? "history.noGroup" : "history.anotherGroup");
   const onOrOff = (isOn: boolean) => t(isOn ? "history.on" : "history.off");
   return [
     line("assignee", edits.assignee, shownName),
@@ -29,6 +31,7 @@ function describeEdits(edits: TaskEdits, { today }: Present) {
     line("title", edits.title, quoted),
     line("description", edits.description, quoted),
     line("type", edits.type, String),
+    line("group", edits.group, groupName),
     line("start", edits.start, clockTime),
     line("overnight", edits.overnight, onOrOff),
     line("durationMin", edits.durationMin, (count) => t("common.minutes", { count })),

@@ -77,7 +77,9 @@ export const refusal = {
   tooManyRoutines: "Una empresa puede tener hasta {{most}} rutinas",
   idTwice: "Otra tarea de este envío tiene este id",
   nothingToCredit: "Esta tarea no tiene trabajo que se pueda acreditar.",
-  ownWork: "Otro gerente tiene que revisar tu propio trabajo.",
+  ownWork: "Otra persona tiene que revisar tu propio trabajo.",
+  leadsOwnWork: "Esto cambiaría tus propias tareas o turnos. Pídele a un gerente que lo haga.",
+  needsOwnGroup: "Elige uno de tus grupos",
   noCheckNeeded: "Esta tarea no necesita revisión.",
   disowned:
     "Hay un aviso de que esta tarea se marcó por error. Reábrela o descarta primero el aviso.",

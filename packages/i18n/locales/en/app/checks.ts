@@ -13,5 +13,5 @@ export const checks = {
   noteHint: "The employee reads it.",
   noteNeeded: "Say what has to be put right.",
   share: "{{name}} ({{count}})",
-  doneBy: "Done by {{names}}.",
+  doneBy: "Completed by {{names}}.",
 } as const;

@@ -14,6 +14,7 @@ import { useIsCovered } from "../base/useIsCovered";
 import { View } from "../base/View";
 import { Button, IconButton } from "../control/Button";
 import { EmptyState } from "../control/EmptyState";
+import { TapShield } from "../gesture/TapShield";
 import { List } from "../layout/List";
 import { AboveKeyboard } from "../layout/Scroll";
 import { Heading, Text } from "../text/Text";
@@ -85,6 +86,8 @@ type Props<Value extends string> = {
   header?: ReactElement;
   /** Stands in their place until they are known. */
   notLoaded?: ReactNode;
+  /** A choice is saved with no question, so half of a double tap must not make one. */
+  savesAtOnce?: boolean;
 };
 
 /** One of a long list, on a screen of its own. Mount it to open it. */
@@ -114,7 +117,7 @@ export function SearchPicker<Value extends string>(props: Props<Value>) {
       onRequestClose={onClose}
     >
       <View
-        className="flex-1 bg-ground"
+        className="relative flex-1 bg-ground"
         style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
       >
         <AboveKeyboard>
@@ -182,6 +185,7 @@ export function SearchPicker<Value extends string>(props: Props<Value>) {
             }
           />
         </AboveKeyboard>
+        {props.savesAtOnce && <TapShield />}
       </View>
     </Modal>
   );

@@ -56,13 +56,7 @@ export function PhotoRow({ photos, hasCaptions }: { photos: Photo[]; hasCaptions
   return (
     <View className="flex-row flex-wrap gap-2">
       {photos.map(({ key, id, label }, place) => (
-        <Pressable
-          key={key}
-          role="button"
-          aria-label={t("proof.enlarge", { label })}
-          onPress={() => setOpened(place)}
-          className="gap-0.5 active:opacity-70"
-        >
+        <View key={key} className="relative max-w-full gap-0.5">
           <OnceInView className="h-24 w-24 rounded-xl bg-ground">
             <TaskPhoto id={id} label={label} />
           </OnceInView>
@@ -71,7 +65,14 @@ export function PhotoRow({ photos, hasCaptions }: { photos: Photo[]; hasCaptions
               {label}
             </Text>
           )}
-        </Pressable>
+          {/* Over the picture and not around it, so that "Still to come" is read out too. */}
+          <Pressable
+            role="button"
+            aria-label={t("proof.enlarge", { label })}
+            onPress={() => setOpened(place)}
+            className="absolute inset-0 rounded-xl active:bg-scrim"
+          />
+        </View>
       ))}
       {opened !== undefined && (
         <LargePhoto photos={photos} first={opened} onClose={() => setOpened(undefined)} />

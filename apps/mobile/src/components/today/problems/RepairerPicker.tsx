@@ -90,6 +90,7 @@ function Picker({ problem, actions }: { problem: Problem; actions: ProblemAction
       options={options}
       pictureOf={faceOfOption}
       value=""
+      savesAtOnce
       onChange={giveTo}
       onClose={actions.stopChoosing}
     />

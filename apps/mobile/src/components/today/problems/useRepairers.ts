@@ -1,4 +1,4 @@
-import type { UserId } from "@shiftpoints/contract";
+import type { RotaDay, UserId } from "@shiftpoints/contract";
 import {
   addDays,
   compareText,
@@ -18,8 +18,17 @@ import { USUAL_SIZE } from "../../common/plan/taskFormSchema";
 
 const DAYS_AHEAD = 6;
 
-/** Sorts as text. Someone without a slot comes last. */
-const orderOf = (slot: Slot | undefined) => (slot ? startDateOf(slot) + slot.start : "never");
+type Candidate = { slot: Slot | undefined; day: RotaDay | undefined };
+
+/** Someone without a slot comes last. Of two with the same start, the one on shift is surely there. */
+function soonestFirst(a: Candidate, b: Candidate): number {
+  if (!a.slot || !b.slot) return Number(!a.slot) - Number(!b.slot);
+  return (
+    compareText(startDateOf(a.slot), startDateOf(b.slot)) ||
+    compareText(a.slot.start, b.slot.start) ||
+    Number(!a.day?.shift) - Number(!b.day?.shift)
+  );
+}
 
 /** Who could be given a repair and for when, the soonest first. Undefined until all is loaded. */
 export function useRepairers() {
@@ -50,7 +59,7 @@ export function useRepairers() {
         const slot = slotOf(member.userId);
         return { member, slot, day: daysOf(member.userId).find(({ date }) => date === slot?.date) };
       })
-      .sort((a, b) => compareText(orderOf(a.slot), orderOf(b.slot)));
+      .sort(soonestFirst);
     return { people, slotOf, types: types.data.taskTypes };
   }, [team.data, types.data, firstWeek.data, secondWeek.data, yesterday, now, zone]);
 

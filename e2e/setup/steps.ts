@@ -6,7 +6,7 @@ import { text as textOn } from "./locators";
 type Words = string | RegExp;
 
 /** What a person does on a page. Screens further down the stack are out of her reach. */
-function stepsOn(page: Page) {
+export function stepsOn(page: Page) {
   const text = (words: Words) => textOn(page, words);
   const control = (name: Words, role = "button") => page.getByRole(role, { name, exact: true });
   const field = (label: string) =>

@@ -56,6 +56,9 @@ export const problemSchema = z
       .check(
         z.describe("How that task stands. Of several, a completed one, or else the one due last."),
       ),
+    isInRepair: z
+      .boolean()
+      .check(z.describe("That task is open, whether or not the caller may see it.")),
     closedAt: z.nullable(instant),
     closedByName: z.nullable(z.string()).check(z.describe("The manager who closed it.")),
     closingNote: z.nullable(z.string()),
@@ -63,9 +66,6 @@ export const problemSchema = z
   })
   .register(z.globalRegistry, { id: "Problem" });
 export type Problem = z.infer<typeof problemSchema>;
-
-/** Somebody has an open task for it, so it needs nothing of a manager just now. */
-export const isInRepair = ({ repair }: Problem): boolean => repair?.status === "assigned";
 
 const NEXT_PAGE = /^((open|closed)_\d{1,13}_[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12})?$/;
 

@@ -71,6 +71,7 @@ export function layOverProblems(
         taskId: action.foundAtTaskId,
         taskTitle: action.title || null,
         repairTaskId: null,
+        isInRepair: false,
         closedAt: null,
         closedByName: null,
         closingNote: null,

@@ -6,15 +6,14 @@ import {
   HOUR_MS,
   instantAt,
   type LocalDate,
-  type LocalTime,
   minutesOf,
   timeAt,
 } from "./calendar";
 import type { Present } from "./deadline";
 import { type DayHours, isOvernight, type ShiftHours, shiftSpan, shiftsOf } from "./shift";
-import { type StateFacts, startDateOf, taskState } from "./task";
+import { isBeforeItsStart, type StartFacts, type StateFacts, startDateOf, taskState } from "./task";
 
-export type TimedTask = StateFacts & { start: LocalTime };
+export type TimedTask = StateFacts & StartFacts;
 export type ShiftOnDate = DayHours & { date: LocalDate };
 export type WorkDay<Task = TimedTask> = ShiftOnDate & { away?: boolean; tasks: readonly Task[] };
 
@@ -53,6 +52,13 @@ export function stillToDo<Task extends TimedTask>(
     (task) => !(night && task.overnight && task.date > night.date),
   );
 }
+
+/** Of the tasks that are still to do, the first that she can get on with. */
+export const nextTask = <Task extends TimedTask & { flag?: object | null }>(
+  toDo: readonly Task[],
+  now: number,
+  zone: string,
+): Task | undefined => toDo.find((task) => !task.flag && !isBeforeItsStart(task, now, zone));
 
 export type TaskWithEnd = TimedTask & { durationMin: number };
 

@@ -3,7 +3,7 @@ import { presentAt } from "./deadline";
 import { stillToDo, type TimedTask, type WorkDay } from "./dueWork";
 import { shiftOfTask } from "./rota";
 import { type ShiftHours, shiftSpan, shiftsOf } from "./shift";
-import { canBeCompleted, taskState } from "./task";
+import { canBeCompleted, isBeforeItsStart, taskState } from "./task";
 
 /** iOS keeps this many scheduled notifications and silently drops the rest. */
 export const MOST_REMINDERS = 64;
@@ -51,9 +51,11 @@ export function planReminders({ prefs, now, zone, ...input }: ReminderInput): Re
 
   function reminder(kind: ReminderKind, day: WorkDay, at: number, shift?: ShiftHours): Reminder {
     const then = presentAt(at, zone);
-    // The morning's is about the whole day, and so also about what is planned for tonight.
+    // The morning's is about the whole day, and so also about what must wait until later in it.
     const open = shift
-      ? stillToDo(days, then).filter((task) => !isForLaterShift(task, day, shift))
+      ? stillToDo(days, then).filter(
+          (task) => !isForLaterShift(task, day, shift) && !isBeforeItsStart(task, at, zone),
+        )
       : tasks.filter((task) => canBeCompleted(task, then));
     return {
       kind,

@@ -81,9 +81,12 @@ export const startDateOf = (task: Start & { date: LocalDate }): LocalDate =>
 
 export type StartFacts = Start & { date: LocalDate; notBefore?: boolean };
 
+export const startInstantOf = (task: StartFacts, zone: string): number =>
+  instantAt(startDateOf(task), task.start, zone);
+
 /** Whether a task that must wait for its start would be completed too early at this moment. */
 export const isBeforeItsStart = (task: StartFacts, at: number, zone: string): boolean =>
-  task.notBefore === true && at < instantAt(startDateOf(task), task.start, zone);
+  task.notBefore === true && at < startInstantOf(task, zone);
 
 type Scheduled = Start & { id: string; title: string; givenAt: Instant };
 

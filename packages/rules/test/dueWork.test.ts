@@ -1,6 +1,14 @@
 import { expect, test } from "vitest";
 
-import { hoursBeforeShift, instantAt, presentAt, runningNight, shiftOn, stillToDo } from "..";
+import {
+  hoursBeforeShift,
+  instantAt,
+  nextTask,
+  presentAt,
+  runningNight,
+  shiftOn,
+  stillToDo,
+} from "..";
 
 const ZONE = "Europe/London";
 const NIGHT = { start: "22:00", end: "06:00" };
@@ -73,4 +81,15 @@ test.each([
 test("a date's shift is the one of its weekday", () => {
   const pattern = [{ weekday: 7, ...NIGHT }];
   expect([shiftOn(SUNDAY, pattern), shiftOn(MONDAY, pattern)]).toEqual([NIGHT, null]);
+});
+
+test("the next task is neither flagged nor waiting for its start, also in a night's morning", () => {
+  const flagged = { ...task(SUNDAY, "23:00", true), flag: { reason: "other" } };
+  const round = { ...task(SUNDAY, "02:00", true), notBefore: true };
+  const mop = task(SUNDAY, "04:00", true);
+  const nextAt = (date, time) => nextTask([flagged, round, mop], at(date, time).now, ZONE);
+
+  expect(nextAt(SUNDAY, "23:30")).toBe(mop);
+  expect(nextAt(MONDAY, "01:59")).toBe(mop);
+  expect(nextAt(MONDAY, "02:00")).toBe(round);
 });

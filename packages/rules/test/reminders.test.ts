@@ -48,6 +48,19 @@ describe("a day shift", () => {
     expect(reminders.map(({ open }) => open)).toEqual([1, 1, 1]);
   });
 
+  test("does not urge a task before the start that it must wait for", () => {
+    function countsWithStart(start) {
+      const plain = day("2027-01-06", "09:00-17:00", "o");
+      const tasks = plain.tasks.map((task) => ({ ...task, start, notBefore: true }));
+      return plan([{ ...plain, tasks }], "2027-01-06 00:00").map(
+        ({ kind, open }) => `${kind} ${open}`,
+      );
+    }
+    expect(countsWithStart("13:00")).toEqual(["morning 1", "midShift 1", "endShift 1"]);
+    expect(countsWithStart("13:01")).toEqual(["morning 1", "endShift 1"]);
+    expect(countsWithStart("16:45")).toEqual(["morning 1"]);
+  });
+
   test("has no reminder in the past, nor one for this very moment", () => {
     expect(slots([day("2027-01-06", "09:00-17:00", "o")], "2027-01-06 13:00")).toEqual([
       "endShift 01-06 16:30",

@@ -15,7 +15,7 @@ type RepairRow = StateFacts & {
   isExcused: boolean;
 };
 
-export type ProblemRow = Omit<Problem, "repair" | "repairTaskId"> & {
+export type ProblemRow = Omit<Problem, "repair" | "repairTaskId" | "isInRepair"> & {
   repair: RepairRow | null;
   repairWasDeleted: boolean;
 };
@@ -58,11 +58,18 @@ export const problemRows = (chosen: SQL) =>
     select ${selectList(COLUMNS)} from (${chosen}) problems
     order by closed_at is not null, reported_at desc, id desc`);
 
+const statusOf = (repair: RepairRow, present: Present) =>
+  repair.isExcused ? "excused" : taskStatus(repair, present);
+
 type Reader = Pick<ActiveMember, "role"> & { userId?: UserId };
 
-/** An employee learns nothing of a repair that is not her own task. */
+/** Of a repair that is not her own task, an employee learns only that it is under way. */
 export function toProblem(row: ProblemRow, present: Present, reader: Reader): Problem {
-  const { repair, repairWasDeleted, ...whole } = row;
+  const { repair, repairWasDeleted, ...facts } = row;
+  const whole = {
+    ...facts,
+    isInRepair: repair !== null && statusOf(repair, present) === "assigned",
+  };
   // Whoever only repairs it reads the report, but not what a manager wrote to its reporter.
   const readsAll = reader.role === "manager" || row.reporterId === reader.userId;
   const problem = readsAll ? whole : { ...whole, taskId: null, closingNote: null };
@@ -74,7 +81,7 @@ export function toProblem(row: ProblemRow, present: Present, reader: Reader): Pr
   }
 
   const { id, assigneeId, assigneeName, date, start, overnight } = repair;
-  const status = repair.isExcused ? "excused" : taskStatus(repair, present);
+  const status = statusOf(repair, present);
   return {
     ...problem,
     repairTaskId: id,

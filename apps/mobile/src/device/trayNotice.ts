@@ -8,6 +8,7 @@ export const targetSchema = z.discriminatedUnion("screen", [
   z.object({ screen: z.literal("Day"), date: z.string() }),
   z.object({ screen: z.literal("Week") }),
   z.object({ screen: z.literal("Today") }),
+  z.object({ screen: z.literal("MyProblems") }),
   z.object({ screen: z.literal("Performance"), week: z.optional(z.string()) }),
 ]);
 export type Target = z.infer<typeof targetSchema>;

@@ -27,7 +27,9 @@ const CreateCompanyScreen = laterScreen((screens) => screens.CreateCompanyScreen
 const DeleteAccountScreen = laterScreen((screens) => screens.DeleteAccountScreen);
 const ForgotPasswordScreen = laterScreen((screens) => screens.ForgotPasswordScreen);
 const JoinScreen = laterScreen((screens) => screens.JoinScreen);
+const MyProblemsScreen = laterScreen((screens) => screens.MyProblemsScreen);
 const NewPasswordScreen = laterScreen((screens) => screens.NewPasswordScreen);
+const ReportProblemScreen = laterScreen((screens) => screens.ReportProblemScreen);
 const ServerScreen = laterScreen((screens) => screens.ServerScreen);
 const SignInLinkScreen = laterScreen((screens) => screens.SignInLinkScreen);
 const SignInScreen = laterScreen((screens) => screens.SignInScreen);
@@ -122,6 +124,12 @@ export function RootNavigator() {
               <Stack.Screen name="Tabs" component={Tabs} />
               <Stack.Screen name="Day" component={DayScreen} />
               <Stack.Screen name="Task" component={TaskScreen} />
+              <Stack.Screen
+                name="ReportProblem"
+                component={ReportProblemScreen}
+                getId={({ params }) => params?.taskId ?? "none"}
+              />
+              <Stack.Screen name="MyProblems" component={MyProblemsScreen} />
               <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
             </>
           )}

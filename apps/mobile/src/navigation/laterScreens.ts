@@ -18,4 +18,6 @@ export {
   MemberPerformanceScreen,
   PerformanceScreen,
 } from "../components/performance/PerformanceScreen";
+export { MyProblemsScreen } from "../components/problems/MyProblemsScreen";
+export { ReportProblemScreen } from "../components/problems/ReportProblemScreen";
 export { ProfileScreen } from "../components/profile/ProfileScreen";

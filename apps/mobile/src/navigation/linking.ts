@@ -59,6 +59,8 @@ export const linkingFrom = (home: keyof Routes): LinkingOptions<Routes> => ({
       },
       Day: "days/:date",
       Task: "tasks/:id",
+      ReportProblem: "report-problem",
+      MyProblems: "my-problems",
       Outbox: "unsent",
       NotificationSettings: "notifications",
       MemberWeek: "team/:memberId/week/:start?",

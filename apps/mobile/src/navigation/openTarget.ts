@@ -4,6 +4,7 @@ import { navigationRef } from "./navigationRef";
 function navigateTo(target: Target) {
   if (target.screen === "Task") navigationRef.navigate("Task", { id: target.id });
   else if (target.screen === "Day") navigationRef.navigate("Day", { date: target.date });
+  else if (target.screen === "MyProblems") navigationRef.navigate("MyProblems");
   else if (target.screen === "Week" || target.screen === "Today")
     navigationRef.navigate("Tabs", { screen: target.screen }, { pop: true });
   else {

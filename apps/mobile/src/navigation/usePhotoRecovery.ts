@@ -16,7 +16,8 @@ async function addToDraft({ camera }: Account, subject: Subject, uri: string) {
   const { taskPhotoFrom } = await import("../device/taskPhoto");
   const outcome = await camera.receive(subject, taskPhotoFrom(uri));
   showToast(describePhotoOutcome(outcome) ?? t(`camera.recovered.${subject.kind}`));
-  if (subject.task) openTarget({ screen: "Task", id: subject.task.id });
+  if (subject.kind === "step") openTarget({ screen: "Task", id: subject.task.id });
+  else whenNavigable(() => navigationRef.navigate("ReportProblem", { taskId: subject.task?.id }));
 }
 
 async function recoverPhoto() {

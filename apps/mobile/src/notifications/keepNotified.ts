@@ -1,3 +1,4 @@
+import { followFindings } from "../data/browse/ownProblems";
 import { prefsResource } from "../data/own/resources";
 import { copyIn } from "../data/own/store";
 import { keepHearing } from "../data/session/keepHearing";
@@ -25,6 +26,7 @@ export function keepNotified(workspace: Workspace) {
       receive,
     }),
     keepHearing(workspace.hear, attention),
+    followFindings(account.actions, workspace.browsed),
     // The user may be back from allowing exact alarms.
     onForeground(plan),
     pushService.onReceive(({ kind }) => kind === "newTask" && workspace.check()),

@@ -13,6 +13,7 @@ const isForToday = ({ about }: Push) => ["flagged", "problem", "toCheck"].includ
 
 function targetOf(pushes: Push[], newest: Push): Target {
   if (isForToday(newest)) return { screen: "Today" };
+  if (newest.about === "problemClosed") return { screen: "MyProblems" };
   if (newest.week) return { screen: "Performance", week: newest.week };
   const [task, ...others] = pushes.flatMap((push) => push.tasks);
   if (!task || pushes.some((push) => push.tasks.length === 0)) return { screen: "Week" };

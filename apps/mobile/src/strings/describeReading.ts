@@ -15,6 +15,12 @@ export function describeRange({ min, max, unit }: Step): string | undefined {
   return t("proof.range.between", { min: exactFigure(min), max: withUnit(max, unit) });
 }
 
+/** "Range: 33 to 41 °F" */
+export function rangeHint(step: Step): string | undefined {
+  const range = describeRange(step);
+  return range && t("proof.inRange", { range });
+}
+
 /** "Fridge: 55 °F" */
 export const describeReading = ({ step, value }: Reading): string =>
   t("proof.reading", { label: step.label, value: withUnit(value, step.unit) });
@@ -22,8 +28,7 @@ export const describeReading = ({ step, value }: Reading): string =>
 /** "Range: 33 to 41 °F", or "Too high. It should be 33 to 41 °F." */
 export function compareWithRange({ step, value }: Reading): string | undefined {
   const range = describeRange(step);
-  if (!range) return undefined;
-  if (!isOutOfRange(step, value)) return t("proof.inRange", { range });
+  if (!range || !isOutOfRange(step, value)) return rangeHint(step);
   const isTooLow = step.min !== undefined && value < step.min;
   return t(isTooLow ? "proof.tooLow" : "proof.tooHigh", { range });
 }

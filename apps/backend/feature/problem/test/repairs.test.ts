@@ -31,7 +31,7 @@ test("a leak goes from report to repair, and its reporter is told", async () => 
   expect(task.problemId).toBe(problem.id);
   const repair = { status: "assigned", assigneeName: "Ben", date: task.date, start: "09:00" };
   expect(await onBoard()).toMatchObject([{ repairTaskId: task.id, repair }]);
-  expect(await problems(ana)).toEqual([problem]);
+  expect(await problems(ana)).toEqual([{ ...problem, isInRepair: true }]);
 
   const completedAt = tapNow();
   await api.complete(ben, task, { completedAt });

@@ -3,6 +3,7 @@ import { problemTitle } from "../../data/queue/kinds";
 import { useSignedIn } from "../../hooks/SessionContext";
 import type { HalfDoneTask } from "../../hooks/useProofDrafts";
 import { useT } from "../../strings/useT";
+import { ReportProblemButton } from "../common/proof/ReportProblemButton";
 import { Thumbnails, UnsentAnswers } from "../common/task/UnsentAnswers";
 import { WorkCard } from "../common/task/WorkCard";
 
@@ -24,17 +25,18 @@ export function AnswersDraftCard({ task, answers }: HalfDoneTask) {
 
 export function ProblemDraftCard({ draft }: { draft: ProblemDraft }) {
   const t = useT();
-  const { proofDrafts } = useSignedIn().account;
+  const { account, status } = useSignedIn();
   const title = problemTitle(draft.task?.title);
   return (
     <WorkCard
       title={title}
       note={draft.text}
       taskId={draft.task?.id}
-      onDismiss={() => proofDrafts.remove(draft)}
+      onDismiss={() => account.proofDrafts.remove(draft)}
       dismissWarning={t("unsent.dismissAnswers")}
     >
       <Thumbnails photos={draft.photoIds.map((id) => ({ id, label: title }))} />
+      {status === "atWork" && <ReportProblemButton task={draft.task ?? undefined} />}
     </WorkCard>
   );
 }

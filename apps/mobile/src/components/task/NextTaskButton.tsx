@@ -4,6 +4,7 @@ import { stillToDo } from "@shiftpoints/rules";
 
 import { usePresent } from "../../hooks/SessionContext";
 import { useCurrentDays } from "../../hooks/useDays";
+import { useNextTask } from "../../hooks/useStarts";
 import { useT } from "../../strings/useT";
 import type { RouteProps } from "../common/base/routes";
 import { Button } from "../common/control/Button";
@@ -12,7 +13,7 @@ import { Button } from "../common/control/Button";
 export function NextTaskButton() {
   const t = useT();
   const navigation = useNavigation<RouteProps<"Task">["navigation"]>();
-  const next = stillToDo(useCurrentDays(), usePresent()).find(({ flag }) => !flag);
+  const next = useNextTask(stillToDo(useCurrentDays(), usePresent()));
   if (!next) return null;
   return (
     <Button

@@ -1,13 +1,15 @@
 import SearchX from "@lucide/icons/icons/search-x";
-import type { TaskId } from "@shiftpoints/contract";
+import type { Task, TaskId } from "@shiftpoints/contract";
 import type { ShownTask } from "@shiftpoints/pending-actions";
+import { startDateOf } from "@shiftpoints/rules";
 
 import type { WeekAddress } from "../../data/weeks/week";
+import { useToday } from "../../hooks/SessionContext";
 import { useWeek } from "../../hooks/useDays";
 import { type ExcusedHome, useExcusedHome } from "../../hooks/useExcusedHome";
 import type { NoteDraft } from "../../hooks/useNoteDraft";
 import type { Live } from "../../hooks/useResource";
-import { shortDate } from "../../strings/format";
+import { clockTime, shortDate, shownStart } from "../../strings/format";
 import { useT } from "../../strings/useT";
 import type { RouteProps } from "../common/base/routes";
 import { Banner } from "../common/control/Banner";
@@ -17,10 +19,12 @@ import { ExcusedTasks } from "../common/flag/ExcusedTasks";
 import { NoteField } from "../common/form/NoteField";
 import { Card } from "../common/layout/Card";
 import { Screen } from "../common/layout/Screen";
+import { ReportProblemButton } from "../common/proof/ReportProblemButton";
 import { NotLoaded } from "../common/refresh/NotLoaded";
 import { RefreshScreen } from "../common/refresh/RefreshScreen";
 import { TaskSummary } from "../common/task/TaskSummary";
 import { Text } from "../common/text/Text";
+import { TaskSteps } from "./laterParts";
 import { ManagerActions } from "./ManagerActions";
 import { NextTaskButton } from "./NextTaskButton";
 import { RefusedWork } from "./RefusedWork";
@@ -42,6 +46,17 @@ function StrandedNote({ draft }: { draft: NoteDraft }) {
   );
 }
 
+/** Stands where "Mark complete" will be, and says from when. */
+function NotYetButton({ task }: { task: Task }) {
+  const t = useT();
+  const today = useToday();
+  const when = startDateOf(task) === today ? clockTime(task.start) : shownStart(task, today);
+  const label = task.notBefore
+    ? t("task.availableFrom", { when })
+    : t("task.availableOn", { date: shortDate(task.date, today) });
+  return <Button label={label} isDisabled />;
+}
+
 type DetailProps = { task: ShownTask; live: Live<unknown>; draft: NoteDraft };
 
 function TaskDetail({ task, live, draft }: DetailProps) {
@@ -49,26 +64,24 @@ function TaskDetail({ task, live, draft }: DetailProps) {
   const {
     account,
     wasJustCompleted,
-    today,
     state,
+    waitsForStart,
     canComplete,
     canCompleteLater,
     isManager,
+    steps,
     completion,
   } = useTaskDetail(task);
+  const hasSteps = Boolean(task.steps?.length);
 
   const footer = (canComplete || canCompleteLater) && (
     <>
       <Banner message={completion.error} />
-      <Button
-        label={
-          canComplete
-            ? t("task.complete")
-            : t("task.availableOn", { date: shortDate(task.date, today) })
-        }
-        isDisabled={!canComplete}
-        onPress={completion.complete}
-      />
+      {canComplete ? (
+        <Button label={t("task.complete")} onPress={completion.complete} />
+      ) : (
+        <NotYetButton task={task} />
+      )}
     </>
   );
 
@@ -78,15 +91,19 @@ function TaskDetail({ task, live, draft }: DetailProps) {
       {task.problemId && <ReportedProblem id={task.problemId} />}
       {task.flag && <TaskFlags task={task} />}
       <TaskOutcome task={task} state={state} />
+      {waitsForStart && (
+        <Text tone="muted">{t("outbox.tooEarly", { time: clockTime(task.start) })}</Text>
+      )}
       {wasJustCompleted && <NextTaskButton />}
       <RefusedWork taskId={task.id} canComplete={canComplete} />
-      {canComplete ? (
-        <NoteField account={account} task={task} />
-      ) : (
-        draft.text !== task.note && <StrandedNote draft={draft} />
+      {hasSteps && state !== "completed" && (
+        <TaskSteps ref={steps} task={task} canAnswer={canComplete} />
       )}
+      {canComplete && !hasSteps && <NoteField account={account} task={task} />}
+      {!canComplete && draft.text !== task.note && <StrandedNote draft={draft} />}
       <RaiseFlag key={task.id} task={task} />
       {isManager && <ManagerActions task={task} />}
+      <ReportProblemButton task={task} />
       <TaskHistory task={task} />
     </RefreshScreen>
   );

@@ -22,6 +22,7 @@ function ReasonChoice({ choice }: { choice: StoreApi<Choice> }) {
   return (
     <ChoiceChips
       label={t("flags.why")}
+      hint={reason === "broken" ? t("flags.brokenHint") : undefined}
       error={error}
       choices={CANT_DO_REASONS.map((value) => ({ value, label: t(`flags.reason.${value}`) }))}
       value={reason}

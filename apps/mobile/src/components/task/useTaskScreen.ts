@@ -1,7 +1,7 @@
 import type { TaskId } from "@shiftpoints/contract";
 import type { ShownTask } from "@shiftpoints/pending-actions";
 import { canBeCompleted, taskState } from "@shiftpoints/rules";
-import { useState } from "react";
+import { useRef, useState } from "react";
 
 import { isRefusal } from "../../data/http/apiError";
 import type { WeekAddress } from "../../data/weeks/week";
@@ -9,8 +9,10 @@ import { useAtWork, usePresent } from "../../hooks/SessionContext";
 import { useWeek } from "../../hooks/useDays";
 import { useMarkOpened } from "../../hooks/useMarkOpened";
 import { useNoteDraft } from "../../hooks/useNoteDraft";
+import { useWaitsForStart } from "../../hooks/useStarts";
 import { useTaskHome } from "../../hooks/useTaskHome";
 import { useCompletion } from "../common/task/useCompletion";
+import type { StepsHandle } from "./steps/TaskSteps";
 
 /** Looks for the task's week. The note being typed is kept here, so that it outlasts the task. */
 export function useTaskScreen(id: TaskId) {
@@ -37,6 +39,8 @@ export function useTaskDetail(task: ShownTask) {
   const present = usePresent();
   const [error, setError] = useState<string>();
   const { complete } = useCompletion(setError);
+  const waitsForStart = useWaitsForStart(task);
+  const steps = useRef<StepsHandle>(null);
   useMarkOpened(task.id);
 
   // Tonight's task is in no rate until noon, but it can be done before.
@@ -46,16 +50,17 @@ export function useTaskDetail(task: ShownTask) {
   return {
     account,
     wasJustCompleted: isAssignee && wasOpenAtFirst && state === "completed",
-    today: present.today,
     state,
-    canComplete: isAssignee && state === "open",
-    canCompleteLater: isAssignee && state === "planned",
+    waitsForStart,
+    canComplete: isAssignee && state === "open" && !waitsForStart,
+    canCompleteLater: isAssignee && (state === "planned" || (state === "open" && waitsForStart)),
     isManager: membership.role === "manager",
+    steps,
     completion: {
       error,
       complete() {
         setError(undefined);
-        return complete(task);
+        if (!steps.current?.pointOutGaps()) complete(task);
       },
     },
   };

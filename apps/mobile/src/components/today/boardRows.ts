@@ -3,7 +3,6 @@ import {
   type BoardMember,
   canBeCredited,
   type Departure,
-  isInRepair,
   type Problem,
   type RoutineProblem,
   type Task,
@@ -100,7 +99,7 @@ function needRows(board: Board, asOf: Present, { expanded, readerId }: Layout): 
   const departures = board.departures.map(
     (departure): BoardRow => ({ kind: "departure", key: `gone ${departure.userId}`, departure }),
   );
-  const [inRepair, unattended] = partition(board.problems, isInRepair);
+  const [inRepair, unattended] = partition(board.problems, ({ isInRepair }) => isInRepair);
   const problems = [...unattended, ...inRepair].map(
     (problem): BoardRow => ({ kind: "problem", key: problem.id, problem }),
   );

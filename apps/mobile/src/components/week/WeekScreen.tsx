@@ -18,6 +18,7 @@ import { RefreshScreen } from "../common/refresh/RefreshScreen";
 import { StorageNote } from "../common/refresh/StorageNote";
 import { taskList } from "../common/task/taskList";
 import { Heading, Text } from "../common/text/Text";
+import { ProblemLinks, ProblemNews } from "./ProblemLinks";
 import { TodayLink } from "./TodayLink";
 import type { StillToDo } from "./useStillToDo";
 import { useWeekScreen, type WeekChoice } from "./useWeekScreen";
@@ -69,10 +70,12 @@ function WeekView({ memberId, ...address }: WeekChoice) {
       live={live}
       notDownloaded={t("week.notDownloaded")}
       list={taskList(toDo.tasks, (task) => ({ aside: toDo.asideOf(task), hidesStatus: true }))}
+      bottom={!memberId && <ProblemLinks />}
       top={
         <>
           {memberId ? <MemberName memberId={memberId} /> : null}
           {isManager && !memberId && <TodayLink />}
+          {!memberId && <ProblemNews />}
           <WeekStepper start={start} onChange={onChoose} />
           <WeekStrip start={start} days={days} isOwn={!memberId} onStep={step} onOpen={openDay} />
         </>

@@ -2,6 +2,7 @@ import type { ShownDay, ShownTask } from "@shiftpoints/pending-actions";
 import { startDateOf, stillToDo } from "@shiftpoints/rules";
 
 import { useRunningNight } from "../../hooks/useRunningNight";
+import { useNextTask } from "../../hooks/useStarts";
 import { dayAndMonth } from "../../strings/format";
 import { useT } from "../../strings/useT";
 import { describeNothingOpen } from "./describeNothingOpen";
@@ -13,6 +14,7 @@ export function useStillToDo(days: readonly ShownDay[]) {
   const workDate = night?.date ?? present.today;
   const workDay = days.find((day) => day.date === workDate && day.tasks.length > 0);
   const tasks = stillToDo(days, present);
+  const next = useNextTask(tasks);
   const span = night ? ("night" as const) : ("today" as const);
 
   return {
@@ -23,7 +25,7 @@ export function useStillToDo(days: readonly ShownDay[]) {
     progress,
     asideOf(task: ShownTask) {
       const startDate = startDateOf(task);
-      const isNext = task === tasks.find(({ flag }) => !flag);
+      const isNext = task === next;
       // The night that is being worked needs no date on the task that leads it.
       const isDated = startDate !== present.today && !(isNext && task.date === workDate);
       const lines = [isNext && t("week.upNext"), isDated && dayAndMonth(startDate)];

@@ -1,8 +1,9 @@
 import { isWaiting, type PendingAction, timeOf } from "@shiftpoints/pending-actions";
-import { dateAt, MINUTE_MS, nextDeadline, presentAt } from "@shiftpoints/rules";
+import { dateAt, MINUTE_MS, nextDeadline, presentAt, startInstantOf } from "@shiftpoints/rules";
 
 import type { Subscribe } from "../../device/ports";
 import type { Http } from "../http/http";
+import { ownDaysOf } from "../weeks/knownWeeks";
 import { createCreditedCardRemover } from "./creditedCards";
 import type { Workspace } from "./workspace";
 
@@ -23,6 +24,14 @@ export function keepInSync(workspace: Workspace, { connection }: Http, wakers: S
   const removeCreditedCards = createCreditedCardRemover(workspace);
   let timer: ReturnType<typeof setTimeout> | undefined;
 
+  /** When her tasks that must wait for their start open, as far as that is before the minute's tick. */
+  const openingsSoon = () =>
+    ownDaysOf(workspace.weeks.getState())
+      .flatMap((day) => day.tasks)
+      .filter((task) => task.notBefore && task.status === "assigned")
+      .map((task) => startInstantOf(task, zone))
+      .filter((at) => at > shownTime.getState() && at < workspace.now() + MINUTE_MS);
+
   function scheduleTick() {
     const now = workspace.now();
     const moments = account.queue
@@ -31,8 +40,9 @@ export function keepInSync(workspace: Workspace, { connection }: Http, wakers: S
       .map((action) => action.nextTryAt ?? graceEndOf(action));
     // Not from now: on a busy phone a moment can pass before its timer has had a turn.
     const lastTick = Math.min(shownTime.getState(), now);
+    const deadline = nextDeadline(presentAt(lastTick, zone));
     // What was overdue then is being sent; if that goes wrong unrecorded, the minute's tick tries again.
-    const ahead = [...moments, nextDeadline(presentAt(lastTick, zone)), now + MINUTE_MS].filter(
+    const ahead = [...moments, ...openingsSoon(), deadline, now + MINUTE_MS].filter(
       (at) => at > lastTick,
     );
     clearTimeout(timer);
@@ -65,6 +75,7 @@ export function keepInSync(workspace: Workspace, { connection }: Http, wakers: S
     account.actions.subscribe(scheduleTick),
     account.actions.subscribe(removeCreditedCards),
     workspace.weeks.subscribe(removeCreditedCards),
+    workspace.weeks.subscribe(() => openingsSoon().length > 0 && scheduleTick()),
     connection.subscribe((current, before) => {
       const outageEnded = current.comebacks > before.comebacks;
       if (before.isOffline && !current.isOffline) {

@@ -65,6 +65,7 @@ export function openWorkspace(parts: WorkspaceParts) {
   const ownDays = () => ownDaysOf(copies.weeks.getState());
   const chosenPeriod = createKeptValue(cache, "period", z.enum(PERIODS), "week");
   const hidesFirstSteps = createKeptValue(cache, "hidesFirstSteps", z.boolean(), false);
+  const seenProblemEndings = createKeptValue(cache, "seenProblemEndings", z.array(z.string()), []);
   const completedHere = trackCompletedHere(cache);
 
   // A task that she completes from its row is never opened, but she has seen it.
@@ -112,6 +113,7 @@ export function openWorkspace(parts: WorkspaceParts) {
     isSendingPhoto: drains.isSendingPhoto,
     chosenPeriod,
     hidesFirstSteps,
+    seenProblemEndings,
     completedHere,
     ...createTaps({ ...account, companyId: company.id, ownDays, now: clock.now, zone }),
     collectPushesWith: sync.collectPushesWith,
@@ -125,6 +127,7 @@ export function openWorkspace(parts: WorkspaceParts) {
         completedHere.load().then(() => completedHere.add(queue.list())),
         chosenPeriod.load(),
         hidesFirstSteps.load(),
+        seenProblemEndings.load(),
         rezoneQueue(),
         resumeAfterRemoval(queue, company.id),
       ]);

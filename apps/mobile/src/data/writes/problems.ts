@@ -1,10 +1,4 @@
-import {
-  isInRepair,
-  type Problem,
-  type ProblemId,
-  type Task,
-  taskIdSchema,
-} from "@shiftpoints/contract";
+import { type Problem, type ProblemId, type Task, taskIdSchema } from "@shiftpoints/contract";
 
 import { newId } from "../../device/newId";
 import { boardResource } from "../browse/resources";
@@ -37,7 +31,7 @@ export async function assignRepair(
   const { data: problem } = await workspace.send(
     requestTo("GET /problems/{id}", { params: { id } }),
   );
-  if (problem.closedAt || isInRepair(problem)) {
+  if (problem.closedAt || problem.isInRepair) {
     workspace.refetchAll();
     return { meanwhile: problem };
   }

@@ -11,6 +11,7 @@ export const flags = {
   question: "Can't do “{{title}}”?",
   questionHint: "Your manager is told. The task still counts unless it is excused.",
   why: "Why not?",
+  brokenHint: "This also reports a problem, which stays open until it is fixed or closed.",
   chooseReason: "Choose a reason",
   raised: "Task flagged for your manager.",
   notFlagged: "Not flagged. {{reason}}",

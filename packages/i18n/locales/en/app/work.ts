@@ -72,7 +72,10 @@ export const task = {
   noNote: "No note",
   complete: "Mark complete",
   check: "Complete {{title}}",
+  openSteps: "Open the steps of {{title}}",
   late: "Late",
+  from: "From {{time}}",
+  sentBack: "Sent back",
   hasDescription: "has a description",
   hasNote: "has a note",
   openNext: "Next task: {{title}}",
@@ -94,6 +97,7 @@ export const task = {
     atTime: "This task was due by {{time}} on {{date}}. A manager can reopen it.",
   },
   availableOn: "Available on {{date}}",
+  availableFrom: "Available from {{when}}",
   notDue: "A task can be completed on its own day.",
   reopened: {
     endOfDay: "Reopened by a manager. Due by the end of {{date}}.",

@@ -11,6 +11,8 @@ export const flags = {
   question: "¿No puedes hacer “{{title}}”?",
   questionHint: "Se le avisa a tu gerente. La tarea sigue contando, a menos que la justifique.",
   why: "¿Por qué no?",
+  brokenHint:
+    "Esto también reporta un problema, que sigue abierto hasta que se arregle o se cierre.",
   chooseReason: "Elige un motivo",
   raised: "Aviso guardado para tu gerente.",
   notFlagged: "No se guardó el aviso. {{reason}}",

@@ -76,7 +76,10 @@ export const task = {
   noNote: "Sin nota",
   complete: "Completar tarea",
   check: "Completar {{title}}",
+  openSteps: "Abrir los pasos de {{title}}",
   late: "Atrasada",
+  from: "Desde {{time}}",
+  sentBack: "Devuelta",
   hasDescription: "tiene descripción",
   hasNote: "tiene una nota",
   openNext: "Siguiente tarea: {{title}}",
@@ -98,6 +101,7 @@ export const task = {
     atTime: "Esta tarea venció el {{date}} ({{time}}). Gerencia puede reabrirla.",
   },
   availableOn: "Disponible el {{date}}",
+  availableFrom: "Disponible desde: {{when}}",
   notDue: "Una tarea se puede completar en su propio día.",
   reopened: {
     endOfDay: "Gerencia la reabrió. Vence el {{date}} al final del día.",

@@ -45,6 +45,8 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Day: { date: string; memberId?: UserId };
   Task: { id: TaskId };
+  ReportProblem: { taskId?: TaskId } | undefined;
+  MyProblems: undefined;
   Outbox: undefined;
   NotificationSettings: undefined;
   MemberWeek: { memberId: UserId; start?: string };

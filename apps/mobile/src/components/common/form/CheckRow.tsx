@@ -10,13 +10,14 @@ import { Text } from "../text/Text";
 type Props = {
   label: string;
   detail?: string;
+  error?: string;
   picture?: ReactNode;
   isChecked: boolean;
   onToggle: () => void;
 };
 
 /** One row of a list from which several are chosen. */
-export function CheckRow({ label, detail, picture, isChecked, onToggle }: Props) {
+export function CheckRow({ label, detail, error, picture, isChecked, onToggle }: Props) {
   return (
     <Pressable
       role="checkbox"
@@ -32,9 +33,9 @@ export function CheckRow({ label, detail, picture, isChecked, onToggle }: Props)
       {picture}
       <View className="flex-1">
         <Text variant="strong">{label}</Text>
-        {detail ? (
-          <Text variant="small" tone="muted">
-            {detail}
+        {error || detail ? (
+          <Text variant="small" tone={error ? "danger" : "muted"}>
+            {error ?? detail}
           </Text>
         ) : null}
       </View>

@@ -4,22 +4,24 @@ import type { Account } from "../../../data/session/account";
 import { useNoteDraft } from "../../../hooks/useNoteDraft";
 import { describeFault } from "../../../strings/serverWords";
 import { useT } from "../../../strings/useT";
-import { TextField } from "./TextField";
+import { type FieldProps, TextField } from "./TextField";
 
 export const noteErrorOf = (note: string) =>
   describeFault(noteField.safeParse(note).error?.issues[0]?.message);
 
-export function NoteInput({ text, onChange }: { text: string; onChange: (typed: string) => void }) {
+type InputProps = Partial<FieldProps> & { text: string; onChange: (typed: string) => void };
+
+export function NoteInput({ text, onChange, label, hint, error }: InputProps) {
   const t = useT();
   return (
     <TextField
-      label={t("task.note")}
-      hint={t("task.noteHint")}
+      label={label ?? t("task.note")}
+      hint={hint ?? t("task.noteHint")}
       multiline
       limit={LIMITS.note.max}
       value={text}
       onChangeText={onChange}
-      error={noteErrorOf(text)}
+      error={error ?? noteErrorOf(text)}
     />
   );
 }

@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useRef } from "react";
 // biome-ignore lint/style/noRestrictedImports: the web has its own twin of this file
-import { FlatList } from "react-native";
+import { FlatList, type FlatListInstance } from "react-native";
 
 import { View } from "../base/View";
 import { PullControl } from "../gesture/PullControl";
+import { SurroundingList } from "./ScrollTarget";
 
 export type ListProps<Row> = {
   rows: readonly Row[];
@@ -22,8 +23,10 @@ export type ListProps<Row> = {
 /** A list of any length, which mounts only the rows in and near the view. */
 export function List<Row>(props: ListProps<Row>) {
   const { rows, keyOf, draw, rowClass, firstRows, header, footer, pull, testID } = props;
+  const list = useRef<FlatListInstance>(null);
   return (
     <FlatList
+      ref={list}
       data={rows}
       keyExtractor={keyOf}
       renderItem={({ item }) => <View className={rowClass}>{draw(item)}</View>}
@@ -34,7 +37,7 @@ export function List<Row>(props: ListProps<Row>) {
       testID={testID}
       contentContainerStyle={{ flexGrow: 1 }}
       refreshControl={pull && <PullControl {...pull} />}
-      ListHeaderComponent={header}
+      ListHeaderComponent={<SurroundingList value={list}>{header}</SurroundingList>}
       ListFooterComponent={footer}
     />
   );

@@ -1,3 +1,4 @@
+import Clock from "@lucide/icons/icons/clock";
 import MessageSquare from "@lucide/icons/icons/message-square";
 import TextIcon from "@lucide/icons/icons/text-align-start";
 import { useNavigation } from "@react-navigation/native";
@@ -7,6 +8,7 @@ import { memo } from "react";
 import { useStore } from "zustand";
 
 import { useWorkspace } from "../../../hooks/SessionContext";
+import { useWaitsForStart } from "../../../hooks/useStarts";
 import { clockTime, dotted } from "../../../strings/format";
 import { useT } from "../../../strings/useT";
 import { Icon } from "../base/Icon";
@@ -18,7 +20,7 @@ import { useIsNarrow } from "../layout/width";
 import { Text } from "../text/Text";
 import { useTextScale } from "../text/textScale";
 import { useLargeText } from "../text/useLargeText";
-import { CompleteCheck } from "./CompleteCheck";
+import { CompleteCheck, StepsCheck } from "./CompleteCheck";
 import {
   FlaggedChip,
   flagsLabel,
@@ -44,21 +46,23 @@ function useTaskFacts(task: ShownTask) {
   useT();
   const { account, marks, shownTime, zone } = useWorkspace();
   const isOpen = useStore(shownTime, (now) => canBeCompleted(task, presentAt(now, zone)));
+  const waitsForStart = useWaitsForStart(task);
   return {
     mark: useStore(marks.store, (all) => all[task.id]),
     isHeldUp: useIsHeldUp(task),
     flags: flagsLabel(task, account.userId),
     isOverdue: useStore(shownTime, (now) => isLate(task, presentAt(now, zone))),
-    canComplete: isOpen && task.assigneeId === account.userId,
+    waitsForStart,
+    canComplete: isOpen && !waitsForStart && task.assigneeId === account.userId,
   };
 }
 
-/** A task in two lines. The row opens it, and its check completes it. */
+/** A task in two lines. The row opens it, and its check completes it or opens its steps. */
 export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
   const t = useT();
   const { task, time = task.start, aside, hidesStatus } = props;
   const navigation = useNavigation();
-  const { mark, flags, isHeldUp, isOverdue, canComplete } = useTaskFacts(task);
+  const { mark, flags, isHeldUp, isOverdue, waitsForStart, canComplete } = useTaskFacts(task);
   const isStacked = useLargeText();
   const besideTime = useTextScale() > 1 ? "pl-20" : "pl-16";
   // The margin has no room for "PM" beside the digits, and must be tall enough for it below them.
@@ -66,6 +70,10 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
   const height = halfOfDay && aside?.includes("\n") ? "min-h-20" : "min-h-0";
 
   const markLabel = mark && t(`task.mark.${mark}`);
+  const steps = task.steps?.length ? t("stepEditor.count", { count: task.steps.length }) : null;
+  const from = waitsForStart && t("task.from", { time: clockTime(task.start) });
+  const sentBack = task.check?.passed === false && t("task.sentBack");
+  const Check = steps ? StepsCheck : CompleteCheck;
   const size = [
     t("common.minutes", { count: task.durationMin }),
     t("common.points", { count: task.points }),
@@ -77,7 +85,10 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
     isOverdue && t("task.late"),
     task.typeName,
     ...size,
+    steps,
     t(`task.status.${task.status}`),
+    from,
+    sentBack,
     task.handedOnAs && t("flags.handedOn"),
     flags,
     isHeldUp && t("outbox.waitingToSend"),
@@ -136,12 +147,15 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
           {task.description ? <Icon glyph={TextIcon} size={14} /> : null}
           {task.note ? <Icon glyph={MessageSquare} size={14} color="accent-ink" /> : null}
         </View>
+        {steps ? <Chip label={steps} /> : null}
         {!hidesStatus && <StatusChip status={task.status} className={corner} />}
+        {from ? <Chip label={from} glyph={Clock} /> : null}
+        {sentBack ? <Chip label={sentBack} tone="danger" /> : null}
         {task.handedOnAs && <HandedOnChip />}
         {flags ? <FlaggedChip label={flags} /> : null}
         {isHeldUp && <WaitingChip />}
       </Pressable>
-      {canComplete && <CompleteCheck task={task} />}
+      {canComplete && <Check task={task} />}
       {markLabel ? (
         <View className="pointer-events-none absolute -top-1.5 left-2 rounded-sm border border-accent bg-accent-tint px-1">
           <Text variant="tag" tone="accent" className="leading-none">

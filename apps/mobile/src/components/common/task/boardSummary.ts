@@ -1,4 +1,4 @@
-import { type Board, isInRepair, type Task, type UserId } from "@shiftpoints/contract";
+import type { Board, Task, UserId } from "@shiftpoints/contract";
 import { countPeopleWithLateWork, mayCheck, type Present, sumBy } from "@shiftpoints/rules";
 
 import { dotted } from "../../../strings/format";
@@ -14,7 +14,8 @@ export const tasksToSettle = (board: Board): Task[] => [
 export const tasksToCheck = (board: Board, readerId: UserId): Task[] =>
   board.toCheck.filter((task) => mayCheck(readerId, task, board.checkerIds));
 
-const countInRepair = (board: Board) => board.problems.filter(isInRepair).length;
+const countInRepair = (board: Board) =>
+  board.problems.filter(({ isInRepair }) => isInRepair).length;
 
 /** What any manager could settle, beside problems and checks. */
 const countUnsettled = (board: Board): number =>

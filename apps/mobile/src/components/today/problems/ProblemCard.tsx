@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type BoardMember, isInRepair, type Problem } from "@shiftpoints/contract";
+import type { BoardMember, Problem } from "@shiftpoints/contract";
 
 import { useToday } from "../../../hooks/SessionContext";
 import { useTimeThen } from "../../../hooks/useTimeThen";
@@ -22,7 +22,7 @@ function NextSteps({ problem, subject, actions }: Props & { subject: string }) {
   const t = useT();
   const navigation = useNavigation();
   const repair = describeRepair(problem, useToday());
-  const openTaskId = isInRepair(problem) ? problem.repairTaskId : null;
+  const openTaskId = problem.isInRepair ? problem.repairTaskId : null;
   const named = (action: string) => ({
     label: action,
     name: t("board.named", { action, subject }),

@@ -1,0 +1,103 @@
+import X from "@lucide/icons/icons/x";
+import type { TaskId } from "@shiftpoints/contract";
+import { useState } from "react";
+
+import type { Workspace } from "../../data/session/workspace";
+import { daysOf } from "../../data/weeks/week";
+import { useWorkspace } from "../../hooks/SessionContext";
+import { useProblemDraft } from "../../hooks/useOwnProblems";
+import { useT } from "../../strings/useT";
+import type { RouteProps } from "../common/base/routes";
+import { View } from "../common/base/View";
+import { Banner } from "../common/control/Banner";
+import { Button, IconButton } from "../common/control/Button";
+import { NoteInput } from "../common/form/NoteField";
+import { shieldScreen } from "../common/gesture/TapShield";
+import { Screen } from "../common/layout/Screen";
+import { CameraButton } from "../common/proof/CameraButton";
+import { PhotoRow } from "../common/proof/PhotoRow";
+import { showToast } from "../common/sheet/Toast";
+import { Text } from "../common/text/Text";
+
+/** A draft still names a task that has left the phone. */
+function findTask({ weeks, account }: Workspace, taskId: TaskId | undefined) {
+  const days = Object.values(weeks.getState()).flatMap(daysOf);
+  const inDrafts = account.proofDrafts.list().flatMap(({ task }) => task ?? []);
+  return [...days.flatMap(({ tasks }) => tasks), ...inDrafts].find(({ id }) => id === taskId);
+}
+
+function DraftPhotos({ ids, onRemove }: { ids: string[]; onRemove: (id: string) => void }) {
+  const t = useT();
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {ids.map((id, place) => {
+        const number = place + 1;
+        return (
+          <View key={id} className="flex-row">
+            <PhotoRow photos={[{ key: id, id, label: t("problem.photo", { number }) }]} />
+            <IconButton
+              glyph={X}
+              name={t("ownProblems.removePhoto", { number })}
+              onPress={() => onRemove(id)}
+            />
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+export function ReportProblemScreen({ route, navigation }: RouteProps<"ReportProblem">) {
+  const t = useT();
+  const workspace = useWorkspace();
+  // Kept, so that what she is writing stays in view if the task is taken from her meanwhile.
+  const [task] = useState(() => findTask(workspace, route.params?.taskId));
+  const draft = useProblemDraft(task);
+
+  function removePhoto(id: string) {
+    // The next photo moves under her finger.
+    shieldScreen();
+    draft.removePhoto(id);
+  }
+
+  async function send() {
+    if (!(await draft.report())) return;
+    showToast(t("ownProblems.saved"));
+    // A double tap must neither go back twice, nor land on "Mark complete".
+    shieldScreen();
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  const footer = (
+    <>
+      <Banner message={draft.error} />
+      <Button label={t("ownProblems.send")} onPress={send} />
+    </>
+  );
+
+  return (
+    <Screen title={t("ownProblems.report")} footer={footer}>
+      {task && <Text tone="muted">{t("problem.foundAt", { title: task.title })}</Text>}
+      <NoteInput
+        label={t("ownProblems.question")}
+        hint={t("ownProblems.questionHint")}
+        error={draft.fieldError}
+        text={draft.text}
+        onChange={draft.setText}
+      />
+      {draft.canAddPhoto && (
+        <CameraButton
+          label={t(draft.photoIds.length > 0 ? "ownProblems.anotherPhoto" : "steps.takePhoto")}
+          attempt={draft.camera}
+          onPress={draft.takePhoto}
+        />
+      )}
+      {draft.photoIds.length > 0 && <DraftPhotos ids={draft.photoIds} onRemove={removePhoto} />}
+      <Button
+        kind="quiet"
+        label={t("ownProblems.title")}
+        onPress={() => navigation.navigate("MyProblems")}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+export const ownProblems = {
+  report: "Reportar un problema",
+  finish: "Terminar tu reporte sin enviar",
+  question: "¿Cuál es el problema?",
+  questionHint: "Basta con unas palabras o una foto.",
+  anotherPhoto: "Tomar otra foto",
+  removePhoto: "Quitar la foto {{number}}",
+  send: "Enviar reporte",
+  saved: "Reporte guardado para tu gerente.",
+  title: "Tus reportes",
+  notDownloaded: "Tus reportes anteriores aún no se han descargado.",
+  none: "No has reportado ningún problema.",
+  noneHint: "Reporta uno desde Semana o desde una tarea, y mira aquí cómo va.",
+  onlyNewest: "Los reportes más antiguos no se muestran.",
+  state: { open: "Abierto", inRepair: "En reparación", fixed: "Arreglado", closed: "Cerrado" },
+  news: {
+    fixed_one: "Se arregló {{count}} problema que reportaste.",
+    fixed_other: "Se arreglaron {{count}} problemas que reportaste.",
+    closed_one: "Se cerró {{count}} problema que reportaste.",
+    closed_other: "Se cerraron {{count}} problemas que reportaste.",
+  },
+} as const;

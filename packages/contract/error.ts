@@ -1,14 +1,29 @@
 import * as z from "zod/mini";
 
 import { phraseSchema } from "./fault";
-import { problemIdSchema } from "./ids";
+import { instant } from "./fields";
+import { problemIdSchema, userIdSchema } from "./ids";
 import { taskSchema } from "./task";
 
 /** What a refusal about a task adds to an error, so that the caller can say what happened. */
 const taskRefusal = z.object({
   reason: z
-    .optional(z.enum(["taken_away", "rewritten", "reopened", "excused", "stale", "too_late"]))
+    .optional(
+      z.enum([
+        "taken_away",
+        "rewritten",
+        "reopened",
+        "excused",
+        "stale",
+        "too_late",
+        "done_by_other",
+        "shared",
+      ]),
+    )
     .check(z.describe("Tells apart the cases of task_changed; too_late comes with task_missed.")),
+  doneBy: z
+    .optional(z.object({ userId: userIdSchema, userName: z.string(), completedAt: instant }))
+    .check(z.describe("With done_by_other: who completed the shared task first.")),
   flagged: z
     .optional(z.literal(true))
     .check(z.describe("The refused work stands before the managers, as the caller's did_it flag.")),

@@ -38,6 +38,7 @@ export * from "./rota";
 export * from "./routes";
 export * from "./routine";
 export * from "./server";
+export * from "./sharedTasks";
 export type { WorkMove } from "./shifts";
 export * from "./stats";
 export * from "./sync";

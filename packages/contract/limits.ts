@@ -68,6 +68,8 @@ export const LIMITS = {
   /** The unassigned tasks that one board lists. Their dates are all listed. */
   uncoveredTasksOnBoard: 1000,
   tasksToCheckOnBoard: 500,
+  /** Of all of one person's lists together, the earliest dates first. */
+  sharedTasksShown: 1000,
   monthsAhead: 24,
   reportYears: 5,
   groupName: { min: 1, max: 60 },

@@ -77,7 +77,7 @@ const historySchema = z.object({
       date: localDate,
       earnedAt: instant,
       amount: count,
-      kind: z.enum(["task", "bonus"]),
+      kind: z.enum(["task", "shared", "bonus"]),
     }),
   ),
   // Release 1.1.0 cached tallies without these two, and those must still be read.

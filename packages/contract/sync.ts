@@ -18,6 +18,9 @@ export const syncSchema = z
     revisedAt: z
       .nullable(instant)
       .check(z.describe("When `revision` last rose, if that is known.")),
+    sharedMark: z
+      .optional(z.string())
+      .check(z.describe("Differs whenever GET /shared-tasks would. Absent while that is empty.")),
     prefs: prefsSchema,
     collected: z.nullable(pushesSchema).check(z.describe("As GET /pushes answers.")),
   })

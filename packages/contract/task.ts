@@ -72,14 +72,29 @@ export const excuseFields = {
     .check(z.describe("Its assignee's going excused it, so it has no reason.")),
 };
 
+// Typed as an id, which it is for every task on somebody's day. `unassigned` marks the others.
+const assigneeId = z
+  .nullable(userIdSchema)
+  .check(z.describe("Null only for a shared task that nobody has completed.")) as unknown;
+
 export const taskSchema = z
   .object({
     id: taskIdSchema,
     companyId: companyIdSchema,
-    assigneeId: userIdSchema,
+    assigneeId: assigneeId as typeof userIdSchema,
     unassigned: z
       .optional(z.literal(true))
-      .check(z.describe("It is on nobody's day. `assigneeId` is then whom it was last meant for.")),
+      .check(
+        z.describe("It is on nobody's day. An `assigneeId` is then whom it was last meant for."),
+      ),
+    shared: z
+      .optional(z.literal(true))
+      .check(
+        z.describe("It is on a list for anyone, or was completed from one. It is in no rate."),
+      ),
+    unpaidIds: z
+      .optional(z.array(userIdSchema))
+      .check(z.describe("On a shared task: the leads who wrote or changed it. It pays them 0.")),
     assignerId: userIdSchema,
     assignerName: z.string(),
     title: z.string(),

@@ -47,6 +47,7 @@ export const TASK_EVENT_KINDS = [
   "credited",
   "unassigned",
   "passed",
+  "also_completed",
 ] as const;
 export type TaskEventKind = (typeof TASK_EVENT_KINDS)[number];
 
@@ -83,7 +84,7 @@ export const taskEventSchema = z
       .check(z.describe("With edited, and with any other event that changed these fields.")),
     completedAt: z
       .optional(instant)
-      .check(z.describe("With completed, credited, flagged and a check: when the work was done.")),
+      .check(z.describe("With any completion, flagged and a check: when the work was done.")),
     points: z
       .optional(count)
       .check(z.describe("With completed and credited: earned. With reopened: taken back.")),
@@ -101,6 +102,9 @@ export const taskEventSchema = z
     was: z
       .optional(z.enum(["completed", "missed", "excused"]))
       .check(z.describe("With reopened, where it is known.")),
+    shared: z
+      .optional(z.literal(true))
+      .check(z.describe("The event put the task on a shared list, or completed it from one.")),
     sentBack: z.optional(z.literal(true)).check(z.describe("With reopened: a check did it.")),
     ...proofFields,
   })

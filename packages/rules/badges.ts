@@ -16,7 +16,7 @@ export type BadgeDay = Pick<DayTally, "date" | "tasks" | "completed"> & {
 };
 
 export type BadgeFacts = {
-  /** Each day that has tasks, oldest first. */
+  /** Each day that has tasks that count, oldest first. */
   days: readonly BadgeDay[];
   credits: readonly Pick<Credit, "earnedAt" | "amount">[];
   today: LocalDate;

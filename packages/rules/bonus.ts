@@ -1,4 +1,5 @@
 import { compareText, type Instant, laterOf } from "./calendar";
+import { type SharedFacts, withoutShared } from "./sharedList";
 import type { TaskFacts } from "./task";
 
 export const DAILY_BONUS = 10;
@@ -11,9 +12,10 @@ export type BonusTerms = {
   departure?: { at: Instant; tasks: number };
 };
 
-export type BonusFacts = Pick<TaskFacts, "givenAt" | "completedAt"> & {
-  bonusTerms?: BonusTerms | null;
-};
+export type BonusFacts = Pick<TaskFacts, "givenAt" | "completedAt"> &
+  Pick<SharedFacts, "shared"> & {
+    bonusTerms?: BonusTerms | null;
+  };
 
 const owedSince = (task: BonusFacts): Instant => task.bonusTerms?.owedSince ?? task.givenAt;
 
@@ -22,7 +24,7 @@ const owedSince = (task: BonusFacts): Instant => task.bonusTerms?.owedSince ?? t
  * before a departure is none: the work that the departure took was still to do.
  */
 export function bonusEarnedAt(tasksOfDay: readonly BonusFacts[]): Instant | null {
-  const tasks = [...tasksOfDay].sort((a, b) => compareText(owedSince(a), owedSince(b)));
+  const tasks = withoutShared(tasksOfDay).sort((a, b) => compareText(owedSince(a), owedSince(b)));
   let allDoneAt: Instant = "";
   let departedAt: Instant = "";
   for (const [place, task] of tasks.entries()) {

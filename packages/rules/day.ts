@@ -2,10 +2,11 @@ import { type BonusFacts, bonusEarnedAt, DAILY_BONUS } from "./bonus";
 import type { LocalDate } from "./calendar";
 import type { Present } from "./deadline";
 import { completionRate, type Rate } from "./rate";
+import { withoutShared } from "./sharedList";
 import { sumBy } from "./sum";
 import { countPlannedTonight, type StateFacts, type TaskFacts } from "./task";
 
-/** One day of one member, counted. */
+/** One day of one member, counted. Her shared tasks are in `taskPoints` alone. */
 export type DayTally = {
   date: LocalDate;
   tasks: number;
@@ -20,12 +21,15 @@ export function tallyDay(date: LocalDate, tasksOfDay: readonly TallyFacts[]): Da
   const done = tasksOfDay.filter((task) => task.completedAt);
   return {
     date,
-    tasks: tasksOfDay.length,
-    completed: done.length,
+    tasks: withoutShared(tasksOfDay).length,
+    completed: withoutShared(done).length,
     taskPoints: sumBy(done, (task) => task.points),
     bonusPoints: bonusEarnedAt(tasksOfDay) ? DAILY_BONUS : 0,
   };
 }
+
+/** A day with only shared work has points, and no tasks. */
+export const hasTasksOrPoints = (day: DayTally): boolean => day.tasks > 0 || day.taskPoints > 0;
 
 export const pointsOf = (earned: Pick<DayTally, "taskPoints" | "bonusPoints">): number =>
   earned.taskPoints + earned.bonusPoints;

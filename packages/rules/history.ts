@@ -1,8 +1,9 @@
 import { bonusEarnedAt, DAILY_BONUS } from "./bonus";
 import { compareText, type Instant, type LocalDate } from "./calendar";
-import { type DayTally, tallyDay } from "./day";
+import { type DayTally, hasTasksOrPoints, tallyDay } from "./day";
 import { type DeadlineFacts, isBeforeNoon, isPastDeadline, type Present } from "./deadline";
 import type { TaskWithEnd } from "./dueWork";
+import { type SharedFacts, withoutShared } from "./sharedList";
 import { sumBy } from "./sum";
 import type { TaskFacts } from "./task";
 
@@ -28,14 +29,19 @@ export type ExtendedTally<TypeId = string> = DeadlineFacts & {
 export type NightTask = { date: LocalDate; completedAt: Instant | null };
 
 /** A PointEntry, with the moment at which it was earned. */
-export type Credit = { date: LocalDate; earnedAt: Instant; amount: number; kind: "task" | "bonus" };
+export type Credit = {
+  date: LocalDate;
+  earnedAt: Instant;
+  amount: number;
+  kind: "task" | "shared" | "bonus";
+};
 
 /**
  * A member's work, tallied. Every figure on Performance is computed from this. `TypeId` lets the
  * contract's branded ids pass through the rules, which cannot import them.
  */
 export type History<TypeId = string> = {
-  /** Each day that has tasks, oldest first. */
+  /** Each day that has tasks or points, oldest first. */
   days: DayTally[];
   /** Days from this date on, and days in `extended`, have their own rows in `types`. */
   detailFrom: LocalDate;
@@ -52,12 +58,14 @@ export type History<TypeId = string> = {
 
 type TasksOfDay<TypeId> = {
   date: LocalDate;
-  tasks: readonly (TaskFacts & TaskWithEnd & { typeId: TypeId })[];
+  tasks: readonly (TaskFacts & TaskWithEnd & SharedFacts & { typeId: TypeId })[];
 };
 
 function creditsOf({ date, tasks }: TasksOfDay<unknown>): Credit[] {
-  const credits = tasks.flatMap(({ completedAt, points }): Credit[] =>
-    completedAt ? [{ date, earnedAt: completedAt, amount: points, kind: "task" }] : [],
+  const credits = tasks.flatMap(({ completedAt, points, shared }): Credit[] =>
+    completedAt
+      ? [{ date, earnedAt: completedAt, amount: points, kind: shared ? "shared" : "task" }]
+      : [],
   );
   const earnedAt = bonusEarnedAt(tasks);
   return earnedAt ? [...credits, { date, earnedAt, amount: DAILY_BONUS, kind: "bonus" }] : credits;
@@ -79,14 +87,14 @@ export function recountDays<TypeId>(
   const recounted = new Set<LocalDate | null>(days.map((day) => day.date));
   const untouched = <Row extends { date: LocalDate | null }>(rows: Row[]) =>
     rows.filter((row) => !recounted.has(row.date));
-  const tasks = days.flatMap((day) => day.tasks);
+  const tasks = days.flatMap((day) => withoutShared(day.tasks));
   const detailed = new Set(history.types.map((row) => row.date));
 
   return {
     detailFrom: history.detailFrom,
     days: [
       ...untouched(history.days),
-      ...days.filter((day) => day.tasks.length > 0).map((day) => tallyDay(day.date, day.tasks)),
+      ...days.map((day) => tallyDay(day.date, day.tasks)).filter(hasTasksOrPoints),
     ].sort((a, b) => compareText(a.date, b.date)),
     types: [
       ...untouched(history.types),
@@ -147,7 +155,7 @@ export function countedHistory<TypeId>(
     ...history,
     days: history.days
       .map((day) => (day.date === today ? { ...day, tasks: day.tasks - tasksIn(planned) } : day))
-      .filter((day) => day.tasks > 0),
+      .filter(hasTasksOrPoints),
     types: [...history.types.filter((row) => row.date !== today), ...countedTypes],
     extended: history.extended.filter((row) => !planned.includes(row)),
   };

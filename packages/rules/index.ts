@@ -22,6 +22,7 @@ export * from "./routine";
 export * from "./routineSeats";
 export * from "./scope";
 export * from "./series";
+export * from "./sharedList";
 export * from "./sharing";
 export * from "./shift";
 export * from "./stats";

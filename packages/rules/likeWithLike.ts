@@ -40,7 +40,7 @@ function countCredits(day: DayTally, credits: readonly Credit[]): DayTally {
   return {
     ...day,
     completed: ofKind("task").length,
-    taskPoints: sumBy(ofKind("task"), (credit) => credit.amount),
+    taskPoints: sumBy([...ofKind("task"), ...ofKind("shared")], (credit) => credit.amount),
     bonusPoints: sumBy(ofKind("bonus"), (credit) => credit.amount),
   };
 }
@@ -57,7 +57,8 @@ function plannedAt(history: History, date: LocalDate, then: Present): number {
 function cutDay(history: History, date: LocalDate, then: Present): History | null {
   const whole = history.days.find((day) => day.date === date);
   if (!whole) return history;
-  if (countCredits(whole, history.credits).completed !== whole.completed) return null;
+  const held = countCredits(whole, history.credits);
+  if (held.completed !== whole.completed || held.taskPoints !== whole.taskPoints) return null;
 
   const credits = history.credits.filter(
     (credit) => credit.date !== date || Date.parse(credit.earnedAt) <= then.now,

@@ -2,6 +2,7 @@ import { instantAt, type LocalDate, type LocalTime, MINUTE_MS } from "./calendar
 import { presentAt } from "./deadline";
 import { stillToDo, type TimedTask, type WorkDay } from "./dueWork";
 import { shiftOfTask } from "./rota";
+import { type SharedFacts, withoutShared } from "./sharedList";
 import { type ShiftHours, shiftSpan, shiftsOf } from "./shift";
 import { canBeCompleted, isBeforeItsStart, taskState } from "./task";
 
@@ -29,7 +30,7 @@ export type Reminder = {
   missed: number;
 };
 
-type RemindedTask = TimedTask & { flag?: object | null };
+type RemindedTask = TimedTask & SharedFacts & { flag?: object | null };
 
 type ReminderInput = {
   /** With unsent completions laid over: yesterday on, and earlier days with a reopened task. */
@@ -44,9 +45,12 @@ function isForLaterShift(task: TimedTask, day: WorkDay, shift: ShiftHours): bool
   return own !== null && own.start > shift.start;
 }
 
-/** Every reminder that is still to come, soonest first. None counts a flagged task. */
+/** Every reminder that is still to come, soonest first. None counts a flagged or shared task. */
 export function planReminders({ prefs, now, zone, ...input }: ReminderInput): Reminder[] {
-  const days = input.days.map((day) => ({ ...day, tasks: day.tasks.filter((task) => !task.flag) }));
+  const days = input.days.map((day) => ({
+    ...day,
+    tasks: withoutShared(day.tasks).filter((task) => !task.flag),
+  }));
   const tasks = days.flatMap((day) => day.tasks);
 
   function reminder(kind: ReminderKind, day: WorkDay, at: number, shift?: ShiftHours): Reminder {

@@ -16,8 +16,8 @@ import { startDateOf } from "./task";
 /** A routine's tasks exist from today through this many days ahead. */
 export const ROUTINE_DAYS_AHEAD = 14;
 
-export const ROUTINE_MODES = ["first", "each"] as const;
-/** Whether the first available person on the list does it, or each one who is available. */
+export const ROUTINE_MODES = ["first", "each", "anyone"] as const;
+/** Which of the available people on its list does a task: the first, each one, or whoever gets to it. */
 export type RoutineMode = (typeof ROUTINE_MODES)[number];
 
 export type Repeat = { weekdays: number[]; everyWeeks?: number } | { monthDay: number };

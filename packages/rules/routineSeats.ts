@@ -44,6 +44,9 @@ export function routineSeats<Id>(
   covers: readonly Cover<Id>[],
   { isAvailable, isInHerHours }: Attendance<Id>,
 ): Seat<Id>[] {
+  // A shared list is nobody's, so there is nobody to cover for.
+  if (mode === "anyone") return [{ ownerId: null, candidates: assigneeIds.filter(isAvailable) }];
+
   const hasYielded = (cover: Cover<Id>, userId: Id) =>
     cover.yieldsTo?.includes(userId) === true && isAvailable(userId);
 

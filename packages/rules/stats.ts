@@ -72,7 +72,9 @@ function bestDaysOf(days: readonly DayTally[]): PeriodStats["bestDays"] {
 
 export function weekdaysOf(days: readonly DayTally[]) {
   const rates = Array.from({ length: 7 }, (): number[] => []);
-  for (const day of days) rates[weekdayOf(day.date) - 1]?.push(day.completed / day.tasks);
+  for (const { date, completed, tasks } of days) {
+    if (tasks > 0) rates[weekdayOf(date) - 1]?.push(completed / tasks);
+  }
   return {
     weekdayPattern: rates.map((daily) =>
       daily.length === 0 ? null : sumBy(daily, (rate) => rate) / daily.length,
@@ -113,12 +115,12 @@ function typesOf<TypeId extends string>(
 }
 
 function changeFrom(previous: Figures | null, current: Figures): PeriodStats["change"] {
-  if (!previous || previous.completionRate === null || current.completionRate === null) {
-    return { points: null, completionRate: null };
-  }
+  const hasWork = current.counted > 0 || current.points > 0;
+  if (!previous || !hasWork) return { points: null, completionRate: null };
+  const [from, to] = [previous.completionRate, current.completionRate];
   return {
     points: previous.points > 0 ? (current.points - previous.points) / previous.points : null,
-    completionRate: current.completionRate - previous.completionRate,
+    completionRate: from === null || to === null ? null : to - from,
   };
 }
 
@@ -135,7 +137,8 @@ export type StatsInput<TypeId = string> = {
 
 /** Until noon, Today is last night for someone who worked it and has nothing else counted today. */
 function nightShownAsToday({ days, nightTasks }: History, present: Present): LocalDate | null {
-  if (!isBeforeNoon(present) || days.some((day) => day.date === present.today)) return null;
+  const hasTasksToday = days.some((day) => day.date === present.today && day.tasks > 0);
+  if (!isBeforeNoon(present) || hasTasksToday) return null;
   const yesterday = addDays(present.today, -1);
   return nightTasks.some((task) => task.date === yesterday) ? yesterday : null;
 }

@@ -1,5 +1,6 @@
 import { type BonusFacts, type BonusTerms, bonusEarnedAt } from "./bonus";
 import { compareText, earlierOf, type Instant, laterOf } from "./calendar";
+import { withoutShared } from "./sharedList";
 
 // A day's bonus is worked out from the tasks that it has now, so that a phone can do it offline.
 // Those tasks therefore carry what the bonus must know of undone work that has left the day:
@@ -119,7 +120,8 @@ function inHindsight(followed: Followed[], { after, takenEarlier }: DayChange): 
 }
 
 /** The terms of each task after a change, by id (null where it needs none), and the work that left. */
-export function followWork(change: DayChange) {
+export function followWork(day: DayChange) {
+  const change = { ...day, before: withoutShared(day.before), after: withoutShared(day.after) };
   const { before, after, takenEarlier, at, hasBegun } = change;
   const stillCounted = new Set(counted(after).map(workIdOf));
   const stillThere = new Set(after.map(workIdOf));

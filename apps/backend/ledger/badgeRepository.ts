@@ -30,7 +30,8 @@ export const badgeFields = {
     from user_badges where user_id = memberships.user_id`),
   days: jsonRows<BadgeDay>(sql`
     select date, tasks, completed, ${isoText("last_completed_at")} as "lastCompletedAt"
-    from day_tallies where member_id = memberships.id and ${anyLocked("days")} order by date`),
+    from day_tallies
+    where member_id = memberships.id and tasks > 0 and ${anyLocked("days")} order by date`),
   credits: jsonRows<BadgeFacts["credits"][number]>(sql`
     select ${isoText("earned_at")} as "earnedAt", amount
     from point_entries where member_id = memberships.id and ${anyLocked("credits")}`),

@@ -38,7 +38,16 @@ export async function changeTasks(
     const told = await withoutRepeatedChecks(db, news, before.present.now);
     const plan = planSave(before, changes, author, { pushes: told, problems: problems.rows });
     await refuseNotesOfErasedAuthor(db, author, plan);
-    return { before, told, ...plan };
+    const listed = changes
+      .flatMap(({ taskId }) => before.tasks.get(taskId) ?? [])
+      .filter((task) => task.unassigned === "anyone");
+    // No revision tells that a problem has changed, or that a list's task was ticked. So each is read
+    // again once its keeper is locked: the reporter, or the member under whom it is filed.
+    const keeperIds = [
+      ...plan.rows.problems.map(({ reporterId }) => reporterId),
+      ...listed.map(({ assigneeId }) => assigneeId),
+    ];
+    return { before, told, keeperIds, ...plan };
   }
 
   async function save(db: Queryable, plan: SavePlan) {
@@ -49,23 +58,21 @@ export async function changeTasks(
 
   // Nearly always it is one member and nobody else is changing them, and two statements do.
   let plan = await readAndDecide(database.db);
-  // No revision tells that a problem has changed, so it is read again once its reporter is locked.
-  const reporterIds = () => plan.rows.problems.map(({ reporterId }) => reporterId);
   // Whoever gets a push is locked too, so that their pushes are stored in the order of their ids.
   const concerned = () => [...plan.members, ...plan.told];
-  const needsLocks = concerned().length > 1 || reporterIds().length > 0;
+  const needsLocks = concerned().length > 1 || plan.keeperIds.length > 0;
   let isSaved = !needsLocks && (await save(database.db, plan));
 
   // A further round is needed only if a task has gone to someone who is not locked yet.
   const userIds = new Set<UserId>();
   while (!isSaved) {
     for (const { userId } of concerned()) userIds.add(userId);
-    for (const userId of reporterIds()) userIds.add(userId);
+    for (const userId of plan.keeperIds) userIds.add(userId);
     isSaved = await database.transaction(async (tx) => {
       const locked = await lockMembers(tx, author.companyId, [...userIds]);
       const stored = new Map(locked.map((member) => [member.id, member]));
       const isCurrent = () =>
-        reporterIds().every((userId) => userIds.has(userId)) &&
+        plan.keeperIds.every((userId) => userIds.has(userId)) &&
         plan.told.every(({ membershipId }) => stored.get(membershipId)?.active) &&
         plan.members.every(
           ({ id, revision, active }) =>
@@ -73,7 +80,7 @@ export async function changeTasks(
         );
 
       // No revision tells that a manager has just been pushed about other work to check.
-      const mayBeOutdated = reporterIds().length > 0 || plan.told.some(isAboutChecks);
+      const mayBeOutdated = plan.keeperIds.length > 0 || plan.told.some(isAboutChecks);
       if (!isCurrent() || mayBeOutdated) plan = await readAndDecide(tx);
       if (!isCurrent()) return false;
       if (!(await save(tx, plan))) throw new Error("A member changed while locked");

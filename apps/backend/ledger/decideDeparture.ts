@@ -32,6 +32,7 @@ export function decideRelease(ledger: Ledger, taskId: TaskId, hasLeft: boolean):
 /** What was open when she left by her own act returns as missed, so that leaving mends no rate. */
 function returnsWithHer(task: LedgerTask, leftAt: Instant | null, present: Present) {
   const { excuse, unassigned } = task;
+  if (task.shared) return false;
   const isStillDue = !isPastDeadline(task, present);
   const wasOpenAt = (at: Instant) =>
     taskState(task, presentAt(Date.parse(at), present.zone)) === "open";

@@ -16,9 +16,11 @@ import {
   isItsDayOver,
   laterOf,
   type Present,
+  pointsEarnedBy,
   taskStatus,
   toInstant,
 } from "@shiftpoints/rules";
+import { union } from "es-toolkit/array";
 
 import { ApiError, idTaken, invalidField, notFound } from "../lib/apiError";
 import { askedProof } from "./askedProof";
@@ -42,7 +44,7 @@ import {
   typeFields,
 } from "./managerChecks";
 import type { Catalog } from "./taskRepository";
-import type { StoredTask } from "./taskView";
+import { canBeMissed, type StoredTask } from "./taskView";
 
 const NOT_DONE = { note: null, results: null, check: null, completedAt: null, receivedAt: null };
 
@@ -80,6 +82,8 @@ export function newTask(ledger: Ledger, catalog: Catalog, request: Assignment): 
     listOwnerId: null,
     heldUntil: null,
     unassigned: null,
+    shared: false,
+    unpaidIds: null,
     appliedActionIds: [],
     problemId: request.problemId ?? null,
     checkerName: null,
@@ -137,7 +141,7 @@ function wasReassignedAfter({ givenAt, chances, assigneeId }: LedgerTask, at?: s
 const checkFor = (assigneeId: UserId, before: LedgerTask) =>
   assigneeId === before.assigneeId ? before.check : null;
 
-/** Puts an unassigned task on someone's day, as `wanted` has it. It leaves no miss behind. */
+/** Puts an unassigned task on someone's day, as `wanted` has it. Only a list keeps a miss. */
 export function decideGiving(ledger: Ledger, catalog: Catalog, wanted: LedgerTask): TaskChange[] {
   const { present } = ledger;
   const { id: taskId, assigneeId, date } = wanted;
@@ -147,6 +151,7 @@ export function decideGiving(ledger: Ledger, catalog: Catalog, wanted: LedgerTas
     ...assigneeFields(ledger, catalog, assigneeId),
     ...typeFields(catalog, wanted.typeId),
     unassigned: null,
+    shared: false,
     excuse: null,
     check: checkFor(assigneeId, before),
     dueThrough: date,
@@ -156,6 +161,25 @@ export function decideGiving(ledger: Ledger, catalog: Catalog, wanted: LedgerTas
   checkDate(task, present);
   const details = { assigneeId, date, edits: editsBetween(before, task) };
   return [{ taskId, task, event: { kind: "assigned", details }, push: { kind: "newTask" } }];
+}
+
+/** Edits a shared task that stays on its list. A lead who does so earns nothing by it. */
+function decideListedEdit(
+  { present }: Ledger,
+  catalog: Catalog,
+  { before, edited }: { before: LedgerTask; edited: LedgerTask },
+  seen: SeenByManager,
+): TaskChange[] {
+  const edits = editsBetween(before, edited);
+  checkNotExcused(before);
+  if (Object.keys(edits).length === 0) return [];
+  checkSeen(before, seen, present);
+  if (taskStatus(before, present) !== "missed") checkDate(edited, present);
+
+  const { userId } = catalog.manager;
+  const unpaidIds = catalog.isLead ? union(before.unpaidIds ?? [], [userId]) : before.unpaidIds;
+  const task = { ...edited, ...typeFields(catalog, edited.typeId), unpaidIds };
+  return [{ taskId: task.id, task, event: { kind: "edited", details: { edits } } }];
 }
 
 /**
@@ -176,6 +200,14 @@ export function decideEdit(
   if (groupId !== before.groupId) checkGroup(catalog, groupId);
   const edited = { ...before, ...fields, groupId, description: description ?? "" };
   const task = { ...edited, ...askedProof(edited) };
+  if (before.unassigned === "anyone" && !fields.assigneeId && task.date === before.date) {
+    return decideListedEdit(
+      ledger,
+      catalog,
+      { before, edited: task },
+      { seenStatus, seenUpdatedAt },
+    );
+  }
   if (before.unassigned) {
     checkNotWithdrawn(before);
     if (!fields.assigneeId) throw nobodyHasIt();
@@ -232,7 +264,10 @@ export function decideDeletion(ledger: Ledger, taskId: TaskId, seen: SeenByManag
   return [{ taskId, task: null, event: { kind: "deleted", details } }];
 }
 
-/** Gives a completed, missed or excused task the deadline that it would have if it were dated today. */
+/**
+ * Gives a completed, missed or excused task the deadline that it would have if it were dated today.
+ * A shared one returns to its list.
+ */
 export function decideReopening(
   ledger: Ledger,
   taskId: TaskId,
@@ -243,24 +278,25 @@ export function decideReopening(
   checkSeen(before, request, present);
   checkNotHandedOn(before);
 
-  if (before.unassigned) throw nobodyHasIt();
+  if (!canBeMissed(before)) throw nobodyHasIt();
 
   const was = shownStatus(before, present);
   const reason = request.reason || null;
-  const push = { kind: "reopened", reason } as const;
+  const push = before.unassigned ? undefined : ({ kind: "reopened", reason } as const);
   // A repeated request must not move the reopening past a tap that is still on its way.
   if (was === "assigned") {
     const event = { kind: "reopened", note: reason } as const;
     return before.flag ? [{ taskId, task: { ...before, flag: null }, event, push }] : [];
   }
   // A completion that was not true can always be undone, and the work then given to another.
-  if (!before.completedAt && isAssigneeGone(ledger, before)) {
+  if (!before.completedAt && !before.shared && isAssigneeGone(ledger, before)) {
     throw new ApiError(409, "member_removed", "refusal.cannotReopen");
   }
 
   const task = {
     ...before,
     ...NOT_DONE,
+    unassigned: before.shared ? ("anyone" as const) : null,
     check: was === "completed" ? null : before.check,
     flag: null,
     excuse: null,
@@ -269,7 +305,12 @@ export function decideReopening(
     // Undoing a completion asks for the work again. A miss may only be work that has not arrived.
     chances: was === "completed" ? null : withPresentChance(before, present),
   };
-  const details = { was, points: was === "completed" ? before.points : undefined };
+  const points = was === "completed" ? pointsEarnedBy(before.assigneeId, before) : undefined;
+  const details = {
+    was,
+    points,
+    ...(before.shared && ({ shared: true, waitsAgain: true } as const)),
+  };
   const event = { kind: "reopened", note: reason, details } as const;
   return [{ taskId, task, event, push }];
 }

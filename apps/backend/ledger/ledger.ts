@@ -107,12 +107,14 @@ export function extentOfEdits(edits: TaskEdit[], today: LocalDate): LedgerExtent
 export const dayIsFull = () =>
   invalidField("date", phrase("refusal.dayIsFull", { most: LIMITS.tasksPerMemberAndDay }));
 
-/** The room in each member's days, as the changes decided so far leave it. Excused tasks take none. */
+/** The room in each member's days, as the changes decided so far leave it. Only tasks that count take any. */
 export function createDayRoom(ledger: Ledger) {
   const counts = new Map<string, number>();
   const countOn = (day: MemberDay) => counts.get(dayKey(day)) ?? 0;
   const take = (day: MemberDay, tasks = 1) => counts.set(dayKey(day), countOn(day) + tasks);
-  for (const task of ledger.tasks.values()) if (!task.excuse && !task.unassigned) take(task);
+  for (const task of ledger.tasks.values()) {
+    if (!task.excuse && !task.unassigned && !task.shared) take(task);
+  }
 
   return {
     fits: (day: MemberDay, tasks = 1) => countOn(day) + tasks <= LIMITS.tasksPerMemberAndDay,

@@ -13,6 +13,7 @@ import { isPastDeadline, type LocalDate, toInstant } from "@shiftpoints/rules";
 
 import type { Ledger, LedgerTask, TaskChange } from "./ledger";
 import type { PushFact } from "./pushQueue";
+import { canBeMissed } from "./taskView";
 
 type DayKey = { membershipId: MembershipId; date: LocalDate };
 type PointEntry = Omit<typeof pointEntries.$inferSelect, "id">;
@@ -54,9 +55,10 @@ export const noRows = (): LedgerRows => ({
   routineExceptions: [],
 });
 
-/** A flag, a dismissal or a Pass changes no figure. */
+/** A flag, a dismissal, a Pass or a second completion changes no figure. */
 const changesNoFigure = ({ event }: TaskChange) =>
-  event.kind.startsWith("flag") || event.kind === "miss_dismissed" || event.kind === "passed";
+  event.kind.startsWith("flag") ||
+  ["miss_dismissed", "passed", "also_completed"].includes(event.kind);
 
 /** The days that these changes alter after they were over. A night is over at the next noon. */
 export function lateChangesOf({ tasks, present }: Ledger, changes: TaskChange[]) {
@@ -66,7 +68,8 @@ export function lateChangesOf({ tasks, present }: Ledger, changes: TaskChange[])
     if (!task || changesNoFigure(change)) continue;
     // A credit can bring a task to a past day.
     for (const { membershipId, date, overnight, unassigned } of [task, change.task ?? task]) {
-      if (unassigned || !isPastDeadline({ dueThrough: date, overnight }, present)) continue;
+      const isOver = isPastDeadline({ dueThrough: date, overnight }, present);
+      if (!isOver || !canBeMissed({ unassigned })) continue;
       days.set(membershipId + date, { membershipId, date, changedAt: toInstant(present.now) });
     }
   }

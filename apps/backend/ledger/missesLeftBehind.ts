@@ -65,7 +65,9 @@ export function withMissesLeftBehind(ledger: Ledger, changes: TaskChange[]) {
     if (event.kind === "credited")
       return [change, ...missesEndedBy(ledger, change).map(deletionOf)];
 
-    const isHandedOn = event.kind === "edited" && after && dayKey(after) !== dayKey(before);
+    const leavesItsList = event.kind === "assigned" && before.unassigned === "anyone";
+    const isHandedOn =
+      (event.kind === "edited" || leavesItsList) && after && dayKey(after) !== dayKey(before);
     return isHandedOn && !before.excuse && isItsDayOver(before, present)
       ? [change, missLeftBy(before, after, present)]
       : change;

@@ -6,12 +6,15 @@ import {
   bonusEarnedAt,
   followWork,
   getsNewDeadline,
+  hasTasksOrPoints,
   isPastDeadline,
   type LocalDate,
   mayTakeBadgeEvidence,
   type Present,
+  pointsEarnedBy,
   tallyDay,
   toInstant,
+  withoutShared,
 } from "@shiftpoints/rules";
 
 import type { Author } from "../lib/caller";
@@ -47,8 +50,9 @@ function addTaskRows(rows: LedgerRows, before: LedgerTask | undefined, after: Le
   else if (before) rows.deletedTasks.push({ id: before.id });
 
   if (after?.completedAt && !before?.completedAt) {
-    const { membershipId, id: taskId, date, points: amount, completedAt: earnedAt } = after;
-    rows.credits.push({ membershipId, taskId, date, amount, kind: "task", earnedAt });
+    const { membershipId, id: taskId, date, completedAt: earnedAt, shared } = after;
+    const amount = pointsEarnedBy(after.assigneeId, after);
+    rows.credits.push({ membershipId, taskId, date, amount, kind: "task", earnedAt, shared });
   } else if (before?.completedAt && !after?.completedAt) {
     rows.forfeitedCredits.push({ taskId: before.id });
   }
@@ -60,7 +64,12 @@ const onSomeDay = (tasks: Ledger["tasks"]) =>
 /** The days that hold a changed task, before or after, each with all of its tasks. */
 function changedDays(changes: TaskChange[], before: Ledger["tasks"], after: Ledger["tasks"]) {
   const days = new Map<string, Day>();
-  for (const task of changes.flatMap(({ taskId }) => [before.get(taskId), after.get(taskId)])) {
+  const changed = changes.flatMap(({ taskId, event }) => {
+    // A tick on a list is no news to the member under whom the task happened to be filed.
+    const isTick = event.kind === "completed" && event.details?.shared;
+    return isTick ? [after.get(taskId)] : [before.get(taskId), after.get(taskId)];
+  });
+  for (const task of changed) {
     if (!task) continue;
     days.set(dayKey(task), { assigneeId: task.assigneeId, date: task.date, before: [], after: [] });
   }
@@ -93,16 +102,21 @@ function followDay({ date, before, after }: Day, member: LedgerMember, present: 
 
 /** Work that was done is never refused for want of room, as an excused task's might be. */
 function isOverfilled(before: LedgerTask[], after: LedgerTask[]) {
-  if (after.length <= LIMITS.tasksPerMemberAndDay) return false;
+  if (withoutShared(after).length <= LIMITS.tasksPerMemberAndDay) return false;
   const held = new Set(before.map((task) => task.id));
   return after.some((task) => !held.has(task.id) && !task.completedAt);
 }
 
+const withPointsEarned = (task: LedgerTask) =>
+  task.shared ? { ...task, points: pointsEarnedBy(task.assigneeId, task) } : task;
+
 function countDay(date: LocalDate, tasks: LedgerTask[]) {
-  const completions = tasks.flatMap((task) => task.completedAt ?? []);
+  const own = withoutShared(tasks);
+  const completions = own.flatMap((task) => task.completedAt ?? []);
   return {
-    tally: tallyDay(date, tasks),
-    types: countTypes(tasks),
+    tally: tallyDay(date, tasks.map(withPointsEarned)),
+    types: countTypes(own),
+    shared: tasks.length - own.length,
     lastCompletedAt: completions.sort().at(-1) ?? null,
     bonusAt: bonusEarnedAt(tasks),
   };
@@ -119,7 +133,8 @@ function addDayRows(
   const { tally, types, lastCompletedAt, bonusAt } = after;
   const { date, bonusPoints: amount } = tally;
 
-  if (tally.tasks > 0) rows.tallies.push({ membershipId, lastCompletedAt, types, ...tally });
+  if (hasTasksOrPoints(tally))
+    rows.tallies.push({ membershipId, lastCompletedAt, types, ...tally });
   else rows.emptiedDays.push({ membershipId, date });
 
   if (bonusAt === before.bonusAt) return;
@@ -132,6 +147,7 @@ function addDayRows(
       amount,
       kind: "bonus",
       earnedAt: bonusAt,
+      shared: false,
     });
 }
 
@@ -189,7 +205,9 @@ export function planSave(
     addDayRows(rows, member.id, before, after);
     const typeTotals = recountTypes(member.typeTotals, before, after);
     changedMembers.set(day.assigneeId, { ...member, typeTotals });
-    if (mayTakeBadgeEvidence(before.tally, after.tally, today)) keepBadgesOf.add(member.id);
+    if (after.shared < before.shared || mayTakeBadgeEvidence(before.tally, after.tally, today)) {
+      keepBadgesOf.add(member.id);
+    }
   }
 
   // Last, since a change can give other tasks of its day new bonus terms.

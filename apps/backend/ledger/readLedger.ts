@@ -45,9 +45,10 @@ const wantedDays = (slot: Slot<Bounds>) => sql`(
     where user_id = named."assigneeId" and company_id = ${slot("companyId")} offset 0) assignee on true
   group by 1) wanted`;
 
-/** Of the task `t`. An unassigned one is on no day, so it is read only if the extent names it. */
+/** Of the task `t`. An unassigned one is on no day, so the extent must name it, or the task that left it. */
 const isWanted = sql`
-  t.date = any(wanted.dates) and (t.unassigned is null or t.id = any(wanted.task_ids))`;
+  t.date = any(wanted.dates) and (
+    t.unassigned is null or t.id = any(wanted.task_ids) or t.handed_on_as = any(wanted.task_ids))`;
 
 const ledgerTasks = taskPacking<LedgerTask>({
   ...STORED_TASK,

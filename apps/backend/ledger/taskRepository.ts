@@ -8,7 +8,7 @@ import type {
   UserId,
 } from "@shiftpoints/contract";
 import { memberships, users } from "@shiftpoints/infra/schema";
-import { compareText, type LocalDate, type Present, readsWork } from "@shiftpoints/rules";
+import { compareText, isOnList, type LocalDate, type Present, readsWork } from "@shiftpoints/rules";
 import { eq, sql } from "drizzle-orm";
 import { intersection } from "es-toolkit/array";
 
@@ -20,8 +20,10 @@ import { userName } from "../lib/identitySql";
 import { jsonRows } from "../lib/sqlJson";
 import { mayStillBeDue } from "../lib/taskSql";
 import { MANAGER, type Reader } from "./flagView";
+import { readListPlaces } from "./listPlaces";
 import { isMember } from "./memberRepository";
 import {
+  asListedFor,
   filedTasks,
   isExcusedByDeparture,
   type StoredTask,
@@ -58,8 +60,17 @@ export async function findVisibleTask(
   return { task, reader: isOverseen ? MANAGER : caller };
 }
 
+/** An uncompleted task of a shared list that the caller is on. */
+export async function findListedTask(db: Queryable, caller: ActiveMember, id: TaskId) {
+  const [found] = await selectTask(db, { id });
+  const task = found?.tasks[0];
+  if (task?.companyId !== caller.companyId || task.unassigned !== "anyone") return null;
+  if (!isOnList(await readListPlaces(db, caller.userId, task))) return null;
+  return { task: asListedFor(caller.userId, task), reader: caller };
+}
+
 export async function readVisibleTask(db: Queryable, caller: ActiveMember, id: TaskId) {
-  const visible = await findVisibleTask(db, caller, id);
+  const visible = (await findVisibleTask(db, caller, id)) ?? (await findListedTask(db, caller, id));
   if (!visible) throw notFound("Task");
   return visible;
 }
@@ -68,6 +79,7 @@ export async function readVisibleTask(db: Queryable, caller: ActiveMember, id: T
 export type Catalog = {
   companyId: CompanyId;
   manager: { userId: UserId; name: string };
+  isLead: boolean;
   types: Omit<TaskType, "companyId">[];
   /** The groups that she oversees, without deleted ones. */
   groupIds: GroupId[];
@@ -118,7 +130,7 @@ export async function readCatalog(
   const key = { companyId, userId, isLead, proposedIds, problemIds };
   const found = onlyRow(await selectCatalog(db, { area, ...key }));
   const groupIds = isLead ? intersection(found.groupIds, area.groupIds) : found.groupIds;
-  return { companyId, ...found, groupIds };
+  return { companyId, isLead, ...found, groupIds };
 }
 
 /** A member's open and planned tasks, by date. */

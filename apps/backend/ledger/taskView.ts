@@ -16,6 +16,7 @@ import {
   type Instant,
   type LocalDate,
   type Present,
+  pointsEarnedBy,
   type RotaHours,
   rotaOn,
   taskStatus,
@@ -31,6 +32,8 @@ export type StoredTask = Omit<
   Task,
   | "status"
   | "unassigned"
+  | "shared"
+  | "unpaidIds"
   | "dueAt"
   | "keptDeadline"
   | "earlierChances"
@@ -47,6 +50,8 @@ export type StoredTask = Omit<
   StoredFlags &
   StoredProof & {
     unassigned: Unassigned | null;
+    shared: boolean;
+    unpaidIds: UserId[] | null;
     keptDeadline: Instant | null;
     chances: HeldChance[] | null;
     groupId: GroupId | null;
@@ -64,6 +69,8 @@ export const STORED_TASK: TaskColumns<StoredTask> = {
   companyId: sql`t.company_id`,
   assigneeId: sql`memberships.user_id`,
   unassigned: sql`t.unassigned`,
+  shared: sql`t.shared`,
+  unpaidIds: sql`t.unpaid_ids`,
   assignerId: sql`t.assigner_id`,
   title: sql`t.title`,
   description: sql`t.description`,
@@ -125,9 +132,33 @@ function chancesOfAssignee({ chances, assigneeId, date }: StoredTask): Task["ear
   return own?.length ? own.map(({ from, until }) => ({ from, until })) : undefined;
 }
 
-/** Nobody misses a task that nobody has. */
+/** Nobody misses a task that nobody has, but a shared list does. */
+export const canBeMissed = ({ unassigned }: Pick<StoredTask, "unassigned">) =>
+  !unassigned || unassigned === "anyone";
+
 export const statusOf = (task: StoredTask, present: Present) =>
-  task.unassigned ? "assigned" : taskStatus(task, present);
+  canBeMissed(task) ? taskStatus(task, present) : "assigned";
+
+/** An uncompleted one has no assignee, and a completed one has the points that it earned. */
+function toShared(stored: StoredTask) {
+  if (!stored.shared) return undefined;
+  const shared = { shared: true, unpaidIds: stored.unpaidIds ?? undefined };
+  return stored.unassigned
+    ? { ...shared, assigneeId: null }
+    : { ...shared, points: pointsEarnedBy(stored.assigneeId, stored) };
+}
+
+/**
+ * What a list's people may read of an uncompleted task: no colleague's flag, and a Send back only
+ * if it was of the reader's own work.
+ */
+export const asListedFor = (userId: UserId, stored: StoredTask): StoredTask => ({
+  ...stored,
+  assigneeId: userId,
+  claims: stored.claims?.filter((claim) => claim.userId === userId) ?? null,
+  check: stored.assigneeId === userId ? stored.check : null,
+  chances: stored.chances?.map((chance) => ({ ...chance, assigneeId: userId })) ?? null,
+});
 
 /** Every field is named: after a spread, V8 would add the rest one by one. */
 export function toTask(stored: StoredTask, present: Present, reader?: Reader): Task {
@@ -169,7 +200,8 @@ export function toTask(stored: StoredTask, present: Present, reader?: Reader): T
     receivedAt: stored.receivedAt,
     updatedAt: stored.updatedAt,
   };
-  return Object.assign(task, toProof(stored));
+  Object.assign(task, toProof(stored), toShared(stored));
+  return task;
 }
 
 /** Leaves out the excused ones, which no answer has among its tasks. */

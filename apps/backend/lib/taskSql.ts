@@ -1,16 +1,29 @@
-import { isExcused, isUncovered } from "@shiftpoints/infra/schema";
+import { isExcused, isShared, isUncovered } from "@shiftpoints/infra/schema";
 import type { DayTally, LocalDate, TaskWithEnd } from "@shiftpoints/rules";
 import { type Placeholder, type SQL, sql } from "drizzle-orm";
 
 import { isoText, jsonRows } from "./sqlJson";
 
 // Only the ledger names the table of tasks. Every other query reads one of these, and so has to say
-// whether it means excused or unassigned tasks, which count in no figure. A test holds it to that.
-export const countedTasks = sql`(select * from tasks where excuse is null and unassigned is null) tasks`;
+// whether it means excused, unassigned or shared tasks, which count in nobody's rate. A test holds it to that.
+export const countedTasks = sql`(
+  select * from tasks where excuse is null and unassigned is null and not ${isShared}) tasks`;
+/** Those, and the shared tasks that someone has completed. */
+export const tasksOnDays = sql`(select * from tasks where excuse is null and unassigned is null) tasks`;
+/** Open, missed, excused or completed. Only a completed one's `member_id` is its person. */
+export const sharedTasks = sql`(
+  select * from tasks where ${isShared} and unassigned is distinct from 'withdrawn') tasks`;
 export const excusedTasks = sql`(select * from tasks where ${isExcused} and unassigned is null) tasks`;
+/** All that is on someone's day, so completed shared tasks too. */
 export const countedAndExcusedTasks = sql`(select * from tasks where unassigned is null) tasks`;
 export const uncoveredTasks = sql`(select * from tasks where ${isUncovered} and excuse is null) tasks`;
 export const allTasks = sql`tasks`;
+
+/** `pointsEarnedBy` for a completed task, by the name of its table in the query. */
+export const earnedPoints = (table: string) =>
+  sql.raw(`case when ${table}.shared and ${table}.unpaid_ids ? (
+    select user_id::text from memberships paid where paid.id = ${table}.member_id)
+    then 0 else ${table}.points end`);
 
 /** Narrows a search to the tasks that could still be due. Which are missed, `taskState` alone says. */
 export const mayStillBeDue = (today: Placeholder | LocalDate) =>

@@ -19,6 +19,7 @@ import { type Queryable, within } from "../infra/database/database";
 import { changeTasks } from "../ledger/changeTasks";
 import { type Author, notOverseeing } from "../lib/caller";
 import type { Services } from "../lib/services";
+import { alignListPlaces } from "./alignListPlaces";
 import { fitted, keyOf, type Step, stepsOf } from "./alignSteps";
 import {
   type Decided,
@@ -76,6 +77,7 @@ export async function alignStep({ tx, clock, author }: Planning, step: Step): Pr
       return decided.changes.map((change) => ({ ...change, push: undefined }));
     });
   }
+  await alignListPlaces(tx, companyId, { step, staff }, presentAt(clock(), zone));
   await replaceProblems(tx, keyOf(step), decided.problems);
   return decided;
 }

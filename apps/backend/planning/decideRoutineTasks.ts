@@ -59,16 +59,21 @@ const heldUntilNow = ({ present }: Ledger, task: LedgerTask) =>
 function decideWaiting(ledger: Ledger, wanted: LedgerTask, why: Unassigned): TaskChange[] {
   const before = ledger.tasks.get(wanted.id);
   const heldUntil = before ? heldUntilNow(ledger, before) : null;
-  const task = { ...wanted, heldUntil, unassigned: why };
+  const shared = why === "withdrawn" ? wanted.shared : why === "anyone";
+  const task = { ...wanted, heldUntil, unassigned: why, shared };
   const kind = before?.unassigned === why ? "edited" : "unassigned";
-  const details = before && { edits: editsBetween(before, task) };
+  const details = {
+    ...(before && { edits: editsBetween(before, task) }),
+    ...(kind === "unassigned" && why === "anyone" && { shared: true as const, date: task.date }),
+  };
   return [{ taskId: task.id, task, event: { kind, details } }];
 }
 
 function decideNew(ledger: Ledger, { routine, date, catalog }: DayToDecide, wanted: Wanted) {
-  const { fields, assigneeId, routineItemId, listOwnerId, waits } = wanted;
-  const request = { ...fields, assigneeId, date, id: randomUUID() as TaskId };
-  const origin = { routineId: routine.id, routineItemId, listOwnerId };
+  const { fields, assigneeId, routineItemId, listOwnerId, waits, unpaidIds = null } = wanted;
+  const group = waits === "anyone" && { groupId: routine.groupId };
+  const request = { ...fields, ...group, assigneeId, date, id: randomUUID() as TaskId };
+  const origin = { routineId: routine.id, routineItemId, listOwnerId, unpaidIds };
   return waits
     ? decideWaiting(ledger, { ...newTask(ledger, catalog, request), ...origin }, waits)
     : withFields(decideAssignment(ledger, catalog, request), origin);
@@ -77,10 +82,10 @@ function decideNew(ledger: Ledger, { routine, date, catalog }: DayToDecide, want
 function decideWanted(ledger: Ledger, day: DayToDecide, wanted: Wanted): TaskChange[] {
   if (!wanted.task) return decideNew(ledger, day, wanted);
   const { catalog } = day;
-  const { fields, assigneeId, listOwnerId, waits } = wanted;
+  const { fields, assigneeId, listOwnerId, waits, unpaidIds = null } = wanted;
   const before = existingTask(ledger, wanted.task.id);
   const task = { ...before, ...fields, ...typeFields(catalog, fields.typeId), listOwnerId };
-  if (waits) return decideWaiting(ledger, task, waits);
+  if (waits) return decideWaiting(ledger, { ...task, unpaidIds }, waits);
   if (before.unassigned) return decideGiving(ledger, catalog, { ...task, assigneeId });
 
   const changes = decideEdit(ledger, catalog, before.id, { ...fields, assigneeId });

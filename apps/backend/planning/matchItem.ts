@@ -1,11 +1,17 @@
 import type { DetailField, RoutineItem, UserId } from "@shiftpoints/contract";
-import type { RoutineCover, RoutineTerms, Unassigned } from "@shiftpoints/infra/schema";
+import type {
+  ItemWriters,
+  RoutineCover,
+  RoutineTerms,
+  Unassigned,
+} from "@shiftpoints/infra/schema";
 import type { LocalDate, Present, Seat } from "@shiftpoints/rules";
 import { sortBy, uniq } from "es-toolkit/array";
 
 import { askedProof } from "../ledger/askedProof";
 import { listOwnerOf } from "../ledger/ledgerRows";
 import type { StoredTask } from "../ledger/taskView";
+import { unpaidIdsOf } from "./itemWriters";
 import { hasGoneHome, joinedAfter, type Staff, seatsOf } from "./staff";
 
 /** One copy of an item as it should be, with the stored task that stands for it, if there is one. */
@@ -16,6 +22,8 @@ export type Wanted = {
   /** Who has it, or if it waits, whom it is filed under. */
   assigneeId: UserId;
   waits?: Unassigned;
+  /** Only if it waits for anyone. */
+  unpaidIds?: UserId[] | null;
   task?: StoredTask;
 };
 
@@ -26,6 +34,7 @@ type Day = {
   isForGroup: boolean;
   covers: RoutineCover[];
   savedBy: UserId;
+  itemWriters: ItemWriters;
   staff: Staff;
 };
 
@@ -68,7 +77,7 @@ function mayTake(
 const isOfList = (ownerId: UserId | null, copyOwnerId: UserId) =>
   ownerId === null || ownerId === copyOwnerId;
 
-/** There are several only after a change between "first" and "each". */
+/** There are several only after a change from or to "each". */
 const nearestTo = (userId: UserId | null, tasks: StoredTask[]) =>
   sortBy(tasks, [
     (task) => Number(isWithdrawn(task)),
@@ -77,7 +86,7 @@ const nearestTo = (userId: UserId | null, tasks: StoredTask[]) =>
     "id",
   ])[0];
 
-/** It was made while its group had no people, and nobody has had it since. */
+/** It was made for anyone, or while its group had no people, and nobody has had it since. */
 const isNobodys = (task: StoredTask) => task.unassigned && !task.heldUntil && !task.listOwnerId;
 
 /** Seats that keep the copies of those who have left a group, or one if the list has no other. */
@@ -94,14 +103,44 @@ function vacantSeats(listed: Seat<UserId>[], open: StoredTask[]): Seat<UserId>[]
 function seatsWithTasks(day: Day, item: RoutineItem, open: StoredTask[]) {
   const listed = seatsOf(day, item, day.staff);
   const seats = day.isForGroup ? [...listed, ...vacantSeats(listed, open)] : listed;
+  // A shared task goes back to whoever had it, or else to the first who can do it.
+  const heir = seats.find(({ candidates }) => candidates.length > 0) ?? seats[0];
+  const isOwnedBy = (seat: Seat<UserId>, task: StoredTask) =>
+    isOfList(seat.ownerId, listOwnerOf(task));
+  function isFor(seat: Seat<UserId>, task: StoredTask) {
+    if (task.shared && (isNobodys(task) || !seats.some((one) => isOwnedBy(one, task))))
+      return seat === heir;
+    return day.isForGroup && isNobodys(task) ? seat === seats[0] : isOwnedBy(seat, task);
+  }
   return seats.map((seat, place) => ({
     ...seat,
     /** Its owner has left the group, and the list is now owed by others. */
     isSurplus: listed.length > 0 && place >= listed.length,
-    tasks: open.filter((task) =>
-      day.isForGroup && isNobodys(task) ? place === 0 : isOfList(seat.ownerId, listOwnerOf(task)),
-    ),
+    tasks: open.filter((task) => isFor(seat, task)),
   }));
+}
+
+/** A shared list has one copy of each item, whoever is there. */
+function matchSharedItem(
+  day: Day,
+  item: Pick<Wanted, "routineItemId" | "fields">,
+  { open, closedFor, isSkipped }: Copies,
+): Wanted[] {
+  const [firstThere = null] = seatsOf(day, undefined, day.staff).flatMap((seat) => seat.candidates);
+  const listed = open.find((task) => task.unassigned === "anyone");
+  const task = listed ?? nearestTo(firstThere, open);
+  if (closedFor.length > 0 && !listed) return [];
+  if (isSkipped && (!task || isWithdrawn(task))) return [];
+  return [
+    {
+      ...item,
+      task,
+      listOwnerId: task?.listOwnerId ?? null,
+      assigneeId: task?.assigneeId ?? day.savedBy,
+      waits: "anyone",
+      unpaidIds: unpaidIdsOf(day.itemWriters, item.routineItemId, day.date),
+    },
+  ];
 }
 
 /** The copies of one item that a routine wants on one date, and who should have each. */
@@ -109,6 +148,7 @@ export function matchItem(day: Day, item: RoutineItem, copies: Copies, present: 
   const { open, closedFor, isSkipped } = copies;
   const { id: routineItemId, ...itemFields } = item;
   const fields = { ...itemFields, ...askedProof(item), overnight: day.terms.overnight };
+  if (day.terms.mode === "anyone") return matchSharedItem(day, { routineItemId, fields }, copies);
 
   const seats = seatsWithTasks(day, item, open).map((seat) => {
     const taker = seat.candidates.find((id) => mayTake(day, id, seat.tasks, present));

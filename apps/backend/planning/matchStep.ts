@@ -14,7 +14,13 @@ import { readStaff, type Staff } from "./staff";
 /** Call before matching, so that no single edit falls between matching and deciding. */
 export async function lockPeopleOf(tx: Queryable, companyId: CompanyId, step: Step) {
   const holders = await readHolders(tx, keyOf(step));
-  const userIds = [...step.routines.flatMap(peopleOf), ...holders.map(({ userId }) => userId)];
+  // New tasks that are nobody's are filed under whoever saved the routine.
+  const savers = step.routines.map(({ savedBy }) => savedBy);
+  const userIds = [
+    ...step.routines.flatMap(peopleOf),
+    ...savers,
+    ...holders.map(({ userId }) => userId),
+  ];
   await lockMembers(tx, companyId, [...new Set(userIds)]);
 }
 

@@ -22,7 +22,7 @@ import { omit } from "es-toolkit/object";
 
 import { onlyRow, prepared, type Queryable, type Slot } from "../infra/database/database";
 import { storedTasksWithIds } from "../ledger/taskView";
-import { allTasks, countedAndExcusedTasks, uncoveredTasks } from "../lib/taskSql";
+import { allTasks, countedAndExcusedTasks, sharedTasks, uncoveredTasks } from "../lib/taskSql";
 import { followsGroup } from "./routineList";
 import type { StoredRoutine } from "./routineVersions";
 
@@ -225,7 +225,9 @@ export const readTakers = prepared("selectRoutineTakers", (db, slot: Slot<Routin
     .from(sql`(
       select routine_id, member_id from ${countedAndExcusedTasks} where ${isOfRoutineDates(slot)}
       union
-      select routine_id, null from ${uncoveredTasks} where ${isOfRoutineDates(slot)}) taken`)
+      select routine_id, null from ${uncoveredTasks} where ${isOfRoutineDates(slot)}
+      union
+      select routine_id, null from ${sharedTasks} where ${isOfRoutineDates(slot)}) taken`)
     .orderBy(sql`member_id`),
 );
 

@@ -25,6 +25,7 @@ type StaffKey = DateRange & { companyId: CompanyId; userIds: UserId[] };
 const selectStaff = prepared("selectRoutineStaff", (db, slot: Slot<StaffKey>) =>
   db
     .select({
+      membershipId: memberships.id,
       userId: memberships.userId,
       displayName: nameInCompany("memberships.user_id", "memberships.company_id"),
       active: memberships.active,

@@ -10,7 +10,7 @@ import { checkerIdsOf, waitsForCheck } from "../lib/checkSql";
 import { memberEmail, memberName, memberPhotoUrl } from "../lib/identitySql";
 import { rotaBetween } from "../lib/rotaSql";
 import { jsonRows, selectList } from "../lib/sqlJson";
-import { allTasks, countedTasks, taskWithEnd } from "../lib/taskSql";
+import { allTasks, countedTasks, tasksOnDays, taskWithEnd } from "../lib/taskSql";
 import {
   routineProblemsSql,
   routineProblemsState,
@@ -79,7 +79,7 @@ export const selectBoardState = prepared(
  */
 const tasksAround = (slot: Slots, condition: SQL) => {
   const days = sql`between ${slot("dayBefore")}::date and ${slot("date")}::date`;
-  const own = sql`select * from ${countedTasks} where member_id = memberships.id and ${condition}`;
+  const own = sql`select * from ${tasksOnDays} where member_id = memberships.id and ${condition}`;
   return sql`(
     ${own} and date ${days}
     union all
@@ -121,7 +121,7 @@ const flaggedTasks = (slot: Slots) => sql`
     and (${slot("isToday")}::boolean or date = ${slot("date")})`;
 
 const tasksToCheck = (slot: Slots) => sql`(
-  select id, member_id from ${countedTasks}
+  select id, member_id from ${tasksOnDays}
   where company_id = ${slot("companyId")} and ${waitsForCheck}
     and (${slot("isToday")}::boolean or date = ${slot("date")})
   order by date desc, completed_at desc, id

@@ -9,6 +9,7 @@ import type { Handlers } from "../lib/handlers";
 import type { Services } from "../lib/services";
 import { readBoard } from "./boardQuery";
 import { readProfile } from "./profileQuery";
+import { readSharedTasks } from "./sharedTasksQuery";
 import { readStats } from "./statsQuery";
 import { readSync } from "./syncQuery";
 import { readDay, readWeek } from "./weekQuery";
@@ -23,8 +24,8 @@ export function queryHandlers({
 
   return {
     "GET /sync": async ({ caller, query, wakeOn, habits }) => {
-      wakeOn(`pushes:${caller.membershipId}`);
-      const sync = await readSync(db, caller, query, clock(), habits());
+      wakeOn(`pushes:${caller.membershipId}`, `places:${caller.membershipId}`);
+      const sync = await readSync(db, caller, query, clock(), habits(), wakeOn);
       // Time changes nothing else in it: a push grows too old, or a summary's open task is missed.
       if (sync.collected?.pushes.length) wakeOn("clock");
       return sync;
@@ -39,6 +40,8 @@ export function queryHandlers({
 
     "GET /days/{date}": ({ caller, params, query }) =>
       readDay(db, viewedMember(caller, query.userId), params.date, presentOf(caller), caller),
+
+    "GET /shared-tasks": ({ caller }) => readSharedTasks(db, caller, presentOf(caller)),
 
     "GET /stats": ({ caller, query }) => {
       const member = viewedMember(caller, query.userId);

@@ -72,10 +72,12 @@ const selectHistory = prepared("selectHistory", (db, slot: Slot<MemberKey & Boun
         group by 1, 2, 3, 4, 5 order by 1, 2, 3, 4, 5`),
       // Nothing is earned before its date begins, in any zone: that bound lets the index find them.
       credits: jsonRows<Credit>(sql`
-        select date, ${isoText("earned_at")} as "earnedAt", amount, kind from point_entries
+        select date, ${isoText("earned_at")} as "earnedAt", amount,
+          case when shared then 'shared' else kind::text end as kind
+        from point_entries
         where member_id = memberships.id and earned_at >= ${slot("creditsFrom")}::date - 2
           and ${isTimedDay(slot)}
-        order by earned_at, kind, id`),
+        order by earned_at, point_entries.kind, id`),
       nightTasks: jsonRows<NightTask>(sql`
         select date, ${isoText("completed_at")} as "completedAt" from ${countedTasks}
         where member_id = memberships.id and date between ${slot("creditsFrom")} and ${slot("to")}

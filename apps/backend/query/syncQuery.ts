@@ -1,7 +1,7 @@
-import type { MembershipId, Sync, SyncQuery } from "@shiftpoints/contract";
+import type { Sync, SyncQuery } from "@shiftpoints/contract";
 import type { Habits } from "@shiftpoints/i18n";
 import { companies, memberships, users } from "@shiftpoints/infra/schema";
-import { presentAt } from "@shiftpoints/rules";
+import { MINUTE_MS, nextDeadline, presentAt } from "@shiftpoints/rules";
 import { eq } from "drizzle-orm";
 
 import { membershipFields, userFields } from "../feature/account/userRepository";
@@ -9,9 +9,11 @@ import { collectPushes } from "../feature/push/pushInbox";
 import { onlyRow, prepared, type Queryable, type Slot } from "../infra/database/database";
 import type { ActiveMember } from "../lib/caller";
 import type { Services } from "../lib/services";
+import type { WakeOn } from "../lib/waiting";
 import { readProfile } from "./profileQuery";
+import { herListIds, type ListBounds, listBounds, readSharedTasks } from "./sharedTasksQuery";
 
-const selectState = prepared("selectSyncState", (db, slot: Slot<{ membershipId: MembershipId }>) =>
+const selectState = prepared("selectSyncState", (db, slot: Slot<ListBounds>) =>
   db
     .select({
       user: userFields,
@@ -20,6 +22,7 @@ const selectState = prepared("selectSyncState", (db, slot: Slot<{ membershipId: 
       revision: memberships.revision,
       revisedAt: memberships.revisedAt,
       prefs: users.prefs,
+      listIds: herListIds(slot),
     })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
@@ -27,20 +30,28 @@ const selectState = prepared("selectSyncState", (db, slot: Slot<{ membershipId: 
     .where(eq(memberships.id, slot("membershipId"))),
 );
 
-/** All that a phone needs to tell whether its copies are current. It reads no task. */
+/** All that a phone needs to tell whether its copies are current. Of tasks, it reads only her lists. */
 export async function readSync(
   db: Queryable,
-  { membershipId, userId, tokenHash }: ActiveMember,
+  caller: ActiveMember,
   { installationId, after }: SyncQuery,
   now: number,
   habits: Habits,
+  wakeOn?: WakeOn,
 ): Promise<Sync> {
+  const { membershipId, userId, tokenHash, zone } = caller;
+  const present = presentAt(now, zone);
   // Pushes first, so that the revision covers every change that one of them tells of.
   const collected = installationId
     ? await collectPushes(db, { userId, tokenHash, installationId, after }, now, habits)
     : null;
-  const state = onlyRow(await selectState(db, { membershipId }));
-  return { ...state, prefs: { userId, ...state.prefs }, collected };
+  const { listIds, ...state } = onlyRow(await selectState(db, listBounds(membershipId, present)));
+  const sync = { ...state, prefs: { userId, ...state.prefs }, collected };
+  if (listIds.length === 0) return sync;
+
+  wakeOn?.(...listIds.map((id) => `list:${id}` as const));
+  if (nextDeadline(present) - now <= MINUTE_MS) wakeOn?.("clock");
+  return { ...sync, sharedMark: (await readSharedTasks(db, caller, present)).mark };
 }
 
 /** What a phone would ask for next after a completion, so that it needs no second request. */

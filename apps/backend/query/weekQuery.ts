@@ -21,7 +21,7 @@ import { storedTasks, toDay } from "../ledger/taskView";
 import { notFound } from "../lib/apiError";
 import type { MemberKey } from "../lib/caller";
 import { rotaAround } from "../lib/rotaSql";
-import { countedAndExcusedTasks, countedTasks } from "../lib/taskSql";
+import { countedAndExcusedTasks, tasksOnDays } from "../lib/taskSql";
 import { askedPlace, readTogether } from "../lib/together";
 
 const scheduleFields = (dates: SQL) => ({
@@ -36,7 +36,7 @@ const scheduleFields = (dates: SQL) => ({
  * conditions, so that each part is found by its own index.
  */
 const datesToRead = sql`asked.dates || array(
-  select date from ${countedTasks}
+  select date from ${tasksOnDays}
   where member_id = memberships.id and date < asked.start and ${isReopenedAfterItsDate}
     and due_through >= asked."nightsFrom" and (overnight or due_through >= asked."daysFrom")
   union all

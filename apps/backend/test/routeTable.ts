@@ -279,6 +279,7 @@ export const ROUTE_TABLE = {
   "GET /week": [ownOrManagers, (w) => [`/week?start=2027-01-04&userId=${w.employee.userId}`]],
   "GET /days/{date}": [ownOrManagers, (w) => [`/days/2027-01-06?userId=${w.employee.userId}`]],
   "GET /stats": [ownOrManagers, (w) => [`/stats?period=all&userId=${w.employee.userId}`]],
+  "GET /shared-tasks": [members(200, 200, 200, 200), () => ["/shared-tasks"]],
   "GET /me/profile": [members(200, 200, 200, 200), () => ["/me/profile"]],
   "PUT /me/photo": [users(200), (w) => ["/me/photo", w.jpeg]],
   "GET /photos/{id}": [[401, 404, 404, 200, 200, 200, 404], (w) => [w.photoUrl]],

@@ -19,4 +19,30 @@ CREATE INDEX "memberships_by_led_group" ON "memberships" USING gin ("lead_group_
 CREATE INDEX "memberships_of_managers" ON "memberships" USING btree ("company_id") WHERE role = 'manager';--> statement-breakpoint
 CREATE INDEX "tasks_by_group" ON "tasks" USING btree ("group_id","date") WHERE group_id is not null;--> statement-breakpoint
 CREATE TRIGGER tell_change AFTER INSERT OR UPDATE ON groups
-  FOR EACH ROW EXECUTE FUNCTION tell_change();
+  FOR EACH ROW EXECUTE FUNCTION tell_change();--> statement-breakpoint
+CREATE TABLE "list_places" (
+	"member_id" uuid NOT NULL,
+	"routine_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"since" timestamp (3) with time zone NOT NULL,
+	"until" timestamp (3) with time zone
+);
+--> statement-breakpoint
+ALTER TABLE "routines" ADD COLUMN "item_writers" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "point_entries" ADD COLUMN "shared" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "tasks" ADD COLUMN "shared" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "tasks" ADD COLUMN "unpaid_ids" jsonb;--> statement-breakpoint
+ALTER TABLE "list_places" ADD CONSTRAINT "list_places_member_id_memberships_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "list_places_by_day" ON "list_places" USING btree ("member_id","date");--> statement-breakpoint
+CREATE INDEX "list_places_by_routine" ON "list_places" USING btree ("routine_id","date");--> statement-breakpoint
+CREATE INDEX "tasks_shared" ON "tasks" USING btree ("company_id","date") WHERE shared;--> statement-breakpoint
+CREATE INDEX "tasks_shared_reopened" ON "tasks" USING btree ("company_id","due_through") WHERE shared and due_through > date;--> statement-breakpoint
+CREATE TRIGGER tell_change AFTER INSERT OR UPDATE ON list_places
+  FOR EACH ROW EXECUTE FUNCTION tell_change();--> statement-breakpoint
+-- A shared task concerns more people than the one whose revision it raises.
+CREATE TRIGGER tell_listed AFTER INSERT ON tasks
+  FOR EACH ROW WHEN (NEW.shared) EXECUTE FUNCTION tell_change();--> statement-breakpoint
+CREATE TRIGGER tell_list_change AFTER UPDATE ON tasks
+  FOR EACH ROW WHEN (OLD.shared OR NEW.shared) EXECUTE FUNCTION tell_change();--> statement-breakpoint
+CREATE TRIGGER tell_unlisted AFTER DELETE ON tasks
+  FOR EACH ROW WHEN (OLD.shared) EXECUTE FUNCTION tell_change();

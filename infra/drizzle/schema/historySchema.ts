@@ -33,7 +33,7 @@ export type EventDetails = {
     Editable,
     "title" | "steps" | "typeId" | "date" | "start" | "overnight" | "groupId"
   >;
-  /** With restored: the task is unassigned once more. */
+  /** With restored and reopened: the task is unassigned once more. */
   waitsAgain?: boolean;
   handedOnTo?: { assigneeId: UserId; date: string };
   completedAt?: string;
@@ -43,6 +43,7 @@ export type EventDetails = {
   departure?: "excused" | "returned" | "dismissed";
   was?: "completed" | "missed" | "excused";
   sentBack?: true;
+  shared?: true;
   steps?: TaskEvent["steps"];
   results?: TaskEvent["results"];
 };

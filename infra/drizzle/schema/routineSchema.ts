@@ -1,10 +1,17 @@
-import type { CompanyId, GroupId, Routine, RoutineId, UserId } from "@shiftpoints/contract";
+import type {
+  CompanyId,
+  GroupId,
+  MembershipId,
+  Routine,
+  RoutineId,
+  UserId,
+} from "@shiftpoints/contract";
 import { sql } from "drizzle-orm";
 import { date, index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import { users } from "./accountSchema";
 import { instant } from "./columns";
-import { companies } from "./companySchema";
+import { companies, memberships } from "./companySchema";
 
 /** What a routine makes, when and for whom. */
 export type RoutineTerms = Pick<
@@ -37,6 +44,9 @@ export type RoutineCover = {
   isCalledIn?: true;
 };
 
+/** For each of a routine's items, the leads who wrote or changed it, and for which dates. */
+export type ItemWriters = Record<string, { userId: UserId; from: string }[]>;
+
 /** A condition on routines, which has an index. */
 export const isUnaligned = sql`unaligned_dates <> '[]'`;
 
@@ -59,6 +69,7 @@ export const routines = pgTable(
       .$type<UserId>()
       .notNull()
       .references(() => users.id),
+    itemWriters: jsonb("item_writers").$type<ItemWriters>().notNull().default({}),
     updatedAt: instant("updated_at").notNull(),
     /** The last date whose tasks have been made. */
     madeThrough: date("made_through").notNull(),
@@ -106,4 +117,26 @@ export const routineProblems = pgTable(
     userId: uuid("user_id").$type<UserId>(),
   },
   (table) => [index("routine_problems_by_date").on(table.routineId, table.date)],
+);
+
+/**
+ * Each time in which a member was available and on a shared list of one date. An ended one stays,
+ * for work that is still on her phone. A list's tasks can outlive their routine, and so can these.
+ */
+export const listPlaces = pgTable(
+  "list_places",
+  {
+    membershipId: uuid("member_id")
+      .$type<MembershipId>()
+      .notNull()
+      .references(() => memberships.id),
+    routineId: uuid("routine_id").$type<RoutineId>().notNull(),
+    date: date("date").notNull(),
+    since: instant("since").notNull(),
+    until: instant("until"),
+  },
+  (table) => [
+    index("list_places_by_day").on(table.membershipId, table.date),
+    index("list_places_by_routine").on(table.routineId, table.date),
+  ],
 );

@@ -53,19 +53,27 @@ type BonusTerms = NonNullable<Task["bonusTerms"]>;
 export type OwnFlag = Omit<Flag, "userId" | "handOver">;
 
 /** How a task stood while one person had it. */
-export type Tenure = { date: string; dueThrough: string; overnight: boolean; givenAt: string };
+export type Tenure = {
+  date: string;
+  dueThrough: string;
+  overnight: boolean;
+  givenAt: string;
+  /** She had it only as one of a list's people. */
+  shared?: true;
+};
 
 /** Someone's word that she did a task before it left her. The API shows it as a did_it flag. */
 export type Claim = Omit<OwnFlag, "reason"> & { userId: UserId; tenure: Tenure };
 
 /**
  * Why a task is on nobody's day, and counts against nobody:
+ * - anyone: it is on a shared list, for whoever gets to it;
  * - uncovered: nobody is available, and it is on the managers' Today;
  * - noRoom: the day of the person who should have it is full;
  * - spare: it is a missing person's copy of a list that the others still do;
  * - withdrawn: its routine no longer asks for it. It looks deleted, but can return.
  */
-export type Unassigned = "uncovered" | "noRoom" | "spare" | "withdrawn";
+export type Unassigned = "anyone" | "uncovered" | "noRoom" | "spare" | "withdrawn";
 
 /** When a routine last took a task from each person who has had it. */
 export type HeldUntil = Partial<Record<UserId, string>>;
@@ -76,6 +84,7 @@ export type StoredCheck = Omit<Check, "userName">;
 // Conditions on tasks. Each has an index.
 export const isUnchecked = sql`(needs_check and last_check is null)`;
 export const isUncovered = sql`unassigned = 'uncovered'`;
+export const isShared = sql`shared`;
 export const isExcused = sql`excuse is not null`;
 export const isFlagged = sql`(flag is not null or claims is not null)`;
 
@@ -87,10 +96,15 @@ export const tasks = pgTable(
     companyId: uuid("company_id").$type<CompanyId>().notNull(),
     /**
      * An unassigned task stays filed under a member: its last assignee, if it had one. Her revision
-     * guards it as it does any task, so of two changes at once only one is saved.
+     * guards it as it does any task, so of two changes at once only one is saved. While a task is
+     * for anyone, her lock guards it instead.
      */
     membershipId: uuid("member_id").$type<MembershipId>().notNull(),
     unassigned: text("unassigned").$type<Unassigned>(),
+    /** It stays so once it is completed or withdrawn, and ends when it is given to someone. */
+    shared: boolean("shared").notNull().default(false),
+    /** The leads who wrote or changed it as a shared task. Null if there are none. */
+    unpaidIds: jsonb("unpaid_ids").$type<UserId[]>(),
     assignerId: uuid("assigner_id")
       .$type<UserId>()
       .notNull()
@@ -161,6 +175,10 @@ export const tasks = pgTable(
     index("tasks_flagged").on(table.companyId).where(isFlagged),
     index("tasks_excused").on(table.membershipId, table.date).where(isExcused),
     index("tasks_uncovered").on(table.companyId, table.date).where(isUncovered),
+    index("tasks_shared").on(table.companyId, table.date).where(isShared),
+    index("tasks_shared_reopened")
+      .on(table.companyId, table.dueThrough)
+      .where(sql`${isShared} and ${isReopenedAfterItsDate}`),
     index("tasks_unchecked").on(table.companyId, table.date).where(isUnchecked),
     index("tasks_by_problem").on(table.problemId).where(sql`problem_id is not null`),
     index("tasks_by_group").on(table.groupId, table.date).where(sql`group_id is not null`),
@@ -205,6 +223,8 @@ export const pointEntries = pgTable(
     amount: integer("amount").notNull(),
     kind: pointKind("kind").notNull(),
     earnedAt: instant("earned_at").notNull(),
+    /** As its task has it. */
+    shared: boolean("shared").notNull().default(false),
   },
   (table) => [
     uniqueIndex("one_bonus_per_day").on(table.membershipId, table.date).where(sql`kind = 'bonus'`),
@@ -213,7 +233,7 @@ export const pointEntries = pgTable(
   ],
 );
 
-/** Each day that has tasks, counted again in every transaction that changes one of them. */
+/** Each day that has tasks or points, counted again in every transaction that changes one of its tasks. */
 export const dayTallies = pgTable(
   "day_tallies",
   {

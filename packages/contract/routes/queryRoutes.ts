@@ -5,6 +5,7 @@ import { fault } from "../fault";
 import { localDate } from "../fields";
 import { LIMITS } from "../limits";
 import { profileSchema } from "../profile";
+import { sharedTasksSchema } from "../sharedTasks";
 import { statsQuery, statsSchema } from "../stats";
 import { syncQuery, syncSchema } from "../sync";
 import { teamQuery, teamSchema } from "../team";
@@ -53,6 +54,11 @@ export const queryRoutes = {
     query: memberQuery,
     answer: daySchema,
     refusals: OF_ANOTHER_MEMBER,
+  },
+  "GET /shared-tasks": {
+    summary: "The tasks of the caller's shared lists, and who has done which",
+    who: "member",
+    answer: sharedTasksSchema,
   },
   "GET /stats": {
     summary: "A period's figures, with the tallies that they were computed from",

@@ -14,6 +14,7 @@ import { dayKey, type Ledger, type LedgerTask, type TaskChange } from "../../led
 import { workOf } from "../../ledger/ledgerScope";
 import { existingTask, isAsSeen, isAssigneeGone } from "../../ledger/managerChecks";
 import { NO_PROOF } from "../../ledger/proofView";
+import { canBeMissed } from "../../ledger/taskView";
 
 /** A task's names are looked up when it is read, so neither a history nor a save needs them. */
 const NO_NAMES = {
@@ -56,16 +57,17 @@ function undoStep(ledger: Ledger, step: BatchStep, miss: LedgerTask | undefined)
   // A deleted miss stays deleted, since its work may have been credited meanwhile.
   if (isStale || task.handedOnAs) return [];
 
-  const counts = !task.excuse && !task.unassigned;
+  const counts = !task.excuse && canBeMissed(task);
   const makesAMiss = counts && isPastDeadline(task, present) && !isPastDeadline(task, then);
   const hidesAMiss = current && isItsDayOver(current, present);
-  const isDue = counts && !isPastDeadline(task, present);
+  const isDue = counts && !task.shared && !isPastDeadline(task, present);
   if (makesAMiss || hidesAMiss || (isDue && isAssigneeGone(ledger, task))) return [];
 
   const changesHands = current && current.assigneeId !== task.assigneeId;
   const details = {
     edits: current && editsBetween(current, task),
     waitsAgain: task.unassigned ? true : undefined,
+    shared: task.unassigned === "anyone" || undefined,
   };
   const restoring: TaskChange = {
     taskId: task.id,

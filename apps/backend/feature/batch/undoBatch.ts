@@ -53,7 +53,11 @@ export function undoBatch(
         ? [{ ...shown, at: event.at, isDeletion: event.kind === "deleted", before }]
         : [];
     });
-    const days = steps.map(({ before: { assigneeId, date } }) => ({ assigneeId, date }));
+    const days = steps.map(({ id: taskId, before: { assigneeId, date } }) => ({
+      taskId,
+      assigneeId,
+      date,
+    }));
     const { changes } = await changeManyTasks(
       { database: within(tx), clock },
       author,

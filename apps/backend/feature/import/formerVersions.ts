@@ -49,7 +49,7 @@ export async function readFormerVersions(db: Queryable, companyId: CompanyId, ro
           select jsonb_agg((details -> 'edits') - 'steps' order by task_events.id desc) as edits
           from task_events where task_id = tasks.id and details ? 'edits') history
         where tasks.id in (${onTheDays} union ${moved}) and unassigned is distinct from 'withdrawn'
-          and (history.edits is not null or unassigned is not null)`),
+          and not shared and (history.edits is not null or unassigned is not null)`),
     })
     .from(companies)
     .where(eq(companies.id, companyId));

@@ -5,6 +5,7 @@ import { eq } from "drizzle-orm";
 import { uniqBy } from "es-toolkit/array";
 
 import type { Queryable } from "../../infra/database/database";
+import { listOf, readListPlaces } from "../../ledger/listPlaces";
 import { readTask } from "../../ledger/taskPast";
 
 type StoredEvent = typeof taskEvents.$inferSelect;
@@ -17,12 +18,13 @@ type KnownTask = {
   steps: Step[];
 };
 
-/** How many of a task's events had happened when it was last hers. 0 if it never was. */
-function countSeenEvents(events: StoredEvent[], userId: UserId) {
+/** How many of a task's events had happened when it was last hers, or on her list. 0 if it never was. */
+function countSeenEvents(events: StoredEvent[], userId: UserId, wasOnList: boolean) {
   let holderId: UserId | undefined;
-  const holders = events.map(({ kind, details: { assigneeId, edits, waitsAgain } }) => {
+  const holders = events.map(({ kind, details: { assigneeId, edits, waitsAgain, shared } }) => {
     const isNobodys = kind === "unassigned" || waitsAgain;
-    holderId = isNobodys ? undefined : (assigneeId ?? edits?.assigneeId?.to ?? holderId);
+    const readerId = shared && wasOnList ? userId : undefined;
+    holderId = isNobodys ? readerId : (assigneeId ?? edits?.assigneeId?.to ?? holderId);
     return holderId;
   });
   return holders.lastIndexOf(userId) + 1;
@@ -52,9 +54,12 @@ export async function readKnownTask(
 
   // Another company can use the id of a deleted task again.
   const history = events.filter((event) => event.companyId === companyId);
+  const places = await readListPlaces(db, userId, listOf({ task, events: history }));
   const isHers = task?.assigneeId === userId && !task.unassigned;
   const seen =
-    isHers || companyId === managesId ? history.length : countSeenEvents(history, userId);
+    isHers || companyId === managesId
+      ? history.length
+      : countSeenEvents(history, userId, places.length > 0);
   if (seen === 0 && !isHers) return null;
 
   const latest = task ?? last?.details.deleted;

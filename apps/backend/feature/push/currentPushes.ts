@@ -30,7 +30,7 @@ function subjectOf({ week, rotaNews }: PushFacts) {
 function toPush(facts: PushFacts, now: number, habits?: Habits): Push {
   const { id, kind, week, createdAt } = facts;
   const [first] = facts.tasks;
-  const hasProgress = first && kind === "completion";
+  const hasProgress = first && kind === "completion" && !first.shared;
   return {
     id,
     kind: TOGGLE_OF[kind],

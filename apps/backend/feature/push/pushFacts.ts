@@ -16,7 +16,7 @@ import { isSwitchedOn, type PushKind } from "../../ledger/pushQueue";
 import { nameInCompany } from "../../lib/identitySql";
 import { rotaAround } from "../../lib/rotaSql";
 import { isoText, jsonRows } from "../../lib/sqlJson";
-import { allTasks, countedTasks, talliesBetween } from "../../lib/taskSql";
+import { allTasks, countedTasks, earnedPoints, talliesBetween } from "../../lib/taskSql";
 
 export type TaskOfPush = {
   id: TaskId;
@@ -26,6 +26,7 @@ export type TaskOfPush = {
   overnight: boolean;
   givenAt: Instant;
   points: number;
+  shared: boolean;
   isCompleted: boolean;
   isSentBack: boolean;
   /** Only in a push about a flag. */
@@ -88,7 +89,7 @@ const taskIdsOfPush = sql`case when p.kind = 'toCheck'
   else p.task_ids end`;
 
 const tasksOfPush = jsonRows(sql`
-  select t.id, t.title, t.date, t.start, t.overnight, t.points,
+  select t.id, t.title, t.date, t.start, t.overnight, t.shared, ${earnedPoints("t")} as points,
     ${isoText("t.given_at")} as "givenAt", t.completed_at is not null as "isCompleted",
     t.last_check is not null and t.completed_at is null as "isSentBack",
     case when p.kind = 'flagged' then ${newestFlag} end as flag,
@@ -97,10 +98,11 @@ const tasksOfPush = jsonRows(sql`
   from ${allTasks} t
   left join day_tallies tally on tally.member_id = t.member_id and tally.date = t.date
   left join point_entries bonus on bonus.member_id = t.member_id and bonus.date = t.date
-    and bonus.kind = 'bonus' and bonus.earned_at >= t.given_at
+    and bonus.kind = 'bonus' and bonus.earned_at >= t.given_at and not t.shared
   where t.id = any(${taskIdsOfPush}) and t.company_id = memberships.company_id
     and case when p.kind in ('flagged', 'toCheck') then memberships.role = 'manager'
-      else t.member_id = p.member_id and t.excuse is null and t.unassigned is null end`);
+      else t.member_id = p.member_id and t.excuse is null
+        and (t.unassigned is null or t.unassigned = 'anyone' and p.kind = 'reopened') end`);
 
 const isFlagStanding = sql`problems.kind = 'broken' and exists (
   select from ${allTasks} t join memberships held on held.id = t.member_id

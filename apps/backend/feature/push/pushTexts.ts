@@ -111,7 +111,7 @@ function earnedBy({ t }: Reader, tasks: TaskOfPush[]): string {
 /** A week with an open task has no percent yet. */
 function workText({ t }: Reader, figures: Figures, open: number): string {
   const { completed, counted, completionRate } = figures;
-  if (completionRate === null) return t("push.noTasks");
+  if (completionRate === null) return t(figures.points > 0 ? "push.onlyShared" : "push.noTasks");
   if (open > 0) return t("push.weekSoFar", { completed, counted, open });
   return t("push.weekDone", { completed, counted, percent: wholePercent(completionRate) });
 }

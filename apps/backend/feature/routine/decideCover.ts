@@ -65,8 +65,14 @@ function daysToCover(
     "date",
     "refusal.notRoutineDate",
   );
-  const listed = narrow(
+  const personal = narrow(
     running,
+    ({ terms }) => terms.mode !== "anyone",
+    "date",
+    "refusal.noCoverForList",
+  );
+  const listed = narrow(
+    personal,
     ({ terms }) => !forUserId || terms.assigneeIds.includes(forUserId),
     "forUserId",
     "refusal.notOnList",

@@ -33,6 +33,7 @@ import type { ActiveMember, Author } from "../../lib/caller";
 import { nextUpdatedAt } from "../../lib/nextUpdatedAt";
 import type { Services } from "../../lib/services";
 import { alignFrom, type Planning } from "../../planning/alignRoutines";
+import { writersAfterSave } from "../../planning/itemWriters";
 import {
   countRoutines,
   deleteRoutine,
@@ -183,12 +184,14 @@ export function createRoutineUsecase(services: Services) {
           ...(await readRoutineGroup(tx, caller, groupId)),
           versions: [{ holdsFrom, savedAt: now, terms }],
           covers: [],
+          itemWriters: {},
           savedBy: caller.userId,
           updatedAt: now,
           madeThrough: addDays(holdsFrom, -1),
           extendAt: now,
           unalignedDates: [],
         };
+        routine.itemWriters = writersAfterSave(caller.scope, routine);
         const staff = await checkRoutine(planning, present, routine);
         if (!(await insertRoutine(tx, routine))) throw idTaken();
         await checkSizeOfRoutines(tx, companyId, "items");
@@ -222,7 +225,8 @@ export function createRoutineUsecase(services: Services) {
         const routine = { ...before, ...changed, ...group };
         checkItemsExist(versionOn(routine.versions, from).terms, request.itemChanges);
         const staff = await checkRoutine(planning, present, routine, before);
-        await updateRoutines(planning.tx, [id], changed);
+        routine.itemWriters = writersAfterSave(caller.scope, routine, before);
+        await updateRoutines(planning.tx, [id], { ...changed, itemWriters: routine.itemWriters });
         if (hasGrown(before, routine))
           await checkSizeOfRoutines(planning.tx, caller.companyId, "items");
 

@@ -69,12 +69,16 @@ function comingDays(schedule: Schedule, { today, zone }: Present): Day[] {
 /** The seats of all of a day's items. Only an item's start tells them apart. */
 function seatsOn(day: Day, staff: Staff) {
   const { items, mode } = day.terms;
-  if (mode === "each" || items.length === 0) return seatsOf(day, undefined, staff);
+  if (mode !== "first" || items.length === 0) return seatsOf(day, undefined, staff);
   return uniqBy(items, ({ start }) => start).flatMap((item) => seatsOf(day, item, staff));
 }
 
 const whoGets = (day: Day, staff: Staff): UserId[] =>
-  uniq(seatsOn(day, staff).flatMap(({ candidates }) => candidates.slice(0, 1)));
+  uniq(
+    seatsOn(day, staff).flatMap(({ candidates }) =>
+      day.terms.mode === "anyone" ? candidates : candidates.slice(0, 1),
+    ),
+  );
 
 const withAssignees = (days: Day[], staff: Staff): Routine["nextDates"] =>
   days.map((day) => ({ date: day.date, assigneeIds: whoGets(day, staff) }));
@@ -154,7 +158,8 @@ export async function viewRoutines(
     const { terms, holdsFrom } = latestVersion(versions);
     const planned = withAssignees(coming[at] ?? [], staff);
     const takerIds = (takers[id] ?? []).map(({ userId }) => userId);
-    const dates = withTodayAsStored(planned, takerIds, today);
+    const isListedToday = termsOn(routine, today).mode === "anyone" && takerIds.length > 0;
+    const dates = isListedToday ? planned : withTodayAsStored(planned, takerIds, today);
     views.push({
       id,
       name,

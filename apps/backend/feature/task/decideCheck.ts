@@ -27,7 +27,8 @@ export function decideCheck(
   const conflict = (code: string, message: Said) =>
     new ApiError(409, code, message, { task: toTask(before, present, MANAGER) });
 
-  if (!mayCheck(userId, before, checkerIds)) throw new ApiError(403, "own_work", "refusal.ownWork");
+  if (!before.unassigned && !mayCheck(userId, before, checkerIds))
+    throw new ApiError(403, "own_work", "refusal.ownWork");
   // A check whose answer was lost is sent again, with the same note. Another manager's is no repeat.
   const { check } = before;
   if (check?.userId === userId && check.passed === passed && check.note === note) return [];

@@ -1,5 +1,12 @@
 import type { CompleteRequest, TaskId, UserId } from "@shiftpoints/contract";
-import { type CompletionVerdict, judgeCompletion, toInstant } from "@shiftpoints/rules";
+import {
+  type CompletionVerdict,
+  type Instant,
+  judgeCompletion,
+  type Present,
+  pointsEarnedBy,
+  toInstant,
+} from "@shiftpoints/rules";
 
 import type { Ledger, LedgerTask, TaskChange } from "../../ledger/ledger";
 import { toTask } from "../../ledger/taskView";
@@ -7,6 +14,57 @@ import { findingOf } from "../problem/tapFindings";
 import { claimsWithout, decideFlag } from "./decideFlags";
 import { refusalOf, takenAway } from "./employeeRefusals";
 import { keptProof } from "./proofOfTap";
+
+export type Completer = { taskId: TaskId; userId: UserId; zoneThen?: string };
+
+const timeOfTap = ({ completedAt }: CompleteRequest, { now }: Present) =>
+  completedAt ? Date.parse(completedAt) : now;
+
+export function judgeTap(
+  task: LedgerTask,
+  request: CompleteRequest,
+  present: Present,
+  zoneThen?: string,
+) {
+  const { actionId, note, results, seen } = request;
+  const claim = {
+    claimedAt: timeOfTap(request, present),
+    wasApplied: task.appliedActionIds.some((applied) => applied === actionId),
+    seen,
+    results: results ?? [],
+    note,
+    zoneThen,
+  };
+  return judgeCompletion(toTask(task, present), claim, present.now, present.zone);
+}
+
+/** Completes a task for the assignee that it names. */
+export function completedBy(
+  task: LedgerTask,
+  { actionId, note, results }: CompleteRequest,
+  completedAt: Instant,
+  present: Present,
+): TaskChange {
+  const { id: taskId, assigneeId } = task;
+  const proof = keptProof(task.steps, results);
+  const done = {
+    note,
+    results: proof?.results ?? null,
+    check: null,
+    completedAt,
+    receivedAt: toInstant(present.now),
+    appliedActionIds: task.appliedActionIds.concat(actionId ?? []),
+    unassigned: null,
+  };
+  const points = pointsEarnedBy(assigneeId, task);
+  return {
+    taskId,
+    task: { ...task, ...done, flag: null, claims: claimsWithout(task, assigneeId), excuse: null },
+    event: { kind: "completed", note, details: { completedAt, points, ...proof } },
+    push: { kind: "completion" },
+    finding: proof && findingOf(task, { says: "completed", note, results, actionId }, completedAt),
+  };
+}
 
 /** Her tap lands if it came while the task was hers, and the routine still asks for the work. */
 function landsWhileUnassigned(task: LedgerTask, verdict: CompletionVerdict) {
@@ -21,54 +79,24 @@ function landsWhileUnassigned(task: LedgerTask, verdict: CompletionVerdict) {
  */
 export function decideCompletion(
   ledger: Ledger,
-  { taskId, userId, zoneThen }: { taskId: TaskId; userId: UserId; zoneThen?: string },
-  { actionId, note, results, seen, completedAt: claimed }: CompleteRequest,
+  { taskId, userId, zoneThen }: Completer,
+  request: CompleteRequest,
 ): TaskChange[] {
+  const { actionId, note, results, completedAt: claimed } = request;
   const { tasks, present } = ledger;
   const task = tasks.get(taskId);
   if (task?.assigneeId !== userId) throw takenAway();
 
-  const { now, zone } = present;
-  const shown = toTask(task, present);
-  const claim = {
-    claimedAt: claimed ? Date.parse(claimed) : now,
-    wasApplied: task.appliedActionIds.some((applied) => applied === actionId),
-    seen,
-    results: results ?? [],
-    note,
-    zoneThen,
-  };
-  const verdict = judgeCompletion(shown, claim, now, zone);
+  const verdict = judgeTap(task, request, present, zoneThen);
   if (task.unassigned && !(claimed && landsWhileUnassigned(task, verdict))) {
     throw takenAway();
   }
   if (verdict.outcome === "already_completed") return [];
   if (verdict.outcome === "too_late" && !task.excuse) {
-    const work = { note, results, actionId, completedAt: toInstant(claim.claimedAt) };
+    const work = { note, results, actionId, completedAt: toInstant(timeOfTap(request, present)) };
     return decideFlag(ledger, { taskId, userId }, { reason: "did_it", ...work });
   }
   if (verdict.outcome !== "completed") throw refusalOf(verdict.outcome, task, present);
 
-  const { completedAt } = verdict;
-  const appliedActionIds = task.appliedActionIds.concat(actionId ?? []);
-  const proof = keptProof(task.steps, results);
-  const done = {
-    note,
-    results: proof?.results ?? null,
-    check: null,
-    completedAt,
-    receivedAt: toInstant(now),
-    appliedActionIds,
-    unassigned: null,
-  };
-  return [
-    {
-      taskId,
-      task: { ...task, ...done, flag: null, claims: claimsWithout(task, userId), excuse: null },
-      event: { kind: "completed", note, details: { completedAt, points: task.points, ...proof } },
-      push: { kind: "completion" },
-      finding:
-        proof && findingOf(task, { says: "completed", note, results, actionId }, completedAt),
-    },
-  ];
+  return [completedBy({ ...task, shared: false }, request, verdict.completedAt, present)];
 }

@@ -1,5 +1,5 @@
 import { canBeCredited, type TaskId, type TaskToSettle } from "@shiftpoints/contract";
-import { toInstant } from "@shiftpoints/rules";
+import { pointsEarnedBy, toInstant } from "@shiftpoints/rules";
 
 import { editsBetween } from "../../ledger/decideManagerChanges";
 import { findFlag } from "../../ledger/flagView";
@@ -43,6 +43,7 @@ export function decideCredit(
   const task: LedgerTask = {
     ...before,
     ...claim?.tenure,
+    shared: claim?.tenure.shared ?? false,
     assigneeId,
     membershipId: member.id,
     note: flag.note,
@@ -59,7 +60,8 @@ export function decideCredit(
   const edits = editsBetween(before, task);
   // Steps without results are how the history knows that it was credited with no proof.
   const proof = { steps: task.steps ?? undefined, results };
-  const details = { assigneeId, date, completedAt, points: task.points, edits, ...proof };
+  const points = pointsEarnedBy(assigneeId, task);
+  const details = { assigneeId, date, completedAt, points, edits, ...proof };
   const push = isAssigneeGone(ledger, task) ? undefined : ({ kind: "credited" } as const);
   return [{ taskId, task, event: { kind: "credited", details }, push }];
 }

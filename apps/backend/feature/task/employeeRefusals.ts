@@ -7,8 +7,7 @@ import {
   type Present,
 } from "@shiftpoints/rules";
 
-import type { LedgerTask } from "../../ledger/ledger";
-import { toTask } from "../../ledger/taskView";
+import { type StoredTask, toTask } from "../../ledger/taskView";
 import { ApiError } from "../../lib/apiError";
 
 const taskChanged = (refusal: TaskRefusal) =>
@@ -18,6 +17,9 @@ const taskChanged = (refusal: TaskRefusal) =>
 export const takenAway = () => taskChanged({ reason: "taken_away" });
 
 export const excusedMeanwhile = () => taskChanged({ reason: "excused" });
+
+export const forAnyone = () =>
+  new ApiError(409, "task_changed", "refusal.forAnyone", { reason: "shared" });
 
 const TOO_LATE = phrase("refusal.tooLate", { days: LATE_ARRIVAL_DAYS });
 
@@ -40,7 +42,7 @@ const REFUSALS: Record<CompletionRefusal | FlagRefusal, (task: TaskRefusal["task
 /** What the assignee is answered. It holds the task as it now is, unless that is excused. */
 export function refusalOf(
   why: CompletionRefusal | FlagRefusal,
-  task: LedgerTask,
+  task: StoredTask,
   present: Present,
 ): ApiError {
   if (!task.excuse) return REFUSALS[why](toTask(task, present));

@@ -5,7 +5,8 @@ import { changeManyTasks, changeTasks } from "../../ledger/changeTasks";
 import { decideExcuse } from "../../ledger/decideManagerChanges";
 import { findFlag } from "../../ledger/flagView";
 import { checkSeen, existingTask } from "../../ledger/managerChecks";
-import { notFound } from "../../lib/apiError";
+import { findListedTask } from "../../ledger/taskRepository";
+import { ApiError, notFound } from "../../lib/apiError";
 import { type ActiveMember, activeMember, type Callers, notOverseeing } from "../../lib/caller";
 import type { Handlers } from "../../lib/handlers";
 import { isId, recordId } from "../../lib/ids";
@@ -14,7 +15,7 @@ import { NEW_PROBLEMS } from "../problem/reporter";
 import { mayOpenProblem } from "../problem/tapFindings";
 import { withOwnPhotos } from "../taskPhoto/withOwnPhotos";
 import { decideFlag, decideFlagDismissal, decideFlagWithdrawal } from "./decideFlags";
-import { takenAway } from "./employeeRefusals";
+import { forAnyone, takenAway } from "./employeeRefusals";
 import { readLatestEvents } from "./historyRepository";
 import { keepAndRefuse } from "./refusedWork";
 import { settleTasks } from "./settleTasks";
@@ -34,7 +35,11 @@ export function flagHandlers(services: Services): Handlers<typeof flagRoutes> {
       notOverseeing(caller),
       { taskIds: [taskId] },
       (ledger) => decideFlag(ledger, { taskId, userId: caller.userId }, request),
-    );
+    ).catch(async (error) => {
+      const isListed =
+        error instanceof ApiError && (await findListedTask(services.database.db, caller, taskId));
+      throw isListed ? forAnyone() : error;
+    });
     return taskWithItsDay(after, taskId, caller);
   }
 

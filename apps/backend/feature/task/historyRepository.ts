@@ -135,8 +135,9 @@ function withOwnNotesOnly(events: StoredEvent[], readerId: UserId): StoredEvent[
   let holderId: UserId | undefined;
   return events.map((event) => {
     holderId = event.details.assigneeId ?? event.details.edits?.assigneeId?.to ?? holderId;
-    // A flag can come from someone who had the task earlier.
-    const isForReader = holderId === readerId && event.kind !== "flagged";
+    // A flag can come from someone who had the task earlier, and a second completion never is hers.
+    const isOthers = event.kind === "flagged" || event.kind === "also_completed";
+    const isForReader = holderId === readerId && !isOthers;
     return isForReader || event.actorId === readerId ? event : { ...event, note: null };
   });
 }

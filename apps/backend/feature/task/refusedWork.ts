@@ -3,6 +3,7 @@ import { type Instant, toInstant, zoneAt } from "@shiftpoints/rules";
 
 import { changeTasks } from "../../ledger/changeTasks";
 import type { LedgerTask, TaskChange } from "../../ledger/ledger";
+import { listOf, readListPlaces } from "../../ledger/listPlaces";
 import { readTaskPast, type TaskPast } from "../../ledger/taskPast";
 import { ApiError } from "../../lib/apiError";
 import { notOverseeing } from "../../lib/caller";
@@ -38,8 +39,23 @@ function changeClaims(
   });
 }
 
+/**
+ * Whether work on a list would be lost without a claim. It is not where she can tick the task
+ * again, or came second.
+ */
+function isLostFromList({ task, events, isMember }: TaskPast, tap: Tap, { details }: ApiError) {
+  if (!events.some((event) => event.details.shared)) return false;
+  if (!isMember || !task.shared || task.unassigned === "withdrawn") return true;
+  return !task.completedAt && (tap.says === "did_it" || details.reason === "too_late");
+}
+
 /** Gives whether her claim now stands. */
-async function keepClaim(services: Services, taskId: TaskId, tap: Tap): Promise<boolean> {
+async function keepClaim(
+  services: Services,
+  taskId: TaskId,
+  tap: Tap,
+  refusal: ApiError,
+): Promise<boolean> {
   const { userId, note, actionId } = tap;
   if (!tap.at || Date.parse(tap.at) > services.clock()) return false;
   const past = await readTaskPast(services.database.db, taskId, userId);
@@ -47,7 +63,15 @@ async function keepClaim(services: Services, taskId: TaskId, tap: Tap): Promise<
 
   const { events, isMember, zones } = past;
   const at = toInstant(Date.parse(tap.at));
-  const tenure = lostTenureAt(past.task, events, { userId, isMember, at }, zoneAt(at, zones));
+  const places = isLostFromList(past, tap, refusal)
+    ? await readListPlaces(services.database.db, userId, listOf(past))
+    : [];
+  const tenure = lostTenureAt(
+    past.task,
+    events,
+    { userId, isMember, at, places },
+    zoneAt(at, zones),
+  );
   if (!tenure) return false;
 
   const proof = proofOfTap(past, tap, at);
@@ -73,7 +97,7 @@ export async function keepAndRefuse(services: Services, tap: Tap, error: unknown
   if (!(error instanceof ApiError) || !isId(tap.taskId)) throw error;
   const taskId = recordId(tap.taskId, "Task");
   if (tap.says === "mistake") await dropClaim(services, taskId, tap);
-  else if (tap.says !== "broken" && (await keepClaim(services, taskId, tap))) {
+  else if (tap.says !== "broken" && (await keepClaim(services, taskId, tap, error))) {
     error.details.flagged = true;
   }
   // She is about to send that one again, with what it lacked.

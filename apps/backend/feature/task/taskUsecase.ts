@@ -11,6 +11,7 @@ import type {
   TaskChangeRequest,
   TaskHistory,
   TaskId,
+  UserId,
 } from "@shiftpoints/contract";
 import { dateAt, presentAt, toInstant, zoneAt } from "@shiftpoints/rules";
 
@@ -35,16 +36,23 @@ import { keepFinding } from "../problem/tapFindings";
 import { decideCompletion } from "./decideCompletion";
 import { refusalOf } from "./employeeRefusals";
 import { readHistory } from "./historyRepository";
+import { completeSharedTask } from "./sharedTaskUsecase";
 
-/** From the ledger of one task, which is its assignee's day. */
+const memberIn = ({ members }: Ledger, userId: UserId) =>
+  onlyRow([...members.values()].filter((member) => member.userId === userId));
+
+/** From a ledger that holds its assignee's day. */
 export function taskWithItsDay(
   ledger: Ledger,
   id: TaskId,
   reader: Reader,
 ): { task: Task; day: Day } {
-  const { revision, rota } = onlyRow([...ledger.members.values()]);
   const task = toTask(existingTask(ledger, id), ledger.present, reader);
-  const schedule = { revision, rota, tasks: [...ledger.tasks.values()] };
+  const { revision, rota } = memberIn(ledger, task.assigneeId);
+  const tasks = [...ledger.tasks.values()].filter(
+    ({ assigneeId }) => assigneeId === task.assigneeId,
+  );
+  const schedule = { revision, rota, tasks };
   return { task, day: toDay(schedule, task.date, ledger.present, reader) };
 }
 
@@ -92,10 +100,21 @@ export function createTaskUsecase(services: Pick<Services, "database" | "clock">
   }
 
   async function saveCompletion(caller: ActiveMember, taskId: TaskId, request: CompleteRequest) {
-    const save = (zoneThen?: string) =>
-      changeTasks(services, notOverseeing(caller), { taskIds: [taskId] }, (ledger) =>
-        decideCompletion(ledger, { taskId, userId: caller.userId, zoneThen }, request),
+    async function save(zoneThen?: string) {
+      const completer = { taskId, userId: caller.userId, zoneThen };
+      // A shared task needs more to be read, which her own must not pay for.
+      const saved = await changeTasks(
+        services,
+        notOverseeing(caller),
+        { taskIds: [taskId] },
+        (ledger) =>
+          ledger.tasks.get(taskId)?.shared ? [] : decideCompletion(ledger, completer, request),
       );
+      const task = saved.before.tasks.get(taskId);
+      return task?.shared
+        ? completeSharedTask(services, caller, { task, zoneThen }, request)
+        : saved;
+    }
     try {
       return await save();
     } catch (error) {
@@ -161,7 +180,7 @@ export function createTaskUsecase(services: Pick<Services, "database" | "clock">
           at,
         });
       }
-      const revisionBefore = onlyRow([...before.members.values()]).revision;
+      const revisionBefore = memberIn(before, caller.userId).revision;
       const { task, day } = taskWithItsDay(after, id, caller);
       return { task, day, revisionBefore };
     },

@@ -5,13 +5,15 @@ import {
   type Instant,
   isBeforeItsStart,
   isPastDeadline,
+  type ListPlace,
   type LocalTime,
   laterOf,
+  wasOnListAt,
 } from "@shiftpoints/rules";
 
 export type PastEvent = Pick<typeof taskEvents.$inferSelect, "at" | "kind" | "details">;
 
-type Held = Tenure & { assigneeId: UserId };
+type Held = Omit<Tenure, "shared"> & { assigneeId: UserId };
 
 /** A time in which a task had one assignee and one deadline. Both of its ends belong to it. */
 type Stretch = Held & {
@@ -19,6 +21,7 @@ type Stretch = Held & {
   to?: Instant;
   isExcused?: boolean;
   isUnassigned: boolean;
+  isOnList?: boolean;
   isHandedOver?: boolean;
 };
 
@@ -58,6 +61,7 @@ function stretchesOf(task: Held, events: PastEvent[], zone: string): Stretch[] {
         assigneeId: assigneeId?.to ?? current.assigneeId,
         givenAt: at,
         isUnassigned,
+        isOnList: isUnassigned && details.shared,
         ...newDate,
       });
       for (const stretch of ended) stretch.isHandedOver = true;
@@ -68,7 +72,9 @@ function stretchesOf(task: Held, events: PastEvent[], zone: string): Stretch[] {
     if (details.was) begin(at, { dueThrough: laterOf(current.date, dateAt(Date.parse(at), zone)) });
     // Undoing her completion asks for the work again, whatever she had ticked before.
     if (details.was === "completed") {
-      ended = ended.filter((stretch) => stretch.assigneeId !== current.assigneeId);
+      ended = ended.filter(
+        ({ assigneeId, isOnList }) => !isOnList && assigneeId !== current.assigneeId,
+      );
     }
   }
   return [...ended, current];
@@ -90,18 +96,17 @@ function startAt(task: Start, events: PastEvent[], moment: Instant): Start {
 
 /**
  * How a task stood at someone's tap, if it was then hers and due, and has left her since: for
- * another person or date, for nobody, or with her own going. `events` is its
- * history, oldest first.
+ * another person or date, for nobody, or with her own going. `events` is its history, oldest
+ * first. A shared task was hers during the `places` that are given.
  */
 export function lostTenureAt(
   task: Held & Start,
   events: PastEvent[],
-  tap: { userId: UserId; isMember: boolean; at: Instant },
+  tap: { userId: UserId; isMember: boolean; at: Instant; places: ListPlace[] },
   zone: string,
 ): Tenure | null {
   const then = { now: Date.parse(tap.at), zone };
-  const wasHers = ({ assigneeId, from, to = tap.at }: Stretch) =>
-    assigneeId === tap.userId && from <= tap.at && tap.at <= to;
+  const wasThen = ({ from, to = tap.at }: Stretch) => from <= tap.at && tap.at <= to;
   const start = startAt(task, events, tap.at);
   const wasDue = (held: Stretch) =>
     held.date <= dateAt(then.now, zone) &&
@@ -109,11 +114,15 @@ export function lostTenureAt(
     !isPastDeadline(held, then);
   // A departure excuses what it does not hand over, so a tap on such a task came after it.
   const isLost = (held: Stretch) => (tap.isMember ? held.isHandedOver : !held.isExcused);
+  const wasHers = (held: Stretch) =>
+    held.isOnList
+      ? wasOnListAt(tap.places, tap.at)
+      : !held.isUnassigned && held.assigneeId === tap.userId && isLost(held);
 
   const found = stretchesOf(task, events, zone).find(
-    (held) => !held.isUnassigned && wasHers(held) && wasDue(held) && isLost(held),
+    (held) => wasThen(held) && wasHers(held) && wasDue(held),
   );
   if (!found) return null;
-  const { date, dueThrough, overnight, givenAt } = found;
-  return { date, dueThrough, overnight, givenAt };
+  const { date, dueThrough, overnight, givenAt, isOnList } = found;
+  return { date, dueThrough, overnight, givenAt, ...(isOnList && { shared: true }) };
 }

@@ -1,6 +1,12 @@
 import { type Flag, flagsOf, IMPORT_COLUMNS } from "@shiftpoints/contract";
 import type { Translate } from "@shiftpoints/i18n";
-import { type Present, taskState, type ZoneHistory, zoneAt } from "@shiftpoints/rules";
+import {
+  type Present,
+  pointsEarnedBy,
+  taskState,
+  type ZoneHistory,
+  zoneAt,
+} from "@shiftpoints/rules";
 
 import { MANAGER, toFlags } from "../../ledger/flagView";
 import type { StoredTask } from "../../ledger/taskView";
@@ -37,7 +43,7 @@ export function taskRow(
     task.date,
     task.start,
     task.durationMin,
-    task.points,
+    pointsEarnedBy(task.assigneeId, task),
     task.typeName,
     task.description,
     t(task.overnight ? "exported.yes" : "exported.no"),

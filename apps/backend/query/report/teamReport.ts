@@ -80,7 +80,10 @@ export async function readTeamReport(
   const sentBack = new Map(sums.sentBack.map(({ userId, count }) => [userId, count]));
   const listed = countedSums(sums.members, "userId", pending, present)
     .map((member) => ({ ...member, sentBack: sentBack.get(member.userId) ?? 0 }))
-    .filter((member) => member.active || member.tasks + member.excused + member.sentBack > 0);
+    .filter(
+      (member) =>
+        member.active || member.tasks + member.taskPoints + member.excused + member.sentBack > 0,
+    );
   const members = markNamesakes(listed).map((member) => {
     const { userId, displayName, email, photoUrl, sharesName, active } = member;
     return { userId, displayName, email, photoUrl, sharesName, active, ...figuresOf([member]) };

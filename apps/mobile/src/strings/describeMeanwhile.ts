@@ -12,6 +12,7 @@ const actorOf = ({ actorName }: TaskEvent) => shownName(actorName ?? t("history.
 
 /** "Excused by Maria" */
 export function headlineOf(event: TaskEvent): string {
+  if (event.kind === "unassigned" && event.shared) return t("history.kind.listed");
   const what = event.sentBack ? "sentBack" : (event.departure ?? event.kind);
   return t(`history.kind.${what}`, { name: actorOf(event) });
 }

@@ -13,7 +13,7 @@ import { t } from "../../strings/i18n";
 import { readRepeat, type TypedRepeat, typedRepeat } from "../common/plan/typedRepeat";
 
 /** "share" is not stored: it makes a routine for each person. */
-export const MODES = ["first", "each", "share"] as const;
+export const MODES = ["first", "each", "anyone", "share"] as const;
 
 /** An item in the form. Its new steps get their ids when it is saved. */
 export type DraftItem = Details & { id: string };

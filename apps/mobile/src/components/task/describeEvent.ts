@@ -71,6 +71,7 @@ function detailsOf(
     case "restored":
       return describeEdits(event.changes ?? {}, present);
     case "completed":
+    case "also_completed":
       return [
         doneAt,
         count > 0 && t("history.earned", { count }),

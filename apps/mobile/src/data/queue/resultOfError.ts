@@ -12,6 +12,8 @@ const RETRIED_STATUSES = [401, 403, 408, 429];
 
 const CHANGES = {
   taken_away: "takenAway",
+  done_by_other: "takenAway",
+  shared: "takenAway",
   rewritten: "rewritten",
   reopened: "reopened",
   excused: "excused",

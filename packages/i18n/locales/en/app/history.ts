@@ -19,6 +19,8 @@ export const history = {
     returned: "Given back on returning to the company",
     dismissed: "Left excused by {{name}}",
     unassigned: "Left with nobody by its routine",
+    listed: "Put on a list for anyone",
+    also_completed: "Also done by {{name}}",
     credited: "Credited by {{name}}",
     passed: "Checked and passed by {{name}}",
     sentBack: "Sent back by {{name}}",

@@ -164,6 +164,7 @@ export const routines = {
   },
 
   rule: {
+    anyone: "Anyone of {{people}}",
     daily: "Every day",
     weekly: "Every {{days}}",
     everyWeeks: "Every {{count}} weeks on {{days}}",
@@ -182,10 +183,17 @@ export const routines = {
     name: "Name",
     people: "People",
     mode: "Who does it",
-    modes: { first: "First available", each: "Each of them", share: "Share it out" },
+    modes: {
+      first: "First available",
+      each: "Each of them",
+      anyone: "Anyone",
+      share: "Share it out",
+    },
     modeHints: {
       first: "Each task goes to the first on the list who is at work when it starts.",
       each: "Everyone on the list who is at work gets all the tasks.",
+      anyone:
+        "Everyone on the list who works that day sees the tasks. Whoever does one earns its points.",
       share: "The tasks are divided by their minutes. Each person gets a routine of their own.",
     },
     from: "First date",

@@ -46,6 +46,7 @@ export const push = {
   photos_one: "{{count}} photo",
   photos_other: "{{count}} photos",
   yourWeek: "Your week",
+  onlyShared: "all from shared lists",
   noTasks: "no tasks",
   weekSoFar: "{{completed}} of {{counted}} done, {{open}} to go",
   weekDone: "{{completed}} of {{counted}} done ({{percent}}%)",

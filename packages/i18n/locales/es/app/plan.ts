@@ -165,6 +165,7 @@ export const routines = {
   },
 
   rule: {
+    anyone: "Cualquiera entre {{people}}",
     daily: "Todos los días",
     weekly: "Cada {{days}}",
     everyWeeks: "Cada {{count}} semanas: {{days}}",
@@ -183,10 +184,17 @@ export const routines = {
     name: "Nombre",
     people: "Personas",
     mode: "Quién la hace",
-    modes: { first: "Primera disponible", each: "Cada persona", share: "Repartir" },
+    modes: {
+      first: "Primera disponible",
+      each: "Cada persona",
+      anyone: "Cualquiera",
+      share: "Repartir",
+    },
     modeHints: {
       first: "Cada tarea va a la primera persona de la lista que esté trabajando cuando empieza.",
       each: "Cada persona de la lista que esté trabajando recibe todas las tareas.",
+      anyone:
+        "Todas las personas de la lista que trabajan ese día ven las tareas. Quien hace una gana sus puntos.",
       share: "Las tareas se reparten según sus minutos. Cada persona recibe su propia rutina.",
     },
     from: "Primera fecha",

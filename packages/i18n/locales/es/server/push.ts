@@ -45,6 +45,7 @@ export const push = {
   photos_one: "{{count}} foto",
   photos_other: "{{count}} fotos",
   yourWeek: "Tu semana",
+  onlyShared: "solo tareas de listas compartidas",
   noTasks: "sin tareas",
   weekSoFar: "completaste {{completed}} de {{counted}}, {{open}} por hacer",
   weekDone: "completaste {{completed}} de {{counted}} ({{percent}}%)",

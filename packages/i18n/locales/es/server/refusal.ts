@@ -95,6 +95,11 @@ export const refusal = {
   reopenFirst: "Esta tarea está completada. Primero reábrela.",
   excused: "Esta tarea se justificó.",
   withdrawn: "La rutina de esta tarea ya no la incluye.",
+  doneByOther: "{{name}} ya completó esta tarea.",
+  forAnyone:
+    "Esta tarea es para cualquier persona de su lista. Si algo lo impide, reporta un problema.",
+  noCoverForList:
+    "Una lista compartida no necesita reemplazo. Mejor agrega a la persona a la lista.",
   unassigned: "Nadie tiene esta tarea ahora. Primero asígnala a alguien.",
   handedOn: "Esta tarea ya se pasó. La que quedó vencida solo se puede justificar o eliminar.",
   taskChanged: "Esta tarea cambió desde la última vez que la viste.",

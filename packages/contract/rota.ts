@@ -2,6 +2,7 @@ import * as z from "zod/mini";
 
 import { fault } from "./fault";
 import { body, count, localDate, optionalDate, sentUserId, trueOrFalse } from "./fields";
+import { narrowing } from "./group";
 import { userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
 import { dayHoursFields, hours, movesField, previewField, shiftChecks } from "./shifts";
@@ -25,7 +26,7 @@ const rotaDaySchema = z
   .register(z.globalRegistry, { id: "RotaDay" });
 export type RotaDay = z.infer<typeof rotaDaySchema>;
 
-export const rotaQuery = z.object({ start: optionalDate });
+export const rotaQuery = z.object({ start: optionalDate, ...narrowing });
 
 const rotaMemberSchema = z.object({
   userId: userIdSchema,

@@ -18,7 +18,7 @@ import {
   trueOrFalse,
   wholeNumber,
 } from "./fields";
-import { newcomersGroup } from "./group";
+import { narrowing, newcomersGroup } from "./group";
 import { companyIdSchema, groupIdSchema, taskTypeIdSchema, userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
 import { movesField, previewField, shiftChecks } from "./shifts";
@@ -78,7 +78,9 @@ export const memberSchema = z
     active: z.boolean(),
     groupIds: z
       ._default(z.array(groupIdSchema), [])
-      .check(z.describe("The groups that she is in, or would return to.")),
+      .check(
+        z.describe("The groups that she is in, or would return to. A lead is told only her own."),
+      ),
     leadGroupIds: z._default(z.array(groupIdSchema), []).check(z.describe("Those that she leads.")),
     hasLeft: z
       .optional(z.boolean())
@@ -108,7 +110,7 @@ export const memberSchema = z
   .register(z.globalRegistry, { id: "Member" });
 export type Member = z.infer<typeof memberSchema>;
 
-export const teamQuery = z.object({ start: optionalDate });
+export const teamQuery = z.object({ start: optionalDate, ...narrowing });
 
 export const teamSchema = z.object({
   start: localDate,

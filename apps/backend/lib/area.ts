@@ -28,23 +28,29 @@ export const wholeCompany = (companyId: CompanyId): Area => ({
   groupIds: [],
 });
 
+/** An area with the scope that allows it. A query that takes this cannot be given a bare company. */
+export type ScopedArea = Area & { scope: Scope };
+
 /** All that a caller oversees. */
-export const areaOf = ({ companyId, role, leadGroupIds }: Scope): Area =>
-  role === "manager" ? wholeCompany(companyId) : { kind: "led", companyId, groupIds: leadGroupIds };
+export function areaOf(scope: Scope): ScopedArea {
+  const { companyId, role, leadGroupIds } = scope;
+  if (role === "manager") return { ...wholeCompany(companyId), scope };
+  return { kind: "led", companyId, groupIds: leadGroupIds, scope };
+}
 
 /** Narrows that by a query's `groupId`. A manager can also ask for a group that was deleted. */
-export async function readArea(db: Queryable, scope: Scope, asked?: string): Promise<Area> {
+export async function readArea(db: Queryable, scope: Scope, asked?: string): Promise<ScopedArea> {
   if (!asked) return areaOf(scope);
   const { companyId } = scope;
   const isManager = scope.role === "manager";
-  if (asked === NO_GROUP && isManager) return { kind: "ungrouped", companyId, groupIds: [] };
+  if (asked === NO_GROUP && isManager) return { kind: "ungrouped", companyId, groupIds: [], scope };
 
   const groupId = recordId(asked, "Group");
   const isHers = isManager
     ? (await db.$count(groups, and(eq(groups.id, groupId), eq(groups.companyId, companyId)))) > 0
     : scope.leadGroupIds.includes(groupId);
   if (!isHers) throw notFound("Group");
-  return { kind: "group", companyId, groupIds: [groupId] };
+  return { kind: "group", companyId, groupIds: [groupId], scope };
 }
 
 /** Conditions, each on the table that it is named for. Each keeps to the company by itself. */

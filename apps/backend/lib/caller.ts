@@ -7,8 +7,7 @@ import type {
   UserId,
 } from "@shiftpoints/contract";
 
-import { ApiError, managerOnly } from "./apiError";
-import { recordId } from "./ids";
+import { ApiError } from "./apiError";
 import type { Scope } from "./scope";
 
 export type SignedInUser = { userId: UserId; tokenHash: string };
@@ -65,12 +64,3 @@ export const notOverseeing = ({ companyId, userId, zone }: Author): ScopedAuthor
   zone,
   scope: null,
 });
-
-/** Whose work is asked for: the caller's own, or any member's if the caller is a manager. */
-export function viewedMember(caller: ActiveMember, askedId: string | undefined): MemberKey {
-  const { companyId } = caller;
-  if (!askedId || askedId.toLowerCase() === caller.userId)
-    return { companyId, userId: caller.userId };
-  if (caller.role !== "manager") throw managerOnly();
-  return { companyId, userId: recordId(askedId, "Member") };
-}

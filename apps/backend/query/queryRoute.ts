@@ -4,7 +4,9 @@ import { presentAt, toInstant } from "@shiftpoints/rules";
 import { readRecentRestore } from "../feature/restore/recentRestore";
 import { readPhotoRoom } from "../feature/taskPhoto/photoRoom";
 import { readTeam } from "../feature/team/memberView";
-import { type ActiveMember, viewedMember } from "../lib/caller";
+import { viewedMember } from "../ledger/viewedMember";
+import { readArea } from "../lib/area";
+import type { ActiveMember } from "../lib/caller";
 import type { Handlers } from "../lib/handlers";
 import type { Services } from "../lib/services";
 import { readBoard } from "./boardQuery";
@@ -31,26 +33,31 @@ export function queryHandlers({
       return sync;
     },
 
-    "GET /week": ({ caller, query, wakeOn }) => {
+    "GET /week": async ({ caller, query, wakeOn }) => {
       const present = presentOf(caller);
-      const member = viewedMember(caller, query.userId);
+      const member = await viewedMember(db, caller.scope, query.userId);
       wakeOn(`user:${member.userId}`, "clock");
-      return readWeek(db, member, query.start ?? present.today, present, caller);
+      return readWeek(db, member, query.start ?? present.today, present);
     },
 
-    "GET /days/{date}": ({ caller, params, query }) =>
-      readDay(db, viewedMember(caller, query.userId), params.date, presentOf(caller), caller),
+    "GET /days/{date}": async ({ caller, params, query }) => {
+      const member = await viewedMember(db, caller.scope, query.userId);
+      return readDay(db, member, params.date, presentOf(caller));
+    },
 
     "GET /shared-tasks": ({ caller }) => readSharedTasks(db, caller, presentOf(caller)),
 
-    "GET /stats": ({ caller, query }) => {
-      const member = viewedMember(caller, query.userId);
+    "GET /stats": async ({ caller, query }) => {
+      const member = await viewedMember(db, caller.scope, query.userId);
       return readStats(db, member, query, presentOf(caller));
     },
 
     "GET /team": async ({ caller, query }) => {
       const present = presentOf(caller);
-      const team = await readTeam(db, caller.companyId, query.start ?? present.today, present);
+      const area = await readArea(db, caller.scope, query.groupId);
+      const team = await readTeam(db, area, query.start ?? present.today, present);
+      if (caller.role !== "manager") return team;
+
       const { hasStopped, lastAt } = await backupStatus();
       const stopped = { lastAt: lastAt === null ? null : toInstant(lastAt) };
       return {

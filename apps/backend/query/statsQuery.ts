@@ -26,6 +26,7 @@ import { sql } from "drizzle-orm";
 import { prepared, type Queryable, type Slot } from "../infra/database/database";
 import { isMember } from "../ledger/memberRepository";
 import { addTypeCounts } from "../ledger/typeCounts";
+import type { ViewedMember } from "../ledger/viewedMember";
 import { notFound } from "../lib/apiError";
 import type { MemberKey } from "../lib/caller";
 import { isoText, jsonRows } from "../lib/sqlJson";
@@ -105,7 +106,7 @@ const toTypeTallies = (date: LocalDate | null, types: TypeCounts): TypeTally<Tas
 
 export async function readStats(
   db: Queryable,
-  member: MemberKey,
+  member: ViewedMember,
   { period, date }: { period: Period; date?: LocalDate },
   present: Present,
 ): Promise<Stats> {

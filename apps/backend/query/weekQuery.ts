@@ -15,9 +15,9 @@ import {
 import { type SQL, sql } from "drizzle-orm";
 
 import { prepared, type Queryable, type Slot } from "../infra/database/database";
-import type { Reader } from "../ledger/flagView";
 import { isMember } from "../ledger/memberRepository";
 import { storedTasks, toDay } from "../ledger/taskView";
+import type { ViewedMember } from "../ledger/viewedMember";
 import { notFound } from "../lib/apiError";
 import type { MemberKey } from "../lib/caller";
 import { rotaAround } from "../lib/rotaSql";
@@ -71,10 +71,9 @@ const selectDay = prepared("selectDay", (db, slot: Slot<MemberKey & { date: Loca
 /** The week that holds a date, and the earlier days whose work can still be done in it. */
 export async function readWeek(
   db: Queryable,
-  { companyId, userId }: MemberKey,
+  { companyId, userId, reader }: ViewedMember,
   date: LocalDate,
   present: Present,
-  reader: Reader,
 ): Promise<Week> {
   const start = weekStartOf(date);
   const daysFrom = laterOf(present.today, start);
@@ -112,10 +111,9 @@ export async function readWeek(
 
 export async function readDay(
   db: Queryable,
-  member: MemberKey,
+  { reader, ...member }: ViewedMember,
   date: LocalDate,
   present: Present,
-  reader: Reader,
 ): Promise<Day> {
   const [schedule] = await selectDay(db, { date, ...member });
   if (!schedule) throw notFound("Member");

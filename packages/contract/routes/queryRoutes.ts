@@ -10,11 +10,11 @@ import { statsQuery, statsSchema } from "../stats";
 import { syncQuery, syncSchema } from "../sync";
 import { teamQuery, teamSchema } from "../team";
 import { daySchema, memberQuery, weekQuery, weekSchema } from "../week";
-import type { RouteTable } from "./route";
+import { forGroups, type RouteTable } from "./route";
 
 const OF_ANOTHER_MEMBER = {
   403: "no_membership, membership_inactive, or manager_only with another's userId",
-  404: "No such member",
+  404: "No such member, or not one of a lead's people",
 };
 
 const WAIT_ERROR = fault("validation.wait", { most: LIMITS.waitSeconds });
@@ -69,7 +69,7 @@ export const queryRoutes = {
   },
   "GET /team": {
     summary: "Every member, with their shifts and one week's completion rate",
-    who: "manager",
+    ...forGroups,
     query: teamQuery,
     answer: teamSchema,
   },

@@ -1,7 +1,7 @@
 import { LIMITS } from "../limits";
 import { rotaQuery, rotaRequest, rotaSavedSchema, rotaWeekSchema } from "../rota";
 import { shiftsRequest, shiftsSchema } from "../team";
-import type { RouteTable } from "./route";
+import { forGroups, type RouteTable } from "./route";
 
 const REFUSALS = { 404: "No such member", 409: "rota_changed: it is no longer as it was seen" };
 
@@ -15,7 +15,7 @@ export const rotaRoutes = {
   },
   "GET /rota": {
     summary: "Every active member's shifts, absences and planned minutes in one week",
-    who: "manager",
+    ...forGroups,
     query: rotaQuery,
     answer: rotaWeekSchema,
   },

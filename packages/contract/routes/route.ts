@@ -55,3 +55,9 @@ export function splitRouteName(name: keyof RouteTable) {
   const [method, path] = name.split(" ") as [Method, string];
   return { method, path };
 }
+
+/** For a route whose query has `narrowing`. */
+export const forGroups = {
+  who: "managerOrLead",
+  refusals: { 404: "No such group, or not one of hers" },
+} as const;

@@ -2,8 +2,8 @@ import type { departureRoutes } from "@shiftpoints/contract";
 import { presentAt } from "@shiftpoints/rules";
 
 import { readOpenTasks } from "../../ledger/taskRepository";
+import { viewedMember } from "../../ledger/viewedMember";
 import { managerOnly } from "../../lib/apiError";
-import { viewedMember } from "../../lib/caller";
 import type { Handlers } from "../../lib/handlers";
 import type { Services } from "../../lib/services";
 import { readSoleRoutines } from "../../planning/soleRoutines";
@@ -16,7 +16,7 @@ export function departureHandlers(services: Services): Handlers<typeof departure
 
   return {
     "GET /open-tasks": async ({ caller, query }) => {
-      const member = viewedMember(caller, query.userId);
+      const member = await viewedMember(database.db, caller.scope, query.userId);
       const present = presentAt(clock(), caller.zone);
       const tasks = await readOpenTasks(database.db, member, present);
       const sole =

@@ -1,6 +1,7 @@
 import type { rotaRoutes } from "@shiftpoints/contract";
 import { dateAt } from "@shiftpoints/rules";
 
+import { readArea } from "../../lib/area";
 import type { Handlers } from "../../lib/handlers";
 import type { Services } from "../../lib/services";
 import { createRotaUsecase } from "./rotaUsecase";
@@ -11,8 +12,10 @@ export function rotaHandlers(services: Services): Handlers<typeof rotaRoutes> {
   const rota = createRotaUsecase(services);
 
   return {
-    "GET /rota": ({ caller, query }) =>
-      readRotaWeek(database.db, caller.companyId, query.start ?? dateAt(clock(), caller.zone)),
+    "GET /rota": async ({ caller, query }) => {
+      const area = await readArea(database.db, caller.scope, query.groupId);
+      return readRotaWeek(database.db, area, query.start ?? dateAt(clock(), caller.zone));
+    },
 
     "PUT /rota": ({ caller, body }) => rota.setDays(caller, body),
 

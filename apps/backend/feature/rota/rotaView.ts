@@ -1,4 +1,4 @@
-import type { CompanyId, RotaDay, RotaWeek } from "@shiftpoints/contract";
+import type { RotaDay, RotaWeek } from "@shiftpoints/contract";
 import { memberships, users } from "@shiftpoints/infra/schema";
 import {
   addDays,
@@ -15,13 +15,14 @@ import {
 } from "@shiftpoints/rules";
 import { and, eq, sql } from "drizzle-orm";
 
-import { prepared, type Queryable, type Slot } from "../../infra/database/database";
+import type { Queryable, Slot } from "../../infra/database/database";
+import { preparedForArea, type ScopedArea } from "../../lib/area";
 import { byName } from "../../lib/nameKey";
 import { rotaBetween } from "../../lib/rotaSql";
 import { jsonRows } from "../../lib/sqlJson";
 import { countedTasks } from "../../lib/taskSql";
 
-const selectRota = prepared("selectRota", (db, slot: Slot<DateRange & { companyId: CompanyId }>) =>
+const selectRota = preparedForArea("selectRota", (db, slot: Slot<DateRange>, area) =>
   db
     .select({
       userId: memberships.userId,
@@ -37,7 +38,7 @@ const selectRota = prepared("selectRota", (db, slot: Slot<DateRange & { companyI
     })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
-    .where(and(eq(memberships.companyId, slot("companyId")), eq(memberships.active, true))),
+    .where(and(area.hasMember, eq(memberships.active, true))),
 );
 
 type RotaRow = Awaited<ReturnType<typeof selectRota>>[number];
@@ -62,12 +63,12 @@ function toRotaDay(member: RotaRow, date: LocalDate): RotaDay {
 /** The active members, by name, in the week that holds a date. */
 export async function readRotaWeek(
   db: Queryable,
-  companyId: CompanyId,
+  area: ScopedArea,
   date: LocalDate,
 ): Promise<RotaWeek> {
   const start = weekStartOf(date);
   const dates = datesOfWeek(start);
-  const rows = await selectRota(db, { companyId, from: start, to: addDays(start, 6) });
+  const rows = await selectRota(db, { area, from: start, to: addDays(start, 6) });
   rows.sort(byName);
   const members = rows.map((row) => ({
     userId: row.userId,

@@ -8,19 +8,23 @@ import {
   daysWithin,
   isOnTrack,
   type LocalDate,
+  overseesGroup,
   type Present,
   patternOn,
   poolDays,
   weekStartOf,
 } from "@shiftpoints/rules";
 import { eq, sql } from "drizzle-orm";
+import { omit } from "es-toolkit/object";
 
 import { prepared, type Queryable, type Slot } from "../../infra/database/database";
 import { notFound } from "../../lib/apiError";
+import { preparedForArea, type ScopedArea } from "../../lib/area";
 import type { MemberKey } from "../../lib/caller";
 import { memberEmail, memberName, memberPhotoUrl, nameInCompany } from "../../lib/identitySql";
 import { byName, markNamesakes } from "../../lib/nameKey";
 import { patternsFrom } from "../../lib/rotaSql";
+import type { Scope } from "../../lib/scope";
 import { talliesBetween, unfinishedAround } from "../../lib/taskSql";
 import { canGetLink } from "../account/managedAccounts";
 
@@ -53,8 +57,8 @@ const membersWithWeek = (db: Queryable, slot: Slot<Dates>) =>
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId));
 
-const selectTeam = prepared("selectTeam", (db, slot: Slot<Dates & { companyId: CompanyId }>) =>
-  membersWithWeek(db, slot).where(eq(memberships.companyId, slot("companyId"))),
+const selectTeam = preparedForArea("selectTeam", (db, slot: Slot<Dates>, area) =>
+  membersWithWeek(db, slot).where(area.hasMember),
 );
 
 const selectMembers = prepared(
@@ -118,18 +122,30 @@ function weekOf(date: LocalDate): DateRange {
   return { from, to: addDays(from, 6) };
 }
 
-/** Active members first, each group by name. */
+/** A lead learns of no other group, and sign-in links are the managers' matter. */
+function asSeenBy(scope: Scope, member: Member): Member {
+  if (scope.role === "manager") return member;
+  return {
+    ...omit(member, ["canGetLink", "lacksCredentials", "lastSignInLink"]),
+    groupIds: member.groupIds.filter((id) => overseesGroup(scope, id)),
+    leadGroupIds: member.leadGroupIds.filter((id) => overseesGroup(scope, id)),
+  };
+}
+
+/** The active members by name, and then the former ones. */
 export async function readTeam(
   db: Queryable,
-  companyId: CompanyId,
+  area: ScopedArea,
   date: LocalDate,
   present: Present,
 ): Promise<Team> {
   const days = weekOf(date);
-  const rows = await selectTeam(db, { companyId, today: present.today, ...days });
+  const rows = await selectTeam(db, { area, today: present.today, ...days });
   rows.sort((a, b) => Number(b.active) - Number(a.active) || byName(a, b));
-  const members = markNamesakes(rows.map((row) => toMember(companyId, row, days, present)));
-  return { start: days.from, members };
+  const members = rows.map((row) =>
+    asSeenBy(area.scope, toMember(area.companyId, row, days, present)),
+  );
+  return { start: days.from, members: markNamesakes(members) };
 }
 
 /** In the order of `userIds`. */

@@ -153,7 +153,10 @@ export const ROUTE_TABLE = {
   "DELETE /groups/{id}": [managers(204, 404), (w) => [`/groups/${w.group.id}`]],
   "GET /me": [users(200), () => ["/me"]],
   "POST /companies": [withoutCompany, () => ["/companies", { name: "Demo", timeZone: "UTC" }]],
-  "POST /invites": [managers(201), () => ["/invites", { maxUses: 5, expiresInDays: 2 }]],
+  "POST /invites": [
+    managers(201),
+    () => ["/invites", { maxUses: 5, expiresInDays: 2, groupId: null }],
+  ],
   "POST /join": [withoutCompany, (w) => ["/join", { code: w.code }]],
   "POST /join/check": [anyone(200), (w) => ["/join/check", { code: w.code }]],
   "POST /auth/deletion/check": [

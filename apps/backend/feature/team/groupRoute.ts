@@ -3,7 +3,7 @@ import type { groupRoutes } from "@shiftpoints/contract";
 import type { Handlers } from "../../lib/handlers";
 import { recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
-import { readDeletedGroups, readGroupsOf } from "./groupRepository";
+import { readDeletedGroups, readGroupsOf } from "../group/groupRepository";
 import { createGroupUsecase } from "./groupUsecase";
 
 export function groupHandlers(services: Services): Handlers<typeof groupRoutes> {

@@ -20,7 +20,6 @@ import { nameKey } from "../../lib/nameKey";
 import type { Services } from "../../lib/services";
 import type { Planning } from "../../planning/alignRoutines";
 import { lockCompanyAsManager } from "../company/companyRepository";
-import { dropGroupOfInvites } from "../invite/inviteRepository";
 import {
   findGroup,
   insertGroup,
@@ -30,8 +29,9 @@ import {
   saveMove,
   updateGroup,
   wasDeleted,
-} from "./groupRepository";
-import { regroup } from "./regroup";
+} from "../group/groupRepository";
+import { regroup } from "../group/regroup";
+import { dropGroupOfInvites } from "../invite/inviteRepository";
 
 const moveTo = (groupId: GroupId, before: UserId[], wanted = before): Move => ({
   groupId,

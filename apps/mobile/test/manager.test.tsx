@@ -111,6 +111,32 @@ test("a night shift is set with the pickers, and outlasts airplane mode and a st
   expect(shift).toEqual({ start: "23:59", end: "00:00" });
 });
 
+test("a group gets its people and its lead, and outlasts airplane mode and a stray Back", async () => {
+  const maria = await backend.createCompany();
+  await backend.hire(maria);
+  await startApp();
+  await signIn(maria);
+  await press("Team", "tab");
+  for (const name of ["Groups", "New group", /^People: /, "Tick all 2", "Done", /^Leads: /]) {
+    await press(name);
+  }
+  await press(/Ana/, "checkbox");
+  await press("Done");
+  await type("Name", "Kitchen");
+
+  network.setAirplaneMode(true);
+  await press("Save");
+  await screen.findByText(/^This needs a connection\./);
+  await press("Back");
+  await screen.findByText("Leave without saving?");
+  await press("Cancel");
+  network.setAirplaneMode(false);
+  await press("Save");
+
+  await screen.findByRole("button", { name: "Kitchen, 2 people, Led by Ana" });
+  expect((await backend.ok(maria, "GET /groups")).groups).toHaveLength(1);
+});
+
 test("a number is read in the digits of any script, and nothing else is taken for one", () => {
   const inScript = (number, numberingSystem) =>
     new Intl.NumberFormat("en", { numberingSystem, useGrouping: false }).format(number);

@@ -50,7 +50,9 @@ function ChangeButton({ member, change }: { member: Member; change: Change }) {
     setRefusal(found);
     if (found) return;
     const title = t(`team.member.${change}.question`, { name: memberName(member, user.id) });
-    if (!(await confirm({ title, message: t(`team.member.${change}.warning`) }))) return;
+    const staysLead = change === "demote" && member.leadGroupIds.length > 0;
+    const message = t(staysLead ? "groups.staysLead" : `team.member.${change}.warning`);
+    if (!(await confirm({ title, message }))) return;
     const seen = { role: member.role, active: member.active };
     await changeMember(workspace, member.userId, { ...CHANGES[change], seen });
     showToast(t(`team.member.${change}.done`, { name: member.displayName }));

@@ -53,7 +53,11 @@ export const MemberRow = memo(function MemberRow({ member, groups, ownId }: Prop
         <Text variant="small" tone="muted">
           {dotted(...facts)}
         </Text>
-        {groupLine ? <Text variant="small">{groupLine}</Text> : null}
+        {groupLine ? (
+          <Text variant="small" numberOfLines={2}>
+            {groupLine}
+          </Text>
+        ) : null}
       </View>
       <MemberRate rate={member.completionRate} />
       {!isStacked && !isNarrow && <Icon glyph={ChevronRight} />}

@@ -35,6 +35,7 @@ export function useNewInvite() {
     sheet: isChoosing ? (
       <GroupPicker
         title={t("groups.inviteInto")}
+        savesAtOnce
         onChange={createFor}
         onClose={() => setIsChoosing(false)}
       />

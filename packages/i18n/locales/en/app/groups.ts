@@ -37,6 +37,7 @@ export const groups = {
     done: "“{{name}}” deleted.",
   },
 
+  staysLead: "They stay a lead, and see only their own work and that of the groups that they lead.",
   inviteInto: "Invite into",
   invitedInto: "Whoever joins with it is put in {{name}}.",
 } as const;

@@ -7,7 +7,7 @@ export const privacy = {
   storedHeading: "What is stored",
   identity: "Your name, your language, and your e-mail address and photo if you gave them.",
   password: "A hash of your password, never the password.",
-  membership: "Your company and role, your shifts, and the days on which you are away.",
+  membership: "Your company, role and groups, your shifts, and the days on which you are away.",
   work: "Your tasks, when you completed them, your notes and flags, your points and badges, and each task's history.",
   answers:
     "Your answers to a task's steps, such as ticks and readings, and each check of your work by a manager.",
@@ -24,7 +24,7 @@ export const privacy = {
     "Your phone keeps a copy of your work so that it works without a signal. Signing out clears it, except for work and photos that have not been sent.",
   readersHeading: "Who sees it",
   readers:
-    "Your company's managers see your name, e-mail address, photo, shifts, tasks, notes, answers, problems, photos of work and figures. They can print or export these, and pass them on. They can make a link that resets an employee's password, or that signs in someone whom they added by name. Other employees do not see your work or notes, except that whoever takes over one of your tasks sees who did what in its history, and may see the photos that were taken for it. Whoever runs the server can read all that is stored. A reset mail goes through the mail service that they chose.",
+    "Your company's managers see your name, e-mail address, photo, shifts, tasks, notes, answers, problems, photos of work and figures. They can print or export these, and pass them on. They can make a link that resets an employee's password, or that signs in someone whom they added by name. A group's leads see the same of its people and its work, but can make no link. Other employees do not see your work or notes, except that whoever takes over one of your tasks sees who did what in its history, and may see the photos that were taken for it. Whoever runs the server can read all that is stored. A reset mail goes through the mail service that they chose.",
   changingHeading: "Changing and deleting",
   changing:
     'In <a href="/app/profile">Profile, under Account</a>, you can change your name, e-mail address and password, leave your company, and delete your account. A company that you are no longer in keeps your name and address as they were when you went.',

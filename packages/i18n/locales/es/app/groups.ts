@@ -37,6 +37,7 @@ export const groups = {
     done: "Se eliminó “{{name}}”.",
   },
 
+  staysLead: "Seguirá siendo líder, y solo verá su propio trabajo y el de los grupos que dirige.",
   inviteInto: "Invitar a un grupo",
   invitedInto: "Quien se una con este código entra en {{name}}.",
 } as const;

@@ -6,7 +6,7 @@ export const privacy = {
   storedHeading: "Qué se guarda",
   identity: "Tu nombre, tu idioma, y tu correo y tu foto si los diste.",
   password: "Una huella (hash) de tu contraseña, nunca la contraseña.",
-  membership: "Tu empresa y tu rol, tus turnos y tus días de ausencia.",
+  membership: "Tu empresa, tu rol y tus grupos, tus turnos y tus días de ausencia.",
   work: "Tus tareas, cuándo las completaste, tus notas y avisos, tus puntos e insignias, y el historial de cada tarea.",
   answers:
     "Tus respuestas a los pasos de una tarea, como marcas y lecturas, y cada revisión de tu trabajo por un gerente.",
@@ -24,7 +24,7 @@ export const privacy = {
     "Tu teléfono guarda una copia de tu trabajo para funcionar sin señal. Se borra al cerrar sesión, salvo el trabajo y las fotos que no se han enviado.",
   readersHeading: "Quién lo ve",
   readers:
-    "Los gerentes de tu empresa ven tu nombre, correo, foto, turnos, tareas, notas, respuestas, problemas, fotos del trabajo y cifras. Pueden imprimirlos o exportarlos, y entregarlos a otros. Pueden crear un enlace para restablecer la contraseña de alguien del personal, o para que inicie sesión alguien a quien agregaron por su nombre. El resto del personal no ve tu trabajo ni tus notas, pero quien recibe una de tus tareas ve en su historial quién hizo qué, y puede ver las fotos que se tomaron para ella. Quien administra el servidor puede leer todo lo que se guarda. Los correos para restablecer la contraseña pasan por el servicio de correo que haya elegido.",
+    "Los gerentes de tu empresa ven tu nombre, correo, foto, turnos, tareas, notas, respuestas, problemas, fotos del trabajo y cifras. Pueden imprimirlos o exportarlos, y entregarlos a otros. Pueden crear un enlace para restablecer la contraseña de alguien del personal, o para que inicie sesión alguien a quien agregaron por su nombre. Los líderes de un grupo ven lo mismo de su gente y su trabajo, pero no pueden crear enlaces. El resto del personal no ve tu trabajo ni tus notas, pero quien recibe una de tus tareas ve en su historial quién hizo qué, y puede ver las fotos que se tomaron para ella. Quien administra el servidor puede leer todo lo que se guarda. Los correos para restablecer la contraseña pasan por el servicio de correo que haya elegido.",
   changingHeading: "Cambiar y eliminar",
   changing:
     'En <a href="/app/profile">Perfil, en Cuenta</a>, puedes cambiar tu nombre, correo y contraseña, salir de tu empresa y eliminar tu cuenta. Una empresa en la que ya no estás conserva tu nombre y tu correo como estaban cuando te fuiste.',

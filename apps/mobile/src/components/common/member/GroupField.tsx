@@ -13,11 +13,12 @@ type PickerProps = Pick<Choice, "onChange"> & {
   title: string;
   /** The option that is marked, if any. */
   marked?: GroupId | typeof NO_GROUP;
+  savesAtOnce?: boolean;
   onClose: () => void;
 };
 
 /** One group, or none. Mount it to open it. */
-export function GroupPicker({ title, marked, onChange, onClose }: PickerProps) {
+export function GroupPicker({ marked, onChange, ...picker }: PickerProps) {
   const t = useT();
   const { groups } = useGroups();
   const options = useWorded(
@@ -29,12 +30,11 @@ export function GroupPicker({ title, marked, onChange, onClose }: PickerProps) {
   );
   return (
     <SearchPicker
-      title={title}
       placeholder={t("groups.group")}
       options={options}
       value={marked ?? ""}
       onChange={(chosen) => onChange(chosen === NO_GROUP ? null : chosen)}
-      onClose={onClose}
+      {...picker}
     />
   );
 }

@@ -4,6 +4,7 @@ import { useState } from "react";
 
 import { useAtWork } from "../../../hooks/SessionContext";
 import { useGroups } from "../../../hooks/useGroups";
+import { dotted } from "../../../strings/format";
 import { useT, useWorded } from "../../../strings/useT";
 import { PickerField } from "../../common/form/PickerField";
 import { SearchPicker } from "../../common/form/SearchPicker";
@@ -37,7 +38,10 @@ function MembersPicker(props: Props & { onClose: () => void }) {
     return [...chosen, ...likely, ...rest].map((member) => ({
       value: member.userId,
       label: memberName(member, user.id),
-      detail: memberGroups(member, groups) || t("groups.none"),
+      detail: dotted(
+        member.groupIds.length === 0 && t("groups.none"),
+        memberGroups(member, groups),
+      ),
       keywords: memberRole(member),
     }));
   }, [team, groups, first, user.id, t]);

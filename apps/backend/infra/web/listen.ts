@@ -1,5 +1,5 @@
 import { once } from "node:events";
-import { createServer, type IncomingMessage } from "node:http";
+import { createServer, type IncomingMessage, type ServerResponse } from "node:http";
 import { isIPv6 } from "node:net";
 
 import { getRequestListener } from "@hono/node-server";
@@ -16,6 +16,7 @@ const BACKLOG = 4096;
 
 /** A request that has not arrived whole by now is dropped. The app has given up on it too. */
 const ARRIVAL_MS = 15_000;
+const REQUEST_TIMEOUT = "HTTP/1.1 408 Request Timeout\r\nConnection: close\r\n\r\n";
 
 const TIMEOUTS = {
   keepAliveTimeout: KEEP_ALIVE_MS,
@@ -38,12 +39,15 @@ function explain(error: unknown, host: string, port: number) {
 }
 
 /** Node has one limit for all bodies, which must let a photo through a weak signal. */
-function limitArrival(request: IncomingMessage) {
+function limitArrival(request: IncomingMessage, response: ServerResponse) {
   const { headers, method, url, socket } = request;
   if (!headers["content-length"] && !headers["transfer-encoding"]) return;
   if (method === "PUT" && url?.startsWith(TASK_PHOTOS_PATH)) return;
   const deadline = setTimeout(() => {
-    if (!request.complete) socket.destroy();
+    if (request.complete) return;
+    // As Node does it, past the response, which is still the handler's to write.
+    if (socket.writable && !response.headersSent) socket.write(REQUEST_TIMEOUT);
+    socket.destroy();
   }, ARRIVAL_MS).unref();
   request.once("close", () => clearTimeout(deadline));
 }

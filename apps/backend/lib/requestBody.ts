@@ -13,6 +13,7 @@ const ALWAYS_READ_BYTES = 8 * 1024;
 const SHARED_BYTES = 32 * 1024 * 1024;
 /** Holding a chunk costs about this much, however little is in it. */
 const LEAST_CHUNK_BYTES = 128;
+const MOST_SILENCE_MS = 30_000;
 
 let sharedBytesInUse = 0;
 
@@ -57,12 +58,17 @@ export async function readBytes(c: Context<ApiEnv>, maxBytes: number): Promise<B
   }
 }
 
-/** A body piece by piece, each read from the network only when it is asked for. */
+/**
+ * A body piece by piece, each read from the network only when it is asked for. A phone that loses its
+ * signal closes nothing, so silence ends the connection, and her next try need not wait behind it.
+ */
 export async function* readPieces(
   c: Context<ApiEnv>,
   maxBytes: number,
 ): AsyncGenerator<Uint8Array> {
   let size = 0;
+  const socket = c.env?.incoming?.socket;
+  socket?.setTimeout(MOST_SILENCE_MS);
   try {
     for await (const piece of openBody(c, maxBytes)) {
       size += piece.length;
@@ -71,6 +77,8 @@ export async function* readPieces(
     }
   } catch (error) {
     throw error instanceof ApiError ? error : cutShort();
+  } finally {
+    socket?.setTimeout(0);
   }
 }
 

@@ -2,12 +2,13 @@ import { randomBytes, randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { rmSync } from "node:fs";
 import { request } from "node:http";
+import { Socket } from "node:net";
 import { setTimeout } from "node:timers/promises";
 
 import { LIMITS } from "@shiftpoints/contract";
 import fc from "fast-check";
 import sharp from "sharp";
-import { beforeEach, expect, test } from "vitest";
+import { beforeEach, expect, onTestFinished, test, vi } from "vitest";
 
 import { picture } from "../../../test/routeTable";
 import { outcome, suiteBackend } from "../../../test/suiteBackend";
@@ -226,4 +227,20 @@ test("a slow photo leaves nothing if it breaks off or outlasts a removal, and is
   refused.finish();
   expect(await refused.status).toBe(403);
   expect([filesIn(folder), api.logs]).toEqual([[], []]);
+});
+
+test("a photo whose sender lost her signal is dropped, and lets her next one in", async () => {
+  const url = await api.listen();
+  const limitSilence = Socket.prototype.setTimeout;
+  const sooner = vi.spyOn(Socket.prototype, "setTimeout").mockImplementation(function (ms) {
+    return limitSilence.call(this, ms === 30_000 ? 1000 : ms);
+  });
+  onTestFinished(() => sooner.mockRestore());
+
+  const silent = beginSending(url, ana);
+  await vi.waitFor(() => expect(sooner).toHaveBeenCalledWith(30_000), { timeout: 20_000 });
+
+  expect(await send(ana)).toBe("204");
+  expect(await silent.status).toBe("Error: socket hang up");
+  expect([filesIn(folder).length, api.logs]).toEqual([2, []]);
 });

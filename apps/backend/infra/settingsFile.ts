@@ -28,7 +28,10 @@ export function withSettingsFile(environment: Variables): Variables {
 
   const stored = readVariables(file);
   // Otherwise it would mean another folder for each place that a command is typed in.
-  if (stored.DATA_DIR) stored.DATA_DIR = resolve(dirname(file), stored.DATA_DIR);
+  for (const name of ["DATA_DIR", "PHOTO_DIR"]) {
+    const folder = stored[name];
+    if (folder) stored[name] = resolve(dirname(file), folder);
+  }
   const given = Object.entries(environment).filter(([, value]) => value?.trim());
   return { ...stored, ...Object.fromEntries(given) };
 }

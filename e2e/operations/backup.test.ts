@@ -161,10 +161,10 @@ test.for(DATABASES)(
     expect(statSync(copy)).toMatchObject({ ctimeMs, mode: 0o100600 });
 
     // The file alone restores, and says what it lacks.
-    const { env: elsewhere } = await onPostgres();
+    const { env: elsewhere } = await prepare();
     const fetched = join(elsewhere.DATA_DIR, "tuesday.sql.gz");
     cpSync(join(vault, "tuesday.sql.gz"), fetched);
-    expect(await runCommand(["restore", fetched], { env: elsewhere })).toMatchObject({
+    expect(await runCommand(["restore", fetched, "--force"], { env: elsewhere })).toMatchObject({
       code: 0,
       stderr: expect.stringContaining("2 of the backup's 2 photos are missing"),
     });
@@ -207,8 +207,9 @@ test("a restore keeps photos that came later, and a deleted account's photos lea
 
   // Just before a full minute, when removed photos are deleted.
   const nextDay = await serveCommand({ env, now: "2027-01-07T09:00:52Z" });
-  const statusOf = async (id) => (await nextDay.call(maria, `GET /task-photos/${id}`)).status;
-  expect([await statusOf(late), await statusOf(anas.id)]).toEqual([200, 410]);
+  const open = (id) => nextDay.call(maria, `GET /task-photos/${id}`);
+  expect((await open(late)).status).toBe(200);
+  expect((await open(anas.id)).body.error.code).toBe("photo_removed");
   await expect.poll(() => filesIn(live), { timeout: 90_000 }).toEqual(filesOf(late));
   await nextDay.kill("SIGTERM");
   expect(filesIn(copies)).toEqual(filesOf(anas.id, late));

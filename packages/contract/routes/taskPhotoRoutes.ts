@@ -30,7 +30,7 @@ export const taskPhotoRoutes = {
     query: z.object({ size: z.optional(z.enum(["full", "small"], fault("validation.photoSize"))) }),
     answer: bytes,
     answerType: JPEG,
-    refusals: { 404: "No such photo, or photo_to_come", 410: "photo_removed" },
+    refusals: { 404: "No such photo, photo_to_come or photo_removed" },
   },
   "GET /company/old-photos": {
     summary: "What would be deleted if the company kept its photos for this many days",

@@ -25,7 +25,7 @@ export function taskPhotoHandlers(services: Services): Handlers<typeof taskPhoto
     "GET /task-photos/{id}": async ({ caller, params, query }) => {
       const photo = await findTaskPhoto(db, recordId(params.id, "Photo"));
       if (!photo || !(await maySeePhoto(db, caller, photo))) throw notFound("Photo");
-      if (photo.removedAt) throw new ApiError(410, "photo_removed", "refusal.photoRemoved");
+      if (photo.removedAt) throw new ApiError(404, "photo_removed", "refusal.photoRemoved");
       if (!photo.storedAt) throw new ApiError(404, "photo_to_come", "refusal.photoToCome");
 
       const file = await openPhoto(photos.folder, photo, query.size ?? "full");

@@ -74,7 +74,7 @@ test("a chosen time deletes what it said it would, and spares what awaits a mana
 
   await api.ok(ana, `PUT /task-photos/${old.id}`, JPEG);
   expect([await read(maria, old.id), await read(ben, old.id)]).toEqual([
-    "410 photo_removed",
+    "404 photo_removed",
     "404 not_found",
   ]);
   expect(filesIn(folder)).toEqual(filesOf(theirs.id, unchecked.id, flagged.id, leak, recent.id));
@@ -113,7 +113,7 @@ test("deleting an account deletes her photos, and closing the company the rest",
   await api.ok(ana, "DELETE /me", { password: PASSWORD });
   await api.ok(ben, "POST /me/leave");
   expect([await read(maria, anas.id), await read(maria, bens.id)]).toEqual([
-    "410 photo_removed",
+    "404 photo_removed",
     "200",
   ]);
   expect(filesIn(folder)).toEqual(filesOf(bens.id));

@@ -11,8 +11,8 @@ async function askIfArrived(send: Send, id: string): Promise<SendResult> {
   try {
     await send(requestTo("GET /task-photos/{id}", { params: { id }, query: { size: "small" } }));
   } catch (error) {
-    if (isRefusal(error, 404)) return { outcome: "news", refusal: { kind: "fileLost" } };
-    if (!isRefusal(error, 410)) return resultOfError(error);
+    if (!isRefusal(error, 404)) return resultOfError(error);
+    if (error.code !== "photo_removed") return { outcome: "news", refusal: { kind: "fileLost" } };
   }
   return { outcome: "done" };
 }

@@ -12,6 +12,7 @@ import type { Handlers } from "../../lib/handlers";
 import { isId, recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
 import { NEW_PROBLEMS } from "../problem/reporter";
+import { keepStrayReadings } from "../problem/strayReadings";
 import { mayOpenProblem } from "../problem/tapFindings";
 import { withOwnPhotos } from "../taskPhoto/withOwnPhotos";
 import { decideFlag, decideFlagDismissal, decideFlagWithdrawal } from "./decideFlags";
@@ -40,7 +41,10 @@ export function flagHandlers(services: Services): Handlers<typeof flagRoutes> {
         error instanceof ApiError && (await findListedTask(services.database.db, caller, taskId));
       throw isListed ? forAnyone() : error;
     });
-    return taskWithItsDay(after, taskId, caller);
+    const flagged = taskWithItsDay(after, taskId, caller);
+    const tap = { ...request, says: request.reason, userId: caller.userId, at: request.flaggedAt };
+    await keepStrayReadings(services, flagged.task, tap);
+    return flagged;
   }
 
   async function dismissFlag(caller: ActiveMember, taskId: TaskId, seen: SeenByManager) {

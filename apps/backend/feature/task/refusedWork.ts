@@ -9,6 +9,7 @@ import { ApiError } from "../../lib/apiError";
 import { notOverseeing } from "../../lib/caller";
 import { isId, recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
+import { keepStrayReadings } from "../problem/strayReadings";
 import { keepFinding } from "../problem/tapFindings";
 import { type ActionId, claimOf, decideClaim, decideDisowning } from "./decideFlags";
 import { proofOfTap, type SentProof } from "./proofOfTap";
@@ -100,8 +101,10 @@ export async function keepAndRefuse(services: Services, tap: Tap, error: unknown
   else if (tap.says !== "broken" && (await keepClaim(services, taskId, tap, error))) {
     error.details.flagged = true;
   }
-  // She is about to send that one again, with what it lacked.
-  if (error.code === "proof_missing") throw error;
-  error.details.problemId = await keepFinding(services, taskId, tap);
+  // She is about to answer that task's present steps again, with what they lacked.
+  const unproven = error.code === "proof_missing" && error.details.task;
+  error.details.problemId = await (unproven
+    ? keepStrayReadings(services, unproven, tap)
+    : keepFinding(services, taskId, tap));
   throw error;
 }

@@ -32,6 +32,7 @@ import { ApiError } from "../../lib/apiError";
 import { type ActiveMember, notOverseeing } from "../../lib/caller";
 import type { Services } from "../../lib/services";
 import { readCompany } from "../company/companyRepository";
+import { keepStrayReadings } from "../problem/strayReadings";
 import { keepFinding } from "../problem/tapFindings";
 import { decideCompletion } from "./decideCompletion";
 import { refusalOf } from "./employeeRefusals";
@@ -170,18 +171,15 @@ export function createTaskUsecase(services: Pick<Services, "database" | "clock">
       const stored = existingTask(after, id);
       // Work that came too late has left a flag, and is refused all the same.
       if (!stored.completedAt) throw refusalOf("too_late", stored, after.present);
-      // The first completion stays, but this one may have found what that one did not.
-      if (request.results && existingTask(before, id).completedAt) {
+      const { task, day } = taskWithItsDay(after, id, caller);
+      if (request.results) {
         const at = request.completedAt ?? stored.completedAt;
-        await keepFinding(services, id, {
-          ...request,
-          says: "completed",
-          userId: caller.userId,
-          at,
-        });
+        const tap = { ...request, says: "completed", userId: caller.userId, at } as const;
+        // The first completion stays, but this one may have found what that one did not.
+        if (existingTask(before, id).completedAt) await keepFinding(services, id, tap);
+        else await keepStrayReadings(services, task, tap);
       }
       const revisionBefore = memberIn(before, caller.userId).revision;
-      const { task, day } = taskWithItsDay(after, id, caller);
       return { task, day, revisionBefore };
     },
   };

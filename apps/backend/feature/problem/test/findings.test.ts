@@ -90,6 +90,24 @@ describe("a bad reading", () => {
     expect(await problems()).toEqual([]);
   });
 
+  const didIt = (task, tap) => flag(task, { ...tap, reason: "did_it" });
+  const LOOK = { kind: "check", label: "Look" };
+
+  test.each([
+    ["422 proof_missing", complete, [LOOK]],
+    ["200", complete, [FREEZER]],
+    ["200", complete, []],
+    ["200", didIt, [LOOK]],
+  ])("for a step that is gone opens one without `seen` too (%#)", async (answer, send, steps) => {
+    const task = await assignLog();
+    await edit(task, { steps });
+
+    for (const _ of ["first", "repeated"]) {
+      expect(outcome(await send(task, { results: readings(55), note }))).toBe(answer);
+      expect(await problems()).toMatchObject([WARM_FRIDGE]);
+    }
+  });
+
   const REFUSALS = [
     ["handed over", handOver, "409 task_changed"],
     ["deleted", drop, "409 task_changed"],

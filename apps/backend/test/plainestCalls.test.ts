@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from "vitest";
 
+import { JPEG } from "../feature/taskPhoto/test/photoKit";
 import { outcome, suiteBackend } from "./suiteBackend";
 import { type Manager, PASSWORD, type Person } from "./testBackend";
 
@@ -46,6 +47,45 @@ test("a task is flagged, excused, reopened and completed", async () => {
 
   expectFields((await answer(200, ana, `GET ${path}/history`)).events[0], "at kind actorName note");
   expectFields((await api.ok(ana, "GET /stats")).previous, "asOf");
+});
+
+test("work is proved and checked, and a problem goes from report to repair", async () => {
+  const steps = [
+    { kind: "check", label: "Door shut" },
+    { kind: "number", label: "Fridge", unit: "°F", min: 33, max: 41 },
+    { kind: "photo", label: "Shelves" },
+  ];
+  const asked = { steps, notBefore: true, needsCheck: true };
+  const assign = (fields) => answer(201, maria, "POST /tasks", api.taskFor(maria, ana, fields));
+  const task = await assign({ ...asked, start: "22:00" });
+  expect(task).toMatchObject({ ...asked, results: [], check: null });
+
+  const path = `/tasks/${task.id}`;
+  const photoId = crypto.randomUUID();
+  const results = [{ done: true }, { value: 55 }, { photoId }].map((given, at) => ({
+    stepId: task.steps[at].id,
+    ...given,
+  }));
+  await answer("422 task_not_due", ana, `POST ${path}/complete`);
+  await answer(200, maria, `PATCH ${path}`, { notBefore: false });
+  await answer("422 proof_missing", ana, `POST ${path}/complete`, { results });
+  await answer(200, ana, `POST ${path}/complete`, { results, note: "Moved the milk" });
+  await answer(204, ana, `PUT /task-photos/${photoId}`, JPEG);
+  await answer(200, maria, `GET /task-photos/${photoId}`);
+  const { problems, toCheck } = await answer(200, maria, "GET /board");
+  expect(toCheck).toMatchObject([{ id: task.id, results }]);
+  expect(await answer(200, maria, `POST ${path}/check`, { passed: true })).toMatchObject({
+    check: { passed: true },
+  });
+
+  const leak = await answer(201, ana, "POST /problems", { text: "The sink leaks" });
+  expect(leak).toMatchObject({ reporterId: ana.userId, taskId: null, closedAt: null });
+  await api.complete(ana, await assign({ problemId: leak.id }));
+  expect((await answer(200, ana, "GET /problems")).problems).toMatchObject([
+    { text: "Moved the milk", taskId: task.id, closedAt: null },
+    { text: "The sink leaks", closedAt: expect.any(String) },
+  ]);
+  await answer(204, maria, `POST /problems/${problems[0].id}/close`);
 });
 
 test("many tasks are assigned, moved and imported", async () => {

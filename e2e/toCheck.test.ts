@@ -14,7 +14,7 @@ test("a manager passes rooms and sends one back, but not her own or what a colle
   const app = await hotel.signedIn(maria, { height: 2400 });
   await app.see("5 things need you");
   await app.tap(/^Your team today/, "Show all 5: To check");
-  await app.see("Another manager has to check your own work.");
+  await app.see("Somebody else has to check your own work.");
   await app.see("Minibar: 41.0004 °F");
   await app.control("The bed", "img").waitFor();
   expect(await app.control(/^Pass: /).count()).toBe(4);

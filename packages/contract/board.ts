@@ -1,7 +1,7 @@
 import * as z from "zod/mini";
 
 import { count, instant, localDate, onTrack, optionalDate } from "./fields";
-import { userIdSchema } from "./ids";
+import { taskIdSchema, userIdSchema } from "./ids";
 import { problemSchema } from "./problem";
 import { routineProblemSchema } from "./routine";
 import { dayHoursFields } from "./shifts";
@@ -93,9 +93,13 @@ export const boardSchema = z.object({
         "Completed tasks that wait for a check: the latest 500, oldest first. Today's board has those of every date.",
       ),
     ),
-  checkerIds: z
-    ._default(z.array(userIdSchema), [])
-    .check(z.describe("Who can check. One of them checks her own work only if there is no other.")),
+  leftToOthers: z
+    ._default(z.array(taskIdSchema), [])
+    .check(
+      z.describe(
+        "Those of `toCheck` that are the caller's own work, which somebody else must check.",
+      ),
+    ),
   notes: tasks.check(z.describe("Completed tasks with a note, newest first.")),
   uncovered: z.array(uncoveredSchema).check(z.describe("Today's board looks 14 days ahead.")),
   overfull: routineDates.check(z.describe("As `uncovered`, where a member's day had no room.")),

@@ -1,3 +1,4 @@
+import type { GroupedWork } from "@shiftpoints/rules";
 import * as z from "zod/mini";
 
 import { fault } from "./fault";
@@ -41,6 +42,13 @@ export function flagsWithOwn(task: Flagged, own: Flag | null): Flagged {
 /** A task's flags once its assignee has completed it: only other people's stay. */
 export const flagsAfterCompletion = (task: Flagged & Pick<Task, "assigneeId">): Flagged =>
   flagFields(flagsOf(task).filter((flag) => flag.handOver && flag.userId !== task.assigneeId));
+
+/** A task as the rules of the scope take it. `groupIds` are its assignee's. */
+export const workOfTask = (task: Task, groupIds: readonly string[] = []): GroupedWork => ({
+  groupId: task.groupId,
+  person: task.unassigned ? undefined : { userId: task.assigneeId, groupIds },
+  claimantIds: flagsOf(task).flatMap(({ handOver, userId }) => (handOver && userId) || []),
+});
 
 /** A task is paid once, so a completed one must be reopened first. None is paid before its date. */
 export const canBeCredited = (

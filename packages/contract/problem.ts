@@ -8,12 +8,13 @@ import {
   instant,
   localDate,
   localTime,
+  sentGroupId,
   sentInstant,
   sentProblemId,
   sentTaskId,
   text,
 } from "./fields";
-import { problemIdSchema, taskIdSchema, userIdSchema } from "./ids";
+import { groupIdSchema, problemIdSchema, taskIdSchema, userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
 import { sentPhotoId, sentReadings, stepSchema } from "./proof";
 import { noteField } from "./task";
@@ -48,6 +49,7 @@ export const problemSchema = z
     reportedAt: instant,
     taskId: z.nullable(taskIdSchema).check(z.describe("The task at which it was found.")),
     taskTitle: z.nullable(z.string()).check(z.describe("That task's title at the time.")),
+    groupId: z.nullish(groupIdSchema).check(z.describe("Null if it belongs to no group.")),
     repairTaskId: z
       .nullable(taskIdSchema)
       .check(z.describe("The task made from it, if the caller may see that.")),
@@ -60,7 +62,7 @@ export const problemSchema = z
       .boolean()
       .check(z.describe("That task is open, whether or not the caller may see it.")),
     closedAt: z.nullable(instant),
-    closedByName: z.nullable(z.string()).check(z.describe("The manager who closed it.")),
+    closedByName: z.nullable(z.string()).check(z.describe("The manager or lead who closed it.")),
     closingNote: z.nullable(z.string()),
     wasRepaired: z.boolean().check(z.describe("It was closed by the completion of its task.")),
   })
@@ -71,7 +73,9 @@ const NEXT_PAGE = /^((open|closed)_\d{1,13}_[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{1
 
 export const problemsQuery = z.object({
   after: z.optional(z.string().check(z.regex(NEXT_PAGE, fault("validation.afterPage")))),
-  mine: z.optional(z.string()).check(z.describe("With `true`, a manager too gets only her own.")),
+  mine: z
+    .optional(z.string())
+    .check(z.describe("With `true`, a manager or a lead too gets only her own.")),
 });
 
 export const problemsSchema = z.object({
@@ -100,6 +104,13 @@ export const problemRequest = body({
   taskTitle: z
     .nullish(text("title", LIMITS.title))
     .check(z.describe("As her screen showed it, in case the task was renamed since.")),
+  groupId: z
+    .nullish(sentGroupId)
+    .check(
+      z.describe(
+        "Null for none. Left out, or unless she is in it or oversees it: its task's, or else her only one.",
+      ),
+    ),
   companyId: z
     .nullish(id(fault("validation.uuid")).brand<"CompanyId", "inout">())
     .check(z.describe("Where it was made, in case she has changed companies since.")),

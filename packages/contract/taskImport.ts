@@ -35,6 +35,9 @@ export const importQuery = z.object({
   encoding: z
     .optional(z.string())
     .check(z.describe("How to read text that is not Unicode, such as `windows-1250`.")),
+  groupId: z
+    .optional(z.string())
+    .check(z.describe("The group of every task, or `none`. Without it, each gets its person's.")),
   ...textPerColumn("Column", "The heading that this column has in the file. Empty for none."),
   ...textPerColumn("Value", "One value for all rows, where the file lacks this column."),
 });

@@ -1,9 +1,13 @@
 import { type Instant, MINUTE_MS } from "./calendar";
+import { type GroupedWork, mayChangeWork, type Standing } from "./scope";
 
-/**
- * Nobody checks their own work while somebody else could. `checkerIds` are all those whose role
- * lets them check this task.
- */
+/** Those of some people who could check a task: the managers, and its leads unless it is theirs. */
+export const checkerIdsOf = <Id extends string>(
+  work: GroupedWork,
+  people: readonly (Standing & { userId: Id })[],
+): Id[] => people.filter((person) => mayChangeWork(person, work)).map(({ userId }) => userId);
+
+/** Nobody checks their own work while somebody else could. `checkerIds` are by `checkerIdsOf`. */
 export function mayCheck(
   userId: string,
   { assigneeId }: { assigneeId: string },

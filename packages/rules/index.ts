@@ -32,4 +32,5 @@ export * from "./task";
 export * from "./titleLines";
 export * from "./trend";
 export * from "./verdicts";
+export * from "./whoIsTold";
 export * from "./zoneChange";

@@ -16,15 +16,19 @@ export const isInCharge = ({ role, leadGroupIds }: Omit<Standing, "userId">): bo
 export const overseesGroup = (standing: Standing, groupId: string | null | undefined): boolean =>
   standing.role === "manager" || standing.leadGroupIds.some((id) => id === groupId);
 
+export const overseesAnyOf = (standing: Standing, groupIds: readonly string[]): boolean =>
+  standing.role === "manager" || groupIds.some((id) => overseesGroup(standing, id));
+
 /** Whether she reads this person's days and figures. */
 export const overseesPerson = (standing: Standing, person: { groupIds: readonly string[] }) =>
-  standing.role === "manager" || person.groupIds.some((id) => overseesGroup(standing, id));
+  overseesAnyOf(standing, person.groupIds);
 
-/** A lead oversees what belongs to her groups, and her people's tasks that belong to none. */
-export function overseesWork(standing: Standing, { groupId, person }: GroupedWork): boolean {
-  if (groupId || !person) return overseesGroup(standing, groupId);
-  return overseesPerson(standing, person);
-}
+/** The groups whose leads oversee some work: its own, or if it has none, its person's. */
+export const groupsOfWork = ({ groupId, person }: GroupedWork): readonly string[] =>
+  groupId ? [groupId] : (person?.groupIds ?? []);
+
+export const overseesWork = (standing: Standing, work: GroupedWork): boolean =>
+  overseesAnyOf(standing, groupsOfWork(work));
 
 /** She also reads whatever else is on her people's days. */
 export const readsWork = (standing: Standing, work: GroupedWork): boolean =>

@@ -34,7 +34,8 @@ export async function changeTasks(
     const changes = decide(ledgerWithin(author.scope, before));
     checkWithinScope(author.scope, before, changes);
     const problems = await planProblems(db, author, before, changes);
-    const news = await addressNews(db, author, [...newsOf(changes), ...problems.news]);
+    const toTell = [...newsOf(before, changes), ...problems.news];
+    const news = await addressNews(db, author, toTell, before.present);
     const told = await withoutRepeatedChecks(db, news, before.present.now);
     const plan = planSave(before, changes, author, { pushes: told, problems: problems.rows });
     await refuseNotesOfErasedAuthor(db, author, plan);

@@ -1,15 +1,19 @@
 import { randomUUID } from "node:crypto";
 
-import type { ProblemId, TaskId } from "@shiftpoints/contract";
+import type { GroupId, ProblemId, TaskId, UserId } from "@shiftpoints/contract";
 import { problems, type StoredProblem, taskEvents } from "@shiftpoints/infra/schema";
-import { dateAt, type Instant, type Reading } from "@shiftpoints/rules";
+import { dateAt, type Instant, type Reading, soleGroupOf } from "@shiftpoints/rules";
 import { and, desc, eq, sql } from "drizzle-orm";
 import { union } from "es-toolkit/array";
 
 import type { Queryable } from "../infra/database/database";
 import type { Author, MemberKey } from "../lib/caller";
+import type { News } from "./news";
 
-type Told = Pick<StoredProblem, "kind" | "text" | "taskId" | "taskTitle" | "reportedAt">;
+type Told = Pick<
+  StoredProblem,
+  "kind" | "text" | "taskId" | "taskTitle" | "groupId" | "reportedAt"
+>;
 
 /** What a tap on a task says is wrong there: something is broken, or readings are out of range. */
 export type Finding = Told & {
@@ -18,11 +22,22 @@ export type Finding = Told & {
   actionId: string | null | undefined;
 };
 
+type InGroups = { userId: UserId; groupIds: GroupId[] };
+
+/** For a problem that names none: its task's group, or else its reporter's only one. */
+export const defaultGroupOf = (reporter: InGroups, task?: { groupId: GroupId | null }) =>
+  task?.groupId ?? soleGroupOf(reporter.groupIds);
+
+/** For those in charge of a new problem. */
+export const newsOfProblem = (reporter: InGroups, groupId: GroupId | null): News => ({
+  to: { groupId, person: reporter },
+  kind: "problem",
+});
+
 export const newProblem = (reporter: MemberKey, told: Told, now: Instant): StoredProblem => ({
   id: randomUUID() as ProblemId,
   companyId: reporter.companyId,
   reporterId: reporter.userId,
-  groupId: null,
   ...told,
   photoIds: [],
   readings: [],

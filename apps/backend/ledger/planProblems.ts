@@ -6,7 +6,7 @@ import { groupBy } from "es-toolkit/array";
 
 import type { Queryable } from "../infra/database/database";
 import type { Author } from "../lib/caller";
-import { problemOfFinding } from "./findings";
+import { defaultGroupOf, newsOfProblem, problemOfFinding } from "./findings";
 import type { Ledger, TaskChange } from "./ledger";
 import type { News } from "./news";
 
@@ -76,9 +76,11 @@ export async function planProblems(
 
   for (const { finding } of changes) {
     if (!finding) continue;
-    const { problem, isNew } = await problemOfFinding(db, author, finding, now());
+    const reporter = ledger.members.get(author.userId) ?? { userId: author.userId, groupIds: [] };
+    const groupId = defaultGroupOf(reporter, finding);
+    const { problem, isNew } = await problemOfFinding(db, author, { ...finding, groupId }, now());
     plan.rows.push(problem);
-    if (isNew) plan.news.push({ to: "managers", kind: "problem", problemId: problem.id });
+    if (isNew) plan.news.push({ ...newsOfProblem(reporter, groupId), problemId: problem.id });
   }
 
   const repairs = changedRepairs(ledger, changes);

@@ -144,3 +144,21 @@ export function preparedForArea<Values extends Record<string, unknown>, Result>(
     return run(db, { ...values, areaCompanyId: area.companyId, areaGroupIds: area.groupIds });
   };
 }
+
+// For a statement whose reader is a row of its own, and so has no area.
+
+/** `groupsOfWork` for a row of tasks with this name. It is empty for a row that a join did not find. */
+export function groupsOfTask(name: string): SQL {
+  const task = sql.raw(name);
+  return sql`(case when ${task}.group_id is not null then array[${task}.group_id] else coalesce((
+    select person.group_ids from memberships person
+    where person.id = ${task}.member_id and ${task}.unassigned is null), '{}') end)`;
+}
+
+export const groupsOfProblem = sql`(case when problems.group_id is not null then array[problems.group_id] else (
+  select person.group_ids from memberships person
+  where person.user_id = problems.reporter_id and person.company_id = problems.company_id) end)`;
+
+/** Whether the outer row of `memberships` oversees the work of these groups. */
+export const memberOversees = (groupIds: SQL) =>
+  sql`(memberships.role = 'manager' or memberships.lead_group_ids && ${groupIds})`;

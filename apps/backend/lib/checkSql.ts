@@ -1,6 +1,9 @@
-import type { CompanyId, UserId } from "@shiftpoints/contract";
+import type { CompanyId, GroupId } from "@shiftpoints/contract";
 import { isUnchecked } from "@shiftpoints/infra/schema";
 import { type Placeholder, sql } from "drizzle-orm";
+
+import type { Scope } from "./scope";
+import { jsonRows } from "./sqlJson";
 
 /**
  * A condition on tasks, which has an index by company and date. One that its assignee has flagged
@@ -8,7 +11,12 @@ import { type Placeholder, sql } from "drizzle-orm";
  */
 export const waitsForCheck = sql`(${isUnchecked} and completed_at is not null and flag is null)`;
 
-/** What `mayCheck` takes: all those whose role lets them check a company's work. */
-export const checkerIdsOf = (companyId: CompanyId | Placeholder) => sql<UserId[]>`to_json(array(
-  select user_id from memberships
-  where company_id = ${companyId} and active and role = 'manager' order by user_id))`;
+export type InCharge = Omit<Scope, "companyId"> & { groupIds: GroupId[] };
+
+/** What `checkerIdsOf` takes: a company's managers and leads. */
+export const peopleInCharge = (companyId: CompanyId | Placeholder) =>
+  jsonRows<InCharge>(sql`
+    select user_id as "userId", role, group_ids as "groupIds", lead_group_ids as "leadGroupIds"
+    from memberships
+    where company_id = ${companyId} and active and (role = 'manager' or lead_group_ids <> '{}')
+    order by user_id`);

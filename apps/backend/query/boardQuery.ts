@@ -31,8 +31,10 @@ import { onlyRow, type Queryable } from "../infra/database/database";
 import { MANAGER } from "../ledger/flagView";
 import { toTask, toTasks } from "../ledger/taskView";
 import { byName, markNamesakes } from "../lib/nameKey";
+import type { Scope } from "../lib/scope";
 import { Tagged, tagsIn } from "../lib/tagged";
 import { routineDayKey } from "../planning/matchDay";
+import { readLeftToOthers } from "./boardChecks";
 import { toDepartures } from "./boardDepartures";
 import { type BoardExtent, type MemberRow, selectBoardRows, selectBoardState } from "./boardRows";
 
@@ -92,7 +94,7 @@ function toBoardMember(row: MemberRow, extent: BoardExtent, present: Present): B
 const newestFlagFirst = (a: Task, b: Task) =>
   compareText(b.flag?.at ?? "", a.flag?.at ?? "") || compareText(a.id, b.id);
 
-async function buildBoard(db: Queryable, extent: BoardExtent, present: Present) {
+async function buildBoard(db: Queryable, scope: Scope, extent: BoardExtent, present: Present) {
   const rows = onlyRow(await selectBoardRows(db, extent));
   const members = rows.members.map((row) => toBoardMember(row, extent, present)).sort(byName);
   const places = new Map(members.map(({ userId }, place) => [userId, place]));
@@ -107,17 +109,18 @@ async function buildBoard(db: Queryable, extent: BoardExtent, present: Present) 
     routineDayKey,
   );
 
+  const toCheck = toTasks(rows.toCheck, present, MANAGER).sort(latestCompletionFirst).reverse();
   const board: Board = {
     date: extent.date,
     members: markNamesakes(members),
-    problems: rows.problems.map((row) => toProblem(row, present, MANAGER)),
+    problems: rows.problems.map((row) => toProblem(row, present, scope)),
     openProblems: rows.openProblems,
     hasProblems: rows.hasProblems,
     flagged: rows.flagged.map((task) => toTask(task, present, MANAGER)).sort(newestFlagFirst),
     formerMembers: rows.formerMembers,
     formerMembersWork: rows.formerMembersWork,
-    toCheck: toTasks(rows.toCheck, present, MANAGER).sort(latestCompletionFirst).reverse(),
-    checkerIds: rows.checkerIds,
+    toCheck,
+    leftToOthers: await readLeftToOthers(db, scope, toCheck),
     notes: toTasks(rows.notes, present, MANAGER).sort(latestCompletionFirst),
     uncovered: rows.routineProblems
       .filter(({ kind }) => kind === "uncovered")
@@ -144,14 +147,14 @@ async function buildBoard(db: Queryable, extent: BoardExtent, present: Present) 
  */
 export async function readBoard(
   db: Queryable,
-  request: { companyId: CompanyId; date: LocalDate; ifNoneMatch: string | undefined },
+  request: { scope: Scope; date: LocalDate; ifNoneMatch: string | undefined },
   present: Present,
 ): Promise<Tagged<Board>> {
-  const { companyId, date } = request;
-  const dates = extentOf(companyId, date, present);
+  const { scope, date } = request;
+  const dates = extentOf(scope.companyId, date, present);
   // Read before the board, so that a board is never older than its tag.
   const state = await selectBoardState(db, dates);
-  const digest = hash("sha1", JSON.stringify([dates, present.zone, state]), "base64url");
+  const digest = hash("sha1", JSON.stringify([dates, scope, present.zone, state]), "base64url");
   const current = tagsIn(request.ifNoneMatch).find((tag) => {
     const [heldDigest, holdsUntil] = tag.split(".");
     return heldDigest === digest && present.now < Number(holdsUntil);
@@ -160,6 +163,6 @@ export async function readBoard(
 
   const midnightOf = (day: LocalDate) => toInstant(instantAt(day, "00:00", present.zone));
   const extent = { ...dates, beginsAt: midnightOf(date), endsAt: midnightOf(addDays(date, 1)) };
-  const { board, holdsUntil } = await buildBoard(db, extent, present);
+  const { board, holdsUntil } = await buildBoard(db, scope, extent, present);
   return new Tagged(`${digest}.${holdsUntil}`, board);
 }

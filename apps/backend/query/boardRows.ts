@@ -6,7 +6,7 @@ import { eq, type SQL, sql } from "drizzle-orm";
 import { openProblemsSql } from "../feature/problem/problemLists";
 import { prepared, type Slot } from "../infra/database/database";
 import { storedTasksWithIds } from "../ledger/taskView";
-import { checkerIdsOf, waitsForCheck } from "../lib/checkSql";
+import { waitsForCheck } from "../lib/checkSql";
 import { memberEmail, memberName, memberPhotoUrl } from "../lib/identitySql";
 import { rotaBetween } from "../lib/rotaSql";
 import { jsonRows, selectList } from "../lib/sqlJson";
@@ -197,7 +197,6 @@ export const selectBoardRows = prepared("selectBoardRows", (db, slot: Slots) =>
       formerMembers: formerMembers(slot),
       formerMembersWork: formerMembersWork(slot),
       toCheck: storedTasksWithIds(sql`select id from ${tasksToCheck(slot)}`),
-      checkerIds: checkerIdsOf(slot("companyId")),
       notes: storedTasksWithIds(noteIds(slot)),
       perhapsMissed: storedTasksWithIds(missIds(slot)),
       departures: departureRows(slot),

@@ -72,7 +72,7 @@ export function queryHandlers({
       wakeOn(`team:${caller.companyId}`, "clock");
       const present = presentOf(caller);
       const date = query.date ?? present.today;
-      return readBoard(db, { companyId: caller.companyId, date, ifNoneMatch }, present);
+      return readBoard(db, { scope: caller.scope, date, ifNoneMatch }, present);
     },
 
     "GET /me/profile": ({ caller }) => readProfile(db, caller, presentOf(caller)),

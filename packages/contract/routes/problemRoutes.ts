@@ -27,13 +27,14 @@ export const problemRoutes = {
     },
   },
   "GET /problems": {
-    summary: "The company's problems, or for an employee her own",
+    summary: "The caller's own problems, and those that she oversees",
     who: "member",
     query: problemsQuery,
     answer: problemsSchema,
   },
   "GET /problems/{id}": {
-    summary: "One problem, for a manager, its reporter, or whoever has a task made from it",
+    summary:
+      "One problem, for whoever oversees it, its reporter, or whoever has a task made from it",
     who: "member",
     params,
     answer: problemSchema,
@@ -41,10 +42,10 @@ export const problemRoutes = {
   },
   "POST /problems/{id}/close": {
     summary: "Close a problem for good, and tell its reporter. Safe to repeat",
-    who: "manager",
+    who: "managerOrLead",
     params,
     body: closeProblemRequest,
     status: 204,
-    refusals: { 404: "No such problem", 409: "problem_closed if another manager has closed it" },
+    refusals: { 404: "No such problem", 409: "problem_closed if somebody else has closed it" },
   },
 } satisfies RouteTable;

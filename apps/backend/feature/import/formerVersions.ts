@@ -1,10 +1,10 @@
-import type { CompanyId } from "@shiftpoints/contract";
 import { companies, isMove, type StoredEdits } from "@shiftpoints/infra/schema";
 import { eq, sql } from "drizzle-orm";
 import { uniqBy } from "es-toolkit/array";
 
 import { onlyRow, type Queryable } from "../../infra/database/database";
 import { dayKey, type MemberDay } from "../../ledger/ledger";
+import { type Area, areaSql } from "../../lib/area";
 import { jsonRows } from "../../lib/sqlJson";
 import { allTasks } from "../../lib/taskSql";
 import type { TaskVersion } from "./knownRows";
@@ -25,7 +25,8 @@ function versionsOf({ isUnassigned, newestFirst, ...task }: EditedTask): TaskVer
  * How tasks stood before each edit, and before they became unassigned, for those that are on these
  * days or may have left them.
  */
-export async function readFormerVersions(db: Queryable, companyId: CompanyId, rows: MemberDay[]) {
+export async function readFormerVersions(db: Queryable, area: Area, rows: MemberDay[]) {
+  const { companyId } = area;
   const days = uniqBy(rows, dayKey);
   const dates = sql`${sql.param(days.map((day) => day.date))}::text[]`;
   const userIds = sql`${sql.param(days.map((day) => day.assigneeId))}::uuid[]`;
@@ -49,6 +50,7 @@ export async function readFormerVersions(db: Queryable, companyId: CompanyId, ro
           select jsonb_agg((details -> 'edits') - 'steps' order by task_events.id desc) as edits
           from task_events where task_id = tasks.id and details ? 'edits') history
         where tasks.id in (${onTheDays} union ${moved}) and unassigned is distinct from 'withdrawn'
+          and ${areaSql(area).hasTask}
           and not shared and (history.edits is not null or unassigned is not null)`),
     })
     .from(companies)

@@ -1,4 +1,4 @@
-import type { CompanyId, TaskId, UserId } from "@shiftpoints/contract";
+import type { CompanyId, GroupId, TaskId, UserId } from "@shiftpoints/contract";
 import { taskEvents } from "@shiftpoints/infra/schema";
 import type { Step } from "@shiftpoints/rules";
 import { eq } from "drizzle-orm";
@@ -10,10 +10,11 @@ import { readTask } from "../../ledger/taskPast";
 
 type StoredEvent = typeof taskEvents.$inferSelect;
 
-type KnownTask = {
+export type KnownTask = {
   id: TaskId;
   companyId: CompanyId;
   title: string | null;
+  groupId: GroupId | null;
   /** With those that were dropped before then, which an answer may still be on its way to. */
   steps: Step[];
 };
@@ -34,7 +35,7 @@ const editsIn = (events: StoredEvent[]) => events.flatMap(({ details }) => detai
 
 /**
  * A task as someone could last read it, also after it has left her or was deleted. Null if she
- * never could. `managesId` is the company that she manages, if any.
+ * never could. `managesId` is the company in which she reads it as a manager or a lead, if any.
  */
 export async function readKnownTask(
   db: Queryable,
@@ -66,7 +67,16 @@ export async function readKnownTask(
   const unseen = editsIn(history.slice(seen));
   const { from: title } = unseen.find((edit) => edit.title)?.title ?? { from: latest?.title };
   const { from: steps } = unseen.find((edit) => edit.steps)?.steps ?? { from: latest?.steps };
+  const { from: groupId } = unseen.find((edit) => edit.groupId)?.groupId ?? {
+    from: latest?.groupId,
+  };
   const earlier = editsIn(history.slice(0, seen)).map((edit) => edit.steps?.from);
   const everyStep = [steps, ...earlier.reverse()].flatMap((list) => list ?? []);
-  return { id, companyId, title: title ?? null, steps: uniqBy(everyStep, (step) => step.id) };
+  return {
+    id,
+    companyId,
+    title: title ?? null,
+    groupId: groupId ?? null,
+    steps: uniqBy(everyStep, (step) => step.id),
+  };
 }

@@ -45,7 +45,7 @@ export async function readProblem(
   const chosen = sql`select * from problems where id = ${id} and ${isProblemVisibleTo(caller)}`;
   const [row] = await readRows(db, caller, chosen);
   if (!row) throw notFound("Problem");
-  return toProblem(row, present, caller);
+  return toProblem(row, present, caller.scope);
 }
 
 /** It names a place in the order and no row, so closing that problem loses none behind it. */
@@ -78,7 +78,7 @@ export async function readProblems(
 
   const last = rows.length > PAGE && rows[PAGE - 1];
   return {
-    problems: rows.slice(0, PAGE).map((row) => toProblem(row, present, caller)),
+    problems: rows.slice(0, PAGE).map((row) => toProblem(row, present, caller.scope)),
     next: last ? cursorAfter(last) : undefined,
   };
 }

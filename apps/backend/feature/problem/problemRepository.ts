@@ -1,6 +1,7 @@
 import type { ProblemId, TaskId, UserId } from "@shiftpoints/contract";
 import { problems, type StoredProblem, taskEvents } from "@shiftpoints/infra/schema";
-import { eq } from "drizzle-orm";
+import { presentAt } from "@shiftpoints/rules";
+import { and, eq, type SQL } from "drizzle-orm";
 
 import type { Queryable } from "../../infra/database/database";
 import { refuseErasedAuthor } from "../../ledger/erasedAuthor";
@@ -8,10 +9,13 @@ import { lockMembers } from "../../ledger/memberRepository";
 import { addressNews, type News } from "../../ledger/news";
 import { queuePushes } from "../../ledger/pushQueue";
 import { idTaken } from "../../lib/apiError";
-import type { MemberKey } from "../../lib/caller";
+import type { Author } from "../../lib/caller";
 
-export async function findProblem(db: Queryable, id: ProblemId) {
-  const [problem] = await db.select().from(problems).where(eq(problems.id, id));
+export async function findProblem(db: Queryable, id: ProblemId, condition?: SQL) {
+  const [problem] = await db
+    .select()
+    .from(problems)
+    .where(and(eq(problems.id, id), condition));
   return problem;
 }
 
@@ -21,11 +25,12 @@ export async function findProblem(db: Queryable, id: ProblemId) {
  */
 export async function lockForProblem(
   tx: Queryable,
-  author: MemberKey,
+  author: Author,
   reporterId: UserId,
   news: News,
+  now: number,
 ) {
-  const readers = await addressNews(tx, author, [news]);
+  const readers = await addressNews(tx, author, [news], presentAt(now, author.zone));
   const userIds = [author.userId, reporterId, ...readers.map(({ userId }) => userId)];
   const locked = await lockMembers(tx, author.companyId, userIds);
   await refuseErasedAuthor(tx, author);

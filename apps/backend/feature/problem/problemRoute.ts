@@ -3,6 +3,7 @@ import { presentAt } from "@shiftpoints/rules";
 
 import type { Handlers } from "../../lib/handlers";
 import { recordId } from "../../lib/ids";
+import type { Scope } from "../../lib/scope";
 import type { Services } from "../../lib/services";
 import { readProblem, readProblems } from "./problemLists";
 import { createProblemUsecase } from "./problemUsecase";
@@ -15,7 +16,8 @@ export function problemHandlers(services: Services): Handlers<typeof problemRout
     "POST /problems": ({ caller, body }) => problems.report(caller, body),
 
     "GET /problems": ({ caller, query }) => {
-      const reader = query.mine === "true" ? { ...caller, role: "employee" as const } : caller;
+      const asEmployee: Scope = { ...caller.scope, role: "employee", leadGroupIds: [] };
+      const reader = query.mine === "true" ? { ...caller, scope: asEmployee } : caller;
       return readProblems(database.db, reader, query.after, presentAt(clock(), caller.zone));
     },
 

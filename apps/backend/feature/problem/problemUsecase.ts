@@ -1,18 +1,26 @@
 import { randomUUID } from "node:crypto";
 
-import type { ProblemId, ProblemRequest, TaskRefusal } from "@shiftpoints/contract";
+import type { ProblemId, ProblemRequest, TaskId, TaskRefusal, UserId } from "@shiftpoints/contract";
 import { presentAt, toInstant } from "@shiftpoints/rules";
 import { uniq } from "es-toolkit/array";
 
-import { newProblem, problemOfFinding } from "../../ledger/findings";
+import { defaultGroupOf, newProblem, newsOfProblem, problemOfFinding } from "../../ledger/findings";
+import { findVisibleTask } from "../../ledger/taskRepository";
 import { ApiError, notFound } from "../../lib/apiError";
+import { areaOf, areaSql } from "../../lib/area";
 import { type ActiveMember, type Callers, membershipEnded } from "../../lib/caller";
 import type { Services } from "../../lib/services";
 import { holdPhotos } from "../taskPhoto/holdPhotos";
-import { readKnownTask } from "./knownTask";
+import { type KnownTask, readKnownTask } from "./knownTask";
 import { readProblem } from "./problemLists";
 import { findProblem, insertProblem, lockForProblem, updateProblem } from "./problemRepository";
-import { admitNewProblem, type Reporter, readReporter, timeOfReport } from "./reporter";
+import {
+  admitNewProblem,
+  mayReportFor,
+  type Reporter,
+  readReporter,
+  timeOfReport,
+} from "./reporter";
 
 /** Not `membershipEnded`, which her phone would take to be about her present company. */
 const nowElsewhere = (details?: TaskRefusal) =>
@@ -25,10 +33,16 @@ export function createProblemUsecase({ database, clock }: Pick<Services, "databa
   const store = (reporter: Reporter, request: ProblemRequest, hasGone: () => ApiError) =>
     database.transaction(async (tx) => {
       const { userId, companyId } = reporter;
-      const { id = randomUUID() as ProblemId, taskId = null, taskTitle = null } = request;
+      const {
+        id = randomUUID() as ProblemId,
+        taskId = null,
+        taskTitle = null,
+        groupId = null,
+      } = request;
       const photoIds = uniq(request.photoIds ?? []);
       await holdPhotos(tx, reporter, { subjectId: id, photoIds }, clock());
-      const tell = await lockForProblem(tx, reporter, userId, { to: "managers", kind: "problem" });
+      const news = newsOfProblem(reporter, groupId);
+      const tell = await lockForProblem(tx, reporter, userId, news, clock());
 
       const stored = await findProblem(tx, id);
       if (stored?.reporterId === userId && stored.companyId === companyId) return id;
@@ -39,7 +53,14 @@ export function createProblemUsecase({ database, clock }: Pick<Services, "databa
 
       const readings = request.readings ?? [];
       const kind = readings.length > 0 ? "reading" : "reported";
-      const told = { kind, text: request.text ?? "", taskId, taskTitle, reportedAt } as const;
+      const told = {
+        kind,
+        text: request.text ?? "",
+        taskId,
+        taskTitle,
+        groupId,
+        reportedAt,
+      } as const;
       let fresh = { ...newProblem(reporter, told, toInstant(now)), readings };
       if (taskId && readings.length > 0) {
         // A completion may bring the same readings, before this or after it.
@@ -54,19 +75,29 @@ export function createProblemUsecase({ database, clock }: Pick<Services, "databa
       return id;
     });
 
+  async function readNamedTask(userId: UserId, member: ActiveMember | undefined, id: TaskId) {
+    const readsIt =
+      member && (member.role === "manager" || (await findVisibleTask(db, member, id)));
+    return readKnownTask(db, id, { userId, managesId: readsIt ? member.companyId : undefined });
+  }
+
+  async function chooseGroup(reporter: Reporter, { groupId }: ProblemRequest, task?: KnownTask) {
+    const isNamed = groupId === null || (groupId && (await mayReportFor(db, reporter, groupId)));
+    return isNamed ? groupId : defaultGroupOf(reporter, task);
+  }
+
   return {
     /** A task that she could never see is left out, just as an id that names none. */
     async report(caller: Callers["memberOrFormer"], request: ProblemRequest) {
       const { userId } = caller;
       const member = "isFormer" in caller ? undefined : caller;
-      const managesId = member?.role === "manager" ? member.companyId : undefined;
-      const known =
-        request.taskId && (await readKnownTask(db, request.taskId, { userId, managesId }));
+      const known = request.taskId && (await readNamedTask(userId, member, request.taskId));
       const reporter = await readReporter(db, userId, request.companyId ?? known?.companyId);
       if (!reporter) throw notFound("Member", "companyId");
 
       const task = known?.companyId === reporter.companyId ? known : undefined;
-      const place = { taskId: task?.id, taskTitle: request.taskTitle ?? task?.title };
+      const groupId = await chooseGroup(reporter, request, task);
+      const place = { taskId: task?.id, taskTitle: request.taskTitle ?? task?.title, groupId };
       const hasGone =
         member && member.companyId !== reporter.companyId ? nowElsewhere : membershipEnded;
       const problemId = await store(reporter, { ...request, ...place }, hasGone);
@@ -77,13 +108,13 @@ export function createProblemUsecase({ database, clock }: Pick<Services, "databa
 
     /** One that its repair closed is closed for good by this. Her own later note replaces her first. */
     async close(caller: ActiveMember, id: ProblemId, note: string | null) {
-      const found = await findProblem(db, id);
-      if (found?.companyId !== caller.companyId) throw notFound("Problem");
+      const found = await findProblem(db, id, areaSql(areaOf(caller.scope)).hasProblem);
+      if (!found) throw notFound("Problem");
       const { reporterId } = found;
 
       await database.transaction(async (tx) => {
         const news = { to: reporterId, kind: "problemClosed" } as const;
-        const tell = await lockForProblem(tx, caller, reporterId, news);
+        const tell = await lockForProblem(tx, caller, reporterId, news, clock());
         const before = await findProblem(tx, id);
         if (!before) throw notFound("Problem");
         if (before.closedBy && before.closedBy !== caller.userId) {

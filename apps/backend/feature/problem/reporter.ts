@@ -1,10 +1,17 @@
-import { type CompanyId, LIMITS, type UserId } from "@shiftpoints/contract";
+import { type CompanyId, type GroupId, LIMITS, type UserId } from "@shiftpoints/contract";
 import { companies, memberships } from "@shiftpoints/infra/schema";
-import { DAY_MS, type Instant, LATE_ARRIVAL_DAYS, toInstant } from "@shiftpoints/rules";
+import {
+  DAY_MS,
+  type Instant,
+  LATE_ARRIVAL_DAYS,
+  overseesGroup,
+  toInstant,
+} from "@shiftpoints/rules";
 import { and, desc, eq, sql } from "drizzle-orm";
 
 import type { Queryable } from "../../infra/database/database";
 import { MINUTES_A_DAY, rateLimit } from "../../lib/rateLimit";
+import { findGroup } from "../group/groupRepository";
 
 /** Her membership of a company. Without one named: her present one, or else her last. */
 export async function readReporter(db: Queryable, userId: UserId, companyId?: CompanyId) {
@@ -14,6 +21,9 @@ export async function readReporter(db: Queryable, userId: UserId, companyId?: Co
       companyId: memberships.companyId,
       zone: companies.timeZone,
       active: memberships.active,
+      role: memberships.role,
+      groupIds: memberships.groupIds,
+      leadGroupIds: memberships.leadGroupIds,
       joinedAt: memberships.joinedAt,
       endedAt: memberships.endedAt,
     })
@@ -26,6 +36,12 @@ export async function readReporter(db: Queryable, userId: UserId, companyId?: Co
 }
 
 export type Reporter = NonNullable<Awaited<ReturnType<typeof readReporter>>>;
+
+/** A live group that she is in or oversees. Any other is passed over, since a report may be old. */
+export async function mayReportFor(db: Queryable, reporter: Reporter, groupId: GroupId) {
+  if (!reporter.groupIds.includes(groupId) && !overseesGroup(reporter, groupId)) return false;
+  return (await findGroup(db, reporter.companyId, groupId)) !== undefined;
+}
 
 /**
  * When a problem counts as reported: at the time that she gives, or now if that cannot be true.

@@ -1,6 +1,7 @@
 import {
   type CompleteRequest,
   type FlagReason,
+  type GroupId,
   type ProblemId,
   problemRequest,
   type TaskId,
@@ -8,7 +9,12 @@ import {
 } from "@shiftpoints/contract";
 import { badReadings, type Instant, proofOf, type Step, toInstant } from "@shiftpoints/rules";
 
-import { type Finding, problemOfFinding } from "../../ledger/findings";
+import {
+  defaultGroupOf,
+  type Finding,
+  newsOfProblem,
+  problemOfFinding,
+} from "../../ledger/findings";
 import type { Services } from "../../lib/services";
 import { readKnownTask } from "./knownTask";
 import { insertProblem, lockForProblem, updateProblem } from "./problemRepository";
@@ -26,7 +32,7 @@ export const mayOpenProblem = (tap: Tap) => tap.says === "broken" || hasReadings
 
 /** What a tap says is wrong at a task, if anything. */
 export function findingOf(
-  task: { id: TaskId; title: string | null; steps: Step[] | null },
+  task: { id: TaskId; title: string | null; groupId: GroupId | null; steps: Step[] | null },
   tap: Tap,
   at: Instant,
 ): Finding | undefined {
@@ -39,6 +45,7 @@ export function findingOf(
     readings,
     taskId: task.id,
     taskTitle: task.title,
+    groupId: task.groupId,
     reportedAt: at,
     actionId,
   };
@@ -62,11 +69,19 @@ export async function keepFinding(
 
   // `seen.title` is only ever compared elsewhere, so nothing has checked that it can be stored.
   const title = problemRequest.shape.taskTitle.safeParse(seen?.title).data ?? known.title;
-  const finding = findingOf({ id: taskId, title, steps: seen?.steps ?? known.steps }, tap, at);
+  const groupId = defaultGroupOf(reporter, known);
+  const steps = seen?.steps ?? known.steps;
+  const finding = findingOf({ id: taskId, title, groupId, steps }, tap, at);
   if (!finding) return undefined;
 
   return database.transaction(async (tx) => {
-    const tell = await lockForProblem(tx, reporter, userId, { to: "managers", kind: "problem" });
+    const tell = await lockForProblem(
+      tx,
+      reporter,
+      userId,
+      newsOfProblem(reporter, groupId),
+      clock(),
+    );
     const now = clock();
     const { problem, isNew } = await problemOfFinding(tx, reporter, finding, toInstant(now));
     if (isNew) {

@@ -13,6 +13,7 @@ import { type SQL, sql } from "drizzle-orm";
 
 import { idsToCheckOfPush } from "../../ledger/checkPushes";
 import { isSwitchedOn, type PushKind } from "../../ledger/pushQueue";
+import { groupsOfProblem, groupsOfTask, memberOversees } from "../../lib/area";
 import { nameInCompany } from "../../lib/identitySql";
 import { rotaAround } from "../../lib/rotaSql";
 import { isoText, jsonRows } from "../../lib/sqlJson";
@@ -57,7 +58,7 @@ export type PushFacts = {
   reason: string | null;
   week: LocalDate | null;
   isSwitchedOn: boolean;
-  /** Those of its tasks that still count and are the member's, or for a flag or a check are the manager's. */
+  /** Those of its tasks that still count and are the member's, or for a flag or a check are hers to oversee. */
   tasks: TaskOfPush[];
   /** Those of its problems that are still the member's to see. Null in any other push. */
   problems: ProblemOfPush[] | null;
@@ -100,7 +101,7 @@ const tasksOfPush = jsonRows(sql`
   left join point_entries bonus on bonus.member_id = t.member_id and bonus.date = t.date
     and bonus.kind = 'bonus' and bonus.earned_at >= t.given_at and not t.shared
   where t.id = any(${taskIdsOfPush}) and t.company_id = memberships.company_id
-    and case when p.kind in ('flagged', 'toCheck') then memberships.role = 'manager'
+    and case when p.kind in ('flagged', 'toCheck') then ${memberOversees(groupsOfTask("t"))}
       else t.member_id = p.member_id and t.excuse is null
         and (t.unassigned is null or t.unassigned = 'anyone' and p.kind = 'reopened') end`);
 
@@ -117,7 +118,7 @@ const problemsOfPush = jsonRows(sql`
     ${isFlagStanding} as "isFlagStanding"
   from problems
   where problems.id = any(p.problem_ids)
-    and (memberships.role = 'manager' or reporter_id = memberships.user_id)
+    and (${memberOversees(groupsOfProblem)} or reporter_id = memberships.user_id)
   order by reported_at, problems.id`);
 
 const daysOfWeek = talliesBetween(sql`p.week`, sql`p.week + 6`);

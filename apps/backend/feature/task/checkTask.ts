@@ -5,7 +5,7 @@ import { eq } from "drizzle-orm";
 import { onlyRow, type Queryable } from "../../infra/database/database";
 import { changeTasks } from "../../ledger/changeTasks";
 import type { ActiveMember } from "../../lib/caller";
-import { checkerIdsOf } from "../../lib/checkSql";
+import { peopleInCharge } from "../../lib/checkSql";
 import { userName } from "../../lib/identitySql";
 import type { Services } from "../../lib/services";
 import { type Checker, decideCheck } from "./decideCheck";
@@ -13,7 +13,7 @@ import { taskIn } from "./taskUsecase";
 
 export const readChecker = (db: Queryable, { companyId, userId }: ActiveMember): Promise<Checker> =>
   db
-    .select({ userId: users.id, name: userName, checkerIds: checkerIdsOf(companyId) })
+    .select({ userId: users.id, name: userName, inCharge: peopleInCharge(companyId) })
     .from(users)
     .where(eq(users.id, userId))
     .then(onlyRow);

@@ -1,15 +1,17 @@
 import type { CheckRequest, TaskId, UserId } from "@shiftpoints/contract";
-import { mayCheck, toInstant } from "@shiftpoints/rules";
+import { checkerIdsOf, mayCheck, toInstant } from "@shiftpoints/rules";
 
 import { decideReopening } from "../../ledger/decideManagerChanges";
 import { MANAGER } from "../../ledger/flagView";
 import type { Ledger, TaskChange } from "../../ledger/ledger";
+import { workOf } from "../../ledger/ledgerScope";
 import { checkSeen, existingTask } from "../../ledger/managerChecks";
 import { toTask } from "../../ledger/taskView";
 import { ApiError, type Said } from "../../lib/apiError";
+import type { InCharge } from "../../lib/checkSql";
 
-/** Who is checking, and all who could, she among them. */
-export type Checker = { userId: UserId; name: string; checkerIds: UserId[] };
+/** Who is checking, and all managers and leads, she among them. */
+export type Checker = { userId: UserId; name: string; inCharge: InCharge[] };
 
 /**
  * Passes completed work, or sends it back, which reopens it. Passed work can still be sent back,
@@ -19,11 +21,12 @@ export function decideCheck(
   ledger: Ledger,
   taskId: TaskId,
   { passed, note, ...seen }: CheckRequest,
-  { userId, name, checkerIds }: Checker,
+  { userId, name, inCharge }: Checker,
 ): TaskChange[] {
   const { present } = ledger;
   const before = existingTask(ledger, taskId);
   const { assigneeId, date, completedAt } = before;
+  const checkerIds = checkerIdsOf(workOf(ledger, before), inCharge);
   const conflict = (code: string, message: Said) =>
     new ApiError(409, code, message, { task: toTask(before, present, MANAGER) });
 

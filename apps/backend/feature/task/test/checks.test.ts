@@ -134,15 +134,17 @@ test.each([PASS, SEND_BACK])(
   },
 );
 
-test("nobody checks her own work while somebody else could, and the board says who could", async () => {
+test("nobody checks her own work while somebody else could, and the board says so", async () => {
   const { maria, ben, doneRoom, promote, settle } = await createFloor();
   const [alone, own, anas] = [await doneRoom(maria), await doneRoom(maria), await doneRoom()];
   expect(outcome(await check(maria, alone, PASS))).toBe("200");
 
-  const etag = (await api.call(maria, "GET /board")).headers.get("etag");
+  const before = await api.call(maria, "GET /board");
+  expect(before.body.leftToOthers).toEqual([]);
+  const etag = before.headers.get("etag");
   await promote(ben);
   const board = await api.call(maria, "GET /board", undefined, { "if-none-match": etag });
-  expect(board.body.checkerIds).toEqual([maria.userId, ben.userId].sort());
+  expect(board.body.leftToOthers).toEqual([own.id]);
 
   for (const verdict of [PASS, SEND_BACK])
     expect(outcome(await check(maria, own, verdict))).toBe("403 own_work");

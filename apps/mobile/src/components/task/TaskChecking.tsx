@@ -1,5 +1,5 @@
-import { type Member, ownFlagOf, type Task } from "@shiftpoints/contract";
-import { mayCheck } from "@shiftpoints/rules";
+import { type Member, ownFlagOf, type Task, workOfTask } from "@shiftpoints/contract";
+import { checkerIdsOf, mayCheck } from "@shiftpoints/rules";
 
 import { useAtWork } from "../../hooks/SessionContext";
 import { useT } from "../../strings/useT";
@@ -13,9 +13,11 @@ export function TaskChecking({ task, members }: { task: Task; members: readonly 
   const t = useT();
   const { user } = useAtWork();
   const { settle, error } = useSettling();
-  const checkerIds = members
-    .filter(({ active, role }) => active && role === "manager")
-    .map(({ userId }) => userId);
+  const assignee = members.find(({ userId }) => userId === task.assigneeId);
+  const checkerIds = checkerIdsOf(
+    workOfTask(task, assignee?.groupIds),
+    members.filter(({ active }) => active),
+  );
 
   if (!mayCheck(user.id, task, checkerIds)) {
     return task.check ? null : <Text tone="muted">{t("checks.ownWork")}</Text>;

@@ -4,7 +4,7 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
 import { laterOf } from "@shiftpoints/rules";
 
-import { useToday, useWorkspace } from "../../hooks/SessionContext";
+import { useToday } from "../../hooks/SessionContext";
 import { useT } from "../../strings/useT";
 import { dateOrElse, type TabRoutes } from "../common/base/routes";
 import { View } from "../common/base/View";
@@ -69,7 +69,6 @@ export function TodayScreen({ route, navigation }: BottomTabScreenProps<TabRoute
   const t = useT();
   const { navigate } = useNavigation();
   const today = useToday();
-  const { userId } = useWorkspace().account;
   const date = dateOrElse(route.params?.date, today);
   const state = useTodayScreen(date);
   const { live, board, rows, selected, error, problemActions } = state;
@@ -103,7 +102,7 @@ export function TodayScreen({ route, navigation }: BottomTabScreenProps<TabRoute
       >
         {board && !isIdle(board) && (
           <Text tone="muted" className="-my-2 text-center">
-            {summarizeBoard(board, userId, state.asOf)}
+            {summarizeBoard(board, state.asOf)}
           </Text>
         )}
         {board?.formerMembersWork?.tasks ? (

@@ -6,7 +6,6 @@ import {
   type Problem,
   type RoutineProblem,
   type Task,
-  type UserId,
 } from "@shiftpoints/contract";
 import {
   compareText,
@@ -50,7 +49,7 @@ export type BoardRow = { key: string } & (
 );
 
 /** `paneColumns` is how many people stand side by side in their pane. With 0 there is no pane. */
-type Layout = { paneColumns: number; expanded: readonly Group[]; readerId: UserId };
+type Layout = { paneColumns: number; expanded: readonly Group[] };
 
 /** Names a task as it is shown. Once it has changed, it is another row. */
 export const shownKey = (task: Task) => `${task.id} ${task.updatedAt} ${task.flag?.at}`;
@@ -73,7 +72,7 @@ function creditAllRows(board: Board, { today }: Present): BoardRow[] {
     });
 }
 
-function needRows(board: Board, asOf: Present, { expanded, readerId }: Layout): BoardRow[] {
+function needRows(board: Board, asOf: Present, { expanded }: Layout): BoardRow[] {
   function section(group: NeedGroup, rows: BoardRow[], selectable?: Task[]): BoardRow[] {
     const count = rows.length;
     if (count === 0) return [];
@@ -103,7 +102,7 @@ function needRows(board: Board, asOf: Present, { expanded, readerId }: Layout): 
   const problems = [...unattended, ...inRepair].map(
     (problem): BoardRow => ({ kind: "problem", key: problem.id, problem }),
   );
-  const checkable = tasksToCheck(board, readerId);
+  const checkable = tasksToCheck(board);
   const checks = [...checkable, ...difference(board.toCheck, checkable)].map(
     (task): BoardRow => ({ kind: "check", key: `check ${task.id}`, task }),
   );

@@ -1,5 +1,5 @@
 import type { Board, RoutineProblem, SettleAction, Task, UserId } from "@shiftpoints/contract";
-import { type LocalDate, mayCheck } from "@shiftpoints/rules";
+import type { LocalDate } from "@shiftpoints/rules";
 import { uniqBy, xor } from "es-toolkit/array";
 import { useMemo, useState } from "react";
 import { useWindowDimensions } from "react-native";
@@ -46,8 +46,7 @@ function usePaneColumns() {
 
 export function useTodayScreen(date: LocalDate) {
   const { live, asOf } = useBoard(date);
-  const { account, browsed } = useWorkspace();
-  const readerId = account.userId;
+  const { browsed } = useWorkspace();
   const settling = useSettling(nameOf);
   const problemActions = useProblemActions();
   const paneColumns = usePaneColumns();
@@ -62,11 +61,8 @@ export function useTodayScreen(date: LocalDate) {
     [live.data, settled],
   );
   const { rows, paneRows } = useWorded(
-    () =>
-      board && !isIdle(board)
-        ? boardRows(board, asOf, { paneColumns, expanded, readerId })
-        : NO_ROWS,
-    [board, asOf, paneColumns, expanded, readerId],
+    () => (board && !isIdle(board) ? boardRows(board, asOf, { paneColumns, expanded }) : NO_ROWS),
+    [board, asOf, paneColumns, expanded],
   );
   const members = useMemo(
     () => new Map(board?.members.map((member) => [member.userId, member])),
@@ -74,7 +70,7 @@ export function useTodayScreen(date: LocalDate) {
   );
   const isSelected = (task: Task) => selectedKeys.has(shownKey(task));
   // A completed task can wait for a check while somebody else's flag stands on it.
-  const listedTasks = board ? [...tasksToSettle(board), ...tasksToCheck(board, readerId)] : [];
+  const listedTasks = board ? [...tasksToSettle(board), ...tasksToCheck(board)] : [];
   const formerNameOf = (userId: UserId) =>
     board?.formerMembers?.find((one) => one.userId === userId)?.displayName;
 
@@ -119,9 +115,7 @@ export function useTodayScreen(date: LocalDate) {
     nameOf,
     problemActions,
     canCheck: (task: Task) =>
-      board !== undefined &&
-      mayCheck(readerId, task, board.checkerIds) &&
-      board.toCheck.some(({ id }) => id === task.id),
+      board !== undefined && tasksToCheck(board).some(({ id }) => id === task.id),
     toggleExpanded: (group: Group) => setExpanded(xor(expanded, [group])),
 
     selected: uniqBy(listedTasks.filter(isSelected), ({ id }) => id),

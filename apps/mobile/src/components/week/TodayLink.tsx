@@ -1,7 +1,7 @@
 import ChevronRight from "@lucide/icons/icons/chevron-right";
 import { useNavigation } from "@react-navigation/native";
 
-import { useToday, useWorkspace } from "../../hooks/SessionContext";
+import { useToday } from "../../hooks/SessionContext";
 import { useBoard } from "../../hooks/useBoard";
 import { dotted, moment } from "../../strings/format";
 import { useT } from "../../strings/useT";
@@ -15,7 +15,6 @@ import { Text } from "../common/text/Text";
 export function TodayLink() {
   const t = useT();
   const navigation = useNavigation();
-  const { userId } = useWorkspace().account;
   const today = useToday();
   const { live, asOf, isOld } = useBoard(today);
   const age = isOld && t("board.asOf", { when: moment(asOf.now, asOf.zone, today) });
@@ -29,7 +28,7 @@ export function TodayLink() {
       <View className="flex-1">
         <Text variant="strong">{t("board.teamToday")}</Text>
         <Text variant="small" tone="muted">
-          {live.data ? dotted(summarizeBoard(live.data, userId, asOf), age) : t("board.invitation")}
+          {live.data ? dotted(summarizeBoard(live.data, asOf), age) : t("board.invitation")}
         </Text>
       </View>
       <Icon glyph={ChevronRight} />

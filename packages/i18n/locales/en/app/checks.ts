@@ -3,7 +3,7 @@ export const checks = {
   pass: "Pass",
   sendBack: "Send back",
   waiting: "It is waiting for a manager's check.",
-  ownWork: "Another manager has to check your own work.",
+  ownWork: "Somebody else has to check your own work.",
   passedBy: "Passed by {{name}}, {{when}}",
   sentBackBy: "Sent back by {{name}}, {{when}}",
   dueAgain: {

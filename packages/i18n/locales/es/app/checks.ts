@@ -2,7 +2,7 @@ export const checks = {
   pass: "Aprobar",
   sendBack: "Devolver",
   waiting: "Está esperando la revisión de gerencia.",
-  ownWork: "Otro gerente tiene que revisar tu propio trabajo.",
+  ownWork: "Otra persona tiene que revisar tu propio trabajo.",
   passedBy: "Aprobada por {{name}}: {{when}}",
   sentBackBy: "Devuelta por {{name}}: {{when}}",
   dueAgain: {

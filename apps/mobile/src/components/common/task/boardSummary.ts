@@ -1,5 +1,5 @@
-import type { Board, Task, UserId } from "@shiftpoints/contract";
-import { countPeopleWithLateWork, mayCheck, type Present, sumBy } from "@shiftpoints/rules";
+import type { Board, Task } from "@shiftpoints/contract";
+import { countPeopleWithLateWork, type Present, sumBy } from "@shiftpoints/rules";
 
 import { dotted } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
@@ -10,9 +10,9 @@ export const tasksToSettle = (board: Board): Task[] => [
   ...board.missed,
 ];
 
-/** Without her own work, while another manager could check that. */
-export const tasksToCheck = (board: Board, readerId: UserId): Task[] =>
-  board.toCheck.filter((task) => mayCheck(readerId, task, board.checkerIds));
+/** Without her own work, while somebody else could check that. */
+export const tasksToCheck = (board: Board): Task[] =>
+  board.toCheck.filter(({ id }) => !board.leftToOthers.includes(id));
 
 const countInRepair = (board: Board) =>
   board.problems.filter(({ isInRepair }) => isInRepair).length;
@@ -24,10 +24,8 @@ const countUnsettled = (board: Board): number =>
   board.overfull.length +
   board.departures.length;
 
-const countNeeds = (board: Board, readerId: UserId): number =>
-  countUnsettled(board) +
-  tasksToCheck(board, readerId).length +
-  (board.openProblems - countInRepair(board));
+const countNeeds = (board: Board): number =>
+  countUnsettled(board) + tasksToCheck(board).length + (board.openProblems - countInRepair(board));
 
 export const isIdle = (board: Board): boolean =>
   countUnsettled(board) + board.toCheck.length + board.openProblems + board.notes.length === 0 &&
@@ -35,8 +33,8 @@ export const isIdle = (board: Board): boolean =>
   board.members.every((one) => !one.shift && !one.away && one.tasks + one.openFromBefore === 0);
 
 /** "4 things need you · 2 people are behind" */
-export function summarizeBoard(board: Board, readerId: UserId, asOf: Present): string {
-  const needs = countNeeds(board, readerId);
+export function summarizeBoard(board: Board, asOf: Present): string {
+  const needs = countNeeds(board);
   const { behind, leftUndone } = countPeopleWithLateWork(board.members, asOf);
   if (needs + behind + leftUndone > 0) {
     return dotted(

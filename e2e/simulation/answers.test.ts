@@ -2,8 +2,9 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "@shiftpoints/rules";
 import { expect, test } from "vitest";
 
 import { describeRefusal } from "../../apps/mobile/src/strings/describeNews";
-import { isReport } from "./rig/network";
+import { isCompletion, isReport } from "./rig/network";
 import { FRIDGE, LIGHTS, SHELF, startProofScene } from "./rig/proofScene";
+import { refusalOf } from "./rig/scene";
 
 const EMPTY = [undefined, undefined, undefined];
 const sentenceOf = (tap) => tap.catch(({ refusal }) => describeRefusal(refusal));
@@ -95,6 +96,34 @@ test("half-done answers do not follow their task to another day", async () => {
   await reopen();
 
   expect(fields()).toEqual(EMPTY);
+});
+
+test("a tick on a reworded step outlasts a restart, while the tick on the old one still waits", async () => {
+  const { world, phone, network, log, ...scene } = await startProofScene({ steps: [LIGHTS] });
+  await scene.fillIn();
+  await phone.complete(log);
+  await world.time.pass(1000);
+  await scene.edit({ steps: [{ ...LIGHTS, label: "Gas off" }] });
+  await phone.wake();
+  await network.settle((one) => one.deliver(isCompletion(one) ? refusalOf(world, 503) : undefined));
+  expect(scene.fields()).toEqual([undefined]);
+  await scene.fillIn();
+  await phone.restart();
+
+  expect(scene.fields()).toEqual([true]);
+});
+
+test("the next day's “I did it” does not bring back a reading whose problem was closed", async () => {
+  const { world, phone, log, problems, reopen } = await refusedAfter({ title: "Cellar" }, "13");
+  const [{ id }] = await problems();
+  await world.ok(world.maria, `POST /problems/${id}/close`, { note: "New seal" });
+  await world.time.sleep(DAY_MS);
+  await reopen();
+  const { results } = await phone.workspace.flag(phone.shows.task(log), "did_it", "");
+  await reopen();
+
+  expect(phone.shows.task(log).flag).toMatchObject({ results });
+  expect([results[1].value, await problems()]).toMatchObject([13, [{ id }]]);
 });
 
 test.each([

@@ -9,6 +9,7 @@ import { union } from "es-toolkit/array";
 import type { Queryable } from "../infra/database/database";
 import type { Author, MemberKey } from "../lib/caller";
 import type { News } from "./news";
+import { readTask } from "./taskPast";
 
 type Told = Pick<
   StoredProblem,
@@ -100,6 +101,9 @@ export async function problemOfFinding(
   const undoings = await readUndoings(db, finding.taskId);
   const timesUndoneAtTap = undoings.filter(({ at }) => at <= told.reportedAt).length;
   const dateOf = ({ reportedAt }: Told) => dateAt(Date.parse(reportedAt), author.zone);
+  // A missed task takes no new reading, so a late "I did it" brings one from its last day.
+  const task = earlier.some(({ closedAt }) => closedAt) && (await readTask(db, finding.taskId));
+  const measuredBy = task && task.dueThrough < dateOf(told) ? task.dueThrough : dateOf(told);
 
   function mayBeRepeated(problem: StoredProblem) {
     if (actionId && problem.actionIds.includes(actionId)) return true;
@@ -108,7 +112,7 @@ export async function problemOfFinding(
     }
     // She measures afresh when her work is undone, and on a later day when it was thought fixed.
     const isSameTry = problem.timesUndone >= timesUndoneAtTap;
-    return isSameTry && (!problem.closedAt || dateOf(told) <= dateOf(problem));
+    return isSameTry && (!problem.closedAt || measuredBy <= dateOf(problem));
   }
 
   const known = earlier.filter(mayBeRepeated);

@@ -1,7 +1,7 @@
-import { toInstant } from "@shiftpoints/rules";
+import { DAY_MS, toInstant } from "@shiftpoints/rules";
 import { expect, test } from "vitest";
 
-import { canRepeat, layOverDays, reviewAcceptance } from "..";
+import { canRepeat, layOverDays, planFlag, reviewAcceptance } from "..";
 import { dayOf, NOW, openQueue, taskOf } from "./samples";
 
 const FRIDGE = { id: "fridge", kind: "number", label: "Fridge", max: 5 };
@@ -37,6 +37,23 @@ test("a completion that finds no room leaves no photo in the queue", async () =>
 
   await expect(complete(logOf(), "Note", { results })).rejects.toThrow("Full");
   expect([queue.list(), items.size]).toEqual([[], 0]);
+});
+
+test.each([
+  [1, []],
+  [31, ["photo"]],
+])("%i days after a refusal, work that names the same photo sends %j again", async (days, sent) => {
+  const { queue, action, server, send, sendLast } = await completedLog();
+  server.answer = () => ({ outcome: "news", refusal: { kind: "missed" } });
+  await send();
+  server.answer = () => ({ outcome: "done" });
+  await sendLast();
+  const tap = { id: "later", seen: logOf(), note: action.note, results, zone: "UTC" };
+  const tappedAt = NOW + days * DAY_MS;
+  await queue.add((held) => planFlag({ ...tap, reason: "did_it", tappedAt }, held));
+  await send();
+
+  expect(kindsOf(await sendLast())).toEqual(sent);
 });
 
 test.each([

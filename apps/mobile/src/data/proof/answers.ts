@@ -91,6 +91,7 @@ const stepDraftsOf = (proofDrafts: ProofDrafts, taskId: TaskId) =>
 function carries(action: PendingAction, draft: ProofDraft) {
   if (draft.kind === "problem") return action.id === draft.id;
   if (action.taskId !== draft.task.id || !("results" in action)) return false;
+  if (!action.steps?.some((step) => isSameStep(step, draft.step))) return false;
   const result = resultOf(draft);
   const isOfThatTime = action.date === draft.date && action.seenReopenedAt === draft.seenReopenedAt;
   return isOfThatTime && result !== undefined && includesResults(action.results, [result]);

@@ -257,6 +257,8 @@ export function createSession(ports: Ports) {
     /** Works offline. The token is then only forgotten, and expires on the server unused. */
     signOut: (account: Account) =>
       changeFor(account, async () => {
+        // From memory too: if what follows fails, no answer may name a file that has gone.
+        await account.proofDrafts.remove(...account.proofDrafts.list());
         await removeDrafts(account.userId);
         await end({ hasExpired: false });
         endAtServer(account);

@@ -5,20 +5,29 @@ import { parseArgs } from "node:util";
 
 import { startPostgres } from "../../apps/backend/test/postgres";
 import { createTestBackend } from "../../apps/backend/test/testBackend";
-import { simulate } from "./random/simulate";
+import { asksForProof, simulate } from "./random/simulate";
 
 const { values } = parseArgs({
   options: {
     seeds: { type: "string", default: "1000" },
     from: { type: "string", default: "1" },
     jobs: { type: "string", default: String(availableParallelism()) },
+    proof: { type: "boolean", default: false },
     trace: { type: "boolean", default: false },
   },
 });
 const [seeds, from, jobs] = [values.seeds, values.from, values.jobs].map(Number);
 if (![seeds, from, jobs].every((number) => Number.isInteger(number) && number > 0)) {
-  console.error("Usage: run.ts [--seeds 1000] [--from 1] [--jobs <cores>] [--trace]");
+  console.error("Usage: run.ts [--seeds 1000] [--from 1] [--jobs <cores>] [--proof] [--trace]");
   process.exit(2);
+}
+
+function chosenSeeds() {
+  const chosen: number[] = [];
+  for (let seed = from; chosen.length < seeds; seed++) {
+    if (!values.proof || asksForProof(seed)) chosen.push(seed);
+  }
+  return chosen;
 }
 
 /** Each job is a process, since a run takes over its process's clock and timers. */
@@ -26,7 +35,7 @@ async function runShareOfSeeds({ JOB, JOB_DATABASE_URL }) {
   // Thousands of requests fail on purpose, and nobody reads their stacks.
   Error.stackTraceLimit = 0;
   const backend = await createTestBackend({ databaseUrl: JOB_DATABASE_URL });
-  for (let seed = from + Number(JOB); seed < from + seeds; seed += jobs) {
+  for (const seed of chosenSeeds().filter((_, index) => index % jobs === Number(JOB))) {
     process.send(await simulate(backend, seed));
   }
   await backend.close();

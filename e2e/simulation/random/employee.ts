@@ -1,10 +1,18 @@
 import { noteToOffer } from "../../../apps/mobile/src/data/queue/taps";
 import { describeEarnings } from "../../../apps/mobile/src/strings/describeNews";
 import { isWaiting } from "../../../packages/pending-actions";
+import { createAnswering } from "./answers";
 import { createFlagSteps } from "./flags";
+import { createCamera } from "./photos";
+import { createProblemSteps } from "./problems";
+
+const hasSteps = (task) => task?.steps?.length > 0;
 
 /** What the employee does with her tasks and with Unsent work. */
-export function createEmployeeSteps({ world, phone, record, dice, signedIn }) {
+export function createEmployeeSteps(parts) {
+  const { world, phone, record, dice, signedIn } = parts;
+  const camera = createCamera(parts);
+  const answering = createAnswering(parts, camera);
   const isBeingStored = ({ id }) =>
     [...record.taps, ...record.flagTaps].some(
       (tap) => tap.seen.id === id && tap.storedBy === phone.session,
@@ -22,8 +30,10 @@ export function createEmployeeSteps({ world, phone, record, dice, signedIn }) {
       at: world.time.now(),
       storedBy: phone.session,
     };
+    answering.attachTo(tap, repeats);
     record.taps.push(tap);
     for (let presses = dice.pick([1, 1, 2]); presses > 0; presses--) {
+      const isLastPress = presses === 1;
       phone
         .complete(seen, note ?? "", repeats)
         .then(
@@ -32,7 +42,7 @@ export function createEmployeeSteps({ world, phone, record, dice, signedIn }) {
               record.faults.push("Twice: a double tap");
             Object.assign(tap, { actionId: action.id, toast: describeEarnings(action) });
           },
-          () => {},
+          (error) => isLastPress && Object.assign(tap, { error }),
         )
         .finally(() => Object.assign(tap, { storedBy: null }));
     }
@@ -50,12 +60,37 @@ export function createEmployeeSteps({ world, phone, record, dice, signedIn }) {
   }
 
   return {
-    ...createFlagSteps({ phone, record, dice, signedIn }, isBeingStored),
+    ...createFlagSteps(parts, isBeingStored, answering),
+    ...createProblemSteps(parts, camera),
+    discardAnswers: answering.discard,
 
-    tap: () => tick(dice.pick(openTasks())),
+    /** Most often at the task that she was last at. */
+    async answer() {
+      const tasks = openTasks().filter(hasSteps);
+      const last = tasks.find(({ id }) => id === record.answers.at(-1)?.seen.id);
+      const task = (dice.chance(0.6) && last) || dice.pick(tasks);
+      if (task) await answering.answerOne(task);
+    },
+
+    async tap() {
+      const task = dice.pick(openTasks());
+      if (hasSteps(task) && dice.chance(0.9)) await answering.fillIn(task);
+      tick(task);
+    },
+
+    /** `meanwhile` happens to the task while its question is open. */
+    async tapAfter(meanwhile: (task) => Promise<unknown>) {
+      const { workspace } = phone;
+      const task = dice.pick(openTasks().filter(hasSteps));
+      if (!task) return;
+      await answering.fillIn(task);
+      await meanwhile(task);
+      if (phone.workspace === workspace) tick(task);
+    },
 
     /** Which is how a bonus comes to be shown. */
-    tapAll() {
+    async tapAll() {
+      for (const task of openTasks().filter(hasSteps)) await answering.fillIn(task);
       for (const task of openTasks()) tick(task);
     },
 

@@ -1,10 +1,11 @@
 import assert from "node:assert/strict";
 
+import { resultOf } from "../../../apps/mobile/src/data/proof/answers";
 import { noteToOffer } from "../../../apps/mobile/src/data/queue/taps";
 import { CANT_DO_REASONS, ownFlagOf } from "../../../packages/contract";
 
 /** The employee flags tasks and withdraws flags. A tap without a reason is a withdrawal. */
-export function createFlagSteps({ phone, record, dice, signedIn }, isBeingStored) {
+export function createFlagSteps({ phone, record, dice, signedIn }, isBeingStored, answering) {
   const shownTasks = () =>
     (phone.workspace ? phone.shows.days() : [])
       .flatMap((day) => day.tasks)
@@ -18,7 +19,10 @@ export function createFlagSteps({ phone, record, dice, signedIn }, isBeingStored
 
   function confirm(seen, reason, note) {
     const { workspace, session } = phone;
-    const tap = { person: signedIn(), seen, reason, note, storedBy: session };
+    const person = signedIn();
+    const wasMember = !record.removedIds.has(person.userId);
+    const tap = { person, wasMember, seen, reason, note, storedBy: session };
+    if (reason === "did_it") answering.attachTo(tap);
     record.flagTaps.push(tap);
     for (let presses = dice.pick([1, 1, 2]); presses > 0; presses--) {
       press(seen, reason, note)
@@ -48,6 +52,20 @@ export function createFlagSteps({ phone, record, dice, signedIn }, isBeingStored
       flagOneOf(
         shownTasks().filter((task) => !isCompleted(task)),
         dice.pick(CANT_DO_REASONS),
+      ),
+
+    flagWithAnswers: () =>
+      flagOneOf(
+        shownTasks().filter(
+          (task) => !isCompleted(task) && phone.shows.answers(task).some(resultOf),
+        ),
+        "did_it",
+      ),
+
+    flagBroken: () =>
+      flagOneOf(
+        shownTasks().filter((task) => !isCompleted(task)),
+        "broken",
       ),
 
     flagMistake: () => flagOneOf(shownTasks().filter(isCompleted), "mistake"),

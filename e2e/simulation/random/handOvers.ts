@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from "node:util";
+
 import { toInstant } from "@shiftpoints/rules";
 
 import { flagsOn, isOnSameDay, isUndone } from "./days";
@@ -8,6 +10,8 @@ const ANSWERS = ["credit", "dismiss", "delete"];
 /** By the server's state at the tap, and at a time that the phone reported believably. */
 function wasHersAndDue({ onServer: task, seen, at, wasMember }, completedAt: string) {
   if (!wasMember || !task || !isUndone(task) || !isOnSameDay(task, seen)) return false;
+  // Her screen did not know that it had to wait for its start.
+  if (task.notBefore && !seen.notBefore) return false;
   const moments = [task.givenAt, task.reopenedAt ?? ""];
   return (
     moments.every((moment) => moment < completedAt) &&
@@ -41,14 +45,17 @@ export function createHandOverCheck({ world, record }) {
     claims = claims.filter(
       ({ id, assigneeId }) => id !== tap.seen.id || assigneeId !== tap.person.userId,
     );
-    claims.push({ ...tap.onServer, note: tap.note, completedAt: body.completedAt });
+    const { onServer, note, results } = tap;
+    claims.push({ ...onServer, note, results, completedAt: body.completedAt });
     record.counts.handOvers++;
   }
 
   function checkCredit(claim, { tasks }) {
     const ofHerDay = tasks.filter((task) => task.work === claim.work && isOnSameDay(task, claim));
-    const isAsSheDidIt = ({ completedAt, note }) =>
-      completedAt === claim.completedAt && note === claim.note;
+    const isAsSheDidIt = ({ completedAt, note, results = [] }) =>
+      completedAt === claim.completedAt &&
+      note === claim.note &&
+      isDeepStrictEqual(results, claim.results);
     if (!ofHerDay.some(isAsSheDidIt) || ofHerDay.some(isUndone)) {
       record.faults.push(`Credit: ${claim.title} is not on ${claim.date} as she did it`);
     }
@@ -78,12 +85,13 @@ export function createHandOverCheck({ world, record }) {
     if (claims.length === 0) return;
 
     const { flagged } = await world.ok(world.maria, "GET /board");
-    for (const { title, assigneeId, note, completedAt } of claims) {
+    for (const { title, assigneeId, note, results, completedAt } of claims) {
       const isHers = (flag) =>
         flag.reason === "did_it" &&
         flag.userId === assigneeId &&
         flag.completedAt === completedAt &&
-        flag.note === note;
+        flag.note === note &&
+        isDeepStrictEqual(flag.results ?? [], results);
       if (flagged.flatMap(flagsOn).some(isHers)) continue;
       record.faults.push(`Dropped: after "${change.deed.kind}", no manager sees who did ${title}`);
     }

@@ -6,15 +6,17 @@ const WRITES = {
   reopen: ["POST", "/reopen"],
   excuse: ["POST", "/excuse"],
   dismiss: ["DELETE", "/flag"],
+  pass: ["POST", "/check"],
+  sendBack: ["POST", "/check"],
 };
 
 /** What the manager does to one task. Her screen shows each task as she last saw it, which may be long ago. */
-export function createManagerSteps({ world, record, witness, dice, people }) {
+export function createManagerSteps({ world, record, witness, asked, dice, people }) {
   const onHerScreen = new Map();
   let wordings = 0;
   const { asManager, dateIn } = witness;
 
-  async function assign() {
+  async function assign(fields = {}) {
     const overnight = dice.chance(0.3);
     const { status, body } = await asManager({ kind: "assign" }, "POST /tasks", {
       id: world.newId(),
@@ -27,6 +29,8 @@ export function createManagerSteps({ world, record, witness, dice, people }) {
       overnight,
       durationMin: 30,
       points: dice.pick([0, 5, 20, 100]),
+      ...asked.forNewWork(),
+      ...fields,
     });
     if (status === 201) onHerScreen.set(body.id, body);
   }
@@ -68,6 +72,34 @@ export function createManagerSteps({ world, record, witness, dice, people }) {
       `Stale: a write to ${actual.title} got ${status}, from a screen that was ${isStale ? "old" : "current"}`,
     );
     if (status === 200) onHerScreen.set(id, body);
+    return status;
+  }
+
+  /** Most often of work that waits for it. */
+  async function check(passed: boolean) {
+    const done = record.server.tasks.filter((task) => task.needsCheck && task.completedAt);
+    const id = dice.chance(0.8) ? dice.pick(done)?.id : undefined;
+    const verdict = { passed, note: `Check ${++wordings}` };
+    const status = await write(passed ? "pass" : "sendBack", verdict, id);
+    if (status === 200) record.counts[passed ? "passed" : "sentBack"]++;
+  }
+
+  /** Her screen may still show one that is closed. */
+  const anyProblem = () => dice.pick(record.problems);
+
+  async function closeProblem() {
+    const problem = anyProblem();
+    if (!problem) return;
+    record.closedIds.add(problem.id);
+    await asManager({ kind: "closeProblem" }, `POST /problems/${problem.id}/close`, {});
+  }
+
+  async function assignRepair() {
+    const problem = anyProblem();
+    if (!problem) return;
+    const id = world.newId();
+    record.repairs.set(id, problem.id);
+    await assign({ id, problemId: problem.id, date: dateIn(0) });
   }
 
   /** From Day, where an excused task stays. */
@@ -88,13 +120,22 @@ export function createManagerSteps({ world, record, witness, dice, people }) {
   const edit = (change) => write("edit", change);
   return {
     assign,
+    assignForToday: () => assign({ date: dateIn(0) }),
     look: () => lookAt(anyTaskId()),
     reassign: () => edit({ assigneeId: dice.pick(people.slice(2)).userId }),
     move: () => edit({ date: dateIn(dice.pick([0, 0, 1, 7])) }),
     postpone: () => edit({ date: dateIn(1) }),
-    rewrite: () => edit({ [dice.pick(["title", "description"])]: `Wording ${++wordings}` }),
+    rewrite: (id?) =>
+      write("edit", { [dice.pick(["title", "description"])]: `Wording ${++wordings}` }, id),
+    changeSteps: (id = anyTaskId()) =>
+      write("edit", { steps: asked.changeSteps(record.tasks.get(id)?.steps) }, id),
+    askForMore: () => edit({ [dice.pick(["notBefore", "needsCheck"])]: true }),
+    pass: () => check(true),
+    sendBack: () => check(false),
+    closeProblem,
+    assignRepair,
     changePoints: () => edit({ points: dice.below(100) }),
-    remove: () => write("delete"),
+    remove: (id?) => write("delete", {}, id),
     reopen: () => write("reopen"),
     excuse: () => write("excuse"),
     dismissFlag: () =>

@@ -2,7 +2,7 @@ import { dueAtOf, toInstant } from "@shiftpoints/rules";
 
 import { isOnSameDay, isUndone } from "./days";
 
-/** Only Reopen, Excuse, Delete, Credit and her own work change a past day, each for its own task. */
+/** Only Reopen, Send back, Excuse, Delete, Credit and her own work change a past day, each for its own task. */
 export function checkMisses({ world, record }, { before, after, deed }) {
   const now = toInstant(world.time.now());
   const isPast = ({ date, overnight }) =>
@@ -18,6 +18,7 @@ export function checkMisses({ world, record }, { before, after, deed }) {
     const isHers = deed.userId === task.assigneeId;
     switch (deed.kind) {
       case "reopen":
+      case "sendBack":
       case "excuse":
       case "delete":
         return isNamed;

@@ -5,7 +5,7 @@ import { flagsOn } from "./days";
 const EVERY_DAY = { weekdays: [1, 2, 3, 4, 5, 6, 7] };
 
 /** What the manager does to many tasks at once: routines, the rota, batches, Team and the board. */
-export function createPlannerSteps({ world, record, witness, dice, people }) {
+export function createPlannerSteps({ world, record, witness, asked, dice, people }) {
   const { ana, ben } = world;
   const { asManager, dateIn } = witness;
   const absences = [];
@@ -18,6 +18,7 @@ export function createPlannerSteps({ world, record, witness, dice, people }) {
     start: dice.pick(["09:00", "16:00", "23:20"]),
     durationMin: 30,
     points: dice.pick([0, 5, 20]),
+    ...asked.forNewWork(),
   });
 
   /** For a write that nothing can stand in the way of, so that a step never does nothing unnoticed. */
@@ -57,6 +58,14 @@ export function createPlannerSteps({ world, record, witness, dice, people }) {
       { assigneeIds: [dice.pick(people).userId] },
     ]);
     await asManager({ kind: "editRoutine" }, `PATCH /routines/${id}`, change);
+  }
+
+  async function changeRoutineSteps() {
+    const { id } = dice.pick(record.routines);
+    const { items } = await world.ok(world.maria, `GET /routines/${id}`);
+    await asManager({ kind: "editRoutine" }, `PATCH /routines/${id}`, {
+      items: items.map((item) => ({ ...item, steps: asked.changeSteps(item.steps) })),
+    });
   }
 
   async function pause() {
@@ -151,6 +160,7 @@ export function createPlannerSteps({ world, record, witness, dice, people }) {
     pausedRoutines,
     addRoutine,
     editRoutine,
+    changeRoutineSteps,
     pause,
     resume,
     markAway,

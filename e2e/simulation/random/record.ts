@@ -1,16 +1,27 @@
+import { isDeepStrictEqual } from "node:util";
+
 import { describeNews } from "../../../apps/mobile/src/data/queue/kinds";
 import { isCompletion, isFlagging } from "../rig/network";
 import type { Phone } from "../rig/phone";
 import type { World } from "../rig/world";
 import { isOnSameDay } from "./days";
 
+/** What a task asks of her. One that asks only for the tap lacks the last two fields. */
+const demandsOf = ({ title, description, steps = [], notBefore = false } = {}) => [
+  title,
+  description,
+  steps,
+  notBefore,
+];
+
 /** What people did and were told, noted outside the app. The promises are checked against it. */
-export function createRecord(world: World, phone: Phone) {
+export function createRecord(world: World, phone: Phone, asksForProof: boolean) {
   /** When each task's completion was last reopened. That stays true if the task is then deleted. */
   const undoneAt = new Map<string, string>();
   /** The `updatedAt` that each task had when it was last taken off a day. */
   const takenAwayAt = new Map<string, string>();
   const record = {
+    asksForProof,
     /** Ana's and Ben's days and tasks, as they were after the last write. */
     server: { days: [], tasks: [] },
     /** The job that each task stands for. Several ids can stand for one. */
@@ -24,6 +35,24 @@ export function createRecord(world: World, phone: Phone) {
     /** The same for flags and withdrawals. */
     flagTaps: [],
     flagReceipts: [],
+    /** Each answer to a step, each text of a problem, each picture and each "Send" of a problem. */
+    answers: [],
+    problemTexts: [],
+    photos: [],
+    reports: [],
+    /** The account that she last began to sign out of. */
+    leaving: null,
+    /** The actions whose cards she dismissed. */
+    dismissed: [],
+    /** The problems as they were after the last write. */
+    problems: [],
+    /** The problem that each repair task was made from. */
+    repairs: new Map<string, string>(),
+    /** The problems that the manager closed, and those that a repair ever did. */
+    closedIds: new Set<string>(),
+    repairedIds: new Set<string>(),
+    /** Tasks that were ever reopened, moved or given anew. */
+    restartedIds: new Set<string>(),
     routines: [],
     /** The members who are removed now, and the tasks that were open when one was. */
     removedIds: new Set<string>(),
@@ -42,6 +71,12 @@ export function createRecord(world: World, phone: Phone) {
       bonusesTakenBack: 0,
       missesLeftBehind: 0,
       handOvers: 0,
+      passed: 0,
+      sentBack: 0,
+      breakages: 0,
+      badReadings: 0,
+      photosOverQuota: 0,
+      photosPassed: 0,
     },
     /** The phone's clock was set, or its offset not stored, so it cannot be held to the time. */
     mayMistakeTime: false,
@@ -52,6 +87,9 @@ export function createRecord(world: World, phone: Phone) {
       for (const old of before.tasks) {
         const task = after.tasks.find(({ id }) => id === old.id);
         if (!task || !isOnSameDay(task, old)) takenAwayAt.set(old.id, old.updatedAt);
+        if (task?.givenAt !== old.givenAt || task?.reopenedAt !== old.reopenedAt) {
+          record.restartedIds.add(old.id);
+        }
         if (!task) record.tasks.delete(old.id);
         if (!task && deed.kind === "delete") record.deletedIds.add(old.id);
         if (old.completedAt && task && !task.completedAt) undoneAt.set(task.id, task.reopenedAt);
@@ -65,10 +103,16 @@ export function createRecord(world: World, phone: Phone) {
     },
 
     noteDismissal(action) {
+      record.dismissed.push(action);
       dismissedCards.push(cardOf(action));
       for (const tap of [...record.taps, ...record.flagTaps])
         tap.isDismissed ||= tap.actionId === action.id;
     },
+
+    wasDismissed: (actionId: string) => record.dismissed.some(({ id }) => id === actionId),
+
+    tapsWithAnswers: () =>
+      [...record.taps, ...record.flagTaps].filter(({ results }) => results?.length > 0),
 
     /** Every toast, and every card that was read and dismissed or is still there to read. */
     allNews: () => [...phone.toastTexts, ...dismissedCards, ...phone.actions.map(cardOf)],
@@ -94,9 +138,7 @@ export function createRecord(world: World, phone: Phone) {
       tap.seen.updatedAt > (takenAwayAt.get(tap.seen.id) ?? "") &&
       !tap.arrivedWhileRemoved &&
       !record.credited.some(({ id }) => id === tap.seen.id) &&
-      ["title", "description"].every(
-        (field) => record.tasks.get(tap.seen.id)?.[field] === tap.seen[field],
-      ),
+      isDeepStrictEqual(demandsOf(record.tasks.get(tap.seen.id)), demandsOf(tap.seen)),
 
     /** The later taps of the same person on the same task. */
     tapsAfter: (tap) =>

@@ -9,11 +9,21 @@ import { takeOverIds } from "../rig/ids";
 import { createPhone } from "../rig/phone";
 import { idle } from "../rig/time";
 import { createWorld } from "../rig/world";
+import { checkAnswersOnPhone, checkAnswersOnServer, checkRefusedAnswers } from "./answers";
+import { createAskedProof } from "./askedProof";
 import { createDice } from "./dice";
+import {
+  checkNoFileIsLeft,
+  checkPhotosOnPhone,
+  checkPhotosOnServer,
+  clearUnsentWork,
+} from "./photos";
 import { createPlannerSteps } from "./planner";
+import { checkProblemDrafts, checkProblemsOnServer } from "./problems";
 import { checkScreen, checkServer, checkWorkOf } from "./promises";
 import { createRecord } from "./record";
 import { createSteps } from "./steps";
+import { pressingSteps } from "./weights";
 import { createWitness } from "./witness";
 
 const STEPS = 40;
@@ -22,48 +32,8 @@ const ZONES = ["UTC", "America/New_York", "Asia/Kolkata", "Pacific/Auckland"];
 const STARTS = ["2027-01-06T09:00Z", "2027-01-10T09:00Z", "2027-01-31T09:00Z", "2027-03-13T20:00Z"];
 const SKEWS_MS = [0, 3 * HOUR_MS, -3 * HOUR_MS, 400 * DAY_MS, -10_000 * DAY_MS];
 
-/** In the runs whose company works by routines. */
-const ROUTINE_STEPS = {
-  assign: 2,
-  addRoutine: 1,
-  editRoutine: 2,
-  pause: 4,
-  markAway: 6,
-  cover: 3,
-  interruptDay: 8,
-  deleteBatch: 1,
-};
-
-/** What the state of the phone makes likely, so that steps go to where work crosses a change. */
-function pressingSteps({ phone, record, planner }, isClockMeddledWith: boolean) {
-  const { state, disk } = phone;
-  const hasWaitingWork = state.account && phone.actions.some(isWaiting);
-  const hasRefusal = state.account && phone.actions.some((action) => action.refusal);
-  const hasClaim = record.server.tasks.some(({ flag }) => flag?.reason === "did_it");
-  return {
-    ...(record.routines.length > 0 && ROUTINE_STEPS),
-    ...(planner.absences.length > 0 && { markBack: 14 }),
-    ...(planner.pausedRoutines.length > 0 && { resume: 14 }),
-    ...(record.removedIds.size > 0 && { restoreMembers: 6, credit: 6 }),
-    ...(hasClaim && { credit: 12 }),
-    ...(state.status === "signedOut" && { signIn: 100, switchNetwork: 20 }),
-    ...(state.status === "withoutCompany" && { restoreMembers: 30, deliverAll: 20 }),
-    ...(disk.isStalled() && { kill: 25, resumeDisk: 15 }),
-    ...(hasWaitingWork && {
-      rewrite: 5,
-      changePoints: 4,
-      move: 4,
-      postponeAndSleep: 4,
-      reassign: 5,
-      reopen: 5,
-      excuse: 4,
-      removeMember: 2,
-      deadline: 6,
-    }),
-    ...(hasRefusal && { completeAgain: 10 }),
-    ...(isClockMeddledWith && { setClock: 3 }),
-  };
-}
+/** Twenty seeds ask only for the tap, the next twenty for proof, and so on. */
+export const asksForProof = (seed: number) => seed % 40 >= 20;
 
 /** Her work must arrive although nobody restores her. */
 async function checkRemovedMembersWork({ world, phone, record }) {
@@ -81,8 +51,8 @@ async function checkRemovedMembersWork({ world, phone, record }) {
 async function checkEnding(parts) {
   const { world, phone, record, planner, dice } = parts;
   const { network, disk } = phone;
-  disk.failsToWrite = () => false;
-  disk.resume();
+  disk.mend();
+  world.setQuotaFull(false);
   network.isOnline = true;
   await network.settle();
   await checkRemovedMembersWork(parts);
@@ -90,8 +60,8 @@ async function checkEnding(parts) {
 
   const isSignedIn = (person) => phone.state.user?.id === person.userId;
   for (const person of isSignedIn(world.ben) ? [world.ben, world.ana] : [world.ana, world.ben]) {
-    const hasTapped = [...record.taps, ...record.flagTaps].some((tap) => tap.person === person);
-    if (!isSignedIn(person) && !hasTapped) continue;
+    const deeds = [...record.taps, ...record.flagTaps, ...record.reports, ...record.photos];
+    if (!isSignedIn(person) && !deeds.some((deed) => deed.person === person)) continue;
     await planner.restoreMember(person);
     // Twice, since the first request may only find that her token has expired.
     for (let tries = 0; tries < 2; tries++) {
@@ -108,12 +78,19 @@ async function checkEnding(parts) {
       }
     }
     await checkWorkOf(parts, person);
+    checkRefusedAnswers(parts);
 
     const weeks = [-7, 0].map((days) => weekStartOf(addDays(world.today(), days)));
     const periods = [dice.pick(PERIODS)];
     assert.deepEqual(shownOn(phone, weeks, periods), await saidBy(world, person, weeks, periods));
+    await clearUnsentWork(parts);
   }
   await checkServer(parts);
+  if (!record.asksForProof) return;
+  await checkAnswersOnServer(parts);
+  await checkProblemsOnServer(parts);
+  await checkPhotosOnServer(parts);
+  await checkNoFileIsLeft(parts);
 }
 
 /**
@@ -124,11 +101,12 @@ export async function simulate(backend, seed: number, tamper = {}) {
   const dice = createDice(seed);
   const world = await createWorld(backend, { now: dice.pick(STARTS), zone: dice.pick(ZONES) });
   const phone = createPhone(world, { skewMs: dice.pick(SKEWS_MS) });
-  const record = createRecord(world, phone);
+  const record = createRecord(world, phone, asksForProof(seed));
   const witness = createWitness({ world, phone, record });
   const people = [world.ana, world.ana, world.ana, world.ben];
-  const planner = createPlannerSteps({ world, record, witness, dice, people });
-  const parts = { world, phone, record, witness, planner, dice, people };
+  const asked = createAskedProof({ record, dice });
+  const planner = createPlannerSteps({ world, record, witness, asked, dice, people });
+  const parts = { world, phone, record, witness, planner, asked, dice, people };
   const releaseIds = takeOverIds(world.newId);
   const steps = createSteps(parts);
   const isClockMeddledWith = dice.chance(0.1);
@@ -151,6 +129,10 @@ export async function simulate(backend, seed: number, tamper = {}) {
     checkScreen(parts);
     trace[line] += ` → ${phone.state.status}, ${phone.network.sent.length} requests`;
     assert(record.faults.length === 0, record.faults[0]);
+    if (!record.asksForProof || !phone.workspace) return;
+    checkPhotosOnPhone(parts);
+    checkAnswersOnPhone(parts);
+    checkProblemDrafts(parts);
   }
 
   try {
@@ -193,6 +175,12 @@ function countsOf({ phone, record }) {
     sentAgain: taps.filter((tap) => tap.repeated).length,
     refusals: phone.toasts.length - corrections,
     corrections,
+    answers: record.answers.length,
+    photos: record.photos.filter(({ hasArrived }) => hasArrived).length,
+    photosWithoutRoom: record.photos.filter(({ wasRefused }) => wasRefused).length,
+    reports: record.reports.filter(({ hadToast }) => hadToast).length,
+    closed: record.closedIds.size,
+    repaired: record.repairedIds.size,
     ...record.counts,
     requests: phone.network.sent.length,
   };

@@ -1,10 +1,12 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, nextDeadline, presentAt } from "@shiftpoints/rules";
 
 import { signIn } from "../../../apps/mobile/src/data/writes/account";
-import { isCompletion, isFlagging, LOGIN_PAGE } from "../rig/network";
+import { isCompletion, isFlagging, isReport, isUpload, LOGIN_PAGE } from "../rig/network";
 import { idle } from "../rig/time";
+import { noteDiscarding } from "./drafts";
 import { createEmployeeSteps } from "./employee";
 import { createManagerSteps } from "./manager";
+import { checkWorkPassesPhotos } from "./photos";
 
 const FOREIGN_ANSWERS = [
   LOGIN_PAGE,
@@ -13,18 +15,19 @@ const FOREIGN_ANSWERS = [
 ];
 // Work that is two weeks late is rightly refused, so a run stays well short of that.
 const MOST_DEADLINES = 8;
-const isQueued = (exchange) => isCompletion(exchange) || isFlagging(exchange);
+const isQueued = (exchange) =>
+  [isCompletion, isFlagging, isReport, isUpload].some((is) => is(exchange));
 const ignore = () => {};
 
 /** All that can happen next, each with how often it does. */
-export function createSteps({ world, phone, record, witness, planner, dice, people }) {
+export function createSteps({ world, phone, record, witness, planner, asked, dice, people }) {
   const { network, disk } = phone;
   const signedIn = () => people.find(({ userId }) => userId === phone.state.user?.id);
-  const manager = createManagerSteps({ world, record, witness, dice, people });
+  const manager = createManagerSteps({ world, record, witness, asked, dice, people });
   const employee = createEmployeeSteps({ world, phone, record, dice, signedIn });
   let deadlines = 0;
 
-  /** Completions and flags are few among the requests, so they are picked more often. */
+  /** Queued work is rare among the requests, so it is picked more often. */
   function anyRequest() {
     const queued = dice.chance(0.5) && network.open.find(isQueued);
     return queued || dice.pick(network.open);
@@ -44,7 +47,7 @@ export function createSteps({ world, phone, record, witness, planner, dice, peop
     await network.open.findLast(({ route }) => route === "POST /auth/sign-in")?.deliver();
   }
 
-  /** A completion or a flag overtakes reads that the server has already answered. */
+  /** Queued work overtakes reads that the server has already answered. */
   async function overtake() {
     const reads = network.open.filter((exchange) => !isQueued(exchange));
     for (const read of reads) await read.reachServer();
@@ -79,7 +82,7 @@ export function createSteps({ world, phone, record, witness, planner, dice, peop
   async function interruptDay() {
     const person = signedIn();
     if (!person) return;
-    employee.tap();
+    await employee.tap();
     await network.settle();
     const steps = dice.pick([
       [planner.markAway, planner.markBack],
@@ -90,6 +93,55 @@ export function createSteps({ world, phone, record, witness, planner, dice, peop
       await world.time.pass(1 + dice.below(300));
       await step(person);
     }
+  }
+
+  async function catchUp() {
+    await phone.wake();
+    await network.settle();
+    await world.time.pass(1 + dice.below(300));
+  }
+
+  async function bringWork() {
+    for (let count = 0; count < 2; count++) await manager.assignForToday();
+    await catchUp();
+  }
+
+  /** The task changes under her answers, and the phone may hear of it before she confirms. */
+  const changeUnderHer = () =>
+    employee.tapAfter(async ({ id }) => {
+      const { changeSteps, rewrite, remove } = manager;
+      await dice.pick([changeSteps, changeSteps, rewrite, rewrite, remove])(id);
+      await world.time.pass(1 + dice.below(300));
+      if (dice.chance(0.4)) await catchUp();
+    });
+
+  /** From a problem to its completed repair. By chance alone that is rare. */
+  async function repair() {
+    await manager.assignRepair();
+    if (dice.chance(0.4)) return;
+    await catchUp();
+    await employee.tapAll();
+  }
+
+  const workBehindPhotos = () =>
+    checkWorkPassesPhotos({ phone, record }, dice.pick([employee.tap, employee.reportProblem]));
+
+  /** The photos' folder is full, or a few of its reads or writes fail. */
+  function troubleFiles() {
+    let failing = 1 + dice.below(3);
+    const fails = (key: string) => key.startsWith("file:") && failing-- > 0;
+    const roomForFiles = disk.files.size + dice.below(2);
+    Object.assign(
+      disk,
+      dice.pick([{ roomForFiles }, { failsToRead: fails }, { failsToWrite: fails }]),
+    );
+  }
+
+  function signOut() {
+    if (!signedIn()) return;
+    record.leaving = phone.state.account;
+    noteDiscarding(record, signedIn());
+    phone.signOut().catch(ignore);
   }
 
   function setClock() {
@@ -149,9 +201,27 @@ export function createSteps({ world, phone, record, witness, planner, dice, peop
     removeMember: [1, removeMember],
     restoreMembers: [0, restoreMembers],
     expireToken: [1, () => world.expireTokens(dice.pick(people))],
-    signOut: [1, () => void (signedIn() && phone.signOut().catch(ignore))],
+    signOut: [1, signOut],
     signIn: [0, signInAnyone],
     dismiss: [1, employee.dismiss],
     setClock: [0, setClock],
+    answer: [0, employee.answer],
+    discardAnswers: [0, employee.discardAnswers],
+    flagWithAnswers: [0, employee.flagWithAnswers],
+    flagBroken: [0, employee.flagBroken],
+    writeProblem: [0, employee.writeProblem],
+    reportProblem: [0, employee.reportProblem],
+    changeUnderHer: [0, changeUnderHer],
+    workBehindPhotos: [0, workBehindPhotos],
+    troubleFiles: [0, troubleFiles],
+    switchQuota: [0, () => world.setQuotaFull(dice.chance(0.6))],
+    changeSteps: [0, manager.changeSteps],
+    changeRoutineSteps: [0, planner.changeRoutineSteps],
+    askForMore: [0, manager.askForMore],
+    pass: [0, manager.pass],
+    sendBack: [0, manager.sendBack],
+    closeProblem: [0, manager.closeProblem],
+    bringWork: [0, bringWork],
+    repair: [0, repair],
   };
 }

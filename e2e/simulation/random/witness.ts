@@ -1,10 +1,12 @@
 import assert from "node:assert/strict";
 
-import { isCompletion, isFlagging } from "../rig/network";
+import { isCompletion, isFlagging, isReport, isUpload } from "../rig/network";
 import { createBonusCheck } from "./bonus";
 import { createDayReader, flagsOn } from "./days";
 import { createHandOverCheck } from "./handOvers";
 import { checkMisses } from "./misses";
+import { noteUpload } from "./photos";
+import { checkClosings } from "./problems";
 
 /**
  * Reads everyone's days after each write, and holds the difference against the deed that made it.
@@ -55,9 +57,12 @@ export function createWitness({ world, phone, record }) {
     checkMisses({ world, record }, change);
     checkBonuses(change);
     await checkHandOvers(change);
+    if (record.asksForProof) await checkClosings({ world, record }, deed);
   }
 
   phone.network.onServed = async (exchange) => {
+    if (isUpload(exchange)) noteUpload({ world, record }, exchange);
+    if (isReport(exchange)) await checkClosings({ world, record }, { kind: "report" });
     if (!isCompletion(exchange) && !isFlagging(exchange)) return;
     record.noteExchange(exchange);
     await see({

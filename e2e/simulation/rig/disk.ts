@@ -12,6 +12,8 @@ export function createDisk() {
     isKeychainLocked: false,
     failsToWrite: (_key: string) => false,
     failsToRead: (_key: string) => false,
+    failedWrites: 0,
+    onFileBegun: (_id: string, _jpeg: Uint8Array) => {},
     /** Once this many more writes are done, the next one hangs, and all that queue behind it. */
     writesBeforeStall: Number.POSITIVE_INFINITY,
     keys: (part: string) => [...disk.items.keys()].filter((key) => key.includes(part)),
@@ -19,6 +21,13 @@ export function createDisk() {
     resume() {
       disk.writesBeforeStall = Number.POSITIVE_INFINITY;
       for (const goOn of stalled.splice(0)) goOn();
+    },
+    /** Ends all of its troubles. */
+    mend() {
+      disk.failsToWrite = () => false;
+      disk.failsToRead = () => false;
+      disk.roomForFiles = Number.POSITIVE_INFINITY;
+      disk.resume();
     },
     mount,
   };
@@ -38,7 +47,10 @@ export function createDisk() {
       });
     const write = (key: string, work) =>
       inOrder(isAlive() && disk.writesBeforeStall-- <= 0, () => {
-        if (disk.failsToWrite(key)) throw new Error("The disk is full");
+        if (disk.failsToWrite(key)) {
+          disk.failedWrites++;
+          throw new Error("The disk is full");
+        }
         work();
       });
 
@@ -56,6 +68,7 @@ export function createDisk() {
         remove: (id) => write(`file:${id}`, () => disk.files.delete(id)),
         // Two writes, so that a kill can leave half a file.
         async write(id, jpeg) {
+          disk.onFileBegun(id, jpeg);
           await write(`file:${id}`, () => disk.files.set(id, jpeg.slice(0, jpeg.length / 2)));
           if (disk.files.size > disk.roomForFiles) throw new Error("No space left on device");
           await write(`file:${id}`, () => disk.files.set(id, jpeg));

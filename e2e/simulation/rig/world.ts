@@ -65,6 +65,11 @@ export async function createWorld(backend: TestBackend, { now = START, zone = "U
   let idCount = 0;
   const newId = () => idPrefix + String(++idCount).padStart(12, "0");
 
+  const { quotaBytes } = backend.photos;
+  function setQuotaFull(isFull: boolean) {
+    backend.photos.quotaBytes = isFull ? 0 : quotaBytes;
+  }
+
   return {
     time,
     zone,
@@ -100,7 +105,12 @@ export async function createWorld(backend: TestBackend, { now = START, zone = "U
         return { status: response.status, headers, data };
       }),
 
-    close: time.stop,
+    setQuotaFull,
+
+    close() {
+      setQuotaFull(false);
+      time.stop();
+    },
   };
 }
 

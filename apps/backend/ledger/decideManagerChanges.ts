@@ -163,21 +163,25 @@ export function decideGiving(ledger: Ledger, catalog: Catalog, wanted: LedgerTas
   return [{ taskId, task, event: { kind: "assigned", details }, push: { kind: "newTask" } }];
 }
 
-/** Edits a shared task that stays on its list. A lead who does so earns nothing by it. */
+/** A lead who edits or reopens a shared task could otherwise make points for herself. */
+const unpaidAfterChange = ({ lead }: Ledger, { shared, unpaidIds }: LedgerTask) =>
+  lead && shared ? union(unpaidIds ?? [], [lead.scope.userId]) : unpaidIds;
+
+/** Edits a shared task that stays on its list. */
 function decideListedEdit(
-  { present }: Ledger,
+  ledger: Ledger,
   catalog: Catalog,
   { before, edited }: { before: LedgerTask; edited: LedgerTask },
   seen: SeenByManager,
 ): TaskChange[] {
+  const { present } = ledger;
   const edits = editsBetween(before, edited);
   checkNotExcused(before);
   if (Object.keys(edits).length === 0) return [];
   checkSeen(before, seen, present);
   if (taskStatus(before, present) !== "missed") checkDate(edited, present);
 
-  const { userId } = catalog.manager;
-  const unpaidIds = catalog.isLead ? union(before.unpaidIds ?? [], [userId]) : before.unpaidIds;
+  const unpaidIds = unpaidAfterChange(ledger, before);
   const task = { ...edited, ...typeFields(catalog, edited.typeId), unpaidIds };
   return [{ taskId: task.id, task, event: { kind: "edited", details: { edits } } }];
 }
@@ -297,6 +301,7 @@ export function decideReopening(
     ...before,
     ...NOT_DONE,
     unassigned: before.shared ? ("anyone" as const) : null,
+    unpaidIds: unpaidAfterChange(ledger, before),
     check: was === "completed" ? null : before.check,
     flag: null,
     excuse: null,

@@ -79,7 +79,6 @@ export async function readVisibleTask(db: Queryable, caller: ActiveMember, id: T
 export type Catalog = {
   companyId: CompanyId;
   manager: { userId: UserId; name: string };
-  isLead: boolean;
   types: Omit<TaskType, "companyId">[];
   /** The groups that she oversees, without deleted ones. */
   groupIds: GroupId[];
@@ -130,7 +129,7 @@ export async function readCatalog(
   const key = { companyId, userId, isLead, proposedIds, problemIds };
   const found = onlyRow(await selectCatalog(db, { area, ...key }));
   const groupIds = isLead ? intersection(found.groupIds, area.groupIds) : found.groupIds;
-  return { companyId, isLead, ...found, groupIds };
+  return { companyId, ...found, groupIds };
 }
 
 /** A member's open and planned tasks, by date. */

@@ -82,7 +82,7 @@ function decideNew(ledger: Ledger, { routine, date, catalog }: DayToDecide, want
 function decideWanted(ledger: Ledger, day: DayToDecide, wanted: Wanted): TaskChange[] {
   if (!wanted.task) return decideNew(ledger, day, wanted);
   const { catalog } = day;
-  const { fields, assigneeId, listOwnerId, waits, unpaidIds = null } = wanted;
+  const { fields, assigneeId, listOwnerId, waits, unpaidIds = wanted.task.unpaidIds } = wanted;
   const before = existingTask(ledger, wanted.task.id);
   const task = { ...before, ...fields, ...typeFields(catalog, fields.typeId), listOwnerId };
   if (waits) return decideWaiting(ledger, { ...task, unpaidIds }, waits);

@@ -23,14 +23,8 @@ function itemsWritten(userId: UserId, terms: RoutineTerms, before?: RoutineTerms
   return terms.items.filter((item) => !isDeepStrictEqual(item, held.get(item.id)));
 }
 
-export function unpaidIdsOf(
-  writers: ItemWriters,
-  itemId: string,
-  date: LocalDate,
-): UserId[] | null {
-  const userIds = writers[itemId]?.filter(({ from }) => from <= date).map(({ userId }) => userId);
-  return userIds?.length ? userIds : null;
-}
+export const writersOf = (writers: ItemWriters, itemId: string, date: LocalDate): UserId[] =>
+  (writers[itemId] ?? []).filter(({ from }) => from <= date).map(({ userId }) => userId);
 
 /** A routine's writers once someone has saved it, without those of the items that are gone. */
 export function writersAfterSave(
@@ -53,7 +47,7 @@ export function writersAfterSave(
       termsOn(routine, from),
       before && termsOn(before, from),
     )) {
-      if (unpaidIdsOf(writers, id, from)?.includes(userId)) continue;
+      if (writersOf(writers, id, from).includes(userId)) continue;
       const others = writers[id]?.filter((writer) => writer.userId !== userId) ?? [];
       writers[id] = [...others, { userId, from }];
     }

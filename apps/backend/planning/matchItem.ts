@@ -6,12 +6,12 @@ import type {
   Unassigned,
 } from "@shiftpoints/infra/schema";
 import type { LocalDate, Present, Seat } from "@shiftpoints/rules";
-import { sortBy, uniq } from "es-toolkit/array";
+import { sortBy, union, uniq } from "es-toolkit/array";
 
 import { askedProof } from "../ledger/askedProof";
 import { listOwnerOf } from "../ledger/ledgerRows";
 import type { StoredTask } from "../ledger/taskView";
-import { unpaidIdsOf } from "./itemWriters";
+import { writersOf } from "./itemWriters";
 import { hasGoneHome, joinedAfter, type Staff, seatsOf } from "./staff";
 
 /** One copy of an item as it should be, with the stored task that stands for it, if there is one. */
@@ -131,6 +131,10 @@ function matchSharedItem(
   const task = listed ?? nearestTo(firstThere, open);
   if (closedFor.length > 0 && !listed) return [];
   if (isSkipped && (!task || isWithdrawn(task))) return [];
+  const unpaidIds = union(
+    task?.unpaidIds ?? [],
+    writersOf(day.itemWriters, item.routineItemId, day.date),
+  );
   return [
     {
       ...item,
@@ -138,7 +142,7 @@ function matchSharedItem(
       listOwnerId: task?.listOwnerId ?? null,
       assigneeId: task?.assigneeId ?? day.savedBy,
       waits: "anyone",
-      unpaidIds: unpaidIdsOf(day.itemWriters, item.routineItemId, day.date),
+      unpaidIds: unpaidIds.length > 0 ? unpaidIds : null,
     },
   ];
 }

@@ -27,6 +27,43 @@ test("two processes started at once migrate once and serve the same company", as
   expect((await two.call(employee, "GET /me")).status).toBe(401);
 });
 
+test("a shared task that three people tick on both at once is paid once", async () => {
+  const servers = await serveTwo(await onPostgres());
+  const [one] = servers;
+  const manager = await one.createCompany();
+  const people = await Promise.all(["Ana", "Ben", "Cleo"].map((name) => one.hire(manager, name)));
+  const { date, assigneeId: _, ...item } = one.taskFor(manager, manager, { start: "22:00" });
+  await one.ok(manager, "POST /routines", {
+    name: "Closing",
+    mode: "anyone",
+    assigneeIds: people.map(({ userId }) => userId),
+    repeat: { weekdays: [1, 2, 3, 4, 5, 6, 7] },
+    from: date,
+    items: Array(10).fill(item),
+  });
+  const { tasks } = await one.ok(people[0], "GET /shared-tasks");
+
+  const tick = (server, person, { id }) =>
+    server.call(person, `POST /tasks/${id}/complete`, { actionId: person.userId + id });
+  const race = (task) =>
+    Promise.all(people.flatMap((person) => servers.map((server) => tick(server, person, task))));
+  const races = await Promise.all(tasks.map(race));
+
+  for (const [place, answers] of races.entries()) {
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 200, 409, 409, 409, 409]);
+    const winners = answers.map(({ body }) => body.task?.assigneeId ?? body.error.doneBy.userId);
+    expect(new Set(winners).size).toBe(1);
+    const { events } = await one.ok(manager, `GET /tasks/${tasks[place].id}/history`);
+    expect(events.slice(1).map(({ kind }) => kind)).toEqual([
+      "completed",
+      "also_completed",
+      "also_completed",
+    ]);
+  }
+  const profiles = await Promise.all(people.map((person) => one.ok(person, "GET /me/profile")));
+  expect(profiles.reduce((sum, { totalPoints }) => sum + totalPoints, 0)).toBe(200);
+});
+
 test("the limit on wrong passwords is shared between them", async () => {
   const servers = await serveTwo(await onPostgres());
   const { email } = await servers[0].signUp();

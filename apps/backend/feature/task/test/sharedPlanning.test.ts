@@ -1,11 +1,13 @@
 import { expect, test } from "vitest";
 
-import { beginWait } from "../../../test/beginWait";
+import { beginWait, PATIENTLY } from "../../../test/beginWait";
 import { outcome, suiteBackend } from "../../../test/suiteBackend";
 import { TODAY } from "../../routine/test/hotel";
 import { createClosingList, idsOf, instant, TOMORROW } from "./closingList";
 
 const api = await suiteBackend();
+const told = new Set();
+api.database.onChange((topic) => told.add(topic));
 
 test("editing, pausing and ending keep ids and completed work", async () => {
   const { maria, ana, ben, routine, listed, change, listOf, openIds, pointsOf } =
@@ -130,15 +132,22 @@ test("one that was left undone stays so on its date, against no person, until an
 });
 
 test("a tick raises no colleague's revision, and changes the sync of its own list alone", async () => {
-  const { maria, ana, ben, cleo, task, save } = await createClosingList(api);
+  const { maria, ana, ben, cleo, routine, task, save } = await createClosingList(api);
   await save([cleo], { mode: "anyone" });
   const syncs = () => Promise.all([maria, cleo, ben].map((person) => api.ok(person, "GET /sync")));
   const [marias, cleos, bens] = await syncs();
   const wait = await beginWait(api, ben, "GET /sync");
+  // Changes are told in order, so once this one is heard, all of the set-up's have been.
+  await api.rows("update companies set name = name");
+  await expect.poll(() => told.has(`company:${maria.company.id}`), PATIENTLY).toBe(true);
+  told.clear();
 
   await api.complete(ana, task);
 
   const { sharedMark } = (await wait.answer()).body;
+  await expect
+    .poll(() => [...told].filter((topic) => !/^(team|pushes):/.test(topic)).sort(), PATIENTLY)
+    .toEqual([`list:${routine.id}`, `user:${ana.userId}`]);
   expect(sharedMark).not.toBe(bens.sharedMark);
   expect(await syncs()).toEqual([marias, cleos, { ...bens, sharedMark }]);
   expect(marias).not.toHaveProperty("sharedMark");

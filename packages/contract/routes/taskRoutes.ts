@@ -82,7 +82,7 @@ export const taskRoutes = {
     },
   },
   "POST /tasks/{id}/complete": {
-    summary: "Complete one of the caller's tasks. Safe to repeat",
+    summary: "Complete one of the caller's tasks, or one of her shared lists. Safe to repeat",
     who: "memberOrFormer",
     params: taskParams,
     body: completeRequest,

@@ -164,7 +164,6 @@ export const routines = {
   },
 
   rule: {
-    anyone: "Anyone of {{people}}",
     daily: "Every day",
     weekly: "Every {{days}}",
     everyWeeks: "Every {{count}} weeks on {{days}}",
@@ -175,6 +174,7 @@ export const routines = {
     from: "{{rule}}, from {{date}}",
     until: "{{rule}}, until {{date}}",
     between: "{{rule}}, from {{from}}, until {{until}}",
+    anyone: "Anyone among {{people}}",
     first: "First available of {{people}}",
     each: "Each of {{people}}",
   },

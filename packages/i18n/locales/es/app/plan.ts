@@ -165,7 +165,6 @@ export const routines = {
   },
 
   rule: {
-    anyone: "Cualquiera entre {{people}}",
     daily: "Todos los días",
     weekly: "Cada {{days}}",
     everyWeeks: "Cada {{count}} semanas: {{days}}",
@@ -176,6 +175,7 @@ export const routines = {
     from: "{{rule}}, desde el {{date}}",
     until: "{{rule}}, hasta el {{date}}",
     between: "{{rule}}, del {{from}} al {{until}}",
+    anyone: "Cualquiera entre {{people}}",
     first: "La primera persona disponible entre {{people}}",
     each: "Cada persona: {{people}}",
   },

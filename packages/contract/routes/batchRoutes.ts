@@ -19,7 +19,10 @@ export const batchRoutes = {
     body: assignBatchRequest,
     status: 201,
     answer: assignedBatchSchema,
-    refusals: { 404: "No such member, type, group or problem", 409: "id_taken" },
+    refusals: {
+      404: "No such member, type, group or problem",
+      409: "id_taken, problem_closed or problem_in_repair",
+    },
   },
   "PATCH /tasks/batch": {
     ...BULK,

@@ -26,7 +26,10 @@ export const taskRoutes = {
     body: assignTaskRequest,
     status: 201,
     answer: taskSchema,
-    refusals: { 404: "No such member, type, group or problem", 409: "id_taken" },
+    refusals: {
+      404: "No such member, type, group or problem",
+      409: "id_taken, problem_closed or problem_in_repair",
+    },
   },
   "GET /tasks/{id}": {
     summary: "One of the caller's tasks, or one that she reads as a manager or a lead",

@@ -26,6 +26,7 @@ import {
 import { MANAGER, type Reader } from "../../ledger/flagView";
 import { extentOfEdits, type Ledger, type TaskChange } from "../../ledger/ledger";
 import { existingTask } from "../../ledger/managerChecks";
+import { assignUnlessRepaired } from "../../ledger/newRepairs";
 import { type Catalog, readCatalog, readVisibleTask } from "../../ledger/taskRepository";
 import { toDay, toTask } from "../../ledger/taskView";
 import { ApiError } from "../../lib/apiError";
@@ -90,8 +91,8 @@ export function createTaskUsecase(services: Pick<Services, "database" | "clock">
     const problemIds = requests.flatMap(({ problemId }) => problemId ?? []);
     const catalog = await readCatalog(db, caller, extent.taskIds, problemIds);
     try {
-      return await changeManyTasks(services, caller, extent, (ledger) =>
-        decide(ledger, catalog, proposed),
+      return await assignUnlessRepaired(services, caller.companyId, requests, (storage) =>
+        changeManyTasks(storage, caller, extent, (ledger) => decide(ledger, catalog, proposed)),
       );
     } catch (error) {
       // The same id was stored for someone else at this very moment. The next read finds it.

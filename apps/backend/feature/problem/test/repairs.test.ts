@@ -92,6 +92,33 @@ test("another company's problem, or none, cannot be given a task", async () => {
   }
 });
 
+const tryRepair = async (manager, assignee, fields = {}) => {
+  const task = api.taskFor(crew.maria, assignee, { problemId: problem.id, ...fields });
+  return outcome(await api.call(manager, "POST /tasks", task));
+};
+
+test("of two managers at once, one makes the repair, and a repeat of hers is no second", async () => {
+  const { maria, luis, ben } = crew;
+  for (let round = 0; round < 5; round++) {
+    problem = await report();
+    const outcomes = await Promise.all([tryRepair(maria, ben), tryRepair(luis, luis)]);
+    expect(outcomes.sort()).toEqual(["201", "409 problem_in_repair"]);
+
+    problem = await report();
+    const id = randomUUID();
+    const repeats = [tryRepair(maria, ben, { id }), tryRepair(maria, ben, { id })];
+    expect(await Promise.all(repeats)).toEqual(["201", "201"]);
+  }
+});
+
+test.each([
+  ["closed", () => close(problem)],
+  ["repaired", async () => api.complete(crew.ben, await assignRepair())],
+])("a problem that is %s gets no task", async (_, end) => {
+  await end();
+  expect(await tryRepair(crew.luis, crew.luis)).toBe("409 problem_closed");
+});
+
 test("crediting a batch of repairs closes their problems, with one push", async () => {
   const { maria, ana, ben } = crew;
   const proposed = [problem, await report()].map(({ id }) =>
@@ -151,6 +178,7 @@ test.each([
   await change(task);
   const { body } = await api.call(crew.maria, "GET /board", undefined, tag);
   expect(body.problems).toMatchObject([{ id: problem.id, repair: { status } }]);
+  expect(await tryRepair(crew.maria, crew.luis)).toBe("201");
 });
 
 test("it follows a repair that is handed on, deleted and brought back", async () => {
@@ -202,7 +230,9 @@ test("whatever crosses, it is closed just when a manager closed it or a repair s
 
   for (const story of stories) {
     const leak = await report();
-    const tasks = [await assignRepair(fixers[0], leak), await assignRepair(fixers[1], leak)];
+    const { tasks } = await api.ok(crew.maria, "POST /tasks/batch", {
+      tasks: fixers.map((fixer) => api.taskFor(crew.maria, fixer, { problemId: leak.id })),
+    });
     function perform(act) {
       const [verb, which] = act.split(" ");
       const person = verb === "reopen" ? crew.maria : fixers[which];

@@ -2,6 +2,7 @@ import { type Problem, type ProblemId, type Task, taskIdSchema } from "@shiftpoi
 
 import { newId } from "../../device/newId";
 import { boardResource } from "../browse/resources";
+import { isRefusal } from "../http/apiError";
 import { requestTo } from "../http/request";
 import type { Workspace } from "../session/workspace";
 import { managerWrite } from "./managerWrite";
@@ -19,6 +20,8 @@ export const closeProblem = (workspace: Workspace, id: ProblemId, note: string) 
       }),
   );
 
+const NEEDS_NO_TASK = ["problem_closed", "problem_in_repair"];
+
 /**
  * Makes a task of a problem, unless that has been closed or given to someone since the screen showed
  * it: by another manager, or by an earlier try whose answer was lost.
@@ -28,13 +31,12 @@ export async function assignRepair(
   id: ProblemId,
   values: TaskValues,
 ): Promise<{ task: Task } | { meanwhile: Problem }> {
-  const { data: problem } = await workspace.send(
-    requestTo("GET /problems/{id}", { params: { id } }),
-  );
-  if (problem.closedAt || problem.isInRepair) {
-    workspace.refetchAll();
-    return { meanwhile: problem };
+  try {
+    const taskId = taskIdSchema.parse(newId());
+    return { task: await assignTask(workspace, taskId, { ...values, problemId: id }) };
+  } catch (error) {
+    if (!isRefusal(error, 409) || !NEEDS_NO_TASK.includes(error.code)) throw error;
+    const { data } = await workspace.send(requestTo("GET /problems/{id}", { params: { id } }));
+    return { meanwhile: data };
   }
-  const taskId = taskIdSchema.parse(newId());
-  return { task: await assignTask(workspace, taskId, { ...values, problemId: id }) };
 }

@@ -80,6 +80,8 @@ export const refusal = {
   noCheckNeeded: "This task needs no check.",
   disowned: "This task is flagged as ticked by mistake. Reopen it, or dismiss the flag first.",
   flagGone: "This flag is no longer there.",
+  problemInRepair: "Somebody already has a task for this problem.",
+  problemIsOver: "This problem has already been fixed or closed.",
   problemClosed: "Another manager has already closed this problem.",
   changedByManager: "Task changed by your manager.",
   tooLate:

@@ -84,6 +84,8 @@ export const refusal = {
   disowned:
     "Hay un aviso de que esta tarea se marcó por error. Reábrela o descarta primero el aviso.",
   flagGone: "Este aviso ya no existe.",
+  problemInRepair: "Alguien ya tiene una tarea para este problema.",
+  problemIsOver: "Este problema ya se arregló o se cerró.",
   problemClosed: "Otro gerente ya cerró este problema.",
   changedByManager: "Tu gerente cambió la tarea.",
   tooLate:

@@ -25,6 +25,17 @@ export const earnedPoints = (table: string) =>
     select user_id::text from memberships paid where paid.id = ${table}.member_id)
     then 0 else ${table}.points end`);
 
+/**
+ * When a completed task was ticked, by the clock that ticked it. A wrong clock's times give way to
+ * those of arrival, but still tell how far apart the ticks were.
+ */
+export const tickedAt = sql`coalesce(
+  case when completed_at = received_at then (
+    select details ->> 'claimedAt' from task_events
+    where task_id = tasks.id and kind in ('completed', 'credited')
+    order by task_events.id desc limit 1) end,
+  ${isoText("completed_at")})`;
+
 /** Narrows a search to the tasks that could still be due. Which are missed, `taskState` alone says. */
 export const mayStillBeDue = (today: Placeholder | LocalDate) =>
   sql`(due_through >= ${today}::date - 1 or kept_deadline is not null)`;

@@ -10,7 +10,7 @@ import { waitsForCheck } from "../lib/checkSql";
 import { memberEmail, memberName, memberPhotoUrl } from "../lib/identitySql";
 import { rotaBetween } from "../lib/rotaSql";
 import { jsonRows, selectList } from "../lib/sqlJson";
-import { allTasks, countedTasks, tasksOnDays, taskWithEnd } from "../lib/taskSql";
+import { allTasks, countedTasks, tasksOnDays, taskWithEnd, tickedAt } from "../lib/taskSql";
 import {
   routineProblemsSql,
   routineProblemsState,
@@ -174,7 +174,7 @@ const memberRows = (slot: Slots) => {
     rota: rotaBetween(slot("dayBefore"), slot("date")),
     tallies: jsonRows(sql`
       select date, tasks, completed, array(
-        select completed_at from ${countedTasks}
+        select ${tickedAt} from ${countedTasks}
         where member_id = memberships.id and date = day_tallies.date and completed_at is not null) as ticks
       from day_tallies
       where member_id = memberships.id

@@ -37,6 +37,8 @@ export type EventDetails = {
   waitsAgain?: boolean;
   handedOnTo?: { assigneeId: UserId; date: string };
   completedAt?: string;
+  /** With completed: the time that she gave, if it could not be true and the arrival took its place. */
+  claimedAt?: string;
   points?: number;
   reason?: FlagReason;
   flaggedAt?: string;

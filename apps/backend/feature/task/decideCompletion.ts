@@ -41,7 +41,7 @@ export function judgeTap(
 /** Completes a task for the assignee that it names. */
 export function completedBy(
   task: LedgerTask,
-  { actionId, note, results }: CompleteRequest,
+  { actionId, note, results, completedAt: claimed }: CompleteRequest,
   completedAt: Instant,
   present: Present,
 ): TaskChange {
@@ -57,10 +57,12 @@ export function completedBy(
     unassigned: null,
   };
   const points = pointsEarnedBy(assigneeId, task);
+  const claimedAt =
+    claimed && Date.parse(claimed) !== Date.parse(completedAt) ? claimed : undefined;
   return {
     taskId,
     task: { ...task, ...done, flag: null, claims: claimsWithout(task, assigneeId), excuse: null },
-    event: { kind: "completed", note, details: { completedAt, points, ...proof } },
+    event: { kind: "completed", note, details: { completedAt, claimedAt, points, ...proof } },
     push: { kind: "completion" },
     finding: proof && findingOf(task, { says: "completed", note, results, actionId }, completedAt),
   };

@@ -115,6 +115,7 @@ function toEvent({ at, kind, actorId, note, details }: StoredEvent, names: Map<s
     before: _before,
     deleted: _deleted,
     waitsAgain: _waits,
+    claimedAt: _claimedAt,
     ...facts
   } = details;
   const actorName = actorId && nameOf(actorId);

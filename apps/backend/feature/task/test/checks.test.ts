@@ -277,27 +277,34 @@ test("the board lists the latest of a long backlog", async () => {
   expect([listed.length, listed.at(-1)]).toEqual([LIMITS.tasksToCheckOnBoard, latest.id]);
 });
 
-test("13 rooms in 25 seconds show on her line, and 13 that only arrive together do not", async () => {
-  const { maria, ana, ben } = await createFloor();
-  const began = api.clock.now();
-  const rooms = async (person) =>
-    (
-      await api.ok(maria, "POST /tasks/batch", {
-        tasks: Array(13).fill(api.taskFor(maria, person)),
-      })
-    ).tasks;
-  const [anas, bens] = [await rooms(ana), await rooms(ben)];
-  api.clock.advance(8 * HOUR_MS);
-  for (const at of anas.keys()) {
-    await api.complete(ana, anas[at], { completedAt: toInstant(began + 50_000 + at * 2000) });
-    await api.complete(ben, bens[at], { completedAt: toInstant(began + at * 20 * MINUTE_MS) });
-  }
+test.each([
+  ["right", 0],
+  ["a day ahead", DAY_MS],
+  ["years behind", -9000 * DAY_MS],
+])(
+  "with a clock that is %s, 13 rooms in 25 seconds show on her line, and 13 that only arrive together do not",
+  async (_, wrongBy) => {
+    const { maria, ana, ben } = await createFloor();
+    const began = api.clock.now() + wrongBy;
+    const rooms = async (person) =>
+      (
+        await api.ok(maria, "POST /tasks/batch", {
+          tasks: Array(13).fill(api.taskFor(maria, person)),
+        })
+      ).tasks;
+    const [anas, bens] = [await rooms(ana), await rooms(ben)];
+    api.clock.advance(8 * HOUR_MS);
+    for (const at of anas.keys()) {
+      await api.complete(ana, anas[at], { completedAt: toInstant(began + 50_000 + at * 2000) });
+      await api.complete(ben, bens[at], { completedAt: toInstant(began + at * 20 * MINUTE_MS) });
+    }
 
-  const ticksOn = async (date) =>
-    (await api.ok(maria, `GET /board?date=${date}`)).members.map(
-      (member) => member.mostTicksInAMinute,
-    );
-  expect(await ticksOn(TODAY)).toEqual([13, 1, 0, 0]);
-  api.clock.advance(DAY_MS);
-  expect(await ticksOn(TOMORROW)).toEqual([0, 0, 0, 0]);
-});
+    const ticksOn = async (date) =>
+      (await api.ok(maria, `GET /board?date=${date}`)).members.map(
+        (member) => member.mostTicksInAMinute,
+      );
+    expect(await ticksOn(TODAY)).toEqual([13, 1, 0, 0]);
+    api.clock.advance(DAY_MS);
+    expect(await ticksOn(TOMORROW)).toEqual([0, 0, 0, 0]);
+  },
+);

@@ -66,8 +66,12 @@ export function createProblemUsecase({ database, clock }: Pick<Services, "databa
         // A completion may bring the same readings, before this or after it.
         const finding = { ...told, taskId, readings, actionId: id };
         const found = await problemOfFinding(tx, reporter, finding, toInstant(now));
-        if (found.isNew) fresh = found.problem;
-        else if (photoIds.length === 0) return found.problem.id;
+        if (found.isNew) {
+          fresh = found.problem;
+        } else if (photoIds.length === 0) {
+          await updateProblem(tx, found.problem);
+          return found.problem.id;
+        }
       }
       const problem = { ...fresh, id, photoIds };
       await insertProblem(tx, problem);

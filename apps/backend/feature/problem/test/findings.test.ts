@@ -181,6 +181,13 @@ describe("a bad reading", () => {
     expect(await problems()).toMatchObject([WARM_FRIDGE]);
   });
 
+  test("that came without a note gets the words of her later report", async () => {
+    const task = await assignLog();
+    await didIt(task, { results: readings(55), note: null });
+    await crew.report({ taskId: task.id, readings: WARM_FRIDGE.readings, text: note });
+    expect(await problems()).toMatchObject([WARM_FRIDGE]);
+  });
+
   test("is a new problem after a Send back, but not by a lost answer that is asked for then", async () => {
     const task = await assignLog({ needsCheck: true });
     // Her clock runs a day ahead, so only its action id tells this tap from a new one.

@@ -1,9 +1,17 @@
+import { JPEG } from "@shiftpoints/backend/feature/taskPhoto/test/photoKit";
 import type { Page } from "playwright-core";
 
 import { openPhone, startTestServer } from ".";
 import { text as textOn } from "./locators";
 
 type Words = string | RegExp;
+
+/** Chromium opens a file input for some seconds after a tap. Safari does so only while it is handled. */
+function watchNextTap() {
+  window.onclick = ({ isTrusted }) => {
+    if (isTrusted) window.wasOpenedWithinTap = !!document.querySelector("input[type=file]");
+  };
+}
 
 /** What a person does on a page. Screens further down the stack are out of her reach. */
 export function stepsOn(page: Page) {
@@ -32,6 +40,17 @@ export function stepsOn(page: Page) {
       await tap("Sign up");
       await fill({ Name: name, "E-mail": email, Password: "correct horse" });
       await tap("Sign up");
+    },
+
+    /** Taps a button that opens the camera, and takes a picture. */
+    async shoot(name: Words) {
+      const camera = page.waitForEvent("filechooser");
+      await page.evaluate(watchNextTap);
+      await tap(name);
+      if (!(await page.evaluate(() => window.wasOpenedWithinTap))) {
+        throw new Error("The camera was not opened within the tap");
+      }
+      await (await camera).setFiles({ name: "photo.jpg", mimeType: "image/jpeg", buffer: JPEG });
     },
 
     async chooseAssignee(name: string) {

@@ -1,22 +1,11 @@
-import { LIMITS } from "@shiftpoints/contract";
 import { useState } from "react";
 
 import type { PhotoOutcome } from "../data/proof/camera";
 import type { Subject } from "../data/proof/proofDrafts";
-import { t } from "../strings/i18n";
+import { takeTaskPhoto } from "../device/taskPhoto";
+import { describePhotoOutcome } from "../strings/describePhotoOutcome";
 import { useT } from "../strings/useT";
 import { useSignedIn } from "./SessionContext";
-
-/** What to tell her where no photo was kept. Cancelling needs no word. */
-export function describePhotoOutcome(outcome: PhotoOutcome): string | undefined {
-  if (outcome === "taken" || outcome === "cancelled") return undefined;
-  return outcome === "tooMany"
-    ? t("validation.tooManyPhotos", { most: LIMITS.photosPerProblem })
-    : t(`camera.${outcome}`);
-}
-
-// Loaded apart, so that the script before Week does not hold it.
-const openCamera = async () => (await import("../device/taskPhoto")).takeTaskPhoto();
 
 type Attempt = { subject: Subject; outcome?: PhotoOutcome };
 
@@ -28,7 +17,8 @@ export function useCamera() {
 
   async function take(subject: Subject): Promise<PhotoOutcome> {
     setAttempt({ subject });
-    const outcome = await camera.take(subject, openCamera);
+    // Safari opens its camera only within the tap, so no code may be loaded on the way there.
+    const outcome = await camera.take(subject, takeTaskPhoto);
     setAttempt({ subject, outcome });
     return outcome;
   }

@@ -10,16 +10,15 @@ const managers = loadedApart(() => import("./managerScreens"));
 export const laterScreen = later.screen;
 export const managerScreen = managers.screen;
 
-/** Without a service worker, a photo could otherwise not be taken once the signal has gone. */
-const loadPhotoCode = () =>
-  Promise.allSettled([import("../device/taskPhoto"), import("idb-keyval")]);
+/** Without a service worker, a photo could otherwise not be kept once the signal has gone. */
+const loadPhotoStore = () => import("idb-keyval").catch(() => undefined);
 
 /** Loads the other screens once the first is drawn, ahead of any tap on one. */
 export function useScreensAhead(isManager: boolean) {
   useT();
   useEffect(() => {
     loadSteps();
-    later.load().then(loadPhotoCode);
+    later.load().then(loadPhotoStore);
     if (isManager) managers.load();
   }, [isManager]);
 }

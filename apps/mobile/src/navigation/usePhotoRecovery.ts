@@ -7,7 +7,7 @@ import type { Account } from "../data/session/account";
 import { session } from "../data/session/appSession";
 import { onForeground } from "../device/foreground";
 import { takeInterruptedPick } from "../device/interruptedPick";
-import { describePhotoOutcome } from "../hooks/useCamera";
+import { describePhotoOutcome } from "../strings/describePhotoOutcome";
 import { t } from "../strings/i18n";
 import { navigationRef } from "./navigationRef";
 import { openTarget, whenNavigable } from "./openTarget";

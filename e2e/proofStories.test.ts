@@ -1,6 +1,5 @@
 // Steps, photos and problems from end to end. The employee does her part offline, across a reload.
 
-import { JPEG } from "@shiftpoints/backend/feature/taskPhoto/test/photoKit";
 import { expect, test } from "vitest";
 
 import { startShift, storedKeys } from "./offline/basement";
@@ -15,12 +14,6 @@ async function anaWith(tasks) {
 
   return {
     ...app,
-
-    async shoot(name) {
-      const camera = page.waitForEvent("filechooser");
-      await app.tap(name);
-      await (await camera).setFiles({ name: "photo.jpg", mimeType: "image/jpeg", buffer: JPEG });
-    },
 
     async managersToday() {
       const manager = await openApp(server);
@@ -66,6 +59,8 @@ test("a fridge log opens at its minute, and a warm fridge needs a word and still
   await app.control(/^Fridge log, Next, /).waitFor();
   await app.tap("Open the steps of Fridge log");
 
+  await app.fill({ "Fridge (°F)": "7.250" });
+  await app.see("This can be read in two ways. Type 7.2500 or 7250.");
   await app.fill({ "Fridge (°F)": "55" });
   await app.see("Too high. It should be 33 to 41 °F.");
   await app.tap("Mark complete");

@@ -37,6 +37,9 @@ test("a fridge log is typed once, and the next task, an edit and a copy keep its
   await expectAccessible(app.page);
   expect(await misfitsOf(app.page)).toEqual([]);
 
+  await app.fill({ "Highest value of step 4": "3,500" });
+  await app.see("This can be read in two ways. Type 3,5000 or 3500.");
+  await app.fill({ "Highest value of step 4": "3,5000" });
   await app.tap("Plus or minus: Lowest value of step 4");
   await app.fill({ "Step 5: photo": "Display" });
   await app.tap("Remove step 4", "Put step 4 back", "Remove step 2", "Move step 3 up");
@@ -144,4 +147,27 @@ test("a routine's rooms get one list, which outlasts a stale save and changes fr
   await app.see("Routine saved.");
   expect(await stepsOn(THURSDAY)).toEqual([[check("Towels")], [check("Towels")]]);
   expect(await stepsOn("2027-01-09")).toEqual([[check("Towels")], []]);
+});
+
+test("rooms that are shared out keep their steps, and so does a duplicate", async () => {
+  const hireBen = async ({ server, maria }) => ({ ben: await server.hire(maria, "Ben") });
+  const { app, server, maria } = await openKitchen(hireBen);
+  await app.tap("Routines", "New routine");
+  await app.fill({ Name: "Rooms" });
+  await app.tap(/^People: /);
+  for (const name of ["Ana", "Ben"]) {
+    await app.page.getByRole("dialog").getByText(name, { exact: true }).tap();
+  }
+  await app.tap(/^Done/);
+  await app.control("Share it out", "radio").tap();
+  await app.fill({ [TITLES]: "Room 101-102" });
+  await app.tap(LINE, "Add a check");
+  await app.fill({ "Step 1: check": "Bed" });
+  await app.control("Needs a check", "switch").tap();
+  await app.tap("Preview", "Save 2 routines", "Duplicate Rooms, Ana", "Save");
+  await app.see("Routine saved.");
+
+  expect((await server.ok(maria, "GET /routines")).routines).toMatchObject(
+    Array(3).fill({ items: [{ steps: [check("Bed")], needsCheck: true }] }),
+  );
 });

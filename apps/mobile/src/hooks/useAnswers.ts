@@ -1,4 +1,4 @@
-import { isAmbiguousReading, LIMITS, type Task, typedReading } from "@shiftpoints/contract";
+import type { Task } from "@shiftpoints/contract";
 import { isOutOfRange, missingProof, type Step } from "@shiftpoints/rules";
 import { useStore } from "zustand";
 
@@ -10,17 +10,11 @@ import {
   writeAnswer,
 } from "../data/proof/answers";
 import { subjectOfStep } from "../data/proof/proofDrafts";
-import { t } from "../strings/i18n";
 import { useT } from "../strings/useT";
+import { whyNoReading } from "../strings/whyNoReading";
 import { useSignedIn } from "./SessionContext";
 import { useCamera } from "./useCamera";
 import { useNoteDraft } from "./useNoteDraft";
-
-function whyNoReading(typed: string): string {
-  if (isAmbiguousReading(typed)) return t("answers.ambiguous", { typed: typed.trim() });
-  const isNumber = !Number.isNaN(typedReading(typed));
-  return isNumber ? t("validation.reading", LIMITS.reading) : t("answers.notANumber");
-}
 
 function judged(answer: Answer) {
   const { step, done = false, typed = "", photoId } = answer;
@@ -34,8 +28,7 @@ function judged(answer: Answer) {
     value,
     isAnswered: result !== undefined,
     isOutOfRange: value !== undefined && isOutOfRange(step, value),
-    /** Why what she typed is no reading. */
-    error: typed.trim() && !result ? whyNoReading(typed) : undefined,
+    error: whyNoReading(typed),
   };
 }
 

@@ -26,7 +26,6 @@ export const common = {
   minutes: "{{count}} min",
   timeExample: "Type a time such as {{example}}",
   changeSign: "Plus or minus: {{label}}",
-  readAs: "This is read as {{number}}. Type thousands without a separator.",
   tabs: {
     Week: "Week",
     Today: "Today",

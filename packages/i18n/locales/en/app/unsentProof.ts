@@ -1,8 +1,7 @@
 export const answers = {
   notANumber: "Type a number, such as 4, -18 or 3.5",
-  ambiguous:
-    "“{{typed}}” can be read in two ways. For thousands, leave out the mark. For decimals, add a 0 at the end.",
-  done: "{{label}}: done",
+  ambiguous: "This can be read in two ways. Type {{decimals}} or {{thousands}}.",
+  done: "{{label}}: ticked",
   reading: "{{label}}: {{reading}}",
   photo: "{{label}}: photo taken",
 } as const;

@@ -27,7 +27,6 @@ export const common = {
   minutes: "{{count}} min",
   timeExample: "Escribe una hora como {{example}}",
   changeSign: "Cambiar el signo: {{label}}",
-  readAs: "Esto se lee como {{number}}. Escribe los miles sin separador.",
   tabs: {
     Week: "Semana",
     Today: "Hoy",

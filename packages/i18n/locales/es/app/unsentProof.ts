@@ -1,8 +1,7 @@
 export const answers = {
   notANumber: "Escribe un número, como 4, -18 o 3.5",
-  ambiguous:
-    "“{{typed}}” se puede leer de dos formas. Si son miles, quita el separador. Si son decimales, agrega un 0 al final.",
-  done: "{{label}}: hecho",
+  ambiguous: "Esto se puede leer de dos formas. Escribe {{decimals}} o {{thousands}}.",
+  done: "{{label}}: marcado",
   reading: "{{label}}: {{reading}}",
   photo: "{{label}}: foto tomada",
 } as const;

@@ -13,6 +13,7 @@ import type { AskedProof } from "../../../data/writes/taskDetails";
 import { newId } from "../../../device/newId";
 import { t } from "../../../strings/i18n";
 import { describeFault } from "../../../strings/serverWords";
+import { whyNoReading } from "../../../strings/whyNoReading";
 
 type Texts = Record<"label" | "unit" | "min" | "max", string>;
 
@@ -100,7 +101,9 @@ export function faultsOf(step: TypedStep): StepFaults | undefined {
   if (isBlank(step)) return undefined;
   if (hasLines(step)) return { label: t("validation.tooManySteps", { most: LIMITS.stepsPerTask }) };
   const issues = stepRequest.safeParse(requestOf(step)).error?.issues;
-  return (
-    issues && Object.fromEntries(issues.map((one) => [one.path[0], describeFault(one.message)]))
-  );
+  const faults = issues?.map(({ path: [field], message }) => {
+    const asTyped = field === "min" || field === "max" ? whyNoReading(step[field]) : undefined;
+    return [field, asTyped ?? describeFault(message)];
+  });
+  return faults && Object.fromEntries(faults);
 }

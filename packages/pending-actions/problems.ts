@@ -1,15 +1,16 @@
 import {
   type CompanyId,
   type Problem,
+  type ProblemId,
   problemIdSchema,
   type Task,
   type User,
 } from "@shiftpoints/contract";
-import { dateAt, type Reading, toInstant } from "@shiftpoints/rules";
+import { badReadings, dateAt, type Instant, type Reading, toInstant } from "@shiftpoints/rules";
 
 import { isWaiting, newActionWithoutTask } from "./action";
 import type { ProblemAction } from "./kinds/problem";
-import type { PendingAction } from "./kinds/table";
+import { type PendingAction, timeOf } from "./kinds/table";
 
 export type Report = {
   id: string;
@@ -47,37 +48,68 @@ export function planProblem(
 const waitingProblems = (actions: readonly PendingAction[]) =>
   actions.filter((action) => action.kind === "problem").filter(isWaiting);
 
-/** `unsent` is set while only the phone has it. */
-export type ShownProblem = Problem & { unsent?: ProblemAction };
+type Content = Pick<Problem, "kind" | "taskId" | "text" | "readings" | "photoIds">;
 
-/** Her problems as the server will list them once it has the waiting ones. */
+/** The problem that the server opens for a flag or a completion, also if it refuses that. */
+export function findingIn(action: PendingAction): Content | undefined {
+  if (action.kind !== "completion" && action.kind !== "flag") return undefined;
+  const { taskId, note, steps = [], results = [] } = action;
+  const told = { taskId, text: note ?? "", photoIds: [] };
+  if (action.kind === "flag" && action.reason !== "did_it") {
+    return action.reason === "broken" ? { ...told, kind: "broken", readings: [] } : undefined;
+  }
+  const readings = badReadings({ steps, results });
+  return readings.length > 0 ? { ...told, kind: "reading", readings } : undefined;
+}
+
+/** The server gives a finding an id of its own, so after a lost answer it is known by what it says. */
+function isListed(finding: Content, madeAt: Instant, problems: readonly Problem[]) {
+  const valuesOf = ({ readings }: Content) => readings.map(({ value }) => value).join();
+  return problems
+    .filter(({ kind, taskId }) => kind === finding.kind && taskId === finding.taskId)
+    .filter(({ closedAt, reportedAt }) => !closedAt || reportedAt === madeAt)
+    .some((listed) => listed.text === finding.text && valuesOf(listed) === valuesOf(finding));
+}
+
+/** What an action will add to this list, if anything. */
+function unlistedIn(action: PendingAction, problems: readonly Problem[]): Content | undefined {
+  if (action.kind !== "problem") {
+    const finding = findingIn(action);
+    return finding && !isListed(finding, timeOf(action), problems) ? finding : undefined;
+  }
+  if (problems.some(({ id }) => id === action.id)) return undefined;
+  const { foundAtTaskId: taskId, note, readings, photoIds } = action;
+  const kind = readings.length > 0 ? "reading" : "reported";
+  return { kind, taskId, text: note ?? "", readings, photoIds };
+}
+
+/** `unsent` is set while only the phone has it. */
+export type ShownProblem = Problem & { unsent?: PendingAction };
+
+/** Her problems as the server will list them once it has the waiting work. */
 export function layOverProblems(
   problems: readonly Problem[],
   actions: readonly PendingAction[],
   reporter: Pick<User, "id" | "displayName">,
 ): ShownProblem[] {
-  const unsent = waitingProblems(actions)
-    .filter((action) => !problems.some(({ id }) => id === action.id))
-    .map(
-      (action): ShownProblem => ({
-        id: action.id,
-        kind: action.readings.length > 0 ? "reading" : "reported",
-        text: action.note ?? "",
-        photoIds: action.photoIds,
-        readings: action.readings,
-        reporterId: reporter.id,
-        reporterName: reporter.displayName,
-        reportedAt: action.madeAt,
-        taskId: action.foundAtTaskId,
-        taskTitle: action.title || null,
-        repairTaskId: null,
-        isInRepair: false,
-        closedAt: null,
-        closedByName: null,
-        closingNote: null,
-        wasRepaired: false,
-        unsent: action,
-      }),
-    );
+  const unsent = actions.filter(isWaiting).flatMap((action): ShownProblem | [] => {
+    const content = unlistedIn(action, problems);
+    if (!content) return [];
+    return {
+      ...content,
+      id: action.id as ProblemId,
+      reporterId: reporter.id,
+      reporterName: reporter.displayName,
+      reportedAt: timeOf(action),
+      taskTitle: action.title || null,
+      repairTaskId: null,
+      isInRepair: false,
+      closedAt: null,
+      closedByName: null,
+      closingNote: null,
+      wasRepaired: false,
+      unsent: action,
+    };
+  });
   return [...unsent.reverse(), ...problems];
 }

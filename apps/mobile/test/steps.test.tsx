@@ -5,9 +5,15 @@ import { openSettings } from "expo-linking";
 import { ScrollView, View } from "react-native";
 
 import { takeTaskPhoto } from "../src/device/taskPhoto";
-import { backend, network, press, restartApp, startAsEmployee, type } from "./setup";
+import { backend, network, press, restartApp, startApp, startAsEmployee, type } from "./setup";
 import { ONE_PIXEL_JPEG } from "./setup/picture";
-import { fillStorage, mendDevice, setAirplaneMode } from "./setup/system";
+import {
+  closeApp,
+  fillStorage,
+  mendDevice,
+  runBackgroundTask,
+  setAirplaneMode,
+} from "./setup/system";
 import { tray } from "./setup/systemTray";
 
 jest.mock("../src/device/taskPhoto", () => ({ takeTaskPhoto: jest.fn() }));
@@ -83,4 +89,18 @@ test("she answers steps and reports offline, and hears of a closed problem witho
   await restartApp();
   await screen.findByRole("button", { name: "Your reports" });
   expect(screen.queryByText(/that you reported/)).toBeNull();
+});
+
+test("a push that a problem was closed brings her list along, for when she has no signal", async () => {
+  const { manager, ana } = await startAsEmployee();
+  await closeApp();
+  const { id } = await backend.ok(ana, "POST /problems", { text: "The lift is stuck" });
+  await backend.ok(manager, `POST /problems/${id}/close`, { note: "It was the fuse" });
+  await runBackgroundTask();
+
+  network.setAirplaneMode(true);
+  await closeApp();
+  await startApp();
+  await press("1 problem that you reported was closed.");
+  expect(await screen.findByText("It was the fuse")).toBeOnTheScreen();
 });

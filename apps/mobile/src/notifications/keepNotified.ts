@@ -1,4 +1,3 @@
-import { followFindings } from "../data/browse/ownProblems";
 import { prefsResource } from "../data/own/resources";
 import { copyIn } from "../data/own/store";
 import { keepHearing } from "../data/session/keepHearing";
@@ -26,7 +25,6 @@ export function keepNotified(workspace: Workspace) {
       receive,
     }),
     keepHearing(workspace.hear, attention),
-    followFindings(account.actions, workspace.browsed),
     // The user may be back from allowing exact alarms.
     onForeground(plan),
     pushService.onReceive(({ kind }) => kind === "newTask" && workspace.check()),

@@ -1,4 +1,4 @@
-import { isWaiting } from "@shiftpoints/pending-actions";
+import { findingIn, isWaiting } from "@shiftpoints/pending-actions";
 import { useEffect } from "react";
 import { useStore } from "zustand";
 
@@ -22,7 +22,7 @@ function useHeldProblems() {
 
 export function useHasProblems(): boolean {
   const isOneWaiting = useStore(useWorkspace().account.actions, (actions) =>
-    actions.some((action) => action.kind === "problem" && isWaiting(action)),
+    actions.filter(isWaiting).some((action) => action.kind === "problem" || findingIn(action)),
   );
   return useHeldProblems().length > 0 || isOneWaiting;
 }

@@ -3,6 +3,7 @@ import {
   createDrain,
   type DrainOptions,
   type Exclusive,
+  findingIn,
   isWaiting,
   type PendingAction,
   resumeAfterRemoval,
@@ -10,6 +11,7 @@ import {
 } from "@shiftpoints/pending-actions";
 import { createStore } from "zustand/vanilla";
 
+import { ownProblemsResource } from "../browse/resources";
 import { storageKeys } from "../cache/storageKeys";
 import { sendAction } from "./kinds";
 import type { SenderParts } from "./sendCompletion";
@@ -72,7 +74,13 @@ export function drainsInCompany(companyId: CompanyId, parts: DrainParts) {
     const isRemoved = result.outcome === "news" && result.refusal?.kind === "removed";
     // The session is about to leave the company. Until it has, her work goes on showing as done.
     const isLeaving = isRemoved && (action.companyId ?? companyId) === companyId;
-    return isLeaving ? { outcome: "failed", failure: "serverDeclined" } : result;
+    if (isLeaving) return { outcome: "failed", failure: "serverDeclined" };
+    // Her reports show a waiting flag or reading, which must not vanish from them as it arrives.
+    const hasArrived = result.outcome === "done" || result.outcome === "news";
+    if (hasArrived && findingIn(action)) {
+      await parts.browsed?.renew(ownProblemsResource).catch(() => undefined);
+    }
+    return result;
   }
   return createDrains(parts, send, () => resumeAfterRemoval(parts.queue, companyId));
 }

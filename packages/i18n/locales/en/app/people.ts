@@ -34,10 +34,10 @@ export const people = {
   deletion: {
     title: "Delete account",
     removed:
-      "This removes your name, e-mail address, photos, answers and notes, and signs you out everywhere.",
-    kept: "A company that you worked for keeps its figures, under “Former member”.",
+      "This removes your name, e-mail address, photos and notes, and signs you out everywhere.",
+    kept: "A company that you worked for keeps its figures, and any steps that you answered, under “Former member”.",
     leaves:
-      "You leave the company, and your open and planned tasks are excused or passed on by their routines. The company keeps its figures, under “Former member”.",
+      "You leave the company, and your open and planned tasks are excused or passed on by their routines. The company keeps its figures, and any steps that you answered, under “Former member”.",
     question: "Delete the account {{email}}?",
     final: "This can't be undone.",
   },

@@ -41,7 +41,7 @@ export const history = {
     overnight: "Nocturna",
     durationMin: "Duración",
     points: "Puntos",
-    notBefore: "No antes de su inicio",
+    notBefore: "No antes de su hora",
     needsCheck: "Necesita revisión",
   },
   stepAdded: "Paso agregado: {{step}}",

@@ -1,6 +1,6 @@
 export const ownProblems = {
   report: "Reportar un problema",
-  finish: "Terminar tu reporte sin enviar",
+  finish: "Terminar y enviar tu reporte",
   question: "¿Cuál es el problema?",
   questionHint: "Basta con unas palabras o una foto.",
   anotherPhoto: "Tomar otra foto",
@@ -12,7 +12,7 @@ export const ownProblems = {
   none: "No has reportado ningún problema.",
   noneHint: "Reporta uno desde Semana o desde una tarea, y mira aquí cómo va.",
   onlyNewest: "Los reportes más antiguos no se muestran.",
-  state: { open: "Abierto", inRepair: "En reparación", fixed: "Arreglado", closed: "Cerrado" },
+  state: { open: "Abierto", inRepair: "Se está arreglando", fixed: "Arreglado", closed: "Cerrado" },
   news: {
     fixed_one: "Se arregló {{count}} problema que reportaste.",
     fixed_other: "Se arreglaron {{count}} problemas que reportaste.",

@@ -34,10 +34,10 @@ export const people = {
   deletion: {
     title: "Eliminar cuenta",
     removed:
-      "Se borran tu nombre, tu correo, tus fotos, tus respuestas y tus notas, y se cierran todas tus sesiones.",
-    kept: "Las empresas donde trabajaste conservan sus resultados, sin tu nombre.",
+      "Se borran tu nombre, tu correo, tus fotos y tus notas, y se cierran todas tus sesiones.",
+    kept: "Las empresas donde trabajaste conservan sus resultados y los pasos que hayas respondido, sin tu nombre.",
     leaves:
-      "Sales de la empresa. Tus tareas pendientes y planeadas se justifican, o sus rutinas las pasan a otra persona. La empresa conserva sus resultados, sin tu nombre.",
+      "Sales de la empresa. Tus tareas pendientes y planeadas se justifican, o sus rutinas las pasan a otra persona. La empresa conserva sus resultados y los pasos que hayas respondido, sin tu nombre.",
     question: "¿Eliminar la cuenta {{email}}?",
     final: "No se puede deshacer.",
   },

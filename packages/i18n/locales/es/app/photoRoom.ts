@@ -7,7 +7,7 @@ export const photoRoom = {
       "Las fotos ocupan {{used}} de los {{quota}} de tu empresa. Cuando se llenen, las fotos nuevas esperarán en los teléfonos. Guarda las fotos por menos tiempo o pide más espacio a quien administra tu servidor.",
     full: "Ya se llenaron los {{quota}} para fotos de tu empresa, así que las fotos nuevas esperan en los teléfonos. Guarda las fotos por menos tiempo o pide más espacio a quien administra tu servidor.",
     disk_full:
-      "El servidor no tiene espacio para fotos, así que las nuevas esperan en los teléfonos. Avísale a quien administra tu servidor.",
+      "El servidor no tiene espacio para fotos, así que las nuevas esperan en los teléfonos. Díselo a quien administra tu servidor.",
   },
   choose: "Elegir cuánto tiempo guardar las fotos",
   keepFor: "Guardar las fotos",

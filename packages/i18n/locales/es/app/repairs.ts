@@ -1,6 +1,6 @@
 export const repairs = {
   make: "Crear tarea",
-  openTask: "Ver tarea",
+  openTask: "Abrir tarea",
   whoFixesIt: "¿Quién lo arregla?",
   fullForm: "Usar el formulario completo",
   noSlot: "Sin turno en los próximos 7 días",

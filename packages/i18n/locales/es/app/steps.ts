@@ -2,7 +2,7 @@ export const steps = {
   progress: "Llevas {{answered}} de {{total}}",
   withUnit: "{{label}} ({{unit}})",
   takePhoto: "Tomar foto",
-  retakePhoto: "Repetir",
+  retakePhoto: "Repetir foto",
   named: "{{action}}: {{label}}",
   missing_one: "Te falta {{count}} paso.",
   missing_other: "Te faltan {{count}} pasos.",

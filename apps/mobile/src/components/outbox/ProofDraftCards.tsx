@@ -4,7 +4,7 @@ import { useSignedIn } from "../../hooks/SessionContext";
 import type { HalfDoneTask } from "../../hooks/useProofDrafts";
 import { useT } from "../../strings/useT";
 import { ReportProblemButton } from "../common/proof/ReportProblemButton";
-import { Thumbnails, UnsentAnswers } from "../common/task/UnsentAnswers";
+import { UnsentAnswers, UnsentPhotos } from "../common/task/UnsentAnswers";
 import { WorkCard } from "../common/task/WorkCard";
 
 export function AnswersDraftCard({ task, answers }: HalfDoneTask) {
@@ -26,16 +26,15 @@ export function AnswersDraftCard({ task, answers }: HalfDoneTask) {
 export function ProblemDraftCard({ draft }: { draft: ProblemDraft }) {
   const t = useT();
   const { account, status } = useSignedIn();
-  const title = problemTitle(draft.task?.title);
   return (
     <WorkCard
-      title={title}
+      title={problemTitle(draft.task?.title)}
       note={draft.text}
       taskId={draft.task?.id}
       onDismiss={() => account.proofDrafts.remove(draft)}
       dismissWarning={t("unsent.dismissAnswers")}
     >
-      <Thumbnails photos={draft.photoIds.map((id) => ({ id, label: title }))} />
+      <UnsentPhotos ids={draft.photoIds} />
       {status === "atWork" && <ReportProblemButton task={draft.task ?? undefined} />}
     </WorkCard>
   );

@@ -15,7 +15,7 @@ import { NoteInput } from "../common/form/NoteField";
 import { shieldScreen } from "../common/gesture/TapShield";
 import { Screen } from "../common/layout/Screen";
 import { CameraButton } from "../common/proof/CameraButton";
-import { PhotoRow } from "../common/proof/PhotoRow";
+import { numberedPhotos, PhotoRow } from "../common/proof/PhotoRow";
 import { showToast } from "../common/sheet/Toast";
 import { Text } from "../common/text/Text";
 
@@ -30,19 +30,16 @@ function DraftPhotos({ ids, onRemove }: { ids: string[]; onRemove: (id: string) 
   const t = useT();
   return (
     <View className="flex-row flex-wrap gap-2">
-      {ids.map((id, place) => {
-        const number = place + 1;
-        return (
-          <View key={id} className="flex-row">
-            <PhotoRow photos={[{ key: id, id, label: t("problem.photo", { number }) }]} />
-            <IconButton
-              glyph={X}
-              name={t("ownProblems.removePhoto", { number })}
-              onPress={() => onRemove(id)}
-            />
-          </View>
-        );
-      })}
+      {numberedPhotos(ids).map((photo, place) => (
+        <View key={photo.key} className="flex-row">
+          <PhotoRow photos={[photo]} />
+          <IconButton
+            glyph={X}
+            name={t("ownProblems.removePhoto", { number: place + 1 })}
+            onPress={() => onRemove(photo.id)}
+          />
+        </View>
+      ))}
     </View>
   );
 }

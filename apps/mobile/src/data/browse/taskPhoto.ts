@@ -32,7 +32,7 @@ async function download(send: Send, { id, size }: Asked, signal: AbortSignal): P
   }
 }
 
-/** A task's or a problem's photo. One from the server is held in memory only. */
+/** A task's or a problem's photo. The app stores none from the server. */
 export const taskPhotoQuery = (send: Send, photos: KeptPhotos, asked: Asked) =>
   queryOptions({
     queryKey: [TASK_PHOTO_KEY, asked] as const,

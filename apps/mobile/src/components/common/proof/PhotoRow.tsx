@@ -3,6 +3,7 @@ import ChevronRight from "@lucide/icons/icons/chevron-right";
 import { useState } from "react";
 import { useWindowDimensions } from "react-native";
 
+import { t } from "../../../strings/i18n";
 import { useT } from "../../../strings/useT";
 import { Pressable } from "../base/Pressable";
 import { View } from "../base/View";
@@ -14,6 +15,10 @@ import { Text } from "../text/Text";
 
 /** `key` tells apart two steps that were answered with one photo. */
 type Photo = { key: string; id: string; label: string };
+
+/** A problem's photos have no names of their own. */
+export const numberedPhotos = (ids: readonly string[]): Photo[] =>
+  ids.map((id, place) => ({ key: id, id, label: t("problem.photo", { number: place + 1 }) }));
 
 /** The rest is for the sheet's title and buttons. */
 const SHARE_OF_HEIGHT = 0.7;

@@ -5,7 +5,7 @@ import { shownName } from "../../../strings/serverWords";
 import { useT } from "../../../strings/useT";
 import { View } from "../base/View";
 import { Text } from "../text/Text";
-import { PhotoRow } from "./PhotoRow";
+import { numberedPhotos, PhotoRow } from "./PhotoRow";
 import { ReadingLine } from "./ProofView";
 
 type Content = Pick<Problem, "kind" | "taskTitle" | "text" | "readings" | "photoIds">;
@@ -14,11 +14,6 @@ type Content = Pick<Problem, "kind" | "taskTitle" | "text" | "readings" | "photo
 export function ProblemView({ problem }: { problem: Content }) {
   const t = useT();
   const { kind, taskTitle, text, readings, photoIds } = problem;
-  const photos = photoIds.map((id, place) => ({
-    key: id,
-    id,
-    label: t("problem.photo", { number: place + 1 }),
-  }));
   return (
     <View className="gap-1.5">
       {kind === "broken" && (
@@ -36,7 +31,7 @@ export function ProblemView({ problem }: { problem: Content }) {
           {t("problem.foundAt", { title: taskTitle })}
         </Text>
       ) : null}
-      <PhotoRow photos={photos} />
+      <PhotoRow photos={numberedPhotos(photoIds)} />
     </View>
   );
 }

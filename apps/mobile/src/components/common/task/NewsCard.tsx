@@ -10,8 +10,9 @@ import { useOwnDays } from "../../../hooks/useDays";
 import { useT } from "../../../strings/useT";
 import { View } from "../base/View";
 import { Button } from "../control/Button";
+import { ReadingLine } from "../proof/ProofView";
 import { Text } from "../text/Text";
-import { UnsentAnswers } from "./UnsentAnswers";
+import { UnsentAnswers, UnsentPhotos } from "./UnsentAnswers";
 import { useCompletion } from "./useCompletion";
 import { subtitleOf, todayFor, WorkCard } from "./WorkCard";
 
@@ -85,6 +86,7 @@ function NewsFrame({
   const { id, refusal } = action;
   // What was accepted is safe on the server.
   const answers = refusal ? answersIn(action) : [];
+  const report = action.kind === "problem" ? action : undefined;
   return (
     <WorkCard
       title={titleOf(action)}
@@ -92,9 +94,13 @@ function NewsFrame({
       note={refusal && action.note}
       taskId={isTaskGone ? undefined : action.taskId}
       onDismiss={() => account.queue.remove(id)}
-      dismissWarning={answers.length > 0 ? t("unsent.dismissAnswers") : undefined}
+      dismissWarning={report || answers.length > 0 ? t("unsent.dismissAnswers") : undefined}
     >
       <UnsentAnswers answers={answers} />
+      {report?.readings.map((reading) => (
+        <ReadingLine key={reading.step.id} reading={reading} />
+      ))}
+      {report && <UnsentPhotos ids={report.photoIds} />}
       {children}
     </WorkCard>
   );

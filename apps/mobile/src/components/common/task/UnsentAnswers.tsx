@@ -1,10 +1,11 @@
+import type { ComponentProps } from "react";
+
 import type { Answer } from "../../../data/proof/answers";
 import { useSignedIn } from "../../../hooks/SessionContext";
 import { t } from "../../../strings/i18n";
 import { useT } from "../../../strings/useT";
-import { View } from "../base/View";
+import { numberedPhotos, PhotoRow } from "../proof/PhotoRow";
 import { Text } from "../text/Text";
-import { TaskPhoto } from "./TaskPhoto";
 
 function describeAnswer({ step: { kind, label, unit }, typed = "" }: Answer) {
   if (kind === "check") return t("answers.done", { label });
@@ -13,21 +14,22 @@ function describeAnswer({ step: { kind, label, unit }, typed = "" }: Answer) {
 }
 
 /** Only a member's app shows photos. */
-export function Thumbnails({ photos }: { photos: { id: string; label: string }[] }) {
-  if (useSignedIn().status !== "atWork" || photos.length === 0) return null;
-  return (
-    <View className="mt-1 flex-row flex-wrap gap-2">
-      {photos.map(({ id, label }) => (
-        <TaskPhoto key={id} id={id} label={label} />
-      ))}
-    </View>
-  );
+function Thumbnails(props: ComponentProps<typeof PhotoRow>) {
+  return useSignedIn().status === "atWork" ? <PhotoRow {...props} /> : null;
+}
+
+/** The photos of an unfinished or a refused report, for its card. */
+export function UnsentPhotos({ ids }: { ids: string[] }) {
+  useT();
+  return <Thumbnails photos={numberedPhotos(ids)} />;
 }
 
 /** The answers of a draft or of refused work, for its card. */
 export function UnsentAnswers({ answers }: { answers: Answer[] }) {
   useT();
-  const photos = answers.flatMap(({ photoId: id, step }) => (id ? { id, label: step.label } : []));
+  const photos = answers.flatMap(({ photoId: id, step }) =>
+    id ? { key: step.id, id, label: step.label } : [],
+  );
   return (
     <>
       {answers.map((answer) => (

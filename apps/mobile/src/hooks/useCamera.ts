@@ -1,9 +1,9 @@
 import { useState } from "react";
 
 import type { PhotoOutcome } from "../data/proof/camera";
+import { describePhotoOutcome } from "../data/proof/describePhotoOutcome";
 import type { Subject } from "../data/proof/proofDrafts";
 import { takeTaskPhoto } from "../device/taskPhoto";
-import { describePhotoOutcome } from "../strings/describePhotoOutcome";
 import { useT } from "../strings/useT";
 import { useSignedIn } from "./SessionContext";
 

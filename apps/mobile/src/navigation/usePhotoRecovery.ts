@@ -2,12 +2,12 @@ import { useEffect } from "react";
 
 import { showToast } from "../components/common/sheet/Toast";
 import { useRecoveredPicture } from "../components/profile/recoveredPicture";
+import { describePhotoOutcome } from "../data/proof/describePhotoOutcome";
 import type { Subject } from "../data/proof/proofDrafts";
 import type { Account } from "../data/session/account";
 import { session } from "../data/session/appSession";
 import { onForeground } from "../device/foreground";
 import { takeInterruptedPick } from "../device/interruptedPick";
-import { describePhotoOutcome } from "../strings/describePhotoOutcome";
 import { t } from "../strings/i18n";
 import { navigationRef } from "./navigationRef";
 import { openTarget, whenNavigable } from "./openTarget";

@@ -10,8 +10,8 @@ import { View } from "../base/View";
 import { Button, IconButton } from "../control/Button";
 import { OnceInView } from "../layout/OnceInView";
 import { Sheet } from "../sheet/Sheet";
-import { TaskPhoto } from "../task/TaskPhoto";
 import { Text } from "../text/Text";
+import { TaskPhoto } from "./TaskPhoto";
 
 /** `key` tells apart two steps that were answered with one photo. */
 type Photo = { key: string; id: string; label: string };

@@ -1,7 +1,7 @@
 import { LIMITS } from "@shiftpoints/contract";
 
-import type { PhotoOutcome } from "../data/proof/camera";
-import { t } from "./i18n";
+import { t } from "../../strings/i18n";
+import type { PhotoOutcome } from "./camera";
 
 /** What to tell her where no photo was kept. Cancelling needs no word. */
 export function describePhotoOutcome(outcome: PhotoOutcome): string | undefined {

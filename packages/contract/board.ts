@@ -103,6 +103,9 @@ export const boardSchema = z.object({
   notes: tasks.check(z.describe("Completed tasks with a note, newest first.")),
   uncovered: z.array(uncoveredSchema).check(z.describe("Today's board looks 14 days ahead.")),
   overfull: routineDates.check(z.describe("As `uncovered`, where a member's day had no room.")),
+  outgrown: z
+    ._default(z.array(routineProblemSchema), [])
+    .check(z.describe("Routines whose group has more people than they have room for, once each.")),
   leftWithAway: tasks.check(
     z.describe("Due while the assignee is away. Today's board looks 14 days ahead."),
   ),

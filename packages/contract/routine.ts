@@ -255,7 +255,7 @@ export const routineProblemSchema = z.object({
   routineId: routineIdSchema,
   name: z.string(),
   date: localDate,
-  kind: z.enum(["uncovered", "overfull"]),
+  kind: z.enum(["uncovered", "overfull", "outgrown"]),
   userId: z
     .nullable(userIdSchema)
     .check(z.describe("With overfull: whose day has no room for the tasks.")),

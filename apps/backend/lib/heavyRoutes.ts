@@ -12,6 +12,7 @@ export const PLANNING_ROUTES: RouteName[] = [
   "POST /routines/{id}/cover",
   "DELETE /routines/{id}/cover",
   "PATCH /team/{userId}",
+  "POST /groups",
   "PATCH /groups/{id}",
   "DELETE /groups/{id}",
   "POST /me/leave",

@@ -29,7 +29,7 @@ import {
 } from "./decideRoutineTasks";
 import { lockPeopleOf, matchStep, readStaffOf } from "./matchStep";
 import { type Given, noteGiven, tellOfNewTasks } from "./newTaskPushes";
-import { replaceProblems } from "./routineProblems";
+import { outgrownDates, replaceProblems } from "./routineProblems";
 import {
   addUnalignedDates,
   latestExtension,
@@ -78,7 +78,7 @@ export async function alignStep({ tx, clock, author }: Planning, step: Step): Pr
     });
   }
   await alignListPlaces(tx, companyId, { step, staff }, presentAt(clock(), zone));
-  await replaceProblems(tx, keyOf(step), decided.problems);
+  await replaceProblems(tx, keyOf(step), [...decided.problems, ...outgrownDates(step)]);
   return decided;
 }
 

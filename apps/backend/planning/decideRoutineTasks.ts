@@ -71,8 +71,7 @@ function decideWaiting(ledger: Ledger, wanted: LedgerTask, why: Unassigned): Tas
 
 function decideNew(ledger: Ledger, { routine, date, catalog }: DayToDecide, wanted: Wanted) {
   const { fields, assigneeId, routineItemId, listOwnerId, waits, unpaidIds = null } = wanted;
-  const group = waits === "anyone" && { groupId: routine.groupId };
-  const request = { ...fields, ...group, assigneeId, date, id: randomUUID() as TaskId };
+  const request = { ...fields, assigneeId, date, id: randomUUID() as TaskId };
   const origin = { routineId: routine.id, routineItemId, listOwnerId, unpaidIds };
   return waits
     ? decideWaiting(ledger, { ...newTask(ledger, catalog, request), ...origin }, waits)

@@ -46,7 +46,7 @@ const isProtected = (task: StoredTask, present: Present) =>
   Boolean(task.completedAt || task.flag || task.excuse) || isItsDayOver(task, present);
 
 function isAsWanted({ task, fields, assigneeId, listOwnerId, waits, unpaidIds }: Wanted) {
-  if (!task) return false;
+  if (!task || task.groupId !== fields.groupId) return false;
   if (DETAIL_FIELDS.some((field) => !isDeepStrictEqual(task[field], fields[field]))) return false;
   if (waits === "anyone" && !isDeepStrictEqual(task.unpaidIds, unpaidIds)) return false;
   if (listOwnerOf(task) !== (listOwnerId ?? assigneeId)) return false;
@@ -58,8 +58,17 @@ function matchDay({ routine, date }: RoutineDay, stored: Stored, present: Presen
   const terms = withList(routine, version.terms);
   const items = !terms.paused && isRoutineDate(terms, date) ? terms.items : [];
   const isForGroup = followsGroup(version.terms);
-  const { covers, savedBy, itemWriters } = routine;
-  const day = { date, terms, isForGroup, covers, savedBy, itemWriters, staff: stored.staff };
+  const { covers, savedBy, itemWriters, groupId } = routine;
+  const day = {
+    date,
+    terms,
+    isForGroup,
+    covers,
+    savedBy,
+    itemWriters,
+    groupId,
+    staff: stored.staff,
+  };
 
   const [closed, open] = partition(stored.tasks, (task) => isProtected(task, present));
   const itemOf = (of: { routineItemId: string | null }) => of.routineItemId ?? "";

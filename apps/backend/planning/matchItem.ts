@@ -1,12 +1,12 @@
-import type { DetailField, RoutineItem, UserId } from "@shiftpoints/contract";
+import type { DetailField, GroupId, RoutineItem, UserId } from "@shiftpoints/contract";
 import type {
   ItemWriters,
   RoutineCover,
   RoutineTerms,
   Unassigned,
 } from "@shiftpoints/infra/schema";
-import type { LocalDate, Present, Seat } from "@shiftpoints/rules";
 import { sortBy, union, uniq } from "es-toolkit/array";
+import { type LocalDate, type Present, type Seat, soleGroupOf } from "@shiftpoints/rules";
 
 import { askedProof } from "../ledger/askedProof";
 import { listOwnerOf } from "../ledger/ledgerRows";
@@ -17,7 +17,7 @@ import { hasGoneHome, joinedAfter, type Staff, seatsOf } from "./staff";
 /** One copy of an item as it should be, with the stored task that stands for it, if there is one. */
 export type Wanted = {
   routineItemId: string;
-  fields: Pick<StoredTask, DetailField>;
+  fields: Pick<StoredTask, DetailField | "groupId">;
   listOwnerId: UserId | null;
   /** Who has it, or if it waits, whom it is filed under. */
   assigneeId: UserId;
@@ -35,6 +35,7 @@ type Day = {
   covers: RoutineCover[];
   savedBy: UserId;
   itemWriters: ItemWriters;
+  groupId: GroupId | null;
   staff: Staff;
 };
 
@@ -147,12 +148,19 @@ function matchSharedItem(
   ];
 }
 
+/** The routine's group, or without one that of the person whose copy it is. */
+const groupOfCopy = ({ groupId, staff }: Day, userId: UserId | undefined) =>
+  groupId ?? soleGroupOf((userId && staff.get(userId)?.groupIds) ?? []);
+
 /** The copies of one item that a routine wants on one date, and who should have each. */
 export function matchItem(day: Day, item: RoutineItem, copies: Copies, present: Present): Wanted[] {
   const { open, closedFor, isSkipped } = copies;
   const { id: routineItemId, ...itemFields } = item;
   const fields = { ...itemFields, ...askedProof(item), overnight: day.terms.overnight };
-  if (day.terms.mode === "anyone") return matchSharedItem(day, { routineItemId, fields }, copies);
+  if (day.terms.mode === "anyone") {
+    const shared = { routineItemId, fields: { ...fields, groupId: day.groupId } };
+    return matchSharedItem(day, shared, copies);
+  }
 
   const seats = seatsWithTasks(day, item, open).map((seat) => {
     const taker = seat.candidates.find((id) => mayTake(day, id, seat.tasks, present));
@@ -166,7 +174,8 @@ export function matchItem(day: Day, item: RoutineItem, copies: Copies, present: 
     if (closedFor.some((id) => isOfList(ownerId, id)) && !staysPut) return [];
     if (isSkipped && (!task || isWithdrawn(task))) return [];
 
-    const copy = { routineItemId, fields, listOwnerId: ownerId, task };
+    const groupId = groupOfCopy(day, assigneeId ?? ownerId ?? day.terms.assigneeIds[0]);
+    const copy = { routineItemId, fields: { ...fields, groupId }, listOwnerId: ownerId, task };
     if (assigneeId) return { ...copy, assigneeId };
     if (!task && !isUncovered) return [];
     const filedUnder = task?.assigneeId ?? ownerId ?? day.terms.assigneeIds[0] ?? day.savedBy;

@@ -1,13 +1,17 @@
 import { type CompanyId, LIMITS, type RoutineProblem } from "@shiftpoints/contract";
 import { routineProblems } from "@shiftpoints/infra/schema";
-import type { LocalDate } from "@shiftpoints/rules";
+import { isRoutineDate, type LocalDate } from "@shiftpoints/rules";
 import { and, inArray, type Placeholder, sql } from "drizzle-orm";
 
 import type { Queryable } from "../infra/database/database";
 import { jsonRows } from "../lib/sqlJson";
 import { insertRows } from "../lib/sqlRows";
 import { uncoveredTasks } from "../lib/taskSql";
+import type { Step } from "./alignSteps";
+import type { StoredProblem } from "./decideRoutineTasks";
+import { countLeftOut } from "./routineList";
 import type { RoutineDates } from "./routineRepository";
+import { versionOn } from "./routineVersions";
 
 type Bound = LocalDate | Placeholder;
 
@@ -41,6 +45,17 @@ export const routineProblemsState = (companyId: Placeholder) => sql<string | nul
   select sum(hashtextextended(concat_ws('|', r.id, r.name, p.date, p.kind, p.user_id), 0))::text
   from routines r left join routine_problems p on p.routine_id = r.id
   where r.company_id = ${companyId})`;
+
+/** The dates on which a routine leaves out some of its group. */
+export const outgrownDates = ({ routines, dates }: Step): StoredProblem[] =>
+  routines.flatMap((routine) =>
+    dates.flatMap((date) => {
+      const { terms } = versionOn(routine.versions, date);
+      if (countLeftOut(routine, terms) === 0 || terms.paused || !isRoutineDate(terms, date))
+        return [];
+      return { routineId: routine.id, date, kind: "outgrown", userId: null };
+    }),
+  );
 
 export async function replaceProblems(
   tx: Queryable,

@@ -8,7 +8,7 @@ import { nextUpdatedAt } from "../lib/nextUpdatedAt";
 import type { Planning } from "./alignRoutines";
 import { followsGroup, withList } from "./routineList";
 import { passList, readRoutinesOf, updateRoutines } from "./routineRepository";
-import { firstOpenDate, peopleOf } from "./routineVersions";
+import { firstOpenDate, peopleOf, type StoredRoutine } from "./routineVersions";
 import { readStaff } from "./staff";
 
 /** The routines that would have nobody without her, each with the versions in which that is so. */
@@ -19,19 +19,23 @@ export async function readSoleRoutines(
 ) {
   const { today } = present;
   const routines = await readRoutinesOf(db, companyId, [userId]);
-  const userIds = routines.flatMap(peopleOf);
+  const userIds = [userId, ...routines.flatMap(peopleOf)];
   const staff = await readStaff(db, { companyId, userIds, from: today, to: today });
 
-  function isHersAlone({ assigneeIds, until, overnight }: RoutineTerms) {
+  function isHersAlone(routine: StoredRoutine, terms: RoutineTerms) {
+    const { assigneeIds, until, overnight } = withList(routine, terms);
     const hasEnded = until !== null && until < earliestOpenDate(overnight, present);
     const hasOthers = assigneeIds.some((id) => id !== userId && staff.get(id)?.active);
-    return assigneeIds.includes(userId) && !hasOthers && !hasEnded;
+    // Once she has gone she is no longer among her group's people.
+    const wasItsLast =
+      assigneeIds.length === 0 && staff.get(userId)?.groupIds.some((id) => id === routine.groupId);
+    return (assigneeIds.includes(userId) || wasItsLast) && !hasOthers && !hasEnded;
   }
 
   return routines
     .map((routine) => ({
       routine,
-      soleVersions: routine.versions.filter(({ terms }) => isHersAlone(withList(routine, terms))),
+      soleVersions: routine.versions.filter(({ terms }) => isHersAlone(routine, terms)),
     }))
     .filter(({ soleVersions }) => soleVersions.length > 0);
 }

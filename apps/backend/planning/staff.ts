@@ -9,6 +9,7 @@ import {
   type LocalDate,
   type LocalTime,
   overrideOn,
+  overseesPerson,
   type Present,
   rotaOn,
   routineSeats,
@@ -19,6 +20,7 @@ import { sql } from "drizzle-orm";
 import { prepared, type Queryable, type Slot } from "../infra/database/database";
 import { nameInCompany } from "../lib/identitySql";
 import { rotaBetween } from "../lib/rotaSql";
+import type { Scope } from "../lib/scope";
 
 type StaffKey = DateRange & { companyId: CompanyId; userIds: UserId[] };
 
@@ -43,6 +45,11 @@ export type Staff = Map<UserId, Awaited<ReturnType<typeof selectStaff>>[number]>
 export async function readStaff(db: Queryable, key: StaffKey): Promise<Staff> {
   const members = await selectStaff(db, { ...key, userIds: [...new Set(key.userIds)] });
   return new Map(members.map((member) => [member.userId, member]));
+}
+
+export function isOverseen(scope: Scope, staff: Staff, userId: UserId): boolean {
+  const member = staff.get(userId);
+  return member !== undefined && overseesPerson(scope, member);
 }
 
 /** A manager may call in someone who has the day off, but not someone who is away. */

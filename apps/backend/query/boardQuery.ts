@@ -24,7 +24,7 @@ import {
   taskState,
   toInstant,
 } from "@shiftpoints/rules";
-import { groupBy } from "es-toolkit/array";
+import { groupBy, uniqBy } from "es-toolkit/array";
 
 import { toProblem } from "../feature/problem/problemView";
 import { onlyRow, type Queryable } from "../infra/database/database";
@@ -126,6 +126,10 @@ async function buildBoard(db: Queryable, scope: Scope, extent: BoardExtent, pres
       .filter(({ kind }) => kind === "uncovered")
       .map((problem) => ({ ...problem, tasks: waiting[routineDayKey(problem)] ?? [] })),
     overfull: rows.routineProblems.filter(({ kind }) => kind === "overfull"),
+    outgrown: uniqBy(
+      rows.routineProblems.filter(({ kind }) => kind === "outgrown"),
+      ({ routineId }) => routineId,
+    ),
     departures: toDepartures(rows.departures, present),
     recentlyLeft: rows.recentlyLeft,
     leftWithAway: toTasks(rows.leftWithAway, present).sort(byDayAndPerson),

@@ -112,7 +112,7 @@ export const routineProblems = pgTable(
       .notNull()
       .references(() => routines.id, { onDelete: "cascade" }),
     date: date("date").notNull(),
-    kind: text("kind", { enum: ["uncovered", "overfull"] }).notNull(),
+    kind: text("kind", { enum: ["uncovered", "overfull", "outgrown"] }).notNull(),
     /** With overfull: whose day had no room. */
     userId: uuid("user_id").$type<UserId>(),
   },

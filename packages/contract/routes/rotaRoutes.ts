@@ -8,7 +8,7 @@ const REFUSALS = { 404: "No such member", 409: "rota_changed: it is no longer as
 export const rotaRoutes = {
   "PUT /shifts": {
     summary: "Set a member's weekly shifts from a date",
-    who: "manager",
+    who: "managerOrLead",
     body: shiftsRequest,
     answer: shiftsSchema,
     refusals: REFUSALS,
@@ -21,7 +21,7 @@ export const rotaRoutes = {
   },
   "PUT /rota": {
     summary: "Give single days other hours, mark them off or away, or take that back",
-    who: "manager",
+    who: "managerOrLead",
     body: rotaRequest,
     mostBodyBytes: LIMITS.bulkBodyBytes,
     answer: rotaSavedSchema,

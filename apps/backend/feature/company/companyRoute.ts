@@ -5,6 +5,7 @@ import type { Handlers } from "../../lib/handlers";
 import { recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
 import { listValidInvites, revokeInvite } from "../invite/inviteRepository";
+import { tryToFinishAligning } from "../routine/finishAligning";
 import { createCompanyUsecase } from "./companyUsecase";
 import { listTaskTypes } from "./taskTypeRepository";
 import { createTaskTypeUsecase } from "./taskTypeUsecase";
@@ -29,7 +30,14 @@ export function companyHandlers(services: Services): Handlers<typeof companyRout
 
     "POST /invites": ({ caller, body }) => company.invite(caller, body),
 
-    "POST /join": ({ caller, body }) => company.join(caller.userId, body.code),
+    "POST /join": async ({ caller, body }) => {
+      const joined = await company.join(caller.userId, body.code);
+      // Her first week is read at once, and should hold her groups' routines.
+      if (joined.membership.groupIds.length > 0) {
+        await tryToFinishAligning(services, { companyId: joined.company.id });
+      }
+      return joined;
+    },
 
     "POST /join/check": ({ body }) => company.checkInvite(body.code),
 

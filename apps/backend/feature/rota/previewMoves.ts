@@ -1,20 +1,22 @@
 import type { UserId, WorkMove } from "@shiftpoints/contract";
-import { earlierOf, laterOf, presentAt } from "@shiftpoints/rules";
+import { earlierOf, laterOf, overseesGroup, presentAt } from "@shiftpoints/rules";
 import { sortBy } from "es-toolkit/array";
 
 import type { Queryable } from "../../infra/database/database";
 import { readLedger } from "../../ledger/readLedger";
 import type { Author } from "../../lib/caller";
+import type { Scope } from "../../lib/scope";
 import type { Services } from "../../lib/services";
 import { inSlice } from "../../lib/slices";
 import { type DateTest, type Planning, readConcerned } from "../../planning/alignRoutines";
 import { fitted, type Step, stepsOf } from "../../planning/alignSteps";
 import { decideRoutineTasks, extentOfMoves } from "../../planning/decideRoutineTasks";
 import { lockPeopleOf, matchStep, readStaffOf } from "../../planning/matchStep";
-import type { Staff } from "../../planning/staff";
+import { peopleOf, type StoredRoutine } from "../../planning/routineVersions";
+import { isOverseen, type Staff } from "../../planning/staff";
 
 /** The members whose rota would change, what would be aligned, and everyone's rota as it would be. */
-type Trial = { author: Author; userIds: UserId[]; steps: Step[]; staff: Staff };
+type Trial = Step & { author: Author; userIds: UserId[]; staff: Staff };
 
 /** For a transaction that has changed these members' rota, and will take that back. */
 export async function readTrial(
@@ -24,10 +26,15 @@ export async function readTrial(
 ): Promise<Trial> {
   const { tx, author } = planning;
   const concerned = await readConcerned(planning, userIds, isConcerned);
-  const steps = stepsOf(concerned.routines, concerned.dates);
-  const staff = steps.length > 0 ? await readStaffOf(tx, author.companyId, concerned) : new Map();
-  return { author, userIds, steps, staff };
+  const hasWork = concerned.routines.length > 0 && concerned.dates.length > 0;
+  const staff = hasWork ? await readStaffOf(tx, author.companyId, concerned) : new Map();
+  return { ...concerned, author, userIds, staff };
 }
+
+/** A lead is told of her groups' routines, and of those in no group that have only her people. */
+const isToldOf = (scope: Scope, routine: StoredRoutine, staff: Staff) =>
+  overseesGroup(scope, routine.groupId) ||
+  (!routine.groupId && peopleOf(routine).every((userId) => isOverseen(scope, staff, userId)));
 
 /** One move for each task that the members would lose. */
 async function movesIn(tx: Queryable, clock: Services["clock"], trial: Trial, step: Step) {
@@ -60,9 +67,11 @@ async function movesIn(tx: Queryable, clock: Services["clock"], trial: Trial, st
 export async function previewMoves(
   { database, clock }: Services,
   trial: Trial,
+  scope: Scope,
 ): Promise<WorkMove[]> {
   const sums = new Map<string, WorkMove>();
-  for await (const step of fitted(database.db, trial.steps)) {
+  const routines = trial.routines.filter((routine) => isToldOf(scope, routine, trial.staff));
+  for await (const step of fitted(database.db, stepsOf(routines, trial.dates))) {
     const moves = await inSlice(() =>
       database.transaction((tx) => movesIn(tx, clock, trial, step)),
     );

@@ -1,11 +1,13 @@
-import type { CompanyId, MembershipId, UserId } from "@shiftpoints/contract";
+import type { MembershipId, UserId } from "@shiftpoints/contract";
 import { memberships, rotaDays, shiftPatterns, users } from "@shiftpoints/infra/schema";
 import type { DayOverride, LocalDate, Rota, ShiftPattern } from "@shiftpoints/rules";
 import { and, eq, gt, inArray, sql } from "drizzle-orm";
 
 import type { Queryable } from "../../infra/database/database";
+import { areaOf, areaSql } from "../../lib/area";
 import { memberName } from "../../lib/identitySql";
 import { rotaBetween } from "../../lib/rotaSql";
+import type { Scope } from "../../lib/scope";
 import { insertRows } from "../../lib/sqlRows";
 
 export type RotaHolder = {
@@ -16,10 +18,10 @@ export type RotaHolder = {
   rota: Rota;
 };
 
-/** These members, each with the whole of their rota from a date on. */
+/** Those of these members whom the caller oversees, each with the whole of their rota from a date on. */
 export async function readRotas(
   tx: Queryable,
-  companyId: CompanyId,
+  scope: Scope,
   userIds: UserId[],
   from: LocalDate,
 ): Promise<Map<UserId, RotaHolder>> {
@@ -33,7 +35,7 @@ export async function readRotas(
     })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
-    .where(and(eq(memberships.companyId, companyId), inArray(memberships.userId, userIds)));
+    .where(and(areaSql(areaOf(scope)).hasMember, inArray(memberships.userId, userIds)));
   return new Map(rows.map((row) => [row.userId, row]));
 }
 

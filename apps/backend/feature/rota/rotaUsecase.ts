@@ -12,7 +12,7 @@ import { sql } from "drizzle-orm";
 
 import type { Queryable } from "../../infra/database/database";
 import { lockAllMembers } from "../../ledger/memberRepository";
-import { notFound } from "../../lib/apiError";
+import { notFound, ownWork } from "../../lib/apiError";
 import type { ActiveMember } from "../../lib/caller";
 import { raiseRevisions } from "../../lib/revision";
 import type { Services } from "../../lib/services";
@@ -20,6 +20,7 @@ import { alignRoutinesOf, type Planning } from "../../planning/alignRoutines";
 import { lockCompany } from "../company/companyRepository";
 import { toShifts } from "../team/memberView";
 import { decideDays, decidePattern } from "./decideRota";
+import { checkPassesNoOwnWork } from "./leadsOwnWork";
 import { previewMoves, readTrial } from "./previewMoves";
 import { foldInLaterPushes, type MemberNews, queueRotaPushes } from "./rotaPushes";
 import {
@@ -68,6 +69,9 @@ export function createRotaUsecase(services: Services) {
     { userIds, preview }: { userIds: UserId[]; preview?: boolean },
     change: Change<Answer>,
   ) {
+    const isLead = caller.scope.role !== "manager";
+    if (isLead && userIds.includes(caller.userId)) throw ownWork();
+
     const { answer, trial } = await database.transaction(async (tx) => {
       await lockCompany(tx, caller.companyId);
       // All of them, since one member's absence passes tasks on to colleagues.
@@ -75,20 +79,27 @@ export function createRotaUsecase(services: Services) {
       const planning = { tx, clock, author: caller };
       const present = presentAt(clock(), caller.zone);
       // From two days back: last night can be changed, and the night before can run into it.
-      const members = await readRotas(tx, caller.companyId, userIds, addDays(present.today, -2));
+      const members = await readRotas(tx, caller.scope, userIds, addDays(present.today, -2));
+
+      async function makeChange() {
+        const { answer, told } = await change(tx, members, present);
+        const changed = told.map(({ member }) => member);
+        if (isLead) await checkPassesNoOwnWork(planning, changed, affectedBy(told));
+        return { answer, told };
+      }
 
       if (preview) {
         await tx.execute(sql`savepoint preview`);
-        const { answer, told } = await change(tx, members, present);
+        const { answer, told } = await makeChange();
         const trial = await readTrial(planning, userIdsOf(told), affectedBy(told));
         await tx.execute(sql`rollback to savepoint preview`);
         return { answer, trial };
       }
-      const { answer, told } = await change(tx, members, present);
+      const { answer, told } = await makeChange();
       if (told.length > 0) await announce(planning, told);
       return { answer };
     });
-    return { ...answer, moves: trial && (await previewMoves(services, trial)) };
+    return { ...answer, moves: trial && (await previewMoves(services, trial, caller.scope)) };
   }
 
   return {

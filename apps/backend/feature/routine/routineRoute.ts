@@ -12,7 +12,9 @@ export function routineHandlers(services: Services): Handlers<typeof routineRout
   return {
     "POST /routines": ({ caller, body }) => routines.create(caller, body),
 
-    "GET /routines": async ({ caller }) => ({ routines: await routines.list(caller) }),
+    "GET /routines": async ({ caller, query }) => ({
+      routines: await routines.list(caller, query.groupId),
+    }),
 
     "POST /routines/preview": ({ caller, body }) => routines.preview(caller, body),
 

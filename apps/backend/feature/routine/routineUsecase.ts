@@ -14,6 +14,7 @@ import {
   type RoutinePreviewRequest,
   type RoutineRequest,
   type SeenRoutine,
+  type UserId,
 } from "@shiftpoints/contract";
 import { phrase } from "@shiftpoints/i18n";
 import {
@@ -21,6 +22,7 @@ import {
   earliestOpenDate,
   type LocalDate,
   laterOf,
+  overseesGroup,
   type Present,
   presentAt,
   toInstant,
@@ -29,7 +31,8 @@ import {
 import { onlyRow, type Queryable } from "../../infra/database/database";
 import { readCatalog } from "../../ledger/taskRepository";
 import { checkNotTooFar, idTaken, invalidField, notFound } from "../../lib/apiError";
-import type { ActiveMember, Author } from "../../lib/caller";
+import { areaSql, readArea } from "../../lib/area";
+import type { ActiveMember } from "../../lib/caller";
 import { nextUpdatedAt } from "../../lib/nextUpdatedAt";
 import type { Services } from "../../lib/services";
 import { alignFrom, type Planning } from "../../planning/alignRoutines";
@@ -53,7 +56,7 @@ import {
   storedItem,
   versionOn,
 } from "../../planning/routineVersions";
-import { readStaff } from "../../planning/staff";
+import { isOverseen, readStaff } from "../../planning/staff";
 import { lockCompany } from "../company/companyRepository";
 import {
   addCover,
@@ -63,6 +66,12 @@ import {
   uncoveredLeaves,
 } from "./decideCover";
 import { finishAligning, tryToFinishAligning } from "./finishAligning";
+import {
+  checkInHerGroup,
+  checkMayCover,
+  checkNamesHerPeople,
+  checkNotOwnRoutine,
+} from "./leadChecks";
 import {
   checkDates,
   checkGroupFits,
@@ -82,25 +91,40 @@ import { readNextDates, viewRoutines } from "./routineView";
 const toItem = (request: RoutineItemRequest): RoutineItem =>
   storedItem({ ...request, id: request.id ?? randomUUID() });
 
-async function existingRoutine(db: Queryable, { companyId }: Author, id: RoutineId) {
-  const routine = await findRoutine(db, companyId, id);
+async function findOverseenRoutine(db: Queryable, { scope }: ActiveMember, id: RoutineId) {
+  const routine = await findRoutine(db, scope.companyId, id);
+  return routine && overseesGroup(scope, routine.groupId) ? routine : undefined;
+}
+
+async function existingRoutine(db: Queryable, caller: ActiveMember, id: RoutineId) {
+  const routine = await findOverseenRoutine(db, caller, id);
   if (!routine) throw notFound("Routine");
   return routine;
 }
 
+const readStaffToday = (
+  db: Queryable,
+  { companyId }: ActiveMember,
+  userIds: UserId[],
+  { today }: Present,
+) => readStaff(db, { companyId, userIds, from: today, to: today });
+
 /** Checks a routine that is about to be stored, and gives its people. */
 async function checkRoutine(
-  { tx, author }: Planning,
+  tx: Queryable,
+  author: ActiveMember,
   present: Present,
   routine: StoredRoutine,
   before?: StoredRoutine,
 ) {
-  const { companyId } = author;
-  const { today } = present;
-  const userIds = peopleOf(routine);
-  const staff = await readStaff(tx, { companyId, userIds, from: today, to: today });
+  const { scope } = author;
+  const staff = await readStaffToday(tx, author, peopleOf(routine), present);
   const catalog = await readCatalog(tx, { ...author, scope: null });
+  checkNotOwnRoutine(scope, routine, present);
+  for (const { terms } of routine.versions)
+    checkNamesHerPeople(scope, terms.assigneeIds, staff, before);
   checkHasPeople(routine, before);
+  checkInHerGroup(scope, routine);
   checkGroupFits(routine, before);
   checkVersions(routine, { present, staff, catalog, listedBefore: before ? peopleOf(before) : [] });
   return staff;
@@ -112,7 +136,13 @@ export function createRoutineUsecase(services: Services) {
   const presentOf = ({ zone }: ActiveMember) => presentAt(clock(), zone);
 
   const view = (caller: ActiveMember, routines: StoredRoutine[]) =>
-    viewRoutines(db, caller.companyId, routines, presentOf(caller));
+    viewRoutines(db, caller.scope, routines, presentOf(caller));
+
+  async function routineToChange(tx: Queryable, caller: ActiveMember, id: RoutineId) {
+    const routine = await existingRoutine(tx, caller, id);
+    checkNotOwnRoutine(caller.scope, routine, presentOf(caller));
+    return routine;
+  }
 
   type Work = (planning: Planning, present: Present) => Promise<StoredRoutine>;
 
@@ -130,7 +160,10 @@ export function createRoutineUsecase(services: Services) {
   }
 
   return {
-    list: async (caller: ActiveMember) => view(caller, await readRoutines(db, caller.companyId)),
+    async list(caller: ActiveMember, groupId?: string) {
+      const { hasRoutine } = areaSql(await readArea(db, caller.scope, groupId));
+      return view(caller, await readRoutines(db, caller.companyId, hasRoutine));
+    },
 
     read: async (caller: ActiveMember, id: RoutineId) =>
       onlyRow(await view(caller, [await existingRoutine(db, caller, id)])),
@@ -146,7 +179,9 @@ export function createRoutineUsecase(services: Services) {
       checkDates(terms, present);
       checkNotTooFar("applyFrom", applyFrom, present.today);
 
-      const stored = id && (await findRoutine(db, companyId, id));
+      const stored = id && (await findOverseenRoutine(db, caller, id));
+      const named = await readStaffToday(db, caller, assigneeIds, present);
+      checkNamesHerPeople(caller.scope, assigneeIds, named, stored);
       const owed = stored
         ? owedAfterChange(versionOn(stored.versions, applyFrom), items, applyFrom, present)
         : { savedAt: toInstant(present.now) };
@@ -162,7 +197,7 @@ export function createRoutineUsecase(services: Services) {
         const { tx } = planning;
         const { companyId } = caller;
         const { id = randomUUID() as RoutineId, name, groupId: asked, items, ...fields } = request;
-        const sentBefore = await findRoutine(tx, companyId, id);
+        const sentBefore = await findOverseenRoutine(tx, caller, id);
         if (sentBefore) return sentBefore;
         if ((await countRoutines(tx, companyId)) >= LIMITS.routinesPerCompany) {
           const most = LIMITS.routinesPerCompany;
@@ -192,7 +227,7 @@ export function createRoutineUsecase(services: Services) {
           unalignedDates: [],
         };
         routine.itemWriters = writersAfterSave(caller.scope, routine);
-        const staff = await checkRoutine(planning, present, routine);
+        const staff = await checkRoutine(tx, caller, present, routine);
         if (!(await insertRoutine(tx, routine))) throw idTaken();
         await checkSizeOfRoutines(tx, companyId, "items");
         checkRoom("items", await alignFrom(planning, [routine], holdsFrom), staff);
@@ -201,7 +236,7 @@ export function createRoutineUsecase(services: Services) {
 
     change: (caller: ActiveMember, id: RoutineId, request: RoutineChangeRequest) =>
       save(caller, async (planning, present) => {
-        const before = await existingRoutine(planning.tx, caller, id);
+        const before = await routineToChange(planning.tx, caller, id);
         checkSeenRoutine(before, request);
         const { name = before.name, groupId = before.groupId, ...others } = request;
         const { items, applyFrom, seenUpdatedAt: _, ...fields } = others;
@@ -224,7 +259,7 @@ export function createRoutineUsecase(services: Services) {
         const group = await readRoutineGroup(planning.tx, caller, groupId);
         const routine = { ...before, ...changed, ...group };
         checkItemsExist(versionOn(routine.versions, from).terms, request.itemChanges);
-        const staff = await checkRoutine(planning, present, routine, before);
+        const staff = await checkRoutine(planning.tx, caller, present, routine, before);
         routine.itemWriters = writersAfterSave(caller.scope, routine, before);
         await updateRoutines(planning.tx, [id], { ...changed, itemWriters: routine.itemWriters });
         if (hasGrown(before, routine))
@@ -244,7 +279,7 @@ export function createRoutineUsecase(services: Services) {
     /** It is paused first, and goes only once its tasks have, so a crash leaves none behind. */
     async end(caller: ActiveMember, id: RoutineId, seen: SeenRoutine): Promise<void> {
       const { updatedAt } = await store(caller, async (planning, present) => {
-        const routine = await existingRoutine(planning.tx, caller, id);
+        const routine = await routineToChange(planning.tx, caller, id);
         checkSeenRoutine(routine, seen);
         const versions = changeVersions(routine.versions, { paused: true }, present.today, present);
         await updateRoutines(planning.tx, [id], { versions });
@@ -267,14 +302,15 @@ export function createRoutineUsecase(services: Services) {
       save(caller, async (planning, present) => {
         const { tx } = planning;
         const { date, until, assigneeId } = request;
-        const before = await existingRoutine(tx, caller, id);
+        const before = await routineToChange(tx, caller, id);
         checkCoverDates(before, request, present);
         const staff = await readStaff(tx, {
           companyId: caller.companyId,
-          userIds: [assigneeId, ...peopleOf(before)],
+          userIds: [assigneeId, request.forUserId ?? assigneeId, ...peopleOf(before)],
           from: date,
           to: until ?? date,
         });
+        checkMayCover(caller.scope, request, staff);
         checkMember("assigneeId", assigneeId, staff);
 
         const { covers, dates } = addCover(before, request, staff, present);
@@ -289,7 +325,7 @@ export function createRoutineUsecase(services: Services) {
 
     async uncover(caller: ActiveMember, id: RoutineId, which: CoverToTakeBack): Promise<void> {
       await store(caller, async (planning, present) => {
-        const before = await existingRoutine(planning.tx, caller, id);
+        const before = await routineToChange(planning.tx, caller, id);
         const routine = { ...before, covers: takeBackCover(before, which, present) };
         await updateRoutines(planning.tx, [id], { covers: routine.covers });
         const from = laterOf(which.date, firstOpenDate(routine.versions, present));
@@ -307,7 +343,9 @@ export function createRoutineUsecase(services: Services) {
         from: date,
         to: lastCoverDate(date),
       });
-      return uncoveredLeaves(routine, date, staff);
+      return uncoveredLeaves(routine, date, staff).filter(({ userId }) =>
+        isOverseen(caller.scope, staff, userId),
+      );
     },
   };
 }

@@ -16,6 +16,7 @@ import { groupBy, intersection, union, uniq, uniqBy } from "es-toolkit/array";
 import { omit } from "es-toolkit/object";
 
 import type { Queryable } from "../../infra/database/database";
+import type { Scope } from "../../lib/scope";
 import { countLeftOut, type GroupPeople, listOf, withList } from "../../planning/routineList";
 import { readTakers } from "../../planning/routineRepository";
 import {
@@ -27,7 +28,7 @@ import {
   type StoredRoutine,
   termsOn,
 } from "../../planning/routineVersions";
-import { readStaff, type Staff, seatsOf } from "../../planning/staff";
+import { isOverseen, readStaff, type Staff, seatsOf } from "../../planning/staff";
 import { uncoveredAbsences } from "./routineAbsences";
 
 const NEXT_DATES = 7;
@@ -139,13 +140,13 @@ export async function readNextDates(
 /** A routine shows the terms that were saved last, also while they wait for their date. */
 export async function viewRoutines(
   db: Queryable,
-  companyId: CompanyId,
+  scope: Scope,
   routines: StoredRoutine[],
   present: Present,
 ): Promise<Routine[]> {
   const coming = routines.map((routine) => comingDays(routine, present));
   const shown = { schedules: routines, days: coming.flat() };
-  const staff = await readPeople(db, companyId, shown, present);
+  const staff = await readPeople(db, scope.companyId, shown, present);
   const { today } = present;
   const ofToday = { routineIds: routines.map(({ id }) => id), dates: [today] };
   const takers = groupBy(await readTakers(db, ofToday), ({ routineId }) => routineId);
@@ -170,7 +171,9 @@ export async function viewRoutines(
       appliesFrom: holdsFrom > today ? holdsFrom : null,
       nextDates: dates.slice(0, NEXT_DATES),
       covers: coversInForce(routine, staff, present),
-      absences: uncoveredAbsences(routine, planned.slice(0, NEXT_DATES), staff),
+      absences: uncoveredAbsences(routine, planned.slice(0, NEXT_DATES), staff).filter(
+        ({ userId }) => isOverseen(scope, staff, userId),
+      ),
       updatedAt,
     });
   }

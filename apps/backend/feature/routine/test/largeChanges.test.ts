@@ -65,6 +65,20 @@ test("a removal passes on every date, and cutting a routine down goes in steps t
   expect(counts).toEqual([8 * (ROOMS - 1), 7 * (ROOMS - 1)]);
 });
 
+test("a group's routine follows in steps, and is whole when a newcomer's joining is answered", async () => {
+  const { maria, ana, save, rooms, tasks } = await createHotel(api);
+  const { id: groupId } = await api.ok(maria, "POST /groups", { name: "Rooms" });
+  await save([], { groupId, items: rooms(ROOMS) });
+  const { code } = await api.ok(maria, "POST /invites", { groupId });
+  const dan = await api.signUp("Dan");
+
+  const counts = await changesPerTransaction(() => api.ok(dan, "POST /join", { code }));
+  expect(counts.at(-1)).toBe(ROOMS);
+  expect(byHolder(await tasks())).toEqual({ Dan: ALL });
+  await api.ok(maria, `PATCH /groups/${groupId}`, { memberIds: [ana.userId] });
+  expect(byHolder(await tasks())).toEqual({ Ana: ALL });
+});
+
 test("what a failure leaves of a saved change, the job finishes and tells", async () => {
   const { ana, save, rooms, tasks } = await createHotel(api);
   vi.spyOn(api.database, "transaction")

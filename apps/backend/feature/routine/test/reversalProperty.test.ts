@@ -1,4 +1,5 @@
 import { addDays } from "@shiftpoints/rules";
+import { xor } from "es-toolkit/array";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
@@ -24,6 +25,10 @@ function waysOf(hotel, routine, place: number, date: string) {
   const listed = routine.assigneeIds;
   const withList = (list) => (isOn) => change(routine, { assigneeIds: isOn ? list : listed });
   const withHours = (shift) => (isOn) => setDay(person, date, isOn ? { shift } : { usual: true });
+  const withGroup = (memberIds) => (isOn) =>
+    api.ok(maria, `PATCH /groups/${routine.groupId}`, {
+      memberIds: isOn ? memberIds : routine.peopleIds,
+    });
   const cover = `/routines/${routine.id}/cover`;
   return {
     away: (away) => setDay(person, date, { away }),
@@ -33,7 +38,9 @@ function waysOf(hotel, routine, place: number, date: string) {
       api.ok(maria, "PUT /shifts", { userId, shifts: isOn ? [] : weekOf(HOURS[place]) }),
     removed: (isOn) => api.ok(maria, `PATCH /team/${userId}`, { active: !isOn }),
     onlyHer: withList([userId]),
-    reordered: withList(listed.toReversed()),
+    reordered: withList(routine.peopleIds.toReversed()),
+    regrouped: withGroup(xor(routine.peopleIds, [userId])),
+    emptied: withGroup([]),
     paused: (paused) => change(routine, { paused }),
     // A cover is refused if she is away or removed, which then changes nothing.
     covered: (isOn) =>
@@ -52,25 +59,30 @@ const WAYS = [
   "removed",
   "onlyHer",
   "reordered",
+  "regrouped",
+  "regrouped",
+  "emptied",
   "paused",
   "covered",
 ];
 
-const story = fc.record({
-  mode: fc.constantFrom("first", "each"),
-  listed: fc.shuffledSubarray([0, 1, 2], { minLength: 1 }),
-  changes: fc
-    .uniqueArray(
+const story = fc
+  .record({
+    mode: fc.constantFrom("first", "each"),
+    isForGroup: fc.boolean(),
+    listed: fc.shuffledSubarray([0, 1, 2], { minLength: 1 }),
+    changes: fc.uniqueArray(
       fc.record({ way: fc.constantFrom(...WAYS), place: fc.nat(2), day: fc.constantFrom(0, 0, 1) }),
       { selector: ({ place }) => place, minLength: 1 },
-    )
-    .filter((changes) => {
-      // Someone who was removed cannot be put back on a list.
-      const ways = changes.map(({ way }) => way);
-      return !(ways.includes("removed") && ways.includes("onlyHer"));
-    }),
-  waits: fc.array(fc.constantFrom(0, 1, 2, 7), { minLength: 6, maxLength: 6 }),
-});
+    ),
+    waits: fc.array(fc.constantFrom(0, 1, 2, 7), { minLength: 6, maxLength: 6 }),
+  })
+  .filter(({ changes, isForGroup }) => {
+    // Someone who was removed cannot be put on a list, or into a group.
+    const ways = changes.map(({ way }) => way);
+    const naming = ["onlyHer", "regrouped", "emptied", ...(isForGroup ? ["reordered"] : [])];
+    return !(ways.includes("removed") && ways.some((way) => naming.includes(way)));
+  });
 
 test("changes of people or rota lose no owed work, and their reverse leaves the same tasks", async () => {
   const hotel = await createHotel(api);
@@ -78,6 +90,10 @@ test("changes of people or rota lose no owed work, and their reverse leaves the 
   for (const [place, { userId }] of people.entries()) {
     await api.ok(hotel.maria, "PUT /shifts", { userId, shifts: weekOf(HOURS[place]) });
   }
+  // A group's order then does not hang on ids, which differ from run to run.
+  await api.rows(`
+    update memberships set joined_at = joined_at - interval '1 minute' * (
+      select ascii(display_name) from users where id = user_id)`);
   const items = STARTS.flatMap((start) => hotel.rooms(1, { start, title: start }));
   const restore = await api.snapshot();
 
@@ -90,13 +106,16 @@ test("changes of people or rota lose no owed work, and their reverse leaves the 
   const owed = DATES.flatMap((date) => STARTS.map((title) => workOf({ date, title })));
 
   await fc.assert(
-    fc.asyncProperty(story, async ({ mode, listed, changes, waits }) => {
+    fc.asyncProperty(story, async ({ mode, isForGroup, listed, changes, waits }) => {
       await restore();
       let hour = 9;
       const setClock = () => api.clock.set(`${TODAY}T${String(hour).padStart(2, "0")}:00:00Z`);
       setClock();
       const onList = listed.map((place) => people[place]);
-      const routine = await hotel.save(onList, { mode, items, until: DATES.at(-1) });
+      const memberIds = onList.map(({ userId }) => userId);
+      const group = await api.ok(hotel.maria, "POST /groups", { name: "Rooms", memberIds });
+      const fields = { mode, items, until: DATES.at(-1), groupId: group.id };
+      const routine = await hotel.save(isForGroup ? [] : onList, fields);
       const before = await hotel.tasks();
 
       let isPaused = false;
@@ -115,7 +134,7 @@ test("changes of people or rota lose no owed work, and their reverse leaves the 
       // Later, a colleague keeps what would otherwise go back to someone who has gone home.
       if (hour < 15) expect(await hotel.tasks()).toEqual(before);
     }),
-    { seed: 22, numRuns: 60, endOnFailure: true },
+    { seed: 22, numRuns: 80, endOnFailure: true },
   );
   expect(api.logs).toEqual([]);
 }, 180_000);

@@ -117,9 +117,10 @@ export function RoutineNeed({ problem, member, onCover }: RoutineProps) {
   const t = useT();
   const navigation = useNavigation();
   const date = shortDate(problem.date, useToday());
+  const isOutgrown = problem.kind === "outgrown";
   const why = member
     ? t("board.routine.overfull", { name: personName(member) })
-    : t("board.routine.uncovered");
+    : t(isOutgrown ? "board.routine.outgrown" : "board.routine.uncovered");
   const titles = new Set(problem.tasks?.map(({ title }) => isolated(title)));
   const subject = `${problem.name}, ${date}`;
   const named = (action: string) =>
@@ -137,7 +138,7 @@ export function RoutineNeed({ problem, member, onCover }: RoutineProps) {
           </Text>
         )}
       </View>
-      <Button {...named(t("board.actions.cover"))} onPress={onCover} />
+      {!isOutgrown && <Button {...named(t("board.actions.cover"))} onPress={onCover} />}
       <Button
         {...named(t("routines.actions.edit"))}
         onPress={() => navigation.navigate("EditRoutine", { id: problem.routineId })}

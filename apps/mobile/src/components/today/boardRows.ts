@@ -54,8 +54,8 @@ type Layout = { paneColumns: number; expanded: readonly Group[] };
 /** Names a task as it is shown. Once it has changed, it is another row. */
 export const shownKey = (task: Task) => `${task.id} ${task.updatedAt} ${task.flag?.at}`;
 
-const routineKey = ({ routineId, date, userId }: RoutineProblem) =>
-  `${routineId} ${date} ${userId}`;
+const routineKey = ({ routineId, date, kind, userId }: RoutineProblem) =>
+  `${routineId} ${date} ${userId ?? kind}`;
 
 /** One row for each person who says that she did several tasks. */
 function creditAllRows(board: Board, { today }: Present): BoardRow[] {
@@ -92,7 +92,7 @@ function needRows(board: Board, asOf: Present, { expanded }: Layout): BoardRow[]
     return section(group, rows, tasks);
   }
 
-  const routines = [...board.uncovered, ...board.overfull]
+  const routines = [...board.uncovered, ...board.overfull, ...board.outgrown]
     .sort((a, b) => compareText(a.date, b.date))
     .map((problem): BoardRow => ({ kind: "routine", key: routineKey(problem), problem }));
   const departures = board.departures.map(

@@ -20,7 +20,7 @@ export type RoutineValues = Omit<RoutineRequest, "id"> & Pick<Routine, "assignee
 
 export const routinesResource: Resource<{ routines: Routine[] }> = {
   key: "routines",
-  ...requestTo("GET /routines"),
+  ...requestTo("GET /routines", { query: {} }),
 };
 
 const showRoutine = (routine: Routine, amend: Amend) =>

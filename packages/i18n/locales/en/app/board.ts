@@ -62,6 +62,7 @@ export const board = {
   routine: {
     waiting: "Waiting: {{titles}}",
     uncovered: "Nobody available",
+    outgrown: "Its group is too large, so the newest people are left out.",
     overfull: "No room in {{name}}'s day",
     question: "Who does “{{name}}” on {{date}}?",
     covered: "Routine covered.",

@@ -53,6 +53,7 @@ export const refusal = {
   pastDay: "A past day cannot be changed",
   nightOverlaps:
     "{{name}}'s shift on {{day}} ends at {{ends}} the next day, after the next one begins at {{begins}}",
+  mayBeOwnWork: "This may change your own tasks. Change fewer days at a time, or ask a manager.",
   dayTwice: "This member's day is listed twice",
   pastDate: "Choose today or a later date",
   lastDateFirst: "The last date cannot be before the first",

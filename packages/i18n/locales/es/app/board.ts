@@ -63,6 +63,7 @@ export const board = {
   routine: {
     waiting: "En espera: {{titles}}",
     uncovered: "Nadie disponible",
+    outgrown: "Su grupo es muy grande y las personas más nuevas quedan fuera.",
     overfull: "No cabe en el día de {{name}}",
     question: "¿Quién hace “{{name}}” ({{date}})?",
     covered: "Rutina cubierta.",

@@ -55,6 +55,8 @@ export const refusal = {
   pastDay: "No se puede cambiar un día pasado",
   nightOverlaps:
     "El turno de {{name}} del {{day}} termina al día siguiente ({{ends}}), cuando ya empezó el próximo ({{begins}})",
+  mayBeOwnWork:
+    "Esto podría cambiar tus propias tareas. Cambia menos días a la vez o pídeselo a un gerente.",
   dayTwice: "El día de esta persona aparece dos veces",
   pastDate: "Elige hoy o una fecha posterior",
   lastDateFirst: "La última fecha no puede ser anterior a la primera",

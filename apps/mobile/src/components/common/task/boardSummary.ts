@@ -22,6 +22,7 @@ const countUnsettled = (board: Board): number =>
   tasksToSettle(board).length +
   board.uncovered.length +
   board.overfull.length +
+  board.outgrown.length +
   board.departures.length;
 
 const countNeeds = (board: Board): number =>

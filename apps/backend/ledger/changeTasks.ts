@@ -88,8 +88,8 @@ export async function changeTasks(
       return true;
     });
   }
-  const { scope } = author;
-  return { before: ledgerWithin(scope, plan.before), after: ledgerWithin(scope, plan.after) };
+  const before = ledgerWithin(author.scope, plan.before);
+  return { before, after: ledgerWithin(author.scope, plan.after, before) };
 }
 
 /**

@@ -20,8 +20,11 @@ export function workOf(ledger: Ledger, task: Placed): GroupedWork {
   };
 }
 
-/** The ledger without the members and tasks that lie outside a scope. */
-export function ledgerWithin(scope: Scope | null, whole: Ledger): Ledger {
+/**
+ * The ledger without the members and tasks that lie outside a scope. After a save it keeps the
+ * tasks of the ledger from `before` it, so that she can be answered with what she changed.
+ */
+export function ledgerWithin(scope: Scope | null, whole: Ledger, before?: Ledger): Ledger {
   if (scope === null || scope.role === "manager") return whole;
   const lead: Ledger["lead"] = { scope, outsiders: new Map(), ownTaskIds: new Set() };
   const shown: Ledger = { ...whole, members: new Map(), tasks: new Map(), lead };
@@ -32,7 +35,7 @@ export function ledgerWithin(scope: Scope | null, whole: Ledger): Ledger {
   }
   for (const [id, task] of whole.tasks) {
     const work = workOf(whole, task);
-    if (overseesWork(scope, work)) shown.tasks.set(id, task);
+    if (overseesWork(scope, work) || before?.tasks.has(id)) shown.tasks.set(id, task);
     else if (work.person?.userId === scope.userId) lead.ownTaskIds.add(id);
   }
   return shown;
@@ -62,6 +65,8 @@ export function checkWithinScope(scope: Scope | null, whole: Ledger, changes: Ta
     const receiverId = receiverOf(change, before);
     const receiver = receiverId && whole.members.get(receiverId);
     if (receiver && !overseesPerson(scope, receiver)) throw notFound("Member", "assigneeId");
-    if (after && !oversees(after)) throw invalidField("groupId", "refusal.needsOwnGroup");
+    // Reopening her person's shared task returns it to its list, which may be no group's.
+    const leavesScope = after && !oversees(after) && change.event.kind !== "reopened";
+    if (leavesScope) throw invalidField("groupId", "refusal.needsOwnGroup");
   }
 }

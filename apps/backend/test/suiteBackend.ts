@@ -1,4 +1,12 @@
-import { openAsBlob } from "node:fs";
+import {
+  existsSync,
+  mkdirSync,
+  openAsBlob,
+  readdirSync,
+  readFileSync,
+  writeFileSync,
+} from "node:fs";
+import { dirname, join } from "node:path";
 
 import { PGlite } from "@electric-sql/pglite";
 import { MIGRATIONS_DIR } from "@shiftpoints/infra/migrations";
@@ -11,6 +19,11 @@ import { createTestBackend, START } from "./testBackend";
 
 const loadPglite = async (file: string) =>
   connectPglite(new PGlite({ loadDataDir: await openAsBlob(file) }), MIGRATIONS_DIR);
+
+const readPhotosIn = (folder: string) =>
+  (existsSync(folder) ? readdirSync(folder, { recursive: true }) : [])
+    .filter((name) => name.endsWith(".jpg"))
+    .map((name) => [join(folder, name), readFileSync(join(folder, name))]);
 
 /**
  * A backend for one test file, on the database of the project that runs it. Each test starts at
@@ -52,13 +65,18 @@ export async function suiteBackend(options = {}) {
         .map((name) => `select '${name}' || t::text as line from ${name} t`);
       return (await rows(`${parts.join(" union all ")} order by 1`)).map(({ line }) => line);
     },
-    /** Gives a function that puts every table back as it is now. */
+    /** Gives a function that puts every table back as it is now, and any photo that was deleted. */
     async snapshot() {
       for (const name of names) {
         await rows(`drop table if exists saved.${name}`);
         await rows(`create table saved.${name} as table ${name}`);
       }
+      const photos = readPhotosIn(backend.photos.folder);
       return async () => {
+        for (const [path, bytes] of photos) {
+          mkdirSync(dirname(path), { recursive: true });
+          writeFileSync(path, bytes);
+        }
         await clear();
         await onEveryTable(
           (name) => `insert into ${name} overriding system value table saved.${name}`,

@@ -3,7 +3,7 @@ import { describe, expect, test } from "vitest";
 
 import { changeTasks } from "../../../ledger/changeTasks";
 import { outcome, suiteBackend } from "../../../test/suiteBackend";
-import { createSites } from "./sites";
+import { createSites, userIdsOf } from "./sites";
 
 const api = await suiteBackend();
 const [TODAY, TOMORROW] = ["2027-01-06", "2027-01-07"];
@@ -16,6 +16,15 @@ const tasksOn = async (person, date = TODAY) => (await api.ok(person, `GET /days
 const historyOf = async (reader, { id }) =>
   (await api.ok(reader, `GET /tasks/${id}/history`)).events;
 
+const routineFor = (maria, people, mode) => ({
+  name: "Rooms",
+  assigneeIds: userIdsOf(people),
+  mode,
+  repeat: { weekdays: [3] },
+  from: TODAY,
+  items: [api.taskFor(maria, maria, { start: "15:00" })],
+});
+
 /** She ticks it without signal, and it goes to a colleague before her phone can send that. */
 async function claimed(maria, claimant, successor, fields = {}) {
   const task = await api.assign(maria, claimant, fields);
@@ -24,6 +33,14 @@ async function claimed(maria, claimant, successor, fields = {}) {
   api.clock.advance(MINUTE_MS);
   await handOver(maria, task, successor);
   await api.call(claimant, `POST /tasks/${task.id}/complete`, { completedAt, note: "All done" });
+  return task;
+}
+
+/** The task of a new shared list, which the first of these people has completed. */
+async function tickedBy(maria, people) {
+  await api.ok(maria, "POST /routines", routineFor(maria, people, "anyone"));
+  const [task] = (await api.ok(people[0], "GET /shared-tasks")).tasks;
+  await api.complete(people[0], task);
   return task;
 }
 
@@ -168,6 +185,16 @@ describe("a lead", () => {
     await api.ok(nora, "PATCH /tasks/batch", { ids, assigneeId: ana.userId });
     await api.ok(nora, "POST /tasks/batch/undo", { ids });
     expect(await tasksOn(carl)).toMatchObject([{ id: task.id, status: "assigned" }]);
+  });
+
+  test("reopens her person's shared task, though its list belongs to no group", async () => {
+    const { maria, nora, ana, carl } = await createSites(api);
+    const task = await tickedBy(maria, [ana, carl]);
+    expect(await api.ok(nora, `POST /tasks/${task.id}/reopen`, {})).toMatchObject({
+      groupId: null,
+      status: "assigned",
+    });
+    expect(await tries(nora, `DELETE /tasks/${task.id}`)).toBe("404 not_found");
   });
 
   test("is told who deleted her group's task meanwhile", async () => {
@@ -316,6 +343,12 @@ describe("a lead cannot change her own work", () => {
     expect(await tasksOn(nora)).toEqual([]);
   });
 
+  test("by reopening a shared task that she completed", async () => {
+    const { maria, nora, ana } = await createSites(api);
+    const task = await tickedBy(maria, [nora, ana]);
+    await expectRefused(nora, [`POST /tasks/${task.id}/reopen`, {}]);
+  });
+
   test("by undoing what she did as a manager", async () => {
     const { maria, nora, ana } = await createSites(api);
     const ids = [(await api.assign(maria, nora)).id];
@@ -327,14 +360,7 @@ describe("a lead cannot change her own work", () => {
 
   test("by an Undo after which a routine would pass the task to her", async () => {
     const { maria, nora, ana } = await createSites(api);
-    await api.ok(maria, "POST /routines", {
-      name: "Rooms",
-      assigneeIds: [ana.userId, nora.userId],
-      mode: "first",
-      repeat: { weekdays: [3] },
-      from: TODAY,
-      items: [api.taskFor(maria, ana, { start: "15:00" })],
-    });
+    await api.ok(maria, "POST /routines", routineFor(maria, [ana, nora], "first"));
     const ids = (await tasksOn(ana)).map(({ id }) => id);
     await api.ok(nora, "POST /tasks/batch/delete", { ids });
     await api.ok(maria, "PUT /rota", { days: [{ userId: ana.userId, date: TODAY, away: true }] });

@@ -26,13 +26,22 @@ const routesFor = (who) =>
 
 test("beyond an employee's, these routes are open to a lead", () => {
   expect(routesFor("managerOrLead")).toEqual([
+    "DELETE /routines/{id}",
+    "DELETE /routines/{id}/cover",
     "DELETE /tasks/{id}",
     "GET /groups",
     "GET /rota",
+    "GET /routines",
+    "GET /routines/{id}",
+    "GET /routines/{id}/leaves",
     "GET /team",
+    "PATCH /routines/{id}",
     "PATCH /tasks/batch",
     "PATCH /tasks/{id}",
     "POST /problems/{id}/close",
+    "POST /routines",
+    "POST /routines/preview",
+    "POST /routines/{id}/cover",
     "POST /tasks",
     "POST /tasks/batch",
     "POST /tasks/batch/delete",
@@ -42,6 +51,8 @@ test("beyond an employee's, these routes are open to a lead", () => {
     "POST /tasks/{id}/check",
     "POST /tasks/{id}/excuse",
     "POST /tasks/{id}/reopen",
+    "PUT /rota",
+    "PUT /shifts",
   ]);
 });
 

@@ -300,12 +300,13 @@ describe("deleting an account", () => {
     const { maria, luis } = crew;
     const problem = await report();
     const reportedAt = tapNow();
-    const caller = {
+    const scope = {
       userId: luis.userId,
       companyId: maria.company.id,
       role: "manager",
-      zone: "UTC",
+      leadGroupIds: [],
     };
+    const caller = { ...scope, scope, zone: "UTC" };
     const usecase = createProblemUsecase({ database: api.database, clock: api.clock.now });
     await deleteAccount(luis);
 

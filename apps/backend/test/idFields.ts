@@ -5,7 +5,7 @@ import { openApiDocument } from "../lib/openApi";
 const { paths, components } = openApiDocument({ title: "Shiftpoints", version: "test" });
 
 /** Where a request can hold an id. In a list, it is the first item's. */
-export type IdField = { part: "path" | "query" | "body"; keys: (string | number)[] };
+type IdField = { part: "path" | "query" | "body"; keys: (string | number)[] };
 
 const NAMED_AS_ID = /(^id|Id)s?$/;
 
@@ -23,10 +23,9 @@ function idKeysIn(schema, keys = []) {
     );
   }
   if (schema.type === "null") return [];
-  return schema.format === "uuid" || NAMED_AS_ID.test(nameOf({ keys })) ? [keys] : [];
+  const name = keys.findLast((key) => typeof key === "string") ?? "";
+  return schema.format === "uuid" || NAMED_AS_ID.test(name) ? [keys] : [];
 }
-
-export const nameOf = ({ keys }) => keys.findLast((key) => typeof key === "string") ?? "";
 
 /** From a route's schemas: every UUID, whatever is named as an id, and any free text in its address. */
 export function idFieldsOf(route): IdField[] {

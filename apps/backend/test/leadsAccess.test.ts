@@ -6,7 +6,7 @@ import { difference } from "es-toolkit/array";
 import { set } from "es-toolkit/compat";
 import { expect, test } from "vitest";
 
-import { idFieldsOf, nameOf } from "./idFields";
+import { idFieldsOf } from "./idFields";
 import { createLeadsWorld, MARK } from "./leadsWorld";
 import { ROUTE_TABLE } from "./routeTable";
 import { outcome, suiteBackend } from "./suiteBackend";
@@ -58,25 +58,23 @@ test("beyond an employee's, these routes are open to a lead", () => {
 
 /** What a field refers to, by its name or else by its route. Any other gets ids of every kind. */
 const KINDS = [
-  [/ (userId|forUserId|assigneeIds?|memberIds|leadIds|handOnTo)$|\/team\S* id$/, "member"],
-  [/ groupId$|\/groups\S* id$/, "group"],
-  [/ taskId$|\/tasks\S* ids?$/, "task"],
-  [/ problemId$|\/problems\S* id$/, "problem"],
-  [/\/routines\S* id$/, "routine"],
-  [/ photoIds?$|photos\S* id$/, "photo"],
+  [/ (userId|forUserId|assigneeIds?|memberIds|leadIds|handOnTo)$|\/team.* id$/, "member"],
+  [/ groupId$|\/groups.* id$/, "group"],
+  [/ taskId$|\/tasks.* ids?$/, "task"],
+  [/ problemId$|\/problems.* id$/, "problem"],
+  [/ (items|itemChanges) id$/, "item"],
+  [/\/routines.* id$/, "routine"],
+  [/ photoIds?$|photos.* id$/, "photo"],
 ];
 
 /** Words of the caller's own, and types, which all groups share. */
 const NAMES_NO_ONES_RECORD =
-  /^(actionId|stepId|installationId|typeId|sheet|encoding|\w+(Column|Value))$/;
+  / (actionId|stepId|steps? id|installationId|typeId|sheet|encoding|\w+(Column|Value))$/;
 
-function othersIdsFor(route, field) {
-  if (
-    NAMES_NO_ONES_RECORD.test(nameOf(field)) ||
-    /^steps?$/.test(nameOf({ keys: field.keys.slice(0, -1) }))
-  )
-    return [];
-  const [, kind] = KINDS.find(([pattern]) => pattern.test(`${route} ${nameOf(field)}`)) ?? [];
+function othersIdsFor(route, { keys }) {
+  const place = [route, ...keys.filter((key) => key !== 0)].join(" ");
+  if (NAMES_NO_ONES_RECORD.test(place)) return [];
+  const [, kind] = KINDS.find(([pattern]) => pattern.test(place)) ?? [];
   return othersIds[kind] ?? ALL_OTHERS_IDS;
 }
 

@@ -50,7 +50,8 @@ async function createOthers({ api, manager }) {
     group: [group.id],
     task: [flagged, photo.task, deleted, ungrouped, shared].map(({ id }) => id),
     problem: [problem.id],
-    routine: [routine.id, routine.items[0].id],
+    routine: [routine.id],
+    item: [routine.items[0].id],
     photo: [photo.id],
   };
 }

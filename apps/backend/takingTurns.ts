@@ -1,4 +1,4 @@
-import { LIMITS, type RouteName, type Routes } from "@shiftpoints/contract";
+import { type Joined, LIMITS, type RouteName, type Routes } from "@shiftpoints/contract";
 
 import { tryToFinishAligning } from "./feature/routine/finishAligning";
 import type { ActiveMember } from "./lib/caller";
@@ -36,5 +36,16 @@ export function takingTurns(services: Services, handlers: Handlers<Routes>): Han
     queued[route] = (request) =>
       inReadingTurn(request.caller.userId, () => handlerOf(route)(request));
   }
-  return { ...handlers, ...queued };
+  return {
+    ...handlers,
+    ...queued,
+    // She has no company to take turns in, but her first week should hold her groups' routines.
+    "POST /join": async (request) => {
+      const joined = (await handlers["POST /join"](request)) as Joined;
+      if (joined.membership.groupIds.length > 0) {
+        await tryToFinishAligning(services, { companyId: joined.company.id });
+      }
+      return joined;
+    },
+  };
 }

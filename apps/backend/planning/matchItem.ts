@@ -5,8 +5,8 @@ import type {
   RoutineTerms,
   Unassigned,
 } from "@shiftpoints/infra/schema";
-import { sortBy, union, uniq } from "es-toolkit/array";
 import { type LocalDate, type Present, type Seat, soleGroupOf } from "@shiftpoints/rules";
+import { sortBy, union, uniq } from "es-toolkit/array";
 
 import { askedProof } from "../ledger/askedProof";
 import { listOwnerOf } from "../ledger/ledgerRows";

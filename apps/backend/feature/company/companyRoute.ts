@@ -5,7 +5,6 @@ import type { Handlers } from "../../lib/handlers";
 import { recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
 import { listValidInvites, revokeInvite } from "../invite/inviteRepository";
-import { tryToFinishAligning } from "../routine/finishAligning";
 import { createCompanyUsecase } from "./companyUsecase";
 import { listTaskTypes } from "./taskTypeRepository";
 import { createTaskTypeUsecase } from "./taskTypeUsecase";
@@ -30,14 +29,7 @@ export function companyHandlers(services: Services): Handlers<typeof companyRout
 
     "POST /invites": ({ caller, body }) => company.invite(caller, body),
 
-    "POST /join": async ({ caller, body }) => {
-      const joined = await company.join(caller.userId, body.code);
-      // Her first week is read at once, and should hold her groups' routines.
-      if (joined.membership.groupIds.length > 0) {
-        await tryToFinishAligning(services, { companyId: joined.company.id });
-      }
-      return joined;
-    },
+    "POST /join": ({ caller, body }) => company.join(caller.userId, body.code),
 
     "POST /join/check": ({ body }) => company.checkInvite(body.code),
 

@@ -27,9 +27,12 @@ export function takingTurns(services: Services, handlers: Handlers<Routes>): Han
         return answer;
       });
   }
+  // A lead reads little, so she does not wait behind a manager who reads the whole company.
   for (const route of WHOLE_COMPANY_READS) {
-    queued[route] = (request) =>
-      inReadingTurn(`${route} ${request.caller.companyId}`, () => handlerOf(route)(request));
+    queued[route] = (request) => {
+      const { companyId, role } = request.caller;
+      return inReadingTurn(`${route} ${companyId} ${role}`, () => handlerOf(route)(request));
+    };
   }
   // A report can take seconds, so not even a colleague waits for it.
   for (const route of REPORT_ROUTES) {

@@ -1,14 +1,16 @@
+import { TASK_STATUSES } from "@shiftpoints/rules";
 import * as z from "zod/mini";
 
 import { count, instant, localDate, onTrack, optionalDate } from "./fields";
-import { taskIdSchema, userIdSchema } from "./ids";
+import { groupLineFields, narrowing } from "./group";
+import { groupIdSchema, routineIdSchema, taskIdSchema, userIdSchema } from "./ids";
 import { problemSchema } from "./problem";
 import { routineProblemSchema } from "./routine";
 import { dayHoursFields } from "./shifts";
 import { taskSchema } from "./task";
 import { identityFields } from "./team";
 
-export const boardQuery = z.object({ date: optionalDate });
+export const boardQuery = z.object({ date: optionalDate, ...narrowing });
 
 const boardMemberSchema = z
   .object({
@@ -59,9 +61,101 @@ const uncoveredSchema = z.extend(routineProblemSchema, {
     .check(z.describe("The tasks that wait. One board lists the earliest 1,000 in all.")),
 });
 
+const listedTaskSchema = z.extend(
+  z.pick(taskSchema, {
+    id: true,
+    title: true,
+    start: true,
+    overnight: true,
+    completedAt: true,
+    updatedAt: true,
+  }),
+  {
+    status: z.enum(TASK_STATUSES),
+    late: z.boolean(),
+    leftUndone: z.boolean().check(z.describe("Missed, and neither handed on nor dismissed.")),
+    userId: z.nullable(userIdSchema).check(z.describe("Who completed it.")),
+    userName: z.nullable(z.string()),
+  },
+);
+
+const boardListSchema = z
+  .object({
+    routineId: routineIdSchema,
+    name: z.nullable(z.string()).check(z.describe("Null once the routine has been ended.")),
+    groupId: z.nullable(groupIdSchema),
+    date: localDate,
+    state: z
+      .enum(["planned", "running", "over"])
+      .check(z.describe("A night's list runs from noon to noon, however much of it is done.")),
+    total: count.check(z.describe("Its tasks, without the excused ones.")),
+    completed: count,
+    late: count,
+    leftUndone: count,
+    tasks: z
+      .array(listedTaskSchema)
+      .check(z.describe("By start. Empty once a board has listed 2,000.")),
+  })
+  .register(z.globalRegistry, { id: "BoardList" });
+export type BoardList = z.infer<typeof boardListSchema>;
+
+const boardGroupSchema = z
+  .object({
+    ...groupLineFields,
+    tasks: count.check(z.describe("Its tasks on people's days, each for the date of her line.")),
+    completed: count,
+    counted: count,
+    onTrack,
+    late: count.check(z.describe("On today's board also those of earlier dates.")),
+    shared: z
+      .object({ total: count, completed: count, late: count, leftUndone: count })
+      .check(
+        z.describe("Its lists together. On today's board the first three are of the running ones."),
+      ),
+    flagged: count,
+    problems: count.check(z.describe("The open ones.")),
+    toCheck: count,
+    uncovered: count.check(z.describe("Its entries in `uncovered`, `overfull` and `outgrown`.")),
+    toHandOn: count.check(z.describe("Its tasks in `leftWithAway` and `departures`.")),
+    missed: count.check(z.describe("Its tasks in `missed`.")),
+  })
+  .register(z.globalRegistry, { id: "BoardGroup" });
+export type BoardGroup = z.infer<typeof boardGroupSchema>;
+
+const outsiderSchema = z.pick(boardMemberSchema, {
+  userId: true,
+  displayName: true,
+  tasks: true,
+  completed: true,
+  late: true,
+});
+
 export const boardSchema = z.object({
   date: localDate,
-  members: z.array(boardMemberSchema).check(z.describe("The active ones, by name.")),
+  members: z
+    .array(boardMemberSchema)
+    .check(
+      z.describe(
+        "The active ones, by name. Each line counts only the tasks that the board is about.",
+      ),
+    ),
+  outsiders: z
+    ._default(z.array(outsiderSchema), [])
+    .check(z.describe("On a narrowed board: the other active members who have some of its work.")),
+  groups: z
+    ._default(z.array(boardGroupSchema), [])
+    .check(
+      z.describe(
+        "Without `groupId`: a line for each group, by name, and last for the work of none.",
+      ),
+    ),
+  lists: z
+    ._default(z.array(boardListSchema), [])
+    .check(
+      z.describe(
+        "The date's shared lists. Today's board adds earlier ones that still run, or left work undone yesterday.",
+      ),
+    ),
   // Release 1.1.0 cached boards without these three.
   problems: z
     ._default(z.array(problemSchema), [])

@@ -60,6 +60,13 @@ export const newcomersGroup = z
 /** In place of a group's id: the people and the work that belong to no group. */
 export const NO_GROUP = "none";
 
+/** Heads a group's line on the board or in a report. */
+export const groupLineFields = {
+  groupId: z.nullable(groupIdSchema).check(z.describe("Null for the work of no group.")),
+  name: z.nullable(z.string()),
+  deleted: z.boolean(),
+};
+
 /** For the query of whatever can be narrowed to a group. */
 export const narrowing = {
   groupId: z

@@ -68,6 +68,8 @@ export const LIMITS = {
   /** The unassigned tasks that one board lists. Their dates are all listed. */
   uncoveredTasksOnBoard: 1000,
   tasksToCheckOnBoard: 500,
+  /** The shared tasks that one board lists. All are counted. */
+  sharedTasksOnBoard: 2000,
   /** Of all of one person's lists together, the earliest dates first. */
   sharedTasksShown: 1000,
   monthsAhead: 24,

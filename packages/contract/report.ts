@@ -4,11 +4,12 @@ import * as z from "zod/mini";
 import { languageField } from "./account";
 import { fault } from "./fault";
 import { count, id, instant, localDate, onTrack, rate } from "./fields";
+import { groupLineFields, narrowing } from "./group";
 import { userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
 import { figuresByType } from "./stats";
 
-export const reportQuery = z.object({ from: localDate, to: localDate }).check(
+export const reportQuery = z.object({ from: localDate, to: localDate, ...narrowing }).check(
   z.refine(({ from, to }) => from <= to, {
     path: ["to"],
     error: fault("validation.lastDayFirst"),
@@ -53,13 +54,29 @@ const reportFiguresSchema = z.object({
 });
 export type ReportFigures = z.infer<typeof reportFiguresSchema>;
 
+const totalSchema = z.extend(reportFiguresSchema, {
+  shared: z
+    .optional(z.object({ completed: count, missed: count, open: count, excused: count }))
+    .check(
+      z.describe("How many of these are shared tasks, if any are. They are in no member's counts."),
+    ),
+});
+export type ReportTotal = z.infer<typeof totalSchema>;
+
 const byTitle = z.array(z.object({ title: z.string(), count }));
 
 export const teamReportSchema = z
   .object({
     from: localDate,
     to: localDate,
-    total: reportFiguresSchema,
+    total: totalSchema,
+    groups: z
+      ._default(z.array(z.extend(totalSchema, groupLineFields)), [])
+      .check(
+        z.describe(
+          "Without `groupId`: a line for each group, and last for the work of none. They add up to `total`.",
+        ),
+      ),
     members: z
       .array(
         z.extend(reportFiguresSchema, {
@@ -69,6 +86,9 @@ export const teamReportSchema = z
           photoUrl: z.nullable(z.string()),
           sharesName: z.boolean(),
           active: z.boolean(),
+          outsider: z
+            .optional(z.literal(true))
+            .check(z.describe("She has some of the work, but is not among the people asked for.")),
         }),
       )
       .check(

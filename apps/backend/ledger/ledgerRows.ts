@@ -1,4 +1,9 @@
-import type { MembershipId, TaskEventKind, TaskId } from "@shiftpoints/contract";
+import {
+  type MembershipId,
+  NO_GROUP,
+  type TaskEventKind,
+  type TaskId,
+} from "@shiftpoints/contract";
 import type {
   dayTallies,
   lateChanges,
@@ -63,14 +68,17 @@ const changesNoFigure = ({ event }: TaskChange) =>
 /** The days that these changes alter after they were over. A night is over at the next noon. */
 export function lateChangesOf({ tasks, present }: Ledger, changes: TaskChange[]) {
   const days = new Map<string, LedgerRows["lateChanges"][number]>();
+  const changedAt = toInstant(present.now);
   for (const change of changes) {
     const task = tasks.get(change.taskId);
     if (!task || changesNoFigure(change)) continue;
     // A credit can bring a task to a past day.
-    for (const { membershipId, date, overnight, unassigned } of [task, change.task ?? task]) {
+    for (const side of [task, change.task ?? task]) {
+      const { membershipId, date, overnight, unassigned } = side;
       const isOver = isPastDeadline({ dueThrough: date, overnight }, present);
       if (!isOver || !canBeMissed({ unassigned })) continue;
-      days.set(membershipId + date, { membershipId, date, changedAt: toInstant(present.now) });
+      const groupKey = side.groupId ?? NO_GROUP;
+      days.set(membershipId + date + groupKey, { membershipId, date, groupKey, changedAt });
     }
   }
   return [...days.values()];

@@ -48,7 +48,8 @@ const STEPS: Record<StepName, (rows: Placeholder, now: Placeholder) => SQL> = {
   tallies: (rows) => upsertRows(dayTallies, rows, isClaimed, sql`(member_id, date)`),
   emptiedDays: (rows) => deleteRows(dayTallies, ["membershipId", "date"], rows, isClaimed),
   takenWork: (rows) => insertRows(takenWork, rows, isClaimed),
-  lateChanges: (rows) => upsertRows(lateChanges, rows, isClaimed, sql`(member_id, date)`),
+  lateChanges: (rows) =>
+    upsertRows(lateChanges, rows, isClaimed, sql`(member_id, date, group_key)`),
   events: (rows) => insertRows(taskEvents, rows, isClaimed),
   routineExceptions: (rows) => insertRows(routineExceptions, rows, isClaimed),
   problems: (rows) => upsertRows(problems, rows, isClaimed, sql`(id)`),

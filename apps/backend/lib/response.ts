@@ -67,7 +67,10 @@ function streamedResponse(pieces: StreamedFile["pieces"], headers: HeaderValues)
 }
 
 function fileResponse({ name, pieces }: StreamedFile, headers: HeaderValues) {
-  headers["content-disposition"] = `attachment; filename="${name}"`;
+  // A header holds only ASCII, so any other name is sent twice (RFC 6266).
+  const plain = name.replace(/[^\w.-]/gu, "_");
+  const exact = plain === name ? "" : `; filename*=UTF-8''${encodeURIComponent(name)}`;
+  headers["content-disposition"] = `attachment; filename="${plain}"${exact}`;
   return streamedResponse(pieces, headers);
 }
 

@@ -1,5 +1,6 @@
 import { setTimeout } from "node:timers/promises";
 
+import { addDays, type DateRange, earlierOf } from "@shiftpoints/rules";
 import { Mutex } from "async-mutex";
 
 const REST_PER_WORK = 1 / 3;
@@ -20,5 +21,12 @@ export async function inSlice<Result>(work: () => Promise<Result>): Promise<Resu
   } finally {
     const restMs = Math.min((performance.now() - began) * REST_PER_WORK, LONGEST_REST_MS);
     void setTimeout(restMs).then(release);
+  }
+}
+
+/** A range cut into pieces of at most so many days, in order. */
+export function* dateSlices(range: DateRange, days: number): Generator<DateRange> {
+  for (let from = range.from; from <= range.to; from = addDays(from, days)) {
+    yield { from, to: earlierOf(addDays(from, days - 1), range.to) };
   }
 }

@@ -1,9 +1,10 @@
-import { type CompanyId, LIMITS, type RoutineProblem } from "@shiftpoints/contract";
+import { LIMITS, type RoutineProblem } from "@shiftpoints/contract";
 import { routineProblems } from "@shiftpoints/infra/schema";
 import { isRoutineDate, type LocalDate } from "@shiftpoints/rules";
 import { and, inArray, type Placeholder, sql } from "drizzle-orm";
 
 import type { Queryable } from "../infra/database/database";
+import type { AreaSql } from "../lib/area";
 import { jsonRows } from "../lib/sqlJson";
 import { insertRows } from "../lib/sqlRows";
 import { uncoveredTasks } from "../lib/taskSql";
@@ -15,36 +16,38 @@ import { versionOn } from "./routineVersions";
 
 type Bound = LocalDate | Placeholder;
 
-/** A company's dates. Nights count from `nightsFrom`, since last night may still be running. */
-type Dates = { companyId: CompanyId | Placeholder; from: Bound; nightsFrom: Bound; to: Bound };
+/** An area's dates. Nights count from `nightsFrom`, since last night may still be running. */
+type Dates = { area: AreaSql; from: Bound; nightsFrom: Bound; to: Bound };
 
-const uncoveredOn = ({ companyId, from, nightsFrom, to }: Dates) => sql`
+export const uncoveredOn = ({ area, from, nightsFrom, to }: Dates) => sql`
   ${uncoveredTasks}
-  where company_id = ${companyId} and date between ${nightsFrom}::date and ${to}::date
+  where ${area.hasUnassignedTask} and date between ${nightsFrom}::date and ${to}::date
     and (overnight or date >= ${from}::date)`;
 
 export const uncoveredTaskIds = (dates: Dates) => sql`
   select id from ${uncoveredOn(dates)}
   order by date, routine_id, id limit ${sql.raw(String(LIMITS.uncoveredTasksOnBoard))}`;
 
+/** A routine's date is here once for each group that has some of its work. */
+export const troubledDates = (dates: Dates) => sql`(
+  select routine_id, date, kind, user_id, group_id
+  from routines join routine_problems on routine_id = routines.id
+  where ${dates.area.hasRoutine} and date between ${dates.from}::date and ${dates.to}::date
+  union
+  select routine_id, date, 'uncovered', null, group_id from ${uncoveredOn(dates)}) troubled`;
+
 /** A subquery: the dates on which some of a routine's work is with nobody. */
 export const routineProblemsSql = (dates: Dates) =>
   jsonRows<RoutineProblem>(sql`
-    select r.id as "routineId", r.name, p.date, p.kind, p.user_id as "userId"
-    from routines r join (
-      select routine_id, date, kind, user_id from routine_problems
-      where routine_id in (select id from routines where company_id = ${dates.companyId})
-        and date between ${dates.from}::date and ${dates.to}::date
-      union
-      select routine_id, date, 'uncovered', null from ${uncoveredOn(dates)}
-    ) p on p.routine_id = r.id
-    order by p.date, r.name, r.id, p.user_id`);
+    select distinct routine_id as "routineId", name, date, kind, user_id as "userId"
+    from ${troubledDates(dates)}, lateral (select name from routines where id = routine_id offset 0) named
+    order by date, name, routine_id, user_id, kind`);
 
 /** Differs whenever those dates could, for a reason other than a change to a task. */
-export const routineProblemsState = (companyId: Placeholder) => sql<string | null>`(
-  select sum(hashtextextended(concat_ws('|', r.id, r.name, p.date, p.kind, p.user_id), 0))::text
-  from routines r left join routine_problems p on p.routine_id = r.id
-  where r.company_id = ${companyId})`;
+export const routineProblemsState = (area: AreaSql) => sql<string | null>`(
+  select sum(hashtextextended(concat_ws('|', id, name, date, kind, user_id), 0))::text
+  from routines left join routine_problems on routine_id = routines.id
+  where ${area.hasRoutine})`;
 
 /** The dates on which a routine leaves out some of its group. */
 export const outgrownDates = ({ routines, dates }: Step): StoredProblem[] =>

@@ -9,7 +9,7 @@ import { readArea } from "../lib/area";
 import type { ActiveMember } from "../lib/caller";
 import type { Handlers } from "../lib/handlers";
 import type { Services } from "../lib/services";
-import { readBoard } from "./boardQuery";
+import { readBoard } from "./board/boardQuery";
 import { readProfile } from "./profileQuery";
 import { readSharedTasks } from "./sharedTasksQuery";
 import { readStats } from "./statsQuery";
@@ -68,11 +68,11 @@ export function queryHandlers({
       };
     },
 
-    "GET /board": ({ caller, query, ifNoneMatch, wakeOn }) => {
+    "GET /board": async ({ caller, query, ifNoneMatch, wakeOn }) => {
       wakeOn(`team:${caller.companyId}`, "clock");
+      const area = await readArea(db, caller.scope, query.groupId);
       const present = presentOf(caller);
-      const date = query.date ?? present.today;
-      return readBoard(db, { scope: caller.scope, date, ifNoneMatch }, present);
+      return readBoard(db, { area, date: query.date ?? present.today, ifNoneMatch }, present);
     },
 
     "GET /me/profile": ({ caller }) => readProfile(db, caller, presentOf(caller)),

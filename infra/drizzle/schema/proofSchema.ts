@@ -90,6 +90,7 @@ export const problems = pgTable(
   (table) => [
     index("problems_by_company").on(table.companyId, table.reportedAt),
     index("problems_open").on(table.companyId, table.reportedAt).where(isOpenProblem),
+    index("problems_by_group").on(table.groupId, table.reporterId, table.closedAt),
     index("problems_by_reporter").on(table.reporterId, table.reportedAt),
   ],
 );

@@ -80,6 +80,7 @@ export const routines = pgTable(
   },
   (table) => [
     index("routines_by_company").on(table.companyId),
+    index("routines_by_group").on(table.groupId).where(sql`group_id is not null`),
     index("routines_by_extension").on(table.extendAt),
     index("routines_unaligned").on(table.companyId).where(isUnaligned),
   ],

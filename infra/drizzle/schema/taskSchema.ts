@@ -173,15 +173,17 @@ export const tasks = pgTable(
       .on(table.membershipId, table.keptDeadline)
       .where(sql`kept_deadline is not null`),
     index("tasks_flagged").on(table.companyId).where(isFlagged),
+    index("tasks_flagged_by_member").on(table.membershipId).where(isFlagged),
     index("tasks_excused").on(table.membershipId, table.date).where(isExcused),
-    index("tasks_uncovered").on(table.companyId, table.date).where(isUncovered),
-    index("tasks_shared").on(table.companyId, table.date).where(isShared),
+    index("tasks_uncovered").on(table.companyId, table.date, table.groupId).where(isUncovered),
+    index("tasks_shared").on(table.companyId, table.date, table.groupId).where(isShared),
     index("tasks_shared_reopened")
       .on(table.companyId, table.dueThrough)
       .where(sql`${isShared} and ${isReopenedAfterItsDate}`),
     index("tasks_unchecked").on(table.companyId, table.date).where(isUnchecked),
+    index("tasks_unchecked_by_member").on(table.membershipId, table.date).where(isUnchecked),
     index("tasks_by_problem").on(table.problemId).where(sql`problem_id is not null`),
-    index("tasks_by_group").on(table.groupId, table.date).where(sql`group_id is not null`),
+    index("tasks_by_group").on(table.groupId, table.membershipId).where(sql`group_id is not null`),
     check("completed_by_someone", sql`num_nonnulls(completed_at, unassigned) <= 1`),
     check("completed_or_excused", sql`num_nonnulls(completed_at, excuse) <= 1`),
     index("tasks_by_routine").on(table.routineId, table.date).where(sql`routine_id is not null`),
@@ -262,6 +264,8 @@ export const lateChanges = pgTable(
       .references(() => memberships.id),
     date: date("date").notNull(),
     changedAt: instant("changed_at").notNull(),
+    /** Those tasks' group, or "none", since no part of a primary key can be null. */
+    groupKey: text("group_key").notNull().default("none"),
   },
-  (table) => [primaryKey({ columns: [table.membershipId, table.date] })],
+  (table) => [primaryKey({ columns: [table.membershipId, table.date, table.groupKey] })],
 );

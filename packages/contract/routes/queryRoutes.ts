@@ -75,7 +75,7 @@ export const queryRoutes = {
   },
   "GET /board": {
     summary: "One date of the whole team: what needs a manager, who is behind, and the notes",
-    who: "manager",
+    ...forGroups,
     query: z.extend(boardQuery, { wait }),
     answer: boardSchema,
   },

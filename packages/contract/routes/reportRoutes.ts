@@ -1,8 +1,8 @@
 import { exportQuery, logQuery, reportQuery, teamReportSchema } from "../report";
-import { CSV, HTML, type RouteTable, streamedFile, XLSX } from "./route";
+import { CSV, forGroups, HTML, type RouteTable, streamedFile, XLSX } from "./route";
 
 const asCsv = {
-  who: "manager",
+  ...forGroups,
   query: exportQuery,
   answer: streamedFile,
   answerType: CSV,
@@ -11,13 +11,13 @@ const asXlsx = { ...asCsv, answerType: XLSX } as const;
 const asLog = {
   ...asXlsx,
   query: logQuery,
-  refusals: { 404: "The company has no such type", 422: "log_too_large" },
+  refusals: { 404: "No such type or group", 422: "log_too_large" },
 } as const;
 
 export const reportRoutes = {
   "GET /reports/team": {
     summary: "The team's and each member's figures for a range of dates",
-    who: "manager",
+    ...forGroups,
     query: reportQuery,
     answer: teamReportSchema,
   },

@@ -1,10 +1,11 @@
 import { LIMITS, type ProblemId, type Problems } from "@shiftpoints/contract";
 import { companies, isOpenProblem } from "@shiftpoints/infra/schema";
 import { type Present, toInstant } from "@shiftpoints/rules";
-import { eq, type Placeholder, type SQL, sql } from "drizzle-orm";
+import { eq, type SQL, sql } from "drizzle-orm";
 
 import { onlyRow, type Queryable } from "../../infra/database/database";
 import { notFound } from "../../lib/apiError";
+import type { AreaSql } from "../../lib/area";
 import type { ActiveMember } from "../../lib/caller";
 import { isProblemListedFor, isProblemVisibleTo } from "../../lib/visibleProblems";
 import { type ProblemRow, problemRows, toProblem } from "./problemView";
@@ -16,11 +17,12 @@ const newest = (condition: SQL, most: number) => sql`(
   order by reported_at desc, id desc limit ${sql.raw(String(most))})`;
 
 /** For the board. `state` differs whenever anything stored of the others does. */
-export function openProblemsSql(companyId: Placeholder) {
-  const isOpenHere = sql`company_id = ${companyId} and ${isOpenProblem}`;
+export function openProblemsSql({ hasProblem }: AreaSql) {
+  const isOpenHere = sql`${hasProblem} and ${isOpenProblem}`;
   const listed = newest(isOpenHere, PAGE);
   const count = sql<number>`(select count(*)::int from problems where ${isOpenHere})`;
-  const hasAny = sql<boolean>`exists (select from problems where company_id = ${companyId})`;
+  // With `exists`, the planner would count on luck and read through everybody's.
+  const hasAny = sql<boolean>`(select max(reported_at) is not null from problems where ${hasProblem})`;
   const state = sql<string>`(
     select concat_ws('|', ${count}, ${hasAny}, sum(hashtextextended(listed::text, 0)))
     from ${listed} listed)`;

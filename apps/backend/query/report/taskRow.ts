@@ -27,9 +27,10 @@ export const TASK_COLUMNS = [
   "flagged by",
 ] as const;
 
+/** A shared task that nobody has completed has no `member`. */
 export function taskRow(
   task: StoredTask,
-  member: { assignee: string; name: string },
+  member: { assignee: string; name: string } | null,
   present: Present,
   zones: ZoneHistory,
   t: Translate,
@@ -38,16 +39,16 @@ export function taskRow(
   const linePerFlag = (textOf: (flag: Flag) => string | null) =>
     flags.some(textOf) ? flags.map(textOf).join("\n") : null;
   return [
-    member.assignee,
+    member?.assignee ?? null,
     task.title,
     task.date,
     task.start,
     task.durationMin,
-    pointsEarnedBy(task.assigneeId, task),
+    member ? pointsEarnedBy(task.assigneeId, task) : task.points,
     task.typeName,
     task.description,
     t(task.overnight ? "exported.yes" : "exported.no"),
-    nameCell(member.name, t),
+    member && nameCell(member.name, t),
     t(`exported.status.${task.excuse ? "excused" : taskState(task, present)}`),
     task.completedAt && wallTime(Date.parse(task.completedAt), zoneAt(task.completedAt, zones)),
     task.note,
@@ -55,6 +56,6 @@ export function taskRow(
     linePerFlag((flag) => flag.note),
     task.excuse?.departure ? t("departed.excuse") : (task.excuse?.reason ?? null),
     task.handedOnAs && t("exported.yes"),
-    linePerFlag((flag) => nameCell(flag.handOver?.userName ?? member.name, t)),
+    linePerFlag((flag) => nameCell(flag.handOver?.userName ?? member?.name ?? "", t)),
   ];
 }

@@ -1,16 +1,16 @@
-import type { CompanyId, ReportFigures, TeamReport } from "@shiftpoints/contract";
+import type { ReportFigures, ReportTotal, TeamReport } from "@shiftpoints/contract";
 import {
   compareText,
   completionRate,
   countInTime,
   countPlannedTonight,
   type DateRange,
-  type DayTally,
   datedBucketUnitOf,
   datedSeries,
   deadlineOf,
   earlierOf,
   isOnTrack,
+  overseesPerson,
   type Present,
   sumBy,
   taskState,
@@ -18,14 +18,20 @@ import {
 import { groupBy } from "es-toolkit/array";
 
 import type { Queryable } from "../../infra/database/database";
+import type { ScopedArea } from "../../lib/area";
 import { byName, markNamesakes } from "../../lib/nameKey";
-import { TITLES_SHOWN, type UndoneTask } from "./reportQuery";
+import { byGroup, groupLines, hasGroupLines } from "../groupLines";
+import { TITLES_SHOWN } from "./reportOutline";
+import type { Owner, Person, Sums, UndoneTask } from "./reportParts";
 import { readReportSums } from "./reportSums";
 
-type Counts = Omit<DayTally, "date"> & Record<"open" | "inTime" | "excused" | "sentBack", number>;
+type Counts = Sums & Record<"open" | "inTime" | "excused" | "sentBack", number>;
 
-function figuresOf(rows: readonly Counts[]): ReportFigures {
-  const sum = (field: keyof Counts) => sumBy(rows, (row) => row[field]);
+/** Every line of a report is the sum of some of these, which is why the lines add up. */
+type Entry = Owner & Partial<Counts>;
+
+function figuresOf(entries: readonly Entry[]): ReportFigures {
+  const sum = (field: keyof Counts) => sumBy(entries, (entry) => entry[field] ?? 0);
   return {
     completed: sum("completed"),
     missed: sum("tasks") - sum("completed") - sum("open"),
@@ -39,8 +45,39 @@ function figuresOf(rows: readonly Counts[]): ReportFigures {
   };
 }
 
-/** Takes tonight's planned tasks out of some sums, and says how many of the others are open. */
-function countedSums<Key extends "userId" | "typeId" | "date", Row extends { tasks: number }>(
+function totalOf(entries: readonly Entry[]): ReportTotal {
+  const { completed, missed, open, excused } = figuresOf(entries.filter(({ userId }) => !userId));
+  const hasShared = completed + missed + open + excused > 0;
+  return {
+    ...figuresOf(entries),
+    shared: hasShared ? { completed, missed, open, excused } : undefined,
+  };
+}
+
+/** What to add to sums that hold these tasks: tonight's planned ones come out, and the others are open. */
+function pendingCounts(pending: readonly UndoneTask[], present: Present) {
+  const planned = countPlannedTonight(pending, present);
+  return { tasks: -planned, open: pending.length - planned, inTime: countInTime(pending, present) };
+}
+
+const hasWork = ({ completed, missed, open, excused, sentBack, taskPoints }: ReportFigures) =>
+  completed + missed + open + excused + sentBack + taskPoints > 0;
+
+/** The area's present people, and anyone else with some of its work. Of those, a lead learns the name. */
+function memberLines(people: Person[], entries: Entry[], { scope }: ScopedArea) {
+  const byPerson = groupBy(entries, ({ userId }): string => userId ?? "nobody");
+  const lines = people.flatMap(({ groupIds, isOfArea, ...person }) => {
+    const figures = figuresOf(byPerson[person.userId] ?? []);
+    if (!(isOfArea && person.active) && !hasWork(figures)) return [];
+    const known = overseesPerson(scope, { groupIds })
+      ? person
+      : { ...person, email: null, photoUrl: null };
+    return { ...known, outsider: isOfArea ? undefined : (true as const), ...figures };
+  });
+  return markNamesakes(lines).sort(byName);
+}
+
+function countedSums<Key extends "typeId" | "date", Row extends { tasks: number }>(
   rows: readonly (Row & Record<Key, string>)[],
   key: Key,
   pending: readonly UndoneTask[],
@@ -48,10 +85,8 @@ function countedSums<Key extends "userId" | "typeId" | "date", Row extends { tas
 ) {
   const byKey = groupBy(pending, (task): string => task[key]);
   return rows.map((row) => {
-    const own = byKey[row[key]] ?? [];
-    const planned = countPlannedTonight(own, present);
-    const inTime = countInTime(own, present);
-    return { ...row, tasks: row.tasks - planned, open: own.length - planned, inTime };
+    const { tasks, open } = pendingCounts(byKey[row[key]] ?? [], present);
+    return { ...row, tasks: row.tasks + tasks, open };
   });
 }
 
@@ -65,44 +100,46 @@ function mostMissed(undone: TeamReport["mostMissed"], pending: readonly UndoneTa
     .slice(0, TITLES_SHOWN);
 }
 
-/** A range's figures, from the tallies behind each member's Performance. Planned tasks do not count. */
+/** A range's figures, counted as each member's Performance counts them. Planned tasks do not count. */
 export async function readTeamReport(
   db: Queryable,
-  companyId: CompanyId,
-  range: DateRange,
+  area: ScopedArea,
+  { from, to }: DateRange,
   present: Present,
 ): Promise<TeamReport> {
-  const counted = { from: range.from, to: earlierOf(range.to, present.today) };
-  const sums = await readReportSums(db, { companyId, ...counted, today: present.today });
+  const counted = { from, to: earlierOf(to, present.today) };
+  const sums = await readReportSums(db, { area, ...counted, today: present.today });
 
   const pending = sums.recentUndone.filter((task) => taskState(task, present) !== "missed");
   const open = pending.filter((task) => taskState(task, present) === "open");
-  const sentBack = new Map(sums.sentBack.map(({ userId, count }) => [userId, count]));
-  const listed = countedSums(sums.members, "userId", pending, present)
-    .map((member) => ({ ...member, sentBack: sentBack.get(member.userId) ?? 0 }))
-    .filter(
-      (member) =>
-        member.active || member.tasks + member.taskPoints + member.excused + member.sentBack > 0,
-    );
-  const members = markNamesakes(listed).map((member) => {
-    const { userId, displayName, email, photoUrl, sharesName, active } = member;
-    return { userId, displayName, email, photoUrl, sharesName, active, ...figuresOf([member]) };
-  });
+  const entries: Entry[] = [
+    ...sums.sums,
+    ...sums.excused,
+    ...sums.sentBack,
+    ...pending.map((task) => ({
+      userId: task.userId,
+      groupId: task.groupId,
+      ...pendingCounts([task], present),
+    })),
+  ];
+  const entriesOf = byGroup(entries);
   const types = countedSums(sums.types, "typeId", pending, present).filter(
     ({ tasks }) => tasks > 0,
   );
-  const byType = types.map(({ tasks, inTime: _, ...type }) => ({
+  const byType = types.map(({ tasks, ...type }) => ({
     ...type,
     counted: tasks,
     missed: tasks - type.completed - type.open,
   }));
   const bucketUnit = datedBucketUnitOf(counted);
-  const endedAt = deadlineOf({ dueThrough: range.to, overnight: false }, present.zone);
+  const endedAt = deadlineOf({ dueThrough: to, overnight: false }, present.zone);
 
   return {
-    ...range,
-    total: figuresOf(listed),
-    members: members.sort(byName),
+    from,
+    to,
+    total: totalOf(entries),
+    groups: hasGroupLines(area) ? groupLines(sums.groups, (id) => totalOf(entriesOf(id))) : [],
+    members: memberLines(sums.members, entries, area),
     bucketUnit,
     series: datedSeries(countedSums(sums.days, "date", pending, present), counted, bucketUnit),
     openDates: [...new Set(open.map((task) => task.date))].sort(),

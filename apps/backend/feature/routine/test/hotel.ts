@@ -1,6 +1,7 @@
 import { addDays, dateAt } from "@shiftpoints/rules";
 import { sql } from "drizzle-orm";
 
+import { areaSql, wholeCompany } from "../../../lib/area";
 import { routineProblemsSql } from "../../../planning/routineProblems";
 
 export const TODAY = "2027-01-06";
@@ -67,7 +68,7 @@ export async function createHotel(api, company = {}) {
       api.ok(maria, "PUT /rota", { days: [{ userId, date, ...fields }] }),
     problems: async () => {
       const found = routineProblemsSql({
-        companyId: maria.company.id,
+        area: areaSql(wholeCompany(maria.company.id)),
         from: today(),
         nightsFrom: today(),
         to: addDays(today(), 14),

@@ -1,18 +1,10 @@
-import {
-  type CompanyId,
-  LIMITS,
-  type ProblemId,
-  type TaskId,
-  type TaskTypeId,
-} from "@shiftpoints/contract";
+import { LIMITS, type ProblemId, type TaskId, type TaskTypeId } from "@shiftpoints/contract";
 import { phrase } from "@shiftpoints/i18n";
 import { checkedDate, companies, isCheck, isMove } from "@shiftpoints/infra/schema";
 import {
-  addDays,
   compareTasks,
   compareText,
   type DateRange,
-  earlierOf,
   type Instant,
   type LocalDate,
   type ZoneHistory,
@@ -22,16 +14,20 @@ import { eq, type SQL, sql } from "drizzle-orm";
 import { onlyRow, type Queryable } from "../../../infra/database/database";
 import type { StoredTask } from "../../../ledger/taskView";
 import { ApiError } from "../../../lib/apiError";
-import { inSlice } from "../../../lib/slices";
+import { areaSql, type ScopedArea } from "../../../lib/area";
+import { dateSlices, inSlice } from "../../../lib/slices";
 import { isoText, jsonRows } from "../../../lib/sqlJson";
 import { allTasks, countedAndExcusedTasks } from "../../../lib/taskSql";
+import type { GroupNames } from "../groupNames";
+import { groupAtEvent } from "../reportOutline";
 import { isWithin, momentOf } from "./logEntries";
 
 const MEMBER_DAYS_A_SLICE = 1000;
 const { tasksPerLog, photosPerLog } = LIMITS;
 
 export type LogExtent = DateRange & {
-  companyId: CompanyId;
+  area: ScopedArea;
+  groups: GroupNames;
   typeId: TaskTypeId | undefined;
   onlyWithSteps: boolean;
   holdsPhotos: boolean;
@@ -41,9 +37,12 @@ export type LogExtent = DateRange & {
 export type SubjectId = TaskId | ProblemId;
 
 /** The one condition that narrows a log. A reading whose task is unknown is in every type's log. */
-function isAskedFor({ typeId, onlyWithSteps }: LogExtent, task: { typeIds: SQL; hasSteps: SQL }) {
+function isAskedFor(
+  { typeId, onlyWithSteps }: LogExtent,
+  task: { isInArea: SQL; typeIds: SQL; hasSteps: SQL },
+) {
   const isOfType = typeId ? sql`coalesce(${typeId}::uuid = any(${task.typeIds}), true)` : sql`true`;
-  return onlyWithSteps ? sql`${isOfType} and ${task.hasSteps}` : isOfType;
+  return sql`${task.isInArea} and ${isOfType} and ${onlyWithSteps ? task.hasSteps : sql`true`}`;
 }
 
 const historyOfFound = sql`
@@ -57,34 +56,43 @@ const typesOfFound = sql`nullif(array_remove(array(
 
 type ListedTask = Pick<StoredTask, "id" | "date" | "start" | "overnight" | "givenAt" | "title">;
 
-/** Work that nobody could be given is among them: it counts in no figure, but it was not done. */
-const tasksWhere = (extent: LogExtent, condition: SQL) =>
-  jsonRows<ListedTask & { photos: number | null }>(sql`
+/** Work that nobody has is among them: it is against no person, but it was not done. */
+function tasksWhere(extent: LogExtent, condition: SQL) {
+  const { companyId, countsTask, filter } = areaSql(extent.area);
+  const task = {
+    isInArea: filter(countsTask),
+    typeIds: sql`array[type_id]`,
+    hasSteps: sql`steps is not null`,
+  };
+  return jsonRows<ListedTask & { photos: number | null }>(sql`
     select id, date, start, overnight, ${isoText("given_at")} as "givenAt", title,
       jsonb_array_length(jsonb_path_query_array(results, '$[*].photoId')) as photos
     from ${allTasks}
-    where ${condition} and company_id = ${extent.companyId}
-      and (unassigned is null or unassigned in ('uncovered', 'noRoom'))
-      and ${isAskedFor(extent, { typeIds: sql`array[type_id]`, hasSteps: sql`steps is not null` })}
+    where ${condition} and company_id = ${companyId} and ${isAskedFor(extent, task)}
+      and (unassigned is null or unassigned in ('anyone', 'uncovered', 'noRoom'))
     limit ${tasksPerLog + 1}`);
+}
 
 function readDates(db: Queryable, extent: LogExtent, { from, to }: DateRange) {
-  const { companyId } = extent;
+  const { companyId, hasWorker, countsTask, countsRecord } = areaSql(extent.area);
+  const taskOfFound = sql`${countedAndExcusedTasks} where tasks.id = found.task_id and ${countsTask}`;
   const wasAnswered = sql`exists (select from ${historyOfFound} and details ? 'results')`;
+  const checkIsInArea = countsRecord(groupAtEvent, sql`(found.details ->> 'assigneeId')::uuid`);
+  const readingIsInArea = sql`(
+    ${countsRecord(sql`found.group_id`, sql`found.reporter_id`)} or exists (select from ${taskOfFound}))`;
   return db
     .select({
       tasks: tasksWhere(
         extent,
-        sql`member_id = any(array(select id from memberships where company_id = ${companyId}))
+        sql`member_id = any(array(select id from memberships where ${hasWorker}))
           and date between ${from} and ${to}`,
       ),
       checkedAndGone: jsonRows<{ id: TaskId; date: LocalDate }>(sql`
         select task_id as id, ${checkedDate} as date from task_events found
         where company_id = ${companyId} and ${isCheck} and kind in ('passed', 'reopened')
           and ${checkedDate} between ${from}::text and ${to}::text
-          and ${checkedDate} is distinct from (
-            select date::text from ${countedAndExcusedTasks} where tasks.id = found.task_id)
-          and ${isAskedFor(extent, { typeIds: typesOfFound, hasSteps: wasAnswered })}
+          and ${checkedDate} is distinct from (select date::text from ${taskOfFound})
+          and ${isAskedFor(extent, { isInArea: checkIsInArea, typeIds: typesOfFound, hasSteps: wasAnswered })}
         order by found.id`),
       // With days to spare, since only the zone that the company had then tells a reading's date.
       badReadings: jsonRows<{ id: SubjectId; problemId: ProblemId; at: Instant }>(sql`
@@ -92,7 +100,7 @@ function readDates(db: Queryable, extent: LogExtent, { from, to }: DateRange) {
         from problems found
         where company_id = ${companyId} and kind = 'reading'
           and reported_at between ${from}::date - 2 and ${to}::date + 3
-          and ${isAskedFor(extent, { typeIds: typesOfFound, hasSteps: sql`true` })}
+          and ${isAskedFor(extent, { isInArea: readingIsInArea, typeIds: typesOfFound, hasSteps: sql`true` })}
         order by reported_at`),
     })
     .from(companies)
@@ -101,7 +109,8 @@ function readDates(db: Queryable, extent: LogExtent, { from, to }: DateRange) {
 }
 
 async function readMoved(db: Queryable, extent: LogExtent, lastMoveId: number) {
-  const { companyId, from, to } = extent;
+  const { area, from, to } = extent;
+  const { companyId } = area;
   const hasMoved = sql`date between ${from} and ${to} and id = any(array(
     select task_id from task_events
     where company_id = ${companyId} and id > ${lastMoveId} and ${isMove}))`;
@@ -138,9 +147,8 @@ export async function listLog(
     if (photoCount > photosPerLog) throw tooLarge("refusal.logOfTooManyPhotos", photosPerLog);
   }
 
-  const days = Math.ceil(MEMBER_DAYS_A_SLICE / company.memberCount);
-  for (let from = extent.from; from <= extent.to; from = addDays(from, days)) {
-    const dates = { from, to: earlierOf(addDays(from, days - 1), extent.to) };
+  const days = Math.ceil(MEMBER_DAYS_A_SLICE / Math.max(company.memberCount, 1));
+  for (const dates of dateSlices(extent, days)) {
     const { tasks, checkedAndGone, badReadings } = await inSlice(() =>
       readDates(db, extent, dates),
     );

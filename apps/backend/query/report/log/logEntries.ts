@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 
-import type { TaskTypeId, UserId } from "@shiftpoints/contract";
+import type { GroupId, TaskTypeId, UserId } from "@shiftpoints/contract";
 import type { EventDetails, StoredProblem, taskEvents } from "@shiftpoints/infra/schema";
 import {
   badReadings,
@@ -20,7 +20,7 @@ import {
   zoneAt,
 } from "@shiftpoints/rules";
 
-import type { StoredTask } from "../../../ledger/taskView";
+import { canBeMissed, type StoredTask } from "../../../ledger/taskView";
 
 /** In the order of the totals. */
 export const OUTCOMES = [
@@ -45,6 +45,7 @@ export type LogEntry = Proof & {
     title: string;
     date: LocalDate;
     typeId?: TaskTypeId;
+    groupId?: GroupId | null;
     start?: LocalTime;
     overnight?: boolean;
   };
@@ -64,7 +65,10 @@ type LogEvent = Pick<
 export type TaskRecord = {
   task: StoredTask | undefined;
   events: LogEvent[];
-  problems: Pick<StoredProblem, "reporterId" | "reportedAt" | "readings" | "text" | "taskTitle">[];
+  problems: Pick<
+    StoredProblem,
+    "reporterId" | "reportedAt" | "readings" | "text" | "taskTitle" | "groupId"
+  >[];
 };
 
 export type Moment = { date: LocalDate; time: LocalTime; zone: string };
@@ -154,7 +158,7 @@ function presentEntry(
     const proof = { steps: task.steps ?? [], results: task.results ?? [] };
     return [{ ...entry, ...proof, outcome, checks: standing?.checks ?? [] }];
   }
-  const undone = unassigned && state === "missed" ? "unassigned" : state;
+  const undone = state === "missed" && !canBeMissed(task) ? "unassigned" : state;
   return [
     { ...entry, outcome: task.excuse ? "excused" : undone, steps: [], results: [], checks: [] },
   ];
@@ -163,7 +167,7 @@ function presentEntry(
 /** The bad readings that only a problem has kept, because their tap was refused. */
 function refusedReadings(record: TaskRecord, shown: LogEntry[], zones: ZoneHistory): LogEntry[] {
   return record.problems.flatMap((problem) => {
-    const { reporterId: userId, reportedAt: at } = problem;
+    const { reporterId: userId, reportedAt: at, groupId } = problem;
     const { date } = momentOf(at, zones);
     const told = shown
       .filter((each) => each.userId === userId && each.at && momentOf(each.at, zones).date === date)
@@ -175,7 +179,7 @@ function refusedReadings(record: TaskRecord, shown: LogEntry[], zones: ZoneHisto
 
     const task = taskAfter(record, record.events.filter((event) => event.at <= at).length);
     return {
-      task: { title: task?.title ?? problem.taskTitle ?? "", date, typeId: task?.typeId },
+      task: { title: task?.title ?? problem.taskTitle ?? "", date, typeId: task?.typeId, groupId },
       outcome: "notAccepted",
       userId,
       at,

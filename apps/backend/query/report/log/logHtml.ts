@@ -92,9 +92,10 @@ function outcomeHtml({ outcome, name, doneAt, checks }: LogLine, page: Page) {
 }
 
 async function rowHtml(line: LogLine, page: Page) {
+  const group = page.log.extent.area.kind !== "group" && line.group;
   return html`<tr>
 <td>${dayText(line.date, page)}<br>${line.start && page.formats.time(line.start)}</td>
-<td><b><bdi>${line.title}</bdi></b><br><small><bdi>${line.type}</bdi></small></td>
+<td><b><bdi>${line.title}</bdi></b><br><small><bdi>${line.type}</bdi>${group && html` · <bdi>${group}</bdi>`}</small></td>
 <td>${outcomeHtml(line, page)}</td>
 <td>${await stepsHtml(line, page)}</td>
 </tr>
@@ -107,9 +108,14 @@ function headHtml(page: Page) {
   const { companyName, typeName, extent, present } = log;
   const period = formats.dateRange(extent, NO_TODAY);
   const now = momentOf(toInstant(present.now), { timeZone: present.zone, earlierZones: [] });
-  const title = t("log.title", { company: companyName });
+  const groups = extent.groups.title;
+  const whose = groups ? `${companyName} · ${groups}` : companyName;
+  const title = t("log.title", { company: whose });
   const about = [
     t("log.period", { period }),
+    extent.area.kind === "ungrouped"
+      ? t("log.onlyUngrouped")
+      : groups && t("log.onlyGroups", { groups }),
     typeName && t("log.onlyType", { type: typeName }),
     extent.onlyWithSteps && t("log.onlyWithSteps"),
     t("log.times", { zone: present.zone }),
@@ -128,7 +134,7 @@ ${about.map((sentence) => sentence && html`<p>${sentence}</p>`)}
 <table>
 <colgroup>${COLUMNS.map((column) => html`<col style="width: ${COLUMN_WIDTHS[column]}%">`)}</colgroup>
 <thead>
-<tr><td colspan="${COLUMNS.length}"><bdi>${companyName}</bdi> · ${period} · ${t("log.made", { when: momentText(now, page) })}</td></tr>
+<tr><td colspan="${COLUMNS.length}"><bdi>${whose}</bdi> · ${period} · ${t("log.made", { when: momentText(now, page) })}</td></tr>
 <tr>${COLUMNS.map((column) => html`<th scope="col">${t(`log.column.${column}`)}</th>`)}</tr>
 </thead>
 <tbody>

@@ -13,6 +13,7 @@ import {
 } from "@shiftpoints/rules";
 
 import type { PhotoKey } from "../../../infra/photos/photoFiles";
+import type { GroupNames } from "../groupNames";
 import { type LogEntry, type Moment, momentOf, type Outcome } from "./logEntries";
 
 export type LogAnswer = { step: Step } & (
@@ -28,6 +29,7 @@ export type LogLine = {
   start: LocalTime | null;
   title: string;
   type: string | null;
+  group: string | null;
   outcome: Outcome;
   name: string | null;
   doneAt: Moment | null;
@@ -40,6 +42,7 @@ type Lookups = {
   zones: ZoneHistory;
   names: Map<UserId | null, string>;
   typeNames: Map<TaskTypeId | undefined, string>;
+  groupNames: GroupNames["byId"];
   photos: Map<string, typeof taskPhotos.$inferSelect>;
 };
 
@@ -58,13 +61,14 @@ function answerOf(step: Step, results: StepResult[], { photos }: Lookups): LogAn
 }
 
 export function logLine(entry: LogEntry, lookups: Lookups): LogLine {
-  const { zones, names, typeNames } = lookups;
-  const { title, typeId, date, start = null, overnight = false } = entry.task;
+  const { zones, names, typeNames, groupNames } = lookups;
+  const { title, typeId, groupId, date, start = null, overnight = false } = entry.task;
   return {
     date: start ? startDateOf({ date, start, overnight }) : date,
     start,
     title,
     type: typeNames.get(typeId) ?? null,
+    group: groupNames.get(groupId) ?? null,
     outcome: entry.outcome,
     name: names.get(entry.userId) ?? null,
     doneAt: entry.at ? momentOf(entry.at, zones) : null,

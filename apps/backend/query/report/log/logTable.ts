@@ -38,15 +38,18 @@ const COLUMNS = [...(Object.keys(CELLS) as (keyof typeof CELLS)[]), ...ABOUT_COL
 
 /** A row for each step, so that a spreadsheet can filter and chart one reading. */
 export function logTable({ pages, extent, present, companyName }: Log, t: Translate): ReportTable {
+  const hasGroups = extent.groups.byId.size > 0;
   function rowsOf(line: LogLine) {
     const answers = line.answers.length > 0 ? line.answers : [undefined];
     return answers
       .map((answer) => ({ ...line, answer, companyName }))
-      .map((row) => Object.values(CELLS).map((cell) => cell(row, t) ?? null));
+      .map((row) => Object.values(CELLS).map((cell) => cell(row, t) ?? null))
+      .map((cells) => (hasGroups ? [...cells, line.group] : cells));
   }
   async function* rows() {
     for await (const lines of pages) yield lines.flatMap(rowsOf);
   }
-  const headings = COLUMNS.map((column) => t(`exported.heading.${column}`));
-  return { ...reportTable(COLUMNS, rows(), extent, present), headings };
+  const columns = hasGroups ? [...COLUMNS, "group" as const] : COLUMNS;
+  const headings = columns.map((column) => t(`exported.heading.${column}`));
+  return { ...reportTable(columns, rows(), extent, present), headings };
 }

@@ -1,6 +1,6 @@
 import { type CompanyId, FORMER_MEMBER, type ProblemId, type UserId } from "@shiftpoints/contract";
 import type { Translate } from "@shiftpoints/i18n";
-import { companies, taskPhotos, taskTypes } from "@shiftpoints/infra/schema";
+import { companies, memberships, taskPhotos, taskTypes, users } from "@shiftpoints/infra/schema";
 import { earlierOf, type Present, photoIdsOf } from "@shiftpoints/rules";
 import { and, eq, sql } from "drizzle-orm";
 import { chunk, groupBy, keyBy } from "es-toolkit/array";
@@ -9,14 +9,16 @@ import { readCompany } from "../../../feature/company/companyRepository";
 import { type Database, onlyRow, type Queryable } from "../../../infra/database/database";
 import { storedTasksWithIds } from "../../../ledger/taskView";
 import { notFound } from "../../../lib/apiError";
+import { areaSql, countsWork, type ScopedArea } from "../../../lib/area";
+import { memberName } from "../../../lib/identitySql";
 import { markedName, markNamesakes } from "../../../lib/nameKey";
 import { inSlice } from "../../../lib/slices";
 import { isoText, jsonRows } from "../../../lib/sqlJson";
 import { allTasks } from "../../../lib/taskSql";
 import { nameCell } from "../reportTable";
-import { readBeginning } from "../taskPages";
+import { readLastMoveId } from "../taskPages";
 import { type LogExtent, listLog, type SubjectId } from "./listLog";
-import { logEntries, type TaskRecord } from "./logEntries";
+import { type LogEntry, logEntries, type TaskRecord } from "./logEntries";
 import { type LogLine, logLine } from "./logLine";
 
 const TASKS_A_PAGE = 100;
@@ -50,7 +52,7 @@ async function readRecords(
         from task_events where task_id = ${onPage} order by task_id, task_events.id`),
       problems: jsonRows<Row<"problems">>(sql`
         select coalesce(task_id, id) as id, reporter_id as "reporterId", readings, text,
-          ${isoText("reported_at")} as "reportedAt", task_title as "taskTitle"
+          ${isoText("reported_at")} as "reportedAt", task_title as "taskTitle", group_id as "groupId"
         from problems where id = any(${sql.param(problemIds)}::uuid[])`),
     })
     .from(companies)
@@ -76,10 +78,27 @@ async function readPhotos(db: Queryable, companyId: CompanyId, ids: string[]) {
   return new Map(photos.map((photo) => [photo.id, photo]));
 }
 
-/** Namesakes are told apart as if they had no e-mail address. */
-function namesOf(members: { userId: UserId; displayName: string }[], t: Translate) {
-  const names = markNamesakes(members).map(({ userId, displayName, sharesName }) => {
-    const isMarked = sharesName && displayName !== FORMER_MEMBER;
+/** All of the company's, since anyone may have checked the area's work, or once have had it. */
+const readPeople = (db: Queryable, area: ScopedArea) =>
+  db
+    .select({
+      userId: users.id,
+      displayName: memberName,
+      groupIds: memberships.groupIds,
+      isWorker: sql<boolean>`${areaSql(area).hasWorker}`,
+    })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(eq(memberships.companyId, area.companyId));
+
+type Named = { userId: UserId; displayName: string };
+
+/** Namesakes among the workers are told apart as if they had no e-mail address. */
+function namesOf(people: Named[], workers: Named[], t: Translate) {
+  const namesakes = markNamesakes(workers).filter(({ sharesName }) => sharesName);
+  const namesakeIds = new Set(namesakes.map(({ userId }) => userId));
+  const names = people.map(({ userId, displayName }) => {
+    const isMarked = namesakeIds.has(userId) && displayName !== FORMER_MEMBER;
     const name = isMarked ? markedName({ userId, displayName, email: null }) : displayName;
     return [userId, nameCell(name, t)] as const;
   });
@@ -93,7 +112,8 @@ export async function readLog(
   present: Present,
   t: Translate,
 ): Promise<Log> {
-  const { companyId, typeId } = extent;
+  const { area, typeId } = extent;
+  const { companyId } = area;
   const company = await readCompany(db, companyId);
   const types = await db.select().from(taskTypes).where(eq(taskTypes.companyId, companyId));
   const typeNames = new Map(types.map(({ id, name }) => [id, name]));
@@ -101,20 +121,28 @@ export async function readLog(
   if (typeId && !typeName) throw notFound("Type", "typeId");
 
   const soFar = { ...extent, to: earlierOf(extent.to, present.today) };
-  const { members, lastMoveId } = await inSlice(() =>
-    transaction((tx) => readBeginning(tx, companyId, soFar)),
-  );
-  const names = namesOf(members, t);
-  const outline = { zones: company, memberCount: members.length, lastMoveId };
+  const lastMoveId = await inSlice(() => transaction((tx) => readLastMoveId(tx, companyId)));
+  const people = await inSlice(async () => readPeople(db, area));
+  const workers = people.filter(({ isWorker }) => isWorker);
+  const names = namesOf(people, workers, t);
+  const lookups = { zones: company, names, typeNames, groupNames: extent.groups.byId };
+  const outline = { zones: company, memberCount: workers.length, lastMoveId };
   const listed = await listLog(db, soFar, outline);
+
+  const byUserId = new Map(people.map((person) => [person.userId, person]));
+  // A task can change groups, and each try stays with the group that had it then.
+  const isInArea = ({ task, userId }: LogEntry) =>
+    countsWork(area, { groupId: task.groupId, person: userId ? byUserId.get(userId) : undefined });
 
   async function readPage(ids: SubjectId[]) {
     const problemIds = ids.flatMap((id) => listed.problemIds.get(id) ?? []);
     const records = await readRecords(db, companyId, ids, problemIds);
-    const entries = records.flatMap((record) => logEntries(record, extent, present, company));
+    const entries = records
+      .flatMap((record) => logEntries(record, extent, present, company))
+      .filter(isInArea);
     const photoIds = entries.flatMap(({ results }) => photoIdsOf(results));
     const photos = await readPhotos(db, companyId, photoIds);
-    return entries.map((entry) => logLine(entry, { zones: company, names, typeNames, photos }));
+    return entries.map((entry) => logLine(entry, { ...lookups, photos }));
   }
 
   async function* pages() {

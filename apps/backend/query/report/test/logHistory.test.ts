@@ -4,6 +4,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { FRIDGE, NEW_STEPS } from "../../../feature/task/test/kitchen";
+import { areaOf } from "../../../lib/area";
 import { suiteBackend } from "../../../test/suiteBackend";
 import { readLog } from "../log/readLog";
 import { createLogKitchen, WEEK } from "./logKit";
@@ -166,7 +167,12 @@ test("tasks that change hands between the pages of a log are each in it once", a
   const { tasks } = await api.ok(maria, "POST /tasks/batch", {
     tasks: titles.map((title) => api.taskFor(maria, ana, { title })),
   });
-  const extent = { companyId: maria.company.id, from: today(), to: today() };
+  const extent = {
+    area: areaOf({ companyId: maria.company.id, role: "manager" }),
+    groups: { byId: new Map() },
+    from: today(),
+    to: today(),
+  };
   const present = presentAt(api.clock.now(), "UTC");
   const { pages } = await readLog(api.database, extent, present, translatorFor("en"));
 

@@ -3,6 +3,7 @@ import { presentAt } from "@shiftpoints/rules";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
+import { areaOf } from "../../../lib/area";
 import { suiteBackend } from "../../../test/suiteBackend";
 import { taskPages } from "../taskPages";
 
@@ -27,6 +28,7 @@ test("tasks that are moved and reassigned between the pages of an export are eac
       api.taskFor(maria, people[n % 3], { title, date: DATES[n >> 1] }),
     ),
   });
+  const area = areaOf({ companyId: maria.company.id, role: "manager" });
   const present = presentAt(api.clock.now(), "UTC");
 
   const movesAfterEachPage = fc.array(fc.array(move, { maxLength: 3 }), { minLength: 4 });
@@ -35,8 +37,7 @@ test("tasks that are moved and reassigned between the pages of an export are eac
     const waiting = rounds.values();
     for await (const rows of taskPages(
       api.database,
-      maria.company.id,
-      RANGE,
+      { ...RANGE, area, groups: { byId: new Map() } },
       present,
       translatorFor("en"),
     )) {

@@ -3,6 +3,7 @@ export const exported = {
   yes: "yes",
   no: "no",
   left: "left",
+  noGroup: "no group",
   sheet: {
     team: "team",
     tasks: "tasks",
@@ -69,5 +70,6 @@ export const exported = {
     "sent back at": "sent back at",
     "time zone": "time zone",
     company: "company",
+    group: "group",
   },
 } as const;

@@ -2,6 +2,8 @@
 export const log = {
   title: "Work log: {{company}}",
   period: "Period: {{period}}",
+  onlyGroups: "Only the work for {{groups}} is listed.",
+  onlyUngrouped: "Only the work that belongs to no site or department is listed.",
   onlyType: "Only tasks of the type “{{type}}” are listed.",
   onlyWithSteps: "Only tasks with steps are listed.",
   times: "Work has the time at which the person recorded it. Time zone: {{zone}}.",

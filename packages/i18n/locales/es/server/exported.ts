@@ -2,6 +2,7 @@ export const exported = {
   yes: "sí",
   no: "no",
   left: "ya no",
+  noGroup: "sin grupo",
   sheet: {
     team: "equipo",
     tasks: "tareas",
@@ -68,5 +69,6 @@ export const exported = {
     "sent back at": "devuelta el",
     "time zone": "zona horaria",
     company: "empresa",
+    group: "grupo",
   },
 } as const;

@@ -1,6 +1,8 @@
 export const log = {
   title: "Registro de trabajo: {{company}}",
   period: "Período: {{period}}",
+  onlyGroups: "Solo se incluye el trabajo de {{groups}}.",
+  onlyUngrouped: "Solo se incluye el trabajo que no es de ningún local ni departamento.",
   onlyType: "Solo se incluyen las tareas del tipo “{{type}}”.",
   onlyWithSteps: "Solo se incluyen las tareas con pasos.",
   times: "Cada trabajo lleva la hora en que la persona lo registró. Zona horaria: {{zone}}.",

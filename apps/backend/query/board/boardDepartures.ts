@@ -1,50 +1,48 @@
-import { type CompanyId, type Departure, LIMITS } from "@shiftpoints/contract";
-import {
-  compareTasks,
-  compareText,
-  type Instant,
-  type LocalDate,
-  type Present,
-} from "@shiftpoints/rules";
+import { type Departure, LIMITS } from "@shiftpoints/contract";
+import { isFlagged } from "@shiftpoints/infra/schema";
+import { compareTasks, compareText, type Present } from "@shiftpoints/rules";
 import { sql } from "drizzle-orm";
 
-import type { Slot } from "../infra/database/database";
-import { MANAGER } from "../ledger/flagView";
-import type { PackedTasks } from "../ledger/packedTasks";
-import { isExcusedByDeparture, onMembersDays, storedTaskPacking, toTask } from "../ledger/taskView";
-import { nameInCompany } from "../lib/identitySql";
-import { byName } from "../lib/nameKey";
-import { isoText, jsonRows } from "../lib/sqlJson";
+import { MANAGER } from "../../ledger/flagView";
+import type { PackedTasks } from "../../ledger/packedTasks";
+import { storedTaskPacking, toTask } from "../../ledger/taskView";
+import { nameInCompany } from "../../lib/identitySql";
+import { byName } from "../../lib/nameKey";
+import { isoText, jsonRows } from "../../lib/sqlJson";
+import { excusedTasks } from "../../lib/taskSql";
+import type { BoardSql, Midnights } from "./boardExtent";
+import { ownTasks } from "./boardTasks";
 
 /** How far back it looks for those who are members now, who may have years of excused tasks. */
 const DAYS_FOR_A_MEMBER = sql.raw("30");
 
 type DepartureRow = Pick<Departure, "userId" | "displayName"> & { packed: PackedTasks };
 
-export function departureRows(
-  slot: Slot<{ companyId: CompanyId; date: LocalDate; isToday: boolean }>,
-) {
-  const since = sql`
-    case when memberships.active then ${slot("date")}::date - ${DAYS_FOR_A_MEMBER} else '-infinity' end`;
-  const isUnsettled = sql`
-    ${isExcusedByDeparture} and t.date >= ${since} and t.excuse #> '{departure,isDismissed}' is null
-      and t.flag is null and t.claims is null`;
+/** What the outer member's going excused, and nobody has handed on or dismissed. */
+export function ownUnsettledTasks(board: BoardSql) {
+  const since = sql`case when memberships.active
+    then ${board.slot("date")}::date - ${DAYS_FOR_A_MEMBER} else '-infinity' end`;
+  return sql`
+    ${ownTasks(board, excusedTasks)} and date >= ${since} and not ${isFlagged}
+      and excuse ? 'departure' and excuse #> '{departure,isDismissed}' is null`;
+}
+
+export function departureRows(board: BoardSql) {
+  const unsettled = ownUnsettledTasks(board);
   return jsonRows<DepartureRow>(sql`
-    select memberships.user_id as "userId", ${storedTaskPacking.pack(onMembersDays(isUnsettled))} as packed,
+    select memberships.user_id as "userId", ${storedTaskPacking.pack(sql`(${unsettled}) t`)} as packed,
       ${nameInCompany("memberships.user_id", "memberships.company_id")} as "displayName"
     from memberships
-    where ${slot("isToday")}::boolean and memberships.company_id = ${slot("companyId")}`);
+    where ${board.slot("isToday")}::boolean and ${board.area.hasWorker} and exists (${unsettled} offset 0)`);
 }
 
 /** Her going may have excused nothing, and a manager must still hear of it, also after a weekend. */
-export const recentlyLeft = (
-  slot: Slot<{ companyId: CompanyId; beginsAt: Instant; endsAt: Instant }>,
-) =>
+export const recentlyLeft = ({ slot, area }: BoardSql<Midnights>) =>
   jsonRows<Pick<Departure, "userId" | "displayName" | "at">>(sql`
     select user_id as "userId", ${isoText("left_at")} as at,
       ${nameInCompany("memberships.user_id", "memberships.company_id")} as "displayName"
     from memberships
-    where company_id = ${slot("companyId")} and not active and left_at < ${slot("endsAt")}
+    where ${area.hasMember} and not active and left_at < ${slot("endsAt")}
       and left_at >= ${slot("beginsAt")}::timestamptz - interval '48 hours'
     order by left_at, user_id`);
 

@@ -3,9 +3,9 @@ import { companies } from "@shiftpoints/infra/schema";
 import { checkerIdsOf, isOwnWork, mayCheck } from "@shiftpoints/rules";
 import { eq } from "drizzle-orm";
 
-import { onlyRow, type Queryable } from "../infra/database/database";
-import { peopleInCharge } from "../lib/checkSql";
-import type { Scope } from "../lib/scope";
+import { onlyRow, type Queryable } from "../../infra/database/database";
+import { peopleInCharge } from "../../lib/checkSql";
+import type { Scope } from "../../lib/scope";
 
 /** Of the work to check on her board, what she may not check. Nearly always it reads nothing. */
 export async function readLeftToOthers(

@@ -34,11 +34,17 @@ export const membershipSchema = z
     role,
     joinedAt: instant,
     active: z.boolean(),
-    // Release 1.1.0 stored memberships on the phone without these two.
+    // Release 1.1.0 stored memberships on the phone without the rest.
     groupIds: z
       ._default(z.array(groupIdSchema), [])
       .check(z.describe("The groups that she is in.")),
     leadGroupIds: z._default(z.array(groupIdSchema), []).check(z.describe("Those that she leads.")),
+    groups: z
+      ._default(z.array(z.object({ id: groupIdSchema, name: z.string() })), [])
+      .check(z.describe("The names of both kinds, and for a manager of all groups.")),
+    ledUserIds: z
+      ._default(z.array(userIdSchema), [])
+      .check(z.describe("For a lead: the people of the groups that she leads, former ones too.")),
   })
   .register(z.globalRegistry, { id: "Membership" });
 export type Membership = z.infer<typeof membershipSchema>;

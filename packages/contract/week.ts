@@ -24,6 +24,7 @@ const excusedTaskSchema = z.object({
   title: z.string(),
   start: localTime,
   overnight: z.boolean(),
+  groupId: taskSchema.shape.groupId,
   ...excuseFields,
   handedOnAs: taskSchema.shape.handedOnAs,
   updatedAt: instant,

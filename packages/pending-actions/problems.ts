@@ -1,5 +1,6 @@
 import {
   type CompanyId,
+  type GroupId,
   type Problem,
   type ProblemId,
   problemIdSchema,
@@ -15,6 +16,7 @@ import { type PendingAction, timeOf } from "./kinds/table";
 export type Report = {
   id: string;
   task: Pick<Task, "id" | "title"> | null;
+  groupId?: GroupId;
   text: string | null;
   photoIds: string[];
   readings: Reading[];
@@ -22,12 +24,18 @@ export type Report = {
 
 type Setting = { companyId: CompanyId; tappedAt: number; zone: string };
 
-const gistOf = ({ foundAtTaskId, note, photoIds, readings }: ProblemAction) =>
-  JSON.stringify([foundAtTaskId, note, photoIds, readings.map((one) => [one.step.id, one.value])]);
+const gistOf = ({ foundAtTaskId, groupId, note, photoIds, readings }: ProblemAction) =>
+  JSON.stringify([
+    foundAtTaskId,
+    groupId,
+    note,
+    photoIds,
+    readings.map((one) => [one.step.id, one.value]),
+  ]);
 
 /** The action for a report. A second tap gives the first one's action. */
 export function planProblem(
-  { id, task, text, photoIds, readings }: Report,
+  { id, task, groupId, text, photoIds, readings }: Report,
   { companyId, tappedAt, zone }: Setting,
   held: readonly PendingAction[],
 ): ProblemAction {
@@ -38,6 +46,7 @@ export function planProblem(
     id: problemIdSchema.parse(id),
     note: text,
     foundAtTaskId: task?.id ?? null,
+    ...(groupId && { groupId }),
     photoIds,
     readings,
     madeAt: toInstant(tappedAt),

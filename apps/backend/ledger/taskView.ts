@@ -213,13 +213,14 @@ function toExcuse({ reason, departure }: Excuse) {
 }
 
 const toExcusedTasks = (stored: StoredTask[]): ExcusedTask[] =>
-  stored.flatMap(({ id, title, start, overnight, excuse, handedOnAs, updatedAt }) =>
+  stored.flatMap(({ id, title, start, overnight, groupId, excuse, handedOnAs, updatedAt }) =>
     excuse
       ? {
           id,
           title,
           start,
           overnight,
+          groupId: groupId ?? undefined,
           ...toExcuse(excuse),
           handedOnAs: handedOnAs ?? undefined,
           updatedAt,

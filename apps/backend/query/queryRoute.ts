@@ -1,5 +1,5 @@
 import type { queryRoutes } from "@shiftpoints/contract";
-import { presentAt, toInstant } from "@shiftpoints/rules";
+import { isInCharge, presentAt, toInstant } from "@shiftpoints/rules";
 
 import { readRecentRestore } from "../feature/restore/recentRestore";
 import { readPhotoRoom } from "../feature/taskPhoto/photoRoom";
@@ -27,6 +27,7 @@ export function queryHandlers({
   return {
     "GET /sync": async ({ caller, query, wakeOn, habits }) => {
       wakeOn(`pushes:${caller.membershipId}`, `places:${caller.membershipId}`);
+      if (isInCharge(caller.scope)) wakeOn(`groups:${caller.companyId}`);
       const sync = await readSync(db, caller, query, clock(), habits(), wakeOn);
       // Time changes nothing else in it: a push grows too old, or a summary's open task is missed.
       if (sync.collected?.pushes.length) wakeOn("clock");

@@ -10,6 +10,7 @@ BEGIN
       SELECT string_agg('user:' || user_id || ' team:' || company_id, ' ') INTO topics FROM written;
     WHEN 'pushes' THEN SELECT string_agg('pushes:' || member_id, ' ') INTO topics FROM written;
     WHEN 'companies' THEN topics := 'company:' || NEW.id;
+    WHEN 'groups' THEN topics := 'team:' || NEW.company_id || ' groups:' || NEW.company_id;
     WHEN 'tasks' THEN topics := 'list:' || coalesce(NEW.routine_id, OLD.routine_id);
     WHEN 'list_places' THEN topics := 'places:' || coalesce(NEW.member_id, OLD.member_id);
     WHEN 'routines' THEN topics := 'team:' || OLD.company_id || ' list:' || OLD.id;

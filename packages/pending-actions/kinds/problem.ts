@@ -1,4 +1,4 @@
-import { problemIdSchema, problemSchema, taskIdSchema } from "@shiftpoints/contract";
+import { groupIdSchema, problemIdSchema, problemSchema, taskIdSchema } from "@shiftpoints/contract";
 import * as z from "zod/mini";
 
 import { everyAction } from "../action";
@@ -12,6 +12,8 @@ const schema = z.extend(everyAction, {
   taskId: z.null(),
   /** The task that `title` names. Without one, that is empty. */
   foundAtTaskId: z.nullable(taskIdSchema),
+  /** Where it is, if she has said so. */
+  groupId: z.optional(groupIdSchema),
   photoIds: z.array(z.string()),
   /** The bad readings of a completion that was refused on the spot. */
   readings: problemSchema.shape.readings,

@@ -1,4 +1,10 @@
-import { type Me, PHOTOS_PATH, plainEmail, type UserId } from "@shiftpoints/contract";
+import {
+  type Me,
+  type Membership,
+  PHOTOS_PATH,
+  plainEmail,
+  type UserId,
+} from "@shiftpoints/contract";
 import { companies, memberships, storedPlainEmail, users } from "@shiftpoints/infra/schema";
 import { and, desc, eq, isNotNull, isNull, sql } from "drizzle-orm";
 
@@ -17,6 +23,23 @@ export const userFields = {
   createdAt: users.createdAt,
 };
 
+const namedGroups = sql<Membership["groups"]>`case
+  when memberships.role = 'manager' or (memberships.group_ids || memberships.lead_group_ids) <> '{}'
+  then to_json(array(
+    select json_build_object('id', named.id, 'name', named.name) from groups named
+    where named.company_id = memberships.company_id and named.deleted_at is null
+      and (memberships.role = 'manager'
+        or named.id = any(memberships.group_ids || memberships.lead_group_ids))
+    order by named.id))
+  else '[]'::json end`;
+
+const ledUserIds = sql<UserId[]>`case
+  when memberships.role <> 'manager' and memberships.lead_group_ids <> '{}'
+  then to_json(array(
+    select led.user_id from memberships led where led.group_ids && memberships.lead_group_ids
+    order by led.user_id::text))
+  else '[]'::json end`;
+
 export const membershipFields = {
   id: memberships.id,
   companyId: memberships.companyId,
@@ -26,6 +49,8 @@ export const membershipFields = {
   active: memberships.active,
   groupIds: memberships.groupIds,
   leadGroupIds: memberships.leadGroupIds,
+  groups: namedGroups,
+  ledUserIds,
 };
 
 const selectMe = prepared("selectMe", (db, slot: Slot<{ userId: UserId }>) =>

@@ -14,6 +14,8 @@ export type Topic =
   | `list:${RoutineId}`
   /** Any of a company's members, groups or routines. */
   | `team:${CompanyId}`
+  /** Its groups, or who is in one. */
+  | `groups:${CompanyId}`
   /** Its name or its zone. */
   | `company:${CompanyId}`
   /** Nobody was listening for a while. */

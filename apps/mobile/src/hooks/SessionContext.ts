@@ -29,6 +29,8 @@ export function useAtWork(): AtWork {
 
 export const useWorkspace = () => useAtWork().workspace;
 
+export const useOversight = () => useAtWork().oversight;
+
 /** The company's date. It moves at the company's midnight, online or not. */
 export function useToday(): LocalDate {
   const { shownTime, zone } = useWorkspace();

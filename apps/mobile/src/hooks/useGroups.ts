@@ -1,11 +1,11 @@
 import type { Group } from "@shiftpoints/contract";
 
-import { groupsResource } from "../data/writes/groups";
+import { groupsResource } from "../data/browse/resources";
 import { useResource } from "./useResource";
 
 const NO_GROUPS: readonly Group[] = [];
 
-/** The groups that a manager or a lead oversees. There are none until they are known. */
+/** The groups with their people and leads. Their names alone need no request: see `useOversight`. */
 export function useGroups(refetchOnMount?: "always") {
   const live = useResource(groupsResource, refetchOnMount);
   return { live, groups: live.data?.groups ?? NO_GROUPS };

@@ -1,4 +1,4 @@
-import { LIMITS, problemRequest, type Task } from "@shiftpoints/contract";
+import { type GroupId, LIMITS, problemRequest, type Task } from "@shiftpoints/contract";
 import { layOverProblems } from "@shiftpoints/pending-actions";
 import { useState } from "react";
 import { useStore } from "zustand";
@@ -30,7 +30,7 @@ export function useProblemDraft(task?: Pick<Task, "id" | "title">) {
   const { account, workspace } = useAtWork();
   const subject = subjectOfProblem(task);
   const read = () => readProblemDraft(account, subject);
-  const { text, photoIds } = useStore(account.proofDrafts.byKey, read);
+  const { text, photoIds, groupId } = useStore(account.proofDrafts.byKey, read);
   const { take, ...camera } = useCamera();
   const [failure, setFailure] = useState<"invalid" | "notStored">();
   const fault = problemRequest.safeParse({ text, photoIds }).error?.issues[0]?.message;
@@ -52,6 +52,8 @@ export function useProblemDraft(task?: Pick<Task, "id" | "title">) {
   return {
     text,
     photoIds,
+    groupId,
+    setGroup: (chosen: GroupId) => changeProblemDraft(account, subject, { groupId: chosen }),
     canAddPhoto: photoIds.length < LIMITS.photosPerProblem,
     setText: (typed: string) => changeProblemDraft(account, subject, { text: typed }),
     takePhoto: () => take(subject),

@@ -4,6 +4,8 @@ import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useStore } from "zustand";
 
+import { isRefusal } from "../data/http/apiError";
+import { copyOf, isSame } from "../data/http/copy";
 import { requestTo } from "../data/http/request";
 import type { Workspace } from "../data/session/workspace";
 import type { KnownWeek } from "../data/weeks/knownWeeks";
@@ -22,16 +24,25 @@ function findHome(weeks: Record<string, KnownWeek>, taskId: TaskId): KnownWeek |
   )[0]?.week;
 }
 
-/** Brings the task's week into memory: from storage if it is there, else from the server. */
+/**
+ * Brings the task's week into memory: from storage if it is there, else from the server. It gives
+ * the task alone if that is her group's, but lies with someone whose weeks she may not read.
+ */
 async function searchFor(taskId: TaskId, { account, weekAt, cache, send, weeks }: Workspace) {
   const stored = (await cache.keys()).flatMap((key) => weekAddressOf(key) ?? []);
   await Promise.all(stored.map((week) => weekAt(week.start, week.memberId).restore()));
   if (findHome(weeks.getState(), taskId)) return null;
 
-  const { data: task } = await send(requestTo("GET /tasks/{id}", { params: { id: taskId } }));
+  const answer = await send(requestTo("GET /tasks/{id}", { params: { id: taskId } }));
+  const { data: task } = answer;
   const memberId = task.assigneeId === account.userId ? undefined : task.assigneeId;
-  await weekAt(task.date, memberId).pull();
-  return null;
+  try {
+    await weekAt(task.date, memberId).pull();
+    return null;
+  } catch (error) {
+    if (isRefusal(error, 404)) return copyOf(answer);
+    throw error;
+  }
 }
 
 /** Where a task lives. Opened from a list it is known at once; from a link it is searched for. */
@@ -49,5 +60,14 @@ export function useTaskHome(taskId: TaskId) {
     },
     workspace.browsed.client,
   );
-  return { home, error: search.error, searchAgain: () => search.refetch() };
+  const { data: copy, error } = search;
+
+  async function pull() {
+    const { data: fresh } = await search.refetch({ throwOnError: true });
+    return { hasChanged: !isSame(copy?.data, fresh?.data), changes: [], isComplete: true };
+  }
+
+  const isLoose = copy && !home && !isRefusal(error, 404);
+  const loose = isLoose ? { ...copy, key: taskId, error, pull } : undefined;
+  return { home, loose, error, searchAgain: () => search.refetch() };
 }

@@ -18,7 +18,7 @@ const TOOLS = [
 
 const FOR_EMPLOYEES = TABS.filter(({ name }) => name !== "Today" && name !== "Team");
 // Profile stays last.
-const FOR_MANAGERS = [...TABS.slice(0, -1), ...TOOLS, ...TABS.slice(-1)];
+const FOR_THOSE_IN_CHARGE = [...TABS.slice(0, -1), ...TOOLS, ...TABS.slice(-1)];
 
 const isTool = (name: string): name is (typeof TOOLS)[number]["name"] =>
   TOOLS.some((tool) => tool.name === name);
@@ -39,7 +39,7 @@ export function markRail() {
 }
 
 /** At a desk it takes the tab bar's place, and stands beside every screen. */
-export function Rail({ isManager }: { isManager: boolean }) {
+export function Rail({ isInCharge }: { isInCharge: boolean }) {
   const hasRail = useHasRail();
   // Without a rail, a change of tab draws nothing here.
   const marked = useMarked(({ name }) => hasRail && name);
@@ -54,7 +54,7 @@ export function Rail({ isManager }: { isManager: boolean }) {
     >
       <Scroll fitsContent>
         <View role="tablist" className="min-w-24 pt-2">
-          {(isManager ? FOR_MANAGERS : FOR_EMPLOYEES).map((tab) => (
+          {(isInCharge ? FOR_THOSE_IN_CHARGE : FOR_EMPLOYEES).map((tab) => (
             <TabButton
               key={tab.name}
               {...tab}

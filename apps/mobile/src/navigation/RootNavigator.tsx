@@ -1,9 +1,11 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import type { UserId } from "@shiftpoints/contract";
 import { useRef, useState } from "react";
 
 import { HOMES } from "../components/common/base/routes";
 import { View } from "../components/common/base/View";
 import { CrashGuard } from "../components/common/layout/CrashGuard";
+import { OutOfReach } from "../components/common/member/OutOfReach";
 import { cancelConfirmation } from "../components/common/sheet/ConfirmSheet";
 import { DayScreen } from "../components/day/DayScreen";
 import { OutboxScreen } from "../components/outbox/OutboxScreen";
@@ -73,7 +75,8 @@ export function RootNavigator() {
   const atWork = session.status === "atWork" ? session : null;
   const owner = atWork ? atWork.workspace.cachePrefix + atWork.workspace.zone : session.status;
   const shownRoute = useRef<string>(undefined);
-  useScreensAhead(atWork?.membership.role === "manager");
+  const isInCharge = atWork?.oversight.isInCharge ?? false;
+  useScreensAhead(isInCharge);
 
   // A question belongs to the screen that asked it, and the browser's Back can leave that.
   function followRoute() {
@@ -82,6 +85,12 @@ export function RootNavigator() {
     shownRoute.current = key;
     markRail();
     followWaitingLink();
+  }
+
+  /** By a typed address, or because that person has left a lead's groups since the screen opened. */
+  function isAboutStranger(params: object = {}) {
+    const { memberId }: { memberId?: UserId } = params;
+    return isInCharge && memberId && !atWork?.oversight.mayLookAt(memberId);
   }
 
   return (
@@ -96,13 +105,15 @@ export function RootNavigator() {
       <Stack.Navigator
         layout={({ children }) => (
           <View className="flex-1 flex-row">
-            {atWork && <Rail isManager={atWork.membership.role === "manager"} />}
+            {atWork && <Rail isInCharge={isInCharge} />}
             <View className="min-w-0 flex-1">{children}</View>
           </View>
         )}
         screenOptions={SCREEN_OPTIONS}
         screenLayout={({ route, children }) => (
-          <CrashGuard screen={route.name}>{children}</CrashGuard>
+          <CrashGuard screen={route.name}>
+            {isAboutStranger(route.params) ? <OutOfReach why="person" /> : children}
+          </CrashGuard>
         )}
       >
         <Stack.Group navigationKey={owner}>
@@ -133,21 +144,13 @@ export function RootNavigator() {
               <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
             </>
           )}
-          {atWork?.membership.role === "manager" && (
-            <>
+          {isInCharge && (
+            <Stack.Group navigationKey={`charge ${atWork?.demotions}`}>
               <Stack.Screen name="MemberWeek" component={MemberWeekScreen} />
               <Stack.Screen name="Member" component={MemberScreen} />
               <Stack.Screen name="AssignTask" component={AssignTaskScreen} />
               <Stack.Screen name="AllProblems" component={AllProblemsScreen} />
               <Stack.Screen name="EditTask" component={EditTaskScreen} />
-              <Stack.Screen name="Company" component={CompanyScreen} />
-              <Stack.Screen name="Invites" component={InvitesScreen} />
-              <Stack.Screen name="AddPeople" component={AddPeopleScreen} />
-              <Stack.Screen name="Slips" component={SlipsScreen} />
-              <Stack.Screen name="TaskTypes" component={TaskTypesScreen} />
-              <Stack.Screen name="Groups" component={GroupsScreen} />
-              <Stack.Screen name="NewGroup" component={NewGroupScreen} />
-              <Stack.Screen name="EditGroup" component={EditGroupScreen} />
               <Stack.Screen name="Import" component={ImportScreen} />
               <Stack.Screen name="SelectTasks" component={SelectTasksScreen} />
               <Stack.Screen name="CopyDay" component={CopyDayScreen} />
@@ -157,6 +160,18 @@ export function RootNavigator() {
               <Stack.Screen name="Rota" component={RotaScreen} />
               <Stack.Screen name="Reports" component={ReportsScreen} />
               <Stack.Screen name="MemberPerformance" component={MemberPerformanceScreen} />
+            </Stack.Group>
+          )}
+          {atWork?.oversight.isManager && (
+            <>
+              <Stack.Screen name="Company" component={CompanyScreen} />
+              <Stack.Screen name="Invites" component={InvitesScreen} />
+              <Stack.Screen name="AddPeople" component={AddPeopleScreen} />
+              <Stack.Screen name="Slips" component={SlipsScreen} />
+              <Stack.Screen name="TaskTypes" component={TaskTypesScreen} />
+              <Stack.Screen name="Groups" component={GroupsScreen} />
+              <Stack.Screen name="NewGroup" component={NewGroupScreen} />
+              <Stack.Screen name="EditGroup" component={EditGroupScreen} />
             </>
           )}
           {"account" in session && (

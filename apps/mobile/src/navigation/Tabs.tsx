@@ -12,8 +12,9 @@ const TeamScreen = managerScreen((screens) => screens.TeamScreen);
 const TodayScreen = managerScreen((screens) => screens.TodayScreen);
 
 export function Tabs() {
-  const { membership, opensOnTeam } = useAtWork();
-  const isManager = membership.role === "manager";
+  const { oversight, demotions, opensOnTeam } = useAtWork();
+  const { isInCharge } = oversight;
+  const charge = `charge ${demotions}`;
   const hasRail = useHasRail();
   return (
     <Tab.Navigator
@@ -25,9 +26,9 @@ export function Tabs() {
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Week" component={OwnWeekScreen} />
-      {isManager && <Tab.Screen name="Today" component={TodayScreen} />}
+      {isInCharge && <Tab.Screen navigationKey={charge} name="Today" component={TodayScreen} />}
       <Tab.Screen name="Performance" component={PerformanceScreen} />
-      {isManager && <Tab.Screen name="Team" component={TeamScreen} />}
+      {isInCharge && <Tab.Screen navigationKey={charge} name="Team" component={TeamScreen} />}
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );

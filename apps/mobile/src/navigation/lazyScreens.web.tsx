@@ -14,11 +14,11 @@ export const managerScreen = managers.screen;
 const loadPhotoStore = () => import("idb-keyval").catch(() => undefined);
 
 /** Loads the other screens once the first is drawn, ahead of any tap on one. */
-export function useScreensAhead(isManager: boolean) {
+export function useScreensAhead(isInCharge: boolean) {
   useT();
   useEffect(() => {
     loadSteps();
     later.load().then(loadPhotoStore);
-    if (isManager) managers.load();
-  }, [isManager]);
+    if (isInCharge) managers.load();
+  }, [isInCharge]);
 }

@@ -1,4 +1,4 @@
-// On the web these are loaded apart, and only for a manager: see lazyScreens.web.tsx.
+// On the web these are loaded apart, and only for a manager or a lead: see lazyScreens.web.tsx.
 
 export { CompanyScreen } from "../components/account/CompanyScreen";
 export { AssignTaskScreen } from "../components/assign/AssignTaskScreen";

@@ -30,6 +30,11 @@ export function useNotifications(state: SessionState) {
   }, [workspace]);
 
   useEffect(() => {
-    if (workspace) return pushService.onTap(openTarget);
+    if (!workspace) return;
+    return pushService.onTap((target) => {
+      // The news may be of a group that is not the chosen one.
+      if (target.screen === "Today") workspace.chosenGroup.set(null);
+      openTarget(target);
+    });
   }, [workspace]);
 }

@@ -1,4 +1,6 @@
+import { isolated } from "@shiftpoints/contract";
 import { MINUTE_MS } from "@shiftpoints/rules";
+import { xor } from "es-toolkit/array";
 import { useEffect, useRef } from "react";
 
 import { zoneLabel } from "../components/account/timeZones";
@@ -6,12 +8,26 @@ import { hideToast, showToast } from "../components/common/sheet/Toast";
 import { announceNews } from "../data/queue/announceNews";
 import { session } from "../data/session/appSession";
 import { keepInSync } from "../data/session/keepInSync";
-import type { SessionState } from "../data/session/session";
+import type { AtWork, SessionState } from "../data/session/session";
 import { isInForeground, onForeground } from "../device/foreground";
 import { onNetworkChange } from "../device/network";
+import { listed } from "../strings/format";
 import { t } from "../strings/i18n";
 
 const wakers = [onForeground, onNetworkChange];
+
+/** What has changed about her role, or about the groups that she leads. */
+function describeCharge(before: AtWork, { membership, oversight }: AtWork) {
+  const { role, leadGroupIds } = membership;
+  const hasNewRole = role !== before.membership.role;
+  if (oversight.isManager) return hasNewRole && t("account.roleChanged.manager");
+  if (!hasNewRole && xor(leadGroupIds, before.membership.leadGroupIds).length === 0) return false;
+  if (!oversight.isInCharge)
+    return t(hasNewRole ? "account.roleChanged.employee" : "groups.leadsNone");
+  return t("groups.leadsNow", {
+    groups: listed(oversight.groups.map(({ name }) => isolated(name))),
+  });
+}
 
 /** Keeps whoever is signed in in step with the server for as long as the app is open. */
 export function useSessionSync(state: SessionState) {
@@ -60,10 +76,8 @@ export function useSessionSync(state: SessionState) {
     () =>
       session.state.subscribe((next, before) => {
         if (next.status !== "atWork" || before.status !== "atWork") return;
-        const { role } = next.membership;
-        if (next.workspace === before.workspace && role !== before.membership.role) {
-          showToast(t(`account.roleChanged.${role}`));
-        }
+        const news = next.workspace === before.workspace && describeCharge(before, next);
+        if (news) showToast(news);
       }),
     [],
   );

@@ -3,7 +3,7 @@ import { useState } from "react";
 
 import { offeredTypes } from "../../data/writes/taskTypes";
 import type { TaskValues } from "../../data/writes/taskWrites";
-import { usePresent } from "../../hooks/SessionContext";
+import { useOversight, usePresent } from "../../hooks/SessionContext";
 import { useT } from "../../strings/useT";
 import { dateOrElse, type RouteProps, type Routes } from "../common/base/routes";
 import { Button } from "../common/control/Button";
@@ -45,7 +45,7 @@ function useAssignment({ members, types, preset }: Props, isMany: boolean) {
       const task = await assign(values);
       if (!addsAnother) return state.leaveSaved();
       state.form.setFocus("title");
-      state.form.reset(blankTask(task));
+      state.form.reset({ ...blankTask(task), groupId: state.form.getValues("groupId") });
     });
 
   return { state, isAddingAnother, save: saveThen(false), saveAndAdd: saveThen(true) };
@@ -110,14 +110,16 @@ function Assignment(props: Props) {
 
 export function AssignTaskScreen({ route }: RouteProps<"AssignTask">) {
   const t = useT();
-  const { problemId, assigneeId } = route.params ?? {};
+  const { mayPlanFor } = useOversight();
+  const { problemId, assigneeId: namedId, date } = route.params ?? {};
+  const assigneeId = namedId && mayPlanFor(namedId) ? namedId : undefined;
   return (
     <TaskChoices title={t("team.assign")}>
       {(choices) =>
         problemId ? (
           <RepairForm {...choices} problemId={problemId} assigneeId={assigneeId} />
         ) : (
-          <Assignment {...choices} preset={route.params} />
+          <Assignment {...choices} preset={{ assigneeId, date }} />
         )
       }
     </TaskChoices>

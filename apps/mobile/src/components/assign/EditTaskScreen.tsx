@@ -3,6 +3,7 @@ import type { Member, Task, TaskId } from "@shiftpoints/contract";
 import { useEffect, useState } from "react";
 
 import { isRefusal } from "../../data/http/apiError";
+import { useOversight } from "../../hooks/SessionContext";
 import { useTaskHome } from "../../hooks/useTaskHome";
 import { useT } from "../../strings/useT";
 import type { RouteProps } from "../common/base/routes";
@@ -10,6 +11,7 @@ import { View } from "../common/base/View";
 import { Button } from "../common/control/Button";
 import { EmptyState } from "../common/control/EmptyState";
 import { Screen } from "../common/layout/Screen";
+import { OutOfReach } from "../common/member/OutOfReach";
 import { describeProof } from "../common/plan/describeProof";
 import { type Choices, TaskChoices } from "../common/plan/TaskChoices";
 import { NotLoaded } from "../common/refresh/NotLoaded";
@@ -75,8 +77,9 @@ function TaskEdit({ opened, ...choices }: Choices & { opened: Task }) {
 
 /** The task as it was first found. The form must outlast its being moved or deleted meanwhile. */
 function useTaskAsOpened(id: TaskId) {
-  const { home, ...search } = useTaskHome(id);
-  const found = home?.days.flatMap((day) => day.tasks).find((task) => task.id === id);
+  const { home, loose, ...search } = useTaskHome(id);
+  const found =
+    home?.days.flatMap((day) => day.tasks).find((task) => task.id === id) ?? loose?.data;
   const [task, setTask] = useState(found);
   useEffect(() => setTask((first) => first ?? found), [found]);
   return { task, ...search };
@@ -85,6 +88,8 @@ function useTaskAsOpened(id: TaskId) {
 function EditTask({ id }: { id: TaskId }) {
   const t = useT();
   const { task, error, searchAgain } = useTaskAsOpened(id);
+  const { mayChange } = useOversight();
+  if (task && !mayChange(task)) return <OutOfReach title={t("team.form.editTitle")} why="work" />;
   if (task) {
     return (
       <TaskChoices title={t("team.form.editTitle")}>

@@ -36,7 +36,7 @@ function LoadedForm({ problem, members, types, assigneeId }: Props & { problem: 
     description,
     start: timeAt(startsAt, workspace.zone),
   });
-  const assign = useAssigning(members);
+  const assign = useAssigning(members, problem);
 
   const save = state.submitWith(async (values: TaskValues) => {
     await assign({ ...values, problemId: problem.id });
@@ -49,6 +49,7 @@ function LoadedForm({ problem, members, types, assigneeId }: Props & { problem: 
       state={state}
       members={members}
       types={types}
+      problem={problem}
       top={<Banner tone="accent" message={describeRepair(problem, today)} />}
       buttons={
         <Button label={t("common.save")} isBusy={state.isBusy} onPress={save} className="grow" />
@@ -61,7 +62,7 @@ function LoadedForm({ problem, members, types, assigneeId }: Props & { problem: 
 export function RepairForm({ problemId, ...props }: Props & { problemId: ProblemId }) {
   const t = useT();
   const { refetchAll } = useWorkspace();
-  const { data: problem, error } = useResource(problemResource(problemId, "manager"), "always");
+  const { data: problem, error } = useResource(problemResource(problemId, true), "always");
   if (problem) return <LoadedForm {...props} problem={problem} />;
   return (
     <Screen title={t("team.assign")}>

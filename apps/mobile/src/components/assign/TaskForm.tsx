@@ -1,4 +1,4 @@
-import { LIMITS, type Task } from "@shiftpoints/contract";
+import { LIMITS, type Problem, type Task } from "@shiftpoints/contract";
 import { addMonths } from "@shiftpoints/rules";
 import type { ReactNode } from "react";
 
@@ -14,8 +14,10 @@ import { Screen } from "../common/layout/Screen";
 import { AssigneeField } from "../common/member/AssigneeField";
 import { ProofField } from "../common/plan/ProofField";
 import type { Choices } from "../common/plan/TaskChoices";
+import { TaskGroupField } from "../common/plan/TaskGroupField";
 import { TaskSizeFields } from "../common/plan/TaskSizeFields";
 import { TypeField } from "../common/plan/TypeField";
+import { pickedGroupOf } from "../common/plan/taskFormSchema";
 import { useLargeText } from "../common/text/useLargeText";
 import { ManyTasksFields } from "./ManyTasksFields";
 import { OvernightField } from "./OvernightField";
@@ -30,6 +32,8 @@ type Props = Choices & {
   state: TaskFormState;
   /** The task that is being edited. */
   task?: Task;
+  /** The problem that the new task repairs. */
+  problem?: Problem;
   /** Stands above the fields. */
   top?: ReactNode;
   bottom?: ReactNode;
@@ -46,6 +50,7 @@ export function TaskForm(props: Props) {
   const schedule = useSchedule(state, members, task);
   const isStacked = useLargeText();
   const assignee = useChosen(control, "assigneeId");
+  const group = useChosen(control, "groupId");
   const type = useChosen(control, "typeId");
   const date = useChosen(control, "date");
   const start = useChosen(control, "start");
@@ -80,6 +85,14 @@ export function TaskForm(props: Props) {
           />
         </>
       )}
+      <TaskGroupField
+        picked={pickedGroupOf(group.value)}
+        error={group.error}
+        onPick={(groupId) => group.onChange(groupId === undefined ? "" : groupId)}
+        people={many?.sharers ?? members.filter(({ userId }) => userId === assignee.value)}
+        from={props.problem?.groupId}
+        stored={task && (task.groupId ?? null)}
+      />
       <FormField
         control={control}
         name="description"

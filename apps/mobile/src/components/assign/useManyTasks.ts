@@ -2,10 +2,12 @@ import { LIMITS, type Member, type UserId, userIdSchema } from "@shiftpoints/con
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 
+import { isInChoice } from "../../data/browse/oversight";
 import { createRoutineAdder, type RoutineValues } from "../../data/writes/routines";
 import { createBatchAssigner, readTasksOn } from "../../data/writes/taskBatches";
 import type { TaskValues } from "../../data/writes/taskWrites";
 import { useToday, useWorkspace } from "../../hooks/SessionContext";
+import { useChosenGroup } from "../../hooks/useChosenGroup";
 import { shortDate } from "../../strings/format";
 import { useT } from "../../strings/useT";
 import type { Proposal } from "../common/plan/PreviewSheet";
@@ -14,6 +16,7 @@ import { timedShares } from "../common/plan/shares";
 import { tellWithUndo } from "../common/plan/tellOutcome";
 import { readRepeat, type TypedRepeat } from "../common/plan/typedRepeat";
 import { doesNotFit, readTitles } from "../common/plan/typedTitles";
+import { useGroupOfWork } from "../common/plan/useGroupOfWork";
 import { usePeopleOn } from "../common/plan/usePeopleOn";
 import { showToast } from "../common/sheet/Toast";
 import { useLastCrew } from "./useLastCrew";
@@ -35,11 +38,16 @@ export function useManyTasks(state: TaskFormState, members: readonly Member[], i
   const [assignBatch] = useState(() => createBatchAssigner(workspace));
   const [addRoutines] = useState(() => createRoutineAdder(workspace));
   const lastCrew = useLastCrew();
+  const groupOf = useGroupOfWork();
+  const { choice } = useChosenGroup();
 
   const chosenIds = firstId ? [userIdSchema.parse(firstId), ...(isMany ? otherIds : [])] : [];
   const sharerIds = [...new Set(chosenIds)];
   const sharers = sharerIds.map(people.sharerOf);
-  const canBeChosen = (userId: UserId) => people.options.some(({ value }) => value === userId);
+  const canBeChosen = (userId: UserId) =>
+    people.options.some(
+      ({ value, groupIds = [] }) => value === userId && isInChoice(choice, groupIds),
+    );
 
   function finish() {
     setProposal(undefined);
@@ -71,8 +79,10 @@ export function useManyTasks(state: TaskFormState, members: readonly Member[], i
     title: lines,
     date,
     overnight = false,
+    groupId: pickedGroupId,
     ...fields
   }: TaskValues) {
+    const { groupId } = groupOf(sharers, pickedGroupId);
     const titles = isMany ? readTitles(lines, LIMITS.tasksPerRequest).titles : [lines];
     const untimed = titles.map((title) => ({ ...fields, title }));
     const held = await readHeld(date);
@@ -83,7 +93,13 @@ export function useManyTasks(state: TaskFormState, members: readonly Member[], i
 
     if (!repeat) {
       const tasks = shares.flatMap((share) =>
-        share.tasks.map((task) => ({ ...task, assigneeId: share.person.userId, date, overnight })),
+        share.tasks.map((task) => ({
+          ...task,
+          assigneeId: share.person.userId,
+          date,
+          overnight,
+          groupId,
+        })),
       );
       const save = () => assign(tasks);
       const saveLabel = t("plan.save", { count: tasks.length });
@@ -101,7 +117,7 @@ export function useManyTasks(state: TaskFormState, members: readonly Member[], i
     // The field at fault shows its own error, but may be scrolled out of view.
     if (!rule) return state.form.setError("root", {});
     const [name = ""] = lines.trim().split("\n");
-    const routine = { name, repeat: rule, from: date, overnight };
+    const routine = { name, repeat: rule, from: date, overnight, groupId };
     setProposal(proposeRoutines({ routine, shares, note, today, create }));
   }
 

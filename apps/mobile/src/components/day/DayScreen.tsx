@@ -26,28 +26,26 @@ const dateIfNextMorning = (task: Task) =>
 
 export function DayScreen({ route, navigation }: RouteProps<"Day">) {
   const t = useT();
-  const { user, membership } = useAtWork();
+  const { user, oversight } = useAtWork();
   const present = usePresent();
   const { today } = present;
   const date = dateOrElse(route.params.date, today);
-  const isManager = membership.role === "manager";
   const memberId =
-    isManager && route.params.memberId !== user.id ? route.params.memberId : undefined;
+    oversight.isInCharge && route.params.memberId !== user.id ? route.params.memberId : undefined;
+  const mayPlan = oversight.mayPlanFor(memberId ?? user.id);
   const { live, day } = useDay(date, memberId);
   useNeighbourWeeks(date, memberId);
   useMarkOpened(memberId ? undefined : date);
 
   const isNight = day?.shift ? isOvernight(day.shift) : false;
   const isFormerMember = useIsFormerMember(memberId);
-  const assignButton = isManager &&
-    !isFormerMember &&
-    date >= earliestOpenDate(isNight, present) && (
-      <Button
-        kind="secondary"
-        label={t("day.assign")}
-        onPress={() => navigation.navigate("AssignTask", { assigneeId: memberId ?? user.id, date })}
-      />
-    );
+  const assignButton = mayPlan && !isFormerMember && date >= earliestOpenDate(isNight, present) && (
+    <Button
+      kind="secondary"
+      label={t("day.assign")}
+      onPress={() => navigation.navigate("AssignTask", { assigneeId: memberId ?? user.id, date })}
+    />
+  );
 
   return (
     <RefreshScreen
@@ -76,14 +74,18 @@ export function DayScreen({ route, navigation }: RouteProps<"Day">) {
     >
       {!memberId && <StorageNote from={date} to={date} />}
       {day && <DaySummary day={day} />}
-      {isManager && day && (
-        <DayTools date={date} memberId={memberId ?? user.id} tasks={day.tasks} />
+      {mayPlan && day && (
+        <DayTools
+          date={date}
+          memberId={memberId ?? user.id}
+          tasks={day.tasks.filter(oversight.mayChange)}
+        />
       )}
       {day?.tasks.length === 0 && day.excused.length === 0 && (
         <EmptyState
           glyph={CalendarCheck}
           title={t("day.empty")}
-          hint={isManager || date < today ? undefined : t("week.emptyHint")}
+          hint={mayPlan || date < today ? undefined : t("week.emptyHint")}
         />
       )}
     </RefreshScreen>

@@ -2,9 +2,10 @@ import { LIMITS, type Task, type UserId } from "@shiftpoints/contract";
 import { addDays, datesOfWeek, type LocalDate, laterOf, weekStartOf } from "@shiftpoints/rules";
 import { useState } from "react";
 
+import type { Oversight } from "../../data/browse/oversight";
 import { createBatchAssigner } from "../../data/writes/taskBatches";
 import { detailsOf } from "../../data/writes/taskDetails";
-import { useToday, useWorkspace } from "../../hooks/SessionContext";
+import { useAtWork, useOversight, useToday, useWorkspace } from "../../hooks/SessionContext";
 import { useManagedDay } from "../../hooks/useManagedDay";
 import { useWrite } from "../../hooks/useWrite";
 import { shortDate, spokenDate } from "../../strings/format";
@@ -18,12 +19,16 @@ import { CheckChips } from "../common/form/CheckChips";
 import { SwitchRow } from "../common/form/SwitchRow";
 import { Screen } from "../common/layout/Screen";
 import { MemberName } from "../common/member/MemberName";
+import { OutOfReach } from "../common/member/OutOfReach";
 import { firstFew, tellWithUndo } from "../common/plan/tellOutcome";
 import { NotLoaded } from "../common/refresh/NotLoaded";
 import { Heading } from "../common/text/Text";
 
-function copyOf(task: Task, date: LocalDate) {
-  return { ...detailsOf(task), assigneeId: task.assigneeId, overnight: task.overnight, date };
+/** A deleted group takes no new work, so such a copy gets its person's. */
+function copyOf(task: Task, date: LocalDate, { findGroup }: Oversight) {
+  const { assigneeId, overnight } = task;
+  const groupId = task.groupId ? findGroup(task.groupId)?.id : null;
+  return { ...detailsOf(task), assigneeId, overnight, groupId, date };
 }
 
 function describeExisting(tasks: Task[], today: LocalDate) {
@@ -39,7 +44,7 @@ type Props = { date: LocalDate; memberId: UserId; tasks: readonly Task[]; onDone
 
 function CopyForm({ date, memberId, tasks, onDone }: Props) {
   const t = useT();
-  const workspace = useWorkspace();
+  const { workspace, oversight } = useAtWork();
   const today = useToday();
   const thisWeek = weekStartOf(today);
   const [week, setWeek] = useState(weekStartOf(laterOf(addDays(date, 1), today)));
@@ -58,7 +63,7 @@ function CopyForm({ date, memberId, tasks, onDone }: Props) {
   async function copy() {
     setNothingNew(undefined);
     const outcome = await assignBatch(
-      dates.flatMap((to) => copied.map((task) => copyOf(task, to))),
+      dates.flatMap((to) => copied.map((task) => copyOf(task, to, oversight))),
     );
     const { existing } = outcome;
     const notes = existing.length > 0 ? [describeExisting(existing, today)] : [];
@@ -114,7 +119,17 @@ export function CopyDayScreen({ route, navigation }: RouteProps<"CopyDay">) {
   const date = dateOrElse(route.params.date, useToday());
   const { live, day } = useManagedDay(date, memberId);
   const leave = () => navigation.isFocused() && navigation.goBack();
-  if (day) return <CopyForm date={date} memberId={memberId} tasks={day.tasks} onDone={leave} />;
+  const { mayPlanFor, mayChange } = useOversight();
+  if (!mayPlanFor(memberId)) return <OutOfReach title={t("plan.copy.open")} why="work" />;
+  if (day)
+    return (
+      <CopyForm
+        date={date}
+        memberId={memberId}
+        tasks={day.tasks.filter(mayChange)}
+        onDone={leave}
+      />
+    );
   return (
     <Screen title={t("plan.copy.open")}>
       <NotLoaded error={live.error} notDownloaded={t("day.notDownloaded")} onRetry={refetchAll} />

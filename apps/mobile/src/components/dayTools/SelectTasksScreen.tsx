@@ -3,7 +3,7 @@ import type { Task, TaskId } from "@shiftpoints/contract";
 import { useState } from "react";
 
 import { deleteTasks } from "../../data/writes/taskBatches";
-import { useToday, useWorkspace } from "../../hooks/SessionContext";
+import { useOversight, useToday, useWorkspace } from "../../hooks/SessionContext";
 import { useManagedDay } from "../../hooks/useManagedDay";
 import { useWrite } from "../../hooks/useWrite";
 import { clockTime, dotted, shortDate } from "../../strings/format";
@@ -35,7 +35,9 @@ export function SelectTasksScreen({ route, navigation }: RouteProps<"SelectTasks
   const [asked, setAsked] = useState<{ kind: keyof typeof SHEETS; tasks: Task[] }>();
   const deleting = useWrite();
 
-  const tasks = day?.tasks.filter((task) => !task.completedAt && !task.handedOnAs) ?? [];
+  const { mayChange } = useOversight();
+  const tasks =
+    day?.tasks.filter((task) => !task.completedAt && !task.handedOnAs && mayChange(task)) ?? [];
   const selected = tasks.filter(({ id }) => ids.includes(id));
   const count = selected.length;
   const hasAll = count === tasks.length;

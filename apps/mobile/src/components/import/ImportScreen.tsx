@@ -7,6 +7,7 @@ import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
 import { TextField } from "../common/form/TextField";
 import { Screen } from "../common/layout/Screen";
+import { TaskGroupField } from "../common/plan/TaskGroupField";
 import { Text } from "../common/text/Text";
 import { ColumnChoices } from "./ColumnChoices";
 import { FileChoices } from "./FileChoices";
@@ -15,7 +16,7 @@ import { useImport } from "./useImport";
 
 export function ImportScreen() {
   const t = useT();
-  const { pasted, preview, choices, isOutdated, isBusy, error, ...actions } = useImport();
+  const { pasted, preview, choices, group, isOutdated, isBusy, error, ...actions } = useImport();
   const count = !isOutdated && preview?.found.errors.length === 0 ? preview.found.tasks.length : 0;
   const canCheck = !preview && pasted.trim() !== "";
 
@@ -70,6 +71,7 @@ export function ImportScreen() {
           found={preview.found}
           onDateOrder={(dateOrder) => actions.choose({ dateOrder })}
         >
+          <TaskGroupField {...group} />
           <FileChoices found={preview.found} choices={choices} onChoose={actions.choose} />
           <ColumnChoices
             found={preview.found}

@@ -1,4 +1,11 @@
-import { IMPORT_COLUMNS, type Imported, LIMITS } from "@shiftpoints/contract";
+import {
+  type GroupId,
+  IMPORT_COLUMNS,
+  type Imported,
+  LIMITS,
+  type Member,
+  NO_GROUP,
+} from "@shiftpoints/contract";
 import { addDays } from "@shiftpoints/rules";
 import { isEqual } from "es-toolkit/predicate";
 import { useState } from "react";
@@ -10,12 +17,14 @@ import {
   saveImport,
 } from "../../data/writes/taskImport";
 import { offeredTypes, taskTypesResource } from "../../data/writes/taskTypes";
+import { teamResource } from "../../data/writes/team";
 import { pickFile, shareCsv } from "../../device/files";
 import { useAtWork } from "../../hooks/SessionContext";
-import { useResource } from "../../hooks/useResource";
+import { useBrowsed, useResource } from "../../hooks/useResource";
 import { useWrite } from "../../hooks/useWrite";
 import { useT } from "../../strings/useT";
 import { useLeaveGuard } from "../common/form/useLeaveGuard";
+import { useGroupOfWork } from "../common/plan/useGroupOfWork";
 import { showToast } from "../common/sheet/Toast";
 import { changedChoices } from "./changedChoices";
 
@@ -26,7 +35,7 @@ const quoted = (cell: string) => `"${cell.replaceAll('"', '""')}"`;
 /** Reads a file or pasted cells, shows what they would do, and only then stores it. */
 export function useImport() {
   const t = useT();
-  const { user, workspace } = useAtWork();
+  const { user, workspace, oversight } = useAtWork();
   const types = useResource(taskTypesResource).data?.taskTypes;
   const write = useWrite();
   const [pasted, setPasted] = useState("");
@@ -36,6 +45,13 @@ export function useImport() {
   const [choices, setChoices] = useState<ImportChoices>({});
   const [fileError, setFileError] = useState<string>();
   useLeaveGuard(pasted.trim() !== "");
+
+  const members =
+    useBrowsed(teamResource, { enabled: oversight.groups.length > 0 }).data?.members ?? [];
+  const assigneeIds = new Set(preview?.found.tasks.map((task) => task.assigneeId));
+  const people = members.filter(({ userId }) => assigneeIds.has(userId));
+  const [pickedGroupId, setPickedGroupId] = useState<GroupId | null>();
+  const { groupId } = useGroupOfWork()(people, pickedGroupId);
 
   function run(work: () => Promise<unknown>) {
     setFileError(undefined);
@@ -50,6 +66,7 @@ export function useImport() {
   async function checkNew(name: string, size: number, read: () => Promise<ArrayBuffer>) {
     setChecked(undefined);
     setChoices({});
+    setPickedGroupId(undefined);
     if (size > LIMITS.bulkBodyBytes) setFileError(t("taskImport.tooLarge"));
     else await run(async () => check(name, { bytes: await read(), choices: {} }));
   }
@@ -58,6 +75,7 @@ export function useImport() {
     pasted,
     preview,
     choices,
+    group: { people, picked: pickedGroupId, onPick: setPickedGroupId },
     /** Only what the preview shows can be saved, so a later choice needs another. */
     isOutdated: preview !== undefined && !isEqual(preview.choices, choices),
     isBusy: write.isBusy,
@@ -89,7 +107,10 @@ export function useImport() {
     save: () =>
       preview &&
       run(async () => {
-        const { tasks } = await saveImport(workspace, preview);
+        const { tasks } = await saveImport(workspace, {
+          bytes: preview.bytes,
+          choices: { ...preview.choices, groupId: groupId === null ? NO_GROUP : groupId },
+        });
         showToast(t("taskImport.done", { count: tasks.length }));
         setChecked(undefined);
         setPasted("");
@@ -98,8 +119,10 @@ export function useImport() {
     shareSample() {
       const tomorrow = addDays(workspace.today(), 1);
       const title = t("taskImport.sampleTitle");
+      const isHers = ({ active, userId }: Member) => active && oversight.mayPlanFor(userId);
+      const person = oversight.isManager ? user : (members.find(isHers) ?? user);
       const row = [
-        user.email ?? user.displayName,
+        person.email ?? person.displayName,
         title,
         tomorrow,
         "09:00",

@@ -1,16 +1,17 @@
 import X from "@lucide/icons/icons/x";
-import type { TaskId } from "@shiftpoints/contract";
+import type { GroupId, TaskId } from "@shiftpoints/contract";
 import { useState } from "react";
 
 import type { Workspace } from "../../data/session/workspace";
 import { daysOf } from "../../data/weeks/week";
-import { useWorkspace } from "../../hooks/SessionContext";
+import { useAtWork, useWorkspace } from "../../hooks/SessionContext";
 import { useProblemDraft } from "../../hooks/useOwnProblems";
 import { useT } from "../../strings/useT";
 import type { RouteProps } from "../common/base/routes";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
 import { Button, IconButton } from "../common/control/Button";
+import { ChoiceChips } from "../common/form/ChoiceChips";
 import { NoteInput } from "../common/form/NoteField";
 import { shieldScreen } from "../common/gesture/TapShield";
 import { Screen } from "../common/layout/Screen";
@@ -41,6 +42,25 @@ function DraftPhotos({ ids, onRemove }: { ids: string[]; onRemove: (id: string) 
         </View>
       ))}
     </View>
+  );
+}
+
+/** Only someone who has several groups is asked. Unanswered, the leads of all of them are told. */
+function WhereField({ value, onChange }: { value?: GroupId; onChange: (id: GroupId) => void }) {
+  const t = useT();
+  const { groups, groupIds, leadGroupIds } = useAtWork().membership;
+  const choices = groups
+    .filter(({ id }) => groupIds.includes(id) || leadGroupIds.includes(id))
+    .sort((a, b) => a.name.localeCompare(b.name))
+    .map(({ id, name }) => ({ value: id, label: name }));
+  if (choices.length < 2) return null;
+  return (
+    <ChoiceChips
+      label={t("groups.where")}
+      choices={choices}
+      value={value ?? ""}
+      onChange={onChange}
+    />
   );
 }
 
@@ -75,6 +95,7 @@ export function ReportProblemScreen({ route, navigation }: RouteProps<"ReportPro
   return (
     <Screen title={t("ownProblems.report")} footer={footer}>
       {task && <Text tone="muted">{t("problem.foundAt", { title: task.title })}</Text>}
+      {!task && <WhereField value={draft.groupId} onChange={draft.setGroup} />}
       <NoteInput
         label={t("ownProblems.question")}
         hint={t("ownProblems.questionHint")}

@@ -4,7 +4,8 @@ import { addDays } from "@shiftpoints/rules";
 
 import { membersOn } from "../../data/browse/resources";
 import { changeRota, changesToCopyLastWeek } from "../../data/writes/rota";
-import { useToday, useWorkspace } from "../../hooks/SessionContext";
+import { useAtWork, useToday } from "../../hooks/SessionContext";
+import { useChosenGroup } from "../../hooks/useChosenGroup";
 import { usePeople } from "../../hooks/usePeople";
 import { useWrite } from "../../hooks/useWrite";
 import { shortDate, weekRange } from "../../strings/format";
@@ -19,7 +20,8 @@ import { dutyText } from "../common/shift/describeRotaDay";
 
 export function CopyLastWeek({ week }: { week: RotaWeek }) {
   const t = useT();
-  const workspace = useWorkspace();
+  const atWork = useAtWork();
+  const { choice, name } = useChosenGroup();
   const today = useToday();
   const { run, isBusy, error } = useWrite();
   const personOf = usePeople();
@@ -43,19 +45,23 @@ export function CopyLastWeek({ week }: { week: RotaWeek }) {
   }
 
   async function copy() {
-    const changes = await changesToCopyLastWeek(workspace, week, today);
+    const changes = await changesToCopyLastWeek(atWork, week, today, choice);
     if (changes.length === 0) return showToast(t("rota.copy.same"));
     const isConfirmed = await confirm({
       title: t("rota.copy.question", {
         from: weekRange(addDays(week.start, -7), today),
         to: weekRange(week.start, today),
       }),
-      message: [t("rota.copy.warning", { count: changes.length }), overwrittenText(changes)]
+      message: [
+        name && t("groups.named", { name }),
+        t("rota.copy.warning", { count: changes.length }),
+        overwrittenText(changes),
+      ]
         .filter(Boolean)
         .join("\n\n"),
     });
     if (!isConfirmed) return;
-    await changeRota(workspace, changes, week.start);
+    await changeRota(atWork.workspace, changes, { date: week.start, choice });
     showToast(t("rota.copy.done"));
   }
 

@@ -3,7 +3,8 @@ import { earliestOpenDate, type LocalDate, weekStartOf } from "@shiftpoints/rule
 import { useState } from "react";
 
 import { membersOn } from "../../data/browse/resources";
-import { usePresent } from "../../hooks/SessionContext";
+import { useOversight, usePresent } from "../../hooks/SessionContext";
+import { useChosenGroup } from "../../hooks/useChosenGroup";
 import { usePeople } from "../../hooks/usePeople";
 import { useRota } from "../../hooks/useRota";
 import { personName } from "../../strings/personName";
@@ -12,6 +13,7 @@ import { dateOrElse, type RouteProps } from "../common/base/routes";
 import { View } from "../common/base/View";
 import { WeekStepper } from "../common/control/DateStepper";
 import { useIsWide } from "../common/layout/width";
+import { GroupChooser } from "../common/member/GroupChooser";
 import { RefreshScreen } from "../common/refresh/RefreshScreen";
 import { Text } from "../common/text/Text";
 import { useLargeText } from "../common/text/useLargeText";
@@ -39,7 +41,8 @@ export function RotaScreen({ route, navigation }: RouteProps<"Rota">) {
   const firstOpenDate = earliestOpenDate(true, present);
   const start = weekStartOf(dateOrElse(route.params?.start, today));
   const isPast = start < weekStartOf(today);
-  const live = useRota(start);
+  const { mayPlanFor } = useOversight();
+  const live = useRota(start, useChosenGroup().choice);
   const week = live.data;
   const members = week?.members ?? [];
   const hasShifts = members.some(({ days }) => days.some((day) => day.shift));
@@ -57,7 +60,7 @@ export function RotaScreen({ route, navigation }: RouteProps<"Rota">) {
   }
 
   function open({ userId }: RotaMember, { date }: RotaDay) {
-    if (date < firstOpenDate) showTasks(userId, date);
+    if (date < firstOpenDate || !mayPlanFor(userId)) showTasks(userId, date);
     else setOpened({ userId, date });
   }
 
@@ -92,7 +95,10 @@ export function RotaScreen({ route, navigation }: RouteProps<"Rota">) {
         notDownloaded={t("rota.notDownloaded")}
         list={{ rows: members, keyOf, draw: drawRow, firstRows: 5 }}
         top={
-          <WeekStepper start={start} onChange={(next) => navigation.setParams({ start: next })} />
+          <>
+            <GroupChooser />
+            <WeekStepper start={start} onChange={(next) => navigation.setParams({ start: next })} />
+          </>
         }
       >
         <View className={layout === "table" ? "flex-row items-center gap-4" : "flex-col gap-3"}>

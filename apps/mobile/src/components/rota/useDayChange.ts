@@ -18,7 +18,8 @@ import {
   tasksLeftWith,
 } from "../../data/writes/rota";
 import { changeTasks } from "../../data/writes/taskBatches";
-import { useToday, useWorkspace } from "../../hooks/SessionContext";
+import { useAtWork, useToday } from "../../hooks/SessionContext";
+import { useChosenGroup } from "../../hooks/useChosenGroup";
 import { useWrite } from "../../hooks/useWrite";
 import { dateRange, shortDate } from "../../strings/format";
 import { useT } from "../../strings/useT";
@@ -35,7 +36,9 @@ export type Proposal = { cause: string; moves: WorkMove[]; carryOut: () => Promi
 /** What the sheet of one member's day can do. `onDone` closes it. */
 export function useDayChange(day: MemberOnDay, onDone: () => void) {
   const t = useT();
-  const workspace = useWorkspace();
+  const atWork = useAtWork();
+  const { workspace } = atWork;
+  const { choice } = useChosenGroup();
   const today = useToday();
   const { run, isBusy, error } = useWrite();
   const [left, setLeft] = useState<LeftTask[]>();
@@ -46,7 +49,7 @@ export function useDayChange(day: MemberOnDay, onDone: () => void) {
   const firstShiftNote = t("rota.firstShift", { name, date: shortDate(date, today) });
 
   const forHer = (changes: DayChange[]) => changes.map((change) => ({ userId, ...change }));
-  const save = (changes: DayChange[]) => changeRota(workspace, forHer(changes), date);
+  const save = (changes: DayChange[]) => changeRota(workspace, forHer(changes), { date, choice });
 
   /** Saves at once if no routine work would move. */
   async function propose(changes: DayChange[], cause: string, onSaved: () => unknown) {
@@ -74,7 +77,7 @@ export function useDayChange(day: MemberOnDay, onDone: () => void) {
 
   /** Routines have passed their tasks on by now. The others are still with the member. */
   async function offerWhatIsLeft(to: LocalDate, otherwise: string) {
-    const found = await tasksLeftWith(workspace, userId, { from: date, to });
+    const found = await tasksLeftWith(atWork, userId, { from: date, to }, choice);
     if (found.length > 0) setLeft(found);
     else finish(otherwise);
   }

@@ -1,23 +1,25 @@
 import SearchX from "@lucide/icons/icons/search-x";
 import type { Routine, RoutineId, RoutineItem, Task, UserId } from "@shiftpoints/contract";
-import { addDays, type LocalDate, laterOf } from "@shiftpoints/rules";
+import { addDays, type LocalDate, laterOf, soleGroupOf } from "@shiftpoints/rules";
 import { useState } from "react";
 
 import { routinesResource } from "../../data/writes/routines";
 import { detailsOf } from "../../data/writes/taskDetails";
 import { newId } from "../../device/newId";
-import { useToday } from "../../hooks/SessionContext";
+import { useOversight, useToday } from "../../hooks/SessionContext";
 import { useManagedDay } from "../../hooks/useManagedDay";
 import { type Live, useResource } from "../../hooks/useResource";
 import { useT } from "../../strings/useT";
 import { dateOrElse, type RouteProps } from "../common/base/routes";
 import { EmptyState } from "../common/control/EmptyState";
 import { Screen } from "../common/layout/Screen";
+import { OutOfReach } from "../common/member/OutOfReach";
 import { asRoutineName } from "../common/plan/shares";
 import { TaskChoices } from "../common/plan/TaskChoices";
 import { NotLoaded } from "../common/refresh/NotLoaded";
 import { RoutineEditor } from "./RoutineEditor";
 import type { RoutineDraft } from "./routineForm";
+import { useIsOwnRoutine } from "./useIsOwnRoutine";
 
 type Start = { draft: RoutineDraft; stored?: Routine };
 
@@ -55,6 +57,7 @@ export function EditRoutineScreen({ route }: RouteProps<"EditRoutine">) {
   const t = useT();
   const { source, routine } = useRoutine(route.params.id);
   const start = routine && { draft: routine, stored: routine };
+  if (useIsOwnRoutine(routine)) return <OutOfReach title={t("routines.editTitle")} why="routine" />;
   return (
     <EditorFrom
       key={route.params.id}
@@ -83,9 +86,12 @@ function RoutineFromDay({ date, memberId }: { date: LocalDate; memberId: UserId 
   const t = useT();
   const today = useToday();
   const { live, day } = useManagedDay(date, memberId);
-  const tasks = day?.tasks.filter((task) => !task.routineId);
+  const { mayChange, mayPlanFor } = useOversight();
+  if (!mayPlanFor(memberId)) return <OutOfReach title={t("routines.create")} why="work" />;
+  const tasks = day?.tasks.filter((task) => !task.routineId && mayChange(task));
   const draft = tasks && {
     assigneeIds: [memberId],
+    groupId: soleGroupOf([...new Set(tasks.map((task) => task.groupId ?? null))]),
     from: laterOf(addDays(date, 1), today),
     overnight: tasks.some((task) => task.overnight),
     items: tasks.map(newItemLike),

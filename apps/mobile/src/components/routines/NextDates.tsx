@@ -1,4 +1,4 @@
-import type { Member, RoutineId } from "@shiftpoints/contract";
+import type { GroupId, Member, RoutineId } from "@shiftpoints/contract";
 import { laterOf, nextRoutineDates } from "@shiftpoints/rules";
 import { skipToken, useQuery } from "@tanstack/react-query";
 
@@ -26,10 +26,15 @@ function calendarOf({ repeat: typed, from, until }: TypedRoutine) {
   return repeat && areDates ? { repeat, from, until } : undefined;
 }
 
-type Props = { typed: TypedRoutine; id?: RoutineId; members: readonly Member[] };
+type Props = {
+  typed: TypedRoutine;
+  id?: RoutineId;
+  groupId?: GroupId | null;
+  members: readonly Member[];
+};
 
 /** The rule in words and its next dates. Only the server knows who gets each, and if today has tasks. */
-export function NextDates({ typed, id, members }: Props) {
+export function NextDates({ typed, id, groupId, members }: Props) {
   const t = useT();
   const workspace = useWorkspace();
   const today = useToday();
@@ -38,12 +43,14 @@ export function NextDates({ typed, id, members }: Props) {
   const applyFrom = laterOf(dateOrElse(typed.applyFrom, today), today);
   const datesByRule = calendar ? nextRoutineDates(calendar, applyFrom, SHOWN_DATES) : [];
 
-  const canAsk = calendar && datesByRule.length > 0 && assigneeIds.length > 0;
+  const hasPeople = assigneeIds ? assigneeIds.length > 0 : Boolean(groupId);
+  const canAsk = calendar && datesByRule.length > 0 && hasPeople;
   const request = canAsk && {
     ...calendar,
     id,
     applyFrom,
-    assigneeIds,
+    assigneeIds: assigneeIds ?? [],
+    groupId,
     mode: mode === "share" ? "each" : mode,
     overnight,
     // Tasks that are shared out have no times yet.

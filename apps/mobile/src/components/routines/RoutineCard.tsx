@@ -11,9 +11,11 @@ import { Button } from "../common/control/Button";
 import { Card } from "../common/layout/Card";
 import { confirm } from "../common/sheet/ConfirmSheet";
 import { showToast } from "../common/sheet/Toast";
+import { Text } from "../common/text/Text";
 import { RoutineAbsence } from "./RoutineAbsence";
 import { RoutineCovers } from "./RoutineCovers";
 import { RoutineSummary } from "./RoutineSummary";
+import { useIsOwnRoutine } from "./useIsOwnRoutine";
 
 type RoutineAction = {
   action: "edit" | "duplicate" | "pause" | "resume" | "end";
@@ -69,6 +71,16 @@ export function RoutineCard({
 }) {
   const t = useT();
   const { actions, error } = useRoutineActions(routine);
+  if (useIsOwnRoutine(routine)) {
+    return (
+      <Card className="grow justify-between gap-1">
+        <RoutineSummary routine={routine} members={members} />
+        <Text variant="small" tone="muted">
+          {t("groups.outOfReach.routine")}
+        </Text>
+      </Card>
+    );
+  }
   return (
     <Card className="grow justify-between pb-1">
       <RoutineSummary routine={routine} members={members} />

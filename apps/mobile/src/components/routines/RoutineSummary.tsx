@@ -1,7 +1,7 @@
 import type { Member, Routine } from "@shiftpoints/contract";
 import { sumBy } from "@shiftpoints/rules";
 
-import { useToday } from "../../hooks/SessionContext";
+import { useOversight, useToday } from "../../hooks/SessionContext";
 import { dotted, shortDate } from "../../strings/format";
 import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
@@ -9,6 +9,7 @@ import { Chip } from "../common/control/Chip";
 import { describeRule } from "../common/plan/describeRule";
 import { Text } from "../common/text/Text";
 import { describePeople, namesOf } from "./describeRoutine";
+import { LeftOut } from "./LeftOut";
 
 /** A routine in a few lines: when, who, how much, and whatever needs the manager. */
 export function RoutineSummary({
@@ -23,14 +24,21 @@ export function RoutineSummary({
   const { name, items, paused, appliesFrom, nextDates } = routine;
   const next = nextDates.find(({ assigneeIds }) => assigneeIds.length > 0);
   const uncovered = nextDates.find(({ assigneeIds }) => assigneeIds.length === 0);
+  const group = useOversight().findGroup(routine.groupId);
   const inWords = (date: string) => shortDate(date, today);
   return (
     <View className="gap-0.5">
       <Text variant="heading">{name}</Text>
       <Text>{describeRule(routine, today)}</Text>
+      {group && (
+        <Text variant="small" tone="muted">
+          {dotted(group.name, routine.assigneeIds.length === 0 && t("groups.everyone"))}
+        </Text>
+      )}
       <Text variant="small" tone="muted">
         {describePeople(routine, members)}
       </Text>
+      <LeftOut routine={routine} members={members} />
       <Text variant="small" tone="muted">
         {dotted(
           t("common.tasks", { count: items.length }),

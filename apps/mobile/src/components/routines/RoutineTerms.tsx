@@ -1,7 +1,7 @@
 import { LIMITS, type Member, type Routine } from "@shiftpoints/contract";
 import { earliestOpenDate, NIGHT_ENDS } from "@shiftpoints/rules";
 
-import { usePresent } from "../../hooks/SessionContext";
+import { useOversight, usePresent } from "../../hooks/SessionContext";
 import { clockTime, shortDate } from "../../strings/format";
 import { useT } from "../../strings/useT";
 import { ChoiceChips } from "../common/form/ChoiceChips";
@@ -10,8 +10,10 @@ import { FormField } from "../common/form/FormField";
 import { SwitchRow } from "../common/form/SwitchRow";
 import { useChosen } from "../common/form/useChosen";
 import { BelowTheFold } from "../common/layout/BelowTheFold";
+import { GroupField } from "../common/member/GroupField";
 import { PeopleField } from "../common/member/PeopleField";
 import { RepeatField } from "../common/plan/RepeatField";
+import { LeftOut } from "./LeftOut";
 import { NextDates } from "./NextDates";
 import { MODES } from "./routineForm";
 import { useNightWorkers } from "./useNightWorkers";
@@ -20,10 +22,13 @@ import type { RoutineEditorState } from "./useRoutineEditor";
 type Props = { editor: RoutineEditorState; stored?: Routine; members: readonly Member[] };
 
 /** A routine's name, people and dates. */
-export function RoutineTerms({ editor: { control, typed, people }, stored, members }: Props) {
+export function RoutineTerms({ editor, stored, members }: Props) {
   const t = useT();
+  const { control, typed, people, group } = editor;
+  const hasGroups = useOversight().groups.length > 0;
   const present = usePresent();
   const assignees = useChosen(control, "assigneeIds");
+  const pickedGroup = useChosen(control, "groupId");
   const mode = useChosen(control, "mode");
   const repeat = useChosen(control, "repeat");
   const from = useChosen(control, "from");
@@ -32,7 +37,9 @@ export function RoutineTerms({ editor: { control, typed, people }, stored, membe
   const overnight = useChosen(control, "overnight");
   const nights = useNightWorkers(overnight, members, people.sharerOf);
   const waitsFor = stored?.appliesFrom && shortDate(stored.appliesFrom, present.today);
-  const modes = MODES.filter((each) => each !== "share" || !stored);
+  const modes = MODES.filter((each) =>
+    group.isOnlyForAnyone ? each === "anyone" : each !== "share" || (!stored && assignees.value),
+  );
 
   return (
     <>
@@ -42,21 +49,38 @@ export function RoutineTerms({ editor: { control, typed, people }, stored, membe
         label={t("routines.form.name")}
         limit={LIMITS.routineName.max}
       />
-      <PeopleField
-        label={t("routines.form.people")}
-        options={people.options}
-        chosen={assignees.value.map(people.sharerOf)}
-        error={assignees.error}
-        onChange={(userIds) => {
-          assignees.onChange(userIds);
-          nights.follow(userIds);
-        }}
-      />
+      {hasGroups && typed.mode !== "share" && (
+        <SwitchRow
+          label={t("groups.everyone")}
+          hint={t("groups.everyoneHint")}
+          value={assignees.value === null}
+          onChange={(isOn) => assignees.onChange(isOn ? null : (stored?.peopleIds ?? []))}
+        />
+      )}
+      {assignees.value && (
+        <PeopleField
+          label={t("routines.form.people")}
+          options={people.options}
+          chosen={assignees.value.map(people.sharerOf)}
+          error={assignees.error}
+          onChange={(userIds) => {
+            assignees.onChange(userIds);
+            nights.follow(userIds);
+          }}
+        />
+      )}
+      {(group.isAsked || pickedGroup.error) && (
+        <GroupField {...pickedGroup} value={group.groupId} offersNone={!group.isNeeded} />
+      )}
+      {stored && !assignees.value && <LeftOut routine={stored} members={members} />}
       <ChoiceChips
         label={t("routines.form.mode")}
-        hint={t(`routines.form.modeHints.${mode.value}`)}
+        hint={t(
+          group.isOnlyForAnyone ? "groups.onlyShared" : `routines.form.modeHints.${typed.mode}`,
+        )}
         choices={modes.map((value) => ({ value, label: t(`routines.form.modes.${value}`) }))}
         {...mode}
+        value={typed.mode}
       />
       <RepeatField value={repeat.value} onChange={repeat.onChange} />
       <BelowTheFold>
@@ -88,7 +112,7 @@ export function RoutineTerms({ editor: { control, typed, people }, stored, membe
             {...applyFrom}
           />
         )}
-        <NextDates typed={typed} id={stored?.id} members={members} />
+        <NextDates typed={typed} id={stored?.id} groupId={group.groupId} members={members} />
       </BelowTheFold>
     </>
   );

@@ -2,7 +2,9 @@ import Plus from "@lucide/icons/icons/plus";
 import Repeat from "@lucide/icons/icons/repeat";
 import type { Routine } from "@shiftpoints/contract";
 
+import { isInChoice } from "../../data/browse/oversight";
 import { routinesResource } from "../../data/writes/routines";
+import { useChosenGroup } from "../../hooks/useChosenGroup";
 import { useResource } from "../../hooks/useResource";
 import { useTeam } from "../../hooks/useTeam";
 import { useT } from "../../strings/useT";
@@ -11,6 +13,7 @@ import { Button } from "../common/control/Button";
 import { EmptyState } from "../common/control/EmptyState";
 import { FooterActions } from "../common/layout/FooterActions";
 import { useIsWide } from "../common/layout/width";
+import { GroupChooser } from "../common/member/GroupChooser";
 import { RefreshScreen } from "../common/refresh/RefreshScreen";
 import { RoutineCard } from "./RoutineCard";
 
@@ -18,13 +21,17 @@ export function RoutinesScreen({ navigation }: RouteProps<"Routines">) {
   const t = useT();
   const live = useResource(routinesResource, "always");
   const { members } = useTeam();
-  const routines = live.data?.routines ?? [];
+  const { choice } = useChosenGroup();
+  const routines = (live.data?.routines ?? []).filter(({ groupId }) =>
+    isInChoice(choice, groupId ? [groupId] : []),
+  );
   return (
     <RefreshScreen
       title={t("routines.title")}
       usesWidth
       live={live}
       notDownloaded={t("routines.notDownloaded")}
+      top={<GroupChooser />}
       footer={
         <FooterActions>
           <Button

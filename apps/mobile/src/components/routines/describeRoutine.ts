@@ -9,7 +9,7 @@ import type { DraftItem } from "./routineForm";
 export function namesOf(userIds: readonly UserId[], members: readonly Member[]): string {
   const names = userIds.map((userId) => {
     const member = members.find((each) => each.userId === userId);
-    return member ? personName(member) : t("team.removed");
+    return member ? personName(member) : t("groups.someoneElse");
   });
   return listed(names) || t("routines.uncovered");
 }

@@ -10,6 +10,7 @@ import * as z from "zod/mini";
 
 import { type Details, detailsOf } from "../../data/writes/taskDetails";
 import { t } from "../../strings/i18n";
+import { pickedGroupSchema } from "../common/plan/taskFormSchema";
 import { readRepeat, type TypedRepeat, typedRepeat } from "../common/plan/typedRepeat";
 
 /** "share" is not stored: it makes a routine for each person. */
@@ -28,7 +29,9 @@ const typedDate = z.pipe(
 export const routineFormSchema = z
   .object({
     name: shape.name,
-    assigneeIds: z.pipe(z.custom<UserId[]>(), namedPeople),
+    /** Null for everyone in its group. */
+    assigneeIds: z.pipe(z.custom<UserId[] | null>(), z.nullable(namedPeople)),
+    groupId: pickedGroupSchema,
     mode: z.enum(MODES),
     repeat: z.pipe(
       z.custom<TypedRepeat>(),
@@ -64,7 +67,9 @@ export function typedRoutine(draft: RoutineDraft, today: LocalDate): TypedRoutin
   const { from = today } = draft;
   return {
     name: draft.name ?? "",
-    assigneeIds: draft.assigneeIds ?? [],
+    assigneeIds:
+      draft.groupId && draft.assigneeIds?.length === 0 ? null : (draft.assigneeIds ?? []),
+    groupId: "",
     mode: draft.mode ?? "first",
     repeat: typedRepeat(from, draft.repeat),
     from,

@@ -24,6 +24,7 @@ import { showToast } from "../common/sheet/Toast";
 import { mergeEdits } from "./mergeEdits";
 import { type RoutineDraft, routineFormSchema, typedRoutine } from "./routineForm";
 import { useItemAdder } from "./useItemAdder";
+import { useRoutineGroup } from "./useRoutineGroup";
 
 /** `stored` is the routine that is edited. Without it, `draft` becomes a new one. */
 export type EditorProps = Choices & { draft: RoutineDraft; stored?: Routine };
@@ -42,6 +43,12 @@ export function useRoutineEditor({ draft, stored, members, types }: EditorProps)
   const [addRoutines] = useState(() => createRoutineAdder(workspace));
   const [changedRoutine, setChangedRoutine] = useState<Routine>();
   const [proposal, setProposal] = useState<Proposal>();
+  const group = useRoutineGroup(
+    { draft, stored: changedRoutine ?? stored },
+    typed,
+    people.sharerOf,
+  );
+  const mode = group.isOnlyForAnyone ? "anyone" : typed.mode;
   const { leaveSaved } = useLeaveGuard(
     form.formState.isDirty || adder.hasLines || adder.hasUnusedProof,
   );
@@ -79,7 +86,9 @@ export function useRoutineEditor({ draft, stored, members, types }: EditorProps)
     setProposal(proposeRoutines({ routine, shares, note: people.note, today, create }));
   }
 
-  const submit = state.submitWith(async ({ mode, applyFrom, ...values }) => {
+  const submit = state.submitWith(async ({ mode: _, applyFrom, ...fields }) => {
+    if (group.isMissing) return form.setError("groupId", { message: t("groups.choose") });
+    const values = { ...fields, assigneeIds: fields.assigneeIds ?? [], groupId: group.groupId };
     if (mode === "share") return proposeShares(values);
     const seen = changedRoutine ?? stored;
     await (seen ? change(seen, { ...values, mode, applyFrom }) : create([{ ...values, mode }]));
@@ -103,7 +112,8 @@ export function useRoutineEditor({ draft, stored, members, types }: EditorProps)
     control: state.control,
     isBusy: state.isBusy,
     error: hasFaults ? t("team.form.checkFields") : (state.error ?? refusal),
-    typed,
+    typed: { ...typed, mode },
+    group,
     people,
     adder,
     changedRoutine,

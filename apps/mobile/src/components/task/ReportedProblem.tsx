@@ -2,7 +2,7 @@ import type { ProblemId } from "@shiftpoints/contract";
 
 import { problemResource } from "../../data/browse/resources";
 import { causeOf } from "../../data/http/apiError";
-import { useAtWork } from "../../hooks/SessionContext";
+import { useOversight } from "../../hooks/SessionContext";
 import { useResource } from "../../hooks/useResource";
 import { useTimeThen } from "../../hooks/useTimeThen";
 import { shownName } from "../../strings/serverWords";
@@ -15,8 +15,8 @@ import { Heading, Text } from "../common/text/Text";
 export function ReportedProblem({ id }: { id: ProblemId }) {
   const t = useT();
   const timeThen = useTimeThen();
-  const { role } = useAtWork().membership;
-  const { data: problem, error } = useResource(problemResource(id, role), "always");
+  const { isInCharge } = useOversight();
+  const { data: problem, error } = useResource(problemResource(id, isInCharge), "always");
   return (
     <Card className="gap-2">
       <Heading variant="strong">{t("problem.whatWasReported")}</Heading>

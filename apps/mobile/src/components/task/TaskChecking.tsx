@@ -11,13 +11,13 @@ import { Text } from "../common/text/Text";
 /** On Task Detail: a manager's Pass and Send back, for completed work that needs a check. */
 export function TaskChecking({ task, members }: { task: Task; members: readonly Member[] }) {
   const t = useT();
-  const { user } = useAtWork();
+  const { user, membership } = useAtWork();
   const { settle, error } = useSettling();
   const assignee = members.find(({ userId }) => userId === task.assigneeId);
-  const checkerIds = checkerIdsOf(
-    workOfTask(task, assignee?.groupIds),
-    members.filter(({ active }) => active),
-  );
+  const checkerIds = checkerIdsOf(workOfTask(task, assignee?.groupIds), [
+    membership,
+    ...members.filter(({ active, userId }) => active && userId !== user.id),
+  ]);
 
   if (!mayCheck(user.id, task, checkerIds)) {
     return task.check ? null : <Text tone="muted">{t("checks.ownWork")}</Text>;

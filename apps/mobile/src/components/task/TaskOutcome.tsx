@@ -45,7 +45,7 @@ function Answers({ task }: { task: ShownTask }) {
 
 function Completion({ task }: { task: ShownTask }) {
   const t = useT();
-  const { membership } = useAtWork();
+  const { oversight } = useAtWork();
   const isHeldUp = useIsHeldUp(task);
   const when = useTimeThen();
   if (!task.completedAt) return null;
@@ -55,7 +55,7 @@ function Completion({ task }: { task: ShownTask }) {
       <Text variant="strong" tone="success">
         {t("task.completedAt", { when: when(task.completedAt) })}
       </Text>
-      {membership.role === "manager" && task.receivedAt && wasSentLater(task) ? (
+      {oversight.readsInCharge(task) && task.receivedAt && wasSentLater(task) ? (
         <Text variant="small" tone="muted">
           {t("task.sentLater", { when: when(task.receivedAt) })}
         </Text>

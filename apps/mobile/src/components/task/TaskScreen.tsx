@@ -30,6 +30,7 @@ import { NextTaskButton } from "./NextTaskButton";
 import { RefusedWork } from "./RefusedWork";
 import { ReportedProblem } from "./ReportedProblem";
 import { RaiseFlag, TaskFlags } from "./TaskFlag";
+import { TaskGroup } from "./TaskGroup";
 import { TaskHistory } from "./TaskHistory";
 import { TaskOutcome } from "./TaskOutcome";
 import { useShownTask, useTaskDetail, useTaskScreen } from "./useTaskScreen";
@@ -68,7 +69,7 @@ function TaskDetail({ task, live, draft }: DetailProps) {
     waitsForStart,
     canComplete,
     canCompleteLater,
-    isManager,
+    mayChange,
     steps,
     completion,
   } = useTaskDetail(task);
@@ -88,6 +89,7 @@ function TaskDetail({ task, live, draft }: DetailProps) {
   return (
     <RefreshScreen title={t("task.title")} footer={footer} live={live} subject={task.id}>
       <TaskSummary task={task} />
+      {task.groupId && <TaskGroup task={task} />}
       {task.problemId && <ReportedProblem id={task.problemId} />}
       {task.flag && <TaskFlags task={task} />}
       <TaskOutcome task={task} state={state} />
@@ -102,7 +104,7 @@ function TaskDetail({ task, live, draft }: DetailProps) {
       {canComplete && !hasSteps && <NoteField account={account} task={task} />}
       {!canComplete && draft.text !== task.note && <StrandedNote draft={draft} />}
       <RaiseFlag key={task.id} task={task} />
-      {isManager && <ManagerActions task={task} />}
+      {mayChange && <ManagerActions task={task} />}
       <ReportProblemButton task={task} />
       <TaskHistory task={task} />
     </RefreshScreen>
@@ -129,9 +131,10 @@ function ExcusedDetail({ task, date, memberId, draft }: ExcusedHome & { draft: N
 
 function TaskById({ id }: { id: TaskId }) {
   const t = useT();
-  const { home, error, isGone, searchAgain, draft } = useTaskScreen(id);
+  const { home, loose, error, isGone, searchAgain, draft } = useTaskScreen(id);
   const excused = useExcusedHome(id);
   if (home) return <TaskInWeek id={id} home={home} draft={draft} />;
+  if (loose) return <TaskDetail task={loose.data} live={loose} draft={draft} />;
   if (excused) return <ExcusedDetail {...excused} draft={draft} />;
   return (
     <Screen title={t("task.title")}>

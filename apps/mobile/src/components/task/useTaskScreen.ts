@@ -16,9 +16,10 @@ import type { StepsHandle } from "./steps/TaskSteps";
 
 /** Looks for the task's week. The note being typed is kept here, so that it outlasts the task. */
 export function useTaskScreen(id: TaskId) {
-  const { home, error, searchAgain } = useTaskHome(id);
+  const { home, loose, error, searchAgain } = useTaskHome(id);
   return {
     home,
+    loose,
     error,
     searchAgain,
     isGone: isRefusal(error, 404),
@@ -35,7 +36,7 @@ export function useShownTask(id: TaskId, home: WeekAddress) {
 
 /** What the user can do with a task that was found. */
 export function useTaskDetail(task: ShownTask) {
-  const { account, user, membership } = useAtWork();
+  const { account, user, oversight } = useAtWork();
   const present = usePresent();
   const [error, setError] = useState<string>();
   const { complete } = useCompletion(setError);
@@ -54,7 +55,7 @@ export function useTaskDetail(task: ShownTask) {
     waitsForStart,
     canComplete: isAssignee && state === "open" && !waitsForStart,
     canCompleteLater: isAssignee && (state === "planned" || (state === "open" && waitsForStart)),
-    isManager: membership.role === "manager",
+    mayChange: oversight.mayChange(task),
     steps,
     completion: {
       error,

@@ -1,8 +1,7 @@
 import { type InviteCode, PAGES } from "@shiftpoints/contract";
 
-import { useAtWork, useToday } from "../../hooks/SessionContext";
+import { useAtWork, useOversight, useToday } from "../../hooks/SessionContext";
 import { useServerLink } from "../../hooks/useConnection";
-import { useGroups } from "../../hooks/useGroups";
 import { moment } from "../../strings/format";
 import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
@@ -14,7 +13,7 @@ import { LinkToPassOn } from "./LinkToPassOn";
 
 export function InvitedInto({ invite }: { invite: InviteCode }) {
   const t = useT();
-  const group = useGroups().groups.find(({ id }) => id === invite.groupId);
+  const group = useOversight().groups.find(({ id }) => id === invite.groupId);
   return group ? <Text>{t("groups.invitedInto", { name: group.name })}</Text> : null;
 }
 

@@ -22,7 +22,7 @@ import { Text } from "../common/text/Text";
 import { useLargeText } from "../common/text/useLargeText";
 import { MemberRate } from "./MemberRate";
 
-type Props = { member: Member; groups: readonly Group[]; ownId: string };
+type Props = { member: Member; groups: readonly Pick<Group, "id" | "name">[]; ownId: string };
 
 export const MemberRow = memo(function MemberRow({ member, groups, ownId }: Props) {
   const t = useT();

@@ -6,8 +6,7 @@ import type { Member } from "@shiftpoints/contract";
 import type { LocalDate } from "@shiftpoints/rules";
 
 import { checkTeam } from "../../data/writes/team";
-import { useAtWork, useToday, useWorkspace } from "../../hooks/SessionContext";
-import { useGroups } from "../../hooks/useGroups";
+import { useAtWork, useOversight, useToday, useWorkspace } from "../../hooks/SessionContext";
 import { useTeam } from "../../hooks/useTeam";
 import { dotted, weekRange } from "../../strings/format";
 import { useT } from "../../strings/useT";
@@ -41,10 +40,10 @@ type Props = { member: Member; weekStart: LocalDate };
 function MemberSummary({ member, weekStart }: Props) {
   const t = useT();
   const navigation = useNavigation();
-  const { user } = useAtWork();
+  const { user, oversight } = useAtWork();
   const isStacked = useLargeText();
   const week = weekRange(weekStart, useToday());
-  const groupLine = memberGroups(member, useGroups().groups);
+  const groupLine = memberGroups(member, oversight.groups);
   return (
     <Card className="gap-3">
       <View className={isStacked ? "flex-col gap-1" : "flex-row items-center gap-3"}>
@@ -76,7 +75,7 @@ function MemberSummary({ member, weekStart }: Props) {
           onPress={() => navigation.navigate("MemberWeek", { memberId: member.userId })}
           className="max-w-full grow"
         />
-        {member.active && (
+        {member.active && oversight.mayPlanFor(member.userId) && (
           <Button
             kind="secondary"
             glyph={Plus}
@@ -92,6 +91,7 @@ function MemberSummary({ member, weekStart }: Props) {
 
 function MemberDetail({ member, weekStart }: Props) {
   const t = useT();
+  const { isManager, mayPlanFor } = useOversight();
   const editor = useShiftEditor(member);
   const footer = editor.isEdited && (
     <>
@@ -102,10 +102,10 @@ function MemberDetail({ member, weekStart }: Props) {
   return (
     <Screen title={t("team.member.title")} footer={footer}>
       <MemberSummary member={member} weekStart={weekStart} />
-      {(member.active || editor.isEdited) && <ShiftEditor editor={editor} />}
-      <BelowTheFold>
-        <MemberAccess member={member} />
-      </BelowTheFold>
+      {mayPlanFor(member.userId) && (member.active || editor.isEdited) && (
+        <ShiftEditor editor={editor} />
+      )}
+      <BelowTheFold>{isManager && <MemberAccess member={member} />}</BelowTheFold>
     </Screen>
   );
 }

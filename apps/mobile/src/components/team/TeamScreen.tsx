@@ -5,10 +5,11 @@ import type { Member } from "@shiftpoints/contract";
 import { type LocalDate, weekStartOf } from "@shiftpoints/rules";
 import { useMemo, useState } from "react";
 
+import { isInChoice } from "../../data/browse/oversight";
 import { awaitsSignIn } from "../../data/writes/newMembers";
 import { taskTypesResource } from "../../data/writes/taskTypes";
-import { useAtWork, useToday } from "../../hooks/SessionContext";
-import { useGroups } from "../../hooks/useGroups";
+import { useAtWork, useOversight, useToday } from "../../hooks/SessionContext";
+import { useChosenGroup } from "../../hooks/useChosenGroup";
 import { useResource } from "../../hooks/useResource";
 import { useTeam } from "../../hooks/useTeam";
 import { dotted, weekRange } from "../../strings/format";
@@ -18,6 +19,7 @@ import { Button } from "../common/control/Button";
 import { WeekStepper } from "../common/control/DateStepper";
 import { FooterActions } from "../common/layout/FooterActions";
 import { useIsWide } from "../common/layout/width";
+import { GroupChooser } from "../common/member/GroupChooser";
 import { RefreshScreen } from "../common/refresh/RefreshScreen";
 import { Heading, Text } from "../common/text/Text";
 import { BackupsStopped } from "./BackupsStopped";
@@ -41,12 +43,17 @@ export function TeamScreen() {
   const [chosenWeek, setChosenWeek] = useState<LocalDate>();
   const start = chosenWeek ?? weekStartOf(today);
   const { live, members } = useTeam(chosenWeek);
-  const { groups } = useGroups();
+  const { groups, isManager } = useOversight();
+  const { choice } = useChosenGroup();
   // Loaded here, so that Assign Task opens without waiting.
   useResource(taskTypesResource);
 
-  const rows = useMemo(() => members.filter(isListed), [members]);
-  const count = members.filter((member) => member.active).length;
+  const rows = useMemo(
+    () => members.filter((member) => isListed(member) && isInChoice(choice, member.groupIds)),
+    [members, choice],
+  );
+  const firstSteps = isManager && <FirstSteps members={members} />;
+  const count = rows.filter((member) => member.active).length;
   const notSignedIn = members.filter(awaitsSignIn).length;
 
   return (
@@ -63,12 +70,13 @@ export function TeamScreen() {
       }}
       top={
         <>
+          <GroupChooser />
           <TeamTools />
           <WeekStepper start={start} onChange={setChosenWeek} />
         </>
       }
       // At a desk the whole team fits, and comes first.
-      bottom={isWide && <FirstSteps members={members} />}
+      bottom={isWide && firstSteps}
       footer={
         <FooterActions>
           <Button
@@ -82,17 +90,19 @@ export function TeamScreen() {
       <BackupsStopped stopped={live.data?.backupsStopped} />
       <RestoredNotice restored={live.data?.restored} />
       <PhotoRoomWarning photos={live.data?.photos} />
-      {!isWide && <FirstSteps members={members} />}
+      {!isWide && firstSteps}
       <View className="mt-1">
         <View className="flex-row flex-wrap items-center justify-between">
           <Heading className="max-w-full">{company.name}</Heading>
-          <Button
-            kind="quiet"
-            glyph={Plus}
-            label={t("slips.add.title")}
-            onPress={() => navigation.navigate("AddPeople")}
-            className="-my-2 max-w-full"
-          />
+          {isManager && (
+            <Button
+              kind="quiet"
+              glyph={Plus}
+              label={t("slips.add.title")}
+              onPress={() => navigation.navigate("AddPeople")}
+              className="-my-2 max-w-full"
+            />
+          )}
         </View>
         <Text variant="small" tone="muted">
           {dotted(
@@ -101,7 +111,7 @@ export function TeamScreen() {
           )}
         </Text>
       </View>
-      {notSignedIn > 0 && (
+      {isManager && notSignedIn > 0 && (
         <Button
           kind="secondary"
           glyph={QrCode}

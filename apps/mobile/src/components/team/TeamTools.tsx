@@ -9,17 +9,21 @@ import Ticket from "@lucide/icons/icons/ticket";
 import UserPlus from "@lucide/icons/icons/user-plus";
 import { useNavigation } from "@react-navigation/native";
 
+import { useOversight } from "../../hooks/SessionContext";
 import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
 import { ToolTile } from "./ToolTile";
 import { useNewInvite } from "./useNewInvite";
 
-const LINKS = [
+const FOR_MANAGERS = [
   { screen: "Invites", glyph: Ticket, label: "people.invites.title" },
   { screen: "Groups", glyph: Network, label: "groups.title" },
   { screen: "TaskTypes", glyph: Tags, label: "team.types.title" },
   { screen: "Company", glyph: Building2, label: "people.company.title" },
+] as const;
+
+const FOR_LEADS_TOO = [
   { screen: "Rota", glyph: CalendarRange, label: "rota.title" },
   { screen: "Routines", glyph: Repeat, label: "routines.title" },
   { screen: "Import", glyph: FileUp, label: "taskImport.title" },
@@ -30,18 +34,22 @@ const LINKS = [
 export function TeamTools() {
   const t = useT();
   const navigation = useNavigation();
+  const { isManager } = useOversight();
+  const links = isManager ? [...FOR_MANAGERS, ...FOR_LEADS_TOO] : FOR_LEADS_TOO;
   const { isBusy, error, create, sheet } = useNewInvite();
 
   return (
     <>
       <View className="flex-row flex-wrap gap-1.5">
-        <ToolTile
-          glyph={UserPlus}
-          label={t("team.invite.create")}
-          isBusy={isBusy}
-          onPress={create}
-        />
-        {LINKS.map(({ screen, glyph, label }) => (
+        {isManager && (
+          <ToolTile
+            glyph={UserPlus}
+            label={t("team.invite.create")}
+            isBusy={isBusy}
+            onPress={create}
+          />
+        )}
+        {links.map(({ screen, glyph, label }) => (
           <ToolTile
             key={screen}
             glyph={glyph}

@@ -3,8 +3,7 @@ import { useState } from "react";
 
 import { createInvite } from "../../data/writes/company";
 import { checkTeam } from "../../data/writes/team";
-import { useWorkspace } from "../../hooks/SessionContext";
-import { useGroups } from "../../hooks/useGroups";
+import { useOversight, useWorkspace } from "../../hooks/SessionContext";
 import { useWrite } from "../../hooks/useWrite";
 import { useT } from "../../strings/useT";
 import { GroupPicker } from "../common/member/GroupField";
@@ -14,7 +13,7 @@ import { InviteSheet } from "./InviteSheet";
 export function useNewInvite() {
   const t = useT();
   const workspace = useWorkspace();
-  const { groups } = useGroups();
+  const { groups } = useOversight();
   const { run, isBusy, error } = useWrite();
   const [isChoosing, setIsChoosing] = useState(false);
   const [invite, setInvite] = useState<InviteCode>();

@@ -47,7 +47,7 @@ function WeekView({ memberId, ...address }: WeekChoice) {
   const t = useT();
   const [chosen, onChoose] = useShownFirst(address.start, address.onChoose);
   const navigation = useNavigation();
-  const isManager = useAtWork().membership.role === "manager";
+  const { isManager, isInCharge } = useAtWork().oversight;
   const { start, isThisWeek, live, days, missingDates, toDo, step } = useWeekScreen({
     memberId,
     start: chosen,
@@ -74,7 +74,7 @@ function WeekView({ memberId, ...address }: WeekChoice) {
       top={
         <>
           {memberId ? <MemberName memberId={memberId} /> : null}
-          {isManager && !memberId && <TodayLink />}
+          {isInCharge && !memberId && <TodayLink />}
           {!memberId && <ProblemNews />}
           <WeekStepper start={start} onChange={onChoose} />
           <WeekStrip start={start} days={days} isOwn={!memberId} onStep={step} onOpen={openDay} />

@@ -29,11 +29,9 @@ export function useHasProblems(): boolean {
 
 /** Those that have ended since she last looked at her list. A manager knows what she has closed. */
 export function useUnseenEndings() {
-  const { workspace, user, membership } = useAtWork();
+  const { workspace, user, oversight } = useAtWork();
   const seen = useStore(workspace.seenProblemEndings.store);
   return latelyClosed(useHeldProblems(), workspace.now())
     .filter((problem) => !seen.includes(endingOf(problem)))
-    .filter(
-      ({ closedByName }) => membership.role !== "manager" || closedByName !== user.displayName,
-    );
+    .filter(({ closedByName }) => !oversight.isInCharge || closedByName !== user.displayName);
 }

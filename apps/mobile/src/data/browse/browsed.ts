@@ -1,4 +1,3 @@
-import type { Role } from "@shiftpoints/contract";
 import { type Query, QueryCache, QueryClient, queryOptions } from "@tanstack/react-query";
 
 import type { Ports } from "../../device/ports";
@@ -8,18 +7,27 @@ import {
   copyOf,
   createRestorer,
   FRESH_FOR_MS,
+  isSame,
   type Resource,
   readCopy,
 } from "../http/copy";
 import type { Send } from "../http/http";
 import { createPulls } from "../http/pulls";
 import type { Wait } from "../http/request";
-import { isAboutColleagues } from "./resources";
+import { guardColleaguesData } from "./colleaguesData";
+import type { GroupChoice } from "./oversight";
 
 /** Options that make a query ask. With 0, an answer would stay fresh if the phone's clock is put back. */
 const NEVER_FRESH = { staleTime: Number.NEGATIVE_INFINITY };
 
 const keyOf = ({ queryKey }: Pick<Query, "queryKey">) => String(queryKey[0]);
+
+const amended = <Data>(held: Copy<Data>, change: (data: Data) => Data): Copy<Data> => ({
+  ...held,
+  data: change(held.data),
+  etag: null,
+  mustFetch: true,
+});
 
 type BrowsedParts = Pick<Ports, "afterPaint"> & {
   send: Send;
@@ -30,8 +38,6 @@ type BrowsedParts = Pick<Ports, "afterPaint"> & {
 /** All that is not her own work, such as the team or a board: a query each, also kept in storage. */
 export function createBrowsed({ send, cache, now, afterPaint }: BrowsedParts) {
   const pulls = createPulls(now);
-  let isManager = false;
-  const mayHold = (key: string) => isManager || !isAboutColleagues(key);
 
   const client: QueryClient = new QueryClient({
     // Our own requests say whether the server can be reached, so nothing waits to be "online".
@@ -42,6 +48,9 @@ export function createBrowsed({ send, cache, now, afterPaint }: BrowsedParts) {
       onSuccess: (_, query) => query.meta?.isStored && save(keyOf(query)),
     }),
   });
+
+  const colleagues = guardColleaguesData(client, cache);
+  const { mayHold } = colleagues;
 
   const peek = <Data>({ key }: Resource<Data>) => client.getQueryData<Copy<Data>>([key]);
 
@@ -55,15 +64,18 @@ export function createBrowsed({ send, cache, now, afterPaint }: BrowsedParts) {
   }
 
   const { restore, reread } = createRestorer(async (resource: Resource<unknown>) => {
-    const stored = await readCopy(cache, resource);
+    const isCleared = colleagues.watch(resource.key);
+    const stored = (await colleagues.mayRestore(resource.key)) && (await readCopy(cache, resource));
     const held = peek(resource);
-    if (!stored || !mayHold(resource.key) || (held && held.fetchedAt > stored.fetchedAt)) return;
+    if (!stored || isCleared() || (held && held.fetchedAt > stored.fetchedAt)) return;
     client.setQueryData([resource.key], stored, { updatedAt: 0 });
   });
 
-  async function fetchCopy<Data>(resource: Resource<Data>, wait?: Wait) {
+  async function fetchCopy<Data>(resource: Resource<Data>, wait?: Wait): Promise<Copy<Data>> {
     await restore(resource);
-    return copyOf(await send({ ...resource, held: peek(resource), wait }));
+    const isCleared = colleagues.watch(resource.key);
+    const answer = await send({ ...resource, held: peek(resource), wait });
+    return isCleared() ? fetchCopy(resource) : copyOf(answer);
   }
 
   /** A screen that has a copy is painted with it first. */
@@ -136,9 +148,32 @@ export function createBrowsed({ send, cache, now, afterPaint }: BrowsedParts) {
       await cancelReads([resource.key]);
       const held = peek(resource);
       if (!held) return renew(resource);
-      const amended = { ...held, data: change(held.data), etag: null, mustFetch: true };
-      client.setQueryData([resource.key], amended);
+      client.setQueryData([resource.key], amended(held, change));
       await save(resource.key);
+    },
+
+    /** The same for the copies of every other choice of group. They are fetched when next shown. */
+    async amendOthers<Data>(
+      resourceOf: (choice?: GroupChoice) => Resource<Data>,
+      shown: GroupChoice | undefined,
+      change: (data: Data) => Data,
+    ) {
+      const prefix = `${resourceOf().key}.`;
+      const keys = new Set([
+        ...(await cache.keys()),
+        ...client.getQueryCache().getAll().map(keyOf),
+      ]);
+      const choices = [...keys]
+        .filter((key) => key.startsWith(prefix))
+        .map((key) => key.slice(prefix.length) as GroupChoice);
+      for (const choice of [undefined, ...choices].filter((each) => each !== shown)) {
+        const resource = resourceOf(choice);
+        await restore(resource);
+        const held = peek(resource);
+        if (!held || isSame(held.data, change(held.data))) continue;
+        client.setQueryData([resource.key], amended(held, change), { updatedAt: 0 });
+        await save(resource.key);
+      }
     },
 
     refetchStale: () =>
@@ -149,13 +184,7 @@ export function createBrowsed({ send, cache, now, afterPaint }: BrowsedParts) {
       await client.invalidateQueries();
     },
 
-    /** Only a manager may hold colleagues' data. What cannot be cleared now is at the next start. */
-    setRole(role: Role) {
-      isManager = role === "manager";
-      if (isManager) return;
-      client.removeQueries({ predicate: (query) => !mayHold(keyOf(query)) });
-      cache.keepOnly(mayHold).catch(() => undefined);
-    },
+    followMembership: colleagues.follow,
   };
 }
 

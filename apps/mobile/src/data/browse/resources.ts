@@ -1,10 +1,10 @@
 import {
   type Board,
+  type Groups,
   type LogQuery,
   type Problem,
   type ProblemId,
   type Problems,
-  type Role,
   type RotaDay,
   type RotaMember,
   type RotaWeek,
@@ -27,33 +27,22 @@ import { currentLanguage } from "../../strings/i18n";
 import type { Resource } from "../http/copy";
 import type { Send } from "../http/http";
 import { requestTo } from "../http/request";
-import { weekAddressOf } from "../weeks/week";
-import { FACE_KEY, TASK_PHOTO_KEY } from "./photo";
+import type { GroupChoice } from "./oversight";
 
-/** The first parts of the keys that only a manager may hold, beside members' weeks. */
-const MANAGERS_KINDS = [
-  "board",
-  "groups",
-  "invites",
-  "memberStats",
-  "problems",
-  "report",
-  "rota",
-  "routines",
-  "team",
-  FACE_KEY,
-  // An employee fetches her own again.
-  TASK_PHOTO_KEY,
-];
-
-export const isAboutColleagues = (key: string) =>
-  MANAGERS_KINDS.some((kind) => key === kind || key.startsWith(`${kind}.`)) ||
-  Boolean(weekAddressOf(key)?.memberId);
+/** Each choice of group has a copy of its own. */
+const keyFor = (key: string, choice: GroupChoice | undefined) =>
+  choice ? `${key}.${choice}` : key;
 
 /** The problems that the user reported herself. */
 export const ownProblemsResource = {
   key: "ownProblems",
   ...requestTo("GET /problems", { query: { mine: "true" } }),
+};
+
+/** A manager gets all, and a lead those that she leads. */
+export const groupsResource: Resource<Groups> = {
+  key: "groups",
+  ...requestTo("GET /groups", { query: { deleted: "true" } }),
 };
 
 /** One date of the whole team. For managers only. */
@@ -62,10 +51,13 @@ export const boardResource = (date: LocalDate): Resource<Board> => ({
   ...requestTo("GET /board", { query: { date } }),
 });
 
-/** The rota of the week that holds a date. For managers only. */
-export function rotaResource(date: LocalDate): Resource<RotaWeek> {
+/** The rota of the week that holds a date. For those in charge. */
+export function rotaResource(date: LocalDate, groupId?: GroupChoice): Resource<RotaWeek> {
   const start = weekStartOf(date);
-  return { key: `rota.${start}`, ...requestTo("GET /rota", { query: { start } }) };
+  return {
+    key: keyFor(`rota.${start}`, groupId),
+    ...requestTo("GET /rota", { query: { start, groupId } }),
+  };
 }
 
 export type MemberOnDay = Omit<RotaMember, "days"> & RotaDay;
@@ -113,8 +105,8 @@ export const allProblemsResource = (after = ""): Resource<Problems> => ({
   ...requestTo("GET /problems", { query: { after } }),
 });
 
-/** An employee can read one that she is to repair. A manager's copies must go with her role. */
-export const problemResource = (id: ProblemId, role: Role): Resource<Problem> => ({
-  key: `${role === "manager" ? "problems" : "toRepair"}.${id}`,
+/** An employee can read one that she is to repair. Other copies must go with her charge. */
+export const problemResource = (id: ProblemId, isInCharge: boolean): Resource<Problem> => ({
+  key: `${isInCharge ? "problems" : "toRepair"}.${id}`,
   ...requestTo("GET /problems/{id}", { params: { id } }),
 });

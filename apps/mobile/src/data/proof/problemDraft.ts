@@ -1,7 +1,7 @@
 import type { ProblemDraft, ProblemSubject, ProofDrafts } from "./proofDrafts";
 
 type Holders = { proofDrafts: ProofDrafts; newId: () => string };
-type Content = Pick<ProblemDraft, "text" | "photoIds">;
+type Content = Pick<ProblemDraft, "text" | "photoIds" | "groupId">;
 
 const EMPTY: Content = { text: "", photoIds: [] };
 
@@ -18,9 +18,9 @@ export async function changeProblemDraft(
   change: Partial<Content>,
 ) {
   const { proofDrafts, newId } = holders;
-  const { text, photoIds } = { ...readProblemDraft(holders, subject), ...change };
-  if (text || photoIds.length > 0) {
-    return proofDrafts.write({ ...subject, id: newId(), text, photoIds });
+  const { text, photoIds, groupId } = { ...readProblemDraft(holders, subject), ...change };
+  if (text || photoIds.length > 0 || groupId) {
+    return proofDrafts.write({ ...subject, id: newId(), text, photoIds, groupId });
   }
   await proofDrafts.remove(subject);
   return true;

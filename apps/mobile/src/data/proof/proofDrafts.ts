@@ -1,4 +1,10 @@
-import { stepSchema, type Task, taskIdSchema, type UserId } from "@shiftpoints/contract";
+import {
+  groupIdSchema,
+  stepSchema,
+  type Task,
+  taskIdSchema,
+  type UserId,
+} from "@shiftpoints/contract";
 import { type KeyValueStorage, keysUnder, parseStored } from "@shiftpoints/pending-actions";
 import type { Step } from "@shiftpoints/rules";
 import * as z from "zod/mini";
@@ -48,6 +54,7 @@ export type StepDraft = z.infer<typeof stepDraftSchema>;
 const problemDraftSchema = z.extend(problemSubject, {
   /** The id that the problem will have. */
   id: z.string(),
+  groupId: z.optional(groupIdSchema),
   text: z.string(),
   photoIds: z.array(z.string()),
 });

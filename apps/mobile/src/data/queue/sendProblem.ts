@@ -15,9 +15,9 @@ const addToHerList = (browsed: Browsed, problem: Problem) =>
 
 /** Sends one problem. It is done only once her own list shows it. */
 export async function sendProblem(parts: SenderParts, action: ProblemAction): Promise<SendResult> {
-  const { id, companyId, note: text, photoIds, readings, madeAt: reportedAt } = action;
+  const { id, companyId, groupId, note: text, photoIds, readings, madeAt: reportedAt } = action;
   const task = action.foundAtTaskId && { taskId: action.foundAtTaskId, taskTitle: action.title };
-  const body = { id, companyId, text, photoIds, readings, reportedAt, ...task };
+  const body = { id, companyId, groupId, text, photoIds, readings, reportedAt, ...task };
   const reply = await parts.send(requestTo("POST /problems", { body })).catch(resultOfError);
   if ("outcome" in reply) {
     // A former member is refused, but what she reported as a member reaches the managers.

@@ -85,7 +85,6 @@ export function openCopies(parts: CopiesParts) {
     unstoredDates: offline.unstoredDates,
     completions: trackOwnCompletions({ own, sync, queue, ownWeeks }),
     pullWeek: createWeekPull({ weeks, untoldChanges, markTold, present, send, pull }),
-    setRole: browsed.setRole,
 
     /** Takes in what another tab has stored under `key`. */
     reread: (key: string) => Promise.all([own.reread(key), browsed.reread(key)]),

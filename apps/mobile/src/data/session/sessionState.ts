@@ -1,6 +1,7 @@
 import type { Company, Me, Membership, User } from "@shiftpoints/contract";
 import { createStore } from "zustand/vanilla";
 
+import { isDemotion, type Oversight, oversightOf } from "../browse/oversight";
 import type { Account } from "./account";
 import type { Workspace } from "./workspace";
 
@@ -11,6 +12,9 @@ export type AtWork = {
   membership: Membership;
   company: Company;
   workspace: Workspace;
+  oversight: Oversight;
+  /** Rises when she stops being a manager or a group's lead, which closes the screens of that. */
+  demotions: number;
   /** A manager has just created the company or was restored to it, or its zone has changed. */
   opensOnTeam: boolean;
 };
@@ -49,11 +53,17 @@ export function createSessionState(openWorkspace: OpenWorkspace) {
       return state.setState({ status: "withoutCompany", user, account, wasRemoved }, true);
     }
     const workspace = kept ?? openWorkspace(account, company);
-    workspace.setRole(membership.role);
+    workspace.browsed.followMembership(membership);
     if (!kept) await workspace.load();
-    const opensOnTeam = isSameAccount && !kept && membership.role === "manager";
-    const atWork = { user, account, membership, company, workspace, opensOnTeam };
-    state.setState({ status: "atWork", ...atWork }, true);
+
+    const oversight = oversightOf(membership);
+    const chosen = workspace.chosenGroup.store.getState();
+    if (chosen && !oversight.mayChoose(chosen)) workspace.chosenGroup.set(null);
+    const isDemoted = before.membership && isDemotion(before.membership, membership);
+    const demotions = (before.demotions ?? 0) + (isDemoted ? 1 : 0);
+    const opensOnTeam = isSameAccount && !kept && oversight.isManager;
+    const atWork = { user, account, membership, company, workspace, oversight };
+    state.setState({ status: "atWork", ...atWork, demotions, opensOnTeam }, true);
   }
 
   function leave({ hasExpired }: { hasExpired: boolean }) {

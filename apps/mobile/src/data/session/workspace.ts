@@ -1,4 +1,4 @@
-import type { Company, Me } from "@shiftpoints/contract";
+import { type Company, groupIdSchema, type Me, NO_GROUP } from "@shiftpoints/contract";
 import { resumeAfterRemoval } from "@shiftpoints/pending-actions";
 import { addDays, dateAt, PERIODS } from "@shiftpoints/rules";
 import * as z from "zod/mini";
@@ -19,6 +19,8 @@ import { weekResource } from "../weeks/week";
 import type { Account } from "./account";
 import { openCopies } from "./copies";
 import { createRefresher } from "./refresher";
+
+const groupChoiceSchema = z.nullable(z.union([z.literal(NO_GROUP), groupIdSchema]));
 
 type WorkspaceParts = {
   ports: Ports;
@@ -64,6 +66,7 @@ export function openWorkspace(parts: WorkspaceParts) {
   const { cache, own, sync, completions } = copies;
   const ownDays = () => ownDaysOf(copies.weeks.getState());
   const chosenPeriod = createKeptValue(cache, "period", z.enum(PERIODS), "week");
+  const chosenGroup = createKeptValue(cache, "chosenGroup", groupChoiceSchema, null);
   const hidesFirstSteps = createKeptValue(cache, "hidesFirstSteps", z.boolean(), false);
   const seenProblemEndings = createKeptValue(cache, "seenProblemEndings", z.array(z.string()), []);
   const completedHere = trackCompletedHere(cache);
@@ -112,6 +115,7 @@ export function openWorkspace(parts: WorkspaceParts) {
     sendPhotos: drains.sendPhotos,
     isSendingPhoto: drains.isSendingPhoto,
     chosenPeriod,
+    chosenGroup,
     hidesFirstSteps,
     seenProblemEndings,
     completedHere,
@@ -126,6 +130,7 @@ export function openWorkspace(parts: WorkspaceParts) {
         // The queue outlives the cache, as when a session expires.
         completedHere.load().then(() => completedHere.add(queue.list())),
         chosenPeriod.load(),
+        chosenGroup.load(),
         hidesFirstSteps.load(),
         seenProblemEndings.load(),
         rezoneQueue(),

@@ -3,22 +3,15 @@ import {
   type GroupChangeRequest,
   type GroupId,
   type GroupRequest,
-  type Groups,
   groupIdSchema,
 } from "@shiftpoints/contract";
 
+import { groupsResource } from "../browse/resources";
 import { isRefusal } from "../http/apiError";
-import type { Resource } from "../http/copy";
 import { requestTo } from "../http/request";
 import type { Workspace } from "../session/workspace";
 import { createOnce } from "./createOnce";
 import { type Amend, managerWrite, withItem } from "./managerWrite";
-
-/** A manager gets all, and a lead those that she leads. */
-export const groupsResource: Resource<Groups> = {
-  key: "groups",
-  ...requestTo("GET /groups", { query: { deleted: "true" } }),
-};
 
 const showGroup = (group: Group, amend: Amend) =>
   amend.resource(groupsResource, (held) => ({ ...held, groups: withItem(held.groups, group) }));

@@ -48,11 +48,12 @@ function settledDay(day: Day, action: SettleAction, settled: Asked[], reason: st
   }
   const excused = day.tasks
     .filter(isSettled)
-    .map(({ id, title, start, overnight, handedOnAs, updatedAt }) => ({
+    .map(({ id, title, start, overnight, groupId, handedOnAs, updatedAt }) => ({
       id,
       title,
       start,
       overnight,
+      groupId,
       handedOnAs,
       updatedAt,
       reason,

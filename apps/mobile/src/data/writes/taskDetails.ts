@@ -32,10 +32,14 @@ const askedBy = (steps: StepRequest[] | null | undefined) =>
 
 /** Those of `values` that the task or item does not have already. */
 export function changesTo<Values extends Partial<SentDetails>>(held: SentDetails, values: Values) {
-  const had: Record<string, unknown> = { ...held, ...detailsOf(held) };
-  const changes = Object.entries(values).filter(([field, value]) =>
-    field === "steps" ? !isSame(askedBy(held.steps), askedBy(values.steps)) : had[field] !== value,
-  );
+  const had: Record<string, unknown> = { groupId: null, ...held, ...detailsOf(held) };
+  const changes = Object.entries(values)
+    .filter(([, value]) => value !== undefined)
+    .filter(([field, value]) =>
+      field === "steps"
+        ? !isSame(askedBy(held.steps), askedBy(values.steps))
+        : had[field] !== value,
+    );
   return Object.fromEntries(changes) as Partial<Values>;
 }
 

@@ -15,7 +15,7 @@ import { requestTo } from "../http/request";
 import type { Workspace } from "../session/workspace";
 import { type Amend, managerWrite } from "./managerWrite";
 
-/** The members, with this week's rates. For managers only. */
+/** The members, with this week's rates. For those in charge. */
 export const teamResource: Resource<Team> = {
   key: "team",
   ...requestTo("GET /team", { query: {} }),

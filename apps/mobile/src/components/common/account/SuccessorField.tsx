@@ -10,9 +10,7 @@ import { personName } from "../../../strings/personName";
 import { useT } from "../../../strings/useT";
 import { Banner } from "../control/Banner";
 import { PickerField } from "../form/PickerField";
-import { SearchPicker } from "../form/SearchPicker";
-import type { Option } from "../form/searchOptions";
-import { faceOfOption } from "../member/Face";
+import { PeoplePicker, type PersonOption } from "../member/PeoplePicker";
 import { useMemberOptions } from "../member/useMemberOptions";
 
 const NOBODY = "";
@@ -47,7 +45,7 @@ export function SuccessorField({ colleagues, dates, value, onChange }: Props) {
   const today = useToday();
   const [isChoosing, setIsChoosing] = useState(false);
   const successor = colleagues.find(({ userId }) => userId === value);
-  const options: Option<UserId | typeof NOBODY>[] = [
+  const options: PersonOption<UserId | typeof NOBODY>[] = [
     { value: NOBODY, label: t("people.departure.nobody") },
     ...useMemberOptions(dates[0] ?? today, colleagues),
   ];
@@ -66,12 +64,10 @@ export function SuccessorField({ colleagues, dates, value, onChange }: Props) {
           <AbsenceWarning key={start} successor={successor} weekStart={start} dates={inWeek} />
         ))}
       {isChoosing && (
-        <SearchPicker
+        <PeoplePicker
           title={t("people.departure.handOn")}
-          placeholder={t("team.form.searchAssignee")}
           options={options}
           value={value ?? NOBODY}
-          pictureOf={faceOfOption}
           onChange={(chosen) => onChange(chosen || undefined)}
           onClose={() => setIsChoosing(false)}
         />

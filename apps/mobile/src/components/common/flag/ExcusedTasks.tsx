@@ -65,16 +65,16 @@ type Props = {
 /** A day's excused tasks, each with its reason. A manager can reopen them, or hand them on. */
 export function ExcusedTasks({ tasks, date, memberId, onOpen }: Props) {
   const t = useT();
-  const { user, membership } = useAtWork();
+  const { user, oversight } = useAtWork();
   return (
     <View className="gap-1.5">
-      {tasks.map(({ id, title, start, reason, byDeparture, handedOnAs }) => (
+      {tasks.map(({ id, title, start, groupId, reason, byDeparture, handedOnAs }) => (
         <Card key={id} role="group" aria-label={title} className="gap-1">
           <Headline text={dotted(clockTime(start), title)} onPress={onOpen && (() => onOpen(id))} />
           {reason ? <Text selectable>{reason}</Text> : null}
           {byDeparture && <Text>{t("departed.excuse")}</Text>}
           {handedOnAs && <Text tone="muted">{t("flags.handedOn")}</Text>}
-          {membership.role === "manager" && !handedOnAs && (
+          {oversight.mayPlanFor(memberId ?? user.id, groupId) && !handedOnAs && (
             <View className="flex-row flex-wrap gap-x-4 gap-y-2">
               <ReopenButton task={{ id, title, date, assigneeId: memberId ?? user.id }} />
               <HandOnButton id={id} title={title} />

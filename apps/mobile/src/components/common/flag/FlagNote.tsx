@@ -13,10 +13,10 @@ import { Text } from "../text/Text";
 /** A flag's reason, note and time, and the answers of someone who says that she did the task. */
 export function FlagNote({ task, flag }: { task: Task; flag: Flag }) {
   const t = useT();
-  const { account, membership } = useAtWork();
+  const { account, oversight } = useAtWork();
   const timeThen = useTimeThen();
   // A colleague is not sent the answers, and must not read "No proof" for that.
-  const readsAnswers = membership.role === "manager" || flag.results !== undefined;
+  const readsAnswers = oversight.readsInCharge(task) || flag.results !== undefined;
   const when = timeThen(flag.completedAt ?? flag.at);
   return (
     <View className="gap-1">

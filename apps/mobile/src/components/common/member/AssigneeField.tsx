@@ -5,9 +5,8 @@ import { checkTeam } from "../../../data/writes/team";
 import { useAtWork } from "../../../hooks/SessionContext";
 import { useT } from "../../../strings/useT";
 import { PickerField } from "../form/PickerField";
-import { SearchPicker } from "../form/SearchPicker";
 import { memberName } from "./describeMember";
-import { faceOfOption } from "./Face";
+import { PeoplePicker } from "./PeoplePicker";
 import { useMemberOptions } from "./useMemberOptions";
 
 type AssigneePickerProps = {
@@ -21,15 +20,7 @@ type AssigneePickerProps = {
 function AssigneePicker({ members, date, ...picker }: AssigneePickerProps) {
   const t = useT();
   const options = useMemberOptions(date, members);
-  return (
-    <SearchPicker
-      title={t("team.form.assignee")}
-      placeholder={t("team.form.searchAssignee")}
-      options={options}
-      pictureOf={faceOfOption}
-      {...picker}
-    />
-  );
+  return <PeoplePicker title={t("team.form.assignee")} options={options} {...picker} />;
 }
 
 type Props = {

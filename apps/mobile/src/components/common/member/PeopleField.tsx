@@ -4,15 +4,13 @@ import { useState } from "react";
 import { useT } from "../../../strings/useT";
 import { toggled } from "../form/CheckChips";
 import { PickerField } from "../form/PickerField";
-import { SearchPicker } from "../form/SearchPicker";
-import type { Option } from "../form/searchOptions";
-import { faceOfOption } from "./Face";
+import { PeoplePicker, type PersonOption } from "./PeoplePicker";
 
 type Props = {
   label: string;
-  options: readonly Option<UserId>[];
+  options: readonly PersonOption<UserId>[];
   /** In the order in which they were chosen. */
-  chosen: readonly { userId: UserId; name: string }[];
+  chosen: readonly { userId: UserId; name: string; hasGone?: boolean }[];
   error?: string;
   onChange: (chosenIds: UserId[]) => void;
 };
@@ -21,10 +19,14 @@ export function PeopleField({ label, options, chosen, error, onChange }: Props) 
   const t = useT();
   const [isOpen, setIsOpen] = useState(false);
   const chosenIds = chosen.map(({ userId }) => userId);
-  // Someone who has left since being chosen must stay in the list, to be taken off it.
+  // Someone who could not be chosen now must stay in the list, to be taken off it.
   const gone = chosen
     .filter(({ userId }) => !options.some(({ value }) => value === userId))
-    .map(({ userId, name }) => ({ value: userId, label: name, detail: t("team.removed") }));
+    .map(({ userId, name, hasGone }) => ({
+      value: userId,
+      label: name,
+      detail: hasGone ? t("team.removed") : undefined,
+    }));
   return (
     <>
       <PickerField
@@ -35,11 +37,9 @@ export function PeopleField({ label, options, chosen, error, onChange }: Props) 
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <SearchPicker
+        <PeoplePicker
           title={label}
-          placeholder={t("team.form.searchAssignee")}
           options={[...options, ...gone]}
-          pictureOf={faceOfOption}
           value={chosenIds}
           onChange={(userId) => onChange(toggled(chosenIds, userId))}
           onClose={() => setIsOpen(false)}

@@ -14,7 +14,10 @@ export const memberRole = (member: Member): string =>
     : t(member.hasLeft ? "people.leave.left" : "team.removed");
 
 /** Her groups and what she leads. Empty if there is neither. */
-export function memberGroups(member: Member, groups: readonly Group[]): string {
+export function memberGroups(
+  member: Member,
+  groups: readonly Pick<Group, "id" | "name">[],
+): string {
   const namesOf = (ids: GroupId[]) =>
     groups.filter(({ id }) => ids.includes(id)).map(({ name }) => isolated(name));
   const own = namesOf(member.groupIds);

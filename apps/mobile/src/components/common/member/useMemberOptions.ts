@@ -5,9 +5,9 @@ import { useAtWork } from "../../../hooks/SessionContext";
 import { useRotaDay } from "../../../hooks/useRota";
 import { dotted } from "../../../strings/format";
 import { useWorded } from "../../../strings/useT";
-import type { Option } from "../form/searchOptions";
 import { dutyText, remainingText } from "../shift/describeRotaDay";
 import { memberName, memberRole } from "./describeMember";
+import type { PersonOption } from "./PeoplePicker";
 
 /** Those on shift, then those who work without shifts, then those off, then those away. */
 function rankOf(day: MemberOnDay | undefined): number {
@@ -18,22 +18,23 @@ function rankOf(day: MemberOnDay | undefined): number {
 
 /** A picker's options: each member with the shift and load of a date, available people first. */
 export function useMemberOptions(date: string | undefined, members: readonly Member[]) {
-  const { user } = useAtWork();
+  const { user, oversight } = useAtWork();
   const rota = useRotaDay(date);
 
   return useWorded(() => {
     const dayOf = new Map(rota.map((day) => [day.userId, day]));
     return members
-      .filter((member) => member.active)
+      .filter((member) => member.active && oversight.mayPlanFor(member.userId))
       .sort((a, b) => rankOf(dayOf.get(a.userId)) - rankOf(dayOf.get(b.userId)))
-      .map((member): Option<UserId> => {
+      .map((member): PersonOption<UserId> => {
         const day = dayOf.get(member.userId);
         return {
           value: member.userId,
           label: memberName(member, user.id),
           detail: day ? dotted(dutyText(day), remainingText(day)) : memberRole(member),
           keywords: memberRole(member),
+          groupIds: member.groupIds,
         };
       });
-  }, [members, rota, user.id]);
+  }, [members, rota, user.id, oversight]);
 }

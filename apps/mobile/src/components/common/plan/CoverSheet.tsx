@@ -64,7 +64,7 @@ export function CoverSheet({ problem, offeredDates = [], onClose }: Props) {
 
   function nameOf({ userId }: RoutineLeave) {
     const member = members.find((each) => each.userId === userId);
-    return member ? personName(member) : t("team.removed");
+    return member ? personName(member) : t("groups.someoneElse");
   }
 
   function cover() {

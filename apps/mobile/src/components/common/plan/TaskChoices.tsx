@@ -1,5 +1,5 @@
 import type { Member, TaskType } from "@shiftpoints/contract";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import { taskTypesResource } from "../../../data/writes/taskTypes";
 import { useWorkspace } from "../../../hooks/SessionContext";
@@ -17,7 +17,10 @@ export function TaskChoices(props: { title: string; children: (choices: Choices)
   const { refetchAll } = useWorkspace();
   const { live: team, members } = useTeam();
   const types = useResource(taskTypesResource);
-  if (team.data && types.data) return props.children({ members, types: types.data.taskTypes });
+  // A lead's copy of the team is cleared when someone leaves her group. The form must outlast that.
+  const [hadTeam, setHadTeam] = useState(team.data !== undefined);
+  if (team.data && !hadTeam) setHadTeam(true);
+  if (hadTeam && types.data) return props.children({ members, types: types.data.taskTypes });
   return (
     <Screen title={props.title}>
       <NotLoaded

@@ -1,5 +1,5 @@
-import { LIMITS, type RotaDay, type UserId } from "@shiftpoints/contract";
-import { shareOut, type TimedWork } from "@shiftpoints/rules";
+import { type GroupId, LIMITS, type RotaDay, type UserId } from "@shiftpoints/contract";
+import { shareOut, soleGroupOf, type TimedWork } from "@shiftpoints/rules";
 
 import type { RoutineValues } from "../../../data/writes/routines";
 import { t } from "../../../strings/i18n";
@@ -8,6 +8,8 @@ import { inTurn } from "./typedTitles";
 export type Sharer = {
   userId: UserId;
   name: string;
+  groupIds: GroupId[];
+  hasGone: boolean;
   plannedMin: number;
   /** The person's day in the rota, once that is loaded. */
   day?: RotaDay;
@@ -45,6 +47,7 @@ export const routinesOfShares = (
           ? t("routines.personsName", { name: routine.name, person: person.name })
           : routine.name,
       ),
+      groupId: routine.groupId === undefined ? soleGroupOf(person.groupIds) : routine.groupId,
       assigneeIds: [person.userId],
       mode: "first",
       items: tasks,

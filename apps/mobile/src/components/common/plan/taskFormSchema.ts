@@ -1,4 +1,10 @@
-import { assignTaskRequest, LIMITS, type Task, typedNumber } from "@shiftpoints/contract";
+import {
+  assignTaskRequest,
+  type GroupId,
+  LIMITS,
+  type Task,
+  typedNumber,
+} from "@shiftpoints/contract";
 import * as z from "zod/mini";
 
 import { type AskedProof, type Details, detailsOf } from "../../../data/writes/taskDetails";
@@ -9,10 +15,18 @@ import { titleLines } from "./typedTitles";
 const { shape } = assignTaskRequest;
 const typedAsText = z.pipe(z.string(), z.transform(typedNumber));
 
+/** A form's group is empty until one is picked by hand. Null is a pick too: no group. */
+export const pickedGroupOf = (typed: GroupId | null | "") => (typed === "" ? undefined : typed);
+export const pickedGroupSchema = z.pipe(
+  z.custom<GroupId | null | "">(),
+  z.transform(pickedGroupOf),
+);
+
 /** The server's rules, on fields that hold what was typed. */
 export const taskFormSchema = z.extend(z.omit(assignTaskRequest, { id: true }), {
   assigneeId: z.pipe(z.string(), shape.assigneeId),
   typeId: z.pipe(z.string(), shape.typeId),
+  groupId: pickedGroupSchema,
   description: shape.description.def.innerType.def.innerType,
   date: z.pipe(
     z.string().check(z.minLength(1, { error: () => t("team.form.chooseDate") })),
@@ -49,6 +63,7 @@ export const blankTask = (kept: Kept): TypedTask => ({
   steps: typedSteps(kept.steps ?? []),
   notBefore: kept.notBefore ?? false,
   needsCheck: kept.needsCheck ?? false,
+  groupId: "",
   title: "",
   description: "",
   start: "09:00",

@@ -17,7 +17,9 @@ export function usePeopleOn(date: string, members: readonly Member[]) {
     const day = rota.find((each) => each.userId === userId);
     return {
       userId,
-      name: member ? personName(member) : t("team.removed"),
+      name: member ? personName(member) : t("groups.someoneElse"),
+      groupIds: member?.groupIds ?? [],
+      hasGone: member?.active === false,
       plannedMin: day?.remainingMin ?? day?.plannedMin ?? 0,
       day,
     };

@@ -1,10 +1,11 @@
-import { type GroupId, LIMITS, textLength } from "@shiftpoints/contract";
+import { LIMITS, textLength } from "@shiftpoints/contract";
 import { isolated, LANGUAGES, type Language } from "@shiftpoints/i18n";
 import { useState } from "react";
 
+import type { GroupChoice } from "../../../data/browse/oversight";
 import { addMembers, createMemberIds } from "../../../data/writes/newMembers";
-import { useWorkspace } from "../../../hooks/SessionContext";
-import { useGroups } from "../../../hooks/useGroups";
+import { useOversight, useWorkspace } from "../../../hooks/SessionContext";
+import { useChosenGroup } from "../../../hooks/useChosenGroup";
 import { useTeam } from "../../../hooks/useTeam";
 import { useWrite } from "../../../hooks/useWrite";
 import { useT } from "../../../strings/useT";
@@ -19,9 +20,11 @@ export function useAddPeople() {
   const { run, isBusy, error } = useWrite();
   const [withIds] = useState(createMemberIds);
   const [typed, setTyped] = useState<Partial<Record<Language, string>>>({});
-  const [chosenGroupId, setGroupId] = useState<GroupId | null>(null);
+  const [chosenGroupId, setGroupId] = useState<GroupChoice | null | undefined>(
+    useChosenGroup().choice,
+  );
   // Another manager may have deleted it since.
-  const groupId = useGroups().groups.find(({ id }) => id === chosenGroupId)?.id ?? null;
+  const groupId = useOversight().findGroup(chosenGroupId)?.id ?? null;
   const [wasTried, setWasTried] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
 

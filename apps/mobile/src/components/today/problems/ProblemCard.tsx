@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { BoardMember, Problem } from "@shiftpoints/contract";
 
-import { useToday } from "../../../hooks/SessionContext";
+import { useOversight, useToday } from "../../../hooks/SessionContext";
 import { useTimeThen } from "../../../hooks/useTimeThen";
 import { dotted } from "../../../strings/format";
 import { shownName } from "../../../strings/serverWords";
@@ -57,6 +57,7 @@ function NextSteps({ problem, subject, actions }: Props & { subject: string }) {
 }
 
 export function ProblemCard({ problem, reporter, actions }: Props) {
+  const { overseesProblem } = useOversight();
   const when = useTimeThen()(problem.reportedAt);
   const whoAndWhen = dotted(shownName(problem.reporterName), when);
   const subject = nameProblem(problem) || whoAndWhen;
@@ -67,7 +68,9 @@ export function ProblemCard({ problem, reporter, actions }: Props) {
       {problem.closedAt ? (
         <ProblemEnding problem={problem} />
       ) : (
-        <NextSteps problem={problem} subject={subject} actions={actions} />
+        overseesProblem(problem) && (
+          <NextSteps problem={problem} subject={subject} actions={actions} />
+        )
       )}
     </Card>
   );

@@ -8,11 +8,11 @@ import { useT, useWorded } from "../../../strings/useT";
 import { CONTENT_WIDTH } from "../../../theme/theme";
 import { View } from "../../common/base/View";
 import { Button } from "../../common/control/Button";
-import { SearchPicker } from "../../common/form/SearchPicker";
 import { shieldScreen } from "../../common/gesture/TapShield";
 import { memberName, memberRole } from "../../common/member/describeMember";
-import { faceOfOption } from "../../common/member/Face";
+import { PeoplePicker } from "../../common/member/PeoplePicker";
 import { proposeRepair } from "../../common/plan/repairs";
+import { useGroupOfWork } from "../../common/plan/useGroupOfWork";
 import { NotLoaded } from "../../common/refresh/NotLoaded";
 import { remainingText } from "../../common/shift/describeRotaDay";
 import { Text } from "../../common/text/Text";
@@ -25,6 +25,7 @@ function Picker({ problem, actions }: { problem: Problem; actions: ProblemAction
   const { user } = useAtWork();
   const today = useToday();
   const { loaded, error, retry } = useRepairers();
+  const groupOf = useGroupOfWork({ from: problem.groupId });
   const { type, ...details } = proposeRepair(problem, loaded?.types ?? []);
 
   const options = useWorded(
@@ -36,6 +37,7 @@ function Picker({ problem, actions }: { problem: Problem; actions: ProblemAction
           ? dotted(shownStart(slot, today), day && remainingText(day))
           : t("repairs.noSlot"),
         keywords: memberRole(member),
+        groupIds: member.groupIds,
       })),
     [loaded, user.id, today, t],
   );
@@ -51,7 +53,9 @@ function Picker({ problem, actions }: { problem: Problem; actions: ProblemAction
     // Worked out again, since the list may have been open for a while.
     const slot = loaded?.slotOf(assigneeId);
     if (!member || !slot || !type) return openForm(assigneeId);
-    const values = { ...details, ...slot, assigneeId, typeId: type.id };
+    const { groupId, isAsked } = groupOf([member]);
+    if (isAsked && groupId === undefined) return openForm(assigneeId);
+    const values = { ...details, ...slot, assigneeId, groupId, typeId: type.id };
     actions.assign(problem, values, personName(member));
   }
 
@@ -82,13 +86,11 @@ function Picker({ problem, actions }: { problem: Problem; actions: ProblemAction
   );
 
   return (
-    <SearchPicker
+    <PeoplePicker
       title={t("repairs.whoFixesIt")}
-      placeholder={t("team.form.searchAssignee")}
       header={header}
       notLoaded={notLoaded}
       options={options}
-      pictureOf={faceOfOption}
       value=""
       savesAtOnce
       onChange={giveTo}

@@ -11,7 +11,7 @@ import { useMemo } from "react";
 
 import { taskTypesResource } from "../../../data/writes/taskTypes";
 import { teamResource } from "../../../data/writes/team";
-import { useToday, useWorkspace } from "../../../hooks/SessionContext";
+import { useOversight, useToday, useWorkspace } from "../../../hooks/SessionContext";
 import { useResource } from "../../../hooks/useResource";
 import { useRota } from "../../../hooks/useRota";
 import { USUAL_SIZE } from "../../common/plan/taskFormSchema";
@@ -33,6 +33,7 @@ function soonestFirst(a: Candidate, b: Candidate): number {
 /** Who could be given a repair and for when, the soonest first. Undefined until all is loaded. */
 export function useRepairers() {
   const { now, zone, refetchAll } = useWorkspace();
+  const { mayPlanFor } = useOversight();
   const today = useToday();
   const yesterday = addDays(today, -1);
   const team = useResource(teamResource, "always");
@@ -54,14 +55,14 @@ export function useRepairers() {
       );
 
     const people = team.data.members
-      .filter((member) => member.active)
+      .filter((member) => member.active && mayPlanFor(member.userId))
       .map((member) => {
         const slot = slotOf(member.userId);
         return { member, slot, day: daysOf(member.userId).find(({ date }) => date === slot?.date) };
       })
       .sort(soonestFirst);
     return { people, slotOf, types: types.data.taskTypes };
-  }, [team.data, types.data, firstWeek.data, secondWeek.data, yesterday, now, zone]);
+  }, [team.data, types.data, firstWeek.data, secondWeek.data, yesterday, now, zone, mayPlanFor]);
 
   const missing = [team, types, firstWeek, secondWeek].find(({ data, error }) => !data && error);
   return { loaded, error: missing?.error, retry: refetchAll };

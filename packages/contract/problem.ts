@@ -14,6 +14,7 @@ import {
   sentTaskId,
   text,
 } from "./fields";
+import { narrowing } from "./group";
 import { groupIdSchema, problemIdSchema, taskIdSchema, userIdSchema } from "./ids";
 import { LIMITS } from "./limits";
 import { sentPhotoId, sentReadings, stepSchema } from "./proof";
@@ -76,6 +77,7 @@ export const problemsQuery = z.object({
   mine: z
     .optional(z.string())
     .check(z.describe("With `true`, a manager or a lead too gets only her own.")),
+  ...narrowing,
 });
 
 export const problemsSchema = z.object({

@@ -31,6 +31,7 @@ export const problemRoutes = {
     who: "member",
     query: problemsQuery,
     answer: problemsSchema,
+    refusals: { 404: "No such group among those that she oversees" },
   },
   "GET /problems/{id}": {
     summary:

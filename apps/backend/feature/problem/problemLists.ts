@@ -5,7 +5,7 @@ import { eq, type SQL, sql } from "drizzle-orm";
 
 import { onlyRow, type Queryable } from "../../infra/database/database";
 import { notFound } from "../../lib/apiError";
-import type { AreaSql } from "../../lib/area";
+import { type AreaSql, areaSql, readArea } from "../../lib/area";
 import type { ActiveMember } from "../../lib/caller";
 import { isProblemListedFor, isProblemVisibleTo } from "../../lib/visibleProblems";
 import { type ProblemRow, problemRows, toProblem } from "./problemView";
@@ -67,12 +67,14 @@ function remainingAfter(cursor: string | undefined) {
 export async function readProblems(
   db: Queryable,
   caller: ActiveMember,
-  cursor: string | undefined,
+  { after, groupId }: { after?: string; groupId?: string },
   present: Present,
 ): Promise<Problems> {
-  const { open, closed } = remainingAfter(cursor);
-  const pageOf = (condition: SQL) =>
-    newest(sql`${isProblemListedFor(caller)} and ${condition}`, PAGE + 1);
+  const isListed = groupId
+    ? areaSql(await readArea(db, caller.scope, groupId)).hasProblem
+    : isProblemListedFor(caller);
+  const { open, closed } = remainingAfter(after);
+  const pageOf = (condition: SQL) => newest(sql`${isListed} and ${condition}`, PAGE + 1);
   const chosen = sql`
     ${pageOf(sql`${isOpenProblem} and ${open}`)}
     union all ${pageOf(sql`not ${isOpenProblem} and ${closed}`)}`;

@@ -18,7 +18,7 @@ export function problemHandlers(services: Services): Handlers<typeof problemRout
     "GET /problems": ({ caller, query }) => {
       const asEmployee: Scope = { ...caller.scope, role: "employee", leadGroupIds: [] };
       const reader = query.mine === "true" ? { ...caller, scope: asEmployee } : caller;
-      return readProblems(database.db, reader, query.after, presentAt(clock(), caller.zone));
+      return readProblems(database.db, reader, query, presentAt(clock(), caller.zone));
     },
 
     "POST /problems/{id}/close": ({ caller, params, body }) =>

@@ -4,16 +4,18 @@ import { useStore } from "zustand";
 
 import { boardResource } from "../data/browse/resources";
 import { useWorkspace } from "./SessionContext";
+import { useChosenGroup } from "./useChosenGroup";
 import { useFollowed } from "./useFollowed";
 import { useResource } from "./useResource";
 
 /** By then two waits would have confirmed it. */
 const OLD_AFTER_MS = 120_000;
 
-/** A date's board, which follows the team's work while its screen is in view. */
+/** The chosen group's board of a date, which follows the team's work while its screen is in view. */
 export function useBoard(date: LocalDate) {
   const { shownTime, now, zone } = useWorkspace();
-  const resource = useMemo(() => boardResource(date), [date]);
+  const chosen = useChosenGroup();
+  const resource = useMemo(() => boardResource(date, chosen.choice), [date, chosen.choice]);
   const live = useResource(resource);
   useFollowed(resource);
 
@@ -21,5 +23,5 @@ export function useBoard(date: LocalDate) {
   const shownNow = useStore(shownTime);
   const madeAt = live.fetchedAt ?? shownNow;
   const asOf: Present = useMemo(() => presentAt(madeAt, zone), [madeAt, zone]);
-  return { live, asOf, isOld: now() - madeAt > OLD_AFTER_MS };
+  return { live, chosen, asOf, isOld: now() - madeAt > OLD_AFTER_MS };
 }

@@ -175,3 +175,20 @@ test("a waiting phone hears what she leads, and a waiting board hears too", asyn
   await remove(north);
   expect((await phone.answer()).body.membership).toMatchObject({ groupIds: [], leadGroupIds: [] });
 });
+
+test("a sync names her groups and a lead's people, and those in charge hear when they change", async () => {
+  const { maria, nora, ana, ben, dora, eve, north } = sites;
+  const namesIn = ({ membership }) => membership.groups.map(({ name }) => name).sort();
+  const syncs = await Promise.all([maria, nora, dora, eve].map((one) => api.ok(one, "GET /sync")));
+  expect(syncs.map(namesIn)).toEqual([["North", "South"], ["North"], ["North", "South"], []]);
+  const northerners = [nora, ana, ben, dora].map(({ userId }) => userId).sort();
+  expect(syncs.map(({ membership }) => membership.ledUserIds)).toEqual([[], northerners, [], []]);
+
+  const lead = await beginWait(api, nora, "GET /sync");
+  await sites.setPeople(north, [nora, ana, dora]);
+  expect((await lead.answer()).body.membership.ledUserIds).not.toContain(ben.userId);
+
+  const manager = await beginWait(api, maria, "GET /sync");
+  await patch(north, { name: "Uptown" });
+  expect(namesIn((await manager.answer()).body)).toEqual(["South", "Uptown"]);
+});

@@ -98,3 +98,19 @@ test("the photos of a group's tasks and problems open for its lead, for as long 
   await setLeads(north, []);
   expect(await statusesFor(nora)).toEqual([404, 404]);
 });
+
+test("the list narrowed to a group is what a lead of that group oversees", async () => {
+  const { maria, nora, ana, carl, dora, eve, north, south } = await createSites(api);
+  for (const person of [ana, carl, dora, eve]) await report(person);
+  const textsFor = async (reader, groupId) =>
+    (await listedFor(reader, `?groupId=${groupId}`)).map(({ text }) => text).sort();
+
+  for (const reader of [maria, nora])
+    expect(await textsFor(reader, north.id)).toEqual(["Ana", "Dora"]);
+  expect(await textsFor(maria, "none")).toEqual(["Dora", "Eve"]);
+  for (const reader of [nora, carl]) {
+    expect(outcome(await api.call(reader, `GET /problems?groupId=${south.id}`))).toBe(
+      "404 not_found",
+    );
+  }
+});

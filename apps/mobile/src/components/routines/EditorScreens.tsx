@@ -19,7 +19,6 @@ import { TaskChoices } from "../common/plan/TaskChoices";
 import { NotLoaded } from "../common/refresh/NotLoaded";
 import { RoutineEditor } from "./RoutineEditor";
 import type { RoutineDraft } from "./routineForm";
-import { useIsOwnRoutine } from "./useIsOwnRoutine";
 
 type Start = { draft: RoutineDraft; stored?: Routine };
 
@@ -57,7 +56,9 @@ export function EditRoutineScreen({ route }: RouteProps<"EditRoutine">) {
   const t = useT();
   const { source, routine } = useRoutine(route.params.id);
   const start = routine && { draft: routine, stored: routine };
-  if (useIsOwnRoutine(routine)) return <OutOfReach title={t("routines.editTitle")} why="routine" />;
+  const { mayChangeRoutine } = useOversight();
+  if (routine && !mayChangeRoutine(routine))
+    return <OutOfReach title={t("routines.editTitle")} why="routine" />;
   return (
     <EditorFrom
       key={route.params.id}

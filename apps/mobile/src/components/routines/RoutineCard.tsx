@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { Member, Routine } from "@shiftpoints/contract";
 
 import { changeRoutine, endRoutine } from "../../data/writes/routines";
-import { useWorkspace } from "../../hooks/SessionContext";
+import { useOversight, useWorkspace } from "../../hooks/SessionContext";
 import { useWrite } from "../../hooks/useWrite";
 import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
@@ -15,7 +15,6 @@ import { Text } from "../common/text/Text";
 import { RoutineAbsence } from "./RoutineAbsence";
 import { RoutineCovers } from "./RoutineCovers";
 import { RoutineSummary } from "./RoutineSummary";
-import { useIsOwnRoutine } from "./useIsOwnRoutine";
 
 type RoutineAction = {
   action: "edit" | "duplicate" | "pause" | "resume" | "end";
@@ -71,7 +70,8 @@ export function RoutineCard({
 }) {
   const t = useT();
   const { actions, error } = useRoutineActions(routine);
-  if (useIsOwnRoutine(routine)) {
+  const { mayChangeRoutine } = useOversight();
+  if (!mayChangeRoutine(routine)) {
     return (
       <Card className="grow justify-between gap-1">
         <RoutineSummary routine={routine} members={members} />

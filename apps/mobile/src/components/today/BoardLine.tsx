@@ -8,6 +8,7 @@ import { Heading, Text } from "../common/text/Text";
 import type { BoardRow } from "./boardRows";
 import { CheckCard } from "./CheckCard";
 import { DepartureCard } from "./DepartureCard";
+import { GroupLine } from "./GroupLine";
 import { CreditAll, RoutineNeed, TaskNeed } from "./NeedCards";
 import { NoteCard } from "./NoteCard";
 import { PersonCard } from "./PersonCard";
@@ -54,6 +55,8 @@ export function BoardLine({ row, date, state }: Props) {
   const t = useT();
   const { asOf, memberOf } = state;
   switch (row.kind) {
+    case "groupLine":
+      return <GroupLine line={row.line} />;
     case "heading":
       return <GroupHeading row={row} state={state} />;
     case "more": {
@@ -86,7 +89,8 @@ export function BoardLine({ row, date, state }: Props) {
         <TaskNeed
           task={row.task}
           member={memberOf(row.task.assigneeId)}
-          formerName={state.formerNameOf(row.task.assigneeId)}
+          assigneeName={state.nameOf(row.task.assigneeId)}
+          stranger={state.strangerOf(row.task.assigneeId)}
           isSelected={state.isSelected(row.task)}
           onToggle={() => state.select([row.task], !state.isSelected(row.task))}
           onAct={state.act}
@@ -113,7 +117,13 @@ export function BoardLine({ row, date, state }: Props) {
         </View>
       );
     case "note":
-      return <NoteCard task={row.task} member={memberOf(row.task.assigneeId)} />;
+      return (
+        <NoteCard
+          task={row.task}
+          stranger={state.strangerOf(row.task.assigneeId)}
+          member={memberOf(row.task.assigneeId)}
+        />
+      );
     case "noNotes":
       return <Text tone="muted">{t("board.noNotes")}</Text>;
   }

@@ -19,7 +19,7 @@ export function CheckCard({ task, state }: { task: Task; state: TodayState }) {
   const name = state.nameOf(task.assigneeId);
   const subject = `${task.title}, ${name}`;
   const fact = dotted(
-    !member && t("board.formerMember", { name }),
+    state.strangerOf(task.assigneeId),
     task.completedAt && t("task.completedAt", { when: timeThen(task.completedAt) }),
   );
   const canCheck = state.canCheck(task);

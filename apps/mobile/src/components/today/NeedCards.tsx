@@ -8,7 +8,9 @@ import {
 } from "@shiftpoints/contract";
 import { compareTasks } from "@shiftpoints/rules";
 
-import { useToday } from "../../hooks/SessionContext";
+import { routinesResource } from "../../data/writes/routines";
+import { useOversight, useToday } from "../../hooks/SessionContext";
+import { useBrowsed } from "../../hooks/useResource";
 import { dotted, shortDate, shownStart } from "../../strings/format";
 import { personName } from "../../strings/personName";
 import { shownName } from "../../strings/serverWords";
@@ -25,25 +27,26 @@ import { TaskHeader } from "./TaskHeader";
 type TaskProps = {
   task: Task;
   member: BoardMember | undefined;
-  /** In place of `member`, if the assignee is no longer in the company. */
-  formerName: string | undefined;
+  assigneeName: string;
+  /** In place of `member`, if the assignee is not among the board's people. */
+  stranger: string | undefined;
   isSelected: boolean;
   onToggle: () => void;
   onAct: (action: TaskAction, tasks: Task[]) => void;
 };
 
 /** A task that needs the manager, with the ways to settle it. */
-export function TaskNeed({ task, member, formerName, isSelected, onToggle, onAct }: TaskProps) {
+export function TaskNeed(props: TaskProps) {
   const t = useT();
+  const { task, member, assigneeName, stranger, isSelected, onToggle, onAct } = props;
+  const maySettle = useOversight().mayChange(task);
   const when = shownStart(task, useToday());
   // The buttons are about the flag, and so about whoever raised it.
   const claimant = task.flag?.handOver && shownName(task.flag.handOver.userName);
-  const name = claimant ?? (member ? personName(member) : formerName);
+  const name = claimant ?? assigneeName;
   const subject = [task.title, name].filter(Boolean).join(", ");
   const fact = dotted(
-    task.unassigned
-      ? t("board.unassigned")
-      : formerName && t("board.formerMember", { name: shownName(formerName) }),
+    task.unassigned ? t("board.unassigned") : stranger,
     when,
     task.completedAt && t("board.completed"),
     task.excuse && t("flags.excused"),
@@ -56,16 +59,22 @@ export function TaskNeed({ task, member, formerName, isSelected, onToggle, onAct
         task={task}
         member={task.unassigned ? undefined : member}
         fact={fact}
-        choice={{ subject, isSelected, onToggle }}
+        choice={maySettle ? { subject, isSelected, onToggle } : undefined}
       />
       {task.flag && (
         <View className="px-3">
           <FlagNote task={task} flag={task.flag} />
         </View>
       )}
-      <View className="px-1">
-        <TaskActions tasks={[task]} subject={subject} onAct={onAct} />
-      </View>
+      {maySettle ? (
+        <View className="px-1">
+          <TaskActions tasks={[task]} subject={subject} onAct={onAct} />
+        </View>
+      ) : (
+        <Text variant="small" tone="muted" className="px-3 py-2">
+          {t("groups.ownTask")}
+        </Text>
+      )}
       {task.moreFlags?.map((flag) => (
         <View key={`${flag.userId} ${flag.at}`} className="px-3 pb-3">
           <FlagNote task={task} flag={flag} />
@@ -117,6 +126,9 @@ export function RoutineNeed({ problem, member, onCover }: RoutineProps) {
   const t = useT();
   const navigation = useNavigation();
   const date = shortDate(problem.date, useToday());
+  const { isManager, mayChangeRoutine } = useOversight();
+  const routines = useBrowsed(routinesResource, { enabled: !isManager }).data?.routines;
+  const isOwn = routines?.some((one) => one.id === problem.routineId && !mayChangeRoutine(one));
   const isOutgrown = problem.kind === "outgrown";
   const why = member
     ? t("board.routine.overfull", { name: personName(member) })
@@ -137,12 +149,19 @@ export function RoutineNeed({ problem, member, onCover }: RoutineProps) {
             {t("board.routine.waiting", { titles: [...titles].join(", ") })}
           </Text>
         )}
+        {isOwn && (
+          <Text variant="small" tone="muted">
+            {t("groups.outOfReach.routine")}
+          </Text>
+        )}
       </View>
-      {!isOutgrown && <Button {...named(t("board.actions.cover"))} onPress={onCover} />}
-      <Button
-        {...named(t("routines.actions.edit"))}
-        onPress={() => navigation.navigate("EditRoutine", { id: problem.routineId })}
-      />
+      {!isOutgrown && !isOwn && <Button {...named(t("board.actions.cover"))} onPress={onCover} />}
+      {!isOwn && (
+        <Button
+          {...named(t("routines.actions.edit"))}
+          onPress={() => navigation.navigate("EditRoutine", { id: problem.routineId })}
+        />
+      )}
     </Card>
   );
 }

@@ -7,8 +7,10 @@ import { PressableCard } from "../common/layout/Card";
 import { Text } from "../common/text/Text";
 import { Byline } from "./Byline";
 
+type Props = { task: Task; member: BoardMember | undefined; stranger: string | undefined };
+
 /** A completion's note, whole. It opens its task. */
-export function NoteCard({ task, member }: { task: Task; member: BoardMember | undefined }) {
+export function NoteCard({ task, member, stranger }: Props) {
   const navigation = useNavigation();
   const timeThen = useTimeThen();
   const when = task.completedAt && timeThen(task.completedAt);
@@ -18,7 +20,7 @@ export function NoteCard({ task, member }: { task: Task; member: BoardMember | u
       className="gap-1 px-3 py-2"
     >
       <Text>{task.note}</Text>
-      <Byline member={member} fact={dotted(task.title, when)} />
+      <Byline member={member} fact={dotted(stranger, task.title, when)} />
     </PressableCard>
   );
 }

@@ -2,9 +2,12 @@ import ClipboardList from "@lucide/icons/icons/clipboard-list";
 import X from "@lucide/icons/icons/x";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
-import { laterOf } from "@shiftpoints/rules";
+import type { Board } from "@shiftpoints/contract";
+import { laterOf, sumBy } from "@shiftpoints/rules";
 
-import { useToday } from "../../hooks/SessionContext";
+import { useOversight, useToday } from "../../hooks/SessionContext";
+import { dotted } from "../../strings/format";
+import { personName } from "../../strings/personName";
 import { useT } from "../../strings/useT";
 import { dateOrElse, type TabRoutes } from "../common/base/routes";
 import { View } from "../common/base/View";
@@ -12,8 +15,10 @@ import { Banner } from "../common/control/Banner";
 import { Button, IconButton } from "../common/control/Button";
 import { DayStepper } from "../common/control/DateStepper";
 import { EmptyState } from "../common/control/EmptyState";
+import { GroupChooser } from "../common/member/GroupChooser";
 import { CoverSheet } from "../common/plan/CoverSheet";
 import { MoveSheet, ReassignSheet } from "../common/plan/SelectionSheets";
+import { firstFew } from "../common/plan/tellOutcome";
 import { CheckButtons } from "../common/proof/CheckButtons";
 import { RefreshScreen } from "../common/refresh/RefreshScreen";
 import { isIdle, summarizeBoard } from "../common/task/boardSummary";
@@ -52,6 +57,24 @@ function SelectionBar({ state: { selected, select, canCheck, act } }: { state: T
   );
 }
 
+/** Those from other groups who have some of this one's work, and so have no card. */
+function Outsiders({ board }: { board: Board }) {
+  const t = useT();
+  const people = board.outsiders.filter(({ tasks }) => tasks > 0);
+  if (people.length === 0) return null;
+  const late = sumBy(people, (one) => one.late);
+  const progress = t("groups.outsiders", {
+    names: firstFew(people.map(personName)),
+    completed: sumBy(people, (one) => one.completed),
+    tasks: sumBy(people, (one) => one.tasks),
+  });
+  return (
+    <Text tone="muted" className="text-center">
+      {dotted(progress, late > 0 && t("board.person.late", { count: late }))}
+    </Text>
+  );
+}
+
 function OpenSheet({ state: { sheet, closeSheet, markSettled } }: { state: TodayState }) {
   if (!sheet) return null;
   if (sheet.kind === "cover") return <CoverSheet problem={sheet.problem} onClose={closeSheet} />;
@@ -69,6 +92,7 @@ export function TodayScreen({ route, navigation }: BottomTabScreenProps<TabRoute
   const t = useT();
   const { navigate } = useNavigation();
   const today = useToday();
+  const oversight = useOversight();
   const date = dateOrElse(route.params?.date, today);
   const state = useTodayScreen(date);
   const { live, board, rows, selected, error, problemActions } = state;
@@ -97,12 +121,17 @@ export function TodayScreen({ route, navigation }: BottomTabScreenProps<TabRoute
           keyOf: keyOfRow,
           draw: (row) => <BoardLine row={row} date={date} state={state} />,
         }}
-        top={<DayStepper date={date} onChange={show} />}
+        top={
+          <>
+            <GroupChooser />
+            <DayStepper date={date} onChange={show} />
+          </>
+        }
         bottom={board?.hasProblems && board.problems.length === 0 && <AllProblemsLink />}
       >
         {board && !isIdle(board) && (
           <Text tone="muted" className="-my-2 text-center">
-            {summarizeBoard(board, state.asOf)}
+            {summarizeBoard(board, state.asOf, oversight, state.chosen)}
           </Text>
         )}
         {board?.formerMembersWork?.tasks ? (
@@ -110,6 +139,7 @@ export function TodayScreen({ route, navigation }: BottomTabScreenProps<TabRoute
             {t("board.formerMembersWork", board.formerMembersWork)}
           </Text>
         ) : null}
+        {board && <Outsiders board={board} />}
         {board && <RecentlyLeft board={board} />}
         {board && isIdle(board) && (
           <EmptyState glyph={ClipboardList} title={t("board.empty")} hint={t("board.emptyHint")}>

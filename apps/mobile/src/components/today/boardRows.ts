@@ -1,5 +1,6 @@
 import {
   type Board,
+  type BoardGroup,
   type BoardMember,
   canBeCredited,
   type Departure,
@@ -17,6 +18,7 @@ import {
 } from "@shiftpoints/rules";
 import { chunk, difference, groupBy, partition } from "es-toolkit/array";
 
+import type { Oversight } from "../../data/browse/oversight";
 import { shownName } from "../../strings/serverWords";
 import { tasksToCheck } from "../common/task/boardSummary";
 
@@ -35,6 +37,7 @@ type NeedGroup =
 export type Group = NeedGroup | ShiftPhase | "notes";
 
 export type BoardRow = { key: string } & (
+  | { kind: "groupLine"; line: BoardGroup }
   | { kind: "heading"; group: Group; count: number; selectable?: Task[] }
   | { kind: "more"; group: Group; count: number; isExpanded: boolean }
   | { kind: "creditAll"; name: string; tasks: Task[] }
@@ -49,7 +52,10 @@ export type BoardRow = { key: string } & (
 );
 
 /** `paneColumns` is how many people stand side by side in their pane. With 0 there is no pane. */
-type Layout = { paneColumns: number; expanded: readonly Group[] };
+type Layout = Pick<Oversight, "hasChoice" | "mayChange"> & {
+  paneColumns: number;
+  expanded: readonly Group[];
+};
 
 /** Names a task as it is shown. Once it has changed, it is another row. */
 export const shownKey = (task: Task) => `${task.id} ${task.updatedAt} ${task.flag?.at}`;
@@ -58,9 +64,9 @@ const routineKey = ({ routineId, date, kind, userId }: RoutineProblem) =>
   `${routineId} ${date} ${userId ?? kind}`;
 
 /** One row for each person who says that she did several tasks. */
-function creditAllRows(board: Board, { today }: Present): BoardRow[] {
+function creditAllRows(board: Board, { today }: Present, { mayChange }: Layout): BoardRow[] {
   const creditable = board.flagged.filter(
-    (task) => task.flag && canBeCredited(task, task.flag, today),
+    (task) => task.flag && canBeCredited(task, task.flag, today) && mayChange(task),
   );
   const people = [...board.members, ...(board.formerMembers ?? [])];
   return Object.entries(groupBy(creditable, (task) => task.flag?.userId ?? task.assigneeId))
@@ -72,14 +78,16 @@ function creditAllRows(board: Board, { today }: Present): BoardRow[] {
     });
 }
 
-function needRows(board: Board, asOf: Present, { expanded }: Layout): BoardRow[] {
+function needRows(board: Board, asOf: Present, layout: Layout): BoardRow[] {
+  const { expanded, mayChange } = layout;
+
   function section(group: NeedGroup, rows: BoardRow[], selectable?: Task[]): BoardRow[] {
     const count = rows.length;
     if (count === 0) return [];
     // The board lists only the newest problems.
     const inAll = group === "problems" ? board.openProblems : count;
     const heading: BoardRow = { kind: "heading", key: group, group, count: inAll, selectable };
-    const top = [heading, ...(group === "flagged" ? creditAllRows(board, asOf) : [])];
+    const top = [heading, ...(group === "flagged" ? creditAllRows(board, asOf, layout) : [])];
     // The button takes the room of a row, so it never stands for just one.
     if (count <= SHOWN_AT_FIRST + 1) return [...top, ...rows];
     const isExpanded = expanded.includes(group);
@@ -89,7 +97,7 @@ function needRows(board: Board, asOf: Present, { expanded }: Layout): BoardRow[]
 
   function taskSection(group: NeedGroup, tasks: Task[]) {
     const rows = tasks.map((task): BoardRow => ({ kind: "task", key: task.id, task }));
-    return section(group, rows, tasks);
+    return section(group, rows, tasks.filter(mayChange));
   }
 
   const routines = [...board.uncovered, ...board.overfull, ...board.outgrown]
@@ -159,7 +167,10 @@ const AT_WORK = SHIFT_PHASES.filter((phase) => !ABSENT.includes(phase));
 /** The screen as lists, so that 500 members cost no more to draw than 12. */
 export function boardRows(board: Board, asOf: Present, layout: Layout) {
   const { paneColumns } = layout;
-  const needs = needRows(board, asOf, layout);
+  const lines = (layout.hasChoice ? board.groups : []).map(
+    (line): BoardRow => ({ kind: "groupLine", key: `group ${line.groupId}`, line }),
+  );
+  const needs = [...lines, ...needRows(board, asOf, layout)];
   const notes = noteRows(board, asOf);
   const atWork = peopleRows(board, asOf, paneColumns || 1, AT_WORK);
   const absent = peopleRows(board, asOf, paneColumns || 1, ABSENT);

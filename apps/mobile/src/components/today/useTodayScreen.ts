@@ -4,12 +4,13 @@ import { uniqBy, xor } from "es-toolkit/array";
 import { useMemo, useState } from "react";
 import { useWindowDimensions } from "react-native";
 
+import type { GroupChoice } from "../../data/browse/oversight";
 import { boardResource } from "../../data/browse/resources";
-import { useWorkspace } from "../../hooks/SessionContext";
+import { useOversight, useWorkspace } from "../../hooks/SessionContext";
 import { useBoard } from "../../hooks/useBoard";
 import { personName } from "../../strings/personName";
 import { shownName } from "../../strings/serverWords";
-import { useWorded } from "../../strings/useT";
+import { useT, useWorded } from "../../strings/useT";
 import { useSettling } from "../common/flag/useSettling";
 import { shieldScreen } from "../common/gesture/TapShield";
 import { useIsWide } from "../common/layout/width";
@@ -45,7 +46,9 @@ function usePaneColumns() {
 }
 
 export function useTodayScreen(date: LocalDate) {
-  const { live, asOf } = useBoard(date);
+  const t = useT();
+  const { live, chosen, asOf } = useBoard(date);
+  const { hasChoice, mayChange } = useOversight();
   const { browsed } = useWorkspace();
   const settling = useSettling(nameOf);
   const problemActions = useProblemActions();
@@ -61,8 +64,11 @@ export function useTodayScreen(date: LocalDate) {
     [live.data, settled],
   );
   const { rows, paneRows } = useWorded(
-    () => (board && !isIdle(board) ? boardRows(board, asOf, { paneColumns, expanded }) : NO_ROWS),
-    [board, asOf, paneColumns, expanded],
+    () =>
+      board && !isIdle(board)
+        ? boardRows(board, asOf, { paneColumns, expanded, hasChoice, mayChange })
+        : NO_ROWS,
+    [board, asOf, paneColumns, expanded, hasChoice, mayChange],
   );
   const members = useMemo(
     () => new Map(board?.members.map((member) => [member.userId, member])),
@@ -75,8 +81,15 @@ export function useTodayScreen(date: LocalDate) {
     board?.formerMembers?.find((one) => one.userId === userId)?.displayName;
 
   function nameOf(userId: UserId): string {
-    const member = members.get(userId);
+    const member = members.get(userId) ?? board?.outsiders.find((one) => one.userId === userId);
     return member ? personName(member) : shownName(formerNameOf(userId) ?? "");
+  }
+
+  /** Names someone who has no card on this board: a former member, or one of another group. */
+  function strangerOf(userId: UserId) {
+    if (members.has(userId)) return undefined;
+    const name = nameOf(userId);
+    return formerNameOf(userId) ? t("board.formerMember", { name }) : name;
   }
 
   function select(tasks: Task[], isOn: boolean) {
@@ -92,11 +105,14 @@ export function useTodayScreen(date: LocalDate) {
 
   function markSettled(tasks: Task[]) {
     // Since the tap, other rows may have been settled, and another board may have come.
-    const on = browsed.peek(boardResource(date))?.data;
+    const boardOf = (choice?: GroupChoice) => boardResource(date, choice);
+    const on = browsed.peek(boardOf(chosen.choice))?.data;
     setSettled((before) => {
       const earlier = before && before.on === on ? before.keys : [];
       return { on, keys: new Set([...earlier, ...tasks.map(shownKey)]) };
     });
+    const keys = new Set(tasks.map(shownKey));
+    browsed.amendOthers(boardOf, chosen.choice, (other) => without(other, keys));
     select(tasks, false);
     // The next row now lies under the finger.
     shieldScreen();
@@ -104,6 +120,7 @@ export function useTodayScreen(date: LocalDate) {
 
   return {
     live,
+    chosen,
     board,
     asOf,
     rows,
@@ -111,7 +128,7 @@ export function useTodayScreen(date: LocalDate) {
     paneColumns,
     error: settling.error,
     memberOf: (userId: UserId | null) => (userId ? members.get(userId) : undefined),
-    formerNameOf,
+    strangerOf,
     nameOf,
     problemActions,
     canCheck: (task: Task) =>

@@ -1,7 +1,7 @@
 import ChevronRight from "@lucide/icons/icons/chevron-right";
 import { useNavigation } from "@react-navigation/native";
 
-import { useToday } from "../../hooks/SessionContext";
+import { useOversight, useToday } from "../../hooks/SessionContext";
 import { useBoard } from "../../hooks/useBoard";
 import { dotted, moment } from "../../strings/format";
 import { useT } from "../../strings/useT";
@@ -11,12 +11,13 @@ import { PressableCard } from "../common/layout/Card";
 import { summarizeBoard } from "../common/task/boardSummary";
 import { Text } from "../common/text/Text";
 
-/** On a manager's own Week: how the team's day stands, and the way to its board. */
+/** On the Week of someone in charge: how the chosen group's day stands, and the way to its board. */
 export function TodayLink() {
   const t = useT();
   const navigation = useNavigation();
   const today = useToday();
-  const { live, asOf, isOld } = useBoard(today);
+  const oversight = useOversight();
+  const { live, chosen, asOf, isOld } = useBoard(today);
   const age = isOld && t("board.asOf", { when: moment(asOf.now, asOf.zone, today) });
   return (
     <PressableCard
@@ -26,9 +27,11 @@ export function TodayLink() {
       className="flex-row items-center gap-2 px-3 py-2"
     >
       <View className="flex-1">
-        <Text variant="strong">{t("board.teamToday")}</Text>
+        <Text variant="strong">{dotted(t("board.teamToday"), chosen.name)}</Text>
         <Text variant="small" tone="muted">
-          {live.data ? dotted(summarizeBoard(live.data, asOf), age) : t("board.invitation")}
+          {live.data
+            ? dotted(summarizeBoard(live.data, asOf, oversight, chosen), age)
+            : t("board.invitation")}
         </Text>
       </View>
       <Icon glyph={ChevronRight} />

@@ -2,6 +2,7 @@ import {
   type GroupId,
   type Membership,
   NO_GROUP,
+  type Routine,
   type Task,
   type UserId,
   workOfTask,
@@ -28,6 +29,14 @@ type Charge = Pick<Membership, "role" | "leadGroupIds">;
 export const isDemotion = (before: Charge, now: Charge): boolean =>
   now.role !== "manager" &&
   (before.role === "manager" || !isSubset(now.leadGroupIds, before.leadGroupIds));
+
+/** A shared list gives nobody tasks of her own. */
+const givesTasksTo = (
+  userId: UserId,
+  { mode, assigneeIds, peopleIds = assigneeIds, covers }: Routine,
+) =>
+  mode !== "anyone" &&
+  (peopleIds.includes(userId) || covers.some(({ assigneeId }) => assigneeId === userId));
 
 /** What the server lets a member do with others' work, by the rules that it goes by itself. */
 export function oversightOf(membership: Membership) {
@@ -62,6 +71,7 @@ export function oversightOf(membership: Membership) {
     mayPlanFor: (userId: UserId, groupId?: GroupId | null) =>
       mayChangeWork(membership, { groupId, person: personOf(userId) }),
     mayChange: (task: Task) => mayChangeWork(membership, workOf(task)),
+    mayChangeRoutine: (routine: Routine) => isManager || !givesTasksTo(membership.userId, routine),
     /** A lead reads her own tasks as any employee does. */
     readsInCharge: (task: Task) =>
       isManager || (readsWork(membership, workOf(task)) && !isOwnWork(membership, workOf(task))),

@@ -45,10 +45,10 @@ export const groupsResource: Resource<Groups> = {
   ...requestTo("GET /groups", { query: { deleted: "true" } }),
 };
 
-/** One date of the whole team. For managers only. */
-export const boardResource = (date: LocalDate): Resource<Board> => ({
-  key: `board.${date}`,
-  ...requestTo("GET /board", { query: { date } }),
+/** One date of the whole team. For those in charge. */
+export const boardResource = (date: LocalDate, groupId?: GroupChoice): Resource<Board> => ({
+  key: keyFor(`board.${date}`, groupId),
+  ...requestTo("GET /board", { query: { date, groupId } }),
 });
 
 /** The rota of the week that holds a date. For those in charge. */
@@ -76,9 +76,11 @@ export const otherStatsResource = ({ period, date, memberId }: Asked): Resource<
   schema: statsSourceSchema,
 });
 
-export const reportResource = (range: DateRange): Resource<TeamReport> => ({
-  key: `report.${range.from}.${range.to}`,
-  ...requestTo("GET /reports/team", { query: range }),
+export type ReportSubject = DateRange & { groupId?: GroupChoice };
+
+export const reportResource = (query: ReportSubject): Resource<TeamReport> => ({
+  key: keyFor(`report.${query.from}.${query.to}`, query.groupId),
+  ...requestTo("GET /reports/team", { query }),
 });
 
 export type ReportFile = "team" | "tasks";
@@ -87,7 +89,7 @@ export type ReportFormat = "xlsx" | "csv";
 export async function fetchReportFile(
   send: Send,
   file: `${ReportFile}.${ReportFormat}` | `log.${"html" | "xlsx"}`,
-  query: DateRange | LogQuery,
+  query: ReportSubject | LogQuery,
   adapter?: Ports["adapter"],
 ) {
   const { data } = await send({
@@ -99,10 +101,10 @@ export async function fetchReportFile(
   return new Uint8Array(data);
 }
 
-/** A page of the company's problems. For managers only. */
-export const allProblemsResource = (after = ""): Resource<Problems> => ({
-  key: `problems.after.${after}`,
-  ...requestTo("GET /problems", { query: { after } }),
+/** A page of the company's problems. For those in charge. */
+export const allProblemsResource = (after = "", groupId?: GroupChoice): Resource<Problems> => ({
+  key: keyFor(`problems.after.${after}`, groupId),
+  ...requestTo("GET /problems", { query: { after, groupId } }),
 });
 
 /** An employee can read one that she is to repair. Other copies must go with her charge. */

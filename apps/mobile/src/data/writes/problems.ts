@@ -1,6 +1,13 @@
-import { type Problem, type ProblemId, type Task, taskIdSchema } from "@shiftpoints/contract";
+import {
+  type Board,
+  type Problem,
+  type ProblemId,
+  type Task,
+  taskIdSchema,
+} from "@shiftpoints/contract";
 
 import { newId } from "../../device/newId";
+import type { GroupChoice } from "../browse/oversight";
 import { boardResource } from "../browse/resources";
 import { isRefusal } from "../http/apiError";
 import { requestTo } from "../http/request";
@@ -8,17 +15,20 @@ import type { Workspace } from "../session/workspace";
 import { managerWrite } from "./managerWrite";
 import { assignTask, type TaskValues } from "./taskWrites";
 
-export const closeProblem = (workspace: Workspace, id: ProblemId, note: string) =>
-  managerWrite(
-    workspace,
-    requestTo("POST /problems/{id}/close", { params: { id }, body: { note } }),
-    (_, amend) =>
-      amend.resource(boardResource(amend.present.today), (board) => {
-        const problems = board.problems.filter((problem) => problem.id !== id);
-        const closed = board.problems.length - problems.length;
-        return { ...board, problems, openProblems: board.openProblems - closed };
-      }),
-  );
+export function closeProblem(workspace: Workspace, id: ProblemId, note: string) {
+  function withoutIt(board: Board): Board {
+    const problems = board.problems.filter((problem) => problem.id !== id);
+    const closed = board.problems.length - problems.length;
+    return { ...board, problems, openProblems: board.openProblems - closed };
+  }
+  const request = requestTo("POST /problems/{id}/close", { params: { id }, body: { note } });
+  return managerWrite(workspace, request, async (_, amend) => {
+    const boardOf = (choice?: GroupChoice) => boardResource(amend.present.today, choice);
+    const shown = workspace.chosenGroup.store.getState() ?? undefined;
+    await amend.resource(boardOf(shown), withoutIt);
+    await workspace.browsed.amendOthers(boardOf, shown, withoutIt);
+  });
+}
 
 const NEEDS_NO_TASK = ["problem_closed", "problem_in_repair"];
 

@@ -1,6 +1,8 @@
-import type { Board, Task } from "@shiftpoints/contract";
+import { type Board, NO_GROUP, type Task } from "@shiftpoints/contract";
 import { countPeopleWithLateWork, type Present, sumBy } from "@shiftpoints/rules";
 
+import type { Oversight } from "../../../data/browse/oversight";
+import type { ChosenGroup } from "../../../hooks/useChosenGroup";
 import { dotted } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
 
@@ -18,25 +20,34 @@ const countInRepair = (board: Board) =>
   board.problems.filter(({ isInRepair }) => isInRepair).length;
 
 /** What any manager could settle, beside problems and checks. */
-const countUnsettled = (board: Board): number =>
-  tasksToSettle(board).length +
+const countUnsettled = (board: Board, tasks = tasksToSettle(board)): number =>
+  tasks.length +
   board.uncovered.length +
   board.overfull.length +
   board.outgrown.length +
   board.departures.length;
 
-const countNeeds = (board: Board): number =>
-  countUnsettled(board) + tasksToCheck(board).length + (board.openProblems - countInRepair(board));
+const countNeeds = (board: Board, { mayChange }: Oversight): number =>
+  countUnsettled(board, tasksToSettle(board).filter(mayChange)) +
+  tasksToCheck(board).length +
+  (board.openProblems - countInRepair(board));
 
 export const isIdle = (board: Board): boolean =>
   countUnsettled(board) + board.toCheck.length + board.openProblems + board.notes.length === 0 &&
   !board.formerMembersWork?.tasks &&
+  board.outsiders.length === 0 &&
   board.members.every((one) => !one.shift && !one.away && one.tasks + one.openFromBefore === 0);
 
 /** "4 things need you · 2 people are behind" */
-export function summarizeBoard(board: Board, asOf: Present): string {
-  const needs = countNeeds(board);
-  const { behind, leftUndone } = countPeopleWithLateWork(board.members, asOf);
+export function summarizeBoard(
+  board: Board,
+  asOf: Present,
+  reader: Oversight,
+  { choice, name }: ChosenGroup,
+): string {
+  const needs = countNeeds(board, reader);
+  const { leftUndone, ...members } = countPeopleWithLateWork(board.members, asOf);
+  const behind = members.behind + board.outsiders.filter(({ late }) => late > 0).length;
   if (needs + behind + leftUndone > 0) {
     return dotted(
       needs > 0 && t("board.needYou", { count: needs }),
@@ -52,5 +63,7 @@ export function summarizeBoard(board: Board, asOf: Present): string {
       fromBefore > 0 && t("board.openFromBefore", { count: fromBefore }),
     );
   }
+  if (choice === NO_GROUP) return t("groups.ungroupedClear");
+  if (name) return t("groups.clear", { name });
   return t(board.date === asOf.today ? "board.allClear" : "board.dayIsClear");
 }

@@ -11,6 +11,7 @@ import { taskTypesResource } from "../../../data/writes/taskTypes";
 import { shareFetchedFile } from "../../../device/files";
 import { forgetPrinted, printFetchedPage } from "../../../device/printer";
 import { useToday, useWorkspace } from "../../../hooks/SessionContext";
+import { useChosenGroup } from "../../../hooks/useChosenGroup";
 import { useResource } from "../../../hooks/useResource";
 import { useWrite } from "../../../hooks/useWrite";
 import { dateRange, dotted } from "../../../strings/format";
@@ -22,6 +23,7 @@ import { ChoiceChips } from "../../common/form/ChoiceChips";
 import { SwitchRow } from "../../common/form/SwitchRow";
 import { Card } from "../../common/layout/Card";
 import { Heading, Text } from "../../common/text/Text";
+import { fileNameOf } from "./describeReport";
 
 export type LogChoice = { typeId: TaskTypeId | "all"; onlyWithSteps: boolean };
 
@@ -35,13 +37,15 @@ function LogButtons({ query }: { query: LogQuery }) {
   const t = useT();
   const { send } = useWorkspace();
   const { run, isBusy, error } = useWrite();
+  const group = useChosenGroup();
   const [pressed, setPressed] = useState<string>();
   useFocusEffect(useCallback(() => forgetPrinted, []));
 
   function make({ way, format, deliver }: (typeof WAYS)[number]) {
     setPressed(way);
-    const name = `log-${query.from}-to-${query.to}.${format}`;
-    return deliver(name, (adapter) => fetchReportFile(send, `log.${format}`, query, adapter));
+    const name = `${fileNameOf("log", query, group.name)}.${format}`;
+    const narrowed = { ...query, groupId: group.choice };
+    return deliver(name, (adapter) => fetchReportFile(send, `log.${format}`, narrowed, adapter));
   }
 
   return (
@@ -70,11 +74,12 @@ function OpenLogCard({ range, choice, onChoose }: Props<LogChoice>) {
   const t = useT();
   const today = useToday();
   const types = useResource(taskTypesResource).data?.taskTypes ?? [];
+  const group = useChosenGroup();
   const { typeId, onlyWithSteps } = choice;
   return (
     <Card className="gap-3">
       <View>
-        <Heading>{dotted(t("reports.log.title"), dateRange(range, today))}</Heading>
+        <Heading>{dotted(t("reports.log.title"), group.name, dateRange(range, today))}</Heading>
         <Text variant="small" tone="muted">
           {t("reports.log.hint")}
         </Text>

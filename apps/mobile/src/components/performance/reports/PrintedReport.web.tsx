@@ -3,6 +3,7 @@ import { createPortal } from "react-dom";
 
 import { dotted, figure } from "../../../strings/format";
 import { useT } from "../../../strings/useT";
+import { nameOfLine } from "../../common/member/useGroupLine";
 import { COLUMNS, cellOf, describeSentBack, nameOf } from "./describeReport";
 import type { PrintedReportProps } from "./PrintedReport";
 import { TITLE_LISTS } from "./ReportDetails";
@@ -51,6 +52,10 @@ export function PrintedReport({ report, title, lines }: PrintedReportProps) {
       {lines.map((line) => (
         <p key={line}>{line}</p>
       ))}
+      <Table
+        headings={[t("groups.byGroup"), ...headingsOf(...COLUMNS)]}
+        rows={report.groups.map((line) => [nameOfLine(line), ...cellsOf(line)])}
+      />
       <Table
         headings={[t("reports.people"), ...headingsOf(...COLUMNS)]}
         rows={[

@@ -9,6 +9,7 @@ import {
 } from "../../../data/browse/resources";
 import { shareFetchedFile } from "../../../device/files";
 import { useWorkspace } from "../../../hooks/SessionContext";
+import { useChosenGroup } from "../../../hooks/useChosenGroup";
 import { useWrite } from "../../../hooks/useWrite";
 import { useT } from "../../../strings/useT";
 import { View } from "../../common/base/View";
@@ -17,6 +18,7 @@ import { Button } from "../../common/control/Button";
 import { Segments } from "../../common/control/Segments";
 import { FooterActions } from "../../common/layout/FooterActions";
 import { useIsNarrow } from "../../common/layout/width";
+import { fileNameOf } from "./describeReport";
 
 const FORMATS = ["xlsx", "csv"] as const;
 
@@ -28,9 +30,11 @@ function FileButton(props: Props & { file: ReportFile; format: ReportFormat }) {
   const { send } = useWorkspace();
   const { run, isBusy, error } = useWrite();
   const isNarrow = useIsNarrow();
-  const name = `${file}-${range.from}-to-${range.to}.${format}`;
+  const group = useChosenGroup();
+  const name = `${fileNameOf(file, range, group.name)}.${format}`;
+  const query = { ...range, groupId: group.choice };
   const share = () =>
-    shareFetchedFile(name, (adapter) => fetchReportFile(send, `${file}.${format}`, range, adapter));
+    shareFetchedFile(name, (adapter) => fetchReportFile(send, `${file}.${format}`, query, adapter));
   return (
     <View className="max-w-full shrink grow gap-2">
       <Banner message={error} />

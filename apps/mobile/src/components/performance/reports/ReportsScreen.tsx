@@ -1,37 +1,51 @@
+import type { TeamReport } from "@shiftpoints/contract";
 import { useState } from "react";
 
 import { reportResource } from "../../../data/browse/resources";
 import { useAtWork, useToday } from "../../../hooks/SessionContext";
+import { useChosenGroup } from "../../../hooks/useChosenGroup";
 import { useResource } from "../../../hooks/useResource";
-import { dateRange, dotted, moment } from "../../../strings/format";
+import { dateRange, dotted, listed, moment } from "../../../strings/format";
 import { useT } from "../../../strings/useT";
 import type { RouteProps } from "../../common/base/routes";
 import { View } from "../../common/base/View";
 import { Banner } from "../../common/control/Banner";
 import { BelowTheFold } from "../../common/layout/BelowTheFold";
+import { GroupChooser } from "../../common/member/GroupChooser";
 import { RefreshScreen } from "../../common/refresh/RefreshScreen";
-import { Text } from "../../common/text/Text";
+import { Heading, Text } from "../../common/text/Text";
 import { LogCard, type LogChoice } from "./LogCard";
-import { ColumnHeadings, PersonLine } from "./PersonLine";
 import { PrintedReport } from "./PrintedReport";
 import { RangeControl } from "./RangeControl";
 import { ReportDetails } from "./ReportDetails";
 import { ReportFiles } from "./ReportFiles";
+import { ColumnHeadings, GroupLine, PersonLine } from "./ReportLines";
 import { TeamFigures } from "./TeamFigures";
 import { useReportRange } from "./useReportRange";
 
 /** With no date of their own, the printed dates always have their year. */
 const NO_TODAY = "0000-01-01";
 
+type Row = TeamReport["groups" | "members"][number] | "people";
+
+const rowsOf = ({ groups, members }: TeamReport, listsGroups: boolean): Row[] =>
+  listsGroups && groups.length > 0 ? [...groups, "people", ...members] : members;
+
+function keyOf(row: Row) {
+  if (row === "people") return row;
+  return "groupId" in row ? `group ${row.groupId}` : row.userId;
+}
+
 export function ReportsScreen(props: RouteProps<"Reports">) {
   const t = useT();
-  const { company, workspace } = useAtWork();
+  const { company, workspace, oversight } = useAtWork();
+  const group = useChosenGroup();
   const today = useToday();
   const choice = useReportRange(props);
   const { range, kind } = choice;
   // Kept here, since the card goes while another range loads.
   const [logChoice, setLogChoice] = useState<LogChoice>();
-  const live = useResource(reportResource(range), "always");
+  const live = useResource(reportResource({ ...range, groupId: group.choice }), "always");
   // `range` is then the last valid one, which is not what the fields say.
   const isInvalid = Boolean(choice.typedError);
   const report = isInvalid ? undefined : live.data;
@@ -41,6 +55,20 @@ export function ReportsScreen(props: RouteProps<"Reports">) {
       ? t("reports.changed", { when: moment(Date.parse(report.changedAt), workspace.zone, date) })
       : undefined;
   const period = kind === "range" ? { period: "all" } : { period: kind, date: range.from };
+  const allLed = !oversight.isManager && listed(oversight.groups.map(({ name }) => name));
+
+  function draw(row: Row) {
+    if (row === "people")
+      return (
+        <Heading variant="strong" className="pt-2">
+          {t("reports.people")}
+        </Heading>
+      );
+    if ("groupId" in row) return <GroupLine line={row} />;
+    const open = () =>
+      props.navigation.navigate("MemberPerformance", { memberId: row.userId, ...period });
+    return <PersonLine member={row} onPress={open} />;
+  }
 
   return (
     <RefreshScreen
@@ -48,21 +76,14 @@ export function ReportsScreen(props: RouteProps<"Reports">) {
       title={t("reports.title")}
       live={live}
       notDownloaded={t("reports.notDownloaded")}
-      top={<RangeControl {...choice} />}
+      top={
+        <>
+          <GroupChooser />
+          <RangeControl {...choice} />
+        </>
+      }
       footer={<ReportFiles range={range} isDisabled={isInvalid} />}
-      list={{
-        rows: report?.members ?? [],
-        firstRows: 5,
-        keyOf: (member) => member.userId,
-        draw: (member) => (
-          <PersonLine
-            member={member}
-            onPress={() =>
-              props.navigation.navigate("MemberPerformance", { memberId: member.userId, ...period })
-            }
-          />
-        ),
-      }}
+      list={{ rows: report ? rowsOf(report, oversight.hasChoice) : [], firstRows: 5, keyOf, draw }}
       bottom={
         report && (
           <BelowTheFold>
@@ -83,7 +104,7 @@ export function ReportsScreen(props: RouteProps<"Reports">) {
           <BelowTheFold>
             <PrintedReport
               report={report}
-              title={dotted(company.name, dateRange(range, NO_TODAY))}
+              title={dotted(company.name, group.name ?? allLed, dateRange(range, NO_TODAY))}
               lines={[
                 live.fetchedAt &&
                   t("refresh.updated", { when: moment(live.fetchedAt, workspace.zone, NO_TODAY) }),

@@ -1,10 +1,14 @@
 import type { ReportFigures, TeamReport } from "@shiftpoints/contract";
+import type { DateRange } from "@shiftpoints/rules";
 
 import { dotted, figure, percent } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
 import { personName } from "../../../strings/personName";
 
 export type ReportMember = TeamReport["members"][number];
+
+/** A file's name may have 255 bytes, and a letter takes up to four. */
+const MOST_OF_NAME_IN_FILE = 40;
 
 /** The table's columns, on a wide screen and on paper. */
 export const COLUMNS = [
@@ -24,7 +28,17 @@ export function cellOf(figures: ReportFigures, column: (typeof COLUMNS)[number])
 }
 
 export const nameOf = (member: ReportMember): string =>
-  dotted(personName(member), !member.active && t("reports.hasLeft"));
+  dotted(
+    personName(member),
+    member.active ? member.outsider && t("groups.outsider") : t("reports.hasLeft"),
+  );
+
+/** "team-North-2027-01-04-to-2027-01-10", so that two groups' files are not mixed up. */
+export function fileNameOf(kind: string, { from, to }: DateRange, groupName = ""): string {
+  const words = groupName.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  const group = [...words.join("-")].slice(0, MOST_OF_NAME_IN_FILE).join("");
+  return [kind, group, from, "to", to].filter(Boolean).join("-");
+}
 
 /** It has no column, since most companies check no work. */
 export const describeSentBack = ({ sentBack }: Pick<ReportFigures, "sentBack">) =>

@@ -1,3 +1,7 @@
+import type { ReportFigures, TeamReport } from "@shiftpoints/contract";
+import type { ReactNode } from "react";
+
+import { useOversight } from "../../../hooks/SessionContext";
 import { percent } from "../../../strings/format";
 import { useT } from "../../../strings/useT";
 import { Pressable } from "../../common/base/Pressable";
@@ -5,6 +9,7 @@ import { spokenAs } from "../../common/base/spokenAs";
 import { View } from "../../common/base/View";
 import { useIsWide } from "../../common/layout/width";
 import { Face } from "../../common/member/Face";
+import { useGroupLine } from "../../common/member/useGroupLine";
 import { OnTrack } from "../../common/shift/OnTrack";
 import { Text } from "../../common/text/Text";
 import { useLargeText } from "../../common/text/useLargeText";
@@ -33,32 +38,33 @@ export function ColumnHeadings() {
   );
 }
 
-/** One person's figures: a row of the table at a desk, and three lines on a phone. */
-export function PersonLine({ member, onPress }: { member: ReportMember; onPress: () => void }) {
+type LineProps = { name: string; figures: ReportFigures; face?: ReactNode; onPress?: () => void };
+
+/** A row of the table at a desk, and three lines on a phone. */
+function FiguresLine({ name, figures, face, onPress }: LineProps) {
   const t = useT();
   const isWide = useIsWide();
   const isStacked = useLargeText();
-  const rate = percent(member.completionRate);
-  const onTrack = member.onTrack ? [t("common.isOnTrack")] : [];
+  const rate = percent(figures.completionRate);
+  const onTrack = figures.onTrack ? [t("common.isOnTrack")] : [];
   const details = isWide
-    ? describeSentBack(member)
-    : `${describeTasks(member)}\n${describePoints(member)}`;
+    ? describeSentBack(figures)
+    : `${describeTasks(figures)}\n${describePoints(figures)}`;
   return (
     <Pressable
       role="button"
       {...spokenAs(
-        [nameOf(member), describeTasks(member), describePoints(member), rate, ...onTrack].join(
-          ", ",
-        ),
+        [name, describeTasks(figures), describePoints(figures), rate, ...onTrack].join(", "),
       )}
+      disabled={!onPress}
       onPress={onPress}
       className="min-h-12 justify-center rounded-xl border border-line bg-surface px-3 py-1.5 active:opacity-70"
     >
       <View aria-hidden className={isStacked ? "flex-col" : "flex-row items-center gap-3"}>
-        {!isStacked && <Face person={member} size={32} />}
+        {!isStacked && face}
         <View className={isStacked ? "flex-none" : "flex-1"}>
-          <Text variant="strong">{nameOf(member)}</Text>
-          {member.onTrack && <OnTrack toGo={member.open} />}
+          <Text variant="strong">{name}</Text>
+          {figures.onTrack && <OnTrack toGo={figures.open} />}
           {details && (
             <Text variant="small" tone="muted">
               {details}
@@ -69,7 +75,7 @@ export function PersonLine({ member, onPress }: { member: ReportMember; onPress:
           <View className="flex-row">
             {COLUMNS.map((column) => (
               <Text key={column} className="w-20 text-right">
-                {cellOf(member, column)}
+                {cellOf(figures, column)}
               </Text>
             ))}
           </View>
@@ -79,4 +85,22 @@ export function PersonLine({ member, onPress }: { member: ReportMember; onPress:
       </View>
     </Pressable>
   );
+}
+
+export function PersonLine({ member, onPress }: { member: ReportMember; onPress: () => void }) {
+  useT();
+  const { mayLookAt } = useOversight();
+  return (
+    <FiguresLine
+      name={nameOf(member)}
+      figures={member}
+      face={<Face person={member} size={32} />}
+      onPress={mayLookAt(member.userId) ? onPress : undefined}
+    />
+  );
+}
+
+export function GroupLine({ line }: { line: TeamReport["groups"][number] }) {
+  const { name, choose } = useGroupLine(line);
+  return <FiguresLine name={name} figures={line} onPress={choose} />;
 }

@@ -115,6 +115,7 @@ test-hermes: $(INSTALLED)
 
 bench: test-tools build
 	$(NODE_TS) bench/api/run.ts
+	$(NODE_TS) bench/leads/run.ts
 	$(NODE_TS) bench/stalls/run.ts
 	$(NODE_TS) bench/photos/run.ts
 	$(NODE_TS) bench/photos/log.ts

@@ -92,6 +92,11 @@ export type AreaSql = Conditions & {
   isOfGroups: boolean;
   /** One of the conditions as a mere filter, on rows of the company that are found some other way. */
   filter: (condition: SQL) => SQL;
+  /**
+   * The rows of a select that takes `hasUnassignedTask`, as `tasks`. Groups are asked one at a time:
+   * the planner takes any list for a long one, and would rather read every group's dates.
+   */
+  findUnassigned: (select: (isOfArea: SQL) => SQL) => SQL;
 };
 
 type OfTable = (table: string) => SQL;
@@ -152,8 +157,8 @@ function groupConditions(ofCompany: OfTable, groupIds: SQL, kind: "led" | "group
     hasWorker: sql`memberships.id = any(array(${people("id")} union ${membersWithTasksOf(groupIds)}))`,
     hasTask,
     countsTask: kind === "group" ? ofGroups("tasks") : hasTask,
-    hasUnassignedTask: sql`(${ofCompany("tasks")} and ${ofGroups("tasks")})`,
     // `is true` keeps the planner off the indexes that would lead through the whole company.
+    hasUnassignedTask: sql`(${ofCompany("tasks")} is true and ${ofGroups("tasks")})`,
     hasProblem: sql`(${ofCompany("problems")} is true
       and ${hasRecord(sql`problems.group_id`, sql`problems.reporter_id`)})`,
     hasRoutine: sql`(${ofCompany("routines")} is true and ${ofGroups("routines")})`,
@@ -170,9 +175,16 @@ function conditions(
   const ofCompany = (table: string) => sql`${sql.raw(table)}.company_id = ${companyId}`;
   const isOfGroups = kind === "led" || kind === "group";
   const filter = (condition: SQL) => (kind === "company" ? sql`true` : sql`(${condition}) is true`);
-  const area = { kind, companyId, isOfGroups, filter };
-  if (isOfGroups) return { ...area, ...groupConditions(ofCompany, groupIds, kind) };
-  return { ...area, ...(kind === "company" ? companyConditions : ungroupedConditions)(ofCompany) };
+  const ofWhole = kind === "company" ? companyConditions : ungroupedConditions;
+  const area = isOfGroups ? groupConditions(ofCompany, groupIds, kind) : ofWhole(ofCompany);
+
+  const findUnassigned: AreaSql["findUnassigned"] = (select) =>
+    isOfGroups
+      ? sql`(
+        select found.* from unnest(${groupIds}) asked(group_id), lateral (
+          select * from (${select(sql`tasks.group_id = asked.group_id`)}) own offset 0) found) tasks`
+      : sql`(${select(area.hasUnassignedTask)}) tasks`;
+  return { ...area, kind, companyId, isOfGroups, filter, findUnassigned };
 }
 
 /** For a statement that is not prepared. */

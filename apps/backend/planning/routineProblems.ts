@@ -19,10 +19,13 @@ type Bound = LocalDate | Placeholder;
 /** An area's dates. Nights count from `nightsFrom`, since last night may still be running. */
 type Dates = { area: AreaSql; from: Bound; nightsFrom: Bound; to: Bound };
 
-export const uncoveredOn = ({ area, from, nightsFrom, to }: Dates) => sql`
-  ${uncoveredTasks}
-  where ${area.hasUnassignedTask} and date between ${nightsFrom}::date and ${to}::date
-    and (overnight or date >= ${from}::date)`;
+export const uncoveredOn = ({ area, from, nightsFrom, to }: Dates) =>
+  area.findUnassigned(
+    (isOfArea) => sql`
+    select * from ${uncoveredTasks}
+    where ${isOfArea} and date between ${nightsFrom}::date and ${to}::date
+      and (overnight or date >= ${from}::date)`,
+  );
 
 export const uncoveredTaskIds = (dates: Dates) => sql`
   select id from ${uncoveredOn(dates)}

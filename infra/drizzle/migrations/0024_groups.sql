@@ -35,7 +35,7 @@ ALTER TABLE "tasks" ADD COLUMN "unpaid_ids" jsonb;--> statement-breakpoint
 ALTER TABLE "list_places" ADD CONSTRAINT "list_places_member_id_memberships_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."memberships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "list_places_by_day" ON "list_places" USING btree ("member_id","date");--> statement-breakpoint
 CREATE INDEX "list_places_by_routine" ON "list_places" USING btree ("routine_id","date");--> statement-breakpoint
-CREATE INDEX "tasks_shared" ON "tasks" USING btree ("company_id","date","group_id") WHERE shared;--> statement-breakpoint
+CREATE INDEX "tasks_shared" ON "tasks" USING btree ("company_id","date") WHERE shared;--> statement-breakpoint
 CREATE INDEX "tasks_shared_reopened" ON "tasks" USING btree ("company_id","due_through") WHERE shared and due_through > date;--> statement-breakpoint
 CREATE TRIGGER tell_change AFTER INSERT OR UPDATE ON list_places
   FOR EACH ROW EXECUTE FUNCTION tell_change();--> statement-breakpoint
@@ -49,9 +49,10 @@ CREATE TRIGGER tell_unlisted AFTER DELETE ON tasks
 ALTER TABLE "late_changes" ADD COLUMN "group_key" text DEFAULT 'none' NOT NULL;--> statement-breakpoint
 ALTER TABLE "late_changes" DROP CONSTRAINT "late_changes_member_id_date_pk";--> statement-breakpoint
 ALTER TABLE "late_changes" ADD CONSTRAINT "late_changes_member_id_date_group_key_pk" PRIMARY KEY("member_id","date","group_key");--> statement-breakpoint
-DROP INDEX "tasks_uncovered";--> statement-breakpoint
-CREATE INDEX "tasks_uncovered" ON "tasks" USING btree ("company_id","date","group_id") WHERE unassigned = 'uncovered';--> statement-breakpoint
 CREATE INDEX "problems_by_group" ON "problems" USING btree ("group_id","reporter_id","closed_at");--> statement-breakpoint
 CREATE INDEX "routines_by_group" ON "routines" USING btree ("group_id") WHERE group_id is not null;--> statement-breakpoint
 CREATE INDEX "tasks_flagged_by_member" ON "tasks" USING btree ("member_id") WHERE (flag is not null or claims is not null);--> statement-breakpoint
-CREATE INDEX "tasks_unchecked_by_member" ON "tasks" USING btree ("member_id","date") WHERE (needs_check and last_check is null);
+CREATE INDEX "tasks_unchecked_by_member" ON "tasks" USING btree ("member_id","date") WHERE (needs_check and last_check is null);--> statement-breakpoint
+DROP INDEX "tasks_by_day";--> statement-breakpoint
+CREATE INDEX "tasks_unassigned_by_group" ON "tasks" USING btree ("group_id","date","unassigned") WHERE shared or unassigned = 'uncovered';--> statement-breakpoint
+CREATE INDEX "tasks_by_day" ON "tasks" USING btree ("member_id","date","unassigned");

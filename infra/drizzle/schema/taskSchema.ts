@@ -167,7 +167,8 @@ export const tasks = pgTable(
       columns: [table.companyId, table.typeId],
       foreignColumns: [taskTypes.companyId, taskTypes.id],
     }),
-    index("tasks_by_day").on(table.membershipId, table.date),
+    // The last column spares a manager's days all the lists that are filed under her.
+    index("tasks_by_day").on(table.membershipId, table.date, table.unassigned),
     index("tasks_reopened").on(table.membershipId, table.dueThrough).where(isReopenedAfterItsDate),
     index("tasks_with_kept_deadline")
       .on(table.membershipId, table.keptDeadline)
@@ -175,8 +176,8 @@ export const tasks = pgTable(
     index("tasks_flagged").on(table.companyId).where(isFlagged),
     index("tasks_flagged_by_member").on(table.membershipId).where(isFlagged),
     index("tasks_excused").on(table.membershipId, table.date).where(isExcused),
-    index("tasks_uncovered").on(table.companyId, table.date, table.groupId).where(isUncovered),
-    index("tasks_shared").on(table.companyId, table.date, table.groupId).where(isShared),
+    index("tasks_uncovered").on(table.companyId, table.date).where(isUncovered),
+    index("tasks_shared").on(table.companyId, table.date).where(isShared),
     index("tasks_shared_reopened")
       .on(table.companyId, table.dueThrough)
       .where(sql`${isShared} and ${isReopenedAfterItsDate}`),
@@ -184,6 +185,9 @@ export const tasks = pgTable(
     index("tasks_unchecked_by_member").on(table.membershipId, table.date).where(isUnchecked),
     index("tasks_by_problem").on(table.problemId).where(sql`problem_id is not null`),
     index("tasks_by_group").on(table.groupId, table.membershipId).where(sql`group_id is not null`),
+    index("tasks_unassigned_by_group")
+      .on(table.groupId, table.date, table.unassigned)
+      .where(sql`${isShared} or ${isUncovered}`),
     check("completed_by_someone", sql`num_nonnulls(completed_at, unassigned) <= 1`),
     check("completed_or_excused", sql`num_nonnulls(completed_at, excuse) <= 1`),
     index("tasks_by_routine").on(table.routineId, table.date).where(sql`routine_id is not null`),

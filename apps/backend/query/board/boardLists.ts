@@ -31,14 +31,16 @@ const isWanted = sql`(${isUnfinished} and handed_on_as is null and ${isNotDismis
 /** Every task of the lists that the board shows, but for the excused ones. */
 export function sharedRows(board: BoardSql) {
   const { slot, area } = board;
-  const ours = sql`select * from ${sharedTasks} where ${area.hasUnassignedTask} and excuse is null`;
+  const recent = area.findUnassigned((isOfArea) =>
+    around(board, sql`select * from ${sharedTasks} where ${isOfArea} and excuse is null`),
+  );
   const isOfLastNight = sql`overnight and date >= ${slot("nightsFrom")}::date`;
   return jsonRows<SharedRow>(sql`
     select list.*, task.*, doer.user_id as "userId",
       ${nameInCompany("doer.user_id", "doer.company_id")} as "userName"
     from (
       select routine_id as "routineId", date, (select name from routines where id = routine_id)
-      from ${around(board, ours)} tasks
+      from ${recent}
       where date = ${slot("date")} or (${slot("isToday")}::boolean and (${isOfLastNight} or ${isWanted}))
       group by routine_id, date) list
     cross join lateral (

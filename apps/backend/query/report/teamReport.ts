@@ -60,6 +60,14 @@ function pendingCounts(pending: readonly UndoneTask[], present: Present) {
   return { tasks: -planned, open: pending.length - planned, inTime: countInTime(pending, present) };
 }
 
+function pendingEntries(pending: readonly UndoneTask[], present: Present): Entry[] {
+  const byOwner = groupBy(pending, ({ userId, groupId }): string => `${userId} ${groupId}`);
+  return Object.values(byOwner).map((tasks) => {
+    const { userId = null, groupId = null } = tasks[0] ?? {};
+    return { userId, groupId, ...pendingCounts(tasks, present) };
+  });
+}
+
 const hasWork = ({ completed, missed, open, excused, sentBack, taskPoints }: ReportFigures) =>
   completed + missed + open + excused + sentBack + taskPoints > 0;
 
@@ -116,11 +124,7 @@ export async function readTeamReport(
     ...sums.sums,
     ...sums.excused,
     ...sums.sentBack,
-    ...pending.map((task) => ({
-      userId: task.userId,
-      groupId: task.groupId,
-      ...pendingCounts([task], present),
-    })),
+    ...pendingEntries(pending, present),
   ];
   const entriesOf = byGroup(entries);
   const types = countedSums(sums.types, "typeId", pending, present).filter(

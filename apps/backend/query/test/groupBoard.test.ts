@@ -117,7 +117,10 @@ test("a company without groups has no lines", async () => {
 });
 
 test("a person's line counts the site's tasks and those of none, and of a helper it has only the name", async () => {
-  const { maria, nora, carl, dora, north, south, give, flag } = await createBusySites(api);
+  const { maria, nora, carl, dora, north, south, give, flag, saveList, tick } =
+    await createBusySites(api);
+  await saveList(north, "Opening", ["Shutters"]);
+  await tick(dora, "Shutters");
   await api.complete(dora, await give(dora, north, "Lobby"));
   await give(dora, null, "Training", { start: "15:00" });
   await flag(dora, await give(dora, south, "Terrace", { start: "07:00" }));
@@ -131,6 +134,7 @@ test("a person's line counts the site's tasks and those of none, and of a helper
     completed: 1,
     late: 0,
     onTrack: true,
+    mostTicksInAMinute: 2,
   });
   expect(board.outsiders).toEqual([
     { userId: carl.userId, displayName: "Carl", tasks: 1, completed: 0, late: 1 },
@@ -273,7 +277,11 @@ test("a closing list shows who did what until its deadline, and then what it lef
     },
     { date: "2027-01-07", state: "planned", total: 4 },
   ]);
-  expect(body.members[0]).toMatchObject({ displayName: "Ana", tasks: 0, completed: 0 });
+  expect(body.members[0]).toMatchObject({
+    displayName: "Ana",
+    tasks: 0,
+    completed: 0,
+  });
   expect((await boardOf(maria)).groups[0].shared).toEqual({
     total: 3,
     completed: 1,

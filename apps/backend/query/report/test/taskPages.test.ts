@@ -3,6 +3,7 @@ import { presentAt } from "@shiftpoints/rules";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
+import { createClosingList } from "../../../feature/task/test/closingList";
 import { areaOf } from "../../../lib/area";
 import { suiteBackend } from "../../../test/suiteBackend";
 import { taskPages } from "../taskPages";
@@ -55,4 +56,22 @@ test("tasks that are moved and reassigned between the pages of an export are eac
     expect(listed.sort()).toEqual(titles);
   });
   await fc.assert(property, { seed: 1, numRuns: 12 });
+});
+
+test("shared tasks that are ticked or given to someone during an export are each in it once", async () => {
+  const { maria, ana, ben, listed, edit } = await createClosingList(api, { until: "2027-01-06" });
+  const area = areaOf({ companyId: maria.company.id, role: "manager" });
+  const subject = { ...RANGE, area, groups: { byId: new Map() } };
+  const pages = taskPages(
+    api.database,
+    subject,
+    presentAt(api.clock.now(), "UTC"),
+    translatorFor("en"),
+  );
+
+  const { value: rows } = await pages.next();
+  await api.complete(ana, listed[0]);
+  await edit(listed[1], { assigneeId: ben.userId });
+  for await (const more of pages) rows.push(...more);
+  expect(rows.map(([, title]) => title)).toEqual(["Room 101", "Room 102", "Room 103"]);
 });

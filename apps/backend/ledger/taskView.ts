@@ -110,7 +110,7 @@ export const filedUnderMember = (condition: SQL) =>
   sql`tasks t where t.member_id = memberships.id and ${condition}`;
 
 /** Those of them that are on her days: excused ones too, but no unassigned one. */
-export const onMembersDays = (condition: SQL) =>
+const onMembersDays = (condition: SQL) =>
   filedUnderMember(sql`t.unassigned is null and ${condition}`);
 
 /** A condition for these. Its first half lets it use the index of excused tasks. */

@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 
+import { loadExcusedActions } from "../components/common/flag/laterParts.web";
 import { loadedApart } from "../components/common/refresh/loadedApart";
 import { loadSteps } from "../components/task/laterParts.web";
 import { useT } from "../strings/useT";
@@ -19,6 +20,8 @@ export function useScreensAhead(isInCharge: boolean) {
   useEffect(() => {
     loadSteps();
     later.load().then(loadPhotoStore);
-    if (isInCharge) managers.load();
+    if (!isInCharge) return;
+    managers.load();
+    loadExcusedActions();
   }, [isInCharge]);
 }

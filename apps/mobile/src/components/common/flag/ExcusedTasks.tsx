@@ -1,37 +1,15 @@
 import CircleSlash from "@lucide/icons/icons/circle-slash";
 import type { Day, ExcusedTask, TaskId, UserId } from "@shiftpoints/contract";
 
-import type { TaskToSettle } from "../../../data/writes/settleTasks";
 import { useAtWork } from "../../../hooks/SessionContext";
 import { clockTime, dotted } from "../../../strings/format";
 import { useT } from "../../../strings/useT";
 import { Pressable } from "../base/Pressable";
 import { View } from "../base/View";
-import { Banner } from "../control/Banner";
-import { Button } from "../control/Button";
 import { Chip } from "../control/Chip";
 import { Card } from "../layout/Card";
 import { Text } from "../text/Text";
-import { HandOnButton } from "./HandOnButton";
-import { useSettling } from "./useSettling";
-
-function ReopenButton({ task }: { task: TaskToSettle }) {
-  const t = useT();
-  const { settle, isBusy, error } = useSettling();
-  return (
-    <>
-      <Banner message={error} />
-      <Button
-        kind="quiet"
-        label={t("flags.reopen")}
-        name={t("flags.reopenNamed", { title: task.title })}
-        isBusy={isBusy}
-        onPress={() => settle("reopen", [task])}
-        className="-mx-2 -mb-2 self-start"
-      />
-    </>
-  );
-}
+import { ExcusedActions } from "./laterParts";
 
 const HEADLINE = "flex-row flex-wrap items-center justify-between gap-2";
 
@@ -75,10 +53,7 @@ export function ExcusedTasks({ tasks, date, memberId, onOpen }: Props) {
           {byDeparture && <Text>{t("departed.excuse")}</Text>}
           {handedOnAs && <Text tone="muted">{t("flags.handedOn")}</Text>}
           {oversight.mayPlanFor(memberId ?? user.id, groupId) && !handedOnAs && (
-            <View className="flex-row flex-wrap gap-x-4 gap-y-2">
-              <ReopenButton task={{ id, title, date, assigneeId: memberId ?? user.id }} />
-              <HandOnButton id={id} title={title} />
-            </View>
+            <ExcusedActions task={{ id, title, date, assigneeId: memberId ?? user.id }} />
           )}
         </Card>
       ))}

@@ -1,0 +1,6 @@
+import { loadedApart } from "../refresh/loadedApart";
+
+const actions = loadedApart(() => import("./ExcusedActions"));
+
+export const loadExcusedActions = actions.load;
+export const ExcusedActions = actions.part((code) => code.ExcusedActions);

@@ -32,7 +32,10 @@ export function RoutineSummary({
       <Text>{describeRule(routine, today)}</Text>
       {group && (
         <Text variant="small" tone="muted">
-          {dotted(group.name, routine.assigneeIds.length === 0 && t("groups.everyone"))}
+          {dotted(
+            t("groups.named", { name: group.name }),
+            routine.assigneeIds.length === 0 && t("groups.everyone"),
+          )}
         </Text>
       )}
       <Text variant="small" tone="muted">

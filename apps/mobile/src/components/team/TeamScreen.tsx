@@ -44,7 +44,7 @@ export function TeamScreen() {
   const start = chosenWeek ?? weekStartOf(today);
   const { live, members } = useTeam(chosenWeek);
   const { groups, isManager } = useOversight();
-  const { choice } = useChosenGroup();
+  const { choice, name: chosenName } = useChosenGroup();
   // Loaded here, so that Assign Task opens without waiting.
   useResource(taskTypesResource);
 
@@ -93,7 +93,7 @@ export function TeamScreen() {
       {!isWide && firstSteps}
       <View className="mt-1">
         <View className="flex-row flex-wrap items-center justify-between">
-          <Heading className="max-w-full">{company.name}</Heading>
+          <Heading className="max-w-full">{dotted(company.name, chosenName)}</Heading>
           {isManager && (
             <Button
               kind="quiet"

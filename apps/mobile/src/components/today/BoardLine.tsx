@@ -104,6 +104,7 @@ export function BoardLine({ row, date, state }: Props) {
           problem={row.problem}
           member={memberOf(row.problem.userId)}
           onCover={() => state.cover(row.problem)}
+          onHandOn={() => state.handOnWaiting(row.problem)}
         />
       );
     case "people":

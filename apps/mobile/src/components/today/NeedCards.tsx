@@ -119,16 +119,19 @@ type RoutineProps = {
   problem: RoutineProblem & { tasks?: Pick<Task, "title">[] };
   member: BoardMember | undefined;
   onCover: () => void;
+  onHandOn: () => void;
 };
 
 /** A date on which a routine's work is with nobody. `member` is the one whose day had no room. */
-export function RoutineNeed({ problem, member, onCover }: RoutineProps) {
+export function RoutineNeed({ problem, member, onCover, onHandOn }: RoutineProps) {
   const t = useT();
   const navigation = useNavigation();
   const date = shortDate(problem.date, useToday());
   const { isManager, mayChangeRoutine } = useOversight();
   const routines = useBrowsed(routinesResource, { enabled: !isManager }).data?.routines;
-  const isOwn = routines?.some((one) => one.id === problem.routineId && !mayChangeRoutine(one));
+  const routine = routines?.find(({ id }) => id === problem.routineId);
+  // A lead can still give away the waiting tasks of a routine that she may not change.
+  const mayEdit = isManager || !routines || (routine !== undefined && mayChangeRoutine(routine));
   const isOutgrown = problem.kind === "outgrown";
   const why = member
     ? t("board.routine.overfull", { name: personName(member) })
@@ -149,14 +152,15 @@ export function RoutineNeed({ problem, member, onCover }: RoutineProps) {
             {t("board.routine.waiting", { titles: [...titles].join(", ") })}
           </Text>
         )}
-        {isOwn && (
+        {!mayEdit && titles.size === 0 && (
           <Text variant="small" tone="muted">
-            {t("groups.outOfReach.routine")}
+            {t("groups.outOfReach.hint")}
           </Text>
         )}
       </View>
-      {!isOutgrown && !isOwn && <Button {...named(t("board.actions.cover"))} onPress={onCover} />}
-      {!isOwn && (
+      {!isOutgrown && mayEdit && <Button {...named(t("board.actions.cover"))} onPress={onCover} />}
+      {!mayEdit && titles.size > 0 && <Button {...named(t("flags.handOn"))} onPress={onHandOn} />}
+      {mayEdit && (
         <Button
           {...named(t("routines.actions.edit"))}
           onPress={() => navigation.navigate("EditRoutine", { id: problem.routineId })}

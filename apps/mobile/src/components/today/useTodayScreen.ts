@@ -144,6 +144,12 @@ export function useTodayScreen(date: LocalDate) {
     cover: (problem: RoutineProblem) => setSheet({ kind: "cover", problem }),
     markSettled,
 
+    handOnWaiting(problem: RoutineProblem) {
+      const waiting = board?.uncovered.find((each) => each === problem)?.tasks ?? [];
+      // `Task` types its `assigneeId` as an id, also where it is null.
+      setSheet({ kind: "reassign", tasks: waiting as unknown as Task[] });
+    },
+
     async act(action: TaskAction | SettleAction, tasks: Task[]) {
       if (action === "reassign" || action === "move") setSheet({ kind: action, tasks });
       else if (await settling.settle(action, tasks)) markSettled(tasks);

@@ -2,6 +2,7 @@ import type { Company, Me, Membership, User } from "@shiftpoints/contract";
 import { createStore } from "zustand/vanilla";
 
 import { isDemotion, type Oversight, oversightOf } from "../browse/oversight";
+import { isSame } from "../http/copy";
 import type { Account } from "./account";
 import type { Workspace } from "./workspace";
 
@@ -59,6 +60,8 @@ export function createSessionState(openWorkspace: OpenWorkspace) {
     const oversight = oversightOf(membership);
     const chosen = workspace.chosenGroup.store.getState();
     if (chosen && !oversight.mayChoose(chosen)) workspace.chosenGroup.set(null);
+    if (kept && !isSame(before.membership?.groups, membership.groups))
+      workspace.browsed.refetchAll();
     const isDemoted = before.membership && isDemotion(before.membership, membership);
     const demotions = (before.demotions ?? 0) + (isDemoted ? 1 : 0);
     const opensOnTeam = isSameAccount && !kept && oversight.isManager;

@@ -34,9 +34,11 @@ type Props = {
 
 export function AssigneeField({ members, date, value, error, onChange }: Props) {
   const t = useT();
-  const { user, workspace } = useAtWork();
+  const { user, workspace, oversight } = useAtWork();
   const [isOpen, setIsOpen] = useState(false);
   const chosen = members.find(({ userId }) => userId === value);
+  const isOutsider = value !== "" && !oversight.isManager;
+  const unnamed = t(isOutsider ? "groups.someoneElse" : "team.form.chooseAssignee");
 
   function open() {
     setIsOpen(true);
@@ -47,7 +49,7 @@ export function AssigneeField({ members, date, value, error, onChange }: Props) 
     <>
       <PickerField
         label={t("team.form.assignee")}
-        shown={chosen ? memberName(chosen, user.id) : t("team.form.chooseAssignee")}
+        shown={chosen ? memberName(chosen, user.id) : unnamed}
         isEmpty={!chosen}
         hint={chosen?.active === false ? t("team.removed") : undefined}
         error={error}

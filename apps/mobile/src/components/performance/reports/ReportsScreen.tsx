@@ -83,7 +83,12 @@ export function ReportsScreen(props: RouteProps<"Reports">) {
         </>
       }
       footer={<ReportFiles range={range} isDisabled={isInvalid} />}
-      list={{ rows: report ? rowsOf(report, oversight.hasChoice) : [], firstRows: 5, keyOf, draw }}
+      list={{
+        rows: report ? rowsOf(report, oversight.isManager || oversight.hasChoice) : [],
+        firstRows: 5,
+        keyOf,
+        draw,
+      }}
       bottom={
         report && (
           <BelowTheFold>

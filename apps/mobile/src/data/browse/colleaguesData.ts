@@ -35,7 +35,7 @@ const KINDS = [
   TASK_PHOTO_KEY,
 ];
 
-export const isAboutColleagues = (key: string) =>
+const isAboutColleagues = (key: string) =>
   KINDS.some((kind) => key === kind || key.startsWith(`${kind}.`)) ||
   Boolean(weekAddressOf(key)?.memberId);
 

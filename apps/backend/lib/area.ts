@@ -1,7 +1,7 @@
 import { type CompanyId, type GroupId, NO_GROUP } from "@shiftpoints/contract";
 import { groups } from "@shiftpoints/infra/schema";
 import { type GroupedWork, overseesWork } from "@shiftpoints/rules";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, type SQL, sql } from "drizzle-orm";
 
 import { type Preparable, prepared, type Queryable, type Slot } from "../infra/database/database";
 import { notFound } from "./apiError";

@@ -33,6 +33,7 @@ const selectStaff = prepared("selectRoutineStaff", (db, slot: Slot<StaffKey>) =>
       active: memberships.active,
       groupIds: memberships.groupIds,
       joinedAt: memberships.joinedAt,
+      enteredGroupAt: memberships.enteredGroupAt,
       rota: rotaBetween(slot("from"), slot("to")),
     })
     .from(memberships)
@@ -73,9 +74,11 @@ export function hasGoneHome(staff: Staff, userId: UserId, date: LocalDate, prese
   return member !== undefined && hasShiftEnded(date, member, present);
 }
 
+/** Whether she came to the company, or into a group, on a later date. */
 export function joinedAfter(staff: Staff, userId: UserId, date: LocalDate, { zone }: Present) {
   const member = staff.get(userId);
-  return member !== undefined && dateAt(Date.parse(member.joinedAt), zone) > date;
+  const arrivals = [member?.joinedAt, member?.enteredGroupAt];
+  return arrivals.some((at) => at && dateAt(Date.parse(at), zone) > date);
 }
 
 /** A member as she would be on a date with no absence or removal. */

@@ -9,6 +9,7 @@ CREATE TABLE "groups" (
 ALTER TABLE "invite_codes" ADD COLUMN "group_id" uuid;--> statement-breakpoint
 ALTER TABLE "memberships" ADD COLUMN "group_ids" uuid[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "memberships" ADD COLUMN "lead_group_ids" uuid[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
+ALTER TABLE "memberships" ADD COLUMN "entered_group_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "problems" ADD COLUMN "group_id" uuid;--> statement-breakpoint
 ALTER TABLE "routines" ADD COLUMN "group_id" uuid;--> statement-breakpoint
 ALTER TABLE "tasks" ADD COLUMN "group_id" uuid;--> statement-breakpoint

@@ -75,6 +75,8 @@ export const memberships = pgTable(
     /** These two change only while the company is locked. */
     groupIds: uuid("group_ids").array().$type<GroupId[]>().notNull().default([]),
     leadGroupIds: uuid("lead_group_ids").array().$type<GroupId[]>().notNull().default([]),
+    /** When she was last put into a group. */
+    enteredGroupAt: instant("entered_group_at"),
     /** The member ended it, not a manager. */
     hasLeft: boolean("has_left").notNull().default(false),
     /** When the member last went, if that was by her own act. It stays after her return. */

@@ -107,11 +107,16 @@ export async function saveMove(
   const moved = [...joining, ...leaving];
   if (moved.length === 0) return;
   const others = sql`array_remove(${memberships[list]}, ${groupId}::uuid)`;
-  const after = sql`case when ${inArray(memberships.userId, joining)}
+  const joins = inArray(memberships.userId, joining);
+  const after = sql`case when ${joins}
     then array_append(${others}, ${groupId}::uuid) else ${others} end`;
+  const enteredGroupAt =
+    list === "groupIds"
+      ? sql`case when ${joins} then ${now}::timestamptz else entered_group_at end`
+      : undefined;
   await tx
     .update(memberships)
-    .set({ [list]: after, ...raisedRevision(now) })
+    .set({ [list]: after, enteredGroupAt, ...raisedRevision(now) })
     .where(and(eq(memberships.companyId, companyId), inArray(memberships.userId, moved)));
   await updateGroup(tx, groupId, now);
 }

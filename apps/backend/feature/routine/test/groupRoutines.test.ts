@@ -150,6 +150,17 @@ test("this morning's newcomer is never given last night's list", async () => {
   expect(await holdersOn(TOMORROW)).toEqual(["Carl", "Dora", "Fay", "Sam"]);
 });
 
+test("nor is someone who is moved into the group this morning, and she keeps her own night", async () => {
+  const night = { mode: "each", overnight: true, items: items(1, { start: "23:00" }) };
+  await save(south, night);
+  await save(north, night);
+  api.clock.set(`${TOMORROW}T09:00:00Z`);
+  await setPeople(south, [sam, carl, dora, ana, eve]);
+  await api.ok(maria, "PUT /rota", away(dora, TODAY));
+  expect(await holdersOn(TODAY)).toEqual(["Ana", "Ben", "Carl", "Nora", "Sam"]);
+  expect(await holdersOn(TOMORROW)).toContain("Eve");
+});
+
 test("whoever is handed the work of a group's last person has it until the group has people", async () => {
   await setPeople(south, [carl]);
   const routine = await save(south, { mode: "each" });

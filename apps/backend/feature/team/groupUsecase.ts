@@ -30,6 +30,7 @@ import {
   updateGroup,
   wasDeleted,
 } from "../group/groupRepository";
+import { ungroupPlannedTasks } from "../group/plannedTasks";
 import { regroup } from "../group/regroup";
 import { dropGroupOfInvites } from "../invite/inviteRepository";
 
@@ -144,7 +145,10 @@ export function createGroupUsecase({ database, clock }: Services) {
         changeGroup(planning, await readGroup(planning, id), change),
       ),
 
-    remove: (manager: Author, id: GroupId) =>
-      withCompanyLocked(manager, (planning) => deleteGroup(planning, id)),
+    async remove(manager: Author, id: GroupId) {
+      await withCompanyLocked(manager, (planning) => deleteGroup(planning, id));
+      // There may be a year of them, so they follow without the lock. A repeat takes any that are left.
+      await ungroupPlannedTasks({ database, clock }, manager, id);
+    },
   };
 }

@@ -163,6 +163,22 @@ test("a deleted group has no people or leads, and keeps its name for its work", 
   expect(outcome(await patch(north, { name: "Back" }))).toBe("404 not_found");
 });
 
+test("what was planned for a deleted group comes under its people's next lead", async () => {
+  const { maria, sam, ana, north, south } = sites;
+  const todays = await api.assign(maria, ana);
+  const planned = await api.assign(maria, ana, { date: "2027-01-07" });
+  await remove(north);
+  await sites.setPeople(south, [ana]);
+
+  expect((await api.ok(maria, `GET /tasks/${todays.id}`)).groupId).toBe(north.id);
+  expect(await api.ok(sam, `PATCH /tasks/${planned.id}`, { points: 5 })).toMatchObject({
+    groupId: null,
+    givenAt: planned.givenAt,
+  });
+  const { events } = await api.ok(maria, `GET /tasks/${planned.id}/history`);
+  expect(events[1].changes.group).toEqual({ from: "North", to: null });
+});
+
 test("a waiting phone hears what she leads, and a waiting board hears too", async () => {
   const { maria, ana, north } = sites;
   let phone = await beginWait(api, ana, "GET /sync");

@@ -7,7 +7,7 @@ import {
   type Task,
   type User,
 } from "@shiftpoints/contract";
-import { badReadings, dateAt, type Instant, type Reading, toInstant } from "@shiftpoints/rules";
+import { dateAt, type Instant, problemOpenedBy, type Reading, toInstant } from "@shiftpoints/rules";
 
 import { isWaiting, newActionWithoutTask } from "./action";
 import type { ProblemAction } from "./kinds/problem";
@@ -63,12 +63,9 @@ type Content = Pick<Problem, "kind" | "taskId" | "text" | "readings" | "photoIds
 export function findingIn(action: PendingAction): Content | undefined {
   if (action.kind !== "completion" && action.kind !== "flag") return undefined;
   const { taskId, note, steps = [], results = [] } = action;
-  const told = { taskId, text: note ?? "", photoIds: [] };
-  if (action.kind === "flag" && action.reason !== "did_it") {
-    return action.reason === "broken" ? { ...told, kind: "broken", readings: [] } : undefined;
-  }
-  const readings = badReadings({ steps, results });
-  return readings.length > 0 ? { ...told, kind: "reading", readings } : undefined;
+  const says = action.kind === "flag" ? action.reason : "completed";
+  const found = says ? problemOpenedBy(says, { steps, results }) : undefined;
+  return found && { ...found, taskId, text: note ?? "", photoIds: [] };
 }
 
 /** The server gives a finding an id of its own, so after a lost answer it is known by what it says. */

@@ -57,6 +57,16 @@ export const badReadings = ({ steps, results }: Proof): Reading[] =>
     return value !== undefined && isOutOfRange(step, value) ? { step, value } : [];
   });
 
+/** Whether a tap reports done work, and so has answers. `says` is "completed" or a flag's reason. */
+export const bringsAnswers = (says: string): boolean => says === "completed" || says === "did_it";
+
+/** The problem that a completion or a flag opens, also if it is refused. */
+export function problemOpenedBy(says: string, proof: Proof) {
+  if (says === "broken") return { kind: "broken" as const, readings: [] };
+  const readings = bringsAnswers(says) ? badReadings(proof) : [];
+  return readings.length > 0 ? { kind: "reading" as const, readings } : undefined;
+}
+
 /** What a completion still lacks, or null. An honest bad reading needs only a note. */
 export function missingProof(proof: Proof, note: string | null): "answer" | "note" | null {
   if (unansweredSteps(proof).length > 0) return "answer";

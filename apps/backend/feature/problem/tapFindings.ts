@@ -7,7 +7,14 @@ import {
   type TaskId,
   type UserId,
 } from "@shiftpoints/contract";
-import { badReadings, type Instant, proofOf, type Step, toInstant } from "@shiftpoints/rules";
+import {
+  bringsAnswers,
+  type Instant,
+  problemOpenedBy,
+  proofOf,
+  type Step,
+  toInstant,
+} from "@shiftpoints/rules";
 
 import {
   defaultGroupOf,
@@ -25,10 +32,9 @@ type Tap = Pick<CompleteRequest, "actionId" | "note" | "results"> & {
   says: "completed" | FlagReason;
 };
 
-const hasReadings = ({ says, results }: Tap) =>
-  (says === "completed" || says === "did_it") && results?.some(({ value }) => value != null);
-
-export const mayOpenProblem = (tap: Tap) => tap.says === "broken" || hasReadings(tap);
+/** As far as can be told without its task's steps. */
+export const mayOpenProblem = ({ says, results }: Tap) =>
+  says === "broken" || (bringsAnswers(says) && results?.some(({ value }) => value != null));
 
 /** What a tap says is wrong at a task, if anything. */
 export function findingOf(
@@ -37,12 +43,11 @@ export function findingOf(
   at: Instant,
 ): Finding | undefined {
   const { says, actionId, note, results } = tap;
-  const readings = hasReadings(tap) ? badReadings(proofOf(task.steps ?? [], results ?? [])) : [];
-  if (says !== "broken" && readings.length === 0) return undefined;
+  const found = problemOpenedBy(says, proofOf(task.steps ?? [], results ?? []));
+  if (!found) return undefined;
   return {
-    kind: says === "broken" ? "broken" : "reading",
+    ...found,
     text: note ?? "",
-    readings,
     taskId: task.id,
     taskTitle: task.title,
     groupId: task.groupId,

@@ -22,7 +22,7 @@ import { memberName, memberPhotoUrl } from "../../lib/identitySql";
 import { byName } from "../../lib/nameKey";
 import { rotaBetween } from "../../lib/rotaSql";
 import { jsonRows, selectList } from "../../lib/sqlJson";
-import { tasksOnDays, taskWithEnd, tickedAt } from "../../lib/taskSql";
+import { countedTasks, tasksOnDays, taskWithEnd, tickedAt } from "../../lib/taskSql";
 import { type BoardExtent, type BoardSql, onBothDays } from "./boardExtent";
 import { flaggedTasks, isUnfinished, latestToCheck, ownTasks, ownTasksAround } from "./boardTasks";
 
@@ -35,27 +35,32 @@ export const lastHeard = sql`(select max(used_at) from tokens where tokens.user_
 /** The outer member's days. A stored tally is of her whole day, so a narrowed board counts afresh. */
 const ownTallies = (board: BoardSql) =>
   board.area.kind === "company"
-    ? sql`(
-      select date, tasks, completed, array(
-        select ${tickedAt} from ${tasksOnDays}
-        where member_id = memberships.id and date = day_tallies.date and completed_at is not null) as ticks
-      from day_tallies where member_id = memberships.id) tallies`
+    ? sql`(select date, tasks, completed from day_tallies where member_id = memberships.id) tallies`
     : sql`(
-      select date, count(*) filter (where not shared) as tasks,
-        count(completed_at) filter (where not shared) as completed,
-        coalesce(array_agg(${tickedAt}) filter (where completed_at is not null), '{}') as ticks
-      from (${ownTasks(board, tasksOnDays)}) tasks group by date) tallies`;
+      select date, count(*) as tasks, count(completed_at) as completed
+      from (${ownTasks(board, countedTasks)}) tasks group by date) tallies`;
+
+/** Shared tasks too, which no tally counts. */
+const ownTicks = (board: BoardSql) =>
+  jsonRows(sql`
+    select date, array_agg(${tickedAt}) as times
+    from (${ownTasks(board, tasksOnDays)} and date ${onBothDays(board)}) tasks
+    where completed_at is not null group by date`);
 
 type Named = Pick<BoardMember, "userId" | "displayName">;
 type Tally = { tasks: number; completed: number };
 
 type WorkerRow = Named & {
-  tallies: (Tally & { date: LocalDate; ticks: Instant[] })[];
+  tallies: (Tally & { date: LocalDate })[];
   unfinished: TaskWithEnd[];
 };
 
 type MemberRow = WorkerRow &
-  Pick<BoardMember, "email" | "photoUrl"> & { lastHeard: string | null; rota: Rota };
+  Pick<BoardMember, "email" | "photoUrl"> & {
+    lastHeard: string | null;
+    rota: Rota;
+    ticks: { date: LocalDate; times: Instant[] }[];
+  };
 
 const workerColumns = (board: BoardSql): Record<keyof WorkerRow, SQL> => ({
   userId: sql`users.id`,
@@ -70,6 +75,7 @@ export function memberRows(board: BoardSql) {
     email: sql`users.email`,
     photoUrl: memberPhotoUrl,
     lastHeard,
+    ticks: ownTicks(board),
     rota: rotaBetween(board.slot("dayBefore"), board.slot("date")),
   };
   return jsonRows<MemberRow>(sql`
@@ -113,7 +119,7 @@ export const countLate = (tasks: TaskWithEnd[], present: Present) =>
   tasks.filter((task) => isLate(task, present)).length;
 
 const tallyOn = (date: LocalDate, { tallies }: WorkerRow) =>
-  tallies.find((tally) => tally.date === date) ?? { tasks: 0, completed: 0, ticks: [] };
+  tallies.find((tally) => tally.date === date) ?? { tasks: 0, completed: 0 };
 
 export const shiftsOf = (row: MemberRow, { dayBefore, date }: BoardExtent) =>
   [dayBefore, date].map((day) => ({ date: day, ...rotaOn(day, row.rota) }));
@@ -124,7 +130,8 @@ export function toBoardMember(row: MemberRow, extent: BoardExtent, present: Pres
   const night =
     extent.isToday && lastNight && isOvernight(lastNight) && runningNight(shifts, present);
   const date = night ? night.date : extent.date;
-  const { tasks, completed, ticks } = tallyOn(date, row);
+  const { tasks, completed } = tallyOn(date, row);
+  const ticks = row.ticks.find((day) => day.date === date)?.times ?? [];
   const earlier = extent.isToday ? row.unfinished.filter((task) => task.date < date) : [];
   const unfinished = row.unfinished.filter((task) => task.date === date);
   return {

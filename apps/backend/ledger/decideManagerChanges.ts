@@ -163,9 +163,12 @@ export function decideGiving(ledger: Ledger, catalog: Catalog, wanted: LedgerTas
   return [{ taskId, task, event: { kind: "assigned", details }, push: { kind: "newTask" } }];
 }
 
-/** A lead who edits or reopens a shared task could otherwise make points for herself. */
-const unpaidAfterChange = ({ lead }: Ledger, { shared, unpaidIds }: LedgerTask) =>
-  lead && shared ? union(unpaidIds ?? [], [lead.scope.userId]) : unpaidIds;
+/**
+ * A lead who edits or reopens a shared task could otherwise make points for herself. Any routine's
+ * task may have been on a list, and a tick from that time can still be credited.
+ */
+const unpaidAfterChange = ({ lead }: Ledger, { routineId, unpaidIds }: LedgerTask) =>
+  lead && routineId ? union(unpaidIds ?? [], [lead.scope.userId]) : unpaidIds;
 
 /** Edits a shared task that stays on its list. */
 function decideListedEdit(
@@ -181,8 +184,7 @@ function decideListedEdit(
   checkSeen(before, seen, present);
   if (taskStatus(before, present) !== "missed") checkDate(edited, present);
 
-  const unpaidIds = unpaidAfterChange(ledger, before);
-  const task = { ...edited, ...typeFields(catalog, edited.typeId), unpaidIds };
+  const task = { ...edited, ...typeFields(catalog, edited.typeId) };
   return [{ taskId: task.id, task, event: { kind: "edited", details: { edits } } }];
 }
 
@@ -203,7 +205,7 @@ export function decideEdit(
   // A deleted group's task can still be edited, and keeps that group.
   if (groupId !== before.groupId) checkGroup(catalog, groupId);
   const edited = { ...before, ...fields, groupId, description: description ?? "" };
-  const task = { ...edited, ...askedProof(edited) };
+  const task = { ...edited, ...askedProof(edited), unpaidIds: unpaidAfterChange(ledger, before) };
   if (before.unassigned === "anyone" && !fields.assigneeId && task.date === before.date) {
     return decideListedEdit(
       ledger,

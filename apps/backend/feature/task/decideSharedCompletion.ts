@@ -40,7 +40,9 @@ export function decideSharedCompletion(
     tappedAt !== null &&
     tappedAt <= (task.heldUntil?.[userId] ?? "") &&
     dateAt(Date.parse(tappedAt), present.zone) >= task.date;
-  if (wasHerOwn) return decideCompletion(ledger, completer, request);
+  // As her own it would pay a lead the points that she has since given it.
+  if (wasHerOwn && !task.unpaidIds?.includes(userId))
+    return decideCompletion(ledger, completer, request);
 
   const member = ledger.members.get(userId);
   const isHerDayRead = ledger.days.has(dayKey({ assigneeId: userId, date: task.date }));

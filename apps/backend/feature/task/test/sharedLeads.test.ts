@@ -78,6 +78,38 @@ test("she forgoes a single task that she edits or reopens", async () => {
   expect(await offeredTo(ana)).toEqual([100, 10, 10, 10]);
 });
 
+/** Gives the time of a tap that waits on her phone while she goes on as a lead. */
+function tapTime() {
+  api.clock.set(instant("15:01"));
+  return { completedAt: instant("15:00") };
+}
+
+test("a waiting tick is credited with nothing of a task that she gave away and raised", async () => {
+  const { maria, nora, ana, listed } = await createNorthsList("maria");
+  const [{ id }, other] = listed;
+  const tap = tapTime();
+  for (const task of listed) {
+    await api.ok(nora, `PATCH /tasks/${task.id}`, { assigneeId: ana.userId, points: 100 });
+  }
+  await api.call(nora, `POST /tasks/${id}/complete`, tap);
+
+  const credit = { action: "credit", tasks: [{ id }] };
+  expect((await api.ok(maria, "POST /tasks/settle", credit)).settled).toEqual([id]);
+  expect((await api.ok(nora, "GET /me/profile")).totalPoints).toBe(0);
+  expect((await api.complete(ana, other)).task.points).toBe(100);
+});
+
+test("nor is she paid for a raised one by a tick from when it was her own", async () => {
+  const { maria, nora, listed, change } = await createNorthsList("maria");
+  await change(maria, { mode: "first", assigneeIds: [nora.userId] });
+  const tap = tapTime();
+  await change(maria, { mode: "anyone" });
+  await api.ok(nora, `PATCH /tasks/${listed[0].id}`, { points: 100 });
+
+  const { day } = await api.ok(nora, `POST /tasks/${listed[0].id}/complete`, tap);
+  expect(day).toMatchObject({ points: 0, tasks: [{ status: "completed" }] });
+});
+
 test("a group's list follows who is in it, and its tasks stay the group's", async () => {
   const { ana, dora, eve, sam, north, listed, setPeople, offeredTo } =
     await createNorthsList("maria");
@@ -86,4 +118,15 @@ test("a group's list follows who is in it, and its tasks stay the group's", asyn
 
   expect([await offeredTo(ana), await offeredTo(eve)]).toEqual([[], [10, 10, 10, 10]]);
   expect((await api.complete(dora, listed[0])).task.groupId).toBe(north.id);
+});
+
+test("her quick ticks show on every board, though they paid nothing", async () => {
+  const { maria, nora, north, listed } = await createNorthsList("nora");
+  for (const task of listed) await api.complete(nora, task);
+
+  for (const query of ["", `?groupId=${north.id}`]) {
+    const { members } = await api.ok(maria, `GET /board${query}`);
+    const hers = members.find(({ userId }) => userId === nora.userId);
+    expect(hers).toMatchObject({ tasks: 0, completed: 0, mostTicksInAMinute: 2 });
+  }
 });

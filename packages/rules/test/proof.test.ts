@@ -10,6 +10,7 @@ import {
   judgeCompletion,
   mayCheck,
   mostTicksInAMinute,
+  problemOpenedBy,
   proofOf,
   STEP_KINDS,
   toInstant,
@@ -148,4 +149,14 @@ test("of bursts that lie far apart the largest counts, in whatever order they ar
     const seconds = bursts.flatMap((ticks, at) => ticks.map((tick) => tick - at * 120));
     expect(ticksAt(seconds)).toBe(Math.max(0, ...bursts.map(({ length }) => length)));
   });
+});
+
+test("a bad reading opens a problem only with done work, and something broken always does", () => {
+  const step = { id: "fridge", kind: "number", label: "Fridge", max: 41 };
+  const kindsAt = (value) =>
+    ["completed", "did_it", "broken", "mistake"].map(
+      (says) => problemOpenedBy(says, proofOf([step], [{ stepId: step.id, value }]))?.kind,
+    );
+  expect(kindsAt(42)).toEqual(["reading", "reading", "broken", undefined]);
+  expect(kindsAt(41)).toEqual([undefined, undefined, "broken", undefined]);
 });

@@ -66,8 +66,9 @@ test("a day with only shared work has its points, no bonus and no rate", async (
   expect((await pushesOf(ana)).map(({ progress }) => progress)).toEqual([null, null]);
 
   await api.ok(maria, `PATCH /team/${ana.userId}`, { active: false });
-  const { total } = await api.ok(maria, `GET /reports/team?from=${TODAY}&to=${TODAY}`);
-  expect(total).toMatchObject({ taskPoints: 20, bonusPoints: 0, completionRate: null });
+  const { members } = await api.ok(maria, `GET /reports/team?from=${TODAY}&to=${TODAY}`);
+  const hers = members.find(({ userId }) => userId === ana.userId);
+  expect(hers).toMatchObject({ taskPoints: 20, bonusPoints: 0, completionRate: null });
 });
 
 test("shared work neither brings nor holds back the bonus of her own", async () => {

@@ -13,7 +13,15 @@ globalThis.EventTarget = class {
 };
 
 // A test draws its zones from this list, which run.mjs takes from Node.
-Intl.supportedValuesOf = () => TIME_ZONES;
+// Node's zones, less those that are newer than the VM's own data.
+Intl.supportedValuesOf = () =>
+  TIME_ZONES.filter((timeZone) => {
+    try {
+      return new Intl.DateTimeFormat("en-US", { timeZone });
+    } catch {
+      return false;
+    }
+  });
 
 // On Linux this is a stub. The rules ask it only for en-US numbers: "01/06/2027, 09:30:00".
 Intl.DateTimeFormat.prototype.formatToParts = function (date) {

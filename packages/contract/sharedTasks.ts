@@ -18,9 +18,11 @@ const doneTaskSchema = z.extend(
     date: true,
     start: true,
     overnight: true,
+    dueThrough: true,
   }),
   { dueAt: instant, userId: userIdSchema, userName: z.string(), completedAt: instant },
 );
+export type DoneSharedTask = z.infer<typeof doneTaskSchema>;
 
 export const sharedTasksSchema = z.object({
   tasks: z

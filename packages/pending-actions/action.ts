@@ -4,6 +4,7 @@ import {
   stepSchema,
   type Task,
   taskIdSchema,
+  userIdSchema,
 } from "@shiftpoints/contract";
 import * as z from "zod/mini";
 
@@ -44,7 +45,7 @@ const refusalSchema = z.discriminatedUnion("kind", [
   z.extend(everyRefusal, {
     kind: z.literal("changed"),
     /** Absent where the server did not say. */
-    how: z.optional(z.enum(["takenAway", "rewritten", "reopened", "excused"])),
+    how: z.optional(z.enum(["takenAway", "rewritten", "reopened", "excused", "shared"])),
     /** The task as it was when the server refused. */
     task: z.optional(
       z.object({
@@ -69,6 +70,11 @@ const refusalSchema = z.discriminatedUnion("kind", [
     lacksOnlyNote: z.optional(z.boolean()),
   }),
   z.extend(everyRefusal, { kind: z.literal("tooEarly"), start: z.string() }),
+  /** A colleague completed the shared task first. */
+  z.extend(everyRefusal, {
+    kind: z.literal("doneByOther"),
+    doneBy: z.object({ userId: userIdSchema, userName: z.string(), completedAt: z.string() }),
+  }),
   /** Any other reason. The server's words serve where the app has none for `phrases`. */
   z.extend(everyRefusal, {
     kind: z.literal("other"),

@@ -13,6 +13,7 @@ export * from "./planFlag";
 export * from "./problems";
 export * from "./queue";
 export * from "./refusedWork";
+export * from "./sharedLists";
 export * from "./storage";
 export { RefusedOnTheSpot, type Tap } from "./tap";
 export * from "./waiting";

@@ -9,6 +9,7 @@ import {
 } from "@shiftpoints/contract";
 import {
   addDays,
+  compareTasks,
   type DateRange,
   dayFigures,
   type History,
@@ -27,6 +28,7 @@ import { isWaiting } from "./action";
 import type { Completion } from "./kinds/completion";
 import type { FlagAction } from "./kinds/flag";
 import { kindOf, type PendingAction } from "./kinds/table";
+import { supersedes, waitingSharedTicks } from "./sharedLists";
 
 /** `unsent` is the completion that the phone holds for this task, and `unsentFlag` its flag or withdrawal. */
 export type ShownTask = Task & { unsent?: Completion; unsentFlag?: FlagAction };
@@ -41,6 +43,33 @@ function layOverTask(task: Task, actions: readonly PendingAction[], present: Pre
   return status === shown.status ? shown : { ...shown, status };
 }
 
+function waitingByTask(actions: readonly PendingAction[]) {
+  const byTask = new Map<string | null, PendingAction[]>();
+  for (const action of actions.filter(isWaiting)) {
+    byTask.set(action.taskId, [...(byTask.get(action.taskId) ?? []), action]);
+  }
+  return byTask;
+}
+
+/** The tasks from shared lists that her waiting actions complete. */
+export function tickedSharedTasks(
+  actions: readonly PendingAction[],
+  present: Present,
+): ShownTask[] {
+  const byTask = waitingByTask(actions);
+  return waitingSharedTicks(actions)
+    .map(({ sharedTask, taskId }) => layOverTask(sharedTask, byTask.get(taskId) ?? [], present))
+    .filter((task) => task.completedAt);
+}
+
+/** Where the day has one of them already, the later state counts. */
+function withTicked(tasks: ShownTask[], ticked: ShownTask[]): ShownTask[] {
+  const joining = ticked.filter((task) => !tasks.some((held) => supersedes(held, task)));
+  if (joining.length === 0) return tasks;
+  const others = tasks.filter(({ id }) => !joining.some((task) => task.id === id));
+  return [...others, ...joining].sort(compareTasks);
+}
+
 /**
  * What the server will say about these days once it has the waiting actions. Each day is
  * counted again from its tasks, so an action that an answer already holds changes nothing.
@@ -51,13 +80,14 @@ export function layOverDays(
   now: number,
   zone: string,
 ): ShownDay[] {
-  const byTask = new Map<string | null, PendingAction[]>();
-  for (const action of actions.filter(isWaiting)) {
-    byTask.set(action.taskId, [...(byTask.get(action.taskId) ?? []), action]);
-  }
+  const byTask = waitingByTask(actions);
   const present = presentAt(now, zone);
+  const ticked = tickedSharedTasks(actions, present);
   return days.map((day) => {
-    const tasks = day.tasks.map((task) => layOverTask(task, byTask.get(task.id) ?? [], present));
+    const tasks = withTicked(
+      day.tasks.map((task) => layOverTask(task, byTask.get(task.id) ?? [], present)),
+      ticked.filter(({ date }) => date === day.date),
+    );
     return { ...day, tasks, ...dayFigures(day.date, tasks, present) };
   });
 }

@@ -6,6 +6,7 @@ import { answersFor, resultsThatStand } from "./answers";
 import { type Completion, foreseeVerdict } from "./kinds/completion";
 import type { PendingAction } from "./kinds/table";
 import { layOverDays } from "./overlay";
+import { isForAnyone } from "./sharedLists";
 import { RefusedOnTheSpot, type Tap, tappedTask } from "./tap";
 
 /** A task that must wait for its start is too early also on its own day. */
@@ -66,6 +67,18 @@ export const waitingCompletionOf = (
       foreseeVerdict(task, action, now, zone).outcome === "completed",
   );
 
+/** Where a colleague is known to be first, it is sent all the same, for the task's history. */
+function afterColleague(tap: Tap, held: readonly PendingAction[], tappedAt: Instant) {
+  const { seen, lists } = tap;
+  const first = lists?.done.find(({ id, userId }) => id === seen.id && userId !== seen.assigneeId);
+  if (!first || !isForAnyone(seen)) return undefined;
+  const earlier = held.find(
+    (action): action is Completion =>
+      action.kind === "completion" && action.taskId === seen.id && isWaiting(action),
+  );
+  return earlier ?? { ...completionOf(tap, tappedAt), cameAfter: first.userName, shownPoints: 0 };
+}
+
 /**
  * The action for a tap, with what its toast will say. A second tap gives the first one's action.
  * Throws RefusedOnTheSpot.
@@ -77,6 +90,9 @@ export function planCompletion(tap: Tap, held: readonly PendingAction[]): Comple
   const tappedAt = laterOf(toInstant(tap.tappedAt), openSince);
   const now = Date.parse(tappedAt);
 
+  const second = afterColleague(tap, held, tappedAt);
+  if (second) return second;
+
   const task = tappedTask(tap, held);
   const earlier = waitingCompletionOf(task, held, now, zone);
   if (earlier) return earlier;
@@ -84,6 +100,9 @@ export function planCompletion(tap: Tap, held: readonly PendingAction[]): Comple
   const action = withOwnTime(tap, task) ?? completionOf(tap, tappedAt);
   const { outcome } = foreseeVerdict(task, action, now, zone);
   if (outcome !== "completed") throw new RefusedOnTheSpot(refusalsOf(task, action)[outcome]);
+  if (isForAnyone(task)) {
+    return { ...action, shownPoints: task.points, sharedTask: { ...task, unassigned: undefined } };
+  }
 
   const bonusWith = (actions: readonly PendingAction[]) =>
     layOverDays(tap.day ? [tap.day] : [], actions, now, zone)[0]?.bonusPoints ?? 0;

@@ -1,9 +1,10 @@
 import type { Day, Task } from "@shiftpoints/contract";
-import type { StepResult } from "@shiftpoints/rules";
+import { isPastDeadline, type StepResult } from "@shiftpoints/rules";
 
 import type { Refusal } from "./action";
 import type { Completion } from "./kinds/completion";
 import { isNewerThanSeen, type PendingAction } from "./kinds/table";
+import { type HerLists, NO_LISTS, supersedes, waitingSharedTicks } from "./sharedLists";
 
 /** "Confirm", with all that the phone knew at that moment. */
 export type Tap = {
@@ -12,6 +13,8 @@ export type Tap = {
   seen: Task;
   /** Its day as the server last gave it. A refresh may have come while the question was open. */
   day: Day | undefined;
+  /** Her shared lists, likewise. */
+  lists?: HerLists;
   note: string | null;
   results?: StepResult[];
   tappedAt: number;
@@ -30,8 +33,28 @@ export class RefusedOnTheSpot extends Error {
   }
 }
 
+const takenAway = () => new RefusedOnTheSpot({ kind: "changed", how: "takenAway" });
+
+/** A shared task that the server's copy of her day does not have yet. */
+function tappedSharedTask(tap: Tap, held: readonly PendingAction[]): Task | undefined {
+  const { seen, day, lists = NO_LISTS, tappedAt: now, zone } = tap;
+  if (!seen.shared || day?.tasks.some((task) => supersedes(task, seen))) return undefined;
+  const tick = waitingSharedTicks(held).find(({ taskId }) => taskId === seen.id);
+  if (tick || !seen.unassigned) return tick?.sharedTask;
+
+  const listed = lists.undone.find(({ id }) => id === seen.id);
+  if (listed) return listed;
+  if (lists.done.some(({ id }) => id === seen.id) || isPastDeadline(seen, { now, zone }))
+    return seen;
+  throw takenAway();
+}
+
 /** The tapped task as the phone now has it. Throws RefusedOnTheSpot if it is known to be gone. */
-export function tappedTask({ seen, day }: Tap, held: readonly PendingAction[]): Task {
+export function tappedTask(tap: Tap, held: readonly PendingAction[]): Task {
+  const shared = tappedSharedTask(tap, held);
+  if (shared) return shared;
+
+  const { seen, day } = tap;
   const task = day?.tasks.find(({ id }) => id === seen.id) ?? seen;
   const hasLeftItsDay = day && ![...day.tasks, ...day.excused].some(({ id }) => id === seen.id);
   // The signal can fail between a refusal and the fetching of its week.
@@ -42,8 +65,6 @@ export function tappedTask({ seen, day }: Tap, held: readonly PendingAction[]): 
       action.refusal.how === "takenAway" &&
       !isNewerThanSeen(task, action),
   );
-  if (hasLeftItsDay || wasRefusedAsGone) {
-    throw new RefusedOnTheSpot({ kind: "changed", how: "takenAway" });
-  }
+  if (hasLeftItsDay || wasRefusedAsGone) throw takenAway();
   return task;
 }

@@ -43,6 +43,10 @@ export type Figures = {
   bonusPoints: number;
 };
 
+/** Work from a shared list shows in the points alone. */
+export const hasWork = ({ counted, points }: Pick<Figures, "counted" | "points">): boolean =>
+  counted > 0 || points > 0;
+
 /** Pools the days up to today into one set of figures, less the tasks planned for tonight. */
 export function poolDays(days: readonly DayTally[], today: LocalDate, plannedTonight = 0): Figures {
   const due = days.filter((day) => day.date <= today);

@@ -6,7 +6,7 @@ import {
   type LocalTime,
   weekdayOf,
 } from "./calendar";
-import { type DayTally, type Figures, pointsOf, poolDays } from "./day";
+import { type DayTally, type Figures, hasWork, pointsOf, poolDays } from "./day";
 import { isBeforeNoon, type Present, presentAt } from "./deadline";
 import { countedHistory, type History, type OpenTally, openTallies } from "./history";
 import { historyAsFarAlong } from "./likeWithLike";
@@ -115,8 +115,7 @@ function typesOf<TypeId extends string>(
 }
 
 function changeFrom(previous: Figures | null, current: Figures): PeriodStats["change"] {
-  const hasWork = current.counted > 0 || current.points > 0;
-  if (!previous || !hasWork) return { points: null, completionRate: null };
+  if (!previous || !hasWork(current)) return { points: null, completionRate: null };
   const [from, to] = [previous.completionRate, current.completionRate];
   return {
     points: previous.points > 0 ? (current.points - previous.points) / previous.points : null,

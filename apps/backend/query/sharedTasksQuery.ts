@@ -110,11 +110,12 @@ export async function readSharedTasks(
     points: pointsEarnedBy(userId, task),
   });
   function toDone(task: StoredTask) {
-    const { id, routineId, title, date, start, overnight, assigneeId, completedAt } = task;
+    const { id, routineId, title, date, start, overnight, dueThrough, assigneeId, completedAt } =
+      task;
     const by = { userId: assigneeId, userName: names[assigneeId] ?? "" };
     const dueAt = dueAtOf(task, present.zone);
     return completedAt
-      ? { id, routineId, title, date, start, overnight, dueAt, ...by, completedAt }
+      ? { id, routineId, title, date, start, overnight, dueThrough, dueAt, ...by, completedAt }
       : [];
   }
 

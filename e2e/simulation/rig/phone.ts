@@ -1,4 +1,4 @@
-import { computeStats } from "@shiftpoints/rules";
+import { computeStats, presentAt } from "@shiftpoints/rules";
 
 import { ownProblemsResource } from "../../../apps/mobile/src/data/browse/resources";
 import { profileResource, statsResource } from "../../../apps/mobile/src/data/own/resources";
@@ -24,6 +24,7 @@ import {
   layOverHistory,
   layOverProblems,
   layOverProfile,
+  runningLists,
 } from "../../../packages/pending-actions";
 import { createDisk } from "./disk";
 import { createNetwork } from "./network";
@@ -36,7 +37,7 @@ const openCamera = async () => ({ outcome: "taken", jpeg: PICTURE });
 
 /** What Week, Performance and Profile draw, put together as their hooks do. */
 function screensOf({ workspace, user }) {
-  const { own, account, weeks, now, zone } = workspace;
+  const { own, account, weeks, lists, now, zone } = workspace;
   const days = () => layOverDays(ownDaysOf(weeks.getState()), account.queue.list(), now(), zone);
   return {
     days,
@@ -45,6 +46,8 @@ function screensOf({ workspace, user }) {
       days()
         .flatMap((day) => day.tasks)
         .find((task) => task.id === id),
+    /** "For anyone" on Week. */
+    lists: () => runningLists(lists.getState(), presentAt(now(), zone)),
     /** What the fields of a task's steps hold. */
     answers: (task) => answersToOffer(account, task),
     problemDraft: (task?) => readProblemDraft(account, subjectOfProblem(task)),
@@ -55,7 +58,7 @@ function screensOf({ workspace, user }) {
     },
     /** Its card under Unsent work. */
     card(stored) {
-      const news = currentNews(stored, days(), now());
+      const news = currentNews(stored, days(), lists.getState(), now());
       return { ...news, ...describeNews(news.action, workspace.today()) };
     },
     stats(period) {

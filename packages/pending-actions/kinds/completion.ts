@@ -1,4 +1,4 @@
-import { flagsAfterCompletion, type Task, taskIdSchema } from "@shiftpoints/contract";
+import { flagsAfterCompletion, type Task, taskIdSchema, taskSchema } from "@shiftpoints/contract";
 import { judgeCompletion, photoIdsOf } from "@shiftpoints/rules";
 import * as z from "zod/mini";
 
@@ -17,6 +17,13 @@ const schema = z.extend(everyAction, {
   shownBonus: z.int(),
   /** The company's zone at the tap, for a task that had to wait for its start. */
   zoneThen: z.optional(z.string()),
+  /**
+   * A task from a shared list, as it joins her day. The list may drop it while the action waits.
+   * It is only for showing, so one that cannot be read must not hold up the work.
+   */
+  sharedTask: z.optional(z.catch(z.optional(taskSchema), undefined)),
+  /** Who had completed the shared task, where the phone knew that at the tap. */
+  cameAfter: z.optional(z.string()),
   ...answerFields,
 });
 export type Completion = z.infer<typeof schema>;

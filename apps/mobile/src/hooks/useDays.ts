@@ -13,11 +13,14 @@ import { useBrowsed } from "./useResource";
 import { useScreenStore } from "./useScreenStore";
 
 /** Draws the caller again only when one of the picked days says something else. */
-function useShownDays(pick: (weeks: KnownWeeks) => readonly Day[]): ShownDay[] {
+function useShownDays(pick: (weeks: KnownWeeks) => readonly Day[], memberId?: UserId): ShownDay[] {
   const workspace = useWorkspace();
   const deadline = useNextDeadline();
   // biome-ignore lint/correctness/useExhaustiveDependencies: statuses change at a deadline
-  const days = useMemo(() => watchDays(workspace, pick), [workspace, pick, deadline]);
+  const days = useMemo(
+    () => watchDays(workspace, pick, memberId),
+    [workspace, pick, memberId, deadline],
+  );
   return useScreenStore(days);
 }
 
@@ -39,8 +42,14 @@ function useWeekStatus(date: LocalDate, memberId?: UserId) {
 export function useWeek(date: LocalDate, memberId?: UserId) {
   const status = useWeekStatus(date, memberId);
   const { key } = status;
-  const days = useShownDays(useCallback((weeks) => weeks[key]?.days ?? [], [key]));
-  const earlierDays = useShownDays(useCallback((weeks) => weeks[key]?.earlierDays ?? [], [key]));
+  const days = useShownDays(
+    useCallback((weeks) => weeks[key]?.days ?? [], [key]),
+    memberId,
+  );
+  const earlierDays = useShownDays(
+    useCallback((weeks) => weeks[key]?.earlierDays ?? [], [key]),
+    memberId,
+  );
   const data = status.fetchedAt === undefined ? undefined : days;
   return { live: { ...status, data }, days, earlierDays };
 }
@@ -54,6 +63,7 @@ export function useDay(date: LocalDate, memberId?: UserId) {
       (weeks) => weeks[key]?.days.filter((each) => each.date === date) ?? [],
       [key, date],
     ),
+    memberId,
   );
   // Storage may have had room for the week, but not for this day.
   return { day, live: { ...status, data: day, fetchedAt: day && status.fetchedAt } };
@@ -64,6 +74,7 @@ export function useCurrentDays(memberId?: UserId): ShownDay[] {
   const today = useToday();
   return useShownDays(
     useCallback((weeks) => currentDaysOf(weeks, today, memberId), [today, memberId]),
+    memberId,
   );
 }
 

@@ -1,5 +1,10 @@
 import { taskIdSchema } from "@shiftpoints/contract";
-import { isWaiting, lastDateToSend, type PendingAction } from "@shiftpoints/pending-actions";
+import {
+  isWaiting,
+  lastDateToSend,
+  NO_LISTS,
+  type PendingAction,
+} from "@shiftpoints/pending-actions";
 import { canBeCompleted, compareText, dateAt, presentAt } from "@shiftpoints/rules";
 import { useStore } from "zustand";
 import { createStore } from "zustand/vanilla";
@@ -17,6 +22,7 @@ import { unfinishedIn } from "./useProofDrafts";
 // Without a company nothing is being sent, so whatever waits is held up.
 const endOfTime = createStore(() => Number.POSITIVE_INFINITY);
 const noWeeks = createStore(() => ({}));
+const noLists = createStore(() => NO_LISTS);
 
 function useShownTime() {
   const state = useSignedIn();
@@ -55,6 +61,7 @@ function useStrandedCount(taskIds: string): number {
   const state = useSignedIn();
   const workspace = state.status === "atWork" ? state.workspace : undefined;
   const weeks = useStore(workspace?.weeks ?? noWeeks);
+  const { undone } = useStore(workspace?.lists ?? noLists);
 
   return useStore(useShownTime(), (now) => {
     if (!taskIds) return 0;
@@ -63,7 +70,9 @@ function useStrandedCount(taskIds: string): number {
     const days = currentDaysOf(weeks, present.today);
     // Just after signing in nothing is known yet.
     if (days.length === 0) return 0;
-    const open = days.flatMap((day) => day.tasks).filter((task) => canBeCompleted(task, present));
+    const open = [...days.flatMap((day) => day.tasks), ...undone].filter((task) =>
+      canBeCompleted(task, present),
+    );
     return taskIds.split(",").filter((id) => !open.some((task) => task.id === id)).length;
   });
 }

@@ -22,6 +22,8 @@ export type ShownStats = PeriodStats &
     firstDate: LocalDate | undefined;
     /** An old week or month's task types are not among All Time's tallies. */
     hasTypes: boolean;
+    /** Some of her recent points, or all of some day's, are from shared lists. */
+    hasSharedWork: boolean;
     /** Left out of the figures, since the phone has been offline for longer than it looked ahead. */
     unknownDates: LocalDate[];
   };
@@ -72,6 +74,9 @@ export function usePeriodStats(source: StatsSource, { period, date, memberId }: 
       firstDate: countedHistory(history, present).days.find((day) => day.date <= present.today)
         ?.date,
       hasTypes: period === "all" || stats.from >= history.detailFrom,
+      hasSharedWork:
+        history.credits.some(({ kind }) => kind === "shared") ||
+        history.days.some(({ tasks }) => tasks === 0),
       unknownDates: datesNotKnown(source, days, stats),
     };
   }, [period, date, source, days, history, taskTypes, workspace, minute]);

@@ -1,4 +1,5 @@
 import type { TaskId } from "@shiftpoints/contract";
+import { isForAnyone } from "@shiftpoints/pending-actions";
 import { compareText } from "@shiftpoints/rules";
 import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
@@ -26,7 +27,7 @@ function findHome(weeks: Record<string, KnownWeek>, taskId: TaskId): KnownWeek |
 
 /**
  * Brings the task's week into memory: from storage if it is there, else from the server. It gives
- * the task alone if that is her group's, but lies with someone whose weeks she may not read.
+ * the task alone if that is on a shared list, or lies with someone whose weeks she may not read.
  */
 async function searchFor(taskId: TaskId, { account, weekAt, cache, send, weeks }: Workspace) {
   const stored = (await cache.keys()).flatMap((key) => weekAddressOf(key) ?? []);
@@ -35,6 +36,7 @@ async function searchFor(taskId: TaskId, { account, weekAt, cache, send, weeks }
 
   const answer = await send(requestTo("GET /tasks/{id}", { params: { id: taskId } }));
   const { data: task } = answer;
+  if (isForAnyone(task)) return copyOf(answer);
   const memberId = task.assigneeId === account.userId ? undefined : task.assigneeId;
   try {
     await weekAt(task.date, memberId).pull();
@@ -46,7 +48,7 @@ async function searchFor(taskId: TaskId, { account, weekAt, cache, send, weeks }
 }
 
 /** Where a task lives. Opened from a list it is known at once; from a link it is searched for. */
-export function useTaskHome(taskId: TaskId) {
+export function useTaskHome(taskId: TaskId, maySearch = true) {
   const workspace = useWorkspace();
   const weeks = useStore(workspace.weeks);
   const home = useMemo(() => findHome(weeks, taskId), [weeks, taskId]);
@@ -54,7 +56,7 @@ export function useTaskHome(taskId: TaskId) {
     {
       queryKey: ["search", taskId],
       queryFn: () => searchFor(taskId, workspace),
-      enabled: !home,
+      enabled: maySearch && !home,
       staleTime: 0,
       gcTime: 0,
     },
@@ -67,7 +69,7 @@ export function useTaskHome(taskId: TaskId) {
     return { hasChanged: !isSame(copy?.data, fresh?.data), changes: [], isComplete: true };
   }
 
-  const isLoose = copy && !home && !isRefusal(error, 404);
+  const isLoose = copy && maySearch && !home && !isRefusal(error, 404);
   const loose = isLoose ? { ...copy, key: taskId, error, pull } : undefined;
   return { home, loose, error, searchAgain: () => search.refetch() };
 }

@@ -2,7 +2,7 @@ import { useEffect } from "react";
 
 import { loadExcusedActions } from "../components/common/flag/laterParts.web";
 import { loadedApart } from "../components/common/refresh/loadedApart";
-import { loadSteps } from "../components/task/laterParts.web";
+import { loadTaskParts } from "../components/task/laterParts.web";
 import { useT } from "../strings/useT";
 
 const later = loadedApart(() => import("./laterScreens"));
@@ -18,7 +18,7 @@ const loadPhotoStore = () => import("idb-keyval").catch(() => undefined);
 export function useScreensAhead(isInCharge: boolean) {
   useT();
   useEffect(() => {
-    loadSteps();
+    loadTaskParts();
     later.load().then(loadPhotoStore);
     if (!isInCharge) return;
     managers.load();

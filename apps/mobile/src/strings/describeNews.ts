@@ -9,14 +9,14 @@ import {
 } from "@shiftpoints/pending-actions";
 import { changedSinceSeen, LATE_ARRIVAL_DAYS, type LocalDate } from "@shiftpoints/rules";
 
-import { clockTime, shortDate } from "./format";
+import { clockTime, listed, shortDate } from "./format";
 import { t } from "./i18n";
-import { describePhrases } from "./serverWords";
+import { describePhrases, shownName } from "./serverWords";
 
 /** A refused or corrected action, with what the phone has learned since. */
 export type News = PendingAction & {
   /** What has become of a refused task. */
-  since?: "back" | "completed" | "excused" | "gone";
+  since?: "back" | "listed" | "completed" | "doneOnList" | "excused" | "gone";
   /** Absent while the phone does not have the day as it now is. */
   dayHasBonus?: boolean;
 };
@@ -34,16 +34,40 @@ export function describeFailure(failure: Failure): string {
   }
 }
 
+/** Who was first at the shared tasks among some refused work. */
+export function describeWinners(refused: readonly Pick<News, "refusal">[]): string {
+  const names = refused.flatMap(({ refusal }) =>
+    refusal?.kind === "doneByOther" ? shownName(refusal.doneBy.userName) : [],
+  );
+  const people = [...new Set(names)];
+  return t("lists.wasFirst", { count: people.length, names: listed(people) });
+}
+
 export function describeRefusal(refusal: Refusal): string {
+  if (refusal.kind === "doneByOther") return describeWinners([{ refusal }]);
   if (refusal.kind === "other") return describePhrases(refusal.phrases) ?? refusal.serverMessage;
   if (refusal.kind === "tooEarly") return t("outbox.tooEarly", { time: clockTime(refusal.start) });
   if (refusal.kind === "proofMissing" && refusal.lacksOnlyNote) return t("outbox.noteMissing");
   return t(`outbox.refusal.${refusal.kind}`);
 }
 
+function howItWent({ isFlagged }: Refusal, action: News) {
+  // A deleted task takes no flag.
+  if (isFlagged) return "handedOver";
+  return action.kind === "completion" && action.sharedTask ? "offHerLists" : "takenAway";
+}
+
+/** What became of a completion that came second. */
+function describeSecond({ shownPoints, note, results }: Completion): string[] {
+  const sentences: string[] = shownPoints ? [t("lists.pointsGoBack", { count: shownPoints })] : [];
+  if (results) sentences.push(t(note ? "lists.inHistory.both" : "lists.inHistory.answers"));
+  else if (note) sentences.push(t("lists.inHistory.note"));
+  return sentences;
+}
+
 function reasonsFor(refusal: Refusal, action: News, today: LocalDate): string[] {
   const { since } = action;
-  if (since && since !== "back") return [t(`outbox.${since}`)];
+  if (since && since !== "back" && since !== "listed") return [t(`outbox.${since}`)];
   if (refusal.kind === "tooLate") {
     const hint = refusal.isFlagged ? "flags.tooLateHint" : "outbox.tooLateHint";
     return [t(hint, { count: LATE_ARRIVAL_DAYS })];
@@ -51,9 +75,7 @@ function reasonsFor(refusal: Refusal, action: News, today: LocalDate): string[] 
   if (refusal.kind === "removed") return refusal.isDisowned ? [] : [t("outbox.removedHint")];
   if (refusal.kind !== "changed") return [];
   const { task } = refusal;
-  // A deleted task takes no flag.
-  const isHandedOver = refusal.how === "takenAway" && refusal.isFlagged;
-  const how = since ?? (isHandedOver ? "handedOver" : refusal.how);
+  const how = since ?? (refusal.how === "takenAway" ? howItWent(refusal, action) : refusal.how);
   const reasons: string[] = how && how !== "rewritten" ? [t(`outbox.${how}`)] : [];
   if (!task) return reasons;
 
@@ -109,6 +131,7 @@ export function describeCompletionNews(action: News & Completion, today: LocalDa
     const isOutdoneWithAnswers = refusal.kind === "outdone" && action.results;
     sentences.push(isOutdoneWithAnswers ? t("unsent.answersOutdone") : describeRefusal(refusal));
     sentences.push(...reasonsFor(refusal, action, today), ...describeHerWord(refusal, action));
+    if (refusal.kind === "doneByOther" && !action.since) sentences.push(...describeSecond(action));
     if (refusal.hasOpenedProblem) sentences.push(t("unsent.readingOpenedProblem"));
   }
   if (refusal && refusal.kind !== "outdone" && shownBonus > 0 && dayHasBonus !== undefined) {
@@ -118,14 +141,20 @@ export function describeCompletionNews(action: News & Completion, today: LocalDa
   }
   if (correction?.points) {
     const { earned, shown } = correction.points;
-    sentences.push(t("outbox.pointsDiffer", { count: earned, shown }), t("outbox.pointsChanged"));
+    const why = t(action.cameAfter ? "outbox.reopened" : "outbox.pointsChanged");
+    sentences.push(t("outbox.pointsDiffer", { count: earned, shown }), why);
   }
   if (correction?.bonus) sentences.push(...describeBonus(correction.bonus));
   return sentences;
 }
 
 /** The toast for a completion that has just been stored. */
-export function describeEarnings({ shownPoints, shownBonus: bonus }: Completion): string {
+export function describeEarnings({
+  shownPoints,
+  shownBonus: bonus,
+  cameAfter,
+}: Completion): string {
+  if (cameAfter) return t("lists.cameSecond", { name: shownName(cameAfter) });
   if (shownPoints === null) return t("outbox.waitingToSend");
   const count = shownPoints;
   return bonus > 0 ? t("task.earnedWithBonus", { count, bonus }) : t("task.earned", { count });

@@ -1,10 +1,17 @@
 import CalendarCheck from "@lucide/icons/icons/calendar-check";
 import type { Task } from "@shiftpoints/contract";
-import { earliestOpenDate, isOvernight, startDateOf, startsNextMorning } from "@shiftpoints/rules";
+import {
+  earliestOpenDate,
+  isOvernight,
+  type LocalDate,
+  startDateOf,
+  startsNextMorning,
+} from "@shiftpoints/rules";
 
 import { useAtWork, usePresent } from "../../hooks/SessionContext";
 import { useDay } from "../../hooks/useDays";
 import { useIsFormerMember } from "../../hooks/useIsFormerMember";
+import { useHerLists } from "../../hooks/useLists";
 import { useMarkOpened } from "../../hooks/useMarkOpened";
 import { useNeighbourWeeks } from "../../hooks/useNeighbourWeeks";
 import { dayAndMonth } from "../../strings/format";
@@ -23,6 +30,24 @@ import { DayTools } from "./DayTools";
 
 const dateIfNextMorning = (task: Task) =>
   startsNextMorning(task) ? dayAndMonth(startDateOf(task)) : undefined;
+
+type EmptyProps = { date: LocalDate; isOwn: boolean; awaitsTasks: boolean };
+
+function EmptyDay({ date, isOwn, awaitsTasks }: EmptyProps) {
+  const t = useT();
+  const hasList = useHerLists().undone.some((task) => task.date === date);
+  if (isOwn && hasList) {
+    return (
+      <EmptyState
+        glyph={CalendarCheck}
+        title={t("lists.beside.emptyDay")}
+        hint={t("lists.onWeek")}
+      />
+    );
+  }
+  const hint = awaitsTasks ? t("week.emptyHint") : undefined;
+  return <EmptyState glyph={CalendarCheck} title={t("day.empty")} hint={hint} />;
+}
 
 export function DayScreen({ route, navigation }: RouteProps<"Day">) {
   const t = useT();
@@ -82,11 +107,7 @@ export function DayScreen({ route, navigation }: RouteProps<"Day">) {
         />
       )}
       {day?.tasks.length === 0 && day.excused.length === 0 && (
-        <EmptyState
-          glyph={CalendarCheck}
-          title={t("day.empty")}
-          hint={mayPlan || date < today ? undefined : t("week.emptyHint")}
-        />
+        <EmptyDay date={date} isOwn={!memberId} awaitsTasks={!mayPlan && date >= today} />
       )}
     </RefreshScreen>
   );

@@ -1,9 +1,10 @@
 import Star from "@lucide/icons/icons/star";
 import type { ShownDay } from "@shiftpoints/pending-actions";
-import { DAILY_BONUS, sumBy } from "@shiftpoints/rules";
+import { DAILY_BONUS, sumBy, withoutShared } from "@shiftpoints/rules";
 
 import { usePresent } from "../../hooks/SessionContext";
 import { useIsOnTrack } from "../../hooks/useIsOnTrack";
+import { describeSharedWork } from "../../strings/describeShared";
 import { dotted, percent, shownDeadline } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { useT } from "../../strings/useT";
@@ -38,10 +39,13 @@ function describeBonus({ tasks, bonusPoints }: ShownDay): string {
 
 function describeProgress({ tasks, completed, counted }: ShownDay) {
   if (tasks.length === 0) return t("day.noTasks");
-  if (counted === 0) return t("day.planned", { count: tasks.length });
+  const planned = withoutShared(tasks).length - counted;
+  const shared = describeSharedWork(tasks);
+  if (counted === 0) return dotted(planned > 0 && t("day.planned", { count: planned }), shared);
   return dotted(
     t("week.done", { completed, counted }),
-    tasks.length > counted && t("week.planned", { count: tasks.length - counted }),
+    planned > 0 && t("week.planned", { count: planned }),
+    shared,
   );
 }
 
@@ -52,6 +56,7 @@ export function DaySummary({ day }: { day: ShownDay }) {
   const nightTask = day.tasks.find((task) => task.overnight && task.status === "assigned");
   const isOnTrack = useIsOnTrack([day]);
   const hasBonus = day.bonusPoints > 0;
+  const assigned = withoutShared(day.tasks).length;
   const ringSize = 72 * useTextScale();
   return (
     <Card className="gap-3">
@@ -59,7 +64,7 @@ export function DaySummary({ day }: { day: ShownDay }) {
         <Ring
           rate={day.completionRate}
           size={ringSize}
-          isPlanned={day.completionRate === null && day.tasks.length > 0}
+          isPlanned={day.completionRate === null && assigned > 0}
         >
           <Text variant="heading">{percent(day.completionRate)}</Text>
         </Ring>
@@ -74,7 +79,12 @@ export function DaySummary({ day }: { day: ShownDay }) {
           </Text>
         </View>
       </View>
-      {day.tasks.length > 0 && (
+      {assigned < day.tasks.length && (
+        <Text variant="small" tone="muted">
+          {t("lists.howItCounts")}
+        </Text>
+      )}
+      {assigned > 0 && (
         <View className="gap-1 border-t border-line pt-3">
           {workLeft ? <Text variant="small">{workLeft}</Text> : null}
           {nightTask && (

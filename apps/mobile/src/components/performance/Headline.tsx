@@ -64,7 +64,11 @@ export function Headline({ stats }: { stats: ShownStats }) {
           </Text>
         </View>
         {counted > 0 && <ShareBar {...stats} />}
-        <Text variant="small">{t("performance.working", { completed, missed, open })}</Text>
+        <Text variant="small">
+          {counted === 0 && points > 0
+            ? t("lists.noRate")
+            : t("performance.working", { completed, missed, open })}
+        </Text>
         <ChangeLine stats={stats} of="completionRate" />
       </View>
 

@@ -1,4 +1,5 @@
 import type { StatsSource, UserId } from "@shiftpoints/contract";
+import { hasWork } from "@shiftpoints/rules";
 import { memo, use } from "react";
 
 import { otherStatsResource } from "../../data/browse/resources";
@@ -26,8 +27,16 @@ import { WeekdayPattern } from "./WeekdayPattern";
 
 const Details = memo(function Details({ stats }: { stats: ShownStats }) {
   // Days that never reached the phone may well have had tasks.
-  if (stats.counted === 0)
-    return stats.unknownDates.length > 0 ? null : <NoFigures stats={stats} />;
+  if (!hasWork(stats)) return stats.unknownDates.length > 0 ? null : <NoFigures stats={stats} />;
+  // Types and weekdays are about rates, of which shared work makes none.
+  if (stats.counted === 0) {
+    return (
+      <>
+        <ChartsCard stats={stats} />
+        <BestDays stats={stats} />
+      </>
+    );
+  }
   return (
     <>
       <ChartsCard stats={stats} />

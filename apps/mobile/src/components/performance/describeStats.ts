@@ -1,6 +1,8 @@
 import {
   addDays,
   type DateRange,
+  type Figures,
+  hasWork,
   NIGHT_ENDS,
   type PeriodStats,
   periodRange,
@@ -48,6 +50,12 @@ function baseOf({ period, to, today, night }: PeriodStats, base: DateRange) {
   return { kind: "lastWeek", days: [...ends].join("–") } as const;
 }
 
+/** With only shared work there are points, and no rate. */
+export const hasFigure = (
+  figures: Pick<Figures, "counted" | "points">,
+  of: keyof PeriodStats["change"],
+) => (of === "points" ? hasWork(figures) : figures.counted > 0);
+
 type Change = {
   tone: ReturnType<typeof toneOfChange>;
   amount: string;
@@ -59,13 +67,16 @@ type Change = {
 /** "▲ 15%" and "was 60% by this time last week". None for All Time, or for a period without tasks. */
 export function describeChange(stats: PeriodStats, of: keyof PeriodStats["change"]): Change | null {
   const { previous, period } = stats;
-  if (!previous || period === "all" || stats.counted === 0) return null;
+  if (!previous || period === "all" || !hasFigure(stats, of)) return null;
   const { kind, days } = baseOf(stats, previous);
   const value = of === "points" ? previous.points : percent(previous.completionRate);
   const was = previous.asOf
     ? t(`performance.change.wasByNow.${stats.night ? "night" : period}`, { value })
     : t(`performance.change.was.${kind}`, { value, days });
-  const base = previous.counted === 0 ? t(`performance.change.hadNoTasks.${kind}`, { days }) : was;
+  const hadNone = hasWork(previous)
+    ? t("lists.noRateBefore")
+    : t(`performance.change.hadNoTasks.${kind}`, { days });
+  const base = hasFigure(previous, of) ? was : hadNone;
 
   // No points against no points has no percent, but it is level all the same.
   const isLevel = previous.counted > 0 && previous.points === stats.points;

@@ -1,5 +1,6 @@
 import X from "@lucide/icons/icons/x";
 import type { GroupId, TaskId } from "@shiftpoints/contract";
+import { waitingSharedTicks } from "@shiftpoints/pending-actions";
 import { useState } from "react";
 
 import type { Workspace } from "../../data/session/workspace";
@@ -21,10 +22,14 @@ import { showToast } from "../common/sheet/Toast";
 import { Text } from "../common/text/Text";
 
 /** A draft still names a task that has left the phone. */
-function findTask({ weeks, account }: Workspace, taskId: TaskId | undefined) {
+function findTask({ weeks, lists, account }: Workspace, taskId: TaskId | undefined) {
   const days = Object.values(weeks.getState()).flatMap(daysOf);
+  const { undone, done } = lists.getState();
+  const ticked = waitingSharedTicks(account.queue.list()).map(({ sharedTask }) => sharedTask);
   const inDrafts = account.proofDrafts.list().flatMap(({ task }) => task ?? []);
-  return [...days.flatMap(({ tasks }) => tasks), ...inDrafts].find(({ id }) => id === taskId);
+  return [...days.flatMap(({ tasks }) => tasks), ...undone, ...done, ...ticked, ...inDrafts].find(
+    ({ id }) => id === taskId,
+  );
 }
 
 function DraftPhotos({ ids, onRemove }: { ids: string[]; onRemove: (id: string) => void }) {

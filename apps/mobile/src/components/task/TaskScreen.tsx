@@ -1,5 +1,5 @@
 import SearchX from "@lucide/icons/icons/search-x";
-import type { Task, TaskId } from "@shiftpoints/contract";
+import type { DoneSharedTask, Task, TaskId } from "@shiftpoints/contract";
 import type { ShownTask } from "@shiftpoints/pending-actions";
 import { startDateOf } from "@shiftpoints/rules";
 
@@ -24,7 +24,7 @@ import { NotLoaded } from "../common/refresh/NotLoaded";
 import { RefreshScreen } from "../common/refresh/RefreshScreen";
 import { TaskSummary } from "../common/task/TaskSummary";
 import { Text } from "../common/text/Text";
-import { TaskSteps } from "./laterParts";
+import { DoneByColleague, EnteredSecond, TaskSteps } from "./laterParts";
 import { ManagerActions } from "./ManagerActions";
 import { NextTaskButton } from "./NextTaskButton";
 import { RefusedWork } from "./RefusedWork";
@@ -58,9 +58,11 @@ function NotYetButton({ task }: { task: Task }) {
   return <Button label={label} isDisabled />;
 }
 
-type DetailProps = { task: ShownTask; live: Live<unknown>; draft: NoteDraft };
+/** What she has typed, and the colleague who was first at a shared task. */
+type Unsent = { draft: NoteDraft; byColleague?: DoneSharedTask };
+type DetailProps = Unsent & { task: ShownTask; live: Live<unknown> };
 
-function TaskDetail({ task, live, draft }: DetailProps) {
+function TaskDetail({ task, live, draft, byColleague }: DetailProps) {
   const t = useT();
   const {
     account,
@@ -102,7 +104,8 @@ function TaskDetail({ task, live, draft }: DetailProps) {
         <TaskSteps ref={steps} task={task} canAnswer={canComplete} />
       )}
       {canComplete && !hasSteps && <NoteField account={account} task={task} />}
-      {!canComplete && draft.text !== task.note && <StrandedNote draft={draft} />}
+      {byColleague && <EnteredSecond done={byColleague} />}
+      {!canComplete && !byColleague && draft.text !== task.note && <StrandedNote draft={draft} />}
       <RaiseFlag key={task.id} task={task} />
       {mayChange && <ManagerActions task={task} />}
       <ReportProblemButton task={task} />
@@ -111,9 +114,12 @@ function TaskDetail({ task, live, draft }: DetailProps) {
   );
 }
 
-function TaskInWeek({ id, home, draft }: { id: TaskId; home: WeekAddress; draft: NoteDraft }) {
-  const { task, live } = useShownTask(id, home);
-  return task && <TaskDetail task={task} live={live} draft={draft} />;
+type InWeekProps = Unsent & { id: TaskId; home: WeekAddress; listed?: ShownTask };
+
+function TaskInWeek({ id, home, listed, ...unsent }: InWeekProps) {
+  const { task: onItsDay, live } = useShownTask(id, home);
+  const task = listed ?? onItsDay;
+  return task && <TaskDetail task={task} live={live} {...unsent} />;
 }
 
 function ExcusedDetail({ task, date, memberId, draft }: ExcusedHome & { draft: NoteDraft }) {
@@ -131,10 +137,18 @@ function ExcusedDetail({ task, date, memberId, draft }: ExcusedHome & { draft: N
 
 function TaskById({ id }: { id: TaskId }) {
   const t = useT();
-  const { home, loose, error, isGone, searchAgain, draft } = useTaskScreen(id);
+  const { home, listed, loose, error, isGone, searchAgain, ...unsent } = useTaskScreen(id);
+  const { draft, byColleague } = unsent;
   const excused = useExcusedHome(id);
-  if (home) return <TaskInWeek id={id} home={home} draft={draft} />;
-  if (loose) return <TaskDetail task={loose.data} live={loose} draft={draft} />;
+  if (home) return <TaskInWeek id={id} home={home} listed={listed} {...unsent} />;
+  if (loose) return <TaskDetail task={loose.data} live={loose} {...unsent} />;
+  if (byColleague) {
+    return (
+      <Screen title={t("task.title")}>
+        <DoneByColleague done={byColleague} />
+      </Screen>
+    );
+  }
   if (excused) return <ExcusedDetail {...excused} draft={draft} />;
   return (
     <Screen title={t("task.title")}>

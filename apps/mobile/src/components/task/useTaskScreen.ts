@@ -1,12 +1,13 @@
 import type { TaskId } from "@shiftpoints/contract";
-import type { ShownTask } from "@shiftpoints/pending-actions";
-import { canBeCompleted, taskState } from "@shiftpoints/rules";
+import { isForAnyone, type ShownTask } from "@shiftpoints/pending-actions";
+import { canBeCompleted, taskState, weekStartOf } from "@shiftpoints/rules";
 import { useRef, useState } from "react";
 
 import { isRefusal } from "../../data/http/apiError";
 import type { WeekAddress } from "../../data/weeks/week";
-import { useAtWork, usePresent } from "../../hooks/SessionContext";
+import { useAtWork, usePresent, useToday } from "../../hooks/SessionContext";
 import { useWeek } from "../../hooks/useDays";
+import { useListedTask } from "../../hooks/useLists";
 import { useMarkOpened } from "../../hooks/useMarkOpened";
 import { useNoteDraft } from "../../hooks/useNoteDraft";
 import { useWaitsForStart } from "../../hooks/useStarts";
@@ -16,14 +17,22 @@ import type { StepsHandle } from "./steps/TaskSteps";
 
 /** Looks for the task's week. The note being typed is kept here, so that it outlasts the task. */
 export function useTaskScreen(id: TaskId) {
-  const { home, loose, error, searchAgain } = useTaskHome(id);
+  const { account, oversight } = useAtWork();
+  const thisWeek: WeekAddress = { start: weekStartOf(useToday()) };
+  const { listed, byColleague } = useListedTask(id);
+  // Of a colleague's completion, only those in charge can read more than the list says.
+  const maySearch = !listed && (!byColleague || oversight.isInCharge);
+  const { home, loose, error, searchAgain } = useTaskHome(id, maySearch);
   return {
-    home,
+    // Her lists are pulled with this week.
+    home: listed ? thisWeek : home,
+    listed,
+    byColleague: listed ? undefined : byColleague,
     loose,
     error,
     searchAgain,
     isGone: isRefusal(error, 404),
-    draft: useNoteDraft(useAtWork().account, id),
+    draft: useNoteDraft(account, id),
   };
 }
 
@@ -46,7 +55,7 @@ export function useTaskDetail(task: ShownTask) {
 
   // Tonight's task is in no rate until noon, but it can be done before.
   const state = canBeCompleted(task, present) ? "open" : taskState(task, present);
-  const isAssignee = task.assigneeId === user.id && !task.unassigned;
+  const isAssignee = task.assigneeId === user.id && (!task.unassigned || isForAnyone(task));
   const [wasOpenAtFirst] = useState(state === "open");
   return {
     account,

@@ -1,5 +1,6 @@
 import CloudOff from "@lucide/icons/icons/cloud-off";
 import type { ShownDay } from "@shiftpoints/pending-actions";
+import { withoutShared } from "@shiftpoints/rules";
 
 import { percent } from "../../strings/format";
 import { useT } from "../../strings/useT";
@@ -12,7 +13,11 @@ export function DayRing({ day, size }: { day: ShownDay | undefined; size: number
   useT();
   const rate = day?.completionRate ?? null;
   return (
-    <Ring rate={rate} size={size} isPlanned={rate === null && Boolean(day?.tasks.length)}>
+    <Ring
+      rate={rate}
+      size={size}
+      isPlanned={rate === null && withoutShared(day?.tasks ?? []).length > 0}
+    >
       {day ? (
         <Text variant="tag" tone={rate === null ? "muted" : "ink"} className="tracking-tighter">
           {percent(rate)}
@@ -34,10 +39,11 @@ export function DayYield({ day }: { day: ShownDay | undefined }) {
       </Text>
     );
   }
-  if (!day?.tasks.length || day.counted > 0) return null;
+  const count = withoutShared(day?.tasks ?? []).length;
+  if (count === 0 || day?.counted) return null;
   return (
     <Text variant="caption" tone="muted" className="text-center tracking-tighter">
-      {t("common.tasks", { count: day.tasks.length })}
+      {t("common.tasks", { count })}
     </Text>
   );
 }

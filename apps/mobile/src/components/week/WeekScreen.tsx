@@ -16,8 +16,9 @@ import { EmptyState } from "../common/control/EmptyState";
 import { MemberName } from "../common/member/MemberName";
 import { RefreshScreen } from "../common/refresh/RefreshScreen";
 import { StorageNote } from "../common/refresh/StorageNote";
-import { taskList } from "../common/task/taskList";
+import { TaskLine } from "../common/task/TaskLine";
 import { Heading, Text } from "../common/text/Text";
+import { ListLine } from "./ListLine";
 import { ProblemLinks, ProblemNews } from "./ProblemLinks";
 import { TodayLink } from "./TodayLink";
 import type { StillToDo } from "./useStillToDo";
@@ -25,12 +26,15 @@ import { useWeekScreen, type WeekChoice } from "./useWeekScreen";
 import { WeekStrip } from "./WeekStrip";
 import { WeekTotals } from "./WeekTotals";
 
-function ToDoHeading({ tasks, span, nothingOpen, progress }: StillToDo) {
+/** Above shared lists, one line says that nothing of her own is open, and leaves them the room. */
+function ToDoHeading({ tasks, span, nothingOpen, progress, hasLists }: StillToDo) {
   const t = useT();
-  if (tasks.length > 0) {
+  if (tasks.length > 0 || hasLists) {
     return (
       <View className="-mb-1">
-        <Heading variant="strong">{t(`week.${span}.open`)}</Heading>
+        <Heading variant="strong">
+          {tasks.length > 0 ? t(`week.${span}.open`) : nothingOpen.title}
+        </Heading>
         {progress ? (
           <Text variant="small" tone="muted">
             {progress}
@@ -48,7 +52,7 @@ function WeekView({ memberId, ...address }: WeekChoice) {
   const [chosen, onChoose] = useShownFirst(address.start, address.onChoose);
   const navigation = useNavigation();
   const { isManager, isInCharge } = useAtWork().oversight;
-  const { start, isThisWeek, live, days, missingDates, toDo, step } = useWeekScreen({
+  const { start, isThisWeek, live, days, missingDates, toDo, rows, step } = useWeekScreen({
     memberId,
     start: chosen,
     onChoose,
@@ -61,7 +65,7 @@ function WeekView({ memberId, ...address }: WeekChoice) {
 
   const hasTasks = days.some((day) => day.tasks.length > 0);
   // On Monday, Sunday's night or a reopened task can stand under a week that has none of its own.
-  const showsToDo = isThisWeek && (hasTasks || toDo.hadTasks || toDo.tasks.length > 0);
+  const showsToDo = isThisWeek && (hasTasks || toDo.hadTasks || rows.length > 0);
   const isWhole = missingDates.length === 0;
 
   return (
@@ -69,7 +73,16 @@ function WeekView({ memberId, ...address }: WeekChoice) {
       title={t("week.title")}
       live={live}
       notDownloaded={t("week.notDownloaded")}
-      list={taskList(toDo.tasks, (task) => ({ aside: toDo.asideOf(task), hidesStatus: true }))}
+      list={{
+        rows,
+        keyOf: ({ id }) => id,
+        draw: (row) =>
+          "kind" in row ? (
+            <ListLine row={row} />
+          ) : (
+            <TaskLine task={row} aside={toDo.asideOf(row)} hidesStatus />
+          ),
+      }}
       bottom={!memberId && <ProblemLinks />}
       top={
         <>

@@ -1,7 +1,8 @@
 import type { ShownDay } from "@shiftpoints/pending-actions";
-import { sumBy, sumFigures } from "@shiftpoints/rules";
+import { hasWork, sumFigures, withoutShared } from "@shiftpoints/rules";
 
 import { useIsOnTrack } from "../../hooks/useIsOnTrack";
+import { describeSharedWork } from "../../strings/describeShared";
 import { percent } from "../../strings/format";
 import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
@@ -12,11 +13,13 @@ import { Text } from "../common/text/Text";
 export function WeekTotals({ days }: { days: readonly ShownDay[] }) {
   const t = useT();
   const { completed, counted, completionRate, points, bonusPoints } = sumFigures(days);
-  const planned = sumBy(days, (day) => day.tasks.length) - counted;
+  const tasks = days.flatMap((day) => day.tasks);
+  const planned = withoutShared(tasks).length - counted;
   const isOnTrack = useIsOnTrack(days);
   const progress = [
     counted > 0 && t("week.done", { completed, counted }),
     planned > 0 && t("week.planned", { count: planned }),
+    describeSharedWork(tasks),
   ];
   return (
     <View accessible className="-my-1 flex-row flex-wrap justify-between gap-x-3 px-1">
@@ -27,7 +30,7 @@ export function WeekTotals({ days }: { days: readonly ShownDay[] }) {
           {progress.filter(Boolean).join(", ")}
         </Text>
       </View>
-      {counted > 0 && (
+      {hasWork({ counted, points }) && (
         <View className="max-w-full flex-row flex-wrap gap-x-1.5">
           <Text variant="label">{t("common.points", { count: points })}</Text>
           {bonusPoints > 0 && (

@@ -1,6 +1,7 @@
 import type { ShownDay } from "@shiftpoints/pending-actions";
-import { isOvernight, type LocalDate, shiftsOf } from "@shiftpoints/rules";
+import { isOvernight, type LocalDate, shiftsOf, withoutShared } from "@shiftpoints/rules";
 
+import { describeSharedWork } from "../../strings/describeShared";
 import { clockHours, percent, spokenDate } from "../../strings/format";
 import { t } from "../../strings/i18n";
 
@@ -24,7 +25,8 @@ function spokenShifts(day: ShownDay) {
 
 function spokenProgress({ tasks, completed, counted, completionRate }: ShownDay) {
   if (tasks.length === 0) return t("day.noTasks");
-  if (counted === 0) return t("day.planned", { count: tasks.length });
+  const count = withoutShared(tasks).length;
+  if (counted === 0) return count > 0 && t("day.planned", { count });
   return t("day.spokenDone", { completed, counted, rate: percent(completionRate) });
 }
 
@@ -33,7 +35,7 @@ export function describeDay({ date, today, day, marked, isChanged }: DayFacts): 
   const sentences = [
     date === today ? `${t("calendar.today")}, ${spokenDate(date)}` : spokenDate(date),
     day ? spokenShifts(day) : t("refresh.neverUpdated"),
-    day && spokenProgress(day),
+    day && [spokenProgress(day), describeSharedWork(day.tasks)].filter(Boolean).join(", "),
     day?.bonusPoints && t("day.spokenBonus", { count: day.bonusPoints }),
     marked > 0 && t("day.spokenMarked", { count: marked }),
     isChanged && t("task.mark.changed"),

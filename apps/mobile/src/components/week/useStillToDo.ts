@@ -8,7 +8,7 @@ import { useT } from "../../strings/useT";
 import { describeNothingOpen } from "./describeNothingOpen";
 
 /** The list under the week: what is open today, or in the overnight shift that is being worked. */
-export function useStillToDo(days: readonly ShownDay[]) {
+export function useStillToDo(days: readonly ShownDay[], hasLists: boolean) {
   const t = useT();
   const { present, night, progress } = useRunningNight(days);
   const workDate = night?.date ?? present.today;
@@ -20,7 +20,8 @@ export function useStillToDo(days: readonly ShownDay[]) {
   return {
     tasks,
     span,
-    nothingOpen: describeNothingOpen(workDay, span),
+    nothingOpen: describeNothingOpen(workDay, span, hasLists),
+    hasLists,
     hadTasks: workDay !== undefined,
     progress,
     asideOf(task: ShownTask) {

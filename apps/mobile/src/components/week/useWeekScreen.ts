@@ -1,11 +1,13 @@
 import type { UserId } from "@shiftpoints/contract";
 import { addDays, datesOfWeek, type LocalDate, weekStartOf } from "@shiftpoints/rules";
+import { uniqBy } from "es-toolkit/array";
 import { useEffect, useRef } from "react";
 
 import { useToday } from "../../hooks/SessionContext";
 import { useCurrentDays, useWeek } from "../../hooks/useDays";
 import { useNeighbourWeeks } from "../../hooks/useNeighbourWeeks";
 import { dateOrElse } from "../common/base/routes";
+import { useListRows } from "./useListRows";
 import { useStillToDo } from "./useStillToDo";
 
 /**
@@ -37,8 +39,10 @@ export function useWeekScreen({ memberId, start: chosen, onChoose }: WeekChoice)
   useReturnToThisWeek(chosen, thisWeek, () => onChoose(undefined));
 
   const isThisWeek = start === thisWeek;
+  const ownListRows = useListRows(live.error);
+  const listRows = isThisWeek && !memberId ? ownListRows : [];
   // Last Sunday's night, or a task reopened from an earlier week, is to be done now too.
-  const toDo = useStillToDo(isThisWeek ? currentDays : []);
+  const toDo = useStillToDo(isThisWeek ? currentDays : [], listRows.length > 0);
 
   return {
     today,
@@ -49,6 +53,8 @@ export function useWeekScreen({ memberId, start: chosen, onChoose }: WeekChoice)
     /** Those that storage had no room for, until the server answers. */
     missingDates: datesOfWeek(start).filter((date) => !days.some((day) => day.date === date)),
     toDo,
+    // A task that has gone from her day to a list is in both, until both have been fetched.
+    rows: uniqBy([...toDo.tasks, ...listRows], ({ id }) => id),
     step(weeks: -1 | 1) {
       const next = addDays(start, 7 * weeks);
       onChoose(next === thisWeek ? undefined : next);

@@ -12,6 +12,7 @@ export class ApiRefusal extends Error {
   readonly phrases: ErrorBody["error"]["phrases"];
   readonly reason: TaskRefusal["reason"];
   readonly task: TaskRefusal["task"];
+  readonly doneBy: TaskRefusal["doneBy"];
   readonly flagged: TaskRefusal["flagged"];
   readonly problemId: ErrorBody["error"]["problemId"];
 
@@ -23,6 +24,7 @@ export class ApiRefusal extends Error {
     this.phrases = error.phrases;
     this.reason = error.reason;
     this.task = error.task;
+    this.doneBy = error.doneBy;
     this.flagged = error.flagged;
     this.problemId = error.problemId;
   }

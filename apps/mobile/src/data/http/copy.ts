@@ -18,7 +18,7 @@ export type Resource<Data> = Request<Data> & {
   storedSchema?: z.ZodMiniType<Data>;
 };
 
-/** One of her weeks, her tallies, her Profile or her settings. */
+/** One of her weeks, her shared lists, her tallies, her Profile or her settings. */
 export type OwnResource<Data> = Resource<Data> & {
   /** How far her work had come when the answer was made. */
   revisionOf?(data: Data): number;

@@ -1,4 +1,4 @@
-import type { Day, Week } from "@shiftpoints/contract";
+import type { Day, SharedTask, SharedTasks, Week } from "@shiftpoints/contract";
 import { daysBetween, type LocalDate } from "@shiftpoints/rules";
 
 import { bytesOf, ENTRY_LIMIT_BYTES } from "../cache/answerCache";
@@ -6,6 +6,8 @@ import { daysOf } from "../weeks/week";
 
 /** The rest of the cache is for Performance, Profile, the photo and the team. */
 const ROOM_FOR_DAYS_BYTES = 1_600_000;
+/** Beside this week at its largest, the cache still has room for this much. */
+const ROOM_FOR_LISTS_BYTES = 900_000;
 /** More than a day needs beside its tasks, its share of the week's entry included. */
 const DAY_FRAME_BYTES = 1000;
 
@@ -55,4 +57,17 @@ export function cutToFit(weeks: readonly Week[], needs: Needs): Week[] {
       ? week
       : { ...week, days: week.days.filter(fits), earlierDays: week.earlierDays.filter(fits) },
   );
+}
+
+/** Her lists with as many tasks as storage has room for, today's first, and the dates of the rest. */
+export function cutListsToFit(lists: SharedTasks) {
+  const leftOut = new Set<LocalDate>();
+  let bytes = bytesOf(JSON.stringify(lists.done));
+  function fits(task: SharedTask) {
+    bytes += bytesOf(JSON.stringify(task));
+    if (bytes > ROOM_FOR_LISTS_BYTES) leftOut.add(task.date);
+    return bytes <= ROOM_FOR_LISTS_BYTES;
+  }
+  const data = { ...lists, tasks: lists.tasks.filter(fits), upcoming: lists.upcoming.filter(fits) };
+  return { data, leftOut: [...leftOut] };
 }

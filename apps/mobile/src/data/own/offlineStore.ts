@@ -1,4 +1,4 @@
-import type { Week } from "@shiftpoints/contract";
+import type { SharedTasks, Week } from "@shiftpoints/contract";
 import type { Queue } from "@shiftpoints/pending-actions";
 import { addDays, datesOfWeek, daysBetween, type LocalDate, weekStartOf } from "@shiftpoints/rules";
 import { createStore } from "zustand/vanilla";
@@ -6,7 +6,8 @@ import { createStore } from "zustand/vanilla";
 import type { AnswerCache, Entry } from "../cache/answerCache";
 import type { Copy } from "../http/copy";
 import { daysOf, weekAddressOf, weekResource } from "../weeks/week";
-import { cutToFit } from "./daysToStore";
+import { cutListsToFit, cutToFit } from "./daysToStore";
+import { listsResource } from "./resources";
 
 type Calendar = { today: () => LocalDate; queue: Queue };
 
@@ -19,10 +20,18 @@ export function nearWeekStarts({ today, queue }: Calendar): LocalDate[] {
   return [...new Set([...around, ...datesWithUnsentWork(queue)].map(weekStartOf))];
 }
 
-const RANK = { browsed: 0, neighbouringWeek: 1, oneOfAKind: 2, unsentWork: 3, thisWeek: 4 };
+const RANK = {
+  browsed: 0,
+  neighbouringWeek: 1,
+  oneOfAKind: 2,
+  lists: 3,
+  unsentWork: 4,
+  thisWeek: 5,
+};
 
 /** What the user can least do without offline has the highest rank, and is dropped last. */
 export function rankInCache(key: string, { today, queue }: Calendar): number {
+  if (key === listsResource.key) return RANK.lists;
   const week = weekAddressOf(key);
   // A key of several parts names a date, a range or a member, and browsing adds those without end.
   if (!week || week.memberId) return key.includes(".") ? RANK.browsed : RANK.oneOfAKind;
@@ -36,11 +45,20 @@ type StoreParts = Calendar & {
   cache: AnswerCache;
   held: (key: string) => Copy<unknown> | undefined;
   heldWeek: (start: LocalDate) => Copy<Week> | undefined;
+  heldLists: () => Copy<SharedTasks> | undefined;
 };
 
+/** A part of an answer must never be taken for the whole by a 304 or a sync. */
+const partOf = <Data>(whole: Copy<Data>, data: Data) => ({
+  ...whole,
+  data,
+  etag: null,
+  mustFetch: true,
+});
+
 /** Writes her own copies to storage, and knows which days found no room there. */
-export function createOfflineStore({ cache, held, heldWeek, ...calendar }: StoreParts) {
-  /** By the key of their week. */
+export function createOfflineStore({ cache, held, heldWeek, heldLists, ...calendar }: StoreParts) {
+  /** By the key of their week, or of her lists. */
   const unstoredDates = createStore<Record<string, LocalDate[]>>(() => ({}));
   const lastLeftOut = new Map<string, LocalDate[]>();
 
@@ -53,6 +71,7 @@ export function createOfflineStore({ cache, held, heldWeek, ...calendar }: Store
   function noteDropped(key: string) {
     const week = weekAddressOf(key);
     if (week && !week.memberId) noteUnstored(key, datesOfWeek(week.start));
+    if (key === listsResource.key && heldLists()?.data.mark) noteUnstored(key, [calendar.today()]);
   }
 
   /** The near weeks share their room, so saving one can change which days of another are stored. */
@@ -69,16 +88,23 @@ export function createOfflineStore({ cache, held, heldWeek, ...calendar }: Store
 
     return answers.map((answer, index) => {
       const data = cutWeeks[index] ?? answer.data;
-      // A part of an answer must never be taken for the whole by a 304 or a sync.
-      const entry =
-        data === answer.data ? answer : { ...answer, data, etag: null, mustFetch: true };
+      const entry = data === answer.data ? answer : partOf(answer, data);
       const leftOut = daysOf(answer.data).filter((day) => !daysOf(data).includes(day));
       return { key: weekResource(data.start).key, entry, leftOut: leftOut.map((day) => day.date) };
     });
   }
 
+  function listsCutToFit(answer: Copy<SharedTasks>) {
+    const { data, leftOut } = cutListsToFit(answer.data);
+    noteUnstored(listsResource.key, leftOut);
+    return leftOut.length > 0 ? partOf(answer, data) : answer;
+  }
+
   /** The entry under `key`, and those of the near weeks that gain or lose a day by it. */
   function entriesFor(key: string): Record<string, Entry> {
+    const lists = key === listsResource.key && heldLists();
+    if (lists) return { [key]: listsCutToFit(lists) };
+
     const nearWeeks = weekAddressOf(key) ? nearWeeksCutToFit() : [];
     if (!nearWeeks.some((week) => week.key === key)) {
       const answer = held(key);

@@ -1,6 +1,7 @@
 import {
   type NotificationPrefs,
   type Profile,
+  type SharedTasks,
   type StatsSource,
   statsSourceSchema,
 } from "@shiftpoints/contract";
@@ -32,4 +33,11 @@ export const prefsResource: OwnResource<NotificationPrefs> = {
   key: "prefs",
   ...requestTo("GET /prefs"),
   agreesWithSync: (prefs, sync) => isSame(prefs, sync.prefs),
+};
+
+/** A colleague's tick leaves her revision as it was, so her shared lists have a mark of their own. */
+export const listsResource: OwnResource<SharedTasks> = {
+  key: "lists",
+  ...requestTo("GET /shared-tasks"),
+  agreesWithSync: (lists, sync) => lists.mark === sync.sharedMark,
 };

@@ -82,7 +82,7 @@ export async function writeAnswer({ queue, proofDrafts }: Holders, task: Task, a
   await (isNeeded ? proofDrafts.write({ ...subject, ...answer }) : proofDrafts.remove(subject));
 }
 
-const stepDraftsOf = (proofDrafts: ProofDrafts, taskId: TaskId) =>
+export const stepDraftsOf = (proofDrafts: ProofDrafts, taskId: TaskId) =>
   proofDrafts
     .list()
     .filter((draft) => draft.kind === "step")

@@ -1,4 +1,5 @@
 import {
+  type HerLists,
   isWaiting,
   layOverDays,
   type PendingAction,
@@ -8,7 +9,7 @@ import type { LocalDate } from "@shiftpoints/rules";
 import type { StoreApi } from "zustand/vanilla";
 
 import type { Subscribe } from "../../device/ports";
-import type { News } from "../../strings/describeNews";
+import { describeWinners, type News } from "../../strings/describeNews";
 import { t } from "../../strings/i18n";
 import { ownDaysOf, type WeeksStore } from "../weeks/knownWeeks";
 import { currentNews } from "./currentNews";
@@ -46,12 +47,14 @@ function describeNewsToast(first: News, others: readonly News[], today: LocalDat
   if (correctedCount > 0) lines.push(t("outbox.tasksCorrected", { count: correctedCount }));
   lines.push(...countRefusedWithoutTask(refused), t("outbox.seeUnsentWork"));
   const gravest = refused.find(({ refusal }) => refusal?.kind === "changed") ?? refused[0] ?? first;
+  if (gravest.refusal?.kind === "doneByOther") return { headline: describeWinners(refused), lines };
   return { headline: describeNews(gravest, today).headline, lines };
 }
 
 type AnnouncerParts = {
   account: { queue: Queue; actions: StoreApi<readonly PendingAction[]> };
   weeks: WeeksStore;
+  lists: StoreApi<HerLists>;
   sendingsUnderWay: StoreApi<number>;
   zone: string;
   now: () => number;
@@ -66,7 +69,7 @@ type AnnouncerParts = {
  * came while the app was closed waits for it to be opened. Runs until the result is called.
  */
 export function announceNews(parts: AnnouncerParts) {
-  const { account, weeks, sendingsUnderWay, zone, now, today, showToast, ...app } = parts;
+  const { account, weeks, lists, sendingsUnderWay, zone, now, today, showToast, ...app } = parts;
   /** Storage takes a moment to note a toast, and may fail to. */
   const announcedIds = new Set<string>();
   let waitLimit: ReturnType<typeof setTimeout> | undefined;
@@ -83,7 +86,7 @@ export function announceNews(parts: AnnouncerParts) {
 
     const days = layOverDays(ownDaysOf(weeks.getState()), actions, now(), zone);
     const [first, ...others] = news
-      .map((action) => currentNews(action, days, now()).action)
+      .map((action) => currentNews(action, days, lists.getState(), now()).action)
       // A bonus that had to wait may have been earned since, which leaves nothing to say.
       .filter((action) => describeNews(action, today()).headline);
     if (first) {

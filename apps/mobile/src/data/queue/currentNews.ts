@@ -1,6 +1,8 @@
 import {
   type Correction,
   canRepeat,
+  type HerLists,
+  isForAnyone,
   isNewerThanSeen,
   type PendingAction,
   type ShownDay,
@@ -10,9 +12,9 @@ import { compareText } from "@shiftpoints/rules";
 
 import type { News } from "../../strings/describeNews";
 
-function newestCopy({ taskId }: PendingAction, days: readonly ShownDay[]) {
-  return days
-    .flatMap((day) => day.tasks.filter(({ id }) => id === taskId))
+function newestCopy({ taskId }: PendingAction, days: readonly ShownDay[], lists: HerLists) {
+  return [...days.flatMap((day) => day.tasks), ...lists.undone]
+    .filter(({ id }) => id === taskId)
     .sort((a, b) => compareText(b.updatedAt, a.updatedAt))[0];
 }
 
@@ -23,12 +25,21 @@ function isBehindRefusal(copy: ShownTask, action: PendingAction) {
   return refusal.task ? copy.updatedAt < refusal.task.updatedAt : !isNewerThanSeen(copy, action);
 }
 
-function sinceRefusal(action: PendingAction, task?: ShownTask, day?: ShownDay): News["since"] {
+function sinceRefusal(
+  action: PendingAction,
+  isDoneOnList: boolean,
+  task?: ShownTask,
+  day?: ShownDay,
+): News["since"] {
   const { refusal, taskId, date } = action;
   if (!refusal || refusal.kind === "outdone") return undefined;
   if (task?.completedAt) return "completed";
   if (refusal.kind !== "changed") return undefined;
-  if (task) return refusal.how === "takenAway" || refusal.how === "excused" ? "back" : undefined;
+  if (task) {
+    if (refusal.how !== "takenAway" && refusal.how !== "excused") return undefined;
+    return isForAnyone(task) ? "listed" : "back";
+  }
+  if (isDoneOnList) return "doneOnList";
   if (day?.excused.some(({ id }) => id === taskId)) return "excused";
   // A task that was moved may be on a day which the phone has not fetched.
   return day && refusal.task?.date === date ? "gone" : undefined;
@@ -53,15 +64,17 @@ type CurrentNews = {
 export function currentNews(
   stored: PendingAction,
   days: readonly ShownDay[],
+  lists: HerLists,
   now: number,
 ): CurrentNews {
   const { refusal, correction } = stored;
-  const copy = newestCopy(stored, days);
+  const copy = newestCopy(stored, days, lists);
   const isBehind = copy && isBehindRefusal(copy, stored);
   const task = isBehind ? undefined : copy;
   const day = isBehind ? undefined : days.find(({ date }) => date === stored.date);
 
-  const since = sinceRefusal(stored, task, day);
+  const isDoneOnList = lists.done.some(({ id }) => id === stored.taskId);
+  const since = sinceRefusal(stored, isDoneOnList, task, day);
   const action: News = { ...stored, since, dayHasBonus: day && day.bonusPoints > 0 };
   if (task && refusal?.kind === "changed") action.refusal = { ...refusal, task };
   if (correction && day) {
@@ -70,6 +83,8 @@ export function currentNews(
 
   const isChanged = refusal?.kind === "changed";
   const wasGone = isChanged ? refusal.how === "takenAway" : refusal?.kind === "removed";
+  // A colleague's task can be opened only while its list runs.
+  const isOutOfReach = refusal?.kind === "doneByOther" && !task && !isDoneOnList;
   const isRepeatable =
     task &&
     isChanged &&
@@ -80,6 +95,6 @@ export function currentNews(
     action,
     repeatOn: isRepeatable ? task : undefined,
     isBonusEarnedSince: Boolean(correction?.bonus && day?.bonusPoints),
-    isTaskGone: since ? since === "gone" : wasGone,
+    isTaskGone: since ? since === "gone" : wasGone || isOutOfReach,
   };
 }

@@ -12,11 +12,12 @@ const RETRIED_STATUSES = [401, 403, 408, 429];
 
 const CHANGES = {
   taken_away: "takenAway",
-  done_by_other: "takenAway",
-  shared: "takenAway",
+  shared: "shared",
   rewritten: "rewritten",
   reopened: "reopened",
   excused: "excused",
+  stale: undefined,
+  done_by_other: undefined,
 } as const;
 
 const SHORTAGES: Record<string, Failure> = {
@@ -24,7 +25,8 @@ const SHORTAGES: Record<string, Failure> = {
   disk_full: "serverDiskFull",
 };
 
-function refusalIn({ status, code, reason, task, message, phrases }: ApiRefusal): Refusal {
+function refusalIn({ status, code, reason, task, doneBy, message, phrases }: ApiRefusal): Refusal {
+  if (doneBy) return { kind: "doneByOther", doneBy };
   if (reason === "too_late") return { kind: "tooLate" };
   if (REMOVAL_CODES.includes(code) || code === "member_removed") return { kind: "removed" };
   if (code === "task_completed") return { kind: "outdone" };
@@ -35,7 +37,7 @@ function refusalIn({ status, code, reason, task, message, phrases }: ApiRefusal)
     return { kind: "other", serverMessage: message, phrases };
   return {
     kind: "changed",
-    how: reason && reason !== "stale" ? CHANGES[reason] : undefined,
+    how: reason && CHANGES[reason],
     task: task && {
       date: task.date,
       title: task.title,

@@ -36,7 +36,11 @@ export async function sendCompletion(parts: SenderParts, action: Completion): Pr
       }),
     )
     .catch(resultOfError);
-  if ("outcome" in reply) return reply;
+  if ("outcome" in reply) {
+    // She was told at the tap that a colleague was first, so that is no news.
+    const isSecond = reply.outcome === "news" && reply.refusal?.kind === "doneByOther";
+    return isSecond && action.cameAfter ? { outcome: "done" } : reply;
+  }
 
   try {
     await parts.completions?.record(reply, date);

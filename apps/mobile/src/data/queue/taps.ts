@@ -8,6 +8,7 @@ import {
 } from "@shiftpoints/contract";
 import {
   type Completion,
+  type HerLists,
   kindOf,
   type PendingAction,
   planCompletion,
@@ -20,6 +21,7 @@ import {
   type Tap,
 } from "@shiftpoints/pending-actions";
 import { badReadings } from "@shiftpoints/rules";
+import type { StoreApi } from "zustand/vanilla";
 
 import type { Drafts } from "../cache/drafts";
 import { answersToOffer, removeSpentDrafts, resultsOf } from "../proof/answers";
@@ -45,6 +47,7 @@ type TapParts = {
   proofDrafts: ProofDrafts;
   companyId: CompanyId;
   ownDays: () => Day[];
+  lists: StoreApi<HerLists>;
   now: () => number;
   newId: () => string;
   zone: string;
@@ -54,7 +57,7 @@ type Plan<Action> = (tap: Tap, held: readonly PendingAction[]) => Action;
 
 /** The one way to complete, flag or report, online or not. Each resolves once it is in storage. */
 export function createTaps(parts: TapParts) {
-  const { queue, drafts, proofDrafts, companyId, ownDays, now, newId, zone } = parts;
+  const { queue, drafts, proofDrafts, companyId, ownDays, lists, now, newId, zone } = parts;
   const resultsFor = (seen: Task) => resultsOf(answersToOffer(parts, seen));
 
   function store<Action extends PendingAction>(
@@ -65,7 +68,10 @@ export function createTaps(parts: TapParts) {
     // Read before waiting for storage, which may take until after the deadline.
     const tap = { id: newId(), seen, note, results: resultsFor(seen), tappedAt: now(), zone };
     return queue.add((held) =>
-      plan({ ...tap, day: ownDays().find(({ date }) => date === seen.date) }, held),
+      plan(
+        { ...tap, day: ownDays().find(({ date }) => date === seen.date), lists: lists.getState() },
+        held,
+      ),
     );
   }
 

@@ -1,5 +1,6 @@
 import type { Profile } from "@shiftpoints/contract";
 import { layOverDays, type PendingAction } from "@shiftpoints/pending-actions";
+import { withoutShared } from "@shiftpoints/rules";
 import * as z from "zod/mini";
 
 import { describeBadge } from "../../strings/serverWords";
@@ -24,14 +25,16 @@ function gainsSince(before: Standing, { level, badges }: Profile): Achievement[]
   return level > before.level ? [...gains, { kind: "level", level }] : gains;
 }
 
-/** The day that this completion has finished, with every one of its tasks done. */
+/** The day that this completion has finished, with every one of her own tasks done. */
 function finishedDay(workspace: Workspace, { taskId }: PendingAction): Achievement | null {
   const { weeks, account, now, zone } = workspace;
   const own = ownDaysOf(weeks.getState()).filter((day) =>
-    day.tasks.some(({ id }) => id === taskId),
+    withoutShared(day.tasks).some(({ id }) => id === taskId),
   );
   const [day] = layOverDays(own, account.queue.list(), now(), zone);
-  return day && day.completed === day.tasks.length ? { kind: "day", tasks: day.counted } : null;
+  return day && day.completed === withoutShared(day.tasks).length
+    ? { kind: "day", tasks: day.counted }
+    : null;
 }
 
 /**

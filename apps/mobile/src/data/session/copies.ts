@@ -8,8 +8,9 @@ import { photoQuery } from "../browse/photo";
 import { createAnswerCache } from "../cache/answerCache";
 import type { Send } from "../http/http";
 import { trackOwnCompletions } from "../own/completions";
+import { pullLists } from "../own/lists";
 import { createOfflineStore, rankInCache } from "../own/offlineStore";
-import { profileResource } from "../own/resources";
+import { listsResource, profileResource } from "../own/resources";
 import { createOwnStore, type OwnStore } from "../own/store";
 import { createSync } from "../own/sync";
 import { withUpdates } from "../own/updates";
@@ -49,6 +50,7 @@ export function openCopies(parts: CopiesParts) {
     cache,
     held: (key) => store.state.getState().copies[key],
     heldWeek: (start) => store.peek(weekResource(start)),
+    heldLists: () => store.peek(listsResource),
   });
   const store: OwnStore = createOwnStore(cache, offline.save);
   const sync = createSync({ store, send, now, onAccount });
@@ -84,7 +86,15 @@ export function openCopies(parts: CopiesParts) {
     ...marking,
     unstoredDates: offline.unstoredDates,
     completions: trackOwnCompletions({ own, sync, queue, ownWeeks }),
-    pullWeek: createWeekPull({ weeks, untoldChanges, markTold, present, send, pull }),
+    pullWeek: createWeekPull({
+      weeks,
+      untoldChanges,
+      markTold,
+      present,
+      send,
+      pull,
+      pullLists: () => pullLists({ own, sync }),
+    }),
 
     /** Takes in what another tab has stored under `key`. */
     reread: (key: string) => Promise.all([own.reread(key), browsed.reread(key)]),

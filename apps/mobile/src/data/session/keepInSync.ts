@@ -28,6 +28,7 @@ export function keepInSync(workspace: Workspace, { connection }: Http, wakers: S
   const openingsSoon = () =>
     ownDaysOf(workspace.weeks.getState())
       .flatMap((day) => day.tasks)
+      .concat(workspace.lists.getState().undone)
       .filter((task) => task.notBefore && task.status === "assigned")
       .map((task) => startInstantOf(task, zone))
       .filter((at) => at > shownTime.getState() && at < workspace.now() + MINUTE_MS);
@@ -75,7 +76,9 @@ export function keepInSync(workspace: Workspace, { connection }: Http, wakers: S
     account.actions.subscribe(scheduleTick),
     account.actions.subscribe(removeCreditedCards),
     workspace.weeks.subscribe(removeCreditedCards),
-    workspace.weeks.subscribe(() => openingsSoon().length > 0 && scheduleTick()),
+    ...[workspace.weeks, workspace.lists].map((tasks) =>
+      tasks.subscribe(() => openingsSoon().length > 0 && scheduleTick()),
+    ),
     connection.subscribe((current, before) => {
       const outageEnded = current.comebacks > before.comebacks;
       if (before.isOffline && !current.isOffline) {

@@ -1,11 +1,17 @@
-import { type DrainOptions, isWaiting, type Queue } from "@shiftpoints/pending-actions";
+import {
+  type DrainOptions,
+  isWaiting,
+  type PendingAction,
+  type Queue,
+} from "@shiftpoints/pending-actions";
 import type { LocalDate } from "@shiftpoints/rules";
 import { createStore } from "zustand/vanilla";
 
 import type { OwnResource } from "../http/copy";
 import type { Wait } from "../http/request";
+import { hasLists, pullLists } from "../own/lists";
 import { nearWeekStarts } from "../own/offlineStore";
-import { prefsResource, profileResource, statsResource } from "../own/resources";
+import { listsResource, prefsResource, profileResource, statsResource } from "../own/resources";
 import type { Drains } from "../queue/drains";
 import { daysOf, weekResource } from "../weeks/week";
 import type { Copies } from "./copies";
@@ -26,6 +32,7 @@ export function createRefresher(parts: RefresherParts) {
   /** What must be on the phone before the employee goes down to the basement. */
   const essentials = (): OwnResource<unknown>[] => [
     ...nearWeekStarts({ today, queue }).map((start) => weekResource(start)),
+    ...(hasLists(parts) ? [listsResource] : []),
     statsResource,
     profileResource,
     prefsResource,
@@ -78,6 +85,12 @@ export function createRefresher(parts: RefresherParts) {
     if (failure) throw failure;
   }
 
+  /** A refusal carries no revision, but shows that its week or list is not as we hold it. */
+  function fetchHomeOf(action: PendingAction) {
+    const isFromList = action.kind === "completion" && action.sharedTask;
+    return isFromList ? pullLists(parts) : own.pull(weekResource(action.date));
+  }
+
   /** Gives whether the server decided on any action about a task. */
   async function sendAndFetchRefused(options?: DrainOptions) {
     const waitingIds = () =>
@@ -87,9 +100,8 @@ export function createRefresher(parts: RefresherParts) {
     await own.whenSent();
     completions.saveCarried();
     for (const id of waitingIds()) decided.delete(id);
-    // A refusal carries no revision, but shows that its week is not as we hold it.
     const refused = queue.list().filter(({ id }) => decided.has(id));
-    await Promise.allSettled(refused.map(({ date }) => own.pull(weekResource(date))));
+    await Promise.allSettled(refused.map(fetchHomeOf));
     return decided.size > 0;
   }
 

@@ -10,7 +10,9 @@ import { storageKeys } from "../cache/storageKeys";
 import { isRefusal, Unreachable } from "../http/apiError";
 import type { Send } from "../http/http";
 import type { ServerClock } from "../http/serverClock";
+import { trackLists } from "../own/lists";
 import { datesWithUnsentWork } from "../own/offlineStore";
+import { listsResource } from "../own/resources";
 import { trackCompletedHere } from "../queue/completedHere";
 import { drainsInCompany } from "../queue/drains";
 import { createTaps } from "../queue/taps";
@@ -65,6 +67,7 @@ export function openWorkspace(parts: WorkspaceParts) {
   });
   const { cache, own, sync, completions } = copies;
   const ownDays = () => ownDaysOf(copies.weeks.getState());
+  const { lists, stop: stopTrackingLists } = trackLists({ ...copies, account });
   const chosenPeriod = createKeptValue(cache, "period", z.enum(PERIODS), "week");
   const chosenGroup = createKeptValue(cache, "chosenGroup", groupChoiceSchema, null);
   const hidesFirstSteps = createKeptValue(cache, "hidesFirstSteps", z.boolean(), false);
@@ -112,6 +115,7 @@ export function openWorkspace(parts: WorkspaceParts) {
     cachePrefix,
     ...copies,
     ...refresher,
+    lists,
     sendPhotos: drains.sendPhotos,
     isSendingPhoto: drains.isSendingPhoto,
     chosenPeriod,
@@ -119,7 +123,7 @@ export function openWorkspace(parts: WorkspaceParts) {
     hidesFirstSteps,
     seenProblemEndings,
     completedHere,
-    ...createTaps({ ...account, companyId: company.id, ownDays, now: clock.now, zone }),
+    ...createTaps({ ...account, companyId: company.id, ownDays, lists, now: clock.now, zone }),
     collectPushesWith: sync.collectPushesWith,
     isOpen,
 
@@ -127,6 +131,7 @@ export function openWorkspace(parts: WorkspaceParts) {
     async load() {
       await Promise.all([
         copies.loadMarks(),
+        own.restore(listsResource),
         // The queue outlives the cache, as when a session expires.
         completedHere.load().then(() => completedHere.add(queue.list())),
         chosenPeriod.load(),
@@ -145,6 +150,7 @@ export function openWorkspace(parts: WorkspaceParts) {
     close() {
       isClosed = true;
       stopWatchingTaps();
+      stopTrackingLists();
     },
   };
 }

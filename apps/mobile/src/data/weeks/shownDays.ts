@@ -1,4 +1,4 @@
-import type { Day } from "@shiftpoints/contract";
+import type { Day, UserId } from "@shiftpoints/contract";
 import { layOverDays, type PendingAction, type ShownDay } from "@shiftpoints/pending-actions";
 import { replaceEqualDeep } from "@tanstack/react-query";
 import type { StoreApi } from "zustand/vanilla";
@@ -24,7 +24,11 @@ function reuse(was: ShownDay | undefined, day: ShownDay): ShownDay {
  * Some days as a screen shows them: with the waiting actions laid over, and statuses as of now.
  * The list, each day and each task stay the same objects until they say something else.
  */
-export function watchDays(sources: Sources, pick: (weeks: KnownWeeks) => readonly Day[]) {
+export function watchDays(
+  sources: Sources,
+  pick: (weeks: KnownWeeks) => readonly Day[],
+  memberId?: UserId,
+) {
   const { weeks, account, now, zone } = sources;
   let madeFrom: unknown[] = [];
   let shown: ShownDay[] = [];
@@ -43,7 +47,8 @@ export function watchDays(sources: Sources, pick: (weeks: KnownWeeks) => readonl
       madeFrom = [known, actions];
 
       const before = new Map(shown.map((day) => [day.date, day]));
-      const days = layOverDays(pick(known), actions, now(), zone).map((day) =>
+      // Her tick on a shared list would join whichever day has its date.
+      const days = layOverDays(pick(known), memberId ? [] : actions, now(), zone).map((day) =>
         reuse(before.get(day.date), day),
       );
       if (!shallow(shown, days)) shown = days;

@@ -97,7 +97,9 @@ export function changesBetween(before: readonly Week[], after: readonly Week[], 
     const day = dayOn(task.date, daysAfter);
     if (!tasksAfter.has(task.id) && (day || isDueEarlier(task, before))) {
       const isExcused = day?.excused.some(({ id }) => id === task.id);
-      changes.push({ kind: isExcused ? "excused" : "left", task });
+      // A shared task leaves her day only by going back to its list.
+      if (task.shared) changes.push({ kind: "reopened", task });
+      else changes.push({ kind: isExcused ? "excused" : "left", task });
     }
   }
   for (const day of daysAfter) {

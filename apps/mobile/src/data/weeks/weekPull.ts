@@ -28,10 +28,12 @@ type PullParts = {
   present: () => Present;
   send: Send;
   pull: (week: WeekAddress) => Promise<unknown>;
+  pullLists: () => Promise<Omit<Findings, "changes">>;
 };
 
 /** Pulls a week, and the weeks around it if they turn out to be behind, and names what changed. */
-export function createWeekPull({ weeks, untoldChanges, markTold, present, send, pull }: PullParts) {
+export function createWeekPull(parts: PullParts) {
+  const { weeks, untoldChanges, markTold, present, send, pull, pullLists } = parts;
   let pullsStarted = 0;
 
   function changesSince(before: KnownWeeks, memberId: WeekAddress["memberId"]) {
@@ -86,20 +88,23 @@ export function createWeekPull({ weeks, untoldChanges, markTold, present, send, 
     pullsStarted += 1;
     const thisPull = pullsStarted;
 
+    const pullingLists = memberId ? undefined : pullLists();
     await pull(address);
     const revision = revisionIn(weeks.getState());
     const others = await Promise.allSettled(weeksBehind(address, revision).map(pull));
+    const lists = await pullingLists;
 
     const found = [...changesSince(atStart, memberId), ...(memberId ? [] : untoldChanges())];
     // Of pulls that overlap, only the last is shown.
     if (!memberId && thisPull === pullsStarted) markTold();
 
     return {
-      hasChanged: (revisionIn(atStart) ?? revision) !== revision,
+      hasChanged: (revisionIn(atStart) ?? revision) !== revision || lists?.hasChanged === true,
       changes: await traceLeavers([
         ...new Map(found.map((each) => [subjectOf(each), each])).values(),
       ]),
-      isComplete: others.every(({ status }) => status === "fulfilled"),
+      isComplete:
+        others.every(({ status }) => status === "fulfilled") && lists?.isComplete !== false,
     };
   };
 }

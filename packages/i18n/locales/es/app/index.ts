@@ -7,6 +7,7 @@ export * from "./flags";
 export * from "./groups";
 export * from "./history";
 export * from "./language";
+export * from "./lists";
 export * from "./notifications";
 export * from "./outbox";
 export * from "./ownProblems";

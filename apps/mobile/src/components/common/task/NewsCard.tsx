@@ -7,6 +7,7 @@ import { currentNews } from "../../../data/queue/currentNews";
 import { describeNews, titleOf } from "../../../data/queue/kinds";
 import { useSignedIn, useWorkspace } from "../../../hooks/SessionContext";
 import { useOwnDays } from "../../../hooks/useDays";
+import { useHerLists } from "../../../hooks/useLists";
 import { useT } from "../../../strings/useT";
 import { View } from "../base/View";
 import { Button } from "../control/Button";
@@ -19,7 +20,7 @@ import { subtitleOf, todayFor, WorkCard } from "./WorkCard";
 type Props = { action: PendingAction };
 
 const useCurrentNews = (stored: PendingAction) =>
-  currentNews(stored, useOwnDays(), useWorkspace().now());
+  currentNews(stored, useOwnDays(), useHerLists(), useWorkspace().now());
 
 function NewsText({ action }: Props) {
   useT();

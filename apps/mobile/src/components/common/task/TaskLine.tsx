@@ -2,7 +2,7 @@ import Clock from "@lucide/icons/icons/clock";
 import MessageSquare from "@lucide/icons/icons/message-square";
 import TextIcon from "@lucide/icons/icons/text-align-start";
 import { useNavigation } from "@react-navigation/native";
-import type { ShownTask } from "@shiftpoints/pending-actions";
+import { isForAnyone, type ShownTask } from "@shiftpoints/pending-actions";
 import { canBeCompleted, isLate, presentAt } from "@shiftpoints/rules";
 import { memo } from "react";
 import { useStore } from "zustand";
@@ -86,7 +86,8 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
     task.typeName,
     ...size,
     steps,
-    t(`task.status.${task.status}`),
+    !isForAnyone(task) && t(`task.status.${task.status}`),
+    task.shared && t("lists.title"),
     from,
     sentBack,
     task.handedOnAs && t("flags.handedOn"),
@@ -149,6 +150,7 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
         </View>
         {steps ? <Chip label={steps} /> : null}
         {!hidesStatus && <StatusChip status={task.status} className={corner} />}
+        {task.shared && task.completedAt ? <Chip label={t("lists.title")} /> : null}
         {from ? <Chip label={from} glyph={Clock} /> : null}
         {sentBack ? <Chip label={sentBack} tone="danger" /> : null}
         {task.handedOnAs && <HandedOnChip />}

@@ -2,7 +2,7 @@ import Repeat from "@lucide/icons/icons/repeat";
 import type { ShownTask } from "@shiftpoints/pending-actions";
 import type { ReactNode } from "react";
 
-import { usePresent } from "../../../hooks/SessionContext";
+import { useAtWork, usePresent } from "../../../hooks/SessionContext";
 import { shortDate, shownDeadline, shownStart } from "../../../strings/format";
 import { shownName } from "../../../strings/serverWords";
 import { useT } from "../../../strings/useT";
@@ -31,10 +31,13 @@ export function TaskSummary({ task }: { task: ShownTask }) {
   const present = usePresent();
   const { today } = present;
   const isHeldUp = useIsHeldUp(task);
+  const { user } = useAtWork();
+  const isUnpaid = task.assigneeId === user.id && task.unpaidIds?.includes(user.id);
   return (
     <Card isTinted={isHeldUp} className="gap-2.5">
       <View className="flex-row flex-wrap items-center gap-2">
-        <StatusChip status={task.status} />
+        {!(task.shared && task.status === "assigned") && <StatusChip status={task.status} />}
+        {task.shared && <Chip label={t("lists.title")} />}
         {task.handedOnAs && <HandedOnChip />}
         {isHeldUp && <WaitingChip />}
         {task.routineId && <Chip glyph={Repeat} label={t("routines.mark")} />}
@@ -57,7 +60,14 @@ export function TaskSummary({ task }: { task: ShownTask }) {
       )}
       <Fact label={t("task.duration")}>{t("common.minutes", { count: task.durationMin })}</Fact>
       <Fact label={t("task.points")}>{t("common.points", { count: task.points })}</Fact>
-      <Fact label={t("task.assigner")}>{shownName(task.assignerName)}</Fact>
+      <Fact label={t(task.shared ? "lists.listedBy" : "task.assigner")}>
+        {shownName(task.assignerName)}
+      </Fact>
+      {task.shared && (
+        <Text variant="small" tone="muted">
+          {t(isUnpaid ? "lists.unpaid" : "lists.howItCounts")}
+        </Text>
+      )}
     </Card>
   );
 }

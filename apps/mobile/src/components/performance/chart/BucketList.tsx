@@ -18,9 +18,12 @@ export function BucketList({ stats, rate, points }: Props) {
       valueOn(line) !== null && `${line?.name} ${rate.format(valueOn(line))}`;
     const previous = describe(rate.previous);
     const isCut = stats.previous?.asOf && index === stats.series.length - 1;
-    const figures = `${previous}, ${points.format(valueOn(points.previous))}`;
+    const earned = valueOn(points.previous);
+    // With only shared work it had points, and no rate.
+    const figures = `${previous ? `${previous},` : points.previous?.name} ${points.format(earned)}`;
     return dotted(
-      previous && (isCut ? t("performance.chart.byThisTime", { figures }) : figures),
+      Boolean(previous || earned) &&
+        (isCut ? t("performance.chart.byThisTime", { figures }) : figures),
       describe(rate.average),
     );
   }

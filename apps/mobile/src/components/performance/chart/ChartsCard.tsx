@@ -1,5 +1,5 @@
 import List from "@lucide/icons/icons/list";
-import type { PeriodStats } from "@shiftpoints/rules";
+import { hasWork, type PeriodStats } from "@shiftpoints/rules";
 import { useState } from "react";
 
 import { useT, useWorded } from "../../../strings/useT";
@@ -16,7 +16,7 @@ import { useDrawings } from "./useDrawings";
 function useSelection({ period, from, bucketUnit, series }: PeriodStats) {
   const timeline = `${period} ${from} ${bucketUnit}`;
   const [choice, setChoice] = useState({ timeline: "", index: 0 });
-  const latest = series.map((bucket) => bucket.counted > 0).lastIndexOf(true);
+  const latest = series.map(hasWork).lastIndexOf(true);
   const selected = choice.timeline === timeline && series[choice.index] ? choice.index : latest;
   const onSelect = (index: number) =>
     setChoice((held) =>
@@ -40,7 +40,9 @@ export function ChartsCard({ stats }: { stats: PeriodStats }) {
         <Banner tone="accent" message={t("performance.chart.notLoaded")} />
       ) : (
         <>
-          <LineChart stats={stats} plot={rate} height={150} drawings={drawings} {...selection} />
+          {stats.counted > 0 && (
+            <LineChart stats={stats} plot={rate} height={150} drawings={drawings} {...selection} />
+          )}
           <LineChart stats={stats} plot={points} height={110} drawings={drawings} {...selection} />
         </>
       )}

@@ -1,4 +1,4 @@
-import type { Bucket, PeriodStats } from "@shiftpoints/rules";
+import { type Bucket, hasWork, type PeriodStats } from "@shiftpoints/rules";
 import { maxBy, minBy } from "es-toolkit/array";
 
 import {
@@ -26,14 +26,13 @@ export function bucketName({ bucketUnit, series, today }: PeriodStats, bucket: B
 }
 
 /** "67% · 2 of 3 done · 40 points" */
-export const bucketFacts = ({ completionRate, completed, counted, points }: Bucket): string =>
-  counted === 0
-    ? t("day.noTasks")
-    : dotted(
-        percent(completionRate),
-        t("week.done", { completed, counted }),
-        t("common.points", { count: points }),
-      );
+export function bucketFacts(bucket: Bucket): string {
+  if (!hasWork(bucket)) return t("day.noTasks");
+  const { completionRate, completed, counted } = bucket;
+  const points = t("common.points", { count: bucket.points });
+  if (counted === 0) return dotted(t("lists.noneAssigned"), points);
+  return dotted(percent(completionRate), t("week.done", { completed, counted }), points);
+}
 
 /**
  * What a look at the chart would tell. Of equal values, the later is named. An unfinished bucket
@@ -47,7 +46,7 @@ export function describePlot(
     stats.series
       .flatMap((bucket, index) => {
         const value = of[index] ?? null;
-        return bucket.counted > 0 && value !== null ? { bucket, value } : [];
+        return hasWork(bucket) && value !== null ? { bucket, value } : [];
       })
       .reverse();
   const all = latestFirst(values);

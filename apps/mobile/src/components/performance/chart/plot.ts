@@ -9,6 +9,7 @@ import {
 import { figure, percent } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
 import type { ColorName } from "../../../theme/theme";
+import { hasFigure } from "../describeStats";
 
 export type Stroke = { color: ColorName; width: number; opacity?: number; dashes?: string };
 
@@ -69,7 +70,7 @@ function ownLine(stats: PeriodStats, of: "completionRate" | "points") {
 
 function previousLine(stats: PeriodStats, of: "completionRate" | "points") {
   const { period, previous, series, to, today } = stats;
-  if (period === "all" || !previous?.counted) return null;
+  if (period === "all" || !previous || !hasFigure(previous, of)) return null;
   // The month before may be the longer one.
   const values = previous.series.slice(0, series.length).map((bucket) => bucket[of]);
   const name = t(`performance.chart.${to < today ? "before" : "previous"}.${period}`);

@@ -5,15 +5,7 @@ import { prefsResource } from "../../apps/mobile/src/data/own/resources";
 import { createDice } from "./random/dice";
 import { saidBy, shownOn } from "./rig/agreement";
 import { isCompletion } from "./rig/network";
-import { startScene } from "./rig/scene";
-
-/** Does something, answers all that the app then asks, and gives those routes without their ids. */
-async function requestsOf({ network }, action: () => Promise<unknown>, handle?) {
-  network.sent.length = 0;
-  await Promise.all([action(), network.settle(handle)]);
-  await network.settle(handle);
-  return network.sent.map(({ route }) => route.replace(/\?.*|\/[\da-f-]{36}/g, ""));
-}
+import { requestsOf, startScene } from "./rig/scene";
 
 async function expectTrue({ world, phone, ana }) {
   const weeks = [-7, 0, 7].map((days) => addDays(weekStartOf(world.today()), days));

@@ -5,6 +5,7 @@ import { parseArgs } from "node:util";
 
 import { startPostgres } from "../../apps/backend/test/postgres";
 import { createTestBackend } from "../../apps/backend/test/testBackend";
+import { simulateLists } from "./random/lists/simulateLists";
 import { asksForProof, simulate } from "./random/simulate";
 
 const { values } = parseArgs({
@@ -13,12 +14,15 @@ const { values } = parseArgs({
     from: { type: "string", default: "1" },
     jobs: { type: "string", default: String(availableParallelism()) },
     proof: { type: "boolean", default: false },
+    lists: { type: "boolean", default: false },
     trace: { type: "boolean", default: false },
   },
 });
 const [seeds, from, jobs] = [values.seeds, values.from, values.jobs].map(Number);
 if (![seeds, from, jobs].every((number) => Number.isInteger(number) && number > 0)) {
-  console.error("Usage: run.ts [--seeds 1000] [--from 1] [--jobs <cores>] [--proof] [--trace]");
+  console.error(
+    "Usage: run.ts [--seeds 1000] [--from 1] [--jobs <cores>] [--proof | --lists] [--trace]",
+  );
   process.exit(2);
 }
 
@@ -36,7 +40,7 @@ async function runShareOfSeeds({ JOB, JOB_DATABASE_URL }) {
   Error.stackTraceLimit = 0;
   const backend = await createTestBackend({ databaseUrl: JOB_DATABASE_URL });
   for (const seed of chosenSeeds().filter((_, index) => index % jobs === Number(JOB))) {
-    process.send(await simulate(backend, seed));
+    process.send(await (values.lists ? simulateLists : simulate)(backend, seed));
   }
   await backend.close();
   process.disconnect();

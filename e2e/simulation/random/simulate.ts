@@ -27,10 +27,15 @@ import { pressingSteps } from "./weights";
 import { createWitness } from "./witness";
 
 const STEPS = 40;
-const ZONES = ["UTC", "America/New_York", "Asia/Kolkata", "Pacific/Auckland"];
+export const ZONES = ["UTC", "America/New_York", "Asia/Kolkata", "Pacific/Auckland"];
 // Midweek, a Sunday, the end of a month and a week, and the eve of New York's clock change.
-const STARTS = ["2027-01-06T09:00Z", "2027-01-10T09:00Z", "2027-01-31T09:00Z", "2027-03-13T20:00Z"];
-const SKEWS_MS = [0, 3 * HOUR_MS, -3 * HOUR_MS, 400 * DAY_MS, -10_000 * DAY_MS];
+export const STARTS = [
+  "2027-01-06T09:00Z",
+  "2027-01-10T09:00Z",
+  "2027-01-31T09:00Z",
+  "2027-03-13T20:00Z",
+];
+export const SKEWS_MS = [0, 3 * HOUR_MS, -3 * HOUR_MS, 400 * DAY_MS, -10_000 * DAY_MS];
 
 /** Twenty seeds ask only for the tap, the next twenty for proof, and so on. */
 export const asksForProof = (seed: number) => seed % 40 >= 20;

@@ -1,22 +1,13 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, nextDeadline, presentAt } from "@shiftpoints/rules";
+import { DAY_MS, HOUR_MS } from "@shiftpoints/rules";
 
 import { signIn } from "../../../apps/mobile/src/data/writes/account";
-import { isCompletion, isFlagging, isReport, isUpload, LOGIN_PAGE } from "../rig/network";
 import { idle } from "../rig/time";
 import { noteDiscarding } from "./drafts";
 import { createEmployeeSteps } from "./employee";
 import { createManagerSteps } from "./manager";
 import { checkWorkPassesPhotos } from "./photos";
+import { createTroubles, createWaiting } from "./troubles";
 
-const FOREIGN_ANSWERS = [
-  LOGIN_PAGE,
-  { status: 502, headers: {}, data: "Bad Gateway" },
-  { status: 401, headers: {}, data: '{"error":{"code":"proxy","message":"Log in"}}' },
-];
-// Work that is two weeks late is rightly refused, so a run stays well short of that.
-const MOST_DEADLINES = 8;
-const isQueued = (exchange) =>
-  [isCompletion, isFlagging, isReport, isUpload].some((is) => is(exchange));
 const ignore = () => {};
 
 /** All that can happen next, each with how often it does. */
@@ -25,47 +16,13 @@ export function createSteps({ world, phone, record, witness, planner, asked, dic
   const signedIn = () => people.find(({ userId }) => userId === phone.state.user?.id);
   const manager = createManagerSteps({ world, record, witness, asked, dice, people });
   const employee = createEmployeeSteps({ world, phone, record, dice, signedIn });
-  let deadlines = 0;
-
-  /** Queued work is rare among the requests, so it is picked more often. */
-  function anyRequest() {
-    const queued = dice.chance(0.5) && network.open.find(isQueued);
-    return queued || dice.pick(network.open);
-  }
-
-  async function sleep(ms: number) {
-    await network.settle((exchange) =>
-      dice.chance(0.5) ? exchange.loseAnswer() : exchange.lose(),
-    );
-    await world.time.sleep(ms);
-  }
+  const { sleep, timeSteps } = createWaiting({ world, phones: [phone], dice });
 
   /** Through the app's own call, so that the answer also tells it the time. */
   async function signInAnyone() {
     signIn(phone.session, { email: dice.pick(people).email }).catch(ignore);
     await idle();
     await network.open.findLast(({ route }) => route === "POST /auth/sign-in")?.deliver();
-  }
-
-  /** Queued work overtakes reads that the server has already answered. */
-  async function overtake() {
-    const reads = network.open.filter((exchange) => !isQueued(exchange));
-    for (const read of reads) await read.reachServer();
-    await network.settle(undefined, reads);
-  }
-
-  function failWrites() {
-    let [skipped, failing] = [dice.below(4), 1 + dice.below(4)];
-    disk.failsToWrite = () => skipped-- <= 0 && failing-- > 0;
-  }
-
-  /** To just before or after the next midnight, or the noon at which a night's tasks are due. */
-  function deadline() {
-    if (deadlines++ >= MOST_DEADLINES) return;
-    const now = world.time.now();
-    const wakesAt =
-      nextDeadline(presentAt(now, world.zone)) + dice.pick([-2000, 0, MINUTE_MS, 6 * HOUR_MS]);
-    return sleep(Math.max(0, wakesAt - now));
   }
 
   async function removeMember() {
@@ -156,24 +113,8 @@ export function createSteps({ world, phone, record, witness, planner, asked, dic
     flag: [6, employee.flag],
     flagMistake: [3, employee.flagMistake],
     withdraw: [4, employee.withdraw],
-    deliver: [8, () => anyRequest()?.deliver()],
-    deliverAll: [5, () => network.settle()],
-    holdAnswer: [6, () => anyRequest()?.reachServer()],
-    loseRequest: [3, () => anyRequest()?.lose()],
-    loseAnswer: [5, () => anyRequest()?.loseAnswer()],
-    foreignAnswer: [2, () => anyRequest()?.deliver(dice.pick(FOREIGN_ANSWERS))],
-    overtake: [3, overtake],
-    switchNetwork: [4, () => phone.setOnline(!network.isOnline)],
-    pull: [3, () => void (phone.workspace && phone.pull())],
-    foreground: [1, phone.wake],
-    background: [1, () => Object.assign(phone, { isInForeground: false })],
-    kill: [3, phone.restart],
-    stallDisk: [4, () => Object.assign(disk, { writesBeforeStall: dice.below(6) })],
-    resumeDisk: [2, disk.resume],
-    failWrites: [2, failWrites],
-    waitSeconds: [2, () => world.time.pass(dice.below(20_000))],
-    waitMinutes: [2, () => sleep(dice.pick([1, 5, 30]) * MINUTE_MS)],
-    deadline: [4, deadline],
+    ...createTroubles({ phone, dice }),
+    ...timeSteps,
     assign: [8, manager.assign],
     look: [1, manager.look],
     reassign: [2, manager.reassign],

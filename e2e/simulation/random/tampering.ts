@@ -2,9 +2,9 @@ import { storageKeys } from "../../../apps/mobile/src/data/cache/storageKeys";
 import { simulate } from "./simulate";
 
 /** Plays seeds on a broken build until one fails. */
-export async function firstFault(backend, seeds: number[], tamper) {
+export async function firstFault(backend, seeds: number[], tamper, play = simulate) {
   for (const seed of seeds) {
-    const { fault } = await simulate(backend, seed, tamper);
+    const { fault } = await play(backend, seed, tamper);
     if (fault) return fault;
   }
   return "No seed failed";

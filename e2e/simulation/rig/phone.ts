@@ -10,6 +10,7 @@ import {
 import { subjectOfProblem, subjectOfStep } from "../../../apps/mobile/src/data/proof/proofDrafts";
 import { announceNews } from "../../../apps/mobile/src/data/queue/announceNews";
 import { currentNews } from "../../../apps/mobile/src/data/queue/currentNews";
+import { queueAsSecond } from "../../../apps/mobile/src/data/queue/enteredSecond";
 import { describeNews } from "../../../apps/mobile/src/data/queue/kinds";
 import { keepInSync } from "../../../apps/mobile/src/data/session/keepInSync";
 import { createSession } from "../../../apps/mobile/src/data/session/session";
@@ -148,6 +149,14 @@ export function createPhone(world: World, { skewMs = 0, disk = createDisk(), loc
     async complete(task, note = "", repeats?) {
       const { workspace } = phone;
       const action = await workspace.complete(task, note, repeats);
+      workspace.sendQueue();
+      return action;
+    },
+
+    /** "Send what I entered", at a shared task that a colleague has completed. */
+    async sendEntered(done) {
+      const { workspace, company } = phone.state;
+      const action = await queueAsSecond(done, { ...workspace, companyId: company.id });
       workspace.sendQueue();
       return action;
     },

@@ -63,3 +63,11 @@ export const refusalOf = (world, status: number) => ({
   headers: { "x-server-time": new Date(world.time.now()).toISOString() },
   data: JSON.stringify({ error: { code: "some_code", message: `Reason ${status}` } }),
 });
+
+/** Does something, answers all that the app then asks, and gives those routes without their ids. */
+export async function requestsOf({ network }, action: () => Promise<unknown>, handle?) {
+  network.sent.length = 0;
+  await Promise.all([action(), network.settle(handle)]);
+  await network.settle(handle);
+  return network.sent.map(({ route }) => route.replace(/\?.*|\/[\da-f-]{36}/g, ""));
+}

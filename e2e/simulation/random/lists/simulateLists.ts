@@ -64,8 +64,9 @@ export async function simulateLists(backend, seed: number, tamper = {}) {
   tamper.world?.(world);
   for (const worker of workers) {
     const { phone } = worker;
-    const hers = { ...createWorkerSteps(parts, worker), ...createTroubles({ phone, dice }) };
-    for (const [name, step] of Object.entries(hers)) steps[`${worker.name}: ${name}`] = step;
+    worker.steps = { ...createWorkerSteps(parts, worker), ...createTroubles({ phone, dice }) };
+    for (const [name, step] of Object.entries(worker.steps))
+      steps[`${worker.name}: ${name}`] = step;
     phone.onWorkspace = (workspace) => {
       tamper.workspace?.(workspace);
       for (const store of [workspace.weeks, workspace.lists, workspace.account.actions]) {

@@ -6,7 +6,7 @@ import { idle } from "../../rig/time";
 const ignore = () => {};
 
 /** What one of the two does on her phone. Nothing here waits for the disk, which may have stalled. */
-export function createWorkerSteps({ record, dice }, worker) {
+export function createWorkerSteps({ workers, record, dice }, worker) {
   const { phone } = worker;
   /** The task whose screen she has open, as it showed then. */
   let begun = null;
@@ -110,7 +110,17 @@ export function createWorkerSteps({ record, dice }, worker) {
     await phone.network.settle();
   }
 
+  /** Her colleague's tick reaches her while she is at the same task. By chance alone that is rare. */
+  async function beOvertaken() {
+    const { steps } = workers.find((other) => other !== worker);
+    await begin();
+    for (const [, step] of [steps.tap, steps.catchUp]) await step();
+    await catchUp();
+    dice.pick([finish, sendEntered])();
+  }
+
   return {
+    beOvertaken: [8, beOvertaken],
     tap: [26, () => begin().then(finish)],
     begin: [14, begin],
     finish: [10, finish],

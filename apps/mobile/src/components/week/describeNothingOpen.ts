@@ -9,13 +9,20 @@ export function describeNothingOpen(
   span: "today" | "night",
   hasLists: boolean,
 ) {
-  const words = hasLists || workDay?.tasks.some((task) => task.shared) ? "lists.beside" : "week";
+  const isBesideShared = hasLists || workDay?.tasks.some((task) => task.shared);
+  const ofSpan = (what: "nothing" | "allDone") => ({
+    title: isBesideShared ? t(`lists.beside.${span}.${what}`) : t(`week.${span}.${what}`),
+    isAllDone: what === "allDone",
+  });
+  const counting = (what: "onlyMissed" | "onlyTonight", count: number) => ({
+    title: isBesideShared ? t(`lists.beside.${what}`, { count }) : t(`week.${what}`, { count }),
+    isAllDone: false,
+  });
+
   const tasks = withoutShared(workDay?.tasks ?? []);
-  if (!workDay || tasks.length === 0)
-    return { title: t(`${words}.${span}.nothing`), isAllDone: false };
+  if (!workDay || tasks.length === 0) return ofSpan("nothing");
   const missed = tasks.filter((task) => task.status === "missed").length;
-  if (missed > 0) return { title: t(`${words}.onlyMissed`, { count: missed }), isAllDone: false };
-  const count = tasks.length - workDay.counted;
-  if (count > 0) return { title: t(`${words}.onlyTonight`, { count }), isAllDone: false };
-  return { title: t(`${words}.${span}.allDone`), isAllDone: true };
+  if (missed > 0) return counting("onlyMissed", missed);
+  const planned = tasks.length - workDay.counted;
+  return planned > 0 ? counting("onlyTonight", planned) : ofSpan("allDone");
 }

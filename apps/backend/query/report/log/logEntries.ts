@@ -91,10 +91,10 @@ function taskAfter({ task, events }: TaskRecord, count: number) {
   return then;
 }
 
-/** The work that an event tells of: a completion, a credit, or a flag that brought answers. */
+/** The work that an event tells of: a completion, a credit, or answers that came with a flag or second. */
 function tryAt(record: TaskRecord, event: LogEvent, place: number): LogEntry | undefined {
   const { kind, details } = event;
-  const isClaim = kind === "flagged" && details.results;
+  const isClaim = (kind === "flagged" || kind === "also_completed") && details.results;
   if (kind !== "completed" && kind !== "credited" && !isClaim) return undefined;
 
   const at = details.completedAt ?? details.flaggedAt ?? event.at;

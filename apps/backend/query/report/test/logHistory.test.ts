@@ -185,3 +185,19 @@ test("tasks that change hands between the pages of a log are each in it once", a
   expect(lines.map(({ title }) => title)).toEqual(titles);
   expect([lines[0].name, lines.at(-1).name]).toEqual(["Ana", "Ben"]);
 });
+
+test.each([37, 55])(
+  "a second person's reading of %i at a shared task is there once",
+  async (value) => {
+    const { ana, ben, save, rooms, rows, tickOffline } = await createLogKitchen(api);
+    await save([ana, ben], { mode: "anyone", items: rooms(1, { steps }) });
+    const [task] = (await api.ok(ana, "GET /shared-tasks")).tasks;
+    const sendHis = tickOffline(ben, task, reading(value));
+    await api.complete(ana, task, reading(36));
+    await sendHis();
+    expect((await rows()).map((row) => Object.values(row))).toEqual([
+      expect.arrayContaining(["Ben", `${value}`, "Recorded, not counted as done"]),
+      expect.arrayContaining(["Ana", "36", "Done"]),
+    ]);
+  },
+);

@@ -65,19 +65,25 @@ const listedTaskSchema = z.extend(
   z.pick(taskSchema, {
     id: true,
     title: true,
+    date: true,
     start: true,
     overnight: true,
+    durationMin: true,
+    dueThrough: true,
+    keptDeadline: true,
     completedAt: true,
     updatedAt: true,
   }),
   {
     status: z.enum(TASK_STATUSES),
     late: z.boolean(),
-    leftUndone: z.boolean().check(z.describe("Missed, and neither handed on nor dismissed.")),
+    leftUndone: z.boolean().check(z.describe("Missed, and not handed on, dismissed or flagged.")),
+    handedOn: z.boolean(),
     userId: z.nullable(userIdSchema).check(z.describe("Who completed it.")),
     userName: z.nullable(z.string()),
   },
 );
+export type ListedTask = z.infer<typeof listedTaskSchema>;
 
 const boardListSchema = z
   .object({
@@ -95,6 +101,9 @@ const boardListSchema = z
     tasks: z
       .array(listedTaskSchema)
       .check(z.describe("By start. Empty once a board has listed 2,000.")),
+    excused: z.array(
+      z.pick(listedTaskSchema, { id: true, title: true, start: true, overnight: true }),
+    ),
   })
   .register(z.globalRegistry, { id: "BoardList" });
 export type BoardList = z.infer<typeof boardListSchema>;

@@ -1,4 +1,5 @@
-import { type BoardList, LIMITS, type Task } from "@shiftpoints/contract";
+import { type BoardList, LIMITS, type ListedTask, type Task } from "@shiftpoints/contract";
+import { isExcused, isFlagged } from "@shiftpoints/infra/schema";
 import {
   compareTasks,
   compareText,
@@ -10,7 +11,8 @@ import {
   taskStatus,
 } from "@shiftpoints/rules";
 import { sql } from "drizzle-orm";
-import { groupBy } from "es-toolkit/array";
+import { groupBy, partition } from "es-toolkit/array";
+import { pick } from "es-toolkit/object";
 
 import { nameInCompany } from "../../lib/identitySql";
 import { compareNames } from "../../lib/nameKey";
@@ -19,20 +21,20 @@ import { sharedTasks } from "../../lib/taskSql";
 import type { BoardSql } from "./boardExtent";
 import { around, isNotDismissed, isUnfinished } from "./boardTasks";
 
-type ListedTask = BoardList["tasks"][number];
-
 type SharedRow = Pick<BoardList, "routineId" | "name" | "groupId"> &
   Pick<Task, "id" | "title" | "givenAt" | "updatedAt"> &
-  Pick<ListedTask, "userId" | "userName"> &
-  TaskWithEnd & { isWanted: boolean };
+  Pick<ListedTask, "userId" | "userName" | "handedOn"> &
+  TaskWithEnd & { isWanted: boolean; isExcused: boolean };
 
-const isWanted = sql`(${isUnfinished} and handed_on_as is null and ${isNotDismissed})`;
+// A flagged one is among the board's flags.
+const isWanted = sql`(${isUnfinished} and excuse is null and handed_on_as is null
+  and not ${isFlagged} and ${isNotDismissed})`;
 
-/** Every task of the lists that the board shows, but for the excused ones. */
+/** Every task of the lists that the board shows. */
 export function sharedRows(board: BoardSql) {
   const { slot, area } = board;
   const recent = area.findUnassigned((isOfArea) =>
-    around(board, sql`select * from ${sharedTasks} where ${isOfArea} and excuse is null`),
+    around(board, sql`select * from ${sharedTasks} where ${isOfArea}`),
   );
   const isOfLastNight = sql`overnight and date >= ${slot("nightsFrom")}::date`;
   return jsonRows<SharedRow>(sql`
@@ -46,10 +48,11 @@ export function sharedRows(board: BoardSql) {
     cross join lateral (
       select id, member_id, group_id as "groupId", title, start, overnight,
         due_through as "dueThrough", duration_min as "durationMin", ${isWanted} as "isWanted",
+        ${isExcused} as "isExcused", handed_on_as is not null as "handedOn",
         ${isoText("kept_deadline")} as "keptDeadline", ${isoText("completed_at")} as "completedAt",
         ${isoText("given_at")} as "givenAt", ${isoText("updated_at")} as "updatedAt"
       from ${sharedTasks}
-      where routine_id = list."routineId" and date = list.date and excuse is null
+      where routine_id = list."routineId" and date = list.date
         and ${area.filter(area.hasUnassignedTask)}
       offset 0) task
     left join lateral (
@@ -59,14 +62,14 @@ export function sharedRows(board: BoardSql) {
 }
 
 function toListedTask(row: SharedRow, present: Present): ListedTask {
-  const { id, title, start, overnight, completedAt, updatedAt, userId, userName } = row;
   const status = taskStatus(row, present);
-  const standing = {
+  return {
+    ...pick(row, ["id", "title", "date", "start", "overnight", "durationMin", "dueThrough"]),
+    ...pick(row, ["keptDeadline", "completedAt", "updatedAt", "handedOn", "userId", "userName"]),
     status,
     late: isLate(row, present),
     leftUndone: status === "missed" && row.isWanted,
   };
-  return { id, title, start, overnight, completedAt, updatedAt, userId, userName, ...standing };
 }
 
 /** A past day's list runs again while one of its tasks is reopened. */
@@ -83,14 +86,17 @@ function toList(rows: SharedRow[], present: Present): BoardList[] {
   const [first] = rows.sort(compareTasks);
   if (!first) return [];
   const { routineId, name, groupId, date } = first;
-  const tasks = rows.map((row) => toListedTask(row, present));
+  const [excusedRows, counted] = partition(rows, (row) => row.isExcused);
+  const tasks = counted.map((row) => toListedTask(row, present));
+  const excused = excusedRows.map((row) => pick(row, ["id", "title", "start", "overnight"]));
+  const state = stateOf(counted.length > 0 ? counted : rows, present);
   const counts = {
     total: tasks.length,
     completed: tasks.filter((task) => task.completedAt).length,
     late: tasks.filter((task) => task.late).length,
     leftUndone: tasks.filter((task) => task.leftUndone).length,
   };
-  return [{ routineId, name, groupId, date, state: stateOf(rows, present), ...counts, tasks }];
+  return [{ routineId, name, groupId, date, state, ...counts, tasks, excused }];
 }
 
 const keyOf = ({ routineId, date, groupId }: Pick<BoardList, "routineId" | "date" | "groupId">) =>
@@ -105,7 +111,7 @@ export function toLists(rows: SharedRow[], present: Present): BoardList[] {
   const lists = Object.values(groupBy(rows, keyOf)).flatMap((list) => toList(list, present));
   let room: number = LIMITS.sharedTasksOnBoard;
   return lists.sort(byDateAndName).map((list) => {
-    room -= list.total;
-    return room >= 0 ? list : { ...list, tasks: [] };
+    room -= list.total + list.excused.length;
+    return room >= 0 ? list : { ...list, tasks: [], excused: [] };
   });
 }

@@ -274,6 +274,7 @@ test("a closing list shows who did what until its deadline, and then what it lef
       late: 2,
       leftUndone: 0,
       tasks: [undone, undone, till],
+      excused: [{ title: "Floor" }],
     },
     { date: "2027-01-07", state: "planned", total: 4 },
   ]);
@@ -299,6 +300,7 @@ test("a closing list shows who did what until its deadline, and then what it lef
 
   await api.ok(maria, `PATCH /tasks/${over.tasks[0].id}`, { assigneeId: ben.userId });
   expect((await lists())[0]).toMatchObject({ total: 3, leftUndone: 1 });
+  expect((await lists())[0].tasks.map(({ handedOn }) => handedOn)).toEqual([true, false, false]);
   await settle("dismiss", over.tasks[1]);
   expect(await lists()).toMatchObject([{ date: "2027-01-07", state: "running" }]);
   expect(await lists("date=2027-01-06")).toMatchObject([{ state: "over", total: 3, completed: 1 }]);

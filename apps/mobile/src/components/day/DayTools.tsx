@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Task, UserId } from "@shiftpoints/contract";
-import type { LocalDate } from "@shiftpoints/rules";
+import { type LocalDate, withoutShared } from "@shiftpoints/rules";
 
 import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
@@ -8,10 +8,11 @@ import { Button } from "../common/control/Button";
 
 type Props = { date: LocalDate; memberId: UserId; tasks: readonly Task[] };
 
-/** What a manager can do with a whole day. */
-export function DayTools({ date, memberId, tasks }: Props) {
+/** What a manager can do with a whole day. What someone did from a shared list was not her plan. */
+export function DayTools({ date, memberId, tasks: onDay }: Props) {
   const t = useT();
   const navigation = useNavigation();
+  const tasks = withoutShared(onDay);
   if (tasks.length === 0) return null;
   return (
     <View className="-mx-2 flex-row flex-wrap justify-between">

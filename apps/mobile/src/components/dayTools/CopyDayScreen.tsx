@@ -1,5 +1,12 @@
 import { LIMITS, type Task, type UserId } from "@shiftpoints/contract";
-import { addDays, datesOfWeek, type LocalDate, laterOf, weekStartOf } from "@shiftpoints/rules";
+import {
+  addDays,
+  datesOfWeek,
+  type LocalDate,
+  laterOf,
+  weekStartOf,
+  withoutShared,
+} from "@shiftpoints/rules";
 import { useState } from "react";
 
 import type { Oversight } from "../../data/browse/oversight";
@@ -126,7 +133,7 @@ export function CopyDayScreen({ route, navigation }: RouteProps<"CopyDay">) {
       <CopyForm
         date={date}
         memberId={memberId}
-        tasks={day.tasks.filter(mayChange)}
+        tasks={withoutShared(day.tasks).filter(mayChange)}
         onDone={leave}
       />
     );

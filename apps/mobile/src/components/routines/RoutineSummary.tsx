@@ -58,6 +58,7 @@ export function RoutineSummary({
         </Text>
       )}
       <View className="flex-row flex-wrap gap-1.5 pt-1">
+        {routine.mode === "anyone" && <Chip label={t("lists.title")} />}
         {paused && <Chip tone="accent" label={t("routines.paused")} />}
         {!paused && nextDates.length === 0 && <Chip label={t("routines.over")} />}
         {appliesFrom && <Chip label={t("routines.changesOn", { date: inWords(appliesFrom) })} />}

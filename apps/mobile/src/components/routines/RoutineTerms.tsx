@@ -4,6 +4,7 @@ import { earliestOpenDate, NIGHT_ENDS } from "@shiftpoints/rules";
 import { useOversight, usePresent } from "../../hooks/SessionContext";
 import { clockTime, shortDate } from "../../strings/format";
 import { useT } from "../../strings/useT";
+import { Banner } from "../common/control/Banner";
 import { ChoiceChips } from "../common/form/ChoiceChips";
 import { DateField } from "../common/form/DateTimeFields";
 import { FormField } from "../common/form/FormField";
@@ -25,7 +26,7 @@ type Props = { editor: RoutineEditorState; stored?: Routine; members: readonly M
 export function RoutineTerms({ editor, stored, members }: Props) {
   const t = useT();
   const { control, typed, people, group } = editor;
-  const hasGroups = useOversight().groups.length > 0;
+  const { groups, isManager } = useOversight();
   const present = usePresent();
   const assignees = useChosen(control, "assigneeIds");
   const pickedGroup = useChosen(control, "groupId");
@@ -40,6 +41,7 @@ export function RoutineTerms({ editor, stored, members }: Props) {
   const modes = MODES.filter((each) =>
     group.isOnlyForAnyone ? each === "anyone" : each !== "share" || (!stored && assignees.value),
   );
+  const leadsNote = [t("sharedLists.unpaid"), group.isOnlyForAnyone && t("groups.onlyShared")];
 
   return (
     <>
@@ -49,7 +51,7 @@ export function RoutineTerms({ editor, stored, members }: Props) {
         label={t("routines.form.name")}
         limit={LIMITS.routineName.max}
       />
-      {hasGroups && typed.mode !== "share" && (
+      {groups.length > 0 && typed.mode !== "share" && (
         <SwitchRow
           label={t("groups.everyone")}
           hint={t("groups.everyoneHint")}
@@ -75,13 +77,14 @@ export function RoutineTerms({ editor, stored, members }: Props) {
       {stored && !assignees.value && <LeftOut routine={stored} members={members} />}
       <ChoiceChips
         label={t("routines.form.mode")}
-        hint={t(
-          group.isOnlyForAnyone ? "groups.onlyShared" : `routines.form.modeHints.${typed.mode}`,
-        )}
+        hint={t(`routines.form.modeHints.${typed.mode}`)}
         choices={modes.map((value) => ({ value, label: t(`routines.form.modes.${value}`) }))}
         {...mode}
         value={typed.mode}
       />
+      {typed.mode === "anyone" && !isManager && (
+        <Banner tone="accent" message={leadsNote.filter(Boolean).join(" ")} />
+      )}
       <RepeatField value={repeat.value} onChange={repeat.onChange} />
       <BelowTheFold>
         <DateField label={t("routines.form.from")} {...from} />

@@ -36,7 +36,9 @@ export function useRoutineEditor({ draft, stored, members, types }: EditorProps)
   const state = useApiForm(routineFormSchema, typedRoutine(draft, today));
   const { form } = state;
   const typed = form.watch();
-  const people = usePeopleOn(laterOf(typed.from, today), members);
+  const people = usePeopleOn(laterOf(typed.from, today), members, {
+    withSelf: typed.mode === "anyone",
+  });
   const adder = useItemAdder(types, form.getValues, (items) =>
     form.setValue("items", items, { shouldDirty: true, shouldValidate: true }),
   );

@@ -27,6 +27,8 @@ export function useRoutineGroup(
   const candidates = people?.flatMap(({ groupIds }) => groupIds) ?? groups.map(({ id }) => id);
   const groupId = isNeeded ? (proposed.groupId ?? soleGroupOf(uniq(candidates))) : proposed.groupId;
   const isMissing = isNeeded && !groupId && people?.length !== 0;
+  const isOnIt =
+    assigneeIds?.includes(membership.userId) ?? membership.groupIds.some((id) => id === groupId);
 
   return {
     groupId,
@@ -34,6 +36,6 @@ export function useRoutineGroup(
     isMissing,
     isAsked: proposed.isAsked || isMissing || (!people && hasChoice),
     /** A lead may put herself on a shared list, but not give herself tasks. */
-    isOnlyForAnyone: !people && !isManager && membership.groupIds.some((id) => id === groupId),
+    isOnlyForAnyone: !isManager && isOnIt,
   };
 }

@@ -2,7 +2,7 @@ import CircleSlash from "@lucide/icons/icons/circle-slash";
 import Pencil from "@lucide/icons/icons/pencil";
 import RotateCcw from "@lucide/icons/icons/rotate-ccw";
 import Trash2 from "@lucide/icons/icons/trash";
-import type { ShownTask } from "@shiftpoints/pending-actions";
+import { isForAnyone, type ShownTask } from "@shiftpoints/pending-actions";
 
 import { teamResource } from "../../data/writes/team";
 import { useAtWork } from "../../hooks/SessionContext";
@@ -11,6 +11,7 @@ import { useT } from "../../strings/useT";
 import { View } from "../common/base/View";
 import { Banner } from "../common/control/Banner";
 import { Button } from "../common/control/Button";
+import { GiveButton } from "../common/flag/laterParts";
 import { useSettling } from "../common/flag/useSettling";
 import { memberName } from "../common/member/describeMember";
 import { Heading, Text } from "../common/text/Text";
@@ -29,16 +30,22 @@ export function ManagerActions({ task }: { task: ShownTask }) {
   // Someone who was removed gets no open work back, but a wrong tick can always be undone.
   const isReopenable =
     task.status === "missed" ? assignee?.active !== false : task.status === "completed";
-  const canReopen = isReopenable && !task.unsent && !task.handedOnAs;
+  const isListed = isForAnyone(task);
+  const canReopen =
+    (isReopenable || (isListed && Boolean(task.excuse))) && !task.unsent && !task.handedOnAs;
 
   return (
     <View className="gap-2">
       <View>
         <Heading>{t("team.task.heading")}</Heading>
-        {task.unassigned && <Text tone="muted">{t("board.unassigned")}</Text>}
+        {task.unassigned && (
+          <Text tone="muted">{t(isListed ? "sharedLists.onList" : "board.unassigned")}</Text>
+        )}
         {assignee && !task.unassigned && (
           <Text tone="muted">
-            {t("team.task.assignedTo", { name: memberName(assignee, user.id) })}
+            {t(task.shared ? "sharedLists.doneBy" : "team.task.assignedTo", {
+              name: memberName(assignee, user.id),
+            })}
           </Text>
         )}
       </View>
@@ -60,8 +67,9 @@ export function ManagerActions({ task }: { task: ShownTask }) {
           />
         </>
       )}
+      {isListed && !task.handedOnAs && <GiveButton task={task} />}
       <Banner message={settling.error} />
-      {task.status !== "completed" && (
+      {task.status !== "completed" && !task.excuse && (
         <Button
           kind="secondary"
           glyph={CircleSlash}

@@ -71,11 +71,26 @@ function Completion({ task }: { task: ShownTask }) {
   );
 }
 
+/** Only a task that is on nobody's day is opened with its excuse. */
+function Excuse({ reason }: { reason: string | null }) {
+  const t = useT();
+  return (
+    <Card className="gap-1">
+      <Text variant="strong">{t("flags.excused")}</Text>
+      {reason ? <Text selectable>{reason}</Text> : null}
+      <Text variant="small" tone="muted">
+        {t("flags.excusedHint")}
+      </Text>
+    </Card>
+  );
+}
+
 /** What became of a task, and so why it can or cannot be completed. */
 export function TaskOutcome({ task, state }: { task: ShownTask; state: TaskState }): ReactElement {
   const t = useT();
   const deadline = shownDeadline(task, usePresent());
   const { check } = task;
+  if (task.excuse) return <Excuse reason={task.excuse.reason} />;
   switch (state) {
     case "planned":
       return (

@@ -74,6 +74,7 @@ function detailsOf(
     case "also_completed":
       return [
         doneAt,
+        event.kind === "also_completed" && t("sharedLists.cameSecond"),
         count > 0 && t("history.earned", { count }),
         note ? t("history.note", { note }) : undefined,
       ];

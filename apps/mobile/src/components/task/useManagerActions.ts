@@ -63,7 +63,7 @@ export function useManagerActions(task: Task) {
       const reason = await question.ask({
         subject,
         title: t("team.task.reopenQuestion", { title }),
-        message,
+        message: task.shared ? `${t("sharedLists.returns")} ${message}` : message,
         reopens: [task],
       });
       if (reason === null) return;

@@ -9,6 +9,7 @@ import type { BoardRow } from "./boardRows";
 import { CheckCard } from "./CheckCard";
 import { DepartureCard } from "./DepartureCard";
 import { GroupLine } from "./GroupLine";
+import { ListLine } from "./lists/ListLine";
 import { CreditAll, RoutineNeed, TaskNeed } from "./NeedCards";
 import { NoteCard } from "./NoteCard";
 import { PersonCard } from "./PersonCard";
@@ -107,6 +108,10 @@ export function BoardLine({ row, date, state }: Props) {
           onHandOn={() => state.handOnWaiting(row.problem)}
         />
       );
+    case "list":
+    case "listed":
+    case "listedExcused":
+      return <ListLine row={row} state={state} />;
     case "people":
       return (
         <View className="-mx-1 flex-row">

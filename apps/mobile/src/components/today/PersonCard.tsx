@@ -1,6 +1,5 @@
 import CloudOff from "@lucide/icons/icons/cloud-off";
 import { useNavigation } from "@react-navigation/native";
-import type { BoardMember } from "@shiftpoints/contract";
 import {
   type LocalDate,
   MANY_TICKS_IN_A_MINUTE,
@@ -19,8 +18,9 @@ import { Face } from "../common/member/Face";
 import { Text } from "../common/text/Text";
 import { useLargeText } from "../common/text/useLargeText";
 import { describeContact, describeHours, describeProgress } from "./describePerson";
+import type { Person } from "./lists/listRows";
 
-type Props = { member: BoardMember; phase: ShiftPhase; boardDate: LocalDate; asOf: Present };
+type Props = { member: Person; phase: ShiftPhase; boardDate: LocalDate; asOf: Present };
 
 /** How far a member is with the day. It opens that day, or the week if older work is open. */
 export function PersonCard({ member, phase, boardDate, asOf }: Props) {
@@ -36,7 +36,7 @@ export function PersonCard({ member, phase, boardDate, asOf }: Props) {
     t(phase === "over" ? "board.person.leftUndone" : "board.person.late", { count: late });
   const onTrack = member.onTrack && !member.away && t("common.isOnTrack");
   const facts = [
-    (isAtWork || member.tasks > 0) && describeProgress(member, phase),
+    (isAtWork || member.tasks + member.sharedDone > 0) && describeProgress(member, phase),
     isAtWork && describeHours(member, boardDate),
     openFromBefore > 0 && t("board.person.openFromBefore", { count: openFromBefore }),
     ticks >= MANY_TICKS_IN_A_MINUTE && t("board.person.manyTicks", { count: ticks }),

@@ -24,36 +24,47 @@ const ACTIONS = {
 };
 export type TaskAction = keyof typeof ACTIONS;
 
-type Props = {
-  tasks: Task[];
+type ButtonsProps<Action> = {
+  actions: Action[];
   /** What the buttons are about, for screen readers. */
   subject: string;
-  onAct: (action: TaskAction, tasks: Task[]) => void;
+  onPress: (action: Action) => void;
 };
+
+export function ActionButtons<Action extends TaskAction | "give">(props: ButtonsProps<Action>) {
+  const t = useT();
+  const { actions, subject, onPress } = props;
+  const labelOf = (action: TaskAction | "give") => t(`board.actions.${action}`);
+  const padding = actions.length > 3 ? "px-0.5" : "px-2";
+  return (
+    <View className="max-w-full grow flex-row flex-wrap">
+      {actions.map((action) => (
+        // Smaller than a Button, so that five stand in one line on the narrowest phone.
+        <Pressable
+          key={action}
+          role="button"
+          aria-label={t("board.named", { action: labelOf(action), subject })}
+          onPress={() => onPress(action)}
+          className={`min-h-12 min-w-12 max-w-full grow items-center justify-center active:opacity-70 ${padding}`}
+        >
+          <Text variant="label" tone="accent">
+            {labelOf(action)}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+type Props = { tasks: Task[]; subject: string; onAct: (action: TaskAction, tasks: Task[]) => void };
 
 /** The ways to settle tasks that fit every one of them. */
 export function TaskActions({ tasks, subject, onAct }: Props) {
-  const t = useT();
   const today = useToday();
   const offered = (Object.keys(ACTIONS) as TaskAction[]).filter((action) =>
     tasks.every((task) => ACTIONS[action](task, today)),
   );
   return (
-    <View className="max-w-full grow flex-row flex-wrap">
-      {offered.map((action) => (
-        // Smaller than a Button, so that five stand in one line on the narrowest phone.
-        <Pressable
-          key={action}
-          role="button"
-          aria-label={t("board.named", { action: t(`board.actions.${action}`), subject })}
-          onPress={() => onAct(action, tasks)}
-          className="min-h-12 min-w-12 max-w-full grow items-center justify-center px-0.5 active:opacity-70"
-        >
-          <Text variant="label" tone="accent">
-            {t(`board.actions.${action}`)}
-          </Text>
-        </Pressable>
-      ))}
-    </View>
+    <ActionButtons actions={offered} subject={subject} onPress={(action) => onAct(action, tasks)} />
   );
 }

@@ -4,6 +4,7 @@ import {
   type BoardMember,
   canBeCredited,
   type Departure,
+  type ListedTask,
   type Problem,
   type RoutineProblem,
   type Task,
@@ -21,6 +22,14 @@ import { chunk, difference, groupBy, partition } from "es-toolkit/array";
 import type { Oversight } from "../../data/browse/oversight";
 import { shownName } from "../../strings/serverWords";
 import { tasksToCheck } from "../common/task/boardSummary";
+import {
+  keyOfList,
+  type ListRow,
+  neediestFirst,
+  type Person,
+  rowsOfList,
+  withSharedWork,
+} from "./lists/listRows";
 
 /** A long list of needs must not push the people off the screen. */
 const SHOWN_AT_FIRST = 3;
@@ -34,7 +43,7 @@ type NeedGroup =
   | "leftWithAway"
   | "missedYesterday"
   | "missed";
-export type Group = NeedGroup | ShiftPhase | "notes";
+export type Group = NeedGroup | ShiftPhase | "lists" | "notes";
 
 export type BoardRow = { key: string } & (
   | { kind: "groupLine"; line: BoardGroup }
@@ -46,19 +55,23 @@ export type BoardRow = { key: string } & (
   | { kind: "check"; task: Task }
   | { kind: "departure"; departure: Departure }
   | { kind: "routine"; problem: RoutineProblem }
-  | { kind: "people"; people: BoardMember[]; phase: ShiftPhase; columns: number }
+  | { kind: "people"; people: Person[]; phase: ShiftPhase; columns: number }
   | { kind: "note"; task: Task }
   | { kind: "noNotes" }
+  | ListRow
 );
 
 /** `paneColumns` is how many people stand side by side in their pane. With 0 there is no pane. */
 type Layout = Pick<Oversight, "hasChoice" | "mayChange"> & {
   paneColumns: number;
   expanded: readonly Group[];
+  /** The keys of the shared lists whose tasks are shown. */
+  unfolded: readonly string[];
 };
 
 /** Names a task as it is shown. Once it has changed, it is another row. */
-export const shownKey = (task: Task) => `${task.id} ${task.updatedAt} ${task.flag?.at}`;
+export const shownKey = (task: Task | ListedTask) =>
+  `${task.id} ${task.updatedAt} ${"flag" in task ? task.flag?.at : "listed"}`;
 
 const routineKey = ({ routineId, date, kind, userId }: RoutineProblem) =>
   `${routineId} ${date} ${userId ?? kind}`;
@@ -121,9 +134,26 @@ function needRows(board: Board, asOf: Present, layout: Layout): BoardRow[] {
     ...section("routines", routines),
     ...taskSection("leftWithAway", board.leftWithAway),
     ...taskSection(board.date === asOf.today ? "missedYesterday" : "missed", board.missed),
+    ...listRows(board, layout),
     // Last, because unfolded it would bury the others.
     ...section("toCheck", checks, checkable),
   ];
+}
+
+function listRows(board: Board, { expanded, unfolded }: Layout): BoardRow[] {
+  const group = "lists";
+  const count = board.lists.length;
+  if (count === 0) return [];
+  const isLong = count > SHOWN_AT_FIRST + 1;
+  const isExpanded = expanded.includes(group);
+  const rows = neediestFirst(board).flatMap((list, place) => {
+    // The one that she is working in stays, also once it needs her no longer.
+    const isUnfolded = unfolded.includes(keyOfList(list));
+    const isShown = !isLong || isExpanded || isUnfolded || place < SHOWN_AT_FIRST;
+    return isShown ? rowsOfList(list, board, isUnfolded) : [];
+  });
+  const more: BoardRow = { kind: "more", key: `more ${group}`, group, count, isExpanded };
+  return [{ kind: "heading", key: group, group, count }, ...rows, ...(isLong ? [more] : [])];
 }
 
 const earliestShiftFirst = (a: BoardMember, b: BoardMember) =>
@@ -131,9 +161,11 @@ const earliestShiftFirst = (a: BoardMember, b: BoardMember) =>
 
 function peopleRows(board: Board, asOf: Present, columns: number, phases: ShiftPhase[]) {
   const phaseOf = shiftPhasesAt(asOf);
+  const everyone = withSharedWork(board);
   return phases.flatMap((phase): BoardRow[] => {
-    const members = board.members
-      .filter((member) => phaseOf(member) === phase)
+    const members = everyone
+      // Someone who has done shared work is not off, though she has no shift and no task.
+      .filter((member) => phaseOf({ ...member, tasks: member.tasks + member.sharedDone }) === phase)
       .sort(phase === "ahead" ? earliestShiftFirst : mostBehindFirst);
     if (members.length === 0) return [];
     return [

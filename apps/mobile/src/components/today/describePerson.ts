@@ -4,21 +4,25 @@ import { MINUTE_MS, type Present, type ShiftPhase, shiftsOf } from "@shiftpoints
 import { clockHours, dotted, moment } from "../../strings/format";
 import { t } from "../../strings/i18n";
 import { describeShifts } from "../common/shift/describeShift";
+import type { Person } from "./lists/listRows";
 
 /** A copy's `lastSeenAt` may be five minutes behind, so a shorter silence would prove nothing. */
 const IN_TOUCH_MS = 10 * MINUTE_MS;
 
 /** Work that has not begun is a number of tasks, and never "0 of 8 done". */
 export function describeProgress(
-  { tasks, completed, counted }: BoardMember,
+  { tasks, completed, counted, sharedDone }: Person,
   phase: ShiftPhase,
 ): string {
-  if (tasks === 0) return t("board.person.noTasks");
+  if (tasks === 0)
+    return sharedDone > 0 ? t("lists.only", { count: sharedDone }) : t("board.person.noTasks");
+  const shared = sharedDone > 0 && t("lists.plus", { count: sharedDone });
   if (counted === 0 || (phase === "ahead" && completed === 0))
-    return t("common.tasks", { count: tasks });
+    return dotted(t("common.tasks", { count: tasks }), shared);
   return dotted(
     t("week.done", { completed, counted }),
     tasks > counted && t("week.planned", { count: tasks - counted }),
+    shared,
   );
 }
 

@@ -1,4 +1,11 @@
-import type { Board, RoutineProblem, SettleAction, Task, UserId } from "@shiftpoints/contract";
+import type {
+  Board,
+  ListedTask,
+  RoutineProblem,
+  SettleAction,
+  Task,
+  UserId,
+} from "@shiftpoints/contract";
 import type { LocalDate } from "@shiftpoints/rules";
 import { uniqBy, xor } from "es-toolkit/array";
 import { useMemo, useState } from "react";
@@ -16,14 +23,17 @@ import { shieldScreen } from "../common/gesture/TapShield";
 import { useIsWide } from "../common/layout/width";
 import { isIdle, tasksToCheck, tasksToSettle } from "../common/task/boardSummary";
 import { boardRows, type Group, shownKey } from "./boardRows";
+import { withoutSettled } from "./lists/listRows";
 import { useProblemActions } from "./problems/useProblemActions";
 import type { TaskAction } from "./TaskActions";
 
 const TWO_COLUMNS_FROM = 1200;
 const NO_ROWS = { rows: [], paneRows: [] };
 
+type Tasks = Task[] | ListedTask[];
+
 type OpenSheet =
-  { kind: "reassign" | "move"; tasks: Task[] } | { kind: "cover"; problem: RoutineProblem };
+  { kind: "reassign" | "move"; tasks: Tasks } | { kind: "cover"; problem: RoutineProblem };
 
 /** Leaves out what the manager has just settled, until the next answer does so itself. */
 function without(board: Board, settled: ReadonlySet<string>): Board {
@@ -34,6 +44,7 @@ function without(board: Board, settled: ReadonlySet<string>): Board {
     leftWithAway: unsettled(board.leftWithAway),
     missed: unsettled(board.missed),
     toCheck: unsettled(board.toCheck),
+    lists: board.lists.map((list) => withoutSettled(list, (task) => settled.has(shownKey(task)))),
     departures: board.departures
       .map((departure) => ({ ...departure, tasks: unsettled(departure.tasks) }))
       .filter(({ tasks }) => tasks.length > 0),
@@ -54,6 +65,7 @@ export function useTodayScreen(date: LocalDate) {
   const problemActions = useProblemActions();
   const paneColumns = usePaneColumns();
   const [expanded, setExpanded] = useState<Group[]>([]);
+  const [unfolded, setUnfolded] = useState<string[]>([]);
   const [sheet, setSheet] = useState<OpenSheet>();
   // A task that changes gets another key, so it leaves the selection and is shown again.
   const [selectedKeys, setSelectedKeys] = useState<ReadonlySet<string>>(new Set());
@@ -66,9 +78,9 @@ export function useTodayScreen(date: LocalDate) {
   const { rows, paneRows } = useWorded(
     () =>
       board && !isIdle(board)
-        ? boardRows(board, asOf, { paneColumns, expanded, hasChoice, mayChange })
+        ? boardRows(board, asOf, { paneColumns, expanded, unfolded, hasChoice, mayChange })
         : NO_ROWS,
-    [board, asOf, paneColumns, expanded, hasChoice, mayChange],
+    [board, asOf, paneColumns, expanded, unfolded, hasChoice, mayChange],
   );
   const members = useMemo(
     () => new Map(board?.members.map((member) => [member.userId, member])),
@@ -92,7 +104,7 @@ export function useTodayScreen(date: LocalDate) {
     return formerNameOf(userId) ? t("board.formerMember", { name }) : name;
   }
 
-  function select(tasks: Task[], isOn: boolean) {
+  function select(tasks: Tasks, isOn: boolean) {
     setSelectedKeys((before) => {
       const keys = new Set(before);
       for (const task of tasks) {
@@ -103,7 +115,7 @@ export function useTodayScreen(date: LocalDate) {
     });
   }
 
-  function markSettled(tasks: Task[]) {
+  function markSettled(tasks: Tasks) {
     // Since the tap, other rows may have been settled, and another board may have come.
     const boardOf = (choice?: GroupChoice) => boardResource(date, choice);
     const on = browsed.peek(boardOf(chosen.choice))?.data;
@@ -134,6 +146,7 @@ export function useTodayScreen(date: LocalDate) {
     canCheck: (task: Task) =>
       board !== undefined && tasksToCheck(board).some(({ id }) => id === task.id),
     toggleExpanded: (group: Group) => setExpanded(xor(expanded, [group])),
+    toggleUnfolded: (listKey: string) => setUnfolded(xor(unfolded, [listKey])),
 
     selected: uniqBy(listedTasks.filter(isSelected), ({ id }) => id),
     isSelected,
@@ -150,7 +163,7 @@ export function useTodayScreen(date: LocalDate) {
       setSheet({ kind: "reassign", tasks: waiting as unknown as Task[] });
     },
 
-    async act(action: TaskAction | SettleAction, tasks: Task[]) {
+    async act(action: TaskAction | SettleAction, tasks: Tasks) {
       if (action === "reassign" || action === "move") setSheet({ kind: action, tasks });
       else if (await settling.settle(action, tasks)) markSettled(tasks);
     },

@@ -70,6 +70,7 @@ export function oversightOf(membership: Membership) {
     /** Whether she may set a person's shifts and give her work, or change her work of one group. */
     mayPlanFor: (userId: UserId, groupId?: GroupId | null) =>
       mayChangeWork(membership, { groupId, person: personOf(userId) }),
+    mayPutOnList: (userId: UserId) => overseesPerson(membership, personOf(userId)),
     mayChange: (task: Task) => mayChangeWork(membership, workOf(task)),
     mayChangeRoutine: (routine: Routine) => isManager || !givesTasksTo(membership.userId, routine),
     /** A lead reads her own tasks as any employee does. */

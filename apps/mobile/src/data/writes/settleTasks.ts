@@ -4,6 +4,7 @@ import {
   flagFields,
   flagsOf,
   flagsWithOwn,
+  type ListedTask,
   type SettleAction,
   type Settled,
   type Task,
@@ -15,8 +16,11 @@ import type { Workspace } from "../session/workspace";
 import { managerWrite } from "./managerWrite";
 import { seenOf } from "./taskWrites";
 
-/** A task as the screen showed it, or one of a day's excused ones. */
-export type TaskToSettle = Task | Pick<Task, "id" | "title" | "assigneeId" | "date">;
+/** A task as the screen showed it, one of a day's excused ones, or one of a shared list on Today. */
+export type TaskToSettle =
+  | Task
+  | Pick<Task, "id" | "title" | "assigneeId" | "date">
+  | (ListedTask & { assigneeId?: undefined; flag?: undefined });
 
 type Asked = { id: TaskId; flag?: Pick<Flag, "userId" | "reason"> };
 

@@ -13,7 +13,7 @@ import { requestTo } from "../http/request";
 import type { Workspace } from "../session/workspace";
 import { createOnce } from "./createOnce";
 import { managerWrite } from "./managerWrite";
-import { seenOf, showTasks, type TaskValues } from "./taskWrites";
+import { type SeenTask, seenOf, showTasks, type TaskValues } from "./taskWrites";
 import { teamResource } from "./team";
 
 /** What a change to many tasks did. */
@@ -29,7 +29,13 @@ export type BatchOutcome = {
   undo: () => Promise<{ skipped: TaskId[] }>;
 };
 
-async function assigneesOf({ browsed }: Workspace, tasks: Task[]) {
+/** As much of a task as it takes to give or move it. Today has no more of a shared list's. */
+export type TaskToMove = SeenTask &
+  Pick<Task, "id" | "title" | "start" | "overnight" | "durationMin" | "unassigned"> & {
+    assigneeId?: UserId | null;
+  };
+
+async function assigneesOf({ browsed }: Workspace, tasks: TaskToMove[]) {
   // The change is made, and must be told even without names.
   const team =
     browsed.peek(teamResource) ?? (await browsed.renew(teamResource).catch(() => undefined));
@@ -86,7 +92,7 @@ function restoreTasks(workspace: Workspace, tasks: { id: TaskId; seenUpdatedAt?:
 /** Gives or moves each task that is still as it was shown. `assigneeId` beside a task is its own. */
 export async function changeTasks(
   workspace: Workspace,
-  shown: { task: Task; assigneeId?: UserId }[],
+  shown: { task: TaskToMove; assigneeId?: UserId }[],
   forAll: { assigneeId?: UserId; date?: LocalDate } = {},
 ): Promise<BatchOutcome> {
   const tasks = shown.map(({ task, assigneeId }) => ({

@@ -10,6 +10,7 @@ import {
   isItsDayOver,
   type Present,
   presentAt,
+  type StateFacts,
   taskStatus,
 } from "@shiftpoints/rules";
 
@@ -52,7 +53,7 @@ export function showTasks(amend: Amend, tasks: Task[], goneIds: TaskId[] = []) {
 
 async function showTask({ account, weekAt }: Workspace, task: Task, amend: Amend) {
   const memberId = task.assigneeId === account.userId ? undefined : task.assigneeId;
-  await weekAt(task.date, memberId).restore();
+  if (!task.unassigned) await weekAt(task.date, memberId).restore();
   await showTasks(amend, [task]);
 }
 
@@ -63,8 +64,10 @@ export async function readTask({ send }: Workspace, id: TaskId): Promise<Task> {
   return (await send(requestTo("GET /tasks/{id}", { params: { id } }))).data;
 }
 
+export type SeenTask = StateFacts & Pick<Task, "excuse" | "updatedAt">;
+
 /** What the screen shows of a task. The server refuses a write if that is no longer true. */
-export const seenOf = (task: Task, { now, zone }: Workspace): SeenByManager => ({
+export const seenOf = (task: SeenTask, { now, zone }: Workspace): SeenByManager => ({
   seenStatus: task.excuse ? "excused" : taskStatus(task, presentAt(now(), zone)),
   seenUpdatedAt: task.updatedAt,
 });

@@ -71,7 +71,7 @@ export const groups = {
   someoneElse: "Someone else",
   everyone: "Everyone in the group",
   everyoneHint: "The routine follows who joins and who leaves.",
-  onlyShared: "You are in this group, so only a manager can give all of it tasks of their own.",
+  onlyShared: "Since you are on this list, only a manager can change “Who does it”.",
   leftOut: "Left out, as this routine has no more room: {{names}}",
   where: "Where is it?",
   leadsNow: "You now lead {{groups}}, on the tabs Today and Team.",

@@ -22,6 +22,7 @@ export * from "./repairs";
 export * from "./reports";
 export * from "./rota";
 export * from "./server";
+export * from "./sharedLists";
 export * from "./slips";
 export * from "./stepEditor";
 export * from "./steps";

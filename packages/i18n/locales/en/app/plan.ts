@@ -193,7 +193,7 @@ export const routines = {
       first: "Each task goes to the first on the list who is at work when it starts.",
       each: "Everyone on the list who is at work gets all the tasks.",
       anyone:
-        "Everyone on the list who works that day sees the tasks. Whoever does one earns its points.",
+        "Everyone on the list who works that day sees the tasks. Whoever does one earns its points, but it counts in nobody's rate, bonus or streak.",
       share: "The tasks are divided by their minutes. Each person gets a routine of their own.",
     },
     from: "First date",

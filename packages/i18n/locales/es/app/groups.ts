@@ -71,7 +71,7 @@ export const groups = {
   someoneElse: "Otra persona",
   everyone: "Todas las personas del grupo",
   everyoneHint: "La rutina se ajusta cuando alguien entra o sale.",
-  onlyShared: "Estás en este grupo, así que solo un gerente puede darles tareas propias a todos.",
+  onlyShared: "Como estás en esta lista, solo un gerente puede cambiar “Quién la hace”.",
   leftOut: "Quedan fuera porque esta rutina ya no tiene lugar: {{names}}",
   where: "¿Dónde es?",
   leadsNow: "Ahora diriges {{groups}}, en las pestañas Hoy y Equipo.",

@@ -194,7 +194,7 @@ export const routines = {
       first: "Cada tarea va a la primera persona de la lista que esté trabajando cuando empieza.",
       each: "Cada persona de la lista que esté trabajando recibe todas las tareas.",
       anyone:
-        "Todas las personas de la lista que trabajan ese día ven las tareas. Quien hace una gana sus puntos.",
+        "Todas las personas de la lista que trabajan ese día ven las tareas. Quien hace una gana sus puntos, pero no cuenta para el cumplimiento, el bono ni la racha de nadie.",
       share: "Las tareas se reparten según sus minutos. Cada persona recibe su propia rutina.",
     },
     from: "Primera fecha",

@@ -1,3 +1,4 @@
+import Forward from "@lucide/icons/icons/forward";
 import type { ExcusedTask, Task } from "@shiftpoints/contract";
 import { useState } from "react";
 
@@ -49,6 +50,24 @@ function HandOnButton({ id, title }: Pick<ExcusedTask, "id" | "title">) {
         className="-mx-2 -mb-2 self-start"
       />
       {task && <ReassignSheet tasks={[task]} onDone={close} onClose={close} />}
+    </>
+  );
+}
+
+/** Makes a task that nobody has, excused or not, someone's own. */
+export function GiveButton({ task }: { task: Task }) {
+  const t = useT();
+  const [asked, setAsked] = useState<Task>();
+  const close = () => setAsked(undefined);
+  return (
+    <>
+      <Button
+        kind="secondary"
+        glyph={Forward}
+        label={t("sharedLists.give")}
+        onPress={() => setAsked(task)}
+      />
+      {asked && <ReassignSheet tasks={[asked]} onDone={close} onClose={close} />}
     </>
   );
 }

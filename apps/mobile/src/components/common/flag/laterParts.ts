@@ -1,2 +1,2 @@
 // A phone has all of its code at hand. Only the web loads these parts apart.
-export { ExcusedActions } from "./ExcusedActions";
+export { ExcusedActions, GiveButton } from "./ExcusedActions";

@@ -41,8 +41,8 @@ type Question = {
   subject: string;
   title: string;
   message: string;
-  /** Tasks that would be due today again, whose assignees may be off. */
-  reopens?: readonly { assigneeId: UserId; date: LocalDate }[];
+  /** Tasks that would be due today again, whose assignees may be off. A shared one returns to its list. */
+  reopens?: readonly { assigneeId?: UserId; date: LocalDate; shared?: boolean }[];
   /** In place of an optional "Reason". */
   words?: FieldWords;
 };
@@ -57,7 +57,7 @@ export function useReasonQuestion() {
 
   function offToday(reopens: Question["reopens"] = []) {
     const isDueToday = (userId: UserId) =>
-      reopens.some((task) => task.assigneeId === userId && task.date <= today);
+      reopens.some((task) => !task.shared && task.assigneeId === userId && task.date <= today);
     return members
       .filter(({ userId, available }) => !available && isDueToday(userId))
       .map(({ displayName: name }) => t("flags.offToday", { name }))

@@ -16,6 +16,8 @@ type Tasks = readonly TaskToSettle[];
 
 const hasFlag = (task: TaskToSettle) => "flag" in task && task.flag !== null;
 const isCompleted = (task: TaskToSettle) => "status" in task && task.status === "completed";
+const isNobodys = (task: TaskToSettle) =>
+  !task.assigneeId || ("unassigned" in task && task.unassigned);
 const isCheck = (action: SettleAction) => action === "pass" || action === "sendBack";
 
 const subjectOf = (action: SettleAction, tasks: Tasks) =>
@@ -34,7 +36,7 @@ export function useSettling(nameOf?: (userId: UserId) => string) {
   /** "Done by Ana (8) and Ben (4)." */
   function whose(tasks: Tasks): string[] {
     if (!nameOf) return [];
-    const shares = uniq(tasks.map((task) => task.assigneeId)).map((userId) => {
+    const shares = uniq(tasks.flatMap((task) => task.assigneeId ?? [])).map((userId) => {
       const count = tasks.filter((task) => task.assigneeId === userId).length;
       return tasks.length > 1 ? t("checks.share", { name: nameOf(userId), count }) : nameOf(userId);
     });
@@ -43,7 +45,7 @@ export function useSettling(nameOf?: (userId: UserId) => string) {
 
   /** "Select all" also takes the tasks that she has not scrolled to. */
   function confirmPassing(tasks: Tasks) {
-    const doubts = describeDoubts(tasks.filter((task) => "status" in task));
+    const doubts = describeDoubts(tasks.filter((task) => "note" in task));
     return confirm({
       title: t("flags.ask.pass", { count: tasks.length }),
       message: [...whose(tasks), ...doubts].join("\n"),
@@ -74,6 +76,9 @@ export function useSettling(nameOf?: (userId: UserId) => string) {
       ...asked,
       message: t(`flags.effect.${effect}`, about),
       reopens: action === "reopen" ? tasks : [],
+      words: tasks.every(isNobodys)
+        ? { label: t("flags.reasonLabel"), hint: t("sharedLists.reasonHint") }
+        : undefined,
     });
   }
 

@@ -16,15 +16,23 @@ function rankOf(day: MemberOnDay | undefined): number {
   return day.away ? 3 : 2;
 }
 
-/** A picker's options: each member with the shift and load of a date, available people first. */
-export function useMemberOptions(date: string | undefined, members: readonly Member[]) {
+/**
+ * A picker's options: each member with the shift and load of a date, available people first. A lead
+ * is among hers only `withSelf`.
+ */
+export function useMemberOptions(
+  date: string | undefined,
+  members: readonly Member[],
+  { withSelf = false } = {},
+) {
   const { user, oversight } = useAtWork();
   const rota = useRotaDay(date);
 
   return useWorded(() => {
     const dayOf = new Map(rota.map((day) => [day.userId, day]));
+    const mayChoose = withSelf ? oversight.mayPutOnList : oversight.mayPlanFor;
     return members
-      .filter((member) => member.active && oversight.mayPlanFor(member.userId))
+      .filter((member) => member.active && mayChoose(member.userId))
       .sort((a, b) => rankOf(dayOf.get(a.userId)) - rankOf(dayOf.get(b.userId)))
       .map((member): PersonOption<UserId> => {
         const day = dayOf.get(member.userId);
@@ -36,5 +44,5 @@ export function useMemberOptions(date: string | undefined, members: readonly Mem
           groupIds: member.groupIds,
         };
       });
-  }, [members, rota, user.id, oversight]);
+  }, [members, rota, user.id, oversight, withSelf]);
 }

@@ -1,8 +1,8 @@
-import { LIMITS, type Task, type UserId } from "@shiftpoints/contract";
+import { LIMITS, type UserId } from "@shiftpoints/contract";
 import { addDays, addMonths, isItsDayOver, laterOf, shareOut } from "@shiftpoints/rules";
 import { useState } from "react";
 
-import { changeTasks } from "../../../data/writes/taskBatches";
+import { changeTasks, type TaskToMove } from "../../../data/writes/taskBatches";
 import { usePresent, useToday, useWorkspace } from "../../../hooks/SessionContext";
 import { useRotaDay } from "../../../hooks/useRota";
 import { useTeam } from "../../../hooks/useTeam";
@@ -21,7 +21,7 @@ import { usePeopleOn } from "./usePeopleOn";
 
 type Props = {
   /** As they were shown when the sheet opened. */
-  tasks: Task[];
+  tasks: TaskToMove[];
   onDone: () => void;
   onClose: () => void;
 };
@@ -70,7 +70,7 @@ export function ReassignSheet({ tasks, onDone, onClose }: Props) {
       <PeopleField
         label={t("plan.select.to")}
         options={people.options.filter(({ value }) =>
-          tasks.some((task) => task.assigneeId !== value),
+          tasks.some((task) => task.unassigned || task.assigneeId !== value),
         )}
         chosen={shares.map(({ person }) => person)}
         onChange={setChosenIds}

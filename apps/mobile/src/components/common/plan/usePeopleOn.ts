@@ -7,10 +7,10 @@ import { useMemberOptions } from "../member/useMemberOptions";
 import type { Sharer } from "./shares";
 
 /** The people to choose from for a date, and what each of them has still to do on it. */
-export function usePeopleOn(date: string, members: readonly Member[]) {
+export function usePeopleOn(date: string, members: readonly Member[], { withSelf = false } = {}) {
   const t = useT();
   const rota = useRotaDay(date);
-  const options = useMemberOptions(date, members);
+  const options = useMemberOptions(date, members, { withSelf });
 
   function sharerOf(userId: UserId): Sharer {
     const member = members.find((each) => each.userId === userId);

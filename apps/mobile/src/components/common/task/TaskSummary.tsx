@@ -33,10 +33,11 @@ export function TaskSummary({ task }: { task: ShownTask }) {
   const isHeldUp = useIsHeldUp(task);
   const { user } = useAtWork();
   const isUnpaid = task.assigneeId === user.id && task.unpaidIds?.includes(user.id);
+  const hasStatus = !task.excuse && !(task.shared && task.status === "assigned");
   return (
     <Card isTinted={isHeldUp} className="gap-2.5">
       <View className="flex-row flex-wrap items-center gap-2">
-        {!(task.shared && task.status === "assigned") && <StatusChip status={task.status} />}
+        {hasStatus && <StatusChip status={task.status} />}
         {task.shared && <Chip label={t("lists.title")} />}
         {task.handedOnAs && <HandedOnChip />}
         {isHeldUp && <WaitingChip />}

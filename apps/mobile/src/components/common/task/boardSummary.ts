@@ -25,7 +25,8 @@ const countUnsettled = (board: Board, tasks = tasksToSettle(board)): number =>
   board.uncovered.length +
   board.overfull.length +
   board.outgrown.length +
-  board.departures.length;
+  board.departures.length +
+  sumBy(board.lists, (list) => list.leftUndone);
 
 const countNeeds = (board: Board, { mayChange }: Oversight): number =>
   countUnsettled(board, tasksToSettle(board).filter(mayChange)) +
@@ -35,7 +36,7 @@ const countNeeds = (board: Board, { mayChange }: Oversight): number =>
 export const isIdle = (board: Board): boolean =>
   countUnsettled(board) + board.toCheck.length + board.openProblems + board.notes.length === 0 &&
   !board.formerMembersWork?.tasks &&
-  board.outsiders.length === 0 &&
+  board.outsiders.length + board.lists.length === 0 &&
   board.members.every((one) => !one.shift && !one.away && one.tasks + one.openFromBefore === 0);
 
 /** "4 things need you · 2 people are behind" */
@@ -48,11 +49,13 @@ export function summarizeBoard(
   const needs = countNeeds(board, reader);
   const { leftUndone, ...members } = countPeopleWithLateWork(board.members, asOf);
   const behind = members.behind + board.outsiders.filter(({ late }) => late > 0).length;
-  if (needs + behind + leftUndone > 0) {
+  const lateOnLists = sumBy(board.lists, (list) => list.late);
+  if (needs + behind + leftUndone + lateOnLists > 0) {
     return dotted(
       needs > 0 && t("board.needYou", { count: needs }),
       behind > 0 && t("board.behind", { count: behind }),
       leftUndone > 0 && t("board.leftUndone", { count: leftUndone }),
+      lateOnLists > 0 && t("sharedLists.late", { count: lateOnLists }),
     );
   }
   const inRepair = countInRepair(board);

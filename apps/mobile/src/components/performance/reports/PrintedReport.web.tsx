@@ -4,7 +4,14 @@ import { createPortal } from "react-dom";
 import { dotted, figure } from "../../../strings/format";
 import { useT } from "../../../strings/useT";
 import { nameOfLine } from "../../common/member/useGroupLine";
-import { COLUMNS, cellOf, describeSentBack, nameOf } from "./describeReport";
+import {
+  COLUMNS,
+  cellOf,
+  describeRest,
+  type LineFigures,
+  nameOf,
+  sharedLine,
+} from "./describeReport";
 import type { PrintedReportProps } from "./PrintedReport";
 import { TITLE_LISTS } from "./ReportDetails";
 
@@ -40,11 +47,16 @@ export function PrintedReport({ report, title, lines }: PrintedReportProps) {
   const { members, total, byType } = report;
   const headingsOf = (...columns: (typeof COLUMNS)[number][]) =>
     columns.map((column) => t(`reports.columns.${column}`));
-  const cellsOf = (figures: typeof total) =>
+  const cellsOf = (figures: LineFigures) =>
     COLUMNS.map((column) => {
       const isOnTrack = column === "completionRate" && figures.onTrack;
       return dotted(cellOf(figures, column), isOnTrack && t("common.isOnTrack"));
     });
+  const rowOf = (name: string, figures: LineFigures) => [
+    dotted(name, describeRest(figures)),
+    ...cellsOf(figures),
+  ];
+  const shared = sharedLine(report);
 
   return createPortal(
     <article id="printed">
@@ -59,11 +71,9 @@ export function PrintedReport({ report, title, lines }: PrintedReportProps) {
       <Table
         headings={[t("reports.people"), ...headingsOf(...COLUMNS)]}
         rows={[
-          ...members.map((member) => [
-            dotted(nameOf(member), describeSentBack(member)),
-            ...cellsOf(member),
-          ]),
-          [dotted(t("reports.total"), describeSentBack(total)), ...cellsOf(total)],
+          ...members.map((member) => rowOf(nameOf(member), member)),
+          ...(shared ? [rowOf(t("board.groups.lists"), shared)] : []),
+          rowOf(t("reports.total"), total),
         ]}
       />
       <Table

@@ -1,9 +1,11 @@
-import type { ReportFigures, TeamReport } from "@shiftpoints/contract";
+import ListChecks from "@lucide/icons/icons/list-checks";
+import type { TeamReport } from "@shiftpoints/contract";
 import type { ReactNode } from "react";
 
 import { useOversight } from "../../../hooks/SessionContext";
 import { percent } from "../../../strings/format";
 import { useT } from "../../../strings/useT";
+import { Icon } from "../../common/base/Icon";
 import { Pressable } from "../../common/base/Pressable";
 import { spokenAs } from "../../common/base/spokenAs";
 import { View } from "../../common/base/View";
@@ -17,8 +19,9 @@ import {
   COLUMNS,
   cellOf,
   describePoints,
-  describeSentBack,
+  describeRest,
   describeTasks,
+  type LineFigures,
   nameOf,
   type ReportMember,
 } from "./describeReport";
@@ -38,7 +41,7 @@ export function ColumnHeadings() {
   );
 }
 
-type LineProps = { name: string; figures: ReportFigures; face?: ReactNode; onPress?: () => void };
+type LineProps = { name: string; figures: LineFigures; face?: ReactNode; onPress?: () => void };
 
 /** A row of the table at a desk, and three lines on a phone. */
 function FiguresLine({ name, figures, face, onPress }: LineProps) {
@@ -48,7 +51,7 @@ function FiguresLine({ name, figures, face, onPress }: LineProps) {
   const rate = percent(figures.completionRate);
   const onTrack = figures.onTrack ? [t("common.isOnTrack")] : [];
   const details = isWide
-    ? describeSentBack(figures)
+    ? describeRest(figures)
     : `${describeTasks(figures)}\n${describePoints(figures)}`;
   return (
     <Pressable
@@ -65,11 +68,11 @@ function FiguresLine({ name, figures, face, onPress }: LineProps) {
         <View className={isStacked ? "flex-none" : "flex-1"}>
           <Text variant="strong">{name}</Text>
           {figures.onTrack && <OnTrack toGo={figures.open} />}
-          {details && (
+          {details ? (
             <Text variant="small" tone="muted">
               {details}
             </Text>
-          )}
+          ) : null}
         </View>
         {isWide ? (
           <View className="flex-row">
@@ -98,6 +101,16 @@ export function PersonLine({ member, onPress }: { member: ReportMember; onPress:
       onPress={mayLookAt(member.userId) ? onPress : undefined}
     />
   );
+}
+
+export function SharedLine({ figures }: { figures: LineFigures }) {
+  const t = useT();
+  const mark = (
+    <View className="w-8 items-center">
+      <Icon glyph={ListChecks} />
+    </View>
+  );
+  return <FiguresLine name={t("board.groups.lists")} figures={figures} face={mark} />;
 }
 
 export function GroupLine({ line }: { line: TeamReport["groups"][number] }) {

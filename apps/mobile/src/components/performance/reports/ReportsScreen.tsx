@@ -14,26 +14,32 @@ import { BelowTheFold } from "../../common/layout/BelowTheFold";
 import { GroupChooser } from "../../common/member/GroupChooser";
 import { RefreshScreen } from "../../common/refresh/RefreshScreen";
 import { Heading, Text } from "../../common/text/Text";
+import { type LineFigures, sharedLine } from "./describeReport";
 import { LogCard, type LogChoice } from "./LogCard";
 import { PrintedReport } from "./PrintedReport";
 import { RangeControl } from "./RangeControl";
 import { ReportDetails } from "./ReportDetails";
 import { ReportFiles } from "./ReportFiles";
-import { ColumnHeadings, GroupLine, PersonLine } from "./ReportLines";
+import { ColumnHeadings, GroupLine, PersonLine, SharedLine } from "./ReportLines";
 import { TeamFigures } from "./TeamFigures";
 import { useReportRange } from "./useReportRange";
 
 /** With no date of their own, the printed dates always have their year. */
 const NO_TODAY = "0000-01-01";
 
-type Row = TeamReport["groups" | "members"][number] | "people";
+type Row = TeamReport["groups" | "members"][number] | LineFigures | "people";
 
-const rowsOf = ({ groups, members }: TeamReport, listsGroups: boolean): Row[] =>
-  listsGroups && groups.length > 0 ? [...groups, "people", ...members] : members;
+function rowsOf(report: TeamReport, listsGroups: boolean): Row[] {
+  const { groups, members } = report;
+  const shared = sharedLine(report);
+  const lines = shared ? [shared, ...members] : members;
+  return listsGroups && groups.length > 0 ? [...groups, "people", ...lines] : lines;
+}
 
 function keyOf(row: Row) {
   if (row === "people") return row;
-  return "groupId" in row ? `group ${row.groupId}` : row.userId;
+  if ("groupId" in row) return `group ${row.groupId}`;
+  return "userId" in row ? row.userId : "shared";
 }
 
 export function ReportsScreen(props: RouteProps<"Reports">) {
@@ -65,6 +71,7 @@ export function ReportsScreen(props: RouteProps<"Reports">) {
         </Heading>
       );
     if ("groupId" in row) return <GroupLine line={row} />;
+    if (!("userId" in row)) return <SharedLine figures={row} />;
     const open = () =>
       props.navigation.navigate("MemberPerformance", { memberId: row.userId, ...period });
     return <PersonLine member={row} onPress={open} />;

@@ -1,5 +1,5 @@
 import type { ReportFigures, TeamReport } from "@shiftpoints/contract";
-import type { DateRange } from "@shiftpoints/rules";
+import { completionRate, type DateRange } from "@shiftpoints/rules";
 
 import { dotted, figure, percent } from "../../../strings/format";
 import { t } from "../../../strings/i18n";
@@ -22,7 +22,26 @@ export const COLUMNS = [
   "completionRate",
 ] as const;
 
-export function cellOf(figures: ReportFigures, column: (typeof COLUMNS)[number]): string {
+/** The shared lists' line has no points: those are with the people who earned them. */
+export type LineFigures = ReportFigures & { isOfLists?: true };
+
+/** What the people's lines lack of the total. */
+export function sharedLine({ total: { shared } }: TeamReport): LineFigures | undefined {
+  if (!shared) return undefined;
+  const { completed, missed, open } = shared;
+  return {
+    ...shared,
+    sentBack: 0,
+    taskPoints: 0,
+    bonusPoints: 0,
+    completionRate: completionRate(completed, completed + missed + open),
+    onTrack: false,
+    isOfLists: true,
+  };
+}
+
+export function cellOf(figures: LineFigures, column: (typeof COLUMNS)[number]): string {
+  if (figures.isOfLists && column.endsWith("Points")) return "";
   if (column === "totalPoints") return figure(figures.taskPoints + figures.bonusPoints);
   return column === "completionRate" ? percent(figures[column]) : figure(figures[column]);
 }
@@ -41,8 +60,12 @@ export function fileNameOf(kind: string, { from, to }: DateRange, groupName = ""
 }
 
 /** It has no column, since most companies check no work. */
-export const describeSentBack = ({ sentBack }: Pick<ReportFigures, "sentBack">) =>
+const describeSentBack = ({ sentBack }: Pick<ReportFigures, "sentBack">) =>
   sentBack > 0 && t("reports.sentBack", { count: sentBack });
+
+/** Says why someone has points beside "0 done". */
+const describeOnlyShared = ({ completed, taskPoints }: ReportFigures) =>
+  completed === 0 && taskPoints > 0 && t("sharedLists.allPoints");
 
 /** "12 done · 1 missed · 2 excused" */
 export const describeTasks = ({
@@ -60,8 +83,18 @@ export const describeTasks = ({
     describeSentBack({ sentBack }),
   );
 
-export const describePoints = ({ taskPoints, bonusPoints }: ReportFigures): string =>
-  dotted(
+export function describePoints(figures: LineFigures): string {
+  const { taskPoints, bonusPoints, isOfLists } = figures;
+  if (isOfLists) return t("sharedLists.pointsElsewhere");
+  return dotted(
     t("common.points", { count: taskPoints + bonusPoints }),
     bonusPoints > 0 && t("week.withBonus", { count: bonusPoints }),
+    describeOnlyShared(figures),
   );
+}
+
+/** What the table's columns do not say of a line. */
+export const describeRest = (figures: LineFigures): string =>
+  figures.isOfLists
+    ? describePoints(figures)
+    : dotted(describeSentBack(figures), describeOnlyShared(figures));

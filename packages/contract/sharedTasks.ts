@@ -14,6 +14,7 @@ const doneTaskSchema = z.extend(
   z.pick(taskSchema, {
     id: true,
     routineId: true,
+    groupId: true,
     title: true,
     date: true,
     start: true,

@@ -114,8 +114,21 @@ export async function readSharedTasks(
       task;
     const by = { userId: assigneeId, userName: names[assigneeId] ?? "" };
     const dueAt = dueAtOf(task, present.zone);
+    const groupId = task.groupId ?? undefined;
     return completedAt
-      ? { id, routineId, title, date, start, overnight, dueThrough, dueAt, ...by, completedAt }
+      ? {
+          id,
+          routineId,
+          groupId,
+          title,
+          date,
+          start,
+          overnight,
+          dueThrough,
+          dueAt,
+          ...by,
+          completedAt,
+        }
       : [];
   }
 

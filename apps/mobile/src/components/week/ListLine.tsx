@@ -40,10 +40,13 @@ function Name({ list, isFolded, onToggle }: ListName) {
   const today = useToday();
   const tasks = [...list.open, ...list.done];
   const night = tasks.flatMap(({ overnight, date }) => (overnight ? date : [])).reduce(laterOf, "");
+  // Two sites' lists may well have one name.
+  const { groups } = useAtWork().membership;
+  const group = groups.length > 1 && groups.find(({ id }) => id === tasks[0]?.groupId)?.name;
   return (
     <Pressable role="button" aria-expanded={!isFolded} onPress={onToggle} className={ROW}>
       <View className="flex-1">
-        <Text variant="strong">{list.name ?? t("lists.unnamed")}</Text>
+        <Text variant="strong">{dotted(list.name ?? t("lists.unnamed"), group)}</Text>
         <Text variant="small" tone="muted">
           {dotted(
             night && t("common.nightOf", { date: shortDate(night, today) }),

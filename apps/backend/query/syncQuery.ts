@@ -11,7 +11,7 @@ import type { ActiveMember } from "../lib/caller";
 import type { Services } from "../lib/services";
 import type { WakeOn } from "../lib/waiting";
 import { readProfile } from "./profileQuery";
-import { herListIds, type ListBounds, listBounds, readSharedTasks } from "./sharedTasksQuery";
+import { herListIds, type ListBounds, listBounds, selectSharedMark } from "./sharedListsSql";
 
 const selectState = prepared("selectSyncState", (db, slot: Slot<ListBounds>) =>
   db
@@ -45,13 +45,15 @@ export async function readSync(
   const collected = installationId
     ? await collectPushes(db, { userId, tokenHash, installationId, after }, now, habits)
     : null;
-  const { listIds, ...state } = onlyRow(await selectState(db, listBounds(membershipId, present)));
+  const bounds = listBounds(membershipId, present);
+  const { listIds, ...state } = onlyRow(await selectState(db, bounds));
   const sync = { ...state, prefs: { userId, ...state.prefs }, collected };
   if (listIds.length === 0) return sync;
 
   wakeOn?.(...listIds.map((id) => `list:${id}` as const));
   if (nextDeadline(present) - now <= MINUTE_MS) wakeOn?.("clock");
-  return { ...sync, sharedMark: (await readSharedTasks(db, caller, present)).mark };
+  const { mark } = onlyRow(await selectSharedMark(db, bounds));
+  return { ...sync, sharedMark: mark ?? undefined };
 }
 
 /** What a phone would ask for next after a completion, so that it needs no second request. */

@@ -177,3 +177,29 @@ test("midnight ends her wait, since it turns her list", async () => {
   at("00:00", TOMORROW);
   expect((await wait.answer()).status).toBe(200);
 });
+
+test("the mark changes with all that her lists show", async () => {
+  const list = await createClosingList(api, { overnight: true, item: { needsCheck: true } });
+  const { maria, ana, ben, task, listOf, edit, settle, at } = list;
+  const changes = {
+    edit: () => edit(task, { points: 5 }),
+    type: () => api.ok(maria, `PATCH /task-types/${task.typeId}`, { name: "Closing" }),
+    author: () => api.ok(maria, "PATCH /me", { displayName: "Mary" }),
+    tick: () => api.complete(ana, task),
+    doer: () => api.ok(ana, "PATCH /me", { displayName: "Anita" }),
+    sendBack: () => settle("sendBack", [task], "Again"),
+    midnight: () => at("00:00", TOMORROW),
+    noon: () => at("12:00", TOMORROW),
+    zone: () => api.ok(maria, "PATCH /company", { timeZone: "Europe/Berlin" }),
+  };
+
+  let before = await listOf(ben);
+  for (const [what, change] of Object.entries(changes)) {
+    await change();
+    const after = await listOf(ben);
+    expect({ ...after, mark: before.mark }, what).not.toEqual(before);
+    expect(after.mark, what).not.toBe(before.mark);
+    expect((await api.ok(ben, "GET /sync")).sharedMark, what).toBe(after.mark);
+    before = after;
+  }
+});

@@ -13,7 +13,7 @@ globalThis.EventTarget = class {
 };
 
 // A test draws its zones from this list, which run.mjs takes from Node.
-// Node's zones, less those that are newer than the VM's own data.
+// Those that are newer than the VM's own data are left out.
 Intl.supportedValuesOf = () =>
   TIME_ZONES.filter((timeZone) => {
     try {

@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { timeoutManager } from "@tanstack/react-query";
 import { cleanup, configure } from "@testing-library/react-native";
 import { keychain } from "expo-secure-store";
 
@@ -9,6 +10,14 @@ import { askStandIn, stopStandIn } from "./standInProcess";
 import { tray } from "./systemTray";
 
 configure({ asyncUtilTimeout: 60_000 });
+
+// A photo leaves memory ten minutes after it was last shown. Jest would wait for that before it ends.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (work, ms) => setTimeout(work, ms).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (work, ms) => setInterval(work, ms),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 // Answers arrive whenever the backend sends them, so no test can wrap them all in act().
 const logError = console.error;

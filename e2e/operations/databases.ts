@@ -1,5 +1,6 @@
 import { tempFolder } from "@shiftpoints/backend/infra/test/tempFolder";
 import { runSql, startPostgres } from "@shiftpoints/backend/test/postgres";
+import { copyMigratedDatabase } from "@shiftpoints/backend/test/sharedPostgres";
 import { onTestFinished } from "vitest";
 
 import { copyEmptyDatabase } from "../setup/dataFolder";
@@ -19,6 +20,13 @@ export async function onEmbedded() {
   const DATA_DIR = tempFolder();
   await copyEmptyDatabase(DATA_DIR);
   return { env: { DATA_DIR } };
+}
+
+/** The quickest to start, for a test that does not depend on the database. */
+export async function onAnyDatabase() {
+  const { url, drop } = await copyMigratedDatabase();
+  onTestFinished(drop);
+  return { env: { DATA_DIR: tempFolder(), DATABASE_URL: url } };
 }
 
 export const DATABASES = [

@@ -6,8 +6,8 @@ import { startSmtpServer } from "@shiftpoints/backend/infra/mail/test/smtpServer
 import { tempFolder } from "@shiftpoints/backend/infra/test/tempFolder";
 import { expect, test } from "vitest";
 
-import { copyEmptyDatabase } from "../setup/dataFolder";
 import { serveCommand } from "./command";
+import { onAnyDatabase } from "./databases";
 
 const SELF_SIGNED =
   "req -x509 -newkey rsa:2048 -nodes -subj /CN=mail -addext subjectAltName=IP:127.0.0.1 " +
@@ -20,10 +20,9 @@ async function askForLink({ secure, isTrusted }) {
   const [key, cert] = ["key.pem", "cert.pem"].map((name) => readFileSync(join(keys, name)));
   const smtp = await startSmtpServer({ key, cert, secure });
 
-  const DATA_DIR = tempFolder();
-  await copyEmptyDatabase(DATA_DIR);
+  const { env } = await onAnyDatabase();
   const trust = isTrusted && { NODE_EXTRA_CA_CERTS: join(keys, "cert.pem") };
-  const server = await serveCommand({ env: { DATA_DIR, SMTP_URL: smtp.url, ...trust } });
+  const server = await serveCommand({ env: { ...env, SMTP_URL: smtp.url, ...trust } });
   const { email } = await server.signUp();
   await server.ok(null, "POST /auth/reset", { email });
   return { email, inbox: smtp.inbox, output: server.output };

@@ -8,7 +8,7 @@ import { expect, test } from "vitest";
 
 import { version } from "../../package.json";
 import { expectRefusal, runCommand, serveCommand } from "./command";
-import { onEmbedded } from "./databases";
+import { onAnyDatabase, onEmbedded } from "./databases";
 
 test("--help and --version answer without touching anything", async () => {
   const options = { cwd: tempFolder(), env: { PORT: "not a port" } };
@@ -80,7 +80,7 @@ test("a first start says where things are, keeps its files private and stops cle
 
 test("a reset link goes out through SMTP_URL, leads to PUBLIC_URL and works", async () => {
   const smtp = await startSmtpServer();
-  const { env } = await onEmbedded();
+  const { env } = await onAnyDatabase();
   const server = await serveCommand({
     env: { ...env, SMTP_URL: smtp.url, PUBLIC_URL: "https://tasks.example.com" },
   });

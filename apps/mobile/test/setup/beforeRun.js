@@ -1,9 +1,12 @@
-const { fork } = require("node:child_process");
+const { execFile, fork } = require("node:child_process");
 const { join } = require("node:path");
-
-const compileStyles = require("./compileStyles");
+const { promisify } = require("node:util");
 
 const ROOT = join(__dirname, "../../../..");
+
+// In a process of its own, or Jest would put Metro's and NativeWind's own code through Babel.
+const compileStyles = () =>
+  promisify(execFile)(process.execPath, [require.resolve("./compileStyles")]);
 
 async function startStandIn() {
   const child = fork("e2e/setup/standIn.ts", { cwd: ROOT, execArgv: ["--import", "tsx"] });

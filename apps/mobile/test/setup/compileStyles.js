@@ -8,7 +8,7 @@ const NATIVEWIND_OUTPUT = join(
 const OUTPUT = join(__dirname, "../../.cache/styles");
 
 /** Has NativeWind compile the style sheet as it does for a release, and keeps it for styles.ts. */
-module.exports = async () => {
+async function compileStyles() {
   const { transformer } = require("../../metro.config");
   await mkdir(OUTPUT, { recursive: true });
   await Promise.all(
@@ -19,4 +19,6 @@ module.exports = async () => {
       await writeFile(join(OUTPUT, `${platform}.js`), `module.exports = ${styles};`);
     }),
   );
-};
+}
+
+compileStyles();

@@ -4,9 +4,11 @@ import { expect } from "vitest";
 import { fixedPathsFirst } from "../lib/api";
 import { openApiDocument } from "../lib/openApi";
 
+const patternOf = (name) => new RegExp(`^${name.replace(/{\w+}/g, "[^/?]+")}(\\?|$)`, "i");
+
 const routes = Object.keys(ROUTES)
   .toSorted(fixedPathsFirst)
-  .map((name) => ({ ...ROUTES[name], ...splitRouteName(name) }));
+  .map((name) => ({ ...ROUTES[name], ...splitRouteName(name), pattern: patternOf(name) }));
 const { paths } = openApiDocument({ title: "Shiftpoints", version: "test" });
 
 /** An answer has a status that its route documents, and exactly the contract's fields. */
@@ -15,9 +17,7 @@ export function expectConformance(request: string, { status, headers, body }) {
   expect(headers.get("cache-control")).toMatch(mayBeKept ? /^private, / : /^no-store$/);
   expect(headers.get(SERVER_TIME_HEADER)).toMatch(/^\d{4}-.*\.\d{3}Z$/);
 
-  const route = routes.find(({ method, path }) =>
-    new RegExp(`^${method} ${path.replace(/{\w+}/g, "[^/?]+")}(\\?|$)`, "i").test(request),
-  );
+  const route = routes.find(({ pattern }) => pattern.test(request));
   if (!route) return;
 
   const documented = paths[route.path][route.method.toLowerCase()].responses[status];

@@ -3,19 +3,19 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import { PGlite } from "@electric-sql/pglite";
-import { MIGRATIONS_DIR } from "@shiftpoints/infra/migrations";
 
-import { connectPglite } from "../infra/database/connect";
-
-/** Migrates once. Loading a copy is several times quicker than making a database. */
-export default async function setup(project) {
+/** Makes the database that `emptyPglite` copies: one for the run, however many projects ask for it. */
+export default async function setup() {
+  if (process.env.TEST_EMPTY_PGLITE) return;
   const folder = await mkdtemp(join(tmpdir(), "shiftpoints-template-"));
-  const file = join(folder, "migrated.tar");
-  const pglite = new PGlite();
-  await connectPglite(pglite, MIGRATIONS_DIR);
+  const file = join(folder, "empty.tar");
+  const pglite = await PGlite.create();
   await writeFile(file, (await pglite.dumpDataDir("none")).stream());
   await pglite.close();
 
-  project.provide("pgliteTemplate", file);
-  return () => rm(folder, { recursive: true, force: true });
+  process.env.TEST_EMPTY_PGLITE = file;
+  return () => {
+    delete process.env.TEST_EMPTY_PGLITE;
+    return rm(folder, { recursive: true, force: true });
+  };
 }

@@ -1,24 +1,12 @@
-import {
-  existsSync,
-  mkdirSync,
-  openAsBlob,
-  readdirSync,
-  readFileSync,
-  writeFileSync,
-} from "node:fs";
+import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { dirname, join } from "node:path";
 
-import { PGlite } from "@electric-sql/pglite";
-import { MIGRATIONS_DIR } from "@shiftpoints/infra/migrations";
 import { sql } from "drizzle-orm";
 import { afterAll, beforeEach, inject } from "vitest";
 
-import { connectPglite } from "../infra/database/connect";
 import { expectConformance } from "./conformance";
+import { borrowPglite } from "./sharedPglite";
 import { createTestBackend, START } from "./testBackend";
-
-const loadPglite = async (file: string) =>
-  connectPglite(new PGlite({ loadDataDir: await openAsBlob(file) }), MIGRATIONS_DIR);
 
 const readPhotosIn = (folder: string) =>
   (existsSync(folder) ? readdirSync(folder, { recursive: true }) : [])
@@ -30,9 +18,8 @@ const readPhotosIn = (folder: string) =>
  * START with no rows, and every answer that it gets is checked against the contract.
  */
 export async function suiteBackend(options = {}) {
-  const pgliteTemplate = inject("pgliteTemplate");
   const backend = await createTestBackend({
-    database: pgliteTemplate && (await loadPglite(pgliteTemplate)),
+    database: inject("isEmbedded") ? await borrowPglite() : undefined,
     onAnswer: (request, answer) => expectConformance(request, answer),
     ...options,
   });
@@ -41,10 +28,20 @@ export async function suiteBackend(options = {}) {
   const names = tables.map(({ tablename }) => tablename);
   await rows("create schema saved");
 
+  /** A statement over every table costs more to plan than to run, and a function keeps its plan. */
+  async function planOnce(name: string, statement: string) {
+    await rows(`create function saved.${name}() returns setof text language plpgsql
+      as $$ begin return query ${statement}; end $$`);
+    return async () => (await rows(`select saved.${name}() as line`)).map(({ line }) => line);
+  }
+
   // One statement for all tables, since foreign keys are checked only at its end.
   const onEveryTable = (statement: (name: string) => string) =>
-    rows(`with ${names.map((name) => `on_${name} as (${statement(name)})`).join(", ")} select`);
-  const clear = () => onEveryTable((name) => `delete from ${name}`);
+    `with ${names.map((name) => `on_${name} as (${statement(name)})`).join(", ")} select ''`;
+  const deleteAll = onEveryTable((name) => `delete from ${name}`);
+  const clear = await planOnce("clear", deleteAll);
+  const selects = names.map((name) => `select '${name}' || t::text from ${name} t`);
+  const everyRow = await planOnce("every_row", `${selects.join(" union all ")} order by 1`);
 
   beforeEach(async () => {
     await clear();
@@ -60,10 +57,9 @@ export async function suiteBackend(options = {}) {
     rows,
     /** Every row of every table but the named ones, as text. */
     async dump(...skipped: string[]) {
-      const parts = names
-        .filter((name) => !skipped.includes(name))
-        .map((name) => `select '${name}' || t::text as line from ${name} t`);
-      return (await rows(`${parts.join(" union all ")} order by 1`)).map(({ line }) => line);
+      return (await everyRow()).filter(
+        (row) => !skipped.some((name) => row.startsWith(`${name}(`)),
+      );
     },
     /** Gives a function that puts every table back as it is now, and any photo that was deleted. */
     async snapshot() {
@@ -78,8 +74,8 @@ export async function suiteBackend(options = {}) {
           writeFileSync(path, bytes);
         }
         await clear();
-        await onEveryTable(
-          (name) => `insert into ${name} overriding system value table saved.${name}`,
+        await rows(
+          onEveryTable((name) => `insert into ${name} overriding system value table saved.${name}`),
         );
       };
     },

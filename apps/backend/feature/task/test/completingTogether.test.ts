@@ -57,7 +57,7 @@ test("one that the database refuses fails alone", async ({ onTestFinished }) => 
 });
 
 // The embedded database has one connection, so there no statement ever meets a lock.
-test.skipIf(inject("pgliteTemplate"))(
+test.skipIf(inject("isEmbedded"))(
   "a locked member holds up only her own, which is saved once she is free",
   async () => {
     const people = await peopleWith([5], [6], [7]);

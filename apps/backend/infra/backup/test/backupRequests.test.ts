@@ -1,10 +1,10 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 
-import { PGlite } from "@electric-sql/pglite";
 import { MIGRATIONS_DIR } from "@shiftpoints/infra/migrations";
 import { expect, onTestFinished, test, vi } from "vitest";
 
+import { emptyPglite } from "../../../test/sharedPglite";
 import { answerCommands } from "../../commands/commandPort";
 import { connectPglite } from "../../database/connect";
 import { tempFolder } from "../../test/tempFolder";
@@ -42,7 +42,7 @@ test("the server's failure reaches the command, which writes no file", async () 
 
 test("a failure part of the way through leaves no file either", async () => {
   const dataDir = tempFolder();
-  const { session, close } = await connectPglite(new PGlite(), MIGRATIONS_DIR);
+  const { session, close } = await connectPglite(emptyPglite(), MIGRATIONS_DIR);
   onTestFinished(close);
   const run = (sql) => session.run(sql.includes("FROM public.pushes_id_seq") ? "SELECT 1/0" : sql);
   onTestFinished((await answerBackupRequests(dataDir, { ...session, run })).close);

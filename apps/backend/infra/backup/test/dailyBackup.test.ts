@@ -2,17 +2,17 @@ import { mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { gunzipSync } from "node:zlib";
 
-import { PGlite } from "@electric-sql/pglite";
 import { MIGRATIONS_DIR } from "@shiftpoints/infra/migrations";
 import { DAY_MS, HOUR_MS } from "@shiftpoints/rules";
 import { afterAll, expect, test } from "vitest";
 
+import { emptyPglite } from "../../../test/sharedPglite";
 import { connectPglite } from "../../database/connect";
 import { tempFolder } from "../../test/tempFolder";
 import { backupFolder, createDailyBackup } from "../dailyBackup";
 import { saveBackup } from "../format";
 
-const pglite = new PGlite();
+const pglite = emptyPglite();
 const { session, close } = await connectPglite(pglite, MIGRATIONS_DIR);
 afterAll(close);
 const backUpIfDue = (dataDir, from, now) =>

@@ -1,12 +1,12 @@
 import { join } from "node:path";
 
-import { PGlite } from "@electric-sql/pglite";
 import { MIGRATIONS_DIR } from "@shiftpoints/infra/migrations";
 import { readMigrationFiles } from "drizzle-orm/migrator";
 import fc from "fast-check";
 import { expect, onTestFinished, test, vi } from "vitest";
 
 import { seedDemo } from "../../../demo/seedDemo";
+import { emptyPglite } from "../../../test/sharedPglite";
 import { connectPglite } from "../../database/connect";
 import { tempFolder } from "../../test/tempFolder";
 import { dump } from "../dump";
@@ -16,7 +16,7 @@ import { holdByTriggers, releaseAbandonedHolds } from "../holdByTriggers";
 vi.mock("drizzle-orm/migrator", { spy: true });
 
 function emptyDatabase() {
-  const pglite = new PGlite();
+  const pglite = emptyPglite();
   onTestFinished(() => pglite.close());
   return pglite;
 }

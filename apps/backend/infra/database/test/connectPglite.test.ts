@@ -1,13 +1,13 @@
-import { PGlite } from "@electric-sql/pglite";
 import { MIGRATIONS_DIR } from "@shiftpoints/infra/migrations";
 import { sql } from "drizzle-orm";
 import { integer, pgTable } from "drizzle-orm/pg-core";
 import { expect, test } from "vitest";
 
+import { emptyPglite } from "../../../test/sharedPglite";
 import { connectPglite } from "../connect";
 import { isUnreachable, prepared } from "../database";
 
-const pglite = new PGlite();
+const pglite = emptyPglite();
 const { db, transaction, close } = await connectPglite(pglite, MIGRATIONS_DIR);
 await pglite.exec("create table numbers (n int primary key)");
 

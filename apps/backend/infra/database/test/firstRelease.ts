@@ -1,9 +1,9 @@
 import { readFileSync } from "node:fs";
 
-import { PGlite } from "@electric-sql/pglite";
 import { MIGRATIONS_DIR } from "@shiftpoints/infra/migrations";
 import { onTestFinished } from "vitest";
 
+import { emptyPglite } from "../../../test/sharedPglite";
 import { createTestBackend } from "../../../test/testBackend";
 import { connectPglite } from "../connect";
 
@@ -12,7 +12,7 @@ const read = (name) => readFileSync(new URL(name, FIXTURE), "utf8");
 
 /** Today's backend on what 1.0.0 stored, on Monday 11 January. `before` is SQL for the old schema. */
 export async function upgradedFirstRelease(before = "") {
-  const pglite = new PGlite();
+  const pglite = emptyPglite();
   await pglite.exec(read("backup.sql"));
   await pglite.exec(before);
 

@@ -1,10 +1,10 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
-import { PGlite } from "@electric-sql/pglite";
 import { MIGRATIONS_DIR } from "@shiftpoints/infra/migrations";
 import { expect, onTestFinished, test } from "vitest";
 
+import { emptyPglite } from "../../../test/sharedPglite";
 import { upgradedFirstRelease } from "./firstRelease";
 
 test("the weekly shifts that 1.0.0 stored have always held, and a new pattern leaves the past", async () => {
@@ -21,7 +21,7 @@ test("the weekly shifts that 1.0.0 stored have always held, and a new pattern le
 });
 
 test("the single days that 1.1.0 stored keep their hours, and stay off or away", async () => {
-  const pglite = new PGlite();
+  const pglite = emptyPglite();
   onTestFinished(() => pglite.close());
   await pglite.exec(`
     create table rota_days (member_id uuid, date date, shift jsonb, away boolean,

@@ -21,7 +21,7 @@ WITHOUT_HERMES := $(if $(filter Linux-aarch64,$(shell uname -s)-$(shell uname -m
 .DEFAULT_GOAL := help
 .DELETE_ON_ERROR:
 .PHONY: help start dev phone demo build test check test-tools test-unit test-native test-e2e bench
-.PHONY: test-without-browser test-release test-release-phone test-release-server
+.PHONY: test-packages test-postgres test-embedded test-release test-release-phone test-release-server
 
 help:
 	@echo "make start   Serve the API and the web app on this machine"
@@ -63,19 +63,14 @@ dev: $(INSTALLED)
 phone: build
 	@exec $(NODE_TS) scripts/runWithExpo.ts phone
 
-# Two halves run side by side. ONLY narrows a part to some files: make test-e2e ONLY=refresh
+# Two parts run at a time. The longest start first, so that the short ones fill the end.
+# ONLY narrows a part to some files: make test-e2e ONLY=refresh
 test: test-tools $(INSTALLED)
-	@$(MAKE) -j2 test-with-browser test-without-browser
+	@$(MAKE) -j2 $(addprefix part-,test-e2e check test-native test-postgres test-embedded test-packages)
 
-# Neither half has prerequisites, or make may not start it until the other has ended.
-.PHONY: test-with-browser
-test-with-browser:
-	@$(MAKE) test-e2e
-
-test-without-browser:
-	@$(MAKE) check
-	@$(MAKE) test-unit
-	@$(MAKE) test-native
+# A part has no prerequisites here, or make may not start it until another has ended.
+part-%:
+	@$(MAKE) $*
 
 test-tools:
 	@sh scripts/ensureTestTools.sh
@@ -89,8 +84,18 @@ check: $(INSTALLED)
 	$(NODE_TS) scripts/checkWords.ts
 	$(BIN)/remark --frail --quiet --no-stdout *.md docs
 
+# The next three in one run.
 test-unit: test-tools $(INSTALLED)
 	$(BIN)/vitest run --project packages --project scripts --project 'backend-*' $(ONLY)
+
+test-packages: $(INSTALLED)
+	$(BIN)/vitest run --project packages --project scripts $(ONLY)
+
+test-postgres: test-tools $(INSTALLED)
+	$(BIN)/vitest run --project backend-postgres $(ONLY)
+
+test-embedded: test-tools $(INSTALLED)
+	$(BIN)/vitest run --project backend-pglite --project backend-infra $(ONLY)
 
 test-native: $(INSTALLED)
 	cd apps/mobile && npm run --silent test -- $(ONLY)

@@ -12,7 +12,10 @@ import type { Own } from "./updates";
 
 type Channels = { own: Own; sync: SyncChannel };
 
-/** Someone who is on no list never asks for any. */
+/** Her lists reach only to tomorrow, so one who has had any may have more than the phone knows. */
+export const hasHadLists = (own: Own): boolean => own.peek(listsResource) !== undefined;
+
+/** Someone who is on no list asks for none unless she pulls. */
 export function hasLists({ own, sync }: Channels): boolean {
   const hasFailed = own.state.getState().errors[listsResource.key];
   return Boolean(sync.latest()?.data.sharedMark ?? own.peek(listsResource)?.data.mark ?? hasFailed);
@@ -20,7 +23,7 @@ export function hasLists({ own, sync }: Channels): boolean {
 
 /** Never rejects: Week shows a failure from the store's errors. */
 export async function pullLists({ own, sync }: Channels): Promise<Omit<Findings, "changes">> {
-  if (!hasLists({ own, sync })) return { hasChanged: false, isComplete: true };
+  if (!hasLists({ own, sync }) && !hasHadLists(own)) return { hasChanged: false, isComplete: true };
   const before = own.peek(listsResource)?.data;
   try {
     await own.pull(listsResource);

@@ -1,4 +1,4 @@
-import { prefsResource } from "../data/own/resources";
+import { listsResource, prefsResource } from "../data/own/resources";
 import { copyIn } from "../data/own/store";
 import { keepHearing } from "../data/session/keepHearing";
 import type { Workspace } from "../data/session/workspace";
@@ -32,7 +32,8 @@ export function keepNotified(workspace: Workspace) {
     // It moves with the date, and when the phone's clock turns out to be wrong.
     workspace.shownTime.subscribe(plan),
     own.state.subscribe((state, before) => {
-      if (copyIn(state, prefsResource) !== copyIn(before, prefsResource)) plan();
+      const hasFirstLists = copyIn(state, listsResource) && !copyIn(before, listsResource);
+      if (hasFirstLists || copyIn(state, prefsResource) !== copyIn(before, prefsResource)) plan();
     }),
     // A tap's result is painted first.
     account.actions.subscribe(() => afterPaint().then(plan)),

@@ -11,7 +11,9 @@ function titleOf({ kind, shifts: [shift] }: Reminder, isExact: boolean) {
   return t(`notifications.reminder.${kind}`);
 }
 
-export function noticeOfReminder(reminder: Reminder, isExact: boolean): Notice {
+type Setting = { isExact: boolean; mayHaveLists: boolean };
+
+export function noticeOfReminder(reminder: Reminder, { isExact, mayHaveLists }: Setting): Notice {
   const { kind, date, at, shifts, open, openDates, missed } = reminder;
   return {
     id: `${date}.${kind}.${at}`,
@@ -23,7 +25,7 @@ export function noticeOfReminder(reminder: Reminder, isExact: boolean): Notice {
         : []),
       open > 0 && t("notifications.open", { count: open }),
       missed > 0 && t("notifications.missed", { count: missed }),
-      open + missed === 0 && t("notifications.noneOpen"),
+      open + missed === 0 && t(mayHaveLists ? "lists.beside.noneOpen" : "notifications.noneOpen"),
     ),
     // Only Week lists the open tasks of several dates together.
     target:

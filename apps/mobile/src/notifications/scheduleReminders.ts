@@ -3,6 +3,7 @@ import { addDays, HOUR_MS, planReminders, weekStartOf } from "@shiftpoints/rules
 import { Mutex } from "async-mutex";
 
 import { isSame } from "../data/http/copy";
+import { hasHadLists } from "../data/own/lists";
 import { prefsResource } from "../data/own/resources";
 import type { Workspace } from "../data/session/workspace";
 import { currentDaysOf } from "../data/weeks/knownWeeks";
@@ -49,7 +50,7 @@ async function reconcile(workspace: Workspace) {
   const plan = planReminders({ days, prefs, now: now() - LATEST_DELIVERY_MS, zone }).map(
     (each) => ({
       at: each.at,
-      notice: noticeOfReminder(each, isExact),
+      notice: noticeOfReminder(each, { isExact, mayHaveLists: hasHadLists(workspace.own) }),
     }),
   );
 

@@ -24,8 +24,8 @@ export function useListRows(weekError: unknown): (ListRow | Task)[] {
     ({ errors }) => errors[listsResource.key],
   );
   const [folded, setFolded] = useState<Record<RoutineId, boolean>>({});
-  // Week's own failure is said at its top, and speaks for the lists too.
-  const error = weekError ? undefined : failure;
+  // Week's own failure speaks for the lists that it shows. Those on the phone may have run out.
+  const error = weekError && lists.length > 0 ? undefined : failure;
   if (lists.length === 0 && !error) return [];
 
   function rowsOf(list: RunningList): (ListRow | Task)[] {

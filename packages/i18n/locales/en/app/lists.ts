@@ -17,8 +17,9 @@ export const lists = {
   noRateBefore: "only tasks for anyone in the period before",
   noneAssigned: "No assigned tasks",
 
-  /** The empty sentences of Week and Day, beside work for anyone. */
+  /** The empty sentences of Week, Day and the morning reminder, beside work for anyone. */
   beside: {
+    noneOpen: "No assigned tasks to do",
     emptyDay: "No assigned tasks on this day.",
     onlyMissed: "No assigned task is open. {{count}} missed.",
     onlyTonight: "No assigned task is open. {{count}} planned for tonight.",

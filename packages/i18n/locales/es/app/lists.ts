@@ -1,7 +1,7 @@
 export const lists = {
   title: "Para cualquiera",
   hint: "Quien haga primero una tarea gana sus puntos.",
-  unnamed: "Lista finalizada",
+  unnamed: "Lista de una rutina terminada",
   notLoaded: "No se pudieron actualizar estas listas. {{cause}}",
   doneBy: "La hizo {{name}}: {{when}}",
   doneByYou: "La hiciste tú: {{when}}",
@@ -18,6 +18,7 @@ export const lists = {
   noneAssigned: "Sin tareas asignadas",
 
   beside: {
+    noneOpen: "No hay tareas asignadas por hacer",
     emptyDay: "No hay tareas asignadas este día.",
     onlyMissed_one: "No hay tareas asignadas pendientes. {{count}} vencida.",
     onlyMissed_other: "No hay tareas asignadas pendientes. {{count}} vencidas.",

@@ -13,6 +13,7 @@ import {
   tasksLeftWith,
 } from "../../apps/mobile/src/data/writes/rota";
 import { teamResource } from "../../apps/mobile/src/data/writes/team";
+import { createPhone } from "./rig/phone";
 import { startScene } from "./rig/scene";
 
 /** Ana leads North, which is Ben, and South, which is Maria. Her phone holds their work. */
@@ -131,6 +132,36 @@ test("an answer that was on its way when the phone heard is not kept", async () 
   expect(await scene.readable()).toContain("Maria");
   expect(await scene.readable()).not.toContain("Ben");
   expect(scene.stored()).not.toContain("Ben");
+});
+
+test("what a second tab stores after the first has cleared goes when that tab hears", async () => {
+  const scene = await startLeading();
+  const { world, disk } = scene;
+  const other = createPhone(world, { disk });
+  await other.restart();
+  await other.network.settle();
+  const renewed = other.workspace.browsed.renew(teamResource);
+  await world.time.pass(0);
+  await other.network.open.at(-1).reachServer();
+
+  await takeBenOut(scene);
+  await scene.hear();
+  await Promise.all([renewed, other.network.settle()]);
+  expect(scene.stored()).toContain("Ben");
+
+  await Promise.all([other.workspace.check(), other.network.settle()]);
+  expect(scene.stored()).not.toContain("Ben");
+});
+
+test("a routine for her own group is not hers to change, even while it has no room for her", async () => {
+  const { world, ana, north, south, change } = await startLeading();
+  await change(`PATCH /groups/${north.id}`, { memberIds: [world.ben.userId, ana.userId] });
+  const { mayChangeRoutine } = oversightOf((await world.ok(ana, "GET /me")).membership);
+  const outgrown = { mode: "each", assigneeIds: [], peopleIds: [world.ben.userId], covers: [] };
+
+  expect(mayChangeRoutine({ ...outgrown, groupId: north.id })).toBe(false);
+  expect(mayChangeRoutine({ ...outgrown, groupId: north.id, mode: "anyone" })).toBe(true);
+  expect(mayChangeRoutine({ ...outgrown, groupId: south.id })).toBe(true);
 });
 
 test("a newcomer to her group clears nothing", async () => {

@@ -60,9 +60,11 @@ export function guardColleaguesData(client: QueryClient, cache: AnswerCache) {
   }
 
   /** The stored reach changes last, so what cannot be cleared now is at the next start. */
-  async function clearStorage(now: Reach) {
+  async function clearStorage(now: Reach, hasJustShrunk: boolean) {
     const stored = (await cache.read(REACH_KEY, reachSchema)) ?? WHOLE_COMPANY;
-    if (hasShrunk(stored, now)) await cache.keepOnly((key) => !isAboutColleagues(key));
+    // Another tab may have stored the new reach while this one still saved by the old.
+    if (hasJustShrunk || hasShrunk(stored, now))
+      await cache.keepOnly((key) => !isAboutColleagues(key));
     if (!isInCharge(now) || isSame(stored, now)) return;
     cache.write(REACH_KEY, () => ({ ...now, fetchedAt: 0 })).catch(() => undefined);
   }
@@ -85,13 +87,14 @@ export function guardColleaguesData(client: QueryClient, cache: AnswerCache) {
       const now = { role, leadGroupIds, ledUserIds };
       if (isSame(before, now)) return;
       reach = now;
+      const hasJustShrunk = before !== undefined && hasShrunk(before, now);
       isStorageSound = isStorageSound
-        .then(() => clearStorage(now))
+        .then(() => clearStorage(now, hasJustShrunk))
         .then(
           () => true,
           () => false,
         );
-      if (before && hasShrunk(before, now)) clearMemory(now);
+      if (hasJustShrunk) clearMemory(now);
     },
   };
 }

@@ -30,13 +30,13 @@ export const isDemotion = (before: Charge, now: Charge): boolean =>
   now.role !== "manager" &&
   (before.role === "manager" || !isSubset(now.leadGroupIds, before.leadGroupIds));
 
-/** A shared list gives nobody tasks of her own. */
-const givesTasksTo = (
-  userId: UserId,
-  { mode, assigneeIds, peopleIds = assigneeIds, covers }: Routine,
-) =>
-  mode !== "anyone" &&
-  (peopleIds.includes(userId) || covers.some(({ assigneeId }) => assigneeId === userId));
+/** A shared list gives nobody tasks of her own. One for her group will, once it has room for her. */
+function givesTasksTo({ userId, groupIds }: Membership, routine: Routine) {
+  const { mode, groupId, assigneeIds, peopleIds = assigneeIds, covers } = routine;
+  const followsHerGroup = assigneeIds.length === 0 && groupIds.some((id) => id === groupId);
+  const isCover = covers.some(({ assigneeId }) => assigneeId === userId);
+  return mode !== "anyone" && (followsHerGroup || peopleIds.includes(userId) || isCover);
+}
 
 /** What the server lets a member do with others' work, by the rules that it goes by itself. */
 export function oversightOf(membership: Membership) {
@@ -72,7 +72,7 @@ export function oversightOf(membership: Membership) {
       mayChangeWork(membership, { groupId, person: personOf(userId) }),
     mayPutOnList: (userId: UserId) => overseesPerson(membership, personOf(userId)),
     mayChange: (task: Task) => mayChangeWork(membership, workOf(task)),
-    mayChangeRoutine: (routine: Routine) => isManager || !givesTasksTo(membership.userId, routine),
+    mayChangeRoutine: (routine: Routine) => isManager || !givesTasksTo(membership, routine),
     /** A lead reads her own tasks as any employee does. */
     readsInCharge: (task: Task) =>
       isManager || (readsWork(membership, workOf(task)) && !isOwnWork(membership, workOf(task))),

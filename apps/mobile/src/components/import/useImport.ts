@@ -51,7 +51,7 @@ export function useImport() {
   const assigneeIds = new Set(preview?.found.tasks.map((task) => task.assigneeId));
   const people = members.filter(({ userId }) => assigneeIds.has(userId));
   const [pickedGroupId, setPickedGroupId] = useState<GroupId | null>();
-  const { groupId } = useGroupOfWork()(people, pickedGroupId);
+  const { groupId } = useGroupOfWork({ isFile: true })(people, pickedGroupId);
 
   function run(work: () => Promise<unknown>) {
     setFileError(undefined);
@@ -75,7 +75,7 @@ export function useImport() {
     pasted,
     preview,
     choices,
-    group: { people, picked: pickedGroupId, onPick: setPickedGroupId },
+    group: { isFile: true, people, picked: pickedGroupId, onPick: setPickedGroupId },
     /** Only what the preview shows can be saved, so a later choice needs another. */
     isOutdated: preview !== undefined && !isEqual(preview.choices, choices),
     isBusy: write.isBusy,

@@ -16,10 +16,12 @@ export type Origin = {
   from?: GroupId | null;
   /** The group of the work that is being edited. */
   stored?: GroupId | null;
+  /** A file names its own people, so it goes to the chosen group only if they are all in it. */
+  isFile?: boolean;
 };
 
 /** Gives the function that says which group a form's work gets, and whether the form asks. */
-export function useGroupOfWork({ from, stored }: Origin = {}) {
+export function useGroupOfWork({ from, stored, isFile }: Origin = {}) {
   const { hasChoice, findGroup } = useOversight();
   const { choice } = useChosenGroup();
 
@@ -31,8 +33,10 @@ export function useGroupOfWork({ from, stored }: Origin = {}) {
       return { groupId: stored, isAsked: isAnyInSeveral || !areAllIn(stored) };
 
     const given = findGroup(from)?.id ?? (choice === NO_GROUP ? null : choice);
-    if (given !== undefined) return { groupId: given, isAsked: !areAllIn(given) };
-    if (!isAnyInSeveral) return { groupId: undefined, isAsked: false };
+    const hasOutsiders = given !== undefined && !areAllIn(given);
+    if (given !== undefined && !(isFile && hasOutsiders))
+      return { groupId: given, isAsked: hasOutsiders };
+    if (!isAnyInSeveral && !hasOutsiders) return { groupId: undefined, isAsked: false };
 
     const common = people.map(({ groupIds }) => groupIds).reduce((a, b) => intersection(a, b));
     return { groupId: soleGroupOf(common) ?? undefined, isAsked: true };

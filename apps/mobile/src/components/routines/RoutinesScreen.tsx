@@ -14,6 +14,7 @@ import { EmptyState } from "../common/control/EmptyState";
 import { FooterActions } from "../common/layout/FooterActions";
 import { useIsWide } from "../common/layout/width";
 import { GroupChooser } from "../common/member/GroupChooser";
+import { useNoneInGroups } from "../common/member/useNoneInGroups";
 import { RefreshScreen } from "../common/refresh/RefreshScreen";
 import { RoutineCard } from "./RoutineCard";
 
@@ -21,6 +22,7 @@ export function RoutinesScreen({ navigation }: RouteProps<"Routines">) {
   const t = useT();
   const live = useResource(routinesResource, "always");
   const { members } = useTeam();
+  const none = useNoneInGroups("routines") ?? t("routines.empty");
   const { choice } = useChosenGroup();
   const routines = (live.data?.routines ?? []).filter(({ groupId }) =>
     isInChoice(choice, groupId ? [groupId] : []),
@@ -49,7 +51,7 @@ export function RoutinesScreen({ navigation }: RouteProps<"Routines">) {
       }}
     >
       {routines.length === 0 && (
-        <EmptyState glyph={Repeat} title={t("routines.empty")} hint={t("routines.emptyHint")} />
+        <EmptyState glyph={Repeat} title={none} hint={t("routines.emptyHint")} />
       )}
     </RefreshScreen>
   );

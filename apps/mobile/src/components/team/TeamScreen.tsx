@@ -115,7 +115,7 @@ export function TeamScreen() {
         <Button
           kind="secondary"
           glyph={QrCode}
-          label={t("slips.list.waiting", { count: notSignedIn })}
+          label={t(choice ? "groups.notSignedIn" : "slips.list.waiting", { count: notSignedIn })}
           onPress={() => navigation.navigate("Slips")}
         />
       )}

@@ -16,6 +16,7 @@ import { Button, IconButton } from "../common/control/Button";
 import { DayStepper } from "../common/control/DateStepper";
 import { EmptyState } from "../common/control/EmptyState";
 import { GroupChooser } from "../common/member/GroupChooser";
+import { useNoneInGroups } from "../common/member/useNoneInGroups";
 import { CoverSheet } from "../common/plan/CoverSheet";
 import { MoveSheet, ReassignSheet } from "../common/plan/SelectionSheets";
 import { firstFew } from "../common/plan/tellOutcome";
@@ -94,6 +95,7 @@ export function TodayScreen({ route, navigation }: BottomTabScreenProps<TabRoute
   const today = useToday();
   const oversight = useOversight();
   const date = dateOrElse(route.params?.date, today);
+  const none = useNoneInGroups("work") ?? t("board.empty");
   const state = useTodayScreen(date);
   const { live, board, rows, selected, error, problemActions } = state;
   // Without a date it is today's, and moves on at midnight.
@@ -142,7 +144,7 @@ export function TodayScreen({ route, navigation }: BottomTabScreenProps<TabRoute
         {board && <Outsiders board={board} />}
         {board && <RecentlyLeft board={board} />}
         {board && isIdle(board) && (
-          <EmptyState glyph={ClipboardList} title={t("board.empty")} hint={t("board.emptyHint")}>
+          <EmptyState glyph={ClipboardList} title={none} hint={t("board.emptyHint")}>
             <Button
               label={t("team.assign")}
               onPress={() => navigate("AssignTask", { date: laterOf(date, today) })}

@@ -49,6 +49,18 @@ export const groups = {
   showEveryone: "Show everyone",
   clear: "Nothing in {{name}} needs you",
   ungroupedClear: "Nothing outside the groups needs you",
+  noneIn: {
+    work: "No shifts or tasks in {{groups}} on this day",
+    routines: "No routines belong to {{groups}}",
+    problems: "No problems have been reported in {{groups}}.",
+  },
+  noneOutside: {
+    work: "No shifts or tasks outside the groups on this day",
+    routines: "No routines outside the groups",
+    problems: "No problems have been reported outside the groups.",
+  },
+  notSignedIn_one: "{{count}} person in the company has not signed in yet",
+  notSignedIn_other: "{{count}} people in the company have not signed in yet",
   outsiders: "From outside the group, {{names}}: {{completed}} of {{tasks}} done",
   outsider: "not in this group",
   line: {

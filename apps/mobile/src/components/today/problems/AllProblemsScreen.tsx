@@ -8,6 +8,7 @@ import type { RouteProps } from "../../common/base/routes";
 import { Banner } from "../../common/control/Banner";
 import { Button } from "../../common/control/Button";
 import { GroupChooser } from "../../common/member/GroupChooser";
+import { useNoneInGroups } from "../../common/member/useNoneInGroups";
 import { RefreshScreen } from "../../common/refresh/RefreshScreen";
 import { Text } from "../../common/text/Text";
 import { ProblemCard } from "./ProblemCard";
@@ -17,6 +18,7 @@ import { useProblemActions } from "./useProblemActions";
 /** The company's problems, a page at a time: the open ones, and then the closed ones, newest first. */
 export function AllProblemsScreen({ route, navigation }: RouteProps<"AllProblems">) {
   const t = useT();
+  const none = useNoneInGroups("problems") ?? t("repairs.all.none");
   const { choice } = useChosenGroup();
   // A later page belongs to the choice that it was opened with. Any other starts from its first.
   const [openedWith] = useState(choice);
@@ -46,7 +48,7 @@ export function AllProblemsScreen({ route, navigation }: RouteProps<"AllProblems
           )
         }
       >
-        {problems.length === 0 && <Text tone="muted">{t("repairs.all.none")}</Text>}
+        {problems.length === 0 && <Text tone="muted">{none}</Text>}
       </RefreshScreen>
       <RepairerPicker actions={actions} />
     </>

@@ -19,7 +19,7 @@ export const history = {
     returned: "Devuelta al regresar a la empresa",
     dismissed: "Dejada como justificada por {{name}}",
     unassigned: "Su rutina la dejó sin asignar",
-    listed: "Puesta en una lista compartida",
+    listed: "Puesta en una lista para cualquiera",
     also_completed: "También la hizo {{name}}",
     credited: "Acreditada por {{name}}",
     passed: "Revisada y aprobada por {{name}}",

@@ -1,8 +1,8 @@
 export const log = {
   title: "Registro de trabajo: {{company}}",
-  period: "Período: {{period}}",
+  period: "Periodo: {{period}}",
   onlyGroups: "Solo se incluye el trabajo de {{groups}}.",
-  onlyUngrouped: "Solo se incluye el trabajo que no es de ningún local ni departamento.",
+  onlyUngrouped: "Solo se incluye el trabajo que no es de ninguna sede ni departamento.",
   onlyType: "Solo se incluyen las tareas del tipo “{{type}}”.",
   onlyWithSteps: "Solo se incluyen las tareas con pasos.",
   times: "Cada trabajo lleva la hora en que la persona lo registró. Zona horaria: {{zone}}.",
@@ -44,6 +44,6 @@ export const log = {
   passed: "Revisada y aprobada",
   failed: "Revisada y devuelta",
   badReadings: "Lecturas fuera de rango",
-  empty: "No hay tareas así en este período.",
+  empty: "No hay tareas así en este periodo.",
   end: "Fin del registro.",
 } as const;

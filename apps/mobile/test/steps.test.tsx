@@ -63,6 +63,11 @@ test("she answers steps and reports offline, and hears of a closed problem witho
   mendDevice();
   await press("Take photo: Bed");
   await screen.findByRole("button", { name: "Retake: Bed" });
+  await waitFor(() =>
+    expect(screen.root.queryAll(({ props }) => props.alt === "Bed")).toMatchObject([
+      { props: { source: { uri: expect.stringMatching(/^documents\/photos\//) } } },
+    ]),
+  );
   await press("Mark complete");
   await press("Confirm");
   await screen.findByText(/^Task completed/);

@@ -4,6 +4,7 @@ import { useState } from "react";
 import * as z from "zod/mini";
 
 import { isSame } from "../../data/http/copy";
+import type { Details } from "../../data/writes/taskDetails";
 import { offeredTypes } from "../../data/writes/taskTypes";
 import { newId } from "../../device/newId";
 import { useT } from "../../strings/useT";
@@ -14,12 +15,17 @@ import { doesNotFit, inTurn, readTitles, titleLines } from "../common/plan/typed
 import type { DraftItem } from "./routineForm";
 
 /** The fields that a routine's item shares with a task. */
-export const itemFormSchema = z.omit(taskFormSchema, {
-  assigneeId: true,
-  date: true,
-  overnight: true,
-  problemId: true,
-});
+export const itemFormSchema = z.pick(taskFormSchema, {
+  title: true,
+  description: true,
+  typeId: true,
+  start: true,
+  durationMin: true,
+  points: true,
+  steps: true,
+  notBefore: true,
+  needsCheck: true,
+} satisfies Record<keyof Details, true>);
 
 const linesSchema = z.extend(itemFormSchema, { title: titleLines(LIMITS.itemsPerRoutine) });
 

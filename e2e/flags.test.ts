@@ -46,7 +46,7 @@ test("Ana flags tasks offline, and Maria excuses one and reopens it with a reaso
   await server.ok(maria, `DELETE /tasks/${tasks[2].id}`);
   await shift.context.setOffline(false);
   const refused = page.getByRole("group", { name: "Room 103" });
-  await refused.getByText(/Your flag is not on the task\./).waitFor();
+  await refused.getByText(/Your manager has it as a problem all the same\./).waitFor();
   await refused.getByText("The lock is stuck").waitFor();
   const flags = async () => (await shift.dayOf(ana)).tasks.map((task) => task.flag?.note ?? null);
   await expect.poll(async () => (await flags()).filter(Boolean)).toEqual([NOTE]);

@@ -75,7 +75,7 @@ test("problems are closed or given out by the full form, and a stale screen doub
   await app.control("Open task: Lamp is out").waitFor();
   await server.ok(luis, `POST /problems/${door.id}/close`);
   await app.tap("Close: Door sticks", "Confirm");
-  await app.see("Another manager has already closed this problem.");
+  await app.see("Someone else has already closed this problem.");
 
   await app.tap("Close: Lamp is out");
   await app.see(/Ben keeps the task\./);

@@ -115,7 +115,7 @@ test("a room's photo is sent back, and the room is done again with a new one", a
     await app.tap("Enlarge photo: The bed");
     await page.getByRole("dialog").getByRole("img", { name: "The bed" }).waitFor();
     await app.tap("Done", "Mark complete", "Confirm");
-    await app.see("It is waiting for a manager's check.");
+    await app.see("It is waiting to be checked.");
 
     await app.goOnline();
     const onServer = () => server.ok(maria, `GET /tasks/${task.id}`);

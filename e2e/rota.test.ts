@@ -142,7 +142,7 @@ test("the weekday editor holds from a date, and shows what a second manager save
   await server.ok(maria, "PUT /shifts", { userId: ana.userId, shifts: [{ weekday: 1, ...LATE }] });
 
   await app.tap("Save shifts");
-  await app.see(/^Another manager has saved: Mon 14:00–22:00\./);
+  await app.see(/^Someone else has saved: Mon 14:00–22:00\./);
   expect(await shiftOn("2027-02-01")).toEqual(LATE);
   await app.tap("Save shifts");
   await app.see("Shifts saved.");

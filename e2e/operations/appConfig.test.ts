@@ -36,7 +36,7 @@ test("the phone app's config is complete for a real build", async () => {
     [icon, android.adaptiveIcon.foregroundImage].filter((file) => !existsSync(join(MOBILE, file))),
   ).toEqual([]);
   expect(ios.infoPlist).toMatchObject({
-    NSCameraUsageDescription: expect.stringContaining("profile photo"),
+    NSCameraUsageDescription: expect.stringMatching(/your work.*problems.*your profile/),
     NSPhotoLibraryUsageDescription: expect.stringContaining("profile photo"),
     UIBackgroundModes: expect.arrayContaining(["processing"]),
     UILaunchStoryboardName: "SplashScreen",

@@ -49,7 +49,7 @@ export const flagSchema = z.object({
   reason: z.enum(FLAG_REASONS),
   note: z
     .nullable(z.string())
-    .check(z.describe("Null for anyone but its writer and the managers.")),
+    .check(z.describe("Null for anyone but its writer and those in charge.")),
   at: instant,
   // Release 1.1.0 cached flags without it.
   userId: z.optional(userIdSchema).check(z.describe("Who raised it. Always sent.")),

@@ -17,7 +17,9 @@ import type { RouteTable } from "./route";
 
 const typeParams = z.object({ id: idInAddress<"TaskTypeId">() });
 
-const ALREADY_MEMBER = { 409: "The caller already belongs to a company" };
+const ALREADY_MEMBER = {
+  409: "already_member, or credentials_needed if the caller has no address and password",
+};
 const NAME_TAKEN = { 409: "name_taken: another type has this name" };
 
 export const companyRoutes = {

@@ -210,7 +210,7 @@ describe("closing", () => {
     expect(await pushes(crew.ana)).toMatchObject([
       {
         title: "A problem that you reported was closed",
-        body: "“The sink leaks” · Your manager wrote: “It was only a spill”",
+        body: "“The sink leaks” · Closed with the note: “It was only a spill”",
         problemIds: [problem.id],
       },
     ]);

@@ -82,8 +82,8 @@ test("what was not done, or has no proof, says so in the order of the day", asyn
   expect((await rows()).map((row) => [row.date, row.status, row.name, row.answer])).toEqual([
     ["2027-01-06", "Missed", "Ben", undefined],
     ["2027-01-06", "Not done, excused", "Ana", undefined],
-    ["2027-01-06", "Credited by a manager, no proof", "Ben", "No answer"],
-    ["2027-01-06", "Credited by a manager, no proof", "Ben", "No answer"],
+    ["2027-01-06", "Credited on the employee's word, no proof", "Ben", "No answer"],
+    ["2027-01-06", "Credited on the employee's word, no proof", "Ben", "No answer"],
     ["2027-01-06", "Marked done by mistake", "Ana", undefined],
     ["2027-01-06", "Not done, nobody assigned", undefined, undefined],
     ["2027-01-07", "Not done yet", "Ben", undefined],

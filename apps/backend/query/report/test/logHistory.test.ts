@@ -73,7 +73,7 @@ test("refused work that is credited is one entry, with her time and her note", a
   ]);
 
   await settle("credit", [task]);
-  expect(await rows()).toMatchObject([{ ...hers, status: "Credited by a manager" }]);
+  expect(await rows()).toMatchObject([{ ...hers, status: "Credited on the employee's word" }]);
 });
 
 test.each(["goes to Ben next week", "is deleted"])(

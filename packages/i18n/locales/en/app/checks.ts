@@ -2,7 +2,7 @@
 export const checks = {
   pass: "Pass",
   sendBack: "Send back",
-  waiting: "It is waiting for a manager's check.",
+  waiting: "It is waiting to be checked.",
   ownWork: "Somebody else has to check your own work.",
   passedBy: "Passed by {{name}}, {{when}}",
   sentBackBy: "Sent back by {{name}}, {{when}}",

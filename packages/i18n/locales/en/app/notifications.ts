@@ -20,7 +20,7 @@ export const notifications = {
     midShift: "Halfway through, if tasks remain",
     endShift: "30 minutes before the end, if tasks remain",
     completion: "When a completed task has been counted",
-    newTask: "When a task is assigned or reopened, or your shifts change",
+    newTask: "New and reopened tasks, changed shifts, and news of flags, problems and checks",
     weeklySummary: "Your points, on Sunday at {{time}}",
   },
   timeUnfinished: "Enter the hour and the minutes. Until then it stays at {{time}}.",

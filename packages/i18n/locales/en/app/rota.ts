@@ -96,7 +96,7 @@ export const rota = {
     later: "Until these take over",
     from: "From {{date}}: {{shifts}}",
     replaceLater: "Replace these too",
-    nowSaved: "Another manager has saved: {{shifts}}. Save again to put yours in its place.",
+    nowSaved: "Someone else has saved: {{shifts}}. Save again to put yours in its place.",
   },
 
   warning: {

@@ -1,6 +1,6 @@
 export const taskImport = {
   title: "Import tasks",
-  hint: "Use a CSV or xlsx file with the columns assignee, title, date, start, minutes, points, type and description. You see the tasks before anything is saved.",
+  hint: "Use a CSV, xlsx or xls file with the columns assignee, title, date, start, minutes, points, type and description. You see the tasks before anything is saved.",
   chooseFile: "Choose a file",
   sample: "Get a sample",
   sampleTitle: "Sample task",

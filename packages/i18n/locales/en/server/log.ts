@@ -11,8 +11,8 @@ export const log = {
   column: { due: "Scheduled", task: "Task", outcome: "Status, who and when", steps: "Record" },
   outcome: {
     done: "Done",
-    credited: "Credited by a manager",
-    noProof: "Credited by a manager, no proof",
+    credited: "Credited on the employee's word",
+    noProof: "Credited on the employee's word, no proof",
     disowned: "Marked done by mistake",
     sentBack: "Done, then sent back",
     reopened: "Done, then reopened",

@@ -41,7 +41,7 @@ export const push = {
   problemFixed_other: "{{count}} problems that you reported were fixed",
   problemClosed_one: "A problem that you reported was closed",
   problemClosed_other: "{{count}} problems that you reported were closed",
-  closingNote: "Your manager wrote: “{{note}}”",
+  closingNote: "Closed with the note: “{{note}}”",
   reading: "{{label}}: {{reading}}",
   photos_one: "{{count}} photo",
   photos_other: "{{count}} photos",

@@ -83,7 +83,7 @@ export const refusal = {
   flagGone: "This flag is no longer there.",
   problemInRepair: "Somebody already has a task for this problem.",
   problemIsOver: "This problem has already been fixed or closed.",
-  problemClosed: "Another manager has already closed this problem.",
+  problemClosed: "Someone else has already closed this problem.",
   changedByManager: "Task changed by your manager.",
   tooLate:
     "This work arrived too late to count: over {{days}} days after it was due. Your manager can reopen the task.",

@@ -1,7 +1,7 @@
 export const checks = {
   pass: "Aprobar",
   sendBack: "Devolver",
-  waiting: "Está esperando la revisión de gerencia.",
+  waiting: "Está esperando su revisión.",
   ownWork: "Otra persona tiene que revisar tu propio trabajo.",
   passedBy: "Aprobada por {{name}}: {{when}}",
   sentBackBy: "Devuelta por {{name}}: {{when}}",

@@ -20,7 +20,8 @@ export const notifications = {
     midShift: "A la mitad, si quedan tareas",
     endShift: "30 minutos antes de salir, si quedan tareas",
     completion: "Cuando ya se contó una tarea completada",
-    newTask: "Cuando te asignan o reabren una tarea, o cambian tus turnos",
+    newTask:
+      "Tareas nuevas o reabiertas, cambios de turno y novedades de avisos, problemas y revisiones",
     weeklySummary: "Tus puntos, el domingo a las {{time}}",
   },
   timeUnfinished: "Escribe la hora y los minutos. Mientras tanto no cambia ({{time}}).",

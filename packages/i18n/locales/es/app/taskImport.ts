@@ -1,6 +1,6 @@
 export const taskImport = {
   title: "Importar tareas",
-  hint: "Usa un archivo CSV o xlsx con las columnas responsable, título, fecha, inicio, minutos, puntos, tipo y descripción. Verás las tareas antes de guardar nada.",
+  hint: "Usa un archivo CSV, xlsx o xls con las columnas responsable, título, fecha, inicio, minutos, puntos, tipo y descripción. Verás las tareas antes de guardar nada.",
   chooseFile: "Elegir un archivo",
   sample: "Bajar un ejemplo",
   sampleTitle: "Tarea de ejemplo",

@@ -15,8 +15,8 @@ export const log = {
   },
   outcome: {
     done: "Hecha",
-    credited: "Acreditada por un gerente",
-    noProof: "Acreditada por un gerente, sin evidencia",
+    credited: "Acreditada según el aviso de quien la hizo",
+    noProof: "Acreditada según el aviso de quien la hizo, sin evidencia",
     disowned: "Marcada como hecha por error",
     sentBack: "Hecha y luego devuelta",
     reopened: "Hecha y luego reabierta",

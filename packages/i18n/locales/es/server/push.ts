@@ -40,7 +40,7 @@ export const push = {
   problemFixed_other: "Se arreglaron {{count}} problemas que reportaste",
   problemClosed_one: "Se cerró un problema que reportaste",
   problemClosed_other: "Se cerraron {{count}} problemas que reportaste",
-  closingNote: "Tu gerente escribió: “{{note}}”",
+  closingNote: "Se cerró con la nota: “{{note}}”",
   reading: "{{label}}: {{reading}}",
   photos_one: "{{count}} foto",
   photos_other: "{{count}} fotos",

@@ -88,7 +88,7 @@ export const refusal = {
   flagGone: "Este aviso ya no existe.",
   problemInRepair: "Alguien ya tiene una tarea para este problema.",
   problemIsOver: "Este problema ya se arregló o se cerró.",
-  problemClosed: "Otro gerente ya cerró este problema.",
+  problemClosed: "Otra persona ya cerró este problema.",
   changedByManager: "Tu gerente cambió la tarea.",
   tooLate:
     "Este trabajo llegó muy tarde para contar: más de {{days}} días después de vencer. Tu gerente puede reabrir la tarea.",

@@ -12,7 +12,6 @@ export const groups = {
   noLead: "No lead",
   people_one: "{{count}} person",
   people_other: "{{count}} people",
-  andMore: "{{names}} and {{more}} more",
   create: "New group",
   gone: "This group no longer exists",
 

@@ -12,7 +12,6 @@ export const groups = {
   noLead: "Sin líder",
   people_one: "{{count}} persona",
   people_other: "{{count}} personas",
-  andMore: "{{names}} y {{more}} más",
   create: "Nuevo grupo",
   gone: "Este grupo ya no existe",
 

@@ -17,5 +17,5 @@ export function someNames(team: readonly Member[], userIds: readonly UserId[]): 
   const more = userIds.length - names.length;
   if (names.length === 0) return t("groups.people", { count: more });
   if (more === 0) return listed(names);
-  return t("groups.andMore", { names: names.join(", "), more: figure(more) });
+  return t("plan.andMore", { first: names.join(", "), more: figure(more) });
 }

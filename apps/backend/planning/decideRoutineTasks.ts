@@ -5,14 +5,9 @@ import type { routineProblems, Unassigned } from "@shiftpoints/infra/schema";
 import { toInstant } from "@shiftpoints/rules";
 import { partition } from "es-toolkit/array";
 
-import {
-  decideAssignment,
-  decideDeletion,
-  decideEdit,
-  decideGiving,
-  editsBetween,
-  newTask,
-} from "../ledger/decideManagerChanges";
+import { decideAssignment, newTask } from "../ledger/decideAssignment";
+import { decideEdit, decideGiving, editsBetween } from "../ledger/decideEdit";
+import { decideDeletion } from "../ledger/decideWhatCounts";
 import {
   createDayRoom,
   type Ledger,

@@ -4,7 +4,7 @@ import { dateAt, isPastDeadline, presentAt } from "@shiftpoints/rules";
 import { within } from "../infra/database/database";
 import { changeTasks } from "../ledger/changeTasks";
 import { decideRelease, decideReturn } from "../ledger/decideDeparture";
-import { decideEdit } from "../ledger/decideManagerChanges";
+import { decideEdit } from "../ledger/decideEdit";
 import { extentOfEdits } from "../ledger/ledger";
 import { lockMembers, readLeftAt } from "../ledger/memberRepository";
 import {

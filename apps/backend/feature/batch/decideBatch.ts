@@ -1,7 +1,9 @@
 import type { AssignTaskRequest, SeenByManager, TaskId } from "@shiftpoints/contract";
 import { groupBy } from "es-toolkit/array";
 
-import { decideAssignment, decideDeletion, decideEdit } from "../../ledger/decideManagerChanges";
+import { decideAssignment } from "../../ledger/decideAssignment";
+import { decideEdit } from "../../ledger/decideEdit";
+import { decideDeletion } from "../../ledger/decideWhatCounts";
 import {
   createDayRoom,
   dayIsFull,

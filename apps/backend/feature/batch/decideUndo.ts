@@ -9,7 +9,7 @@ import {
 } from "@shiftpoints/rules";
 import { omit } from "es-toolkit/object";
 
-import { editsBetween } from "../../ledger/decideManagerChanges";
+import { editsBetween } from "../../ledger/decideEdit";
 import { dayKey, type Ledger, type LedgerTask, type TaskChange } from "../../ledger/ledger";
 import { workOf } from "../../ledger/ledgerScope";
 import { existingTask, isAsSeen, isAssigneeGone } from "../../ledger/managerChecks";

@@ -4,7 +4,7 @@ import { sql } from "drizzle-orm";
 import { chunk } from "es-toolkit/array";
 
 import { changeTasks } from "../../ledger/changeTasks";
-import { editsBetween } from "../../ledger/decideManagerChanges";
+import { editsBetween } from "../../ledger/decideEdit";
 import type { Ledger, TaskChange } from "../../ledger/ledger";
 import { type Author, notOverseeing } from "../../lib/caller";
 import type { Services } from "../../lib/services";

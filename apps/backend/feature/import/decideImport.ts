@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import type { ImportError, TaskId } from "@shiftpoints/contract";
 
-import { decideAssignment } from "../../ledger/decideManagerChanges";
+import { decideAssignment } from "../../ledger/decideAssignment";
 import { createDayRoom, dayIsFull, type Ledger, type TaskChange } from "../../ledger/ledger";
 import type { Catalog } from "../../ledger/taskRepository";
 import { ApiError } from "../../lib/apiError";

@@ -1,7 +1,7 @@
 import type { CheckRequest, TaskId, UserId } from "@shiftpoints/contract";
 import { checkerIdsOf, mayCheck, toInstant } from "@shiftpoints/rules";
 
-import { decideReopening } from "../../ledger/decideManagerChanges";
+import { decideReopening } from "../../ledger/decideWhatCounts";
 import { MANAGER } from "../../ledger/flagView";
 import type { Ledger, TaskChange } from "../../ledger/ledger";
 import { workOf } from "../../ledger/ledgerScope";

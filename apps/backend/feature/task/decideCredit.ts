@@ -1,7 +1,7 @@
 import { canBeCredited, type TaskId, type TaskToSettle } from "@shiftpoints/contract";
 import { pointsEarnedBy, toInstant } from "@shiftpoints/rules";
 
-import { editsBetween } from "../../ledger/decideManagerChanges";
+import { editsBetween } from "../../ledger/decideEdit";
 import { findFlag } from "../../ledger/flagView";
 import {
   dayKey,

@@ -8,7 +8,7 @@ import type {
 } from "@shiftpoints/contract";
 
 import { decideLeftExcused } from "../../ledger/decideDeparture";
-import { decideExcuse, decideReopening } from "../../ledger/decideManagerChanges";
+import { decideExcuse, decideReopening } from "../../ledger/decideWhatCounts";
 import { findFlag } from "../../ledger/flagView";
 import type { Ledger, TaskChange } from "../../ledger/ledger";
 import { checkSeen, existingTask, shownStatus } from "../../ledger/managerChecks";

@@ -8,7 +8,7 @@ import {
   toInstant,
 } from "@shiftpoints/rules";
 
-import { editsBetween } from "../../ledger/decideManagerChanges";
+import { editsBetween } from "../../ledger/decideEdit";
 import { dayKey, type Ledger, type TaskChange } from "../../ledger/ledger";
 import { asListedFor } from "../../ledger/taskView";
 import { type Completer, completedBy, decideCompletion, judgeTap } from "./decideCompletion";

@@ -2,7 +2,7 @@ import type { FlagRequest, flagRoutes, SeenByManager, TaskId } from "@shiftpoint
 import { isInCharge } from "@shiftpoints/rules";
 
 import { changeManyTasks, changeTasks } from "../../ledger/changeTasks";
-import { decideExcuse } from "../../ledger/decideManagerChanges";
+import { decideExcuse } from "../../ledger/decideWhatCounts";
 import { findFlag } from "../../ledger/flagView";
 import { checkSeen, existingTask } from "../../ledger/managerChecks";
 import { findListedTask } from "../../ledger/taskRepository";

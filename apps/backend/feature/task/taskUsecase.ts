@@ -17,12 +17,9 @@ import { dateAt, presentAt, toInstant, zoneAt } from "@shiftpoints/rules";
 
 import { brokenConstraint, onlyRow } from "../../infra/database/database";
 import { changeManyTasks, changeTasks } from "../../ledger/changeTasks";
-import {
-  decideAssignment,
-  decideDeletion,
-  decideEdit,
-  decideReopening,
-} from "../../ledger/decideManagerChanges";
+import { decideAssignment } from "../../ledger/decideAssignment";
+import { decideEdit } from "../../ledger/decideEdit";
+import { decideDeletion, decideReopening } from "../../ledger/decideWhatCounts";
 import { MANAGER, type Reader } from "../../ledger/flagView";
 import { extentOfEdits, type Ledger, type TaskChange } from "../../ledger/ledger";
 import { existingTask } from "../../ledger/managerChecks";

@@ -4,7 +4,8 @@ import { addDays, MINUTE_MS } from "@shiftpoints/rules";
 import { beforeEach, expect, test } from "vitest";
 
 import { changeTasks } from "../../../ledger/changeTasks";
-import { decideDeletion, decideEdit, decideReopening } from "../../../ledger/decideManagerChanges";
+import { decideEdit } from "../../../ledger/decideEdit";
+import { decideDeletion, decideReopening } from "../../../ledger/decideWhatCounts";
 import { extentOfEdits } from "../../../ledger/ledger";
 import { readLedger } from "../../../ledger/readLedger";
 import { readCatalog } from "../../../ledger/taskRepository";

@@ -53,7 +53,13 @@ const { title, description, typeId, start, durationMin, points } = assignTaskReq
 
 export const routineItemRequest = z.object(
   {
-    id: z.optional(id(fault("validation.uuid"))).check(z.describe("An item without one is new.")),
+    id: z
+      .optional(id(fault("validation.uuid")))
+      .check(
+        z.describe(
+          "An item without one is new. One with it keeps any steps, notBefore or needsCheck that is not sent.",
+        ),
+      ),
     title,
     description,
     typeId,

@@ -96,6 +96,15 @@ export function storedItem(request: RoutineItemRequest & { id: string }): Routin
   };
 }
 
+/** An item keeps the proof that a request does not mention, since apps of 1.1.0 send every item without it. */
+export function keepingProof(items: RoutineItemRequest[], versions: Versions) {
+  const shown = latestVersion(versions).terms.items;
+  return items.map((item): RoutineItemRequest => {
+    const { steps, notBefore, needsCheck } = shown.find(({ id }) => id === item.id) ?? {};
+    return { steps, notBefore, needsCheck, ...item };
+  });
+}
+
 type TermsChange = Partial<RoutineTerms> & { itemChanges?: RoutineItemChange[] };
 
 function changeTerms(held: RoutineTerms, { itemChanges = [], ...fields }: TermsChange) {

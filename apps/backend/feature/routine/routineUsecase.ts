@@ -49,6 +49,7 @@ import {
 import {
   changeVersions,
   firstOpenDate,
+  keepingProof,
   keepPeopleBefore,
   owedAfterChange,
   peopleOf,
@@ -246,7 +247,8 @@ export function createRoutineUsecase(services: Services) {
         const from = laterOf(applyFrom ?? present.today, earliest);
         checkNotTooFar("applyFrom", from, present.today);
 
-        const terms = items ? { ...fields, items: items.map(toItem) } : fields;
+        const sent = items && keepingProof(items, before.versions);
+        const terms = sent ? { ...fields, items: sent.map(toItem) } : fields;
         const versions = changeVersions(before.versions, terms, from, present);
         const isRegrouped = groupId !== before.groupId;
         const changed = {

@@ -160,6 +160,25 @@ describe("a routine's steps", () => {
     expect(await taskOn(TOMORROW)).toMatchObject({ steps: [], routineItemId: item.id });
   });
 
+  test("outlast a save by an app of 1.1.0, and go only when they are named", async () => {
+    const { ana, save, change, rooms, tasksOn, read } = await createKitchen(api);
+    const routine = await save([ana], { items: rooms(1, ASKED) });
+    const plain = { ...rooms(1)[0], id: routine.items[0].id, title: "Suite" };
+
+    const { items } = await change(routine, { items: [plain, ...rooms(1, { start: "20:00" })] });
+    expect(items.map(({ steps }) => steps)).toEqual([STEPS, undefined]);
+    const suite = (await tasksOn(TOMORROW)).find(({ title }) => title === "Suite");
+    expect(await read(suite)).toMatchObject(ASKED);
+
+    for (const [emptied, kept] of [
+      [{ steps: null }, ["notBefore", "needsCheck"]],
+      [{ notBefore: false, needsCheck: false }, []],
+    ]) {
+      const [item] = (await change(routine, { items: [{ ...plain, ...emptied }] })).items;
+      expect(Object.keys(ASKED).filter((field) => item[field])).toEqual(kept);
+    }
+  });
+
   test("wait with work that nobody has, and go with it to whoever takes it", async () => {
     const { ana, ben, save, rooms, setDay, waitingOn, edit } = await createKitchen(api);
     await setDay(ana, TOMORROW, { away: true });

@@ -3,10 +3,12 @@ import type { routineRoutes } from "@shiftpoints/contract";
 import type { Handlers } from "../../lib/handlers";
 import { recordId } from "../../lib/ids";
 import type { Services } from "../../lib/services";
+import { createCoverUsecase } from "./coverUsecase";
 import { createRoutineUsecase } from "./routineUsecase";
 
 export function routineHandlers(services: Services): Handlers<typeof routineRoutes> {
   const routines = createRoutineUsecase(services);
+  const covers = createCoverUsecase(services);
   const routineId = (params: { id: string }) => recordId(params.id, "Routine");
 
   return {
@@ -27,13 +29,13 @@ export function routineHandlers(services: Services): Handlers<typeof routineRout
       routines.end(caller, routineId(params), query),
 
     "POST /routines/{id}/cover": ({ caller, params, body }) =>
-      routines.cover(caller, routineId(params), body),
+      covers.cover(caller, routineId(params), body),
 
     "DELETE /routines/{id}/cover": ({ caller, params, query }) =>
-      routines.uncover(caller, routineId(params), query),
+      covers.uncover(caller, routineId(params), query),
 
     "GET /routines/{id}/leaves": async ({ caller, params, query }) => ({
-      leaves: await routines.leaves(caller, routineId(params), query.date),
+      leaves: await covers.leaves(caller, routineId(params), query.date),
     }),
   };
 }

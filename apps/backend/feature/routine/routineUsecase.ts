@@ -2,10 +2,7 @@ import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 
 import {
-  type CoverRequest,
-  type CoverToTakeBack,
   LIMITS,
-  type Routine,
   type RoutineChangeRequest,
   type RoutineId,
   type RoutineItem,
@@ -17,25 +14,16 @@ import {
   type UserId,
 } from "@shiftpoints/contract";
 import { phrase } from "@shiftpoints/i18n";
-import {
-  addDays,
-  earliestOpenDate,
-  type LocalDate,
-  laterOf,
-  overseesGroup,
-  type Present,
-  presentAt,
-  toInstant,
-} from "@shiftpoints/rules";
+import { addDays, earliestOpenDate, laterOf, type Present, toInstant } from "@shiftpoints/rules";
 
 import { onlyRow, type Queryable } from "../../infra/database/database";
 import { readCatalog } from "../../ledger/taskRepository";
-import { checkNotTooFar, idTaken, invalidField, notFound } from "../../lib/apiError";
+import { checkNotTooFar, idTaken, invalidField } from "../../lib/apiError";
 import { areaSql, readArea } from "../../lib/area";
 import type { ActiveMember } from "../../lib/caller";
 import { nextUpdatedAt } from "../../lib/nextUpdatedAt";
 import type { Services } from "../../lib/services";
-import { alignFrom, type Planning } from "../../planning/alignRoutines";
+import { alignFrom } from "../../planning/alignRoutines";
 import { writersAfterSave } from "../../planning/itemWriters";
 import {
   countRoutines,
@@ -57,28 +45,14 @@ import {
   storedItem,
   versionOn,
 } from "../../planning/routineVersions";
-import { isOverseen, readStaff } from "../../planning/staff";
-import { lockCompany } from "../company/companyRepository";
-import {
-  addCover,
-  checkCoverDates,
-  lastCoverDate,
-  takeBackCover,
-  uncoveredLeaves,
-} from "./decideCover";
-import { finishAligning, tryToFinishAligning } from "./finishAligning";
-import {
-  checkInHerGroup,
-  checkMayCover,
-  checkNamesHerPeople,
-  checkNotOwnRoutine,
-} from "./leadChecks";
+import { readStaff } from "../../planning/staff";
+import { finishAligning } from "./finishAligning";
+import { checkInHerGroup, checkNamesHerPeople, checkNotOwnRoutine } from "./leadChecks";
 import {
   checkDates,
   checkGroupFits,
   checkHasPeople,
   checkItemsExist,
-  checkMember,
   checkRoom,
   checkSeenRoutine,
   checkSizeOfRoutines,
@@ -87,21 +61,11 @@ import {
   nobodyNamed,
 } from "./routineChecks";
 import { defaultGroupOf, readRoutineGroup } from "./routineGroup";
-import { readNextDates, viewRoutines } from "./routineView";
+import { createRoutineSaving, existingRoutine, findOverseenRoutine } from "./routineSaving";
+import { readNextDates } from "./routineView";
 
 const toItem = (request: RoutineItemRequest): RoutineItem =>
   storedItem({ ...request, id: request.id ?? randomUUID() });
-
-async function findOverseenRoutine(db: Queryable, { scope }: ActiveMember, id: RoutineId) {
-  const routine = await findRoutine(db, scope.companyId, id);
-  return routine && overseesGroup(scope, routine.groupId) ? routine : undefined;
-}
-
-async function existingRoutine(db: Queryable, caller: ActiveMember, id: RoutineId) {
-  const routine = await findOverseenRoutine(db, caller, id);
-  if (!routine) throw notFound("Routine");
-  return routine;
-}
 
 const readStaffToday = (
   db: Queryable,
@@ -132,33 +96,8 @@ async function checkRoutine(
 }
 
 export function createRoutineUsecase(services: Services) {
-  const { database, clock } = services;
-  const { db } = database;
-  const presentOf = ({ zone }: ActiveMember) => presentAt(clock(), zone);
-
-  const view = (caller: ActiveMember, routines: StoredRoutine[]) =>
-    viewRoutines(db, caller.scope, routines, presentOf(caller));
-
-  async function routineToChange(tx: Queryable, caller: ActiveMember, id: RoutineId) {
-    const routine = await existingRoutine(tx, caller, id);
-    checkNotOwnRoutine(caller.scope, routine, presentOf(caller));
-    return routine;
-  }
-
-  type Work = (planning: Planning, present: Present) => Promise<StoredRoutine>;
-
-  const store = (caller: ActiveMember, work: Work) =>
-    database.transaction(async (tx) => {
-      await lockCompany(tx, caller.companyId);
-      return work({ tx, clock, author: caller }, presentOf(caller));
-    });
-
-  async function save(caller: ActiveMember, work: Work): Promise<Routine> {
-    const routine = await store(caller, work);
-    // The answer says who has today's tasks.
-    await tryToFinishAligning(services, caller);
-    return onlyRow(await view(caller, [routine]));
-  }
+  const { db } = services.database;
+  const { presentOf, view, routineToChange, store, save } = createRoutineSaving(services);
 
   return {
     async list(caller: ActiveMember, groupId?: string) {
@@ -298,56 +237,6 @@ export function createRoutineUsecase(services: Services) {
         await deleteRoutine(tx, id);
         return routine;
       });
-    },
-
-    cover: (caller: ActiveMember, id: RoutineId, request: CoverRequest) =>
-      save(caller, async (planning, present) => {
-        const { tx } = planning;
-        const { date, until, assigneeId } = request;
-        const before = await routineToChange(tx, caller, id);
-        checkCoverDates(before, request, present);
-        const staff = await readStaff(tx, {
-          companyId: caller.companyId,
-          userIds: [assigneeId, request.forUserId ?? assigneeId, ...peopleOf(before)],
-          from: date,
-          to: until ?? date,
-        });
-        checkMayCover(caller.scope, request, staff);
-        checkMember("assigneeId", assigneeId, staff);
-
-        const { covers, dates } = addCover(before, request, staff, present);
-        const routine = { ...before, covers };
-        await updateRoutines(tx, [id], { covers });
-        await checkSizeOfRoutines(tx, caller.companyId, "date");
-        const problems = await alignFrom(planning, [routine], date);
-        const his = problems.filter((one) => one.userId === assigneeId && dates.includes(one.date));
-        checkRoom("assigneeId", his, staff);
-        return routine;
-      }),
-
-    async uncover(caller: ActiveMember, id: RoutineId, which: CoverToTakeBack): Promise<void> {
-      await store(caller, async (planning, present) => {
-        const before = await routineToChange(planning.tx, caller, id);
-        const routine = { ...before, covers: takeBackCover(before, which, present) };
-        await updateRoutines(planning.tx, [id], { covers: routine.covers });
-        const from = laterOf(which.date, firstOpenDate(routine.versions, present));
-        await alignFrom(planning, [routine], from);
-        return routine;
-      });
-    },
-
-    async leaves(caller: ActiveMember, id: RoutineId, date: LocalDate) {
-      const routine = await existingRoutine(db, caller, id);
-      checkCoverDates(routine, { date }, presentOf(caller));
-      const staff = await readStaff(db, {
-        companyId: caller.companyId,
-        userIds: peopleOf(routine),
-        from: date,
-        to: lastCoverDate(date),
-      });
-      return uncoveredLeaves(routine, date, staff).filter(({ userId }) =>
-        isOverseen(caller.scope, staff, userId),
-      );
     },
   };
 }

@@ -69,6 +69,7 @@ test("a backup of a stopped server goes to the data folder, and psql loads it un
   const target = await onPostgres();
   const input = gunzipSync(readFileSync(saved));
   execFileSync("psql", ["-X", "-v", "ON_ERROR_STOP=1", target.env.DATABASE_URL], { input });
+  cpSync(join(saved, "../backup-photos"), join(target.env.DATA_DIR, "photos"), { recursive: true });
   expect(await whatTheySee(await serveCommand(target), company)).toEqual(seen);
 });
 

@@ -17,6 +17,15 @@ test("this release has its fixture, made by makeFixture.ts", () => {
   expect(releases).toContain(version);
 });
 
+async function expectGroupWorking(server, { lead, cook, listedId, deletedId }) {
+  const { day } = await server.complete(cook, { id: listedId });
+  expect(day).toMatchObject({ points: 70, completed: 1, counted: 1 });
+
+  const { tasks } = await server.ok(lead, "POST /tasks/batch/undo", { ids: [deletedId] });
+  const steps = [{ kind: "check" }, { kind: "number" }, { kind: "photo" }];
+  expect(tasks).toMatchObject([{ id: deletedId, assigneeId: cook.userId, steps }]);
+}
+
 describe.for(releases)("what release %s stored", (release) => {
   const fixture = (name) => join(FIXTURES, release, name);
   const { company, seen } = JSON.parse(readFileSync(fixture("seen.json"), "utf8"));
@@ -37,6 +46,7 @@ describe.for(releases)("what release %s stored", (release) => {
       { kind: "assigned", at: done.givenAt, actorName: "Maria", assigneeName: "Zoë O'Neill" },
       { kind: "completed", completedAt: done.completedAt, note: AWKWARD_NOTE, points: done.points },
     ]);
+    if (company.group) await expectGroupWorking(server, company.group);
   }
 
   test.for(DATABASES)("its backup opens on $database, and work goes on", async ({ prepare }) => {

@@ -5,9 +5,12 @@ import { brotliCompressSync, brotliDecompressSync, constants } from "node:zlib";
 /** Brotli's long window sees that PostgreSQL's template databases repeat each other; gzip's does not. */
 const LONG_WINDOW = { [constants.BROTLI_PARAM_QUALITY]: 9, [constants.BROTLI_PARAM_LGWIN]: 24 };
 
-/** Saves the embedded database of a stopped server as one small file. */
+/** Saves the embedded database and the photos of a stopped server as one small file. */
 export function packDataFolder(dataDir: string, file: string) {
-  const tar = execFileSync("tar", ["-cf", "-", "database"], { cwd: dataDir, maxBuffer: Infinity });
+  const tar = execFileSync("tar", ["-cf", "-", "database", "photos"], {
+    cwd: dataDir,
+    maxBuffer: Infinity,
+  });
   writeFileSync(file, brotliCompressSync(tar, { params: LONG_WINDOW }));
 }
 

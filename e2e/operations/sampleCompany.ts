@@ -1,4 +1,4 @@
-import sharp from "sharp";
+import { fillGroup, smallPicture, whatGroupSees } from "./sampleGroup";
 
 /** Text that a careless dump would cut, run or mangle. */
 export const AWKWARD_NOTE = [
@@ -9,7 +9,7 @@ export const AWKWARD_NOTE = [
   "COMMIT;",
 ].join("\n");
 
-/** A manager and an employee with something of every kind that is stored. */
+/** A manager, an employee and a group, with something of every kind that is stored. */
 export async function fillCompany(api) {
   const manager = await api.createCompany({ timeZone: "Europe/Lisbon" });
   const employee = await api.hire(manager, "Zoë O'Neill");
@@ -21,8 +21,7 @@ export async function fillCompany(api) {
     platform: "ios",
     pushHandle: "local",
   });
-  const picture = sharp({ create: { width: 8, height: 8, channels: 3, background: "#d97706" } });
-  await api.call(employee, "PUT /me/photo", await picture.jpeg().toBuffer(), {
+  await api.call(employee, "PUT /me/photo", await smallPicture(), {
     "content-type": "image/jpeg",
   });
 
@@ -45,7 +44,7 @@ export async function fillCompany(api) {
     from: "2027-01-06",
     items: [{ title, typeId, start, durationMin, points }],
   });
-  return { manager, employee };
+  return { manager, employee, group: await fillGroup(api, manager, AWKWARD_NOTE) };
 }
 
 const EMPLOYEE_VIEWS = [
@@ -57,15 +56,18 @@ const EMPLOYEE_VIEWS = [
   "/task-types",
 ];
 
-const CHANGED_BY_A_RESTORE = ["revision", "restored"];
+// The shared lists' `mark` is a digest, which differs on a database server in another time zone.
+const CHANGED_BY_A_RESTORE = ["revision", "restored", "mark"];
 
 /** What their screens would show, apart from what a restore changes. */
-export async function whatTheySee(api, { manager, employee }) {
+export async function whatTheySee(api, { manager, employee, group }) {
   const views = await Promise.all([
     ...EMPLOYEE_VIEWS.map((path) => api.ok(employee, `GET ${path}`)),
     api.ok(employee, "GET /pushes?installationId=phone"),
     api.ok(manager, "GET /team"),
   ]);
+  // The fixtures before 1.2.0 have none.
+  if (group) views.push(...(await whatGroupSees(api, group)));
   const photo = await api.ok(manager, `GET ${views[0].user.photoUrl}`);
   const json = JSON.stringify(views, (key, value) =>
     CHANGED_BY_A_RESTORE.includes(key) ? undefined : value,

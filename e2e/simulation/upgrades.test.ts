@@ -1,7 +1,9 @@
 import { describe, expect, test } from "vitest";
 
 import {
+  allProblemsResource,
   boardResource,
+  groupsResource,
   reportResource,
   rotaResource,
 } from "../../apps/mobile/src/data/browse/resources";
@@ -14,7 +16,9 @@ import {
 import { weekResource } from "../../apps/mobile/src/data/weeks/week";
 import { taskTypesResource } from "../../apps/mobile/src/data/writes/taskTypes";
 import { teamResource } from "../../apps/mobile/src/data/writes/team";
-import { phoneOfRelease } from "./rig/releasedPhones";
+import { version } from "../../package.json";
+import { startProofScene } from "./rig/proofScene";
+import { phoneOfRelease, RELEASES } from "./rig/releasedPhones";
 import { startScene } from "./rig/scene";
 
 /** Delivers the server's answer with each of its fields passed through `revive`. */
@@ -48,7 +52,11 @@ async function stored(home, resource) {
   return home.peek(resource)?.data;
 }
 
-describe.each(["1.0.0", "1.1.0"])("after the app's upgrade from %s", (release) => {
+test("this release has its phones, made by makeFixture.ts", () => {
+  expect(RELEASES).toContain(version);
+});
+
+describe.each(RELEASES)("after the app's upgrade from %s", (release) => {
   test("the employee's week, figures and waiting work open offline", async () => {
     const phone = await openOffline(release, "employee");
     const { own } = phone.workspace;
@@ -80,21 +88,41 @@ describe.each(["1.0.0", "1.1.0"])("after the app's upgrade from %s", (release) =
     const week = await stored(browsed, weekResource("2027-01-06", members[0].userId));
     expect(week.days.flatMap((day) => day.tasks)).toHaveLength(6);
   });
-
-  test("the waiting completion arrives, with no new sign-in", async () => {
-    const { world, ana, task } = await startScene();
-    const phone = phoneOfRelease(release, world, "employee", { person: ana, task });
-    phone.builtInServer = "https://tasks.example.com";
-
-    await phone.restart();
-    await phone.network.settle();
-
-    expect(await world.ok(ana, `GET /tasks/${task.id}`)).toMatchObject({ note: "Towels changed" });
-  });
 });
 
-test("1.1.0's flags, draft and marks open offline", async () => {
-  const phone = await openOffline("1.1.0", "employee");
+test.each(["1.0.0", "1.1.0"])("%s's completion arrives, with no new sign-in", async (release) => {
+  const { world, ana, task } = await startScene();
+  const phone = phoneOfRelease(release, world, "employee", { person: ana, task });
+  phone.builtInServer = "https://tasks.example.com";
+
+  await phone.restart();
+  await phone.network.settle();
+
+  expect(await world.ok(ana, `GET /tasks/${task.id}`)).toMatchObject({ note: "Towels changed" });
+});
+
+test("1.2.0's completion and problem arrive with their photos, with no new sign-in", async () => {
+  const { world, ana, log, onServer, problems, arrivedPhotoIds } = await startProofScene({
+    title: "Room 101",
+  });
+  const phone = phoneOfRelease("1.2.0", world, "employee", { person: ana, task: log });
+
+  await phone.restart();
+  await phone.network.settle();
+
+  const { note, results } = await onServer();
+  expect([note, ...results]).toMatchObject([
+    "Towels changed",
+    { done: true },
+    { value: 3.5 },
+    { stepId: "shelf" },
+  ]);
+  const { photoIds } = (await problems()).find(({ text }) => text === "The lift is stuck");
+  expect((await arrivedPhotoIds()).sort()).toEqual([results[2].photoId, photoIds[0]]);
+});
+
+test.each(["1.1.0", "1.2.0"])("%s's flags, draft and marks open offline", async (release) => {
+  const phone = await openOffline(release, "employee");
   const { account, marks } = phone.workspace;
   const tasks = phone.shows.days().flatMap((day) => day.tasks);
   const task = (title) => tasks.find((each) => each.title === title);
@@ -108,8 +136,8 @@ test("1.1.0's flags, draft and marks open offline", async () => {
   expect(marks.store.getState()).toEqual({ [task("Laundry").id]: "changed" });
 });
 
-test("1.1.0's board, rota and report open offline", async () => {
-  const { browsed } = (await openOffline("1.1.0", "manager")).workspace;
+test.each(["1.1.0", "1.2.0"])("%s's board, rota and report open offline", async (release) => {
+  const { browsed } = (await openOffline(release, "manager")).workspace;
   const [from, to] = ["2027-01-04", "2027-01-06"];
 
   for (const resource of [boardResource(to), rotaResource(to), reportResource({ from, to })]) {
@@ -119,6 +147,33 @@ test("1.1.0's board, rota and report open offline", async () => {
       resource.key,
     ).toContain("Ana");
   }
+});
+
+test("1.2.0's answers, problems and shared list open offline", async () => {
+  const { shows, disk } = await openOffline("1.2.0", "employee");
+  const room = shows.day().tasks.find(({ title }) => title === "Room 102");
+
+  const [lights, fridge, shelf] = shows.answers(room);
+  expect([lights.done, fridge.typed, disk.files.has(shelf.photoId)]).toEqual([
+    undefined,
+    "3,5",
+    true,
+  ]);
+  expect(disk.files.size).toBe(3);
+  expect(shows.problemDraft(room)).toMatchObject({ text: "The tap" });
+  expect((await shows.problems()).map(({ text }) => text)).toContain("The lift is stuck");
+  expect(shows.lists()).toMatchObject([{ open: [{ title: "Till" }], done: [{ title: "Bins" }] }]);
+});
+
+test("1.2.0's groups, the chosen one's board and the problems open offline", async () => {
+  const { browsed, chosenGroup } = (await openOffline("1.2.0", "manager")).workspace;
+  const id = chosenGroup.store.getState();
+
+  expect((await stored(browsed, groupsResource)).groups).toMatchObject([{ id, name: "North" }]);
+  const { lists } = await stored(browsed, boardResource("2027-01-06", id));
+  expect(lists).toMatchObject([{ name: "Closing" }]);
+  const { problems } = await stored(browsed, allProblemsResource());
+  expect(problems).toMatchObject([{ taskTitle: "Windows" }]);
 });
 
 test("what another release stored is fetched again, though nothing has changed since", async () => {

@@ -23,6 +23,7 @@ test("a routine's items get pasted checks, and a range below zero from a keypad 
   await press("Move step 2 down");
   expect(screen.getByLabelText("Highest value of step 1")).toHaveProp("inputMode", "decimal");
   await type("Highest value of step 1", "1,800");
+  await press("Save");
   await screen.findByText("This can be read in two ways. Type 1,8000 or 1800.");
   await type("Highest value of step 1", "17,5");
   await press("Plus or minus: Highest value of step 1");

@@ -55,7 +55,7 @@ async function openAs(name) {
 }
 
 test("an owner sees which site needs her, works in it, and finds it still chosen", async () => {
-  const { server, maria, south, app, expectNo } = await openAs("maria");
+  const { server, maria, ana, south, app, expectNo } = await openAs("maria");
   await app.openTab("Today");
   await app.control(/^North, 0 of 2 done, 2 flags/).waitFor();
   await expectAccessible(app.page);
@@ -88,6 +88,11 @@ test("an owner sees which site needs her, works in it, and finds it still chosen
   await app.runChecks();
   await app.control("Showing: All groups").waitFor();
   expect(await app.control(/^South \(deleted\), /).isDisabled()).toBe(true);
+
+  await server.assign(maria, ana, { title: "Porch" });
+  await server.clock.set("2027-01-07T09:00:00Z");
+  await app.page.goto("today");
+  await app.control(/^North, No tasks, .*1 missed yesterday/).waitFor();
 });
 
 test("new work gets the chosen group or its person's, and a form asks only if that is unclear", async () => {

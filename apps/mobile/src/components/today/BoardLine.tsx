@@ -57,7 +57,7 @@ export function BoardLine({ row, date, state }: Props) {
   const { asOf, memberOf } = state;
   switch (row.kind) {
     case "groupLine":
-      return <GroupLine line={row.line} />;
+      return <GroupLine line={row.line} isToday={date === asOf.today} />;
     case "heading":
       return <GroupHeading row={row} state={state} />;
     case "more": {

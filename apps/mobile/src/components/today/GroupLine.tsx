@@ -12,8 +12,10 @@ import { Text } from "../common/text/Text";
 const NEEDS = ["problems", "flagged", "uncovered", "toHandOn", "missed", "toCheck"] as const;
 const ROW = "flex-row items-center gap-2 px-3 py-2";
 
+type Props = { line: BoardGroup; isToday: boolean };
+
 /** How one group's day stands, so that an owner sees which site needs her. */
-export function GroupLine({ line }: { line: BoardGroup }) {
+export function GroupLine({ line, isToday }: Props) {
   const t = useT();
   const { name, choose } = useGroupLine(line);
   const { shared } = line;
@@ -23,7 +25,11 @@ export function GroupLine({ line }: { line: BoardGroup }) {
 
   const progress = counted > 0 ? t("week.done", { completed, counted }) : t("board.person.noTasks");
   const needs = [
-    ...NEEDS.map((need) => line[need] > 0 && t(`groups.line.${need}`, { count: line[need] })),
+    ...NEEDS.map((need) => {
+      // Today's board holds the misses of the day before.
+      const words = need === "missed" && isToday ? "missedYesterday" : need;
+      return line[need] > 0 && t(`groups.line.${words}`, { count: line[need] });
+    }),
     shared.leftUndone > 0 && t("board.person.leftUndone", { count: shared.leftUndone }),
     late > 0 && t("board.person.late", { count: late }),
   ].filter(Boolean);

@@ -72,6 +72,8 @@ export const groups = {
     toHandOn: "{{count}} to hand on",
     missed_one: "{{count}} missed",
     missed_other: "{{count}} missed",
+    missedYesterday_one: "{{count}} missed yesterday",
+    missedYesterday_other: "{{count}} missed yesterday",
     toCheck: "{{count}} to check",
   },
   deleted: "{{name}} (deleted)",

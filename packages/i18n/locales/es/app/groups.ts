@@ -72,6 +72,8 @@ export const groups = {
     toHandOn: "{{count}} por pasar a otra persona",
     missed_one: "{{count}} vencida",
     missed_other: "{{count}} vencidas",
+    missedYesterday_one: "{{count}} vencida ayer",
+    missedYesterday_other: "{{count}} vencidas ayer",
     toCheck: "{{count}} por revisar",
   },
   deleted: "{{name}} (eliminado)",

@@ -16,11 +16,11 @@ export function WeekTotals({ days }: { days: readonly ShownDay[] }) {
   const tasks = days.flatMap((day) => day.tasks);
   const planned = withoutShared(tasks).length - counted;
   const isOnTrack = useIsOnTrack(days);
-  const progress = [
-    counted > 0 && t("week.done", { completed, counted }),
-    planned > 0 && t("week.planned", { count: planned }),
-    describeSharedWork(tasks),
-  ];
+  const shared = describeSharedWork(tasks);
+  const ahead = planned > 0 && t("week.planned", { count: planned });
+  // Shared work is done work: after "10 planned", its "plus 3" would read as planned too.
+  const progress =
+    counted > 0 ? [t("week.done", { completed, counted }), shared, ahead] : [ahead, shared];
   return (
     <View accessible className="-my-1 flex-row flex-wrap justify-between gap-x-3 px-1">
       <View className="max-w-full flex-row flex-wrap gap-x-1.5">

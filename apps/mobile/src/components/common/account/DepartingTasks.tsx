@@ -1,4 +1,5 @@
 import type { Task } from "@shiftpoints/contract";
+import { compareTasks, compareText } from "@shiftpoints/rules";
 
 import { useToday } from "../../../hooks/SessionContext";
 import { clockTime, dotted, shortDate } from "../../../strings/format";
@@ -12,10 +13,11 @@ const MOST_LISTED = 8;
 export function DepartingTasks({ heading, tasks }: { heading: string; tasks: Task[] }) {
   const t = useT();
   const today = useToday();
+  const inOrder = [...tasks].sort((a, b) => compareText(a.date, b.date) || compareTasks(a, b));
   return (
     <View className="gap-1">
       <Text variant="strong">{heading}</Text>
-      {tasks.slice(0, MOST_LISTED).map(({ id, date, start, title }) => (
+      {inOrder.slice(0, MOST_LISTED).map(({ id, date, start, title }) => (
         <Text key={id} variant="small" numberOfLines={2}>
           {dotted(shortDate(date, today), clockTime(start), title)}
         </Text>

@@ -90,5 +90,8 @@ export const percent = (rate: Rate): string =>
 export const dotted = (...parts: (string | false | null | undefined)[]): string =>
   parts.flatMap((part) => (part ? isolated(part) : [])).join(" · ");
 
+/** Keeps a line from breaking between a count and the word that follows it. */
+export const countsKeptWhole = (text: string) => text.replace(/(\d) /g, "$1\u00a0");
+
 /** For a weekday or a month as a heading: Spanish writes them small inside a sentence. */
 export const capitalized = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);

@@ -1,7 +1,7 @@
 import ChevronRight from "@lucide/icons/icons/chevron-right";
 import type { BoardGroup } from "@shiftpoints/contract";
 
-import { dotted } from "../../strings/format";
+import { countsKeptWhole, dotted } from "../../strings/format";
 import { useT } from "../../strings/useT";
 import { Icon } from "../common/base/Icon";
 import { View } from "../common/base/View";
@@ -46,7 +46,7 @@ export function GroupLine({ line, isToday }: Props) {
       </View>
       {needs.length > 0 && (
         <Text variant="small" tone="danger">
-          {dotted(...needs)}
+          {countsKeptWhole(dotted(...needs))}
         </Text>
       )}
     </View>

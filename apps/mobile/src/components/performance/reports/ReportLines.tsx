@@ -3,7 +3,7 @@ import type { TeamReport } from "@shiftpoints/contract";
 import type { ReactNode } from "react";
 
 import { useOversight } from "../../../hooks/SessionContext";
-import { percent } from "../../../strings/format";
+import { countsKeptWhole, percent } from "../../../strings/format";
 import { useT } from "../../../strings/useT";
 import { Icon } from "../../common/base/Icon";
 import { Pressable } from "../../common/base/Pressable";
@@ -70,7 +70,7 @@ function FiguresLine({ name, figures, face, onPress }: LineProps) {
           {figures.onTrack && <OnTrack toGo={figures.open} />}
           {details ? (
             <Text variant="small" tone="muted">
-              {details}
+              {countsKeptWhole(details)}
             </Text>
           ) : null}
         </View>

@@ -2,7 +2,7 @@ import type { TeamReport } from "@shiftpoints/contract";
 import { isUnfinished, weekdayOf } from "@shiftpoints/rules";
 
 import { useToday } from "../../../hooks/SessionContext";
-import { dateRange, percent, shortWeekday } from "../../../strings/format";
+import { countsKeptWhole, dateRange, percent, shortWeekday } from "../../../strings/format";
 import { useT } from "../../../strings/useT";
 import { View } from "../../common/base/View";
 import { Card } from "../../common/layout/Card";
@@ -81,7 +81,7 @@ export function TeamFigures({ report }: { report: TeamReport }) {
           <Text variant="title">{percent(total.completionRate)}</Text>
           <Text tone="muted">{t("performance.rate")}</Text>
         </View>
-        <Text variant="small">{describeTasks(total)}</Text>
+        <Text variant="small">{countsKeptWhole(describeTasks(total))}</Text>
         <Text variant="small">{describePoints(total)}</Text>
       </View>
       {total.completionRate !== null && <Trend report={report} />}

@@ -79,7 +79,7 @@ async function giveTo(app, name) {
 
 /** The printed table of people, without the idle: name, done, missed, total points and rate. */
 async function printedLines({ page }) {
-  const table = page.locator("#printed table", { hasText: /^People/ });
+  const table = page.locator("#printed table", { hasText: /^Lists and people/ });
   const rows = await table
     .locator("tbody tr")
     .evaluateAll((all) => all.map((row) => [...row.cells].map((cell) => cell.textContent)));

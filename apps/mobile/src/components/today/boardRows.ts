@@ -22,6 +22,7 @@ import { chunk, difference, groupBy, partition } from "es-toolkit/array";
 import type { Oversight } from "../../data/browse/oversight";
 import { shownName } from "../../strings/serverWords";
 import { tasksToCheck } from "../common/task/boardSummary";
+import { groupNeeds } from "./groupNeeds";
 import {
   keyOfList,
   type ListRow,
@@ -199,7 +200,7 @@ const AT_WORK = SHIFT_PHASES.filter((phase) => !ABSENT.includes(phase));
 /** The screen as lists, so that 500 members cost no more to draw than 12. */
 export function boardRows(board: Board, asOf: Present, layout: Layout) {
   const { paneColumns } = layout;
-  const lines = (layout.hasChoice ? board.groups : []).map(
+  const lines = (layout.hasChoice ? groupNeeds(board, layout.mayChange) : []).map(
     (line): BoardRow => ({ kind: "groupLine", key: `group ${line.groupId}`, line }),
   );
   const needs = [...lines, ...needRows(board, asOf, layout)];

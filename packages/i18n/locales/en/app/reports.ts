@@ -13,6 +13,7 @@ export const reports = {
   sentBack: "{{count}} sent back",
   hasLeft: "has left",
   people: "People",
+  listsAndPeople: "Lists and people",
   total: "Total",
   times: "Times",
   columns: {

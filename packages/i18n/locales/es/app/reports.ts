@@ -16,6 +16,7 @@ export const reports = {
   sentBack_other: "{{count}} devueltas",
   hasLeft: "ya no está",
   people: "Personas",
+  listsAndPeople: "Listas y personas",
   total: "Total",
   times: "Veces",
   columns: {

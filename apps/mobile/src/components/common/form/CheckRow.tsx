@@ -12,18 +12,20 @@ type Props = {
   detail?: string;
   error?: string;
   picture?: ReactNode;
+  hasDivider?: boolean;
   isChecked: boolean;
   onToggle: () => void;
 };
 
 /** One row of a list from which several are chosen. */
-export function CheckRow({ label, detail, error, picture, isChecked, onToggle }: Props) {
+export function CheckRow(props: Props) {
+  const { label, detail, error, picture, hasDivider = true, isChecked, onToggle } = props;
   return (
     <Pressable
       role="checkbox"
       aria-checked={isChecked}
       onPress={onToggle}
-      className="min-h-14 flex-row items-center gap-3 border-b border-line py-2 active:opacity-70"
+      className={`min-h-14 flex-row items-center gap-3 border-line py-2 active:opacity-70 ${hasDivider ? "border-b" : ""}`}
     >
       <Icon
         glyph={isChecked ? SquareCheck : Square}

@@ -41,6 +41,10 @@ export type TaskLineProps = {
   hidesStatus?: boolean;
 };
 
+/** Room for a chip, by its word: "Atrasada" takes twice that of "Late". */
+const roomForChip = (label: string) => 22 + 7 * label.length;
+const ROOM_FOR_GLYPH = 18;
+
 /** What is true of a task just now, apart from its status. */
 function useTaskFacts(task: ShownTask) {
   useT();
@@ -64,7 +68,8 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
   const navigation = useNavigation();
   const { mark, flags, isHeldUp, isOverdue, waitsForStart, canComplete } = useTaskFacts(task);
   const isStacked = useLargeText();
-  const besideTime = useTextScale() > 1 ? "pl-20" : "pl-16";
+  const textScale = useTextScale();
+  const besideTime = textScale > 1 ? "pl-20" : "pl-16";
   // The margin has no room for "PM" beside the digits, and must be tall enough for it below them.
   const [digits, halfOfDay] = clockTime(time).split(/\s/);
   const height = halfOfDay && aside?.includes("\n") ? "min-h-20" : "min-h-0";
@@ -101,8 +106,10 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
   // One chip stands beside the title, where there is room. Any others follow the second line.
   const hasCorner = !useIsNarrow() && !isStacked;
   const corner = hasCorner ? `absolute top-2.5 ${canComplete ? "right-0" : "right-3"}` : "";
-  const besideLate = isOverdue ? "pr-12" : "pr-0";
-  const besideCorner = hidesStatus ? besideLate : "pr-24";
+  const besideLate = isOverdue ? roomForChip(t("task.late")) : 0;
+  const besideCorner = hidesStatus
+    ? besideLate
+    : roomForChip(t(`task.status.${task.status}`)) + ROOM_FOR_GLYPH;
 
   return (
     <Card
@@ -117,7 +124,11 @@ export const TaskLine = memo(function TaskLine(props: TaskLineProps) {
         className={`relative flex-1 flex-row flex-wrap items-center gap-x-2 py-2 active:opacity-60 ${height} ${canComplete ? "pr-0" : "pr-3"} ${isStacked ? "pl-3" : besideTime}`}
       >
         {/* In the order in which it is spoken; the time and a chip are then moved aside. */}
-        <Text variant="strong" className={`w-full ${hasCorner ? besideCorner : "pr-0"}`}>
+        <Text
+          variant="strong"
+          className="w-full"
+          style={{ paddingRight: hasCorner ? besideCorner * textScale : 0 }}
+        >
           {task.title}
         </Text>
         <View className={`flex-col-reverse ${isStacked ? "w-full" : "absolute left-2.5 top-2"}`}>

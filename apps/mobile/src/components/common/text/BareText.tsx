@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { Text } from "react-native";
 
 export type BareTextStyle = Partial<Record<"fontSize" | "lineHeight" | "top" | "width", number>> & {
+  paddingRight?: number;
   position?: "absolute";
   textAlign?: "center";
 };

@@ -10,6 +10,7 @@ import {
   describeRest,
   type LineFigures,
   nameOf,
+  peopleHeading,
   sharedLine,
 } from "./describeReport";
 import type { PrintedReportProps } from "./PrintedReport";
@@ -69,7 +70,7 @@ export function PrintedReport({ report, title, lines }: PrintedReportProps) {
         rows={report.groups.map((line) => [nameOfLine(line), ...cellsOf(line)])}
       />
       <Table
-        headings={[t("reports.people"), ...headingsOf(...COLUMNS)]}
+        headings={[peopleHeading(report), ...headingsOf(...COLUMNS)]}
         rows={[
           ...members.map((member) => rowOf(nameOf(member), member)),
           ...(shared ? [rowOf(t("board.groups.lists"), shared)] : []),

@@ -14,7 +14,7 @@ import { BelowTheFold } from "../../common/layout/BelowTheFold";
 import { GroupChooser } from "../../common/member/GroupChooser";
 import { RefreshScreen } from "../../common/refresh/RefreshScreen";
 import { Heading, Text } from "../../common/text/Text";
-import { type LineFigures, sharedLine } from "./describeReport";
+import { type LineFigures, peopleHeading, sharedLine } from "./describeReport";
 import { LogCard, type LogChoice } from "./LogCard";
 import { PrintedReport } from "./PrintedReport";
 import { RangeControl } from "./RangeControl";
@@ -67,7 +67,7 @@ export function ReportsScreen(props: RouteProps<"Reports">) {
     if (row === "people")
       return (
         <Heading variant="strong" className="pt-2">
-          {t("reports.people")}
+          {report && peopleHeading(report)}
         </Heading>
       );
     if ("groupId" in row) return <GroupLine line={row} />;

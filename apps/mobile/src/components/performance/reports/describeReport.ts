@@ -40,6 +40,10 @@ export function sharedLine({ total: { shared } }: TeamReport): LineFigures | und
   };
 }
 
+/** What stands over the people's lines, which begin with the shared lists' if there is one. */
+export const peopleHeading = ({ total }: TeamReport): string =>
+  t(total.shared ? "reports.listsAndPeople" : "reports.people");
+
 export function cellOf(figures: LineFigures, column: (typeof COLUMNS)[number]): string {
   if (figures.isOfLists && column.endsWith("Points")) return "";
   if (column === "totalPoints") return figure(figures.taskPoints + figures.bonusPoints);

@@ -11,7 +11,7 @@ import type { StepForm } from "./useStepForm";
 
 type Props = { answer: ShownAnswer; form: StepForm };
 
-export const STEP_BOX = "border-b border-line py-3";
+export const STEP_BOX = "py-3";
 
 function CheckStep({ answer: { step, done }, form }: Props) {
   const t = useT();
@@ -19,6 +19,7 @@ function CheckStep({ answer: { step, done }, form }: Props) {
     <CheckRow
       label={step.label}
       error={form.hasTried && !done ? t("proof.unanswered") : undefined}
+      hasDivider={false}
       isChecked={done}
       onToggle={() => form.setDone(step, !done)}
     />

@@ -17,6 +17,8 @@ import { NOTE, type StepForm, useStepForm } from "./useStepForm";
 export type StepsHandle = Pick<StepForm, "pointOutGaps">;
 type Props = { task: Task; ref: Ref<StepsHandle> };
 
+const Divider = () => <View className="border-t border-line" />;
+
 /** The task's note, where a reading that is out of range calls for one. */
 function WhatSheDid({ task, hasTried }: { task: Task; hasTried: boolean }) {
   const t = useT();
@@ -47,20 +49,22 @@ function StepsToAnswer({ task, ref }: Props) {
 
   return (
     <>
-      <Card>
+      <Card isBare className="px-4 pb-1 pt-4">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           <Heading variant="strong">{t("proof.title")}</Heading>
           <Text variant="small" tone="muted">
             {t("steps.progress", { answered, total: answers.length })}
           </Text>
         </View>
-        {answers.map((answer) => (
+        {answers.map((answer, place) => (
           <Fragment key={answer.step.id}>
+            {place > 0 && <Divider />}
             <ScrollTarget {...form.targetOf(answer.step.id)}>
               <StepField answer={answer} form={form} />
             </ScrollTarget>
             {answer === lastBadReading && (
               <ScrollTarget {...form.targetOf(NOTE)}>
+                <Divider />
                 <WhatSheDid task={task} hasTried={form.hasTried} />
               </ScrollTarget>
             )}

@@ -122,7 +122,7 @@ test("a manager's taps stay within their budgets", async () => {
     // react-hook-form draws a form again to say that it is ready.
     visit("Assign task", "Points", { elements: 95, commits: 2 }),
     visit(/^Ana, /, "Sunday", { elements: 90, commits: 1 }),
-    visit("Reports", / missed/, { elements: 130, commits: 1 }),
+    visit("Reports", /\smissed/, { elements: 130, commits: 1 }),
     visit("Rota", "Ana", { elements: 115, commits: 1 }),
   ]);
 });

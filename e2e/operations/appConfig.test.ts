@@ -42,7 +42,7 @@ test("the phone app's config is complete for a real build", async () => {
     UILaunchStoryboardName: "SplashScreen",
   });
   expect(ios.infoPlist.CFBundleLocalizations).toEqual(expect.arrayContaining(["en", "es"]));
-  expect(locales.es.ios.NSCameraUsageDescription).toContain("foto de perfil");
+  expect(locales.es.ios.NSCameraUsageDescription).toMatch(/tu trabajo.*problemas.*tu perfil/);
   expect(ios.infoPlist.NSMicrophoneUsageDescription).toBeUndefined();
   expect(ios.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain("shiftpoints");
   expect(JSON.stringify(_internal.modResults.android.manifest)).toContain(

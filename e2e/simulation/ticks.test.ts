@@ -30,6 +30,7 @@ test.for([
   const workspace = {
     account: { actions, queue: { list: actions.getState } },
     weeks: storeOf({}),
+    lists: storeOf({ undone: [] }),
     zone: "UTC",
     shownTime,
     now: () => Date.now(),

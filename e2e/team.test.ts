@@ -21,6 +21,8 @@ test("Team shows roles and rates, and the manager's own counts her unsent work",
 
   await app.context.setOffline(true);
   await app.openTab("Week");
+  // This line moves the list down, so a tap made as it appears can miss its row.
+  await app.see(/^Couldn't refresh\./);
   await app.tap(/^Count the till, /, "Mark complete", "Confirm");
   await app.see("It can be reopened once its completion has been sent.");
   await app.tap("Back");

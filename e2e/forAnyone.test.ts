@@ -51,7 +51,7 @@ test("two people close up from one list, and one of them loses her signal", asyn
   await hers.tap("Back");
 
   await his.tap("Back");
-  await hers.context.setOffline(true);
+  await hers.loseSignal();
   await hers.control("Complete Floor", "checkbox").tap();
   await hers.fill({ Note: "Out of soap" });
   await hers.tap("Confirm");

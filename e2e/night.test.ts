@@ -34,7 +34,7 @@ test("a porter works Sunday's night into Monday offline, and what is left is mis
     expect.stringMatching(/^Doors/),
     expect.stringMatching(/^Papers/),
   ]);
-  await app.context.setOffline(true);
+  await app.loseSignal();
 
   await app.tap(/^Doors, Next, 23:40/);
   await app.see("12:00 on Mon 11 Jan");

@@ -98,7 +98,7 @@ test("problems are closed or given out by the full form, and a stale screen doub
   await app.see("It was unplugged");
   await app.see(/^Closed by Luis, /);
 
-  await app.context.setOffline(true);
+  await app.loseSignal();
   await app.tap(/^Close: Minibar/);
   await app.fill({ Note: "It is cold again" });
   await app.tap("Confirm");

@@ -13,7 +13,7 @@ test("the assignee reads a task's history, with the note that a reopening cleare
   await app.signIn(ana);
   await app.tap(/^Clean room 102, /);
 
-  await app.context.setOffline(true);
+  await app.loseSignal();
   await app.tap("Show history");
   await app.see(/^The history couldn't be loaded\./);
   await app.context.setOffline(false);

@@ -78,7 +78,7 @@ test("a team of 500 is drawn in part, and its last member can be found for a tas
 test("an invite code shows its expiry, is copied, and lets someone join", async () => {
   const { server, app } = await openAsManager();
   await app.context.grantPermissions(["clipboard-read", "clipboard-write"]);
-  await app.context.setOffline(true);
+  await app.loseSignal();
   await app.tap("New invite code");
   await app.see(NEEDS_CONNECTION);
 

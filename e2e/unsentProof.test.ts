@@ -39,7 +39,7 @@ test("refused answers and reports stay in view, and go only after a question", a
   const task = await hotel.assignRoom(ana, "Room 101");
   const app = await hotel.signedIn(ana, { width: 320 });
   const card = (name) => app.control(name, "group");
-  await app.context.setOffline(true);
+  await app.loseSignal();
   await app.tap("Open the steps of Room 101");
   await app.control("Bins emptied", "checkbox").tap();
   await app.fill({ "Minibar (°F)": "55", "What did you do about it?": "Turned it down" });

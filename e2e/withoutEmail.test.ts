@@ -76,7 +76,7 @@ test("an empty company gets 15 people with tasks, and one completes hers offline
   await rosa.untilStarted();
   await rosa.page.waitForURL("**/week");
 
-  await rosa.context.setOffline(true);
+  await rosa.loseSignal();
   await rosa.control(/^Completar Room 1/, "checkbox").tap();
   await rosa.tap("Confirmar");
   await rosa.control(/1 por enviar/).waitFor();

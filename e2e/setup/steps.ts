@@ -36,6 +36,14 @@ export function stepsOn(page: Page) {
     see: (words: Words) => text(words).first().waitFor(),
     openTab: (name: string) => control(name, "tab").tap(),
 
+    /** Waits for the line that says so. It moves the screen down, so an earlier tap could miss. */
+    async loseSignal() {
+      await page.context().setOffline(true);
+      await text(/^(Couldn't refresh|No se pudo actualizar)/)
+        .first()
+        .waitFor();
+    },
+
     async signUp(name: string, email: string) {
       await tap("Sign up");
       await fill({ Name: name, "E-mail": email, Password: "correct horse" });

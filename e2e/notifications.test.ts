@@ -155,6 +155,7 @@ describe("reminders", () => {
   test("do not come for tasks finished offline", async () => {
     const shift = await startShift({ prepare: withTasks({}, THURSDAY) });
     await shift.context.setOffline(true);
+    await shift.page.getByText(/^Couldn't refresh/).waitFor();
     await shift.complete();
     await shift.page.getByText("Waiting to send").first().waitFor();
 

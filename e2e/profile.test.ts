@@ -1,7 +1,7 @@
 import sharp from "sharp";
 import { describe, expect, test } from "vitest";
 
-import { expectAccessible, openPhone, pullDown, startTestServer } from "./setup";
+import { expectAccessible, openPhone, pullDown, startTestServer, text } from "./setup";
 
 const WAIT = { timeout: 30_000 };
 
@@ -104,6 +104,9 @@ test("a completion made offline is in the points and the list at once, and count
   const phone = await openProfile({ tasks: [{}] });
   const { page, context, button, badge } = phone;
   await context.setOffline(true);
+  await page.getByRole("tab", { name: "Week" }).tap();
+  // This line moves the list down, so a tap made as it appears can miss its row.
+  await text(page, /^Couldn't refresh/).waitFor();
   await phone.completeFirstTask();
 
   await page.getByText("30 / 250").waitFor();
